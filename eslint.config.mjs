@@ -1,0 +1,92 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '*/test/**', 'e2e/**'];
+
+const TOOLING = { regex: '(^|/)(dev|test)/', message: 'Product code gets stand-ins from its entry point.' };
+const NODE = {
+  regex: '^node:|^@retail/core/node|\\./node(/|$)',
+  allowTypeImports: true,
+  message: 'This code runs on the phone.',
+};
+const REACT = { regex: '^@?react', message: 'Only the app depends on React and native modules.' };
+const CORE = { regex: '^@retail/core|/core/src', message: 'Code that the server shares with core belongs in common.' };
+const SQL = {
+  regex: '^(kysely|rxdb|big\\.js|@retail/core/database)',
+  allowTypeImports: true,
+  message: 'Screens use services and domain functions.',
+};
+const NATIVE_ADAPTERS = { regex: '\\./native/', message: 'Use the adapter from usePlatform().' };
+
+function forbidLayers(...layers) {
+  return {
+    regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
+    message: 'Imports point one way: features → services → database → domain.',
+  };
+}
+
+function restrictImports(files, ...patterns) {
+  return {
+    files: [files],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/build/', '.data/', 'test-results/', 'app/android/', 'app/ios/']),
+  js.configs.recommended,
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['*/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/extensions': ['.ts', '.tsx'], 'import-x/resolver-next': [createTypeScriptImportResolver()] },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      // Adapters declare `async` to turn a synchronous library's exceptions into rejections.
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  { files: ['app/{src,dev}/**/*.{ts,tsx}'], ignores: TEST_FILES, extends: [reactHooks.configs.flat.recommended] },
+
+  restrictImports('*/src/**'),
+  restrictImports('common/src/**', NODE, REACT, CORE),
+  restrictImports('server/src/**', REACT, CORE),
+  restrictImports('core/src/{services,sync}/**', NODE, REACT),
+  restrictImports('core/src/database/**', NODE, REACT, forbidLayers('services', 'sync', 'formats')),
+  restrictImports('core/src/formats/**', NODE, REACT, forbidLayers('services', 'sync', 'database')),
+  restrictImports(
+    'core/src/{domain,platform}/**',
+    NODE,
+    REACT,
+    forbidLayers('services', 'sync', 'database', 'formats'),
+  ),
+  restrictImports('app/src/**', NODE, SQL, NATIVE_ADAPTERS),
+  restrictImports(
+    'app/src/{components,hooks,i18n,platform,theme}/**',
+    NODE,
+    SQL,
+    NATIVE_ADAPTERS,
+    forbidLayers('features'),
+  ),
+);
