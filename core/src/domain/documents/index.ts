@@ -1,0 +1,2 @@
+export * from './controlDocuments';
+export * from './postedDocument';

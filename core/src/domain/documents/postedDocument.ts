@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { invoiceEffects, invoiceSchemas } from '../invoices';
+import type { DocumentEffects, DocumentSummary, EffectsByType } from '../ledger';
+import { shiftDocumentEffects, shiftDocumentSchemas } from '../shifts';
+import { stockDocumentEffects, stockDocumentSchemas } from '../stock';
+import { controlDocumentEffects, controlDocumentSchemas } from './controlDocuments';
+
+export const postedDocumentSchema = z.discriminatedUnion('type', [
+  ...controlDocumentSchemas,
+  ...invoiceSchemas,
+  ...shiftDocumentSchemas,
+  ...stockDocumentSchemas,
+]);
+
+export type PostedDocument = z.infer<typeof postedDocumentSchema>;
+export type DocumentType = PostedDocument['type'];
+export type DocumentOf<Type extends DocumentType> = Extract<PostedDocument, { type: Type }>;
+
+const EFFECTS_BY_TYPE: EffectsByType<PostedDocument> = {
+  ...controlDocumentEffects,
+  ...invoiceEffects,
+  ...shiftDocumentEffects,
+  ...stockDocumentEffects,
+};
+
+export const DOCUMENT_TYPES = Object.keys(EFFECTS_BY_TYPE) as DocumentType[];
+
+/** The caller passes documents of `type` only, a correlation that TypeScript cannot express. */
+export function getDocumentEffects(type: DocumentType): DocumentEffects<PostedDocument> {
+  return EFFECTS_BY_TYPE[type] as DocumentEffects<PostedDocument>;
+}
+
+export function buildDocumentSummary(document: PostedDocument): DocumentSummary {
+  return getDocumentEffects(document.type).buildSummary?.(document) ?? {};
+}

@@ -1,0 +1,12 @@
+export type InvoicesErrorCode =
+  | 'linesRequired'
+  | 'tooManyLines'
+  | 'discountExceedsAmount'
+  | 'paymentsBelowTotal'
+  | 'paymentsAboveTotal'
+  | 'creditNeedsParty'
+  | 'bankAccountRequired'
+  | 'dueDateTooEarly'
+  | 'alreadyVoided'
+  | 'notVoidable'
+  | 'voidBlockedByDocument';

@@ -1,0 +1,1 @@
+export type ItemsErrorCode = 'barcodeInUse' | 'barcodeRepeated' | 'openingCostRequired';

@@ -1,0 +1,9 @@
+export type StartupErrorCode =
+  | 'invalidDeviceCode'
+  | 'invalidPin'
+  | 'pinMismatch'
+  | 'wrongPin'
+  | 'pinLockedOut'
+  | 'shopAlreadySetUp'
+  | 'databaseTooNew'
+  | 'databaseKeyMissing';

@@ -1,0 +1,42 @@
+import type { ErrorCode } from './errorCode';
+
+/** Values for the translated message. Amounts and quantities are already formatted. */
+export type ErrorParameters = Record<string, string | number>;
+
+/** An expected refusal. `field` is the dotted path of the input that caused it, such as `lines.0.quantity`. */
+export class BusinessRuleError extends Error {
+  override name = 'BusinessRuleError';
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly parameters: ErrorParameters = {},
+    readonly field?: string,
+  ) {
+    super(`Business rule violated: code=${code}, parameters=${JSON.stringify(parameters)}, field=${field ?? 'none'}`);
+  }
+}
+
+/** The command succeeds when it is repeated with the user's own confirmation of `code`. */
+export class ConfirmationRequiredError extends BusinessRuleError {
+  override name = 'ConfirmationRequiredError';
+}
+
+/** The command succeeds when it is repeated with a manager's approval of `code`. */
+export class ApprovalRequiredError extends BusinessRuleError {
+  override name = 'ApprovalRequiredError';
+}
+
+export interface InputIssue {
+  field: string;
+  /** An `ErrorCode` when the schema names one, and zod's own message otherwise. */
+  code: string;
+}
+
+/** The input does not match the command's schema. */
+export class InputValidationError extends Error {
+  override name = 'InputValidationError';
+
+  constructor(readonly issues: InputIssue[]) {
+    super(`Invalid input: issues=${JSON.stringify(issues)}`);
+  }
+}

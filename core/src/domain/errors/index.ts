@@ -1,0 +1,2 @@
+export * from './errorClasses';
+export * from './errorCode';

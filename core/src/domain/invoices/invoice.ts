@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { documentHeaderSchema, documentReferenceSchema } from '../ledger';
+import { priceTierSchema, taxClassSchema } from '../masterData';
+import { batchQuantitySchema } from '../stock';
+import { currencyCodeSchema, dateSchema, decimalSchema, exchangeRateSchema, idSchema } from '../values';
+
+export const MAX_INVOICE_LINE_COUNT = 2000;
+
+// Amounts are minor units of the invoice's currency, and `base…` amounts are minor units of the base currency.
+// Returns store positive amounts too.
+
+const invoiceLineSchema = z.object({
+  itemId: idSchema,
+  itemName: z.string(),
+  unitId: idSchema,
+  unitName: z.string(),
+  unitFactor: decimalSchema,
+  quantity: decimalSchema,
+  bonusQuantity: decimalSchema.optional(),
+  unitPrice: decimalSchema,
+  /** The line's own discount. Its share of the invoice discount is already deducted from `net`. */
+  discount: z.int(),
+  taxClass: taxClassSchema,
+  vatRate: decimalSchema,
+  net: z.int(),
+  vat: z.int(),
+  baseNet: z.int(),
+  baseVat: z.int(),
+  /** The batches that moved, bonus quantity included. Empty for a service item and in a quote. */
+  allocations: z.array(batchQuantitySchema.extend({ quantityThousandths: z.int().positive() })),
+  /** Sales and sale returns: minor units per base unit, used when the item has no average cost. */
+  fallbackCost: decimalSchema.optional(),
+  /** Purchases and purchase returns: the cost of the goods, freight included. */
+  baseCost: z.int().optional(),
+  /** Returns: the index of the returned line in `source`. */
+  sourceLineIndex: z.int().optional(),
+});
+export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
+
+const invoicePaymentSchema = z.object({
+  accountType: z.enum(['cashRegister', 'bank']),
+  accountId: idSchema,
+  /** The currency of `amount`, `change` and `rounding`. */
+  currency: currencyCodeSchema,
+  /** The money that moved, change excluded. */
+  amount: z.int(),
+  change: z.int(),
+  /** What cash rounding added to the amount due; negative when it rounded down. */
+  rounding: z.int(),
+  baseAmount: z.int(),
+  /** The part of the invoice's total that this payment settles, in the invoice's currency. */
+  settledAmount: z.int(),
+});
+export type InvoicePayment = z.infer<typeof invoicePaymentSchema>;
+
+/** A part of the total that goes to the party's balance. A return names the invoice whose debt it reduces. */
+const invoiceCreditSchema = z.object({ amount: z.int(), baseAmount: z.int(), openItemId: idSchema.optional() });
+export type InvoiceCredit = z.infer<typeof invoiceCreditSchema>;
+
+const invoiceBodySchema = documentHeaderSchema.extend({
+  party: z.object({ id: idSchema, name: z.string(), taxNumber: z.string() }).nullable(),
+  warehouseId: idSchema,
+  currency: currencyCodeSchema,
+  exchangeRate: exchangeRateSchema,
+  priceTier: priceTierSchema.optional(),
+  pricesIncludeVat: z.boolean(),
+  lines: z.array(invoiceLineSchema).max(MAX_INVOICE_LINE_COUNT),
+  discount: z.int(),
+  /** Purchases: part of `total`, and distributed into the lines' `baseCost`. */
+  freight: z.int().optional(),
+  net: z.int(),
+  vat: z.int(),
+  total: z.int(),
+  baseTotal: z.int(),
+  payments: z.array(invoicePaymentSchema),
+  credits: z.array(invoiceCreditSchema),
+  /** `baseTotal` less the base amounts of `payments` and `credits`. */
+  baseRounding: z.int(),
+  dueDate: dateSchema.optional(),
+  /** The supplier's own invoice number. */
+  externalNumber: z.string().optional(),
+  /** The invoice that a return reverses, or the quote that a sale converts. */
+  source: documentReferenceSchema.optional(),
+  note: z.string(),
+});
+
+export const invoiceSchemas = [
+  invoiceBodySchema.extend({ type: z.literal('sale') }),
+  invoiceBodySchema.extend({ type: z.literal('purchase') }),
+  invoiceBodySchema.extend({ type: z.literal('saleReturn') }),
+  invoiceBodySchema.extend({ type: z.literal('purchaseReturn') }),
+  invoiceBodySchema.extend({ type: z.literal('quote') }),
+] as const;
+
+export type Invoice = z.infer<(typeof invoiceSchemas)[number]>;
+export type InvoiceType = Invoice['type'];
+export const INVOICE_TYPES: readonly InvoiceType[] = invoiceSchemas.map((schema) => schema.shape.type.value);

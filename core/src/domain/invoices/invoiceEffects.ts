@@ -1,0 +1,115 @@
+import { sumBy } from 'es-toolkit';
+import {
+  buildBaseCurrencyLine,
+  reverseJournalLine,
+  type DocumentSummary,
+  type EffectsByType,
+  type ItemSale,
+  type JournalLine,
+  type TaxLine,
+} from '../ledger';
+import { parseStoredCost, sumQuantities, type StockMove, type UnitCost } from '../stock';
+import { negate, parseQuantity } from '../values';
+import type { Invoice, InvoiceLine } from './invoice';
+
+type TradeInvoice = Exclude<Invoice, { type: 'quote' }>;
+
+const SELLING = { partyAccount: 'receivable', vatAccount: 'outputVat', taxDirection: 'output' } as const;
+const BUYING = { partyAccount: 'payable', vatAccount: 'inputVat', taxDirection: 'input' } as const;
+
+/** `stockSign` is the direction of the goods, and `reportSign` is negative for returns. */
+const POSTING_RULES = {
+  sale: { ...SELLING, goodsAccount: 'sales', stockSign: -1, reportSign: 1 },
+  saleReturn: { ...SELLING, goodsAccount: 'salesReturns', stockSign: 1, reportSign: -1 },
+  purchase: { ...BUYING, goodsAccount: 'costOfGoodsSold', stockSign: 1, reportSign: 1 },
+  purchaseReturn: { ...BUYING, goodsAccount: 'costOfGoodsSold', stockSign: -1, reportSign: -1 },
+} as const;
+
+function buildSummary(invoice: Invoice): DocumentSummary {
+  const { party, source, externalNumber, dueDate, currency, total, baseTotal } = invoice;
+  return {
+    title: party?.name,
+    partyId: party?.id,
+    referenceId: source?.id,
+    externalNumber,
+    dueDate,
+    currency,
+    total,
+    baseTotal,
+  };
+}
+
+function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
+  const rules = POSTING_RULES[invoice.type];
+  const baseVat = sumBy(invoice.lines, (line) => line.baseVat);
+  const outboundGoodsLines: JournalLine[] = [
+    ...invoice.payments.map(({ accountType, accountId, currency, amount, baseAmount }) => ({
+      account: accountType,
+      subledgerId: accountId,
+      currency,
+      amount,
+      baseAmount,
+    })),
+    ...invoice.credits.map((credit) => ({
+      ...credit,
+      account: rules.partyAccount,
+      subledgerId: invoice.party?.id ?? '',
+      currency: invoice.currency,
+    })),
+    buildBaseCurrencyLine(invoice, 'rounding', invoice.baseRounding),
+    buildBaseCurrencyLine(invoice, rules.goodsAccount, baseVat - invoice.baseTotal),
+    buildBaseCurrencyLine(invoice, rules.vatAccount, negate(baseVat)),
+  ];
+  return rules.stockSign < 0 ? outboundGoodsLines : outboundGoodsLines.map(reverseJournalLine);
+}
+
+function getLineUnitCost(line: InvoiceLine): UnitCost {
+  return line.baseCost === undefined
+    ? parseStoredCost(line.fallbackCost ?? '0')
+    : { value: line.baseCost, quantityThousandths: sumQuantities(line.allocations) };
+}
+
+function buildStockMoves(invoice: TradeInvoice): StockMove[] {
+  return invoice.lines.flatMap((line) =>
+    line.allocations.map(({ lotNumber, expiryDate, quantityThousandths }) => ({
+      kind: invoice.type,
+      itemId: line.itemId,
+      warehouseId: invoice.warehouseId,
+      lotNumber,
+      expiryDate,
+      quantityThousandths: POSTING_RULES[invoice.type].stockSign * quantityThousandths,
+      unitCost: getLineUnitCost(line),
+      source: invoice.type === 'saleReturn' ? invoice.source : undefined,
+    })),
+  );
+}
+
+function buildTaxLines(invoice: TradeInvoice): TaxLine[] {
+  const { taxDirection, reportSign } = POSTING_RULES[invoice.type];
+  return invoice.lines.map(({ taxClass, vatRate, baseNet, baseVat }) => ({
+    direction: taxDirection,
+    taxClass,
+    vatRate,
+    net: reportSign * baseNet,
+    vat: reportSign * baseVat,
+  }));
+}
+
+function buildItemSales(invoice: TradeInvoice): ItemSale[] {
+  const { reportSign } = POSTING_RULES[invoice.type];
+  return invoice.lines.map((line) => ({
+    itemId: line.itemId,
+    quantityThousandths: reportSign * parseQuantity(line.quantity, line.unitFactor),
+    revenue: reportSign * line.baseNet,
+  }));
+}
+
+const tradeEffects = { isVoidable: true, buildSummary, buildJournalLines, buildStockMoves, buildTaxLines };
+
+export const invoiceEffects: EffectsByType<Invoice> = {
+  sale: { ...tradeEffects, numberLetter: 'S', buildItemSales },
+  saleReturn: { ...tradeEffects, numberLetter: 'R', buildItemSales },
+  purchase: { ...tradeEffects, numberLetter: 'P' },
+  purchaseReturn: { ...tradeEffects, numberLetter: 'D' },
+  quote: { numberLetter: 'Q', isVoidable: true, buildSummary },
+};

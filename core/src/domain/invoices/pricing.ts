@@ -1,0 +1,27 @@
+import Big from 'big.js';
+import type { Currency, Item, ItemUnit, PriceTier, TaxClass } from '../masterData';
+import { convertAmount, toMajorUnits } from '../values';
+
+export function getVatRate(taxClass: TaxClass, standardRate: string): string {
+  return taxClass === 'standard' ? standardRate : '0';
+}
+
+function findTierPrice(item: Pick<Item, 'units'>, unit: ItemUnit, priceTier: PriceTier): string | null {
+  const priceKey = `${priceTier}Price` as const;
+  const baseUnitPrice = item.units[0][priceKey];
+  return unit[priceKey] ?? (baseUnitPrice === null ? null : new Big(baseUnitPrice).times(unit.factor).toFixed());
+}
+
+/**
+ * The price of `unit` in the item's price currency. A unit without its own price uses the base unit's price times its
+ * factor, and an item without a wholesale price uses the retail price.
+ */
+export function getListPrice(item: Pick<Item, 'units'>, unit: ItemUnit, priceTier: PriceTier): string {
+  return findTierPrice(item, unit, priceTier) ?? findTierPrice(item, unit, 'retail') ?? '0';
+}
+
+/** Converts a unit price at the current rates, rounded to the minor unit of `target`. */
+export function convertPrice(price: string, source: Currency, target: Currency): string {
+  if (source.id === target.id) return price;
+  return toMajorUnits(convertAmount(new Big(price).times(10 ** source.decimals), source, target), target);
+}

@@ -1,0 +1,98 @@
+import { sumBy } from 'es-toolkit';
+import { BusinessRuleError } from '../errors';
+import type { Currency } from '../masterData';
+import { convertAmount, formatAmount, roundToIncrement } from '../values';
+import type { Invoice, InvoicePayment } from './invoice';
+
+export type PaymentMethod = 'cash' | 'bank' | 'credit';
+
+export interface PaymentPart {
+  method: PaymentMethod;
+  /** The cash register or bank account. Empty for credit. */
+  accountId: string;
+  /** The invoice's currency for credit. */
+  currency: Currency;
+  /** Minor units of `currency`; for cash, the amount tendered. Null means whatever the other parts leave. */
+  amount: number | null;
+}
+
+export interface SettlementInput {
+  total: number;
+  currency: Currency;
+  baseCurrency: Currency;
+  parts: readonly PaymentPart[];
+}
+
+export type Settlement = Pick<Invoice, 'payments' | 'credits' | 'baseRounding'>;
+
+type SettledPart = PaymentPart & Pick<InvoicePayment, 'amount' | 'change' | 'rounding' | 'settledAmount'>;
+
+function createMismatchError(unpaidAmount: number, currency: Currency): BusinessRuleError {
+  const difference = formatAmount(Math.abs(unpaidAmount), currency);
+  return new BusinessRuleError(
+    unpaidAmount > 0 ? 'paymentsBelowTotal' : 'paymentsAboveTotal',
+    { difference },
+    'payments',
+  );
+}
+
+/** Only the part that settles the remainder can be rounded or produce change, and only in cash. */
+function settleRemainder(part: PaymentPart, remainder: number, invoiceCurrency: Currency): SettledPart {
+  const exactDue = convertAmount(remainder, invoiceCurrency, part.currency);
+  const isRounded = part.method === 'cash' && part.amount !== exactDue;
+  const due = isRounded ? roundToIncrement(exactDue, part.currency.cashIncrement) : exactDue;
+  const change = (part.amount ?? due) - due;
+  if (change < 0 || (change > 0 && part.method !== 'cash')) throw createMismatchError(-change, part.currency);
+  return { ...part, amount: due, change, rounding: due - exactDue, settledAmount: remainder };
+}
+
+function settleParts({ total, currency, parts }: SettlementInput): SettledPart[] {
+  const finalPart =
+    parts.find((part) => part.amount === null) ?? parts.filter((part) => part.method === 'cash').at(-1) ?? parts.at(-1);
+  const fixedParts = parts
+    .filter((part) => part !== finalPart)
+    .map((part) => {
+      const amount = part.amount ?? 0;
+      return { ...part, amount, change: 0, rounding: 0, settledAmount: convertAmount(amount, part.currency, currency) };
+    });
+  const remainder = total - sumBy(fixedParts, (part) => part.settledAmount);
+  if (remainder < 0 || (!finalPart && remainder > 0)) throw createMismatchError(remainder, currency);
+  return finalPart ? [...fixedParts, settleRemainder(finalPart, remainder, currency)] : [];
+}
+
+/** Turns the entered payment parts into the payments and credit that an invoice stores. */
+export function settleInvoice(input: SettlementInput): Settlement {
+  const { currency, baseCurrency } = input;
+  const settlement: Settlement = { payments: [], credits: [], baseRounding: 0 };
+  let settledTotal = 0;
+  let baseSettledTotal = 0;
+
+  for (const part of settleParts(input)) {
+    const { method, accountId, amount, change, rounding, settledAmount } = part;
+    if (amount === 0 && settledAmount === 0) continue;
+    // Converting the running total makes the parts' base values sum to the converted total.
+    settledTotal += settledAmount;
+    const baseSettled = convertAmount(settledTotal, currency, baseCurrency) - baseSettledTotal;
+    baseSettledTotal += baseSettled;
+
+    if (method === 'credit') {
+      settlement.credits.push({ amount, baseAmount: baseSettled });
+      continue;
+    }
+    const isExact = part.currency.id === currency.id && rounding === 0;
+    const baseAmount = isExact ? baseSettled : convertAmount(amount, part.currency, baseCurrency);
+    const accountType = method === 'cash' ? 'cashRegister' : 'bank';
+    settlement.payments.push({
+      accountType,
+      accountId,
+      currency: part.currency.id,
+      amount,
+      change,
+      rounding,
+      baseAmount,
+      settledAmount,
+    });
+    settlement.baseRounding += baseSettled - baseAmount;
+  }
+  return settlement;
+}

@@ -1,0 +1,56 @@
+import type { TaxClass } from '../masterData';
+import type { StockMove } from '../stock';
+import type { IsoDate } from '../values';
+import type { JournalLine } from './journalLine';
+
+/** The columns by which lists find and show a document. */
+export interface DocumentSummary {
+  /** The party's name, or other text that the user entered. */
+  title?: string | null;
+  partyId?: string | null;
+  /** The document that this one voids, returns, converts or continues. */
+  referenceId?: string | null;
+  externalNumber?: string | null;
+  dueDate?: IsoDate | null;
+  currency?: string;
+  total?: number;
+  baseTotal?: number;
+  /** Only the owner may see the document. */
+  isPrivate?: boolean;
+}
+
+/** Base-currency amounts for the tax report. Returns are negative. */
+export interface TaxLine {
+  direction: 'output' | 'input';
+  taxClass: TaxClass;
+  vatRate: string;
+  net: number;
+  vat: number;
+}
+
+/** Quantity and net base-currency revenue of an item. Returns are negative. */
+export interface ItemSale {
+  itemId: string;
+  quantityThousandths: number;
+  revenue: number;
+}
+
+/**
+ * All that the projector knows about a document type. Every function is pure and reads only the document.
+ *
+ * `buildJournalLines` never uses the inventory account: a purchase debits cost of goods sold, and each stock move
+ * then transfers its derived value between inventory and the offset account of its kind.
+ */
+export interface DocumentEffects<Document> {
+  numberLetter: string | null;
+  isVoidable: boolean;
+  buildSummary?: (document: Document) => DocumentSummary;
+  buildJournalLines?: (document: Document) => JournalLine[];
+  buildStockMoves?: (document: Document) => StockMove[];
+  buildTaxLines?: (document: Document) => TaxLine[];
+  buildItemSales?: (document: Document) => ItemSale[];
+}
+
+export type EffectsByType<Document extends { type: string }> = {
+  [Type in Document['type']]: DocumentEffects<Extract<Document, { type: Type }>>;
+};

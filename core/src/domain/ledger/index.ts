@@ -1,0 +1,4 @@
+export * from './chartOfAccounts';
+export * from './documentEffects';
+export * from './documentHeader';
+export * from './journalLine';

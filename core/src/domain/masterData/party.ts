@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { currencyCodeSchema } from '../values';
+import { priceTierSchema } from './item';
+import { recordHeaderSchema } from './recordHeader';
+
+export const partyTypeSchema = z.enum(['customer', 'supplier', 'both']);
+export type PartyType = z.infer<typeof partyTypeSchema>;
+
+export const partySchema = recordHeaderSchema.extend({
+  kind: z.literal('party'),
+  name: z.string(),
+  type: partyTypeSchema,
+  currency: currencyCodeSchema,
+  priceTier: priceTierSchema,
+  /** In minor units of `currency`. Null means no limit. */
+  creditLimit: z.int().nullable(),
+  phone: z.string(),
+  address: z.string(),
+  taxNumber: z.string(),
+  note: z.string(),
+});
+export type Party = z.infer<typeof partySchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { decimalSchema } from '../values';
+import { GRANTABLE_PERMISSIONS, ROLES } from './permissions';
+import { recordHeaderSchema } from './recordHeader';
+
+export const userSchema = recordHeaderSchema.extend({
+  kind: z.literal('user'),
+  name: z.string(),
+  role: z.enum(ROLES),
+  permissions: z.array(z.enum(GRANTABLE_PERMISSIONS)),
+  maxDiscountPercent: decimalSchema,
+  isActive: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;
+
+/** A record apart from the user, so a PIN change on one device cannot overwrite a deactivation on another. */
+export const pinCredentialSchema = recordHeaderSchema.extend({
+  kind: z.literal('pinCredential'),
+  salt: z.hex(),
+  hash: z.hex(),
+  iterationCount: z.int().positive(),
+});
+export type PinCredential = z.infer<typeof pinCredentialSchema>;
+
+export function getPinCredentialId(userId: string): string {
+  return `pin:${userId}`;
+}

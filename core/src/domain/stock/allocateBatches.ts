@@ -1,0 +1,73 @@
+import { partition, sortBy } from 'es-toolkit';
+import { ALL_DATES, type IsoDate } from '../values';
+import {
+  getBatchKey,
+  isBatchExpired,
+  mergeBatches,
+  subtractBatches,
+  sumQuantities,
+  UNTRACKED_BATCH,
+  type BatchIdentity,
+  type BatchQuantity,
+} from './batch';
+
+export interface AllocationRequest {
+  quantityThousandths: number;
+  saleDate: IsoDate;
+  /** A scanned or chosen batch, which supplies the whole quantity. */
+  chosenBatch?: BatchIdentity | null;
+}
+
+export interface AllocationResult {
+  /** Always sums to the requested quantity. */
+  allocations: BatchQuantity[];
+  includesExpired: boolean;
+  /** The part of the request that exceeds the stock. */
+  shortfallThousandths: number;
+}
+
+function takeQuantity(batches: readonly BatchQuantity[], quantityThousandths: number): BatchQuantity[] {
+  const taken: BatchQuantity[] = [];
+  let remaining = quantityThousandths;
+  for (const batch of batches) {
+    if (remaining <= 0) break;
+    taken.push({ ...batch, quantityThousandths: Math.min(remaining, batch.quantityThousandths) });
+    remaining -= batch.quantityThousandths;
+  }
+  return taken;
+}
+
+/** Positive batches in allocation order, expired ones last, less the deficit of negative batches. */
+function listAvailableBatches(batches: readonly BatchQuantity[], saleDate: IsoDate): BatchQuantity[] {
+  const [positive, negative] = partition(batches, (batch) => batch.quantityThousandths > 0);
+  const ordered = sortBy(positive, [
+    (batch) => Number(isBatchExpired(batch, saleDate)),
+    (batch) => batch.expiryDate ?? ALL_DATES.to,
+  ]);
+  return subtractBatches(ordered, takeQuantity(ordered, -sumQuantities(negative)));
+}
+
+/** The quantity that can be sold on `saleDate` without approval. */
+export function getSellableQuantity(batches: readonly BatchQuantity[], saleDate: IsoDate): number {
+  return sumQuantities(listAvailableBatches(batches, saleDate).filter((batch) => !isBatchExpired(batch, saleDate)));
+}
+
+/**
+ * Allocates nearest expiry first. `batches` are in order of first receipt, which breaks ties. Expired batches supply
+ * only what valid ones cannot, and a shortfall makes the untracked batch negative.
+ */
+export function allocateBatches(batches: readonly BatchQuantity[], request: AllocationRequest): AllocationResult {
+  const { quantityThousandths, saleDate, chosenBatch } = request;
+  const candidates = chosenBatch
+    ? batches.filter((batch) => batch.quantityThousandths > 0 && getBatchKey(batch) === getBatchKey(chosenBatch))
+    : listAvailableBatches(batches, saleDate);
+  const taken = takeQuantity(candidates, Math.min(quantityThousandths, sumQuantities(batches)));
+  const shortfallThousandths = quantityThousandths - sumQuantities(taken);
+  const shortfall = { ...(chosenBatch ?? UNTRACKED_BATCH), quantityThousandths: shortfallThousandths };
+  const allocations = mergeBatches([...taken, shortfall]);
+  return {
+    allocations,
+    includesExpired: allocations.some((batch) => isBatchExpired(batch, saleDate)),
+    shortfallThousandths,
+  };
+}

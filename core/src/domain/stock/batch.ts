@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { dateSchema, type IsoDate } from '../values';
+
+/** A quantity of one batch of an item. Stock without a lot has an empty `lotNumber`. */
+export const batchQuantitySchema = z.object({
+  lotNumber: z.string(),
+  expiryDate: dateSchema.nullable(),
+  quantityThousandths: z.int(),
+});
+export type BatchQuantity = z.infer<typeof batchQuantitySchema>;
+export type BatchIdentity = Pick<BatchQuantity, 'lotNumber' | 'expiryDate'>;
+
+export const UNTRACKED_BATCH: BatchIdentity = { lotNumber: '', expiryDate: null };
+
+export function getBatchKey(batch: BatchIdentity): string {
+  return `${batch.expiryDate ?? ''}|${batch.lotNumber}`;
+}
+
+/** A batch is valid through its expiry date. */
+export function isBatchExpired(batch: BatchIdentity, date: IsoDate): boolean {
+  return batch.expiryDate !== null && batch.expiryDate < date;
+}
+
+/** Sums the quantities of equal batches in order of first appearance, and drops batches at zero. */
+export function mergeBatches(batches: readonly BatchQuantity[]): BatchQuantity[] {
+  const merged = new Map<string, BatchQuantity>();
+  for (const { lotNumber, expiryDate, quantityThousandths } of batches) {
+    const key = getBatchKey({ lotNumber, expiryDate });
+    const previousQuantity = merged.get(key)?.quantityThousandths ?? 0;
+    merged.set(key, { lotNumber, expiryDate, quantityThousandths: previousQuantity + quantityThousandths });
+  }
+  return [...merged.values()].filter((batch) => batch.quantityThousandths !== 0);
+}
+
+export function subtractBatches(batches: readonly BatchQuantity[], removed: readonly BatchQuantity[]): BatchQuantity[] {
+  const negated = removed.map((batch) => ({ ...batch, quantityThousandths: -batch.quantityThousandths }));
+  return mergeBatches([...batches, ...negated]);
+}
+
+export function sumQuantities(entries: readonly { quantityThousandths: number }[]): number {
+  return entries.reduce((total, entry) => total + entry.quantityThousandths, 0);
+}

@@ -1,0 +1,7 @@
+export * from './allocateBatches';
+export * from './batch';
+export * from './movingAverage';
+export * from './stockDocuments';
+export * from './stockMove';
+export * from './unitCost';
+export * from './valueStockMoves';

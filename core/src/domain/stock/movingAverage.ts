@@ -1,0 +1,47 @@
+import { calculateCost, type UnitCost } from './unitCost';
+
+/** An item's quantity and value over all warehouses. `averageCost` keeps its last value at zero and below. */
+export interface ItemBalance {
+  quantityThousandths: number;
+  value: number;
+  averageCost: UnitCost | null;
+}
+
+export const EMPTY_ITEM_BALANCE: ItemBalance = { quantityThousandths: 0, value: 0, averageCost: null };
+
+function createBalance(quantityThousandths: number, value: number, lastAverage: UnitCost | null): ItemBalance {
+  return {
+    quantityThousandths,
+    value,
+    averageCost: quantityThousandths > 0 ? { value, quantityThousandths } : lastAverage,
+  };
+}
+
+/** Adds stock at `unitCost`. Into negative stock, whatever remains is valued at `unitCost`. */
+export function receiveStock(balance: ItemBalance, quantityThousandths: number, unitCost: UnitCost): ItemBalance {
+  const newQuantity = balance.quantityThousandths + quantityThousandths;
+  const newValue =
+    balance.quantityThousandths < 0
+      ? calculateCost(unitCost, newQuantity)
+      : balance.value + calculateCost(unitCost, quantityThousandths);
+  return createBalance(newQuantity, newValue, unitCost);
+}
+
+/** Removes stock at the average cost, or at `fallbackCost` when the item never had one. */
+export function issueStock(balance: ItemBalance, quantityThousandths: number, fallbackCost: UnitCost): ItemBalance {
+  const cost = calculateCost(balance.averageCost ?? fallbackCost, quantityThousandths);
+  return createBalance(balance.quantityThousandths - quantityThousandths, balance.value - cost, balance.averageCost);
+}
+
+/** Removes stock at `purchaseCost`, or at the average cost if the remaining value would be impossible. */
+export function returnStockToSupplier(
+  balance: ItemBalance,
+  quantityThousandths: number,
+  purchaseCost: UnitCost,
+): ItemBalance {
+  const newQuantity = balance.quantityThousandths - quantityThousandths;
+  const newValue = balance.value - calculateCost(purchaseCost, quantityThousandths);
+  return newQuantity > 0 && newValue >= 0
+    ? createBalance(newQuantity, newValue, balance.averageCost)
+    : issueStock(balance, quantityThousandths, purchaseCost);
+}

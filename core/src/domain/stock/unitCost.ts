@@ -1,0 +1,24 @@
+import Big from 'big.js';
+import { prorate, roundToInteger, type CurrencyScale } from '../values';
+
+/** An exact ratio: `quantityThousandths` of an item cost `value` minor units of the base currency. */
+export interface UnitCost {
+  value: number;
+  quantityThousandths: number;
+}
+
+export function calculateCost(unitCost: UnitCost, quantityThousandths: number): number {
+  return prorate(unitCost.value, quantityThousandths, unitCost.quantityThousandths);
+}
+
+/** Converts an entered cost in major units to the form that documents store: minor units per base unit. */
+export function toStoredCost(cost: string | null, baseCurrency: CurrencyScale): string {
+  return new Big(cost ?? 0)
+    .times(10 ** baseCurrency.decimals)
+    .round(3)
+    .toFixed();
+}
+
+export function parseStoredCost(storedCost: string): UnitCost {
+  return { value: roundToInteger(new Big(storedCost).times(1000)), quantityThousandths: 1_000_000 };
+}

@@ -1,0 +1,3 @@
+export * from './clock';
+export * from './corePlatform';
+export * from './sql';
