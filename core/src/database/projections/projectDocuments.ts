@@ -1,0 +1,80 @@
+import { sumBy } from 'es-toolkit';
+import { buildDocumentSummary, getDocumentEffects, type OrderedStockMove, type PostedDocument } from '../../domain';
+import { insertRows } from '../insertRows';
+import type { Db } from '../queryBuilder';
+import type { DocumentRow } from '../tables';
+import { updateDocumentStatuses } from './documentStatus';
+import { raiseHighWaterMarks } from './highWaterMarks';
+import { projectStockMoves } from './projectStockMoves';
+import { TotalsBuffer, type Sign } from './TotalsBuffer';
+
+function buildDocumentRow(document: PostedDocument): DocumentRow {
+  const { id, type, number, businessDate, hlc, postedAt, userId, deviceId, shiftId } = document;
+  const summary = buildDocumentSummary(document);
+  return {
+    id,
+    type,
+    number,
+    businessDate,
+    hlc,
+    postedAt,
+    userId,
+    deviceId,
+    shiftId,
+    status: 'effective',
+    deduplicationKey: document.deduplicationKey ?? null,
+    title: summary.title ?? null,
+    partyId: summary.partyId ?? null,
+    referenceId: summary.referenceId ?? null,
+    externalNumber: summary.externalNumber ?? null,
+    dueDate: summary.dueDate ?? null,
+    currency: summary.currency ?? document.baseCurrency,
+    total: summary.total ?? 0,
+    baseTotal: summary.baseTotal ?? 0,
+    isPrivate: Number(summary.isPrivate ?? false),
+  };
+}
+
+function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign: Sign): void {
+  const { id: documentId, type, businessDate, hlc, userId } = document;
+  const effects = getDocumentEffects(type);
+
+  const journalLines = effects.buildJournalLines?.(document) ?? [];
+  const imbalance = sumBy(journalLines, (line) => line.baseAmount);
+  if (imbalance !== 0)
+    throw new Error(`Unbalanced journal entry: documentId=${documentId}, type=${type}, imbalance=${imbalance}`);
+
+  for (const line of journalLines) totals.addJournalLine({ businessDate, hlc, documentId }, sign, line);
+  for (const taxLine of effects.buildTaxLines?.(document) ?? [])
+    totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
+  for (const sale of effects.buildItemSales?.(document) ?? [])
+    totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
+  const baseTotal = buildDocumentSummary(document).baseTotal ?? 0;
+  totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
+}
+
+function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
+  const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
+  return moves.map((move, moveIndex) => {
+    const { businessDate, hlc } = move.countedAt ?? document;
+    return { ...move, businessDate, hlc, documentId: document.id, moveIndex };
+  });
+}
+
+/** Updates every projection for newly stored documents. The result does not depend on their arrival order. */
+export async function projectDocuments(db: Db, documents: PostedDocument[]): Promise<void> {
+  if (!documents[0]) return;
+  await insertRows(db, 'documents', documents.map(buildDocumentRow));
+  await raiseHighWaterMarks(db, documents);
+
+  const { applied, removed } = await updateDocumentStatuses(db, documents);
+  const totals = new TotalsBuffer();
+  for (const document of applied) addDocumentTotals(totals, document, 1);
+  for (const document of removed) addDocumentTotals(totals, document, -1);
+  await projectStockMoves(db, totals, {
+    added: applied.flatMap(buildOrderedMoves),
+    removed: removed.flatMap(buildOrderedMoves),
+    baseCurrency: documents[0].baseCurrency,
+  });
+  await totals.writeChanges(db);
+}

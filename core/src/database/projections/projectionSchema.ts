@@ -1,0 +1,66 @@
+import { mapValues } from 'es-toolkit';
+import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
+
+/** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
+export const PROJECTION_VERSION = 1;
+
+function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
+  const columns = [
+    ...keyColumns.map((column) => `${column} ${column === 'hlc' ? 'INTEGER' : 'TEXT'}`),
+    ...sumColumns.map((column) => `${column} INTEGER NOT NULL`),
+  ];
+  return `(${columns.join(', ')}, PRIMARY KEY (${keyColumns.join(', ')})) STRICT, WITHOUT ROWID`;
+}
+
+function buildZeroRowTrigger(tableName: string, { keyColumns, sumColumns }: TotalsTableLayout): string {
+  return `CREATE TRIGGER ${tableName}_delete_zero AFTER UPDATE ON ${tableName}
+    WHEN ${sumColumns.map((column) => `new.${column} = 0`).join(' AND ')}
+    BEGIN DELETE FROM ${tableName} WHERE ${keyColumns.map((column) => `${column} = new.${column}`).join(' AND ')}; END`;
+}
+
+const ITEM_BALANCE_COLUMNS = `itemId TEXT, businessDate TEXT, hlc INTEGER, balanceThousandths INTEGER,
+  balanceValue INTEGER, averageValue INTEGER, averageThousandths INTEGER`;
+
+const TABLE_DEFINITIONS = {
+  ...mapValues(TOTALS_TABLE_LAYOUTS, buildTotalsTableDefinition),
+  documents: `(id TEXT PRIMARY KEY, type TEXT, status TEXT, number TEXT, businessDate TEXT, hlc INTEGER,
+    postedAt INTEGER, userId TEXT, deviceId TEXT, shiftId TEXT, deduplicationKey TEXT, title TEXT, partyId TEXT,
+    referenceId TEXT, externalNumber TEXT, dueDate TEXT, currency TEXT, total INTEGER, baseTotal INTEGER,
+    isPrivate INTEGER) STRICT`,
+  stock_moves: `(${ITEM_BALANCE_COLUMNS}, documentId TEXT, moveIndex INTEGER, kind TEXT, warehouseId TEXT,
+    lotNumber TEXT, expiryDate TEXT, quantityThousandths INTEGER, costValue INTEGER, costThousandths INTEGER,
+    value INTEGER, costAdjustment INTEGER, details TEXT,
+    PRIMARY KEY (itemId, businessDate, hlc, documentId, moveIndex)) STRICT, WITHOUT ROWID`,
+  item_balances: `(${ITEM_BALANCE_COLUMNS}, PRIMARY KEY (itemId)) STRICT, WITHOUT ROWID`,
+  high_water_marks: `(name TEXT PRIMARY KEY, value INTEGER) STRICT, WITHOUT ROWID`,
+  items: `(id TEXT PRIMARY KEY, name TEXT, searchText TEXT, groupId TEXT, baseUnitName TEXT,
+    minimumStockThousandths INTEGER, isService INTEGER, isActive INTEGER, isDeleted INTEGER) STRICT, WITHOUT ROWID`,
+  item_barcodes: `(barcodeKey TEXT, itemId TEXT, unitId TEXT, PRIMARY KEY (barcodeKey, itemId)) STRICT, WITHOUT ROWID`,
+  parties: `(id TEXT PRIMARY KEY, name TEXT, searchText TEXT, type TEXT, isDeleted INTEGER) STRICT, WITHOUT ROWID`,
+};
+
+const INDEX_DEFINITIONS = {
+  documents_by_date: 'documents (businessDate, hlc)',
+  documents_by_type: 'documents (type, businessDate, hlc)',
+  documents_by_number: 'documents (number) WHERE number IS NOT NULL',
+  documents_by_party: 'documents (partyId, businessDate, hlc) WHERE partyId IS NOT NULL',
+  documents_by_shift: 'documents (shiftId) WHERE shiftId IS NOT NULL',
+  documents_by_reference: 'documents (referenceId, type) WHERE referenceId IS NOT NULL',
+  documents_by_deduplication_key: 'documents (deduplicationKey) WHERE deduplicationKey IS NOT NULL',
+  shifts_by_device: `documents (type, deviceId, hlc) WHERE type = 'shiftOpen'`,
+  journal_lines_by_account: 'journal_lines (account, subledgerId, businessDate, hlc)',
+  open_items_by_document: 'open_items (documentId)',
+  batch_balances_by_expiry: `batch_balances (expiryDate) WHERE expiryDate <> ''`,
+  items_by_search_text: 'items (searchText, id, isDeleted, isActive)',
+  items_by_group: 'items (groupId, searchText)',
+  item_barcodes_by_item: 'item_barcodes (itemId)',
+  parties_by_search_text: 'parties (searchText)',
+};
+
+export const PROJECTION_TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
+
+export const PROJECTION_SCHEMA_STATEMENTS = [
+  ...Object.entries(TABLE_DEFINITIONS).map(([name, definition]) => `CREATE TABLE ${name} ${definition}`),
+  ...Object.entries(INDEX_DEFINITIONS).map(([name, definition]) => `CREATE INDEX ${name} ON ${definition}`),
+  ...Object.entries(TOTALS_TABLE_LAYOUTS).map(([name, layout]) => buildZeroRowTrigger(name, layout)),
+];

@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { Db } from '../queryBuilder';
+import { projectDocuments } from './projectDocuments';
+import { PROJECTION_SCHEMA_STATEMENTS, PROJECTION_TABLE_NAMES, PROJECTION_VERSION } from './projectionSchema';
+import { projectMasterRecords } from './projectMasterRecords';
+
+const PAGE_SIZE = 200;
+
+/** Receives the completed fraction, from 0 to 1. Throwing from it cancels the work. */
+export type ProgressListener = (fraction: number) => void;
+
+async function projectCollection(
+  db: Db,
+  tableName: 'master_data' | 'posted_documents',
+  project: (db: Db, documents: never[]) => Promise<void>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const collection = db.selectFrom(tableName).select(['sequence', 'data']);
+  const lastSequence = (await collection.orderBy('sequence', 'desc').limit(1).executeTakeFirst())?.sequence ?? 0;
+  let sequence = 0;
+  while (sequence < lastSequence) {
+    const rows = await collection.where('sequence', '>', sequence).orderBy('sequence').limit(PAGE_SIZE).execute();
+    await project(
+      db,
+      rows.map((row) => JSON.parse(row.data) as never),
+    );
+    sequence = rows.at(-1)?.sequence ?? lastSequence;
+    onProgress?.(sequence / lastSequence);
+  }
+}
+
+/** Recreates every projection from `master_data` and `posted_documents`. The caller holds a transaction. */
+export async function rebuildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
+  for (const tableName of PROJECTION_TABLE_NAMES) await db.schema.dropTable(tableName).ifExists().execute();
+  for (const statement of PROJECTION_SCHEMA_STATEMENTS) await sql.raw(statement).execute(db);
+  await projectCollection(db, 'master_data', projectMasterRecords);
+  await projectCollection(db, 'posted_documents', projectDocuments, onProgress);
+  await sql`UPDATE projection_version SET version = ${PROJECTION_VERSION}`.execute(db);
+}
+
+export async function rebuildOutdatedProjections(db: Db): Promise<void> {
+  const { rows } = await sql<{ version: number }>`SELECT version FROM projection_version`.execute(db);
+  if (rows[0]?.version !== PROJECTION_VERSION) await rebuildProjections(db);
+}

@@ -1,0 +1,3 @@
+export * from './createNodePlatform';
+export * from './fileSecureStorage';
+export * from './nodeSqlDriver';
