@@ -1,0 +1,3 @@
+export * from './invoiceInput';
+export * from './invoiceTerms';
+export * from './voidDocument';

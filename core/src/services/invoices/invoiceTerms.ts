@@ -1,0 +1,118 @@
+import type { z } from 'zod';
+import {
+  BusinessRuleError,
+  getToday,
+  parseAmount,
+  settleInvoice,
+  type Currency,
+  type Invoice,
+  type IsoDate,
+  type Party,
+  type PaymentPart,
+  type Settlement,
+  type ShopSettings,
+} from '../../domain';
+import {
+  getCurrentDevice,
+  getMasterRecord,
+  getShopSettings,
+  listMasterRecords,
+  requireCashierShift,
+  type RecordLookup,
+  type ServiceContext,
+} from '../shared';
+import type { invoiceInputSchema, paymentInputSchema } from './invoiceInput';
+
+type TermsInput = Omit<z.output<typeof invoiceInputSchema>, 'discount' | 'payments'>;
+type ParsedPayment = z.output<typeof paymentInputSchema>;
+
+/** The master data that an invoice is built from, with the input's blanks resolved to defaults. */
+export interface InvoiceTerms {
+  settings: ShopSettings;
+  party: Party | null;
+  currency: Currency;
+  baseCurrency: Currency;
+  getCurrency: RecordLookup<'currency'>;
+  cashRegisterId: string;
+  /** The invoice's stored fields that do not depend on its lines. */
+  fields: Pick<Invoice, 'id' | 'party' | 'warehouseId' | 'dueDate' | 'note'> & { businessDate: IsoDate };
+}
+
+export async function loadInvoiceTerms(context: ServiceContext, input: TermsInput): Promise<InvoiceTerms> {
+  const { db } = context;
+  const settings = await getShopSettings(db);
+  const device = await getCurrentDevice(context);
+  const party = input.partyId === null ? null : await getMasterRecord(db, 'party', input.partyId);
+  const warehouse = input.warehouseId === null ? null : await getMasterRecord(db, 'warehouse', input.warehouseId);
+  const businessDate = input.businessDate ?? getToday(context.platform.clock);
+  if (input.dueDate !== null && input.dueDate < businessDate)
+    throw new BusinessRuleError('dueDateTooEarly', {}, 'dueDate');
+
+  const currencies = await listMasterRecords(db, 'currency', { includeDeleted: true });
+  function getCurrency(code: string): Currency {
+    const currency = currencies.find(({ id }) => id === code);
+    if (!currency) throw new BusinessRuleError('recordNotFound', { id: code });
+    return currency;
+  }
+
+  return {
+    settings,
+    party,
+    currency: getCurrency(input.currency ?? party?.currency ?? settings.baseCurrency),
+    baseCurrency: getCurrency(settings.baseCurrency),
+    getCurrency,
+    cashRegisterId: device.cashRegisterId,
+    fields: {
+      id: input.id,
+      party: party && { id: party.id, name: party.name, taxNumber: party.taxNumber },
+      warehouseId: warehouse?.id ?? device.warehouseId,
+      businessDate,
+      dueDate: input.dueDate ?? undefined,
+      note: input.note,
+    },
+  };
+}
+
+async function resolveAccountId(
+  context: ServiceContext,
+  terms: InvoiceTerms,
+  payment: ParsedPayment,
+  field: string,
+): Promise<string> {
+  switch (payment.method) {
+    case 'cash':
+      await requireCashierShift(context);
+      return terms.cashRegisterId;
+    case 'credit':
+      if (!terms.party) throw new BusinessRuleError('creditNeedsParty', {}, 'partyId');
+      return '';
+    case 'bank': {
+      const account =
+        payment.accountId === null ? null : await getMasterRecord(context.db, 'moneyAccount', payment.accountId);
+      if (account?.type !== 'bank') throw new BusinessRuleError('bankAccountRequired', {}, field);
+      return account.id;
+    }
+  }
+}
+
+/** Resolves the entered payments' accounts and currencies, and settles `total` with them. */
+export async function settlePayments(
+  context: ServiceContext,
+  terms: InvoiceTerms,
+  total: number,
+  payments: readonly ParsedPayment[],
+): Promise<Settlement> {
+  const parts: PaymentPart[] = [];
+  for (const [index, payment] of payments.entries()) {
+    const usesInvoiceCurrency =
+      payment.method === 'credit' || payment.currency === null || payment.currency === terms.currency.id;
+    const currency = usesInvoiceCurrency ? terms.currency : terms.getCurrency(payment.currency ?? '');
+    parts.push({
+      method: payment.method,
+      accountId: await resolveAccountId(context, terms, payment, `payments.${index}.accountId`),
+      currency,
+      amount: payment.amount === null ? null : parseAmount(payment.amount, currency, `payments.${index}.amount`),
+    });
+  }
+  return settleInvoice({ total, currency: terms.currency, baseCurrency: terms.baseCurrency, parts });
+}

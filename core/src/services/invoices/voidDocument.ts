@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  buildDocumentSummary,
+  BusinessRuleError,
+  getDocumentEffects,
+  idSchema,
+  nameField,
+  toDocumentReference,
+} from '../../domain';
+import {
+  buildAuditSubject,
+  definePostingCommand,
+  getVisibleDocument,
+  postDocument,
+  requireCashierShift,
+  requireOpenPeriod,
+  writeAuditEvent,
+} from '../shared';
+
+export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
+
+/** Cancels the effects of any voidable document on its original date. */
+export const voidDocument = definePostingCommand({
+  documentType: 'void',
+  permission: 'documents.void',
+  inputSchema: voidInputSchema,
+  async run(context, { id, documentId, reason }) {
+    const { document: target, status } = await getVisibleDocument(context, documentId);
+    const effects = getDocumentEffects(target.type);
+    if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
+    if (!effects.isVoidable) throw new BusinessRuleError('notVoidable');
+    await requireOpenPeriod(context.db, target.businessDate);
+
+    const dependent = await context.db
+      .selectFrom('documents')
+      .select('number')
+      .where('referenceId', '=', documentId)
+      .where('status', '=', 'effective')
+      .executeTakeFirst();
+    if (dependent) throw new BusinessRuleError('voidBlockedByDocument', { number: dependent.number ?? '' });
+    if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
+      await requireCashierShift(context);
+
+    const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
+    const document = await postDocument(context, 'void', {
+      id,
+      target: toDocumentReference(target),
+      reason,
+      isPrivate,
+    });
+    await writeAuditEvent(context, { ...buildAuditSubject(target), event: 'void', details: { reason } });
+    return document;
+  },
+});

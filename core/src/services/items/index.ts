@@ -1,0 +1,2 @@
+export * from './itemQueries';
+export * from './saveItem';

@@ -1,0 +1,83 @@
+import type { Db } from '../../database';
+import { getBarcodeKey, hasPermission, type Item, type User } from '../../domain';
+import {
+  buildCursorFilter,
+  buildPage,
+  buildSearchFilter,
+  defineQuery,
+  PAGE_SIZE,
+  type Page,
+  type PageRequest,
+} from '../shared';
+
+export interface StockedItem {
+  item: Item;
+  /** Over all warehouses. */
+  quantityThousandths: number;
+}
+
+export interface BarcodeMatch extends StockedItem {
+  unitId: string;
+}
+
+export interface ItemSearch extends PageRequest {
+  searchText?: string;
+  groupId?: string | null;
+  includeInactive?: boolean;
+}
+
+/** Removes the cost from an item that is returned to a user without `costs.view`. */
+export function redactItemCost(user: User, item: Item): Item {
+  return hasPermission(user, 'costs.view') ? item : { ...item, cost: null };
+}
+
+function selectStockedItems(db: Db) {
+  return db
+    .selectFrom('items')
+    .leftJoin('item_balances', 'item_balances.itemId', 'items.id')
+    .select((builder) => [
+      'items.id',
+      'searchText',
+      'balanceThousandths',
+      builder
+        .selectFrom('master_data')
+        .select('data')
+        .whereRef('master_data.id', '=', 'items.id')
+        .$asScalar()
+        .$notNull()
+        .as('data'),
+    ]);
+}
+
+function parseStockedItem(user: User, row: { data: string; balanceThousandths: number | null }): StockedItem {
+  return { item: redactItemCost(user, JSON.parse(row.data) as Item), quantityThousandths: row.balanceThousandths ?? 0 };
+}
+
+export const searchItems = defineQuery({
+  permission: 'anyUser',
+  async run({ db, user }, search: ItemSearch): Promise<Page<StockedItem>> {
+    let query = selectStockedItems(db)
+      .where(buildSearchFilter('searchText', search.searchText))
+      .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor))
+      .where('isDeleted', '=', 0);
+    if (search.groupId) query = query.where('groupId', '=', search.groupId);
+    if (!search.includeInactive) query = query.where('isActive', '=', 1);
+    const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_SIZE).execute();
+    const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
+    return { rows: rows.map((row) => parseStockedItem(user, row)), nextCursor };
+  },
+});
+
+/** The active items with this barcode. Two offline devices can give one barcode to two items. */
+export const findItemsByBarcode = defineQuery({
+  permission: 'anyUser',
+  async run({ db, user }, barcode: string): Promise<BarcodeMatch[]> {
+    const rows = await selectStockedItems(db)
+      .innerJoin('item_barcodes', 'item_barcodes.itemId', 'items.id')
+      .select('unitId')
+      .where('barcodeKey', '=', getBarcodeKey(barcode))
+      .where('isActive', '=', 1)
+      .execute();
+    return rows.map((row) => ({ ...parseStockedItem(user, row), unitId: row.unitId }));
+  },
+});

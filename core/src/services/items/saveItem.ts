@@ -1,0 +1,152 @@
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
+import { toSqlList } from '../../database';
+import {
+  allowBlank,
+  BASE_UNIT_ID,
+  BusinessRuleError,
+  currencyCodeSchema,
+  decimalField,
+  dateField,
+  getBarcodeKey,
+  getToday,
+  hasPermission,
+  idSchema,
+  nameField,
+  normalizeBarcode,
+  optionalTextField,
+  parseQuantity,
+  positiveDecimalField,
+  taxClassSchema,
+  toStoredCost,
+  type Item,
+} from '../../domain';
+import {
+  defineCommand,
+  findMasterRecord,
+  getBaseCurrency,
+  getCurrentDevice,
+  getNextHlc,
+  postDocument,
+  saveMasterRecord,
+  writeAuditEvent,
+  type CommandContext,
+} from '../shared';
+
+const barcodesField = z
+  .array(z.string().max(100, 'textTooLong').transform(normalizeBarcode))
+  .default([])
+  .transform((barcodes) => barcodes.filter((barcode) => barcode !== ''));
+
+export const itemInputSchema = z.object({
+  id: idSchema,
+  name: nameField,
+  groupId: allowBlank(idSchema),
+  baseUnitName: nameField,
+  retailPrice: decimalField,
+  wholesalePrice: allowBlank(decimalField),
+  barcodes: barcodesField,
+  otherUnits: z
+    .array(
+      z.object({
+        id: idSchema,
+        name: nameField,
+        factor: positiveDecimalField,
+        retailPrice: allowBlank(decimalField),
+        wholesalePrice: allowBlank(decimalField),
+        barcodes: barcodesField,
+      }),
+    )
+    .default([]),
+  priceCurrency: allowBlank(currencyCodeSchema),
+  taxClass: taxClassSchema.default('standard'),
+  cost: allowBlank(decimalField),
+  minimumStock: allowBlank(decimalField),
+  isService: z.boolean().default(false),
+  isActive: z.boolean().default(true),
+  /** The opening fields apply to a new item only. */
+  openingQuantity: allowBlank(decimalField),
+  openingLotNumber: optionalTextField,
+  openingExpiryDate: allowBlank(dateField),
+});
+export type ItemInput = z.input<typeof itemInputSchema>;
+type ParsedItemInput = z.output<typeof itemInputSchema>;
+
+async function requireUniqueBarcodes({ db }: CommandContext, itemId: string, units: Item['units']): Promise<void> {
+  const usedKeys = new Set<string>();
+  for (const [unitIndex, unit] of units.entries()) {
+    const field = unitIndex === 0 ? 'barcodes' : `otherUnits.${unitIndex - 1}.barcodes`;
+    const keys = unit.barcodes.map(getBarcodeKey);
+    if (keys.some((key) => usedKeys.has(key))) throw new BusinessRuleError('barcodeRepeated', {}, field);
+    for (const key of keys) usedKeys.add(key);
+    const otherItem = await db
+      .selectFrom('item_barcodes')
+      .innerJoin('items', 'items.id', 'itemId')
+      .select('name')
+      .where('barcodeKey', 'in', toSqlList(keys))
+      .where('itemId', '<>', itemId)
+      .executeTakeFirst();
+    if (otherItem) throw new BusinessRuleError('barcodeInUse', { itemName: otherItem.name }, field);
+  }
+}
+
+async function postOpeningQuantity(context: CommandContext, item: Item, input: ParsedItemInput): Promise<void> {
+  const quantityThousandths = parseQuantity(input.openingQuantity ?? '0', '1', 'openingQuantity');
+  if (quantityThousandths === 0 || item.isService) return;
+  if (item.cost === null) throw new BusinessRuleError('openingCostRequired', {}, 'cost');
+  const line = {
+    itemId: item.id,
+    itemName: item.name,
+    batches: [{ lotNumber: input.openingLotNumber, expiryDate: input.openingExpiryDate, quantityThousandths }],
+    countedAt: { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) },
+    unitCost: toStoredCost(item.cost, await getBaseCurrency(context.db)),
+  };
+  const { warehouseId } = await getCurrentDevice(context);
+  await postDocument(context, 'openingStock', { warehouseId, lines: [line], note: '' });
+}
+
+/** Writes one audit event for each price that differs between two versions of an item. */
+export async function auditPriceChanges(context: CommandContext, previous: Item, item: Item): Promise<void> {
+  for (const unit of item.units) {
+    const previousUnit = previous.units.find(({ id }) => id === unit.id);
+    for (const priceTier of ['retail', 'wholesale'] as const) {
+      const priceKey = `${priceTier}Price` as const;
+      if (!previousUnit || isEqual(previousUnit[priceKey], unit[priceKey])) continue;
+      const details = {
+        unitName: unit.name,
+        priceTier,
+        oldPrice: previousUnit[priceKey] ?? '',
+        newPrice: unit[priceKey] ?? '',
+      };
+      await writeAuditEvent(context, { event: 'priceChange', subject: item.name, details });
+    }
+  }
+}
+
+/** The body of `saveItem`, for commands that create items in their own transaction. */
+export async function writeItem(context: CommandContext, input: ParsedItemInput): Promise<Item> {
+  const { id, name, groupId, retailPrice, wholesalePrice, barcodes, taxClass, isService, isActive } = input;
+  const previous = await findMasterRecord(context.db, 'item', id);
+  const baseUnit = { id: BASE_UNIT_ID, name: input.baseUnitName, factor: '1', retailPrice, wholesalePrice, barcodes };
+  const units: Item['units'] = [baseUnit, ...input.otherUnits];
+  await requireUniqueBarcodes(context, id, units);
+
+  const item = await saveMasterRecord(context, 'item', {
+    id,
+    name,
+    groupId,
+    units,
+    taxClass,
+    isService,
+    isActive,
+    priceCurrency: input.priceCurrency ?? (await getBaseCurrency(context.db)).id,
+    // A user who cannot see the cost submits a form without it.
+    cost: previous && !hasPermission(context.user, 'costs.view') ? previous.cost : input.cost,
+    minimumStockThousandths: parseQuantity(input.minimumStock ?? '0', '1', 'minimumStock'),
+  });
+  if (previous) await auditPriceChanges(context, previous, item);
+  else await postOpeningQuantity(context, item, input);
+  return item;
+}
+
+export const saveItem = defineCommand({ permission: 'items.manage', inputSchema: itemInputSchema, run: writeItem });

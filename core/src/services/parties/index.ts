@@ -1,0 +1,2 @@
+export * from './partyQueries';
+export * from './saveParty';

@@ -1,0 +1,37 @@
+import { isEqual } from 'es-toolkit';
+import {
+  ApprovalRequiredError,
+  BusinessRuleError,
+  ConfirmationRequiredError,
+  hasPermission,
+  type AccessRule,
+  type ErrorCode,
+  type ErrorParameters,
+  type User,
+} from '../../domain';
+import type { Approval, CommandContext } from './context';
+
+export function requirePermission(user: User, rule: AccessRule): void {
+  if (!user.isActive || !hasPermission(user, rule)) throw new BusinessRuleError('permissionDenied');
+}
+
+function findApprovals(context: CommandContext, code: ErrorCode, parameters: ErrorParameters): Approval[] {
+  return context.approvals.filter((approval) => approval.code === code && isEqual(approval.parameters, parameters));
+}
+
+/** Continues only if the user has confirmed this warning. The UI asks and repeats the command. */
+export function requireConfirmation(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
+  if (findApprovals(context, code, parameters).length === 0) throw new ConfirmationRequiredError(code, parameters);
+}
+
+/**
+ * Continues only if a manager has approved this override, which is then audited. The UI shows a manager a warning,
+ * asks anyone else for a manager's PIN, and repeats the command.
+ */
+export function requireApproval(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
+  const approval = findApprovals(context, code, parameters).find(({ user }) =>
+    hasPermission(user, 'overrides.approve'),
+  );
+  if (!approval) throw new ApprovalRequiredError(code, parameters);
+  context.unauditedApprovals.add(approval);
+}

@@ -1,0 +1,89 @@
+import type { z } from 'zod';
+import type { Db } from '../../database';
+import { InputValidationError, type AccessRule, type DocumentOf, type DocumentType } from '../../domain';
+import { requirePermission } from './authorization';
+import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteContext } from './context';
+import { findDocument } from './documents';
+import { getMasterRecord } from './masterData';
+import { auditApprovals } from './postDocument';
+
+export interface Command<Input, Result> {
+  (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;
+  permission: AccessRule;
+}
+
+export interface Query<Input, Result> {
+  (session: Session, input: Input): Promise<Result>;
+  permission: AccessRule;
+}
+
+interface CommandDefinition<Schema extends z.ZodType, Result> {
+  permission: AccessRule;
+  inputSchema: Schema;
+  run: (context: CommandContext, input: z.output<Schema>) => Promise<Result>;
+}
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new InputValidationError(
+    result.error.issues.map(({ path, message }) => ({ field: path.join('.'), code: message })),
+  );
+}
+
+/** Runs a transaction that no signed-in user performs, such as first-run setup. */
+export function runWrite<Result>(shop: Shop, callback: (context: WriteContext) => Promise<Result>): Promise<Result> {
+  const { platform, deviceId } = shop;
+  return shop.database.runTransaction((transaction) =>
+    callback({ platform, deviceId, transaction, db: transaction.db }),
+  );
+}
+
+/** Reads the user on every call, so a changed permission or a deactivation applies at once. */
+async function authorizeUser(session: Session, db: Db, permission: AccessRule): Promise<ServiceContext> {
+  const user = await getMasterRecord(db, 'user', session.userId);
+  requirePermission(user, permission);
+  return { platform: session.platform, deviceId: session.deviceId, db, user };
+}
+
+/** The one path of every write: check permission, validate, then run in one serialized transaction. */
+export function defineCommand<Schema extends z.ZodType, Result>(
+  definition: CommandDefinition<Schema, Result>,
+): Command<z.input<Schema>, Result> {
+  const { permission, inputSchema, run } = definition;
+  function runCommand(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
+    return session.database.runTransaction(async (transaction) => {
+      const serviceContext = await authorizeUser(session, transaction.db, permission);
+      const context = { ...serviceContext, transaction, approvals, unauditedApprovals: new Set<Approval>() };
+      const result = await run(context, parseInput(inputSchema, input));
+      await auditApprovals(context);
+      return result;
+    });
+  }
+  return Object.assign(runCommand, { permission });
+}
+
+/** A command that posts the document `input.id`. Repeating it returns that document, so a double tap posts once. */
+export function definePostingCommand<Schema extends z.ZodType<{ id: string }>, Type extends DocumentType>(
+  definition: CommandDefinition<Schema, DocumentOf<NoInfer<Type>>> & { documentType: Type },
+): Command<z.input<Schema>, DocumentOf<Type>> {
+  return defineCommand({
+    ...definition,
+    async run(context, input) {
+      const posted = await findDocument(context.db, input.id, [definition.documentType]);
+      return posted?.document ?? definition.run(context, input);
+    },
+  });
+}
+
+/** A read on the second connection, after the same permission check as a command. */
+export function defineQuery<Result, Input = void>(definition: {
+  permission: AccessRule;
+  run: (context: ServiceContext, input: Input) => Promise<Result>;
+}): Query<Input, Result> {
+  const { permission, run } = definition;
+  async function runQuery(session: Session, input: Input): Promise<Result> {
+    return run(await authorizeUser(session, session.database.reader, permission), input);
+  }
+  return Object.assign(runQuery, { permission });
+}

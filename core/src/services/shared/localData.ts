@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+import type { Db, LocalRecord } from '../../database';
+import type { WriteContext } from './context';
+
+// Local values stay on this device: they are neither synced nor backed up.
+
+function selectLocalRows(db: Db) {
+  return db.selectFrom('local_data').select('data').where('isRemoved', '=', 0);
+}
+
+function parseLocalRow<Value>(row: { data: string }, schema: z.ZodType<Value>): Value {
+  return schema.parse((JSON.parse(row.data) as LocalRecord).value);
+}
+
+export async function findLocalValue<Value>(db: Db, id: string, schema: z.ZodType<Value>): Promise<Value | null> {
+  const row = await selectLocalRows(db).where('id', '=', id).executeTakeFirst();
+  return row ? parseLocalRow(row, schema) : null;
+}
+
+/** The values whose ID starts with `idPrefix`, in order of ID. */
+export async function listLocalValues<Value>(db: Db, idPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+  const rows = await selectLocalRows(db)
+    .where('id', '>=', idPrefix)
+    .where('id', '<', `${idPrefix}\u{10FFFF}`)
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => parseLocalRow(row, schema));
+}
+
+export function saveLocalValue(context: WriteContext, id: string, value: unknown): Promise<void> {
+  return context.transaction.write('local_data', [{ id, value }]);
+}
+
+export function removeLocalValue(context: WriteContext, id: string): Promise<void> {
+  return context.transaction.removeLocalRecords([id]);
+}

@@ -1,0 +1,115 @@
+import type { z } from 'zod';
+import { toSqlList, type Db } from '../../database';
+import {
+  BusinessRuleError,
+  SCHEMA_VERSION,
+  SHOP_SETTINGS_ID,
+  type Currency,
+  type Device,
+  type MasterKind,
+  type MasterRecordOf,
+  type ShopSettings,
+} from '../../domain';
+import type { WriteContext } from './context';
+import { getNextHlc } from './ids';
+
+/** A master record without the fields that `saveMasterRecords` assigns. */
+export type MasterFields<Kind extends MasterKind> = Omit<
+  MasterRecordOf<Kind>,
+  'kind' | 'schemaVersion' | 'hlc' | 'deviceId' | 'isDeleted'
+> & { isDeleted?: boolean };
+
+/** Returns the record with this ID, or throws `recordNotFound`. */
+export type RecordLookup<Kind extends MasterKind> = (id: string) => MasterRecordOf<Kind>;
+
+/** Includes a deleted record, since documents and balances can still refer to it. */
+export async function findMasterRecord<Kind extends MasterKind>(
+  db: Db,
+  kind: Kind,
+  id: string,
+): Promise<MasterRecordOf<Kind> | null> {
+  const row = await db.selectFrom('master_data').select('data').where('id', '=', id).executeTakeFirst();
+  const record = row && (JSON.parse(row.data) as MasterRecordOf<Kind>);
+  return record?.kind === kind ? record : null;
+}
+
+export async function getMasterRecord<Kind extends MasterKind>(
+  db: Db,
+  kind: Kind,
+  id: string,
+): Promise<MasterRecordOf<Kind>> {
+  const record = await findMasterRecord(db, kind, id);
+  if (!record) throw new BusinessRuleError('recordNotFound', { kind, id });
+  return record;
+}
+
+/** Loads several records, deleted ones included, in one statement. */
+export async function loadMasterRecords<Kind extends MasterKind>(
+  db: Db,
+  kind: Kind,
+  ids: readonly string[],
+): Promise<RecordLookup<Kind>> {
+  const rows = await db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', toSqlList(ids)).execute();
+  const recordById = new Map(rows.map((row) => [row.id, JSON.parse(row.data) as MasterRecordOf<Kind>]));
+  return (id) => {
+    const record = recordById.get(id);
+    if (record?.kind !== kind) throw new BusinessRuleError('recordNotFound', { kind, id });
+    return record;
+  };
+}
+
+/** All records of a kind that has few of them, in order of ID. Items and parties have their own tables. */
+export async function listMasterRecords<Kind extends MasterKind>(
+  db: Db,
+  kind: Kind,
+  { includeDeleted = false } = {},
+): Promise<MasterRecordOf<Kind>[]> {
+  const rows = await db.selectFrom('master_data').select('data').where('kind', '=', kind).orderBy('id').execute();
+  return rows
+    .map((row) => JSON.parse(row.data) as MasterRecordOf<Kind>)
+    .filter((record) => includeDeleted || !record.isDeleted);
+}
+
+export async function saveMasterRecords<Kind extends MasterKind>(
+  context: WriteContext,
+  kind: Kind,
+  fieldsList: readonly MasterFields<Kind>[],
+): Promise<MasterRecordOf<Kind>[]> {
+  const header = { kind, schemaVersion: SCHEMA_VERSION, hlc: await getNextHlc(context), deviceId: context.deviceId };
+  const records = fieldsList.map(
+    (fields) => ({ isDeleted: false, ...fields, ...header }) as unknown as MasterRecordOf<Kind>,
+  );
+  await context.transaction.write('master_data', records);
+  return records;
+}
+
+export async function saveMasterRecord<Kind extends MasterKind>(
+  context: WriteContext,
+  kind: Kind,
+  fields: MasterFields<Kind>,
+): Promise<MasterRecordOf<Kind>> {
+  const [record] = await saveMasterRecords(context, kind, [fields]);
+  if (!record) throw new Error(`No record was saved: kind=${kind}`);
+  return record;
+}
+
+export function getShopSettings(db: Db): Promise<ShopSettings> {
+  return getMasterRecord(db, 'shopSettings', SHOP_SETTINGS_ID);
+}
+
+export async function getBaseCurrency(db: Db): Promise<Currency> {
+  return getMasterRecord(db, 'currency', (await getShopSettings(db)).baseCurrency);
+}
+
+export function getCurrentDevice({ db, deviceId }: { db: Db; deviceId: string }): Promise<Device> {
+  return getMasterRecord(db, 'device', deviceId);
+}
+
+/** Reads a synced setting of one feature. `schema` supplies the default by accepting undefined. */
+export async function getFeatureSetting<Value>(db: Db, name: string, schema: z.ZodType<Value>): Promise<Value> {
+  return schema.parse((await findMasterRecord(db, 'featureSetting', `setting:${name}`))?.value);
+}
+
+export async function saveFeatureSetting(context: WriteContext, name: string, value: unknown): Promise<void> {
+  await saveMasterRecord(context, 'featureSetting', { id: `setting:${name}`, value });
+}

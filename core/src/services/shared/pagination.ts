@@ -1,0 +1,41 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+export const PAGE_SIZE = 50;
+
+/** The sort key of the last row of a page. */
+export type Cursor = readonly (string | number)[];
+
+export interface PageRequest {
+  cursor?: Cursor | null;
+}
+
+export interface Page<Row> {
+  rows: Row[];
+  nextCursor: Cursor | null;
+}
+
+/** Builds a page from the result of a query with `limit(PAGE_SIZE)`. */
+export function buildPage<Row>(rows: Row[], getCursor: (row: Row) => Cursor): Page<Row> {
+  const lastRow = rows[PAGE_SIZE - 1];
+  return { rows, nextCursor: lastRow ? getCursor(lastRow) : null };
+}
+
+/** Selects the rows after `cursor` in a list sorted by `columns`: `>` when ascending and `<` when descending. */
+export function buildCursorFilter(
+  columns: readonly string[],
+  operator: '>' | '<',
+  cursor: PageRequest['cursor'],
+): RawBuilder<SqlBool> {
+  if (!cursor) return sql`true`;
+  return sql`(${sql.join(columns.map((column) => sql.ref(column)))}) ${sql.raw(operator)} (${sql.join(cursor)})`;
+}
+
+/** Selects the rows whose normalized `column` contains every word of `searchText`. */
+export function buildSearchFilter(column: string, searchText = ''): RawBuilder<SqlBool> {
+  const words = normalizeSearchText(searchText).split(' ', 10);
+  return sql`(${sql.join(
+    words.map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`),
+    sql` AND `,
+  )})`;
+}

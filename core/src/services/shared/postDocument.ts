@@ -1,0 +1,108 @@
+import {
+  buildDocumentSummary,
+  BusinessRuleError,
+  getDocumentEffects,
+  getToday,
+  hasPermission,
+  postedDocumentSchema,
+  SCHEMA_VERSION,
+  type DocumentHeader,
+  type DocumentOf,
+  type DocumentType,
+  type PostedDocument,
+} from '../../domain';
+import { requireApproval } from './authorization';
+import type { CommandContext, ServiceContext, WriteContext } from './context';
+import { createId, getHighWaterMark, getNextHlc } from './ids';
+import { getCurrentDevice, getShopSettings } from './masterData';
+import { findOpenShift } from './openShift';
+import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
+
+/** A document's own fields. `id` defaults to a new one, and `businessDate` to today. */
+export type DocumentFields<Type extends DocumentType> = Omit<DocumentOf<Type>, keyof DocumentHeader | 'type'> & {
+  id?: string;
+  businessDate?: string | null;
+  deduplicationKey?: string;
+};
+
+type UserWriteContext = ServiceContext & WriteContext;
+
+async function getNextNumber(context: ServiceContext, type: DocumentType): Promise<string | null> {
+  const { numberLetter } = getDocumentEffects(type);
+  if (numberLetter === null) return null;
+  const prefix = `${(await getCurrentDevice(context)).code}-${numberLetter}`;
+  return `${prefix}-${(await getHighWaterMark(context.db, prefix)) + 1}`;
+}
+
+/** Writes a document without the date checks of `postDocument`. For events that have no effect on the books. */
+export async function writeDocument<Type extends DocumentType>(
+  context: UserWriteContext,
+  type: Type,
+  fields: DocumentFields<Type>,
+): Promise<DocumentOf<Type>> {
+  const { db, platform, deviceId, user } = context;
+  const header: DocumentHeader = {
+    id: fields.id ?? createId(platform),
+    schemaVersion: SCHEMA_VERSION,
+    number: await getNextNumber(context, type),
+    businessDate: fields.businessDate ?? getToday(platform.clock),
+    postedAt: platform.clock.now(),
+    hlc: await getNextHlc(context),
+    deviceId,
+    userId: user.id,
+    userName: user.name,
+    shiftId: (await findOpenShift(db, deviceId))?.id ?? null,
+    baseCurrency: (await getShopSettings(db)).baseCurrency,
+  };
+  // Other devices validate what they receive, so a document that they would refuse must not be stored.
+  const document = postedDocumentSchema.parse({ ...fields, ...header, type });
+  await context.transaction.write('posted_documents', [document]);
+  return document as DocumentOf<Type>;
+}
+
+export async function writeAuditEvent(context: UserWriteContext, fields: DocumentFields<'audit'>): Promise<void> {
+  await writeDocument(context, 'audit', fields);
+}
+
+/** The fields of an audit event that concerns `document`. */
+export function buildAuditSubject(
+  document: PostedDocument,
+): Pick<DocumentOf<'audit'>, 'subject' | 'documentId' | 'isPrivate'> {
+  return {
+    subject: document.number ?? '',
+    documentId: document.id,
+    isPrivate: buildDocumentSummary(document).isPrivate,
+  };
+}
+
+export async function auditApprovals(context: CommandContext, document?: PostedDocument): Promise<void> {
+  for (const { code, parameters, user } of context.unauditedApprovals) {
+    await writeAuditEvent(context, {
+      ...(document ? buildAuditSubject(document) : { subject: '' }),
+      event: 'approval',
+      details: { ...parameters, code, approverName: user.name },
+    });
+  }
+  context.unauditedApprovals.clear();
+}
+
+/** Checks the device date, back-dating and the period lock, then numbers, stores and projects a document. */
+export async function postDocument<Type extends DocumentType>(
+  context: CommandContext,
+  type: Type,
+  fields: DocumentFields<Type>,
+): Promise<DocumentOf<Type>> {
+  const today = await confirmDeviceDate(context);
+  const businessDate = fields.businessDate ?? today;
+  if (businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');
+  await requireOpenPeriod(context.db, businessDate);
+  const isBackdated = businessDate < today;
+  if (isBackdated && !hasPermission(context.user, 'documents.backdate'))
+    requireApproval(context, 'backdating', { businessDate });
+
+  const document = await writeDocument(context, type, { ...fields, businessDate });
+  if (isBackdated)
+    await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'backdating', details: { businessDate } });
+  await auditApprovals(context, document);
+  return document;
+}

@@ -1,0 +1,6 @@
+export * from './autosave';
+export * from './openShop';
+export * from './pin';
+export * from './sessionState';
+export * from './setUpShop';
+export * from './unlock';

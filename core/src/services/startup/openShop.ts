@@ -1,0 +1,52 @@
+import { hex } from '@scure/base';
+import { openDatabase } from '../../database';
+import { BusinessRuleError } from '../../domain';
+import type { CorePlatform } from '../../platform';
+import { createId, type Shop } from '../shared';
+
+const DEFAULT_DATABASE_FILE_NAME = 'shop.db';
+
+export async function getActiveDatabaseFileName({ secureStorage }: CorePlatform): Promise<string> {
+  return (await secureStorage.getItem('activeDatabase')) ?? DEFAULT_DATABASE_FILE_NAME;
+}
+
+/** Selects the file that `openShop` opens by default. */
+export function setActiveDatabaseFileName({ secureStorage }: CorePlatform, fileName: string): Promise<void> {
+  return secureStorage.setItem('activeDatabase', fileName);
+}
+
+/** The raw SQLCipher key of a database file. A new file gets a random one. */
+export async function getDatabaseKey(platform: CorePlatform, fileName: string): Promise<string> {
+  const storageKey = `databaseKey.${fileName}`;
+  const storedKey = await platform.secureStorage.getItem(storageKey);
+  if (storedKey) return storedKey;
+
+  const key = `x'${hex.encode(platform.crypto.getRandomValues(new Uint8Array(32)))}'`;
+  // Only an empty file is readable with a new key. Storing it for any other file would hide that the key was lost.
+  const connection = await platform.sql.openConnection({ fileName, key });
+  try {
+    await connection.execute('SELECT count(*) FROM sqlite_master');
+  } catch {
+    throw new BusinessRuleError('databaseKeyMissing');
+  } finally {
+    await connection.close();
+  }
+  await platform.secureStorage.setItem(storageKey, key);
+  return key;
+}
+
+export async function getDeviceId(platform: CorePlatform): Promise<string> {
+  const storedId = await platform.secureStorage.getItem('deviceId');
+  if (storedId) return storedId;
+  const deviceId = createId(platform);
+  await platform.secureStorage.setItem('deviceId', deviceId);
+  return deviceId;
+}
+
+/** Opens the business in `requestedFileName`, or the active one. The caller closes `shop.database`. */
+export async function openShop(platform: CorePlatform, requestedFileName?: string): Promise<Shop> {
+  const fileName = requestedFileName ?? (await getActiveDatabaseFileName(platform));
+  const deviceId = await getDeviceId(platform);
+  const database = await openDatabase(platform, { fileName, key: await getDatabaseKey(platform, fileName) });
+  return { platform, database, deviceId };
+}
