@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // formatjs has class static blocks, and zod has `export * as`. The worklets plugin must be last.
+    '@babel/plugin-transform-class-static-block',
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,15 @@
+// This import comes first: Paper reads the layout direction when it loads.
+import { layoutDirection } from './standIns/layoutDirection';
+import { createRoot } from 'react-dom/client';
+import { View } from 'react-native';
+import { App } from '../src/App';
+import { createPreviewPlatform } from './createPreviewPlatform';
+
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('Missing element: id=root');
+
+createRoot(rootElement).render(
+  <View {...{ dir: layoutDirection }} style={{ flex: 1 }}>
+    <App platform={createPreviewPlatform()} />
+  </View>,
+);

@@ -1,0 +1,7 @@
+const config = require('./jest.config');
+
+module.exports = {
+  ...config,
+  verbose: true,
+  projects: config.projects.map((project) => ({ ...project, testMatch: ['<rootDir>/test/acceptance/*.test.tsx'] })),
+};

@@ -1,0 +1,46 @@
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from './Card';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+/** A header button that lists secondary actions. `false` entries are skipped, and an empty menu renders nothing. */
+export function ActionMenu({ actions }: { actions: readonly (MenuAction | false)[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const availableActions = compact(actions);
+  if (availableActions.length === 0) return null;
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={t('moreActions')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('moreActions')} onDismiss={() => setIsOpen(false)}>
+          <CardList>
+            {availableActions.map(({ label, icon, onPress, isDestructive }) => (
+              <ListRow
+                key={label}
+                title={label}
+                icon={icon}
+                iconColor={isDestructive ? 'error' : 'primary'}
+                onPress={() => {
+                  setIsOpen(false);
+                  onPress();
+                }}
+              />
+            ))}
+          </CardList>
+        </Sheet>
+      )}
+    </>
+  );
+}

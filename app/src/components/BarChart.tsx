@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../theme/useColors';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface Bar {
+  label: string;
+  value: number;
+  /** The formatted value, for screen readers. */
+  valueText: string;
+  isHighlighted?: boolean;
+}
+
+const MIN_BAR_HEIGHT = 3;
+
+/** A few bars without axes. Negative values hang below the baseline in the error colour. */
+export function BarChart({ bars, height = 64 }: { bars: readonly Bar[]; height?: number }): ReactElement {
+  const colors = useColors();
+  const maxValue = Math.max(0, ...bars.map((bar) => bar.value));
+  const minValue = Math.min(0, ...bars.map((bar) => bar.value));
+  const scale = (height - MIN_BAR_HEIGHT) / (maxValue - minValue || 1);
+
+  return (
+    <Row align="flex-start">
+      {bars.map(({ label, value, valueText, isHighlighted }, index) => {
+        const tone = value < 0 ? 'error' : 'primary';
+        const barStyle = {
+          height: MIN_BAR_HEIGHT + Math.abs(value) * scale,
+          marginBottom: (Math.min(value, 0) - minValue) * scale,
+          backgroundColor: isHighlighted ? colors[tone] : colors[`${tone}Container`],
+        };
+        return (
+          <Column key={index} accessible aria-label={`${label} ${valueText}`} gap="xs" grow>
+            <Column justify="flex-end" style={{ height }}>
+              <View style={[styles.bar, barStyle]} />
+            </Column>
+            <Text variant="footnote" color="secondaryText" align="center" numberOfLines={1} style={styles.label}>
+              {label}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: 6 },
+  label: { marginHorizontal: -4, maxWidth: 200 },
+});

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  /** Shows that the chip opens a list of choices. */
+  hasMenu?: boolean;
+  grow?: boolean;
+}
+
+export function Chip({ label, onPress, isSelected, icon, hasMenu, grow }: ChipProps): ReactElement {
+  const colors = useColors();
+  const color = isSelected ? 'primary' : 'text';
+  const surface = isSelected
+    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }
+    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.touchTarget, grow && styles.grow]}
+    >
+      <View style={[styles.chip, surface]}>
+        {icon && <Icon name={icon} color={color} size={18} />}
+        <Text variant="label" color={color} bold={isSelected} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {hasMenu && <Icon name="chevron-down" color={color} size={18} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface ChipGroupProps<Value> {
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+  /** One horizontally scrolling line, for filters. By default the chips fill the width and wrap. */
+  scrolls?: boolean;
+}
+
+export function ChipGroup<const Value>({ options, value, onChange, scrolls }: ChipGroupProps<Value>): ReactElement {
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      grow={!scrolls}
+    />
+  ));
+  if (!scrolls)
+    return (
+      <Row wrap style={styles.wrappingRow}>
+        {chips}
+      </Row>
+    );
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollingRow}
+    >
+      <Row>{chips}</Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
+  grow: { flexGrow: 1, minWidth: '22%' },
+  chip: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: 10,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  wrappingRow: { rowGap: 0 },
+  scrollingRow: { flexGrow: 0, flexShrink: 0 },
+});

@@ -1,0 +1,42 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import { usePreferences } from '../hooks/usePreferences';
+import type { ColorName } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+
+export type IconName = MaterialDesignIconsIconName;
+
+/** Icons that point along the reading direction. Name them as in English; they are mirrored in Arabic. */
+const DIRECTIONAL_ICONS = new Set<IconName>([
+  'arrow-left',
+  'arrow-right',
+  'chevron-left',
+  'chevron-right',
+  'send',
+  'undo',
+]);
+
+export function Icon({
+  name,
+  color = 'text',
+  size = 24,
+}: {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}): ReactElement {
+  const colors = useColors();
+  const isMirrored = usePreferences().direction === 'rtl' && DIRECTIONAL_ICONS.has(name);
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={isMirrored && { transform: [{ scaleX: -1 }] }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  footer?: ReactNode;
+  /** False when `children` contain their own list. The sheet then has its full height. */
+  scrolls?: boolean;
+  children?: ReactNode;
+}
+
+/**
+ * A modal bottom sheet, open while it is mounted. It renders in its screen's portal, so a context that the screen
+ * itself provides does not reach `children`.
+ */
+export function Sheet({ title, onDismiss, footer, scrolls = true, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const surface = { backgroundColor: colors.background, paddingBottom: Math.max(keyboardHeight, insets.bottom) };
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('dismiss')}
+        style={styles.overlay}
+        contentContainerStyle={[styles.sheet, surface, !scrolls && styles.fill]}
+      >
+        <Row style={styles.header}>
+          <Text role="heading" variant="subtitle" bold grow numberOfLines={2}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={onDismiss} />
+        </Row>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        )}
+        {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopLeftRadius: 22,
+    borderTopRightRadius: 22,
+  },
+  fill: { flex: 1 },
+  header: { paddingStart: SPACING.lg, paddingEnd: SPACING.xs, paddingVertical: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
+  footer: { gap: SPACING.sm },
+});

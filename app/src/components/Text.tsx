@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { usePreferences } from '../hooks/usePreferences';
+import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  bold?: boolean;
+  align?: 'start' | 'center' | 'end';
+  /** Takes the free space of a row, and wraps instead of pushing its siblings out. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  bold,
+  align = 'start',
+  grow,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const { direction } = usePreferences();
+  const fontFamily = bold ? FONT_FAMILIES.bold : FONT_FAMILIES.regular;
+  return (
+    <NativeText
+      {...props}
+      style={[
+        TEXT_VARIANTS[variant],
+        { fontFamily, color: colors[color], textAlign: align, writingDirection: direction },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER_RADIUS, SPACING } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { Text } from './Text';
+
+const DURATION_MS = 2500;
+
+/** Each object is shown once, even when its text repeats. */
+export interface ToastMessage {
+  text: string;
+}
+
+/** Appears over the header, where it covers no primary action, and lets touches through. */
+export function Toast({ message }: { message: ToastMessage | null }): ReactElement | null {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [expiredMessage, setExpiredMessage] = useState<ToastMessage | null>(null);
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => setExpiredMessage(message), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  if (!message || message === expiredMessage) return null;
+  return (
+    <View style={[styles.toast, { top: insets.top + SPACING.sm, backgroundColor: colors.text }]}>
+      <Text color="background" align="center">
+        {message.text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    pointerEvents: 'none',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: CORNER_RADIUS,
+  },
+});

@@ -1,0 +1,47 @@
+import { getToday, parseDateText } from '@retail/core/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../platform/appPlatform';
+import { IconButton } from '../IconButton';
+import type { FieldProps } from './fieldRegistry';
+import { TextField } from './TextField';
+
+/** A date that is typed or picked. On blur it is rewritten as `YYYY-MM-DD`, which shows how it was read. */
+export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { DatePicker, clock } = usePlatform();
+  const { field } = useController({ control: props.control, name: props.name });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = typeof field.value === 'string' ? parseDateText(field.value) : null;
+
+  return (
+    <>
+      <TextField
+        {...props}
+        placeholder={t('datePlaceholder')}
+        inputMode="decimal"
+        onBlur={() => date && field.onChange(date)}
+        trailing={
+          <IconButton
+            icon="calendar-blank-outline"
+            color="secondaryText"
+            label={t('pickDate', { label: props.label })}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+      />
+      {isPickerOpen && (
+        <DatePicker
+          title={props.label}
+          initialDate={date ?? getToday(clock)}
+          onDismiss={() => setIsPickerOpen(false)}
+          onSelect={(selectedDate) => {
+            setIsPickerOpen(false);
+            field.onChange(selectedDate);
+          }}
+        />
+      )}
+    </>
+  );
+}

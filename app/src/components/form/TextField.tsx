@@ -1,0 +1,63 @@
+import { use, useRef, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+import { Text } from '../Text';
+import { TextInput, type TextInputHandle, type TextInputProps } from '../TextInput';
+import { FieldFrame } from './FieldFrame';
+import { FieldGroupContext, findNextInput, useFormField, type FieldProps } from './fieldRegistry';
+
+export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
+  Omit<TextInputProps, 'value' | 'onChangeText' | 'ref'>;
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...inputProps
+}: TextFieldProps<Values>): ReactElement {
+  const inputRef = useRef<TextInputHandle>(null);
+  const { value, setValue, error } = useFormField({ control, name }, inputRef);
+  // A collapsed field has no ref, so the keyboard's next key skips it.
+  const isVisible = use(FieldGroupContext)?.isExpanded ?? true;
+
+  function focusNextInput(): void {
+    const nextInput = findNextInput(control, name);
+    if (nextInput) nextInput.focus();
+    else Keyboard.dismiss();
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <TextInput
+        ref={isVisible ? inputRef : undefined}
+        aria-label={label}
+        value={typeof value === 'string' ? value : ''}
+        onChangeText={setValue}
+        hasError={!!error}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={focusNextInput}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+/** An amount, a quantity or a percentage. The value stays text, and the command's schema parses it. */
+export function NumberField<Values extends FieldValues>({
+  unit,
+  ...props
+}: TextFieldProps<Values> & { unit?: string }): ReactElement {
+  const unitLabel = !!unit && (
+    <Text variant="caption" color="secondaryText" numberOfLines={1} style={{ marginEnd: SPACING.sm, maxWidth: '40%' }}>
+      {unit}
+    </Text>
+  );
+  return <TextField inputMode="decimal" selectTextOnFocus trailing={unitLabel} {...props} />;
+}
+
+export function PinField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
+  return <TextField inputMode="numeric" secureTextEntry maxLength={6} autoComplete="off" {...props} />;
+}

@@ -1,0 +1,103 @@
+import { deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../components/ActionMenu';
+import { Card, CardList } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useCommand } from '../../hooks/useCommand';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { isolateLeftToRight } from '../../i18n/bidirectionalText';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+
+function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
+  const { t } = useTranslation(['parties', 'common']);
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const deletion = useCommand(deleteParty, { onSuccess: () => navigation.goBack() });
+
+  async function confirmDeletion(): Promise<void> {
+    const options = {
+      title: t('common:deleteTitle', { name: party.name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(options)) deletion.runCommand(party.id);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('common:edit')}
+        onPress={() => navigation.navigate('PartyForm', { partyId: party.id })}
+      />
+      <ActionMenu
+        actions={[
+          {
+            label: t('common:delete'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
+  const { t } = useTranslation(['parties', 'common']);
+  const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
+  const canManage = usePermission('parties.manage');
+
+  return (
+    <Screen title={party.name} actions={canManage && <PartyActions party={party} />}>
+      <Card>
+        {balances.length === 0 && (
+          <Figure
+            label={t('common:balance')}
+            value={formatAmount(0, party.currency)}
+            unit={getCurrencySymbol(party.currency)}
+          />
+        )}
+        {balances.map(({ currency, amount }) => (
+          <Figure
+            key={currency}
+            label={t(amount > 0 ? 'owesUs' : 'weOwe')}
+            value={formatAmount(Math.abs(amount), currency)}
+            unit={getCurrencySymbol(currency)}
+          />
+        ))}
+      </Card>
+      <CardList>
+        <ListRow title={t('type')} value={t(`types.${party.type}`)} />
+        {!!party.phone && <ListRow title={t('phone')} value={isolateLeftToRight(party.phone)} />}
+        {party.type !== 'supplier' && (
+          <ListRow title={t('common:priceTier')} value={t(`common:priceTiers.${party.priceTier}`)} />
+        )}
+        {party.creditLimit !== null && (
+          <ListRow title={t('creditLimit')} value={formatMoney(party.creditLimit, party.currency)} />
+        )}
+        {!!party.taxNumber && <ListRow title={t('common:taxNumber')} value={party.taxNumber} />}
+        {!!party.address && <ListRow title={t('address')} subtitle={party.address} />}
+        {!!party.note && <ListRow title={t('common:note')} subtitle={party.note} />}
+      </CardList>
+    </Screen>
+  );
+}
+
+export function PartyDetailScreen({ route }: ScreenProps<'PartyDetail'>): ReactElement {
+  return (
+    <QueryScreen title="" query={useServiceQuery(getParty, route.params.partyId)}>
+      {(details) => <PartyDetail {...details} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { partyTypeSchema, priceTierSchema, toMajorUnits } from '@retail/core/domain';
+import { getParty, saveParty, type PartyInput } from '@retail/core/services/parties';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { ChipField } from '../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { TextField } from '../../components/form/TextField';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useNewId } from '../../hooks/useNewId';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+
+function PartyForm({ title, defaultValues }: { title: string; defaultValues: PartyInput }): ReactElement {
+  const { t } = useTranslation(['parties', 'common']);
+  const navigation = useAppNavigation();
+  const { control, submitForm, isPending } = useCommandForm(saveParty, {
+    defaultValues,
+    onSuccess: () => navigation.goBack(),
+  });
+  const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
+
+  return (
+    <Screen title={title} footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}>
+      <TextField control={control} name="name" label={t('common:name')} />
+      <ChipField
+        control={control}
+        name="type"
+        label={t('type')}
+        options={partyTypeSchema.options.map((value) => ({ value, label: t(`types.${value}`) }))}
+      />
+      <TextField control={control} name="phone" label={t('phone')} inputMode="tel" />
+      <CurrencyField control={control} name="currency" label={t('defaultCurrency')} />
+      <CollapsibleFields>
+        {type !== 'supplier' && (
+          <>
+            <ChipField
+              control={control}
+              name="priceTier"
+              label={t('common:priceTier')}
+              options={priceTierSchema.options.map((value) => ({ value, label: t(`common:priceTiers.${value}`) }))}
+            />
+            <AmountField
+              control={control}
+              name="creditLimit"
+              label={t('creditLimit')}
+              hint={t('creditLimitHint')}
+              currency={currency}
+            />
+          </>
+        )}
+        <TextField control={control} name="address" label={t('address')} />
+        <TextField control={control} name="taxNumber" label={t('common:taxNumber')} autoCorrect={false} />
+        <TextField control={control} name="note" label={t('common:note')} />
+      </CollapsibleFields>
+    </Screen>
+  );
+}
+
+function EditPartyForm({ partyId }: { partyId: string }): ReactElement {
+  const { t } = useTranslation('parties');
+  const { getCurrency } = useFormat();
+  return (
+    <QueryScreen title={t('edit')} query={useServiceQuery(getParty, partyId)}>
+      {({ party }) => {
+        const creditLimit =
+          party.creditLimit === null ? '' : toMajorUnits(party.creditLimit, getCurrency(party.currency));
+        return <PartyForm title={t('edit')} defaultValues={{ ...party, creditLimit }} />;
+      }}
+    </QueryScreen>
+  );
+}
+
+export function PartyFormScreen({ route }: ScreenProps<'PartyForm'>): ReactElement {
+  const { t } = useTranslation('parties');
+  const { baseCurrency } = useSessionState();
+  const id = useNewId();
+  const { partyId, type } = route.params;
+  if (partyId) return <EditPartyForm partyId={partyId} />;
+  return (
+    <PartyForm
+      title={t(`add.${type ?? 'any'}`)}
+      defaultValues={{ id, name: '', type: type ?? 'customer', currency: baseCurrency.id, priceTier: 'retail' }}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { Column } from '../../components/Layout';
+import {
+  PreferencesContext,
+  preferencesSchema,
+  type PreferenceControls,
+  type Preferences,
+} from '../../hooks/usePreferences';
+import { createI18n } from '../../i18n/createI18n';
+import { usePlatform } from '../../platform/appPlatform';
+import { DARK_PAPER_THEME, LIGHT_PAPER_THEME } from '../../theme/paperTheme';
+
+// Preferences are stored outside the database: they apply before it opens, and to every business on the phone.
+const STORAGE_KEY = 'preferences';
+
+function LoadedPreferencesProvider({
+  initialPreferences,
+  children,
+}: {
+  initialPreferences: Preferences;
+  children: ReactNode;
+}): ReactElement {
+  const platform = usePlatform();
+  const systemScheme = useColorScheme();
+  const [preferences, setPreferences] = useState(initialPreferences);
+  const i18n = useMemo(() => createI18n(preferences.language), [preferences.language]);
+  const isDark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
+  const theme = isDark ? DARK_PAPER_THEME : LIGHT_PAPER_THEME;
+
+  const controls = useMemo(
+    (): PreferenceControls => ({
+      ...preferences,
+      direction: preferences.language === 'ar' ? 'rtl' : 'ltr',
+      async updatePreferences(changes) {
+        const updated = { ...preferences, ...changes };
+        await platform.secureStorage.setItem(STORAGE_KEY, JSON.stringify(updated));
+        setPreferences(updated);
+      },
+    }),
+    [platform, preferences],
+  );
+
+  useEffect(() => platform.applyLayoutDirection(controls.direction), [platform, controls.direction]);
+
+  return (
+    <PreferencesContext value={controls}>
+      <I18nextProvider i18n={i18n}>
+        <PaperProvider theme={theme}>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <Column grow style={{ backgroundColor: theme.colors.background }}>
+            {children}
+          </Column>
+        </PaperProvider>
+      </I18nextProvider>
+    </PreferencesContext>
+  );
+}
+
+/** Applies the stored language and theme. */
+export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const { secureStorage } = usePlatform();
+  const [storedPreferences, setStoredPreferences] = useState<Preferences | null>(null);
+
+  useEffect(() => {
+    void secureStorage
+      .getItem(STORAGE_KEY)
+      .then((json) => preferencesSchema.parse(JSON.parse(json ?? '{}')))
+      // With unreadable storage the defaults still let the app explain why the database does not open.
+      .catch(() => preferencesSchema.parse({}))
+      .then(setStoredPreferences);
+  }, [secureStorage]);
+
+  return (
+    storedPreferences && (
+      <LoadedPreferencesProvider initialPreferences={storedPreferences}>{children}</LoadedPreferencesProvider>
+    )
+  );
+}

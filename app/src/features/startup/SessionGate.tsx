@@ -1,0 +1,54 @@
+import { findShopSettings } from '@retail/core/services/startup';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { QueryView } from '../../components/QueryView';
+import { SessionContext, useShop } from '../../hooks/useSession';
+import { LockScreen } from './LockScreen';
+import { SessionProvider } from './SessionProvider';
+import { SetupScreen } from './SetupScreen';
+
+/**
+ * Shows the first run, the lock screen or `children`. Locking hides `children` without unmounting them, so the same
+ * user returns to their unfinished work. Another user starts at Home.
+ */
+export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+  const { shop } = useShop();
+  const settingsQuery = useQuery({ queryKey: ['shopSettings'], queryFn: () => findShopSettings(shop) });
+  const [userId, setUserId] = useState<string | null>(null);
+  const [isLocked, setIsLocked] = useState(true);
+  const session = useMemo(() => (userId === null ? null : { ...shop, userId }), [shop, userId]);
+
+  const lockApp = useCallback(() => {
+    Keyboard.dismiss();
+    setIsLocked(true);
+  }, []);
+
+  function unlockApp(user: { id: string }): void {
+    setUserId(user.id);
+    setIsLocked(false);
+  }
+
+  return (
+    <>
+      {session && (
+        <SessionContext key={session.userId} value={session}>
+          <SessionProvider isLocked={isLocked} lockApp={lockApp}>
+            {children}
+          </SessionProvider>
+        </SessionContext>
+      )}
+      {isLocked && (
+        <QueryView query={settingsQuery}>
+          {(settings) =>
+            settings ? (
+              <LockScreen businessName={settings.businessName} lastUserId={userId} onUnlock={unlockApp} />
+            ) : (
+              <SetupScreen onComplete={unlockApp} />
+            )
+          }
+        </QueryView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { addUser } from '@retail/core/test/fixtures';
+import { OWNER_PIN } from '@retail/core/test/testShop';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
+import { fillField, openDrawerEntry, pressButton, pressKeys } from '../../../test/support/interactions';
+import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
+import { App } from '../../App';
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+async function returnFromBackground(session, minuteCount: number) {
+  session.platform.clock.advanceBy(minuteCount * 60_000);
+  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+}
+
+async function enterWrongPin() {
+  await pressKeys('0000');
+  await pressButton('Unlock');
+  await screen.findByLabelText('Digits entered: 0');
+}
+
+describe('first run', () => {
+  it('starts in Arabic', async () => {
+    await render(<App platform={createTestPlatform()} />);
+
+    expect(await screen.findByLabelText('اسم المتجر')).toBeVisible();
+  });
+
+  it('switches to English and left to right', async () => {
+    const platform = createTestPlatform();
+    await render(<App platform={platform} />);
+
+    await pressButton('English');
+
+    expect(await screen.findByLabelText('Shop name')).toBeVisible();
+    expect(platform.applyLayoutDirection).toHaveBeenLastCalledWith('ltr');
+  });
+
+  it('shows an error at a PIN that was repeated differently', async () => {
+    await launchApp(createTestPlatform());
+    await fillField('Shop name', 'Al Noor');
+    await fillField('Your name', 'Omar');
+    await fillField('PIN', '1234');
+    await fillField('Repeat the PIN', '1243');
+
+    await pressButton('Start');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('The two PINs differ. Type it again.');
+  });
+});
+
+describe('lock screen', () => {
+  it('refuses a wrong PIN', async () => {
+    await launchApp((await createAppSession()).platform);
+
+    await enterWrongPin();
+
+    expect(await screen.findByText('Wrong PIN. Try again.')).toBeVisible();
+  });
+
+  it('shows the lockout again after a restart', async () => {
+    const { platform } = await createAppSession();
+    await launchApp(platform);
+    for (let attempt = 0; attempt < 5; attempt++) await enterWrongPin();
+    await screen.unmount();
+    platform.clock.advanceBy(15_000);
+
+    await launchApp(platform);
+
+    expect(await screen.findByText('Too many wrong PINs. Try again in 45 s.')).toBeVisible();
+  });
+});
+
+describe('auto-lock', () => {
+  async function startPartyForm() {
+    const session = await createAppSession();
+    await addUser(session, 'manager', { name: 'Sara', pin: '5678' });
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Customers and suppliers');
+    await pressButton('New customer or supplier');
+    await fillField('Name', 'Ali');
+    return session;
+  }
+
+  it('stays unlocked before the timeout', async () => {
+    await returnFromBackground(await startPartyForm(), 4);
+
+    expect(screen.getByLabelText('Name')).toBeVisible();
+  });
+
+  it('hides the screen after the timeout passes in the background', async () => {
+    await returnFromBackground(await startPartyForm(), 5);
+
+    expect(await screen.findByText('Enter your PIN')).toBeVisible();
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  it('returns the same user to their unfinished form', async () => {
+    await returnFromBackground(await startPartyForm(), 5);
+
+    await unlockApp('Omar', OWNER_PIN);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ali');
+  });
+
+  it('starts another user at Home', async () => {
+    await returnFromBackground(await startPartyForm(), 5);
+
+    await unlockApp('Sara', '5678');
+
+    expect(await screen.findByLabelText('Lock')).toBeVisible();
+  });
+});
+
+it('explains a lost database key instead of starting empty', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const { platform, database } = await createAppSession();
+  await database.close();
+  await platform.secureStorage.removeItem('databaseKey.shop.db');
+
+  await launchApp(platform);
+
+  expect(await screen.findByText(/no longer has the key to your data/)).toBeVisible();
+});

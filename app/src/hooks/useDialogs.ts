@@ -1,0 +1,27 @@
+import type { BusinessRuleError } from '@retail/core/domain';
+import type { Approval } from '@retail/core/services/shared';
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ConfirmationOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  /** Asks the user, or a manager by PIN, to override `refusal`. Resolves to null when they cancel. */
+  requestApproval: (refusal: BusinessRuleError) => Promise<Approval | null>;
+  showError: (error: unknown) => void;
+  /** A short confirmation that needs no answer. */
+  showToast: (message: string) => void;
+}
+
+export const DialogsContext = createContext<Dialogs | null>(null);
+
+export function useDialogs(): Dialogs {
+  return useRequiredContext(DialogsContext, 'DialogsContext');
+}

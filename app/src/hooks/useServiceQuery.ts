@@ -1,0 +1,60 @@
+import type { Cursor, Page, PageRequest, Query } from '@retail/core/services/shared';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use, useId } from 'react';
+import { useSession } from './useSession';
+
+/** False inside a screen that another one covers. Its queries then wait, and refetch when it is shown again. */
+export const ScreenVisibilityContext = createContext(true);
+
+// Each hook instance has its own cache key, so a screen never opens with, or fills a form from, an outdated result.
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** Shows the previous input's result while the next one loads, as a search or a period filter should. */
+  keepsPreviousData?: boolean;
+}
+
+/** Runs a query service, and runs it again after every change to the database. `query` must not vary. */
+export function useServiceQuery<Input, Result>(
+  query: Query<Input, Result>,
+  input: NoInfer<Input>,
+  options: QueryOptions = {},
+): UseQueryResult<Result> {
+  const session = useSession();
+  return useQuery({
+    queryKey: [useId(), input],
+    queryFn: () => query(session, input),
+    subscribed: use(ScreenVisibilityContext),
+    enabled: options.enabled,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+function flattenPages<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
+  return pages.flatMap((page) => page.rows);
+}
+
+/** Like `useServiceQuery` for a query with keyset pagination. `data` holds the rows of all loaded pages. */
+export function usePagedQuery<Input extends PageRequest, Row>(
+  query: Query<Input, Page<Row>>,
+  input: NoInfer<Input>,
+  options: Pick<QueryOptions, 'enabled'> = {},
+): UseInfiniteQueryResult<Row[]> {
+  const session = useSession();
+  return useInfiniteQuery({
+    queryKey: [useId(), input],
+    queryFn: ({ pageParam }) => query(session, { ...input, cursor: pageParam }),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Row>,
+    subscribed: use(ScreenVisibilityContext),
+    enabled: options.enabled,
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,9 @@
+export { common } from './common';
+export { currencyNames } from './currencyNames';
+export { home } from './home';
+export { invoices } from './invoices';
+export { items } from './items';
+export { parties } from './parties';
+export { purchases } from './purchases';
+export { sales } from './sales';
+export { startup } from './startup';

@@ -1,0 +1,36 @@
+export const parties = {
+  title: 'الزبائن والموردون',
+  customers: 'الزبائن',
+  suppliers: 'الموردون',
+  searchPlaceholder: 'الاسم أو رقم الهاتف',
+  emptyTitle: 'لا يوجد أحد بعد',
+  emptyMessage: 'أضف من تبيع لهم أو تشتري منهم لتتابع الديون.',
+  add: {
+    any: 'زبون أو مورد جديد',
+    customer: 'زبون جديد',
+    supplier: 'مورد جديد',
+  },
+  choose: {
+    any: 'اختر الزبون أو المورد',
+    customer: 'اختر الزبون',
+    supplier: 'اختر المورد',
+  },
+  edit: 'تعديل البيانات',
+  type: 'النوع',
+  types: {
+    customer: 'زبون',
+    supplier: 'مورد',
+    both: 'زبون ومورد',
+  },
+  phone: 'الهاتف',
+  address: 'العنوان',
+  defaultCurrency: 'عملة التعامل',
+  creditLimit: 'سقف الدين',
+  creditLimitHint: 'اتركه فارغاً إن لم يكن له سقف.',
+  owesUs: 'عليه',
+  weOwe: 'له',
+  deleteMessage: 'تبقى فواتيره السابقة في حساباتك.',
+  errors: {
+    partyHasBalance: 'ما زال على هذا الحساب رصيد. سدّده قبل الحذف.',
+  },
+};

@@ -1,0 +1,5 @@
+export const purchases = {
+  errors: {
+    supplierNumberRepeated: 'فاتورة المورد {{externalNumber, ltr}} مسجّلة من قبل برقم {{number, ltr}}.',
+  },
+};

@@ -1,0 +1,36 @@
+export const parties = {
+  title: 'Customers and suppliers',
+  customers: 'Customers',
+  suppliers: 'Suppliers',
+  searchPlaceholder: 'Name or phone number',
+  emptyTitle: 'No one here yet',
+  emptyMessage: 'Add the people you sell to or buy from, to follow what is owed.',
+  add: {
+    any: 'New customer or supplier',
+    customer: 'New customer',
+    supplier: 'New supplier',
+  },
+  choose: {
+    any: 'Choose a customer or supplier',
+    customer: 'Choose a customer',
+    supplier: 'Choose a supplier',
+  },
+  edit: 'Edit details',
+  type: 'Type',
+  types: {
+    customer: 'Customer',
+    supplier: 'Supplier',
+    both: 'Both',
+  },
+  phone: 'Phone',
+  address: 'Address',
+  defaultCurrency: 'Usual currency',
+  creditLimit: 'Credit limit',
+  creditLimitHint: 'Leave it empty for no limit.',
+  owesUs: 'Owes us',
+  weOwe: 'We owe',
+  deleteMessage: 'Their past invoices stay in your books.',
+  errors: {
+    partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',
+  },
+};

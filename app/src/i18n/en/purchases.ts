@@ -1,0 +1,5 @@
+export const purchases = {
+  errors: {
+    supplierNumberRepeated: 'Supplier invoice {{externalNumber, ltr}} was already entered as {{number, ltr}}.',
+  },
+};

@@ -1,0 +1,6 @@
+export const sales = {
+  errors: {
+    insufficientStock: 'Not enough stock of: {{itemNames}}',
+    expiredStock: 'This sale includes expired stock of: {{itemNames}}',
+  },
+};

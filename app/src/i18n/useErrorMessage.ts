@@ -1,0 +1,35 @@
+import { BusinessRuleError, InputValidationError, type ErrorCode } from '@retail/core/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface ErrorMessage {
+  /** The dotted path of the input field that the message belongs to. */
+  field?: string;
+  message: string;
+}
+
+/** Returns the one function that turns any error into text for the user. It yields one message per invalid field. */
+export function useErrorMessages(): (error: unknown) => ErrorMessage[] {
+  const { t, i18n } = useTranslation(['common', 'errors']);
+  return useCallback(
+    (error) => {
+      if (error instanceof BusinessRuleError) {
+        return [{ field: error.field, message: t(`errors:${error.code}`, { replace: error.parameters }) }];
+      }
+      if (error instanceof InputValidationError) {
+        return error.issues.map(({ field, code }) => ({
+          field,
+          message: i18n.exists(`errors:${code}`) ? t(`errors:${code as ErrorCode}`) : t('invalidValue'),
+        }));
+      }
+      return [{ message: t('unexpectedError') }];
+    },
+    [t, i18n],
+  );
+}
+
+/** Like `useErrorMessages`, for a place that shows a single message. */
+export function useErrorMessage(): (error: unknown) => string {
+  const getErrorMessages = useErrorMessages();
+  return useCallback((error) => getErrorMessages(error)[0]?.message ?? '', [getErrorMessages]);
+}

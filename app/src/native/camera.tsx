@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
+import type { BarcodeScannerProps, Camera } from '../platform/camera';
+
+const BARCODE_FORMATS: TargetBarcodeFormat[] = [
+  'ean-13',
+  'ean-8',
+  'upc-a',
+  'upc-e',
+  'code-128',
+  'code-39',
+  'itf',
+  'data-matrix',
+  'qr-code',
+];
+const DEVICE_DISCOVERY_TIMEOUT_MS = 3000;
+
+function BarcodeScanner({ isActive, isTorchOn, onScan, onError }: BarcodeScannerProps): ReactElement | null {
+  const device = useCameraDevice('back');
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    onBarcodeScanned(barcodes) {
+      for (const { rawValue } of barcodes) if (rawValue) onScan(rawValue);
+    },
+    onError,
+  });
+
+  // `useCameraDevice` returns undefined both while it lists the cameras and when there is none.
+  useEffect(() => {
+    if (device) return;
+    const timer = setTimeout(onError, DEVICE_DISCOVERY_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [device, onError]);
+
+  if (!device) return null;
+  const torchMode = isTorchOn ? 'on' : 'off';
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      device={device}
+      outputs={[output]}
+      isActive={isActive}
+      torchMode={device.hasTorch ? torchMode : undefined}
+      onError={onError}
+    />
+  );
+}
+
+export const nativeCamera: Camera = {
+  async requestPermission() {
+    if (VisionCamera.cameraPermissionStatus === 'not-determined') return VisionCamera.requestCameraPermission();
+    return VisionCamera.cameraPermissionStatus === 'authorized';
+  },
+  BarcodeScanner,
+};

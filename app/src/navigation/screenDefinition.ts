@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccessRule } from '@retail/core/domain';
+import type { i18n } from 'i18next';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+import type { RouteParameters } from './routes';
+
+export type RouteName = keyof RouteParameters;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParameters, Name>;
+
+/** The drawer's sections, in order. */
+export const DRAWER_SECTIONS = ['selling', 'stock', 'money', 'management'] as const;
+
+export interface MenuEntry {
+  /** A section of the drawer, or the list on the Settings screen. */
+  section: (typeof DRAWER_SECTIONS)[number] | 'settings';
+  order: number;
+  icon: IconName;
+  getLabel: (t: i18n['t']) => string;
+}
+
+export interface ScreenDefinition<Props = never> {
+  /** A function, so that Metro's inline requires load a screen when it first opens. */
+  getComponent: () => ComponentType<Props>;
+  /** Other users do not see the menu entry, and get a refusal instead of the screen. */
+  permission: AccessRule;
+  menuEntry?: MenuEntry;
+}
+
+export type ScreenDefinitions<Parameters> = {
+  [Name in keyof Parameters & RouteName]: ScreenDefinition<ScreenProps<Name>>;
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParameters> {
+  return useNavigation();
+}

@@ -1,0 +1,53 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type Colors } from './tokens';
+
+function createPaperTheme(base: MD3Theme, colors: Colors, inverse: Colors): MD3Theme {
+  const { primary, onPrimary, primaryContainer, surface, text } = colors;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400', letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary,
+      onPrimary,
+      primaryContainer,
+      onPrimaryContainer: primary,
+      secondary: primary,
+      onSecondary: onPrimary,
+      secondaryContainer: primaryContainer,
+      onSecondaryContainer: primary,
+      tertiary: primary,
+      onTertiary: onPrimary,
+      tertiaryContainer: primaryContainer,
+      onTertiaryContainer: primary,
+      background: colors.background,
+      onBackground: text,
+      surface,
+      onSurface: text,
+      surfaceVariant: colors.outline,
+      onSurfaceVariant: colors.secondaryText,
+      surfaceDisabled: colors.outline,
+      onSurfaceDisabled: colors.secondaryText,
+      outline: colors.outline,
+      outlineVariant: colors.outline,
+      error: colors.error,
+      errorContainer: colors.errorContainer,
+      onErrorContainer: colors.error,
+      inverseSurface: inverse.surface,
+      inverseOnSurface: inverse.text,
+      inversePrimary: inverse.primary,
+      backdrop: colors.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export const LIGHT_PAPER_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
+export const DARK_PAPER_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);

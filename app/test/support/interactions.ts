@@ -1,0 +1,71 @@
+import { removeDirectionMarks } from '@retail/common/text';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+type TextMatch = string | RegExp;
+
+const TEXT_OPTIONS = { normalizer: (text: string) => removeDirectionMarks(text).trim() };
+
+/** Every visible text in `scope`, without direction marks. */
+export function listVisibleTexts(scope: Pick<typeof screen, 'queryAllByText'> = screen) {
+  return scope
+    .queryAllByText(/./)
+    .map((text) => TEXT_OPTIONS.normalizer(text.children.filter((child) => typeof child === 'string').join('')));
+}
+
+function hasName(button, name: TextMatch) {
+  const label = button.props.accessibilityLabel ?? '';
+  const hasLabel = typeof name === 'string' ? label === name : name.test(label);
+  return hasLabel || within(button).queryAllByText(name, TEXT_OPTIONS).length > 0;
+}
+
+/** Presses the enabled button that has this label or contains this text. Of several, the last is in the top sheet. */
+export async function pressButton(name: TextMatch) {
+  const button = await waitFor(() => {
+    const match = screen.getAllByRole('button', { disabled: false }).findLast((element) => hasName(element, name));
+    if (!match)
+      throw new Error(`No enabled button: name=${name}, visibleTexts=${listVisibleTexts(screen).join(' | ')}`);
+    return match;
+  });
+  await fireEvent.press(button);
+}
+
+/** Presses one keypad key for each character of `keys`. */
+export async function pressKeys(keys: string) {
+  for (const key of keys) await fireEvent.press((await screen.findAllByLabelText(key)).at(-1));
+}
+
+export async function toggleSwitch(name: TextMatch) {
+  await fireEvent.press(await screen.findByRole('switch', { name }));
+}
+
+export async function fillField(label: TextMatch, text: string) {
+  await fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+/** The closed drawer is hidden from accessibility, so a plain query would miss every entry. */
+export function queryDrawerEntry(name: TextMatch) {
+  return screen.queryByRole('menuitem', { name, includeHiddenElements: true });
+}
+
+export async function openDrawerEntry(name: TextMatch) {
+  await fireEvent.press(await screen.findByRole('menuitem', { name, includeHiddenElements: true }));
+}
+
+/** Shows a barcode to the open camera. */
+export async function scanBarcode(text: string) {
+  await fireEvent(await screen.findByTestId('camera'), 'scan', text);
+}
+
+/** The texts of every row or figure that contains `label`. */
+function getTextsBeside(label: TextMatch) {
+  return screen.getAllByText(label, TEXT_OPTIONS).flatMap((element) => {
+    let group = element.parent;
+    while (group && !(group.type === 'View' && group.props.accessible)) group = group.parent;
+    return group ? listVisibleTexts(within(group)) : [];
+  });
+}
+
+/** Waits until the row or figure with this label shows `expectedText`. Negative numbers start with `−` (U+2212). */
+export async function expectValue(label: TextMatch, expectedText: string) {
+  await waitFor(() => expect(getTextsBeside(label)).toContain(expectedText));
+}
