@@ -6,8 +6,11 @@ import { addBankAccount, addCurrency, addItem, addParty } from '../fixtures';
 import { createTestSession } from '../testShop';
 import { invoiceActions } from './invoiceActions';
 import type { LedgerAction, Scenario } from './ledgerAction';
+import { quoteActions } from './quoteActions';
+import { shiftActions } from './shiftActions';
+import { stockActions } from './stockActions';
 
-export const actionArbitrary = fc.oneof(...invoiceActions);
+export const actionArbitrary = fc.oneof(...invoiceActions, ...quoteActions, ...shiftActions, ...stockActions);
 
 export async function createScenario(): Promise<Scenario> {
   const session = await createTestSession({ vatRate: '15' });

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type CalculatorRoutes = Record<never, never>;
+
+export const calculatorScreens: ScreenDefinitions<CalculatorRoutes> = {};

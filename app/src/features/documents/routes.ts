@@ -1,0 +1,19 @@
+import type { DateRange, DocumentType, LedgerAccount } from '@retail/core/domain';
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type DocumentsRoutes = {
+  DocumentDetail: { documentId: string };
+  /** The documents behind a figure. With `account`, those that posted to that ledger account. */
+  DocumentList: {
+    title: string;
+    types?: DocumentType[];
+    range?: DateRange;
+    partyId?: string;
+    userId?: string;
+    shiftId?: string;
+    account?: LedgerAccount;
+    subledgerId?: string;
+  };
+};
+
+export const documentsScreens: Partial<ScreenDefinitions<DocumentsRoutes>> = {};

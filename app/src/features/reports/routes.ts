@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type ReportsRoutes = { Reports: undefined };
+
+export const reportsScreens: Partial<ScreenDefinitions<ReportsRoutes>> = {};

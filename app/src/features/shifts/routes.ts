@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type ShiftsRoutes = { Shift: undefined };
+
+export const shiftsScreens: Partial<ScreenDefinitions<ShiftsRoutes>> = {};

@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type StockRoutes = {
+  StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
+  OpeningStock: { itemId: string };
+  WriteOff: { itemId?: string; sourceDocumentId?: string };
+};
+
+export const stockScreens: Partial<ScreenDefinitions<StockRoutes>> = {};

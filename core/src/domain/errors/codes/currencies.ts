@@ -1,0 +1,1 @@
+export type CurrenciesErrorCode = 'required';
