@@ -1,4 +1,4 @@
-import { systemClock } from '@retail/core/platform';
+import { systemClock, type WebCrypto } from '@retail/core/platform';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { AppPlatform } from '../platform/appPlatform';
 import { nativeCamera } from './camera';
@@ -11,7 +11,8 @@ export function createNativePlatform(): AppPlatform {
   return {
     sql: nativeSqlDriver,
     secureStorage: keychainStorage,
-    crypto: QuickCrypto,
+    // quick-crypto implements Web Crypto but declares its own key and algorithm types.
+    crypto: QuickCrypto as unknown as WebCrypto,
     clock: systemClock,
     camera: nativeCamera,
     DatePicker: NativeDatePicker,
