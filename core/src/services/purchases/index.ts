@@ -1,1 +1,4 @@
+export * from './lastPurchases';
 export * from './postPurchase';
+export * from './purchaseDrafts';
+export * from './purchaseInput';

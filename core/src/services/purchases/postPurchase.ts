@@ -1,25 +1,17 @@
-import { z } from 'zod';
+import { sql } from 'kysely';
 import {
-  allowBlank,
   buildInvoiceAmounts,
-  decimalField,
-  dateField,
-  getItemUnit,
+  BusinessRuleError,
   getVatRate,
-  optionalTextField,
+  isBatchExpired,
   parseAmount,
   parseQuantity,
-  percentageField,
   type DocumentOf,
+  type IsoDate,
+  type Item,
   type ResolvedLine,
 } from '../../domain';
-import {
-  createLinesField,
-  invoiceInputSchema,
-  invoiceLineInputSchema,
-  loadInvoiceTerms,
-  settlePayments,
-} from '../invoices';
+import { loadInvoiceTerms, settlePayments, type InvoiceTerms } from '../invoices';
 import {
   definePostingCommand,
   loadMasterRecords,
@@ -27,24 +19,38 @@ import {
   requireConfirmation,
   type CommandContext,
 } from '../shared';
+import { removeDraft } from './draftStorage';
+import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
+import { updateSellingPrices } from './updateSellingPrices';
 
-export const purchaseLineInputSchema = invoiceLineInputSchema.extend({
-  unitPrice: decimalField,
-  bonusQuantity: allowBlank(decimalField),
-  /** The rate that the supplier charged. Defaults to the rate of the item's tax class. */
-  vatRate: allowBlank(percentageField),
-  lotNumber: optionalTextField,
-  expiryDate: allowBlank(dateField),
-});
+async function loadPurchaseTerms(context: CommandContext, input: ParsedPurchaseInput): Promise<InvoiceTerms> {
+  const terms = await loadInvoiceTerms(context, input);
+  if (!input.exchangeRate || terms.currency.id === terms.baseCurrency.id) return terms;
+  return { ...terms, currency: { ...terms.currency, exchangeRate: input.exchangeRate } };
+}
 
-export const purchaseInputSchema = invoiceInputSchema.extend({
-  lines: createLinesField(purchaseLineInputSchema),
-  pricesIncludeVat: z.boolean().default(false),
-  freight: allowBlank(decimalField),
-  externalNumber: optionalTextField,
-});
-export type PurchaseInput = z.input<typeof purchaseInputSchema>;
-type ParsedPurchaseInput = z.output<typeof purchaseInputSchema>;
+function resolveLine(line: ParsedPurchaseLine, index: number, item: Item, vatRate: string): ResolvedLine {
+  const path = `lines.${index}`;
+  if (item.isDeleted) throw new BusinessRuleError('purchasedItemDeleted', {}, `${path}.itemId`);
+  const unit = item.units.find(({ id }) => id === line.unitId);
+  if (!unit) throw new BusinessRuleError('recordNotFound', { id: line.unitId }, `${path}.unitId`);
+  const quantityThousandths =
+    parseQuantity(line.quantity, unit.factor, `${path}.quantity`) +
+    parseQuantity(line.bonusQuantity ?? '0', unit.factor, `${path}.bonusQuantity`);
+  const batch = { lotNumber: line.lotNumber, expiryDate: line.expiryDate, quantityThousandths };
+  const bonusQuantity = line.bonusQuantity ?? undefined;
+  return { ...line, item, unit, vatRate, bonusQuantity, allocations: item.isService ? [] : [batch] };
+}
+
+function confirmExpiredGoods(context: CommandContext, lines: readonly ResolvedLine[], businessDate: IsoDate): void {
+  const expiredLines = lines.filter((line) => line.allocations.some((batch) => isBatchExpired(batch, businessDate)));
+  const [firstLine] = expiredLines;
+  if (!firstLine) return;
+  requireConfirmation(context, 'receivingExpiredGoods', {
+    itemName: firstLine.item.name,
+    lineCount: expiredLines.length,
+  });
+}
 
 async function confirmRepeatedNumber(
   context: CommandContext,
@@ -54,10 +60,11 @@ async function confirmRepeatedNumber(
   const previous = await context.db
     .selectFrom('documents')
     .select('number')
-    .where('type', '=', 'purchase')
+    .where('externalNumber', '=', sql<string>`${externalNumber} COLLATE NOCASE`)
     .where('partyId', partyId === null ? 'is' : '=', partyId)
-    .where('externalNumber', '=', externalNumber)
+    .where('type', '=', 'purchase')
     .where('status', '=', 'effective')
+    .limit(1)
     .executeTakeFirst();
   if (previous)
     requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
@@ -68,28 +75,16 @@ export async function writePurchase(
   context: CommandContext,
   input: ParsedPurchaseInput,
 ): Promise<DocumentOf<'purchase'>> {
-  const terms = await loadInvoiceTerms(context, input);
+  const terms = await loadPurchaseTerms(context, input);
   const getItem = await loadMasterRecords(
     context.db,
     'item',
     input.lines.map((line) => line.itemId),
   );
-  const lines = input.lines.map((line, index): ResolvedLine => {
+  const lines = input.lines.map((line, index) => {
     const item = getItem(line.itemId);
-    const unit = getItemUnit(item, line.unitId);
-    const quantityThousandths =
-      parseQuantity(line.quantity, unit.factor, `lines.${index}.quantity`) +
-      parseQuantity(line.bonusQuantity ?? '0', unit.factor, `lines.${index}.bonusQuantity`);
-    return {
-      ...line,
-      item,
-      unit,
-      vatRate: line.vatRate ?? getVatRate(item.taxClass, terms.settings.vatRate),
-      bonusQuantity: line.bonusQuantity ?? undefined,
-      allocations: item.isService
-        ? []
-        : [{ lotNumber: line.lotNumber, expiryDate: line.expiryDate, quantityThousandths }],
-    };
+    const vatRate = input.chargesVat ? (line.vatRate ?? getVatRate(item.taxClass, terms.settings.vatRate)) : '0';
+    return resolveLine(line, index, item, vatRate);
   });
 
   const amounts = buildInvoiceAmounts({
@@ -101,7 +96,11 @@ export async function writePurchase(
     freight: parseAmount(input.freight ?? '0', terms.currency, 'freight'),
   });
   const settlement = await settlePayments(context, terms, amounts.total, input.payments);
+  confirmExpiredGoods(context, lines, terms.fields.businessDate);
   await confirmRepeatedNumber(context, input);
+
+  await updateSellingPrices(context, input.lines, getItem);
+  await removeDraft(context, input.id);
   return postDocument(context, 'purchase', {
     ...terms.fields,
     ...amounts,

@@ -1,1 +1,2 @@
-export type PurchasesErrorCode = 'supplierNumberRepeated';
+export type PurchasesErrorCode =
+  'supplierNumberRepeated' | 'receivingExpiredGoods' | 'purchasedItemDeleted' | 'draftAlreadyPosted';

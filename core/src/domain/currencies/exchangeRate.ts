@@ -1,0 +1,13 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { formatDecimal, positiveDecimalField, type ExchangeRate } from '../values';
+
+/** Both sides are typed, so `1 USD = 1500 IQD`, `1500 IQD = 1 USD` and `100 USD = 150000 IQD` are all stored exactly. */
+export const exchangeRateField = z.object({ foreign: positiveDecimalField, base: positiveDecimalField });
+
+/** `1 USD = 1,500 IQD`. The stronger currency comes first, as rates are quoted. */
+export function formatExchangeRate(rate: ExchangeRate, foreignSymbol: string, baseSymbol: string): string {
+  const foreignSide = `${formatDecimal(rate.foreign)} ${foreignSymbol}`;
+  const baseSide = `${formatDecimal(rate.base)} ${baseSymbol}`;
+  return new Big(rate.foreign).lte(rate.base) ? `${foreignSide} = ${baseSide}` : `${baseSide} = ${foreignSide}`;
+}

@@ -1,0 +1,2 @@
+export * from './lastPurchase';
+export * from './purchaseDraft';

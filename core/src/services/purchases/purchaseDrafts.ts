@@ -1,0 +1,40 @@
+import { orderBy } from 'es-toolkit';
+import { z } from 'zod';
+import { BusinessRuleError, idSchema } from '../../domain';
+import { purchaseDraftSchema, type PurchaseDraft } from '../../domain/purchases';
+import { defineCommand, defineQuery, findMasterRecord } from '../shared';
+import { isPosted, listSavedDrafts, removeDraft, writeSavedDraft, type SavedDraft } from './draftStorage';
+
+export interface ListedPurchaseDraft extends SavedDraft {
+  supplierName: string | null;
+}
+
+/** Adds or replaces a draft on this device. Posting a purchase with the same ID removes it. */
+export const savePurchaseDraft = defineCommand({
+  permission: 'purchases.manage',
+  inputSchema: purchaseDraftSchema,
+  async run(context, draft): Promise<PurchaseDraft> {
+    if (await isPosted(context.db, draft.id)) throw new BusinessRuleError('draftAlreadyPosted');
+    await writeSavedDraft(context, draft);
+    return draft;
+  },
+});
+
+export const deletePurchaseDraft = defineCommand({
+  permission: 'purchases.manage',
+  inputSchema: z.object({ id: idSchema }),
+  run: (context, { id }) => removeDraft(context, id),
+});
+
+/** The drafts on this device, last saved first. */
+export const listPurchaseDrafts = defineQuery({
+  permission: 'purchases.manage',
+  async run({ db }): Promise<ListedPurchaseDraft[]> {
+    const drafts: ListedPurchaseDraft[] = [];
+    for (const savedDraft of await listSavedDrafts(db)) {
+      const supplier = await findMasterRecord(db, 'party', savedDraft.draft.partyId);
+      drafts.push({ ...savedDraft, supplierName: supplier?.name ?? null });
+    }
+    return orderBy(drafts, ['savedAt'], ['desc']);
+  },
+});

@@ -1,0 +1,45 @@
+import { normalizeDigits } from '@retail/common/text';
+import { z } from 'zod';
+import { allowBlank, dateField, decimalField, idSchema, optionalTextField, percentageField } from '../../domain';
+import { exchangeRateField } from '../../domain/currencies';
+import { createLinesField, invoiceInputSchema, invoiceLineInputSchema } from '../invoices';
+
+/** Stored with Western digits, so a typed code equals the same code from a scan or from another keyboard. */
+const codeField = optionalTextField.transform(normalizeDigits);
+
+const optionalDiscountField = z
+  .object({ kind: z.enum(['amount', 'percent']), value: allowBlank(decimalField).transform((value) => value ?? '0') })
+  .nullish();
+
+/** New prices of one unit, in the item's price currency. A blank price stays as it is. */
+const sellingPriceInputSchema = z.object({
+  unitId: idSchema,
+  retailPrice: allowBlank(decimalField),
+  wholesalePrice: allowBlank(decimalField),
+});
+
+export const purchaseLineInputSchema = invoiceLineInputSchema.extend({
+  unitPrice: decimalField,
+  discount: optionalDiscountField,
+  bonusQuantity: allowBlank(decimalField),
+  /** The rate that the supplier charged. Defaults to the rate of the item's tax class. */
+  vatRate: allowBlank(percentageField),
+  lotNumber: codeField,
+  expiryDate: allowBlank(dateField),
+  sellingPrices: z.array(sellingPriceInputSchema).default([]),
+});
+export type ParsedPurchaseLine = z.output<typeof purchaseLineInputSchema>;
+
+export const purchaseInputSchema = invoiceInputSchema.extend({
+  lines: createLinesField(purchaseLineInputSchema),
+  discount: optionalDiscountField,
+  /** The rate of this invoice. Defaults to the currency's current rate, and is ignored in the base currency. */
+  exchangeRate: exchangeRateField.nullish(),
+  /** False for a supplier who charges no VAT. */
+  chargesVat: z.boolean().default(true),
+  pricesIncludeVat: z.boolean().default(false),
+  freight: allowBlank(decimalField),
+  externalNumber: codeField,
+});
+export type PurchaseInput = z.input<typeof purchaseInputSchema>;
+export type ParsedPurchaseInput = z.output<typeof purchaseInputSchema>;
