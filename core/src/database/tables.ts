@@ -116,6 +116,8 @@ export interface TotalsTables {
     revenue: number;
     cost: number;
   };
+  /** Counts the documents that use each foreign currency, voided ones included. */
+  used_currencies: { currency: string; documentCount: number };
   batch_balances: BatchColumns & { warehouseId: string };
   /** Inbound quantities of batches that have a lot number. Rows outlive the batch. */
   lot_receipts: BatchColumns & { businessDate: IsoDate; hlc: number };

@@ -53,6 +53,14 @@ function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign:
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
 }
 
+function addUsedCurrencies(totals: TotalsBuffer, document: PostedDocument): void {
+  const journalLines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
+  for (const currency of new Set([buildDocumentSummary(document), ...journalLines].map((entry) => entry.currency))) {
+    if (currency && currency !== document.baseCurrency)
+      totals.addRow('used_currencies', 1, { currency, documentCount: 1 });
+  }
+}
+
 function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
   const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
   return moves.map((move, moveIndex) => {
@@ -69,6 +77,7 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
 
   const { applied, removed } = await updateDocumentStatuses(db, documents);
   const totals = new TotalsBuffer();
+  for (const document of documents) addUsedCurrencies(totals, document);
   for (const document of applied) addDocumentTotals(totals, document, 1);
   for (const document of removed) addDocumentTotals(totals, document, -1);
   await projectStockMoves(db, totals, {

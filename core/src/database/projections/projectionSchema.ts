@@ -48,6 +48,8 @@ const INDEX_DEFINITIONS = {
   documents_by_reference: 'documents (referenceId, type) WHERE referenceId IS NOT NULL',
   documents_by_deduplication_key: 'documents (deduplicationKey) WHERE deduplicationKey IS NOT NULL',
   shifts_by_device: `documents (type, deviceId, hlc) WHERE type = 'shiftOpen'`,
+  documents_by_external_number: 'documents (externalNumber COLLATE NOCASE, partyId) WHERE externalNumber IS NOT NULL',
+  purchase_moves_by_item: `stock_moves (itemId, kind, businessDate, hlc) WHERE kind = 'purchase'`,
   journal_lines_by_account: 'journal_lines (account, subledgerId, businessDate, hlc)',
   open_items_by_document: 'open_items (documentId)',
   batch_balances_by_expiry: `batch_balances (expiryDate) WHERE expiryDate <> ''`,

@@ -27,6 +27,7 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
       keyColumns: ['businessDate', 'itemId'],
       sumColumns: ['quantityThousandths', 'revenue', 'cost'],
     },
+    used_currencies: { keyColumns: ['currency'], sumColumns: ['documentCount'] },
     batch_balances: {
       keyColumns: ['itemId', 'warehouseId', 'lotNumber', 'expiryDate'],
       sumColumns: ['quantityThousandths'],
