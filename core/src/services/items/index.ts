@@ -1,2 +1,3 @@
+export * from './itemGroups';
 export * from './itemQueries';
 export * from './saveItem';

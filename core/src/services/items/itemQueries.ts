@@ -1,13 +1,18 @@
+import { sortBy } from 'es-toolkit';
 import type { Db } from '../../database';
-import { getBarcodeKey, hasPermission, type Item, type User } from '../../domain';
+import { ALL_DATES, getBarcodeKey, hasPermission, type BatchQuantity, type Item, type User } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
   buildSearchFilter,
   defineQuery,
+  getCurrentDevice,
+  loadBatchesByItem,
+  loadMasterRecords,
   PAGE_SIZE,
   type Page,
   type PageRequest,
+  type ServiceContext,
 } from '../shared';
 
 export interface StockedItem {
@@ -69,15 +74,37 @@ export const searchItems = defineQuery({
 });
 
 /** The active items with this barcode. Two offline devices can give one barcode to two items. */
-export const findItemsByBarcode = defineQuery({
+export async function loadBarcodeMatches({ db, user }: ServiceContext, barcode: string): Promise<BarcodeMatch[]> {
+  const rows = await selectStockedItems(db)
+    .innerJoin('item_barcodes', 'item_barcodes.itemId', 'items.id')
+    .select('unitId')
+    .where('barcodeKey', '=', getBarcodeKey(barcode))
+    .where('isActive', '=', 1)
+    .execute();
+  return rows.map((row) => ({ ...parseStockedItem(user, row), unitId: row.unitId }));
+}
+
+export const findItemsByBarcode = defineQuery({ permission: 'anyUser', run: loadBarcodeMatches });
+
+/** The items in the order of `itemIds`, inactive and deleted ones included. */
+export const getItems = defineQuery({
   permission: 'anyUser',
-  async run({ db, user }, barcode: string): Promise<BarcodeMatch[]> {
-    const rows = await selectStockedItems(db)
-      .innerJoin('item_barcodes', 'item_barcodes.itemId', 'items.id')
-      .select('unitId')
-      .where('barcodeKey', '=', getBarcodeKey(barcode))
-      .where('isActive', '=', 1)
-      .execute();
-    return rows.map((row) => ({ ...parseStockedItem(user, row), unitId: row.unitId }));
+  async run({ db, user }, itemIds: readonly string[]): Promise<Item[]> {
+    const getItem = await loadMasterRecords(db, 'item', itemIds);
+    return itemIds.map((itemId) => redactItemCost(user, getItem(itemId)));
+  },
+});
+
+export function sortBatchesByExpiry(batches: BatchQuantity[]): BatchQuantity[] {
+  return sortBy(batches, [(batch) => batch.expiryDate ?? ALL_DATES.to]);
+}
+
+/** An item's current batches, nearest expiry first. `warehouseId` defaults to this device's warehouse. */
+export const listItemBatches = defineQuery({
+  permission: 'anyUser',
+  async run(context, input: { itemId: string; warehouseId?: string | null }): Promise<BatchQuantity[]> {
+    const warehouseId = input.warehouseId ?? (await getCurrentDevice(context)).warehouseId;
+    const batchesByItem = await loadBatchesByItem(context.db, warehouseId, [input.itemId]);
+    return sortBatchesByExpiry(batchesByItem.get(input.itemId) ?? []);
   },
 });

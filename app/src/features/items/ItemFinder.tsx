@@ -1,0 +1,133 @@
+import type { Item, PriceTier } from '@retail/core/domain';
+import { isLikelyBarcode } from '@retail/core/domain/items';
+import type { ItemSelection } from '@retail/core/services/scanning';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { SearchInput } from '../../components/SearchInput';
+import { usePermission } from '../../hooks/useSession';
+import { ScannerPanel } from '../scanning/ScannerPanel';
+import { useScannerInput } from '../scanning/useScannerInput';
+import { AmbiguousBarcodeSheet } from './AmbiguousBarcodeSheet';
+import { ItemGrid } from './ItemGrid';
+import { ItemList } from './ItemList';
+import { buildItemSelection } from './itemSelection';
+import { QuickItemSheet } from './QuickItemSheet';
+import { useScanQueue } from './useScanQueue';
+
+export type { ItemSelection };
+
+export interface ItemFinderProps {
+  onSelect: (selection: ItemSelection) => void;
+  /** The cart or line list. It stays mounted while search results or the grid replace it. */
+  children: ReactNode;
+  priceTier?: PriceTier;
+  showsGridButton?: boolean;
+  /** False where the document itself brings a new item's stock, as a purchase or a count does. */
+  asksOpeningQuantity?: boolean;
+}
+
+/** Selects items by name, keyboard scanner, camera or group. Its `Screen` needs `scrolls={false}`. */
+export function ItemFinder(props: ItemFinderProps): ReactElement {
+  const { onSelect, children, priceTier = 'retail', showsGridButton = true, asksOpeningQuantity = true } = props;
+  const { t } = useTranslation(['items', 'scanning', 'common']);
+  const canCreate = usePermission('items.manage');
+  const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
+  const [newItemName, setNewItemName] = useState<string | null>(null);
+  const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
+  const hasOpenSheet = prompt !== null || newItemName !== null;
+  const { inputProps, getText, clearText } = useScannerInput(!hasOpenSheet);
+  const searchText = inputProps.value.trim();
+
+  function submitText(): void {
+    const text = getText().trim();
+    if (text === '') return;
+    clearText();
+    // Any text can be an item's code. One that is not, and reads like a name, remains a search.
+    enqueueScan(text, isLikelyBarcode(text) ? undefined : () => inputProps.onChangeText(getText() || text));
+  }
+
+  function selectResult(item: Item): void {
+    clearText();
+    setNewItemName(null);
+    onSelect(buildItemSelection(item, searchText));
+  }
+
+  function togglePanel(name: 'grid' | 'camera'): void {
+    if (inputProps.showSoftInputOnFocus) Keyboard.dismiss();
+    clearText();
+    setPanel(panel === name ? null : name);
+  }
+
+  const createButton = canCreate && (
+    <Button
+      variant="tonal"
+      icon="plus"
+      label={t('newItem')}
+      onPress={isLikelyBarcode(searchText) ? submitText : () => setNewItemName(searchText)}
+    />
+  );
+
+  return (
+    <Column grow gap="sm">
+      <Row>
+        <Column grow>
+          <SearchInput {...inputProps} placeholder={t('searchPlaceholder')} onSubmitEditing={submitText} />
+        </Column>
+        {showsGridButton && (
+          <IconButton
+            tonal
+            icon={panel === 'grid' ? 'format-list-bulleted' : 'view-grid-outline'}
+            label={t(panel === 'grid' ? 'hideGrid' : 'showGrid')}
+            onPress={() => togglePanel('grid')}
+          />
+        )}
+        <IconButton tonal icon="barcode-scan" label={t('scanning:scanBarcode')} onPress={() => togglePanel('camera')} />
+      </Row>
+      {panel === 'camera' && (
+        <ScannerPanel onScan={enqueueScan} onClose={() => setPanel(null)} isPaused={hasOpenSheet} />
+      )}
+      {unknownBarcodes.length > 0 && (
+        <Banner tone="error" message={t('unknownBarcodeRefusal', { barcode: unknownBarcodes.slice(-3).join(', ') })}>
+          <Button variant="text" label={t('common:ok')} onPress={clearUnknownBarcodes} />
+        </Banner>
+      )}
+      {searchText !== '' && (
+        <ItemList search={{ searchText }} priceTier={priceTier} onSelect={selectResult} footer={createButton} />
+      )}
+      {panel === 'grid' && (
+        <Column grow style={searchText !== '' && styles.hidden}>
+          <ItemGrid priceTier={priceTier} onSelect={onSelect} />
+        </Column>
+      )}
+      <Column grow gap="sm" style={(searchText !== '' || panel === 'grid') && styles.hidden}>
+        {children}
+      </Column>
+      {newItemName !== null && (
+        <QuickItemSheet
+          name={newItemName}
+          asksOpeningQuantity={asksOpeningQuantity}
+          onSave={selectResult}
+          onCancel={() => setNewItemName(null)}
+        />
+      )}
+      {prompt?.selections.length === 0 && (
+        <QuickItemSheet
+          key={prompt.barcode}
+          barcode={prompt.barcode}
+          batch={prompt.batch}
+          asksOpeningQuantity={asksOpeningQuantity}
+          onSave={(item) => prompt.resolve(buildItemSelection(item))}
+          onCancel={() => prompt.resolve(null)}
+        />
+      )}
+      {!!prompt?.selections.length && <AmbiguousBarcodeSheet prompt={prompt} priceTier={priceTier} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

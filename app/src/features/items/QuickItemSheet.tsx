@@ -1,0 +1,58 @@
+import type { BatchIdentity, Item } from '@retail/core/domain';
+import { saveItem } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { AmountField } from '../../components/form/AmountField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { NumberField, TextField } from '../../components/form/TextField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useNewId } from '../../hooks/useNewId';
+
+interface QuickItemSheetProps {
+  name?: string;
+  barcode?: string;
+  /** The batch of the quantity on hand. */
+  batch?: BatchIdentity | null;
+  asksOpeningQuantity: boolean;
+  onSave: (item: Item) => void;
+  onCancel: () => void;
+}
+
+/** Creates an item from its few essential fields, without leaving the invoice. */
+export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
+  const { name = '', barcode, batch, asksOpeningQuantity, onSave, onCancel } = props;
+  const { t } = useTranslation(['items', 'common']);
+  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(saveItem, {
+    defaultValues: {
+      id: useNewId(),
+      name,
+      baseUnitName: t('defaultUnitName'),
+      barcodes: barcode ? [barcode] : [],
+      openingLotNumber: batch?.lotNumber,
+      openingExpiryDate: batch?.expiryDate,
+    },
+    onSuccess: onSave,
+  });
+
+  return (
+    <Sheet
+      title={t('newItem')}
+      onDismiss={() => confirmDiscard(onCancel)}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      {!!barcode && <Text color="secondaryText">{t('unknownBarcode', { barcode })}</Text>}
+      <TextField control={control} name="name" label={t('common:name')} autoFocus={name === ''} />
+      <FieldRow>
+        <AmountField control={control} name="retailPrice" label={t('retailPrice')} autoFocus={name !== ''} />
+        <AmountField control={control} name="cost" label={t('cost')} />
+      </FieldRow>
+      <FieldRow>
+        {asksOpeningQuantity && <NumberField control={control} name="openingQuantity" label={t('quantityOnHand')} />}
+        <TextField control={control} name="baseUnitName" label={t('common:unit')} selectTextOnFocus />
+      </FieldRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { getListPrice, type Item, type ItemUnit, type PriceTier } from '@retail/core/domain';
+import { splitQuantity } from '@retail/core/domain/items';
+import { useTranslation } from 'react-i18next';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+
+type QuantityFormatter = (item: Pick<Item, 'units'>, quantityThousandths: number) => string;
+
+interface ItemFormatter {
+  /** `41 piece` */
+  formatBaseQuantity: QuantityFormatter;
+  /** `piece (3 carton and 5 piece)`, the text that follows the number. */
+  formatUnitBreakdown: QuantityFormatter;
+  /** `41 piece (3 carton and 5 piece)` */
+  formatItemQuantity: QuantityFormatter;
+  /** Names the currency only when it is foreign. `unit` defaults to the base unit. */
+  formatListPrice: (item: Item, priceTier: PriceTier, unit?: ItemUnit) => string;
+}
+
+export function useItemFormat(): ItemFormatter {
+  const { t } = useTranslation('items');
+  const { formatQuantity, formatPrice, getCurrencySymbol } = useFormat();
+  const { baseCurrency } = useSessionState();
+
+  const formatUnitBreakdown: QuantityFormatter = (item, quantityThousandths) => {
+    const baseUnitName = item.units[0].name;
+    const parts = splitQuantity(item, quantityThousandths);
+    if (parts[0]?.unitName === baseUnitName) return baseUnitName;
+    const texts = parts.map((part) => `${formatQuantity(part.quantityThousandths)} ${part.unitName}`);
+    return `${baseUnitName} (${texts.join(t('unitSeparator'))})`;
+  };
+
+  return {
+    formatUnitBreakdown,
+    formatBaseQuantity: (item, quantity) => `${formatQuantity(quantity)} ${item.units[0].name}`,
+    formatItemQuantity: (item, quantity) => `${formatQuantity(quantity)} ${formatUnitBreakdown(item, quantity)}`,
+    formatListPrice(item, priceTier, unit = item.units[0]) {
+      const price = formatPrice(getListPrice(item, unit, priceTier), item.priceCurrency);
+      return item.priceCurrency === baseCurrency.id ? price : `${price} ${getCurrencySymbol(item.priceCurrency)}`;
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/Sheet';
+import { ScannerPanel } from './ScannerPanel';
+
+interface ScannerSheetProps {
+  title?: string;
+  /** `onDismiss` is called before it. */
+  onScan: (text: string) => void;
+  onDismiss: () => void;
+}
+
+/** Scans one barcode. */
+export function ScannerSheet({ title, onScan, onDismiss }: ScannerSheetProps): ReactElement {
+  const { t } = useTranslation('scanning');
+  // One frame can contain several barcodes.
+  const hasScanned = useRef(false);
+
+  function completeScan(text: string): void {
+    if (hasScanned.current) return;
+    hasScanned.current = true;
+    onDismiss();
+    onScan(text);
+  }
+
+  return (
+    <Sheet title={title ?? t('scanBarcode')} onDismiss={onDismiss}>
+      <ScannerPanel onScan={completeScan} height={260} />
+    </Sheet>
+  );
+}

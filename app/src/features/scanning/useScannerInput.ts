@@ -1,0 +1,67 @@
+import { use, useEffect, useRef, useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
+import type { TextInputHandle, TextInputProps } from '../../components/TextInput';
+import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
+
+interface ScannerInput {
+  inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
+  /** The latest text, which React may not have rendered when a scanner's Enter arrives. */
+  getText: () => string;
+  clearText: () => void;
+}
+
+/**
+ * The state of a text input that a keyboard scanner also types into. It takes the focus while `isEnabled`, and opens
+ * the soft keyboard only when it is touched.
+ */
+export function useScannerInput(isEnabled: boolean): ScannerInput {
+  const inputRef = useRef<TextInputHandle>(null);
+  const takesFocus = use(ScreenVisibilityContext) && isEnabled;
+  const [value, setValue] = useState('');
+  const [isTouched, setIsTouched] = useState(false);
+  const nativeText = useRef('');
+  // React Native drops a new value when more keys arrived in the meantime, so cleared text can precede the next scan.
+  const clearedPrefix = useRef('');
+
+  useEffect(() => {
+    if (!takesFocus) return;
+    const input = inputRef.current;
+    input?.focus();
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      if (!TextInput.State.currentlyFocusedInput()) input?.focus();
+    });
+    return () => {
+      subscription.remove();
+      input?.blur();
+    };
+  }, [takesFocus]);
+
+  function getText(): string {
+    return nativeText.current.slice(clearedPrefix.current.length);
+  }
+
+  function changeText(text: string): void {
+    if (text === clearedPrefix.current || !text.startsWith(clearedPrefix.current)) clearedPrefix.current = '';
+    nativeText.current = text;
+    setValue(getText());
+  }
+
+  function clearText(): void {
+    clearedPrefix.current = nativeText.current;
+    setValue('');
+  }
+
+  return {
+    getText,
+    clearText,
+    inputProps: {
+      ref: inputRef,
+      value,
+      onChangeText: changeText,
+      submitBehavior: 'submit',
+      showSoftInputOnFocus: isTouched,
+      onPressIn: () => setIsTouched(true),
+      onBlur: () => setIsTouched(false),
+    },
+  };
+}

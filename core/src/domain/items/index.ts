@@ -1,0 +1,2 @@
+export * from './isLikelyBarcode';
+export * from './splitQuantity';
