@@ -101,6 +101,8 @@ export interface TotalsTables {
     amount: number;
     baseAmount: number;
   };
+  /** What each later document settled of an open item. */
+  open_item_settlements: { openItemId: string; documentId: string; amount: number; baseAmount: number };
   daily_document_totals: {
     businessDate: IsoDate;
     type: DocumentType;

@@ -42,10 +42,18 @@ export class TotalsBuffer {
     this.addRow('account_balances', sign, { account, subledgerId, currency, amount, baseAmount });
     this.addRow('daily_account_totals', sign, { businessDate, account, baseAmount });
     this.addRow('monthly_account_totals', sign, { month: businessDate.slice(0, 7), account, baseAmount });
-    if (isPartyAccount(account)) {
-      const openItem = { partyId: subledgerId, currency, documentId: line.openItemId ?? documentId, account };
-      this.addRow('open_items', sign, { ...openItem, amount, baseAmount });
-    }
+    if (!isPartyAccount(account)) return;
+    const { openItemId = documentId } = line;
+    this.addRow('open_items', sign, {
+      partyId: subledgerId,
+      currency,
+      documentId: openItemId,
+      account,
+      amount,
+      baseAmount,
+    });
+    if (openItemId !== documentId)
+      this.addRow('open_item_settlements', sign, { openItemId, documentId, amount, baseAmount });
   }
 
   async writeChanges(db: Db): Promise<void> {
