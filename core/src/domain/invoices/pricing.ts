@@ -25,3 +25,14 @@ export function convertPrice(price: string, source: Currency, target: Currency):
   if (source.id === target.id) return price;
   return toMajorUnits(convertAmount(new Big(price).times(10 ** source.decimals), source, target), target);
 }
+
+export interface PriceTerms {
+  priceTier: PriceTier;
+  currency: Currency;
+  getCurrency: (code: string) => Currency;
+}
+
+/** The list price of `unit` in the invoice's currency. */
+export function getSellingPrice(item: Item, unit: ItemUnit, { priceTier, currency, getCurrency }: PriceTerms): string {
+  return convertPrice(getListPrice(item, unit, priceTier), getCurrency(item.priceCurrency), currency);
+}

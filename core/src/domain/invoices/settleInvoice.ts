@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { BusinessRuleError } from '../errors';
 import type { Currency } from '../masterData';
-import { convertAmount, formatAmount, roundToIncrement } from '../values';
+import { convertAmount, formatAmount, negate, roundToIncrement } from '../values';
 import type { Invoice, InvoicePayment } from './invoice';
 
 export type PaymentMethod = 'cash' | 'bank' | 'credit';
@@ -14,6 +14,8 @@ export interface PaymentPart {
   currency: Currency;
   /** Minor units of `currency`; for cash, the amount tendered. Null means whatever the other parts leave. */
   amount: number | null;
+  /** The currency in which change is given. Defaults to `currency`. */
+  changeCurrency?: Currency;
 }
 
 export interface SettlementInput {
@@ -46,6 +48,30 @@ function settleRemainder(part: PaymentPart, remainder: number, invoiceCurrency: 
   return { ...part, amount: due, change, rounding: due - exactDue, settledAmount: remainder };
 }
 
+/** Change in another currency leaves the whole tender in the cash register, and is a second, negative payment. */
+function settleFinalPart(part: PaymentPart, remainder: number, invoiceCurrency: Currency): SettledPart[] {
+  const settled = settleRemainder(part, remainder, invoiceCurrency);
+  const { changeCurrency = part.currency } = part;
+  const tendered = settled.amount + settled.change;
+  const tenderedValue = convertAmount(tendered, part.currency, invoiceCurrency);
+  if (changeCurrency.id === part.currency.id || settled.change === 0 || tenderedValue <= remainder) return [settled];
+
+  const exactChange =
+    convertAmount(tendered, part.currency, changeCurrency) - convertAmount(remainder, invoiceCurrency, changeCurrency);
+  const change = roundToIncrement(exactChange, changeCurrency.cashIncrement);
+  return [
+    { ...part, amount: tendered, change: 0, rounding: 0, settledAmount: tenderedValue },
+    {
+      ...part,
+      currency: changeCurrency,
+      amount: negate(change),
+      change,
+      rounding: exactChange - change,
+      settledAmount: remainder - tenderedValue,
+    },
+  ];
+}
+
 function settleParts({ total, currency, parts }: SettlementInput): SettledPart[] {
   const finalPart =
     parts.find((part) => part.amount === null) ?? parts.filter((part) => part.method === 'cash').at(-1) ?? parts.at(-1);
@@ -57,7 +83,7 @@ function settleParts({ total, currency, parts }: SettlementInput): SettledPart[]
     });
   const remainder = total - sumBy(fixedParts, (part) => part.settledAmount);
   if (remainder < 0 || (!finalPart && remainder > 0)) throw createMismatchError(remainder, currency);
-  return finalPart ? [...fixedParts, settleRemainder(finalPart, remainder, currency)] : [];
+  return finalPart ? [...fixedParts, ...settleFinalPart(finalPart, remainder, currency)] : [];
 }
 
 /** Turns the entered payment parts into the payments and credit that an invoice stores. */

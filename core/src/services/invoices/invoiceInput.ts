@@ -21,6 +21,8 @@ export const paymentInputSchema = z.object({
   currency: allowBlank(currencyCodeSchema),
   /** For cash, the amount tendered. Blank means whatever the other parts leave. */
   amount: allowBlank(decimalField),
+  /** The currency in which cash change is given. Defaults to `currency`. */
+  changeCurrency: currencyCodeSchema.optional(),
 });
 export type PaymentInput = z.input<typeof paymentInputSchema>;
 

@@ -112,6 +112,7 @@ export async function settlePayments(
       accountId: await resolveAccountId(context, terms, payment, `payments.${index}.accountId`),
       currency,
       amount: payment.amount === null ? null : parseAmount(payment.amount, currency, `payments.${index}.amount`),
+      changeCurrency: payment.changeCurrency ? terms.getCurrency(payment.changeCurrency) : undefined,
     });
   }
   return settleInvoice({ total, currency: terms.currency, baseCurrency: terms.baseCurrency, parts });

@@ -1,1 +1,3 @@
 export * from './postSale';
+export { postQuote } from './quotes';
+export * from './saleInput';

@@ -1,1 +1,10 @@
-export type SalesErrorCode = 'insufficientStock' | 'expiredStock';
+export type SalesErrorCode =
+  | 'insufficientStock'
+  | 'expiredStock'
+  | 'itemNotForSale'
+  | 'priceOverridden'
+  | 'discountAboveLimit'
+  | 'creditLimitExceeded'
+  | 'saleAmountsChanged'
+  | 'quoteAlreadyConverted'
+  | 'quoteVoided';

@@ -1,0 +1,38 @@
+import Big from 'big.js';
+import { differenceBy, sumBy } from 'es-toolkit';
+import type { Invoice, InvoiceLine } from '../invoices';
+import { calculatePercentage, toMinorUnits, type CurrencyScale } from '../values';
+
+type DiscountedInvoice = Pick<Invoice, 'currency' | 'lines' | 'discount'>;
+
+function sumDiscounts(invoice: DiscountedInvoice): number {
+  return invoice.discount + sumBy(invoice.lines, (line) => line.discount);
+}
+
+/** True if a line's discount, or all discounts together, are more than `maxPercent` of the amount before discounts. */
+export function exceedsDiscountLimit(invoice: DiscountedInvoice, currency: CurrencyScale, maxPercent: string): boolean {
+  const totalDiscount = sumDiscounts(invoice);
+  if (totalDiscount === 0) return false;
+  const lines = invoice.lines.map(({ quantity, unitPrice, discount }) => {
+    const gross = toMinorUnits(new Big(quantity).times(unitPrice), currency);
+    return { gross, discount, limit: calculatePercentage(gross, maxPercent) };
+  });
+  // `maxPercent` rounds differently per line and on the whole, and both ways of giving it are allowed.
+  const totalGross = sumBy(lines, (line) => line.gross);
+  const lineLimitSum = sumBy(lines, (line) => line.limit);
+  const totalLimit = Math.max(calculatePercentage(totalGross, maxPercent), lineLimitSum);
+  return totalDiscount > totalLimit || lines.some((line) => line.discount > line.limit);
+}
+
+function getLineTerms({ itemId, unitFactor, quantity, unitPrice, discount }: InvoiceLine): string {
+  return [itemId, unitFactor, quantity, unitPrice, discount].join('|');
+}
+
+/** True if `sale` has every line of `quote` unchanged, and no further discount. */
+export function isDiscountQuoted(sale: DiscountedInvoice, quote: DiscountedInvoice): boolean {
+  return (
+    sale.currency === quote.currency &&
+    sumDiscounts(sale) <= sumDiscounts(quote) &&
+    differenceBy(quote.lines, sale.lines, getLineTerms).length === 0
+  );
+}

@@ -1,0 +1,77 @@
+import type { z } from 'zod';
+import {
+  buildInvoiceAmounts,
+  BusinessRuleError,
+  convertPrice,
+  getItemUnit,
+  getSellingPrice,
+  getVatRate,
+  parseQuantity,
+  toStoredCost,
+  type BatchIdentity,
+  type Invoice,
+  type InvoiceAmounts,
+  type PriceTier,
+  type ResolvedLine,
+} from '../../domain';
+import { loadInvoiceTerms, type InvoiceTerms } from '../invoices';
+import { loadMasterRecords, type ServiceContext } from '../shared';
+import type { quoteInputSchema } from './saleInput';
+
+export interface SaleLine extends ResolvedLine {
+  quantityThousandths: number;
+  listPrice: string;
+  /** The prices at which the converted quote offers this item and unit, in the sale's currency. */
+  quotedPrices: string[];
+  chosenBatch?: BatchIdentity | null;
+}
+
+export interface PricedSale {
+  terms: InvoiceTerms;
+  priceTier: PriceTier;
+  lines: SaleLine[];
+  /** Its lines have no batch allocations. */
+  amounts: InvoiceAmounts;
+}
+
+/** Prices a sale or a quote. A line without a price takes its price in `quote`, or else the list price. */
+export async function priceSale(
+  context: ServiceContext,
+  input: z.output<typeof quoteInputSchema>,
+  quote: Invoice | null,
+): Promise<PricedSale> {
+  const terms = await loadInvoiceTerms(context, input);
+  const { settings, currency, baseCurrency, getCurrency } = terms;
+  const priceTier = input.priceTier ?? terms.party?.priceTier ?? 'retail';
+  const itemIds = input.lines.map((line) => line.itemId);
+  const getItem = await loadMasterRecords(context.db, 'item', itemIds);
+  const quoteCurrency = quote ? getCurrency(quote.currency) : currency;
+
+  const lines = input.lines.map((line, index): SaleLine => {
+    const item = getItem(line.itemId);
+    if (item.isDeleted || !item.isActive) throw new BusinessRuleError('itemNotForSale', { itemName: item.name });
+    const unit = getItemUnit(item, line.unitId);
+    const listPrice = getSellingPrice(item, unit, { priceTier, currency, getCurrency });
+    const quotedPrices = (quote?.lines ?? [])
+      .filter((quoted) => quoted.itemId === item.id && quoted.unitFactor === unit.factor)
+      .map((quoted) => convertPrice(quoted.unitPrice, quoteCurrency, currency));
+    return {
+      ...line,
+      item,
+      unit,
+      quantityThousandths: parseQuantity(line.quantity, unit.factor, `lines.${index}.quantity`),
+      listPrice,
+      quotedPrices,
+      unitPrice: line.unitPrice ?? quotedPrices[0] ?? listPrice,
+      vatRate: getVatRate(item.taxClass, settings.vatRate),
+      fallbackCost: toStoredCost(item.cost, baseCurrency),
+      allocations: [],
+    };
+  });
+
+  const { pricesIncludeVat } = settings;
+  const amounts = buildInvoiceAmounts({ lines, discount: input.discount, pricesIncludeVat, currency, baseCurrency });
+  const { expectedTotal = amounts.total } = input;
+  if (amounts.total !== expectedTotal) throw new BusinessRuleError('saleAmountsChanged');
+  return { terms, priceTier, lines, amounts };
+}
