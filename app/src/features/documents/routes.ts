@@ -1,5 +1,7 @@
 import type { DateRange, DocumentType, LedgerAccount } from '@retail/core/domain';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { DocumentDetailScreen } from './DocumentDetailScreen';
+import { DocumentListScreen } from './DocumentListScreen';
 
 export type DocumentsRoutes = {
   DocumentDetail: { documentId: string };
@@ -16,4 +18,7 @@ export type DocumentsRoutes = {
   };
 };
 
-export const documentsScreens: Partial<ScreenDefinitions<DocumentsRoutes>> = {};
+export const documentsScreens: ScreenDefinitions<DocumentsRoutes> = {
+  DocumentDetail: { getComponent: () => DocumentDetailScreen, permission: 'anyUser' },
+  DocumentList: { getComponent: () => DocumentListScreen, permission: 'anyUser' },
+};

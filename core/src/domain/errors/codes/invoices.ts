@@ -7,6 +7,7 @@ export type InvoicesErrorCode =
   | 'creditNeedsParty'
   | 'bankAccountRequired'
   | 'dueDateTooEarly'
+  | 'periodEndTooEarly'
   | 'alreadyVoided'
   | 'notVoidable'
   | 'voidBlockedByDocument';

@@ -1,0 +1,61 @@
+import { getLocalDateTime } from '@retail/core/domain';
+import type { ListedDocument } from '@retail/core/services/documents';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { usePlatform } from '../../platform/appPlatform';
+import { useDocumentName } from './useDocumentName';
+
+interface DocumentRowProps {
+  row: ListedDocument;
+  /** Omits the party's name, in a list of one party's documents. */
+  hidesTitle?: boolean;
+  /** Replaces the document's total. */
+  value?: string;
+  /** Replaces the default, which opens the document. */
+  onPress?: () => void;
+  /** Badges. */
+  children?: ReactNode;
+}
+
+export function DocumentRow({ row, hidesTitle, value, onPress, children }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const navigation = useAppNavigation();
+  const { clock } = usePlatform();
+  const { baseCurrency } = useSessionState();
+  const { formatAmount, formatMoney, formatInstant, formatRelativeDate } = useFormat();
+  const getDocumentName = useDocumentName();
+  const isBackdated = getLocalDateTime(clock, row.postedAt).date !== row.businessDate;
+
+  function formatTotal(): string | undefined {
+    if (row.accountAmount !== undefined) return formatAmount(row.accountAmount);
+    if (row.total === 0) return undefined;
+    return row.currency === baseCurrency.id ? formatAmount(row.total) : formatMoney(row.total, row.currency);
+  }
+
+  return (
+    <ListRow
+      title={getDocumentName(row)}
+      boldTitle
+      value={value ?? formatTotal()}
+      valueColor={row.status === 'effective' ? 'text' : 'secondaryText'}
+      onPress={onPress ?? (() => navigation.push('DocumentDetail', { documentId: row.id }))}
+    >
+      {!hidesTitle && !!row.title && (
+        <Text variant="label" numberOfLines={1}>
+          {row.title}
+        </Text>
+      )}
+      <Text variant="caption" color="secondaryText">
+        {isBackdated ? formatRelativeDate(row.businessDate) : formatInstant(row.postedAt)}
+      </Text>
+      {row.status !== 'effective' && <Badge tone="error" label={t(`statuses.${row.status}`)} />}
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,94 @@
+import { getDocumentEffects, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
+import { findVoidDetails } from '@retail/core/services/documents';
+import type { StoredDocument } from '@retail/core/services/shared';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { Banner } from '../../components/Badge';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { usePlatform } from '../../platform/appPlatform';
+import { useDocumentName } from './useDocumentName';
+import { VoidSheet } from './VoidSheet';
+
+interface DocumentScreenProps extends StoredDocument {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Icon buttons in the header. */
+  actions?: ReactNode;
+  /** Listed before the void actions. */
+  menuActions?: readonly (MenuAction | false)[];
+  /** Opens a prefilled copy of the document, which is already voided when this is called. */
+  onReissue?: () => void;
+}
+
+function VoidedBanner({ documentId }: { documentId: string }): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatInstant } = useFormat();
+  const { data: details } = useServiceQuery(findVoidDetails, documentId);
+  const message = details
+    ? t('voidedBanner', { ...details, time: formatInstant(details.postedAt) })
+    : t('statuses.voided');
+  return <Banner tone="error" message={message} />;
+}
+
+function PostingDetails({ document }: { document: PostedDocument }): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatDate, formatTime, formatInstant } = useFormat();
+  const { businessDate, postedAt, userName } = document;
+  const isBackdated = getLocalDateTime(usePlatform().clock, postedAt).date !== businessDate;
+  const time = isBackdated ? t('enteredAt', { time: formatInstant(postedAt) }) : formatTime(postedAt);
+  return (
+    <Row justify="space-between" wrap style={{ rowGap: 0 }}>
+      <Text variant="label" color="secondaryText">{`${formatDate(businessDate)} · ${time}`}</Text>
+      <Text variant="label" color="secondaryText">
+        {t('postedBy', { userName })}
+      </Text>
+    </Row>
+  );
+}
+
+/** The frame of every document's view: its name, date, user and status, and the actions that void it. */
+export function DocumentScreen(props: DocumentScreenProps): ReactElement {
+  const { document, status, menuActions = [], onReissue } = props;
+  const { t } = useTranslation('documents');
+  const getDocumentName = useDocumentName();
+  const [voidRequest, setVoidRequest] = useState<Pick<DocumentScreenProps, 'onReissue'> | null>(null);
+  const canVoid =
+    usePermission('documents.void') && status !== 'voided' && getDocumentEffects(document.type).isVoidable;
+
+  const voidActions: (MenuAction | false)[] = [
+    !!onReissue &&
+      status === 'voided' && { label: t('void.reissue'), icon: 'file-replace-outline', onPress: onReissue },
+    !!onReissue &&
+      canVoid && {
+        label: t('void.reissueAction'),
+        icon: 'file-replace-outline',
+        onPress: () => setVoidRequest({ onReissue }),
+      },
+    canVoid && { label: t('void.action'), icon: 'cancel', isDestructive: true, onPress: () => setVoidRequest({}) },
+  ];
+
+  return (
+    <Screen
+      title={getDocumentName(document)}
+      footer={props.footer}
+      actions={
+        <>
+          {props.actions}
+          <ActionMenu actions={[...menuActions, ...voidActions]} />
+        </>
+      }
+    >
+      {status === 'voided' && <VoidedBanner documentId={document.id} />}
+      {status === 'duplicate' && <Banner tone="warning" message={t('duplicateBanner')} />}
+      <PostingDetails document={document} />
+      {props.children}
+      {voidRequest && <VoidSheet document={document} {...voidRequest} onDismiss={() => setVoidRequest(null)} />}
+    </Screen>
+  );
+}

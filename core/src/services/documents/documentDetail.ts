@@ -1,0 +1,28 @@
+import type { DocumentOf } from '../../domain';
+import { defineQuery, getDocument, type StoredDocument } from '../shared';
+import { getReadableDocument } from './documentAccess';
+
+export type VoidDetails = Pick<DocumentOf<'void'>, 'reason' | 'userName' | 'postedAt'>;
+
+export const getDocumentDetail = defineQuery({
+  permission: 'anyUser',
+  run: (context, documentId: string): Promise<StoredDocument> => getReadableDocument(context, documentId),
+});
+
+/** The earliest void of a document that the user may read, whoever posted that void. */
+export const findVoidDetails = defineQuery({
+  permission: 'anyUser',
+  async run(context, documentId: string): Promise<VoidDetails | null> {
+    await getReadableDocument(context, documentId);
+    const row = await context.db
+      .selectFrom('documents')
+      .select('id')
+      .where('referenceId', '=', documentId)
+      .where('type', '=', 'void')
+      .orderBy('hlc')
+      .executeTakeFirst();
+    if (!row) return null;
+    const { reason, userName, postedAt } = (await getDocument(context.db, row.id, ['void'])).document;
+    return { reason, userName, postedAt };
+  },
+});

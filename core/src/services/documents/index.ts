@@ -1,0 +1,4 @@
+export * from './documentAccess';
+export * from './documentDetail';
+export * from './documentRows';
+export * from './listDocuments';
