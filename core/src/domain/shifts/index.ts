@@ -1,1 +1,3 @@
+export * from './cashCount';
 export * from './shiftDocuments';
+export * from './shiftReport';

@@ -2,56 +2,65 @@ import { z } from 'zod';
 import {
   buildBaseCurrencyLine,
   documentHeaderSchema,
+  type DocumentSummary,
   type EffectsByType,
   type JournalLine,
   type LedgerAccount,
 } from '../ledger';
-import { currencyCodeSchema, idSchema, negate } from '../values';
+import { idSchema, negate } from '../values';
+import { cashCountSchema, getCashDifference, type CashCount } from './cashCount';
+import { shiftReportSchema } from './shiftReport';
 
-/** One currency of a cash register: its ledger balance, the counted cash, and their difference in the base currency. */
-const cashCountSchema = z.object({
-  currency: currencyCodeSchema,
-  expected: z.int(),
-  counted: z.int(),
-  baseDifference: z.int(),
-});
-export type CashCount = z.infer<typeof cashCountSchema>;
-
-const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema, counts: z.array(cashCountSchema) });
-
-/** Its `id` is the shift's ID. */
-const shiftOpenSchema = shiftEventSchema.extend({
-  type: z.literal('shiftOpen'),
+const floatCountSchema = cashCountSchema.extend({
   differenceAccount: z.enum(['openingEquity', 'capital', 'drawings', 'cashOverAndShort']),
 });
+export type FloatCount = z.infer<typeof floatCountSchema>;
 
-const shiftCloseSchema = shiftEventSchema.extend({ type: z.literal('shiftClose'), closedShiftId: idSchema });
+const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema });
+
+/** Its `id` is the shift's ID. */
+const shiftOpenSchema = shiftEventSchema.extend({ type: z.literal('shiftOpen'), counts: z.array(floatCountSchema) });
+
+const shiftCloseSchema = shiftEventSchema.extend({
+  type: z.literal('shiftClose'),
+  closedShiftId: idSchema,
+  counts: z.array(cashCountSchema),
+  report: shiftReportSchema,
+  note: z.string(),
+});
 
 export const shiftDocumentSchemas = [shiftOpenSchema, shiftCloseSchema] as const;
+type ShiftEvent = z.infer<(typeof shiftDocumentSchemas)[number]>;
 
-function buildDifferenceLines(event: z.infer<typeof shiftEventSchema>, offsetAccount: LedgerAccount): JournalLine[] {
-  return event.counts.flatMap(({ currency, expected, counted, baseDifference }) => [
-    {
-      account: 'cashRegister',
-      subledgerId: event.cashRegisterId,
-      currency,
-      amount: counted - expected,
-      baseAmount: baseDifference,
-    },
+function buildDifferenceLines(event: ShiftEvent, count: CashCount, differenceAccount: LedgerAccount): JournalLine[] {
+  const { currency, baseDifference } = count;
+  const amount = getCashDifference(count);
+  // A base value without any cash is what remains of a currency that came in and went out at different rates.
+  const offsetAccount = amount === 0 ? 'exchangeDifferences' : differenceAccount;
+  return [
+    { account: 'cashRegister', subledgerId: event.cashRegisterId, currency, amount, baseAmount: baseDifference },
     buildBaseCurrencyLine(event, offsetAccount, negate(baseDifference)),
-  ]);
+  ];
 }
 
-export const shiftDocumentEffects: EffectsByType<z.infer<(typeof shiftDocumentSchemas)[number]>> = {
+function buildSummary({ counts, baseCurrency, userName }: ShiftEvent): DocumentSummary {
+  const total = counts.find(({ currency }) => currency === baseCurrency)?.counted;
+  return { title: userName, total, baseTotal: total };
+}
+
+export const shiftDocumentEffects: EffectsByType<ShiftEvent> = {
   shiftOpen: {
     numberLetter: 'H',
     isVoidable: false,
-    buildJournalLines: (event) => buildDifferenceLines(event, event.differenceAccount),
+    buildSummary,
+    buildJournalLines: (event) =>
+      event.counts.flatMap((count) => buildDifferenceLines(event, count, count.differenceAccount)),
   },
   shiftClose: {
     numberLetter: null,
     isVoidable: false,
-    buildSummary: (event) => ({ referenceId: event.closedShiftId }),
-    buildJournalLines: (event) => buildDifferenceLines(event, 'cashOverAndShort'),
+    buildSummary: (event) => ({ ...buildSummary(event), referenceId: event.closedShiftId }),
+    buildJournalLines: (event) =>
+      event.counts.flatMap((count) => buildDifferenceLines(event, count, 'cashOverAndShort')),
   },
 };

@@ -1,1 +1,10 @@
-export type ShiftsErrorCode = 'required';
+export type ShiftsErrorCode =
+  | 'shiftAlreadyOpen'
+  | 'shiftAlreadyClosed'
+  | 'shiftOnAnotherDevice'
+  | 'cashCountMissing'
+  | 'floatReasonRequired'
+  | 'floatDeposit'
+  | 'floatWithdrawal'
+  | 'floatOver'
+  | 'floatShort';

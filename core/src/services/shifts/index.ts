@@ -1,0 +1,3 @@
+export * from './closeShift';
+export * from './openShift';
+export * from './shiftQueries';

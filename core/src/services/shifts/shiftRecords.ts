@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import type { Db } from '../../database';
+import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
+import { findOpenShift, getDocument, getMasterRecord, type ServiceContext } from '../shared';
+
+export async function getShiftOpening(db: Db, shiftId: string): Promise<DocumentOf<'shiftOpen'>> {
+  return (await getDocument(db, shiftId, ['shiftOpen'])).document;
+}
+
+export async function findShiftClosing(db: Db, shiftId: string): Promise<DocumentOf<'shiftClose'> | null> {
+  const row = await db
+    .selectFrom('documents')
+    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .select('data')
+    .where('referenceId', '=', shiftId)
+    .where('type', '=', 'shiftClose')
+    .where('status', '=', 'effective')
+    .executeTakeFirst();
+  return row ? (JSON.parse(row.data) as DocumentOf<'shiftClose'>) : null;
+}
+
+/** The opening document of the device's open shift. */
+export async function findCurrentOpening(db: Db, deviceId: string): Promise<DocumentOf<'shiftOpen'> | null> {
+  const shift = await findOpenShift(db, deviceId);
+  return shift && getShiftOpening(db, shift.id);
+}
+
+export async function hasOpenedShift(db: Db, deviceId: string): Promise<boolean> {
+  const { rows } =
+    await sql`SELECT 1 FROM documents WHERE type = 'shiftOpen' AND deviceId = ${deviceId} LIMIT 1`.execute(db);
+  return rows.length > 0;
+}
+
+export function canViewShift(user: User, opening: Pick<DocumentOf<'shiftOpen'>, 'userId'>): boolean {
+  return opening.userId === user.id || hasPermission(user, 'documents.viewAll');
+}
+
+/** Cash is counted at its own device. Only when that device is revoked can a manager count it from another one. */
+export async function canCloseShift(context: ServiceContext, opening: DocumentOf<'shiftOpen'>): Promise<boolean> {
+  const { db, user, deviceId } = context;
+  if (!hasPermission(user, 'shifts.operate')) return false;
+  if (opening.deviceId === deviceId) return true;
+  return hasPermission(user, 'overrides.approve') && (await getMasterRecord(db, 'device', opening.deviceId)).isRevoked;
+}
+
+export async function getClosableOpening(context: ServiceContext, shiftId: string): Promise<DocumentOf<'shiftOpen'>> {
+  const opening = await getShiftOpening(context.db, shiftId);
+  if (!(await canCloseShift(context, opening))) throw new BusinessRuleError('shiftOnAnotherDevice');
+  if (await findShiftClosing(context.db, shiftId)) throw new BusinessRuleError('shiftAlreadyClosed');
+  return opening;
+}
