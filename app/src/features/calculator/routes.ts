@@ -1,5 +1,17 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { CalculatorScreen } from './CalculatorScreen';
 
-export type CalculatorRoutes = Record<never, never>;
+export type CalculatorRoutes = { Calculator: undefined };
 
-export const calculatorScreens: ScreenDefinitions<CalculatorRoutes> = {};
+export const calculatorScreens: ScreenDefinitions<CalculatorRoutes> = {
+  Calculator: {
+    getComponent: () => CalculatorScreen,
+    permission: 'anyUser',
+    menuEntry: {
+      section: 'management',
+      order: 70,
+      icon: 'calculator-variant-outline',
+      getLabel: (t) => t('calculator:title'),
+    },
+  },
+};

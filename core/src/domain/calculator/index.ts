@@ -1,0 +1,2 @@
+export * from './calculatorState';
+export * from './evaluateExpression';
