@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { OpeningStockScreen } from './OpeningStockScreen';
 
 export type StockRoutes = {
   StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
@@ -6,4 +7,6 @@ export type StockRoutes = {
   WriteOff: { itemId?: string; sourceDocumentId?: string };
 };
 
-export const stockScreens: Partial<ScreenDefinitions<StockRoutes>> = {};
+export const stockScreens: Partial<ScreenDefinitions<StockRoutes>> = {
+  OpeningStock: { getComponent: () => OpeningStockScreen, permission: 'stock.manage' },
+};

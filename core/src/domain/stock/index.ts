@@ -1,5 +1,6 @@
 export * from './allocateBatches';
 export * from './batch';
+export * from './batchEntries';
 export * from './movingAverage';
 export * from './stockDocuments';
 export * from './stockMove';

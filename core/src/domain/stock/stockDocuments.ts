@@ -1,31 +1,54 @@
 import { z } from 'zod';
-import { documentHeaderSchema, type EffectsByType } from '../ledger';
+import { documentHeaderSchema, type DocumentSummary, type EffectsByType } from '../ledger';
 import { dateSchema, decimalSchema, idSchema } from '../values';
 import { batchQuantitySchema, UNTRACKED_BATCH } from './batch';
-import type { StockMove } from './stockMove';
+import type { StockMove, StockMoveKind } from './stockMove';
 import { parseStoredCost } from './unitCost';
 
-const countLineSchema = z.object({
+export const MAX_STOCK_LINE_COUNT = 2000;
+
+const stockLineSchema = z.object({
   itemId: idSchema,
   itemName: z.string(),
-  /** Unlisted batches are counted as zero. */
   batches: z.array(batchQuantitySchema),
-  countedAt: z.object({ businessDate: dateSchema, hlc: z.int() }),
-  /** Minor units per base unit: the cost of opening stock, or the fallback cost of a count. */
+  /** Minor units per base unit: the cost of opening stock, and the fallback cost otherwise. */
   unitCost: decimalSchema,
+});
+export type StockLine = z.infer<typeof stockLineSchema>;
+
+/** Unlisted batches are counted as zero. */
+export const countLineSchema = stockLineSchema.extend({
+  countedAt: z.object({ businessDate: dateSchema, hlc: z.int() }),
 });
 export type CountLine = z.infer<typeof countLineSchema>;
 
-const countSchema = documentHeaderSchema.extend({
+export const writeOffReasonSchema = z.enum(['expired', 'damaged', 'lost', 'shopUse', 'other'], 'required');
+export type WriteOffReason = z.infer<typeof writeOffReasonSchema>;
+
+const stockBodySchema = documentHeaderSchema.extend({
   warehouseId: idSchema,
-  lines: z.array(countLineSchema),
+  lines: z.array(stockLineSchema),
   note: z.string(),
 });
+const countSchema = stockBodySchema.extend({ lines: z.array(countLineSchema) });
 
 export const stockDocumentSchemas = [
   countSchema.extend({ type: z.literal('openingStock') }),
   countSchema.extend({ type: z.literal('stockCount') }),
+  stockBodySchema.extend({ type: z.literal('stockTransfer'), targetWarehouseId: idSchema }),
+  stockBodySchema.extend({ type: z.literal('writeOff'), reason: writeOffReasonSchema }),
 ] as const;
+
+export type StockDocument = z.infer<(typeof stockDocumentSchemas)[number]>;
+export type StockDocumentType = StockDocument['type'];
+export const STOCK_DOCUMENT_TYPES: StockDocumentType[] = stockDocumentSchemas.map((schema) => schema.shape.type.value);
+
+const TITLE_ITEM_COUNT = 2;
+
+function buildSummary({ lines }: StockDocument): DocumentSummary {
+  const itemNames = lines.slice(0, TITLE_ITEM_COUNT).map((line) => line.itemName);
+  return { title: itemNames.join(' · ') + (lines.length > TITLE_ITEM_COUNT ? ' …' : '') };
+}
 
 function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'opening'): StockMove[] {
   return count.lines.map((line) => ({
@@ -40,7 +63,35 @@ function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'op
   }));
 }
 
-export const stockDocumentEffects: EffectsByType<z.infer<(typeof stockDocumentSchemas)[number]>> = {
-  openingStock: { numberLetter: 'O', isVoidable: true, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
-  stockCount: { numberLetter: 'C', isVoidable: true, buildStockMoves: (count) => buildCountMoves(count, 'count') },
+function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: string, sign: 1 | -1): StockMove[] {
+  return lines.flatMap(({ itemId, batches, unitCost }) =>
+    batches.map((batch) => ({
+      ...batch,
+      kind,
+      itemId,
+      warehouseId,
+      quantityThousandths: sign * batch.quantityThousandths,
+      unitCost: parseStoredCost(unitCost),
+    })),
+  );
+}
+
+const sharedEffects = { isVoidable: true, buildSummary };
+
+export const stockDocumentEffects: EffectsByType<StockDocument> = {
+  openingStock: { ...sharedEffects, numberLetter: 'O', buildStockMoves: (count) => buildCountMoves(count, 'opening') },
+  stockCount: { ...sharedEffects, numberLetter: 'C', buildStockMoves: (count) => buildCountMoves(count, 'count') },
+  stockTransfer: {
+    ...sharedEffects,
+    numberLetter: 'T',
+    buildStockMoves: ({ lines, warehouseId, targetWarehouseId }) => [
+      ...buildBatchMoves(lines, 'transfer', warehouseId, -1),
+      ...buildBatchMoves(lines, 'transfer', targetWarehouseId, 1),
+    ],
+  },
+  writeOff: {
+    ...sharedEffects,
+    numberLetter: 'W',
+    buildStockMoves: ({ lines, warehouseId }) => buildBatchMoves(lines, 'writeOff', warehouseId, -1),
+  },
 };

@@ -1,1 +1,14 @@
-export type StockErrorCode = 'required';
+export type StockErrorCode =
+  | 'stockLinesRequired'
+  | 'tooManyStockLines'
+  | 'serviceHasNoStock'
+  | 'batchQuantityExceeded'
+  | 'batchRequired'
+  | 'openingStockUnchanged'
+  | 'sameWarehouse'
+  | 'warehouseNameInUse'
+  | 'warehouseNotEmpty'
+  | 'warehouseIsDefault'
+  | 'mainWarehouseRequired'
+  | 'countInProgress'
+  | 'invalidDayCount';

@@ -1,0 +1,120 @@
+import {
+  buildBatchEntry,
+  getBatchKey,
+  getBatchQuantityPath,
+  UNTRACKED_BATCH,
+  type BatchEntry,
+  type BatchQuantity,
+} from '@retail/core/domain';
+import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/stock';
+import { chunk, uniqBy } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { NumberField, TextField } from '../../components/form/TextField';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useStockFormat } from './useStockFormat';
+
+const EMPTY_BATCH: BatchQuantity = { ...UNTRACKED_BATCH, quantityThousandths: 0 };
+
+/** The default value of `BatchFields`: the batches in stock, then any other of `enteredBatches`, or one blank entry. */
+export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatches: BatchQuantity[]): BatchEntry[] {
+  const quantityByKey = new Map(enteredBatches.map((batch) => [getBatchKey(batch), batch.quantityThousandths]));
+  const listedBatches = uniqBy([...batches, ...enteredBatches], getBatchKey);
+  return (listedBatches.length > 0 ? listedBatches : [EMPTY_BATCH]).map((batch) =>
+    buildBatchEntry(item, { ...batch, quantityThousandths: quantityByKey.get(getBatchKey(batch)) ?? 0 }),
+  );
+}
+
+interface BatchFieldsProps {
+  stock: WarehouseStock;
+  allowsNewBatches?: boolean;
+}
+
+/** The `batches` field of the surrounding `FormProvider`: a card for each batch, with a quantity for each unit. */
+export function BatchFields({ stock, allowsNewBatches }: BatchFieldsProps): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const { formatBatch, formatStock } = useStockFormat();
+  const { control } = useFormContext<ItemBatchesInput>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'batches' });
+  // Fields match batches and units by index, so a sale or a sync must not change either while the form is open.
+  const [{ item, batches }] = useState(stock);
+
+  function renderHeader(batchIndex: number): ReactElement {
+    const batch = batches[batchIndex];
+    if (batch) {
+      return (
+        <Column accessible>
+          <Text bold>{formatBatch(batch)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t('batches.recorded', { quantity: formatStock(batch.quantityThousandths, item.units[0].name) })}
+          </Text>
+        </Column>
+      );
+    }
+    return (
+      <Row>
+        <Text bold grow>
+          {t('batches.new')}
+        </Text>
+        {fields.length > 1 && (
+          <IconButton
+            icon="trash-can-outline"
+            color="error"
+            label={t('batches.remove')}
+            onPress={() => remove(batchIndex)}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <>
+      {fields.map((field, batchIndex) => (
+        <Card key={field.id}>
+          {renderHeader(batchIndex)}
+          {chunk([...item.units.entries()], 2).map((unitEntries, rowIndex) => (
+            <FieldRow key={rowIndex}>
+              {unitEntries.map(([unitIndex, unit]) => (
+                <NumberField
+                  key={unit.id}
+                  control={control}
+                  name={getBatchQuantityPath(batchIndex, unitIndex)}
+                  label={t('batches.quantityIn', { unitName: unit.name })}
+                  placeholder="0"
+                />
+              ))}
+            </FieldRow>
+          ))}
+          {batchIndex >= batches.length && (
+            <>
+              <TextField
+                control={control}
+                name={`batches.${batchIndex}.lotNumber`}
+                label={t('common:lotNumber')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+              />
+              <DateField control={control} name={`batches.${batchIndex}.expiryDate`} label={t('common:expiryDate')} />
+            </>
+          )}
+        </Card>
+      ))}
+      {allowsNewBatches && (
+        <Button
+          variant="text"
+          icon="plus"
+          label={t('batches.add')}
+          onPress={() => append(buildBatchEntry(item, EMPTY_BATCH))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { getWarehouseStock, postOpeningStock, type WarehouseStock } from '@retail/core/services/stock';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { AmountField } from '../../components/form/AmountField';
+import { Column } from '../../components/Layout';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useNewId } from '../../hooks/useNewId';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { BatchFields, buildBatchEntries } from './BatchFields';
+import { WarehouseChip } from './WarehouseChip';
+
+interface OpeningStockFormProps {
+  stock: WarehouseStock;
+  warehouseId: string;
+  onWarehouseChange: (warehouseId: string) => void;
+}
+
+function OpeningStockForm({ stock, warehouseId, onWarehouseChange }: OpeningStockFormProps): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const navigation = useAppNavigation();
+  const { showToast } = useDialogs();
+  const { item } = stock;
+  const { form, control, submitForm, isPending, confirmDiscard } = useCommandForm(postOpeningStock, {
+    defaultValues: {
+      id: useNewId(),
+      itemId: item.id,
+      warehouseId,
+      batches: buildBatchEntries(stock, stock.batches),
+      cost: item.cost ?? '',
+    },
+    onSuccess() {
+      showToast(t('common:saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('documentTypes.openingStock')}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Column>
+        <Text variant="subtitle" bold>
+          {item.name}
+        </Text>
+        <Text variant="label" color="secondaryText">
+          {t('opening.hint')}
+        </Text>
+      </Column>
+      <WarehouseChip value={warehouseId} onChange={(id) => confirmDiscard(() => onWarehouseChange(id))} />
+      <AmountField
+        control={control}
+        name="cost"
+        label={t('opening.cost', { unitName: item.units[0].name })}
+        hint={t('opening.costHint')}
+      />
+      <FormProvider {...form}>
+        <BatchFields stock={stock} allowsNewBatches />
+      </FormProvider>
+    </Screen>
+  );
+}
+
+export function OpeningStockScreen({ route }: ScreenProps<'OpeningStock'>): ReactElement {
+  const { t } = useTranslation('stock');
+  const { itemId } = route.params;
+  const [warehouseId, setWarehouseId] = useState(useSessionState().device.warehouseId);
+  return (
+    <QueryScreen
+      title={t('documentTypes.openingStock')}
+      query={useServiceQuery(getWarehouseStock, { itemId, warehouseId })}
+    >
+      {(stock) => (
+        <OpeningStockForm
+          key={warehouseId}
+          stock={stock}
+          warehouseId={warehouseId}
+          onWarehouseChange={setWarehouseId}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { normalizeDigits } from '@retail/common/text';
+import { orderBy, sum } from 'es-toolkit';
+import { z } from 'zod';
+import { BASE_UNIT_ID, getItemUnit, type Item } from '../masterData';
+import {
+  allowBlank,
+  dateField,
+  decimalField,
+  idSchema,
+  optionalTextField,
+  parseQuantity,
+  toBaseUnits,
+} from '../values';
+import type { BatchQuantity } from './batch';
+
+/** Digits are normalized, so a typed lot number equals the scanned one. */
+export const lotNumberField = optionalTextField.transform(normalizeDigits);
+
+/** One batch as typed, in any mix of the item's units. A blank quantity is zero. */
+export const batchEntryField = z.object({
+  lotNumber: lotNumberField,
+  expiryDate: allowBlank(dateField),
+  quantities: z.array(z.object({ unitId: idSchema.default(BASE_UNIT_ID), quantity: allowBlank(decimalField) })),
+});
+export type BatchEntry = z.input<typeof batchEntryField>;
+
+export function getBatchQuantityPath(
+  batchIndex: number,
+  unitIndex = 0,
+): `batches.${number}.quantities.${number}.quantity` {
+  return `batches.${batchIndex}.quantities.${unitIndex}.quantity`;
+}
+
+/** Converts the `batches` field of a form to base units. The result has one batch for each entry. */
+export function parseBatchEntries(item: Item, entries: readonly z.output<typeof batchEntryField>[]): BatchQuantity[] {
+  return entries.map(({ lotNumber, expiryDate, quantities }, batchIndex) => {
+    const unitQuantities = quantities.map(({ unitId, quantity }, unitIndex) =>
+      parseQuantity(quantity ?? '0', getItemUnit(item, unitId).factor, getBatchQuantityPath(batchIndex, unitIndex)),
+    );
+    return { lotNumber, expiryDate, quantityThousandths: sum(unitQuantities) };
+  });
+}
+
+/** The form value of a batch: one quantity for each unit, filled from the largest. A negative batch is blank. */
+export function buildBatchEntry(item: Pick<Item, 'units'>, batch: BatchQuantity): BatchEntry {
+  const quantityByUnit = new Map<string, string>();
+  let remainingThousandths = batch.quantityThousandths;
+  const packUnits = item.units.filter(({ factor }) => /^\d+$/.test(factor) && factor !== '1');
+  for (const unit of orderBy(packUnits, [({ factor }) => Number(factor)], ['desc'])) {
+    const unitThousandths = Number(unit.factor) * 1000;
+    if (remainingThousandths < unitThousandths) continue;
+    quantityByUnit.set(unit.id, String(Math.floor(remainingThousandths / unitThousandths)));
+    remainingThousandths %= unitThousandths;
+  }
+  if (remainingThousandths > 0) quantityByUnit.set(BASE_UNIT_ID, toBaseUnits(remainingThousandths));
+  return {
+    lotNumber: batch.lotNumber,
+    expiryDate: batch.expiryDate,
+    quantities: item.units.map(({ id }) => ({ unitId: id, quantity: quantityByUnit.get(id) ?? '' })),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './postOpeningStock';
+export * from './stockAlerts';
+export * from './stockLines';
+export * from './warehouses';

@@ -1,0 +1,149 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { addCalendarDays, decimalField, getToday, hasPermission, type IsoDate } from '../../domain';
+import {
+  buildCursorFilter,
+  buildPage,
+  buildSearchFilter,
+  defineCommand,
+  defineQuery,
+  getShopSettings,
+  PAGE_SIZE,
+  saveMasterRecord,
+  type Page,
+  type PageRequest,
+  type ServiceContext,
+} from '../shared';
+
+export const SLOW_MOVING_DAYS = 60;
+const MAX_NEAR_EXPIRY_DAYS = 730;
+
+export interface StockSearch extends PageRequest {
+  searchText?: string;
+}
+
+/** Shortages are items. The other two are batches, counted once in each warehouse. */
+export interface StockAlertCounts {
+  shortages: number;
+  nearExpiry: number;
+  expired: number;
+}
+
+interface AlertRow {
+  itemId: string;
+  itemName: string;
+  searchText: string;
+  unitName: string;
+  quantityThousandths: number;
+}
+
+export interface Shortage extends AlertRow {
+  minimumStockThousandths: number;
+}
+
+export interface ExpiringBatch extends AlertRow {
+  warehouseId: string;
+  lotNumber: string;
+  expiryDate: IsoDate;
+}
+
+export interface SlowMovingItem extends AlertRow {
+  lastSaleDate: IsoDate | null;
+  /** Null for a user without `costs.view`. */
+  value: number | null;
+}
+
+export type ExpiryStatus = 'nearExpiry' | 'expired';
+
+const ITEM_COLUMNS = sql`items.id AS itemId, name AS itemName, searchText, baseUnitName AS unitName`;
+
+const SHORTAGE_SOURCE = sql`
+  items LEFT JOIN item_balances ON item_balances.itemId = items.id
+  WHERE isActive AND NOT isDeleted AND NOT isService AND coalesce(balanceThousandths, 0) <= minimumStockThousandths`;
+
+/** The condition on `batch_balances` that selects the batches in stock with this status. */
+export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<RawBuilder<SqlBool>> {
+  const today = getToday(context.platform.clock);
+  // SQLite uses the partial index only if its condition appears literally.
+  const hasDatedStock = sql`expiryDate <> '' AND quantityThousandths > 0`;
+  if (status === 'expired') return sql`${hasDatedStock} AND expiryDate < ${today}`;
+  const { nearExpiryDays } = await getShopSettings(context.db);
+  return sql`${hasDatedStock} AND expiryDate BETWEEN ${today} AND ${addCalendarDays(today, nearExpiryDays)}`;
+}
+
+/** Ends a `WHERE` clause on `items`: applies the search and selects one page in order of name. */
+export function buildItemPageClause({ searchText, cursor }: StockSearch): RawBuilder<unknown> {
+  return sql`
+    ${buildSearchFilter('searchText', searchText)} AND ${buildCursorFilter(['searchText', 'items.id'], '>', cursor)}
+    ORDER BY searchText, items.id LIMIT ${sql.lit(PAGE_SIZE)}`;
+}
+
+export function buildItemPage<Row extends Pick<AlertRow, 'searchText' | 'itemId'>>(rows: Row[]): Page<Row> {
+  return buildPage(rows, (row) => [row.searchText, row.itemId]);
+}
+
+export const getStockAlertCounts = defineQuery({
+  permission: 'anyUser',
+  async run(context): Promise<StockAlertCounts> {
+    const isNearExpiry = await buildExpiryFilter(context, 'nearExpiry');
+    const isExpired = await buildExpiryFilter(context, 'expired');
+    return context.db
+      .selectNoFrom([
+        sql<number>`(SELECT count(*) FROM ${SHORTAGE_SOURCE})`.as('shortages'),
+        sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isNearExpiry})`.as('nearExpiry'),
+        sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isExpired})`.as('expired'),
+      ])
+      .executeTakeFirstOrThrow();
+  },
+});
+
+/** Active items whose stock over all warehouses is at or below their minimum. */
+export async function loadShortages({ db }: ServiceContext, search: StockSearch): Promise<Page<Shortage>> {
+  const { rows } = await sql<Shortage>`
+    SELECT ${ITEM_COLUMNS}, coalesce(balanceThousandths, 0) AS quantityThousandths, minimumStockThousandths
+    FROM ${SHORTAGE_SOURCE} AND ${buildItemPageClause(search)}`.execute(db);
+  return buildItemPage(rows);
+}
+
+/** Batches in stock, earliest expiry first. */
+export async function loadExpiringBatches(
+  context: ServiceContext,
+  search: StockSearch & { status: ExpiryStatus },
+): Promise<Page<ExpiringBatch>> {
+  const sortColumns = ['expiryDate', 'itemId', 'warehouseId', 'lotNumber'] as const;
+  const { rows } = await sql<ExpiringBatch>`
+    SELECT ${ITEM_COLUMNS}, warehouseId, lotNumber, expiryDate, quantityThousandths
+    FROM batch_balances CROSS JOIN items ON items.id = batch_balances.itemId
+    WHERE ${await buildExpiryFilter(context, search.status)}
+      AND ${buildSearchFilter('searchText', search.searchText)} AND ${buildCursorFilter(sortColumns, '>', search.cursor)}
+    ORDER BY ${sql.raw(sortColumns.join())} LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+  return buildPage(rows, (row) => sortColumns.map((column) => row[column]));
+}
+
+/** Items in stock without a sale in the last `SLOW_MOVING_DAYS` days. */
+export async function loadSlowMovingItems(context: ServiceContext, search: StockSearch): Promise<Page<SlowMovingItem>> {
+  const cutoffDate = addCalendarDays(getToday(context.platform.clock), -SLOW_MOVING_DAYS);
+  const saleDates = sql`SELECT move.businessDate FROM stock_moves AS move WHERE move.itemId = items.id AND kind = 'sale'`;
+  const { rows } = await sql<SlowMovingItem>`
+    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths,
+      ${hasPermission(context.user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value,
+      (${saleDates} ORDER BY move.businessDate DESC LIMIT 1) AS lastSaleDate
+    FROM items CROSS JOIN item_balances ON item_balances.itemId = items.id
+    WHERE balanceThousandths > 0 AND NOT EXISTS (${saleDates} AND move.businessDate > ${cutoffDate})
+      AND ${buildItemPageClause(search)}`.execute(context.db);
+  return buildItemPage(rows);
+}
+
+export const listShortages = defineQuery({ permission: 'anyUser', run: loadShortages });
+export const listExpiringBatches = defineQuery({ permission: 'anyUser', run: loadExpiringBatches });
+export const listSlowMovingItems = defineQuery({ permission: 'anyUser', run: loadSlowMovingItems });
+
+export const saveNearExpiryDays = defineCommand({
+  permission: ['stock.manage', 'settings.manage'],
+  inputSchema: z.object({
+    nearExpiryDays: decimalField.transform(Number).pipe(z.int('invalidDayCount').min(1).max(MAX_NEAR_EXPIRY_DAYS)),
+  }),
+  async run(context, { nearExpiryDays }) {
+    await saveMasterRecord(context, 'shopSettings', { ...(await getShopSettings(context.db)), nearExpiryDays });
+  },
+});

@@ -1,0 +1,81 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import { BusinessRuleError, idSchema, MAIN_WAREHOUSE_ID, nameField, type Warehouse } from '../../domain';
+import {
+  defineCommand,
+  defineQuery,
+  findMasterRecord,
+  getCurrentDevice,
+  listMasterRecords,
+  saveMasterRecord,
+} from '../shared';
+
+export interface WarehouseSummary {
+  warehouse: Warehouse;
+  /** The number of items with a non-zero batch in the warehouse. */
+  itemCount: number;
+}
+
+export async function getActiveWarehouse(db: Db, id: string, field = 'warehouseId'): Promise<Warehouse> {
+  const warehouse = await findMasterRecord(db, 'warehouse', id);
+  if (!warehouse || warehouse.isDeleted) throw new BusinessRuleError('recordNotFound', { id }, field);
+  return warehouse;
+}
+
+async function countItemsByWarehouse(db: Db): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('batch_balances')
+    .select(({ fn }) => ['warehouseId', fn.count<number>('itemId').distinct().as('itemCount')])
+    .groupBy('warehouseId')
+    .execute();
+  return new Map(rows.map((row) => [row.warehouseId, row.itemCount]));
+}
+
+/** Includes a deleted warehouse into which a void or a late sync has put stock. Saving it restores it. */
+export const listWarehouses = defineQuery({
+  permission: 'stock.manage',
+  async run({ db }): Promise<WarehouseSummary[]> {
+    const itemCounts = await countItemsByWarehouse(db);
+    return (await listMasterRecords(db, 'warehouse', { includeDeleted: true }))
+      .map((warehouse) => ({ warehouse, itemCount: itemCounts.get(warehouse.id) ?? 0 }))
+      .filter(({ warehouse, itemCount }) => !warehouse.isDeleted || itemCount > 0);
+  },
+});
+
+export const saveWarehouse = defineCommand({
+  permission: 'stock.manage',
+  inputSchema: z.object({ id: idSchema, name: nameField }),
+  async run(context, { id, name }) {
+    const warehouses = await listMasterRecords(context.db, 'warehouse');
+    if (warehouses.some((other) => other.id !== id && normalizeSearchText(other.name) === normalizeSearchText(name)))
+      throw new BusinessRuleError('warehouseNameInUse', {}, 'name');
+    return saveMasterRecord(context, 'warehouse', { id, name });
+  },
+});
+
+export const deleteWarehouse = defineCommand({
+  permission: 'stock.manage',
+  inputSchema: idSchema,
+  async run(context, warehouseId) {
+    const { db } = context;
+    // Every new device starts with the main warehouse as its default.
+    if (warehouseId === MAIN_WAREHOUSE_ID) throw new BusinessRuleError('mainWarehouseRequired');
+    const warehouse = await getActiveWarehouse(db, warehouseId);
+    if ((await countItemsByWarehouse(db)).has(warehouseId)) throw new BusinessRuleError('warehouseNotEmpty');
+    const devices = await listMasterRecords(db, 'device');
+    const device = devices.find((candidate) => candidate.warehouseId === warehouseId && !candidate.isRevoked);
+    if (device) throw new BusinessRuleError('warehouseIsDefault', { deviceCode: device.code });
+    await saveMasterRecord(context, 'warehouse', { ...warehouse, isDeleted: true });
+  },
+});
+
+/** Sets the warehouse that this device sells from and buys into. */
+export const setDefaultWarehouse = defineCommand({
+  permission: 'stock.manage',
+  inputSchema: idSchema,
+  async run(context, warehouseId) {
+    await getActiveWarehouse(context.db, warehouseId);
+    await saveMasterRecord(context, 'device', { ...(await getCurrentDevice(context)), warehouseId });
+  },
+});
