@@ -24,10 +24,16 @@ export async function getPeriodLock(db: Db): Promise<PeriodLock> {
   return { closedThrough, lockDate };
 }
 
-export async function requireOpenPeriod(db: Db, date: IsoDate): Promise<void> {
+/** The last date on which nothing can be posted or voided. */
+export async function getLockedThrough(db: Db): Promise<IsoDate | null> {
   const { closedThrough, lockDate } = await getPeriodLock(db);
-  const lockedThrough = [closedThrough ?? '', lockDate ?? ''].sort().at(-1) ?? '';
-  if (date <= lockedThrough) throw new BusinessRuleError('periodLocked', { lockedThrough }, 'businessDate');
+  return (closedThrough ?? '') > (lockDate ?? '') ? closedThrough : lockDate;
+}
+
+export async function requireOpenPeriod(db: Db, date: IsoDate): Promise<void> {
+  const lockedThrough = await getLockedThrough(db);
+  if (lockedThrough !== null && date <= lockedThrough)
+    throw new BusinessRuleError('periodLocked', { lockedThrough }, 'businessDate');
 }
 
 /** Returns today's date, after asking for confirmation if the device date moved back or jumped ahead. */
