@@ -1,9 +1,11 @@
+import { removeExpiredTemporaryFiles } from '@retail/core/platform';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import { name as appName } from './app.json';
+import { name as appName, serverUrl } from './app.json';
 import { App } from './src/App';
 import { createNativePlatform } from './src/native/createNativePlatform';
 
-const platform = createNativePlatform();
+const platform = createNativePlatform({ serverUrl });
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { platform }));
+removeExpiredTemporaryFiles(platform).catch(console.error);

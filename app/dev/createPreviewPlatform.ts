@@ -1,18 +1,39 @@
-import { systemClock, type WebCrypto } from '@retail/core/platform';
+import { systemClock, type CorePlatform, type WebCrypto } from '@retail/core/platform';
 import type { AppPlatform } from '../src/platform/appPlatform';
+import { parseServerUrl } from '../src/platform/serverUrl';
+import { callDevServer } from './rpc/callDevServer';
+import { previewBackgroundTasks } from './standIns/backgroundTasks';
 import { previewCamera } from './standIns/camera';
+import { createPreviewFilePicker } from './standIns/filePicker';
+import { createRemoteFiles } from './standIns/files';
 import { applyLayoutDirection } from './standIns/layoutDirection';
+import { createPreviewNetwork } from './standIns/network';
+import { previewNotifications } from './standIns/notifications';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
-import { remoteSecureStorage, remoteSqlDriver } from './standIns/storage';
+import { PreviewWebView } from './standIns/PreviewWebView';
+import { createPreviewSharing } from './standIns/sharing';
+import { createRemoteSqlDriver, remoteSecureStorage } from './standIns/storage';
 
-export function createPreviewPlatform(): AppPlatform {
-  return {
-    sql: remoteSqlDriver,
+export async function createPreviewPlatform(): Promise<AppPlatform> {
+  const directories = await callDevServer('getDirectories');
+  const corePlatform: CorePlatform = {
+    sql: createRemoteSqlDriver(directories.databaseDirectory),
+    files: createRemoteFiles(directories),
     secureStorage: remoteSecureStorage,
     crypto: window.crypto as WebCrypto,
     clock: systemClock,
+  };
+  return {
+    ...corePlatform,
+    serverUrl: parseServerUrl(import.meta.env.VITE_SERVER_URL as string | undefined, { isHttpAllowed: true }),
     camera: previewCamera,
+    sharing: createPreviewSharing(corePlatform.files),
+    filePicker: createPreviewFilePicker(corePlatform),
+    network: createPreviewNetwork(),
+    notifications: previewNotifications,
+    backgroundTasks: previewBackgroundTasks,
     DatePicker: PreviewDatePicker,
+    WebView: PreviewWebView,
     applyLayoutDirection,
   };
 }

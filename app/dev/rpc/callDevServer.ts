@@ -1,7 +1,8 @@
+import { queryParameters } from '../queryParameters';
 import type { DeviceMethods } from './createDevice';
 import { REQUEST_EVENT, RESPONSE_EVENT, type RpcRequest, type RpcResponse } from './protocol';
 
-export const deviceName = new URLSearchParams(location.search).get('device') ?? 'default';
+const deviceName = queryParameters.get('device') ?? 'default';
 
 const responseHandlers = new Map<number, (response: RpcResponse) => void>();
 let nextRequestId = 0;

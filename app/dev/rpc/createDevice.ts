@@ -1,7 +1,18 @@
 import { createNodePlatform } from '@retail/core/node';
-import type { SecureStorage, SqlConnection, SqlDriver, SqlRow, SqlValue } from '@retail/core/platform';
+import type { Files, SecureStorage, SqlConnection, SqlDriver, SqlRow, SqlValue } from '@retail/core/platform';
+import { base64 } from '@scure/base';
 
-export interface DeviceMethods extends SecureStorage, Pick<SqlDriver, 'deleteDatabase'> {
+export interface DeviceDirectories extends Pick<Files, 'persistentDirectory' | 'temporaryDirectory'> {
+  databaseDirectory: string;
+}
+
+type PathMethods = Omit<Files, keyof DeviceDirectories | 'readFile' | 'writeFile' | 'appendFile'>;
+
+export interface DeviceMethods extends SecureStorage, PathMethods, Pick<SqlDriver, 'deleteDatabase'> {
+  getDirectories(): DeviceDirectories;
+  readBase64(path: string): Promise<string>;
+  writeBase64(path: string, content: string): Promise<void>;
+  appendBase64(path: string, content: string): Promise<void>;
   openConnection(options: { fileName: string; key: string }): Promise<number>;
   executeStatement(connectionId: number, statement: string, parameters: readonly SqlValue[]): Promise<SqlRow[]>;
   closeConnection(connectionId: number): Promise<void>;
@@ -15,7 +26,8 @@ export interface Device {
 
 /** The Node side of one preview tab. */
 export function createDevice(dataDirectory: string): Device {
-  const { sql, secureStorage } = createNodePlatform(dataDirectory);
+  const { sql, files, secureStorage } = createNodePlatform(dataDirectory);
+  const { persistentDirectory, temporaryDirectory, ...fileMethods } = files;
   const connections: SqlConnection[] = [];
 
   function getConnection(connectionId: number): SqlConnection {
@@ -27,6 +39,11 @@ export function createDevice(dataDirectory: string): Device {
   return {
     methods: {
       ...secureStorage,
+      ...fileMethods,
+      getDirectories: () => ({ persistentDirectory, temporaryDirectory, databaseDirectory: dataDirectory }),
+      readBase64: async (path) => base64.encode(await files.readFile(path)),
+      writeBase64: (path, content) => files.writeFile(path, base64.decode(content)),
+      appendBase64: (path, content) => files.appendFile(path, base64.decode(content)),
       deleteDatabase: (fileName) => sql.deleteDatabase(fileName),
       openConnection: async (options) => connections.push(await sql.openConnection(options)) - 1,
       executeStatement: (connectionId, statement, parameters) =>

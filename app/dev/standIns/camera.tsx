@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { BarcodeScannerProps, Camera } from '../../src/platform/camera';
+import { queryParameters } from '../queryParameters';
 
 /** Reports the typed text as a scan when Enter is pressed. */
 function BarcodeScanner({ onScan }: BarcodeScannerProps): ReactElement {
@@ -26,6 +27,6 @@ function BarcodeScanner({ onScan }: BarcodeScannerProps): ReactElement {
 
 /** `?camera=denied` simulates a refused permission. */
 export const previewCamera: Camera = {
-  requestPermission: () => Promise.resolve(new URLSearchParams(location.search).get('camera') !== 'denied'),
+  requestPermission: () => Promise.resolve(queryParameters.get('camera') !== 'denied'),
   BarcodeScanner,
 };

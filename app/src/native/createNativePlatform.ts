@@ -1,21 +1,40 @@
-import { systemClock, type WebCrypto } from '@retail/core/platform';
+import { systemClock, type CorePlatform, type WebCrypto } from '@retail/core/platform';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { AppPlatform } from '../platform/appPlatform';
+import { parseServerUrl } from '../platform/serverUrl';
+import { nativeBackgroundTasks } from './backgroundTasks';
 import { nativeCamera } from './camera';
+import { createNativeFilePicker } from './filePicker';
+import { nativeFiles } from './files';
 import { applyLayoutDirection } from './layoutDirection';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativeWebView } from './NativeWebView';
+import { createNativeNetwork } from './network';
+import { createNativeNotifications } from './notifications';
 import { keychainStorage } from './secureStorage';
-import { nativeSqlDriver } from './sqlDriver';
+import { createNativeSharing } from './sharing';
+import { createNativeSqlDriver } from './sqlDriver';
 
-export function createNativePlatform(): AppPlatform {
-  return {
-    sql: nativeSqlDriver,
+export function createNativePlatform({ serverUrl }: { serverUrl: string | null }): AppPlatform {
+  const corePlatform: CorePlatform = {
+    sql: createNativeSqlDriver(`${nativeFiles.persistentDirectory}/databases`),
+    files: nativeFiles,
     secureStorage: keychainStorage,
     // quick-crypto implements Web Crypto but declares its own key and algorithm types.
     crypto: QuickCrypto as unknown as WebCrypto,
     clock: systemClock,
+  };
+  return {
+    ...corePlatform,
+    serverUrl: parseServerUrl(serverUrl, { isHttpAllowed: __DEV__ }),
     camera: nativeCamera,
+    sharing: createNativeSharing(corePlatform),
+    filePicker: createNativeFilePicker(corePlatform),
+    network: createNativeNetwork(),
+    notifications: createNativeNotifications(),
+    backgroundTasks: nativeBackgroundTasks,
     DatePicker: NativeDatePicker,
+    WebView: NativeWebView,
     applyLayoutDirection,
   };
 }

@@ -1,13 +1,28 @@
 import type { CorePlatform } from '@retail/core/platform';
-import { createContext } from 'react';
+import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import type { BackgroundTasks } from './backgroundTasks';
 import type { Camera } from './camera';
 import type { DatePickerComponent } from './datePicker';
+import type { FilePicker } from './filePicker';
+import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { Sharing } from './sharing';
+import type { WebViewProps } from './webView';
 
 /** Everything that touches the device. Each entry point constructs it and passes it to `App`. */
 export interface AppPlatform extends CorePlatform {
+  /** The activation and AI server, without a trailing slash. Null in a build that has none. */
+  serverUrl: string | null;
   camera: Camera;
+  sharing: Sharing;
+  filePicker: FilePicker;
+  network: Network;
+  notifications: Notifications;
+  backgroundTasks: BackgroundTasks;
   DatePicker: DatePickerComponent;
+  /** Fills its parent. Throws if `url` has none of `allowedOrigins`. */
+  WebView: ComponentType<WebViewProps>;
   /** Restarts the app if its layout direction differs, since React Native fixes the direction at launch. */
   applyLayoutDirection(direction: 'rtl' | 'ltr'): void;
 }

@@ -1,3 +1,4 @@
 export * from './createNodePlatform';
 export * from './fileSecureStorage';
+export * from './nodeFiles';
 export * from './nodeSqlDriver';

@@ -29,13 +29,14 @@ function createConnection(database: Sqlite.Database): SqlConnection {
 }
 
 export function createNodeSqlDriver(dataDirectory: string): SqlDriver {
-  const getFilePath = (fileName: string): string => path.join(dataDirectory, path.basename(fileName));
+  const getDatabasePath = (fileName: string): string => path.resolve(dataDirectory, path.basename(fileName));
   return {
     async openConnection({ fileName, key }) {
-      return createConnection(openSqliteFile(getFilePath(fileName), key));
+      return createConnection(openSqliteFile(getDatabasePath(fileName), key));
     },
+    getDatabasePath,
     async deleteDatabase(fileName) {
-      for (const suffix of ['', '-wal', '-shm']) await rm(getFilePath(fileName + suffix), { force: true });
+      for (const suffix of ['', '-wal', '-shm']) await rm(getDatabasePath(fileName + suffix), { force: true });
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { webcrypto } from 'node:crypto';
 import type { Clock } from './clock';
+import type { Files } from './files';
 import type { SqlDriver } from './sql';
 
 /** The part of Web Crypto that Node, browsers and react-native-quick-crypto all implement. */
@@ -20,6 +21,7 @@ export interface SecureStorage {
 /** The adapters that every service needs. A service that needs another one takes it as a parameter. */
 export interface CorePlatform {
   sql: SqlDriver;
+  files: Files;
   secureStorage: SecureStorage;
   crypto: WebCrypto;
   clock: Clock;

@@ -11,6 +11,8 @@ export interface SqlConnection {
 export interface SqlDriver {
   /** Creates a missing file. A wrong `key` fails at the first statement. */
   openConnection(options: { fileName: string; key: string }): Promise<SqlConnection>;
+  /** The absolute path, for `ATTACH` and `Files`. The file need not exist. */
+  getDatabasePath(fileName: string): string;
   /** Deletes a closed database. A missing file is not an error. */
   deleteDatabase(fileName: string): Promise<void>;
 }

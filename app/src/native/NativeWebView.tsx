@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { hasAllowedOrigin, requireAllowedOrigin, type WebViewProps } from '../platform/webView';
+
+export function NativeWebView({ url, allowedOrigins, onError }: WebViewProps): ReactElement {
+  return (
+    <WebView
+      // Android does not call `onShouldStartLoadWithRequest` for the first page.
+      source={{ uri: requireAllowedOrigin(url, allowedOrigins) }}
+      // The library matches this list by prefix, and opens every other URL in another app.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={(request) => hasAllowedOrigin(request.url, allowedOrigins)}
+      onError={onError}
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
+      // The default error view is in English. The caller shows a translated one.
+      renderError={() => <View />}
+      startInLoadingState
+      incognito
+    />
+  );
+}

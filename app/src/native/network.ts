@@ -1,0 +1,11 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createNetworkStore, type Network } from '../platform/network';
+
+export function createNativeNetwork(): Network {
+  const network = createNetworkStore();
+  // By default the library polls a Google host, which says nothing about our server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // An unknown status is null, and must not prevent a request.
+  NetInfo.addEventListener(({ isConnected }) => network.setOnline(isConnected !== false));
+  return network;
+}
