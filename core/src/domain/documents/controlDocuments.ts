@@ -15,6 +15,7 @@ export const auditEventSchema = z.enum([
   'backdating',
   'lockout',
   'priceChange',
+  'bulkPriceChange',
   'userChange',
   'permissionChange',
   'pinReset',
