@@ -1,1 +1,78 @@
-export const stockActions = [];
+import fc from 'fast-check';
+import { MAIN_WAREHOUSE_ID } from '../../src/domain';
+import { createId } from '../../src/services/shared';
+import {
+  findCountProgress,
+  postCount,
+  postOpeningStock,
+  postStockTransfer,
+  postWriteOff,
+  saveCountLine,
+  saveWarehouse,
+} from '../../src/services/stock';
+import { readBatches, runApproved } from '../fixtures';
+import { addCountDraft, buildEntry, buildOutboundInput } from '../stockFixtures';
+import {
+  amountArbitrary,
+  batchArbitrary,
+  defineAction,
+  indexArbitrary,
+  pickElement,
+  quantityArbitrary,
+  type Scenario,
+} from './ledgerAction';
+
+const SECOND_WAREHOUSE = { id: 'second', name: 'Basement' };
+
+const entriesArbitrary = fc.array(
+  fc.tuple(quantityArbitrary, batchArbitrary).map(([quantity, batch]) => buildEntry(quantity, batch)),
+  { maxLength: 2 },
+);
+
+/** Takes half of one batch. An item without stock yields an input that is refused. */
+async function buildHalfBatchInput({ session, items }: Scenario, warehouseId: string, { itemIndex, batchIndex }) {
+  const itemId = pickElement(items, itemIndex).id;
+  const batch = pickElement(await readBatches(session, itemId, warehouseId), batchIndex);
+  const quantityThousandths = Math.ceil(Math.abs(batch?.quantityThousandths ?? 1) / 2);
+  return { ...buildOutboundInput(session, itemId, quantityThousandths, batch), warehouseId };
+}
+
+export const stockActions = [
+  defineAction(
+    'openingStock',
+    { itemIndex: indexArbitrary, batches: entriesArbitrary, cost: amountArbitrary },
+    ({ session, items }, { itemIndex, batches, cost }) =>
+      runApproved(postOpeningStock, session, {
+        id: createId(session.platform),
+        itemId: pickElement(items, itemIndex).id,
+        warehouseId: MAIN_WAREHOUSE_ID,
+        batches,
+        cost,
+      }),
+  ),
+  // An unposted line stays in the draft while other actions run.
+  defineAction(
+    'stockCount',
+    { itemIndex: indexArbitrary, batches: entriesArbitrary, isPosted: fc.boolean() },
+    async ({ session, items }, { itemIndex, batches, isPosted }) => {
+      const draft = (await findCountProgress(session)) ?? (await addCountDraft(session));
+      await runApproved(saveCountLine, session, { itemId: pickElement(items, itemIndex).id, batches });
+      if (isPosted) await runApproved(postCount, session, draft);
+    },
+  ),
+  defineAction(
+    'stockTransfer',
+    { itemIndex: indexArbitrary, batchIndex: indexArbitrary, isReversed: fc.constantFrom(false, false, true) },
+    async (scenario, parameters) => {
+      await saveWarehouse(scenario.session, SECOND_WAREHOUSE);
+      const warehouseIds = [MAIN_WAREHOUSE_ID, SECOND_WAREHOUSE.id];
+      const [warehouseId, targetWarehouseId] = parameters.isReversed ? warehouseIds.reverse() : warehouseIds;
+      const input = await buildHalfBatchInput(scenario, warehouseId, parameters);
+      return runApproved(postStockTransfer, scenario.session, { ...input, targetWarehouseId });
+    },
+  ),
+  defineAction('writeOff', { itemIndex: indexArbitrary, batchIndex: indexArbitrary }, async (scenario, parameters) => {
+    const input = await buildHalfBatchInput(scenario, MAIN_WAREHOUSE_ID, parameters);
+    return runApproved(postWriteOff, scenario.session, { ...input, reason: 'damaged' });
+  }),
+];

@@ -26,7 +26,8 @@ export interface AllocationResult {
   shortfallThousandths: number;
 }
 
-function takeQuantity(batches: readonly BatchQuantity[], quantityThousandths: number): BatchQuantity[] {
+/** Takes up to `quantityThousandths` from `batches` in their order. */
+export function takeQuantity(batches: readonly BatchQuantity[], quantityThousandths: number): BatchQuantity[] {
   const taken: BatchQuantity[] = [];
   let remaining = quantityThousandths;
   for (const batch of batches) {

@@ -11,16 +11,12 @@ import {
   PAGE_SIZE,
   saveMasterRecord,
   type Page,
-  type PageRequest,
   type ServiceContext,
 } from '../shared';
+import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 
 export const SLOW_MOVING_DAYS = 60;
 const MAX_NEAR_EXPIRY_DAYS = 730;
-
-export interface StockSearch extends PageRequest {
-  searchText?: string;
-}
 
 /** Shortages are items. The other two are batches, counted once in each warehouse. */
 export interface StockAlertCounts {
@@ -29,33 +25,23 @@ export interface StockAlertCounts {
   expired: number;
 }
 
-interface AlertRow {
-  itemId: string;
-  itemName: string;
-  searchText: string;
-  unitName: string;
-  quantityThousandths: number;
-}
-
-export interface Shortage extends AlertRow {
+export interface Shortage extends ItemQuantityRow {
   minimumStockThousandths: number;
 }
 
-export interface ExpiringBatch extends AlertRow {
+export interface ExpiringBatch extends ItemQuantityRow {
   warehouseId: string;
   lotNumber: string;
   expiryDate: IsoDate;
 }
 
-export interface SlowMovingItem extends AlertRow {
+export interface SlowMovingItem extends ItemQuantityRow {
   lastSaleDate: IsoDate | null;
   /** Null for a user without `costs.view`. */
   value: number | null;
 }
 
 export type ExpiryStatus = 'nearExpiry' | 'expired';
-
-const ITEM_COLUMNS = sql`items.id AS itemId, name AS itemName, searchText, baseUnitName AS unitName`;
 
 const SHORTAGE_SOURCE = sql`
   items LEFT JOIN item_balances ON item_balances.itemId = items.id
@@ -69,17 +55,6 @@ export async function buildExpiryFilter(context: ServiceContext, status: ExpiryS
   if (status === 'expired') return sql`${hasDatedStock} AND expiryDate < ${today}`;
   const { nearExpiryDays } = await getShopSettings(context.db);
   return sql`${hasDatedStock} AND expiryDate BETWEEN ${today} AND ${addCalendarDays(today, nearExpiryDays)}`;
-}
-
-/** Ends a `WHERE` clause on `items`: applies the search and selects one page in order of name. */
-export function buildItemPageClause({ searchText, cursor }: StockSearch): RawBuilder<unknown> {
-  return sql`
-    ${buildSearchFilter('searchText', searchText)} AND ${buildCursorFilter(['searchText', 'items.id'], '>', cursor)}
-    ORDER BY searchText, items.id LIMIT ${sql.lit(PAGE_SIZE)}`;
-}
-
-export function buildItemPage<Row extends Pick<AlertRow, 'searchText' | 'itemId'>>(rows: Row[]): Page<Row> {
-  return buildPage(rows, (row) => [row.searchText, row.itemId]);
 }
 
 export const getStockAlertCounts = defineQuery({

@@ -7,11 +7,13 @@ import {
   toStoredCost,
   type BatchQuantity,
   type Currency,
+  type DocumentOf,
   type Item,
+  type StockDocumentType,
   type StockLine,
 } from '../../domain';
 import { redactItemCost } from '../items';
-import { defineQuery, getMasterRecord, loadBatchesByItem, type ServiceContext } from '../shared';
+import { defineQuery, getMasterRecord, getVisibleDocument, loadBatchesByItem, type ServiceContext } from '../shared';
 
 /** The typed quantities of one item's batches in one warehouse. */
 export const itemBatchesInputSchema = z.object({
@@ -35,6 +37,17 @@ export function buildStockLine(item: Item, batches: readonly BatchQuantity[], ba
     batches: mergeBatches(batches),
     unitCost: toStoredCost(item.cost, baseCurrency),
   };
+}
+
+/** The source of a reissue that takes over its count times, which an effective document still occupies. */
+export async function getVoidedDocument<Type extends StockDocumentType>(
+  context: ServiceContext,
+  id: string,
+  type: Type,
+): Promise<DocumentOf<Type>> {
+  const { document, status } = await getVisibleDocument(context, id, [type]);
+  if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id });
+  return document;
 }
 
 export async function loadWarehouseBatches(

@@ -1,0 +1,111 @@
+import { groupBy, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { parseBatchRow } from '../../database';
+import {
+  BusinessRuleError,
+  formatQuantity,
+  getBatchKey,
+  getBatchQuantityPath,
+  mergeBatches,
+  parseBatchEntries,
+  type BatchQuantity,
+  type StockLine,
+  type WriteOffReason,
+} from '../../domain';
+import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../shared';
+import { ITEM_COLUMNS, loadBaseUnitNames } from './itemRows';
+import { buildExpiryFilter, type ExpiringBatch } from './stockAlerts';
+import { itemBatchesInputSchema, loadWarehouseStock, type ItemBatchesInput, type WarehouseStock } from './stockLines';
+
+// Transfers and write-offs are outbound documents: they take chosen batches out of one warehouse.
+
+export interface OutboundLine extends Omit<StockLine, 'unitCost'> {
+  unitName: string;
+}
+
+export interface OutboundDefaults {
+  warehouseId: string;
+  lines: OutboundLine[];
+  note?: string;
+  reason?: WriteOffReason;
+  targetWarehouseId?: string;
+}
+
+export interface OutboundSource {
+  /** A document to copy. */
+  sourceDocumentId?: string;
+  /** Selects the expired batches in this warehouse: those of `itemId`, or all. */
+  expiredWarehouseId?: string;
+  itemId?: string;
+}
+
+export function requireBatchQuantity({ item, batches }: WarehouseStock, batch: BatchQuantity, field?: string): void {
+  const available = batches.find((stored) => getBatchKey(stored) === getBatchKey(batch))?.quantityThousandths ?? 0;
+  if (batch.quantityThousandths <= Math.max(available, 0)) return;
+  const parameters = {
+    itemName: item.name,
+    quantity: formatQuantity(Math.max(available, 0)),
+    unitName: item.units[0].name,
+  };
+  throw new BusinessRuleError('batchQuantityExceeded', parameters, field);
+}
+
+/** Validates the typed quantities of one item against its stock, and converts them to a line. */
+export const parseOutboundLine = defineQuery({
+  permission: 'stock.manage',
+  async run(context, input: ItemBatchesInput): Promise<OutboundLine> {
+    const { batches: entries, ...location } = parseInput(itemBatchesInputSchema, input);
+    const stock = await loadWarehouseStock(context, location);
+    const enteredBatches = parseBatchEntries(stock.item, entries);
+    enteredBatches.forEach((batch, index) => requireBatchQuantity(stock, batch, getBatchQuantityPath(index)));
+    const batches = mergeBatches(enteredBatches);
+    if (batches.length === 0) throw new BusinessRuleError('mustBePositive', {}, getBatchQuantityPath(0));
+    return { itemId: stock.item.id, itemName: stock.item.name, unitName: stock.item.units[0].name, batches };
+  },
+});
+
+async function loadExpiredLines(
+  context: ServiceContext,
+  warehouseId: string,
+  onlyItemId?: string,
+): Promise<OutboundLine[]> {
+  const { rows } = await sql<ExpiringBatch>`
+    SELECT ${ITEM_COLUMNS}, warehouseId, lotNumber, expiryDate, quantityThousandths
+    FROM batch_balances CROSS JOIN items ON items.id = batch_balances.itemId
+    WHERE ${await buildExpiryFilter(context, 'expired')} AND warehouseId = ${warehouseId}
+      AND ${onlyItemId ? sql`batch_balances.itemId = ${onlyItemId}` : sql`true`}
+    ORDER BY searchText, expiryDate`.execute(context.db);
+  const rowsByItem = groupBy(rows, (row) => row.itemId);
+  return uniqBy(rows, (row) => row.itemId).map(({ itemId, itemName, unitName }) => ({
+    itemId,
+    itemName,
+    unitName,
+    batches: (rowsByItem[itemId] ?? []).map(parseBatchRow),
+  }));
+}
+
+async function copyDocument(context: ServiceContext, documentId: string): Promise<OutboundDefaults> {
+  const { document } = await getVisibleDocument(context, documentId, ['stockTransfer', 'writeOff']);
+  const { warehouseId, lines, note } = document;
+  const getUnitName = await loadBaseUnitNames(
+    context.db,
+    lines.map((line) => line.itemId),
+  );
+  return {
+    ...(document.type === 'writeOff' ? { reason: document.reason } : { targetWarehouseId: document.targetWarehouseId }),
+    warehouseId,
+    note,
+    lines: lines.map(({ itemId, itemName, batches }) => ({ itemId, itemName, batches, unitName: getUnitName(itemId) })),
+  };
+}
+
+/** The initial content of a transfer or write-off form. */
+export const getOutboundDefaults = defineQuery({
+  permission: 'stock.manage',
+  async run(context, { sourceDocumentId, expiredWarehouseId, itemId }: OutboundSource): Promise<OutboundDefaults> {
+    if (sourceDocumentId) return copyDocument(context, sourceDocumentId);
+    if (!expiredWarehouseId) return { warehouseId: (await getCurrentDevice(context)).warehouseId, lines: [] };
+    const lines = await loadExpiredLines(context, expiredWarehouseId, itemId);
+    return { warehouseId: expiredWarehouseId, lines, reason: 'expired' };
+  },
+});

@@ -1,0 +1,76 @@
+import { groupBy } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  batchQuantitySchema,
+  BusinessRuleError,
+  idSchema,
+  MAX_STOCK_LINE_COUNT,
+  noteField,
+  writeOffReasonSchema,
+  type StockLine,
+} from '../../domain';
+import {
+  definePostingCommand,
+  getBaseCurrency,
+  loadBatchesByItem,
+  loadMasterRecords,
+  postDocument,
+  type ServiceContext,
+} from '../shared';
+import { requireBatchQuantity } from './outboundLines';
+import { buildStockLine } from './stockLines';
+import { getActiveWarehouse } from './warehouses';
+
+const outboundLineSchema = z.object({
+  itemId: idSchema,
+  batches: z.array(batchQuantitySchema.extend({ quantityThousandths: z.int().positive('mustBePositive') })).min(1),
+});
+
+const outboundInputSchema = z.object({
+  id: idSchema,
+  warehouseId: idSchema,
+  lines: z.array(outboundLineSchema).min(1, 'stockLinesRequired').max(MAX_STOCK_LINE_COUNT, 'tooManyStockLines'),
+  note: noteField,
+});
+export type OutboundInput = z.input<typeof outboundInputSchema>;
+
+/** One line for each item. Refuses a quantity that its batch does not have. */
+async function resolveLines({ db }: ServiceContext, { warehouseId, lines }: OutboundInput): Promise<StockLine[]> {
+  await getActiveWarehouse(db, warehouseId);
+  const linesByItem = groupBy(lines, (line) => line.itemId);
+  const getItem = await loadMasterRecords(db, 'item', Object.keys(linesByItem));
+  const batchesByItem = await loadBatchesByItem(db, warehouseId, Object.keys(linesByItem));
+  const baseCurrency = await getBaseCurrency(db);
+  return Object.entries(linesByItem).map(([itemId, itemLines]) => {
+    const stock = { item: getItem(itemId), batches: batchesByItem.get(itemId) ?? [] };
+    const line = buildStockLine(
+      stock.item,
+      itemLines.flatMap(({ batches }) => batches),
+      baseCurrency,
+    );
+    for (const batch of line.batches) requireBatchQuantity(stock, batch);
+    return line;
+  });
+}
+
+export const postStockTransfer = definePostingCommand({
+  documentType: 'stockTransfer',
+  permission: 'stock.manage',
+  inputSchema: outboundInputSchema.extend({ targetWarehouseId: idSchema }),
+  async run(context, input) {
+    if (input.targetWarehouseId === input.warehouseId)
+      throw new BusinessRuleError('sameWarehouse', {}, 'targetWarehouseId');
+    await getActiveWarehouse(context.db, input.targetWarehouseId, 'targetWarehouseId');
+    return postDocument(context, 'stockTransfer', { ...input, lines: await resolveLines(context, input) });
+  },
+});
+
+export const postWriteOff = definePostingCommand({
+  documentType: 'writeOff',
+  permission: 'stock.manage',
+  inputSchema: outboundInputSchema.extend({ reason: writeOffReasonSchema }),
+  async run(context, input) {
+    if (input.reason === 'other' && input.note === '') throw new BusinessRuleError('required', {}, 'note');
+    return postDocument(context, 'writeOff', { ...input, lines: await resolveLines(context, input) });
+  },
+});

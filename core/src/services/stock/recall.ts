@@ -1,0 +1,87 @@
+import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
+import { sql } from 'kysely';
+import { parseBatchRow, type Db } from '../../database';
+import type { BatchQuantity, IsoDate } from '../../domain';
+import { buildPage, defineQuery, getMasterRecord, PAGE_SIZE, type Page } from '../shared';
+import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
+
+export interface ItemLot {
+  itemId: string;
+  lotNumber: string;
+}
+
+/** What one party supplied or bought of a lot. Invoices without a party share one row, whose `partyId` is null. */
+export interface LotParty {
+  partyId: string | null;
+  name: string | null;
+  phone: string | null;
+  quantityThousandths: number;
+  returnedThousandths: number;
+  /** The date and ID of the party's latest invoice for the lot. */
+  businessDate: IsoDate;
+  documentId: string;
+}
+
+export interface LotTrace {
+  itemName: string;
+  unitName: string;
+  remainingBatches: (BatchQuantity & { warehouseId: string })[];
+  suppliers: LotParty[];
+  customers: LotParty[];
+}
+
+/** The lots ever received whose number starts with `searchText`, in any letter case, with their remaining quantity. */
+export const searchLots = defineQuery({
+  permission: 'stock.manage',
+  async run({ db }, { searchText = '', cursor }: StockSearch): Promise<Page<ItemLot & ItemQuantityRow>> {
+    const prefix = normalizeDigits(removeDirectionMarks(searchText)).trim();
+    const [lastLotNumber = '', lastItemId = ''] = cursor ?? [];
+    const lotNumber = sql`receipt.lotNumber COLLATE NOCASE`;
+    const { rows } = await sql<ItemLot & ItemQuantityRow>`
+      SELECT ${ITEM_COLUMNS}, receipt.lotNumber, (
+        SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances AS batch
+        WHERE batch.itemId = items.id AND batch.lotNumber = ${lotNumber}
+      ) AS quantityThousandths
+      FROM lot_receipts AS receipt CROSS JOIN items ON items.id = receipt.itemId
+      WHERE ${lotNumber} >= ${prefix} AND ${lotNumber} < ${`${prefix}\u{10FFFF}`}
+        AND (${lotNumber}, receipt.itemId) > (${lastLotNumber}, ${lastItemId})
+      GROUP BY ${lotNumber}, receipt.itemId ORDER BY ${lotNumber}, receipt.itemId
+      LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
+    return buildPage(rows, (row) => [row.lotNumber, row.itemId]);
+  },
+});
+
+async function loadLotParties(db: Db, { itemId, lotNumber }: ItemLot, kind: 'sale' | 'purchase'): Promise<LotParty[]> {
+  // With one max() in a query, SQLite takes the bare columns from the row that has the maximum.
+  const { rows } = await sql<LotParty>`
+    SELECT documents.partyId, coalesce(party.data ->> 'name', documents.title) AS name, party.data ->> 'phone' AS phone,
+      abs(sum(iif(move.kind = ${kind}, quantityThousandths, 0))) AS quantityThousandths,
+      abs(sum(iif(move.kind = ${kind}, 0, quantityThousandths))) AS returnedThousandths,
+      max(move.businessDate) AS businessDate, move.documentId
+    FROM stock_moves AS move CROSS JOIN documents ON documents.id = move.documentId
+    LEFT JOIN master_data AS party ON party.id = documents.partyId
+    WHERE move.itemId = ${itemId} AND move.lotNumber = ${lotNumber} COLLATE NOCASE
+      AND move.kind IN (${kind}, ${`${kind}Return`})
+    GROUP BY documents.partyId ORDER BY documents.partyId IS NULL, name`.execute(db);
+  return rows;
+}
+
+export const traceLot = defineQuery({
+  permission: 'stock.manage',
+  async run({ db }, lot: ItemLot): Promise<LotTrace> {
+    const item = await getMasterRecord(db, 'item', lot.itemId);
+    const batchRows = await db
+      .selectFrom('batch_balances')
+      .selectAll()
+      .where('itemId', '=', lot.itemId)
+      .where(sql`lotNumber COLLATE NOCASE`, '=', lot.lotNumber)
+      .execute();
+    return {
+      itemName: item.name,
+      unitName: item.units[0].name,
+      remainingBatches: batchRows.map((row) => ({ ...parseBatchRow(row), warehouseId: row.warehouseId })),
+      suppliers: await loadLotParties(db, lot, 'purchase'),
+      customers: await loadLotParties(db, lot, 'sale'),
+    };
+  },
+});

@@ -1,0 +1,167 @@
+import { describe, expect, it } from 'vitest';
+import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
+import { createTestSession } from '../../../test/testShop';
+import {
+  getStockAlertCounts,
+  listExpiringBatches,
+  listReorderSuggestions,
+  listShortages,
+  listSlowMovingItems,
+  saveNearExpiryDays,
+  searchLots,
+  traceLot,
+} from '.';
+
+async function createShopWithBatches(batches: { lotNumber?: string; expiryDate?: string }[]) {
+  const session = await createTestSession();
+  const { id: itemId } = await addItem(session);
+  await addPurchase(
+    session,
+    batches.map((batch) => ({ itemId, quantity: '10', unitPrice: '500', ...batch })),
+  );
+  return { session, itemId };
+}
+
+const SIXTY_LOTS = Array.from({ length: 60 }, (_, index) => ({ lotNumber: `L${index}`, expiryDate: '2027-04-20' }));
+
+describe('alerts', () => {
+  it('lists the active stocked items at or below their minimum', async () => {
+    const session = await createTestSession();
+    await addItem(session, { name: 'At minimum', minimumStock: '5', cost: '1', openingQuantity: '5' });
+    await addItem(session, { name: 'Above minimum', minimumStock: '5', cost: '1', openingQuantity: '6' });
+    await addItem(session, { name: 'Never stocked' });
+    await addItem(session, { name: 'Service', isService: true });
+    await addItem(session, { name: 'Inactive', isActive: false });
+
+    const { rows } = await listShortages(session, {});
+
+    expect(rows.map((row) => row.itemName)).toEqual(['At minimum', 'Never stocked']);
+  });
+
+  it('counts a batch as near expiry from 30 days before its date through that date', async () => {
+    const dates = ['2027-04-14', '2027-04-15', '2027-05-15', '2027-05-16'];
+    const { session } = await createShopWithBatches([{}, ...dates.map((expiryDate) => ({ expiryDate }))]);
+
+    expect(await getStockAlertCounts(await addUser(session, 'cashier'))).toEqual({
+      shortages: 0,
+      nearExpiry: 2,
+      expired: 1,
+    });
+  });
+
+  it('applies a changed near-expiry period', async () => {
+    const { session } = await createShopWithBatches([{ expiryDate: '2027-06-30' }]);
+
+    await saveNearExpiryDays(session, { nearExpiryDays: '٩٠' });
+
+    expect(await getStockAlertCounts(session)).toMatchObject({ nearExpiry: 1 });
+  });
+
+  it.each(['0', '1.5', '731'])('refuses a near-expiry period of %s days', async (nearExpiryDays) => {
+    const saving = saveNearExpiryDays(await createTestSession(), { nearExpiryDays });
+
+    await expect(saving).rejects.toMatchObject({ issues: [{ field: 'nearExpiryDays', code: 'invalidDayCount' }] });
+  });
+
+  it('pages batches that share an expiry date', async () => {
+    const { session } = await createShopWithBatches(SIXTY_LOTS);
+    const { nextCursor } = await listExpiringBatches(session, { status: 'nearExpiry' });
+
+    const page = await listExpiringBatches(session, { status: 'nearExpiry', cursor: nextCursor });
+
+    expect(page.rows).toHaveLength(10);
+  });
+
+  it.each([
+    { date: '2027-06-13', expected: [] },
+    { date: '2027-06-14', expected: [{ lastSaleDate: '2027-04-15', value: 4500 }] },
+  ])('lists an item as slow-moving 60 days after its last sale: $date', async ({ date, expected }) => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '1' }]);
+    session.platform.clock.setLocalTime(`${date}T09:00`);
+
+    expect((await listSlowMovingItems(session, {})).rows).toMatchObject(expected);
+  });
+
+  it('hides the value of slow-moving stock without costs.view', async () => {
+    const { session } = await createShopWithBatches([{}]);
+
+    expect((await listSlowMovingItems(await addUser(session, 'cashier'), {})).rows).toMatchObject([{ value: null }]);
+  });
+});
+
+describe('reorder suggestions', () => {
+  it('suggests whole units of the last purchase from its supplier', async () => {
+    const session = await createTestSession();
+    const { id: itemId } = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
+    const line = { itemId, unitId: 'carton', quantity: '2', unitPrice: '6000' };
+    await addPurchase(session, [line], { partyId: (await addParty(session, { name: 'Earlier' })).id });
+    await addPurchase(session, [line], { partyId: (await addParty(session, { name: 'Latest' })).id });
+    await addSale(session, [{ itemId, quantity: '40' }]);
+
+    expect(await listReorderSuggestions(session, { coverageDays: 30 })).toMatchObject([
+      { supplier: { name: 'Latest' }, lines: [{ unitId: 'carton', quantity: '3' }] },
+    ]);
+  });
+
+  it('suggests nothing while the stock covers the period', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '6' }]);
+
+    expect(await listReorderSuggestions(session, { coverageDays: 14 })).toEqual([]);
+  });
+
+  it('replaces expired stock up to the minimum', async () => {
+    const session = await createTestSession();
+    await addItem(session, { minimumStock: '5', cost: '1', openingQuantity: '9', openingExpiryDate: '2027-04-14' });
+
+    expect(await listReorderSuggestions(session, { coverageDays: 14 })).toMatchObject([
+      { supplier: null, lines: [{ quantity: '5' }] },
+    ]);
+  });
+});
+
+describe('recall', () => {
+  it('finds a sold-out lot by a prefix in another case and other digits', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'AB123' }]);
+    await addSale(session, [{ itemId, quantity: '10' }]);
+
+    const { rows } = await searchLots(session, { searchText: 'ab١٢' });
+
+    expect(rows).toMatchObject([{ lotNumber: 'AB123', itemName: 'Water', quantityThousandths: 0 }]);
+  });
+
+  it('pages lots', async () => {
+    const { session } = await createShopWithBatches(SIXTY_LOTS);
+    const { nextCursor } = await searchLots(session, { searchText: 'l' });
+
+    expect((await searchLots(session, { searchText: 'l', cursor: nextCursor })).rows).toHaveLength(10);
+  });
+
+  it('traces a lot to its supplier, its customers and its remaining stock', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'OTHER' }]);
+    const supplier = await addParty(session, { name: 'Baghdad Foods' });
+    const customer = await addParty(session, { name: 'Huda', phone: '07701234567' });
+    const line = { itemId, quantity: '10', unitPrice: '500', lotNumber: 'A', expiryDate: '2027-06-30' };
+    await addPurchase(session, [line], { partyId: supplier.id });
+    await addSale(session, [{ itemId, quantity: '2' }], { partyId: customer.id });
+    await addSale(session, [{ itemId, quantity: '3' }], { partyId: customer.id });
+    await addSale(session, [{ itemId, quantity: '1' }]);
+
+    expect(await traceLot(session, { itemId, lotNumber: 'A' })).toMatchObject({
+      suppliers: [{ name: 'Baghdad Foods', quantityThousandths: 10_000 }],
+      customers: [
+        { name: 'Huda', phone: '07701234567', quantityThousandths: 5000 },
+        { partyId: null, quantityThousandths: 1000 },
+      ],
+      remainingBatches: [{ quantityThousandths: 4000 }],
+    });
+  });
+
+  it('omits a voided sale', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    await addVoid(session, (await addSale(session, [{ itemId, quantity: '1' }])).id);
+
+    expect(await traceLot(session, { itemId, lotNumber: 'A' })).toMatchObject({ customers: [] });
+  });
+});
