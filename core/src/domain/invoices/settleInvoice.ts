@@ -27,25 +27,35 @@ export interface SettlementInput {
 
 export type Settlement = Pick<Invoice, 'payments' | 'credits' | 'baseRounding'>;
 
+export interface AmountDue extends Pick<InvoicePayment, 'rounding'> {
+  due: number;
+}
+
 type SettledPart = PaymentPart & Pick<InvoicePayment, 'amount' | 'change' | 'rounding' | 'settledAmount'>;
 
 function createMismatchError(unpaidAmount: number, currency: Currency): BusinessRuleError {
   const difference = formatAmount(Math.abs(unpaidAmount), currency);
   return new BusinessRuleError(
     unpaidAmount > 0 ? 'paymentsBelowTotal' : 'paymentsAboveTotal',
-    { difference },
+    { difference, currency: currency.id },
     'payments',
   );
 }
 
-/** Only the part that settles the remainder can be rounded or produce change, and only in cash. */
-function settleRemainder(part: PaymentPart, remainder: number, invoiceCurrency: Currency): SettledPart {
+/** What `part` must cover of `remainder`, in its own currency. Cash is rounded unless it is the exact amount. */
+export function calculateAmountDue(part: PaymentPart, remainder: number, invoiceCurrency: Currency): AmountDue {
   const exactDue = convertAmount(remainder, invoiceCurrency, part.currency);
   const isRounded = part.method === 'cash' && part.amount !== exactDue;
   const due = isRounded ? roundToIncrement(exactDue, part.currency.cashIncrement) : exactDue;
+  return { due, rounding: due - exactDue };
+}
+
+/** Only the part that settles the remainder can be rounded or produce change, and only in cash. */
+function settleRemainder(part: PaymentPart, remainder: number, invoiceCurrency: Currency): SettledPart {
+  const { due, rounding } = calculateAmountDue(part, remainder, invoiceCurrency);
   const change = (part.amount ?? due) - due;
   if (change < 0 || (change > 0 && part.method !== 'cash')) throw createMismatchError(-change, part.currency);
-  return { ...part, amount: due, change, rounding: due - exactDue, settledAmount: remainder };
+  return { ...part, amount: due, change, rounding, settledAmount: remainder };
 }
 
 /** Change in another currency leaves the whole tender in the cash register, and is a second, negative payment. */

@@ -73,7 +73,7 @@ export async function loadInvoiceTerms(context: ServiceContext, input: TermsInpu
   };
 }
 
-async function resolveAccountId(
+export async function resolveAccountId(
   context: ServiceContext,
   terms: InvoiceTerms,
   payment: ParsedPayment,

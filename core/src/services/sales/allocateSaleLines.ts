@@ -1,5 +1,6 @@
-import { sortBy } from 'es-toolkit';
-import { allocateBatches, subtractBatches, type BatchQuantity, type IsoDate } from '../../domain';
+import { groupBy } from 'es-toolkit';
+import type { BatchQuantity, IsoDate } from '../../domain';
+import { allocateItemLines } from '../../domain/sales';
 import { loadBatchesByItem, type CommandContext } from '../shared';
 import type { SaleLine } from './priceSale';
 import { requireLineApproval } from './saleApprovals';
@@ -11,24 +12,17 @@ export async function allocateSaleLines(
   { warehouseId, businessDate }: { warehouseId: string; businessDate: IsoDate },
 ): Promise<BatchQuantity[][]> {
   const stockedLines = lines.filter((line) => !line.item.isService);
-  const itemIds = stockedLines.map((line) => line.item.id);
-  const batchesByItem = await loadBatchesByItem(context.db, warehouseId, itemIds);
-  const allocationsByLine = new Map<SaleLine, BatchQuantity[]>();
-  const expiredLines: SaleLine[] = [];
-  const shortLines: SaleLine[] = [];
+  const linesByItem = groupBy(stockedLines, (line) => line.item.id);
+  const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
+  const results = Object.entries(linesByItem).flatMap(([itemId, itemLines]) =>
+    allocateItemLines(batchesByItem.get(itemId) ?? [], itemLines, businessDate),
+  );
 
-  // Lines with a chosen batch go first, so that automatic allocation does not use up that batch.
-  for (const line of sortBy(stockedLines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)])) {
-    const { item, quantityThousandths, chosenBatch } = line;
-    const batches = batchesByItem.get(item.id) ?? [];
-    const result = allocateBatches(batches, { quantityThousandths, saleDate: businessDate, chosenBatch });
-    allocationsByLine.set(line, result.allocations);
-    batchesByItem.set(item.id, subtractBatches(batches, result.allocations));
-    if (result.includesExpired) expiredLines.push(line);
-    if (result.shortfallThousandths > 0) shortLines.push(line);
-  }
-
+  const shortLines = results.filter((result) => result.shortfallThousandths > 0).map((result) => result.line);
+  const expiredLines = results.filter((result) => result.includesExpired).map((result) => result.line);
   requireLineApproval(context, 'insufficientStock', shortLines);
   requireLineApproval(context, 'expiredStock', expiredLines);
+
+  const allocationsByLine = new Map(results.map(({ line, allocations }) => [line, allocations]));
   return lines.map((line) => allocationsByLine.get(line) ?? []);
 }

@@ -1,3 +1,6 @@
+export * from './cartQueries';
+export * from './createBankAccount';
+export { holdSale, listHeldSales, removeHeldSale, type HeldSale } from './heldSales';
 export * from './postSale';
 export { postQuote } from './quotes';
 export * from './saleInput';

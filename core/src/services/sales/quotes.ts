@@ -24,17 +24,24 @@ export const postQuote = definePostingCommand({
   },
 });
 
-/** Refuses a voided quote, and one that an unvoided sale has converted. */
-export async function getConvertibleQuote(db: Db, quoteId: string): Promise<DocumentOf<'quote'>> {
-  const { document: quote, status } = await getDocument(db, quoteId, ['quote']);
-  if (status !== 'effective') throw new BusinessRuleError('quoteVoided');
-  const sale = await db
+/** A quote cannot be converted once it is voided, or while an unvoided sale has converted it. */
+export async function findConversionRefusal(db: Db, quoteId: string): Promise<BusinessRuleError | null> {
+  const blocker = await db
     .selectFrom('documents')
-    .select('number')
+    .select(['type', 'number'])
     .where('referenceId', '=', quoteId)
-    .where('type', '=', 'sale')
+    .where('type', 'in', ['sale', 'void'])
     .where('status', '=', 'effective')
     .executeTakeFirst();
-  if (sale) throw new BusinessRuleError('quoteAlreadyConverted', { number: sale.number ?? '' });
+  if (!blocker) return null;
+  return blocker.type === 'void'
+    ? new BusinessRuleError('quoteVoided')
+    : new BusinessRuleError('quoteAlreadyConverted', { number: blocker.number ?? '' });
+}
+
+export async function getConvertibleQuote(db: Db, quoteId: string): Promise<DocumentOf<'quote'>> {
+  const { document: quote } = await getDocument(db, quoteId, ['quote']);
+  const refusal = await findConversionRefusal(db, quoteId);
+  if (refusal) throw refusal;
   return quote;
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { allowBlank, batchQuantitySchema, decimalField, idSchema, priceTierSchema } from '../../domain';
-import { createLinesField, invoiceInputSchema, invoiceLineInputSchema } from '../invoices';
+import { allowBlank, decimalField, idSchema, priceTierSchema } from '../../domain';
+import { chosenBatchSchema, getCartUnitPrice, type Cart, type CartSettings, type Tender } from '../../domain/sales';
+import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, type PaymentInput } from '../invoices';
 
 const saleLineInputSchema = invoiceLineInputSchema.extend({
   /** Defaults to the list price. */
   unitPrice: allowBlank(decimalField),
-  chosenBatch: batchQuantitySchema.omit({ quantityThousandths: true }).nullish(),
+  chosenBatch: chosenBatchSchema.nullish(),
 });
 
 export const quoteInputSchema = invoiceInputSchema.omit({ payments: true }).extend({
@@ -24,3 +25,22 @@ export const saleInputSchema = quoteInputSchema.extend({
   quoteId: allowBlank(idSchema),
 });
 export type SaleInput = z.input<typeof saleInputSchema>;
+
+/** The input that posts `cart` as a quote, or with payments as a sale, only at `expectedTotal`. */
+export function buildCartInput(cart: Cart, settings: CartSettings, expectedTotal: number): QuoteInput {
+  const { id, priceTier, currency, warehouseId, businessDate, discount, note } = cart;
+  const lines = cart.lines.map((line) => ({
+    itemId: line.item.id,
+    unitId: line.unit.id,
+    quantity: line.quantity,
+    unitPrice: getCartUnitPrice(cart, line, settings),
+    discount: line.discount,
+    chosenBatch: line.chosenBatch,
+  }));
+  const partyId = cart.party?.id;
+  return { id, partyId, priceTier, currency, warehouseId, businessDate, discount, note, lines, expectedTotal };
+}
+
+export function buildPaymentInput({ method, accountId, currency, amountText, changeCurrency }: Tender): PaymentInput {
+  return { method, accountId, currency: currency.id, amount: amountText, changeCurrency: changeCurrency?.id };
+}

@@ -1,0 +1,20 @@
+import { checkShiftRequired } from '@retail/core/services/sales';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+/** Leads a cashier who has no open shift to the shift screen. */
+export function ShiftBanner(): ReactElement | null {
+  const { t } = useTranslation('sales');
+  const navigation = useAppNavigation();
+  const { data: isShiftRequired } = useServiceQuery(checkShiftRequired, undefined);
+  if (!isShiftRequired) return null;
+  return (
+    <Banner tone="warning" message={t('shift.title')}>
+      <Button variant="text" label={t('shift.open')} onPress={() => navigation.navigate('Shift')} />
+    </Banner>
+  );
+}

@@ -1,0 +1,84 @@
+import { priceTierSchema } from '@retail/core/domain';
+import { setCartCurrency, setCartCustomer, type Cart } from '@retail/core/domain/sales';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, type Option } from '../../../components/Chip';
+import { Row } from '../../../components/Layout';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { useSessionState } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
+import { useCartSettings, useCartStore } from './useCart';
+
+interface MenuChipProps<Value> {
+  title: string;
+  /** Defaults to the label of the selected option. */
+  label?: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** Renders nothing when `value` is the only option. */
+function MenuChip<Value>({ label, ...props }: MenuChipProps<Value>): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = props.options.find((option) => option.value === props.value);
+  if (selectedOption && props.options.length === 1) return null;
+  return (
+    <>
+      <Chip hasMenu label={label ?? selectedOption?.label ?? props.title} onPress={() => setIsOpen(true)} />
+      {isOpen && <OptionSheet {...props} onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** The customer, price tier, currency and warehouse of the sale. `children` are further chips. */
+export function CartChips({ cart, children }: { cart: Cart; children: ReactNode }): ReactElement {
+  const { t } = useTranslation(['sales', 'common']);
+  const { currencies, warehouses, device } = useSessionState();
+  const { getCurrencyName, getCurrencySymbol, getWarehouseName } = useFormat();
+  const store = useCartStore();
+  const settings = useCartSettings();
+  const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
+
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <Chip
+        icon="account-outline"
+        label={cart.party?.name ?? t('walkInCustomer')}
+        isSelected={!!cart.party}
+        onPress={() => setIsChoosingCustomer(true)}
+      />
+      <MenuChip
+        title={t('common:priceTier')}
+        options={priceTierSchema.options.map((tier) => ({ value: tier, label: t(`common:priceTiers.${tier}`) }))}
+        value={cart.priceTier}
+        onSelect={(priceTier) => store.updateCart((current) => ({ ...current, priceTier }))}
+      />
+      <MenuChip
+        title={t('common:currency')}
+        label={getCurrencySymbol(cart.currency)}
+        options={currencies
+          .filter(({ isDeleted }) => !isDeleted)
+          .map(({ id }) => ({ value: id, label: getCurrencyName(id) }))}
+        value={cart.currency}
+        onSelect={(currency) => store.updateCart((current) => setCartCurrency(current, currency, settings))}
+      />
+      <MenuChip
+        title={t('common:warehouse')}
+        options={warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }))}
+        value={cart.warehouseId ?? device.warehouseId}
+        onSelect={(warehouseId) => store.updateCart((current) => ({ ...current, warehouseId }))}
+      />
+      {children}
+      {isChoosingCustomer && (
+        <PartyPickerSheet
+          role="customer"
+          noPartyLabel={t('walkInCustomer')}
+          onSelect={(party) => store.updateCart((current) => setCartCustomer(current, party, settings))}
+          onDismiss={() => setIsChoosingCustomer(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { BusinessRuleError } from '@retail/core/domain';
+import type { Cart, PricedCart } from '@retail/core/domain/sales';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Figure } from '../../../components/Figure';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useSessionState } from '../../../hooks/useSession';
+import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import { DiscountSheet } from './DiscountSheet';
+
+export function CartFooter({ cart, totals }: { cart: Cart; totals: PricedCart['totals'] }): ReactElement {
+  const { t } = useTranslation(['sales', 'common']);
+  const navigation = useAppNavigation();
+  const { settings } = useSessionState();
+  const { formatAmount, getCurrencySymbol } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const [isEditingDiscount, setIsEditingDiscount] = useState(false);
+
+  const isEmpty = cart.lines.length === 0;
+  const amounts = totals instanceof BusinessRuleError ? null : totals;
+  const formatTotal = (amount?: number): string => (amount === undefined ? '—' : formatAmount(amount, cart.currency));
+  const vatText =
+    amounts?.vat && t(settings.pricesIncludeVat ? 'vatIncluded' : 'vatAdded', { amount: formatTotal(amounts.vat) });
+
+  return (
+    <>
+      {!amounts && <Banner tone="error" message={getErrorMessage(totals)} />}
+      <Row wrap justify="space-between" style={styles.totals}>
+        <Touchable disabled={isEmpty} onPress={() => setIsEditingDiscount(true)} style={styles.discount}>
+          <Text variant="caption" color="secondaryText">
+            {compact([t('lineCount', { count: cart.lines.length }), vatText]).join(' · ')}
+          </Text>
+          <Text variant="label" color="primary" bold>
+            {cart.discount ? t('line.discount', { amount: formatTotal(amounts?.discount) }) : t('discount.add')}
+          </Text>
+        </Touchable>
+        <Column accessible aria-live="polite" aria-label={`${t('common:total')} ${formatTotal(amounts?.total)}`}>
+          <Figure value={formatTotal(amounts?.total)} unit={getCurrencySymbol(cart.currency)} />
+        </Column>
+      </Row>
+      <Button label={t('pay')} disabled={isEmpty || !amounts} onPress={() => navigation.navigate('SalePayment')} />
+      {isEditingDiscount && <DiscountSheet cart={cart} onDismiss={() => setIsEditingDiscount(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { rowGap: 0 },
+  discount: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+import type { Discount } from '@retail/core/domain';
+import type { ReactElement } from 'react';
+import { useWatch, type Control, type FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/form/AmountField';
+import { ChipField } from '../../../components/form/ChoiceFields';
+import { FieldRow } from '../../../components/form/FieldRow';
+import { NumberField } from '../../../components/form/TextField';
+
+export const BLANK_DISCOUNT: Discount = { kind: 'amount', value: '' };
+
+/** The `discount` of a form: its value, and whether that is an amount of `currency` or a percentage. */
+export function DiscountFields<Values extends { discount: Pick<Discount, 'kind'> }>({
+  control,
+  currency,
+  autoFocus,
+}: {
+  control: Control<Values>;
+  currency: string;
+  autoFocus?: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['sales', 'common']);
+  const kindName = 'discount.kind' as FieldPath<Values>;
+  const isPercent = useWatch({ control, name: kindName }) === 'percent';
+  const valueProps = { control, name: 'discount.value' as FieldPath<Values>, label: t('common:discount'), autoFocus };
+  return (
+    <FieldRow>
+      {isPercent ? <NumberField {...valueProps} unit="%" /> : <AmountField {...valueProps} currency={currency} />}
+      <ChipField
+        control={control}
+        name={kindName}
+        label={t('discount.kind')}
+        options={[
+          { value: 'amount', label: t('discount.amount') },
+          { value: 'percent', label: '%' },
+        ]}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,40 @@
+import { discountEditSchema, editCartDiscount, type Cart } from '@retail/core/domain/sales';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Sheet } from '../../../components/Sheet';
+import { BLANK_DISCOUNT, DiscountFields } from './DiscountFields';
+import { useCartSettings } from './useCart';
+import { useCartForm } from './useCartForm';
+
+export function DiscountSheet({ cart, onDismiss }: { cart: Cart; onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation(['sales', 'common']);
+  const settings = useCartSettings();
+  const { form, control, submitForm, confirmDiscard } = useCartForm({
+    schema: discountEditSchema,
+    defaultValues: { discount: cart.discount ?? BLANK_DISCOUNT },
+    applyEdit: (currentCart, edit) => editCartDiscount(currentCart, edit, settings),
+    onSuccess: onDismiss,
+  });
+
+  function removeDiscount(): void {
+    form.setValue('discount.value', '');
+    submitForm();
+  }
+
+  return (
+    <Sheet
+      title={t('discount.title')}
+      onDismiss={() => confirmDiscard(onDismiss)}
+      footer={
+        <Row>
+          <Button grow label={t('common:done')} onPress={submitForm} />
+          {cart.discount && <Button variant="destructive" label={t('discount.remove')} onPress={removeDiscount} />}
+        </Row>
+      }
+    >
+      <DiscountFields control={control} currency={cart.currency} autoFocus />
+    </Sheet>
+  );
+}

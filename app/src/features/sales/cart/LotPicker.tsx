@@ -1,0 +1,53 @@
+import { getBatchKey, type BatchIdentity, type Item } from '@retail/core/domain';
+import { listItemBatches } from '@retail/core/services/items';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PickerInput } from '../../../components/form/PickerInput';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useItemFormat } from '../../items/useItemFormat';
+
+interface LotPickerProps {
+  item: Item;
+  warehouseId: string | null;
+  /** Null allocates nearest expiry first. */
+  value: BatchIdentity | null;
+  onChange: (batch: BatchIdentity | null) => void;
+}
+
+/** Renders nothing for an item whose stock has no lot number or expiry date. */
+export function LotPicker({ item, warehouseId, value, onChange }: LotPickerProps): ReactElement | null {
+  const { t } = useTranslation('sales');
+  const { formatBaseQuantity } = useItemFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const { data: allBatches = [] } = useServiceQuery(listItemBatches, { itemId: item.id, warehouseId });
+  const batches = allBatches.filter((batch) => batch.quantityThousandths > 0);
+  if (!value && !batches.some((batch) => batch.lotNumber || batch.expiryDate)) return null;
+
+  function getLabel(batch: BatchIdentity | null): string {
+    if (!batch) return t('line.automaticLot');
+    return compact([batch.lotNumber, batch.expiryDate]).map(isolateLeftToRight).join(' · ') || t('line.noLotNumber');
+  }
+
+  const options = [null, ...batches].map((batch) => ({
+    value: batch && getBatchKey(batch),
+    label: getLabel(batch),
+    description: batch ? formatBaseQuantity(item, batch.quantityThousandths) : undefined,
+  }));
+  return (
+    <>
+      <PickerInput label={t('line.lot')} valueText={getLabel(value)} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <OptionSheet
+          title={t('line.lot')}
+          options={options}
+          value={value && getBatchKey(value)}
+          onSelect={(key) => onChange(batches.find((batch) => getBatchKey(batch) === key) ?? null)}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

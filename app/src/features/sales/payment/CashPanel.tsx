@@ -1,0 +1,42 @@
+import { formatDecimal, toMajorUnits } from '@retail/core/domain';
+import { getAmountDue, listQuickAmounts } from '@retail/core/domain/sales';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/Card';
+import { ChipGroup } from '../../../components/Chip';
+import { useFormat } from '../../../i18n/useFormat';
+import { AmountKeypad } from './AmountKeypad';
+import { AmountRow } from './AmountRow';
+import { ChangeRow } from './ChangeRow';
+import { CurrencyChoice } from './CurrencyChoice';
+import type { PaymentDraft } from './usePaymentDraft';
+
+export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
+  const { t } = useTranslation('sales');
+  const { formatAmount } = useFormat();
+  const { amountText, currency } = draft.activeTender;
+  const { due } = getAmountDue(draft.payable, { ...draft.activeTender, amountText: '' });
+  const quickTexts = listQuickAmounts(due).map((amount) => toMajorUnits(amount, currency));
+  return (
+    <>
+      <CurrencyChoice draft={draft} name="currency" />
+      <CardList>
+        <AmountRow
+          label={t('payment.tendered')}
+          amountText={amountText === '' ? formatAmount(due, currency.id) : formatDecimal(amountText)}
+          currency={currency.id}
+        />
+        <ChangeRow draft={draft} />
+      </CardList>
+      <ChipGroup
+        options={[
+          { value: '', label: t('payment.exact') },
+          ...quickTexts.map((text) => ({ value: text, label: formatDecimal(text) })),
+        ]}
+        value={amountText}
+        onChange={(text) => draft.updateAmountText(() => text)}
+      />
+      <AmountKeypad draft={draft} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { BusinessRuleError, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
+import { calculateCartTotals, type AmountPayable, type Cart } from '@retail/core/domain/sales';
+import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { useCartSettings, useCartStore } from '../cart/useCart';
+import type { PaymentDraft } from './usePaymentDraft';
+
+export interface Checkout {
+  cart: Cart;
+  payable: AmountPayable;
+  dueDate: IsoDate | null;
+  setDueDate: (dueDate: IsoDate | null) => void;
+  /** Keeps the prices, since the customer has already been told the total. */
+  setCustomer: (party: Party | null) => void;
+  /** True after an attempt to sell on credit without a customer. */
+  isCustomerMissing: boolean;
+  submitSale: (draft: PaymentDraft) => void;
+  isPending: boolean;
+}
+
+/** Posts the cart at the prices and rates of the moment at which the payment screen opened. */
+export function useCheckout(): Checkout {
+  const { t } = useTranslation('sales');
+  const navigation = useAppNavigation();
+  const { requestConfirmation, showError } = useDialogs();
+  const getErrorMessage = useErrorMessage();
+  const store = useCartStore();
+  const [settings] = useState(useCartSettings());
+  const [cart, setCart] = useState(store.getState().cart);
+  const [payable] = useState(() => ({
+    total: calculateCartTotals(cart, settings).total,
+    currency: settings.getCurrency(cart.currency),
+    baseCurrency: settings.getCurrency(settings.baseCurrency),
+  }));
+  const [dueDate, setDueDate] = useState<IsoDate | null>(null);
+  const [isCustomerMissing, setIsCustomerMissing] = useState(false);
+
+  function handlePostedSale(sale: Invoice): void {
+    store.completeCart(sale);
+    navigation.popTo('Sale');
+  }
+
+  async function offerShift(refusal: unknown): Promise<void> {
+    const options = { title: t('shift.title'), message: getErrorMessage(refusal), confirmLabel: t('shift.open') };
+    if (await requestConfirmation(options)) navigation.navigate('Shift');
+  }
+
+  function handleError(error: unknown): void {
+    const code = error instanceof BusinessRuleError ? error.code : null;
+    if (code === 'shiftRequired' || code === 'shiftOfAnotherUser') return void offerShift(error);
+    if (code === 'creditNeedsParty') return setIsCustomerMissing(true);
+    if (code === 'saleAmountsChanged') navigation.popTo('Sale');
+    showError(error);
+  }
+
+  const { runCommand, isPending } = useCommand(postSale, { onSuccess: handlePostedSale, onError: handleError });
+
+  function submitSale({ tenders, settlement }: PaymentDraft): void {
+    if (settlement instanceof BusinessRuleError) return showError(settlement);
+    runCommand({
+      ...buildCartInput(cart, settings, payable.total),
+      quoteId: cart.quote?.id,
+      dueDate: settlement.credits.length > 0 ? dueDate : null,
+      payments: tenders.map(buildPaymentInput),
+      expectedPaymentAmounts: settlement.payments.map((payment) => payment.amount),
+    });
+  }
+
+  function setCustomer(customer: Party | null): void {
+    const party = customer && { id: customer.id, name: customer.name };
+    setCart({ ...cart, party });
+    store.updateCart((current) => ({ ...current, party }));
+    setIsCustomerMissing(false);
+  }
+
+  return { cart, payable, dueDate, setDueDate, setCustomer, isCustomerMissing, submitSale, isPending };
+}

@@ -1,0 +1,37 @@
+import { getCartFromDocument } from '@retail/core/services/sales';
+import type { Session } from '@retail/core/services/shared';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../hooks/useCommand';
+import { useDialogs } from '../../hooks/useDialogs';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useCartStore } from './cart/useCart';
+
+/** Fills the cart from the route's `sourceDocumentId`, once. A sale in progress is held first, if the user agrees. */
+export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): void {
+  const { t } = useTranslation('sales');
+  const { requestConfirmation } = useDialogs();
+  const store = useCartStore();
+  const sourceDocumentId = route.params?.sourceDocumentId;
+
+  const { runCommand: fillCart } = useCommand(async (session: Session, documentId: string) => {
+    const cart = await getCartFromDocument(session, documentId);
+    const isAllowed =
+      store.getState().cart.lines.length === 0 ||
+      (await requestConfirmation({
+        title: t('source.title'),
+        message: t('source.message'),
+        confirmLabel: t('source.confirm'),
+      }));
+    if (isAllowed) await store.switchCart(cart);
+  });
+
+  const openDocument = useEffectEvent((documentId: string) => {
+    navigation.setParams({ sourceDocumentId: undefined });
+    if (store.getState().cart.quote?.id !== documentId) fillCart(documentId);
+  });
+
+  useEffect(() => {
+    if (sourceDocumentId) openDocument(sourceDocumentId);
+  }, [sourceDocumentId]);
+}

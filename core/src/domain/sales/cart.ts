@@ -1,0 +1,143 @@
+import Big from 'big.js';
+import { isEqual } from 'es-toolkit';
+import { BusinessRuleError } from '../errors';
+import { convertPrice, MAX_INVOICE_LINE_COUNT, type Discount, type PriceTerms } from '../invoices';
+import { getItemUnit, type Item, type ItemUnit, type Party } from '../masterData';
+import type { BatchIdentity } from '../stock';
+import type { StoredCart, StoredCartLine } from './storedCart';
+
+// Every function keeps the identity of the lines that it does not change, so that their rows do not render again.
+
+export interface CartLine extends Omit<StoredCartLine, 'itemId' | 'unitId' | 'unitFactor'> {
+  /** Unique within the cart. */
+  key: number;
+  item: Item;
+  unit: ItemUnit;
+}
+
+export interface Cart extends Omit<StoredCart, 'lines'> {
+  /** The most recently added line is last. */
+  lines: CartLine[];
+}
+
+export interface CartAddition {
+  item: Item;
+  unitId: string;
+  batch?: BatchIdentity | null;
+  /** Defaults to one. */
+  quantity?: string | null;
+}
+
+/** The shop's settings that decide a cart's amounts. */
+export interface CartSettings extends Pick<PriceTerms, 'getCurrency'> {
+  baseCurrency: string;
+  vatRate: string;
+  pricesIncludeVat: boolean;
+}
+
+export function createCart(id: string, currency: string): Cart {
+  return {
+    id,
+    lines: [],
+    party: null,
+    priceTier: 'retail',
+    currency,
+    warehouseId: null,
+    businessDate: null,
+    discount: null,
+    note: '',
+    quote: null,
+  };
+}
+
+/** Adds to the line with the same item, unit and batch if there is one, and makes that line the most recent. */
+export function addCartLine(cart: Cart, { item, unitId, batch, quantity }: CartAddition): Cart {
+  const chosenBatch = batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null;
+  const line = cart.lines.find(
+    (other) => other.item.id === item.id && other.unit.id === unitId && isEqual(other.chosenBatch, chosenBatch),
+  ) ?? {
+    key: Math.max(-1, ...cart.lines.map(({ key }) => key)) + 1,
+    item,
+    unit: getItemUnit(item, unitId),
+    quantity: '0',
+    customPrice: null,
+    discount: null,
+    chosenBatch,
+  };
+  const otherLines = cart.lines.filter((other) => other !== line);
+  if (otherLines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
+  const totalQuantity = new Big(line.quantity).plus(quantity ?? 1).toFixed();
+  return { ...cart, lines: [...otherLines, { ...line, quantity: totalQuantity }] };
+}
+
+export function replaceCartLine(cart: Cart, newLine: CartLine): Cart {
+  return { ...cart, lines: cart.lines.map((line) => (line.key === newLine.key ? newLine : line)) };
+}
+
+/** Removing the last line also removes the discount and the quote, which must not pass to the next customer. */
+export function removeCartLine(cart: Cart, key: number): Cart {
+  const lines = cart.lines.filter((line) => line.key !== key);
+  return lines.length > 0 ? { ...cart, lines } : { ...cart, lines, discount: null, quote: null };
+}
+
+/** Removes the line when its quantity would not stay above zero. */
+export function stepCartLine(cart: Cart, key: number, step: 1 | -1): Cart {
+  const line = cart.lines.find((candidate) => candidate.key === key);
+  if (!line) return cart;
+  const quantity = new Big(line.quantity).plus(step);
+  return quantity.gt(0) ? replaceCartLine(cart, { ...line, quantity: quantity.toFixed() }) : removeCartLine(cart, key);
+}
+
+export function canDecrement(line: CartLine): boolean {
+  return new Big(line.quantity).gt(1);
+}
+
+/** Converts the discounts that are amounts. Prices are converted when the cart is priced. */
+export function setCartCurrency(cart: Cart, currency: string, { getCurrency }: CartSettings): Cart {
+  function convertDiscount<Target extends { discount: Discount | null }>(target: Target): Target {
+    if (target.discount?.kind !== 'amount') return target;
+    const value = convertPrice(target.discount.value, getCurrency(cart.currency), getCurrency(currency));
+    return { ...target, discount: { kind: 'amount', value } };
+  }
+  return convertDiscount({ ...cart, currency, lines: cart.lines.map(convertDiscount) });
+}
+
+/** Also applies the customer's price tier and currency. */
+export function setCartCustomer(cart: Cart, party: Party | null, settings: CartSettings): Cart {
+  return {
+    ...setCartCurrency(cart, party?.currency ?? settings.baseCurrency, settings),
+    party: party && { id: party.id, name: party.name },
+    priceTier: party?.priceTier ?? 'retail',
+  };
+}
+
+function toStoredLine({ item, unit, quantity, customPrice, discount, chosenBatch }: CartLine): StoredCartLine {
+  return { itemId: item.id, unitId: unit.id, unitFactor: unit.factor, quantity, customPrice, discount, chosenBatch };
+}
+
+/** A line whose unit was removed from the item becomes the same quantity in base units, at the list price. */
+function fromStoredLine(stored: StoredCartLine, item: Item, key: number): CartLine {
+  const { unitId, unitFactor, quantity, customPrice, discount, chosenBatch } = stored;
+  const line = { key, item, discount, chosenBatch };
+  const unit = item.units.find(({ id }) => id === unitId);
+  if (unit) return { ...line, unit, quantity, customPrice };
+  return { ...line, unit: item.units[0], quantity: new Big(quantity).times(unitFactor).toFixed(), customPrice: null };
+}
+
+export function toStoredCart(cart: Cart): StoredCart {
+  return { ...cart, lines: cart.lines.map(toStoredLine) };
+}
+
+export function fromStoredCart(stored: StoredCart, getItem: (itemId: string) => Item): Cart {
+  return { ...stored, lines: stored.lines.map((line, index) => fromStoredLine(line, getItem(line.itemId), index)) };
+}
+
+/** Replaces the items that have changed since they were added. Returns `cart` itself when none has. */
+export function refreshCartItems(cart: Cart, items: readonly Item[]): Cart {
+  const itemById = new Map(items.map((item) => [item.id, item]));
+  const lines = cart.lines.map((line) => {
+    const item = itemById.get(line.item.id) ?? line.item;
+    return isEqual(item, line.item) ? line : fromStoredLine(toStoredLine(line), item, line.key);
+  });
+  return lines.every((line, index) => line === cart.lines[index]) ? cart : { ...cart, lines };
+}

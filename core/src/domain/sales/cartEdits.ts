@@ -1,0 +1,77 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import type { Discount } from '../invoices';
+import { getItemUnit } from '../masterData';
+import {
+  allowBlank,
+  checkAmountLimit,
+  dateField,
+  decimalField,
+  idSchema,
+  noteField,
+  parseQuantity,
+  positiveDecimalField,
+  toMinorUnits,
+  type IsoDate,
+} from '../values';
+import { BusinessRuleError } from '../errors';
+import { replaceCartLine, type Cart, type CartLine, type CartSettings } from './cart';
+import { calculateCartTotals, getCartListPrice } from './priceCart';
+import { chosenBatchSchema } from './storedCart';
+
+/** A blank or zero value is no discount. */
+const discountFormField = z
+  .object({ kind: z.enum(['amount', 'percent']), value: allowBlank(decimalField) })
+  .transform(({ kind, value }): Discount | null => (value === null || value === '0' ? null : { kind, value }));
+
+export const lineEditSchema = z.object({
+  quantity: positiveDecimalField,
+  unitId: idSchema,
+  /** Blank is the list price. */
+  unitPrice: allowBlank(decimalField),
+  discount: discountFormField,
+  chosenBatch: chosenBatchSchema.nullable(),
+});
+
+export const discountEditSchema = z.object({ discount: discountFormField });
+
+export const detailsEditSchema = z.object({ businessDate: allowBlank(dateField), note: noteField });
+
+export function editCartLine(
+  cart: Cart,
+  line: CartLine,
+  { unitId, unitPrice, ...fields }: z.output<typeof lineEditSchema>,
+  settings: CartSettings,
+): Cart {
+  const unit = getItemUnit(line.item, unitId);
+  const listPrice = getCartListPrice(cart, { item: line.item, unit }, settings);
+  const price = new Big(unitPrice ?? listPrice);
+  const customPrice = price.eq(listPrice) ? null : { value: price.toFixed(), currency: cart.currency };
+  const newLine = { ...line, ...fields, unit, customPrice };
+
+  parseQuantity(newLine.quantity, unit.factor, 'quantity');
+  checkAmountLimit(toMinorUnits(price.times(newLine.quantity), settings.getCurrency(cart.currency)), 'unitPrice');
+  // As the discount of a one-line cart, an invalid discount is reported at `discount.value`.
+  editCartDiscount({ ...cart, lines: [{ ...newLine, discount: null }] }, fields, settings);
+  return replaceCartLine(cart, newLine);
+}
+
+export function editCartDiscount(
+  cart: Cart,
+  { discount }: z.output<typeof discountEditSchema>,
+  settings: CartSettings,
+): Cart {
+  const newCart = { ...cart, discount };
+  if (discount) calculateCartTotals(newCart, settings);
+  return newCart;
+}
+
+/** Today is stored as no date, so a cart that stays open past midnight is not back-dated. */
+export function editCartDetails(
+  cart: Cart,
+  { businessDate, note }: z.output<typeof detailsEditSchema>,
+  today: IsoDate,
+): Cart {
+  if (businessDate !== null && businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');
+  return { ...cart, businessDate: businessDate === today ? null : businessDate, note };
+}

@@ -1,0 +1,11 @@
+import { BusinessRuleError } from '../errors';
+
+/** Returns a refusal instead of throwing it, for a calculation on input that the user is still editing. */
+export function catchRefusal<Result>(calculate: () => Result): Result | BusinessRuleError {
+  try {
+    return calculate();
+  } catch (error) {
+    if (error instanceof BusinessRuleError) return error;
+    throw error;
+  }
+}

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import { compact, sortBy } from 'es-toolkit';
+import {
+  allocateBatches,
+  subtractBatches,
+  type AllocationRequest,
+  type AllocationResult,
+  type BatchQuantity,
+} from '../stock';
+import { roundToInteger, type IsoDate } from '../values';
+import type { CartLine } from './cart';
+
+/** Allocates the lines of one item. Those with a chosen batch go first, so the others do not use up that batch. */
+export function allocateItemLines<Line extends Omit<AllocationRequest, 'saleDate'>>(
+  batches: readonly BatchQuantity[],
+  lines: readonly Line[],
+  saleDate: IsoDate,
+): (AllocationResult & { line: Line })[] {
+  let remainingBatches = batches;
+  return sortBy(lines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)]).map((line) => {
+    const result = allocateBatches(remainingBatches, { ...line, saleDate });
+    remainingBatches = subtractBatches(remainingBatches, result.allocations);
+    return { ...result, line };
+  });
+}
+
+export interface LineStock {
+  /** The stock that is left for the line when it is not enough, and null when it is. */
+  availableThousandths: number | null;
+  /** The earliest expiry date among the batches that the line would take. */
+  expiryDate: IsoDate | null;
+}
+
+/** What posting would take for `line`. `itemLines` are all the cart's lines of its item, itself included. */
+export function checkLineStock(
+  line: CartLine,
+  itemLines: readonly CartLine[],
+  batches: readonly BatchQuantity[],
+  saleDate: IsoDate,
+): LineStock {
+  const requests = itemLines.map(({ key, quantity, unit, chosenBatch }) => ({
+    key,
+    chosenBatch,
+    quantityThousandths: roundToInteger(new Big(quantity).times(unit.factor).times(1000)),
+  }));
+  const result = allocateItemLines(batches, requests, saleDate).find((entry) => entry.line.key === line.key);
+  if (!result) throw new Error(`Line is missing from itemLines: key=${line.key}`);
+  const { shortfallThousandths, allocations } = result;
+  return {
+    availableThousandths: shortfallThousandths > 0 ? result.line.quantityThousandths - shortfallThousandths : null,
+    expiryDate: compact(allocations.map((batch) => batch.expiryDate)).sort()[0] ?? null,
+  };
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice } from '../invoices';
+import { priceTierSchema } from '../masterData';
+import { batchQuantitySchema } from '../stock';
+import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, toMajorUnits, type CurrencyScale } from '../values';
+
+export const chosenBatchSchema = batchQuantitySchema.omit({ quantityThousandths: true });
+const discountSchema = z.object({ kind: z.enum(['amount', 'percent']), value: decimalSchema });
+
+const storedCartLineSchema = z.object({
+  itemId: idSchema,
+  unitId: idSchema,
+  unitFactor: decimalSchema,
+  quantity: decimalSchema,
+  /** An entered or quoted price. Null follows the list price. */
+  customPrice: z.object({ value: decimalSchema, currency: currencyCodeSchema }).nullable(),
+  discount: discountSchema.nullable(),
+  chosenBatch: chosenBatchSchema.nullable(),
+});
+export type StoredCartLine = z.infer<typeof storedCartLineSchema>;
+
+/** A cart as an autosave or a held sale stores it. It refers to items by ID, so it resumes at current prices. */
+export const storedCartSchema = z.object({
+  /** The ID of the document that the cart becomes. */
+  id: idSchema,
+  lines: z.array(storedCartLineSchema).min(1, 'linesRequired').max(MAX_INVOICE_LINE_COUNT, 'tooManyLines'),
+  party: z.object({ id: idSchema, name: z.string() }).nullable(),
+  priceTier: priceTierSchema,
+  currency: currencyCodeSchema,
+  /** Null is the device's warehouse. */
+  warehouseId: idSchema.nullable(),
+  /** Null is the day of posting. */
+  businessDate: dateSchema.nullable(),
+  discount: discountSchema.nullable(),
+  note: z.string(),
+  quote: z.object({ id: idSchema, number: z.string().nullable() }).nullable(),
+});
+export type StoredCart = z.infer<typeof storedCartSchema>;
+
+function toAmountDiscount(amount: number, currency: CurrencyScale): Discount | null {
+  return amount === 0 ? null : { kind: 'amount', value: toMajorUnits(amount, currency) };
+}
+
+/** A cart with the customer, lines, prices and discounts of a sale or a quote. */
+export function copyInvoiceToCart(
+  invoice: Invoice,
+  currency: CurrencyScale,
+  fields: Pick<StoredCart, 'id' | 'quote'>,
+): StoredCart {
+  return {
+    ...fields,
+    lines: invoice.lines.map(({ itemId, unitId, unitFactor, quantity, unitPrice, discount }) => ({
+      itemId,
+      unitId,
+      unitFactor,
+      quantity,
+      customPrice: { value: unitPrice, currency: invoice.currency },
+      discount: toAmountDiscount(discount, currency),
+      chosenBatch: null,
+    })),
+    party: invoice.party,
+    priceTier: invoice.priceTier ?? 'retail',
+    currency: invoice.currency,
+    warehouseId: invoice.warehouseId,
+    businessDate: null,
+    discount: toAmountDiscount(invoice.discount, currency),
+    note: invoice.note,
+  };
+}

@@ -1,0 +1,92 @@
+import { clamp, sumBy, uniq } from 'es-toolkit';
+import type { BusinessRuleError } from '../errors';
+import {
+  calculateAmountDue,
+  settleInvoice,
+  type AmountDue,
+  type PaymentMethod,
+  type PaymentPart,
+  type Settlement,
+  type SettlementInput,
+} from '../invoices';
+import type { Currency } from '../masterData';
+import { convertAmount, MAX_AMOUNT, toMajorUnits, toMinorUnits, type CurrencyScale } from '../values';
+import { catchRefusal } from './catchRefusal';
+
+/** The total of a sale that awaits payment. */
+export type AmountPayable = Omit<SettlementInput, 'parts'>;
+
+/** One way in which the customer pays, as entered on the payment screen. */
+export interface Tender {
+  method: PaymentMethod;
+  /** The bank account. Empty for cash and credit. */
+  accountId: string;
+  currency: Currency;
+  /** Keypad text. Empty means whatever the other tenders leave. */
+  amountText: string;
+  changeCurrency?: Currency;
+}
+
+const QUICK_AMOUNT_COUNT = 3;
+/** Banknote values, as multiples of the highest power of ten in the amount due. */
+const BANKNOTE_MULTIPLES = [0.5, 1, 5, 10, 20, 50];
+
+/** Ignores a key that would make the text an invalid amount of `currency`. */
+export function appendAmountKey(text: string, key: string, currency: CurrencyScale): string {
+  const newText = `0${text}${key}`.replace(/^0+(?=\d)/, '');
+  const pattern = currency.decimals === 0 ? /^\d+$/ : new RegExp(`^\\d+(\\.\\d{0,${currency.decimals}})?$`);
+  return pattern.test(newText) && toMinorUnits(newText, currency) <= MAX_AMOUNT ? newText : text;
+}
+
+/** The keypad text of a calculated value, rounded to `currency` and kept within the valid amounts. */
+export function toAmountText(decimal: string, currency: CurrencyScale): string {
+  return toMajorUnits(clamp(toMinorUnits(decimal, currency), 0, MAX_AMOUNT), currency);
+}
+
+/** The round amounts above `due` that a customer is most likely to hand over. */
+export function listQuickAmounts(due: number): number[] {
+  const magnitude = 10 ** (String(due).length - 1);
+  const amounts = BANKNOTE_MULTIPLES.map((multiple) => {
+    const banknote = Math.ceil(multiple * magnitude);
+    return Math.ceil(due / banknote) * banknote;
+  });
+  return uniq(amounts.filter((amount) => amount > due && amount <= MAX_AMOUNT)).slice(0, QUICK_AMOUNT_COUNT);
+}
+
+export function findTenderedAmount({ amountText, currency }: Tender): number | null {
+  return amountText === '' ? null : toMinorUnits(amountText, currency);
+}
+
+function toPaymentPart(tender: Tender): PaymentPart {
+  return { ...tender, amount: findTenderedAmount(tender) };
+}
+
+/** What `tender` must cover when it pays the whole sale, in its own currency. */
+export function getAmountDue({ total, currency }: AmountPayable, tender: Tender): AmountDue {
+  return calculateAmountDue(toPaymentPart(tender), total, currency);
+}
+
+function getUnpaidAmount({ total, currency }: AmountPayable, tenders: readonly Tender[]): number {
+  return total - sumBy(tenders, (tender) => convertAmount(findTenderedAmount(tender) ?? 0, tender.currency, currency));
+}
+
+/** The tenders of a split payment: those with an amount, and `remainderTender` while they leave something to pay. */
+export function selectSplitTenders(
+  payable: AmountPayable,
+  tenders: readonly Tender[],
+  remainderTender: Tender | undefined,
+): Tender[] {
+  const enteredTenders = tenders.filter((tender) => (findTenderedAmount(tender) ?? 0) > 0);
+  const hasRemainder = remainderTender?.amountText === '' && getUnpaidAmount(payable, tenders) > 0;
+  return hasRemainder ? [...enteredTenders, remainderTender] : enteredTenders;
+}
+
+/** The settlement that posting would store, or the reason why `tenders` do not settle the sale. */
+export function previewSettlement(payable: AmountPayable, tenders: readonly Tender[]): Settlement | BusinessRuleError {
+  return catchRefusal(() => settleInvoice({ ...payable, parts: tenders.map(toPaymentPart) }));
+}
+
+/** The amount of the tender that takes whatever the others leave, in its own currency. */
+export function getRemainderDue(payable: AmountPayable, tenders: readonly Tender[], remainderTender: Tender): number {
+  return getAmountDue({ ...payable, total: Math.max(0, getUnpaidAmount(payable, tenders)) }, remainderTender).due;
+}
