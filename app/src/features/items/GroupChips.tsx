@@ -1,5 +1,5 @@
 import { listItemGroups } from '@retail/core/services/items';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/Chip';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -12,8 +12,13 @@ interface GroupChipsProps {
 /** Renders nothing in a shop without groups. */
 export function GroupChips({ groupId, onChange }: GroupChipsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { data: groups = [] } = useServiceQuery(listItemGroups, undefined);
-  if (groups.length === 0 && groupId === null) return null;
+  const { data: groups } = useServiceQuery(listItemGroups, undefined);
+  const isSelectionDeleted = groupId !== null && groups?.every(({ id }) => id !== groupId);
+  useEffect(() => {
+    if (isSelectionDeleted) onChange(null);
+  }, [isSelectionDeleted, onChange]);
+
+  if (!groups?.length) return null;
   const options = [{ value: null, label: t('all') }, ...groups.map(({ id, name }) => ({ value: id, label: name }))];
   return <ChipGroup<string | null> scrolls options={options} value={groupId} onChange={onChange} />;
 }

@@ -47,7 +47,7 @@ export function ItemList({ search, priceTier = 'retail', onSelect, footer }: Ite
       )}
       footer={footer}
       emptyState={
-        search.searchText ? (
+        search.searchText || search.excludeActive ? (
           <EmptyState icon="magnify" title={t('common:noResults')} />
         ) : (
           <EmptyState icon="package-variant" title={t('emptyTitle')} message={t('emptyMessage')} />

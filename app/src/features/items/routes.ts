@@ -1,5 +1,28 @@
+import { VIEW_ITEMS } from '@retail/core/services/items';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { ItemDetailScreen } from './detail/ItemDetailScreen';
+import { ItemMovementsScreen } from './detail/ItemMovementsScreen';
+import { ItemFormScreen } from './form/ItemFormScreen';
+import { ItemGroupsScreen } from './groups/ItemGroupsScreen';
+import { ItemsScreen } from './ItemsScreen';
 
-export type ItemsRoutes = { Items: undefined; ItemDetail: { itemId: string }; ItemForm: { itemId?: string } };
+export type ItemsRoutes = {
+  Items: undefined;
+  ItemDetail: { itemId: string };
+  /** A new item starts in `groupId`, with `searchText` as its name or barcode. */
+  ItemForm: { itemId?: string; groupId?: string | null; searchText?: string };
+  ItemGroups: undefined;
+  ItemMovements: { itemId: string };
+};
 
-export const itemsScreens: Partial<ScreenDefinitions<ItemsRoutes>> = {};
+export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
+  Items: {
+    getComponent: () => ItemsScreen,
+    permission: VIEW_ITEMS,
+    menuEntry: { section: 'stock', order: 10, icon: 'package-variant-closed', getLabel: (t) => t('items:title') },
+  },
+  ItemDetail: { getComponent: () => ItemDetailScreen, permission: 'anyUser' },
+  ItemForm: { getComponent: () => ItemFormScreen, permission: 'items.manage' },
+  ItemGroups: { getComponent: () => ItemGroupsScreen, permission: 'items.manage' },
+  ItemMovements: { getComponent: () => ItemMovementsScreen, permission: VIEW_ITEMS },
+};

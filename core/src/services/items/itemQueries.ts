@@ -1,6 +1,15 @@
 import { sortBy } from 'es-toolkit';
-import type { Db } from '../../database';
-import { ALL_DATES, getBarcodeKey, hasPermission, type BatchQuantity, type Item, type User } from '../../domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { toSqlList, type Db } from '../../database';
+import {
+  ALL_DATES,
+  getBarcodeKey,
+  hasPermission,
+  normalizeBarcode,
+  type BatchQuantity,
+  type Item,
+  type User,
+} from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
@@ -14,6 +23,8 @@ import {
   type PageRequest,
   type ServiceContext,
 } from '../shared';
+
+const BARCODE_SUFFIX = /^\d{4,}$/;
 
 export interface StockedItem {
   item: Item;
@@ -29,6 +40,7 @@ export interface ItemSearch extends PageRequest {
   searchText?: string;
   groupId?: string | null;
   includeInactive?: boolean;
+  excludeActive?: boolean;
 }
 
 /** Removes the cost from an item that is returned to a user without `costs.view`. */
@@ -58,15 +70,28 @@ function parseStockedItem(user: User, row: { data: string; balanceThousandths: n
   return { item: redactItemCost(user, JSON.parse(row.data) as Item), quantityThousandths: row.balanceThousandths ?? 0 };
 }
 
+/** Matches a name, a whole barcode, or the last digits of a barcode that is too damaged to scan. */
+async function buildItemSearchFilter(db: Db, searchText = ''): Promise<RawBuilder<SqlBool>> {
+  const nameFilter = buildSearchFilter('searchText', searchText);
+  const barcode = normalizeBarcode(searchText);
+  const barcodes = db.selectFrom('item_barcodes').select('itemId');
+  const matchingBarcodes = BARCODE_SUFFIX.test(barcode)
+    ? barcodes.where('barcodeKey', 'like', `%${barcode}`)
+    : barcodes.where('barcodeKey', '=', getBarcodeKey(barcode));
+  const itemIds = (await matchingBarcodes.execute()).map((row) => row.itemId);
+  return itemIds.length === 0 ? nameFilter : sql`(${nameFilter} OR items.id IN ${toSqlList(itemIds)})`;
+}
+
 export const searchItems = defineQuery({
   permission: 'anyUser',
   async run({ db, user }, search: ItemSearch): Promise<Page<StockedItem>> {
     let query = selectStockedItems(db)
-      .where(buildSearchFilter('searchText', search.searchText))
+      .where(await buildItemSearchFilter(db, search.searchText))
       .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor))
       .where('isDeleted', '=', 0);
     if (search.groupId) query = query.where('groupId', '=', search.groupId);
     if (!search.includeInactive) query = query.where('isActive', '=', 1);
+    if (search.excludeActive) query = query.where('isActive', '=', 0);
     const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_SIZE).execute();
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
     return { rows: rows.map((row) => parseStockedItem(user, row)), nextCursor };

@@ -1,6 +1,5 @@
-import { isEqual } from 'es-toolkit';
+import { compact, pick, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { toSqlList } from '../../database';
 import {
   allowBlank,
   BASE_UNIT_ID,
@@ -12,12 +11,13 @@ import {
   getToday,
   hasPermission,
   idSchema,
+  lotNumberField,
   nameField,
   normalizeBarcode,
-  optionalTextField,
   parseQuantity,
   positiveDecimalField,
   taxClassSchema,
+  toBaseUnits,
   toStoredCost,
   type Item,
 } from '../../domain';
@@ -26,17 +26,20 @@ import {
   findMasterRecord,
   getBaseCurrency,
   getCurrentDevice,
+  getMasterRecord,
   getNextHlc,
   postDocument,
   saveMasterRecord,
   writeAuditEvent,
   type CommandContext,
 } from '../shared';
+import { hasItemHistory } from './itemLifecycle';
+import { checkPriceLimit, requireUniqueBarcodes, requireValidUnits } from './itemRules';
 
 const barcodesField = z
   .array(z.string().max(100, 'textTooLong').transform(normalizeBarcode))
   .default([])
-  .transform((barcodes) => barcodes.filter((barcode) => barcode !== ''));
+  .transform((barcodes) => uniqBy(compact(barcodes), getBarcodeKey));
 
 export const itemInputSchema = z.object({
   id: idSchema,
@@ -66,28 +69,24 @@ export const itemInputSchema = z.object({
   isActive: z.boolean().default(true),
   /** The opening fields apply to a new item only. */
   openingQuantity: allowBlank(decimalField),
-  openingLotNumber: optionalTextField,
+  openingLotNumber: lotNumberField,
   openingExpiryDate: allowBlank(dateField),
 });
 export type ItemInput = z.input<typeof itemInputSchema>;
 type ParsedItemInput = z.output<typeof itemInputSchema>;
 
-async function requireUniqueBarcodes({ db }: CommandContext, itemId: string, units: Item['units']): Promise<void> {
-  const usedKeys = new Set<string>();
-  for (const [unitIndex, unit] of units.entries()) {
-    const field = unitIndex === 0 ? 'barcodes' : `otherUnits.${unitIndex - 1}.barcodes`;
-    const keys = unit.barcodes.map(getBarcodeKey);
-    if (keys.some((key) => usedKeys.has(key))) throw new BusinessRuleError('barcodeRepeated', {}, field);
-    for (const key of keys) usedKeys.add(key);
-    const otherItem = await db
-      .selectFrom('item_barcodes')
-      .innerJoin('items', 'items.id', 'itemId')
-      .select('name')
-      .where('barcodeKey', 'in', toSqlList(keys))
-      .where('itemId', '<>', itemId)
-      .executeTakeFirst();
-    if (otherItem) throw new BusinessRuleError('barcodeInUse', { itemName: otherItem.name }, field);
-  }
+/** The input that saves `item` unchanged. */
+export function toItemInput(item: Item): ItemInput {
+  const [baseUnit, ...otherUnits] = item.units;
+  return {
+    ...pick(item, ['id', 'name', 'groupId', 'priceCurrency', 'taxClass', 'cost', 'isService', 'isActive']),
+    baseUnitName: baseUnit.name,
+    retailPrice: baseUnit.retailPrice ?? '',
+    wholesalePrice: baseUnit.wholesalePrice,
+    barcodes: baseUnit.barcodes,
+    otherUnits,
+    minimumStock: item.minimumStockThousandths === 0 ? '' : toBaseUnits(item.minimumStockThousandths),
+  };
 }
 
 async function postOpeningQuantity(context: CommandContext, item: Item, input: ParsedItemInput): Promise<void> {
@@ -107,11 +106,12 @@ async function postOpeningQuantity(context: CommandContext, item: Item, input: P
 
 /** Writes one audit event for each price that differs between two versions of an item. */
 export async function auditPriceChanges(context: CommandContext, previous: Item, item: Item): Promise<void> {
+  const isSameCurrency = previous.priceCurrency === item.priceCurrency;
   for (const unit of item.units) {
     const previousUnit = previous.units.find(({ id }) => id === unit.id);
     for (const priceTier of ['retail', 'wholesale'] as const) {
       const priceKey = `${priceTier}Price` as const;
-      if (!previousUnit || isEqual(previousUnit[priceKey], unit[priceKey])) continue;
+      if (!previousUnit || (isSameCurrency && previousUnit[priceKey] === unit[priceKey])) continue;
       const details = {
         unitName: unit.name,
         priceTier,
@@ -129,7 +129,16 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
   const previous = await findMasterRecord(context.db, 'item', id);
   const baseUnit = { id: BASE_UNIT_ID, name: input.baseUnitName, factor: '1', retailPrice, wholesalePrice, barcodes };
   const units: Item['units'] = [baseUnit, ...input.otherUnits];
-  await requireUniqueBarcodes(context, id, units);
+  const baseCurrency = await getBaseCurrency(context.db);
+  const priceCurrency = input.priceCurrency
+    ? await getMasterRecord(context.db, 'currency', input.priceCurrency)
+    : baseCurrency;
+  requireValidUnits(units, priceCurrency);
+  checkPriceLimit(input.cost, baseCurrency, 'cost');
+  await requireUniqueBarcodes(context.db, id, units);
+  if (previous && previous.isService !== isService && (await hasItemHistory(context.db, id))) {
+    throw new BusinessRuleError('serviceTypeLocked', {}, 'isService');
+  }
 
   const item = await saveMasterRecord(context, 'item', {
     id,
@@ -139,7 +148,7 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
     taxClass,
     isService,
     isActive,
-    priceCurrency: input.priceCurrency ?? (await getBaseCurrency(context.db)).id,
+    priceCurrency: priceCurrency.id,
     // A user who cannot see the cost submits a form without it.
     cost: previous && !hasPermission(context.user, 'costs.view') ? previous.cost : input.cost,
     minimumStockThousandths: parseQuantity(input.minimumStock ?? '0', '1', 'minimumStock'),

@@ -1,1 +1,9 @@
-export type ItemsErrorCode = 'barcodeInUse' | 'barcodeRepeated' | 'openingCostRequired';
+export type ItemsErrorCode =
+  | 'barcodeInUse'
+  | 'barcodeRepeated'
+  | 'openingCostRequired'
+  | 'unitNameRepeated'
+  | 'unitFactorIsOne'
+  | 'serviceTypeLocked'
+  | 'itemHasHistory'
+  | 'groupNameInUse';

@@ -1,0 +1,82 @@
+import { resolveScan } from '@retail/core/services/scanning';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../components/ActionMenu';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { SearchInput } from '../../components/SearchInput';
+import { useCommand } from '../../hooks/useCommand';
+import { usePermission } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { ScannerSheet } from '../scanning/ScannerSheet';
+import { GroupChips } from './GroupChips';
+import { ItemList } from './ItemList';
+
+export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement {
+  const { t } = useTranslation(['items', 'scanning']);
+  const canManage = usePermission('items.manage');
+  const [searchText, setSearchText] = useState('');
+  const [groupId, setGroupId] = useState<string | null>(null);
+  const [showsInactive, setShowsInactive] = useState(false);
+  const [isScanning, setIsScanning] = useState(false);
+  const scanLookup = useCommand(resolveScan, {
+    onSuccess({ barcode, selections: [selection, ...otherSelections] }) {
+      if (selection && otherSelections.length === 0) navigation.navigate('ItemDetail', { itemId: selection.item.id });
+      else setSearchText(barcode);
+    },
+  });
+
+  const menu = (
+    <ActionMenu
+      actions={[
+        canManage && {
+          label: t('groups.title'),
+          icon: 'shape-outline',
+          onPress: () => navigation.navigate('ItemGroups'),
+        },
+        { label: t('inactiveItems'), icon: 'archive-outline', onPress: () => setShowsInactive(true) },
+      ]}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      actions={menu}
+      footer={
+        canManage && (
+          <Button
+            icon="plus"
+            label={t('newItem')}
+            onPress={() => navigation.navigate('ItemForm', { groupId, searchText })}
+          />
+        )
+      }
+    >
+      <Row>
+        <Column grow>
+          <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+        </Column>
+        <IconButton tonal icon="barcode-scan" label={t('scanning:scanBarcode')} onPress={() => setIsScanning(true)} />
+      </Row>
+      <GroupChips groupId={groupId} onChange={setGroupId} />
+      {showsInactive && (
+        <Chip isSelected icon="close" label={t('inactiveItems')} onPress={() => setShowsInactive(false)} />
+      )}
+      <ItemList
+        search={{
+          searchText,
+          groupId,
+          includeInactive: showsInactive || searchText !== '',
+          excludeActive: showsInactive,
+        }}
+        onSelect={({ id }) => navigation.navigate('ItemDetail', { itemId: id })}
+      />
+      {isScanning && <ScannerSheet onScan={scanLookup.runCommand} onDismiss={() => setIsScanning(false)} />}
+    </Screen>
+  );
+}

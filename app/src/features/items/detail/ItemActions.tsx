@@ -1,0 +1,85 @@
+import { deleteItem, setItemActive, type ItemDetails } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../../components/ActionMenu';
+import { IconButton } from '../../../components/IconButton';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { usePermission } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+
+export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const canManage = usePermission('items.manage');
+  const canAdjustStock = usePermission('stock.manage') && !item.isService;
+  const deletion = useCommand(deleteItem, { onSuccess: () => navigation.goBack() });
+  const activation = useCommand(setItemActive);
+  const { id: itemId, name, isActive } = item;
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('common:deleteTitle', { name }),
+      message: t('detail.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.runCommand(itemId);
+  }
+
+  async function confirmDeactivation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('detail.deactivateTitle', { name }),
+      message: t('detail.deactivateMessage'),
+      confirmLabel: t('detail.deactivate'),
+    });
+    if (isConfirmed) activation.runCommand({ itemId, isActive: false });
+  }
+
+  return (
+    <>
+      {canManage && (
+        <IconButton
+          icon="pencil-outline"
+          label={t('common:edit')}
+          onPress={() => navigation.navigate('ItemForm', { itemId })}
+        />
+      )}
+      <ActionMenu
+        actions={[
+          canAdjustStock && {
+            label: t('moveKinds.opening'),
+            icon: 'package-variant-plus',
+            onPress: () => navigation.navigate('OpeningStock', { itemId }),
+          },
+          canAdjustStock &&
+            batches.length > 0 && {
+              label: t('moveKinds.writeOff'),
+              icon: 'package-variant-remove',
+              onPress: () => navigation.navigate('WriteOff', { itemId }),
+            },
+          canManage &&
+            isActive && {
+              label: t('detail.deactivate'),
+              icon: 'archive-outline',
+              onPress: () => void confirmDeactivation(),
+            },
+          canManage &&
+            !isActive && {
+              label: t('detail.reactivate'),
+              icon: 'archive-arrow-up-outline',
+              onPress: () => activation.runCommand({ itemId, isActive: true }),
+            },
+          canManage &&
+            !hasHistory && {
+              label: t('common:delete'),
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: () => void confirmDeletion(),
+            },
+        ]}
+      />
+    </>
+  );
+}

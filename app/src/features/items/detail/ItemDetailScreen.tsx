@@ -1,0 +1,116 @@
+import { formatDecimal, priceTierSchema } from '@retail/core/domain';
+import { getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Badge';
+import { Card, CardList } from '../../../components/Card';
+import { Figure } from '../../../components/Figure';
+import { Column, Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { ItemStatusBadge } from '../ItemList';
+import { useItemFormat } from '../useItemFormat';
+import { ItemActions } from './ItemActions';
+import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
+
+function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCost }: ItemDetails): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const { formatQuantity, formatPrice } = useFormat();
+  const { formatUnitBreakdown, formatListPrice } = useItemFormat();
+  return (
+    <Card>
+      {!item.isService && (
+        <Figure
+          label={t('detail.sellable')}
+          value={formatQuantity(sellableThousandths)}
+          unit={formatUnitBreakdown(item, sellableThousandths)}
+        />
+      )}
+      <ItemStatusBadge item={item} quantityThousandths={quantityThousandths} />
+      <Row wrap align="flex-start">
+        {priceTierSchema.options.map((priceTier) => (
+          <Column key={priceTier} style={styles.price}>
+            <Figure
+              variant="body"
+              label={t(`common:priceTiers.${priceTier}`)}
+              value={formatListPrice(item, priceTier)}
+            />
+          </Column>
+        ))}
+        {averageCost !== null && !item.isService && (
+          <Column style={styles.price}>
+            <Figure variant="body" label={t('detail.averageCost')} value={formatPrice(averageCost)} />
+          </Column>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function UnitsSection({ item }: ItemDetails): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const { formatListPrice } = useItemFormat();
+  const [baseUnit] = item.units;
+  return (
+    <Section title={t('detail.units')}>
+      <CardList>
+        {item.units.map((unit) => (
+          <ListRow
+            key={unit.id}
+            title={unit === baseUnit ? unit.name : `${unit.name} (${formatDecimal(unit.factor)} ${baseUnit.name})`}
+            subtitle={unit.barcodes.map(isolateLeftToRight).join('\n')}
+            value={formatListPrice(item, 'retail', unit)}
+            valueCaption={`${t('common:priceTiers.wholesale')} ${formatListPrice(item, 'wholesale', unit)}`}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+function ItemDetail(details: ItemDetails): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const { formatBaseQuantity } = useItemFormat();
+  const canViewMovements = usePermission(VIEW_ITEMS);
+  const { item, groupName, quantityThousandths } = details;
+  return (
+    <Screen title={item.name} actions={<ItemActions {...details} />}>
+      <SummaryCard {...details} />
+      {quantityThousandths < 0 && (
+        <Banner
+          tone="warning"
+          message={t('detail.negativeStock', { quantity: formatBaseQuantity(item, quantityThousandths) })}
+        />
+      )}
+      <BatchesSection {...details} />
+      {!item.isService && <WarehousesSection {...details} />}
+      {!item.isService && canViewMovements && <RecentMovementsSection itemId={item.id} />}
+      <UnitsSection {...details} />
+      <CardList>
+        <ListRow title={t('group')} value={groupName ?? t('groups.none')} />
+        <ListRow title={t('common:vat')} value={t(`common:taxClasses.${item.taxClass}`)} />
+        {!item.isService && (
+          <ListRow title={t('minimumStock')} value={formatBaseQuantity(item, item.minimumStockThousandths)} />
+        )}
+      </CardList>
+    </Screen>
+  );
+}
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+  return (
+    <QueryScreen title="" query={useServiceQuery(getItemDetails, route.params.itemId)}>
+      {(details) => <ItemDetail {...details} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({ price: { flexGrow: 1, minWidth: '30%' } });

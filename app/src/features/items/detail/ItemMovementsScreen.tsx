@@ -1,0 +1,46 @@
+import { getItemDetails, listItemMovements } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Figure } from '../../../components/Figure';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { PagedList } from '../../../components/VirtualList';
+import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { useItemFormat } from '../useItemFormat';
+import { MovementRow } from './MovementRow';
+
+export function ItemMovementsScreen({ route }: ScreenProps<'ItemMovements'>): ReactElement {
+  const { t } = useTranslation('items');
+  const { formatQuantity } = useFormat();
+  const { formatUnitBreakdown } = useItemFormat();
+  const { itemId } = route.params;
+  const { data: details } = useServiceQuery(getItemDetails, itemId);
+
+  return (
+    <Screen title={t('detail.movementHistory')} scrolls={false}>
+      <PagedList
+        query={usePagedQuery(listItemMovements, { itemId })}
+        getKey={({ key }) => key}
+        renderRow={(movement) => <MovementRow movement={movement} isDetailed />}
+        header={
+          details && (
+            <Card>
+              <Text bold>{details.item.name}</Text>
+              <Figure
+                variant="headline"
+                label={t('detail.totalStock')}
+                value={formatQuantity(details.quantityThousandths)}
+                unit={formatUnitBreakdown(details.item, details.quantityThousandths)}
+              />
+            </Card>
+          )
+        }
+        emptyState={<EmptyState icon="swap-vertical" title={t('detail.noMovements')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { getLocalDateTime } from '@retail/core/domain';
+import type { ItemMovement } from '@retail/core/services/items';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useSessionState } from '../../../hooks/useSession';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePlatform } from '../../../platform/appPlatform';
+
+interface MovementRowProps {
+  movement: ItemMovement;
+  /** Adds the running balance, the party, the lot and the warehouse. */
+  isDetailed?: boolean;
+}
+
+export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactElement {
+  const { t } = useTranslation('items');
+  const navigation = useAppNavigation();
+  const { clock } = usePlatform();
+  const { warehouses } = useSessionState();
+  const { formatQuantity, formatInstant, formatRelativeDate, getWarehouseName } = useFormat();
+  const { kind, document, businessDate, postedAt, lotNumber, quantityThousandths } = movement;
+  const isInbound = quantityThousandths > 0;
+  const quantity = formatQuantity(quantityThousandths);
+  const isBackdated = getLocalDateTime(clock, postedAt).date !== businessDate;
+  const warehouse = warehouses.length > 1 && warehouses.find(({ id }) => id === movement.warehouseId);
+  const details = compact([
+    document?.title,
+    lotNumber && t('detail.lot', { lotNumber }),
+    warehouse && getWarehouseName(warehouse),
+  ]);
+
+  return (
+    <ListRow
+      title={compact([t(`moveKinds.${kind}`), document?.number && isolateLeftToRight(document.number)]).join(' ')}
+      subtitle={isBackdated ? formatRelativeDate(businessDate) : formatInstant(postedAt)}
+      value={isInbound ? isolateLeftToRight(`+${quantity}`) : quantity}
+      valueColor={isInbound ? 'primary' : 'text'}
+      valueCaption={
+        isDetailed ? t('detail.balance', { quantity: formatQuantity(movement.balanceThousandths) }) : undefined
+      }
+      onPress={document ? () => navigation.push('DocumentDetail', { documentId: document.id }) : undefined}
+    >
+      {isDetailed && details.length > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {details.join(' · ')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

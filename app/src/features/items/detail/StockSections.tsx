@@ -1,0 +1,112 @@
+import { getBatchKey, type BatchQuantity } from '@retail/core/domain';
+import { listItemMovements, type ItemDetails } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSessionState } from '../../../hooks/useSession';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { ExpiryBadge } from '../ExpiryBadge';
+import { MovementRow } from './MovementRow';
+
+const RECENT_MOVEMENT_COUNT = 5;
+
+function BatchRow({ lotNumber, expiryDate, quantityThousandths }: BatchQuantity): ReactElement {
+  const { t } = useTranslation('items');
+  const { formatDate, formatQuantity } = useFormat();
+  return (
+    <Row accessible style={styles.batchRow}>
+      <Column grow>
+        <Row wrap style={styles.batchTitle}>
+          <Text bold>{lotNumber === '' ? t('detail.noLot') : isolateLeftToRight(lotNumber)}</Text>
+          <ExpiryBadge expiryDate={expiryDate} />
+        </Row>
+        {expiryDate !== null && (
+          <Text variant="caption" color="secondaryText">
+            {formatDate(expiryDate)}
+          </Text>
+        )}
+      </Column>
+      <Text bold color={quantityThousandths < 0 ? 'error' : 'text'}>
+        {formatQuantity(quantityThousandths)}
+      </Text>
+    </Row>
+  );
+}
+
+/** Renders nothing for an item whose stock has neither lots nor expiry dates. */
+export function BatchesSection({ batches }: ItemDetails): ReactElement | null {
+  const { t } = useTranslation('items');
+  if (batches.every(({ lotNumber, expiryDate }) => lotNumber === '' && expiryDate === null)) return null;
+  return (
+    <Section title={t('detail.batches')}>
+      <CardList>
+        {batches.map((batch) => (
+          <BatchRow key={getBatchKey(batch)} {...batch} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+/** Renders nothing in a shop with one warehouse. */
+export function WarehousesSection({ warehouseQuantities }: ItemDetails): ReactElement | null {
+  const { t } = useTranslation('items');
+  const { formatQuantity, getWarehouseName } = useFormat();
+  const quantityByWarehouse = new Map(warehouseQuantities.map((row) => [row.warehouseId, row.quantityThousandths]));
+  const warehouses = useSessionState().warehouses.filter(
+    ({ id, isDeleted }) => !isDeleted || quantityByWarehouse.has(id),
+  );
+  if (warehouses.length < 2) return null;
+  return (
+    <Section title={t('detail.byWarehouse')}>
+      <CardList>
+        {warehouses.map((warehouse) => (
+          <ListRow
+            key={warehouse.id}
+            title={getWarehouseName(warehouse)}
+            value={formatQuantity(quantityByWarehouse.get(warehouse.id) ?? 0)}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+export function RecentMovementsSection({ itemId }: { itemId: string }): ReactElement {
+  const { t } = useTranslation('items');
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('detail.movements')}>
+      <QueryView query={useServiceQuery(listItemMovements, { itemId })}>
+        {({ rows }) => (
+          <CardList>
+            {rows.slice(0, RECENT_MOVEMENT_COUNT).map((movement) => (
+              <MovementRow key={movement.key} movement={movement} />
+            ))}
+            {rows.length === 0 ? (
+              <ListRow title={t('detail.noMovements')} subtitle={t('detail.noMovementsHint')} />
+            ) : (
+              <Button
+                variant="text"
+                label={t('detail.allMovements')}
+                onPress={() => navigation.navigate('ItemMovements', { itemId })}
+              />
+            )}
+          </CardList>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ batchRow: { paddingVertical: 10 }, batchTitle: { rowGap: 0 } });

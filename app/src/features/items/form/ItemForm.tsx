@@ -1,0 +1,103 @@
+import { taxClassSchema } from '@retail/core/domain';
+import { saveItem, type ItemInput } from '@retail/core/services/items';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { ChipField, SwitchField } from '../../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
+import { DateField } from '../../../components/form/DateField';
+import { FieldRow } from '../../../components/form/FieldRow';
+import { NumberField, TextField } from '../../../components/form/TextField';
+import { Screen } from '../../../components/Screen';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { usePermission } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { GroupField } from '../groups/GroupField';
+import { BarcodesField } from './BarcodesField';
+import { UnitFields } from './UnitFields';
+
+export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValues: ItemInput }): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useAppNavigation();
+  const { showToast } = useDialogs();
+  const canViewCosts = usePermission('costs.view');
+  const { control, submitForm, isPending } = useCommandForm(saveItem, {
+    defaultValues,
+    onSuccess() {
+      showToast(t('common:saved'));
+      navigation.goBack();
+    },
+  });
+  const [isService, currency, baseUnitName] = useWatch({
+    control,
+    name: ['isService', 'priceCurrency', 'baseUnitName'],
+  });
+  const asksOpeningStock = isNew && !isService;
+
+  return (
+    <Screen
+      title={t(isNew ? 'newItem' : 'editItem')}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <TextField control={control} name="name" label={t('common:name')} />
+      <FieldRow>
+        <AmountField control={control} name="retailPrice" label={t('retailPrice')} currency={currency} />
+        <AmountField control={control} name="wholesalePrice" label={t('wholesalePrice')} currency={currency} />
+      </FieldRow>
+      {asksOpeningStock && (
+        <FieldRow>
+          <AmountField control={control} name="cost" label={t('cost')} />
+          <NumberField control={control} name="openingQuantity" label={t('quantityOnHand')} unit={baseUnitName} />
+        </FieldRow>
+      )}
+      <FieldRow>
+        <TextField control={control} name="baseUnitName" label={t('form.baseUnit')} selectTextOnFocus />
+        <GroupField control={control} name="groupId" label={t('group')} noGroupLabel={t('groups.none')} canCreate />
+      </FieldRow>
+      <BarcodesField control={control} name="barcodes" />
+      <UnitFields control={control} />
+      <CollapsibleFields>
+        {asksOpeningStock && (
+          <>
+            <TextField
+              control={control}
+              name="openingLotNumber"
+              label={t('common:lotNumber')}
+              hint={t('form.openingBatchHint')}
+              autoCorrect={false}
+            />
+            <DateField control={control} name="openingExpiryDate" label={t('common:expiryDate')} />
+          </>
+        )}
+        {!isNew && !isService && canViewCosts && (
+          <AmountField control={control} name="cost" label={t('cost')} hint={t('form.costHint')} />
+        )}
+        {!isService && (
+          <NumberField
+            control={control}
+            name="minimumStock"
+            label={t('minimumStock')}
+            hint={t('form.minimumStockHint')}
+            unit={baseUnitName}
+          />
+        )}
+        <ChipField
+          control={control}
+          name="taxClass"
+          label={t('common:vat')}
+          options={taxClassSchema.options.map((value) => ({ value, label: t(`common:taxClasses.${value}`) }))}
+        />
+        <CurrencyField
+          control={control}
+          name="priceCurrency"
+          label={t('form.priceCurrency')}
+          hint={t('form.priceCurrencyHint')}
+        />
+        <SwitchField control={control} name="isService" label={t('service')} hint={t('form.serviceHint')} />
+      </CollapsibleFields>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { groupBy } from 'es-toolkit';
+import { parseBatchRow, parseItemBalanceRow, type Db } from '../../database';
+import {
+  calculateCost,
+  getSellableQuantity,
+  getToday,
+  hasPermission,
+  mergeBatches,
+  sumQuantities,
+  toMajorUnits,
+  type BatchQuantity,
+  type Item,
+} from '../../domain';
+import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from '../shared';
+import { hasItemHistory } from './itemLifecycle';
+import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
+
+export interface ItemDetails extends StockedItem {
+  groupName: string | null;
+  /** Excludes expired batches. */
+  sellableThousandths: number;
+  /** Of one base unit in major units. Null when it is unknown or the user lacks `costs.view`. */
+  averageCost: string | null;
+  /** Over all warehouses, nearest expiry first. */
+  batches: BatchQuantity[];
+  warehouseQuantities: { warehouseId: string; quantityThousandths: number }[];
+  hasHistory: boolean;
+}
+
+async function findAverageCost(db: Db, item: Item): Promise<string | null> {
+  const row = await db.selectFrom('item_balances').selectAll().where('itemId', '=', item.id).executeTakeFirst();
+  const averageCost = row && parseItemBalanceRow(row).averageCost;
+  return averageCost ? toMajorUnits(calculateCost(averageCost, 1000), await getBaseCurrency(db)) : item.cost;
+}
+
+export const getItemDetails = defineQuery({
+  permission: 'anyUser',
+  async run({ db, user, platform }, itemId: string): Promise<ItemDetails> {
+    const item = await getMasterRecord(db, 'item', itemId);
+    const group = item.groupId === null ? null : await findMasterRecord(db, 'itemGroup', item.groupId);
+    const batchRows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
+    const rowsByWarehouse = Object.entries(groupBy(batchRows, (row) => row.warehouseId));
+    const batches = sortBatchesByExpiry(mergeBatches(batchRows.map(parseBatchRow)));
+    return {
+      item: redactItemCost(user, item),
+      groupName: group && !group.isDeleted ? group.name : null,
+      quantityThousandths: sumQuantities(batchRows),
+      sellableThousandths: getSellableQuantity(batches, getToday(platform.clock)),
+      averageCost: hasPermission(user, 'costs.view') ? await findAverageCost(db, item) : null,
+      batches,
+      warehouseQuantities: rowsByWarehouse.map(([warehouseId, rows]) => ({
+        warehouseId,
+        quantityThousandths: sumQuantities(rows),
+      })),
+      hasHistory: await hasItemHistory(db, itemId),
+    };
+  },
+});

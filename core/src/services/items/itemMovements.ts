@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { AccessRule, IsoDate, StockMoveKind } from '../../domain';
+import {
+  buildCursorFilter,
+  buildPage,
+  buildVisibilityFilter,
+  defineQuery,
+  PAGE_SIZE,
+  type Page,
+  type PageRequest,
+} from '../shared';
+
+/** Whoever works with stock or its reports can browse items and their movements. */
+export const VIEW_ITEMS: AccessRule = ['items.manage', 'stock.manage', 'purchases.manage', 'reports.view'];
+
+export interface ItemMovement {
+  key: string;
+  kind: StockMoveKind;
+  businessDate: IsoDate;
+  postedAt: number;
+  warehouseId: string;
+  lotNumber: string;
+  quantityThousandths: number;
+  /** The item's quantity over all warehouses after this move. */
+  balanceThousandths: number;
+  /** Null when the user may not see the document. */
+  document: { id: string; number: string | null; title: string | null } | null;
+}
+
+const ORDER_COLUMNS = ['move.businessDate', 'move.hlc', 'move.documentId', 'move.moveIndex'] as const;
+
+/** Newest first. */
+export const listItemMovements = defineQuery({
+  permission: VIEW_ITEMS,
+  async run(context, { itemId, cursor }: PageRequest & { itemId: string }): Promise<Page<ItemMovement>> {
+    const rows = await context.db
+      .selectFrom('stock_moves as move')
+      .innerJoin('documents', 'documents.id', 'move.documentId')
+      .select(ORDER_COLUMNS)
+      .select([
+        'kind',
+        'warehouseId',
+        'lotNumber',
+        'quantityThousandths',
+        'balanceThousandths',
+        'postedAt',
+        'number',
+        'title',
+      ])
+      .select((await buildVisibilityFilter(context)).as('isVisible'))
+      .where('itemId', '=', itemId)
+      .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))
+      .orderBy(sql.join(ORDER_COLUMNS.map((column) => sql`${sql.ref(column)} DESC`)))
+      .limit(PAGE_SIZE)
+      .execute();
+    const { nextCursor } = buildPage(rows, (row) => [row.businessDate, row.hlc, row.documentId, row.moveIndex]);
+    const movements = rows.map(({ hlc, documentId, moveIndex, number, title, isVisible, ...movement }) => ({
+      ...movement,
+      key: `${documentId}:${moveIndex}`,
+      document: isVisible ? { id: documentId, number, title } : null,
+    }));
+    return { rows: movements, nextCursor };
+  },
+});

@@ -1,0 +1,53 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { toSqlList, type Db } from '../../database';
+import {
+  BusinessRuleError,
+  checkAmountLimit,
+  getBarcodeKey,
+  parseQuantity,
+  toMinorUnits,
+  type CurrencyScale,
+  type Item,
+} from '../../domain';
+
+/** The path in `ItemInput` of a field of `units[unitIndex]`. */
+function getUnitFieldPath(unitIndex: number, fieldName: string): string {
+  return unitIndex === 0 ? fieldName : `otherUnits.${unitIndex - 1}.${fieldName}`;
+}
+
+export function checkPriceLimit(price: string | null, currency: CurrencyScale, field: string): void {
+  checkAmountLimit(toMinorUnits(price ?? 0, currency), field);
+}
+
+export function requireValidUnits(units: Item['units'], priceCurrency: CurrencyScale): void {
+  const names = units.map((unit) => normalizeSearchText(unit.name));
+  for (const [unitIndex, unit] of units.entries()) {
+    const getPath = (fieldName: string): string => getUnitFieldPath(unitIndex, fieldName);
+    if (names.indexOf(normalizeSearchText(unit.name)) < unitIndex) {
+      throw new BusinessRuleError('unitNameRepeated', {}, getPath('name'));
+    }
+    if (unitIndex > 0 && parseQuantity('1', unit.factor, getPath('factor')) === 1000) {
+      throw new BusinessRuleError('unitFactorIsOne', {}, getPath('factor'));
+    }
+    checkPriceLimit(unit.retailPrice, priceCurrency, getPath('retailPrice'));
+    checkPriceLimit(unit.wholesalePrice, priceCurrency, getPath('wholesalePrice'));
+  }
+}
+
+export async function requireUniqueBarcodes(db: Db, itemId: string, units: Item['units']): Promise<void> {
+  const usedKeys = new Set<string>();
+  for (const [unitIndex, unit] of units.entries()) {
+    const field = getUnitFieldPath(unitIndex, 'barcodes');
+    const keys = unit.barcodes.map(getBarcodeKey);
+    if (keys.some((key) => usedKeys.has(key))) throw new BusinessRuleError('barcodeRepeated', {}, field);
+    for (const key of keys) usedKeys.add(key);
+    const otherItem = await db
+      .selectFrom('item_barcodes')
+      .innerJoin('items', 'items.id', 'itemId')
+      .select('name')
+      .where('barcodeKey', 'in', toSqlList(keys))
+      .where('itemId', '<>', itemId)
+      .executeTakeFirst();
+    if (otherItem) throw new BusinessRuleError('barcodeInUse', { itemName: otherItem.name }, field);
+  }
+}
