@@ -1,19 +1,45 @@
+import { getHomeSummary } from '@retail/core/services/home';
+import { VIEW_SHIFTS } from '@retail/core/services/shifts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useLock, useSessionState } from '../../hooks/useSession';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { AttentionList } from './AttentionList';
+import { CashRegisterCards } from './CashRegisterCards';
+import { FirstSteps } from './FirstSteps';
+import { QuickActions } from './QuickActions';
+import { SalesCard } from './SalesCard';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { settings } = useSessionState();
   const { lockApp } = useLock();
+  const canSell = usePermission('sales.create');
+  const canViewCash = usePermission(VIEW_SHIFTS);
   return (
     <Screen
       title={settings.businessName}
       actions={<IconButton icon="lock-outline" label={t('lock')} onPress={lockApp} />}
+      footer={
+        canSell && <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
+      }
     >
-      {null}
+      <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
+        {(summary) => (
+          <>
+            <SalesCard {...summary} />
+            {canViewCash && <CashRegisterCards />}
+            <QuickActions />
+            {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
+            <AttentionList />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
 import type { DocumentViews } from '../documents/documentView';
+import { ShiftDocumentView } from './ShiftReportScreen';
 
-export const shiftDocumentViews: DocumentViews = {};
+export const shiftDocumentViews: DocumentViews = { shiftOpen: ShiftDocumentView, shiftClose: ShiftDocumentView };

@@ -1,5 +1,24 @@
+import { VIEW_SHIFTS } from '@retail/core/services/shifts';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { CloseShiftScreen } from './CloseShiftScreen';
+import { ShiftHistoryScreen } from './ShiftHistoryScreen';
+import { ShiftReportScreen } from './ShiftReportScreen';
+import { ShiftScreen } from './ShiftScreen';
 
-export type ShiftsRoutes = { Shift: undefined };
+export type ShiftsRoutes = {
+  Shift: undefined;
+  CloseShift: { shiftId: string };
+  ShiftReport: { shiftId: string; isJustClosed?: boolean };
+  ShiftHistory: undefined;
+};
 
-export const shiftsScreens: Partial<ScreenDefinitions<ShiftsRoutes>> = {};
+export const shiftsScreens: ScreenDefinitions<ShiftsRoutes> = {
+  Shift: {
+    getComponent: () => ShiftScreen,
+    permission: VIEW_SHIFTS,
+    menuEntry: { section: 'selling', order: 40, icon: 'cash-register', getLabel: (t) => t('shifts:title') },
+  },
+  CloseShift: { getComponent: () => CloseShiftScreen, permission: 'shifts.operate' },
+  ShiftReport: { getComponent: () => ShiftReportScreen, permission: VIEW_SHIFTS },
+  ShiftHistory: { getComponent: () => ShiftHistoryScreen, permission: VIEW_SHIFTS },
+};

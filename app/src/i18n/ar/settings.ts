@@ -1,1 +1,19 @@
-export const settings = {};
+export const settings = {
+  title: 'الإعدادات',
+  language: 'اللغة',
+  languageHint: 'يُعاد تشغيل التطبيق عند تغيير اللغة.',
+  theme: 'المظهر',
+  themes: { system: 'تلقائي', light: 'نهاري', dark: 'ليلي' },
+  shop: 'المتجر والضريبة والقفل',
+  taxNumberHint: 'يُطبع على الفواتير',
+  vatRateHint: 'صفر إن لم تكن عليك ضريبة. الفواتير السابقة تبقى بنسبتها.',
+  pricesIncludeVat: 'الأسعار شاملة الضريبة',
+  pricesIncludeVatHint: 'يدفع الزبون السعر المكتوب، وتُحتسب الضريبة من ضمنه.',
+  lockTimeout: 'مدة القفل التلقائي بالدقائق',
+  lockTimeoutHint: 'يطلب التطبيق الرمز السري إذا تُرك دون استعمال هذه المدة.',
+  changePin: 'تغيير رمزي السري',
+  currentPin: 'الرمز السري الحالي',
+  newPin: 'الرمز السري الجديد',
+  pinChanged: 'تم تغيير الرمز السري',
+  errors: { invalidLockTimeout: 'أدخل عدداً صحيحاً من الدقائق، من 1 إلى 720.' },
+};

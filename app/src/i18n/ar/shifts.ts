@@ -8,6 +8,8 @@ export const shifts = {
   opened: 'تم فتح الوردية',
   closed: 'تم إغلاق الوردية',
   stillOpen: 'مفتوحة',
+  shiftName: 'الوردية {{number, ltr}}',
+  goToShift: 'إلى الوردية الحالية',
   labelWithCurrency: '{{label}} ({{currency}})',
   float: 'نقد بداية الوردية',
   floatMessage: 'عُدّ النقد الموجود في الصندوق قبل أن تبدأ البيع.',
@@ -59,7 +61,7 @@ export const shifts = {
   otherUserTitle: 'وردية {{name}} ما زالت مفتوحة',
   otherUserMessage: 'فُتحت {{time}}. عُدّ النقد وأغلقها، ثم افتح ورديتك.',
   revokedDeviceShifts: 'مفتوحة على أجهزة أُلغي ربطها',
-  emptyTitle: 'لا توجد ورديات بعد',
+  emptyTitle: 'لا توجد ورديات في هذه الفترة',
   emptyMessage: 'افتح وردية في بداية اليوم وأغلقها في نهايته، وستجد تقريرها هنا.',
   documentTypes: { shiftOpen: 'فتح وردية', shiftClose: 'إغلاق وردية' },
   errors: {

@@ -1,1 +1,19 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  languageHint: 'The app restarts when the language changes.',
+  theme: 'Appearance',
+  themes: { system: 'Automatic', light: 'Light', dark: 'Night' },
+  shop: 'Shop, VAT and auto-lock',
+  taxNumberHint: 'Printed on receipts',
+  vatRateHint: '0 if you charge none. Earlier invoices keep their rate.',
+  pricesIncludeVat: 'Prices include VAT',
+  pricesIncludeVatHint: 'The customer pays the listed price, and VAT is taken out of it.',
+  lockTimeout: 'Minutes before auto-lock',
+  lockTimeoutHint: 'The app asks for the PIN after it is unused for this long.',
+  changePin: 'Change my PIN',
+  currentPin: 'Current PIN',
+  newPin: 'New PIN',
+  pinChanged: 'PIN changed',
+  errors: { invalidLockTimeout: 'Enter a whole number of minutes from 1 to 720.' },
+};

@@ -8,6 +8,8 @@ export const shifts = {
   opened: 'Shift opened',
   closed: 'Shift closed',
   stillOpen: 'Open',
+  shiftName: 'Shift {{number, ltr}}',
+  goToShift: 'Go to the current shift',
   labelWithCurrency: '{{label}} ({{currency}})',
   float: 'Opening float',
   floatMessage: 'Count the cash in the drawer before you start selling.',
@@ -59,7 +61,7 @@ export const shifts = {
   otherUserTitle: "{{name}}'s shift is still open",
   otherUserMessage: 'Opened: {{time}}. Count the cash and close it, then open yours.',
   revokedDeviceShifts: 'Left open on removed devices',
-  emptyTitle: 'No shifts yet',
+  emptyTitle: 'No shifts in this period',
   emptyMessage: 'Open a shift when the day starts and close it when it ends. Its report stays here.',
   documentTypes: { shiftOpen: 'Shift opening', shiftClose: 'Shift closing' },
   errors: {

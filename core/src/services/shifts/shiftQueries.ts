@@ -1,5 +1,12 @@
 import { compact, pick } from 'es-toolkit';
-import { BusinessRuleError, hasPermission, type DocumentOf, type ShiftReport } from '../../domain';
+import {
+  ALL_DATES,
+  BusinessRuleError,
+  hasPermission,
+  type DateRange,
+  type DocumentOf,
+  type ShiftReport,
+} from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
@@ -50,6 +57,11 @@ export interface CashRegisterState {
   isFirstFloat: boolean;
 }
 
+export interface ExpectedCash {
+  balances: CurrencyBalance[];
+  canViewReport: boolean;
+}
+
 async function findOpenShiftSummary({ db, user }: ServiceContext, deviceId: string): Promise<OpenShiftSummary | null> {
   const opening = await findCurrentOpening(db, deviceId);
   if (!opening) return null;
@@ -89,7 +101,7 @@ export const getShift = defineQuery({
 /** The cash that closing the shift expects, and whether the user may read its report afterwards. */
 export const getExpectedCash = defineQuery({
   permission: 'shifts.operate',
-  async run(context, shiftId: string): Promise<{ balances: CurrencyBalance[]; canViewReport: boolean }> {
+  async run(context, shiftId: string): Promise<ExpectedCash> {
     const opening = await getClosableOpening(context, shiftId);
     return {
       balances: await getCashBalances(context.db, opening.cashRegisterId),
@@ -101,12 +113,14 @@ export const getExpectedCash = defineQuery({
 /** Newest first. A user without `documents.viewAll` gets only the shifts that they opened. */
 export const listShifts = defineQuery({
   permission: VIEW_SHIFTS,
-  async run({ db, user }, { cursor }: PageRequest): Promise<Page<Shift>> {
+  async run({ db, user }, { cursor, range = ALL_DATES }: PageRequest & { range?: DateRange }): Promise<Page<Shift>> {
     const rows = await db
       .selectFrom('documents')
       .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
       .select('data')
       .where('type', '=', 'shiftOpen')
+      .where('businessDate', '>=', range.from)
+      .where('businessDate', '<=', range.to)
       .$if(!hasPermission(user, 'documents.viewAll'), (query) => query.where('userId', '=', user.id))
       .where(buildCursorFilter(['businessDate', 'hlc', 'documents.id'], '<', cursor))
       .orderBy('businessDate', 'desc')

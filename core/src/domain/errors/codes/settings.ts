@@ -1,1 +1,1 @@
-export type SettingsErrorCode = 'required';
+export type SettingsErrorCode = 'invalidLockTimeout';

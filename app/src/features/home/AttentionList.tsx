@@ -1,0 +1,41 @@
+import { getStockAlertCounts } from '@retail/core/services/stock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { Section } from '../../components/Section';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+const STOCK_ALERTS = [
+  { list: 'shortages', icon: 'package-variant', color: 'error' },
+  { list: 'nearExpiry', icon: 'calendar-alert-outline', color: 'warning' },
+  { list: 'expired', icon: 'calendar-remove-outline', color: 'error' },
+] as const;
+
+export function AttentionList(): ReactElement {
+  const { t } = useTranslation('home', { keyPrefix: 'attention' });
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('title')}>
+      <QueryView query={useServiceQuery(getStockAlertCounts, undefined)}>
+        {(counts) => (
+          <CardList>
+            {STOCK_ALERTS.map(({ list, icon, color }) => (
+              <ListRow
+                key={list}
+                title={t(list)}
+                icon={icon}
+                iconColor={counts[list] > 0 ? color : 'secondaryText'}
+                value={String(counts[list])}
+                showsChevron
+                onPress={() => navigation.navigate('StockAlerts', { list })}
+              />
+            ))}
+          </CardList>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

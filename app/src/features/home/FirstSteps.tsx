@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { usePermission } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+/** Leads a new shop to its first item and its first sale. */
+export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement | null {
+  const { t } = useTranslation('home', { keyPrefix: 'firstSteps' });
+  const navigation = useAppNavigation();
+  const canManageItems = usePermission('items.manage');
+  const canSell = usePermission('sales.create');
+  if (!canManageItems || !canSell) return null;
+  return (
+    <Section title={t('title')}>
+      <CardList>
+        <ListRow
+          icon={hasItems ? 'check-circle' : 'numeric-1-circle-outline'}
+          title={t('addItem')}
+          subtitle={t('addItemHint')}
+          showsChevron
+          onPress={() => navigation.navigate('ItemForm', {})}
+        />
+        <ListRow
+          icon="numeric-2-circle-outline"
+          title={t('sell')}
+          subtitle={t('sellHint')}
+          showsChevron
+          onPress={() => navigation.navigate('Sale')}
+        />
+      </CardList>
+    </Section>
+  );
+}

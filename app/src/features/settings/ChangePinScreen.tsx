@@ -1,0 +1,32 @@
+import { changeOwnPin } from '@retail/core/services/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { PinField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDialogs } from '../../hooks/useDialogs';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+
+export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactElement {
+  const { t } = useTranslation(['settings', 'startup', 'common']);
+  const { showToast } = useDialogs();
+  const { control, submitForm, isPending } = useCommandForm(changeOwnPin, {
+    defaultValues: { pin: '', newPin: '', pinConfirmation: '' },
+    onSuccess() {
+      showToast(t('pinChanged'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('changePin')}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <PinField control={control} name="pin" label={t('currentPin')} />
+      <PinField control={control} name="newPin" label={t('newPin')} hint={t('startup:pinHint')} />
+      <PinField control={control} name="pinConfirmation" label={t('startup:pinConfirmation')} />
+    </Screen>
+  );
+}

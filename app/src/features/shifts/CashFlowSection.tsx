@@ -1,0 +1,73 @@
+import { getCashDifference, type DocumentOf, type DocumentType, type ShiftCashFlow } from '@retail/core/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useFormat } from '../../i18n/useFormat';
+import { useDocumentName } from '../documents/useDocumentName';
+import { useCurrencyLabel } from './useCurrencyLabel';
+
+/** Builds the props with which a row opens the shift's documents of `type`, or of every type. */
+export type DocumentLinkBuilder = (
+  title: string,
+  type?: DocumentType,
+) => Pick<ListRowProps, 'showsChevron' | 'onPress'>;
+
+interface CashFlowSectionProps {
+  opening: DocumentOf<'shiftOpen'>;
+  cashFlow: ShiftCashFlow;
+  buildLink: DocumentLinkBuilder;
+}
+
+/** Renders nothing for a foreign currency that the shift never held. */
+export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectionProps): ReactElement | null {
+  const { t } = useTranslation('shifts');
+  const { formatAmount } = useFormat();
+  const getLabel = useCurrencyLabel();
+  const getDocumentName = useDocumentName();
+  const { currency, float, movements, earlierVoids, otherDevices, expected } = cashFlow;
+  const adjustedFloat = opening.counts.find((count) => count.currency === currency && getCashDifference(count) !== 0);
+  const isUnused = float === 0 && expected === 0 && movements.length === 0 && !adjustedFloat;
+  if (isUnused && currency !== opening.baseCurrency) return null;
+
+  const floatNote =
+    adjustedFloat &&
+    t(`floatDifferences.${adjustedFloat.differenceAccount}`, {
+      amount: formatAmount(getCashDifference(adjustedFloat), currency),
+    });
+  return (
+    <Section title={getLabel(t('cashFlow'), currency)}>
+      <CardList>
+        <ListRow title={t('float')} subtitle={floatNote} value={formatAmount(float, currency)} />
+        {movements.map(({ documentType, documentCount, amount }) => {
+          const type = documentType as DocumentType;
+          const title = getDocumentName({ type, number: null });
+          return (
+            <ListRow
+              key={type}
+              title={title}
+              subtitle={t('documentCount', { documentCount })}
+              value={formatAmount(amount, currency)}
+              {...buildLink(title, type)}
+            />
+          );
+        })}
+        {earlierVoids !== 0 && (
+          <ListRow
+            title={t('earlierVoids')}
+            value={formatAmount(earlierVoids, currency)}
+            {...buildLink(t('voidCount'), 'void')}
+          />
+        )}
+        {otherDevices !== 0 && <ListRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />}
+        <ListRow
+          title={t('expected')}
+          boldTitle
+          value={formatAmount(expected, currency)}
+          valueColor={expected < 0 ? 'error' : 'primary'}
+        />
+      </CardList>
+    </Section>
+  );
+}

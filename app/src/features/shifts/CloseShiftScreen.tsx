@@ -1,0 +1,86 @@
+import { previewCashDifference } from '@retail/core/domain';
+import { closeShift, getExpectedCash, type CloseShiftInput, type ExpectedCash } from '@retail/core/services/shifts';
+import { useState, type ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { AmountField } from '../../components/form/AmountField';
+import { TextField } from '../../components/form/TextField';
+import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useNewId } from '../../hooks/useNewId';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { DifferenceRow } from './DifferenceRow';
+import { useCurrencyLabel } from './useCurrencyLabel';
+
+interface CountFieldsProps extends Pick<ExpectedCash, 'balances'> {
+  control: Control<CloseShiftInput>;
+  index: number;
+}
+
+function CountFields({ control, index, balances }: CountFieldsProps): ReactElement {
+  const { t } = useTranslation('shifts');
+  const { formatAmount, getCurrency } = useFormat();
+  const getLabel = useCurrencyLabel();
+  const { currency, counted } = useWatch({ control, name: `counts.${index}` });
+  const expected = balances.find((balance) => balance.currency === currency)?.amount ?? 0;
+  const difference = previewCashDifference(counted, expected, getCurrency(currency));
+  return (
+    <>
+      <AmountField
+        control={control}
+        name={`counts.${index}.counted`}
+        label={getLabel(t('counted'), currency)}
+        currency={currency}
+      />
+      <CardList>
+        <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(expected, currency)} />
+        {difference !== null && <DifferenceRow difference={difference} currency={currency} />}
+      </CardList>
+    </>
+  );
+}
+
+function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { shiftId: string }): ReactElement {
+  const { t } = useTranslation(['shifts', 'common']);
+  const { showToast } = useDialogs();
+  const navigation = useAppNavigation();
+  const [counts] = useState(() =>
+    balances.map(({ currency, amount }) => ({ currency, counted: amount === 0 ? '0' : '' })),
+  );
+  const { control, submitForm, isPending } = useCommandForm(closeShift, {
+    defaultValues: { id: useNewId(), shiftId, counts, note: '' },
+    onSuccess() {
+      showToast(t('closed'));
+      if (canViewReport) navigation.popTo('ShiftReport', { shiftId, isJustClosed: true });
+      else navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen title={t('close')} footer={<Button label={t('close')} onPress={submitForm} isPending={isPending} />}>
+      <Text color="secondaryText">{t('closeMessage')}</Text>
+      {counts.map(({ currency }, index) => (
+        <CountFields key={currency} control={control} index={index} balances={balances} />
+      ))}
+      <TextField control={control} name="note" label={t('common:note')} />
+    </Screen>
+  );
+}
+
+export function CloseShiftScreen({ route }: ScreenProps<'CloseShift'>): ReactElement {
+  const { t } = useTranslation('shifts');
+  const { shiftId } = route.params;
+  return (
+    <QueryScreen title={t('close')} query={useServiceQuery(getExpectedCash, shiftId)}>
+      {(expectedCash) => <CloseShiftForm {...expectedCash} shiftId={shiftId} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,111 @@
+import { getCashDifference, type CashCount, type DocumentType, type ShiftReport } from '@retail/core/domain';
+import type { ShiftDetail } from '@retail/core/services/shifts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { CashFlowSection, type DocumentLinkBuilder } from './CashFlowSection';
+import { DifferenceRow } from './DifferenceRow';
+import { useCurrencyLabel } from './useCurrencyLabel';
+
+function CountCard({ count }: { count: CashCount }): ReactElement {
+  const { t } = useTranslation('shifts');
+  const { formatAmount } = useFormat();
+  const getLabel = useCurrencyLabel();
+  const { currency } = count;
+  return (
+    <CardList>
+      <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(count.expected, currency)} />
+      <ListRow title={getLabel(t('counted'), currency)} value={formatAmount(count.counted, currency)} />
+      <DifferenceRow difference={getCashDifference(count)} currency={currency} />
+    </CardList>
+  );
+}
+
+function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: DocumentLinkBuilder }): ReactElement {
+  const { t } = useTranslation('shifts');
+  const { formatAmount } = useFormat();
+  const { sales, voidCount } = report;
+  return (
+    <Section title={t('sales.title')}>
+      <CardList>
+        <ListRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
+        <ListRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
+        <ListRow title={t('sales.card')} value={formatAmount(sales.card)} />
+        <ListRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
+        {sales.rounding !== 0 && <ListRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
+        <ListRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
+        {sales.returnTotal !== 0 && (
+          <ListRow
+            title={t('sales.returnTotal')}
+            value={formatAmount(sales.returnTotal)}
+            {...buildLink(t('sales.returnTotal'), 'saleReturn')}
+          />
+        )}
+        {voidCount > 0 && (
+          <ListRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
+        )}
+      </CardList>
+    </Section>
+  );
+}
+
+export function ShiftReportSections({ opening, closing, report }: ShiftDetail): ReactElement {
+  const { t } = useTranslation(['shifts', 'common']);
+  const { formatInstant } = useFormat();
+  const navigation = useAppNavigation();
+  // A cashier can open a shift's documents only while it is open.
+  const canViewDocuments = usePermission('documents.viewAll') || !closing;
+
+  function buildLink(title: string, type?: DocumentType): ReturnType<DocumentLinkBuilder> {
+    if (!canViewDocuments) return {};
+    return {
+      showsChevron: true,
+      onPress: () => navigation.push('DocumentList', { title, shiftId: opening.id, types: type && [type] }),
+    };
+  }
+
+  return (
+    <>
+      {closing?.counts
+        .filter(
+          ({ currency, expected, counted }) => currency === opening.baseCurrency || expected !== 0 || counted !== 0,
+        )
+        .map((count) => (
+          <CountCard key={count.currency} count={count} />
+        ))}
+      {report.cashFlows.map((cashFlow) => (
+        <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} buildLink={buildLink} />
+      ))}
+      <SalesSection report={report} buildLink={buildLink} />
+      <Section title={t('shiftName', { number: opening.number })}>
+        <CardList>
+          <ListRow
+            icon="lock-open-variant-outline"
+            title={t('openedBy', { name: opening.userName })}
+            subtitle={formatInstant(opening.postedAt)}
+          />
+          {closing && (
+            <ListRow
+              icon="lock-outline"
+              title={t('closedBy', { name: closing.userName })}
+              subtitle={formatInstant(closing.postedAt)}
+            />
+          )}
+          {!!closing?.note && <ListRow icon="note-text-outline" title={t('common:note')} subtitle={closing.note} />}
+          {canViewDocuments && (
+            <ListRow
+              icon="file-document-multiple-outline"
+              title={t('allDocuments')}
+              {...buildLink(t('allDocuments'))}
+            />
+          )}
+        </CardList>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './changeOwnPin';
+export * from './saveShopSettings';
