@@ -1,3 +1,5 @@
+// This import comes first: libraries look for these globals when they load.
+import './src/native/installGlobals';
 import { removeExpiredTemporaryFiles } from '@retail/core/platform';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';

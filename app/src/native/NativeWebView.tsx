@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -11,6 +12,8 @@ export function NativeWebView({ url, allowedOrigins, onError }: WebViewProps): R
       // The library matches this list by prefix, and opens every other URL in another app.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) => hasAllowedOrigin(request.url, allowedOrigins)}
+      // A new window would bypass that check. Handling the event discards the window.
+      onOpenWindow={noop}
       onError={onError}
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}

@@ -1,36 +1,24 @@
+import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundTasks } from '../platform/backgroundTasks';
 
-const MINIMUM_INTERVAL_MINUTES = 60;
+// PeriodicTaskService.kt schedules the task of this name.
+const ANDROID_TASK_NAME = 'PeriodicTask';
+const IOS_INTERVAL_MINUTES = 60;
 
 export const nativeBackgroundTasks: BackgroundTasks = {
   registerPeriodicTask(task) {
-    // The system throttles an app that leaves a task unfinished, whether it failed or timed out.
-    async function runTask(taskId: string): Promise<void> {
-      try {
-        await task();
-      } catch (error) {
-        console.error(`Background task failed: taskId=${taskId}`, error);
-      }
-      BackgroundFetch.finish(taskId);
-    }
+    // A rejection would leave the task unfinished, and the system throttles an app that does so.
+    const runTask = (): Promise<void> => task().catch((error: unknown) => console.error('Periodic task failed', error));
 
-    BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
-      if (timeout) BackgroundFetch.finish(taskId);
-      else await runTask(taskId);
-    });
+    if (Platform.OS === 'android') {
+      AppRegistry.registerHeadlessTask(ANDROID_TASK_NAME, () => runTask);
+      return;
+    }
     BackgroundFetch.configure(
-      {
-        minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
-        stopOnTerminate: false,
-        startOnBoot: true,
-        enableHeadless: true,
-      },
-      (taskId) => void runTask(taskId),
-      (taskId) => BackgroundFetch.finish(taskId),
-    ).catch((error: unknown) => {
-      // iOS rejects when the user has turned off Background App Refresh.
-      console.warn('Background tasks are unavailable', error);
-    });
+      { minimumFetchInterval: IOS_INTERVAL_MINUTES },
+      (taskId) => void runTask().then(() => BackgroundFetch.finish(taskId)),
+      (timedOutTaskId) => BackgroundFetch.finish(timedOutTaskId),
+    ).catch((error: unknown) => console.warn('Background App Refresh is unavailable', error));
   },
 };

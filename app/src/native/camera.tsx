@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
@@ -28,11 +28,12 @@ function BarcodeScanner({ isActive, isTorchOn, onScan, onError }: BarcodeScanner
   });
 
   // `useCameraDevice` returns undefined both while it lists the cameras and when there is none.
+  const reportMissingCamera = useEffectEvent(onError);
   useEffect(() => {
     if (device) return;
-    const timer = setTimeout(onError, DEVICE_DISCOVERY_TIMEOUT_MS);
+    const timer = setTimeout(() => reportMissingCamera(), DEVICE_DISCOVERY_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [device, onError]);
+  }, [device]);
 
   if (!device) return null;
   const torchMode = isTorchOn ? 'on' : 'off';

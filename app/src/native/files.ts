@@ -20,6 +20,7 @@ async function remove(path: string): Promise<void> {
 /** `cp` and `mv` create no parent directory, and on iOS they refuse to replace a file. */
 async function prepareTransfer(sourcePath: string, destinationPath: string): Promise<void> {
   if (!(await fs.exists(sourcePath))) throw new Error(`File not found: sourcePath=${sourcePath}`);
+  if (sourcePath === destinationPath) throw new Error(`Source is the destination: sourcePath=${sourcePath}`);
   await createDirectory(destinationPath.slice(0, destinationPath.lastIndexOf('/')));
   await remove(destinationPath);
 }
