@@ -18,6 +18,7 @@ import { ItemList } from './ItemList';
 import { buildItemSelection } from './itemSelection';
 import { QuickItemSheet } from './QuickItemSheet';
 import { useScanQueue } from './useScanQueue';
+import { useSearchText } from './useSearchText';
 
 export type { ItemSelection };
 
@@ -41,7 +42,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
   const hasOpenSheet = prompt !== null || newItemName !== null;
   const { inputProps, getText, clearText } = useScannerInput(!hasOpenSheet);
-  const searchText = inputProps.value.trim();
+  const searchText = useSearchText(inputProps.value.trim());
 
   function submitText(): void {
     const text = getText().trim();
@@ -118,8 +119,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
       {prompt?.selections.length === 0 && (
         <QuickItemSheet
           key={prompt.barcode}
-          barcode={prompt.barcode}
-          batch={prompt.batch}
+          scan={prompt}
           asksOpeningQuantity={asksOpeningQuantity}
           onSave={(item) => prompt.resolve(buildItemSelection(item))}
           onCancel={() => prompt.resolve(null)}

@@ -1,4 +1,4 @@
-import { resolveScan } from '@retail/core/services/scanning';
+import { identifyScan } from '@retail/core/services/scanning';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -22,7 +22,7 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
   const [groupId, setGroupId] = useState<string | null>(null);
   const [showsInactive, setShowsInactive] = useState(false);
   const [isScanning, setIsScanning] = useState(false);
-  const scanLookup = useCommand(resolveScan, {
+  const scanLookup = useCommand(identifyScan, {
     onSuccess({ barcode, selections: [selection, ...otherSelections] }) {
       if (selection && otherSelections.length === 0) navigation.navigate('ItemDetail', { itemId: selection.item.id });
       else setSearchText(barcode);
@@ -36,6 +36,11 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
           label: t('groups.title'),
           icon: 'shape-outline',
           onPress: () => navigation.navigate('ItemGroups'),
+        },
+        canManage && {
+          label: t('prices.title'),
+          icon: 'percent-outline',
+          onPress: () => navigation.navigate('BulkPriceChange', { groupId }),
         },
         { label: t('inactiveItems'), icon: 'archive-outline', onPress: () => setShowsInactive(true) },
       ]}

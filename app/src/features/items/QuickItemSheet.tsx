@@ -1,5 +1,6 @@
-import type { BatchIdentity, Item } from '@retail/core/domain';
+import type { Item } from '@retail/core/domain';
 import { saveItem } from '@retail/core/services/items';
+import type { ScanResult } from '@retail/core/services/scanning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,9 +14,8 @@ import { useNewId } from '../../hooks/useNewId';
 
 interface QuickItemSheetProps {
   name?: string;
-  barcode?: string;
-  /** The batch of the quantity on hand. */
-  batch?: BatchIdentity | null;
+  /** Supplies the barcode, and the batch of the quantity on hand. */
+  scan?: ScanResult;
   asksOpeningQuantity: boolean;
   onSave: (item: Item) => void;
   onCancel: () => void;
@@ -23,16 +23,16 @@ interface QuickItemSheetProps {
 
 /** Creates an item from its few essential fields, without leaving the invoice. */
 export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
-  const { name = '', barcode, batch, asksOpeningQuantity, onSave, onCancel } = props;
-  const { t } = useTranslation(['items', 'common']);
+  const { name = '', scan, asksOpeningQuantity, onSave, onCancel } = props;
+  const { t } = useTranslation(['items', 'scanning', 'common']);
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(saveItem, {
     defaultValues: {
       id: useNewId(),
       name,
-      baseUnitName: t('defaultUnitName'),
-      barcodes: barcode ? [barcode] : [],
-      openingLotNumber: batch?.lotNumber,
-      openingExpiryDate: batch?.expiryDate,
+      baseUnitName: t(scan?.isScaleLabel ? 'scanning:scale.weightUnit' : 'defaultUnitName'),
+      barcodes: scan ? [scan.barcode] : [],
+      openingLotNumber: scan?.batch?.lotNumber,
+      openingExpiryDate: scan?.batch?.expiryDate,
     },
     onSuccess: onSave,
   });
@@ -43,7 +43,7 @@ export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
       onDismiss={() => confirmDiscard(onCancel)}
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
-      {!!barcode && <Text color="secondaryText">{t('unknownBarcode', { barcode })}</Text>}
+      {scan && <Text color="secondaryText">{t('unknownBarcode', { barcode: scan.barcode })}</Text>}
       <TextField control={control} name="name" label={t('common:name')} autoFocus={name === ''} />
       <FieldRow>
         <AmountField control={control} name="retailPrice" label={t('retailPrice')} autoFocus={name !== ''} />

@@ -1,10 +1,13 @@
-import { VIEW_ITEMS } from '@retail/core/services/items';
+import { VIEW_ITEMS, type BulkPriceChangeInput } from '@retail/core/services/items';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { ScaleLabelSettingsScreen } from '../scanning/ScaleLabelSettingsScreen';
 import { ItemDetailScreen } from './detail/ItemDetailScreen';
 import { ItemMovementsScreen } from './detail/ItemMovementsScreen';
 import { ItemFormScreen } from './form/ItemFormScreen';
 import { ItemGroupsScreen } from './groups/ItemGroupsScreen';
 import { ItemsScreen } from './ItemsScreen';
+import { BulkPriceChangeScreen } from './prices/BulkPriceChangeScreen';
+import { BulkPricePreviewScreen } from './prices/BulkPricePreviewScreen';
 
 export type ItemsRoutes = {
   Items: undefined;
@@ -13,6 +16,9 @@ export type ItemsRoutes = {
   ItemForm: { itemId?: string; groupId?: string | null; searchText?: string };
   ItemGroups: undefined;
   ItemMovements: { itemId: string };
+  BulkPriceChange: { groupId: string | null };
+  BulkPricePreview: { change: BulkPriceChangeInput; itemCount: number };
+  ScaleLabelSettings: undefined;
 };
 
 export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
@@ -25,4 +31,11 @@ export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
   ItemForm: { getComponent: () => ItemFormScreen, permission: 'items.manage' },
   ItemGroups: { getComponent: () => ItemGroupsScreen, permission: 'items.manage' },
   ItemMovements: { getComponent: () => ItemMovementsScreen, permission: VIEW_ITEMS },
+  BulkPriceChange: { getComponent: () => BulkPriceChangeScreen, permission: 'items.manage' },
+  BulkPricePreview: { getComponent: () => BulkPricePreviewScreen, permission: 'items.manage' },
+  ScaleLabelSettings: {
+    getComponent: () => ScaleLabelSettingsScreen,
+    permission: 'settings.manage',
+    menuEntry: { section: 'settings', order: 45, icon: 'scale', getLabel: (t) => t('scanning:scale.title') },
+  },
 };

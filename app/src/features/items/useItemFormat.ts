@@ -13,7 +13,9 @@ interface ItemFormatter {
   formatUnitBreakdown: QuantityFormatter;
   /** `41 piece (3 carton and 5 piece)` */
   formatItemQuantity: QuantityFormatter;
-  /** Names the currency only when it is foreign. `unit` defaults to the base unit. */
+  /** Names the currency only when it is foreign. */
+  formatItemPrice: (item: Pick<Item, 'priceCurrency'>, price: string) => string;
+  /** `unit` defaults to the base unit. */
   formatListPrice: (item: Item, priceTier: PriceTier, unit?: ItemUnit) => string;
 }
 
@@ -30,13 +32,17 @@ export function useItemFormat(): ItemFormatter {
     return `${baseUnitName} (${texts.join(t('unitSeparator'))})`;
   };
 
+  function formatItemPrice({ priceCurrency }: Pick<Item, 'priceCurrency'>, price: string): string {
+    const text = formatPrice(price, priceCurrency);
+    return priceCurrency === baseCurrency.id ? text : `${text} ${getCurrencySymbol(priceCurrency)}`;
+  }
+
   return {
     formatUnitBreakdown,
     formatBaseQuantity: (item, quantity) => `${formatQuantity(quantity)} ${item.units[0].name}`,
     formatItemQuantity: (item, quantity) => `${formatQuantity(quantity)} ${formatUnitBreakdown(item, quantity)}`,
-    formatListPrice(item, priceTier, unit = item.units[0]) {
-      const price = formatPrice(getListPrice(item, unit, priceTier), item.priceCurrency);
-      return item.priceCurrency === baseCurrency.id ? price : `${price} ${getCurrencySymbol(item.priceCurrency)}`;
-    },
+    formatItemPrice,
+    formatListPrice: (item, priceTier, unit = item.units[0]) =>
+      formatItemPrice(item, getListPrice(item, unit, priceTier)),
   };
 }

@@ -1,2 +1,4 @@
+export * from './adjustPrices';
 export * from './isLikelyBarcode';
+export * from './listPriceDifferences';
 export * from './splitQuantity';

@@ -1,3 +1,4 @@
+export * from './bulkPriceChange';
 export * from './itemDetails';
 export * from './itemGroups';
 export * from './itemLifecycle';

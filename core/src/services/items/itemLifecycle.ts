@@ -30,6 +30,6 @@ export const setItemActive = defineCommand({
   inputSchema: z.object({ itemId: idSchema, isActive: z.boolean() }),
   async run(context, { itemId, isActive }) {
     const item = await getMasterRecord(context.db, 'item', itemId);
-    return saveMasterRecord(context, 'item', { ...item, isActive, isDeleted: false });
+    await saveMasterRecord(context, 'item', { ...item, isActive, isDeleted: false });
   },
 });

@@ -98,18 +98,23 @@ export const searchItems = defineQuery({
   },
 });
 
-/** The active items with this barcode. Two offline devices can give one barcode to two items. */
-export async function loadBarcodeMatches({ db, user }: ServiceContext, barcode: string): Promise<BarcodeMatch[]> {
+/** The items with any of `barcodes`, inactive ones included. */
+export async function loadBarcodeMatches({ db, user }: ServiceContext, barcodes: string[]): Promise<BarcodeMatch[]> {
   const rows = await selectStockedItems(db)
     .innerJoin('item_barcodes', 'item_barcodes.itemId', 'items.id')
     .select('unitId')
-    .where('barcodeKey', '=', getBarcodeKey(barcode))
-    .where('isActive', '=', 1)
+    .where('barcodeKey', 'in', toSqlList(barcodes.map(getBarcodeKey)))
     .execute();
   return rows.map((row) => ({ ...parseStockedItem(user, row), unitId: row.unitId }));
 }
 
-export const findItemsByBarcode = defineQuery({ permission: 'anyUser', run: loadBarcodeMatches });
+/** The active items with this barcode. Two offline devices can give one barcode to two items. */
+export const findItemsByBarcode = defineQuery({
+  permission: 'anyUser',
+  async run(context, barcode: string): Promise<BarcodeMatch[]> {
+    return (await loadBarcodeMatches(context, [barcode])).filter(({ item }) => item.isActive);
+  },
+});
 
 /** The items in the order of `itemIds`, inactive and deleted ones included. */
 export const getItems = defineQuery({

@@ -13,7 +13,6 @@ import {
   idSchema,
   lotNumberField,
   nameField,
-  normalizeBarcode,
   parseQuantity,
   positiveDecimalField,
   taxClassSchema,
@@ -21,6 +20,8 @@ import {
   toStoredCost,
   type Item,
 } from '../../domain';
+import { listPriceDifferences } from '../../domain/items';
+import { extractItemBarcode } from '../../formats/barcodes';
 import {
   defineCommand,
   findMasterRecord,
@@ -34,10 +35,11 @@ import {
   type CommandContext,
 } from '../shared';
 import { hasItemHistory } from './itemLifecycle';
+import { redactItemCost } from './itemQueries';
 import { checkPriceLimit, requireUniqueBarcodes, requireValidUnits } from './itemRules';
 
 const barcodesField = z
-  .array(z.string().max(100, 'textTooLong').transform(normalizeBarcode))
+  .array(z.string().max(100, 'textTooLong').transform(extractItemBarcode))
   .default([])
   .transform((barcodes) => uniqBy(compact(barcodes), getBarcodeKey));
 
@@ -106,20 +108,8 @@ async function postOpeningQuantity(context: CommandContext, item: Item, input: P
 
 /** Writes one audit event for each price that differs between two versions of an item. */
 export async function auditPriceChanges(context: CommandContext, previous: Item, item: Item): Promise<void> {
-  const isSameCurrency = previous.priceCurrency === item.priceCurrency;
-  for (const unit of item.units) {
-    const previousUnit = previous.units.find(({ id }) => id === unit.id);
-    for (const priceTier of ['retail', 'wholesale'] as const) {
-      const priceKey = `${priceTier}Price` as const;
-      if (!previousUnit || (isSameCurrency && previousUnit[priceKey] === unit[priceKey])) continue;
-      const details = {
-        unitName: unit.name,
-        priceTier,
-        oldPrice: previousUnit[priceKey] ?? '',
-        newPrice: unit[priceKey] ?? '',
-      };
-      await writeAuditEvent(context, { event: 'priceChange', subject: item.name, details });
-    }
+  for (const details of listPriceDifferences(previous, item)) {
+    await writeAuditEvent(context, { event: 'priceChange', subject: item.name, details });
   }
 }
 
@@ -158,4 +148,8 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
   return item;
 }
 
-export const saveItem = defineCommand({ permission: 'items.manage', inputSchema: itemInputSchema, run: writeItem });
+export const saveItem = defineCommand({
+  permission: 'items.manage',
+  inputSchema: itemInputSchema,
+  run: async (context, input) => redactItemCost(context.user, await writeItem(context, input)),
+});

@@ -1,1 +1,2 @@
 export * from './resolveScan';
+export * from './scaleLabelLayout';

@@ -1,3 +1,4 @@
+import { extractItemBarcode } from '@retail/core/formats/barcodes';
 import type { ItemInput } from '@retail/core/services/items';
 import { compact, union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -58,7 +59,7 @@ export function BarcodesField(props: BarcodesFieldProps): ReactElement {
       ))}
       {isScanning && (
         <ScannerSheet
-          onScan={(text) => setValue(union(compact(barcodes), [text]))}
+          onScan={(text) => setValue(union(compact(barcodes), [extractItemBarcode(text)]))}
           onDismiss={() => setIsScanning(false)}
         />
       )}

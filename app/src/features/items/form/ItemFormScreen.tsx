@@ -1,4 +1,5 @@
 import { isLikelyBarcode } from '@retail/core/domain/items';
+import { extractItemBarcode } from '@retail/core/formats/barcodes';
 import { getItemDetails, toItemInput, type ItemInput } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,9 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement
   if (itemId) return <EditItemForm itemId={itemId} />;
 
   const defaultValues: ItemInput = {
-    ...(isLikelyBarcode(searchText) ? { name: '', barcodes: [searchText] } : { name: searchText, barcodes: [] }),
+    ...(isLikelyBarcode(searchText)
+      ? { name: '', barcodes: [extractItemBarcode(searchText)] }
+      : { name: searchText, barcodes: [] }),
     id,
     groupId,
     baseUnitName: t('defaultUnitName'),

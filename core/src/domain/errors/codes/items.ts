@@ -6,4 +6,7 @@ export type ItemsErrorCode =
   | 'unitFactorIsOne'
   | 'serviceTypeLocked'
   | 'itemHasHistory'
-  | 'groupNameInUse';
+  | 'groupNameInUse'
+  | 'decreaseTooLarge'
+  | 'noPricesChanged'
+  | 'priceChangeCancelled';

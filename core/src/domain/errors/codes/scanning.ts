@@ -1,1 +1,2 @@
-export type ScanningErrorCode = 'required';
+export type ScanningErrorCode =
+  'invalidScalePrefix' | 'scaleLayoutTooLong' | 'scaleLabelWithoutQuantity' | 'scannedItemInactive';

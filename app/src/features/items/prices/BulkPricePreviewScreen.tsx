@@ -1,0 +1,86 @@
+import { applyBulkPriceChange, previewBulkPriceChange, type ItemPriceChange } from '@retail/core/services/items';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { PagedList } from '../../../components/VirtualList';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { usePagedQuery } from '../../../hooks/useServiceQuery';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { useItemFormat } from '../useItemFormat';
+
+function PriceChangeRow({ item, differences }: ItemPriceChange): ReactElement {
+  const { t } = useTranslation();
+  const { formatItemPrice } = useItemFormat();
+  return (
+    <ListRow title={item.name} boldTitle>
+      {differences.map(({ unitName, priceTier, oldPrice, newPrice }, index) => (
+        <Row key={index} wrap style={styles.difference}>
+          <Text variant="caption" color="secondaryText" style={styles.label}>
+            {unitName} · {t(`priceTiers.${priceTier}`)}
+          </Text>
+          <Row>
+            <Text color="secondaryText">{formatItemPrice(item, oldPrice)}</Text>
+            <Icon name="arrow-right" color="secondaryText" size={16} />
+            <Text color="primary" bold>
+              {formatItemPrice(item, newPrice)}
+            </Text>
+          </Row>
+        </Row>
+      ))}
+    </ListRow>
+  );
+}
+
+export function BulkPricePreviewScreen({ navigation, route }: ScreenProps<'BulkPricePreview'>): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const { showToast } = useDialogs();
+  const { change, itemCount } = route.params;
+  const [savedCount, setSavedCount] = useState(0);
+  const abortController = useRef<AbortController>(null);
+  const { runCommand, isPending } = useCommand(applyBulkPriceChange, {
+    onSuccess() {
+      showToast(t('prices.changed'));
+      navigation.popTo('Items');
+    },
+  });
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  function applyChange(): void {
+    if (abortController.current?.signal.aborted !== false) abortController.current = new AbortController();
+    setSavedCount(0);
+    runCommand({ ...change, onProgress: setSavedCount, signal: abortController.current.signal });
+  }
+
+  const footer = (
+    <>
+      <Text color="secondaryText" align="center">
+        {isPending ? t('prices.progress', { savedCount, itemCount }) : t('prices.summary', { itemCount })}
+      </Text>
+      {isPending && (
+        <Button variant="text" label={t('common:cancel')} onPress={() => abortController.current?.abort()} />
+      )}
+      <Button label={t('prices.apply')} onPress={applyChange} isPending={isPending} />
+    </>
+  );
+
+  return (
+    <Screen title={t('prices.previewTitle')} scrolls={false} footer={footer}>
+      <PagedList
+        query={usePagedQuery(previewBulkPriceChange, change, { enabled: !isPending })}
+        getKey={({ item }) => item.id}
+        renderRow={(row) => <PriceChangeRow {...row} />}
+        emptyState={<EmptyState icon="tag-outline" title={t('errors.noPricesChanged')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ difference: { rowGap: 0 }, label: { flexGrow: 1 } });

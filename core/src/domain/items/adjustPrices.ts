@@ -1,0 +1,47 @@
+import Big from 'big.js';
+import type { Item, ItemUnit, PriceTier } from '../masterData';
+import type { CurrencyScale } from '../values';
+
+export interface PriceAdjustment {
+  /** Negative for a decrease. */
+  percent: string;
+  priceTier: PriceTier | 'both';
+  /** In major units. Without it, a price keeps its own decimals or those of its currency. */
+  roundingIncrement: string | null;
+}
+
+function getSmallestIncrement(price: string, { decimals }: CurrencyScale): Big {
+  return new Big(10).pow(-Math.max(decimals, price.split('.')[1]?.length ?? 0));
+}
+
+/** Returns `price` itself when rounding would make it zero or move it against the direction of `percent`. */
+export function adjustPrice(
+  price: string,
+  { percent, roundingIncrement }: Omit<PriceAdjustment, 'priceTier'>,
+  currency: CurrencyScale,
+): string {
+  const increment = roundingIncrement ?? getSmallestIncrement(price, currency);
+  const exactPrice = new Big(percent).plus(100).times(price).div(100);
+  const newPrice = exactPrice.div(increment).round(0, Big.roundHalfUp).times(increment);
+  return newPrice.eq(0) || newPrice.minus(price).times(percent).lte(0) ? price : newPrice.toFixed();
+}
+
+/** Adjusts the entered prices of every unit. A derived price stays derived, so it follows its source. */
+export function adjustUnitPrices(
+  [baseUnit, ...otherUnits]: Item['units'],
+  adjustment: PriceAdjustment,
+  currency: CurrencyScale,
+): Item['units'] {
+  function adjustTierPrice(price: string | null, priceTier: PriceTier): string | null {
+    const isAffected = adjustment.priceTier === 'both' || adjustment.priceTier === priceTier;
+    return isAffected && price !== null ? adjustPrice(price, adjustment, currency) : price;
+  }
+  function adjustUnit(unit: ItemUnit): ItemUnit {
+    return {
+      ...unit,
+      retailPrice: adjustTierPrice(unit.retailPrice, 'retail'),
+      wholesalePrice: adjustTierPrice(unit.wholesalePrice, 'wholesale'),
+    };
+  }
+  return [adjustUnit(baseUnit), ...otherUnits.map(adjustUnit)];
+}

@@ -1,0 +1,21 @@
+import { priceTierSchema, type Item, type PriceTier } from '../masterData';
+
+/** An empty price is a derived one. */
+export type PriceDifference = { unitName: string; priceTier: PriceTier; oldPrice: string; newPrice: string };
+
+/** The entered prices that differ between two versions of an item. A new price currency changes all of them. */
+export function listPriceDifferences(previous: Item, item: Item): PriceDifference[] {
+  const hasNewCurrency = previous.priceCurrency !== item.priceCurrency;
+  return item.units.flatMap((unit) => {
+    const previousUnit = previous.units.find(({ id }) => id === unit.id);
+    if (!previousUnit) return [];
+    return priceTierSchema.options
+      .map((priceTier) => ({
+        unitName: unit.name,
+        priceTier,
+        oldPrice: previousUnit[`${priceTier}Price`] ?? '',
+        newPrice: unit[`${priceTier}Price`] ?? '',
+      }))
+      .filter(({ oldPrice, newPrice }) => oldPrice !== newPrice || (hasNewCurrency && newPrice !== ''));
+  });
+}

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { extractItemBarcode, parseGs1Barcode } from './gs1';
+
+it.each([
+  ['a plain element string', '01095011015300031728063010AB-123'],
+  ['a leading group separator', '\x1d01095011015300031728063010AB-123'],
+  ['the DataMatrix symbology identifier', ']d201095011015300031728063010AB-123'],
+  ['the GS1-128 symbology identifier', ']C101095011015300031728063010AB-123'],
+  ['a serial number and the lot before the date', '010950110153000321SN9\x1d10AB-123\x1d17280630'],
+  ['the printed form', '(01)09501101530003(17)280630(10)AB-123'],
+  ['Arabic digits', '٠١٠٩٥٠١١٠١٥٣٠٠٠٣١٧٢٨٠٦٣٠١٠AB-١٢٣'],
+  ['day 00 as the last day of the month', '01095011015300031728060010AB-123'],
+  ['a best-before date', '01095011015300031528063010AB-123'],
+])('reads %s', (_, text) => {
+  expect(parseGs1Barcode(text)).toEqual({
+    gtin: '9501101530003',
+    batch: { lotNumber: 'AB-123', expiryDate: '2028-06-30' },
+  });
+});
+
+it('returns no batch for a GTIN alone', () => {
+  expect(parseGs1Barcode('0109501101530003')).toEqual({ gtin: '9501101530003', batch: null });
+});
+
+it('drops an expiry date in month 13', () => {
+  expect(parseGs1Barcode('01095011015300031728130110A')?.batch).toEqual({ lotNumber: 'A', expiryDate: null });
+});
+
+it.each([
+  ['a wrong check digit', '010950110153000417280630'],
+  ['a scale label', '2100123012503'],
+  ['a truncated GTIN', '01095011015'],
+  ['a name', 'Water'],
+  ['empty text', ''],
+])('returns null for %s', (_, text) => {
+  expect(parseGs1Barcode(text)).toBeNull();
+});
+
+it('extracts a plain barcode unchanged', () => {
+  expect(extractItemBarcode(' 6281007023028 ')).toBe('6281007023028');
+});
+
+it('never throws on a string of digits and separators', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'0123456789()A\x1d'), maxLength: 40 });
+
+  fc.assert(
+    fc.property(fc.constantFrom('', '0109501101530003'), texts, (prefix, text) => {
+      expect(() => parseGs1Barcode(prefix + text)).not.toThrow();
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
+});

@@ -1,0 +1,116 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addItem, addSale, addUser, readBatches } from '../../../test/fixtures';
+import { createTestSession } from '../../../test/testShop';
+import { deleteItem, getItems, saveItem, searchItems, setItemActive, toItemInput } from '.';
+
+const CARTON = { id: 'carton', name: 'carton', factor: '12' };
+
+let session;
+beforeEach(async () => {
+  session = await createTestSession();
+});
+
+it('posts the opening quantity with its lot and expiry date', async () => {
+  const item = await addItem(session, {
+    cost: '700',
+    openingQuantity: '٢٫٥',
+    openingLotNumber: '١٢٣',
+    openingExpiryDate: '6/2028',
+  });
+
+  expect(await readBatches(session, item.id)).toEqual([
+    { lotNumber: '123', expiryDate: '2028-06-30', quantityThousandths: 2_500 },
+  ]);
+});
+
+it('stores one barcode for a GTIN and its GS1 barcode', async () => {
+  const item = await addItem(session, { barcodes: ['01095011015300031728061510AB1', '9501101530003', ''] });
+
+  expect(item.units[0].barcodes).toEqual(['9501101530003']);
+});
+
+it('keeps every field of an item that is saved unchanged', async () => {
+  const item = await addItem(session, {
+    cost: '700',
+    wholesalePrice: '900',
+    minimumStock: '1.5',
+    taxClass: 'exempt',
+    barcodes: ['555'],
+    otherUnits: [CARTON],
+  });
+
+  expect(await saveItem(session, toItemInput(item))).toEqual({ ...item, hlc: expect.any(Number) });
+});
+
+it('keeps the cost when a user who cannot see it edits the item', async () => {
+  const { id } = await addItem(session, { cost: '700' });
+  const clerk = await addUser(session, 'cashier', { permissions: ['items.manage'] });
+  const [redactedItem] = await getItems(clerk, [id]);
+
+  const savedItem = await saveItem(clerk, toItemInput(redactedItem));
+
+  expect(savedItem.cost).toBeNull();
+  expect(await getItems(session, [id])).toMatchObject([{ cost: '700' }]);
+});
+
+it.each([
+  { input: { otherUnits: [{ ...CARTON, factor: '1' }] }, code: 'unitFactorIsOne', field: 'otherUnits.0.factor' },
+  {
+    input: { otherUnits: [{ ...CARTON, factor: '1.0005' }] },
+    code: 'quantityTooPrecise',
+    field: 'otherUnits.0.factor',
+  },
+  { input: { otherUnits: [{ ...CARTON, name: 'Piece' }] }, code: 'unitNameRepeated', field: 'otherUnits.0.name' },
+  {
+    input: { barcodes: ['5'], otherUnits: [{ ...CARTON, barcodes: ['5'] }] },
+    code: 'barcodeRepeated',
+    field: 'otherUnits.0.barcodes',
+  },
+  { input: { retailPrice: '1000000000000000' }, code: 'amountTooLarge', field: 'retailPrice' },
+  { input: { openingQuantity: '5' }, code: 'openingCostRequired', field: 'cost' },
+])('refuses with $code at $field and writes nothing', async ({ input, code, field }) => {
+  await expect(addItem(session, input)).rejects.toMatchObject({ code, field });
+
+  expect((await searchItems(session, {})).rows).toEqual([]);
+});
+
+it("refuses another item's barcode", async () => {
+  await addItem(session, { name: 'Milk', barcodes: ['555'] });
+
+  await expect(addItem(session, { barcodes: ['555'] })).rejects.toMatchObject({
+    code: 'barcodeInUse',
+    parameters: { itemName: 'Milk' },
+  });
+});
+
+it.each([true, false])('refuses to change isService=%s of an item that was sold', async (isService) => {
+  const item = await addItem(session, { isService });
+  await addSale(session, [{ itemId: item.id, quantity: '1' }]);
+
+  await expect(saveItem(session, { ...toItemInput(item), isService: !isService })).rejects.toMatchObject({
+    code: 'serviceTypeLocked',
+  });
+});
+
+it('refuses to delete an item with moves', async () => {
+  const item = await addItem(session, { cost: '700', openingQuantity: '5' });
+
+  await expect(deleteItem(session, item.id)).rejects.toMatchObject({ code: 'itemHasHistory' });
+});
+
+it('frees the barcode of a deleted item', async () => {
+  const item = await addItem(session, { barcodes: ['555'] });
+  await deleteItem(session, item.id);
+
+  await addItem(session, { name: 'Milk', barcodes: ['555'] });
+
+  expect((await searchItems(session, { includeInactive: true })).rows).toMatchObject([{ item: { name: 'Milk' } }]);
+});
+
+it('leaves a deactivated item out of a search', async () => {
+  const item = await addItem(session);
+
+  await setItemActive(session, { itemId: item.id, isActive: false });
+
+  expect((await searchItems(session, {})).rows).toEqual([]);
+});
