@@ -30,6 +30,8 @@ export interface ItemFinderProps {
   showsGridButton?: boolean;
   /** False where the document itself brings a new item's stock, as a purchase or a count does. */
   asksOpeningQuantity?: boolean;
+  /** Ignores the camera and releases the focus, as while the screen has a sheet open. */
+  isPaused?: boolean;
 }
 
 /** Selects items by name, keyboard scanner, camera or group. Its `Screen` needs `scrolls={false}`. */
@@ -40,8 +42,8 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
-  const hasOpenSheet = prompt !== null || newItemName !== null;
-  const { inputProps, getText, clearText } = useScannerInput(!hasOpenSheet);
+  const isPaused = props.isPaused || prompt !== null || newItemName !== null;
+  const { inputProps, getText, clearText } = useScannerInput(!isPaused);
   const searchText = useSearchText(inputProps.value.trim());
 
   function submitText(): void {
@@ -89,9 +91,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
         )}
         <IconButton tonal icon="barcode-scan" label={t('scanning:scanBarcode')} onPress={() => togglePanel('camera')} />
       </Row>
-      {panel === 'camera' && (
-        <ScannerPanel onScan={enqueueScan} onClose={() => setPanel(null)} isPaused={hasOpenSheet} />
-      )}
+      {panel === 'camera' && <ScannerPanel onScan={enqueueScan} onClose={() => setPanel(null)} isPaused={isPaused} />}
       {unknownBarcodes.length > 0 && (
         <Banner tone="error" message={t('unknownBarcodeRefusal', { barcode: unknownBarcodes.slice(-3).join(', ') })}>
           <Button variant="text" label={t('common:ok')} onPress={clearUnknownBarcodes} />
