@@ -93,7 +93,7 @@ export function PaymentScreen(): ReactElement {
       </Column>
       {isCalculatorOpen && (
         <CalculatorSheet
-          currency={draft.activeTender.currency}
+          currency={draft.activeTender.currency.id}
           onResult={(result) => draft.updateAmountText(() => toAmountText(result, draft.activeTender.currency))}
           onDismiss={() => setIsCalculatorOpen(false)}
         />
