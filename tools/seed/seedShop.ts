@@ -1,0 +1,121 @@
+import { addCalendarDays, getToday } from '@retail/core/domain';
+import { createNodePlatform } from '@retail/core/node';
+import { systemClock, type SqlDriver } from '@retail/core/platform';
+import { saveItemGroup } from '@retail/core/services/items';
+import { createId, type Session } from '@retail/core/services/shared';
+import { openShop, setUpShop } from '@retail/core/services/startup';
+import { chunk, range, uniq } from 'es-toolkit';
+import { PRODUCTS } from './groceryCatalog';
+import { createRandom } from './random';
+import { seedItems, seedParties, type SeededItem } from './seedMasterData';
+import { seedPurchases } from './seedPurchases';
+import { planSale, seedShift } from './seedSales';
+import { createSimulatedClock, type SimulatedClock } from './simulatedClock';
+import type { Simulation } from './simulation';
+
+export const SEED_PIN = '1234';
+const RANDOM_SEED = 20270108;
+const PURCHASE_INTERVAL_DAYS = 7;
+
+export interface SeedOptions {
+  dataDirectory: string;
+  /** The number of sales. Purchases, returns and payments come on top. */
+  invoiceCount: number;
+  itemCount: number;
+  partyCount: number;
+  /** The last day is today. */
+  dayCount: number;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Seeding can be repeated after a crash, so it skips the disk flush of each commit. */
+function disableDurableCommits(driver: SqlDriver): SqlDriver {
+  return {
+    ...driver,
+    async openConnection(options) {
+      const connection = await driver.openConnection(options);
+      return {
+        ...connection,
+        execute: (statement, parameters) =>
+          connection.execute(
+            statement === 'PRAGMA synchronous = FULL' ? 'PRAGMA synchronous = OFF' : statement,
+            parameters,
+          ),
+      };
+    },
+  };
+}
+
+async function createSimulation(owner: Session, clock: SimulatedClock, options: SeedOptions): Promise<Simulation> {
+  const random = createRandom(RANDOM_SEED);
+  const groupIdByName = new Map<string, string>();
+  for (const name of uniq(PRODUCTS.map((product) => product.groupName))) {
+    groupIdByName.set(name, (await saveItemGroup(owner, { id: createId(owner.platform), name })).id);
+  }
+  const parties = await seedParties(owner, random, options.partyCount);
+  const suppliers = parties.filter((party) => party.type === 'supplier');
+  return {
+    owner,
+    cashiers: [owner],
+    clock,
+    random,
+    items: await seedItems(owner, random, { itemCount: options.itemCount, suppliers, groupIdByName }),
+    customers: parties.filter((party) => party.type === 'customer'),
+    batchesByItem: new Map(),
+  };
+}
+
+async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onProgress }: SeedOptions): Promise<void> {
+  const today = getToday(systemClock);
+  const countSalesBefore = (dayIndex: number): number => {
+    // The sine makes some days of the week busier than others.
+    const variation = dayIndex % dayCount === 0 ? 0 : 0.3 * Math.sin((2 * Math.PI * dayIndex) / 7);
+    return Math.floor((invoiceCount * (dayIndex + variation)) / dayCount);
+  };
+
+  for (const dayIndexes of chunk(range(dayCount), PURCHASE_INTERVAL_DAYS)) {
+    const days = dayIndexes.map((dayIndex) => ({
+      dayIndex,
+      date: addCalendarDays(today, dayIndex + 1 - dayCount),
+      sales: range(countSalesBefore(dayIndex), countSalesBefore(dayIndex + 1)).map(() => planSale(simulation)),
+    }));
+    const demand = new Map<SeededItem, number>(dayIndexes[0] === 0 ? simulation.items.map((item) => [item, 6]) : []);
+    for (const [item, quantity] of days.flatMap((day) => day.sales.flatMap((sale) => [...sale])))
+      demand.set(item, (demand.get(item) ?? 0) + quantity);
+
+    for (const { dayIndex, date, sales } of days) {
+      if (dayIndex === dayIndexes[0]) {
+        simulation.clock.moveTo(date, 7);
+        await seedPurchases(simulation, demand, {
+          date,
+          coveredThrough: addCalendarDays(date, PURCHASE_INTERVAL_DAYS),
+        });
+      }
+      const closeSeededShift = await seedShift(simulation, date, sales);
+      if (date !== today) await closeSeededShift();
+      onProgress?.((dayIndex + 1) / dayCount);
+    }
+  }
+}
+
+/** Builds an Arabic grocery through the real services. Equal options give equal figures. */
+export async function seedShop(options: SeedOptions): Promise<void> {
+  const clock = createSimulatedClock();
+  clock.moveTo(addCalendarDays(getToday(systemClock), 1 - options.dayCount), 6);
+  const platform = createNodePlatform(options.dataDirectory);
+  const shop = await openShop({ ...platform, clock, sql: disableDurableCommits(platform.sql) });
+  try {
+    const owner = await setUpShop(shop, {
+      businessName: 'أسواق النور',
+      baseCurrency: 'IQD',
+      vatRate: '0',
+      deviceCode: 'M',
+      ownerName: 'أبو علي',
+      pin: SEED_PIN,
+      pinConfirmation: SEED_PIN,
+    });
+    await seedTrading(await createSimulation({ ...shop, userId: owner.id }, clock, options), options);
+  } finally {
+    await shop.database.close();
+  }
+}
