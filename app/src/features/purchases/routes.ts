@@ -1,8 +1,18 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { PurchaseDraftsScreen } from './PurchaseDraftsScreen';
+import { PurchaseScreen } from './PurchaseScreen';
 
 export type PurchasesRoutes = {
   /** `sourceDocumentId` is a voided purchase to reissue. */
   Purchase: { draftId?: string; sourceDocumentId?: string; partyId?: string } | undefined;
+  PurchaseDrafts: undefined;
 };
 
-export const purchasesScreens: Partial<ScreenDefinitions<PurchasesRoutes>> = {};
+export const purchasesScreens: ScreenDefinitions<PurchasesRoutes> = {
+  Purchase: {
+    getComponent: () => PurchaseScreen,
+    permission: 'purchases.manage',
+    menuEntry: { section: 'stock', order: 20, icon: 'truck-outline', getLabel: (t) => t('purchases:title') },
+  },
+  PurchaseDrafts: { getComponent: () => PurchaseDraftsScreen, permission: 'purchases.manage' },
+};

@@ -1,1 +1,30 @@
-export const currencies = {};
+export const currencies = {
+  title: 'Currencies and rates',
+  add: 'Add currency',
+  base: 'Base currency',
+  onlyBaseHint: 'Add a currency to buy, sell or keep debts in it. Reports stay in the base currency.',
+  other: 'Another currency',
+  code: 'Currency code',
+  codeHint: 'Three Latin letters, such as IRR.',
+  decimals: 'Decimal places',
+  decimalsHint: 'They cannot change once the currency is used.',
+  cashIncrement: 'Round cash to',
+  cashIncrementHint: 'The smallest note or coin that you handle. Leave it empty for no rounding.',
+  roundsTo: 'Cash rounds to {{amount}}',
+  remove: 'Remove currency',
+  rate: {
+    title: 'Exchange rate',
+    swap: 'Swap',
+    hint: 'Enter two amounts of equal value, such as 1 and 1500, or 100 and 150000.',
+    scope: 'A new rate applies to new documents only.',
+    history: 'Rate history',
+  },
+  errors: {
+    invalidCurrencyCode: 'Enter three Latin letters, such as IRR.',
+    currencyExists: 'This currency is already in the list.',
+    currencyDecimalsFixed: 'This currency is in use, so it keeps {{decimals}} decimal places.',
+    currencyInUse: 'This currency cannot be removed: a document, an item, a party or an account uses it.',
+    rateChangeLarge:
+      'The rate changes a lot, from {{oldRate, ltr}} to {{newRate, ltr}}. Check the numbers and their direction.',
+  },
+};

@@ -1,6 +1,7 @@
-import Big from 'big.js';
 import type { Invoice, InvoiceLine } from '../invoices';
-import type { Currency } from '../masterData';
+import type { Item, ItemUnit } from '../masterData';
+import { getPurchaseVatRate, type DraftTerms } from './draftTotals';
+import { restatePrice } from './unitPrices';
 
 /** An item's line in its latest effective purchase. `unitPrice` is in `currency`, before discounts. */
 export interface LastPurchase
@@ -10,31 +11,24 @@ export interface LastPurchase
   documentId: string;
 }
 
-/** What a unit price refers to. */
-export interface PriceBasis {
-  currency: Currency;
-  unitFactor: string;
-  /** The VAT rate that the price contains: 0 for a net price. */
-  includedVatRate: string;
-}
-
-/** A derived unit price keeps more decimals than its currency, so that a large quantity still gives the right amount. */
-const EXTRA_PRICE_DECIMALS = 2;
-
-/** Restates a unit price for another unit, currency or VAT basis. An unchanged basis returns `price` unrounded. */
-export function restatePrice(price: string, source: PriceBasis, target: PriceBasis): string {
-  const numerator = new Big(target.unitFactor)
-    .times(new Big(target.includedVatRate).plus(100))
-    .times(source.currency.exchangeRate.base)
-    .times(target.currency.exchangeRate.foreign);
-  const denominator = new Big(source.unitFactor)
-    .times(new Big(source.includedVatRate).plus(100))
-    .times(source.currency.exchangeRate.foreign)
-    .times(target.currency.exchangeRate.base);
-  if (numerator.eq(denominator)) return price;
-  return numerator
-    .times(price)
-    .div(denominator)
-    .round(target.currency.decimals + EXTRA_PRICE_DECIMALS)
-    .toFixed();
+/** The price to prefill for `unit`: the last purchase price, else the item's entered cost, else blank. */
+export function suggestPurchasePrice(
+  item: Pick<Item, 'cost' | 'taxClass'>,
+  unit: Pick<ItemUnit, 'factor'>,
+  lastPurchase: LastPurchase | null,
+  terms: DraftTerms,
+): string {
+  const includedVatRate = terms.pricesIncludeVat ? getPurchaseVatRate(terms, item.taxClass) : '0';
+  const target = { currency: terms.currency, unitFactor: unit.factor, includedVatRate };
+  if (lastPurchase) {
+    const { unitPrice, unitFactor, currency, pricesIncludeVat, vatRate } = lastPurchase;
+    const source = {
+      currency: terms.getCurrency(currency),
+      unitFactor,
+      includedVatRate: pricesIncludeVat ? vatRate : '0',
+    };
+    return restatePrice(unitPrice, source, target);
+  }
+  if (item.cost === null) return '';
+  return restatePrice(item.cost, { currency: terms.baseCurrency, unitFactor: '1', includedVatRate: '0' }, target);
 }

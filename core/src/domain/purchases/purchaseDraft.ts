@@ -58,3 +58,8 @@ export const purchaseDraftSchema = z.object({
 });
 export type PurchaseDraft = z.output<typeof purchaseDraftSchema>;
 export type PurchaseDraftInput = z.input<typeof purchaseDraftSchema>;
+
+/** True when nothing was typed that would be worth keeping. */
+export function isDraftEmpty({ lines, externalNumber, note }: PurchaseDraft): boolean {
+  return lines.length === 0 && externalNumber === '' && note === '';
+}

@@ -1,4 +1,5 @@
 export * from './lastPurchases';
+export * from './openPurchase';
 export * from './postPurchase';
 export * from './purchaseDrafts';
 export * from './purchaseInput';

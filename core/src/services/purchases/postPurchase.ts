@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import {
   buildInvoiceAmounts,
   BusinessRuleError,
-  getVatRate,
   isBatchExpired,
   parseAmount,
   parseQuantity,
@@ -11,6 +10,7 @@ import {
   type Item,
   type ResolvedLine,
 } from '../../domain';
+import { getPurchaseVatRate } from '../../domain/purchases';
 import { loadInvoiceTerms, settlePayments, type InvoiceTerms } from '../invoices';
 import {
   definePostingCommand,
@@ -40,6 +40,12 @@ function resolveLine(line: ParsedPurchaseLine, index: number, item: Item, vatRat
   const batch = { lotNumber: line.lotNumber, expiryDate: line.expiryDate, quantityThousandths };
   const bonusQuantity = line.bonusQuantity ?? undefined;
   return { ...line, item, unit, vatRate, bonusQuantity, allocations: item.isService ? [] : [batch] };
+}
+
+/** A blank amount settles whatever the other parts leave, so only one part can have it. */
+function requirePaymentAmounts({ payments }: ParsedPurchaseInput): void {
+  const blankIndexes = payments.flatMap(({ amount }, index) => (amount === null ? [index] : []));
+  if (blankIndexes.length > 1) throw new BusinessRuleError('required', {}, `payments.${blankIndexes[0]}.amount`);
 }
 
 function confirmExpiredGoods(context: CommandContext, lines: readonly ResolvedLine[], businessDate: IsoDate): void {
@@ -81,10 +87,10 @@ export async function writePurchase(
     'item',
     input.lines.map((line) => line.itemId),
   );
+  const vatTerms = { chargesVat: input.chargesVat, standardVatRate: terms.settings.vatRate };
   const lines = input.lines.map((line, index) => {
     const item = getItem(line.itemId);
-    const vatRate = input.chargesVat ? (line.vatRate ?? getVatRate(item.taxClass, terms.settings.vatRate)) : '0';
-    return resolveLine(line, index, item, vatRate);
+    return resolveLine(line, index, item, getPurchaseVatRate(vatTerms, item.taxClass, line.vatRate));
   });
 
   const amounts = buildInvoiceAmounts({
@@ -95,6 +101,7 @@ export async function writePurchase(
     baseCurrency: terms.baseCurrency,
     freight: parseAmount(input.freight ?? '0', terms.currency, 'freight'),
   });
+  requirePaymentAmounts(input);
   const settlement = await settlePayments(context, terms, amounts.total, input.payments);
   confirmExpiredGoods(context, lines, terms.fields.businessDate);
   await confirmRepeatedNumber(context, input);

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@retail/common/text';
 import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, idSchema } from '../../domain';
@@ -20,20 +21,26 @@ export const savePurchaseDraft = defineCommand({
   },
 });
 
+/** Returns the ID of the deleted draft. */
 export const deletePurchaseDraft = defineCommand({
   permission: 'purchases.manage',
   inputSchema: z.object({ id: idSchema }),
-  run: (context, { id }) => removeDraft(context, id),
+  async run(context, { id }): Promise<string> {
+    await removeDraft(context, id);
+    return id;
+  },
 });
 
-/** The drafts on this device, last saved first. */
+/** The drafts on this device, last saved first. `searchText` matches the supplier's name and invoice number. */
 export const listPurchaseDrafts = defineQuery({
   permission: 'purchases.manage',
-  async run({ db }): Promise<ListedPurchaseDraft[]> {
+  async run({ db }, { searchText = '' }: { searchText?: string } = {}): Promise<ListedPurchaseDraft[]> {
     const drafts: ListedPurchaseDraft[] = [];
     for (const savedDraft of await listSavedDrafts(db)) {
       const supplier = await findMasterRecord(db, 'party', savedDraft.draft.partyId);
-      drafts.push({ ...savedDraft, supplierName: supplier?.name ?? null });
+      const draftText = normalizeSearchText(`${supplier?.name ?? ''} ${savedDraft.draft.externalNumber}`);
+      if (draftText.includes(normalizeSearchText(searchText)))
+        drafts.push({ ...savedDraft, supplierName: supplier?.name ?? null });
     }
     return orderBy(drafts, ['savedAt'], ['desc']);
   },

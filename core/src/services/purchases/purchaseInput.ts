@@ -1,17 +1,21 @@
 import { normalizeDigits } from '@retail/common/text';
 import { z } from 'zod';
-import { allowBlank, dateField, decimalField, idSchema, optionalTextField, percentageField } from '../../domain';
+import {
+  allowBlank,
+  dateField,
+  decimalField,
+  idSchema,
+  lotNumberField,
+  optionalTextField,
+  percentageField,
+} from '../../domain';
 import { exchangeRateField } from '../../domain/currencies';
 import { createLinesField, invoiceInputSchema, invoiceLineInputSchema } from '../invoices';
-
-/** Stored with Western digits, so a typed code equals the same code from a scan or from another keyboard. */
-const codeField = optionalTextField.transform(normalizeDigits);
 
 const optionalDiscountField = z
   .object({ kind: z.enum(['amount', 'percent']), value: allowBlank(decimalField).transform((value) => value ?? '0') })
   .nullish();
 
-/** New prices of one unit, in the item's price currency. A blank price stays as it is. */
 const sellingPriceInputSchema = z.object({
   unitId: idSchema,
   retailPrice: allowBlank(decimalField),
@@ -24,7 +28,7 @@ export const purchaseLineInputSchema = invoiceLineInputSchema.extend({
   bonusQuantity: allowBlank(decimalField),
   /** The rate that the supplier charged. Defaults to the rate of the item's tax class. */
   vatRate: allowBlank(percentageField),
-  lotNumber: codeField,
+  lotNumber: lotNumberField,
   expiryDate: allowBlank(dateField),
   sellingPrices: z.array(sellingPriceInputSchema).default([]),
 });
@@ -39,7 +43,8 @@ export const purchaseInputSchema = invoiceInputSchema.extend({
   chargesVat: z.boolean().default(true),
   pricesIncludeVat: z.boolean().default(false),
   freight: allowBlank(decimalField),
-  externalNumber: codeField,
+  /** Stored with Western digits, so a repeat is found whichever keyboard typed it. */
+  externalNumber: optionalTextField.transform(normalizeDigits),
 });
 export type PurchaseInput = z.input<typeof purchaseInputSchema>;
 export type ParsedPurchaseInput = z.output<typeof purchaseInputSchema>;

@@ -1,19 +1,10 @@
 import { groupBy, isEqual } from 'es-toolkit';
-import type { Item, ItemUnit } from '../../domain';
+import { applySellingPrices } from '../../domain/purchases';
 import { auditPriceChanges } from '../items';
 import { requirePermission, saveMasterRecord, type CommandContext, type RecordLookup } from '../shared';
 import type { ParsedPurchaseLine } from './purchaseInput';
 
-function applyPrices(unit: ItemUnit, sellingPrices: ParsedPurchaseLine['sellingPrices']): ItemUnit {
-  const updatedUnit = { ...unit };
-  for (const prices of sellingPrices.filter(({ unitId }) => unitId === unit.id)) {
-    updatedUnit.retailPrice = prices.retailPrice ?? updatedUnit.retailPrice;
-    updatedUnit.wholesalePrice = prices.wholesalePrice ?? updatedUnit.wholesalePrice;
-  }
-  return updatedUnit;
-}
-
-/** Saves and audits the selling prices entered on a purchase's lines. Of two lines of one item, the later one wins. */
+/** Saves and audits the selling prices entered on a purchase's lines. */
 export async function updateSellingPrices(
   context: CommandContext,
   lines: readonly ParsedPurchaseLine[],
@@ -21,10 +12,12 @@ export async function updateSellingPrices(
 ): Promise<void> {
   for (const [itemId, itemLines] of Object.entries(groupBy(lines, (line) => line.itemId))) {
     const item = getItem(itemId);
-    const sellingPrices = itemLines.flatMap((line) => line.sellingPrices);
-    const units = item.units.map((unit) => applyPrices(unit, sellingPrices)) as Item['units'];
-    if (isEqual(units, item.units)) continue;
+    const repricedItem = applySellingPrices(
+      item,
+      itemLines.flatMap((line) => line.sellingPrices),
+    );
+    if (isEqual(repricedItem, item)) continue;
     requirePermission(context.user, 'items.manage');
-    await auditPriceChanges(context, item, await saveMasterRecord(context, 'item', { ...item, units }));
+    await auditPriceChanges(context, item, await saveMasterRecord(context, 'item', repricedItem));
   }
 }

@@ -1,0 +1,203 @@
+import type { Item, ItemUnit } from '@retail/core/domain';
+import {
+  getPurchaseVatRate,
+  hasNewSellingPrice,
+  suggestPurchasePrice,
+  type DraftLine,
+  type LastPurchase,
+} from '@retail/core/domain/purchases';
+import { findLastPurchase, purchaseLineInputSchema } from '@retail/core/services/purchases';
+import { parseInput } from '@retail/core/services/shared';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/Chip';
+import { AmountField } from '../../components/form/AmountField';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { NumberField, TextField } from '../../components/form/TextField';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useErrorMessages } from '../../i18n/useErrorMessage';
+import { useFormat } from '../../i18n/useFormat';
+import { DiscountFields } from './DiscountFields';
+import { findErrorSheet } from './editorState';
+import { FormSheet } from './FormSheet';
+import { SellingPriceFields } from './SellingPriceFields';
+import type { PurchaseEditor } from './usePurchaseEditor';
+import { useSheetForm } from './useSheetForm';
+
+interface LineSheetProps {
+  editor: PurchaseEditor;
+  lineIndex: number;
+}
+
+function LastPurchaseNote({ lastPurchase }: { lastPurchase: LastPurchase }): ReactElement {
+  const { t } = useTranslation('purchases');
+  const { formatPrice, formatRelativeDate, getCurrencySymbol } = useFormat();
+  const { unitPrice, currency, unitName, businessDate, party } = lastPurchase;
+  const price = `${formatPrice(unitPrice, currency)} ${getCurrencySymbol(currency)}`;
+  return (
+    <Text variant="caption" color="secondaryText">
+      {compact([t('line.lastPrice', { price, unitName }), formatRelativeDate(businessDate), party?.name]).join(' · ')}
+    </Text>
+  );
+}
+
+function LineFooter({ editor, lineIndex }: LineSheetProps): ReactElement {
+  const { t } = useTranslation(['purchases', 'common']);
+  const { formatMoney } = useFormat();
+  const getErrorMessages = useErrorMessages();
+  const { draft, totals, totalsError, dispatch } = editor;
+  const amount = totals?.lines[lineIndex]?.amount;
+
+  function finishLine(): void {
+    try {
+      parseInput(purchaseLineInputSchema, draft.lines[lineIndex]);
+    } catch (error) {
+      const errors = getErrorMessages(error).map(({ field = '', message }) => ({
+        field: `lines.${lineIndex}.${field}`,
+        message,
+      }));
+      return dispatch({ type: 'showErrors', errors });
+    }
+    if (totalsError && findErrorSheet(totalsError) === lineIndex)
+      dispatch({ type: 'showErrors', errors: [totalsError] });
+    else editor.closeSheet();
+  }
+
+  return (
+    <>
+      <Row accessible>
+        <Text color="secondaryText" grow>
+          {t('line.total')}
+        </Text>
+        <Text variant="title" bold>
+          {amount === undefined ? '—' : formatMoney(amount, draft.currency)}
+        </Text>
+      </Row>
+      <Row>
+        <Button label={t('common:done')} onPress={finishLine} grow />
+        <IconButton
+          icon="trash-can-outline"
+          color="error"
+          label={t('line.remove')}
+          onPress={() => dispatch({ type: 'removeLine', lineIndex })}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** One entry for each of the item's units, in their order. */
+function listSellingPrices(line: DraftLine, item: Item): DraftLine['sellingPrices'] {
+  return item.units.map(
+    ({ id }) =>
+      line.sellingPrices.find(({ unitId }) => unitId === id) ?? { unitId: id, retailPrice: '', wholesalePrice: '' },
+  );
+}
+
+function LineForm({ editor, lineIndex, line, item }: LineSheetProps & { line: DraftLine; item: Item }): ReactElement {
+  const { t } = useTranslation(['purchases', 'common']);
+  const { draft, terms, dispatch } = editor;
+  const form = useSheetForm({ ...line, sellingPrices: listSellingPrices(line, item) }, (values) =>
+    dispatch({ type: 'updateLine', lineIndex, line: values }),
+  );
+  const { control } = form;
+  const { data: lastPurchase = null } = useServiceQuery(findLastPurchase, item.id);
+  const showsSellingPrices = usePermission('items.manage') || hasNewSellingPrice(line);
+  const showsVatRate = (terms.chargesVat && terms.standardVatRate !== '0') || line.vatRate !== '';
+  const unit = item.units.find(({ id }) => id === line.unitId);
+
+  function suggestPrice(priceUnit: ItemUnit | undefined): string {
+    return priceUnit ? suggestPurchasePrice(item, priceUnit, lastPurchase, terms) : '';
+  }
+
+  /** A suggested price follows the unit, and a typed one stays. */
+  function changeUnit(unitId: string): void {
+    if (line.unitPrice === suggestPrice(unit))
+      form.setValue('unitPrice', suggestPrice(item.units.find(({ id }) => id === unitId)));
+    form.setValue('unitId', unitId);
+  }
+
+  return (
+    <FormSheet
+      title={item.name}
+      editor={editor}
+      form={form}
+      footer={<LineFooter editor={editor} lineIndex={lineIndex} />}
+    >
+      {(item.units.length > 1 || !unit) && (
+        <ChipGroup
+          options={item.units.map(({ id, name }) => ({ value: id, label: name }))}
+          value={line.unitId}
+          onChange={changeUnit}
+        />
+      )}
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="quantity"
+          label={t('common:quantity')}
+          unit={unit?.name}
+          autoFocus={editor.isNewLine}
+        />
+        <AmountField control={control} name="unitPrice" label={t('line.price')} currency={draft.currency} />
+      </FieldRow>
+      {lastPurchase && <LastPurchaseNote lastPurchase={lastPurchase} />}
+      {!item.isService && (
+        <>
+          <FieldRow>
+            <TextField
+              control={control}
+              name="lotNumber"
+              label={t('common:lotNumber')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <NumberField control={control} name="bonusQuantity" label={t('line.bonusQuantity')} unit={unit?.name} />
+          </FieldRow>
+          <DateField control={control} name="expiryDate" label={t('common:expiryDate')} hint={t('line.expiryHint')} />
+        </>
+      )}
+      <CollapsibleFields
+        title={t(showsVatRate ? 'line.discountAndVat' : 'line.discountOnly')}
+        isInitiallyExpanded={line.discount.value !== '' || line.vatRate !== ''}
+      >
+        <DiscountFields control={control} currency={draft.currency} />
+        {showsVatRate && (
+          <NumberField
+            control={control}
+            name="vatRate"
+            label={t('line.vatRate')}
+            unit="%"
+            placeholder={getPurchaseVatRate(terms, item.taxClass)}
+          />
+        )}
+      </CollapsibleFields>
+      {showsSellingPrices && (
+        <CollapsibleFields title={t('sellingPrices.title')} isInitiallyExpanded={hasNewSellingPrice(line)}>
+          <SellingPriceFields
+            control={control}
+            editor={editor}
+            lineIndex={lineIndex}
+            item={item}
+            purchasedUnit={unit}
+          />
+        </CollapsibleFields>
+      )}
+    </FormSheet>
+  );
+}
+
+/** Renders nothing until the line's item is loaded. */
+export function LineSheet({ editor, lineIndex }: LineSheetProps): ReactElement | null {
+  const line = editor.draft.lines[lineIndex];
+  const item = line && editor.itemById.get(line.itemId);
+  return item ? <LineForm editor={editor} lineIndex={lineIndex} line={line} item={item} /> : null;
+}

@@ -1,0 +1,98 @@
+import type { PaymentMethod } from '@retail/core/domain';
+import { calculateLastPayment, getPaymentCurrency, type DraftPayment } from '@retail/core/domain/purchases';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { AmountField } from '../../components/form/AmountField';
+import { ChipField, SelectField } from '../../components/form/ChoiceFields';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import type { PurchaseEditor } from './usePurchaseEditor';
+import type { DraftFields } from './useSheetForm';
+
+interface PaymentPartFieldsProps {
+  control: Control<DraftFields>;
+  editor: PurchaseEditor;
+  payment: DraftPayment;
+  index: number;
+  onRemove: () => void;
+}
+
+/** One part of the payment. The last part has no amount field, since it settles whatever the others leave. */
+export function PaymentPartFields({ control, editor, payment, index, onRemove }: PaymentPartFieldsProps): ReactElement {
+  const { t } = useTranslation('purchases');
+  const { formatAmount, getCurrencySymbol } = useFormat();
+  const { currencies, moneyAccounts } = useSessionState();
+  const { draft, terms, totals } = editor;
+  const isLast = index === draft.payments.length - 1;
+  const currency = getPaymentCurrency(payment, terms).id;
+  const methods: PaymentMethod[] = isLast ? ['cash', 'bank', 'credit'] : ['cash', 'bank'];
+  const bankOptions = moneyAccounts
+    .filter(({ type }) => type === 'bank')
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const currencyOptions = currencies
+    .filter(({ isDeleted }) => !isDeleted)
+    .map(({ id }) => ({
+      value: id === draft.currency && payment.currency !== id ? '' : id,
+      label: getCurrencySymbol(id),
+    }));
+  const lastAmount = calculateLastPayment(draft, terms, totals?.total ?? 0);
+
+  return (
+    <Card>
+      <Column gap="sm">
+        {draft.payments.length > 1 && (
+          <Row align="flex-end">
+            <Column grow>
+              <ChipField
+                control={control}
+                name={`payments.${index}.method`}
+                label={t(isLast ? 'payment.rest' : 'payment.part')}
+                options={methods.map((value) => ({ value, label: t(`payment.modes.${value}`) }))}
+              />
+            </Column>
+            {!isLast && (
+              <IconButton icon="close" color="secondaryText" label={t('payment.removePart')} onPress={onRemove} />
+            )}
+          </Row>
+        )}
+        {payment.method === 'bank' && (
+          <SelectField
+            control={control}
+            name={`payments.${index}.accountId`}
+            label={t('payment.bankAccount')}
+            options={bankOptions}
+          />
+        )}
+        {payment.method !== 'credit' && currencyOptions.length > 1 && (
+          <ChipField
+            control={control}
+            name={`payments.${index}.currency`}
+            label={t('payment.currency')}
+            options={currencyOptions}
+          />
+        )}
+        {isLast ? (
+          <Figure
+            label={t(`payment.lastAmounts.${payment.method}`)}
+            value={formatAmount(lastAmount, currency)}
+            unit={getCurrencySymbol(currency)}
+            variant="headline"
+            color={lastAmount < 0 ? 'error' : 'primary'}
+          />
+        ) : (
+          <AmountField
+            control={control}
+            name={`payments.${index}.amount`}
+            label={t('payment.amount')}
+            currency={currency}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Figure } from '../../components/Figure';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../i18n/useFormat';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import type { PurchaseEditor } from './usePurchaseEditor';
+
+const ADJUSTMENTS = ['discount', 'vat', 'freight'] as const;
+
+export function PurchaseFooter({ editor, onPay }: { editor: PurchaseEditor; onPay: () => void }): ReactElement {
+  const { t } = useTranslation('purchases');
+  const { formatAmount, getCurrencySymbol } = useFormat();
+  const { draft, totals, totalsError } = editor;
+  const adjustmentTexts = ADJUSTMENTS.map(
+    (name) => totals?.[name] && t(`totals.amounts.${name}`, { amount: formatAmount(totals[name], draft.currency) }),
+  );
+  const hasLines = draft.lines.length > 0;
+
+  return (
+    <>
+      {hasLines && (
+        <Row wrap justify="space-between" style={styles.row}>
+          <Touchable onPress={() => editor.openSheet('totals')} style={styles.summary}>
+            <Text variant="caption" color={totalsError ? 'error' : 'secondaryText'}>
+              {totalsError?.message ??
+                compact([t('lineCount', { count: draft.lines.length }), ...adjustmentTexts]).join(' · ')}
+            </Text>
+            <Text variant="label" color="primary" bold>
+              {t('totals.title')}
+            </Text>
+          </Touchable>
+          {totals && (
+            <Figure value={formatAmount(totals.total, draft.currency)} unit={getCurrencySymbol(draft.currency)} />
+          )}
+        </Row>
+      )}
+      <Button label={t('payment.title')} onPress={onPay} disabled={!hasLines} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  summary: { flexGrow: 1, flexBasis: 110, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,98 @@
+import { formatDecimal, parseDateText } from '@retail/core/domain';
+import { hasNewSellingPrice, readDecimal, type DraftLine } from '@retail/core/domain/purchases';
+import { compact } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
+import { useFormat } from '../../i18n/useFormat';
+import { ExpiryBadge } from '../items/ExpiryBadge';
+import { findErrorSheet } from './editorState';
+import type { PurchaseEditor } from './usePurchaseEditor';
+
+interface LineRowProps {
+  line: DraftLine;
+  lineIndex: number;
+  itemName: string | undefined;
+  unitName: string | undefined;
+  currency: string;
+  amount: number | undefined;
+  discount: number | undefined;
+  error: string | undefined;
+  onPress: (lineIndex: number) => void;
+}
+
+const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+  const { line, lineIndex, itemName = '', unitName = '', currency, amount, discount, error, onPress } = props;
+  const { t } = useTranslation('purchases');
+  const { formatAmount, formatPrice } = useFormat();
+  const expiryDate = parseDateText(line.expiryDate);
+  const bonusQuantity = readDecimal(line.bonusQuantity);
+  const batchText = compact([
+    line.lotNumber && t('line.lot', { lotNumber: line.lotNumber }),
+    expiryDate && t('line.expiry', { expiryDate }),
+  ]).join(' · ');
+
+  return (
+    <ListRow
+      title={itemName}
+      boldTitle
+      subtitle={t('line.summary', {
+        quantity: formatDecimal(readDecimal(line.quantity)),
+        unitName,
+        price: formatPrice(readDecimal(line.unitPrice), currency),
+      })}
+      value={amount === undefined ? undefined : formatAmount(amount, currency)}
+      onPress={() => onPress(lineIndex)}
+    >
+      {batchText !== '' && (
+        <Text variant="caption" color="secondaryText">
+          {batchText}
+        </Text>
+      )}
+      <Row wrap gap="xs" style={{ rowGap: 0 }}>
+        <ExpiryBadge expiryDate={expiryDate} />
+        {line.unitPrice === '' && <Badge tone="warning" label={t('line.noPrice')} />}
+        {bonusQuantity !== '0' && <Badge label={t('line.bonus', { quantity: formatDecimal(bonusQuantity) })} />}
+        {!!discount && <Badge label={t('line.discount', { amount: formatAmount(discount, currency) })} />}
+        {hasNewSellingPrice(line) && <Badge label={t('line.newSellingPrice')} />}
+      </Row>
+      {!!error && (
+        <Text variant="caption" color="error">
+          {error}
+        </Text>
+      )}
+    </ListRow>
+  );
+});
+
+/** The draft's lines, last added first. */
+export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElement {
+  const { t } = useTranslation('purchases');
+  const { draft, itemById, totals, openSheet } = editor;
+  const errors = compact([...editor.errors, editor.totalsError]);
+  return (
+    <VirtualList
+      rows={[...draft.lines.entries()].reverse()}
+      getKey={([lineIndex]) => String(lineIndex)}
+      renderRow={([lineIndex, line]) => (
+        <LineRow
+          line={line}
+          lineIndex={lineIndex}
+          itemName={itemById.get(line.itemId)?.name}
+          unitName={itemById.get(line.itemId)?.units.find(({ id }) => id === line.unitId)?.name}
+          currency={draft.currency}
+          amount={totals?.lines[lineIndex]?.amount}
+          discount={totals?.lines[lineIndex]?.discount}
+          error={errors.find((error) => findErrorSheet(error) === lineIndex)?.message}
+          onPress={openSheet}
+        />
+      )}
+      emptyState={<EmptyState icon="truck-outline" title={t('empty.title')} message={t('empty.message')} />}
+    />
+  );
+}

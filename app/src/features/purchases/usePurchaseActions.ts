@@ -1,0 +1,64 @@
+import { BusinessRuleError, getItemUnit, MAX_INVOICE_LINE_COUNT } from '@retail/core/domain';
+import { draftLineSchema, suggestPurchasePrice } from '@retail/core/domain/purchases';
+import { findLastPurchase, postPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
+import { parseInput } from '@retail/core/services/shared';
+import { useCommand } from '../../hooks/useCommand';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useSession } from '../../hooks/useSession';
+import { useErrorMessages } from '../../i18n/useErrorMessage';
+import type { ItemSelection } from '../items/ItemFinder';
+import { findErrorSheet } from './editorState';
+import type { PurchaseEditor } from './usePurchaseEditor';
+
+export interface PurchaseActions {
+  addSelection: (selection: ItemSelection) => void;
+  /** Opens the payment sheet, or the sheet of the first error. */
+  startPayment: () => void;
+  postDraft: () => void;
+  isPosting: boolean;
+}
+
+export function usePurchaseActions(editor: PurchaseEditor, onPosted: () => unknown): PurchaseActions {
+  const { draft, terms, totalsError, dispatch } = editor;
+  const session = useSession();
+  const { showError } = useDialogs();
+  const getErrorMessages = useErrorMessages();
+
+  function reportError(error: unknown): void {
+    const errors = getErrorMessages(error).filter((message) => findErrorSheet(message) !== null);
+    if (errors.length > 0) dispatch({ type: 'showErrors', errors });
+    else showError(error);
+  }
+
+  const posting = useCommand(postPurchase, { onSuccess: () => onPosted(), onError: reportError });
+
+  async function addLine({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
+    if (draft.lines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
+    const lastPurchase = await findLastPurchase(session, item.id);
+    const unitPrice = suggestPurchasePrice(item, getItemUnit(item, unitId), lastPurchase, terms);
+    const line = draftLineSchema.parse({ ...batch, itemId: item.id, unitId, quantity: quantity ?? '1', unitPrice });
+    dispatch({ type: 'addLine', line });
+  }
+
+  function startPayment(): void {
+    try {
+      parseInput(purchaseInputSchema, { ...draft, payments: [], dueDate: '' });
+    } catch (error) {
+      return reportError(error);
+    }
+    if (totalsError) dispatch({ type: 'showErrors', errors: [totalsError] });
+    else editor.openSheet('payment');
+  }
+
+  function postDraft(): void {
+    const hasCredit = draft.payments.some(({ method }) => method === 'credit');
+    posting.runCommand({ ...draft, dueDate: hasCredit ? draft.dueDate : '' });
+  }
+
+  return {
+    addSelection: (selection) => void addLine(selection).catch(showError),
+    startPayment,
+    postDraft,
+    isPosting: posting.isPending,
+  };
+}

@@ -1,0 +1,118 @@
+import { hasPermission } from '../../domain';
+import {
+  buildDraftTerms,
+  copyPurchase,
+  draftPaymentSchema,
+  isDraftEmpty,
+  purchaseDraftSchema,
+  suggestPurchasePrice,
+  type DraftLine,
+  type DraftTerms,
+  type PurchaseDraft,
+} from '../../domain/purchases';
+import {
+  createId,
+  defineCommand,
+  defineQuery,
+  findDocument,
+  findMasterRecord,
+  getBaseCurrency,
+  getCurrentDevice,
+  getShopSettings,
+  getVisibleDocument,
+  listMasterRecords,
+  loadMasterRecords,
+  type ServiceContext,
+} from '../shared';
+import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
+import { loadLastPurchases } from './lastPurchases';
+
+/** Without any field, the user's unfinished purchase. */
+export interface PurchaseSource {
+  draftId?: string;
+  /** A purchase to copy under a new ID. */
+  sourceDocumentId?: string;
+  partyId?: string;
+}
+
+async function loadDraftTerms({ db }: ServiceContext, draft: PurchaseDraft): Promise<DraftTerms> {
+  return buildDraftTerms(draft, {
+    currencies: await listMasterRecords(db, 'currency', { includeDeleted: true }),
+    baseCurrency: await getBaseCurrency(db),
+    settings: await getShopSettings(db),
+  });
+}
+
+async function findStoredDraft(
+  context: ServiceContext,
+  { draftId, partyId }: PurchaseSource,
+): Promise<PurchaseDraft | null> {
+  const autosave = await findAutosavedDraft(context);
+  if (draftId)
+    return autosave?.id === draftId ? autosave : ((await findSavedDraft(context.db, draftId))?.draft ?? null);
+  if (!autosave || isDraftEmpty(autosave)) return null;
+  return !partyId || autosave.partyId === partyId ? autosave : null;
+}
+
+async function loadDraft(context: ServiceContext, source: PurchaseSource): Promise<PurchaseDraft> {
+  const newDraft = purchaseDraftSchema.parse({ id: createId(context.platform), partyId: source.partyId });
+  if (source.sourceDocumentId) {
+    const { document } = await getVisibleDocument(context, source.sourceDocumentId, ['purchase']);
+    return copyPurchase(document, newDraft.id, await loadDraftTerms(context, newDraft));
+  }
+  const storedDraft = await findStoredDraft(context, source);
+  // Posting an ID again returns the first document, which would drop whatever the user enters next.
+  return storedDraft && !(await isPosted(context.db, storedDraft.id)) ? storedDraft : newDraft;
+}
+
+async function prefillPrices(context: ServiceContext, draft: PurchaseDraft): Promise<DraftLine[]> {
+  const itemIds = draft.lines.filter((line) => line.unitPrice === '').map((line) => line.itemId);
+  if (itemIds.length === 0 || !hasPermission(context.user, 'costs.view')) return draft.lines;
+  const terms = await loadDraftTerms(context, draft);
+  const getItem = await loadMasterRecords(context.db, 'item', itemIds);
+  const lastPurchases = await loadLastPurchases(context.db, itemIds);
+  return draft.lines.map((line) => {
+    if (line.unitPrice !== '') return line;
+    const item = getItem(line.itemId);
+    const unit = item.units.find(({ id }) => id === line.unitId);
+    return unit
+      ? { ...line, unitPrice: suggestPurchasePrice(item, unit, lastPurchases.get(item.id) ?? null, terms) }
+      : line;
+  });
+}
+
+/** The purchase to edit, with defaults in place of a blank currency, warehouse, payment or price. */
+export const openPurchase = defineQuery({
+  permission: 'purchases.manage',
+  async run(context, source: PurchaseSource): Promise<PurchaseDraft> {
+    const draft = await loadDraft(context, source);
+    const supplier = await findMasterRecord(context.db, 'party', draft.partyId);
+    const currency = draft.currency || (supplier?.currency ?? (await getShopSettings(context.db)).baseCurrency);
+    return {
+      ...draft,
+      currency,
+      warehouseId: draft.warehouseId || (await getCurrentDevice(context)).warehouseId,
+      payments: draft.payments.length > 0 ? draft.payments : [draftPaymentSchema.parse({ method: 'cash' })],
+      lines: await prefillPrices(context, { ...draft, currency }),
+    };
+  },
+});
+
+/** Keeps the open purchase across process death. An unfinished purchase that it displaces becomes a saved draft. */
+export const autosavePurchase = defineCommand({
+  permission: 'purchases.manage',
+  inputSchema: purchaseDraftSchema,
+  async run(context, draft): Promise<void> {
+    if (await isPosted(context.db, draft.id)) return;
+    const previous = await findAutosavedDraft(context);
+    const isDisplaced = previous !== null && previous.id !== draft.id && !isDraftEmpty(previous);
+    if (isDisplaced && !(await isPosted(context.db, previous.id))) await writeSavedDraft(context, previous);
+    await writeAutosavedDraft(context, draft);
+  },
+});
+
+/** The number that the draft with this ID was posted under, or null while it is unposted. */
+export const findPurchaseNumber = defineQuery({
+  permission: 'purchases.manage',
+  run: async ({ db }, id: string) => (await findDocument(db, id, ['purchase']))?.document.number ?? null,
+});
