@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences';
+import { applyParagraphDirection } from '../i18n/bidirectionalText';
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
@@ -20,6 +21,7 @@ export function Text({
   align = 'start',
   grow,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -34,6 +36,8 @@ export function Text({
         grow && { flex: 1 },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? applyParagraphDirection(children, direction) : children}
+    </NativeText>
   );
 }

@@ -2,6 +2,7 @@ import { getToday, parseDateText } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLock } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
 import { IconButton } from '../IconButton';
 import type { FieldProps } from './fieldRegistry';
@@ -13,6 +14,8 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
   const { DatePicker, clock } = usePlatform();
   const { field } = useController({ control: props.control, name: props.name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Android's date dialog is a window of its own, which the lock screen cannot cover.
+  const { isLocked } = useLock();
   const date = typeof field.value === 'string' ? parseDateText(field.value) : null;
 
   return (
@@ -31,7 +34,7 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
           />
         }
       />
-      {isPickerOpen && (
+      {isPickerOpen && !isLocked && (
         <DatePicker
           title={props.label}
           initialDate={date ?? getToday(clock)}
