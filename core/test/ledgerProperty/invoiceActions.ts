@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { DOCUMENT_TYPES, getDocumentEffects } from '../../src/domain';
-import { addCurrency, addPurchase, addSale, addVoid } from '../fixtures';
+import { postUnlinkedPurchaseReturn, postUnlinkedSaleReturn } from '../../src/services/invoices';
+import { getDocument } from '../../src/services/shared';
+import { addCurrency, addPurchase, addSale, addVoid, runApproved } from '../fixtures';
+import { addReturn, buildUnlinkedReturnInput } from '../returnFixtures';
 import {
   amountArbitrary,
   batchArbitrary,
@@ -49,6 +52,19 @@ function buildTerms({ parties, bankAccount }: Scenario, parameters) {
   };
 }
 
+function defineReturnAction(sourceType: 'sale' | 'purchase') {
+  const arbitraries = { ...invoiceArbitraries, index: indexArbitrary, quantity: fc.constantFrom('0.25', '1', 'whole') };
+  return defineAction(`${sourceType}Return`, arbitraries, async (scenario, parameters) => {
+    const { session } = scenario;
+    const sourceId = await pickDocumentId(scenario, [sourceType], parameters.index);
+    const { document: source } = await getDocument(session.database.reader, sourceId, [sourceType]);
+    const quantities = source.lines.map((line) =>
+      parameters.quantity === 'whole' ? line.quantity : parameters.quantity,
+    );
+    return addReturn(session, source, quantities, { refund: buildTerms(scenario, parameters).payments[0] });
+  });
+}
+
 const VOIDABLE_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).isVoidable);
 
 export const invoiceActions = [
@@ -61,6 +77,20 @@ export const invoiceActions = [
       freight: parameters.freight,
     }),
   ),
+  defineReturnAction('sale'),
+  defineReturnAction('purchase'),
+  defineAction('unlinkedReturn', { ...invoiceArbitraries, isSale: fc.boolean() }, (scenario, parameters) => {
+    const { payments, ...terms } = buildTerms(scenario, parameters);
+    const input = buildUnlinkedReturnInput(scenario.session, buildLines(scenario, parameters), {
+      ...terms,
+      refund: payments[0],
+    });
+    return runApproved(
+      parameters.isSale ? postUnlinkedSaleReturn : postUnlinkedPurchaseReturn,
+      scenario.session,
+      input,
+    );
+  }),
   defineAction('void', { index: indexArbitrary }, async (scenario, { index }) =>
     addVoid(scenario.session, await pickDocumentId(scenario, VOIDABLE_TYPES, index)),
   ),

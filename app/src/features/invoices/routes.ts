@@ -1,6 +1,31 @@
-import type { DateRange, InvoiceType } from '@retail/core/domain';
+import type { DateRange, InvoiceReturnType, InvoiceType } from '@retail/core/domain';
+import { POST_ANY_RETURN, VIEW_INVOICES, type InvoiceStatus } from '@retail/core/services/invoices';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { InvoicesScreen } from './list/InvoicesScreen';
+import { InvoiceReturnScreen } from './returns/InvoiceReturnScreen';
+import { ReturnsScreen } from './returns/ReturnsScreen';
+import { UnlinkedReturnScreen } from './returns/UnlinkedReturnScreen';
 
-export type InvoicesRoutes = { Invoices: { type?: InvoiceType; range?: DateRange; partyId?: string } | undefined };
+export type InvoicesRoutes = {
+  Invoices: { type?: InvoiceType; status?: InvoiceStatus; range?: DateRange; partyId?: string } | undefined;
+  Returns: undefined;
+  /** `invoiceId` is a sale or purchase, and `sourceDocumentId` a voided return of it to reissue. */
+  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string };
+  /** A return without an invoice. `sourceDocumentId` is a voided one to reissue. */
+  UnlinkedReturn: { type: InvoiceReturnType; sourceDocumentId?: string };
+};
 
-export const invoicesScreens: Partial<ScreenDefinitions<InvoicesRoutes>> = {};
+export const invoicesScreens: ScreenDefinitions<InvoicesRoutes> = {
+  Invoices: {
+    getComponent: () => InvoicesScreen,
+    permission: VIEW_INVOICES,
+    menuEntry: { section: 'selling', order: 20, icon: 'receipt-text-outline', getLabel: (t) => t('invoices:title') },
+  },
+  Returns: {
+    getComponent: () => ReturnsScreen,
+    permission: POST_ANY_RETURN,
+    menuEntry: { section: 'selling', order: 25, icon: 'undo', getLabel: (t) => t('invoices:returns.title') },
+  },
+  InvoiceReturn: { getComponent: () => InvoiceReturnScreen, permission: POST_ANY_RETURN },
+  UnlinkedReturn: { getComponent: () => UnlinkedReturnScreen, permission: POST_ANY_RETURN },
+};

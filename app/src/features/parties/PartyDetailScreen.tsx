@@ -1,3 +1,4 @@
+import { listDocuments } from '@retail/core/services/documents';
 import { deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,17 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/States';
+import { PagedList } from '../../components/VirtualList';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { DocumentRow } from '../documents/DocumentRow';
 
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
@@ -53,13 +58,11 @@ function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement
   );
 }
 
-function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
+function PartySummary({ party, balances }: PartyWithBalances): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
   const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
-  const canManage = usePermission('parties.manage');
-
   return (
-    <Screen title={party.name} actions={canManage && <PartyActions party={party} />}>
+    <>
       <Card>
         {balances.length === 0 && (
           <Figure
@@ -90,6 +93,27 @@ function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
         {!!party.address && <ListRow title={t('address')} subtitle={party.address} />}
         {!!party.note && <ListRow title={t('common:note')} subtitle={party.note} />}
       </CardList>
+    </>
+  );
+}
+
+function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
+  const { t } = useTranslation('parties');
+  const canManage = usePermission('parties.manage');
+  return (
+    <Screen title={party.name} actions={canManage && <PartyActions party={party} />} scrolls={false}>
+      <PagedList
+        query={usePagedQuery(listDocuments, { partyId: party.id })}
+        header={
+          <>
+            <PartySummary party={party} balances={balances} />
+            <Section title={t('documents')} />
+          </>
+        }
+        getKey={(row) => row.id}
+        renderRow={(row) => <DocumentRow row={row} hidesTitle />}
+        emptyState={<EmptyState icon="file-document-outline" title={t('noDocuments')} />}
+      />
     </Screen>
   );
 }

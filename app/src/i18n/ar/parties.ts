@@ -29,6 +29,8 @@ export const parties = {
   creditLimitHint: 'اتركه فارغاً إن لم يكن له سقف.',
   owesUs: 'عليه',
   weOwe: 'له',
+  documents: 'الفواتير والسندات',
+  noDocuments: 'لا توجد حركة على هذا الحساب بعد',
   deleteMessage: 'تبقى فواتيره السابقة في حساباتك.',
   errors: {
     partyHasBalance: 'ما زال على هذا الحساب رصيد. سدّده قبل الحذف.',

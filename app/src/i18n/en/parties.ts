@@ -29,6 +29,8 @@ export const parties = {
   creditLimitHint: 'Leave it empty for no limit.',
   owesUs: 'Owes us',
   weOwe: 'We owe',
+  documents: 'Invoices and payments',
+  noDocuments: 'Nothing on this account yet',
   deleteMessage: 'Their past invoices stay in your books.',
   errors: {
     partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',

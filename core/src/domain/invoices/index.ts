@@ -3,4 +3,7 @@ export * from './calculateInvoiceTotals';
 export * from './invoice';
 export * from './invoiceEffects';
 export * from './pricing';
+export * from './returnLines';
 export * from './settleInvoice';
+export * from './settleReturn';
+export * from './summarizeInvoice';

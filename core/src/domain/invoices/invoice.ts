@@ -95,3 +95,15 @@ export const invoiceSchemas = [
 export type Invoice = z.infer<(typeof invoiceSchemas)[number]>;
 export type InvoiceType = Invoice['type'];
 export const INVOICE_TYPES: readonly InvoiceType[] = invoiceSchemas.map((schema) => schema.shape.type.value);
+
+export const RETURN_TYPE_BY_SOURCE = { sale: 'saleReturn', purchase: 'purchaseReturn' } as const;
+export type ReturnSourceType = keyof typeof RETURN_TYPE_BY_SOURCE;
+export type InvoiceReturnType = (typeof RETURN_TYPE_BY_SOURCE)[ReturnSourceType];
+
+export function isReturnType(type: InvoiceType): type is InvoiceReturnType {
+  return type === 'saleReturn' || type === 'purchaseReturn';
+}
+
+export function isSupplierInvoice(type: InvoiceType): boolean {
+  return type === 'purchase' || type === 'purchaseReturn';
+}

@@ -1,4 +1,5 @@
 export * from './documentAccess';
 export * from './documentDetail';
+export * from './documentNumbers';
 export * from './documentRows';
 export * from './listDocuments';

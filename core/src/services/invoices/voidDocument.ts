@@ -29,7 +29,9 @@ export const voidDocument = definePostingCommand({
     const effects = getDocumentEffects(target.type);
     if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
     if (!effects.isVoidable) throw new BusinessRuleError('notVoidable');
-    await requireOpenPeriod(context.db, target.businessDate);
+    // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
+    const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
+    for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
 
     const dependent = await context.db
       .selectFrom('documents')

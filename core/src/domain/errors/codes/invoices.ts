@@ -8,6 +8,12 @@ export type InvoicesErrorCode =
   | 'bankAccountRequired'
   | 'dueDateTooEarly'
   | 'periodEndTooEarly'
+  | 'returnQuantityRequired'
+  | 'returnQuantityExceeded'
+  | 'returnOfVoidedInvoice'
+  | 'returnDateTooEarly'
+  | 'returnWithoutInvoice'
+  | 'returnExceedsStock'
   | 'alreadyVoided'
   | 'notVoidable'
   | 'voidBlockedByDocument';

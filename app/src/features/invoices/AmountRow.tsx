@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { ColorName } from '../../theme/tokens';
+
+interface AmountRowProps {
+  label: string;
+  caption?: string;
+  value: string;
+  color?: ColorName;
+  isTotal?: boolean;
+}
+
+/** One line of a receipt's totals, denser than a `ListRow`. */
+export function AmountRow({ label, caption, value, color, isTotal }: AmountRowProps): ReactElement {
+  return (
+    <Row accessible>
+      <Column grow>
+        <Text color={color ?? (isTotal ? 'text' : 'secondaryText')} bold={isTotal}>
+          {label}
+        </Text>
+        {!!caption && (
+          <Text variant="caption" color="secondaryText">
+            {caption}
+          </Text>
+        )}
+      </Column>
+      <Text variant={isTotal ? 'title' : 'body'} color={color} bold>
+        {value}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,79 @@
+import { isSupplierInvoice, type Invoice } from '@retail/core/domain';
+import { formatExchangeRate } from '@retail/core/domain/currencies';
+import { VIEW_PARTIES } from '@retail/core/services/parties';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { usePermission, useSessionState } from '../../../hooks/useSession';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { SPACING } from '../../../theme/tokens';
+import { useStockFormat } from '../../stock/useStockFormat';
+
+function Letterhead(): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { businessName, taxNumber } = useSessionState().settings;
+  return (
+    <Column style={{ paddingVertical: SPACING.md }}>
+      <Text variant="subtitle" align="center" bold>
+        {businessName}
+      </Text>
+      {taxNumber !== '' && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('receipt.taxNumber', { taxNumber })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** The shop, the party and the terms of an invoice. */
+export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation(['invoices', 'parties', 'common']);
+  const navigation = useAppNavigation();
+  const { formatDate, getCurrencySymbol } = useFormat();
+  const canOpenParty = usePermission(VIEW_PARTIES);
+  const canOpenSource = usePermission('documents.viewAll');
+  const { party, source, externalNumber, dueDate, currency, baseCurrency, exchangeRate, note } = invoice;
+  const warehouseName = useStockFormat().findWarehouseName(invoice.warehouseId);
+  const partyRole = t(`parties:types.${isSupplierInvoice(invoice.type) ? 'supplier' : 'customer'}`);
+
+  return (
+    <CardList>
+      <Letterhead />
+      {party && (
+        <ListRow
+          title={party.name}
+          boldTitle
+          subtitle={
+            party.taxNumber ? `${partyRole} · ${t('receipt.taxNumber', { taxNumber: party.taxNumber })}` : partyRole
+          }
+          showsChevron={canOpenParty}
+          onPress={canOpenParty ? () => navigation.push('PartyDetail', { partyId: party.id }) : undefined}
+        />
+      )}
+      {source && (
+        <ListRow
+          title={t(invoice.type === 'sale' ? 'receipt.sourceQuote' : 'receipt.sourceInvoice')}
+          value={isolateLeftToRight(source.number ?? '')}
+          showsChevron={canOpenSource}
+          onPress={canOpenSource ? () => navigation.push('DocumentDetail', { documentId: source.id }) : undefined}
+        />
+      )}
+      {!!externalNumber && <ListRow title={t('receipt.supplierNumber')} value={isolateLeftToRight(externalNumber)} />}
+      {!!dueDate && <ListRow title={t('common:dueDate')} value={formatDate(dueDate)} />}
+      {currency !== baseCurrency && (
+        <ListRow
+          title={t('receipt.exchangeRate')}
+          value={formatExchangeRate(exchangeRate, getCurrencySymbol(currency), getCurrencySymbol(baseCurrency))}
+        />
+      )}
+      {!!warehouseName && <ListRow title={t('common:warehouse')} value={warehouseName} />}
+      {note !== '' && <ListRow title={t('common:note')} subtitle={note} />}
+    </CardList>
+  );
+}

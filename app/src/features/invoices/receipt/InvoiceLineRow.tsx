@@ -1,0 +1,35 @@
+import { formatDecimal, getLineAmount, type InvoiceLine } from '@retail/core/domain';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { useFormat } from '../../../i18n/useFormat';
+import { useStockFormat } from '../../stock/useStockFormat';
+
+export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency: string }): ReactElement {
+  const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });
+  const { formatAmount, formatPrice, formatQuantity, getCurrency } = useFormat();
+  const { formatBatch } = useStockFormat();
+  const { allocations, bonusQuantity = '0', discount } = line;
+
+  const batchTexts = allocations
+    .filter((batch) => batch.lotNumber !== '' || batch.expiryDate !== null)
+    .map(
+      (batch) => formatBatch(batch) + (allocations.length > 1 ? ` (${formatQuantity(batch.quantityThousandths)})` : ''),
+    );
+  const details = compact([
+    `${formatDecimal(line.quantity)} ${line.unitName} × ${formatPrice(line.unitPrice, currency)}`,
+    bonusQuantity !== '0' && t('bonus', { quantity: formatDecimal(bonusQuantity) }),
+    discount !== 0 && t('lineDiscount', { amount: formatAmount(discount, currency) }),
+    ...batchTexts,
+  ]);
+
+  return (
+    <ListRow
+      title={line.itemName}
+      boldTitle
+      subtitle={details.join('\n')}
+      value={formatAmount(getLineAmount(line, getCurrency(currency)), currency)}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import {
+  isReturnType,
+  type DocumentStatus,
+  type Invoice,
+  type InvoiceType,
+  type Permission,
+} from '@retail/core/domain';
+import { getInvoiceActivity, RETURN_PERMISSIONS, type InvoiceActivity } from '@retail/core/services/invoices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { QueryView } from '../../../components/QueryView';
+import { Section } from '../../../components/Section';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { DocumentLines } from '../../documents/DocumentLines';
+import { DocumentRow } from '../../documents/DocumentRow';
+import { DocumentScreen } from '../../documents/DocumentScreen';
+import { InvoiceHeader } from './InvoiceHeader';
+import { InvoiceLineRow } from './InvoiceLineRow';
+import { InvoiceTotals } from './InvoiceTotals';
+
+const POSTING_PERMISSIONS: Record<InvoiceType, Permission> = {
+  ...RETURN_PERMISSIONS,
+  sale: 'sales.create',
+  quote: 'sales.create',
+  purchase: 'purchases.manage',
+};
+
+function RelatedDocuments({ invoice, activity }: { invoice: Invoice; activity: InvoiceActivity }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { formatAmount } = useFormat();
+  const { settlements, dependents } = activity;
+  return (
+    <>
+      {settlements.length > 0 && (
+        <Section title={t('receipt.settlements')}>
+          <CardList>
+            {settlements.map((row) => (
+              <DocumentRow
+                key={row.id}
+                row={row}
+                hidesTitle
+                value={formatAmount(row.settledAmount, invoice.currency)}
+              />
+            ))}
+          </CardList>
+        </Section>
+      )}
+      {dependents.length > 0 && (
+        <Section title={t(invoice.type === 'quote' ? 'receipt.convertedTo' : 'returns.title')}>
+          <CardList>
+            {dependents.map((row) => (
+              <DocumentRow key={row.id} row={row} hidesTitle />
+            ))}
+          </CardList>
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** The button for what can follow an effective invoice: a quote's conversion, or a return. */
+function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | undefined): ReactElement | null {
+  const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });
+  const navigation = useAppNavigation();
+  const canSell = usePermission(POSTING_PERMISSIONS.sale);
+  const canReturn = usePermission(POSTING_PERMISSIONS[type === 'sale' ? 'saleReturn' : 'purchaseReturn']);
+  if (type === 'quote' && canSell && activity?.isConverted === false) {
+    return (
+      <Button
+        icon="cart-outline"
+        label={t('convert')}
+        onPress={() => navigation.navigate('Sale', { sourceDocumentId: id })}
+      />
+    );
+  }
+  if (!canReturn || !activity?.isReturnable) return null;
+  return (
+    <Button
+      variant="tonal"
+      icon="undo"
+      label={t('returnItems')}
+      onPress={() => navigation.navigate('InvoiceReturn', { invoiceId: id })}
+    />
+  );
+}
+
+export function InvoiceView({
+  document: invoice,
+  status,
+}: {
+  document: Invoice;
+  status: DocumentStatus;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
+  const nextStepButton = useNextStepButton(invoice, activityQuery.data);
+  const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
+
+  function openCopy(): void {
+    const { id: sourceDocumentId, type, source } = invoice;
+    if (type === 'purchase') navigation.navigate('Purchase', { sourceDocumentId });
+    else if (!isReturnType(type)) navigation.navigate('Sale', { sourceDocumentId });
+    else if (source) navigation.navigate('InvoiceReturn', { invoiceId: source.id, sourceDocumentId });
+    else navigation.navigate('UnlinkedReturn', { type, sourceDocumentId });
+  }
+
+  return (
+    <DocumentScreen
+      document={invoice}
+      status={status}
+      footer={status === 'effective' && nextStepButton}
+      onReissue={canReissue ? openCopy : undefined}
+    >
+      <InvoiceHeader invoice={invoice} />
+      <DocumentLines
+        lines={invoice.lines}
+        renderLine={(line) => <InvoiceLineRow line={line} currency={invoice.currency} />}
+      />
+      <InvoiceTotals invoice={invoice} openAmount={activityQuery.data?.openAmount ?? 0} />
+      <QueryView query={activityQuery}>
+        {(activity) => <RelatedDocuments invoice={invoice} activity={activity} />}
+      </QueryView>
+    </DocumentScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { RETURN_TYPE_BY_SOURCE } from '@retail/core/domain';
+import { getReturnDraft, postPurchaseReturn, postSaleReturn, type ReturnDraft } from '@retail/core/services/invoices';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { useNewId } from '../../../hooks/useNewId';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { InvoiceReturnLines } from './InvoiceReturnLines';
+import { RefundFields } from './RefundFields';
+import { ReturnForm } from './ReturnForm';
+
+function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { formatMoney } = useFormat();
+  const id = useNewId();
+  // The fields are bound by index, so a line that another return uses up must not leave the open form.
+  const [{ invoice, input }] = useState(initialDraft);
+  const { openAmount, currency } = invoice;
+  const type = RETURN_TYPE_BY_SOURCE[invoice.type];
+
+  if (invoice.lines.length === 0) {
+    return (
+      <Screen title={t(`documentTypes.${type}`)}>
+        <EmptyState icon="check-all" title={t('returns.nothingLeftTitle')} />
+      </Screen>
+    );
+  }
+  return (
+    <ReturnForm
+      type={type}
+      command={type === 'saleReturn' ? postSaleReturn : postPurchaseReturn}
+      defaultValues={{ ...input, id }}
+    >
+      <InvoiceReturnLines invoice={invoice} />
+      {!!invoice.freight && <Banner message={t('returns.freightMessage')} />}
+      <RefundFields
+        hasParty={invoice.party !== null}
+        hint={openAmount > 0 ? t('returns.refundHint', { amount: formatMoney(openAmount, currency) }) : undefined}
+      />
+    </ReturnForm>
+  );
+}
+
+export function InvoiceReturnScreen({ route }: ScreenProps<'InvoiceReturn'>): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { invoiceId, sourceDocumentId } = route.params;
+  return (
+    <QueryScreen
+      title={t('returns.title')}
+      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId })}
+    >
+      {(draft) => <InvoiceReturnForm initialDraft={draft} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Item } from '@retail/core/domain';
+import type { UnlinkedReturnInput } from '@retail/core/services/invoices';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { ChipGroup } from '../../../components/Chip';
+import { AmountField } from '../../../components/form/AmountField';
+import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
+import { DateField } from '../../../components/form/DateField';
+import { NumberField, TextField } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/Layout';
+import { Section } from '../../../components/Section';
+import { SPACING } from '../../../theme/tokens';
+
+interface UnlinkedReturnLineProps {
+  item: Item;
+  index: number;
+  onUnitChange: (unitId: string) => void;
+  onRemove: () => void;
+}
+
+export function UnlinkedReturnLine({ item, index, onUnitChange, onRemove }: UnlinkedReturnLineProps): ReactElement {
+  const { t } = useTranslation(['common', 'invoices']);
+  const { control } = useFormContext<UnlinkedReturnInput>();
+  const [currency, unitId, lotNumber] = useWatch({
+    control,
+    name: ['currency', `lines.${index}.unitId`, `lines.${index}.lotNumber`],
+  });
+  const removeLabel = t('invoices:returns.removeItem', { itemName: item.name });
+
+  return (
+    <Card style={{ paddingVertical: SPACING.sm }}>
+      <Section
+        title={item.name}
+        action={<IconButton icon="trash-can-outline" color="error" label={removeLabel} onPress={onRemove} />}
+      />
+      {item.units.length > 1 && (
+        <ChipGroup
+          options={item.units.map(({ id, name }) => ({ value: id, label: name }))}
+          value={unitId}
+          onChange={onUnitChange}
+        />
+      )}
+      <Row align="flex-start">
+        <Column grow>
+          <NumberField control={control} name={`lines.${index}.quantity`} label={t('quantity')} />
+        </Column>
+        <Column style={{ flex: 2.4 }}>
+          <AmountField control={control} name={`lines.${index}.unitPrice`} label={t('price')} currency={currency} />
+        </Column>
+      </Row>
+      <CollapsibleFields title={t('invoices:returns.batch')} isInitiallyExpanded={!!lotNumber}>
+        <TextField control={control} name={`lines.${index}.lotNumber`} label={t('lotNumber')} autoCorrect={false} />
+        <DateField control={control} name={`lines.${index}.expiryDate`} label={t('expiryDate')} />
+      </CollapsibleFields>
+    </Card>
+  );
+}

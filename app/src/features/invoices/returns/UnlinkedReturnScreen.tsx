@@ -1,0 +1,126 @@
+import { getItemUnit, getSellingPrice, UNTRACKED_BATCH, type InvoiceReturnType, type Item } from '@retail/core/domain';
+import {
+  getUnlinkedReturnDraft,
+  postUnlinkedPurchaseReturn,
+  postUnlinkedSaleReturn,
+  type UnlinkedReturnInput,
+} from '@retail/core/services/invoices';
+import { getItems } from '@retail/core/services/items';
+import { getParty } from '@retail/core/services/parties';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { CurrencyField } from '../../../components/form/AmountField';
+import { QueryScreen } from '../../../components/QueryView';
+import { useNewId } from '../../../hooks/useNewId';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import type { ItemSelection } from '../../items/ItemFinder';
+import { ItemPickerSheet } from '../../items/ItemPickerSheet';
+import { PartyField } from '../../parties/PartyField';
+import { RefundFields } from './RefundFields';
+import { ReturnForm } from './ReturnForm';
+import { UnlinkedReturnLine } from './UnlinkedReturnLine';
+
+function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactElement {
+  const { t } = useTranslation(['invoices', 'parties', 'common']);
+  const { getCurrency } = useFormat();
+  const { control, setValue } = useFormContext<UnlinkedReturnInput>();
+  const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
+  const [partyId, currency] = useWatch({ control, name: ['partyId', 'currency'] });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { data: items = [] } = useServiceQuery(
+    getItems,
+    lines.map((line) => line.itemId),
+    { keepsPreviousData: true },
+  );
+  const priceTier = useServiceQuery(getParty, partyId ?? '', { enabled: !!partyId }).data?.party.priceTier ?? 'retail';
+  const role = type === 'saleReturn' ? 'customer' : 'supplier';
+
+  /** Only a customer's refund has a list price to start from. */
+  function suggestPrice(item: Item, unitId: string): string {
+    if (type === 'purchaseReturn') return '';
+    return getSellingPrice(item, getItemUnit(item, unitId), {
+      priceTier,
+      currency: getCurrency(currency ?? undefined),
+      getCurrency,
+    });
+  }
+
+  function addLine({ item, unitId, quantity, batch }: ItemSelection): void {
+    append(
+      {
+        itemId: item.id,
+        unitId,
+        quantity: quantity ?? '1',
+        unitPrice: suggestPrice(item, unitId),
+        ...(batch ?? UNTRACKED_BATCH),
+      },
+      { shouldFocus: false },
+    );
+  }
+
+  function changeUnit(index: number, item: Item, unitId: string): void {
+    setValue(`lines.${index}.unitId`, unitId);
+    setValue(`lines.${index}.unitPrice`, suggestPrice(item, unitId));
+  }
+
+  return (
+    <>
+      <Banner message={t('returns.withoutInvoiceMessage')} />
+      <PartyField
+        control={control}
+        name="partyId"
+        label={t(`parties:types.${role}`)}
+        role={role}
+        noPartyLabel={t('returns.noParty')}
+      />
+      {/* Entered prices are not converted, so the currency is chosen before the first line. */}
+      {lines.length === 0 && <CurrencyField control={control} name="currency" label={t('common:currency')} />}
+      {lines.map((line, index) => {
+        const item = items.find(({ id }) => id === line.itemId);
+        return (
+          item && (
+            <UnlinkedReturnLine
+              key={line.id}
+              item={item}
+              index={index}
+              onUnitChange={(unitId) => changeUnit(index, item, unitId)}
+              onRemove={() => remove(index)}
+            />
+          )
+        );
+      })}
+      <Button variant="tonal" icon="plus" label={t('returns.addItem')} onPress={() => setIsPickerOpen(true)} />
+      {lines.length > 0 && <RefundFields hasParty={!!partyId} />}
+      {isPickerOpen && (
+        <ItemPickerSheet priceTier={priceTier} onSelect={addLine} onDismiss={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+export function UnlinkedReturnScreen({ route }: ScreenProps<'UnlinkedReturn'>): ReactElement {
+  const { t } = useTranslation('invoices');
+  const id = useNewId();
+  const { type, sourceDocumentId } = route.params;
+  return (
+    <QueryScreen
+      title={t(`documentTypes.${type}`)}
+      query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: sourceDocumentId })}
+    >
+      {(input) => (
+        <ReturnForm
+          type={type}
+          command={type === 'saleReturn' ? postUnlinkedSaleReturn : postUnlinkedPurchaseReturn}
+          defaultValues={{ ...input, id }}
+        >
+          <UnlinkedReturnFields type={type} />
+        </ReturnForm>
+      )}
+    </QueryScreen>
+  );
+}

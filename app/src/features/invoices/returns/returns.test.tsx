@@ -1,0 +1,81 @@
+import { addItem, addParty, addPurchase, addSale, addUser } from '@retail/core/test/fixtures';
+import { addReturn } from '@retail/core/test/returnFixtures';
+import { openTestShift } from '@retail/core/test/shiftFixtures';
+import { screen } from '@testing-library/react-native';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  scanBarcode,
+} from '../../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
+
+async function createShop() {
+  const session = await createAppSession();
+  const item = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
+  return { session, lines: [{ itemId: item.id, unitId: 'carton', quantity: '2', unitPrice: '9000' }] };
+}
+
+it("lets a cashier scan yesterday's receipt and take back a part of a carton", async () => {
+  const { session, lines } = await createShop();
+  await addSale(session, lines, { businessDate: '2027-04-14' });
+  const cashier = await addUser(session, 'cashier', { pin: '5678' });
+  await openTestShift(cashier, '18000');
+  await launchUnlockedApp(cashier, '5678');
+  await openDrawerEntry('Returns');
+
+  await pressButton('Scan barcode');
+  await scanBarcode('M-S-1');
+  await pressButton('Sale M-S-1');
+  await fillField('Water', '5');
+  await pressButton('piece');
+  await expectValue('Return total', '3,750 IQD');
+  await pressButton('Save return');
+
+  await expectValue('Total', '3,750 IQD');
+});
+
+it("deducts a whole returned purchase from the supplier's debt", async () => {
+  const { session, lines } = await createShop();
+  await addPurchase(session, lines, { partyId: (await addParty(session)).id, payments: [{ method: 'credit' }] });
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Returns');
+
+  await fillField('Invoice number', 'p1');
+  await pressButton('Purchase M-P-1');
+  await pressButton('Return everything');
+  await pressButton('Save return');
+
+  await expectValue('Original invoice', 'M-P-1');
+  await expectValue("Deducted from the invoice's debt", '18,000');
+});
+
+it('opens a prefilled copy after "Void and reissue"', async () => {
+  const { session, lines } = await createShop();
+  await addReturn(session, await addSale(session, lines), ['1']);
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Returns');
+  await pressButton('Sale return M-R-1');
+
+  await pressButton('More actions');
+  await pressButton('Void and reissue');
+  await fillField('Reason', 'Wrong quantity');
+  await pressButton('Void document');
+
+  expect(await screen.findByLabelText('Water')).toHaveDisplayValue('1');
+});
+
+it('posts a return without an invoice once it is approved', async () => {
+  await launchUnlockedApp((await createShop()).session);
+  await openDrawerEntry('Returns');
+
+  await pressButton('Return without an invoice');
+  await pressButton('Add an item');
+  await pressButton('Water');
+  await fillField('Price', '900');
+  await pressButton('Save return');
+  await pressButton('Continue anyway');
+
+  await expectValue('Total', '900 IQD');
+});

@@ -1,0 +1,141 @@
+import Big from 'big.js';
+import { clamp, groupBy, sortBy, sumBy } from 'es-toolkit';
+import { BusinessRuleError } from '../errors';
+import { getBatchKey, subtractBatches, takeQuantity, type BatchQuantity } from '../stock';
+import { formatQuantity, parseQuantity, prorate, toBaseUnits, toMajorUnits, type CurrencyScale } from '../values';
+import type { Invoice, InvoiceLine } from './invoice';
+
+export type LineUnit = Pick<InvoiceLine, 'unitId' | 'unitName' | 'unitFactor'>;
+type AmountKey = 'net' | 'vat' | 'baseNet' | 'baseVat' | 'baseCost';
+
+/** A line of a sale or purchase, with the lines that have returned parts of it. */
+export interface SourceLine {
+  line: InvoiceLine;
+  returnedLines: InvoiceLine[];
+}
+
+export interface ReturnLineRequest {
+  sourceLineIndex: number;
+  quantity: string;
+  unit: LineUnit;
+  baseUnitName: string;
+  /** The batch that is returned first, when the line moved several. */
+  batchKey: string | null;
+  /** The path of the quantity's input field. */
+  field: string;
+}
+
+export function listSourceLines(
+  source: Pick<Invoice, 'lines'>,
+  returns: readonly Pick<Invoice, 'lines'>[],
+): SourceLine[] {
+  const returnedLinesByIndex = groupBy(
+    returns.flatMap(({ lines }) => lines),
+    (line) => String(line.sourceLineIndex),
+  );
+  return source.lines.map((line, index) => ({ line, returnedLines: returnedLinesByIndex[index] ?? [] }));
+}
+
+/** Bonus goods count, so a line's amounts are spread over everything that was received. */
+export function getLineThousandths({ quantity, bonusQuantity = '0', unitFactor }: InvoiceLine): number {
+  return parseQuantity(quantity, unitFactor) + parseQuantity(bonusQuantity, unitFactor);
+}
+
+/** Never negative, although two offline devices can each return the whole line. */
+export function getReturnableThousandths({ line, returnedLines }: SourceLine): number {
+  return Math.max(0, getLineThousandths(line) - sumBy(returnedLines, getLineThousandths));
+}
+
+/** Expresses a quantity in the unit of the invoice's line if it is a whole number of them, and otherwise in base units. */
+export function toReturnQuantity(
+  quantityThousandths: number,
+  unitFactor: string,
+): { quantity: string; usesBaseUnit: boolean } {
+  const baseQuantity = new Big(toBaseUnits(quantityThousandths));
+  const usesBaseUnit = !baseQuantity.mod(unitFactor).eq(0);
+  return { quantity: baseQuantity.div(usesBaseUnit ? 1 : unitFactor).toFixed(), usesBaseUnit };
+}
+
+export function listReturnableBatches({ line, returnedLines }: SourceLine): BatchQuantity[] {
+  const returnedBatches = returnedLines.flatMap(({ allocations }) => allocations);
+  return subtractBatches(line.allocations, returnedBatches).filter((batch) => batch.quantityThousandths > 0);
+}
+
+/** The line's amounts in proportion to `quantityThousandths`. The last unit takes whatever earlier returns left. */
+function prorateAmounts(source: SourceLine, quantityThousandths: number): Pick<InvoiceLine, AmountKey> {
+  const { line, returnedLines } = source;
+  const isLast = quantityThousandths === getReturnableThousandths(source);
+  const getShare = (amount: number): number => prorate(amount, quantityThousandths, getLineThousandths(line));
+
+  function limitShare(key: AmountKey, share: number): number {
+    const remainder = Math.max(0, (line[key] ?? 0) - sumBy(returnedLines, (returned) => returned[key] ?? 0));
+    return isLast ? remainder : clamp(share, remainder);
+  }
+
+  // Net is the difference of two shares: rounding net and VAT apart could refund more than a VAT-inclusive price.
+  return {
+    net: limitShare('net', getShare(line.net + line.vat) - getShare(line.vat)),
+    vat: limitShare('vat', getShare(line.vat)),
+    baseNet: limitShare('baseNet', getShare(line.baseNet + line.baseVat) - getShare(line.baseVat)),
+    baseVat: limitShare('baseVat', getShare(line.baseVat)),
+    baseCost: line.baseCost === undefined ? undefined : limitShare('baseCost', getShare(line.baseCost)),
+  };
+}
+
+/** `amount / quantity`, with enough decimals for `quantity` times the result to round to `amount`. */
+function deriveUnitPrice(amount: number, quantity: string, currency: CurrencyScale): string {
+  const decimalCount = currency.decimals + new Big(quantity).toFixed(0).length;
+  return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
+}
+
+/** Builds the line that returns a part of `source`. Its unit price is the refund per unit, after every discount. */
+export function buildReturnLine(
+  source: SourceLine,
+  request: ReturnLineRequest,
+  { pricesIncludeVat, currency }: { pricesIncludeVat: boolean; currency: CurrencyScale },
+): InvoiceLine {
+  const { sourceLineIndex, quantity, unit, field } = request;
+  const { itemId, itemName, taxClass, vatRate, fallbackCost } = source.line;
+  const quantityThousandths = parseQuantity(quantity, unit.unitFactor, field);
+  const returnableThousandths = getReturnableThousandths(source);
+  if (quantityThousandths > returnableThousandths) {
+    const returnableQuantity = formatQuantity(returnableThousandths);
+    throw new BusinessRuleError(
+      'returnQuantityExceeded',
+      { itemName, returnableQuantity, unitName: request.baseUnitName },
+      field,
+    );
+  }
+
+  const amounts = prorateAmounts(source, quantityThousandths);
+  const batches = sortBy(listReturnableBatches(source), [(batch) => Number(getBatchKey(batch) !== request.batchKey)]);
+  return {
+    ...unit,
+    ...amounts,
+    itemId,
+    itemName,
+    taxClass,
+    vatRate,
+    fallbackCost,
+    sourceLineIndex,
+    quantity,
+    unitPrice: deriveUnitPrice(amounts.net + (pricesIncludeVat ? amounts.vat : 0), quantity, currency),
+    discount: 0,
+    allocations: takeQuantity(batches, quantityThousandths),
+  };
+}
+
+export function sumReturnLines(
+  lines: InvoiceLine[],
+): Pick<Invoice, 'lines' | 'discount' | 'net' | 'vat' | 'total' | 'baseTotal'> {
+  const net = sumBy(lines, (line) => line.net);
+  const vat = sumBy(lines, (line) => line.vat);
+  return {
+    lines,
+    discount: 0,
+    net,
+    vat,
+    total: net + vat,
+    baseTotal: sumBy(lines, (line) => line.baseNet + line.baseVat),
+  };
+}

@@ -1,0 +1,61 @@
+import { getReturnableThousandths, INVOICE_TYPES, listSourceLines, negate, type Invoice } from '../../domain';
+import {
+  buildDocumentCondition,
+  DOCUMENT_LIST_COLUMNS,
+  getReadableDocument,
+  selectDocumentRows,
+  type DocumentListRow,
+} from '../documents';
+import { defineQuery, type ServiceContext } from '../shared';
+import { getOpenItem, listEffectiveReturns, toOwedAmount } from './invoiceHistory';
+
+/** What happened to an invoice after it was posted. The lists hold only the documents that the user may see. */
+export interface InvoiceActivity {
+  /** In the invoice's currency. Negative when more was paid than is owed, as after a void. */
+  openAmount: number;
+  /** The returns of a sale or purchase, or the sales that converted a quote, voided ones included. */
+  dependents: DocumentListRow[];
+  /** The later documents, other than its own returns, that settled a part of the invoice. */
+  settlements: (DocumentListRow & { settledAmount: number })[];
+  isReturnable: boolean;
+  isConverted: boolean;
+}
+
+async function listSettlements(context: ServiceContext, invoice: Invoice): Promise<InvoiceActivity['settlements']> {
+  const rows = await context.db
+    .selectFrom('open_item_settlements')
+    .crossJoin('documents')
+    .select([...DOCUMENT_LIST_COLUMNS, 'amount'])
+    .whereRef('documents.id', '=', 'documentId')
+    .where('openItemId', '=', invoice.id)
+    .where('referenceId', 'is distinct from', invoice.id)
+    .where(await buildDocumentCondition(context))
+    .orderBy('hlc')
+    .execute();
+  return rows.map(({ amount, ...row }) => ({ ...row, settledAmount: negate(toOwedAmount(invoice, amount)) }));
+}
+
+async function hasReturnableLines({ db }: ServiceContext, invoice: Invoice): Promise<boolean> {
+  if (invoice.type !== 'sale' && invoice.type !== 'purchase') return false;
+  const sourceLines = listSourceLines(invoice, await listEffectiveReturns(db, invoice));
+  return sourceLines.some((line) => getReturnableThousandths(line) > 0);
+}
+
+export const getInvoiceActivity = defineQuery({
+  permission: 'anyUser',
+  async run(context, invoiceId: string): Promise<InvoiceActivity> {
+    const { document: invoice, status } = await getReadableDocument(context, invoiceId, INVOICE_TYPES);
+    const dependents = selectDocumentRows(context.db, 'documents_by_reference').where('referenceId', '=', invoiceId);
+    const sale = await dependents.where('type', '=', 'sale').where('status', '=', 'effective').executeTakeFirst();
+    return {
+      openAmount: (await getOpenItem(context.db, invoice)).amount,
+      dependents: await dependents
+        .where(await buildDocumentCondition(context, { types: INVOICE_TYPES }))
+        .orderBy('hlc')
+        .execute(),
+      settlements: await listSettlements(context, invoice),
+      isReturnable: status === 'effective' && (await hasReturnableLines(context, invoice)),
+      isConverted: sale !== undefined,
+    };
+  },
+});

@@ -1,0 +1,41 @@
+import type { Db } from '../../database';
+import {
+  negate,
+  RETURN_TYPE_BY_SOURCE,
+  type DocumentOf,
+  type Invoice,
+  type InvoiceCredit,
+  type ReturnSourceType,
+} from '../../domain';
+
+/** Converts a debit on the party's account to an amount that is positive in the direction of the invoice's credit. */
+export function toOwedAmount({ type }: Pick<Invoice, 'type'>, debit: number): number {
+  return type === 'sale' || type === 'purchaseReturn' ? debit : negate(debit);
+}
+
+/** The unsettled part of an invoice: the debt of a sale or purchase, or the unused credit of a return. */
+export async function getOpenItem(db: Db, invoice: Pick<Invoice, 'id' | 'type'>): Promise<Required<InvoiceCredit>> {
+  const row = await db
+    .selectFrom('open_items')
+    .select(['amount', 'baseAmount'])
+    .where('documentId', '=', invoice.id)
+    .executeTakeFirst();
+  const { amount = 0, baseAmount = 0 } = row ?? {};
+  return {
+    openItemId: invoice.id,
+    amount: toOwedAmount(invoice, amount),
+    baseAmount: toOwedAmount(invoice, baseAmount),
+  };
+}
+
+export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
+  const rows = await db
+    .selectFrom('documents')
+    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .select('data')
+    .where('referenceId', '=', source.id)
+    .where('type', '=', RETURN_TYPE_BY_SOURCE[source.type])
+    .where('status', '=', 'effective')
+    .execute();
+  return rows.map((row) => JSON.parse(row.data) as Invoice);
+}

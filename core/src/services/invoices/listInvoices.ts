@@ -1,0 +1,145 @@
+import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
+import { compact } from 'es-toolkit';
+import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
+import { toSqlList, type Db } from '../../database';
+import {
+  getToday,
+  hasPermission,
+  INVOICE_TYPES,
+  type AccessRule,
+  type InvoiceType,
+  type IsoDate,
+  type User,
+} from '../../domain';
+import {
+  buildDocumentCondition,
+  chooseDocumentIndex,
+  DOCUMENT_LIST_COLUMNS,
+  expandDocumentNumber,
+  readDocumentPage,
+  selectDocumentRows,
+  type DocumentFilter,
+  type DocumentListRow,
+  type DocumentRowQuery,
+} from '../documents';
+import {
+  buildCursorFilter,
+  buildPage,
+  defineQuery,
+  listMasterRecords,
+  PAGE_SIZE,
+  type Page,
+  type PageRequest,
+  type ServiceContext,
+} from '../shared';
+
+export const VIEW_INVOICES: AccessRule = ['sales.create', 'sales.return', 'purchases.manage', 'documents.viewAll'];
+
+export const INVOICE_STATUSES = ['paid', 'unpaid', 'overdue', 'voided'] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export interface InvoiceSearch extends Omit<DocumentFilter, 'types'>, PageRequest {
+  type?: InvoiceType;
+  status?: InvoiceStatus;
+  /** A whole or partial document number, or a supplier's invoice number. */
+  searchText?: string;
+}
+
+export interface InvoiceListRow extends DocumentListRow {
+  /** What is still owed on a sale or purchase, in its currency. */
+  openAmount: number;
+  isOverdue: SqlBool;
+}
+
+const OPEN_AMOUNT = sql<number>`max(0, (
+  SELECT coalesce(sum(amount), 0) FROM open_items AS item WHERE item.documentId = documents.id
+) * CASE type WHEN 'sale' THEN 1 WHEN 'purchase' THEN -1 ELSE 0 END)`;
+
+function buildStatusFilter(status: InvoiceStatus | undefined, today: IsoDate): RawBuilder<SqlBool> {
+  switch (status) {
+    case 'paid':
+      return sql`status = 'effective' AND type IN ('sale', 'purchase') AND ${OPEN_AMOUNT} = 0`;
+    case 'unpaid':
+      return sql`${OPEN_AMOUNT} > 0`;
+    case 'overdue':
+      // As in aging, an invoice without a due date is due on its own date.
+      return sql`coalesce(dueDate, businessDate) < ${today} AND ${OPEN_AMOUNT} > 0`;
+    case 'voided':
+      return sql`status = 'voided'`;
+    case undefined:
+      return sql`true`;
+  }
+}
+
+function selectDebtColumns(
+  today: IsoDate,
+): [AliasedRawBuilder<number, 'openAmount'>, AliasedRawBuilder<SqlBool, 'isOverdue'>] {
+  return [OPEN_AMOUNT.as('openAmount'), buildStatusFilter('overdue', today).as('isOverdue')];
+}
+
+async function listMatchingNumbers(db: Db, searchText: string): Promise<string[]> {
+  const text = removeDirectionMarks(searchText);
+  const purchases = await db
+    .selectFrom('documents')
+    .select('number')
+    .where(sql`externalNumber COLLATE NOCASE`, 'in', [text, normalizeDigits(text)])
+    .where('externalNumber', 'is not', null)
+    .execute();
+  return [...(await expandDocumentNumber(db, text)), ...compact(purchases.map(({ number }) => number))];
+}
+
+async function selectCandidates({ db, user }: ServiceContext, search: InvoiceSearch): Promise<DocumentRowQuery> {
+  if (search.searchText) {
+    return selectDocumentRows(db, 'documents_by_number').where(
+      'number',
+      'in',
+      toSqlList(await listMatchingNumbers(db, search.searchText)),
+    );
+  }
+  return selectDocumentRows(
+    db,
+    search.status === 'voided' ? 'voided_documents_by_type' : chooseDocumentIndex(user, search),
+  );
+}
+
+export const listInvoices = defineQuery({
+  permission: VIEW_INVOICES,
+  async run(context, input: InvoiceSearch): Promise<Page<InvoiceListRow>> {
+    const search = { ...input, searchText: input.searchText?.trim() };
+    const { type, status, partyId, cursor } = search;
+    const today = getToday(context.platform.clock);
+    const documentCondition = await buildDocumentCondition(context, {
+      ...search,
+      types: type ? [type] : INVOICE_TYPES,
+    });
+    const condition = sql<SqlBool>`${documentCondition} AND ${buildStatusFilter(status, today)}`;
+
+    const listsDebts = status === 'unpaid' || status === 'overdue';
+    if (!listsDebts || search.searchText || !hasPermission(context.user, 'documents.viewAll')) {
+      const candidates = await selectCandidates(context, search);
+      return readDocumentPage(candidates.select(selectDebtColumns(today)).where(condition), cursor);
+    }
+
+    // Reading open items skips every settled invoice. IDs are UUIDv7, so their order is the order of entry.
+    const rows = await context.db
+      .selectFrom('open_items')
+      .crossJoin('documents')
+      .select([...DOCUMENT_LIST_COLUMNS, ...selectDebtColumns(today)])
+      .whereRef('documents.id', '=', 'open_items.documentId')
+      .where(partyId ? sql<SqlBool>`open_items.partyId = ${partyId}` : sql<SqlBool>`true`)
+      .where(condition)
+      .where(buildCursorFilter(['open_items.documentId'], '<', cursor))
+      .orderBy('open_items.documentId', 'desc')
+      .limit(PAGE_SIZE)
+      .execute();
+    return buildPage(rows, (row) => [row.id]);
+  },
+});
+
+/** The choices of the list's user filter. Disabled users stay, since their invoices do. */
+export const listInvoiceUsers = defineQuery({
+  permission: 'documents.viewAll',
+  async run({ db }): Promise<Pick<User, 'id' | 'name'>[]> {
+    return (await listMasterRecords(db, 'user', { includeDeleted: true })).map(({ id, name }) => ({ id, name }));
+  },
+});

@@ -1,0 +1,119 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import {
+  formatAmount,
+  getBatchKey,
+  subtractBatches,
+  sumQuantities,
+  type DocumentOf,
+  type Invoice,
+  type InvoiceReturnType,
+} from '../../domain';
+import {
+  definePostingCommand,
+  defineQuery,
+  loadBatchesByItem,
+  parseInput,
+  postDocument,
+  requireApproval,
+  requirePermission,
+  type Command,
+  type CommandContext,
+} from '../shared';
+import { resolveAccountId } from './invoiceTerms';
+import { prepareReturn } from './prepareReturn';
+import { prepareUnlinkedReturn } from './prepareUnlinkedReturn';
+import {
+  POST_ANY_RETURN,
+  RETURN_PERMISSIONS,
+  returnInputSchema,
+  unlinkedReturnInputSchema,
+  type PreparedReturn,
+  type ReturnInput,
+  type UnlinkedReturnInput,
+} from './returnInput';
+
+export type PostedReturn = DocumentOf<InvoiceReturnType>;
+export type ReturnPreview = Pick<Invoice, 'type' | 'currency' | 'total' | 'payments' | 'credits'>;
+
+/** Sending back more than the warehouse holds of a batch or of an item needs approval, as overselling does. */
+async function approveStockShortfall(
+  context: CommandContext,
+  { lines, warehouseId }: PreparedReturn['fields'],
+): Promise<void> {
+  const linesByItem = groupBy(lines, (line) => line.itemId);
+  const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
+  const shortItemNames = Object.entries(linesByItem).flatMap(([itemId, itemLines]) => {
+    const allocations = itemLines.flatMap((line) => line.allocations);
+    const remainder = subtractBatches(batchesByItem.get(itemId) ?? [], allocations);
+    const negativeKeys = remainder.filter((batch) => batch.quantityThousandths < 0).map(getBatchKey);
+    const isShort = allocations.some(
+      (batch) => negativeKeys.includes(getBatchKey(batch)) || sumQuantities(remainder) < 0,
+    );
+    return isShort ? [itemLines[0]?.itemName] : [];
+  });
+  if (shortItemNames.length > 0)
+    requireApproval(context, 'returnExceedsStock', { itemNames: shortItemNames.join(' · ') });
+}
+
+async function writeReturn(
+  context: CommandContext,
+  type: InvoiceReturnType,
+  prepared: PreparedReturn,
+): Promise<PostedReturn> {
+  const { terms, refund, fields } = prepared;
+  const debtReduction = sumBy(fields.credits, (credit) => (credit.openItemId ? credit.amount : 0));
+  const accountId =
+    fields.total > debtReduction
+      ? await resolveAccountId(context, terms, { ...refund, amount: null }, 'refund.accountId')
+      : '';
+  if (type === 'purchaseReturn') await approveStockShortfall(context, fields);
+  if (!fields.source) {
+    requireApproval(context, 'returnWithoutInvoice', {
+      total: `${formatAmount(fields.total, terms.currency)} ${fields.currency}`,
+    });
+  }
+  return postDocument(context, type, {
+    ...fields,
+    payments: fields.payments.map((payment) => ({ ...payment, accountId })),
+  });
+}
+
+function defineReturnCommand(type: InvoiceReturnType): Command<ReturnInput, PostedReturn> {
+  return definePostingCommand({
+    documentType: type,
+    permission: RETURN_PERMISSIONS[type],
+    inputSchema: returnInputSchema,
+    run: async (context, input) => writeReturn(context, type, await prepareReturn(context, type, input)),
+  });
+}
+
+function defineUnlinkedReturnCommand(type: InvoiceReturnType): Command<UnlinkedReturnInput, PostedReturn> {
+  return definePostingCommand({
+    documentType: type,
+    permission: RETURN_PERMISSIONS[type],
+    inputSchema: unlinkedReturnInputSchema,
+    run: async (context, input) => writeReturn(context, type, await prepareUnlinkedReturn(context, type, input)),
+  });
+}
+
+export const postSaleReturn = defineReturnCommand('saleReturn');
+export const postPurchaseReturn = defineReturnCommand('purchaseReturn');
+export const postUnlinkedSaleReturn = defineUnlinkedReturnCommand('saleReturn');
+export const postUnlinkedPurchaseReturn = defineUnlinkedReturnCommand('purchaseReturn');
+
+/** The total and the refund that posting `input` would give. */
+export const previewReturn = defineQuery({
+  permission: POST_ANY_RETURN,
+  async run(
+    context,
+    { type, input }: { type: InvoiceReturnType; input: ReturnInput | UnlinkedReturnInput },
+  ): Promise<ReturnPreview> {
+    requirePermission(context.user, RETURN_PERMISSIONS[type]);
+    const { fields } =
+      'sourceId' in input
+        ? await prepareReturn(context, type, parseInput(returnInputSchema, input))
+        : await prepareUnlinkedReturn(context, type, parseInput(unlinkedReturnInputSchema, input));
+    const { currency, total, payments, credits } = fields;
+    return { type, currency, total, payments, credits };
+  },
+});

@@ -1,0 +1,97 @@
+import type { z } from 'zod';
+import {
+  buildReturnLine,
+  BusinessRuleError,
+  calculateRefundLimit,
+  RETURN_TYPE_BY_SOURCE,
+  settleReturn,
+  sumReturnLines,
+  toDocumentReference,
+  type Currency,
+  type InvoiceLine,
+  type InvoiceReturnType,
+} from '../../domain';
+import type { ServiceContext } from '../shared';
+import { loadInvoiceTerms } from './invoiceTerms';
+import type { PreparedReturn, returnInputSchema } from './returnInput';
+import { loadReturnSource, type ReturnSource } from './returnSource';
+
+type ParsedReturn = z.output<typeof returnInputSchema>;
+
+function buildLines(
+  { source, lines: sourceLines }: ReturnSource,
+  input: ParsedReturn,
+  currency: Currency,
+): InvoiceLine[] {
+  const lines: InvoiceLine[] = [];
+  for (const [index, { sourceLineIndex, quantity, usesBaseUnit, batchKey }] of input.lines.entries()) {
+    if (quantity === null || quantity === '0') continue;
+    const sourceLine = sourceLines[sourceLineIndex];
+    if (!sourceLine) throw new BusinessRuleError('recordNotFound', { sourceLineIndex });
+    const { unitId, unitName, unitFactor } = usesBaseUnit ? sourceLine.baseUnit : sourceLine.line;
+    const request = {
+      sourceLineIndex,
+      quantity,
+      batchKey,
+      unit: { unitId, unitName, unitFactor },
+      baseUnitName: sourceLine.baseUnit.unitName,
+      field: `lines.${index}.quantity`,
+    };
+    const line = buildReturnLine(sourceLine, request, { pricesIncludeVat: source.pricesIncludeVat, currency });
+    // The input can name a line twice, in two units or batches.
+    sourceLine.returnedLines.push(line);
+    lines.push(line);
+  }
+  if (lines.length === 0) throw new BusinessRuleError('returnQuantityRequired', {}, 'lines.0.quantity');
+  return lines;
+}
+
+/** Builds a return against an invoice, in that invoice's currency and at its exchange rate. */
+export async function prepareReturn(
+  context: ServiceContext,
+  type: InvoiceReturnType,
+  input: ParsedReturn,
+): Promise<PreparedReturn> {
+  const returnSource = await loadReturnSource(context, input.sourceId);
+  const { source, returns, debt } = returnSource;
+  if (RETURN_TYPE_BY_SOURCE[source.type] !== type) throw new BusinessRuleError('recordNotFound', { id: source.id });
+
+  const terms = await loadInvoiceTerms(context, {
+    ...input,
+    partyId: source.party?.id ?? null,
+    currency: source.currency,
+    warehouseId: input.warehouseId ?? returnSource.warehouseId,
+    dueDate: null,
+  });
+  if (terms.fields.businessDate < source.businessDate) {
+    throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: source.businessDate }, 'businessDate');
+  }
+
+  const { exchangeRate, pricesIncludeVat } = source;
+  const currency = { ...terms.currency, exchangeRate };
+  const getCurrency = (code: string): Currency => (code === currency.id ? currency : terms.getCurrency(code));
+  const refundCurrency = getCurrency(input.refund.currency ?? currency.id);
+  const amounts = sumReturnLines(buildLines(returnSource, input, currency));
+  const settlement = settleReturn({
+    ...amounts,
+    currency,
+    baseCurrency: terms.baseCurrency,
+    debt,
+    method: input.refund.method,
+    refundCurrency,
+    cashLimit: calculateRefundLimit({ source, returns, openAmount: debt.amount }, refundCurrency, getCurrency),
+  });
+  return {
+    terms,
+    refund: input.refund,
+    fields: {
+      ...terms.fields,
+      ...amounts,
+      ...settlement,
+      currency: currency.id,
+      exchangeRate,
+      pricesIncludeVat,
+      source: toDocumentReference(source),
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { z } from 'zod';
+import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
+import {
+  allocateBatches,
+  buildInvoiceAmounts,
+  calculateCost,
+  getItemUnit,
+  getVatRate,
+  parseQuantity,
+  parseStoredCost,
+  settleReturn,
+  subtractBatches,
+  sumQuantities,
+  toStoredCost,
+  type InvoiceLine,
+  type InvoiceReturnType,
+  type ResolvedLine,
+} from '../../domain';
+import { loadBatchesByItem, loadMasterRecords, type ServiceContext } from '../shared';
+import { loadInvoiceTerms, type InvoiceTerms } from './invoiceTerms';
+import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
+
+/** Goods that go back to a supplier leave at their average cost, and from the nearest expiry unless a batch is named. */
+async function issueLines(
+  db: Db,
+  lines: InvoiceLine[],
+  { warehouseId, businessDate }: InvoiceTerms['fields'],
+): Promise<InvoiceLine[]> {
+  const itemIds = lines.map((line) => line.itemId);
+  const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
+  const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
+  const averageCostByItem = new Map(balances.map((row) => [row.itemId, parseItemBalanceRow(row).averageCost]));
+
+  return lines.map(({ fallbackCost = '0', ...line }) => {
+    const batches = batchesByItem.get(line.itemId) ?? [];
+    const quantityThousandths = sumQuantities(line.allocations);
+    const chosenBatch = line.allocations.find((batch) => batch.lotNumber !== '' || batch.expiryDate !== null);
+    const { allocations } = allocateBatches(batches, { quantityThousandths, saleDate: businessDate, chosenBatch });
+    batchesByItem.set(line.itemId, subtractBatches(batches, allocations));
+    const unitCost = averageCostByItem.get(line.itemId) ?? parseStoredCost(fallbackCost);
+    return { ...line, allocations, baseCost: calculateCost(unitCost, quantityThousandths) };
+  });
+}
+
+/** Builds a return without an invoice, at the entered prices and today's exchange and VAT rates. */
+export async function prepareUnlinkedReturn(
+  context: ServiceContext,
+  type: InvoiceReturnType,
+  input: z.output<typeof unlinkedReturnInputSchema>,
+): Promise<PreparedReturn> {
+  const terms = await loadInvoiceTerms(context, { ...input, dueDate: null });
+  const { settings, currency, baseCurrency } = terms;
+  const getItem = await loadMasterRecords(
+    context.db,
+    'item',
+    input.lines.map((line) => line.itemId),
+  );
+  const resolvedLines = input.lines.map(({ itemId, unitId, quantity, unitPrice, ...batch }, index): ResolvedLine => {
+    const item = getItem(itemId);
+    const unit = getItemUnit(item, unitId);
+    const quantityThousandths = parseQuantity(quantity, unit.factor, `lines.${index}.quantity`);
+    return {
+      item,
+      unit,
+      quantity,
+      unitPrice,
+      vatRate: getVatRate(item.taxClass, settings.vatRate),
+      fallbackCost: toStoredCost(item.cost, baseCurrency),
+      allocations: item.isService ? [] : [{ ...batch, quantityThousandths }],
+    };
+  });
+
+  const pricesIncludeVat = type === 'saleReturn' && settings.pricesIncludeVat;
+  const amounts = buildInvoiceAmounts({ lines: resolvedLines, pricesIncludeVat, currency, baseCurrency });
+  const lines = type === 'saleReturn' ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
+  const { refund } = input;
+  const refundCurrency = terms.getCurrency(refund.currency ?? currency.id);
+  const settlement = settleReturn({ ...amounts, currency, baseCurrency, method: refund.method, refundCurrency });
+  return { terms, refund, fields: { ...terms.fields, ...amounts, ...settlement, lines } };
+}

@@ -1,0 +1,112 @@
+import { expect, it } from 'vitest';
+import {
+  addItem,
+  addParty,
+  addPurchase,
+  addSale,
+  addUser,
+  readAccountTotals,
+  readBatches,
+  runApproved,
+} from '../../../test/fixtures';
+import { addReturn, buildReturnInput, buildUnlinkedReturnInput } from '../../../test/returnFixtures';
+import { createTestSession } from '../../../test/testShop';
+import { getReturnDraft, postPurchaseReturn, postUnlinkedPurchaseReturn } from '.';
+
+async function createShop() {
+  const session = await createTestSession();
+  const { id: itemId } = await addItem(session);
+  const { id: partyId } = await addParty(session);
+  const buyOnCredit = (line, input = {}) =>
+    addPurchase(session, [{ itemId, quantity: '10', ...line }], {
+      partyId,
+      payments: [{ method: 'credit' }],
+      ...input,
+    });
+  return { session, itemId, buyOnCredit };
+}
+
+it('removes goods at their purchase cost and reduces the payable', async () => {
+  const { session, buyOnCredit } = await createShop();
+  await buyOnCredit({ unitPrice: '1000' });
+  const purchase = await buyOnCredit({ unitPrice: '2000' });
+
+  await addReturn(session, purchase, ['5']);
+
+  expect(await readAccountTotals(session)).toMatchObject({ payable: -20_000, inventory: 20_000, costOfGoodsSold: 0 });
+});
+
+it('spreads the refund over bonus goods', async () => {
+  const { session, buyOnCredit } = await createShop();
+  const purchase = await buyOnCredit({ unitPrice: '6000', bonusQuantity: '2' });
+
+  const returns = [await addReturn(session, purchase, ['1']), await addReturn(session, purchase, ['11'])];
+
+  expect(returns).toMatchObject([
+    { number: 'M-D-1', total: 5000 },
+    { number: 'M-D-2', total: 55_000 },
+  ]);
+});
+
+it('moves the freight of returned goods to cost of goods sold', async () => {
+  const { session, buyOnCredit } = await createShop();
+  const purchase = await buyOnCredit({ unitPrice: '1000' }, { freight: '2000' });
+
+  await addReturn(session, purchase, ['5']);
+
+  expect(await readAccountTotals(session)).toMatchObject({ payable: -7000, inventory: 6000, costOfGoodsSold: 1000 });
+});
+
+it('needs approval to return more than is left of the batch', async () => {
+  const { session, itemId, buyOnCredit } = await createShop();
+  const purchase = await buyOnCredit({ unitPrice: '500', lotNumber: 'A', expiryDate: '2027-05-31' });
+  await buyOnCredit({ unitPrice: '500' });
+  await addSale(session, [{ itemId, quantity: '8' }]);
+
+  await expect(postPurchaseReturn(session, buildReturnInput(session, purchase, ['3']))).rejects.toMatchObject({
+    name: 'ApprovalRequiredError',
+    code: 'returnExceedsStock',
+  });
+});
+
+it('does not show a purchase to a user who may only return sales', async () => {
+  const { session, buyOnCredit } = await createShop();
+  const { id: invoiceId } = await buyOnCredit({ unitPrice: '500' });
+
+  await expect(getReturnDraft(await addUser(session, 'cashier'), { invoiceId })).rejects.toMatchObject({
+    code: 'permissionDenied',
+  });
+});
+
+it('removes goods without an invoice at the average cost', async () => {
+  const { session, itemId, buyOnCredit } = await createShop();
+  await buyOnCredit({ unitPrice: '1000' });
+  await buyOnCredit({ unitPrice: '2000' });
+
+  await runApproved(
+    postUnlinkedPurchaseReturn,
+    session,
+    buildUnlinkedReturnInput(session, [{ itemId, quantity: '2', unitPrice: '1200' }]),
+  );
+
+  expect(await readAccountTotals(session)).toMatchObject({
+    cashRegister: 2400,
+    inventory: 27_000,
+    costOfGoodsSold: 600,
+  });
+});
+
+it('removes goods without an invoice from the named batch', async () => {
+  const { session, itemId, buyOnCredit } = await createShop();
+  const batch = { lotNumber: 'B', expiryDate: '2027-06-30' };
+  await buyOnCredit({ unitPrice: '1000', lotNumber: 'A', expiryDate: '2027-05-31' });
+  await buyOnCredit({ unitPrice: '1000', ...batch });
+
+  await runApproved(
+    postUnlinkedPurchaseReturn,
+    session,
+    buildUnlinkedReturnInput(session, [{ itemId, quantity: '10', unitPrice: '1000', ...batch }]),
+  );
+
+  expect(await readBatches(session, itemId)).toMatchObject([{ lotNumber: 'A', quantityThousandths: 10_000 }]);
+});

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  allowBlank,
+  dateField,
+  decimalField,
+  idSchema,
+  optionalTextField,
+  type InvoiceReturnType,
+  type Permission,
+} from '../../domain';
+import type { DocumentFields } from '../shared';
+import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, paymentInputSchema } from './invoiceInput';
+import type { InvoiceTerms } from './invoiceTerms';
+
+export const RETURN_PERMISSIONS = {
+  saleReturn: 'sales.return',
+  purchaseReturn: 'purchases.manage',
+} as const satisfies Record<InvoiceReturnType, Permission>;
+export const POST_ANY_RETURN = Object.values(RETURN_PERMISSIONS);
+
+/** The fields that returns with and without an invoice share. `refund` applies to the part above the invoice's debt. */
+const returnTermsSchema = invoiceInputSchema
+  .pick({ id: true, warehouseId: true, businessDate: true, note: true })
+  .extend({ refund: paymentInputSchema.pick({ method: true, accountId: true, currency: true }) });
+export type ReturnTermsInput = z.input<typeof returnTermsSchema>;
+
+export const returnInputSchema = returnTermsSchema.extend({
+  sourceId: idSchema,
+  lines: createLinesField(
+    z.object({
+      sourceLineIndex: z.int().nonnegative(),
+      /** A line that is blank or zero is not returned. */
+      quantity: allowBlank(decimalField),
+      /** By default `quantity` is in the unit of the invoice's line. */
+      usesBaseUnit: z.boolean().default(false),
+      /** The `getBatchKey` of the batch that is returned first. */
+      batchKey: allowBlank(z.string()),
+    }),
+  ),
+});
+export type ReturnInput = z.input<typeof returnInputSchema>;
+
+export const unlinkedReturnInputSchema = returnTermsSchema.extend({
+  ...invoiceInputSchema.pick({ partyId: true, currency: true }).shape,
+  lines: createLinesField(
+    invoiceLineInputSchema.omit({ discount: true }).extend({
+      unitPrice: decimalField,
+      lotNumber: optionalTextField,
+      expiryDate: allowBlank(dateField),
+    }),
+  ),
+});
+/** A return without an invoice. */
+export type UnlinkedReturnInput = z.input<typeof unlinkedReturnInputSchema>;
+
+/** A return that is complete but for the account of its refund and the approvals that posting needs. */
+export interface PreparedReturn {
+  terms: InvoiceTerms;
+  refund: z.output<typeof returnTermsSchema>['refund'];
+  fields: DocumentFields<InvoiceReturnType>;
+}

@@ -1,0 +1,72 @@
+import { toSqlList } from '../../database';
+import {
+  BASE_UNIT_ID,
+  BusinessRuleError,
+  hasPermission,
+  listSourceLines,
+  RETURN_TYPE_BY_SOURCE,
+  type DocumentOf,
+  type Invoice,
+  type InvoiceCredit,
+  type LineUnit,
+  type ReturnSourceType,
+  type SourceLine,
+} from '../../domain';
+import { expandDocumentNumber, selectDocumentRows, type DocumentListRow } from '../documents';
+import {
+  defineQuery,
+  getCurrentDevice,
+  getDocument,
+  getMasterRecord,
+  loadMasterRecords,
+  requirePermission,
+  type ServiceContext,
+} from '../shared';
+import { getOpenItem, listEffectiveReturns } from './invoiceHistory';
+import { POST_ANY_RETURN, RETURN_PERMISSIONS } from './returnInput';
+
+const SOURCE_TYPES = Object.keys(RETURN_TYPE_BY_SOURCE) as ReturnSourceType[];
+
+export interface ReturnSource {
+  source: DocumentOf<ReturnSourceType>;
+  returns: Invoice[];
+  debt: Required<InvoiceCredit>;
+  lines: (SourceLine & { baseUnit: LineUnit })[];
+  /** The invoice's warehouse, or this device's if that one was deleted. */
+  warehouseId: string;
+}
+
+/** Whoever may post a return may load its invoice, even one of another shift. */
+export async function loadReturnSource(context: ServiceContext, sourceId: string): Promise<ReturnSource> {
+  const { db, user } = context;
+  const { document: source, status } = await getDocument(db, sourceId, SOURCE_TYPES);
+  requirePermission(user, RETURN_PERMISSIONS[RETURN_TYPE_BY_SOURCE[source.type]]);
+  if (status !== 'effective') throw new BusinessRuleError('returnOfVoidedInvoice');
+
+  const returns = await listEffectiveReturns(db, source);
+  const getItem = await loadMasterRecords(
+    db,
+    'item',
+    source.lines.map((line) => line.itemId),
+  );
+  const lines = listSourceLines(source, returns).map((sourceLine) => ({
+    ...sourceLine,
+    baseUnit: { unitId: BASE_UNIT_ID, unitName: getItem(sourceLine.line.itemId).units[0].name, unitFactor: '1' },
+  }));
+  const warehouse = await getMasterRecord(db, 'warehouse', source.warehouseId);
+  const { warehouseId } = warehouse.isDeleted ? await getCurrentDevice(context) : source;
+  return { source, returns, lines, warehouseId, debt: await getOpenItem(db, source) };
+}
+
+/** The invoices with this number that the user may return against, from any shift. Devices can share a sequence. */
+export const findInvoicesToReturn = defineQuery({
+  permission: POST_ANY_RETURN,
+  async run({ db, user }, numberText: string): Promise<DocumentListRow[]> {
+    const types = SOURCE_TYPES.filter((type) => hasPermission(user, RETURN_PERMISSIONS[RETURN_TYPE_BY_SOURCE[type]]));
+    return selectDocumentRows(db, 'documents_by_number')
+      .where('number', 'in', toSqlList(await expandDocumentNumber(db, numberText)))
+      .where('type', 'in', types)
+      .orderBy('hlc', 'desc')
+      .execute();
+  },
+});
