@@ -1,4 +1,5 @@
 import { getLocalDateTime, getToday } from '@retail/core/domain';
+import { getAccountPermission } from '@retail/core/services/documents';
 import { getCashRegisterState, type CashRegisterState } from '@retail/core/services/shifts';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -20,12 +21,13 @@ function CashCard({ balances, isFirstFloat }: CashRegisterState): ReactElement {
   const { device } = useSessionState();
   const navigation = useAppNavigation();
   const canViewAll = usePermission('documents.viewAll');
+  const canViewLedger = usePermission(getAccountPermission('cashRegister'));
   const [baseBalance, ...foreignBalances] = balances;
   const amount = baseBalance?.amount ?? 0;
   const needsFirstFloat = isFirstFloat && amount < 0;
 
   function openCashDetails(): void {
-    if (needsFirstFloat || !canViewAll) navigation.navigate('Shift');
+    if (needsFirstFloat || !canViewAll || !canViewLedger) navigation.navigate('Shift');
     else
       navigation.navigate('DocumentList', {
         title: t('cash'),

@@ -1,4 +1,4 @@
-import { changeOwnPin } from '@retail/core/services/settings';
+import { changeOwnPin } from '@retail/core/services/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,9 +7,10 @@ import { Screen } from '../../components/Screen';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { NewPinFields } from '../users/NewPinFields';
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactElement {
-  const { t } = useTranslation(['settings', 'startup', 'common']);
+  const { t } = useTranslation(['settings', 'common']);
   const { showToast } = useDialogs();
   const { control, submitForm, isPending } = useCommandForm(changeOwnPin, {
     defaultValues: { pin: '', newPin: '', pinConfirmation: '' },
@@ -25,8 +26,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): React
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
       <PinField control={control} name="pin" label={t('currentPin')} />
-      <PinField control={control} name="newPin" label={t('newPin')} hint={t('startup:pinHint')} />
-      <PinField control={control} name="pinConfirmation" label={t('startup:pinConfirmation')} />
+      <NewPinFields control={control} label={t('newPin')} />
     </Screen>
   );
 }

@@ -1,2 +1,1 @@
-export * from './changeOwnPin';
 export * from './saveShopSettings';

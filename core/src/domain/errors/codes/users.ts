@@ -1,1 +1,1 @@
-export type UsersErrorCode = 'required';
+export type UsersErrorCode = 'userNameTaken' | 'lastOwner' | 'currentPinRequired' | 'ownerPermissionsFixed';

@@ -1,0 +1,28 @@
+import { addItem, addSale } from '@retail/core/test/fixtures';
+import { screen } from '@testing-library/react-native';
+import { expectValue, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function launchAfterSale() {
+  const session = await createAppSession();
+  const item = await addItem(session, { retailPrice: '2500', cost: '2000', openingQuantity: '3', minimumStock: '2' });
+  await addSale(session, [{ itemId: item.id, quantity: '2' }]);
+  await launchUnlockedApp(session);
+}
+
+it("shows the day's figures", async () => {
+  await launchAfterSale();
+
+  await expectValue("Today's sales", '5,000');
+  await expectValue("Today's sales", '1 invoice');
+  await expectValue('Cash in register', '5,000');
+  await expectValue('Low stock', '1');
+});
+
+it("opens the invoices behind today's sales", async () => {
+  await launchAfterSale();
+
+  await pressButton("Today's sales");
+
+  expect(await screen.findByText(/M-S-1/)).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import { addItem, addPurchase, addUser } from '@retail/core/test/fixtures';
+import { closeTestShift, openTestShift } from '@retail/core/test/shiftFixtures';
+import { screen } from '@testing-library/react-native';
+import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+it('corrects a register that a purchase made negative before the first float', async () => {
+  const session = await createAppSession();
+  await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '24', unitPrice: '500' }]);
+  await launchUnlockedApp(session);
+
+  await pressButton('Enter starting cash');
+  await fillField('Opening float', '50000');
+
+  expect(screen.getByText(/You paid 12,000 IQD from the register/)).toBeVisible();
+  await expectValue('Recorded as starting cash', '62,000');
+  await pressButton('Open shift');
+  await expectValue('Cash in register', '50,000');
+});
+
+it('records the reason for a later float that differs', async () => {
+  const session = await createAppSession();
+  await closeTestShift(session, (await openTestShift(session, '50000')).id, '50000');
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Shift');
+  expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('50000');
+
+  await fillField('Opening float', '20000');
+  await pressButton('Withdrawal');
+  await pressButton('Open shift');
+  await pressButton('Continue anyway');
+  await pressButton('Since 9:00 AM');
+
+  await expectValue('Opening float', 'Withdrawal: −30,000');
+});
+
+it('has a cashier close the shift that another user left open before opening their own', async () => {
+  const owner = await createAppSession();
+  await openTestShift(owner, '50000');
+  await launchUnlockedApp(await addUser(owner, 'cashier', { pin: '5678' }), '5678');
+  await openDrawerEntry('Shift');
+  await screen.findByText("Omar's shift is still open");
+
+  await pressButton('Count cash and close');
+  await fillField('Counted cash', '49000');
+  await pressButton('Close shift');
+
+  expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('49000');
+});
+
+it('opens the report of a past shift', async () => {
+  const session = await createAppSession();
+  await closeTestShift(session, (await openTestShift(session, '50000')).id, '50250');
+  await launchUnlockedApp(session);
+
+  await openDrawerEntry('Shift');
+  await pressButton('Past shifts');
+  await pressButton('Cash over 250 IQD');
+
+  await expectValue('Counted cash', '50,250');
+});
