@@ -35,10 +35,12 @@ export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatc
 interface BatchFieldsProps {
   stock: WarehouseStock;
   allowsNewBatches?: boolean;
+  /** Focuses the first quantity. */
+  autoFocus?: boolean;
 }
 
 /** The `batches` field of the surrounding `FormProvider`: a card for each batch, with a quantity for each unit. */
-export function BatchFields({ stock, allowsNewBatches }: BatchFieldsProps): ReactElement {
+export function BatchFields({ stock, allowsNewBatches, autoFocus }: BatchFieldsProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatBatch, formatStock } = useStockFormat();
   const { control } = useFormContext<ItemBatchesInput>();
@@ -89,6 +91,7 @@ export function BatchFields({ stock, allowsNewBatches }: BatchFieldsProps): Reac
                   name={getBatchQuantityPath(batchIndex, unitIndex)}
                   label={t('batches.quantityIn', { unitName: unit.name })}
                   placeholder="0"
+                  autoFocus={autoFocus && batchIndex === 0 && unitIndex === 0}
                 />
               ))}
             </FieldRow>

@@ -1,4 +1,9 @@
-import { getWarehouseStock, postOpeningStock, type WarehouseStock } from '@retail/core/services/stock';
+import {
+  getOpeningDefaults,
+  postOpeningStock,
+  type OpeningDefaults,
+  type OpeningSource,
+} from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,26 +20,26 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { BatchFields, buildBatchEntries } from './BatchFields';
-import { WarehouseChip } from './WarehouseChip';
+import { WarehousePicker } from './warehouses/WarehousePicker';
 
 interface OpeningStockFormProps {
-  stock: WarehouseStock;
-  warehouseId: string;
+  source: OpeningSource;
+  defaults: OpeningDefaults;
   onWarehouseChange: (warehouseId: string) => void;
 }
 
-function OpeningStockForm({ stock, warehouseId, onWarehouseChange }: OpeningStockFormProps): ReactElement {
+function OpeningStockForm({ source, defaults, onWarehouseChange }: OpeningStockFormProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const navigation = useAppNavigation();
   const { showToast } = useDialogs();
+  const { stock, batches, cost } = defaults;
   const { item } = stock;
   const { form, control, submitForm, isPending, confirmDiscard } = useCommandForm(postOpeningStock, {
     defaultValues: {
       id: useNewId(),
-      itemId: item.id,
-      warehouseId,
-      batches: buildBatchEntries(stock, stock.batches),
-      cost: item.cost ?? '',
+      ...source,
+      batches: buildBatchEntries(stock, batches),
+      cost,
     },
     onSuccess() {
       showToast(t('common:saved'));
@@ -52,10 +57,10 @@ function OpeningStockForm({ stock, warehouseId, onWarehouseChange }: OpeningStoc
           {item.name}
         </Text>
         <Text variant="label" color="secondaryText">
-          {t('opening.hint')}
+          {t(source.sourceDocumentId ? 'opening.reissueHint' : 'opening.hint')}
         </Text>
       </Column>
-      <WarehouseChip value={warehouseId} onChange={(id) => confirmDiscard(() => onWarehouseChange(id))} />
+      <WarehousePicker value={source.warehouseId} onChange={(id) => confirmDiscard(() => onWarehouseChange(id))} />
       <AmountField
         control={control}
         name="cost"
@@ -71,20 +76,13 @@ function OpeningStockForm({ stock, warehouseId, onWarehouseChange }: OpeningStoc
 
 export function OpeningStockScreen({ route }: ScreenProps<'OpeningStock'>): ReactElement {
   const { t } = useTranslation('stock');
-  const { itemId } = route.params;
-  const [warehouseId, setWarehouseId] = useState(useSessionState().device.warehouseId);
+  const { device } = useSessionState();
+  const [warehouseId, setWarehouseId] = useState(route.params.warehouseId ?? device.warehouseId);
+  const source = { ...route.params, warehouseId };
   return (
-    <QueryScreen
-      title={t('documentTypes.openingStock')}
-      query={useServiceQuery(getWarehouseStock, { itemId, warehouseId })}
-    >
-      {(stock) => (
-        <OpeningStockForm
-          key={warehouseId}
-          stock={stock}
-          warehouseId={warehouseId}
-          onWarehouseChange={setWarehouseId}
-        />
+    <QueryScreen title={t('documentTypes.openingStock')} query={useServiceQuery(getOpeningDefaults, source)}>
+      {(defaults) => (
+        <OpeningStockForm key={warehouseId} source={source} defaults={defaults} onWarehouseChange={setWarehouseId} />
       )}
     </QueryScreen>
   );

@@ -1,3 +1,9 @@
 import type { DocumentViews } from '../documents/documentView';
+import { StockDocumentView } from './StockDocumentView';
 
-export const stockDocumentViews: DocumentViews = {};
+export const stockDocumentViews: DocumentViews = {
+  openingStock: StockDocumentView,
+  stockCount: StockDocumentView,
+  stockTransfer: StockDocumentView,
+  writeOff: StockDocumentView,
+};

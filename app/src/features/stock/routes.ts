@@ -1,12 +1,54 @@
+import { VIEW_REORDER, type ItemLot, type OutboundSource } from '@retail/core/services/stock';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { StockAlertsScreen } from './alerts/StockAlertsScreen';
+import { CountReviewScreen } from './count/CountReviewScreen';
+import { StockCountScreen } from './count/StockCountScreen';
 import { OpeningStockScreen } from './OpeningStockScreen';
+import { StockTransferScreen } from './outbound/StockTransferScreen';
+import { WriteOffScreen } from './outbound/WriteOffScreen';
+import { LotSearchScreen } from './recall/LotSearchScreen';
+import { LotTraceScreen } from './recall/LotTraceScreen';
+import { ReorderScreen } from './reorder/ReorderScreen';
+import { StockOperationsScreen } from './StockOperationsScreen';
+import { WarehousesScreen } from './warehouses/WarehousesScreen';
 
 export type StockRoutes = {
   StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
-  OpeningStock: { itemId: string };
-  WriteOff: { itemId?: string; sourceDocumentId?: string };
+  StockOperations: undefined;
+  /** `sourceDocumentId` is a voided opening stock to reissue. `warehouseId` defaults to the device's. */
+  OpeningStock: { itemId: string; warehouseId?: string; sourceDocumentId?: string };
+  StockCount: undefined;
+  CountReview: undefined;
+  StockTransfer: OutboundSource;
+  WriteOff: OutboundSource;
+  Reorder: undefined;
+  LotSearch: undefined;
+  LotTrace: ItemLot;
+  Warehouses: undefined;
 };
 
-export const stockScreens: Partial<ScreenDefinitions<StockRoutes>> = {
+export const stockScreens: ScreenDefinitions<StockRoutes> = {
+  StockAlerts: {
+    getComponent: () => StockAlertsScreen,
+    permission: 'anyUser',
+    menuEntry: { section: 'stock', order: 30, icon: 'bell-outline', getLabel: (t) => t('stock:alerts.title') },
+  },
+  StockOperations: {
+    getComponent: () => StockOperationsScreen,
+    permission: 'stock.manage',
+    menuEntry: { section: 'stock', order: 40, icon: 'warehouse', getLabel: (t) => t('stock:operations.title') },
+  },
   OpeningStock: { getComponent: () => OpeningStockScreen, permission: 'stock.manage' },
+  StockCount: { getComponent: () => StockCountScreen, permission: 'stock.manage' },
+  CountReview: { getComponent: () => CountReviewScreen, permission: 'stock.manage' },
+  StockTransfer: { getComponent: () => StockTransferScreen, permission: 'stock.manage' },
+  WriteOff: { getComponent: () => WriteOffScreen, permission: 'stock.manage' },
+  Reorder: { getComponent: () => ReorderScreen, permission: VIEW_REORDER },
+  LotSearch: { getComponent: () => LotSearchScreen, permission: 'stock.manage' },
+  LotTrace: { getComponent: () => LotTraceScreen, permission: 'stock.manage' },
+  Warehouses: {
+    getComponent: () => WarehousesScreen,
+    permission: 'stock.manage',
+    menuEntry: { section: 'settings', order: 25, icon: 'warehouse', getLabel: (t) => t('stock:warehouses.title') },
+  },
 };

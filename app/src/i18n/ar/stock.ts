@@ -24,6 +24,7 @@ export const stock = {
   },
   opening: {
     hint: 'أدخل كل ما لديك من هذا الصنف. يُسجَّل الفرق ضمن رأس المال الافتتاحي، ولا يُحسب شراءً أو خسارة.',
+    reissueHint: 'أدخل ما كان لديك في تاريخ السند الملغى. تبقى المبيعات والمشتريات التي بعده محسوبة.',
     cost: 'الكلفة لكل {{unitName}}',
     costHint: 'تُحسب على الكمية التي تضيفها.',
   },
@@ -61,6 +62,7 @@ export const stock = {
     minimum: 'الحد الأدنى {{quantity}}',
     outOfStock: 'نفد',
     lastSale: 'آخر بيع {{date, ltr}}',
+    stockValue: 'قيمة الرصيد {{amount}}',
     neverSold: 'لم يُبع بعد',
     expiresWithin: 'تنتهي خلال {{period}}',
     nearExpiryTitle: 'تنبيه قرب الانتهاء',
@@ -81,10 +83,11 @@ export const stock = {
     deleteMessage: 'تبقى فواتيره وسنداته في السجلات.',
   },
   outbound: {
+    changeWarehouseTitle: 'تغيير المخزن؟',
+    changeWarehouseMessage: 'ستُزال الأصناف التي أضفتها إلى هذا السند.',
     emptyTitle: 'لم تُضف أصنافاً بعد',
     emptyMessage: 'ابحث عن الصنف أو امسح الباركود.',
     removeLine: 'إزالة {{itemName}}',
-    next: 'متابعة',
   },
   transfer: { from: 'من مخزن', to: 'إلى مخزن', save: 'حفظ سند النقل' },
   writeOff: {
@@ -96,7 +99,6 @@ export const stock = {
       shopUse: 'استهلاك المحل',
       other: 'سبب آخر',
     },
-    hint: 'تُسجَّل كلفة هذه البضاعة ضمن خسائر المخزون.',
     save: 'حفظ سند الإتلاف',
   },
   count: {
@@ -115,6 +117,7 @@ export const stock = {
     movedSinceCount: 'تحرّك هذا الصنف بعد جرده، والكميات أدناه تشمل تلك الحركة.',
     saveLine: 'حفظ الكمية',
     removeLine: 'التراجع عن جرد {{itemName}}',
+    confirmRemoveLine: 'تراجع',
     review: 'مراجعة الفروقات',
     discard: 'حذف هذا الجرد',
     discardTitle: 'حذف هذا الجرد؟',
@@ -155,6 +158,7 @@ export const stock = {
     notPurchased: 'دخلت هذه الدفعة برصيد افتتاحي أو بجرد، لا بفاتورة شراء.',
     notSold: 'لم يُبع شيء من هذه الدفعة',
     returned: 'المرتجع {{quantity}}',
+    callFailed: 'لا يمكن الاتصال من هذا الجهاز.',
     call: 'اتصال: {{name}}',
   },
   documentTypes: {

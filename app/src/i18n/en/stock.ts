@@ -16,6 +16,7 @@ export const stock = {
   },
   opening: {
     hint: 'Enter all that you have of this item. The difference is recorded as opening capital, not as a purchase or a loss.',
+    reissueHint: 'Enter what you had on the date of the voided document. Later sales and purchases still apply.',
     cost: 'Cost of one {{unitName}}',
     costHint: 'Applies to the quantity that you add.',
   },
@@ -53,6 +54,7 @@ export const stock = {
     minimum: 'Minimum {{quantity}}',
     outOfStock: 'Out of stock',
     lastSale: 'Last sold {{date, ltr}}',
+    stockValue: 'Stock value {{amount}}',
     neverSold: 'Never sold',
     expiresWithin: 'Expires within {{period}}',
     nearExpiryTitle: 'Expiry warning',
@@ -73,16 +75,16 @@ export const stock = {
     deleteMessage: 'Its documents stay in the books.',
   },
   outbound: {
+    changeWarehouseTitle: 'Change the warehouse?',
+    changeWarehouseMessage: 'The items that you added will be removed from this form.',
     emptyTitle: 'No items yet',
     emptyMessage: 'Search for an item or scan its barcode.',
     removeLine: 'Remove {{itemName}}',
-    next: 'Continue',
   },
   transfer: { from: 'From', to: 'To', save: 'Save transfer' },
   writeOff: {
     reason: 'Reason',
     reasons: { expired: 'Expired', damaged: 'Damaged', lost: 'Lost or stolen', shopUse: 'Shop use', other: 'Other' },
-    hint: 'The cost of these goods is recorded as a stock loss.',
     save: 'Save write-off',
   },
   count: {
@@ -101,6 +103,7 @@ export const stock = {
     movedSinceCount: 'This item has moved since you counted it. The quantities below already include that.',
     saveLine: 'Save quantity',
     removeLine: 'Undo the count of {{itemName}}',
+    confirmRemoveLine: 'Undo the count',
     review: 'Review differences',
     discard: 'Discard this count',
     discardTitle: 'Discard this count?',
@@ -141,6 +144,7 @@ export const stock = {
     notPurchased: 'This lot came from opening stock or a count, not from a purchase.',
     notSold: 'Nothing was sold from this lot',
     returned: 'Returned {{quantity}}',
+    callFailed: 'This device cannot make calls.',
     call: 'Call {{name}}',
   },
   documentTypes: {

@@ -1,6 +1,7 @@
 import { normalizeDigits } from '@retail/common/text';
-import { orderBy, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { z } from 'zod';
+import { splitQuantity } from '../items';
 import { BASE_UNIT_ID, getItemUnit, type Item } from '../masterData';
 import {
   allowBlank,
@@ -43,16 +44,8 @@ export function parseBatchEntries(item: Item, entries: readonly z.output<typeof 
 
 /** The form value of a batch: one quantity for each unit, filled from the largest. A negative batch is blank. */
 export function buildBatchEntry(item: Pick<Item, 'units'>, batch: BatchQuantity): BatchEntry {
-  const quantityByUnit = new Map<string, string>();
-  let remainingThousandths = batch.quantityThousandths;
-  const packUnits = item.units.filter(({ factor }) => /^\d+$/.test(factor) && factor !== '1');
-  for (const unit of orderBy(packUnits, [({ factor }) => Number(factor)], ['desc'])) {
-    const unitThousandths = Number(unit.factor) * 1000;
-    if (remainingThousandths < unitThousandths) continue;
-    quantityByUnit.set(unit.id, String(Math.floor(remainingThousandths / unitThousandths)));
-    remainingThousandths %= unitThousandths;
-  }
-  if (remainingThousandths > 0) quantityByUnit.set(BASE_UNIT_ID, toBaseUnits(remainingThousandths));
+  const parts = batch.quantityThousandths > 0 ? splitQuantity(item, batch.quantityThousandths) : [];
+  const quantityByUnit = new Map(parts.map((part) => [part.unitId, toBaseUnits(part.quantityThousandths)]));
   return {
     lotNumber: batch.lotNumber,
     expiryDate: batch.expiryDate,

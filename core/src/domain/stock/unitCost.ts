@@ -19,6 +19,10 @@ export function toStoredCost(cost: string | null, baseCurrency: CurrencyScale): 
     .toFixed();
 }
 
+export function fromStoredCost(storedCost: string, baseCurrency: CurrencyScale): string {
+  return new Big(storedCost).div(10 ** baseCurrency.decimals).toFixed();
+}
+
 export function parseStoredCost(storedCost: string): UnitCost {
   return { value: roundToInteger(new Big(storedCost).times(1000)), quantityThousandths: 1_000_000 };
 }

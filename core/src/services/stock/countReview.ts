@@ -11,12 +11,11 @@ import {
   type CountLine,
 } from '../../domain';
 import { defineQuery, loadBatchesByItem } from '../shared';
-import { listDraftLines, listUncountedStockedItemIds, requireCountDraft } from './countDraft';
+import { listDraftLines, listUncountedStockedItemIds, requireCountDraft, type CountDraft } from './countDraft';
 import { loadLaterMoves } from './countTime';
 import { buildLineChanges, type LineChange, type LineEffect } from './lineChanges';
 
-export interface CountReview {
-  id: string;
+export interface CountReview extends CountDraft {
   countedItemCount: number;
   /** The items of the count's group that have stock and were not counted. */
   uncountedItemCount: number;
@@ -54,7 +53,7 @@ export const getCountReview = defineQuery({
       surplus: sum(effects.map(({ value }) => Math.max(value, 0))),
     };
     return {
-      id: draft.id,
+      ...draft,
       countedItemCount: lines.length,
       uncountedItemCount: (await listUncountedStockedItemIds(db, draft)).length,
       differences: await buildLineChanges(context, effects),

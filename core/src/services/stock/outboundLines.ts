@@ -9,26 +9,18 @@ import {
   mergeBatches,
   parseBatchEntries,
   type BatchQuantity,
-  type StockLine,
-  type WriteOffReason,
 } from '../../domain';
 import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../shared';
 import { ITEM_COLUMNS, loadBaseUnitNames } from './itemRows';
+import { findOutboundDraft, type OutboundDraft, type OutboundLine, type OutboundType } from './outboundDraft';
 import { buildExpiryFilter, type ExpiringBatch } from './stockAlerts';
 import { itemBatchesInputSchema, loadWarehouseStock, type ItemBatchesInput, type WarehouseStock } from './stockLines';
 
-// Transfers and write-offs are outbound documents: they take chosen batches out of one warehouse.
-
-export interface OutboundLine extends Omit<StockLine, 'unitCost'> {
-  unitName: string;
-}
-
-export interface OutboundDefaults {
+export interface OutboundDefaults extends Partial<OutboundDraft> {
   warehouseId: string;
   lines: OutboundLine[];
-  note?: string;
-  reason?: WriteOffReason;
-  targetWarehouseId?: string;
+  /** Only a form without a source is autosaved, so a prefilled one never replaces the draft. */
+  isAutosaved?: boolean;
 }
 
 export interface OutboundSource {
@@ -102,10 +94,15 @@ async function copyDocument(context: ServiceContext, documentId: string): Promis
 /** The initial content of a transfer or write-off form. */
 export const getOutboundDefaults = defineQuery({
   permission: 'stock.manage',
-  async run(context, { sourceDocumentId, expiredWarehouseId, itemId }: OutboundSource): Promise<OutboundDefaults> {
+  async run(context, source: OutboundSource & { type: OutboundType }): Promise<OutboundDefaults> {
+    const { type, sourceDocumentId, expiredWarehouseId, itemId } = source;
     if (sourceDocumentId) return copyDocument(context, sourceDocumentId);
-    if (!expiredWarehouseId) return { warehouseId: (await getCurrentDevice(context)).warehouseId, lines: [] };
-    const lines = await loadExpiredLines(context, expiredWarehouseId, itemId);
-    return { warehouseId: expiredWarehouseId, lines, reason: 'expired' };
+    if (expiredWarehouseId) {
+      const lines = await loadExpiredLines(context, expiredWarehouseId, itemId);
+      return { warehouseId: expiredWarehouseId, lines, reason: 'expired' };
+    }
+    const emptyDefaults = { warehouseId: (await getCurrentDevice(context)).warehouseId, lines: [] };
+    if (itemId) return emptyDefaults;
+    return { ...((await findOutboundDraft(context.db, type)) ?? emptyDefaults), isAutosaved: true };
   },
 });

@@ -4,27 +4,40 @@ import {
   calculateCost,
   checkAmountLimit,
   decimalField,
+  fromStoredCost,
   getBatchQuantityPath,
   getToday,
+  hasPermission,
   idSchema,
   noteField,
   parseBatchEntries,
   parseStoredCost,
   subtractBatches,
   sumQuantities,
+  type BatchQuantity,
+  type CountLine,
   type MoveTime,
   type StockLine,
 } from '../../domain';
 import {
   definePostingCommand,
+  defineQuery,
   getBaseCurrency,
   getMasterRecord,
   getNextHlc,
   postDocument,
   type CommandContext,
+  type ServiceContext,
 } from '../shared';
 import { moveLinesToOpenPeriod } from './countTime';
-import { buildStockLine, getVoidedDocument, itemBatchesInputSchema, loadWarehouseBatches } from './stockLines';
+import {
+  buildStockLine,
+  getVoidedDocument,
+  itemBatchesInputSchema,
+  loadWarehouseBatches,
+  loadWarehouseStock,
+  type WarehouseStock,
+} from './stockLines';
 import { getActiveWarehouse } from './warehouses';
 
 const openingStockInputSchema = itemBatchesInputSchema.extend({
@@ -37,22 +50,23 @@ const openingStockInputSchema = itemBatchesInputSchema.extend({
 });
 export type OpeningStockInput = z.input<typeof openingStockInputSchema>;
 
+export type OpeningSource = Pick<OpeningStockInput, 'itemId' | 'warehouseId' | 'sourceDocumentId'>;
+
+async function findSourceLine(context: ServiceContext, source: OpeningSource): Promise<CountLine | undefined> {
+  if (!source.sourceDocumentId) return undefined;
+  const { lines } = await getVoidedDocument(context, source.sourceDocumentId, 'openingStock');
+  return lines.find(({ itemId }) => itemId === source.itemId);
+}
+
 function checkOpeningValue(line: StockLine): void {
   const unitCost = parseStoredCost(line.unitCost);
   checkAmountLimit(unitCost.value, 'cost');
   checkAmountLimit(calculateCost(unitCost, sumQuantities(line.batches)), 'cost');
 }
 
-async function resolveOpeningTime(
-  context: CommandContext,
-  input: z.output<typeof openingStockInputSchema>,
-  line: StockLine,
-): Promise<MoveTime> {
-  if (input.sourceDocumentId) {
-    const source = await getVoidedDocument(context, input.sourceDocumentId, 'openingStock');
-    const sourceLine = source.lines.find(({ itemId }) => itemId === line.itemId);
-    if (sourceLine) return sourceLine.countedAt;
-  }
+async function resolveOpeningTime(context: CommandContext, input: OpeningSource, line: StockLine): Promise<MoveTime> {
+  const sourceLine = await findSourceLine(context, input);
+  if (sourceLine) return sourceLine.countedAt;
   if (subtractBatches(line.batches, await loadWarehouseBatches(context, input)).length === 0)
     throw new BusinessRuleError('openingStockUnchanged', {}, getBatchQuantityPath(0));
   return { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) };
@@ -73,5 +87,24 @@ export const postOpeningStock = definePostingCommand({
     const countedAt = await resolveOpeningTime(context, input, line);
     const lines = await moveLinesToOpenPeriod(context, warehouseId, [{ ...line, countedAt }]);
     return postDocument(context, 'openingStock', { id, warehouseId, lines, note });
+  },
+});
+
+export interface OpeningDefaults {
+  stock: WarehouseStock;
+  batches: BatchQuantity[];
+  /** Blank for a user without `costs.view`. */
+  cost: string;
+}
+
+/** The initial content of the form: the item's current batches and cost, or those of the document to reissue. */
+export const getOpeningDefaults = defineQuery({
+  permission: 'stock.manage',
+  async run(context, source: OpeningSource): Promise<OpeningDefaults> {
+    const stock = await loadWarehouseStock(context, source);
+    const line = await findSourceLine(context, source);
+    if (!line) return { stock, batches: stock.batches, cost: stock.item.cost ?? '' };
+    const cost = fromStoredCost(line.unitCost, await getBaseCurrency(context.db));
+    return { stock, batches: line.batches, cost: hasPermission(context.user, 'costs.view') ? cost : '' };
   },
 });

@@ -27,13 +27,17 @@ export interface ReorderGroup {
   /** Null for items that were last bought without a supplier, or never. */
   supplier: { id: string; name: string } | null;
   lines: ReorderLine[];
+  /** The normalized names of the supplier and the items. */
+  searchText: string;
 }
 
+type DemandRow = ItemDemand & { itemId: string; searchText: string };
+
 /** The active items that sold recently or have a minimum stock, in order of name. */
-async function loadDemand({ db, platform }: ServiceContext): Promise<(ItemDemand & { itemId: string })[]> {
+async function loadDemand({ db, platform }: ServiceContext): Promise<DemandRow[]> {
   const today = getToday(platform.clock);
-  const { rows } = await sql<ItemDemand & { itemId: string }>`
-    SELECT items.id AS itemId, minimumStockThousandths, coalesce(sales.quantity, 0) AS soldThousandths, (
+  const { rows } = await sql<DemandRow>`
+    SELECT items.id AS itemId, searchText, minimumStockThousandths, coalesce(sales.quantity, 0) AS soldThousandths, (
       SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances
       WHERE itemId = items.id AND (expiryDate = '' OR expiryDate >= ${today} OR quantityThousandths < 0)
     ) AS stockThousandths
@@ -58,20 +62,23 @@ export const listReorderSuggestions = defineQuery({
     const supplierIds = [...lastPurchases.values()].flatMap(({ party }) => party?.id ?? []);
     const suppliers = await db
       .selectFrom('parties')
-      .select(['id', 'name'])
+      .select(['id', 'name', 'searchText'])
       .where('id', 'in', toSqlList(supplierIds))
       .where('isDeleted', '=', 0)
       .orderBy('searchText')
       .execute();
 
-    const groups = new Map(suppliers.map((supplier): [string, ReorderGroup] => [supplier.id, { supplier, lines: [] }]));
-    const unassignedGroup: ReorderGroup = { supplier: null, lines: [] };
-    for (const demand of demands) {
+    const groups = new Map<string, ReorderGroup>(
+      suppliers.map(({ searchText, ...supplier }) => [supplier.id, { supplier, lines: [], searchText }]),
+    );
+    const unassignedGroup: ReorderGroup = { supplier: null, lines: [], searchText: '' };
+    for (const { searchText, ...demand } of demands) {
       const { name: itemName, units } = getItem(demand.itemId);
       const lastPurchase = lastPurchases.get(demand.itemId);
       const unit = units.find(({ id }) => id === lastPurchase?.unitId) ?? units[0];
       const quantity = String(calculateReorderQuantity(demand, coverageDays, unit.factor));
       const group = groups.get(lastPurchase?.party?.id ?? '') ?? unassignedGroup;
+      group.searchText += ` ${searchText}`;
       group.lines.push({
         ...demand,
         itemName,

@@ -10,6 +10,7 @@ import {
   postOpeningStock,
   postStockTransfer,
   postWriteOff,
+  saveOutboundDraft,
   setDefaultWarehouse,
 } from '.';
 
@@ -116,11 +117,22 @@ describe('write-offs', () => {
     await expect(parsing).rejects.toMatchObject({ field: 'batches.0.quantities.0.quantity' });
   });
 
+  it('does not resume a draft that was posted', async () => {
+    const { session, input } = await createStockedShop();
+    const lines = [{ ...input.lines[0], itemName: 'Water', unitName: 'piece' }];
+    const draft = { ...input, lines, note: '', reason: 'lost', targetWarehouseId: '' };
+    await saveOutboundDraft(session, { type: 'writeOff', draft });
+
+    await postWriteOff(session, draft);
+
+    expect(await getOutboundDefaults(session, { type: 'writeOff' })).toMatchObject({ lines: [] });
+  });
+
   it('starts from the expired batches only', async () => {
     const { session, itemId } = await createStockedShop();
     await addPurchase(session, [{ itemId, quantity: '2', unitPrice: '500', expiryDate: '2027-04-14' }]);
 
-    const defaults = await getOutboundDefaults(session, { expiredWarehouseId: 'main' });
+    const defaults = await getOutboundDefaults(session, { type: 'writeOff', expiredWarehouseId: 'main' });
 
     expect(defaults).toMatchObject({ reason: 'expired', lines: [{ batches: [{ quantityThousandths: 2000 }] }] });
   });

@@ -1,0 +1,47 @@
+import type { BatchQuantity } from '@retail/core/domain';
+import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/stock';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import type { CommandFunction } from '../../hooks/useCommand';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { BatchFields, buildBatchEntries } from './BatchFields';
+
+interface BatchSheetProps<Result> {
+  stock: WarehouseStock;
+  warehouseId: string;
+  initialBatches: BatchQuantity[];
+  allowsNewBatches?: boolean;
+  command: CommandFunction<ItemBatchesInput, Result>;
+  submitLabel: string;
+  /** `onDismiss` is called after it. */
+  onSuccess?: (result: Result) => void;
+  onDismiss: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+/** Asks for the quantity of each batch of one item, and submits them to `command`. */
+export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement {
+  const { stock, warehouseId, onDismiss } = props;
+  const { form, submitForm, isPending, confirmDiscard } = useCommandForm(props.command, {
+    defaultValues: { itemId: stock.item.id, warehouseId, batches: buildBatchEntries(stock, props.initialBatches) },
+    onSuccess(result) {
+      props.onSuccess?.(result);
+      onDismiss();
+    },
+  });
+  return (
+    <Sheet
+      title={stock.item.name}
+      onDismiss={() => confirmDiscard(onDismiss)}
+      footer={<Button label={props.submitLabel} onPress={submitForm} isPending={isPending} />}
+    >
+      {props.children}
+      <FormProvider {...form}>
+        <BatchFields stock={stock} allowsNewBatches={props.allowsNewBatches} autoFocus />
+      </FormProvider>
+    </Sheet>
+  );
+}

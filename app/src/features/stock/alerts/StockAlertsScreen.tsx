@@ -1,0 +1,77 @@
+import { getStockAlertCounts, VIEW_REORDER } from '@retail/core/services/stock';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/Chip';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission, useSessionState } from '../../../hooks/useSession';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
+import { useWarehouseOptions } from '../warehouses/WarehousePicker';
+import { ExpiryList, ShortageList, SlowMovingList } from './AlertLists';
+
+const LIST_NAMES = ['shortages', 'nearExpiry', 'expired', 'slowMoving'] as const;
+
+function ExpiredFooter(): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const navigation = useAppNavigation();
+  const { device } = useSessionState();
+  const options = useWarehouseOptions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openWriteOff(expiredWarehouseId: string): void {
+    navigation.navigate('WriteOff', { expiredWarehouseId });
+  }
+
+  return (
+    <>
+      <Button
+        icon="package-variant-remove"
+        label={t('alerts.writeOffAll')}
+        onPress={() => (options.length > 1 ? setIsSheetOpen(true) : openWriteOff(device.warehouseId))}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('common:warehouse')}
+          options={options}
+          onSelect={openWriteOff}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlerts'>): ReactElement {
+  const { t } = useTranslation('stock');
+  const canManage = usePermission('stock.manage');
+  const canReorder = usePermission(VIEW_REORDER);
+  const [list, setList] = useState(route.params?.list ?? 'shortages');
+  const [searchText, setSearchText] = useState('');
+  const { data: counts } = useServiceQuery(getStockAlertCounts, undefined);
+
+  function renderFooter(): ReactNode {
+    if (list === 'expired' && canManage && counts?.expired) return <ExpiredFooter />;
+    if (list !== 'shortages' || !canReorder) return null;
+    return (
+      <Button icon="truck-outline" label={t('operations.reorder')} onPress={() => navigation.navigate('Reorder')} />
+    );
+  }
+
+  return (
+    <Screen title={t('alerts.title')} scrolls={false} footer={renderFooter()}>
+      <SearchInput placeholder={t('alerts.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+      <ChipGroup
+        options={LIST_NAMES.map((value) => ({ value, label: t(`alerts.lists.${value}`) }))}
+        value={list}
+        onChange={setList}
+      />
+      {list === 'shortages' && <ShortageList searchText={searchText} />}
+      {list === 'nearExpiry' && <ExpiryList status="nearExpiry" searchText={searchText} />}
+      {list === 'expired' && <ExpiryList status="expired" searchText={searchText} />}
+      {list === 'slowMoving' && <SlowMovingList searchText={searchText} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { BusinessRuleError, ConfirmationRequiredError } from '@retail/core/domain';
+import type { ItemSelection } from '@retail/core/services/scanning';
+import { addCountScan, discardCount, type CountProgress } from '@retail/core/services/stock';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../../components/ActionMenu';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/Chip';
+import { Column } from '../../../components/Layout';
+import { Screen } from '../../../components/Screen';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useSession } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { StockItemFinder } from '../StockItemFinder';
+import { useStockFormat } from '../useStockFormat';
+import { CountLineSheet } from './CountLineSheet';
+import { CountedItemList, RemainingItemList } from './CountLists';
+
+function CountMenu(): ReactElement {
+  const { t } = useTranslation('stock', { keyPrefix: 'count' });
+  const { requestConfirmation } = useDialogs();
+  const discard = useCommand(discardCount);
+
+  async function confirmDiscard(): Promise<void> {
+    const options = {
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(options)) discard.runCommand();
+  }
+
+  return (
+    <ActionMenu
+      actions={[
+        { label: t('discard'), icon: 'trash-can-outline', isDestructive: true, onPress: () => void confirmDiscard() },
+      ]}
+    />
+  );
+}
+
+export function CountEditor({ progress }: { progress: CountProgress }): ReactElement {
+  const { t } = useTranslation('stock');
+  const navigation = useAppNavigation();
+  const session = useSession();
+  const { showError, showToast } = useDialogs();
+  const { formatStock, findWarehouseName } = useStockFormat();
+  const [list, setList] = useState<'remaining' | 'counted'>('remaining');
+  const [isTallying, setIsTallying] = useState(false);
+  const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  const { warehouseId, countedItemCount, remainingItemCount } = progress;
+
+  // `useCommand` would drop a scan that arrives while the previous one is being saved.
+  async function tallyScan({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
+    try {
+      const total = await addCountScan(session, { itemId: item.id, unitId, batch, quantity: quantity ?? '1' });
+      setList('counted');
+      showToast(t('count.tallied', { itemName: item.name, quantity: formatStock(total, item.units[0].name) }));
+    } catch (error) {
+      const needsBatch = error instanceof BusinessRuleError && error.code === 'batchRequired';
+      if (needsBatch || error instanceof ConfirmationRequiredError) setEditedItemId(item.id);
+      else showError(error);
+    }
+  }
+
+  function selectItem(selection: ItemSelection): void {
+    if (isTallying) void tallyScan(selection);
+    else setEditedItemId(selection.item.id);
+  }
+
+  return (
+    <Screen
+      title={compact([t('documentTypes.stockCount'), findWarehouseName(warehouseId)]).join(' · ')}
+      scrolls={false}
+      actions={<CountMenu />}
+      footer={
+        <Button
+          label={t('count.review')}
+          disabled={countedItemCount === 0}
+          onPress={() => navigation.navigate('CountReview')}
+        />
+      }
+    >
+      <StockItemFinder onSelect={selectItem} isPaused={editedItemId !== null}>
+        <Column>
+          <SwitchRow label={t('count.tally')} value={isTallying} onChange={setIsTallying} />
+          <ChipGroup
+            options={[
+              { value: 'remaining', label: t('count.remaining', { itemCount: remainingItemCount }) },
+              { value: 'counted', label: t('count.counted', { itemCount: countedItemCount }) },
+            ]}
+            value={list}
+            onChange={setList}
+          />
+        </Column>
+        {list === 'remaining' ? (
+          <RemainingItemList onSelect={setEditedItemId} />
+        ) : (
+          <CountedItemList onSelect={setEditedItemId} />
+        )}
+      </StockItemFinder>
+      {editedItemId !== null && (
+        <CountLineSheet
+          key={editedItemId}
+          itemId={editedItemId}
+          warehouseId={warehouseId}
+          onDismiss={() => setEditedItemId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

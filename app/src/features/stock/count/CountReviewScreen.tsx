@@ -1,0 +1,108 @@
+import { getCountReview, postCount, zeroUncountedItems, type CountReview } from '@retail/core/services/stock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { VirtualList } from '../../../components/VirtualList';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { CountDifferenceRow } from '../StockLineRows';
+import { CountLineSheet } from './CountLineSheet';
+
+function ReviewSummary({ review }: { review: CountReview }): ReactElement {
+  const { t } = useTranslation('stock', { keyPrefix: 'count' });
+  const { formatMoney } = useFormat();
+  const { requestConfirmation } = useDialogs();
+  const zeroing = useCommand(zeroUncountedItems);
+  const { countedItemCount, uncountedItemCount, differences, values } = review;
+
+  async function confirmZeroing(): Promise<void> {
+    const options = {
+      title: t('zeroUncountedTitle'),
+      message: t('zeroUncountedMessage'),
+      confirmLabel: t('zeroUncounted'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(options)) zeroing.runCommand();
+  }
+
+  return (
+    <>
+      <CardList>
+        <ListRow title={t('countedItems')} value={String(countedItemCount)} />
+        <ListRow title={t('differingItems')} value={String(differences.length)} />
+        {!!values?.shortage && (
+          <ListRow title={t('shortageValue')} value={formatMoney(values.shortage)} valueColor="error" />
+        )}
+        {!!values?.surplus && (
+          <ListRow title={t('surplusValue')} value={formatMoney(values.surplus)} valueColor="primary" />
+        )}
+      </CardList>
+      {uncountedItemCount > 0 && (
+        <Banner tone="warning" message={t('uncounted', { itemCount: uncountedItemCount })}>
+          <Button
+            variant="text"
+            label={t('zeroUncounted')}
+            isPending={zeroing.isPending}
+            onPress={() => void confirmZeroing()}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
+
+function CountReviewContent({ review }: { review: CountReview }): ReactElement {
+  const { t } = useTranslation('stock', { keyPrefix: 'count' });
+  const navigation = useAppNavigation();
+  const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  const posting = useCommand(postCount, {
+    onSuccess({ id }) {
+      navigation.pop(2);
+      navigation.push('DocumentDetail', { documentId: id });
+    },
+  });
+
+  return (
+    <Screen
+      title={t('review')}
+      scrolls={false}
+      footer={
+        <Button label={t('post')} isPending={posting.isPending} onPress={() => posting.runCommand({ id: review.id })} />
+      }
+    >
+      <VirtualList
+        rows={review.differences}
+        header={<ReviewSummary review={review} />}
+        getKey={(line) => line.itemId}
+        renderRow={(line) => <CountDifferenceRow line={line} onPress={() => setEditedItemId(line.itemId)} />}
+        emptyState={<EmptyState icon="check-circle-outline" title={t('noDifferences')} />}
+      />
+      {editedItemId !== null && (
+        <CountLineSheet
+          itemId={editedItemId}
+          warehouseId={review.warehouseId}
+          onDismiss={() => setEditedItemId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Opens above `StockCountScreen`. The posted document replaces both. */
+export function CountReviewScreen(): ReactElement {
+  const { t } = useTranslation('stock');
+  return (
+    <QueryScreen title={t('count.review')} query={useServiceQuery(getCountReview, undefined)}>
+      {(review) => <CountReviewContent review={review} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { listItemGroups } from '@retail/core/services/items';
+import { findCountProgress, startCount } from '@retail/core/services/stock';
+import { noop } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { SelectField } from '../../../components/form/ChoiceFields';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useNewId } from '../../../hooks/useNewId';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSessionState } from '../../../hooks/useSession';
+import { useWarehouseOptions } from '../warehouses/WarehousePicker';
+import { CountEditor } from './CountEditor';
+
+function CountStartForm(): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const { device } = useSessionState();
+  const warehouseOptions = useWarehouseOptions();
+  const { data: groups = [] } = useServiceQuery(listItemGroups, undefined);
+  const { control, submitForm, isPending } = useCommandForm(startCount, {
+    defaultValues: { id: useNewId(), warehouseId: device.warehouseId, groupId: '' },
+    onSuccess: noop,
+  });
+  const groupOptions = [
+    { value: '', label: t('count.allItems') },
+    ...groups.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <Screen
+      title={t('operations.count')}
+      footer={<Button label={t('count.start')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Banner message={t('count.startHint')} />
+      {warehouseOptions.length > 1 && (
+        <SelectField control={control} name="warehouseId" label={t('common:warehouse')} options={warehouseOptions} />
+      )}
+      <SelectField control={control} name="groupId" label={t('count.group')} options={groupOptions} />
+    </Screen>
+  );
+}
+
+/** Resumes this device's count, or starts one. */
+export function StockCountScreen(): ReactElement {
+  const { t } = useTranslation('stock');
+  return (
+    <QueryScreen title={t('operations.count')} query={useServiceQuery(findCountProgress, undefined)}>
+      {(progress) => (progress ? <CountEditor progress={progress} /> : <CountStartForm />)}
+    </QueryScreen>
+  );
+}

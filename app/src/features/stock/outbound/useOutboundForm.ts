@@ -1,0 +1,74 @@
+import {
+  postStockTransfer,
+  postWriteOff,
+  saveOutboundDraft,
+  type OutboundDefaults,
+  type OutboundDraft,
+  type OutboundLine,
+  type OutboundType,
+} from '@retail/core/services/stock';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { CommandFunction } from '../../../hooks/useCommand';
+import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useNewId } from '../../../hooks/useNewId';
+import { useSession, useSessionState } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+
+const POSTING_COMMANDS: Record<OutboundType, CommandFunction<OutboundDraft, { id: string }>> = {
+  stockTransfer: postStockTransfer,
+  writeOff: postWriteOff,
+};
+
+interface OutboundFormControls extends CommandForm<OutboundDraft>, Pick<OutboundDraft, 'warehouseId' | 'lines'> {
+  setLines: (lines: OutboundLine[]) => void;
+  /** Removes the lines, whose batches belong to the previous warehouse, after asking the user. */
+  changeWarehouse: (warehouseId: string) => Promise<void>;
+}
+
+export function useOutboundForm(
+  type: OutboundType,
+  { isAutosaved, ...defaults }: OutboundDefaults,
+): OutboundFormControls {
+  const { t } = useTranslation(['stock', 'common']);
+  const navigation = useAppNavigation();
+  const session = useSession();
+  const { warehouses } = useSessionState();
+  const { requestConfirmation, showError } = useDialogs();
+  const otherWarehouseId = warehouses.find(({ id }) => id !== defaults.warehouseId)?.id ?? '';
+  const commandForm = useCommandForm(POSTING_COMMANDS[type], {
+    defaultValues: { id: useNewId(), note: '', reason: 'damaged', targetWarehouseId: otherWarehouseId, ...defaults },
+    onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
+  });
+  const { form, control } = commandForm;
+  const [warehouseId, lines] = useWatch({ control, name: ['warehouseId', 'lines'] });
+
+  useEffect(() => {
+    if (!isAutosaved) return undefined;
+    return form.subscribe({
+      formState: { values: true },
+      callback: () => void saveOutboundDraft(session, { type, draft: form.getValues() }).catch(showError),
+    });
+  }, [form, isAutosaved, session, showError, type]);
+
+  function setLines(newLines: OutboundLine[]): void {
+    form.setValue('lines', newLines, { shouldDirty: !isAutosaved });
+  }
+
+  async function changeWarehouse(newWarehouseId: string): Promise<void> {
+    const options = {
+      title: t('outbound.changeWarehouseTitle'),
+      message: t('outbound.changeWarehouseMessage'),
+      confirmLabel: t('common:confirm'),
+      isDestructive: true,
+    };
+    if (lines.length > 0 && !(await requestConfirmation(options))) return;
+    if (form.getValues('targetWarehouseId') === newWarehouseId) form.setValue('targetWarehouseId', warehouseId);
+    form.setValue('warehouseId', newWarehouseId);
+    setLines([]);
+  }
+
+  return { ...commandForm, warehouseId, lines, setLines, changeWarehouse };
+}

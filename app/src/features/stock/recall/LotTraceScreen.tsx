@@ -1,0 +1,116 @@
+import { getBatchKey, sumQuantities } from '@retail/core/domain';
+import { traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/core/services/stock';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Figure } from '../../../components/Figure';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
+import { DocumentLines } from '../../documents/DocumentLines';
+import { useStockFormat } from '../useStockFormat';
+
+interface LotPartySectionProps {
+  role: 'suppliers' | 'customers';
+  trace: LotTrace;
+}
+
+function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
+  const { t } = useTranslation('stock', { keyPrefix: 'recall' });
+  const navigation = useAppNavigation();
+  const { showToast } = useDialogs();
+  const { formatDate, formatQuantity } = useFormat();
+  const canViewDocuments = usePermission('documents.viewAll');
+  const isSupplier = role === 'suppliers';
+
+  function callPhone(phone: string): void {
+    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => showToast(t('callFailed')));
+  }
+
+  function renderParty({ phone, documentId, ...party }: LotParty): ReactElement {
+    const name = party.name ?? t(isSupplier ? 'noSupplier' : 'noCustomer');
+    return (
+      <ListRow
+        title={name}
+        boldTitle
+        subtitle={compact([phone && isolateLeftToRight(phone), formatDate(party.businessDate)]).join(' · ')}
+        value={formatQuantity(party.quantityThousandths)}
+        valueCaption={trace.unitName}
+        onPress={canViewDocuments ? () => navigation.navigate('DocumentDetail', { documentId }) : undefined}
+        trailing={
+          !!phone && (
+            <IconButton
+              icon="phone-outline"
+              color="primary"
+              label={t('call', { name })}
+              onPress={() => callPhone(phone)}
+            />
+          )
+        }
+      >
+        {party.returnedThousandths > 0 && (
+          <Badge label={t('returned', { quantity: formatQuantity(party.returnedThousandths) })} />
+        )}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Section title={t(role)}>
+      {trace[role].length > 0 ? (
+        <DocumentLines lines={trace[role]} renderLine={renderParty} />
+      ) : (
+        <Text color="secondaryText">{t(isSupplier ? 'notPurchased' : 'notSold')}</Text>
+      )}
+    </Section>
+  );
+}
+
+function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): ReactElement {
+  const { t } = useTranslation('stock');
+  const { formatQuantity } = useFormat();
+  const { formatBatch, findWarehouseName } = useStockFormat();
+  const { itemName, unitName, remainingBatches } = trace;
+  return (
+    <Screen title={t('batches.lot', { lotNumber: lot.lotNumber })}>
+      <Card>
+        <Text variant="subtitle" bold>
+          {itemName}
+        </Text>
+        <Figure label={t('recall.remaining')} value={formatQuantity(sumQuantities(remainingBatches))} unit={unitName} />
+        {remainingBatches.map((batch) => (
+          <Row key={`${batch.warehouseId}|${getBatchKey(batch)}`} accessible>
+            <Text variant="caption" color="secondaryText" grow>
+              {compact([findWarehouseName(batch.warehouseId), formatBatch(batch)]).join(' · ')}
+            </Text>
+            <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
+          </Row>
+        ))}
+      </Card>
+      <LotPartySection role="suppliers" trace={trace} />
+      <LotPartySection role="customers" trace={trace} />
+    </Screen>
+  );
+}
+
+export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>): ReactElement {
+  const { t } = useTranslation('stock');
+  return (
+    <QueryScreen title={t('operations.recall')} query={useServiceQuery(traceLot, route.params)}>
+      {(trace) => <LotTraceContent lot={route.params} trace={trace} />}
+    </QueryScreen>
+  );
+}

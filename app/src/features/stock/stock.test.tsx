@@ -1,0 +1,210 @@
+import { postWriteOff, saveCountLine } from '@retail/core/services/stock';
+import { addItem, addParty, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
+import { addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
+import { screen } from '@testing-library/react-native';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  scanBarcode,
+  toggleSwitch,
+} from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+const BARCODE = '9501101530003';
+const LOT = { lotNumber: 'AB1', expiryDate: '2027-06-15' };
+const GS1_CODE = `010${BARCODE}1727061510AB1`;
+
+/** Ten pieces of one lot, bought from Baghdad Foods at 500. */
+async function createStockedShop(batch = LOT) {
+  const session = await createAppSession();
+  const { id: itemId } = await addItem(session, {
+    barcodes: [BARCODE],
+    otherUnits: [{ id: 'pack', name: 'pack', factor: '4' }],
+  });
+  const { id: partyId } = await addParty(session, { name: 'Baghdad Foods' });
+  await addPurchase(session, [{ itemId, quantity: '10', unitPrice: '500', ...batch }], { partyId });
+  return { session, itemId };
+}
+
+async function openOperation(session, name: string) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Stock control');
+  await pressButton(name);
+}
+
+async function openAlertList(session, name: string) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Stock alerts');
+  await pressButton(name);
+}
+
+async function enterOutboundLine(unitName: string, quantity: string) {
+  await fillField('Item name or barcode', 'Wat');
+  await pressButton('Water');
+  await fillField(`Quantity (${unitName})`, quantity);
+  await pressButton('Done');
+}
+
+it('adds a batch as opening stock and keeps the current one', async () => {
+  const { session, itemId } = await createStockedShop();
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Items');
+  await pressButton('Water');
+  await screen.findByLabelText('Edit');
+  await pressButton('More actions');
+  await pressButton('Opening stock');
+
+  await pressButton('Add a batch');
+  await fillField('Quantity (pack)', '2');
+  await fillField('Cost of one piece', '400');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(await readBatches(session, itemId)).toHaveLength(2);
+  expect(await readAccountTotals(session)).toMatchObject({ openingEquity: -3200 });
+});
+
+it('counts an item and posts its difference', async () => {
+  const { session } = await createStockedShop();
+  await openOperation(session, 'Stock count');
+  await pressButton('Start counting');
+
+  await pressButton('Water');
+  await fillField('Quantity (pack)', '1');
+  await pressButton('Save quantity');
+  await pressButton('Review differences');
+  await expectValue('Water', '−4');
+  await pressButton('Post count');
+
+  await expectValue('Change in stock value', '−2,000 IQD');
+});
+
+it('resumes a count and adds a scan to its line', async () => {
+  const { session, itemId } = await createStockedShop();
+  await addCountDraft(session);
+  await saveCountLine(session, { itemId, batches: [buildEntry('7', LOT)] });
+  await openOperation(session, 'In progress');
+
+  await toggleSwitch('Each scan adds one');
+  await pressButton('Scan barcode');
+  await scanBarcode(BARCODE);
+
+  await expectValue('Water', '8');
+});
+
+it('writes off a batch from the expired list', async () => {
+  const { session } = await createStockedShop({ ...LOT, expiryDate: '2027-04-14' });
+  await openAlertList(session, 'Expired');
+
+  await pressButton('Write off Water');
+  await pressButton('Save write-off');
+
+  await expectValue('Change in stock value', '−5,000 IQD');
+  await expectValue('Reason', 'Expired');
+});
+
+it('shows an error at a quantity that exceeds its batch', async () => {
+  const { session } = await createStockedShop();
+  await openOperation(session, 'Write off stock');
+
+  await enterOutboundLine('piece', '11');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/has only 10 piece/);
+});
+
+it('keeps an unfinished write-off', async () => {
+  const { session } = await createStockedShop();
+  await openOperation(session, 'Write off stock');
+  await enterOutboundLine('piece', '3');
+  await expectValue('Water', '3');
+
+  await pressButton('Back');
+  await pressButton('Write off stock');
+
+  await expectValue('Water', '3');
+});
+
+it('voids and reissues a write-off', async () => {
+  const { session, itemId } = await createStockedShop();
+  await postWriteOff(session, { ...buildOutboundInput(session, itemId, 3000, LOT), reason: 'lost' });
+  await openOperation(session, 'Stock documents');
+  await pressButton(/M-W-1/);
+
+  await pressButton('More actions');
+  await pressButton('Void and reissue');
+  await fillField(/Reason/, 'Wrong quantity');
+  await pressButton(/^Void/);
+  await screen.findByLabelText('Save write-off');
+  await pressButton('Water');
+  await fillField('Quantity (piece)', '2');
+  await pressButton('Done');
+  await expectValue('Water', '2');
+  await pressButton('Save write-off');
+
+  await expectValue('Change in stock value', '−1,000 IQD');
+});
+
+it('transfers a batch to a second warehouse', async () => {
+  const { session } = await createStockedShop();
+  await addWarehouse(session);
+  await openOperation(session, 'Transfer stock');
+
+  await enterOutboundLine('pack', '1');
+  await pressButton('Save transfer');
+
+  await screen.findByText(/M-T-1/);
+  await expectValue('To', 'Basement');
+  await expectValue('Water', '4');
+});
+
+it('creates a warehouse and uses it on this device', async () => {
+  await launchUnlockedApp(await createAppSession());
+  await openDrawerEntry('Settings');
+  await pressButton('Warehouses');
+
+  await pressButton('New warehouse');
+  await fillField('Name', 'Basement');
+  await pressButton('Save');
+  await pressButton('Basement');
+  await pressButton('Use on this device');
+
+  await expectValue('Basement', 'Used by this device');
+});
+
+it('extends the near-expiry period from its list', async () => {
+  const { session } = await createStockedShop();
+  await openAlertList(session, 'Near expiry');
+
+  await pressButton('Expires within 30 days');
+  await fillField('Days before expiry', '90');
+  await pressButton('Save');
+
+  await expectValue('Water', 'Lot AB1 · Expiry 2027-06-15');
+});
+
+it('opens a reorder suggestion as a purchase draft', async () => {
+  const { session, itemId } = await createStockedShop();
+  await addSale(session, [{ itemId, quantity: '10' }]);
+  await openAlertList(session, 'Reorder suggestions');
+
+  await pressButton('Baghdad Foods');
+  await expectValue('Water', '5');
+  await pressButton('Open as a purchase draft');
+
+  expect(await screen.findAllByText(/2,500/)).not.toHaveLength(0);
+});
+
+it('traces a scanned lot that sold out to its customer', async () => {
+  const { session, itemId } = await createStockedShop();
+  const { id: partyId } = await addParty(session, { name: 'Huda', phone: '07701234567' });
+  await addSale(session, [{ itemId, quantity: '10' }], { partyId });
+  await openOperation(session, 'Trace a lot');
+
+  await pressButton('Scan the lot');
+  await scanBarcode(GS1_CODE);
+  await pressButton('Water');
+
+  await expectValue('Huda', '07701234567 · 2027-04-15');
+});

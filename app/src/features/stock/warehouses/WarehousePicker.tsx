@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Option } from '../../../components/Chip';
+import { PickerInput } from '../../../components/form/PickerInput';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { useSessionState } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+
+export function useWarehouseOptions(): Option<string>[] {
+  const { getWarehouseName } = useFormat();
+  return useSessionState().warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }));
+}
+
+interface WarehousePickerProps {
+  label?: string;
+  value: string;
+  onChange: (warehouseId: string) => void;
+}
+
+/** For a warehouse whose change resets the form. Renders nothing in a shop with one warehouse. */
+export function WarehousePicker({ label, value, onChange }: WarehousePickerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const options = useWarehouseOptions();
+  const [isOpen, setIsOpen] = useState(false);
+  if (options.length < 2) return null;
+  const title = label ?? t('warehouse');
+  return (
+    <>
+      <PickerInput
+        label={title}
+        valueText={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={options}
+          value={value}
+          onSelect={(warehouseId) => warehouseId !== value && onChange(warehouseId)}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,146 @@
+import { MAIN_WAREHOUSE_ID, type Warehouse } from '@retail/core/domain';
+import {
+  deleteWarehouse,
+  listWarehouses,
+  saveWarehouse,
+  setDefaultWarehouse,
+  type WarehouseSummary,
+} from '@retail/core/services/stock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { TextField } from '../../../components/form/TextField';
+import { ListRow } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { useCommand } from '../../../hooks/useCommand';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useNewId } from '../../../hooks/useNewId';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSessionState } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+
+function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const { getWarehouseName } = useFormat();
+  const newId = useNewId();
+  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(saveWarehouse, {
+    defaultValues: warehouse ? { id: warehouse.id, name: getWarehouseName(warehouse) } : { id: newId, name: '' },
+    onSuccess: onDismiss,
+  });
+  return (
+    <Sheet
+      title={t(warehouse ? 'warehouses.rename' : 'warehouses.add')}
+      onDismiss={() => confirmDiscard(onDismiss)}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('common:name')}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}
+
+function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const { device } = useSessionState();
+  const { requestConfirmation } = useDialogs();
+  const name = useFormat().getWarehouseName(warehouse);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const selection = useCommand(setDefaultWarehouse, { onSuccess: onDismiss });
+  const restoration = useCommand(saveWarehouse, { onSuccess: onDismiss });
+  const deletion = useCommand(deleteWarehouse, { onSuccess: onDismiss });
+  const { id, isDeleted } = warehouse;
+
+  async function confirmDeletion(): Promise<void> {
+    const options = {
+      title: t('common:deleteTitle', { name }),
+      message: t('warehouses.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(options)) deletion.runCommand(id);
+  }
+
+  if (isRenaming) return <WarehouseNameSheet warehouse={warehouse} onDismiss={onDismiss} />;
+  return (
+    <Sheet title={name} onDismiss={onDismiss}>
+      <CardList>
+        {isDeleted && (
+          <ListRow
+            title={t('warehouses.restore')}
+            icon="restore"
+            onPress={() => restoration.runCommand({ id, name })}
+          />
+        )}
+        {!isDeleted && id !== device.warehouseId && (
+          <ListRow
+            title={t('warehouses.makeDefault')}
+            subtitle={t('warehouses.makeDefaultHint')}
+            icon="cellphone-check"
+            onPress={() => selection.runCommand(id)}
+          />
+        )}
+        <ListRow title={t('warehouses.rename')} icon="pencil-outline" onPress={() => setIsRenaming(true)} />
+        {!isDeleted && id !== MAIN_WAREHOUSE_ID && (
+          <ListRow
+            title={t('common:delete')}
+            icon="trash-can-outline"
+            iconColor="error"
+            onPress={() => void confirmDeletion()}
+          />
+        )}
+      </CardList>
+    </Sheet>
+  );
+}
+
+export function WarehousesScreen(): ReactElement {
+  const { t } = useTranslation('stock');
+  const { device, warehouses } = useSessionState();
+  const { getWarehouseName } = useFormat();
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedWarehouse, setSelectedWarehouse] = useState<Warehouse | null>(null);
+
+  function renderRow({ warehouse, itemCount }: WarehouseSummary): ReactElement {
+    return (
+      <ListRow
+        key={warehouse.id}
+        title={getWarehouseName(warehouse)}
+        boldTitle
+        subtitle={t('itemCount', { count: itemCount })}
+        icon="warehouse"
+        showsChevron
+        onPress={() => setSelectedWarehouse(warehouse)}
+      >
+        {warehouse.id === device.warehouseId && <Badge label={t('warehouses.default')} />}
+        {warehouse.isDeleted && <Badge tone="warning" label={t('warehouses.deleted')} />}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('warehouses.title')}
+      footer={<Button icon="plus" label={t('warehouses.add')} onPress={() => setIsAdding(true)} />}
+    >
+      {warehouses.length === 1 && <Banner message={t('warehouses.singleHint')} />}
+      <QueryView query={useServiceQuery(listWarehouses, undefined)}>
+        {(summaries) => <CardList>{summaries.map(renderRow)}</CardList>}
+      </QueryView>
+      {isAdding && <WarehouseNameSheet onDismiss={() => setIsAdding(false)} />}
+      {selectedWarehouse && (
+        <WarehouseActionSheet warehouse={selectedWarehouse} onDismiss={() => setSelectedWarehouse(null)} />
+      )}
+    </Screen>
+  );
+}
