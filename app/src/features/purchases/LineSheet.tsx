@@ -25,7 +25,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useErrorMessages } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
-import { DiscountFields } from './DiscountFields';
+import { DiscountFields } from '../sales/cart/DiscountFields';
 import { findErrorSheet } from './editorState';
 import { FormSheet } from './FormSheet';
 import { SellingPriceFields } from './SellingPriceFields';

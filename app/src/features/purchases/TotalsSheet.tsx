@@ -8,7 +8,7 @@ import { SwitchField } from '../../components/form/ChoiceFields';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../i18n/useFormat';
-import { DiscountFields } from './DiscountFields';
+import { DiscountFields } from '../sales/cart/DiscountFields';
 import { FormSheet } from './FormSheet';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import { useDraftFieldsForm } from './useSheetForm';

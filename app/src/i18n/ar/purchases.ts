@@ -29,7 +29,6 @@ export const purchases = {
     total: 'مجموع السطر',
     remove: 'حذف السطر',
   },
-  discount: { kind: 'نوع الخصم', amount: 'مبلغ', percent: 'نسبة' },
   sellingPrices: {
     title: 'أسعار البيع وهامش الربح',
     hint: 'تُعتمد الأسعار الجديدة عند حفظ الفاتورة. اترك الحقل فارغاً ليبقى سعره.',

@@ -17,10 +17,12 @@ export const currencies = {
     swap: 'Swap',
     hint: 'Enter two amounts of equal value, such as 1 and 1500, or 100 and 150000.',
     scope: 'A new rate applies to new documents only.',
+    noHistory: 'The rate has not changed yet',
     history: 'Rate history',
   },
   errors: {
     invalidCurrencyCode: 'Enter three Latin letters, such as IRR.',
+    currencyRemoved: '{{code, ltr}} was removed from the currencies. Choose another, or add it again in Settings.',
     currencyExists: 'This currency is already in the list.',
     currencyDecimalsFixed: 'This currency is in use, so it keeps {{decimals}} decimal places.',
     currencyInUse: 'This currency cannot be removed: a document, an item, a party or an account uses it.',

@@ -28,7 +28,6 @@ export const purchases = {
     total: 'Line total',
     remove: 'Remove line',
   },
-  discount: { kind: 'Discount type', amount: 'Amount', percent: 'Percent' },
   sellingPrices: {
     title: 'Selling prices and margin',
     hint: 'New prices apply when you save the purchase. Leave a field empty to keep its price.',

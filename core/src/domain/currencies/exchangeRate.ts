@@ -11,3 +11,10 @@ export function formatExchangeRate(rate: ExchangeRate, foreignSymbol: string, ba
   const baseSide = `${formatDecimal(rate.base)} ${baseSymbol}`;
   return new Big(rate.foreign).lte(rate.base) ? `${foreignSide} = ${baseSide}` : `${baseSide} = ${foreignSide}`;
 }
+
+/** True when a currency's value doubles or halves, which usually means a missing digit or swapped sides. */
+export function isLargeRateChange(previous: ExchangeRate, next: ExchangeRate): boolean {
+  const previousValue = new Big(previous.base).times(next.foreign);
+  const nextValue = new Big(next.base).times(previous.foreign);
+  return nextValue.gte(previousValue.times(2)) || previousValue.gte(nextValue.times(2));
+}

@@ -25,6 +25,9 @@ import { updateSellingPrices } from './updateSellingPrices';
 
 async function loadPurchaseTerms(context: CommandContext, input: ParsedPurchaseInput): Promise<InvoiceTerms> {
   const terms = await loadInvoiceTerms(context, input);
+  const paymentCurrencies = input.payments.map(({ currency }) => terms.getCurrency(currency ?? terms.currency.id));
+  const removedCurrency = [terms.currency, ...paymentCurrencies].find(({ isDeleted }) => isDeleted);
+  if (removedCurrency) throw new BusinessRuleError('currencyRemoved', { code: removedCurrency.id });
   if (!input.exchangeRate || terms.currency.id === terms.baseCurrency.id) return terms;
   return { ...terms, currency: { ...terms.currency, exchangeRate: input.exchangeRate } };
 }

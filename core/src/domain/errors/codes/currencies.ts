@@ -1,1 +1,7 @@
-export type CurrenciesErrorCode = 'required';
+export type CurrenciesErrorCode =
+  | 'invalidCurrencyCode'
+  | 'currencyExists'
+  | 'currencyDecimalsFixed'
+  | 'currencyInUse'
+  | 'currencyRemoved'
+  | 'rateChangeLarge';

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Db } from '../../database';
+import { getShopSettings } from '../shared';
+
+async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
+  const { baseCurrency } = await getShopSettings(db);
+  const query =
+    code === baseCurrency
+      ? db.selectFrom('documents').select('currency').where('type', 'not in', ['audit', 'periodLock']).limit(1)
+      : db.selectFrom('used_currencies').select('currency').where('currency', '=', code);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** True when a document of any status or a credit limit stores minor units of the currency. */
+export async function hasStoredAmounts(db: Db, code: string): Promise<boolean> {
+  if (await isUsedInDocuments(db, code)) return true;
+  const { rows } = await sql`
+    SELECT 1 FROM master_data
+    WHERE kind = 'party' AND data ->> 'currency' = ${code} AND data ->> 'creditLimit' > 0 LIMIT 1`.execute(db);
+  return rows.length > 0;
+}
+
+/** True for the base currency, and for one that a document, an item, a party or a money account refers to. */
+export async function isCurrencyInUse(db: Db, code: string): Promise<boolean> {
+  if (code === (await getShopSettings(db)).baseCurrency || (await isUsedInDocuments(db, code))) return true;
+  const { rows } = await sql`
+    SELECT 1 FROM master_data
+    WHERE kind IN ('item', 'party', 'moneyAccount') AND NOT data ->> 'isDeleted'
+      AND ${code} IN (data ->> 'priceCurrency', data ->> 'currency', data ->> 'defaultCurrency')
+    LIMIT 1`.execute(db);
+  return rows.length > 0;
+}

@@ -1,0 +1,2 @@
+export * from './currencyQueries';
+export * from './saveCurrency';
