@@ -4,13 +4,28 @@ import { PROJECTION_TABLE_NAMES, type Database } from '../../src/database';
 import { BusinessRuleError } from '../../src/domain';
 import { addBankAccount, addCurrency, addItem, addParty } from '../fixtures';
 import { createTestSession } from '../testShop';
+import { debtActions } from './debtActions';
+import { chequeActions } from './chequeActions';
+import { accountActions } from './accountActions';
+import { expenseActions } from './expenseActions';
+import { periodActions } from './periodActions';
 import { invoiceActions } from './invoiceActions';
 import type { LedgerAction, Scenario } from './ledgerAction';
 import { quoteActions } from './quoteActions';
 import { shiftActions } from './shiftActions';
 import { stockActions } from './stockActions';
 
-export const actionArbitrary = fc.oneof(...invoiceActions, ...quoteActions, ...shiftActions, ...stockActions);
+export const actionArbitrary = fc.oneof(
+  ...debtActions,
+  ...chequeActions,
+  ...accountActions,
+  ...expenseActions,
+  ...periodActions,
+  ...invoiceActions,
+  ...quoteActions,
+  ...shiftActions,
+  ...stockActions,
+);
 
 export async function createScenario(): Promise<Scenario> {
   const session = await createTestSession({ vatRate: '15' });

@@ -4,17 +4,16 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Column } from '../../components/Layout';
 import {
+  loadPreferences,
   PreferencesContext,
   preferencesSchema,
+  savePreferences,
   type PreferenceControls,
   type Preferences,
 } from '../../hooks/usePreferences';
 import { createI18n } from '../../i18n/createI18n';
 import { usePlatform } from '../../platform/appPlatform';
 import { DARK_PAPER_THEME, LIGHT_PAPER_THEME } from '../../theme/paperTheme';
-
-// Preferences are stored outside the database: they apply before it opens, and to every business on the phone.
-const STORAGE_KEY = 'preferences';
 
 function LoadedPreferencesProvider({
   initialPreferences,
@@ -36,7 +35,7 @@ function LoadedPreferencesProvider({
       direction: preferences.language === 'ar' ? 'rtl' : 'ltr',
       async updatePreferences(changes) {
         const updated = { ...preferences, ...changes };
-        await platform.secureStorage.setItem(STORAGE_KEY, JSON.stringify(updated));
+        await savePreferences(platform.secureStorage, updated);
         setPreferences(updated);
       },
     }),
@@ -65,9 +64,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const [storedPreferences, setStoredPreferences] = useState<Preferences | null>(null);
 
   useEffect(() => {
-    void secureStorage
-      .getItem(STORAGE_KEY)
-      .then((json) => preferencesSchema.parse(JSON.parse(json ?? '{}')))
+    void loadPreferences(secureStorage)
       // With unreadable storage the defaults still let the app explain why the database does not open.
       .catch(() => preferencesSchema.parse({}))
       .then(setStoredPreferences);

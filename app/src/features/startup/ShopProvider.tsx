@@ -8,6 +8,7 @@ import { Portal } from 'react-native-paper';
 import { LoadingState } from '../../components/States';
 import { ShopContext, type ShopControls } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
+import { startForegroundJobs } from '../jobs/runBackgroundJobs';
 
 function createQueryClient(): QueryClient {
   // The default network mode would pause local queries while the phone is offline.
@@ -51,13 +52,12 @@ function ShopLoader({
   const [shop, setShop] = useState<Shop | null>(null);
 
   useEffect(() => {
-    const opening = openShop(platform);
-    opening.then(setShop, showBoundary);
-    return () =>
-      void opening.then(
-        ({ database }) => database.close(),
-        () => undefined,
-      );
+    const opening = openShop(platform).then((openedShop) => {
+      setShop(openedShop);
+      const stopJobs = startForegroundJobs(platform, openedShop);
+      return () => stopJobs().then(() => openedShop.database.close());
+    }, showBoundary);
+    return () => void opening.then((closeShop) => closeShop?.());
   }, [platform, showBoundary]);
 
   if (!shop) return <LoadingState />;

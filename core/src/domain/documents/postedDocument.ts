@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { debtDocumentEffects, debtDocumentSchemas } from '../debts/debtDocuments';
+import { chequeDocumentEffects, chequeDocumentSchemas } from '../cheques/chequeDocuments';
+import { accountDocumentEffects, accountDocumentSchemas } from '../accounts/accountDocuments';
+import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses/expenseDocuments';
 import { invoiceEffects, invoiceSchemas } from '../invoices';
 import type { DocumentEffects, DocumentSummary, EffectsByType } from '../ledger';
 import { shiftDocumentEffects, shiftDocumentSchemas } from '../shifts';
@@ -7,6 +11,10 @@ import { controlDocumentEffects, controlDocumentSchemas } from './controlDocumen
 
 export const postedDocumentSchema = z.discriminatedUnion('type', [
   ...controlDocumentSchemas,
+  ...debtDocumentSchemas,
+  ...chequeDocumentSchemas,
+  ...accountDocumentSchemas,
+  ...expenseDocumentSchemas,
   ...invoiceSchemas,
   ...shiftDocumentSchemas,
   ...stockDocumentSchemas,
@@ -18,6 +26,10 @@ export type DocumentOf<Type extends DocumentType> = Extract<PostedDocument, { ty
 
 const EFFECTS_BY_TYPE: EffectsByType<PostedDocument> = {
   ...controlDocumentEffects,
+  ...debtDocumentEffects,
+  ...chequeDocumentEffects,
+  ...accountDocumentEffects,
+  ...expenseDocumentEffects,
   ...invoiceEffects,
   ...shiftDocumentEffects,
   ...stockDocumentEffects,

@@ -1,0 +1,3 @@
+import type { DocumentViews } from '../documents/documentView';
+
+export const accountDocumentViews: DocumentViews = {};

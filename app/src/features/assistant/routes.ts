@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type AssistantRoutes = Record<never, never>;
+
+export const assistantScreens: ScreenDefinitions<AssistantRoutes> = {};

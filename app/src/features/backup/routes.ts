@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type BackupRoutes = { Backup: undefined };
+
+export const backupScreens: Partial<ScreenDefinitions<BackupRoutes>> = {};

@@ -1,0 +1,3 @@
+import type { BackgroundJob } from '../jobs/backgroundJob';
+
+export const chequesJobs: BackgroundJob[] = [];

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type ExpensesRoutes = { Expenses: undefined; ExpenseForm: { sourceDocumentId?: string } | undefined };
+
+export const expensesScreens: Partial<ScreenDefinitions<ExpensesRoutes>> = {};

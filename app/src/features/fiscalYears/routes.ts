@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type FiscalYearsRoutes = Record<never, never>;
+
+export const fiscalYearsScreens: ScreenDefinitions<FiscalYearsRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type GuideRoutes = Record<never, never>;
+
+export const guideScreens: ScreenDefinitions<GuideRoutes> = {};

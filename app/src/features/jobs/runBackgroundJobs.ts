@@ -1,0 +1,52 @@
+import type { Shop } from '@retail/core/services/shared';
+import { findOwnerSession, openShop } from '@retail/core/services/startup';
+import { Mutex } from 'es-toolkit';
+import { AppState } from 'react-native';
+import { loadPreferences } from '../../hooks/usePreferences';
+import { createI18n } from '../../i18n/createI18n';
+import type { AppPlatform } from '../../platform/appPlatform';
+import { backupJobs } from '../backup/jobs';
+import { chequesJobs } from '../cheques/jobs';
+import { expensesJobs } from '../expenses/jobs';
+import { licensingJobs } from '../licensing/jobs';
+import { reportsJobs } from '../reports/jobs';
+
+const jobMutex = new Mutex();
+let foregroundShop: Shop | null = null;
+
+async function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
+  await jobMutex.acquire();
+  try {
+    const session = await findOwnerSession(shop);
+    if (!session) return;
+    const i18n = createI18n((await loadPreferences(platform.secureStorage)).language);
+    // Expenses post before the reports that include them. The licence check is last because it waits for the network.
+    for (const runJob of [...expensesJobs, ...chequesJobs, ...reportsJobs, ...backupJobs, ...licensingJobs]) {
+      // A failed job is still due at the next run, and must not stop the others.
+      await runJob({ session, platform, i18n }).catch(console.error);
+    }
+  } finally {
+    jobMutex.release();
+  }
+}
+
+/** Runs the jobs while the UI has `shop` open. The returned function resolves when `shop` can be closed. */
+export function startForegroundJobs(platform: AppPlatform, shop: Shop): () => Promise<void> {
+  foregroundShop = shop;
+  let lastRun = runJobs(platform, shop).catch(console.error);
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') lastRun = runJobs(platform, shop).catch(console.error);
+  });
+  return () => {
+    subscription.remove();
+    foregroundShop = null;
+    return lastRun;
+  };
+}
+
+/** The system's periodic task. It can start while the UI is running, or without it. */
+export async function runBackgroundJobs(platform: AppPlatform): Promise<void> {
+  if (foregroundShop) return runJobs(platform, foregroundShop);
+  const shop = await openShop(platform);
+  await runJobs(platform, shop).finally(() => shop.database.close());
+}

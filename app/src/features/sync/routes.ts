@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+
+export type SyncRoutes = { Sync: undefined };
+
+export const syncScreens: Partial<ScreenDefinitions<SyncRoutes>> = {};

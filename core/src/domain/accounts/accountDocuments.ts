@@ -1,0 +1,3 @@
+export const accountDocumentSchemas = [] as const;
+
+export const accountDocumentEffects = {};

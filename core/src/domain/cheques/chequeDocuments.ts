@@ -1,0 +1,3 @@
+export const chequeDocumentSchemas = [] as const;
+
+export const chequeDocumentEffects = {};

@@ -1,0 +1,3 @@
+export const debtDocumentSchemas = [] as const;
+
+export const debtDocumentEffects = {};

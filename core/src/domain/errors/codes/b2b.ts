@@ -1,0 +1,1 @@
+export type B2bErrorCode = 'required';

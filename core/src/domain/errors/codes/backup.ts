@@ -1,0 +1,1 @@
+export type BackupErrorCode = 'required';

@@ -1,0 +1,3 @@
+export const expenseDocumentSchemas = [] as const;
+
+export const expenseDocumentEffects = {};
