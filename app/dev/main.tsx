@@ -1,5 +1,6 @@
 // This import comes first: Paper reads the layout direction when it loads.
 import { layoutDirection } from './standIns/layoutDirection';
+import './standIns/textInputState';
 import { removeExpiredTemporaryFiles } from '@retail/core/platform';
 import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
