@@ -5,6 +5,7 @@ import { removeExpiredTemporaryFiles } from '@retail/core/platform';
 import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
 import { App } from '../src/App';
+import { runBackgroundJobs } from '../src/features/jobs/runBackgroundJobs';
 import { createPreviewPlatform } from './createPreviewPlatform';
 
 const rootElement = document.getElementById('root');
@@ -17,4 +18,5 @@ createRoot(rootElement).render(
     <App platform={platform} />
   </View>,
 );
+platform.backgroundTasks.registerPeriodicTask(() => runBackgroundJobs(platform));
 await removeExpiredTemporaryFiles(platform);

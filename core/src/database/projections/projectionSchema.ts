@@ -43,7 +43,7 @@ const INDEX_DEFINITIONS = {
   documents_by_date: 'documents (businessDate, hlc)',
   documents_by_type: 'documents (type, businessDate, hlc)',
   documents_by_number: 'documents (number) WHERE number IS NOT NULL',
-  documents_by_party: 'documents (partyId, businessDate, hlc) WHERE partyId IS NOT NULL',
+  documents_by_party: 'documents (partyId, type, businessDate, hlc) WHERE partyId IS NOT NULL',
   documents_by_shift: 'documents (shiftId, userId)',
   documents_by_reference: 'documents (referenceId, type) WHERE referenceId IS NOT NULL',
   documents_by_deduplication_key: 'documents (deduplicationKey) WHERE deduplicationKey IS NOT NULL',

@@ -6,6 +6,7 @@ import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteCont
 import { findDocument } from './documents';
 import { getMasterRecord } from './masterData';
 import { auditApprovals } from './postDocument';
+import { redactDocumentCosts } from './redactDocumentCosts';
 
 export interface Command<Input, Result> {
   (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;
@@ -71,7 +72,7 @@ export function definePostingCommand<Schema extends z.ZodType<{ id: string }>, T
     ...definition,
     async run(context, input) {
       const posted = await findDocument(context.db, input.id, [definition.documentType]);
-      return posted?.document ?? definition.run(context, input);
+      return redactDocumentCosts(context.user, posted?.document ?? (await definition.run(context, input)));
     },
   });
 }
