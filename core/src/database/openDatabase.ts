@@ -25,6 +25,8 @@ export interface Database {
   rxDatabase: RxDatabase<Collections>;
   /** A second connection that sees committed data and never delays a write. */
   reader: Db;
+  /** Runs a long read on a connection of its own, which sees no later commit and delays no other query. */
+  readSnapshot<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
   /** Transactions are serialized and not reentrant. A rejected `callback` writes nothing. */
   runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit, local or replicated. Returns the function that unsubscribes. */
@@ -33,6 +35,10 @@ export interface Database {
 }
 
 const CONNECTION_PRAGMAS = ['busy_timeout = 10000', 'journal_mode = WAL', 'synchronous = FULL', 'cache_size = -32000'];
+
+async function configureConnection(connection: SqlConnection): Promise<void> {
+  for (const pragma of CONNECTION_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
+}
 
 function createTransaction(db: Db, collections: Collections): Transaction {
   async function writeDocuments(
@@ -90,7 +96,7 @@ export async function openDatabase(
   async function openConnection(): Promise<SqlConnection> {
     const connection = await platform.sql.openConnection(file);
     connections.push(connection);
-    for (const pragma of CONNECTION_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
+    await configureConnection(connection);
     return connection;
   }
 
@@ -109,6 +115,16 @@ export async function openDatabase(
       fileName: file.fileName,
       rxDatabase,
       reader,
+      async readSnapshot(callback) {
+        const connection = await platform.sql.openConnection(file);
+        try {
+          await configureConnection(connection);
+          await connection.execute('BEGIN');
+          return await callback(createQueryBuilder(connection));
+        } finally {
+          await connection.close();
+        }
+      },
       runTransaction: (callback) => writer.runTransaction(() => callback(transaction)),
       subscribeToChanges(listener) {
         const subscription = rxDatabase.eventBulks$.subscribe(({ collectionName, events }) => {

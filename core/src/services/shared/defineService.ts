@@ -80,11 +80,14 @@ export function definePostingCommand<Schema extends z.ZodType<{ id: string }>, T
 /** A read on the second connection, after the same permission check as a command. */
 export function defineQuery<Result, Input = void>(definition: {
   permission: AccessRule;
+  /** For a report or an export: its statements see one state, on a connection of their own. */
+  usesSnapshot?: boolean;
   run: (context: ServiceContext, input: Input) => Promise<Result>;
 }): Query<Input, Result> {
-  const { permission, run } = definition;
-  async function runQuery(session: Session, input: Input): Promise<Result> {
-    return run(await authorizeUser(session, session.database.reader, permission), input);
+  const { permission, usesSnapshot, run } = definition;
+  function runQuery(session: Session, input: Input): Promise<Result> {
+    const runAuthorized = async (db: Db): Promise<Result> => run(await authorizeUser(session, db, permission), input);
+    return usesSnapshot ? session.database.readSnapshot(runAuthorized) : runAuthorized(session.database.reader);
   }
   return Object.assign(runQuery, { permission });
 }
