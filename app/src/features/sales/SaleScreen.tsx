@@ -39,7 +39,9 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const { lines, totals } = useMemo(() => priceCart(cart, settings), [cart, settings]);
   const heldSalesQuery = useServiceQuery(listHeldSales, undefined);
   const heldCount = heldSalesQuery.data?.length ?? 0;
-  const [sheet, setSheet] = useState<'details' | 'heldSales' | null>(null);
+  const [sheet, setSheet] = useState<'details' | 'heldSales' | null>(
+    props.route.params?.showsHeldSales ? 'heldSales' : null,
+  );
   const { quote, businessDate, note, priceTier } = cart;
   useSourceDocument(props);
 

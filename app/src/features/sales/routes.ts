@@ -4,7 +4,7 @@ import { SaleScreen } from './SaleScreen';
 
 export type SalesRoutes = {
   /** `sourceDocumentId` is a quote to convert, or a voided sale or quote to reissue. */
-  Sale: { sourceDocumentId?: string } | undefined;
+  Sale: { sourceDocumentId?: string; showsHeldSales?: boolean } | undefined;
   /** Pays for the cart of the `Sale` screen. */
   SalePayment: undefined;
 };

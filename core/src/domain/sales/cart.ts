@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError } from '../errors';
-import { convertPrice, MAX_INVOICE_LINE_COUNT, type Discount, type PriceTerms } from '../invoices';
-import { getItemUnit, type Item, type ItemUnit, type Party } from '../masterData';
+import { MAX_INVOICE_LINE_COUNT, type PriceTerms } from '../invoices';
+import { getItemUnit, type Item, type ItemUnit } from '../masterData';
 import type { BatchIdentity } from '../stock';
 import type { StoredCart, StoredCartLine } from './storedCart';
 
@@ -90,25 +90,6 @@ export function stepCartLine(cart: Cart, key: number, step: 1 | -1): Cart {
 
 export function canDecrement(line: CartLine): boolean {
   return new Big(line.quantity).gt(1);
-}
-
-/** Converts the discounts that are amounts. Prices are converted when the cart is priced. */
-export function setCartCurrency(cart: Cart, currency: string, { getCurrency }: CartSettings): Cart {
-  function convertDiscount<Target extends { discount: Discount | null }>(target: Target): Target {
-    if (target.discount?.kind !== 'amount') return target;
-    const value = convertPrice(target.discount.value, getCurrency(cart.currency), getCurrency(currency));
-    return { ...target, discount: { kind: 'amount', value } };
-  }
-  return convertDiscount({ ...cart, currency, lines: cart.lines.map(convertDiscount) });
-}
-
-/** Also applies the customer's price tier and currency. */
-export function setCartCustomer(cart: Cart, party: Party | null, settings: CartSettings): Cart {
-  return {
-    ...setCartCurrency(cart, party?.currency ?? settings.baseCurrency, settings),
-    party: party && { id: party.id, name: party.name },
-    priceTier: party?.priceTier ?? 'retail',
-  };
 }
 
 function toStoredLine({ item, unit, quantity, customPrice, discount, chosenBatch }: CartLine): StoredCartLine {

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { BusinessRuleError } from '../errors';
 import type { Discount } from '../invoices';
 import { getItemUnit } from '../masterData';
 import {
@@ -14,7 +15,6 @@ import {
   toMinorUnits,
   type IsoDate,
 } from '../values';
-import { BusinessRuleError } from '../errors';
 import { replaceCartLine, type Cart, type CartLine, type CartSettings } from './cart';
 import { calculateCartTotals, getCartListPrice } from './priceCart';
 import { chosenBatchSchema } from './storedCart';

@@ -1,5 +1,6 @@
 export * from './cart';
 export * from './cartEdits';
+export * from './cartTerms';
 export * from './discountLimit';
 export * from './lineStock';
 export * from './priceCart';

@@ -70,6 +70,23 @@ function getUnpaidAmount({ total, currency }: AmountPayable, tenders: readonly T
   return total - sumBy(tenders, (tender) => convertAmount(findTenderedAmount(tender) ?? 0, tender.currency, currency));
 }
 
+/**
+ * The tender without an amount that takes the rest of a split payment: the selected one once another has an amount,
+ * and otherwise credit for a known customer, then cash, then card.
+ */
+export function findRemainderTender(
+  tenders: readonly Tender[],
+  selectedTender: Tender | undefined,
+  hasCustomer: boolean,
+): Tender | undefined {
+  const blankTenders = tenders.filter((tender) => tender.amountText === '');
+  if (selectedTender?.amountText === '' && blankTenders.length < tenders.length) return selectedTender;
+  const methods = hasCustomer ? ['credit', 'cash', 'bank'] : ['cash', 'bank', 'credit'];
+  return methods
+    .map((method) => tenders.find((tender) => tender.method === method))
+    .find((tender) => tender?.amountText === '' && tender !== selectedTender);
+}
+
 /** The tenders of a split payment: those with an amount, and `remainderTender` while they leave something to pay. */
 export function selectSplitTenders(
   payable: AmountPayable,
@@ -77,7 +94,7 @@ export function selectSplitTenders(
   remainderTender: Tender | undefined,
 ): Tender[] {
   const enteredTenders = tenders.filter((tender) => (findTenderedAmount(tender) ?? 0) > 0);
-  const hasRemainder = remainderTender?.amountText === '' && getUnpaidAmount(payable, tenders) > 0;
+  const hasRemainder = remainderTender && getUnpaidAmount(payable, tenders) > 0;
   return hasRemainder ? [...enteredTenders, remainderTender] : enteredTenders;
 }
 

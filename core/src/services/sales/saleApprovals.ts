@@ -1,6 +1,14 @@
 import Big from 'big.js';
 import { sumBy, uniq } from 'es-toolkit';
-import { convertAmount, formatAmount, hasPermission, type ErrorCode, type Invoice } from '../../domain';
+import {
+  convertAmount,
+  formatAmount,
+  hasPermission,
+  parseQuantity,
+  sumQuantities,
+  type ErrorCode,
+  type Invoice,
+} from '../../domain';
 import { exceedsDiscountLimit, isDiscountQuoted } from '../../domain/sales';
 import type { InvoiceTerms } from '../invoices';
 import { getSubledgerBalances, requireApproval, type CommandContext } from '../shared';
@@ -12,8 +20,16 @@ export function requireLineApproval(context: CommandContext, code: ErrorCode, li
   requireApproval(context, code, { itemNames: uniq(lines.map((line) => line.item.name)).join(' · ') });
 }
 
-function isPriceOverridden({ unitPrice, listPrice, quotedPrices }: SaleLine): boolean {
-  return ![listPrice, ...quotedPrices].some((price) => new Big(price).eq(unitPrice));
+/** A quoted price holds up to the quantity of the item in the quote. */
+function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null): SaleLine[] {
+  return lines.filter(({ item, unitPrice, listPrice, quotedPrices }) => {
+    const price = new Big(unitPrice);
+    if (price.eq(listPrice)) return false;
+    if (!quote || !quotedPrices.some((quotedPrice) => price.eq(quotedPrice))) return true;
+    const quotedLines = quote.lines.filter((line) => line.itemId === item.id);
+    const quotedThousandths = sumBy(quotedLines, (line) => parseQuantity(line.quantity, line.unitFactor));
+    return sumQuantities(lines.filter((line) => line.item.id === item.id)) > quotedThousandths;
+  });
 }
 
 /** Prices and discounts beyond the user's permissions need approval. Those of `quote` were checked when it was posted. */
@@ -24,7 +40,7 @@ export function requirePricingApproval(
 ): void {
   const { user } = context;
   if (!hasPermission(user, 'sales.changePrice'))
-    requireLineApproval(context, 'priceOverridden', lines.filter(isPriceOverridden));
+    requireLineApproval(context, 'priceOverridden', listOverriddenLines(lines, quote));
   if (quote && isDiscountQuoted(amounts, quote)) return;
   if (exceedsDiscountLimit(amounts, terms.currency, user.maxDiscountPercent))
     requireApproval(context, 'discountAboveLimit', { maxDiscountPercent: user.maxDiscountPercent });

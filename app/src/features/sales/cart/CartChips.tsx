@@ -1,5 +1,5 @@
 import { priceTierSchema } from '@retail/core/domain';
-import { setCartCurrency, setCartCustomer, type Cart } from '@retail/core/domain/sales';
+import { setCartCurrency, setCartCustomer, setCartPriceTier, type Cart } from '@retail/core/domain/sales';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, type Option } from '../../../components/Chip';
@@ -53,7 +53,7 @@ export function CartChips({ cart, children }: { cart: Cart; children: ReactNode 
         title={t('common:priceTier')}
         options={priceTierSchema.options.map((tier) => ({ value: tier, label: t(`common:priceTiers.${tier}`) }))}
         value={cart.priceTier}
-        onSelect={(priceTier) => store.updateCart((current) => ({ ...current, priceTier }))}
+        onSelect={(priceTier) => store.updateCart((current) => setCartPriceTier(current, priceTier, settings))}
       />
       <MenuChip
         title={t('common:currency')}

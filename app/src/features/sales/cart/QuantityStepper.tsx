@@ -37,5 +37,5 @@ export function QuantityStepper({ line }: { line: CartLine }): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
-  quantity: { minWidth: 20 },
+  quantity: { minWidth: 34, marginHorizontal: -6, pointerEvents: 'none' },
 });

@@ -8,8 +8,8 @@ export function AmountKeypad({ draft }: { draft: PaymentDraft }): ReactElement {
   return (
     <Keypad
       extraKey={currency.decimals === 0 ? '000' : '.'}
-      onKeyPress={(key) => draft.updateAmountText((text) => appendAmountKey(text, key, currency))}
-      onBackspace={() => draft.updateAmountText((text) => text.slice(0, -1))}
+      onKeyPress={(key) => draft.editAmountText((text) => appendAmountKey(text, key, currency))}
+      onBackspace={() => draft.editAmountText((text) => text.slice(0, -1))}
     />
   );
 }

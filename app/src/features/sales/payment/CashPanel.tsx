@@ -34,7 +34,7 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
           ...quickTexts.map((text) => ({ value: text, label: formatDecimal(text) })),
         ]}
         value={amountText}
-        onChange={(text) => draft.updateAmountText(() => text)}
+        onChange={draft.presetAmountText}
       />
       <AmountKeypad draft={draft} />
     </>

@@ -94,7 +94,7 @@ export function PaymentScreen(): ReactElement {
       {isCalculatorOpen && (
         <CalculatorSheet
           currency={draft.activeTender.currency.id}
-          onResult={(result) => draft.updateAmountText(() => toAmountText(result, draft.activeTender.currency))}
+          onResult={(result) => draft.presetAmountText(toAmountText(result, draft.activeTender.currency))}
           onDismiss={() => setIsCalculatorOpen(false)}
         />
       )}

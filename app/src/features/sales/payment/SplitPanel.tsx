@@ -3,7 +3,6 @@ import { getRemainderDue, type Tender } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { Figure } from '../../../components/Figure';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
@@ -16,7 +15,7 @@ function TenderRow({ draft, tender }: { draft: PaymentDraft; tender: Tender }): 
   const { formatAmount, getCurrencySymbol } = useFormat();
   const key = getTenderKey(tender);
   const isSelected = key === draft.selectedKey;
-  const takesRemainder = key === draft.remainderKey && tender.amountText === '';
+  const takesRemainder = tender === draft.remainderTender;
   const name =
     draft.bankAccounts.find(({ id }) => id === tender.accountId)?.name ?? t(`payment.modes.${tender.method}`);
   const amountText = takesRemainder
@@ -48,11 +47,6 @@ export function SplitPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { settlement } = draft;
   const hasDifference = settlement instanceof BusinessRuleError || settlement.payments.some(({ change }) => change > 0);
 
-  function assignRemainder(): void {
-    draft.updateAmountText(() => '');
-    draft.updateChoices({ remainderKey: draft.selectedKey });
-  }
-
   return (
     <>
       <CardList>
@@ -61,7 +55,6 @@ export function SplitPanel({ draft }: { draft: PaymentDraft }): ReactElement {
         ))}
         {hasDifference && <ChangeRow draft={draft} />}
       </CardList>
-      <Chip label={t('payment.assignRemainder')} onPress={assignRemainder} />
       <AmountKeypad draft={draft} />
     </>
   );

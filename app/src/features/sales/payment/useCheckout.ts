@@ -1,5 +1,5 @@
 import { BusinessRuleError, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
-import { calculateCartTotals, type AmountPayable, type Cart } from '@retail/core/domain/sales';
+import { calculateCartTotals, setCartParty, type AmountPayable, type Cart } from '@retail/core/domain/sales';
 import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,10 +71,9 @@ export function useCheckout(): Checkout {
     });
   }
 
-  function setCustomer(customer: Party | null): void {
-    const party = customer && { id: customer.id, name: customer.name };
-    setCart({ ...cart, party });
-    store.updateCart((current) => ({ ...current, party }));
+  function setCustomer(party: Party | null): void {
+    setCart(setCartParty(cart, party));
+    store.updateCart((current) => setCartParty(current, party));
     setIsCustomerMissing(false);
   }
 

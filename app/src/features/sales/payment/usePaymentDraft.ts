@@ -1,5 +1,11 @@
 import type { BusinessRuleError, Currency, MoneyAccount, PaymentMethod, Settlement } from '@retail/core/domain';
-import { previewSettlement, selectSplitTenders, type AmountPayable, type Tender } from '@retail/core/domain/sales';
+import {
+  findRemainderTender,
+  previewSettlement,
+  selectSplitTenders,
+  type AmountPayable,
+  type Tender,
+} from '@retail/core/domain/sales';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useSessionState } from '../../../hooks/useSession';
@@ -14,8 +20,6 @@ interface PaymentChoices {
   bankAccountId: string | null;
   /** In a split payment, the tender that the keypad edits. */
   selectedKey: string;
-  /** In a split payment, the tender that takes whatever the others leave. */
-  remainderKey: string;
 }
 
 export interface PaymentDraft extends PaymentChoices {
@@ -26,11 +30,15 @@ export interface PaymentDraft extends PaymentChoices {
   activeTender: Tender;
   /** Every tender that a split payment offers. */
   splitTenders: Tender[];
+  /** The one of `splitTenders` that takes whatever the others leave. */
+  remainderTender: Tender | undefined;
   /** The tenders that would be posted. */
   tenders: Tender[];
   settlement: Settlement | BusinessRuleError;
   updateChoices: (changes: Partial<PaymentChoices>) => void;
-  updateAmountText: (update: (text: string) => string) => void;
+  editAmountText: (edit: (text: string) => string) => void;
+  /** Sets a whole amount, which the next key replaces. */
+  presetAmountText: (text: string) => void;
 }
 
 export function getTenderKey({ method, accountId, currency }: Tender): string {
@@ -61,17 +69,16 @@ export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): P
     changeCurrency: payable.currency.id,
     bankAccountId: null,
     selectedKey: getTenderKey(createTender('cash', payable.currency)),
-    remainderKey: getTenderKey(hasCustomer ? creditTender : (bankTenders[0] ?? creditTender)),
   });
   const { mode } = choices;
   const bankAccountId = choices.bankAccountId ?? bankAccounts[0]?.id ?? null;
 
   // Each mode keeps its own amounts, so cash that was typed in one does not appear in another.
-  const [amountTexts, setAmountTexts] = useState<Record<string, string>>({});
+  const [amounts, setAmounts] = useState<Record<string, { text: string; isPreset: boolean }>>({});
   const getTextKey = (tender: Tender): string => `${mode}:${getTenderKey(tender)}`;
   const fillTender = (tender: Tender): Tender => ({
     ...tender,
-    amountText: amountTexts[getTextKey(tender)] ?? '',
+    amountText: amounts[getTextKey(tender)]?.text ?? '',
     changeCurrency: getCurrency(choices.changeCurrency),
   });
 
@@ -85,10 +92,16 @@ export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): P
     split: findSplitTender(choices.selectedKey) ?? creditTender,
   };
   const activeTender = fillTender(tenderByMode[mode]);
-  const tenders =
-    mode === 'split'
-      ? selectSplitTenders(payable, splitTenders, findSplitTender(choices.remainderKey))
-      : [activeTender];
+  const remainderTender = findRemainderTender(splitTenders, findSplitTender(choices.selectedKey), hasCustomer);
+  const tenders = mode === 'split' ? selectSplitTenders(payable, splitTenders, remainderTender) : [activeTender];
+
+  function updateAmountText(update: (text: string) => string, isPreset: boolean): void {
+    const key = getTextKey(activeTender);
+    setAmounts((current) => {
+      const typedText = current[key]?.isPreset === false ? current[key].text : '';
+      return { ...current, [key]: { text: update(typedText), isPreset } };
+    });
+  }
 
   return {
     ...choices,
@@ -98,12 +111,11 @@ export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): P
     bankAccounts,
     activeTender,
     splitTenders,
+    remainderTender,
     tenders,
     settlement: previewSettlement(payable, tenders),
     updateChoices: (changes) => setChoices((current) => ({ ...current, ...changes })),
-    updateAmountText(update) {
-      const key = getTextKey(activeTender);
-      setAmountTexts((texts) => ({ ...texts, [key]: update(texts[key] ?? '') }));
-    },
+    editAmountText: (edit) => updateAmountText(edit, false),
+    presetAmountText: (text) => updateAmountText(() => text, true),
   };
 }

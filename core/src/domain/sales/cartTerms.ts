@@ -1,0 +1,35 @@
+import Big from 'big.js';
+import { convertPrice, type Discount } from '../invoices';
+import type { Party, PriceTier } from '../masterData';
+import type { Cart, CartSettings } from './cart';
+import { getCartListPrice, getCartUnitPrice } from './priceCart';
+
+/** Converts the discounts that are amounts. Prices are converted when the cart is priced. */
+export function setCartCurrency(cart: Cart, currency: string, { getCurrency }: CartSettings): Cart {
+  function convertDiscount<Target extends { discount: Discount | null }>(target: Target): Target {
+    if (target.discount?.kind !== 'amount') return target;
+    const value = convertPrice(target.discount.value, getCurrency(cart.currency), getCurrency(currency));
+    return { ...target, discount: { kind: 'amount', value } };
+  }
+  return convertDiscount({ ...cart, currency, lines: cart.lines.map(convertDiscount) });
+}
+
+/** A copied price that equals the list price follows the new tier. Any other custom price stays. */
+export function setCartPriceTier(cart: Cart, priceTier: PriceTier, settings: CartSettings): Cart {
+  if (priceTier === cart.priceTier) return cart;
+  const lines = cart.lines.map((line) => {
+    const isListPrice = new Big(getCartUnitPrice(cart, line, settings)).eq(getCartListPrice(cart, line, settings));
+    return isListPrice ? { ...line, customPrice: null } : line;
+  });
+  return { ...cart, priceTier, lines };
+}
+
+export function setCartParty(cart: Cart, party: Party | null): Cart {
+  return { ...cart, party: party && { id: party.id, name: party.name } };
+}
+
+/** Sets the party together with its price tier and currency. */
+export function setCartCustomer(cart: Cart, party: Party | null, settings: CartSettings): Cart {
+  const tieredCart = setCartPriceTier(setCartParty(cart, party), party?.priceTier ?? 'retail', settings);
+  return setCartCurrency(tieredCart, party?.currency ?? settings.baseCurrency, settings);
+}
