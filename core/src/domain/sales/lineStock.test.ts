@@ -1,6 +1,6 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { buildCart } from '../../../test/cartFixtures';
-import { checkLineStock } from './lineStock';
+import { allocateItemLines, checkLineStock } from './lineStock';
 
 const BATCHES = [
   { lotNumber: 'A', expiryDate: '2027-04-01', quantityThousandths: 5000 },
@@ -21,4 +21,20 @@ it('reports the expired batch once the line needs it', () => {
 
 it('subtracts what other lines of the item take', () => {
   expect(checkLastLine(buildCart({ unitId: 'carton' }, { quantity: '2' })).availableThousandths).toBe(1000);
+});
+
+describe('a scanned lot that was never recorded', () => {
+  function allocatePack(expiryDate: string) {
+    const batches = [{ lotNumber: '', expiryDate: null, quantityThousandths: 5000 }];
+    const line = { quantityThousandths: 1000, chosenBatch: { lotNumber: 'AB1', expiryDate } };
+    return allocateItemLines(batches, [line], '2027-04-15')[0];
+  }
+
+  it('comes from the stock without a lot', () => {
+    expect(allocatePack('2028-06-15')).toMatchObject({ allocations: [{ lotNumber: '' }], shortfallThousandths: 0 });
+  });
+
+  it('counts as expired by its own date', () => {
+    expect(allocatePack('2027-04-14').includesExpired).toBe(true);
+  });
 });

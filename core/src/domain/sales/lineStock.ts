@@ -2,13 +2,24 @@ import Big from 'big.js';
 import { compact, sortBy } from 'es-toolkit';
 import {
   allocateBatches,
+  getBatchKey,
+  isBatchExpired,
   subtractBatches,
+  UNTRACKED_BATCH,
   type AllocationRequest,
   type AllocationResult,
+  type BatchIdentity,
   type BatchQuantity,
 } from '../stock';
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
+
+/** A scanned pack whose lot was never recorded belongs to the stock that was entered without a lot, if there is any. */
+function findRecordedBatch(batches: readonly BatchQuantity[], chosenBatch: BatchIdentity): BatchIdentity {
+  const keys = batches.filter((batch) => batch.quantityThousandths > 0).map(getBatchKey);
+  const isUntracked = !keys.includes(getBatchKey(chosenBatch)) && keys.includes(getBatchKey(UNTRACKED_BATCH));
+  return isUntracked ? UNTRACKED_BATCH : chosenBatch;
+}
 
 /** Allocates the lines of one item. Those with a chosen batch go first, so the others do not use up that batch. */
 export function allocateItemLines<Line extends Omit<AllocationRequest, 'saleDate'>>(
@@ -18,9 +29,11 @@ export function allocateItemLines<Line extends Omit<AllocationRequest, 'saleDate
 ): (AllocationResult & { line: Line })[] {
   let remainingBatches = batches;
   return sortBy(lines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)]).map((line) => {
-    const result = allocateBatches(remainingBatches, { ...line, saleDate });
+    const chosenBatch = line.chosenBatch && findRecordedBatch(batches, line.chosenBatch);
+    const result = allocateBatches(remainingBatches, { ...line, chosenBatch, saleDate });
     remainingBatches = subtractBatches(remainingBatches, result.allocations);
-    return { ...result, line };
+    const isPackExpired = !!line.chosenBatch && isBatchExpired(line.chosenBatch, saleDate);
+    return { ...result, includesExpired: result.includesExpired || isPackExpired, line };
   });
 }
 
@@ -48,6 +61,6 @@ export function checkLineStock(
   const { shortfallThousandths, allocations } = result;
   return {
     availableThousandths: shortfallThousandths > 0 ? result.line.quantityThousandths - shortfallThousandths : null,
-    expiryDate: compact(allocations.map((batch) => batch.expiryDate)).sort()[0] ?? null,
+    expiryDate: compact([...allocations, line.chosenBatch].map((batch) => batch?.expiryDate)).sort()[0] ?? null,
   };
 }

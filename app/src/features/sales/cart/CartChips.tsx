@@ -1,13 +1,13 @@
 import { priceTierSchema } from '@retail/core/domain';
-import { setCartCurrency, setCartCustomer, setCartPriceTier, type Cart } from '@retail/core/domain/sales';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { setCartCurrency, setCartPriceTier, type Cart } from '@retail/core/domain/sales';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, type Option } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
-import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useCartSettings, useCartStore } from './useCart';
 
 interface MenuChipProps<Value> {
@@ -32,14 +32,21 @@ function MenuChip<Value>({ label, ...props }: MenuChipProps<Value>): ReactElemen
   );
 }
 
-/** The customer, price tier, currency and warehouse of the sale. `children` are further chips. */
-export function CartChips({ cart, children }: { cart: Cart; children: ReactNode }): ReactElement {
+interface CartChipsProps {
+  cart: Cart;
+  heldCount: number;
+  onOpenSheet: (sheet: 'customer' | 'details' | 'heldSales') => void;
+}
+
+/** The terms of the sale, and the way to the held sales. */
+export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const { currencies, warehouses, device } = useSessionState();
-  const { getCurrencyName, getCurrencySymbol, getWarehouseName } = useFormat();
+  const { formatDate, getCurrencyName, getCurrencySymbol, getWarehouseName } = useFormat();
   const store = useCartStore();
   const settings = useCartSettings();
-  const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
+  const navigation = useAppNavigation();
+  const { businessDate, note, quote } = cart;
 
   return (
     <Row wrap style={{ rowGap: 0 }}>
@@ -47,7 +54,7 @@ export function CartChips({ cart, children }: { cart: Cart; children: ReactNode 
         icon="account-outline"
         label={cart.party?.name ?? t('walkInCustomer')}
         isSelected={!!cart.party}
-        onPress={() => setIsChoosingCustomer(true)}
+        onPress={() => onOpenSheet('customer')}
       />
       <MenuChip
         title={t('common:priceTier')}
@@ -70,14 +77,20 @@ export function CartChips({ cart, children }: { cart: Cart; children: ReactNode 
         value={cart.warehouseId ?? device.warehouseId}
         onSelect={(warehouseId) => store.updateCart((current) => ({ ...current, warehouseId }))}
       />
-      {children}
-      {isChoosingCustomer && (
-        <PartyPickerSheet
-          role="customer"
-          noPartyLabel={t('walkInCustomer')}
-          onSelect={(party) => store.updateCart((current) => setCartCustomer(current, party, settings))}
-          onDismiss={() => setIsChoosingCustomer(false)}
+      {!!businessDate && (
+        <Chip isSelected icon="calendar-edit" label={formatDate(businessDate)} onPress={() => onOpenSheet('details')} />
+      )}
+      {!!note && <Chip icon="note-text-outline" label={note} onPress={() => onOpenSheet('details')} />}
+      {quote && (
+        <Chip
+          isSelected
+          icon="file-document-outline"
+          label={t('quote.source', { number: quote.number })}
+          onPress={() => navigation.navigate('DocumentDetail', { documentId: quote.id })}
         />
+      )}
+      {heldCount > 0 && (
+        <Chip icon="pause" label={t('held.count', { heldCount })} onPress={() => onOpenSheet('heldSales')} />
       )}
     </Row>
   );

@@ -1,7 +1,7 @@
 import { BusinessRuleError } from '@retail/core/domain';
 import type { Cart, PricedCart } from '@retail/core/domain/sales';
 import { compact } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Badge';
@@ -15,15 +15,19 @@ import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
-import { DiscountSheet } from './DiscountSheet';
 
-export function CartFooter({ cart, totals }: { cart: Cart; totals: PricedCart['totals'] }): ReactElement {
+interface CartFooterProps {
+  cart: Cart;
+  totals: PricedCart['totals'];
+  onEditDiscount: () => void;
+}
+
+export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const navigation = useAppNavigation();
   const { settings } = useSessionState();
   const { formatAmount, getCurrencySymbol } = useFormat();
   const getErrorMessage = useErrorMessage();
-  const [isEditingDiscount, setIsEditingDiscount] = useState(false);
 
   const isEmpty = cart.lines.length === 0;
   const amounts = totals instanceof BusinessRuleError ? null : totals;
@@ -35,7 +39,7 @@ export function CartFooter({ cart, totals }: { cart: Cart; totals: PricedCart['t
     <>
       {!amounts && <Banner tone="error" message={getErrorMessage(totals)} />}
       <Row wrap justify="space-between" style={styles.totals}>
-        <Touchable disabled={isEmpty} onPress={() => setIsEditingDiscount(true)} style={styles.discount}>
+        <Touchable disabled={isEmpty} onPress={onEditDiscount} style={styles.discount}>
           <Text variant="caption" color="secondaryText">
             {compact([t('lineCount', { count: cart.lines.length }), vatText]).join(' · ')}
           </Text>
@@ -48,7 +52,6 @@ export function CartFooter({ cart, totals }: { cart: Cart; totals: PricedCart['t
         </Column>
       </Row>
       <Button label={t('pay')} disabled={isEmpty || !amounts} onPress={() => navigation.navigate('SalePayment')} />
-      {isEditingDiscount && <DiscountSheet cart={cart} onDismiss={() => setIsEditingDiscount(false)} />}
     </>
   );
 }

@@ -1,0 +1,278 @@
+import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
+import { addCurrency, addItem, addParty, addUser, readAccountTotals } from '@retail/core/test/fixtures';
+import { openTestShift } from '@retail/core/test/shiftFixtures';
+import { OWNER_PIN } from '@retail/core/test/testShop';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  pressKeys,
+  scanBarcode,
+} from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+import { addToCart, completeSale, expectCartTotal } from '../../../test/support/saleInteractions';
+
+const CASHIER_PIN = '5678';
+let session;
+let water;
+
+beforeEach(async () => {
+  session = await createAppSession();
+  water = await addItem(session, { retailPrice: '7500', wholesalePrice: '7000', cost: '6000', openingQuantity: '2' });
+});
+
+/** Opens the sale screen with one piece of water in the cart. */
+async function startSale(seller = session, pin = OWNER_PIN) {
+  await launchUnlockedApp(seller, pin);
+  await openDrawerEntry('Sale');
+  await addToCart('Water');
+}
+
+async function chooseAction(name: string) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+function readSaleRow() {
+  return session.database.reader.selectFrom('documents').selectAll().where('type', '=', 'sale').executeTakeFirst();
+}
+
+describe('cart', () => {
+  it('applies a line discount and an invoice discount', async () => {
+    await startSale();
+
+    await pressButton('Water');
+    await fillField('Discount', '500');
+    await pressButton('Done');
+    await pressButton('Add discount');
+    await pressButton('%');
+    await fillField('Discount', '10');
+    await pressButton('Done');
+
+    await expectCartTotal('6,300');
+  });
+
+  it('shows an error at a zero quantity', async () => {
+    await startSale();
+    await pressButton('Water');
+
+    await fillField('Quantity', '0');
+    await pressButton('Done');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number above zero.');
+  });
+
+  it('warns of a shortage on the line', async () => {
+    await startSale();
+
+    await pressButton('One more Water');
+    await pressButton('One more Water');
+
+    expect(await screen.findByText('Only 2 piece left')).toBeVisible();
+  });
+
+  it('selects a scanned lot and warns of its expiry', async () => {
+    const opening = { cost: '1', openingQuantity: '5', openingLotNumber: 'AB1', openingExpiryDate: '2027-04-24' };
+    await addItem(session, { name: 'Aspirin', barcodes: ['9501101530003'], ...opening });
+    await startSale();
+
+    await pressButton('Scan barcode');
+    await scanBarcode('01095011015300031727042410AB1');
+
+    await expectValue('Lot AB1', 'Expires in 9 days');
+  });
+
+  it("reprices at the customer's tier", async () => {
+    await addParty(session, { priceTier: 'wholesale' });
+    await startSale();
+
+    await pressButton('Cash customer');
+    await pressButton('Ali');
+
+    await expectCartTotal('7,000');
+  });
+
+  it('survives a restart of the app', async () => {
+    await startSale();
+    await expectCartTotal('7,500');
+
+    await screen.unmount();
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Sale');
+
+    await expectCartTotal('7,500');
+  });
+});
+
+describe('payment', () => {
+  it('shows the change after the sale', async () => {
+    await startSale();
+    await pressButton('Pay');
+
+    await pressButton('10,000');
+    await completeSale();
+
+    await expectValue('Change', '2,500');
+  });
+
+  it('posts once on a double tap', async () => {
+    await startSale();
+    await pressButton('Pay');
+    const button = await screen.findByLabelText('Complete the sale');
+
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+
+    await expectValue('Sale M-S-1', '7,500 IQD');
+    expect((await readAccountTotals(session)).cashRegister).toBe(7500);
+  });
+
+  it('keeps the cart when the write fails', async () => {
+    const trigger = sql`CREATE TRIGGER fail_write BEFORE INSERT ON documents BEGIN SELECT RAISE(ABORT, 'disk full'); END`;
+    await runWrite(session, ({ db }) => trigger.execute(db));
+    await startSale();
+    await pressButton('Pay');
+
+    await pressButton('Complete the sale');
+    await screen.findByText('That did not go through');
+    await pressButton('OK');
+    await pressButton('Back');
+
+    await expectCartTotal('7,500');
+  });
+
+  it('posts the shown total when the price changes during payment', async () => {
+    await startSale();
+    await pressButton('Pay');
+    const units = [{ ...water.units[0], retailPrice: '9000' }];
+    await runWrite(session, (context) => saveMasterRecord(context, 'item', { ...water, units }));
+
+    await completeSale();
+
+    await expectValue('Sale M-S-1', '7,500 IQD');
+  });
+
+  it('creates the first bank account for a card payment', async () => {
+    await startSale();
+    await pressButton('Pay');
+
+    await pressButton('Card');
+    await fillField('Account name', 'Rafidain');
+    await pressButton('Add the account');
+    await completeSale();
+
+    expect((await readAccountTotals(session)).bank).toBe(7500);
+  });
+
+  it('sells on credit with a due date counted from an earlier sale date', async () => {
+    await addParty(session);
+    await startSale();
+    await chooseAction('Date and note');
+    await fillField('Date', '10/4/2027');
+    await pressButton('Done');
+    await pressButton('Pay');
+
+    await pressButton('Credit');
+    await pressButton('Customer');
+    await pressButton('Ali');
+    await pressButton('Due date');
+    await pressButton('In a week');
+    await completeSale();
+
+    expect(await readSaleRow()).toMatchObject({ title: 'Ali', businessDate: '2027-04-10', dueDate: '2027-04-17' });
+  });
+
+  it('gives change for dollars in dinars', async () => {
+    await addCurrency(session);
+    await startSale();
+    await pressButton('Pay');
+
+    await pressButton(/^(USD|\$)$/);
+    await pressKeys('20');
+    await completeSale();
+
+    await expectValue('Change', '22,500');
+  });
+});
+
+describe('a cashier', () => {
+  it('opens a shift from the payment screen and completes the same sale', async () => {
+    await startSale(await addUser(session, 'cashier', { pin: CASHIER_PIN }), CASHIER_PIN);
+    await pressButton('Pay');
+    await pressButton('Complete the sale');
+
+    await pressButton('Go to the shift');
+    await fillField('Opening float', '0');
+    await pressButton('Open shift');
+    await completeSale();
+
+    await expectValue('Sale M-S-1', '7,500 IQD');
+  });
+
+  it("sells at another price with a manager's PIN", async () => {
+    const cashier = await addUser(session, 'cashier', { pin: CASHIER_PIN });
+    await openTestShift(cashier);
+    await startSale(cashier, CASHIER_PIN);
+    await pressButton('Water');
+    await fillField('Price', '6500');
+    await pressButton('Done');
+    await pressButton('Pay');
+
+    await pressButton('Complete the sale');
+    await screen.findByText('Manager approval');
+    await pressKeys(OWNER_PIN);
+    await pressButton(/^(Approve|Confirm)$/);
+
+    await expectValue('Sale M-S-1', '6,500 IQD');
+  });
+});
+
+describe('held sales and quotes', () => {
+  it('holds the current sale when a held one is resumed', async () => {
+    await startSale();
+    await pressButton('One more Water');
+    await pressButton('Hold the sale');
+    await expectCartTotal('0');
+    await addToCart('Water');
+
+    await pressButton('Held: 1');
+    await pressButton('15,000 IQD');
+
+    await expectCartTotal('15,000');
+    await chooseAction('Held sales');
+    await expectValue('Cash customer', '7,500 IQD');
+  });
+
+  it('discards a held sale', async () => {
+    await startSale();
+    await pressButton('Hold the sale');
+    await pressButton('Held: 1');
+
+    await pressButton('Discard the held sale');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No held sales')).toBeOnTheScreen();
+  });
+
+  it('converts a quote after holding the sale in progress', async () => {
+    await startSale();
+    await pressButton('One more Water');
+    await chooseAction('Save as a quote');
+    await expectValue('Quote M-Q-1', '15,000 IQD');
+    await addToCart('Water');
+    await openDrawerEntry('Invoices');
+    await pressButton(/M-Q-1/);
+
+    await pressButton(/^Convert/);
+    await pressButton('Hold it and continue');
+    await screen.findByText('Held: 1');
+    await expectCartTotal('15,000');
+    await pressButton('Pay');
+    await completeSale();
+
+    expect(await readSaleRow()).toMatchObject({ total: 15_000, referenceId: expect.any(String) });
+  });
+});
