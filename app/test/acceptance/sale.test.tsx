@@ -2,7 +2,9 @@ import { addItem, addParty, addPurchase } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
 import { expectValue, fillField, openDrawerEntry, pressButton, pressKeys } from '../support/interactions';
 import { createAppSession, launchUnlockedApp } from '../support/launchApp';
-import { addToCart, completeSale } from '../support/saleInteractions';
+import { addToCart, completeSale, setWindowWidth } from '../support/saleInteractions';
+
+beforeEach(() => setWindowWidth(390));
 
 it('check 3: selling 12 empties the batch that expires first and leaves 3 in the other', async () => {
   const session = await createAppSession();

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fillField, pressButton } from './interactions';
 
-/** Adds one base unit of the item with this name on the sale screen. */
+/** Jest's window is 750 dp wide, where the sale screen has its tablet layout. */
+export function setWindowWidth(width: number) {
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+}
+
+/** Adds one base unit of the item with this name on the sale screen, in its phone layout. */
 export async function addToCart(itemName: string) {
   await fillField('Item name or barcode', itemName);
   await pressButton(itemName);

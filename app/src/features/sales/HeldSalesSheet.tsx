@@ -38,8 +38,6 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
       boldTitle
       title={cart.party?.name ?? t('walkInCustomer')}
       subtitle={`${formatInstant(heldAt)} · ${userName}`}
-      value={totals instanceof BusinessRuleError ? '—' : formatMoney(totals.total, cart.currency)}
-      valueCaption={t('lineCount', { count: cart.lines.length })}
       onPress={() => onResume(cart)}
       trailing={
         <IconButton
@@ -51,7 +49,10 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
       }
     >
       <Text variant="caption" color="secondaryText" numberOfLines={1}>
-        {cart.note || itemNames.join(' · ')}
+        {`${t('lineCount', { count: cart.lines.length })} · ${cart.note || itemNames.join(' · ')}`}
+      </Text>
+      <Text bold color="primary">
+        {totals instanceof BusinessRuleError ? '—' : formatMoney(totals.total, cart.currency)}
       </Text>
     </ListRow>
   );

@@ -12,14 +12,15 @@ import {
   pressKeys,
   scanBarcode,
 } from '../../../test/support/interactions';
-import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
-import { addToCart, completeSale, expectCartTotal } from '../../../test/support/saleInteractions';
+import { createAppSession, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
+import { addToCart, completeSale, expectCartTotal, setWindowWidth } from '../../../test/support/saleInteractions';
 
 const CASHIER_PIN = '5678';
 let session;
 let water;
 
 beforeEach(async () => {
+  setWindowWidth(390);
   session = await createAppSession();
   water = await addItem(session, { retailPrice: '7500', wholesalePrice: '7000', cost: '6000', openingQuantity: '2' });
 });
@@ -93,6 +94,27 @@ describe('cart', () => {
     await pressButton('Ali');
 
     await expectCartTotal('7,000');
+  });
+
+  it('adds an item from the grid beside it on a tablet', async () => {
+    setWindowWidth(1024);
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Sale');
+
+    await pressButton('Water');
+
+    expect(await screen.findByLabelText('One more Water')).toBeVisible();
+  });
+
+  it('survives locking the app', async () => {
+    await startSale();
+
+    await openDrawerEntry('Home');
+    await pressButton('Lock');
+    await unlockApp('Omar', OWNER_PIN);
+    await openDrawerEntry('Sale');
+
+    await expectCartTotal('7,500');
   });
 
   it('survives a restart of the app', async () => {

@@ -6,7 +6,7 @@ import { addItem } from '@retail/core/test/fixtures';
 import { range, uniq } from 'es-toolkit';
 import { openDrawerEntry } from '../../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
-import { addToCart, expectCartTotal } from '../../../../test/support/saleInteractions';
+import { addToCart, expectCartTotal, setWindowWidth } from '../../../../test/support/saleInteractions';
 import { CART_AUTOSAVE_NAME } from './CartStore';
 import { QuantityStepper } from './QuantityStepper';
 
@@ -27,6 +27,8 @@ async function openCart(lineCount: number) {
   await launchUnlockedApp(session);
   await openDrawerEntry('Sale');
 }
+
+beforeEach(() => setWindowWidth(390));
 
 it('renders only the new row when a line is added to a 100-line cart', async () => {
   await openCart(100);

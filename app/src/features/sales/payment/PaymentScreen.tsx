@@ -49,10 +49,13 @@ function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElement {
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation(['sales', 'calculator']);
   const checkout = useCheckout();
-  const draft = usePaymentDraft(checkout.payable, checkout.cart.party !== null);
+  const hasCustomer = checkout.cart.party !== null;
+  const draft = usePaymentDraft(checkout.payable, hasCustomer);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const { mode } = draft;
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
+  // In the footer while a customer must still be chosen, and below the keypad afterwards.
+  const splitCreditFields = mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />;
 
   return (
     <Screen
@@ -68,7 +71,7 @@ export function PaymentScreen(): ReactElement {
       }
       footer={
         <>
-          {mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />}
+          {!hasCustomer && splitCreditFields}
           <Button
             icon="check"
             label={t('payment.complete')}
@@ -84,12 +87,13 @@ export function PaymentScreen(): ReactElement {
         <ChipGroup
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`payment.modes.${value}`) }))}
           value={mode}
-          onChange={(value) => draft.updateChoices({ mode: value })}
+          onChange={(value) => draft.updateChoices({ mode: value, currency: draft.payable.currency.id })}
         />
         {mode === 'cash' && <CashPanel draft={draft} />}
         {mode === 'bank' && <BankPanel draft={draft} />}
         {mode === 'credit' && <CreditFields checkout={checkout} />}
         {mode === 'split' && <SplitPanel draft={draft} />}
+        {hasCustomer && splitCreditFields}
       </Column>
       {isCalculatorOpen && (
         <CalculatorSheet
