@@ -6,28 +6,23 @@ import {
   type DraftLine,
   type LastPurchase,
 } from '@retail/core/domain/purchases';
-import { findLastPurchase, purchaseLineInputSchema } from '@retail/core/services/purchases';
-import { parseInput } from '@retail/core/services/shared';
+import { findLastPurchase } from '@retail/core/services/purchases';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, TextField } from '../../components/form/TextField';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { useErrorMessages } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { DiscountFields } from '../sales/cart/DiscountFields';
-import { findErrorSheet } from './editorState';
 import { FormSheet } from './FormSheet';
+import { LineFooter } from './LineFooter';
 import { SellingPriceFields } from './SellingPriceFields';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import { useSheetForm } from './useSheetForm';
@@ -46,51 +41,6 @@ function LastPurchaseNote({ lastPurchase }: { lastPurchase: LastPurchase }): Rea
     <Text variant="caption" color="secondaryText">
       {compact([t('line.lastPrice', { price, unitName }), formatRelativeDate(businessDate), party?.name]).join(' · ')}
     </Text>
-  );
-}
-
-function LineFooter({ editor, lineIndex }: LineSheetProps): ReactElement {
-  const { t } = useTranslation(['purchases', 'common']);
-  const { formatMoney } = useFormat();
-  const getErrorMessages = useErrorMessages();
-  const { draft, totals, totalsError, dispatch } = editor;
-  const amount = totals?.lines[lineIndex]?.amount;
-
-  function finishLine(): void {
-    try {
-      parseInput(purchaseLineInputSchema, draft.lines[lineIndex]);
-    } catch (error) {
-      const errors = getErrorMessages(error).map(({ field = '', message }) => ({
-        field: `lines.${lineIndex}.${field}`,
-        message,
-      }));
-      return dispatch({ type: 'showErrors', errors });
-    }
-    if (totalsError && findErrorSheet(totalsError) === lineIndex)
-      dispatch({ type: 'showErrors', errors: [totalsError] });
-    else editor.closeSheet();
-  }
-
-  return (
-    <>
-      <Row accessible>
-        <Text color="secondaryText" grow>
-          {t('line.total')}
-        </Text>
-        <Text variant="title" bold>
-          {amount === undefined ? '—' : formatMoney(amount, draft.currency)}
-        </Text>
-      </Row>
-      <Row>
-        <Button label={t('common:done')} onPress={finishLine} grow />
-        <IconButton
-          icon="trash-can-outline"
-          color="error"
-          label={t('line.remove')}
-          onPress={() => dispatch({ type: 'removeLine', lineIndex })}
-        />
-      </Row>
-    </>
   );
 }
 

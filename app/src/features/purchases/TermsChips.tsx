@@ -4,6 +4,7 @@ import { getParty } from '@retail/core/services/parties';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -81,12 +82,15 @@ export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement
   }
 
   return (
-    <Row wrap style={{ rowGap: 0 }}>
-      <Chip
-        icon="truck-outline"
-        label={supplier?.party.name ?? t('chooseSupplier')}
-        onPress={() => openSheet('supplier')}
-      />
+    <Row wrap style={styles.chips}>
+      <Row style={styles.supplier}>
+        <Chip
+          icon="truck-outline"
+          grow
+          label={supplier?.party.name ?? t('chooseSupplier')}
+          onPress={() => openSheet('supplier')}
+        />
+      </Row>
       <Chip label={details.join(' · ') || t('details.open')} hasMenu onPress={() => openSheet('details')} />
       <CurrencyChip editor={editor} />
       {warehouse && warehouses.length > 1 && (
@@ -103,3 +107,9 @@ export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  // A long name is shortened before the other chips wrap.
+  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -216,3 +216,34 @@ it('fills the item, lot and expiry from a GS1 scan', async () => {
   expect(await screen.findByLabelText('Lot number')).toHaveDisplayValue('AB12');
   expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('2028-06-30');
 });
+
+it('posts the next purchase as a second invoice', async () => {
+  const { session } = await createShop();
+  await openPurchaseScreen(session);
+  await enterLine('2', '500');
+  await payInCash();
+
+  await pressButton('New purchase');
+  await enterLine('3', '500');
+  await payInCash();
+
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 2500 });
+});
+
+it('corrects a quantity by voiding and reissuing', async () => {
+  const { session } = await createShop();
+  await openPurchaseScreen(session);
+  await enterLine('20', '500');
+  await payInCash();
+  await pressButton('View invoice');
+
+  await pressButton('More actions');
+  await pressButton('Void and reissue');
+  await fillField('Reason', 'Wrong quantity');
+  await pressButton('Void document');
+  await pressButton('20 piece × 500');
+  await fillField('Quantity', '2');
+  await payInCash();
+
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 1000, cashRegister: -1000 });
+});

@@ -10,7 +10,7 @@ import {
 } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getItems } from '../items';
-import { createId } from '../shared';
+import { createId, runWrite, saveMasterRecord } from '../shared';
 import { findLastPurchase, postPurchase } from '.';
 
 let session;
@@ -72,6 +72,29 @@ describe('amounts', () => {
     await expect(postUnconfirmed({ lines: [line, { ...line, unitId: 'carton' }] })).rejects.toMatchObject({
       field: 'lines.1.unitId',
     });
+  });
+});
+
+describe('a deleted record', () => {
+  it('is refused as the supplier', async () => {
+    const party = await addParty(session);
+    await runWrite(session, (context) => saveMasterRecord(context, 'party', { ...party, isDeleted: true }));
+
+    await expect(postUnconfirmed({ partyId: party.id })).rejects.toMatchObject({ code: 'supplierDeleted' });
+  });
+
+  it('is refused as the warehouse', async () => {
+    await runWrite(session, (context) =>
+      saveMasterRecord(context, 'warehouse', { id: 'old', name: 'Old', isDeleted: true }),
+    );
+
+    await expect(postUnconfirmed({ warehouseId: 'old' })).rejects.toMatchObject({ field: 'warehouseId' });
+  });
+
+  it('is refused as an item', async () => {
+    await runWrite(session, (context) => saveMasterRecord(context, 'item', { ...item, isDeleted: true }));
+
+    await expect(postUnconfirmed({})).rejects.toMatchObject({ code: 'purchasedItemDeleted', field: 'lines.0.itemId' });
   });
 });
 

@@ -11,7 +11,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
-import { loadInvoiceTerms, settlePayments, type InvoiceTerms } from '../invoices';
+import { settlePayments } from '../invoices';
 import {
   definePostingCommand,
   loadMasterRecords,
@@ -21,16 +21,8 @@ import {
 } from '../shared';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
+import { loadPurchaseTerms } from './purchaseTerms';
 import { updateSellingPrices } from './updateSellingPrices';
-
-async function loadPurchaseTerms(context: CommandContext, input: ParsedPurchaseInput): Promise<InvoiceTerms> {
-  const terms = await loadInvoiceTerms(context, input);
-  const paymentCurrencies = input.payments.map(({ currency }) => terms.getCurrency(currency ?? terms.currency.id));
-  const removedCurrency = [terms.currency, ...paymentCurrencies].find(({ isDeleted }) => isDeleted);
-  if (removedCurrency) throw new BusinessRuleError('currencyRemoved', { code: removedCurrency.id });
-  if (!input.exchangeRate || terms.currency.id === terms.baseCurrency.id) return terms;
-  return { ...terms, currency: { ...terms.currency, exchangeRate: input.exchangeRate } };
-}
 
 function resolveLine(line: ParsedPurchaseLine, index: number, item: Item, vatRate: string): ResolvedLine {
   const path = `lines.${index}`;

@@ -1,2 +1,6 @@
 export type PurchasesErrorCode =
-  'supplierNumberRepeated' | 'receivingExpiredGoods' | 'purchasedItemDeleted' | 'draftAlreadyPosted';
+  | 'supplierNumberRepeated'
+  | 'receivingExpiredGoods'
+  | 'purchasedItemDeleted'
+  | 'supplierDeleted'
+  | 'draftAlreadyPosted';

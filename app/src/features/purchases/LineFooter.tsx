@@ -1,0 +1,57 @@
+import { purchaseLineInputSchema } from '@retail/core/services/purchases';
+import { parseInput } from '@retail/core/services/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Figure } from '../../components/Figure';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { useErrorMessages } from '../../i18n/useErrorMessage';
+import { useFormat } from '../../i18n/useFormat';
+import { findErrorSheet } from './editorState';
+import type { PurchaseEditor } from './usePurchaseEditor';
+
+/** The line's total and actions in one row, which leaves room for the fields above the keyboard. */
+export function LineFooter({ editor, lineIndex }: { editor: PurchaseEditor; lineIndex: number }): ReactElement {
+  const { t } = useTranslation(['purchases', 'common']);
+  const { formatAmount } = useFormat();
+  const getErrorMessages = useErrorMessages();
+  const { draft, totals, totalsError, dispatch } = editor;
+  const amount = totals?.lines[lineIndex]?.amount;
+
+  function finishLine(): void {
+    try {
+      parseInput(purchaseLineInputSchema, draft.lines[lineIndex]);
+    } catch (error) {
+      const errors = getErrorMessages(error).map(({ field = '', message }) => ({
+        field: `lines.${lineIndex}.${field}`,
+        message,
+      }));
+      return dispatch({ type: 'showErrors', errors });
+    }
+    if (totalsError && findErrorSheet(totalsError) === lineIndex)
+      dispatch({ type: 'showErrors', errors: [totalsError] });
+    else editor.closeSheet();
+  }
+
+  return (
+    <Row>
+      <Figure
+        label={t('line.total')}
+        value={amount === undefined ? '—' : formatAmount(amount, draft.currency)}
+        variant="title"
+      />
+      <Row grow justify="flex-end">
+        <IconButton
+          icon="trash-can-outline"
+          color="error"
+          label={t('line.remove')}
+          onPress={() => dispatch({ type: 'removeLine', lineIndex })}
+        />
+        <Column grow style={{ maxWidth: 160 }}>
+          <Button label={t('common:done')} onPress={finishLine} />
+        </Column>
+      </Row>
+    </Row>
+  );
+}
