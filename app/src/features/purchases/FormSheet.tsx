@@ -3,6 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
 import { showFieldErrors } from '../../components/form/fieldRegistry';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { findErrorSheet } from './editorState';
@@ -47,6 +48,7 @@ export function FormSheet<Values extends FieldValues>({
       onDismiss={editor.closeSheet}
       footer={
         <>
+          <Divider />
           <FormErrors editor={editor} form={form} />
           {footer ?? <Button label={t('done')} onPress={editor.closeSheet} />}
         </>

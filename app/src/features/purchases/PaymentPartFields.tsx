@@ -65,6 +65,7 @@ export function PaymentPartFields({ control, editor, payment, index, onRemove }:
             control={control}
             name={`payments.${index}.accountId`}
             label={t('payment.bankAccount')}
+            hint={bankOptions.length === 0 ? t('payment.noBankAccount') : undefined}
             options={bankOptions}
           />
         )}

@@ -20,7 +20,7 @@ export function PurchaseFooter({ editor, onPay }: { editor: PurchaseEditor; onPa
   const adjustmentTexts = ADJUSTMENTS.map(
     (name) => totals?.[name] && t(`totals.amounts.${name}`, { amount: formatAmount(totals[name], draft.currency) }),
   );
-  const hasLines = draft.lines.length > 0;
+  const hasLines = draft.lines.length > 0 && !editor.isLoading;
 
   return (
     <>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { EmptyState } from '../../components/States';
+import { EmptyState, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../i18n/useFormat';
@@ -75,6 +75,7 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
   const { t } = useTranslation('purchases');
   const { draft, itemById, totals, openSheet } = editor;
   const errors = compact([...editor.errors, editor.totalsError]);
+  if (editor.isLoading) return <LoadingState />;
   return (
     <VirtualList
       rows={[...draft.lines.entries()].reverse()}

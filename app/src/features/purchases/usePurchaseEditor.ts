@@ -17,6 +17,8 @@ import { reduceEditorState, type EditorAction, type EditorSheet, type EditorStat
 export interface PurchaseEditor extends EditorState {
   terms: DraftTerms;
   itemById: ReadonlyMap<string, Item>;
+  /** True until the items of a restored draft, which decide its VAT, have loaded. */
+  isLoading: boolean;
   /** Undefined while `totalsError` is set. */
   totals: DraftTotals | undefined;
   totalsError: ErrorMessage | undefined;
@@ -47,5 +49,15 @@ export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
   // The screen's error boundary offers a retry, which restores the autosave.
   if (itemsError) throw itemsError;
   const totalsError = error && getErrorMessages(error)[0];
-  return { ...state, terms, itemById, totals, totalsError, dispatch, openSheet, closeSheet };
+  return {
+    ...state,
+    terms,
+    itemById,
+    isLoading: !items && itemIds.length > 0,
+    totals,
+    totalsError,
+    dispatch,
+    openSheet,
+    closeSheet,
+  };
 }

@@ -70,6 +70,7 @@ export const purchases = {
     amount: 'المبلغ المدفوع',
     currency: 'عملة الدفع',
     bankAccount: 'الحساب المصرفي',
+    noBankAccount: 'لا يوجد حساب مصرفي بعد. أضف حساباً أولاً أو اختر طريقة دفع أخرى.',
     addPart: 'إضافة مبلغ آخر',
     removePart: 'حذف هذا المبلغ',
     lastAmounts: { cash: 'يُدفع من الصندوق', bank: 'يُدفع من المصرف', credit: 'دين علينا للمورد' },

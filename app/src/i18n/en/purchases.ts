@@ -69,6 +69,7 @@ export const purchases = {
     amount: 'Amount paid',
     currency: 'Paid in',
     bankAccount: 'Bank account',
+    noBankAccount: 'The shop has no bank account yet. Add one first, or choose another way to pay.',
     addPart: 'Add another payment',
     removePart: 'Remove this payment',
     lastAmounts: { cash: 'From the cash register', bank: 'From the bank', credit: 'Owed to the supplier' },
