@@ -18,9 +18,11 @@ interface PeriodPickerProps {
   onChange: (range: DateRange) => void;
   /** Adds a chip for `ALL_DATES`. */
   allowsAllDates?: boolean;
+  /** Replaces the label of this month's chip. */
+  monthLabel?: string;
 }
 
-export function PeriodPicker({ value, onChange, allowsAllDates }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ value, onChange, allowsAllDates, monthLabel }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation('documents', { keyPrefix: 'periods' });
   const ranges = usePresetRanges();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,7 +33,10 @@ export function PeriodPicker({ value, onChange, allowsAllDates }: PeriodPickerPr
     <Column>
       <ChipGroup
         scrolls={allowsAllDates}
-        options={[...presets, 'custom' as const].map((option) => ({ value: option, label: t(option) }))}
+        options={[...presets, 'custom' as const].map((option) => ({
+          value: option,
+          label: option === 'thisMonth' && monthLabel ? monthLabel : t(option),
+        }))}
         value={selectedPreset ?? 'custom'}
         onChange={(option) => (option === 'custom' ? setIsSheetOpen(true) : onChange(ranges[option]))}
       />

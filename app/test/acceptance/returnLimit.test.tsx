@@ -12,7 +12,7 @@ it('check 9: returning 3 of a sale of 2 is blocked', async () => {
   await pressButton('Sale M-S-1');
   await pressButton('Return items');
 
-  await fillField('Water', '3');
+  await fillField('Returned quantity of Water', '3');
   await pressButton('Save return');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('At most 2 piece of Water can be returned.');

@@ -35,7 +35,7 @@ export function VoidSheet({ document, onReissue, onDismiss }: VoidSheetProps): R
       footer={<Button variant="destructive" label={t('confirm')} onPress={submitForm} isPending={isPending} />}
     >
       <Text color="secondaryText">
-        {t('message', { date: document.businessDate })} {onReissue && t('reissueMessage')}
+        {t('message')} {onReissue && t('reissueMessage')}
       </Text>
       <TextField control={control} name="reason" label={t('reason')} autoFocus returnKeyType="done" />
     </Sheet>

@@ -10,7 +10,8 @@ export type DocumentsRoutes = {
     title: string;
     types?: DocumentType[];
     range?: DateRange;
-    partyId?: string;
+    /** Null selects the documents that have no party. */
+    partyId?: string | null;
     userId?: string;
     shiftId?: string;
     account?: LedgerAccount;

@@ -38,15 +38,15 @@ export function SettlementRows({
   const creditLabel = t(isReturnType(invoice.type) ? 'accountCredit' : 'credit');
   return (
     <>
+      {invoice.payments.map((payment, index) => (
+        <PaymentRows key={index} payment={payment} invoiceCurrency={invoice.currency} />
+      ))}
       {invoice.credits.map(({ amount, openItemId }, index) => (
         <AmountRow
           key={index}
           label={openItemId ? t('debtReduction') : creditLabel}
           value={formatAmount(amount, invoice.currency)}
         />
-      ))}
-      {invoice.payments.map((payment, index) => (
-        <PaymentRows key={index} payment={payment} invoiceCurrency={invoice.currency} />
       ))}
     </>
   );

@@ -59,6 +59,8 @@ export const invoices = {
     returnAll: 'إرجاع الكل',
     searchLines: 'ابحث في أصناف الفاتورة',
     lineHint: 'حتى {{quantity}} · بسعر {{price}} لكل {{unitName}}',
+    quantity: 'الكمية المرتجعة',
+    quantityOf: 'الكمية المرتجعة من {{itemName}}',
     freightMessage: 'أجور النقل لا تُسترد.',
     addItem: 'إضافة صنف',
     removeItem: 'إزالة {{itemName}}',

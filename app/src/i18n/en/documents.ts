@@ -12,7 +12,7 @@ export const documents = {
     reissueAction: 'Void and reissue',
     reissue: 'Reissue',
     title: 'Void {{name}}?',
-    message: 'Its effect on stock, cash and balances is cancelled as of {{date, ltr}}. This cannot be undone.',
+    message: 'Its effect on stock, cash and balances is cancelled on its original date. This cannot be undone.',
     reissueMessage: 'A copy then opens for you to correct.',
     reason: 'Reason',
     confirm: 'Void document',

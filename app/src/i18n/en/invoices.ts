@@ -62,6 +62,8 @@ export const invoices = {
     returnAll: 'Return everything',
     searchLines: 'Search the items of this invoice',
     lineHint: 'Up to {{quantity}} · invoiced at {{price}} per {{unitName}}',
+    quantity: 'Returned quantity',
+    quantityOf: 'Returned quantity of {{itemName}}',
     freightMessage: 'Freight is not refunded.',
     addItem: 'Add an item',
     removeItem: 'Remove {{itemName}}',

@@ -1,20 +1,15 @@
-import { sql, type RawBuilder } from 'kysely';
 import { uniqBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { ALL_DATES, CHART_OF_ACCOUNTS, negate, type IsoDate, type LedgerAccount } from '../../domain';
-import {
-  buildCursorFilter,
-  buildPage,
-  PAGE_SIZE,
-  requirePermission,
-  type Page,
-  type PageRequest,
-  type ServiceContext,
-} from '../shared';
+import { buildCursorFilter, buildPage, PAGE_SIZE, requirePermission, type Page, type ServiceContext } from '../shared';
 import { getAccountPermission } from './documentAccess';
 import { buildDocumentCondition, selectDocumentRows, type DocumentFilter, type DocumentListRow } from './documentRows';
 
-export interface AccountSearch extends DocumentFilter, PageRequest {
+/** SQLite's own name for the index of `documents.id`. */
+const PRIMARY_KEY_INDEX = 'sqlite_autoindex_documents_1';
+
+export interface AccountSearch extends DocumentFilter {
   account: LedgerAccount;
   subledgerId?: string;
 }
@@ -82,7 +77,7 @@ export async function readAccountPage(
 
   do {
     const entries = await readEntryPage(context.db, { ...search, cursor });
-    const documents = await selectDocumentRows(context.db, 'sqlite_autoindex_documents_1')
+    const documents = await selectDocumentRows(context.db, PRIMARY_KEY_INDEX)
       .where('id', 'in', toSqlList(entries.rows.map((entry) => entry.documentId)))
       .where(condition)
       .execute();

@@ -1,4 +1,3 @@
-import { cloneDeepWith } from 'es-toolkit';
 import {
   BusinessRuleError,
   CHART_OF_ACCOUNTS,
@@ -8,10 +7,9 @@ import {
   type DocumentType,
   type LedgerAccount,
   type Permission,
-  type PostedDocument,
   type User,
 } from '../../domain';
-import { getVisibleDocument, type ServiceContext, type StoredDocument } from '../shared';
+import { getVisibleDocument, redactDocumentCosts, type ServiceContext, type StoredDocument } from '../shared';
 
 /** The prices of a purchase are costs. */
 const VIEW_PURCHASES: AccessRule = ['purchases.manage', 'costs.view'];
@@ -21,13 +19,6 @@ const ACCESS_RULE_BY_TYPE: Partial<Record<DocumentType, AccessRule>> = {
   purchaseReturn: VIEW_PURCHASES,
   audit: 'audit.view',
 };
-
-/** The fields in which documents of any type store a cost, and the value that replaces each. */
-const REDACTED_COSTS = new Map<unknown, string | number>([
-  ['fallbackCost', '0'],
-  ['unitCost', '0'],
-  ['baseCost', 0],
-]);
 
 const COST_ACCOUNTS: readonly LedgerAccount[] = Object.values(STOCK_OFFSET_ACCOUNTS);
 
@@ -39,12 +30,6 @@ export function canViewDocumentType(user: User, type: DocumentType): boolean {
 export function getAccountPermission(account: LedgerAccount): Permission {
   if (CHART_OF_ACCOUNTS[account].category === 'private') return 'ownerBox.access';
   return COST_ACCOUNTS.includes(account) ? 'costs.view' : 'reports.view';
-}
-
-/** Sets every cost to zero in a document that is returned to a user without `costs.view`. */
-export function redactDocumentCosts<Document extends PostedDocument>(user: User, document: Document): Document {
-  if (hasPermission(user, 'costs.view')) return document;
-  return cloneDeepWith(document, (_value, key) => REDACTED_COSTS.get(key));
 }
 
 /** A document as the user may read it. Refuses a document or a type that is hidden from them. */

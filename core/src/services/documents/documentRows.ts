@@ -1,4 +1,4 @@
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool, expressionBuilder } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db, DocumentRow, Tables } from '../../database';
 import { DOCUMENT_TYPES, hasPermission, type DateRange, type DocumentType, type User } from '../../domain';
 import {
@@ -30,11 +30,13 @@ const CONTROL_TYPES: readonly DocumentType[] = ['void', 'audit', 'periodLock'];
 
 export type DocumentListRow = Pick<DocumentRow, (typeof LIST_COLUMNS)[number]>;
 
-export interface DocumentFilter {
+/** The first value of `cursor` is a business date. */
+export interface DocumentFilter extends PageRequest {
   /** Defaults to every type but voids, audit events and period locks. */
   types?: readonly DocumentType[];
   range?: DateRange;
-  partyId?: string;
+  /** Null selects the documents that have no party. */
+  partyId?: string | null;
   userId?: string;
   shiftId?: string;
 }
@@ -50,10 +52,9 @@ export function chooseDocumentIndex(user: User, filter: DocumentFilter): string 
   return filter.userId ? 'documents_by_user' : 'documents_by_type';
 }
 
-export function selectDocumentRows(db: Db, indexName?: string): DocumentRowQuery {
-  const indexClause = indexName ? sql`INDEXED BY ${sql.id(indexName)}` : sql``;
+export function selectDocumentRows(db: Db, indexName: string): DocumentRowQuery {
   // SQLite flattens this subquery. Kysely would put the alias after INDEXED BY, where it is a syntax error.
-  const table = sql<DocumentRow>`(SELECT rowid, * FROM documents ${indexClause})`;
+  const table = sql<DocumentRow>`(SELECT rowid, * FROM documents INDEXED BY ${sql.id(indexName)})`;
   return db.selectFrom(table.as('documents')).select(DOCUMENT_LIST_COLUMNS);
 }
 
@@ -66,7 +67,12 @@ export async function buildDocumentCondition(
   const types = filter.types ?? DOCUMENT_TYPES.filter((type) => !CONTROL_TYPES.includes(type));
   const viewableTypes = types.filter((type) => canViewDocumentType(context.user, type));
   const conditions = [await buildVisibilityFilter(context), builder('documents.type', 'in', viewableTypes)];
-  if (filter.range) conditions.push(builder.between('documents.businessDate', filter.range.from, filter.range.to));
+  if (filter.range) {
+    // SQLite seeks by only one of two upper bounds, so the range must end where the cursor does.
+    const lastDate = String(filter.cursor?.[0] ?? filter.range.to);
+    conditions.push(builder.between('documents.businessDate', filter.range.from, lastDate));
+  }
+  if (filter.partyId === null) conditions.push(builder('documents.partyId', 'is', null));
   for (const column of ['partyId', 'userId', 'shiftId'] as const) {
     if (filter[column]) conditions.push(builder(`documents.${column}`, '=', filter[column]));
   }

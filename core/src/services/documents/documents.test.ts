@@ -1,6 +1,6 @@
 import { range, sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { addBankAccount, addItem, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
+import { addBankAccount, addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getDocumentDetail, listDocuments } from '.';
 
@@ -54,6 +54,15 @@ describe('listDocuments', () => {
     expect((await listDocuments(session, {})).rows).toMatchObject([
       { number: 'M-S-1', status: 'voided' },
       { number: 'M-P-1' },
+    ]);
+  });
+
+  it('selects the documents without a party for a null partyId', async () => {
+    const { session, lines } = await createShop();
+    await addSale(session, lines, { partyId: (await addParty(session)).id });
+
+    expect((await listDocuments(session, { types: ['sale'], partyId: null })).rows).toMatchObject([
+      { number: 'M-S-1' },
     ]);
   });
 

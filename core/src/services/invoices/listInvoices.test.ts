@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { ALL_DATES } from '../../domain';
 import { listInvoices } from '.';
 
 /** M-S-1 is paid, M-S-2 overdue, M-S-3 not yet due, M-S-4 voided and by the manager, and M-P-1 unpaid. */
@@ -33,6 +34,7 @@ it.each([
   { search: { status: 'overdue' }, expectedNumbers: ['M-S-2'] },
   { search: { status: 'voided' }, expectedNumbers: ['M-S-4'] },
   { search: { range: { from: '2027-04-02', to: '2027-04-14' } }, expectedNumbers: ['M-S-3'] },
+  { search: { status: 'unpaid', range: { from: '2027-04-01', to: '2027-04-01' } }, expectedNumbers: ['M-S-2'] },
   { search: { searchText: '1' }, expectedNumbers: ['M-P-1', 'M-S-1'] },
   { search: { searchText: 's-١' }, expectedNumbers: ['M-S-1'] },
   { search: { searchText: ' M-S-3 ', status: 'unpaid' }, expectedNumbers: ['M-S-3'] },
@@ -86,7 +88,7 @@ it.each([
   const { session, lines, credit } = await createShop();
   for (const index of range(49)) await addSale(session, lines, { ...credit, id: `d${index}` });
 
-  const { nextCursor } = await listInvoices(session, { status });
+  const { nextCursor } = await listInvoices(session, { status, range: ALL_DATES });
 
-  expect(await listNumbers(session, { status, cursor: nextCursor })).toEqual(expectedNumbers);
+  expect(await listNumbers(session, { status, range: ALL_DATES, cursor: nextCursor })).toEqual(expectedNumbers);
 });

@@ -3,9 +3,11 @@ import { compact } from 'es-toolkit';
 import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import {
+  addCalendarMonths,
   getToday,
   hasPermission,
   INVOICE_TYPES,
+  isSupplierInvoice,
   type AccessRule,
   type InvoiceType,
   type IsoDate,
@@ -29,7 +31,6 @@ import {
   listMasterRecords,
   PAGE_SIZE,
   type Page,
-  type PageRequest,
   type ServiceContext,
 } from '../shared';
 
@@ -38,9 +39,10 @@ export const VIEW_INVOICES: AccessRule = ['sales.create', 'sales.return', 'purch
 export const INVOICE_STATUSES = ['paid', 'unpaid', 'overdue', 'voided'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-export interface InvoiceSearch extends Omit<DocumentFilter, 'types'>, PageRequest {
+export interface InvoiceSearch extends Omit<DocumentFilter, 'types'> {
   type?: InvoiceType;
   status?: InvoiceStatus;
+  partyId?: string;
   /** A whole or partial document number, or a supplier's invoice number. */
   searchText?: string;
 }
@@ -102,37 +104,53 @@ async function selectCandidates({ db, user }: ServiceContext, search: InvoiceSea
   );
 }
 
+async function buildInvoiceCondition(
+  context: ServiceContext,
+  search: InvoiceSearch,
+  today: IsoDate,
+): Promise<RawBuilder<SqlBool>> {
+  const types = search.type ? [search.type] : INVOICE_TYPES;
+  return sql`${await buildDocumentCondition(context, { ...search, types })} AND ${buildStatusFilter(search.status, today)}`;
+}
+
+/** Reads open items, which skips every settled invoice. IDs are UUIDv7, so their order is the order of entry. */
+async function readDebtPage(
+  context: ServiceContext,
+  search: InvoiceSearch,
+  today: IsoDate,
+): Promise<Page<InvoiceListRow>> {
+  const { type, partyId, cursor } = search;
+  let query = context.db
+    .selectFrom('open_items')
+    .crossJoin('documents')
+    .select([...DOCUMENT_LIST_COLUMNS, ...selectDebtColumns(today)])
+    .whereRef('documents.id', '=', 'open_items.documentId')
+    .where(await buildInvoiceCondition(context, { ...search, cursor: null }, today))
+    .where(buildCursorFilter(['open_items.documentId'], '<', cursor));
+  // The unary plus keeps SQLite on the index that is already in order, so it stops after one page.
+  if (partyId) query = query.where(sql`+open_items.partyId`, '=', partyId);
+  if (type) query = query.where('open_items.account', '=', isSupplierInvoice(type) ? 'payable' : 'receivable');
+  const rows = await query.orderBy('open_items.documentId', 'desc').limit(PAGE_SIZE).execute();
+  return buildPage(rows, (row) => [row.id]);
+}
+
+/** True when the search covers only one number, one shift or one month, whatever the number of invoices. */
+function hasFewCandidates(user: User, { searchText, range }: InvoiceSearch): boolean {
+  const isWithinMonth = !!range && range.to < addCalendarMonths(range.from, 1);
+  return !!searchText || isWithinMonth || !hasPermission(user, 'documents.viewAll');
+}
+
 export const listInvoices = defineQuery({
   permission: VIEW_INVOICES,
   async run(context, input: InvoiceSearch): Promise<Page<InvoiceListRow>> {
     const search = { ...input, searchText: input.searchText?.trim() };
-    const { type, status, partyId, cursor } = search;
     const today = getToday(context.platform.clock);
-    const documentCondition = await buildDocumentCondition(context, {
-      ...search,
-      types: type ? [type] : INVOICE_TYPES,
-    });
-    const condition = sql<SqlBool>`${documentCondition} AND ${buildStatusFilter(status, today)}`;
+    const listsDebts = search.status === 'unpaid' || search.status === 'overdue';
+    if (listsDebts && !hasFewCandidates(context.user, search)) return readDebtPage(context, search, today);
 
-    const listsDebts = status === 'unpaid' || status === 'overdue';
-    if (!listsDebts || search.searchText || !hasPermission(context.user, 'documents.viewAll')) {
-      const candidates = await selectCandidates(context, search);
-      return readDocumentPage(candidates.select(selectDebtColumns(today)).where(condition), cursor);
-    }
-
-    // Reading open items skips every settled invoice. IDs are UUIDv7, so their order is the order of entry.
-    const rows = await context.db
-      .selectFrom('open_items')
-      .crossJoin('documents')
-      .select([...DOCUMENT_LIST_COLUMNS, ...selectDebtColumns(today)])
-      .whereRef('documents.id', '=', 'open_items.documentId')
-      .where(partyId ? sql<SqlBool>`open_items.partyId = ${partyId}` : sql<SqlBool>`true`)
-      .where(condition)
-      .where(buildCursorFilter(['open_items.documentId'], '<', cursor))
-      .orderBy('open_items.documentId', 'desc')
-      .limit(PAGE_SIZE)
-      .execute();
-    return buildPage(rows, (row) => [row.id]);
+    const candidates = await selectCandidates(context, search);
+    const condition = await buildInvoiceCondition(context, search, today);
+    return readDocumentPage(candidates.select(selectDebtColumns(today)).where(condition), search.cursor);
   },
 });
 

@@ -4,12 +4,11 @@ import { canViewDocumentType } from '@retail/core/services/documents';
 import { INVOICE_STATUSES, listInvoiceUsers, type InvoiceSearch } from '@retail/core/services/invoices';
 import { getParty } from '@retail/core/services/parties';
 import { isEqual } from 'es-toolkit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Chip, type Option } from '../../../components/Chip';
+import { FilterChip, OptionFilter, type FilterProps } from '../../../components/FilterChip';
 import { Row } from '../../../components/Layout';
-import { OptionSheet } from '../../../components/OptionSheet';
 import { PeriodSheet } from '../../../components/PeriodSheet';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
@@ -17,53 +16,6 @@ import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
 
 export type InvoiceFilterValues = Pick<InvoiceSearch, 'type' | 'status' | 'range' | 'partyId' | 'userId'>;
-
-/** An undefined value filters nothing. */
-interface FilterProps<Value> {
-  label: string;
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-interface FilterChipProps {
-  label: string;
-  valueText: string | undefined;
-  renderSheet: (onDismiss: () => void) => ReactNode;
-}
-
-function FilterChip({ label, valueText, renderSheet }: FilterChipProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip label={valueText ?? label} isSelected={valueText !== undefined} hasMenu onPress={() => setIsOpen(true)} />
-      {isOpen && renderSheet(() => setIsOpen(false))}
-    </>
-  );
-}
-
-function OptionFilter<Value>({
-  label,
-  value,
-  onChange,
-  options,
-}: FilterProps<Value> & { options: Option<Value>[] }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FilterChip
-      label={label}
-      valueText={options.find((option) => option.value === value)?.label}
-      renderSheet={(onDismiss) => (
-        <OptionSheet
-          title={label}
-          options={[{ value: undefined, label: t('all') }, ...options]}
-          value={value}
-          onSelect={onChange}
-          onDismiss={onDismiss}
-        />
-      )}
-    />
-  );
-}
 
 function PeriodFilter({ label, value, onChange }: FilterProps<DateRange>): ReactElement {
   const { t } = useTranslation('documents', { keyPrefix: 'periods' });

@@ -2,6 +2,7 @@ import type { InvoiceType } from '@retail/core/domain';
 import { listInvoices, type InvoiceListRow } from '@retail/core/services/invoices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../../components/ActionMenu';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
@@ -42,6 +43,30 @@ function useCreateButton(type: InvoiceType | undefined): ReactElement | false {
   return canSell && <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />;
 }
 
+/** Held sales and purchase drafts are not posted, so the list does not contain them. */
+function UnpostedInvoicesMenu(): ReactElement {
+  const { t } = useTranslation('invoices');
+  const navigation = useAppNavigation();
+  const canSell = usePermission('sales.create');
+  const canPurchase = usePermission('purchases.manage');
+  return (
+    <ActionMenu
+      actions={[
+        canSell && {
+          label: t('heldSales'),
+          icon: 'pause-circle-outline',
+          onPress: () => navigation.navigate('Sale', { showsHeldSales: true }),
+        },
+        canPurchase && {
+          label: t('purchaseDrafts'),
+          icon: 'file-edit-outline',
+          onPress: () => navigation.navigate('PurchaseDrafts'),
+        },
+      ]}
+    />
+  );
+}
+
 export function InvoicesScreen({ route }: ScreenProps<'Invoices'>): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const canViewAll = usePermission('documents.viewAll');
@@ -50,7 +75,12 @@ export function InvoicesScreen({ route }: ScreenProps<'Invoices'>): ReactElement
   const hasFilters = Object.values(filters).some(Boolean);
 
   return (
-    <Screen title={t('title')} scrolls={false} footer={useCreateButton(filters.type)}>
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      actions={<UnpostedInvoicesMenu />}
+      footer={useCreateButton(filters.type)}
+    >
       <InvoiceNumberInput value={searchText} onChangeText={setSearchText} />
       <InvoiceFilters values={filters} onChange={setFilters} />
       <PagedList

@@ -2,8 +2,10 @@ import { formatDecimal, getLineAmount, type InvoiceLine } from '@retail/core/dom
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
+import { SPACING } from '../../../theme/tokens';
 import { useStockFormat } from '../../stock/useStockFormat';
 
 export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency: string }): ReactElement {
@@ -25,11 +27,16 @@ export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency
   ]);
 
   return (
-    <ListRow
-      title={line.itemName}
-      boldTitle
-      subtitle={details.join('\n')}
-      value={formatAmount(getLineAmount(line, getCurrency(currency)), currency)}
-    />
+    <Column accessible style={{ paddingVertical: SPACING.sm }}>
+      <Row gap="md" align="flex-start">
+        <Text bold grow>
+          {line.itemName}
+        </Text>
+        <Text bold>{formatAmount(getLineAmount(line, getCurrency(currency)), currency)}</Text>
+      </Row>
+      <Text variant="caption" color="secondaryText">
+        {details.join('\n')}
+      </Text>
+    </Column>
   );
 }

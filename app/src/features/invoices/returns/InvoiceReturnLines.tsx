@@ -6,6 +6,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
+import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/TextField';
 import { Column } from '../../../components/Layout';
 import { SearchInput } from '../../../components/SearchInput';
@@ -37,34 +38,39 @@ function LineFields({
     control,
     name: [`lines.${index}.quantity`, `lines.${index}.usesBaseUnit`],
   });
-  const { unitName, baseUnitName, batches } = line;
+  const { itemName, unitName, baseUnitName, batches } = line;
   const limit = toReturnQuantity(line.returnableThousandths, line.unitFactor);
+  const limitText = `${formatDecimal(limit.quantity)} ${limit.usesBaseUnit ? baseUnitName : unitName}`;
 
   return (
     <Column gap="sm" style={{ paddingVertical: SPACING.md }}>
-      <NumberField
-        control={control}
-        name={`lines.${index}.quantity`}
-        label={line.itemName}
-        placeholder="0"
-        unit={usesBaseUnit ? baseUnitName : unitName}
-        hint={t('returns.lineHint', {
-          quantity: `${formatDecimal(limit.quantity)} ${limit.usesBaseUnit ? baseUnitName : unitName}`,
-          price: formatPrice(line.unitPrice, currency),
-          unitName,
-        })}
-      />
-      {line.unitFactor !== '1' && (
-        <ChipField
+      <Column>
+        <Text bold>{itemName}</Text>
+        <Text variant="caption" color="secondaryText">
+          {t('returns.lineHint', { quantity: limitText, price: formatPrice(line.unitPrice, currency), unitName })}
+        </Text>
+      </Column>
+      <FieldRow>
+        <NumberField
           control={control}
-          name={`lines.${index}.usesBaseUnit`}
-          label={t('common:unit')}
-          options={[
-            { value: false, label: unitName },
-            { value: true, label: baseUnitName },
-          ]}
+          name={`lines.${index}.quantity`}
+          label={t('returns.quantity')}
+          aria-label={t('returns.quantityOf', { itemName })}
+          placeholder="0"
+          unit={usesBaseUnit ? baseUnitName : unitName}
         />
-      )}
+        {line.unitFactor !== '1' && (
+          <ChipField
+            control={control}
+            name={`lines.${index}.usesBaseUnit`}
+            label={t('common:unit')}
+            options={[
+              { value: false, label: unitName },
+              { value: true, label: baseUnitName },
+            ]}
+          />
+        )}
+      </FieldRow>
       {batches.length > 1 && !!quantity && (
         <SelectField
           control={control}

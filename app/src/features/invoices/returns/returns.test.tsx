@@ -28,7 +28,7 @@ it("lets a cashier scan yesterday's receipt and take back a part of a carton", a
   await pressButton('Scan barcode');
   await scanBarcode('M-S-1');
   await pressButton('Sale M-S-1');
-  await fillField('Water', '5');
+  await fillField('Returned quantity of Water', '5');
   await pressButton('piece');
   await expectValue('Return total', '3,750 IQD');
   await pressButton('Save return');
@@ -63,7 +63,7 @@ it('opens a prefilled copy after "Void and reissue"', async () => {
   await fillField('Reason', 'Wrong quantity');
   await pressButton('Void document');
 
-  expect(await screen.findByLabelText('Water')).toHaveDisplayValue('1');
+  expect(await screen.findByLabelText('Returned quantity of Water')).toHaveDisplayValue('1');
 });
 
 it('posts a return without an invoice once it is approved', async () => {
