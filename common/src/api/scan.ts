@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+export const SCAN_LIMITS = { uploadMegabytes: 15, pageCount: 10, imageMegapixels: 50, lineCount: 2000 } as const;
+export const MAX_SCAN_UPLOAD_BYTES = SCAN_LIMITS.uploadMegabytes * 1024 * 1024;
+/** Counted from the end of the upload. */
+export const SCAN_TIMEOUT_MS = 60_000;
+/** The `multipart/form-data` field that holds one PDF, or is repeated for each JPEG or PNG page in order. */
+export const SCAN_FILE_FIELD = 'file';
+
+/** Amounts are in major units of the invoice's currency. */
+const amountSchema = z.number().nonnegative();
+
+export const scanLineSchema = z.object({
+  name: z.string().min(1),
+  qty: z.number().positive(),
+  unit: z.string().nullable(),
+  /** After the line's discount. It includes VAT if the printed prices do: see `matchPrintedTotal`. */
+  unitPrice: amountSchema,
+  /** The unit price before `discount`. Null if the line has no discount. */
+  listPrice: amountSchema.nullable(),
+  /** The discount on the whole line, already deducted from `unitPrice`. */
+  discount: amountSchema.nullable(),
+  /** The line's amount on the invoice, which should equal `qty` × `unitPrice`. */
+  lineTotal: amountSchema.nullable(),
+  /** Free units in addition to `qty`. */
+  bonusQty: z.number().nonnegative().nullable(),
+  /** In percent. */
+  vatRate: z.number().min(0).max(100).nullable(),
+  barcode: z.string().nullable(),
+  lotNo: z.string().nullable(),
+  expiry: z.iso.date().nullable(),
+});
+
+/** A value that the invoice does not show is null. `lines` is empty if nothing could be read. */
+export const scanResponseSchema = z.object({
+  invoiceNo: z.string().nullable(),
+  date: z.iso.date().nullable(),
+  supplierName: z.string().nullable(),
+  /** An ISO 4217 code. */
+  currency: z.string().nullable(),
+  lines: z.array(scanLineSchema).max(SCAN_LIMITS.lineCount),
+  /** The discount on the whole invoice, in addition to the lines' discounts. */
+  discount: amountSchema.nullable(),
+  vat: amountSchema.nullable(),
+  /** The printed total, including VAT. */
+  total: amountSchema.nullable(),
+});
+
+export type ScanLine = z.infer<typeof scanLineSchema>;
+export type ScanResponse = z.infer<typeof scanResponseSchema>;
+
+export function createScanLine(values: Pick<ScanLine, 'name' | 'qty' | 'unitPrice'> & Partial<ScanLine>): ScanLine {
+  const { name, qty, unitPrice, ...optionalValues } = values;
+  return {
+    name,
+    qty,
+    unit: null,
+    unitPrice,
+    listPrice: null,
+    discount: null,
+    lineTotal: null,
+    bonusQty: null,
+    vatRate: null,
+    barcode: null,
+    lotNo: null,
+    expiry: null,
+    ...optionalValues,
+  };
+}
+
+export function createScanResponse(values: Partial<ScanResponse> = {}): ScanResponse {
+  return {
+    invoiceNo: null,
+    date: null,
+    supplierName: null,
+    currency: null,
+    lines: [],
+    discount: null,
+    vat: null,
+    total: null,
+    ...values,
+  };
+}

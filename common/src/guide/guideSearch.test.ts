@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { createGuideSearch, formatGuideBody, GUIDE_ARTICLES } from '.';
+
+function createArticle(id, screen) {
+  const text = { title: 'Printing', keywords: [], body: ['Tap Print.'] };
+  return { id, screens: [screen], ar: text, en: text };
+}
+
+it.each([
+  { variant: 'standard Arabic', language: 'ar', query: 'كيف أختار العملة الأساسية؟', expected: 'firstRun' },
+  { variant: 'dialect', language: 'ar', query: 'البرنامج اتقفل وعايز الباسورد', expected: 'pinLock' },
+  { variant: 'diacritics and affixes', language: 'ar', query: 'بالتَّجْهِيزات', expected: 'firstRun' },
+  { variant: 'a misspelling', language: 'ar', query: 'باسوورد', expected: 'pinLock' },
+  { variant: 'an unfinished word', language: 'en', query: 'passw', expected: 'pinLock' },
+  { variant: 'English', language: 'en', query: 'Why am I locked out?', expected: 'pinLock' },
+])('ranks $expected first for $variant', ({ language, query, expected }) => {
+  expect(createGuideSearch(GUIDE_ARTICLES, language)(query)[0].id).toBe(expected);
+});
+
+it.each(['', 'كيف', '؟!', 'zzzz'])('finds nothing for "%s"', (query) => {
+  expect(createGuideSearch(GUIDE_ARTICLES, 'ar')(query)).toEqual([]);
+});
+
+it('ranks the article of the current screen above an equal match', () => {
+  const searchGuide = createGuideSearch([createArticle('receipts', 'Sale'), createArticle('labels', 'Item')], 'en');
+
+  expect(searchGuide('print', 'Item').map(({ id }) => id)).toEqual(['labels', 'receipts']);
+});
+
+it('gives each article its own ID', () => {
+  expect(new Set(GUIDE_ARTICLES.map(({ id }) => id)).size).toBe(GUIDE_ARTICLES.length);
+});
+
+it('numbers the steps of a body', () => {
+  expect(formatGuideBody(['Intro.', { steps: ['Open.', 'Save.'] }])).toBe('Intro.\n1. Open.\n2. Save.');
+});

@@ -1,0 +1,30 @@
+export type UblErrorCode =
+  | 'fileTooLarge'
+  | 'tooManyLines'
+  | 'dtdForbidden'
+  | 'invalidEncoding'
+  | 'malformedXml'
+  | 'notAnInvoice'
+  | 'missingElement'
+  | 'invalidValue';
+
+export interface UblErrorDetails {
+  /** In megabytes for `fileTooLarge`, and in lines for `tooManyLines`. */
+  limit?: number;
+  element?: string;
+  value?: string;
+  /** The line of the XML text. */
+  lineNumber?: number;
+}
+
+export class UblError extends Error {
+  readonly code: UblErrorCode;
+  readonly details: UblErrorDetails;
+
+  constructor(code: UblErrorCode, details: UblErrorDetails = {}) {
+    super(`Invalid UBL file: code=${code}, details=${JSON.stringify(details)}`);
+    this.name = 'UblError';
+    this.code = code;
+    this.details = details;
+  }
+}
