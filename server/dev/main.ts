@@ -1,0 +1,4 @@
+import { tryStartDevServer } from './startDevServer';
+
+const server = await tryStartDevServer();
+if (!server) process.exitCode = 1;

@@ -1,0 +1,72 @@
+import type { Router } from '@koa/router';
+import { ApiError, assistResponseSchema, ENDPOINTS, MAX_QUESTION_LENGTH, scanResponseSchema } from '@retail/common/api';
+import { Semaphore } from 'es-toolkit';
+import type { Context } from 'koa';
+import { requireActiveLicense } from '../accounts/licenses';
+import { requireSession } from '../accounts/sessions';
+import { findGuideExcerpts } from '../assistant/findGuideExcerpts';
+import type { Dependencies } from '../dependencies';
+import { addEndpoint } from '../http/addEndpoint';
+import { RateLimit } from '../http/RateLimit';
+import { createInvoiceSource } from '../scan/createInvoiceSource';
+import { readUploadedFiles } from '../scan/readUploadedFiles';
+import { runUnlessBusy, runWithTimeout } from './concurrency';
+import { reserveQuota, type QuotaName } from './quotas';
+
+interface MeteredCall<Result> {
+  quotaName: QuotaName;
+  getResult: () => Promise<Result>;
+  /** False for a result that does not count against the quota. */
+  isSuccess?: (result: Result) => boolean;
+}
+
+export function addAiRoutes(router: Router, dependencies: Dependencies): void {
+  const { database, pool, settings, invoiceReader, assistant } = dependencies;
+  const semaphores = {
+    scans: new Semaphore(settings.MAX_CONCURRENT_SCANS),
+    chats: new Semaphore(settings.MAX_CONCURRENT_CHATS),
+  };
+  // Failed calls use no quota, so this limit bounds them.
+  const accountLimit = new RateLimit(pool, { name: 'aiByAccount', requestCount: 100, windowSeconds: 600 });
+
+  async function runMeteredCall<Result>(context: Context, call: MeteredCall<Result>): Promise<Result> {
+    const session = await requireSession(dependencies, context);
+    await requireActiveLicense(database, session);
+    await accountLimit.countRequest(session.accountId);
+    const refundQuota = await reserveQuota(dependencies, session.accountId, call.quotaName);
+    let isSuccess = false;
+    try {
+      const result = await runUnlessBusy(semaphores[call.quotaName], call.getResult);
+      isSuccess = call.isSuccess?.(result) ?? true;
+      return result;
+    } finally {
+      if (!isSuccess) await refundQuota();
+    }
+  }
+
+  addEndpoint(router, ENDPOINTS.scan, (context) =>
+    runMeteredCall(context, {
+      quotaName: 'scans',
+      getResult: async () => {
+        const files = await readUploadedFiles(context.req);
+        return runWithTimeout(context.res, settings.SCAN_TIMEOUT_MS, async (signal) => {
+          const source = await createInvoiceSource(files, signal);
+          return scanResponseSchema.parse(await invoiceReader.readInvoice(source, signal));
+        });
+      },
+      isSuccess: (scan) => scan.lines.length > 0,
+    }),
+  );
+
+  addEndpoint(router, ENDPOINTS.assist, async (context, { question, screen = null }) => {
+    if (question.length > MAX_QUESTION_LENGTH) throw new ApiError('questionTooLong', { limit: MAX_QUESTION_LENGTH });
+    return runMeteredCall(context, {
+      quotaName: 'chats',
+      getResult: () =>
+        runWithTimeout(context.res, settings.ASSIST_TIMEOUT_MS, async (signal) => {
+          const excerpts = findGuideExcerpts(question, screen);
+          return assistResponseSchema.parse(await assistant.answerQuestion({ question, screen, excerpts }, signal));
+        }),
+    });
+  });
+}

@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { listModelFailures, replyWithJson, startMockModel } from '../../test/mockModel';
+import { signInAndActivate, startTestServer } from '../../test/testServer';
+import { ModelAssistant } from './ModelAssistant';
+
+const REPLY = { answer: 'انتظر دقيقة.', articleIds: ['pinLock', 'invented'] };
+
+async function askModel(sendReply, settings = {}) {
+  const { modelClient, requests } = await startMockModel(sendReply);
+  const { client } = await signInAndActivate(
+    await startTestServer({ assistant: new ModelAssistant(modelClient), settings }),
+  );
+  const { body } = await client.post('/assist').send({ question: 'التطبيق اتقفل', screen: 'Home' });
+  return { body, requests };
+}
+
+it('returns the answer with only the articles that the model was given', async () => {
+  const { body } = await askModel(replyWithJson(REPLY));
+
+  expect(body).toEqual({ answer: 'انتظر دقيقة.', articleIds: ['pinLock'] });
+});
+
+it('sends the question, the screen and the best excerpt first', async () => {
+  const { requests } = await askModel(replyWithJson(REPLY));
+
+  const { question, screen, excerpts } = JSON.parse(requests[0].body.messages[1].content);
+  expect([question, screen, excerpts[0].text]).toEqual(['التطبيق اتقفل', 'Home', expect.stringContaining('60 ثانية')]);
+});
+
+it.each(listModelFailures(REPLY))('answers busy after $failure', async ({ sendReply }) => {
+  const { body } = await askModel(sendReply, { ASSIST_TIMEOUT_MS: 500 });
+
+  expect(body).toEqual({ error: 'busy' });
+});

@@ -1,0 +1,85 @@
+import { init, type Methods } from '@embedpdf/pdfium';
+import { MAX_UBL_BYTES } from '@retail/common/ubl';
+import { range } from 'es-toolkit';
+import { readFile } from 'node:fs/promises';
+
+const OUTPUT_BUFFER_BYTES = 64;
+const BYTES_BY_TYPE = { i32: 4, float: 4, double: 8 };
+
+type NumberType = keyof typeof BYTES_BY_TYPE;
+
+/** The members of the Emscripten runtime that we use. The package's declarations of them need `@types/emscripten`. */
+interface Runtime {
+  HEAPU8: Uint8Array;
+  wasmExports: { malloc(byteCount: number): number; free(pointer: number): void };
+  getValue(pointer: number, type: NumberType): number;
+}
+
+/** A PDF opened with PDFium. It is never closed, because its process ends after one job. */
+export class PdfDocument {
+  private readonly handle: number;
+  private readonly outputPointer: number;
+
+  private constructor(
+    readonly pdfium: Methods,
+    private readonly runtime: Runtime,
+    content: Uint8Array,
+  ) {
+    this.outputPointer = runtime.wasmExports.malloc(OUTPUT_BUFFER_BYTES);
+    const contentPointer = runtime.wasmExports.malloc(content.length);
+    runtime.HEAPU8.set(content, contentPointer);
+    this.handle = pdfium.FPDF_LoadMemDocument(contentPointer, content.length, '');
+    if (!this.handle) throw new Error(`FPDF_LoadMemDocument failed: errorCode=${pdfium.FPDF_GetLastError()}`);
+  }
+
+  static async open(content: Uint8Array): Promise<PdfDocument> {
+    const wasmBinary = await readFile(new URL(import.meta.resolve('@embedpdf/pdfium/pdfium.wasm')));
+    const library = await init({ wasmBinary });
+    library.PDFiumExt_Init();
+    return new PdfDocument(library, library.pdfium as unknown as Runtime, content);
+  }
+
+  countPages(): number {
+    return this.pdfium.FPDF_GetPageCount(this.handle);
+  }
+
+  /** Calls `readPage` with the handle of each page. */
+  mapPages<Result>(readPage: (page: number) => Result): Result[] {
+    return range(this.countPages()).map((pageIndex) => {
+      const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
+      if (!page) throw new Error(`FPDF_LoadPage failed: pageIndex=${pageIndex}`);
+      const result = readPage(page);
+      this.pdfium.FPDF_ClosePage(page);
+      return result;
+    });
+  }
+
+  /** Yields the embedded files of at most `MAX_UBL_BYTES`. */
+  *readAttachments(): Generator<Uint8Array> {
+    for (const index of range(this.pdfium.FPDFDoc_GetAttachmentCount(this.handle))) {
+      const attachment = this.pdfium.FPDFDoc_GetAttachment(this.handle, index);
+      const [byteCount = 0] = this.readOutputs('i32', 1, (getPointer) =>
+        this.pdfium.FPDFAttachment_GetFile(attachment, 0, 0, getPointer(0)),
+      );
+      if (byteCount === 0 || byteCount > MAX_UBL_BYTES) continue;
+      const pointer = this.runtime.wasmExports.malloc(byteCount);
+      this.pdfium.FPDFAttachment_GetFile(attachment, pointer, byteCount, this.outputPointer);
+      yield this.copyBytes(pointer, byteCount);
+      this.runtime.wasmExports.free(pointer);
+    }
+  }
+
+  /** Calls a PDFium function that writes `count` numbers through pointers. Returns none if the function fails. */
+  readOutputs(
+    type: NumberType,
+    count: number,
+    callFunction: (getPointer: (index: number) => number) => boolean,
+  ): number[] {
+    const getPointer = (index: number): number => this.outputPointer + index * BYTES_BY_TYPE[type];
+    return callFunction(getPointer) ? range(count).map((index) => this.runtime.getValue(getPointer(index), type)) : [];
+  }
+
+  copyBytes(pointer: number, byteCount: number): Uint8Array {
+    return this.runtime.HEAPU8.slice(pointer, pointer + byteCount);
+  }
+}

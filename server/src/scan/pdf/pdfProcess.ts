@@ -1,0 +1,25 @@
+// The entry point of the child process that `runPdfJob` starts for one job.
+import { PdfDocument } from './PdfDocument';
+import { renderPages } from './renderPages';
+
+const JOBS = {
+  countPages: (document: PdfDocument) => document.countPages(),
+  // Loaded on demand, so that the other jobs start quickly.
+  readInvoice: async (document: PdfDocument) => (await import('./readPdfInvoice')).readPdfInvoice(document),
+  renderPages,
+};
+
+export type PdfJobName = keyof typeof JOBS;
+export type PdfJobResult<Name extends PdfJobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>;
+export type PdfJobRequest = { name: PdfJobName; content: Uint8Array };
+export type PdfJobReply = { result: PdfJobResult<PdfJobName> } | { error: unknown };
+
+async function runJob({ name, content }: PdfJobRequest): Promise<PdfJobReply> {
+  try {
+    return { result: await JOBS[name](await PdfDocument.open(content)) };
+  } catch (error) {
+    return { error };
+  }
+}
+
+process.on('message', (request: PdfJobRequest) => void runJob(request).then((reply) => process.send?.(reply)));

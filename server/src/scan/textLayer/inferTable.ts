@@ -1,0 +1,99 @@
+import { groupBy, meanBy, partition, sortBy, takeRightWhile } from 'es-toolkit';
+import { findDate, findExpiryDate } from '../dates';
+import type { Column, ColumnRole, Table } from './columns';
+import { groupCellsByColumn, measureOverlap, mergeSpans, type Cell, type Row } from './geometry';
+import { roundsTo } from './lineAmounts';
+import { BARCODE_PATTERN } from './lineDetails';
+import { isUnit } from './numbers';
+import type { TextDocument } from './textDocument';
+
+/** Bounds the cubic search in `findProducts`. */
+const MAX_NUMBERS_IN_ROW = 12;
+const MAX_LEADING_ROW_COUNT = 2;
+
+interface Product {
+  factors: [Cell, Cell];
+  amount: Cell;
+}
+
+/**
+ * Finds a table from the rows in which one number is the product of two others. `headedColumns`, if there are any, name
+ * only the remaining columns.
+ */
+export function inferTable(document: TextDocument, headedColumns: Column[]): Table | null {
+  const productRows = document.rows.filter((row) => findProducts(document, row).length > 0);
+  const products = productRows.flatMap((row) => findProducts(document, row));
+  const cellGroups = groupCellsByColumn(productRows);
+  const findGroupIndex = (cell: Cell): number => cellGroups.findIndex((cells) => cells.includes(cell));
+
+  const votes = products
+    .map(({ factors, amount }) => [amount, ...factors].map(findGroupIndex))
+    .filter((indexes) => new Set(indexes).size === indexes.length);
+  // On a tie, the nearest columns win: a row number of 1 multiplies as well as a quantity of 1.
+  const rankedVotes = sortBy(Object.values(groupBy(votes, String)), [
+    (equalVotes) => -equalVotes.length,
+    ([indexes = []]) => Math.max(...indexes) - Math.min(...indexes),
+  ]);
+  const [amountCells, ...factorGroups] = rankedVotes[0]?.[0]?.map((index) => cellGroups[index] ?? []) ?? [];
+  if (!amountCells || !productRows[0]) return null;
+
+  // A quantity has fewer decimals than a price, or else is smaller.
+  const [quantityCells, priceCells] = sortBy(factorGroups, [
+    (cells) => meanBy(cells, (cell) => document.numbersByCell.get(cell)?.decimalCount ?? 0),
+    (cells) => meanBy(cells, (cell) => document.numbersByCell.get(cell)?.value ?? 0),
+  ]);
+  const rolesByGroup = new Map<Cell[] | undefined, ColumnRole>([
+    [quantityCells, 'quantity'],
+    [priceCells, 'price'],
+    [amountCells, 'amount'],
+  ]);
+  const columns = cellGroups.map((cells): Column => ({
+    ...mergeSpans(cells),
+    role: rolesByGroup.get(cells) ?? findHeadedRole(headedColumns, cells) ?? classifyValues(document, cells),
+  }));
+  return { columns, rows: document.rows.slice(findTableStart(document.rows, productRows[0])) };
+}
+
+/** Returns the index of the row above the first line, whose wrapped name can start above its numbers. */
+function findTableStart(rows: Row[], firstProductRow: Row): number {
+  const index = rows.indexOf(firstProductRow);
+  const nameRows = takeRightWhile(
+    rows.slice(0, index).slice(-MAX_LEADING_ROW_COUNT),
+    ({ cells }) => cells.length === 1,
+  );
+  return Math.max(0, index - nameRows.length - 1);
+}
+
+function findHeadedRole(headedColumns: Column[], cells: Cell[]): ColumnRole | undefined {
+  return headedColumns.find((column) => column.role !== 'unknown' && measureOverlap(column, mergeSpans(cells)) > 0)
+    ?.role;
+}
+
+function findProducts({ numbersByCell }: TextDocument, row: Row): Product[] {
+  const numbers = row.cells.flatMap((cell) => {
+    const number = numbersByCell.get(cell);
+    return number && number.value > 0 ? { ...number, cell } : [];
+  });
+  if (numbers.length > MAX_NUMBERS_IN_ROW) return [];
+  const [percentages, values] = partition(numbers, (number) => number.isPercent);
+  const multipliers = [1, ...percentages.flatMap(({ value }) => [1 - value / 100, 1 + value / 100])];
+
+  const pairs = values.flatMap((first, index) => values.slice(index + 1).map((second) => ({ first, second })));
+  return pairs.flatMap(({ first, second }) =>
+    values
+      .filter((amount) => amount !== first && amount !== second)
+      .filter((amount) => multipliers.some((multiplier) => roundsTo(first.value * second.value * multiplier, amount)))
+      .map((amount): Product => ({ factors: [first.cell, second.cell], amount: amount.cell })),
+  );
+}
+
+function classifyValues({ dateOrder, numbersByCell }: TextDocument, cells: Cell[]): ColumnRole {
+  if (cells.every((cell) => BARCODE_PATTERN.test(cell.text))) return 'barcode';
+  if (cells.every((cell) => isUnit(cell.text))) return 'unit';
+  // A full date can be a delivery date, but a month alone is an expiry.
+  const isMonth = (cell: Cell): boolean =>
+    !numbersByCell.has(cell) &&
+    findDate(cell.text, dateOrder) === null &&
+    findExpiryDate(cell.text, dateOrder) !== null;
+  return cells.every((cell) => !/\p{L}/u.test(cell.text) && isMonth(cell)) ? 'expiry' : 'unknown';
+}

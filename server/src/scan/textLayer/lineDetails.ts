@@ -1,0 +1,40 @@
+import type { ScanLine } from '@retail/common/api';
+import { findExpiryDate } from '../dates';
+import { EXPIRY_TERMS, LOT_TERMS, type Column, type ColumnRole } from './columns';
+import { findCode } from './labelledValues';
+import { listColumnCells, type TableEntry } from './tableEntries';
+import type { TextDocument } from './textDocument';
+
+/** UPC-A, EAN-13 or GTIN-14. Shorter numbers are too often the supplier's own codes. */
+export const BARCODE_PATTERN = /^\d{12,14}$/;
+
+/** Reads each detail from its column, or else from a note under the name, such as "Lot: A12". */
+export function readLineDetails(
+  { dateOrder }: TextDocument,
+  columns: Column[],
+  entry: TableEntry,
+): Pick<ScanLine, 'unit' | 'barcode' | 'lotNo' | 'expiry'> {
+  const listTexts = (...roles: ColumnRole[]): string[] =>
+    columns
+      .filter((column) => roles.includes(column.role))
+      .flatMap((column) => listColumnCells(entry.rows, columns, column))
+      .map((cell) => cell.text)
+      .filter((text) => /[\p{L}\d]/u.test(text));
+  const otherTexts = listTexts('name', 'ignored', 'unknown');
+  const notes = otherTexts.filter(isDetailText).join(' ');
+  return {
+    unit: listTexts('unit')[0] ?? null,
+    barcode: listTexts('barcode')[0] ?? otherTexts.find((text) => BARCODE_PATTERN.test(text)) ?? null,
+    lotNo: listTexts('lot')[0] ?? findCode(notes, LOT_TERMS.splitText(notes)?.after ?? ''),
+    expiry: findExpiryDate(listTexts('expiry').join(' ') || (EXPIRY_TERMS.splitText(notes)?.after ?? ''), dateOrder),
+  };
+}
+
+export function isDetailText(text: string): boolean {
+  return (
+    /(?<!\d):|:(?!\d)/.test(text) ||
+    BARCODE_PATTERN.test(text) ||
+    LOT_TERMS.isAtStartOf(text) ||
+    EXPIRY_TERMS.isAtStartOf(text)
+  );
+}

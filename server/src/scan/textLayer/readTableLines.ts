@@ -1,0 +1,91 @@
+import { createScanLine, type ScanLine } from '@retail/common/api';
+import { hasRole, type Column, type ColumnRole, type Table } from './columns';
+import type { Row } from './geometry';
+import { findConsistentAmounts, takePrintedAmounts, type LineAmounts, type LineNumbers } from './lineAmounts';
+import { readLineDetails } from './lineDetails';
+import { readLineNames } from './lineNames';
+import type { PrintedNumber } from './numbers';
+import { groupTableEntries, listColumnCells, type TableEntry } from './tableEntries';
+import type { TextDocument } from './textDocument';
+
+const DEFAULT_QUANTITY: PrintedNumber = { value: 1, decimalCount: 0, isPercent: false, unit: null };
+
+export interface TableLine {
+  line: ScanLine;
+  valueRows: Row[];
+  /** True if a printed quantity and price give a printed amount. */
+  isVerified: boolean;
+}
+
+interface PricedEntry extends TableEntry {
+  amounts: LineAmounts;
+  isVerified: boolean;
+}
+
+export function readTableLines(document: TextDocument, table: Table): TableLine[] {
+  const { columns } = table;
+  const entries = listPricedEntries(document, table);
+  const names = readLineNames(document, columns, entries);
+  return entries.flatMap((entry, index) => {
+    const name = names[index];
+    if (!name) return [];
+    const { unit, ...details } = readLineDetails(document, columns, entry);
+    const bonusQty = Math.abs(listNumbers(document, columns, entry, 'bonus')[0]?.value ?? 0) || null;
+    const line = createScanLine({ name, ...entry.amounts, ...details, unit: unit ?? entry.amounts.unit, bonusQty });
+    return { line, valueRows: entry.valueRows, isVerified: entry.isVerified };
+  });
+}
+
+/** A total ends the table, unless a verified line follows, as after the subtotal of a page or a section. */
+function listPricedEntries(document: TextDocument, table: Table): PricedEntry[] {
+  const entries: PricedEntry[] = [];
+  let hasEnded = false;
+  for (const entry of groupTableEntries(document, table)) {
+    const pricedEntry = readAmounts(document, table.columns, entry);
+    if (entry.followsTotal) hasEnded = true;
+    if (pricedEntry?.isVerified) hasEnded = false;
+    if (pricedEntry && !hasEnded) entries.push(pricedEntry);
+  }
+  return entries;
+}
+
+function readAmounts(document: TextDocument, columns: Column[], entry: TableEntry): PricedEntry | null {
+  const listValues = (role: ColumnRole): PrintedNumber[] =>
+    listNumbers(document, columns, entry, role).filter(({ value, isPercent }) => value >= 0 && !isPercent);
+  const numbers: LineNumbers = {
+    quantities: listValues('quantity').filter(({ value }) => value > 0),
+    prices: listValues('price'),
+    amounts: listValues('amount'),
+    discounts: listNumbers(document, columns, entry, 'discount'),
+    taxes: listNumbers(document, columns, entry, 'vat'),
+  };
+  const percentages = listNumbers(document, columns, entry, 'unknown').filter((number) => number.isPercent);
+  const verifiedAmounts =
+    findConsistentAmounts(numbers) ??
+    findConsistentAmounts({ ...numbers, discounts: percentages }) ??
+    findConsistentAmounts({ ...numbers, taxes: percentages });
+  if (verifiedAmounts) return { ...entry, amounts: verifiedAmounts, isVerified: true };
+
+  const isIncomplete = (['price', 'amount'] as const).some(
+    (role) => hasRole(columns, role) && listValues(role).length === 0,
+  );
+  if (isIncomplete) return null;
+  const singleItem = { ...numbers, quantities: [DEFAULT_QUANTITY] };
+  const hasQuantity = listNumbers(document, columns, entry, 'quantity').length > 0;
+  const amounts =
+    (hasQuantity ? null : findConsistentAmounts(singleItem)) ??
+    takePrintedAmounts(hasRole(columns, 'quantity') ? numbers : singleItem);
+  return amounts && { ...entry, amounts, isVerified: false };
+}
+
+function listNumbers(
+  { numbersByCell }: TextDocument,
+  columns: Column[],
+  entry: TableEntry,
+  role: ColumnRole,
+): PrintedNumber[] {
+  return columns
+    .filter((column) => column.role === role)
+    .flatMap((column) => listColumnCells(entry.rows, columns, column))
+    .flatMap((cell) => numbersByCell.get(cell) ?? []);
+}

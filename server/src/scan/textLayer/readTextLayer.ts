@@ -1,0 +1,53 @@
+import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
+import { difference, groupBy, orderBy } from 'es-toolkit';
+import type { Table } from './columns';
+import { findHeadedTables } from './findHeadedTables';
+import type { PageContent, Row } from './geometry';
+import { inferTable } from './inferTable';
+import { readIdentity } from './readIdentity';
+import { readTableLines } from './readTableLines';
+import { readTotals } from './readTotals';
+import { buildTextDocument, type TextDocument } from './textDocument';
+
+interface Interpretation {
+  amounts: Pick<ScanResponse, 'lines' | 'discount' | 'vat' | 'total'>;
+  verifiedLineCount: number;
+  /** The rows that are not lines. */
+  otherRows: Row[];
+}
+
+/** Reads every table that could hold the items, and keeps the one whose arithmetic agrees best. */
+export function readTextLayer(pages: PageContent[]): ScanResponse {
+  const document = buildTextDocument(pages);
+  const headedTables = findHeadedTables(document);
+  // A header that is repeated on each page continues one table.
+  const tablesByHeader = groupBy(headedTables, ({ columns }) => columns.map(({ role }) => role).join());
+  const inferredTable = inferTable(document, headedTables[0]?.columns ?? []);
+  const inferred = interpretTables(document, inferredTable ? [inferredTable] : []);
+  // The sort is stable, so headings win a tie.
+  const [best = inferred] = orderBy(
+    [...Object.values(tablesByHeader).map((tables) => interpretTables(document, tables)), inferred],
+    [
+      'verifiedLineCount',
+      ({ amounts }) => matchPrintedTotal(amounts) !== null,
+      ({ amounts }) => amounts.lines.length > 0,
+    ],
+    ['desc', 'desc', 'desc'],
+  );
+  return { ...readIdentity({ ...document, rows: best.otherRows }), currency: document.currency, ...best.amounts };
+}
+
+function interpretTables(document: TextDocument, tables: Table[]): Interpretation {
+  const tableLines = tables.flatMap((table) => readTableLines(document, table));
+  const lines = tableLines.map(({ line }) => line);
+  const otherRows = difference(
+    document.rows,
+    tableLines.flatMap(({ valueRows }) => valueRows),
+  );
+  return {
+    // A heading such as "Total" must not take the first line's amount as its value.
+    amounts: { lines, ...readTotals({ ...document, rows: otherRows }, lines) },
+    verifiedLineCount: tableLines.filter(({ isVerified }) => isVerified).length,
+    otherRows,
+  };
+}

@@ -1,0 +1,75 @@
+import { matchPrintedTotal, type ScanLine, type ScanResponse } from '@retail/common/api';
+import { sum, sumBy, uniq } from 'es-toolkit';
+import { roundAmount } from '../linePrices';
+import { DISCOUNT_TERMS, removeQualifier, VAT_TERMS } from './columns';
+import { findAdjacentValues, findLabels, type Label } from './labelledValues';
+import { MAX_VAT_RATE } from './lineAmounts';
+import { parseNumber } from './numbers';
+import { TermList } from './TermList';
+import type { TextDocument } from './textDocument';
+
+export const TOTAL_TERMS = new TermList(
+  '(?:(?:sub|grand|net|page|invoice) )?totals?|(?:amount|balance) due|net amount|payable|(?:carried|brought) forward',
+  'net à payer|[a-z]*summe|(?:gesamt|zahl|rechnungs)betrag|(?:sub)?totaal|إجمالي|مجموع|صافي|مستحق|مطلوب|منقول',
+);
+const NON_INVOICE_TOTAL_TERMS = new TermList(
+  'previous|qty|quantity|pcs|items|weight|رصيد|سابق|حساب|كمية|كميات|عدد|وزن',
+);
+const RATE = /\(?(?:[\d.,٫]+ ?[%٪]|[%٪][\d.,٫]+)\)?/g;
+/** Bounds the combinations that are tried. */
+const MAX_CANDIDATE_COUNT = 8;
+
+type Totals = Pick<ScanResponse, 'discount' | 'vat' | 'total'>;
+
+/**
+ * The largest labelled total is the invoice's, unless a discount explains a smaller one. A subtotal must not be chosen
+ * because it equals the sum of the lines: that would hide a charge or a missed line.
+ */
+export function readTotals(document: TextDocument, lines: ScanLine[]): Totals {
+  const listAmounts = (terms: TermList, excludedTerms: TermList[]): number[] => {
+    const labels = findLabels(document.rows, terms).filter(({ cell }) => {
+      const subject = removeQualifier(cell.text);
+      return terms.isIn(subject) && !excludedTerms.some((excluded) => excluded.isIn(subject));
+    });
+    return uniq(labels.flatMap((label) => readAmounts(document, label)))
+      .slice(-MAX_CANDIDATE_COUNT)
+      .sort((first, second) => second - first);
+  };
+  const totals = listAmounts(TOTAL_TERMS, [VAT_TERMS, DISCOUNT_TERMS, NON_INVOICE_TOTAL_TERMS]);
+  const largestTotal = totals.find((total) => !isSumBeforeDiscounts(total, lines)) ?? null;
+  const discounts = listAmounts(DISCOUNT_TERMS, []).filter((amount) => amount > 0 && amount < (largestTotal ?? 0));
+  const printedVats = listAmounts(VAT_TERMS, []).filter(
+    (amount) => amount < ((largestTotal ?? 0) * MAX_VAT_RATE) / 100,
+  );
+  const lineVat = sumBy(lines, (line) => (line.qty * line.unitPrice * (line.vatRate ?? 0)) / 100);
+  const vats = [...printedVats, ...[sum(printedVats), lineVat].filter((amount) => amount > 0).map(roundAmount), null];
+
+  const candidates: Totals[] = [
+    ...totals.flatMap((total) => discounts.flatMap((discount) => vats.map((vat) => ({ discount, vat, total })))),
+    ...vats.map((vat) => ({ discount: null, vat, total: largestTotal })),
+  ];
+  return (
+    candidates.find((candidate) => matchPrintedTotal({ ...candidate, lines })) ?? {
+      discount: lines.some((line) => line.discount !== null) ? null : (discounts[0] ?? null),
+      vat: printedVats[0] ?? null,
+      total: largestTotal,
+    }
+  );
+}
+
+function isSumBeforeDiscounts(total: number, lines: ScanLine[]): boolean {
+  const undiscountedLines = lines.map((line) => ({ ...line, unitPrice: line.listPrice ?? line.unitPrice }));
+  return (
+    lines.some((line) => line.discount !== null) &&
+    matchPrintedTotal({ lines: undiscountedLines, discount: null, vat: null, total }) !== null
+  );
+}
+
+function readAmounts(document: TextDocument, label: Label): number[] {
+  const inlineText = label.cell.text.replace(RATE, '').match(/\d(.*\d)?/)?.[0] ?? '';
+  const inlineNumber = parseNumber(inlineText, document.decimalSeparator);
+  const numbers = inlineNumber
+    ? [inlineNumber]
+    : findAdjacentValues(document, label, (cell) => document.numbersByCell.get(cell) ?? null);
+  return numbers.map(({ value }) => Math.abs(value));
+}

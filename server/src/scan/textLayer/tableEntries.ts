@@ -1,0 +1,62 @@
+import { findColumn, type Column, type ColumnRole, type Table } from './columns';
+import { measureRowGap, splitBetween, type Cell, type Row } from './geometry';
+import { TOTAL_TERMS } from './readTotals';
+import type { TextDocument } from './textDocument';
+
+// In multiples of the font size.
+const MAX_HALF_LINE_GAP = 0.95;
+const MAX_LINE_GAP = 2.1;
+const GAP_TOLERANCE = 0.08;
+
+const VALUE_ROLES: (ColumnRole | undefined)[] = ['quantity', 'price', 'amount'];
+
+/** One printed row of a table, which is several rows of text if a cell wraps. */
+export interface TableEntry {
+  rows: Row[];
+  /** Those of `rows` that have a quantity, a price or an amount. */
+  valueRows: Row[];
+  /** True if this entry is a total, or one is printed between it and the previous entry. */
+  followsTotal: boolean;
+}
+
+export function groupTableEntries({ numbersByCell }: TextDocument, { columns, rows }: Table): TableEntry[] {
+  const isValue = (cell: Cell): boolean =>
+    numbersByCell.has(cell) && VALUE_ROLES.includes(findColumn(columns, cell)?.role);
+  // With vertical centring, a wrapped cell is offset from its neighbours by half a line.
+  const valueGroups = splitBetween(
+    rows.filter((row) => row.cells.some(isValue)),
+    (upper, lower) => measureRowGap(upper, lower) > MAX_HALF_LINE_GAP,
+  );
+  const ranges = valueGroups.map((valueRows) => {
+    const indexes = valueRows.map((row) => rows.indexOf(row));
+    return { valueRows, start: Math.min(...indexes), end: Math.max(...indexes) + 1 };
+  });
+  const gapsAbove = rows.map((row, index) => measureRowGap(rows[index - 1] ?? row, row));
+  const isAdjacent = (index: number): boolean => (gapsAbove[index] ?? Infinity) <= MAX_LINE_GAP;
+  const boundaries = ranges.map(({ start }, index) =>
+    findWidestGap(gapsAbove, ranges[index - 1]?.end ?? Math.min(1, start), start),
+  );
+
+  return ranges.map(({ valueRows, start, end }, index) => {
+    const followsTotal = rows.slice(ranges[index - 1]?.end ?? start, end).some(isTotalRow);
+    while (start > (boundaries[index] ?? 0) && isAdjacent(start)) start -= 1;
+    while (end < (boundaries[index + 1] ?? rows.length) && isAdjacent(end)) end += 1;
+    return { rows: rows.slice(start, end), valueRows, followsTotal };
+  });
+}
+
+/** Returns the cells of `rows` that belong to `column`, from the top. */
+export function listColumnCells(rows: Row[], columns: Column[], column: Column): Cell[] {
+  return rows.flatMap((row) => row.cells).filter((cell) => findColumn(columns, cell) === column);
+}
+
+/** Cell padding makes the gap between entries the widest. Of equal gaps the last wins, as with top alignment. */
+function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number): number {
+  const candidates = gaps.slice(firstIndex, lastIndex + 1);
+  const widestGap = Math.max(...candidates);
+  return firstIndex + candidates.map((gap) => gap >= widestGap - GAP_TOLERANCE).lastIndexOf(true);
+}
+
+function isTotalRow(row: Row): boolean {
+  return row.cells.some((cell) => TOTAL_TERMS.isAtStartOf(cell.text));
+}
