@@ -2,14 +2,16 @@ import {
   buildBatchEntry,
   getBatchKey,
   getBatchQuantityPath,
+  previewEntryQuantity,
   UNTRACKED_BATCH,
   type BatchEntry,
   type BatchQuantity,
+  type Item,
 } from '@retail/core/domain';
 import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/stock';
 import { chunk, uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -29,6 +31,18 @@ export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatc
   const listedBatches = uniqBy([...batches, ...enteredBatches], getBatchKey);
   return (listedBatches.length > 0 ? listedBatches : [EMPTY_BATCH]).map((batch) =>
     buildBatchEntry(item, { ...batch, quantityThousandths: quantityByKey.get(getBatchKey(batch)) ?? 0 }),
+  );
+}
+
+function BatchTotal({ item, batchIndex }: { item: Item; batchIndex: number }): ReactElement {
+  const { t } = useTranslation('stock');
+  const { formatStock } = useStockFormat();
+  const { control } = useFormContext<ItemBatchesInput>();
+  const quantities = useWatch({ control, name: 'batches' })[batchIndex]?.quantities ?? [];
+  return (
+    <Text color="primary" bold>
+      {t('batches.total', { quantity: formatStock(previewEntryQuantity(item, quantities), item.units[0].name) })}
+    </Text>
   );
 }
 
@@ -96,6 +110,7 @@ export function BatchFields({ stock, allowsNewBatches, autoFocus }: BatchFieldsP
               ))}
             </FieldRow>
           ))}
+          {item.units.length > 1 && <BatchTotal item={item} batchIndex={batchIndex} />}
           {batchIndex >= batches.length && (
             <>
               <TextField

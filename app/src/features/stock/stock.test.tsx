@@ -73,6 +73,7 @@ it('counts an item and posts its difference', async () => {
 
   await pressButton('Water');
   await fillField('Quantity (pack)', '1');
+  await screen.findByText('Total: 6 piece');
   await pressButton('Save quantity');
   await pressButton('Review differences');
   await expectValue('Water', '−4');
@@ -206,5 +207,5 @@ it('traces a scanned lot that sold out to its customer', async () => {
   await scanBarcode(GS1_CODE);
   await pressButton('Water');
 
-  await expectValue('Huda', '07701234567 · 2027-04-15');
+  await expectValue('Huda', '07701234567\n2027-04-15');
 });

@@ -16,6 +16,7 @@ export const stock = {
     lot: 'دفعة {{lotNumber, ltr}}',
     expiry: 'الانتهاء {{date, ltr}}',
     recorded: 'الرصيد: {{quantity}}',
+    total: 'المجموع: {{quantity}}',
     quantityIn: 'الكمية ({{unitName}})',
     add: 'إضافة دفعة',
     new: 'دفعة جديدة',
@@ -162,7 +163,7 @@ export const stock = {
     call: 'اتصال: {{name}}',
   },
   documentTypes: {
-    openingStock: 'بضاعة أول المدة',
+    openingStock: 'رصيد افتتاحي',
     stockCount: 'جرد',
     stockTransfer: 'نقل مخزني',
     writeOff: 'سند إتلاف',

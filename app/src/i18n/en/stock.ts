@@ -8,6 +8,7 @@ export const stock = {
     lot: 'Lot {{lotNumber, ltr}}',
     expiry: 'Expiry {{date, ltr}}',
     recorded: 'In stock: {{quantity}}',
+    total: 'Total: {{quantity}}',
     quantityIn: 'Quantity ({{unitName}})',
     add: 'Add a batch',
     new: 'New batch',

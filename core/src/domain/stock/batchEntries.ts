@@ -1,5 +1,6 @@
 import { normalizeDigits } from '@retail/common/text';
-import { sum } from 'es-toolkit';
+import Big from 'big.js';
+import { sum, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { splitQuantity } from '../items';
 import { BASE_UNIT_ID, getItemUnit, type Item } from '../masterData';
@@ -9,7 +10,9 @@ import {
   decimalField,
   idSchema,
   optionalTextField,
+  parseDecimalText,
   parseQuantity,
+  roundToInteger,
   toBaseUnits,
 } from '../values';
 import type { BatchQuantity } from './batch';
@@ -39,6 +42,16 @@ export function parseBatchEntries(item: Item, entries: readonly z.output<typeof 
       parseQuantity(quantity ?? '0', getItemUnit(item, unitId).factor, getBatchQuantityPath(batchIndex, unitIndex)),
     );
     return { lotNumber, expiryDate, quantityThousandths: sum(unitQuantities) };
+  });
+}
+
+/** The thousandths of a batch while it is being typed. An invalid quantity counts as zero. */
+export function previewEntryQuantity(item: Item, quantities: BatchEntry['quantities']): number {
+  return sumBy(quantities, ({ unitId = BASE_UNIT_ID, quantity }) => {
+    const parsed = parseDecimalText(quantity ?? '');
+    return 'value' in parsed
+      ? roundToInteger(new Big(parsed.value).times(getItemUnit(item, unitId).factor).times(1000))
+      : 0;
   });
 }
 

@@ -17,7 +17,7 @@ export interface LotParty {
   phone: string | null;
   quantityThousandths: number;
   returnedThousandths: number;
-  /** The date and ID of the party's latest invoice for the lot. */
+  /** The date and ID of the party's latest invoice or return of the lot. */
   businessDate: IsoDate;
   documentId: string;
 }
@@ -57,7 +57,7 @@ async function loadLotParties(db: Db, { itemId, lotNumber }: ItemLot, kind: 'sal
     SELECT documents.partyId, coalesce(party.data ->> 'name', documents.title) AS name, party.data ->> 'phone' AS phone,
       abs(sum(iif(move.kind = ${kind}, quantityThousandths, 0))) AS quantityThousandths,
       abs(sum(iif(move.kind = ${kind}, 0, quantityThousandths))) AS returnedThousandths,
-      max(move.businessDate) AS businessDate, move.documentId
+      max(move.businessDate || move.hlc) AS lastMoveTime, move.businessDate, move.documentId
     FROM stock_moves AS move CROSS JOIN documents ON documents.id = move.documentId
     LEFT JOIN master_data AS party ON party.id = documents.partyId
     WHERE move.itemId = ${itemId} AND move.lotNumber = ${lotNumber} COLLATE NOCASE

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
+import { addReturn } from '../../../test/returnFixtures';
 import { createTestSession } from '../../../test/testShop';
 import {
   getStockAlertCounts,
@@ -156,6 +157,15 @@ describe('recall', () => {
       ],
       remainingBatches: [{ quantityThousandths: 4000 }],
     });
+  });
+
+  it('shows what a customer returned beside what they bought', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    await addReturn(session, await addSale(session, [{ itemId, quantity: '3' }]), ['1']);
+
+    const { customers } = await traceLot(session, { itemId, lotNumber: 'A' });
+
+    expect(customers).toMatchObject([{ quantityThousandths: 3000, returnedThousandths: 1000 }]);
   });
 
   it('omits a voided sale', async () => {

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, idSchema, MAIN_WAREHOUSE_ID, nameField, type Warehouse } from '../../domain';
@@ -37,7 +38,8 @@ export const listWarehouses = defineQuery({
   permission: 'stock.manage',
   async run({ db }): Promise<WarehouseSummary[]> {
     const itemCounts = await countItemsByWarehouse(db);
-    return (await listMasterRecords(db, 'warehouse', { includeDeleted: true }))
+    const warehouses = await listMasterRecords(db, 'warehouse', { includeDeleted: true });
+    return sortBy(warehouses, [({ id }) => id !== MAIN_WAREHOUSE_ID])
       .map((warehouse) => ({ warehouse, itemCount: itemCounts.get(warehouse.id) ?? 0 }))
       .filter(({ warehouse, itemCount }) => !warehouse.isDeleted || itemCount > 0);
   },

@@ -46,7 +46,7 @@ function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
       <ListRow
         title={name}
         boldTitle
-        subtitle={compact([phone && isolateLeftToRight(phone), formatDate(party.businessDate)]).join(' · ')}
+        subtitle={compact([phone && isolateLeftToRight(phone), formatDate(party.businessDate)]).join('\n')}
         value={formatQuantity(party.quantityThousandths)}
         valueCaption={trace.unitName}
         onPress={canViewDocuments ? () => navigation.navigate('DocumentDetail', { documentId }) : undefined}

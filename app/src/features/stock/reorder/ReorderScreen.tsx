@@ -44,6 +44,7 @@ export function ReorderScreen(): ReactElement {
             hint={t('reorder.basis', { period: t('dayCount', { count: REORDER_SALES_DAYS }) })}
           >
             <ChipGroup
+              scrolls
               options={COVERAGE_DAY_OPTIONS.map((count) => ({ value: count, label: t('dayCount', { count }) }))}
               value={coverageDays}
               onChange={setCoverageDays}
