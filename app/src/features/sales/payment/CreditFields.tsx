@@ -1,4 +1,4 @@
-import { addCalendarDays, addCalendarMonths, getToday, type IsoDate } from '@retail/core/domain';
+import { addCalendarDays, addCalendarMonths, getToday } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';

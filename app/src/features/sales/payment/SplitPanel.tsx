@@ -43,7 +43,6 @@ function TenderRow({ draft, tender }: { draft: PaymentDraft; tender: Tender }): 
 
 /** One row for each way to pay. The keypad edits the selected row, and one row takes whatever the others leave. */
 export function SplitPanel({ draft }: { draft: PaymentDraft }): ReactElement {
-  const { t } = useTranslation('sales');
   const { settlement } = draft;
   const hasDifference = settlement instanceof BusinessRuleError || settlement.payments.some(({ change }) => change > 0);
 
