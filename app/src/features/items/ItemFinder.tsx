@@ -43,15 +43,14 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
   const isPaused = props.isPaused || prompt !== null || newItemName !== null;
-  const { inputProps, getText, clearText } = useScannerInput(!isPaused);
+  const { inputProps, takeText, restoreText, clearText } = useScannerInput(!isPaused);
   const searchText = useSearchText(inputProps.value.trim());
 
   function submitText(): void {
-    const text = getText().trim();
+    const text = takeText().trim();
     if (text === '') return;
-    clearText();
     // Any text can be an item's code. One that is not, and reads like a name, remains a search.
-    enqueueScan(text, isLikelyBarcode(text) ? undefined : () => inputProps.onChangeText(getText() || text));
+    enqueueScan(text, isLikelyBarcode(text) ? undefined : () => restoreText(text));
   }
 
   function selectResult(item: Item): void {

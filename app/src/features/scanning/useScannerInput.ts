@@ -5,8 +5,10 @@ import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
 
 interface ScannerInput {
   inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
-  /** The latest text, which React may not have rendered when a scanner's Enter arrives. */
-  getText: () => string;
+  /** Clears the input and returns its latest text, which React may not have rendered when a scanner's Enter arrives. */
+  takeText: () => string;
+  /** Puts taken text back, unless more has been typed since. */
+  restoreText: (text: string) => void;
   clearText: () => void;
 }
 
@@ -46,14 +48,23 @@ export function useScannerInput(isEnabled: boolean): ScannerInput {
     setValue(getText());
   }
 
-  function clearText(): void {
+  function takeText(): string {
+    const text = getText();
     clearedPrefix.current = nativeText.current;
     setValue('');
+    return text;
+  }
+
+  function restoreText(text: string): void {
+    if (getText() !== '') return;
+    clearedPrefix.current = '';
+    changeText(text);
   }
 
   return {
-    getText,
-    clearText,
+    takeText,
+    restoreText,
+    clearText: () => changeText(''),
     inputProps: {
       ref: inputRef,
       value,

@@ -79,7 +79,7 @@ export const items = {
     allMovements: 'كل الحركات',
     movementHistory: 'كشف حركة الصنف',
     noMovements: 'لا توجد حركات بعد',
-    noMovementsHint: 'ابدأ بفاتورة شراء أو برصيد افتتاحي.',
+    noMovementsHint: 'ابدأ بفاتورة شراء أو أدخل بضاعة أول المدة.',
     balance: 'الرصيد {{quantity}}',
     units: 'الوحدات والباركود',
     negativeStock: 'الرصيد المسجّل {{quantity}}. أدخل فاتورة الشراء الناقصة أو اجرد الصنف.',
@@ -97,7 +97,7 @@ export const items = {
     transfer: 'نقل مخزني',
     writeOff: 'إتلاف',
     count: 'جرد',
-    opening: 'رصيد افتتاحي',
+    opening: 'بضاعة أول المدة',
   },
   prices: {
     title: 'تعديل الأسعار',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Item, ItemUnit, PriceTier } from '../masterData';
-import type { CurrencyScale } from '../values';
+import { divideToInteger, type CurrencyScale } from '../values';
 
 export interface PriceAdjustment {
   /** Negative for a decrease. */
@@ -10,8 +10,8 @@ export interface PriceAdjustment {
   roundingIncrement: string | null;
 }
 
-function getSmallestIncrement(price: string, { decimals }: CurrencyScale): Big {
-  return new Big(10).pow(-Math.max(decimals, price.split('.')[1]?.length ?? 0));
+function getSmallestIncrement(price: string, { decimals }: CurrencyScale): string {
+  return `1e-${Math.max(decimals, price.split('.')[1]?.length ?? 0)}`;
 }
 
 /** Returns `price` itself when rounding would make it zero or move it against the direction of `percent`. */
@@ -20,9 +20,9 @@ export function adjustPrice(
   { percent, roundingIncrement }: Omit<PriceAdjustment, 'priceTier'>,
   currency: CurrencyScale,
 ): string {
-  const increment = roundingIncrement ?? getSmallestIncrement(price, currency);
-  const exactPrice = new Big(percent).plus(100).times(price).div(100);
-  const newPrice = exactPrice.div(increment).round(0, Big.roundHalfUp).times(increment);
+  const increment = new Big(roundingIncrement ?? getSmallestIncrement(price, currency));
+  const incrementCount = divideToInteger(new Big(percent).plus(100).times(price), increment.times(100));
+  const newPrice = increment.times(incrementCount);
   return newPrice.eq(0) || newPrice.minus(price).times(percent).lte(0) ? price : newPrice.toFixed();
 }
 

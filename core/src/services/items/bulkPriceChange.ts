@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { allowBlank, BusinessRuleError, idSchema, positiveDecimalField, type Item } from '../../domain';
@@ -60,11 +60,7 @@ async function repriceChunk(
   if (change.groupId) query = query.where('groupId', '=', change.groupId);
   const rows = await query.orderBy('searchText').orderBy('items.id').limit(CHUNK_SIZE).execute();
   const items = rows.map((row) => JSON.parse(row.data) as Item);
-  const getCurrency = await loadMasterRecords(
-    db,
-    'currency',
-    items.map((item) => item.priceCurrency),
-  );
+  const getCurrency = await loadMasterRecords(db, 'currency', uniq(items.map((item) => item.priceCurrency)));
   const { baseCurrency } = await getShopSettings(db);
   const percent = change.direction === 'increase' ? change.percent : `-${change.percent}`;
 

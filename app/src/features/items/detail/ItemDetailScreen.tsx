@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
@@ -21,12 +22,16 @@ import { useItemFormat } from '../useItemFormat';
 import { ItemActions } from './ItemActions';
 import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
 
+/** The header of a small phone truncates a longer name, so the summary repeats it. */
+const MAX_HEADER_NAME_LENGTH = 20;
+
 function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCost }: ItemDetails): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const { formatQuantity, formatPrice } = useFormat();
   const { formatUnitBreakdown, formatListPrice } = useItemFormat();
   return (
     <Card>
+      {item.name.length > MAX_HEADER_NAME_LENGTH && <Text bold>{item.name}</Text>}
       {!item.isService && (
         <Figure
           label={t('detail.sellable')}

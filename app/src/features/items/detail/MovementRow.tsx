@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useSessionState } from '../../../hooks/useSession';
 import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';
+import { useStockFormat } from '../../stock/useStockFormat';
 
 interface MovementRowProps {
   movement: ItemMovement;
@@ -21,25 +21,22 @@ export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactEl
   const { t } = useTranslation('items');
   const navigation = useAppNavigation();
   const { clock } = usePlatform();
-  const { warehouses } = useSessionState();
-  const { formatQuantity, formatInstant, formatRelativeDate, getWarehouseName } = useFormat();
+  const { formatChange, findWarehouseName } = useStockFormat();
+  const { formatQuantity, formatInstant, formatRelativeDate } = useFormat();
   const { kind, document, businessDate, postedAt, lotNumber, quantityThousandths } = movement;
-  const isInbound = quantityThousandths > 0;
-  const quantity = formatQuantity(quantityThousandths);
   const isBackdated = getLocalDateTime(clock, postedAt).date !== businessDate;
-  const warehouse = warehouses.length > 1 && warehouses.find(({ id }) => id === movement.warehouseId);
   const details = compact([
     document?.title,
     lotNumber && t('detail.lot', { lotNumber }),
-    warehouse && getWarehouseName(warehouse),
+    findWarehouseName(movement.warehouseId),
   ]);
 
   return (
     <ListRow
       title={compact([t(`moveKinds.${kind}`), document?.number && isolateLeftToRight(document.number)]).join(' ')}
       subtitle={isBackdated ? formatRelativeDate(businessDate) : formatInstant(postedAt)}
-      value={isInbound ? isolateLeftToRight(`+${quantity}`) : quantity}
-      valueColor={isInbound ? 'primary' : 'text'}
+      value={formatChange(quantityThousandths)}
+      valueColor={quantityThousandths > 0 ? 'primary' : 'text'}
       valueCaption={
         isDetailed ? t('detail.balance', { quantity: formatQuantity(movement.balanceThousandths) }) : undefined
       }
