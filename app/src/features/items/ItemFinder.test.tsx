@@ -2,7 +2,7 @@ import { saveItemGroup } from '@retail/core/services/items';
 import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
 import { addItem, addUser } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import {
   expectValue,
   fillField,
@@ -19,6 +19,7 @@ const SEARCH_LABEL = 'Item name or barcode';
 let session;
 let water;
 beforeEach(async () => {
+  Dimensions.set({ window: { width: 390, height: 800, scale: 2, fontScale: 1 } });
   session = await createAppSession();
   water = await addItem(session, {
     barcodes: ['11111'],
@@ -70,6 +71,17 @@ it("adds an item each time its barcode enters the camera's view", async () => {
   await scanBarcode('22222');
 
   await expectVisibleText('14,000');
+});
+
+it('stops the camera in the background', async () => {
+  await openSaleScreen();
+  await pressButton('Scan barcode');
+  await screen.findByTestId('camera');
+  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  onAppStateChange('background');
+
+  await waitFor(() => expect(screen.queryByTestId('camera')).toBeNull());
 });
 
 describe('when the camera is denied', () => {

@@ -1,7 +1,9 @@
 import { use, useEffect, useRef, useState } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import type { TextInputHandle, TextInputProps } from '../../components/TextInput';
 import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
+
+const FOCUS_CHECK_INTERVAL_MS = 300;
 
 interface ScannerInput {
   inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
@@ -29,11 +31,12 @@ export function useScannerInput(isEnabled: boolean): ScannerInput {
     if (!takesFocus) return;
     const input = inputRef.current;
     input?.focus();
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+    // No event reports that a dialog or an unmounted field has left the focus on no input.
+    const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) input?.focus();
-    });
+    }, FOCUS_CHECK_INTERVAL_MS);
     return () => {
-      subscription.remove();
+      clearInterval(timer);
       input?.blur();
     };
   }, [takesFocus]);
