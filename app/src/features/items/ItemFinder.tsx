@@ -3,7 +3,7 @@ import { isLikelyBarcode } from '@retail/core/domain/items';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +22,8 @@ import { useSearchText } from './useSearchText';
 
 export type { ItemSelection };
 
+const MIN_FULL_PLACEHOLDER_WIDTH = 350;
+
 export interface ItemFinderProps {
   onSelect: (selection: ItemSelection) => void;
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
@@ -39,6 +41,8 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const { onSelect, children, priceTier = 'retail', showsGridButton = true, asksOpeningQuantity = true } = props;
   const { t } = useTranslation(['items', 'scanning', 'common']);
   const canCreate = usePermission('items.manage');
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
   const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
@@ -65,20 +69,21 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
     setPanel(panel === name ? null : name);
   }
 
-  const createButton = canCreate && (
-    <Button
-      variant="tonal"
-      icon="plus"
-      label={t('newItem')}
-      onPress={isLikelyBarcode(searchText) ? submitText : () => setNewItemName(searchText)}
-    />
-  );
+  function startNewItem(): void {
+    if (isLikelyBarcode(searchText)) submitText();
+    else setNewItemName(searchText);
+  }
 
   return (
     <Column grow gap="sm">
       <Row>
         <Column grow>
-          <SearchInput {...inputProps} placeholder={t('searchPlaceholder')} onSubmitEditing={submitText} />
+          <SearchInput
+            {...inputProps}
+            aria-label={t('searchPlaceholder')}
+            placeholder={t(isNarrow ? 'common:search' : 'searchPlaceholder')}
+            onSubmitEditing={submitText}
+          />
         </Column>
         {showsGridButton && (
           <IconButton
@@ -97,7 +102,12 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
         </Banner>
       )}
       {searchText !== '' && (
-        <ItemList search={{ searchText }} priceTier={priceTier} onSelect={selectResult} footer={createButton} />
+        <ItemList
+          search={{ searchText }}
+          priceTier={priceTier}
+          onSelect={selectResult}
+          onCreate={canCreate ? startNewItem : undefined}
+        />
       )}
       {panel === 'grid' && (
         <Column grow style={searchText !== '' && styles.hidden}>

@@ -1,8 +1,10 @@
 import type { Item, PriceTier } from '@retail/core/domain';
+import { isLikelyBarcode } from '@retail/core/domain/items';
 import { searchItems, type ItemSearch, type StockedItem } from '@retail/core/services/items';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
@@ -24,15 +26,18 @@ interface ItemListProps {
   search: ItemSearch;
   priceTier?: PriceTier;
   onSelect: (item: Item) => void;
-  footer?: ReactNode;
+  /** Offered below the results, unless they already contain the searched barcode. */
+  onCreate?: () => void;
 }
 
-export function ItemList({ search, priceTier = 'retail', onSelect, footer }: ItemListProps): ReactElement {
+export function ItemList({ search, priceTier = 'retail', onSelect, onCreate }: ItemListProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const { formatItemQuantity, formatListPrice } = useItemFormat();
+  const query = usePagedQuery(searchItems, search);
+  const hasBarcodeMatch = isLikelyBarcode(search.searchText ?? '') && query.data?.length !== 0;
   return (
     <PagedList
-      query={usePagedQuery(searchItems, search)}
+      query={query}
       getKey={({ item }) => item.id}
       renderRow={({ item, quantityThousandths }) => (
         <ListRow
@@ -45,7 +50,9 @@ export function ItemList({ search, priceTier = 'retail', onSelect, footer }: Ite
           <ItemStatusBadge item={item} quantityThousandths={quantityThousandths} />
         </ListRow>
       )}
-      footer={footer}
+      footer={
+        onCreate && !hasBarcodeMatch && <Button variant="tonal" icon="plus" label={t('newItem')} onPress={onCreate} />
+      }
       emptyState={
         search.searchText || search.excludeActive ? (
           <EmptyState icon="magnify" title={t('common:noResults')} />
