@@ -2,7 +2,7 @@ import { saveItemGroup } from '@retail/core/services/items';
 import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
 import { addItem, addUser } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Dimensions, Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import {
   expectValue,
   fillField,
@@ -13,13 +13,14 @@ import {
   toggleSwitch,
 } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+import { setWindowWidth } from '../../../test/support/saleInteractions';
 
 const SEARCH_LABEL = 'Item name or barcode';
 
 let session;
 let water;
 beforeEach(async () => {
-  Dimensions.set({ window: { width: 390, height: 800, scale: 2, fontScale: 1 } });
+  setWindowWidth(390);
   session = await createAppSession();
   water = await addItem(session, {
     barcodes: ['11111'],
