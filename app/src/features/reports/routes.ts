@@ -1,5 +1,19 @@
+import type { ReportSelection } from '@retail/core/domain/reports';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { ReportScreen } from './ReportScreen';
+import { ReportsScreen } from './ReportsScreen';
 
-export type ReportsRoutes = { Reports: undefined };
+export type ReportsRoutes = {
+  Reports: undefined;
+  /** `range` defaults to this month, or to today for a report of balances. `title` replaces the report's own. */
+  Report: Pick<ReportSelection, 'name'> & Partial<ReportSelection> & { title?: string };
+};
 
-export const reportsScreens: Partial<ScreenDefinitions<ReportsRoutes>> = {};
+export const reportsScreens: ScreenDefinitions<ReportsRoutes> = {
+  Reports: {
+    getComponent: () => ReportsScreen,
+    permission: 'reports.view',
+    menuEntry: { section: 'management', order: 10, icon: 'chart-box-outline', getLabel: (t) => t('reports:title') },
+  },
+  Report: { getComponent: () => ReportScreen, permission: 'reports.view' },
+};

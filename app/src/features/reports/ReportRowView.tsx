@@ -1,0 +1,77 @@
+import type { Report, ReportRow } from '@retail/core/domain/reports';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme/tokens';
+import { useDrillDown } from './useDrillDown';
+import { useRowLayout } from './useRowLayout';
+
+const CHEVRON_SIZE = 22;
+const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
+  heading: 'secondaryText',
+  subtotal: 'text',
+  total: 'primary',
+};
+
+export function ReportRowView({ report, row }: { report: Report; row: ReportRow }): ReactElement {
+  const { title, value, subtitle, figures } = useRowLayout(report, row);
+  const openTarget = useDrillDown();
+  const { emphasis, target } = row;
+  const color = emphasis && EMPHASIS_COLORS[emphasis];
+  const isBold = !!emphasis || report.titleColumn !== 'line';
+
+  const content = (
+    <>
+      <Row>
+        <Text bold={isBold} color={color} grow numberOfLines={3}>
+          {title}
+        </Text>
+        {value !== '' && (
+          <Text bold={isBold} color={color} align="end" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        <View style={styles.chevron}>{target && <Icon name="chevron-right" size={CHEVRON_SIZE} />}</View>
+      </Row>
+      {subtitle !== '' && (
+        <Text variant="caption" color="secondaryText">
+          {subtitle}
+        </Text>
+      )}
+      {figures.length > 0 && (
+        <View style={styles.figures}>
+          {figures.map(({ label, text }) => (
+            <Column key={label} style={styles.figure}>
+              <Text variant="footnote" color="secondaryText">
+                {label}
+              </Text>
+              <Text variant="caption" bold={!!emphasis}>
+                {text}
+              </Text>
+            </Column>
+          ))}
+        </View>
+      )}
+    </>
+  );
+  return target ? (
+    <Touchable onPress={() => openTarget(target, title)} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role={emphasis === 'heading' ? 'heading' : undefined} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 10 },
+  value: { maxWidth: '60%' },
+  chevron: { width: CHEVRON_SIZE },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
+  figure: { minWidth: '25%', maxWidth: '100%', paddingEnd: SPACING.md },
+});

@@ -1,0 +1,54 @@
+import type { PeriodPreset } from '@retail/core/domain/periods';
+import { REPORT_CATALOG, type ReportName } from '@retail/core/domain/reports';
+import { getReport } from '@retail/core/services/reports';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Layout';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
+import { usePreferences } from '../../hooks/usePreferences';
+import { usePresetRanges } from '../../hooks/usePresetRanges';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { ReportDatePicker } from './ReportDatePicker';
+import { PagedReportTable, ReportTable } from './ReportTable';
+import { useReportTitles } from './useReportTitles';
+
+function getDefaultPreset(name: ReportName): PeriodPreset {
+  if (name === 'tax-by-month') return 'thisYear';
+  return REPORT_CATALOG[name].dateMode === 'period' ? 'thisMonth' : 'today';
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  const { title, ...selection } = route.params;
+  const { t } = useTranslation('reports');
+  const { language } = usePreferences();
+  const titles = useReportTitles();
+  const presetRanges = usePresetRanges();
+  const [range, setRange] = useState(selection.range ?? presetRanges[getDefaultPreset(selection.name)]);
+  const [includesComparison, setIncludesComparison] = useState(false);
+  const request = { ...selection, range, language, includesComparison };
+  const query = useServiceQuery(getReport, request, { keepsPreviousData: true });
+  const { dateMode, isPaged } = REPORT_CATALOG[selection.name];
+  const comparisonSwitch = (
+    <SwitchRow label={t('compare')} value={includesComparison} onChange={setIncludesComparison} />
+  );
+
+  return (
+    <Screen title={title ?? titles[selection.name]} scrolls={false}>
+      <ReportDatePicker dateMode={dateMode} value={range} onChange={setRange} />
+      <Column grow aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.45 }}>
+        <QueryView query={query}>
+          {(report) =>
+            isPaged ? (
+              <PagedReportTable report={report} request={request} />
+            ) : (
+              <ReportTable report={report} options={report.isComparable && comparisonSwitch} />
+            )
+          }
+        </QueryView>
+      </Column>
+    </Screen>
+  );
+}

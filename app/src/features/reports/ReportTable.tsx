@@ -1,0 +1,61 @@
+import { createRowSearch, REPORT_CATALOG, type Report, type ReportRequest } from '@retail/core/domain/reports';
+import { listReportRows } from '@retail/core/services/reports';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchInput } from '../../components/SearchInput';
+import { EmptyState } from '../../components/States';
+import { PagedList, VirtualList } from '../../components/VirtualList';
+import { usePagedQuery } from '../../hooks/useServiceQuery';
+import { HeadlineCard } from './HeadlineCard';
+import { ReportRowView } from './ReportRowView';
+
+const MAX_SHORT_ROW_COUNT = 12;
+
+function NoRows({ report, searchText }: { report: Report; searchText: string }): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  if (searchText !== '') return <EmptyState icon="magnify" title={t('common:noResults')} />;
+  const { dateMode } = REPORT_CATALOG[report.name];
+  return <EmptyState icon="chart-box-outline" title={t('emptyTitle')} message={t(`emptyMessages.${dateMode}`)} />;
+}
+
+/** A report whose rows are all loaded. `options` follow a short table, and precede a long one. */
+export function ReportTable({ report, options }: { report: Report; options?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchRows = useMemo(() => createRowSearch(report.rows), [report.rows]);
+  const isStatement = report.titleColumn === 'line';
+  const isLong = searchText !== '' || (!isStatement && report.rows.length > MAX_SHORT_ROW_COUNT);
+  return (
+    <VirtualList
+      rows={searchRows(searchText)}
+      getKey={(row) => `row:${row.id}`}
+      renderRow={(row) => <ReportRowView report={report} row={row} />}
+      header={
+        (report.headline ?? isLong) && (
+          <>
+            {searchText === '' && <HeadlineCard report={report} />}
+            {isLong && options}
+            {isLong && <SearchInput placeholder={t('search')} value={searchText} onChangeText={setSearchText} />}
+          </>
+        )
+      }
+      footer={!isLong && options}
+      emptyState={<NoRows report={report} searchText={searchText} />}
+    />
+  );
+}
+
+/** A report whose rows load on scroll. */
+export function PagedReportTable({ report, request }: { report: Report; request: ReportRequest }): ReactElement {
+  const { t } = useTranslation('reports');
+  const [searchText, setSearchText] = useState('');
+  return (
+    <PagedList
+      query={usePagedQuery(listReportRows, { ...request, searchText })}
+      getKey={(row) => row.id}
+      renderRow={(row) => <ReportRowView report={report} row={row} />}
+      header={<SearchInput placeholder={t('searchEntries')} value={searchText} onChangeText={setSearchText} />}
+      emptyState={<NoRows report={report} searchText={searchText} />}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { hasPermission, type AccessRule, type User } from '../masterData';
+
+export const REPORT_SECTIONS = ['profit', 'sales', 'money', 'stock', 'accounting'] as const;
+export type ReportSection = (typeof REPORT_SECTIONS)[number];
+
+/** A report covers a period, shows balances at the end of a date, or shows the present state. */
+export type ReportDateMode = 'period' | 'asOf' | 'current';
+
+interface CatalogEntry {
+  section: ReportSection;
+  dateMode: ReportDateMode;
+  /** Needed in addition to `reports.view`. */
+  permission?: AccessRule;
+  /** The row count grows with the number of documents, so rows are read page by page. */
+  isPaged?: boolean;
+}
+
+const CATALOG = {
+  'profit-and-loss': { section: 'profit', dateMode: 'period', permission: 'costs.view' },
+  expenses: { section: 'profit', dateMode: 'period' },
+  'sales-by-day': { section: 'sales', dateMode: 'period' },
+  'sales-by-item': { section: 'sales', dateMode: 'period' },
+  'sales-by-group': { section: 'sales', dateMode: 'period' },
+  'sales-by-customer': { section: 'sales', dateMode: 'period' },
+  'sales-by-cashier': { section: 'sales', dateMode: 'period' },
+  purchases: { section: 'sales', dateMode: 'period', permission: ['purchases.manage', 'costs.view'] },
+  'cash-and-bank': { section: 'money', dateMode: 'period' },
+  'cash-book': { section: 'money', dateMode: 'period', isPaged: true },
+  'stock-valuation': { section: 'stock', dateMode: 'asOf', permission: 'costs.view' },
+  shortages: { section: 'stock', dateMode: 'current' },
+  'slow-moving-stock': { section: 'stock', dateMode: 'current' },
+  tax: { section: 'accounting', dateMode: 'period' },
+  'tax-by-month': { section: 'accounting', dateMode: 'period' },
+  'trial-balance': { section: 'accounting', dateMode: 'period', permission: 'costs.view' },
+  'balance-sheet': { section: 'accounting', dateMode: 'asOf', permission: 'costs.view' },
+  journal: { section: 'accounting', dateMode: 'period', permission: 'costs.view', isPaged: true },
+} satisfies Record<string, CatalogEntry>;
+
+export type ReportName = keyof typeof CATALOG;
+export const REPORT_CATALOG: Record<ReportName, CatalogEntry> = CATALOG;
+export const REPORT_NAMES = Object.keys(CATALOG) as ReportName[];
+
+export function canViewReport(user: User, name: ReportName): boolean {
+  const { permission = 'anyUser' } = REPORT_CATALOG[name];
+  return user.isActive && hasPermission(user, 'reports.view') && hasPermission(user, permission);
+}

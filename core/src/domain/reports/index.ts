@@ -1,0 +1,4 @@
+export * from './catalog';
+export * from './columns';
+export * from './report';
+export * from './rows';

@@ -1,0 +1,2 @@
+export * from './cellText';
+export * from './reportLabels';

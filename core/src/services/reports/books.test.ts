@@ -1,0 +1,82 @@
+import { range } from 'es-toolkit';
+import { expect, it } from 'vitest';
+import { addBankAccount, addCurrency, addItem, addSale, addUser } from '../../../test/fixtures';
+import { createTradingShop, readCells } from '../../../test/reportFixtures';
+import { createTestSession } from '../../../test/testShop';
+
+/** Sixty cash sales of 1,000, which is more than a page, and then one by bank. */
+async function createBusyShop() {
+  const owner = await createTestSession();
+  const lines = [{ itemId: (await addItem(owner, { isService: true })).id, quantity: '1' }];
+  await Promise.all(range(60).map(() => addSale(owner, lines)));
+  await addSale(owner, lines, { payments: [{ method: 'bank', accountId: (await addBankAccount(owner)).id }] });
+  return owner;
+}
+
+it('summarizes each currency of a cash register on its own row', async () => {
+  const { owner, water } = await createTradingShop();
+  await addCurrency(owner);
+  await addSale(owner, [{ itemId: water.id, quantity: '1', unitPrice: '10' }], { currency: 'USD' });
+
+  expect(
+    await readCells(owner, 'cash-and-bank', ['account', 'currency', 'openingBalance', 'received', 'paid', 'balance']),
+  ).toEqual([
+    ['Cash register M', 'IQD', -22_000, 22_000, 0, 0],
+    ['Cash register M', 'USD', 0, 1_100, 0, 1_100],
+    ['Total', 'IQD', -22_000, 22_000, 0, 0],
+    ['Total', 'USD', 0, 1_100, 0, 1_100],
+  ]);
+});
+
+it('keeps later entries out of the cash book of an earlier period', async () => {
+  const { owner } = await createTradingShop();
+
+  expect(
+    await readCells(owner, 'cash-book', ['document', 'received', 'paid', 'balance'], {
+      range: { from: '2027-03-01', to: '2027-03-31' },
+    }),
+  ).toEqual([
+    ['Opening balance', undefined, undefined, 0],
+    ['Purchase', 0, 33_000, -33_000],
+    ['Sale', 11_000, 0, -22_000],
+    ['Closing balance', undefined, undefined, -22_000],
+  ]);
+});
+
+it('carries the running balance across pages, and restarts it for the next account', async () => {
+  const owner = await createBusyShop();
+
+  expect((await readCells(owner, 'cash-book', ['account', 'document', 'balance'])).slice(60)).toEqual([
+    ['Cash register M', 'Sale', 60_000],
+    ['Cash register M', 'Closing balance', 60_000],
+    ['Rafidain', 'Opening balance', 0],
+    ['Rafidain', 'Sale', 1_000],
+    ['Rafidain', 'Closing balance', 1_000],
+  ]);
+});
+
+it('lists each journal line once across pages', async () => {
+  expect(await readCells(await createBusyShop(), 'journal', ['account'])).toHaveLength(122);
+});
+
+it('finds journal lines by document number', async () => {
+  const { owner } = await createTradingShop();
+
+  expect(
+    await readCells(owner, 'journal', ['account', 'subledger', 'debit', 'credit'], { searchText: 'm-s-٣' }),
+  ).toEqual([
+    ['Cost of goods sold', undefined, 9_000, 0],
+    ['Inventory', undefined, 0, 9_000],
+    ['Output VAT', undefined, 0, 1_500],
+    ['Receivables', 'Ali', 16_500, 0],
+    ['Sales', undefined, 0, 15_000],
+  ]);
+});
+
+it('does not search the documents that the user may not see', async () => {
+  const { owner } = await createTradingShop();
+  const cashier = await addUser(owner, 'cashier', { permissions: ['reports.view'] });
+
+  expect(await readCells(owner, 'cash-book', ['received'], { searchText: 'M-S' })).toEqual([[22_000]]);
+  expect(await readCells(cashier, 'cash-book', ['received'], { searchText: 'M-S' })).toEqual([]);
+});

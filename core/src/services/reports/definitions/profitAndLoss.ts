@@ -1,0 +1,43 @@
+import { difference } from 'es-toolkit';
+import { negate, type LedgerAccount } from '../../../domain';
+import type { ReportRow } from '../../../domain/reports';
+import { getAccountTotals } from '../../shared';
+import type { ReportDefinition } from '../reportDefinition';
+import { buildDocumentsTarget } from '../reportRows';
+import { buildCreditTrend, PROFIT_ACCOUNTS, sumCredits } from '../trends';
+
+const GROSS_PROFIT_ACCOUNTS: readonly LedgerAccount[] = ['sales', 'salesReturns', 'costOfGoodsSold'];
+/** Each has a line only in a period in which it is not zero. */
+const OCCASIONAL_ACCOUNTS = difference<LedgerAccount>(PROFIT_ACCOUNTS, [...GROSS_PROFIT_ACCOUNTS, 'expenses']);
+
+export const profitAndLoss: ReportDefinition = {
+  columns: ['line', 'amount'],
+  valueColumn: 'amount',
+  isComparable: true,
+  trend: buildCreditTrend(PROFIT_ACCOUNTS, (labels) => labels.lines.netProfit),
+  async loadContent({ db, range, labels }) {
+    const totals = await getAccountTotals(db, range);
+    const buildAccountRow = (account: LedgerAccount): ReportRow => ({
+      id: account,
+      cells: { line: labels.accounts[account], amount: negate(totals[account]) },
+      target: buildDocumentsTarget({ account, range }),
+    });
+    return {
+      rows: [
+        ...GROSS_PROFIT_ACCOUNTS.map(buildAccountRow),
+        {
+          id: 'grossProfit',
+          emphasis: 'subtotal',
+          cells: { line: labels.lines.grossProfit, amount: sumCredits(totals, GROSS_PROFIT_ACCOUNTS) },
+        },
+        buildAccountRow('expenses'),
+        ...OCCASIONAL_ACCOUNTS.filter((account) => totals[account] !== 0).map(buildAccountRow),
+        {
+          id: 'netProfit',
+          emphasis: 'total',
+          cells: { line: labels.lines.netProfit, amount: sumCredits(totals, PROFIT_ACCOUNTS) },
+        },
+      ],
+    };
+  },
+};

@@ -1,0 +1,118 @@
+import { sumBy } from 'es-toolkit';
+import type { RawBuilder } from 'kysely';
+import { hasPermission } from '../../../domain';
+import {
+  calculatePercentTenths,
+  getCellNumber,
+  type ColumnKey,
+  type DrillDownTarget,
+  type ReportRow,
+} from '../../../domain/reports';
+import type { ReportLabels } from '../../../formats/reports';
+import { getAccountTotals } from '../../shared';
+import type { ReportContext, ReportDefinition } from '../reportDefinition';
+import { appendTotal, buildDocumentsTarget } from '../reportRows';
+import { buildCreditTrend } from '../trends';
+import {
+  SALE_TYPES,
+  selectDailySales,
+  selectGroupSales,
+  selectInvoiceSales,
+  selectItemSales,
+  type SalesFigures,
+} from './salesFigures';
+
+interface SalesDimension {
+  titleColumn: ColumnKey;
+  detailColumns: readonly ColumnKey[];
+  /** Names the row whose ID is empty. */
+  defaultName?: keyof ReportLabels['lines'];
+  selectFigures: (context: ReportContext) => RawBuilder<SalesFigures>;
+  buildTarget: (context: ReportContext, id: string) => DrillDownTarget;
+}
+
+const INVOICE_COLUMNS = ['invoiceCount', 'returns'] as const;
+
+function addProfit(row: ReportRow): ReportRow {
+  const netSales = getCellNumber(row, 'netSales');
+  const profit = netSales - getCellNumber(row, 'cost');
+  return { ...row, cells: { ...row.cells, profit, margin: calculatePercentTenths(profit, netSales) } };
+}
+
+/** The cost of goods sold that no row has, such as the loss on a purchase return. With it, profit is gross profit. */
+async function loadCostAdjustmentRows(
+  context: ReportContext,
+  titleColumn: ColumnKey,
+  figures: SalesFigures[],
+): Promise<ReportRow[]> {
+  const { db, range, labels } = context;
+  if (context.groupId !== undefined || !hasPermission(context.user, 'costs.view')) return [];
+  const cost = (await getAccountTotals(db, range)).costOfGoodsSold - sumBy(figures, (row) => row.cost);
+  const target = buildDocumentsTarget({
+    range,
+    account: 'costOfGoodsSold',
+    types: ['purchase', 'purchaseReturn', 'openingStock', 'stockCount'],
+  });
+  return cost === 0
+    ? []
+    : [{ id: 'costAdjustments', cells: { [titleColumn]: labels.lines.costAdjustments, cost }, target }];
+}
+
+function defineSalesReport(dimension: SalesDimension): ReportDefinition {
+  const { titleColumn, detailColumns, defaultName = 'unknownRecord' } = dimension;
+  const summedColumns = INVOICE_COLUMNS.filter((key) => detailColumns.includes(key));
+  return {
+    columns: [titleColumn, ...detailColumns, 'netSales', 'cost', 'profit', 'margin'],
+    valueColumn: 'netSales',
+    isComparable: titleColumn !== 'date',
+    trend: buildCreditTrend(['sales', 'salesReturns'], (labels) => labels.columns.netSales),
+    async loadContent(context) {
+      const { lines } = context.labels;
+      const { rows: figures } = await dimension.selectFigures(context).execute(context.db);
+      const rows = figures.map(({ id, name, ...cells }): ReportRow => ({
+        id,
+        cells: { ...cells, [titleColumn]: name ?? lines[id === '' ? defaultName : 'unknownRecord'] },
+        target: dimension.buildTarget(context, id),
+      }));
+      rows.push(...(await loadCostAdjustmentRows(context, titleColumn, figures)));
+      return { rows: appendTotal(context, rows, titleColumn, [...summedColumns, 'netSales', 'cost']).map(addProfit) };
+    },
+  };
+}
+
+export const salesByDay = defineSalesReport({
+  titleColumn: 'date',
+  detailColumns: INVOICE_COLUMNS,
+  selectFigures: ({ range }) => selectDailySales(range),
+  buildTarget: (_context, date) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
+});
+
+export const salesByItem = defineSalesReport({
+  titleColumn: 'item',
+  detailColumns: ['quantity', 'unit'],
+  selectFigures: ({ range, groupId }) => selectItemSales(range, groupId),
+  buildTarget: (_context, itemId) => ({ kind: 'item', itemId }),
+});
+
+export const salesByGroup = defineSalesReport({
+  titleColumn: 'group',
+  detailColumns: [],
+  defaultName: 'noGroup',
+  selectFigures: ({ range }) => selectGroupSales(range),
+  buildTarget: ({ range }, groupId) => ({ kind: 'report', selection: { name: 'sales-by-item', range, groupId } }),
+});
+
+export const salesByCustomer = defineSalesReport({
+  titleColumn: 'customer',
+  detailColumns: INVOICE_COLUMNS,
+  defaultName: 'walkInCustomers',
+  selectFigures: ({ range }) => selectInvoiceSales(range, 'partyId'),
+  buildTarget: ({ range }, partyId) => buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
+});
+
+export const salesByCashier = defineSalesReport({
+  titleColumn: 'cashier',
+  detailColumns: INVOICE_COLUMNS,
+  selectFigures: ({ range }) => selectInvoiceSales(range, 'userId'),
+  buildTarget: ({ range }, userId) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
+});

@@ -1,0 +1,67 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { DateRange, DocumentType } from '../../../domain';
+import { buildDateFilter, selectRecordName } from '../reportRows';
+import { buildInvoiceSource, selectPostedAmount } from './invoiceTotals';
+
+export const SALE_TYPES: DocumentType[] = ['sale', 'saleReturn'];
+
+/** Base-currency amounts without VAT, net of returns. */
+export interface SalesFigures {
+  /** An empty string for the sales without a customer or group. */
+  id: string;
+  name: string | null;
+  netSales: number;
+  cost: number;
+  returns?: number;
+  invoiceCount?: number;
+  quantity?: number;
+  unit?: string;
+}
+
+export function selectDailySales(range: DateRange): RawBuilder<SalesFigures> {
+  return sql`
+    SELECT businessDate AS id, businessDate AS name,
+      -sum(iif(account = 'costOfGoodsSold', 0, baseAmount)) AS netSales,
+      sum(iif(account = 'salesReturns', baseAmount, 0)) AS returns,
+      sum(iif(account = 'costOfGoodsSold', baseAmount, 0)) AS cost,
+      (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals
+        WHERE businessDate = totals.businessDate AND type = 'sale') AS invoiceCount
+    FROM daily_account_totals AS totals
+    WHERE ${buildDateFilter(range)} AND account IN ('sales', 'salesReturns', 'costOfGoodsSold')
+    GROUP BY businessDate ORDER BY businessDate DESC`;
+}
+
+function buildItemSalesSource(range: DateRange): RawBuilder<unknown> {
+  return sql`(
+    SELECT itemId, sum(quantityThousandths) AS quantity, sum(revenue) AS netSales, sum(cost) AS cost
+    FROM daily_item_sales WHERE ${buildDateFilter(range)} GROUP BY itemId
+  ) LEFT JOIN items ON items.id = itemId`;
+}
+
+export function selectItemSales(range: DateRange, groupId: string | undefined): RawBuilder<SalesFigures> {
+  return sql`
+    SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, quantity, netSales, cost
+    FROM ${buildItemSalesSource(range)}
+    WHERE ${groupId === undefined ? sql`true` : sql`coalesce(groupId, '') = ${groupId}`}
+    ORDER BY netSales DESC, searchText`;
+}
+
+export function selectGroupSales(range: DateRange): RawBuilder<SalesFigures> {
+  return sql`
+    SELECT coalesce(groupId, '') AS id, ${selectRecordName('groupId')} AS name,
+      sum(netSales) AS netSales, sum(cost) AS cost
+    FROM ${buildItemSalesSource(range)} GROUP BY groupId ORDER BY netSales DESC`;
+}
+
+export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesFigures> {
+  return sql`
+    SELECT coalesce(recordId, '') AS id, ${selectRecordName('recordId')} AS name,
+      sales - returns AS netSales, returns, cost, invoiceCount
+    FROM (
+      SELECT ${sql.ref(idColumn)} AS recordId, sum(type = 'sale') AS invoiceCount,
+        -sum(${selectPostedAmount('sales')}) AS sales,
+        sum(iif(type = 'sale', 0, ${selectPostedAmount('salesReturns')})) AS returns,
+        sum(${selectPostedAmount('costOfGoodsSold')}) AS cost
+      FROM ${buildInvoiceSource(SALE_TYPES, range)} GROUP BY recordId
+    ) ORDER BY netSales DESC`;
+}

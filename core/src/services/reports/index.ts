@@ -1,0 +1,1 @@
+export { getReport, listReportRows } from './reportQueries';

@@ -1,0 +1,93 @@
+import { difference, omit } from 'es-toolkit';
+import { BusinessRuleError, getToday, hasPermission } from '../../domain';
+import { dateRangeField, getPreviousPeriod } from '../../domain/periods';
+import {
+  addComparison,
+  canViewReport,
+  COLUMN_TYPES,
+  COST_COLUMNS,
+  REPORT_CATALOG,
+  type ColumnKey,
+  type Report,
+  type ReportRequest,
+  type ReportRow,
+} from '../../domain/reports';
+import { REPORT_LABELS } from '../../formats/reports';
+import { defineQuery, getShopSettings, listMasterRecords, parseInput, type Page, type ServiceContext } from '../shared';
+import { REPORT_DEFINITIONS } from './definitions';
+import type { ReportContext, RowSearch } from './reportDefinition';
+import { loadTrendSummary } from './trends';
+
+const COMPARISON_COLUMNS: readonly ColumnKey[] = ['previous', 'changePercent'];
+
+/** Refuses a report that the user may not see, and an invalid range. */
+export async function createReportContext(context: ServiceContext, request: ReportRequest): Promise<ReportContext> {
+  const { name, groupId, book, language } = request;
+  if (!canViewReport(context.user, name)) throw new BusinessRuleError('permissionDenied');
+  const today = getToday(context.platform.clock);
+  const range =
+    REPORT_CATALOG[name].dateMode === 'current'
+      ? { from: today, to: today }
+      : parseInput(dateRangeField, request.range);
+  const settings = await getShopSettings(context.db);
+  return { ...context, name, range, groupId, book, settings, labels: REPORT_LABELS[language] };
+}
+
+export async function loadReport(serviceContext: ServiceContext, request: ReportRequest): Promise<Report> {
+  const context = await createReportContext(serviceContext, request);
+  const { name, range, labels, settings } = context;
+  const { isComparable = false, trend, loadContent, ...layout } = REPORT_DEFINITIONS[name];
+  const { columns, titleColumn = columns[0], valueColumn, rowCurrencyColumns = [] } = layout;
+  const content = await loadContent?.(context);
+  // A trend covers the whole shop, so it would contradict the rows of one group.
+  const summary = trend && context.groupId === undefined ? await loadTrendSummary(context, trend) : content;
+  const currencies = await listMasterRecords(context.db, 'currency', { includeDeleted: true });
+
+  let columnKeys: readonly ColumnKey[] = columns;
+  let rows = content?.rows ?? [];
+  if (request.includesComparison && isComparable && valueColumn) {
+    const previous = await loadContent?.({ ...context, range: getPreviousPeriod(range) });
+    columnKeys = [...columnKeys, ...COMPARISON_COLUMNS];
+    rows = addComparison(rows, previous?.rows ?? [], titleColumn, valueColumn);
+  }
+  if (!hasPermission(context.user, 'costs.view')) {
+    columnKeys = difference(columnKeys, COST_COLUMNS);
+    rows = rows.map((row) => ({ ...row, cells: omit(row.cells, COST_COLUMNS) }));
+  }
+
+  return {
+    name,
+    title: labels.titles[name],
+    businessName: settings.businessName,
+    language: request.language,
+    range,
+    baseCurrency: settings.baseCurrency,
+    decimalsByCurrency: Object.fromEntries(currencies.map(({ id, decimals }) => [id, decimals])),
+    columns: columnKeys.map((key) => ({
+      key,
+      label: labels.columns[key],
+      type: COLUMN_TYPES[key],
+      usesRowCurrency: rowCurrencyColumns.includes(key),
+    })),
+    titleColumn,
+    valueColumn,
+    rows,
+    isComparable,
+    headline: summary?.headline,
+    chart: summary?.chart,
+  };
+}
+
+export const getReport = defineQuery({ permission: 'reports.view', run: loadReport });
+
+/** The rows of a paged report. Any other report has them in `getReport`, and none here. */
+export const listReportRows = defineQuery({
+  permission: 'reports.view',
+  async run(context, request: ReportRequest & RowSearch): Promise<Page<ReportRow>> {
+    const page = await REPORT_DEFINITIONS[request.name].loadPage?.(
+      await createReportContext(context, request),
+      request,
+    );
+    return page ?? { rows: [], nextCursor: null };
+  },
+});

@@ -1,0 +1,153 @@
+import { describe, expect, it } from 'vitest';
+import { addSale } from '../../../test/fixtures';
+import { createTradingShop, readCells, readReport } from '../../../test/reportFixtures';
+import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
+import { createTestSession } from '../../../test/testShop';
+import { ALL_DATES } from '../../domain';
+
+describe('profit and loss', () => {
+  it('is net of VAT, returns and voided sales', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(await readCells(owner, 'profit-and-loss', ['line', 'amount'])).toEqual([
+      ['Sales', 35_000],
+      ['Returns', -5_000],
+      ['Cost of goods sold', -18_000],
+      ['Gross profit', 12_000],
+      ['Expenses', 0],
+      ['Net profit', 12_000],
+    ]);
+  });
+
+  it('gives a cash shortage its own line', async () => {
+    const owner = await createTestSession();
+    await closeTestShift(owner, (await openTestShift(owner, '1000')).id, '750');
+
+    expect((await readCells(owner, 'profit-and-loss', ['line', 'amount'])).slice(-2)).toEqual([
+      ['Cash over and short', -250],
+      ['Net profit', -250],
+    ]);
+  });
+
+  it('has the change on the previous period as its headline', async () => {
+    const { owner } = await createTradingShop();
+
+    expect((await readReport(owner, 'profit-and-loss')).headline).toEqual({
+      label: 'Net profit',
+      amount: 12_000,
+      change: { percentTenths: 2_000, previousPeriodName: 'March', isFavorable: true },
+    });
+  });
+
+  it('charts six periods', async () => {
+    const { owner } = await createTradingShop();
+
+    const { chart } = await readReport(owner, 'profit-and-loss');
+
+    expect(chart.map(({ label, amount }) => `${label} ${amount}`)).toEqual([
+      'Nov 0',
+      'Dec 0',
+      'Jan 0',
+      'Feb 0',
+      'Mar 4000',
+      'Apr 12000',
+    ]);
+  });
+
+  it('compares each line with the previous period', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(
+      await readCells(owner, 'profit-and-loss', ['line', 'previous', 'changePercent'], { includesComparison: true }),
+    ).toEqual([
+      ['Sales', 10_000, 2_500],
+      ['Returns', 0, undefined],
+      ['Cost of goods sold', -6_000, 2_000],
+      ['Gross profit', 4_000, 2_000],
+      ['Expenses', 0, undefined],
+      ['Net profit', 4_000, 2_000],
+    ]);
+  });
+
+  it('covers all dates without a comparison', async () => {
+    const { owner } = await createTradingShop();
+
+    expect((await readReport(owner, 'profit-and-loss', { range: ALL_DATES })).headline).toEqual({
+      label: 'Net profit',
+      amount: 16_000,
+    });
+  });
+});
+
+it('lists the opening balance, change and closing balance of each account in the trial balance', async () => {
+  const { owner } = await createTradingShop();
+
+  expect(
+    await readCells(owner, 'trial-balance', ['account', 'openingBalance', 'netChange', 'debit', 'credit']),
+  ).toEqual([
+    ['Cash registers', -22_000, 22_000, 0, 0],
+    ['Receivables', 0, 11_000, 11_000, 0],
+    ['Inventory', 84_000, -18_000, 66_000, 0],
+    ['Input VAT', 9_000, 0, 9_000, 0],
+    ['Payables', -66_000, 0, 0, 66_000],
+    ['Output VAT', -1_000, -3_000, 0, 4_000],
+    ['Sales', -10_000, -35_000, 0, 45_000],
+    ['Returns', 0, 5_000, 5_000, 0],
+    ['Cost of goods sold', 6_000, 18_000, 24_000, 0],
+    ['Total', 0, 0, 115_000, 115_000],
+  ]);
+});
+
+it("shows earlier fiscal years' profit as retained earnings in the balance sheet", async () => {
+  const { owner, water } = await createTradingShop();
+  owner.platform.clock.setLocalTime('2028-01-01T01:15');
+  await addSale(owner, [{ itemId: water.id, quantity: '10' }]);
+
+  expect(
+    await readCells(owner, 'balance-sheet', ['line', 'amount'], { range: { from: '2028-01-01', to: '2028-01-01' } }),
+  ).toEqual([
+    ['Assets', undefined],
+    ['Cash registers', 11_000],
+    ['Receivables', 11_000],
+    ['Inventory', 60_000],
+    ['Input VAT', 9_000],
+    ['Total assets', 91_000],
+    ['Liabilities', undefined],
+    ['Payables', 66_000],
+    ['Output VAT', 5_000],
+    ['Total liabilities', 71_000],
+    ['Equity', undefined],
+    ['Retained earnings', 16_000],
+    ['Profit for the year', 4_000],
+    ['Total equity', 20_000],
+    ['Liabilities and equity', 91_000],
+  ]);
+});
+
+describe('VAT', () => {
+  const range = { from: '2027-03-01', to: '2027-04-30' };
+
+  it('is collected less paid, by rate', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(await readCells(owner, 'tax', ['line', 'taxableAmount', 'vat'], { range })).toEqual([
+      ['Sales and income', undefined, undefined],
+      ['Standard rate 10%', 40_000, 4_000],
+      ['VAT collected', 40_000, 4_000],
+      ['Purchases and expenses', undefined, undefined],
+      ['Standard rate 10%', 90_000, 9_000],
+      ['VAT paid', 90_000, 9_000],
+      ['VAT due', undefined, -5_000],
+    ]);
+  });
+
+  it('is split by month', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(await readCells(owner, 'tax-by-month', ['month', 'outputVat', 'inputVat', 'vatDue'], { range })).toEqual([
+      ['March 2027', 1_000, 9_000, -8_000],
+      ['April 2027', 3_000, 0, 3_000],
+      ['Total', 4_000, 9_000, -5_000],
+    ]);
+  });
+});

@@ -1,0 +1,144 @@
+import { describe, expect, it } from 'vitest';
+import { addItem, addPurchase, addSale } from '../../../test/fixtures';
+import { createTradingShop, readCells, readReport } from '../../../test/reportFixtures';
+import { addReturn } from '../../../test/returnFixtures';
+import { ALL_DATES } from '../../domain';
+import { listDocuments } from '../documents';
+
+const SALES_REPORTS = [
+  'sales-by-day',
+  'sales-by-item',
+  'sales-by-group',
+  'sales-by-customer',
+  'sales-by-cashier',
+] as const;
+
+describe('sales', () => {
+  it('shows the quantity, profit and margin of each item', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(
+      await readCells(owner, 'sales-by-item', ['item', 'quantity', 'netSales', 'cost', 'profit', 'margin']),
+    ).toEqual([
+      ['Water', 20_000, 20_000, 12_000, 8_000, 400],
+      ['Rice', 2_000, 10_000, 6_000, 4_000, 400],
+      ['Total', undefined, 30_000, 18_000, 12_000, 400],
+    ]);
+  });
+
+  it('collects sales without a customer in one row', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(
+      await readCells(owner, 'sales-by-customer', ['customer', 'invoiceCount', 'returns', 'netSales', 'profit']),
+    ).toEqual([
+      ['Walk-in customers', 1, 0, 20_000, 8_000],
+      ['Ali', 1, 5_000, 10_000, 4_000],
+      ['Total', 2, 5_000, 30_000, 12_000],
+    ]);
+  });
+
+  it('drills down from that row to its documents alone', async () => {
+    const { owner } = await createTradingShop();
+    const [{ target }] = (await readReport(owner, 'sales-by-customer')).rows;
+
+    const { rows } = await listDocuments(owner, target.filter);
+
+    expect(rows.map((row) => row.number)).toEqual(['M-S-4', 'M-S-2']);
+  });
+
+  it('limits the items to one group', async () => {
+    const { owner, drinks } = await createTradingShop();
+
+    expect(await readCells(owner, 'sales-by-item', ['item', 'profit'], { groupId: drinks.id })).toEqual([
+      ['Water', 8_000],
+      ['Total', 8_000],
+    ]);
+  });
+
+  it('keeps an item that sold only in the previous period in the comparison', async () => {
+    const { owner, water } = await createTradingShop();
+    owner.platform.clock.setLocalTime('2027-05-02T09:00');
+    await addSale(owner, [{ itemId: water.id, quantity: '5' }]);
+    const request = { range: { from: '2027-05-01', to: '2027-05-31' }, includesComparison: true };
+
+    expect(await readCells(owner, 'sales-by-item', ['item', 'netSales', 'previous', 'changePercent'], request)).toEqual(
+      [
+        ['Water', 5_000, 20_000, -750],
+        ['Rice', 0, 10_000, -1_000],
+        ['Total', 5_000, 30_000, -833],
+      ],
+    );
+  });
+
+  it.each(SALES_REPORTS)('totals %s to the gross profit, even with a cost that no sale has', async (name) => {
+    const { owner } = await createTradingShop();
+    const oil = await addItem(owner, { name: 'Oil' });
+    await addPurchase(owner, [{ itemId: oil.id, quantity: '1', unitPrice: '100' }]);
+    const purchase = await addPurchase(owner, [{ itemId: oil.id, quantity: '1', unitPrice: '900' }]);
+    await addSale(owner, [{ itemId: oil.id, quantity: '1' }]);
+    await addReturn(owner, purchase, ['1']);
+
+    expect(await readCells(owner, 'profit-and-loss', ['line', 'amount'])).toContainEqual(['Gross profit', 12_900]);
+    expect((await readCells(owner, name, ['netSales', 'profit'])).at(-1)).toEqual([31_000, 12_900]);
+  });
+});
+
+it('nets returns and separates VAT in the purchases of each supplier', async () => {
+  const { owner, rice } = await createTradingShop();
+  await addReturn(owner, await addPurchase(owner, [{ itemId: rice.id, quantity: '2', unitPrice: '3000' }]), ['1']);
+
+  expect(
+    await readCells(owner, 'purchases', ['supplier', 'invoiceCount', 'purchases', 'returns', 'vat', 'total'], {
+      range: ALL_DATES,
+    }),
+  ).toEqual([
+    ['Baghdad Foods', 1, 60_000, 0, 6_000, 66_000],
+    ['No supplier', 2, 36_000, 3_000, 3_300, 36_300],
+    ['Total', 3, 96_000, 3_000, 9_300, 102_300],
+  ]);
+});
+
+describe('stock', () => {
+  it('is valued at average cost', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(await readCells(owner, 'stock-valuation', ['item', 'quantity', 'averageCost', 'stockValue'])).toEqual([
+      ['Water', 70_000, 600, 42_000],
+      ['Rice', 8_000, 3_000, 24_000],
+      ['Total', undefined, undefined, 66_000],
+    ]);
+  });
+
+  it('is valued at an earlier date', async () => {
+    const { owner } = await createTradingShop();
+
+    expect(
+      await readCells(owner, 'stock-valuation', ['item', 'stockValue'], {
+        range: { from: '2027-03-31', to: '2027-03-31' },
+      }),
+    ).toEqual([
+      ['Water', 54_000],
+      ['Rice', 30_000],
+      ['Total', 84_000],
+    ]);
+  });
+
+  it('shows how far each short item is below its minimum', async () => {
+    const { owner } = await createTradingShop();
+    await addItem(owner, { name: 'Oil', minimumStock: '5', cost: '100', openingQuantity: '2' });
+
+    expect(await readCells(owner, 'shortages', ['item', 'quantity', 'shortfall'])).toEqual([['Oil', 2_000, 3_000]]);
+  });
+
+  it('values the items that have not sold for 60 days', async () => {
+    const { owner, water } = await createTradingShop();
+    owner.platform.clock.setLocalTime('2027-06-20T09:00');
+    await addSale(owner, [{ itemId: water.id, quantity: '1' }]);
+
+    expect(await readCells(owner, 'slow-moving-stock', ['item', 'lastSaleDate', 'stockValue'])).toEqual([
+      ['Rice', '2027-04-15', 24_000],
+      ['Total', undefined, 24_000],
+    ]);
+  });
+});
