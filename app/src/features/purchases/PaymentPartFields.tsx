@@ -1,7 +1,8 @@
 import type { PaymentMethod } from '@retail/core/domain';
 import { calculateLastPayment, getPaymentCurrency, type DraftPayment } from '@retail/core/domain/purchases';
+import { createBankAccount } from '@retail/core/services/sales';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
@@ -9,13 +10,14 @@ import { AmountField } from '../../components/form/AmountField';
 import { ChipField, SelectField } from '../../components/form/ChoiceFields';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { useSessionState } from '../../hooks/useSession';
+import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
+import { NewBankAccountForm } from '../sales/payment/NewBankAccountForm';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import type { DraftFields } from './useSheetForm';
 
 interface PaymentPartFieldsProps {
-  control: Control<DraftFields>;
+  form: UseFormReturn<DraftFields>;
   editor: PurchaseEditor;
   payment: DraftPayment;
   index: number;
@@ -23,10 +25,12 @@ interface PaymentPartFieldsProps {
 }
 
 /** One part of the payment. The last part has no amount field, since it settles whatever the others leave. */
-export function PaymentPartFields({ control, editor, payment, index, onRemove }: PaymentPartFieldsProps): ReactElement {
+export function PaymentPartFields({ form, editor, payment, index, onRemove }: PaymentPartFieldsProps): ReactElement {
   const { t } = useTranslation('purchases');
   const { formatAmount, getCurrencySymbol } = useFormat();
   const { currencies, moneyAccounts } = useSessionState();
+  const canCreateBankAccount = usePermission(createBankAccount.permission);
+  const { control } = form;
   const { draft, terms, totals } = editor;
   const isLast = index === draft.payments.length - 1;
   const currency = getPaymentCurrency(payment, terms).id;
@@ -67,6 +71,11 @@ export function PaymentPartFields({ control, editor, payment, index, onRemove }:
             label={t('payment.bankAccount')}
             hint={bankOptions.length === 0 ? t('payment.noBankAccount') : undefined}
             options={bankOptions}
+          />
+        )}
+        {payment.method === 'bank' && bankOptions.length === 0 && canCreateBankAccount && (
+          <NewBankAccountForm
+            onCreated={({ id }) => form.setValue(`payments.${index}.accountId`, id, { shouldValidate: true })}
           />
         )}
         {payment.method !== 'credit' && currencyOptions.length > 1 && (

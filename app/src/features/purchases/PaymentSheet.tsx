@@ -64,7 +64,7 @@ export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps)
       {parts.fields.map((part, index) => (
         <PaymentPartFields
           key={part.id}
-          control={control}
+          form={form}
           editor={editor}
           payment={payments[index] ?? part}
           index={index}

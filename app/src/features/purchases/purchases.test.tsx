@@ -247,3 +247,19 @@ it('corrects a quantity by voiding and reissuing', async () => {
 
   expect(await readAccountTotals(session)).toMatchObject({ inventory: 1000, cashRegister: -1000 });
 });
+
+it('creates the first bank account while paying', async () => {
+  const { session } = await createShop();
+  await openPurchaseScreen(session);
+  await enterLine('2', '500');
+  await pressButton('Done');
+  await pressButton('Payment');
+
+  await pressButton('Bank');
+  await fillField('Account name', 'Rafidain');
+  await pressButton('Add the account');
+  await screen.findByText('Rafidain');
+  await savePurchase();
+
+  expect(await readAccountTotals(session)).toMatchObject({ bank: -1000 });
+});
