@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences';
-import { CORNER_RADIUS } from '../theme/tokens';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const SHORT_SCREEN_HEIGHT = 740;
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -25,11 +26,12 @@ export function KeypadKey({
   children?: ReactNode;
 }): ReactElement {
   const colors = useColors();
+  const minHeight = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? MIN_TOUCH_SIZE : 56;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.key, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+      style={[styles.key, { minHeight, backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
       {children ?? <Text variant="headline">{label}</Text>}
     </Touchable>
@@ -70,7 +72,6 @@ export function Keypad({ onKeyPress, onBackspace, extraKey }: KeypadProps): Reac
 const styles = StyleSheet.create({
   key: {
     flex: 1,
-    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS,

@@ -1,4 +1,5 @@
 export * from './currency';
+export * from './expense';
 export * from './item';
 export * from './masterRecord';
 export * from './party';

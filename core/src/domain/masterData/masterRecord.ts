@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { currencySchema, rateChangeSchema } from './currency';
+import { expenseRecordSchemas } from './expense';
 import { itemGroupSchema, itemSchema } from './item';
 import { partySchema } from './party';
 import { deviceSchema, featureSettingSchema, moneyAccountSchema, shopSettingsSchema, warehouseSchema } from './shop';
@@ -8,6 +9,7 @@ import { pinCredentialSchema, userSchema } from './user';
 export const masterRecordSchema = z.discriminatedUnion('kind', [
   currencySchema,
   deviceSchema,
+  ...expenseRecordSchemas,
   featureSettingSchema,
   itemGroupSchema,
   itemSchema,
