@@ -96,16 +96,16 @@ it('removes goods without an invoice at the average cost', async () => {
   });
 });
 
-it('removes goods without an invoice from the named batch', async () => {
+it('removes goods without an invoice from the batch that is named, in any digits', async () => {
   const { session, itemId, buyOnCredit } = await createShop();
-  const batch = { lotNumber: 'B', expiryDate: '2027-06-30' };
+  const batch = { lotNumber: 'B12', expiryDate: '2027-06-30' };
   await buyOnCredit({ unitPrice: '1000', lotNumber: 'A', expiryDate: '2027-05-31' });
   await buyOnCredit({ unitPrice: '1000', ...batch });
 
   await runApproved(
     postUnlinkedPurchaseReturn,
     session,
-    buildUnlinkedReturnInput(session, [{ itemId, quantity: '10', unitPrice: '1000', ...batch }]),
+    buildUnlinkedReturnInput(session, [{ itemId, quantity: '10', unitPrice: '1000', ...batch, lotNumber: 'B١٢' }]),
   );
 
   expect(await readBatches(session, itemId)).toMatchObject([{ lotNumber: 'A', quantityThousandths: 10_000 }]);

@@ -4,7 +4,7 @@ import {
   dateField,
   decimalField,
   idSchema,
-  optionalTextField,
+  lotNumberField,
   type InvoiceReturnType,
   type Permission,
 } from '../../domain';
@@ -45,7 +45,7 @@ export const unlinkedReturnInputSchema = returnTermsSchema.extend({
   lines: createLinesField(
     invoiceLineInputSchema.omit({ discount: true }).extend({
       unitPrice: decimalField,
-      lotNumber: optionalTextField,
+      lotNumber: lotNumberField,
       expiryDate: allowBlank(dateField),
     }),
   ),
