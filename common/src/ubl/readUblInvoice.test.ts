@@ -75,6 +75,7 @@ it.each([
 });
 
 it.each([
+  { code: 'emptyFile', xml: '\n' },
   { code: 'fileTooLarge', xml: XML.padEnd(MAX_UBL_BYTES + 1) },
   { code: 'tooManyLines', xml: XML.replace('</Invoice>', `${'<cac:InvoiceLine/>'.repeat(2000)}</Invoice>`) },
   { code: 'dtdForbidden', xml: XML.replace('<Invoice', '<!DOCTYPE Invoice [<!ENTITY a "b">]><Invoice') },

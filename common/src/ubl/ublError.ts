@@ -1,4 +1,5 @@
 export type UblErrorCode =
+  | 'emptyFile'
   | 'fileTooLarge'
   | 'tooManyLines'
   | 'dtdForbidden'

@@ -14,6 +14,7 @@ export const UBL_NAMESPACES = {
 /** Returns the `Invoice` or `CreditNote` element of `xml`. */
 export function parseUblRoot(xml: string): Element {
   if (xml.length > MAX_UBL_BYTES) throw new UblError('fileTooLarge', { limit: MAX_UBL_MEGABYTES });
+  if (xml.trim() === '') throw new UblError('emptyFile');
   if (/<!DOCTYPE/i.test(xml)) throw new UblError('dtdForbidden');
   // Decoders write U+FFFD for bytes of another encoding, so names would be imported corrupted.
   if (xml.includes('\uFFFD') || xml.includes('\0')) throw new UblError('invalidEncoding');

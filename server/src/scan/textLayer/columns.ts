@@ -28,7 +28,7 @@ export interface Table {
 }
 
 const VAT =
-  'vat|tax(?:es)?|[cis]?gst|tva|ust|mwst|btw|iva|kdv|(?:umsatz|mehrwert)?steuer(?:satz|betrag)?|ضريبة|ضرائب|ض ق م';
+  'vat|tax(?:es)?|[cis]?gst|tva|ust|mwst|btw|iva|kdv|(?:umsatz|mehrwert)?steuer(?:satz|betrag)?|ضريبة|ضرائب|أداء|ض ق م';
 const DISCOUNT = 'discounts?|disc|remise|rabatt|korting|خصم|خصومات|حسم|تخفيض';
 
 export const VAT_TERMS = new TermList(VAT);
@@ -80,7 +80,7 @@ const TERMS_BY_ROLE: [ColumnRole, TermList][] = [
   [
     'name',
     new TermList(
-      'items?|products?|services?|goods|details|article|produit|artikel|صنف|أصناف|مادة|منتج|سلعة|خدمة|تفاصيل|دواء',
+      'items?|products?|services?|goods|details|article|produit|artikel|صنف|أصناف|مادة|منتج|سلعة|خدمة|تفاصيل|دواء|بضاعة',
     ),
   ],
 ];
@@ -99,7 +99,9 @@ export function hasRole(columns: Column[], role: ColumnRole): boolean {
   return columns.some((column) => column.role === role);
 }
 
-/** Returns the column that `cell` overlaps most, or else the nearest. */
+/** Returns the column that `cell` overlaps most, or else the nearest. A name on a row of its own can cross columns. */
 export function findColumn(columns: Column[], cell: Cell): Column | undefined {
-  return maxBy(columns, (column) => measureOverlap(column, cell));
+  const nameColumns = columns.filter((column) => column.role === 'name' && measureOverlap(column, cell) > 0);
+  const candidates = nameColumns.length > 0 && /\p{L}/u.test(cell.text) ? nameColumns : columns;
+  return maxBy(candidates, (column) => measureOverlap(column, cell));
 }

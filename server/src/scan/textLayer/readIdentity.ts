@@ -84,7 +84,7 @@ function readIssueDate(document: TextDocument, invoiceNo: string | null): string
 function readSupplierName(document: TextDocument): string | null {
   const isName = (text: string): boolean =>
     /\p{L}{2}/u.test(text) &&
-    !/[:@]|\d{3}/.test(text) &&
+    !/[:@#]|\d{3}/.test(text) &&
     !INVOICE_TERMS.isIn(text) &&
     !SUPPLIER_TERMS.isIn(text) &&
     !CUSTOMER_TERMS.isIn(text);

@@ -4,11 +4,11 @@ import { TOTAL_TERMS } from './readTotals';
 import type { TextDocument } from './textDocument';
 
 // In multiples of the font size.
-const MAX_HALF_LINE_GAP = 0.95;
+const MAX_HALF_LINE_GAP = 1.05;
 const MAX_LINE_GAP = 2.1;
 const GAP_TOLERANCE = 0.08;
 
-const VALUE_ROLES: (ColumnRole | undefined)[] = ['quantity', 'price', 'amount'];
+const VALUE_ROLES: ColumnRole[] = ['quantity', 'price', 'amount'];
 
 /** One printed row of a table, which is several rows of text if a cell wraps. */
 export interface TableEntry {
@@ -20,12 +20,17 @@ export interface TableEntry {
 }
 
 export function groupTableEntries({ numbersByCell }: TextDocument, { columns, rows }: Table): TableEntry[] {
-  const isValue = (cell: Cell): boolean =>
-    numbersByCell.has(cell) && VALUE_ROLES.includes(findColumn(columns, cell)?.role);
+  const listValueColumns = ({ cells }: Row): Column[] =>
+    cells
+      .filter((cell) => numbersByCell.has(cell))
+      .flatMap((cell) => findColumn(columns, cell) ?? [])
+      .filter(({ role }) => VALUE_ROLES.includes(role));
   // With vertical centring, a wrapped cell is offset from its neighbours by half a line.
   const valueGroups = splitBetween(
-    rows.filter((row) => row.cells.some(isValue)),
-    (upper, lower) => measureRowGap(upper, lower) > MAX_HALF_LINE_GAP,
+    rows.filter((row) => listValueColumns(row).length > 0),
+    (upper, lower) =>
+      measureRowGap(upper, lower) > MAX_HALF_LINE_GAP ||
+      intersection(listValueColumns(upper), listValueColumns(lower)).length > 0,
   );
   const ranges = valueGroups.map((valueRows) => {
     const indexes = valueRows.map((row) => rows.indexOf(row));
@@ -33,8 +38,12 @@ export function groupTableEntries({ numbersByCell }: TextDocument, { columns, ro
   });
   const gapsAbove = rows.map((row, index) => measureRowGap(rows[index - 1] ?? row, row));
   const isAdjacent = (index: number): boolean => (gapsAbove[index] ?? Infinity) <= MAX_LINE_GAP;
+  // On a receipt, each name is on a row of its own above its numbers.
+  const areNamesAbove =
+    (ranges[0]?.start ?? 0) > 1 &&
+    !!valueGroups[0]?.every(({ cells }) => cells.every((cell) => numbersByCell.has(cell)));
   const boundaries = ranges.map(({ start }, index) =>
-    findWidestGap(gapsAbove, ranges[index - 1]?.end ?? Math.min(1, start), start),
+    findWidestGap(gapsAbove, ranges[index - 1]?.end ?? Math.min(1, start), start, areNamesAbove ? 'first' : 'last'),
   );
 
   return ranges.map(({ valueRows, start, end }, index) => {
@@ -50,11 +59,12 @@ export function listColumnCells(rows: Row[], columns: Column[], column: Column):
   return rows.flatMap((row) => row.cells).filter((cell) => findColumn(columns, cell) === column);
 }
 
-/** Cell padding makes the gap between entries the widest. Of equal gaps the last wins, as with top alignment. */
-function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number): number {
+/** Cell padding makes the gap between entries the widest. `tieWinner` chooses among equal gaps. */
+function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number, tieWinner: 'first' | 'last'): number {
   const candidates = gaps.slice(firstIndex, lastIndex + 1);
   const widestGap = Math.max(...candidates);
-  return firstIndex + candidates.map((gap) => gap >= widestGap - GAP_TOLERANCE).lastIndexOf(true);
+  const isWidest = candidates.map((gap) => gap >= widestGap - GAP_TOLERANCE);
+  return firstIndex + (tieWinner === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true));
 }
 
 function isTotalRow(row: Row): boolean {
