@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import { findColumn, type Column, type ColumnRole, type Table } from './columns';
 import { measureRowGap, splitBetween, type Cell, type Row } from './geometry';
 import { TOTAL_TERMS } from './readTotals';
