@@ -134,7 +134,7 @@ describe('an item with moves', () => {
 
     await pressButton('Balance 43');
 
-    await expectValue('Total', '3,000');
+    await expectValue('Total', '3,000 IQD');
   });
 
   it('is deactivated and reactivated', async () => {
