@@ -14,7 +14,8 @@ export function useErrorMessages(): (error: unknown) => ErrorMessage[] {
   return useCallback(
     (error) => {
       if (error instanceof BusinessRuleError) {
-        return [{ field: error.field, message: t(`errors:${error.code}`, { replace: error.parameters }) }];
+        // i18next adds keys to `replace`, and an approval must repeat the original parameters.
+        return [{ field: error.field, message: t(`errors:${error.code}`, { replace: { ...error.parameters } }) }];
       }
       if (error instanceof InputValidationError) {
         return error.issues.map(({ field, code }) => ({
