@@ -32,10 +32,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
         {(summary) => (
           <>
+            {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
             <SalesCard {...summary} />
             {canViewCash && <CashRegisterCards />}
             <QuickActions />
-            {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
             <AttentionList />
           </>
         )}

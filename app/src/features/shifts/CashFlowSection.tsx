@@ -1,11 +1,18 @@
-import { getCashDifference, type DocumentOf, type DocumentType, type ShiftCashFlow } from '@retail/core/domain';
+import {
+  getCashDifference,
+  type DocumentOf,
+  type DocumentType,
+  type FloatCount,
+  type ShiftCashFlow,
+} from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import type { ListRowProps } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../i18n/useFormat';
 import { useDocumentName } from '../documents/useDocumentName';
+import { ReportRow } from './ReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 /** Builds the props with which a row opens the shift's documents of `type`, or of every type. */
@@ -31,20 +38,25 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
   const isUnused = float === 0 && expected === 0 && movements.length === 0 && !adjustedFloat;
   if (isUnused && currency !== opening.baseCurrency) return null;
 
-  const floatNote =
-    adjustedFloat &&
-    t(`floatDifferences.${adjustedFloat.differenceAccount}`, {
-      amount: formatAmount(getCashDifference(adjustedFloat), currency),
-    });
+  function describeFloatDifference(count: FloatCount): string {
+    const difference = getCashDifference(count);
+    const amount = count.differenceAccount === 'drawings' ? Math.abs(difference) : difference;
+    return t(`floatDifferences.${count.differenceAccount}`, { amount: formatAmount(amount, currency) });
+  }
+
   return (
     <Section title={getLabel(t('cashFlow'), currency)}>
       <CardList>
-        <ListRow title={t('float')} subtitle={floatNote} value={formatAmount(float, currency)} />
+        <ReportRow
+          title={t('float')}
+          subtitle={adjustedFloat && describeFloatDifference(adjustedFloat)}
+          value={formatAmount(float, currency)}
+        />
         {movements.map(({ documentType, documentCount, amount }) => {
           const type = documentType as DocumentType;
           const title = getDocumentName({ type, number: null });
           return (
-            <ListRow
+            <ReportRow
               key={type}
               title={title}
               subtitle={t('documentCount', { documentCount })}
@@ -54,14 +66,14 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
           );
         })}
         {earlierVoids !== 0 && (
-          <ListRow
+          <ReportRow
             title={t('earlierVoids')}
             value={formatAmount(earlierVoids, currency)}
             {...buildLink(t('voidCount'), 'void')}
           />
         )}
-        {otherDevices !== 0 && <ListRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />}
-        <ListRow
+        {otherDevices !== 0 && <ReportRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />}
+        <ReportRow
           title={t('expected')}
           boldTitle
           value={formatAmount(expected, currency)}

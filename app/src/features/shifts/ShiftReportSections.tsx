@@ -10,6 +10,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CashFlowSection, type DocumentLinkBuilder } from './CashFlowSection';
 import { DifferenceRow } from './DifferenceRow';
+import { ReportRow } from './ReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 function CountCard({ count }: { count: CashCount }): ReactElement {
@@ -33,21 +34,21 @@ function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: D
   return (
     <Section title={t('sales.title')}>
       <CardList>
-        <ListRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
-        <ListRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
-        <ListRow title={t('sales.card')} value={formatAmount(sales.card)} />
-        <ListRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
-        {sales.rounding !== 0 && <ListRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
-        <ListRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
+        <ReportRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
+        <ReportRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
+        <ReportRow title={t('sales.card')} value={formatAmount(sales.card)} />
+        <ReportRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
+        {sales.rounding !== 0 && <ReportRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
+        <ReportRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
         {sales.returnTotal !== 0 && (
-          <ListRow
+          <ReportRow
             title={t('sales.returnTotal')}
             value={formatAmount(sales.returnTotal)}
             {...buildLink(t('sales.returnTotal'), 'saleReturn')}
           />
         )}
         {voidCount > 0 && (
-          <ListRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
+          <ReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
         )}
       </CardList>
     </Section>

@@ -31,7 +31,7 @@ it('records the reason for a later float that differs', async () => {
   await pressButton('Continue anyway');
   await pressButton('Since 9:00 AM');
 
-  await expectValue('Opening float', 'Withdrawal: −30,000');
+  await expectValue('Opening float', 'After a withdrawal of 30,000');
 });
 
 it('has a cashier close the shift that another user left open before opening their own', async () => {

@@ -75,7 +75,7 @@ it('has a sentence case for every event', () => {
 
 // The list renders only the rows that fit on the screen.
 it.each(chunk(SENTENCE_CASES, 6).map((cases) => ({ cases })))(
-  'describes events in sentences, part %$',
+  'describes events in sentences, from $cases.0.event',
   async ({ cases }) => {
     const session = await createAppSession();
     for (const sentenceCase of cases) await addAuditEvent(session, sentenceCase);

@@ -1,3 +1,5 @@
+const MONEY = '{{amount}} $t(currencyNames:{{currency}}.symbol, {"defaultValue": "{{currency}}"})';
+
 export const shifts = {
   title: 'الوردية',
   history: 'الورديات السابقة',
@@ -31,8 +33,8 @@ export const shifts = {
   reasons: { deposit: 'إيداع', withdrawal: 'سحب', over: 'زيادة', short: 'عجز' },
   floatDifferences: {
     openingEquity: 'الرصيد الافتتاحي المسجّل: {{amount}}',
-    capital: 'إيداع: {{amount}}',
-    drawings: 'سحب: {{amount}}',
+    capital: 'بعد إيداع {{amount}}',
+    drawings: 'بعد سحب {{amount}}',
     cashOverAndShort: 'فرق عند الفتح: {{amount}}',
   },
   closeMessage: 'عُدّ كل النقد الموجود في الصندوق، ومعه نقد بداية الوردية.',
@@ -70,9 +72,9 @@ export const shifts = {
     shiftOnAnotherDevice: 'أغلق هذه الوردية من جهازها. وإذا أُلغي ربط ذلك الجهاز فيمكن للمدير إغلاقها من هنا.',
     cashCountMissing: 'في الصندوق نقد بعملة {{currency, ltr}} أيضاً. افتح هذه الشاشة من جديد وعُدّه.',
     floatReasonRequired: 'اختر سبب اختلاف النقد عن الرصيد المسجّل.',
-    floatDeposit: 'تُفتح الوردية بإيداع {{amount}} {{currency, ltr}} من المالك.',
-    floatWithdrawal: 'تُفتح الوردية بعد سحب المالك {{amount}} {{currency, ltr}}.',
-    floatOver: 'تُفتح الوردية بزيادة في الصندوق قدرها {{amount}} {{currency, ltr}}.',
-    floatShort: 'تُفتح الوردية بعجز في الصندوق قدره {{amount}} {{currency, ltr}}.',
+    floatDeposit: `تُفتح الوردية بإيداع ${MONEY} من المالك.`,
+    floatWithdrawal: `تُفتح الوردية بعد سحب المالك ${MONEY}.`,
+    floatOver: `تُفتح الوردية بزيادة في الصندوق قدرها ${MONEY}.`,
+    floatShort: `تُفتح الوردية بعجز في الصندوق قدره ${MONEY}.`,
   },
 };

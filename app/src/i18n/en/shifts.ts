@@ -1,3 +1,5 @@
+const MONEY = '{{amount}} $t(currencyNames:{{currency}}.symbol, {"defaultValue": "{{currency}}"})';
+
 export const shifts = {
   title: 'Shift',
   history: 'Past shifts',
@@ -31,8 +33,8 @@ export const shifts = {
   reasons: { deposit: 'Deposit', withdrawal: 'Withdrawal', over: 'Cash over', short: 'Cash short' },
   floatDifferences: {
     openingEquity: 'Starting cash recorded: {{amount}}',
-    capital: 'Deposit: {{amount}}',
-    drawings: 'Withdrawal: {{amount}}',
+    capital: 'After a deposit of {{amount}}',
+    drawings: 'After a withdrawal of {{amount}}',
     cashOverAndShort: 'Difference at opening: {{amount}}',
   },
   closeMessage: 'Count all the cash in the drawer, including the opening float.',
@@ -71,9 +73,9 @@ export const shifts = {
       'Close this shift on its own device. If that device was removed, a manager can close it from here.',
     cashCountMissing: 'The register also holds {{currency, ltr}}. Open this screen again and count it.',
     floatReasonRequired: 'Choose why the cash differs from the recorded balance.',
-    floatDeposit: 'The shift opens with a deposit of {{amount}} {{currency, ltr}} from the owner.',
-    floatWithdrawal: 'The shift opens after a withdrawal of {{amount}} {{currency, ltr}} by the owner.',
-    floatOver: 'The shift opens with the cash over by {{amount}} {{currency, ltr}}.',
-    floatShort: 'The shift opens with the cash short by {{amount}} {{currency, ltr}}.',
+    floatDeposit: `The shift opens with a deposit of ${MONEY} from the owner.`,
+    floatWithdrawal: `The shift opens after a withdrawal of ${MONEY} by the owner.`,
+    floatOver: `The shift opens with the cash over by ${MONEY}.`,
+    floatShort: `The shift opens with the cash short by ${MONEY}.`,
   },
 };
