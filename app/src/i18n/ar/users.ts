@@ -131,7 +131,6 @@ export const users = {
       vatRate: 'نسبة الضريبة',
       pricesIncludeVat: 'الأسعار',
       lockTimeoutMinutes: 'دقائق القفل التلقائي',
-      nearExpiryDays: 'أيام التنبيه قبل انتهاء الصلاحية',
     },
     values: {
       empty: '(فارغ)',

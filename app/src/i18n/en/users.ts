@@ -135,7 +135,6 @@ export const users = {
       vatRate: 'The VAT rate',
       pricesIncludeVat: 'Prices',
       lockTimeoutMinutes: 'The minutes before auto-lock',
-      nearExpiryDays: 'The days of the near-expiry warning',
     },
     values: { empty: '(none)', allItems: 'all items', vatInclusive: 'including VAT', vatExclusive: 'excluding VAT' },
   },

@@ -1,24 +1,15 @@
 import { compact, pick } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
+import { BusinessRuleError, hasPermission, type DocumentOf, type ShiftReport } from '../../domain';
 import {
-  ALL_DATES,
-  BusinessRuleError,
-  hasPermission,
-  type DateRange,
-  type DocumentOf,
-  type ShiftReport,
-} from '../../domain';
-import {
-  buildCursorFilter,
-  buildPage,
   defineQuery,
   getCurrentDevice,
   listMasterRecords,
-  PAGE_SIZE,
   type CurrencyBalance,
   type Page,
-  type PageRequest,
   type ServiceContext,
 } from '../shared';
+import { loadDocumentsByType, type PeriodPageRequest } from '../shared/documentsByType';
 import { buildShiftReport } from './buildShiftReport';
 import { getCashBalances } from './cashCounts';
 import {
@@ -111,32 +102,16 @@ export const getExpectedCash = defineQuery({
 });
 
 /** Newest first. A user without `documents.viewAll` gets only the shifts that they opened. */
-export const listShifts = defineQuery({
-  permission: VIEW_SHIFTS,
-  async run({ db, user }, { cursor, range = ALL_DATES }: PageRequest & { range?: DateRange }): Promise<Page<Shift>> {
-    const rows = await db
-      .selectFrom('documents')
-      .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-      .select('data')
-      .where('type', '=', 'shiftOpen')
-      .where('businessDate', '>=', range.from)
-      .where('businessDate', '<=', range.to)
-      .$if(!hasPermission(user, 'documents.viewAll'), (query) => query.where('userId', '=', user.id))
-      .where(buildCursorFilter(['businessDate', 'hlc', 'documents.id'], '<', cursor))
-      .orderBy('businessDate', 'desc')
-      .orderBy('hlc', 'desc')
-      .orderBy('documents.id', 'desc')
-      .limit(PAGE_SIZE)
-      .execute();
-    const shifts = await Promise.all(
-      rows.map(async ({ data }) => {
-        const opening = JSON.parse(data) as DocumentOf<'shiftOpen'>;
-        return { opening, closing: await findShiftClosing(db, opening.id) };
-      }),
-    );
-    return buildPage(shifts, ({ opening }) => [opening.businessDate, opening.hlc, opening.id]);
-  },
-});
+export async function loadShifts({ db, user }: ServiceContext, request: PeriodPageRequest): Promise<Page<Shift>> {
+  const conditions = hasPermission(user, 'documents.viewAll') ? [] : [sql<SqlBool>`userId = ${user.id}`];
+  const { rows: openings, nextCursor } = await loadDocumentsByType(db, 'shiftOpen', request, conditions);
+  const rows = await Promise.all(
+    openings.map(async (opening) => ({ opening, closing: await findShiftClosing(db, opening.id) })),
+  );
+  return { rows, nextCursor };
+}
+
+export const listShifts = defineQuery({ permission: VIEW_SHIFTS, run: loadShifts });
 
 /** The shifts that revoked devices left open. */
 export const listRevokedDeviceShifts = defineQuery({

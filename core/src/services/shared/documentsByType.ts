@@ -1,0 +1,37 @@
+import type { Expression, SqlBool } from 'kysely';
+import type { Db } from '../../database';
+import { ALL_DATES, type DateRange, type DocumentOf, type DocumentType } from '../../domain';
+import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from './pagination';
+
+export interface PeriodPageRequest extends PageRequest {
+  range?: DateRange;
+}
+
+/**
+ * One page of whole documents of `type`, newest first. `conditions` can use the columns of `documents` and the JSON in
+ * `data`. Does not check that the user may see the documents.
+ */
+export async function loadDocumentsByType<Type extends DocumentType>(
+  db: Db,
+  type: Type,
+  { cursor, range = ALL_DATES }: PeriodPageRequest,
+  conditions: readonly Expression<SqlBool>[],
+): Promise<Page<DocumentOf<Type>>> {
+  const rows = await db
+    .selectFrom('documents')
+    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .select(['businessDate', 'hlc', 'documents.id', 'data'])
+    .where('type', '=', type)
+    .where('businessDate', '>=', range.from)
+    // With two upper bounds, SQLite would seek to the end of the range instead of the cursor.
+    .$if(!cursor, (query) => query.where('businessDate', '<=', range.to))
+    .where(buildCursorFilter(['businessDate', 'hlc', 'documents.id'], '<', cursor))
+    .where((builder) => builder.and(conditions))
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documents.id', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+  const { nextCursor } = buildPage(rows, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
+  return { rows: rows.map(({ data }) => JSON.parse(data) as DocumentOf<Type>), nextCursor };
+}
