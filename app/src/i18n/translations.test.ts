@@ -19,7 +19,7 @@ function listMissingPluralForms(translations: object, forms: string[]) {
 function listPlaceholders(translations: object) {
   const entries = Object.entries(translations).filter(([key]) => !PLURAL_SUFFIX.test(key));
   return uniq(
-    entries.flatMap(([key, text]) => [...text.matchAll(/{{(\w+)/g)].map((match) => `${key}:${match[1]}`)),
+    entries.flatMap(([key, text]) => [...String(text).matchAll(/{{(\w+)/g)].map((match) => `${key}:${match[1]}`)),
   ).sort();
 }
 

@@ -33,6 +33,7 @@ export const parties = {
   noDocuments: 'لا توجد حركة على هذا الحساب بعد',
   deleteMessage: 'تبقى فواتيره السابقة في حساباتك.',
   errors: {
+    partyDeleted: 'حساب {{partyName}} محذوف. اختر غيره.',
     partyHasBalance: 'ما زال على هذا الحساب رصيد. سدّده قبل الحذف.',
   },
 };

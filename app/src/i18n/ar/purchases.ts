@@ -98,7 +98,6 @@ export const purchases = {
     supplierNumberRepeated: 'فاتورة المورد {{externalNumber, ltr}} مسجّلة من قبل برقم {{number, ltr}}.',
     receivingExpiredGoods: 'الصنف {{itemName}} منتهي الصلاحية. عدد السطور المنتهية في الفاتورة: {{lineCount}}.',
     purchasedItemDeleted: 'هذا الصنف محذوف. احذف سطره من الفاتورة.',
-    supplierDeleted: 'المورد {{partyName}} محذوف. اختر مورداً آخر.',
     draftAlreadyPosted: 'هذه المسودة حُفظت فاتورةَ شراء من قبل.',
   },
 };

@@ -33,6 +33,7 @@ export const parties = {
   noDocuments: 'Nothing on this account yet',
   deleteMessage: 'Their past invoices stay in your books.',
   errors: {
+    partyDeleted: '{{partyName}} was deleted. Choose someone else.',
     partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',
   },
 };

@@ -97,7 +97,6 @@ export const purchases = {
     supplierNumberRepeated: 'Supplier invoice {{externalNumber, ltr}} was already entered as {{number, ltr}}.',
     receivingExpiredGoods: '{{itemName}} has already expired. Expired lines in this invoice: {{lineCount}}.',
     purchasedItemDeleted: 'This item was deleted. Remove its line.',
-    supplierDeleted: '{{partyName}} was deleted. Choose another supplier.',
     draftAlreadyPosted: 'This purchase is already saved as an invoice.',
   },
 };

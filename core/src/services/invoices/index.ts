@@ -6,4 +6,5 @@ export * from './postReturn';
 export * from './returnDrafts';
 export * from './returnInput';
 export * from './returnSource';
+export * from './refuseDeletedRecords';
 export * from './voidDocument';

@@ -80,7 +80,7 @@ describe('a deleted record', () => {
     const party = await addParty(session);
     await runWrite(session, (context) => saveMasterRecord(context, 'party', { ...party, isDeleted: true }));
 
-    await expect(postUnconfirmed({ partyId: party.id })).rejects.toMatchObject({ code: 'supplierDeleted' });
+    await expect(postUnconfirmed({ partyId: party.id })).rejects.toMatchObject({ code: 'partyDeleted' });
   });
 
   it('is refused as the warehouse', async () => {

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
-import { settlePayments } from '../invoices';
+import { refuseDeletedRecords, settlePayments } from '../invoices';
 import { definePostingCommand, postDocument } from '../shared';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
@@ -17,6 +17,7 @@ export const postSale = definePostingCommand({
     const sale = await priceSale(context, input, quote);
     const { terms, amounts } = sale;
 
+    await refuseDeletedRecords(context, terms, input.payments);
     const settlement = await settlePayments(context, terms, amounts.total, input.payments);
     const paymentAmounts = settlement.payments.map((payment) => payment.amount);
     const { expectedPaymentAmounts = paymentAmounts } = input;

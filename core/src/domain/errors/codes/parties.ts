@@ -1,1 +1,1 @@
-export type PartiesErrorCode = 'partyHasBalance';
+export type PartiesErrorCode = 'partyDeleted' | 'partyHasBalance';

@@ -1,6 +1,2 @@
 export type PurchasesErrorCode =
-  | 'supplierNumberRepeated'
-  | 'receivingExpiredGoods'
-  | 'purchasedItemDeleted'
-  | 'supplierDeleted'
-  | 'draftAlreadyPosted';
+  'supplierNumberRepeated' | 'receivingExpiredGoods' | 'purchasedItemDeleted' | 'draftAlreadyPosted';
