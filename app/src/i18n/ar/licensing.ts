@@ -1,1 +1,9 @@
-export const licensing = {};
+export const licensing = {
+  gate: {
+    title: 'متاح بعد التفعيل',
+    ownerMessage: 'التفعيل يفتح ملفات النشاط التجاري، والاستيراد والتصدير، وقراءة الفواتير، والمساعد.',
+    staffMessage: 'اطلب من المالك تفعيل التطبيق.',
+    activate: 'تفعيل التطبيق',
+  },
+  errors: { activationRequired: 'هذه الميزة تحتاج إلى النسخة المفعّلة. يفعّلها المالك من الإعدادات.' },
+};

@@ -1,1 +1,1 @@
-export type LicensingErrorCode = 'required';
+export type LicensingErrorCode = 'activationRequired';

@@ -1,0 +1,56 @@
+import { compact, maxBy } from 'es-toolkit';
+import type { Db } from '../../database';
+import { BusinessRuleError } from '../../domain';
+import {
+  cachedLicenseSchema,
+  calculateLicenseStatus,
+  type CachedLicense,
+  type LicenseStatus,
+} from '../../domain/licensing';
+import {
+  defineQuery,
+  getFeatureSetting,
+  getShopSettings,
+  runWrite,
+  saveFeatureSetting,
+  type ServiceContext,
+  type Shop,
+} from '../shared';
+import { findSecureValue, saveSecureValue } from './secureValues';
+
+// The licence has two copies: the synced one reaches paired devices, and the one in secure storage reaches the other
+// businesses on this phone.
+const LICENSE_KEY = 'license';
+
+type LicenseContext = Pick<ServiceContext, 'db' | 'platform'>;
+
+export function findSyncedLicense(db: Db): Promise<CachedLicense | null> {
+  return getFeatureSetting(db, LICENSE_KEY, cachedLicenseSchema.nullable().default(null));
+}
+
+export async function readLicenseStatus({ db, platform }: LicenseContext): Promise<LicenseStatus> {
+  const copies = compact([
+    await findSyncedLicense(db),
+    await findSecureValue(platform, LICENSE_KEY, cachedLicenseSchema),
+  ]);
+  return calculateLicenseStatus(maxBy(copies, ({ verifiedAt }) => verifiedAt) ?? null, {
+    trialStartedAt: (await getShopSettings(db)).createdAt,
+    now: platform.clock.now(),
+  });
+}
+
+export async function storeLicense(shop: Shop, license: CachedLicense): Promise<void> {
+  await saveSecureValue(shop.platform, LICENSE_KEY, license);
+  await runWrite(shop, (context) => saveFeatureSetting(context, LICENSE_KEY, license));
+}
+
+export async function isActivated(context: LicenseContext): Promise<boolean> {
+  return (await readLicenseStatus(context)).state === 'active';
+}
+
+/** Guards business profiles, file import and export, and AI. */
+export async function requireActivation(context: LicenseContext): Promise<void> {
+  if (!(await isActivated(context))) throw new BusinessRuleError('activationRequired');
+}
+
+export const getLicenseStatus = defineQuery({ permission: 'anyUser', run: (context) => readLicenseStatus(context) });

@@ -1,0 +1,1 @@
+export { getLicenseStatus, isActivated, requireActivation, storeLicense } from './cachedLicense';

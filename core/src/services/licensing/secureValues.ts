@@ -1,0 +1,15 @@
+import type { z } from 'zod';
+import type { CorePlatform } from '../../platform';
+
+export async function findSecureValue<Value>(
+  { secureStorage }: CorePlatform,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const json = await secureStorage.getItem(key);
+  return json === null ? null : schema.parse(JSON.parse(json));
+}
+
+export function saveSecureValue({ secureStorage }: CorePlatform, key: string, value: unknown): Promise<void> {
+  return secureStorage.setItem(key, JSON.stringify(value));
+}
