@@ -40,7 +40,7 @@ export const DISCOUNT_TERMS = new TermList(DISCOUNT);
 
 /** "Total incl. VAT" and "Price after discount" name neither a tax nor a discount. */
 const QUALIFIER_TERMS = new TermList(
-  `(?:(?:in|ex)(?:c|[ck]l[a-z]*)?(?: of)?|with|without|before|after|ohne|mit|hors|شامل|شاملة|شاملا|قبل|بعد|مع|بدون) (?:${VAT}|${DISCOUNT})`,
+  `(?:(?:in|ex)(?:c|[ck]l[a-z]*)?(?: of)?|\\+|with|without|before|after|ohne|mit|hors|شامل|شاملة|شاملا|قبل|بعد|مع|بدون) (?:${VAT}|${DISCOUNT})`,
 );
 
 /** The first match wins, so "VAT amount" is a tax and "Unit price" is a price. */

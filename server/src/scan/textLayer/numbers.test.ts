@@ -19,5 +19,12 @@ it.each(['Rice 5kg', 'B2710', '05.03.2027', '2028/02', '-'])('does not parse %s'
 });
 
 it('detects a decimal comma from the unambiguous numbers', () => {
-  expect(detectDecimalSeparator(['12,500', '0,750', '05.03.2027'])).toBe(',');
+  expect(detectDecimalSeparator(['12,500', '0,750', '05.03.2027'], null)).toBe(',');
+});
+
+it.each([
+  { currency: 'IQD', expected: 1250 },
+  { currency: 'KWD', expected: 1.25 },
+])('reads 1.250 $currency as $expected', ({ currency, expected }) => {
+  expect(parseNumber('1.250', detectDecimalSeparator(['1.250'], currency)).value).toBe(expected);
 });

@@ -16,6 +16,8 @@ const UNIT_TERMS = new TermList(
   'حبة|قطعة|عدد|علبة|كرتون|كرتونة|كارتون|صندوق|باكيت|كيس|شوال|ربطة|شدة|شريط|عبوة|زجاجة|درزن|دستة|كيلو|كجم|كغم|لتر|متر|طن',
 );
 
+const CURRENCIES_PRICED_IN_THOUSANDS = ['IQD', 'SYP', 'LBP', 'YER', 'SDG'];
+
 const DIGITS = /\d{1,3}(?:[ '’]\d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,٫٬]\d+)*/g;
 const NUMBER_CELL = new RegExp(`^(?<prefix>\\D*)(?<digits>${DIGITS.source})(?<suffix>\\D*)$`);
 const SIGNS = /[-−+%٪():*×=]/g;
@@ -44,13 +46,13 @@ export function parseNumber(text: string, defaultSeparator: DecimalSeparator): P
 }
 
 /** Lets the unambiguous numbers of a document decide how to read 1.250 or 1,250. */
-export function detectDecimalSeparator(texts: string[]): DecimalSeparator {
-  const separators = texts
-    .filter((text) => parseNumber(text, '.') !== null)
-    .flatMap((text) => text.match(DIGITS) ?? [])
-    .map(inferSeparator);
+export function detectDecimalSeparator(texts: string[], currency: string | null): DecimalSeparator {
+  const numbers = texts.filter((text) => parseNumber(text, '.') !== null).flatMap((text) => text.match(DIGITS) ?? []);
+  const separators = numbers.map(inferSeparator);
   const countVotes = (separator: DecimalSeparator): number => separators.filter((vote) => vote === separator).length;
-  return countVotes(',') > countVotes('.') ? ',' : '.';
+  if (countVotes(',') !== countVotes('.')) return countVotes(',') > countVotes('.') ? ',' : '.';
+  const isPricedInThousands = currency !== null && CURRENCIES_PRICED_IN_THOUSANDS.includes(currency);
+  return isPricedInThousands && numbers.some((digits) => digits.includes('.')) ? ',' : '.';
 }
 
 function inferSeparator(digits: string): DecimalSeparator | null {

@@ -10,7 +10,7 @@ import type { TextDocument } from './textDocument';
 
 export const TOTAL_TERMS = new TermList(
   '(?:(?:sub|grand|net|page|invoice) )?totals?|(?:amount|balance) due|net amount|payable|(?:carried|brought) forward',
-  'net à payer|[a-z]*summe|(?:gesamt|zahl|rechnungs)betrag|(?:sub)?totaal|إجمالي|مجموع|صافي|مستحق|مطلوب|منقول',
+  'net à payer|[a-z]*summe|(?:gesamt|zahl|rechnungs)betrag|(?:sub)?totaal|إجمالي|مجموع|صافي|مستحق|مطلوب|منقول|مبلغ (?:نهائي|كلي)',
 );
 const NON_INVOICE_TOTAL_TERMS = new TermList(
   'previous|qty|quantity|pcs|items|weight|رصيد|سابق|حساب|كمية|كميات|عدد|وزن',

@@ -27,7 +27,7 @@ export function buildTextDocument(pages: PageContent[]): TextDocument {
   const currency = detectCurrency(texts);
   const isAmerican = currency === 'USD' && arabicLetterCount === 0;
   const dateOrder = detectDateOrder(texts) ?? (isAmerican ? 'monthFirst' : 'dayFirst');
-  const decimalSeparator = detectDecimalSeparator(texts);
+  const decimalSeparator = detectDecimalSeparator(texts, currency);
   const numbersByCell = new Map<Cell, PrintedNumber>();
   for (const cell of cells) {
     const number = parseNumber(cell.text, decimalSeparator);
