@@ -6,6 +6,7 @@ export * from './ids';
 export * from './ledgerQueries';
 export * from './localData';
 export * from './masterData';
+export * from './moneyAccounts';
 export * from './openShift';
 export * from './pagination';
 export * from './postDocument';

@@ -1,1 +1,1 @@
-export type DebtsErrorCode = 'required';
+export type DebtsErrorCode = 'moneyAccountRequired' | 'cashRegisterOfAnotherDevice';

@@ -1,0 +1,30 @@
+import { BusinessRuleError, type MoneyAccount, type MoneyAccountType } from '../../domain';
+import { requirePermission } from './authorization';
+import type { ServiceContext } from './context';
+import { findMasterRecord, getCurrentDevice } from './masterData';
+import { requireCashierShift } from './openShift';
+
+export interface MoneyAccountOptions {
+  /** Defaults to this device's cash register and the banks. */
+  types?: readonly MoneyAccountType[];
+  /** The path of the input field at which a refusal is shown. */
+  field?: string;
+}
+
+/** The account `accountId`, if the user may move money in it on this device. */
+export async function resolveMoneyAccount(
+  context: ServiceContext,
+  accountId: string | null,
+  { types = ['cashRegister', 'bank'], field = 'accountId' }: MoneyAccountOptions = {},
+): Promise<MoneyAccount> {
+  const account = await findMasterRecord(context.db, 'moneyAccount', accountId ?? '');
+  if (!account || account.isDeleted || !types.includes(account.type))
+    throw new BusinessRuleError('moneyAccountRequired', {}, field);
+  if (account.type === 'ownerBox') requirePermission(context.user, 'ownerBox.access');
+  if (account.type === 'cashRegister') {
+    const { cashRegisterId } = await getCurrentDevice(context);
+    if (account.id !== cashRegisterId) throw new BusinessRuleError('cashRegisterOfAnotherDevice', {}, field);
+    await requireCashierShift(context);
+  }
+  return account;
+}
