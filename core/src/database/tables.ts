@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 import type {
+  BankEntry,
   DocumentStatus,
   DocumentType,
   IsoDate,
@@ -103,6 +104,8 @@ export interface TotalsTables {
   };
   /** What each later document settled of an open item. */
   open_item_settlements: { openItemId: string; documentId: string; amount: number; baseAmount: number };
+  /** What no reconciliation has cleared. An entry that is voided after it was cleared remains, with the opposite sign. */
+  uncleared_bank_entries: BankEntry;
   daily_document_totals: {
     businessDate: IsoDate;
     type: DocumentType;

@@ -58,8 +58,9 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
   const { t } = useTranslation('documents');
   const getDocumentName = useDocumentName();
   const [voidRequest, setVoidRequest] = useState<Pick<DocumentScreenProps, 'onReissue'> | null>(null);
-  const canVoid =
-    usePermission('documents.void') && status !== 'voided' && getDocumentEffects(document.type).isVoidable;
+  const { isVoidable, voidPermission = 'anyUser' } = getDocumentEffects(document.type);
+  const canVoidType = usePermission(voidPermission) && isVoidable;
+  const canVoid = usePermission('documents.void') && canVoidType && status !== 'voided';
 
   const voidActions: (MenuAction | false)[] = [
     !!onReissue &&

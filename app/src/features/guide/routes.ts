@@ -1,5 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 
-export type GuideRoutes = Record<never, never>;
+export type GuideRoutes = { GuideArticle: { articleId: string } };
 
-export const guideScreens: ScreenDefinitions<GuideRoutes> = {};
+export const guideScreens: Partial<ScreenDefinitions<GuideRoutes>> = {};

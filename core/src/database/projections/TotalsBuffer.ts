@@ -27,8 +27,8 @@ export class TotalsBuffer {
 
   /** Adds a journal line to the journal and to every total that derives from it. */
   addJournalLine(entry: MoveTime & { documentId: string }, sign: Sign, line: JournalLine): void {
-    const { businessDate, hlc, documentId } = entry;
-    const { account, subledgerId, currency, amount, baseAmount } = line;
+    const { hlc, documentId } = entry;
+    const { account, subledgerId, currency, amount, baseAmount, businessDate = entry.businessDate } = line;
     this.addRow('journal_lines', sign, {
       businessDate,
       hlc,
@@ -42,6 +42,10 @@ export class TotalsBuffer {
     this.addRow('account_balances', sign, { account, subledgerId, currency, amount, baseAmount });
     this.addRow('daily_account_totals', sign, { businessDate, account, baseAmount });
     this.addRow('monthly_account_totals', sign, { month: businessDate.slice(0, 7), account, baseAmount });
+    if (account === 'bank') {
+      const bankEntry = { accountId: subledgerId, currency, businessDate, documentId, amount };
+      this.addRow('uncleared_bank_entries', sign, bankEntry);
+    }
     if (!isPartyAccount(account)) return;
     const { openItemId = documentId } = line;
     this.addRow('open_items', sign, {

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import type { DocumentStatus, PostedDocument } from '../../domain';
+import { DOCUMENT_TYPES, getDocumentEffects, type DocumentStatus, type PostedDocument } from '../../domain';
 import { toSqlList, type Db } from '../queryBuilder';
+
+const FINAL_VOID_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).isVoidFinal);
 
 interface StatusChange {
   id: string;
@@ -25,6 +27,11 @@ async function findStatusChanges(db: Db, ids: string[]): Promise<StatusChange[]>
           WHERE earlier.deduplicationKey = candidate.deduplicationKey
             AND (earlier.hlc, earlier.id) < (candidate.hlc, candidate.id)
             AND NOT EXISTS (SELECT 1 FROM documents WHERE referenceId = earlier.id AND type = 'void')
+        ) THEN 'duplicate'
+        WHEN candidate.type IN ${toSqlList(FINAL_VOID_TYPES)} AND EXISTS (
+          SELECT 1 FROM documents AS copy
+          WHERE copy.deduplicationKey = candidate.deduplicationKey
+            AND EXISTS (SELECT 1 FROM documents WHERE referenceId = copy.id AND type = 'void')
         ) THEN 'duplicate'
         ELSE 'effective' END AS newStatus
       FROM candidates CROSS JOIN documents AS candidate USING (id)

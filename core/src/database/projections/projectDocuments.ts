@@ -49,6 +49,8 @@ function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign:
     totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
   for (const sale of effects.buildItemSales?.(document) ?? [])
     totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
+  for (const entry of effects.buildClearedBankEntries?.(document) ?? [])
+    totals.addRow('uncleared_bank_entries', sign, { ...entry, amount: -entry.amount });
   const baseTotal = buildDocumentSummary(document).baseTotal ?? 0;
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
 }

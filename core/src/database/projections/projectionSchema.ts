@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 1;
+export const PROJECTION_VERSION = 2;
 
 function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
   const columns = [

@@ -19,6 +19,10 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
     monthly_account_totals: { keyColumns: ['month', 'account'], sumColumns: ['baseAmount'] },
     open_items: { keyColumns: ['partyId', 'currency', 'documentId', 'account'], sumColumns: ['amount', 'baseAmount'] },
     open_item_settlements: { keyColumns: ['openItemId', 'documentId'], sumColumns: ['amount', 'baseAmount'] },
+    uncleared_bank_entries: {
+      keyColumns: ['accountId', 'currency', 'businessDate', 'documentId'],
+      sumColumns: ['amount'],
+    },
     daily_document_totals: {
       keyColumns: ['businessDate', 'type', 'userId'],
       sumColumns: ['documentCount', 'baseTotal'],

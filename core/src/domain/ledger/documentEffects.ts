@@ -1,4 +1,4 @@
-import type { TaxClass } from '../masterData';
+import type { Permission, TaxClass } from '../masterData';
 import type { StockMove } from '../stock';
 import type { IsoDate } from '../values';
 import type { JournalLine } from './journalLine';
@@ -35,6 +35,15 @@ export interface ItemSale {
   revenue: number;
 }
 
+/** What one document moved in one currency of a bank account. */
+export interface BankEntry {
+  accountId: string;
+  currency: string;
+  businessDate: IsoDate;
+  documentId: string;
+  amount: number;
+}
+
 /**
  * All that the projector knows about a document type. Every function is pure and reads only the document.
  *
@@ -44,11 +53,16 @@ export interface ItemSale {
 export interface DocumentEffects<Document> {
   numberLetter: string | null;
   isVoidable: boolean;
+  /** Needed in addition to `documents.void`. */
+  voidPermission?: Permission;
+  /** A void also cancels every copy with the same `deduplicationKey`, instead of making the next one effective. */
+  isVoidFinal?: boolean;
   buildSummary?: (document: Document) => DocumentSummary;
   buildJournalLines?: (document: Document) => JournalLine[];
   buildStockMoves?: (document: Document) => StockMove[];
   buildTaxLines?: (document: Document) => TaxLine[];
   buildItemSales?: (document: Document) => ItemSale[];
+  buildClearedBankEntries?: (document: Document) => BankEntry[];
 }
 
 export type EffectsByType<Document extends { type: string }> = {

@@ -1,4 +1,4 @@
-import { negate } from '../values';
+import { negate, type IsoDate } from '../values';
 import type { LedgerAccount } from './chartOfAccounts';
 
 /** Debits are positive and credits negative. */
@@ -11,6 +11,8 @@ export interface JournalLine {
   baseAmount: number;
   /** On a party account, the document whose debt this line settles. The default is the line's own document. */
   openItemId?: string;
+  /** The default is the document's date. The lines of each date must balance. */
+  businessDate?: IsoDate;
 }
 
 export function buildBaseCurrencyLine(

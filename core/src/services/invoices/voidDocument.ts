@@ -14,6 +14,7 @@ import {
   postDocument,
   requireCashierShift,
   requireOpenPeriod,
+  requirePermission,
   writeAuditEvent,
 } from '../shared';
 
@@ -28,7 +29,9 @@ export const voidDocument = definePostingCommand({
     const { document: target, status } = await getVisibleDocument(context, documentId);
     const effects = getDocumentEffects(target.type);
     if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
-    if (!effects.isVoidable) throw new BusinessRuleError('notVoidable');
+    if (!effects.isVoidable || (effects.isVoidFinal && status === 'duplicate'))
+      throw new BusinessRuleError('notVoidable');
+    requirePermission(context.user, effects.voidPermission ?? 'anyUser');
     // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
     const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
     for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);

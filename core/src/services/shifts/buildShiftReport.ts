@@ -27,7 +27,7 @@ async function listDocumentTotals(db: Db, shiftId: string): Promise<DocumentTota
   const { rows } = await sql<DocumentTotal>`
     SELECT type AS documentType, count(*) AS documentCount, sum(baseTotal) AS baseTotal
     FROM documents INDEXED BY documents_by_shift
-    WHERE shiftId = ${shiftId} AND status = 'effective' GROUP BY type`.execute(db);
+    WHERE shiftId = ${shiftId} AND status = 'effective' AND NOT isPrivate GROUP BY type`.execute(db);
   return rows;
 }
 
