@@ -1,1 +1,13 @@
-export type PrintingErrorCode = 'required';
+export type PrintingErrorCode =
+  | 'bluetoothDenied'
+  | 'bluetoothOff'
+  | 'bluetoothUnsupported'
+  | 'locationOff'
+  | 'printerScanFailed'
+  | 'printerNotChosen'
+  | 'printerUnreachable'
+  | 'printerUnsupported'
+  | 'printInterrupted'
+  | 'tooManyPdfRows'
+  | 'tooManyPdfLabels'
+  | 'qrNeedsTaxNumber';

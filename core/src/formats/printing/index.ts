@@ -1,0 +1,6 @@
+export * from './bitmap';
+export * from './concatenateBytes';
+export * from './drawing';
+export * from './escPos';
+export type { SkiaApi } from './skiaApi';
+export * from './skiaRasterizer';
