@@ -20,7 +20,7 @@ interface NewBankSheetProps {
   onDismiss: () => void;
 }
 
-function NewBankSheet({ onCreated, onDismiss }: NewBankSheetProps): ReactElement {
+export function NewBankSheet({ onCreated, onDismiss }: NewBankSheetProps): ReactElement {
   const { t } = useTranslation(['debts', 'sales', 'common']);
   const { baseCurrency } = useSessionState();
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(createBankAccount, {
@@ -45,12 +45,14 @@ function NewBankSheet({ onCreated, onDismiss }: NewBankSheetProps): ReactElement
 interface MoneyAccountFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** In the order of the options. Defaults to this device's cash register and the banks. */
   types?: readonly MoneyAccountType[];
+  includesOtherDevices?: boolean;
   onSelect?: (account: MoneyAccount) => void;
 }
 
 /** A form field whose value is the ID of a money account. A permitted user can create a missing bank account. */
 export function MoneyAccountField<Values extends FieldValues>({
   types = ['cashRegister', 'bank'],
+  includesOtherDevices,
   onSelect,
   ...props
 }: MoneyAccountFieldProps<Values>): ReactElement {
@@ -63,7 +65,7 @@ export function MoneyAccountField<Values extends FieldValues>({
 
   const accounts = types
     .flatMap((type) => moneyAccounts.filter((account) => account.type === type))
-    .filter(({ id, type }) => type !== 'cashRegister' || id === device.cashRegisterId);
+    .filter(({ id, type }) => type !== 'cashRegister' || includesOtherDevices || id === device.cashRegisterId);
   const options = accounts.map((account) => ({ value: account.id, label: getAccountName(account) }));
 
   function selectAccount(account: MoneyAccount | undefined): void {

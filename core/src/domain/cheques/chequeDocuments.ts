@@ -1,3 +1,87 @@
-export const chequeDocumentSchemas = [] as const;
+import { z } from 'zod';
+import {
+  balanceWithOpeningEquity,
+  buildDirectedLine,
+  buildPartySummary,
+  buildSettlementLines,
+  CHEQUE_ACCOUNTS,
+  chequeDetailsSchema,
+  debtSettlementSchema,
+  moneyDirectionSchema,
+  partyAmountSchema,
+  storedAccountSchema,
+} from '../debts';
+import {
+  documentHeaderSchema,
+  reverseJournalLine,
+  type DocumentSummary,
+  type EffectsByType,
+  type JournalLine,
+} from '../ledger';
+import { idSchema } from '../values';
 
-export const chequeDocumentEffects = {};
+export const chequeSchema = z.object({
+  /** The ID of the voucher or opening cheque that recorded it. */
+  id: idSchema,
+  direction: moneyDirectionSchema,
+  ...partyAmountSchema.shape,
+  ...chequeDetailsSchema.shape,
+});
+export type Cheque = z.infer<typeof chequeSchema>;
+
+/** A cheque that was outstanding when the books began. */
+const openingChequeSchema = documentHeaderSchema.extend({
+  type: z.literal('openingCheque'),
+  direction: moneyDirectionSchema,
+  ...partyAmountSchema.shape,
+  cheque: chequeDetailsSchema,
+});
+export type OpeningCheque = z.infer<typeof openingChequeSchema>;
+
+const eventSchema = documentHeaderSchema.extend({ cheque: chequeSchema, note: z.string() });
+
+const chequeEventSchemas = [
+  eventSchema.extend({ type: z.literal('chequeDeposit'), account: storedAccountSchema }),
+  eventSchema.extend({ type: z.literal('chequeClearance'), account: storedAccountSchema }),
+  // A bounce reverses `settlement`, which reopens each debt on its own document and so with its original age.
+  eventSchema.extend({ type: z.literal('chequeBounce'), settlement: debtSettlementSchema }),
+] as const;
+export type ChequeEvent = z.infer<(typeof chequeEventSchemas)[number]>;
+export type ChequeEventType = ChequeEvent['type'];
+export const CHEQUE_EVENT_TYPES = chequeEventSchemas.map((schema) => schema.shape.type.value);
+
+export const chequeDocumentSchemas = [openingChequeSchema, ...chequeEventSchemas] as const;
+
+function buildChequeLine(cheque: Cheque | OpeningCheque): JournalLine {
+  return buildDirectedLine(cheque.direction, CHEQUE_ACCOUNTS[cheque.direction], cheque.id, cheque);
+}
+
+function buildEventSummary({ cheque }: ChequeEvent): DocumentSummary {
+  return { ...buildPartySummary(cheque), referenceId: cheque.id, externalNumber: cheque.number };
+}
+
+const eventEffects = { numberLetter: 'CH', isVoidable: true, buildSummary: buildEventSummary };
+
+export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> = {
+  openingCheque: {
+    numberLetter: 'OC',
+    isVoidable: true,
+    buildSummary: (opening) => ({ ...buildPartySummary(opening), dueDate: opening.cheque.dueDate }),
+    buildJournalLines: (opening) => balanceWithOpeningEquity(opening, buildChequeLine(opening)),
+  },
+  chequeDeposit: eventEffects,
+  chequeClearance: {
+    ...eventEffects,
+    buildJournalLines: ({ cheque, account }) => [
+      buildDirectedLine(cheque.direction, 'bank', account.id, cheque),
+      reverseJournalLine(buildChequeLine(cheque)),
+    ],
+  },
+  chequeBounce: {
+    ...eventEffects,
+    buildJournalLines: ({ cheque, settlement, baseCurrency }) =>
+      [buildChequeLine(cheque), ...buildSettlementLines({ ...cheque, settlement, baseCurrency }, cheque.direction)].map(
+        reverseJournalLine,
+      ),
+  },
+};

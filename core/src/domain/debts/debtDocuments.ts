@@ -1,3 +1,126 @@
-export const debtDocumentSchemas = [] as const;
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  buildBaseCurrencyLine,
+  documentHeaderSchema,
+  PARTY_ACCOUNTS,
+  type DocumentSummary,
+  type EffectsByType,
+  type JournalLine,
+} from '../ledger';
+import { moneyAccountSchema } from '../masterData';
+import { currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
+import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_ACCOUNTS } from './debtJournalLines';
+import { openItemSchema, sumOpenItems } from './openItems';
+import { debtSettlementSchema, filterSettleableItems, moneyDirectionSchema } from './settlement';
 
-export const debtDocumentEffects = {};
+/** A positive amount between the shop and a party. */
+export const partyAmountSchema = z.object({
+  party: z.object({ id: idSchema, name: z.string() }),
+  currency: currencyCodeSchema,
+  exchangeRate: exchangeRateSchema,
+  amount: z.int(),
+  baseAmount: z.int(),
+});
+export type PartyAmount = z.infer<typeof partyAmountSchema>;
+
+export const chequeDetailsSchema = z.object({
+  number: z.string(),
+  bankName: z.string(),
+  /** The shop's account on which an issued cheque is drawn. */
+  bankAccountId: idSchema.nullable(),
+  dueDate: dateSchema,
+});
+export type ChequeDetails = z.infer<typeof chequeDetailsSchema>;
+
+export const storedAccountSchema = moneyAccountSchema.pick({ id: true, type: true, name: true });
+
+const voucherBodySchema = documentHeaderSchema.extend({
+  ...partyAmountSchema.shape,
+  tender: z.discriminatedUnion('method', [
+    z.object({ method: z.enum(['cash', 'bank']), account: storedAccountSchema }),
+    z.object({ method: z.literal('cheque'), cheque: chequeDetailsSchema }),
+  ]),
+  settlement: debtSettlementSchema,
+  note: z.string(),
+});
+const receiptSchema = voucherBodySchema.extend({ type: z.literal('receipt') });
+const paymentSchema = voucherBodySchema.extend({ type: z.literal('payment') });
+export type Voucher = z.infer<typeof receiptSchema | typeof paymentSchema>;
+
+export const VOUCHER_TYPES = { in: 'receipt', out: 'payment' } as const;
+export const VOUCHER_DIRECTIONS = { receipt: 'in', payment: 'out' } as const;
+
+const openingBalanceSchema = documentHeaderSchema.extend({
+  type: z.literal('openingBalance'),
+  ...partyAmountSchema.shape,
+  /** `in` when the party owes the shop. */
+  direction: moneyDirectionSchema,
+  account: z.enum(PARTY_ACCOUNTS),
+  /** The date from which the debt ages. */
+  originalDate: dateSchema,
+  note: z.string(),
+});
+
+/** Settles a party's debits with their credits. No money moves, so the amounts of `allocations` sum to zero. */
+const creditAllocationSchema = documentHeaderSchema.extend({
+  type: z.literal('creditAllocation'),
+  ...partyAmountSchema.pick({ party: true, currency: true }).shape,
+  allocations: z.array(openItemSchema),
+});
+
+export const debtDocumentSchemas = [
+  receiptSchema,
+  paymentSchema,
+  openingBalanceSchema,
+  creditAllocationSchema,
+] as const;
+
+export function buildPartySummary(document: Omit<PartyAmount, 'exchangeRate'>): DocumentSummary {
+  const { party, currency, amount, baseAmount } = document;
+  return { title: party.name, partyId: party.id, currency, total: amount, baseTotal: baseAmount };
+}
+
+export function balanceWithOpeningEquity(document: { baseCurrency: string }, line: JournalLine): JournalLine[] {
+  return [line, buildBaseCurrencyLine(document, 'openingEquity', negate(line.baseAmount))];
+}
+
+function buildVoucherLines(voucher: Voucher): JournalLine[] {
+  const { tender } = voucher;
+  const direction = VOUCHER_DIRECTIONS[voucher.type];
+  const moneyLine =
+    tender.method === 'cheque'
+      ? buildDirectedLine(direction, CHEQUE_ACCOUNTS[direction], voucher.id, voucher)
+      : buildDirectedLine(direction, tender.account.type, tender.account.id, voucher);
+  return [moneyLine, ...buildSettlementLines(voucher, direction)];
+}
+
+const voucherEffects = { isVoidable: true, buildSummary: buildPartySummary, buildJournalLines: buildVoucherLines };
+
+export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSchemas)[number]>> = {
+  receipt: { ...voucherEffects, numberLetter: 'RV' },
+  payment: { ...voucherEffects, numberLetter: 'PV' },
+  openingBalance: {
+    numberLetter: 'OB',
+    isVoidable: true,
+    buildSummary: (opening) => ({ ...buildPartySummary(opening), dueDate: opening.originalDate }),
+    buildJournalLines: (opening) =>
+      balanceWithOpeningEquity(
+        opening,
+        buildDirectedLine(opening.direction, opening.account, opening.party.id, opening),
+      ),
+  },
+  creditAllocation: {
+    numberLetter: 'CA',
+    isVoidable: true,
+    buildSummary: (document) =>
+      buildPartySummary({ ...document, ...sumOpenItems(filterSettleableItems(document.allocations, 'in')) }),
+    buildJournalLines(document) {
+      const baseExchangeLoss = sumBy(document.allocations, ({ baseAmount }) => baseAmount);
+      return [
+        ...buildAllocationLines(document.party.id, document.currency, document.allocations),
+        buildBaseCurrencyLine(document, 'exchangeDifferences', baseExchangeLoss),
+      ];
+    },
+  },
+};

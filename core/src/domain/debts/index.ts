@@ -1,1 +1,5 @@
 export * from './aging';
+export * from './debtDocuments';
+export * from './debtJournalLines';
+export * from './openItems';
+export * from './settlement';

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { IsoDate } from '../../domain';
 import { buildAgingCalendar, calculateAging, type Aging } from '../../domain/debts';
+import { selectOpenItems } from './loadOpenItems';
 
 export interface PartyAging extends Aging {
   partyId: string;
@@ -24,14 +25,11 @@ interface ItemGroup extends Pick<PartyAging, 'partyId' | 'partyName' | 'currency
  */
 export async function loadAging(db: Db, today: IsoDate, partyId?: string): Promise<PartyAging[]> {
   const calendar = buildAgingCalendar(today);
-  // Items that age alike are summed in SQL. A payment can sync before its invoice, hence the outer join.
+  // Items that age alike are summed in SQL.
   const { rows } = await sql<ItemGroup>`
     SELECT itemGroup.*, coalesce(parties.name, '') AS partyName FROM (
-      SELECT partyId, currency, min(itemDate) AS dueDate, sum(amount) AS amount, sum(baseAmount) AS baseAmount FROM (
-        SELECT item.*, coalesce(dueDate, businessDate, ${today}) AS itemDate
-        FROM open_items AS item LEFT JOIN documents ON documents.id = item.documentId
-        WHERE ${partyId === undefined ? sql`true` : sql`item.partyId = ${partyId}`}
-      )
+      SELECT partyId, currency, min(itemDate) AS dueDate, sum(amount) AS amount, sum(baseAmount) AS baseAmount
+      FROM (${selectOpenItems(today, partyId)})
       GROUP BY partyId, currency, amount > 0, itemDate < ${today},
         ${sql.join(calendar.cutoffDates.map((cutoffDate) => sql`itemDate > ${cutoffDate}`))}
     ) AS itemGroup LEFT JOIN parties ON parties.id = partyId

@@ -7,6 +7,8 @@ import { requireCashierShift } from './openShift';
 export interface MoneyAccountOptions {
   /** Defaults to this device's cash register and the banks. */
   types?: readonly MoneyAccountType[];
+  /** Accepts the cash registers of other devices too, for a transfer between registers. */
+  includesOtherDevices?: boolean;
   /** The path of the input field at which a refusal is shown. */
   field?: string;
 }
@@ -15,7 +17,7 @@ export interface MoneyAccountOptions {
 export async function resolveMoneyAccount(
   context: ServiceContext,
   accountId: string | null,
-  { types = ['cashRegister', 'bank'], field = 'accountId' }: MoneyAccountOptions = {},
+  { types = ['cashRegister', 'bank'], includesOtherDevices, field = 'accountId' }: MoneyAccountOptions = {},
 ): Promise<MoneyAccount> {
   const account = await findMasterRecord(context.db, 'moneyAccount', accountId ?? '');
   if (!account || account.isDeleted || !types.includes(account.type))
@@ -23,7 +25,8 @@ export async function resolveMoneyAccount(
   if (account.type === 'ownerBox') requirePermission(context.user, 'ownerBox.access');
   if (account.type === 'cashRegister') {
     const { cashRegisterId } = await getCurrentDevice(context);
-    if (account.id !== cashRegisterId) throw new BusinessRuleError('cashRegisterOfAnotherDevice', {}, field);
+    if (account.id !== cashRegisterId && !includesOtherDevices)
+      throw new BusinessRuleError('cashRegisterOfAnotherDevice', {}, field);
     await requireCashierShift(context);
   }
   return account;

@@ -1,1 +1,1 @@
-export type ChequesErrorCode = 'required';
+export type ChequesErrorCode = 'chequeNumberRepeated' | 'chequeStatusChanged' | 'chequeEventTooEarly' | 'chequeNotDue';

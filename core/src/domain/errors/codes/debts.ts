@@ -1,1 +1,7 @@
-export type DebtsErrorCode = 'moneyAccountRequired' | 'cashRegisterOfAnotherDevice';
+export type DebtsErrorCode =
+  | 'moneyAccountRequired'
+  | 'cashRegisterOfAnotherDevice'
+  | 'settlementDiscountTooLarge'
+  | 'settlementDiscountAboveLimit'
+  | 'voucherRateChanged'
+  | 'nothingToOffset';

@@ -1,0 +1,39 @@
+import { getPartyAccount, VOUCHER_DIRECTIONS, type DebtSettlement, type Voucher } from '../debts';
+import { BusinessRuleError } from '../errors';
+import type { PartyType } from '../masterData';
+import { chequeSchema, type Cheque, type ChequeEventType, type OpeningCheque } from './chequeDocuments';
+
+/** A document that can record a cheque. */
+export type ChequeSource = Voucher | OpeningCheque;
+export const CHEQUE_SOURCE_TYPES = ['receipt', 'payment', 'openingCheque'] as const;
+
+export type ChequeStatus = 'held' | 'deposited' | 'cleared' | 'bounced' | 'voided';
+
+export function toCheque(source: ChequeSource): Cheque {
+  if (source.type === 'openingCheque') return chequeSchema.parse({ ...source, ...source.cheque });
+  if (source.tender.method !== 'cheque') throw new BusinessRuleError('recordNotFound', { id: source.id });
+  return chequeSchema.parse({ ...source, ...source.tender.cheque, direction: VOUCHER_DIRECTIONS[source.type] });
+}
+
+/** `eventTypes` are those of the cheque's effective events, in any order: another device can deposit it late. */
+export function getChequeStatus(isVoided: boolean, eventTypes: readonly string[]): ChequeStatus {
+  if (isVoided) return 'voided';
+  if (eventTypes.includes('chequeClearance')) return 'cleared';
+  if (eventTypes.includes('chequeBounce')) return 'bounced';
+  return eventTypes.includes('chequeDeposit') ? 'deposited' : 'held';
+}
+
+/** Only a received cheque is deposited. */
+export function listNextEventTypes({ direction }: Cheque, status: ChequeStatus): ChequeEventType[] {
+  if (status !== 'held' && status !== 'deposited') return [];
+  const outcomeTypes: ChequeEventType[] = ['chequeClearance', 'chequeBounce'];
+  return status === 'held' && direction === 'in' ? ['chequeDeposit', ...outcomeTypes] : outcomeTypes;
+}
+
+/** What a bounce reverses. The debt behind an opening cheque is not in the books, so it opens on the cheque itself. */
+export function getChequeSettlement(source: ChequeSource, partyType: PartyType): DebtSettlement {
+  if (source.type !== 'openingCheque') return source.settlement;
+  const { currency, amount, baseAmount, direction } = source;
+  const advance = { account: getPartyAccount(partyType, direction), amount, baseAmount };
+  return { currency, amount, advance, allocations: [], discount: 0, baseDiscount: 0, baseExchangeLoss: 0 };
+}

@@ -1,0 +1,2 @@
+export * from './cheque';
+export * from './chequeDocuments';

@@ -1,0 +1,76 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { BusinessRuleError } from '../errors';
+import { PARTY_ACCOUNTS, type PartyAccount } from '../ledger';
+import type { PartyType } from '../masterData';
+import { currencyCodeSchema, negate, prorate } from '../values';
+import { allocateToItems, openItemSchema, sumOpenItems, type OpenItem } from './openItems';
+
+/** Whether the shop receives the money or pays it. */
+export const moneyDirectionSchema = z.enum(['in', 'out']);
+export type MoneyDirection = z.infer<typeof moneyDirectionSchema>;
+
+/** What a voucher did to the party's balance in `currency`. */
+export const debtSettlementSchema = z.object({
+  currency: currencyCodeSchema,
+  /** What the money counted as, without the discount. */
+  amount: z.int(),
+  discount: z.int(),
+  baseDiscount: z.int(),
+  allocations: z.array(openItemSchema),
+  /** The part of `amount` that no open item took. It becomes the voucher's own open item. */
+  advance: z.object({ account: z.enum(PARTY_ACCOUNTS), amount: z.int(), baseAmount: z.int() }),
+  /** Negative for a gain. */
+  baseExchangeLoss: z.int(),
+});
+export type DebtSettlement = z.infer<typeof debtSettlementSchema>;
+
+export interface DebtSettlementInput extends Pick<DebtSettlement, 'currency' | 'amount' | 'discount'> {
+  direction: MoneyDirection;
+  partyType: PartyType;
+  baseCurrency: string;
+  /** The value of the money at the voucher's own exchange rate. */
+  baseAmount: number;
+  /** The party's open items in `currency`, oldest first. */
+  openItems: readonly OpenItem[];
+  /** The documents to settle first, in this order. */
+  chosenItemIds: readonly string[];
+}
+
+/** Converts between an amount that moves in `direction` and its debit on a money account. */
+export function applyDirection(direction: MoneyDirection, amount: number): number {
+  return direction === 'in' ? amount : negate(amount);
+}
+
+/** For a party of both types, money that the shop receives concerns its customer account. */
+export function getPartyAccount(partyType: PartyType, direction: MoneyDirection): PartyAccount {
+  const isCustomer = partyType === 'both' ? direction === 'in' : partyType === 'customer';
+  return isCustomer ? 'receivable' : 'payable';
+}
+
+/** The items that money in `direction` settles: debts, and credit to refund. */
+export function filterSettleableItems(items: readonly OpenItem[], direction: MoneyDirection): OpenItem[] {
+  return items.filter(({ amount }) => applyDirection(direction, amount) > 0);
+}
+
+export function settleDebts(input: DebtSettlementInput): DebtSettlement {
+  const { direction, currency, amount, baseAmount, discount, chosenItemIds } = input;
+  const getPriority = ({ documentId }: OpenItem): number =>
+    chosenItemIds.includes(documentId) ? chosenItemIds.indexOf(documentId) : chosenItemIds.length;
+  const items = sortBy(filterSettleableItems(input.openItems, direction), [getPriority]);
+  const allocations = allocateToItems(items, amount + discount);
+  const allocated = sumOpenItems(allocations);
+
+  const advanceAmount = amount + discount - allocated.amount;
+  if (discount > 0 && advanceAmount > 0) throw new BusinessRuleError('settlementDiscountTooLarge', {}, 'discount');
+  const isForeignAdvance = currency !== input.baseCurrency && advanceAmount > 0;
+  const advance = {
+    account: getPartyAccount(input.partyType, direction),
+    amount: advanceAmount,
+    baseAmount: isForeignAdvance ? prorate(baseAmount, advanceAmount, amount) : advanceAmount,
+  };
+  const baseDiscount = discount === 0 ? 0 : prorate(allocated.baseAmount, discount, allocated.amount);
+  const baseShortfall = allocated.baseAmount + advance.baseAmount - baseDiscount - baseAmount;
+  const baseExchangeLoss = applyDirection(direction, baseShortfall);
+  return { currency, amount, discount, baseDiscount, allocations, advance, baseExchangeLoss };
+}

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { allowBlank, BusinessRuleError, dateField, getToday, idSchema, noteField } from '../../domain';
+import { getChequeSettlement, listNextEventTypes, type ChequeEvent, type ChequeEventType } from '../../domain/cheques';
+import { moneyDirectionSchema } from '../../domain/debts';
+import {
+  chequeInputSchema,
+  partyAmountInputSchema,
+  reallocatePartyCredit,
+  resolveChequeDetails,
+  resolvePartyAmount,
+} from '../debts';
+import {
+  definePostingCommand,
+  getMasterRecord,
+  postDocument,
+  requireConfirmation,
+  resolveMoneyAccount,
+  type Command,
+  type CommandContext,
+} from '../shared';
+import { loadChequeState } from './chequeState';
+
+const eventInputSchema = z.object({
+  id: idSchema,
+  chequeId: idSchema,
+  /** Defaults to the cheque's `bankAccountId`. A bounce has none. */
+  accountId: allowBlank(idSchema),
+  businessDate: allowBlank(dateField),
+  note: noteField,
+});
+export type ChequeEventInput = z.input<typeof eventInputSchema>;
+
+async function postChequeEvent(
+  context: CommandContext,
+  type: ChequeEventType,
+  input: z.output<typeof eventInputSchema>,
+): Promise<ChequeEvent> {
+  const { cheque, status, source, events, bankAccountId } = await loadChequeState(context.db, input.chequeId);
+  if (!listNextEventTypes(cheque, status).includes(type)) throw new BusinessRuleError('chequeStatusChanged');
+  const businessDate = input.businessDate ?? getToday(context.platform.clock);
+  const earliestDate = (events[events.length - 1] ?? source).businessDate;
+  if (businessDate < earliestDate) throw new BusinessRuleError('chequeEventTooEarly', { earliestDate }, 'businessDate');
+
+  // A clearance and a bounce share a key, so a cheque has one outcome even if two devices disagree.
+  const deduplicationKey = `${type === 'chequeDeposit' ? type : 'chequeOutcome'}:${cheque.id}`;
+  const fields = { id: input.id, note: input.note, businessDate, deduplicationKey, cheque };
+  if (type === 'chequeBounce') {
+    const party = await getMasterRecord(context.db, 'party', cheque.party.id);
+    const bounce = await postDocument(context, type, {
+      ...fields,
+      settlement: getChequeSettlement(source, party.type),
+    });
+    await reallocatePartyCredit(context, bounce);
+    return bounce;
+  }
+  const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, { types: ['bank'] });
+  if (type === 'chequeClearance' && businessDate < cheque.dueDate)
+    requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });
+  return postDocument(context, type, { ...fields, account });
+}
+
+function defineEventCommand(type: ChequeEventType): Command<ChequeEventInput, ChequeEvent> {
+  return definePostingCommand({
+    documentType: type,
+    permission: 'cheques.manage',
+    inputSchema: eventInputSchema,
+    run: (context, input) => postChequeEvent(context, type, input),
+  });
+}
+
+export const depositCheque = defineEventCommand('chequeDeposit');
+export const clearCheque = defineEventCommand('chequeClearance');
+export const bounceCheque = defineEventCommand('chequeBounce');
+
+const openingChequeInputSchema = partyAmountInputSchema.extend({
+  ...chequeInputSchema.shape,
+  direction: moneyDirectionSchema,
+});
+export type OpeningChequeInput = z.input<typeof openingChequeInputSchema>;
+
+export const postOpeningCheque = definePostingCommand({
+  documentType: 'openingCheque',
+  permission: 'cheques.manage',
+  inputSchema: openingChequeInputSchema,
+  async run(context, input) {
+    const { id, direction, businessDate } = input;
+    const { fields } = await resolvePartyAmount(context.db, input);
+    const cheque = await resolveChequeDetails(context, direction, input);
+    return postDocument(context, 'openingCheque', { ...fields, id, businessDate, direction, cheque });
+  },
+});

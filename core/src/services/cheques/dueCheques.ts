@@ -1,0 +1,45 @@
+import { mapValues } from 'es-toolkit';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import { addCalendarDays, dateSchema, getToday, type IsoDate } from '../../domain';
+import { CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
+import { selectChequeField } from '../debts';
+import { defineCommand, defineQuery, findLocalValue, saveLocalValue } from '../shared';
+
+const LAST_REMINDER_DATE_ID = 'lastChequeReminderDate';
+const DUE_SOON_DAYS = 7;
+const REMINDER_LEAD_DAYS = 1;
+
+async function countChequesDueBy(db: Db, lastDate: IsoDate): Promise<Record<MoneyDirection, number>> {
+  const { rows } = await sql<{ account: string; chequeCount: number }>`
+    SELECT account, count(*) AS chequeCount
+    FROM account_balances CROSS JOIN documents ON documents.id = subledgerId CROSS JOIN posted_documents USING (id)
+    WHERE account IN (${sql.join(Object.values(CHEQUE_ACCOUNTS))}) AND status = 'effective'
+      AND ${selectChequeField('dueDate')} <= ${lastDate}
+    GROUP BY account`.execute(db);
+  return mapValues(CHEQUE_ACCOUNTS, (account) => rows.find((row) => row.account === account)?.chequeCount ?? 0);
+}
+
+/** The outstanding cheques, received and issued, that are overdue or due within seven days. */
+export const countChequesDueSoon = defineQuery({
+  permission: 'cheques.manage',
+  run: ({ db, platform }) => countChequesDueBy(db, addCalendarDays(getToday(platform.clock), DUE_SOON_DAYS)),
+});
+
+/** True once a day while an outstanding cheque is due by tomorrow, until `recordChequeReminder` runs. */
+export const isChequeReminderDue = defineQuery({
+  permission: 'cheques.manage',
+  async run({ db, platform }): Promise<boolean> {
+    const today = getToday(platform.clock);
+    if ((await findLocalValue(db, LAST_REMINDER_DATE_ID, dateSchema)) === today) return false;
+    const counts = await countChequesDueBy(db, addCalendarDays(today, REMINDER_LEAD_DAYS));
+    return counts.in + counts.out > 0;
+  },
+});
+
+export const recordChequeReminder = defineCommand({
+  permission: 'cheques.manage',
+  inputSchema: z.void(),
+  run: (context) => saveLocalValue(context, LAST_REMINDER_DATE_ID, getToday(context.platform.clock)),
+});

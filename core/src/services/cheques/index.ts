@@ -1,0 +1,4 @@
+export * from './chequeCommands';
+export * from './chequeQueries';
+export type { ChequeState } from './chequeState';
+export * from './dueCheques';

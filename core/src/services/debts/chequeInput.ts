@@ -1,0 +1,50 @@
+import { normalizeDigits } from '@retail/common/text';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { allowBlank, dateField, idSchema, nameField, optionalTextField } from '../../domain';
+import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../domain/debts';
+import { selectDocumentRows } from '../documents';
+import { parseInput, requireConfirmation, resolveMoneyAccount, type CommandContext } from '../shared';
+
+/** `bankName` is that of a received cheque. An issued one is drawn on `accountId`. */
+export const chequeInputSchema = z.object({
+  chequeNumber: optionalTextField.transform(normalizeDigits),
+  bankName: optionalTextField,
+  accountId: allowBlank(idSchema),
+  dueDate: optionalTextField,
+});
+
+const issuedChequeSchema = z.object({ chequeNumber: nameField, dueDate: nameField.pipe(dateField) });
+const REQUIRED_FIELDS = { in: issuedChequeSchema.extend({ bankName: nameField }), out: issuedChequeSchema };
+
+/** A field of the cheque that a row of `posted_documents` records or continues. */
+export function selectChequeField(name: keyof ChequeDetails): RawBuilder<string> {
+  return sql`coalesce(data ->> ${`$.tender.cheque.${name}`}, data ->> ${`$.cheque.${name}`})`;
+}
+
+async function confirmRepeatedCheque(
+  context: CommandContext,
+  direction: MoneyDirection,
+  { partyId, chequeNumber }: { partyId: string; chequeNumber: string },
+): Promise<void> {
+  const previous = await selectDocumentRows(context.db, 'documents_by_party')
+    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .where('partyId', '=', partyId)
+    .where('type', 'in', [VOUCHER_TYPES[direction], 'openingCheque'])
+    .where('status', '=', 'effective')
+    .where(selectChequeField('number'), '=', chequeNumber)
+    .limit(1)
+    .executeTakeFirst();
+  if (previous) requireConfirmation(context, 'chequeNumberRepeated', { chequeNumber, number: previous.number ?? '' });
+}
+
+export async function resolveChequeDetails(
+  context: CommandContext,
+  direction: MoneyDirection,
+  input: z.output<typeof chequeInputSchema> & { partyId: string },
+): Promise<ChequeDetails> {
+  const { chequeNumber: number, dueDate } = parseInput(REQUIRED_FIELDS[direction], input);
+  const account = direction === 'out' ? await resolveMoneyAccount(context, input.accountId, { types: ['bank'] }) : null;
+  await confirmRepeatedCheque(context, direction, input);
+  return { number, dueDate, bankName: account?.name ?? input.bankName, bankAccountId: account?.id ?? null };
+}

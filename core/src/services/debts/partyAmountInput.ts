@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Db } from '../../database';
+import {
+  allowBlank,
+  BusinessRuleError,
+  checkAmountLimit,
+  convertAmount,
+  currencyCodeSchema,
+  dateField,
+  idSchema,
+  parseAmount,
+  positiveDecimalField,
+  type Currency,
+  type ExchangeRate,
+  type Party,
+} from '../../domain';
+import { exchangeRateField } from '../../domain/currencies';
+import type { PartyAmount } from '../../domain/debts';
+import { getBaseCurrency, getMasterRecord } from '../shared';
+
+export const partyAmountInputSchema = z.object({
+  id: idSchema,
+  partyId: idSchema,
+  amount: positiveDecimalField,
+  /** Defaults to the party's currency. */
+  currency: allowBlank(currencyCodeSchema),
+  /** Defaults to the current rate of `currency`. */
+  exchangeRate: exchangeRateField.nullable().default(null),
+  businessDate: allowBlank(dateField),
+});
+
+interface ResolvedPartyAmount {
+  party: Party;
+  /** At its current rate, which `fields.exchangeRate` can differ from. */
+  currency: Currency;
+  baseCurrency: Currency;
+  fields: PartyAmount;
+}
+
+export async function resolvePartyAmount(
+  db: Db,
+  input: { partyId: string; amount: string; currency: string | null; exchangeRate: ExchangeRate | null },
+): Promise<ResolvedPartyAmount> {
+  const party = await getMasterRecord(db, 'party', input.partyId);
+  const baseCurrency = await getBaseCurrency(db);
+  const currency = await getMasterRecord(db, 'currency', input.currency ?? party.currency);
+  if (currency.isDeleted) throw new BusinessRuleError('recordNotFound', { id: currency.id }, 'currency');
+  const exchangeRate = (currency.id !== baseCurrency.id && input.exchangeRate) || currency.exchangeRate;
+  const amount = parseAmount(input.amount, currency, 'amount');
+  const baseAmount = checkAmountLimit(convertAmount(amount, { ...currency, exchangeRate }, baseCurrency), 'amount');
+  const fields = { party: { id: party.id, name: party.name }, currency: currency.id, exchangeRate, amount, baseAmount };
+  return { party, currency, baseCurrency, fields };
+}

@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+import { allowBlank, dateField, getToday, noteField, type DocumentOf } from '../../domain';
+import { getPartyAccount, moneyDirectionSchema } from '../../domain/debts';
+import { definePostingCommand, postDocument, type CommandContext } from '../shared';
+import { reallocatePartyCredit } from './creditAllocation';
+import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
+
+export const openingBalanceInputSchema = partyAmountInputSchema.extend({
+  /** `in` when the party owes the shop. */
+  direction: moneyDirectionSchema,
+  originalDate: allowBlank(dateField),
+  note: noteField,
+});
+export type OpeningBalanceInput = z.input<typeof openingBalanceInputSchema>;
+
+/** The body of `postOpeningBalance`, for commands that post opening balances in their own transaction. */
+export async function writeOpeningBalance(
+  context: CommandContext,
+  input: z.output<typeof openingBalanceInputSchema>,
+): Promise<DocumentOf<'openingBalance'>> {
+  const { id, direction, businessDate, note } = input;
+  const { party, fields } = await resolvePartyAmount(context.db, input);
+  const document = await postDocument(context, 'openingBalance', {
+    ...fields,
+    id,
+    businessDate,
+    direction,
+    account: getPartyAccount(party.type, direction),
+    originalDate: input.originalDate ?? businessDate ?? getToday(context.platform.clock),
+    note,
+  });
+  await reallocatePartyCredit(context, document);
+  return document;
+}
+
+export const postOpeningBalance = definePostingCommand({
+  documentType: 'openingBalance',
+  permission: 'accounts.manage',
+  inputSchema: openingBalanceInputSchema,
+  run: writeOpeningBalance,
+});

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { BusinessRuleError, calculatePercentage, formatAmount, hasPermission, noteField } from '../../domain';
+import { VOUCHER_TYPES, type DebtSettlement, type MoneyDirection, type Voucher } from '../../domain/debts';
+import {
+  definePostingCommand,
+  getCurrentDevice,
+  postDocument,
+  requireApproval,
+  requireConfirmation,
+  resolveMoneyAccount,
+  type Command,
+  type CommandContext,
+} from '../shared';
+import { chequeInputSchema, resolveChequeDetails } from './chequeInput';
+import { reallocatePartyCredit } from './creditAllocation';
+import { VOUCHER_PERMISSIONS } from './debtAccess';
+import { partyAmountInputSchema } from './partyAmountInput';
+import { prepareVoucher, voucherAmountsSchema, type Valuation } from './prepareVoucher';
+
+const MAX_USUAL_RATE_DEVIATION_PERCENT = '10';
+
+export const VOUCHER_METHODS = ['cash', 'bank', 'cheque'] as const;
+
+const voucherInputSchema = partyAmountInputSchema.extend({
+  ...voucherAmountsSchema.shape,
+  ...chequeInputSchema.shape,
+  method: z.enum(VOUCHER_METHODS).default('cash'),
+  note: noteField,
+});
+export type VoucherInput = z.input<typeof voucherInputSchema>;
+
+async function resolveTender(
+  context: CommandContext,
+  direction: MoneyDirection,
+  input: z.output<typeof voucherInputSchema>,
+): Promise<Voucher['tender']> {
+  const { method } = input;
+  switch (method) {
+    case 'cash':
+      return { method, account: await resolveMoneyAccount(context, (await getCurrentDevice(context)).cashRegisterId) };
+    case 'bank':
+      return { method, account: await resolveMoneyAccount(context, input.accountId, { types: ['bank'] }) };
+    case 'cheque':
+      if (input.amount === '0') throw new BusinessRuleError('mustBePositive', {}, 'amount');
+      return { method, cheque: await resolveChequeDetails(context, direction, input) };
+  }
+}
+
+/** An entered rate can forgive a debt as a discount does, and one far from the shop's is usually a typing error. */
+function checkValuation(context: CommandContext, { currency, amount, expectedAmount }: Valuation): void {
+  if (amount === expectedAmount) return;
+  const parameters = {
+    amount: formatAmount(amount, currency),
+    expectedAmount: formatAmount(expectedAmount, currency),
+  };
+  if (!hasPermission(context.user, 'currencies.manage')) requireApproval(context, 'voucherRateChanged', parameters);
+  else if (Math.abs(amount - expectedAmount) > calculatePercentage(expectedAmount, MAX_USUAL_RATE_DEVIATION_PERCENT))
+    requireConfirmation(context, 'voucherRateChanged', parameters);
+}
+
+function checkDiscountLimit(context: CommandContext, { amount, discount }: DebtSettlement): void {
+  const { maxDiscountPercent } = context.user;
+  if (discount > calculatePercentage(amount + discount, maxDiscountPercent))
+    requireApproval(context, 'settlementDiscountAboveLimit', { maxDiscountPercent });
+}
+
+function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, Voucher> {
+  return definePostingCommand({
+    documentType: VOUCHER_TYPES[direction],
+    permission: VOUCHER_PERMISSIONS[direction],
+    inputSchema: voucherInputSchema,
+    async run(context, input) {
+      const { id, businessDate, note } = input;
+      const { fields, settlement, valuations } = await prepareVoucher(context, direction, input);
+      const tender = await resolveTender(context, direction, input);
+      for (const valuation of valuations) checkValuation(context, valuation);
+      if (direction === 'in') checkDiscountLimit(context, settlement);
+      const voucher = await postDocument(context, VOUCHER_TYPES[direction], {
+        ...fields,
+        id,
+        businessDate,
+        tender,
+        settlement,
+        note,
+      });
+      await reallocatePartyCredit(context, voucher);
+      return voucher;
+    },
+  });
+}
+
+export const postReceipt = defineVoucherCommand('in');
+export const postPayment = defineVoucherCommand('out');
