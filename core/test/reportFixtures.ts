@@ -18,7 +18,7 @@ export function readReport(session: Session, name: ReportName, request: Partial<
   return getReport(session, buildReportRequest(name, request));
 }
 
-export function toCellTable(rows: ReportRow[], keys: ColumnKey[]) {
+function toCellTable(rows: ReportRow[], keys: ColumnKey[]) {
   return rows.map((row) => keys.map((key) => row.cells[key]));
 }
 
@@ -38,8 +38,8 @@ export async function readCells(
  * A shop with 10% VAT. In March it buys 100 Water at 600 on credit and 10 Rice at 3,000 in cash, and sells 10 Water at
  * 1,000. On 15 April it sells 20 Water in cash, sells Ali 3 Rice at 5,000 on credit, takes 1 Rice back and voids a sale.
  */
-export async function createTradingShop() {
-  const owner = await createTestSession({ vatRate: '10' });
+export async function createTradingShop(createSession = createTestSession) {
+  const owner = await createSession({ vatRate: '10' });
   const drinks = await saveItemGroup(owner, { id: createId(owner.platform), name: 'Drinks' });
   const water = await addItem(owner, { groupId: drinks.id });
   const rice = await addItem(owner, { name: 'Rice', retailPrice: '5000' });

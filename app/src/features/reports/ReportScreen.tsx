@@ -1,6 +1,6 @@
 import type { PeriodPreset } from '@retail/core/domain/periods';
 import { REPORT_CATALOG, type ReportName } from '@retail/core/domain/reports';
-import { getReport } from '@retail/core/services/reports';
+import { exportJournal, exportReport, getReport } from '@retail/core/services/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
@@ -11,6 +11,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { ExportButton } from './ExportButton';
 import { ReportDatePicker } from './ReportDatePicker';
 import { PagedReportTable, ReportTable } from './ReportTable';
 import { useReportTitles } from './useReportTitles';
@@ -36,7 +37,24 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   );
 
   return (
-    <Screen title={title ?? titles[selection.name]} scrolls={false}>
+    <Screen
+      title={title ?? titles[selection.name]}
+      scrolls={false}
+      actions={
+        query.data &&
+        !query.isPlaceholderData && (
+          <ExportButton
+            report={query.data}
+            formats={selection.name === 'journal' ? ['xlsx', 'csv', 'ledger'] : ['xlsx', 'csv']}
+            writeFile={(session, format, sink) =>
+              format === 'ledger'
+                ? exportJournal(session, { range, language, format, sink })
+                : exportReport(session, { ...request, format, sink })
+            }
+          />
+        )
+      }
+    >
       <ReportDatePicker dateMode={dateMode} value={range} onChange={setRange} />
       <Column grow aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.45 }}>
         <QueryView query={query}>

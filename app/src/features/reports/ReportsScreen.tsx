@@ -5,13 +5,16 @@ import {
   REPORT_SECTIONS,
   type ReportName,
 } from '@retail/core/domain/reports';
+import { countUnreadReports } from '@retail/core/services/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
 import { CardList } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { useReportTitles } from './useReportTitles';
@@ -25,8 +28,11 @@ const REPORT_ICONS: Record<ReportName, IconName> = {
   'sales-by-customer': 'account-group-outline',
   'sales-by-cashier': 'account-tie-outline',
   purchases: 'truck-outline',
+  'receivables-aging': 'account-clock-outline',
+  'payables-aging': 'invoice-text-clock-outline',
   'cash-and-bank': 'bank-outline',
   'cash-book': 'book-open-outline',
+  shifts: 'cash-register',
   'stock-valuation': 'warehouse',
   shortages: 'package-variant',
   'slow-moving-stock': 'timer-sand',
@@ -41,9 +47,19 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
   const { t } = useTranslation('reports');
   const titles = useReportTitles();
   const { user } = useSessionState();
+  const { data: unreadCount = 0 } = useServiceQuery(countUnreadReports, undefined);
   const names = REPORT_NAMES.filter((name) => canViewReport(user, name));
   return (
     <Screen title={t('title')}>
+      <CardList>
+        <ListRow
+          icon="calendar-clock-outline"
+          title={t('schedules.title')}
+          value={unreadCount > 0 ? <Badge label={t('schedules.unreadCount', { unreadCount })} /> : undefined}
+          showsChevron
+          onPress={() => navigation.navigate('ScheduledReports')}
+        />
+      </CardList>
       {REPORT_SECTIONS.map((section) => (
         <Section key={section} title={t(`sections.${section}`)}>
           <CardList>

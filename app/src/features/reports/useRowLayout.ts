@@ -1,45 +1,68 @@
-import type { Report, ReportColumn, ReportRow } from '@retail/core/domain/reports';
+import type { ColumnKey, Report, ReportColumn, ReportRow } from '@retail/core/domain/reports';
 import { formatCell } from '@retail/core/formats/reports';
-import { partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit';
+import { usePreferences } from '../../hooks/usePreferences';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 
 interface RowLayout {
   title: string;
   value: string;
+  valueLabel?: string;
   subtitle: string;
   figures: { label: string; text: string }[];
+}
+
+/** In a report without a value column, the first of these that a row fills is its value. */
+const FALLBACK_VALUE_COLUMNS: readonly ColumnKey[] = ['debit', 'credit', 'received', 'paid', 'balance'];
+/** These appear after the figure that they qualify. */
+const UNIT_COLUMNS: readonly ColumnKey[] = ['currency', 'unit'];
+
+/** A zero is omitted unless it is a fact of its own, such as an empty account. */
+function isFilled(row: ReportRow, { key, type }: ReportColumn): boolean {
+  const isZeroMeaningful = type === 'quantity' || key === 'balance' || key === 'previous';
+  return isZeroMeaningful ? row.cells[key] !== undefined : !!row.cells[key];
+}
+
+/** Each part keeps its own direction, so that adjacent numbers and Latin names do not swap. */
+function joinParts(parts: string[]): string {
+  return parts.map((part) => `\u2068${part}\u2069`).join(' · ');
 }
 
 /** Arranges any number of columns for a phone: a title and its value, a line of text, then labelled figures. */
 export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   const { getCurrencySymbol } = useFormat();
+  const { direction } = usePreferences();
   const { currency = report.baseCurrency, unit } = row.cells;
 
   function formatColumn(column: ReportColumn | undefined): string {
     if (!column || row.cells[column.key] === undefined) return '';
     const cellText = formatCell(report, column, row);
-    const isReordered = column.type === 'date' || column.type === 'percent' || cellText.startsWith('−');
-    const text = isReordered || column.key === 'documentNumber' ? isolateLeftToRight(cellText) : cellText;
+    const needsIsolation = column.type !== 'text' && /[-−%]/.test(cellText);
+    const text = needsIsolation ? isolateLeftToRight(cellText) : cellText;
     if (column.usesRowCurrency && currency !== report.baseCurrency)
       return `${text} ${getCurrencySymbol(String(currency))}`;
     return column.key === 'quantity' && unit ? `${text} ${unit}` : text;
   }
 
-  function isDetail({ key, type }: ReportColumn): boolean {
-    if ([report.titleColumn, report.valueColumn, 'currency', 'unit'].includes(key)) return false;
-    const isZeroMeaningful = type === 'quantity' || key === 'balance' || key === 'previous';
-    return isZeroMeaningful ? row.cells[key] !== undefined : !!row.cells[key];
-  }
-
+  const titleColumn = report.columns.find(({ key }) => key === report.titleColumn);
+  const filledColumns = report.columns.filter((column) => isFilled(row, column) && !UNIT_COLUMNS.includes(column.key));
+  const valueColumn = report.valueColumn
+    ? report.columns.find(({ key }) => key === report.valueColumn)
+    : filledColumns.find(({ key }) => FALLBACK_VALUE_COLUMNS.includes(key));
   const [textColumns, figureColumns] = partition(
-    report.columns.filter(isDetail),
+    filledColumns.filter((column) => column !== titleColumn && column !== valueColumn),
     ({ key, type }) => type === 'text' || key === 'date',
   );
+  const figures = figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) }));
+  const inlineFigures = figures.length === 1 ? figures.map(({ label, text }) => `${label} ${text}`) : [];
+  const subtitle = joinParts([...textColumns.map(formatColumn), ...inlineFigures]);
   return {
-    title: formatColumn(report.columns.find(({ key }) => key === report.titleColumn)),
-    value: formatColumn(report.columns.find(({ key }) => key === report.valueColumn)),
-    subtitle: uniq(textColumns.map(formatColumn)).join(' · '),
-    figures: figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),
+    title: formatColumn(titleColumn),
+    value: formatColumn(valueColumn),
+    valueLabel: report.valueColumn || valueColumn?.key === 'balance' ? undefined : valueColumn?.label,
+    // Android takes the paragraph's direction from its first letter outside an isolate.
+    subtitle: subtitle && `${direction === 'rtl' ? '\u200F' : '\u200E'}${subtitle}`,
+    figures: figures.length > 1 ? figures : [],
   };
 }

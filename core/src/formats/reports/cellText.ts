@@ -1,14 +1,12 @@
 import Big from 'big.js';
-import { formatDecimal } from '../../domain';
+import { formatDecimal, toBaseUnits } from '../../domain';
 import type { Report, ReportColumn, ReportRow } from '../../domain/reports';
 
 /** The number of decimal places in the integer that a numeric cell holds. */
-export function getCellDecimals(report: Report, column: ReportColumn, row: ReportRow): number {
+function getCellDecimals(report: Report, column: ReportColumn, row: ReportRow): number {
   switch (column.type) {
     case 'amount':
       return report.decimalsByCurrency[(column.usesRowCurrency && row.cells.currency) || report.baseCurrency] ?? 0;
-    case 'quantity':
-      return 3;
     case 'percent':
       return 1;
     default:
@@ -16,12 +14,16 @@ export function getCellDecimals(report: Report, column: ReportColumn, row: Repor
   }
 }
 
+/** `toFixedDecimal(-150, 2)` is `-1.50`. */
+export function toFixedDecimal(scaledInteger: number, decimals: number): string {
+  return new Big(`${scaledInteger}e-${decimals}`).toFixed(decimals);
+}
+
 /** A cell for programs to read: `-1500.50`. An empty cell is null. */
 export function toPlainText(report: Report, column: ReportColumn, row: ReportRow): string | null {
   const cell = row.cells[column.key];
   if (typeof cell !== 'number') return cell ?? null;
-  const decimals = getCellDecimals(report, column, row);
-  return new Big(`${cell}e-${decimals}`).toFixed(column.type === 'quantity' ? undefined : decimals);
+  return column.type === 'quantity' ? toBaseUnits(cell) : toFixedDecimal(cell, getCellDecimals(report, column, row));
 }
 
 /** A cell for people to read: `−1,500.50` or `12.5%`. An empty cell is an empty string. */

@@ -1,2 +1,4 @@
 export * from './cellText';
 export * from './reportLabels';
+export * from './reportFormats';
+export * from './reportWriter';

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { addBankAccount, addCurrency, addItem, addSale, addUser } from '../../../test/fixtures';
 import { createTradingShop, readCells } from '../../../test/reportFixtures';
+import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 
 /** Sixty cash sales of 1,000, which is more than a page, and then one by bank. */
@@ -79,4 +80,19 @@ it('does not search the documents that the user may not see', async () => {
 
   expect(await readCells(owner, 'cash-book', ['received'], { searchText: 'M-S' })).toEqual([[22_000]]);
   expect(await readCells(cashier, 'cash-book', ['received'], { searchText: 'M-S' })).toEqual([]);
+});
+
+it('lists the sales and the closing difference of each shift', async () => {
+  const owner = await createTestSession();
+  const item = await addItem(owner, { isService: true, retailPrice: '200' });
+  const shift = await openTestShift(owner, '50');
+  await addSale(owner, [{ itemId: item.id, quantity: '1' }]);
+  await closeTestShift(owner, shift.id, '245');
+  await openTestShift(owner, '245');
+
+  expect(await readCells(owner, 'shifts', ['status', 'float', 'sales', 'difference'])).toEqual([
+    ['Open', 245, undefined, undefined],
+    ['Closed', 50, 200, -5],
+    [undefined, undefined, 200, -5],
+  ]);
 });

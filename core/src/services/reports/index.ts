@@ -1,1 +1,11 @@
+export * from './exportReport';
+export {
+  countUnreadReports,
+  deleteSavedReport,
+  getSavedReport,
+  listInbox,
+  markReportsRead,
+  type InboxEntry,
+} from './inbox';
 export { getReport, listReportRows } from './reportQueries';
+export * from './schedules';

@@ -1,9 +1,10 @@
-import type { DateRange, ShopSettings } from '../../domain';
+import type { DateRange, IsoDate, ShopSettings } from '../../domain';
 import type { ColumnKey, Report, ReportRow, ReportSelection } from '../../domain/reports';
 import type { ReportLabels } from '../../formats/reports';
 import type { Page, PageRequest, ServiceContext } from '../shared';
 
 export interface ReportContext extends ServiceContext, ReportSelection {
+  today: IsoDate;
   labels: ReportLabels;
   settings: ShopSettings;
 }

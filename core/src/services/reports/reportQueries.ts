@@ -1,11 +1,9 @@
-import { difference, omit } from 'es-toolkit';
-import { BusinessRuleError, getToday, hasPermission } from '../../domain';
-import { dateRangeField, getPreviousPeriod } from '../../domain/periods';
+import { getToday } from '../../domain';
+import { dateRangeField } from '../../domain/periods';
 import {
   addComparison,
-  canViewReport,
   COLUMN_TYPES,
-  COST_COLUMNS,
+  getComparedPeriod,
   REPORT_CATALOG,
   type ColumnKey,
   type Report,
@@ -15,6 +13,7 @@ import {
 import { REPORT_LABELS } from '../../formats/reports';
 import { defineQuery, getShopSettings, listMasterRecords, parseInput, type Page, type ServiceContext } from '../shared';
 import { REPORT_DEFINITIONS } from './definitions';
+import { redactReportCosts, requireReportAccess } from './reportAccess';
 import type { ReportContext, RowSearch } from './reportDefinition';
 import { loadTrendSummary } from './trends';
 
@@ -23,14 +22,14 @@ const COMPARISON_COLUMNS: readonly ColumnKey[] = ['previous', 'changePercent'];
 /** Refuses a report that the user may not see, and an invalid range. */
 export async function createReportContext(context: ServiceContext, request: ReportRequest): Promise<ReportContext> {
   const { name, groupId, book, language } = request;
-  if (!canViewReport(context.user, name)) throw new BusinessRuleError('permissionDenied');
+  requireReportAccess(context.user, name);
   const today = getToday(context.platform.clock);
   const range =
     REPORT_CATALOG[name].dateMode === 'current'
       ? { from: today, to: today }
       : parseInput(dateRangeField, request.range);
   const settings = await getShopSettings(context.db);
-  return { ...context, name, range, groupId, book, settings, labels: REPORT_LABELS[language] };
+  return { ...context, name, range, groupId, book, today, settings, labels: REPORT_LABELS[language] };
 }
 
 export async function loadReport(serviceContext: ServiceContext, request: ReportRequest): Promise<Report> {
@@ -46,16 +45,12 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
   let columnKeys: readonly ColumnKey[] = columns;
   let rows = content?.rows ?? [];
   if (request.includesComparison && isComparable && valueColumn) {
-    const previous = await loadContent?.({ ...context, range: getPreviousPeriod(range) });
+    const previous = await loadContent?.({ ...context, range: getComparedPeriod(range, context.today) });
     columnKeys = [...columnKeys, ...COMPARISON_COLUMNS];
     rows = addComparison(rows, previous?.rows ?? [], titleColumn, valueColumn);
   }
-  if (!hasPermission(context.user, 'costs.view')) {
-    columnKeys = difference(columnKeys, COST_COLUMNS);
-    rows = rows.map((row) => ({ ...row, cells: omit(row.cells, COST_COLUMNS) }));
-  }
 
-  return {
+  return redactReportCosts(context.user, {
     name,
     title: labels.titles[name],
     businessName: settings.businessName,
@@ -75,7 +70,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
     isComparable,
     headline: summary?.headline,
     chart: summary?.chart,
-  };
+  });
 }
 
 export const getReport = defineQuery({ permission: 'reports.view', run: loadReport });

@@ -31,11 +31,30 @@ describe('profit and loss', () => {
 
   it('has the change on the previous period as its headline', async () => {
     const { owner } = await createTradingShop();
+    owner.platform.clock.setLocalTime('2027-05-01T09:00');
 
     expect((await readReport(owner, 'profit-and-loss')).headline).toEqual({
       label: 'Net profit',
       amount: 12_000,
       change: { percentTenths: 2_000, previousPeriodName: 'March', isFavorable: true },
+    });
+  });
+
+  it('compares a month in progress with as many days of the month before', async () => {
+    const { owner, water } = await createTradingShop();
+    for (const date of ['2027-04-21', '2027-05-20']) {
+      owner.platform.clock.setLocalTime(`${date}T09:00`);
+      await addSale(owner, [{ itemId: water.id, quantity: '15' }]);
+    }
+
+    const { headline } = await readReport(owner, 'profit-and-loss', {
+      range: { from: '2027-05-01', to: '2027-05-31' },
+    });
+
+    expect(headline.change).toEqual({
+      percentTenths: -500,
+      previousPeriodName: 'same days of April',
+      isFavorable: false,
     });
   });
 

@@ -58,7 +58,7 @@ describe('sales', () => {
 
   it('keeps an item that sold only in the previous period in the comparison', async () => {
     const { owner, water } = await createTradingShop();
-    owner.platform.clock.setLocalTime('2027-05-02T09:00');
+    owner.platform.clock.setLocalTime('2027-05-20T09:00');
     await addSale(owner, [{ itemId: water.id, quantity: '5' }]);
     const request = { range: { from: '2027-05-01', to: '2027-05-31' }, includesComparison: true };
 
@@ -96,6 +96,18 @@ it('nets returns and separates VAT in the purchases of each supplier', async () 
     ['Baghdad Foods', 1, 60_000, 0, 6_000, 66_000],
     ['No supplier', 2, 36_000, 3_000, 3_300, 36_300],
     ['Total', 3, 96_000, 3_000, 9_300, 102_300],
+  ]);
+});
+
+it.each([
+  ['receivables-aging', ['Ali', 11_000, 0, 11_000]],
+  ['payables-aging', ['Baghdad Foods', 0, 66_000, 66_000]],
+] as const)('shows %s as positive amounts in the bucket of their age', async (name, expectedCells) => {
+  const { owner } = await createTradingShop();
+
+  expect(await readCells(owner, name, ['party', 'days0To30', 'days31To60', 'balance'])).toEqual([
+    expectedCells,
+    ['Total', ...expectedCells.slice(1)],
   ]);
 });
 

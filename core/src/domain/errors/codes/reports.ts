@@ -1,1 +1,1 @@
-export type ReportsErrorCode = 'required';
+export type ReportsErrorCode = 'reportTooLongForExcel' | 'reportAlreadyScheduled';

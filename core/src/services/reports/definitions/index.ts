@@ -1,5 +1,6 @@
 import type { ReportName } from '../../../domain/reports';
 import type { ReportDefinition } from '../reportDefinition';
+import { payablesAging, receivablesAging } from './aging';
 import { balanceSheet } from './balanceSheet';
 import { cashAndBank } from './cashAndBank';
 import { cashBook } from './cashBook';
@@ -8,6 +9,7 @@ import { journal } from './journal';
 import { profitAndLoss } from './profitAndLoss';
 import { purchases } from './purchases';
 import { salesByCashier, salesByCustomer, salesByDay, salesByGroup, salesByItem } from './sales';
+import { shifts } from './shifts';
 import { shortages, slowMovingStock, stockValuation } from './stock';
 import { taxByMonth, taxByRate } from './tax';
 import { trialBalance } from './trialBalance';
@@ -21,8 +23,11 @@ export const REPORT_DEFINITIONS: Record<ReportName, ReportDefinition> = {
   'sales-by-customer': salesByCustomer,
   'sales-by-cashier': salesByCashier,
   purchases,
+  'receivables-aging': receivablesAging,
+  'payables-aging': payablesAging,
   'cash-and-bank': cashAndBank,
   'cash-book': cashBook,
+  shifts,
   'stock-valuation': stockValuation,
   shortages,
   'slow-moving-stock': slowMovingStock,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { hasPermission, prorate } from '../../../domain';
+import { prorate } from '../../../domain';
 import { sumColumn, type ReportCells, type ReportRow } from '../../../domain/reports';
 import { loadShortages, loadSlowMovingItems, type ItemQuantityRow } from '../../stock';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
@@ -69,6 +69,6 @@ export const slowMovingStock: ReportDefinition = {
     const rows = items
       .sort((first, second) => (second.value ?? 0) - (first.value ?? 0))
       .map((item) => buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }));
-    return hasPermission(context.user, 'costs.view') ? addTotalValue(context, rows) : { rows };
+    return addTotalValue(context, rows);
   },
 };

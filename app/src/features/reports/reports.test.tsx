@@ -1,0 +1,120 @@
+import { createReportSchedule } from '@retail/core/services/reports';
+import { addItem, addUser } from '@retail/core/test/fixtures';
+import { activateTestShop } from '@retail/core/test/licenseFixtures';
+import { createTradingShop } from '@retail/core/test/reportFixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { expectValue, fillField, openDrawerEntry, pressButton, toggleSwitch } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function createOwnerSession() {
+  const { owner } = await createTradingShop(createAppSession);
+  await activateTestShop(owner);
+  return owner;
+}
+
+async function openReport(session, title: string, pin?: string) {
+  await launchUnlockedApp(session, pin);
+  await openDrawerEntry('Reports');
+  await pressButton(title);
+}
+
+it('shows profit and loss, compares it, and opens the documents behind a line', async () => {
+  await openReport(await createOwnerSession(), 'Profit and loss');
+
+  await expectValue('Net profit', '▲ 200% on same days of March');
+  await expectValue('Cost of goods sold', '−18,000');
+  await toggleSwitch('Compare with the previous period');
+  await expectValue('Cost of goods sold', '−6,000');
+  await pressButton('Returns');
+  await expectValue('Sale return M-R-1', '−5,000');
+});
+
+it('values stock at a picked date', async () => {
+  await openReport(await createOwnerSession(), 'Stock valuation');
+
+  await pressButton('Another date');
+  await fillField('Date picker', '2027-03-31');
+
+  await expectValue('Stock value', '84,000');
+});
+
+it('searches a long report', async () => {
+  const owner = await createAppSession();
+  await Promise.all(range(13).map((index) => addItem(owner, { name: `Tea ${index}` })));
+  await addItem(owner, { name: 'أرز', minimumStock: '4' });
+  await openReport(owner, 'Shortages');
+
+  await fillField('Search', 'ارز');
+
+  await expectValue('أرز', '4');
+  expect(screen.queryByText('Tea 0')).toBeNull();
+});
+
+it('hides profit and the export from a user who may only view reports', async () => {
+  const cashier = await addUser(await createOwnerSession(), 'cashier', { pin: '5678', permissions: ['reports.view'] });
+  await openReport(cashier, 'Sales by item', '5678');
+
+  await expectValue('Water', '20,000');
+  expect(screen.queryByText('Profit')).toBeNull();
+  expect(screen.queryByLabelText('Export')).toBeNull();
+});
+
+it('shares a report as an Excel file', async () => {
+  const owner = await createOwnerSession();
+  await openReport(owner, 'Profit and loss');
+
+  await pressButton('Export');
+  await pressButton('Share the file');
+
+  await waitFor(() =>
+    expect(owner.platform.sharing.sentFiles).toMatchObject([{ name: 'Profit and loss 2027-04-01 2027-04-30.xlsx' }]),
+  );
+});
+
+it('shows a failed save of the journal, and saves it on the next attempt', async () => {
+  const owner = await createOwnerSession();
+  owner.platform.sharing.saveFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await openReport(owner, 'Journal');
+
+  await pressButton('Export');
+  await pressButton('Ledger');
+  await pressButton('Save to the phone');
+  await screen.findByText('That did not go through');
+  await pressButton('OK');
+  await pressButton('Save to the phone');
+
+  await screen.findByText('Saved');
+  expect(String(Buffer.from(owner.platform.sharing.sentFiles[0].bytes))).toContain('2027-04-15 (M-S-3) Sale - Ali');
+});
+
+it('schedules a report, once one is chosen', async () => {
+  const owner = await createAppSession();
+  await openReport(owner, 'Scheduled reports');
+
+  await pressButton('Schedule a report');
+  await pressButton('Weekly');
+  await pressButton('Save schedule');
+  await screen.findByText('Fill in this field.');
+  await pressButton('Report');
+  await pressButton('Sales by day');
+  await pressButton('Save schedule');
+
+  await expectValue('Sales by day', 'Weekly · Next on 2027-04-17');
+  expect(owner.platform.notifications.requestPermission).toHaveBeenCalled();
+});
+
+it('saves a due report at launch, and notifies without figures', async () => {
+  const owner = await createOwnerSession();
+  await createReportSchedule(owner, { name: 'profit-and-loss', frequency: 'daily' });
+  owner.platform.clock.setLocalTime('2027-04-16T08:00');
+
+  await openReport(owner, '1 new');
+  await pressButton('2027-04-15');
+
+  await expectValue('Gross profit', '12,000');
+  expect(owner.platform.notifications.showNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'A scheduled report is ready', body: 'Open Reports, then Scheduled reports.' }),
+  );
+});

@@ -1,0 +1,65 @@
+import { compact } from 'es-toolkit';
+import { CHART_OF_ACCOUNTS, type AccountCategory, type IsoDate, type LedgerAccount } from '../../domain';
+import type { Report } from '../../domain/reports';
+import { createTextWriter, REPORT_LABELS, toFixedDecimal, type ByteSink, type RowWriter } from '../reports';
+
+export interface LedgerPosting {
+  /** Consecutive postings with equal keys form one transaction. */
+  entryKey: string;
+  businessDate: IsoDate;
+  number: string | null;
+  description: string;
+  account: LedgerAccount;
+  subledgerName: string | null;
+  currency: string;
+  amount: number;
+  baseAmount: number;
+}
+
+/** hledger infers an account's type from these names. */
+const ROOT_ACCOUNTS: Record<AccountCategory, string> = {
+  asset: 'assets',
+  liability: 'liabilities',
+  equity: 'equity',
+  income: 'income',
+  expense: 'expenses',
+  private: 'private',
+};
+
+/** `assets:1100 Cash registers`, in every language. */
+export function getLedgerAccountName(account: LedgerAccount): string {
+  const { category, number } = CHART_OF_ACCOUNTS[account];
+  return `${ROOT_ACCOUNTS[category]}:${number} ${REPORT_LABELS.en.accounts[account]}`;
+}
+
+/** The format has no escapes. These characters start a line, a comment, a tag, a posting date or a note. */
+function removeSyntax(text: string): string {
+  return text.replace(/[\p{Cc}\s;:[\]|]+/gu, ' ').trim();
+}
+
+/** Writes the plain-text format of ledger and hledger, in the base currency. */
+export function createLedgerWriter(
+  journal: Pick<Report, 'businessName' | 'baseCurrency' | 'decimalsByCurrency'>,
+  sink: ByteSink,
+): RowWriter<LedgerPosting> {
+  const { businessName, baseCurrency, decimalsByCurrency } = journal;
+
+  function formatMoney(amount: number, currency: string): string {
+    return `${toFixedDecimal(amount, decimalsByCurrency[currency] ?? 0)} ${currency}`;
+  }
+
+  function formatPosting(posting: LedgerPosting, previous: LedgerPosting | undefined): string {
+    const { businessDate, number, account, currency } = posting;
+    const foreignAmount = currency !== baseCurrency && formatMoney(posting.amount, currency);
+    const comment = removeSyntax(compact([posting.subledgerName, foreignAmount]).join(', '));
+    const line = `    ${getLedgerAccountName(account)}  ${formatMoney(posting.baseAmount, baseCurrency)}${comment && `  ; ${comment}`}\n`;
+    if (posting.entryKey === previous?.entryKey) return line;
+    return `\n${compact([businessDate, number && `(${number})`, removeSyntax(posting.description)]).join(' ')}\n${line}`;
+  }
+
+  return createTextWriter(sink, {
+    header: `; ${removeSyntax(businessName)}\n`,
+    formatRows: (postings, previous) =>
+      postings.map((posting, index) => formatPosting(posting, postings[index - 1] ?? previous)).join(''),
+  });
+}

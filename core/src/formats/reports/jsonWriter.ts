@@ -1,0 +1,20 @@
+import { pick } from 'es-toolkit';
+import type { Report, ReportRow } from '../../domain/reports';
+import { toPlainText } from './cellText';
+import { createTextWriter, type ByteSink, type RowWriter } from './reportWriter';
+
+/** Numbers are decimal strings in major units, so that no reader rounds them. */
+export function createJsonWriter(report: Report, sink: ByteSink): RowWriter {
+  const description = pick(report, ['name', 'title', 'businessName', 'range', 'baseCurrency', 'columns']);
+
+  function formatRow(row: ReportRow): string {
+    const cells = Object.fromEntries(report.columns.map((column) => [column.key, toPlainText(report, column, row)]));
+    return `\n${JSON.stringify({ id: row.id, emphasis: row.emphasis, ...cells })}`;
+  }
+
+  return createTextWriter(sink, {
+    header: `{"report":${JSON.stringify(description)},"rows":[`,
+    formatRows: (rows, previousRow) => (previousRow ? ',' : '') + rows.map(formatRow).join(','),
+    footer: '\n]}\n',
+  });
+}

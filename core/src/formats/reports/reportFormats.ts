@@ -1,0 +1,13 @@
+import type { Report } from '../../domain/reports';
+import { createCsvWriter } from './csvWriter';
+import { createJsonWriter } from './jsonWriter';
+import type { ByteSink, RowWriter } from './reportWriter';
+import { createXlsxWriter } from './xlsxWriter';
+
+export const REPORT_FORMATS = ['csv', 'xlsx', 'json'] as const;
+export type ReportFormat = (typeof REPORT_FORMATS)[number];
+
+/** Takes the columns from `report`. The caller writes the rows. */
+export function createReportWriter(format: ReportFormat, report: Report, sink: ByteSink): RowWriter {
+  return { csv: createCsvWriter, xlsx: createXlsxWriter, json: createJsonWriter }[format](report, sink);
+}

@@ -1,0 +1,45 @@
+import type { ReportRow } from '../../domain/reports';
+
+/** Receives a file in chunks. The next chunk waits for the returned promise. */
+export type ByteSink = (bytes: Uint8Array) => Promise<void>;
+
+export interface RowWriter<Row = ReportRow> {
+  writeRows(rows: readonly Row[]): Promise<void>;
+  finishFile(): Promise<void>;
+}
+
+interface TextFormat<Row> {
+  header: string;
+  /** Is never called without rows. */
+  formatRows: (rows: readonly Row[], previousRow: Row | undefined) => string;
+  footer?: string;
+}
+
+const CHUNK_LENGTH = 64 * 1024;
+
+/** Writes UTF-8, holding about one chunk in memory. */
+export function createTextWriter<Row>(
+  sink: ByteSink,
+  { header, formatRows, footer = '' }: TextFormat<Row>,
+): RowWriter<Row> {
+  let pendingText = header;
+  let previousRow: Row | undefined;
+
+  async function flushText(): Promise<void> {
+    await sink(new TextEncoder().encode(pendingText));
+    pendingText = '';
+  }
+
+  return {
+    async writeRows(rows) {
+      if (rows.length === 0) return;
+      pendingText += formatRows(rows, previousRow);
+      previousRow = rows.at(-1);
+      if (pendingText.length >= CHUNK_LENGTH) await flushText();
+    },
+    finishFile() {
+      pendingText += footer;
+      return flushText();
+    },
+  };
+}

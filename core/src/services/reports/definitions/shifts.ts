@@ -1,0 +1,56 @@
+import { sumBy } from 'es-toolkit';
+import { getCashDifference } from '../../../domain';
+import type { ReportCells, ReportRow } from '../../../domain/reports';
+import { loadShifts, type Shift } from '../../shifts';
+import type { ReportContext, ReportDefinition } from '../reportDefinition';
+import { appendCurrencyTotals, collectPages } from '../reportRows';
+
+/** One row for each counted currency. Sales are in the base currency, so they appear on its row alone. */
+function buildShiftRows({ labels, settings }: ReportContext, { opening, closing }: Shift): ReportRow[] {
+  return (closing ?? opening).counts.map((count) => {
+    const { currency, expected, counted } = count;
+    const closingCells: ReportCells | null = closing && {
+      ...(currency === settings.baseCurrency && {
+        invoiceCount: closing.report.sales.count,
+        sales: closing.report.sales.total,
+      }),
+      expected,
+      counted,
+      difference: getCashDifference(count),
+    };
+    return {
+      id: `${opening.id}:${currency}`,
+      cells: {
+        date: opening.businessDate,
+        documentNumber: opening.number ?? undefined,
+        cashier: opening.userName,
+        status: labels.lines[closing ? 'closedShift' : 'openShift'],
+        currency,
+        float: opening.counts.find((float) => float.currency === currency)?.counted ?? 0,
+        ...closingCells,
+      },
+      target: { kind: 'shift', shiftId: opening.id },
+    };
+  });
+}
+
+const CASH_COLUMNS = ['float', 'expected', 'counted', 'difference'] as const;
+
+export const shifts: ReportDefinition = {
+  columns: ['date', 'documentNumber', 'cashier', 'status', 'invoiceCount', 'sales', 'currency', ...CASH_COLUMNS],
+  titleColumn: 'cashier',
+  valueColumn: 'sales',
+  rowCurrencyColumns: CASH_COLUMNS,
+  async loadContent(context) {
+    const periodShifts = await collectPages((cursor) => loadShifts(context, { cursor, range: context.range }));
+    const closingCounts = periodShifts.flatMap(({ closing }) => closing?.counts ?? []);
+    const rows = periodShifts.flatMap((shift) => buildShiftRows(context, shift));
+    return {
+      headline: {
+        label: context.labels.lines.closingDifferences,
+        amount: sumBy(closingCounts, (count) => count.baseDifference),
+      },
+      rows: appendCurrencyTotals(context, rows, 'cashier', ['invoiceCount', 'sales', 'difference']),
+    };
+  },
+};
