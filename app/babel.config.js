@@ -6,4 +6,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro resolves `import()` itself, and Jest runs CommonJS.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

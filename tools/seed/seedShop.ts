@@ -1,9 +1,11 @@
-import { addCalendarDays, getToday } from '@retail/core/domain';
+import { addCalendarDays, getToday, type Role } from '@retail/core/domain';
 import { createNodePlatform } from '@retail/core/node';
 import { systemClock, type SqlDriver } from '@retail/core/platform';
 import { saveItemGroup } from '@retail/core/services/items';
+import { storeLicense } from '@retail/core/services/licensing';
 import { createId, type Session } from '@retail/core/services/shared';
 import { openShop, setUpShop } from '@retail/core/services/startup';
+import { createUser } from '@retail/core/services/users';
 import { chunk, range, uniq } from 'es-toolkit';
 import { PRODUCTS } from './groceryCatalog';
 import { createRandom } from './random';
@@ -46,6 +48,17 @@ function disableDurableCommits(driver: SqlDriver): SqlDriver {
   };
 }
 
+async function seedUser(owner: Session, name: string, role: Role): Promise<Session> {
+  const user = await createUser(owner, {
+    id: createId(owner.platform),
+    name,
+    role,
+    newPin: SEED_PIN,
+    pinConfirmation: SEED_PIN,
+  });
+  return { ...owner, userId: user.id };
+}
+
 async function createSimulation(owner: Session, clock: SimulatedClock, options: SeedOptions): Promise<Simulation> {
   const random = createRandom(RANDOM_SEED);
   const groupIdByName = new Map<string, string>();
@@ -56,7 +69,7 @@ async function createSimulation(owner: Session, clock: SimulatedClock, options: 
   const suppliers = parties.filter((party) => party.type === 'supplier');
   return {
     owner,
-    cashiers: [owner],
+    cashiers: [await seedUser(owner, 'حسن', 'cashier'), await seedUser(owner, 'زهراء', 'cashier')],
     clock,
     random,
     items: await seedItems(owner, random, { itemCount: options.itemCount, suppliers, groupIdByName }),
@@ -113,6 +126,13 @@ export async function seedShop(options: SeedOptions): Promise<void> {
       ownerName: 'أبو علي',
       pin: SEED_PIN,
       pinConfirmation: SEED_PIN,
+    });
+    await storeLicense(shop, {
+      accountId: createId(platform),
+      state: 'active',
+      activatedAt: null,
+      expiresAt: null,
+      verifiedAt: Date.now(),
     });
     await seedTrading(await createSimulation({ ...shop, userId: owner.id }, clock, options), options);
   } finally {

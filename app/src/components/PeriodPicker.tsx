@@ -32,7 +32,7 @@ export function PeriodPicker({ value, onChange, allowsAllDates, monthLabel }: Pe
   return (
     <Column>
       <ChipGroup
-        scrolls={allowsAllDates}
+        scrolls
         options={[...presets, 'custom' as const].map((option) => ({
           value: option,
           label: option === 'thisMonth' && monthLabel ? monthLabel : t(option),

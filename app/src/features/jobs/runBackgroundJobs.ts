@@ -1,6 +1,6 @@
 import type { Shop } from '@retail/core/services/shared';
 import { findOwnerSession, openShop } from '@retail/core/services/startup';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 import { loadPreferences } from '../../hooks/usePreferences';
 import { createI18n } from '../../i18n/createI18n';
@@ -14,9 +14,8 @@ import { reportsJobs } from '../reports/jobs';
 const jobMutex = new Mutex();
 let foregroundShop: Shop | null = null;
 
-async function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
-  await jobMutex.acquire();
-  try {
+function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
+  return jobMutex.runExclusive(async () => {
     const session = await findOwnerSession(shop);
     if (!session) return;
     const i18n = createI18n((await loadPreferences(platform.secureStorage)).language);
@@ -25,9 +24,7 @@ async function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
       // A failed job is still due at the next run, and must not stop the others.
       await runJob({ session, platform, i18n }).catch(console.error);
     }
-  } finally {
-    jobMutex.release();
-  }
+  });
 }
 
 /** Runs the jobs while the UI has `shop` open. The returned function resolves when `shop` can be closed. */
