@@ -1,4 +1,5 @@
 import { BusinessRuleError, InputValidationError, type ErrorCode } from '@retail/core/domain';
+import { findStorageErrorCode } from '@retail/core/services/startup';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +24,8 @@ export function useErrorMessages(): (error: unknown) => ErrorMessage[] {
           message: i18n.exists(`errors:${code}`) ? t(`errors:${code as ErrorCode}`) : t('invalidValue'),
         }));
       }
-      return [{ message: t('unexpectedError') }];
+      const storageCode = findStorageErrorCode(error);
+      return [{ message: storageCode ? t(`errors:${storageCode}`) : t('unexpectedError') }];
     },
     [t, i18n],
   );

@@ -1,1 +1,21 @@
-export const profiles = {};
+export const profiles = {
+  title: 'Business profiles',
+  letterhead: 'Logo and letterhead',
+  letterheadHint: 'Printed on invoices, receipts and statements',
+  logo: 'Logo',
+  chooseLogo: 'Choose a logo',
+  changeLogo: 'Change the logo',
+  removeLogo: 'Remove the logo',
+  address: 'Address',
+  phone: 'Phone',
+  footer: 'Footer',
+  footerHint: 'Such as a thank-you or your return policy',
+  businesses: 'Businesses on this phone',
+  current: 'Open now',
+  unnamed: 'New business',
+  add: 'Add a business',
+  addMessage: 'It has its own items, accounts, users and backups. Switch between businesses from the lock screen.',
+  switch: 'Switch business',
+  abandon: 'Cancel the new business',
+  errors: { invalidLogo: 'This picture cannot be used as a logo. Choose a simpler or smaller one.' },
+};

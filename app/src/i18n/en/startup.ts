@@ -16,7 +16,12 @@ export const startup = {
   enterPin: 'Enter your PIN',
   enteredDigits: 'Digits entered: {{digitCount}}',
   unlock: 'Unlock',
+  recoveryTitle: 'Your data could not be opened',
   errors: {
+    storageFull:
+      'The phone is out of storage, so this was not saved. Your earlier data is safe. Delete some videos or apps, then try again.',
+    databaseDamaged:
+      'The data file on this phone is damaged. Do not uninstall the app: the owner can restore a backup.',
     invalidDeviceCode: 'Use 1 to 3 English letters.',
     invalidPin: 'Use 4 to 6 digits.',
     pinMismatch: 'The two PINs differ. Type it again.',

@@ -3,31 +3,26 @@ import { openDatabase } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { createId, type Shop } from '../shared';
+import { getActiveDatabaseFileName, getDatabaseKeyName } from './databaseCatalog';
+import { isDatabaseUnreadable } from './storageErrors';
 
-const DEFAULT_DATABASE_FILE_NAME = 'shop.db';
-
-export async function getActiveDatabaseFileName({ secureStorage }: CorePlatform): Promise<string> {
-  return (await secureStorage.getItem('activeDatabase')) ?? DEFAULT_DATABASE_FILE_NAME;
-}
-
-/** Selects the file that `openShop` opens by default. */
-export function setActiveDatabaseFileName({ secureStorage }: CorePlatform, fileName: string): Promise<void> {
-  return secureStorage.setItem('activeDatabase', fileName);
+export function createDatabaseKey({ crypto }: CorePlatform): string {
+  return `x'${hex.encode(crypto.getRandomValues(new Uint8Array(32)))}'`;
 }
 
 /** The raw SQLCipher key of a database file. A new file gets a random one. */
 export async function getDatabaseKey(platform: CorePlatform, fileName: string): Promise<string> {
-  const storageKey = `databaseKey.${fileName}`;
+  const storageKey = getDatabaseKeyName(fileName);
   const storedKey = await platform.secureStorage.getItem(storageKey);
   if (storedKey) return storedKey;
 
-  const key = `x'${hex.encode(platform.crypto.getRandomValues(new Uint8Array(32)))}'`;
+  const key = createDatabaseKey(platform);
   // Only an empty file is readable with a new key. Storing it for any other file would hide that the key was lost.
   const connection = await platform.sql.openConnection({ fileName, key });
   try {
     await connection.execute('SELECT count(*) FROM sqlite_master');
-  } catch {
-    throw new BusinessRuleError('databaseKeyMissing');
+  } catch (error) {
+    throw isDatabaseUnreadable(error) ? new BusinessRuleError('databaseKeyMissing') : error;
   } finally {
     await connection.close();
   }
@@ -46,7 +41,7 @@ export async function getDeviceId(platform: CorePlatform): Promise<string> {
 /** Opens the business in `requestedFileName`, or the active one. The caller closes `shop.database`. */
 export async function openShop(platform: CorePlatform, requestedFileName?: string): Promise<Shop> {
   const fileName = requestedFileName ?? (await getActiveDatabaseFileName(platform));
+  const key = await getDatabaseKey(platform, fileName);
   const deviceId = await getDeviceId(platform);
-  const database = await openDatabase(platform, { fileName, key: await getDatabaseKey(platform, fileName) });
-  return { platform, database, deviceId };
+  return { platform, database: await openDatabase(platform, { fileName, key }), deviceId };
 }

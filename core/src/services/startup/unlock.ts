@@ -53,7 +53,7 @@ export async function listUserChoices(shop: Shop, rule: AccessRule = 'anyUser'):
     .map(({ id, name, role }) => ({ id, name, role }));
 }
 
-/** Returns the refusal instead of throwing it, so that the failure count commits. */
+/** Returns the lockout instead of throwing it, so that the failure count commits. */
 async function recordAttempt(context: WriteContext, user: User, isCorrect: boolean): Promise<BusinessRuleError | null> {
   const seconds = await updateRemainingSeconds(context);
   if (seconds > 0) return new BusinessRuleError('pinLockedOut', { seconds });
@@ -65,9 +65,15 @@ async function recordAttempt(context: WriteContext, user: User, isCorrect: boole
     failureCounts: { ...failureCounts, [user.id]: isLockedOut ? 0 : failureCount },
     lockedAt: isLockedOut ? context.platform.clock.now() : null,
   });
-  if (!isLockedOut) return isCorrect ? null : new BusinessRuleError('wrongPin', {}, 'pin');
+  if (!isLockedOut) return null;
   await writeAuditEvent({ ...context, user }, { event: 'lockout', subject: user.name, details: {} });
   return new BusinessRuleError('pinLockedOut', { seconds: LOCKOUT_DURATION_MS / 1000 });
+}
+
+/** Counts an attempt to prove `user`'s identity, and throws during a lockout even if the attempt is correct. */
+export async function enforceAttemptLimit(shop: Shop, user: User, isCorrect: boolean): Promise<void> {
+  const lockout = await runWrite(shop, (context) => recordAttempt(context, user, isCorrect));
+  if (lockout) throw lockout;
 }
 
 /** Returns the user if the PIN is theirs. Five failures lock all PIN entry on this device for 60 seconds. */
@@ -77,7 +83,7 @@ export async function verifyPin(shop: Shop, credentials: z.input<typeof credenti
   requirePermission(user, 'anyUser');
   const credential = await getMasterRecord(shop.database.reader, 'pinCredential', getPinCredentialId(userId));
   const isCorrect = (await hashPin(shop.platform.crypto, pin, credential)) === credential.hash;
-  const refusal = await runWrite(shop, (context) => recordAttempt(context, user, isCorrect));
-  if (refusal) throw refusal;
+  await enforceAttemptLimit(shop, user, isCorrect);
+  if (!isCorrect) throw new BusinessRuleError('wrongPin', {}, 'pin');
   return user;
 }

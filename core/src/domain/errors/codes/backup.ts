@@ -1,1 +1,13 @@
-export type BackupErrorCode = 'required';
+export type BackupErrorCode =
+  | 'backupPasswordTooShort'
+  | 'backupPasswordReserved'
+  | 'backupPasswordMismatch'
+  | 'backupPasswordRequired'
+  | 'wrongBackupPassword'
+  | 'backupNotDecrypted'
+  | 'backupIncomplete'
+  | 'backupDamaged'
+  | 'backupTooNew'
+  | 'backupInconsistent'
+  | 'pinResetUnavailable'
+  | 'archiveReadOnly';

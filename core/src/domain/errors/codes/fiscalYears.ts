@@ -1,1 +1,1 @@
-export type FiscalYearsErrorCode = 'required';
+export type FiscalYearsErrorCode = 'yearNotClosable' | 'yearNotReopenable' | 'yearStartFixed' | 'lockDateNotPast';

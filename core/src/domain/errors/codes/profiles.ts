@@ -1,1 +1,1 @@
-export type ProfilesErrorCode = 'required';
+export type ProfilesErrorCode = 'invalidLogo';

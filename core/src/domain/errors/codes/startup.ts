@@ -6,4 +6,6 @@ export type StartupErrorCode =
   | 'pinLockedOut'
   | 'shopAlreadySetUp'
   | 'databaseTooNew'
-  | 'databaseKeyMissing';
+  | 'databaseKeyMissing'
+  | 'databaseDamaged'
+  | 'storageFull';

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { defineCommand, findLocalValue, getShopSettings, saveLocalValue, type Session } from '../shared';
+import { findBackupPassword, getBackupPassword, requireBackupPermission } from './backupPassword';
+import { createLocalBackup, listLocalBackups, type LocalBackup } from './localBackups';
+
+const LAST_EXPORT_ID = 'lastBackupExport';
+const MAX_EXPORT_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+export interface BackupStatus {
+  hasPassword: boolean;
+  lastBackupAt: number | null;
+  /** When the newest copy that has left this device was written. */
+  lastExportAt: number | null;
+  isExportOverdue: boolean;
+}
+
+export async function getBackupStatus(session: Session): Promise<BackupStatus> {
+  await requireBackupPermission(session);
+  const db = session.database.reader;
+  const lastExportAt = await findLocalValue(db, LAST_EXPORT_ID, z.int());
+  const unprotectedSince = lastExportAt ?? (await getShopSettings(db)).createdAt;
+  return {
+    hasPassword: (await findBackupPassword(session)) !== null,
+    lastBackupAt: (await listLocalBackups(session))[0]?.createdAt ?? null,
+    lastExportAt,
+    // The absolute difference also warns after an export under a clock that was far ahead.
+    isExportOverdue: Math.abs(session.platform.clock.now() - unprotectedSince) >= MAX_EXPORT_AGE_MS,
+  };
+}
+
+export async function createManualBackup(session: Session): Promise<LocalBackup> {
+  await requireBackupPermission(session);
+  return createLocalBackup(session, await getBackupPassword(session));
+}
+
+/** Records that the backup written at `createdAt` was saved or shared outside the app. */
+export const recordBackupExport = defineCommand({
+  permission: 'backup.manage',
+  inputSchema: z.object({ createdAt: z.int() }),
+  run: (context, { createdAt }) => saveLocalValue(context, LAST_EXPORT_ID, createdAt),
+});

@@ -1,0 +1,18 @@
+import { uniq } from 'es-toolkit';
+import { rebuildProjections, verifyLedger, type LedgerInvariant, type ProgressListener } from '../../database';
+import type { Session } from '../shared';
+import { requireBackupPermission } from './backupPassword';
+import { scaleProgress } from './readBackup';
+
+/** Returns the invariants that do not hold. */
+export async function checkData(session: Session, onProgress?: ProgressListener): Promise<LedgerInvariant[]> {
+  await requireBackupPermission(session);
+  return uniq((await verifyLedger(session.database, onProgress)).map(({ invariant }) => invariant));
+}
+
+/** Rebuilds the projections, and returns the invariants that still do not hold. */
+export async function repairData(session: Session, onProgress?: ProgressListener): Promise<LedgerInvariant[]> {
+  await requireBackupPermission(session);
+  await session.database.runTransaction(({ db }) => rebuildProjections(db, scaleProgress(onProgress, 0, 0.5)));
+  return checkData(session, scaleProgress(onProgress, 0.5, 1));
+}

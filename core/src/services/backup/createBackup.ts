@@ -1,0 +1,88 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { createQueryBuilder, type Db } from '../../database';
+import { SCHEMA_VERSION, type DateRange } from '../../domain';
+import { findOpenShift, getShopSettings, parseInput, type Shop } from '../shared';
+import { getDatabaseKey } from '../startup';
+import {
+  BACKUP_COLUMNS,
+  BACKUP_FORMAT_VERSION,
+  BACKUP_TABLE_NAMES,
+  manifestSchema,
+  type BackupFile,
+  type BackupManifest,
+} from './backupFormat';
+import { newBackupPasswordField } from './passwordFields';
+
+export const PARTIAL_FILE_SUFFIX = '.partial';
+
+interface BackupRequest extends BackupFile {
+  /** Marks the file as this year's archive. */
+  fiscalYear?: DateRange;
+}
+
+async function buildManifest({ platform, deviceId }: Shop, db: Db, fiscalYear?: DateRange): Promise<BackupManifest> {
+  const { businessId, businessName } = await getShopSettings(db);
+  const { rows } = await sql<Partial<BackupManifest>>`SELECT
+    (SELECT count(*) FROM main.master_data) + (SELECT count(*) FROM main.posted_documents) AS rowCount,
+    (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals WHERE type = 'sale') AS saleCount,
+    (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals WHERE type = 'purchase') AS purchaseCount,
+    (SELECT count(*) FROM items WHERE isDeleted = 0) AS itemCount,
+    (SELECT count(*) FROM parties WHERE isDeleted = 0) AS partyCount`.execute(db);
+  return manifestSchema.parse({
+    ...rows[0],
+    formatVersion: BACKUP_FORMAT_VERSION,
+    schemaVersion: SCHEMA_VERSION,
+    createdAt: platform.clock.now(),
+    businessId,
+    businessName,
+    deviceId,
+    hasOpenShift: (await findOpenShift(db, deviceId)) !== null,
+    fiscalYear: fiscalYear ?? null,
+  });
+}
+
+async function writeBackupFile(shop: Shop, { path, password, fiscalYear }: BackupRequest): Promise<BackupManifest> {
+  const { platform } = shop;
+  const { fileName } = shop.database;
+  const connection = await platform.sql.openConnection({ fileName, key: await getDatabaseKey(platform, fileName) });
+  try {
+    await connection.execute('PRAGMA busy_timeout = 10000');
+    await connection.execute('ATTACH ? AS backup KEY ?', [path, password]);
+    await connection.execute('PRAGMA backup.synchronous = FULL');
+    // A deferred transaction locks only the file that it writes, and reads one snapshot of the other.
+    await connection.execute('BEGIN DEFERRED');
+    const manifest = await buildManifest(shop, createQueryBuilder(connection), fiscalYear);
+    await connection.execute('CREATE TABLE backup.manifest (data TEXT NOT NULL) STRICT');
+    await connection.execute('INSERT INTO backup.manifest VALUES (?)', [JSON.stringify(manifest)]);
+    for (const tableName of BACKUP_TABLE_NAMES) {
+      await connection.execute(`CREATE TABLE backup.${tableName} (sequence INTEGER PRIMARY KEY, id TEXT NOT NULL,
+        revision TEXT NOT NULL, lastWriteTime REAL NOT NULL, isRemoved INTEGER NOT NULL, data TEXT NOT NULL) STRICT`);
+      await connection.execute(`INSERT INTO backup.${tableName} SELECT ${BACKUP_COLUMNS} FROM main.${tableName}`);
+    }
+    await connection.execute('COMMIT');
+    return manifest;
+  } finally {
+    await connection.close();
+  }
+}
+
+/**
+ * Writes an encrypted copy on a connection of its own, so that commands continue. `path` appears only when the copy is
+ * complete. Checks no permission.
+ */
+export async function createBackup(shop: Shop, request: BackupRequest): Promise<BackupManifest> {
+  const { files } = shop.platform;
+  const { path } = request;
+  const { password } = parseInput(z.object({ password: newBackupPasswordField }), request);
+  const partialPath = path + PARTIAL_FILE_SUFFIX;
+  await files.createDirectory(path.slice(0, path.lastIndexOf('/')));
+  await files.remove(partialPath);
+  try {
+    const manifest = await writeBackupFile(shop, { ...request, path: partialPath, password });
+    await files.moveFile(partialPath, path);
+    return manifest;
+  } finally {
+    await files.remove(partialPath);
+  }
+}

@@ -1,0 +1,12 @@
+export { BACKUP_EXTENSION, BACKUP_MIME_TYPE, type BackupFile, type BackupManifest } from './backupFormat';
+export * from './backupPassword';
+export * from './backupStatus';
+export * from './checkData';
+export { createBackup } from './createBackup';
+export type { ReplacedDatabase } from './deviceState';
+export * from './localBackups';
+export * from './openArchive';
+export * from './passwordFields';
+export { inspectBackup } from './readBackup';
+export { restoreBackup, restoreBackupWithPin, type RestoreRequest } from './restoreBackup';
+export * from './undoRestore';

@@ -1,0 +1,19 @@
+import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
+import { z } from 'zod';
+
+const MIN_PASSWORD_LENGTH = 10;
+// SQLCipher reads `x'…'` as a raw key and skips key derivation. The Node driver also does so after `raw:`.
+const RAW_KEY_PREFIX = /^(x'|raw:)/i;
+
+/** Yields the same text whichever keyboard typed it. It is never empty, since an empty key writes plaintext. */
+export const backupPasswordField = z
+  .string('required')
+  .transform((text) => normalizeDigits(removeDirectionMarks(text)).normalize('NFC').trim())
+  .pipe(z.string().min(1, 'required').max(200, 'textTooLong'));
+
+export const newBackupPasswordField = backupPasswordField.pipe(
+  z
+    .string()
+    .min(MIN_PASSWORD_LENGTH, 'backupPasswordTooShort')
+    .refine((password) => !RAW_KEY_PREFIX.test(password), 'backupPasswordReserved'),
+);

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { openDatabase, rebuildProjections, type Database, type ProgressListener } from '../../database';
+import { BusinessRuleError, SCHEMA_VERSION } from '../../domain';
+import type { CorePlatform, SqlConnection } from '../../platform';
+import { createId, parseInput } from '../shared';
+import { createDatabaseKey, findStorageErrorCode, isDecryptionError } from '../startup';
+import {
+  BACKUP_COLUMNS,
+  BACKUP_FORMAT_VERSION,
+  BACKUP_TABLE_NAMES,
+  manifestSchema,
+  manifestVersionsSchema,
+  type BackupFile,
+  type BackupManifest,
+} from './backupFormat';
+import { backupPasswordField } from './passwordFields';
+
+const PAGE_SIZE_BYTES = 4096;
+const COPY_BATCH_ROW_COUNT = 2000;
+
+interface DatabaseFile {
+  fileName: string;
+  key: string;
+}
+
+/** Maps a step's progress onto the part of the whole from `start` to `end`. */
+export function scaleProgress(onProgress: ProgressListener | undefined, start: number, end: number): ProgressListener {
+  return (fraction) => onProgress?.(start + fraction * (end - start));
+}
+
+/** SQLCipher reports a page that fails authentication as a generic error, so any other failure means damage. */
+function throwReadRefusal(error: unknown): never {
+  throw new BusinessRuleError(findStorageErrorCode(error) === 'storageFull' ? 'storageFull' : 'backupDamaged');
+}
+
+async function readManifest(connection: SqlConnection): Promise<BackupManifest> {
+  const content = await connection
+    .execute('SELECT data FROM backup.manifest')
+    .then(([row]) => manifestVersionsSchema.loose().parse(JSON.parse(String(row?.data))))
+    .catch(throwReadRefusal);
+  if (content.formatVersion > BACKUP_FORMAT_VERSION || content.schemaVersion > SCHEMA_VERSION)
+    throw new BusinessRuleError('backupTooNew');
+  return manifestSchema.parseAsync(content).catch(throwReadRefusal);
+}
+
+/** Runs `callback` on a new connection to `mainFile`, with the backup attached as the schema `backup`. */
+async function runWithBackup<Result>(
+  platform: CorePlatform,
+  mainFile: DatabaseFile,
+  backup: BackupFile,
+  callback: (connection: SqlConnection) => Promise<Result>,
+): Promise<Result> {
+  const { password } = parseInput(z.object({ password: backupPasswordField }), backup);
+  const sizeBytes = await platform.files.getSizeBytes(backup.path);
+  if (sizeBytes === 0 || sizeBytes % PAGE_SIZE_BYTES !== 0) throw new BusinessRuleError('backupIncomplete');
+
+  const connection = await platform.sql.openConnection(mainFile);
+  try {
+    await connection.execute('ATTACH ? AS backup KEY ?', [backup.path, password]).catch((error: unknown) => {
+      if (isDecryptionError(error)) throw new BusinessRuleError('backupNotDecrypted', {}, 'password');
+      throwReadRefusal(error);
+    });
+    return await callback(connection);
+  } finally {
+    await connection.close();
+  }
+}
+
+/** Reads only the manifest. Damage elsewhere in the file is found by a restore. */
+export async function inspectBackup(platform: CorePlatform, backup: BackupFile): Promise<BackupManifest> {
+  // The driver opens files only in its own directory, so the backup is attached to an empty database.
+  const emptyFile = { fileName: `inspection-${createId(platform)}.db`, key: createDatabaseKey(platform) };
+  try {
+    return await runWithBackup(platform, emptyFile, backup, readManifest);
+  } finally {
+    await platform.sql.deleteDatabase(emptyFile.fileName);
+  }
+}
+
+async function copyRows(connection: SqlConnection, onProgress: ProgressListener): Promise<BackupManifest> {
+  const manifest = await readManifest(connection);
+  let copiedCount = 0;
+  for (const tableName of BACKUP_TABLE_NAMES) {
+    const copyStatement = `INSERT INTO main.${tableName} (${BACKUP_COLUMNS})
+      SELECT ${BACKUP_COLUMNS} FROM backup.${tableName}
+      WHERE sequence > (SELECT coalesce(max(sequence), 0) FROM main.${tableName})
+      ORDER BY sequence LIMIT ${COPY_BATCH_ROW_COUNT}`;
+    let batchCount: number;
+    do {
+      await connection.execute(copyStatement).catch(throwReadRefusal);
+      batchCount = Number((await connection.execute('SELECT changes() AS rowCount'))[0]?.rowCount);
+      copiedCount += batchCount;
+      onProgress(copiedCount / manifest.rowCount);
+    } while (batchCount === COPY_BATCH_ROW_COUNT);
+  }
+  if (copiedCount !== manifest.rowCount) throw new BusinessRuleError('backupDamaged');
+  return manifest;
+}
+
+/** Copies a backup into the new database `file` and builds its projections. The caller closes and deletes it. */
+export async function importBackup(
+  platform: CorePlatform,
+  backup: BackupFile,
+  file: DatabaseFile,
+  onProgress?: ProgressListener,
+): Promise<{ database: Database; manifest: BackupManifest }> {
+  const database = await openDatabase(platform, file);
+  try {
+    const manifest = await runWithBackup(platform, file, backup, (connection) =>
+      copyRows(connection, scaleProgress(onProgress, 0, 0.2)),
+    );
+    await database.runTransaction(({ db }) => rebuildProjections(db, scaleProgress(onProgress, 0.2, 1)));
+    return { database, manifest };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

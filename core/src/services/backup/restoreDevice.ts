@@ -1,0 +1,48 @@
+import { findMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../shared';
+import { registerDevice } from '../startup';
+import { findDeviceRecords, type DeviceRecords } from './deviceState';
+
+// Without vowels, a code spells no word.
+const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
+const CODE_LENGTH = 3;
+
+/** Random, because the next free letter may belong to a device that was added or restored after the backup. */
+async function createUnusedCode({ db, platform }: WriteContext): Promise<string> {
+  const devices = await listMasterRecords(db, 'device', { includeDeleted: true });
+  for (;;) {
+    const bytes = platform.crypto.getRandomValues(new Uint8Array(CODE_LENGTH));
+    const code = Array.from(bytes, (byte) => CODE_LETTERS[byte % CODE_LETTERS.length]).join('');
+    if (devices.every((device) => device.code !== code)) return code;
+  }
+}
+
+/** Keeps the device's code, register and warehouse, which can be newer than the backup. */
+export async function keepDevice(
+  context: WriteContext,
+  { device, cashRegister, warehouse }: DeviceRecords,
+): Promise<void> {
+  for (const record of [cashRegister, warehouse]) {
+    if (!(await findMasterRecord(context.db, record.kind, record.id)))
+      await context.transaction.write('master_data', [record]);
+  }
+  await saveMasterRecord(context, 'device', { ...device, isRevoked: false });
+}
+
+/**
+ * Gives a new code to a device whose issued numbers are unknown. It keeps its register if the backup has one, or takes
+ * over that of `replacedDeviceId`. That device is revoked, which lets a manager close its open shift from here.
+ */
+export async function assignNewDeviceCode(context: WriteContext, replacedDeviceId: string | null): Promise<void> {
+  const { db, deviceId: id } = context;
+  const code = await createUnusedCode(context);
+  const replacedRecords = replacedDeviceId === null ? null : await findDeviceRecords(db, replacedDeviceId);
+  const records = (await findDeviceRecords(db, id)) ?? replacedRecords;
+  if (!records) {
+    await registerDevice(context, { id, code });
+    return;
+  }
+  const { device, cashRegister } = records;
+  if (device.id !== id) await saveMasterRecord(context, 'device', { ...device, isRevoked: true });
+  await saveMasterRecord(context, 'device', { ...device, id, code, isRevoked: false });
+  await saveMasterRecord(context, 'moneyAccount', { ...cashRegister, name: code });
+}

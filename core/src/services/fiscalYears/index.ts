@@ -1,0 +1,3 @@
+export * from './fiscalYearCommands';
+export * from './fiscalYearQueries';
+export * from './yearArchives';

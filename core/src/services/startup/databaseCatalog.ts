@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { BusinessRuleError } from '../../domain';
+import type { CorePlatform } from '../../platform';
+import { createId } from '../shared';
+
+const CATALOG_KEY = 'databaseCatalog';
+const FIRST_DATABASE_FILE_NAME = 'shop.db';
+
+/** One value in secure storage, so that switching to another database is a single atomic write. */
+const catalogSchema = z.object({
+  /** Null after secure storage has lost the catalog. */
+  activeFileName: z.string().nullable(),
+  /** Empty until a second business is added. */
+  businesses: z.array(z.object({ fileName: z.string(), name: z.string() })),
+  /** Files without data of their own: an unfinished restore, or a business that was never set up. */
+  disposableFileNames: z.array(z.string()),
+});
+export type DatabaseCatalog = z.infer<typeof catalogSchema>;
+
+/** This file outlives secure storage, which distinguishes a lost catalog from a new installation. */
+function getMarkerPath({ files }: CorePlatform): string {
+  return `${files.persistentDirectory}/catalog.marker`;
+}
+
+export async function loadCatalog(platform: CorePlatform): Promise<DatabaseCatalog> {
+  const json = await platform.secureStorage.getItem(CATALOG_KEY);
+  if (json) return catalogSchema.parse(JSON.parse(json));
+  const isLost = await platform.files.exists(getMarkerPath(platform));
+  return { activeFileName: isLost ? null : FIRST_DATABASE_FILE_NAME, businesses: [], disposableFileNames: [] };
+}
+
+export async function updateCatalog(
+  platform: CorePlatform,
+  getChanges: (catalog: DatabaseCatalog) => Partial<DatabaseCatalog>,
+): Promise<void> {
+  const { files, secureStorage } = platform;
+  const catalog = await loadCatalog(platform);
+  // The marker never exists without a stored catalog, and the change is the last step that can fail.
+  if (!(await files.exists(getMarkerPath(platform)))) {
+    await secureStorage.setItem(CATALOG_KEY, JSON.stringify(catalog));
+    await files.writeFile(getMarkerPath(platform), Uint8Array.of(1));
+  }
+  await secureStorage.setItem(CATALOG_KEY, JSON.stringify({ ...catalog, ...getChanges(catalog) }));
+}
+
+export async function getActiveDatabaseFileName(platform: CorePlatform): Promise<string> {
+  const { activeFileName } = await loadCatalog(platform);
+  if (activeFileName === null) throw new BusinessRuleError('databaseKeyMissing');
+  return activeFileName;
+}
+
+/** Makes `fileName` the database of the active business. The previous file stays on the device. */
+export function setActiveDatabaseFileName(platform: CorePlatform, fileName: string): Promise<void> {
+  return updateCatalog(platform, ({ activeFileName, businesses, disposableFileNames }) => ({
+    activeFileName: fileName,
+    businesses: businesses.map((entry) => (entry.fileName === activeFileName ? { ...entry, fileName } : entry)),
+    disposableFileNames: disposableFileNames.filter((name) => name !== fileName),
+  }));
+}
+
+export function getDatabaseKeyName(fileName: string): string {
+  return `databaseKey.${fileName}`;
+}
+
+export function createDatabaseFileName(platform: CorePlatform): string {
+  return `shop-${createId(platform)}.db`;
+}
+
+/** Deletes a closed database and its key. */
+export async function deleteDatabaseFile(platform: CorePlatform, fileName: string): Promise<void> {
+  await platform.sql.deleteDatabase(fileName);
+  await platform.secureStorage.removeItem(getDatabaseKeyName(fileName));
+}
+
+export function markDatabaseDisposable(platform: CorePlatform, fileName: string): Promise<void> {
+  return updateCatalog(platform, (catalog) => ({ disposableFileNames: [...catalog.disposableFileNames, fileName] }));
+}
+
+export async function deleteDisposableDatabases(platform: CorePlatform): Promise<void> {
+  for (const fileName of (await loadCatalog(platform)).disposableFileNames)
+    await deleteDatabaseFile(platform, fileName);
+  await updateCatalog(platform, () => ({ disposableFileNames: [] }));
+}

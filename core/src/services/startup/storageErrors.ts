@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { BusinessRuleError } from '../../domain';
+
+// op-sqlite reports SQLite's primary result code as a number, and the Node driver reports its extended name.
+const FULL_CODES = [13, 'SQLITE_FULL', 'ENOSPC'];
+const CORRUPT_CODES = [11, 'SQLITE_CORRUPT', 'SQLITE_CORRUPT_INDEX', 'SQLITE_CORRUPT_SEQUENCE'];
+const NOT_A_DATABASE_CODES = [26, 'SQLITE_NOTADB'];
+
+function hasCode(error: unknown, codes: (string | number)[]): boolean {
+  return z.object({ code: z.literal(codes) }).safeParse(error).success;
+}
+
+/** True if the first page did not decrypt: the key is wrong, or that page is damaged. */
+export function isDecryptionError(error: unknown): boolean {
+  return hasCode(error, NOT_A_DATABASE_CODES);
+}
+
+/** Classifies an error of the SQL driver or the file system. */
+export function findStorageErrorCode(error: unknown): 'storageFull' | 'databaseDamaged' | null {
+  if (hasCode(error, FULL_CODES)) return 'storageFull';
+  return hasCode(error, CORRUPT_CODES) || isDecryptionError(error) ? 'databaseDamaged' : null;
+}
+
+/** True for the failures that only a restore resolves. */
+export function isDatabaseUnreadable(error: unknown): boolean {
+  const isKeyMissing = error instanceof BusinessRuleError && error.code === 'databaseKeyMissing';
+  return isKeyMissing || findStorageErrorCode(error) === 'databaseDamaged';
+}

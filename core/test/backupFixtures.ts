@@ -1,0 +1,30 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { createTemporaryFilePath, type CorePlatform } from '../src/platform';
+import { createLocalBackup, storeBackupPassword } from '../src/services/backup';
+import { closeFiscalYear } from '../src/services/fiscalYears';
+import type { Session } from '../src/services/shared';
+import { addAuditEvent } from './auditFixtures';
+
+export const BACKUP_PASSWORD = 'dates and tea 2027';
+
+/** Writes a backup of `session`, and returns a copy of it on `platform`. */
+export async function createTestBackup(session: Session, platform: CorePlatform = session.platform) {
+  const backup = await createLocalBackup(session, BACKUP_PASSWORD);
+  const path = await createTemporaryFilePath(platform, 'copy.retailbackup');
+  writeFileSync(path, readFileSync(backup.path));
+  return { path, password: BACKUP_PASSWORD };
+}
+
+/** A negative `offset` counts from the end of the file. */
+export function invertByte(path: string, offset: number) {
+  const bytes = readFileSync(path);
+  bytes[(offset + bytes.length) % bytes.length] ^= 0xff;
+  writeFileSync(path, bytes);
+}
+
+/** Closes the year that ends on `endDate`, after giving it a document so that it exists. */
+export async function closeTestFiscalYear(session: Session, endDate = '2026-12-31') {
+  await addAuditEvent(session, { businessDate: endDate });
+  await storeBackupPassword(session, BACKUP_PASSWORD);
+  await closeFiscalYear(session, endDate);
+}
