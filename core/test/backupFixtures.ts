@@ -28,3 +28,13 @@ export async function closeTestFiscalYear(session: Session, endDate = '2026-12-3
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await closeFiscalYear(session, endDate);
 }
+
+/** A platform on which SQLite reports a full disk when a database outgrows `pageCount` pages or its current size. */
+export function limitDatabaseSize<Platform extends CorePlatform>(platform: Platform, pageCount = 1): Platform {
+  async function openConnection(file) {
+    const connection = await platform.sql.openConnection(file);
+    await connection.execute(`PRAGMA max_page_count = ${pageCount}`);
+    return connection;
+  }
+  return { ...platform, sql: { ...platform.sql, openConnection } };
+}

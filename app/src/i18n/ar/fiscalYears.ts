@@ -30,7 +30,7 @@ export const fiscalYears = {
   checklist: {
     title: 'قبل الإقفال',
     openShiftCount: 'ورديات مفتوحة من هذه السنة',
-    heldSaleCount: 'مبيعات معلّقة',
+    heldSaleCount: 'فواتير معلّقة',
     draftCount: 'مسودات شراء وجرد لم يكتمل',
     unsyncedDeviceCount: 'أجهزة لم تُزامَن منذ نهاية السنة',
     passwordHint: 'يُقفل بها ملف الأرشيف',
@@ -47,7 +47,7 @@ export const fiscalYears = {
   writeArchive: 'إنشاء الأرشيف',
   reopen: 'إعادة فتح السنة',
   reopenTitle: 'إعادة فتح سنة {{name, ltr}}؟',
-  reopenMessage: 'ستصبح أرقامها قابلة للتغيير، ويُسجَّل ذلك في سجل التدقيق.',
+  reopenMessage: 'ستصبح أرقامها قابلة للتغيير، ويُسجَّل ذلك في سجل المراقبة.',
   errors: {
     yearNotClosable: 'تُقفل أقدم سنة مفتوحة فقط، وبعد انتهائها.',
     yearNotReopenable: 'يمكن إعادة فتح آخر سنة مقفلة فقط.',

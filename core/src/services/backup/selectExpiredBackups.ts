@@ -10,13 +10,14 @@ export interface DatedBackup {
 }
 
 /**
- * Keeps the last backup of each of the latest seven days and three months that have one. Backups dated after `now` are
- * kept without being counted, so a clock that was set back cannot expire the newest file.
+ * Keeps the newest backup, the first of each of the latest seven days, and the last of each of the latest three months.
+ * Backups dated after `now` are kept without being counted, so a clock that was set back cannot expire a new file.
  */
 export function selectExpiredBackups<Backup extends DatedBackup>(backups: Backup[], now: number): Backup[] {
   const pastBackups = backups.filter(({ createdAt }) => createdAt <= now);
   const newestFirst = orderBy(pastBackups, ['createdAt'], ['desc']);
-  const daily = uniqBy(newestFirst, ({ date }) => date).slice(0, KEPT_DAY_COUNT);
-  const monthly = uniqBy(newestFirst, ({ date }) => date.slice(0, 7)).slice(0, KEPT_MONTH_COUNT);
-  return difference(newestFirst, [...daily, ...monthly]);
+  // The first of a day, so that a manual backup after a mistake does not replace the one from before it.
+  const daily = uniqBy(orderBy(pastBackups, ['date', 'createdAt'], ['desc', 'asc']), ({ date }) => date);
+  const monthly = uniqBy(newestFirst, ({ date }) => date.slice(0, 7));
+  return difference(newestFirst, [...daily.slice(0, KEPT_DAY_COUNT), ...monthly.slice(0, KEPT_MONTH_COUNT)]);
 }

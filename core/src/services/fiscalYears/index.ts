@@ -1,3 +1,4 @@
+export * from './closingChecklist';
 export * from './fiscalYearCommands';
 export * from './fiscalYearQueries';
 export * from './yearArchives';

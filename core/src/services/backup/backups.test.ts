@@ -1,0 +1,189 @@
+import { readFileSync } from 'node:fs';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { BACKUP_PASSWORD, createTestBackup } from '../../../test/backupFixtures';
+import { addItem, addParty, addSale } from '../../../test/fixtures';
+import { readCollection } from '../../../test/secondDevice';
+import { createTestSession, OWNER_PIN } from '../../../test/testShop';
+import { verifyPin } from '../startup';
+import {
+  checkData,
+  createDailyBackup,
+  createLocalBackup,
+  getBackupStatus,
+  inspectBackup,
+  listLocalBackups,
+  recordBackupExport,
+  repairData,
+  resetOwnerPin,
+  setBackupPassword,
+} from '.';
+import { selectExpiredBackups } from './selectExpiredBackups';
+
+let session;
+beforeEach(async () => {
+  session = await createTestSession();
+});
+
+function setPassword(password = BACKUP_PASSWORD, pin = OWNER_PIN) {
+  return setBackupPassword(session, { password, passwordConfirmation: password, pin });
+}
+
+describe('a backup', () => {
+  it('describes its contents', async () => {
+    const item = await addItem(session, { isService: true });
+    await addSale(session, [{ itemId: item.id, quantity: '1' }]);
+    await addParty(session);
+
+    const manifest = await inspectBackup(session.platform, await createTestBackup(session));
+
+    expect(manifest).toMatchObject({
+      businessName: 'Al Noor',
+      saleCount: 1,
+      purchaseCount: 0,
+      itemCount: 1,
+      partyCount: 1,
+    });
+  });
+
+  it('contains no plaintext', async () => {
+    expect(readFileSync((await createTestBackup(session)).path).includes('Al Noor')).toBe(false);
+  });
+
+  it('is written while a command holds the write lock', async () => {
+    const backup = await session.database.runTransaction(() => createTestBackup(session));
+
+    expect(await inspectBackup(session.platform, backup)).toMatchObject({ businessName: 'Al Noor' });
+  });
+
+  it('opens with its password typed in other digits', async () => {
+    const { path } = await createLocalBackup(session, 'أسواق النور ٢٠٢٧');
+
+    expect(await inspectBackup(session.platform, { path, password: 'أسواق النور 2027' })).toMatchObject({
+      businessName: 'Al Noor',
+    });
+  });
+
+  it('is never written with an empty key', async () => {
+    await expect(createLocalBackup(session, '')).rejects.toMatchObject({ issues: [{ code: 'required' }] });
+  });
+});
+
+describe('the password', () => {
+  it('has at least ten characters', async () => {
+    await expect(setPassword('123456789')).rejects.toMatchObject({ issues: [{ code: 'backupPasswordTooShort' }] });
+  });
+
+  it.each([`x'${'ab'.repeat(32)}'`, ` X'${'ab'.repeat(48)}'`, `raw:${'a'.repeat(32)}`])(
+    'cannot be the raw key %s',
+    async (password) => {
+      await expect(setPassword(password)).rejects.toMatchObject({ issues: [{ code: 'backupPasswordReserved' }] });
+    },
+  );
+
+  it("needs the owner's PIN", async () => {
+    await expect(setPassword(BACKUP_PASSWORD, '0000')).rejects.toMatchObject({ code: 'wrongPin' });
+  });
+});
+
+describe('rotation', () => {
+  function listExpiredDates(dates: string[], today: string) {
+    const backups = dates.map((date) => ({ date, createdAt: Date.parse(date) }));
+    return selectExpiredBackups(backups, Date.parse(today)).map(({ date }) => date);
+  }
+  const LAST_WEEK = ['09', '10', '11', '12', '13', '14', '15'].map((day) => `2027-04-${day}`);
+
+  it('keeps seven days, and the last backup of two earlier months', () => {
+    const dates = ['2027-01-31', '2027-02-28', '2027-03-30', '2027-03-31', '2027-04-08', ...LAST_WEEK];
+
+    expect(listExpiredDates(dates, '2027-04-15')).toEqual(['2027-04-08', '2027-03-30', '2027-01-31']);
+  });
+
+  it('deletes nothing after the clock is set back', () => {
+    expect(listExpiredDates(['2020-01-01', '2027-02-28', '2027-03-31', ...LAST_WEEK], '2020-01-01')).toEqual([]);
+  });
+
+  it('writes one automatic backup a day', async () => {
+    await createDailyBackup(session, BACKUP_PASSWORD);
+    session.platform.clock.setLocalTime('2027-04-15T23:59');
+
+    expect(await createDailyBackup(session, BACKUP_PASSWORD)).toBeNull();
+  });
+
+  it("keeps a day's first and last backups", async () => {
+    const first = await createLocalBackup(session, BACKUP_PASSWORD);
+    session.platform.clock.advanceBy(1000);
+    await createLocalBackup(session, BACKUP_PASSWORD);
+    session.platform.clock.advanceBy(1000);
+    const last = await createLocalBackup(session, BACKUP_PASSWORD);
+
+    expect(await listLocalBackups(session)).toEqual([last, first]);
+  });
+});
+
+describe('the export warning', () => {
+  beforeEach(() => session.platform.clock.setLocalTime('2027-04-22T09:00'));
+
+  it('appears after seven days despite local backups', async () => {
+    await createDailyBackup(session, BACKUP_PASSWORD);
+
+    expect(await getBackupStatus(session)).toMatchObject({ isExportOverdue: true });
+  });
+
+  it('ends when a copy leaves the device', async () => {
+    await recordBackupExport(session, { createdAt: session.platform.clock.now() });
+
+    expect(await getBackupStatus(session)).toMatchObject({ isExportOverdue: false });
+  });
+});
+
+describe("resetting the owner's PIN", () => {
+  const resetPin = (password: string) => resetOwnerPin(session, { password, newPin: '9876', pinConfirmation: '9876' });
+
+  it('is unavailable without a backup password', async () => {
+    await expect(resetPin(BACKUP_PASSWORD)).rejects.toMatchObject({ code: 'pinResetUnavailable' });
+  });
+
+  it('makes the new PIN valid', async () => {
+    await setPassword();
+
+    await resetPin(BACKUP_PASSWORD);
+
+    expect(await verifyPin(session, { userId: session.userId, pin: '9876' })).toMatchObject({ name: 'Omar' });
+  });
+
+  it('is audited', async () => {
+    await setPassword();
+
+    await resetPin(BACKUP_PASSWORD);
+
+    expect(await readCollection(session, 'posted_documents')).toMatchObject([{ event: 'pinReset', subject: 'Omar' }]);
+  });
+
+  it('refuses a wrong password', async () => {
+    await setPassword();
+
+    await expect(resetPin('another password')).rejects.toMatchObject({ code: 'wrongBackupPassword' });
+  });
+
+  it('refuses the right password after five wrong ones', async () => {
+    await setPassword();
+    await Promise.allSettled(['a', 'b', 'c', 'd', 'e'].map(resetPin));
+
+    await expect(resetPin(BACKUP_PASSWORD)).rejects.toMatchObject({ code: 'pinLockedOut' });
+  });
+});
+
+describe('a wrong projection', () => {
+  beforeEach(async () => {
+    await addItem(session);
+    await session.database.runTransaction(({ db }) => db.deleteFrom('items').execute());
+  });
+
+  it('is found by the data check', async () => {
+    expect(await checkData(session)).toEqual(['rebuiltProjections']);
+  });
+
+  it('is corrected by a repair', async () => {
+    expect(await repairData(session)).toEqual([]);
+  });
+});

@@ -1,0 +1,30 @@
+import { getLocalDateTime, type IsoDate } from '../../domain';
+import { listPurchaseDrafts } from '../purchases';
+import { listHeldSales } from '../sales';
+import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../shared';
+import { findCountProgress } from '../stock';
+
+/** What is unfinished. Held sales and drafts are those on this device. */
+export interface ClosingChecklist {
+  openShiftCount: number;
+  heldSaleCount: number;
+  draftCount: number;
+}
+
+/** Counts the open shifts of all devices that were opened by `endDate`. */
+const countOpenShifts = defineQuery({
+  permission: 'fiscalYears.manage',
+  async run({ db, platform }, endDate: IsoDate): Promise<number> {
+    const devices = await listMasterRecords(db, 'device');
+    const shifts = await Promise.all(devices.map(({ id }) => findOpenShift(db, id)));
+    return shifts.filter((shift) => shift && getLocalDateTime(platform.clock, shift.postedAt).date <= endDate).length;
+  },
+});
+
+export async function getClosingChecklist(session: Session, endDate: IsoDate): Promise<ClosingChecklist> {
+  return {
+    openShiftCount: await countOpenShifts(session, endDate),
+    heldSaleCount: (await listHeldSales(session)).length,
+    draftCount: (await listPurchaseDrafts(session, {})).length + ((await findCountProgress(session)) ? 1 : 0),
+  };
+}
