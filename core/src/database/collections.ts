@@ -1,12 +1,15 @@
 import { hex } from '@scure/base';
+import { isEqual } from 'es-toolkit';
 import {
   createRxDatabase,
   randomToken,
   RXDB_VERSION,
+  rxStorageInstanceToReplicationHandler,
   type RxCollection,
   type RxConflictHandler,
   type RxDatabase,
   type RxJsonSchema,
+  type RxReplicationHandler,
   type RxStorage,
   type RxStorageInstanceCreationParams,
 } from 'rxdb/plugins/core';
@@ -14,7 +17,15 @@ import type { MasterRecord, PostedDocument } from '../domain';
 import type { WebCrypto } from '../platform';
 import { projectDocuments } from './projections/projectDocuments';
 import { projectMasterRecords } from './projections/projectMasterRecords';
-import { SqliteStorageInstance, type CollectionRules, type StorageConnections } from './storage/SqliteStorageInstance';
+import { inheritVersionVector, isNewerVersion } from './storage/recordVersions';
+import {
+  SqliteStorageInstance,
+  type Checkpoint,
+  type CollectionRules,
+  type StorageConnections,
+} from './storage/SqliteStorageInstance';
+
+export { areConcurrentVersions } from './storage/recordVersions';
 
 export interface LocalRecord {
   id: string;
@@ -32,7 +43,7 @@ export type Collections = { [Name in CollectionName]: RxCollection<CollectionDoc
 
 const RULES_BY_COLLECTION: Record<string, CollectionRules<never>> = {
   posted_documents: { isImmutable: true, project: projectDocuments },
-  master_data: { project: projectMasterRecords },
+  master_data: { buildInheritedFields: inheritVersionVector, project: projectMasterRecords },
 };
 
 /** A known ID is the same document, so the stored copy stays. */
@@ -42,12 +53,9 @@ const postedDocumentConflictHandler: RxConflictHandler<PostedDocument> = {
 };
 
 const lastWriteWinsConflictHandler: RxConflictHandler<MasterRecord> = {
-  isEqual: (a, b) => a.hlc === b.hlc && a.deviceId === b.deviceId,
-  resolve({ newDocumentState: incoming, realMasterState: stored }) {
-    const isIncomingNewer =
-      incoming.hlc === stored.hlc ? incoming.deviceId > stored.deviceId : incoming.hlc > stored.hlc;
-    return Promise.resolve(isIncomingNewer ? incoming : stored);
-  },
+  isEqual,
+  resolve: ({ newDocumentState: incoming, realMasterState: stored }) =>
+    Promise.resolve(isNewerVersion(incoming, stored) ? incoming : stored),
 };
 
 /** RxDB needs only the primary key. The zod schemas in `domain` define and validate the other fields. */
@@ -90,4 +98,22 @@ export async function openCollections(
     local_data: { schema: COLLECTION_SCHEMA },
   });
   return rxDatabase;
+}
+
+type ReplicationHandler<Document> = RxReplicationHandler<Document, Checkpoint | null>;
+
+/**
+ * RxDB's replication protocol on `collection`. `masterChangesSince` reads committed data. `masterWrite` must run inside
+ * `Database.runTransaction`, so that a page commits together with its checkpoint and its conflict log entries.
+ */
+export function createReplicationHandler<Document>(
+  collection: RxCollection<Document>,
+): Pick<ReplicationHandler<Document>, 'masterChangesSince' | 'masterWrite'> {
+  const storage = collection.storageInstance.originalStorageInstance as SqliteStorageInstance<Document>;
+  const createHandler = (instance: SqliteStorageInstance<Document>): ReplicationHandler<Document> =>
+    rxStorageInstanceToReplicationHandler(instance, collection.conflictHandler, collection.database.token);
+  return {
+    masterChangesSince: (checkpoint, batchSize) => createHandler(storage).masterChangesSince(checkpoint, batchSize),
+    masterWrite: (rows) => createHandler(storage.joinOpenTransaction()).masterWrite(rows),
+  };
 }

@@ -1,4 +1,5 @@
 export * from './createNodePlatform';
 export * from './fileSecureStorage';
 export * from './nodeFiles';
+export * from './nodeLocalNetwork';
 export * from './nodeSqlDriver';

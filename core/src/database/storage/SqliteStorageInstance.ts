@@ -39,6 +39,8 @@ export interface StorageConnections {
 export interface CollectionRules<Document> {
   /** An update or deletion is answered with a conflict. */
   isImmutable?: boolean;
+  /** The fields to add when this device edits a stored document. A replicated version is stored unchanged. */
+  buildInheritedFields?: (edited: Document, stored: Document) => object;
   /** Runs in the transaction that stores `documents`. */
   project?: (db: Db, documents: Document[]) => Promise<void>;
 }
@@ -68,12 +70,13 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   readonly schema: CreationParameters<Document>['schema'];
   readonly options = {};
   private readonly primaryPath: StringKeys<Document>;
-  private readonly changes = new Subject<ChangeEvents<Document>>();
 
   constructor(
-    parameters: CreationParameters<Document>,
+    private readonly parameters: CreationParameters<Document>,
     readonly internals: StorageConnections,
     private readonly rules: CollectionRules<Document>,
+    private readonly changes = new Subject<ChangeEvents<Document>>(),
+    private readonly isInOpenTransaction = false,
   ) {
     this.databaseName = parameters.databaseName;
     this.collectionName = parameters.collectionName;
@@ -86,8 +89,14 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     return this.collectionName as 'local_data';
   }
 
+  /** A view of this storage whose reads and writes all join the caller's open transaction. */
+  joinOpenTransaction(): SqliteStorageInstance<Document> {
+    const { writer } = this.internals;
+    return new SqliteStorageInstance(this.parameters, { writer, reader: writer.db }, this.rules, this.changes, true);
+  }
+
   bulkWrite(writes: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
-    return context === OPEN_TRANSACTION_CONTEXT
+    return this.isInOpenTransaction || context === OPEN_TRANSACTION_CONTEXT
       ? this.applyWrites(writes, context)
       : this.internals.writer.runTransaction(() => this.applyWrites(writes, context));
   }
@@ -102,15 +111,20 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       throw new Error(`Repeated ID in one write: collection=${this.collectionName}`);
 
     const stored = await this.selectByIds(writer.db, ids);
+    const storedById = new Map(stored.map((document) => [this.getId(document), document]));
     const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk } = categorizeBulkWriteRows(
       this,
       this.primaryPath,
-      new Map(stored.map((document) => [this.getId(document), document])),
+      storedById,
       // RxDB reports a write without `previous` as a conflict when its ID is already stored.
       this.rules.isImmutable ? writes.map(({ document }) => ({ document: { ...document, _deleted: false } })) : writes,
       context,
     );
-    const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map((write) => write.document);
+    const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => {
+      const previous = storedById.get(this.getId(document));
+      const isLocalEdit = previous && context === OPEN_TRANSACTION_CONTEXT;
+      return isLocalEdit ? { ...document, ...this.rules.buildInheritedFields?.(document, previous) } : document;
+    });
     if (documents.length > 0) {
       // REPLACE gives an updated row a new `sequence`, which puts it after every checkpoint.
       await insertRows(

@@ -1,1 +1,17 @@
-export type SyncErrorCode = 'required';
+export type SyncErrorCode =
+  | 'invalidPairingCode'
+  | 'pairingCodeExpired'
+  | 'pairingDeclined'
+  | 'pairingDeviceCodeTaken'
+  | 'pairingOtherBusiness'
+  | 'pairingSameDevice'
+  | 'hostHasNoShop'
+  | 'hostUnreachable'
+  | 'hostOutdated'
+  | 'hostFailed'
+  | 'noWifi'
+  | 'otherWifi'
+  | 'localNetworkDenied'
+  | 'deviceUnpaired'
+  | 'deviceNotRevocable'
+  | 'syncAppOutdated';

@@ -1,0 +1,59 @@
+/** The DNS-SD service type `_retail-sync._tcp`. A host publishes it under its device ID. */
+export const SYNC_SERVICE = { type: 'retail-sync', protocol: 'tcp' } as const;
+export const CONNECT_TIMEOUT_MS = 4000;
+export const DISCOVERY_TIMEOUT_MS = 4000;
+
+export interface SocketAddress {
+  /** An IPv4 address. */
+  host: string;
+  port: number;
+}
+
+export interface SocketEvents {
+  onData: (bytes: Uint8Array) => void;
+  /** Called once, whichever side closed the socket and also after an error. */
+  onClose: () => void;
+}
+
+/** A TCP connection. Writing to a closed socket does nothing. */
+export interface Socket {
+  /** Call it once, as soon as the socket is handed over. */
+  subscribe(events: SocketEvents): void;
+  write(bytes: Uint8Array): void;
+  /** Sends `finalBytes` first, if given. */
+  close(finalBytes?: Uint8Array): void;
+}
+
+export interface SocketListener {
+  port: number;
+  /** Stops accepting. The caller closes the accepted sockets. */
+  close(): void;
+}
+
+export interface Sockets {
+  /** Rejects after `CONNECT_TIMEOUT_MS`. */
+  connect(address: SocketAddress): Promise<Socket>;
+  /** Port 0 selects a free port. */
+  listen(port: number, onConnection: (socket: Socket) => void): Promise<SocketListener>;
+}
+
+export interface ServiceDiscovery {
+  /** Returns the function that withdraws the service. Hosting works without it, so a failure is not reported. */
+  publishHost(hostId: string, port: number): () => Promise<void>;
+  /** Null if the host does not answer within `DISCOVERY_TIMEOUT_MS`. */
+  findHost(hostId: string): Promise<SocketAddress | null>;
+}
+
+export interface LocalNetwork {
+  sockets: Sockets;
+  discovery: ServiceDiscovery;
+  /** This device's IPv4 address, or null while it is on no local network. */
+  getAddress(): Promise<string | null>;
+  /** Whether the system lets the app use the local network. */
+  checkPermission(options: { mayPrompt: boolean }): Promise<boolean>;
+}
+
+export const disabledDiscovery: ServiceDiscovery = {
+  publishHost: () => () => Promise.resolve(),
+  findHost: () => Promise.resolve(null),
+};

@@ -1,0 +1,105 @@
+import { isEqual, omit } from 'es-toolkit';
+import { v5 as createUuidV5 } from 'uuid';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import {
+  BusinessRuleError,
+  idSchema,
+  masterRecordSchema,
+  type MasterRecord,
+  type MasterRecordOf,
+  type User,
+} from '../../domain';
+import {
+  buildCursorFilter,
+  buildPage,
+  defineCommand,
+  defineQuery,
+  findMasterRecord,
+  getMasterRecord,
+  listMasterRecords,
+  PAGE_SIZE,
+  saveMasterRecord,
+  type Page,
+  type PageRequest,
+  type WriteContext,
+} from '../shared';
+
+// The log is master data, so the owner sees it on any device and a backup includes it.
+const CONFLICT_ID_PREFIX = 'syncConflict:';
+
+const versionsSchema = z.object({ winner: masterRecordSchema, loser: masterRecordSchema });
+export type ConflictVersions = z.infer<typeof versionsSchema>;
+
+export interface SyncConflict {
+  id: string;
+  /** The record as it is now, which a restore would replace. */
+  current: MasterRecord;
+  loser: MasterRecord;
+}
+
+function getContent(record: MasterRecord): object {
+  return omit(masterRecordSchema.parse(record), ['hlc', 'deviceId']);
+}
+
+function isActiveOwner(record: MasterRecord): record is User {
+  return record.kind === 'user' && record.role === 'owner' && record.isActive;
+}
+
+async function hasActiveOwner(db: Db): Promise<boolean> {
+  return (await listMasterRecords(db, 'user')).some(isActiveOwner);
+}
+
+/** Every device derives the same ID from the losing version, so a conflict is listed once. IDs sort by `hlc`. */
+export async function logConflict(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
+  if (loser.id.startsWith(CONFLICT_ID_PREFIX) || isEqual(getContent(winner), getContent(loser))) return;
+  const id = `${CONFLICT_ID_PREFIX}${loser.hlc}:${createUuidV5(`${loser.deviceId}/${loser.id}`, createUuidV5.URL)}`;
+  if (await findMasterRecord(context.db, 'featureSetting', id)) return;
+  await saveMasterRecord(context, 'featureSetting', { id, value: { winner, loser } });
+}
+
+/** Two offline devices can each disable a different owner. The change that leaves none is undone and logged. */
+export async function keepLastOwner(context: WriteContext, replacements: readonly ConflictVersions[]): Promise<void> {
+  const lastOwner = replacements.map(({ loser }) => loser).find(isActiveOwner);
+  if (!lastOwner || (await hasActiveOwner(context.db))) return;
+  const loser = await getMasterRecord(context.db, 'user', lastOwner.id);
+  await logConflict(context, { winner: await saveMasterRecord(context, 'user', lastOwner), loser });
+}
+
+/** The conflicts that the owner has not yet reviewed, newest first. */
+export const listSyncConflicts = defineQuery({
+  permission: 'sync.manage',
+  async run({ db }, { cursor }: PageRequest): Promise<Page<SyncConflict>> {
+    const rows = await db
+      .selectFrom('master_data')
+      .select(['id', 'data'])
+      .where('id', '>', CONFLICT_ID_PREFIX)
+      .where('id', '<', `${CONFLICT_ID_PREFIX}\u{10FFFF}`)
+      .where(({ fn, val }) => fn('json_extract', ['data', val('$.isDeleted')]), '=', 0)
+      .where(buildCursorFilter(['id'], '<', cursor))
+      .orderBy('id', 'desc')
+      .limit(PAGE_SIZE)
+      .execute();
+    const conflicts = rows.map(async ({ id, data }) => {
+      const { loser } = versionsSchema.parse((JSON.parse(data) as MasterRecordOf<'featureSetting'>).value);
+      return { id, loser, current: await getMasterRecord(db, loser.kind, loser.id) };
+    });
+    return buildPage(await Promise.all(conflicts), ({ id }) => [id]);
+  },
+});
+
+/** Keeps the current version or restores the losing one, and takes the conflict off the list. */
+export const resolveSyncConflict = defineCommand({
+  permission: 'sync.manage',
+  inputSchema: z.object({ conflictId: idSchema.startsWith(CONFLICT_ID_PREFIX), keep: z.enum(['current', 'loser']) }),
+  async run(context, { conflictId, keep }) {
+    const entry = await getMasterRecord(context.db, 'featureSetting', conflictId);
+    if (entry.isDeleted) return;
+    await saveMasterRecord(context, 'featureSetting', { ...entry, isDeleted: true });
+    if (keep === 'current') return;
+
+    const { loser } = versionsSchema.parse(entry.value);
+    await saveMasterRecord(context, loser.kind, loser);
+    if (!(await hasActiveOwner(context.db))) throw new BusinessRuleError('lastOwner');
+  },
+});

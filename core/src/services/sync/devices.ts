@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import type { Db } from '../../database';
+import { BusinessRuleError, idSchema } from '../../domain';
+import {
+  defineCommand,
+  defineQuery,
+  getMasterRecord,
+  listMasterRecords,
+  saveMasterRecord,
+  writeAuditEvent,
+  type WriteContext,
+} from '../shared';
+import { countUnsentChanges } from './checkpoints';
+import { listPeers, removeRevokedPeers, switchSyncRole } from './peers';
+import { getSyncRole, type SyncRole } from './syncState';
+
+export interface SyncDevice {
+  id: string;
+  /** Null for a computer, which has no cash register. */
+  code: string | null;
+  isHost: boolean;
+  isCurrent: boolean;
+  isRevoked: boolean;
+  /** When it last completed a sync with the current device. */
+  lastSyncAt: number | null;
+}
+
+export interface SyncOverview {
+  devices: SyncDevice[];
+  unsentChangeCount: number;
+}
+
+function getHostId(role: SyncRole, currentDeviceId: string): string | null {
+  if (role.type === 'off') return null;
+  return role.type === 'host' ? currentDeviceId : role.hostId;
+}
+
+export async function listSyncDevices(db: Db, currentDeviceId: string): Promise<SyncDevice[]> {
+  const hostId = getHostId(await getSyncRole(db), currentDeviceId);
+  const records = await listMasterRecords(db, 'device');
+  const peers = await listPeers(db);
+  const unregisteredPeers = peers
+    .filter(({ deviceId }) => !records.some(({ id }) => id === deviceId))
+    .map(({ deviceId, deviceCode }) => ({ id: deviceId, code: deviceCode, isRevoked: false }));
+  return [...unregisteredPeers, ...records].map(({ id, code, isRevoked }) => ({
+    id,
+    code,
+    isRevoked,
+    isHost: id === hostId,
+    isCurrent: id === currentDeviceId,
+    lastSyncAt: peers.find(({ deviceId }) => deviceId === id)?.lastSyncAt ?? null,
+  }));
+}
+
+export const getSyncOverview = defineQuery({
+  permission: 'anyUser',
+  async run({ db, deviceId }): Promise<SyncOverview> {
+    const isClient = (await getSyncRole(db)).type === 'client';
+    return {
+      devices: await listSyncDevices(db, deviceId),
+      unsentChangeCount: isClient ? await countUnsentChanges(db) : 0,
+    };
+  },
+});
+
+/** On a client this moves the host: the other devices then pair with this one. */
+export async function takeHostRole(context: WriteContext): Promise<void> {
+  if ((await getSyncRole(context.db)).type === 'host') return;
+  await switchSyncRole(context, { type: 'host', port: 0, adoptedBusinessId: null });
+}
+
+export const enableHosting = defineCommand({ permission: 'sync.manage', inputSchema: z.void(), run: takeHostRole });
+
+export const disableSync = defineCommand({
+  permission: 'sync.manage',
+  inputSchema: z.void(),
+  run: (context) => switchSyncRole(context, { type: 'off' }),
+});
+
+/** Works on any device: the host deletes the key when it stores the revoked record. */
+export const revokeDevice = defineCommand({
+  permission: 'sync.manage',
+  inputSchema: z.object({ deviceId: idSchema }),
+  async run(context, { deviceId }) {
+    const hostId = getHostId(await getSyncRole(context.db), context.deviceId);
+    if (deviceId === context.deviceId || deviceId === hostId) throw new BusinessRuleError('deviceNotRevocable');
+    const device = await getMasterRecord(context.db, 'device', deviceId);
+    if (device.isRevoked) return;
+    await saveMasterRecord(context, 'device', { ...device, isRevoked: true });
+    await writeAuditEvent(context, { event: 'deviceRevocation', subject: device.code, details: {} });
+    await removeRevokedPeers(context);
+  },
+});

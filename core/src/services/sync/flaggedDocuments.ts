@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { toSqlList, type Db } from '../../database';
+import { getDocumentEffects, idSchema, type IsoDate, type PostedDocument } from '../../domain';
+import { defineCommand, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../shared';
+
+// Documents are flagged when they arrive, so that listing the sync exceptions does not scan all documents.
+
+type Flag = 'closedPeriod' | 'returnedOnSeveralDevices';
+
+function getFlagId(flag: Flag, documentId: string): string {
+  return `documentFlag:${flag}:${documentId}`;
+}
+
+function changesBooks(document: PostedDocument): boolean {
+  const effects = getDocumentEffects(document.type);
+  return (
+    document.type === 'void' ||
+    !!effects.buildJournalLines?.(document).length ||
+    !!effects.buildStockMoves?.(document).length
+  );
+}
+
+async function listInvoicesReturnedOnSeveralDevices(db: Db, documents: readonly PostedDocument[]): Promise<string[]> {
+  const invoiceIds = documents.flatMap((document) =>
+    document.type === 'saleReturn' || document.type === 'purchaseReturn' ? (document.source?.id ?? []) : [],
+  );
+  if (invoiceIds.length === 0) return [];
+  const { rows } = await sql<{ referenceId: string }>`
+    SELECT referenceId FROM documents
+    WHERE referenceId IN ${toSqlList(invoiceIds)} AND +type IN ('saleReturn', 'purchaseReturn')
+    GROUP BY referenceId HAVING count(DISTINCT deviceId) > 1`.execute(db);
+  return rows.map(({ referenceId }) => referenceId);
+}
+
+/** `lockedThrough` is the period lock that applied before `documents` were stored. */
+export async function flagReceivedDocuments(
+  context: WriteContext,
+  documents: readonly PostedDocument[],
+  lockedThrough: IsoDate | null,
+): Promise<void> {
+  const lateDocuments = documents
+    .filter(({ businessDate }) => businessDate <= (lockedThrough ?? ''))
+    .filter(changesBooks);
+  for (const { id } of lateDocuments) await saveLocalValue(context, getFlagId('closedPeriod', id), id);
+  for (const id of await listInvoicesReturnedOnSeveralDevices(context.db, documents))
+    await saveLocalValue(context, getFlagId('returnedOnSeveralDevices', id), id);
+}
+
+export function listFlaggedDocumentIds(db: Db, flag: Flag): Promise<string[]> {
+  return listLocalValues(db, getFlagId(flag, ''), z.string());
+}
+
+/** Takes a document that arrived for a closed period off the list of exceptions. It stays in the books. */
+export const acceptLateDocument = defineCommand({
+  permission: 'sync.manage',
+  inputSchema: z.object({ documentId: idSchema }),
+  run: (context, { documentId }) => removeLocalValue(context, getFlagId('closedPeriod', documentId)),
+});

@@ -1,0 +1,85 @@
+import { hex } from '@scure/base';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import {
+  findLocalValue,
+  findMasterRecord,
+  listLocalValues,
+  removeLocalValue,
+  runWrite,
+  saveLocalValue,
+  type Shop,
+  type WriteContext,
+} from '../shared';
+import { getEpoch, saveSyncRole, SYNC_ID_PREFIX, type SyncRole } from './syncState';
+
+const PEER_ID_PREFIX = `${SYNC_ID_PREFIX}peer:`;
+const LAST_SYNC_RESOLUTION_MS = 60_000;
+
+/** A device that this one shares a key with: each client of a host, or the host of a client. */
+const peerSchema = z.object({
+  deviceId: z.string(),
+  deviceCode: z.string().nullable(),
+  lastSyncAt: z.int().nullable(),
+});
+export type Peer = z.infer<typeof peerSchema>;
+
+/** The epoch separates the businesses on one phone, and keeps the keys from a restored database. */
+async function getKeyName(db: Db, deviceId: string): Promise<string> {
+  return `syncKey.${await getEpoch(db)}.${deviceId}`;
+}
+
+async function isRevoked(db: Db, deviceId: string): Promise<boolean> {
+  return (await findMasterRecord(db, 'device', deviceId))?.isRevoked ?? false;
+}
+
+export function listPeers(db: Db): Promise<Peer[]> {
+  return listLocalValues(db, PEER_ID_PREFIX, peerSchema);
+}
+
+export function findPeer(db: Db, deviceId: string): Promise<Peer | null> {
+  return findLocalValue(db, PEER_ID_PREFIX + deviceId, peerSchema);
+}
+
+export async function isPaired(db: Db, deviceId: string): Promise<boolean> {
+  return (await findPeer(db, deviceId)) !== null && !(await isRevoked(db, deviceId));
+}
+
+export async function findPeerKey({ platform, database }: Shop, deviceId: string): Promise<Uint8Array | null> {
+  if (!(await isPaired(database.reader, deviceId))) return null;
+  const key = await platform.secureStorage.getItem(await getKeyName(database.reader, deviceId));
+  return key ? hex.decode(key) : null;
+}
+
+export async function addPeer(context: WriteContext, peer: Omit<Peer, 'lastSyncAt'>, key: Uint8Array): Promise<void> {
+  await saveLocalValue(context, PEER_ID_PREFIX + peer.deviceId, { ...peer, lastSyncAt: null });
+  await context.platform.secureStorage.setItem(await getKeyName(context.db, peer.deviceId), hex.encode(key));
+}
+
+async function removePeer(context: WriteContext, deviceId: string): Promise<void> {
+  await removeLocalValue(context, PEER_ID_PREFIX + deviceId);
+  await context.platform.secureStorage.removeItem(await getKeyName(context.db, deviceId));
+}
+
+export async function removeRevokedPeers(context: WriteContext): Promise<void> {
+  for (const { deviceId } of await listPeers(context.db)) {
+    if (await isRevoked(context.db, deviceId)) await removePeer(context, deviceId);
+  }
+}
+
+/** Deletes the keys of the previous role. Business data stays, unsent documents included. */
+export async function switchSyncRole(context: WriteContext, role: SyncRole): Promise<void> {
+  await saveSyncRole(context, role);
+  for (const { deviceId } of await listPeers(context.db)) await removePeer(context, deviceId);
+}
+
+/** Writes at most once a minute, since every sale completes a sync. */
+export async function recordCompletedSync(shop: Shop, deviceId: string): Promise<void> {
+  const now = shop.platform.clock.now();
+  const lastSyncAt = (await findPeer(shop.database.reader, deviceId))?.lastSyncAt ?? 0;
+  if (Math.abs(now - lastSyncAt) < LAST_SYNC_RESOLUTION_MS) return;
+  await runWrite(shop, async (context) => {
+    const peer = await findPeer(context.db, deviceId);
+    if (peer) await saveLocalValue(context, PEER_ID_PREFIX + deviceId, { ...peer, lastSyncAt: now });
+  });
+}

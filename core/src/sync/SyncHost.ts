@@ -1,0 +1,135 @@
+import { BusinessRuleError } from '../domain';
+import type { LocalNetwork, Socket, SocketListener } from '../platform';
+import { runWrite, type Shop } from '../services/shared';
+import { requireSyncRole, saveSyncRole } from '../services/sync';
+import { AutoResetEvent } from './AutoResetEvent';
+import { handleRequest } from './hostEndpoints';
+import { PairingOffer, type PairingOptions } from './pairing/PairingOffer';
+import { AUTHENTICATED_LIMITS, MAX_CONNECTION_COUNT, PAIRING_PATH, UNAUTHENTICATED_LIMITS } from './protocol';
+import { retryDeadLetters } from './replication/retryDeadLetters';
+import { acceptHandshake } from './transport/handshake';
+import { HTTP_STATUS, HttpConnection, TransportError, type HttpMessage } from './transport/HttpConnection';
+import { requireNetworkPermission } from './transport/openConnection';
+
+export interface HostOptions {
+  /** By default the port of the last run, or any free one if that is taken. */
+  port?: number;
+  /** Reports a failure of the host itself, such as a full disk. Refused requests are not reported. */
+  onError: (error: unknown) => void;
+}
+
+/** Serves pairing and replication for a shop that has the host role. */
+export class SyncHost {
+  /** Each open connection, with the task that serves it. */
+  private readonly tasks = new Map<HttpConnection, Promise<void>>();
+  /** Oldest first. */
+  private readonly unauthenticated = new Set<HttpConnection>();
+  private listener: SocketListener | undefined;
+  private withdrawService: (() => Promise<void>) | undefined;
+  private offer: PairingOffer | undefined;
+
+  private constructor(
+    private readonly shop: Shop,
+    private readonly network: LocalNetwork,
+    private readonly options: HostOptions,
+  ) {}
+
+  static async start(shop: Shop, network: LocalNetwork, options: HostOptions): Promise<SyncHost> {
+    const host = new SyncHost(shop, network, options);
+    try {
+      await retryDeadLetters(shop, 'host');
+      await host.listen();
+      return host;
+    } catch (error) {
+      await host.stop();
+      throw error;
+    }
+  }
+
+  get port(): number {
+    return this.listener?.port ?? 0;
+  }
+
+  /** Creates a pairing code, which replaces the previous one. */
+  async offerPairing(options: PairingOptions): Promise<PairingOffer> {
+    await requireNetworkPermission(this.network);
+    const host = await this.network.getAddress();
+    if (host === null) throw new BusinessRuleError('noWifi');
+    this.offer = new PairingOffer(this.shop, { host, port: this.port }, options);
+    return this.offer;
+  }
+
+  /** Resolves when the host no longer uses the database. */
+  async stop(): Promise<void> {
+    this.listener?.close();
+    for (const connection of this.tasks.keys()) connection.close();
+    await Promise.all([...this.tasks.values(), this.withdrawService?.()]);
+  }
+
+  /** Replaces the listening socket, which iOS closes while the app is suspended. Connections and the offer stay. */
+  async listen(): Promise<void> {
+    const { shop, network, options } = this;
+    this.listener?.close();
+    await this.withdrawService?.();
+    const role = await requireSyncRole(shop.database.reader, 'host');
+    const listenOn = (port: number): Promise<SocketListener> =>
+      network.sockets.listen(port, (socket) => this.acceptSocket(socket));
+    this.listener = await (options.port === undefined
+      ? listenOn(role.port).catch(() => listenOn(0))
+      : listenOn(options.port));
+    const { port } = this.listener;
+    this.withdrawService = network.discovery.publishHost(shop.deviceId, port);
+    if (port !== role.port) await runWrite(shop, (context) => saveSyncRole(context, { ...role, port }));
+  }
+
+  private acceptSocket(socket: Socket): void {
+    const connection = new HttpConnection(socket, 'host');
+    if (this.tasks.size >= MAX_CONNECTION_COUNT) {
+      // Idle connections of strangers must not keep paired devices out.
+      const [evicted] = this.unauthenticated;
+      if (!evicted) return connection.close(HTTP_STATUS.unavailable);
+      this.unauthenticated.delete(evicted);
+      evicted.close(HTTP_STATUS.unavailable);
+    }
+    connection.setLimits(UNAUTHENTICATED_LIMITS);
+    this.unauthenticated.add(connection);
+    this.tasks.set(connection, this.serveConnection(connection));
+  }
+
+  private async serveConnection(connection: HttpConnection): Promise<void> {
+    try {
+      const request = await connection.readMessage();
+      if (request.path === PAIRING_PATH) await this.servePairing(connection, request);
+      else await this.serveDevice(connection, request);
+    } catch (error) {
+      connection.close(error instanceof TransportError ? error.status : HTTP_STATUS.unavailable);
+      if (!(error instanceof TransportError)) this.options.onError(error);
+    } finally {
+      this.unauthenticated.delete(connection);
+      this.tasks.delete(connection);
+    }
+  }
+
+  private async servePairing(connection: HttpConnection, request: HttpMessage): Promise<void> {
+    if (!this.offer) throw new TransportError('No pairing code was created', HTTP_STATUS.unauthorized);
+    await this.offer.answerRequest(connection, request, () => this.unauthenticated.delete(connection));
+    // The device closes the connection when it has read the answer. The sender of a replayed request might not.
+    connection.setLimits(UNAUTHENTICATED_LIMITS);
+    this.unauthenticated.add(connection);
+    await connection.closed;
+  }
+
+  private async serveDevice(connection: HttpConnection, handshakeRequest: HttpMessage): Promise<never> {
+    const { channel, deviceId } = await acceptHandshake(this.shop, connection, handshakeRequest);
+    const context = { shop: this.shop, deviceId, wakeEvent: new AutoResetEvent() };
+    void connection.closed.then(() => context.wakeEvent.set());
+    for (;;) {
+      const request = await connection.readMessage();
+      await channel.answerRequest(request, (input) => {
+        this.unauthenticated.delete(connection);
+        connection.setLimits(AUTHENTICATED_LIMITS);
+        return handleRequest(context, request.path, input);
+      });
+    }
+  }
+}

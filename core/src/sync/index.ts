@@ -1,0 +1,5 @@
+export type { PairingCandidate, PairingOffer, PairingOptions } from './pairing/PairingOffer';
+export * from './pairing/pairWithHost';
+export { PAIRING_TIMEOUT_MS } from './protocol';
+export * from './syncClient';
+export * from './SyncHost';

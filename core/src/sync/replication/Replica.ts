@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+import type { RxCollection, RxConflictHandler } from 'rxdb/plugins/core';
+import { areConcurrentVersions, createReplicationHandler, type Checkpoint } from '../../database';
+import { BusinessRuleError, type MasterRecord, type PostedDocument } from '../../domain';
+import { getLockedThrough, type Shop, type WriteContext } from '../../services/shared';
+import {
+  flagReceivedDocuments,
+  getLastSequences,
+  keepLastOwner,
+  logConflict,
+  removeRevokedPeers,
+  saveDeadLetter,
+  type SyncedCollection,
+} from '../../services/sync';
+import type { EndpointOutput, ReplicatedDocument, WriteRow } from '../protocol';
+import { findValidationFailure, hasNewerSchema } from './validateDocument';
+
+/** Keeps a page far below the request limit and its transaction short. A larger document travels alone. */
+const MAX_PAGE_BYTES = 512 * 1024;
+
+export type ReplicaSide = 'host' | 'client';
+
+/** This device's copy of one collection: RxDB's replication handler, with validation and logging around its writes. */
+export class Replica {
+  readonly conflictHandler: RxConflictHandler<ReplicatedDocument>;
+  private readonly handler: ReturnType<typeof createReplicationHandler<ReplicatedDocument>>;
+
+  constructor(
+    private readonly shop: Shop,
+    private readonly collection: SyncedCollection,
+    private readonly side: ReplicaSide,
+  ) {
+    const rxCollection = shop.database.rxDatabase.collections[
+      collection
+    ] as unknown as RxCollection<ReplicatedDocument>;
+    this.conflictHandler = rxCollection.conflictHandler;
+    this.handler = createReplicationHandler(rxCollection);
+  }
+
+  async masterChangesSince(checkpoint: Checkpoint, batchSize: number): Promise<EndpointOutput<'masterChangesSince'>> {
+    const page = await this.handler.masterChangesSince(checkpoint, await this.limitBatchSize(checkpoint, batchSize));
+    const lastSequences = await getLastSequences(this.shop.database.reader);
+    const { sequence } = page.checkpoint ?? checkpoint;
+    return { documents: page.documents, checkpoint: { sequence }, hasMore: sequence < lastSequences[this.collection] };
+  }
+
+  /** Writes in the transaction of `context`, and returns the stored version of each row that was not written. */
+  async masterWrite(context: WriteContext, rows: WriteRow[]): Promise<ReplicatedDocument[]> {
+    if (rows.some((row) => hasNewerSchema(row.newDocumentState)))
+      throw new BusinessRuleError(this.side === 'host' ? 'hostOutdated' : 'syncAppOutdated');
+    const validRows = await this.divertInvalidRows(context, rows);
+    const lockedThrough = await getLockedThrough(context.db);
+
+    const conflicts = await this.handler.masterWrite(validRows);
+    const conflictIds = new Set(conflicts.map(({ id }) => id));
+    const writtenRows = validRows.filter((row) => !conflictIds.has(row.newDocumentState.id));
+    if (this.collection === 'master_data') {
+      await this.reviewWrittenRecords(context, writtenRows);
+    } else {
+      const documents = writtenRows.map((row) => row.newDocumentState as unknown as PostedDocument);
+      await flagReceivedDocuments(context, documents, lockedThrough);
+    }
+    return conflicts;
+  }
+
+  private async limitBatchSize({ sequence }: Checkpoint, batchSize: number): Promise<number> {
+    const rows = await this.shop.database.reader
+      .selectFrom(this.collection)
+      .select(sql<number>`octet_length(data)`.as('byteCount'))
+      .where('sequence', '>', sequence)
+      .orderBy('sequence')
+      .limit(batchSize)
+      .execute();
+    let pageBytes = 0;
+    for (const [index, { byteCount }] of rows.entries()) {
+      pageBytes += byteCount;
+      if (pageBytes > MAX_PAGE_BYTES) return Math.max(1, index);
+    }
+    return Math.max(1, rows.length);
+  }
+
+  /** Stores the invalid rows as dead letters and returns the others. */
+  private async divertInvalidRows(context: WriteContext, rows: WriteRow[]): Promise<WriteRow[]> {
+    const { collection } = this;
+    const validRows: WriteRow[] = [];
+    for (const row of rows) {
+      const document = row.newDocumentState;
+      const reason = findValidationFailure(collection, document);
+      if (reason === null) validRows.push(row);
+      else await saveDeadLetter(context, { collection, document, reason, receivedAt: context.platform.clock.now() });
+    }
+    return validRows;
+  }
+
+  private async reviewWrittenRecords(context: WriteContext, rows: WriteRow[]): Promise<void> {
+    const replacements = rows
+      .filter((row) => row.assumedMasterState)
+      .map((row) => ({
+        winner: row.newDocumentState as unknown as MasterRecord,
+        loser: row.assumedMasterState as unknown as MasterRecord,
+      }));
+    for (const versions of replacements) {
+      if (areConcurrentVersions(versions.winner, versions.loser)) await logConflict(context, versions);
+    }
+    if (this.side === 'client') return;
+    await keepLastOwner(context, replacements);
+    if (rows.some((row) => row.newDocumentState.kind === 'device')) await removeRevokedPeers(context);
+  }
+}
