@@ -7,10 +7,12 @@ import { previewCamera } from './standIns/camera';
 import { createPreviewFilePicker } from './standIns/filePicker';
 import { createRemoteFiles } from './standIns/files';
 import { applyLayoutDirection } from './standIns/layoutDirection';
+import { createPreviewLocalNetwork } from './standIns/localNetwork';
 import { createPreviewNetwork } from './standIns/network';
 import { previewNotifications } from './standIns/notifications';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { PreviewWebView } from './standIns/PreviewWebView';
+import { createPreviewPrinting } from './standIns/printing';
 import { createPreviewSharing } from './standIns/sharing';
 import { createRemoteSqlDriver, remoteSecureStorage } from './standIns/storage';
 
@@ -23,13 +25,16 @@ export async function createPreviewPlatform(): Promise<AppPlatform> {
     crypto: window.crypto as WebCrypto,
     clock: systemClock,
   };
+  const network = createPreviewNetwork();
   return {
     ...corePlatform,
     serverUrl: parseServerUrl(import.meta.env.VITE_SERVER_URL as string | undefined, { isHttpAllowed: true }),
     camera: previewCamera,
     sharing: createPreviewSharing(corePlatform.files),
     filePicker: createPreviewFilePicker(corePlatform),
-    network: createPreviewNetwork(),
+    printing: createPreviewPrinting((html, path) => callDevServer('convertHtmlToPdf', html, path)),
+    network,
+    localNetwork: createPreviewLocalNetwork(network),
     notifications: previewNotifications,
     backgroundTasks: previewBackgroundTasks,
     DatePicker: PreviewDatePicker,

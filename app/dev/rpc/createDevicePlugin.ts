@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Plugin, WebSocketClient } from 'vite';
 import { createDevice, type Device, type DeviceMethods } from './createDevice';
-import { REQUEST_EVENT, RESPONSE_EVENT, type RpcRequest, type RpcResponse } from './protocol';
+import { REQUEST_EVENT, RESPONSE_EVENT, SOCKET_EVENT, type RpcRequest, type RpcResponse } from './protocol';
 
 /** Serves each tab the Node adapters of its device, whose data is in a subdirectory of `dataDirectory`. */
 export function createDevicePlugin(dataDirectory: string): Plugin {
@@ -11,7 +11,7 @@ export function createDevicePlugin(dataDirectory: string): Plugin {
     const existingDevice = deviceByClient.get(client);
     if (existingDevice) return existingDevice;
     if (!/^[\w-]+$/.test(deviceName)) throw new Error(`Invalid device name: device=${deviceName}`);
-    const device = createDevice(path.join(dataDirectory, deviceName));
+    const device = createDevice(path.join(dataDirectory, deviceName), (event) => client.send(SOCKET_EVENT, event));
     deviceByClient.set(client, device);
     client.socket.once('close', () => void device.close());
     return device;

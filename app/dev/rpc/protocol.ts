@@ -1,5 +1,6 @@
 export const REQUEST_EVENT = 'preview:request';
 export const RESPONSE_EVENT = 'preview:response';
+export const SOCKET_EVENT = 'preview:socket';
 
 export interface RpcRequest {
   requestId: number;
@@ -13,3 +14,7 @@ export interface RpcResponse {
   result?: unknown;
   error?: { message: string; code?: string };
 }
+
+export type SocketEvent = { socketId: number } & (
+  { type: 'connection'; port: number } | { type: 'data'; content: string } | { type: 'close' }
+);

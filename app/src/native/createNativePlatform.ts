@@ -7,10 +7,12 @@ import { nativeCamera } from './camera';
 import { createNativeFilePicker } from './filePicker';
 import { nativeFiles } from './files';
 import { applyLayoutDirection } from './layoutDirection';
+import { createNativeLocalNetwork } from './localNetwork';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeWebView } from './NativeWebView';
 import { createNativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
+import { createNativePrinting } from './printing';
 import { keychainStorage } from './secureStorage';
 import { createNativeSharing } from './sharing';
 import { createNativeSqlDriver } from './sqlDriver';
@@ -30,7 +32,9 @@ export function createNativePlatform({ serverUrl }: { serverUrl: string | null }
     camera: nativeCamera,
     sharing: createNativeSharing(corePlatform),
     filePicker: createNativeFilePicker(corePlatform),
+    printing: createNativePrinting(nativeFiles),
     network: createNativeNetwork(),
+    localNetwork: createNativeLocalNetwork(),
     notifications: createNativeNotifications(),
     backgroundTasks: nativeBackgroundTasks,
     DatePicker: NativeDatePicker,

@@ -1,4 +1,5 @@
-import type { CorePlatform } from '@retail/core/platform';
+import type { CorePlatform, LocalNetwork } from '@retail/core/platform';
+import type { PrintingAdapters } from '@retail/core/services/printing';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { BackgroundTasks } from './backgroundTasks';
@@ -17,7 +18,9 @@ export interface AppPlatform extends CorePlatform {
   camera: Camera;
   sharing: Sharing;
   filePicker: FilePicker;
+  printing: PrintingAdapters;
   network: Network;
+  localNetwork: LocalNetwork;
   notifications: Notifications;
   backgroundTasks: BackgroundTasks;
   DatePicker: DatePickerComponent;

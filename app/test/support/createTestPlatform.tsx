@@ -1,3 +1,4 @@
+import { createNodeLocalNetwork } from '@retail/core/node';
 import { createTestCorePlatform } from '@retail/core/test/testShop';
 import { TextInput, View } from 'react-native';
 import type { BarcodeScannerProps } from '../../src/platform/camera';
@@ -6,6 +7,7 @@ import { createNetworkStore } from '../../src/platform/network';
 import { requireAllowedOrigin, type WebViewProps } from '../../src/platform/webView';
 import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeSharing } from './fakeSharing';
+import { createTestPrinting } from './testPrinting';
 
 function FakeWebView(props: WebViewProps) {
   requireAllowedOrigin(props.url, props.allowedOrigins);
@@ -24,7 +26,9 @@ export function createTestPlatform() {
     },
     sharing: createFakeSharing(corePlatform.files),
     filePicker: createFakeFilePicker(corePlatform),
+    printing: createTestPrinting(corePlatform.files),
     network: createNetworkStore(),
+    localNetwork: createNodeLocalNetwork(),
     notifications: {
       requestPermission: jest.fn(() => Promise.resolve(true)),
       showNotification: jest.fn(() => Promise.resolve()),
