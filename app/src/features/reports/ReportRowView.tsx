@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme/tokens';
 import { useDrillDown } from './useDrillDown';
-import { useRowLayout } from './useRowLayout';
+import { useRowLayout, type RowLayout } from './useRowLayout';
 
 const CHEVRON_SIZE = 22;
 const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
@@ -16,8 +16,29 @@ const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
   total: 'primary',
 };
 
+function Figures({ figures, isBold }: Pick<RowLayout, 'figures'> & { isBold: boolean }): ReactElement | null {
+  const [firstFigure] = figures;
+  if (!firstFigure) return null;
+  if (figures.length === 1)
+    return <Text variant="caption" color="secondaryText">{`${firstFigure.label}: ${firstFigure.text}`}</Text>;
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, text }) => (
+        <Column key={label} style={styles.figure}>
+          <Text variant="footnote" color="secondaryText">
+            {label}
+          </Text>
+          <Text variant="caption" bold={isBold}>
+            {text}
+          </Text>
+        </Column>
+      ))}
+    </View>
+  );
+}
+
 export function ReportRowView({ report, row }: { report: Report; row: ReportRow }): ReactElement {
-  const { title, value, subtitle, figures } = useRowLayout(report, row);
+  const { title, value, valueLabel, subtitle, figures } = useRowLayout(report, row);
   const openTarget = useDrillDown();
   const { emphasis, target } = row;
   const color = emphasis && EMPHASIS_COLORS[emphasis];
@@ -30,9 +51,16 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
           {title}
         </Text>
         {value !== '' && (
-          <Text bold={isBold} color={color} align="end" style={styles.value}>
-            {value}
-          </Text>
+          <Column style={styles.value}>
+            <Text bold={isBold} color={color} align="end">
+              {value}
+            </Text>
+            {!!valueLabel && (
+              <Text variant="footnote" color="secondaryText" align="end">
+                {valueLabel}
+              </Text>
+            )}
+          </Column>
         )}
         <View style={styles.chevron}>{target && <Icon name="chevron-right" size={CHEVRON_SIZE} />}</View>
       </Row>
@@ -41,20 +69,7 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
           {subtitle}
         </Text>
       )}
-      {figures.length > 0 && (
-        <View style={styles.figures}>
-          {figures.map(({ label, text }) => (
-            <Column key={label} style={styles.figure}>
-              <Text variant="footnote" color="secondaryText">
-                {label}
-              </Text>
-              <Text variant="caption" bold={!!emphasis}>
-                {text}
-              </Text>
-            </Column>
-          ))}
-        </View>
-      )}
+      <Figures figures={figures} isBold={!!emphasis} />
     </>
   );
   return target ? (

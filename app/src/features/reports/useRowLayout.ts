@@ -5,7 +5,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 
-interface RowLayout {
+export interface RowLayout {
   title: string;
   value: string;
   valueLabel?: string;
@@ -24,9 +24,10 @@ function isFilled(row: ReportRow, { key, type }: ReportColumn): boolean {
   return isZeroMeaningful ? row.cells[key] !== undefined : !!row.cells[key];
 }
 
-/** Each part keeps its own direction, so that adjacent numbers and Latin names do not swap. */
-function joinParts(parts: string[]): string {
-  return parts.map((part) => `\u2068${part}\u2069`).join(' · ');
+/** Isolates each part and orders them in `direction`, so that adjacent numbers and Latin names do not swap. */
+function joinParts(parts: string[], direction: 'rtl' | 'ltr'): string {
+  const directionMark = direction === 'rtl' ? '\u200F' : '\u200E';
+  return parts.map((part) => `${directionMark}\u2068${part}\u2069`).join(' · ');
 }
 
 /** Arranges any number of columns for a phone: a title and its value, a line of text, then labelled figures. */
@@ -54,15 +55,11 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
     filledColumns.filter((column) => column !== titleColumn && column !== valueColumn),
     ({ key, type }) => type === 'text' || key === 'date',
   );
-  const figures = figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) }));
-  const inlineFigures = figures.length === 1 ? figures.map(({ label, text }) => `${label} ${text}`) : [];
-  const subtitle = joinParts([...textColumns.map(formatColumn), ...inlineFigures]);
   return {
     title: formatColumn(titleColumn),
     value: formatColumn(valueColumn),
     valueLabel: report.valueColumn || valueColumn?.key === 'balance' ? undefined : valueColumn?.label,
-    // Android takes the paragraph's direction from its first letter outside an isolate.
-    subtitle: subtitle && `${direction === 'rtl' ? '\u200F' : '\u200E'}${subtitle}`,
-    figures: figures.length > 1 ? figures : [],
+    subtitle: joinParts(textColumns.map(formatColumn), direction),
+    figures: figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),
   };
 }

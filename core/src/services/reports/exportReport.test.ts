@@ -115,7 +115,7 @@ describe('journal', () => {
       '    income:4100 Sales  -1000 IQD',
       '',
       '2027-04-15 (M-S-2) Sale',
-      '    assets:1100 Cash registers  15000 IQD  ; M, 10.00 USD',
+      '    assets:1100 Cash registers  15000 IQD  ; Cash register M, 10.00 USD',
       '    income:4100 Sales  -15000 IQD',
       '',
     ]);

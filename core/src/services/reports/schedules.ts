@@ -22,7 +22,7 @@ import {
 } from '../shared';
 import { addToInbox } from './inbox';
 import { requireReportAccess } from './reportAccess';
-import { getReport } from './reportQueries';
+import { loadReport } from './reportQueries';
 
 const KEY_PREFIX = 'reportSchedule:';
 
@@ -60,6 +60,8 @@ export const deleteReportSchedule = defineCommand({
   run: (context, scheduleId) => removeLocalValue(context, getScheduleKey(context.user.id, scheduleId)),
 });
 
+const getReportSnapshot = defineQuery({ permission: 'reports.view', usesSnapshot: true, run: loadReport });
+
 /** Stores the schedule's progress together with the report that completes it, unless the schedule was just deleted. */
 function saveProgress(shop: Shop, user: User, schedule: ReportSchedule, report?: Report): Promise<void> {
   const key = getScheduleKey(user.id, schedule.id);
@@ -82,7 +84,7 @@ async function runSchedule(shop: Shop, schedule: ReportSchedule, language: Repor
 
   const periods = listDuePeriods(schedule, today);
   for (const range of periods) {
-    const report = await getReport({ ...shop, userId: user.id }, { name: schedule.name, range, language });
+    const report = await getReportSnapshot({ ...shop, userId: user.id }, { name: schedule.name, range, language });
     const nextRunDate = getNextRunDate(schedule, addCalendarDays(range.to, 1));
     await saveProgress(shop, user, { ...schedule, nextRunDate }, report);
   }

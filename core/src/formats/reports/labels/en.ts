@@ -128,6 +128,13 @@ const documentTypes: Partial<Record<DocumentType, string>> = {
   stockCount: 'Stock count',
   stockTransfer: 'Stock transfer',
   writeOff: 'Write-off',
+  receipt: 'Receipt voucher',
+  payment: 'Payment voucher',
+  openingBalance: 'Opening balance',
+  creditAllocation: 'Credit offset',
+  openingCheque: 'Opening cheque',
+  chequeClearance: 'Cleared cheque',
+  chequeBounce: 'Bounced cheque',
 };
 
 export const ENGLISH_LABELS = {
@@ -146,7 +153,6 @@ export const ENGLISH_LABELS = {
     noGroup: 'No group',
     noCategory: 'No category',
     unknownRecord: 'Not synced yet',
-    privateDocument: 'Owner transaction',
     openingBalance: 'Opening balance',
     closingBalance: 'Closing balance',
     openShift: 'Open',

@@ -20,7 +20,7 @@ async function loadEntries(
 ): Promise<Page<BookEntry>> {
   const { from, to } = context.range;
   const { rows } = await sql<BookEntry>`
-    SELECT businessDate, hlc, documentId, amount, type, number, title, isPrivate, isVisible
+    SELECT businessDate, hlc, documentId, amount, type, number, title, isVisible
     FROM journal_lines INDEXED BY journal_lines_by_account ${await buildDocumentJoin(context, searchText)}
     WHERE ${buildBookFilter(book)} AND amount <> 0 AND businessDate <= ${to}
       AND ${cursor ? buildCursorFilter(KEY_COLUMNS, '>', cursor) : sql`businessDate >= ${from}`}

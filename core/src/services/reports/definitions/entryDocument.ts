@@ -5,8 +5,8 @@ import type { ReportCells, ReportRow } from '../../../domain/reports';
 import { buildVisibilityFilter } from '../../shared';
 import type { ReportContext } from '../reportDefinition';
 
-/** The document of a journal line. A private or hidden document has no `number` or `title`. */
-export interface EntryDocument extends Pick<DocumentRow, 'businessDate' | 'type' | 'number' | 'title' | 'isPrivate'> {
+/** The document of a journal line. One that the user may not see has no `number` or `title`. */
+export interface EntryDocument extends Pick<DocumentRow, 'businessDate' | 'type' | 'number' | 'title'> {
   documentId: string;
   isVisible: number;
 }
@@ -14,18 +14,18 @@ export interface EntryDocument extends Pick<DocumentRow, 'businessDate' | 'type'
 /** Joins the columns of `EntryDocument` to `journal_lines`, keeping those whose number or title has `searchText`. */
 export async function buildDocumentJoin(context: ReportContext, searchText = ''): Promise<RawBuilder<unknown>> {
   const isVisible = await buildVisibilityFilter(context);
-  const selectPublicText = (column: string) => sql`iif(${isVisible} AND NOT isPrivate, ${sql.ref(column)}, NULL)`;
+  const selectVisibleText = (column: string) => sql`iif(${isVisible}, ${sql.ref(column)}, NULL)`;
   const text = normalizeDigits(searchText).trim().toLowerCase();
   const isMatch = text ? sql`instr(lower(coalesce(number, '') || ' ' || coalesce(title, '')), ${text}) > 0` : sql`true`;
   return sql`CROSS JOIN (
-    SELECT id, type, isPrivate, ${isVisible} AS isVisible,
-      ${selectPublicText('number')} AS number, ${selectPublicText('title')} AS title
+    SELECT id, type, ${isVisible} AS isVisible,
+      ${selectVisibleText('number')} AS number, ${selectVisibleText('title')} AS title
     FROM documents
   ) ON id = documentId AND ${isMatch}`;
 }
 
-export function getEntryTypeName({ labels }: ReportContext, { type, isPrivate }: EntryDocument): string {
-  return isPrivate ? labels.lines.privateDocument : (labels.documentTypes[type] ?? labels.columns.document);
+export function getEntryTypeName({ labels }: ReportContext, { type }: EntryDocument): string {
+  return labels.documentTypes[type] ?? labels.columns.document;
 }
 
 export const ENTRY_COLUMNS = ['date', 'document', 'documentNumber', 'description'] as const;

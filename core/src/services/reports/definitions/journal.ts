@@ -23,12 +23,18 @@ export async function loadJournalLines(
 ): Promise<Page<JournalReportLine>> {
   const { from, to } = context.range;
   const { rows } = await sql<JournalReportLine>`
-    SELECT journal_lines.*, type, number, title, isPrivate, isVisible, ${selectRecordName('subledgerId')} AS subledgerName
+    SELECT journal_lines.*, type, number, title, isVisible, ${selectRecordName('subledgerId')} AS subledgerName
     FROM journal_lines ${await buildDocumentJoin(context, searchText)}
     WHERE ${cursor ? buildCursorFilter(KEY_COLUMNS, '>', cursor) : sql`businessDate >= ${from}`} AND businessDate <= ${to}
       AND account NOT IN ${toSqlList(listAccounts('private'))}
     ORDER BY ${sql.raw(KEY_COLUMNS.join())} LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
-  return buildPage(rows, getLineKey);
+  // A cash register's stored name is only its device code.
+  const lines = rows.map((line) =>
+    line.account === 'cashRegister'
+      ? { ...line, subledgerName: context.labels.formatCashRegister(line.subledgerName ?? '') }
+      : line,
+  );
+  return buildPage(lines, getLineKey);
 }
 
 function buildRow(context: ReportContext, line: JournalReportLine): ReportRow {
