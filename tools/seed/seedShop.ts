@@ -1,6 +1,6 @@
 import { addCalendarDays, getToday, type Role } from '@retail/core/domain';
 import { createNodePlatform } from '@retail/core/node';
-import { systemClock, type SqlDriver } from '@retail/core/platform';
+import { systemClock } from '@retail/core/platform';
 import { saveItemGroup } from '@retail/core/services/items';
 import { storeLicense } from '@retail/core/services/licensing';
 import { createId, type Session } from '@retail/core/services/shared';
@@ -8,6 +8,7 @@ import { openShop, setUpShop } from '@retail/core/services/startup';
 import { createUser } from '@retail/core/services/users';
 import { chunk, range, uniq } from 'es-toolkit';
 import { PRODUCTS } from './groceryCatalog';
+import { groupCommits } from './groupCommits';
 import { createRandom } from './random';
 import { seedItems, seedParties, type SeededItem } from './seedMasterData';
 import { seedPurchases } from './seedPurchases';
@@ -28,24 +29,6 @@ export interface SeedOptions {
   /** The last day is today. */
   dayCount: number;
   onProgress?: (fraction: number) => void;
-}
-
-/** Seeding can be repeated after a crash, so it skips the disk flush of each commit. */
-function disableDurableCommits(driver: SqlDriver): SqlDriver {
-  return {
-    ...driver,
-    async openConnection(options) {
-      const connection = await driver.openConnection(options);
-      return {
-        ...connection,
-        execute: (statement, parameters) =>
-          connection.execute(
-            statement === 'PRAGMA synchronous = FULL' ? 'PRAGMA synchronous = OFF' : statement,
-            parameters,
-          ),
-      };
-    },
-  };
 }
 
 async function seedUser(owner: Session, name: string, role: Role): Promise<Session> {
@@ -116,7 +99,7 @@ export async function seedShop(options: SeedOptions): Promise<void> {
   const clock = createSimulatedClock();
   clock.moveTo(addCalendarDays(getToday(systemClock), 1 - options.dayCount), 6);
   const platform = createNodePlatform(options.dataDirectory);
-  const shop = await openShop({ ...platform, clock, sql: disableDurableCommits(platform.sql) });
+  const shop = await openShop({ ...platform, clock, sql: groupCommits(platform.sql) });
   try {
     const owner = await setUpShop(shop, {
       businessName: 'أسواق النور',

@@ -1,4 +1,4 @@
-import type { Cursor, Page, PageRequest, Query } from '@retail/core/services/shared';
+import type { Cursor, Page, PageRequest, Query, Session } from '@retail/core/services/shared';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -22,7 +22,7 @@ interface QueryOptions {
 
 /** Runs a query service, and runs it again after every change to the database. `query` must not vary. */
 export function useServiceQuery<Input, Result>(
-  query: Query<Input, Result>,
+  query: (session: Session, input: Input) => Promise<Result>,
   input: NoInfer<Input>,
   options: QueryOptions = {},
 ): UseQueryResult<Result> {

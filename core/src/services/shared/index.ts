@@ -7,6 +7,7 @@ export * from './ledgerQueries';
 export * from './localData';
 export * from './masterData';
 export * from './moneyAccounts';
+export * from './numberFloors';
 export * from './openShift';
 export * from './pagination';
 export * from './postDocument';

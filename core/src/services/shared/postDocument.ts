@@ -13,8 +13,9 @@ import {
 } from '../../domain';
 import { requireApproval } from './authorization';
 import type { CommandContext, ServiceContext, WriteContext } from './context';
-import { createId, getHighWaterMark, getNextHlc } from './ids';
+import { createId, getNextHlc } from './ids';
 import { getCurrentDevice, getShopSettings } from './masterData';
+import { getLastSequence } from './numberFloors';
 import { findOpenShift } from './openShift';
 import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
 
@@ -31,7 +32,7 @@ async function getNextNumber(context: ServiceContext, type: DocumentType): Promi
   const { numberLetter } = getDocumentEffects(type);
   if (numberLetter === null) return null;
   const prefix = `${(await getCurrentDevice(context)).code}-${numberLetter}`;
-  return `${prefix}-${(await getHighWaterMark(context.db, prefix)) + 1}`;
+  return `${prefix}-${(await getLastSequence(context.db, prefix)) + 1}`;
 }
 
 /** Writes a document without the date checks of `postDocument`. For events that have no effect on the books. */
