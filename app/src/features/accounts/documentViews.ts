@@ -1,3 +1,17 @@
 import type { DocumentViews } from '../documents/documentView';
+import { AccountOpeningView, BankReconciliationView, CashReconciliationView } from './views/BalanceViews';
+import { OpeningVatView, RevaluationView, VatSettlementView } from './views/PeriodEndViews';
+import { MoneyTransferView, OwnerBoxEntryView, OwnerTransferView } from './views/TransferViews';
 
-export const accountDocumentViews: DocumentViews = {};
+export const accountDocumentViews: DocumentViews = {
+  accountOpening: AccountOpeningView,
+  bankReconciliation: BankReconciliationView,
+  capitalDeposit: OwnerTransferView,
+  cashReconciliation: CashReconciliationView,
+  drawing: OwnerTransferView,
+  moneyTransfer: MoneyTransferView,
+  openingVat: OpeningVatView,
+  ownerBoxEntry: OwnerBoxEntryView,
+  revaluation: RevaluationView,
+  vatSettlement: VatSettlementView,
+};

@@ -1,3 +1,18 @@
-export const accountDocumentSchemas = [] as const;
+import { balanceDocumentEffects, balanceDocumentSchemas } from './balanceDocuments';
+import { revaluationEffects, revaluationSchema } from './revaluation';
+import { transferDocumentEffects, transferDocumentSchemas } from './transferDocuments';
+import { vatDocumentEffects, vatDocumentSchemas } from './vatDocuments';
 
-export const accountDocumentEffects = {};
+export const accountDocumentSchemas = [
+  ...balanceDocumentSchemas,
+  revaluationSchema,
+  ...transferDocumentSchemas,
+  ...vatDocumentSchemas,
+] as const;
+
+export const accountDocumentEffects = {
+  ...balanceDocumentEffects,
+  revaluation: revaluationEffects,
+  ...transferDocumentEffects,
+  ...vatDocumentEffects,
+};

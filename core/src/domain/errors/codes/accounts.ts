@@ -1,1 +1,17 @@
-export type AccountsErrorCode = 'required';
+export type AccountsErrorCode =
+  | 'accountHasBalance'
+  | 'accountInUse'
+  | 'accountOpeningExists'
+  | 'insufficientFunds'
+  | 'transferToSameAccount'
+  | 'ownerTransferCurrency'
+  | 'unusualExchange'
+  | 'statementDateTooEarly'
+  | 'statementShortfall'
+  | 'statementSurplus'
+  | 'tooManyClearedEntries'
+  | 'nothingToRevalue'
+  | 'revaluationExists'
+  | 'openingVatExists'
+  | 'vatPeriodTooEarly'
+  | 'vatSettlementTooLarge';

@@ -1,1 +1,1 @@
-export type ExpensesErrorCode = 'required';
+export type ExpensesErrorCode = 'categoryNameTaken' | 'categoryInUse' | 'recurrenceTooEarly' | 'recurrenceEndTooEarly';

@@ -1,0 +1,129 @@
+import { moneyAccountTypeSchema, type MoneyAccountType } from '@retail/core/domain';
+import { listAccountBalances, type AccountBalances } from '@retail/core/services/accounts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { NewBankSheet } from '../../components/form/MoneyAccountField';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+const ACCOUNT_ICONS: Record<MoneyAccountType, IconName> = {
+  cashRegister: 'cash-register',
+  bank: 'bank-outline',
+  ownerBox: 'safe-square-outline',
+};
+
+function AccountRow({ account, balances }: AccountBalances): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const { device } = useSessionState();
+  const { formatMoney, getAccountName } = useFormat();
+  return (
+    <ListRow
+      icon={ACCOUNT_ICONS[account.type]}
+      title={getAccountName(account)}
+      boldTitle
+      subtitle={account.id === device.cashRegisterId ? t('thisDevice') : undefined}
+      value={
+        <>
+          {balances.map(({ currency, amount }) => (
+            <Text key={currency} bold align="end" color={amount < 0 ? 'error' : 'text'}>
+              {formatMoney(amount, currency)}
+            </Text>
+          ))}
+        </>
+      }
+      onPress={() => navigation.navigate('AccountBook', { accountId: account.id })}
+    >
+      {account.isDeleted && <Badge tone="warning" label={t('removed')} />}
+    </ListRow>
+  );
+}
+
+function PeriodEndSection(): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const { currencies, baseCurrency } = useSessionState();
+  const foreignCurrency = currencies.find(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id);
+  return (
+    <Section title={t('sections.periodEnd')}>
+      <CardList>
+        <ListRow
+          icon="percent-outline"
+          title={t('vat.title')}
+          subtitle={t('vat.subtitle')}
+          showsChevron
+          onPress={() => navigation.navigate('VatSettlement')}
+        />
+        {foreignCurrency && (
+          <ListRow
+            icon="scale-balance"
+            title={t('revaluation.title')}
+            subtitle={t('revaluation.subtitle')}
+            showsChevron
+            onPress={() => navigation.navigate('Revaluation', { currency: foreignCurrency.id })}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}
+
+export function AccountsScreen(): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const [isAddingBank, setIsAddingBank] = useState(false);
+
+  function renderSection(type: MoneyAccountType, allRows: AccountBalances[]): ReactNode {
+    const rows = allRows.filter(({ account }) => account.type === type);
+    if (rows.length === 0 && type !== 'bank') return null;
+    return (
+      <Section key={type} title={t(`sections.${type}`)}>
+        <CardList>
+          {rows.map((row) => (
+            <AccountRow key={row.account.id} {...row} />
+          ))}
+          {type === 'bank' && <ListRow icon="plus" title={t('bank.new')} onPress={() => setIsAddingBank(true)} />}
+        </CardList>
+      </Section>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          icon="swap-horizontal"
+          label={t('transfer.title')}
+          onPress={() => navigation.navigate('MoneyTransfer')}
+        />
+      }
+    >
+      <QueryView query={useServiceQuery(listAccountBalances, undefined)}>
+        {(rows) => (
+          <>
+            {moneyAccountTypeSchema.options.map((type) => renderSection(type, rows))}
+            <PeriodEndSection />
+          </>
+        )}
+      </QueryView>
+      {isAddingBank && (
+        <NewBankSheet
+          onCreated={({ id }) => navigation.navigate('AccountBook', { accountId: id })}
+          onDismiss={() => setIsAddingBank(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { FieldPath, Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/form/DateField';
+
+/** Blank means the day of saving, so a form that stays open past midnight does not back-date its document. */
+export function BusinessDateField<Values extends { businessDate?: string | null }>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  return (
+    <DateField
+      control={control}
+      name={'businessDate' as FieldPath<Values>}
+      label={t('common:date')}
+      hint={t('dateHint')}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { moneyAccountTypeSchema, OWNER_BOX_ID } from '@retail/core/domain';
+import { previewExchange } from '@retail/core/domain/accounts';
+import { postMoneyTransfer, type MoneyTransferInput } from '@retail/core/services/accounts';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
+import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
+import { TextField } from '../../../components/form/TextField';
+import { Screen } from '../../../components/Screen';
+import { useSessionState } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { BusinessDateField } from './BusinessDateField';
+import { useAccountBalance } from './useAccountBalance';
+import { usePostingForm } from './usePostingForm';
+
+function TransferAccountField({
+  control,
+  side,
+}: {
+  control: Control<MoneyTransferInput>;
+  side: 'source' | 'destination';
+}): ReactElement {
+  const { t } = useTranslation('accounts');
+  const { formatMoney } = useFormat();
+  const [accountId, currency] = useWatch({ control, name: [`${side}AccountId`, 'currency'] });
+  const balance = useAccountBalance(accountId, currency);
+  return (
+    <MoneyAccountField
+      control={control}
+      name={`${side}AccountId`}
+      label={t(`transfer.${side}`)}
+      hint={balance === undefined ? undefined : t('balanceAmount', { amount: formatMoney(balance, currency) })}
+      types={moneyAccountTypeSchema.options}
+      includesOtherDevices
+    />
+  );
+}
+
+function ExchangeFields({ control }: { control: Control<MoneyTransferInput> }): ReactElement | null {
+  const { t } = useTranslation('accounts', { keyPrefix: 'transfer' });
+  const { formatMoney, getCurrency } = useFormat();
+  const [amount, currency, receivedCurrency] = useWatch({ control, name: ['amount', 'currency', 'receivedCurrency'] });
+  const targetCurrency = receivedCurrency ?? currency;
+  const proceeds = previewExchange(amount, getCurrency(currency), getCurrency(targetCurrency));
+  return (
+    <>
+      <CurrencyField control={control} name="receivedCurrency" label={t('receivedCurrency')} />
+      {targetCurrency !== currency && (
+        <AmountField
+          control={control}
+          name="receivedAmount"
+          label={t('receivedAmount')}
+          hint={proceeds === null ? undefined : t('atCurrentRate', { amount: formatMoney(proceeds, targetCurrency) })}
+          currency={targetCurrency}
+        />
+      )}
+    </>
+  );
+}
+
+export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const { device, baseCurrency } = useSessionState();
+  const initialCurrency = route.params?.currency ?? baseCurrency.id;
+  const { form, control, saveButton } = usePostingForm(postMoneyTransfer, {
+    sourceAccountId: device.cashRegisterId,
+    destinationAccountId: '',
+    amount: '',
+    currency: initialCurrency,
+    receivedCurrency: initialCurrency,
+    ...route.params,
+  });
+  const [sourceId, destinationId, currency] = useWatch({
+    control,
+    name: ['sourceAccountId', 'destinationAccountId', 'currency'],
+  });
+  const isFromBox = sourceId === OWNER_BOX_ID;
+  const isToBox = destinationId === OWNER_BOX_ID;
+
+  // Changing the currency must not turn a plain transfer into an exchange.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'currency',
+        exact: true,
+        formState: { values: true },
+        callback: ({ name, values }) => name === 'currency' && form.setValue('receivedCurrency', values.currency),
+      }),
+    [form],
+  );
+
+  return (
+    <Screen title={t('transfer.title')} footer={saveButton}>
+      <TransferAccountField control={control} side="source" />
+      <TransferAccountField control={control} side="destination" />
+      {destinationId !== '' && isFromBox !== isToBox && (
+        <Banner message={t(isToBox ? 'transfer.drawingNotice' : 'transfer.capitalNotice')} />
+      )}
+      <CurrencyField control={control} name="currency" label={t('common:currency')} />
+      <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />
+      <ExchangeFields control={control} />
+      <CollapsibleFields isInitiallyExpanded={!!route.params?.businessDate}>
+        <BusinessDateField control={control} />
+        <TextField control={control} name="note" label={t('common:note')} />
+      </CollapsibleFields>
+    </Screen>
+  );
+}

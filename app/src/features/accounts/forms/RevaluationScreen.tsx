@@ -1,0 +1,86 @@
+import { getToday, parseDateText } from '@retail/core/domain';
+import {
+  getHistoricalRate,
+  postRevaluation,
+  previewRevaluation,
+  revaluationTermsSchema,
+} from '@retail/core/services/accounts';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipField } from '../../../components/form/ChoiceFields';
+import { DateField } from '../../../components/form/DateField';
+import { IconButton } from '../../../components/IconButton';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSession, useSessionState } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { usePlatform } from '../../../platform/appPlatform';
+import { ExchangeRateFields } from '../../currencies/ExchangeRateFields';
+import { RevaluationLines } from '../views/RevaluationLines';
+import { usePostingForm } from './usePostingForm';
+
+export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluation'>): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const { currencies, baseCurrency } = useSessionState();
+  const { getCurrency, getCurrencyName } = useFormat();
+  const { form, control, saveButton } = usePostingForm(postRevaluation, {
+    businessDate: getToday(usePlatform().clock),
+    exchangeRate: getCurrency(route.params.currency).exchangeRate,
+    ...route.params,
+  });
+  const [currency, businessDate, foreign, base] = useWatch({
+    control,
+    name: ['currency', 'businessDate', 'exchangeRate.foreign', 'exchangeRate.base'],
+  });
+  const terms = { currency, businessDate, exchangeRate: { foreign, base } };
+  const hasValidTerms = revaluationTermsSchema.safeParse(terms).success;
+  const preview = useServiceQuery(previewRevaluation, terms, { enabled: hasValidTerms, keepsPreviousData: true });
+  const currencyOptions = currencies
+    .filter(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id)
+    .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
+
+  const session = useSession();
+  const { showError } = useDialogs();
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          const date = parseDateText(values.businessDate);
+          if (date === null || (name !== 'currency' && name !== 'businessDate')) return;
+          getHistoricalRate(session, { currency: values.currency, date }).then(
+            (rate) => form.setValue('exchangeRate', rate),
+            showError,
+          );
+        },
+      }),
+    [form, session, showError],
+  );
+
+  return (
+    <Screen
+      title={t('revaluation.title')}
+      footer={saveButton}
+      actions={
+        <IconButton
+          icon="history"
+          label={t('history')}
+          onPress={() => navigation.navigate('DocumentList', { title: t('history'), types: ['revaluation'] })}
+        />
+      }
+    >
+      {currencyOptions.length > 1 && (
+        <ChipField control={control} name="currency" label={t('common:currency')} options={currencyOptions} />
+      )}
+      <DateField control={control} name="businessDate" label={t('common:date')} hint={t('revaluation.hint')} />
+      <ExchangeRateFields form={form} currency={currency} />
+      {hasValidTerms && (
+        <QueryView query={preview}>{(lines) => <RevaluationLines lines={lines} currency={currency} />}</QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,170 @@
+import { getToday } from '@retail/core/domain';
+import { previewStatementDifference } from '@retail/core/domain/accounts';
+import {
+  deselectBankEntries,
+  getReconciliationState,
+  listUnclearedEntries,
+  postBankReconciliation,
+  saveStatementDraft,
+  selectBankEntries,
+  toggleBankEntry,
+  type BookKey,
+  type ReconciliationState,
+} from '@retail/core/services/accounts';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Figure } from '../../../components/Figure';
+import { AmountField } from '../../../components/form/AmountField';
+import { SwitchField } from '../../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
+import { DateField } from '../../../components/form/DateField';
+import { Column, Row } from '../../../components/Layout';
+import { QueryScreen } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { EmptyState } from '../../../components/States';
+import { PagedList } from '../../../components/VirtualList';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSession } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { usePlatform } from '../../../platform/appPlatform';
+import { CategoryField } from '../../expenses/categories/CategoryField';
+import { usePostingForm } from '../forms/usePostingForm';
+import { UnclearedEntryRow } from './UnclearedEntryRow';
+
+function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationState }): ReactElement {
+  const { t } = useTranslation('accounts');
+  const session = useSession();
+  const { showError } = useDialogs();
+  const { formatAmount, getCurrency } = useFormat();
+  const today = getToday(usePlatform().clock);
+  const { form, control, submitForm, isPending } = usePostingForm(postBankReconciliation, {
+    ...book,
+    statementDate: state.statementDate || today,
+    statementBalance: state.statementBalance,
+    isOverdrawn: state.isOverdrawn,
+    adjustmentNote: t('reconciliation.adjustmentNote'),
+  });
+  const [statementDate, statementBalance, isOverdrawn = false] = useWatch({
+    control,
+    name: ['statementDate', 'statementBalance', 'isOverdrawn'],
+  });
+  const { currency } = book;
+  const selectedIds = new Set(state.selectedIds);
+  const difference = previewStatementDifference(
+    { statementBalance, isOverdrawn },
+    state.clearedBalance,
+    getCurrency(currency),
+  );
+
+  // Each edit goes into the draft, so the form is marked as saved and leaving it asks nothing.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          if (name === undefined) return;
+          saveStatementDraft(session, { ...values, isOverdrawn: !!values.isOverdrawn }).then(
+            () => form.reset(form.getValues(), { keepValues: true, keepErrors: true }),
+            showError,
+          );
+        },
+      }),
+    [form, session, showError],
+  );
+
+  function toggleAllEntries(): void {
+    const change =
+      selectedIds.size > 0
+        ? deselectBankEntries(session, book)
+        : selectBankEntries(session, { ...book, statementDate });
+    change.catch(showError);
+  }
+
+  const header = (
+    <Column gap="md">
+      <DateField control={control} name="statementDate" label={t('reconciliation.statementDate')} />
+      <AmountField
+        control={control}
+        name="statementBalance"
+        label={t('reconciliation.statementBalance')}
+        hint={
+          state.previousDate === null
+            ? undefined
+            : t('reconciliation.previous', {
+                date: state.previousDate,
+                amount: formatAmount(state.openingBalance, currency),
+              })
+        }
+        currency={currency}
+      />
+      <CollapsibleFields isInitiallyExpanded={state.isOverdrawn}>
+        <SwitchField control={control} name="isOverdrawn" label={t('bank.overdrawn')} />
+        <CategoryField control={control} name="adjustmentCategoryId" label={t('reconciliation.adjustmentCategory')} />
+      </CollapsibleFields>
+      <Section
+        title={t('reconciliation.entries')}
+        action={
+          <Button
+            variant="text"
+            label={t(selectedIds.size > 0 ? 'reconciliation.deselectAll' : 'reconciliation.selectAll')}
+            onPress={toggleAllEntries}
+          />
+        }
+      />
+    </Column>
+  );
+  const footer = (
+    <>
+      <Row justify="space-between">
+        <Figure
+          variant="body"
+          label={t('reconciliation.clearedBalance')}
+          value={formatAmount(state.clearedBalance, currency)}
+        />
+        {difference !== null && (
+          <Figure
+            variant="body"
+            label={t('reconciliation.difference')}
+            value={formatAmount(difference, currency)}
+            color={difference === 0 ? 'primary' : 'error'}
+          />
+        )}
+      </Row>
+      <Button label={t('reconciliation.finish')} onPress={submitForm} isPending={isPending} />
+    </>
+  );
+
+  return (
+    <Screen title={t('reconciliation.title')} scrolls={false} footer={footer}>
+      <PagedList
+        query={usePagedQuery(listUnclearedEntries, book)}
+        header={header}
+        getKey={(entry) => entry.documentId}
+        renderRow={(entry) => (
+          <UnclearedEntryRow
+            entry={entry}
+            currency={currency}
+            isSelected={selectedIds.has(entry.documentId)}
+            // `useCommand` would drop a tap that arrives while the previous one is being saved.
+            onToggle={() => void toggleBankEntry(session, { ...book, documentId: entry.documentId }).catch(showError)}
+          />
+        )}
+        emptyState={<EmptyState icon="check-all" title={t('reconciliation.emptyTitle')} />}
+      />
+    </Screen>
+  );
+}
+
+export function BankReconciliationScreen({ route }: ScreenProps<'BankReconciliation'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  return (
+    <QueryScreen title={t('reconciliation.title')} query={useServiceQuery(getReconciliationState, route.params)}>
+      {(state) => <Reconciliation book={route.params} state={state} />}
+    </QueryScreen>
+  );
+}

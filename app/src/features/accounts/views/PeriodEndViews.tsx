@@ -1,0 +1,78 @@
+import { addCalendarDays } from '@retail/core/domain';
+import type { StoredDocument } from '@retail/core/services/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { usePermission } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { useRateFormat } from '../../currencies/useRateFormat';
+import { DocumentScreen } from '../../documents/DocumentScreen';
+import { MoneyDocumentScreen } from './MoneyDocumentScreen';
+import { RevaluationLines } from './RevaluationLines';
+import { useAmountInput } from './useAmountInput';
+
+export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElement {
+  const { t } = useTranslation(['accounts', 'currencies']);
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormat();
+  const formatRate = useRateFormat();
+  const canReissue = usePermission('accounts.manage');
+  const { currency, exchangeRate, businessDate, lines } = props.document;
+  return (
+    <DocumentScreen
+      {...props}
+      onReissue={
+        canReissue ? () => navigation.replace('Revaluation', { currency, exchangeRate, businessDate }) : undefined
+      }
+    >
+      <CardList>
+        <ListRow title={t('currencies:rate.title')} value={formatRate(currency, exchangeRate)} />
+        <ListRow title={t('revaluation.reversalDate')} value={formatDate(addCalendarDays(businessDate, 1))} />
+      </CardList>
+      <RevaluationLines lines={lines} currency={currency} />
+    </DocumentScreen>
+  );
+}
+
+export function OpeningVatView(props: StoredDocument<'openingVat'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const toAmountInput = useAmountInput();
+  const { vatDue, baseCurrency, businessDate } = props.document;
+  const money = { currency: baseCurrency, amount: vatDue };
+  const direction = vatDue > 0 ? 'payable' : 'reclaimable';
+  return (
+    <MoneyDocumentScreen
+      {...props}
+      label={t(`vat.directions.${direction}`)}
+      money={money}
+      onReissue={() =>
+        navigation.replace('OpeningVat', { direction, amount: toAmountInput(money).amount, businessDate })
+      }
+    />
+  );
+}
+
+export function VatSettlementView(props: StoredDocument<'vatSettlement'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const { formatAmount, formatDate, getAccountName } = useFormat();
+  const toAmountInput = useAmountInput();
+  const { movement, periodEnd, outputVat, inputVat, businessDate } = props.document;
+  const values = { periodEnd, accountId: movement.account.id, amount: toAmountInput(movement).amount, businessDate };
+  return (
+    <MoneyDocumentScreen
+      {...props}
+      label={t(movement.amount < 0 ? 'vat.amounts.payable' : 'vat.amounts.reclaimable')}
+      money={movement}
+      onReissue={() => navigation.replace('VatSettlement', values)}
+    >
+      <ListRow title={t('account')} value={getAccountName(movement.account)} />
+      <ListRow title={t('vat.periodEnd')} value={formatDate(periodEnd)} />
+      <ListRow title={t('vat.outputVat')} value={formatAmount(outputVat)} />
+      <ListRow title={t('vat.inputVat')} value={formatAmount(inputVat)} />
+    </MoneyDocumentScreen>
+  );
+}

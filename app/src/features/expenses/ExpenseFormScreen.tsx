@@ -1,0 +1,91 @@
+import { OWNER_BOX_ID, type PostedDocument } from '@retail/core/domain';
+import type { ExpenseEntryType } from '@retail/core/domain/expenses';
+import { postOwnerBoxEntry } from '@retail/core/services/accounts';
+import { getExpenseCopy, postExpense, postOtherIncome, type ExpenseInput } from '@retail/core/services/expenses';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { MoneyAccountField } from '../../components/form/MoneyAccountField';
+import { TextField } from '../../components/form/TextField';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import type { CommandFunction } from '../../hooks/useCommand';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { BusinessDateField } from '../accounts/forms/BusinessDateField';
+import { PrivateSpendingNotice } from '../accounts/forms/PrivateSpendingNotice';
+import { usePostingForm } from '../accounts/forms/usePostingForm';
+import { CategoryField } from './categories/CategoryField';
+import { VatField } from './VatField';
+
+/** Money of the owner box is never the shop's expense or income. */
+function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseInput, PostedDocument> {
+  const postShopEntry = type === 'expense' ? postExpense : postOtherIncome;
+  const kind = type === 'expense' ? 'spending' : 'income';
+  return (session, input, approvals) =>
+    input.accountId === OWNER_BOX_ID
+      ? postOwnerBoxEntry(session, { ...input, kind }, approvals)
+      : postShopEntry(session, input, approvals);
+}
+
+function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partial<ExpenseInput> }): ReactElement {
+  const { t } = useTranslation(['expenses', 'common', 'accounts']);
+  const { device, baseCurrency } = useSessionState();
+  const { form, control, saveButton } = usePostingForm(createEntryCommand(type), {
+    amount: '',
+    currency: baseCurrency.id,
+    accountId: device.cashRegisterId,
+    ...values,
+  });
+  const [amount, currency, accountId] = useWatch({ control, name: ['amount', 'currency', 'accountId'] });
+  const isPrivate = accountId === OWNER_BOX_ID;
+
+  return (
+    <Screen title={t(`add.${type}`)} footer={saveButton}>
+      <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} autoFocus={!values} />
+      <CurrencyField control={control} name="currency" label={t('common:currency')} />
+      {type === 'expense' && !isPrivate && (
+        <CategoryField control={control} name="categoryId" label={t('categories.label')} />
+      )}
+      <MoneyAccountField
+        control={control}
+        name="accountId"
+        label={t(`account.${type}`)}
+        types={['cashRegister', 'bank', 'ownerBox']}
+      />
+      {isPrivate && type === 'expense' && (
+        <PrivateSpendingNotice
+          amount={amount}
+          currency={currency}
+          onTransfer={(destinationId) => form.setValue('accountId', destinationId)}
+        />
+      )}
+      {isPrivate && type === 'otherIncome' && <Banner message={t('accounts:ownerBox.notice')} />}
+      <TextField control={control} name="note" label={t('description')} />
+      {!isPrivate && <VatField control={control} />}
+      <CollapsibleFields isInitiallyExpanded={!!values}>
+        <BusinessDateField control={control} />
+        {!isPrivate && (
+          <TextField control={control} name="externalNumber" label={t('externalNumber')} autoCorrect={false} />
+        )}
+      </CollapsibleFields>
+    </Screen>
+  );
+}
+
+function ExpenseCopyForm({ documentId }: { documentId: string }): ReactElement {
+  return (
+    <QueryScreen title="" query={useServiceQuery(getExpenseCopy, documentId)}>
+      {(copy) => <ExpenseForm {...copy} />}
+    </QueryScreen>
+  );
+}
+
+export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactElement {
+  const { sourceDocumentId, type = 'expense' } = route.params ?? {};
+  return sourceDocumentId ? <ExpenseCopyForm documentId={sourceDocumentId} /> : <ExpenseForm type={type} />;
+}

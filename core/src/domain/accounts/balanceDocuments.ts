@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import {
+  buildBaseCurrencyLine,
+  documentHeaderSchema,
+  type EffectsByType,
+  type JournalLine,
+  type LedgerAccount,
+} from '../ledger';
+import { currencyCodeSchema, dateSchema, idSchema, negate } from '../values';
+import { buildMovementLine, moneyMovementSchema, shopAccountSchema, summarizeMovement } from './moneyMovement';
+
+const adjustmentSchema = documentHeaderSchema.extend({ movement: moneyMovementSchema });
+
+const accountOpeningSchema = adjustmentSchema.extend({ type: z.literal('accountOpening') });
+
+/** Its `movement` is `counted` less `expected`. */
+const cashReconciliationSchema = adjustmentSchema.extend({
+  type: z.literal('cashReconciliation'),
+  expected: z.int(),
+  counted: z.int(),
+  note: z.string(),
+});
+
+/** `openingBalance` and the `entries` sum to `statementBalance`. */
+const bankReconciliationSchema = documentHeaderSchema.extend({
+  type: z.literal('bankReconciliation'),
+  account: shopAccountSchema,
+  currency: currencyCodeSchema,
+  previousId: idSchema.nullable(),
+  statementDate: dateSchema,
+  openingBalance: z.int(),
+  statementBalance: z.int(),
+  entries: z.array(
+    z.object({ businessDate: dateSchema, documentId: idSchema, number: z.string().nullable(), amount: z.int() }),
+  ),
+  /** The expense or other income, among `entries`, that was posted for the unexplained difference. */
+  adjustmentId: idSchema.nullable(),
+});
+
+export const balanceDocumentSchemas = [
+  accountOpeningSchema,
+  cashReconciliationSchema,
+  bankReconciliationSchema,
+] as const;
+
+function buildAdjustmentLines(document: z.infer<typeof adjustmentSchema>, offsetAccount: LedgerAccount): JournalLine[] {
+  const { movement } = document;
+  return [buildMovementLine(movement), buildBaseCurrencyLine(document, offsetAccount, negate(movement.baseAmount))];
+}
+
+export const balanceDocumentEffects: EffectsByType<z.infer<(typeof balanceDocumentSchemas)[number]>> = {
+  accountOpening: {
+    numberLetter: 'AO',
+    isVoidable: true,
+    buildSummary: ({ movement }) => summarizeMovement(movement),
+    buildJournalLines: (opening) => buildAdjustmentLines(opening, 'openingEquity'),
+  },
+  cashReconciliation: {
+    numberLetter: 'K',
+    isVoidable: true,
+    buildSummary: ({ movement, note }) => ({ ...summarizeMovement(movement), title: note }),
+    buildJournalLines: (count) => buildAdjustmentLines(count, 'cashOverAndShort'),
+  },
+  bankReconciliation: {
+    numberLetter: 'K',
+    isVoidable: true,
+    buildSummary: ({ account, currency, statementBalance, previousId }) => ({
+      title: account.name,
+      referenceId: previousId,
+      currency,
+      total: statementBalance,
+    }),
+    buildClearedBankEntries: ({ account, currency, entries }) =>
+      entries.map(({ businessDate, documentId, amount }) => ({
+        accountId: account.id,
+        currency,
+        businessDate,
+        documentId,
+        amount,
+      })),
+  },
+};

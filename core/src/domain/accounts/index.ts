@@ -1,0 +1,4 @@
+export * from './moneyMovement';
+export * from './previews';
+export * from './revaluation';
+export * from './vatDocuments';

@@ -1,0 +1,59 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { buildBaseCurrencyLine, reverseJournalLine, type DocumentSummary, type JournalLine } from '../ledger';
+import { OWNER_BOX_ID } from '../masterData';
+import { currencyCodeSchema, idSchema, negate, prorate } from '../values';
+
+/** Money that enters an account is positive. */
+export const currencyAmountSchema = z.object({ currency: currencyCodeSchema, amount: z.int() });
+export type CurrencyAmount = z.infer<typeof currencyAmountSchema>;
+
+/** A cash register or a bank account, as it was named when the document was posted. */
+export const shopAccountSchema = z.object({ id: idSchema, type: z.enum(['cashRegister', 'bank']), name: z.string() });
+export type ShopAccount = z.infer<typeof shopAccountSchema>;
+
+export const moneyMovementSchema = currencyAmountSchema.extend({ account: shopAccountSchema, baseAmount: z.int() });
+export type MoneyMovement = z.infer<typeof moneyMovementSchema>;
+
+/**
+ * The base value with which `amount` changes `balance`. The part that moves the balance toward zero takes its share of
+ * the carrying value, so a zero balance keeps none. The rest takes its share of `marketValue`.
+ */
+export function calculateCarryingValue(
+  balance: { amount: number; baseAmount: number },
+  amount: number,
+  marketValue: number,
+): number {
+  if (amount === 0 || Math.sign(amount) === Math.sign(balance.amount)) return marketValue;
+  if (Math.abs(amount) <= Math.abs(balance.amount)) return prorate(balance.baseAmount, amount, balance.amount);
+  return prorate(marketValue, amount + balance.amount, amount) - balance.baseAmount;
+}
+
+export function buildMovementLine({ account, currency, amount, baseAmount }: MoneyMovement): JournalLine {
+  return { account: account.type, subledgerId: account.id, currency, amount, baseAmount };
+}
+
+export function summarizeMovement({ currency, amount, baseAmount }: MoneyMovement): DocumentSummary {
+  return { currency, total: Math.abs(amount), baseTotal: Math.abs(baseAmount) };
+}
+
+/** Balances `lines` with the gain or loss between a currency's carrying value and what it was given for. */
+export function appendExchangeDifference(document: { baseCurrency: string }, lines: JournalLine[]): JournalLine[] {
+  const difference = negate(sumBy(lines, (line) => line.baseAmount));
+  return [...lines, buildBaseCurrencyLine(document, 'exchangeDifferences', difference)];
+}
+
+/** The owner box is in no statement, so its foreign currencies have no base value. */
+export function buildOwnerBoxLines(
+  document: { baseCurrency: string },
+  { currency, amount }: CurrencyAmount,
+): JournalLine[] {
+  const baseAmount = currency === document.baseCurrency ? amount : 0;
+  const line: JournalLine = { account: 'ownerBox', subledgerId: OWNER_BOX_ID, currency, amount, baseAmount };
+  return [line, reverseJournalLine({ ...line, account: 'ownerFunds', subledgerId: '' })];
+}
+
+/** Negative for a loss. */
+export function getExchangeGain(lines: readonly JournalLine[]): number {
+  return negate(lines.find(({ account }) => account === 'exchangeDifferences')?.baseAmount ?? 0);
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { buildBaseCurrencyLine, documentHeaderSchema, type DocumentEffects, type EffectsByType } from '../ledger';
+import { negate } from '../values';
+import {
+  appendExchangeDifference,
+  buildMovementLine,
+  buildOwnerBoxLines,
+  currencyAmountSchema,
+  moneyMovementSchema,
+  summarizeMovement,
+} from './moneyMovement';
+
+const moneyTransferSchema = documentHeaderSchema.extend({
+  type: z.literal('moneyTransfer'),
+  source: moneyMovementSchema,
+  destination: moneyMovementSchema,
+  note: z.string(),
+});
+
+/** The shop's side of a transfer to or from the owner box. It is not private, so it stores nothing about the box. */
+const ownerTransferSchema = documentHeaderSchema.extend({
+  movement: moneyMovementSchema,
+  /** At the current rate, with the sign of `movement`. */
+  marketValue: z.int(),
+  note: z.string(),
+});
+const drawingSchema = ownerTransferSchema.extend({ type: z.literal('drawing') });
+const capitalDepositSchema = ownerTransferSchema.extend({ type: z.literal('capitalDeposit') });
+
+const ownerBoxEntrySchema = documentHeaderSchema.extend({
+  type: z.literal('ownerBoxEntry'),
+  kind: z.enum(['spending', 'income', 'opening', 'count', 'exchange']),
+  /** An exchange has two. */
+  movements: z.tuple([currencyAmountSchema], currencyAmountSchema),
+  note: z.string(),
+});
+
+export const transferDocumentSchemas = [
+  moneyTransferSchema,
+  drawingSchema,
+  capitalDepositSchema,
+  ownerBoxEntrySchema,
+] as const;
+
+const ownerTransferEffects: DocumentEffects<z.infer<typeof drawingSchema | typeof capitalDepositSchema>> = {
+  numberLetter: 'X',
+  isVoidable: true,
+  voidPermission: 'ownerBox.access',
+  buildSummary: ({ movement, note }) => ({ ...summarizeMovement(movement), title: note }),
+  buildJournalLines(document) {
+    const { type, movement, marketValue } = document;
+    return appendExchangeDifference(document, [
+      buildMovementLine(movement),
+      buildBaseCurrencyLine(document, type === 'drawing' ? 'drawings' : 'capital', negate(marketValue)),
+      ...buildOwnerBoxLines(document, { currency: movement.currency, amount: negate(movement.amount) }),
+    ]);
+  },
+};
+
+export const transferDocumentEffects: EffectsByType<z.infer<(typeof transferDocumentSchemas)[number]>> = {
+  moneyTransfer: {
+    numberLetter: 'X',
+    isVoidable: true,
+    buildSummary: ({ source, note }) => ({ ...summarizeMovement(source), title: note }),
+    buildJournalLines: (transfer) =>
+      appendExchangeDifference(transfer, [transfer.source, transfer.destination].map(buildMovementLine)),
+  },
+  drawing: ownerTransferEffects,
+  capitalDeposit: ownerTransferEffects,
+  ownerBoxEntry: {
+    // A series of its own, so that no series which other users see has a gap.
+    numberLetter: 'PB',
+    isVoidable: true,
+    buildSummary: ({ movements: [{ currency, amount }], note }) => ({
+      title: note,
+      currency,
+      total: Math.abs(amount),
+      isPrivate: true,
+    }),
+    buildJournalLines: (entry) => entry.movements.flatMap((movement) => buildOwnerBoxLines(entry, movement)),
+  },
+};

@@ -1,0 +1,2 @@
+export * from './expenseDocuments';
+export * from './recurrence';

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import {
+  allowBlank,
+  BusinessRuleError,
+  currencyCodeSchema,
+  dateField,
+  decimalField,
+  idSchema,
+  negate,
+  noteField,
+  positiveDecimalField,
+} from '../../domain';
+import { definePostingCommand, postDocument, resolveMoneyAccount } from '../shared';
+import { findLastKeyedDocument } from './keyedDocuments';
+import { buildMovement, confirmFunds, getAccountBalance, OWNER_BOX, parseCurrencyAmount } from './moneyMovements';
+
+const openingInputSchema = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  currency: currencyCodeSchema,
+  amount: positiveDecimalField,
+  isOverdrawn: z.boolean().default(false),
+  businessDate: allowBlank(dateField),
+});
+export type AccountOpeningInput = z.input<typeof openingInputSchema>;
+
+/** Records, once for each currency, what an account held before the shop's first document. */
+export const postAccountOpening = definePostingCommand({
+  documentType: 'accountOpening',
+  permission: 'accounts.manage',
+  inputSchema: openingInputSchema,
+  async run(context, { id, accountId, currency, isOverdrawn, businessDate, ...input }) {
+    const { db } = context;
+    const account = await resolveMoneyAccount(context, accountId);
+    const deduplicationKey = `accountOpening:${accountId}:${currency}`;
+    const existing = await findLastKeyedDocument(db, 'accountOpening', deduplicationKey);
+    if (existing) throw new BusinessRuleError('accountOpeningExists', { number: existing.number ?? '' }, 'amount');
+
+    const amount = await parseCurrencyAmount(db, input.amount, currency);
+    const movement = await buildMovement(db, account, { currency, amount: isOverdrawn ? negate(amount) : amount });
+    return postDocument(context, 'accountOpening', { id, businessDate, deduplicationKey, movement });
+  },
+});
+
+const cashReconciliationInputSchema = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  currency: currencyCodeSchema,
+  counted: decimalField,
+  note: noteField,
+});
+export type CashReconciliationInput = z.input<typeof cashReconciliationInputSchema>;
+
+/** Makes the counted cash the balance of this device's register. Another register can have sales that are not synced. */
+export const postCashReconciliation = definePostingCommand({
+  documentType: 'cashReconciliation',
+  permission: 'accounts.manage',
+  inputSchema: cashReconciliationInputSchema,
+  async run(context, { id, accountId, currency, note, ...input }) {
+    const { db } = context;
+    const account = await resolveMoneyAccount(context, accountId, { types: ['cashRegister'] });
+    const counted = await parseCurrencyAmount(db, input.counted, currency, 'counted');
+    const { amount: expected } = await getAccountBalance(db, account, currency);
+    const movement = await buildMovement(db, account, { currency, amount: counted - expected });
+    return postDocument(context, 'cashReconciliation', { id, movement, expected, counted, note });
+  },
+});
+
+const ownerBoxInputSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(['spending', 'income', 'opening', 'count']),
+    currency: currencyCodeSchema,
+    /** For a count, all that the box holds. */
+    amount: decimalField,
+    businessDate: allowBlank(dateField),
+    note: noteField,
+  })
+  .refine(({ kind, amount }) => kind === 'count' || amount !== '0', { path: ['amount'], error: 'mustBePositive' });
+export type OwnerBoxEntryInput = z.input<typeof ownerBoxInputSchema>;
+
+/** Changes the owner box without touching the shop's books. */
+export const postOwnerBoxEntry = definePostingCommand({
+  documentType: 'ownerBoxEntry',
+  permission: 'ownerBox.access',
+  inputSchema: ownerBoxInputSchema,
+  async run(context, { id, kind, currency, businessDate, note, ...input }) {
+    const movement = { currency, amount: await parseCurrencyAmount(context.db, input.amount, currency) };
+    if (kind === 'count') movement.amount -= (await getAccountBalance(context.db, OWNER_BOX, currency)).amount;
+    if (kind === 'spending') {
+      movement.amount = negate(movement.amount);
+      await confirmFunds(context, OWNER_BOX, movement);
+    }
+    return postDocument(context, 'ownerBoxEntry', { id, businessDate, kind, movements: [movement], note });
+  },
+});

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { BusinessRuleError, idSchema, nameField } from '../../domain';
+import {
+  defineCommand,
+  getMasterRecord,
+  getSubledgerBalances,
+  listMasterRecords,
+  resolveMoneyAccount,
+  saveMasterRecord,
+} from '../shared';
+
+export const renameBankAccount = defineCommand({
+  permission: 'accounts.manage',
+  inputSchema: z.object({ id: idSchema, name: nameField }),
+  async run(context, { id, name }) {
+    const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
+    return saveMasterRecord(context, 'moneyAccount', { ...account, name });
+  },
+});
+
+export const deleteBankAccount = defineCommand({
+  permission: 'accounts.manage',
+  inputSchema: idSchema,
+  async run(context, id) {
+    const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
+    const balances = await getSubledgerBalances(context.db, ['bank'], id);
+    if (balances.some(({ amount }) => amount !== 0)) throw new BusinessRuleError('accountHasBalance');
+    const templates = await listMasterRecords(context.db, 'recurringExpense');
+    if (templates.some(({ accountId }) => accountId === id)) throw new BusinessRuleError('accountInUse');
+    await saveMasterRecord(context, 'moneyAccount', { ...account, isDeleted: true });
+  },
+});
+
+/** A void, or a document from another device, can give a deleted account a balance again. */
+export const restoreBankAccount = defineCommand({
+  permission: 'accounts.manage',
+  inputSchema: idSchema,
+  async run(context, id) {
+    const account = await getMasterRecord(context.db, 'moneyAccount', id);
+    if (account.isDeleted) await saveMasterRecord(context, 'moneyAccount', { ...account, isDeleted: false });
+  },
+});

@@ -1,0 +1,62 @@
+import type { Db } from '../../database';
+import { checkAmountLimit, convertAmount, OWNER_BOX_ID, parseAmount, type MoneyAccount } from '../../domain';
+import {
+  calculateCarryingValue,
+  shopAccountSchema,
+  type CurrencyAmount,
+  type MoneyMovement,
+} from '../../domain/accounts';
+import {
+  getBaseCurrency,
+  getMasterRecord,
+  getSubledgerBalances,
+  requireConfirmation,
+  type CommandContext,
+  type CurrencyBalance,
+} from '../shared';
+
+type AccountKey = Pick<MoneyAccount, 'id' | 'type'>;
+
+export const OWNER_BOX: AccountKey = { id: OWNER_BOX_ID, type: 'ownerBox' };
+
+export async function getAccountBalance(db: Db, account: AccountKey, currency: string): Promise<CurrencyBalance> {
+  const balances = await getSubledgerBalances(db, [account.type], account.id);
+  return balances.find((balance) => balance.currency === currency) ?? { currency, amount: 0, baseAmount: 0 };
+}
+
+export async function parseCurrencyAmount(
+  db: Db,
+  decimal: string,
+  currency: string,
+  field = 'amount',
+): Promise<number> {
+  return parseAmount(decimal, await getMasterRecord(db, 'currency', currency), field);
+}
+
+/** The value in the base currency at the current rate. */
+export async function getMarketValue(db: Db, { currency, amount }: CurrencyAmount): Promise<number> {
+  const value = convertAmount(amount, await getMasterRecord(db, 'currency', currency), await getBaseCurrency(db));
+  return checkAmountLimit(value, 'amount');
+}
+
+/** Values a movement of a cash register or a bank account. `marketValue` defaults to the value at the current rate. */
+export async function buildMovement(
+  db: Db,
+  account: MoneyAccount,
+  money: CurrencyAmount,
+  marketValue?: number,
+): Promise<MoneyMovement> {
+  const balance = await getAccountBalance(db, account, money.currency);
+  const baseAmount = calculateCarryingValue(balance, money.amount, marketValue ?? (await getMarketValue(db, money)));
+  return { ...money, account: shopAccountSchema.parse(account), baseAmount };
+}
+
+/** Asks before an outgoing, negative `amount` takes the balance below zero. */
+export async function confirmFunds(
+  context: CommandContext,
+  account: AccountKey,
+  { currency, amount }: CurrencyAmount,
+): Promise<void> {
+  const balance = await getAccountBalance(context.db, account, currency);
+  if (balance.amount + amount < 0) requireConfirmation(context, 'insufficientFunds');
+}

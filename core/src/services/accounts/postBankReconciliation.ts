@@ -1,0 +1,104 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  allowBlank,
+  BusinessRuleError,
+  dateField,
+  decimalField,
+  formatAmount,
+  getToday,
+  idSchema,
+  negate,
+  noteField,
+  parseAmount,
+  type MoneyAccount,
+} from '../../domain';
+import { shopAccountSchema } from '../../domain/accounts';
+import { buildEntryFields, getFirstOpenDate } from '../expenses/entryFields';
+import {
+  definePostingCommand,
+  getMasterRecord,
+  postDocument,
+  removeLocalValue,
+  requireConfirmation,
+  resolveMoneyAccount,
+  type CommandContext,
+} from '../shared';
+import { buildNextSeriesKey } from './keyedDocuments';
+import { bookKeySchema, getDraftId, listSelectedEntries, type SelectedEntry } from './reconciliationDraft';
+import { getReconciliationKeyPrefix, loadReconciliationStart } from './reconciliationQueries';
+
+const reconciliationInputSchema = bookKeySchema.extend({
+  id: idSchema,
+  statementDate: dateField,
+  statementBalance: decimalField,
+  isOverdrawn: z.boolean().default(false),
+  adjustmentCategoryId: allowBlank(idSchema),
+  adjustmentNote: noteField,
+});
+export type BankReconciliationInput = z.input<typeof reconciliationInputSchema>;
+
+/** Posts what the bank took as an expense, and what it added as other income. */
+async function postAdjustment(
+  context: CommandContext,
+  input: z.output<typeof reconciliationInputSchema>,
+  account: MoneyAccount,
+  difference: number,
+): Promise<SelectedEntry> {
+  const type = difference < 0 ? 'expense' : 'otherIncome';
+  const fields = await buildEntryFields(context.db, type, {
+    account,
+    categoryId: input.adjustmentCategoryId,
+    currency: input.currency,
+    total: Math.abs(difference),
+    vatRate: '0',
+    note: input.adjustmentNote,
+  });
+  const businessDate = await getFirstOpenDate(context.db, input.statementDate);
+  const { id, number } = await postDocument(context, type, { ...fields, businessDate });
+  return { businessDate, documentId: id, number, amount: difference };
+}
+
+/** Clears the draft's entries. A difference from the statement needs confirmation, and becomes an adjustment entry. */
+export const postBankReconciliation = definePostingCommand({
+  documentType: 'bankReconciliation',
+  permission: 'accounts.manage',
+  inputSchema: reconciliationInputSchema,
+  async run(context, input) {
+    const { db, platform } = context;
+    const { id, statementDate } = input;
+    const account = await resolveMoneyAccount(context, input.accountId, { types: ['bank'] });
+    const currency = await getMasterRecord(db, 'currency', input.currency);
+    const { previous, openingBalance } = await loadReconciliationStart(db, input);
+    if (statementDate > getToday(platform.clock)) throw new BusinessRuleError('futureDate', {}, 'statementDate');
+    if (previous && statementDate < previous.statementDate)
+      throw new BusinessRuleError('statementDateTooEarly', { date: previous.statementDate }, 'statementDate');
+
+    const enteredBalance = parseAmount(input.statementBalance, currency, 'statementBalance');
+    const statementBalance = input.isOverdrawn ? negate(enteredBalance) : enteredBalance;
+    const entries = await listSelectedEntries(db, input);
+    const difference = statementBalance - openingBalance - sumBy(entries, ({ amount }) => amount);
+    let adjustment: SelectedEntry | undefined;
+    if (difference !== 0) {
+      requireConfirmation(context, difference < 0 ? 'statementShortfall' : 'statementSurplus', {
+        amount: formatAmount(Math.abs(difference), currency),
+      });
+      adjustment = await postAdjustment(context, input, account, difference);
+      entries.push(adjustment);
+    }
+
+    await removeLocalValue(context, getDraftId(input));
+    return postDocument(context, 'bankReconciliation', {
+      id,
+      deduplicationKey: buildNextSeriesKey(getReconciliationKeyPrefix(input), previous),
+      account: shopAccountSchema.parse(account),
+      currency: currency.id,
+      previousId: previous?.id ?? null,
+      statementDate,
+      openingBalance,
+      statementBalance,
+      entries,
+      adjustmentId: adjustment?.documentId ?? null,
+    });
+  },
+});

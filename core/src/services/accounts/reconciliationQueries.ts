@@ -1,0 +1,71 @@
+import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Db } from '../../database';
+import type { DocumentOf, IsoDate } from '../../domain';
+import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../shared';
+import { buildEntryJoin, type AccountEntry, type BookKey } from './accountBook';
+import { findLastKeyedDocument } from './keyedDocuments';
+import { getAccountBalance } from './moneyMovements';
+import { listSelectedEntries, loadDraft, type StatementText } from './reconciliationDraft';
+
+export interface ReconciliationStart {
+  previous: DocumentOf<'bankReconciliation'> | null;
+  /** The sum of the entries that are already cleared. */
+  openingBalance: number;
+}
+
+export interface ReconciliationState extends StatementText {
+  /** The date of the last reconciled statement. */
+  previousDate: IsoDate | null;
+  openingBalance: number;
+  selectedIds: string[];
+  /** `openingBalance` plus the selected entries. */
+  clearedBalance: number;
+}
+
+export function getReconciliationKeyPrefix({ accountId, currency }: BookKey): string {
+  return `bankReconciliation:${accountId}:${currency}:`;
+}
+
+export async function loadReconciliationStart(db: Db, book: BookKey): Promise<ReconciliationStart> {
+  const { accountId, currency } = book;
+  const previous = await findLastKeyedDocument(db, 'bankReconciliation', getReconciliationKeyPrefix(book));
+  if (!previous) return { previous, openingBalance: 0 };
+  const balance = await getAccountBalance(db, { id: accountId, type: 'bank' }, currency);
+  const uncleared = await db
+    .selectFrom('uncleared_bank_entries')
+    .select(sql<number>`coalesce(sum(amount), 0)`.as('amount'))
+    .where(({ and }) => and({ accountId, currency }))
+    .executeTakeFirstOrThrow();
+  return { previous, openingBalance: balance.amount - uncleared.amount };
+}
+
+/** The reconciliation in progress on this device. */
+export const getReconciliationState = defineQuery({
+  permission: 'accounts.manage',
+  async run({ db }, book: BookKey): Promise<ReconciliationState> {
+    const { previous, openingBalance } = await loadReconciliationStart(db, book);
+    const entries = await listSelectedEntries(db, book);
+    return {
+      ...(await loadDraft(db, book)),
+      previousDate: previous?.statementDate ?? null,
+      openingBalance,
+      selectedIds: entries.map(({ documentId }) => documentId),
+      clearedBalance: openingBalance + sumBy(entries, ({ amount }) => amount),
+    };
+  },
+});
+
+/** The entries that no reconciliation has cleared, oldest first. */
+export const listUnclearedEntries = defineQuery({
+  permission: 'accounts.manage',
+  async run(context, { accountId, currency, cursor }: BookKey & PageRequest): Promise<Page<AccountEntry>> {
+    const { rows } = await sql<AccountEntry>`
+      SELECT businessDate, documentId, amount, type, status, number, title, isVisible
+      FROM uncleared_bank_entries ${await buildEntryJoin(context)}
+      WHERE accountId = ${accountId} AND currency = ${currency}
+        AND ${buildCursorFilter(['businessDate', 'documentId'], '>', cursor)}
+      ORDER BY businessDate, documentId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+    return buildPage(rows, (entry) => [entry.businessDate, entry.documentId]);
+  },
+});

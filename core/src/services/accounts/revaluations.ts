@@ -1,0 +1,90 @@
+import { maxBy, sortBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { toSqlList, type Db } from '../../database';
+import {
+  BusinessRuleError,
+  checkAmountLimit,
+  convertAmount,
+  currencyCodeSchema,
+  dateField,
+  getLocalDateTime,
+  idSchema,
+  type ExchangeRate,
+  type IsoDate,
+} from '../../domain';
+import { calculateRevaluationGain, REVALUED_ACCOUNTS, type RevaluationLine } from '../../domain/accounts';
+import { exchangeRateField } from '../../domain/currencies';
+import {
+  definePostingCommand,
+  defineQuery,
+  getBaseCurrency,
+  getMasterRecord,
+  listMasterRecords,
+  parseInput,
+  postDocument,
+} from '../shared';
+import { findLastKeyedDocument } from './keyedDocuments';
+
+export const revaluationTermsSchema = z.object({
+  currency: currencyCodeSchema,
+  businessDate: dateField,
+  exchangeRate: exchangeRateField,
+});
+const revaluationInputSchema = revaluationTermsSchema.extend({ id: idSchema });
+export type RevaluationInput = z.input<typeof revaluationInputSchema>;
+
+/** Works back from the current balances, so it reads no journal line through `businessDate`. */
+async function buildRevaluationLines(
+  db: Db,
+  terms: z.output<typeof revaluationTermsSchema>,
+): Promise<RevaluationLine[]> {
+  const currency = { ...(await getMasterRecord(db, 'currency', terms.currency)), exchangeRate: terms.exchangeRate };
+  const baseCurrency = await getBaseCurrency(db);
+  if (currency.id === baseCurrency.id) return [];
+  // The unary plus keeps SQLite on the primary key, which starts with the date.
+  const { rows } = await sql<Omit<RevaluationLine, 'marketValue'>>`
+    SELECT account, sum(amount) AS amount, sum(baseAmount) AS carryingValue FROM (
+      SELECT account, amount, baseAmount FROM account_balances
+      WHERE currency = ${currency.id} AND account IN ${toSqlList(REVALUED_ACCOUNTS)}
+      UNION ALL SELECT account, -amount, -baseAmount FROM journal_lines
+      WHERE currency = ${currency.id} AND +account IN ${toSqlList(REVALUED_ACCOUNTS)}
+        AND businessDate > ${terms.businessDate}
+    ) GROUP BY account HAVING sum(amount) <> 0 OR sum(baseAmount) <> 0`.execute(db);
+  return sortBy(rows, [({ account }) => REVALUED_ACCOUNTS.indexOf(account)]).map((row) => ({
+    ...row,
+    marketValue: checkAmountLimit(convertAmount(row.amount, currency, baseCurrency), 'exchangeRate.base'),
+  }));
+}
+
+/** The rate that applied at the end of `date`, or the current one if the history starts later. */
+export const getHistoricalRate = defineQuery({
+  permission: 'accounts.manage',
+  async run({ db, platform }, { currency, date }: { currency: string; date: IsoDate }): Promise<ExchangeRate> {
+    const changes = (await listMasterRecords(db, 'rateChange')).filter(
+      (change) => change.currency === currency && getLocalDateTime(platform.clock, change.changedAt).date <= date,
+    );
+    return (maxBy(changes, ({ hlc }) => hlc) ?? (await getMasterRecord(db, 'currency', currency))).exchangeRate;
+  },
+});
+
+export const previewRevaluation = defineQuery({
+  permission: 'accounts.manage',
+  run: ({ db }, terms: z.input<typeof revaluationTermsSchema>) =>
+    buildRevaluationLines(db, parseInput(revaluationTermsSchema, terms)),
+});
+
+/** Restates one currency's balances at the end of a date. The entry reverses itself on the next day. */
+export const postRevaluation = definePostingCommand({
+  documentType: 'revaluation',
+  permission: 'accounts.manage',
+  inputSchema: revaluationInputSchema,
+  async run(context, input) {
+    const deduplicationKey = `revaluation:${input.currency}:${input.businessDate}`;
+    const existing = await findLastKeyedDocument(context.db, 'revaluation', deduplicationKey);
+    if (existing) throw new BusinessRuleError('revaluationExists', { number: existing.number ?? '' }, 'businessDate');
+    const lines = await buildRevaluationLines(context.db, input);
+    if (calculateRevaluationGain(lines) === 0) throw new BusinessRuleError('nothingToRevalue');
+    return postDocument(context, 'revaluation', { ...input, deduplicationKey, lines });
+  },
+});

@@ -1,0 +1,131 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import {
+  allowBlank,
+  BusinessRuleError,
+  dateField,
+  formatAmount,
+  getToday,
+  idSchema,
+  negate,
+  parseAmount,
+  positiveDecimalField,
+  type IsoDate,
+} from '../../domain';
+import { calculateSettledVat, type VatAmounts } from '../../domain/accounts';
+import { definePostingCommand, defineQuery, getBaseCurrency, postDocument, resolveMoneyAccount } from '../shared';
+import { buildNextSeriesKey, findLastKeyedDocument } from './keyedDocuments';
+import { buildMovement } from './moneyMovements';
+
+const OPENING_KEY = 'openingVat';
+const SETTLEMENT_KEY_PREFIX = 'vatSettlement:';
+
+/** `vatDue` is `outputVat` − `inputVat` + `openingVat` − `settledVat`, and is negative when it can be reclaimed. */
+export interface VatPosition extends VatAmounts {
+  openingVat: number;
+  settledVat: number;
+  vatDue: number;
+  /** What remains on each VAT account. */
+  unsettled: VatAmounts;
+}
+
+/** Counts from the first document, so a late or back-dated one is in the next settlement. */
+async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition> {
+  const { rows } = await sql<VatAmounts & { subledgerId: string }>`
+    SELECT '' AS subledgerId, sum(iif(direction = 'output', vat, 0)) AS outputVat,
+      sum(iif(direction = 'input', vat, 0)) AS inputVat
+    FROM daily_tax_totals WHERE businessDate <= ${periodEnd} HAVING count(*) > 0
+    UNION ALL
+    SELECT subledgerId, sum(iif(account = 'outputVat', -baseAmount, 0)), sum(iif(account = 'inputVat', baseAmount, 0))
+    FROM account_balances WHERE account IN ('inputVat', 'outputVat') AND subledgerId <> ''
+    GROUP BY subledgerId`.execute(db);
+  const getAmounts = (subledgerId: string): VatAmounts =>
+    rows.find((row) => row.subledgerId === subledgerId) ?? { outputVat: 0, inputVat: 0 };
+  const [reported, opening, settled] = [getAmounts(''), getAmounts('opening'), getAmounts('settlement')];
+  const unsettled = {
+    outputVat: reported.outputVat + opening.outputVat + settled.outputVat,
+    inputVat: reported.inputVat + opening.inputVat + settled.inputVat,
+  };
+  return {
+    outputVat: reported.outputVat,
+    inputVat: reported.inputVat,
+    openingVat: opening.outputVat - opening.inputVat,
+    settledVat: settled.inputVat - settled.outputVat,
+    vatDue: unsettled.outputVat - unsettled.inputVat,
+    unsettled,
+  };
+}
+
+export const getVatPosition = defineQuery({
+  permission: 'accounts.manage',
+  run: ({ db }, periodEnd: IsoDate) => loadVatPosition(db, periodEnd),
+});
+
+const openingVatInputSchema = z.object({
+  id: idSchema,
+  direction: z.enum(['payable', 'reclaimable']),
+  amount: positiveDecimalField,
+  businessDate: allowBlank(dateField),
+});
+export type OpeningVatInput = z.input<typeof openingVatInputSchema>;
+
+export const postOpeningVat = definePostingCommand({
+  documentType: 'openingVat',
+  permission: 'accounts.manage',
+  inputSchema: openingVatInputSchema,
+  async run(context, { id, direction, businessDate, ...input }) {
+    const existing = await findLastKeyedDocument(context.db, 'openingVat', OPENING_KEY);
+    if (existing) throw new BusinessRuleError('openingVatExists', { number: existing.number ?? '' }, 'amount');
+    const amount = parseAmount(input.amount, await getBaseCurrency(context.db), 'amount');
+    const vatDue = direction === 'payable' ? amount : negate(amount);
+    return postDocument(context, 'openingVat', { id, businessDate, deduplicationKey: OPENING_KEY, vatDue });
+  },
+});
+
+const settlementInputSchema = z.object({
+  id: idSchema,
+  periodEnd: dateField,
+  accountId: idSchema,
+  amount: positiveDecimalField,
+  businessDate: allowBlank(dateField),
+});
+export type VatSettlementInput = z.input<typeof settlementInputSchema>;
+
+/** Pays all or part of the VAT that is due through `periodEnd`, or records its refund. */
+export const postVatSettlement = definePostingCommand({
+  documentType: 'vatSettlement',
+  permission: 'accounts.manage',
+  inputSchema: settlementInputSchema,
+  async run(context, { id, periodEnd, accountId, businessDate, ...input }) {
+    const { db, platform } = context;
+    const account = await resolveMoneyAccount(context, accountId);
+    const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
+    if (periodEnd > getToday(platform.clock)) throw new BusinessRuleError('futureDate', {}, 'periodEnd');
+    if (previous && periodEnd < previous.periodEnd)
+      throw new BusinessRuleError('vatPeriodTooEarly', { date: previous.periodEnd }, 'periodEnd');
+
+    const baseCurrency = await getBaseCurrency(db);
+    const amount = parseAmount(input.amount, baseCurrency, 'amount');
+    const { vatDue, unsettled } = await loadVatPosition(db, periodEnd);
+    if (amount > Math.abs(vatDue))
+      throw new BusinessRuleError(
+        'vatSettlementTooLarge',
+        { amount: formatAmount(Math.abs(vatDue), baseCurrency) },
+        'amount',
+      );
+
+    return postDocument(context, 'vatSettlement', {
+      id,
+      businessDate,
+      deduplicationKey: buildNextSeriesKey(SETTLEMENT_KEY_PREFIX, previous),
+      previousId: previous?.id ?? null,
+      periodEnd,
+      ...calculateSettledVat(unsettled, amount),
+      movement: await buildMovement(db, account, {
+        currency: baseCurrency.id,
+        amount: vatDue > 0 ? negate(amount) : amount,
+      }),
+    });
+  },
+});

@@ -1,0 +1,50 @@
+import type { Db } from '../../database';
+import { addCalendarDays, distributeAmount, negate, type IsoDate, type MoneyAccount } from '../../domain';
+import { calculateIncludedVat, type ExpenseEntryType } from '../../domain/expenses';
+import { buildMovement, getMarketValue } from '../accounts/moneyMovements';
+import { getLockedThrough, getMasterRecord, type DocumentFields } from '../shared';
+
+interface EntryTerms {
+  account: MoneyAccount;
+  /** Other income has none. */
+  categoryId: string | null;
+  currency: string;
+  /** Includes VAT. */
+  total: number;
+  vatRate: string;
+  externalNumber?: string;
+  note: string;
+}
+
+/** Values an expense or other income at the current rate. */
+export async function buildEntryFields(
+  db: Db,
+  type: ExpenseEntryType,
+  terms: EntryTerms,
+): Promise<DocumentFields<ExpenseEntryType>> {
+  const { account, categoryId, currency, total, vatRate, externalNumber = '', note } = terms;
+  const isExpense = type === 'expense';
+  const category = isExpense && categoryId !== null ? await getMasterRecord(db, 'expenseCategory', categoryId) : null;
+  const vat = calculateIncludedVat(total, vatRate);
+  const net = total - vat;
+  const baseTotal = await getMarketValue(db, { currency, amount: total });
+  const [baseNet = 0, baseVat = 0] = distributeAmount(baseTotal, [net, vat]);
+  return {
+    category: category && { id: category.id, name: category.name },
+    movement: await buildMovement(db, account, { currency, amount: isExpense ? negate(total) : total }),
+    exchangeRate: (await getMasterRecord(db, 'currency', currency)).exchangeRate,
+    vatRate,
+    net,
+    vat,
+    baseNet,
+    baseVat,
+    externalNumber,
+    note,
+  };
+}
+
+/** `date`, or the day after the period lock if that covers it. */
+export async function getFirstOpenDate(db: Db, date: IsoDate): Promise<IsoDate> {
+  const lockedThrough = await getLockedThrough(db);
+  return lockedThrough !== null && date <= lockedThrough ? addCalendarDays(lockedThrough, 1) : date;
+}

@@ -1,0 +1,107 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { DateRange } from '../../domain';
+import type { ExpenseEntryType } from '../../domain/expenses';
+import {
+  buildDocumentCondition,
+  chooseDocumentIndex,
+  readDocumentPage,
+  selectDocumentRows,
+  type DocumentListRow,
+  type DocumentRowQuery,
+} from '../documents';
+import { defineQuery, listMasterRecords, PAGE_SIZE, type Page, type PageRequest, type ServiceContext } from '../shared';
+
+export interface ExpenseBookFilter extends PageRequest {
+  type: ExpenseEntryType;
+  range: DateRange;
+}
+
+export interface CategoryTotal {
+  /** An empty string for entries without a category. */
+  categoryId: string;
+  name: string | null;
+  /** In the base currency, including VAT. */
+  total: number;
+}
+
+/** In the base currency. `net` is the figure in the profit and loss report. */
+export interface ExpenseTotals {
+  total: number;
+  net: number;
+  vat: number;
+  /** Largest first. */
+  categories: CategoryTotal[];
+}
+
+const DOCUMENT_DATA = sql`(SELECT data FROM posted_documents WHERE posted_documents.id = documents.id)`;
+const CATEGORY_ID = sql<string>`coalesce(${DOCUMENT_DATA} ->> '$.category.id', '')`;
+
+async function selectEntries(
+  context: ServiceContext,
+  { type, range, cursor }: ExpenseBookFilter,
+): Promise<DocumentRowQuery> {
+  const filter = { types: [type], range, cursor };
+  const query = selectDocumentRows(context.db, chooseDocumentIndex(context.user, filter));
+  return query.where(await buildDocumentCondition(context, filter));
+}
+
+/** Totals of the entries that the user may see. */
+export const getExpenseTotals = defineQuery({
+  permission: 'expenses.manage',
+  async run(context, filter: ExpenseBookFilter): Promise<ExpenseTotals> {
+    const query = await selectEntries(context, filter);
+    const rows = await query
+      .clearSelect()
+      .select([
+        CATEGORY_ID.as('categoryId'),
+        sql<number>`sum(baseTotal)`.as('total'),
+        sql<number>`sum(${DOCUMENT_DATA} ->> 'baseVat')`.as('vat'),
+      ])
+      .where('status', '=', 'effective')
+      .groupBy('categoryId')
+      .orderBy(sql`sum(baseTotal) DESC`)
+      .execute();
+    const categories = await listMasterRecords(context.db, 'expenseCategory', { includeDeleted: true });
+    const nameById = new Map(categories.map(({ id, name }) => [id, name]));
+    const total = sumBy(rows, (row) => row.total);
+    const vat = sumBy(rows, (row) => row.vat);
+    return {
+      total,
+      net: total - vat,
+      vat,
+      categories: rows.map((row) => ({
+        categoryId: row.categoryId,
+        name: nameById.get(row.categoryId) ?? null,
+        total: row.total,
+      })),
+    };
+  },
+});
+
+/** The expense book, newest first. `searchText` matches the category, the note and both numbers. */
+export const listExpenseEntries = defineQuery({
+  permission: 'expenses.manage',
+  async run(
+    context,
+    search: ExpenseBookFilter & { categoryId?: string; searchText?: string },
+  ): Promise<Page<DocumentListRow>> {
+    const { categoryId, searchText = '' } = search;
+    const words = normalizeSearchText(searchText).split(' ');
+    const rows: DocumentListRow[] = [];
+    let cursor = search.cursor ?? null;
+    // SQLite cannot normalize Arabic text, so pages are filtered here until one is full.
+    do {
+      const query = await selectEntries(context, { ...search, cursor });
+      const categoryQuery = categoryId === undefined ? query : query.where(CATEGORY_ID, '=', categoryId);
+      const page = await readDocumentPage(categoryQuery.select('externalNumber'), cursor);
+      for (const row of page.rows) {
+        const text = normalizeSearchText([row.title, row.number, row.externalNumber].join(' '));
+        if (words.every((word) => text.includes(word))) rows.push(row);
+      }
+      cursor = page.nextCursor;
+    } while (cursor && rows.length < PAGE_SIZE);
+    return { rows, nextCursor: cursor };
+  },
+});

@@ -1,0 +1,5 @@
+export * from './expenseBook';
+export * from './expenseCategories';
+export { POSTABLE_STATUSES, type RecurringExpenseState } from './occurrences';
+export * from './postExpense';
+export * from './recurringExpenses';

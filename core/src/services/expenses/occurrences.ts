@@ -1,0 +1,90 @@
+import type { Db } from '../../database';
+import { getToday, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
+import { findNextOccurrence } from '../../domain/expenses';
+import { findLastKeyedDocument } from '../accounts/keyedDocuments';
+import {
+  findOpenShift,
+  getCurrentDevice,
+  getMasterRecord,
+  postDocument,
+  resolveMoneyAccount,
+  type CommandContext,
+  type ServiceContext,
+} from '../shared';
+import { buildEntryFields, getFirstOpenDate } from './entryFields';
+
+/**
+ * Only a `due` template posts by itself. Cash is never taken from an open shift unattended, because its cashier answers
+ * for the expected cash, and only a register's own device knows whether a shift is open.
+ */
+export type RecurrenceStatus = 'scheduled' | 'due' | 'dueInOpenShift' | 'dueOnOtherDevice' | 'ended';
+
+/** The statuses in which a user can post a template on this device. */
+export const POSTABLE_STATUSES: readonly RecurrenceStatus[] = ['due', 'dueInOpenShift'];
+
+export interface RecurringExpenseState {
+  template: RecurringExpense;
+  nextDate: IsoDate | null;
+  status: RecurrenceStatus;
+}
+
+function getKeyPrefix(templateId: string): string {
+  return `recurringExpense:${templateId}:`;
+}
+
+/** A voided occurrence counts, so it is never posted again. */
+export async function findLastOccurrenceDate(db: Db, templateId: string): Promise<IsoDate | null> {
+  const expense = await findLastKeyedDocument(db, 'expense', getKeyPrefix(templateId), { includesVoided: true });
+  return expense?.occurrenceDate ?? null;
+}
+
+async function getStatus(
+  context: ServiceContext,
+  accountId: string,
+  nextDate: IsoDate | null,
+): Promise<RecurrenceStatus> {
+  const { db, deviceId, platform } = context;
+  if (nextDate === null) return 'ended';
+  if ((await getFirstOpenDate(db, nextDate)) > getToday(platform.clock)) return 'scheduled';
+  if ((await getMasterRecord(db, 'moneyAccount', accountId)).type === 'bank') return 'due';
+  if ((await getCurrentDevice(context)).cashRegisterId !== accountId) return 'dueOnOtherDevice';
+  return (await findOpenShift(db, deviceId)) ? 'dueInOpenShift' : 'due';
+}
+
+export async function loadRecurrenceState(
+  context: ServiceContext,
+  template: RecurringExpense,
+): Promise<RecurringExpenseState> {
+  const nextDate = findNextOccurrence(template, await findLastOccurrenceDate(context.db, template.id));
+  return { template, nextDate, status: await getStatus(context, template.accountId, nextDate) };
+}
+
+/** An occurrence in a locked period posts on the first open date. */
+async function postOccurrence(
+  context: CommandContext,
+  template: RecurringExpense,
+  occurrenceDate: IsoDate,
+): Promise<void> {
+  const { db } = context;
+  const account = await resolveMoneyAccount(context, template.accountId);
+  const total = toMinorUnits(template.amount, await getMasterRecord(db, 'currency', template.currency));
+  await postDocument(context, 'expense', {
+    ...(await buildEntryFields(db, 'expense', { ...template, account, total })),
+    businessDate: await getFirstOpenDate(db, occurrenceDate),
+    deduplicationKey: getKeyPrefix(template.id) + occurrenceDate,
+    occurrenceDate,
+  });
+}
+
+/** Posts the template's occurrences in order for as long as its status is one of `statuses`. */
+export async function postOccurrences(
+  context: CommandContext,
+  template: RecurringExpense,
+  statuses: readonly RecurrenceStatus[],
+): Promise<void> {
+  let state = await loadRecurrenceState(context, template);
+  while (state.nextDate !== null && statuses.includes(state.status)) {
+    await postOccurrence(context, template, state.nextDate);
+    state = await loadRecurrenceState(context, template);
+  }
+}
