@@ -6,6 +6,7 @@ import { previewBackgroundTasks } from './standIns/backgroundTasks';
 import { previewCamera } from './standIns/camera';
 import { createPreviewFilePicker } from './standIns/filePicker';
 import { createRemoteFiles } from './standIns/files';
+import { createPreviewHttpClient } from './standIns/httpClient';
 import { applyLayoutDirection } from './standIns/layoutDirection';
 import { createPreviewLocalNetwork } from './standIns/localNetwork';
 import { createPreviewNetwork } from './standIns/network';
@@ -29,6 +30,7 @@ export async function createPreviewPlatform(): Promise<AppPlatform> {
   return {
     ...corePlatform,
     serverUrl: parseServerUrl(import.meta.env.VITE_SERVER_URL as string | undefined, { isHttpAllowed: true }),
+    httpClient: createPreviewHttpClient(corePlatform.files),
     camera: previewCamera,
     sharing: createPreviewSharing(corePlatform.files),
     filePicker: createPreviewFilePicker(corePlatform),
@@ -39,6 +41,7 @@ export async function createPreviewPlatform(): Promise<AppPlatform> {
     backgroundTasks: previewBackgroundTasks,
     DatePicker: PreviewDatePicker,
     WebView: PreviewWebView,
+    getImageUri: async (path) => `data:image/jpeg;base64,${await callDevServer('readBase64', path)}`,
     applyLayoutDirection,
   };
 }

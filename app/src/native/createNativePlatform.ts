@@ -6,6 +6,8 @@ import { nativeBackgroundTasks } from './backgroundTasks';
 import { nativeCamera } from './camera';
 import { createNativeFilePicker } from './filePicker';
 import { nativeFiles } from './files';
+import { toFileUri } from './fileUri';
+import { nativeHttpClient } from './httpClient';
 import { applyLayoutDirection } from './layoutDirection';
 import { createNativeLocalNetwork } from './localNetwork';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -29,6 +31,7 @@ export function createNativePlatform({ serverUrl }: { serverUrl: string | null }
   return {
     ...corePlatform,
     serverUrl: parseServerUrl(serverUrl, { isHttpAllowed: __DEV__ }),
+    httpClient: nativeHttpClient,
     camera: nativeCamera,
     sharing: createNativeSharing(corePlatform),
     filePicker: createNativeFilePicker(corePlatform),
@@ -39,6 +42,7 @@ export function createNativePlatform({ serverUrl }: { serverUrl: string | null }
     backgroundTasks: nativeBackgroundTasks,
     DatePicker: NativeDatePicker,
     WebView: NativeWebView,
+    getImageUri: async (path) => toFileUri(path),
     applyLayoutDirection,
   };
 }

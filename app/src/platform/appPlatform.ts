@@ -1,4 +1,4 @@
-import type { CorePlatform, LocalNetwork } from '@retail/core/platform';
+import type { CorePlatform, HttpClient, LocalNetwork } from '@retail/core/platform';
 import type { PrintingAdapters } from '@retail/core/services/printing';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -15,6 +15,7 @@ import type { WebViewProps } from './webView';
 export interface AppPlatform extends CorePlatform {
   /** The activation and AI server, without a trailing slash. Null in a build that has none. */
   serverUrl: string | null;
+  httpClient: HttpClient;
   camera: Camera;
   sharing: Sharing;
   filePicker: FilePicker;
@@ -26,6 +27,8 @@ export interface AppPlatform extends CorePlatform {
   DatePicker: DatePickerComponent;
   /** Fills its parent. Throws if `url` has none of `allowedOrigins`. */
   WebView: ComponentType<WebViewProps>;
+  /** A URI of a JPEG in `files` that `Image` can load. */
+  getImageUri(path: string): Promise<string>;
   /** Restarts the app if its layout direction differs, since React Native fixes the direction at launch. */
   applyLayoutDirection(direction: 'rtl' | 'ltr'): void;
 }

@@ -20,6 +20,7 @@ export function createTestPlatform() {
   return {
     ...corePlatform,
     serverUrl: null as string | null,
+    httpClient: { sendRequest: jest.fn() },
     camera: {
       requestPermission: jest.fn(() => Promise.resolve(true)),
       BarcodeScanner: (props: BarcodeScannerProps) => props.isActive && <View testID="camera" {...props} />,
@@ -36,6 +37,7 @@ export function createTestPlatform() {
     backgroundTasks: { registerPeriodicTask: jest.fn() },
     DatePicker: ({ onSelect }: DatePickerProps) => <TextInput aria-label="Date picker" onChangeText={onSelect} />,
     WebView: FakeWebView,
+    getImageUri: async (path: string) => `file://${path}`,
     applyLayoutDirection: jest.fn(),
   };
 }

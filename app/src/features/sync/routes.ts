@@ -1,5 +1,26 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { AddDeviceScreen } from './AddDeviceScreen';
+import { ConnectToHostScreen } from './ConnectToHostScreen';
+import { SyncConflictsScreen } from './SyncConflictsScreen';
+import { SyncExceptionsScreen } from './SyncExceptionsScreen';
+import { SyncScreen } from './SyncScreen';
 
-export type SyncRoutes = { Sync: undefined };
+export type SyncRoutes = {
+  Sync: undefined;
+  AddDevice: undefined;
+  ConnectToHost: undefined;
+  SyncConflicts: undefined;
+  SyncExceptions: undefined;
+};
 
-export const syncScreens: Partial<ScreenDefinitions<SyncRoutes>> = {};
+export const syncScreens: ScreenDefinitions<SyncRoutes> = {
+  Sync: {
+    getComponent: () => SyncScreen,
+    permission: 'anyUser',
+    menuEntry: { section: 'settings', order: 50, icon: 'sync', getLabel: (t) => t('sync:title') },
+  },
+  AddDevice: { getComponent: () => AddDeviceScreen, permission: 'sync.manage' },
+  ConnectToHost: { getComponent: () => ConnectToHostScreen, permission: 'sync.manage' },
+  SyncConflicts: { getComponent: () => SyncConflictsScreen, permission: 'sync.manage' },
+  SyncExceptions: { getComponent: () => SyncExceptionsScreen, permission: 'sync.manage' },
+};

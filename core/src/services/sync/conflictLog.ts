@@ -4,8 +4,10 @@ import { z } from 'zod';
 import type { Db } from '../../database';
 import {
   BusinessRuleError,
+  getPinCredentialId,
   idSchema,
   masterRecordSchema,
+  type MasterKind,
   type MasterRecord,
   type MasterRecordOf,
   type User,
@@ -24,6 +26,7 @@ import {
   type PageRequest,
   type WriteContext,
 } from '../shared';
+import { listFieldDifferences, type FieldDifference } from './recordDifferences';
 
 // The log is master data, so the owner sees it on any device and a backup includes it.
 const CONFLICT_ID_PREFIX = 'syncConflict:';
@@ -33,9 +36,13 @@ export type ConflictVersions = z.infer<typeof versionsSchema>;
 
 export interface SyncConflict {
   id: string;
-  /** The record as it is now, which a restore would replace. */
-  current: MasterRecord;
-  loser: MasterRecord;
+  kind: MasterKind;
+  /** Empty for a setting. */
+  recordName: string;
+  /** The devices that wrote the record as it is now, and the losing version. A computer has no code. */
+  deviceCodes: Record<'current' | 'loser', string | null>;
+  /** What a restore would change. */
+  differences: FieldDifference[];
 }
 
 function getContent(record: MasterRecord): object {
@@ -66,6 +73,27 @@ export async function keepLastOwner(context: WriteContext, replacements: readonl
   await logConflict(context, { winner: await saveMasterRecord(context, 'user', lastOwner), loser });
 }
 
+async function getRecordName(db: Db, record: MasterRecord): Promise<string> {
+  if (record.kind === 'currency') return record.id;
+  if (record.kind === 'device') return record.code;
+  if (record.kind !== 'pinCredential') return 'name' in record ? record.name : '';
+  const users = await listMasterRecords(db, 'user');
+  return users.find(({ id }) => getPinCredentialId(id) === record.id)?.name ?? '';
+}
+
+async function buildConflict(db: Db, id: string, loser: MasterRecord): Promise<SyncConflict> {
+  const current = await getMasterRecord(db, loser.kind, loser.id);
+  const findDeviceCode = async ({ deviceId }: MasterRecord): Promise<string | null> =>
+    (await findMasterRecord(db, 'device', deviceId))?.code ?? null;
+  return {
+    id,
+    kind: current.kind,
+    recordName: await getRecordName(db, current),
+    deviceCodes: { current: await findDeviceCode(current), loser: await findDeviceCode(loser) },
+    differences: await listFieldDifferences(db, current, loser),
+  };
+}
+
 /** The conflicts that the owner has not yet reviewed, newest first. */
 export const listSyncConflicts = defineQuery({
   permission: 'sync.manage',
@@ -80,9 +108,9 @@ export const listSyncConflicts = defineQuery({
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE)
       .execute();
-    const conflicts = rows.map(async ({ id, data }) => {
+    const conflicts = rows.map(({ id, data }) => {
       const { loser } = versionsSchema.parse((JSON.parse(data) as MasterRecordOf<'featureSetting'>).value);
-      return { id, loser, current: await getMasterRecord(db, loser.kind, loser.id) };
+      return buildConflict(db, id, loser);
     });
     return buildPage(await Promise.all(conflicts), ({ id }) => [id]);
   },

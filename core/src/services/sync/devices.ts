@@ -11,7 +11,7 @@ import {
   type WriteContext,
 } from '../shared';
 import { countUnsentChanges } from './checkpoints';
-import { listPeers, removeRevokedPeers, switchSyncRole } from './peers';
+import { listPeers, removeRevokedPeers, switchSyncRole, type Peer } from './peers';
 import { getSyncRole, type SyncRole } from './syncState';
 
 export interface SyncDevice {
@@ -21,7 +21,7 @@ export interface SyncDevice {
   isHost: boolean;
   isCurrent: boolean;
   isRevoked: boolean;
-  /** When it last completed a sync with the current device. */
+  /** When it last completed a sync, as far as the current device knows. */
   lastSyncAt: number | null;
 }
 
@@ -39,6 +39,7 @@ export async function listSyncDevices(db: Db, currentDeviceId: string): Promise<
   const hostId = getHostId(await getSyncRole(db), currentDeviceId);
   const records = await listMasterRecords(db, 'device');
   const peers = await listPeers(db);
+  const findPeer = (id: string | null): Peer | undefined => peers.find(({ deviceId }) => deviceId === id);
   const unregisteredPeers = peers
     .filter(({ deviceId }) => !records.some(({ id }) => id === deviceId))
     .map(({ deviceId, deviceCode }) => ({ id: deviceId, code: deviceCode, isRevoked: false }));
@@ -48,7 +49,7 @@ export async function listSyncDevices(db: Db, currentDeviceId: string): Promise<
     isRevoked,
     isHost: id === hostId,
     isCurrent: id === currentDeviceId,
-    lastSyncAt: peers.find(({ deviceId }) => deviceId === id)?.lastSyncAt ?? null,
+    lastSyncAt: findPeer(id)?.lastSyncAt ?? findPeer(hostId)?.lastSyncAtByDevice?.[id] ?? null,
   }));
 }
 
@@ -60,6 +61,17 @@ export const getSyncOverview = defineQuery({
       devices: await listSyncDevices(db, deviceId),
       unsentChangeCount: isClient ? await countUnsentChanges(db) : 0,
     };
+  },
+});
+
+/** The other selling devices that are not known to have synced after the instant `since`. */
+export const listUnsyncedDevices = defineQuery({
+  permission: 'anyUser',
+  async run({ db, deviceId }, { since }: { since: number }): Promise<SyncDevice[]> {
+    return (await listSyncDevices(db, deviceId)).filter(
+      ({ code, isCurrent, isRevoked, lastSyncAt }) =>
+        code !== null && !isCurrent && !isRevoked && (lastSyncAt ?? 0) < since,
+    );
   },
 });
 

@@ -5,5 +5,6 @@ export * from './deadLetters';
 export * from './devices';
 export * from './flaggedDocuments';
 export * from './peers';
+export type { FieldDifference } from './recordDifferences';
 export * from './syncExceptions';
 export * from './syncState';

@@ -21,6 +21,8 @@ const peerSchema = z.object({
   deviceId: z.string(),
   deviceCode: z.string().nullable(),
   lastSyncAt: z.int().nullable(),
+  /** A host's report of when each of its clients last synced. */
+  lastSyncAtByDevice: z.record(z.string(), z.int().nullable()).optional(),
 });
 export type Peer = z.infer<typeof peerSchema>;
 
@@ -74,12 +76,17 @@ export async function switchSyncRole(context: WriteContext, role: SyncRole): Pro
 }
 
 /** Writes at most once a minute, since every sale completes a sync. */
-export async function recordCompletedSync(shop: Shop, deviceId: string): Promise<void> {
+export async function recordCompletedSync(
+  shop: Shop,
+  deviceId: string,
+  lastSyncAtByDevice?: Peer['lastSyncAtByDevice'],
+): Promise<void> {
   const now = shop.platform.clock.now();
   const lastSyncAt = (await findPeer(shop.database.reader, deviceId))?.lastSyncAt ?? 0;
   if (Math.abs(now - lastSyncAt) < LAST_SYNC_RESOLUTION_MS) return;
   await runWrite(shop, async (context) => {
     const peer = await findPeer(context.db, deviceId);
-    if (peer) await saveLocalValue(context, PEER_ID_PREFIX + deviceId, { ...peer, lastSyncAt: now });
+    if (peer)
+      await saveLocalValue(context, PEER_ID_PREFIX + deviceId, { ...peer, lastSyncAt: now, lastSyncAtByDevice });
   });
 }

@@ -113,6 +113,6 @@ export async function replicateChanges(
 
   const report = await host.call('complete', null);
   if (role.isJoining) await runWrite(shop, (context) => saveSyncRole(context, { ...role, isJoining: false }));
-  await recordCompletedSync(shop, role.hostId);
+  await recordCompletedSync(shop, role.hostId, report.lastSyncAtByDevice);
   return report;
 }

@@ -1,0 +1,64 @@
+import { cancelJoin } from '@retail/core/services/sync';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Sheet } from '../../components/Sheet';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useShop } from '../../hooks/useSession';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { SyncActivity } from './SyncActivity';
+import { useSyncControls, useSyncSnapshot } from './useSync';
+
+export function JoinProgressScreen({ businessName }: { businessName: string }): ReactElement {
+  const { t } = useTranslation('sync', { keyPrefix: 'join' });
+  const getErrorMessage = useErrorMessage();
+  const { shop } = useShop();
+  const { runner, openJoinForm } = useSyncControls();
+  const { status } = useSyncSnapshot();
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const cancellation = useMutation({ mutationFn: () => runner.changeRole(() => cancelJoin(shop)) });
+
+  // A cached "no shop yet" would show the first-run screen for a moment after the initial sync.
+  const queryClient = useQueryClient();
+  useEffect(() => queryClient.removeQueries(), [queryClient]);
+
+  return (
+    <ScreenLayout
+      title={t('title')}
+      footer={
+        <>
+          <SyncActivity />
+          {status.phase === 'failed' && <Button variant="tonal" label={t('newCode')} onPress={openJoinForm} />}
+          <Button variant="text" label={t('cancel')} onPress={() => setIsConfirmingCancel(true)} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="cellphone-arrow-down"
+        title={t('progressTitle', { businessName })}
+        message={t('progressMessage')}
+      />
+      {isConfirmingCancel && (
+        <Sheet
+          title={t('cancel')}
+          onDismiss={() => setIsConfirmingCancel(false)}
+          footer={
+            <Button
+              variant="destructive"
+              label={t('cancel')}
+              isPending={cancellation.isPending}
+              onPress={() => cancellation.mutate()}
+            />
+          }
+        >
+          <Text>{t('cancelMessage')}</Text>
+          {cancellation.error && <Banner tone="error" message={getErrorMessage(cancellation.error)} />}
+        </Sheet>
+      )}
+    </ScreenLayout>
+  );
+}

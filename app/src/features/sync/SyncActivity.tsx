@@ -1,0 +1,44 @@
+import { BusinessRuleError } from '@retail/core/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useSyncControls, useSyncSnapshot } from './useSync';
+
+/** The progress of a long download, or the reason why sync has failed. */
+export function SyncActivity(): ReactElement | null {
+  const { t } = useTranslation(['sync', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { runner } = useSyncControls();
+  const { status } = useSyncSnapshot();
+
+  if (status.phase === 'failed') {
+    const isDenied = status.error instanceof BusinessRuleError && status.error.code === 'localNetworkDenied';
+    return (
+      <Column gap="sm">
+        <Banner tone="warning" message={getErrorMessage(status.error)} />
+        {isDenied ? (
+          <Button variant="tonal" label={t('status.openSettings')} onPress={() => void Linking.openSettings()} />
+        ) : (
+          <Button variant="tonal" icon="refresh" label={t('common:retry')} onPress={() => runner.restart()} />
+        )}
+      </Column>
+    );
+  }
+  if (status.phase !== 'syncing' || status.progress === null) return null;
+  return (
+    <Column gap="sm">
+      <View>
+        <ProgressBar progress={status.progress} style={{ height: 8, borderRadius: 4 }} />
+      </View>
+      <Text variant="label" color="secondaryText" align="center">
+        {t('status.progress', { percent: `${Math.floor(status.progress * 100)}%` })}
+      </Text>
+    </Column>
+  );
+}

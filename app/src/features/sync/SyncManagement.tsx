@@ -1,0 +1,72 @@
+import { disableSync, enableHosting, listSyncConflicts, listSyncExceptions } from '@retail/core/services/sync';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useRoleCommand } from './useRoleCommand';
+import { useSyncSnapshot } from './useSync';
+
+export function SyncManagement(): ReactElement {
+  const { t } = useTranslation(['sync', 'common']);
+  const navigation = useAppNavigation();
+  const roleType = useSyncSnapshot().role?.type;
+  const exceptionCount = useServiceQuery(listSyncExceptions, undefined).data?.length;
+  const { data: conflicts, hasNextPage } = usePagedQuery(listSyncConflicts, {});
+  const moveHost = useRoleCommand(enableHosting, {
+    title: t('actions.moveHostTitle'),
+    message: t('actions.moveHostMessage'),
+    confirmLabel: t('common:confirm'),
+  });
+  const turnOffSync = useRoleCommand(disableSync, {
+    title: t('actions.disableTitle'),
+    message: t('actions.disableMessage'),
+    confirmLabel: t('actions.disable'),
+    isDestructive: true,
+  });
+
+  return (
+    <Section title={t('actions.title')}>
+      <CardList>
+        <ListRow
+          title={t('exceptions.title')}
+          subtitle={t('exceptions.hint')}
+          icon="alert-circle-outline"
+          value={exceptionCount ? String(exceptionCount) : undefined}
+          valueColor="warning"
+          showsChevron
+          onPress={() => navigation.navigate('SyncExceptions')}
+        />
+        <ListRow
+          title={t('conflicts.title')}
+          subtitle={t('conflicts.hint')}
+          icon="file-compare"
+          value={conflicts?.length ? `${conflicts.length}${hasNextPage ? '+' : ''}` : undefined}
+          valueColor="warning"
+          showsChevron
+          onPress={() => navigation.navigate('SyncConflicts')}
+        />
+        <ListRow
+          title={t('actions.connect')}
+          subtitle={t('actions.connectHint')}
+          icon="link-variant"
+          showsChevron
+          onPress={() => navigation.navigate('ConnectToHost')}
+        />
+        {roleType === 'client' && (
+          <ListRow
+            title={t('actions.enableHosting')}
+            subtitle={t('actions.moveHostHint')}
+            icon="access-point"
+            onPress={moveHost}
+          />
+        )}
+        {roleType !== 'off' && (
+          <ListRow title={t('actions.disable')} icon="sync-off" iconColor="error" onPress={turnOffSync} />
+        )}
+      </CardList>
+    </Section>
+  );
+}

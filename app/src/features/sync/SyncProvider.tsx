@@ -1,0 +1,56 @@
+import { isJoiningRole } from '@retail/core/services/sync';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { ErrorState, LoadingState } from '../../components/States';
+import { useShop } from '../../hooks/useSession';
+import { usePlatform } from '../../platform/appPlatform';
+import { JoinFormScreen } from './JoinFormScreen';
+import { JoinProgressScreen } from './JoinProgressScreen';
+import { SyncRunner } from './SyncRunner';
+import { SyncContext } from './useSync';
+
+function useSyncRunner(): SyncRunner {
+  const { shop } = useShop();
+  const { localNetwork, network } = usePlatform();
+  const runner = useMemo(() => new SyncRunner(shop, localNetwork), [shop, localNetwork]);
+
+  useEffect(() => {
+    runner.setActive(true);
+    let wasInBackground = false;
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && wasInBackground) runner.resume();
+      if (state !== 'inactive') wasInBackground = state === 'background';
+    });
+    const unsubscribeFromNetwork = network.subscribe(() => {
+      if (runner.getSnapshot().status.phase === 'failed') runner.restart();
+    });
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFromNetwork();
+      runner.setActive(false);
+    };
+  }, [runner, network]);
+
+  return runner;
+}
+
+/** Syncs while the shop is open, locked or not. A joining device shows `children` only after its initial sync. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
+  const runner = useSyncRunner();
+  const { role, status } = useSyncExternalStore(runner.subscribe, runner.getSnapshot);
+  const [isJoinFormOpen, setIsJoinFormOpen] = useState(false);
+  const controls = useMemo(() => ({ runner, openJoinForm: () => setIsJoinFormOpen(true) }), [runner]);
+
+  function renderContent(): ReactNode {
+    if (!role)
+      return status.phase === 'failed' ? (
+        <ErrorState error={status.error} onRetry={() => runner.restart()} />
+      ) : (
+        <LoadingState />
+      );
+    if (isJoinFormOpen) return <JoinFormScreen onClose={() => setIsJoinFormOpen(false)} />;
+    return isJoiningRole(role) ? <JoinProgressScreen businessName={role.businessName} /> : children;
+  }
+
+  return <SyncContext value={controls}>{renderContent()}</SyncContext>;
+}

@@ -1,0 +1,56 @@
+import { enableHosting, getSyncOverview, SYNC_ID_PREFIX } from '@retail/core/services/sync';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission, useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { DeviceList } from './DeviceList';
+import { SyncManagement } from './SyncManagement';
+import { SyncStatusCard } from './SyncStatusCard';
+import { useRoleCommand } from './useRoleCommand';
+import { useSyncSnapshot } from './useSync';
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation('sync');
+  const navigation = useAppNavigation();
+  const { database } = useSession();
+  const canManage = usePermission('sync.manage');
+  const { phase } = useSyncSnapshot().status;
+  const startHosting = useRoleCommand(enableHosting);
+  const overviewQuery = useServiceQuery(getSyncOverview, undefined);
+  const { refetch } = overviewQuery;
+
+  // Checkpoints change after every sale, so they refresh no query but this one.
+  useEffect(
+    () => database.subscribeToChanges(({ ids }) => ids.some((id) => id.startsWith(SYNC_ID_PREFIX)) && void refetch()),
+    [database, refetch],
+  );
+
+  function renderPrimaryAction(): ReactElement | null {
+    if (phase === 'off')
+      return <Button icon="access-point" label={t('actions.enableHosting')} onPress={startHosting} />;
+    if (phase !== 'hosting') return null;
+    return <Button icon="plus" label={t('actions.addDevice')} onPress={() => navigation.navigate('AddDevice')} />;
+  }
+
+  return (
+    <Screen title={t('title')} footer={canManage && renderPrimaryAction()}>
+      <QueryView query={overviewQuery}>
+        {(overview) => (
+          <>
+            <SyncStatusCard {...overview} />
+            <Text variant="label" color="secondaryText">
+              {t('notABackup')}
+            </Text>
+            <DeviceList devices={overview.devices} />
+            {canManage && <SyncManagement />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
