@@ -4,11 +4,11 @@ import { toPlainText } from './cellText';
 import { createTextWriter, type ByteSink, type RowWriter } from './reportWriter';
 
 // Without it, Excel reads the file in the system's code page.
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 // papaparse's own pattern also escapes negative numbers, and misses text with a line break.
 const FORMULA_START = /^(?!-\d+(\.\d+)?$)\s*[=+\-@\t\r]/;
 
-function formatRecords(records: (string | null)[][]): string {
+export function formatCsvRecords(records: (string | null)[][]): string {
   // Excel splits at semicolons in some locales, and the text after an unquoted one could start a formula.
   const needsQuotes = (cell: unknown): boolean => /[;\t]/.test(String(cell));
   return `${Papa.unparse(records, { escapeFormulae: FORMULA_START, quotes: needsQuotes })}\r\n`;
@@ -16,8 +16,8 @@ function formatRecords(records: (string | null)[][]): string {
 
 export function createCsvWriter(report: Report, sink: ByteSink): RowWriter {
   return createTextWriter(sink, {
-    header: BYTE_ORDER_MARK + formatRecords([report.columns.map((column) => column.label)]),
+    header: BYTE_ORDER_MARK + formatCsvRecords([report.columns.map((column) => column.label)]),
     formatRows: (rows) =>
-      formatRecords(rows.map((row) => report.columns.map((column) => toPlainText(report, column, row)))),
+      formatCsvRecords(rows.map((row) => report.columns.map((column) => toPlainText(report, column, row)))),
   });
 }

@@ -1,4 +1,6 @@
 export * from './cellText';
+export * from './csvWriter';
 export * from './reportLabels';
 export * from './reportFormats';
 export * from './reportWriter';
+export * from './xlsxWriter';
