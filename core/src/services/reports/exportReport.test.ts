@@ -1,10 +1,13 @@
 import { read } from '@e965/xlsx';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { addMoneyTransfer, addOwnerBoxEntry } from '../../../test/accountFixtures';
 import { addCurrency, addItem, addParty, addSale, addUser } from '../../../test/fixtures';
 import { activateTestShop } from '../../../test/licenseFixtures';
 import { buildReportRequest, createTradingShop } from '../../../test/reportFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { OWNER_BOX_ID } from '../../domain';
+import { REPORT_NAMES } from '../../domain/reports';
 import { exportJournal, exportReport } from './exportReport';
 
 async function readExport(exportFile, session, input) {
@@ -36,6 +39,18 @@ it('refuses to export during the trial', async () => {
   const input = { ...buildReportRequest('tax'), format: 'csv', sink: async () => {} };
 
   await expect(exportReport(await createTestSession(), input)).rejects.toMatchObject({ code: 'activationRequired' });
+});
+
+it("shows a drawing, and nothing of the owner box, even in the owner's exports", async () => {
+  const { owner } = await createTradingShop();
+  await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID });
+  await addOwnerBoxEntry(owner, { note: 'School fees' });
+
+  let text = await readLedger(owner);
+  for (const name of REPORT_NAMES) text += await readReportFile(owner, name, 'json');
+
+  expect(text).toContain('equity:3300 Drawings  1000 IQD');
+  expect(text).not.toMatch(/owner ?(box|funds)|School fees/i);
 });
 
 describe('CSV', () => {

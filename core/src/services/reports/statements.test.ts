@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addExpense, addExpenseCategory } from '../../../test/accountFixtures';
 import { addSale } from '../../../test/fixtures';
 import { createTradingShop, readCells, readReport } from '../../../test/reportFixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
@@ -140,6 +141,18 @@ it("shows earlier fiscal years' profit as retained earnings in the balance sheet
     ['Profit for the year', 4_000],
     ['Total equity', 20_000],
     ['Liabilities and equity', 91_000],
+  ]);
+});
+
+it('gives the share of each expense category', async () => {
+  const owner = await createTestSession();
+  await addExpense(owner, { amount: '1000' });
+  await addExpense(owner, { amount: '3000', categoryId: (await addExpenseCategory(owner, 'Rent')).id });
+
+  expect(await readCells(owner, 'expenses', ['category', 'amount', 'share'])).toEqual([
+    ['Rent', 3_000, 750],
+    ['No category', 1_000, 250],
+    ['Total', 4_000, undefined],
   ]);
 });
 

@@ -135,6 +135,16 @@ const documentTypes: Partial<Record<DocumentType, string>> = {
   openingCheque: 'Opening cheque',
   chequeClearance: 'Cleared cheque',
   chequeBounce: 'Bounced cheque',
+  expense: 'Expense',
+  otherIncome: 'Other income',
+  moneyTransfer: 'Transfer',
+  drawing: "Owner's drawing",
+  capitalDeposit: 'Added capital',
+  accountOpening: 'Opening balance',
+  cashReconciliation: 'Cash count',
+  revaluation: 'Revaluation',
+  openingVat: 'Opening VAT',
+  vatSettlement: 'VAT settlement',
 };
 
 export const ENGLISH_LABELS = {
