@@ -103,3 +103,4 @@ export const FAMILY_NAMES = [
   'الكناني',
   'الموسوي',
 ];
+export const EXPENSE_CATEGORY_NAMES = ['أجور عمال', 'مولدة وكهرباء', 'نقل', 'أكياس وتغليف'];

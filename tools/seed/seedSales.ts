@@ -1,12 +1,15 @@
-import { addCalendarDays, subtractBatches, type IsoDate } from '@retail/core/domain';
+import { addCalendarDays, mergeBatches, subtractBatches, type IsoDate } from '@retail/core/domain';
+import { postSaleReturn } from '@retail/core/services/invoices';
 import { postSale } from '@retail/core/services/sales';
 import { createId, type Session } from '@retail/core/services/shared';
 import { closeShift, getCashRegisterState, openShift } from '@retail/core/services/shifts';
 import type { SeededItem } from './seedMasterData';
+import { CASH_FLOAT, seedMoney } from './seedMoney';
 import type { Simulation } from './simulation';
 
 export const SALE_LINE_COUNT = 5;
 export const POPULARITY_SKEW = 4;
+const RETURN_PROBABILITY = 0.015;
 const OPENING_HOUR = 8;
 const OPEN_HOUR_COUNT = 13;
 
@@ -28,34 +31,55 @@ async function countCash(session: Session, difference = 0): Promise<{ currency: 
   return [{ currency: 'IQD', counted: String(Math.max(0, (balances[0]?.amount ?? 0) + difference)) }];
 }
 
-/** Opens a shift, posts the day's sales in it, and returns the function that closes it. */
-export async function seedShift(
+async function seedSale(
   simulation: Simulation,
+  cashier: Session,
   date: IsoDate,
-  sales: PlannedSale[],
-): Promise<() => Promise<void>> {
-  const { clock, random, customers, batchesByItem } = simulation;
+  plannedSale: PlannedSale,
+): Promise<void> {
+  const { random, customers, batchesByItem, bankAccountId } = simulation;
+  const method = random.pickElement(['cash', 'bank', 'credit'] as const, 4);
+  const sale = await postSale(cashier, {
+    id: createId(cashier.platform),
+    lines: [...plannedSale].map(([{ item }, quantity]) => ({ itemId: item.id, quantity: String(quantity) })),
+    payments: [{ method, accountId: bankAccountId }],
+    ...(method === 'credit' && { partyId: random.pickElement(customers, 2).id, dueDate: addCalendarDays(date, 14) }),
+  });
+  for (const { itemId, allocations } of sale.lines) {
+    batchesByItem.set(itemId, subtractBatches(batchesByItem.get(itemId) ?? [], allocations));
+  }
+  if (!random.nextBoolean(RETURN_PROBABILITY)) return;
+  const lines = sale.lines.slice(0, 1).map(({ quantity }) => ({ sourceLineIndex: 0, quantity }));
+  const saleReturn = await postSaleReturn(cashier, {
+    id: createId(cashier.platform),
+    sourceId: sale.id,
+    lines,
+    refund: { method, accountId: bankAccountId },
+  });
+  for (const { itemId, allocations } of saleReturn.lines) {
+    batchesByItem.set(itemId, mergeBatches([...(batchesByItem.get(itemId) ?? []), ...allocations]));
+  }
+}
+
+export async function seedShift(simulation: Simulation, date: IsoDate, sales: PlannedSale[]): Promise<void> {
+  const { clock, random } = simulation;
+  if (sales.length === 0) return;
   const cashier = random.pickElement(simulation.cashiers);
   clock.moveTo(date, OPENING_HOUR);
-  const shift = await openShift(cashier, { id: createId(cashier.platform), counts: await countCash(cashier) });
+  const shift = await openShift(cashier, {
+    id: createId(cashier.platform),
+    counts: await countCash(cashier, simulation.hasFloat ? 0 : CASH_FLOAT),
+  });
+  simulation.hasFloat = true;
 
   for (const [index, plannedSale] of sales.entries()) {
     clock.moveTo(date, OPENING_HOUR + (OPEN_HOUR_COUNT * (index + 0.5)) / sales.length);
-    const isOnCredit = random.nextBoolean(0.1);
-    const sale = await postSale(cashier, {
-      id: createId(cashier.platform),
-      lines: [...plannedSale].map(([{ item }, quantity]) => ({ itemId: item.id, quantity: String(quantity) })),
-      partyId: isOnCredit ? random.pickElement(customers, 2).id : null,
-      dueDate: isOnCredit ? addCalendarDays(date, 14) : null,
-      payments: [{ method: isOnCredit ? 'credit' : 'cash' }],
-    });
-    for (const { itemId, allocations } of sale.lines)
-      batchesByItem.set(itemId, subtractBatches(batchesByItem.get(itemId) ?? [], allocations));
+    await seedSale(simulation, cashier, date, plannedSale);
   }
 
-  return async () => {
-    clock.moveTo(date, OPENING_HOUR + OPEN_HOUR_COUNT);
-    const counts = await countCash(cashier, random.pickElement([0, -250, 250, -1000], 3));
-    await closeShift(cashier, { id: createId(cashier.platform), shiftId: shift.id, counts });
-  };
+  clock.moveTo(date, OPENING_HOUR + OPEN_HOUR_COUNT);
+  await seedMoney(simulation, date, sales.length);
+  if (date === simulation.lastDate) return;
+  const counts = await countCash(cashier, random.pickElement([0, -250, 250, -1000], 3));
+  await closeShift(cashier, { id: createId(cashier.platform), shiftId: shift.id, counts });
 }

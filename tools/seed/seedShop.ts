@@ -1,13 +1,16 @@
-import { addCalendarDays, getToday, type Role } from '@retail/core/domain';
+import { addCalendarDays, getToday, IDENTITY_RATE, type Role } from '@retail/core/domain';
 import { createNodePlatform } from '@retail/core/node';
 import { systemClock } from '@retail/core/platform';
+import { updateCurrency } from '@retail/core/services/currencies';
+import { saveExpenseCategory } from '@retail/core/services/expenses';
 import { saveItemGroup } from '@retail/core/services/items';
 import { storeLicense } from '@retail/core/services/licensing';
+import { createBankAccount } from '@retail/core/services/sales';
 import { createId, type Session } from '@retail/core/services/shared';
-import { openShop, setUpShop } from '@retail/core/services/startup';
+import { getSessionState, openShop, setUpShop } from '@retail/core/services/startup';
 import { createUser } from '@retail/core/services/users';
 import { chunk, range, uniq } from 'es-toolkit';
-import { PRODUCTS } from './groceryCatalog';
+import { EXPENSE_CATEGORY_NAMES, PRODUCTS } from './groceryCatalog';
 import { groupCommits } from './groupCommits';
 import { createRandom } from './random';
 import { seedItems, seedParties, type SeededItem } from './seedMasterData';
@@ -48,6 +51,11 @@ async function createSimulation(owner: Session, clock: SimulatedClock, options: 
   for (const name of uniq(PRODUCTS.map((product) => product.groupName))) {
     groupIdByName.set(name, (await saveItemGroup(owner, { id: createId(owner.platform), name })).id);
   }
+  const expenseCategoryIds: string[] = [];
+  for (const name of EXPENSE_CATEGORY_NAMES) {
+    expenseCategoryIds.push((await saveExpenseCategory(owner, { id: createId(owner.platform), name })).id);
+  }
+  await updateCurrency(owner, { id: 'IQD', decimals: 0, exchangeRate: IDENTITY_RATE, cashIncrement: '250' });
   const parties = await seedParties(owner, random, options.partyCount);
   const suppliers = parties.filter((party) => party.type === 'supplier');
   return {
@@ -57,12 +65,18 @@ async function createSimulation(owner: Session, clock: SimulatedClock, options: 
     random,
     items: await seedItems(owner, random, { itemCount: options.itemCount, suppliers, groupIdByName }),
     customers: parties.filter((party) => party.type === 'customer'),
+    bankAccountId: (
+      await createBankAccount(owner, { id: createId(owner.platform), name: 'مصرف الرافدين', currency: 'IQD' })
+    ).id,
+    cashRegisterId: (await getSessionState(owner)).device.cashRegisterId,
+    expenseCategoryIds,
+    hasFloat: false,
+    lastDate: getToday(systemClock),
     batchesByItem: new Map(),
   };
 }
 
 async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onProgress }: SeedOptions): Promise<void> {
-  const today = getToday(systemClock);
   const countSalesBefore = (dayIndex: number): number => {
     // The sine makes some days of the week busier than others.
     const variation = dayIndex % dayCount === 0 ? 0 : 0.3 * Math.sin((2 * Math.PI * dayIndex) / 7);
@@ -72,7 +86,7 @@ async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onP
   for (const dayIndexes of chunk(range(dayCount), PURCHASE_INTERVAL_DAYS)) {
     const days = dayIndexes.map((dayIndex) => ({
       dayIndex,
-      date: addCalendarDays(today, dayIndex + 1 - dayCount),
+      date: addCalendarDays(simulation.lastDate, dayIndex + 1 - dayCount),
       sales: range(countSalesBefore(dayIndex), countSalesBefore(dayIndex + 1)).map(() => planSale(simulation)),
     }));
     const demand = new Map<SeededItem, number>(dayIndexes[0] === 0 ? simulation.items.map((item) => [item, 6]) : []);
@@ -87,8 +101,7 @@ async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onP
           coveredThrough: addCalendarDays(date, PURCHASE_INTERVAL_DAYS),
         });
       }
-      const closeSeededShift = await seedShift(simulation, date, sales);
-      if (date !== today) await closeSeededShift();
+      await seedShift(simulation, date, sales);
       onProgress?.((dayIndex + 1) / dayCount);
     }
   }

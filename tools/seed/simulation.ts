@@ -1,4 +1,4 @@
-import type { BatchQuantity, Party } from '@retail/core/domain';
+import type { BatchQuantity, IsoDate, Party } from '@retail/core/domain';
 import type { Session } from '@retail/core/services/shared';
 import type { Random } from './random';
 import type { SeededItem } from './seedMasterData';
@@ -12,6 +12,13 @@ export interface Simulation {
   /** In order of popularity. */
   items: SeededItem[];
   customers: Party[];
+  /** False until the first shift puts cash in the register. */
+  hasFloat: boolean;
+  cashRegisterId: string;
+  bankAccountId: string;
+  expenseCategoryIds: string[];
+  /** Today. Its shift stays open. */
+  lastDate: IsoDate;
   /** The current stock, tracked here so that planning a purchase needs no query. */
   batchesByItem: Map<string, BatchQuantity[]>;
 }

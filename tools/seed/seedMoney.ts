@@ -1,0 +1,72 @@
+import { PARTY_ACCOUNTS, type IsoDate, type LedgerAccount } from '@retail/core/domain';
+import { postMoneyTransfer } from '@retail/core/services/accounts';
+import { postPayment, postReceipt } from '@retail/core/services/debts';
+import { postExpense } from '@retail/core/services/expenses';
+import { createId, getSubledgerBalances } from '@retail/core/services/shared';
+import { range } from 'es-toolkit';
+import type { Simulation } from './simulation';
+
+export const CASH_FLOAT = 250_000;
+
+/** Rounded down to whole thousands, as cash is counted out. */
+async function getRoundedBalance(
+  { owner }: Simulation,
+  accounts: readonly LedgerAccount[],
+  subledgerId: string,
+): Promise<number> {
+  const [balance] = await getSubledgerBalances(owner.database.reader, accounts, subledgerId);
+  return Math.trunc((balance?.amount ?? 0) / 1000) * 1000;
+}
+
+async function collectDebts(simulation: Simulation, attemptCount: number): Promise<void> {
+  const { owner, random, customers } = simulation;
+  for (const { id: partyId } of range(attemptCount).map(() => random.pickElement(customers, 2))) {
+    const debt = await getRoundedBalance(simulation, PARTY_ACCOUNTS, partyId);
+    if (debt > 0) await postReceipt(owner, { id: createId(owner.platform), partyId, amount: String(debt) });
+  }
+}
+
+async function depositCash(simulation: Simulation): Promise<void> {
+  const { owner, bankAccountId, cashRegisterId } = simulation;
+  const amount = (await getRoundedBalance(simulation, ['cashRegister'], cashRegisterId)) - CASH_FLOAT;
+  if (amount <= 0) return;
+  await postMoneyTransfer(owner, {
+    id: createId(owner.platform),
+    sourceAccountId: cashRegisterId,
+    destinationAccountId: bankAccountId,
+    currency: 'IQD',
+    amount: String(amount),
+  });
+}
+
+async function paySuppliers(simulation: Simulation, attemptCount: number): Promise<void> {
+  const { owner, random, items, bankAccountId } = simulation;
+  for (const { supplier } of range(attemptCount).map(() => random.pickElement(items, 2))) {
+    const debt = -(await getRoundedBalance(simulation, PARTY_ACCOUNTS, supplier.id));
+    const amount = Math.min(debt, await getRoundedBalance(simulation, ['bank'], bankAccountId));
+    if (amount <= 0) continue;
+    await postPayment(owner, {
+      id: createId(owner.platform),
+      partyId: supplier.id,
+      amount: String(amount),
+      method: 'bank',
+      accountId: bankAccountId,
+    });
+  }
+}
+
+/** The owner's work at the end of a day with `saleCount` sales. Today's cash stays in the register. */
+export async function seedMoney(simulation: Simulation, date: IsoDate, saleCount: number): Promise<void> {
+  const { owner, random } = simulation;
+  await collectDebts(simulation, Math.ceil(saleCount / 20));
+  await postExpense(owner, {
+    id: createId(owner.platform),
+    accountId: simulation.cashRegisterId,
+    currency: 'IQD',
+    categoryId: random.pickElement(simulation.expenseCategoryIds),
+    amount: String(saleCount * random.nextInteger(1, 6) * 500),
+  });
+  if (date === simulation.lastDate) return;
+  await depositCash(simulation);
+  await paySuppliers(simulation, Math.ceil(saleCount / 30));
+}
