@@ -1,5 +1,42 @@
+import type { ReplacedDatabase } from '@retail/core/services/backup';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { OpenArchiveScreen } from './archive/OpenArchiveScreen';
+import { BackupPasswordScreen } from './BackupPasswordScreen';
+import { BackupScreen } from './BackupScreen';
+import { CheckDataScreen } from './CheckDataScreen';
+import { RestoreScreen } from './restore/RestoreScreen';
+import { UndoRestoreScreen } from './restore/UndoRestoreScreen';
 
-export type BackupRoutes = { Backup: undefined };
+export type BackupRoutes = {
+  Backup: undefined;
+  BackupPassword: undefined;
+  Restore: undefined;
+  UndoRestore: ReplacedDatabase;
+  /** Without `path`, the user picks a file. */
+  OpenArchive: { path?: string };
+  CheckData: undefined;
+};
 
-export const backupScreens: Partial<ScreenDefinitions<BackupRoutes>> = {};
+const permission = 'backup.manage';
+
+export const backupScreens: ScreenDefinitions<BackupRoutes> = {
+  Backup: {
+    getComponent: () => BackupScreen,
+    permission,
+    menuEntry: { section: 'settings', order: 50, icon: 'backup-restore', getLabel: (t) => t('backup:title') },
+  },
+  BackupPassword: { getComponent: () => BackupPasswordScreen, permission },
+  Restore: { getComponent: () => RestoreScreen, permission },
+  UndoRestore: { getComponent: () => UndoRestoreScreen, permission },
+  OpenArchive: { getComponent: () => OpenArchiveScreen, permission },
+  CheckData: {
+    getComponent: () => CheckDataScreen,
+    permission,
+    menuEntry: {
+      section: 'settings',
+      order: 52,
+      icon: 'database-check-outline',
+      getLabel: (t) => t('backup:check.title'),
+    },
+  },
+};

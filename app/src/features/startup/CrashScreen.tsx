@@ -1,15 +1,36 @@
-import type { ReactElement } from 'react';
+import { isDatabaseUnreadable } from '@retail/core/services/startup';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ErrorState } from '../../components/States';
+import { RestoreFlow } from '../backup/restore/RestoreFlow';
+import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
+import { createQueryClient } from './createQueryClient';
 
 /** Shown when the database does not open, or when rendering fails outside a screen. */
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'backup', 'profiles']);
+  const [queryClient] = useState(createQueryClient);
+  const [isRestoring, setIsRestoring] = useState(false);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  // This restore asks for no PIN, so it is offered only when no PIN can be checked.
+  const restoreButton = isDatabaseUnreadable(error) && (
+    <Button icon="backup-restore" label={t('backup:restore.title')} onPress={() => setIsRestoring(true)} />
+  );
   return (
-    <ScreenLayout title={t('appName')}>
-      <ErrorState error={error} onRetry={resetErrorBoundary} />
-    </ScreenLayout>
+    <QueryClientProvider client={queryClient}>
+      {isRestoring ? (
+        <RestoreFlow onRestore={resetErrorBoundary} onBack={() => setIsRestoring(false)} />
+      ) : (
+        <ScreenLayout title={t('appName')} footer={restoreButton}>
+          <ErrorState error={error} onRetry={resetErrorBoundary} />
+          <BusinessSwitcher label={t('profiles:switch')} onSwitch={resetErrorBoundary} />
+        </ScreenLayout>
+      )}
+    </QueryClientProvider>
   );
 }

@@ -1,34 +1,38 @@
-import type { User } from '@retail/core/domain';
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
+import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Text } from '../../components/Text';
+import { useShop } from '../../hooks/useSession';
+import { OwnerPinResetScreen } from '../backup/OwnerPinResetScreen';
+import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { AppLogo } from './AppLogo';
 import { PinEntry } from './PinEntry';
+import { useHardwareBack } from './useHardwareBack';
 
 interface LockScreenProps {
   businessName: string;
   lastUserId: string | null;
-  onUnlock: (user: User) => void;
+  onUnlock: (user: { id: string }) => void;
 }
 
 export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenProps): ReactElement {
-  const { t } = useTranslation('startup');
-
+  const { t } = useTranslation(['startup', 'backup', 'profiles']);
+  const { shop, reopenShop } = useShop();
+  const [isResettingPin, setIsResettingPin] = useState(false);
   // Without this handler, Android's back button would pop the hidden screens behind the lock.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(() => BackHandler.exitApp());
 
+  if (isResettingPin)
+    return <OwnerPinResetScreen onReset={(id) => onUnlock({ id })} onBack={() => setIsResettingPin(false)} />;
   return (
-    <ScreenLayout title="">
+    <ScreenLayout
+      title=""
+      navigationButton={<BusinessSwitcher label={t('profiles:switch')} currentShop={shop} onSwitch={reopenShop} />}
+      actions={<Button variant="text" label={t('backup:pinReset.link')} onPress={() => setIsResettingPin(true)} />}
+    >
       <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
         <AppLogo />
         <Text role="heading" variant="headline" align="center" bold>

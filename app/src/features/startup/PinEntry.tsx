@@ -1,5 +1,11 @@
 import { BusinessRuleError, type AccessRule, type User } from '@retail/core/domain';
-import { getLockoutSeconds, listUserChoices, PIN_LENGTH, verifyPin } from '@retail/core/services/startup';
+import {
+  getLockoutSeconds,
+  isDatabaseUnreadable,
+  listUserChoices,
+  PIN_LENGTH,
+  verifyPin,
+} from '@retail/core/services/startup';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -52,6 +58,7 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
   const { data: users = [] } = useQuery({
     queryKey: ['userChoices', userRule],
     queryFn: () => listUserChoices(shop, userRule),
+    throwOnError: isDatabaseUnreadable,
   });
   const { data: lockoutSeconds = 0 } = useQuery({
     queryKey: ['lockoutSeconds'],
@@ -63,6 +70,8 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
     mutationFn: () => verifyPin(shop, { userId, pin }),
     onSuccess: (user) => onVerify(user),
     onError: () => setPin(''),
+    // Nobody can sign in, so the error goes to the screen that offers a restore.
+    throwOnError: isDatabaseUnreadable,
     gcTime: 0,
   });
 

@@ -1,9 +1,10 @@
-import { findShopSettings } from '@retail/core/services/startup';
+import { findShopSettings, isDatabaseUnreadable } from '@retail/core/services/startup';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { SessionContext, useShop } from '../../hooks/useSession';
+import { ArchiveProvider } from '../backup/archive/ArchiveProvider';
 import { LockScreen } from './LockScreen';
 import { SessionProvider } from './SessionProvider';
 import { SetupScreen } from './SetupScreen';
@@ -14,7 +15,11 @@ import { SetupScreen } from './SetupScreen';
  */
 export function SessionGate({ children }: { children: ReactNode }): ReactElement {
   const { shop } = useShop();
-  const settingsQuery = useQuery({ queryKey: ['shopSettings'], queryFn: () => findShopSettings(shop) });
+  const settingsQuery = useQuery({
+    queryKey: ['shopSettings'],
+    queryFn: () => findShopSettings(shop),
+    throwOnError: (error) => isDatabaseUnreadable(error),
+  });
   const [userId, setUserId] = useState<string | null>(null);
   const [isLocked, setIsLocked] = useState(true);
   const session = useMemo(() => (userId === null ? null : { ...shop, userId }), [shop, userId]);
@@ -34,7 +39,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
       {session && (
         <SessionContext key={session.userId} value={session}>
           <SessionProvider isLocked={isLocked} lockApp={lockApp}>
-            {children}
+            <ArchiveProvider>{children}</ArchiveProvider>
           </SessionProvider>
         </SessionContext>
       )}

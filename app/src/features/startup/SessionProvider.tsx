@@ -1,4 +1,4 @@
-import { getSessionState } from '@retail/core/services/startup';
+import { getSessionState, isDatabaseUnreadable } from '@retail/core/services/startup';
 import { BusinessRuleError } from '@retail/core/domain';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,6 +27,7 @@ export function SessionProvider({
     if (isDeactivated) lockApp();
   }, [isDeactivated, lockApp]);
 
+  if (error && isDatabaseUnreadable(error)) throw error;
   return (
     <View
       style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}

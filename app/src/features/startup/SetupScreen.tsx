@@ -1,12 +1,9 @@
 import { KNOWN_CURRENCY_CODES, type User } from '@retail/core/domain';
 import { setUpShop, type SetupInput } from '@retail/core/services/startup';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/form/ChoiceFields';
-import { showFieldErrors } from '../../components/form/fieldRegistry';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, PinField, TextField } from '../../components/form/TextField';
 import { Column, Row } from '../../components/Layout';
@@ -16,8 +13,10 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useShop } from '../../hooks/useSession';
 import { LANGUAGE_NAMES } from '../../i18n/createI18n';
 import { useCurrencyNames } from '../../i18n/useCurrencyNames';
-import { useErrorMessages } from '../../i18n/useErrorMessage';
+import { RestoreFlow } from '../backup/restore/RestoreFlow';
+import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { AppLogo } from './AppLogo';
+import { useStandaloneForm } from './useStandaloneForm';
 
 const DEFAULT_VALUES: SetupInput = {
   businessName: '',
@@ -30,24 +29,19 @@ const DEFAULT_VALUES: SetupInput = {
 };
 
 export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void }): ReactElement {
-  const { t } = useTranslation(['startup', 'common']);
-  const { shop } = useShop();
+  const { t } = useTranslation(['startup', 'common', 'backup', 'profiles']);
+  const { shop, reopenShop } = useShop();
   const { language, updatePreferences } = usePreferences();
   const { getCurrencyName } = useCurrencyNames();
-  const getErrorMessages = useErrorMessages();
-  const form = useForm({ defaultValues: DEFAULT_VALUES });
-  const { control, formState } = form;
+  const [isRestoring, setIsRestoring] = useState(false);
+  const { control, footer } = useStandaloneForm<SetupInput>({
+    defaultValues: DEFAULT_VALUES,
+    submitLabel: t('start'),
+    onSubmit: async (input) => onComplete(await setUpShop(shop, input)),
+  });
   const otherLanguage = language === 'ar' ? 'en' : 'ar';
 
-  const submitForm = form.handleSubmit(async (input) => {
-    try {
-      onComplete(await setUpShop(shop, input));
-    } catch (error) {
-      const messages = getErrorMessages(error);
-      if (!showFieldErrors(form, messages)) form.setError('root', { message: messages[0]?.message });
-    }
-  });
-
+  if (isRestoring) return <RestoreFlow onRestore={reopenShop} onBack={() => setIsRestoring(false)} />;
   return (
     <ScreenLayout
       title={t('common:appName')}
@@ -59,12 +53,7 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
           onPress={() => void updatePreferences({ language: otherLanguage })}
         />
       }
-      footer={
-        <>
-          {!!formState.errors.root?.message && <Banner tone="error" message={formState.errors.root.message} />}
-          <Button label={t('start')} onPress={() => void submitForm()} isPending={formState.isSubmitting} />
-        </>
-      }
+      footer={footer}
     >
       <Row gap="md">
         <AppLogo />
@@ -76,6 +65,15 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
             {t('welcomeMessage')}
           </Text>
         </Column>
+      </Row>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Button
+          variant="text"
+          icon="backup-restore"
+          label={t('backup:restore.title')}
+          onPress={() => setIsRestoring(true)}
+        />
+        <BusinessSwitcher label={t('profiles:abandon')} currentShop={shop} onSwitch={reopenShop} />
       </Row>
       <TextField control={control} name="businessName" label={t('businessName')} />
       <SelectField

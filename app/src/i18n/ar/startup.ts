@@ -16,7 +16,6 @@ export const startup = {
   enterPin: 'أدخل رمزك السري',
   enteredDigits: 'الأرقام المدخلة: {{digitCount}}',
   unlock: 'دخول',
-  recoveryTitle: 'تعذّر فتح بياناتك',
   errors: {
     storageFull:
       'ذاكرة الهاتف ممتلئة فلم يتم الحفظ. بياناتك السابقة سليمة. احذف بعض المقاطع أو التطبيقات ثم حاول مرة أخرى.',

@@ -18,7 +18,6 @@ export const backup = {
     label: 'Backup password',
     set: 'Set a backup password',
     change: 'Change the backup password',
-    introTitle: 'Protect your accounts',
     hint: 'At least 10 characters',
     confirmation: 'Repeat the password',
     advice:
@@ -30,7 +29,8 @@ export const backup = {
   yourPin: 'Your PIN',
   file: {
     choose: 'Choose a file',
-    chooseHint: 'Save it to this phone first if it is in a chat or an e-mail',
+    chooseTitle: 'Do you have the file elsewhere?',
+    chooseHint: 'If it is in a chat or an e-mail, save it to this phone first, then choose it.',
     localBackups: 'Backups on this phone',
     passwordHint: 'The password that was set when this file was made',
     open: 'Open',
@@ -64,7 +64,7 @@ export const backup = {
     deleteMessage: 'This frees space. You will not be able to return to that data.',
   },
   pinReset: {
-    link: 'Forgot your PIN?',
+    link: 'Forgot PIN?',
     title: "Reset the owner's PIN",
     message: 'The owner can choose a new PIN with the backup password. Staff should ask the owner to reset theirs.',
     newPin: 'New PIN',

@@ -16,6 +16,8 @@ export const profiles = {
   add: 'Add a business',
   addMessage: 'It has its own items, accounts, users and backups. Switch between businesses from the lock screen.',
   switch: 'Switch business',
+  switchTitle: 'Go to',
+  switchHint: 'Opens from the lock screen',
   abandon: 'Cancel the new business',
   errors: { invalidLogo: 'This picture cannot be used as a logo. Choose a simpler or smaller one.' },
 };

@@ -16,7 +16,6 @@ export const startup = {
   enterPin: 'Enter your PIN',
   enteredDigits: 'Digits entered: {{digitCount}}',
   unlock: 'Unlock',
-  recoveryTitle: 'Your data could not be opened',
   errors: {
     storageFull:
       'The phone is out of storage, so this was not saved. Your earlier data is safe. Delete some videos or apps, then try again.',

@@ -1,4 +1,5 @@
 export * from './closingChecklist';
 export * from './fiscalYearCommands';
+export * from './fiscalYearDetail';
 export * from './fiscalYearQueries';
 export * from './yearArchives';

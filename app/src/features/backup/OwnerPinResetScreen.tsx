@@ -1,0 +1,33 @@
+import { resetOwnerPin, type OwnerPinResetInput } from '@retail/core/services/backup';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { useShop } from '../../hooks/useSession';
+import { StandaloneScreen } from '../startup/StandaloneScreen';
+import { useStandaloneForm } from '../startup/useStandaloneForm';
+import { NewPinFields } from '../users/NewPinFields';
+import { PasswordField } from './PasswordField';
+
+export function OwnerPinResetScreen({
+  onReset,
+  onBack,
+}: {
+  onReset: (ownerId: string) => void;
+  onBack: () => void;
+}): ReactElement {
+  const { t } = useTranslation('backup');
+  const { shop } = useShop();
+  const { control, footer } = useStandaloneForm<OwnerPinResetInput>({
+    defaultValues: { password: '', newPin: '', pinConfirmation: '' },
+    submitLabel: t('pinReset.submit'),
+    onSubmit: async (input) => onReset(await resetOwnerPin(shop, input)),
+  });
+
+  return (
+    <StandaloneScreen title={t('pinReset.title')} footer={footer} onBack={onBack}>
+      <Banner message={t('pinReset.message')} />
+      <PasswordField control={control} name="password" label={t('password.label')} />
+      <NewPinFields control={control} label={t('pinReset.newPin')} />
+    </StandaloneScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatDecimal } from '@retail/core/domain';
+import {
+  restoreBackup,
+  restoreBackupWithPin,
+  type BackupFile,
+  type BackupManifest,
+} from '@retail/core/services/backup';
+import type { Session } from '@retail/core/services/shared';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
+import { CardList } from '../../../components/Card';
+import { SwitchField } from '../../../components/form/ChoiceFields';
+import { PinField } from '../../../components/form/TextField';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { usePlatform } from '../../../platform/appPlatform';
+import { StandaloneScreen } from '../../startup/StandaloneScreen';
+import { useStandaloneForm } from '../../startup/useStandaloneForm';
+import { TaskFooter } from '../TaskFooter';
+import { useCancellableTask } from '../useCancellableTask';
+import { useTimestampFormat } from '../useTimestampFormat';
+
+const COUNT_NAMES = ['saleCount', 'purchaseCount', 'itemCount', 'partyCount'] as const;
+
+export interface InspectedBackup extends BackupFile {
+  manifest: BackupManifest;
+  isFromThisDevice: boolean;
+}
+
+export interface RestoreProps {
+  /** The open business that the backup replaces. Absent on a new phone and when the database does not open. */
+  currentBusiness?: { session: Session; businessId: string };
+  onRestore: () => void;
+  onBack: () => void;
+}
+
+function ManifestSummary({ manifest }: { manifest: BackupManifest }): ReactElement {
+  const { t } = useTranslation('backup', { keyPrefix: 'restore' });
+  const formatTimestamp = useTimestampFormat();
+  return (
+    <CardList>
+      <ListRow icon="storefront-outline" title={manifest.businessName} boldTitle />
+      <ListRow title={t('createdAt')} value={formatTimestamp(manifest.createdAt)} />
+      {COUNT_NAMES.map((name) => (
+        <ListRow key={name} title={t(name)} value={formatDecimal(String(manifest[name]))} />
+      ))}
+    </CardList>
+  );
+}
+
+export function RestoreConfirmationStep({
+  backup,
+  currentBusiness,
+  onRestore,
+  onBack,
+}: RestoreProps & { backup: InspectedBackup }): ReactElement {
+  const { t } = useTranslation('backup');
+  const platform = usePlatform();
+  const task = useCancellableTask();
+  const { manifest } = backup;
+  const isSameBusiness = currentBusiness?.businessId === manifest.businessId;
+  const isNewPhone = !isSameBusiness && !backup.isFromThisDevice;
+
+  const { control, footer } = useStandaloneForm<{ pin: string; replacesSourceDevice: boolean }>({
+    defaultValues: { pin: '', replacesSourceDevice: isNewPhone },
+    submitLabel: t('restore.submit'),
+    onSubmit: (values) =>
+      task.runTask(async (onProgress) => {
+        const request = { ...backup, ...values, onProgress };
+        if (currentBusiness) await restoreBackupWithPin(currentBusiness.session, request);
+        else await restoreBackup(platform, request);
+        onRestore();
+      }),
+  });
+  const replacesSourceDevice = useWatch({ control, name: 'replacesSourceDevice' });
+
+  return (
+    <StandaloneScreen
+      title={t('restore.title')}
+      onBack={task.percent === null ? onBack : task.cancelTask}
+      footer={
+        <TaskFooter task={task} label={t('restore.progress')} hint={t('restore.progressHint')}>
+          {footer}
+        </TaskFooter>
+      }
+    >
+      {currentBusiness && !isSameBusiness && <Banner tone="error" message={t('restore.otherBusiness')} />}
+      <ManifestSummary manifest={manifest} />
+      {isNewPhone && (
+        <SwitchField
+          control={control}
+          name="replacesSourceDevice"
+          label={t('restore.replacesPhone')}
+          hint={t('restore.replacesPhoneHint')}
+        />
+      )}
+      {replacesSourceDevice && manifest.hasOpenShift && <Banner tone="warning" message={t('restore.openShift')} />}
+      {currentBusiness && (
+        <>
+          <Banner tone="warning" message={t('restore.replacesData')} />
+          <PinField control={control} name="pin" label={t('yourPin')} />
+        </>
+      )}
+      <Text variant="label" color="secondaryText">
+        {compact([!isSameBusiness && t('restore.newCode'), t('restore.unpairs')]).join(' ')}
+      </Text>
+    </StandaloneScreen>
+  );
+}

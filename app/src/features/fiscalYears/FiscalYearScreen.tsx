@@ -1,0 +1,93 @@
+import {
+  closeFiscalYear,
+  getFiscalYearDetail,
+  reopenFiscalYear,
+  type FiscalYearDetail,
+} from '@retail/core/services/fiscalYears';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { QueryScreen } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { LoadingState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useCommand } from '../../hooks/useCommand';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { ArchiveActions } from './ArchiveActions';
+import { ClosingChecklistSection } from './ClosingChecklistSection';
+import { FiscalYearRow } from './FiscalYearRow';
+
+function FiscalYearContent({
+  year,
+  checklist,
+  archivePath,
+  onArchiveWrite,
+}: FiscalYearDetail & { onArchiveWrite: () => void }): ReactElement {
+  const { t } = useTranslation('fiscalYears');
+  const { requestConfirmation } = useDialogs();
+  const closing = useCommand(closeFiscalYear, { onSuccess: onArchiveWrite });
+  const reopening = useCommand(reopenFiscalYear);
+  const { name, status } = year;
+
+  async function confirmClosing(): Promise<void> {
+    const isIncomplete = Object.values(checklist).some((count) => count > 0);
+    const message = compact([isIncomplete && t('checklist.incomplete'), t('closeMessage')]).join('\n');
+    if (await requestConfirmation({ title: t('closeTitle', { name }), message, confirmLabel: t('close') }))
+      closing.runCommand(year.to);
+  }
+
+  async function confirmReopening(): Promise<void> {
+    const options = { title: t('reopenTitle', { name }), message: t('reopenMessage'), confirmLabel: t('reopen') };
+    if (await requestConfirmation(options)) reopening.runCommand(year.to);
+  }
+
+  // The year already reads as closed while its archive is being written.
+  if (closing.isPending) {
+    return (
+      <Screen title={t('year', { name })}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('year', { name })}
+      footer={
+        year.isClosable && <Button icon="lock-outline" label={t('close')} onPress={() => void confirmClosing()} />
+      }
+    >
+      <CardList>
+        <FiscalYearRow year={year} />
+      </CardList>
+      <Text color="secondaryText">{t(status === 'closed' ? 'closedMessage' : 'closingEffect')}</Text>
+      {status === 'current' && <Banner message={t('notEnded')} />}
+      {status === 'ended' && !year.isClosable && <Banner message={t('earlierYearOpen')} />}
+      {year.isClosable && <ClosingChecklistSection checklist={checklist} />}
+      {status === 'closed' && <ArchiveActions year={year} path={archivePath} onWrite={onArchiveWrite} />}
+      {year.isReopenable && (
+        <Button
+          variant="text"
+          icon="lock-open-variant-outline"
+          label={t('reopen')}
+          onPress={() => void confirmReopening()}
+          isPending={reopening.isPending}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function FiscalYearScreen({ route }: ScreenProps<'FiscalYear'>): ReactElement {
+  const { t } = useTranslation('fiscalYears');
+  const query = useServiceQuery(getFiscalYearDetail, route.params.endDate);
+  return (
+    <QueryScreen title={t('title')} query={query}>
+      {(detail) => <FiscalYearContent {...detail} onArchiveWrite={() => void query.refetch()} />}
+    </QueryScreen>
+  );
+}

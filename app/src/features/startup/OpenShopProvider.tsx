@@ -1,0 +1,34 @@
+import { AUTOSAVE_ID_PREFIX } from '@retail/core/services/startup';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { ShopContext, type ShopControls } from '../../hooks/useSession';
+import { createQueryClient } from './createQueryClient';
+
+/** Gives `shop` a query cache of its own, and refreshes its queries after each change. */
+export function OpenShopProvider({ shop, reopenShop, children }: ShopControls & { children: ReactNode }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const controls = useMemo(() => ({ shop, reopenShop }), [shop, reopenShop]);
+
+  useEffect(() => {
+    // One transaction reports a change for each of its writes.
+    const invalidateQueries = debounce(() => void queryClient.invalidateQueries(), 0);
+    const unsubscribe = shop.database.subscribeToChanges(({ ids }) => {
+      if (!ids.every((id) => id.startsWith(AUTOSAVE_ID_PREFIX))) invalidateQueries();
+    });
+    return () => {
+      unsubscribe();
+      invalidateQueries.cancel();
+      queryClient.clear();
+    };
+  }, [shop, queryClient]);
+
+  return (
+    <ShopContext value={controls}>
+      <QueryClientProvider client={queryClient}>
+        <Portal.Host>{children}</Portal.Host>
+      </QueryClientProvider>
+    </ShopContext>
+  );
+}
