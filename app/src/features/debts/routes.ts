@@ -1,8 +1,32 @@
+import {
+  postOpeningBalance,
+  VIEW_DEBTS,
+  VOUCHER_PERMISSIONS,
+  type OpeningBalanceInput,
+  type VoucherDraftRequest,
+  type VoucherInput,
+} from '@retail/core/services/debts';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { DebtsScreen } from './DebtsScreen';
+import { OpeningBalanceScreen } from './OpeningBalanceScreen';
+import { PartyStatementScreen } from './PartyStatementScreen';
+import { VoucherScreen } from './voucher/VoucherScreen';
 
 export type DebtsRoutes = {
-  Voucher: { direction: 'in' | 'out'; partyId?: string; invoiceId?: string; sourceDocumentId?: string };
+  Debts: undefined;
+  Voucher: VoucherDraftRequest & Pick<VoucherInput, 'method'>;
   PartyStatement: { partyId: string };
+  /** The form's initial values. */
+  PartyOpeningBalance: Partial<OpeningBalanceInput> & Pick<OpeningBalanceInput, 'direction'>;
 };
 
-export const debtsScreens: Partial<ScreenDefinitions<DebtsRoutes>> = {};
+export const debtsScreens: ScreenDefinitions<DebtsRoutes> = {
+  Debts: {
+    getComponent: () => DebtsScreen,
+    permission: VIEW_DEBTS,
+    menuEntry: { section: 'money', order: 5, icon: 'notebook-outline', getLabel: (t) => t('debts:title') },
+  },
+  Voucher: { getComponent: () => VoucherScreen, permission: Object.values(VOUCHER_PERMISSIONS) },
+  PartyStatement: { getComponent: () => PartyStatementScreen, permission: VIEW_DEBTS },
+  PartyOpeningBalance: { getComponent: () => OpeningBalanceScreen, permission: postOpeningBalance.permission },
+};

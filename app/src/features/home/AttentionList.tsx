@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useDueChequeRows } from '../cheques/useDueChequeRows';
 
 const STOCK_ALERTS = [
   { list: 'shortages', icon: 'package-variant', color: 'error' },
@@ -17,6 +18,7 @@ const STOCK_ALERTS = [
 export function AttentionList(): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'attention' });
   const navigation = useAppNavigation();
+  const chequeRows = useDueChequeRows();
   return (
     <Section title={t('title')}>
       <QueryView query={useServiceQuery(getStockAlertCounts, undefined)}>
@@ -32,6 +34,9 @@ export function AttentionList(): ReactElement {
                 showsChevron
                 onPress={() => navigation.navigate('StockAlerts', { list })}
               />
+            ))}
+            {chequeRows.map((row) => (
+              <ListRow key={row.title} showsChevron {...row} />
             ))}
           </CardList>
         )}

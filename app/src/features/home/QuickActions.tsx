@@ -31,6 +31,12 @@ function useQuickActions(): QuickAction[] {
       onPress: () => navigation.navigate('Purchase'),
     },
     {
+      label: t('receive'),
+      icon: 'cash-plus',
+      permission: 'debts.collect',
+      onPress: () => navigation.navigate('Voucher', { direction: 'in' }),
+    },
+    {
       label: t('newItem'),
       icon: 'package-variant-closed-plus',
       permission: 'items.manage',

@@ -19,6 +19,7 @@ import { usePermission } from '../../hooks/useSession';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { PartyDebtPanel } from '../debts/PartyDebtPanel';
 import { DocumentRow } from '../documents/DocumentRow';
 
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
@@ -80,6 +81,7 @@ function PartySummary({ party, balances }: PartyWithBalances): ReactElement {
           />
         ))}
       </Card>
+      <PartyDebtPanel party={party} />
       <CardList>
         <ListRow title={t('type')} value={t(`types.${party.type}`)} />
         {!!party.phone && <ListRow title={t('phone')} value={isolateLeftToRight(party.phone)} />}

@@ -27,7 +27,14 @@ export const home = {
   viewShifts: 'الورديات',
   shiftOpen: 'وردية مفتوحة',
   since: 'منذ {{time}}',
-  actions: { purchase: 'شراء', newItem: 'صنف جديد', invoices: 'الفواتير', reports: 'التقارير', calculator: 'الحاسبة' },
+  actions: {
+    purchase: 'شراء',
+    receive: 'قبض',
+    newItem: 'صنف جديد',
+    invoices: 'الفواتير',
+    reports: 'التقارير',
+    calculator: 'الحاسبة',
+  },
   attention: {
     title: 'يحتاج انتباهك',
     shortages: 'أصناف ناقصة',

@@ -67,6 +67,7 @@ export const debts = {
   },
   opening: {
     title: 'Opening balance',
+    action: 'Add an opening balance',
     hint: 'A debt from before you used the app. Enter debts of different dates one by one.',
     party: 'Customer or supplier',
     side: 'Who owes',

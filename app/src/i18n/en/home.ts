@@ -25,6 +25,7 @@ export const home = {
   since: 'Since {{time}}',
   actions: {
     purchase: 'Buy stock',
+    receive: 'Collect',
     newItem: 'Add item',
     invoices: 'Invoices',
     reports: 'Reports',

@@ -23,9 +23,13 @@ export function getChequeStatus(isVoided: boolean, eventTypes: readonly string[]
   return eventTypes.includes('chequeDeposit') ? 'deposited' : 'held';
 }
 
+export function isChequeOutstanding(status: ChequeStatus): boolean {
+  return status === 'held' || status === 'deposited';
+}
+
 /** Only a received cheque is deposited. */
 export function listNextEventTypes({ direction }: Cheque, status: ChequeStatus): ChequeEventType[] {
-  if (status !== 'held' && status !== 'deposited') return [];
+  if (!isChequeOutstanding(status)) return [];
   const outcomeTypes: ChequeEventType[] = ['chequeClearance', 'chequeBounce'];
   return status === 'held' && direction === 'in' ? ['chequeDeposit', ...outcomeTypes] : outcomeTypes;
 }

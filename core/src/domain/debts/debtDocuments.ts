@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   buildBaseCurrencyLine,
@@ -11,8 +10,8 @@ import {
 import { moneyAccountSchema } from '../masterData';
 import { currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
 import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_ACCOUNTS } from './debtJournalLines';
-import { openItemSchema, sumOpenItems } from './openItems';
-import { debtSettlementSchema, filterSettleableItems, moneyDirectionSchema } from './settlement';
+import { openItemSchema, summarizeOffset } from './openItems';
+import { debtSettlementSchema, moneyDirectionSchema } from './settlement';
 
 /** A positive amount between the shop and a party. */
 export const partyAmountSchema = z.object({
@@ -113,10 +112,9 @@ export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSche
   creditAllocation: {
     numberLetter: 'CA',
     isVoidable: true,
-    buildSummary: (document) =>
-      buildPartySummary({ ...document, ...sumOpenItems(filterSettleableItems(document.allocations, 'in')) }),
+    buildSummary: (document) => buildPartySummary({ ...document, ...summarizeOffset(document.allocations) }),
     buildJournalLines(document) {
-      const baseExchangeLoss = sumBy(document.allocations, ({ baseAmount }) => baseAmount);
+      const { baseExchangeLoss } = summarizeOffset(document.allocations);
       return [
         ...buildAllocationLines(document.party.id, document.currency, document.allocations),
         buildBaseCurrencyLine(document, 'exchangeDifferences', baseExchangeLoss),

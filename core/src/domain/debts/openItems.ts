@@ -45,3 +45,13 @@ export function offsetOpenItems(items: readonly OpenItem[]): OpenItem[] {
   const total = Math.min(sumOpenItems(debits).amount, sumOpenItems(credits).amount);
   return [...allocateToItems(debits, total), ...allocateToItems(credits, total)];
 }
+
+/** The amount that the result of `offsetOpenItems` settles on each side, and the difference between the sides' rates. */
+export function summarizeOffset(allocations: readonly OpenItem[]): {
+  amount: number;
+  baseAmount: number;
+  baseExchangeLoss: number;
+} {
+  const debits = allocations.filter(({ amount }) => amount > 0);
+  return { ...sumOpenItems(debits), baseExchangeLoss: sumBy(allocations, ({ baseAmount }) => baseAmount) };
+}

@@ -5,7 +5,7 @@ import { moneyDirectionSchema } from '../../domain/debts';
 import {
   chequeInputSchema,
   partyAmountInputSchema,
-  reallocatePartyCredit,
+  postPartyDocument,
   resolveChequeDetails,
   resolvePartyAmount,
 } from '../debts';
@@ -46,12 +46,10 @@ async function postChequeEvent(
   const fields = { id: input.id, note: input.note, businessDate, deduplicationKey, cheque };
   if (type === 'chequeBounce') {
     const party = await getMasterRecord(context.db, 'party', cheque.party.id);
-    const bounce = await postDocument(context, type, {
+    return postPartyDocument(context, type, {
       ...fields,
       settlement: getChequeSettlement(source, party.type),
     });
-    await reallocatePartyCredit(context, bounce);
-    return bounce;
   }
   const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, { types: ['bank'] });
   if (type === 'chequeClearance' && businessDate < cheque.dueDate)

@@ -13,6 +13,11 @@ export const chequeInputSchema = z.object({
   accountId: allowBlank(idSchema),
   dueDate: optionalTextField,
 });
+export type ChequeInput = z.input<typeof chequeInputSchema>;
+
+export function toChequeInput({ number, bankName, bankAccountId, dueDate }: ChequeDetails): ChequeInput {
+  return { chequeNumber: number, bankName, accountId: bankAccountId, dueDate };
+}
 
 const issuedChequeSchema = z.object({ chequeNumber: nameField, dueDate: nameField.pipe(dateField) });
 const REQUIRED_FIELDS = { in: issuedChequeSchema.extend({ bankName: nameField }), out: issuedChequeSchema };

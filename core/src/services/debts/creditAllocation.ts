@@ -5,12 +5,21 @@ import {
   getDocumentEffects,
   idSchema,
   isPartyAccount,
+  type DocumentOf,
   type DocumentReference,
+  type DocumentType,
   type PartyAccount,
   type PostedDocument,
 } from '../../domain';
 import { offsetOpenItems } from '../../domain/debts';
-import { defineCommand, getLockedThrough, getMasterRecord, postDocument, type CommandContext } from '../shared';
+import {
+  defineCommand,
+  getLockedThrough,
+  getMasterRecord,
+  postDocument,
+  type CommandContext,
+  type DocumentFields,
+} from '../shared';
 import { loadOpenItems } from './loadOpenItems';
 
 /** Without `account`, the scope covers both party accounts. */
@@ -72,6 +81,17 @@ export async function reallocatePartyCredit(context: CommandContext, document: P
     await postDocument(context, 'void', { target, reason: document.number ?? '', isPrivate: false });
   for (const scope of await listOffsetScopes(context.db, partyId, ['currency', 'account']))
     await postCreditAllocation(context, partyId, scope);
+}
+
+/** `postDocument` for a type that can change a party's balance. */
+export async function postPartyDocument<Type extends DocumentType>(
+  context: CommandContext,
+  type: Type,
+  fields: DocumentFields<Type>,
+): Promise<DocumentOf<Type>> {
+  const document = await postDocument(context, type, fields);
+  await reallocatePartyCredit(context, document);
+  return document;
 }
 
 /** Settles what a party owes with what the shop owes them, in each currency. */

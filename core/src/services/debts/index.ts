@@ -7,4 +7,5 @@ export * from './partyAmountInput';
 export * from './partyStatement';
 export * from './postOpeningBalance';
 export * from './postVoucher';
-export * from './voucherQueries';
+export * from './previewVoucher';
+export * from './voucherDraft';

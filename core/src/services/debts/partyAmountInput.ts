@@ -10,6 +10,7 @@ import {
   idSchema,
   parseAmount,
   positiveDecimalField,
+  toMajorUnits,
   type Currency,
   type ExchangeRate,
   type Party,
@@ -28,6 +29,21 @@ export const partyAmountInputSchema = z.object({
   exchangeRate: exchangeRateField.nullable().default(null),
   businessDate: allowBlank(dateField),
 });
+export type PartyAmountInput = z.input<typeof partyAmountInputSchema>;
+
+/** The input that posts the amount of `document` again. */
+export function toPartyAmountInput(
+  { party, amount, exchangeRate, businessDate }: PartyAmount & { businessDate: string },
+  currency: Currency,
+): Omit<PartyAmountInput, 'id'> {
+  return {
+    partyId: party.id,
+    amount: toMajorUnits(amount, currency),
+    currency: currency.id,
+    exchangeRate,
+    businessDate,
+  };
+}
 
 interface ResolvedPartyAmount {
   party: Party;

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { allowBlank, dateField, getToday, noteField, type DocumentOf } from '../../domain';
 import { getPartyAccount, moneyDirectionSchema } from '../../domain/debts';
-import { definePostingCommand, postDocument, type CommandContext } from '../shared';
-import { reallocatePartyCredit } from './creditAllocation';
+import { definePostingCommand, type CommandContext } from '../shared';
+import { postPartyDocument } from './creditAllocation';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 
 export const openingBalanceInputSchema = partyAmountInputSchema.extend({
@@ -20,7 +20,7 @@ export async function writeOpeningBalance(
 ): Promise<DocumentOf<'openingBalance'>> {
   const { id, direction, businessDate, note } = input;
   const { party, fields } = await resolvePartyAmount(context.db, input);
-  const document = await postDocument(context, 'openingBalance', {
+  return postPartyDocument(context, 'openingBalance', {
     ...fields,
     id,
     businessDate,
@@ -29,8 +29,6 @@ export async function writeOpeningBalance(
     originalDate: input.originalDate ?? businessDate ?? getToday(context.platform.clock),
     note,
   });
-  await reallocatePartyCredit(context, document);
-  return document;
 }
 
 export const postOpeningBalance = definePostingCommand({

@@ -4,7 +4,6 @@ import { VOUCHER_TYPES, type DebtSettlement, type MoneyDirection, type Voucher }
 import {
   definePostingCommand,
   getCurrentDevice,
-  postDocument,
   requireApproval,
   requireConfirmation,
   resolveMoneyAccount,
@@ -12,7 +11,7 @@ import {
   type CommandContext,
 } from '../shared';
 import { chequeInputSchema, resolveChequeDetails } from './chequeInput';
-import { reallocatePartyCredit } from './creditAllocation';
+import { postPartyDocument } from './creditAllocation';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { partyAmountInputSchema } from './partyAmountInput';
 import { prepareVoucher, voucherAmountsSchema, type Valuation } from './prepareVoucher';
@@ -75,7 +74,7 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
       const tender = await resolveTender(context, direction, input);
       for (const valuation of valuations) checkValuation(context, valuation);
       if (direction === 'in') checkDiscountLimit(context, settlement);
-      const voucher = await postDocument(context, VOUCHER_TYPES[direction], {
+      return postPartyDocument(context, VOUCHER_TYPES[direction], {
         ...fields,
         id,
         businessDate,
@@ -83,8 +82,6 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
         settlement,
         note,
       });
-      await reallocatePartyCredit(context, voucher);
-      return voucher;
     },
   });
 }

@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
+import type { z } from 'zod';
 import {
   formatAmount,
   getBatchKey,
@@ -8,12 +9,12 @@ import {
   type Invoice,
   type InvoiceReturnType,
 } from '../../domain';
+import { postPartyDocument } from '../debts';
 import {
   definePostingCommand,
   defineQuery,
   loadBatchesByItem,
   parseInput,
-  postDocument,
   requireApproval,
   requirePermission,
   type Command,
@@ -72,7 +73,7 @@ async function writeReturn(
       total: `${formatAmount(fields.total, terms.currency)} ${fields.currency}`,
     });
   }
-  return postDocument(context, type, {
+  return postPartyDocument(context, type, {
     ...fields,
     payments: fields.payments.map((payment) => ({ ...payment, accountId })),
   });
@@ -87,12 +88,21 @@ function defineReturnCommand(type: InvoiceReturnType): Command<ReturnInput, Post
   });
 }
 
+/** The body of the commands for returns without an invoice, for commands that post one in their own transaction. */
+export async function writeUnlinkedReturn(
+  context: CommandContext,
+  type: InvoiceReturnType,
+  input: z.output<typeof unlinkedReturnInputSchema>,
+): Promise<PostedReturn> {
+  return writeReturn(context, type, await prepareUnlinkedReturn(context, type, input));
+}
+
 function defineUnlinkedReturnCommand(type: InvoiceReturnType): Command<UnlinkedReturnInput, PostedReturn> {
   return definePostingCommand({
     documentType: type,
     permission: RETURN_PERMISSIONS[type],
     inputSchema: unlinkedReturnInputSchema,
-    run: async (context, input) => writeReturn(context, type, await prepareUnlinkedReturn(context, type, input)),
+    run: (context, input) => writeUnlinkedReturn(context, type, input),
   });
 }
 

@@ -55,7 +55,9 @@ export async function prepareUnlinkedReturn(
     'item',
     input.lines.map((line) => line.itemId),
   );
-  const resolvedLines = input.lines.map(({ itemId, unitId, quantity, unitPrice, ...batch }, index): ResolvedLine => {
+  const isSaleReturn = type === 'saleReturn';
+  const resolvedLines = input.lines.map((line, index): ResolvedLine => {
+    const { itemId, unitId, quantity, unitPrice, vatRate, ...batch } = line;
     const item = getItem(itemId);
     const unit = getItemUnit(item, unitId);
     const quantityThousandths = parseQuantity(quantity, unit.factor, `lines.${index}.quantity`);
@@ -64,17 +66,18 @@ export async function prepareUnlinkedReturn(
       unit,
       quantity,
       unitPrice,
-      vatRate: getVatRate(item.taxClass, settings.vatRate),
+      vatRate: isSaleReturn || vatRate === null ? getVatRate(item.taxClass, settings.vatRate) : vatRate,
       fallbackCost: toStoredCost(item.cost, baseCurrency),
       allocations: item.isService ? [] : [{ ...batch, quantityThousandths }],
     };
   });
 
-  const pricesIncludeVat = type === 'saleReturn' && settings.pricesIncludeVat;
+  const pricesIncludeVat = isSaleReturn ? settings.pricesIncludeVat : input.pricesIncludeVat;
+  const externalNumber = isSaleReturn ? undefined : input.externalNumber || undefined;
   const amounts = buildInvoiceAmounts({ lines: resolvedLines, pricesIncludeVat, currency, baseCurrency });
-  const lines = type === 'saleReturn' ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
+  const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
   const { refund } = input;
   const refundCurrency = terms.getCurrency(refund.currency ?? currency.id);
   const settlement = settleReturn({ ...amounts, currency, baseCurrency, method: refund.method, refundCurrency });
-  return { terms, refund, fields: { ...terms.fields, ...amounts, ...settlement, lines } };
+  return { terms, refund, fields: { ...terms.fields, ...amounts, ...settlement, lines, externalNumber } };
 }

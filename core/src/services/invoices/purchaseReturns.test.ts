@@ -110,3 +110,13 @@ it('removes goods without an invoice from the batch that is named, in any digits
 
   expect(await readBatches(session, itemId)).toMatchObject([{ lotNumber: 'A', quantityThousandths: 10_000 }]);
 });
+
+it("takes the VAT terms and the number of a supplier's credit note", async () => {
+  const { session, itemId } = await createShop();
+  const lines = [{ itemId, quantity: '1', unitPrice: '1050', vatRate: '5' }];
+  const input = buildUnlinkedReturnInput(session, lines, { pricesIncludeVat: true, externalNumber: 'CN-7' });
+
+  const purchaseReturn = await runApproved(postUnlinkedPurchaseReturn, session, input);
+
+  expect(purchaseReturn).toMatchObject({ net: 1000, vat: 50, externalNumber: 'CN-7' });
+});

@@ -5,6 +5,8 @@ import {
   decimalField,
   idSchema,
   lotNumberField,
+  optionalTextField,
+  percentageField,
   type InvoiceReturnType,
   type Permission,
 } from '../../domain';
@@ -42,9 +44,13 @@ export type ReturnInput = z.input<typeof returnInputSchema>;
 
 export const unlinkedReturnInputSchema = returnTermsSchema.extend({
   ...invoiceInputSchema.pick({ partyId: true, currency: true }).shape,
+  /** With `externalNumber` and each line's `vatRate`, the terms of a supplier's credit note. A sale return ignores them. */
+  pricesIncludeVat: z.boolean().default(false),
+  externalNumber: optionalTextField,
   lines: createLinesField(
     invoiceLineInputSchema.omit({ discount: true }).extend({
       unitPrice: decimalField,
+      vatRate: allowBlank(percentageField),
       lotNumber: lotNumberField,
       expiryDate: allowBlank(dateField),
     }),

@@ -7,6 +7,7 @@ import {
   nameField,
   toDocumentReference,
 } from '../../domain';
+import { reallocatePartyCredit } from '../debts';
 import {
   buildAuditSubject,
   definePostingCommand,
@@ -54,6 +55,7 @@ export const voidDocument = definePostingCommand({
       isPrivate,
     });
     await writeAuditEvent(context, { ...buildAuditSubject(target), event: 'void', details: { reason } });
+    await reallocatePartyCredit(context, target);
     return document;
   },
 });

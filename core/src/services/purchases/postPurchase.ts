@@ -11,14 +11,9 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
+import { postPartyDocument } from '../debts';
 import { settlePayments } from '../invoices';
-import {
-  definePostingCommand,
-  loadMasterRecords,
-  postDocument,
-  requireConfirmation,
-  type CommandContext,
-} from '../shared';
+import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../shared';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseTerms } from './purchaseTerms';
@@ -103,7 +98,7 @@ export async function writePurchase(
 
   await updateSellingPrices(context, input.lines, getItem);
   await removeDraft(context, input.id);
-  return postDocument(context, 'purchase', {
+  return postPartyDocument(context, 'purchase', {
     ...terms.fields,
     ...amounts,
     ...settlement,

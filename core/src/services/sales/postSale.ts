@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
+import { postPartyDocument } from '../debts';
 import { refuseDeletedRecords, settlePayments } from '../invoices';
-import { definePostingCommand, postDocument } from '../shared';
+import { definePostingCommand } from '../shared';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
 import { getConvertibleQuote } from './quotes';
@@ -27,7 +28,7 @@ export const postSale = definePostingCommand({
     requirePricingApproval(context, sale, quote);
     await requireCreditApproval(context, terms, settlement.credits);
 
-    return postDocument(context, 'sale', {
+    return postPartyDocument(context, 'sale', {
       ...terms.fields,
       ...amounts,
       ...settlement,

@@ -13,20 +13,22 @@ import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { loadOpenItems } from './loadOpenItems';
 import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';
 
-type VoucherDraft = z.input<typeof voucherAmountsSchema> & { direction: MoneyDirection; debtCurrency: string };
+type PreviewRequest = z.input<typeof voucherAmountsSchema> & { direction: MoneyDirection; debtCurrency: string };
 
 /** Amounts are in `currency`, and balances are positive when the party owes the shop. */
 export interface VoucherPreview {
   currency: string;
   balance: number;
   balanceAfter: number;
+  /** What settles the whole balance, after the discount. Negative when the balance is on the other side. */
+  amountDue: number;
   /** What the voucher can settle, oldest first. */
   openItems: OpenItem[];
   /** Null while the draft is incomplete or invalid. */
   settlement: DebtSettlement | null;
 }
 
-async function findDraftSettlement(context: ServiceContext, draft: VoucherDraft): Promise<DebtSettlement | null> {
+async function findDraftSettlement(context: ServiceContext, draft: PreviewRequest): Promise<DebtSettlement | null> {
   const { data: input } = voucherAmountsSchema.safeParse(draft);
   if (!input) return null;
   try {
@@ -39,13 +41,22 @@ async function findDraftSettlement(context: ServiceContext, draft: VoucherDraft)
 
 export const previewVoucher = defineQuery({
   permission: Object.values(VOUCHER_PERMISSIONS),
-  async run(context, draft: VoucherDraft): Promise<VoucherPreview> {
+  async run(context, draft: PreviewRequest): Promise<VoucherPreview> {
     const { direction, partyId, debtCurrency: currency } = draft;
     requirePermission(context.user, VOUCHER_PERMISSIONS[direction]);
     const items = await loadOpenItems(context, partyId, currency);
     const settlement = await findDraftSettlement(context, draft);
     const balance = sumBy(items, ({ amount }) => amount);
     const balanceAfter = balance - applyDirection(direction, settlement ? settlement.amount + settlement.discount : 0);
-    return { currency, balance, balanceAfter, openItems: filterSettleableItems(items, direction), settlement };
+    const discountOnly = await findDraftSettlement(context, { ...draft, amount: '0', settledAmount: null });
+    const amountDue = applyDirection(direction, balance) - (discountOnly?.discount ?? 0);
+    return {
+      currency,
+      balance,
+      balanceAfter,
+      amountDue,
+      openItems: filterSettleableItems(items, direction),
+      settlement,
+    };
   },
 });

@@ -1,0 +1,44 @@
+import type { ChequeEventType } from '@retail/core/domain/cheques';
+import { bounceCheque, clearCheque, depositCheque, type ChequeEventInput } from '@retail/core/services/cheques';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/form/DateField';
+import { MoneyAccountField } from '../../components/form/MoneyAccountField';
+import { TextField } from '../../components/form/TextField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useNewId } from '../../hooks/useNewId';
+import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
+
+const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
+
+interface ChequeEventSheetProps {
+  type: ChequeEventType;
+  initialValues: Omit<ChequeEventInput, 'id'>;
+  onDismiss: () => void;
+}
+
+export function ChequeEventSheet({ type, initialValues, onDismiss }: ChequeEventSheetProps): ReactElement {
+  const { t } = useTranslation(['cheques', 'debts', 'common']);
+  const onlyBankAccountId = useOnlyBankAccountId();
+  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(EVENT_COMMANDS[type], {
+    defaultValues: { ...initialValues, id: useNewId(), accountId: initialValues.accountId ?? onlyBankAccountId },
+    onSuccess: onDismiss,
+  });
+  return (
+    <Sheet
+      title={t(`actions.${type}`)}
+      onDismiss={() => confirmDiscard(onDismiss)}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Text color="secondaryText">{t(`eventMessages.${type}`)}</Text>
+      {type !== 'chequeBounce' && (
+        <MoneyAccountField control={control} name="accountId" label={t('debts:voucher.bankAccount')} types={['bank']} />
+      )}
+      <DateField control={control} name="businessDate" label={t('common:date')} hint={t('debts:voucher.dateHint')} />
+      <TextField control={control} name="note" label={t('common:note')} />
+    </Sheet>
+  );
+}

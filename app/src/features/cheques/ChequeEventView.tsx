@@ -1,0 +1,39 @@
+import type { DocumentStatus } from '@retail/core/domain';
+import type { ChequeEvent } from '@retail/core/domain/cheques';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { usePermission } from '../../hooks/useSession';
+import { PartyAmountCard } from '../debts/PartyAmountCard';
+import { AllocationList } from '../debts/voucher/AllocationList';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { ChequeEventSheet } from './ChequeEventSheet';
+import { ChequeLink } from './ChequeLink';
+
+export function ChequeEventView({ document, status }: { document: ChequeEvent; status: DocumentStatus }): ReactElement {
+  const { t } = useTranslation(['cheques', 'debts']);
+  const [isReissuing, setIsReissuing] = useState(false);
+  const canReissue = usePermission('cheques.manage');
+  const { cheque, businessDate, note } = document;
+  const account = document.type === 'chequeBounce' ? undefined : document.account;
+  return (
+    <DocumentScreen document={document} status={status} onReissue={canReissue ? () => setIsReissuing(true) : undefined}>
+      <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)} note={note} />
+      {account && (
+        <CardList>
+          <ListRow title={t('debts:voucher.bankAccount')} value={account.name} />
+        </CardList>
+      )}
+      <ChequeLink chequeId={cheque.id} />
+      {document.type === 'chequeBounce' && <AllocationList title={t('reopenedDebts')} {...document.settlement} />}
+      {isReissuing && (
+        <ChequeEventSheet
+          type={document.type}
+          initialValues={{ chequeId: cheque.id, accountId: account?.id, businessDate, note }}
+          onDismiss={() => setIsReissuing(false)}
+        />
+      )}
+    </DocumentScreen>
+  );
+}

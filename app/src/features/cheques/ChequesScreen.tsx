@@ -1,0 +1,107 @@
+import { moneyDirectionSchema, type MoneyDirection } from '@retail/core/domain/debts';
+import { CHEQUE_LISTS, getChequeTotals, listCheques, type ChequeSearch } from '@retail/core/services/cheques';
+import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../components/ActionMenu';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/Chip';
+import { Figure } from '../../components/Figure';
+import { Column } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { SearchInput } from '../../components/SearchInput';
+import { EmptyState } from '../../components/States';
+import { PagedList } from '../../components/VirtualList';
+import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { ChequeListRow } from './ChequeListRow';
+import { useReminderPermission } from './useReminderPermission';
+
+function OutstandingTotals({ direction }: { direction: MoneyDirection }): ReactElement | null {
+  const { t } = useTranslation('cheques');
+  const { formatAmount, getCurrencySymbol } = useFormat();
+  const { data: totals = [] } = useServiceQuery(getChequeTotals, direction, { keepsPreviousData: true });
+  useReminderPermission(totals.length > 0);
+  if (totals.length === 0) return null;
+  return (
+    <Card>
+      {totals.map(({ currency, amount }, index) => (
+        <Figure
+          key={currency}
+          variant="headline"
+          label={index === 0 ? t('outstandingTotal') : undefined}
+          value={formatAmount(amount, currency)}
+          unit={getCurrencySymbol(currency)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function ChequesScreen({ route, navigation }: ScreenProps<'Cheques'>): ReactElement {
+  const { t } = useTranslation(['cheques', 'common']);
+  const [direction, setDirection] = useState(route.params?.direction ?? 'in');
+  const [list, setList] = useState<ChequeSearch['list']>('outstanding');
+  const [searchText, setSearchText] = useState('');
+  const canPostVoucher = usePermission(VOUCHER_PERMISSIONS[direction]);
+  return (
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      actions={
+        <ActionMenu
+          actions={[
+            {
+              label: t('opening.title'),
+              icon: 'notebook-plus-outline',
+              onPress: () => navigation.navigate('OpeningCheque', { direction }),
+            },
+          ]}
+        />
+      }
+      footer={
+        canPostVoucher && (
+          <Button
+            icon="plus"
+            label={t(`add.${direction}`)}
+            onPress={() => navigation.navigate('Voucher', { direction, method: 'cheque' })}
+          />
+        )
+      }
+    >
+      <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+      <PagedList
+        query={usePagedQuery(listCheques, { direction, list, searchText })}
+        header={
+          <>
+            <Column>
+              <ChipGroup
+                options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`directions.${value}`) }))}
+                value={direction}
+                onChange={setDirection}
+              />
+              <ChipGroup
+                options={CHEQUE_LISTS.map((value) => ({ value, label: t(`lists.${value}`) }))}
+                value={list}
+                onChange={setList}
+              />
+            </Column>
+            {list === 'outstanding' && !searchText && <OutstandingTotals direction={direction} />}
+          </>
+        }
+        getKey={({ cheque }) => cheque.id}
+        renderRow={(row) => <ChequeListRow {...row} />}
+        emptyState={
+          searchText ? (
+            <EmptyState icon="magnify" title={t('common:noResults')} />
+          ) : (
+            <EmptyState icon="checkbook" title={t('emptyTitle')} message={t('emptyMessage')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { moneyDirectionSchema } from '@retail/core/domain/debts';
+import { postOpeningCheque } from '@retail/core/services/cheques';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { ChipField } from '../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { DateField } from '../../components/form/DateField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { DocumentRateFields } from '../debts/DocumentRateFields';
+import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
+import { useOpeningDefaults } from '../debts/useOpeningDefaults';
+import { PartyField } from '../parties/PartyField';
+import { ChequeFields } from './ChequeFields';
+
+export function OpeningChequeScreen({ route, navigation }: ScreenProps<'OpeningCheque'>): ReactElement {
+  const { t } = useTranslation(['cheques', 'debts', 'common']);
+  const { form, control, submitForm, isPending } = useCommandForm(postOpeningCheque, {
+    defaultValues: { ...useOpeningDefaults(), accountId: useOnlyBankAccountId(), ...route.params },
+    onSuccess: () => navigation.goBack(),
+  });
+  const [direction, currency] = useWatch({ control, name: ['direction', 'currency'] });
+  return (
+    <Screen
+      title={t('opening.title')}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Text variant="label" color="secondaryText">
+        {t('opening.hint')}
+      </Text>
+      <ChipField
+        control={control}
+        name="direction"
+        label={t('direction')}
+        options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
+      <PartyField control={control} name="partyId" label={t(`debts:voucher.party.${direction}`)} />
+      <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />
+      <CurrencyField control={control} name="currency" label={t('common:currency')} />
+      <ChequeFields control={control} direction={direction} />
+      <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
+        <DocumentRateFields form={form} />
+        <DateField
+          control={control}
+          name="businessDate"
+          label={t('debts:opening.businessDate')}
+          hint={t('debts:voucher.dateHint')}
+        />
+      </CollapsibleFields>
+    </Screen>
+  );
+}

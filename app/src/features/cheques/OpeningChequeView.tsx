@@ -1,0 +1,34 @@
+import { postOpeningCheque } from '@retail/core/services/cheques';
+import { toChequeInput, toPartyAmountInput } from '@retail/core/services/debts';
+import type { StoredDocument } from '@retail/core/services/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { PartyAmountCard } from '../debts/PartyAmountCard';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { ChequeLink } from './ChequeLink';
+
+export function OpeningChequeView({ document, status }: StoredDocument<'openingCheque'>): ReactElement {
+  const { t } = useTranslation('cheques');
+  const navigation = useAppNavigation();
+  const { getCurrency } = useFormat();
+  const canReissue = usePermission(postOpeningCheque.permission);
+  const { id, direction, cheque, currency } = document;
+
+  function openCopy(): void {
+    navigation.navigate('OpeningCheque', {
+      ...toPartyAmountInput(document, getCurrency(currency)),
+      ...toChequeInput(cheque),
+      direction,
+    });
+  }
+
+  return (
+    <DocumentScreen document={document} status={status} onReissue={canReissue ? openCopy : undefined}>
+      <PartyAmountCard value={document} label={t(`kinds.${direction}`)} />
+      <ChequeLink chequeId={id} />
+    </DocumentScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { filterSettleableItems, moneyDirectionSchema, summarizeOffset } from '@retail/core/domain/debts';
+import { offsetPartyDebts } from '@retail/core/services/debts';
+import type { StoredDocument } from '@retail/core/services/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../hooks/useSession';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { PartyAmountCard } from './PartyAmountCard';
+import { useDebtOffset } from './useDebtOffset';
+import { AllocationList } from './voucher/AllocationList';
+import { ExchangeDifferenceRow } from './voucher/SettlementAmounts';
+
+export function CreditAllocationView({ document, status }: StoredDocument<'creditAllocation'>): ReactElement {
+  const { t } = useTranslation('debts');
+  const { party, currency, allocations } = document;
+  const { amount, baseExchangeLoss } = summarizeOffset(allocations);
+  const confirmOffset = useDebtOffset(party.id);
+  const canReissue = usePermission(offsetPartyDebts.permission);
+  return (
+    <DocumentScreen document={document} status={status} onReissue={canReissue ? confirmOffset : undefined}>
+      <PartyAmountCard value={{ party, currency, amount }}>
+        <ExchangeDifferenceRow baseLoss={baseExchangeLoss} />
+      </PartyAmountCard>
+      {moneyDirectionSchema.options.map((direction) => (
+        <AllocationList
+          key={direction}
+          title={t(`offset.sides.${direction}`)}
+          allocations={filterSettleableItems(allocations, direction)}
+          currency={currency}
+        />
+      ))}
+    </DocumentScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { moneyDirectionSchema } from '@retail/core/domain/debts';
+import { postOpeningBalance } from '@retail/core/services/debts';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { ChipField } from '../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { DateField } from '../../components/form/DateField';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { PartyField } from '../parties/PartyField';
+import { DocumentRateFields } from './DocumentRateFields';
+import { useOpeningDefaults } from './useOpeningDefaults';
+
+export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOpeningBalance'>): ReactElement {
+  const { t } = useTranslation(['debts', 'common']);
+  const { form, control, submitForm, isPending } = useCommandForm(postOpeningBalance, {
+    defaultValues: { ...useOpeningDefaults(route.params.currency), ...route.params },
+    onSuccess: () => navigation.goBack(),
+  });
+  const currency = useWatch({ control, name: 'currency' });
+  return (
+    <Screen
+      title={t('opening.title')}
+      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Text variant="label" color="secondaryText">
+        {t('opening.hint')}
+      </Text>
+      <PartyField control={control} name="partyId" label={t('opening.party')} />
+      <ChipField
+        control={control}
+        name="direction"
+        label={t('opening.side')}
+        options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`opening.sides.${value}`) }))}
+      />
+      <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />
+      <CurrencyField control={control} name="currency" label={t('common:currency')} />
+      <DateField
+        control={control}
+        name="originalDate"
+        label={t('opening.originalDate')}
+        hint={t('opening.originalDateHint')}
+      />
+      <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
+        <DocumentRateFields form={form} />
+        <DateField
+          control={control}
+          name="businessDate"
+          label={t('opening.businessDate')}
+          hint={t('voucher.dateHint')}
+        />
+        <TextField control={control} name="note" label={t('common:note')} />
+      </CollapsibleFields>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { postOpeningBalance, toPartyAmountInput } from '@retail/core/services/debts';
+import type { StoredDocument } from '@retail/core/services/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { DocumentScreen } from '../documents/DocumentScreen';
+import { AmountRow } from '../invoices/AmountRow';
+import { PartyAmountCard } from './PartyAmountCard';
+
+export function OpeningBalanceView({ document, status }: StoredDocument<'openingBalance'>): ReactElement {
+  const { t } = useTranslation('debts', { keyPrefix: 'opening' });
+  const navigation = useAppNavigation();
+  const { formatDate, getCurrency } = useFormat();
+  const canReissue = usePermission(postOpeningBalance.permission);
+  const { direction, originalDate, note } = document;
+
+  function openCopy(): void {
+    const amountInput = toPartyAmountInput(document, getCurrency(document.currency));
+    navigation.navigate('PartyOpeningBalance', { ...amountInput, direction, originalDate, note });
+  }
+
+  return (
+    <DocumentScreen document={document} status={status} onReissue={canReissue ? openCopy : undefined}>
+      <PartyAmountCard value={document} label={t(`sides.${direction}`)} note={note}>
+        <AmountRow label={t('originalDate')} value={formatDate(originalDate)} />
+      </PartyAmountCard>
+    </DocumentScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import { getToday, type Party } from '@retail/core/domain';
+import { AGING_BUCKETS, moneyDirectionSchema } from '@retail/core/domain/debts';
+import {
+  getPartyDebts,
+  getStatementAccessRule,
+  offsetPartyDebts,
+  postOpeningBalance,
+  VOUCHER_PERMISSIONS,
+  type PartyAging,
+  type PartyDebts,
+} from '@retail/core/services/debts';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../../components/ActionMenu';
+import { Card, CardList } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { Section } from '../../components/Section';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission, useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { usePlatform } from '../../platform/appPlatform';
+import { AmountRow } from '../invoices/AmountRow';
+import { useDebtOffset } from './useDebtOffset';
+import { VoucherButton } from './voucher/VoucherButton';
+
+function AgingSection({ aging: { currency, buckets } }: { aging: PartyAging }): ReactElement {
+  const { t } = useTranslation('debts', { keyPrefix: 'aging' });
+  const { formatAmount, getCurrencyName } = useFormat();
+  return (
+    <Section title={t('title', { currency: getCurrencyName(currency) })}>
+      <Card>
+        {AGING_BUCKETS.filter((bucket) => buckets[bucket] !== 0).map((bucket) => (
+          <AmountRow
+            key={bucket}
+            label={t(`buckets.${bucket}`)}
+            value={formatAmount(Math.abs(buckets[bucket]), currency)}
+            color={bucket === 'over90Days' ? 'error' : undefined}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }): ReactElement | null {
+  const { t } = useTranslation('debts');
+  const navigation = useAppNavigation();
+  const { sharing, clock } = usePlatform();
+  const { businessName } = useSessionState().settings;
+  const { formatMoney } = useFormat();
+  const { showError } = useDialogs();
+  const confirmOffset = useDebtOffset(party.id);
+  const { id: partyId, name: partyName, currency } = party;
+  const debts = agings.filter(({ balance }) => balance > 0);
+
+  function shareReminder(): void {
+    const amounts = debts.map((debt) => formatMoney(debt.balance, debt.currency)).join('\n');
+    sharing
+      .shareText(t('reminder.message', { partyName, businessName, amounts, date: getToday(clock) }))
+      .catch(showError);
+  }
+
+  const actions = compact<MenuAction | false>([
+    usePermission(getStatementAccessRule(party)) && {
+      label: t('statement.title'),
+      icon: 'file-table-outline',
+      onPress: () => navigation.navigate('PartyStatement', { partyId }),
+    },
+    usePermission(VOUCHER_PERMISSIONS.in) &&
+      debts.length > 0 && { label: t('reminder.action'), icon: 'message-text-outline', onPress: shareReminder },
+    usePermission(offsetPartyDebts.permission) &&
+      canOffset && { label: t('offset.action'), icon: 'swap-horizontal', onPress: confirmOffset },
+    usePermission(postOpeningBalance.permission) && {
+      label: t('opening.action'),
+      icon: 'notebook-plus-outline',
+      onPress: () =>
+        navigation.navigate('PartyOpeningBalance', {
+          partyId,
+          currency,
+          direction: party.type === 'supplier' ? 'out' : 'in',
+        }),
+    },
+  ]);
+  if (actions.length === 0) return null;
+  return (
+    <CardList>
+      {actions.map(({ label, icon, onPress }) => (
+        <ListRow key={label} title={label} icon={icon} showsChevron onPress={onPress} />
+      ))}
+    </CardList>
+  );
+}
+
+/** A party's aging, and every action on their debts that the user is permitted. */
+export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
+  const { t } = useTranslation('debts');
+  const canPostVoucher = usePermission(Object.values(VOUCHER_PERMISSIONS));
+  return (
+    <>
+      {canPostVoucher && (
+        <Row>
+          {moneyDirectionSchema.options.map((direction) => (
+            <VoucherButton
+              key={direction}
+              variant="tonal"
+              grow
+              label={t(`shortActions.${direction}`)}
+              request={{ direction, partyId: party.id }}
+            />
+          ))}
+        </Row>
+      )}
+      <QueryView query={useServiceQuery(getPartyDebts, party.id)}>
+        {(debts) => (
+          <>
+            <DebtActions party={party} {...debts} />
+            {debts.agings.map((aging) => (
+              <AgingSection key={aging.currency} aging={aging} />
+            ))}
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}

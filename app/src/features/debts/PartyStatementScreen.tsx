@@ -1,0 +1,131 @@
+import { ALL_DATES } from '@retail/core/domain';
+import {
+  getStatementSummary,
+  listStatementRows,
+  type StatementRequest,
+  type StatementRow,
+} from '@retail/core/services/debts';
+import { getParty, type PartyWithBalances } from '@retail/core/services/parties';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider } from '../../components/Card';
+import { ChipGroup } from '../../components/Chip';
+import { Figure } from '../../components/Figure';
+import { Row } from '../../components/Layout';
+import { PeriodPicker } from '../../components/PeriodPicker';
+import { QueryScreen, QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { PagedList } from '../../components/VirtualList';
+import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { SPACING } from '../../theme/tokens';
+import { useDocumentName } from '../documents/useDocumentName';
+import { AmountRow } from '../invoices/AmountRow';
+import { useBalanceFormat } from './useBalanceFormat';
+
+function StatementTotals({ partyName, request }: { partyName: string; request: StatementRequest }): ReactElement {
+  const { t } = useTranslation('debts', { keyPrefix: 'statement' });
+  const { formatAmount } = useFormat();
+  const formatBalance = useBalanceFormat();
+  const { currency } = request;
+  return (
+    <QueryView query={useServiceQuery(getStatementSummary, request, { keepsPreviousData: true })}>
+      {({ openingBalance, debit, credit, closingBalance }) => (
+        <Card>
+          <Text variant="subtitle" bold>
+            {partyName}
+          </Text>
+          <AmountRow
+            label={t('openingBalance')}
+            value={openingBalance === 0 ? formatAmount(0, currency) : formatBalance(openingBalance, currency)}
+          />
+          <AmountRow label={t('debit')} value={formatAmount(debit, currency)} />
+          <AmountRow label={t('credit')} value={formatAmount(credit, currency)} />
+          <Divider />
+          <Figure variant="title" label={t('closingBalance')} value={formatBalance(closingBalance, currency)} />
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+function StatementEntry({ row, currency }: { row: StatementRow; currency: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatAmount, formatDate } = useFormat();
+  const formatBalance = useBalanceFormat();
+  const getDocumentName = useDocumentName();
+  return (
+    <Touchable
+      style={{ paddingVertical: SPACING.sm }}
+      onPress={() => navigation.push('DocumentDetail', { documentId: row.documentId })}
+    >
+      <Row>
+        <Text bold grow>
+          {getDocumentName(row)}
+        </Text>
+        <Text bold color={row.amount < 0 ? 'primary' : 'text'}>
+          {formatAmount(row.amount, currency)}
+        </Text>
+      </Row>
+      <Row justify="space-between" wrap>
+        <Text variant="caption" color="secondaryText">
+          {formatDate(row.businessDate)}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {formatBalance(row.balance, currency)}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+function StatementList({ partyName, request }: { partyName: string; request: StatementRequest }): ReactElement {
+  const { t } = useTranslation('debts', { keyPrefix: 'statement' });
+  return (
+    <PagedList
+      query={usePagedQuery(listStatementRows, request)}
+      header={<StatementTotals partyName={partyName} request={request} />}
+      getKey={({ documentId }) => documentId}
+      renderRow={(row) => <StatementEntry row={row} currency={request.currency} />}
+      emptyState={<EmptyState icon="file-document-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
+    />
+  );
+}
+
+function PartyStatement({ party, balances }: PartyWithBalances): ReactElement {
+  const { t } = useTranslation('debts');
+  const { currencies } = useSessionState();
+  const { getCurrencyName } = useFormat();
+  const mainBalance = balances.find(({ currency }) => currency === party.currency) ?? balances[0];
+  const [currency, setCurrency] = useState(mainBalance?.currency ?? party.currency);
+  const [range, setRange] = useState(ALL_DATES);
+  return (
+    <Screen title={t('statement.title')} scrolls={false}>
+      <PeriodPicker value={range} onChange={setRange} allowsAllDates />
+      {currencies.length > 1 && (
+        <ChipGroup
+          scrolls
+          options={currencies.map(({ id }) => ({ value: id, label: getCurrencyName(id) }))}
+          value={currency}
+          onChange={setCurrency}
+        />
+      )}
+      {/* The key discards the previous currency's rows, which would be formatted with the wrong decimals. */}
+      <StatementList key={currency} partyName={party.name} request={{ partyId: party.id, currency, range }} />
+    </Screen>
+  );
+}
+
+export function PartyStatementScreen({ route }: ScreenProps<'PartyStatement'>): ReactElement {
+  const { t } = useTranslation('debts');
+  return (
+    <QueryScreen title={t('statement.title')} query={useServiceQuery(getParty, route.params.partyId)}>
+      {(details) => <PartyStatement {...details} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { DebtSettlement } from '@retail/core/domain/debts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/useFormat';
+import { AmountRow } from '../../invoices/AmountRow';
+
+export function ExchangeDifferenceRow({ baseLoss }: { baseLoss: number }): ReactElement | null {
+  const { t } = useTranslation('debts', { keyPrefix: 'voucher' });
+  const { formatMoney } = useFormat();
+  if (baseLoss === 0) return null;
+  return (
+    <AmountRow label={t(baseLoss > 0 ? 'exchangeLoss' : 'exchangeGain')} value={formatMoney(Math.abs(baseLoss))} />
+  );
+}
+
+interface SettlementAmountsProps {
+  settlement: DebtSettlement;
+  /** True when the money is in another currency than the debt. */
+  isConverted: boolean;
+}
+
+export function SettlementAmounts({ settlement, isConverted }: SettlementAmountsProps): ReactElement {
+  const { t } = useTranslation('debts', { keyPrefix: 'voucher' });
+  const { formatMoney } = useFormat();
+  const { currency, amount, discount, advance, baseExchangeLoss } = settlement;
+  return (
+    <>
+      {isConverted && <AmountRow label={t('settledAmount')} value={formatMoney(amount, currency)} />}
+      {discount > 0 && <AmountRow label={t('discount')} value={formatMoney(discount, currency)} />}
+      {advance.amount > 0 && <AmountRow label={t('advance')} value={formatMoney(advance.amount, currency)} />}
+      <ExchangeDifferenceRow baseLoss={baseExchangeLoss} />
+    </>
+  );
+}

@@ -1,0 +1,159 @@
+import { toMajorUnits } from '@retail/core/domain';
+import type { MoneyDirection } from '@retail/core/domain/debts';
+import {
+  postPayment,
+  postReceipt,
+  previewVoucher,
+  VOUCHER_METHODS,
+  type VoucherDraft,
+} from '@retail/core/services/debts';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Figure } from '../../../components/Figure';
+import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { ChipField } from '../../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
+import { DateField } from '../../../components/form/DateField';
+import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
+import { TextField } from '../../../components/form/TextField';
+import { Row } from '../../../components/Layout';
+import { Screen } from '../../../components/Screen';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useNewId } from '../../../hooks/useNewId';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { ChequeFields } from '../../cheques/ChequeFields';
+import { AmountRow } from '../../invoices/AmountRow';
+import { PartyField } from '../../parties/PartyField';
+import { DocumentRateFields } from '../DocumentRateFields';
+import { useBalanceFormat } from '../useBalanceFormat';
+import { useFieldChange } from '../useFieldChange';
+import { useOnlyBankAccountId } from '../useOnlyBankAccountId';
+import { OpenItemsField } from './OpenItemsField';
+import { SettlementAmounts } from './SettlementAmounts';
+
+interface VoucherFormProps {
+  title: string;
+  direction: MoneyDirection;
+  draft: VoucherDraft;
+}
+
+export function VoucherForm({ title, direction, draft }: VoucherFormProps): ReactElement {
+  const { t } = useTranslation(['debts', 'common']);
+  const navigation = useAppNavigation();
+  const { getCurrency } = useFormat();
+  const formatBalance = useBalanceFormat();
+  const { form, control, submitForm, isPending } = useCommandForm(direction === 'in' ? postReceipt : postPayment, {
+    defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
+    onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
+  });
+  const [method, partyId, amount, currency, debtCurrency, exchangeRate, settledAmount, discount, chosenItemIds] =
+    useWatch({
+      control,
+      name: [
+        'method',
+        'partyId',
+        'amount',
+        'currency',
+        'debtCurrency',
+        'exchangeRate',
+        'settledAmount',
+        'discount',
+        'chosenItemIds',
+      ],
+    });
+  const { data: preview } = useServiceQuery(
+    previewVoucher,
+    {
+      direction,
+      partyId,
+      amount,
+      currency,
+      debtCurrency: debtCurrency ?? '',
+      exchangeRate,
+      settledAmount,
+      discount,
+      chosenItemIds,
+    },
+    { keepsPreviousData: true },
+  );
+  useFieldChange(form, 'debtCurrency', (values) => form.setValue('currency', values.debtCurrency));
+  useFieldChange(form, 'currency', () => form.setValue('settledAmount', ''));
+
+  function enterAmount(minorUnits: number, currencyCode: string): void {
+    form.setValue('amount', toMajorUnits(minorUnits, getCurrency(currencyCode)), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <Screen title={title} footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}>
+      <PartyField control={control} name="partyId" label={t(`voucher.party.${direction}`)} />
+      <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
+      {preview && (
+        <Row justify="space-between" wrap>
+          <Figure
+            variant="title"
+            label={t('voucher.balance')}
+            value={formatBalance(preview.balance, preview.currency)}
+          />
+          {currency === preview.currency && preview.amountDue > 0 && (
+            <Chip label={t('voucher.wholeBalance')} onPress={() => enterAmount(preview.amountDue, preview.currency)} />
+          )}
+        </Row>
+      )}
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('common:amount')}
+        currency={currency}
+        autoFocus={draft.amount === ''}
+      />
+      <CurrencyField control={control} name="currency" label={t('voucher.currency')} />
+      {currency !== debtCurrency && (
+        <AmountField
+          control={control}
+          name="settledAmount"
+          label={t('voucher.settledAmount')}
+          hint={t('voucher.settledAmountHint')}
+          currency={debtCurrency}
+        />
+      )}
+      <ChipField
+        control={control}
+        name="method"
+        label={t('voucher.method')}
+        options={VOUCHER_METHODS.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
+      />
+      {method === 'bank' && (
+        <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
+      )}
+      {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
+      {preview && preview.openItems.length > 1 && <OpenItemsField control={control} preview={preview} />}
+      <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
+        <AmountField
+          control={control}
+          name="discount"
+          label={t('voucher.discount')}
+          hint={t('voucher.discountHint')}
+          currency={debtCurrency}
+        />
+        <DocumentRateFields form={form} />
+        <DateField control={control} name="businessDate" label={t('common:date')} hint={t('voucher.dateHint')} />
+        <TextField control={control} name="note" label={t('common:note')} />
+      </CollapsibleFields>
+      {preview?.settlement && (
+        <Card>
+          <SettlementAmounts settlement={preview.settlement} isConverted={currency !== preview.currency} />
+          <AmountRow label={t('voucher.balanceAfter')} value={formatBalance(preview.balanceAfter, preview.currency)} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

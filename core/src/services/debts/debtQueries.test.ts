@@ -1,0 +1,127 @@
+import { range } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { getStatementSummary, listDebts, listStatementRows, offsetPartyDebts } from '.';
+import { addDebtParty } from '../../../test/debtFixtures';
+import { addCurrency, addUser, readAccountTotals } from '../../../test/fixtures';
+import { createTestSession } from '../../../test/testShop';
+import { ALL_DATES } from '../../domain';
+
+async function createShop(party = {}) {
+  const shop = await addDebtParty(await createTestSession(), party);
+  return { ...shop, request: { partyId: shop.partyId, currency: 'IQD', range: ALL_DATES } };
+}
+
+describe('opening balances', () => {
+  it('ages a debt from its original date', async () => {
+    const shop = await createShop();
+
+    await shop.addOpeningBalance('500', { originalDate: '2026-11-01' });
+
+    expect(await shop.readAging()).toMatchObject([{ balance: 500, buckets: { over90Days: 500 } }]);
+  });
+
+  it('posts a debt to a supplier against opening equity', async () => {
+    const shop = await createShop({ type: 'supplier' });
+
+    await shop.addOpeningBalance('500', { direction: 'out' });
+
+    expect(await readAccountTotals(shop.session)).toMatchObject({ payable: -500, openingEquity: 500 });
+  });
+});
+
+describe('the list of debts', () => {
+  it('lists an overdue debtor before a larger debt that is not due', async () => {
+    const ali = await createShop();
+    const huda = await addDebtParty(ali.session, { name: 'Huda' });
+    await ali.addCreditSale('900', { dueDate: '2027-05-01' });
+    await huda.addOpeningBalance('100', { originalDate: '2027-04-01' });
+
+    expect(await listDebts(ali.session, { direction: 'in' })).toMatchObject({
+      rows: [{ partyName: 'Huda' }, { partyName: 'Ali' }],
+      totals: [{ currency: 'IQD', balance: 1000, overdue: 100 }],
+    });
+  });
+
+  it('lists a customer who is also a supplier on the side of their net balance', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('100');
+    await shop.addCreditPurchase('300');
+
+    expect((await listDebts(shop.session, { direction: 'in' })).rows).toEqual([]);
+    expect((await listDebts(shop.session, { direction: 'out' })).rows).toMatchObject([{ balance: -200 }]);
+  });
+
+  it('finds a debtor by name', async () => {
+    const ali = await createShop();
+    const ahmad = await addDebtParty(ali.session, { name: 'أحمد' });
+    await ali.addCreditSale('100');
+    await ahmad.addCreditSale('200');
+
+    expect((await listDebts(ali.session, { direction: 'in', searchText: 'احمد' })).rows).toMatchObject([
+      { balance: 200 },
+    ]);
+  });
+});
+
+describe('statements', () => {
+  it('runs the balance from the start of the period', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('100', { businessDate: '2027-03-20' });
+    await shop.addCreditSale('500', { businessDate: '2027-04-02' });
+    await shop.addCreditPurchase('70', { businessDate: '2027-04-03' });
+    await shop.addReceipt('200', { businessDate: '2027-04-05' });
+    await shop.addReceipt('30');
+    const request = { ...shop.request, range: { from: '2027-04-01', to: '2027-04-10' } };
+
+    expect((await listStatementRows(shop.session, request)).rows).toMatchObject([
+      { number: 'M-S-2', amount: 500, balance: 600 },
+      { number: 'M-P-1', amount: -70, balance: 530 },
+      { number: 'M-RV-1', amount: -200, balance: 330 },
+    ]);
+    expect(await getStatementSummary(shop.session, request)).toEqual({
+      openingBalance: 100,
+      debit: 500,
+      credit: 270,
+      closingBalance: 330,
+    });
+  });
+
+  it('omits other currencies', async () => {
+    const shop = await createShop();
+    await addCurrency(shop.session);
+    await shop.addCreditSale('100');
+    await shop.addCreditSale('7', { currency: 'USD' });
+
+    expect((await listStatementRows(shop.session, shop.request)).rows).toMatchObject([{ balance: 100 }]);
+  });
+
+  it('omits an offset, which leaves the balance unchanged', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('100');
+    await shop.addCreditPurchase('60');
+    await offsetPartyDebts(shop.session, shop.partyId);
+
+    expect((await listStatementRows(shop.session, shop.request)).rows).toMatchObject([
+      { balance: 100 },
+      { balance: 40 },
+    ]);
+  });
+
+  it('continues the balance on the next page', async () => {
+    const shop = await createShop();
+    await Promise.all(range(51).map(() => shop.addOpeningBalance('10')));
+    const { nextCursor } = await listStatementRows(shop.session, shop.request);
+
+    const page = await listStatementRows(shop.session, { ...shop.request, cursor: nextCursor });
+
+    expect(page).toMatchObject({ rows: [{ number: 'M-OB-51', balance: 510 }], nextCursor: null });
+  });
+});
+
+it("hides payables and a supplier's statement from a user who only collects debts", async () => {
+  const shop = await createShop({ type: 'supplier' });
+  const cashier = await addUser(shop.session, 'cashier', { permissions: ['debts.collect'] });
+
+  await expect(listDebts(cashier, { direction: 'out' })).rejects.toMatchObject({ code: 'permissionDenied' });
+  await expect(listStatementRows(cashier, shop.request)).rejects.toMatchObject({ code: 'permissionDenied' });
+});

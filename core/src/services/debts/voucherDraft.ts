@@ -1,0 +1,69 @@
+import type { Db } from '../../database';
+import { PARTY_ACCOUNTS, toMajorUnits } from '../../domain';
+import { applyDirection, VOUCHER_TYPES, type MoneyDirection, type Voucher } from '../../domain/debts';
+import { defineQuery, getMasterRecord, getSubledgerBalances, getVisibleDocument, requirePermission } from '../shared';
+import { toChequeInput } from './chequeInput';
+import { VOUCHER_PERMISSIONS } from './debtAccess';
+import { toPartyAmountInput } from './partyAmountInput';
+import type { VoucherInput } from './postVoucher';
+
+export type VoucherDraft = Omit<VoucherInput, 'id'>;
+
+export interface VoucherDraftRequest {
+  direction: MoneyDirection;
+  partyId?: string;
+  /** Defaults to a currency in which there is a debt to settle. */
+  currency?: string;
+  /** An open item of the party, which the draft settles in full. */
+  invoiceId?: string;
+  /** A voucher to copy. It replaces `partyId`. */
+  sourceDocumentId?: string;
+}
+
+async function copyVoucher(db: Db, voucher: Voucher): Promise<VoucherDraft> {
+  const { tender, settlement } = voucher;
+  const debtCurrency = await getMasterRecord(db, 'currency', settlement.currency);
+  return {
+    ...toPartyAmountInput(voucher, await getMasterRecord(db, 'currency', voucher.currency)),
+    ...(tender.method === 'cheque' && toChequeInput(tender.cheque)),
+    ...(tender.method === 'bank' && { accountId: tender.account.id }),
+    method: tender.method,
+    debtCurrency: debtCurrency.id,
+    settledAmount: debtCurrency.id === voucher.currency ? '' : toMajorUnits(settlement.amount, debtCurrency),
+    discount: settlement.discount === 0 ? '' : toMajorUnits(settlement.discount, debtCurrency),
+    chosenItemIds: settlement.allocations.map(({ documentId }) => documentId),
+    note: voucher.note,
+  };
+}
+
+async function buildNewVoucher(db: Db, request: VoucherDraftRequest): Promise<VoucherDraft> {
+  const { direction, partyId = '', invoiceId = '' } = request;
+  const party = await getMasterRecord(db, 'party', partyId);
+  const item = await db.selectFrom('open_items').selectAll().where('documentId', '=', invoiceId).executeTakeFirst();
+  const invoice = item?.partyId === partyId && applyDirection(direction, item.amount) > 0 ? item : undefined;
+  const balances = await getSubledgerBalances(db, PARTY_ACCOUNTS, partyId);
+  const debts = balances.filter(({ amount }) => applyDirection(direction, amount) > 0);
+  const debt = invoice ?? debts.find(({ currency }) => currency === party.currency) ?? debts[0];
+  const currency = await getMasterRecord(db, 'currency', request.currency ?? debt?.currency ?? party.currency);
+  return {
+    partyId,
+    method: 'cash',
+    amount: invoice ? toMajorUnits(Math.abs(invoice.amount), currency) : '',
+    currency: currency.id,
+    debtCurrency: currency.id,
+    exchangeRate: currency.exchangeRate,
+    chosenItemIds: invoice ? [invoiceId] : [],
+  };
+}
+
+/** The initial values of the voucher form. */
+export const getVoucherDraft = defineQuery({
+  permission: Object.values(VOUCHER_PERMISSIONS),
+  async run(context, request: VoucherDraftRequest): Promise<VoucherDraft> {
+    const { direction, sourceDocumentId } = request;
+    requirePermission(context.user, VOUCHER_PERMISSIONS[direction]);
+    if (!sourceDocumentId) return buildNewVoucher(context.db, request);
+    const { document } = await getVisibleDocument(context, sourceDocumentId, [VOUCHER_TYPES[direction]]);
+    return copyVoucher(context.db, document);
+  },
+});

@@ -1,0 +1,41 @@
+import { difference, sum } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { verifyLedger } from '../../src/database';
+import { chequeDocumentEffects } from '../../src/domain/cheques';
+import { debtDocumentEffects } from '../../src/domain/debts';
+import { getPartyDebts } from '../../src/services/debts';
+import { getParty } from '../../src/services/parties';
+import { runCleanups } from '../cleanup';
+import { readCollection } from '../secondDevice';
+import { chequeActions } from './chequeActions';
+import { debtActions } from './debtActions';
+import { invoiceActions } from './invoiceActions';
+import { createScenario, runAction } from './scenario';
+
+const actionsArbitrary = fc.noBias(
+  fc.array(fc.oneof(...debtActions, ...chequeActions, ...invoiceActions), { minLength: 50, maxLength: 60 }),
+);
+
+async function readAgingTotals(session, partyId) {
+  const { agings } = await getPartyDebts(session, partyId);
+  return agings.map(({ currency, buckets }) => ({ currency, amount: sum(Object.values(buckets)) }));
+}
+
+it('keeps aging totals equal to party balances after random documents', { timeout: 120_000 }, async () => {
+  const postedTypes: string[] = [];
+  const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
+    const scenario = await createScenario();
+    const { session, parties } = scenario;
+    for (const action of actions) await runAction(scenario, action);
+    postedTypes.push(...(await readCollection(session, 'posted_documents')).map(({ type }) => type));
+
+    for (const { id } of parties)
+      expect(await readAgingTotals(session, id)).toEqual((await getParty(session, id)).balances);
+    expect(await verifyLedger(session.database)).toEqual([]);
+  });
+
+  await fc.assert(property.afterEach(runCleanups), { seed: 20270110, numRuns: 6, endOnFailure: true });
+
+  expect(difference(Object.keys({ ...debtDocumentEffects, ...chequeDocumentEffects }), postedTypes)).toEqual([]);
+});
