@@ -1,4 +1,5 @@
 import { AUTOSAVE_ID_PREFIX } from '@retail/core/services/startup';
+import { SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -15,7 +16,7 @@ export function OpenShopProvider({ shop, reopenShop, children }: ShopControls & 
     // One transaction reports a change for each of its writes.
     const invalidateQueries = debounce(() => void queryClient.invalidateQueries(), 0);
     const unsubscribe = shop.database.subscribeToChanges(({ ids }) => {
-      if (!ids.every((id) => id.startsWith(AUTOSAVE_ID_PREFIX))) invalidateQueries();
+      if (!ids.every((id) => id.startsWith(AUTOSAVE_ID_PREFIX) || id.startsWith(SYNC_ID_PREFIX))) invalidateQueries();
     });
     return () => {
       unsubscribe();

@@ -15,6 +15,7 @@ import { LANGUAGE_NAMES } from '../../i18n/createI18n';
 import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import { RestoreFlow } from '../backup/restore/RestoreFlow';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
+import { JoinShopButton } from '../sync/JoinShopButton';
 import { AppLogo } from './AppLogo';
 import { useStandaloneForm } from './useStandaloneForm';
 
@@ -73,6 +74,7 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
           label={t('backup:restore.title')}
           onPress={() => setIsRestoring(true)}
         />
+        <JoinShopButton />
         <BusinessSwitcher label={t('profiles:abandon')} currentShop={shop} onSwitch={reopenShop} />
       </Row>
       <TextField control={control} name="businessName" label={t('businessName')} />

@@ -6,6 +6,7 @@ import { LoadingState } from '../../components/States';
 import type { ShopControls } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
 import { startForegroundJobs } from '../jobs/runBackgroundJobs';
+import { SyncProvider } from '../sync/SyncProvider';
 import { OpenShopProvider } from './OpenShopProvider';
 
 function ShopLoader({
@@ -28,12 +29,12 @@ function ShopLoader({
   if (!shop) return <LoadingState />;
   return (
     <OpenShopProvider shop={shop} reopenShop={reopenShop}>
-      {children}
+      <SyncProvider>{children}</SyncProvider>
     </OpenShopProvider>
   );
 }
 
-/** Opens the active database and runs its background jobs. */
+/** Opens the active database and runs its background jobs and sync. */
 export function ShopProvider({ children }: { children: ReactNode }): ReactElement {
   const [openCount, setOpenCount] = useState(0);
   return (

@@ -20,7 +20,7 @@ export const startup = {
     storageFull:
       'The phone is out of storage, so this was not saved. Your earlier data is safe. Delete some videos or apps, then try again.',
     databaseDamaged:
-      'The data file on this phone is damaged. Do not uninstall the app: the owner can restore a backup.',
+      'The data file on this phone is damaged. Do not uninstall the app: the owner can restore a backup, after closing and reopening the app if needed.',
     invalidDeviceCode: 'Use 1 to 3 English letters.',
     invalidPin: 'Use 4 to 6 digits.',
     pinMismatch: 'The two PINs differ. Type it again.',

@@ -6,12 +6,14 @@ import {
   findLocalValue,
   findMasterRecord,
   getMasterRecord,
+  getNumberFloors,
   getShopSettings,
   saveLocalValue,
+  saveNumberFloors,
+  type NumberFloors,
   type Shop,
   type WriteContext,
 } from '../shared';
-import { getNumberFloors, saveNumberFloors, type NumberFloors } from '../shared/numberFloors';
 import { findBackupPassword } from './backupPassword';
 
 const REPLACED_DATABASES_ID = 'replacedDatabases';

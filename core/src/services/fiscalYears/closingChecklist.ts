@@ -1,14 +1,16 @@
-import { getLocalDateTime, type IsoDate } from '../../domain';
+import { addCalendarDays, fromIsoDate, getLocalDateTime, type IsoDate } from '../../domain';
 import { listPurchaseDrafts } from '../purchases';
 import { listHeldSales } from '../sales';
 import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../shared';
 import { findCountProgress } from '../stock';
+import { listUnsyncedDevices } from '../sync';
 
 /** What is unfinished. Held sales and drafts are those on this device. */
 export interface ClosingChecklist {
   openShiftCount: number;
   heldSaleCount: number;
   draftCount: number;
+  unsyncedDeviceCount: number;
 }
 
 /** Counts the open shifts of all devices that were opened by `endDate`. */
@@ -22,9 +24,11 @@ const countOpenShifts = defineQuery({
 });
 
 export async function getClosingChecklist(session: Session, endDate: IsoDate): Promise<ClosingChecklist> {
+  const yearEndedAt = fromIsoDate(addCalendarDays(endDate, 1)).getTime();
   return {
     openShiftCount: await countOpenShifts(session, endDate),
     heldSaleCount: (await listHeldSales(session)).length,
     draftCount: (await listPurchaseDrafts(session, {})).length + ((await findCountProgress(session)) ? 1 : 0),
+    unsyncedDeviceCount: (await listUnsyncedDevices(session, { since: yearEndedAt })).length,
   };
 }

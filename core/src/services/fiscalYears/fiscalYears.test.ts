@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { BACKUP_PASSWORD, closeTestFiscalYear } from '../../../test/backupFixtures';
 import { registerCleanup } from '../../../test/cleanup';
 import { addItem, addSale, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
-import { readCollection } from '../../../test/secondDevice';
+import { addDevice, readCollection } from '../../../test/secondDevice';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { openArchive } from '../backup';
@@ -57,6 +57,12 @@ it("does not count the next year's open shift", async () => {
   await openTestShift(session);
 
   expect(await getClosingChecklist(session, '2026-12-31')).toMatchObject({ openShiftCount: 0 });
+});
+
+it('counts a device that has not synced since the year ended', async () => {
+  await addDevice(session);
+
+  expect(await getClosingChecklist(session, '2026-12-31')).toMatchObject({ unsyncedDeviceCount: 1 });
 });
 
 describe('closing is refused', () => {
