@@ -34,7 +34,12 @@ export interface Database {
   close(): Promise<void>;
 }
 
-const CONNECTION_PRAGMAS = ['busy_timeout = 10000', 'journal_mode = WAL', 'synchronous = FULL', 'cache_size = -32000'];
+export const CONNECTION_PRAGMAS = [
+  'busy_timeout = 10000',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'cache_size = -32000',
+];
 
 async function configureConnection(connection: SqlConnection): Promise<void> {
   for (const pragma of CONNECTION_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
