@@ -10,6 +10,7 @@ import { findLastPurchase } from '@retail/core/services/purchases';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
 import { ChipGroup } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
@@ -30,6 +31,8 @@ import { useSheetForm } from './useSheetForm';
 interface LineSheetProps {
   editor: PurchaseEditor;
   lineIndex: number;
+  /** Shown above the fields. */
+  note?: string;
 }
 
 function LastPurchaseNote({ lastPurchase }: { lastPurchase: LastPurchase }): ReactElement {
@@ -52,7 +55,13 @@ function listSellingPrices(line: DraftLine, item: Item): DraftLine['sellingPrice
   );
 }
 
-function LineForm({ editor, lineIndex, line, item }: LineSheetProps & { line: DraftLine; item: Item }): ReactElement {
+function LineForm({
+  editor,
+  lineIndex,
+  note,
+  line,
+  item,
+}: LineSheetProps & { line: DraftLine; item: Item }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const { draft, terms, dispatch } = editor;
   const form = useSheetForm({ ...line, sellingPrices: listSellingPrices(line, item) }, (values) =>
@@ -82,6 +91,7 @@ function LineForm({ editor, lineIndex, line, item }: LineSheetProps & { line: Dr
       form={form}
       footer={<LineFooter editor={editor} lineIndex={lineIndex} />}
     >
+      {!!note && <Banner message={note} />}
       {(item.units.length > 1 || !unit) && (
         <ChipGroup
           options={item.units.map(({ id, name }) => ({ value: id, label: name }))}
@@ -146,8 +156,8 @@ function LineForm({ editor, lineIndex, line, item }: LineSheetProps & { line: Dr
 }
 
 /** Renders nothing until the line's item is loaded. */
-export function LineSheet({ editor, lineIndex }: LineSheetProps): ReactElement | null {
+export function LineSheet({ editor, lineIndex, note }: LineSheetProps): ReactElement | null {
   const line = editor.draft.lines[lineIndex];
   const item = line && editor.itemById.get(line.itemId);
-  return item ? <LineForm editor={editor} lineIndex={lineIndex} line={line} item={item} /> : null;
+  return item ? <LineForm editor={editor} lineIndex={lineIndex} note={note} line={line} item={item} /> : null;
 }

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,7 +13,15 @@ import type { PurchaseEditor } from './usePurchaseEditor';
 
 const ADJUSTMENTS = ['discount', 'vat', 'freight'] as const;
 
-export function PurchaseFooter({ editor, onPay }: { editor: PurchaseEditor; onPay: () => void }): ReactElement {
+interface PurchaseFooterProps {
+  editor: PurchaseEditor;
+  label: string;
+  onPress: () => void;
+  /** A secondary button. */
+  children?: ReactNode;
+}
+
+export function PurchaseFooter({ editor, label, onPress, children }: PurchaseFooterProps): ReactElement {
   const { t } = useTranslation('purchases');
   const { formatAmount, getCurrencySymbol } = useFormat();
   const { draft, totals, totalsError } = editor;
@@ -40,7 +48,10 @@ export function PurchaseFooter({ editor, onPay }: { editor: PurchaseEditor; onPa
           )}
         </Row>
       )}
-      <Button label={t('payment.title')} onPress={onPay} disabled={!hasLines} />
+      <Row>
+        <Button grow label={label} onPress={onPress} disabled={!hasLines} />
+        {children}
+      </Row>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { formatDecimal, parseDateText } from '@retail/core/domain';
 import { hasNewSellingPrice, readDecimal, type DraftLine } from '@retail/core/domain/purchases';
 import { compact } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
@@ -24,9 +24,11 @@ interface LineRowProps {
   discount: number | undefined;
   error: string | undefined;
   onPress: (lineIndex: number) => void;
+  /** Further badges. */
+  children?: ReactNode;
 }
 
-const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
   const { line, lineIndex, itemName = '', unitName = '', currency, amount, discount, error, onPress } = props;
   const { t } = useTranslation('purchases');
   const { formatAmount, formatPrice } = useFormat();
@@ -55,6 +57,7 @@ const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
         </Text>
       )}
       <Row wrap gap="xs" style={{ rowGap: 0 }}>
+        {props.children}
         <ExpiryBadge expiryDate={expiryDate} />
         {line.unitPrice === '' && <Badge tone="warning" label={t('line.noPrice')} />}
         {bonusQuantity !== '0' && <Badge label={t('line.bonus', { quantity: formatDecimal(bonusQuantity) })} />}

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
 import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { PostedState } from './PostedState';
 import { PurchaseEditorScreen } from './PurchaseEditorScreen';
 
 /** Edits a draft until the database holds its ID, whichever screen posted it. A posted ID is never edited again. */
 function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactElement {
   const { t } = useTranslation('purchases');
-  const navigation = useAppNavigation();
   const [draft, setDraft] = useState(initialDraft);
   const { runCommand: open } = useCommand(openPurchase, { onSuccess: setDraft });
   const { data: number, refetch } = useServiceQuery(findPurchaseNumber, draft.id);
@@ -22,13 +21,7 @@ function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactE
   if (!number) return <PurchaseEditorScreen key={draft.id} initialDraft={draft} onOpen={open} onPosted={refetch} />;
   return (
     <Screen title={t('title')} footer={<Button icon="plus" label={t('posted.new')} onPress={() => open({})} />}>
-      <EmptyState icon="check" title={t('posted.title', { number })} message={t('posted.message')}>
-        <Button
-          variant="tonal"
-          label={t('posted.view')}
-          onPress={() => navigation.push('DocumentDetail', { documentId: draft.id })}
-        />
-      </EmptyState>
+      <PostedState documentId={draft.id} title={t('posted.title', { number })} />
     </Screen>
   );
 }

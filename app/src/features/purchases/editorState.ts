@@ -35,6 +35,10 @@ const SHEET_BY_FIELD: Partial<Record<string, EditorSheet>> = {
   dueDate: 'payment',
 };
 
+export function createEditorState(draft: PurchaseDraft): EditorState {
+  return { draft, errors: [], sheet: null, isNewLine: false };
+}
+
 export function findErrorSheet({ field = '' }: ErrorMessage): EditorSheet | null {
   const [name = '', index] = field.split('.');
   return name === 'lines' && index !== undefined ? Number(index) : (SHEET_BY_FIELD[name] ?? null);

@@ -1,8 +1,8 @@
 import { BusinessRuleError, getItemUnit, MAX_INVOICE_LINE_COUNT } from '@retail/core/domain';
-import { draftLineSchema, suggestPurchasePrice } from '@retail/core/domain/purchases';
-import { findLastPurchase, postPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
+import { draftLineSchema, suggestPurchasePrice, type PurchaseDraft } from '@retail/core/domain/purchases';
+import { findLastPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
 import { parseInput } from '@retail/core/services/shared';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';
 import { useErrorMessages } from '../../i18n/useErrorMessage';
@@ -18,7 +18,11 @@ export interface PurchaseActions {
   isPosting: boolean;
 }
 
-export function usePurchaseActions(editor: PurchaseEditor, onPosted: () => unknown): PurchaseActions {
+export function usePurchaseActions(
+  editor: PurchaseEditor,
+  postCommand: CommandFunction<PurchaseDraft, unknown>,
+  onPosted: () => unknown,
+): PurchaseActions {
   const { draft, terms, totalsError, dispatch } = editor;
   const session = useSession();
   const { showError } = useDialogs();
@@ -30,7 +34,7 @@ export function usePurchaseActions(editor: PurchaseEditor, onPosted: () => unkno
     else showError(error);
   }
 
-  const posting = useCommand(postPurchase, { onSuccess: () => onPosted(), onError: reportError });
+  const posting = useCommand(postCommand, { onSuccess: () => onPosted(), onError: reportError });
 
   async function addLine({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
     if (draft.lines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');

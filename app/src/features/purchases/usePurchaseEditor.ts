@@ -7,12 +7,18 @@ import {
   type PurchaseDraft,
 } from '@retail/core/domain/purchases';
 import { getItems } from '@retail/core/services/items';
-import { uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import { useCallback, useMemo, useReducer, type Dispatch } from 'react';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useErrorMessages, type ErrorMessage } from '../../i18n/useErrorMessage';
-import { reduceEditorState, type EditorAction, type EditorSheet, type EditorState } from './editorState';
+import {
+  createEditorState,
+  reduceEditorState,
+  type EditorAction,
+  type EditorSheet,
+  type EditorState,
+} from './editorState';
 
 export interface PurchaseEditor extends EditorState {
   terms: DraftTerms;
@@ -27,20 +33,27 @@ export interface PurchaseEditor extends EditorState {
   closeSheet: () => void;
 }
 
-export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
+const NO_ITEMS: Item[] = [];
+
+/** Adds the items and totals to an editor's state. A line can have one of `unsavedItems`, or no item yet. */
+export function useDerivedEditor(
+  state: EditorState,
+  dispatch: Dispatch<EditorAction>,
+  unsavedItems: Item[],
+): PurchaseEditor {
   const sessionState = useSessionState();
   const getErrorMessages = useErrorMessages();
-  const [state, dispatch] = useReducer(reduceEditorState, {
-    draft: initialDraft,
-    errors: [],
-    sheet: null,
-    isNewLine: false,
-  });
   const { draft } = state;
 
-  const itemIds = uniq(draft.lines.map((line) => line.itemId));
+  const itemIds = difference(
+    uniq(compact(draft.lines.map((line) => line.itemId))),
+    unsavedItems.map(({ id }) => id),
+  );
   const { data: items, error: itemsError } = useServiceQuery(getItems, itemIds, { keepsPreviousData: true });
-  const itemById = useMemo(() => new Map(items?.map((item) => [item.id, item])), [items]);
+  const itemById = useMemo(
+    () => new Map([...(items ?? []), ...unsavedItems].map((item) => [item.id, item])),
+    [items, unsavedItems],
+  );
   const terms = useMemo(() => buildDraftTerms(draft, sessionState), [draft, sessionState]);
   const { totals, error } = useMemo(() => calculateDraftTotals(draft, terms, itemById), [draft, terms, itemById]);
 
@@ -60,4 +73,9 @@ export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
     openSheet,
     closeSheet,
   };
+}
+
+export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
+  const [state, dispatch] = useReducer(reduceEditorState, initialDraft, createEditorState);
+  return useDerivedEditor(state, dispatch, NO_ITEMS);
 }

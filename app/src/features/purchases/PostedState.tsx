@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/States';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+export function PostedState({ documentId, title }: { documentId: string; title: string }): ReactElement {
+  const { t } = useTranslation('purchases');
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState icon="check" title={title} message={t('posted.message')}>
+      <Button
+        variant="tonal"
+        label={t('posted.view')}
+        onPress={() => navigation.push('DocumentDetail', { documentId })}
+      />
+    </EmptyState>
+  );
+}
