@@ -1,3 +1,8 @@
+import { refreshAccountIfDue } from '@retail/core/services/licensing';
 import type { BackgroundJob } from '../jobs/backgroundJob';
 
-export const licensingJobs: BackgroundJob[] = [];
+const refreshLicense: BackgroundJob = async ({ session, platform }) => {
+  if (platform.network.isOnline()) await refreshAccountIfDue(session, undefined, { server: platform });
+};
+
+export const licensingJobs: BackgroundJob[] = [refreshLicense];

@@ -1,5 +1,17 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { ActivationPaymentScreen } from './ActivationPaymentScreen';
+import { ActivationScreen } from './ActivationScreen';
 
-export type LicensingRoutes = { Activation: undefined };
+export type LicensingRoutes = {
+  Activation: undefined;
+  ActivationPayment: { paymentUrl: string; allowedOrigin: string };
+};
 
-export const licensingScreens: Partial<ScreenDefinitions<LicensingRoutes>> = {};
+export const licensingScreens: ScreenDefinitions<LicensingRoutes> = {
+  Activation: {
+    getComponent: () => ActivationScreen,
+    permission: 'license.manage',
+    menuEntry: { section: 'settings', order: 80, icon: 'key-outline', getLabel: (t) => t('licensing:title') },
+  },
+  ActivationPayment: { getComponent: () => ActivationPaymentScreen, permission: 'license.manage' },
+};

@@ -24,11 +24,11 @@ const LICENSE_KEY = 'license';
 
 type LicenseContext = Pick<ServiceContext, 'db' | 'platform'>;
 
-export function findSyncedLicense(db: Db): Promise<CachedLicense | null> {
+function findSyncedLicense(db: Db): Promise<CachedLicense | null> {
   return getFeatureSetting(db, LICENSE_KEY, cachedLicenseSchema.nullable().default(null));
 }
 
-export async function readLicenseStatus({ db, platform }: LicenseContext): Promise<LicenseStatus> {
+async function readLicenseStatus({ db, platform }: LicenseContext): Promise<LicenseStatus> {
   const copies = compact([
     await findSyncedLicense(db),
     await findSecureValue(platform, LICENSE_KEY, cachedLicenseSchema),

@@ -10,6 +10,7 @@ export async function findSecureValue<Value>(
   return json === null ? null : schema.parse(JSON.parse(json));
 }
 
+/** A null `value` removes the key. */
 export function saveSecureValue({ secureStorage }: CorePlatform, key: string, value: unknown): Promise<void> {
-  return secureStorage.setItem(key, JSON.stringify(value));
+  return value === null ? secureStorage.removeItem(key) : secureStorage.setItem(key, JSON.stringify(value));
 }

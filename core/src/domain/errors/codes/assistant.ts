@@ -1,1 +1,1 @@
-export type AssistantErrorCode = 'required';
+export type AssistantErrorCode = 'questionTooLong';

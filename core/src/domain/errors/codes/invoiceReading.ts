@@ -1,1 +1,11 @@
-export type InvoiceReadingErrorCode = 'required';
+export type InvoiceReadingErrorCode =
+  | 'scanTooLarge'
+  | 'scanHasTooManyPages'
+  | 'scanImageTooLarge'
+  | 'scanFileUnsupported'
+  | 'scanFileUnreadable'
+  | 'scanHasNoLines'
+  | 'lineNotLinked'
+  | 'creditNoteIsNotPurchase'
+  | 'supplierCurrencyDiffers'
+  | 'supplierTotalDiffers';

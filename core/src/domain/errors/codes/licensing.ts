@@ -1,1 +1,13 @@
-export type LicensingErrorCode = 'activationRequired';
+export type LicensingErrorCode =
+  | 'activationRequired'
+  | 'serverUnavailable'
+  | 'serverBusy'
+  | 'serverRateLimited'
+  | 'invalidEmail'
+  | 'invalidLoginCode'
+  | 'wrongLoginCode'
+  | 'loginCodeExpired'
+  | 'loginCodeLocked'
+  | 'ownerSignInRequired'
+  | 'deviceLimitReached'
+  | 'aiQuotaExceeded';

@@ -1,0 +1,75 @@
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../components/Badge';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useIsOnline } from '../../platform/useIsOnline';
+import { SPACING } from '../../theme/tokens';
+import { ActivationGate, useIsActivated } from '../licensing/ActivationGate';
+import { OfflineState } from '../licensing/OfflineState';
+import { ExchangeView } from './ExchangeView';
+import { QuestionInput } from './QuestionInput';
+import { useConversation } from './useConversation';
+
+const EXAMPLE_NAMES = ['creditSale', 'closeShift', 'forgottenPin'] as const;
+
+function Introduction({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
+  const { t } = useTranslation('assistant');
+  return (
+    <EmptyState icon="chat-question-outline" title={t('empty.title')} message={t('empty.message')}>
+      <Column>
+        {EXAMPLE_NAMES.map((name) => (
+          <Chip key={name} label={t(`examples.${name}`)} onPress={() => onAsk(t(`examples.${name}`))} />
+        ))}
+      </Column>
+    </EmptyState>
+  );
+}
+
+export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactElement {
+  const { t } = useTranslation(['assistant', 'licensing']);
+  const isOnline = useIsOnline();
+  const isActivated = useIsActivated();
+  const { exchanges, isPending, askQuestion, retryExchange, clearConversation } = useConversation(route.params?.screen);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isEmpty = exchanges.length === 0;
+  const canSend = isOnline && !isPending;
+
+  return (
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      actions={
+        !isEmpty && (
+          <IconButton icon="chat-plus-outline" label={t('clear')} onPress={clearConversation} disabled={isPending} />
+        )
+      }
+      footer={isActivated && <QuestionInput canSend={canSend} onSend={askQuestion} />}
+    >
+      <ActivationGate>
+        <ScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          onContentSizeChange={() => !isEmpty && scrollViewRef.current?.scrollToEnd()}
+        >
+          {isEmpty && (isOnline ? <Introduction onAsk={askQuestion} /> : <OfflineState />)}
+          {exchanges.map((exchange, index) => (
+            <ExchangeView key={index} exchange={exchange} canRetry={canSend} onRetry={() => retryExchange(exchange)} />
+          ))}
+          {!isEmpty && !isOnline && <Banner tone="warning" message={t('licensing:offline.title')} />}
+        </ScrollView>
+      </ActivationGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
+});

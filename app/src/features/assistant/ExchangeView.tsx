@@ -1,0 +1,80 @@
+import type { AssistResponse } from '@retail/common/api';
+import { GUIDE_ARTICLES } from '@retail/common/guide';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { CORNER_RADIUS, SPACING } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import type { Exchange } from './useConversation';
+
+function Answer({ answer, articleIds }: AssistResponse): ReactElement {
+  const navigation = useAppNavigation();
+  const { language } = usePreferences();
+  // A newer server can cite an article that this version of the app lacks.
+  const articles = articleIds.flatMap((articleId) => GUIDE_ARTICLES.filter(({ id }) => id === articleId));
+  return (
+    <Card style={styles.answer}>
+      <Text selectable>{answer}</Text>
+      <Row wrap style={styles.links}>
+        {articles.map((article) => (
+          <Chip
+            key={article.id}
+            icon="book-open-variant-outline"
+            label={article[language].title}
+            onPress={() => navigation.push('GuideArticle', { articleId: article.id })}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+interface ExchangeViewProps {
+  exchange: Exchange;
+  canRetry: boolean;
+  onRetry: () => void;
+}
+
+export function ExchangeView({
+  exchange: { question, response, error },
+  canRetry,
+  onRetry,
+}: ExchangeViewProps): ReactElement {
+  const { t } = useTranslation(['assistant', 'common']);
+  const colors = useColors();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <Column gap="sm" aria-live="polite">
+      <View style={[styles.question, { backgroundColor: colors.primaryContainer }]}>
+        <Text selectable>{question}</Text>
+      </View>
+      {response && <Answer {...response} />}
+      {!!error && (
+        <Banner tone="error" message={getErrorMessage(error)}>
+          <Button variant="text" label={t('common:retry')} onPress={onRetry} disabled={!canRetry} />
+        </Banner>
+      )}
+      {!response && !error && (
+        <Row>
+          <ActivityIndicator color={colors.primary} />
+          <Text color="secondaryText">{t('thinking')}</Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { alignSelf: 'flex-end', maxWidth: '85%', borderRadius: CORNER_RADIUS, padding: SPACING.md },
+  answer: { marginEnd: SPACING.xl },
+  links: { rowGap: 0 },
+});

@@ -1,0 +1,119 @@
+import type { Item } from '@retail/core/domain';
+import {
+  findDifferingAmount,
+  getGoodsKey,
+  hasSourceCurrency,
+  isUnitDoubtful,
+} from '@retail/core/domain/invoiceReading';
+import type { DraftLine } from '@retail/core/domain/purchases';
+import { suggestItems } from '@retail/core/services/invoiceReading';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Layout';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
+import { useFormat } from '../../../i18n/useFormat';
+import { SPACING } from '../../../theme/tokens';
+import { findErrorSheet } from '../../purchases/editorState';
+import { LineRow } from '../../purchases/PurchaseLines';
+import type { ReviewEditor } from './useReviewEditor';
+import { useSourceLineText } from './useSourceLineText';
+
+interface LineProps {
+  editor: ReviewEditor;
+  lineIndex: number;
+}
+
+function LinkActions({ editor, lineIndex, name }: LineProps & { name: string }): ReactElement {
+  const { t } = useTranslation('invoiceReading');
+  const canCreateItems = usePermission('items.manage');
+  const suggestion = useServiceQuery(suggestItems, name).data?.[0];
+  return (
+    <>
+      {suggestion && (
+        <Chip
+          icon="lightbulb-on-outline"
+          label={t('line.suggestion', { name: suggestion.name })}
+          onPress={() => editor.linkLine(lineIndex, suggestion)}
+        />
+      )}
+      <Chip icon="magnify" label={t('line.link')} onPress={() => editor.setItemSheet({ type: 'search', lineIndex })} />
+      {canCreateItems && (
+        <Chip
+          icon="plus"
+          label={t('line.create')}
+          onPress={() => editor.setItemSheet({ type: 'newItem', lineIndex })}
+        />
+      )}
+    </>
+  );
+}
+
+function LinkedItem({ editor, lineIndex, item }: LineProps & { item: Item }): ReactElement {
+  const { t } = useTranslation('invoiceReading');
+  const isNew = editor.review.newItems.includes(item);
+  return (
+    <Chip
+      icon={isNew ? 'plus-circle-outline' : 'link-variant'}
+      label={isNew ? t('line.newItemName', { name: item.name }) : item.name}
+      isSelected
+      hasMenu
+      onPress={() => editor.setItemSheet({ type: 'choices', lineIndex })}
+    />
+  );
+}
+
+/** A line under the supplier's name for it, with what does not add up and the item that it is linked to. */
+export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: DraftLine }): ReactElement {
+  const { t } = useTranslation('invoiceReading');
+  const { formatAmount } = useFormat();
+  const { describeUnit } = useSourceLineText();
+  const { review, terms, totals } = editor;
+  const sourceLine = review.sourceLines[lineIndex];
+  const item = editor.itemById.get(line.itemId);
+  const lineTotals = totals?.lines[lineIndex];
+  const statedAmount = hasSourceCurrency(review)
+    ? findDifferingAmount(sourceLine?.amount, lineTotals?.amount, terms.currency)
+    : null;
+  const isUnitUnchecked = sourceLine && !review.checkedGoodsKeys.includes(getGoodsKey(sourceLine));
+
+  return (
+    <>
+      <LineRow
+        line={line}
+        lineIndex={lineIndex}
+        itemName={sourceLine?.name ?? item?.name}
+        unitName={item?.units.find(({ id }) => id === line.unitId)?.name ?? sourceLine?.unitName ?? undefined}
+        currency={terms.currency.id}
+        amount={lineTotals?.amount}
+        discount={lineTotals?.discount}
+        error={
+          compact([...editor.errors, editor.totalsError]).find((error) => findErrorSheet(error) === lineIndex)?.message
+        }
+        onPress={item ? editor.openSheet : () => editor.setItemSheet({ type: 'choices', lineIndex })}
+      >
+        {statedAmount !== null && (
+          <Badge
+            tone="error"
+            label={t('line.amountDiffers', { amount: formatAmount(statedAmount, terms.currency.id) })}
+          />
+        )}
+        {item && isUnitUnchecked && isUnitDoubtful(item, line.unitId, sourceLine) && (
+          <Badge tone="warning" label={t('line.checkUnit', { unitName: describeUnit(sourceLine) })} />
+        )}
+      </LineRow>
+      <Row wrap style={styles.actions}>
+        {item && <LinkedItem editor={editor} lineIndex={lineIndex} item={item} />}
+        {line.itemId === '' && <LinkActions editor={editor} lineIndex={lineIndex} name={sourceLine?.name ?? ''} />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { rowGap: 0, marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,111 @@
+import type { ScanFile } from '@retail/core/domain/invoiceReading';
+import { SCAN_MIME_TYPES } from '@retail/core/services/invoiceReading';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { usePlatform } from '../../../platform/appPlatform';
+import { SPACING } from '../../../theme/tokens';
+import { ScanImage, useScanFilePath } from '../ScanImage';
+
+const MAX_ZOOM = 3;
+const PHONE_HEIGHT_FRACTION = 0.2;
+const MIN_EXPANDED_WINDOW_HEIGHT = 700;
+
+function ZoomedPage({ file, label, zoom }: { file: ScanFile; label: string; zoom: number }): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <ScrollView nestedScrollEnabled onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <ScrollView horizontal nestedScrollEnabled>
+        <View style={{ width: width * zoom }}>
+          <ScanImage file={file} label={label} />
+        </View>
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
+/** React Native cannot draw a PDF, so another app shows it. */
+function PdfRow({ file }: { file: ScanFile }): ReactElement {
+  const { t } = useTranslation('invoiceReading');
+  const { sharing } = usePlatform();
+  const { showError } = useDialogs();
+  const path = useScanFilePath(file);
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <Text variant="label" bold grow numberOfLines={1}>
+          {file.name}
+        </Text>
+        <IconButton
+          icon="open-in-new"
+          label={t('source.openPdf')}
+          onPress={() => void sharing.shareFile({ path, mimeType: SCAN_MIME_TYPES.pdf }).catch(showError)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** The scanned pages: a full-height column beside the lines, or a collapsible strip above them. */
+export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: boolean }): ReactElement | null {
+  const { t } = useTranslation('invoiceReading');
+  const { height } = useWindowDimensions();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [zoom, setZoom] = useState(1);
+  const [isExpanded, setIsExpanded] = useState(height >= MIN_EXPANDED_WINDOW_HEIGHT);
+  const file = files[pageIndex];
+  if (!file) return null;
+  if (file.type === 'pdf') return <PdfRow file={file} />;
+
+  const showsPage = isBeside || isExpanded;
+  const hasSeveralPages = showsPage && files.length > 1;
+  const title = hasSeveralPages
+    ? t('source.pageOfCount', { number: pageIndex + 1, pageCount: files.length })
+    : t('source.title');
+  return (
+    <Card style={[styles.card, isBeside && styles.besideCard]}>
+      <Row style={styles.header}>
+        <Text variant="label" bold grow numberOfLines={1}>
+          {title}
+        </Text>
+        {hasSeveralPages && (
+          <IconButton
+            icon="file-multiple-outline"
+            label={t('source.nextPage')}
+            onPress={() => setPageIndex((pageIndex + 1) % files.length)}
+          />
+        )}
+        {showsPage && (
+          <IconButton
+            icon={zoom < MAX_ZOOM ? 'magnify-plus-outline' : 'magnify-minus-outline'}
+            label={t('source.zoom')}
+            onPress={() => setZoom((zoom % MAX_ZOOM) + 1)}
+          />
+        )}
+        {!isBeside && (
+          <IconButton
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={t(isExpanded ? 'source.hide' : 'source.show')}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </Row>
+      {showsPage && (
+        <View style={isBeside ? { flex: 1 } : { height: height * PHONE_HEIGHT_FRACTION }}>
+          <ZoomedPage key={file.id} file={file} label={title} zoom={zoom} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  besideCard: { flex: 1, marginBottom: SPACING.md },
+  header: { gap: 0, paddingStart: SPACING.md },
+});

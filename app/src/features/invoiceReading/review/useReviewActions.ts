@@ -1,0 +1,53 @@
+import { deleteInvoiceReview, postReviewedPurchase, saveReviewAsDraft } from '@retail/core/services/invoiceReading';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../hooks/useCommand';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePurchaseActions, type PurchaseActions } from '../../purchases/usePurchaseActions';
+import type { ReviewEditor } from './useReviewEditor';
+
+interface ReviewActions extends PurchaseActions {
+  saveDraft: () => void;
+  confirmDeletion: () => void;
+}
+
+export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown): ReviewActions {
+  const { t } = useTranslation(['invoiceReading', 'purchases', 'common']);
+  const navigation = useAppNavigation();
+  const { requestConfirmation, showToast } = useDialogs();
+  const { review } = editor;
+  const purchaseActions = usePurchaseActions(
+    editor,
+    (session, draft, approvals) => postReviewedPurchase(session, { ...review, draft }, approvals),
+    onPosted,
+  );
+  const deletion = useCommand(deleteInvoiceReview, { onSuccess: () => navigation.goBack() });
+  const draftSaving = useCommand(saveReviewAsDraft, {
+    onSuccess() {
+      showToast(t('purchases:drafts.saved'));
+      navigation.replace('PurchaseDrafts');
+    },
+  });
+
+  /** Asks for the item of the first unlinked line instead, if there is one. */
+  function runIfLinked(action: () => void): void {
+    const lineIndex = review.draft.lines.findIndex(({ itemId }) => itemId === '');
+    if (lineIndex === -1) action();
+    else editor.setItemSheet({ type: 'choices', lineIndex });
+  }
+
+  function confirmDeletion(): void {
+    void requestConfirmation({
+      title: t('review.deleteTitle'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && deletion.runCommand(review.draft.id));
+  }
+
+  return {
+    ...purchaseActions,
+    startPayment: () => runIfLinked(purchaseActions.startPayment),
+    saveDraft: () => runIfLinked(() => draftSaving.runCommand(review)),
+    confirmDeletion,
+  };
+}

@@ -1,0 +1,57 @@
+import { BASE_UNIT_ID, type Item } from '@retail/core/domain';
+import { findLineUnit, type InvoiceReview } from '@retail/core/domain/invoiceReading';
+import { findItemLinks } from '@retail/core/services/invoiceReading';
+import { useEffect, useEffectEvent, useMemo, useReducer, useState, type Dispatch } from 'react';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useSession } from '../../../hooks/useSession';
+import { createEditorState } from '../../purchases/editorState';
+import { useDerivedEditor, type PurchaseEditor } from '../../purchases/usePurchaseEditor';
+import { reduceReviewState, type ReviewAction } from './reviewState';
+
+/** The sheets that choose or create items. The purchase editor's own sheets edit everything else. */
+export type ItemSheet =
+  { type: 'choices' | 'search' | 'newItem'; lineIndex: number } | { type: 'newItems' | 'addLine' };
+
+export interface ReviewEditor extends PurchaseEditor {
+  review: InvoiceReview;
+  dispatch: Dispatch<ReviewAction>;
+  itemSheet: ItemSheet | null;
+  setItemSheet: (sheet: ItemSheet | null) => void;
+  /** Opens the line if the invoice does not tell which of the item's units it means. */
+  linkLine: (lineIndex: number, item: Item) => void;
+}
+
+export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
+  const session = useSession();
+  const { showError } = useDialogs();
+  const [state, dispatch] = useReducer(reduceReviewState, {
+    ...initialReview,
+    ...createEditorState(initialReview.draft),
+  });
+  const [itemSheet, setItemSheet] = useState<ItemSheet | null>(null);
+  const { source, files, draft, sourceLines, checkedGoodsKeys, newItems } = state;
+  const editor = useDerivedEditor(state, dispatch, newItems);
+  const review = useMemo(
+    () => ({ source, files, draft, sourceLines, checkedGoodsKeys, newItems }),
+    [source, files, draft, sourceLines, checkedGoodsKeys, newItems],
+  );
+
+  const matchUnlinkedLines = useEffectEvent((partyId: string) => {
+    const unlinkedLines = sourceLines.map((line, index) => (draft.lines[index]?.itemId === '' ? line : null));
+    findItemLinks(session, { partyId, sourceLines: unlinkedLines }).then(
+      (matches) => dispatch({ type: 'applyMatches', matches, sourceLines }),
+      showError,
+    );
+  });
+  useEffect(() => matchUnlinkedLines(draft.partyId), [draft.partyId]);
+
+  function linkLine(lineIndex: number, item: Item): void {
+    const sourceLine = sourceLines[lineIndex];
+    const unit = sourceLine && findLineUnit(item, sourceLine);
+    dispatch({ type: 'linkLine', lineIndex, link: { itemId: item.id, unitId: unit?.id ?? BASE_UNIT_ID } });
+    setItemSheet(null);
+    if (!unit && item.units.length > 1) editor.openSheet(lineIndex);
+  }
+
+  return { ...editor, review, dispatch, itemSheet, setItemSheet, linkLine };
+}

@@ -1,0 +1,131 @@
+import Big from 'big.js';
+import { partition, sumBy } from 'es-toolkit';
+import { BASE_UNIT_ID, type Currency } from '../masterData';
+import type { DraftLine, PurchaseDraft } from '../purchases';
+import { calculatePercentage, distributeAmount, toMajorUnits, toMinorUnits } from '../values';
+import { supplierLineSchema, type InvoiceAdjustment, type SupplierInvoice, type SupplierLine } from './supplierInvoice';
+
+export interface ReviewLines {
+  sourceLines: SupplierLine[];
+  draftFields: Pick<PurchaseDraft, 'lines' | 'discount' | 'freight' | 'chargesVat' | 'pricesIncludeVat'>;
+}
+
+function isPositive(decimal: string | null): decimal is string {
+  return decimal !== null && new Big(decimal).gt(0);
+}
+
+function calculateGross({ quantity, unitPrice }: SupplierLine, currency: Currency): number {
+  return toMinorUnits(new Big(quantity).times(unitPrice), currency);
+}
+
+function calculateAmount(line: SupplierLine, currency: Currency): number {
+  return Math.max(0, calculateGross(line, currency) - toMinorUnits(line.discount ?? 0, currency));
+}
+
+/** Makes the line come to `amount`: by its discount where that suffices, and otherwise by a higher price. */
+function fitLineToAmount(line: SupplierLine, amount: number, currency: Currency): SupplierLine {
+  const gross = calculateGross(line, currency);
+  if (amount <= gross) return { ...line, discount: toMajorUnits(gross - amount, currency) };
+  if (!isPositive(line.quantity)) return line;
+  // Each digit of the quantity multiplies the price's rounding error by ten.
+  const decimalCount = currency.decimals + new Big(line.quantity).toFixed(0).length + 1;
+  const unitPrice = new Big(toMajorUnits(amount, currency)).div(line.quantity).round(decimalCount).toFixed();
+  return { ...line, unitPrice, discount: null };
+}
+
+/** Distributes the signed `change` over the lines in proportion to `weights`, their stated amounts included. */
+function distributeChange(
+  lines: SupplierLine[],
+  change: number,
+  weights: number[],
+  currency: Currency,
+): SupplierLine[] {
+  const amounts = lines.map((line) => calculateAmount(line, currency));
+  const shares = distributeAmount(Math.abs(change), weights, amounts.some(Boolean) ? amounts : undefined);
+  return lines.map((line, index) => {
+    const share = Math.sign(change) * (shares[index] ?? 0);
+    const amount = line.amount && toMajorUnits(Math.max(0, toMinorUnits(line.amount, currency) + share), currency);
+    return fitLineToAmount({ ...line, amount }, calculateAmount(line, currency) + share, currency);
+  });
+}
+
+function applyAllowance(lines: SupplierLine[], allowance: InvoiceAdjustment, currency: Currency): SupplierLine[] {
+  const weights = lines.map((line) => (line.vatRate === allowance.vatRate ? calculateAmount(line, currency) : 0));
+  return distributeChange(lines, -toMinorUnits(allowance.amount, currency), weights, currency);
+}
+
+function addVatToCost(lines: SupplierLine[], vat: string, currency: Currency): SupplierLine[] {
+  const weights = lines.map((line) => calculatePercentage(calculateAmount(line, currency), line.vatRate ?? '0'));
+  return distributeChange(lines, toMinorUnits(vat, currency), weights, currency);
+}
+
+function buildChargeLine({ reason, amount, vatRate }: InvoiceAdjustment): SupplierLine {
+  return supplierLineSchema.parse({ name: reason, quantity: '1', unitPrice: amount, amount, vatRate, isService: true });
+}
+
+function toAmountText(amount: number, currency: Currency): string {
+  return amount === 0 ? '' : toMajorUnits(amount, currency);
+}
+
+function buildUnlinkedLine(line: SupplierLine, chargesVat: boolean, currency: Currency): DraftLine {
+  return {
+    itemId: '',
+    unitId: BASE_UNIT_ID,
+    quantity: line.quantity,
+    unitPrice: line.unitPrice,
+    bonusQuantity: line.bonusQuantity ?? '',
+    discount: { kind: 'amount', value: toAmountText(toMinorUnits(line.discount ?? 0, currency), currency) },
+    vatRate: (chargesVat && line.vatRate) || '',
+    lotNumber: line.lotNumber ?? '',
+    expiryDate: line.expiryDate ?? '',
+    sellingPrices: [],
+  };
+}
+
+/** A shop that charges no VAT cannot reclaim any, so the supplier's VAT is part of the cost of the goods. */
+export function isVatAddedToCost(
+  { vat, pricesIncludeVat }: Pick<SupplierInvoice, 'vat' | 'pricesIncludeVat'>,
+  shopVatRate: string,
+): boolean {
+  return !isPositive(shopVatRate) && isPositive(vat) && !pricesIncludeVat;
+}
+
+/**
+ * Expresses a supplier's amounts in a purchase's fields. A purchase's freight has no VAT and its discount covers all
+ * lines, so a charge with VAT becomes a line, and an allowance on one of several rates goes to that rate's lines.
+ */
+export function buildReviewLines(invoice: SupplierInvoice, currency: Currency, shopVatRate: string): ReviewLines {
+  const [charges, allowances] = partition(invoice.adjustments, ({ isCharge }) => isCharge);
+  const [taxedCharges, freightCharges] = partition(charges, ({ vatRate }) => isPositive(vatRate));
+  let lines = [...invoice.lines, ...taxedCharges.map(buildChargeLine)].map((line) =>
+    invoice.hasExactAmounts && line.amount !== null
+      ? fitLineToAmount(line, toMinorUnits(line.amount, currency), currency)
+      : line,
+  );
+
+  const vatRates = new Set(lines.map(({ vatRate }) => vatRate));
+  const [rateAllowances, invoiceAllowances] = partition(
+    allowances,
+    ({ vatRate }) => vatRate !== null && vatRates.size > 1 && vatRates.has(vatRate),
+  );
+  for (const allowance of rateAllowances) lines = applyAllowance(lines, allowance, currency);
+  if (isVatAddedToCost(invoice, shopVatRate)) lines = addVatToCost(lines, invoice.vat ?? '0', currency);
+
+  const hasVat = invoice.vat === null ? [...vatRates].some(isPositive) : isPositive(invoice.vat);
+  const chargesVat = hasVat && isPositive(shopVatRate);
+  const sumAmounts = (adjustments: InvoiceAdjustment[]): string =>
+    toAmountText(
+      sumBy(adjustments, ({ amount }) => toMinorUnits(amount, currency)),
+      currency,
+    );
+  return {
+    sourceLines: lines,
+    draftFields: {
+      lines: lines.map((line) => buildUnlinkedLine(line, chargesVat, currency)),
+      discount: { kind: 'amount', value: sumAmounts(invoiceAllowances) },
+      freight: sumAmounts(freightCharges),
+      chargesVat,
+      pricesIncludeVat: chargesVat && invoice.pricesIncludeVat,
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import Big from 'big.js';
+import { compact } from 'es-toolkit';
+import { getVatRate } from '../invoices';
+import type { ItemUnit, ShopSettings, TaxClass } from '../masterData';
+import {
+  getPurchaseVatRate,
+  readDecimal,
+  readOptionalDecimal,
+  restatePrice,
+  type DraftLine,
+  type DraftTerms,
+} from '../purchases';
+import { toMajorUnits } from '../values';
+import type { SupplierLine } from './supplierInvoice';
+
+const MAX_NAME_LENGTH = 200;
+const PACK_UNIT_ID = 'pack';
+
+interface NewItemFields {
+  name: string;
+  baseUnitName: string;
+  barcodes: string[];
+  otherUnits: Pick<ItemUnit, 'id' | 'name' | 'factor' | 'barcodes'>[];
+  taxClass: TaxClass;
+  isService: boolean;
+}
+
+function inferTaxClass({ vatRate }: DraftLine): TaxClass {
+  return readOptionalDecimal(vatRate) === '0' ? 'zeroRated' : 'standard';
+}
+
+/** The line's unit is the item's last: its base unit, or a pack if the invoice tells what it holds. */
+export function buildNewItemFields(sourceLine: SupplierLine, line: DraftLine, defaultUnitName: string): NewItemFields {
+  const { name, baseUnitName, unitFactor, isService } = sourceLine;
+  const unitName = sourceLine.unitName || defaultUnitName;
+  const barcodes = compact([sourceLine.barcode]);
+  const fields = { name: name.slice(0, MAX_NAME_LENGTH), taxClass: inferTaxClass(line), isService };
+  if (!baseUnitName || !unitFactor || new Big(unitFactor).eq(1))
+    return { ...fields, baseUnitName: unitName, barcodes, otherUnits: [] };
+  return {
+    ...fields,
+    baseUnitName,
+    barcodes: [],
+    otherUnits: [{ id: PACK_UNIT_ID, name: unitName, factor: unitFactor, barcodes }],
+  };
+}
+
+/** A base unit's cost plus the markup, in the base currency and the shop's VAT basis, rounded up to payable cash. */
+export function calculateRetailPrice(
+  line: DraftLine & { unitFactor: string },
+  markupPercent: string,
+  terms: DraftTerms,
+  settings: Pick<ShopSettings, 'pricesIncludeVat'>,
+): string {
+  const { currency, baseCurrency } = terms;
+  const taxClass = inferTaxClass(line);
+  const purchaseVatRate = getPurchaseVatRate(terms, taxClass, readOptionalDecimal(line.vatRate));
+  const sellingVatRate = getVatRate(taxClass, terms.standardVatRate);
+  const price = restatePrice(
+    readDecimal(line.unitPrice),
+    { currency, unitFactor: line.unitFactor, includedVatRate: terms.pricesIncludeVat ? purchaseVatRate : '0' },
+    { currency: baseCurrency, unitFactor: '1', includedVatRate: settings.pricesIncludeVat ? sellingVatRate : '0' },
+  );
+  const increment = toMajorUnits(baseCurrency.cashIncrement, baseCurrency);
+  const markedUpPrice = new Big(markupPercent).plus(100).times(price).div(100);
+  return markedUpPrice.div(increment).round(0, Big.roundUp).times(increment).toFixed();
+}

@@ -1,0 +1,77 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { z } from 'zod';
+import { MAX_INVOICE_LINE_COUNT } from '../invoices';
+import { dateSchema, decimalSchema } from '../values';
+
+// Amounts are non-negative decimals in major units, and rates are percentages. A value that the source lacks is null.
+
+const optionalTextSchema = z.string().nullable().default(null);
+const optionalDecimalSchema = decimalSchema.nullable().default(null);
+const optionalDateSchema = dateSchema.nullable().default(null);
+
+export const supplierLineSchema = z.object({
+  name: z.string(),
+  barcode: optionalTextSchema,
+  supplierItemCode: optionalTextSchema,
+  unitName: optionalTextSchema,
+  /** How many of `baseUnitName` one `unitName` holds. */
+  unitFactor: optionalDecimalSchema,
+  baseUnitName: optionalTextSchema,
+  quantity: decimalSchema,
+  bonusQuantity: optionalDecimalSchema,
+  /** Before `discount`. */
+  unitPrice: decimalSchema,
+  /** On the whole line. */
+  discount: optionalDecimalSchema,
+  /** The line's amount as the supplier states it. */
+  amount: optionalDecimalSchema,
+  vatRate: optionalDecimalSchema,
+  lotNumber: optionalTextSchema,
+  expiryDate: optionalDateSchema,
+  isService: z.boolean().default(false),
+});
+export type SupplierLine = z.output<typeof supplierLineSchema>;
+
+/** An allowance or a charge on the whole invoice. */
+const adjustmentSchema = z.object({
+  isCharge: z.boolean(),
+  amount: decimalSchema,
+  vatRate: optionalDecimalSchema,
+  /** Names the line that a charge with VAT becomes. */
+  reason: z.string().default(''),
+});
+export type InvoiceAdjustment = z.output<typeof adjustmentSchema>;
+
+/** A supplier's invoice from any source, before it is linked to the shop's items. */
+export const supplierInvoiceSchema = z.object({
+  isCreditNote: z.boolean().default(false),
+  number: optionalTextSchema,
+  /** The invoice that a credit note corrects. */
+  referencedNumber: optionalTextSchema,
+  date: optionalDateSchema,
+  dueDate: optionalDateSchema,
+  currency: optionalTextSchema,
+  supplier: z
+    .object({
+      name: optionalTextSchema,
+      taxNumber: optionalTextSchema,
+      phone: optionalTextSchema,
+      address: optionalTextSchema,
+    })
+    .prefault({}),
+  pricesIncludeVat: z.boolean().default(false),
+  /** True for structured data, whose line amounts override quantity × price. Otherwise a difference is flagged. */
+  hasExactAmounts: z.boolean().default(false),
+  lines: z.array(supplierLineSchema).min(1, 'linesRequired').max(MAX_INVOICE_LINE_COUNT, 'tooManyLines'),
+  adjustments: z.array(adjustmentSchema).default([]),
+  vat: optionalDecimalSchema,
+  /** Includes VAT. */
+  total: optionalDecimalSchema,
+});
+export type SupplierInvoice = z.output<typeof supplierInvoiceSchema>;
+export type SupplierInvoiceInput = z.input<typeof supplierInvoiceSchema>;
+
+/** Equal for the lines on which one supplier sells the same goods in the same unit. */
+export function getGoodsKey({ supplierItemCode, barcode, name, unitName }: SupplierLine): string {
+  return normalizeSearchText(`${supplierItemCode || barcode || name}|${unitName ?? ''}`);
+}

@@ -1,0 +1,81 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { compact } from 'es-toolkit';
+import { toSqlList, type Db } from '../../database';
+import { getBarcodeKey } from '../../domain';
+import {
+  buildItemLink,
+  getGoodsKey,
+  itemLinkSchema,
+  type InvoiceReview,
+  type ItemLink,
+  type SupplierLine,
+} from '../../domain/invoiceReading';
+import { defineQuery, loadMasterRecords, type WriteContext } from '../shared';
+import { loadRememberedValues, saveRememberedValues } from './rememberedValues';
+
+interface SupplierLines extends Pick<InvoiceReview, 'sourceLines'> {
+  /** Empty for a purchase without a supplier. */
+  partyId: string;
+}
+
+export interface ItemMatches extends Pick<InvoiceReview, 'checkedGoodsKeys'> {
+  links: (ItemLink | null)[];
+}
+
+function getLinkKey(partyId: string, line: SupplierLine): string {
+  // An item code means nothing without its supplier.
+  return `item|${partyId}|${getGoodsKey(partyId ? line : { ...line, supplierItemCode: null })}`;
+}
+
+/** A key that several items share maps to null. */
+function indexUniqueItemIds(rows: { key: string; itemId: string }[]): Map<string, string | null> {
+  const itemIdByKey = new Map<string, string | null>();
+  for (const { key, itemId } of rows) itemIdByKey.set(key, itemIdByKey.has(key) ? null : itemId);
+  return itemIdByKey;
+}
+
+/** For each line: the link that the user chose before, or else the only item with its barcode or its exact name. */
+export async function matchItems(db: Db, { partyId, sourceLines }: SupplierLines): Promise<ItemMatches> {
+  const barcodeKeys = sourceLines.map((line) => getBarcodeKey(line?.barcode ?? ''));
+  const nameKeys = sourceLines.map((line) => normalizeSearchText(line?.name ?? ''));
+  const linkKeys = sourceLines.map((line) => (line ? getLinkKey(partyId, line) : ''));
+  const rememberedLinks = await loadRememberedValues(db, linkKeys, itemLinkSchema);
+  const barcodeRows = await db
+    .selectFrom('item_barcodes')
+    .select(['barcodeKey as key', 'itemId'])
+    .where('barcodeKey', 'in', toSqlList(barcodeKeys))
+    .execute();
+  const nameRows = await db
+    .selectFrom('items')
+    .select(['searchText as key', 'id as itemId'])
+    .where('isDeleted', '=', 0)
+    .where('searchText', 'in', toSqlList(nameKeys))
+    .execute();
+  const itemIds = [...compact(rememberedLinks), ...barcodeRows, ...nameRows].map(({ itemId }) => itemId);
+  const getItem = await loadMasterRecords(db, 'item', itemIds);
+  const [itemIdByBarcode, itemIdByName] = [indexUniqueItemIds(barcodeRows), indexUniqueItemIds(nameRows)];
+  const isUsable = ({ itemId, unitId }: ItemLink): boolean =>
+    !getItem(itemId).isDeleted && getItem(itemId).units.some(({ id }) => id === unitId);
+
+  const links = sourceLines.map((line, index) => {
+    const rememberedLink = rememberedLinks[index];
+    if (rememberedLink && isUsable(rememberedLink)) return rememberedLink;
+    const itemId = itemIdByBarcode.get(barcodeKeys[index] ?? '') ?? itemIdByName.get(nameKeys[index] ?? '');
+    return line && itemId ? buildItemLink(getItem(itemId), line) : null;
+  });
+  const rememberedLines = sourceLines.filter((_line, index) => links[index] && links[index] === rememberedLinks[index]);
+  return { links, checkedGoodsKeys: compact(rememberedLines).map(getGoodsKey) };
+}
+
+export const findItemLinks = defineQuery({
+  permission: 'purchases.manage',
+  run: ({ db }, lines: SupplierLines) => matchItems(db, lines),
+});
+
+export function rememberItemLinks(context: WriteContext, { draft, sourceLines }: InvoiceReview): Promise<void> {
+  const entries = draft.lines.flatMap(({ itemId, unitId }, index) => {
+    const sourceLine = sourceLines[index];
+    return sourceLine ? [[getLinkKey(draft.partyId, sourceLine), { itemId, unitId }] as const] : [];
+  });
+  return saveRememberedValues(context, new Map(entries));
+}

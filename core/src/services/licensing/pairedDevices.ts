@@ -1,0 +1,58 @@
+import type { DeviceRequest } from '@retail/common/api';
+import { z } from 'zod';
+import type { Device } from '../../domain';
+import { getFeatureSetting, listMasterRecords, runWrite, saveFeatureSetting, type ServiceContext } from '../shared';
+import type { ServerContext } from './serverCommand';
+import { ignoreRefusal } from './serverRequests';
+import { callServerWithToken, findDeviceToken, saveDeviceToken } from './tokens';
+
+/** Marks a device that the owner removed from the account, which is not registered again automatically. */
+function getRemovalSettingName(deviceId: string): string {
+  return `deviceToken:${deviceId}:isRemoved`;
+}
+
+function saveRemoval({ session }: ServerContext, deviceId: string, isRemoved: boolean): Promise<void> {
+  return runWrite(session, (context) => saveFeatureSetting(context, getRemovalSettingName(deviceId), isRemoved));
+}
+
+/** The server stores no business data, so it knows a device by its code alone. */
+export function toDeviceRequest({ id, code }: Device): DeviceRequest {
+  return { deviceId: id, deviceName: code };
+}
+
+export async function registerWithAccount(context: ServerContext, device: Device, accountId: string): Promise<void> {
+  const token = await callServerWithToken(context, 'registerDevice', toDeviceRequest(device));
+  await saveDeviceToken(context.session, device.id, { ...token, accountId });
+  await saveRemoval(context, device.id, false);
+}
+
+export async function removeFromAccount(context: ServerContext, deviceId: string): Promise<void> {
+  await callServerWithToken(context, 'removeDevice', { deviceId });
+  await saveRemoval(context, deviceId, true);
+  await saveDeviceToken(context.session, deviceId, null);
+}
+
+/** The paired devices that need a token of this account, and the unpaired ones that still have one. */
+export async function listDeviceChanges(
+  { db, deviceId, platform }: ServiceContext,
+  accountId: string,
+): Promise<{ additions: Device[]; removals: Device[] }> {
+  const additions: Device[] = [];
+  const removals: Device[] = [];
+  for (const device of await listMasterRecords(db, 'device')) {
+    if (device.id === deviceId) continue;
+    const token = await findDeviceToken(db, device.id);
+    const hasValidToken = token?.accountId === accountId && Date.parse(token.expiresAt) > platform.clock.now();
+    const isRemoved = await getFeatureSetting(db, getRemovalSettingName(device.id), z.boolean().default(false));
+    if (device.isRevoked && token) removals.push(device);
+    if (!device.isRevoked && !hasValidToken && !isRemoved) additions.push(device);
+  }
+  return { additions, removals };
+}
+
+export async function updateDeviceTokens(context: ServerContext, accountId: string): Promise<void> {
+  const { additions, removals } = await listDeviceChanges(context, accountId);
+  for (const { id } of removals) await removeFromAccount(context, id);
+  // A device beyond the limit stays in the overview's `unregisteredDevices`.
+  for (const device of additions) await registerWithAccount(context, device, accountId).catch(ignoreRefusal);
+}

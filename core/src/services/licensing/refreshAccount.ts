@@ -1,0 +1,53 @@
+import type { LicenseResponse } from '@retail/common/api';
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+import { cachedLicenseSchema } from '../../domain/licensing';
+import { findAccountState, saveAccountState } from './accountState';
+import { storeLicense } from './cachedLicense';
+import { listDeviceChanges, updateDeviceTokens } from './pairedDevices';
+import { defineServerCommand, type ServerContext } from './serverCommand';
+import { ignoreRefusal } from './serverRequests';
+import { callServerWithToken, findOwnerToken, findOwnToken, refreshOwnToken } from './tokens';
+
+async function loadAccount(context: ServerContext): Promise<LicenseResponse> {
+  const { session, platform } = context;
+  const license = await callServerWithToken(context, 'getLicense', {});
+  const refreshedAt = platform.clock.now();
+  if (license.isDeviceRegistered)
+    await storeLicense(session, cachedLicenseSchema.parse({ ...license, verifiedAt: refreshedAt }));
+
+  const isOwner = (await findOwnerToken(platform)) !== null;
+  if (isOwner && license.isDeviceRegistered) await updateDeviceTokens(context, license.accountId);
+  const { devices } = isOwner ? await callServerWithToken(context, 'listDevices', {}) : { devices: [] };
+  await saveAccountState(session, { license, devices, refreshedAt });
+  return license;
+}
+
+async function isRefreshDue(context: ServerContext): Promise<boolean> {
+  if (!(await findOwnToken(context))) return false;
+  const state = await findAccountState(context.db);
+  if (!state || state.license.payment?.status === 'pending') return true;
+  if (Math.abs(context.platform.clock.now() - state.refreshedAt) >= millisecondsInDay) return true;
+  if (!(await findOwnerToken(context.platform))) return false;
+  const { additions, removals } = await listDeviceChanges(context, state.license.accountId);
+  return removals.length > 0 || (additions.length > 0 && state.devices.length < state.license.deviceLimit);
+}
+
+/** Fetches and caches the licence. On the owner's phone it also obtains the tokens of paired devices. */
+export const refreshAccount = defineServerCommand({
+  permission: 'license.manage',
+  inputSchema: z.void(),
+  run: loadAccount,
+});
+
+/** Due daily, while a payment is pending, and after pairing changes. A failed refresh stays due. */
+export const refreshAccountIfDue = defineServerCommand({
+  permission: 'license.manage',
+  inputSchema: z.void(),
+  async run(context): Promise<void> {
+    if (!(await isRefreshDue(context))) return;
+    await refreshOwnToken(context)
+      .then(() => loadAccount(context))
+      .catch(ignoreRefusal);
+  },
+});

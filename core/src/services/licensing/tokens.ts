@@ -1,0 +1,74 @@
+import {
+  tokenResponseSchema,
+  type EndpointName,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@retail/common/api';
+import { z } from 'zod';
+import type { Db } from '../../database';
+import { BusinessRuleError } from '../../domain';
+import type { CorePlatform } from '../../platform';
+import { getFeatureSetting, runWrite, saveFeatureSetting, type ServiceContext, type Shop } from '../shared';
+import { findSecureValue, saveSecureValue } from './secureValues';
+import type { ServerContext } from './serverCommand';
+import { callServer, type RequestOptions } from './serverRequests';
+
+// The owner's token never leaves secure storage. A paired device's token, valid only for AI and the licence, is synced.
+
+const OWNER_TOKEN_KEY = 'ownerToken';
+
+const ownerTokenSchema = tokenResponseSchema.extend({ email: z.string() });
+const deviceTokenSchema = tokenResponseSchema.extend({ accountId: z.string() });
+type OwnerToken = z.infer<typeof ownerTokenSchema>;
+type DeviceToken = z.infer<typeof deviceTokenSchema>;
+
+export function findOwnerToken(platform: CorePlatform): Promise<OwnerToken | null> {
+  return findSecureValue(platform, OWNER_TOKEN_KEY, ownerTokenSchema);
+}
+
+export function saveOwnerToken(platform: CorePlatform, token: OwnerToken | null): Promise<void> {
+  return saveSecureValue(platform, OWNER_TOKEN_KEY, token);
+}
+
+export function findDeviceToken(db: Db, deviceId: string): Promise<DeviceToken | null> {
+  return getFeatureSetting(db, `deviceToken:${deviceId}`, deviceTokenSchema.nullable().default(null));
+}
+
+export function saveDeviceToken(shop: Shop, deviceId: string, token: DeviceToken | null): Promise<void> {
+  return runWrite(shop, (context) => saveFeatureSetting(context, `deviceToken:${deviceId}`, token));
+}
+
+export async function findOwnToken({
+  platform,
+  db,
+  deviceId,
+}: ServiceContext): Promise<OwnerToken | DeviceToken | null> {
+  return (await findOwnerToken(platform)) ?? findDeviceToken(db, deviceId);
+}
+
+/** Sends this device's token, and removes it if the server no longer accepts it. */
+export async function callServerWithToken<Name extends EndpointName>(
+  context: ServerContext,
+  name: Name,
+  request: EndpointRequest<Name>,
+  options: Pick<RequestOptions, 'files' | 'serverTimeoutMs'> = {},
+): Promise<EndpointResponse<Name>> {
+  const { server, session, platform, deviceId, signal, onUploadProgress } = context;
+  const ownToken = await findOwnToken(context);
+  if (!ownToken) throw new BusinessRuleError('ownerSignInRequired');
+  try {
+    return await callServer(server, name, request, { ...options, signal, onUploadProgress, token: ownToken.token });
+  } catch (error) {
+    if (error instanceof BusinessRuleError && error.code === 'ownerSignInRequired')
+      await ('email' in ownToken ? saveOwnerToken(platform, null) : saveDeviceToken(session, deviceId, null));
+    throw error;
+  }
+}
+
+export async function refreshOwnToken(context: ServerContext): Promise<void> {
+  const refreshedToken = await callServerWithToken(context, 'refreshToken', {});
+  const ownToken = await findOwnToken(context);
+  if (!ownToken) return;
+  if ('email' in ownToken) await saveOwnerToken(context.platform, { ...ownToken, ...refreshedToken });
+  else await saveDeviceToken(context.session, context.deviceId, { ...ownToken, ...refreshedToken });
+}
