@@ -83,7 +83,7 @@ function prorateAmounts(source: SourceLine, quantityThousandths: number): Pick<I
 }
 
 /** `amount / quantity`, with enough decimals for `quantity` times the result to round to `amount`. */
-function deriveUnitPrice(amount: number, quantity: string, currency: CurrencyScale): string {
+export function deriveUnitPrice(amount: number, quantity: string, currency: CurrencyScale): string {
   const decimalCount = currency.decimals + new Big(quantity).toFixed(0).length;
   return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
 }
