@@ -19,6 +19,6 @@ export async function expectCartTotal(expectedText: string) {
 
 /** Posts the sale on the payment screen, and waits until the next sale is ready. */
 export async function completeSale() {
-  await pressButton('Complete the sale');
+  await pressButton('Save');
   await screen.findByText('Ready to sell');
 }

@@ -2,16 +2,21 @@ import type { Invoice } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
+import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { PrintButton } from '../printing/PrintActions';
+import { SharePdfButton } from '../printing/SharePdfButton';
+import { useReceiptJob } from '../printing/useReceiptJob';
 import { AmountRow } from './payment/AmountRow';
 
 /** The sale or quote that was just posted, and the change to hand over. */
 export function LastDocumentCard({ document }: { document: Invoice }): ReactElement {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'printing']);
   const navigation = useAppNavigation();
   const { formatAmount, formatMoney } = useFormat();
+  const job = useReceiptJob()(document);
   const kind = document.type === 'quote' ? 'quote' : 'sale';
   const changePayment = document.payments.find((payment) => payment.change > 0);
   return (
@@ -33,6 +38,10 @@ export function LastDocumentCard({ document }: { document: Invoice }): ReactElem
           color="primary"
         />
       )}
+      <Row>
+        <PrintButton grow variant="text" label={t('printing:print')} job={job} />
+        <SharePdfButton grow variant="text" createPdf={job.createPdf} />
+      </Row>
     </CardList>
   );
 }

@@ -7,6 +7,7 @@ import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePostingPrint } from '../printing/useReceiptJob';
 import { useCartSettings, useCartStore } from './cart/useCart';
 
 interface SaleActionsProps {
@@ -21,11 +22,17 @@ export function SaleActions({ cart, totals, onOpenSheet }: SaleActionsProps): Re
   const { requestConfirmation, showToast } = useDialogs();
   const store = useCartStore();
   const settings = useCartSettings();
+  const printPosting = usePostingPrint();
   const hasLines = cart.lines.length > 0;
   const { runCommand: holdCart } = useCommand<void, void>(() => store.holdCart(), {
     onSuccess: () => showToast(t('held.done')),
   });
-  const { runCommand: saveQuote } = useCommand(postQuote, { onSuccess: (quote) => store.completeCart(quote) });
+  const { runCommand: saveQuote } = useCommand(postQuote, {
+    onSuccess(quote) {
+      store.completeCart(quote);
+      printPosting(quote);
+    },
+  });
 
   async function confirmClear(): Promise<void> {
     const isConfirmed = await requestConfirmation({

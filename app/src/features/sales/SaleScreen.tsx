@@ -14,6 +14,7 @@ import { TABLET_MIN_WIDTH } from '../../theme/tokens';
 import { ItemFinder } from '../items/ItemFinder';
 import { ItemGrid } from '../items/ItemGrid';
 import { PartyPickerSheet } from '../parties/PartyPickerSheet';
+import { PrintFailureBanner } from '../printing/PrintFailures';
 import { CartChips } from './cart/CartChips';
 import { CartFooter } from './cart/CartFooter';
 import { CartList } from './cart/CartList';
@@ -75,6 +76,7 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
         >
           <CartChips cart={cart} heldCount={heldSalesQuery.data?.length ?? 0} onOpenSheet={setSheet} />
           <ShiftBanner />
+          <PrintFailureBanner />
           {hasAutosaveFailed && <Banner tone="error" message={t('autosaveFailed')} />}
           <CartList
             cart={cart}

@@ -143,7 +143,7 @@ describe('payment', () => {
   it('posts once on a double tap', async () => {
     await startSale();
     await pressButton('Pay');
-    const button = await screen.findByLabelText('Complete the sale');
+    const button = await screen.findByLabelText('Save');
 
     await fireEvent.press(button);
     await fireEvent.press(button);
@@ -158,7 +158,7 @@ describe('payment', () => {
     await startSale();
     await pressButton('Pay');
 
-    await pressButton('Complete the sale');
+    await pressButton('Save');
     await screen.findByText('That did not go through');
     await pressButton('OK');
     await pressButton('Back');
@@ -224,7 +224,7 @@ describe('a cashier', () => {
   it('opens a shift from the payment screen and completes the same sale', async () => {
     await startSale(await addUser(session, 'cashier', { pin: CASHIER_PIN }), CASHIER_PIN);
     await pressButton('Pay');
-    await pressButton('Complete the sale');
+    await pressButton('Save');
 
     await pressButton('Go to the shift');
     await fillField('Opening float', '0');
@@ -243,7 +243,7 @@ describe('a cashier', () => {
     await pressButton('Done');
     await pressButton('Pay');
 
-    await pressButton('Complete the sale');
+    await pressButton('Save');
     await screen.findByText('Manager approval');
     await pressKeys(OWNER_PIN);
     await pressButton(/^(Approve|Confirm)$/);

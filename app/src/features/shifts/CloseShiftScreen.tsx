@@ -17,6 +17,7 @@ import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { usePostingPrint } from '../printing/useReceiptJob';
 import { DifferenceRow } from './DifferenceRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
@@ -52,6 +53,7 @@ function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { s
   const { t } = useTranslation(['shifts', 'common']);
   const { showToast } = useDialogs();
   const navigation = useAppNavigation();
+  const printPosting = usePostingPrint();
   const [counts] = useState(() =>
     balances.map(({ currency, amount }) => ({ currency, counted: amount === 0 ? '0' : '' })),
   );
@@ -59,8 +61,9 @@ function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { s
     defaultValues: { id: useNewId(), shiftId, counts, note: '' },
     onSuccess() {
       showToast(t('closed'));
-      if (canViewReport) navigation.popTo('ShiftReport', { shiftId, isJustClosed: true });
-      else navigation.goBack();
+      if (!canViewReport) return navigation.goBack();
+      navigation.popTo('ShiftReport', { shiftId, isJustClosed: true });
+      printPosting({ type: 'shiftReport', id: shiftId });
     },
   });
 

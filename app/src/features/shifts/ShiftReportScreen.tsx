@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { DocumentScreen } from '../documents/DocumentScreen';
+import { PrintActions } from '../printing/PrintActions';
 import { ShiftReportSections } from './ShiftReportSections';
 
 interface ShiftReportViewProps {
@@ -27,7 +28,16 @@ export function ShiftReportView({ title, shiftId, actions, footer }: ShiftReport
   return (
     <QueryScreen title={title} query={useServiceQuery(getShift, shiftId)}>
       {(shift) => (
-        <Screen title={title} actions={actions} footer={shift.canClose ? closeButton : footer}>
+        <Screen
+          title={title}
+          actions={
+            <>
+              <PrintActions document={{ type: 'shiftReport', id: shiftId }} />
+              {actions}
+            </>
+          }
+          footer={shift.canClose ? closeButton : footer}
+        >
           <ShiftReportSections {...shift} />
         </Screen>
       )}
@@ -51,9 +61,14 @@ export function ShiftDocumentView({
   document,
   status,
 }: StoredDocument<'shiftOpen'> | StoredDocument<'shiftClose'>): ReactElement {
-  const query = useServiceQuery(getShift, document.type === 'shiftOpen' ? document.id : document.closedShiftId);
+  const shiftId = document.type === 'shiftOpen' ? document.id : document.closedShiftId;
+  const query = useServiceQuery(getShift, shiftId);
   return (
-    <DocumentScreen document={document} status={status}>
+    <DocumentScreen
+      document={document}
+      status={status}
+      actions={<PrintActions document={{ type: 'shiftReport', id: shiftId }} />}
+    >
       <QueryView query={query}>{(shift) => <ShiftReportSections {...shift} />}</QueryView>
     </DocumentScreen>
   );

@@ -1,6 +1,15 @@
-export * from './bitmap';
+export * from './balanceSection';
 export * from './concatenateBytes';
 export * from './drawing';
 export * from './escPos';
+export * from './invoiceContent';
+export * from './itemLabel';
+export * from './printableDocument';
+export * from './printFormat';
+export * from './receipt';
+export * from './saudiQr';
+export * from './shiftContent';
 export type { SkiaApi } from './skiaApi';
 export * from './skiaRasterizer';
+export * from './symbols';
+export * from './voucherContent';

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { DocumentScreen } from '../../documents/DocumentScreen';
+import { PrintActions } from '../../printing/PrintActions';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceLineRow } from './InvoiceLineRow';
 import { InvoiceTotals } from './InvoiceTotals';
@@ -96,6 +97,7 @@ export function InvoiceView({
   document: Invoice;
   status: DocumentStatus;
 }): ReactElement {
+  const { t } = useTranslation('printing');
   const navigation = useAppNavigation();
   const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
   const nextStepButton = useNextStepButton(invoice, activityQuery.data);
@@ -113,6 +115,14 @@ export function InvoiceView({
     <DocumentScreen
       document={invoice}
       status={status}
+      actions={<PrintActions document={invoice} />}
+      menuActions={[
+        invoice.type === 'purchase' && {
+          label: t('labels.action'),
+          icon: 'label-outline',
+          onPress: () => navigation.navigate('Labels', { kind: 'purchase', id: invoice.id }),
+        },
+      ]}
       footer={status === 'effective' && nextStepButton}
       onReissue={canReissue ? openCopy : undefined}
     >

@@ -16,6 +16,7 @@ import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingPrint } from '../../printing/useReceiptJob';
 import { AmountRow } from '../AmountRow';
 import { SettlementRows } from '../SettlementRows';
 
@@ -54,9 +55,13 @@ export function ReturnForm<Input extends AnyReturnInput>({
 }: ReturnFormProps<Input>): ReactElement {
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
+  const printPosting = usePostingPrint();
   const { form, submitForm, isPending } = useCommandForm(command, {
     defaultValues,
-    onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
+    onSuccess(document) {
+      navigation.replace('DocumentDetail', { documentId: document.id });
+      printPosting(document);
+    },
   });
   return (
     <FormProvider {...form}>

@@ -9,7 +9,7 @@ import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
 export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactElement {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation(['items', 'printing', 'common']);
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const canManage = usePermission('items.manage');
@@ -39,6 +39,11 @@ export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactEl
 
   return (
     <>
+      <IconButton
+        icon="label-outline"
+        label={t('printing:labels.action')}
+        onPress={() => navigation.navigate('Labels', { kind: 'item', id: itemId })}
+      />
       {canManage && (
         <IconButton
           icon="pencil-outline"

@@ -2,7 +2,6 @@ import { getAmountDue, toAmountText } from '@retail/core/domain/sales';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { CalculatorSheet } from '../../../components/calculator/CalculatorSheet';
 import { ChipGroup } from '../../../components/Chip';
 import { Figure } from '../../../components/Figure';
@@ -14,6 +13,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
 import { CreditFields } from './CreditFields';
+import { SaveButtons } from './SaveButtons';
 import { SplitPanel } from './SplitPanel';
 import { useCheckout } from './useCheckout';
 import { PAYMENT_MODES, usePaymentDraft, type PaymentDraft } from './usePaymentDraft';
@@ -72,13 +72,7 @@ export function PaymentScreen(): ReactElement {
       footer={
         <>
           {!hasCustomer && splitCreditFields}
-          <Button
-            icon="check"
-            label={t('payment.complete')}
-            disabled={mode === 'bank' && draft.bankAccountId === null}
-            isPending={checkout.isPending}
-            onPress={() => checkout.submitSale(draft)}
-          />
+          <SaveButtons checkout={checkout} draft={draft} />
         </>
       }
     >

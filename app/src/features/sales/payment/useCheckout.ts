@@ -1,12 +1,13 @@
 import { BusinessRuleError, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
 import { calculateCartTotals, setCartParty, type AmountPayable, type Cart } from '@retail/core/domain/sales';
 import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingPrint } from '../../printing/useReceiptJob';
 import { useCartSettings, useCartStore } from '../cart/useCart';
 import type { PaymentDraft } from './usePaymentDraft';
 
@@ -19,7 +20,7 @@ export interface Checkout {
   setCustomer: (party: Party | null) => void;
   /** True after an attempt to sell on credit without a customer. */
   isCustomerMissing: boolean;
-  submitSale: (draft: PaymentDraft) => void;
+  submitSale: (draft: PaymentDraft, options: { printsReceipt: boolean }) => void;
   isPending: boolean;
 }
 
@@ -39,10 +40,13 @@ export function useCheckout(): Checkout {
   }));
   const [dueDate, setDueDate] = useState<IsoDate | null>(null);
   const [isCustomerMissing, setIsCustomerMissing] = useState(false);
+  const printPosting = usePostingPrint();
+  const isPrintRequested = useRef(false);
 
   function handlePostedSale(sale: Invoice): void {
     store.completeCart(sale);
     navigation.popTo('Sale');
+    printPosting(sale, { isRequested: isPrintRequested.current });
   }
 
   async function offerShift(refusal: unknown): Promise<void> {
@@ -60,8 +64,9 @@ export function useCheckout(): Checkout {
 
   const { runCommand, isPending } = useCommand(postSale, { onSuccess: handlePostedSale, onError: handleError });
 
-  function submitSale({ tenders, settlement }: PaymentDraft): void {
+  function submitSale({ tenders, settlement }: PaymentDraft, { printsReceipt }: { printsReceipt: boolean }): void {
     if (settlement instanceof BusinessRuleError) return showError(settlement);
+    isPrintRequested.current = printsReceipt;
     runCommand({
       ...buildCartInput(cart, settings, payable.total),
       quoteId: cart.quote?.id,

@@ -1,0 +1,18 @@
+import type { PrintContext } from '@retail/core/services/printing';
+import { useMemo } from 'react';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useSession, useSessionState } from '../../hooks/useSession';
+import { useCurrencyNames } from '../../i18n/useCurrencyNames';
+import { usePlatform } from '../../platform/appPlatform';
+
+export function usePrintContext(): PrintContext {
+  const session = useSession();
+  const { printing: adapters } = usePlatform();
+  const { language } = usePreferences();
+  const { currencies } = useSessionState();
+  const { getCurrencySymbol } = useCurrencyNames();
+  return useMemo(() => {
+    const currencySymbols = Object.fromEntries(currencies.map(({ id }) => [id, getCurrencySymbol(id)]));
+    return { session, adapters, locale: { language, currencySymbols } };
+  }, [session, adapters, language, currencies, getCurrencySymbol]);
+}

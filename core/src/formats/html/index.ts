@@ -1,0 +1,5 @@
+export * from './documentPage';
+export * from './labelSheet';
+export * from './page';
+export * from './reportPage';
+export * from './statementPage';

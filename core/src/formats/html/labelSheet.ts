@@ -1,0 +1,36 @@
+import {
+  DOTS_PER_MM,
+  getLabelDots,
+  layOutLabel,
+  PRINT_LABELS,
+  type LabelMedia,
+  type LabelOrder,
+  type PrintLanguage,
+  type Rasterizer,
+} from '../printing';
+import { markup, type Markup } from './markup';
+import type { HtmlPage } from './page';
+
+/** Labels at their real size, to cut out of A4 paper. Each picture is embedded once, however often it repeats. */
+export function buildLabelSheet(
+  { orders, language }: { orders: readonly LabelOrder[]; language: PrintLanguage },
+  media: LabelMedia,
+  rasterizer: Rasterizer,
+): HtmlPage {
+  const { width, height } = getLabelDots(media);
+  const definitions = orders.map(({ label }, index) => {
+    const uri = rasterizer.drawPngUri(layOutLabel(label, media, rasterizer));
+    return markup`<image id="label-${index}" width="${width}" height="${height}" href="${uri}"/>`;
+  });
+  const labels = orders.map(({ count }, index) =>
+    Array<Markup>(count).fill(
+      markup`<svg class="label" width="${width / DOTS_PER_MM}mm" height="${height / DOTS_PER_MM}mm"
+        viewBox="0 0 ${width} ${height}"><use href="#label-${index}"/></svg>`,
+    ),
+  );
+  return {
+    title: PRINT_LABELS[language].titles.itemLabels,
+    language,
+    body: markup`<svg width="0" height="0"><defs>${definitions}</defs></svg>${labels}`,
+  };
+}

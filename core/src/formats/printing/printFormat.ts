@@ -1,0 +1,81 @@
+import { removeDirectionMarks } from '@retail/common/text';
+import { formatAmount, formatPrice, getLocalDateTime, type Currency } from '../../domain';
+import type { Clock } from '../../platform';
+import type { TextDirection } from './drawing';
+import { ARABIC_LABELS } from './labels/ar';
+import { ENGLISH_LABELS, type PrintLabels } from './labels/en';
+
+export const PRINT_LABELS = { ar: ARABIC_LABELS, en: ENGLISH_LABELS };
+export type PrintLanguage = keyof typeof PRINT_LABELS;
+
+export interface PrintLocale {
+  language: PrintLanguage;
+  /** By currency code. A currency without a symbol prints its code. */
+  currencySymbols?: Record<string, string>;
+}
+
+/** Amounts are in minor units of the currency with this `code`. */
+export interface PrintFormat {
+  language: PrintLanguage;
+  labels: PrintLabels;
+  getCurrency: (code: string) => Currency;
+  getCurrencySymbol: (code: string) => string;
+  formatAmount: (amount: number, code: string) => string;
+  formatMoney: (amount: number, code: string) => string;
+  formatPrice: (price: string, code: string) => string;
+  formatInstant: (instant: number) => string;
+  /** A back-dated document has no time of day. */
+  formatDocumentDate: (document: { businessDate: string; postedAt: number }) => string;
+}
+
+export function getTextDirection(language: PrintLanguage): TextDirection {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
+
+/** Keeps a date, a code or a signed amount in order inside Arabic text. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+/** A name such as `Panadol أقراص` is Arabic, although its first letter is not. */
+export function detectTextDirection(text: string): TextDirection {
+  return /[\u0621-\u064A]/.test(text) ? 'rtl' : 'ltr';
+}
+
+/** Lets each line of a user's text run in its own direction, and keeps it from reordering the figures around it. */
+export function isolateUserText(text: string): string {
+  return removeDirectionMarks(text).replace(/.+/g, (line) =>
+    detectTextDirection(line) === 'rtl' ? `\u2067${line}\u2069` : isolateLeftToRight(line),
+  );
+}
+
+export function createPrintFormat(locale: PrintLocale, currencies: readonly Currency[], clock: Clock): PrintFormat {
+  const labels = PRINT_LABELS[locale.language];
+  const format: PrintFormat = {
+    language: locale.language,
+    labels,
+    getCurrency(code) {
+      const currency = currencies.find(({ id }) => id === code);
+      if (!currency) throw new Error(`Unknown currency: code=${code}`);
+      return currency;
+    },
+    getCurrencySymbol: (code) => locale.currencySymbols?.[code] ?? code,
+    formatAmount(amount, code) {
+      const text = formatAmount(amount, format.getCurrency(code));
+      return amount < 0 ? isolateLeftToRight(text.replace('-', '−')) : text;
+    },
+    formatMoney: (amount, code) => `${format.formatAmount(amount, code)} ${format.getCurrencySymbol(code)}`,
+    formatPrice: (price, code) => formatPrice(price, format.getCurrency(code)),
+    formatInstant(instant) {
+      const { date, time } = getLocalDateTime(clock, instant);
+      const hour = Number(time.slice(0, 2));
+      const period = hour < 12 ? labels.beforeNoon : labels.afterNoon;
+      return `${isolateLeftToRight(date)} ${hour % 12 || 12}${time.slice(2)} ${period}`;
+    },
+    formatDocumentDate: ({ businessDate, postedAt }) =>
+      getLocalDateTime(clock, postedAt).date === businessDate
+        ? format.formatInstant(postedAt)
+        : isolateLeftToRight(businessDate),
+  };
+  return format;
+}

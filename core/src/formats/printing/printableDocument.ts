@@ -1,0 +1,72 @@
+import { compact } from 'es-toolkit';
+import type { PrintLabels } from './labels/en';
+import { isolateLeftToRight, isolateUserText, PRINT_LABELS, type PrintLanguage } from './printFormat';
+
+export interface PrintLetterhead {
+  businessName: string;
+  taxNumber: string;
+  address: string;
+  phone: string;
+  footer: string;
+  /** A `data:` URI in base64. */
+  logoUri: string | null;
+}
+
+export interface PrintRow {
+  label: string;
+  value: string;
+  /** `total` is the document's main figure. */
+  emphasis?: 'bold' | 'total';
+}
+
+export interface PrintSection {
+  title?: string;
+  rows: PrintRow[];
+}
+
+export interface PrintLine {
+  name: string;
+  /** The number and its unit. */
+  quantity: string;
+  unitPrice: string;
+  amount: string;
+  /** Bonus, discount and batches. */
+  details: string[];
+  /** Present in every line of an invoice that has VAT. */
+  vat?: { rate: string; amount: string };
+}
+
+export type PrintMark = keyof PrintLabels['marks'];
+
+/** What a document says, as formatted text in one language. */
+export interface DocumentContent {
+  title: string;
+  number: string | null;
+  marks: PrintMark[];
+  fields: PrintRow[];
+  lines: PrintLine[];
+  sections: PrintSection[];
+  note: string;
+  signatureLabel?: string;
+  barcode?: string | null;
+  qrText?: string;
+}
+
+/** The input of both the receipt renderer and the A4 renderer. */
+export interface PrintableDocument extends DocumentContent {
+  language: PrintLanguage;
+  letterhead: PrintLetterhead;
+}
+
+/** The lines below the business name. */
+export function listLetterheadDetails(
+  { address, phone, taxNumber }: PrintLetterhead,
+  language: PrintLanguage,
+): string[] {
+  const labels = PRINT_LABELS[language];
+  return compact([
+    isolateUserText(address),
+    phone && `${labels.phone} ${isolateLeftToRight(phone)}`,
+    taxNumber && `${labels.taxNumber} ${isolateLeftToRight(taxNumber)}`,
+  ]);
+}

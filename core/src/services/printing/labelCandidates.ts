@@ -1,0 +1,121 @@
+import Big from 'big.js';
+import { groupBy, uniq } from 'es-toolkit';
+import {
+  getListPrice,
+  getToday,
+  getVatRate,
+  sumQuantities,
+  toMajorUnits,
+  toMinorUnits,
+  type Currency,
+  type IsoDate,
+  type Item,
+  type ItemUnit,
+  type ShopSettings,
+} from '../../domain';
+import { findPrintableBarcode } from '../../formats/printing';
+import { getReadableDocument } from '../documents';
+import {
+  defineQuery,
+  getCurrentDevice,
+  getShopSettings,
+  loadBatchesByItem,
+  loadMasterRecords,
+  type ServiceContext,
+} from '../shared';
+import { loadPrinterSettings } from './printerSettings';
+
+export const MAX_LABEL_COUNT = 999;
+
+export interface LabelSource {
+  kind: 'item' | 'purchase';
+  id: string;
+}
+
+/** One unit of an item with one expiry date. */
+export interface LabelCandidate {
+  key: string;
+  itemId: string;
+  unitId: string;
+  name: string;
+  price: string;
+  currency: string;
+  barcode: string | null;
+  expiryDate: IsoDate | null;
+  suggestedCount: number;
+}
+
+interface LabelledStock {
+  itemId: string;
+  expiryDate: IsoDate | null;
+  baseUnitCount: number;
+}
+
+/** The unexpired dates in this device's warehouse. The earliest sells first, so it is the suggested one. */
+async function loadItemStock(context: ServiceContext, itemId: string): Promise<LabelledStock[]> {
+  const { warehouseId } = await getCurrentDevice(context);
+  const today = getToday(context.platform.clock);
+  const batches = (await loadBatchesByItem(context.db, warehouseId, [itemId])).get(itemId) ?? [];
+  const sellableBatches = batches.filter(
+    (batch) => batch.quantityThousandths > 0 && (batch.expiryDate ?? today) >= today,
+  );
+  const expiryDates = uniq(sellableBatches.map((batch) => batch.expiryDate)).sort();
+  return (expiryDates.length > 0 ? expiryDates : [null]).map((expiryDate, index) => ({
+    itemId,
+    expiryDate,
+    baseUnitCount: index === 0 ? 1 : 0,
+  }));
+}
+
+/** Goods bought in a fractional quantity are weighed, and get one label. */
+async function loadPurchasedStock(context: ServiceContext, purchaseId: string): Promise<LabelledStock[]> {
+  const { document } = await getReadableDocument(context, purchaseId, ['purchase']);
+  return Object.entries(groupBy(document.lines, (line) => line.itemId)).flatMap(([itemId, lines]) => {
+    const batches = lines.flatMap((line) => line.allocations);
+    return uniq(batches.map((batch) => batch.expiryDate)).map((expiryDate) => {
+      const quantity = sumQuantities(batches.filter((batch) => batch.expiryDate === expiryDate)) / 1000;
+      return {
+        itemId,
+        expiryDate,
+        baseUnitCount: Number.isInteger(quantity) ? Math.min(quantity, MAX_LABEL_COUNT) : 1,
+      };
+    });
+  });
+}
+
+/** What the customer pays, so it includes VAT even where list prices do not. */
+function getShelfPrice(item: Item, unit: ItemUnit, settings: ShopSettings, currency: Currency): string {
+  const listPrice = getListPrice(item, unit, 'retail');
+  const vatRate = getVatRate(item.taxClass, settings.vatRate);
+  if (settings.pricesIncludeVat || vatRate === '0') return listPrice;
+  return toMajorUnits(toMinorUnits(new Big(vatRate).plus(100).times(listPrice).div(100), currency), currency);
+}
+
+export const listLabelCandidates = defineQuery({
+  permission: 'anyUser',
+  async run(context, { kind, id }: LabelSource): Promise<LabelCandidate[]> {
+    const { db } = context;
+    const stock = kind === 'item' ? await loadItemStock(context, id) : await loadPurchasedStock(context, id);
+    const itemIds = stock.map(({ itemId }) => itemId);
+    const getItem = await loadMasterRecords(db, 'item', itemIds);
+    const currencyCodes = uniq(itemIds.map((itemId) => getItem(itemId).priceCurrency));
+    const getCurrency = await loadMasterRecords(db, 'currency', currencyCodes);
+    const settings = await getShopSettings(db);
+    const { label: media } = await loadPrinterSettings(db);
+
+    return stock.flatMap(({ itemId, expiryDate, baseUnitCount }) => {
+      const item = getItem(itemId);
+      return item.units.map((unit, unitIndex) => ({
+        key: `${itemId}:${unit.id}:${expiryDate}`,
+        itemId,
+        unitId: unit.id,
+        name: unitIndex === 0 ? item.name : `${item.name} (${unit.name})`,
+        price: getShelfPrice(item, unit, settings, getCurrency(item.priceCurrency)),
+        currency: item.priceCurrency,
+        barcode: findPrintableBarcode(unit.barcodes, media),
+        expiryDate,
+        suggestedCount: unitIndex === 0 ? baseUnitCount : 0,
+      }));
+    });
+  },
+});

@@ -1,0 +1,77 @@
+import { INVOICE_TYPES, type DocumentOf, type Invoice } from '../../domain';
+import {
+  buildInvoiceContent,
+  buildShiftContent,
+  buildVoucherContent,
+  encodeSaudiQr,
+  getSaudiQrFigures,
+  type DocumentContent,
+  type PrintableDocument,
+} from '../../formats/printing';
+import { getReadableDocument } from '../documents';
+import { defineQuery, type ServiceContext } from '../shared';
+import { getShift } from '../shifts';
+import { loadBalanceChange } from './balanceChange';
+import { loadPageSetup, type PageSetup, type PrintContext } from './printContext';
+import { loadSaudiQrSetting } from './printerSettings';
+
+/** An invoice, a quote or a voucher by its ID, or the report of a shift. */
+export interface PrintSource {
+  kind: 'document' | 'shift';
+  id: string;
+}
+
+interface ContentContext extends ServiceContext, PageSetup {
+  /** False for a quote and for a voided or duplicate document, which show no balance and no tax QR code. */
+  isInLedger: boolean;
+}
+
+async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Promise<DocumentContent> {
+  const { db, letterhead, format, isInLedger } = context;
+  const { type, party, currency } = invoice;
+  const hasTaxNumber = letterhead.taxNumber !== '';
+  const balanceChange =
+    isInLedger && party ? await loadBalanceChange(db, invoice, { partyId: party.id, currency }) : null;
+  const content = buildInvoiceContent(invoice, { hasTaxNumber, balanceChange }, format);
+
+  const isTaxDocument = isInLedger && hasTaxNumber && (type === 'sale' || type === 'saleReturn');
+  if (!isTaxDocument || !(await loadSaudiQrSetting(db))) return content;
+  const figures = getSaudiQrFigures(invoice, format.getCurrency(invoice.baseCurrency), context.platform.clock);
+  return { ...content, qrText: encodeSaudiQr({ ...letterhead, ...figures }) };
+}
+
+async function loadVoucherContent(
+  { db, format, isInLedger }: ContentContext,
+  voucher: DocumentOf<'receipt' | 'payment'>,
+): Promise<DocumentContent> {
+  const account = { partyId: voucher.party.id, currency: voucher.settlement.currency };
+  return buildVoucherContent(voucher, isInLedger ? await loadBalanceChange(db, voucher, account) : null, format);
+}
+
+const getDocumentContent = defineQuery({
+  permission: 'anyUser',
+  async run(serviceContext, { id, setup }: { id: string; setup: PageSetup }): Promise<DocumentContent> {
+    const { document, status } = await getReadableDocument(serviceContext, id, [
+      ...INVOICE_TYPES,
+      'receipt',
+      'payment',
+    ]);
+    const context = { ...serviceContext, ...setup, isInLedger: status === 'effective' && document.type !== 'quote' };
+    const content =
+      document.type === 'receipt' || document.type === 'payment'
+        ? await loadVoucherContent(context, document)
+        : await loadInvoiceContent(context, document);
+    return { ...content, marks: status === 'effective' ? [] : [status] };
+  },
+});
+
+/** Refuses what the user may not see on screen. */
+export async function loadPrintable(context: PrintContext, { kind, id }: PrintSource): Promise<PrintableDocument> {
+  const { session, locale } = context;
+  const setup = await loadPageSetup(context);
+  const content =
+    kind === 'shift'
+      ? buildShiftContent(await getShift(session, id), session.platform.clock.now(), setup.format)
+      : await getDocumentContent(session, { id, setup });
+  return { ...content, language: locale.language, letterhead: setup.letterhead };
+}

@@ -1,0 +1,52 @@
+import { BusinessRuleError, formatDecimal, getToday } from '../../domain';
+import type { Report, ReportRequest } from '../../domain/reports';
+import { buildReportPage, buildStatementPage } from '../../formats/html';
+import { getStatementSummary, listStatementRows, type StatementRequest } from '../debts';
+import { listReportRows } from '../reports';
+import { getMasterRecord, type Cursor, type Page } from '../shared';
+import { createPdf, loadPageSetup, type PrintContext } from './printContext';
+
+// The converter lays out the whole page in memory, and on Android it times out after 30 seconds.
+const MAX_PDF_ROW_COUNT = 5000;
+
+function checkRowLimit(rows: readonly unknown[]): void {
+  if (rows.length > MAX_PDF_ROW_COUNT) {
+    throw new BusinessRuleError('tooManyPdfRows', { limit: formatDecimal(String(MAX_PDF_ROW_COUNT)) });
+  }
+}
+
+async function loadAllRows<Row>(loadPage: (cursor: Cursor | null) => Promise<Page<Row>>): Promise<Row[]> {
+  const rows: Row[] = [];
+  let cursor: Cursor | null = null;
+  do {
+    const page: Page<Row> = await loadPage(cursor);
+    rows.push(...page.rows);
+    checkRowLimit(rows);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return rows;
+}
+
+/** A paged report has no rows of its own, and needs the `request` that loads them. */
+export async function createReportPdf(context: PrintContext, report: Report, request?: ReportRequest): Promise<string> {
+  const { session, locale } = context;
+  const pagedRows = request ? await loadAllRows((cursor) => listReportRows(session, { ...request, cursor })) : [];
+  const rows = [...report.rows, ...pagedRows];
+  checkRowLimit(rows);
+  // A saved report keeps the language in which it was made.
+  const reportLocale = report.language === locale.language ? locale : { language: report.language };
+  const { letterhead, format } = await loadPageSetup({ ...context, locale: reportLocale });
+  return createPdf(context, buildReportPage({ ...report, rows }, letterhead, format));
+}
+
+export async function createStatementPdf(context: PrintContext, request: StatementRequest): Promise<string> {
+  const { session } = context;
+  const { openingBalance } = await getStatementSummary(session, request);
+  const rows = await loadAllRows((cursor) => listStatementRows(session, { ...request, cursor }));
+  const party = await getMasterRecord(session.database.reader, 'party', request.partyId);
+  const today = getToday(session.platform.clock);
+  const range = { ...request.range, to: request.range.to < today ? request.range.to : today };
+  const { letterhead, format } = await loadPageSetup(context);
+  const statement = { party, currency: request.currency, range, openingBalance, rows };
+  return createPdf(context, buildStatementPage(statement, letterhead, format));
+}
