@@ -1,7 +1,4 @@
-/** Keeps a date, a code or a signed amount in order inside Arabic text, where `-5.00` would show as `5.00-`. */
-export function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
-}
+export { isolateLeftToRight } from '@retail/common/text';
 
 const STARTS_LATIN_THEN_ARABIC = /^[^\u0621-\u064Aa-z]*[a-z][^\u0621-\u064A]*[\u0621-\u064A]/i;
 const STARTS_ARABIC_THEN_LATIN = /^[^\u0621-\u064Aa-z]*[\u0621-\u064A][^a-z]*[a-z]/i;

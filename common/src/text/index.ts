@@ -1,1 +1,2 @@
+export * from './isolateLeftToRight';
 export * from './normalization';

@@ -73,7 +73,6 @@ export const sales = {
     changeCurrency: 'عملة الباقي',
     excess: 'زائد عن المطلوب',
     remainder: '{{name}} (بقية المبلغ)',
-    complete: 'إتمام البيع',
     noDueDate: 'بلا موعد',
     dueInWeek: 'بعد أسبوع',
     dueInTwoWeeks: 'بعد أسبوعين',

@@ -69,7 +69,6 @@ export const sales = {
     changeCurrency: 'Change in',
     excess: 'Over the total',
     remainder: '{{name}} (the rest)',
-    complete: 'Complete the sale',
     noDueDate: 'No due date',
     dueInWeek: 'In a week',
     dueInTwoWeeks: 'In two weeks',
