@@ -16,6 +16,6 @@ export async function getFiscalYearDetail(session: Session, endDate: IsoDate): P
   return {
     year,
     checklist: await getClosingChecklist(session, endDate),
-    archivePath: await findYearArchivePath(session, year),
+    archivePath: year.status === 'closed' ? await findYearArchivePath(session, year) : null,
   };
 }

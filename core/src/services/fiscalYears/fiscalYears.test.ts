@@ -138,6 +138,14 @@ describe('a closed year', () => {
     expect(await addSaleOn('2026-12-31')).toMatchObject({ number: 'M-S-2' });
   });
 
+  it('does not offer the archive of an earlier closing', async () => {
+    await reopenFiscalYear(session, '2026-12-31');
+
+    const year = await lockFiscalYear(session, '2026-12-31');
+
+    expect(await findYearArchivePath(session, year)).toBeNull();
+  });
+
   it('audits its reopening', async () => {
     await reopenFiscalYear(session, '2026-12-31');
 

@@ -1,4 +1,5 @@
-import type { DateRange } from '../../domain';
+import type { Db } from '../../database';
+import { BusinessRuleError, type DateRange, type DocumentOf, type IsoDate } from '../../domain';
 import {
   BACKUP_EXTENSION,
   createBackup,
@@ -8,12 +9,30 @@ import {
 } from '../backup';
 import type { Session } from '../shared';
 
-async function getArchivePath(session: Session, { to }: DateRange): Promise<string> {
-  await requireBackupPermission(session);
-  return `${await getBackupDirectory(session)}/archives/archive-${to}${BACKUP_EXTENSION}`;
+/** The `hlc` of the last document that moved `closedThrough` up to or past `endDate`. */
+async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
+  const rows = await db
+    .selectFrom('documents')
+    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .select('data')
+    .where('type', '=', 'periodLock')
+    .orderBy('hlc')
+    .execute();
+  const locks = rows.map(({ data }) => JSON.parse(data) as DocumentOf<'periodLock'>);
+  const isClosedAt = (index: number): boolean => (locks[index]?.closedThrough ?? '') >= endDate;
+  const closing = locks.filter((_, index) => isClosedAt(index) && !isClosedAt(index - 1)).at(-1);
+  if (!closing) throw new BusinessRuleError('recordNotFound', { id: endDate });
+  return closing.hlc;
 }
 
-/** Null if this device has no archive of the year, as when another device closed it. */
+/** Each closing has its own file, so closing a year again neither overwrites nor shows the earlier archive. */
+async function getArchivePath(session: Session, { to }: DateRange): Promise<string> {
+  await requireBackupPermission(session);
+  const closingHlc = await getClosingHlc(session.database.reader, to);
+  return `${await getBackupDirectory(session)}/archives/archive-${to}-${closingHlc}${BACKUP_EXTENSION}`;
+}
+
+/** Null if this device has no archive of the closed year, as when another device closed it. */
 export async function findYearArchivePath(session: Session, year: DateRange): Promise<string | null> {
   const path = await getArchivePath(session, year);
   return (await session.platform.files.exists(path)) ? path : null;

@@ -1,0 +1,97 @@
+import { restoreBackup } from '@retail/core/services/backup';
+import { getActiveDatabaseFileName } from '@retail/core/services/startup';
+import { createTestBackup, invertByte } from '@retail/core/test/backupFixtures';
+import { addItem } from '@retail/core/test/fixtures';
+import { OWNER_PIN } from '@retail/core/test/testShop';
+import { screen } from '@testing-library/react-native';
+import { enterBackupPassword, openBackupFile, openSettingsEntry } from '../../../../test/support/backupInteractions';
+import { createTestPlatform } from '../../../../test/support/createTestPlatform';
+import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../../test/support/interactions';
+import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../../test/support/launchApp';
+
+let session, backup;
+beforeEach(async () => {
+  session = await createAppSession();
+  await addItem(session, { name: 'Water' });
+  backup = await createTestBackup(session);
+});
+
+async function expectItemAfterUnlock(name: string) {
+  await unlockApp('Omar', OWNER_PIN);
+  await openDrawerEntry('Items');
+  expect(await screen.findByText(name)).toBeVisible();
+}
+
+describe('on a new phone', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = createTestPlatform();
+    platform.filePicker.queueFiles({ name: 'copy', bytes: await session.platform.files.readFile(backup.path) });
+    await launchApp(platform);
+  });
+
+  it("shows the backup's date and contents first", async () => {
+    await openBackupFile();
+
+    await expectValue('Backup date', '2027-04-15 09:00');
+    await expectValue('Items', '1');
+  });
+
+  it('shows a wrong password at its field', async () => {
+    await openBackupFile('another password');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('The password is wrong, or this file is not a backup.');
+  });
+
+  it('restores from the first screen', async () => {
+    await openBackupFile();
+
+    await pressButton('Restore');
+
+    await expectItemAfterUnlock('Water');
+  });
+
+  it('changes nothing when the restore is cancelled', async () => {
+    await openBackupFile();
+    await screen.findByText('Backup date');
+    let resumeRestore;
+    const resumption = new Promise((resolve) => (resumeRestore = resolve));
+    const { openConnection } = platform.sql;
+    platform.sql.openConnection = (file) => resumption.then(() => openConnection(file));
+    await pressButton('Restore');
+
+    await pressButton('Cancel');
+    resumeRestore();
+
+    await screen.findByText('Restore');
+    expect(await getActiveDatabaseFileName(platform)).toBe('shop.db');
+  });
+});
+
+it('restores a backup on the phone when the database is damaged', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  await session.database.close();
+  invertByte(session.platform.sql.getDatabasePath('shop.db'), 100);
+  await launchApp(session.platform);
+  await screen.findByText(/The data file on this phone is damaged/);
+
+  await pressButton('Restore a backup');
+  await pressButton('2027-04-15 09:00');
+  await enterBackupPassword();
+  await pressButton('Restore');
+
+  await expectItemAfterUnlock('Water');
+});
+
+it('undoes a restore', async () => {
+  await addItem(session, { name: 'Tea' });
+  await restoreBackup(session.platform, backup, session);
+  await launchUnlockedApp(session);
+  await openSettingsEntry('Backup and restore');
+
+  await pressButton('As it was on 2027-04-15 09:00');
+  await fillField('Your PIN', OWNER_PIN);
+  await pressButton('Return to this data');
+
+  await expectItemAfterUnlock('Tea');
+});
