@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useDueChequeRows } from '../cheques/useDueChequeRows';
+import { useDueRecurringCount } from '../expenses/recurring/useDueRecurringCount';
 
 const STOCK_ALERTS = [
   { list: 'shortages', icon: 'package-variant', color: 'error' },
@@ -16,18 +17,19 @@ const STOCK_ALERTS = [
 ] as const;
 
 export function AttentionList(): ReactElement {
-  const { t } = useTranslation('home', { keyPrefix: 'attention' });
+  const { t } = useTranslation(['home', 'expenses']);
   const navigation = useAppNavigation();
+  const dueExpenseCount = useDueRecurringCount();
   const chequeRows = useDueChequeRows();
   return (
-    <Section title={t('title')}>
+    <Section title={t('attention.title')}>
       <QueryView query={useServiceQuery(getStockAlertCounts, undefined)}>
         {(counts) => (
           <CardList>
             {STOCK_ALERTS.map(({ list, icon, color }) => (
               <ListRow
                 key={list}
-                title={t(list)}
+                title={t(`attention.${list}`)}
                 icon={icon}
                 iconColor={counts[list] > 0 ? color : 'secondaryText'}
                 value={String(counts[list])}
@@ -38,6 +40,16 @@ export function AttentionList(): ReactElement {
             {chequeRows.map((row) => (
               <ListRow key={row.title} showsChevron {...row} />
             ))}
+            {dueExpenseCount > 0 && (
+              <ListRow
+                title={t('expenses:recurring.dueTitle')}
+                icon="calendar-alert"
+                iconColor="warning"
+                value={String(dueExpenseCount)}
+                showsChevron
+                onPress={() => navigation.navigate('RecurringExpenses')}
+              />
+            )}
           </CardList>
         )}
       </QueryView>

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { BackupReminder } from '../backup/BackupReminder';
 import { AttentionList } from './AttentionList';
 import { CashRegisterCards } from './CashRegisterCards';
 import { FirstSteps } from './FirstSteps';
@@ -34,6 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <>
             {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
             <SalesCard {...summary} />
+            <BackupReminder />
             {canViewCash && <CashRegisterCards />}
             <QuickActions />
             <AttentionList />

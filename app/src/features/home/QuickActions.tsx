@@ -37,6 +37,12 @@ function useQuickActions(): QuickAction[] {
       onPress: () => navigation.navigate('Voucher', { direction: 'in' }),
     },
     {
+      label: t('expense'),
+      icon: 'cash-minus',
+      permission: 'expenses.manage',
+      onPress: () => navigation.navigate('ExpenseForm'),
+    },
+    {
       label: t('newItem'),
       icon: 'package-variant-closed-plus',
       permission: 'items.manage',

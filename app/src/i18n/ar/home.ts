@@ -30,6 +30,7 @@ export const home = {
   actions: {
     purchase: 'شراء',
     receive: 'قبض',
+    expense: 'مصروف',
     newItem: 'صنف جديد',
     invoices: 'الفواتير',
     reports: 'التقارير',

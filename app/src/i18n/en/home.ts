@@ -26,6 +26,7 @@ export const home = {
   actions: {
     purchase: 'Buy stock',
     receive: 'Collect',
+    expense: 'Add expense',
     newItem: 'Add item',
     invoices: 'Invoices',
     reports: 'Reports',

@@ -43,7 +43,9 @@ export function offsetOpenItems(items: readonly OpenItem[]): OpenItem[] {
   const debits = items.filter(({ amount }) => amount > 0);
   const credits = items.filter(({ amount }) => amount < 0);
   const total = Math.min(sumOpenItems(debits).amount, sumOpenItems(credits).amount);
-  return [...allocateToItems(debits, total), ...allocateToItems(credits, total)];
+  // Two offline devices can settle an item with parts whose base amounts round the same way.
+  const residues = items.filter(({ amount }) => amount === 0);
+  return [...allocateToItems(debits, total), ...allocateToItems(credits, total), ...residues];
 }
 
 /** The amount that the result of `offsetOpenItems` settles on each side, and the difference between the sides' rates. */

@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { offsetPartyDebts } from '.';
-import { addDebtParty } from '../../../test/debtFixtures';
+import { addDebtParty, createDebtFixtures } from '../../../test/debtFixtures';
 import { addCurrency, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
+import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 
 async function createShop() {
@@ -77,6 +78,20 @@ it('books the difference between the rates of an advance and its invoice', async
   await shop.addCreditSale('100', { currency: 'USD' });
 
   expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 0, exchangeDifferences: 5_000 });
+});
+
+it('clears the base-currency residue that two offline receipts leave', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session, { exchangeRate: { foreign: '1', base: '1462.5' } });
+  await shop.addCreditSale('2', { currency: 'USD' });
+  const secondDevice = await addDevice(shop.session);
+  await shop.addReceipt('1', { currency: 'USD' });
+  await createDebtFixtures(secondDevice, shop.partyId).addReceipt('1', { currency: 'USD' });
+  await copyMissingData(secondDevice, shop.session);
+
+  await shop.addCreditSale('100');
+
+  expect(await shop.readOpenAmounts()).toEqual({ 'M-S-2': 100 });
 });
 
 it('does not offset a sale against a purchase by itself', async () => {

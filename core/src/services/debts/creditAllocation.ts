@@ -28,7 +28,7 @@ interface OffsetScope {
   account?: PartyAccount;
 }
 
-/** The groups of a party's open items that hold both debits and credits. */
+/** The groups of a party's open items in which `offsetOpenItems` has something to settle. */
 export async function listOffsetScopes(
   db: Db,
   partyId: string,
@@ -39,7 +39,7 @@ export async function listOffsetScopes(
     .select(columns)
     .where('partyId', '=', partyId)
     .groupBy(columns)
-    .having(sql<boolean>`min(amount) < 0 AND max(amount) > 0`)
+    .having(sql<boolean>`(min(amount) < 0 AND max(amount) > 0) OR min(abs(amount)) = 0`)
     .execute();
 }
 

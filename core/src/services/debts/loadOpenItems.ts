@@ -17,6 +17,6 @@ export async function loadOpenItems(context: ServiceContext, partyId: string, cu
   const { rows } = await sql<OpenItem>`
     SELECT documentId, number AS documentNumber, itemDate AS dueDate, account, amount, baseAmount
     FROM (${selectOpenItems(getToday(context.platform.clock), partyId)})
-    WHERE currency = ${currency} AND amount <> 0 ORDER BY itemDate, hlc, documentId`.execute(context.db);
+    WHERE currency = ${currency} ORDER BY itemDate, hlc, documentId`.execute(context.db);
   return rows;
 }

@@ -6,12 +6,12 @@ import {
   previewVoucher,
   VOUCHER_METHODS,
   type VoucherDraft,
+  type VoucherInput,
 } from '@retail/core/services/debts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Figure } from '../../../components/Figure';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
@@ -52,37 +52,12 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
     defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
     onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
   });
-  const [method, partyId, amount, currency, debtCurrency, exchangeRate, settledAmount, discount, chosenItemIds] =
-    useWatch({
-      control,
-      name: [
-        'method',
-        'partyId',
-        'amount',
-        'currency',
-        'debtCurrency',
-        'exchangeRate',
-        'settledAmount',
-        'discount',
-        'chosenItemIds',
-      ],
-    });
-  const { data: preview } = useServiceQuery(
-    previewVoucher,
-    {
-      direction,
-      partyId,
-      amount,
-      currency,
-      debtCurrency: debtCurrency ?? '',
-      exchangeRate,
-      settledAmount,
-      discount,
-      chosenItemIds,
-    },
-    { keepsPreviousData: true },
-  );
-  useFieldChange(form, 'debtCurrency', (values) => form.setValue('currency', values.debtCurrency));
+  // `useWatch` types every value as optional, although the default values are complete.
+  const values = useWatch({ control }) as VoucherInput;
+  const { method, currency, debtCurrency, settledAmount } = values;
+  const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
+  const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
+  useFieldChange(form, 'debtCurrency', (next) => form.setValue('currency', next.debtCurrency));
   useFieldChange(form, 'currency', () => form.setValue('settledAmount', ''));
 
   function enterAmount(minorUnits: number, currencyCode: string): void {
@@ -92,8 +67,17 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
     });
   }
 
+  const footer = (
+    <>
+      {preview?.settlement && (
+        <AmountRow label={t('voucher.balanceAfter')} value={formatBalance(preview.balanceAfter, preview.currency)} />
+      )}
+      <Button label={t('common:save')} onPress={submitForm} isPending={isPending} />
+    </>
+  );
+
   return (
-    <Screen title={title} footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}>
+    <Screen title={title} footer={footer}>
       <PartyField control={control} name="partyId" label={t(`voucher.party.${direction}`)} />
       <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
       {preview && (
@@ -125,6 +109,12 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
           currency={debtCurrency}
         />
       )}
+      {preview?.settlement && (
+        <SettlementAmounts
+          settlement={preview.settlement}
+          isConverted={currency !== preview.currency && !settledAmount}
+        />
+      )}
       <ChipField
         control={control}
         name="method"
@@ -148,12 +138,6 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
         <DateField control={control} name="businessDate" label={t('common:date')} hint={t('voucher.dateHint')} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>
-      {preview?.settlement && (
-        <Card>
-          <SettlementAmounts settlement={preview.settlement} isConverted={currency !== preview.currency} />
-          <AmountRow label={t('voucher.balanceAfter')} value={formatBalance(preview.balanceAfter, preview.currency)} />
-        </Card>
-      )}
     </Screen>
   );
 }

@@ -1,0 +1,100 @@
+import { clearCheque } from '@retail/core/services/cheques';
+import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '@retail/core/test/debtFixtures';
+import { addBankAccount } from '@retail/core/test/fixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchApp, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function createShop() {
+  const shop = await addDebtParty(await createAppSession());
+  await shop.addCreditSale('5000', { businessDate: '2027-01-02' });
+  return { ...shop, bank: await addBankAccount(shop.session) };
+}
+
+async function openCheques({ session }) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Cheques');
+}
+
+it('receives, deposits and clears a cheque', async () => {
+  await openCheques(await createShop());
+
+  await pressButton('Receive a cheque');
+  await pressButton('Ali');
+  await fillField('Amount', '5000');
+  await fillField('Cheque number', '4471');
+  await fillField('Drawn on bank', 'Rasheed');
+  await fillField('Due date', '15/4/2027');
+  await pressButton('Save');
+  await pressButton('Cheque 4471');
+  await pressButton('Deposit in the bank');
+  await pressButton('Save');
+  await screen.findByText('Deposited');
+  await pressButton('Mark as cleared');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Cleared')).toBeVisible();
+});
+
+it('bounces a cheque opened from Home, and restores the age of its debt', async () => {
+  const shop = await createShop();
+  await shop.addReceipt('5000', CHEQUE_INPUT);
+  await launchUnlockedApp(shop.session);
+
+  await pressButton('Cheques to collect this week');
+  await pressButton('Ali');
+  await pressButton('Mark as bounced');
+  await pressButton('Save');
+  await expectValue('Bounced cheque M-CH-1', '2027-04-15');
+  await openDrawerEntry('Debts');
+
+  await expectValue('Over 90 days', '5,000 IQD');
+});
+
+it('records an issued opening cheque', async () => {
+  await openCheques(await createShop());
+
+  await pressButton('Issued');
+  await pressButton('More actions');
+  await pressButton('Opening cheque');
+  await pressButton('Paid to');
+  await pressButton('Ali');
+  await fillField('Amount', '8000');
+  await fillField('Cheque number', '12');
+  await fillField('Due date', '1/5/2027');
+  await pressButton('Save');
+
+  await expectValue('Not yet cashed', '8,000 IQD');
+});
+
+it('voids and reissues a clearance', async () => {
+  const shop = await createShop();
+  const cheque = await shop.addReceipt('5000', CHEQUE_INPUT);
+  await addChequeEvent(shop.session, clearCheque, cheque.id, { accountId: shop.bank.id });
+  await openCheques(shop);
+  await pressButton('Cleared');
+  await pressButton('Ali');
+  await pressButton('Cleared cheque M-CH-1');
+
+  await pressButton('More actions');
+  await pressButton('Void and reissue');
+  await fillField('Reason', 'Wrong account');
+  await pressButton('Void document');
+  await pressButton('Save');
+  await pressButton('Cheque 4471');
+
+  await expectValue('Cleared cheque M-CH-2', '2027-04-15');
+});
+
+it('notifies of a due cheque without a name or a figure', async () => {
+  const { session, addReceipt } = await createShop();
+  await addReceipt('5000', CHEQUE_INPUT);
+
+  await launchApp(session.platform);
+
+  await waitFor(() =>
+    expect(session.platform.notifications.showNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Cheques are due', body: 'Open Cheques to see which ones.' }),
+    ),
+  );
+});

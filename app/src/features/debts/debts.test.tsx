@@ -1,0 +1,177 @@
+import { addDebtParty } from '@retail/core/test/debtFixtures';
+import { addCurrency, addUser } from '@retail/core/test/fixtures';
+import { screen } from '@testing-library/react-native';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  queryDrawerEntry,
+} from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function createShop() {
+  return addDebtParty(await createAppSession());
+}
+
+async function openReceiptForm({ session }) {
+  await launchUnlockedApp(session);
+  await pressButton('Collect');
+  await pressButton('Ali');
+}
+
+async function openParty({ session }) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Debts');
+  await pressButton('Ali');
+}
+
+it('collects a debt from Home with three taps and the amount', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await openReceiptForm(shop);
+
+  await fillField('Amount', '٢٠٠٠');
+  await expectValue('Balance afterwards', 'Owes us 3,000 IQD');
+  await pressButton('Save');
+
+  await expectValue('M-S-1', '2,000 IQD');
+});
+
+it('settles the invoice that the user chooses', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await shop.addCreditSale('7000');
+  await openReceiptForm(shop);
+
+  await fillField('Amount', '3000');
+  await pressButton('Invoices to settle first');
+  await pressButton('M-S-2');
+  await pressButton('Done');
+  await pressButton('Save');
+
+  await expectValue('M-S-2', '3,000 IQD');
+});
+
+it('settles a dollar debt in dinars', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session);
+  await shop.addCreditSale('100', { currency: 'USD' });
+  await openReceiptForm(shop);
+
+  await pressButton('Iraqi dinar');
+  await fillField('Amount', '148000');
+  await fillField('Counts against the debt as', '100');
+  await pressButton('Save');
+
+  await screen.findByText('What it settles');
+  await expectValue('Exchange loss', '2,000 IQD');
+});
+
+it('shows an excessive discount at its field', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await openReceiptForm(shop);
+
+  await pressButton('Whole balance');
+  await pressButton('More details');
+  await fillField('Settlement discount', '100');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/more than the debt/);
+});
+
+it('pays a supplier from a bank account created in place', async () => {
+  const shop = await createShop();
+  await shop.addCreditPurchase('5000');
+  await launchUnlockedApp(shop.session);
+  await openDrawerEntry('Debts');
+  await pressButton('We owe');
+  await pressButton('Pay money');
+  await pressButton('Ali');
+
+  await pressButton('Whole balance');
+  await pressButton('Bank');
+  await pressButton('Bank account');
+  await fillField('Account name', 'Rasheed');
+  await pressButton('Add the account');
+  await screen.findByText('Rasheed');
+  await pressButton('Save');
+
+  await expectValue('Bank', 'Rasheed');
+});
+
+it('voids a receipt and reissues it with another amount', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await shop.addReceipt('2000');
+  await openParty(shop);
+  await pressButton('Receipt voucher M-RV-1');
+  await screen.findByText('What it settles');
+
+  await pressButton('More actions');
+  await pressButton('Void and reissue');
+  await fillField('Reason', 'Wrong amount');
+  await pressButton('Void document');
+  await screen.findByDisplayValue('2000');
+  await fillField('Amount', '2500');
+  await pressButton('Save');
+
+  await expectValue('M-S-1', '2,500 IQD');
+});
+
+it('shows the running balance in a statement', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await shop.addReceipt('2000');
+  await openParty(shop);
+
+  await pressButton('Statement');
+
+  await expectValue('Receipt voucher M-RV-1', 'Owes us 3,000 IQD');
+});
+
+it('shares a reminder with the balance', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await openParty(shop);
+
+  await pressButton('Send a reminder');
+
+  expect(shop.session.platform.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/Ali.*Al Noor.*5,000 IQD/s),
+  );
+});
+
+it('ages an opening balance from its original date', async () => {
+  await launchUnlockedApp((await createShop()).session);
+  await openDrawerEntry('Debts');
+
+  await pressButton('Add an opening balance');
+  await pressButton('Customer or supplier');
+  await pressButton('Ali');
+  await fillField('Amount', '9000');
+  await fillField('Original date of the debt', '1/11/2026');
+  await pressButton('Save');
+
+  await expectValue('Over 90 days', '9,000 IQD');
+});
+
+it('offsets a sale against a purchase', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await shop.addCreditPurchase('2000');
+  await openParty(shop);
+
+  await pressButton('Offset the two sides');
+  await pressButton('Offset');
+  await pressButton('Credit offset M-CA-1');
+
+  await expectValue('M-S-1', '2,000 IQD');
+});
+
+it('hides debts and cheques from a cashier', async () => {
+  await launchUnlockedApp(await addUser(await createAppSession(), 'cashier', { pin: '5678' }), '5678');
+
+  expect(queryDrawerEntry(/Debts|Cheques/)).toBeNull();
+});
