@@ -14,6 +14,7 @@ export type DocumentsRoutes = {
     partyId?: string | null;
     userId?: string;
     shiftId?: string;
+    itemId?: string;
     account?: LedgerAccount;
     subledgerId?: string;
   };

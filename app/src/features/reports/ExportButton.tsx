@@ -1,113 +1,46 @@
-import { REPORT_CATALOG, type Report } from '@retail/core/domain/reports';
-import type { ByteSink } from '@retail/core/formats/reports';
-import { createTemporaryFilePath } from '@retail/core/platform';
-import type { Session } from '@retail/core/services/shared';
-import { uniq } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReportRequest } from '@retail/core/domain/reports';
+import { createReportPdf } from '@retail/core/services/printing';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/Chip';
+import { Divider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
-import { LoadingState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { useCommand } from '../../hooks/useCommand';
-import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useSession';
-import { usePlatform } from '../../platform/appPlatform';
 import { ActivationGate } from '../licensing/ActivationGate';
+import { SharePdfButton } from '../printing/SharePdfButton';
+import { ExportForm, type ExportFormat, type ExportProps } from './ExportForm';
 
-const FILE_TYPES = {
-  xlsx: { extension: 'xlsx', mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' },
-  csv: { extension: 'csv', mimeType: 'text/csv' },
-  ledger: { extension: 'journal', mimeType: 'application/octet-stream' },
-};
-type ExportFormat = keyof typeof FILE_TYPES;
-
-interface ExportProps<Format extends ExportFormat> {
-  report: Report;
-  formats: readonly [Format, ...Format[]];
-  writeFile: (session: Session, format: Format, sink: ByteSink) => Promise<void>;
+interface ExportButtonProps<Format extends ExportFormat> extends ExportProps<Format> {
+  /** Selects the rows of a paged report. */
+  request?: ReportRequest;
 }
 
-function buildFileName({ name, title, range }: Report, format: ExportFormat): string {
-  const dates = REPORT_CATALOG[name].dateMode === 'period' ? uniq([range.from, range.to]) : [range.to];
-  return `${title} ${dates.join(' ')}.${FILE_TYPES[format].extension}`;
-}
-
-/** Unmounting it cancels a running export. */
-function ExportForm<Format extends ExportFormat>(props: ExportProps<Format> & { onDismiss: () => void }): ReactElement {
-  const { report, formats, writeFile, onDismiss } = props;
-  const { t } = useTranslation(['reports', 'common']);
-  const platform = usePlatform();
-  const { showError, showToast } = useDialogs();
-  const [format, setFormat] = useState(formats[0]);
-  const [writtenBytes, setWrittenBytes] = useState(0);
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-
-  async function sendFile(session: Session, method: 'shareFile' | 'saveFile'): Promise<void> {
-    setWrittenBytes(0);
-    const path = await createTemporaryFilePath(platform, buildFileName(report, format));
-    await writeFile(session, format, async (bytes) => {
-      if (!isMounted.current) throw new Error(`Export cancelled: path=${path}`);
-      await platform.files.appendFile(path, bytes);
-      setWrittenBytes((byteCount) => byteCount + bytes.length);
-    });
-    if (!(await platform.sharing[method]({ path, mimeType: FILE_TYPES[format].mimeType }))) return;
-    if (method === 'saveFile') showToast(t('common:saved'));
-    onDismiss();
-  }
-
-  const { runCommand, isPending } = useCommand(sendFile, { onError: (error) => isMounted.current && showError(error) });
-
-  if (isPending)
-    return (
-      <>
-        <LoadingState />
-        <Text color="secondaryText" align="center">
-          {t('export.progress', { sizeKilobytes: Math.ceil(writtenBytes / 1000) })}
-        </Text>
-        <Button variant="tonal" label={t('common:cancel')} onPress={onDismiss} />
-      </>
-    );
-  return (
-    <>
-      <ChipGroup
-        options={formats.map((value: ExportFormat) => ({
-          value: value as Format,
-          label: t(`export.formats.${value}`),
-        }))}
-        value={format}
-        onChange={setFormat}
-      />
-      <Text variant="label" color="secondaryText">
-        {t(`export.hints.${format as ExportFormat}`)}
-      </Text>
-      <Button icon="share-variant-outline" label={t('export.share')} onPress={() => runCommand('shareFile')} />
-      <Button variant="tonal" icon="download-outline" label={t('export.save')} onPress={() => runCommand('saveFile')} />
-    </>
-  );
-}
-
-export function ExportButton<Format extends ExportFormat>(props: ExportProps<Format>): ReactElement | null {
+/** Whoever sees a report may share its PDF. Data files need `files.exchange` and activation. */
+export function ExportButton<Format extends ExportFormat>({
+  request,
+  ...props
+}: ExportButtonProps<Format>): ReactElement {
   const { t } = useTranslation('reports');
+  const canExportFiles = usePermission('files.exchange');
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
-  if (!usePermission('files.exchange')) return null;
   return (
     <>
       <IconButton icon="share-variant-outline" label={t('export.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('export.title')} onDismiss={closeSheet}>
-          <ActivationGate>
-            <ExportForm {...props} onDismiss={closeSheet} />
-          </ActivationGate>
+          <SharePdfButton
+            createPdf={(context) => createReportPdf(context, props.report, request)}
+            onShared={closeSheet}
+          />
+          {canExportFiles && (
+            <>
+              <Divider />
+              <ActivationGate>
+                <ExportForm {...props} onDismiss={closeSheet} />
+              </ActivationGate>
+            </>
+          )}
         </Sheet>
       )}
     </>

@@ -45,6 +45,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         !query.isPlaceholderData && (
           <ExportButton
             report={query.data}
+            request={request}
             formats={selection.name === 'journal' ? ['xlsx', 'csv', 'ledger'] : ['xlsx', 'csv']}
             writeFile={(session, format, sink) =>
               format === 'ledger'

@@ -1,4 +1,10 @@
-import { createRowSearch, REPORT_CATALOG, type Report, type ReportRequest } from '@retail/core/domain/reports';
+import {
+  createRowSearch,
+  omitEmptyOptionalRows,
+  REPORT_CATALOG,
+  type Report,
+  type ReportRequest,
+} from '@retail/core/domain/reports';
 import { listReportRows } from '@retail/core/services/reports';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +28,7 @@ function NoRows({ report, searchText }: { report: Report; searchText: string }):
 export function ReportTable({ report, options }: { report: Report; options?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchRows = useMemo(() => createRowSearch(report.rows), [report.rows]);
+  const searchRows = useMemo(() => createRowSearch(omitEmptyOptionalRows(report.rows)), [report.rows]);
   const isStatement = report.titleColumn === 'line';
   const isLong = searchText !== '' || (!isStatement && report.rows.length > MAX_SHORT_ROW_COUNT);
   return (

@@ -51,13 +51,16 @@ it('searches a long report', async () => {
   expect(screen.queryByText('Tea 0')).toBeNull();
 });
 
-it('hides profit and the export from a user who may only view reports', async () => {
+it('hides profit and data files from a user who may only view reports', async () => {
   const cashier = await addUser(await createOwnerSession(), 'cashier', { pin: '5678', permissions: ['reports.view'] });
   await openReport(cashier, 'Sales by item', '5678');
 
   await expectValue('Water', '20,000');
   expect(screen.queryByText('Profit')).toBeNull();
-  expect(screen.queryByLabelText('Export')).toBeNull();
+  await pressButton('Export');
+  await screen.findByText('Share as PDF');
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  expect(screen.queryByText('Excel')).toBeNull();
 });
 
 it('shares a report as an Excel file', async () => {

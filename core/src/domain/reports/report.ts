@@ -31,6 +31,7 @@ export interface DrillDownFilter {
   /** Null selects the documents without a party. */
   partyId?: string | null;
   userId?: string;
+  itemId?: string;
 }
 
 export type DrillDownTarget =
@@ -48,6 +49,8 @@ export interface ReportRow {
   id: string;
   cells: ReportCells;
   emphasis?: 'heading' | 'subtotal' | 'total';
+  /** Files always have the row, and the screen omits it while its figures are zero. */
+  isOptional?: boolean;
   target?: DrillDownTarget;
 }
 

@@ -22,6 +22,12 @@ export function calculatePercentTenths(part: number, whole: number): number | un
   return whole === 0 ? undefined : prorate(part, 1000, Math.abs(whole));
 }
 
+export function omitEmptyOptionalRows(rows: readonly ReportRow[]): ReportRow[] {
+  const hasFigure = (row: ReportRow): boolean =>
+    Object.values(row.cells).some((cell) => typeof cell === 'number' && cell !== 0);
+  return rows.filter((row) => !row.isOptional || hasFigure(row));
+}
+
 /** Returns a search over the text cells. It omits headings and totals, which would not match the rows found. */
 export function createRowSearch(rows: readonly ReportRow[]): (searchText: string) => readonly ReportRow[] {
   const rowTexts: string[] = [];

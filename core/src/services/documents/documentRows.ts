@@ -39,6 +39,8 @@ export interface DocumentFilter extends PageRequest {
   partyId?: string | null;
   userId?: string;
   shiftId?: string;
+  /** Selects the invoices that moved this item's stock. */
+  itemId?: string;
 }
 
 export type DocumentRowQuery<Row = DocumentListRow> = SelectQueryBuilder<Tables, 'documents', Row>;
@@ -76,6 +78,10 @@ export async function buildDocumentCondition(
   for (const column of ['partyId', 'userId', 'shiftId'] as const) {
     if (filter[column]) conditions.push(builder(`documents.${column}`, '=', filter[column]));
   }
+  if (filter.itemId)
+    conditions.push(sql<SqlBool>`EXISTS (
+      SELECT 1 FROM stock_moves AS move WHERE move.itemId = ${filter.itemId}
+        AND (move.businessDate, move.hlc, move.documentId) = (documents.businessDate, documents.hlc, documents.id))`);
   return builder.and(conditions);
 }
 

@@ -47,6 +47,15 @@ describe('sales', () => {
     expect(rows.map((row) => row.number)).toEqual(['M-S-4', 'M-S-2']);
   });
 
+  it("drills down from an item to that period's invoices which have it", async () => {
+    const { owner, rice } = await createTradingShop();
+    const { target } = (await readReport(owner, 'sales-by-item')).rows.find(({ id }) => id === rice.id);
+
+    const { rows } = await listDocuments(owner, target.filter);
+
+    expect(rows.map((row) => row.number)).toEqual(['M-R-1', 'M-S-3']);
+  });
+
   it('limits the items to one group', async () => {
     const { owner, drinks } = await createTradingShop();
 

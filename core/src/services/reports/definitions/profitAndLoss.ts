@@ -7,7 +7,6 @@ import { buildDocumentsTarget } from '../reportRows';
 import { buildCreditTrend, PROFIT_ACCOUNTS, sumCredits } from '../trends';
 
 const GROSS_PROFIT_ACCOUNTS: readonly LedgerAccount[] = ['sales', 'salesReturns', 'costOfGoodsSold'];
-/** Each has a line only in a period in which it is not zero. */
 const OCCASIONAL_ACCOUNTS = difference<LedgerAccount>(PROFIT_ACCOUNTS, [...GROSS_PROFIT_ACCOUNTS, 'expenses']);
 
 export const profitAndLoss: ReportDefinition = {
@@ -31,7 +30,7 @@ export const profitAndLoss: ReportDefinition = {
           cells: { line: labels.lines.grossProfit, amount: sumCredits(totals, GROSS_PROFIT_ACCOUNTS) },
         },
         buildAccountRow('expenses'),
-        ...OCCASIONAL_ACCOUNTS.filter((account) => totals[account] !== 0).map(buildAccountRow),
+        ...OCCASIONAL_ACCOUNTS.map((account) => ({ ...buildAccountRow(account), isOptional: true })),
         {
           id: 'netProfit',
           emphasis: 'total',

@@ -28,7 +28,7 @@ interface SalesDimension {
   /** Names the row whose ID is empty. */
   defaultName?: keyof ReportLabels['lines'];
   selectFigures: (context: ReportContext) => RawBuilder<SalesFigures>;
-  buildTarget: (context: ReportContext, id: string) => DrillDownTarget;
+  buildTarget: (context: ReportContext, record: Pick<SalesFigures, 'id' | 'isService'>) => DrillDownTarget;
 }
 
 const INVOICE_COLUMNS = ['invoiceCount', 'returns'] as const;
@@ -69,10 +69,10 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     async loadContent(context) {
       const { lines } = context.labels;
       const { rows: figures } = await dimension.selectFigures(context).execute(context.db);
-      const rows = figures.map(({ id, name, ...cells }): ReportRow => ({
+      const rows = figures.map(({ id, name, isService, ...cells }): ReportRow => ({
         id,
         cells: { ...cells, [titleColumn]: name ?? lines[id === '' ? defaultName : 'unknownRecord'] },
-        target: dimension.buildTarget(context, id),
+        target: dimension.buildTarget(context, { id, isService }),
       }));
       rows.push(...(await loadCostAdjustmentRows(context, titleColumn, figures)));
       return { rows: appendTotal(context, rows, titleColumn, [...summedColumns, 'netSales', 'cost']).map(addProfit) };
@@ -84,14 +84,16 @@ export const salesByDay = defineSalesReport({
   titleColumn: 'date',
   detailColumns: INVOICE_COLUMNS,
   selectFigures: ({ range }) => selectDailySales(range),
-  buildTarget: (_context, date) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
+  buildTarget: (_context, { id: date }) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
 });
 
 export const salesByItem = defineSalesReport({
   titleColumn: 'item',
   detailColumns: ['quantity', 'unit'],
   selectFigures: ({ range, groupId }) => selectItemSales(range, groupId),
-  buildTarget: (_context, itemId) => ({ kind: 'item', itemId }),
+  // Invoices are found by their stock moves, and a service has none.
+  buildTarget: ({ range }, { id: itemId, isService }) =>
+    isService ? { kind: 'item', itemId } : buildDocumentsTarget({ types: SALE_TYPES, range, itemId }),
 });
 
 export const salesByGroup = defineSalesReport({
@@ -99,7 +101,10 @@ export const salesByGroup = defineSalesReport({
   detailColumns: [],
   defaultName: 'noGroup',
   selectFigures: ({ range }) => selectGroupSales(range),
-  buildTarget: ({ range }, groupId) => ({ kind: 'report', selection: { name: 'sales-by-item', range, groupId } }),
+  buildTarget: ({ range }, { id: groupId }) => ({
+    kind: 'report',
+    selection: { name: 'sales-by-item', range, groupId },
+  }),
 });
 
 export const salesByCustomer = defineSalesReport({
@@ -107,12 +112,13 @@ export const salesByCustomer = defineSalesReport({
   detailColumns: INVOICE_COLUMNS,
   defaultName: 'walkInCustomers',
   selectFigures: ({ range }) => selectInvoiceSales(range, 'partyId'),
-  buildTarget: ({ range }, partyId) => buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
+  buildTarget: ({ range }, { id: partyId }) =>
+    buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
 });
 
 export const salesByCashier = defineSalesReport({
   titleColumn: 'cashier',
   detailColumns: INVOICE_COLUMNS,
   selectFigures: ({ range }) => selectInvoiceSales(range, 'userId'),
-  buildTarget: ({ range }, userId) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
+  buildTarget: ({ range }, { id: userId }) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
 });

@@ -16,6 +16,7 @@ export interface SalesFigures {
   invoiceCount?: number;
   quantity?: number;
   unit?: string;
+  isService?: number | null;
 }
 
 export function selectDailySales(range: DateRange): RawBuilder<SalesFigures> {
@@ -40,7 +41,7 @@ function buildItemSalesSource(range: DateRange): RawBuilder<unknown> {
 
 export function selectItemSales(range: DateRange, groupId: string | undefined): RawBuilder<SalesFigures> {
   return sql`
-    SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, quantity, netSales, cost
+    SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, isService, quantity, netSales, cost
     FROM ${buildItemSalesSource(range)}
     WHERE ${groupId === undefined ? sql`true` : sql`coalesce(groupId, '') = ${groupId}`}
     ORDER BY netSales DESC, searchText`;
