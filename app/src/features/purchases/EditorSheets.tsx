@@ -1,28 +1,24 @@
 import type { ReactElement } from 'react';
 import { DetailsSheet } from './DetailsSheet';
 import { LineSheet } from './LineSheet';
-import { PaymentSheet } from './PaymentSheet';
 import { TotalsSheet } from './TotalsSheet';
-import type { PurchaseActions } from './usePurchaseActions';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface EditorSheetsProps {
   editor: PurchaseEditor;
-  actions: PurchaseActions;
+  paymentSheet: ReactElement;
   /** Shown in the sheet of the line being edited. */
   lineNote?: string;
 }
 
-export function EditorSheets({ editor, actions, lineNote }: EditorSheetsProps): ReactElement {
+export function EditorSheets({ editor, paymentSheet, lineNote }: EditorSheetsProps): ReactElement {
   const { sheet } = editor;
   return (
     <>
       {typeof sheet === 'number' && <LineSheet key={sheet} editor={editor} lineIndex={sheet} note={lineNote} />}
       {sheet === 'details' && <DetailsSheet editor={editor} />}
       {sheet === 'totals' && <TotalsSheet editor={editor} />}
-      {sheet === 'payment' && (
-        <PaymentSheet editor={editor} onSubmit={actions.postDraft} isPending={actions.isPosting} />
-      )}
+      {sheet === 'payment' && paymentSheet}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useDraftFieldsForm } from './useSheetForm';
 
 const PAYMENT_MODES = ['cash', 'bank', 'credit', 'split'] as const;
 
-interface PaymentSheetProps {
+export interface PaymentSheetProps {
   editor: PurchaseEditor;
   onSubmit: () => void;
   isPending: boolean;

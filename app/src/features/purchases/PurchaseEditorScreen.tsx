@@ -8,6 +8,7 @@ import { useAutosave } from '../../hooks/useAutosave';
 import { ItemFinder } from '../items/ItemFinder';
 import { DraftActions } from './DraftActions';
 import { EditorSheets } from './EditorSheets';
+import { PaymentSheet } from './PaymentSheet';
 import { PurchaseFooter } from './PurchaseFooter';
 import { PurchaseLines } from './PurchaseLines';
 import { TermsChips } from './TermsChips';
@@ -39,7 +40,10 @@ export function PurchaseEditorScreen({ initialDraft, onOpen, onPosted }: Purchas
         <TermsChips editor={editor} />
         <PurchaseLines editor={editor} />
       </ItemFinder>
-      <EditorSheets editor={editor} actions={actions} />
+      <EditorSheets
+        editor={editor}
+        paymentSheet={<PaymentSheet editor={editor} onSubmit={actions.postDraft} isPending={actions.isPosting} />}
+      />
     </Screen>
   );
 }

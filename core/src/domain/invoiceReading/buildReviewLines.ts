@@ -22,15 +22,19 @@ function calculateAmount(line: SupplierLine, currency: Currency): number {
   return Math.max(0, calculateGross(line, currency) - toMinorUnits(line.discount ?? 0, currency));
 }
 
+/** A price with enough decimals for `quantity` times it to round to `amount`. */
+export function deriveUnitPrice(amount: number, quantity: string, currency: Currency): string {
+  // Each digit of the quantity multiplies the price's rounding error by ten.
+  const decimalCount = currency.decimals + new Big(quantity).toFixed(0).length + 1;
+  return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
+}
+
 /** Makes the line come to `amount`: by its discount where that suffices, and otherwise by a higher price. */
 function fitLineToAmount(line: SupplierLine, amount: number, currency: Currency): SupplierLine {
   const gross = calculateGross(line, currency);
   if (amount <= gross) return { ...line, discount: toMajorUnits(gross - amount, currency) };
   if (!isPositive(line.quantity)) return line;
-  // Each digit of the quantity multiplies the price's rounding error by ten.
-  const decimalCount = currency.decimals + new Big(line.quantity).toFixed(0).length + 1;
-  const unitPrice = new Big(toMajorUnits(amount, currency)).div(line.quantity).round(decimalCount).toFixed();
-  return { ...line, unitPrice, discount: null };
+  return { ...line, unitPrice: deriveUnitPrice(amount, line.quantity, currency), discount: null };
 }
 
 /** Distributes the signed `change` over the lines in proportion to `weights`, their stated amounts included. */

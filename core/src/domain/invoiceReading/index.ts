@@ -1,3 +1,4 @@
+export * from './buildCreditNoteLines';
 export * from './buildReviewLines';
 export * from './convertScan';
 export * from './invoiceReview';

@@ -38,7 +38,7 @@ const adjustmentSchema = z.object({
   amount: decimalSchema,
   vatRate: optionalDecimalSchema,
   /** Names the line that a charge with VAT becomes. */
-  reason: z.string().default(''),
+  reason: z.string().default('—'),
 });
 export type InvoiceAdjustment = z.output<typeof adjustmentSchema>;
 

@@ -2,12 +2,8 @@ export { findItemLinks, type ItemMatches } from './itemLinks';
 export { suggestItems } from './nameMatching';
 export * from './newItems';
 export * from './pendingScan';
-export {
-  autosaveInvoiceReview,
-  createInvoiceReview,
-  deleteInvoiceReview,
-  getReviewProgress,
-  listInvoiceReviews,
-} from './reviews';
+export * from './reviews';
+export { listStoredReviews, writeReview } from './reviewStorage';
 export * from './saveReview';
 export { getScanFilePath, SCAN_MIME_TYPES } from './scanFiles';
+export { findSupplier } from './supplierMatching';

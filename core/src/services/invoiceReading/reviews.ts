@@ -50,7 +50,7 @@ export async function buildReview(
       dueDate: invoice.dueDate,
       currency: currency.id,
       warehouseId: (await getCurrentDevice(context)).warehouseId,
-      payments: [{ method: invoice.dueDate ? 'credit' : 'cash' }],
+      payments: [{ method: invoice.dueDate || invoice.isCreditNote ? 'credit' : 'cash' }],
     },
   });
   return { ...review, draft: fillReviewLinks(review.draft, links) };

@@ -1,18 +1,20 @@
 import { BusinessRuleError, formatAmount, type DocumentOf } from '../../domain';
 import {
+  buildCreditNoteLines,
   findDifferingAmount,
   hasSourceCurrency,
   invoiceReviewSchema,
   type InvoiceReview,
 } from '../../domain/invoiceReading';
-import { purchaseDraftSchema } from '../../domain/purchases';
+import { calculateDraftTotals, purchaseDraftSchema } from '../../domain/purchases';
+import { unlinkedReturnInputSchema, writeUnlinkedReturn } from '../invoices';
 import { itemInputSchema, toItemInput, writeItem } from '../items';
-import { purchaseInputSchema, writePurchase } from '../purchases';
-import { writeSavedDraft } from '../purchases/draftStorage';
+import { loadDraftTerms, purchaseInputSchema, writePurchase, writeSavedDraft } from '../purchases';
 import {
   defineCommand,
   definePostingCommand,
   getMasterRecord,
+  loadMasterRecords,
   parseInput,
   requireConfirmation,
   requirePermission,
@@ -22,10 +24,16 @@ import { rememberItemLinks } from './itemLinks';
 import { removeReview } from './reviewStorage';
 import { rememberSupplier } from './supplierMatching';
 
+const postingInputSchema = invoiceReviewSchema.transform((review) => ({ ...review, id: review.draft.id }));
+
 /** Stores the new items that lines still use, remembers the links, and removes the review. */
-async function completeReview(context: CommandContext, review: InvoiceReview): Promise<void> {
+async function completeReview(
+  context: CommandContext,
+  review: InvoiceReview,
+  type: 'purchase' | 'purchaseReturn',
+): Promise<void> {
   const { source, draft } = review;
-  if (source.isCreditNote) throw new BusinessRuleError('creditNoteIsNotPurchase');
+  if (source.isCreditNote !== (type === 'purchaseReturn')) throw new BusinessRuleError('reviewTypeDiffers');
   const itemIds = draft.lines.map(({ itemId }) => itemId);
   if (itemIds.includes('')) throw new BusinessRuleError('lineNotLinked', {}, `lines.${itemIds.indexOf('')}.itemId`);
 
@@ -57,12 +65,39 @@ async function confirmTotal(context: CommandContext, review: InvoiceReview, tota
 export const postReviewedPurchase = definePostingCommand({
   documentType: 'purchase',
   permission: 'purchases.manage',
-  inputSchema: invoiceReviewSchema.transform((review) => ({ ...review, id: review.draft.id })),
+  inputSchema: postingInputSchema,
   async run(context, review): Promise<DocumentOf<'purchase'>> {
-    await completeReview(context, review);
+    await completeReview(context, review, 'purchase');
     const purchase = await writePurchase(context, parseInput(purchaseInputSchema, review.draft));
     await confirmTotal(context, review, purchase.total);
     return purchase;
+  },
+});
+
+/** Posts a supplier's credit note as a return without an invoice. The draft's first payment is the refund. */
+export const postReviewedCreditNote = definePostingCommand({
+  documentType: 'purchaseReturn',
+  permission: 'purchases.manage',
+  inputSchema: postingInputSchema,
+  async run(context, review): Promise<DocumentOf<'purchaseReturn'>> {
+    const { draft } = review;
+    await completeReview(context, review, 'purchaseReturn');
+    const { lines, payments, exchangeRate } = parseInput(purchaseInputSchema, draft);
+    if (exchangeRate) throw new BusinessRuleError('creditNoteHasOwnRate', {}, 'exchangeRate');
+
+    const itemIds = lines.map(({ itemId }) => itemId);
+    const getItem = await loadMasterRecords(context.db, 'item', itemIds);
+    const terms = await loadDraftTerms(context, draft);
+    const { totals, error } = calculateDraftTotals(draft, terms, new Map(itemIds.map((id) => [id, getItem(id)])));
+    if (error) throw error;
+    const input = { ...draft, refund: payments[0], lines: buildCreditNoteLines(draft.lines, totals, terms) };
+    const creditNote = await writeUnlinkedReturn(
+      context,
+      'purchaseReturn',
+      parseInput(unlinkedReturnInputSchema, input),
+    );
+    await confirmTotal(context, review, creditNote.total);
+    return { ...creditNote, type: 'purchaseReturn' };
   },
 });
 
@@ -71,7 +106,7 @@ export const saveReviewAsDraft = defineCommand({
   permission: 'purchases.manage',
   inputSchema: invoiceReviewSchema,
   async run(context, review): Promise<void> {
-    await completeReview(context, review);
+    await completeReview(context, review, 'purchase');
     await writeSavedDraft(context, parseInput(purchaseDraftSchema, review.draft));
   },
 });

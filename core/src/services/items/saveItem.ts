@@ -33,6 +33,7 @@ import {
   saveMasterRecord,
   writeAuditEvent,
   type CommandContext,
+  type MasterFields,
 } from '../shared';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost } from './itemQueries';
@@ -113,10 +114,13 @@ export async function auditPriceChanges(context: CommandContext, previous: Item,
   }
 }
 
-/** The body of `saveItem`, for commands that create items in their own transaction. */
-export async function writeItem(context: CommandContext, input: ParsedItemInput): Promise<Item> {
+/** Validates `input` against the stored data, without writing. `previous` is null for a new item. */
+export async function buildItemFields(
+  context: CommandContext,
+  input: ParsedItemInput,
+  previous: Item | null,
+): Promise<MasterFields<'item'>> {
   const { id, name, groupId, retailPrice, wholesalePrice, barcodes, taxClass, isService, isActive } = input;
-  const previous = await findMasterRecord(context.db, 'item', id);
   const baseUnit = { id: BASE_UNIT_ID, name: input.baseUnitName, factor: '1', retailPrice, wholesalePrice, barcodes };
   const units: Item['units'] = [baseUnit, ...input.otherUnits];
   const baseCurrency = await getBaseCurrency(context.db);
@@ -130,7 +134,7 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
     throw new BusinessRuleError('serviceTypeLocked', {}, 'isService');
   }
 
-  const item = await saveMasterRecord(context, 'item', {
+  return {
     id,
     name,
     groupId,
@@ -142,7 +146,13 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
     // A user who cannot see the cost submits a form without it.
     cost: previous && !hasPermission(context.user, 'costs.view') ? previous.cost : input.cost,
     minimumStockThousandths: parseQuantity(input.minimumStock ?? '0', '1', 'minimumStock'),
-  });
+  };
+}
+
+/** The body of `saveItem`, for commands that create items in their own transaction. */
+export async function writeItem(context: CommandContext, input: ParsedItemInput): Promise<Item> {
+  const previous = await findMasterRecord(context.db, 'item', input.id);
+  const item = await saveMasterRecord(context, 'item', await buildItemFields(context, input, previous));
   if (previous) await auditPriceChanges(context, previous, item);
   else await postOpeningQuantity(context, item, input);
   return item;

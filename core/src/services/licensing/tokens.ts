@@ -59,7 +59,9 @@ export async function callServerWithToken<Name extends EndpointName>(
   try {
     return await callServer(server, name, request, { ...options, signal, onUploadProgress, token: ownToken.token });
   } catch (error) {
-    if (error instanceof BusinessRuleError && error.code === 'ownerSignInRequired')
+    const isRefused = error instanceof BusinessRuleError && error.code === 'ownerSignInRequired';
+    // A sign-in or a sync can replace the token during the request.
+    if (isRefused && (await findOwnToken(context))?.token === ownToken.token)
       await ('email' in ownToken ? saveOwnerToken(platform, null) : saveDeviceToken(session, deviceId, null));
     throw error;
   }

@@ -1,3 +1,4 @@
+export { writeSavedDraft } from './draftStorage';
 export * from './lastPurchases';
 export * from './openPurchase';
 export * from './postPurchase';

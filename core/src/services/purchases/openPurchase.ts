@@ -35,7 +35,7 @@ export interface PurchaseSource {
   partyId?: string;
 }
 
-async function loadDraftTerms({ db }: ServiceContext, draft: PurchaseDraft): Promise<DraftTerms> {
+export async function loadDraftTerms({ db }: ServiceContext, draft: PurchaseDraft): Promise<DraftTerms> {
   return buildDraftTerms(draft, {
     currencies: await listMasterRecords(db, 'currency', { includeDeleted: true }),
     baseCurrency: await getBaseCurrency(db),

@@ -12,9 +12,11 @@ import { VirtualList } from '../../../components/VirtualList';
 import { useAutosave } from '../../../hooks/useAutosave';
 import { TABLET_MIN_WIDTH } from '../../../theme/tokens';
 import { EditorSheets } from '../../purchases/EditorSheets';
+import { PaymentSheet } from '../../purchases/PaymentSheet';
 import { PurchaseFooter } from '../../purchases/PurchaseFooter';
 import { TermsChips } from '../../purchases/TermsChips';
 import { ItemSheets } from './ItemSheets';
+import { RefundSheet } from './RefundSheet';
 import { ReviewLineRow } from './ReviewLineRow';
 import { ReviewNotices } from './ReviewNotices';
 import { SourcePanel } from './SourcePanel';
@@ -62,6 +64,7 @@ export function ReviewEditorScreen({
   const { hasAutosaveFailed } = useAutosave(autosaveInvoiceReview, editor.review);
   const { files, sourceLines, source } = editor.review;
   const isSourceBeside = useWindowDimensions().width >= TABLET_MIN_WIDTH && files[0]?.type === 'jpeg';
+  const SettlementSheet = source.isCreditNote ? RefundSheet : PaymentSheet;
   const editedSourceLine = typeof editor.sheet === 'number' ? sourceLines[editor.sheet] : null;
 
   return (
@@ -89,7 +92,7 @@ export function ReviewEditorScreen({
       </Column>
       <EditorSheets
         editor={editor}
-        actions={actions}
+        paymentSheet={<SettlementSheet editor={editor} onSubmit={actions.postDraft} isPending={actions.isPosting} />}
         lineNote={editedSourceLine ? describeLine(editedSourceLine) : undefined}
       />
       <ItemSheets editor={editor} onAddLine={actions.addSelection} />

@@ -1,4 +1,9 @@
-import { deleteInvoiceReview, postReviewedPurchase, saveReviewAsDraft } from '@retail/core/services/invoiceReading';
+import {
+  deleteInvoiceReview,
+  postReviewedCreditNote,
+  postReviewedPurchase,
+  saveReviewAsDraft,
+} from '@retail/core/services/invoiceReading';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -16,9 +21,10 @@ export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown):
   const navigation = useAppNavigation();
   const { requestConfirmation, showToast } = useDialogs();
   const { review } = editor;
+  const postReview = review.source.isCreditNote ? postReviewedCreditNote : postReviewedPurchase;
   const purchaseActions = usePurchaseActions(
     editor,
-    (session, draft, approvals) => postReviewedPurchase(session, { ...review, draft }, approvals),
+    (session, draft, approvals) => postReview(session, { ...review, draft }, approvals),
     onPosted,
   );
   const deletion = useCommand(deleteInvoiceReview, { onSuccess: () => navigation.goBack() });

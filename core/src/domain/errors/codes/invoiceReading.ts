@@ -6,6 +6,7 @@ export type InvoiceReadingErrorCode =
   | 'scanFileUnreadable'
   | 'scanHasNoLines'
   | 'lineNotLinked'
-  | 'creditNoteIsNotPurchase'
+  | 'reviewTypeDiffers'
+  | 'creditNoteHasOwnRate'
   | 'supplierCurrencyDiffers'
   | 'supplierTotalDiffers';

@@ -1,0 +1,120 @@
+import { ApiError } from '@retail/common/api';
+import { describe, expect, it } from 'vitest';
+import { registerCleanup } from '../../../test/cleanup';
+import { activateTestShop, ACTIVE_LICENSE, createFakeServer, signInToFakeServer } from '../../../test/licenseFixtures';
+import { addDevice, copyMissingData, readCollection } from '../../../test/secondDevice';
+import { createTestSession } from '../../../test/testShop';
+import { askAssistant } from '../assistant';
+import { openShop } from '../startup';
+import { getAccountOverview, getLicenseStatus, refreshAccount, refreshAccountIfDue, requestLoginCode } from '.';
+
+const CODE_REQUEST = { email: 'owner@example.com', language: 'ar' } as const;
+
+it('activates a paired device through synced data', async () => {
+  const session = await createTestSession();
+  await activateTestShop(session);
+
+  expect(await getLicenseStatus(await addDevice(session))).toMatchObject({ state: 'active' });
+});
+
+it('activates a second business on the same phone', async () => {
+  const session = await createTestSession();
+  const secondShop = await openShop(session.platform, 'second.db');
+  registerCleanup(() => secondShop.database.close());
+  await copyMissingData(session, secondShop);
+
+  await activateTestShop(session);
+
+  expect(await getLicenseStatus({ ...secondShop, userId: session.userId })).toMatchObject({ state: 'active' });
+});
+
+it("keeps the owner's token out of synced data", async () => {
+  const session = await createTestSession();
+
+  await signInToFakeServer(session);
+
+  expect(JSON.stringify(await readCollection(session, 'master_data'))).not.toContain('test-token');
+});
+
+describe('requests', () => {
+  it.each([
+    ['no server is configured', { ...createFakeServer(), serverUrl: null }],
+    [
+      'the connection fails',
+      createFakeServer({ requestLoginCode: () => Promise.reject(new Error('Connection reset')) }),
+    ],
+    ['the reply has another format', createFakeServer({ requestLoginCode: () => '<html>Hotel Wi-Fi</html>' })],
+  ])('reports an unavailable server when %s', async (_condition, server) => {
+    const request = requestLoginCode(await createTestSession(), CODE_REQUEST, { server });
+
+    await expect(request).rejects.toMatchObject({ code: 'serverUnavailable' });
+  });
+
+  it('refuses an invalid address at its field', async () => {
+    const request = requestLoginCode(
+      await createTestSession(),
+      { ...CODE_REQUEST, email: 'owner@' },
+      { server: createFakeServer() },
+    );
+
+    await expect(request).rejects.toMatchObject({ issues: [{ field: 'email', code: 'invalidEmail' }] });
+  });
+
+  it('locks the assistant during the trial', async () => {
+    const request = askAssistant(await createTestSession(), { question: 'How?' }, { server: createFakeServer() });
+
+    await expect(request).rejects.toMatchObject({ code: 'activationRequired' });
+  });
+});
+
+describe('refreshAccountIfDue', () => {
+  it('sends nothing within a day of the last refresh', async () => {
+    const session = await createTestSession();
+    const server = await signInToFakeServer(session);
+    session.platform.clock.setLocalTime('2027-04-16T08:59');
+
+    await refreshAccountIfDue(session, undefined, { server });
+
+    expect(server.requests).toEqual([]);
+  });
+
+  it('restores a licence whose grace period has ended', async () => {
+    const session = await createTestSession();
+    const server = await signInToFakeServer(session);
+    session.platform.clock.setLocalTime('2027-06-01T09:00');
+
+    await refreshAccountIfDue(session, undefined, { server });
+
+    expect(await getLicenseStatus(session)).toMatchObject({ state: 'active', remainingOfflineDays: 30 });
+  });
+
+  it('follows a pending payment', async () => {
+    const session = await createTestSession();
+    const payment = { reference: 'K7', status: 'pending', refusalReason: null };
+    await signInToFakeServer(session, { getLicense: () => ({ ...ACTIVE_LICENSE, state: 'trial', payment }) });
+
+    await refreshAccountIfDue(session, undefined, { server: createFakeServer() });
+
+    expect(await getLicenseStatus(session)).toMatchObject({ state: 'active' });
+  });
+
+  it('keeps the cached licence when the server is unreachable', async () => {
+    const session = await createTestSession();
+    const server = await signInToFakeServer(session, { refreshToken: () => Promise.reject(new Error('Timeout')) });
+    session.platform.clock.setLocalTime('2027-04-25T09:00');
+
+    await refreshAccountIfDue(session, undefined, { server });
+
+    expect(await getLicenseStatus(session)).toMatchObject({ state: 'active', remainingOfflineDays: 20 });
+  });
+});
+
+it('signs the owner out when the server refuses the token', async () => {
+  const session = await createTestSession();
+  await signInToFakeServer(session);
+  const server = createFakeServer({ getLicense: () => Promise.reject(new ApiError('unauthorized')) });
+
+  await expect(refreshAccount(session, undefined, { server })).rejects.toMatchObject({ code: 'ownerSignInRequired' });
+
+  expect(await getAccountOverview(session)).toBeNull();
+});
