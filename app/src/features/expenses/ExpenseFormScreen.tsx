@@ -1,4 +1,4 @@
-import { OWNER_BOX_ID, type PostedDocument } from '@retail/core/domain';
+import { OWNER_BOX_ID, type ExchangeRate, type PostedDocument } from '@retail/core/domain';
 import type { ExpenseEntryType } from '@retail/core/domain/expenses';
 import { postOwnerBoxEntry } from '@retail/core/services/accounts';
 import { getExpenseCopy, postExpense, postOtherIncome, type ExpenseInput } from '@retail/core/services/expenses';
@@ -18,12 +18,16 @@ import { useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BusinessDateField } from '../accounts/forms/BusinessDateField';
 import { PrivateSpendingNotice } from '../accounts/forms/PrivateSpendingNotice';
+import { useHistoricalRate } from '../accounts/forms/useHistoricalRate';
 import { usePostingForm } from '../accounts/forms/usePostingForm';
+import { ExchangeRateFields } from '../currencies/ExchangeRateFields';
 import { CategoryField } from './categories/CategoryField';
 import { VatField } from './VatField';
 
+type ExpenseValues = ExpenseInput & { exchangeRate: ExchangeRate | null };
+
 /** Money of the owner box is never the shop's expense or income. */
-function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseInput, PostedDocument> {
+function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseValues, PostedDocument> {
   const postShopEntry = type === 'expense' ? postExpense : postOtherIncome;
   const kind = type === 'expense' ? 'spending' : 'income';
   return (session, input, approvals) =>
@@ -39,10 +43,12 @@ function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partia
     amount: '',
     currency: baseCurrency.id,
     accountId: device.cashRegisterId,
+    exchangeRate: baseCurrency.exchangeRate,
     ...values,
   });
   const [amount, currency, accountId] = useWatch({ control, name: ['amount', 'currency', 'accountId'] });
   const isPrivate = accountId === OWNER_BOX_ID;
+  useHistoricalRate(form);
 
   return (
     <Screen title={t(`add.${type}`)} footer={saveButton}>
@@ -69,6 +75,7 @@ function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partia
       {!isPrivate && <VatField control={control} />}
       <CollapsibleFields isInitiallyExpanded={!!values}>
         <BusinessDateField control={control} />
+        {!isPrivate && currency !== baseCurrency.id && <ExchangeRateFields form={form} currency={currency} />}
         {!isPrivate && (
           <TextField control={control} name="externalNumber" label={t('externalNumber')} autoCorrect={false} />
         )}

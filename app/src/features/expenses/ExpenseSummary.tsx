@@ -1,17 +1,14 @@
 import type { ExpenseEntryType } from '@retail/core/domain/expenses';
 import type { ExpenseTotals } from '@retail/core/services/expenses';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card, CardList } from '../../components/Card';
+import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
 import { Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
-
-const COLLAPSED_CATEGORY_COUNT = 3;
 
 interface ExpenseSummaryProps {
   type: ExpenseEntryType;
@@ -22,23 +19,17 @@ interface ExpenseSummaryProps {
 }
 
 export function ExpenseSummary({ type, totals, categoryId, onCategoryChange }: ExpenseSummaryProps): ReactElement {
-  const { t } = useTranslation('expenses');
+  const { t } = useTranslation(['expenses', 'common']);
   const { baseCurrency } = useSessionState();
   const { formatAmount, getCurrencySymbol } = useFormat();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { total, net, vat, categories } = totals;
-  const isFiltered = categoryId !== undefined;
-  const listedCategories = isFiltered
-    ? categories.filter((category) => category.categoryId === categoryId)
-    : categories.slice(0, isExpanded ? undefined : COLLAPSED_CATEGORY_COUNT);
-
-  function showAllCategories(): void {
-    setIsExpanded(true);
-    onCategoryChange(undefined);
-  }
+  const categoryOptions = categories.map((category) => ({
+    value: category.categoryId,
+    label: t('categoryTotal', { name: category.name ?? t('categories.none'), total: formatAmount(category.total) }),
+  }));
 
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <Card>
         <Figure label={t(`totals.${type}`)} value={formatAmount(total)} unit={getCurrencySymbol(baseCurrency.id)} />
         {vat !== 0 && (
@@ -47,22 +38,13 @@ export function ExpenseSummary({ type, totals, categoryId, onCategoryChange }: E
           </Text>
         )}
       </Card>
-      {(isFiltered || categories.some(({ name }) => name !== null)) && (
-        <CardList>
-          {listedCategories.map((category) => (
-            <ListRow
-              key={category.categoryId}
-              icon={isFiltered ? 'filter' : undefined}
-              title={category.name ?? t('categories.none')}
-              value={formatAmount(category.total)}
-              showsChevron={!isFiltered}
-              onPress={() => onCategoryChange(isFiltered ? undefined : category.categoryId)}
-            />
-          ))}
-          {(isFiltered || listedCategories.length < categories.length) && (
-            <Button variant="text" label={t('showAllCategories')} onPress={showAllCategories} />
-          )}
-        </CardList>
+      {(categoryId !== undefined || categories.some(({ name }) => name !== null)) && (
+        <ChipGroup
+          scrolls
+          options={[{ value: undefined, label: t('common:all') }, ...categoryOptions]}
+          value={categoryId}
+          onChange={onCategoryChange}
+        />
       )}
     </Column>
   );

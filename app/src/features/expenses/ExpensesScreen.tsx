@@ -16,6 +16,7 @@ import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { DocumentRow } from '../documents/DocumentRow';
 import { ExpenseSummary } from './ExpenseSummary';
@@ -29,6 +30,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
   const [range, setRange] = useState(usePresetRanges().thisMonth);
   const [searchText, setSearchText] = useState('');
   const totalsQuery = useServiceQuery(getExpenseTotals, { type, range }, { keepsPreviousData: true });
+  const canViewReports = usePermission('reports.view');
   const dueCount = useDueRecurringCount();
 
   const header = (
@@ -77,6 +79,11 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
               label: t('categories.title'),
               icon: 'shape-outline',
               onPress: () => navigation.navigate('ExpenseCategories'),
+            },
+            canViewReports && {
+              label: t('report'),
+              icon: 'chart-box-outline',
+              onPress: () => navigation.navigate('Report', { name: 'expenses', range }),
             },
           ]}
         />

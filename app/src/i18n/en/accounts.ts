@@ -109,6 +109,8 @@ export const accounts = {
     opening: 'Opening VAT',
     openingHint: 'The VAT balance from before your first entry in this app.',
     settled: 'Settled earlier',
+    settledOutputVat: 'Collected VAT settled',
+    settledInputVat: 'Purchase VAT deducted',
     direction: 'Kind of balance',
     directions: { payable: 'VAT to pay', reclaimable: 'VAT to reclaim' },
     amounts: { payable: 'Amount paid', reclaimable: 'Amount refunded' },
@@ -130,6 +132,8 @@ export const accounts = {
     accountHasBalance: 'This account still has a balance. Transfer it to another account first.',
     accountInUse: 'A recurring expense is paid from this account. Change or delete it first.',
     accountOpeningExists: 'The opening balance is recorded in {{number, ltr}}. Void it to enter another.',
+    openingAfterFloat:
+      "The first shift's float is already this register's opening balance. This amount is added to it.",
     insufficientFunds: 'The amount is more than the balance, which will become negative.',
     transferToSameAccount: 'Choose another account, or a currency to exchange into.',
     ownerTransferCurrency: 'A transfer with the owner box keeps its currency. Exchange the money before or after it.',

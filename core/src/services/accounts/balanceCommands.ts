@@ -10,7 +10,8 @@ import {
   noteField,
   positiveDecimalField,
 } from '../../domain';
-import { definePostingCommand, postDocument, resolveMoneyAccount } from '../shared';
+import { definePostingCommand, postDocument, requireConfirmation, resolveMoneyAccount } from '../shared';
+import { hasOpenedShift } from '../shifts/shiftRecords';
 import { findLastKeyedDocument } from './keyedDocuments';
 import { buildMovement, confirmFunds, getAccountBalance, OWNER_BOX, parseCurrencyAmount } from './moneyMovements';
 
@@ -37,6 +38,8 @@ export const postAccountOpening = definePostingCommand({
     if (existing) throw new BusinessRuleError('accountOpeningExists', { number: existing.number ?? '' }, 'amount');
 
     const amount = await parseCurrencyAmount(db, input.amount, currency);
+    if (account.type === 'cashRegister' && (await hasOpenedShift(db, context.deviceId)))
+      requireConfirmation(context, 'openingAfterFloat');
     const movement = await buildMovement(db, account, { currency, amount: isOverdrawn ? negate(amount) : amount });
     return postDocument(context, 'accountOpening', { id, businessDate, deduplicationKey, movement });
   },

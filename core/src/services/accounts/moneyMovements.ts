@@ -1,5 +1,12 @@
 import type { Db } from '../../database';
-import { checkAmountLimit, convertAmount, OWNER_BOX_ID, parseAmount, type MoneyAccount } from '../../domain';
+import {
+  checkAmountLimit,
+  convertAmount,
+  OWNER_BOX_ID,
+  parseAmount,
+  type ExchangeRate,
+  type MoneyAccount,
+} from '../../domain';
 import {
   calculateCarryingValue,
   shopAccountSchema,
@@ -33,10 +40,11 @@ export async function parseCurrencyAmount(
   return parseAmount(decimal, await getMasterRecord(db, 'currency', currency), field);
 }
 
-/** The value in the base currency at the current rate. */
-export async function getMarketValue(db: Db, { currency, amount }: CurrencyAmount): Promise<number> {
-  const value = convertAmount(amount, await getMasterRecord(db, 'currency', currency), await getBaseCurrency(db));
-  return checkAmountLimit(value, 'amount');
+/** The value in the base currency. `exchangeRate` defaults to the current rate. */
+export async function getMarketValue(db: Db, money: CurrencyAmount, exchangeRate?: ExchangeRate): Promise<number> {
+  const currency = await getMasterRecord(db, 'currency', money.currency);
+  const ratedCurrency = { ...currency, exchangeRate: exchangeRate ?? currency.exchangeRate };
+  return checkAmountLimit(convertAmount(money.amount, ratedCurrency, await getBaseCurrency(db)), 'amount');
 }
 
 /** Values a movement of a cash register or a bank account. `marketValue` defaults to the value at the current rate. */

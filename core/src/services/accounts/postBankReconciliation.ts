@@ -38,12 +38,21 @@ const reconciliationInputSchema = bookKeySchema.extend({
 });
 export type BankReconciliationInput = z.input<typeof reconciliationInputSchema>;
 
+/** Equal on two devices that reconcile the same statement, and new after that reconciliation is voided. */
+async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: string): Promise<string> {
+  const attempts = await db
+    .selectFrom('documents')
+    .select('id')
+    .where('deduplicationKey', '=', reconciliationKey)
+    .execute();
+  return `adjustment:${reconciliationKey}:${attempts.length}`;
+}
+
 /** Posts what the bank took as an expense, and what it added as other income. */
 async function postAdjustment(
   context: CommandContext,
   input: z.output<typeof reconciliationInputSchema>,
-  account: MoneyAccount,
-  difference: number,
+  { account, difference, reconciliationKey }: { account: MoneyAccount; difference: number; reconciliationKey: string },
 ): Promise<SelectedEntry> {
   const type = difference < 0 ? 'expense' : 'otherIncome';
   const fields = await buildEntryFields(context.db, type, {
@@ -55,7 +64,8 @@ async function postAdjustment(
     note: input.adjustmentNote,
   });
   const businessDate = await getFirstOpenDate(context.db, input.statementDate);
-  const { id, number } = await postDocument(context, type, { ...fields, businessDate });
+  const deduplicationKey = await buildAdjustmentKey(context, reconciliationKey);
+  const { id, number } = await postDocument(context, type, { ...fields, businessDate, deduplicationKey });
   return { businessDate, documentId: id, number, amount: difference };
 }
 
@@ -78,19 +88,20 @@ export const postBankReconciliation = definePostingCommand({
     const statementBalance = input.isOverdrawn ? negate(enteredBalance) : enteredBalance;
     const entries = await listSelectedEntries(db, input);
     const difference = statementBalance - openingBalance - sumBy(entries, ({ amount }) => amount);
+    const reconciliationKey = buildNextSeriesKey(getReconciliationKeyPrefix(input), previous);
     let adjustment: SelectedEntry | undefined;
     if (difference !== 0) {
       requireConfirmation(context, difference < 0 ? 'statementShortfall' : 'statementSurplus', {
         amount: formatAmount(Math.abs(difference), currency),
       });
-      adjustment = await postAdjustment(context, input, account, difference);
+      adjustment = await postAdjustment(context, input, { account, difference, reconciliationKey });
       entries.push(adjustment);
     }
 
     await removeLocalValue(context, getDraftId(input));
     return postDocument(context, 'bankReconciliation', {
       id,
-      deduplicationKey: buildNextSeriesKey(getReconciliationKeyPrefix(input), previous),
+      deduplicationKey: reconciliationKey,
       account: shopAccountSchema.parse(account),
       currency: currency.id,
       previousId: previous?.id ?? null,

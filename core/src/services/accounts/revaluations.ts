@@ -59,7 +59,7 @@ async function buildRevaluationLines(
 
 /** The rate that applied at the end of `date`, or the current one if the history starts later. */
 export const getHistoricalRate = defineQuery({
-  permission: 'accounts.manage',
+  permission: ['accounts.manage', 'expenses.manage'],
   async run({ db, platform }, { currency, date }: { currency: string; date: IsoDate }): Promise<ExchangeRate> {
     const changes = (await listMasterRecords(db, 'rateChange')).filter(
       (change) => change.currency === currency && getLocalDateTime(platform.clock, change.changedAt).date <= date,

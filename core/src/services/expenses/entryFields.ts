@@ -1,8 +1,8 @@
 import type { Db } from '../../database';
-import { addCalendarDays, distributeAmount, negate, type IsoDate, type MoneyAccount } from '../../domain';
+import { addCalendarDays, distributeAmount, type ExchangeRate, type IsoDate, type MoneyAccount } from '../../domain';
 import { calculateIncludedVat, type ExpenseEntryType } from '../../domain/expenses';
 import { buildMovement, getMarketValue } from '../accounts/moneyMovements';
-import { getLockedThrough, getMasterRecord, type DocumentFields } from '../shared';
+import { getLockedThrough, getMasterRecord, getShopSettings, type DocumentFields } from '../shared';
 
 interface EntryTerms {
   account: MoneyAccount;
@@ -12,11 +12,12 @@ interface EntryTerms {
   /** Includes VAT. */
   total: number;
   vatRate: string;
+  /** Defaults to the current rate. */
+  exchangeRate?: ExchangeRate | null;
   externalNumber?: string;
   note: string;
 }
 
-/** Values an expense or other income at the current rate. */
 export async function buildEntryFields(
   db: Db,
   type: ExpenseEntryType,
@@ -27,12 +28,15 @@ export async function buildEntryFields(
   const category = isExpense && categoryId !== null ? await getMasterRecord(db, 'expenseCategory', categoryId) : null;
   const vat = calculateIncludedVat(total, vatRate);
   const net = total - vat;
-  const baseTotal = await getMarketValue(db, { currency, amount: total });
+  const enteredRate = currency === (await getShopSettings(db)).baseCurrency ? null : terms.exchangeRate;
+  const exchangeRate = enteredRate ?? (await getMasterRecord(db, 'currency', currency)).exchangeRate;
+  const baseTotal = await getMarketValue(db, { currency, amount: total }, exchangeRate);
+  const sign = isExpense ? -1 : 1;
   const [baseNet = 0, baseVat = 0] = distributeAmount(baseTotal, [net, vat]);
   return {
     category: category && { id: category.id, name: category.name },
-    movement: await buildMovement(db, account, { currency, amount: isExpense ? negate(total) : total }),
-    exchangeRate: (await getMasterRecord(db, 'currency', currency)).exchangeRate,
+    movement: await buildMovement(db, account, { currency, amount: sign * total }, sign * baseTotal),
+    exchangeRate,
     vatRate,
     net,
     vat,

@@ -11,6 +11,7 @@ import {
   positiveDecimalField,
   toMajorUnits,
 } from '../../domain';
+import { exchangeRateField } from '../../domain/currencies';
 import type { ExpenseEntry, ExpenseEntryType } from '../../domain/expenses';
 import { parseCurrencyAmount } from '../accounts/moneyMovements';
 import {
@@ -38,6 +39,7 @@ export const expenseTermsSchema = z.object({
 
 const expenseInputSchema = expenseTermsSchema.extend({
   businessDate: allowBlank(dateField),
+  exchangeRate: exchangeRateField.nullish(),
   externalNumber: optionalTextField.transform(normalizeDigits),
 });
 export type ExpenseInput = z.input<typeof expenseInputSchema>;
@@ -64,7 +66,7 @@ export const getExpenseCopy = defineQuery({
   permission: 'expenses.manage',
   async run(context, documentId: string): Promise<{ type: ExpenseEntryType; values: Omit<ExpenseInput, 'id'> }> {
     const { document } = await getVisibleDocument(context, documentId, ['expense', 'otherIncome']);
-    const { type, category, movement, vatRate, note, businessDate, externalNumber } = document;
+    const { type, category, movement, exchangeRate, vatRate, note, businessDate, externalNumber } = document;
     const { account, currency } = movement;
     const amount = toMajorUnits(Math.abs(movement.amount), await getMasterRecord(context.db, 'currency', currency));
     return {
@@ -72,6 +74,7 @@ export const getExpenseCopy = defineQuery({
       values: {
         amount,
         currency,
+        exchangeRate,
         categoryId: category?.id,
         accountId: account.id,
         vatRate,

@@ -1,4 +1,3 @@
-import { ALL_DATES } from '@retail/core/domain';
 import { getAccountBalances, listBookEntries, type AccountBalances } from '@retail/core/services/accounts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
+import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
@@ -25,7 +25,7 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
   const { currencies } = useSessionState();
   const { formatAmount, getAccountName, getCurrencyName, getCurrencySymbol } = useFormat();
   const [currency, setCurrency] = useState(account.defaultCurrency);
-  const [range, setRange] = useState(ALL_DATES);
+  const [range, setRange] = useState(usePresetRanges().thisMonth);
   const book = { accountId: account.id, currency };
   const amount = balances.find((balance) => balance.currency === currency)?.amount ?? 0;
   const currencyOptions = currencies

@@ -1,11 +1,6 @@
 import { getToday, parseDateText } from '@retail/core/domain';
-import {
-  getHistoricalRate,
-  postRevaluation,
-  previewRevaluation,
-  revaluationTermsSchema,
-} from '@retail/core/services/accounts';
-import { useEffect, type ReactElement } from 'react';
+import { postRevaluation, previewRevaluation, revaluationTermsSchema } from '@retail/core/services/accounts';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '../../../components/form/ChoiceFields';
@@ -13,14 +8,14 @@ import { DateField } from '../../../components/form/DateField';
 import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useSession, useSessionState } from '../../../hooks/useSession';
+import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';
 import { ExchangeRateFields } from '../../currencies/ExchangeRateFields';
 import { RevaluationLines } from '../views/RevaluationLines';
+import { useHistoricalRate } from './useHistoricalRate';
 import { usePostingForm } from './usePostingForm';
 
 export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluation'>): ReactElement {
@@ -43,23 +38,7 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
     .filter(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id)
     .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 
-  const session = useSession();
-  const { showError } = useDialogs();
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ name, values }) {
-          const date = parseDateText(values.businessDate);
-          if (date === null || (name !== 'currency' && name !== 'businessDate')) return;
-          getHistoricalRate(session, { currency: values.currency, date }).then(
-            (rate) => form.setValue('exchangeRate', rate),
-            showError,
-          );
-        },
-      }),
-    [form, session, showError],
-  );
+  useHistoricalRate(form);
 
   return (
     <Screen

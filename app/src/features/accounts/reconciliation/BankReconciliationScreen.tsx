@@ -14,6 +14,7 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../../components/ActionMenu';
 import { Button } from '../../../components/Button';
 import { Figure } from '../../../components/Figure';
 import { AmountField } from '../../../components/form/AmountField';
@@ -26,6 +27,7 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
+import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSession } from '../../../hooks/useSession';
@@ -53,6 +55,8 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
     control,
     name: ['statementDate', 'statementBalance', 'isOverdrawn'],
   });
+  const selection = useCommand(selectBankEntries);
+  const deselection = useCommand(deselectBankEntries);
   const { currency } = book;
   const selectedIds = new Set(state.selectedIds);
   const difference = previewStatementDifference(
@@ -76,14 +80,6 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
       }),
     [form, session, showError],
   );
-
-  function toggleAllEntries(): void {
-    const change =
-      selectedIds.size > 0
-        ? deselectBankEntries(session, book)
-        : selectBankEntries(session, { ...book, statementDate });
-    change.catch(showError);
-  }
 
   const header = (
     <Column gap="md">
@@ -111,8 +107,8 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
         action={
           <Button
             variant="text"
-            label={t(selectedIds.size > 0 ? 'reconciliation.deselectAll' : 'reconciliation.selectAll')}
-            onPress={toggleAllEntries}
+            label={t('reconciliation.selectAll')}
+            onPress={() => selection.runCommand({ ...book, statementDate })}
           />
         }
       />
@@ -140,7 +136,22 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
   );
 
   return (
-    <Screen title={t('reconciliation.title')} scrolls={false} footer={footer}>
+    <Screen
+      title={t('reconciliation.title')}
+      scrolls={false}
+      footer={footer}
+      actions={
+        <ActionMenu
+          actions={[
+            selectedIds.size > 0 && {
+              label: t('reconciliation.deselectAll'),
+              icon: 'checkbox-blank-outline',
+              onPress: () => deselection.runCommand(book),
+            },
+          ]}
+        />
+      }
+    >
       <PagedList
         query={usePagedQuery(listUnclearedEntries, book)}
         header={header}

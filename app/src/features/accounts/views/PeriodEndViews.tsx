@@ -71,8 +71,8 @@ export function VatSettlementView(props: StoredDocument<'vatSettlement'>): React
     >
       <ListRow title={t('account')} value={getAccountName(movement.account)} />
       <ListRow title={t('vat.periodEnd')} value={formatDate(periodEnd)} />
-      <ListRow title={t('vat.outputVat')} value={formatAmount(outputVat)} />
-      <ListRow title={t('vat.inputVat')} value={formatAmount(inputVat)} />
+      <ListRow title={t('vat.settledOutputVat')} value={formatAmount(outputVat)} />
+      <ListRow title={t('vat.settledInputVat')} value={formatAmount(inputVat)} />
     </MoneyDocumentScreen>
   );
 }

@@ -2,6 +2,7 @@ export type AccountsErrorCode =
   | 'accountHasBalance'
   | 'accountInUse'
   | 'accountOpeningExists'
+  | 'openingAfterFloat'
   | 'insufficientFunds'
   | 'transferToSameAccount'
   | 'ownerTransferCurrency'

@@ -1,0 +1,157 @@
+import { OWNER_BOX_ID } from '@retail/core/domain';
+import { addAccountOpening, addMoneyTransfer, setUsdRate } from '@retail/core/test/accountFixtures';
+import { addBankAccount } from '@retail/core/test/fixtures';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { voidAndReissue } from '../../../test/support/documentInteractions';
+import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function openAccounts(session) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Cash and banks');
+}
+
+/** The register has 90,000 IQD and 100 USD, and the bank has 50,000 IQD. */
+async function createFundedSession() {
+  const owner = await createAppSession();
+  await setUsdRate(owner, '1500');
+  await addAccountOpening(owner, { amount: '90000' });
+  await addAccountOpening(owner, { amount: '100', currency: 'USD' });
+  await addAccountOpening(owner, { amount: '50000', accountId: (await addBankAccount(owner)).id });
+  return owner;
+}
+
+it('creates a bank account with an opening balance', async () => {
+  await openAccounts(await createAppSession());
+
+  await pressButton('New bank account');
+  await fillField('Account name', 'Rasheed');
+  await pressButton('Add the account');
+  await pressButton('Opening balance');
+  await fillField('Amount', '2500000');
+  await pressButton('Save');
+
+  await expectValue('Opening balance M-AO-1', 'Balance 2,500,000');
+});
+
+it('renames a bank account', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('Rafidain');
+  await pressButton('More actions');
+  await pressButton('Rename account');
+  await fillField('Name', 'Rafidain savings');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Rafidain savings' })).toBeVisible();
+});
+
+it('deletes an empty bank account', async () => {
+  const owner = await createAppSession();
+  await addBankAccount(owner);
+  await openAccounts(owner);
+
+  await pressButton('Rafidain');
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  await screen.findByText('Bank accounts');
+  await waitFor(() => expect(screen.queryByText('Rafidain')).toBeNull());
+});
+
+it('transfers dollars to the owner box as a drawing', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('Transfer');
+  await pressButton('To');
+  await pressButton('Owner box');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'US dollar' })[0]);
+  await fillField('Amount', '40');
+  await pressButton('Save');
+
+  await expectValue('Owner box', '40.00 USD');
+});
+
+it('exchanges currency in the register', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('Transfer');
+  await pressButton('To');
+  await pressButton('Cash register M');
+  await fillField('Amount', '74000');
+  await pressButton('US dollar');
+  await fillField('Amount received', '50');
+  await pressButton('Save');
+
+  await expectValue('Cash register M', '150.00 USD');
+  await expectValue('Cash register M', '16,000 IQD');
+});
+
+it('voids a transfer and reissues it with another amount', async () => {
+  const owner = await createFundedSession();
+  await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID, amount: '7000' });
+  await openAccounts(owner);
+
+  await pressButton('Cash register M');
+  await voidAndReissue("Owner's drawing M-X-1");
+  await screen.findByDisplayValue('7000');
+  await fillField('Amount', '700');
+  await pressButton('Save');
+
+  await expectValue("Owner's drawing M-X-2", 'Balance 89,300');
+});
+
+it('reconciles the register by a count', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('Cash register M');
+  await pressButton('Count the cash');
+  await fillField('Counted cash', '89500');
+  await pressButton('Save');
+
+  await expectValue('Cash count M-K-1', '−500');
+});
+
+it('resumes a bank reconciliation and finishes it with an adjustment', async () => {
+  await openAccounts(await createFundedSession());
+  await pressButton('Rafidain');
+  await pressButton('Reconcile');
+  await fillField('Statement balance', '49750');
+  await fireEvent.press(await screen.findByRole('checkbox'));
+  await expectValue('Difference', '−250');
+  await pressButton('Back');
+
+  await pressButton('Reconcile');
+  await expectValue('Difference', '−250');
+  await pressButton('Finish reconciliation');
+  await pressButton('Continue anyway');
+
+  await expectValue('Bank statement difference', 'Balance 49,750');
+});
+
+it('revalues a currency at an entered rate', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('Currency revaluation');
+  await fillField('Iraqi dinar', '1450');
+  await expectValue('Exchange loss', '5,000 IQD');
+  await pressButton('Save');
+  await pressButton('Currency revaluation');
+  await pressButton('History');
+
+  await expectValue('Revaluation M-FX-1', '−5,000');
+});
+
+it('settles the opening VAT with the prefilled amount', async () => {
+  await openAccounts(await createFundedSession());
+
+  await pressButton('VAT settlement');
+  await pressButton('Opening VAT');
+  await fillField('Amount', '8000');
+  await pressButton('Save');
+  await expectValue('VAT to pay', '8,000');
+  await pressButton('Save');
+
+  await expectValue('Rafidain', '42,000 IQD');
+});
