@@ -6,6 +6,7 @@ import {
   type StatementRow,
 } from '@retail/core/services/debts';
 import { getParty, type PartyWithBalances } from '@retail/core/services/parties';
+import { createStatementPdf } from '@retail/core/services/printing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
@@ -26,6 +27,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefin
 import { SPACING } from '../../theme/tokens';
 import { useDocumentName } from '../documents/useDocumentName';
 import { AmountRow } from '../invoices/AmountRow';
+import { SharePdfButton } from '../printing/SharePdfButton';
 import { useBalanceFormat } from './useBalanceFormat';
 
 function StatementTotals({ partyName, request }: { partyName: string; request: StatementRequest }): ReactElement {
@@ -104,8 +106,13 @@ function PartyStatement({ party, balances }: PartyWithBalances): ReactElement {
   const mainBalance = balances.find(({ currency }) => currency === party.currency) ?? balances[0];
   const [currency, setCurrency] = useState(mainBalance?.currency ?? party.currency);
   const [range, setRange] = useState(ALL_DATES);
+  const request = { partyId: party.id, currency, range };
   return (
-    <Screen title={t('statement.title')} scrolls={false}>
+    <Screen
+      title={t('statement.title')}
+      scrolls={false}
+      actions={<SharePdfButton isCompact createPdf={(context) => createStatementPdf(context, request)} />}
+    >
       <PeriodPicker value={range} onChange={setRange} allowsAllDates />
       {currencies.length > 1 && (
         <ChipGroup
@@ -116,7 +123,7 @@ function PartyStatement({ party, balances }: PartyWithBalances): ReactElement {
         />
       )}
       {/* The key discards the previous currency's rows, which would be formatted with the wrong decimals. */}
-      <StatementList key={currency} partyName={party.name} request={{ partyId: party.id, currency, range }} />
+      <StatementList key={currency} partyName={party.name} request={request} />
     </Screen>
   );
 }

@@ -53,6 +53,19 @@ it('settles the invoice that the user chooses', async () => {
   await expectValue('M-S-2', '3,000 IQD');
 });
 
+it('collects an unpaid invoice from its view', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('5000');
+  await shop.addCreditSale('7000');
+  await openParty(shop);
+  await pressButton('Sale M-S-2');
+
+  await pressButton('Receive money');
+  await pressButton('Save');
+
+  await expectValue('M-S-2', '7,000 IQD');
+});
+
 it('settles a dollar debt in dinars', async () => {
   const shop = await createShop();
   await addCurrency(shop.session);

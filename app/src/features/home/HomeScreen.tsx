@@ -10,6 +10,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BackupReminder } from '../backup/BackupReminder';
+import { SyncIndicator } from '../sync/SyncIndicator';
 import { AttentionList } from './AttentionList';
 import { CashRegisterCards } from './CashRegisterCards';
 import { FirstSteps } from './FirstSteps';
@@ -25,7 +26,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen
       title={settings.businessName}
-      actions={<IconButton icon="lock-outline" label={t('lock')} onPress={lockApp} />}
+      actions={
+        <>
+          <SyncIndicator />
+          <IconButton icon="lock-outline" label={t('lock')} onPress={lockApp} />
+        </>
+      }
       footer={
         canSell && <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
       }

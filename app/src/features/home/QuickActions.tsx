@@ -43,6 +43,12 @@ function useQuickActions(): QuickAction[] {
       onPress: () => navigation.navigate('ExpenseForm'),
     },
     {
+      label: t('readInvoice'),
+      icon: 'line-scan',
+      permission: 'ai.scan',
+      onPress: () => navigation.navigate('InvoiceScan'),
+    },
+    {
       label: t('newItem'),
       icon: 'package-variant-closed-plus',
       permission: 'items.manage',

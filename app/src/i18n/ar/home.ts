@@ -31,6 +31,7 @@ export const home = {
     purchase: 'شراء',
     receive: 'قبض',
     expense: 'مصروف',
+    readInvoice: 'قراءة فاتورة',
     newItem: 'صنف جديد',
     invoices: 'الفواتير',
     reports: 'التقارير',

@@ -27,6 +27,7 @@ export const home = {
     purchase: 'Buy stock',
     receive: 'Collect',
     expense: 'Add expense',
+    readInvoice: 'Read an invoice',
     newItem: 'Add item',
     invoices: 'Invoices',
     reports: 'Reports',

@@ -1,19 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { getVoucherDraft, postReceipt, previewVoucher } from '.';
+import { runWithNewId, setUsdRate } from '../../../test/accountFixtures';
 import { addDebtParty } from '../../../test/debtFixtures';
 import { addBankAccount, addCurrency, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
+import { postRevaluation } from '../accounts';
 
 async function createShop(party = {}) {
   const session = await createTestSession();
   await addCurrency(session);
   return addDebtParty(session, party);
-}
-
-function setUsdRate(session, base) {
-  return addCurrency(session, { exchangeRate: { foreign: '1', base } });
 }
 
 describe('allocation', () => {
@@ -87,6 +85,17 @@ describe('foreign currencies', () => {
 
     expect(await shop.readOpenAmounts()).toEqual({ 'M-S-1': 60_000 });
     expect(await readAccountTotals(shop.session)).toMatchObject({ exchangeDifferences: 20_000, receivable: 900_000 });
+  });
+
+  it('counts the loss once when a revalued sale is received later', async () => {
+    const shop = await createShop();
+    const terms = { currency: 'USD', exchangeRate: { foreign: '1', base: '1450' } };
+    await shop.addCreditSale('1000', { currency: 'USD', businessDate: '2027-03-20' });
+    await runWithNewId(postRevaluation, shop.session, { ...terms, businessDate: '2027-03-31' });
+
+    await shop.addReceipt('1000', terms);
+
+    expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 0, exchangeDifferences: 50_000 });
   });
 
   it('books an exchange gain on a payment at an entered lower rate', async () => {

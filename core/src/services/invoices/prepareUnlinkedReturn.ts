@@ -6,6 +6,7 @@ import {
   calculateCost,
   getItemUnit,
   getVatRate,
+  parseAmount,
   parseQuantity,
   parseStoredCost,
   settleReturn,
@@ -57,7 +58,7 @@ export async function prepareUnlinkedReturn(
   );
   const isSaleReturn = type === 'saleReturn';
   const resolvedLines = input.lines.map((line, index): ResolvedLine => {
-    const { itemId, unitId, quantity, unitPrice, vatRate, ...batch } = line;
+    const { itemId, unitId, quantity, unitPrice, discount, vatRate, ...batch } = line;
     const item = getItem(itemId);
     const unit = getItemUnit(item, unitId);
     const quantityThousandths = parseQuantity(quantity, unit.factor, `lines.${index}.quantity`);
@@ -66,6 +67,7 @@ export async function prepareUnlinkedReturn(
       unit,
       quantity,
       unitPrice,
+      discount,
       vatRate: isSaleReturn || vatRate === null ? getVatRate(item.taxClass, settings.vatRate) : vatRate,
       fallbackCost: toStoredCost(item.cost, baseCurrency),
       allocations: item.isService ? [] : [{ ...batch, quantityThousandths }],
@@ -74,7 +76,15 @@ export async function prepareUnlinkedReturn(
 
   const pricesIncludeVat = isSaleReturn ? settings.pricesIncludeVat : input.pricesIncludeVat;
   const externalNumber = isSaleReturn ? undefined : input.externalNumber || undefined;
-  const amounts = buildInvoiceAmounts({ lines: resolvedLines, pricesIncludeVat, currency, baseCurrency });
+  const freight = isSaleReturn || input.freight === null ? undefined : parseAmount(input.freight, currency, 'freight');
+  const amounts = buildInvoiceAmounts({
+    lines: resolvedLines,
+    discount: input.discount,
+    freight,
+    pricesIncludeVat,
+    currency,
+    baseCurrency,
+  });
   const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
   const { refund } = input;
   const refundCurrency = terms.getCurrency(refund.currency ?? currency.id);

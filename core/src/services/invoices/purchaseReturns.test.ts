@@ -11,7 +11,7 @@ import {
 } from '../../../test/fixtures';
 import { addReturn, buildReturnInput, buildUnlinkedReturnInput } from '../../../test/returnFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { getReturnDraft, postPurchaseReturn, postUnlinkedPurchaseReturn } from '.';
+import { getReturnDraft, getUnlinkedReturnDraft, postPurchaseReturn, postUnlinkedPurchaseReturn } from '.';
 
 async function createShop() {
   const session = await createTestSession();
@@ -119,4 +119,17 @@ it("takes the VAT terms and the number of a supplier's credit note", async () =>
   const purchaseReturn = await runApproved(postUnlinkedPurchaseReturn, session, input);
 
   expect(purchaseReturn).toMatchObject({ net: 1000, vat: 50, externalNumber: 'CN-7' });
+});
+
+it('reissues a credit note with its discounts and freight', async () => {
+  const { session, itemId } = await createShop();
+  const discount = { kind: 'amount', value: '100' };
+  const lines = [{ itemId, quantity: '1', unitPrice: '1000', vatRate: '5', discount }];
+  const input = buildUnlinkedReturnInput(session, lines, { discount, freight: '30' });
+  await runApproved(postUnlinkedPurchaseReturn, session, input);
+
+  const draft = await getUnlinkedReturnDraft(session, { reissuedId: input.id });
+  const copy = await runApproved(postUnlinkedPurchaseReturn, session, buildUnlinkedReturnInput(session, [], draft));
+
+  expect(copy).toMatchObject({ net: 800, vat: 40, total: 870 });
 });

@@ -5,6 +5,7 @@ import {
   getReturnableThousandths,
   listReturnableBatches,
   RETURN_TYPE_BY_SOURCE,
+  toMajorUnits,
   toReturnQuantity,
   UNTRACKED_BATCH,
   type BatchQuantity,
@@ -14,7 +15,7 @@ import {
   type ReturnSourceType,
 } from '../../domain';
 import { getReadableDocument } from '../documents';
-import { defineQuery, getCurrentDevice, getShopSettings, type ServiceContext } from '../shared';
+import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../shared';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnTermsInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource } from './returnSource';
 
@@ -103,11 +104,23 @@ export const getUnlinkedReturnDraft = defineQuery({
       const { warehouseId } = await getCurrentDevice(context);
       return { currency, warehouseId, lines: [], refund: { method: 'cash', currency } };
     }
-    const lines = reissued.lines.map(({ itemId, unitId, quantity, unitPrice, allocations }) => {
+    const currency = await getMasterRecord(context.db, 'currency', reissued.currency);
+    const toDiscount = (amount: number): UnlinkedReturnInput['discount'] => ({
+      kind: 'amount',
+      value: toMajorUnits(amount, currency),
+    });
+    const lines = reissued.lines.map(({ itemId, unitId, quantity, unitPrice, discount, vatRate, allocations }) => {
       // Several batches were allocated automatically, which a blank batch repeats.
       const [{ lotNumber, expiryDate } = UNTRACKED_BATCH] = allocations.length === 1 ? allocations : [];
-      return { itemId, unitId, quantity, unitPrice, lotNumber, expiryDate };
+      return { itemId, unitId, quantity, unitPrice, discount: toDiscount(discount), vatRate, lotNumber, expiryDate };
     });
-    return { ...copyTerms(reissued), partyId: reissued.party?.id, currency: reissued.currency, lines };
+    return {
+      ...copyTerms(reissued),
+      partyId: reissued.party?.id,
+      ...pick(reissued, ['currency', 'pricesIncludeVat', 'externalNumber']),
+      discount: toDiscount(reissued.discount),
+      freight: reissued.freight ? toMajorUnits(reissued.freight, currency) : null,
+      lines,
+    };
   },
 });

@@ -43,12 +43,13 @@ export const returnInputSchema = returnTermsSchema.extend({
 export type ReturnInput = z.input<typeof returnInputSchema>;
 
 export const unlinkedReturnInputSchema = returnTermsSchema.extend({
-  ...invoiceInputSchema.pick({ partyId: true, currency: true }).shape,
-  /** With `externalNumber` and each line's `vatRate`, the terms of a supplier's credit note. A sale return ignores them. */
+  ...invoiceInputSchema.pick({ partyId: true, currency: true, discount: true }).shape,
+  /** With `externalNumber`, `freight` and each line's `vatRate`, applies to a supplier's credit note only. */
   pricesIncludeVat: z.boolean().default(false),
   externalNumber: optionalTextField,
+  freight: allowBlank(decimalField),
   lines: createLinesField(
-    invoiceLineInputSchema.omit({ discount: true }).extend({
+    invoiceLineInputSchema.extend({
       unitPrice: decimalField,
       vatRate: allowBlank(percentageField),
       lotNumber: lotNumberField,

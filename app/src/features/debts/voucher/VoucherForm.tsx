@@ -30,6 +30,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ChequeFields } from '../../cheques/ChequeFields';
 import { AmountRow } from '../../invoices/AmountRow';
 import { PartyField } from '../../parties/PartyField';
+import { usePostingPrint } from '../../printing/useReceiptJob';
 import { DocumentRateFields } from '../DocumentRateFields';
 import { useBalanceFormat } from '../useBalanceFormat';
 import { useFieldChange } from '../useFieldChange';
@@ -47,10 +48,14 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const { t } = useTranslation(['debts', 'common']);
   const navigation = useAppNavigation();
   const { getCurrency } = useFormat();
+  const printPosting = usePostingPrint();
   const formatBalance = useBalanceFormat();
   const { form, control, submitForm, isPending } = useCommandForm(direction === 'in' ? postReceipt : postPayment, {
     defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
-    onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
+    onSuccess(voucher) {
+      navigation.replace('DocumentDetail', { documentId: voucher.id });
+      printPosting(voucher);
+    },
   });
   // `useWatch` types every value as optional, although the default values are complete.
   const values = useWatch({ control }) as VoucherInput;

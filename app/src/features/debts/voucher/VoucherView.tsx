@@ -10,6 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ChequeLink } from '../../cheques/ChequeLink';
 import { DocumentScreen } from '../../documents/DocumentScreen';
+import { PrintActions } from '../../printing/PrintActions';
 import { PartyAmountCard } from '../PartyAmountCard';
 import { AllocationList } from './AllocationList';
 import { SettlementAmounts } from './SettlementAmounts';
@@ -31,6 +32,7 @@ export function VoucherView({
     <DocumentScreen
       document={voucher}
       status={status}
+      actions={<PrintActions document={voucher} />}
       onReissue={canReissue ? () => navigation.navigate('Voucher', { direction, sourceDocumentId: id }) : undefined}
     >
       <PartyAmountCard value={voucher} note={voucher.note}>
