@@ -1,7 +1,7 @@
 import { DOMParser, onErrorStopParsing, ParseError, type Element } from '@xmldom/xmldom';
 import { UblError } from './ublError';
 
-const MAX_UBL_MEGABYTES = 10;
+export const MAX_UBL_MEGABYTES = 10;
 export const MAX_UBL_BYTES = MAX_UBL_MEGABYTES * 1024 * 1024;
 
 export const UBL_NAMESPACES = {

@@ -1,1 +1,10 @@
-export const b2b = {};
+import { UBL_LABELS } from '@retail/core/formats/ubl/labels';
+
+export const b2b = {
+  title: 'الفواتير بين التجار',
+  import: 'استيراد فاتورة مورد',
+  importHint: 'فاتورة أو إشعار دائن في ملف XML بصيغة UBL',
+  export: 'إرسال كملف إلى تاجر',
+  exportHint: 'لإرسال فاتورتك افتح فاتورة البيع أو المرتجع واختر «إرسال كملف إلى تاجر».',
+  errors: UBL_LABELS.ar.errors,
+};

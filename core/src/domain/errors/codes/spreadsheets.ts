@@ -1,1 +1,41 @@
-export type SpreadsheetsErrorCode = 'required';
+type FileErrorCode =
+  | 'spreadsheetEmpty'
+  | 'spreadsheetUnreadable'
+  | 'spreadsheetTooLarge'
+  | 'spreadsheetContentTooLarge'
+  | 'spreadsheetTooManyRows'
+  | 'spreadsheetQuoteUnmatched';
+
+type CellErrorCode =
+  | 'cellRequired'
+  | 'cellTooLong'
+  | 'cellHasNoValue'
+  | 'cellTextDamaged'
+  | 'cellCodeDamaged'
+  | 'cellNotNumber'
+  | 'cellNegative'
+  | 'cellNotDate'
+  | 'cellNotChoice'
+  | 'cellCurrencyUnknown'
+  | 'cellNumberAmbiguous'
+  | 'cellDateAmbiguous'
+  | 'cellUnitDiffers'
+  | 'cellCurrencyDiffers';
+
+type RowErrorCode =
+  | 'rowNameColumnMissing'
+  | 'rowSheetAmbiguous'
+  | 'rowHasExtraCells'
+  | 'rowConflicts'
+  | 'rowKeyRepeated'
+  | 'rowNameAmbiguous'
+  | 'rowNameInUse'
+  | 'rowMatchesSeveral'
+  | 'rowSiblingInvalid'
+  | 'rowBalanceAmbiguous'
+  | 'rowCurrencyMissing'
+  | 'rowWarehouseMissing'
+  | 'rowFactorRequired'
+  | 'rowBaseUnitFactor';
+
+export type SpreadsheetsErrorCode = FileErrorCode | CellErrorCode | RowErrorCode;

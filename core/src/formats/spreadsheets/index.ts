@@ -1,0 +1,21 @@
+export { BARCODE_SEPARATOR, cleanText } from './cellValues';
+export { DATE_ORDERS } from './dates';
+export type { RecordRow, RowGroup } from './groupRows';
+export { listFields, TABLE_KINDS } from './headers';
+export * from './labels';
+export { DECIMAL_SEPARATORS } from './numbers';
+export * from './readItemTable';
+export * from './readPartyTable';
+export * from './readSheets';
+export type { TableContent } from './readTable';
+export { checkSpreadsheetSize, type Sheet } from './sheet';
+export {
+  BALANCE_SIDES,
+  detectTableKind,
+  listCellTexts,
+  type Convention,
+  type ReadOptions,
+  type RowError,
+  type TableLayout,
+} from './table';
+export * from './writeTable';

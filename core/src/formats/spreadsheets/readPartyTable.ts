@@ -1,0 +1,113 @@
+import { normalizeSearchText } from '@retail/common/text';
+import Big from 'big.js';
+import { mapValues } from 'es-toolkit';
+import { partyTypeSchema, priceTierSchema, type IsoDate, type PartyType, type PriceTier } from '../../domain';
+import { parseCode, parseCurrency, parseNote, parseText } from './cellValues';
+import type { RecordKey, RecordRow } from './groupRows';
+import { isHeaderOneOf } from './headers';
+import { CUSTOMER_HEADERS, SUPPLIER_HEADERS } from './headerSynonyms';
+import { readTable, type TableContent } from './readTable';
+import type { RowReader } from './RowReader';
+import type { Sheet } from './sheet';
+import { BALANCE_SIDES, locateTable, type ReadOptions, type TableLayout } from './table';
+
+/** Null is a blank cell or a missing column. */
+interface PartyValues {
+  type: PartyType | null;
+  phone: string | null;
+  address: string | null;
+  taxNumber: string | null;
+  /** A signed decimal in `currency`, positive when the party owes the shop. */
+  balance: string;
+  currency: string | null;
+  balanceDate: IsoDate | null;
+  dueDate: IsoDate | null;
+  defaultCurrency: string | null;
+  creditLimit: string | null;
+  priceTier: PriceTier | null;
+  note: string | null;
+}
+export type PartyRow = PartyValues & RecordRow;
+
+export interface PartyReadOptions extends ReadOptions {
+  /** The type of the rows that do not name one. */
+  partyType?: PartyType;
+}
+
+const PARTY_ATTRIBUTES = ['type', 'address', 'taxNumber', 'defaultCurrency', 'creditLimit', 'priceTier'] as const;
+/** Fewer than a national number has, so a lost leading zero or a country code makes no difference. */
+const COMPARED_PHONE_DIGIT_COUNT = 8;
+
+/** Relatives share a phone, so it identifies a party only together with the name. */
+export function listPartyKeys({ name, phone }: Pick<PartyRow, 'name' | 'phone'>): RecordKey[] {
+  const digits = phone?.replace(/\D/g, '').slice(-COMPARED_PHONE_DIGIT_COUNT);
+  return digits ? [{ field: 'phone', value: `${normalizeSearchText(name)}|${digits}` }] : [];
+}
+
+function findHeaderPartyType({ columns, mapping }: TableLayout): PartyType | null {
+  const header = columns[mapping.name ?? -1]?.header ?? '';
+  if (isHeaderOneOf(header, CUSTOMER_HEADERS)) return 'customer';
+  return isHeaderOneOf(header, SUPPLIER_HEADERS) ? 'supplier' : null;
+}
+
+function readBalance(
+  reader: RowReader,
+  layout: TableLayout,
+  type: PartyType | null,
+  options: ReadOptions,
+): Pick<PartyValues, 'balance' | 'currency'> {
+  // Beside a balance column, debit and credit are a period's turnover, which omits the earlier balance.
+  const hasBalanceColumn = typeof layout.mapping.balance === 'number';
+  const amounts = {
+    balance: reader.readSignedNumber('balance'),
+    debit: hasBalanceColumn ? null : reader.readNumber('debit'),
+    credit: hasBalanceColumn ? null : reader.readNumber('credit'),
+  };
+  const currency = reader.requireAgreement('cellCurrencyDiffers', {
+    currency: reader.readValue('currency', parseCurrency),
+    ...mapValues(amounts, (amount) => amount?.currency),
+  });
+  const balance = new Big(amounts.balance?.value ?? amounts.debit?.value ?? 0).minus(amounts.credit?.value ?? 0);
+  if (!hasBalanceColumn || type !== 'supplier' || balance.eq(0)) return { balance: balance.toFixed(), currency };
+
+  // A list of suppliers shows what the shop owes as positive, and a ledger shows it as negative.
+  const side = BALANCE_SIDES.find((candidate) => options.conventions?.balance?.includes(candidate));
+  if (!side) reader.addError('balance', 'rowBalanceAmbiguous');
+  return { balance: balance.times(side === 'credit' ? -1 : 1).toFixed(), currency };
+}
+
+export async function readPartyTable(
+  sheets: readonly Sheet[],
+  options: PartyReadOptions = {},
+): Promise<TableContent<PartyRow>> {
+  const table = locateTable(sheets, 'parties', options);
+  const defaultType = options.partyType ?? findHeaderPartyType(table);
+
+  function readPartyValues(reader: RowReader): PartyValues {
+    const type = reader.readChoice('type', partyTypeSchema.options) ?? defaultType;
+    const creditLimit = reader.readNumber('creditLimit');
+    return {
+      type,
+      phone: reader.readValue('phone', parseCode),
+      address: reader.readValue('address', parseText),
+      taxNumber: reader.readValue('taxNumber', parseCode),
+      ...readBalance(reader, table, type, options),
+      balanceDate: reader.readDate('balanceDate'),
+      dueDate: reader.readDate('dueDate'),
+      defaultCurrency: reader.requireAgreement('cellCurrencyDiffers', {
+        defaultCurrency: reader.readValue('defaultCurrency', parseCurrency),
+        creditLimit: creditLimit?.currency,
+      }),
+      creditLimit: creditLimit?.value ?? null,
+      priceTier: reader.readChoice('priceTier', priceTierSchema.options),
+      note: reader.readValue('note', parseNote),
+    };
+  }
+
+  return readTable(table, options, {
+    readValues: readPartyValues,
+    // A shop can have two parties of one name and phone, which only their IDs tell apart.
+    listKeys: (row) => (row.id === null ? listPartyKeys(row) : []),
+    listAttributes: (row) => PARTY_ATTRIBUTES.map((field) => ({ field, value: row[field] })),
+  });
+}

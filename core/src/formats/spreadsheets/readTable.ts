@@ -1,0 +1,99 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { chunk, compact, delay, memoize, sortBy } from 'es-toolkit';
+import { validate as isUuid } from 'uuid';
+import { parseText } from './cellValues';
+import { ColumnReader } from './ColumnReader';
+import { groupRows, type GroupingRules, type RecordRow, type RowGroup } from './groupRows';
+import type { Field } from './labels';
+import { RowReader } from './RowReader';
+import type { Cell } from './sheet';
+import type { ReadOptions, RowError, Table, TableLayout, TableRow } from './table';
+
+const ROWS_PER_YIELD = 500;
+const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|(ال)?(مجموع|اجمالي)( الكلي| العام| النهائي| الفرعي)?) ?:?$/;
+const IDENTIFYING_FIELDS: readonly Field[] = ['id', 'barcode', 'phone', 'unit', 'type', 'expiryDate'];
+
+export interface TableContent<Row> {
+  layout: TableLayout;
+  groups: RowGroup<Row>[];
+  errors: RowError[];
+  /** The numbers of total rows and of repeated or second header rows. */
+  skippedRows: number[];
+  /** The number of an invalid row, by its normalized name. */
+  invalidRowByName: Map<string, number>;
+}
+
+interface TableDefinition<Values> extends GroupingRules<Values & RecordRow> {
+  readValues: (reader: RowReader) => Values;
+}
+
+function findCell({ cells }: TableRow, { mapping }: TableLayout, field: Field): Cell | null {
+  return cells[mapping[field] ?? -1] ?? null;
+}
+
+/** A product can be named "Total", so a named row with an identifying value is data. */
+function isTotalRow(row: TableRow, table: Table): boolean {
+  const nameCell = findCell(row, table, 'name');
+  const hasLabel = (nameCell ? [nameCell] : compact(row.cells)).some(({ text }) =>
+    TOTAL_LABEL.test(normalizeSearchText(text)),
+  );
+  return hasLabel && (!nameCell || !IDENTIFYING_FIELDS.some((field) => findCell(row, table, field)));
+}
+
+/** Printed reports repeat the header on each page, and some put a row of units below it. */
+function isHeaderRow(row: TableRow, table: Table): boolean {
+  if (row.cells.every((cell, index) => (cell?.text ?? '') === table.columns[index]?.header)) return true;
+  if (row.row !== table.headerRow + 1 || row.cells.some((cell) => /\p{N}/u.test(cell?.text ?? ''))) return false;
+  const nameCell = findCell(row, table, 'name');
+  return !nameCell || nameCell.isMergeCopy === true || /^[([-]/.test(nameCell.text);
+}
+
+/** Reads every row of `table`, and lets the event loop run between chunks of rows. */
+export async function readTable<Values>(
+  table: Table,
+  options: ReadOptions,
+  definition: TableDefinition<Values>,
+): Promise<TableContent<Values & RecordRow>> {
+  const { rows, maxCellCount, errors: tableErrors, ...layout } = table;
+  const getColumnReader = memoize((field: Field) => {
+    const header = layout.columns[layout.mapping[field] ?? -1]?.header ?? '';
+    return new ColumnReader(
+      header,
+      compact(rows.map((row) => findCell(row, layout, field))),
+      options.conventions?.[field] ?? [],
+    );
+  });
+  const validRows: (Values & RecordRow)[] = [];
+  const cellErrors: RowError[] = [];
+  const skippedRows: number[] = [];
+
+  function readRow(tableRow: TableRow): void {
+    const reader = new RowReader(tableRow, layout, getColumnReader);
+    if (tableRow.cells.slice(maxCellCount).some(Boolean)) reader.addError(null, 'rowHasExtraCells');
+    const name = reader.readValue('name', parseText) ?? '';
+    if (name === '') reader.addError('name', 'cellRequired');
+    // Another program's IDs mean nothing here.
+    const id = reader.readValue('id', ({ text }) => (isUuid(text) ? text : null));
+    const row = { row: tableRow.row, name, ...definition.readValues(reader), id };
+    if (reader.errors.length === 0) validRows.push(row);
+    cellErrors.push(...reader.errors);
+  }
+
+  for (const chunkRows of chunk(tableErrors.length === 0 ? rows : [], ROWS_PER_YIELD)) {
+    for (const row of chunkRows) {
+      if (isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
+      else readRow(row);
+    }
+    if (chunkRows.length === ROWS_PER_YIELD) await delay(0);
+  }
+
+  const { groups, errors: groupErrors } = groupRows(validRows, definition);
+  const errors = sortBy([...tableErrors, ...cellErrors, ...groupErrors], ['row']);
+  const invalidRowNumbers = new Set(errors.map(({ row }) => row));
+  const invalidRowByName = new Map(
+    rows
+      .filter(({ row }) => invalidRowNumbers.has(row))
+      .map((row) => [normalizeSearchText(findCell(row, layout, 'name')?.text ?? ''), row.row]),
+  );
+  return { layout, groups, errors, skippedRows, invalidRowByName };
+}

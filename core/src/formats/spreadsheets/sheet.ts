@@ -1,0 +1,49 @@
+import { BusinessRuleError, formatDecimal } from '../../domain';
+
+export const MEGABYTE = 1024 * 1024;
+const MAX_FILE_MEGABYTES = 20;
+export const MAX_ROW_COUNT = 100_000;
+/** The header is looked for in this many rows from the top. */
+export const HEADER_SEARCH_ROW_COUNT = 50;
+export const MAX_COLUMN_COUNT = 256;
+
+export interface Cell {
+  /** A `number` is a plain decimal, a `date` is `YYYY-MM-DD` or `YYYY-MM`, and an `error` has no value, like `#N/A`. */
+  type: 'text' | 'number' | 'date' | 'error';
+  text: string;
+  /** True for the lower cells of a vertical merge, which repeat its value. */
+  isMergeCopy?: boolean;
+}
+
+export type SheetRow = (Cell | null)[];
+
+/** Row `n` of a spreadsheet program is `rows[n - 1]`. */
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+  isDelimitedText: boolean;
+}
+
+export function checkSpreadsheetSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_MEGABYTES * MEGABYTE)
+    throw new BusinessRuleError('spreadsheetTooLarge', { limit: MAX_FILE_MEGABYTES });
+}
+
+export function checkRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT)
+    throw new BusinessRuleError('spreadsheetTooManyRows', { limit: formatDecimal(String(MAX_ROW_COUNT)) });
+}
+
+export function createTextCell(text: string): Cell | null {
+  return /[^\s\p{Cc}\p{Cf}]/u.test(text) ? { type: 'text', text: text.trim() } : null;
+}
+
+export function isBlankRow(row: SheetRow): boolean {
+  return !row.some(Boolean);
+}
+
+/** `A` for 0 and `AA` for 26. */
+export function getColumnLetter(columnIndex: number): string {
+  const prefix = columnIndex < 26 ? '' : getColumnLetter(Math.floor(columnIndex / 26) - 1);
+  return prefix + String.fromCharCode(65 + (columnIndex % 26));
+}

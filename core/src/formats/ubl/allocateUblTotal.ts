@@ -1,0 +1,190 @@
+import type { UblInvoice, UblLine } from '@retail/common/ubl';
+import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import {
+  BusinessRuleError,
+  calculatePercentage,
+  checkAmountLimit,
+  distributeAmount,
+  divideToInteger,
+  formatAmount,
+  toMinorUnits,
+  type CurrencyScale,
+} from '../../domain';
+
+// Amounts are in minor units, with the sign that makes the total positive.
+
+const RATE_DECIMAL_COUNT = 4;
+
+/** A line's share of the total. `line` is null for charges at a VAT rate that no goods have. */
+export interface AllocatedLine {
+  line: UblLine | null;
+  vatRate: string;
+  amount: number;
+}
+
+export interface UblAllocation {
+  /** True for a credit note and for an invoice with a negative total. */
+  isReturn: boolean;
+  pricesIncludeVat: boolean;
+  lines: AllocatedLine[];
+  vat: number;
+  total: number;
+}
+
+interface FileAmounts {
+  toAmount: (decimal: string) => number;
+  vat: number;
+  total: number;
+  /** What rounding each line and the total can explain. */
+  tolerance: number;
+}
+
+function extractVat(gross: number, vatRate: string): number {
+  return divideToInteger(new Big(gross).times(vatRate), new Big(vatRate).plus(100));
+}
+
+function checkVatRate(vatRate: string): string {
+  if (new Big(vatRate).lt(0) || new Big(vatRate).gt(100))
+    throw new BusinessRuleError('ublInvalidValue', { element: 'Percent', value: vatRate });
+  return vatRate;
+}
+
+function calculateEffectiveRate({ vat, total }: FileAmounts): string {
+  return vat > 0 && total > vat
+    ? checkVatRate(
+        new Big(vat)
+          .times(100)
+          .div(total - vat)
+          .round(RATE_DECIMAL_COUNT)
+          .toFixed(),
+      )
+    : '0';
+}
+
+/** Leaves out lines without a quantity or an amount, which only refer to an advance payment. */
+function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts, sign: number): AllocatedLine[] {
+  const defaultRate = taxSubtotals.length === 1 ? taxSubtotals[0]?.vatRate : null;
+  const netLines = lines
+    .filter(({ quantity, netAmount }) => quantity !== '0' || netAmount !== '0')
+    .map((line) => ({
+      line,
+      vatRate: checkVatRate(line.vatRate ?? defaultRate ?? '0'),
+      amount: amounts.toAmount(line.netAmount),
+    }));
+  if (netLines.length === 0) throw new BusinessRuleError('ublMissingElement', { element: 'InvoicedQuantity' });
+  const returned = netLines.find(({ line, amount }) => amount < 0 || (sign > 0 && line.quantity.startsWith('-')));
+  if (returned) throw new BusinessRuleError('ublMixedSigns', { itemName: returned.line.name });
+  return netLines;
+}
+
+/** The VAT breakdown has each rate's amount after allowances and charges. Without one, the lines give the proportions. */
+function calculateGrossByRate(
+  invoice: UblInvoice,
+  lines: readonly AllocatedLine[],
+  { toAmount, total, tolerance }: FileAmounts,
+): Map<string, number> {
+  const grossByRate = new Map<string, number>();
+  const addGross = (vatRate: string, gross: number): unknown =>
+    grossByRate.set(checkVatRate(vatRate), (grossByRate.get(vatRate) ?? 0) + gross);
+  const addNet = (vatRate: string, net: number): unknown => addGross(vatRate, net + calculatePercentage(net, vatRate));
+  for (const { vatRate, taxableAmount, taxAmount } of invoice.taxSubtotals) {
+    const hasRate = vatRate !== null || taxAmount === '0';
+    if (hasRate && taxableAmount !== null) addGross(vatRate ?? '0', toAmount(taxableAmount) + toAmount(taxAmount));
+  }
+
+  if (!lines.every(({ vatRate }) => grossByRate.has(vatRate))) {
+    grossByRate.clear();
+    for (const { vatRate, amount } of lines) addNet(vatRate, amount);
+    for (const { isCharge, amount, vatRate } of invoice.allowanceCharges) {
+      if (vatRate !== null) addNet(vatRate, (isCharge ? 1 : -1) * toAmount(amount));
+    }
+    return grossByRate;
+  }
+  const untaxedCharges = total - sumBy([...grossByRate], ([, gross]) => gross);
+  if (untaxedCharges > tolerance) addGross('0', untaxedCharges);
+  return grossByRate;
+}
+
+/** Gives each line its share of the total, VAT included. */
+function allocateGross(
+  netLines: readonly AllocatedLine[],
+  grossByRate: Map<string, number>,
+  total: number,
+): AllocatedLine[] {
+  const shares = distributeAmount(
+    total,
+    [...grossByRate.values()].map((gross) => Math.max(gross, 0)),
+  );
+  const shareByRate = new Map([...grossByRate.keys()].map((vatRate, index) => [vatRate, shares[index] ?? 0]));
+  const chargeLines = [...shareByRate]
+    .filter(([vatRate, amount]) => amount > 0 && !netLines.some((line) => line.vatRate === vatRate))
+    .map(([vatRate, amount]) => ({ line: null, vatRate, amount }));
+  return distributeByRate([...netLines, ...chargeLines], shareByRate);
+}
+
+function distributeByRate(lines: readonly AllocatedLine[], amountByRate: Map<string, number>): AllocatedLine[] {
+  const results = lines.map((line) => ({ ...line }));
+  for (const [vatRate, amount] of amountByRate) {
+    const rateLines = results.filter((line) => line.vatRate === vatRate);
+    const shares = distributeAmount(
+      amount,
+      rateLines.map((line) => line.amount),
+    );
+    for (const [index, line] of rateLines.entries()) line.amount = shares[index] ?? 0;
+  }
+  return results;
+}
+
+function listRateTotals(grossLines: readonly AllocatedLine[]): { vatRate: string; net: number; vat: number }[] {
+  return [...new Set(grossLines.map(({ vatRate }) => vatRate))].map((vatRate) => {
+    const gross = sumBy(grossLines, (line) => (line.vatRate === vatRate ? line.amount : 0));
+    const vat = extractVat(gross, vatRate);
+    return { vatRate, net: gross - vat, vat };
+  });
+}
+
+function sumVat(grossLines: readonly AllocatedLine[]): number {
+  return sumBy(listRateTotals(grossLines), ({ vat }) => vat);
+}
+
+/**
+ * Distributes the supplier's total, with its allowances and charges, over the lines, so that an invoice of those line
+ * amounts has exactly that total. The amounts include VAT only where no amounts without it round to the total.
+ */
+export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): UblAllocation {
+  const { totals } = invoice;
+  const sign = totals.taxInclusiveAmount.startsWith('-') ? -1 : 1;
+  const toAmount = (decimal: string): number => checkAmountLimit(toMinorUnits(new Big(decimal).times(sign), currency));
+  const total = toAmount(totals.taxInclusiveAmount);
+  const tolerance = invoice.lines.length + 1 + Math.abs(toAmount(totals.roundingAmount));
+  const amounts = { toAmount, total, tolerance, vat: toAmount(totals.taxAmount) };
+
+  function requireCloseAmounts(code: 'ublTotalsDiffer' | 'ublVatDiffers', stated: number, calculated: number): void {
+    if (Math.abs(stated - calculated) <= tolerance) return;
+    throw new BusinessRuleError(code, {
+      statedAmount: formatAmount(stated, currency),
+      calculatedAmount: formatAmount(calculated, currency),
+    });
+  }
+
+  const netLines = listNetLines(invoice, amounts, sign);
+  const adjustment = toAmount(totals.chargeAmount) - toAmount(totals.allowanceAmount);
+  requireCloseAmounts('ublTotalsDiffer', total, sumBy(netLines, ({ amount }) => amount) + adjustment + amounts.vat);
+
+  let grossLines = allocateGross(netLines, calculateGrossByRate(invoice, netLines, amounts), total);
+  if (listRateTotals(grossLines).length === 1 && Math.abs(sumVat(grossLines) - amounts.vat) > tolerance) {
+    // The file states no rate, or deducts an allowance after VAT.
+    grossLines = grossLines.map((line) => ({ ...line, vatRate: calculateEffectiveRate(amounts) }));
+  }
+  const vat = sumVat(grossLines);
+  requireCloseAmounts('ublVatDiffers', amounts.vat, vat);
+
+  const rateTotals = listRateTotals(grossLines);
+  const pricesIncludeVat = rateTotals.some((rate) => calculatePercentage(rate.net, rate.vatRate) !== rate.vat);
+  const weightedLines = grossLines.map((line, index) => ({ ...line, amount: netLines[index]?.amount ?? line.amount }));
+  const lines = pricesIncludeVat
+    ? grossLines
+    : distributeByRate(weightedLines, new Map(rateTotals.map(({ vatRate, net }) => [vatRate, net])));
+  return { isReturn: invoice.type === 'creditNote' || sign < 0, pricesIncludeVat, lines, vat, total };
+}

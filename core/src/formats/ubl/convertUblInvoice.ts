@@ -1,0 +1,67 @@
+import type { Language } from '@retail/common/api';
+import type { UblInvoice, UblLine } from '@retail/common/ubl';
+import Big from 'big.js';
+import { compact, partition, uniq } from 'es-toolkit';
+import { deriveUnitPrice, positiveDecimalField, toMajorUnits, type CurrencyScale } from '../../domain';
+import type { SupplierInvoiceInput } from '../../domain/invoiceReading';
+import { findStandardUnit } from '../../domain/units';
+import { allocateUblTotal, type AllocatedLine } from './allocateUblTotal';
+import { UBL_LABELS } from './labels';
+import { UNIT_PROPERTIES } from './splitLineByLot';
+
+type SupplierLineInput = SupplierInvoiceInput['lines'][number];
+
+function describeGoods(line: UblLine, language: Language): Omit<SupplierLineInput, 'unitPrice'> {
+  const findProperty = (name: string): string | null =>
+    line.properties.find((property) => property.name === name)?.value ?? null;
+  return {
+    name: line.name,
+    barcode: line.barcode,
+    supplierItemCode: line.sellerItemId,
+    unitName:
+      findProperty(UNIT_PROPERTIES.unitName) ?? findStandardUnit(line.unitCode ?? '')?.[language] ?? line.unitCode,
+    unitFactor: positiveDecimalField.safeParse(findProperty(UNIT_PROPERTIES.unitFactor)).data,
+    baseUnitName: findProperty(UNIT_PROPERTIES.baseUnitName),
+    quantity: line.quantity === '0' ? '1' : new Big(line.quantity).abs().toFixed(),
+    // A line with several lots gives no quantity for each, so they become one batch with the earliest expiry.
+    lotNumber: uniq(compact(line.lots.map(({ lotNumber }) => lotNumber))).join(' + ') || null,
+    expiryDate: compact(line.lots.map(({ expiryDate }) => expiryDate)).sort()[0],
+  };
+}
+
+/** Converts a UBL document to the input of the invoice review, whose lines come to the supplier's total. */
+export function convertUblInvoice(
+  invoice: UblInvoice,
+  currency: CurrencyScale,
+  language: Language,
+): SupplierInvoiceInput {
+  const { isReturn, pricesIncludeVat, lines, vat, total } = allocateUblTotal(invoice, currency);
+  const [freightLines, invoiceLines] = partition(lines, ({ line, vatRate }) => !line && vatRate === '0' && !isReturn);
+
+  function convertLine({ line, vatRate, amount }: AllocatedLine): SupplierLineInput {
+    const goods = line
+      ? describeGoods(line, language)
+      : { name: UBL_LABELS[language].chargeName, quantity: '1', isService: true };
+    // The review shows what the list price exceeds `amount` by as a discount, which a return cannot have.
+    const listPrice =
+      line?.price && !isReturn && !pricesIncludeVat ? new Big(line.price).div(line.baseQuantity).abs() : null;
+    const unitPrice = listPrice?.toFixed() ?? deriveUnitPrice(amount, goods.quantity, currency);
+    return { ...goods, vatRate, unitPrice, amount: toMajorUnits(amount, currency) };
+  }
+
+  return {
+    isCreditNote: isReturn,
+    number: invoice.number,
+    referencedNumber: invoice.referencedInvoiceNumber,
+    date: invoice.issueDate,
+    dueDate: invoice.dueDate,
+    currency: invoice.currency,
+    supplier: invoice.supplier,
+    pricesIncludeVat,
+    hasExactAmounts: true,
+    lines: invoiceLines.map(convertLine),
+    adjustments: freightLines.map(({ amount }) => ({ isCharge: true, amount: toMajorUnits(amount, currency) })),
+    vat: toMajorUnits(vat, currency),
+    total: toMajorUnits(total, currency),
+  };
+}

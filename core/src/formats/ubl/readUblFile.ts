@@ -1,0 +1,25 @@
+import {
+  MAX_UBL_BYTES,
+  MAX_UBL_MEGABYTES,
+  readUblInvoice,
+  UblError,
+  type UblErrorCode,
+  type UblInvoice,
+} from '@retail/common/ubl';
+import { upperFirst } from 'es-toolkit';
+import { BusinessRuleError } from '../../domain';
+import { decodeText } from '../text';
+
+export function checkUblSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_UBL_BYTES) throw new BusinessRuleError('ublFileTooLarge', { limit: MAX_UBL_MEGABYTES });
+}
+
+export function readUblFile(bytes: Uint8Array): UblInvoice {
+  checkUblSize(bytes.length);
+  try {
+    return readUblInvoice(decodeText(bytes));
+  } catch (error) {
+    if (!(error instanceof UblError)) throw error;
+    throw new BusinessRuleError(`ubl${upperFirst(error.code) as Capitalize<UblErrorCode>}`, { ...error.details });
+  }
+}

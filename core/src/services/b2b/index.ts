@@ -1,0 +1,2 @@
+export * from './exportUblInvoice';
+export * from './importUblInvoice';

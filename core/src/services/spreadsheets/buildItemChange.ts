@@ -1,0 +1,160 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { isEqual, sumBy } from 'es-toolkit';
+import {
+  convertPrice,
+  getBarcodeKey,
+  hasPermission,
+  parseQuantity,
+  sumQuantities,
+  type Currency,
+  type Item,
+  type ItemUnit,
+  type User,
+} from '../../domain';
+import type { Field, ItemRow } from '../../formats/spreadsheets';
+import { checkPriceLimit } from '../items/itemRules';
+import type { MasterFields } from '../shared';
+import {
+  checkCell,
+  findFirstValue,
+  getRowCurrency,
+  RowRefusal,
+  summarizeChange,
+  type ChangeSummary,
+  type ImportEntry,
+} from './importer';
+import { mergeItemUnits, type UnitTerms } from './mergeItemUnits';
+import { buildOpeningLines, calculateBaseCost, getRowFactor, type OpeningLine, type StockTerms } from './openingStock';
+import { mergeText } from './records';
+
+type ItemFields = MasterFields<'item'>;
+
+/** What a batch of items is built from. */
+export interface ItemTerms extends StockTerms, Omit<UnitTerms, 'currency'> {
+  user: User;
+  itemById: Map<string, Item>;
+  groupIdByName: Map<string, string>;
+  barcodeOwners: { barcodeKey: string; itemId: string; name: string }[];
+  itemIdsWithAverageCost: Set<string>;
+  itemIdsWithLockedType: Set<string>;
+}
+
+export interface ItemChange {
+  previous: Item | undefined;
+  item: ItemFields;
+  openingLines: OpeningLine[];
+  summary: ChangeSummary;
+}
+
+const ITEM_KEY_BY_FIELD = {
+  name: 'name',
+  group: 'groupId',
+  currency: 'priceCurrency',
+  cost: 'cost',
+  minimumStock: 'minimumStockThousandths',
+  taxClass: 'taxClass',
+  isService: 'isService',
+  isActive: 'isActive',
+} as const;
+const UNIT_KEY_BY_FIELD = {
+  unit: 'factor',
+  barcode: 'barcodes',
+  retailPrice: 'retailPrice',
+  wholesalePrice: 'wholesalePrice',
+} as const;
+
+export function listBarcodeKeys({ units }: Pick<Item, 'units'>): string[] {
+  return units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey));
+}
+
+/** The prices that the file leaves blank keep their value when it changes the item's currency. */
+function convertUnitPrices({ units }: Item, source: Currency, target: Currency): Item['units'] {
+  const convertUnit = (unit: ItemUnit): ItemUnit => ({
+    ...unit,
+    retailPrice: unit.retailPrice && convertPrice(unit.retailPrice, source, target),
+    wholesalePrice: unit.wholesalePrice && convertPrice(unit.wholesalePrice, source, target),
+  });
+  return units.map(convertUnit) as Item['units'];
+}
+
+function mergeCost(units: Item['units'], { id, rows }: ImportEntry<ItemRow>, terms: ItemTerms): string | null {
+  const previous = terms.itemById.get(id);
+  const row = rows.find(({ cost }) => cost !== null);
+  const isEditable = !previous || (hasPermission(terms.user, 'costs.view') && !terms.itemIdsWithAverageCost.has(id));
+  if (!row || !isEditable) return previous?.cost ?? null;
+  const cost = calculateBaseCost(units, row, terms);
+  checkCell(row, 'cost', () => checkPriceLimit(cost, terms.baseCurrency, 'cost'));
+  return cost;
+}
+
+function parseMinimumStock(units: Item['units'], rows: readonly ItemRow[]): number | undefined {
+  const row = rows.find(({ minimumStock }) => minimumStock !== null);
+  return row && checkCell(row, 'minimumStock', () => parseQuantity(row.minimumStock ?? '0', getRowFactor(units, row)));
+}
+
+function mergeItem(entry: ImportEntry<ItemRow>, previous: Item | undefined, terms: ItemTerms): ItemFields {
+  const { id, rows } = entry;
+  const previousCurrency = getRowCurrency(terms.currencies, previous?.priceCurrency ?? terms.baseCurrency.id, rows[0]);
+  const currency = getRowCurrency(terms.currencies, findFirstValue(rows, 'currency') ?? previousCurrency.id, rows[0]);
+  const units = mergeItemUnits(previous && convertUnitPrices(previous, previousCurrency, currency), rows, {
+    ...terms,
+    currency,
+  });
+  if (units[0].retailPrice === null) throw new RowRefusal(rows[0], 'retailPrice', 'cellRequired');
+  const groupName = findFirstValue(rows, 'group');
+  return {
+    id,
+    units,
+    name: mergeText(previous?.name, rows[0].name),
+    groupId: (groupName && terms.groupIdByName.get(normalizeSearchText(groupName))) ?? previous?.groupId ?? null,
+    priceCurrency: currency.id,
+    cost: mergeCost(units, entry, terms),
+    minimumStockThousandths: parseMinimumStock(units, rows) ?? previous?.minimumStockThousandths ?? 0,
+    taxClass: findFirstValue(rows, 'taxClass') ?? previous?.taxClass ?? 'standard',
+    isService: findFirstValue(rows, 'isService') ?? previous?.isService ?? false,
+    isActive: findFirstValue(rows, 'isActive') ?? previous?.isActive ?? true,
+  };
+}
+
+function checkBarcodes(item: ItemFields, previous: Item | undefined, row: ItemRow, { barcodeOwners }: ItemTerms): void {
+  const keys = listBarcodeKeys(item);
+  if (new Set(keys).size < keys.length) throw new RowRefusal(row, 'barcode', 'barcodeRepeated');
+  const previousKeys = previous ? listBarcodeKeys(previous) : [];
+  const addedKeys = keys.filter((key) => !previousKeys.includes(key));
+  const owner = barcodeOwners.find(({ barcodeKey, itemId }) => itemId !== item.id && addedKeys.includes(barcodeKey));
+  if (owner) throw new RowRefusal(row, 'barcode', 'barcodeInUse', { itemName: owner.name });
+}
+
+function listChangedFields(previous: Item, item: ItemFields): Field[] {
+  const listUnitValues = ({ units }: ItemFields, key: keyof ItemUnit): unknown[] =>
+    units.flatMap((unit) => unit[key] ?? []);
+  return [
+    ...Object.entries(ITEM_KEY_BY_FIELD).filter(([, key]) => previous[key] !== item[key]),
+    ...Object.entries(UNIT_KEY_BY_FIELD).filter(
+      ([, key]) => !isEqual(listUnitValues(previous, key), listUnitValues(item, key)),
+    ),
+  ].map(([field]) => field as Field);
+}
+
+export function buildItemChange(entry: ImportEntry<ItemRow>, terms: ItemTerms): ItemChange {
+  const { id, rows } = entry;
+  if (terms.itemIdsWithLockedType.has(id)) throw new RowRefusal(rows[0], 'isService', 'serviceTypeLocked');
+  const previous = terms.itemById.get(id);
+  const item = mergeItem(entry, previous, terms);
+  checkBarcodes(item, previous, rows[0], terms);
+
+  const stockRows = item.isService ? [] : rows.filter(({ quantity }) => (quantity ?? '0') !== '0');
+  const opening = buildOpeningLines(item, stockRows, terms);
+  const isRefused = opening.lines.length > 0 && !hasPermission(terms.user, 'stock.manage');
+  const openingLines = isRefused ? [] : opening.lines;
+  const quantityThousandths = sumBy(openingLines, ({ batches }) => sumQuantities(batches));
+
+  const changedFields = previous ? listChangedFields(previous, item) : [];
+  const summary: ChangeSummary = {
+    ...summarizeChange(entry, previous, quantityThousandths > 0 ? [...changedFields, 'quantity'] : changedFields),
+    notice: isRefused ? 'openingNotPermitted' : opening.notice,
+    price: { value: item.units[0].retailPrice ?? '0', currency: item.priceCurrency },
+    openingStock: quantityThousandths > 0 ? { quantityThousandths, unitName: item.units[0].name } : undefined,
+  };
+  return { previous, item, openingLines, summary };
+}

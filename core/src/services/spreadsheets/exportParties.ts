@@ -1,0 +1,88 @@
+import type { Language } from '@retail/common/api';
+import { groupBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import { getToday, hasPermission, toMajorUnits, type IsoDate, type Party } from '../../domain';
+import { SPREADSHEET_LABELS, type ExportRow, type ExportTable, type Field } from '../../formats/spreadsheets';
+import { getStatementAccessRule } from '../debts';
+import { selectOpenItems } from '../debts/loadOpenItems';
+import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../shared';
+import { visitRecordPages } from './records';
+
+const FIELDS: Field[] = [
+  'name',
+  'type',
+  'phone',
+  'debit',
+  'credit',
+  'currency',
+  'balanceDate',
+  'defaultCurrency',
+  'creditLimit',
+  'priceTier',
+  'address',
+  'taxNumber',
+  'note',
+  'id',
+];
+
+interface DatedBalance {
+  partyId: string;
+  currency: string;
+  itemDate: IsoDate;
+  amount: number;
+}
+
+/** A balance is split by date, so that it keeps its aging in the shop that imports it. */
+async function loadDatedBalances({ db, platform }: ServiceContext): Promise<DatedBalance[]> {
+  const { rows } = await sql<DatedBalance>`
+    SELECT partyId, currency, itemDate, sum(amount) AS amount FROM (${selectOpenItems(getToday(platform.clock))})
+    GROUP BY partyId, currency, itemDate HAVING sum(amount) <> 0 ORDER BY partyId, currency, itemDate`.execute(db);
+  return rows;
+}
+
+function buildPartyRows(
+  party: Party,
+  balances: readonly DatedBalance[],
+  getCurrency: RecordLookup<'currency'>,
+  language: Language,
+): ExportRow[] {
+  const { choices } = SPREADSHEET_LABELS[language];
+  const { id, name, phone, address, taxNumber, note, creditLimit } = party;
+  const [firstBalanceRow, ...otherBalanceRows] = balances.map(({ amount, currency, itemDate }): ExportRow => ({
+    [amount > 0 ? 'debit' : 'credit']: { decimal: toMajorUnits(Math.abs(amount), getCurrency(currency)) },
+    currency,
+    balanceDate: { date: itemDate },
+  }));
+  const firstRow: ExportRow = {
+    ...firstBalanceRow,
+    phone,
+    address,
+    taxNumber,
+    note,
+    type: choices[party.type],
+    priceTier: choices[party.priceTier],
+    defaultCurrency: party.currency,
+    creditLimit: creditLimit === null ? null : { decimal: toMajorUnits(creditLimit, getCurrency(party.currency)) },
+  };
+  return [firstRow, ...otherBalanceRows].map((row) => ({ ...row, id, name }));
+}
+
+export async function loadPartyTable(context: ServiceContext, language: Language): Promise<ExportTable> {
+  const balances = await loadDatedBalances(context);
+  const balancesByParty = groupBy(balances, ({ partyId }) => partyId);
+  const rows: ExportRow[] = [];
+  await visitRecordPages(context.db, 'party', async (parties) => {
+    const getCurrency = await loadMasterRecords(
+      context.db,
+      'currency',
+      uniq([...balances, ...parties].map(({ currency }) => currency)),
+    );
+    for (const party of parties) {
+      const visibleBalances = hasPermission(context.user, getStatementAccessRule(party))
+        ? balancesByParty[party.id]
+        : [];
+      rows.push(...buildPartyRows(party, visibleBalances ?? [], getCurrency, language));
+    }
+  });
+  return { kind: 'parties', fields: FIELDS, rows };
+}

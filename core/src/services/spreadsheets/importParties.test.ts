@@ -1,0 +1,70 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addParty, addUser, readAccountTotals } from '../../../test/fixtures';
+import { createActivatedSession, encodeLines, importFile } from '../../../test/spreadsheetFixtures';
+import { listMasterRecords } from '../shared';
+
+const BALANCE_FILE = encodeLines('الاسم,النوع,مدين,دائن', 'علي,زبون,50000,', 'مذخر النور,مورد,,80000');
+const SUPPLIER_FILE = encodeLines('Supplier,Balance', 'Baghdad Foods,80000');
+let session;
+
+beforeEach(async () => {
+  session = await createActivatedSession();
+});
+
+function listParties() {
+  return listMasterRecords(session.database.reader, 'party');
+}
+
+it('posts opening balances once when the file is imported twice', async () => {
+  await importFile(session, 'parties', BALANCE_FILE);
+  await importFile(session, 'parties', BALANCE_FILE);
+
+  expect(await readAccountTotals(session)).toMatchObject({ receivable: 50_000, payable: -80_000 });
+});
+
+it("asks which side a supplier's balance is on", async () => {
+  expect((await importFile(session, 'parties', SUPPLIER_FILE)).errors).toMatchObject([{ code: 'rowBalanceAmbiguous' }]);
+});
+
+it("posts a supplier's balance on the chosen side", async () => {
+  await importFile(session, 'parties', SUPPLIER_FILE, { conventions: { balance: ['credit'] } });
+
+  expect((await readAccountTotals(session)).payable).toBe(-80_000);
+});
+
+it('prefers the balance to the turnover beside it', async () => {
+  await importFile(session, 'parties', encodeLines('Customer,Debit,Credit,Balance', 'Ali,9000,4000,7000'));
+
+  expect((await readAccountTotals(session)).receivable).toBe(7000);
+});
+
+it('keeps namesakes with different phones apart', async () => {
+  await importFile(session, 'parties', encodeLines('Customer,Phone', 'Ali,07701111111', 'Ali,07702222222'));
+
+  expect(await listParties()).toHaveLength(2);
+});
+
+it('keeps a stored phone whose leading zero the spreadsheet dropped', async () => {
+  await addParty(session, { phone: '07701111111' });
+
+  await importFile(session, 'parties', encodeLines('Name,Phone', 'Ali,7701111111'));
+
+  expect(await listParties()).toMatchObject([{ phone: '07701111111' }]);
+});
+
+it('keeps a supplier who appears in a list of customers as both', async () => {
+  await addParty(session, { type: 'supplier', address: 'Basra' });
+
+  await importFile(session, 'parties', encodeLines('Customer,Address', 'Ali,'));
+
+  expect(await listParties()).toMatchObject([{ type: 'both', address: 'Basra' }]);
+});
+
+it('leaves out the balances of a user who cannot post them', async () => {
+  const clerk = await addUser(session, 'cashier', { permissions: ['files.exchange', 'parties.manage'] });
+
+  const { changes } = await importFile(clerk, 'parties', BALANCE_FILE);
+
+  expect(changes[0].notice).toBe('openingNotPermitted');
+  expect((await readAccountTotals(session)).receivable).toBe(0);
+});

@@ -1,0 +1,136 @@
+import { normalizeSearchText } from '@retail/common/text';
+import Big from 'big.js';
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { toSqlList } from '../../database';
+import {
+  checkAmountLimit,
+  convertPrice,
+  getToday,
+  MAIN_WAREHOUSE_ID,
+  mergeBatches,
+  parseQuantity,
+  sumQuantities,
+  toMinorUnits,
+  toStoredCost,
+  type Currency,
+  type Item,
+  type StockLine,
+  type Warehouse,
+} from '../../domain';
+import { SPREADSHEET_LABELS, type ItemRow } from '../../formats/spreadsheets';
+import {
+  getBaseCurrency,
+  getCurrentDevice,
+  getNextHlc,
+  listMasterRecords,
+  postDocument,
+  type CommandContext,
+  type ServiceContext,
+} from '../shared';
+import { checkCell, getRowCurrency, RowRefusal, type ImportNotice } from './importer';
+import { findUnit } from './mergeItemUnits';
+
+const COST_DECIMAL_COUNT = 6;
+const MAIN_WAREHOUSE_KEYS = Object.values(SPREADSHEET_LABELS).map(({ mainWarehouse }) =>
+  normalizeSearchText(mainWarehouse),
+);
+
+type StockedItem = Pick<Item, 'id' | 'name' | 'units' | 'cost'>;
+export type OpeningLine = StockLine & { warehouseId: string };
+
+export interface StockTerms {
+  baseCurrency: Currency;
+  currencies: Currency[];
+  warehouses: Warehouse[];
+  defaultWarehouseId: string;
+  /** `itemId|warehouseId` for each pair that has stock moves. */
+  historyKeys: Set<string>;
+}
+
+export async function loadStockTerms(context: ServiceContext, itemIds: readonly string[]): Promise<StockTerms> {
+  const { db } = context;
+  const { rows } = await sql<{ historyKey: string }>`
+    SELECT item.itemId || '|' || warehouse.id AS historyKey FROM item_balances AS item, master_data AS warehouse
+    WHERE item.itemId IN ${toSqlList(itemIds)} AND warehouse.kind = 'warehouse'
+      AND EXISTS (SELECT 1 FROM stock_moves WHERE itemId = item.itemId AND warehouseId = warehouse.id)`.execute(db);
+  return {
+    baseCurrency: await getBaseCurrency(db),
+    currencies: await listMasterRecords(db, 'currency'),
+    warehouses: await listMasterRecords(db, 'warehouse'),
+    defaultWarehouseId: (await getCurrentDevice(context)).warehouseId,
+    historyKeys: new Set(rows.map(({ historyKey }) => historyKey)),
+  };
+}
+
+export function getRowFactor(units: Item['units'], row: ItemRow): string {
+  return findUnit(units, row.unit)?.factor ?? '1';
+}
+
+/** The row's cost for one base unit, in the base currency. */
+export function calculateBaseCost(
+  units: Item['units'],
+  row: ItemRow,
+  { currencies, baseCurrency }: StockTerms,
+): string | null {
+  if (row.cost === null) return null;
+  const cost = convertPrice(
+    row.cost,
+    getRowCurrency(currencies, row.costCurrency ?? baseCurrency.id, row),
+    baseCurrency,
+  );
+  const factor = getRowFactor(units, row);
+  return factor === '1' ? cost : new Big(cost).div(factor).round(COST_DECIMAL_COUNT).toFixed();
+}
+
+function getWarehouseId(row: ItemRow, { warehouses, defaultWarehouseId }: StockTerms): string {
+  if (row.warehouse === null) return defaultWarehouseId;
+  const nameKey = normalizeSearchText(row.warehouse);
+  const warehouse = warehouses.find(({ name }) => normalizeSearchText(name) === nameKey);
+  if (!warehouse && !MAIN_WAREHOUSE_KEYS.includes(nameKey))
+    throw new RowRefusal(row, 'warehouse', 'rowWarehouseMissing', { value: row.warehouse });
+  return warehouse?.id ?? MAIN_WAREHOUSE_ID;
+}
+
+/** Lots of different costs are valued at their weighted average. Returns null if a row has no cost. */
+function buildStockLine(item: StockedItem, rows: readonly ItemRow[], terms: StockTerms): StockLine | null {
+  const costs = rows.map((row) => calculateBaseCost(item.units, row, terms));
+  const defaultCost = costs.find((cost) => cost !== null) ?? item.cost;
+  if (defaultCost === null) return null;
+  let value = new Big(0);
+  const batches = rows.map((row, index) => {
+    const quantityThousandths = checkCell(row, 'quantity', () =>
+      parseQuantity(row.quantity ?? '0', getRowFactor(item.units, row)),
+    );
+    value = value.plus(new Big(costs[index] ?? defaultCost).times(quantityThousandths).div(1000));
+    checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(value, terms.baseCurrency)));
+    return { lotNumber: row.lotNumber ?? '', expiryDate: row.expiryDate, quantityThousandths };
+  });
+  const unitCost = toStoredCost(value.times(1000).div(sumQuantities(batches)).toFixed(), terms.baseCurrency);
+  return { itemId: item.id, itemName: item.name, batches: mergeBatches(batches), unitCost };
+}
+
+/** Opening stock sets the quantity, so it applies only where the item has no moves. Otherwise it would undo sales. */
+export function buildOpeningLines(
+  item: StockedItem,
+  rows: readonly ItemRow[],
+  terms: StockTerms,
+): { lines: OpeningLine[]; notice: ImportNotice | null } {
+  const lines: OpeningLine[] = [];
+  let notice: ImportNotice | null = null;
+  for (const [warehouseId, warehouseRows] of Object.entries(groupBy(rows, (row) => getWarehouseId(row, terms)))) {
+    const hasHistory = terms.historyKeys.has(`${item.id}|${warehouseId}`);
+    const line = hasHistory ? null : buildStockLine(item, warehouseRows, terms);
+    if (line) lines.push({ ...line, warehouseId });
+    else notice = hasHistory ? 'stockHasHistory' : 'costMissing';
+  }
+  return { lines, notice };
+}
+
+export async function postOpeningLines(context: CommandContext, openingLines: readonly OpeningLine[]): Promise<void> {
+  for (const [warehouseId, warehouseLines] of Object.entries(groupBy(openingLines, (line) => line.warehouseId))) {
+    const countedAt = { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) };
+    const lines = warehouseLines.map((line) => ({ ...line, countedAt }));
+    await postDocument(context, 'openingStock', { warehouseId, lines, note: '' });
+  }
+}

@@ -1,0 +1,199 @@
+import Big from 'big.js';
+import {
+  checkAmountLimit,
+  convertAmount,
+  hasPermission,
+  parseAmount,
+  toMajorUnits,
+  type Currency,
+  type IsoDate,
+  type Party,
+} from '../../domain';
+import { toSqlList, type Db } from '../../database';
+import { listPartyKeys, type Field, type PartyRow } from '../../formats/spreadsheets';
+import { writeOpeningBalance } from '../debts';
+import {
+  createId,
+  getBaseCurrency,
+  listMasterRecords,
+  saveMasterRecords,
+  type CommandContext,
+  type MasterFields,
+} from '../shared';
+import {
+  checkCell,
+  findFirstValue,
+  getRowCurrency,
+  RowRefusal,
+  summarizeChange,
+  type ChangeSummary,
+  type ImportEntry,
+  type Importer,
+  type ImportNotice,
+} from './importer';
+import { findRecords, mergeText } from './records';
+
+interface PartyTerms {
+  baseCurrency: Currency;
+  currencies: Currency[];
+  partyById: Map<string, Party>;
+  partyIdsWithHistory: Set<string>;
+  canPostBalances: boolean;
+}
+
+interface OpeningBalance {
+  /** Positive when the party owes the shop. */
+  amount: number;
+  currency: Currency;
+  originalDate: IsoDate | null;
+}
+
+interface PartyChange {
+  party: MasterFields<'party'>;
+  balances: OpeningBalance[];
+  summary: ChangeSummary;
+}
+
+const COMPARED_FIELDS = [
+  'name',
+  'type',
+  'phone',
+  'address',
+  'taxNumber',
+  'currency',
+  'creditLimit',
+  'priceTier',
+  'note',
+] as const;
+
+function mergeParty(
+  { id, rows }: ImportEntry<PartyRow>,
+  previous: Party | undefined,
+  terms: PartyTerms,
+): MasterFields<'party'> {
+  const [firstRow] = rows;
+  const type = findFirstValue(rows, 'type') ?? previous?.type;
+  if (!type) throw new RowRefusal(firstRow, 'type', 'cellRequired');
+  const previousCurrency = getRowCurrency(
+    terms.currencies,
+    previous?.currency ?? firstRow.currency ?? terms.baseCurrency.id,
+    firstRow,
+  );
+  const currency = getRowCurrency(
+    terms.currencies,
+    findFirstValue(rows, 'defaultCurrency') ?? previousCurrency.id,
+    firstRow,
+  );
+  const limit = findFirstValue(rows, 'creditLimit');
+  const previousLimit = previous?.creditLimit && convertAmount(previous.creditLimit, previousCurrency, currency);
+  const mergeField = (field: 'name' | 'phone' | 'address' | 'taxNumber' | 'note'): string =>
+    mergeText(previous?.[field], findFirstValue(rows, field));
+  return {
+    id,
+    // A supplier who appears in a list of customers stays a supplier too.
+    type: previous && previous.type !== type ? 'both' : type,
+    currency: currency.id,
+    creditLimit: limit
+      ? checkCell(firstRow, 'creditLimit', () => parseAmount(limit, currency))
+      : (previousLimit ?? null),
+    priceTier: findFirstValue(rows, 'priceTier') ?? previous?.priceTier ?? 'retail',
+    name: mergeField('name'),
+    // Spreadsheets drop the leading zero or plus sign of a number.
+    phone: previous?.phone.endsWith(mergeField('phone')) ? previous.phone : mergeField('phone'),
+    address: mergeField('address'),
+    taxNumber: mergeField('taxNumber'),
+    note: mergeField('note'),
+  };
+}
+
+function parseBalance(row: PartyRow, defaultCurrency: string, terms: PartyTerms): OpeningBalance {
+  const currency = getRowCurrency(terms.currencies, row.currency ?? defaultCurrency, row);
+  return checkCell(row, 'balance', () => {
+    const amount = parseAmount(row.balance, currency);
+    checkAmountLimit(convertAmount(amount, currency, terms.baseCurrency));
+    return { amount, currency, originalDate: row.dueDate ?? row.balanceDate };
+  });
+}
+
+/** An account with documents may already hold the file's balance, which must not count twice. */
+function findBalanceNotice(partyId: string, terms: PartyTerms): ImportNotice | null {
+  if (terms.partyIdsWithHistory.has(partyId)) return 'balanceHasHistory';
+  return terms.canPostBalances ? null : 'openingNotPermitted';
+}
+
+function buildPartyChange(entry: ImportEntry<PartyRow>, terms: PartyTerms): PartyChange {
+  const previous = terms.partyById.get(entry.id);
+  const party = mergeParty(entry, previous, terms);
+  const defaultCurrency = findFirstValue(entry.rows, 'defaultCurrency') ?? terms.baseCurrency.id;
+  const fileBalances = entry.rows
+    .filter((row) => !new Big(row.balance).eq(0))
+    .map((row) => parseBalance(row, defaultCurrency, terms));
+  const notice = fileBalances.length > 0 ? findBalanceNotice(entry.id, terms) : null;
+  const balances = notice ? [] : fileBalances;
+  const changedFields: Field[] = COMPARED_FIELDS.filter((field) => previous?.[field] !== party[field]);
+  const summary = {
+    ...summarizeChange(entry, previous, balances.length > 0 ? [...changedFields, 'balance'] : changedFields),
+    notice,
+    openingBalances: balances.map(({ amount, currency }) => ({ amount, currency: currency.id })),
+  };
+  return { party, balances, summary };
+}
+
+async function writePartyChanges(context: CommandContext, changes: PartyChange[]): Promise<void> {
+  await saveMasterRecords(
+    context,
+    'party',
+    changes.map(({ party }) => party),
+  );
+  for (const { party, balances } of changes) {
+    for (const { amount, currency, originalDate } of balances) {
+      await writeOpeningBalance(context, {
+        id: createId(context.platform),
+        partyId: party.id,
+        direction: amount > 0 ? 'in' : 'out',
+        amount: toMajorUnits(Math.abs(amount), currency),
+        currency: currency.id,
+        originalDate,
+        exchangeRate: null,
+        businessDate: null,
+        note: '',
+      });
+    }
+  }
+}
+
+async function loadIdsWithHistory(db: Db, partyIds: readonly string[]): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('parties')
+    .select('id')
+    .where('id', 'in', toSqlList(partyIds))
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('documents')
+          .select('documents.id')
+          .whereRef('partyId', '=', 'parties.id')
+          .where('status', '=', 'effective')
+          .where('documents.type', 'not in', ['quote', 'void']),
+      ),
+    )
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
+export const partyImporter: Importer<PartyRow, 'party', PartyChange> = {
+  recordKind: 'party',
+  listKeys: (party) => listPartyKeys(party).map(({ value }) => value),
+  hasOtherKeys: (party, rows) => listPartyKeys(party).length > 0 && rows.flatMap(listPartyKeys).length > 0,
+  async prepareBatch({ db, user }, entries) {
+    const partyIds = entries.map(({ id }) => id);
+    const terms = {
+      baseCurrency: await getBaseCurrency(db),
+      currencies: await listMasterRecords(db, 'currency'),
+      partyById: await findRecords(db, 'party', partyIds),
+      partyIdsWithHistory: await loadIdsWithHistory(db, partyIds),
+      canPostBalances: hasPermission(user, 'accounts.manage'),
+    };
+    return { buildChange: (entry) => buildPartyChange(entry, terms), writeChanges: writePartyChanges };
+  },
+};

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { toSqlList, type Db } from '../../database';
+import { cleanText } from '../../formats/spreadsheets';
+import { buildCursorFilter, type Cursor } from '../shared';
+import type { ImportedKind, ImportedRecord } from './importer';
+
+const RECORD_PAGE_SIZE = 500;
+const TABLE_BY_KIND = { item: 'items', party: 'parties' } as const;
+
+interface PageRow {
+  id: string;
+  searchText: string;
+  data: string;
+}
+
+async function loadPage(db: Db, kind: ImportedKind, cursor: Cursor | null): Promise<PageRow[]> {
+  const { rows } = await sql<PageRow>`
+    SELECT record.id, searchText, data FROM ${sql.table(TABLE_BY_KIND[kind])} AS record
+    JOIN master_data ON master_data.id = record.id
+    WHERE ${buildCursorFilter(['searchText', 'record.id'], '>', cursor)} AND isDeleted = 0
+    ORDER BY searchText, record.id LIMIT ${RECORD_PAGE_SIZE}`.execute(db);
+  return rows;
+}
+
+/** Calls `visitPage` with the items or parties that are not deleted, in order of name. */
+export async function visitRecordPages<Kind extends ImportedKind>(
+  db: Db,
+  kind: Kind,
+  visitPage: (records: ImportedRecord<Kind>[]) => Promise<void> | void,
+): Promise<void> {
+  let cursor: Cursor | null = null;
+  do {
+    const rows = await loadPage(db, kind, cursor);
+    await visitPage(rows.map((row) => JSON.parse(row.data) as ImportedRecord<Kind>));
+    const lastRow = rows[RECORD_PAGE_SIZE - 1];
+    cursor = lastRow ? [lastRow.searchText, lastRow.id] : null;
+  } while (cursor);
+}
+
+/** Loads those of `ids` that exist and are not deleted. */
+export async function findRecords<Kind extends ImportedKind>(
+  db: Db,
+  kind: Kind,
+  ids: readonly string[],
+): Promise<Map<string, ImportedRecord<Kind>>> {
+  const rows = await db.selectFrom('master_data').select('data').where('id', 'in', toSqlList(ids)).execute();
+  const records = rows.map((row) => JSON.parse(row.data) as ImportedRecord<Kind>);
+  const foreignRecord = records.find((record) => record.kind !== kind);
+  if (foreignRecord) throw new Error(`Import targets a record of another kind: id=${foreignRecord.id}, kind=${kind}`);
+  return new Map(records.filter(({ isDeleted }) => !isDeleted).map((record) => [record.id, record]));
+}
+
+/** Keeps the stored text for a blank cell, and for one that differs only by the characters that reading removes. */
+export function mergeText(previousText: string | undefined, cellText: string | undefined): string {
+  const storedText = previousText ?? '';
+  return cellText === undefined || cleanText(cellText) === cleanText(storedText) ? storedText : cellText;
+}
