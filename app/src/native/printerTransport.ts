@@ -1,7 +1,7 @@
 import { BusinessRuleError, type ErrorCode } from '@retail/core/domain';
 import type { DiscoveredDevice, PrinterTransport } from '@retail/core/services/printing';
 import { Mutex } from 'async-mutex';
-import { delay, noop } from 'es-toolkit';
+import { clamp, delay, noop } from 'es-toolkit';
 import { BleErrorCode, fullUUID, type BleManager, type Characteristic, type Device } from 'react-native-ble-plx';
 import { fromByteArray } from 'react-native-quick-base64';
 import { requireBluetooth } from './bluetoothAccess';
@@ -16,6 +16,7 @@ const UNACKNOWLEDGED_WRITE_INTERVAL_MS = 20;
 const FLUSH_DELAY_MS = 300;
 const REQUESTED_MTU = 185;
 const ATT_HEADER_BYTES = 3;
+const MIN_CHUNK_BYTES = 20;
 const MAX_CHUNK_BYTES = 100;
 
 /** In order of preference. */
@@ -101,7 +102,7 @@ async function sendJob(printerId: string, parts: Iterable<Uint8Array>): Promise<
     const connection = connectPrinter(manager, printerId);
     const { characteristic, mtu } = await awaitOperation(connection, CONNECT_TIMEOUT_MS, 'printerUnreachable');
     if (!characteristic) throw new BusinessRuleError('printerUnsupported');
-    const chunkBytes = Math.min(mtu - ATT_HEADER_BYTES, MAX_CHUNK_BYTES);
+    const chunkBytes = clamp(mtu - ATT_HEADER_BYTES, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
     for (const part of parts) {
       for (let offset = 0; offset < part.length; offset += chunkBytes) {
         const chunk = part.slice(offset, offset + chunkBytes);

@@ -1,16 +1,17 @@
 import { BusinessRuleError } from '@retail/core/domain';
-import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useColors } from '../../theme/useColors';
+import type { PrintFailure } from './PrintJobStore';
 import { SharePdfButton } from './SharePdfButton';
 import { usePrintJobState, usePrintJobStore, useStartPrintJob } from './usePrintJobs';
 
@@ -51,40 +52,44 @@ export function PrintFailureSheet({ jobKey }: { jobKey: string }): ReactElement 
   );
 }
 
-/** Reports failed jobs without blocking the screen. Retrying and closing apply to all of them. */
+/** Reports the latest failed job without blocking the screen. Pressing it opens its sheet, and closing dismisses all. */
 export function PrintFailureBanner(): ReactElement | null {
   const { t } = useTranslation(['printing', 'common']);
+  const colors = useColors();
   const getErrorMessage = useErrorMessage();
   const store = usePrintJobStore();
   const startPrintJob = useStartPrintJob();
+  const [openedFailure, setOpenedFailure] = useState<PrintFailure | null>(null);
   const { failures } = usePrintJobState();
-  const latestFailure = failures.at(-1);
-  if (!latestFailure) return null;
+  const failure = failures.at(-1);
+  if (!failure) return null;
 
-  const { key, name, createPdf } = latestFailure.job;
-  const messageLines = compact([
-    t('failure.title', { name }),
-    getErrorMessage(latestFailure.error),
-    failures.length > 1 && t('failure.otherCount', { otherCount: failures.length - 1 }),
-  ]);
+  function dismissFailures(): void {
+    for (const { job } of failures) store.dismissFailure(job.key);
+  }
+
+  const buttons = (
+    <>
+      <IconButton icon="refresh" color="primary" label={t('common:retry')} onPress={() => startPrintJob(failure.job)} />
+      <IconButton icon="close" label={t('common:dismiss')} onPress={dismissFailures} />
+    </>
+  );
   return (
-    <Banner tone="warning" message={messageLines.join('\n')}>
-      <Row wrap justify="space-between" style={{ gap: 0 }}>
-        <Button
-          variant="text"
-          label={t('common:retry')}
-          onPress={() => failures.forEach(({ job }) => startPrintJob(job))}
-        />
-        {createPdf && (
-          <SharePdfButton variant="text" createPdf={createPdf} onShared={() => store.dismissFailure(key)} />
+    <Card style={{ paddingVertical: 0, paddingEnd: 0, borderWidth: 0, backgroundColor: colors.warningContainer }}>
+      <ListRow
+        boldTitle
+        title={t('failure.title', { name: failure.job.name })}
+        trailing={buttons}
+        onPress={() => setOpenedFailure(failure)}
+      >
+        <Text variant="caption" color="warning" numberOfLines={2}>
+          {getErrorMessage(failure.error)}
+        </Text>
+        {failures.length > 1 && (
+          <Text variant="caption">{t('failure.otherCount', { otherCount: failures.length - 1 })}</Text>
         )}
-        <RemedyButton error={latestFailure.error} />
-        <IconButton
-          icon="close"
-          label={t('common:close')}
-          onPress={() => failures.forEach(({ job }) => store.dismissFailure(job.key))}
-        />
-      </Row>
-    </Banner>
+      </ListRow>
+      {openedFailure === failure && <PrintFailureSheet jobKey={failure.job.key} />}
+    </Card>
   );
 }

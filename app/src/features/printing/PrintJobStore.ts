@@ -1,3 +1,4 @@
+import { BusinessRuleError } from '@retail/core/domain';
 import type { PrintContext } from '@retail/core/services/printing';
 
 /** Resolves to the path of the file. */
@@ -45,6 +46,7 @@ export class PrintJobStore {
       await job.run(context, { isRetry });
       return true;
     } catch (error) {
+      if (!(error instanceof BusinessRuleError)) console.error(error);
       this.updateState({ failures: [...this.state.failures, { job, error }] });
       return false;
     } finally {

@@ -92,7 +92,7 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
     measureText: (block) =>
       consumeResource(buildParagraph(block), (paragraph) => ({
         width: Math.max(0, Math.ceil(paragraph.getLongestLine())),
-        height: Math.ceil(paragraph.getHeight()),
+        height: Math.max(1, Math.ceil(paragraph.getHeight())),
       })),
     measureImage(base64) {
       const image = decodeImage(base64);

@@ -16,6 +16,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { SettleInvoiceButton } from '../../debts/SettleInvoiceButton';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { DocumentScreen } from '../../documents/DocumentScreen';
@@ -101,6 +102,7 @@ export function InvoiceView({
   const navigation = useAppNavigation();
   const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
   const nextStepButton = useNextStepButton(invoice, activityQuery.data);
+  const openAmount = activityQuery.data?.openAmount ?? 0;
   const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
 
   function openCopy(): void {
@@ -131,7 +133,8 @@ export function InvoiceView({
         lines={invoice.lines}
         renderLine={(line) => <InvoiceLineRow line={line} currency={invoice.currency} />}
       />
-      <InvoiceTotals invoice={invoice} openAmount={activityQuery.data?.openAmount ?? 0} />
+      <InvoiceTotals invoice={invoice} openAmount={openAmount} />
+      <SettleInvoiceButton invoice={invoice} openAmount={openAmount} />
       <QueryView query={activityQuery}>
         {(activity) => <RelatedDocuments invoice={invoice} activity={activity} />}
       </QueryView>

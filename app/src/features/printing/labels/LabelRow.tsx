@@ -1,14 +1,15 @@
 import { normalizeDigits } from '@retail/common/text';
 import { MAX_LABEL_COUNT, type LabelSelection } from '@retail/core/services/printing';
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
+import { Touchable } from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 
 interface LabelRowProps extends LabelSelection {
   onPreview: () => void;
@@ -23,10 +24,6 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
   const { t } = useTranslation('printing', { keyPrefix: 'labels' });
   const { formatPrice, getCurrencySymbol } = useFormat();
   const { name, price, currency, expiryDate, barcode } = candidate;
-  const details = compact([
-    `${formatPrice(price, currency)} ${getCurrencySymbol(currency)}`,
-    expiryDate && t('expiry', { date: expiryDate }),
-  ]);
   const stepper = (
     <Row style={{ gap: 0 }}>
       <IconButton
@@ -36,7 +33,7 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
         disabled={count === MAX_LABEL_COUNT}
         onPress={() => onChangeCount(count + 1)}
       />
-      <Column style={{ width: 64 }}>
+      <Column style={{ width: 68 }}>
         <TextInput
           aria-label={t('count', { name })}
           inputMode="numeric"
@@ -55,8 +52,22 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
     </Row>
   );
   return (
-    <ListRow title={name} boldTitle subtitle={details.join('\n')} trailing={stepper} onPress={onPreview}>
-      {barcode === null && <Badge tone="warning" label={t('noBarcode')} />}
-    </ListRow>
+    <Column style={{ paddingVertical: SPACING.sm }}>
+      <Touchable onPress={onPreview} style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}>
+        <Text bold numberOfLines={2}>
+          {name}
+        </Text>
+        {!!expiryDate && (
+          <Text variant="caption" color="secondaryText">
+            {t('expiry', { date: expiryDate })}
+          </Text>
+        )}
+        {barcode === null && <Badge tone="warning" label={t('noBarcode')} />}
+      </Touchable>
+      <Row>
+        <Text grow>{`${formatPrice(price, currency)} ${getCurrencySymbol(currency)}`}</Text>
+        {stepper}
+      </Row>
+    </Column>
   );
 }

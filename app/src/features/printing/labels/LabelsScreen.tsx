@@ -95,6 +95,7 @@ function LabelsEditor({ source, candidates, media }: LabelsEditorProps): ReactEl
       <MissingBarcodesBanner selections={selections} />
       {source.kind === 'purchase' && (
         <ChipGroup
+          scrolls
           options={PRESETS.map((value) => ({ value, label: t(`presets.${value}`) }))}
           value={Object.keys(countByKey).length === 0 ? preset : undefined}
           onChange={(value) => setChoices({ preset: value, countByKey: {} })}
