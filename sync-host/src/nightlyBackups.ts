@@ -1,0 +1,37 @@
+import { createDailyBackup, getBackupPassword, storeBackupPassword } from '@retail/core/services/backup';
+import type { Shop } from '@retail/core/services/shared';
+import { findOwnerSession } from '@retail/core/services/startup';
+import { requireSyncRole } from '@retail/core/services/sync';
+import { describeError } from './describeError';
+import { printLine, type Terminal } from './terminal';
+
+const CHECK_INTERVAL_MS = 60 * 60_000;
+
+/**
+ * Makes one backup per calendar day: in the hour after midnight, or at the start if the computer was off then.
+ * `newPassword` replaces the stored one. Returns the function that ends the schedule.
+ */
+export function scheduleNightlyBackups(
+  { stdout, stderr }: Terminal,
+  shop: Shop,
+  newPassword: string | undefined,
+): () => Promise<void> {
+  async function backUpIfDue(): Promise<void> {
+    try {
+      const { adoptedBusinessId } = await requireSyncRole(shop.database.reader, 'host');
+      if (adoptedBusinessId !== null || !(await findOwnerSession(shop))) return;
+      if (newPassword) await storeBackupPassword(shop, newPassword);
+      const backup = await createDailyBackup(shop, await getBackupPassword(shop));
+      if (backup) printLine(stdout, `Backup written: ${backup.path}`);
+    } catch (error) {
+      printLine(stderr, `No nightly backup was made. ${describeError(error)}`);
+    }
+  }
+
+  let lastRun = backUpIfDue();
+  const timer = setInterval(() => void (lastRun = lastRun.then(backUpIfDue)), CHECK_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    return lastRun;
+  };
+}

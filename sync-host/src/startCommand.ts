@@ -1,0 +1,48 @@
+import { createNodeLocalNetwork, LOOPBACK_ADDRESS } from '@retail/core/node';
+import { runWrite, type Shop } from '@retail/core/services/shared';
+import { takeHostRole } from '@retail/core/services/sync';
+import { SyncHost } from '@retail/core/sync';
+import { readPassword, type PasswordOptions } from './backupCommands';
+import { withExclusiveDirectory, withShop, type DataOptions } from './dataDirectory';
+import { describeError } from './describeError';
+import { createBonjourDiscovery, getDefaultAddress } from './hostNetwork';
+import { scheduleNightlyBackups } from './nightlyBackups';
+import { startPairingConsole } from './pairingConsole';
+import { printLine, type Terminal } from './terminal';
+
+export interface StartOptions extends DataOptions, PasswordOptions {
+  address?: string;
+  port: number;
+  discovery: boolean;
+  yes?: boolean;
+}
+
+export async function runStart(terminal: Terminal, options: StartOptions): Promise<void> {
+  const onError = (error: unknown): void => printLine(terminal.stderr, describeError(error));
+  const password = await readPassword(terminal, options);
+  const address = options.address ?? getDefaultAddress();
+  const isDiscoverable = options.discovery && address !== LOOPBACK_ADDRESS;
+  const network = createNodeLocalNetwork(address, isDiscoverable ? createBonjourDiscovery(onError) : undefined);
+
+  async function hostShop(shop: Shop): Promise<void> {
+    await runWrite(shop, takeHostRole);
+    const host = await SyncHost.start(shop, network, { port: options.port, onError });
+    const shutdown = terminal.waitForShutdown();
+    printLine(terminal.stdout, `Listening on ${address}:${host.port}`);
+    const stopBackups = scheduleNightlyBackups(terminal, shop, password);
+    try {
+      const closeConsole = await startPairingConsole(terminal, {
+        shop,
+        host,
+        skipsConfirmation: options.yes ?? false,
+        onError,
+      });
+      await shutdown;
+      closeConsole();
+    } finally {
+      await Promise.all([host.stop(), stopBackups()]);
+    }
+  }
+
+  await withExclusiveDirectory(options, (platform) => withShop(platform, hostShop));
+}
