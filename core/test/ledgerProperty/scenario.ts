@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { PROJECTION_TABLE_NAMES, type Database } from '../../src/database';
 import { BusinessRuleError } from '../../src/domain';
 import { addBankAccount, addCurrency, addItem, addParty } from '../fixtures';
-import { createTestSession } from '../testShop';
+import { createTestCorePlatform, setUpTestShop } from '../testShop';
 import { debtActions } from './debtActions';
 import { chequeActions } from './chequeActions';
 import { accountActions } from './accountActions';
@@ -27,8 +27,8 @@ export const actionArbitrary = fc.oneof(
   ...stockActions,
 );
 
-export async function createScenario(): Promise<Scenario> {
-  const session = await createTestSession({ vatRate: '15' });
+export async function createScenario(platform = createTestCorePlatform()): Promise<Scenario> {
+  const session = await setUpTestShop(platform, { vatRate: '15' });
   await addCurrency(session);
   await addCurrency(session, { id: 'IQD', decimals: 0, exchangeRate: { foreign: '1', base: '1' }, cashIncrement: 250 });
   const items = [
