@@ -35,6 +35,7 @@ export class SyncHost {
   ) {}
 
   static async start(shop: Shop, network: LocalNetwork, options: HostOptions): Promise<SyncHost> {
+    await requireNetworkPermission(network, { mayPrompt: false });
     const host = new SyncHost(shop, network, options);
     try {
       await retryDeadLetters(shop, 'host');
@@ -52,7 +53,6 @@ export class SyncHost {
 
   /** Creates a pairing code, which replaces the previous one. */
   async offerPairing(options: PairingOptions): Promise<PairingOffer> {
-    await requireNetworkPermission(this.network);
     const host = await this.network.getAddress();
     if (host === null) throw new BusinessRuleError('noWifi');
     this.offer = new PairingOffer(this.shop, { host, port: this.port }, options);

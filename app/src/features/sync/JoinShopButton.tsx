@@ -6,6 +6,6 @@ import { useSyncControls } from './useSync';
 export function JoinShopButton(): ReactElement {
   const { t } = useTranslation('sync');
   return (
-    <Button variant="tonal" icon="cellphone-link" label={t('join.title')} onPress={useSyncControls().openJoinForm} />
+    <Button variant="text" icon="cellphone-link" label={t('join.title')} onPress={useSyncControls().openJoinForm} />
   );
 }

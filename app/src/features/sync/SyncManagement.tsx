@@ -1,4 +1,4 @@
-import { disableSync, enableHosting, listSyncConflicts, listSyncExceptions } from '@retail/core/services/sync';
+import { disableSync, listSyncConflicts, listSyncExceptions } from '@retail/core/services/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { useRoleCommand } from './useRoleCommand';
+import { useEnableHosting, useRoleCommand } from './useRoleCommand';
 import { useSyncSnapshot } from './useSync';
 
 export function SyncManagement(): ReactElement {
@@ -15,7 +15,7 @@ export function SyncManagement(): ReactElement {
   const roleType = useSyncSnapshot().role?.type;
   const exceptionCount = useServiceQuery(listSyncExceptions, undefined).data?.length;
   const { data: conflicts, hasNextPage } = usePagedQuery(listSyncConflicts, {});
-  const moveHost = useRoleCommand(enableHosting, {
+  const moveHost = useEnableHosting({
     title: t('actions.moveHostTitle'),
     message: t('actions.moveHostMessage'),
     confirmLabel: t('common:confirm'),

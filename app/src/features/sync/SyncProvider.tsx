@@ -1,7 +1,7 @@
 import { isJoiningRole } from '@retail/core/services/sync';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { ErrorState, LoadingState } from '../../components/States';
+import { LoadingState } from '../../components/States';
 import { useShop } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
 import { JoinFormScreen } from './JoinFormScreen';
@@ -40,14 +40,11 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   const { role, status } = useSyncExternalStore(runner.subscribe, runner.getSnapshot);
   const [isJoinFormOpen, setIsJoinFormOpen] = useState(false);
   const controls = useMemo(() => ({ runner, openJoinForm: () => setIsJoinFormOpen(true) }), [runner]);
+  // The database is unreadable. The error boundary offers a retry and a restore.
+  if (!role && status.phase === 'failed') throw status.error;
 
   function renderContent(): ReactNode {
-    if (!role)
-      return status.phase === 'failed' ? (
-        <ErrorState error={status.error} onRetry={() => runner.restart()} />
-      ) : (
-        <LoadingState />
-      );
+    if (!role) return <LoadingState />;
     if (isJoinFormOpen) return <JoinFormScreen onClose={() => setIsJoinFormOpen(false)} />;
     return isJoiningRole(role) ? <JoinProgressScreen businessName={role.businessName} /> : children;
   }

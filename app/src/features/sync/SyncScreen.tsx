@@ -1,4 +1,4 @@
-import { enableHosting, getSyncOverview, SYNC_ID_PREFIX } from '@retail/core/services/sync';
+import { getSyncOverview, SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 import { DeviceList } from './DeviceList';
 import { SyncManagement } from './SyncManagement';
 import { SyncStatusCard } from './SyncStatusCard';
-import { useRoleCommand } from './useRoleCommand';
+import { useEnableHosting } from './useRoleCommand';
 import { useSyncSnapshot } from './useSync';
 
 export function SyncScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function SyncScreen(): ReactElement {
   const { database } = useSession();
   const canManage = usePermission('sync.manage');
   const { phase } = useSyncSnapshot().status;
-  const startHosting = useRoleCommand(enableHosting);
+  const startHosting = useEnableHosting();
   const overviewQuery = useServiceQuery(getSyncOverview, undefined);
   const { refetch } = overviewQuery;
 

@@ -1,10 +1,11 @@
-import type { Command } from '@retail/core/services/shared';
-import { useCommand } from '../../hooks/useCommand';
+import { enableHosting } from '@retail/core/services/sync';
+import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs, type ConfirmationOptions } from '../../hooks/useDialogs';
+import { usePlatform } from '../../platform/appPlatform';
 import { useSyncControls } from './useSync';
 
 /** Returns the function that runs a command which changes the sync role, after `confirmation` if there is one. */
-export function useRoleCommand(command: Command<void, void>, confirmation?: ConfirmationOptions): () => void {
+export function useRoleCommand(command: CommandFunction<void, void>, confirmation?: ConfirmationOptions): () => void {
   const { runner } = useSyncControls();
   const { requestConfirmation } = useDialogs();
   const { runCommand } = useCommand<void, void>((session) => runner.changeRole(() => command(session)));
@@ -12,4 +13,13 @@ export function useRoleCommand(command: Command<void, void>, confirmation?: Conf
     if (confirmation) void requestConfirmation(confirmation).then((isConfirmed) => isConfirmed && runCommand());
     else runCommand();
   };
+}
+
+export function useEnableHosting(confirmation?: ConfirmationOptions): () => void {
+  const { localNetwork } = usePlatform();
+  return useRoleCommand(async (session) => {
+    await enableHosting(session);
+    // Only the owner's action prompts. The host reports a denial each time it starts.
+    await localNetwork.checkPermission({ mayPrompt: true });
+  }, confirmation);
 }

@@ -62,7 +62,7 @@ async function pairDevice(
   const { deviceCode } = parseInput(deviceCodeInputSchema, {
     deviceCode: input.deviceCode?.trim() || identity.deviceCode,
   });
-  await requireNetworkPermission(network);
+  await requireNetworkPermission(network, { mayPrompt: true });
 
   const keyExchange = await startKeyExchange(shop.platform.crypto, code.secret);
   const request = { ...identity, deviceCode, deviceId: shop.deviceId, publicKey: keyExchange.publicKey };

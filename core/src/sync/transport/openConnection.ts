@@ -35,6 +35,6 @@ export async function diagnoseUnreachableHost(
   return new BusinessRuleError(getSubnet(ownAddress) === getSubnet(hostAddress.host) ? 'hostUnreachable' : 'otherWifi');
 }
 
-export async function requireNetworkPermission(network: LocalNetwork): Promise<void> {
-  if (!(await network.checkPermission({ mayPrompt: true }))) throw new BusinessRuleError('localNetworkDenied');
+export async function requireNetworkPermission(network: LocalNetwork, options: { mayPrompt: boolean }): Promise<void> {
+  if (!(await network.checkPermission(options))) throw new BusinessRuleError('localNetworkDenied');
 }

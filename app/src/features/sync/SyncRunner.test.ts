@@ -1,0 +1,38 @@
+import { registerCleanup } from '@retail/core/test/cleanup';
+import { createSyncedShop } from '@retail/core/test/syncedShop';
+import { loopbackNetwork, syncDevices } from '@retail/core/test/syncFixtures';
+import { createTestSession } from '@retail/core/test/testShop';
+import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SyncRunner } from './SyncRunner';
+
+async function startRunner(shop, network, expectedSnapshot) {
+  const runner = new SyncRunner(shop, network);
+  runner.setActive(true);
+  registerCleanup(() => runner.setActive(false));
+  await waitFor(() => expect(runner.getSnapshot()).toMatchObject(expectedSnapshot));
+  return runner;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('does not touch the network while sync is off', async () => {
+  const readAdapter = jest.fn();
+
+  await startRunner(await createTestSession(), new Proxy({}, { get: readAdapter }), { role: { type: 'off' } });
+
+  expect(readAdapter).not.toHaveBeenCalled();
+});
+
+it('listens on the same port again after iOS closed the listener', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { host, client } = await createSyncedShop();
+  await host.server.stop();
+  const listen = jest.spyOn(loopbackNetwork.sockets, 'listen');
+  const runner = await startRunner(host, loopbackNetwork, { status: { phase: 'hosting' } });
+  (await listen.mock.results[0].value).close();
+
+  runner.resume();
+
+  await waitFor(() => expect(syncDevices(client)).resolves.toBeUndefined());
+});

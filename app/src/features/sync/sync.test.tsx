@@ -1,0 +1,195 @@
+import { joinShop, pairWithHost } from '@retail/core/sync';
+import { addItem, addUser } from '@retail/core/test/fixtures';
+import { createSyncedShop, editRecord, readRecord } from '@retail/core/test/syncedShop';
+import { loopbackNetwork, pairNewDevice, startTestHost, syncDevices } from '@retail/core/test/syncFixtures';
+import { createTestCorePlatform, createTestSession, openTestShop, OWNER_PIN } from '@retail/core/test/testShop';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  expectValue,
+  fillField,
+  listVisibleTexts,
+  openDrawerEntry,
+  pressButton,
+  scanBarcode,
+} from '../../../test/support/interactions';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
+import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
+
+const PAIRING_CODE = /FW00(-\w{4}){6}/;
+
+async function showPairingCode() {
+  await pressButton('Add a device');
+  await screen.findByText(PAIRING_CODE);
+  return listVisibleTexts().find((text) => PAIRING_CODE.test(text));
+}
+
+async function openSyncScreen(session) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Settings');
+  await pressButton('Sync');
+}
+
+describe('the main device', () => {
+  it('adds a device that the owner allows, and removes it again', async () => {
+    const newDevice = await openTestShop(createTestCorePlatform());
+    await openSyncScreen(await createAppSession());
+    await pressButton('Make this the main device');
+
+    await Promise.all([
+      joinShop(newDevice, loopbackNetwork, { pairingCode: await showPairingCode() }),
+      pressButton('Allow'),
+    ]);
+    await syncDevices(newDevice);
+    await pressButton('Done');
+    await expectValue('Device A', 'Last sync: Today 9:00 AM');
+    await pressButton(/^Remove device/);
+    await pressButton('Remove');
+
+    await expectValue('Device A', 'Removed');
+    await expect(syncDevices(newDevice)).rejects.toMatchObject({ code: 'deviceUnpaired' });
+  });
+
+  it('explains a denied permission', async () => {
+    const session = await createAppSession();
+    session.platform.localNetwork.checkPermission = async () => false;
+    await openSyncScreen(session);
+
+    await pressButton('Make this the main device');
+
+    expect(await screen.findByText(/Allow local network access/)).toBeVisible();
+  });
+});
+
+describe('a new phone', () => {
+  async function openJoinForm() {
+    await launchApp(createTestPlatform());
+    await pressButton('Join an existing shop');
+  }
+
+  async function launchInterruptedJoin() {
+    const host = await startTestHost(await createTestSession());
+    const { platform } = await pairNewDevice(host, createTestPlatform());
+    await host.server.stop();
+    await launchApp(platform);
+    await screen.findByText(/The main device does not answer/);
+    return host;
+  }
+
+  it('joins by scanning the code', async () => {
+    const host = await startTestHost(await createTestSession());
+    await openJoinForm();
+
+    await pressButton('Scan the code');
+    await scanBarcode(await host.createCode());
+    await unlockApp('Omar', OWNER_PIN);
+
+    expect(await screen.findByText('Synced')).toBeVisible();
+  });
+
+  it('refuses a mistyped code', async () => {
+    await openJoinForm();
+
+    await fillField('Pairing code', 'FW00-0000');
+    await pressButton('Connect');
+
+    expect(await screen.findByText(/incomplete or mistyped/)).toBeVisible();
+  });
+
+  it('resumes its initial sync when the main device returns', async () => {
+    await startTestHost(await launchInterruptedJoin());
+
+    expect(await screen.findByText('Enter your PIN')).toBeVisible();
+  });
+
+  it('returns to the first screen when joining is cancelled', async () => {
+    await launchInterruptedJoin();
+
+    await pressButton('Cancel joining');
+    await screen.findByText(/will be deleted/);
+    await pressButton('Cancel joining');
+
+    expect(await screen.findByText('Set up your shop')).toBeVisible();
+  });
+});
+
+describe('a paired phone', () => {
+  let host, client, item, sellItem;
+
+  beforeEach(async () => {
+    ({ host, client, item, sellItem } = await createSyncedShop(createTestPlatform()));
+  });
+
+  it('shows a cashier the unsent changes and no management', async () => {
+    await host.server.stop();
+    await sellItem(client);
+    await launchUnlockedApp(await addUser(client, 'cashier', { pin: OWNER_PIN }));
+
+    await pressButton('Not synced');
+
+    // The sale, the cashier and the cashier's PIN.
+    await expectValue('Changes not sent yet', '3');
+    expect(screen.queryByText('Manage')).toBeNull();
+  });
+
+  it('warns of a wrong clock', async () => {
+    client.platform.clock.setLocalTime('2027-04-16T09:00');
+
+    await openSyncScreen(client);
+
+    expect(await screen.findByText(/date or time differs/)).toBeVisible();
+  });
+
+  it('becomes the main device and accepts the previous one', async () => {
+    await host.server.stop();
+    await openSyncScreen(client);
+
+    await pressButton('Make this the main device');
+    await pressButton('Confirm');
+    await Promise.all([
+      pairWithHost(host, loopbackNetwork, { pairingCode: await showPairingCode() }),
+      pressButton('Allow'),
+    ]);
+    await pressButton('Done');
+
+    await expectValue('Device A', 'Main');
+  });
+
+  it("connects to the shop's computer", async () => {
+    const computer = await startTestHost(await openTestShop(createTestCorePlatform()));
+    await openSyncScreen(client);
+
+    await pressButton('Connect to a main device');
+    await fillField('Pairing code', await computer.createCode());
+    await pressButton('Connect');
+
+    await expectValue('Shop computer', 'Last sync: Today 9:00 AM');
+  });
+
+  it('shows both versions of a conflict and restores the losing one', async () => {
+    await editRecord(client, item, { units: [{ ...item.units[0], retailPrice: '1250' }] });
+    host.platform.clock.advanceBy(60_000);
+    await editRecord(host, item, { units: [{ ...item.units[0], retailPrice: '1500' }] });
+    await openSyncScreen(client);
+    await pressButton('Conflicting edits');
+    await pressButton('Water');
+    await expectValue('Retail price', '1,500');
+    await expectValue('Retail price', '1,250');
+
+    await pressButton('Restore the other edit');
+
+    await screen.findByText('No conflicting edits');
+    await waitFor(async () => expect(await readRecord(host, item)).toMatchObject({ units: [{ retailPrice: '1250' }] }));
+  });
+
+  it('leads from a duplicate barcode to the item that needs another', async () => {
+    await addItem(host, { name: 'Tea', barcodes: ['6281234567895'] });
+    client.platform.clock.advanceBy(1000);
+    await addItem(client, { name: 'Black tea', barcodes: ['6281234567895'] });
+    await openSyncScreen(client);
+
+    await pressButton('Needs review');
+    await pressButton('Change the barcode');
+
+    expect(await screen.findByDisplayValue('Black tea')).toBeVisible();
+  });
+});

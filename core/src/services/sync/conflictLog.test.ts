@@ -1,0 +1,88 @@
+import { expect, it } from 'vitest';
+import { addUser } from '../../../test/fixtures';
+import { createSyncedShop, editRecord, readRecord } from '../../../test/syncedShop';
+import { joinTestDevice, syncDevices } from '../../../test/syncFixtures';
+import { runWrite } from '../shared';
+import { listUserChoices, savePin } from '../startup';
+import { setUserActive } from '../users';
+import { listSyncConflicts, resolveSyncConflict } from './conflictLog';
+
+async function readConflicts(session) {
+  return (await listSyncConflicts(session, {})).rows;
+}
+
+/** The host's name for the item wins over the client's. */
+async function createNameConflict() {
+  const shop = await createSyncedShop();
+  await editRecord(shop.client, shop.item, { name: 'Still water' });
+  shop.host.platform.clock.advanceBy(60_000);
+  await editRecord(shop.host, shop.item, { name: 'Spring water' });
+  await syncDevices(shop.client);
+  return { ...shop, conflictId: (await readConflicts(shop.host))[0].id };
+}
+
+it('lists a conflict once, with both versions, on every device', async () => {
+  const { host, client } = await createNameConflict();
+
+  expect(await readConflicts(host)).toMatchObject([
+    {
+      recordName: 'Spring water',
+      deviceCodes: { current: 'M', loser: 'A' },
+      differences: [{ field: 'name', current: 'Spring water', loser: 'Still water' }],
+    },
+  ]);
+  expect(await readConflicts(client)).toEqual(await readConflicts(host));
+});
+
+it('logs nothing for edits that follow each other across three devices', async () => {
+  const { host, client, item } = await createSyncedShop();
+  const thirdDevice = await joinTestDevice(host);
+
+  await editRecord(client, item, { name: 'First' });
+  await syncDevices(client, thirdDevice);
+  await editRecord(thirdDevice, item, { name: 'Second' });
+  await syncDevices(thirdDevice);
+  await editRecord(host, item, { name: 'Third' });
+  await syncDevices(client, thirdDevice);
+
+  expect(await readConflicts(host)).toEqual([]);
+});
+
+it.each([
+  ['loser', 'Still water'],
+  ['current', 'Spring water'],
+])('applies the %s version everywhere when the owner keeps it', async (keep, name) => {
+  const { host, client, item, conflictId } = await createNameConflict();
+
+  await resolveSyncConflict(host, { conflictId, keep });
+  await syncDevices(client);
+
+  expect(await readRecord(client, item)).toMatchObject({ name });
+  expect(await readConflicts(client)).toEqual([]);
+});
+
+it('does not show the hashes of a conflicting PIN', async () => {
+  const { host, client } = await createSyncedShop();
+  await runWrite(host, (context) => savePin(context, host.userId, '1111'));
+  await runWrite(client, (context) => savePin(context, host.userId, '2222'));
+
+  await syncDevices(client);
+
+  expect(await readConflicts(host)).toMatchObject([
+    { recordName: 'Omar', differences: [{ current: null, loser: null }] },
+  ]);
+});
+
+it('keeps one owner when two offline devices each disable another', async () => {
+  const { host, client } = await createSyncedShop();
+  const { userId: partnerId } = await addUser(host, 'owner', { name: 'Huda' });
+  await syncDevices(client);
+  await setUserActive(host, { userId: partnerId, isActive: false });
+  await setUserActive({ ...client, userId: partnerId }, { userId: host.userId, isActive: false });
+
+  await syncDevices(client);
+
+  expect(await listUserChoices(client)).toMatchObject([{ name: 'Omar', role: 'owner' }]);
+  const [{ id: conflictId }] = await readConflicts(client);
+  await expect(resolveSyncConflict(client, { conflictId, keep: 'loser' })).rejects.toMatchObject({ code: 'lastOwner' });
+});

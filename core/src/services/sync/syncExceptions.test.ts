@@ -1,0 +1,84 @@
+import { expect, it } from 'vitest';
+import { addItem, addParty, addVoid } from '../../../test/fixtures';
+import { addReturn } from '../../../test/returnFixtures';
+import { createSyncedShop } from '../../../test/syncedShop';
+import { syncDevices } from '../../../test/syncFixtures';
+import { saveLockDate } from '../fiscalYears';
+import { acceptLateDocument } from './flaggedDocuments';
+import { listSyncExceptions } from './syncExceptions';
+
+/** Both devices return `quantity` of a sale of four while they are apart. */
+async function returnOnBothDevices({ host, client, sellItem }, quantity: string, saleTerms = {}) {
+  const sale = await sellItem(host, '4', saleTerms);
+  await syncDevices(client);
+  await addReturn(host, sale, [quantity]);
+  await addReturn(client, sale, [quantity]);
+  await syncDevices(client);
+}
+
+it('lists a batch that two devices oversold', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  await sellItem(host, '7');
+  await sellItem(client, '6');
+
+  await syncDevices(client);
+
+  expect(await listSyncExceptions(host)).toMatchObject([
+    { type: 'negativeBatch', itemName: 'Water', quantityThousandths: -3000 },
+  ]);
+});
+
+it('lists a barcode that two devices created', async () => {
+  const { host, client } = await createSyncedShop();
+  await addItem(host, { name: 'Tea', barcodes: ['6281234567895'] });
+  client.platform.clock.advanceBy(1000);
+  await addItem(client, { name: 'Black tea', barcodes: ['6281234567895'] });
+
+  await syncDevices(client);
+
+  expect(await listSyncExceptions(host)).toMatchObject([
+    { type: 'duplicateBarcode', itemName: 'Black tea', otherItemName: 'Tea' },
+  ]);
+});
+
+it('lists an invoice that was returned twice until one return is voided', async () => {
+  const shop = await createSyncedShop();
+  await returnOnBothDevices(shop, '3');
+  const exceptions = await listSyncExceptions(shop.client);
+  expect(exceptions).toMatchObject([{ type: 'excessReturn', number: 'M-S-1' }]);
+
+  await addVoid(shop.client, exceptions[0].lastReturnId);
+
+  expect(await listSyncExceptions(shop.client)).toEqual([]);
+});
+
+it('does not list returns on two devices that stay within the invoice', async () => {
+  const shop = await createSyncedShop();
+
+  await returnOnBothDevices(shop, '2');
+
+  expect(await listSyncExceptions(shop.host)).toEqual([]);
+});
+
+it('lists an invoice whose debt was settled twice', async () => {
+  const shop = await createSyncedShop();
+
+  await returnOnBothDevices(shop, '4', { partyId: (await addParty(shop.host)).id, payments: [{ method: 'credit' }] });
+
+  expect(await listSyncExceptions(shop.host)).toContainEqual(
+    expect.objectContaining({ type: 'excessPayment', number: 'M-S-1', amount: 4000 }),
+  );
+});
+
+it('lists a sale that arrives for a closed period until the owner accepts it', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  const sale = await sellItem(client);
+  host.platform.clock.setLocalTime('2027-05-02T09:00');
+  await saveLockDate(host, { lockDate: '2027-04-30' });
+  await syncDevices(client);
+  expect(await listSyncExceptions(host)).toMatchObject([{ type: 'closedPeriod', number: 'A-S-1' }]);
+
+  await acceptLateDocument(host, { documentId: sale.id });
+
+  expect(await listSyncExceptions(host)).toEqual([]);
+});

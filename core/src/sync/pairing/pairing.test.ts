@@ -1,0 +1,214 @@
+import { describe, expect, it, vi } from 'vitest';
+import { addUser } from '../../../test/fixtures';
+import { createSyncedShop, editRecord } from '../../../test/syncedShop';
+import {
+  joinTestDevice,
+  listDocumentNumbers,
+  loopbackNetwork,
+  pairNewDevice,
+  startTestHost,
+  syncDevices,
+} from '../../../test/syncFixtures';
+import { createTestCorePlatform, createTestSession, openTestShop } from '../../../test/testShop';
+import { getSessionState } from '../../services/startup';
+import { revokeDevice } from '../../services/sync';
+import { formatPairingCode, parsePairingCode } from './pairingCode';
+import { joinShop, pairWithHost } from './pairWithHost';
+
+async function createHost() {
+  return startTestHost(await createTestSession());
+}
+
+async function joinWith(input) {
+  return joinShop(await openTestShop(createTestCorePlatform()), loopbackNetwork, input);
+}
+
+async function pairAndSync(session, host, deviceCode = '') {
+  await pairWithHost(session, loopbackNetwork, { pairingCode: await host.createCode(), deviceCode });
+  await syncDevices(session);
+}
+
+describe('the code', () => {
+  const content = { address: { host: '127.0.0.1', port: 47800 }, secret: Uint8Array.of(1, 2, 3, 4, 5, 6, 7, 8, 9, 10) };
+  const code = formatPairingCode(content);
+
+  it('has seven groups of four characters', () => {
+    expect(code).toMatch(/^FW00(-[0-9A-Z]{4}){6}$/);
+  });
+
+  it.each([
+    ['in lower case with spaces', code.toLowerCase().replaceAll('-', ' ')],
+    ['with the letter O for zero', code.replaceAll('0', 'O')],
+    ['with Arabic digits', code.replaceAll('0', '٠')],
+  ])('can be typed %s', (_, text) => {
+    expect(parsePairingCode(text)).toEqual(content);
+  });
+
+  it.each(['', '6281234567895', code.slice(0, -1), code.replace('FW', 'FX')])('is refused as %j', (text) => {
+    expect(() => parsePairingCode(text)).toThrow('invalidPairingCode');
+  });
+
+  it('works once', async () => {
+    const pairingCode = await (await createHost()).createCode();
+    await joinWith({ pairingCode });
+
+    await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingCodeExpired' });
+  });
+
+  it('expires after five minutes', async () => {
+    const host = await createHost();
+    const pairingCode = await host.createCode();
+    host.platform.clock.advanceBy(5 * 60_000);
+
+    await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingCodeExpired' });
+  });
+
+  it('is replaced by the next one', async () => {
+    const host = await createHost();
+    const pairingCode = await host.createCode();
+    await host.createCode();
+
+    await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingCodeExpired' });
+  });
+});
+
+describe('a new device', () => {
+  it('gets an unused device code and its own cash register', async () => {
+    const { device, moneyAccounts } = await getSessionState(await joinTestDevice(await createHost()));
+
+    expect(device.code).toBe('A');
+    expect(moneyAccounts.find(({ id }) => id === device.cashRegisterId)).toMatchObject({ name: 'A' });
+  });
+
+  it('is refused when the owner declines it', async () => {
+    const pairingCode = await (await createHost()).createCode({ confirmDevice: async () => false });
+
+    await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingDeclined' });
+  });
+
+  it('is not admitted when it leaves before the owner answers', async () => {
+    const abortController = new AbortController();
+    const onFinish = vi.fn();
+    const confirmDevice = () => new Promise(() => abortController.abort());
+    const pairingCode = await (await createHost()).createCode({ confirmDevice, onFinish });
+
+    await expect(joinWith({ pairingCode, signal: abortController.signal })).rejects.toThrow();
+
+    await expect.poll(() => onFinish.mock.calls).toEqual([[null]]);
+  });
+
+  it('can correct a taken device code with the same pairing code', async () => {
+    const pairingCode = await (await createHost()).createCode();
+
+    await expect(joinWith({ pairingCode, deviceCode: 'm' })).rejects.toMatchObject({
+      code: 'pairingDeviceCodeTaken',
+      field: 'deviceCode',
+    });
+    await expect(joinWith({ pairingCode, deviceCode: 'K' })).resolves.toBeUndefined();
+  });
+
+  it("cannot take the code that numbers another device's old invoices", async () => {
+    const { host } = await createSyncedShop();
+    await editRecord(host, { kind: 'device', id: host.deviceId }, { code: 'N' });
+
+    await expect(joinWith({ pairingCode: await host.createCode(), deviceCode: 'M' })).rejects.toMatchObject({
+      code: 'pairingDeviceCodeTaken',
+    });
+  });
+
+  it('gets a new code after a reinstallation that kept its device ID', async () => {
+    const { host, client } = await createSyncedShop();
+    const platform = createTestCorePlatform();
+    await platform.secureStorage.setItem('deviceId', client.deviceId);
+
+    expect((await getSessionState(await joinTestDevice(host, platform))).device.code).toBe('B');
+  });
+
+  it('cannot continue its initial sync with another business', async () => {
+    const device = await pairNewDevice(await createHost());
+    const pairingCode = await (await createHost()).createCode();
+
+    await expect(joinShop(device, loopbackNetwork, { pairingCode })).rejects.toMatchObject({
+      code: 'pairingOtherBusiness',
+    });
+  });
+});
+
+describe('a device that has a shop', () => {
+  it('is refused by the host of another business', async () => {
+    await expect(pairAndSync(await createTestSession(), await createHost())).rejects.toMatchObject({
+      code: 'pairingOtherBusiness',
+    });
+  });
+
+  it('is paired by the owner only', async () => {
+    const { host, client } = await createSyncedShop();
+
+    await expect(pairAndSync(await addUser(client, 'manager'), host)).rejects.toMatchObject({
+      code: 'permissionDenied',
+    });
+  });
+
+  it('delivers its unsent sales when it is paired again after a revocation', async () => {
+    const { host, client, sellItem } = await createSyncedShop();
+    await sellItem(client);
+    await revokeDevice(host, { deviceId: client.deviceId });
+
+    await pairAndSync(client, host);
+
+    expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
+  });
+
+  it('keeps its unsent sales when the host moves to a device that has never heard of it', async () => {
+    const { host, client, sellItem } = await createSyncedShop();
+    const lateDevice = await joinTestDevice(host);
+    await sellItem(lateDevice);
+    await sellItem(client);
+
+    await pairAndSync(lateDevice, await startTestHost(client));
+
+    expect(await listDocumentNumbers(client)).toEqual(['A-S-1', 'B-S-1', 'M-O-1']);
+    expect(await listDocumentNumbers(lateDevice)).toEqual(['A-S-1', 'B-S-1', 'M-O-1']);
+  });
+
+  it('takes another code when the new host has given its own away', async () => {
+    const { host, client, sellItem } = await createSyncedShop();
+    const lateDevice = await joinTestDevice(host);
+    const newHost = await startTestHost(client);
+    await joinWith({ pairingCode: await newHost.createCode(), deviceCode: 'B' });
+    await expect(pairAndSync(lateDevice, newHost)).rejects.toMatchObject({ code: 'pairingDeviceCodeTaken' });
+
+    await pairAndSync(lateDevice, newHost, 'K');
+
+    expect(await sellItem(lateDevice)).toMatchObject({ number: 'K-S-1' });
+  });
+});
+
+describe('an empty host', () => {
+  async function createEmptyHost() {
+    return startTestHost(await openTestShop(createTestCorePlatform()));
+  }
+
+  it("adopts the first owner's business and serves it to new devices", async () => {
+    const host = await createEmptyHost();
+    const owner = await createTestSession();
+
+    await pairAndSync(owner, host);
+
+    const { settings } = await getSessionState(await joinTestDevice({ ...host, userId: owner.userId }));
+    expect(settings.businessName).toBe('Al Noor');
+  });
+
+  it('refuses a second business even before the first has sent its data', async () => {
+    const host = await createEmptyHost();
+    await pairWithHost(await createTestSession(), loopbackNetwork, { pairingCode: await host.createCode() });
+
+    await expect(pairAndSync(await createTestSession(), host)).rejects.toMatchObject({ code: 'pairingOtherBusiness' });
+  });
+
+  it('refuses a new device', async () => {
+    const pairingCode = await (await createEmptyHost()).createCode();
+
+    await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'hostHasNoShop' });
+  });
+});

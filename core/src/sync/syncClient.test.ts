@@ -1,0 +1,87 @@
+import { expect, it, vi } from 'vitest';
+import { registerCleanup } from '../../test/cleanup';
+import { createSyncedShop } from '../../test/syncedShop';
+import {
+  joinTestDevice,
+  listDocumentNumbers,
+  loopbackNetwork,
+  startTestHost,
+  syncDevices,
+} from '../../test/syncFixtures';
+import { AutoResetEvent } from './AutoResetEvent';
+import { startSyncClient, syncOnce } from './syncClient';
+
+/** Starts a client and returns the function that waits for one of its phases. */
+function startClient(shop) {
+  const statusChange = new AutoResetEvent();
+  let status;
+  const client = startSyncClient(shop, loopbackNetwork, (newStatus) => {
+    status = newStatus;
+    statusChange.set();
+  });
+  registerCleanup(() => client.stop());
+  return async (phase) => {
+    while (status.phase !== phase) await statusChange.wait();
+    return status;
+  };
+}
+
+it("delivers one client's sale to another without a timer", async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  const receiver = await joinTestDevice(host);
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  registerCleanup(() => vi.useRealTimers());
+  await Promise.all([startClient(client)('synced'), startClient(receiver)('synced')]);
+  const change = new Promise((resolve) => receiver.database.subscribeToChanges(resolve));
+
+  const sale = await sellItem(client);
+
+  expect(await change).toEqual({ collectionName: 'posted_documents', ids: [sale.id] });
+});
+
+it('reconnects when the host returns', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  const waitForPhase = startClient(client);
+  await waitForPhase('synced');
+  await host.server.stop();
+  await waitForPhase('failed');
+  await sellItem(client);
+
+  await startTestHost(host);
+  await waitForPhase('synced');
+
+  expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
+});
+
+it('finds a host that changed its address by its ID, and remembers the address', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  const movedHost = await startTestHost(host, { port: 0 });
+  await host.server.stop();
+  const findHost = vi.fn(async () => ({ host: '127.0.0.1', port: movedHost.server.port }));
+
+  await syncOnce(client, { ...loopbackNetwork, discovery: { findHost } });
+  await sellItem(client);
+  await syncDevices(client);
+
+  expect(findHost.mock.calls).toEqual([[host.deviceId]]);
+  expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
+});
+
+it('syncs with a wrong clock and reports it', async () => {
+  const { client } = await createSyncedShop();
+  client.platform.clock.setLocalTime('2027-04-16T09:00');
+
+  expect(await startClient(client)('synced')).toMatchObject({ hasClockSkew: true });
+});
+
+it.each([
+  ['hostUnreachable', {}],
+  ['noWifi', { getAddress: async () => null }],
+  ['otherWifi', { getAddress: async () => '192.0.2.7' }],
+  ['localNetworkDenied', { checkPermission: async () => false }],
+])('explains a failed connection as %s', async (code, networkState) => {
+  const { host, client } = await createSyncedShop();
+  await host.server.stop();
+
+  await expect(syncOnce(client, { ...loopbackNetwork, ...networkState })).rejects.toMatchObject({ code });
+});
