@@ -2,6 +2,9 @@ import { BusinessRuleError, InputValidationError, type ErrorCode } from '@retail
 
 const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   activationRequired: "Exports need an activated shop. Activate it on the owner's phone and let that phone sync",
+  backupDamaged: 'The backup file is damaged',
+  backupIncomplete: 'The backup file is truncated',
+  backupTooNew: 'A newer version of the app wrote the backup. Update this program',
   backupInconsistent: 'The backup failed the ledger checks',
   backupNotDecrypted: 'The password is wrong, or the file is not a backup',
   backupPasswordRequired: 'A backup password is needed. Pass --password-file or set BACKUP_PASSWORD',
