@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createDebtFixtures } from '../../../test/debtFixtures';
 import { addItem, addParty, addVoid } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
 import { createSyncedShop } from '../../../test/syncedShop';
@@ -8,8 +9,8 @@ import { acceptLateDocument } from './flaggedDocuments';
 import { listSyncExceptions } from './syncExceptions';
 
 /** Both devices return `quantity` of a sale of four while they are apart. */
-async function returnOnBothDevices({ host, client, sellItem }, quantity: string, saleTerms = {}) {
-  const sale = await sellItem(host, '4', saleTerms);
+async function returnOnBothDevices({ host, client, sellItem }, quantity: string) {
+  const sale = await sellItem(host, '4');
   await syncDevices(client);
   await addReturn(host, sale, [quantity]);
   await addReturn(client, sale, [quantity]);
@@ -60,14 +61,19 @@ it('does not list returns on two devices that stay within the invoice', async ()
   expect(await listSyncExceptions(shop.host)).toEqual([]);
 });
 
-it('lists an invoice whose debt was settled twice', async () => {
-  const shop = await createSyncedShop();
+it('lists an invoice that was paid twice until the excess is refunded', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  const { id: partyId } = await addParty(host, { type: 'customer' });
+  await sellItem(host, '4', { partyId, payments: [{ method: 'credit' }] });
+  await syncDevices(client);
+  await createDebtFixtures(host, partyId).addReceipt('4000');
+  await createDebtFixtures(client, partyId).addReceipt('4000');
+  await syncDevices(client);
+  expect(await listSyncExceptions(host)).toMatchObject([{ type: 'excessPayment', number: 'M-S-1', amount: 4000 }]);
 
-  await returnOnBothDevices(shop, '4', { partyId: (await addParty(shop.host)).id, payments: [{ method: 'credit' }] });
+  await createDebtFixtures(host, partyId).addPayment('4000');
 
-  expect(await listSyncExceptions(shop.host)).toContainEqual(
-    expect.objectContaining({ type: 'excessPayment', number: 'M-S-1', amount: 4000 }),
-  );
+  expect(await listSyncExceptions(host)).toEqual([]);
 });
 
 it('lists a sale that arrives for a closed period until the owner accepts it', async () => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { LocalNetwork } from '../../platform';
 import {
+  findMasterRecord,
   getCurrentDevice,
   getMasterRecord,
   getShopSettings,
@@ -82,6 +83,8 @@ async function pairDevice(
     });
     await addPeer(context, { deviceId: hostId, deviceCode: null }, deviceKey);
     if (!isJoining) await reinstateDevice(context, await getCurrentDevice(context), response.deviceCode);
+    const hostDevice = await findMasterRecord(context.db, 'device', hostId);
+    if (hostDevice) await reinstateDevice(context, hostDevice, hostDevice.code);
   });
 }
 

@@ -159,6 +159,17 @@ describe('a device that has a shop', () => {
     expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
   });
 
+  it('syncs with a host that it had once revoked', async () => {
+    const { host, client, sellItem } = await createSyncedShop();
+    await sellItem(client);
+    await revokeDevice(host, { deviceId: client.deviceId });
+    await host.server.stop();
+
+    await pairAndSync(host, await startTestHost(client));
+
+    expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
+  });
+
   it('keeps its unsent sales when the host moves to a device that has never heard of it', async () => {
     const { host, client, sellItem } = await createSyncedShop();
     const lateDevice = await joinTestDevice(host);

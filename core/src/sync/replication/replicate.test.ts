@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { createRxDatabase } from 'rxdb/plugins/core';
 import { replicateRxCollection } from 'rxdb/plugins/replication';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
+import { firstValueFrom } from 'rxjs';
 import { describe, expect, it } from 'vitest';
 import { createTemporaryDirectory, registerCleanup } from '../../../test/cleanup';
 import { readAccountTotals, readBatches } from '../../../test/fixtures';
@@ -25,7 +26,14 @@ import { createNodePlatform } from '../../node';
 import { createLocalBackup, restoreBackup } from '../../services/backup';
 import { runWrite, saveMasterRecords } from '../../services/shared';
 import { findOwnerSession } from '../../services/startup';
-import { cancelJoin, countUnsentChanges, getSyncRole, listDeadLetters, saveDeadLetter } from '../../services/sync';
+import {
+  cancelJoin,
+  countUnsentChanges,
+  getLastSequences,
+  getSyncRole,
+  listDeadLetters,
+  saveDeadLetter,
+} from '../../services/sync';
 import { connectToHost } from '../connectToHost';
 import { pairWithHost } from '../pairing/pairWithHost';
 import { syncOnce } from '../syncClient';
@@ -97,6 +105,28 @@ it("replicates with RxDB's own replicateRxCollection", async () => {
   expect(await documents.find({ selector: { number: 'M-O-1' } }).exec()).toHaveLength(1);
 });
 
+it('syncs four devices in one process, and refuses to open a fifth', async () => {
+  const { host, client, sellItem } = await createSyncedShop();
+  await pairNewDevice(host);
+  const fourthDevice = await pairNewDevice(host);
+  await sellItem(client);
+
+  await expect(pairNewDevice(host)).rejects.toMatchObject({ code: 'COL23' });
+  await syncDevices(client, fourthDevice);
+
+  expect(await listDocumentNumbers(fourthDevice)).toEqual(['A-S-1', 'M-O-1']);
+});
+
+it('splits changes that together exceed the request limit', async () => {
+  const { host, client } = await createSyncedShop();
+  const settings = range(9).map((index) => ({ id: `setting:${index}`, value: 'x'.repeat(1_000_000) }));
+  await runWrite(client, (context) => saveMasterRecords(context, 'featureSetting', settings));
+
+  await syncDevices(client);
+
+  expect((await readRecord(host, { kind: 'featureSetting', id: 'setting:8' })).value).toHaveLength(1_000_000);
+});
+
 describe('failed writes', () => {
   it('pulls a page again after the client failed to write it', async () => {
     const { host, client, sellItem } = await createSyncedShop();
@@ -135,6 +165,16 @@ describe('posted documents', () => {
     await syncDevices(client);
 
     expect(await listDocumentNumbers(client)).toEqual(['M-O-1', 'M-S-1']);
+  });
+
+  it('announces a change with its sequence as the checkpoint', async () => {
+    const { host, sellItem } = await createSyncedShop();
+    const { posted_documents: lastSequence } = await getLastSequences(host.database.reader);
+    const change = firstValueFrom(host.database.rxDatabase.posted_documents.storageInstance.changeStream());
+
+    await sellItem(host);
+
+    expect((await change).checkpoint).toEqual({ sequence: lastSequence + 1 });
   });
 
   it('counts a sale once when its acknowledgement is lost', async () => {

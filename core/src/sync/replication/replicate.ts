@@ -1,3 +1,4 @@
+import type { Db } from '../../database';
 import { runWrite, type Shop } from '../../services/shared';
 import {
   createInitialCheckpoints,
@@ -13,7 +14,7 @@ import {
   type SyncedCollection,
 } from '../../services/sync';
 import type { HostConnection } from '../connectToHost';
-import { MAX_PAGE_DOCUMENT_COUNT, type EndpointOutput } from '../protocol';
+import { MAX_PAGE_DOCUMENT_COUNT, type EndpointOutput, type ReplicatedDocument } from '../protocol';
 import { Replica } from './Replica';
 import { retryDeadLetters } from './retryDeadLetters';
 import { writePage } from './writePage';
@@ -56,6 +57,23 @@ async function pushChanges(shop: Shop, host: HostConnection): Promise<void> {
   }
 }
 
+/** The push checkpoint past the rows of a page that was just pulled. A conflict log entry among them must still be sent. */
+async function skipPulledRows(
+  db: Db,
+  collection: SyncedCollection,
+  { pushed }: Checkpoints,
+  page: ReplicatedDocument[],
+): Promise<number> {
+  const rows = await db
+    .selectFrom(collection)
+    .select(['id', 'sequence'])
+    .where('sequence', '>', pushed[collection])
+    .execute();
+  const pulledIds = new Set(page.map(({ id }) => id));
+  if (rows.some(({ id }) => !pulledIds.has(id))) return pushed[collection];
+  return Math.max(pushed[collection], ...rows.map(({ sequence }) => sequence));
+}
+
 /** Stores the next page and its checkpoint in one transaction. Returns whether the host has more. */
 async function pullPage(shop: Shop, host: HostConnection, collection: SyncedCollection): Promise<boolean> {
   const replica = new Replica(shop, collection, 'client');
@@ -70,20 +88,8 @@ async function pullPage(shop: Shop, host: HostConnection, collection: SyncedColl
     await writePage(page.documents, replica.conflictHandler, (rows) => replica.masterWrite(context, rows));
     checkpoints.pulled[collection] = page.checkpoint.sequence;
     if (collection === 'posted_documents') checkpoints.lastPulledDocumentId = lastDocument.id;
-    if (!hasUnsentRows) {
-      // Rows that came from the host need not go back. A conflict log entry among them must.
-      const newRows = await context.db
-        .selectFrom(collection)
-        .select(['id', 'sequence'])
-        .where('sequence', '>', checkpoints.pushed[collection])
-        .execute();
-      const pulledIds = new Set(page.documents.map(({ id }) => id));
-      if (newRows.every(({ id }) => pulledIds.has(id)))
-        checkpoints.pushed[collection] = Math.max(
-          checkpoints.pushed[collection],
-          ...newRows.map((row) => row.sequence),
-        );
-    }
+    if (!hasUnsentRows)
+      checkpoints.pushed[collection] = await skipPulledRows(context.db, collection, checkpoints, page.documents);
     await saveCheckpoints(context, checkpoints);
   });
   return page.hasMore;
