@@ -11,7 +11,7 @@ import { useReminderPermission } from './useReminderPermission';
 
 /** The current state of a document's cheque. It opens the cheque's screen. */
 export function ChequeLink({ chequeId }: { chequeId: string }): ReactElement {
-  const { t } = useTranslation(['cheques', 'debts']);
+  const { t } = useTranslation('cheques');
   const navigation = useAppNavigation();
   const query = useServiceQuery(getChequeState, chequeId);
   useReminderPermission(query.data?.status === 'held');
@@ -23,7 +23,7 @@ export function ChequeLink({ chequeId }: { chequeId: string }): ReactElement {
             icon="checkbook"
             title={t('name', { number: cheque.number })}
             boldTitle
-            subtitle={`${cheque.bankName} · ${t('debts:voucher.due', { date: cheque.dueDate })}`}
+            subtitle={`${cheque.bankName}\n${t('due', { date: cheque.dueDate })}`}
             showsChevron
             onPress={() => navigation.push('Cheque', { chequeId })}
           >

@@ -14,6 +14,7 @@ export const cheques = {
   bankName: 'المصرف المسحوب عليه',
   statuses: { held: 'في الحافظة', deposited: 'مودَع للتحصيل', cleared: 'مصروف', bounced: 'مرتجع', voided: 'ملغى' },
   issuedStatus: 'لم يُصرف بعد',
+  due: 'الاستحقاق {{date, ltr}}',
   dueToday: 'يستحق اليوم',
   pastDue: 'فات موعده',
   history: 'حركة الشيك',

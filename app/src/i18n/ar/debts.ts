@@ -39,7 +39,6 @@ export const debts = {
     oldestFirst: 'الأقدم أولاً',
     chooseItems: 'الفواتير التي تُسدَّد أولاً',
     chooseItemsHint: 'تُسدَّد بترتيب اختيارك، ويذهب الباقي إلى أقدم دين.',
-    due: 'الاستحقاق {{date, ltr}}',
     advance: 'دفعة مقدّمة على الحساب',
     exchangeLoss: 'خسارة فرق العملة',
     exchangeGain: 'ربح فرق العملة',

@@ -14,6 +14,7 @@ export const cheques = {
   bankName: 'Drawn on bank',
   statuses: { held: 'In hand', deposited: 'Deposited', cleared: 'Cleared', bounced: 'Bounced', voided: 'Voided' },
   issuedStatus: 'Not yet cashed',
+  due: 'Due {{date, ltr}}',
   dueToday: 'Due today',
   pastDue: 'Past due',
   history: 'History',

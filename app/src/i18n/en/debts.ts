@@ -39,7 +39,6 @@ export const debts = {
     oldestFirst: 'Oldest debt first',
     chooseItems: 'Invoices to settle first',
     chooseItemsHint: 'They are settled in the order you choose them. The rest goes to the oldest debt.',
-    due: 'Due {{date, ltr}}',
     advance: 'Advance on account',
     exchangeLoss: 'Exchange loss',
     exchangeGain: 'Exchange gain',
