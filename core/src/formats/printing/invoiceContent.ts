@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { compact, sumBy } from 'es-toolkit';
 import {
   formatDecimal,
@@ -13,7 +14,7 @@ import {
 import { formatExchangeRate } from '../../domain/currencies';
 import { buildBalanceSection, type BalanceChange } from './balanceSection';
 import type { DocumentContent, PrintLine, PrintRow } from './printableDocument';
-import { isolateLeftToRight, isolateUserText, type PrintFormat } from './printFormat';
+import { isolateUserText, type PrintFormat } from './printFormat';
 
 function getTitle({ type, vat, party }: Invoice, hasTaxNumber: boolean, { labels }: PrintFormat): string {
   if (type !== 'sale' || vat === 0 || !hasTaxNumber) return labels.titles[type];

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import {
   DOTS_PER_MM,
   fitFontSize,
@@ -9,13 +10,7 @@ import {
   type TextStyle,
 } from './drawing';
 import { encodeRaster, ESC_POS_COMMANDS } from './escPos';
-import {
-  detectTextDirection,
-  getTextDirection,
-  isolateLeftToRight,
-  PRINT_LABELS,
-  type PrintLanguage,
-} from './printFormat';
+import { detectTextDirection, getTextDirection, PRINT_LABELS, type PrintLanguage } from './printFormat';
 import { buildSymbolShapes, encodeBarcode, fitModuleWidth, isEncodableBarcode } from './symbols';
 import { encodeTsplLabel } from './tspl';
 

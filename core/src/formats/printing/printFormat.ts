@@ -1,4 +1,4 @@
-import { removeDirectionMarks } from '@retail/common/text';
+import { isolateLeftToRight, removeDirectionMarks } from '@retail/common/text';
 import { formatAmount, formatPrice, getLocalDateTime, type Currency } from '../../domain';
 import type { Clock } from '../../platform';
 import type { TextDirection } from './drawing';
@@ -30,11 +30,6 @@ export interface PrintFormat {
 
 export function getTextDirection(language: PrintLanguage): TextDirection {
   return language === 'ar' ? 'rtl' : 'ltr';
-}
-
-/** Keeps a date, a code or a signed amount in order inside Arabic text. */
-export function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
 }
 
 /** A name such as `Panadol أقراص` is Arabic, although its first letter is not. */

@@ -1,6 +1,7 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { compact } from 'es-toolkit';
 import type { PrintLabels } from './labels/en';
-import { isolateLeftToRight, isolateUserText, PRINT_LABELS, type PrintLanguage } from './printFormat';
+import { isolateUserText, PRINT_LABELS, type PrintLanguage } from './printFormat';
 
 export interface PrintLetterhead {
   businessName: string;

@@ -1,8 +1,9 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { compact } from 'es-toolkit';
 import type { DocumentOf } from '../../domain';
 import { buildBalanceSection, type BalanceChange } from './balanceSection';
 import type { DocumentContent, PrintRow } from './printableDocument';
-import { isolateLeftToRight, type PrintFormat } from './printFormat';
+import { type PrintFormat } from './printFormat';
 
 type Voucher = DocumentOf<'receipt' | 'payment'>;
 

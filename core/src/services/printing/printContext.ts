@@ -2,7 +2,7 @@ import { BusinessRuleError } from '../../domain';
 import { renderPage, type HtmlPage } from '../../formats/html';
 import { createPrintFormat, type PrintFormat, type PrintLetterhead, type PrintLocale } from '../../formats/printing';
 import { createTemporaryFilePath } from '../../platform';
-import { getLetterhead } from '../profiles/letterhead';
+import { getLetterhead } from '../profiles';
 import { getShopSettings, listMasterRecords, type Session } from '../shared';
 import type { Printer } from './printerSettings';
 import type { PrintingAdapters } from './printingAdapters';

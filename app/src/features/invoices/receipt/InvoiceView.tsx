@@ -16,6 +16,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { useUblExportAction } from '../../b2b/useUblExportAction';
 import { SettleInvoiceButton } from '../../debts/SettleInvoiceButton';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { DocumentRow } from '../../documents/DocumentRow';
@@ -103,6 +104,7 @@ export function InvoiceView({
   const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
   const nextStepButton = useNextStepButton(invoice, activityQuery.data);
   const openAmount = activityQuery.data?.openAmount ?? 0;
+  const ublExportAction = useUblExportAction(invoice, status);
   const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
 
   function openCopy(): void {
@@ -119,6 +121,7 @@ export function InvoiceView({
       status={status}
       actions={<PrintActions document={invoice} />}
       menuActions={[
+        ublExportAction,
         invoice.type === 'purchase' && {
           label: t('labels.action'),
           icon: 'label-outline',
