@@ -53,6 +53,14 @@ it('keeps the pages when the server is busy', async () => {
   expect(await listScanFiles(session)).toHaveLength(1);
 });
 
+it('keeps a page that was added during the upload', async () => {
+  const { session, readReview } = await createScan(() => addPage(session).then(() => THREE_LINE_SCAN));
+
+  await readReview();
+
+  expect(await listScanFiles(session)).toHaveLength(1);
+});
+
 it("keeps an unfinished review's page when the next scan starts", async () => {
   const { session, server, readReview } = await createScan();
   await readReview();

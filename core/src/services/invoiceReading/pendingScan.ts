@@ -6,7 +6,7 @@ import { convertScan, scanFileSchema, type ScanFile } from '../../domain/invoice
 import { callServerWithToken, defineServerCommand, requireActivation } from '../licensing';
 import { createId, defineCommand, defineQuery, getShopSettings, requirePermission, runWrite } from '../shared';
 import { buildReview } from './reviews';
-import { listPendingFiles, writePendingFiles, writeReview } from './reviewStorage';
+import { listPendingFiles, removePendingFiles, writePendingFiles, writeReview } from './reviewStorage';
 import { getScanFilePath, removeUnusedScanFiles, SCAN_MIME_TYPES } from './scanFiles';
 
 function requireScanLimits(files: Omit<ScanFile, 'id'>[]): void {
@@ -42,10 +42,7 @@ export const addScanFiles = defineCommand({
 export const removeScanFile = defineCommand({
   permission: 'ai.scan',
   inputSchema: idSchema,
-  async run(context, fileId): Promise<void> {
-    const remainingFiles = (await listPendingFiles(context.db)).filter(({ id }) => id !== fileId);
-    await writePendingFiles(context, remainingFiles);
-  },
+  run: (context, id) => removePendingFiles(context, [{ id }]),
 });
 
 /** Uploads the captured pages and returns the ID of their review. After a failure the pages remain. */
@@ -69,7 +66,7 @@ export const readInvoice = defineServerCommand({
     const review = await buildReview(context, convertScan(scan), files);
     await runWrite(context.session, async (writeContext) => {
       await writeReview(writeContext, review);
-      await writePendingFiles(writeContext, []);
+      await removePendingFiles(writeContext, files);
     });
     return review.draft.id;
   },

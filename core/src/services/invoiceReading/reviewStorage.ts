@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { invoiceReviewSchema, scanFileSchema, type InvoiceReview, type ScanFile } from '../../domain/invoiceReading';
@@ -31,4 +32,9 @@ export async function listPendingFiles(db: Db): Promise<ScanFile[]> {
 
 export function writePendingFiles(context: WriteContext, files: ScanFile[]): Promise<void> {
   return saveLocalValue(context, PENDING_FILES_ID, files);
+}
+
+export async function removePendingFiles(context: WriteContext, files: Pick<ScanFile, 'id'>[]): Promise<void> {
+  const remainingFiles = differenceBy(await listPendingFiles(context.db), files, ({ id }) => id);
+  await writePendingFiles(context, remainingFiles);
 }

@@ -8,6 +8,7 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
 import type { ItemSelection } from '../../items/ItemFinder';
 import { ItemPickerSheet } from '../../items/ItemPickerSheet';
 import { NewItemSheet, NewItemsSheet } from './NewItemSheets';
@@ -15,11 +16,17 @@ import type { ReviewEditor } from './useReviewEditor';
 
 function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineIndex: number }): ReactElement {
   const { t } = useTranslation(['invoiceReading', 'purchases']);
+  const navigation = useAppNavigation();
   const canCreateItems = usePermission('items.manage');
   const { review, setItemSheet } = editor;
   const item = editor.itemById.get(review.draft.lines[lineIndex]?.itemId ?? '');
   const name = review.sourceLines[lineIndex]?.name ?? item?.name ?? '';
   const suggestions = useServiceQuery(suggestItems, name).data?.filter(({ id }) => id !== item?.id) ?? [];
+
+  function openItemForm(itemId: string): void {
+    setItemSheet(null);
+    navigation.push('ItemForm', { itemId });
+  }
 
   function removeLine(): void {
     setItemSheet(null);
@@ -56,6 +63,9 @@ function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineInd
             title={t(item && review.newItems.includes(item) ? 'line.editNewItem' : 'line.create')}
             onPress={() => setItemSheet({ type: 'newItem', lineIndex })}
           />
+        )}
+        {canCreateItems && item && !review.newItems.includes(item) && (
+          <ListRow icon="pencil-outline" title={t('line.editItem')} onPress={() => openItemForm(item.id)} />
         )}
         <ListRow icon="trash-can-outline" iconColor="error" title={t('purchases:line.remove')} onPress={removeLine} />
       </CardList>

@@ -87,7 +87,9 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
         line={line}
         lineIndex={lineIndex}
         itemName={sourceLine?.name ?? item?.name}
-        unitName={item?.units.find(({ id }) => id === line.unitId)?.name ?? sourceLine?.unitName ?? undefined}
+        unitName={
+          item?.units.find(({ id }) => id === line.unitId)?.name ?? (sourceLine ? describeUnit(sourceLine) : undefined)
+        }
         currency={terms.currency.id}
         amount={lineTotals?.amount}
         discount={lineTotals?.discount}

@@ -1,6 +1,7 @@
 import { formatDecimal } from '@retail/core/domain';
 import type { SupplierLine } from '@retail/core/domain/invoiceReading';
 import { useTranslation } from 'react-i18next';
+import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 
 interface SourceLineText {
   describeUnit: (line: SupplierLine) => string;
@@ -12,7 +13,11 @@ export function useSourceLineText(): SourceLineText {
 
   function describeUnit({ unitName, unitFactor }: SupplierLine): string {
     if (unitName === null) return '';
-    return unitFactor === null || unitFactor === '1' ? unitName : t('line.packSize', { unitName, factor: unitFactor });
+    // A Latin unit name would reorder the numbers around it in Arabic text.
+    const isolatedName = isolateLeftToRight(unitName);
+    return unitFactor === null || unitFactor === '1'
+      ? isolatedName
+      : t('line.packSize', { unitName: isolatedName, factor: unitFactor });
   }
 
   function describeLine(line: SupplierLine): string {

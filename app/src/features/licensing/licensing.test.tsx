@@ -1,0 +1,90 @@
+import { ApiError } from '@retail/common/api';
+import { ACTIVE_LICENSE, connectFakeServer, signInToFakeServer } from '@retail/core/test/licenseFixtures';
+import { screen } from '@testing-library/react-native';
+import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+function buildUnpaidLicense(status: string, refusalReason: string | null = null) {
+  return { ...ACTIVE_LICENSE, state: 'trial', payment: { reference: 'K7', status, refusalReason } };
+}
+
+async function openActivation(session) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Settings');
+  await pressButton('Activation');
+}
+
+async function requestCode() {
+  await fillField('E-mail address', 'owner@example.com');
+  await pressButton('Send the code');
+}
+
+it('says "Try later" in a build without a server', async () => {
+  await openActivation(await createAppSession());
+
+  await requestCode();
+
+  expect(await screen.findByText(/Try later/)).toBeOnTheScreen();
+});
+
+it('shows a wrong code at its field', async () => {
+  const session = await createAppSession();
+  connectFakeServer(session, { signIn: () => Promise.reject(new ApiError('wrongCode', { remainingAttempts: 4 })) });
+  await openActivation(session);
+  await requestCode();
+
+  await fillField('Code', '١٢٣٤٥٦');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('The code is wrong. Attempts left: 4.')).toBeOnTheScreen();
+});
+
+it("shows a refused payment's reason and continues the trial", async () => {
+  const session = await createAppSession();
+  await signInToFakeServer(session, { getLicense: () => buildUnpaidLicense('refused', 'Insufficient funds') });
+
+  await openActivation(session);
+
+  expect(await screen.findByText('The payment was refused: Insufficient funds')).toBeOnTheScreen();
+  expect(await screen.findByText('Time left: 30 days')).toBeOnTheScreen();
+});
+
+it("activates after a payment in a web view that is limited to the provider's origin", async () => {
+  const session = await createAppSession();
+  const server = await signInToFakeServer(session, {
+    getLicense: () => buildUnpaidLicense('pending'),
+    createPayment: () => ({ reference: 'K7', paymentUrl: 'https://pay.test/K7', allowedOrigin: 'https://pay.test' }),
+  });
+  await openActivation(session);
+
+  await pressButton('Open the payment page');
+  expect(await screen.findByTestId('web-view')).toHaveProp('allowedOrigins', ['https://pay.test']);
+  await pressButton('Done');
+  await screen.findByRole('button', { name: 'Check now', busy: false });
+  server.handlers.getLicense = () => ACTIVE_LICENSE;
+  await pressButton('Refresh');
+
+  expect(await screen.findByText('Activated')).toBeOnTheScreen();
+  await expectValue('Invoices read', '3 of 200');
+});
+
+it('returns to the sign-in form after signing out', async () => {
+  const session = await createAppSession();
+  await signInToFakeServer(session);
+  await openActivation(session);
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out on this phone?');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Owner sign-in')).toBeOnTheScreen();
+});
+
+it('leads from a locked feature to activation', async () => {
+  await launchUnlockedApp(await createAppSession());
+  await openDrawerEntry('Read an invoice');
+
+  await pressButton('Activate the app');
+
+  expect(await screen.findByText('Trial version')).toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+import { test } from './support/devProcess';
+import { expectValue, fillField, findText, openDrawerEntry, pressButton, setUpShop } from './support/interactions';
+
+test('the owner signs in, pays, and posts a scanned invoice', async ({ page, devProcess }) => {
+  await setUpShop(page);
+
+  await test.step('sign in', async () => {
+    await openDrawerEntry(page, 'الإعدادات');
+    await pressButton(page, /التفعيل/);
+    await fillField(page, 'البريد الإلكتروني', 'owner@example.com');
+    await pressButton(page, 'أرسل الرمز');
+    await fillField(page, 'رمز التحقق', await devProcess.waitForOutput(/owner@example\.com: (\d{6})/));
+    await pressButton(page, 'تسجيل الدخول');
+  });
+
+  await test.step('pay', async () => {
+    await pressButton(page, 'ادفع وفعّل');
+    await page.frameLocator('iframe').getByRole('button', { name: 'تأكيد الدفع' }).click();
+    await expect(findText(page, 'النسخة مفعّلة')).toBeVisible();
+    await pressButton(page, 'رجوع');
+  });
+
+  await test.step('scan', async () => {
+    await openDrawerEntry(page, 'قراءة فاتورة');
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton(page, 'تصوير الفاتورة');
+    // The development server reads the same three lines from any valid image.
+    await (await fileChooser).setFiles({ name: 'page.png', mimeType: 'image/png', buffer: await page.screenshot() });
+    await pressButton(page, 'اقرأ الفاتورة');
+  });
+
+  await test.step('review and post', async () => {
+    await pressButton(page, 'أضف المورد');
+    await pressButton(page, 'كلها جديدة');
+    await fillField(page, 'نسبة الربح على الكلفة', '25');
+    await pressButton(page, 'إضافة الأصناف');
+    await pressButton(page, 'حفظ الشراء');
+    await pressButton(page, 'آجل');
+    await pressButton(page, 'حفظ فاتورة الشراء');
+    await pressButton(page, 'عرض الفاتورة');
+  });
+
+  await expect(findText(page, /INV-4471/)).toBeVisible();
+  await expect(findText(page, /2026-05-02/)).toBeVisible();
+  await expect(findText(page, /شركة دجلة/)).toBeVisible();
+  await pressButton(page, 'رجوع');
+  await pressButton(page, 'تم');
+  await openDrawerEntry(page, 'الأصناف');
+  await expectValue(page, 'حليب مجفف', '6 قطعة');
+});

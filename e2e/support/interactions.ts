@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+
+const OWNER_PIN = '1234';
+const FIRST_LOAD_TIMEOUT_MS = 180_000;
+
+/** Of several matches, the last is in the top sheet. */
+export function findText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function fillField(page: Page, label: string, text: string) {
+  return page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
+}
+
+export async function openDrawerEntry(page: Page, name: string) {
+  await pressButton(page, 'القائمة');
+  await page.getByRole('menuitem', { name, exact: true }).click();
+}
+
+/** Checks the smallest row or card around `label` that contains a number. */
+export async function expectValue(page: Page, label: string, expectedText: string) {
+  const row = findText(page, label).locator('xpath=ancestor::*[translate(., "0123456789", "") != .][1]');
+  await expect(row.getByText(expectedText, { exact: true })).toBeVisible();
+}
+
+/** Completes the first run on a new device, with the defaults: Arabic, Iraqi dinars and no VAT. */
+export async function setUpShop(page: Page) {
+  await page.goto(`/?device=${randomUUID()}`);
+  await findText(page, 'ابدأ').waitFor({ timeout: FIRST_LOAD_TIMEOUT_MS });
+  await fillField(page, 'اسم المتجر', 'أسواق النور');
+  await fillField(page, 'اسمك', 'أبو علي');
+  await fillField(page, 'الرمز السري', OWNER_PIN);
+  await fillField(page, 'أعد الرمز السري', OWNER_PIN);
+  await pressButton(page, 'ابدأ');
+}
+
+export async function unlockApp(page: Page) {
+  for (const digit of OWNER_PIN) await pressButton(page, digit);
+  await pressButton(page, 'دخول');
+}
