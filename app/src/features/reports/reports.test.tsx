@@ -63,6 +63,17 @@ it('hides profit and data files from a user who may only view reports', async ()
   expect(screen.queryByText('Excel')).toBeNull();
 });
 
+it('shares a PDF during the trial, and offers activation instead of data files', async () => {
+  const owner = await createAppSession();
+  await openReport(owner, 'Profit and loss');
+
+  await pressButton('Export');
+  await screen.findByRole('button', { name: /Activate/ });
+  await pressButton('Share as PDF');
+
+  await waitFor(() => expect(owner.platform.sharing.sentFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
+});
+
 it('shares a report as an Excel file', async () => {
   const owner = await createOwnerSession();
   await openReport(owner, 'Profit and loss');
