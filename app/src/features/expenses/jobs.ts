@@ -1,4 +1,6 @@
 import { postDueRecurringExpenses } from '@retail/core/services/expenses';
-import type { BackgroundJob } from '../jobs/backgroundJob';
+import type { BackgroundJob, JobContext } from '../jobs/backgroundJob';
 
-export const expensesJobs: BackgroundJob[] = [({ session }) => postDueRecurringExpenses(session)];
+export const expensesJobs: BackgroundJob[] = [
+  ({ session }: JobContext): Promise<void> => postDueRecurringExpenses(session),
+];

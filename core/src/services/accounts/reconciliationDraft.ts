@@ -85,7 +85,7 @@ export const selectBankEntries = defineCommand({
     const entries = await context.db
       .selectFrom('uncleared_bank_entries')
       .select('documentId')
-      .where(({ and }) => and(book))
+      .where((builder) => builder.and(book))
       .where('businessDate', '<=', statementDate)
       .limit(MAX_CLEARED_ENTRY_COUNT + 1)
       .execute();

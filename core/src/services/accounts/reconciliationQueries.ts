@@ -35,7 +35,7 @@ export async function loadReconciliationStart(db: Db, book: BookKey): Promise<Re
   const uncleared = await db
     .selectFrom('uncleared_bank_entries')
     .select(sql<number>`coalesce(sum(amount), 0)`.as('amount'))
-    .where(({ and }) => and({ accountId, currency }))
+    .where((builder) => builder.and({ accountId, currency }))
     .executeTakeFirstOrThrow();
   return { previous, openingBalance: balance.amount - uncleared.amount };
 }

@@ -11,7 +11,7 @@ import { APRIL, readCells } from '../../../test/reportFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
 import { PAGE_SIZE } from '../shared';
-import { deleteExpenseCategory, getExpenseTotals, listExpenseEntries, postOtherIncome } from '.';
+import { deleteExpenseCategory, getExpenseCopy, getExpenseTotals, listExpenseEntries, postOtherIncome } from '.';
 
 describe('posting', () => {
   it('splits the VAT out of an expense', async () => {
@@ -134,6 +134,16 @@ describe('categories', () => {
     await addExpenseCategory(owner, 'إيجار');
 
     await expect(addExpenseCategory(owner, 'ايجار')).rejects.toMatchObject({ code: 'categoryNameTaken' });
+  });
+
+  it('leaves a deleted category out of the copy of an expense', async () => {
+    const owner = await createTestSession();
+    const { id: categoryId } = await addExpenseCategory(owner, 'Rent');
+    const expense = await addExpense(owner, { categoryId });
+
+    await deleteExpenseCategory(owner, categoryId);
+
+    expect((await getExpenseCopy(owner, expense.id)).values).toMatchObject({ amount: '1000', categoryId: undefined });
   });
 
   it('refuses to delete the category of a recurring expense', async () => {

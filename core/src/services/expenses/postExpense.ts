@@ -19,6 +19,7 @@ import {
   defineQuery,
   getMasterRecord,
   getVisibleDocument,
+  listMasterRecords,
   postDocument,
   resolveMoneyAccount,
   type Command,
@@ -61,13 +62,14 @@ function defineEntryCommand(documentType: ExpenseEntryType): Command<ExpenseInpu
 export const postExpense = defineEntryCommand('expense');
 export const postOtherIncome = defineEntryCommand('otherIncome');
 
-/** The input that posts an entry again. */
+/** The input that posts an entry again, without its category if that was deleted. */
 export const getExpenseCopy = defineQuery({
   permission: 'expenses.manage',
   async run(context, documentId: string): Promise<{ type: ExpenseEntryType; values: Omit<ExpenseInput, 'id'> }> {
     const { document } = await getVisibleDocument(context, documentId, ['expense', 'otherIncome']);
     const { type, category, movement, exchangeRate, vatRate, note, businessDate, externalNumber } = document;
     const { account, currency } = movement;
+    const categories = await listMasterRecords(context.db, 'expenseCategory');
     const amount = toMajorUnits(Math.abs(movement.amount), await getMasterRecord(context.db, 'currency', currency));
     return {
       type,
@@ -75,7 +77,7 @@ export const getExpenseCopy = defineQuery({
         amount,
         currency,
         exchangeRate,
-        categoryId: category?.id,
+        categoryId: categories.find(({ id }) => id === category?.id)?.id,
         accountId: account.id,
         vatRate,
         note,

@@ -1,4 +1,4 @@
-import { getToday, parseDateText } from '@retail/core/domain';
+import { getToday } from '@retail/core/domain';
 import { postRevaluation, previewRevaluation, revaluationTermsSchema } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
