@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ErrorState } from '../../components/States';
+import { usePreferences } from '../../hooks/usePreferences';
 import { RestoreFlow } from '../backup/restore/RestoreFlow';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { createQueryClient } from './createQueryClient';
@@ -13,9 +14,15 @@ import { createQueryClient } from './createQueryClient';
 /** Shown when the database does not open, or when rendering fails outside a screen. */
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation(['common', 'backup', 'profiles']);
+  const { updatePreferences } = usePreferences();
   const [queryClient] = useState(createQueryClient);
   const [isRestoring, setIsRestoring] = useState(false);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  function completeRestore(): void {
+    // Background jobs read the stored preferences, which can have become unreadable together with the key.
+    void updatePreferences({}).catch(console.error).finally(resetErrorBoundary);
+  }
 
   // This restore asks for no PIN, so it is offered only when no PIN can be checked.
   const restoreButton = isDatabaseUnreadable(error) && (
@@ -24,7 +31,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
   return (
     <QueryClientProvider client={queryClient}>
       {isRestoring ? (
-        <RestoreFlow onRestore={resetErrorBoundary} onBack={() => setIsRestoring(false)} />
+        <RestoreFlow onRestore={completeRestore} onBack={() => setIsRestoring(false)} />
       ) : (
         <ScreenLayout title={t('appName')} footer={restoreButton}>
           <ErrorState error={error} onRetry={resetErrorBoundary} />

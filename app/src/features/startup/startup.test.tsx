@@ -121,5 +121,5 @@ it('explains a lost database key instead of starting empty', async () => {
 
   await launchApp(platform);
 
-  expect(await screen.findByText(/no longer has the key to your data/)).toBeVisible();
+  expect(await screen.findByText(/cannot read the key to your data/)).toBeVisible();
 });

@@ -29,6 +29,6 @@ export const startup = {
     shopAlreadySetUp: 'This shop is already set up.',
     databaseTooNew: 'A newer version of the app saved this data. Update the app to open it.',
     databaseKeyMissing:
-      'This phone no longer has the key to your data. The data is untouched; restore a backup to continue.',
+      'This phone cannot read the key to your data. The data is untouched. Restart the phone, and restore a backup if this message stays.',
   },
 };

@@ -10,6 +10,7 @@ import {
   getDeviceId,
   isDatabaseUnreadable,
   markDatabaseDisposable,
+  removeUnreadableEntries,
   setActiveDatabaseFileName,
 } from '../startup';
 import type { BackupFile, BackupManifest } from './backupFormat';
@@ -69,6 +70,7 @@ export async function restoreBackup(
   currentShop?: Shop,
 ): Promise<void> {
   const { onProgress } = request;
+  if (!currentShop) await removeUnreadableEntries(platform);
   const fileName = createDatabaseFileName(platform);
   const deviceId = await getDeviceId(platform);
   await deleteDisposableDatabases(platform);

@@ -72,6 +72,11 @@ export const saveFiscalYearStart = defineCommand({
   inputSchema: z.int().min(1).max(12),
   async run(context, fiscalYearStartMonth) {
     if ((await getPeriodLock(context.db)).closedThrough !== null) throw new BusinessRuleError('yearStartFixed');
-    await saveMasterRecord(context, 'shopSettings', { ...(await getShopSettings(context.db)), fiscalYearStartMonth });
+    const settings = await getShopSettings(context.db);
+    const oldValue = settings.fiscalYearStartMonth;
+    if (fiscalYearStartMonth === oldValue) return;
+    await saveMasterRecord(context, 'shopSettings', { ...settings, fiscalYearStartMonth });
+    const details = { field: 'fiscalYearStartMonth', oldValue, newValue: fiscalYearStartMonth };
+    await writeAuditEvent(context, { event: 'settingsChange', subject: '', details });
   },
 });

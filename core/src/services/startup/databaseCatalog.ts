@@ -3,7 +3,7 @@ import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { createId } from '../shared';
 
-const CATALOG_KEY = 'databaseCatalog';
+export const CATALOG_KEY = 'databaseCatalog';
 const FIRST_DATABASE_FILE_NAME = 'shop.db';
 
 /** One value in secure storage, so that switching to another database is a single atomic write. */

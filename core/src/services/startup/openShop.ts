@@ -3,8 +3,10 @@ import { openDatabase } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { createId, type Shop } from '../shared';
-import { getActiveDatabaseFileName, getDatabaseKeyName } from './databaseCatalog';
+import { CATALOG_KEY, getActiveDatabaseFileName, getDatabaseKeyName } from './databaseCatalog';
 import { isDatabaseUnreadable } from './storageErrors';
+
+const DEVICE_ID_KEY = 'deviceId';
 
 export function createDatabaseKey({ crypto }: CorePlatform): string {
   return `x'${hex.encode(crypto.getRandomValues(new Uint8Array(32)))}'`;
@@ -30,11 +32,28 @@ export async function getDatabaseKey(platform: CorePlatform, fileName: string): 
   return key;
 }
 
+/**
+ * Removes the entries that a restore needs and that secure storage cannot decrypt. Opening a shop never does this,
+ * because the failure can be temporary.
+ */
+export async function removeUnreadableEntries({ secureStorage }: CorePlatform): Promise<void> {
+  for (const key of [CATALOG_KEY, DEVICE_ID_KEY]) {
+    await secureStorage.getItem(key).catch((error: unknown) => {
+      if (!isDatabaseUnreadable(error)) throw error;
+      return secureStorage.removeItem(key);
+    });
+  }
+}
+
+export function findDeviceId({ secureStorage }: CorePlatform): Promise<string | null> {
+  return secureStorage.getItem(DEVICE_ID_KEY);
+}
+
 export async function getDeviceId(platform: CorePlatform): Promise<string> {
-  const storedId = await platform.secureStorage.getItem('deviceId');
+  const storedId = await findDeviceId(platform);
   if (storedId) return storedId;
   const deviceId = createId(platform);
-  await platform.secureStorage.setItem('deviceId', deviceId);
+  await platform.secureStorage.setItem(DEVICE_ID_KEY, deviceId);
   return deviceId;
 }
 

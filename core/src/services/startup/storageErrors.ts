@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { BusinessRuleError } from '../../domain';
 
 // op-sqlite reports SQLite's primary result code as a number, and the Node driver reports its extended name.
 const FULL_CODES = [13, 'SQLITE_FULL', 'ENOSPC'];
 const CORRUPT_CODES = [11, 'SQLITE_CORRUPT', 'SQLITE_CORRUPT_INDEX', 'SQLITE_CORRUPT_SEQUENCE'];
 const NOT_A_DATABASE_CODES = [26, 'SQLITE_NOTADB'];
+// react-native-keychain on Android, when an entry does not decrypt. The codes do not say whether that is permanent.
+const KEYCHAIN_CODES = ['E_INTERNAL_ERROR', 'E_STORAGE_ACCESS_ERROR', 'E_AUTH_INVALIDATED'];
 
 function hasCode(error: unknown, codes: (string | number)[]): boolean {
   return z.object({ code: z.literal(codes) }).safeParse(error).success;
@@ -15,14 +16,15 @@ export function isDecryptionError(error: unknown): boolean {
   return hasCode(error, NOT_A_DATABASE_CODES);
 }
 
-/** Classifies an error of the SQL driver or the file system. */
-export function findStorageErrorCode(error: unknown): 'storageFull' | 'databaseDamaged' | null {
+/** Classifies an error of the SQL driver, the file system or secure storage. */
+export function findStorageErrorCode(error: unknown): 'storageFull' | 'databaseDamaged' | 'databaseKeyMissing' | null {
   if (hasCode(error, FULL_CODES)) return 'storageFull';
+  if (hasCode(error, [...KEYCHAIN_CODES, 'databaseKeyMissing'])) return 'databaseKeyMissing';
   return hasCode(error, CORRUPT_CODES) || isDecryptionError(error) ? 'databaseDamaged' : null;
 }
 
-/** True for the failures that only a restore resolves. */
+/** True for the failures that a restore resolves. */
 export function isDatabaseUnreadable(error: unknown): boolean {
-  const isKeyMissing = error instanceof BusinessRuleError && error.code === 'databaseKeyMissing';
-  return isKeyMissing || findStorageErrorCode(error) === 'databaseDamaged';
+  const code = findStorageErrorCode(error);
+  return code === 'databaseDamaged' || code === 'databaseKeyMissing';
 }

@@ -1,5 +1,5 @@
 import { inspectBackup, listAllLocalBackups, listLocalBackups } from '@retail/core/services/backup';
-import { getDeviceId } from '@retail/core/services/startup';
+import { findDeviceId } from '@retail/core/services/startup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/appPlatform';
@@ -23,7 +23,9 @@ function PasswordStep({ path, onInspect, onBack }: PasswordStepProps): ReactElem
     submitLabel: t('file.open'),
     async onSubmit({ password }) {
       const manifest = await inspectBackup(platform, { path, password });
-      onInspect({ path, password, manifest, isFromThisDevice: manifest.deviceId === (await getDeviceId(platform)) });
+      // An unreadable ID is replaced by the restore, as on a new phone.
+      const deviceId = await findDeviceId(platform).catch(() => null);
+      onInspect({ path, password, manifest, isFromThisDevice: manifest.deviceId === deviceId });
     },
   });
   return (

@@ -68,19 +68,45 @@ describe('on a new phone', () => {
   });
 });
 
-it('restores a backup on the phone when the database is damaged', async () => {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-  await session.database.close();
-  invertByte(session.platform.sql.getDatabasePath('shop.db'), 100);
-  await launchApp(session.platform);
-  await screen.findByText(/The data file on this phone is damaged/);
+describe('a backup on the phone is restored', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    await session.database.close();
+  });
 
-  await pressButton('Restore a backup');
-  await pressButton('2027-04-15 09:00');
-  await enterBackupPassword();
-  await pressButton('Restore');
+  async function restoreAfterMessage(message: RegExp) {
+    await launchApp(session.platform);
+    await screen.findByText(message);
+    await pressButton('Restore a backup');
+    await pressButton('2027-04-15 09:00');
+    await enterBackupPassword();
+    await pressButton('Restore');
+  }
 
-  await expectItemAfterUnlock('Water');
+  /** Like Android after the loss of its keystore: an entry is unreadable until it is removed. */
+  function invalidateEntries(secureStorage, keys: string[]) {
+    const unreadableKeys = new Set(keys);
+    const { getItem, removeItem } = secureStorage;
+    const error = Object.assign(new Error('Decryption failed'), { code: 'E_INTERNAL_ERROR' });
+    secureStorage.getItem = (key) => (unreadableKeys.has(key) ? Promise.reject(error) : getItem(key));
+    secureStorage.removeItem = (key) => removeItem(key).then(() => unreadableKeys.delete(key));
+  }
+
+  it('when the database is damaged', async () => {
+    invertByte(session.platform.sql.getDatabasePath('shop.db'), 100);
+
+    await restoreAfterMessage(/The data file on this phone is damaged/);
+
+    await expectItemAfterUnlock('Water');
+  });
+
+  it('when the keychain cannot decrypt its entries', async () => {
+    invalidateEntries(session.platform.secureStorage, ['databaseKey.shop.db', 'databaseCatalog', 'deviceId']);
+
+    await restoreAfterMessage(/cannot read the key to your data/);
+
+    await expectItemAfterUnlock('Water');
+  });
 });
 
 it('undoes a restore', async () => {
