@@ -8,9 +8,7 @@ import type { Db } from '../../database';
 import { BusinessRuleError, toMinorUnits, type Currency } from '../../domain';
 import { supplierInvoiceSchema, type SupplierInvoice } from '../../domain/invoiceReading';
 import { convertUblInvoice } from '../../formats/ubl';
-import { buildReview } from '../invoiceReading/reviews';
-import { listStoredReviews, writeReview } from '../invoiceReading/reviewStorage';
-import { findSupplier } from '../invoiceReading/supplierMatching';
+import { buildReview, findSupplier, listStoredReviews, writeReview } from '../invoiceReading';
 import { requireActivation } from '../licensing';
 import { defineCommand, findMasterRecord, parseInput, requireConfirmation, requirePermission } from '../shared';
 

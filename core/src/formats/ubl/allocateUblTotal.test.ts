@@ -1,0 +1,135 @@
+import { sumBy, uniq } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { allocateUblTotal, convertUblInvoice, readUblFile } from '.';
+import { SAMPLE_UBL_INVOICE as XML } from '../../../../common/test/sampleUblInvoice';
+import { calculateInvoiceTotals, calculatePercentage, toMajorUnits } from '../../domain';
+import { supplierInvoiceSchema } from '../../domain/invoiceReading';
+import { catchRefusal } from '../../domain/sales/catchRefusal';
+
+const CURRENCY = { decimals: 2 };
+const SAMPLE = readUblFile(Buffer.from(XML));
+
+/** `lines` and `adjustments` have a signed `amount` in minor units and a `vatRate`. */
+function buildInvoice(lines, adjustments = [], vatRounding = 0) {
+  const toText = (amount) => toMajorUnits(amount, CURRENCY);
+  const parts = [...lines, ...adjustments];
+  const rates = uniq(parts.map(({ vatRate }) => vatRate)).map((vatRate) => {
+    const net = sumBy(parts, (part) => (part.vatRate === vatRate ? part.amount : 0));
+    return { vatRate, net, vat: calculatePercentage(net, vatRate) + vatRounding };
+  });
+  return {
+    ...SAMPLE,
+    lines: lines.map(({ amount, vatRate }) => ({ ...SAMPLE.lines[0], netAmount: toText(amount), vatRate })),
+    allowanceCharges: adjustments.map(({ amount, vatRate }) => ({
+      isCharge: amount > 0,
+      amount: toText(Math.abs(amount)),
+      vatRate,
+    })),
+    taxSubtotals: rates.map(({ vatRate, net, vat }) => ({
+      vatRate,
+      taxableAmount: toText(net),
+      taxAmount: toText(vat),
+    })),
+    totals: {
+      ...SAMPLE.totals,
+      allowanceAmount: toText(sumBy(adjustments, ({ amount }) => Math.max(-amount, 0))),
+      chargeAmount: toText(sumBy(adjustments, ({ amount }) => Math.max(amount, 0))),
+      taxAmount: toText(sumBy(rates, ({ vat }) => vat)),
+      taxInclusiveAmount: toText(sumBy(rates, ({ net, vat }) => net + vat)),
+    },
+  };
+}
+
+function calculatePostedTotals(invoice) {
+  const { lines, pricesIncludeVat } = allocateUblTotal(invoice, CURRENCY);
+  const pricedLines = lines.map(({ amount, vatRate }) => ({
+    quantity: '1',
+    unitPrice: toMajorUnits(amount, CURRENCY),
+    vatRate,
+  }));
+  return calculateInvoiceTotals({ lines: pricedLines, pricesIncludeVat, currency: CURRENCY });
+}
+
+it('gives an allowance to the lines of its VAT rate', () => {
+  const invoice = buildInvoice(
+    [
+      { amount: 3000, vatRate: '15' },
+      { amount: 1000, vatRate: '15' },
+      { amount: 5000, vatRate: '5' },
+    ],
+    [{ amount: -400, vatRate: '15' }],
+  );
+
+  expect(allocateUblTotal(invoice, CURRENCY).lines.map(({ amount }) => amount)).toEqual([2700, 900, 5000]);
+});
+
+it('imports a charge without VAT as freight', () => {
+  const invoice = buildInvoice([{ amount: 3000, vatRate: '15' }], [{ amount: 500, vatRate: '0' }]);
+
+  expect(convertUblInvoice(invoice, CURRENCY, 'en').adjustments).toEqual([{ isCharge: true, amount: '5' }]);
+});
+
+it('keeps the total of a supplier who rounds VAT another way', () => {
+  expect(calculatePostedTotals(buildInvoice([{ amount: 1003, vatRate: '15' }], [], 1)).total).toBe(1154);
+});
+
+it('imports a negative invoice as a return', () => {
+  expect(allocateUblTotal(buildInvoice([{ amount: -1000, vatRate: '15' }]), CURRENCY)).toMatchObject({
+    isReturn: true,
+    total: 1150,
+  });
+});
+
+it('refuses an invoice with a returned line', () => {
+  const invoice = buildInvoice([
+    { amount: 3000, vatRate: '15' },
+    { amount: -1000, vatRate: '15' },
+  ]);
+
+  expect(() => allocateUblTotal(invoice, CURRENCY)).toThrow('ublMixedSigns');
+});
+
+it('refuses a total that the lines do not explain', () => {
+  expect(() =>
+    allocateUblTotal({ ...SAMPLE, totals: { ...SAMPLE.totals, taxInclusiveAmount: '920' } }, CURRENCY),
+  ).toThrow('ublTotalsDiffer');
+});
+
+it("keeps the supplier's total and VAT for any rates, allowances and charges", () => {
+  const vatRate = fc.constantFrom('0', '5', '15', '17.5');
+  const lines = fc.array(fc.record({ amount: fc.integer({ min: 1000, max: 10 ** 9 }), vatRate }), { minLength: 1 });
+  const charges = fc.array(fc.record({ amount: fc.nat(5000), vatRate }));
+
+  fc.assert(
+    fc.property(lines, charges, fc.nat(1000), (invoiceLines, invoiceCharges, allowance) => {
+      const invoice = buildInvoice(invoiceLines, [...invoiceCharges, { ...invoiceLines[0], amount: -allowance }]);
+
+      const { total, vat } = calculatePostedTotals(invoice);
+
+      expect(invoice.totals).toMatchObject({
+        taxInclusiveAmount: toMajorUnits(total, CURRENCY),
+        taxAmount: toMajorUnits(vat, CURRENCY),
+      });
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+it('gives a valid review or a clear error for changed values', () => {
+  const tokens = XML.split(/(?<=>)([\d.]+)(?=<)/);
+  const valueIndex = fc.nat((tokens.length - 3) / 2).map((index) => 2 * index + 1);
+  const value = fc.constantFrom('', '0', '-1', '-100', '0.001', '90', '12', '9'.repeat(30));
+
+  fc.assert(
+    fc.property(fc.array(fc.tuple(valueIndex, value), { maxLength: 4 }), (entries) => {
+      const valueByIndex = new Map(entries);
+      const bytes = Buffer.from(tokens.map((token, index) => valueByIndex.get(index) ?? token).join(''));
+
+      expect(() =>
+        catchRefusal(() => supplierInvoiceSchema.parse(convertUblInvoice(readUblFile(bytes), CURRENCY, 'en'))),
+      ).not.toThrow();
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});

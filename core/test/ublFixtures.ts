@@ -1,0 +1,23 @@
+import { fillReviewLinks } from '../src/domain/invoiceReading';
+import { readUblFile } from '../src/formats/ubl';
+import { importUblInvoice } from '../src/services/b2b';
+import {
+  getReviewProgress,
+  postReviewedCreditNote,
+  postReviewedPurchase,
+  prepareNewItems,
+} from '../src/services/invoiceReading';
+import type { Session } from '../src/services/shared';
+import { runApproved } from './fixtures';
+
+export function importUblFile(session: Session, bytes: Uint8Array) {
+  return importUblInvoice(session, { invoice: readUblFile(bytes), language: 'en' });
+}
+
+/** Imports a UBL file, creates its unknown items, and posts it. */
+export async function postUblFile(session: Session, bytes: Uint8Array) {
+  const { review } = await getReviewProgress(session, await importUblFile(session, bytes));
+  const { items, links } = await prepareNewItems(session, { review, markupPercent: '20', defaultUnitName: 'piece' });
+  const command = review.source.isCreditNote ? postReviewedCreditNote : postReviewedPurchase;
+  return runApproved(command, session, { ...review, newItems: items, draft: fillReviewLinks(review.draft, links) });
+}
