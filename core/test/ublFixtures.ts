@@ -8,16 +8,21 @@ import {
   prepareNewItems,
 } from '../src/services/invoiceReading';
 import type { Session } from '../src/services/shared';
-import { runApproved } from './fixtures';
+import { addParty, runApproved } from './fixtures';
 
 export function importUblFile(session: Session, bytes: Uint8Array) {
   return importUblInvoice(session, { invoice: readUblFile(bytes), language: 'en' });
 }
 
-/** Imports a UBL file, creates its unknown items, and posts it. */
+/** Imports a UBL file, creates its unknown supplier and items, and posts it. */
 export async function postUblFile(session: Session, bytes: Uint8Array) {
   const { review } = await getReviewProgress(session, await importUblFile(session, bytes));
   const { items, links } = await prepareNewItems(session, { review, markupPercent: '20', defaultUnitName: 'piece' });
+  const partyId = review.draft.partyId || (await addParty(session, { name: review.source.supplier.name })).id;
   const command = review.source.isCreditNote ? postReviewedCreditNote : postReviewedPurchase;
-  return runApproved(command, session, { ...review, newItems: items, draft: fillReviewLinks(review.draft, links) });
+  return runApproved(command, session, {
+    ...review,
+    newItems: items,
+    draft: { ...fillReviewLinks(review.draft, links), partyId },
+  });
 }

@@ -1,6 +1,7 @@
 import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { readItemTable, readPartyTable, readSheets } from '.';
 import { encodeLines } from '../../../test/spreadsheetFixtures';
@@ -64,7 +65,7 @@ describe('files', () => {
   });
 
   it('refuses an archive by its declared uncompressed size', async () => {
-    const archive = Buffer.from(zipSync({ 'sheet.xml': new Uint8Array(1000) }));
+    const archive = Buffer.from(zipSync({ 'sheet.xml': randomBytes(300_000) }));
     archive.writeUInt32LE(201 * 1024 * 1024, archive.indexOf('PK\x01\x02') + 24);
 
     await expect(readSheets(archive)).rejects.toMatchObject({ code: 'spreadsheetContentTooLarge' });

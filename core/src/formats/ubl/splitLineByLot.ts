@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {
   distributeAmount,
+  toBaseUnits,
   toReturnQuantity,
   UNTRACKED_BATCH,
   type BatchIdentity,
@@ -25,7 +26,7 @@ export interface LotLine
   unitPrice: string | null;
 }
 
-/** UBL has no quantity per lot, so each lot is a line. A lot that fills no whole number of cartons is in base units. */
+/** UBL has no quantity per lot, so each lot is a line. If a lot splits a carton, all are in base units. */
 export function splitLineByLot(line: InvoiceLine, { units }: Pick<Item, 'units'>): LotLine[] {
   const [baseUnit] = units;
   const barcode = units.find(({ id }) => id === line.unitId)?.barcodes[0];
@@ -37,9 +38,14 @@ export function splitLineByLot(line: InvoiceLine, { units }: Pick<Item, 'units'>
     line.net,
     line.allocations.map((batch) => batch.quantityThousandths),
   );
-  return line.allocations.map((batch, index) => {
-    const { quantity, usesBaseUnit } = toReturnQuantity(batch.quantityThousandths, line.unitFactor);
-    const changesUnit = usesBaseUnit && !new Big(line.unitFactor).eq(1);
-    return { ...wholeLine, ...batch, ...(changesUnit && baseUnitFields), quantity, net: nets[index] ?? 0 };
-  });
+  const usesBaseUnit =
+    line.unitFactor !== '1' &&
+    line.allocations.some((batch) => toReturnQuantity(batch.quantityThousandths, line.unitFactor).usesBaseUnit);
+  const lotLine = usesBaseUnit ? { ...wholeLine, ...baseUnitFields } : wholeLine;
+  return line.allocations.map((batch, index) => ({
+    ...lotLine,
+    ...batch,
+    quantity: new Big(toBaseUnits(batch.quantityThousandths)).div(lotLine.unitFactor).toFixed(),
+    net: nets[index] ?? 0,
+  }));
 }

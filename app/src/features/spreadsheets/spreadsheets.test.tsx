@@ -1,0 +1,77 @@
+import { addItem } from '@retail/core/test/fixtures';
+import { activateTestShop } from '@retail/core/test/licenseFixtures';
+import { encodeLines } from '@retail/core/test/spreadsheetFixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+import { expectValue, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+
+async function openImportAndExport() {
+  const session = await createAppSession();
+  await activateTestShop(session);
+  await addItem(session);
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Import and export');
+  return session.platform;
+}
+
+async function pickFile(buttonName: string, ...lines: string[]) {
+  const { filePicker } = await openImportAndExport();
+  filePicker.queueFiles({ name: 'list.csv', bytes: encodeLines(...lines) });
+  await pressButton(buttonName);
+}
+
+it('lists the errors of a file and imports its valid rows', async () => {
+  await pickFile('Import items', 'Name,Price', 'Tea,2500', 'Rice,free');
+
+  await expectValue('Row 3 · Price', '"free" is not a number. Write the number alone.');
+  await pressButton('Import the valid ones (1)');
+  await pressButton('Done');
+  await openDrawerEntry('Items');
+
+  expect(await screen.findByText(/Tea/)).toBeOnTheScreen();
+});
+
+it('asks how to read an ambiguous number', async () => {
+  await pickFile('Import items', 'Name,Price', 'Tea,2.500');
+
+  await pressButton('Comma for decimals, point for thousands');
+
+  await expectValue('Tea', '2,500');
+});
+
+it('imports a column that the user assigns', async () => {
+  await pickFile('Import items', 'Name,Shelf', 'Water,1250');
+
+  await pressButton('Columns of the file');
+  await pressButton('Shelf');
+  await pressButton('Retail price');
+  await pressButton('Done');
+
+  await expectValue('Row 2 · Retail price', '1,250');
+});
+
+it('asks for the type of parties and previews their balances', async () => {
+  await pickFile('Import customers and suppliers', 'Name,Balance', 'Ali,50000');
+
+  await pressButton('Customer');
+
+  await expectValue('Ali', 'Owes us 50,000 IQD');
+});
+
+it('explains a file that is not a spreadsheet', async () => {
+  await pickFile('Import items', '%PDF-1.7');
+
+  expect(await screen.findByText(/not a spreadsheet/)).toBeOnTheScreen();
+});
+
+it('shares an export that imports back unchanged', async () => {
+  const { sharing, filePicker } = await openImportAndExport();
+
+  await pressButton('Export items');
+  await pressButton('Share');
+  await waitFor(() => expect(sharing.sentFiles).toMatchObject([{ name: 'Items 2027-04-15.xlsx' }]));
+  filePicker.queueFiles(sharing.sentFiles[0]);
+  await pressButton('Import items');
+
+  expect(await screen.findByLabelText('Unchanged (1)')).toBeOnTheScreen();
+});
