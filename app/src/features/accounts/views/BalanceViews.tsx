@@ -68,7 +68,8 @@ export function BankReconciliationView(props: StoredDocument<'bankReconciliation
   const navigation = useAppNavigation();
   const { formatAmount, formatDate } = useFormat();
   const draftCopy = useCommand(copyReconciliationToDraft, {
-    onSuccess: (book) => navigation.replace('BankReconciliation', book),
+    // The void sheet can still be mounted here, and would ask before `replace` removed this screen.
+    onSuccess: (book) => navigation.push('BankReconciliation', book),
   });
   const { id, account, currency, statementDate, statementBalance, openingBalance, entries, adjustmentId } =
     props.document;
