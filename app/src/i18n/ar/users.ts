@@ -130,6 +130,7 @@ export const users = {
       taxNumber: 'الرقم الضريبي',
       vatRate: 'نسبة الضريبة',
       pricesIncludeVat: 'الأسعار',
+      fiscalYearStartMonth: 'شهر بداية السنة المالية',
       lockTimeoutMinutes: 'دقائق القفل التلقائي',
     },
     values: {

@@ -134,6 +134,7 @@ export const users = {
       taxNumber: 'The tax number',
       vatRate: 'The VAT rate',
       pricesIncludeVat: 'Prices',
+      fiscalYearStartMonth: 'The first month of the fiscal year',
       lockTimeoutMinutes: 'The minutes before auto-lock',
     },
     values: { empty: '(none)', allItems: 'all items', vatInclusive: 'including VAT', vatExclusive: 'excluding VAT' },

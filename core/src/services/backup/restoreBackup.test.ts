@@ -173,6 +173,13 @@ describe('on a new phone', () => {
     expect(await findOpenShift(restored.database.reader, session.deviceId)).toBeNull();
   });
 
+  it("needs a reason for a first float that differs from the replaced phone's cash", async () => {
+    await closeTestShift(session, (await openTestShift(session, '1000')).id, '1000');
+    const restored = await restoreOnNewPhone(true);
+
+    await expect(openTestShift(restored, '500')).rejects.toMatchObject({ code: 'floatReasonRequired' });
+  });
+
   it('continues backups with the same password', async () => {
     expect(await findBackupPassword(await restoreOnNewPhone(true))).toBe(BACKUP_PASSWORD);
   });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { toSqlList, type Db } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
-import { findOpenShift, getDocument, getMasterRecord, type ServiceContext } from '../shared';
+import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../shared';
 
 export async function getShiftOpening(db: Db, shiftId: string): Promise<DocumentOf<'shiftOpen'>> {
   return (await getDocument(db, shiftId, ['shiftOpen'])).document;
@@ -25,9 +25,13 @@ export async function findCurrentOpening(db: Db, deviceId: string): Promise<Docu
   return shift && getShiftOpening(db, shift.id);
 }
 
+/** Includes the shifts of a device whose cash register this one took over in a restore. */
 export async function hasOpenedShift(db: Db, deviceId: string): Promise<boolean> {
-  const { rows } =
-    await sql`SELECT 1 FROM documents WHERE type = 'shiftOpen' AND deviceId = ${deviceId} LIMIT 1`.execute(db);
+  const { cashRegisterId } = await getMasterRecord(db, 'device', deviceId);
+  const devices = await listMasterRecords(db, 'device');
+  const deviceIds = devices.filter((device) => device.cashRegisterId === cashRegisterId).map(({ id }) => id);
+  const { rows } = await sql`
+    SELECT 1 FROM documents WHERE type = 'shiftOpen' AND deviceId IN ${toSqlList(deviceIds)} LIMIT 1`.execute(db);
   return rows.length > 0;
 }
 
