@@ -57,8 +57,8 @@ export function useDerivedEditor(
   const terms = useMemo(() => buildDraftTerms(draft, sessionState), [draft, sessionState]);
   const { totals, error } = useMemo(() => calculateDraftTotals(draft, terms, itemById), [draft, terms, itemById]);
 
-  const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), []);
-  const closeSheet = useCallback(() => dispatch({ type: 'openSheet', sheet: null }), []);
+  const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), [dispatch]);
+  const closeSheet = useCallback(() => dispatch({ type: 'openSheet', sheet: null }), [dispatch]);
   // The screen's error boundary offers a retry, which restores the autosave.
   if (itemsError) throw itemsError;
   const totalsError = error && getErrorMessages(error)[0];

@@ -23,7 +23,7 @@ function calculateAmount(line: SupplierLine, currency: Currency): number {
 }
 
 /** A price with enough decimals for `quantity` times it to round to `amount`. */
-export function deriveUnitPrice(amount: number, quantity: string, currency: Currency): string {
+function deriveUnitPrice(amount: number, quantity: string, currency: Currency): string {
   // Each digit of the quantity multiplies the price's rounding error by ten.
   const decimalCount = currency.decimals + new Big(quantity).toFixed(0).length + 1;
   return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();

@@ -1,4 +1,3 @@
-export * from './buildCreditNoteLines';
 export * from './buildReviewLines';
 export * from './convertScan';
 export * from './invoiceReview';

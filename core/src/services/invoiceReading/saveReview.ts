@@ -1,20 +1,18 @@
 import { BusinessRuleError, formatAmount, type DocumentOf } from '../../domain';
 import {
-  buildCreditNoteLines,
   findDifferingAmount,
   hasSourceCurrency,
   invoiceReviewSchema,
   type InvoiceReview,
 } from '../../domain/invoiceReading';
-import { calculateDraftTotals, purchaseDraftSchema } from '../../domain/purchases';
-import { unlinkedReturnInputSchema, writeUnlinkedReturn } from '../invoices';
+import { purchaseDraftSchema } from '../../domain/purchases';
+import { unlinkedReturnInputSchema, writeUnlinkedReturn, type UnlinkedReturnInput } from '../invoices';
 import { itemInputSchema, toItemInput, writeItem } from '../items';
-import { loadDraftTerms, purchaseInputSchema, writePurchase, writeSavedDraft } from '../purchases';
+import { purchaseInputSchema, writePurchase, writeSavedDraft, type ParsedPurchaseInput } from '../purchases';
 import {
   defineCommand,
   definePostingCommand,
   getMasterRecord,
-  loadMasterRecords,
   parseInput,
   requireConfirmation,
   requirePermission,
@@ -74,28 +72,25 @@ export const postReviewedPurchase = definePostingCommand({
   },
 });
 
-/** Posts a supplier's credit note as a return without an invoice. The draft's first payment is the refund. */
+/** The purchase's first payment is the refund, and a bonus quantity becomes a line without a price. */
+function toReturnInput(purchase: ParsedPurchaseInput): UnlinkedReturnInput {
+  if (purchase.exchangeRate) throw new BusinessRuleError('creditNoteHasOwnRate', {}, 'exchangeRate');
+  const lines = purchase.lines.map((line) => ({ ...line, vatRate: purchase.chargesVat ? line.vatRate : '0' }));
+  const bonusLines = lines
+    .map((line) => ({ ...line, quantity: line.bonusQuantity ?? '0', unitPrice: '0', discount: null }))
+    .filter(({ quantity }) => quantity !== '0');
+  return { ...purchase, lines: [...lines, ...bonusLines], refund: purchase.payments[0] ?? { method: 'credit' } };
+}
+
+/** Posts a supplier's credit note as a return without an invoice. */
 export const postReviewedCreditNote = definePostingCommand({
   documentType: 'purchaseReturn',
   permission: 'purchases.manage',
   inputSchema: postingInputSchema,
   async run(context, review): Promise<DocumentOf<'purchaseReturn'>> {
-    const { draft } = review;
     await completeReview(context, review, 'purchaseReturn');
-    const { lines, payments, exchangeRate } = parseInput(purchaseInputSchema, draft);
-    if (exchangeRate) throw new BusinessRuleError('creditNoteHasOwnRate', {}, 'exchangeRate');
-
-    const itemIds = lines.map(({ itemId }) => itemId);
-    const getItem = await loadMasterRecords(context.db, 'item', itemIds);
-    const terms = await loadDraftTerms(context, draft);
-    const { totals, error } = calculateDraftTotals(draft, terms, new Map(itemIds.map((id) => [id, getItem(id)])));
-    if (error) throw error;
-    const input = { ...draft, refund: payments[0], lines: buildCreditNoteLines(draft.lines, totals, terms) };
-    const creditNote = await writeUnlinkedReturn(
-      context,
-      'purchaseReturn',
-      parseInput(unlinkedReturnInputSchema, input),
-    );
+    const input = parseInput(unlinkedReturnInputSchema, toReturnInput(parseInput(purchaseInputSchema, review.draft)));
+    const creditNote = await writeUnlinkedReturn(context, 'purchaseReturn', input);
     await confirmTotal(context, review, creditNote.total);
     return { ...creditNote, type: 'purchaseReturn' };
   },
