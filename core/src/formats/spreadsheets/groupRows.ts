@@ -38,7 +38,7 @@ function getAttributeKey(group: RowGroup<RecordRow>, { field, scope }: Attribute
   return `${group.rows[0].row}|${field}|${scope ?? ''}`;
 }
 
-/** True if the row has another ID than the group, or other keys in a scope where the group has some. */
+/** For `keys` that the group does not have: true if it has others in their scope, such as another barcode of a unit. */
 function isOtherRecord(group: RowGroup<RecordRow>, keys: readonly RecordKey[]): boolean {
   return keys.some(({ scope }) => group.keys.some((key) => key.scope === scope));
 }

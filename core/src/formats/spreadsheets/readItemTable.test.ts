@@ -38,7 +38,7 @@ describe('files', () => {
     { variant: 'a delimiter line', bytes: encodeLines('sep=|', 'ITEM_NAME|Retail-Price', 'شاي|١٫٢٥') },
     {
       variant: 'total and repeated header rows',
-      bytes: encodeLines('Name,Price', 'شاي,1.25', 'Name,Price', 'المجموع,1.25'),
+      bytes: encodeLines('Name,Price', 'شاي,1.25', 'Name,Price', '-----', 'المجموع,1.25'),
     },
     { variant: 'XLSX after a sheet of notes', bytes: buildWorkbook({ Notes: [['Exported in May']], Items: RECORDS }) },
     { variant: 'XLS', bytes: buildWorkbook({ Items: RECORDS }, { bookType: 'biff8' }) },
@@ -62,6 +62,25 @@ describe('files', () => {
     { code: 'spreadsheetQuoteUnmatched', bytes: encodeLines('Name,Price', '"Tea,1', 'Rice,2') },
   ])('refuses a file with $code', async ({ code, bytes }) => {
     await expect(readItems(bytes)).rejects.toMatchObject({ code });
+  });
+
+  it('reads an Excel 95 workbook in Windows-1256', async () => {
+    const bytes = Buffer.from(
+      buildWorkbook(
+        {
+          Items: [
+            ['Name', 'Price'],
+            ['XYZ', 5],
+          ],
+        },
+        { bookType: 'biff5' },
+      ),
+    );
+    bytes.write('\xD4\xC7\xED', bytes.indexOf('XYZ'), 'latin1');
+    const codePageRecordOffset = bytes.indexOf('42000200', 512, 'hex');
+    bytes.writeUInt16LE(1256, codePageRecordOffset + 4);
+
+    expect((await readItems(bytes)).rows).toMatchObject([{ name: 'شاي' }]);
   });
 
   it('refuses an archive by its declared uncompressed size', async () => {

@@ -19,6 +19,7 @@ interface PartyValues {
   taxNumber: string | null;
   /** A signed decimal in `currency`, positive when the party owes the shop. */
   balance: string;
+  balanceField: 'balance' | 'debit' | 'credit';
   currency: string | null;
   balanceDate: IsoDate | null;
   dueDate: IsoDate | null;
@@ -52,28 +53,31 @@ function findHeaderPartyType({ columns, mapping }: TableLayout): PartyType | nul
 
 function readBalance(
   reader: RowReader,
-  layout: TableLayout,
   type: PartyType | null,
   options: ReadOptions,
-): Pick<PartyValues, 'balance' | 'currency'> {
-  // Beside a balance column, debit and credit are a period's turnover, which omits the earlier balance.
-  const hasBalanceColumn = typeof layout.mapping.balance === 'number';
+): Pick<PartyValues, 'balance' | 'balanceField' | 'currency'> {
   const amounts = {
     balance: reader.readSignedNumber('balance'),
-    debit: hasBalanceColumn ? null : reader.readNumber('debit'),
-    credit: hasBalanceColumn ? null : reader.readNumber('credit'),
+    debit: reader.readNumber('debit'),
+    credit: reader.readNumber('credit'),
   };
   const currency = reader.requireAgreement('cellCurrencyDiffers', {
     currency: reader.readValue('currency', parseCurrency),
     ...mapValues(amounts, (amount) => amount?.currency),
   });
-  const balance = new Big(amounts.balance?.value ?? amounts.debit?.value ?? 0).minus(amounts.credit?.value ?? 0);
-  if (!hasBalanceColumn || type !== 'supplier' || balance.eq(0)) return { balance: balance.toFixed(), currency };
+  const difference = new Big(amounts.debit?.value ?? 0).minus(amounts.credit?.value ?? 0);
+  const balance = new Big(amounts.balance?.value ?? difference);
+  // Debit and credit that differ from the balance beside them are a period's turnover, without the earlier balance.
+  if (balance.abs().eq(difference.abs()))
+    return { balance: difference.toFixed(), balanceField: difference.lt(0) ? 'credit' : 'debit', currency };
 
   // A list of suppliers shows what the shop owes as positive, and a ledger shows it as negative.
-  const side = BALANCE_SIDES.find((candidate) => options.conventions?.balance?.includes(candidate));
-  if (!side) reader.addError('balance', 'rowBalanceAmbiguous');
-  return { balance: balance.times(side === 'credit' ? -1 : 1).toFixed(), currency };
+  const side =
+    type === 'supplier'
+      ? BALANCE_SIDES.find((candidate) => options.conventions?.balance?.includes(candidate))
+      : 'debit';
+  if (!side && !balance.eq(0)) reader.addError('balance', 'rowBalanceAmbiguous');
+  return { balance: balance.times(side === 'credit' ? -1 : 1).toFixed(), balanceField: 'balance', currency };
 }
 
 export async function readPartyTable(
@@ -91,7 +95,7 @@ export async function readPartyTable(
       phone: reader.readValue('phone', parseCode),
       address: reader.readValue('address', parseText),
       taxNumber: reader.readValue('taxNumber', parseCode),
-      ...readBalance(reader, table, type, options),
+      ...readBalance(reader, type, options),
       balanceDate: reader.readDate('balanceDate'),
       dueDate: reader.readDate('dueDate'),
       defaultCurrency: reader.requireAgreement('cellCurrencyDiffers', {

@@ -1,7 +1,7 @@
 import { BusinessRuleError } from '../../domain';
 import { decodeText } from '../text';
 import { readCsv } from './readCsv';
-import { inflateArchive, readWorkbook } from './readWorkbook';
+import { inflateArchive, loadCodePages, readWorkbook } from './readWorkbook';
 import { checkSpreadsheetSize, isBlankRow, type Sheet } from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -14,7 +14,10 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
 
 async function parseContent(bytes: Uint8Array): Promise<Sheet[]> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(inflateArchive(bytes));
-  if (hasSignature(bytes, XLS_SIGNATURE)) return readWorkbook(bytes);
+  if (hasSignature(bytes, XLS_SIGNATURE)) {
+    await loadCodePages();
+    return readWorkbook(bytes);
+  }
   const text = decodeText(bytes);
   const start = text.slice(0, SNIFFED_LENGTH).trimStart();
   if (start.startsWith('%PDF') || start.includes('\u0001')) throw new BusinessRuleError('spreadsheetUnreadable');

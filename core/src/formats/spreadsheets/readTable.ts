@@ -17,7 +17,7 @@ export interface TableContent<Row> {
   layout: TableLayout;
   groups: RowGroup<Row>[];
   errors: RowError[];
-  /** The numbers of total rows and of repeated or second header rows. */
+  /** The numbers of total rows, of lines of dashes, and of repeated or second header rows. */
   skippedRows: number[];
   /** The number of an invalid row, by its normalized name. */
   invalidRowByName: Map<string, number>;
@@ -46,6 +46,10 @@ function isHeaderRow(row: TableRow, table: Table): boolean {
   if (row.row !== table.headerRow + 1 || row.cells.some((cell) => /\p{N}/u.test(cell?.text ?? ''))) return false;
   const nameCell = findCell(row, table, 'name');
   return !nameCell || nameCell.isMergeCopy === true || /^[([-]/.test(nameCell.text);
+}
+
+function isSeparatorRow({ cells }: TableRow): boolean {
+  return !cells.some((cell) => cell && /[\p{L}\p{N}?]/u.test(cell.text));
 }
 
 /** Reads every row of `table`, and lets the event loop run between chunks of rows. */
@@ -81,7 +85,7 @@ export async function readTable<Values>(
 
   for (const chunkRows of chunk(tableErrors.length === 0 ? rows : [], ROWS_PER_YIELD)) {
     for (const row of chunkRows) {
-      if (isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
+      if (isSeparatorRow(row) || isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
       else readRow(row);
     }
     if (chunkRows.length === ROWS_PER_YIELD) await delay(0);

@@ -62,6 +62,12 @@ function fillVerticalMerges(rows: SheetRow[], merges: readonly Range[]): void {
   }
 }
 
+/** Workbooks from before Excel 97 store text in a code page. */
+export async function loadCodePages(): Promise<void> {
+  const { set_cptable: setCodePageTable } = await import('@e965/xlsx');
+  setCodePageTable(await import('@e965/xlsx/dist/cpexcel'));
+}
+
 /** Reads the visible sheets of a binary workbook, or of the HTML or XML that some programs save as `.xls`. */
 export async function readWorkbook(content: Uint8Array | string): Promise<Sheet[]> {
   const { read } = await import('@e965/xlsx');

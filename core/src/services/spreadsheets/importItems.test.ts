@@ -59,6 +59,14 @@ it('converts a cost in another currency', async () => {
   expect(await listItems()).toMatchObject([{ priceCurrency: 'USD', cost: '3000' }]);
 });
 
+it('refuses a cost without a currency beside a price in another currency', async () => {
+  await addCurrency(session);
+
+  expect((await importLines('Name,Price,Cost', 'Charger,$5,2')).errors).toMatchObject([
+    { code: 'rowCostCurrencyAmbiguous' },
+  ]);
+});
+
 it('keeps the sales made since when the file is imported again', async () => {
   await importFile(session, 'items', STOCK_FILE);
   const [item] = await listItems();

@@ -38,6 +38,12 @@ it('prefers the balance to the turnover beside it', async () => {
   expect((await readAccountTotals(session)).receivable).toBe(7000);
 });
 
+it('takes the side of an unsigned balance from the debit and credit beside it', async () => {
+  await importFile(session, 'parties', encodeLines('Supplier,Debit,Credit,Balance', 'Ali,4000,9000,5000'));
+
+  expect((await readAccountTotals(session)).payable).toBe(-5000);
+});
+
 it('keeps namesakes with different phones apart', async () => {
   await importFile(session, 'parties', encodeLines('Customer,Phone', 'Ali,07701111111', 'Ali,07702222222'));
 

@@ -74,6 +74,8 @@ export function calculateBaseCost(
   { currencies, baseCurrency }: StockTerms,
 ): string | null {
   if (row.cost === null) return null;
+  if (row.costCurrency === null && row.currency !== null && row.currency !== baseCurrency.id)
+    throw new RowRefusal(row, 'cost', 'rowCostCurrencyAmbiguous', { value: row.currency });
   const cost = convertPrice(
     row.cost,
     getRowCurrency(currencies, row.costCurrency ?? baseCurrency.id, row),

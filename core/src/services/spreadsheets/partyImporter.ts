@@ -108,7 +108,7 @@ function mergeParty(
 
 function parseBalance(row: PartyRow, defaultCurrency: string, terms: PartyTerms): OpeningBalance {
   const currency = getRowCurrency(terms.currencies, row.currency ?? defaultCurrency, row);
-  return checkCell(row, 'balance', () => {
+  return checkCell(row, row.balanceField, () => {
     const amount = parseAmount(row.balance, currency);
     checkAmountLimit(convertAmount(amount, currency, terms.baseCurrency));
     return { amount, currency, originalDate: row.dueDate ?? row.balanceDate };

@@ -34,6 +34,7 @@ type RowErrorCode =
   | 'rowSiblingInvalid'
   | 'rowBalanceAmbiguous'
   | 'rowCurrencyMissing'
+  | 'rowCostCurrencyAmbiguous'
   | 'rowWarehouseMissing'
   | 'rowFactorRequired'
   | 'rowBaseUnitFactor';

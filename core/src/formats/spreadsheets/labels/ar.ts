@@ -107,6 +107,7 @@ export const ar: typeof en = {
     rowSiblingInvalid: 'ينتظر تصحيح الصف {{otherRow}} الذي يحمل الاسم نفسه.',
     rowBalanceAmbiguous: 'رصيد المورد {{value, ltr}} قد يكون له أو عليه.',
     rowCurrencyMissing: 'أضف العملة {{value}} من الإعدادات أولاً.',
+    rowCostCurrencyAmbiguous: 'السعر بعملة {{value}} والكلفة بلا عملة. اكتب عملتها بجانبها أو في عنوان عمودها.',
     rowWarehouseMissing: 'لا يوجد مخزن باسم «{{value}}». أضفه أولاً أو استبعد العمود.',
     rowFactorRequired: 'اكتب في «معامل الوحدة» كم «{{baseUnitName}}» في كل «{{unitName}}».',
     rowBaseUnitFactor: '«{{unitName}}» أصغر وحدة لهذا الصنف، فمعاملها يجب أن يكون 1.',

@@ -112,6 +112,8 @@ export const en = {
     rowSiblingInvalid: 'Waits for row {{otherRow}}, which has the same name and an error.',
     rowBalanceAmbiguous: "A supplier's balance of {{value, ltr}} could be owed to them or by them.",
     rowCurrencyMissing: 'Add the currency {{value}} in Settings first.',
+    rowCostCurrencyAmbiguous:
+      'The price is in {{value}} and the cost names no currency. Add it to the cost or to its header.',
     rowWarehouseMissing: 'There is no warehouse named "{{value}}". Add it first, or leave the column out.',
     rowFactorRequired: 'Write in Unit factor how many of "{{baseUnitName}}" one "{{unitName}}" holds.',
     rowBaseUnitFactor: '"{{unitName}}" is the smallest unit of this item, so its factor must be 1.',
