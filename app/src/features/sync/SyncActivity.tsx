@@ -1,11 +1,11 @@
 import { BusinessRuleError } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { Linking } from 'react-native';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useSyncControls, useSyncSnapshot } from './useSync';
@@ -33,9 +33,7 @@ export function SyncActivity(): ReactElement | null {
   if (status.phase !== 'syncing' || status.progress === null) return null;
   return (
     <Column gap="sm">
-      <View>
-        <ProgressBar progress={status.progress} style={{ height: 8, borderRadius: 4 }} />
-      </View>
+      <ProgressBar fraction={status.progress} label={t('status.syncing')} />
       <Text variant="label" color="secondaryText" align="center">
         {t('status.progress', { percent: `${Math.floor(status.progress * 100)}%` })}
       </Text>

@@ -1,4 +1,5 @@
 import { isEqual, omit } from 'es-toolkit';
+import { sql } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 import type { Db } from '../../database';
@@ -103,7 +104,7 @@ export const listSyncConflicts = defineQuery({
       .select(['id', 'data'])
       .where('id', '>', CONFLICT_ID_PREFIX)
       .where('id', '<', `${CONFLICT_ID_PREFIX}\u{10FFFF}`)
-      .where(({ fn, val }) => fn('json_extract', ['data', val('$.isDeleted')]), '=', 0)
+      .where(sql<number>`data ->> 'isDeleted'`, '=', 0)
       .where(buildCursorFilter(['id'], '<', cursor))
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE)
