@@ -58,7 +58,7 @@ export async function runRestore(
     try {
       await copyFile(backupPath, path);
       const hasBusiness = shop && (await findShopSettings(shop));
-      await restoreBackup(platform, { path, password }, hasBusiness ? shop : undefined);
+      await restoreBackup(platform, { path, password, isHostOnly: true }, hasBusiness ? shop : undefined);
     } finally {
       await shop?.database.close();
       await platform.files.remove(dirname(path));

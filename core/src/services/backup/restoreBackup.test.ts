@@ -141,6 +141,14 @@ it("takes a new code over another business's data", async () => {
   expect(await sellItem(restored)).toMatch(/^[A-Z]{3}-S-1$/);
 });
 
+it('registers no device for a computer that only hosts sync', async () => {
+  const platform = createTestCorePlatform();
+
+  await restoreBackup(platform, { ...(await createTestBackup(session, platform)), isHostOnly: true });
+
+  await expect(readDevice(await openTestShop(platform))).rejects.toMatchObject({ code: 'recordNotFound' });
+});
+
 describe('on a new phone', () => {
   async function restoreOnNewPhone(replacesSourceDevice: boolean) {
     const platform = createTestCorePlatform();

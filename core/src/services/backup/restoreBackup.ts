@@ -22,6 +22,8 @@ import { assignNewDeviceCode, keepDevice } from './restoreDevice';
 export interface RestoreRequest extends BackupFile {
   /** On a device that is new to the business: take over the register of the device that wrote the backup. */
   replacesSourceDevice?: boolean;
+  /** A computer that only hosts sync needs no device code and no register. */
+  isHostOnly?: boolean;
   /** Throwing from it cancels the restore. */
   onProgress?: ProgressListener;
 }
@@ -53,7 +55,8 @@ async function adoptRestoredShop(
   await runWrite(shop, async (context) => {
     if (state) await inheritDeviceState(context, shop.database.fileName, state);
     if (sameBusinessState?.records) await keepDevice(context, sameBusinessState.records);
-    else await assignNewDeviceCode(context, request.replacesSourceDevice ? manifest.deviceId : null);
+    else if (!request.isHostOnly)
+      await assignNewDeviceCode(context, request.replacesSourceDevice ? manifest.deviceId : null);
     await auditRestore(context, manifest.createdAt);
   });
   await storeBackupPassword(shop, sameBusinessState?.backupPassword ?? request.password);
