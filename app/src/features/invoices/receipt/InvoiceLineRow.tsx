@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { formatDecimal, getLineAmount, type InvoiceLine } from '@retail/core/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency
       (batch) => formatBatch(batch) + (allocations.length > 1 ? ` (${formatQuantity(batch.quantityThousandths)})` : ''),
     );
   const details = compact([
-    `${formatDecimal(line.quantity)} ${line.unitName} × ${formatPrice(line.unitPrice, currency)}`,
+    `${formatDecimal(line.quantity)} ${line.unitName} × ${isolateLeftToRight(formatPrice(line.unitPrice, currency))}`,
     bonusQuantity !== '0' && t('bonus', { quantity: formatDecimal(bonusQuantity) }),
     discount !== 0 && t('lineDiscount', { amount: formatAmount(discount, currency) }),
     ...batchTexts,

@@ -64,8 +64,8 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
         )}
         {barcode === null && <Badge tone="warning" label={t('noBarcode')} />}
       </Touchable>
-      <Row>
-        <Text grow>{`${formatPrice(price, currency)} ${getCurrencySymbol(currency)}`}</Text>
+      <Row wrap justify="space-between">
+        <Text>{`${formatPrice(price, currency)} ${getCurrencySymbol(currency)}`}</Text>
         {stepper}
       </Row>
     </Column>
