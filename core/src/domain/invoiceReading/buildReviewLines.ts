@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { partition, sumBy } from 'es-toolkit';
+import { deriveUnitPrice } from '../invoices';
 import { BASE_UNIT_ID, type Currency } from '../masterData';
 import type { DraftLine, PurchaseDraft } from '../purchases';
 import { calculatePercentage, distributeAmount, toMajorUnits, toMinorUnits } from '../values';
@@ -20,13 +21,6 @@ function calculateGross({ quantity, unitPrice }: SupplierLine, currency: Currenc
 
 function calculateAmount(line: SupplierLine, currency: Currency): number {
   return Math.max(0, calculateGross(line, currency) - toMinorUnits(line.discount ?? 0, currency));
-}
-
-/** A price with enough decimals for `quantity` times it to round to `amount`. */
-function deriveUnitPrice(amount: number, quantity: string, currency: Currency): string {
-  // Each digit of the quantity multiplies the price's rounding error by ten.
-  const decimalCount = currency.decimals + new Big(quantity).toFixed(0).length + 1;
-  return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
 }
 
 /** Makes the line come to `amount`: by its discount where that suffices, and otherwise by a higher price. */

@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import { compact } from 'es-toolkit';
+import { compact, differenceBy } from 'es-toolkit';
 import { getVatRate } from '../invoices';
-import type { ItemUnit, ShopSettings, TaxClass } from '../masterData';
+import type { Item, ItemUnit, ShopSettings, TaxClass } from '../masterData';
 import {
   getPurchaseVatRate,
   readDecimal,
@@ -11,10 +11,9 @@ import {
   type DraftTerms,
 } from '../purchases';
 import { toMajorUnits } from '../values';
-import type { SupplierLine } from './supplierInvoice';
+import { getGoodsKey, type SupplierLine } from './supplierInvoice';
 
 const MAX_NAME_LENGTH = 200;
-const PACK_UNIT_ID = 'pack';
 
 interface NewItemFields {
   name: string;
@@ -41,8 +40,19 @@ export function buildNewItemFields(sourceLine: SupplierLine, line: DraftLine, de
     ...fields,
     baseUnitName,
     barcodes: [],
-    otherUnits: [{ id: PACK_UNIT_ID, name: unitName, factor: unitFactor, barcodes }],
+    otherUnits: [{ id: `pack-${unitFactor}`, name: unitName, factor: unitFactor, barcodes }],
   };
+}
+
+/** Equal for the lines that become one item. They can be in several units if the invoice tells what each holds. */
+export function getNewItemKey(line: SupplierLine): string {
+  return getGoodsKey({ ...line, unitName: (line.unitFactor && line.baseUnitName) || line.unitName });
+}
+
+/** Adds the packs of `other` that `item` lacks. */
+export function mergeItemUnits(item: Item, other: Item): Item {
+  const packs = differenceBy(other.units, item.units, ({ factor }) => factor);
+  return { ...item, units: [...item.units, ...packs] };
 }
 
 /** A base unit's cost plus the markup, in the base currency and the shop's VAT basis, rounded up to payable cash. */

@@ -6,8 +6,9 @@ import {
   buildItemLink,
   buildNewItemFields,
   calculateRetailPrice,
-  getGoodsKey,
+  getNewItemKey,
   invoiceReviewSchema,
+  mergeItemUnits,
   type ItemLink,
 } from '../../domain/invoiceReading';
 import { buildItemFields, itemInputSchema } from '../items';
@@ -54,10 +55,10 @@ export const prepareNewItems = defineCommand({
       ...newItems.flatMap(({ units }) => units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey))),
     ]);
 
-    const itemByGoodsKey = new Map<string, Item>();
+    const itemByKey = new Map<string, Item>();
     for (const [index, line] of draft.lines.entries()) {
       const sourceLine = sourceLines[index];
-      if (line.itemId !== '' || !sourceLine || itemByGoodsKey.has(getGoodsKey(sourceLine))) continue;
+      if (line.itemId !== '' || !sourceLine) continue;
       const barcodeKey = getBarcodeKey(sourceLine.barcode ?? '');
       const barcode = usedBarcodeKeys.has(barcodeKey) ? null : sourceLine.barcode;
       usedBarcodeKeys.add(barcodeKey);
@@ -65,13 +66,15 @@ export const prepareNewItems = defineCommand({
       const unitFactor = fields.otherUnits[0]?.factor ?? '1';
       const retailPrice = calculateRetailPrice({ ...line, unitFactor }, input.markupPercent, terms, settings);
       const itemInput = parseInput(itemInputSchema, { ...fields, id: createId(platform), retailPrice });
-      itemByGoodsKey.set(getGoodsKey(sourceLine), await buildUnsavedItem(context, itemInput));
+      const item = await buildUnsavedItem(context, itemInput);
+      const earlierItem = itemByKey.get(getNewItemKey(sourceLine));
+      itemByKey.set(getNewItemKey(sourceLine), earlierItem ? mergeItemUnits(earlierItem, item) : item);
     }
 
     const links = sourceLines.map((sourceLine) => {
-      const item = sourceLine && itemByGoodsKey.get(getGoodsKey(sourceLine));
+      const item = sourceLine && itemByKey.get(getNewItemKey(sourceLine));
       return item ? buildItemLink(item, sourceLine) : null;
     });
-    return { items: [...itemByGoodsKey.values()], links };
+    return { items: [...itemByKey.values()], links };
   },
 });

@@ -243,6 +243,16 @@ describe('new items', () => {
     ]);
   });
 
+  it('creates one item for the same goods in two units', async () => {
+    const piece = { ...RICE, supplierItemCode: 'R5', unitName: 'piece' };
+    const carton = { ...piece, unitName: 'carton', unitFactor: '12', baseUnitName: 'piece' };
+    const session = await createTestSession();
+
+    const purchase = await postInvoice(session, { lines: [piece, carton] });
+
+    expect(await readBatches(session, purchase.lines[0].itemId)).toMatchObject([{ quantityThousandths: 130_000 }]);
+  });
+
   it('stores no item when the purchase is refused', async () => {
     const session = await createTestSession();
     const review = await openLinkedReview(session, { date: '2028-01-01' });
