@@ -22,7 +22,7 @@ async function findPostedNumber(db: Db, invoice: SupplierInvoice, currency: Curr
     // The unary plus keeps SQLite from choosing the index on `type`, which would scan every purchase.
     .where(sql`+type`, '=', invoice.isCreditNote ? 'purchaseReturn' : 'purchase')
     .where('status', '=', 'effective')
-    .where(({ or }) => or({ partyId: supplier?.id ?? '', total: toMinorUnits(invoice.total ?? 0, currency) }))
+    .where((builder) => builder.or({ partyId: supplier?.id ?? '', total: toMinorUnits(invoice.total ?? 0, currency) }))
     .executeTakeFirst();
   return row?.number ?? null;
 }

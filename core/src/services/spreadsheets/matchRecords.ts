@@ -56,7 +56,7 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
     .selectFrom('master_data')
     .select('id')
     .where('id', 'in', toSqlList(compact(groups.map(({ id }) => id))))
-    .where('kind', '<>', rules.recordKind as ImportedKind)
+    .where('kind', '<>', rules.recordKind)
     .execute();
   const foreignIds = new Set(foreignRows.map(({ id }) => id));
 
