@@ -1,11 +1,11 @@
 import { addCalendarDays, getToday, IDENTITY_RATE, type Role } from '@retail/core/domain';
 import { createNodePlatform } from '@retail/core/node';
 import { systemClock } from '@retail/core/platform';
+import { createBankAccount } from '@retail/core/services/accounts';
 import { updateCurrency } from '@retail/core/services/currencies';
 import { saveExpenseCategory } from '@retail/core/services/expenses';
 import { saveItemGroup } from '@retail/core/services/items';
 import { storeLicense } from '@retail/core/services/licensing';
-import { createBankAccount } from '@retail/core/services/sales';
 import { createId, type Session } from '@retail/core/services/shared';
 import { getSessionState, openShop, setUpShop } from '@retail/core/services/startup';
 import { createUser } from '@retail/core/services/users';

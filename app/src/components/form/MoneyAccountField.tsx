@@ -1,5 +1,5 @@
 import type { MoneyAccount, MoneyAccountType } from '@retail/core/domain';
-import { createBankAccount } from '@retail/core/services/sales';
+import { createBankAccount } from '@retail/core/services/accounts';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -3,13 +3,13 @@ import { bounceCheque, clearCheque, depositCheque, type ChequeEventInput } from 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DateField } from '../../components/form/DateField';
 import { MoneyAccountField } from '../../components/form/MoneyAccountField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
+import { BusinessDateField } from '../accounts/forms/BusinessDateField';
 import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
 
 const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
@@ -37,7 +37,7 @@ export function ChequeEventSheet({ type, initialValues, onDismiss }: ChequeEvent
       {type !== 'chequeBounce' && (
         <MoneyAccountField control={control} name="accountId" label={t('debts:voucher.bankAccount')} types={['bank']} />
       )}
-      <DateField control={control} name="businessDate" label={t('common:date')} hint={t('debts:voucher.dateHint')} />
+      <BusinessDateField control={control} />
       <TextField control={control} name="note" label={t('common:note')} />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { listNextEventTypes, type ChequeEventType } from '@retail/core/domain/ch
 import { getChequeState, type ChequeState } from '@retail/core/services/cheques';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -56,6 +57,7 @@ function ChequeDetail({ cheque, status, source, events, bankAccountId }: ChequeS
       title={t('name', { number: cheque.number })}
       footer={nextTypes.length > 0 && <EventButtons types={nextTypes} onSelect={setEventType} />}
     >
+      {status === 'voided' && events.length > 0 && <Banner tone="warning" message={t('voidedWithEvents')} />}
       <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)}>
         <ChequeBadges cheque={cheque} status={status} />
       </PartyAmountCard>

@@ -1,4 +1,4 @@
-import type { Invoice } from '@retail/core/domain';
+import { getPaymentDirection, type Invoice } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { VoucherButton } from './voucher/VoucherButton';
 
@@ -12,6 +12,6 @@ export function SettleInvoiceButton({
 }): ReactElement | null {
   const { id: invoiceId, type, party } = invoice;
   if (!party || openAmount <= 0) return null;
-  const direction = type === 'sale' || type === 'purchaseReturn' ? 'in' : 'out';
+  const direction = getPaymentDirection(type);
   return <VoucherButton variant="tonal" request={{ direction, partyId: party.id, invoiceId }} />;
 }

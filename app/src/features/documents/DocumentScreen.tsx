@@ -5,7 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { Banner } from '../../components/Badge';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -18,7 +18,7 @@ import { VoidSheet } from './VoidSheet';
 interface DocumentScreenProps extends StoredDocument {
   children: ReactNode;
   footer?: ReactNode;
-  /** Icon buttons in the header. */
+  /** Icon buttons beside the date. In the header they would cut off the document's number on a narrow phone. */
   actions?: ReactNode;
   /** Listed before the void actions. */
   menuActions?: readonly (MenuAction | false)[];
@@ -43,12 +43,12 @@ function PostingDetails({ document }: { document: PostedDocument }): ReactElemen
   const isBackdated = getLocalDateTime(usePlatform().clock, postedAt).date !== businessDate;
   const time = isBackdated ? t('enteredAt', { time: formatInstant(postedAt) }) : formatTime(postedAt);
   return (
-    <Row justify="space-between" wrap style={{ rowGap: 0 }}>
+    <Column grow>
       <Text variant="label" color="secondaryText">{`${formatDate(businessDate)} · ${time}`}</Text>
       <Text variant="label" color="secondaryText">
         {t('postedBy', { userName })}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -78,16 +78,14 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
     <Screen
       title={getDocumentName(document)}
       footer={props.footer}
-      actions={
-        <>
-          {props.actions}
-          <ActionMenu actions={[...menuActions, ...voidActions]} />
-        </>
-      }
+      actions={<ActionMenu actions={[...menuActions, ...voidActions]} />}
     >
       {status === 'voided' && <VoidedBanner documentId={document.id} />}
       {status === 'duplicate' && <Banner tone="warning" message={t('duplicateBanner')} />}
-      <PostingDetails document={document} />
+      <Row gap="xs">
+        <PostingDetails document={document} />
+        {props.actions}
+      </Row>
       {props.children}
       {voidRequest && <VoidSheet document={document} {...voidRequest} onDismiss={() => setVoidRequest(null)} />}
     </Screen>

@@ -12,8 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
-import { useCommand } from '../../hooks/useCommand';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
@@ -25,19 +24,7 @@ import { DocumentRow } from '../documents/DocumentRow';
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
   const navigation = useAppNavigation();
-  const { requestConfirmation } = useDialogs();
-  const deletion = useCommand(deleteParty, { onSuccess: () => navigation.goBack() });
-
-  async function confirmDeletion(): Promise<void> {
-    const options = {
-      title: t('common:deleteTitle', { name: party.name }),
-      message: t('deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(options)) deletion.runCommand(party.id);
-  }
-
+  const confirmDeletion = useConfirmedDeletion(deleteParty, t('deleteMessage'), () => navigation.goBack());
   return (
     <>
       <IconButton
@@ -51,7 +38,7 @@ function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement
             label: t('common:delete'),
             icon: 'trash-can-outline',
             isDestructive: true,
-            onPress: () => void confirmDeletion(),
+            onPress: () => confirmDeletion(party),
           },
         ]}
       />

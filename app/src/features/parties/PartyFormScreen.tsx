@@ -37,7 +37,8 @@ function PartyForm({ title, defaultValues }: { title: string; defaultValues: Par
       />
       <TextField control={control} name="phone" label={t('phone')} inputMode="tel" />
       <CurrencyField control={control} name="currency" label={t('defaultCurrency')} />
-      <CollapsibleFields>
+      {/* The credit limit is in the party's currency, so it must be in view when that changes. */}
+      <CollapsibleFields isInitiallyExpanded={!!defaultValues.creditLimit}>
         {type !== 'supplier' && (
           <>
             <ChipField

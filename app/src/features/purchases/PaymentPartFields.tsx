@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@retail/core/domain';
 import { calculateLastPayment, getPaymentCurrency, type DraftPayment } from '@retail/core/domain/purchases';
-import { createBankAccount } from '@retail/core/services/sales';
+import { createBankAccount } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

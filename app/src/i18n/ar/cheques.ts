@@ -18,6 +18,7 @@ export const cheques = {
   dueToday: 'يستحق اليوم',
   pastDue: 'فات موعده',
   history: 'حركة الشيك',
+  voidedWithEvents: 'أُلغي هذا الشيك، وسجّل له جهاز آخر حركة ما زالت سارية. افتحها من «حركة الشيك» وألغِها لتصحّ الأرصدة.',
   reopenedDebts: 'الديون التي عادت',
   actions: { chequeDeposit: 'إيداع في المصرف', chequeClearance: 'تم صرفه', chequeBounce: 'رجع دون صرف' },
   eventMessages: {

@@ -25,7 +25,7 @@ export const currencies = {
     currencyRemoved: 'العملة {{code, ltr}} محذوفة. اختر غيرها أو أضفها مجدداً من الإعدادات.',
     currencyExists: 'هذه العملة موجودة في القائمة.',
     currencyDecimalsFixed: 'هذه العملة مستعملة، فيبقى عدد خاناتها العشرية {{decimals}}.',
-    currencyInUse: 'لا يمكن حذف هذه العملة لأنها مستعملة في مستند أو صنف أو حساب.',
+    currencyInUse: 'لا يمكن حذف هذه العملة لأنها مستعملة في مستند أو صنف أو حساب أو مصروف دوري.',
     rateChangeLarge: 'السعر يتغيّر كثيراً، من {{oldRate, ltr}} إلى {{newRate, ltr}}. تأكد من الرقمين وترتيبهما.',
   },
 };

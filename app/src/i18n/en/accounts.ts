@@ -26,7 +26,7 @@ export const accounts = {
   book: {
     emptyTitle: 'No entries in this period',
     emptyMessage: 'All money that enters or leaves this account appears here.',
-    report: 'Search and export',
+    report: 'Report and export',
   },
   transfer: {
     title: 'Transfer',

@@ -18,6 +18,8 @@ export const cheques = {
   dueToday: 'Due today',
   pastDue: 'Past due',
   history: 'History',
+  voidedWithEvents:
+    'This cheque was voided, but an entry from another device still counts. Open it below and void it to correct the balances.',
   reopenedDebts: 'Debts reopened',
   actions: {
     chequeDeposit: 'Deposit in the bank',

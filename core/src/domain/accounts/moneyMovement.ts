@@ -29,6 +29,12 @@ export function calculateCarryingValue(
   return prorate(marketValue, amount + balance.amount, amount) - balance.baseAmount;
 }
 
+/**
+ * The base value with which a document's foreign money changes its account, if that is not the document's own value of
+ * it. The difference is an exchange gain or loss.
+ */
+export const carryingValueSchema = z.int().optional();
+
 export function buildMovementLine({ account, currency, amount, baseAmount }: MoneyMovement): JournalLine {
   return { account: account.type, subledgerId: account.id, currency, amount, baseAmount };
 }
@@ -40,7 +46,7 @@ export function summarizeMovement({ currency, amount, baseAmount }: MoneyMovemen
 /** Balances `lines` with the gain or loss between a currency's carrying value and what it was given for. */
 export function appendExchangeDifference(document: { baseCurrency: string }, lines: JournalLine[]): JournalLine[] {
   const difference = negate(sumBy(lines, (line) => line.baseAmount));
-  return [...lines, buildBaseCurrencyLine(document, 'exchangeDifferences', difference)];
+  return difference === 0 ? lines : [...lines, buildBaseCurrencyLine(document, 'exchangeDifferences', difference)];
 }
 
 /** The owner box is in no statement, so its foreign currencies have no base value. */
@@ -55,5 +61,5 @@ export function buildOwnerBoxLines(
 
 /** Negative for a loss. */
 export function getExchangeGain(lines: readonly JournalLine[]): number {
-  return negate(lines.find(({ account }) => account === 'exchangeDifferences')?.baseAmount ?? 0);
+  return negate(sumBy(lines, ({ account, baseAmount }) => (account === 'exchangeDifferences' ? baseAmount : 0)));
 }

@@ -20,7 +20,7 @@ const moneyTransferSchema = documentHeaderSchema.extend({
 /** The shop's side of a transfer to or from the owner box. It is not private, so it stores nothing about the box. */
 const ownerTransferSchema = documentHeaderSchema.extend({
   movement: moneyMovementSchema,
-  /** At the current rate, with the sign of `movement`. */
+  /** At the rate of the document's date, with the sign of `movement`. */
   marketValue: z.int(),
   note: z.string(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appendExchangeDifference, carryingValueSchema } from '../accounts';
 import {
   balanceWithOpeningEquity,
   buildDirectedLine,
@@ -42,7 +43,11 @@ const eventSchema = documentHeaderSchema.extend({ cheque: chequeSchema, note: z.
 
 const chequeEventSchemas = [
   eventSchema.extend({ type: z.literal('chequeDeposit'), account: storedAccountSchema }),
-  eventSchema.extend({ type: z.literal('chequeClearance'), account: storedAccountSchema }),
+  eventSchema.extend({
+    type: z.literal('chequeClearance'),
+    account: storedAccountSchema,
+    carryingValue: carryingValueSchema,
+  }),
   // A bounce reverses `settlement`, which reopens each debt on its own document and so with its original age.
   eventSchema.extend({ type: z.literal('chequeBounce'), settlement: debtSettlementSchema }),
 ] as const;
@@ -72,10 +77,11 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
   chequeDeposit: eventEffects,
   chequeClearance: {
     ...eventEffects,
-    buildJournalLines: ({ cheque, account }) => [
-      buildDirectedLine(cheque.direction, 'bank', account.id, cheque),
-      reverseJournalLine(buildChequeLine(cheque)),
-    ],
+    buildJournalLines: ({ baseCurrency, cheque, account, carryingValue = cheque.baseAmount }) =>
+      appendExchangeDifference({ baseCurrency }, [
+        buildDirectedLine(cheque.direction, 'bank', account.id, { ...cheque, baseAmount: carryingValue }),
+        reverseJournalLine(buildChequeLine(cheque)),
+      ]),
   },
   chequeBounce: {
     ...eventEffects,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appendExchangeDifference, carryingValueSchema, getExchangeGain } from '../accounts';
 import {
   buildBaseCurrencyLine,
   documentHeaderSchema,
@@ -37,7 +38,7 @@ export const storedAccountSchema = moneyAccountSchema.pick({ id: true, type: tru
 const voucherBodySchema = documentHeaderSchema.extend({
   ...partyAmountSchema.shape,
   tender: z.discriminatedUnion('method', [
-    z.object({ method: z.enum(['cash', 'bank']), account: storedAccountSchema }),
+    z.object({ method: z.enum(['cash', 'bank']), account: storedAccountSchema, carryingValue: carryingValueSchema }),
     z.object({ method: z.literal('cheque'), cheque: chequeDetailsSchema }),
   ]),
   settlement: debtSettlementSchema,
@@ -90,8 +91,16 @@ function buildVoucherLines(voucher: Voucher): JournalLine[] {
   const moneyLine =
     tender.method === 'cheque'
       ? buildDirectedLine(direction, CHEQUE_ACCOUNTS[direction], voucher.id, voucher)
-      : buildDirectedLine(direction, tender.account.type, tender.account.id, voucher);
-  return [moneyLine, ...buildSettlementLines(voucher, direction)];
+      : buildDirectedLine(direction, tender.account.type, tender.account.id, {
+          ...voucher,
+          baseAmount: tender.carryingValue ?? voucher.baseAmount,
+        });
+  return appendExchangeDifference(voucher, [moneyLine, ...buildSettlementLines(voucher, direction)]);
+}
+
+/** The settlement's exchange loss, and that of the money against its carrying value. Negative for a gain. */
+export function getVoucherExchangeLoss(voucher: Voucher): number {
+  return negate(getExchangeGain(buildVoucherLines(voucher)));
 }
 
 const voucherEffects = { isVoidable: true, buildSummary: buildPartySummary, buildJournalLines: buildVoucherLines };

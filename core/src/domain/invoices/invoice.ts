@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { carryingValueSchema } from '../accounts';
+import type { MoneyDirection } from '../debts';
 import { documentHeaderSchema, documentReferenceSchema } from '../ledger';
 import { priceTierSchema, taxClassSchema } from '../masterData';
 import { batchQuantitySchema } from '../stock';
@@ -48,6 +50,7 @@ const invoicePaymentSchema = z.object({
   /** What cash rounding added to the amount due; negative when it rounded down. */
   rounding: z.int(),
   baseAmount: z.int(),
+  carryingValue: carryingValueSchema,
   /** The part of the invoice's total that this payment settles, in the invoice's currency. */
   settledAmount: z.int(),
 });
@@ -106,4 +109,9 @@ export function isReturnType(type: InvoiceType): type is InvoiceReturnType {
 
 export function isSupplierInvoice(type: InvoiceType): boolean {
   return type === 'purchase' || type === 'purchaseReturn';
+}
+
+/** The direction of the money that settles an invoice of this type. */
+export function getPaymentDirection(type: InvoiceType): MoneyDirection {
+  return type === 'sale' || type === 'purchaseReturn' ? 'in' : 'out';
 }

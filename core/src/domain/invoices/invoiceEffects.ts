@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { appendExchangeDifference } from '../accounts';
 import {
   buildBaseCurrencyLine,
   reverseJournalLine,
@@ -43,12 +44,12 @@ function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
   const rules = POSTING_RULES[invoice.type];
   const baseVat = sumBy(invoice.lines, (line) => line.baseVat);
   const outboundGoodsLines: JournalLine[] = [
-    ...invoice.payments.map(({ accountType, accountId, currency, amount, baseAmount }) => ({
+    ...invoice.payments.map(({ accountType, accountId, currency, amount, baseAmount, carryingValue }) => ({
       account: accountType,
       subledgerId: accountId,
       currency,
       amount,
-      baseAmount,
+      baseAmount: carryingValue ?? baseAmount,
     })),
     ...invoice.credits.map((credit) => ({
       ...credit,
@@ -60,7 +61,8 @@ function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
     buildBaseCurrencyLine(invoice, rules.goodsAccount, baseVat - invoice.baseTotal),
     buildBaseCurrencyLine(invoice, rules.vatAccount, negate(baseVat)),
   ];
-  return rules.stockSign < 0 ? outboundGoodsLines : outboundGoodsLines.map(reverseJournalLine);
+  const lines = rules.stockSign < 0 ? outboundGoodsLines : outboundGoodsLines.map(reverseJournalLine);
+  return appendExchangeDifference(invoice, lines);
 }
 
 function getLineUnitCost(line: InvoiceLine): UnitCost {

@@ -8,9 +8,9 @@ import {
   defineQuery,
   PAGE_SIZE,
   type Page,
-  type PageRequest,
   type ServiceContext,
 } from '../shared';
+import { searchPages, type SearchRequest } from '../shared/searchPages';
 import { getVisibleAccount } from './accountQueries';
 
 /** One currency of a money account. */
@@ -40,39 +40,49 @@ export async function buildEntryJoin(context: ServiceContext): Promise<RawBuilde
   ) ON id = documentId`;
 }
 
-/** A book's entries, newest first. Balances work back from the current one, and the cursor starts with the next. */
-export const listBookEntries = defineQuery({
-  permission: 'accounts.manage',
-  async run(context, search: BookKey & PageRequest & { range?: DateRange }): Promise<Page<BookEntry>> {
-    const { accountId, currency, range = ALL_DATES, cursor } = search;
-    const account = await getVisibleAccount(context, accountId);
-    const bookFilter = sql`account = ${account.type} AND subledgerId = ${accountId} AND currency = ${currency}`;
-    const lines = sql`journal_lines INDEXED BY journal_lines_by_account`;
+type BookSearch = BookKey & SearchRequest & { range?: DateRange };
 
-    async function getClosingBalance(): Promise<number> {
-      const { rows } = await sql<{ balance: number | null }>`
+/** Balances work back from the current one, and the cursor starts with the next. */
+async function readBookPage(context: ServiceContext, search: BookSearch): Promise<Page<BookEntry>> {
+  const { accountId, currency, range = ALL_DATES, cursor } = search;
+  const account = await getVisibleAccount(context, accountId);
+  const bookFilter = sql`account = ${account.type} AND subledgerId = ${accountId} AND currency = ${currency}`;
+  const lines = sql`journal_lines INDEXED BY journal_lines_by_account`;
+
+  async function getClosingBalance(): Promise<number> {
+    const { rows } = await sql<{ balance: number | null }>`
         SELECT sum(amount) AS balance FROM (
           SELECT amount FROM account_balances WHERE ${bookFilter}
           UNION ALL SELECT -amount FROM ${lines} WHERE ${bookFilter} AND businessDate > ${range.to}
         )`.execute(context.db);
-      return rows[0]?.balance ?? 0;
-    }
+    return rows[0]?.balance ?? 0;
+  }
 
-    const upperBound = cursor
-      ? buildCursorFilter(['businessDate', 'hlc', 'documentId'], '<', cursor.slice(1))
-      : sql`businessDate <= ${range.to}`;
-    const { rows } = await sql<Omit<BookEntry, 'balance'>>`
+  const upperBound = cursor
+    ? buildCursorFilter(['businessDate', 'hlc', 'documentId'], '<', cursor.slice(1))
+    : sql`businessDate <= ${range.to}`;
+  const { rows } = await sql<Omit<BookEntry, 'balance'>>`
       SELECT businessDate, hlc, documentId, amount, type, status, number, title, isVisible
       FROM ${lines} ${await buildEntryJoin(context)}
       WHERE ${bookFilter} AND amount <> 0 AND businessDate >= ${range.from} AND ${upperBound}
       ORDER BY businessDate DESC, hlc DESC, documentId DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
 
-    const entries: BookEntry[] = [];
-    let balance = cursor ? Number(cursor[0]) : await getClosingBalance();
-    for (const row of rows) {
-      entries.push({ ...row, balance });
-      balance -= row.amount;
-    }
-    return buildPage(entries, (entry) => [balance, entry.businessDate, entry.hlc, entry.documentId]);
-  },
+  const entries: BookEntry[] = [];
+  let balance = cursor ? Number(cursor[0]) : await getClosingBalance();
+  for (const row of rows) {
+    entries.push({ ...row, balance });
+    balance -= row.amount;
+  }
+  return buildPage(entries, (entry) => [balance, entry.businessDate, entry.hlc, entry.documentId]);
+}
+
+/** A book's entries, newest first. `searchText` matches the document's number and title. */
+export const listBookEntries = defineQuery({
+  permission: 'accounts.manage',
+  run: (context, search: BookSearch): Promise<Page<BookEntry>> =>
+    searchPages(
+      search,
+      (cursor) => readBookPage(context, { ...search, cursor }),
+      ({ number, title }) => [number, title].join(' '),
+    ),
 });

@@ -167,6 +167,18 @@ describe('the account book', () => {
     ]);
   });
 
+  it('finds an entry by its title, with the balance after it', async () => {
+    const owner = await createTestSession();
+    const book = { accountId: await getCashRegisterId(owner), currency: 'IQD' };
+    await addAccountOpening(owner, { amount: '9000' });
+    await addExpense(owner, { note: 'إيجار' });
+    await addExpense(owner);
+
+    const { rows } = await listBookEntries(owner, { ...book, searchText: 'ايجار' });
+
+    expect(rows).toMatchObject([{ number: 'M-E-1', balance: 8_000 }]);
+  });
+
   it('leaves later entries out of the balances of an earlier period', async () => {
     const owner = await createTestSession();
     await addExpense(owner);

@@ -10,10 +10,18 @@ import {
   noteField,
   positiveDecimalField,
 } from '../../domain';
+import { getRateOnDate } from '../currencies';
 import { definePostingCommand, postDocument, requireConfirmation, resolveMoneyAccount } from '../shared';
 import { hasOpenedShift } from '../shifts/shiftRecords';
 import { findLastKeyedDocument } from './keyedDocuments';
-import { buildMovement, confirmFunds, getAccountBalance, OWNER_BOX, parseCurrencyAmount } from './moneyMovements';
+import {
+  buildMovement,
+  confirmFunds,
+  getAccountBalance,
+  getMarketValue,
+  OWNER_BOX,
+  parseCurrencyAmount,
+} from './moneyMovements';
 
 const openingInputSchema = z.object({
   id: idSchema,
@@ -40,7 +48,9 @@ export const postAccountOpening = definePostingCommand({
     const amount = await parseCurrencyAmount(db, input.amount, currency);
     if (account.type === 'cashRegister' && (await hasOpenedShift(db, context.deviceId)))
       requireConfirmation(context, 'openingAfterFloat');
-    const movement = await buildMovement(db, account, { currency, amount: isOverdrawn ? negate(amount) : amount });
+    const money = { currency, amount: isOverdrawn ? negate(amount) : amount };
+    const marketValue = await getMarketValue(db, money, await getRateOnDate(context, currency, businessDate));
+    const movement = await buildMovement(db, account, money, marketValue);
     return postDocument(context, 'accountOpening', { id, businessDate, deduplicationKey, movement });
   },
 });

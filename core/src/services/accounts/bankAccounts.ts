@@ -1,13 +1,25 @@
 import { z } from 'zod';
-import { BusinessRuleError, idSchema, nameField } from '../../domain';
+import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
 import {
   defineCommand,
+  findMasterRecord,
   getMasterRecord,
   getSubledgerBalances,
   listMasterRecords,
   resolveMoneyAccount,
   saveMasterRecord,
 } from '../shared';
+
+/** Repeating the command returns the account unchanged. */
+export const createBankAccount = defineCommand({
+  permission: 'accounts.manage',
+  inputSchema: z.object({ id: idSchema, name: nameField, currency: currencyCodeSchema }),
+  async run(context, { id, name, currency }) {
+    const { id: defaultCurrency } = await getMasterRecord(context.db, 'currency', currency);
+    const account = await findMasterRecord(context.db, 'moneyAccount', id);
+    return account ?? saveMasterRecord(context, 'moneyAccount', { id, type: 'bank', name, defaultCurrency });
+  },
+});
 
 export const renameBankAccount = defineCommand({
   permission: 'accounts.manage',

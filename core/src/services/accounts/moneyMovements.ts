@@ -13,6 +13,7 @@ import {
   type CurrencyAmount,
   type MoneyMovement,
 } from '../../domain/accounts';
+import { applyDirection, type MoneyDirection } from '../../domain/debts';
 import {
   getBaseCurrency,
   getMasterRecord,
@@ -57,6 +58,19 @@ export async function buildMovement(
   const balance = await getAccountBalance(db, account, money.currency);
   const baseAmount = calculateCarryingValue(balance, money.amount, marketValue ?? (await getMarketValue(db, money)));
   return { ...money, account: shopAccountSchema.parse(account), baseAmount };
+}
+
+/** The `carryingValue` that a document stores for `money`, which it moves in `direction` at its own `baseAmount`. */
+export async function findCarryingValue(
+  db: Db,
+  account: AccountKey,
+  direction: MoneyDirection,
+  money: CurrencyBalance,
+): Promise<number | undefined> {
+  const balance = await getAccountBalance(db, account, money.currency);
+  const marketDebit = applyDirection(direction, money.baseAmount);
+  const debit = calculateCarryingValue(balance, applyDirection(direction, money.amount), marketDebit);
+  return debit === marketDebit ? undefined : applyDirection(direction, debit);
 }
 
 /** Asks before an outgoing, negative `amount` takes the balance below zero. */

@@ -55,15 +55,16 @@ async function postAdjustment(
   { account, difference, reconciliationKey }: { account: MoneyAccount; difference: number; reconciliationKey: string },
 ): Promise<SelectedEntry> {
   const type = difference < 0 ? 'expense' : 'otherIncome';
-  const fields = await buildEntryFields(context.db, type, {
+  const businessDate = await getFirstOpenDate(context.db, input.statementDate);
+  const fields = await buildEntryFields(context, type, {
     account,
+    businessDate,
     categoryId: input.adjustmentCategoryId,
     currency: input.currency,
     total: Math.abs(difference),
     vatRate: '0',
     note: input.adjustmentNote,
   });
-  const businessDate = await getFirstOpenDate(context.db, input.statementDate);
   const deduplicationKey = await buildAdjustmentKey(context, reconciliationKey);
   const { id, number } = await postDocument(context, type, { ...fields, businessDate, deduplicationKey });
   return { businessDate, documentId: id, number, amount: difference };

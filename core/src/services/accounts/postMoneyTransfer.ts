@@ -11,9 +11,11 @@ import {
   noteField,
   positiveDecimalField,
   type DocumentOf,
+  type ExchangeRate,
   type MoneyAccount,
 } from '../../domain';
 import type { CurrencyAmount, MoneyMovement } from '../../domain/accounts';
+import { getRateOnDate } from '../currencies';
 import {
   defineCommand,
   findDocument,
@@ -71,9 +73,14 @@ async function parseExchangeProceeds(
 }
 
 /** Money that is only moved, or bought with the base currency, arrives at its cost. Selling a currency realizes its gain. */
-async function getArrivalValue(db: Db, source: MoneyMovement, received: CurrencyAmount): Promise<number> {
+async function getArrivalValue(
+  db: Db,
+  source: MoneyMovement,
+  received: CurrencyAmount,
+  receivedRate: ExchangeRate,
+): Promise<number> {
   const keepsCost = [received.currency, (await getShopSettings(db)).baseCurrency].includes(source.currency);
-  return keepsCost ? negate(source.baseAmount) : getMarketValue(db, received);
+  return keepsCost ? negate(source.baseAmount) : getMarketValue(db, received, receivedRate);
 }
 
 /** Moves or exchanges money. A transfer to the owner box is a drawing, and one from it is capital. */
@@ -104,14 +111,14 @@ export const postMoneyTransfer = defineCommand({
       : { currency, amount };
     await confirmFunds(context, sourceAccount, sent);
 
+    const receivedRate = await getRateOnDate(context, receivedCurrency, businessDate);
     const fields = { id, businessDate, note };
     if (isFromBox && isToBox)
       return postDocument(context, 'ownerBoxEntry', { ...fields, kind: 'exchange', movements: [sent, received] });
     if (isFromBox || isToBox) {
-      const movement = isToBox
-        ? await buildMovement(db, sourceAccount, sent)
-        : await buildMovement(db, destinationAccount, received);
-      const marketValue = await getMarketValue(db, movement);
+      const money = isToBox ? sent : received;
+      const marketValue = await getMarketValue(db, money, receivedRate);
+      const movement = await buildMovement(db, isToBox ? sourceAccount : destinationAccount, money, marketValue);
       return postDocument(context, isToBox ? 'drawing' : 'capitalDeposit', { ...fields, movement, marketValue });
     }
     const source = await buildMovement(db, sourceAccount, sent);
@@ -119,7 +126,7 @@ export const postMoneyTransfer = defineCommand({
       db,
       destinationAccount,
       received,
-      await getArrivalValue(db, source, received),
+      await getArrivalValue(db, source, received, receivedRate),
     );
     return postDocument(context, 'moneyTransfer', { ...fields, source, destination });
   },

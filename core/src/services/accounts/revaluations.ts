@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { toSqlList, type Db } from '../../database';
@@ -8,10 +8,7 @@ import {
   convertAmount,
   currencyCodeSchema,
   dateField,
-  getLocalDateTime,
   idSchema,
-  type ExchangeRate,
-  type IsoDate,
 } from '../../domain';
 import { calculateRevaluationGain, REVALUED_ACCOUNTS, type RevaluationLine } from '../../domain/accounts';
 import { exchangeRateField } from '../../domain/currencies';
@@ -20,7 +17,6 @@ import {
   defineQuery,
   getBaseCurrency,
   getMasterRecord,
-  listMasterRecords,
   parseInput,
   postDocument,
 } from '../shared';
@@ -56,17 +52,6 @@ async function buildRevaluationLines(
     marketValue: checkAmountLimit(convertAmount(row.amount, currency, baseCurrency), 'exchangeRate.base'),
   }));
 }
-
-/** The rate that applied at the end of `date`, or the current one if the history starts later. */
-export const getHistoricalRate = defineQuery({
-  permission: ['accounts.manage', 'expenses.manage'],
-  async run({ db, platform }, { currency, date }: { currency: string; date: IsoDate }): Promise<ExchangeRate> {
-    const changes = (await listMasterRecords(db, 'rateChange')).filter(
-      (change) => change.currency === currency && getLocalDateTime(platform.clock, change.changedAt).date <= date,
-    );
-    return (maxBy(changes, ({ hlc }) => hlc) ?? (await getMasterRecord(db, 'currency', currency))).exchangeRate;
-  },
-});
 
 export const previewRevaluation = defineQuery({
   permission: 'accounts.manage',

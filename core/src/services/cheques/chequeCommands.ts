@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { allowBlank, BusinessRuleError, dateField, getToday, idSchema, noteField } from '../../domain';
 import { getChequeSettlement, listNextEventTypes, type ChequeEvent, type ChequeEventType } from '../../domain/cheques';
 import { moneyDirectionSchema } from '../../domain/debts';
+import { findCarryingValue } from '../accounts/moneyMovements';
 import {
   chequeInputSchema,
   partyAmountInputSchema,
@@ -52,9 +53,11 @@ async function postChequeEvent(
     });
   }
   const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, { types: ['bank'] });
-  if (type === 'chequeClearance' && businessDate < cheque.dueDate)
-    requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });
-  return postDocument(context, type, { ...fields, account });
+  if (type === 'chequeDeposit') return postDocument(context, type, { ...fields, account });
+
+  if (businessDate < cheque.dueDate) requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });
+  const carryingValue = await findCarryingValue(context.db, account, cheque.direction, cheque);
+  return postDocument(context, type, { ...fields, account, carryingValue });
 }
 
 function defineEventCommand(type: ChequeEventType): Command<ChequeEventInput, ChequeEvent> {

@@ -255,3 +255,32 @@ describe('queries', () => {
     });
   });
 });
+
+describe('a cheque that one device voided while another cleared it', () => {
+  async function createConflict() {
+    const shop = await createShop();
+    await shop.addCreditSale('500');
+    const cheque = await shop.receiveCheque('500');
+    const otherDevice = await addDevice(shop.session);
+    const clearance = await addChequeEvent(otherDevice, clearCheque, cheque.id, { accountId: shop.accountId });
+    await addVoid(shop.session, cheque.id);
+    await copyMissingData(otherDevice, shop.session);
+    return { ...shop, clearance };
+  }
+
+  it('stays in the outstanding list as voided', async () => {
+    const { session } = await createConflict();
+
+    const { rows } = await listCheques(session, { direction: 'in', list: 'outstanding' });
+
+    expect(rows).toMatchObject([{ status: 'voided' }]);
+  });
+
+  it('leaves only the debt once the clearance is voided too', async () => {
+    const shop = await createConflict();
+
+    await addVoid(shop.session, shop.clearance.id);
+
+    expect(await shop.readTotals()).toMatchObject({ receivable: 500, chequesReceivable: 0, bank: 0 });
+  });
+});

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addRecurringExpense } from '../../../test/accountFixtures';
 import { addItem, addParty, addPurchase, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getDocument } from '../shared';
@@ -146,6 +147,7 @@ describe('removal', () => {
     ['an invoice', (session) => buyOneItem(session, '10', { currency: 'USD' })],
     ['an item', (session) => addItem(session, { priceCurrency: 'USD' })],
     ['a party', (session) => addParty(session, { currency: 'USD' })],
+    ['a recurring expense', (session) => addRecurringExpense(session, { currency: 'USD' })],
   ])('is refused while %s uses the currency', async (_name, addReference) => {
     const session = await createDollarShop();
     await addReference(session);

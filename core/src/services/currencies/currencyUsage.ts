@@ -20,12 +20,12 @@ export async function hasStoredAmounts(db: Db, code: string): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** True for the base currency, and for one that a document, an item, a party or a money account refers to. */
+/** True for the base currency, and for one that a document or another master record refers to. */
 export async function isCurrencyInUse(db: Db, code: string): Promise<boolean> {
   if (code === (await getShopSettings(db)).baseCurrency || (await isUsedInDocuments(db, code))) return true;
   const { rows } = await sql`
     SELECT 1 FROM master_data
-    WHERE kind IN ('item', 'party', 'moneyAccount') AND NOT data ->> 'isDeleted'
+    WHERE kind IN ('item', 'party', 'moneyAccount', 'recurringExpense') AND NOT data ->> 'isDeleted'
       AND ${code} IN (data ->> 'priceCurrency', data ->> 'currency', data ->> 'defaultCurrency')
     LIMIT 1`.execute(db);
   return rows.length > 0;

@@ -1,2 +1,3 @@
 export * from './currencyQueries';
+export * from './historicalRates';
 export * from './saveCurrency';

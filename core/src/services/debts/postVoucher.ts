@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { BusinessRuleError, calculatePercentage, formatAmount, hasPermission, noteField } from '../../domain';
-import { VOUCHER_TYPES, type DebtSettlement, type MoneyDirection, type Voucher } from '../../domain/debts';
+import {
+  VOUCHER_TYPES,
+  type DebtSettlement,
+  type MoneyDirection,
+  type PartyAmount,
+  type Voucher,
+} from '../../domain/debts';
+import { findCarryingValue } from '../accounts/moneyMovements';
 import {
   definePostingCommand,
   getCurrentDevice,
@@ -32,17 +39,18 @@ async function resolveTender(
   context: CommandContext,
   direction: MoneyDirection,
   input: z.output<typeof voucherInputSchema>,
+  money: PartyAmount,
 ): Promise<Voucher['tender']> {
   const { method } = input;
-  switch (method) {
-    case 'cash':
-      return { method, account: await resolveMoneyAccount(context, (await getCurrentDevice(context)).cashRegisterId) };
-    case 'bank':
-      return { method, account: await resolveMoneyAccount(context, input.accountId, { types: ['bank'] }) };
-    case 'cheque':
-      if (input.amount === '0') throw new BusinessRuleError('mustBePositive', {}, 'amount');
-      return { method, cheque: await resolveChequeDetails(context, direction, input) };
+  if (method === 'cheque') {
+    if (money.amount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
+    return { method, cheque: await resolveChequeDetails(context, direction, input) };
   }
+  const account =
+    method === 'cash'
+      ? await resolveMoneyAccount(context, (await getCurrentDevice(context)).cashRegisterId)
+      : await resolveMoneyAccount(context, input.accountId, { types: ['bank'] });
+  return { method, account, carryingValue: await findCarryingValue(context.db, account, direction, money) };
 }
 
 /** An entered rate can forgive a debt as a discount does, and one far from the shop's is usually a typing error. */
@@ -71,7 +79,7 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
     async run(context, input) {
       const { id, businessDate, note } = input;
       const { fields, settlement, valuations } = await prepareVoucher(context, direction, input);
-      const tender = await resolveTender(context, direction, input);
+      const tender = await resolveTender(context, direction, input, fields);
       for (const valuation of valuations) checkValuation(context, valuation);
       if (direction === 'in') checkDiscountLimit(context, settlement);
       return postPartyDocument(context, VOUCHER_TYPES[direction], {

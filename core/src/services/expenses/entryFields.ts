@@ -2,7 +2,14 @@ import type { Db } from '../../database';
 import { addCalendarDays, distributeAmount, type ExchangeRate, type IsoDate, type MoneyAccount } from '../../domain';
 import { calculateIncludedVat, type ExpenseEntryType } from '../../domain/expenses';
 import { buildMovement, getMarketValue } from '../accounts/moneyMovements';
-import { getLockedThrough, getMasterRecord, getShopSettings, type DocumentFields } from '../shared';
+import { getRateOnDate } from '../currencies';
+import {
+  getLockedThrough,
+  getMasterRecord,
+  getShopSettings,
+  type DocumentFields,
+  type ServiceContext,
+} from '../shared';
 
 interface EntryTerms {
   account: MoneyAccount;
@@ -12,28 +19,32 @@ interface EntryTerms {
   /** Includes VAT. */
   total: number;
   vatRate: string;
-  /** Defaults to the current rate. */
+  /** Null means today. */
+  businessDate: IsoDate | null;
+  /** Defaults to the rate of `businessDate`. */
   exchangeRate?: ExchangeRate | null;
   externalNumber?: string;
   note: string;
 }
 
 export async function buildEntryFields(
-  db: Db,
+  context: ServiceContext,
   type: ExpenseEntryType,
   terms: EntryTerms,
 ): Promise<DocumentFields<ExpenseEntryType>> {
-  const { account, categoryId, currency, total, vatRate, externalNumber = '', note } = terms;
+  const { db } = context;
+  const { account, businessDate, categoryId, currency, total, vatRate, externalNumber = '', note } = terms;
   const isExpense = type === 'expense';
   const category = isExpense && categoryId !== null ? await getMasterRecord(db, 'expenseCategory', categoryId) : null;
   const vat = calculateIncludedVat(total, vatRate);
   const net = total - vat;
   const enteredRate = currency === (await getShopSettings(db)).baseCurrency ? null : terms.exchangeRate;
-  const exchangeRate = enteredRate ?? (await getMasterRecord(db, 'currency', currency)).exchangeRate;
+  const exchangeRate = enteredRate ?? (await getRateOnDate(context, currency, businessDate));
   const baseTotal = await getMarketValue(db, { currency, amount: total }, exchangeRate);
   const sign = isExpense ? -1 : 1;
   const [baseNet = 0, baseVat = 0] = distributeAmount(baseTotal, [net, vat]);
   return {
+    businessDate,
     category: category && { id: category.id, name: category.name },
     movement: await buildMovement(db, account, { currency, amount: sign * total }, sign * baseTotal),
     exchangeRate,

@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@retail/common/text';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DateRange } from '../../domain';
@@ -11,7 +10,8 @@ import {
   type DocumentListRow,
   type DocumentRowQuery,
 } from '../documents';
-import { defineQuery, listMasterRecords, PAGE_SIZE, type Page, type PageRequest, type ServiceContext } from '../shared';
+import { defineQuery, listMasterRecords, type Page, type PageRequest, type ServiceContext } from '../shared';
+import { searchPages, type SearchRequest } from '../shared/searchPages';
 
 export interface ExpenseBookFilter extends PageRequest {
   type: ExpenseEntryType;
@@ -83,25 +83,16 @@ export const getExpenseTotals = defineQuery({
 /** The expense book, newest first. `searchText` matches the category, the note and both numbers. */
 export const listExpenseEntries = defineQuery({
   permission: 'expenses.manage',
-  async run(
-    context,
-    search: ExpenseBookFilter & { categoryId?: string; searchText?: string },
-  ): Promise<Page<DocumentListRow>> {
-    const { categoryId, searchText = '' } = search;
-    const words = normalizeSearchText(searchText).split(' ');
-    const rows: DocumentListRow[] = [];
-    let cursor = search.cursor ?? null;
-    // SQLite cannot normalize Arabic text, so pages are filtered here until one is full.
-    do {
-      const query = await selectEntries(context, { ...search, cursor });
-      const categoryQuery = categoryId === undefined ? query : query.where(CATEGORY_ID, '=', categoryId);
-      const page = await readDocumentPage(categoryQuery.select('externalNumber'), cursor);
-      for (const row of page.rows) {
-        const text = normalizeSearchText([row.title, row.number, row.externalNumber].join(' '));
-        if (words.every((word) => text.includes(word))) rows.push(row);
-      }
-      cursor = page.nextCursor;
-    } while (cursor && rows.length < PAGE_SIZE);
-    return { rows, nextCursor: cursor };
+  run(context, search: ExpenseBookFilter & SearchRequest & { categoryId?: string }): Promise<Page<DocumentListRow>> {
+    const { categoryId } = search;
+    return searchPages(
+      search,
+      async (cursor) => {
+        const query = await selectEntries(context, { ...search, cursor });
+        const categoryQuery = categoryId === undefined ? query : query.where(CATEGORY_ID, '=', categoryId);
+        return readDocumentPage(categoryQuery.select('externalNumber'), cursor);
+      },
+      (row) => [row.title, row.number, row.externalNumber].join(' '),
+    );
   },
 });

@@ -68,9 +68,9 @@ async function postOccurrence(
   const { db } = context;
   const account = await resolveMoneyAccount(context, template.accountId);
   const total = toMinorUnits(template.amount, await getMasterRecord(db, 'currency', template.currency));
+  const businessDate = await getFirstOpenDate(db, occurrenceDate);
   await postDocument(context, 'expense', {
-    ...(await buildEntryFields(db, 'expense', { ...template, account, total })),
-    businessDate: await getFirstOpenDate(db, occurrenceDate),
+    ...(await buildEntryFields(context, 'expense', { ...template, account, total, businessDate })),
     deduplicationKey: getKeyPrefix(template.id) + occurrenceDate,
     occurrenceDate,
   });

@@ -50,11 +50,11 @@ function defineEntryCommand(documentType: ExpenseEntryType): Command<ExpenseInpu
     documentType,
     permission: 'expenses.manage',
     inputSchema: expenseInputSchema,
-    async run(context, { id, businessDate, ...input }) {
+    async run(context, { id, ...input }) {
       const account = await resolveMoneyAccount(context, input.accountId);
       const total = await parseCurrencyAmount(context.db, input.amount, input.currency);
-      const fields = await buildEntryFields(context.db, documentType, { ...input, account, total });
-      return postDocument(context, documentType, { ...fields, id, businessDate });
+      const fields = await buildEntryFields(context, documentType, { ...input, account, total });
+      return postDocument(context, documentType, { ...fields, id });
     },
   });
 }

@@ -2,6 +2,7 @@ export * from './invoiceActivity';
 export * from './invoiceInput';
 export * from './invoiceTerms';
 export * from './listInvoices';
+export * from './postInvoice';
 export * from './postReturn';
 export * from './returnDrafts';
 export * from './returnInput';

@@ -1,16 +1,17 @@
 import type { Db } from '../../database';
 import {
-  negate,
+  getPaymentDirection,
   RETURN_TYPE_BY_SOURCE,
   type DocumentOf,
   type Invoice,
   type InvoiceCredit,
   type ReturnSourceType,
 } from '../../domain';
+import { applyDirection } from '../../domain/debts';
 
 /** Converts a debit on the party's account to an amount that is positive in the direction of the invoice's credit. */
 export function toOwedAmount({ type }: Pick<Invoice, 'type'>, debit: number): number {
-  return type === 'sale' || type === 'purchaseReturn' ? debit : negate(debit);
+  return applyDirection(getPaymentDirection(type), debit);
 }
 
 /** The unsettled part of an invoice: the debt of a sale or purchase, or the unused credit of a return. */

@@ -9,7 +9,6 @@ import {
   type Invoice,
   type InvoiceReturnType,
 } from '../../domain';
-import { postPartyDocument } from '../debts';
 import {
   definePostingCommand,
   defineQuery,
@@ -21,6 +20,7 @@ import {
   type CommandContext,
 } from '../shared';
 import { resolveAccountId } from './invoiceTerms';
+import { postInvoice } from './postInvoice';
 import { prepareReturn } from './prepareReturn';
 import { prepareUnlinkedReturn } from './prepareUnlinkedReturn';
 import {
@@ -73,7 +73,7 @@ async function writeReturn(
       total: `${formatAmount(fields.total, terms.currency)} ${fields.currency}`,
     });
   }
-  return postPartyDocument(context, type, {
+  return postInvoice(context, type, {
     ...fields,
     payments: fields.payments.map((payment) => ({ ...payment, accountId })),
   });

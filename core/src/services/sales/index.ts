@@ -1,5 +1,4 @@
 export * from './cartQueries';
-export * from './createBankAccount';
 export { holdSale, listHeldSales, removeHeldSale, type HeldSale } from './heldSales';
 export * from './postSale';
 export { postQuote } from './quotes';

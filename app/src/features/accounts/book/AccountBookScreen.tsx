@@ -9,6 +9,7 @@ import { Column } from '../../../components/Layout';
 import { PeriodPicker } from '../../../components/PeriodPicker';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
@@ -20,12 +21,13 @@ import { AccountFooter, AccountMenu } from './AccountActions';
 import { EntryRow } from './EntryRow';
 
 function AccountBook({ account, balances }: AccountBalances): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation(['accounts', 'reports', 'common']);
   const navigation = useAppNavigation();
   const { currencies } = useSessionState();
   const { formatAmount, getAccountName, getCurrencyName, getCurrencySymbol } = useFormat();
   const [currency, setCurrency] = useState(account.defaultCurrency);
   const [range, setRange] = useState(usePresetRanges().thisMonth);
+  const [searchText, setSearchText] = useState('');
   const book = { accountId: account.id, currency };
   const amount = balances.find((balance) => balance.currency === currency)?.amount ?? 0;
   const currencyOptions = currencies
@@ -39,8 +41,9 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
       actions={!account.isDeleted && <AccountMenu account={account} currency={currency} range={range} />}
       footer={<AccountFooter account={account} currency={currency} />}
     >
+      <SearchInput placeholder={t('reports:searchEntries')} value={searchText} onChangeText={setSearchText} />
       <PagedList
-        query={usePagedQuery(listBookEntries, { ...book, range })}
+        query={usePagedQuery(listBookEntries, { ...book, range, searchText })}
         header={
           <Column gap="sm">
             {currencyOptions.length > 1 && (
@@ -69,15 +72,19 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
           />
         )}
         emptyState={
-          <EmptyState icon="book-open-outline" title={t('book.emptyTitle')} message={t('book.emptyMessage')}>
-            {account.type === 'bank' && amount === 0 && (
-              <Button
-                variant="tonal"
-                label={t('opening.title')}
-                onPress={() => navigation.navigate('AccountOpening', book)}
-              />
-            )}
-          </EmptyState>
+          searchText ? (
+            <EmptyState icon="magnify" title={t('common:noResults')} />
+          ) : (
+            <EmptyState icon="book-open-outline" title={t('book.emptyTitle')} message={t('book.emptyMessage')}>
+              {account.type === 'bank' && amount === 0 && (
+                <Button
+                  variant="tonal"
+                  label={t('opening.title')}
+                  onPress={() => navigation.navigate('AccountOpening', book)}
+                />
+              )}
+            </EmptyState>
+          )
         }
       />
     </Screen>

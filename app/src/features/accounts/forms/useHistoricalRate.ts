@@ -1,5 +1,5 @@
 import { getToday, parseDateText, type ExchangeRate } from '@retail/core/domain';
-import { getHistoricalRate } from '@retail/core/services/accounts';
+import { getHistoricalRate } from '@retail/core/services/currencies';
 import { useEffect } from 'react';
 import type { UseFormReturn, FieldPath, FieldPathValue } from 'react-hook-form';
 import { useDialogs } from '../../../hooks/useDialogs';

@@ -17,7 +17,6 @@ import { Figure } from '../../../components/Figure';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
 import { ChipField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
-import { DateField } from '../../../components/form/DateField';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { TextField } from '../../../components/form/TextField';
 import { Row } from '../../../components/Layout';
@@ -27,6 +26,7 @@ import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { BusinessDateField } from '../../accounts/forms/BusinessDateField';
 import { ChequeFields } from '../../cheques/ChequeFields';
 import { AmountRow } from '../../invoices/AmountRow';
 import { PartyField } from '../../parties/PartyField';
@@ -140,7 +140,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
           currency={debtCurrency}
         />
         <DocumentRateFields form={form} />
-        <DateField control={control} name="businessDate" label={t('common:date')} hint={t('voucher.dateHint')} />
+        <BusinessDateField control={control} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>
     </Screen>

@@ -1,5 +1,5 @@
 import type { DocumentStatus } from '@retail/core/domain';
-import { VOUCHER_DIRECTIONS, type Voucher } from '@retail/core/domain/debts';
+import { getVoucherExchangeLoss, VOUCHER_DIRECTIONS, type Voucher } from '@retail/core/domain/debts';
 import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,10 @@ export function VoucherView({
       onReissue={canReissue ? () => navigation.navigate('Voucher', { direction, sourceDocumentId: id }) : undefined}
     >
       <PartyAmountCard value={voucher} note={voucher.note}>
-        <SettlementAmounts settlement={settlement} isConverted={settlement.currency !== voucher.currency} />
+        <SettlementAmounts
+          settlement={{ ...settlement, baseExchangeLoss: getVoucherExchangeLoss(voucher) }}
+          isConverted={settlement.currency !== voucher.currency}
+        />
       </PartyAmountCard>
       {tender.method === 'cheque' ? (
         <ChequeLink chequeId={id} />

@@ -1,4 +1,4 @@
-import { createBankAccount } from '@retail/core/services/sales';
+import { createBankAccount } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';

@@ -1,5 +1,5 @@
 import type { MoneyAccount } from '@retail/core/domain';
-import { createBankAccount } from '@retail/core/services/sales';
+import { createBankAccount } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';

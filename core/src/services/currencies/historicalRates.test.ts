@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+import { addAccountOpening, addMoneyTransfer, addRecurringExpense } from '../../../test/accountFixtures';
+import { readAccountTotals } from '../../../test/fixtures';
+import { createTestSession } from '../../../test/testShop';
+import { OWNER_BOX_ID } from '../../domain';
+import { createCurrency, updateCurrency } from '.';
+
+/** The dollar was 1,500 on 15 April and is 1,450 today, 17 April. */
+async function createShop() {
+  const session = await createTestSession();
+  await createCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });
+  session.platform.clock.setLocalTime('2027-04-17T10:00');
+  await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1450' } });
+  return session;
+}
+
+const DOLLARS = { currency: 'USD', amount: '100' };
+
+describe('a back-dated document takes the rate of its date', () => {
+  it('for an opening balance', async () => {
+    const opening = await addAccountOpening(await createShop(), { ...DOLLARS, businessDate: '2027-04-16' });
+
+    expect(opening.movement.baseAmount).toBe(150_000);
+  });
+
+  it('for a drawing', async () => {
+    const input = { ...DOLLARS, destinationAccountId: OWNER_BOX_ID, businessDate: '2027-04-16' };
+
+    expect(await addMoneyTransfer(await createShop(), input)).toMatchObject({ marketValue: -150_000 });
+  });
+
+  it('for a missed recurring expense', async () => {
+    const session = await createShop();
+
+    await addRecurringExpense(session, { ...DOLLARS, nextDate: '2027-04-16' });
+
+    expect(await readAccountTotals(session)).toMatchObject({ expenses: 150_000 });
+  });
+});
+
+it('takes the earliest rate for a date before the history', async () => {
+  const opening = await addAccountOpening(await createShop(), { ...DOLLARS, businessDate: '2027-01-01' });
+
+  expect(opening.movement.baseAmount).toBe(150_000);
+});

@@ -1,0 +1,21 @@
+import { maxBy, minBy } from 'es-toolkit';
+import { getLocalDateTime, getToday, type ExchangeRate, type IsoDate } from '../../domain';
+import { defineQuery, getMasterRecord, listMasterRecords, type ServiceContext } from '../shared';
+
+/** The rate at the end of `date`, or the earliest known one if the history starts later. A null `date` is today. */
+export async function getRateOnDate(
+  { db, platform }: ServiceContext,
+  currency: string,
+  date: IsoDate | null,
+): Promise<ExchangeRate> {
+  const current = await getMasterRecord(db, 'currency', currency);
+  if (date === null || date >= getToday(platform.clock)) return current.exchangeRate;
+  const changes = (await listMasterRecords(db, 'rateChange')).filter((change) => change.currency === currency);
+  const earlierChanges = changes.filter(({ changedAt }) => getLocalDateTime(platform.clock, changedAt).date <= date);
+  return (maxBy(earlierChanges, ({ hlc }) => hlc) ?? minBy(changes, ({ hlc }) => hlc) ?? current).exchangeRate;
+}
+
+export const getHistoricalRate = defineQuery({
+  permission: ['accounts.manage', 'expenses.manage'],
+  run: (context, { currency, date }: { currency: string; date: IsoDate }) => getRateOnDate(context, currency, date),
+});

@@ -1,0 +1,26 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { PAGE_SIZE, type Cursor, type Page, type PageRequest } from './pagination';
+
+export interface SearchRequest extends PageRequest {
+  searchText?: string;
+}
+
+/** Filters pages until one is full. For text that has no normalized column, since SQLite cannot normalize Arabic. */
+export async function searchPages<Row>(
+  request: SearchRequest,
+  loadPage: (cursor: Cursor | null) => Promise<Page<Row>>,
+  getRowText: (row: Row) => string,
+): Promise<Page<Row>> {
+  const words = normalizeSearchText(request.searchText ?? '').split(' ');
+  const rows: Row[] = [];
+  let cursor = request.cursor ?? null;
+  do {
+    const page = await loadPage(cursor);
+    for (const row of page.rows) {
+      const text = normalizeSearchText(getRowText(row));
+      if (words.every((word) => text.includes(word))) rows.push(row);
+    }
+    cursor = page.nextCursor;
+  } while (cursor && rows.length < PAGE_SIZE);
+  return { rows, nextCursor: cursor };
+}
