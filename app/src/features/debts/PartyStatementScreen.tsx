@@ -99,12 +99,16 @@ function StatementList({ partyName, request }: { partyName: string; request: Sta
   );
 }
 
-function PartyStatement({ party, balances }: PartyWithBalances): ReactElement {
+function PartyStatement({
+  party,
+  balances,
+  initialCurrency,
+}: PartyWithBalances & { initialCurrency?: string }): ReactElement {
   const { t } = useTranslation('debts');
   const { currencies } = useSessionState();
   const { getCurrencyName } = useFormat();
   const mainBalance = balances.find(({ currency }) => currency === party.currency) ?? balances[0];
-  const [currency, setCurrency] = useState(mainBalance?.currency ?? party.currency);
+  const [currency, setCurrency] = useState(initialCurrency ?? mainBalance?.currency ?? party.currency);
   const [range, setRange] = useState(ALL_DATES);
   const request = { partyId: party.id, currency, range };
   return (
@@ -132,7 +136,7 @@ export function PartyStatementScreen({ route }: ScreenProps<'PartyStatement'>): 
   const { t } = useTranslation('debts');
   return (
     <QueryScreen title={t('statement.title')} query={useServiceQuery(getParty, route.params.partyId)}>
-      {(details) => <PartyStatement {...details} />}
+      {(details) => <PartyStatement {...details} initialCurrency={route.params.currency} />}
     </QueryScreen>
   );
 }

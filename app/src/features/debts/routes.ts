@@ -15,7 +15,8 @@ import { VoucherScreen } from './voucher/VoucherScreen';
 export type DebtsRoutes = {
   Debts: undefined;
   Voucher: VoucherDraftRequest & Pick<VoucherInput, 'method'>;
-  PartyStatement: { partyId: string };
+  /** `currency` defaults to one in which the party has a balance. */
+  PartyStatement: { partyId: string; currency?: string };
   /** The form's initial values. */
   PartyOpeningBalance: Partial<OpeningBalanceInput> & Pick<OpeningBalanceInput, 'direction'>;
 };

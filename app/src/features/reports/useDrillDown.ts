@@ -18,7 +18,7 @@ export function useDrillDown(): (target: DrillDownTarget, title: string) => void
       case 'item':
         return navigation.push('ItemDetail', { itemId: target.itemId });
       case 'party':
-        return navigation.push('PartyStatement', { partyId: target.partyId });
+        return navigation.push('PartyStatement', { partyId: target.partyId, currency: target.currency });
       case 'shift':
         return navigation.push('ShiftReport', { shiftId: target.shiftId });
     }

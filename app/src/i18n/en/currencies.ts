@@ -25,7 +25,8 @@ export const currencies = {
     currencyRemoved: '{{code, ltr}} was removed from the currencies. Choose another, or add it again in Settings.',
     currencyExists: 'This currency is already in the list.',
     currencyDecimalsFixed: 'This currency is in use, so it keeps {{decimals}} decimal places.',
-    currencyInUse: 'This currency cannot be removed: a document, an item, a party, an account or a recurring expense uses it.',
+    currencyInUse:
+      'This currency cannot be removed: a document, an item, a party, an account or a recurring expense uses it.',
     rateChangeLarge:
       'The rate changes a lot, from {{oldRate, ltr}} to {{newRate, ltr}}. Check the numbers and their direction.',
   },

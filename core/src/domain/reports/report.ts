@@ -39,7 +39,7 @@ export type DrillDownTarget =
   | { kind: 'report'; selection: ReportSelection }
   | { kind: 'document'; documentId: string }
   | { kind: 'item'; itemId: string }
-  | { kind: 'party'; partyId: string }
+  | { kind: 'party'; partyId: string; currency?: string }
   | { kind: 'shift'; shiftId: string };
 
 export type ReportCells = Partial<Record<ColumnKey, string | number>>;

@@ -11,8 +11,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
-import { postPartyDocument } from '../debts';
-import { settlePayments } from '../invoices';
+import { postInvoice, settlePayments } from '../invoices';
 import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../shared';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
@@ -98,7 +97,7 @@ export async function writePurchase(
 
   await updateSellingPrices(context, input.lines, getItem);
   await removeDraft(context, input.id);
-  return postPartyDocument(context, 'purchase', {
+  return postInvoice(context, 'purchase', {
     ...terms.fields,
     ...amounts,
     ...settlement,

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
-import { postPartyDocument } from '../debts';
-import { refuseDeletedRecords, settlePayments } from '../invoices';
+import { postInvoice, refuseDeletedRecords, settlePayments } from '../invoices';
 import { definePostingCommand } from '../shared';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
@@ -28,7 +27,7 @@ export const postSale = definePostingCommand({
     requirePricingApproval(context, sale, quote);
     await requireCreditApproval(context, terms, settlement.credits);
 
-    return postPartyDocument(context, 'sale', {
+    return postInvoice(context, 'sale', {
       ...terms.fields,
       ...amounts,
       ...settlement,
