@@ -12,7 +12,15 @@ import { useSession } from './useSession';
 /** False inside a screen that another one covers. Its queries then wait, and refetch when it is shown again. */
 export const ScreenVisibilityContext = createContext(true);
 
-// Each hook instance has its own cache key, so a screen never opens with, or fills a form from, an outdated result.
+function useScreenQueryOptions(input: unknown, isEnabled = true) {
+  return {
+    // Each hook instance has its own key, so a screen never opens with, or fills a form from, an outdated result.
+    queryKey: [useId(), input],
+    gcTime: 0,
+    // `subscribed: false` would let the result expire, which unmounts a covered form together with its input.
+    enabled: use(ScreenVisibilityContext) && isEnabled,
+  };
+}
 
 interface QueryOptions {
   enabled?: boolean;
@@ -28,10 +36,8 @@ export function useServiceQuery<Input, Result>(
 ): UseQueryResult<Result> {
   const session = useSession();
   return useQuery({
-    queryKey: [useId(), input],
+    ...useScreenQueryOptions(input, options.enabled),
     queryFn: () => query(session, input),
-    subscribed: use(ScreenVisibilityContext),
-    enabled: options.enabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -48,13 +54,11 @@ export function usePagedQuery<Input extends PageRequest, Row>(
 ): UseInfiniteQueryResult<Row[]> {
   const session = useSession();
   return useInfiniteQuery({
-    queryKey: [useId(), input],
+    ...useScreenQueryOptions(input, options.enabled),
     queryFn: ({ pageParam }) => query(session, { ...input, cursor: pageParam }),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Row>,
-    subscribed: use(ScreenVisibilityContext),
-    enabled: options.enabled,
     placeholderData: keepPreviousData,
   });
 }
