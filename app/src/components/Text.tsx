@@ -14,6 +14,11 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/** A word joiner after each hyphen keeps a date on one line. */
+function preventDateWrapping(text: string): string {
+  return text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$1-\u2060$2-\u2060$3');
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -37,7 +42,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? applyParagraphDirection(children, direction) : children}
+      {typeof children === 'string' ? applyParagraphDirection(preventDateWrapping(children), direction) : children}
     </NativeText>
   );
 }

@@ -1,7 +1,7 @@
 import { addItem } from '@retail/core/test/fixtures';
 import { signInToFakeServer, THREE_LINE_SCAN } from '@retail/core/test/licenseFixtures';
 import { screen } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../support/interactions';
 import { createAppSession, launchUnlockedApp } from '../support/launchApp';
 
 it('check 8: a scanned invoice with two linked lines and a new item becomes a posted purchase', async () => {
@@ -31,7 +31,7 @@ it('check 8: a scanned invoice with two linked lines and a new item becomes a po
   await expectValue('Cooking oil', '72,000');
   await expectValue('Milk powder', '72,000');
   expect(screen.getByText(/INV-4471/)).toBeOnTheScreen();
-  expect(screen.getByText(/2027-04-02/)).toBeOnTheScreen();
+  expect(screen.getByText(/2027-04-02/, TEXT_OPTIONS)).toBeOnTheScreen();
   await openDrawerEntry('Items');
   await expectValue('Basmati rice 5 kg', '10 bag');
   await expectValue('Cooking oil', '24 piece');

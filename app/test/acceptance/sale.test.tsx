@@ -1,6 +1,6 @@
 import { addItem, addParty, addPurchase } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton, pressKeys } from '../support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, pressKeys, TEXT_OPTIONS } from '../support/interactions';
 import { createAppSession, launchUnlockedApp } from '../support/launchApp';
 import { addToCart, completeSale, setWindowWidth } from '../support/saleInteractions';
 
@@ -26,8 +26,8 @@ it('check 3: selling 12 empties the batch that expires first and leaves 3 in the
   await openDrawerEntry('Items');
   await pressButton('Milk');
   await expectValue(/^(Lot )?BATCH-A$/, '3');
-  expect(screen.getByText(/2027-06-30/)).toBeVisible();
-  expect(screen.queryByText(/2027-05-31/)).toBeNull();
+  expect(screen.getByText(/2027-06-30/, TEXT_OPTIONS)).toBeVisible();
+  expect(screen.queryByText(/2027-05-31/, TEXT_OPTIONS)).toBeNull();
 });
 
 it('check 4: paying 60 in cash and 40 on credit raises the register by 60 and the debt by 40', async () => {

@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 type TextMatch = string | RegExp;
 
-const TEXT_OPTIONS = { normalizer: (text: string) => removeDirectionMarks(text).trim() };
+/** Query options that ignore the invisible marks around dates, codes and signed numbers. */
+export const TEXT_OPTIONS = { normalizer: (text: string) => removeDirectionMarks(text).trim() };
 
 /** Every visible text in `scope`, without direction marks. */
 export function listVisibleTexts(scope: Pick<typeof screen, 'queryAllByText'> = screen) {

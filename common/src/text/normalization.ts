@@ -1,5 +1,5 @@
 const ARABIC_INDIC_DIGITS = /[٠-٩۰-۹]/g;
-const DIRECTION_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+const DIRECTION_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const COMBINING_MARKS = /[\u0300-\u036F]|[\u064B-\u065F]|\u0670/g;
 
 /** Replaces ٠-٩ and ۰-۹ with 0-9. Both Unicode ranges start at a multiple of 16. */

@@ -2,11 +2,15 @@ import { getToday, parseDateText } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useLock } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
 import { IconButton } from '../IconButton';
 import type { FieldProps } from './fieldRegistry';
 import { TextField } from './TextField';
+
+/** On each platform, the keypad that has digits, a slash and a hyphen. */
+const DATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 /** A date that is typed or picked. On blur it is rewritten as `YYYY-MM-DD`, which shows how it was read. */
 export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
@@ -23,7 +27,7 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
       <TextField
         {...props}
         placeholder={t('datePlaceholder')}
-        inputMode="decimal"
+        keyboardType={DATE_KEYBOARD_TYPE}
         onBlur={() => date && field.onChange(date)}
         trailing={
           <IconButton
