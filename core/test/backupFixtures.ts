@@ -38,3 +38,12 @@ export function limitDatabaseSize<Platform extends CorePlatform>(platform: Platf
   }
   return { ...platform, sql: { ...platform.sql, openConnection } };
 }
+
+/** Like Android after the loss of its keystore: an entry is unreadable until it is removed. */
+export function invalidateEntries(secureStorage, keys: string[]) {
+  const unreadableKeys = new Set(keys);
+  const { getItem, removeItem } = secureStorage;
+  const error = Object.assign(new Error('Decryption failed'), { code: 'E_INTERNAL_ERROR' });
+  secureStorage.getItem = (key) => (unreadableKeys.has(key) ? Promise.reject(error) : getItem(key));
+  secureStorage.removeItem = (key) => removeItem(key).then(() => unreadableKeys.delete(key));
+}

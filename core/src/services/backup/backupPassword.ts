@@ -10,7 +10,7 @@ import {
   type Session,
   type Shop,
 } from '../shared';
-import { enforceAttemptLimit, findOwnerSession, pinField, savePin, verifyPin } from '../startup';
+import { enforceAttemptLimit, findOwnerSession, findReadableEntry, pinField, savePin, verifyPin } from '../startup';
 import { newPinSchema } from '../users';
 import { backupPasswordField, newBackupPasswordField } from './passwordFields';
 
@@ -31,7 +31,7 @@ async function getStorageKey({ database }: Shop): Promise<string> {
 }
 
 export async function findBackupPassword(shop: Shop): Promise<string | null> {
-  return shop.platform.secureStorage.getItem(await getStorageKey(shop));
+  return findReadableEntry(shop.platform, await getStorageKey(shop));
 }
 
 export async function getBackupPassword(shop: Shop): Promise<string> {

@@ -7,6 +7,7 @@ import {
   createDatabaseFileName,
   findShopSettings,
   getActiveDatabaseFileName,
+  hasMarker,
   loadCatalog,
   updateCatalog,
   type DatabaseCatalog,
@@ -25,7 +26,7 @@ export async function listOtherBusinesses(platform: CorePlatform): Promise<Busin
   const existingBusinesses: Business[] = [];
   for (const business of omitBusiness(businesses, activeFileName)) {
     // The iOS keychain outlives the files of an earlier installation.
-    if (await platform.files.exists(platform.sql.getDatabasePath(business.fileName))) existingBusinesses.push(business);
+    if (await hasMarker(platform, business.fileName)) existingBusinesses.push(business);
   }
   return existingBusinesses;
 }

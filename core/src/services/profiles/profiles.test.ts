@@ -69,6 +69,14 @@ describe('a second business', () => {
     expect(await listOtherBusinesses(session.platform)).toMatchObject([{ name: 'Pharmacy' }]);
   });
 
+  it('keeps the first one listed after its file vanishes, so that it can be restored', async () => {
+    await session.database.close();
+
+    await session.platform.sql.deleteDatabase('shop.db');
+
+    expect(await listOtherBusinesses(session.platform)).toMatchObject([{ name: 'Al Noor' }]);
+  });
+
   it('is abandoned by switching back before its setup', async () => {
     await switchBusiness(session.platform, 'shop.db', await openTestShop(session.platform));
 

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { createId } from '../shared';
+import { hasMarker, removeMarker, writeMarker } from './markerFiles';
 
 export const CATALOG_KEY = 'databaseCatalog';
+const CATALOG_MARKER_NAME = 'catalog';
 const FIRST_DATABASE_FILE_NAME = 'shop.db';
 
 /** One value in secure storage, so that switching to another database is a single atomic write. */
@@ -17,15 +19,10 @@ const catalogSchema = z.object({
 });
 export type DatabaseCatalog = z.infer<typeof catalogSchema>;
 
-/** This file outlives secure storage, which distinguishes a lost catalog from a new installation. */
-function getMarkerPath({ files }: CorePlatform): string {
-  return `${files.persistentDirectory}/catalog.marker`;
-}
-
 export async function loadCatalog(platform: CorePlatform): Promise<DatabaseCatalog> {
   const json = await platform.secureStorage.getItem(CATALOG_KEY);
   if (json) return catalogSchema.parse(JSON.parse(json));
-  const isLost = await platform.files.exists(getMarkerPath(platform));
+  const isLost = await hasMarker(platform, CATALOG_MARKER_NAME);
   return { activeFileName: isLost ? null : FIRST_DATABASE_FILE_NAME, businesses: [], disposableFileNames: [] };
 }
 
@@ -33,12 +30,12 @@ export async function updateCatalog(
   platform: CorePlatform,
   getChanges: (catalog: DatabaseCatalog) => Partial<DatabaseCatalog>,
 ): Promise<void> {
-  const { files, secureStorage } = platform;
+  const { secureStorage } = platform;
   const catalog = await loadCatalog(platform);
   // The marker never exists without a stored catalog, and the change is the last step that can fail.
-  if (!(await files.exists(getMarkerPath(platform)))) {
+  if (!(await hasMarker(platform, CATALOG_MARKER_NAME))) {
     await secureStorage.setItem(CATALOG_KEY, JSON.stringify(catalog));
-    await files.writeFile(getMarkerPath(platform), Uint8Array.of(1));
+    await writeMarker(platform, CATALOG_MARKER_NAME);
   }
   await secureStorage.setItem(CATALOG_KEY, JSON.stringify({ ...catalog, ...getChanges(catalog) }));
 }
@@ -49,9 +46,10 @@ export async function getActiveDatabaseFileName(platform: CorePlatform): Promise
   return activeFileName;
 }
 
-/** Makes `fileName` the database of the active business. The previous file stays on the device. */
-export function setActiveDatabaseFileName(platform: CorePlatform, fileName: string): Promise<void> {
-  return updateCatalog(platform, ({ activeFileName, businesses, disposableFileNames }) => ({
+/** Makes the existing file `fileName` the database of the active business. The previous file stays on the device. */
+export async function setActiveDatabaseFileName(platform: CorePlatform, fileName: string): Promise<void> {
+  await writeMarker(platform, fileName);
+  await updateCatalog(platform, ({ activeFileName, businesses, disposableFileNames }) => ({
     activeFileName: fileName,
     businesses: businesses.map((entry) => (entry.fileName === activeFileName ? { ...entry, fileName } : entry)),
     disposableFileNames: disposableFileNames.filter((name) => name !== fileName),
@@ -68,6 +66,7 @@ export function createDatabaseFileName(platform: CorePlatform): string {
 
 /** Deletes a closed database and its key. */
 export async function deleteDatabaseFile(platform: CorePlatform, fileName: string): Promise<void> {
+  await removeMarker(platform, fileName);
   await platform.sql.deleteDatabase(fileName);
   await platform.secureStorage.removeItem(getDatabaseKeyName(fileName));
 }

@@ -1,5 +1,6 @@
 export * from './autosave';
 export * from './databaseCatalog';
+export { hasMarker } from './markerFiles';
 export * from './openShop';
 export * from './ownerSession';
 export * from './pin';

@@ -20,7 +20,7 @@ export function isDecryptionError(error: unknown): boolean {
 export function findStorageErrorCode(error: unknown): 'storageFull' | 'databaseDamaged' | 'databaseKeyMissing' | null {
   if (hasCode(error, FULL_CODES)) return 'storageFull';
   if (hasCode(error, [...KEYCHAIN_CODES, 'databaseKeyMissing'])) return 'databaseKeyMissing';
-  return hasCode(error, CORRUPT_CODES) || isDecryptionError(error) ? 'databaseDamaged' : null;
+  return hasCode(error, [...CORRUPT_CODES, 'databaseDamaged']) || isDecryptionError(error) ? 'databaseDamaged' : null;
 }
 
 /** True for the failures that a restore resolves. */

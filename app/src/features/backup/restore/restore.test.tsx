@@ -1,6 +1,6 @@
 import { restoreBackup } from '@retail/core/services/backup';
 import { getActiveDatabaseFileName } from '@retail/core/services/startup';
-import { createTestBackup, invertByte } from '@retail/core/test/backupFixtures';
+import { createTestBackup, invalidateEntries, invertByte } from '@retail/core/test/backupFixtures';
 import { addItem } from '@retail/core/test/fixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen } from '@testing-library/react-native';
@@ -83,17 +83,16 @@ describe('a backup on the phone is restored', () => {
     await pressButton('Restore');
   }
 
-  /** Like Android after the loss of its keystore: an entry is unreadable until it is removed. */
-  function invalidateEntries(secureStorage, keys: string[]) {
-    const unreadableKeys = new Set(keys);
-    const { getItem, removeItem } = secureStorage;
-    const error = Object.assign(new Error('Decryption failed'), { code: 'E_INTERNAL_ERROR' });
-    secureStorage.getItem = (key) => (unreadableKeys.has(key) ? Promise.reject(error) : getItem(key));
-    secureStorage.removeItem = (key) => removeItem(key).then(() => unreadableKeys.delete(key));
-  }
-
   it('when the database is damaged', async () => {
     invertByte(session.platform.sql.getDatabasePath('shop.db'), 100);
+
+    await restoreAfterMessage(/The data file on this phone is damaged/);
+
+    await expectItemAfterUnlock('Water');
+  });
+
+  it('when the database has vanished', async () => {
+    await session.platform.sql.deleteDatabase('shop.db');
 
     await restoreAfterMessage(/The data file on this phone is damaged/);
 
