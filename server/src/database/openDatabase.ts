@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import pg from 'pg';
@@ -32,6 +33,8 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
 
 export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
   const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // A connection that fails while in use rejects its query, and also emits an error that would end the process.
+  pool.on('connect', (client) => client.on('error', noop));
   try {
     await pool.query('SELECT 1');
     return pool;
