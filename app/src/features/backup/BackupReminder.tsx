@@ -7,14 +7,16 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useArchive } from './archive/useArchive';
+import { useBackupFailureTime } from './backupFailure';
 
-/** Asks the owner for a backup password until one is set, and then for a copy outside the phone every week. */
+/** Asks the owner for a backup password until one is set, reports a failed daily backup, and asks for a weekly copy. */
 export function BackupReminder(): ReactElement | null {
   const { t } = useTranslation('backup');
   const navigation = useAppNavigation();
   const { isArchiveOpen } = useArchive();
   const enabled = usePermission('backup.manage') && !isArchiveOpen;
   const { data: status } = useServiceQuery(getBackupStatus, undefined, { enabled });
+  const failureTime = useBackupFailureTime();
 
   if (!status) return null;
   if (!status.hasPassword) {
@@ -24,9 +26,10 @@ export function BackupReminder(): ReactElement | null {
       </Banner>
     );
   }
-  if (!status.isExportOverdue) return null;
+  const hasFailed = failureTime !== null && failureTime > (status.lastBackupAt ?? 0);
+  if (!hasFailed && !status.isExportOverdue) return null;
   return (
-    <Banner tone="warning" message={t('reminder.export')}>
+    <Banner tone={hasFailed ? 'error' : 'warning'} message={t(hasFailed ? 'reminder.failure' : 'reminder.export')}>
       <Button variant="text" label={t('reminder.exportAction')} onPress={() => navigation.navigate('Backup')} />
     </Banner>
   );

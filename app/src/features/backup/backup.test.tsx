@@ -28,6 +28,15 @@ describe('with a backup password', () => {
     await waitFor(async () => expect(await listLocalBackups(session)).toMatchObject([{ date: '2027-04-15' }]));
   });
 
+  it('reports a failed daily backup on Home', async () => {
+    session.platform.files.moveFile = () => Promise.reject(Object.assign(new Error(), { code: 'ENOSPC' }));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+    await launchUnlockedApp(session);
+
+    expect(await screen.findByText(/Today's backup failed/)).toBeVisible();
+  });
+
   it('leads from the weekly warning to sending a copy', async () => {
     session.platform.clock.setLocalTime('2027-04-22T09:00');
     await launchUnlockedApp(session);

@@ -12,6 +12,7 @@ export const backup = {
   reminder: {
     password: 'Your data has no backup yet. Choose a password to start daily backups.',
     export: 'No copy of your data has left this phone for a week or more.',
+    failure: "Today's backup failed. Make sure that the phone has free storage, then try again.",
     exportAction: 'Back up now',
   },
   password: {
