@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { NativeModules, Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import { nativeSockets } from './sockets';
 
@@ -6,20 +7,27 @@ jest.mock('react-native-tcp-socket', () => ({ createConnection: jest.fn(), creat
 
 const ADDRESS = { host: '127.0.0.1', port: 27480 };
 
+beforeEach(() => {
+  NativeModules.NetworkBinding = { bindProcessToWifi: jest.fn(), unbindProcess: jest.fn() };
+});
+
 function createStream() {
   return Object.assign(new EventEmitter(), { write: jest.fn(), destroy: jest.fn(), setNoDelay: jest.fn() });
 }
 
-function startConnecting() {
+/** The next connection attempt ends with `event`. */
+function mockConnection(event: 'connect' | 'error', error?: Error) {
   const stream = createStream();
-  TcpSocket.createConnection.mockImplementation((_, onConnect) => stream.once('connect', onConnect));
-  return { stream, connecting: nativeSockets.connect(ADDRESS) };
+  TcpSocket.createConnection.mockImplementation((_, onConnect) => {
+    queueMicrotask(() => stream.emit(event, error));
+    return stream.once('connect', onConnect);
+  });
+  return stream;
 }
 
 async function connectSocket() {
-  const { stream, connecting } = startConnecting();
-  stream.emit('connect');
-  const socket = await connecting;
+  const stream = mockConnection('connect');
+  const socket = await nativeSockets.connect(ADDRESS);
   const events = { onData: jest.fn(), onClose: jest.fn() };
   socket.subscribe(events);
   return { stream, socket, events };
@@ -29,23 +37,56 @@ function startListening(onConnection = jest.fn()) {
   const server = Object.assign(new EventEmitter(), {
     listen: (_, onListening) => server.once('listening', onListening),
     address: () => ({ port: 41000 }),
+    close: jest.fn(),
   });
   TcpSocket.createServer.mockImplementation((listener) => server.on('connection', listener));
   return { server, listening: nativeSockets.listen(0, onConnection) };
 }
 
-it('connects over Wi-Fi with a timeout', async () => {
+it('connects with a timeout', async () => {
   await connectSocket();
 
-  expect(TcpSocket.createConnection.mock.lastCall[0]).toEqual({ ...ADDRESS, interface: 'wifi', connectTimeout: 4000 });
+  expect(TcpSocket.createConnection.mock.lastCall[0]).toEqual({ ...ADDRESS, connectTimeout: 4000 });
 });
 
 it('rejects when the connection fails', async () => {
-  const { stream, connecting } = startConnecting();
+  mockConnection('error', new Error('ECONNREFUSED'));
 
-  stream.emit('error', new Error('ECONNREFUSED'));
+  await expect(nativeSockets.connect(ADDRESS)).rejects.toThrow('ECONNREFUSED');
+});
 
-  await expect(connecting).rejects.toThrow('ECONNREFUSED');
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => void jest.restoreAllMocks());
+
+  it('binds the process to Wi-Fi only while it connects', async () => {
+    const steps = [];
+    NativeModules.NetworkBinding = {
+      bindProcessToWifi: () => steps.push('bind'),
+      unbindProcess: () => steps.push('unbind'),
+    };
+    mockConnection('connect').on('connect', () => steps.push('connect'));
+
+    await nativeSockets.connect(ADDRESS);
+
+    expect(steps).toEqual(['bind', 'connect', 'unbind']);
+  });
+
+  it('unbinds the process after a failed connection', async () => {
+    mockConnection('error', new Error('ECONNREFUSED'));
+
+    await Promise.allSettled([nativeSockets.connect(ADDRESS)]);
+
+    expect(NativeModules.NetworkBinding.unbindProcess).toHaveBeenCalled();
+  });
+});
+
+it('destroys a socket that the peer has ended', async () => {
+  const { stream } = await connectSocket();
+
+  stream.emit('end');
+
+  expect(stream.destroy).toHaveBeenCalled();
 });
 
 it('reports an error and the close that follows it once', async () => {
@@ -82,6 +123,17 @@ it('returns the port that the system selected', async () => {
   server.emit('listening');
 
   expect((await listening).port).toBe(41000);
+});
+
+it('closes the native server once', async () => {
+  const { server, listening } = startListening();
+  server.emit('listening');
+  const listener = await listening;
+
+  listener.close();
+  listener.close();
+
+  expect(server.close).toHaveBeenCalledTimes(1);
 });
 
 it('rejects when the port is taken', async () => {
