@@ -1,5 +1,5 @@
 import type { Shop } from '@retail/core/services/shared';
-import { findOwnerSession, openShop } from '@retail/core/services/startup';
+import { findDeviceId, findOwnerSession, openShop } from '@retail/core/services/startup';
 import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 import { loadPreferences } from '../../hooks/usePreferences';
@@ -44,6 +44,9 @@ export function startForegroundJobs(platform: AppPlatform, shop: Shop): () => Pr
 /** The system's periodic task. It can start while the UI is running, or without it. */
 export async function runBackgroundJobs(platform: AppPlatform): Promise<void> {
   if (foregroundShop) return runJobs(platform, foregroundShop);
+  // Android can start a new or overdue task during a launch. Opening the shop beside the UI would hold the write lock
+  // through a migration, and at the first launch would create a second database key.
+  if (AppState.currentState === 'active' || !(await findDeviceId(platform))) return;
   const shop = await openShop(platform);
   await runJobs(platform, shop).finally(() => shop.database.close());
 }
