@@ -10,6 +10,11 @@ import { ShopProvider } from './features/startup/ShopProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { PlatformContext, type AppPlatform } from './platform/appPlatform';
 
+/** With Metro's inline requires, the navigator and the routes load when this renders, which is after the PIN screen. */
+function DeferredNavigator(): ReactElement {
+  return <AppNavigator />;
+}
+
 export function App({ platform }: { platform: AppPlatform }): ReactElement {
   return (
     <PlatformContext value={platform}>
@@ -20,7 +25,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement {
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <ShopProvider>
                   <SessionGate>
-                    <AppNavigator />
+                    <DeferredNavigator />
                   </SessionGate>
                 </ShopProvider>
               </ErrorBoundary>
