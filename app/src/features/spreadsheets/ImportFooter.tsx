@@ -1,9 +1,8 @@
 import { runImport, type ImportPreview, type ImportResult } from '@retail/core/services/spreadsheets';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useLock } from '../../hooks/useSession';
@@ -46,9 +45,7 @@ export function ImportFooter({ plan, isReady, hasErrors, onFinish }: ImportFoote
       <Text color="secondaryText" align="center">
         {t('progress', { processedCount, totalCount })}
       </Text>
-      <View>
-        <ProgressBar progress={processedCount / Math.max(totalCount, 1)} />
-      </View>
+      <ProgressBar fraction={processedCount / Math.max(totalCount, 1)} label={t('start')} />
       <Button variant="tonal" label={t('stop')} onPress={() => abortController.current?.abort()} />
     </>
   );
