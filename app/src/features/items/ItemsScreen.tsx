@@ -1,3 +1,4 @@
+import { isLikelyBarcode } from '@retail/core/domain/items';
 import { identifyScan } from '@retail/core/services/scanning';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +25,9 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
   const [isScanning, setIsScanning] = useState(false);
   const scanLookup = useCommand(identifyScan, {
     onSuccess({ barcode, selections: [selection, ...otherSelections] }) {
-      if (selection && otherSelections.length === 0) navigation.navigate('ItemDetail', { itemId: selection.item.id });
-      else setSearchText(barcode);
+      const isUnique = selection && otherSelections.length === 0;
+      setSearchText(isUnique ? '' : barcode);
+      if (isUnique) navigation.navigate('ItemDetail', { itemId: selection.item.id });
     },
   });
 
@@ -64,7 +66,13 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
     >
       <Row>
         <Column grow>
-          <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+          <SearchInput
+            placeholder={t('searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+            onSubmitEditing={({ nativeEvent: { text } }) => isLikelyBarcode(text) && scanLookup.runCommand(text)}
+            selectTextOnFocus
+          />
         </Column>
         <IconButton tonal icon="barcode-scan" label={t('scanning:scanBarcode')} onPress={() => setIsScanning(true)} />
       </Row>

@@ -11,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
+import { TaxClassField } from './form/TaxClassField';
 
 interface QuickItemSheetProps {
   name?: string;
@@ -30,6 +31,7 @@ export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
       id: useNewId(),
       name,
       baseUnitName: t(scan?.isScaleLabel ? 'scanning:scale.weightUnit' : 'defaultUnitName'),
+      taxClass: 'standard',
       barcodes: scan ? [scan.barcode] : [],
       openingLotNumber: scan?.batch?.lotNumber,
       openingExpiryDate: scan?.batch?.expiryDate,
@@ -53,6 +55,7 @@ export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
         {asksOpeningQuantity && <NumberField control={control} name="openingQuantity" label={t('quantityOnHand')} />}
         <TextField control={control} name="baseUnitName" label={t('common:unit')} selectTextOnFocus />
       </FieldRow>
+      <TaxClassField control={control} />
     </Sheet>
   );
 }

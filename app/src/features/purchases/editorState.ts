@@ -47,7 +47,7 @@ export function findErrorSheet({ field = '' }: ErrorMessage): EditorSheet | null
 function addLine(state: EditorState, line: DraftLine): EditorState {
   const { lines, lineIndex } = addDraftLine(state.draft.lines, line);
   // A GS1 scan of an item with a known price leaves nothing to type, so scanning continues.
-  const isComplete = line.unitPrice !== '' && line.expiryDate !== '';
+  const isComplete = line.unitPrice !== '' && line.lotNumber !== '' && line.expiryDate !== '';
   const opensSheet = lines.length > state.draft.lines.length && !isComplete;
   return { ...state, draft: { ...state.draft, lines }, sheet: opensSheet ? lineIndex : null, isNewLine: opensSheet };
 }

@@ -1,9 +1,10 @@
-import { VIEW_REORDER, type ItemLot, type OutboundSource } from '@retail/core/services/stock';
+import { VIEW_REORDER, type ItemLot } from '@retail/core/services/stock';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { StockAlertsScreen } from './alerts/StockAlertsScreen';
 import { CountReviewScreen } from './count/CountReviewScreen';
 import { StockCountScreen } from './count/StockCountScreen';
 import { OpeningStockScreen } from './OpeningStockScreen';
+import type { OutboundParameters } from './outbound/OutboundScreen';
 import { StockTransferScreen } from './outbound/StockTransferScreen';
 import { WriteOffScreen } from './outbound/WriteOffScreen';
 import { LotSearchScreen } from './recall/LotSearchScreen';
@@ -19,8 +20,8 @@ export type StockRoutes = {
   OpeningStock: { itemId: string; warehouseId?: string; sourceDocumentId?: string };
   StockCount: undefined;
   CountReview: undefined;
-  StockTransfer: OutboundSource;
-  WriteOff: OutboundSource;
+  StockTransfer: OutboundParameters;
+  WriteOff: OutboundParameters;
   Reorder: undefined;
   LotSearch: undefined;
   LotTrace: ItemLot;

@@ -7,7 +7,7 @@ export const scanning = {
   openSettings: 'فتح إعدادات الهاتف',
   camera: {
     denied: 'لا يوجد إذن للكاميرا. اكتب الباركود، أو اسمح بها من إعدادات الهاتف.',
-    failed: 'تعذّر تشغيل الكاميرا. اكتب الباركود يدويًا.',
+    failed: 'تعذّر تشغيل الكاميرا. اكتب الباركود يدوياً.',
   },
   scale: {
     title: 'ملصقات الميزان',
@@ -24,7 +24,7 @@ export const scanning = {
     valueDecimals: 'منها بعد الفاصلة',
     example: 'مثال',
     scannedLabel: 'ملصقك',
-    testLabel: 'جرّب ملصقًا من ميزانك',
+    testLabel: 'جرّب ملصقاً من ميزانك',
     mismatch: 'هذا الملصق لا يطابق الإعدادات. تأكد من الأرقام التي يبدأ بها.',
     invalidLayout: 'بداية الباركود من خانة إلى ثلاث، ومجموعها مع رقم الصنف والوزن أو السعر لا يزيد على 12 خانة.',
   },
@@ -32,6 +32,6 @@ export const scanning = {
     invalidScalePrefix: 'أدخل من رقم إلى ثلاثة أرقام، مثل 21.',
     scaleLayoutTooLong: 'مجموع الخانات أكثر من 12. قلّل أحد الأجزاء.',
     scaleLabelWithoutQuantity: 'لا تظهر في الملصق كمية للصنف {{itemName}}. تأكد من سعره وأعد وزنه.',
-    scannedItemInactive: 'الصنف {{itemName}} موقوف. أعد تفعيله من شاشة الأصناف أولًا.',
+    scannedItemInactive: 'الصنف {{itemName}} موقوف. أعد تفعيله من شاشة الأصناف أولاً.',
   },
 };

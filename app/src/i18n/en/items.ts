@@ -60,6 +60,7 @@ export const items = {
     serviceHint: 'Sold without stock, such as delivery or repair.',
   },
   detail: {
+    title: 'Item',
     sellable: 'Available to sell',
     totalStock: 'In stock',
     averageCost: 'Average cost',

@@ -64,6 +64,14 @@ describe('GS1 barcode', () => {
     expect(await readSelections(TEXT)).toMatchObject([{ batch: { expiryDate: '2028-06-15' } }]);
   });
 
+  it('selects the stored lot when a dropped separator leaves several readings', async () => {
+    await addItem(session, { ...STOCKED_ITEM, openingLotNumber: 'PB2117', openingExpiryDate: '6/2028' });
+
+    expect(await readSelections('01095011015300031728063010PB211721SN98765432')).toMatchObject([
+      { batch: { lotNumber: 'PB2117' } },
+    ]);
+  });
+
   it('gives the GTIN of an unknown item', async () => {
     expect(await resolveScan(session, TEXT)).toMatchObject({ barcode: '9501101530003', selections: [] });
   });

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { partition } from 'es-toolkit';
+import { intersectionBy, intersectionWith, partition } from 'es-toolkit';
 import { parseBatchRow, type Db } from '../../database';
 import {
   BusinessRuleError,
@@ -42,27 +42,32 @@ async function loadSelections(context: ServiceContext, barcodes: string[]): Prom
 }
 
 /** A lot that was typed from the pack can differ from its barcode in letter case and in the day of the month. */
-async function matchStoredBatch(db: Db, itemId: string, scanned: BatchIdentity): Promise<BatchIdentity> {
-  const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
+function isScannedBatch(stored: BatchIdentity, scanned: BatchIdentity): boolean {
   const expiryMonth = scanned.expiryDate?.slice(0, 7) ?? '';
-  const candidates = rows
-    .filter(
-      (row) =>
-        row.lotNumber.toUpperCase() === scanned.lotNumber.toUpperCase() && row.expiryDate.startsWith(expiryMonth),
-    )
-    .map(parseBatchRow);
-  const exactMatch = candidates.find((batch) => getBatchKey(batch) === getBatchKey(scanned));
-  const { lotNumber, expiryDate } = exactMatch ?? candidates[0] ?? scanned;
-  return { lotNumber, expiryDate };
+  return (
+    stored.lotNumber.toUpperCase() === scanned.lotNumber.toUpperCase() &&
+    (stored.expiryDate ?? '').startsWith(expiryMonth)
+  );
+}
+
+async function findStoredBatch(
+  db: Db,
+  itemId: string,
+  possibleBatches: BatchIdentity[],
+): Promise<BatchIdentity | null> {
+  const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
+  const candidates = intersectionWith(rows.map(parseBatchRow), possibleBatches, isScannedBatch);
+  const batch = intersectionBy(candidates, possibleBatches, getBatchKey)[0] ?? candidates[0];
+  return batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null;
 }
 
 async function resolveGs1Barcode(context: ServiceContext, text: string): Promise<ScanResult | null> {
   const gs1Barcode = parseGs1Barcode(text);
   if (!gs1Barcode) return null;
-  const { gtin, batch } = gs1Barcode;
+  const { gtin, batch, possibleBatches } = gs1Barcode;
   const selections = await loadSelections(context, [gtin]);
   for (const selection of selections) {
-    selection.batch = batch && (await matchStoredBatch(context.db, selection.item.id, batch));
+    selection.batch = (await findStoredBatch(context.db, selection.item.id, possibleBatches)) ?? batch;
   }
   return { barcode: gtin, batch, selections };
 }

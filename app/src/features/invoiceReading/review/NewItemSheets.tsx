@@ -1,4 +1,3 @@
-import { taxClassSchema } from '@retail/core/domain';
 import { buildNewItemFields } from '@retail/core/domain/invoiceReading';
 import { prepareNewItem, prepareNewItems } from '@retail/core/services/invoiceReading';
 import { toItemInput } from '@retail/core/services/items';
@@ -7,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { AmountField } from '../../../components/form/AmountField';
-import { ChipField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField, TextField } from '../../../components/form/TextField';
@@ -15,6 +13,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
 import { BarcodesField } from '../../items/form/BarcodesField';
+import { TaxClassField } from '../../items/form/TaxClassField';
 import { UnitFields } from '../../items/form/UnitFields';
 import { GroupField } from '../../items/groups/GroupField';
 import type { ReviewEditor } from './useReviewEditor';
@@ -56,19 +55,12 @@ export function NewItemSheet({ editor, lineIndex }: { editor: ReviewEditor; line
         <AmountField control={control} name="retailPrice" label={t('retailPrice')} autoFocus />
         <TextField control={control} name="baseUnitName" label={t('common:unit')} selectTextOnFocus />
       </FieldRow>
+      <TaxClassField control={control} />
       <UnitFields control={control} />
       <CollapsibleFields>
         <AmountField control={control} name="wholesalePrice" label={t('wholesalePrice')} />
         <BarcodesField control={control} name="barcodes" />
         <GroupField control={control} name="groupId" label={t('group')} noGroupLabel={t('groups.none')} canCreate />
-        {editor.terms.standardVatRate !== '0' && (
-          <ChipField
-            control={control}
-            name="taxClass"
-            label={t('common:vat')}
-            options={taxClassSchema.options.map((value) => ({ value, label: t(`common:taxClasses.${value}`) }))}
-          />
-        )}
       </CollapsibleFields>
     </Sheet>
   );

@@ -4,29 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
 import { useCommand } from '../../../hooks/useCommand';
+import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { usePermission } from '../../../hooks/useSession';
+import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
-export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactElement {
+export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetails): ReactElement {
   const { t } = useTranslation(['items', 'printing', 'common']);
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const canManage = usePermission('items.manage');
   const canAdjustStock = usePermission('stock.manage') && !item.isService;
-  const deletion = useCommand(deleteItem, { onSuccess: () => navigation.goBack() });
+  const confirmDeletion = useConfirmedDeletion(deleteItem, t('detail.deleteMessage'), () => navigation.goBack());
   const activation = useCommand(setItemActive);
+  const { device } = useSessionState();
   const { id: itemId, name, isActive } = item;
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('common:deleteTitle', { name }),
-      message: t('detail.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.runCommand(itemId);
-  }
+  const stockedWarehouseIds = warehouseQuantities
+    .filter((row) => row.quantityThousandths > 0)
+    .map((row) => row.warehouseId);
+  const warehouseId = stockedWarehouseIds.includes(device.warehouseId) ? device.warehouseId : stockedWarehouseIds[0];
 
   async function confirmDeactivation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -59,10 +55,10 @@ export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactEl
             onPress: () => navigation.navigate('OpeningStock', { itemId }),
           },
           canAdjustStock &&
-            batches.length > 0 && {
+            warehouseId !== undefined && {
               label: t('moveKinds.writeOff'),
               icon: 'package-variant-remove',
-              onPress: () => navigation.navigate('WriteOff', { itemId }),
+              onPress: () => navigation.navigate('WriteOff', { itemId, warehouseId }),
             },
           canManage &&
             isActive && {
@@ -81,7 +77,7 @@ export function ItemActions({ item, hasHistory, batches }: ItemDetails): ReactEl
               label: t('common:delete'),
               icon: 'trash-can-outline',
               isDestructive: true,
-              onPress: () => void confirmDeletion(),
+              onPress: () => confirmDeletion(item),
             },
         ]}
       />

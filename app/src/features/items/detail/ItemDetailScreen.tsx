@@ -2,7 +2,7 @@ import { formatDecimal, priceTierSchema } from '@retail/core/domain';
 import { getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Badge';
 import { Card, CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
@@ -22,8 +22,9 @@ import { useItemFormat } from '../useItemFormat';
 import { ItemActions } from './ItemActions';
 import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
 
-/** The header of a small phone truncates a longer name, so the summary repeats it. */
-const MAX_HEADER_NAME_LENGTH = 20;
+/** The back button, three actions and the padding. */
+const HEADER_CONTROLS_WIDTH = 200;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 11;
 
 function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCost }: ItemDetails): ReactElement {
   const { t } = useTranslation(['items', 'common']);
@@ -31,7 +32,6 @@ function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCo
   const { formatUnitBreakdown, formatListPrice } = useItemFormat();
   return (
     <Card>
-      {item.name.length > MAX_HEADER_NAME_LENGTH && <Text bold>{item.name}</Text>}
       {!item.isService && (
         <Figure
           label={t('detail.sellable')}
@@ -85,9 +85,16 @@ function ItemDetail(details: ItemDetails): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const { formatBaseQuantity } = useItemFormat();
   const canViewMovements = usePermission(VIEW_ITEMS);
+  const { width, fontScale } = useWindowDimensions();
   const { item, groupName, quantityThousandths } = details;
+  const fitsHeader = item.name.length * AVERAGE_TITLE_CHARACTER_WIDTH * fontScale <= width - HEADER_CONTROLS_WIDTH;
   return (
-    <Screen title={item.name} actions={<ItemActions {...details} />}>
+    <Screen title={fitsHeader ? item.name : t('detail.title')} actions={<ItemActions {...details} />}>
+      {!fitsHeader && (
+        <Text variant="subtitle" bold>
+          {item.name}
+        </Text>
+      )}
       <SummaryCard {...details} />
       {quantityThousandths < 0 && (
         <Banner

@@ -1,11 +1,10 @@
-import { taxClassSchema } from '@retail/core/domain';
 import { saveItem, type ItemInput } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
-import { ChipField, SwitchField } from '../../../components/form/ChoiceFields';
+import { SwitchField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
@@ -17,6 +16,7 @@ import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { GroupField } from '../groups/GroupField';
 import { BarcodesField } from './BarcodesField';
+import { TaxClassField } from './TaxClassField';
 import { UnitFields } from './UnitFields';
 
 export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValues: ItemInput }): ReactElement {
@@ -58,6 +58,7 @@ export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValu
         <GroupField control={control} name="groupId" label={t('group')} noGroupLabel={t('groups.none')} canCreate />
       </FieldRow>
       <BarcodesField control={control} name="barcodes" />
+      <TaxClassField control={control} />
       <UnitFields control={control} />
       <CollapsibleFields>
         {asksOpeningStock && (
@@ -84,12 +85,6 @@ export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValu
             unit={baseUnitName}
           />
         )}
-        <ChipField
-          control={control}
-          name="taxClass"
-          label={t('common:vat')}
-          options={taxClassSchema.options.map((value) => ({ value, label: t(`common:taxClasses.${value}`) }))}
-        />
         <CurrencyField
           control={control}
           name="priceCurrency"

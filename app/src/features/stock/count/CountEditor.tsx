@@ -51,7 +51,7 @@ export function CountEditor({ progress }: { progress: CountProgress }): ReactEle
   const { formatStock, findWarehouseName } = useStockFormat();
   const [list, setList] = useState<'remaining' | 'counted'>('remaining');
   const [isTallying, setIsTallying] = useState(false);
-  const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(null);
   const { warehouseId, countedItemCount, remainingItemCount } = progress;
 
   // `useCommand` would drop a scan that arrives while the previous one is being saved.
@@ -62,14 +62,15 @@ export function CountEditor({ progress }: { progress: CountProgress }): ReactEle
       showToast(t('count.tallied', { itemName: item.name, quantity: formatStock(total, item.units[0].name) }));
     } catch (error) {
       const needsBatch = error instanceof BusinessRuleError && error.code === 'batchRequired';
-      if (needsBatch || error instanceof ConfirmationRequiredError) setEditedItemId(item.id);
+      if (needsBatch || error instanceof ConfirmationRequiredError)
+        setEditedLine({ itemId: item.id, scannedBatch: batch });
       else showError(error);
     }
   }
 
   function selectItem(selection: ItemSelection): void {
     if (isTallying) void tallyScan(selection);
-    else setEditedItemId(selection.item.id);
+    else setEditedLine({ itemId: selection.item.id, scannedBatch: selection.batch });
   }
 
   return (
@@ -85,7 +86,7 @@ export function CountEditor({ progress }: { progress: CountProgress }): ReactEle
         />
       }
     >
-      <StockItemFinder onSelect={selectItem} isPaused={editedItemId !== null}>
+      <StockItemFinder onSelect={selectItem} isPaused={editedLine !== null}>
         <Column>
           <SwitchRow label={t('count.tally')} value={isTallying} onChange={setIsTallying} />
           <ChipGroup
@@ -98,17 +99,17 @@ export function CountEditor({ progress }: { progress: CountProgress }): ReactEle
           />
         </Column>
         {list === 'remaining' ? (
-          <RemainingItemList onSelect={setEditedItemId} />
+          <RemainingItemList onSelect={(itemId) => setEditedLine({ itemId })} />
         ) : (
-          <CountedItemList onSelect={setEditedItemId} />
+          <CountedItemList onSelect={(itemId) => setEditedLine({ itemId })} />
         )}
       </StockItemFinder>
-      {editedItemId !== null && (
+      {editedLine && (
         <CountLineSheet
-          key={editedItemId}
-          itemId={editedItemId}
+          key={editedLine.itemId}
+          {...editedLine}
           warehouseId={warehouseId}
-          onDismiss={() => setEditedItemId(null)}
+          onDismiss={() => setEditedLine(null)}
         />
       )}
     </Screen>

@@ -1,4 +1,6 @@
+import { getBatchKey, type BatchIdentity } from '@retail/core/domain';
 import { getCountEntry, saveCountLine, type ItemLocation } from '@retail/core/services/stock';
+import { unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -6,15 +8,22 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { BatchSheet } from '../BatchSheet';
 import { StockSheetLoader } from '../StockSheetLoader';
 
-export function CountLineSheet({ onDismiss, ...location }: ItemLocation & { onDismiss: () => void }): ReactElement {
+interface CountLineSheetProps extends ItemLocation {
+  /** Listed even when it is not in stock, so that its lot and date need no typing. */
+  scannedBatch?: BatchIdentity | null;
+  onDismiss: () => void;
+}
+
+export function CountLineSheet({ scannedBatch, onDismiss, ...location }: CountLineSheetProps): ReactElement {
   const { t } = useTranslation('stock');
+  const scannedBatches = scannedBatch ? [{ ...scannedBatch, quantityThousandths: 0 }] : [];
   return (
     <StockSheetLoader query={useServiceQuery(getCountEntry, location)} onDismiss={onDismiss}>
       {(entry) => (
         <BatchSheet
           stock={entry}
           warehouseId={location.warehouseId}
-          initialBatches={entry.countedBatches ?? entry.batches}
+          initialBatches={unionBy(entry.countedBatches ?? entry.batches, scannedBatches, getBatchKey)}
           allowsNewBatches
           command={saveCountLine}
           submitLabel={t('count.saveLine')}

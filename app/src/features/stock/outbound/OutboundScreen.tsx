@@ -1,4 +1,4 @@
-import { getItemUnit, mergeBatches, parseQuantity } from '@retail/core/domain';
+import { getItemUnit, mergeBatches, parseQuantity, type BatchQuantity } from '@retail/core/domain';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import {
   getOutboundDefaults,
@@ -30,11 +30,17 @@ import { WarehousePicker } from '../warehouses/WarehousePicker';
 import { OutboundLineSheet } from './OutboundLineSheet';
 import { useOutboundForm } from './useOutboundForm';
 
+export interface OutboundParameters extends OutboundSource {
+  /** The warehouse and the quantities with which the sheet of `itemId` opens. */
+  warehouseId?: string;
+  batches?: BatchQuantity[];
+}
+
 interface OutboundScreenProps {
   title: string;
   submitLabel: string;
   warehouseLabel?: string;
-  source: OutboundSource;
+  source: OutboundParameters;
   type: OutboundType;
   renderFields: (control: Control<OutboundDraft>) => ReactNode;
 }
@@ -48,7 +54,7 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
   const { warehouses } = useSessionState();
   const initialItemId = defaults.lines.length === 0 ? props.source.itemId : undefined;
   const [editedLine, setEditedLine] = useState<Pick<OutboundLine, 'itemId' | 'batches'> | null>(
-    initialItemId ? { itemId: initialItemId, batches: [] } : null,
+    initialItemId ? { itemId: initialItemId, batches: props.source.batches ?? [] } : null,
   );
 
   function selectItem({ item, unitId, batch, quantity }: ItemSelection): void {
@@ -128,7 +134,12 @@ export function OutboundScreen(props: OutboundScreenProps): ReactElement {
       title={props.title}
       query={useServiceQuery(getOutboundDefaults, { ...props.source, type: props.type })}
     >
-      {(defaults) => <OutboundForm {...props} defaults={defaults} />}
+      {(defaults) => (
+        <OutboundForm
+          {...props}
+          defaults={{ ...defaults, warehouseId: props.source.warehouseId ?? defaults.warehouseId }}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { resolveScan } from '@retail/core/services/scanning';
+import { identifyScan, type ScanResult } from '@retail/core/services/scanning';
 import { searchLots } from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,10 @@ import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { ScannerSheet } from '../../scanning/ScannerSheet';
 import { ItemQuantityListRow } from '../ItemQuantityListRow';
 
+function getScannedLotNumber({ batch, selections }: ScanResult): string {
+  return (selections[0]?.batch ?? batch)?.lotNumber ?? '';
+}
+
 export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { showToast } = useDialogs();
@@ -22,17 +26,16 @@ export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): React
   const [isScanning, setIsScanning] = useState(false);
   const hasSearchText = searchText.trim() !== '';
   const query = usePagedQuery(searchLots, { searchText }, { enabled: hasSearchText });
-  const cameraScan = useCommand(resolveScan, {
-    onSuccess({ barcode, batch, selections }) {
+  const cameraScan = useCommand(identifyScan, {
+    onSuccess(scan) {
+      const lotNumber = getScannedLotNumber(scan);
       // A barcode that identifies no item can be the lot number itself.
-      if (batch?.lotNumber || selections.length === 0) setSearchText(batch?.lotNumber || barcode);
+      if (lotNumber || scan.selections.length === 0) setSearchText(lotNumber || scan.barcode);
       else showToast(t('recall.noLotInBarcode'));
     },
   });
-  const keyboardScan = useCommand(resolveScan, {
-    onSuccess({ batch }) {
-      if (batch?.lotNumber) setSearchText(batch.lotNumber);
-    },
+  const keyboardScan = useCommand(identifyScan, {
+    onSuccess: (scan) => setSearchText((typedText) => getScannedLotNumber(scan) || typedText),
   });
 
   return (

@@ -82,6 +82,7 @@ function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
 function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): ReactElement {
   const { t } = useTranslation('stock');
   const { formatQuantity } = useFormat();
+  const navigation = useAppNavigation();
   const { formatBatch, findWarehouseName } = useStockFormat();
   const { itemName, unitName, remainingBatches } = trace;
   return (
@@ -91,12 +92,20 @@ function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): Rea
           {itemName}
         </Text>
         <Figure label={t('recall.remaining')} value={formatQuantity(sumQuantities(remainingBatches))} unit={unitName} />
-        {remainingBatches.map((batch) => (
-          <Row key={`${batch.warehouseId}|${getBatchKey(batch)}`} accessible>
+        {remainingBatches.map(({ warehouseId, ...batch }) => (
+          <Row key={`${warehouseId}|${getBatchKey(batch)}`} accessible>
             <Text variant="caption" color="secondaryText" grow>
-              {compact([findWarehouseName(batch.warehouseId), formatBatch(batch)]).join(' · ')}
+              {compact([findWarehouseName(warehouseId), formatBatch(batch)]).join(' · ')}
             </Text>
             <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
+            {batch.quantityThousandths > 0 && (
+              <IconButton
+                icon="package-variant-remove"
+                color="error"
+                label={t('alerts.writeOffItem', { itemName })}
+                onPress={() => navigation.navigate('WriteOff', { itemId: lot.itemId, warehouseId, batches: [batch] })}
+              />
+            )}
           </Row>
         ))}
       </Card>
