@@ -1,4 +1,5 @@
 export * from './collections';
+export { loadMasterData } from './masterDataCache';
 export * from './openDatabase';
 export * from './projections/rebuildProjections';
 export * from './queryBuilder';

@@ -1,9 +1,11 @@
 import type { RxDatabase, RxDocumentData, RxStorageInstance } from 'rxdb/plugins/core';
 import type { CorePlatform, SqlConnection } from '../platform';
 import { openCollections, type CollectionDocuments, type CollectionName, type Collections } from './collections';
+import { runWithMasterDataCache } from './masterDataCache';
 import { migrateDatabase } from './migrations';
 import { rebuildOutdatedProjections } from './projections/rebuildProjections';
 import { createQueryBuilder, toSqlList, type Db } from './queryBuilder';
+import { runInScratchDatabase } from './scratchDatabase';
 import { OPEN_TRANSACTION_CONTEXT } from './storage/SqliteStorageInstance';
 import { Writer } from './storage/Writer';
 
@@ -27,6 +29,11 @@ export interface Database {
   reader: Db;
   /** Runs a long read on a connection of its own, which sees no later commit and delays no other query. */
   readSnapshot<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * Like `readSnapshot`, but the snapshot is attached as the schema `stored` to an empty temporary database, in which
+   * `callback` can create tables.
+   */
+  runInScratchDatabase<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
   /** Transactions are serialized and not reentrant. A rejected `callback` writes nothing. */
   runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit, local or replicated. Returns the function that unsubscribes. */
@@ -39,6 +46,8 @@ export const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'cache_size = -32000',
+  // Sorts and statement journals would otherwise spill into temporary files.
+  'temp_store = MEMORY',
 ];
 
 async function configureConnection(connection: SqlConnection): Promise<void> {
@@ -130,7 +139,9 @@ export async function openDatabase(
           await connection.close();
         }
       },
-      runTransaction: (callback) => writer.runTransaction(() => callback(transaction)),
+      runInScratchDatabase: (callback) => runInScratchDatabase(platform.sql, file, callback),
+      runTransaction: (callback) =>
+        writer.runTransaction(() => runWithMasterDataCache(writer.db, () => callback(transaction))),
       subscribeToChanges(listener) {
         const subscription = rxDatabase.eventBulks$.subscribe(({ collectionName, events }) => {
           listener({ collectionName: collectionName as CollectionName, ids: events.map((event) => event.documentId) });

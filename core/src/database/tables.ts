@@ -93,6 +93,8 @@ export interface TotalsTables {
   account_balances: LedgerColumns;
   daily_account_totals: { businessDate: IsoDate; account: LedgerAccount; baseAmount: number };
   monthly_account_totals: { month: string; account: LedgerAccount; baseAmount: number };
+  /** The net change of each cash register and bank account. */
+  daily_money_totals: Omit<LedgerColumns, 'baseAmount'> & { businessDate: IsoDate };
   /** The unsettled part of each document on a party account. Positive when the party owes the shop. */
   open_items: {
     partyId: string;
@@ -135,7 +137,9 @@ export interface Tables extends TotalsTables {
   documents: DocumentRow;
   stock_moves: StockMoveRow;
   /** One row for each item that has moves: its balance after the last one. */
-  item_balances: ItemBalanceRow;
+  item_balances: ItemBalanceRow & { lastSaleDate: IsoDate | null };
+  /** The active items whose stock over all warehouses is at or below their minimum. */
+  item_shortages: { id: string; searchText: string };
   /** The highest `hlc`, and the highest sequence of each number prefix such as `M-S`. */
   high_water_marks: { name: string; value: number };
   items: {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { SqlRow } from '../platform';
 import type { Database } from './openDatabase';
 import { PROJECTION_TABLE_NAMES } from './projections/projectionSchema';
-import { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
+import { buildProjections, type ProgressListener } from './projections/rebuildProjections';
 import type { Db } from './queryBuilder';
 
 /** Each query returns the rows that violate its invariant. */
@@ -47,25 +47,28 @@ async function findViolations(db: Db, invariant: LedgerInvariant, query: string)
   return rows.length > 0 ? [{ invariant, rows }] : [];
 }
 
+/** Selects the rows that only one of the stored and rebuilt tables has. EXCEPT would hold a whole table in memory. */
+async function buildDifferenceQuery(db: Db, tableName: string): Promise<string> {
+  const { rows: columns } = await sql<{ name: string; pk: number }>`
+    SELECT name, pk FROM pragma_table_info(${tableName}, 'main')`.execute(db);
+  const isSameRow = columns.map(({ name, pk }) => `other.${name} ${pk ? '=' : 'IS'} own.${name}`).join(' AND ');
+  const selectUnmatchedRows = (label: string, ownSchema: string, otherSchema: string): string => `
+    SELECT '${label}_${tableName}' AS onlyIn, * FROM ${ownSchema}.${tableName} AS own
+    WHERE NOT EXISTS (SELECT 1 FROM ${otherSchema}.${tableName} AS other WHERE ${isSameRow})`;
+  return `${selectUnmatchedRows('stored', 'stored', 'main')} UNION ALL ${selectUnmatchedRows('rebuilt', 'main', 'stored')}`;
+}
+
 async function compareWithRebuild(db: Db, onProgress?: ProgressListener): Promise<LedgerViolation[]> {
   const violations: LedgerViolation[] = [];
-  await sql`SAVEPOINT verification`.execute(db);
-  for (const name of PROJECTION_TABLE_NAMES)
-    await sql.raw(`CREATE TABLE stored_${name} AS SELECT * FROM ${name}`).execute(db);
-  await rebuildProjections(db, onProgress);
-  for (const name of PROJECTION_TABLE_NAMES) {
-    const query = `
-      SELECT 'stored_${name}' AS onlyIn, * FROM (SELECT * FROM stored_${name} EXCEPT SELECT * FROM ${name})
-      UNION ALL SELECT 'rebuilt_${name}', * FROM (SELECT * FROM ${name} EXCEPT SELECT * FROM stored_${name})`;
-    violations.push(...(await findViolations(db, 'rebuiltProjections', query)));
-  }
-  await sql`ROLLBACK TO verification`.execute(db);
+  await buildProjections(db, onProgress);
+  for (const tableName of PROJECTION_TABLE_NAMES)
+    violations.push(...(await findViolations(db, 'rebuiltProjections', await buildDifferenceQuery(db, tableName))));
   return violations;
 }
 
-/** Checks the accounting invariants and changes nothing. Writes wait until it finishes. */
+/** Checks the accounting invariants on a snapshot. It changes nothing, and commands continue while it runs. */
 export function verifyLedger(database: Database, onProgress?: ProgressListener): Promise<LedgerViolation[]> {
-  return database.runTransaction(async ({ db }) => {
+  return database.runInScratchDatabase(async (db) => {
     const violations: LedgerViolation[] = [];
     for (const [invariant, query] of Object.entries(INVARIANT_QUERIES)) {
       violations.push(...(await findViolations(db, invariant as LedgerInvariant, query)));

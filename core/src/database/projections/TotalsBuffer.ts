@@ -11,16 +11,17 @@ type TotalsRow = Record<string, string | number>;
 
 /** Collects changes to the totals tables and writes them with one statement per table. */
 export class TotalsBuffer {
-  private readonly changesByTable = new Map<TotalsTableName, Map<string, TotalsRow>>();
+  private readonly changesByTable = new Map<TotalsTableName, Map<string, object>>();
 
+  /** The buffer keeps and changes `row`. */
   addRow<Name extends TotalsTableName>(tableName: Name, sign: Sign, row: TotalsTables[Name]): void {
     const { keyColumns, sumColumns }: TotalsTableLayout = TOTALS_TABLE_LAYOUTS[tableName];
-    const changes = this.changesByTable.get(tableName) ?? new Map<string, TotalsRow>();
+    const changes = this.changesByTable.get(tableName) ?? new Map<string, object>();
     this.changesByTable.set(tableName, changes);
 
-    const change = { ...row } as TotalsRow;
+    const change = row as unknown as TotalsRow;
     const key = keyColumns.map((column) => change[column]).join('\0');
-    const previous = changes.get(key);
+    const previous = changes.get(key) as TotalsRow | undefined;
     for (const column of sumColumns) change[column] = Number(previous?.[column] ?? 0) + sign * Number(change[column]);
     changes.set(key, change);
   }
@@ -29,23 +30,8 @@ export class TotalsBuffer {
   addJournalLine(entry: MoveTime & { documentId: string }, sign: Sign, line: JournalLine): void {
     const { hlc, documentId } = entry;
     const { account, subledgerId, currency, amount, baseAmount, businessDate = entry.businessDate } = line;
-    this.addRow('journal_lines', sign, {
-      businessDate,
-      hlc,
-      documentId,
-      account,
-      subledgerId,
-      currency,
-      amount,
-      baseAmount,
-    });
-    this.addRow('account_balances', sign, { account, subledgerId, currency, amount, baseAmount });
-    this.addRow('daily_account_totals', sign, { businessDate, account, baseAmount });
-    this.addRow('monthly_account_totals', sign, { month: businessDate.slice(0, 7), account, baseAmount });
-    if (account === 'bank') {
-      const bankEntry = { accountId: subledgerId, currency, businessDate, documentId, amount };
-      this.addRow('uncleared_bank_entries', sign, bankEntry);
-    }
+    const row = { businessDate, hlc, documentId, account, subledgerId, currency, amount, baseAmount };
+    this.addRow('journal_lines', sign, row);
     if (!isPartyAccount(account)) return;
     const { openItemId = documentId } = line;
     this.addRow('open_items', sign, {
@@ -60,12 +46,32 @@ export class TotalsBuffer {
       this.addRow('open_item_settlements', sign, { openItemId, documentId, amount, baseAmount });
   }
 
+  private listChanges<Name extends TotalsTableName>(tableName: Name): TotalsTables[Name][] {
+    const { sumColumns } = TOTALS_TABLE_LAYOUTS[tableName];
+    const rows = [...(this.changesByTable.get(tableName)?.values() ?? [])] as TotalsTables[Name][];
+    return rows.filter((row) => sumColumns.some((column) => row[column] !== 0));
+  }
+
+  private addAccountTotals(line: TotalsTables['journal_lines']): void {
+    const { businessDate, documentId, account, subledgerId, currency, amount, baseAmount } = line;
+    this.addRow('account_balances', 1, { account, subledgerId, currency, amount, baseAmount });
+    this.addRow('daily_account_totals', 1, { businessDate, account, baseAmount });
+    this.addRow('monthly_account_totals', 1, { month: businessDate.slice(0, 7), account, baseAmount });
+    if (account === 'cashRegister' || account === 'bank')
+      this.addRow('daily_money_totals', 1, { account, subledgerId, currency, businessDate, amount });
+    if (account === 'bank')
+      this.addRow('uncleared_bank_entries', 1, { accountId: subledgerId, currency, businessDate, documentId, amount });
+  }
+
+  /** Empties the buffer. */
   async writeChanges(db: Db): Promise<void> {
-    for (const [tableName, changes] of this.changesByTable) {
+    // Merged lines are fewer: all stock moves of a document share two.
+    for (const line of this.listChanges('journal_lines')) this.addAccountTotals(line);
+    for (const tableName of this.changesByTable.keys()) {
       const { sumColumns }: TotalsTableLayout = TOTALS_TABLE_LAYOUTS[tableName];
-      const rows = [...changes.values()].filter((row) => sumColumns.some((column) => row[column] !== 0));
       const additions = sumColumns.map((column) => `${column} = ${column} + excluded.${column}`);
-      await insertRows(db, tableName, rows, `ON CONFLICT DO UPDATE SET ${additions.join(', ')}`);
+      await insertRows(db, tableName, this.listChanges(tableName), `ON CONFLICT DO UPDATE SET ${additions.join(', ')}`);
     }
+    this.changesByTable.clear();
   }
 }

@@ -67,7 +67,7 @@ function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
   const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
   return moves.map((move, moveIndex) => {
     const { businessDate, hlc } = move.countedAt ?? document;
-    return { ...move, businessDate, hlc, documentId: document.id, moveIndex };
+    return { businessDate, hlc, documentId: document.id, moveIndex, ...move };
   });
 }
 

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { getBarcodeKey, type Item, type MasterRecord, type Party } from '../../domain';
 import { insertRows } from '../insertRows';
+import { clearMasterDataCache } from '../masterDataCache';
 import { toSqlList, type Db } from '../queryBuilder';
 import type { Tables } from '../tables';
 import { raiseHighWaterMarks } from './highWaterMarks';
@@ -32,6 +33,7 @@ function buildPartyRow({ id, name, phone, type, isDeleted }: Party): Tables['par
 
 /** Updates the search tables for newly stored versions of master records. */
 export async function projectMasterRecords(db: Db, records: MasterRecord[]): Promise<void> {
+  clearMasterDataCache(db);
   const items = records.filter((record) => record.kind === 'item');
   await db
     .deleteFrom('item_barcodes')

@@ -1,8 +1,12 @@
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { addItem, addPurchase, addSale, addVoid, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
+import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { createId } from '../../services/shared';
 import { verifyLedger } from '../verifyLedger';
+import { MOVE_PAGE_SIZE } from './stockHistory';
 
 async function createShopWithItem(itemInput = {}) {
   const session = await createTestSession();
@@ -71,4 +75,35 @@ it('reports an altered projection', async () => {
   const violations = await verifyLedger(session.database);
 
   expect(violations.map(({ invariant }) => invariant)).toEqual(['inventoryValue', 'rebuiltProjections']);
+});
+
+/** Sells one unit more often than one page of moves holds. */
+async function addPageOfSales(session, itemId) {
+  const sale = await addSale(session, [{ itemId, quantity: '1' }]);
+  const copies = range(1, MOVE_PAGE_SIZE + 100).map((offset) => ({
+    ...sale,
+    id: createId(session.platform),
+    hlc: sale.hlc + offset,
+  }));
+  await session.database.runTransaction((transaction) => transaction.write('posted_documents', copies));
+}
+
+it('recosts more later sales than one page holds', async () => {
+  const { session, itemId } = await createShopWithItem();
+  await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '100' }]);
+  await addPageOfSales(session, itemId);
+  await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '200' }], { businessDate: '2027-03-15' });
+
+  expect(await readAccountTotals(session)).toMatchObject({ costOfGoodsSold: 90_000, inventory: 210_000 });
+});
+
+it('derives the differences of counts on different pages again', async () => {
+  const { session, itemId } = await createShopWithItem();
+  await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '100' }]);
+  await addCount(session, itemId, [buildEntry('900')]);
+  await addPageOfSales(session, itemId);
+  await addCount(session, itemId, [buildEntry('250')]);
+  await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '100' }], { businessDate: '2027-03-15' });
+
+  expect(await readAccountTotals(session)).toMatchObject({ stockLosses: 115_000, inventory: 25_000 });
 });

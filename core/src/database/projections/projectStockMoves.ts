@@ -1,10 +1,12 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import {
   buildBaseCurrencyLine,
+  compareMoveTimes,
   compareStockMoves,
   EMPTY_ITEM_BALANCE,
   STOCK_OFFSET_ACCOUNTS,
   valueStockMoves,
+  type MoveTime,
   type OrderedStockMove,
   type ValuedStockMove,
 } from '../../domain';
@@ -12,11 +14,11 @@ import { insertRows } from '../insertRows';
 import { toSqlList, type Db } from '../queryBuilder';
 import type { ItemBalanceRow, StockMoveRow } from '../tables';
 import {
-  compareToMoveTime,
+  buildMovePageFilter,
+  createBatchRowLookup,
   loadSaleCosts,
   loadStartBatches,
   loadStockHistory,
-  type StockHistory,
 } from './stockHistory';
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
@@ -25,6 +27,14 @@ interface StockChanges {
   added: OrderedStockMove[];
   removed: OrderedStockMove[];
   baseCurrency: string;
+}
+
+/** The work that remains for one item. */
+interface Revaluation {
+  itemId: string;
+  startTime: MoveTime;
+  /** The added and removed moves at or after `startTime`. */
+  changedMoves: OrderedStockMove[];
 }
 
 function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
@@ -43,66 +53,77 @@ function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, 
 
   for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
     const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
-    totals.addRow('batch_balances', sign, { ...batch, warehouseId });
+    totals.addRow('batch_balances', sign, { warehouseId, ...batch });
     if (lotNumber !== '' && quantityThousandths > 0)
-      totals.addRow('lot_receipts', sign, { ...batch, businessDate, hlc });
+      totals.addRow('lot_receipts', sign, { businessDate, hlc, ...batch });
   }
 }
 
-async function revalueMoves(db: Db, history: StockHistory, moves: OrderedStockMove[]): Promise<ValuedStockMove[]> {
-  const start = {
-    balance: history.startBalance ? parseItemBalanceRow(history.startBalance) : EMPTY_ITEM_BALANCE,
-    batchesByWarehouse: await loadStartBatches(db, history, moves),
-    saleCosts: await loadSaleCosts(db, history, moves),
-  };
-  return valueStockMoves(start, moves.sort(compareStockMoves));
+/** Revalues one page of each item's moves, and returns the work that remains. */
+async function revalueNextPages(
+  db: Db,
+  totals: TotalsBuffer,
+  { removed, baseCurrency }: StockChanges,
+  revaluations: readonly Revaluation[],
+): Promise<Revaluation[]> {
+  const itemIds = revaluations.map(({ itemId }) => itemId);
+  const removedDocumentIds = new Set(removed.map((move) => move.documentId));
+  const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
+  const balanceByItem = new Map(balances.map((row) => [row.itemId, row]));
+  const getBatchRows = createBatchRowLookup(db, itemIds);
+  const moveRows: StockMoveRow[] = [];
+  const balanceRows: ItemBalanceRow[] = [];
+  const remaining: Revaluation[] = [];
+
+  for (const { itemId, startTime, changedMoves } of revaluations) {
+    const history = await loadStockHistory(db, itemId, startTime, balanceByItem.get(itemId));
+    const { laterMoves, startBalance, endTime } = history;
+    const [pageChanges, nextChanges] = partition(
+      changedMoves,
+      (move) => !endTime || compareMoveTimes(move, endTime) < 0,
+    );
+    const moves = [...laterMoves, ...pageChanges].filter((move) => !removedDocumentIds.has(move.documentId));
+    const start = {
+      balance: startBalance ? parseItemBalanceRow(startBalance) : EMPTY_ITEM_BALANCE,
+      batchesByWarehouse: await loadStartBatches(db, history, moves, getBatchRows),
+      saleCosts: await loadSaleCosts(db, history, moves),
+    };
+    const valuedMoves = valueStockMoves(start, moves.sort(compareStockMoves));
+
+    if (laterMoves.length > 0) {
+      const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
+      await db.deleteFrom('stock_moves').where(pageFilter).execute();
+    }
+    for (const move of laterMoves) addMoveTotals(totals, move, -1, baseCurrency);
+    for (const move of valuedMoves) {
+      addMoveTotals(totals, move, 1, baseCurrency);
+      moveRows.push(buildStockMoveRow(move));
+    }
+
+    const lastMove = valuedMoves.at(-1);
+    const balanceRow = lastMove ? buildItemBalanceRow(lastMove) : startBalance;
+    if (endTime) remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges });
+    else if (balanceRow) balanceRows.push(balanceRow);
+    else await db.deleteFrom('item_balances').where('itemId', '=', itemId).execute();
+  }
+
+  // The trigger that sets `lastSaleDate` of a balance reads the stored moves.
+  await insertRows(db, 'stock_moves', moveRows);
+  await insertRows(db, 'item_balances', balanceRows);
+  return remaining;
 }
 
 /** Adds and removes stock moves. Each affected item is revalued from its earliest changed move onwards. */
 export async function projectStockMoves(db: Db, totals: TotalsBuffer, changes: StockChanges): Promise<void> {
   const changedMovesByItem = groupBy([...changes.added, ...changes.removed], (move) => move.itemId);
-  const itemIds = Object.keys(changedMovesByItem);
-  if (itemIds.length === 0) return;
-
-  const removedDocumentIds = new Set(changes.removed.map((move) => move.documentId));
-  const storedBalances = await db
-    .selectFrom('item_balances')
-    .selectAll()
-    .where('itemId', 'in', toSqlList(itemIds))
-    .execute();
-  const balanceByItem = new Map(storedBalances.map((row) => [row.itemId, row]));
-  const moveRows: StockMoveRow[] = [];
-  const balanceRows: ItemBalanceRow[] = [];
-
-  for (const [itemId, changedMoves] of Object.entries(changedMovesByItem)) {
-    const startTime = changedMoves.reduce((earliest, move) =>
-      compareStockMoves(move, earliest) < 0 ? move : earliest,
-    );
-    const history = await loadStockHistory(db, itemId, startTime, balanceByItem.get(itemId));
-    const remainingMoves = [...history.laterMoves, ...changedMoves].filter(
-      (move) => !removedDocumentIds.has(move.documentId),
-    );
-    const valuedMoves = await revalueMoves(db, history, remainingMoves);
-
-    if (history.laterMoves.length > 0) {
-      await db
-        .deleteFrom('stock_moves')
-        .where('itemId', '=', itemId)
-        .where(compareToMoveTime('>=', startTime))
-        .execute();
-    }
-    for (const move of history.laterMoves) addMoveTotals(totals, move, -1, changes.baseCurrency);
-    for (const move of valuedMoves) {
-      addMoveTotals(totals, move, 1, changes.baseCurrency);
-      moveRows.push(buildStockMoveRow(move));
-    }
-
-    const lastMove = valuedMoves.at(-1);
-    const balanceRow = lastMove ? buildItemBalanceRow(lastMove) : history.startBalance;
-    if (balanceRow) balanceRows.push(balanceRow);
-    else await db.deleteFrom('item_balances').where('itemId', '=', itemId).execute();
+  let revaluations = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
+    itemId,
+    startTime: changedMoves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest)),
+    changedMoves,
+  }));
+  while (revaluations.length > 0) {
+    revaluations = await revalueNextPages(db, totals, changes, revaluations);
+    // A count on the next page needs `batch_balances` to agree with the stored moves.
+    if (revaluations.length > 0) await totals.writeChanges(db);
   }
-
-  await insertRows(db, 'stock_moves', moveRows);
-  await insertRows(db, 'item_balances', balanceRows);
 }

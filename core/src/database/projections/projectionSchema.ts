@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 2;
+export const PROJECTION_VERSION = 3;
 
 function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
   const columns = [
@@ -31,7 +31,8 @@ const TABLE_DEFINITIONS = {
     lotNumber TEXT, expiryDate TEXT, quantityThousandths INTEGER, costValue INTEGER, costThousandths INTEGER,
     value INTEGER, costAdjustment INTEGER, details TEXT,
     PRIMARY KEY (itemId, businessDate, hlc, documentId, moveIndex)) STRICT, WITHOUT ROWID`,
-  item_balances: `(${ITEM_BALANCE_COLUMNS}, PRIMARY KEY (itemId)) STRICT, WITHOUT ROWID`,
+  item_balances: `(${ITEM_BALANCE_COLUMNS}, lastSaleDate TEXT, PRIMARY KEY (itemId)) STRICT, WITHOUT ROWID`,
+  item_shortages: `(id TEXT PRIMARY KEY, searchText TEXT) STRICT, WITHOUT ROWID`,
   high_water_marks: `(name TEXT PRIMARY KEY, value INTEGER) STRICT, WITHOUT ROWID`,
   items: `(id TEXT PRIMARY KEY, name TEXT, searchText TEXT, groupId TEXT, baseUnitName TEXT,
     minimumStockThousandths INTEGER, isService INTEGER, isActive INTEGER, isDeleted INTEGER) STRICT, WITHOUT ROWID`,
@@ -55,11 +56,31 @@ const INDEX_DEFINITIONS = {
   lot_receipts_by_lot: 'lot_receipts (lotNumber COLLATE NOCASE, itemId)',
   journal_lines_by_account: 'journal_lines (account, subledgerId, businessDate, hlc)',
   open_items_by_document: 'open_items (documentId)',
+  open_items_by_party: 'open_items (partyId, documentId)',
+  open_receivables_by_document: `open_items (account, documentId) WHERE account = 'receivable'`,
   batch_balances_by_expiry: `batch_balances (expiryDate, quantityThousandths) WHERE expiryDate <> ''`,
   items_by_search_text: 'items (searchText, id, isDeleted, isActive)',
+  item_shortages_by_search_text: 'item_shortages (searchText)',
   items_by_group: 'items (groupId, searchText)',
   item_barcodes_by_item: 'item_barcodes (itemId)',
   parties_by_search_text: 'parties (searchText)',
+};
+
+function buildShortageUpdate(itemId: string): string {
+  return `DELETE FROM item_shortages WHERE id = ${itemId};
+    INSERT INTO item_shortages SELECT id, searchText FROM items LEFT JOIN item_balances ON itemId = id
+    WHERE id = ${itemId} AND isActive AND NOT isDeleted AND NOT isService
+      AND coalesce(balanceThousandths, 0) <= minimumStockThousandths;`;
+}
+
+// Rows of these tables are written with REPLACE, which fires insert triggers only.
+const TRIGGER_DEFINITIONS = {
+  item_saved: `AFTER INSERT ON items BEGIN ${buildShortageUpdate('new.id')} END`,
+  item_balance_deleted: `AFTER DELETE ON item_balances BEGIN ${buildShortageUpdate('old.itemId')} END`,
+  item_balance_saved: `AFTER INSERT ON item_balances BEGIN ${buildShortageUpdate('new.itemId')}
+    UPDATE item_balances SET lastSaleDate = (
+      SELECT businessDate FROM stock_moves WHERE itemId = new.itemId AND kind = 'sale' ORDER BY businessDate DESC LIMIT 1
+    ) WHERE itemId = new.itemId; END`,
 };
 
 export const PROJECTION_TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
@@ -67,5 +88,6 @@ export const PROJECTION_TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
 export const PROJECTION_SCHEMA_STATEMENTS = [
   ...Object.entries(TABLE_DEFINITIONS).map(([name, definition]) => `CREATE TABLE ${name} ${definition}`),
   ...Object.entries(INDEX_DEFINITIONS).map(([name, definition]) => `CREATE INDEX ${name} ON ${definition}`),
+  ...Object.entries(TRIGGER_DEFINITIONS).map(([name, definition]) => `CREATE TRIGGER ${name} ${definition}`),
   ...Object.entries(TOTALS_TABLE_LAYOUTS).map(([name, layout]) => buildZeroRowTrigger(name, layout)),
 ];

@@ -29,12 +29,17 @@ async function projectCollection(
   }
 }
 
-/** Recreates every projection from `master_data` and `posted_documents`. The caller holds a transaction. */
-export async function rebuildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
-  for (const tableName of PROJECTION_TABLE_NAMES) await db.schema.dropTable(tableName).ifExists().execute();
+/** Creates the projection tables in the main schema, and fills them from `master_data` and `posted_documents`. */
+export async function buildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
   for (const statement of PROJECTION_SCHEMA_STATEMENTS) await sql.raw(statement).execute(db);
   await projectCollection(db, 'master_data', projectMasterRecords);
   await projectCollection(db, 'posted_documents', projectDocuments, onProgress);
+}
+
+/** Recreates every projection. The caller holds a transaction. */
+export async function rebuildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
+  for (const tableName of PROJECTION_TABLE_NAMES) await db.schema.dropTable(tableName).ifExists().execute();
+  await buildProjections(db, onProgress);
   await sql`UPDATE projection_version SET version = ${PROJECTION_VERSION}`.execute(db);
 }
 

@@ -1,3 +1,4 @@
+import { groupBy, once } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import {
   compareMoveTimes,
@@ -9,22 +10,47 @@ import {
   type UnitCost,
   type ValuedStockMove,
 } from '../../domain';
-import type { Db } from '../queryBuilder';
-import type { ItemBalanceRow } from '../tables';
+import { toSqlList, type Db } from '../queryBuilder';
+import type { ItemBalanceRow, StockMoveRow, Tables } from '../tables';
 import { buildItemBalanceRow, parseBatchRow, parseStockMoveRow } from './stockRows';
 
-/** The stored moves of one item, split at `startTime`. */
-export interface StockHistory {
+/** Bounds the memory that revaluing an item takes. */
+export const MOVE_PAGE_SIZE = 500;
+
+interface MovePage {
+  /** The stored moves from the page's start time until before `endTime`. */
+  laterMoves: ValuedStockMove[];
+  /** The start time of the next page, if there is one. */
+  endTime: MoveTime | undefined;
+}
+
+/** One page of an item's stored moves, and the balance before it. */
+export interface StockHistory extends MovePage {
   itemId: string;
   startTime: MoveTime;
   /** The balance after the last move before `startTime`. */
   startBalance: ItemBalanceRow | undefined;
-  /** The moves at or after `startTime`. */
-  laterMoves: ValuedStockMove[];
 }
 
-export function compareToMoveTime(operator: '<' | '=' | '>=', time: MoveTime): RawBuilder<SqlBool> {
+function compareToMoveTime(operator: '<' | '=' | '>' | '>=', time: MoveTime): RawBuilder<SqlBool> {
   return sql`(businessDate, hlc) ${sql.raw(operator)} (${time.businessDate}, ${time.hlc})`;
+}
+
+export function buildMovePageFilter(itemId: string, startTime: MoveTime, endTime?: MoveTime): RawBuilder<SqlBool> {
+  const isBeforeEnd = endTime ? compareToMoveTime('<', endTime) : sql`true`;
+  return sql`itemId = ${itemId} AND ${compareToMoveTime('>=', startTime)} AND ${isBeforeEnd}`;
+}
+
+/** Moves with the same time stay on one page. */
+async function loadMovePage(db: Db, itemId: string, startTime: MoveTime): Promise<MovePage> {
+  const {
+    rows: [endTime],
+  } = await sql<MoveTime>`
+    SELECT businessDate, hlc FROM stock_moves WHERE itemId = ${itemId} AND ${compareToMoveTime('>', startTime)}
+    ORDER BY businessDate, hlc LIMIT 1 OFFSET ${sql.lit(MOVE_PAGE_SIZE)}`.execute(db);
+  const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
+  const rows = await db.selectFrom('stock_moves').selectAll().where(pageFilter).execute();
+  return { laterMoves: rows.map(parseStockMoveRow), endTime };
 }
 
 export async function loadStockHistory(
@@ -34,17 +60,24 @@ export async function loadStockHistory(
   currentBalance: ItemBalanceRow | undefined,
 ): Promise<StockHistory> {
   if (!currentBalance || compareMoveTimes(currentBalance, startTime) < 0) {
-    return { itemId, startTime, startBalance: currentBalance, laterMoves: [] };
+    return { itemId, startTime, startBalance: currentBalance, laterMoves: [], endTime: undefined };
   }
-  const itemMoves = db.selectFrom('stock_moves').selectAll().where('itemId', '=', itemId);
-  const laterRows = await itemMoves.where(compareToMoveTime('>=', startTime)).execute();
-  const previousRow = await itemMoves
-    .where(compareToMoveTime('<', startTime))
-    .orderBy(sql`businessDate DESC, hlc DESC, documentId DESC, moveIndex DESC`)
-    .limit(1)
-    .executeTakeFirst();
-  const startBalance = previousRow && buildItemBalanceRow(parseStockMoveRow(previousRow));
-  return { itemId, startTime, startBalance, laterMoves: laterRows.map(parseStockMoveRow) };
+  const { rows } = await sql<StockMoveRow>`
+    SELECT * FROM stock_moves WHERE itemId = ${itemId} AND ${compareToMoveTime('<', startTime)}
+    ORDER BY businessDate DESC, hlc DESC, documentId DESC, moveIndex DESC LIMIT 1`.execute(db);
+  const startBalance = rows[0] && buildItemBalanceRow(parseStockMoveRow(rows[0]));
+  return { itemId, startTime, startBalance, ...(await loadMovePage(db, itemId, startTime)) };
+}
+
+export type BatchRowLookup = (itemId: string) => Promise<Tables['batch_balances'][]>;
+
+/** Reads the current batches of `itemIds` in one statement, at the first call. Only a count needs them. */
+export function createBatchRowLookup(db: Db, itemIds: readonly string[]): BatchRowLookup {
+  const loadRowsByItem = once(async () => {
+    const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
+    return groupBy(rows, (row) => row.itemId);
+  });
+  return async (itemId) => (await loadRowsByItem())[itemId] ?? [];
 }
 
 /** The batches at `history.startTime` in each warehouse that `moves` count: current batches less later changes. */
@@ -52,20 +85,20 @@ export async function loadStartBatches(
   db: Db,
   history: StockHistory,
   moves: readonly OrderedStockMove[],
+  getBatchRows: BatchRowLookup,
 ): Promise<Map<string, BatchQuantity[]>> {
   const batchesByWarehouse = new Map<string, BatchQuantity[]>();
   for (const { warehouseId, countedBatches } of moves) {
     if (!countedBatches || batchesByWarehouse.has(warehouseId)) continue;
-    const rows = await db
-      .selectFrom('batch_balances')
-      .selectAll()
-      .where('itemId', '=', history.itemId)
-      .where('warehouseId', '=', warehouseId)
-      .execute();
-    const laterChanges = history.laterMoves
-      .filter((move) => move.warehouseId === warehouseId)
-      .flatMap((move) => move.batchChanges);
-    batchesByWarehouse.set(warehouseId, subtractBatches(rows.map(parseBatchRow), laterChanges));
+    const isInWarehouse = (row: { warehouseId: string }): boolean => row.warehouseId === warehouseId;
+    let batches = (await getBatchRows(history.itemId)).filter(isInWarehouse).map(parseBatchRow);
+    let page: MovePage | undefined = history;
+    while (page) {
+      const laterChanges = page.laterMoves.filter(isInWarehouse).flatMap((move) => move.batchChanges);
+      batches = subtractBatches(batches, laterChanges);
+      page = page.endTime && (await loadMovePage(db, history.itemId, page.endTime));
+    }
+    batchesByWarehouse.set(warehouseId, batches);
   }
   return batchesByWarehouse;
 }

@@ -36,7 +36,6 @@ export function parseStockMoveRow(row: StockMoveRow): ValuedStockMove {
   const { itemId, businessDate, hlc, documentId, moveIndex, kind, warehouseId, value, costAdjustment } = row;
   const batch = parseBatchRow(row);
   return {
-    ...batch,
     itemId,
     businessDate,
     hlc,
@@ -49,6 +48,7 @@ export function parseStockMoveRow(row: StockMoveRow): ValuedStockMove {
     unitCost: { value: row.costValue, quantityThousandths: row.costThousandths },
     balance: parseItemBalanceRow(row),
     batchChanges: [batch],
+    ...batch,
     ...(row.details === null ? {} : (JSON.parse(row.details) as MoveDetails)),
   };
 }
@@ -58,7 +58,6 @@ export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
   const { source, countedBatches, batchChanges } = move;
   const details: MoveDetails | undefined = countedBatches ? { countedBatches, batchChanges } : source && { source };
   return {
-    ...buildItemBalanceRow(move),
     documentId,
     moveIndex,
     kind,
@@ -71,6 +70,7 @@ export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
     costValue: move.unitCost.value,
     costThousandths: move.unitCost.quantityThousandths,
     details: details ? JSON.stringify(details, DETAIL_KEYS) : null,
+    ...buildItemBalanceRow(move),
   };
 }
 

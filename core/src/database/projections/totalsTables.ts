@@ -17,6 +17,7 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
     account_balances: { keyColumns: ['account', 'subledgerId', 'currency'], sumColumns: ['amount', 'baseAmount'] },
     daily_account_totals: { keyColumns: ['businessDate', 'account'], sumColumns: ['baseAmount'] },
     monthly_account_totals: { keyColumns: ['month', 'account'], sumColumns: ['baseAmount'] },
+    daily_money_totals: { keyColumns: ['account', 'subledgerId', 'currency', 'businessDate'], sumColumns: ['amount'] },
     open_items: { keyColumns: ['partyId', 'currency', 'documentId', 'account'], sumColumns: ['amount', 'baseAmount'] },
     open_item_settlements: { keyColumns: ['openItemId', 'documentId'], sumColumns: ['amount', 'baseAmount'] },
     uncleared_bank_entries: {

@@ -127,9 +127,10 @@ async function readDebtPage(
     .whereRef('documents.id', '=', 'open_items.documentId')
     .where(await buildInvoiceCondition(context, { ...search, cursor: null }, today))
     .where(buildCursorFilter(['open_items.documentId'], '<', cursor));
-  // The unary plus keeps SQLite on the index that is already in order, so it stops after one page.
-  if (partyId) query = query.where(sql`+open_items.partyId`, '=', partyId);
-  if (type) query = query.where('open_items.account', '=', isSupplierInvoice(type) ? 'payable' : 'receivable');
+  // Each of the two conditions has an index in the order of the page, so only one is given.
+  if (partyId) query = query.where('open_items.partyId', '=', partyId);
+  else if (type)
+    query = query.where('open_items.account', '=', sql.lit(isSupplierInvoice(type) ? 'payable' : 'receivable'));
   const rows = await query.orderBy('open_items.documentId', 'desc').limit(PAGE_SIZE).execute();
   return buildPage(rows, (row) => [row.id]);
 }

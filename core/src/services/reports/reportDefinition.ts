@@ -30,6 +30,8 @@ export interface ReportDefinition {
   rowCurrencyColumns?: readonly ColumnKey[];
   /** Rows can be matched by ID with those of the previous period. */
   isComparable?: boolean;
+  /** It reads a row for each document or item, not only totals. */
+  isScan?: boolean;
   trend?: Trend;
   /** A report has `loadPage` if the catalog marks it as paged, and `loadContent` otherwise. */
   loadContent?: (context: ReportContext) => Promise<ReportSummary & { rows: ReportRow[] }>;

@@ -73,7 +73,12 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
   });
 }
 
-export const getReport = defineQuery({ permission: 'reports.view', run: loadReport });
+export const getReport = defineQuery({
+  permission: 'reports.view',
+  // On the shared connection, a scan would delay the barcode lookups of a sale.
+  usesSnapshot: ({ name }: ReportRequest) => REPORT_DEFINITIONS[name].isScan ?? false,
+  run: loadReport,
+});
 
 /** The rows of a paged report. Any other report has them in `getReport`, and none here. */
 export const listReportRows = defineQuery({

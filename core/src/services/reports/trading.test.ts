@@ -4,6 +4,7 @@ import { createTradingShop, readCells, readReport } from '../../../test/reportFi
 import { addReturn } from '../../../test/returnFixtures';
 import { ALL_DATES } from '../../domain';
 import { listDocuments } from '../documents';
+import { deleteItemGroup } from '../items';
 
 const SALES_REPORTS = [
   'sales-by-day',
@@ -62,6 +63,18 @@ describe('sales', () => {
     expect(await readCells(owner, 'sales-by-item', ['item', 'profit'], { groupId: drinks.id })).toEqual([
       ['Water', 8_000],
       ['Total', 8_000],
+    ]);
+  });
+
+  it('counts the items of a deleted group as ungrouped', async () => {
+    const { owner, drinks } = await createTradingShop();
+    await deleteItemGroup(owner, drinks.id);
+
+    expect(await readCells(owner, 'sales-by-group', ['netSales'])).toEqual([[30_000], [30_000]]);
+    expect(await readCells(owner, 'sales-by-item', ['item'], { groupId: '' })).toEqual([
+      ['Water'],
+      ['Rice'],
+      ['Total'],
     ]);
   });
 

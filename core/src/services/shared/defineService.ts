@@ -1,6 +1,12 @@
 import type { z } from 'zod';
-import type { Db } from '../../database';
-import { InputValidationError, type AccessRule, type DocumentOf, type DocumentType } from '../../domain';
+import { loadMasterData, type Db } from '../../database';
+import {
+  InputValidationError,
+  SHOP_SETTINGS_ID,
+  type AccessRule,
+  type DocumentOf,
+  type DocumentType,
+} from '../../domain';
 import { requirePermission } from './authorization';
 import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteContext } from './context';
 import { findDocument } from './documents';
@@ -54,6 +60,8 @@ export function defineCommand<Schema extends z.ZodType, Result>(
   const { permission, inputSchema, run } = definition;
   function runCommand(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
     return session.database.runTransaction(async (transaction) => {
+      // Most commands read these three, which one statement puts in the transaction's cache.
+      await loadMasterData(transaction.db, [session.userId, session.deviceId, SHOP_SETTINGS_ID]);
       const serviceContext = await authorizeUser(session, transaction.db, permission);
       const context = { ...serviceContext, transaction, approvals, unauditedApprovals: new Set<Approval>() };
       const result = await run(context, parseInput(inputSchema, input));
@@ -81,13 +89,14 @@ export function definePostingCommand<Schema extends z.ZodType<{ id: string }>, T
 export function defineQuery<Result, Input = void>(definition: {
   permission: AccessRule;
   /** For a report or an export: its statements see one state, on a connection of their own. */
-  usesSnapshot?: boolean;
+  usesSnapshot?: boolean | ((input: Input) => boolean);
   run: (context: ServiceContext, input: Input) => Promise<Result>;
 }): Query<Input, Result> {
   const { permission, usesSnapshot, run } = definition;
-  function runQuery(session: Session, input: Input): Promise<Result> {
-    const runAuthorized = async (db: Db): Promise<Result> => run(await authorizeUser(session, db, permission), input);
-    return usesSnapshot ? session.database.readSnapshot(runAuthorized) : runAuthorized(session.database.reader);
+  async function runQuery(session: Session, input: Input): Promise<Result> {
+    const context = await authorizeUser(session, session.database.reader, permission);
+    const isSnapshot = typeof usesSnapshot === 'function' ? usesSnapshot(input) : usesSnapshot;
+    return isSnapshot ? session.database.readSnapshot((db) => run({ ...context, db }, input)) : run(context, input);
   }
   return Object.assign(runQuery, { permission });
 }

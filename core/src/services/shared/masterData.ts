@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { toSqlList, type Db } from '../../database';
+import { loadMasterData, type Db } from '../../database';
 import {
   BusinessRuleError,
   SCHEMA_VERSION,
@@ -22,15 +22,18 @@ export type MasterFields<Kind extends MasterKind> = Omit<
 /** Returns the record with this ID, or throws `recordNotFound`. */
 export type RecordLookup<Kind extends MasterKind> = (id: string) => MasterRecordOf<Kind>;
 
+function parseRecord<Kind extends MasterKind>(kind: Kind, data: string | undefined): MasterRecordOf<Kind> | null {
+  const record = data ? (JSON.parse(data) as MasterRecordOf<Kind>) : null;
+  return record?.kind === kind ? record : null;
+}
+
 /** Includes a deleted record, since documents and balances can still refer to it. */
 export async function findMasterRecord<Kind extends MasterKind>(
   db: Db,
   kind: Kind,
   id: string,
 ): Promise<MasterRecordOf<Kind> | null> {
-  const row = await db.selectFrom('master_data').select('data').where('id', '=', id).executeTakeFirst();
-  const record = row && (JSON.parse(row.data) as MasterRecordOf<Kind>);
-  return record?.kind === kind ? record : null;
+  return parseRecord(kind, (await loadMasterData(db, [id])).get(id));
 }
 
 export async function getMasterRecord<Kind extends MasterKind>(
@@ -49,11 +52,11 @@ export async function loadMasterRecords<Kind extends MasterKind>(
   kind: Kind,
   ids: readonly string[],
 ): Promise<RecordLookup<Kind>> {
-  const rows = await db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', toSqlList(ids)).execute();
-  const recordById = new Map(rows.map((row) => [row.id, JSON.parse(row.data) as MasterRecordOf<Kind>]));
+  const dataById = await loadMasterData(db, ids);
+  const recordById = new Map([...dataById].map(([id, data]) => [id, parseRecord(kind, data)]));
   return (id) => {
     const record = recordById.get(id);
-    if (record?.kind !== kind) throw new BusinessRuleError('recordNotFound', { kind, id });
+    if (!record) throw new BusinessRuleError('recordNotFound', { kind, id });
     return record;
   };
 }

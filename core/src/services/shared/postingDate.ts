@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { BusinessRuleError, countDaysBetween, dateSchema, getToday, type DocumentOf, type IsoDate } from '../../domain';
 import { requireConfirmation } from './authorization';
@@ -10,15 +11,11 @@ const MAX_UNCONFIRMED_GAP_DAYS = 7;
 export type PeriodLock = Pick<DocumentOf<'periodLock'>, 'closedThrough' | 'lockDate'>;
 
 export async function getPeriodLock(db: Db): Promise<PeriodLock> {
-  const row = await db
-    .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select('data')
-    .where('type', '=', 'periodLock')
-    .orderBy('hlc', 'desc')
-    .orderBy('documents.id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  // `type` is a literal: a parameter that could select a partial index makes SQLite plan the statement twice.
+  const { rows } = await sql<{ data: string }>`
+    SELECT data FROM documents JOIN posted_documents USING (id)
+    WHERE type = 'periodLock' ORDER BY hlc DESC, id DESC LIMIT 1`.execute(db);
+  const [row] = rows;
   if (!row) return { closedThrough: null, lockDate: null };
   const { closedThrough, lockDate } = JSON.parse(row.data) as PeriodLock;
   return { closedThrough, lockDate };

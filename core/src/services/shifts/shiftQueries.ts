@@ -20,6 +20,7 @@ import {
   getClosableOpening,
   getShiftOpening,
   hasOpenedShift,
+  loadShiftClosings,
 } from './shiftRecords';
 
 export const VIEW_SHIFTS = ['shifts.operate', 'documents.viewAll'] as const;
@@ -105,9 +106,11 @@ export const getExpectedCash = defineQuery({
 export async function loadShifts({ db, user }: ServiceContext, request: PeriodPageRequest): Promise<Page<Shift>> {
   const conditions = hasPermission(user, 'documents.viewAll') ? [] : [sql<SqlBool>`userId = ${user.id}`];
   const { rows: openings, nextCursor } = await loadDocumentsByType(db, 'shiftOpen', request, conditions);
-  const rows = await Promise.all(
-    openings.map(async (opening) => ({ opening, closing: await findShiftClosing(db, opening.id) })),
+  const closings = await loadShiftClosings(
+    db,
+    openings.map(({ id }) => id),
   );
+  const rows = openings.map((opening) => ({ opening, closing: closings.get(opening.id) ?? null }));
   return { rows, nextCursor };
 }
 

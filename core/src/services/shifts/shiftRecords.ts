@@ -7,16 +7,20 @@ export async function getShiftOpening(db: Db, shiftId: string): Promise<Document
   return (await getDocument(db, shiftId, ['shiftOpen'])).document;
 }
 
+/** The closing document of each closed shift, by shift ID. */
+export async function loadShiftClosings(
+  db: Db,
+  shiftIds: readonly string[],
+): Promise<Map<string, DocumentOf<'shiftClose'>>> {
+  const { rows } = await sql<{ referenceId: string; data: string }>`
+    SELECT referenceId, data FROM documents INDEXED BY documents_by_reference JOIN posted_documents USING (id)
+    WHERE referenceId IN ${toSqlList(shiftIds)} AND referenceId IS NOT NULL
+      AND type = 'shiftClose' AND status = 'effective'`.execute(db);
+  return new Map(rows.map(({ referenceId, data }) => [referenceId, JSON.parse(data) as DocumentOf<'shiftClose'>]));
+}
+
 export async function findShiftClosing(db: Db, shiftId: string): Promise<DocumentOf<'shiftClose'> | null> {
-  const row = await db
-    .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select('data')
-    .where('referenceId', '=', shiftId)
-    .where('type', '=', 'shiftClose')
-    .where('status', '=', 'effective')
-    .executeTakeFirst();
-  return row ? (JSON.parse(row.data) as DocumentOf<'shiftClose'>) : null;
+  return (await loadShiftClosings(db, [shiftId])).get(shiftId) ?? null;
 }
 
 /** The opening document of the device's open shift. */

@@ -53,6 +53,7 @@ async function loadDemand({ db, platform }: ServiceContext): Promise<DemandRow[]
 /** What to buy to cover `coverageDays` days of sales, grouped by each item's last supplier. */
 export const listReorderSuggestions = defineQuery({
   permission: VIEW_REORDER,
+  usesSnapshot: true,
   async run(context, { coverageDays }: { coverageDays: number }): Promise<ReorderGroup[]> {
     const { db } = context;
     const demands = (await loadDemand(context)).filter((demand) => calculateReorderQuantity(demand, coverageDays) > 0);

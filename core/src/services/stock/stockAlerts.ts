@@ -43,10 +43,6 @@ export interface SlowMovingItem extends ItemQuantityRow {
 
 export type ExpiryStatus = 'nearExpiry' | 'expired';
 
-const SHORTAGE_SOURCE = sql`
-  items LEFT JOIN item_balances ON item_balances.itemId = items.id
-  WHERE isActive AND NOT isDeleted AND NOT isService AND coalesce(balanceThousandths, 0) <= minimumStockThousandths`;
-
 /** The condition on `batch_balances` that selects the batches in stock with this status. */
 export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<RawBuilder<SqlBool>> {
   const today = getToday(context.platform.clock);
@@ -64,7 +60,7 @@ export const getStockAlertCounts = defineQuery({
     const isExpired = await buildExpiryFilter(context, 'expired');
     return context.db
       .selectNoFrom([
-        sql<number>`(SELECT count(*) FROM ${SHORTAGE_SOURCE})`.as('shortages'),
+        sql<number>`(SELECT count(*) FROM item_shortages)`.as('shortages'),
         sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isNearExpiry})`.as('nearExpiry'),
         sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isExpired})`.as('expired'),
       ])
@@ -73,10 +69,13 @@ export const getStockAlertCounts = defineQuery({
 });
 
 /** Active items whose stock over all warehouses is at or below their minimum. */
+export const SHORTAGES_QUERY = sql<Shortage>`
+  SELECT ${ITEM_COLUMNS}, coalesce(balanceThousandths, 0) AS quantityThousandths, minimumStockThousandths
+  FROM item_shortages CROSS JOIN items USING (id, searchText)
+  LEFT JOIN item_balances ON item_balances.itemId = items.id`;
+
 export async function loadShortages({ db }: ServiceContext, search: StockSearch): Promise<Page<Shortage>> {
-  const { rows } = await sql<Shortage>`
-    SELECT ${ITEM_COLUMNS}, coalesce(balanceThousandths, 0) AS quantityThousandths, minimumStockThousandths
-    FROM ${SHORTAGE_SOURCE} AND ${buildItemPageClause(search)}`.execute(db);
+  const { rows } = await sql<Shortage>`${SHORTAGES_QUERY} WHERE ${buildItemPageClause(search)}`.execute(db);
   return buildItemPage(rows);
 }
 
@@ -95,17 +94,19 @@ export async function loadExpiringBatches(
   return buildPage(rows, (row) => sortColumns.map((column) => row[column]));
 }
 
-/** Items in stock without a sale in the last `SLOW_MOVING_DAYS` days. */
-export async function loadSlowMovingItems(context: ServiceContext, search: StockSearch): Promise<Page<SlowMovingItem>> {
-  const cutoffDate = addCalendarDays(getToday(context.platform.clock), -SLOW_MOVING_DAYS);
-  const saleDates = sql`SELECT move.businessDate FROM stock_moves AS move WHERE move.itemId = items.id AND kind = 'sale'`;
-  const { rows } = await sql<SlowMovingItem>`
-    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths,
-      ${hasPermission(context.user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value,
-      (${saleDates} ORDER BY move.businessDate DESC LIMIT 1) AS lastSaleDate
+/** Items in stock without a sale in the last `SLOW_MOVING_DAYS` days. The query ends with its `WHERE` clause. */
+export function selectSlowMovingItems({ platform, user }: ServiceContext): RawBuilder<SlowMovingItem> {
+  const cutoffDate = addCalendarDays(getToday(platform.clock), -SLOW_MOVING_DAYS);
+  return sql`
+    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths, lastSaleDate,
+      ${hasPermission(user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value
     FROM items CROSS JOIN item_balances ON item_balances.itemId = items.id
-    WHERE balanceThousandths > 0 AND NOT EXISTS (${saleDates} AND move.businessDate > ${cutoffDate})
-      AND ${buildItemPageClause(search)}`.execute(context.db);
+    WHERE balanceThousandths > 0 AND coalesce(lastSaleDate, '') <= ${cutoffDate}`;
+}
+
+export async function loadSlowMovingItems(context: ServiceContext, search: StockSearch): Promise<Page<SlowMovingItem>> {
+  const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} AND ${buildItemPageClause(search)}`;
+  const { rows } = await query.execute(context.db);
   return buildItemPage(rows);
 }
 

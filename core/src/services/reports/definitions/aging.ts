@@ -15,6 +15,7 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
     columns: ['party', 'currency', ...AMOUNT_COLUMNS],
     valueColumn: 'balance',
     rowCurrencyColumns: AMOUNT_COLUMNS,
+    isScan: true,
     async loadContent(context) {
       const { db, range, labels } = context;
       const debts = (await loadAging(db, range.to))
@@ -27,7 +28,7 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
           currency,
           ...mapValues({ ...buckets, balance }, toOwedAmount),
         },
-        target: { kind: 'party', partyId },
+        target: { kind: 'party', partyId, currency },
       }));
       return {
         headline: { label: labels.lines[side], amount: toOwedAmount(sumBy(debts, (debt) => debt.baseBalance)) },

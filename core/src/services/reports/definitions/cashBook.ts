@@ -4,7 +4,7 @@ import type { ReportRow } from '../../../domain/reports';
 import { buildCursorFilter, buildPage, PAGE_SIZE, type Cursor, type Page } from '../../shared';
 import type { ReportContext, ReportDefinition, RowSearch } from '../reportDefinition';
 import { buildDocumentJoin, buildEntryRow, ENTRY_COLUMNS, type EntryDocument } from './entryDocument';
-import { buildBookFilter, findBookTotals, listBooks, type MoneyBook } from './moneyBooks';
+import { buildBookFilter, findOpeningBalance, listBooks, type MoneyBook } from './moneyBooks';
 
 type BookEntry = Pick<Tables['journal_lines'], 'hlc' | 'amount'> & EntryDocument;
 
@@ -41,8 +41,8 @@ async function loadBookPage(
     cells: { ...bookCells, document: context.labels.lines[id], balance },
   });
 
-  const startBalance = cursor ? cursor[1] : (await findBookTotals(context, book))?.openingBalance;
-  if (startBalance === undefined) return { rows: [], nextCursor: null };
+  const startBalance = cursor ? cursor[1] : await findOpeningBalance(context, book);
+  if (startBalance === null) return { rows: [], nextCursor: null };
   const entries = await loadEntries(context, book, { cursor: cursor?.slice(2), searchText });
   // A search skips entries, so its rows have no running balance.
   const showsBalance = searchText === '';

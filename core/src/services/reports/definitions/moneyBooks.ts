@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import type { MoneyAccountType } from '../../../domain';
+import type { DateRange, MoneyAccountType } from '../../../domain';
 import { listMasterRecords } from '../../shared';
 import type { ReportContext } from '../reportDefinition';
+import { buildDateFilter } from '../reportRows';
 
 /** One currency of a cash register or bank account. */
 export interface MoneyBook {
@@ -37,17 +38,31 @@ export function buildBookFilter({ accountType, accountId, currency }: MoneyBook)
   return sql`account = ${accountType} AND subledgerId = ${accountId} AND currency = ${currency}`;
 }
 
-/** Works back from the current balance, so it reads no line before the period. Null for an idle, empty book. */
-export async function findBookTotals({ db, range }: ReportContext, book: MoneyBook): Promise<BookTotals | null> {
-  const { rows } = await sql<Omit<BookTotals, 'balance'>>`
-    SELECT
-      coalesce((SELECT amount FROM account_balances WHERE ${buildBookFilter(book)}), 0) - coalesce(sum(amount), 0)
-        AS openingBalance,
-      coalesce(sum(amount) FILTER (WHERE amount > 0 AND businessDate <= ${range.to}), 0) AS received,
-      coalesce(-sum(amount) FILTER (WHERE amount < 0 AND businessDate <= ${range.to}), 0) AS paid
-    FROM journal_lines INDEXED BY journal_lines_by_account
-    WHERE ${buildBookFilter(book)} AND businessDate >= ${range.from}`.execute(db);
-  const [totals] = rows;
-  if (!totals || Object.values(totals).every((amount) => amount === 0)) return null;
-  return { ...totals, balance: totals.openingBalance + totals.received - totals.paid };
+function buildEntrySource(book: MoneyBook, range: DateRange): RawBuilder<unknown> {
+  return sql`journal_lines INDEXED BY journal_lines_by_account
+    WHERE ${buildBookFilter(book)} AND ${buildDateFilter(range)} AND amount <> 0`;
+}
+
+/** Null for a book that starts the period empty and has no entry in it. */
+export async function findOpeningBalance({ db, range }: ReportContext, book: MoneyBook): Promise<number | null> {
+  const { openingBalance, hasEntries } = await db
+    .selectFrom('daily_money_totals')
+    .select([
+      sql<number>`coalesce(sum(amount), 0)`.as('openingBalance'),
+      sql<number>`EXISTS (SELECT 1 FROM ${buildEntrySource(book, range)})`.as('hasEntries'),
+    ])
+    .where(buildBookFilter(book))
+    .where('businessDate', '<', range.from)
+    .executeTakeFirstOrThrow();
+  return openingBalance !== 0 || hasEntries ? openingBalance : null;
+}
+
+export async function findBookTotals(context: ReportContext, book: MoneyBook): Promise<BookTotals | null> {
+  const openingBalance = await findOpeningBalance(context, book);
+  if (openingBalance === null) return null;
+  const { rows } = await sql<Pick<BookTotals, 'received' | 'paid'>>`
+    SELECT coalesce(sum(max(amount, 0)), 0) AS received, coalesce(sum(max(-amount, 0)), 0) AS paid
+    FROM ${buildEntrySource(book, context.range)}`.execute(context.db);
+  const { received = 0, paid = 0 } = rows[0] ?? {};
+  return { openingBalance, received, paid, balance: openingBalance + received - paid };
 }

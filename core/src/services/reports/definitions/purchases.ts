@@ -18,6 +18,7 @@ export const purchases: ReportDefinition = {
   columns: ['supplier', ...FIGURE_COLUMNS],
   valueColumn: 'total',
   isComparable: true,
+  isScan: true,
   trend: {
     getLabel: (labels) => labels.lines.netPurchases,
     isRiseFavorable: false,

@@ -65,6 +65,7 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     columns: [titleColumn, ...detailColumns, 'netSales', 'cost', 'profit', 'margin'],
     valueColumn: 'netSales',
     isComparable: titleColumn !== 'date',
+    isScan: titleColumn !== 'date',
     trend: buildCreditTrend(['sales', 'salesReturns'], (labels) => labels.columns.netSales),
     async loadContent(context) {
       const { lines } = context.labels;

@@ -32,6 +32,10 @@ export function selectDailySales(range: DateRange): RawBuilder<SalesFigures> {
     GROUP BY businessDate ORDER BY businessDate DESC`;
 }
 
+/** A deleted group's ID stays on its items, which then count as ungrouped. */
+const GROUP_ID = sql`iif(groupId IS NULL OR groupId IN (
+  SELECT id FROM master_data WHERE kind = 'itemGroup' AND data ->> 'isDeleted'), '', groupId)`;
+
 function buildItemSalesSource(range: DateRange): RawBuilder<unknown> {
   return sql`(
     SELECT itemId, sum(quantityThousandths) AS quantity, sum(revenue) AS netSales, sum(cost) AS cost
@@ -43,15 +47,15 @@ export function selectItemSales(range: DateRange, groupId: string | undefined): 
   return sql`
     SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, isService, quantity, netSales, cost
     FROM ${buildItemSalesSource(range)}
-    WHERE ${groupId === undefined ? sql`true` : sql`coalesce(groupId, '') = ${groupId}`}
+    WHERE ${groupId === undefined ? sql`true` : sql`${GROUP_ID} = ${groupId}`}
     ORDER BY netSales DESC, searchText`;
 }
 
 export function selectGroupSales(range: DateRange): RawBuilder<SalesFigures> {
   return sql`
-    SELECT coalesce(groupId, '') AS id, ${selectRecordName('groupId')} AS name,
-      sum(netSales) AS netSales, sum(cost) AS cost
-    FROM ${buildItemSalesSource(range)} GROUP BY groupId ORDER BY netSales DESC`;
+    SELECT recordId AS id, ${selectRecordName('recordId')} AS name, sum(netSales) AS netSales, sum(cost) AS cost
+    FROM (SELECT ${GROUP_ID} AS recordId, netSales, cost FROM ${buildItemSalesSource(range)})
+    GROUP BY recordId ORDER BY netSales DESC`;
 }
 
 export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesFigures> {

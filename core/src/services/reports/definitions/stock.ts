@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
 import { prorate } from '../../../domain';
 import { sumColumn, type ReportCells, type ReportRow } from '../../../domain/reports';
-import { loadShortages, loadSlowMovingItems, type ItemQuantityRow } from '../../stock';
+import {
+  selectSlowMovingItems,
+  SHORTAGES_QUERY,
+  type ItemQuantityRow,
+  type Shortage,
+  type SlowMovingItem,
+} from '../../stock';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
-import { appendTotal, collectPages } from '../reportRows';
+import { appendTotal } from '../reportRows';
 
 type ItemStock = Omit<ItemQuantityRow, 'searchText'>;
 
@@ -25,6 +31,7 @@ function addTotalValue(context: ReportContext, rows: ReportRow[]): ReportSummary
 export const stockValuation: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'averageCost', 'stockValue'],
   valueColumn: 'stockValue',
+  isScan: true,
   async loadContent(context) {
     const { db, range, labels } = context;
     const selectBalance = (column: 'balanceThousandths' | 'balanceValue') => sql`
@@ -49,7 +56,7 @@ export const stockValuation: ReportDefinition = {
 export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
   async loadContent(context) {
-    const items = await collectPages((cursor) => loadShortages(context, { cursor }));
+    const { rows: items } = await sql<Shortage>`${SHORTAGES_QUERY} ORDER BY searchText, items.id`.execute(context.db);
     return {
       rows: items.map((item) =>
         buildItemRow(item, {
@@ -64,11 +71,13 @@ export const shortages: ReportDefinition = {
 export const slowMovingStock: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'lastSaleDate', 'stockValue'],
   valueColumn: 'stockValue',
+  isScan: true,
   async loadContent(context) {
-    const items = await collectPages((cursor) => loadSlowMovingItems(context, { cursor }));
-    const rows = items
-      .sort((first, second) => (second.value ?? 0) - (first.value ?? 0))
-      .map((item) => buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }));
+    const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} ORDER BY value DESC, searchText, items.id`;
+    const { rows: items } = await query.execute(context.db);
+    const rows = items.map((item) =>
+      buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }),
+    );
     return addTotalValue(context, rows);
   },
 };
