@@ -1,14 +1,17 @@
+import { CONNECTION_PRAGMAS } from '@retail/core/database';
 import type { SqlConnection, SqlDriver } from '@retail/core/platform';
 
-const TRANSACTIONS_PER_COMMIT = 1000;
+/** An interrupted seeding starts again, so it needs no durability. The app restores its own pragmas when it opens. */
+const SEEDING_PRAGMAS = ['journal_mode = MEMORY', 'synchronous = OFF', 'cache_size = -600000', 'temp_store = MEMORY'];
+const APP_PRAGMA_STATEMENTS = CONNECTION_PRAGMAS.map((pragma) => `PRAGMA ${pragma}`);
 
-function groupConnectionCommits(connection: SqlConnection): SqlConnection {
+async function groupConnectionCommits(connection: SqlConnection, groupSize: number): Promise<SqlConnection> {
+  for (const pragma of SEEDING_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
   let pendingCount = 0;
   return {
     async execute(statement, parameters) {
-      // The second caller repeats the first one's pragmas, which SQLite refuses inside a transaction.
-      if (pendingCount > 0 && /^(BEGIN|PRAGMA)/.test(statement)) return [];
-      if (statement === 'COMMIT' && ++pendingCount < TRANSACTIONS_PER_COMMIT) return [];
+      if (APP_PRAGMA_STATEMENTS.includes(statement) || (pendingCount > 0 && statement.startsWith('BEGIN'))) return [];
+      if (statement === 'COMMIT' && ++pendingCount < groupSize) return [];
       if (statement === 'COMMIT' || statement === 'ROLLBACK') pendingCount = 0;
       return connection.execute(statement, parameters);
     },
@@ -21,15 +24,19 @@ function groupConnectionCommits(connection: SqlConnection): SqlConnection {
 }
 
 /**
- * Commits many commands at once, which halves the time to seed. All callers share one connection, so that queries see
- * the uncommitted commands. A failed command also discards those before it, and must end the seeding.
+ * Commits `groupSize` commands at once, which saves most of the time to seed.
+ * All callers share one connection, so that queries see the uncommitted commands.
+ * A failed command also discards those before it, and must end the seeding.
  */
-export function groupCommits(driver: SqlDriver): SqlDriver {
+export function groupCommits(driver: SqlDriver, groupSize = 10_000): SqlDriver {
   let sharedConnection: SqlConnection | undefined;
   return {
     ...driver,
     async openConnection(options) {
-      const connection = (sharedConnection ??= groupConnectionCommits(await driver.openConnection(options)));
+      const connection = (sharedConnection ??= await groupConnectionCommits(
+        await driver.openConnection(options),
+        groupSize,
+      ));
       return {
         ...connection,
         close() {

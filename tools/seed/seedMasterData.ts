@@ -6,6 +6,7 @@ import { range, sumBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { BRANDS, FAMILY_NAMES, FATHER_NAMES, GIVEN_NAMES, PRODUCTS, type Product } from './groceryCatalog';
 import type { Random } from './random';
+import type { ShopProfile } from './shopProfiles';
 
 export interface SeededItem {
   item: Item;
@@ -41,7 +42,12 @@ function buildBarcode(index: number): string {
   return `${digits}${(10 - (checksum % 10)) % 10}`;
 }
 
-export function seedParties(session: Session, random: Random, partyCount: number): Promise<Party[]> {
+export function seedParties(
+  session: Session,
+  random: Random,
+  profile: ShopProfile,
+  partyCount: number,
+): Promise<Party[]> {
   const inputs = range(partyCount).map((index): PartyInput => {
     const isSupplier = index % 10 === 0;
     const familyName = getCyclicElement(FAMILY_NAMES, index);
@@ -51,6 +57,7 @@ export function seedParties(session: Session, random: Random, partyCount: number
       name: isSupplier
         ? `شركة ${getCyclicElement(BRANDS, index / 10)} - ${getCyclicElement(GIVEN_NAMES, index)} ${familyName}`
         : `${getCyclicElement(GIVEN_NAMES, index)} ${getCyclicElement(FATHER_NAMES, index)} ${familyName}`,
+      currency: profile.hasForeignCustomers && !isSupplier && index % 3 === 1 ? 'USD' : 'IQD',
       priceTier: index % 7 === 0 ? 'wholesale' : 'retail',
       phone: `0770${random.nextInteger(1_000_000, 9_999_999)}`,
     };

@@ -1,4 +1,4 @@
-import { PARTY_ACCOUNTS, type IsoDate, type LedgerAccount } from '@retail/core/domain';
+import { PARTY_ACCOUNTS, toMajorUnits, type IsoDate, type LedgerAccount } from '@retail/core/domain';
 import { postMoneyTransfer } from '@retail/core/services/accounts';
 import { postPayment, postReceipt } from '@retail/core/services/debts';
 import { postExpense } from '@retail/core/services/expenses';
@@ -7,6 +7,10 @@ import { range } from 'es-toolkit';
 import type { Simulation } from './simulation';
 
 export const CASH_FLOAT = 250_000;
+
+export function toAmountText(amount: number, currency: string): string {
+  return toMajorUnits(amount, { decimals: currency === 'USD' ? 2 : 0 });
+}
 
 /** Rounded down to whole thousands, as cash is counted out. */
 async function getRoundedBalance(
@@ -20,9 +24,10 @@ async function getRoundedBalance(
 
 async function collectDebts(simulation: Simulation, attemptCount: number): Promise<void> {
   const { owner, random, customers } = simulation;
-  for (const { id: partyId } of range(attemptCount).map(() => random.pickElement(customers, 2))) {
+  for (const { id: partyId, currency } of range(attemptCount).map(() => random.pickElement(customers, 2))) {
     const debt = await getRoundedBalance(simulation, PARTY_ACCOUNTS, partyId);
-    if (debt > 0) await postReceipt(owner, { id: createId(owner.platform), partyId, amount: String(debt) });
+    if (debt > 0)
+      await postReceipt(owner, { id: createId(owner.platform), partyId, amount: toAmountText(debt, currency) });
   }
 }
 

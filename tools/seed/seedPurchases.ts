@@ -8,17 +8,17 @@ import {
 } from '@retail/core/domain';
 import { postPurchase, type PurchaseInput } from '@retail/core/services/purchases';
 import { createId } from '@retail/core/services/shared';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, range } from 'es-toolkit';
 import { CARTON_UNIT_ID, type SeededItem } from './seedMasterData';
 import type { Simulation } from './simulation';
 
 function buildPurchaseLine(
-  { random }: Simulation,
+  { profile, random }: Simulation,
   { item, product }: SeededItem,
   missingQuantity: number,
   date: IsoDate,
 ): PurchaseInput['lines'][number] {
-  const { cartonSize, shelfLifeDays } = product;
+  const { cartonSize, shelfLifeDays = profile.defaultShelfLifeDays } = product;
   return {
     itemId: item.id,
     unitId: cartonSize > 1 ? CARTON_UNIT_ID : BASE_UNIT_ID,
@@ -40,9 +40,10 @@ export async function seedPurchases(
     const missingQuantity =
       quantity - getSellableQuantity(batchesByItem.get(seededItem.item.id) ?? [], coveredThrough) / 1000;
     if (missingQuantity <= 0) return [];
-    return [
-      { supplierId: seededItem.supplier.id, line: buildPurchaseLine(simulation, seededItem, missingQuantity, date) },
-    ];
+    return range(simulation.profile.lotsPerPurchase).map(() => ({
+      supplierId: seededItem.supplier.id,
+      line: buildPurchaseLine(simulation, seededItem, missingQuantity, date),
+    }));
   });
 
   for (const [partyId, supplierOrders] of Object.entries(groupBy(orders, (order) => order.supplierId))) {

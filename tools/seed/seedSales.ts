@@ -4,11 +4,9 @@ import { postSale } from '@retail/core/services/sales';
 import { createId, type Session } from '@retail/core/services/shared';
 import { closeShift, getCashRegisterState, openShift } from '@retail/core/services/shifts';
 import type { SeededItem } from './seedMasterData';
-import { CASH_FLOAT, seedMoney } from './seedMoney';
+import { CASH_FLOAT, seedMoney, toAmountText } from './seedMoney';
 import type { Simulation } from './simulation';
 
-export const SALE_LINE_COUNT = 5;
-export const POPULARITY_SKEW = 4;
 const RETURN_PROBABILITY = 0.015;
 const OPENING_HOUR = 8;
 const OPEN_HOUR_COUNT = 13;
@@ -16,19 +14,23 @@ const OPEN_HOUR_COUNT = 13;
 /** Quantities in base units. */
 export type PlannedSale = Map<SeededItem, number>;
 
-export function planSale({ random, items }: Simulation): PlannedSale {
+export function planSale({ profile, random, items }: Simulation): PlannedSale {
   const sale: PlannedSale = new Map();
-  while (sale.size < Math.min(SALE_LINE_COUNT, items.length)) {
-    const seededItem = random.pickElement(items, POPULARITY_SKEW);
+  while (sale.size < Math.min(profile.saleLineCount, items.length)) {
+    const seededItem = random.pickElement(items, profile.popularitySkew);
     const isWeighed = seededItem.product.cartonSize === 1;
-    sale.set(seededItem, isWeighed ? random.nextInteger(1, 8) / 4 : random.pickElement([1, 2, 3, 6], 2));
+    const quantity = isWeighed ? random.nextInteger(1, 8) / 4 : random.pickElement([1, 2, 3, 6], 2);
+    sale.set(seededItem, quantity * profile.quantityFactor);
   }
   return sale;
 }
 
 async function countCash(session: Session, difference = 0): Promise<{ currency: string; counted: string }[]> {
   const { balances } = await getCashRegisterState(session, undefined);
-  return [{ currency: 'IQD', counted: String(Math.max(0, (balances[0]?.amount ?? 0) + difference)) }];
+  return balances.map(({ currency, amount }) => ({
+    currency,
+    counted: toAmountText(Math.max(0, amount + (currency === 'IQD' ? difference : 0)), currency),
+  }));
 }
 
 async function seedSale(
@@ -38,7 +40,7 @@ async function seedSale(
   plannedSale: PlannedSale,
 ): Promise<void> {
   const { random, customers, batchesByItem, bankAccountId } = simulation;
-  const method = random.pickElement(['cash', 'bank', 'credit'] as const, 4);
+  const method = random.pickElement(simulation.profile.paymentMethods, 4);
   const sale = await postSale(cashier, {
     id: createId(cashier.platform),
     lines: [...plannedSale].map(([{ item }, quantity]) => ({ itemId: item.id, quantity: String(quantity) })),

@@ -2,7 +2,7 @@ import { addCalendarDays, getToday, IDENTITY_RATE, type Role } from '@retail/cor
 import { createNodePlatform } from '@retail/core/node';
 import { systemClock } from '@retail/core/platform';
 import { createBankAccount } from '@retail/core/services/accounts';
-import { updateCurrency } from '@retail/core/services/currencies';
+import { createCurrency, updateCurrency } from '@retail/core/services/currencies';
 import { saveExpenseCategory } from '@retail/core/services/expenses';
 import { saveItemGroup } from '@retail/core/services/items';
 import { storeLicense } from '@retail/core/services/licensing';
@@ -16,6 +16,7 @@ import { createRandom } from './random';
 import { seedItems, seedParties, type SeededItem } from './seedMasterData';
 import { seedPurchases } from './seedPurchases';
 import { planSale, seedShift } from './seedSales';
+import { SHOP_PROFILES, type ShopProfile } from './shopProfiles';
 import { createSimulatedClock, type SimulatedClock } from './simulatedClock';
 import type { Simulation } from './simulation';
 
@@ -25,6 +26,8 @@ const PURCHASE_INTERVAL_DAYS = 7;
 
 export interface SeedOptions {
   dataDirectory: string;
+  /** Defaults to the grocery. */
+  profile?: ShopProfile;
   /** The number of sales. Purchases, returns and payments come on top. */
   invoiceCount: number;
   itemCount: number;
@@ -45,7 +48,12 @@ async function seedUser(owner: Session, name: string, role: Role): Promise<Sessi
   return { ...owner, userId: user.id };
 }
 
-async function createSimulation(owner: Session, clock: SimulatedClock, options: SeedOptions): Promise<Simulation> {
+async function createSimulation(
+  owner: Session,
+  clock: SimulatedClock,
+  profile: ShopProfile,
+  options: SeedOptions,
+): Promise<Simulation> {
   const random = createRandom(RANDOM_SEED);
   const groupIdByName = new Map<string, string>();
   for (const name of uniq(PRODUCTS.map((product) => product.groupName))) {
@@ -56,9 +64,12 @@ async function createSimulation(owner: Session, clock: SimulatedClock, options: 
     expenseCategoryIds.push((await saveExpenseCategory(owner, { id: createId(owner.platform), name })).id);
   }
   await updateCurrency(owner, { id: 'IQD', decimals: 0, exchangeRate: IDENTITY_RATE, cashIncrement: '250' });
-  const parties = await seedParties(owner, random, options.partyCount);
+  if (profile.hasForeignCustomers)
+    await createCurrency(owner, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });
+  const parties = await seedParties(owner, random, profile, options.partyCount);
   const suppliers = parties.filter((party) => party.type === 'supplier');
   return {
+    profile,
     owner,
     cashiers: [await seedUser(owner, 'حسن', 'cashier'), await seedUser(owner, 'زهراء', 'cashier')],
     clock,
@@ -107,17 +118,18 @@ async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onP
   }
 }
 
-/** Builds an Arabic grocery through the real services. Equal options give equal figures. */
+/** Builds an Arabic shop through the real services. Equal options give equal figures. */
 export async function seedShop(options: SeedOptions): Promise<void> {
+  const { profile = SHOP_PROFILES.grocery } = options;
   const clock = createSimulatedClock();
   clock.moveTo(addCalendarDays(getToday(systemClock), 1 - options.dayCount), 6);
   const platform = createNodePlatform(options.dataDirectory);
   const shop = await openShop({ ...platform, clock, sql: groupCommits(platform.sql) });
   try {
     const owner = await setUpShop(shop, {
-      businessName: 'أسواق النور',
+      businessName: profile.businessName,
       baseCurrency: 'IQD',
-      vatRate: '0',
+      vatRate: profile.vatRate,
       deviceCode: 'M',
       ownerName: 'أبو علي',
       pin: SEED_PIN,
@@ -130,7 +142,7 @@ export async function seedShop(options: SeedOptions): Promise<void> {
       expiresAt: null,
       verifiedAt: Date.now(),
     });
-    await seedTrading(await createSimulation({ ...shop, userId: owner.id }, clock, options), options);
+    await seedTrading(await createSimulation({ ...shop, userId: owner.id }, clock, profile, options), options);
   } finally {
     await shop.database.close();
   }

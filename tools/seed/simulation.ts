@@ -2,9 +2,11 @@ import type { BatchQuantity, IsoDate, Party } from '@retail/core/domain';
 import type { Session } from '@retail/core/services/shared';
 import type { Random } from './random';
 import type { SeededItem } from './seedMasterData';
+import type { ShopProfile } from './shopProfiles';
 import type { SimulatedClock } from './simulatedClock';
 
 export interface Simulation {
+  profile: ShopProfile;
   owner: Session;
   cashiers: Session[];
   clock: SimulatedClock;
