@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 /** Leads a cashier who has no open shift to the shift screen. */
@@ -11,7 +12,9 @@ export function ShiftBanner(): ReactElement | null {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
   const { data: isShiftRequired } = useServiceQuery(checkShiftRequired, undefined);
+  const canOperate = usePermission('shifts.operate');
   if (!isShiftRequired) return null;
+  if (!canOperate) return <Banner tone="warning" message={t('shift.notPermitted')} />;
   return (
     <Banner tone="warning" message={t('shift.title')}>
       <Button variant="text" label={t('shift.open')} onPress={() => navigation.navigate('Shift')} />

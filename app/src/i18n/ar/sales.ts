@@ -11,7 +11,11 @@ export const sales = {
   lineCount_other: '{{count}} صنف',
   empty: { title: 'جاهز للبيع', message: 'امسح الباركود، أو ابحث بالاسم، أو اختر من المجموعات.' },
   autosaveFailed: 'تعذّر الاحتفاظ بهذه الفاتورة على الهاتف. تأكد من وجود مساحة فارغة.',
-  shift: { title: 'افتح ورديتك أولاً', open: 'الذهاب إلى الوردية' },
+  shift: {
+    title: 'افتح ورديتك أولاً',
+    open: 'الذهاب إلى الوردية',
+    notPermitted: 'قبض النقد يحتاج وردية. اطلب من المالك صلاحية فتح الوردية.',
+  },
   line: {
     increase: 'زيادة {{name}}',
     decrease: 'إنقاص {{name}}',
@@ -94,6 +98,7 @@ export const sales = {
     priceOverridden: 'السعر يختلف عن السعر المعتمد في: {{itemNames}}',
     discountAboveLimit: 'الخصم أكبر من الحد المسموح، وهو {{maxDiscountPercent}}٪.',
     creditLimitExceeded: 'سيصبح دين {{partyName}} {{debt}}، وهو أكبر من سقف دينه البالغ {{creditLimit}}.',
+    newCustomer: 'سيُفتح حساب لزبون جديد باسم {{partyName}}، ويمكن البيع له بالآجل.',
     saleAmountsChanged: 'تغيّر سعر صنف أو سعر الصرف قبل قليل، فلم تُحفظ الفاتورة. راجع المجموع الجديد.',
     quoteAlreadyConverted: 'سبق تحويل عرض السعر هذا إلى الفاتورة {{number, ltr}}.',
     quoteVoided: 'عرض السعر هذا ملغى ولا يمكن تحويله إلى بيع.',

@@ -7,7 +7,11 @@ export const sales = {
   lineCount_other: '{{count}} items',
   empty: { title: 'Ready to sell', message: 'Scan a barcode, search by name or pick from the groups.' },
   autosaveFailed: 'This sale could not be kept on the phone. Check that it has free space.',
-  shift: { title: 'Open your shift first', open: 'Go to the shift' },
+  shift: {
+    notPermitted: 'Taking cash needs a shift. Ask the owner for permission to open one.',
+    title: 'Open your shift first',
+    open: 'Go to the shift',
+  },
   line: {
     increase: 'One more {{name}}',
     decrease: 'One less {{name}}',
@@ -90,6 +94,7 @@ export const sales = {
     priceOverridden: 'The price differs from the list price of: {{itemNames}}',
     discountAboveLimit: 'The discount is over the allowed {{maxDiscountPercent}}%.',
     creditLimitExceeded: '{{partyName}} would owe {{debt}}, which is over the credit limit of {{creditLimit}}.',
+    newCustomer: 'This opens an account for the new customer {{partyName}}, who can then buy on credit.',
     saleAmountsChanged: 'A price or an exchange rate has just changed, so nothing was saved. Check the new total.',
     quoteAlreadyConverted: 'This quote has already become sale {{number, ltr}}.',
     quoteVoided: 'This quote is voided and cannot become a sale.',

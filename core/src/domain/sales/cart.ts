@@ -74,10 +74,10 @@ export function replaceCartLine(cart: Cart, newLine: CartLine): Cart {
   return { ...cart, lines: cart.lines.map((line) => (line.key === newLine.key ? newLine : line)) };
 }
 
-/** Removing the last line also removes the discount and the quote, which must not pass to the next customer. */
+/** Removing the last line also removes the discount, date and quote, which must not pass to the next customer. */
 export function removeCartLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);
-  return lines.length > 0 ? { ...cart, lines } : { ...cart, lines, discount: null, quote: null };
+  return lines.length > 0 ? { ...cart, lines } : { ...cart, lines, discount: null, businessDate: null, quote: null };
 }
 
 /** Removes the line when its quantity would not stay above zero. */

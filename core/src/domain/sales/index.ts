@@ -4,5 +4,6 @@ export * from './cartTerms';
 export * from './discountLimit';
 export * from './lineStock';
 export * from './priceCart';
+export * from './restatePrices';
 export * from './storedCart';
 export * from './tenders';

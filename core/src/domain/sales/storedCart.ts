@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice } from '../invoices';
+import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice, type InvoiceLine } from '../invoices';
 import { priceTierSchema } from '../masterData';
 import { batchQuantitySchema } from '../stock';
 import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, toMajorUnits, type CurrencyScale } from '../values';
@@ -41,28 +41,32 @@ function toAmountDiscount(amount: number, currency: CurrencyScale): Discount | n
   return amount === 0 ? null : { kind: 'amount', value: toMajorUnits(amount, currency) };
 }
 
+/** The customer holds the packs of the original line, so its copy takes the same lot. */
+function findSoldLot([batch, ...otherBatches]: InvoiceLine['allocations']): StoredCartLine['chosenBatch'] {
+  return batch?.lotNumber && otherBatches.length === 0 ? chosenBatchSchema.parse(batch) : null;
+}
+
 /** A cart with the customer, lines, prices and discounts of a sale or a quote. */
 export function copyInvoiceToCart(
   invoice: Invoice,
   currency: CurrencyScale,
-  fields: Pick<StoredCart, 'id' | 'quote'>,
+  fields: Pick<StoredCart, 'id' | 'quote' | 'businessDate'>,
 ): StoredCart {
   return {
     ...fields,
-    lines: invoice.lines.map(({ itemId, unitId, unitFactor, quantity, unitPrice, discount }) => ({
+    lines: invoice.lines.map(({ itemId, unitId, unitFactor, quantity, unitPrice, discount, allocations }) => ({
       itemId,
       unitId,
       unitFactor,
       quantity,
       customPrice: { value: unitPrice, currency: invoice.currency },
       discount: toAmountDiscount(discount, currency),
-      chosenBatch: null,
+      chosenBatch: findSoldLot(allocations),
     })),
     party: invoice.party,
     priceTier: invoice.priceTier ?? 'retail',
     currency: invoice.currency,
     warehouseId: invoice.warehouseId,
-    businessDate: null,
     discount: toAmountDiscount(invoice.discount, currency),
     note: invoice.note,
   };

@@ -15,10 +15,11 @@ it.each([
 
 it.each([
   { due: 32_250, expected: [35_000, 40_000, 50_000] },
-  { due: 5000, expected: [10_000, 20_000, 50_000] },
+  { due: 5000, expected: [10_000, 20_000, 25_000] },
+  { due: 14_500, expected: [15_000, 20_000, 25_000] },
   { due: 0, expected: [] },
 ])('offers $expected for $due', ({ due, expected }) => {
-  expect(listQuickAmounts(due)).toEqual(expected);
+  expect(listQuickAmounts(due, 'IQD')).toEqual(expected);
 });
 
 describe('split payment', () => {

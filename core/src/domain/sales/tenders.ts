@@ -30,6 +30,8 @@ export interface Tender {
 const QUICK_AMOUNT_COUNT = 3;
 /** Banknote values, as multiples of the highest power of ten in the amount due. */
 const BANKNOTE_MULTIPLES = [0.5, 1, 5, 10, 20, 50];
+/** Common banknotes that `BANKNOTE_MULTIPLES` does not produce, in minor units. */
+const EXTRA_BANKNOTES: Partial<Record<string, number[]>> = { IQD: [25_000] };
 
 /** Ignores a key that would make the text an invalid amount of `currency`. */
 export function appendAmountKey(text: string, key: string, currency: CurrencyScale): string {
@@ -44,12 +46,12 @@ export function toAmountText(decimal: string, currency: CurrencyScale): string {
 }
 
 /** The round amounts above `due` that a customer is most likely to hand over. */
-export function listQuickAmounts(due: number): number[] {
+export function listQuickAmounts(due: number, currency: string): number[] {
   const magnitude = 10 ** (String(due).length - 1);
-  const amounts = BANKNOTE_MULTIPLES.map((multiple) => {
-    const banknote = Math.ceil(multiple * magnitude);
-    return Math.ceil(due / banknote) * banknote;
-  });
+  const banknotes = BANKNOTE_MULTIPLES.map((multiple) => Math.ceil(multiple * magnitude));
+  const amounts = [...banknotes, ...(EXTRA_BANKNOTES[currency] ?? [])]
+    .map((banknote) => Math.ceil(due / banknote) * banknote)
+    .sort((first, second) => first - second);
   return uniq(amounts.filter((amount) => amount > due && amount <= MAX_AMOUNT)).slice(0, QUICK_AMOUNT_COUNT);
 }
 

@@ -1,4 +1,4 @@
-import { BusinessRuleError } from '../../domain';
+import { BusinessRuleError, getToday } from '../../domain';
 import { copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
 import {
   createId,
@@ -10,7 +10,7 @@ import {
 } from '../shared';
 import { isSaleHeld } from './heldSales';
 import { loadCart } from './loadCart';
-import { findConversionRefusal } from './quotes';
+import { findConversionRefusal, restateForShop } from './quotes';
 
 /**
  * Returns the cart of an autosave, or null if it was posted or held just before the process ended. Posting a cart
@@ -39,7 +39,11 @@ export const getCartFromDocument = defineQuery({
 
     const quote = source && !refusal ? { id: source.id, number: source.number } : null;
     const currency = await getMasterRecord(db, 'currency', document.currency);
-    return loadCart(context, copyInvoiceToCart(document, currency, { id: createId(platform), quote }));
+    // A void cancels a sale on its own date, so its replacement belongs to that date too.
+    const keepsDate =
+      document.type === 'sale' && status === 'voided' && document.businessDate < getToday(platform.clock);
+    const fields = { id: createId(platform), quote, businessDate: keepsDate ? document.businessDate : null };
+    return loadCart(context, copyInvoiceToCart(await restateForShop(db, document), currency, fields));
   },
 });
 

@@ -1,5 +1,7 @@
 export * from './cartQueries';
+export * from './createCustomer';
 export { holdSale, listHeldSales, removeHeldSale, type HeldSale } from './heldSales';
 export * from './postSale';
 export { postQuote } from './quotes';
 export * from './saleInput';
+export * from './visibleSales';

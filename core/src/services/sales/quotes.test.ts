@@ -1,10 +1,14 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { IQD } from '../../../test/cartFixtures';
 import { addItem, addSale, addUser, addVoid, readBatches } from '../../../test/fixtures';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId } from '../shared';
+import { saveShopSettings } from '../settings';
+import { createId, getShopSettings } from '../shared';
 import { getCartFromDocument } from './cartQueries';
+import { postSale } from './postSale';
 import { postQuote } from './quotes';
+import { buildCartInput } from './saleInput';
 
 const DISCOUNT = { kind: 'amount', value: '400' };
 let session;
@@ -77,4 +81,46 @@ it("links the copy of a voided sale to that sale's quote", async () => {
   await addVoid(session, sale.id);
 
   expect((await getCartFromDocument(session, sale.id)).quote).toEqual({ id: quote.id, number: 'M-Q-1' });
+});
+
+it("gives the copy of a voided sale that sale's date", async () => {
+  const sale = await addSale(session, [{ itemId, quantity: '1' }], { businessDate: '2027-01-02' });
+  await addVoid(session, sale.id);
+
+  expect((await getCartFromDocument(session, sale.id)).businessDate).toBe('2027-01-02');
+});
+
+it('gives the copy of a voided sale the lot that was sold', async () => {
+  const item = await addItem(session, { name: 'Milk', cost: '600', openingQuantity: '5', openingLotNumber: 'L7' });
+  const sale = await addSale(session, [{ itemId: item.id, quantity: '1' }]);
+  await addVoid(session, sale.id);
+
+  expect((await getCartFromDocument(session, sale.id)).lines).toMatchObject([{ chosenBatch: { lotNumber: 'L7' } }]);
+});
+
+describe.each([
+  { pricesIncludeVat: true, expectedTotal: 23_805 },
+  { pricesIncludeVat: false, expectedTotal: 20_700 },
+])('after pricesIncludeVat becomes $pricesIncludeVat', ({ pricesIncludeVat, expectedTotal }) => {
+  const settings = { businessName: 'Al Noor', taxNumber: '', vatRate: '15', lockTimeoutMinutes: '5' };
+
+  beforeEach(async () => {
+    const discount = { kind: 'amount', value: '1150' };
+    await saveShopSettings(session, { ...settings, pricesIncludeVat: !pricesIncludeVat });
+    const lines = [{ itemId, quantity: '10', unitPrice: '2300', discount }];
+    quote = await postQuote(session, { id: createId(session.platform), lines, discount });
+    await saveShopSettings(session, { ...settings, pricesIncludeVat });
+  });
+
+  it('lets a seller who may not change prices convert a quote at its total', async () => {
+    const permissions = ['sales.create', 'documents.viewAll'];
+    const seller = await addUser(session, 'manager', { permissions, maxDiscountPercent: '0' });
+    const cart = await getCartFromDocument(seller, quote.id);
+    const cartSettings = { ...(await getShopSettings(session.database.reader)), getCurrency: () => IQD };
+    const input = { ...buildCartInput(cart, cartSettings, quote.total), quoteId: quote.id };
+
+    const sale = await postSale(seller, { ...input, payments: [{ method: 'cash' }] });
+
+    expect(sale.total).toBe(expectedTotal);
+  });
 });

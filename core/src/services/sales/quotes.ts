@@ -1,6 +1,7 @@
 import type { Db } from '../../database';
-import { BusinessRuleError, type DocumentOf } from '../../domain';
-import { definePostingCommand, getDocument, postDocument } from '../shared';
+import { BusinessRuleError, type DocumentOf, type Invoice } from '../../domain';
+import { restatePrices } from '../../domain/sales';
+import { definePostingCommand, getDocument, getMasterRecord, getShopSettings, postDocument } from '../shared';
 import { priceSale } from './priceSale';
 import { requirePricingApproval } from './saleApprovals';
 import { quoteInputSchema } from './saleInput';
@@ -39,9 +40,15 @@ export async function findConversionRefusal(db: Db, quoteId: string): Promise<Bu
     : new BusinessRuleError('quoteAlreadyConverted', { number: blocker.number ?? '' });
 }
 
+/** `invoice` with prices that include VAT if the shop's prices do now. */
+export async function restateForShop<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
+  const { pricesIncludeVat } = await getShopSettings(db);
+  return restatePrices(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
+}
+
 export async function getConvertibleQuote(db: Db, quoteId: string): Promise<DocumentOf<'quote'>> {
   const { document: quote } = await getDocument(db, quoteId, ['quote']);
   const refusal = await findConversionRefusal(db, quoteId);
   if (refusal) throw refusal;
-  return quote;
+  return restateForShop(db, quote);
 }

@@ -8,6 +8,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { useWarehouseOptions } from '../../stock/warehouses/WarehousePicker';
 import { useCartSettings, useCartStore } from './useCart';
 
 interface MenuChipProps<Value> {
@@ -41,8 +42,9 @@ interface CartChipsProps {
 /** The terms of the sale, and the way to the held sales. */
 export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
-  const { currencies, warehouses, device } = useSessionState();
-  const { formatDate, getCurrencyName, getCurrencySymbol, getWarehouseName } = useFormat();
+  const { currencies, device } = useSessionState();
+  const { formatDate, getCurrencyName, getCurrencySymbol } = useFormat();
+  const warehouseOptions = useWarehouseOptions();
   const store = useCartStore();
   const settings = useCartSettings();
   const navigation = useAppNavigation();
@@ -73,7 +75,7 @@ export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): Rea
       />
       <MenuChip
         title={t('common:warehouse')}
-        options={warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }))}
+        options={warehouseOptions}
         value={cart.warehouseId ?? device.warehouseId}
         onSelect={(warehouseId) => store.updateCart((current) => ({ ...current, warehouseId }))}
       />

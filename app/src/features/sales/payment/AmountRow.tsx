@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ColorName } from '../../../theme/tokens';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface AmountRowProps {
   label: string;
@@ -18,8 +19,9 @@ export function AmountRow({ label, amountText, currency, color }: AmountRowProps
   const { currencies } = useSessionState();
   const { getCurrencySymbol } = useFormat();
   const symbol = currencies.length > 1 ? getCurrencySymbol(currency) : undefined;
+  const minHeight = useIsShortScreen() ? 42 : 56;
   return (
-    <Row accessible style={{ minHeight: 56 }}>
+    <Row accessible style={{ minHeight }}>
       <Text grow color={color}>
         {label}
       </Text>

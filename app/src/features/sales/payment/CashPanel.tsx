@@ -16,7 +16,7 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { formatAmount } = useFormat();
   const { amountText, currency } = draft.activeTender;
   const { due } = getAmountDue(draft.payable, { ...draft.activeTender, amountText: '' });
-  const quickTexts = listQuickAmounts(due).map((amount) => toMajorUnits(amount, currency));
+  const quickTexts = listQuickAmounts(due, currency.id).map((amount) => toMajorUnits(amount, currency));
   return (
     <>
       <CurrencyChoice draft={draft} name="currency" />

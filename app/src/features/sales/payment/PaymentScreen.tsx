@@ -1,50 +1,20 @@
-import { getAmountDue, toAmountText } from '@retail/core/domain/sales';
-import { compact } from 'es-toolkit';
+import { toAmountText } from '@retail/core/domain/sales';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalculatorSheet } from '../../../components/calculator/CalculatorSheet';
 import { ChipGroup } from '../../../components/Chip';
-import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { AmountDueFigure } from './AmountDueFigure';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
 import { CreditFields } from './CreditFields';
 import { SaveButtons } from './SaveButtons';
 import { SplitPanel } from './SplitPanel';
 import { useCheckout } from './useCheckout';
-import { PAYMENT_MODES, usePaymentDraft, type PaymentDraft } from './usePaymentDraft';
-
-function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElement {
-  const { t } = useTranslation('sales');
-  const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
-  const { payable, activeTender } = draft;
-  const isSplit = draft.mode === 'split';
-  const currency = isSplit ? payable.currency.id : activeTender.currency.id;
-  const { due, rounding } = isSplit ? { due: payable.total, rounding: 0 } : getAmountDue(payable, activeTender);
-  const notes = compact([
-    currency !== payable.currency.id &&
-      t('payment.invoiceTotal', { amount: formatMoney(payable.total, payable.currency.id) }),
-    rounding !== 0 && t('payment.rounded', { amount: formatAmount(Math.abs(rounding), currency) }),
-  ]);
-  return (
-    <Column>
-      <Figure
-        centered
-        label={t('payment.due')}
-        value={formatAmount(due, currency)}
-        unit={getCurrencySymbol(currency)}
-      />
-      {/* The line keeps its height when empty, so the buttons below do not move under the cashier's thumb. */}
-      <Text variant="caption" color="secondaryText" align="center" style={{ minHeight: 20 }}>
-        {notes.join(' · ')}
-      </Text>
-    </Column>
-  );
-}
+import { useIsShortScreen } from './useIsShortScreen';
+import { PAYMENT_MODES, usePaymentDraft } from './usePaymentDraft';
 
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation(['sales', 'calculator']);
@@ -52,6 +22,7 @@ export function PaymentScreen(): ReactElement {
   const hasCustomer = checkout.cart.party !== null;
   const draft = usePaymentDraft(checkout.payable, hasCustomer);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const { mode } = draft;
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
   // In the footer while a customer must still be chosen, and below the keypad afterwards.
@@ -76,7 +47,7 @@ export function PaymentScreen(): ReactElement {
         </>
       }
     >
-      <Column gap="sm">
+      <Column gap={isShortScreen ? 'xs' : 'sm'}>
         <AmountDueFigure draft={draft} />
         <ChipGroup
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`payment.modes.${value}`) }))}

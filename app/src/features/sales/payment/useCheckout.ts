@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { usePermission } from '../../../hooks/useSession';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { usePostingPrint } from '../../printing/useReceiptJob';
@@ -30,6 +31,7 @@ export function useCheckout(): Checkout {
   const navigation = useAppNavigation();
   const { requestConfirmation, showError } = useDialogs();
   const getErrorMessage = useErrorMessage();
+  const canOperateShift = usePermission('shifts.operate');
   const store = useCartStore();
   const [settings] = useState(useCartSettings());
   const [cart, setCart] = useState(store.getState().cart);
@@ -56,7 +58,7 @@ export function useCheckout(): Checkout {
 
   function handleError(error: unknown): void {
     const code = error instanceof BusinessRuleError ? error.code : null;
-    if (code === 'shiftRequired' || code === 'shiftOfAnotherUser') return void offerShift(error);
+    if (canOperateShift && (code === 'shiftRequired' || code === 'shiftOfAnotherUser')) return void offerShift(error);
     if (code === 'creditNeedsParty') return setIsCustomerMissing(true);
     if (code === 'saleAmountsChanged') navigation.popTo('Sale');
     showError(error);

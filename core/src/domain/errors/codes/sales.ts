@@ -5,6 +5,7 @@ export type SalesErrorCode =
   | 'priceOverridden'
   | 'discountAboveLimit'
   | 'creditLimitExceeded'
+  | 'newCustomer'
   | 'saleAmountsChanged'
   | 'quoteAlreadyConverted'
   | 'quoteVoided';

@@ -1,0 +1,51 @@
+import { getAmountDue } from '@retail/core/domain/sales';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figure } from '../../../components/Figure';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../i18n/useFormat';
+import { useIsShortScreen } from './useIsShortScreen';
+import type { PaymentDraft } from './usePaymentDraft';
+
+export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElement {
+  const { t } = useTranslation('sales');
+  const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
+  const isShortScreen = useIsShortScreen();
+  const { payable, activeTender } = draft;
+  const isSplit = draft.mode === 'split';
+  const currency = isSplit ? payable.currency.id : activeTender.currency.id;
+  const { due, rounding } = isSplit ? { due: payable.total, rounding: 0 } : getAmountDue(payable, activeTender);
+  const notes = compact([
+    currency !== payable.currency.id &&
+      t('payment.invoiceTotal', { amount: formatMoney(payable.total, payable.currency.id) }),
+    rounding !== 0 && t('payment.rounded', { amount: formatAmount(Math.abs(rounding), currency) }),
+  ]);
+  const figureProps = { value: formatAmount(due, currency), unit: getCurrencySymbol(currency) };
+
+  if (isShortScreen) {
+    return (
+      <Row accessible>
+        <Column grow>
+          <Text variant="label">{t('payment.due')}</Text>
+          {notes.map((note) => (
+            <Text key={note} variant="caption" color="secondaryText">
+              {note}
+            </Text>
+          ))}
+        </Column>
+        <Figure {...figureProps} />
+      </Row>
+    );
+  }
+  return (
+    <Column>
+      <Figure centered label={t('payment.due')} {...figureProps} />
+      {/* The line keeps its height when empty, so the buttons below do not move under the cashier's thumb. */}
+      <Text variant="caption" color="secondaryText" align="center" style={{ minHeight: 20 }}>
+        {notes.join(' · ')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import type { Invoice, InvoiceLine } from '../invoices';
+import { roundToInteger, toMinorUnits, type CurrencyScale } from '../values';
+
+/** Keeps the rounding of a unit price from adding up over a large quantity. */
+const EXTRA_PRICE_DECIMALS = 4;
+
+/**
+ * `invoice` with its prices and discounts expressed with or without VAT, so that a copy has the same total, to within
+ * the rounding of VAT, after the shop has changed `pricesIncludeVat`.
+ */
+export function restatePrices<Source extends Invoice>(
+  invoice: Source,
+  pricesIncludeVat: boolean,
+  currency: CurrencyScale,
+): Source {
+  if (invoice.pricesIncludeVat === pricesIncludeVat) return invoice;
+
+  function restateLine(line: InvoiceLine): InvoiceLine {
+    const vatFactor = new Big(line.vatRate).div(100).plus(1);
+    const restate = (value: Big.BigSource): Big =>
+      pricesIncludeVat ? vatFactor.times(value) : new Big(value).div(vatFactor);
+    const unitPrice = restate(line.unitPrice).round(currency.decimals + EXTRA_PRICE_DECIMALS);
+    return { ...line, unitPrice: unitPrice.toFixed(), discount: roundToInteger(restate(line.discount)) };
+  }
+
+  const lines = invoice.lines.map(restateLine);
+  const subtotal = sumBy(
+    lines,
+    (line) => toMinorUnits(new Big(line.quantity).times(line.unitPrice), currency) - line.discount,
+  );
+  const discountedAmount = pricesIncludeVat ? invoice.total : invoice.total - invoice.vat;
+  const discount = invoice.discount === 0 ? 0 : Math.max(0, subtotal - discountedAmount);
+  return { ...invoice, pricesIncludeVat, lines, discount };
+}
