@@ -10,18 +10,20 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BackupReminder } from '../backup/BackupReminder';
+import { RevokedDeviceTasks } from '../shifts/RevokedDeviceTasks';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { AttentionList } from './AttentionList';
 import { CashRegisterCards } from './CashRegisterCards';
 import { FirstSteps } from './FirstSteps';
 import { QuickActions } from './QuickActions';
-import { SalesCard } from './SalesCard';
+import { OwnSalesCard, SalesCard } from './SalesCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { settings } = useSessionState();
   const { lockApp } = useLock();
   const canSell = usePermission('sales.create');
+  const canViewAll = usePermission('documents.viewAll');
   const canViewCash = usePermission(VIEW_SHIFTS);
   return (
     <Screen
@@ -40,10 +42,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         {(summary) => (
           <>
             {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
-            <SalesCard {...summary} />
-            <BackupReminder />
+            {canViewAll && <SalesCard {...summary} />}
+            {!canViewAll && canSell && <OwnSalesCard />}
             {canViewCash && <CashRegisterCards />}
             <QuickActions />
+            <RevokedDeviceTasks />
+            <BackupReminder />
             <AttentionList />
           </>
         )}

@@ -1,25 +1,61 @@
-import { fromIsoDate, type IsoDate } from '@retail/core/domain';
-import type { HomeSummary } from '@retail/core/services/home';
+import { fromIsoDate } from '@retail/core/domain';
+import type { DailySales, HomeSummary } from '@retail/core/services/home';
+import { getOwnVisibleSales } from '@retail/core/services/sales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/BarChart';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Layout';
+import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { usePermission } from '../../hooks/useSession';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
+function SalesFigure({ title, date, invoiceCount, baseTotal }: DailySales & { title: string }): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatAmount, getCurrency, getCurrencySymbol } = useFormat();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('DocumentList', { title, types: ['sale'], range: { from: date, to: date } })}
+    >
+      <Row justify="space-between">
+        <Text variant="caption" color="secondaryText">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {t('invoiceCount', { count: invoiceCount })}
+        </Text>
+      </Row>
+      <Figure value={formatAmount(baseTotal)} unit={getCurrencySymbol(getCurrency().id)} />
+    </Touchable>
+  );
+}
+
+/** For a seller without `documents.viewAll`, who cannot open the sales of earlier shifts. */
+export function OwnSalesCard(): ReactElement {
+  const { t } = useTranslation('home');
+  return (
+    <QueryView query={useServiceQuery(getOwnVisibleSales, undefined)}>
+      {(sales) => (
+        <Card>
+          <SalesFigure title={t('ownTodaySales')} {...sales} />
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
 export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
   const { t } = useTranslation(['home', 'common']);
-  const { formatAmount, formatMoney, getCurrency, getCurrencySymbol } = useFormat();
+  const { formatMoney } = useFormat();
   const navigation = useAppNavigation();
-  const title = t(usePermission('documents.viewAll') ? 'todaySales' : 'ownTodaySales');
-
+  const range = { from: (previousDays[0] ?? today).date, to: today.date };
   const bars = [...previousDays, today].map(({ date, baseTotal }) => ({
     label: date === today.date ? t('common:today') : t(`weekdays.${WEEKDAYS[fromIsoDate(date).getDay()] ?? 'sunday'}`),
     value: baseTotal,
@@ -27,26 +63,16 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
     isHighlighted: date === today.date,
   }));
 
-  function openSales(listTitle: string, from: IsoDate = today.date): void {
-    navigation.navigate('DocumentList', { title: listTitle, types: ['sale'], range: { from, to: today.date } });
-  }
-
   return (
     <Card>
-      <Touchable onPress={() => openSales(title)}>
-        <Row justify="space-between">
-          <Text variant="caption" color="secondaryText">
-            {title}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {t('invoiceCount', { count: today.invoiceCount })}
-          </Text>
-        </Row>
-        <Figure value={formatAmount(today.baseTotal)} unit={getCurrencySymbol(getCurrency().id)} />
-      </Touchable>
-      <Touchable onPress={() => openSales(t('weekSales'), previousDays[0]?.date)}>
-        <BarChart bars={bars} />
-      </Touchable>
+      <SalesFigure title={t('todaySales')} {...today} />
+      {bars.some(({ value }) => value !== 0) && (
+        <Touchable
+          onPress={() => navigation.navigate('DocumentList', { title: t('weekSales'), types: ['sale'], range })}
+        >
+          <BarChart bars={bars} />
+        </Touchable>
+      )}
     </Card>
   );
 }

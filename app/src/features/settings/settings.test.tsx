@@ -59,5 +59,5 @@ it('unlocks with a changed PIN', async () => {
   await pressButton('Lock');
   await unlockApp('Test cashier', '246810');
 
-  expect(await screen.findByText('My sales today')).toBeVisible();
+  expect(await screen.findByText("My shift's sales today")).toBeVisible();
 });

@@ -19,6 +19,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { usePostingPrint } from '../printing/useReceiptJob';
 import { DifferenceRow } from './DifferenceRow';
+import { useCountResults } from './useCountResults';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 interface CountFieldsProps extends Pick<ExpectedCash, 'balances'> {
@@ -54,13 +55,15 @@ function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { s
   const { showToast } = useDialogs();
   const navigation = useAppNavigation();
   const printPosting = usePostingPrint();
+  const listResults = useCountResults();
   const [counts] = useState(() =>
     balances.map(({ currency, amount }) => ({ currency, counted: amount === 0 ? '0' : '' })),
   );
   const { control, submitForm, isPending } = useCommandForm(closeShift, {
     defaultValues: { id: useNewId(), shiftId, counts, note: '' },
-    onSuccess() {
-      showToast(t('closed'));
+    onSuccess(closingCounts) {
+      const labels = listResults(closingCounts).map(({ label }) => label);
+      showToast(t('closed', { result: labels.join(' · ') }));
       if (!canViewReport) return navigation.goBack();
       navigation.popTo('ShiftReport', { shiftId, isJustClosed: true });
       printPosting({ type: 'shiftReport', id: shiftId });

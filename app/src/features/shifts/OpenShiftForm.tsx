@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useNewId } from '../../hooks/useNewId';
+import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { DifferenceRow } from './DifferenceRow';
@@ -34,6 +35,7 @@ function FloatFields({
   const balance = balances.find((candidate) => candidate.currency === currency)?.amount ?? 0;
   const difference = previewCashDifference(counted, balance, getCurrency(currency)) ?? 0;
   const reasons = listFloatReasons(difference);
+  const hasOtherRegisters = useSessionState().moneyAccounts.filter(({ type }) => type === 'cashRegister').length > 1;
 
   return (
     <>
@@ -63,6 +65,9 @@ function FloatFields({
           )}
           {difference !== 0 && !isFirstFloat && <DifferenceRow difference={difference} currency={currency} />}
         </CardList>
+      )}
+      {difference > 0 && isFirstFloat && hasOtherRegisters && (
+        <Banner tone="warning" message={t('cashFromAnotherRegister')} />
       )}
       {difference !== 0 && !isFirstFloat && (
         <ChipField

@@ -45,6 +45,7 @@ it('has a cashier close the shift that another user left open before opening the
   await fillField('Counted cash', '49000');
   await pressButton('Close shift');
 
+  expect(await screen.findByText('Shift closed: Cash short 1,000 IQD')).toBeVisible();
   expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('49000');
 });
 

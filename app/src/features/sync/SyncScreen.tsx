@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission, useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { RevokedDeviceTasks } from '../shifts/RevokedDeviceTasks';
 import { DeviceList } from './DeviceList';
 import { SyncManagement } from './SyncManagement';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -47,6 +48,7 @@ export function SyncScreen(): ReactElement {
               {t('notABackup')}
             </Text>
             <DeviceList devices={overview.devices} />
+            <RevokedDeviceTasks />
             {canManage && <SyncManagement />}
           </>
         )}

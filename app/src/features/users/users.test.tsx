@@ -65,7 +65,7 @@ it('resets a forgotten PIN', async () => {
   await screen.findByText('PIN changed');
   await switchUser('Huda', '2468');
 
-  expect(await screen.findByText('My sales today')).toBeVisible();
+  expect(await screen.findByText("My shift's sales today")).toBeVisible();
 });
 
 it('marks a disabled user in the list', async () => {

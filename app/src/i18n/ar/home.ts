@@ -3,7 +3,7 @@ export const home = {
   lock: 'قفل',
   newSale: 'بيع جديد',
   todaySales: 'مبيعات اليوم',
-  ownTodaySales: 'مبيعاتي اليوم',
+  ownTodaySales: 'مبيعات ورديتي اليوم',
   weekSales: 'مبيعات آخر 7 أيام',
   invoiceCount_zero: 'لا فواتير',
   invoiceCount_one: 'فاتورة واحدة',

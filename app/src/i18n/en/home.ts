@@ -3,7 +3,7 @@ export const home = {
   lock: 'Lock',
   newSale: 'New sale',
   todaySales: "Today's sales",
-  ownTodaySales: 'My sales today',
+  ownTodaySales: "My shift's sales today",
   weekSales: 'Sales of the last 7 days',
   invoiceCount_one: '{{count}} invoice',
   invoiceCount_other: '{{count}} invoices',

@@ -8,7 +8,7 @@ export const shifts = {
   close: 'Close shift',
   countAndClose: 'Count cash and close',
   opened: 'Shift opened',
-  closed: 'Shift closed',
+  closed: 'Shift closed: {{result}}',
   stillOpen: 'Open',
   shiftName: 'Shift {{number, ltr}}',
   goToShift: 'Go to the current shift',
@@ -19,6 +19,8 @@ export const shifts = {
   paidBeforeFirstFloat:
     'You paid {{amount}} from the register before its starting cash was recorded, so its balance is below zero. Enter only what is left in the drawer now, and the balance will be corrected.',
   negativeBalance: 'Recorded payments exceed the recorded cash by {{amount}}. Enter what is in the drawer now.',
+  cashFromAnotherRegister:
+    "If this cash came from another device's register, ask a manager to record the transfer first, or it will count twice.",
   bookBalance: 'Recorded balance',
   openingCash: 'Recorded as starting cash',
   openingCashHint: 'It does not count as profit or loss',
@@ -62,7 +64,12 @@ export const shifts = {
   voidCount: 'Voided documents',
   otherUserTitle: "{{name}}'s shift is still open",
   otherUserMessage: 'Opened: {{time}}. Count the cash and close it, then open yours.',
-  revokedDeviceShifts: 'Left open on removed devices',
+  revokedDevice: {
+    shift: "{{name}}'s shift is open on a removed device",
+    shiftHint: 'Count the cash of that register and close it',
+    cash: 'Cash in the register of removed device {{deviceCode, ltr}}',
+    cashHint: 'Transfer {{amount}} to the register that received it',
+  },
   emptyTitle: 'No shifts in this period',
   emptyMessage: 'Open a shift when the day starts and close it when it ends. Its report stays here.',
   documentTypes: { shiftOpen: 'Shift opening', shiftClose: 'Shift closing' },

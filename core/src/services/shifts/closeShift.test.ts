@@ -5,6 +5,7 @@ import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { createId, getMasterRecord, runWrite, saveMasterRecord } from '../shared';
 import { closeShift } from './closeShift';
+import { listRevokedDeviceCash } from './revokedDeviceCash';
 import { getCashRegisterState, getShift, listRevokedDeviceShifts, listShifts } from './shiftQueries';
 
 function buildCounts(dinars: string, dollars: string) {
@@ -148,6 +149,15 @@ describe("another device's shift", () => {
     await expect(closeTestShift(await addUser(session, 'cashier'), shiftId, '9000')).rejects.toMatchObject({
       code: 'shiftOnAnotherDevice',
     });
+  });
+
+  it.each([
+    { isRevoked: true, expected: [{ deviceCode: 'B', amount: 9000 }] },
+    { isRevoked: false, expected: [] },
+  ])('leaves cash to transfer only if the device is revoked: $isRevoked', async ({ isRevoked, expected }) => {
+    const { session } = await openShiftOnSecondDevice({ isRevoked });
+
+    expect(await listRevokedDeviceCash(session)).toMatchObject(expected);
   });
 
   it('posts one difference when two offline managers close it', async () => {

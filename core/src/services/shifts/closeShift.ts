@@ -14,7 +14,7 @@ const closeShiftInputSchema = z.object({
 export type CloseShiftInput = z.input<typeof closeShiftInputSchema>;
 
 /**
- * Stores the count and the shift's report. Repeating it posts once. It does not return the document, because a cashier
+ * Stores the count and the shift's report. Repeating it posts once. It returns only the counts, because a cashier
  * who closes another user's shift may not read that report; `getShift` returns it to those who may.
  */
 export const closeShift = defineCommand({
@@ -22,9 +22,10 @@ export const closeShift = defineCommand({
   inputSchema: closeShiftInputSchema,
   async run(context, { id, shiftId, counts, note }) {
     const { db } = context;
-    if (await findDocument(db, id, ['shiftClose'])) return;
+    const stored = await findDocument(db, id, ['shiftClose']);
+    if (stored) return stored.document.counts;
     const opening = await getClosableOpening(context, shiftId);
-    await postDocument(context, 'shiftClose', {
+    const closing = await postDocument(context, 'shiftClose', {
       id,
       // Two offline managers can both close a revoked device's shift.
       deduplicationKey: `shiftClose:${shiftId}`,
@@ -34,5 +35,6 @@ export const closeShift = defineCommand({
       report: await buildShiftReport(db, opening),
       note,
     });
+    return closing.counts;
   },
 });

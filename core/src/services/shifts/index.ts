@@ -1,3 +1,4 @@
 export * from './closeShift';
 export * from './openShift';
+export * from './revokedDeviceCash';
 export * from './shiftQueries';
