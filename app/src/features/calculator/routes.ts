@@ -9,7 +9,7 @@ export const calculatorScreens: ScreenDefinitions<CalculatorRoutes> = {
     permission: 'anyUser',
     menuEntry: {
       section: 'management',
-      order: 70,
+      order: 60,
       icon: 'calculator-variant-outline',
       getLabel: (t) => t('calculator:title'),
     },

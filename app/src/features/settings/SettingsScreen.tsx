@@ -6,19 +6,49 @@ import { ChipGroup } from '../../components/Chip';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { useDialogs } from '../../hooks/useDialogs';
 import { preferencesSchema, usePreferences, type Preferences } from '../../hooks/usePreferences';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/createI18n';
 import { useMenuEntries } from '../../navigation/menuEntries';
-import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useAppNavigation } from '../../navigation/screenDefinition';
 
 const THEMES = preferencesSchema.shape.theme.unwrap().options;
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+/** An entry belongs to the group whose range contains its `order`. */
+const ENTRY_GROUPS = [
+  { name: 'shop', minOrder: 0, maxOrder: 39 },
+  { name: 'hardware', minOrder: 40, maxOrder: 49 },
+  { name: 'data', minOrder: 50, maxOrder: 69 },
+  { name: 'app', minOrder: 70, maxOrder: Infinity },
+] as const;
+
+function EntryGroup({ name, minOrder, maxOrder }: (typeof ENTRY_GROUPS)[number]): ReactElement | null {
   const { t, i18n } = useTranslation('settings');
+  const navigation = useAppNavigation();
+  const entries = useMenuEntries('settings').filter(({ order }) => order >= minOrder && order <= maxOrder);
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t(`groups.${name}`)}>
+      <CardList>
+        {entries.map(({ routeName, icon, getLabel }) => (
+          <ListRow
+            key={routeName}
+            icon={icon}
+            title={getLabel(i18n.t)}
+            showsChevron
+            onPress={() => navigation.dispatch(CommonActions.navigate(routeName))}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
   const { showError } = useDialogs();
   const preferences = usePreferences();
-  const entries = useMenuEntries('settings');
 
   function savePreferences(changes: Partial<Preferences>): void {
     preferences.updatePreferences(changes).catch(showError);
@@ -40,17 +70,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={(theme) => savePreferences({ theme })}
         />
       </FieldFrame>
-      <CardList>
-        {entries.map(({ routeName, icon, getLabel }) => (
-          <ListRow
-            key={routeName}
-            icon={icon}
-            title={getLabel(i18n.t)}
-            showsChevron
-            onPress={() => navigation.dispatch(CommonActions.navigate(routeName))}
-          />
-        ))}
-      </CardList>
+      {ENTRY_GROUPS.map((group) => (
+        <EntryGroup key={group.name} {...group} />
+      ))}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export const settingsScreens: ScreenDefinitions<SettingsRoutes> = {
     permission: 'anyUser',
     menuEntry: {
       section: 'settings',
-      order: 5,
+      order: 70,
       icon: 'form-textbox-password',
       getLabel: (t) => t('settings:changePin'),
     },

@@ -46,6 +46,12 @@ const SENTENCE_CASES = [
   },
   { event: 'pinReset', subject: 'Huda', expected: 'The PIN of Huda was changed.' },
   {
+    event: 'pinReset',
+    subject: 'Omar',
+    details: { method: 'backupPassword' },
+    expected: 'The PIN of the owner Omar was reset with the backup password.',
+  },
+  {
     event: 'settingsChange',
     details: { field: 'pricesIncludeVat', oldValue: 'false', newValue: 'true' },
     expected: 'Prices changed from excluding VAT to including VAT.',

@@ -30,6 +30,6 @@ export const usersScreens: ScreenDefinitions<UsersRoutes> = {
   AuditLog: {
     getComponent: () => AuditLogScreen,
     permission: 'audit.view',
-    menuEntry: { section: 'management', order: 50, icon: 'shield-search', getLabel: (t) => t('users:audit.title') },
+    menuEntry: { section: 'management', order: 45, icon: 'shield-search', getLabel: (t) => t('users:audit.title') },
   },
 };

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
+import { useRateFormat } from '../currencies/useRateFormat';
 
 type Details = Partial<Record<string, string>>;
 
@@ -24,7 +25,8 @@ function formatPercent(percent = ''): string {
 /** Returns the function that describes an audit event in a sentence. */
 export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
   const { t } = useTranslation(['users', 'common']);
-  const { getCurrency, getCurrencyName, getCurrencySymbol } = useFormat();
+  const { getCurrencyName } = useFormat();
+  const formatExchangeRate = useRateFormat();
   const getErrorMessage = useErrorMessage();
 
   const formatPrice = (price = ''): string => (price ? formatDecimal(price) : t('audit.values.empty'));
@@ -60,8 +62,7 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
   }
 
   function describeRateChange(currency: string, { oldForeign, oldBase, newForeign, newBase }: Details): string {
-    const formatRate = (foreign = '', base = ''): string =>
-      `${formatDecimal(foreign)} ${getCurrencySymbol(currency)} = ${formatDecimal(base)} ${getCurrencySymbol(getCurrency().id)}`;
+    const formatRate = (foreign = '', base = ''): string => formatExchangeRate(currency, { foreign, base });
     return compact([
       t('audit.sentences.rateChange', { subject: getCurrencyName(currency), rate: formatRate(newForeign, newBase) }),
       oldBase && t('audit.sentences.previousRate', { rate: formatRate(oldForeign, oldBase) }),
@@ -108,6 +109,10 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
           newValue: formatSetting(field, details.newValue),
         });
       }
+      case 'pinReset':
+        return t(details.method === 'backupPassword' ? 'audit.sentences.pinRecovery' : 'audit.sentences.pinReset', {
+          subject,
+        });
       case 'rateChange':
         return describeRateChange(subject, details);
       case 'lockDateChange':
