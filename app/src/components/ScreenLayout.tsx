@@ -5,13 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { ScreenTitle } from './ScreenTitle';
 
 export interface ScreenLayoutProps {
   title: string;
   navigationButton?: ReactNode;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
+  /** Adds the help action to the header. */
+  onHelp?: () => void;
   /** The primary action. It stays above the keyboard and the safe area. */
   footer?: ReactNode;
   /** False when `children` contain their own list. */
@@ -26,6 +28,7 @@ export function ScreenLayout({
   title,
   navigationButton,
   actions,
+  onHelp,
   footer,
   scrolls = true,
   isWide,
@@ -51,16 +54,7 @@ export function ScreenLayout({
     >
       <Row style={styles.header}>
         {navigationButton}
-        <Text
-          role="heading"
-          variant="title"
-          bold
-          grow
-          numberOfLines={1}
-          style={!navigationButton && styles.indentedTitle}
-        >
-          {title}
-        </Text>
+        <ScreenTitle title={title} onHelp={onHelp} style={!navigationButton && styles.indentedTitle} />
         {actions}
       </Row>
       {scrolls ? (

@@ -1,3 +1,4 @@
 export * from './article';
 export * from './articles';
 export * from './guideSearch';
+export * from './screenArticles';

@@ -1,6 +1,59 @@
 import type { GuideArticle } from '../article';
+import { accounts } from './accounts';
+import { activation } from './activation';
+import { approvals } from './approvals';
+import { assistant } from './assistant';
+import { backup } from './backup';
+import { cashDifference } from './cashDifference';
+import { cheques } from './cheques';
+import { currencies } from './currencies';
+import { debts } from './debts';
+import { expenses } from './expenses';
+import { expiry } from './expiry';
 import { firstRun } from './firstRun';
+import { fiscalYears } from './fiscalYears';
+import { forgottenPin } from './forgottenPin';
+import { home } from './home';
+import { importExport } from './importExport';
+import { invoiceMistake } from './invoiceMistake';
+import { invoiceReading } from './invoiceReading';
+import { invoices } from './invoices';
+import { items } from './items';
+import { labels } from './labels';
+import { lostPhone } from './lostPhone';
+import { lotRecall } from './lotRecall';
+import { openingBalances } from './openingBalances';
+import { ownerBox } from './ownerBox';
+import { parties } from './parties';
 import { pinLock } from './pinLock';
+import { prices } from './prices';
+import { printing } from './printing';
+import { profiles } from './profiles';
+import { profitAndCash } from './profitAndCash';
+import { purchase } from './purchase';
+import { reports } from './reports';
+import { returns } from './returns';
+import { sale } from './sale';
+import { salePayment } from './salePayment';
+import { settings } from './settings';
+import { shift } from './shift';
+import { shortages } from './shortages';
+import { stockCount } from './stockCount';
+import { sync } from './sync';
+import { syncProblems } from './syncProblems';
+import { users } from './users';
+import { vat } from './vat';
+import { vouchers } from './vouchers';
+import { warehouses } from './warehouses';
 
 /** In reading order. Each article has its own file, with both languages. */
-export const GUIDE_ARTICLES: readonly GuideArticle[] = [firstRun, pinLock];
+export const GUIDE_SECTIONS = [
+{ name: 'gettingStarted', articles: [firstRun, home, openingBalances, pinLock, forgottenPin, settings, assistant] },
+{ name: 'selling', articles: [sale, salePayment, invoices, invoiceMistake, returns, shift, cashDifference, printing] },
+{ name: 'stock', articles: [items, prices, labels, purchase, invoiceReading, shortages, expiry, lotRecall, stockCount, warehouses] },
+{ name: 'money', articles: [parties, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
+{ name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },
+{ name: 'administration', articles: [users, approvals, backup, lostPhone, sync, syncProblems, importExport, profiles, activation] },
+] as const;
+
+export const GUIDE_ARTICLES: readonly GuideArticle[] = GUIDE_SECTIONS.flatMap(({ articles }) => articles);

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** What a 320 dp header leaves for its title beside the back button and two actions. */
+const MIN_TITLE_WIDTH = 168;
+
+interface ScreenTitleProps {
+  title: string;
+  onHelp?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+function HelpLink({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('guide');
+  return (
+    <Touchable aria-label={t('help')} onPress={onPress} style={styles.helpLink}>
+      <Row gap="xs">
+        <Icon name="help-circle-outline" color="primary" size={16} />
+        <Text variant="caption" color="primary" numberOfLines={1}>
+          {t('help')}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The title and its help action: an icon beside the title, or a link below it when the header is crowded. */
+export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactElement {
+  const { t } = useTranslation('guide');
+  const [isNarrow, setIsNarrow] = useState(false);
+  const isCrowded = isNarrow && title !== '';
+
+  return (
+    <Row
+      grow
+      style={[styles.container, style]}
+      onLayout={(event) => setIsNarrow(Math.round(event.nativeEvent.layout.width) < MIN_TITLE_WIDTH + MIN_TOUCH_SIZE)}
+    >
+      <Column grow>
+        <Text role="heading" variant="title" bold numberOfLines={1}>
+          {title}
+        </Text>
+        {onHelp && isCrowded && <HelpLink onPress={onHelp} />}
+      </Column>
+      {onHelp && !isCrowded && (
+        <IconButton icon="help-circle-outline" color="secondaryText" label={t('help')} onPress={onHelp} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 0 },
+  // The touch target extends over the title, so it reaches the minimum size without a taller header.
+  helpLink: {
+    alignSelf: 'flex-start',
+    marginTop: -TEXT_VARIANTS.title.lineHeight,
+    paddingTop: TEXT_VARIANTS.title.lineHeight,
+  },
+});

@@ -1,0 +1,38 @@
+import { listScreenArticles } from '@retail/common/guide';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ScreenLayout, type ScreenLayoutProps } from '../../components/ScreenLayout';
+import { Sheet } from '../../components/Sheet';
+import { ArticleContent } from './ArticleContent';
+
+/** The names by which articles refer to the screens outside the navigator. */
+export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'Lock'] as const;
+
+interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {
+  name: (typeof SIGNED_OUT_SCREEN_NAMES)[number];
+}
+
+/** The frame of a screen that precedes sign-in. There is no navigator yet, so its help opens in a sheet. */
+export function SignedOutScreen({ name, ...props }: SignedOutScreenProps): ReactElement {
+  const { t } = useTranslation('guide');
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+
+  function openHelp(): void {
+    Keyboard.dismiss();
+    setIsHelpOpen(true);
+  }
+
+  return (
+    <>
+      <ScreenLayout {...props} onHelp={openHelp} />
+      {isHelpOpen && (
+        <Sheet title={t('help')} onDismiss={() => setIsHelpOpen(false)}>
+          {listScreenArticles(name).map((article) => (
+            <ArticleContent key={article.id} article={article} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
