@@ -13,8 +13,9 @@ const MINIMUM_TRIGRAM_COVERAGE = 0.5;
 export type GuideSearch = (query: string, screen?: string | null) => GuideArticle[];
 
 export function createGuideSearch(articles: readonly GuideArticle[], language: Language): GuideSearch {
-  const stemIndex = buildIndex(articles, language, extractStems);
-  const trigramIndex = buildIndex(articles, language, extractTrigrams);
+  const stemIndex = buildIndex(articles, language, ['title', 'keywords', 'body'], extractStems);
+  // Bodies share most trigrams, so indexing them would add noise and most of the build time.
+  const trigramIndex = buildIndex(articles, language, ['title', 'keywords'], extractTrigrams);
 
   return (query, screen) => {
     const minimumTrigramCount = new Set(extractTrigrams(query)).size * MINIMUM_TRIGRAM_COVERAGE;
@@ -36,9 +37,10 @@ export function createGuideSearch(articles: readonly GuideArticle[], language: L
 function buildIndex(
   articles: readonly GuideArticle[],
   language: Language,
+  fields: (keyof typeof FIELD_BOOSTS)[],
   tokenize: (text: string) => string[],
 ): MiniSearch {
-  const index = new MiniSearch({ fields: Object.keys(FIELD_BOOSTS), tokenize, searchOptions: { boost: FIELD_BOOSTS } });
+  const index = new MiniSearch({ fields, tokenize, searchOptions: { boost: FIELD_BOOSTS } });
   for (const article of articles) {
     const { title, keywords, body } = article[language];
     index.add({ id: article.id, title, keywords: keywords.join(' '), body: formatGuideBody(body) });

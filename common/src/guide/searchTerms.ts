@@ -8,12 +8,12 @@ const STOP_WORDS = new Set(
   [
     'في من الي علي عن مع او ثم ان هل ما ماذا لماذا كيف اين متي هذا هذه هو هي انا لا لم يمكن يمكنني اريد',
     'شلون ازاي كيفاش وين فين شنو شو ايش وش ايه ليش ليه بدي ابغي ابي عايز عاوز اقدر ممكن اسوي اعمل',
-    'التطبيق البرنامج عندي اللي اذا بس شسوي بعمل اكو مالتي',
+    'التطبيق البرنامج عندي اللي يلي عند اذا بس شسوي بعمل اكو مالتي',
     'a an and are can do does for how i in is it my of on or the to what when where why with you your',
     'about app be did from has have me much this want wants was which',
   ].flatMap((words) => words.split(' ')),
 );
-const PREFIXES = ['وال', 'بال', 'كال', 'فال', 'لل', 'ال'];
+const PREFIXES = ['وبال', 'عال', 'وال', 'بال', 'كال', 'فال', 'لل', 'ال'];
 const SUFFIXES = ['يات', 'ات', 'ون', 'ين', 'ها', 'يه', 'تي', 'ه', 'ي', 'ing', 'ed', 'es', 's', 'e'];
 
 function stemWord(word: string): string {

@@ -1,13 +1,56 @@
 import type { GuideArticle } from '../article';
 
 export const cheques: GuideArticle = {
-id: 'cheques',
-screens: ["Cheques", "Cheque"],
-ar: {
-title: "الشيكات الواردة والصادرة",
-keywords: ["شيك", "صك", "صكوك", "شك", "مؤجل", "بدون رصيد", "شيك راجع", "مرفوض", "ارتد", "تحصيل الشيك"],
-body: [{"steps": ["افتح «الشيكات» واضغط «استلام شيك»، أو اختر «صادرة» واضغط «تحرير شيك».", "اختر الاسم، واكتب المبلغ و«رقم الشيك» و«تاريخ الاستحقاق»، ثم «حفظ».", "حين تسلّم الشيك الوارد للبنك افتحه واضغط «إيداع في المصرف».", "حين يُصرف اضغط «تم صرفه»، وإن رُفض فاضغط «رجع دون صرف»."]}, "ينقص الدين عند تسجيل الشيك، ولا يتغيّر رصيد البنك إلا عند صرفه. والشيك الراجع يعيد الدين بتاريخه الأصلي.", "تنبّهك «الرئيسية» إلى الشيكات التي تستحق هذا الأسبوع.", {"access": "للمالك والمدير والمحاسب، أو بصلاحية «الشيكات» مع «قبض الديون» أو «تسديد الديون»."}]},
-en: {
-title: "Received and issued cheques",
-keywords: ["check", "post-dated", "bounce", "dishonoured", "clear"],
-body: [{"steps": ["Open “Cheques” and tap “Receive a cheque”, or choose “Issued” and tap “Issue a cheque”.", "Choose the name, type the amount, “Cheque number” and “Due date”, then tap “Save”.", "When you hand a received cheque to the bank, open it and tap “Deposit in the bank”.", "When it is paid, tap “Mark as cleared”. If it is refused, tap “Mark as bounced”."]}, "The debt falls when you record the cheque, but the bank balance changes only when it clears. A bounced cheque reopens the debt with its original date.", "“Home” warns you of cheques that are due this week.", {"access": "For the owner, managers and accountants, or with the permission “Handle cheques” and either “Collect debts” or “Pay debts”."}]}};
+  id: 'cheques',
+  screens: ['Cheques', 'Cheque'],
+  ar: {
+    title: 'الشيكات الواردة والصادرة',
+    keywords: [
+      'شيك',
+      'صك',
+      'صكوك',
+      'شك',
+      'مؤجل',
+      'بدون رصيد',
+      'شيك راجع',
+      'مرفوض',
+      'ارتد',
+      'تحصيل الشيك',
+      'الصك',
+      'بلا رصيد',
+    ],
+    body: [
+      {
+        steps: [
+          'افتح «الشيكات» واضغط «استلام شيك»، أو اختر «صادرة» واضغط «تحرير شيك».',
+          'اختر الاسم، واكتب المبلغ و«رقم الشيك» و«تاريخ الاستحقاق»، ثم «حفظ».',
+          'حين تسلّم الشيك الوارد للمصرف افتحه واضغط «إيداع في المصرف».',
+          'حين يُصرف اضغط «تم صرفه»، وإن رُفض فاضغط «رجع دون صرف».',
+        ],
+      },
+      'ينقص الدين عند تسجيل الشيك، ولا يتغيّر رصيد المصرف إلا عند صرفه. والشيك الراجع يعيد الدين بتاريخه الأصلي.',
+      'تنبّهك «الرئيسية» إلى الشيكات التي تستحق هذا الأسبوع.',
+      { access: 'للمالك والمدير والمحاسب، أو بصلاحية «الشيكات» مع «قبض الديون» أو «تسديد الديون».' },
+    ],
+  },
+  en: {
+    title: 'Received and issued cheques',
+    keywords: ['check', 'post-dated', 'bounce', 'dishonoured', 'clear'],
+    body: [
+      {
+        steps: [
+          'Open “Cheques” and tap “Receive a cheque”, or choose “Issued” and tap “Issue a cheque”.',
+          'Choose the name, type the amount, “Cheque number” and “Due date”, then tap “Save”.',
+          'When you hand a received cheque to the bank, open it and tap “Deposit in the bank”.',
+          'When it is paid, tap “Mark as cleared”. If it is refused, tap “Mark as bounced”.',
+        ],
+      },
+      'The debt falls when you record the cheque, but the bank balance changes only when it clears. A bounced cheque reopens the debt with its original date.',
+      '“Home” warns you of cheques that are due this week.',
+      {
+        access:
+          'For the owner, managers and accountants, or with the permission “Handle cheques” and either “Collect debts” or “Pay debts”.',
+      },
+    ],
+  },
+};

@@ -1,13 +1,61 @@
 import type { GuideArticle } from '../article';
 
 export const debts: GuideArticle = {
-id: 'debts',
-screens: ["Debts", "PartyStatement", "PartyDetail"],
-ar: {
-title: "متابعة الديون وكشف الحساب",
-keywords: ["ذمم", "مديونية", "مديون", "مطلوب", "أطلبه", "مين عليه", "منو عليه", "كم عليه", "متأخرين", "أعمار الديون", "مطالبة", "تذكير", "أذكر", "عميل", "دفتر الديون", "شكد", "قديش", "كام"],
-body: ["تعرض «الديون» قائمتين: «ديون لنا» و«ديون علينا»، مع المتأخر منها. يُحسب عمر الدين من تاريخ استحقاقه، أو من تاريخ الفاتورة إن لم يكن لها موعد. لإرسال كشف:", {"steps": ["اضغط اسم الزبون أو المورد.", "اضغط «كشف حساب» واختر الفترة.", "اضغط رمز «مشاركة PDF» وأرسله بواتساب أو غيره."]}, "زر «إرسال تذكير بالدين» يجهّز رسالة بالمبلغ ترسلها أنت. ومن له عندك وعليه لك تسوّي فواتيره من «مقاصّة ما له وما عليه» دون أن يتحرك نقد.", {"access": "للمالك والمدير والمحاسب. من له صلاحية «قبض الديون» وحدها لا يرى «ديون علينا»."}]},
-en: {
-title: "Following debts and sending a statement",
-keywords: ["who owes", "receivables", "payables", "overdue", "late", "aging", "remind", "account statement"],
-body: ["“Debts” has two lists, “Owed to us” and “We owe”, and shows what is overdue. A debt ages from its due date, or from the invoice date if it has none. To send a statement:", {"steps": ["Tap the customer or supplier.", "Tap “Statement” and choose the period.", "Tap the “Share as PDF” icon and send it by WhatsApp or another app."]}, "“Send a reminder” prepares a message with the amount for you to send. When someone both owes you and is owed, “Offset the two sides” settles their invoices against each other without moving money.", {"access": "For the owner, managers and accountants. A user with only “Collect debts” does not see the “We owe” list."}]}};
+  id: 'debts',
+  screens: ['Debts', 'PartyStatement', 'PartyDetail'],
+  ar: {
+    title: 'متابعة الديون وكشف الحساب',
+    keywords: [
+      'ذمم',
+      'مديونية',
+      'مديون',
+      'مطلوب',
+      'أطلبه',
+      'مين عليه',
+      'منو عليه',
+      'كم عليه',
+      'متأخرين',
+      'أعمار الديون',
+      'مطالبة',
+      'تذكير',
+      'أذكر',
+      'عميل',
+      'دفتر الديون',
+      'شكد',
+      'قديش',
+      'كام',
+      'الزباين',
+    ],
+    body: [
+      'تعرض «الديون» قائمتين: «ديون لنا» و«ديون علينا»، مع المتأخر منها. يُحسب عمر الدين من تاريخ استحقاقه، أو من تاريخ الفاتورة إن لم يكن لها موعد. لإرسال كشف:',
+      {
+        steps: [
+          'اضغط اسم الزبون أو المورد.',
+          'اضغط «كشف حساب» واختر الفترة.',
+          'اضغط رمز «مشاركة PDF» وأرسله بواتساب أو غيره.',
+        ],
+      },
+      'زر «إرسال تذكير بالدين» يجهّز رسالة بالمبلغ ترسلها أنت. ومن له عندك وعليه لك تسوّي فواتيره من «مقاصّة ما له وما عليه» دون أن يتحرك نقد.',
+      { access: 'للمالك والمدير والمحاسب. من له صلاحية «قبض الديون» وحدها لا يرى «ديون علينا».' },
+    ],
+  },
+  en: {
+    title: 'Following debts and sending a statement',
+    keywords: ['who owes', 'receivables', 'payables', 'overdue', 'late', 'aging', 'remind', 'account statement'],
+    body: [
+      '“Debts” has two lists, “Owed to us” and “We owe”, and shows what is overdue. A debt ages from its due date, or from the invoice date if it has none. To send a statement:',
+      {
+        steps: [
+          'Tap the customer or supplier.',
+          'Tap “Statement” and choose the period.',
+          'Tap the “Share as PDF” icon and send it by WhatsApp or another app.',
+        ],
+      },
+      '“Send a reminder” prepares a message with the amount for you to send. When someone both owes you and is owed, “Offset the two sides” settles their invoices against each other without moving money.',
+      {
+        access:
+          'For the owner, managers and accountants. A user with only “Collect debts” does not see the “We owe” list.',
+      },
+    ],
+  },
+};

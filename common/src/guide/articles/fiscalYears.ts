@@ -1,13 +1,54 @@
 import type { GuideArticle } from '../article';
 
 export const fiscalYears: GuideArticle = {
-id: 'fiscalYears',
-screens: ["FiscalYears", "FiscalYear", "LockDate", "OpenArchive"],
-ar: {
-title: "إقفال السنة المالية والأرشيف",
-keywords: ["نهاية السنة", "آخر السنة", "سنة جديدة", "أقفل", "أسكر", "إغلاق", "تدوير", "ترحيل الأرصدة", "حسابات ختامية", "فترة مقفلة", "العام الماضي"],
-body: ["يستمر البيع في السنة الجديدة وإن لم تُقفل السابقة. أقفلها حين تكتمل حساباتها:", {"steps": ["افتح «الإعدادات» ثم «السنوات المالية»، واختر أقدم سنة انتهت.", "راجع «قبل الإقفال»: أغلق الورديات، وأكمل المسودات، وزامن الأجهزة. يلزم أن تكون «كلمة مرور النسخ» معيّنة.", "اضغط «إقفال السنة».", "اضغط «إرسال الأرشيف» لتحفظه خارج الهاتف."]}, "بعد الإقفال لا يُضاف ولا يُلغى شيء بتاريخ تلك السنة. ينتقل النقد والمخزون والديون والشيكات كما هي، ولا تُحذف أي فاتورة. يفتح «عرض الأرشيف» بيانات يوم الإقفال للاطلاع فقط، وتتاح «إعادة فتح السنة» لآخر سنة مقفلة.", "لحماية فترة أقصر من سنة ضع «تاريخ القفل».", {"access": "للمالك وحده."}]},
-en: {
-title: "Closing the fiscal year, and archives",
-keywords: ["year end", "new year", "carry forward", "roll over", "locked period", "books are closed", "last year"],
-body: ["Selling continues in the new year even if the last one is still open. Close it once its books are complete:", {"steps": ["Open “Settings”, then “Fiscal years”, and choose the oldest year that has ended.", "Go through “Before you close”: close shifts, finish drafts and sync the devices. A “Backup password” must be set.", "Tap “Close the year”.", "Tap “Send the archive” to keep it outside the phone."]}, "After closing, nothing dated in that year can be added or voided. Cash, stock, debts and cheques carry forward, and no invoice is deleted. “View the archive” opens the data as it was at closing, for viewing only. “Reopen the year” works for the last closed year.", "To protect a period shorter than a year, set the “Lock date”.", {"access": "For the owner only."}]}};
+  id: 'fiscalYears',
+  screens: ['FiscalYears', 'FiscalYear', 'LockDate', 'OpenArchive'],
+  ar: {
+    title: 'إقفال السنة المالية والأرشيف',
+    keywords: [
+      'نهاية السنة',
+      'آخر السنة',
+      'سنة جديدة',
+      'أقفل',
+      'أسكر',
+      'إغلاق',
+      'تدوير',
+      'ترحيل الأرصدة',
+      'حسابات ختامية',
+      'فترة مقفلة',
+      'العام الماضي',
+    ],
+    body: [
+      'يستمر البيع في السنة الجديدة وإن لم تُقفل السابقة. أقفلها حين تكتمل حساباتها:',
+      {
+        steps: [
+          'افتح «الإعدادات» ثم «السنوات المالية»، واختر أقدم سنة انتهت.',
+          'راجع «قبل الإقفال»: أغلق الورديات، وأكمل المسودات، وزامن الأجهزة. يلزم أن تكون «كلمة مرور النسخ» معيّنة.',
+          'اضغط «إقفال السنة».',
+          'اضغط «إرسال الأرشيف» لتحفظه خارج الهاتف.',
+        ],
+      },
+      'بعد الإقفال لا يُضاف ولا يُلغى شيء بتاريخ تلك السنة. ينتقل النقد والمخزون والديون والشيكات كما هي، ولا تُحذف أي فاتورة. يفتح «عرض الأرشيف» بيانات يوم الإقفال للاطلاع فقط، وتتاح «إعادة فتح السنة» لآخر سنة مقفلة.',
+      'لحماية فترة أقصر من سنة ضع «تاريخ القفل».',
+      { access: 'للمالك وحده.' },
+    ],
+  },
+  en: {
+    title: 'Closing the fiscal year, and archives',
+    keywords: ['year end', 'new year', 'carry forward', 'roll over', 'locked period', 'books are closed', 'last year'],
+    body: [
+      'Selling continues in the new year even if the last one is still open. Close it once its books are complete:',
+      {
+        steps: [
+          'Open “Settings”, then “Fiscal years”, and choose the oldest year that has ended.',
+          'Go through “Before you close”: close shifts, finish drafts and sync the devices. A “Backup password” must be set.',
+          'Tap “Close the year”.',
+          'Tap “Send the archive” to keep it outside the phone.',
+        ],
+      },
+      'After closing, nothing dated in that year can be added or voided. Cash, stock, debts and cheques carry forward, and no invoice is deleted. “View the archive” opens the data as it was at closing, for viewing only. “Reopen the year” works for the last closed year.',
+      'To protect a period shorter than a year, set the “Lock date”.',
+      { access: 'For the owner only.' },
+    ],
+  },
+};

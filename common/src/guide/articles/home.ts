@@ -1,13 +1,43 @@
 import type { GuideArticle } from '../article';
 
 export const home: GuideArticle = {
-id: 'home',
-screens: ["Home", "Calculator"],
-ar: {
-title: "الشاشة الرئيسية ويوم العمل",
-keywords: ["واجهة", "منيو", "قائمة", "حاسبة", "آلة حاسبة", "روتين", "كل يوم", "مبيعات اليوم", "دخل اليوم", "بعنا النهارده"],
-body: ["تعرض «الرئيسية» مبيعات اليوم و«النقد في الصندوق» وحالة الوردية. وتحت «يحتاج انتباهك» تجد النواقص وما قارب الانتهاء والشيكات والمصاريف المستحقة. اضغط أي سطر لترى تفاصيله.", {"steps": ["في الصباح عدّ النقد وافتح الوردية.", "اضغط «بيع جديد» وابدأ البيع.", "سجّل كل شراء ومصروف وتسديد في وقته، ليبقى الصندوق مطابقاً.", "في آخر اليوم عدّ النقد وأغلق الوردية."]}, "زر «القائمة» (ثلاثة خطوط في أعلى الشاشة) يفتح بقية الأقسام، ومنها «الحاسبة». وزر «خيارات أخرى» (ثلاث نقاط) يعرض الأوامر الإضافية في الشاشات التي يظهر فيها.", {"access": "متاحة للجميع. يرى كل مستخدم ما تسمح به صلاحياته، ويرى الكاشير مبيعاته وحده."}]},
-en: {
-title: "Home and the working day",
-keywords: ["dashboard", "main screen", "drawer", "daily routine", "calculator", "takings today"],
-body: ["“Home” shows today’s sales, the “Cash in register” and the shift. “Needs attention” lists low stock, goods near expiry, and cheques and expenses that are due. Tap a row to see its details.", {"steps": ["In the morning, count the cash and open a shift.", "Tap “New sale” and start selling.", "Record each purchase, expense and payment when it happens, so that the register stays right.", "At the end of the day, count the cash and close the shift."]}, "The “Menu” button (three lines at the top) opens the other sections, including the “Calculator”. Where you see “More actions” (three dots), it lists that screen’s other commands.", {"access": "Open to everyone. Each user sees what their permissions allow, and a cashier sees only their own sales."}]}};
+  id: 'home',
+  screens: ['Home', 'Calculator'],
+  ar: {
+    title: 'الشاشة الرئيسية ويوم العمل',
+    keywords: ['واجهة', 'منيو', 'حاسبة', 'آلة حاسبة', 'روتين', 'كل يوم', 'مبيعات اليوم', 'بعنا النهارده'],
+    body: [
+      'تعرض «الرئيسية» مبيعات اليوم و«النقد في الصندوق» وحالة الوردية. وتحت «يحتاج انتباهك» تجد النواقص وما قارب الانتهاء والشيكات والمصاريف المستحقة. اضغط أي سطر لترى تفاصيله.',
+      {
+        steps: [
+          'في الصباح عدّ النقد وافتح الوردية.',
+          'اضغط «بيع جديد» وابدأ البيع.',
+          'سجّل كل شراء ومصروف وتسديد في وقته، ليبقى الصندوق مطابقاً.',
+          'في آخر اليوم عدّ النقد وأغلق الوردية.',
+        ],
+      },
+      'زر «القائمة» (ثلاثة خطوط في أعلى الشاشة) يفتح بقية الأقسام، ومنها «الحاسبة». وزر «خيارات أخرى» (ثلاث نقاط) يعرض الأوامر الإضافية في الشاشات التي يظهر فيها.',
+      { access: 'متاحة للجميع. يرى كل مستخدم ما تسمح به صلاحياته، ويرى الكاشير مبيعاته وحده.' },
+    ],
+  },
+  en: {
+    title: 'Home and the working day',
+    keywords: ['dashboard', 'main screen', 'drawer', 'daily routine', 'calculator', 'takings today'],
+    body: [
+      '“Home” shows today’s sales, the “Cash in register” and the shift. “Needs attention” lists low stock, goods near expiry, and cheques and expenses that are due. Tap a row to see its details.',
+      {
+        steps: [
+          'In the morning, count the cash and open a shift.',
+          'Tap “New sale” and start selling.',
+          'Record each purchase, expense and payment when it happens, so that the register stays right.',
+          'At the end of the day, count the cash and close the shift.',
+        ],
+      },
+      'The “Menu” button (three lines at the top) opens the other sections, including the “Calculator”. Where you see “More actions” (three dots), it lists that screen’s other commands.',
+      {
+        access:
+          'Open to everyone. Each user sees what their permissions allow, and a cashier sees only their own sales.',
+      },
+    ],
+  },
+};

@@ -48,12 +48,21 @@ import { warehouses } from './warehouses';
 
 /** In reading order. Each article has its own file, with both languages. */
 export const GUIDE_SECTIONS = [
-{ name: 'gettingStarted', articles: [firstRun, home, openingBalances, pinLock, forgottenPin, settings, assistant] },
-{ name: 'selling', articles: [sale, salePayment, invoices, invoiceMistake, returns, shift, cashDifference, printing] },
-{ name: 'stock', articles: [items, prices, labels, purchase, invoiceReading, shortages, expiry, lotRecall, stockCount, warehouses] },
-{ name: 'money', articles: [parties, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
-{ name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },
-{ name: 'administration', articles: [users, approvals, backup, lostPhone, sync, syncProblems, importExport, profiles, activation] },
+  { name: 'gettingStarted', articles: [firstRun, home, openingBalances, pinLock, forgottenPin, settings, assistant] },
+  {
+    name: 'selling',
+    articles: [sale, salePayment, invoices, invoiceMistake, returns, shift, cashDifference, printing],
+  },
+  {
+    name: 'stock',
+    articles: [items, prices, labels, purchase, invoiceReading, shortages, expiry, lotRecall, stockCount, warehouses],
+  },
+  { name: 'money', articles: [parties, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
+  { name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },
+  {
+    name: 'administration',
+    articles: [users, approvals, backup, lostPhone, sync, syncProblems, importExport, profiles, activation],
+  },
 ] as const;
 
 export const GUIDE_ARTICLES: readonly GuideArticle[] = GUIDE_SECTIONS.flatMap(({ articles }) => articles);

@@ -1,13 +1,52 @@
 import type { GuideArticle } from '../article';
 
 export const lotRecall: GuideArticle = {
-id: 'lotRecall',
-screens: ["LotSearch", "LotTrace", "StockOperations"],
-ar: {
-title: "تتبّع دفعة مسحوبة من السوق",
-keywords: ["سحب دواء", "سحبت", "تشغيلة", "وجبة", "طبخة", "باتش", "لوت", "استدعاء", "تعميم", "وزارة الصحة", "من اشترى"],
-body: ["إن سحبت الشركة دفعة من دواء أو غذاء فيمكنك أن تعرف أين ذهبت، حتى لو نفدت من عندك.", {"steps": ["افتح «الجرد والمخزون» ثم «تتبّع دفعة».", "اكتب «رقم الدفعة»، أو امسح الرمز المربع على العلبة.", "اختر الدفعة لترى «المتبقي في المخزون»، ومن ورّدها، ومن اشتراها.", "اتصل بالزبائن من رمز الهاتف، ثم أرجع الباقي إلى المورد أو أتلفه."]}, "من اشترى دون أن يُسجَّل اسمه يظهر ضمن «زبائن نقديون». ولا يمكن تتبّع دفعة لم يُكتب رقمها عند إدخالها.", {"access": "للمالك والمدير، أو بصلاحية «تسوية المخزون»."}]},
-en: {
-title: "Tracing a recalled lot",
-keywords: ["recall", "batch number", "withdrawn", "who bought"],
-body: ["When a maker recalls a lot of medicine or food, you can see where it went, even if it has sold out.", {"steps": ["Open “Stock control”, then “Trace a lot”.", "Type the “Lot number”, or scan the square code on the pack.", "Choose the lot to see what is “Remaining in stock”, who supplied it and who bought it.", "Call the customers with the phone icon, then return the rest to the supplier or write it off."]}, "Buyers whose names were not recorded appear as “Walk-in customers”. A lot whose number was never entered cannot be traced.", {"access": "For the owner and managers, or with the permission “Adjust stock”."}]}};
+  id: 'lotRecall',
+  screens: ['LotSearch', 'LotTrace', 'StockOperations'],
+  ar: {
+    title: 'تتبّع دفعة مسحوبة من السوق',
+    keywords: [
+      'سحب دواء',
+      'سحبت',
+      'تشغيلة',
+      'وجبة',
+      'طبخة',
+      'باتش',
+      'لوت',
+      'استدعاء',
+      'تعميم',
+      'وزارة الصحة',
+      'من اشترى',
+    ],
+    body: [
+      'إن سحبت الشركة دفعة من دواء أو غذاء فيمكنك أن تعرف أين ذهبت، حتى لو نفدت من عندك.',
+      {
+        steps: [
+          'افتح «الجرد والمخزون» ثم «تتبّع دفعة».',
+          'اكتب «رقم الدفعة»، أو امسح الرمز المربع على العلبة.',
+          'اختر الدفعة لترى «المتبقي في المخزون»، ومن ورّدها، ومن اشتراها.',
+          'اتصل بالزبائن من رمز الهاتف، ثم أرجع الباقي إلى المورد أو أتلفه.',
+        ],
+      },
+      'من اشترى دون أن يُسجَّل اسمه يظهر ضمن «زبائن نقديون». ولا يمكن تتبّع دفعة لم يُكتب رقمها عند إدخالها.',
+      { access: 'للمالك والمدير، أو بصلاحية «تسوية المخزون».' },
+    ],
+  },
+  en: {
+    title: 'Tracing a recalled lot',
+    keywords: ['recall', 'batch number', 'withdrawn', 'who bought'],
+    body: [
+      'When a maker recalls a lot of medicine or food, you can see where it went, even if it has sold out.',
+      {
+        steps: [
+          'Open “Stock control”, then “Trace a lot”.',
+          'Type the “Lot number”, or scan the square code on the pack.',
+          'Choose the lot to see what is “Remaining in stock”, who supplied it and who bought it.',
+          'Call the customers with the phone icon, then return the rest to the supplier or write it off.',
+        ],
+      },
+      'Buyers whose names were not recorded appear as “Walk-in customers”. A lot whose number was never entered cannot be traced.',
+      { access: 'For the owner and managers, or with the permission “Adjust stock”.' },
+    ],
+  },
+};

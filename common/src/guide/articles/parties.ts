@@ -1,13 +1,50 @@
 import type { GuideArticle } from '../article';
 
 export const parties: GuideArticle = {
-id: 'parties',
-screens: ["Parties", "PartyDetail", "PartyForm"],
-ar: {
-title: "إضافة زبون أو مورد وتحديد سقف الدين",
-keywords: ["عميل جديد", "عملاء", "زباين", "مجهز", "تاجر", "أضيف", "أفتح حساب", "حد الائتمان", "ليميت", "زبون جملة", "رقم التلفون"],
-body: [{"steps": ["افتح «الزبائن والموردون» واضغط «زبون أو مورد جديد».", "اكتب «الاسم» و«الهاتف»، واختر «النوع». من تبيعه وتشتري منه نوعه «زبون ومورد».", "في «تفاصيل إضافية» اجعل «نوع السعر» «جملة» لزبون الجملة، واكتب «سقف الدين» إن أردت حداً لدينه.", "اضغط «حفظ»."]}, "افتح الاسم لترى رصيده و«الفواتير والسندات». كلمة «عليه» تعني أنه مدين لك، و«له» أنك مدين له. لكل عملة رصيدها، ولا يُحذف حساب فيه رصيد.", {"access": "للمالك والمدير والمحاسب، أو بصلاحية «تعديل الزبائن والموردين»."}]},
-en: {
-title: "Adding a customer or supplier, and credit limits",
-keywords: ["client", "vendor", "contact", "new account", "wholesale customer", "maximum debt"],
-body: [{"steps": ["Open “Customers and suppliers” and tap “New customer or supplier”.", "Type the “Name” and “Phone”, and choose the “Type”. Someone you both sell to and buy from is “Both”.", "Under “More details”, set the “Price list” to “Wholesale” for a wholesale customer, and type a “Credit limit” if you want one.", "Tap “Save”."]}, "Open a name to see the balance and the “Invoices and payments”. The balance is marked “Owes us” or “We owe”. Each currency has its own, and an account with a balance cannot be deleted.", {"access": "For the owner, managers and accountants, or with the permission “Edit customers and suppliers”."}]}};
+  id: 'parties',
+  screens: ['Parties', 'PartyDetail', 'PartyForm'],
+  ar: {
+    title: 'إضافة زبون أو مورد وتحديد سقف الدين',
+    keywords: [
+      'عميل جديد',
+      'عملاء',
+      'زباين',
+      'مجهز',
+      'تاجر',
+      'أضيف',
+      'أفتح حساب',
+      'حد الائتمان',
+      'ليميت',
+      'زبون جملة',
+      'رقم التلفون',
+    ],
+    body: [
+      {
+        steps: [
+          'افتح «الزبائن والموردون» واضغط «زبون أو مورد جديد».',
+          'اكتب «الاسم» و«الهاتف»، واختر «النوع». من تبيعه وتشتري منه نوعه «زبون ومورد».',
+          'في «تفاصيل إضافية» اجعل «نوع السعر» «جملة» لزبون الجملة، واكتب «سقف الدين» إن أردت حداً لدينه.',
+          'اضغط «حفظ».',
+        ],
+      },
+      'افتح الاسم لترى رصيده و«الفواتير والسندات». كلمة «عليه» تعني أنه مدين لك، و«له» أنك مدين له. لكل عملة رصيدها، ولا يُحذف حساب فيه رصيد.',
+      { access: 'للمالك والمدير والمحاسب، أو بصلاحية «تعديل الزبائن والموردين».' },
+    ],
+  },
+  en: {
+    title: 'Adding a customer or supplier, and credit limits',
+    keywords: ['client', 'vendor', 'contact', 'new account', 'wholesale customer', 'maximum debt'],
+    body: [
+      {
+        steps: [
+          'Open “Customers and suppliers” and tap “New customer or supplier”.',
+          'Type the “Name” and “Phone”, and choose the “Type”. Someone you both sell to and buy from is “Both”.',
+          'Under “More details”, set the “Price list” to “Wholesale” for a wholesale customer, and type a “Credit limit” if you want one.',
+          'Tap “Save”.',
+        ],
+      },
+      'Open a name to see the balance and the “Invoices and payments”. The balance is marked “Owes us” or “We owe”. Each currency has its own, and an account with a balance cannot be deleted.',
+      { access: 'For the owner, managers and accountants, or with the permission “Edit customers and suppliers”.' },
+    ],
+  },
+};

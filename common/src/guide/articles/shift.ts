@@ -1,13 +1,62 @@
 import type { GuideArticle } from '../article';
 
 export const shift: GuideArticle = {
-id: 'shift',
-screens: ["Shift", "CloseShift", "ShiftReport", "ShiftHistory"],
-ar: {
-title: "فتح الوردية وإغلاقها",
-keywords: ["شفت", "شيفت", "دوام", "نوبة", "أغلق", "أسكر", "أسد", "أقفل اليومية", "تقفيل", "تسليم الصندوق", "عهدة", "درج", "آخر اليوم"],
-body: ["الوردية تبيّن كم كان في الصندوق، وما دخله وخرج منه، ومن كان مسؤولاً عنه.", {"steps": ["افتح «الوردية»، وعدّ النقد واكتبه في «نقد بداية الوردية»، ثم اضغط «فتح الوردية».", "في نهاية الدوام اضغط «عدّ النقد وإغلاق الوردية».", "اكتب في «النقد المعدود» كل ما في الدرج، ومعه نقد البداية. تُعدّ كل عملة وحدها.", "راجع «الفرق» واضغط «إغلاق الوردية»."]}, "يظهر «تقرير الوردية» ويمكنك طباعته. لا يتغيّر بعد الإغلاق، وتجده في «الورديات السابقة».", "لكل جهاز صندوقه ووردية مفتوحة واحدة. إن ترك زميلك ورديته مفتوحة فعدّ النقد وأغلقها، ثم افتح ورديتك.", {"access": "للكاشير والمدير والمالك. بعد أول وردية، إن خالف نقد البداية الرصيد المسجّل لزم «سبب الفرق» و«موافقة المدير»."}]},
-en: {
-title: "Opening and closing a shift",
-keywords: ["till", "float", "end of day", "cash up", "handover", "Z report"],
-body: ["A shift shows what the register held, what went in and out, and who was responsible for it.", {"steps": ["Open “Shift”, count the cash, type it as the “Opening float” and tap “Open shift”.", "When you finish, tap “Count cash and close”.", "In “Counted cash”, type everything in the drawer, including the float. Each currency is counted separately.", "Check the “Difference” and tap “Close shift”."]}, "The “Shift report” appears and can be printed. It never changes after closing, and stays in “Past shifts”.", "Each device has its own register and one open shift at most. If a colleague left theirs open, count the cash and close it, then open yours.", {"access": "For cashiers, managers and the owner. After the first shift, a float that differs from the recorded balance needs a “Reason for the difference” and “Manager approval”."}]}};
+  id: 'shift',
+  screens: ['Shift', 'CloseShift', 'ShiftReport', 'ShiftHistory'],
+  ar: {
+    title: 'فتح الوردية وإغلاقها',
+    keywords: [
+      'شفت',
+      'شيفت',
+      'دوام',
+      'نوبة',
+      'أغلق',
+      'أسكر',
+      'أسد',
+      'أقفل اليومية',
+      'تقفيل',
+      'تسليم الصندوق',
+      'عهدة',
+      'درج',
+      'آخر اليوم',
+    ],
+    body: [
+      'الوردية تبيّن كم كان في الصندوق، وما دخله وخرج منه، ومن كان مسؤولاً عنه.',
+      {
+        steps: [
+          'افتح «الوردية»، وعدّ النقد واكتبه في «نقد بداية الوردية»، ثم اضغط «فتح الوردية».',
+          'في نهاية الدوام اضغط «عدّ النقد وإغلاق الوردية».',
+          'اكتب في «النقد المعدود» كل ما في الدرج، ومعه نقد البداية. تُعدّ كل عملة وحدها.',
+          'راجع «الفرق» واضغط «إغلاق الوردية».',
+        ],
+      },
+      'يظهر «تقرير الوردية» ويمكنك طباعته. لا يتغيّر بعد الإغلاق، وتجده في «الورديات السابقة».',
+      'لكل جهاز صندوقه ووردية مفتوحة واحدة. إن ترك زميلك ورديته مفتوحة فعدّ النقد وأغلقها، ثم افتح ورديتك.',
+      {
+        access:
+          'للكاشير والمدير والمالك. بعد أول وردية، إن خالف نقد البداية الرصيد المسجّل لزم «سبب الفرق» و«موافقة المدير».',
+      },
+    ],
+  },
+  en: {
+    title: 'Opening and closing a shift',
+    keywords: ['till', 'float', 'end of day', 'cash up', 'handover', 'Z report'],
+    body: [
+      'A shift shows what the register held, what went in and out, and who was responsible for it.',
+      {
+        steps: [
+          'Open “Shift”, count the cash, type it as the “Opening float” and tap “Open shift”.',
+          'When you finish, tap “Count cash and close”.',
+          'In “Counted cash”, type everything in the drawer, including the float. Each currency is counted separately.',
+          'Check the “Difference” and tap “Close shift”.',
+        ],
+      },
+      'The “Shift report” appears and can be printed. It never changes after closing, and stays in “Past shifts”.',
+      'Each device has its own register and one open shift at most. If a colleague left theirs open, count the cash and close it, then open yours.',
+      {
+        access:
+          'For cashiers, managers and the owner. After the first shift, a float that differs from the recorded balance needs a “Reason for the difference” and “Manager approval”.',
+      },
+    ],
+  },
+};

@@ -1,13 +1,56 @@
 import type { GuideArticle } from '../article';
 
 export const shortages: GuideArticle = {
-id: 'shortages',
-screens: ["StockAlerts", "Reorder"],
-ar: {
-title: "تنبيهات المخزون: النواقص والراكد والطلبيات",
-keywords: ["خلص", "خلصان", "يخلص", "قرب يخلص", "نفد", "ناقص", "حد الطلب", "طلبية", "أطلب", "أوردر", "راكد", "واقف", "نايمة", "ما ينباع", "مش بيتباع", "نفاد", "أوشك"],
-body: ["في «تنبيهات المخزون» أربع قوائم: «النواقص» و«قريبة الانتهاء» و«المنتهية» و«الراكدة».", "يظهر الصنف في «النواقص» حين ينزل رصيده إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن كان له رصيد ولم يُبع منه 60 يوماً. لتجهيز طلبية:", {"steps": ["اضغط «طلبيات مقترحة» تحت قائمة النواقص.", "اختر المدة في «كمية تكفي لمدة». يُحسب المقترح من مبيعاتك الأخيرة والحد الأدنى.", "اختر المورد واضغط «فتح مسودة شراء»، وأكملها حين تصل البضاعة."]}, {"access": "التنبيهات للجميع. الطلبيات للمالك والمدير."}]},
-en: {
-title: "Stock alerts: shortages, slow stock and reordering",
-keywords: ["low stock", "running out", "out of stock", "order", "restock", "dead stock", "not selling"],
-body: ["“Stock alerts” has four lists: “Shortages”, “Near expiry”, “Expired” and “Slow-moving”.", "An item is in “Shortages” once its stock falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” when it has stock and no sale for 60 days. To prepare an order:", {"steps": ["Tap “Reorder suggestions” under the shortage list.", "Choose a period under “Buy enough for”. Suggestions come from recent sales and minimum stock.", "Choose the supplier and tap “Open as a purchase draft”. Finish it when the goods arrive."]}, {"access": "Alerts are for everyone. Reordering is for the owner and managers."}]}};
+  id: 'shortages',
+  screens: ['StockAlerts', 'Reorder'],
+  ar: {
+    title: 'تنبيهات المخزون: النواقص والراكد والطلبيات',
+    keywords: [
+      'خلص',
+      'خلصان',
+      'يخلص',
+      'قرب يخلص',
+      'نفد',
+      'ناقص',
+      'حد الطلب',
+      'طلبية',
+      'أطلب',
+      'أوردر',
+      'راكد',
+      'واقف',
+      'نايمة',
+      'ما ينباع',
+      'مش بيتباع',
+      'نفاد',
+      'أوشك',
+    ],
+    body: [
+      'في «تنبيهات المخزون» أربع قوائم: «النواقص» و«قريبة الانتهاء» و«المنتهية» و«الراكدة».',
+      'يظهر الصنف في «النواقص» حين ينزل رصيده إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن كان له رصيد ولم يُبع منه 60 يوماً. لتجهيز طلبية:',
+      {
+        steps: [
+          'اضغط «طلبيات مقترحة» تحت قائمة النواقص.',
+          'اختر المدة في «كمية تكفي لمدة». يُحسب المقترح من مبيعاتك الأخيرة والحد الأدنى.',
+          'اختر المورد واضغط «فتح مسودة شراء»، وأكملها حين تصل البضاعة.',
+        ],
+      },
+      { access: 'التنبيهات للجميع. الطلبيات للمالك والمدير.' },
+    ],
+  },
+  en: {
+    title: 'Stock alerts: shortages, slow stock and reordering',
+    keywords: ['low stock', 'running out', 'out of stock', 'order', 'restock', 'dead stock', 'not selling'],
+    body: [
+      '“Stock alerts” has four lists: “Shortages”, “Near expiry”, “Expired” and “Slow-moving”.',
+      'An item is in “Shortages” once its stock falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” when it has stock and no sale for 60 days. To prepare an order:',
+      {
+        steps: [
+          'Tap “Reorder suggestions” under the shortage list.',
+          'Choose a period under “Buy enough for”. Suggestions come from recent sales and minimum stock.',
+          'Choose the supplier and tap “Open as a purchase draft”. Finish it when the goods arrive.',
+        ],
+      },
+      { access: 'Alerts are for everyone. Reordering is for the owner and managers.' },
+    ],
+  },
+};

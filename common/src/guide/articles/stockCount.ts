@@ -1,13 +1,53 @@
 import type { GuideArticle } from '../article';
 
 export const stockCount: GuideArticle = {
-id: 'stockCount',
-screens: ["StockOperations", "StockCount", "CountReview"],
-ar: {
-title: "جرد المخزون وتصحيح الكميات",
-keywords: ["أجرد", "عد البضاعة", "الكمية غلط", "العدد", "الرف", "رصيد سالب", "بالسالب", "بالناقص", "تسوية", "جرد سنوي"],
-body: ["إن خالفت الكمية في التطبيق ما على الرف فصحّحها بالجرد، لصنف واحد أو للمحل كله. لا حاجة إلى إيقاف البيع، ويمكنك أن تتوقف وتكمل لاحقاً.", {"steps": ["افتح «الجرد والمخزون» ثم «جرد المخزون».", "اختر مجموعة أو «كل الأصناف» واضغط «ابدأ الجرد».", "امسح الصنف أو اختره، واكتب ما وجدته من كل دفعة، ثم «حفظ الكمية». أو شغّل «كل مسحة تضيف واحداً».", "اضغط «مراجعة الفروقات»، ثم «اعتماد الجرد»."]}, "ما لم تجرده يبقى على رصيده، إلا إن اخترت «اعتبار كميتها صفراً». تُخصم كلفة العجز من الربح.", "الرصيد السالب سببه غالباً فاتورة شراء لم تُسجَّل، فسجّلها قبل الجرد.", {"access": "للمالك والمدير، أو بصلاحية «تسوية المخزون»."}]},
-en: {
-title: "Counting stock and correcting quantities",
-keywords: ["stocktake", "inventory", "adjust", "shelf", "negative stock", "shrinkage"],
-body: ["When the app’s quantity differs from the shelf, correct it with a count, of one item or the whole shop. You can keep selling, and stop and resume later.", {"steps": ["Open “Stock control”, then “Stock count”.", "Choose a group or “All items” and tap “Start counting”.", "Scan or choose an item, type what you found of each batch and tap “Save quantity”. Or turn on “Each scan adds one”.", "Tap “Review differences”, then “Post count”."]}, "Items that you did not count keep their stock, unless you choose “Count them as zero”. The cost of missing stock is taken from profit.", "Negative stock usually means that a purchase was not recorded, so record it before you count.", {"access": "For the owner and managers, or with the permission “Adjust stock”."}]}};
+  id: 'stockCount',
+  screens: ['StockOperations', 'StockCount', 'CountReview'],
+  ar: {
+    title: 'جرد المخزون وتصحيح الكميات',
+    keywords: [
+      'أجرد',
+      'عد البضاعة',
+      'الكمية غلط',
+      'العدد',
+      'الرف',
+      'رصيد سالب',
+      'بالسالب',
+      'بالناقص',
+      'تسوية',
+      'جرد سنوي',
+    ],
+    body: [
+      'إن خالفت الكمية في التطبيق ما على الرف فصحّحها بالجرد، لصنف واحد أو للمحل كله. لا حاجة إلى إيقاف البيع، ويمكنك أن تتوقف وتكمل لاحقاً.',
+      {
+        steps: [
+          'افتح «الجرد والمخزون» ثم «جرد المخزون».',
+          'اختر مجموعة أو «كل الأصناف» واضغط «ابدأ الجرد».',
+          'امسح الصنف أو اختره، واكتب ما وجدته من كل دفعة، ثم «حفظ الكمية». أو شغّل «كل مسحة تضيف واحداً».',
+          'اضغط «مراجعة الفروقات»، ثم «اعتماد الجرد».',
+        ],
+      },
+      'ما لم تجرده يبقى على رصيده، إلا إن اخترت «اعتبار كميتها صفراً». تُخصم كلفة العجز من الربح.',
+      'الرصيد السالب سببه غالباً فاتورة شراء لم تُسجَّل، فسجّلها قبل الجرد.',
+      { access: 'للمالك والمدير، أو بصلاحية «تسوية المخزون».' },
+    ],
+  },
+  en: {
+    title: 'Counting stock and correcting quantities',
+    keywords: ['stocktake', 'inventory', 'adjust', 'shelf', 'negative stock', 'shrinkage'],
+    body: [
+      'When the app’s quantity differs from the shelf, correct it with a count, of one item or the whole shop. You can keep selling, and stop and resume later.',
+      {
+        steps: [
+          'Open “Stock control”, then “Stock count”.',
+          'Choose a group or “All items” and tap “Start counting”.',
+          'Scan or choose an item, type what you found of each batch and tap “Save quantity”. Or turn on “Each scan adds one”.',
+          'Tap “Review differences”, then “Post count”.',
+        ],
+      },
+      'Items that you did not count keep their stock, unless you choose “Count them as zero”. The cost of missing stock is taken from profit.',
+      'Negative stock usually means that a purchase was not recorded, so record it before you count.',
+      { access: 'For the owner and managers, or with the permission “Adjust stock”.' },
+    ],
+  },
+};

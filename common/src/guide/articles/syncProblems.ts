@@ -1,13 +1,54 @@
 import type { GuideArticle } from '../article';
 
 export const syncProblems: GuideArticle = {
-id: 'syncProblems',
-screens: ["SyncExceptions", "SyncConflicts", "Sync"],
-ar: {
-title: "توقف المزامنة واختلاف البيانات بين الأجهزة",
-keywords: ["غير متزامن", "واقفة", "ما تشتغل", "مش شغالة", "ما توصل", "لا تظهر", "مش ظاهرة", "الجهاز الآخر", "تعارض", "مشكلة اتصال", "بتظهر", "ما تطلع", "ما تبين"],
-body: ["إن ظهر «غير متزامن» فواصل البيع، ففواتيرك محفوظة على جهازك. ثم:", {"steps": ["تأكد أن الجهازين على شبكة واي فاي نفسها.", "افتح التطبيق على الجهاز الرئيسي.", "افتح «المزامنة» واقرأ السبب، ثم اضغط «إعادة المحاولة». حدّث التطبيق إن طُلب منك."]}, "يعرض «يحتاج مراجعة» ما حدث أثناء الانقطاع، كبيع آخر قطعة من جهازين، أو فاتورة سُدّدت أو أُرجعت مرتين، أو باركود مكرر. تحت كل حالة زر لتصحيحها.", "إن عُدّل صنف أو زبون على جهازين اعتُمد التعديل الأحدث. تجد الآخر في «تعديلات متعارضة»، ويمكنك «استرجاع التعديل الآخر».", {"access": "إعادة المحاولة للجميع. المراجعة والتعارضات للمالك وحده."}]},
-en: {
-title: "When sync stops or devices disagree",
-keywords: ["not syncing", "not showing", "missing on the other phone", "conflict", "connection problem"],
-body: ["If you see “Not synced”, keep selling: your invoices are safe on your device. Then:", {"steps": ["Check that both devices are on the same Wi-Fi.", "Open the app on the main device.", "Open “Sync”, read the reason and tap “Try again”. Update the app if it asks you to."]}, "“Needs review” lists what happened while devices were apart, such as the last piece sold on two devices, an invoice paid or returned twice, or a repeated barcode. Each has a button to correct it.", "When an item or customer is edited on two devices, the later edit applies. The other is in “Conflicting edits”, where you can “Restore the other edit”.", {"access": "Anyone can try again. Reviews and conflicts are for the owner only."}]}};
+  id: 'syncProblems',
+  screens: ['SyncExceptions', 'SyncConflicts', 'Sync'],
+  ar: {
+    title: 'توقف المزامنة واختلاف البيانات بين الأجهزة',
+    keywords: [
+      'غير متزامن',
+      'واقفة',
+      'ما تشتغل',
+      'مش شغالة',
+      'ما توصل',
+      'لا تظهر',
+      'مش ظاهرة',
+      'الجهاز الآخر',
+      'تعارض',
+      'مشكلة اتصال',
+      'بتظهر',
+      'ما تطلع',
+      'ما تبين',
+    ],
+    body: [
+      'إن ظهر «غير متزامن» فواصل البيع، ففواتيرك محفوظة على جهازك. ثم:',
+      {
+        steps: [
+          'تأكد أن الجهازين على شبكة واي فاي نفسها.',
+          'افتح التطبيق على الجهاز الرئيسي.',
+          'افتح «المزامنة» واقرأ السبب، ثم اضغط «إعادة المحاولة». حدّث التطبيق إن طُلب منك.',
+        ],
+      },
+      'يعرض «يحتاج مراجعة» ما حدث أثناء الانقطاع، كبيع آخر قطعة من جهازين، أو فاتورة سُدّدت أو أُرجعت مرتين، أو باركود مكرر. تحت كل حالة زر لتصحيحها.',
+      'إن عُدّل صنف أو زبون على جهازين اعتُمد التعديل الأحدث. تجد الآخر في «تعديلات متعارضة»، ويمكنك «استرجاع التعديل الآخر».',
+      { access: 'إعادة المحاولة للجميع. المراجعة والتعارضات للمالك وحده.' },
+    ],
+  },
+  en: {
+    title: 'When sync stops or devices disagree',
+    keywords: ['not syncing', 'not showing', 'missing on the other phone', 'conflict', 'connection problem'],
+    body: [
+      'If you see “Not synced”, keep selling: your invoices are safe on your device. Then:',
+      {
+        steps: [
+          'Check that both devices are on the same Wi-Fi.',
+          'Open the app on the main device.',
+          'Open “Sync”, read the reason and tap “Try again”. Update the app if it asks you to.',
+        ],
+      },
+      '“Needs review” lists what happened while devices were apart, such as the last piece sold on two devices, an invoice paid or returned twice, or a repeated barcode. Each has a button to correct it.',
+      'When an item or customer is edited on two devices, the later edit applies. The other is in “Conflicting edits”, where you can “Restore the other edit”.',
+      { access: 'Anyone can try again. Reviews and conflicts are for the owner only.' },
+    ],
+  },
+};
