@@ -34,7 +34,7 @@ export const ownerBox: GuideArticle = {
   },
   en: {
     title: 'The owner box and personal drawings',
-    keywords: ['private', 'take money for myself', 'household', 'own pocket', 'capital', 'invest'],
+    keywords: ['private', 'take money for myself', 'took', 'household', 'own pocket', 'capital', 'invest'],
     body: [
       'The “Owner box” is your own money, outside the shop’s books and reports. When you take money from the shop for yourself, do not record an expense. Instead:',
       {

@@ -43,6 +43,7 @@ export const purchase: GuideArticle = {
       'buy',
       'bought',
       'delivery arrived',
+      'delivered',
       'receive goods',
       'vendor bill',
       'bonus',
