@@ -8,7 +8,7 @@ const dataDirectory = path.resolve(process.env.DATA_DIR ?? path.join(projectDire
 // React Native libraries ship their browser code as `.web.*` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-const server = await createServer({
+export const previewServer = await createServer({
   configFile: false,
   root: import.meta.dirname,
   plugins: [react(), createDevicePlugin(dataDirectory)],
@@ -23,5 +23,5 @@ const server = await createServer({
     fs: { allow: ['app', 'common', 'core', 'node_modules'].map((directory) => path.join(projectDirectory, directory)) },
   },
 });
-await server.listen();
-console.log(`Preview: ${server.resolvedUrls?.local[0] ?? ''}`);
+await previewServer.listen();
+console.log(`Preview: ${previewServer.resolvedUrls?.local[0] ?? ''}`);
