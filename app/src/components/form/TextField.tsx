@@ -6,19 +6,27 @@ import { Text } from '../Text';
 import { TextInput, type TextInputHandle, type TextInputProps } from '../TextInput';
 import { FieldFrame } from './FieldFrame';
 import { FieldGroupContext, findNextInput, useFormField, type FieldProps } from './fieldRegistry';
+import { useScanRejection } from './useScanRejection';
 
 export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  Omit<TextInputProps, 'value' | 'onChangeText' | 'ref'>;
+  Omit<TextInputProps, 'value' | 'onChangeText' | 'ref'> & {
+    /** For a field in which a product's barcode never belongs. */
+    rejectsScans?: boolean;
+  };
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
+  rejectsScans,
+  onSubmitEditing,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
   const inputRef = useRef<TextInputHandle>(null);
   const { value, setValue, error } = useFormField({ control, name }, inputRef);
+  const text = typeof value === 'string' ? value : '';
+  const { recordChange, rejectScan } = useScanRejection(text, setValue);
   // A collapsed field has no ref, so the keyboard's next key skips it.
   const isVisible = use(FieldGroupContext)?.isExpanded ?? true;
 
@@ -33,12 +41,19 @@ export function TextField<Values extends FieldValues>({
       <TextInput
         ref={isVisible ? inputRef : undefined}
         aria-label={label}
-        value={typeof value === 'string' ? value : ''}
-        onChangeText={setValue}
+        value={text}
+        onChangeText={(newText) => {
+          recordChange(newText);
+          setValue(newText);
+        }}
         hasError={!!error}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={focusNextInput}
+        onSubmitEditing={(event) => {
+          if (rejectsScans && rejectScan()) return;
+          if (onSubmitEditing) onSubmitEditing(event);
+          else focusNextInput();
+        }}
         {...inputProps}
       />
     </FieldFrame>
@@ -55,7 +70,7 @@ export function NumberField<Values extends FieldValues>({
       {unit}
     </Text>
   );
-  return <TextField inputMode="decimal" selectTextOnFocus trailing={unitLabel} {...props} />;
+  return <TextField inputMode="decimal" selectTextOnFocus rejectsScans trailing={unitLabel} {...props} />;
 }
 
 export function PinField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {

@@ -52,6 +52,34 @@ it('separates a keyboard scan that arrives before the previous one is cleared', 
   expect(listVisibleTexts().filter((text) => text.includes('×'))).toEqual(['carton × 12,000', 'piece × 1,000']);
 });
 
+describe("keys in a line's quantity", () => {
+  const GTIN = '96385074';
+
+  async function typeQuantity(keyIntervalMs: number) {
+    await openSaleScreen();
+    await submitSearch('11111');
+    await pressButton('Water');
+    const input = await screen.findByLabelText('Quantity');
+    for (let length = 1; length <= GTIN.length; length++) {
+      session.platform.clock.advanceBy(keyIntervalMs);
+      await fireEvent.changeText(input, GTIN.slice(0, length));
+    }
+    await fireEvent(input, 'submitEditing');
+  }
+
+  it('are undone when a scanner types a barcode', async () => {
+    await typeQuantity(10);
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+  });
+
+  it('are kept when a person types the same digits', async () => {
+    await typeQuantity(200);
+
+    await expectVisibleText('96,385,074,000');
+  });
+});
+
 it('keeps a submitted name as a search', async () => {
   await openSaleScreen();
 

@@ -46,7 +46,7 @@ export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
       {scan && <Text color="secondaryText">{t('unknownBarcode', { barcode: scan.barcode })}</Text>}
-      <TextField control={control} name="name" label={t('common:name')} autoFocus={name === ''} />
+      <TextField control={control} name="name" label={t('common:name')} autoFocus={name === ''} rejectsScans />
       <FieldRow>
         <AmountField control={control} name="retailPrice" label={t('retailPrice')} autoFocus={name !== ''} />
         <AmountField control={control} name="cost" label={t('cost')} />

@@ -1,8 +1,6 @@
 import { normalizeDigits } from '@retail/common/text';
 import { useEffect, useState } from 'react';
-
-/** Longer than the interval between two keys of a scanner, and shorter than a person's. */
-const TYPING_PAUSE_MS = 100;
+import { TYPING_PAUSE_MS } from '../../components/form/useScanRejection';
 
 /** Returns `text`, unless it starts with a digit and its typing has not paused yet, so that a scan runs no search. */
 export function useSearchText(text: string): string {

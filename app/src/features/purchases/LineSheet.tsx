@@ -117,6 +117,7 @@ function LineForm({
               control={control}
               name="lotNumber"
               label={t('common:lotNumber')}
+              rejectsScans
               autoCapitalize="characters"
               autoCorrect={false}
             />

@@ -117,6 +117,7 @@ export function BatchFields({ stock, allowsNewBatches, autoFocus }: BatchFieldsP
                 control={control}
                 name={`batches.${batchIndex}.lotNumber`}
                 label={t('common:lotNumber')}
+                rejectsScans
                 autoCapitalize="characters"
                 autoCorrect={false}
               />

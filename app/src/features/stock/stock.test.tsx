@@ -95,6 +95,17 @@ it('resumes a count and adds a scan to its line', async () => {
   await expectValue('Water', '8');
 });
 
+it('lists a scanned lot that is not in stock in the count sheet', async () => {
+  const { session } = await createStockedShop({ ...LOT, lotNumber: 'OLD' });
+  await addCountDraft(session);
+  await openOperation(session, 'In progress');
+
+  await pressButton('Scan barcode');
+  await scanBarcode(GS1_CODE);
+
+  expect(await screen.findByLabelText('Lot number')).toHaveDisplayValue('AB1');
+});
+
 it('writes off a batch from the expired list', async () => {
   const { session } = await createStockedShop({ ...LOT, expiryDate: '2027-04-14' });
   await openAlertList(session, 'Expired');
@@ -208,4 +219,17 @@ it('traces a scanned lot that sold out to its customer', async () => {
   await pressButton('Water');
 
   await expectValue('Huda', '07701234567\n2027-04-15');
+});
+
+it('writes off what remains of a traced lot', async () => {
+  const { session } = await createStockedShop();
+  await openOperation(session, 'Trace a lot');
+  await fillField('Lot number', 'ab1');
+  await pressButton('Water');
+
+  await pressButton('Write off Water');
+  await pressButton('Done');
+  await pressButton('Save write-off');
+
+  await expectValue('Change in stock value', '−5,000 IQD');
 });

@@ -3,6 +3,7 @@ export const scanning = {
   closeCamera: 'إغلاق الكاميرا',
   torchOn: 'تشغيل الإضاءة',
   torchOff: 'إطفاء الإضاءة',
+  scanRejected: 'لم يُضف الباركود. أكمل هذه البيانات ثم امسحه من جديد.',
   typeBarcode: 'اكتب الباركود',
   openSettings: 'فتح إعدادات الهاتف',
   camera: {

@@ -3,6 +3,7 @@ export const scanning = {
   closeCamera: 'Close camera',
   torchOn: 'Turn the light on',
   torchOff: 'Turn the light off',
+  scanRejected: 'The scan was not added. Finish this form, then scan again.',
   typeBarcode: 'Type the barcode',
   openSettings: 'Open phone settings',
   camera: {

@@ -106,7 +106,7 @@ describe('scale label', () => {
     await saveScaleLabelLayout(session, PRICE_LAYOUT);
     await addItem(session, { barcodes: ['123'], retailPrice: '5000' });
 
-    expect(await readSelections(TEXT)).toMatchObject([{ quantity: '0.25' }]);
+    expect(await readSelections(TEXT)).toMatchObject([{ quantity: '0.25', labelAmount: '1250' }]);
   });
 
   it('converts a foreign price before deriving the quantity', async () => {

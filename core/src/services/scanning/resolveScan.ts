@@ -25,6 +25,8 @@ export interface ItemSelection {
   batch: BatchIdentity | null;
   /** The quantity of `unitId` on a scale label. */
   quantity: string | null;
+  /** The amount on a price label, in major units of the base currency. `quantity` gives it only to the nearest thousandth. */
+  labelAmount?: string;
 }
 
 export interface ScanResult {
@@ -90,6 +92,7 @@ async function resolveScaleLabel(context: ServiceContext, text: string): Promise
   for (const selection of selections) {
     selection.quantity =
       layout.valueType === 'weight' ? value : await calculateLabelQuantity(context.db, selection, value);
+    if (layout.valueType === 'price') selection.labelAmount = value;
     if (selection.quantity === '0')
       throw new BusinessRuleError('scaleLabelWithoutQuantity', { itemName: selection.item.name });
   }
