@@ -17,7 +17,7 @@ export const home: GuideArticle = {
         ],
       },
       'زر «القائمة» (ثلاثة خطوط في أعلى الشاشة) يفتح بقية الأقسام، ومنها «الحاسبة». وزر «خيارات أخرى» (ثلاث نقاط) يعرض الأوامر الإضافية في الشاشات التي يظهر فيها.',
-      { access: 'متاحة للجميع. يرى كل مستخدم ما تسمح به صلاحياته، ويرى الكاشير مبيعاته وحده.' },
+      { access: 'متاحة للجميع. يرى كل مستخدم ما تسمح به صلاحياته، ويرى الكاشير مبيعات ورديته فقط.' },
     ],
   },
   en: {
@@ -36,7 +36,7 @@ export const home: GuideArticle = {
       'The “Menu” button (three lines at the top) opens the other sections, including the “Calculator”. Where you see “More actions” (three dots), it lists that screen’s other commands.',
       {
         access:
-          'Open to everyone. Each user sees what their permissions allow, and a cashier sees only their own sales.',
+          'Open to everyone. Each user sees what their permissions allow, and a cashier sees only the sales of their shift.',
       },
     ],
   },
