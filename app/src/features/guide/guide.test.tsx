@@ -1,6 +1,6 @@
 import { addUser } from '@retail/core/test/fixtures';
 import { signInToFakeServer } from '@retail/core/test/licenseFixtures';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
