@@ -1,3 +1,4 @@
+import { formatDecimal, parseDecimalText } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,12 @@ import { ChipField } from './ChoiceFields';
 import type { FieldProps } from './fieldRegistry';
 import { NumberField, type TextFieldProps } from './TextField';
 
+/** The typed amount with thousands separators, once it has too many digits to count at a glance. */
+function formatLongAmount(text: string): string | undefined {
+  const result = parseDecimalText(text);
+  return 'value' in result && /^\d{6}/.test(result.value) ? `= ${formatDecimal(result.value)}` : undefined;
+}
+
 /** An amount or a price in `currency`, which defaults to the base currency, with a calculator. */
 export function AmountField<Values extends FieldValues>({
   currency,
@@ -23,6 +30,7 @@ export function AmountField<Values extends FieldValues>({
   const { getCurrencySymbol } = useCurrencyNames();
   const { field } = useController({ control: props.control, name: props.name });
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  const text: string = typeof field.value === 'string' ? field.value : '';
   const currencyCode = currency ?? baseCurrency.id;
 
   // The currency symbol is below the icon, not beside it, to leave room for the digits in a half-width field.
@@ -46,10 +54,10 @@ export function AmountField<Values extends FieldValues>({
 
   return (
     <>
-      <NumberField trailing={calculatorButton} {...props} />
+      <NumberField trailing={calculatorButton} {...props} hint={formatLongAmount(text) ?? props.hint} />
       {isCalculatorOpen && (
         <CalculatorSheet
-          initialText={typeof field.value === 'string' ? field.value : ''}
+          initialText={text}
           currency={currencyCode}
           onResult={field.onChange}
           onDismiss={() => setIsCalculatorOpen(false)}
