@@ -1,4 +1,4 @@
-import { addCartLine, priceCart, setCartCustomer, type CartAddition } from '@retail/core/domain/sales';
+import { addScannedLine, priceCart, setCartCustomer, type ScannedAddition } from '@retail/core/domain/sales';
 import { listHeldSales } from '@retail/core/services/sales';
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,14 +49,14 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   useSourceDocument(props);
 
   const addLine = useCallback(
-    (addition: CartAddition) => {
+    (addition: ScannedAddition) => {
       try {
-        store.updateCart((current) => addCartLine(current, addition));
+        store.updateCart((current) => addScannedLine(current, addition, settings));
       } catch (error) {
         showError(error);
       }
     },
-    [store, showError],
+    [store, settings, showError],
   );
 
   return (

@@ -1,3 +1,5 @@
+import { CURRENCY_SYMBOL } from '../currencySymbol';
+
 export const sales = {
   title: 'بيع',
   pay: 'الدفع',
@@ -77,6 +79,7 @@ export const sales = {
     changeCurrency: 'عملة الباقي',
     excess: 'زائد عن المطلوب',
     remainder: '{{name}} (بقية المبلغ)',
+    previousBalance: 'رصيده قبل هذه الفاتورة',
     noDueDate: 'بلا موعد',
     dueInWeek: 'بعد أسبوع',
     dueInTwoWeeks: 'بعد أسبوعين',
@@ -97,7 +100,7 @@ export const sales = {
     itemNotForSale: 'الصنف {{itemName}} موقوف عن البيع. احذفه من الفاتورة أو أعد تفعيله.',
     priceOverridden: 'السعر يختلف عن السعر المعتمد في: {{itemNames}}',
     discountAboveLimit: 'الخصم أكبر من الحد المسموح، وهو {{maxDiscountPercent}}٪.',
-    creditLimitExceeded: 'سيصبح دين {{partyName}} {{debt}}، وهو أكبر من سقف دينه البالغ {{creditLimit}}.',
+    creditLimitExceeded: `سيصبح دين {{partyName}} {{debt}} ${CURRENCY_SYMBOL}، وهو أكبر من سقف دينه البالغ {{creditLimit}}.`,
     newCustomer: 'سيُفتح حساب لزبون جديد باسم {{partyName}}، ويمكن البيع له بالآجل.',
     saleAmountsChanged: 'تغيّر سعر صنف أو سعر الصرف قبل قليل، فلم تُحفظ الفاتورة. راجع المجموع الجديد.',
     quoteAlreadyConverted: 'سبق تحويل عرض السعر هذا إلى الفاتورة {{number, ltr}}.',

@@ -1,3 +1,5 @@
+import { CURRENCY_SYMBOL } from '../currencySymbol';
+
 export const sales = {
   title: 'Sale',
   pay: 'Pay',
@@ -73,6 +75,7 @@ export const sales = {
     changeCurrency: 'Change in',
     excess: 'Over the total',
     remainder: '{{name}} (the rest)',
+    previousBalance: 'Balance before this sale',
     noDueDate: 'No due date',
     dueInWeek: 'In a week',
     dueInTwoWeeks: 'In two weeks',
@@ -93,7 +96,7 @@ export const sales = {
     itemNotForSale: '{{itemName}} is no longer sold. Remove it from the sale, or activate it again.',
     priceOverridden: 'The price differs from the list price of: {{itemNames}}',
     discountAboveLimit: 'The discount is over the allowed {{maxDiscountPercent}}%.',
-    creditLimitExceeded: '{{partyName}} would owe {{debt}}, which is over the credit limit of {{creditLimit}}.',
+    creditLimitExceeded: `{{partyName}} would owe {{debt}} ${CURRENCY_SYMBOL}, which is over the credit limit of {{creditLimit}}.`,
     newCustomer: 'This opens an account for the new customer {{partyName}}, who can then buy on credit.',
     saleAmountsChanged: 'A price or an exchange rate has just changed, so nothing was saved. Check the new total.',
     quoteAlreadyConverted: 'This quote has already become sale {{number, ltr}}.',

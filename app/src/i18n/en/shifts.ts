@@ -1,4 +1,6 @@
-const MONEY = '{{amount}} $t(currencyNames:{{currency}}.symbol, {"defaultValue": "{{currency}}"})';
+import { CURRENCY_SYMBOL } from '../currencySymbol';
+
+const MONEY = `{{amount}} ${CURRENCY_SYMBOL}`;
 
 export const shifts = {
   title: 'Shift',

@@ -50,34 +50,47 @@ export function createCart(id: string, currency: string): Cart {
   };
 }
 
-/** Adds to the line with the same item, unit and batch if there is one, and makes that line the most recent. */
-export function addCartLine(cart: Cart, { item, unitId, batch, quantity }: CartAddition): Cart {
-  const chosenBatch = batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null;
-  const line = cart.lines.find(
-    (other) => other.item.id === item.id && other.unit.id === unitId && isEqual(other.chosenBatch, chosenBatch),
-  ) ?? {
+/** A line with no quantity, which is not yet in `cart`. */
+export function createCartLine(cart: Cart, { item, unitId, batch }: CartAddition): CartLine {
+  return {
     key: Math.max(-1, ...cart.lines.map(({ key }) => key)) + 1,
     item,
     unit: getItemUnit(item, unitId),
     quantity: '0',
     customPrice: null,
     discount: null,
-    chosenBatch,
+    chosenBatch: batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null,
   };
-  const otherLines = cart.lines.filter((other) => other !== line);
+}
+
+/** Makes `line` the most recent, in place of the line with its key if there is one. */
+export function appendCartLine(cart: Cart, line: CartLine): Cart {
+  const otherLines = cart.lines.filter(({ key }) => key !== line.key);
   if (otherLines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
-  const totalQuantity = new Big(line.quantity).plus(quantity ?? 1).toFixed();
-  return { ...cart, lines: [...otherLines, { ...line, quantity: totalQuantity }] };
+  return { ...cart, lines: [...otherLines, line] };
+}
+
+/** Adds to the line with the same item, unit and batch if there is one, and makes that line the most recent. */
+export function addCartLine(cart: Cart, addition: CartAddition): Cart {
+  const newLine = createCartLine(cart, addition);
+  const line =
+    cart.lines.find(
+      ({ item, unit, chosenBatch }) =>
+        item.id === newLine.item.id && unit.id === newLine.unit.id && isEqual(chosenBatch, newLine.chosenBatch),
+    ) ?? newLine;
+  return appendCartLine(cart, { ...line, quantity: new Big(line.quantity).plus(addition.quantity ?? 1).toFixed() });
 }
 
 export function replaceCartLine(cart: Cart, newLine: CartLine): Cart {
   return { ...cart, lines: cart.lines.map((line) => (line.key === newLine.key ? newLine : line)) };
 }
 
-/** Removing the last line also removes the discount, date and quote, which must not pass to the next customer. */
+/** Removing the last line also removes the discount, date and source, which must not pass to the next sale. */
 export function removeCartLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);
-  return lines.length > 0 ? { ...cart, lines } : { ...cart, lines, discount: null, businessDate: null, quote: null };
+  return lines.length > 0
+    ? { ...cart, lines }
+    : { ...cart, lines, discount: null, businessDate: null, quote: null, reissue: undefined };
 }
 
 /** Removes the line when its quantity would not stay above zero. */

@@ -4,6 +4,8 @@ export * from './cartTerms';
 export * from './discountLimit';
 export * from './lineStock';
 export * from './priceCart';
+export * from './priceLabels';
+export * from './reissue';
 export * from './restatePrices';
 export * from './storedCart';
 export * from './tenders';

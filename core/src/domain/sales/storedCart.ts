@@ -3,6 +3,7 @@ import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice, type InvoiceLine }
 import { priceTierSchema } from '../masterData';
 import { batchQuantitySchema } from '../stock';
 import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, toMajorUnits, type CurrencyScale } from '../values';
+import { reissueSchema } from './reissue';
 
 export const chosenBatchSchema = batchQuantitySchema.omit({ quantityThousandths: true });
 const discountSchema = z.object({ kind: z.enum(['amount', 'percent']), value: decimalSchema });
@@ -34,6 +35,7 @@ export const storedCartSchema = z.object({
   discount: discountSchema.nullable(),
   note: z.string(),
   quote: z.object({ id: idSchema, number: z.string().nullable() }).nullable(),
+  reissue: reissueSchema.optional(),
 });
 export type StoredCart = z.infer<typeof storedCartSchema>;
 
@@ -50,7 +52,7 @@ function findSoldLot([batch, ...otherBatches]: InvoiceLine['allocations']): Stor
 export function copyInvoiceToCart(
   invoice: Invoice,
   currency: CurrencyScale,
-  fields: Pick<StoredCart, 'id' | 'quote' | 'businessDate'>,
+  fields: Pick<StoredCart, 'id' | 'quote' | 'businessDate' | 'reissue'>,
 ): StoredCart {
   return {
     ...fields,

@@ -1,5 +1,5 @@
 import { BusinessRuleError, getToday } from '../../domain';
-import { copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
+import { buildReissue, copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
 import {
   createId,
   defineQuery,
@@ -39,10 +39,10 @@ export const getCartFromDocument = defineQuery({
 
     const quote = source && !refusal ? { id: source.id, number: source.number } : null;
     const currency = await getMasterRecord(db, 'currency', document.currency);
+    const reissue = document.type === 'sale' && status === 'voided' ? buildReissue(document) : undefined;
     // A void cancels a sale on its own date, so its replacement belongs to that date too.
-    const keepsDate =
-      document.type === 'sale' && status === 'voided' && document.businessDate < getToday(platform.clock);
-    const fields = { id: createId(platform), quote, businessDate: keepsDate ? document.businessDate : null };
+    const businessDate = reissue && document.businessDate < getToday(platform.clock) ? document.businessDate : null;
+    const fields = { id: createId(platform), quote, businessDate, reissue };
     return loadCart(context, copyInvoiceToCart(await restateForShop(db, document), currency, fields));
   },
 });

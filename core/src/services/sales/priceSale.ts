@@ -14,8 +14,9 @@ import {
   type PriceTier,
   type ResolvedLine,
 } from '../../domain';
+import { applyOriginalRate } from '../../domain/sales';
 import { loadInvoiceTerms, type InvoiceTerms } from '../invoices';
-import { loadMasterRecords, type ServiceContext } from '../shared';
+import { getDocument, loadMasterRecords, type ServiceContext } from '../shared';
 import type { quoteInputSchema } from './saleInput';
 
 export interface SaleLine extends ResolvedLine {
@@ -34,14 +35,25 @@ export interface PricedSale {
   amounts: InvoiceAmounts;
 }
 
+async function applyReissueRate(context: ServiceContext, terms: InvoiceTerms, saleId: string): Promise<InvoiceTerms> {
+  const { document, status } = await getDocument(context.db, saleId, ['sale']);
+  if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id: saleId });
+  const getCurrency: InvoiceTerms['getCurrency'] = (code) => applyOriginalRate(terms.getCurrency(code), document);
+  return { ...terms, getCurrency, currency: getCurrency(terms.currency.id) };
+}
+
 /** Prices a sale or a quote. A line without a price takes its price in `quote`, or else the list price. */
 export async function priceSale(
   context: ServiceContext,
   input: z.output<typeof quoteInputSchema>,
   quote: Invoice | null,
 ): Promise<PricedSale> {
-  const terms = await loadInvoiceTerms(context, input);
-  const { settings, currency, baseCurrency, getCurrency } = terms;
+  const currentTerms = await loadInvoiceTerms(context, input);
+  const terms = input.reissuedSaleId
+    ? await applyReissueRate(context, currentTerms, input.reissuedSaleId)
+    : currentTerms;
+  // List prices use the current rates, as the cart does.
+  const { settings, currency, baseCurrency, getCurrency } = currentTerms;
   const priceTier = input.priceTier ?? terms.party?.priceTier ?? 'retail';
   const itemIds = input.lines.map((line) => line.itemId);
   const getItem = await loadMasterRecords(context.db, 'item', itemIds);
@@ -70,7 +82,13 @@ export async function priceSale(
   });
 
   const { pricesIncludeVat } = settings;
-  const amounts = buildInvoiceAmounts({ lines, discount: input.discount, pricesIncludeVat, currency, baseCurrency });
+  const amounts = buildInvoiceAmounts({
+    lines,
+    discount: input.discount,
+    pricesIncludeVat,
+    currency: terms.currency,
+    baseCurrency,
+  });
   const { expectedTotal = amounts.total } = input;
   if (amounts.total !== expectedTotal) throw new BusinessRuleError('saleAmountsChanged');
   return { terms, priceTier, lines, amounts };

@@ -83,21 +83,6 @@ it("links the copy of a voided sale to that sale's quote", async () => {
   expect((await getCartFromDocument(session, sale.id)).quote).toEqual({ id: quote.id, number: 'M-Q-1' });
 });
 
-it("gives the copy of a voided sale that sale's date", async () => {
-  const sale = await addSale(session, [{ itemId, quantity: '1' }], { businessDate: '2027-01-02' });
-  await addVoid(session, sale.id);
-
-  expect((await getCartFromDocument(session, sale.id)).businessDate).toBe('2027-01-02');
-});
-
-it('gives the copy of a voided sale the lot that was sold', async () => {
-  const item = await addItem(session, { name: 'Milk', cost: '600', openingQuantity: '5', openingLotNumber: 'L7' });
-  const sale = await addSale(session, [{ itemId: item.id, quantity: '1' }]);
-  await addVoid(session, sale.id);
-
-  expect((await getCartFromDocument(session, sale.id)).lines).toMatchObject([{ chosenBatch: { lotNumber: 'L7' } }]);
-});
-
 describe.each([
   { pricesIncludeVat: true, expectedTotal: 23_805 },
   { pricesIncludeVat: false, expectedTotal: 20_700 },

@@ -9,7 +9,7 @@ import {
   type ErrorCode,
   type Invoice,
 } from '../../domain';
-import { exceedsDiscountLimit, isDiscountQuoted } from '../../domain/sales';
+import { exceedsDiscountLimit, isDiscountQuoted, isWeightRounding } from '../../domain/sales';
 import type { InvoiceTerms } from '../invoices';
 import { getSubledgerBalances, requireApproval, type CommandContext } from '../shared';
 import type { PricedSale, SaleLine } from './priceSale';
@@ -22,9 +22,9 @@ export function requireLineApproval(context: CommandContext, code: ErrorCode, li
 
 /** A quoted price holds up to the quantity of the item in the quote. */
 function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null): SaleLine[] {
-  return lines.filter(({ item, unitPrice, listPrice, quotedPrices }) => {
+  return lines.filter(({ item, quantity, unitPrice, listPrice, quotedPrices }) => {
     const price = new Big(unitPrice);
-    if (price.eq(listPrice)) return false;
+    if (price.eq(listPrice) || isWeightRounding({ quantity, unitPrice, listPrice })) return false;
     if (!quote || !quotedPrices.some((quotedPrice) => price.eq(quotedPrice))) return true;
     const quotedLines = quote.lines.filter((line) => line.itemId === item.id);
     const quotedThousandths = sumBy(quotedLines, (line) => parseQuantity(line.quantity, line.unitFactor));
@@ -62,6 +62,7 @@ export async function requireCreditApproval(
   if (debt <= party.creditLimit) return;
   requireApproval(context, 'creditLimitExceeded', {
     partyName: party.name,
+    currency: limitCurrency.id,
     debt: formatAmount(debt, limitCurrency),
     creditLimit: formatAmount(party.creditLimit, limitCurrency),
   });

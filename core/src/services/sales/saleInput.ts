@@ -14,6 +14,8 @@ export const quoteInputSchema = invoiceInputSchema.omit({ payments: true }).exte
   priceTier: priceTierSchema.nullish(),
   /** The total that the user saw, in minor units. A document with another total is refused. */
   expectedTotal: z.int().optional(),
+  /** The voided sale whose exchange rate applies. */
+  reissuedSaleId: allowBlank(idSchema),
 });
 export type QuoteInput = z.input<typeof quoteInputSchema>;
 

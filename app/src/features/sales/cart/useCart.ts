@@ -29,7 +29,7 @@ export function useCartLoader(): UseQueryResult<true> {
   return useQuery({
     queryKey: [useId()],
     queryFn: () => store.loadCart().then(() => true as const),
-    subscribed: use(ScreenVisibilityContext),
+    enabled: use(ScreenVisibilityContext),
   });
 }
 

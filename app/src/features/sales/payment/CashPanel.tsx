@@ -2,6 +2,7 @@ import { formatDecimal, toMajorUnits } from '@retail/core/domain';
 import { getAmountDue, listQuickAmounts } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { CardList } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { useFormat } from '../../../i18n/useFormat';
@@ -11,12 +12,19 @@ import { ChangeRow } from './ChangeRow';
 import { CurrencyChoice } from './CurrencyChoice';
 import type { PaymentDraft } from './usePaymentDraft';
 
+const CHIP_WIDTH = 88;
+
 export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatAmount } = useFormat();
   const { amountText, currency } = draft.activeTender;
   const { due } = getAmountDue(draft.payable, { ...draft.activeTender, amountText: '' });
-  const quickTexts = listQuickAmounts(due, currency.id).map((amount) => toMajorUnits(amount, currency));
+  const { width, fontScale } = useWindowDimensions();
+  // One row also holds the exact amount. A second row would push the keypad off a small screen.
+  const quickAmountCount = Math.floor(width / fontScale / CHIP_WIDTH) - 1;
+  const quickTexts = listQuickAmounts(due, currency.id)
+    .slice(0, quickAmountCount)
+    .map((amount) => toMajorUnits(amount, currency));
   return (
     <>
       <CurrencyChoice draft={draft} name="currency" />

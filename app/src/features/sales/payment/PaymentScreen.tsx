@@ -10,17 +10,19 @@ import { AmountDueFigure } from './AmountDueFigure';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
 import { CreditFields } from './CreditFields';
+import { CustomerBalance } from './CustomerBalance';
+import { PAYMENT_MODES } from './paymentChoices';
 import { SaveButtons } from './SaveButtons';
 import { SplitPanel } from './SplitPanel';
 import { useCheckout } from './useCheckout';
 import { useIsShortScreen } from './useIsShortScreen';
-import { PAYMENT_MODES, usePaymentDraft } from './usePaymentDraft';
+import { usePaymentDraft } from './usePaymentDraft';
 
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation(['sales', 'calculator']);
   const checkout = useCheckout();
   const hasCustomer = checkout.cart.party !== null;
-  const draft = usePaymentDraft(checkout.payable, hasCustomer);
+  const draft = usePaymentDraft(checkout.payable, checkout.cart);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const isShortScreen = useIsShortScreen();
   const { mode } = draft;
@@ -59,6 +61,7 @@ export function PaymentScreen(): ReactElement {
         {mode === 'credit' && <CreditFields checkout={checkout} />}
         {mode === 'split' && <SplitPanel draft={draft} />}
         {hasCustomer && splitCreditFields}
+        {hasCredit && checkout.cart.party && <CustomerBalance partyId={checkout.cart.party.id} />}
       </Column>
       {isCalculatorOpen && (
         <CalculatorSheet

@@ -8,7 +8,8 @@ import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { AmountKeypad } from './AmountKeypad';
 import { ChangeRow } from './ChangeRow';
-import { getTenderKey, type PaymentDraft } from './usePaymentDraft';
+import { getTenderKey } from './paymentChoices';
+import type { PaymentDraft } from './usePaymentDraft';
 
 function TenderRow({ draft, tender }: { draft: PaymentDraft; tender: Tender }): ReactElement {
   const { t } = useTranslation('sales');

@@ -1,5 +1,11 @@
 import { BusinessRuleError, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
-import { calculateCartTotals, setCartParty, type AmountPayable, type Cart } from '@retail/core/domain/sales';
+import {
+  applyOriginalRate,
+  calculateCartTotals,
+  setCartParty,
+  type AmountPayable,
+  type Cart,
+} from '@retail/core/domain/sales';
 import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,10 +43,10 @@ export function useCheckout(): Checkout {
   const [cart, setCart] = useState(store.getState().cart);
   const [payable] = useState(() => ({
     total: calculateCartTotals(cart, settings).total,
-    currency: settings.getCurrency(cart.currency),
+    currency: applyOriginalRate(settings.getCurrency(cart.currency), cart.reissue),
     baseCurrency: settings.getCurrency(settings.baseCurrency),
   }));
-  const [dueDate, setDueDate] = useState<IsoDate | null>(null);
+  const [dueDate, setDueDate] = useState<IsoDate | null>(cart.reissue?.dueDate ?? null);
   const [isCustomerMissing, setIsCustomerMissing] = useState(false);
   const printPosting = usePostingPrint();
   const isPrintRequested = useRef(false);
@@ -72,6 +78,7 @@ export function useCheckout(): Checkout {
     runCommand({
       ...buildCartInput(cart, settings, payable.total),
       quoteId: cart.quote?.id,
+      reissuedSaleId: cart.reissue?.saleId,
       dueDate: settlement.credits.length > 0 ? dueDate : null,
       payments: tenders.map(buildPaymentInput),
       expectedPaymentAmounts: settlement.payments.map((payment) => payment.amount),

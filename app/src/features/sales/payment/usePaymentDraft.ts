@@ -1,26 +1,31 @@
-import type { BusinessRuleError, Currency, MoneyAccount, PaymentMethod, Settlement } from '@retail/core/domain';
 import {
+  toMajorUnits,
+  type BusinessRuleError,
+  type Currency,
+  type MoneyAccount,
+  type PaymentMethod,
+  type Settlement,
+} from '@retail/core/domain';
+import {
+  applyOriginalRate,
   findRemainderTender,
   previewSettlement,
   selectSplitTenders,
   type AmountPayable,
+  type Cart,
   type Tender,
 } from '@retail/core/domain/sales';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useSessionState } from '../../../hooks/useSession';
-
-export const PAYMENT_MODES = ['cash', 'bank', 'credit', 'split'] as const;
-
-interface PaymentChoices {
-  mode: (typeof PAYMENT_MODES)[number];
-  /** The currency of a payment that is all cash or all card. */
-  currency: string;
-  changeCurrency: string;
-  bankAccountId: string | null;
-  /** In a split payment, the tender that the keypad edits. */
-  selectedKey: string;
-}
+import {
+  buildInitialAmounts,
+  buildInitialChoices,
+  createTender,
+  getAmountKey,
+  getTenderKey,
+  type PaymentChoices,
+} from './paymentChoices';
 
 export interface PaymentDraft extends PaymentChoices {
   payable: AmountPayable;
@@ -41,18 +46,14 @@ export interface PaymentDraft extends PaymentChoices {
   presetAmountText: (text: string) => void;
 }
 
-export function getTenderKey({ method, accountId, currency }: Tender): string {
-  return `${method}:${accountId}:${currency.id}`;
-}
-
-function createTender(method: PaymentMethod, currency: Currency, accountId = ''): Tender {
-  return { method, accountId, currency, amountText: '' };
-}
-
 /** The state of the payment screen. It uses the exchange rates of the moment at which the screen opened. */
-export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): PaymentDraft {
+export function usePaymentDraft(payable: AmountPayable, { party, reissue }: Cart): PaymentDraft {
   const sessionState = useSessionState();
-  const [currencies] = useState(() => sessionState.currencies.filter(({ isDeleted }) => !isDeleted));
+  const [currencies] = useState(() =>
+    sessionState.currencies
+      .filter(({ isDeleted }) => !isDeleted)
+      .map((currency) => applyOriginalRate(currency, reissue)),
+  );
   const bankAccounts = sessionState.moneyAccounts.filter(({ type }) => type === 'bank');
   const getCurrency = (code: string): Currency => currencies.find(({ id }) => id === code) ?? payable.currency;
   const listCurrencies = (codes: string[]): Currency[] => uniq([payable.currency.id, ...codes].map(getCurrency));
@@ -63,22 +64,19 @@ export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): P
   );
   const creditTender = createTender('credit', payable.currency);
 
-  const [choices, setChoices] = useState<PaymentChoices>({
-    mode: 'cash',
-    currency: payable.currency.id,
-    changeCurrency: payable.currency.id,
-    bankAccountId: null,
-    selectedKey: getTenderKey(createTender('cash', payable.currency)),
+  const originalTenders = (reissue?.tenders ?? []).map(({ method, accountId, amount, currency: code }) => {
+    const currency = getCurrency(code);
+    return { method, accountId, currency, amountText: toMajorUnits(amount, currency) };
   });
+  const [choices, setChoices] = useState(() => buildInitialChoices(payable, originalTenders));
   const { mode } = choices;
   const bankAccountId = choices.bankAccountId ?? bankAccounts[0]?.id ?? null;
 
   // Each mode keeps its own amounts, so cash that was typed in one does not appear in another.
-  const [amounts, setAmounts] = useState<Record<string, { text: string; isPreset: boolean }>>({});
-  const getTextKey = (tender: Tender): string => `${mode}:${getTenderKey(tender)}`;
+  const [amounts, setAmounts] = useState(() => buildInitialAmounts(originalTenders));
   const fillTender = (tender: Tender): Tender => ({
     ...tender,
-    amountText: amounts[getTextKey(tender)]?.text ?? '',
+    amountText: amounts[getAmountKey(mode, tender)]?.text ?? '',
     changeCurrency: getCurrency(choices.changeCurrency),
   });
 
@@ -92,11 +90,11 @@ export function usePaymentDraft(payable: AmountPayable, hasCustomer: boolean): P
     split: findSplitTender(choices.selectedKey) ?? creditTender,
   };
   const activeTender = fillTender(tenderByMode[mode]);
-  const remainderTender = findRemainderTender(splitTenders, findSplitTender(choices.selectedKey), hasCustomer);
+  const remainderTender = findRemainderTender(splitTenders, findSplitTender(choices.selectedKey), party !== null);
   const tenders = mode === 'split' ? selectSplitTenders(payable, splitTenders, remainderTender) : [activeTender];
 
   function updateAmountText(update: (text: string) => string, isPreset: boolean): void {
-    const key = getTextKey(activeTender);
+    const key = getAmountKey(mode, activeTender);
     setAmounts((current) => {
       const typedText = current[key]?.isPreset === false ? current[key].text : '';
       return { ...current, [key]: { text: update(typedText), isPreset } };
