@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
-import { ScreenLayout } from '../../components/ScreenLayout';
 import { Text } from '../../components/Text';
 import { useShop } from '../../hooks/useSession';
 import { OwnerPinResetScreen } from '../backup/OwnerPinResetScreen';
+import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { AppLogo } from './AppLogo';
 import { PinEntry } from './PinEntry';
@@ -28,7 +28,8 @@ export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenPro
   if (isResettingPin)
     return <OwnerPinResetScreen onReset={(id) => onUnlock({ id })} onBack={() => setIsResettingPin(false)} />;
   return (
-    <ScreenLayout
+    <SignedOutScreen
+      name="Lock"
       title=""
       navigationButton={<BusinessSwitcher label={t('profiles:switch')} currentShop={shop} onSwitch={reopenShop} />}
       actions={<Button variant="text" label={t('backup:pinReset.link')} onPress={() => setIsResettingPin(true)} />}
@@ -40,6 +41,6 @@ export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenPro
         </Text>
       </Column>
       <PinEntry userRule="anyUser" initialUserId={lastUserId} submitLabel={t('unlock')} onVerify={onUnlock} />
-    </ScreenLayout>
+    </SignedOutScreen>
   );
 }

@@ -7,13 +7,13 @@ import { SelectField } from '../../components/form/ChoiceFields';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, PinField, TextField } from '../../components/form/TextField';
 import { Column, Row } from '../../components/Layout';
-import { ScreenLayout } from '../../components/ScreenLayout';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useShop } from '../../hooks/useSession';
 import { LANGUAGE_NAMES } from '../../i18n/createI18n';
 import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import { RestoreFlow } from '../backup/restore/RestoreFlow';
+import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { JoinShopButton } from '../sync/JoinShopButton';
 import { AppLogo } from './AppLogo';
@@ -44,7 +44,8 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
 
   if (isRestoring) return <RestoreFlow onRestore={reopenShop} onBack={() => setIsRestoring(false)} />;
   return (
-    <ScreenLayout
+    <SignedOutScreen
+      name="Setup"
       title={t('common:appName')}
       actions={
         <Button
@@ -103,6 +104,6 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
         <PinField control={control} name="pin" label={t('pin')} hint={t('pinHint')} />
         <PinField control={control} name="pinConfirmation" label={t('pinConfirmation')} />
       </FieldRow>
-    </ScreenLayout>
+    </SignedOutScreen>
   );
 }
