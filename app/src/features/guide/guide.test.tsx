@@ -1,8 +1,9 @@
 import { addUser } from '@retail/core/test/fixtures';
 import { signInToFakeServer } from '@retail/core/test/licenseFixtures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
-import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
+import { createAppSession, launchApp, launchUnlockedApp } from '../../../test/support/launchApp';
 
 const SEARCH_LABEL = 'What do you want to do?';
 const EXPENSES_TITLE = 'Daily and recurring expenses';
@@ -78,5 +79,31 @@ describe('help action', () => {
 
     await screen.findByText('اضغط يساوي.');
     expect(JSON.parse(assist.mock.lastCall[0].body)).toEqual({ question: 'ما هذا؟', screen: 'Calculator' });
+  });
+
+  it('becomes a link below the title in a crowded header', async () => {
+    await launchApp(createTestPlatform());
+    const title = await screen.findByRole('heading', { name: 'Retail Accounting' });
+    const titleRow = title.parent.parent;
+
+    await fireEvent(titleRow, 'layout', { nativeEvent: { layout: { width: 168 } } });
+
+    expect(screen.getByText('Help')).toBeOnTheScreen();
+  });
+
+  it('explains the first run', async () => {
+    await launchApp(createTestPlatform());
+
+    await pressButton('Help');
+
+    expect(await screen.findByRole('heading', { name: 'Setting up your shop' })).toBeOnTheScreen();
+  });
+
+  it('explains a forgotten PIN on the lock screen', async () => {
+    await launchApp((await createAppSession()).platform);
+
+    await pressButton('Help');
+
+    expect(await screen.findByRole('heading', { name: 'A forgotten PIN' })).toBeOnTheScreen();
   });
 });
