@@ -143,6 +143,18 @@ it('revalues a currency at an entered rate', async () => {
   await expectValue('Revaluation M-FX-1', '−5,000');
 });
 
+it('keeps a typed rate when the date field rewrites its text', async () => {
+  await openAccounts(await createFundedSession());
+  await pressButton('Currency revaluation');
+  await fillField('Date', '15/4/2027');
+  await fillField('Iraqi dinar', '1450');
+
+  await fireEvent(screen.getByLabelText('Date'), 'blur');
+  await screen.findByDisplayValue('2027-04-15');
+
+  await expectValue('Exchange loss', '5,000 IQD');
+});
+
 it('settles the opening VAT with the prefilled amount', async () => {
   await openAccounts(await createFundedSession());
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { usePermission } from '../../hooks/useSession';
+import { ExchangeDifferenceRow } from '../debts/ExchangeDifferenceRow';
 import { PartyAmountCard } from '../debts/PartyAmountCard';
 import { AllocationList } from '../debts/voucher/AllocationList';
 import { DocumentScreen } from '../documents/DocumentScreen';
@@ -19,7 +20,9 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
   const account = document.type === 'chequeBounce' ? undefined : document.account;
   return (
     <DocumentScreen document={document} status={status} onReissue={canReissue ? () => setIsReissuing(true) : undefined}>
-      <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)} note={note} />
+      <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)} note={note}>
+        <ExchangeDifferenceRow document={document} />
+      </PartyAmountCard>
       {account && (
         <CardList>
           <ListRow title={t('debts:voucher.bankAccount')} value={account.name} />

@@ -5,21 +5,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/useSession';
 import { DocumentScreen } from '../documents/DocumentScreen';
+import { ExchangeDifferenceRow } from './ExchangeDifferenceRow';
 import { PartyAmountCard } from './PartyAmountCard';
 import { useDebtOffset } from './useDebtOffset';
 import { AllocationList } from './voucher/AllocationList';
-import { ExchangeDifferenceRow } from './voucher/SettlementAmounts';
 
 export function CreditAllocationView({ document, status }: StoredDocument<'creditAllocation'>): ReactElement {
   const { t } = useTranslation('debts');
   const { party, currency, allocations } = document;
-  const { amount, baseExchangeLoss } = summarizeOffset(allocations);
+  const { amount } = summarizeOffset(allocations);
   const confirmOffset = useDebtOffset(party.id);
   const canReissue = usePermission(offsetPartyDebts.permission);
   return (
     <DocumentScreen document={document} status={status} onReissue={canReissue ? confirmOffset : undefined}>
       <PartyAmountCard value={{ party, currency, amount }}>
-        <ExchangeDifferenceRow baseLoss={baseExchangeLoss} />
+        <ExchangeDifferenceRow document={document} />
       </PartyAmountCard>
       {moneyDirectionSchema.options.map((direction) => (
         <AllocationList

@@ -3,9 +3,9 @@ import type { PartyAmountInput } from '@retail/core/services/debts';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useSessionState } from '../../hooks/useSession';
+import { useValueChange } from '../../hooks/useValueChange';
 import { useFormat } from '../../i18n/useFormat';
 import { ExchangeRateFields } from '../currencies/ExchangeRateFields';
-import { useFieldChange } from './useFieldChange';
 
 type RateForm = UseFormReturn<{ currency: string; exchangeRate: ExchangeRate }>;
 
@@ -18,8 +18,10 @@ export function DocumentRateFields<Values extends PartyAmountInput>(props: {
   const { baseCurrency } = useSessionState();
   const { getCurrency } = useFormat();
   const currency = useWatch({ control: form.control, name: 'currency' });
-  useFieldChange(form, 'currency', (values) =>
-    form.setValue('exchangeRate', getCurrency(values.currency).exchangeRate),
+  useValueChange(
+    form,
+    (values) => values.currency,
+    (values) => form.setValue('exchangeRate', getCurrency(values.currency).exchangeRate),
   );
   return currency === baseCurrency.id ? null : <ExchangeRateFields form={form} currency={currency} />;
 }

@@ -8,6 +8,7 @@ import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useRateFormat } from '../currencies/useRateFormat';
 import { AmountRow } from '../invoices/AmountRow';
+import { PartyLink } from '../parties/PartyLink';
 
 interface PartyAmountCardProps {
   value: Pick<PartyAmount, 'party' | 'currency' | 'amount'> & Partial<PartyAmount>;
@@ -25,9 +26,7 @@ export function PartyAmountCard({ value, label, note, children }: PartyAmountCar
   const { party, amount, currency, exchangeRate } = value;
   return (
     <Card>
-      <Text variant="subtitle" bold>
-        {party.name}
-      </Text>
+      <PartyLink party={party} />
       <Figure
         label={label ?? t('common:amount')}
         value={formatAmount(amount, currency)}

@@ -11,6 +11,7 @@ import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
@@ -20,6 +21,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel } from '../debts/PartyDebtPanel';
 import { DocumentRow } from '../documents/DocumentRow';
+
+/** A longer name can be cut off in the header of a narrow phone. */
+const MAX_HEADER_NAME_LENGTH = 16;
 
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
@@ -52,6 +56,7 @@ function PartySummary({ party, balances }: PartyWithBalances): ReactElement {
   return (
     <>
       <Card>
+        {party.name.length > MAX_HEADER_NAME_LENGTH && <Text bold>{party.name}</Text>}
         {balances.length === 0 && (
           <Figure
             label={t('common:balance')}

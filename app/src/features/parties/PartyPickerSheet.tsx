@@ -1,5 +1,6 @@
 import type { Party } from '@retail/core/domain';
 import { saveParty } from '@retail/core/services/parties';
+import { createCustomer } from '@retail/core/services/sales';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -21,13 +22,18 @@ export interface PartyPickerProps {
   onDismiss: () => void;
 }
 
+/** A cashier can add a customer, with a manager's approval. */
+function getCreateCommand(role: PartyPickerProps['role']): typeof saveParty {
+  return role === 'customer' ? createCustomer : saveParty;
+}
+
 function NewPartyFields({
   name,
   role,
   onSelect,
 }: Pick<PartyPickerProps, 'role' | 'onSelect'> & { name: string }): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
-  const { control, submitForm, isPending } = useCommandForm(saveParty, {
+  const { control, submitForm, isPending } = useCommandForm(getCreateCommand(role), {
     defaultValues: { id: useNewId(), name, type: role ?? 'both' },
     onSuccess: onSelect,
   });
@@ -42,7 +48,7 @@ function NewPartyFields({
 
 function PartyChoices({ role, noPartyLabel, onSelect }: Omit<PartyPickerProps, 'onDismiss'>): ReactElement {
   const { t } = useTranslation('parties');
-  const canCreate = usePermission('parties.manage');
+  const canCreate = usePermission(getCreateCommand(role).permission);
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
 

@@ -40,8 +40,6 @@ export const debts = {
     chooseItems: 'الفواتير التي تُسدَّد أولاً',
     chooseItemsHint: 'تُسدَّد بترتيب اختيارك، ويذهب الباقي إلى أقدم دين.',
     advance: 'دفعة مقدّمة على الحساب',
-    exchangeLoss: 'خسارة فرق العملة',
-    exchangeGain: 'ربح فرق العملة',
   },
   statement: {
     title: 'كشف حساب',

@@ -40,8 +40,6 @@ export const debts = {
     chooseItems: 'Invoices to settle first',
     chooseItemsHint: 'They are settled in the order you choose them. The rest goes to the oldest debt.',
     advance: 'Advance on account',
-    exchangeLoss: 'Exchange loss',
-    exchangeGain: 'Exchange gain',
   },
   statement: {
     title: 'Statement',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { appendExchangeDifference, carryingValueSchema, getExchangeGain } from '../accounts';
+import { appendExchangeDifference, carryingValueSchema } from '../accounts';
 import {
   buildBaseCurrencyLine,
   documentHeaderSchema,
@@ -96,11 +96,6 @@ function buildVoucherLines(voucher: Voucher): JournalLine[] {
           baseAmount: tender.carryingValue ?? voucher.baseAmount,
         });
   return appendExchangeDifference(voucher, [moneyLine, ...buildSettlementLines(voucher, direction)]);
-}
-
-/** The settlement's exchange loss, and that of the money against its carrying value. Negative for a gain. */
-export function getVoucherExchangeLoss(voucher: Voucher): number {
-  return negate(getExchangeGain(buildVoucherLines(voucher)));
 }
 
 const voucherEffects = { isVoidable: true, buildSummary: buildPartySummary, buildJournalLines: buildVoucherLines };

@@ -17,6 +17,7 @@ export interface DebtList {
 /** Who owes the shop (`in`), or whom the shop owes (`out`). */
 export const listDebts = defineQuery({
   permission: VIEW_DEBTS,
+  usesSnapshot: true,
   async run({ db, user, platform }, search: { direction: MoneyDirection; searchText?: string }): Promise<DebtList> {
     if (search.direction === 'out') requirePermission(user, VIEW_PAYABLES);
     const agings = await loadAging(db, getToday(platform.clock));

@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { BusinessRuleError } from '../../domain';
+import type { Db } from '../../database';
+import { BusinessRuleError, convertAmount } from '../../domain';
+import { exchangeRateField } from '../../domain/currencies';
 import {
   applyDirection,
   filterSettleableItems,
@@ -8,19 +10,19 @@ import {
   type MoneyDirection,
   type OpenItem,
 } from '../../domain/debts';
-import { defineQuery, requirePermission, type ServiceContext } from '../shared';
+import { defineQuery, getMasterRecord, requirePermission, type ServiceContext } from '../shared';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { loadOpenItems } from './loadOpenItems';
 import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';
 
 type PreviewRequest = z.input<typeof voucherAmountsSchema> & { direction: MoneyDirection; debtCurrency: string };
 
-/** Amounts are in `currency`, and balances are positive when the party owes the shop. */
+/** Balances are in `currency`, and positive when the party owes the shop. */
 export interface VoucherPreview {
   currency: string;
   balance: number;
   balanceAfter: number;
-  /** What settles the whole balance, after the discount. Negative when the balance is on the other side. */
+  /** What settles the whole balance after the discount, in the payment's currency. Negative for the other side. */
   amountDue: number;
   /** What the voucher can settle, oldest first. */
   openItems: OpenItem[];
@@ -39,6 +41,14 @@ async function findDraftSettlement(context: ServiceContext, draft: PreviewReques
   }
 }
 
+async function convertToPaymentCurrency(db: Db, debtAmount: number, draft: PreviewRequest): Promise<number> {
+  const debtCurrency = await getMasterRecord(db, 'currency', draft.debtCurrency);
+  if (!draft.currency || draft.currency === debtCurrency.id) return debtAmount;
+  const currency = await getMasterRecord(db, 'currency', draft.currency);
+  const exchangeRate = exchangeRateField.safeParse(draft.exchangeRate).data ?? currency.exchangeRate;
+  return convertAmount(debtAmount, debtCurrency, { ...currency, exchangeRate });
+}
+
 export const previewVoucher = defineQuery({
   permission: Object.values(VOUCHER_PERMISSIONS),
   async run(context, draft: PreviewRequest): Promise<VoucherPreview> {
@@ -49,12 +59,12 @@ export const previewVoucher = defineQuery({
     const balance = sumBy(items, ({ amount }) => amount);
     const balanceAfter = balance - applyDirection(direction, settlement ? settlement.amount + settlement.discount : 0);
     const discountOnly = await findDraftSettlement(context, { ...draft, amount: '0', settledAmount: null });
-    const amountDue = applyDirection(direction, balance) - (discountOnly?.discount ?? 0);
+    const debtAmount = applyDirection(direction, balance) - (discountOnly?.discount ?? 0);
     return {
       currency,
       balance,
       balanceAfter,
-      amountDue,
+      amountDue: await convertToPaymentCurrency(context.db, debtAmount, draft),
       openItems: filterSettleableItems(items, direction),
       settlement,
     };

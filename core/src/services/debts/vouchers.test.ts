@@ -250,6 +250,22 @@ describe('the form', () => {
 
     expect(preview).toMatchObject({ balance: 1000, amountDue: 950, settlement: null });
   });
+
+  it("gives the whole balance in the payment's currency", async () => {
+    const { session, partyId, addCreditSale } = await createShop();
+    await addCurrency(session);
+    await addCreditSale('100', { currency: 'USD' });
+
+    const preview = await previewVoucher(session, {
+      direction: 'in',
+      partyId,
+      debtCurrency: 'USD',
+      currency: 'IQD',
+      amount: '',
+    });
+
+    expect(preview.amountDue).toBe(150_000);
+  });
 });
 
 it('counts collected and paid debts in the expected cash', async () => {

@@ -1,7 +1,7 @@
 import { moneyAccountTypeSchema, OWNER_BOX_ID } from '@retail/core/domain';
 import { previewExchange } from '@retail/core/domain/accounts';
 import { postMoneyTransfer, type MoneyTransferInput } from '@retail/core/services/accounts';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -11,6 +11,7 @@ import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
 import { useSessionState } from '../../../hooks/useSession';
+import { useValueChange } from '../../../hooks/useValueChange';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { BusinessDateField } from './BusinessDateField';
@@ -82,15 +83,10 @@ export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): Re
   const isToBox = destinationId === OWNER_BOX_ID;
 
   // Changing the currency must not turn a plain transfer into an exchange.
-  useEffect(
-    () =>
-      form.subscribe({
-        name: 'currency',
-        exact: true,
-        formState: { values: true },
-        callback: ({ name, values }) => name === 'currency' && form.setValue('receivedCurrency', values.currency),
-      }),
-    [form],
+  useValueChange(
+    form,
+    (values) => values.currency,
+    (values) => form.setValue('receivedCurrency', values.currency),
   );
 
   return (

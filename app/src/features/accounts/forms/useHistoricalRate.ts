@@ -1,9 +1,9 @@
 import { getToday, parseDateText, type ExchangeRate } from '@retail/core/domain';
 import { getHistoricalRate } from '@retail/core/services/currencies';
-import { useEffect } from 'react';
 import type { UseFormReturn, FieldPath, FieldPathValue } from 'react-hook-form';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSession } from '../../../hooks/useSession';
+import { useValueChange } from '../../../hooks/useValueChange';
 
 interface RatedValues {
   currency: string;
@@ -15,20 +15,18 @@ interface RatedValues {
 export function useHistoricalRate<Values extends RatedValues>(form: UseFormReturn<Values>): void {
   const session = useSession();
   const { showError } = useDialogs();
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ name, values: { currency, businessDate } }) {
-          if (name !== 'currency' && name !== 'businessDate') return;
-          const date = parseDateText(businessDate ?? '') ?? getToday(session.platform.clock);
-          getHistoricalRate(session, { currency, date }).then(
-            (rate) =>
-              form.setValue('exchangeRate' as FieldPath<Values>, rate as FieldPathValue<Values, FieldPath<Values>>),
-            showError,
-          );
-        },
-      }),
-    [form, session, showError],
+  const getDate = ({ businessDate }: Values): string =>
+    parseDateText(businessDate ?? '') ?? getToday(session.platform.clock);
+
+  // A date field rewrites its text on blur. Comparing parsed dates keeps that from replacing a typed rate.
+  useValueChange(
+    form,
+    (values) => `${values.currency} ${getDate(values)}`,
+    (values) => {
+      getHistoricalRate(session, { currency: values.currency, date: getDate(values) }).then(
+        (rate) => form.setValue('exchangeRate' as FieldPath<Values>, rate as FieldPathValue<Values, FieldPath<Values>>),
+        showError,
+      );
+    },
   );
 }

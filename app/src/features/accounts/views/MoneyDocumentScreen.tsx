@@ -1,5 +1,5 @@
-import { getDocumentEffects, type AccessRule } from '@retail/core/domain';
-import { getExchangeGain, type CurrencyAmount } from '@retail/core/domain/accounts';
+import type { AccessRule } from '@retail/core/domain';
+import type { CurrencyAmount } from '@retail/core/domain/accounts';
 import type { StoredDocument } from '@retail/core/services/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, CardList } from '../../../components/Card';
@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { DocumentScreen } from '../../documents/DocumentScreen';
+import { getDocumentExchangeGain } from '../../documents/getDocumentExchangeGain';
 import { ExchangeGainRow } from './ExchangeGainRow';
 
 interface MoneyDocumentScreenProps extends StoredDocument {
@@ -30,7 +31,7 @@ export function MoneyDocumentScreen(props: MoneyDocumentScreenProps): ReactEleme
   const { amount, currency } = props.money;
   const { formatAmount, getCurrencySymbol } = useFormat();
   const canReissue = usePermission(reissuePermission);
-  const exchangeGain = getExchangeGain(getDocumentEffects(document.type).buildJournalLines?.(document) ?? []);
+  const exchangeGain = getDocumentExchangeGain(document);
   return (
     <DocumentScreen document={document} status={status} onReissue={canReissue ? props.onReissue : undefined}>
       <Card>

@@ -4,15 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import { AmountRow } from '../../invoices/AmountRow';
 
-export function ExchangeDifferenceRow({ baseLoss }: { baseLoss: number }): ReactElement | null {
-  const { t } = useTranslation('debts', { keyPrefix: 'voucher' });
-  const { formatMoney } = useFormat();
-  if (baseLoss === 0) return null;
-  return (
-    <AmountRow label={t(baseLoss > 0 ? 'exchangeLoss' : 'exchangeGain')} value={formatMoney(Math.abs(baseLoss))} />
-  );
-}
-
 interface SettlementAmountsProps {
   settlement: DebtSettlement;
   /** True when the money is in another currency than the debt. */
@@ -22,13 +13,12 @@ interface SettlementAmountsProps {
 export function SettlementAmounts({ settlement, isConverted }: SettlementAmountsProps): ReactElement {
   const { t } = useTranslation('debts', { keyPrefix: 'voucher' });
   const { formatMoney } = useFormat();
-  const { currency, amount, discount, advance, baseExchangeLoss } = settlement;
+  const { currency, amount, discount, advance } = settlement;
   return (
     <>
       {isConverted && <AmountRow label={t('settledAmount')} value={formatMoney(amount, currency)} />}
       {discount > 0 && <AmountRow label={t('discount')} value={formatMoney(discount, currency)} />}
       {advance.amount > 0 && <AmountRow label={t('advance')} value={formatMoney(advance.amount, currency)} />}
-      <ExchangeDifferenceRow baseLoss={baseExchangeLoss} />
     </>
   );
 }

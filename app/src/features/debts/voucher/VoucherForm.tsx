@@ -24,6 +24,7 @@ import { Screen } from '../../../components/Screen';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useValueChange } from '../../../hooks/useValueChange';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { BusinessDateField } from '../../accounts/forms/BusinessDateField';
@@ -33,7 +34,6 @@ import { PartyField } from '../../parties/PartyField';
 import { usePostingPrint } from '../../printing/useReceiptJob';
 import { DocumentRateFields } from '../DocumentRateFields';
 import { useBalanceFormat } from '../useBalanceFormat';
-import { useFieldChange } from '../useFieldChange';
 import { useOnlyBankAccountId } from '../useOnlyBankAccountId';
 import { OpenItemsField } from './OpenItemsField';
 import { SettlementAmounts } from './SettlementAmounts';
@@ -62,11 +62,19 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const { method, currency, debtCurrency, settledAmount } = values;
   const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
   const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
-  useFieldChange(form, 'debtCurrency', (next) => form.setValue('currency', next.debtCurrency));
-  useFieldChange(form, 'currency', () => form.setValue('settledAmount', ''));
+  useValueChange(
+    form,
+    (next) => next.debtCurrency,
+    (next) => form.setValue('currency', next.debtCurrency),
+  );
+  useValueChange(
+    form,
+    (next) => next.currency,
+    () => form.setValue('settledAmount', ''),
+  );
 
-  function enterAmount(minorUnits: number, currencyCode: string): void {
-    form.setValue('amount', toMajorUnits(minorUnits, getCurrency(currencyCode)), {
+  function enterAmount(minorUnits: number): void {
+    form.setValue('amount', toMajorUnits(minorUnits, getCurrency(currency ?? undefined)), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -92,8 +100,8 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
             label={t('voucher.balance')}
             value={formatBalance(preview.balance, preview.currency)}
           />
-          {currency === preview.currency && preview.amountDue > 0 && (
-            <Chip label={t('voucher.wholeBalance')} onPress={() => enterAmount(preview.amountDue, preview.currency)} />
+          {preview.amountDue > 0 && (
+            <Chip label={t('voucher.wholeBalance')} onPress={() => enterAmount(preview.amountDue)} />
           )}
         </Row>
       )}

@@ -1,5 +1,5 @@
 import type { DocumentStatus } from '@retail/core/domain';
-import { getVoucherExchangeLoss, VOUCHER_DIRECTIONS, type Voucher } from '@retail/core/domain/debts';
+import { VOUCHER_DIRECTIONS, type Voucher } from '@retail/core/domain/debts';
 import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ChequeLink } from '../../cheques/ChequeLink';
 import { DocumentScreen } from '../../documents/DocumentScreen';
 import { PrintActions } from '../../printing/PrintActions';
+import { ExchangeDifferenceRow } from '../ExchangeDifferenceRow';
 import { PartyAmountCard } from '../PartyAmountCard';
 import { AllocationList } from './AllocationList';
 import { SettlementAmounts } from './SettlementAmounts';
@@ -36,10 +37,8 @@ export function VoucherView({
       onReissue={canReissue ? () => navigation.navigate('Voucher', { direction, sourceDocumentId: id }) : undefined}
     >
       <PartyAmountCard value={voucher} note={voucher.note}>
-        <SettlementAmounts
-          settlement={{ ...settlement, baseExchangeLoss: getVoucherExchangeLoss(voucher) }}
-          isConverted={settlement.currency !== voucher.currency}
-        />
+        <SettlementAmounts settlement={settlement} isConverted={settlement.currency !== voucher.currency} />
+        <ExchangeDifferenceRow document={voucher} />
       </PartyAmountCard>
       {tender.method === 'cheque' ? (
         <ChequeLink chequeId={id} />

@@ -1,6 +1,4 @@
 import { isSupplierInvoice, type Invoice } from '@retail/core/domain';
-import { formatExchangeRate } from '@retail/core/domain/currencies';
-import { VIEW_PARTIES } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
@@ -12,6 +10,8 @@ import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { SPACING } from '../../../theme/tokens';
+import { useRateFormat } from '../../currencies/useRateFormat';
+import { PartyLink } from '../../parties/PartyLink';
 import { useStockFormat } from '../../stock/useStockFormat';
 
 function Letterhead(): ReactElement {
@@ -35,8 +35,8 @@ function Letterhead(): ReactElement {
 export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'parties', 'common']);
   const navigation = useAppNavigation();
-  const { formatDate, getCurrencySymbol } = useFormat();
-  const canOpenParty = usePermission(VIEW_PARTIES);
+  const { formatDate } = useFormat();
+  const formatRate = useRateFormat();
   const canOpenSource = usePermission('documents.viewAll');
   const { party, source, externalNumber, dueDate, currency, baseCurrency, exchangeRate, note } = invoice;
   const warehouseName = useStockFormat().findWarehouseName(invoice.warehouseId);
@@ -46,14 +46,11 @@ export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
     <CardList>
       <Letterhead />
       {party && (
-        <ListRow
-          title={party.name}
-          boldTitle
+        <PartyLink
+          party={party}
           subtitle={
             party.taxNumber ? `${partyRole} · ${t('receipt.taxNumber', { taxNumber: party.taxNumber })}` : partyRole
           }
-          showsChevron={canOpenParty}
-          onPress={canOpenParty ? () => navigation.push('PartyDetail', { partyId: party.id }) : undefined}
         />
       )}
       {source && (
@@ -67,10 +64,7 @@ export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
       {!!externalNumber && <ListRow title={t('receipt.supplierNumber')} value={isolateLeftToRight(externalNumber)} />}
       {!!dueDate && <ListRow title={t('common:dueDate')} value={formatDate(dueDate)} />}
       {currency !== baseCurrency && (
-        <ListRow
-          title={t('receipt.exchangeRate')}
-          value={formatExchangeRate(exchangeRate, getCurrencySymbol(currency), getCurrencySymbol(baseCurrency))}
-        />
+        <ListRow title={t('receipt.exchangeRate')} value={formatRate(currency, exchangeRate)} />
       )}
       {!!warehouseName && <ListRow title={t('common:warehouse')} value={warehouseName} />}
       {note !== '' && <ListRow title={t('common:note')} subtitle={note} />}

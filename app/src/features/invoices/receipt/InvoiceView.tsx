@@ -1,15 +1,18 @@
 import {
+  getPaymentDirection,
   isReturnType,
   type DocumentStatus,
   type Invoice,
   type InvoiceType,
   type Permission,
 } from '@retail/core/domain';
+import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { getInvoiceActivity, RETURN_PERMISSIONS, type InvoiceActivity } from '@retail/core/services/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
@@ -17,7 +20,7 @@ import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useUblExportAction } from '../../b2b/useUblExportAction';
-import { SettleInvoiceButton } from '../../debts/SettleInvoiceButton';
+import { VoucherButton } from '../../debts/voucher/VoucherButton';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { DocumentScreen } from '../../documents/DocumentScreen';
@@ -75,6 +78,7 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
   if (type === 'quote' && canSell && activity?.isConverted === false) {
     return (
       <Button
+        grow
         icon="cart-outline"
         label={t('convert')}
         onPress={() => navigation.navigate('Sale', { sourceDocumentId: id })}
@@ -84,12 +88,20 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
   if (!canReturn || !activity?.isReturnable) return null;
   return (
     <Button
+      grow
       variant="tonal"
-      icon="undo"
       label={t('returnItems')}
       onPress={() => navigation.navigate('InvoiceReturn', { invoiceId: id })}
     />
   );
+}
+
+/** The button that collects or pays what is open on an invoice, or refunds a return's unused credit. */
+function useSettleButton({ id: invoiceId, type, party }: Invoice, openAmount: number): ReactElement | null {
+  const direction = getPaymentDirection(type);
+  const canSettle = usePermission(VOUCHER_PERMISSIONS[direction]);
+  if (!canSettle || !party || openAmount <= 0) return null;
+  return <VoucherButton grow request={{ direction, partyId: party.id, invoiceId }} />;
 }
 
 export function InvoiceView({
@@ -104,6 +116,7 @@ export function InvoiceView({
   const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
   const nextStepButton = useNextStepButton(invoice, activityQuery.data);
   const openAmount = activityQuery.data?.openAmount ?? 0;
+  const settleButton = useSettleButton(invoice, openAmount);
   const ublExportAction = useUblExportAction(invoice, status);
   const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
 
@@ -128,7 +141,15 @@ export function InvoiceView({
           onPress: () => navigation.navigate('Labels', { kind: 'purchase', id: invoice.id }),
         },
       ]}
-      footer={status === 'effective' && nextStepButton}
+      footer={
+        status === 'effective' &&
+        (settleButton ?? nextStepButton) && (
+          <Row align="stretch">
+            {settleButton}
+            {nextStepButton}
+          </Row>
+        )
+      }
       onReissue={canReissue ? openCopy : undefined}
     >
       <InvoiceHeader invoice={invoice} />
@@ -137,7 +158,6 @@ export function InvoiceView({
         renderLine={(line) => <InvoiceLineRow line={line} currency={invoice.currency} />}
       />
       <InvoiceTotals invoice={invoice} openAmount={openAmount} />
-      <SettleInvoiceButton invoice={invoice} openAmount={openAmount} />
       <QueryView query={activityQuery}>
         {(activity) => <RelatedDocuments invoice={invoice} activity={activity} />}
       </QueryView>
