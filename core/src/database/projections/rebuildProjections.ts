@@ -5,9 +5,26 @@ import { PROJECTION_SCHEMA_STATEMENTS, PROJECTION_TABLE_NAMES, PROJECTION_VERSIO
 import { projectMasterRecords } from './projectMasterRecords';
 
 const PAGE_SIZE = 200;
+/** Of JSON, about 50 five-line sales. Projecting much more at once would freeze the screen. */
+const BATCH_CHARACTER_COUNT = 128_000;
 
 /** Receives the completed fraction, from 0 to 1. Throwing from it cancels the work. */
 export type ProgressListener = (fraction: number) => void;
+
+function* parseInBatches(rows: readonly { data: string }[]): Generator<never[]> {
+  let documents: never[] = [];
+  let characterCount = 0;
+  for (const { data } of rows) {
+    if (characterCount >= BATCH_CHARACTER_COUNT) {
+      yield documents;
+      documents = [];
+      characterCount = 0;
+    }
+    documents.push(JSON.parse(data) as never);
+    characterCount += data.length;
+  }
+  yield documents;
+}
 
 async function projectCollection(
   db: Db,
@@ -20,10 +37,7 @@ async function projectCollection(
   let sequence = 0;
   while (sequence < lastSequence) {
     const rows = await collection.where('sequence', '>', sequence).orderBy('sequence').limit(PAGE_SIZE).execute();
-    await project(
-      db,
-      rows.map((row) => JSON.parse(row.data) as never),
-    );
+    for (const documents of parseInBatches(rows)) await project(db, documents);
     sequence = rows.at(-1)?.sequence ?? lastSequence;
     onProgress?.(sequence / lastSequence);
   }

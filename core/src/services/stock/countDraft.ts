@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
@@ -9,6 +10,9 @@ import { getActiveWarehouse } from './warehouses';
 
 const DRAFT_ID = 'stockCountDraft';
 export const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
+const WRITE_BATCH_SIZE = 500;
+
+export const IS_DRAFT_LINE = sql<SqlBool>`local_data.id GLOB ${sql.lit(`${COUNT_LINE_ID_PREFIX}*`)} AND NOT isRemoved`;
 
 /** `groupId` selects the items to count, and null means all. Other items can still be added. */
 export const countDraftSchema = z.object({ id: idSchema, warehouseId: idSchema, groupId: allowBlank(idSchema) });
@@ -38,14 +42,15 @@ export function listDraftLines(db: Db): Promise<CountLine[]> {
   return listLocalValues(db, COUNT_LINE_ID_PREFIX, countLineSchema);
 }
 
-export function saveDraftLines({ transaction }: CommandContext, lines: readonly CountLine[]): Promise<void> {
+export async function saveDraftLines({ transaction }: CommandContext, lines: readonly CountLine[]): Promise<void> {
   const records = lines.map((line) => ({ id: COUNT_LINE_ID_PREFIX + line.itemId, value: line }));
-  return transaction.write('local_data', records);
+  for (const batch of chunk(records, WRITE_BATCH_SIZE)) await transaction.write('local_data', batch);
 }
 
 export async function removeCountDraft({ db, transaction }: CommandContext): Promise<void> {
-  const lineIds = (await listDraftLines(db)).map(({ itemId }) => COUNT_LINE_ID_PREFIX + itemId);
-  await transaction.removeLocalRecords([DRAFT_ID, ...lineIds]);
+  const lines = await db.selectFrom('local_data').select('id').where(IS_DRAFT_LINE).execute();
+  for (const ids of chunk([DRAFT_ID, ...lines.map(({ id }) => id)], WRITE_BATCH_SIZE))
+    await transaction.removeLocalRecords(ids);
 }
 
 /** Conditions on the `items` table. */

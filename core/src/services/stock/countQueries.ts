@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { applyLaterMoves, sumQuantities, type BatchQuantity } from '../../domain';
 import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../shared';
-import { buildCountFilters, COUNT_LINE_ID_PREFIX, findDraftLine, loadCountDraft, type CountDraft } from './countDraft';
+import { buildCountFilters, findDraftLine, IS_DRAFT_LINE, loadCountDraft, type CountDraft } from './countDraft';
 import { loadLaterMoves } from './countTime';
 import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow } from './itemRows';
 import { loadWarehouseStock, type ItemLocation, type WarehouseStock } from './stockLines';
@@ -16,8 +16,6 @@ export interface CountEntry extends WarehouseStock {
   countedBatches: BatchQuantity[] | null;
   hasLaterMoves: boolean;
 }
-
-const IS_DRAFT_LINE = sql`local_data.id GLOB ${sql.lit(`${COUNT_LINE_ID_PREFIX}*`)} AND NOT isRemoved`;
 
 function buildRemainingFilter(draft: CountDraft) {
   const { isUncounted, hasStock } = buildCountFilters(draft);
