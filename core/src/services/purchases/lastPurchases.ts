@@ -1,9 +1,21 @@
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Db } from '../../database';
-import { hasPermission } from '../../domain';
+import { toSqlList, type Db } from '../../database';
+import { hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
-import { defineQuery, getDocument } from '../shared';
+import { defineQuery } from '../shared';
+
+const DOCUMENT_BATCH_SIZE = 100;
+
+function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lines: InvoiceLine[]): LastPurchase {
+  const { id: documentId, businessDate, party, currency, pricesIncludeVat } = purchase;
+  // A line of free goods does not tell the price.
+  const line = lines.find(({ unitPrice }) => unitPrice !== '0') ?? lines[0];
+  if (!line) throw new Error(`Purchase move without a line: documentId=${documentId}, itemId=${itemId}`);
+  const { unitId, unitName, unitFactor, unitPrice, vatRate } = line;
+  const lineFields = { itemId, unitId, unitName, unitFactor, unitPrice, vatRate };
+  return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
+}
 
 /** The latest effective purchase of each stocked item that has one, by item ID. Does not check `costs.view`. */
 export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Promise<Map<string, LastPurchase>> {
@@ -16,18 +28,17 @@ export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Pro
     FROM json_each(${JSON.stringify(itemIds)}) AS requested WHERE documentId IS NOT NULL`.execute(db);
 
   const lastPurchases = new Map<string, LastPurchase>();
-  for (const [documentId, documentRows] of Object.entries(groupBy(rows, (row) => row.documentId))) {
-    const { document } = await getDocument(db, documentId, ['purchase']);
-    const { businessDate, party, currency, pricesIncludeVat } = document;
-    const linesByItem = groupBy(document.lines, (line) => line.itemId);
-    for (const { itemId } of documentRows) {
-      const lines = linesByItem[itemId] ?? [];
-      // A line of free goods does not tell the price.
-      const line = lines.find(({ unitPrice }) => unitPrice !== '0') ?? lines[0];
-      if (!line) throw new Error(`Purchase move without a line: documentId=${documentId}, itemId=${itemId}`);
-      const { unitId, unitName, unitFactor, unitPrice, vatRate } = line;
-      const lineFields = { itemId, unitId, unitName, unitFactor, unitPrice, vatRate };
-      lastPurchases.set(itemId, { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields });
+  const rowsByDocument = groupBy(rows, (row) => row.documentId);
+  for (const ids of chunk(Object.keys(rowsByDocument), DOCUMENT_BATCH_SIZE)) {
+    const documents = await db
+      .selectFrom('posted_documents')
+      .select('data')
+      .where('id', 'in', toSqlList(ids))
+      .execute();
+    for (const purchase of documents.map(({ data }) => JSON.parse(data) as DocumentOf<'purchase'>)) {
+      const linesByItem = groupBy(purchase.lines, (line) => line.itemId);
+      for (const { itemId } of rowsByDocument[purchase.id] ?? [])
+        lastPurchases.set(itemId, buildLastPurchase(purchase, itemId, linesByItem[itemId] ?? []));
     }
   }
   return lastPurchases;
