@@ -12,6 +12,7 @@ const PRAGMAS = [
 ];
 
 // The file name is fixed, so that the next call deletes what a killed process left.
+const SCRATCH_FILE_NAME = 'scratch.db';
 const scratchFileMutex = new Mutex();
 
 export function runInScratchDatabase<Result>(
@@ -19,10 +20,9 @@ export function runInScratchDatabase<Result>(
   { fileName, key }: { fileName: string; key: string },
   callback: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  const scratchFileName = `scratch-${fileName}`;
   return scratchFileMutex.runExclusive(async () => {
-    await driver.deleteDatabase(scratchFileName);
-    const connection = await driver.openConnection({ fileName: scratchFileName, key });
+    await driver.deleteDatabase(SCRATCH_FILE_NAME);
+    const connection = await driver.openConnection({ fileName: SCRATCH_FILE_NAME, key });
     try {
       for (const pragma of PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
       await connection.execute('ATTACH ? AS stored KEY ?', [driver.getDatabasePath(fileName), key]);
@@ -31,7 +31,7 @@ export function runInScratchDatabase<Result>(
       return await callback(createQueryBuilder(connection));
     } finally {
       await connection.close();
-      await driver.deleteDatabase(scratchFileName);
+      await driver.deleteDatabase(SCRATCH_FILE_NAME);
     }
   });
 }
