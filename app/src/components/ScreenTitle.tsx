@@ -23,7 +23,7 @@ function HelpLink({ onPress }: { onPress: () => void }): ReactElement {
     <Touchable aria-label={t('help')} onPress={onPress} style={styles.helpLink}>
       <Row gap="xs">
         <Icon name="help-circle-outline" color="primary" size={16} />
-        <Text variant="caption" color="primary" numberOfLines={1}>
+        <Text variant="caption" color="primary" numberOfLines={2}>
           {t('help')}
         </Text>
       </Row>

@@ -1,6 +1,5 @@
 import { accountsScreens, type AccountsRoutes } from '../features/accounts/routes';
 import { assistantScreens, type AssistantRoutes } from '../features/assistant/routes';
-import { b2bScreens, type B2bRoutes } from '../features/b2b/routes';
 import { backupScreens, type BackupRoutes } from '../features/backup/routes';
 import { calculatorScreens, type CalculatorRoutes } from '../features/calculator/routes';
 import { chequesScreens, type ChequesRoutes } from '../features/cheques/routes';
@@ -31,7 +30,6 @@ import { usersScreens, type UsersRoutes } from '../features/users/routes';
 /** The parameters of every screen, by route name. */
 export type RouteParameters = AccountsRoutes &
   AssistantRoutes &
-  B2bRoutes &
   BackupRoutes &
   CalculatorRoutes &
   ChequesRoutes &
@@ -62,7 +60,6 @@ export type RouteParameters = AccountsRoutes &
 export const SCREEN_DEFINITIONS = {
   ...accountsScreens,
   ...assistantScreens,
-  ...b2bScreens,
   ...backupScreens,
   ...calculatorScreens,
   ...chequesScreens,

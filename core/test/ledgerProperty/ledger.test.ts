@@ -2,6 +2,7 @@ import { difference, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { verifyLedger } from '../../src/database';
+import { DOCUMENT_TYPES } from '../../src/domain';
 import { runCleanups } from '../cleanup';
 import { addDevice, copyMissingData, readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
@@ -42,7 +43,7 @@ it('keeps every invariant after random documents of every type', { timeout: TIME
 
   await fc.assert(property.afterEach(runCleanups), { seed: 20270108, numRuns: 10, endOnFailure: true });
 
-  expect(difference(['sale', 'purchase', 'void', 'openingStock'], postedTypes)).toEqual([]);
+  expect(difference(DOCUMENT_TYPES, postedTypes)).toEqual([]);
 });
 
 it('projects the same rows whatever the order in which documents arrive', { timeout: TIMEOUT_MS }, async () => {

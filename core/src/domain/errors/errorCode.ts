@@ -8,7 +8,6 @@ import type { CurrenciesErrorCode } from './codes/currencies';
 import type { DebtsErrorCode } from './codes/debts';
 import type { ExpensesErrorCode } from './codes/expenses';
 import type { FiscalYearsErrorCode } from './codes/fiscalYears';
-import type { GuideErrorCode } from './codes/guide';
 import type { InvoiceReadingErrorCode } from './codes/invoiceReading';
 import type { InvoicesErrorCode } from './codes/invoices';
 import type { ItemsErrorCode } from './codes/items';
@@ -40,7 +39,6 @@ export type ErrorCode =
   | DebtsErrorCode
   | ExpensesErrorCode
   | FiscalYearsErrorCode
-  | GuideErrorCode
   | InvoiceReadingErrorCode
   | InvoicesErrorCode
   | ItemsErrorCode
