@@ -23,7 +23,7 @@ function HelpLink({ onPress }: { onPress: () => void }): ReactElement {
     <Touchable aria-label={t('help')} onPress={onPress} style={styles.helpLink}>
       <Row gap="xs">
         <Icon name="help-circle-outline" color="primary" size={16} />
-        <Text variant="caption" color="primary" numberOfLines={2}>
+        <Text variant="caption" color="primary" numberOfLines={1}>
           {t('help')}
         </Text>
       </Row>
@@ -44,7 +44,7 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
       onLayout={(event) => setIsNarrow(Math.round(event.nativeEvent.layout.width) < MIN_TITLE_WIDTH + MIN_TOUCH_SIZE)}
     >
       <Column grow>
-        <Text role="heading" variant="title" bold numberOfLines={1}>
+        <Text role="heading" variant="title" bold numberOfLines={2}>
           {title}
         </Text>
         {onHelp && isCrowded && <HelpLink onPress={onHelp} />}
