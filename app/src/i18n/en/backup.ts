@@ -82,8 +82,7 @@ export const backup = {
   check: {
     title: 'Check data',
     introTitle: 'Make sure the books add up',
-    intro:
-      'Every balance is worked out again from your documents and compared. Selling on this phone waits until it ends.',
+    intro: 'Every balance is worked out again from your documents and compared.',
     start: 'Start the check',
     progress: 'Checking the data',
     passedTitle: 'Everything adds up',

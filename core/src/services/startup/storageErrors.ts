@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
-// op-sqlite reports SQLite's primary result code as a number, and the Node driver reports its extended name.
-const FULL_CODES = [13, 'SQLITE_FULL', 'ENOSPC'];
+// op-sqlite reports SQLite's primary and extended result codes as numbers, and the Node driver the extended name.
+// Opening a database on a full disk fails with SQLITE_IOERR_SHMSIZE, when SQLite allocates its WAL index.
+const FULL_CODES = [13, 'SQLITE_FULL', 4874, 'SQLITE_IOERR_SHMSIZE', 'ENOSPC'];
 const CORRUPT_CODES = [11, 'SQLITE_CORRUPT', 'SQLITE_CORRUPT_INDEX', 'SQLITE_CORRUPT_SEQUENCE'];
 const NOT_A_DATABASE_CODES = [26, 'SQLITE_NOTADB'];
 // react-native-keychain on Android, when an entry does not decrypt. The codes do not say whether that is permanent.
 const KEYCHAIN_CODES = ['E_INTERNAL_ERROR', 'E_STORAGE_ACCESS_ERROR', 'E_AUTH_INVALIDATED'];
 
 function hasCode(error: unknown, codes: (string | number)[]): boolean {
-  return z.object({ code: z.literal(codes) }).safeParse(error).success;
+  const code = z.literal(codes);
+  return z.union([z.object({ code }), z.object({ extendedCode: code })]).safeParse(error).success;
 }
 
 /** True if the first page did not decrypt: the key is wrong, or that page is damaged. */
