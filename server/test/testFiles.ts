@@ -1,8 +1,4 @@
-import sharp from 'sharp';
-
-export function createImage(width = 40, height = 30) {
-  return sharp({ create: { width, height, channels: 3, background: 'white' } }).jpeg();
-}
+export { createImage } from './testImages';
 
 /** Writes `rows` of Latin text on each page, with cells 130 points apart. PDFium rebuilds the missing xref table. */
 export function createPdf({ rows = [], pageCount = 1, attachment = '', isRotated = false } = {}) {

@@ -12,7 +12,7 @@ import {
   tokenResponseSchema,
 } from './accounts';
 import { assistRequestSchema, assistResponseSchema } from './assistant';
-import { scanResponseSchema } from './scan';
+import { scanWithPagesSchema } from './scan';
 
 export interface Endpoint {
   method: 'GET' | 'POST';
@@ -49,7 +49,7 @@ export const ENDPOINTS = {
   /** Owner only. Returns the pending payment if there is one. */
   createPayment: { method: 'POST', path: '/payments', request: paymentRequestSchema, response: paymentResponseSchema },
   /** The body is `multipart/form-data`: see `SCAN_FILE_FIELD`. */
-  scan: { method: 'POST', path: '/scan', request: emptySchema, response: scanResponseSchema },
+  scan: { method: 'POST', path: '/scan', request: emptySchema, response: scanWithPagesSchema },
   assist: { method: 'POST', path: '/assist', request: assistRequestSchema, response: assistResponseSchema },
 } as const satisfies Record<string, Endpoint>;
 

@@ -46,6 +46,11 @@ export const scanResponseSchema = z.object({
   total: amountSchema.nullable(),
 });
 
+export const scanWithPagesSchema = scanResponseSchema.extend({
+  /** The pages of a PDF as base64 JPEG, for the app to show. */
+  pageImages: z.array(z.string()).max(SCAN_LIMITS.pageCount).optional(),
+});
+
 export type ScanLine = z.infer<typeof scanLineSchema>;
 export type ScanResponse = z.infer<typeof scanResponseSchema>;
 

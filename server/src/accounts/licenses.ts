@@ -8,7 +8,10 @@ import type { Session } from './sessions';
 type License = Omit<LicenseResponse, 'usage' | 'payment'>;
 
 /** Returns the account's ID. A new account gets a licence in the state `trial`. */
-export function findOrCreateAccount({ database, settings }: Dependencies, email: string): Promise<string> {
+export function findOrCreateAccount(
+  { database, settings }: Pick<Dependencies, 'database' | 'settings'>,
+  email: string,
+): Promise<string> {
   return database.transaction().execute(async (transaction) => {
     const { id } = await transaction
       .insertInto('accounts')

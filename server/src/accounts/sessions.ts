@@ -11,7 +11,10 @@ import { addDays } from '../time';
 export type Session = Selectable<Tables['sessions']>;
 
 /** Replaces the device's previous session of the same role. */
-export async function createSession(dependencies: Dependencies, subject: Omit<Session, 'id'>): Promise<TokenResponse> {
+export async function createSession(
+  dependencies: Pick<Dependencies, 'database' | 'settings'>,
+  subject: Omit<Session, 'id'>,
+): Promise<TokenResponse> {
   const id = randomUUID();
   await dependencies.database
     .insertInto('sessions')
@@ -21,7 +24,10 @@ export async function createSession(dependencies: Dependencies, subject: Omit<Se
   return signToken(dependencies, id);
 }
 
-export async function signToken({ settings }: Dependencies, sessionId: string): Promise<TokenResponse> {
+export async function signToken(
+  { settings }: Pick<Dependencies, 'settings'>,
+  sessionId: string,
+): Promise<TokenResponse> {
   const expiresAt = addDays(new Date(), settings.TOKEN_DAYS);
   const token = await new SignJWT({ sessionId })
     .setProtectedHeader({ alg: 'HS256' })

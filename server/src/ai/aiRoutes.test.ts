@@ -106,8 +106,10 @@ describe('licence and quotas', () => {
 });
 
 describe('/scan', () => {
-  it("returns the reader's invoice for a PDF", async () => {
-    await uploadFiles(await setUpOwner(), [createPdf()]).expect(200, FAKE_SCAN);
+  it("returns the reader's invoice and the page images of a PDF", async () => {
+    const { body } = await uploadFiles(await setUpOwner(), [createPdf()]).expect(200);
+
+    expect(body).toEqual({ ...FAKE_SCAN, pageImages: [expect.stringMatching(/^\/9j\//)] });
   });
 
   it('passes ten pages to the reader in order', async () => {

@@ -9,8 +9,9 @@ import type { Dependencies } from '../dependencies';
 import { addEndpoint } from '../http/addEndpoint';
 import { RateLimit } from '../http/RateLimit';
 import { createInvoiceSource } from '../scan/createInvoiceSource';
+import { encodePages } from '../scan/encodePages';
 import { readUploadedFiles } from '../scan/readUploadedFiles';
-import { runUnlessBusy, runWithTimeout } from './concurrency';
+import { requireAvailablePermit, runUnlessBusy, runWithTimeout } from './concurrency';
 import { reserveQuota, type QuotaName } from './quotas';
 
 interface MeteredCall<Result> {
@@ -29,19 +30,28 @@ export function addAiRoutes(router: Router, dependencies: Dependencies): void {
   // Failed calls use no quota, so this limit bounds them.
   const accountLimit = new RateLimit(pool, { name: 'aiByAccount', requestCount: 100, windowSeconds: 600 });
 
-  async function runMeteredCall<Result>(context: Context, call: MeteredCall<Result>): Promise<Result> {
-    const session = await requireSession(dependencies, context);
-    await requireActiveLicense(database, session);
-    await accountLimit.countRequest(session.accountId);
-    const refundQuota = await reserveQuota(dependencies, session.accountId, call.quotaName);
+  async function runWithQuota<Result>(accountId: string, call: MeteredCall<Result>): Promise<Result> {
+    const refundQuota = await reserveQuota(dependencies, accountId, call.quotaName);
     let isSuccess = false;
     try {
-      const result = await runUnlessBusy(semaphores[call.quotaName], call.getResult);
+      const result = await call.getResult();
       isSuccess = call.isSuccess?.(result) ?? true;
       return result;
     } finally {
       if (!isSuccess) await refundQuota();
     }
+  }
+
+  async function runMeteredCall<Result>(context: Context, call: MeteredCall<Result>): Promise<Result> {
+    const semaphore = semaphores[call.quotaName];
+    // Refused before any query, so that an overload leaves the database connections to the other routes.
+    requireAvailablePermit(semaphore);
+    const session = await requireSession(dependencies, context);
+    return runUnlessBusy(semaphore, async () => {
+      await requireActiveLicense(database, session);
+      await accountLimit.countRequest(session.accountId);
+      return runWithQuota(session.accountId, call);
+    });
   }
 
   addEndpoint(router, ENDPOINTS.scan, (context) =>
@@ -51,7 +61,9 @@ export function addAiRoutes(router: Router, dependencies: Dependencies): void {
         const files = await readUploadedFiles(context.req);
         return runWithTimeout(context.res, settings.SCAN_TIMEOUT_MS, async (signal) => {
           const source = await createInvoiceSource(files, signal);
-          return scanResponseSchema.parse(await invoiceReader.readInvoice(source, signal));
+          const scan = scanResponseSchema.parse(await invoiceReader.readInvoice(source, signal));
+          if (source.type !== 'pdf' || scan.lines.length === 0) return scan;
+          return { ...scan, pageImages: await encodePages(source, signal) };
         });
       },
       isSuccess: (scan) => scan.lines.length > 0,

@@ -12,9 +12,13 @@ export async function runWithPermit<Result>(semaphore: Semaphore, task: () => Pr
   }
 }
 
+export function requireAvailablePermit(semaphore: Semaphore): void {
+  if (semaphore.available === 0) throw new ApiError('busy');
+}
+
 /** Like `runWithPermit`, but throws `busy` instead of waiting. */
 export async function runUnlessBusy<Result>(semaphore: Semaphore, task: () => Promise<Result>): Promise<Result> {
-  if (semaphore.available === 0) throw new ApiError('busy');
+  requireAvailablePermit(semaphore);
   return runWithPermit(semaphore, task);
 }
 

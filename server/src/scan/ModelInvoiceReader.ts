@@ -4,9 +4,8 @@ import { z } from 'zod';
 import type { ModelClient } from '../ai/ModelClient';
 import type { InvoiceReader, InvoiceSource } from '../dependencies';
 import { findDate, findExpiryDate } from './dates';
-import { encodePageImage } from './images';
+import { encodePages } from './encodePages';
 import { applyLineDiscount } from './linePrices';
-import { runPdfJob } from './pdf/runPdfJob';
 
 const MAX_TOKEN_COUNT = 8000;
 
@@ -50,7 +49,7 @@ export class ModelInvoiceReader implements InvoiceReader {
   constructor(private readonly modelClient: ModelClient) {}
 
   async readInvoice(source: InvoiceSource, signal: AbortSignal): Promise<ScanResponse> {
-    const imageUrls = await createImageUrls(source, signal);
+    const imageUrls = (await encodePages(source, signal)).map((page) => `data:image/jpeg;base64,${page}`);
     const content = imageUrls.map((url) => ({ type: 'image_url' as const, image_url: { url } }));
     const reply = await this.modelClient.requestJson(
       { instructions: INSTRUCTIONS, content, replySchema, maxTokenCount: MAX_TOKEN_COUNT },
@@ -67,18 +66,6 @@ export class ModelInvoiceReader implements InvoiceReader {
       total: discardOutOfRange(reply.total),
     };
   }
-}
-
-/** Decodes one page at a time, which bounds memory. */
-async function createImageUrls(source: InvoiceSource, signal: AbortSignal): Promise<string[]> {
-  const pages = source.type === 'pdf' ? await runPdfJob('renderPages', source.content, signal) : source.pages;
-  const imageUrls: string[] = [];
-  for (const page of pages) {
-    signal.throwIfAborted();
-    const jpeg = await encodePageImage(page);
-    imageUrls.push(`data:image/jpeg;base64,${jpeg.toString('base64')}`);
-  }
-  return imageUrls;
 }
 
 /** Returns null for a row that is not a purchased item. */

@@ -6,7 +6,11 @@ const JOBS = {
   countPages: (document: PdfDocument) => document.countPages(),
   // Loaded on demand, so that the other jobs start quickly.
   readInvoice: async (document: PdfDocument) => (await import('./readPdfInvoice')).readPdfInvoice(document),
-  renderPages,
+  // Encoded here, because the bitmaps of ten pages would take over 100 MB of the server's memory.
+  async renderPages(document: PdfDocument) {
+    const { encodePageImage } = await import('../images');
+    return Promise.all(renderPages(document).map(encodePageImage));
+  },
 };
 
 export type PdfJobName = keyof typeof JOBS;
