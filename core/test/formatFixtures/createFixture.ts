@@ -1,0 +1,71 @@
+import { cpSync } from 'node:fs';
+import { countBy, difference } from 'es-toolkit';
+import fc from 'fast-check';
+import { DOCUMENT_TYPES, masterRecordSchema } from '../../src/domain';
+import { createLocalBackup, storeBackupPassword } from '../../src/services/backup';
+import { updateCurrency } from '../../src/services/currencies';
+import { saveItemGroup } from '../../src/services/items';
+import { getDatabaseKeyName } from '../../src/services/startup';
+import { addExpenseCategory, runWithNewId } from '../accountFixtures';
+import { BACKUP_PASSWORD } from '../backupFixtures';
+import { runCleanups } from '../cleanup';
+import type { Scenario } from '../ledgerProperty/ledgerAction';
+import { actionArbitrary, createScenario, runAction } from '../ledgerProperty/scenario';
+import { activateTestShop } from '../licenseFixtures';
+import { readCollection } from '../secondDevice';
+import { createTestCorePlatform } from '../testShop';
+import { readFigures } from './readFigures';
+
+// Writes a data directory in the current format to the path in its argument, and prints its figures.
+
+const MAX_COUNT_PER_TYPE = 3;
+
+class RedundantDocumentError extends Error {}
+
+/** Runs random actions, and rolls back each one that exceeds `MAX_COUNT_PER_TYPE`, which keeps the files small. */
+async function postEveryType(scenario: Scenario) {
+  const { database } = scenario.session;
+  const runTransaction = (callback) =>
+    database.runTransaction(async (transaction) => {
+      const result = await callback(transaction);
+      const rows = await transaction.db.selectFrom('documents').select('type').where('type', '<>', 'audit').execute();
+      const counts = Object.values(countBy(rows, ({ type }) => type));
+      if (Math.max(...counts) > MAX_COUNT_PER_TYPE) throw new RedundantDocumentError();
+      return result;
+    });
+  const session = { ...scenario.session, database: { ...database, runTransaction } };
+  for (const action of fc.sample(fc.noBias(actionArbitrary), { seed: 1, numRuns: 600 })) {
+    await runAction({ ...scenario, session }, action).catch((error) => {
+      if (!(error instanceof RedundantDocumentError)) throw error;
+    });
+  }
+}
+
+async function requireEveryTypeAndKind(session) {
+  const types = (await readCollection(session, 'posted_documents')).map(({ type }) => type);
+  const kinds = (await readCollection(session, 'master_data')).map(({ kind }) => kind);
+  const allKinds = masterRecordSchema.options.map(({ shape }) => shape.kind.value);
+  const missingNames = [...difference(DOCUMENT_TYPES, types), ...difference(allKinds, kinds)];
+  if (missingNames.length > 0) throw new Error(`Incomplete fixture: missingNames=${missingNames}`);
+}
+
+async function createFixture(outputDirectory: string) {
+  const platform = createTestCorePlatform();
+  await platform.secureStorage.setItem(getDatabaseKeyName('shop.db'), `x'${'0'.repeat(64)}'`);
+  const scenario = await createScenario(platform);
+  const { session } = scenario;
+  await activateTestShop(session);
+  await addExpenseCategory(session, 'إيجار');
+  await runWithNewId(saveItemGroup, session, { name: 'مشروبات' });
+  await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1480' } });
+  await postEveryType(scenario);
+  await requireEveryTypeAndKind(session);
+
+  await storeBackupPassword(session, BACKUP_PASSWORD);
+  await createLocalBackup(session, BACKUP_PASSWORD);
+  console.log(await readFigures(session));
+  await session.database.close();
+  cpSync(platform.dataDirectory, outputDirectory, { recursive: true, force: false, errorOnExist: true });
+}
+
+void createFixture(process.argv[2]).finally(runCleanups);

@@ -1,0 +1,81 @@
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { verifyLedger } from '../../src/database';
+import { listAllLocalBackups, restoreBackup } from '../../src/services/backup';
+import { listUserChoices, verifyPin } from '../../src/services/startup';
+import { createTestCorePlatform, openTestShop } from '../testShop';
+import { readFigures } from './readFigures';
+
+const FORMATS = [
+  {
+    directoryName: 'v1',
+    expectedFigures: {
+      documentCount: 91,
+      documentTypeCount: 34,
+      recordCount: 22,
+      recordKindCount: 14,
+      stockThousandths: { Milk: 7000, Rice: 13000 },
+      accountTotals: {
+        cashRegister: 37016693,
+        bank: -99224185,
+        chequesReceivable: 0,
+        receivable: -12972287,
+        inventory: 52452,
+        inputVat: 0,
+        revaluationAdjustment: 0,
+        payable: -2898060,
+        chequesPayable: -10314940,
+        outputVat: 1710394,
+        openingEquity: -5286216,
+        capital: -320308704,
+        drawings: 315081675,
+        sales: -89682304,
+        salesReturns: 27414275,
+        otherIncome: -13289798,
+        costOfGoodsSold: 84188658,
+        expenses: 8735195,
+        stockLosses: -30491,
+        exchangeDifferences: -908472,
+        cashOverAndShort: 80716114,
+        rounding: -2,
+        settlementDiscounts: 3,
+        ownerBox: -546,
+        ownerFunds: 546,
+      },
+    },
+  },
+];
+
+describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedFigures }) => {
+  let platform;
+  beforeEach(() => {
+    platform = createTestCorePlatform();
+    cpSync(path.join(import.meta.dirname, directoryName), platform.dataDirectory, { recursive: true });
+  });
+
+  it('opens with the same figures', async () => {
+    expect(await readFigures(await openTestShop(platform))).toEqual(expectedFigures);
+  });
+
+  it('keeps every ledger invariant', async () => {
+    const { database } = await openTestShop(platform);
+
+    expect(await verifyLedger(database)).toEqual([]);
+  });
+
+  it("accepts the owner's PIN", async () => {
+    const shop = await openTestShop(platform);
+    const [owner] = await listUserChoices(shop);
+
+    expect(await verifyPin(shop, { userId: owner.id, pin: '1234' })).toMatchObject({ name: 'Omar' });
+  });
+
+  it('restores its backup with the same figures', async () => {
+    const [backup] = await listAllLocalBackups(platform);
+
+    await restoreBackup(platform, { path: backup.path, password: 'dates and tea 2027' });
+
+    expect(await readFigures(await openTestShop(platform))).toEqual(expectedFigures);
+  });
+});
