@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { utils, write } from '@e965/xlsx';
+import { chunk, range } from 'es-toolkit';
+import { unzipSync, Zip, ZipDeflate } from 'fflate';
+import { runCleanups } from '../cleanup';
+import { createActivatedSession, previewFile } from '../spreadsheetFixtures';
+import { checkShopLimit } from './checkShopLimit';
+
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
+
+function formatRow(values: (string | number)[], rowIndex: number) {
+  const cells = values.map((value, columnIndex) => {
+    const address = utils.encode_cell({ r: rowIndex, c: columnIndex });
+    return `<c r="${address}" t="${typeof value === 'string' ? 'str' : 'n'}"><v>${value}</v></c>`;
+  });
+  return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
+}
+
+function* generateSheet(rowCount: number, extraValues: (string | number)[]) {
+  yield `<worksheet><sheetData>${formatRow(['Name', 'Price'], 0)}`;
+  for (const rowIndexes of chunk(range(1, rowCount + 1), 500))
+    yield rowIndexes.map((rowIndex) => formatRow([`Item ${rowIndex}`, 500, ...extraValues], rowIndex)).join('');
+  yield '</sheetData></worksheet>';
+}
+
+/** Streams the sheet into the archive, so that building the file adds little to the measured memory. */
+function createWorkbook(rowCount: number, extraValues: (string | number)[] = []) {
+  const parts = unzipSync(write(utils.book_new(utils.aoa_to_sheet([])), { type: 'buffer', bookType: 'xlsx' }));
+  const chunks = [];
+  const archive = new Zip((_error, bytes) => chunks.push(Buffer.from(bytes)));
+  for (const [path, content] of Object.entries(parts)) {
+    const entry = new ZipDeflate(path, { level: 1 });
+    archive.add(entry);
+    for (const part of path === SHEET_PATH ? generateSheet(rowCount, extraValues) : [content])
+      entry.push(Buffer.from(part));
+    entry.push(new Uint8Array(), true);
+  }
+  archive.end();
+  return Buffer.concat(chunks);
+}
+
+async function checkWorkbookLimits() {
+  const session = await createActivatedSession();
+  const checkPreview = (name, expected, bytes) =>
+    checkShopLimit(session, name, expected, async () =>
+      assert.equal((await previewFile(session, 'items', bytes)).plan.entries.length, 100_000),
+    );
+
+  await checkPreview(
+    'XLSX of 201 MB uncompressed',
+    'spreadsheetContentTooLarge',
+    createWorkbook(100_000, ['x'.repeat(1975)]),
+  );
+  await checkPreview('XLSX of 100,001 rows', 'spreadsheetTooManyRows', createWorkbook(100_001));
+
+  await checkPreview(
+    'XLSX of 100,000 rows and 199 MB, previewed',
+    'completed',
+    createWorkbook(100_000, ['x'.repeat(1950)]),
+  );
+}
+
+void checkWorkbookLimits().finally(runCleanups);
