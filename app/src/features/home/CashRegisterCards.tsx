@@ -95,11 +95,11 @@ function ShiftCard({ openShift }: CashRegisterState): ReactElement {
       <Text variant="title" bold>
         {t('since', { time: formatTime(openShift.postedAt) })}
       </Text>
-      {notes.length > 0 && (
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
-          {notes.join(' · ')}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="secondaryText" numberOfLines={1} style={styles.note}>
+          {note}
         </Text>
-      )}
+      ))}
     </Card>
   );
 }
@@ -120,4 +120,6 @@ export function CashRegisterCards(): ReactElement {
 const styles = StyleSheet.create({
   // Side by side, unless a long amount or large text needs the whole width.
   card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: 0 },
+  // A long name is truncated instead of widening its card.
+  note: { maxWidth: 108 },
 });

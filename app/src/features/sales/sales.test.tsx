@@ -306,7 +306,7 @@ it('reissues a sale with its cash and credit parts', async () => {
   await launchUnlockedApp(session);
   await openDrawerEntry('Invoices');
 
-  await voidAndReissue('M-S-1');
+  await voidAndReissue('Sale M-S-1');
   await expectCartTotal('7,500');
   await pressButton('Pay');
   await completeSale();

@@ -1,7 +1,53 @@
+import { toMajorUnits } from '@retail/core/domain';
+import { listRevokedDeviceCash, listRevokedDeviceShifts } from '@retail/core/services/shifts';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useRevokedDeviceRows } from './useRevokedDeviceRows';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+
+/** What remains to do after a device is revoked: first close its shift, then transfer its cash. */
+function useRevokedDeviceRows(): (ListRowProps & { id: string })[] {
+  const { t } = useTranslation('shifts', { keyPrefix: 'revokedDevice' });
+  const { formatMoney, getCurrency } = useFormat();
+  const navigation = useAppNavigation();
+  const canApprove = usePermission(listRevokedDeviceShifts.permission);
+  const canOperate = usePermission('shifts.operate');
+  const canTransfer = usePermission(listRevokedDeviceCash.permission);
+  const { data: shifts = [] } = useServiceQuery(listRevokedDeviceShifts, undefined, {
+    enabled: canApprove && canOperate,
+  });
+  const { data: balances = [] } = useServiceQuery(listRevokedDeviceCash, undefined, { enabled: canTransfer });
+
+  if (shifts.length > 0) {
+    return shifts.map(({ id, userName }) => ({
+      id,
+      icon: 'cash-register',
+      iconColor: 'warning',
+      title: t('shift', { name: userName }),
+      subtitle: t('shiftHint'),
+      showsChevron: true,
+      onPress: () => navigation.navigate('CloseShift', { shiftId: id }),
+    }));
+  }
+  return balances.map(({ deviceCode, cashRegisterId, amount, currency }) => ({
+    id: `${cashRegisterId}:${currency}`,
+    icon: 'bank-transfer',
+    iconColor: 'warning',
+    title: t('cash', { deviceCode }),
+    subtitle: t('cashHint', { amount: formatMoney(amount, currency) }),
+    showsChevron: true,
+    onPress: () =>
+      navigation.navigate('MoneyTransfer', {
+        sourceAccountId: cashRegisterId,
+        currency,
+        amount: toMajorUnits(amount, getCurrency(currency)),
+      }),
+  }));
+}
 
 /** Renders nothing when no revoked device has an open shift or cash. */
 export function RevokedDeviceTasks(): ReactElement | null {

@@ -9,6 +9,9 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useIsShortScreen } from './useIsShortScreen';
 import type { PaymentDraft } from './usePaymentDraft';
 
+/** A longer amount at the display size leaves no width for the label beside it. */
+const MAX_INLINE_LENGTH = 9;
+
 export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
@@ -35,7 +38,7 @@ export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElemen
             </Text>
           ))}
         </Column>
-        <Figure {...figureProps} />
+        <Figure {...figureProps} variant={figureProps.value.length > MAX_INLINE_LENGTH ? 'headline' : 'display'} />
       </Row>
     );
   }
