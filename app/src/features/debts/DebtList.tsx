@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@retail/common/text';
 import { getOldestBucket, type MoneyDirection } from '@retail/core/domain/debts';
 import { listDebts, type DebtList as Debts, type PartyAging } from '@retail/core/services/debts';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -80,7 +81,8 @@ interface DebtListProps {
 export function DebtList({ direction, onSelect, showsTotals, emptyAction }: DebtListProps): ReactElement {
   const { t } = useTranslation(['debts', 'parties', 'common']);
   const [searchText, setSearchText] = useState('');
-  const query = useServiceQuery(listDebts, { direction, searchText }, { keepsPreviousData: true });
+  const query = useServiceQuery(listDebts, { direction });
+  const searchWords = normalizeSearchText(searchText).split(' ');
   const emptyState = searchText ? (
     <EmptyState icon="magnify" title={t('common:noResults')} />
   ) : (
@@ -94,8 +96,12 @@ export function DebtList({ direction, onSelect, showsTotals, emptyAction }: Debt
       <QueryView query={query}>
         {({ rows, totals }) => (
           <VirtualList
-            rows={rows}
-            header={showsTotals && rows.length > 0 && <DebtTotals label={t(`totals.${direction}`)} totals={totals} />}
+            rows={rows.filter((row) => searchWords.every((word) => row.searchText.includes(word)))}
+            header={
+              showsTotals &&
+              searchText === '' &&
+              rows.length > 0 && <DebtTotals label={t(`totals.${direction}`)} totals={totals} />
+            }
             getKey={({ partyId, currency }) => `${partyId} ${currency}`}
             renderRow={(aging) => <DebtRow aging={aging} onPress={() => onSelect(aging.partyId, aging.currency)} />}
             emptyState={emptyState}

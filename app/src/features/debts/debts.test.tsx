@@ -38,6 +38,20 @@ it('collects a debt from Home with three taps and the amount', async () => {
   await expectValue('M-S-1', '2,000 IQD');
 });
 
+it('finds a debtor by name', async () => {
+  const ali = await createShop();
+  const ahmad = await addDebtParty(ali.session, { name: 'أحمد' });
+  await ali.addCreditSale('100');
+  await ahmad.addCreditSale('200');
+  await launchUnlockedApp(ali.session);
+  await openDrawerEntry('Debts');
+
+  await fillField('Name or phone number', 'احمد');
+
+  await expectValue('أحمد', '200 IQD');
+  expect(screen.queryByText('Ali')).toBeNull();
+});
+
 it('settles the invoice that the user chooses', async () => {
   const shop = await createShop();
   await shop.addCreditSale('5000');

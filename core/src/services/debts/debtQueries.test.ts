@@ -50,17 +50,6 @@ describe('the list of debts', () => {
     expect((await listDebts(shop.session, { direction: 'in' })).rows).toEqual([]);
     expect((await listDebts(shop.session, { direction: 'out' })).rows).toMatchObject([{ balance: -200 }]);
   });
-
-  it('finds a debtor by name', async () => {
-    const ali = await createShop();
-    const ahmad = await addDebtParty(ali.session, { name: 'أحمد' });
-    await ali.addCreditSale('100');
-    await ahmad.addCreditSale('200');
-
-    expect((await listDebts(ali.session, { direction: 'in', searchText: 'احمد' })).rows).toMatchObject([
-      { balance: 200 },
-    ]);
-  });
 });
 
 describe('statements', () => {

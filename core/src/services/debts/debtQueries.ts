@@ -2,7 +2,7 @@ import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import { getToday } from '../../domain';
 import { AGING_BUCKETS, applyDirection, getOldestBucket, type MoneyDirection } from '../../domain/debts';
 import { VIEW_PARTIES } from '../parties';
-import { buildSearchFilter, defineQuery, requirePermission } from '../shared';
+import { defineQuery, requirePermission } from '../shared';
 import { listOffsetScopes } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
@@ -18,19 +18,10 @@ export interface DebtList {
 export const listDebts = defineQuery({
   permission: VIEW_DEBTS,
   usesSnapshot: true,
-  async run({ db, user, platform }, search: { direction: MoneyDirection; searchText?: string }): Promise<DebtList> {
-    if (search.direction === 'out') requirePermission(user, VIEW_PAYABLES);
+  async run({ db, user, platform }, { direction }: { direction: MoneyDirection }): Promise<DebtList> {
+    if (direction === 'out') requirePermission(user, VIEW_PAYABLES);
     const agings = await loadAging(db, getToday(platform.clock));
-    let rows = agings.filter(({ balance }) => applyDirection(search.direction, balance) > 0);
-    if (search.searchText) {
-      const matches = await db
-        .selectFrom('parties')
-        .select('id')
-        .where(buildSearchFilter('searchText', search.searchText))
-        .execute();
-      const matchingIds = new Set(matches.map(({ id }) => id));
-      rows = rows.filter(({ partyId }) => matchingIds.has(partyId));
-    }
+    const rows = agings.filter(({ balance }) => applyDirection(direction, balance) > 0);
     const totals = Object.entries(groupBy(rows, ({ currency }) => currency)).map(([currency, currencyRows]) => ({
       currency,
       balance: sumBy(currencyRows, ({ balance }) => balance),

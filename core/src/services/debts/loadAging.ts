@@ -8,12 +8,14 @@ import { selectOpenItems } from './loadOpenItems';
 export interface PartyAging extends Aging {
   partyId: string;
   partyName: string;
+  /** The party's normalized name and phone number. */
+  searchText: string;
   currency: string;
   /** `balance` in the base currency, at the rates of its documents. */
   baseBalance: number;
 }
 
-interface ItemGroup extends Pick<PartyAging, 'partyId' | 'partyName' | 'currency'> {
+interface ItemGroup extends Pick<PartyAging, 'partyId' | 'partyName' | 'searchText' | 'currency'> {
   dueDate: IsoDate;
   amount: number;
   baseAmount: number;
@@ -27,7 +29,7 @@ export async function loadAging(db: Db, today: IsoDate, partyId?: string): Promi
   const calendar = buildAgingCalendar(today);
   // Items that age alike are summed in SQL.
   const { rows } = await sql<ItemGroup>`
-    SELECT itemGroup.*, coalesce(parties.name, '') AS partyName FROM (
+    SELECT itemGroup.*, coalesce(parties.name, '') AS partyName, coalesce(parties.searchText, '') AS searchText FROM (
       SELECT partyId, currency, min(itemDate) AS dueDate, sum(amount) AS amount, sum(baseAmount) AS baseAmount
       FROM (${selectOpenItems(today, partyId)})
       GROUP BY partyId, currency, amount > 0, itemDate < ${today},
@@ -37,7 +39,7 @@ export async function loadAging(db: Db, today: IsoDate, partyId?: string): Promi
 
   return Object.values(groupBy(rows, (row) => `${row.partyId} ${row.currency}`))
     .map((groups) => ({
-      ...pick(groups[0] as ItemGroup, ['partyId', 'partyName', 'currency']),
+      ...pick(groups[0] as ItemGroup, ['partyId', 'partyName', 'searchText', 'currency']),
       ...calculateAging(groups, calendar),
       baseBalance: sumBy(groups, ({ baseAmount }) => baseAmount),
     }))

@@ -48,6 +48,15 @@ it('spreads the refund over bonus goods', async () => {
   ]);
 });
 
+it('shows the refund for one unit in the draft of a line with bonus goods', async () => {
+  const { session, buyOnCredit } = await createShop();
+  const purchase = await buyOnCredit({ unitPrice: '6000', bonusQuantity: '2' });
+
+  const { invoice } = await getReturnDraft(session, { invoiceId: purchase.id });
+
+  expect(invoice.lines).toMatchObject([{ unitPrice: '5000' }]);
+});
+
 it('moves the freight of returned goods to cost of goods sold', async () => {
   const { session, buyOnCredit } = await createShop();
   const purchase = await buyOnCredit({ unitPrice: '1000' }, { freight: '2000' });

@@ -1,5 +1,7 @@
+import Big from 'big.js';
 import { maxBy, pick, sumBy } from 'es-toolkit';
 import {
+  deriveUnitPrice,
   getBatchKey,
   getLineThousandths,
   getReturnableThousandths,
@@ -9,6 +11,7 @@ import {
   toReturnQuantity,
   UNTRACKED_BATCH,
   type BatchQuantity,
+  type Currency,
   type DocumentOf,
   type Invoice,
   type InvoiceLine,
@@ -19,11 +22,13 @@ import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type S
 import { POST_ANY_RETURN, type ReturnInput, type ReturnTermsInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource } from './returnSource';
 
-const LINE_FIELDS = ['itemName', 'unitName', 'unitFactor', 'unitPrice'] as const;
+const LINE_FIELDS = ['itemName', 'unitName', 'unitFactor'] as const;
 const INVOICE_FIELDS = ['type', 'number', 'party', 'currency', 'freight'] as const;
 
 export interface ReturnableLine extends Pick<InvoiceLine, (typeof LINE_FIELDS)[number]> {
   sourceLineIndex: number;
+  /** The refund for one unit, after every discount and spread over bonus goods. */
+  unitPrice: string;
   baseUnitName: string;
   returnableThousandths: number;
   batches: BatchQuantity[];
@@ -68,16 +73,23 @@ function buildLineInput(line: ReturnableLine, reissued: Invoice | null): ReturnI
   return { ...blankLine, ...toReturnQuantity(sumBy(copiedLines, getLineThousandths), line.unitFactor) };
 }
 
+function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, currency: Currency): string {
+  const quantity = new Big(line.quantity).plus(line.bonusQuantity ?? 0).toFixed();
+  return deriveUnitPrice(line.net + (pricesIncludeVat ? line.vat : 0), quantity, currency);
+}
+
 /** A blank return against `invoiceId`, or a copy of the voided return `reissuedId`. */
 export const getReturnDraft = defineQuery({
   permission: POST_ANY_RETURN,
   async run(context, { invoiceId, reissuedId }: { invoiceId: string; reissuedId?: string }): Promise<ReturnDraft> {
     const { source, lines: sourceLines, debt, warehouseId } = await loadReturnSource(context, invoiceId);
     const reissued = await findReissuedReturn(context, reissuedId);
+    const currency = await getMasterRecord(context.db, 'currency', source.currency);
     const lines = sourceLines
       .map((sourceLine, sourceLineIndex) => ({
         ...pick(sourceLine.line, LINE_FIELDS),
         sourceLineIndex,
+        unitPrice: getRefundUnitPrice(sourceLine.line, source, currency),
         baseUnitName: sourceLine.baseUnit.unitName,
         returnableThousandths: getReturnableThousandths(sourceLine),
         batches: listReturnableBatches(sourceLine),

@@ -101,7 +101,7 @@ function useSettleButton({ id: invoiceId, type, party }: Invoice, openAmount: nu
   const direction = getPaymentDirection(type);
   const canSettle = usePermission(VOUCHER_PERMISSIONS[direction]);
   if (!canSettle || !party || openAmount <= 0) return null;
-  return <VoucherButton grow request={{ direction, partyId: party.id, invoiceId }} />;
+  return <VoucherButton grow icon={undefined} request={{ direction, partyId: party.id, invoiceId }} />;
 }
 
 export function InvoiceView({
