@@ -4,7 +4,8 @@ import { expect, it } from 'vitest';
 import { signInToFakeServer, THREE_LINE_SCAN } from '../../../test/licenseFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { createTemporaryFilePath } from '../../platform';
-import { addScanFiles, deleteInvoiceReview, getReviewProgress, listScanFiles, readInvoice } from '.';
+import { getSessionState } from '../startup';
+import { addScanFiles, deleteInvoiceReview, getReviewProgress, getScanFilePath, listScanFiles, readInvoice } from '.';
 
 async function addPage(session, { byte = 1, sizeBytes = 1 } = {}) {
   const path = await createTemporaryFilePath(session.platform, 'page.jpg');
@@ -30,6 +31,16 @@ it('uploads the pages in order', async () => {
 
   const pages = await Promise.all(server.requests[0].body.map(({ path }) => session.platform.files.readFile(path)));
   expect(pages.map((bytes) => bytes[0])).toEqual([1, 2]);
+});
+
+it('stores a page that the server drew with the review', async () => {
+  const { session, readReview } = await createScan(() => ({ ...THREE_LINE_SCAN, pageImages: ['BwgJ'] }));
+  const { files } = session.platform;
+  const { settings } = await getSessionState(session);
+
+  const page = (await readReview()).files.at(-1);
+
+  expect([...(await files.readFile(getScanFilePath(files, settings.businessId, page)))]).toEqual([7, 8, 9]);
 });
 
 it('refuses an eleventh page', async () => {

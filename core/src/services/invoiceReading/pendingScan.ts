@@ -7,7 +7,7 @@ import { callServerWithToken, defineServerCommand, requireActivation } from '../
 import { createId, defineCommand, defineQuery, getShopSettings, requirePermission, runWrite } from '../shared';
 import { buildReview } from './reviews';
 import { listPendingFiles, removePendingFiles, writePendingFiles, writeReview } from './reviewStorage';
-import { getScanFilePath, removeUnusedScanFiles, SCAN_MIME_TYPES } from './scanFiles';
+import { getScanFilePath, removeUnusedScanFiles, SCAN_MIME_TYPES, writePageImages } from './scanFiles';
 
 function requireScanLimits(files: Omit<ScanFile, 'id'>[]): void {
   if (files.length > 1 && files.some(({ type }) => type === 'pdf')) throw new BusinessRuleError('scanFileUnsupported');
@@ -65,7 +65,8 @@ export const readInvoice = defineServerCommand({
     if (scan.lines.length === 0) throw new BusinessRuleError('scanHasNoLines');
     const review = await buildReview(context, convertScan(scan), files);
     await runWrite(context.session, async (writeContext) => {
-      await writeReview(writeContext, review);
+      const pages = await writePageImages(writeContext, scan.pageImages ?? []);
+await writeReview(writeContext, { ...review, files: [...files, ...pages] });
       await removePendingFiles(writeContext, files);
     });
     return review.draft.id;

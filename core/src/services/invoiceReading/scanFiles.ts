@@ -1,6 +1,7 @@
+import { base64 } from '@scure/base';
 import type { ScanFile } from '../../domain/invoiceReading';
 import type { Files } from '../../platform';
-import { getShopSettings, type WriteContext } from '../shared';
+import { createId, getShopSettings, type WriteContext } from '../shared';
 import { listPendingFiles, listStoredReviews } from './reviewStorage';
 
 export const SCAN_MIME_TYPES: Record<ScanFile['type'], string> = { jpeg: 'image/jpeg', pdf: 'application/pdf' };
@@ -11,6 +12,19 @@ function getScanDirectory(files: Files, businessId: string): string {
 
 export function getScanFilePath(files: Files, businessId: string, { id, type }: ScanFile): string {
   return `${getScanDirectory(files, businessId)}/${id}.${type}`;
+}
+
+/** Stores the pages that the server drew from a PDF. `pageImages` are JPEG files in base64. */
+export async function writePageImages({ db, platform }: WriteContext, pageImages: string[]): Promise<ScanFile[]> {
+  const { businessId } = await getShopSettings(db);
+  const pages: ScanFile[] = [];
+  for (const pageImage of pageImages) {
+    const bytes = base64.decode(pageImage);
+    const page: ScanFile = { id: createId(platform), type: 'jpeg', name: '', sizeBytes: bytes.length };
+    await platform.files.writeFile(getScanFilePath(platform.files, businessId, page), bytes);
+    pages.push(page);
+  }
+  return pages;
 }
 
 /** Removes the files of finished reviews and removed pages. Commands leave them, since a rollback cannot restore one. */

@@ -1,5 +1,6 @@
 import type { ScanFile } from '@retail/core/domain/invoiceReading';
 import { SCAN_MIME_TYPES } from '@retail/core/services/invoiceReading';
+import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,25 +30,17 @@ function ZoomedPage({ file, label, zoom }: { file: ScanFile; label: string; zoom
   );
 }
 
-/** React Native cannot draw a PDF, so another app shows it. */
-function PdfRow({ file }: { file: ScanFile }): ReactElement {
+function OpenPdfButton({ file }: { file: ScanFile }): ReactElement {
   const { t } = useTranslation('invoiceReading');
   const { sharing } = usePlatform();
   const { showError } = useDialogs();
   const path = useScanFilePath(file);
   return (
-    <Card style={styles.card}>
-      <Row style={styles.header}>
-        <Text variant="label" bold grow numberOfLines={1}>
-          {file.name}
-        </Text>
-        <IconButton
+    <IconButton
           icon="open-in-new"
           label={t('source.openPdf')}
           onPress={() => void sharing.shareFile({ path, mimeType: SCAN_MIME_TYPES.pdf }).catch(showError)}
         />
-      </Row>
-    </Card>
   );
 }
 
@@ -58,14 +51,14 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
   const [pageIndex, setPageIndex] = useState(0);
   const [zoom, setZoom] = useState(1);
   const [isExpanded, setIsExpanded] = useState(height >= MIN_EXPANDED_WINDOW_HEIGHT);
-  const file = files[pageIndex];
+  const [[pdf], pages] = partition(files, ({ type }) => type === 'pdf');
+  const file = pages[pageIndex];
   if (!file) return null;
-  if (file.type === 'pdf') return <PdfRow file={file} />;
 
   const showsPage = isBeside || isExpanded;
-  const hasSeveralPages = showsPage && files.length > 1;
+  const hasSeveralPages = showsPage && pages.length > 1;
   const title = hasSeveralPages
-    ? t('source.pageOfCount', { number: pageIndex + 1, pageCount: files.length })
+    ? t('source.pageOfCount', { number: pageIndex + 1, pageCount: pages.length })
     : t('source.title');
   return (
     <Card style={[styles.card, isBeside && styles.besideCard]}>
@@ -73,11 +66,12 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
         <Text variant="label" bold grow numberOfLines={1}>
           {title}
         </Text>
-        {hasSeveralPages && (
+        {pdf && <OpenPdfButton file={pdf} />}
+{hasSeveralPages && (
           <IconButton
             icon="file-multiple-outline"
             label={t('source.nextPage')}
-            onPress={() => setPageIndex((pageIndex + 1) % files.length)}
+            onPress={() => setPageIndex((pageIndex + 1) % pages.length)}
           />
         )}
         {showsPage && (
