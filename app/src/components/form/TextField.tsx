@@ -43,7 +43,7 @@ export function TextField<Values extends FieldValues>({
         aria-label={label}
         value={text}
         onChangeText={(newText) => {
-          recordChange(newText);
+          if (rejectsScans) recordChange(newText);
           setValue(newText);
         }}
         hasError={!!error}

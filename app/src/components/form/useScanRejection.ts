@@ -1,13 +1,8 @@
-import { isProductBarcode } from '@retail/core/formats/barcodes';
+import { findTextBeforeScan, type TextChange } from '@retail/core/formats/barcodes';
 import { use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogsContext } from '../../hooks/useDialogs';
 import { usePlatform } from '../../platform/appPlatform';
-
-/** Longer than the interval between two keys of a scanner, and shorter than a person's. */
-export const TYPING_PAUSE_MS = 100;
-/** A paste is one change, however long its text. */
-const MIN_SCAN_CHANGE_COUNT = 6;
 
 interface ScanRejection {
   recordChange: (newText: string) => void;
@@ -21,23 +16,17 @@ export function useScanRejection(text: string, setText: (text: string) => void):
   const { clock } = usePlatform();
   // The first-run form has no dialogs.
   const dialogs = use(DialogsContext);
-  const burst = useRef({ initialText: '', latestText: '', changeCount: 0, lastChangeAt: 0 });
-
-  function hasPaused(): boolean {
-    return clock.now() - burst.current.lastChangeAt > TYPING_PAUSE_MS;
-  }
+  const changes = useRef<TextChange[]>([]);
 
   function recordChange(newText: string): void {
-    const { initialText, changeCount } = hasPaused() ? { initialText: text, changeCount: 0 } : burst.current;
-    burst.current = { initialText, latestText: newText, changeCount: changeCount + 1, lastChangeAt: clock.now() };
+    changes.current.push({ previousText: text, text: newText, changedAt: clock.now() });
   }
 
   function rejectScan(): boolean {
-    const { initialText, latestText, changeCount } = burst.current;
-    if (hasPaused() || changeCount < MIN_SCAN_CHANGE_COUNT) return false;
-    // The scan replaced the text if it was selected, and otherwise follows it.
-    if (![latestText, latestText.slice(initialText.length)].some(isProductBarcode)) return false;
-    setText(initialText);
+    const previousText = findTextBeforeScan(changes.current, clock.now());
+    changes.current = [];
+    if (previousText === null) return false;
+    setText(previousText);
     dialogs?.showToast(t('scanRejected'));
     return true;
   }

@@ -1,5 +1,6 @@
 import { getListPrice, type Item, type ItemUnit, type PriceTier } from '@retail/core/domain';
 import { splitQuantity } from '@retail/core/domain/items';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
@@ -28,8 +29,8 @@ export function useItemFormat(): ItemFormatter {
     const baseUnitName = item.units[0].name;
     const parts = splitQuantity(item, quantityThousandths);
     if (parts[0]?.unitName === baseUnitName) return baseUnitName;
-    const texts = parts.map((part) => `${formatQuantity(part.quantityThousandths)} ${part.unitName}`);
-    return `${baseUnitName} (${texts.join(t('unitSeparator'))})`;
+    const texts = parts.map((part) => `${formatQuantity(part.quantityThousandths)} ${isolateUserText(part.unitName)}`);
+    return `${isolateUserText(baseUnitName)} (${texts.join(t('unitSeparator'))})`;
   };
 
   function formatItemPrice({ priceCurrency }: Pick<Item, 'priceCurrency'>, price: string): string {

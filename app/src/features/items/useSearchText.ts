@@ -1,6 +1,6 @@
 import { normalizeDigits } from '@retail/common/text';
+import { TYPING_PAUSE_MS } from '@retail/core/formats/barcodes';
 import { useEffect, useState } from 'react';
-import { TYPING_PAUSE_MS } from '../../components/form/useScanRejection';
 
 /** Returns `text`, unless it starts with a digit and its typing has not paused yet, so that a scan runs no search. */
 export function useSearchText(text: string): string {

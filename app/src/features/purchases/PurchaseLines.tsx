@@ -1,5 +1,6 @@
 import { formatDecimal, parseDateText } from '@retail/core/domain';
 import { hasNewSellingPrice, readDecimal, type DraftLine } from '@retail/core/domain/purchases';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { compact } from 'es-toolkit';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +46,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
       boldTitle
       subtitle={t('line.summary', {
         quantity: formatDecimal(readDecimal(line.quantity)),
-        unitName,
+        unitName: isolateUserText(unitName),
         price: formatPrice(readDecimal(line.unitPrice), currency),
       })}
       value={amount === undefined ? undefined : formatAmount(amount, currency)}

@@ -49,12 +49,12 @@ function BatchTotal({ item, batchIndex }: { item: Item; batchIndex: number }): R
 interface BatchFieldsProps {
   stock: WarehouseStock;
   allowsNewBatches?: boolean;
-  /** Focuses the first quantity. */
-  autoFocus?: boolean;
+  /** The batch whose first quantity takes the focus. */
+  focusedBatchIndex?: number;
 }
 
 /** The `batches` field of the surrounding `FormProvider`: a card for each batch, with a quantity for each unit. */
-export function BatchFields({ stock, allowsNewBatches, autoFocus }: BatchFieldsProps): ReactElement {
+export function BatchFields({ stock, allowsNewBatches, focusedBatchIndex }: BatchFieldsProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatBatch, formatStock } = useStockFormat();
   const { control } = useFormContext<ItemBatchesInput>();
@@ -105,7 +105,7 @@ export function BatchFields({ stock, allowsNewBatches, autoFocus }: BatchFieldsP
                   name={getBatchQuantityPath(batchIndex, unitIndex)}
                   label={t('batches.quantityIn', { unitName: unit.name })}
                   placeholder="0"
-                  autoFocus={autoFocus && batchIndex === 0 && unitIndex === 0}
+                  autoFocus={batchIndex === focusedBatchIndex && unitIndex === 0}
                 />
               ))}
             </FieldRow>

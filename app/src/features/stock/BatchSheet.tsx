@@ -1,4 +1,4 @@
-import type { BatchQuantity } from '@retail/core/domain';
+import type { BatchIdentity, BatchQuantity } from '@retail/core/domain';
 import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/stock';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -12,6 +12,8 @@ interface BatchSheetProps<Result> {
   stock: WarehouseStock;
   warehouseId: string;
   initialBatches: BatchQuantity[];
+  /** Takes the focus instead of the first batch. */
+  scannedBatch?: BatchIdentity | null;
   allowsNewBatches?: boolean;
   command: CommandFunction<ItemBatchesInput, Result>;
   submitLabel: string;
@@ -24,9 +26,11 @@ interface BatchSheetProps<Result> {
 
 /** Asks for the quantity of each batch of one item, and submits them to `command`. */
 export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement {
-  const { stock, warehouseId, onDismiss } = props;
+  const { stock, warehouseId, scannedBatch, onDismiss } = props;
+  const entries = buildBatchEntries(stock, props.initialBatches);
+  const scannedIndex = entries.findIndex(({ lotNumber }) => lotNumber === scannedBatch?.lotNumber);
   const { form, submitForm, isPending, confirmDiscard } = useCommandForm(props.command, {
-    defaultValues: { itemId: stock.item.id, warehouseId, batches: buildBatchEntries(stock, props.initialBatches) },
+    defaultValues: { itemId: stock.item.id, warehouseId, batches: entries },
     onSuccess(result) {
       props.onSuccess?.(result);
       onDismiss();
@@ -40,7 +44,11 @@ export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement
     >
       {props.children}
       <FormProvider {...form}>
-        <BatchFields stock={stock} allowsNewBatches={props.allowsNewBatches} autoFocus />
+        <BatchFields
+          stock={stock}
+          allowsNewBatches={props.allowsNewBatches}
+          focusedBatchIndex={Math.max(scannedIndex, 0)}
+        />
       </FormProvider>
     </Sheet>
   );

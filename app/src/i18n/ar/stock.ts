@@ -134,6 +134,7 @@ export const stock = {
     zeroUncountedTitle: 'تصفير الأصناف التي لم تُجرد؟',
     zeroUncountedMessage: 'عند اعتماد الجرد يُسجَّل كل رصيدها عجزاً.',
     post: 'اعتماد الجرد',
+    posting: 'جارٍ اعتماد الأصناف ({{itemCount}}). أبقِ التطبيق مفتوحاً.',
   },
   document: { stockValueChange: 'التغيّر في قيمة المخزون' },
   reorder: {

@@ -120,6 +120,7 @@ export const stock = {
     zeroUncountedTitle: 'Count the remaining items as zero?',
     zeroUncountedMessage: 'When you post the count, all their stock is recorded as missing.',
     post: 'Post count',
+    posting: 'Posting the counted items ({{itemCount}}). Keep the app open.',
   },
   document: { stockValueChange: 'Change in stock value' },
   reorder: {

@@ -2,7 +2,7 @@
 /// <reference path="./gs1BarcodeParser.d.ts" />
 import { attempt, compact, trimStart, uniqBy } from 'es-toolkit';
 import { parseBarcode } from 'gs1-barcode-parser-mod';
-import { getBatchKey, isGtin, normalizeBarcode, parseDateText, type BatchIdentity, type IsoDate } from '../../domain';
+import { getBatchKey, normalizeBarcode, parseDateText, type BatchIdentity, type IsoDate } from '../../domain';
 import { hasValidCheckDigit } from './checkDigit';
 import { splitGs1Elements, type Gs1Elements } from './splitGs1Elements';
 
@@ -81,10 +81,4 @@ export function parseGs1Barcode(text: string): Gs1Barcode | null {
 /** The part of a scan that is the same on every pack of an item. */
 export function extractItemBarcode(text: string): string {
   return parseGs1Barcode(text)?.gtin ?? normalizeBarcode(text);
-}
-
-/** True for a GTIN with a valid check digit, alone or in a GS1 barcode. */
-export function isProductBarcode(text: string): boolean {
-  const barcode = extractItemBarcode(text);
-  return isGtin(barcode) && hasValidCheckDigit(barcode);
 }

@@ -1,3 +1,4 @@
 export * from './checkDigit';
 export * from './gs1';
+export * from './keyboardScan';
 export * from './scaleLabel';

@@ -2,13 +2,13 @@ import { compact } from 'es-toolkit';
 import {
   encodeBarcode,
   encodeQrCode,
-  isolateUserText,
   PRINT_LABELS,
   type CodeSymbol,
   type PrintableDocument,
   type PrintLine,
   type PrintSection,
 } from '../printing';
+import { isolateUserText } from '../userText';
 import { markup, type Markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
 import { renderTable, type TableColumn, type TableRow } from './table';

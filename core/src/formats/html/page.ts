@@ -1,12 +1,12 @@
 import {
   getTextDirection,
-  isolateUserText,
   listLetterheadDetails,
   PRINT_LABELS,
   type Fonts,
   type PrintableDocument,
   type PrintLanguage,
 } from '../printing';
+import { isolateUserText } from '../userText';
 import { Markup, markup } from './markup';
 import { PAGE_STYLES } from './pageStyles';
 

@@ -12,9 +12,10 @@ import {
   type InvoiceLine,
 } from '../../domain';
 import { formatExchangeRate } from '../../domain/currencies';
+import { isolateUserText } from '../userText';
 import { buildBalanceSection, type BalanceChange } from './balanceSection';
 import type { DocumentContent, PrintLine, PrintRow } from './printableDocument';
-import { isolateUserText, type PrintFormat } from './printFormat';
+import { type PrintFormat } from './printFormat';
 
 function getTitle({ type, vat, party }: Invoice, hasTaxNumber: boolean, { labels }: PrintFormat): string {
   if (type !== 'sale' || vat === 0 || !hasTaxNumber) return labels.titles[type];

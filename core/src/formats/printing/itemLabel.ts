@@ -1,4 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
+import { detectTextDirection } from '../userText';
 import {
   DOTS_PER_MM,
   fitFontSize,
@@ -10,7 +11,7 @@ import {
   type TextStyle,
 } from './drawing';
 import { encodeRaster, ESC_POS_COMMANDS } from './escPos';
-import { detectTextDirection, getTextDirection, PRINT_LABELS, type PrintLanguage } from './printFormat';
+import { getTextDirection, PRINT_LABELS, type PrintLanguage } from './printFormat';
 import { buildSymbolShapes, encodeBarcode, fitModuleWidth, isEncodableBarcode } from './symbols';
 import { encodeTsplLabel } from './tspl';
 

@@ -1,4 +1,4 @@
-import { isolateLeftToRight, removeDirectionMarks } from '@retail/common/text';
+import { isolateLeftToRight } from '@retail/common/text';
 import { formatAmount, formatPrice, getLocalDateTime, type Currency } from '../../domain';
 import type { Clock } from '../../platform';
 import type { TextDirection } from './drawing';
@@ -30,18 +30,6 @@ export interface PrintFormat {
 
 export function getTextDirection(language: PrintLanguage): TextDirection {
   return language === 'ar' ? 'rtl' : 'ltr';
-}
-
-/** A name such as `Panadol أقراص` is Arabic, although its first letter is not. */
-export function detectTextDirection(text: string): TextDirection {
-  return /[\u0621-\u064A]/.test(text) ? 'rtl' : 'ltr';
-}
-
-/** Lets each line of a user's text run in its own direction, and keeps it from reordering the figures around it. */
-export function isolateUserText(text: string): string {
-  return removeDirectionMarks(text).replace(/.+/g, (line) =>
-    detectTextDirection(line) === 'rtl' ? `\u2067${line}\u2069` : isolateLeftToRight(line),
-  );
 }
 
 export function createPrintFormat(locale: PrintLocale, currencies: readonly Currency[], clock: Clock): PrintFormat {

@@ -1,7 +1,8 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { compact } from 'es-toolkit';
+import { isolateUserText } from '../userText';
 import type { PrintLabels } from './labels/en';
-import { isolateUserText, PRINT_LABELS, type PrintLanguage } from './printFormat';
+import { PRINT_LABELS, type PrintLanguage } from './printFormat';
 
 export interface PrintLetterhead {
   businessName: string;

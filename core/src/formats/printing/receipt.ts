@@ -1,8 +1,9 @@
+import { isolateUserText } from '../userText';
 import { BandBuilder } from './BandBuilder';
 import type { Drawing, Rasterizer, TextStyle } from './drawing';
 import { encodeRaster, ESC_POS_COMMANDS } from './escPos';
 import { listLetterheadDetails, type PrintableDocument, type PrintLine, type PrintSection } from './printableDocument';
-import { getTextDirection, isolateUserText, PRINT_LABELS } from './printFormat';
+import { getTextDirection, PRINT_LABELS } from './printFormat';
 
 export const PAPER_WIDTHS_MM = [58, 80] as const;
 export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];

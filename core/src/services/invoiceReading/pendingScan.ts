@@ -66,7 +66,7 @@ export const readInvoice = defineServerCommand({
     const review = await buildReview(context, convertScan(scan), files);
     await runWrite(context.session, async (writeContext) => {
       const pages = await writePageImages(writeContext, scan.pageImages ?? []);
-await writeReview(writeContext, { ...review, files: [...files, ...pages] });
+      await writeReview(writeContext, { ...review, files: [...files, ...pages] });
       await removePendingFiles(writeContext, files);
     });
     return review.draft.id;

@@ -37,10 +37,10 @@ function OpenPdfButton({ file }: { file: ScanFile }): ReactElement {
   const path = useScanFilePath(file);
   return (
     <IconButton
-          icon="open-in-new"
-          label={t('source.openPdf')}
-          onPress={() => void sharing.shareFile({ path, mimeType: SCAN_MIME_TYPES.pdf }).catch(showError)}
-        />
+      icon="open-in-new"
+      label={t('source.openPdf')}
+      onPress={() => void sharing.shareFile({ path, mimeType: SCAN_MIME_TYPES.pdf }).catch(showError)}
+    />
   );
 }
 
@@ -67,7 +67,7 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
           {title}
         </Text>
         {pdf && <OpenPdfButton file={pdf} />}
-{hasSeveralPages && (
+        {hasSeveralPages && (
           <IconButton
             icon="file-multiple-outline"
             label={t('source.nextPage')}

@@ -1,7 +1,7 @@
 import { formatDecimal } from '@retail/core/domain';
 import type { SupplierLine } from '@retail/core/domain/invoiceReading';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { useTranslation } from 'react-i18next';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 
 interface SourceLineText {
   describeUnit: (line: SupplierLine) => string;
@@ -13,8 +13,7 @@ export function useSourceLineText(): SourceLineText {
 
   function describeUnit({ unitName, unitFactor }: SupplierLine): string {
     if (unitName === null) return '';
-    // A Latin unit name would reorder the numbers around it in Arabic text.
-    const isolatedName = isolateLeftToRight(unitName);
+    const isolatedName = isolateUserText(unitName);
     return unitFactor === null || unitFactor === '1'
       ? isolatedName
       : t('line.packSize', { unitName: isolatedName, factor: unitFactor });

@@ -42,7 +42,7 @@ export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactEl
       }
       onPress={document ? () => navigation.push('DocumentDetail', { documentId: document.id }) : undefined}
     >
-      {isDetailed && details.length > 0 && (
+      {(isDetailed || kind === 'transfer') && details.length > 0 && (
         <Text variant="caption" color="secondaryText">
           {details.join(' · ')}
         </Text>

@@ -24,6 +24,7 @@ export function CountLineSheet({ scannedBatch, onDismiss, ...location }: CountLi
           stock={entry}
           warehouseId={location.warehouseId}
           initialBatches={unionBy(entry.countedBatches ?? entry.batches, scannedBatches, getBatchKey)}
+          scannedBatch={scannedBatch}
           allowsNewBatches
           command={saveCountLine}
           submitLabel={t('count.saveLine')}

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -76,7 +77,18 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
       title={t('review')}
       scrolls={false}
       footer={
-        <Button label={t('post')} isPending={posting.isPending} onPress={() => posting.runCommand({ id: review.id })} />
+        <>
+          {posting.isPending && (
+            <Text color="secondaryText" align="center">
+              {t('posting', { itemCount: review.countedItemCount })}
+            </Text>
+          )}
+          <Button
+            label={t('post')}
+            isPending={posting.isPending}
+            onPress={() => posting.runCommand({ id: review.id })}
+          />
+        </>
       }
     >
       <VirtualList

@@ -1,4 +1,4 @@
-import { getBatchKey, type BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, type BatchIdentity, type BatchQuantity } from '@retail/core/domain';
 import {
   getWarehouseStock,
   parseOutboundLine,
@@ -17,12 +17,14 @@ import { StockSheetLoader } from '../StockSheetLoader';
 
 interface OutboundLineSheetProps extends ItemLocation {
   initialBatches: BatchQuantity[];
+  scannedBatch?: BatchIdentity | null;
   onSave: (line: OutboundLine) => void;
   onDismiss: () => void;
 }
 
 export function OutboundLineSheet({
   initialBatches,
+  scannedBatch,
   onSave,
   onDismiss,
   ...location
@@ -43,6 +45,7 @@ export function OutboundLineSheet({
         stock={{ item, batches: availableBatches }}
         warehouseId={location.warehouseId}
         initialBatches={intersectionBy(initialBatches, availableBatches, getBatchKey)}
+        scannedBatch={scannedBatch}
         command={parseOutboundLine}
         submitLabel={t('common:done')}
         onSuccess={onSave}

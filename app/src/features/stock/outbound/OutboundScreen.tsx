@@ -45,6 +45,10 @@ interface OutboundScreenProps {
   renderFields: (control: Control<OutboundDraft>) => ReactNode;
 }
 
+interface EditedLine extends Pick<OutboundLine, 'itemId' | 'batches'> {
+  scannedBatch?: ItemSelection['batch'];
+}
+
 function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: OutboundDefaults }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { control, submitForm, isPending, warehouseId, lines, setLines, changeWarehouse } = useOutboundForm(
@@ -53,8 +57,9 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
   );
   const { warehouses } = useSessionState();
   const initialItemId = defaults.lines.length === 0 ? props.source.itemId : undefined;
-  const [editedLine, setEditedLine] = useState<Pick<OutboundLine, 'itemId' | 'batches'> | null>(
-    initialItemId ? { itemId: initialItemId, batches: props.source.batches ?? [] } : null,
+  const initialBatches = props.source.batches ?? [];
+  const [editedLine, setEditedLine] = useState<EditedLine | null>(
+    initialItemId ? { itemId: initialItemId, batches: initialBatches, scannedBatch: initialBatches[0] } : null,
   );
 
   function selectItem({ item, unitId, batch, quantity }: ItemSelection): void {
@@ -62,7 +67,7 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
     const scannedBatches = batch
       ? [{ ...batch, quantityThousandths: parseQuantity(quantity ?? '1', getItemUnit(item, unitId).factor) }]
       : [];
-    setEditedLine({ itemId: item.id, batches: mergeBatches([...batches, ...scannedBatches]) });
+    setEditedLine({ itemId: item.id, batches: mergeBatches([...batches, ...scannedBatches]), scannedBatch: batch });
   }
 
   return (
@@ -119,6 +124,7 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
           itemId={editedLine.itemId}
           warehouseId={warehouseId}
           initialBatches={editedLine.batches}
+          scannedBatch={editedLine.scannedBatch}
           onSave={(line) => setLines(unionBy([line], lines, ({ itemId }) => itemId))}
           onDismiss={() => setEditedLine(null)}
         />

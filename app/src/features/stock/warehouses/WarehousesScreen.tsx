@@ -11,15 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
-import { TextField } from '../../../components/form/TextField';
 import { ListRow } from '../../../components/ListRow';
+import { NameSheet } from '../../../components/NameSheet';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { useCommand } from '../../../hooks/useCommand';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
@@ -27,26 +25,14 @@ import { useFormat } from '../../../i18n/useFormat';
 function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { getWarehouseName } = useFormat();
-  const newId = useNewId();
-  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(saveWarehouse, {
-    defaultValues: warehouse ? { id: warehouse.id, name: getWarehouseName(warehouse) } : { id: newId, name: '' },
-    onSuccess: onDismiss,
-  });
   return (
-    <Sheet
+    <NameSheet
       title={t(warehouse ? 'warehouses.rename' : 'warehouses.add')}
-      onDismiss={() => confirmDiscard(onDismiss)}
-      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
-    >
-      <TextField
-        control={control}
-        name="name"
-        label={t('common:name')}
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-    </Sheet>
+      label={t('common:name')}
+      command={saveWarehouse}
+      record={warehouse && { id: warehouse.id, name: getWarehouseName(warehouse) }}
+      onDismiss={onDismiss}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isolateUserText } from './printFormat';
+import { isolateUserText } from '.';
 
 it('isolates each line in its own direction', () => {
   expect(isolateUserText('Panadol أقراص\nThank you.')).toBe('\u2067Panadol أقراص\u2069\n\u2066Thank you.\u2069');
