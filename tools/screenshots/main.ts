@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { createNodePlatform } from '@retail/core/node';
+import { createManualBackup, recordBackupExport, setBackupPassword } from '@retail/core/services/backup';
+import { findOwnerSession, openShop } from '@retail/core/services/startup';
 import which from 'which';
 import { fillField, findText, openDrawerEntry, pressButton, unlockApp } from '../../e2e/support/interactions';
 import { SEED_PIN, seedShop } from '../seed/seedShop';
@@ -11,10 +14,25 @@ import { SEED_PIN, seedShop } from '../seed/seedShop';
 const TIMEOUT_MS = 180_000;
 // Long enough for a screen's remaining queries and its animations.
 const SETTLE_DELAY_MS = 2000;
-const FEATURED_ITEM_NAME = 'حليب كامل الدسم الرافدين';
+const OWNER_NAME = 'أبو علي';
+const FEATURED_ITEM_NAME = 'لبن رائب دجلة';
 const CART_ITEM_NAMES = ['أرز بسمتي دجلة', 'شاي أسود النخيل', 'عصير برتقال دجلة', FEATURED_ITEM_NAME];
 
 const outputDirectory = path.resolve(import.meta.dirname, '../../docs/screenshots');
+
+/** Home shows a warning until the shop has a recent backup. */
+async function backUpShop(deviceDirectory: string): Promise<void> {
+  const shop = await openShop(createNodePlatform(deviceDirectory));
+  try {
+    const owner = await findOwnerSession(shop);
+    if (!owner) throw new Error(`Shop has no owner: deviceDirectory=${deviceDirectory}`);
+    const password = randomUUID();
+    await setBackupPassword(owner, { password, passwordConfirmation: password, pin: SEED_PIN });
+    await recordBackupExport(owner, await createManualBackup(owner));
+  } finally {
+    await shop.database.close();
+  }
+}
 
 async function saveScreenshot(page: Page, name: string, expectedText: string): Promise<void> {
   await findText(page, expectedText).waitFor();
@@ -32,6 +50,7 @@ async function selectItem(page: Page, itemName: string): Promise<void> {
 }
 
 async function captureArabicScreens(page: Page): Promise<void> {
+  await pressButton(page, OWNER_NAME);
   await unlockApp(page);
   await saveScreenshot(page, 'home', 'النقد في الصندوق');
 
@@ -48,7 +67,7 @@ async function captureArabicScreens(page: Page): Promise<void> {
 }
 
 async function captureEnglishScreens(page: Page): Promise<void> {
-  for (const buttonName of [...SEED_PIN, 'Unlock', 'Menu']) await pressButton(page, buttonName);
+  for (const buttonName of [OWNER_NAME, ...SEED_PIN, 'Unlock', 'Menu']) await pressButton(page, buttonName);
   await page.getByRole('menuitem', { name: 'Reports' }).click();
   await pressButton(page, /Profit and loss/);
   await saveScreenshot(page, 'profit-and-loss', 'Net profit');
@@ -74,7 +93,8 @@ async function captureScreens(previewUrl: string, deviceDirectory: string): Prom
 const dataDirectory = await mkdtemp(path.join(tmpdir(), 'retail-screenshots-'));
 try {
   const deviceDirectory = path.join(dataDirectory, 'default');
-  await seedShop({ dataDirectory: deviceDirectory, invoiceCount: 420, itemCount: 150, partyCount: 40, dayCount: 14 });
+  await seedShop({ dataDirectory: deviceDirectory, invoiceCount: 2000, itemCount: 150, partyCount: 40, dayCount: 130 });
+  await backUpShop(deviceDirectory);
   Object.assign(process.env, { DATA_DIR: dataDirectory, PORT: '0' });
   const { previewServer } = await import('../../app/dev/startPreview');
   await captureScreens(previewServer.resolvedUrls?.local[0] ?? '', deviceDirectory).finally(() =>
