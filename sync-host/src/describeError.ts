@@ -9,6 +9,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   backupNotDecrypted: 'The password is wrong, or the file is not a backup',
   backupPasswordRequired: 'A backup password is needed. Pass --password-file or set BACKUP_PASSWORD',
   backupPasswordTooShort: 'The backup password needs at least ten characters',
+  databaseDamaged: 'The database file is missing or damaged. Restore a backup',
   databaseKeyMissing: "The database's key is missing from the data directory. Restore a backup",
   databaseTooNew: 'A newer version of this program wrote the data. Update it',
   deviceNotRevocable: 'The host cannot revoke itself',

@@ -164,6 +164,12 @@ describe("refuses, while another device's connection keeps working,", () => {
     expect(await statuses).toEqual([408]);
   });
 
+  it('a 65th authenticated connection', async () => {
+    await Promise.all(range(63).map(() => connectToHost(client, loopbackNetwork)));
+
+    await expect(connectToHost(client, loopbackNetwork)).rejects.toMatchObject({ status: 503 });
+  });
+
   it('the oldest of 64 idle connections, in favor of a paired device', async () => {
     const oldest = await openRawSocket();
     await Promise.all(range(62).map(openRawSocket));

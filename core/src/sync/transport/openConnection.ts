@@ -1,5 +1,6 @@
 import { BusinessRuleError } from '../../domain';
 import type { LocalNetwork, SocketAddress } from '../../platform';
+import { UNAUTHENTICATED_LIMITS } from '../protocol';
 import { HttpConnection, TransportError } from './HttpConnection';
 
 /** The connection closes when `signal` aborts. */
@@ -12,6 +13,8 @@ export async function openConnection(
     throw new TransportError(`Connection failed: host=${address.host}, port=${address.port}, cause=${String(error)}`);
   });
   const connection = new HttpConnection(socket, 'client');
+  // A host at its connection limit sends its refusal before any request.
+  connection.setLimits(UNAUTHENTICATED_LIMITS);
   const closeConnection = (): void => connection.close();
   if (signal?.aborted) closeConnection();
   signal?.addEventListener('abort', closeConnection);
