@@ -1,12 +1,13 @@
 import type { z } from 'zod';
 import type { CorePlatform } from '../../platform';
+import { findReadableEntry } from '../startup';
 
 export async function findSecureValue<Value>(
-  { secureStorage }: CorePlatform,
+  platform: CorePlatform,
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
-  const json = await secureStorage.getItem(key);
+  const json = await findReadableEntry(platform, key);
   return json === null ? null : schema.parse(JSON.parse(json));
 }
 

@@ -1,10 +1,12 @@
 import { existsSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { beforeEach, expect, it } from 'vitest';
 import { createTestBackup, invalidateEntries } from '../../../test/backupFixtures';
+import { activateTestShop } from '../../../test/licenseFixtures';
 import { createTestSession, openTestShop } from '../../../test/testShop';
 import { openSqliteFile } from '../../node';
 import { restoreBackup } from '../backup';
-import { findReadableEntry, findShopSettings, getDatabaseKey, openShop } from '.';
+import { getLicenseStatus } from '../licensing';
+import { findOwnerSession, findShopSettings, getDatabaseKey, openShop } from '.';
 
 let platform, databasePath;
 beforeEach(async () => {
@@ -60,8 +62,11 @@ it('starts empty after a reinstallation that kept the keychain', async () => {
   expect(await findShopSettings(await openTestShop(platform))).toBeNull();
 });
 
-it('reads an entry that does not decrypt as missing', async () => {
+it('stays activated when the licence in the keychain does not decrypt', async () => {
+  const session = await findOwnerSession(await openTestShop(platform));
+  await activateTestShop(session);
+
   invalidateEntries(platform.secureStorage, ['license']);
 
-  expect(await findReadableEntry(platform, 'license')).toBeNull();
+  expect(await getLicenseStatus(session)).toMatchObject({ state: 'active' });
 });
