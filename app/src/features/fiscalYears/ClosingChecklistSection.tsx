@@ -13,6 +13,11 @@ export function ClosingChecklistSection({ checklist }: { checklist: ClosingCheck
   const navigation = useAppNavigation();
   const { data: backupStatus } = useServiceQuery(getBackupStatus, undefined);
   const entries = Object.entries(checklist) as [keyof ClosingChecklist, number][];
+  const pressHandlers: Partial<Record<keyof ClosingChecklist, () => void>> = {
+    openShiftCount: () => navigation.navigate('ShiftHistory'),
+    heldSaleCount: () => navigation.navigate('Sale', { showsHeldSales: true }),
+    unsyncedDeviceCount: () => navigation.navigate('Sync'),
+  };
   return (
     <Section title={t('checklist.title')}>
       <CardList>
@@ -33,6 +38,8 @@ export function ClosingChecklistSection({ checklist }: { checklist: ClosingCheck
             iconColor={count > 0 ? 'warning' : 'primary'}
             title={t(`checklist.${name}`)}
             value={String(count)}
+            showsChevron={count > 0 && name in pressHandlers}
+            onPress={count > 0 ? pressHandlers[name] : undefined}
           />
         ))}
       </CardList>

@@ -49,7 +49,8 @@ export const backup = {
     unpairs: 'If you use sync, pair this phone again afterwards. Newer data on the other devices is then merged back.',
     replacesPhone: 'This phone replaces the old one',
     replacesPhoneHint: 'It takes over its cash register. Turn this off if the old phone still sells.',
-    openShift: 'A shift was open on the old phone. Count the cash and close it in Shifts before you sell.',
+    openShift:
+      'A shift was open on the old phone. Count the cash and close it from the notice on Home before you sell.',
     submit: 'Restore',
     progress: 'Restoring and checking the data',
     progressHint: 'Keep the app open. Nothing changes until this finishes.',
