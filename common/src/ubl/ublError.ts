@@ -2,6 +2,7 @@ export type UblErrorCode =
   | 'emptyFile'
   | 'fileTooLarge'
   | 'tooManyLines'
+  | 'tooManyElements'
   | 'dtdForbidden'
   | 'invalidEncoding'
   | 'malformedXml'
@@ -10,7 +11,7 @@ export type UblErrorCode =
   | 'invalidValue';
 
 export interface UblErrorDetails {
-  /** In megabytes for `fileTooLarge`, and in lines for `tooManyLines`. */
+  /** In megabytes for `fileTooLarge`, and otherwise a count. */
   limit?: number;
   element?: string;
   value?: string;

@@ -3,6 +3,8 @@ import { UblError } from './ublError';
 
 export const MAX_UBL_MEGABYTES = 10;
 export const MAX_UBL_BYTES = MAX_UBL_MEGABYTES * 1024 * 1024;
+/** A parsed element takes many times its size in the file, so the size limit does not bound memory. */
+const MAX_ELEMENT_COUNT = 250_000;
 
 export const UBL_NAMESPACES = {
   Invoice: 'urn:oasis:names:specification:ubl:schema:xsd:Invoice-2',
@@ -18,6 +20,8 @@ export function parseUblRoot(xml: string): Element {
   if (/<!DOCTYPE/i.test(xml)) throw new UblError('dtdForbidden');
   // Decoders write U+FFFD for bytes of another encoding, so names would be imported corrupted.
   if (xml.includes('\uFFFD') || xml.includes('\0')) throw new UblError('invalidEncoding');
+  if (xml.split(/<(?!\/)/, MAX_ELEMENT_COUNT + 2).length - 1 > MAX_ELEMENT_COUNT)
+    throw new UblError('tooManyElements', { limit: MAX_ELEMENT_COUNT });
 
   const root = parseXml(xml.trim());
   const isUbl = (['Invoice', 'CreditNote'] as const).some(

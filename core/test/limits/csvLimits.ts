@@ -17,6 +17,11 @@ async function checkCsvLimits() {
 
   await checkImport('CSV of 20.03 MB', 'spreadsheetTooLarge', createCsv(100_000, 210));
   await checkImport('CSV of 100,001 rows', 'spreadsheetTooManyRows', createCsv(100_001, 30));
+  await checkImport(
+    'CSV of 9,900,000 cells',
+    'spreadsheetTooManyCells',
+    Buffer.from(`${'1,'.repeat(99)}\n`.repeat(100_000)),
+  );
 
   await checkImport('CSV of 100,000 rows and 19.7 MB, imported', 'completed', createCsv(100_000, 207));
   assert.equal((await readAccountTotals(session)).inventory, 300_000);

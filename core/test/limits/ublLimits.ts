@@ -28,6 +28,11 @@ async function checkUblLimits() {
     'ublDtdForbidden',
     SAMPLE_UBL_INVOICE.replace('<Invoice', '<!DOCTYPE Invoice>$&'),
   );
+  await checkImport(
+    'UBL of 2,600,000 elements',
+    'ublTooManyElements',
+    `<Invoice>${'<a/>'.repeat(2_600_000)}</Invoice>`,
+  );
   await checkImport('UBL of 2,001 lines', 'ublTooManyLines', createInvoice(2001, 3 * MEGABYTE));
 
   await checkImport('UBL of 2,000 lines and 10 MB, opened for review', 'completed', createInvoice(2000, 10 * MEGABYTE));

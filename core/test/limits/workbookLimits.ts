@@ -52,7 +52,9 @@ async function checkWorkbookLimits() {
     createWorkbook(100_000, ['x'.repeat(1975)]),
   );
   await checkPreview('XLSX of 100,001 rows', 'spreadsheetTooManyRows', createWorkbook(100_001));
+  await checkPreview('XLSX of 2,000,002 cells', 'spreadsheetTooManyCells', createWorkbook(100_000, Array(18).fill(1)));
 
+  await checkPreview('XLSX of 1,900,002 cells, previewed', 'completed', createWorkbook(100_000, Array(17).fill(1)));
   await checkPreview(
     'XLSX of 100,000 rows and 199 MB, previewed',
     'completed',

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { BusinessRuleError } from '../../domain';
 import { countKnownHeaders } from './headers';
 import {
+  checkCellCount,
   checkRowCount,
   createTextCell,
   HEADER_SEARCH_ROW_COUNT,
@@ -33,6 +34,7 @@ export function readCsv(fileText: string): Sheet {
   const text = normalizedText.replace(DELIMITER_LINE, '').replace(/(?<!\n)\n+$/, '');
   const rows: SheetRow[] = [];
   let rowNumber = 0;
+  let cellCount = 0;
   Papa.parse<string[]>(text, {
     delimiter: DELIMITER_LINE.exec(normalizedText)?.[1] ?? findHeaderDelimiter(text),
     newline: '\n',
@@ -44,6 +46,8 @@ export function readCsv(fileText: string): Sheet {
       const row = data.slice(0, MAX_COLUMN_COUNT).map((value) => createTextCell(value.replace(TEXT_ESCAPE, '$1')));
       if (isBlankRow(row)) return;
       checkRowCount(rowNumber - HEADER_SEARCH_ROW_COUNT);
+      cellCount += row.filter(Boolean).length;
+      checkCellCount(cellCount);
       rows[rowNumber - 1] = row;
     },
   });

@@ -1,9 +1,11 @@
 import type { CellObject, Range } from '@e965/xlsx';
 import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 import { BusinessRuleError } from '../../domain';
 import { convertDateSerial } from './dates';
 import {
+  checkCellCount,
   createTextCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
@@ -21,6 +23,18 @@ const DAYS_FROM_1900_TO_1904 = 1462;
 /** Colours, locales, quoted text and escaped characters of a number format. */
 const FORMAT_LITERALS = /\[[^\]]*\]|"[^"]*"|[\\_*]./g;
 
+/** A cell's start tag, with or without a namespace prefix. */
+const CELL_TAGS = new Set(['<c ', '<c>', ':c ']);
+const LETTER_C = 0x63;
+
+function countCells(xml: Uint8Array): number {
+  let cellCount = 0;
+  for (let index = xml.indexOf(LETTER_C); index >= 0; index = xml.indexOf(LETTER_C, index + 1)) {
+    if (CELL_TAGS.has(String.fromCharCode(xml[index - 1] ?? 0, LETTER_C, xml[index + 1] ?? 0))) cellCount += 1;
+  }
+  return cellCount;
+}
+
 /** Returns the archive without compression. The workbook library's own inflater has no size limit. */
 export function inflateArchive(bytes: Uint8Array): Uint8Array {
   let contentBytes = 0;
@@ -32,7 +46,9 @@ export function inflateArchive(bytes: Uint8Array): Uint8Array {
   });
   if (contentBytes > MAX_CONTENT_MEGABYTES * MEGABYTE)
     throw new BusinessRuleError('spreadsheetContentTooLarge', { limit: MAX_CONTENT_MEGABYTES });
-  return zipSync(unzipSync(bytes), { level: 0 });
+  const entries = unzipSync(bytes);
+  checkCellCount(sumBy(Object.values(entries), countCells));
+  return zipSync(entries, { level: 0 });
 }
 
 function convertNumber(value: number, format: string, dayOffset: number): Cell {

@@ -6,6 +6,8 @@ export const MAX_ROW_COUNT = 100_000;
 /** The header is looked for in this many rows from the top. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 export const MAX_COLUMN_COUNT = 256;
+/** A parsed cell takes many times its size in the file, so the size limits do not bound memory. */
+const MAX_CELL_COUNT = 2_000_000;
 
 export interface Cell {
   /** A `number` is a plain decimal, a `date` is `YYYY-MM-DD` or `YYYY-MM`, and an `error` has no value, like `#N/A`. */
@@ -32,6 +34,11 @@ export function checkSpreadsheetSize(sizeBytes: number): void {
 export function checkRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT)
     throw new BusinessRuleError('spreadsheetTooManyRows', { limit: formatDecimal(String(MAX_ROW_COUNT)) });
+}
+
+export function checkCellCount(cellCount: number): void {
+  if (cellCount > MAX_CELL_COUNT)
+    throw new BusinessRuleError('spreadsheetTooManyCells', { limit: formatDecimal(String(MAX_CELL_COUNT)) });
 }
 
 export function createTextCell(text: string): Cell | null {

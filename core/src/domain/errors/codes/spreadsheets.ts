@@ -4,6 +4,7 @@ type FileErrorCode =
   | 'spreadsheetTooLarge'
   | 'spreadsheetContentTooLarge'
   | 'spreadsheetTooManyRows'
+  | 'spreadsheetTooManyCells'
   | 'spreadsheetQuoteUnmatched';
 
 type CellErrorCode =

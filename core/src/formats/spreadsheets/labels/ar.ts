@@ -81,6 +81,7 @@ export const ar: typeof en = {
     spreadsheetTooLarge: 'حجم الملف يتجاوز الحد وهو {{limit}} ميغابايت. قسّمه إلى ملفات أصغر.',
     spreadsheetContentTooLarge: 'محتوى الملف بعد فك ضغطه يتجاوز الحد وهو {{limit}} ميغابايت. قسّمه إلى ملفات أصغر.',
     spreadsheetTooManyRows: 'الورقة تتجاوز الحد وهو {{limit}} صف. قسّمها إلى ملفات أصغر.',
+    spreadsheetTooManyCells: 'الملف يتجاوز الحد وهو {{limit}} خلية. احذف الأعمدة غير اللازمة أو قسّمه إلى ملفات أصغر.',
     spreadsheetQuoteUnmatched: 'في الصف {{row}} علامة تنصيص غير مغلقة. صححها أو احفظ الملف بصيغة XLSX.',
     cellRequired: 'املأ هذه الخلية.',
     cellTooLong: 'النص أطول من {{limit}} حرف. اختصره.',

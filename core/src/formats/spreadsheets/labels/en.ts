@@ -83,6 +83,7 @@ export const en = {
     spreadsheetContentTooLarge:
       'The content of the file is over the limit of {{limit}} MB uncompressed. Split it into smaller files.',
     spreadsheetTooManyRows: 'The sheet is over the limit of {{limit}} rows. Split it into smaller files.',
+    spreadsheetTooManyCells: 'The file is over the limit of {{limit}} cells. Delete unneeded columns, or split it.',
     spreadsheetQuoteUnmatched: 'Row {{row}} has an unmatched quotation mark. Correct it, or save the file as XLSX.',
     cellRequired: 'Fill in this cell.',
     cellTooLong: 'The text is over {{limit}} characters. Shorten it.',
