@@ -111,5 +111,5 @@ export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement
 const styles = StyleSheet.create({
   chips: { rowGap: 0 },
   // A long name is shortened before the other chips wrap.
-  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -24,6 +24,8 @@ import { BatchesSection, RecentMovementsSection, WarehousesSection } from './Sto
 
 /** The back button, three actions and the padding. */
 const HEADER_CONTROLS_WIDTH = 200;
+/** Beyond this width, the help icon shares the title's row. */
+const MAX_TITLE_WIDTH = 190;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 11;
 
 function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCost }: ItemDetails): ReactElement {
@@ -87,7 +89,8 @@ function ItemDetail(details: ItemDetails): ReactElement {
   const canViewMovements = usePermission(VIEW_ITEMS);
   const { width, fontScale } = useWindowDimensions();
   const { item, groupName, quantityThousandths } = details;
-  const fitsHeader = item.name.length * AVERAGE_TITLE_CHARACTER_WIDTH * fontScale <= width - HEADER_CONTROLS_WIDTH;
+  const titleWidth = Math.min(width - HEADER_CONTROLS_WIDTH, MAX_TITLE_WIDTH);
+  const fitsHeader = item.name.length * AVERAGE_TITLE_CHARACTER_WIDTH * fontScale <= titleWidth;
   return (
     <Screen title={fitsHeader ? item.name : t('detail.title')} actions={<ItemActions {...details} />}>
       {!fitsHeader && (

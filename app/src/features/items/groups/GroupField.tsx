@@ -22,7 +22,7 @@ export function GroupField<Values extends FieldValues>({
 }: GroupFieldProps<Values>): ReactElement {
   const { t } = useTranslation('items');
   const { value, setValue, error } = useFormField(props);
-  const { data: groups = [] } = useServiceQuery(listItemGroups, undefined);
+  const { data: groups = [], isPending } = useServiceQuery(listItemGroups, undefined);
   const [sheet, setSheet] = useState<'options' | 'newGroup' | null>(null);
   const group = groups.find(({ id }) => id === value);
 
@@ -31,7 +31,7 @@ export function GroupField<Values extends FieldValues>({
       <PickerInput
         label={props.label}
         error={error}
-        valueText={group?.name ?? noGroupLabel}
+        valueText={isPending ? '' : (group?.name ?? noGroupLabel)}
         onPress={() => setSheet('options')}
       />
       {sheet === 'options' && (
