@@ -23,7 +23,7 @@ import { PartyDebtPanel } from '../debts/PartyDebtPanel';
 import { DocumentRow } from '../documents/DocumentRow';
 
 /** A longer name can be cut off in the header of a narrow phone. */
-const MAX_HEADER_NAME_LENGTH = 16;
+const MAX_HEADER_NAME_LENGTH = 28;
 
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);

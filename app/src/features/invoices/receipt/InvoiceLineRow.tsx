@@ -1,5 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { formatDecimal, getLineAmount, type InvoiceLine } from '@retail/core/domain';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency
       (batch) => formatBatch(batch) + (allocations.length > 1 ? ` (${formatQuantity(batch.quantityThousandths)})` : ''),
     );
   const details = compact([
-    `${formatDecimal(line.quantity)} ${line.unitName} × ${isolateLeftToRight(formatPrice(line.unitPrice, currency))}`,
+    `${formatDecimal(line.quantity)} ${isolateUserText(line.unitName)} × ${isolateLeftToRight(formatPrice(line.unitPrice, currency))}`,
     bonusQuantity !== '0' && t('bonus', { quantity: formatDecimal(bonusQuantity) }),
     discount !== 0 && t('lineDiscount', { amount: formatAmount(discount, currency) }),
     ...batchTexts,
