@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { appendExchangeDifference } from '../accounts';
 import {
   buildBaseCurrencyLine,
   reverseJournalLine,
@@ -43,6 +42,10 @@ function buildSummary(invoice: Invoice): DocumentSummary {
 function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
   const rules = POSTING_RULES[invoice.type];
   const baseVat = sumBy(invoice.lines, (line) => line.baseVat);
+  const exchangeDifference = sumBy(
+    invoice.payments,
+    ({ baseAmount, carryingValue = baseAmount }) => baseAmount - carryingValue,
+  );
   const outboundGoodsLines: JournalLine[] = [
     ...invoice.payments.map(({ accountType, accountId, currency, amount, baseAmount, carryingValue }) => ({
       account: accountType,
@@ -57,12 +60,12 @@ function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
       subledgerId: invoice.party?.id ?? '',
       currency: invoice.currency,
     })),
+    buildBaseCurrencyLine(invoice, 'exchangeDifferences', exchangeDifference),
     buildBaseCurrencyLine(invoice, 'rounding', invoice.baseRounding),
     buildBaseCurrencyLine(invoice, rules.goodsAccount, baseVat - invoice.baseTotal),
     buildBaseCurrencyLine(invoice, rules.vatAccount, negate(baseVat)),
   ];
-  const lines = rules.stockSign < 0 ? outboundGoodsLines : outboundGoodsLines.map(reverseJournalLine);
-  return appendExchangeDifference(invoice, lines);
+  return rules.stockSign < 0 ? outboundGoodsLines : outboundGoodsLines.map(reverseJournalLine);
 }
 
 function getLineUnitCost(line: InvoiceLine): UnitCost {
