@@ -10,7 +10,7 @@ import { PeriodPicker } from '../../components/PeriodPicker';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
-import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';

@@ -3,7 +3,6 @@ import {
   type BusinessRuleError,
   type Currency,
   type MoneyAccount,
-  type PaymentMethod,
   type Settlement,
 } from '@retail/core/domain';
 import {
