@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 import { test } from './support/devProcess';
-import { expectValue, fillField, findText, openDrawerEntry, pressButton, setUpShop } from './support/interactions';
+import {
+  expectScreenText,
+  expectValue,
+  fillField,
+  findText,
+  openDrawerEntry,
+  pressButton,
+  setUpShop,
+} from './support/interactions';
 
 test('the owner signs in, pays, and posts a scanned invoice', async ({ page, devProcess }) => {
   await setUpShop(page);
@@ -42,7 +50,7 @@ test('the owner signs in, pays, and posts a scanned invoice', async ({ page, dev
   });
 
   await expect(findText(page, /INV-4471/)).toBeVisible();
-  await expect(findText(page, /2026-05-02/)).toBeVisible();
+  await expectScreenText(page, '2026-05-02');
   await expect(findText(page, /شركة دجلة/)).toBeVisible();
   await pressButton(page, 'رجوع');
   await pressButton(page, 'تم');

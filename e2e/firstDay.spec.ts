@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/devProcess';
 import {
+  expectScreenText,
   expectValue,
   fillField,
   findText,
@@ -67,7 +68,7 @@ test("a new shop's first day leaves the right stock, cash and profit after a res
 
   await expectValue(page, 'النقد في الصندوق', '10,750');
   await openDrawerEntry(page, 'الأصناف');
-  await expect(findText(page, /23 قطعة/)).toBeVisible();
+  await expectScreenText(page, '23 قطعة');
   await openDrawerEntry(page, 'التقارير');
   await pressButton(page, /الأرباح والخسائر/);
   await expectValue(page, 'صافي الربح', '250');

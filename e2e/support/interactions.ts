@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
+import { removeDirectionMarks } from '@retail/common/text';
 
 const OWNER_PIN = '1234';
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
@@ -42,4 +43,9 @@ export async function setUpShop(page: Page) {
 export async function unlockApp(page: Page) {
   for (const digit of OWNER_PIN) await pressButton(page, digit);
   await pressButton(page, 'دخول');
+}
+
+/** Waits until the screen shows `expectedText`, ignoring the invisible marks in dates and quantities. */
+export function expectScreenText(page: Page, expectedText: string) {
+  return expect.poll(async () => removeDirectionMarks(await page.locator('body').innerText())).toContain(expectedText);
 }

@@ -44,7 +44,12 @@ export const users = {
     purchases: { manage: { label: 'Buy from suppliers', hint: 'Purchases and their returns, with purchase prices' } },
     items: { manage: { label: 'Edit items and prices', hint: 'Add items, barcodes, units and selling prices' } },
     stock: { manage: { label: 'Adjust stock', hint: 'Counts, write-offs and warehouse transfers' } },
-    parties: { manage: { label: 'Edit customers and suppliers', hint: 'Details, credit limits, and new customers without approval' } },
+    parties: {
+      manage: {
+        label: 'Edit customers and suppliers',
+        hint: 'Details, credit limits, and new customers without approval',
+      },
+    },
     debts: {
       collect: { label: 'Collect debts', hint: 'Receive money from customers' },
       pay: { label: 'Pay debts', hint: 'Pay money to suppliers' },
