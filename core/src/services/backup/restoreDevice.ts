@@ -1,17 +1,12 @@
 import { findMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../shared';
-import { registerDevice } from '../startup';
+import { createRandomDeviceCode, registerDevice } from '../startup';
 import { findDeviceRecords, type DeviceRecords } from './deviceState';
-
-// Without vowels, a code spells no word.
-const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
-const CODE_LENGTH = 3;
 
 /** Random, because the next free letter may belong to a device that was added or restored after the backup. */
 async function createUnusedCode({ db, platform }: WriteContext): Promise<string> {
   const devices = await listMasterRecords(db, 'device', { includeDeleted: true });
   for (;;) {
-    const bytes = platform.crypto.getRandomValues(new Uint8Array(CODE_LENGTH));
-    const code = Array.from(bytes, (byte) => CODE_LETTERS[byte % CODE_LETTERS.length]).join('');
+    const code = createRandomDeviceCode({ platform });
     if (devices.every((device) => device.code !== code)) return code;
   }
 }

@@ -1,6 +1,7 @@
 export * from './autosave';
 export * from './databaseCatalog';
 export { hasMarker } from './markerFiles';
+export * from './generateDeviceCodes';
 export * from './openShop';
 export * from './ownerSession';
 export * from './pin';

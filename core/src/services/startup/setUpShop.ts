@@ -24,6 +24,7 @@ import {
   type Shop,
   type WriteContext,
 } from '../shared';
+import { markOriginalDatabase } from './generateDeviceCodes';
 import { pinField, savePin } from './pin';
 
 export const deviceCodeField = z
@@ -107,6 +108,7 @@ export function setUpShop(shop: Shop, setupInput: SetupInput): Promise<User> {
       name: '',
       defaultCurrency: baseCurrency,
     });
+    await markOriginalDatabase(context);
     await registerDevice(context, { id: shop.deviceId, code: deviceCode });
 
     const owner = await saveMasterRecord(context, 'user', {

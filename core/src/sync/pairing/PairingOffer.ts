@@ -63,7 +63,7 @@ export class PairingOffer {
   private async pairDevice(request: PairingRequest, connection: HttpConnection): Promise<PairingResponse> {
     const { shop, options } = this;
     // A refusal here leaves the code valid, so the user can correct the device code.
-    const { deviceCode } = await checkAdmission({ db: shop.database.reader, deviceId: shop.deviceId }, request);
+    const { deviceCode } = await checkAdmission({ ...shop, db: shop.database.reader }, request);
     this.requireOpen();
     this.close();
 

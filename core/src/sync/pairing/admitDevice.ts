@@ -1,4 +1,3 @@
-import type { Db } from '../../database';
 import { BusinessRuleError, SHOP_SETTINGS_ID } from '../../domain';
 import {
   findMasterRecord,
@@ -16,7 +15,7 @@ type Admission = Pick<PairingResponse, 'businessId' | 'businessName' | 'deviceCo
 
 /** Throws the reason why the host refuses `request`, or returns the terms on which it would accept it. */
 export async function checkAdmission(
-  { db, deviceId }: { db: Db; deviceId: string },
+  { db, deviceId, platform }: Omit<WriteContext, 'transaction'>,
   request: PairingRequest,
 ): Promise<Admission> {
   if (request.deviceId === deviceId) throw new BusinessRuleError('pairingSameDevice');
@@ -27,7 +26,11 @@ export async function checkAdmission(
   if (businessId === null || (request.isJoining && !hasCompleteShop)) throw new BusinessRuleError('hostHasNoShop');
   if (request.businessId !== null && request.businessId !== businessId)
     throw new BusinessRuleError('pairingOtherBusiness');
-  return { businessId, businessName: settings?.businessName ?? '', deviceCode: await chooseDeviceCode(db, request) };
+  return {
+    businessId,
+    businessName: settings?.businessName ?? '',
+    deviceCode: await chooseDeviceCode({ db, platform }, request),
+  };
 }
 
 /** Stores a confirmed device. `ownerId` is null on a host without users, which adopts the device's business. */

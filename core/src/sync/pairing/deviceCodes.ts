@@ -1,12 +1,9 @@
 import type { Db } from '../../database';
 import { BusinessRuleError, type Device } from '../../domain';
 import { getMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../../services/shared';
+import { generateDeviceCodes } from '../../services/startup';
 import { listPeers } from '../../services/sync';
 import type { PairingRequest } from './keyExchange';
-
-/** Without I and O, which read as digits in an invoice number. */
-const LETTERS = [...'ABCDEFGHJKLMNPQRSTUVWXYZ'];
-const GENERATED_CODES = [...LETTERS, ...LETTERS.flatMap((first) => LETTERS.map((second) => first + second))];
 
 /** A device that took a new code leaves documents that are numbered with the old one. */
 async function findNumberingDeviceId(db: Db, code: string): Promise<string | undefined> {
@@ -34,9 +31,12 @@ async function isCodeAvailable(db: Db, code: string, { deviceId, isJoining }: Pa
 }
 
 /** The requested code, or the first unused one. */
-export async function chooseDeviceCode(db: Db, request: PairingRequest): Promise<string> {
-  for (const code of request.deviceCode ? [request.deviceCode] : GENERATED_CODES) {
-    if (await isCodeAvailable(db, code, request)) return code;
+export async function chooseDeviceCode(
+  context: Pick<WriteContext, 'db' | 'platform'>,
+  request: PairingRequest,
+): Promise<string> {
+  for (const code of request.deviceCode ? [request.deviceCode] : await generateDeviceCodes(context)) {
+    if (await isCodeAvailable(context.db, code, request)) return code;
   }
   throw new BusinessRuleError('pairingDeviceCodeTaken', {}, 'deviceCode');
 }
