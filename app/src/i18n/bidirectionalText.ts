@@ -1,5 +1,3 @@
-export { isolateLeftToRight } from '@retail/common/text';
-
 const STARTS_LATIN_THEN_ARABIC = /^[^\u0621-\u064Aa-z]*[a-z][^\u0621-\u064A]*[\u0621-\u064A]/i;
 const STARTS_ARABIC_THEN_LATIN = /^[^\u0621-\u064Aa-z]*[\u0621-\u064A][^a-z]*[a-z]/i;
 

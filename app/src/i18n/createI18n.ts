@@ -1,9 +1,9 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
 import * as ar from './ar';
-import { isolateLeftToRight } from './bidirectionalText';
 import * as en from './en';
 
 export const LANGUAGES = ['ar', 'en'] as const;

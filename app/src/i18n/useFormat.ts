@@ -1,9 +1,9 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import * as domain from '@retail/core/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../hooks/useSession';
 import { usePlatform } from '../platform/appPlatform';
-import { isolateLeftToRight } from './bidirectionalText';
 import { useCurrencyNames, type CurrencyNames } from './useCurrencyNames';
 
 /** Amounts are in minor units, and `currencyCode` defaults to the base currency. */

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { formatDecimal } from '@retail/core/domain';
 import {
   evaluateExpression,
@@ -7,7 +8,6 @@ import {
 } from '@retail/core/domain/calculator';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import { Icon } from '../Icon';

@@ -1,10 +1,10 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useColors } from '../../theme/useColors';
 import type { CancellableTask } from './useCancellableTask';
 

@@ -1,5 +1,5 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { getLocalDateTime } from '@retail/core/domain';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { usePlatform } from '../../platform/appPlatform';
 
 /** Formats an instant as `2027-04-15 09:00`. Unlike `useFormat`, it needs no session. */

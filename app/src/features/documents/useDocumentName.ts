@@ -1,6 +1,6 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { PostedDocument } from '@retail/core/domain';
 import { useTranslation } from 'react-i18next';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 
 /** Returns the function that names a document by its type and number: `Sale M-S-1042`. */
 export function useDocumentName(): (document: Pick<PostedDocument, 'type' | 'number'>) => string {

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { listInvoiceReviews } from '@retail/core/services/invoiceReading';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { Section } from '../../components/Section';
 import { ErrorState } from '../../components/States';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 /** The invoices on this device that were read or imported and not yet saved. */

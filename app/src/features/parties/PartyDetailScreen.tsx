@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { listDocuments } from '@retail/core/services/documents';
 import { deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
@@ -16,7 +17,6 @@ import { PagedList } from '../../components/VirtualList';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel } from '../debts/PartyDebtPanel';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { listPurchaseDrafts, type ListedPurchaseDraft } from '@retail/core/services/purchases';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 
 interface DraftListProps {

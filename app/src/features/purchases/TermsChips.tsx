@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { parseDateText, type Party } from '@retail/core/domain';
 import { convertDraftAmounts } from '@retail/core/domain/purchases';
 import { getParty } from '@retail/core/services/parties';
@@ -11,7 +12,6 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 import { PartyPickerSheet } from '../parties/PartyPickerSheet';
 import type { PurchaseEditor } from './usePurchaseEditor';

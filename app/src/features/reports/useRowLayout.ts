@@ -1,8 +1,8 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { ColumnKey, Report, ReportColumn, ReportRow } from '@retail/core/domain/reports';
 import { formatCell } from '@retail/core/formats/reports';
 import { partition } from 'es-toolkit';
 import { usePreferences } from '../../hooks/usePreferences';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 
 export interface RowLayout {

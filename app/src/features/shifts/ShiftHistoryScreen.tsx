@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { ALL_DATES } from '@retail/core/domain';
 import { listShifts, type Shift } from '@retail/core/services/shifts';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +13,6 @@ import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { RevokedDeviceTasks } from './RevokedDeviceTasks';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { partyTypeSchema, type ErrorCode } from '@retail/core/domain';
 import {
   BALANCE_SIDES,
@@ -11,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { CardList } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import type { ImportSettings } from './ColumnsSheet';
 
 const QUESTION_CODES: readonly ErrorCode[] = [

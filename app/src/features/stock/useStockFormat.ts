@@ -1,8 +1,8 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { BatchIdentity } from '@retail/core/domain';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../../hooks/useSession';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useFormat } from '../../i18n/useFormat';
 
 interface StockFormatter {

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { SyncHost } from '@retail/core/sync';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { QrCode } from './QrCode';
 import { SyncActivity } from './SyncActivity';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import {
   BusinessRuleError,
   formatDecimal,
@@ -11,7 +12,6 @@ import type { ShopSettingsInput } from '@retail/core/services/settings';
 import type { UserChange } from '@retail/core/services/users';
 import { compact, mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { isolateLeftToRight } from '../../i18n/bidirectionalText';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { useRateFormat } from '../currencies/useRateFormat';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { isEqual } from 'es-toolkit';
 import type { DateRange, IsoDate } from '../../domain';
 import { getFiscalYearRange, getMonthRange } from '../../domain/periods';
@@ -36,7 +37,7 @@ export function formatMonth(labels: ReportLabels, date: IsoDate): string {
 
 /** The dates that a report covers. Each is isolated, so that it keeps its order inside Arabic text. */
 export function formatReportDates({ name, language, range }: Pick<Report, 'name' | 'language' | 'range'>): string {
-  const [from, to] = [`\u2066${range.from}\u2069`, `\u2066${range.to}\u2069`];
+  const [from, to] = [isolateLeftToRight(range.from), isolateLeftToRight(range.to)];
   if (REPORT_CATALOG[name].dateMode !== 'period') return REPORT_LABELS[language].formatAsOf(to);
   return from === to ? to : REPORT_LABELS[language].formatPeriod(from, to);
 }

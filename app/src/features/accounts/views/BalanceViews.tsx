@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { copyReconciliationToDraft } from '@retail/core/services/accounts';
 import type { StoredDocument } from '@retail/core/services/shared';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { useCommand } from '../../../hooks/useCommand';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { DocumentLines } from '../../documents/DocumentLines';

@@ -1,7 +1,7 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { OpenItem } from '@retail/core/domain/debts';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 
 interface OpenItemRowProps extends Pick<ListRowProps, 'icon' | 'showsChevron' | 'onPress'> {

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { isSupplierInvoice, type Invoice } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { SPACING } from '../../../theme/tokens';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { formatDecimal, priceTierSchema } from '@retail/core/domain';
 import { getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
@@ -14,7 +15,6 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { ItemStatusBadge } from '../ItemList';

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { getLocalDateTime } from '@retail/core/domain';
 import type { ItemMovement } from '@retail/core/services/items';
 import { compact } from 'es-toolkit';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';

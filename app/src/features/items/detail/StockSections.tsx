@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { getBatchKey, type BatchQuantity } from '@retail/core/domain';
 import { listItemMovements, type ItemDetails } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
@@ -12,7 +13,6 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ExpiryBadge } from '../ExpiryBadge';

@@ -1,10 +1,10 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { LABEL_SIZES, type LabelMedia } from '@retail/core/formats/printing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, type Option } from '../../../components/Chip';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useSettingsUpdate } from './useSettingsUpdate';
 
 interface ChoiceSettingProps<Value> {

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { getBatchKey, type BatchIdentity, type Item } from '@retail/core/domain';
 import { listItemBatches } from '@retail/core/services/items';
 import { compact } from 'es-toolkit';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useItemFormat } from '../../items/useItemFormat';
 
 interface LotPickerProps {

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { getBatchKey, sumQuantities } from '@retail/core/domain';
 import { traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
@@ -17,7 +18,6 @@ import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { isolateLeftToRight } from '../../../i18n/bidirectionalText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 import { DocumentLines } from '../../documents/DocumentLines';
