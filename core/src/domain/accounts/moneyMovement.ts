@@ -10,7 +10,6 @@ export type CurrencyAmount = z.infer<typeof currencyAmountSchema>;
 
 /** A cash register or a bank account, as it was named when the document was posted. */
 export const shopAccountSchema = z.object({ id: idSchema, type: z.enum(['cashRegister', 'bank']), name: z.string() });
-export type ShopAccount = z.infer<typeof shopAccountSchema>;
 
 export const moneyMovementSchema = currencyAmountSchema.extend({ account: shopAccountSchema, baseAmount: z.int() });
 export type MoneyMovement = z.infer<typeof moneyMovementSchema>;

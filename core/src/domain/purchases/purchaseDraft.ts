@@ -57,7 +57,6 @@ export const purchaseDraftSchema = z.object({
   note: draftTextSchema,
 });
 export type PurchaseDraft = z.output<typeof purchaseDraftSchema>;
-export type PurchaseDraftInput = z.input<typeof purchaseDraftSchema>;
 
 /** True when nothing was typed that would be worth keeping. */
 export function isDraftEmpty({ lines, externalNumber, note }: PurchaseDraft): boolean {

@@ -23,7 +23,6 @@ export const countLineSchema = stockLineSchema.extend({
 export type CountLine = z.infer<typeof countLineSchema>;
 
 export const writeOffReasonSchema = z.enum(['expired', 'damaged', 'lost', 'shopUse', 'other'], 'required');
-export type WriteOffReason = z.infer<typeof writeOffReasonSchema>;
 
 const stockBodySchema = documentHeaderSchema.extend({
   warehouseId: idSchema,

@@ -36,7 +36,6 @@ const reconciliationInputSchema = bookKeySchema.extend({
   adjustmentCategoryId: allowBlank(idSchema),
   adjustmentNote: noteField,
 });
-export type BankReconciliationInput = z.input<typeof reconciliationInputSchema>;
 
 /** Equal on two devices that reconcile the same statement, and new after that reconciliation is voided. */
 async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: string): Promise<string> {
