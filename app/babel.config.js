@@ -6,6 +6,10 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  // Metro resolves `import()` itself, and Jest runs CommonJS.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    // Paper's index module would load every one of its components at start-up.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro resolves `import()` itself, and Jest runs CommonJS.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
