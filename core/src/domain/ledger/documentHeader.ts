@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { SCHEMA_VERSION } from '../masterData';
+import { schemaVersionSchema } from '../masterData';
 import { currencyCodeSchema, dateSchema, idSchema } from '../values';
 
 export const documentHeaderSchema = z.object({
   id: idSchema,
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: schemaVersionSchema,
   /** `{deviceCode}-{letter}-{sequence}`, or null for a type without a number letter. */
   number: z
     .string()
