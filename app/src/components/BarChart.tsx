@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -13,6 +14,8 @@ export interface Bar {
 }
 
 const MIN_BAR_HEIGHT = 3;
+/** Seven labels that are scaled further overlap at 320 dp. */
+const MAX_LABEL_SCALE = 1.2;
 
 /** A few bars without axes. Negative values hang below the baseline in the error colour. */
 export function BarChart({ bars, height = 64 }: { bars: readonly Bar[]; height?: number }): ReactElement {
@@ -35,7 +38,14 @@ export function BarChart({ bars, height = 64 }: { bars: readonly Bar[]; height?:
             <Column justify="flex-end" style={{ height }}>
               <View style={[styles.bar, barStyle]} />
             </Column>
-            <Text variant="footnote" color="secondaryText" align="center" numberOfLines={1} style={styles.label}>
+            <Text
+              variant="footnote"
+              color="secondaryText"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Column>
@@ -47,5 +57,6 @@ export function BarChart({ bars, height = 64 }: { bars: readonly Bar[]; height?:
 
 const styles = StyleSheet.create({
   bar: { borderRadius: 6 },
-  label: { marginHorizontal: -4, maxWidth: 200 },
+  // A label may be wider than its bar.
+  label: { marginHorizontal: -SPACING.sm, maxWidth: 200 },
 });

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   filled: { minHeight: 56, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, borderRadius: CORNER_RADIUS },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

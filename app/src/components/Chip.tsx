@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 240 },
   wrappingRow: { rowGap: 0 },
   scrollingRow: { flexGrow: 0, flexShrink: 0 },
 });

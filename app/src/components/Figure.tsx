@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ColorName } from '../theme/tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -14,10 +15,12 @@ interface FigureProps {
 }
 
 const MAX_DISPLAY_LENGTH = 13;
+const MAX_NARROW_DISPLAY_LENGTH = 9;
 
 /** A prominent number with its label above it. */
 export function Figure({ label, value, unit, variant = 'display', color, centered }: FigureProps): ReactElement {
-  const isTooLong = variant === 'display' && value.length > MAX_DISPLAY_LENGTH;
+  const maxLength = useIsNarrowScreen() ? MAX_NARROW_DISPLAY_LENGTH : MAX_DISPLAY_LENGTH;
+  const isTooLong = variant === 'display' && value.length > maxLength;
   return (
     <Column accessible align={centered ? 'center' : undefined}>
       {!!label && (
@@ -26,7 +29,7 @@ export function Figure({ label, value, unit, variant = 'display', color, centere
         </Text>
       )}
       <Row align="baseline" wrap style={{ rowGap: 0 }}>
-        <Text variant={isTooLong ? 'headline' : variant} color={color} bold>
+        <Text variant={isTooLong ? 'headline' : variant} color={color} bold style={{ maxWidth: '100%' }}>
           {value}
         </Text>
         {!!unit && (

@@ -24,38 +24,46 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
+/** A value that would leave the text less than this moves to a line of its own. */
+const MIN_TEXT_WIDTH = 140;
+/** A title of this length needs no more than `MIN_TEXT_WIDTH`, so it reserves only its own width. */
+const MAX_SHORT_TITLE_LENGTH = 16;
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, boldTitle, subtitle, icon, iconColor = 'primary', value, valueColor, valueCaption, onPress } = props;
+  const isTextShort = title.length <= MAX_SHORT_TITLE_LENGTH && !subtitle && !props.children;
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
-      <Column grow>
-        <Text bold={boldTitle} numberOfLines={3}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="secondaryText">
-            {subtitle}
+      <View style={styles.body}>
+        <Column style={[styles.text, !isTextShort && styles.longText]}>
+          <Text bold={boldTitle} numberOfLines={3}>
+            {title}
           </Text>
-        )}
-        {props.children}
-      </Column>
-      {value !== undefined && (
-        <Column align="flex-end" style={styles.value}>
-          {typeof value === 'string' ? (
-            <Text bold color={valueColor} align="end">
-              {value}
-            </Text>
-          ) : (
-            value
-          )}
-          {!!valueCaption && (
-            <Text variant="caption" color="secondaryText" align="end">
-              {valueCaption}
+          {!!subtitle && (
+            <Text variant="caption" color="secondaryText">
+              {subtitle}
             </Text>
           )}
+          {props.children}
         </Column>
-      )}
+        {value !== undefined && (
+          <Column align="flex-end" style={styles.value}>
+            {typeof value === 'string' ? (
+              <Text bold color={valueColor} align="end">
+                {value}
+              </Text>
+            ) : (
+              value
+            )}
+            {!!valueCaption && (
+              <Text variant="caption" color="secondaryText" align="end">
+                {valueCaption}
+              </Text>
+            )}
+          </Column>
+        )}
+      </View>
       {props.showsChevron && <Icon name="chevron-right" size={22} />}
     </>
   );
@@ -85,5 +93,16 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  value: { maxWidth: '55%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  // No `flexShrink`: Yoga ignores the basis of an only child that both grows and shrinks, and would never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
+  longText: { flexBasis: MIN_TEXT_WIDTH },
+  value: { maxWidth: '100%' },
 });

@@ -98,7 +98,7 @@ export function ScreenLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   centered: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 60, paddingHorizontal: SPACING.xs, gap: 0 },
+  header: { minHeight: 60, paddingHorizontal: SPACING.xs, paddingVertical: 6, gap: 0 },
   indentedTitle: { marginStart: SPACING.md },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, gap: SPACING.md },
   footer: { borderTopWidth: 1 },

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 /** What a 320 dp header leaves for its title beside the back button and two actions. */
 const MIN_TITLE_WIDTH = 168;
+/** A longer title, such as a record's name, is set smaller, so that two lines fit the header. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface ScreenTitleProps {
   title: string;
@@ -44,7 +46,7 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
       onLayout={(event) => setIsNarrow(Math.round(event.nativeEvent.layout.width) < MIN_TITLE_WIDTH + MIN_TOUCH_SIZE)}
     >
       <Column grow>
-        <Text role="heading" variant="title" bold numberOfLines={2}>
+        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'} bold numberOfLines={2}>
           {title}
         </Text>
         {onHelp && isCrowded && <HelpLink onPress={onHelp} />}

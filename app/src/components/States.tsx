@@ -34,7 +34,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', children }:
           {message}
         </Text>
       )}
-      {children}
+      {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -61,6 +61,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xl },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm, maxWidth: '100%' },
   iconCircle: {
     width: 72,
     height: 72,

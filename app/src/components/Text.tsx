@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences';
-import { applyParagraphDirection } from '../i18n/bidirectionalText';
+import { applyParagraphDirection, getParagraphDirection } from '../i18n/bidirectionalText';
+import { preventCodeWrapping } from '../i18n/lineBreaks';
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
@@ -12,11 +13,6 @@ export interface TextProps extends NativeTextProps {
   align?: 'start' | 'center' | 'end';
   /** Takes the free space of a row, and wraps instead of pushing its siblings out. */
   grow?: boolean;
-}
-
-/** A word joiner after each hyphen keeps a date on one line. */
-function preventDateWrapping(text: string): string {
-  return text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$1-\u2060$2-\u2060$3');
 }
 
 export function Text({
@@ -32,17 +28,19 @@ export function Text({
   const colors = useColors();
   const { direction } = usePreferences();
   const fontFamily = bold ? FONT_FAMILIES.bold : FONT_FAMILIES.regular;
+  const isPlainText = typeof children === 'string';
+  const writingDirection = isPlainText ? getParagraphDirection(children, direction) : direction;
   return (
     <NativeText
       {...props}
       style={[
         TEXT_VARIANTS[variant],
-        { fontFamily, color: colors[color], textAlign: align, writingDirection: direction },
+        { fontFamily, color: colors[color], textAlign: align, writingDirection },
         grow && { flex: 1 },
         style,
       ]}
     >
-      {typeof children === 'string' ? applyParagraphDirection(preventDateWrapping(children), direction) : children}
+      {isPlainText ? applyParagraphDirection(preventCodeWrapping(children), direction) : children}
     </NativeText>
   );
 }

@@ -1,4 +1,4 @@
-import { applyParagraphDirection } from './bidirectionalText';
+import { applyParagraphDirection, getParagraphDirection } from './bidirectionalText';
 
 it('marks an Arabic paragraph that starts with a Latin name', () => {
   expect(applyParagraphDirection('Panadol · 3 علب', 'rtl')).toBe('\u200FPanadol · 3 علب');
@@ -10,4 +10,13 @@ it('marks an English paragraph that starts with an Arabic name', () => {
 
 it('leaves text in one script unchanged', () => {
   expect(applyParagraphDirection('Panadol 500', 'rtl')).toBe('Panadol 500');
+});
+
+it.each([
+  { text: 'Panadol 500 (24)', layoutDirection: 'rtl', expected: 'ltr' },
+  { text: 'حليب 1 لتر', layoutDirection: 'ltr', expected: 'rtl' },
+  { text: 'Panadol · 3 علب', layoutDirection: 'rtl', expected: 'rtl' },
+  { text: '2 × 1,500', layoutDirection: 'rtl', expected: 'rtl' },
+])('lays out "$text" as $expected in an $layoutDirection screen', ({ text, layoutDirection, expected }) => {
+  expect(getParagraphDirection(text, layoutDirection)).toBe(expected);
 });

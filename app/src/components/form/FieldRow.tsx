@@ -1,11 +1,17 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../Layout';
 
-/** Short fields side by side in equal widths. */
+/** Holds nine digits beside the calculator button. */
+const MIN_FIELD_WIDTH = 142;
+
+/** Short fields side by side in equal widths. Those that do not fit move to the next line. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale, maxWidth: '100%' } as const;
   return (
-    <Row gap="md" align="flex-start">
-      {Children.map(children, (child) => child && <Column grow>{child}</Column>)}
+    <Row gap="md" align="flex-start" wrap>
+      {Children.map(children, (child) => child && <Column style={fieldStyle}>{child}</Column>)}
     </Row>
   );
 }

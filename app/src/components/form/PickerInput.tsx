@@ -26,13 +26,13 @@ export function PickerInput({ label, valueText, placeholder, hint, error, onPres
       <Touchable
         aria-label={label}
         aria-valuetext={valueText}
-        style={[boxStyle, { paddingEnd: SPACING.md }]}
+        style={[boxStyle, { paddingEnd: SPACING.md, paddingVertical: SPACING.xs }]}
         onPress={() => {
           Keyboard.dismiss();
           onPress();
         }}
       >
-        <Text color={valueText ? 'text' : 'secondaryText'} numberOfLines={1} grow>
+        <Text color={valueText ? 'text' : 'secondaryText'} numberOfLines={2} grow>
           {valueText ?? placeholder ?? t('choose')}
         </Text>
         <Icon name="chevron-down" color="secondaryText" size={22} />

@@ -1,6 +1,6 @@
 import { addItem, addSale } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { expectValue, pressButton } from '../../../test/support/interactions';
+import { expectValue, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 async function launchAfterSale() {
@@ -24,5 +24,5 @@ it("opens the invoices behind today's sales", async () => {
 
   await pressButton("Today's sales");
 
-  expect(await screen.findByText(/M-S-1/)).toBeVisible();
+  expect(await screen.findByText(/M-S-1/, TEXT_OPTIONS)).toBeVisible();
 });

@@ -3,7 +3,13 @@ import { addAuditEvent } from '@retail/core/test/auditFixtures';
 import { addItem, addSale, addVoid } from '@retail/core/test/fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
 import { chunk, difference } from 'es-toolkit';
-import { expectValue, listVisibleTexts, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import {
+  expectValue,
+  listVisibleTexts,
+  openDrawerEntry,
+  pressButton,
+  TEXT_OPTIONS,
+} from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 const SENTENCE_CASES = [
@@ -119,5 +125,5 @@ it("opens an event's document", async () => {
 
   await pressButton('Void');
 
-  expect(await screen.findByRole('heading', { name: /M-S-1/ })).toBeVisible();
+  expect(await screen.findByText('Sale M-S-1', TEXT_OPTIONS)).toBeVisible();
 });
