@@ -1,10 +1,10 @@
-import { disableSync, listSyncConflicts, listSyncExceptions } from '@retail/core/services/sync';
+import { countSyncReviews, disableSync } from '@retail/core/services/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useEnableHosting, useRoleCommand } from './useRoleCommand';
 import { useSyncSnapshot } from './useSync';
@@ -13,8 +13,7 @@ export function SyncManagement(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useAppNavigation();
   const roleType = useSyncSnapshot().role?.type;
-  const exceptionCount = useServiceQuery(listSyncExceptions, undefined).data?.length;
-  const { data: conflicts, hasNextPage } = usePagedQuery(listSyncConflicts, {});
+  const counts = useServiceQuery(countSyncReviews, undefined).data;
   const moveHost = useEnableHosting({
     title: t('actions.moveHostTitle'),
     message: t('actions.moveHostMessage'),
@@ -34,7 +33,7 @@ export function SyncManagement(): ReactElement {
           title={t('exceptions.title')}
           subtitle={t('exceptions.hint')}
           icon="alert-circle-outline"
-          value={exceptionCount ? String(exceptionCount) : undefined}
+          value={counts?.exceptionCount ? String(counts.exceptionCount) : undefined}
           valueColor="warning"
           showsChevron
           onPress={() => navigation.navigate('SyncExceptions')}
@@ -43,7 +42,7 @@ export function SyncManagement(): ReactElement {
           title={t('conflicts.title')}
           subtitle={t('conflicts.hint')}
           icon="file-compare"
-          value={conflicts?.length ? `${conflicts.length}${hasNextPage ? '+' : ''}` : undefined}
+          value={counts?.conflictCount ? String(counts.conflictCount) : undefined}
           valueColor="warning"
           showsChevron
           onPress={() => navigation.navigate('SyncConflicts')}

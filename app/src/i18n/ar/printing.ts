@@ -52,6 +52,7 @@ export const printing = {
     decrease: 'إنقاص ملصقات {{name}}',
     expiry: 'ينتهي {{date, ltr}}',
     presets: { purchased: 'بعدد المشترى', one: 'واحد لكل صنف', none: 'تصفير' },
+    countsBaseUnits: 'ملصق لكل قطعة داخل العبوة',
     noBarcode: 'بلا باركود',
     missingBarcodes: 'بعض هذه الأصناف ليس له باركود يناسب الملصق.',
     createBarcodes: 'إنشاء باركود داخلي',

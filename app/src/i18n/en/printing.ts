@@ -52,6 +52,7 @@ export const printing = {
     decrease: 'One label fewer of {{name}}',
     expiry: 'Expires {{date, ltr}}',
     presets: { purchased: 'As purchased', one: 'One each', none: 'Clear' },
+    countsBaseUnits: 'Label the pieces inside each pack',
     noBarcode: 'No barcode',
     missingBarcodes: 'Some of these items have no barcode that fits the label.',
     createBarcodes: 'Create internal barcodes',

@@ -26,6 +26,7 @@ export const labels: GuideArticle = {
       {
         steps: [
           'افتح الصنف أو فاتورة الشراء واختر «طباعة ملصقات».',
+          'بعد الشراء يُقترح ملصق لكل علبة أو كرتون اشتريته. إن كنت تبيعها مفردة فشغّل «ملصق لكل قطعة داخل العبوة».',
           'إن لم يكن للصنف باركود فاضغط «إنشاء باركود داخلي».',
           'حدّد العدد واضغط «طباعة الملصقات»، أو «مشاركة PDF» لطباعتها على ورق عادي.',
         ],
@@ -50,6 +51,7 @@ export const labels: GuideArticle = {
       {
         steps: [
           'Open the item or the purchase and choose “Print labels”.',
+          'A purchase suggests a label for each box or carton bought. If you sell their contents singly, turn on “Label the pieces inside each pack”.',
           'If an item has no barcode, tap “Create internal barcodes”.',
           'Set the number and tap “Print labels”, or “Share as PDF” to print on plain paper.',
         ],

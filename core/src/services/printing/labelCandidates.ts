@@ -4,6 +4,7 @@ import {
   getListPrice,
   getToday,
   getVatRate,
+  parseQuantity,
   sumQuantities,
   toMajorUnits,
   toMinorUnits,
@@ -42,13 +43,15 @@ export interface LabelCandidate {
   currency: string;
   barcode: string | null;
   expiryDate: IsoDate | null;
-  suggestedCount: number;
+  /** The number of labels if each purchased unit gets one, and if each base unit inside it does. */
+  suggestedCounts: Record<'purchasedUnit' | 'baseUnit', number>;
 }
 
 interface LabelledStock {
   itemId: string;
   expiryDate: IsoDate | null;
-  baseUnitCount: number;
+  /** In base thousandths, with the unit in which each was bought. */
+  quantities: { unitId: string | null; quantityThousandths: number }[];
 }
 
 /** The unexpired dates in this device's warehouse. The earliest sells first, so it is the suggested one. */
@@ -63,24 +66,26 @@ async function loadItemStock(context: ServiceContext, itemId: string): Promise<L
   return (expiryDates.length > 0 ? expiryDates : [null]).map((expiryDate, index) => ({
     itemId,
     expiryDate,
-    baseUnitCount: index === 0 ? 1 : 0,
+    quantities: index === 0 ? [{ unitId: null, quantityThousandths: 1000 }] : [],
   }));
 }
 
-/** Goods bought in a fractional quantity are weighed, and get one label. */
 async function loadPurchasedStock(context: ServiceContext, purchaseId: string): Promise<LabelledStock[]> {
   const { document } = await getReadableDocument(context, purchaseId, ['purchase']);
   return Object.entries(groupBy(document.lines, (line) => line.itemId)).flatMap(([itemId, lines]) => {
-    const batches = lines.flatMap((line) => line.allocations);
-    return uniq(batches.map((batch) => batch.expiryDate)).map((expiryDate) => {
-      const quantity = sumQuantities(batches.filter((batch) => batch.expiryDate === expiryDate)) / 1000;
-      return {
-        itemId,
-        expiryDate,
-        baseUnitCount: Number.isInteger(quantity) ? Math.min(quantity, MAX_LABEL_COUNT) : 1,
-      };
-    });
+    const batches = lines.flatMap(({ unitId, allocations }) => allocations.map((batch) => ({ ...batch, unitId })));
+    return uniq(batches.map((batch) => batch.expiryDate)).map((expiryDate) => ({
+      itemId,
+      expiryDate,
+      quantities: batches.filter((batch) => batch.expiryDate === expiryDate),
+    }));
   });
+}
+
+/** Goods in a fractional quantity are weighed, and get one label. */
+function countLabels(quantities: LabelledStock['quantities'], unit: ItemUnit): number {
+  const unitCount = sumQuantities(quantities) / parseQuantity('1', unit.factor);
+  return Number.isInteger(unitCount) ? Math.min(unitCount, MAX_LABEL_COUNT) : 1;
 }
 
 /** What the customer pays, so it includes VAT even where list prices do not. */
@@ -103,8 +108,13 @@ export const listLabelCandidates = defineQuery({
     const settings = await getShopSettings(db);
     const { label: media } = await loadPrinterSettings(db);
 
-    return stock.flatMap(({ itemId, expiryDate, baseUnitCount }) => {
+    return stock.flatMap(({ itemId, expiryDate, quantities }) => {
       const item = getItem(itemId);
+      // A unit that was removed after the purchase counts as base units.
+      const quantitiesByUnitId = groupBy(
+        quantities,
+        ({ unitId }) => (item.units.find(({ id }) => id === unitId) ?? item.units[0]).id,
+      );
       return item.units.map((unit, unitIndex) => ({
         key: `${itemId}:${unit.id}:${expiryDate}`,
         itemId,
@@ -114,7 +124,10 @@ export const listLabelCandidates = defineQuery({
         currency: item.priceCurrency,
         barcode: findPrintableBarcode(unit.barcodes, media),
         expiryDate,
-        suggestedCount: unitIndex === 0 ? baseUnitCount : 0,
+        suggestedCounts: {
+          purchasedUnit: countLabels(quantitiesByUnitId[unit.id] ?? [], unit),
+          baseUnit: countLabels(unitIndex === 0 ? quantities : [], unit),
+        },
       }));
     });
   },

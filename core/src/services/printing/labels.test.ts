@@ -92,23 +92,30 @@ describe('label candidates', () => {
     );
 
     expect(await listCandidates(item)).toMatchObject([
-      { expiryDate: '2027-12-31', suggestedCount: 1 },
-      { expiryDate: '2028-06-30', suggestedCount: 0 },
+      { expiryDate: '2027-12-31', suggestedCounts: { purchasedUnit: 1, baseUnit: 1 } },
+      { expiryDate: '2028-06-30', suggestedCounts: { purchasedUnit: 0, baseUnit: 0 } },
     ]);
   });
 
-  it('suggest a label for each purchased piece, and one for weighed goods', async () => {
+  it('count the purchased cartons, bonus included, and the pieces in them', async () => {
     const water = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
-    const cheese = await addItem(session, { name: 'Cheese' });
     const purchase = await addPurchase(session, [
-      { itemId: water.id, unitId: 'carton', quantity: '2', unitPrice: '6000' },
-      { itemId: cheese.id, quantity: '7.5', unitPrice: '600' },
+      { itemId: water.id, unitId: 'carton', quantity: '2', bonusQuantity: '1', unitPrice: '6000' },
+      { itemId: water.id, quantity: '5', unitPrice: '500' },
     ]);
 
     expect(await listLabelCandidates(session, { kind: 'purchase', id: purchase.id })).toMatchObject([
-      { name: 'Water', price: '1000', suggestedCount: 24 },
-      { name: 'Water (carton)', price: '12000', suggestedCount: 0 },
-      { name: 'Cheese', price: '1000', suggestedCount: 1 },
+      { name: 'Water', price: '1000', suggestedCounts: { purchasedUnit: 5, baseUnit: 41 } },
+      { name: 'Water (carton)', price: '12000', suggestedCounts: { purchasedUnit: 3, baseUnit: 0 } },
+    ]);
+  });
+
+  it('suggest one label for weighed goods', async () => {
+    const cheese = await addItem(session, { name: 'Cheese' });
+    const purchase = await addPurchase(session, [{ itemId: cheese.id, quantity: '7.5', unitPrice: '600' }]);
+
+    expect(await listLabelCandidates(session, { kind: 'purchase', id: purchase.id })).toMatchObject([
+      { suggestedCounts: { purchasedUnit: 1, baseUnit: 1 } },
     ]);
   });
 });

@@ -95,16 +95,25 @@ async function buildConflict(db: Db, id: string, loser: MasterRecord): Promise<S
   };
 }
 
+function selectUnreviewedConflicts(db: Db) {
+  return db
+    .selectFrom('master_data')
+    .where('id', '>', CONFLICT_ID_PREFIX)
+    .where('id', '<', `${CONFLICT_ID_PREFIX}\u{10FFFF}`)
+    .where(sql<number>`data ->> 'isDeleted'`, '=', 0);
+}
+
+export async function countUnreviewedConflicts(db: Db): Promise<number> {
+  const query = selectUnreviewedConflicts(db).select(db.fn.countAll<number>().as('conflictCount'));
+  return (await query.executeTakeFirstOrThrow()).conflictCount;
+}
+
 /** The conflicts that the owner has not yet reviewed, newest first. */
 export const listSyncConflicts = defineQuery({
   permission: 'sync.manage',
   async run({ db }, { cursor }: PageRequest): Promise<Page<SyncConflict>> {
-    const rows = await db
-      .selectFrom('master_data')
+    const rows = await selectUnreviewedConflicts(db)
       .select(['id', 'data'])
-      .where('id', '>', CONFLICT_ID_PREFIX)
-      .where('id', '<', `${CONFLICT_ID_PREFIX}\u{10FFFF}`)
-      .where(sql<number>`data ->> 'isDeleted'`, '=', 0)
       .where(buildCursorFilter(['id'], '<', cursor))
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE)

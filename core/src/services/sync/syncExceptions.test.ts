@@ -1,12 +1,13 @@
 import { expect, it } from 'vitest';
 import { createDebtFixtures } from '../../../test/debtFixtures';
-import { addItem, addParty, addVoid } from '../../../test/fixtures';
+import { addItem, addParty, addSale, addVoid } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
-import { createSyncedShop } from '../../../test/syncedShop';
+import { createSyncedShop, editRecord } from '../../../test/syncedShop';
 import { syncDevices } from '../../../test/syncFixtures';
+import { createTestSession } from '../../../test/testShop';
 import { saveLockDate } from '../fiscalYears';
 import { acceptLateDocument } from './flaggedDocuments';
-import { listSyncExceptions } from './syncExceptions';
+import { countSyncReviews, listSyncExceptions } from './syncExceptions';
 
 /** Both devices return `quantity` of a sale of four while they are apart. */
 async function returnOnBothDevices({ host, client, sellItem }, quantity: string) {
@@ -87,4 +88,24 @@ it('lists a sale that arrives for a closed period until the owner accepts it', a
   await acceptLateDocument(host, { documentId: sale.id });
 
   expect(await listSyncExceptions(host)).toEqual([]);
+});
+
+it('counts the exceptions and the conflicting edits', async () => {
+  const { host, client, item, sellItem } = await createSyncedShop();
+  await sellItem(host, '7');
+  await sellItem(client, '6');
+  await editRecord(host, item, { name: 'Still water' });
+  await editRecord(client, item, { name: 'Spring water' });
+
+  await syncDevices(client);
+
+  expect(await countSyncReviews(host)).toEqual({ exceptionCount: 1, conflictCount: 1 });
+});
+
+it('counts no overselling in a shop with one device', async () => {
+  const session = await createTestSession();
+
+  await addSale(session, [{ itemId: (await addItem(session)).id, quantity: '1' }]);
+
+  expect(await countSyncReviews(session)).toEqual({ exceptionCount: 0, conflictCount: 0 });
 });

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { parseQuantity, type InvoiceLine, type IsoDate } from '../../domain';
 import { listEffectiveReturns } from '../invoices/invoiceHistory';
-import { defineQuery, findDocument } from '../shared';
+import { defineQuery, findDocument, listMasterRecords } from '../shared';
+import { countUnreviewedConflicts } from './conflictLog';
 import { listDeadLetters } from './deadLetters';
 import { listFlaggedDocumentIds } from './flaggedDocuments';
 
@@ -105,10 +106,18 @@ const EXCEPTION_SOURCES = [
   listNegativeBatches,
 ];
 
+async function loadExceptions(db: Db): Promise<SyncException[]> {
+  return (await Promise.all(EXCEPTION_SOURCES.map((listExceptions) => listExceptions(db)))).flat();
+}
+
 /** What offline devices could not prevent. An exception leaves the list when its cause is fixed. */
-export const listSyncExceptions = defineQuery({
+export const listSyncExceptions = defineQuery({ permission: 'sync.manage', run: ({ db }) => loadExceptions(db) });
+
+/** What awaits the owner's review. A shop with one device has nothing, since a manager approved any overselling. */
+export const countSyncReviews = defineQuery({
   permission: 'sync.manage',
-  async run({ db }): Promise<SyncException[]> {
-    return (await Promise.all(EXCEPTION_SOURCES.map((listExceptions) => listExceptions(db)))).flat();
+  async run({ db }): Promise<{ exceptionCount: number; conflictCount: number }> {
+    if ((await listMasterRecords(db, 'device')).length < 2) return { exceptionCount: 0, conflictCount: 0 };
+    return { exceptionCount: (await loadExceptions(db)).length, conflictCount: await countUnreviewedConflicts(db) };
   },
 });

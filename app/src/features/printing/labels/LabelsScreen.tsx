@@ -18,6 +18,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { VirtualList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
@@ -69,11 +70,14 @@ interface LabelsEditorProps {
 function LabelsEditor({ source, candidates, media }: LabelsEditorProps): ReactElement {
   const { t } = useTranslation('printing', { keyPrefix: 'labels' });
   const [{ preset, countByKey }, setChoices] = useState<CountChoices>({ preset: 'purchased', countByKey: {} });
+  const [countsBaseUnits, setCountsBaseUnits] = useState(false);
   const [previewKey, setPreviewKey] = useState<string | null>(null);
   const previewCandidate = candidates.find(({ key }) => key === previewKey) ?? candidates[0];
   const selections = candidates.map((candidate) => ({
     candidate,
-    count: countByKey[candidate.key] ?? Math.min(candidate.suggestedCount, MAX_COUNT_BY_PRESET[preset]),
+    count:
+      countByKey[candidate.key] ??
+      Math.min(candidate.suggestedCounts[countsBaseUnits ? 'baseUnit' : 'purchasedUnit'], MAX_COUNT_BY_PRESET[preset]),
   }));
   const labelCount = sumBy(selections, ({ count }) => count);
   const job: Required<PrintJob> = {
@@ -100,6 +104,9 @@ function LabelsEditor({ source, candidates, media }: LabelsEditorProps): ReactEl
           value={Object.keys(countByKey).length === 0 ? preset : undefined}
           onChange={(value) => setChoices({ preset: value, countByKey: {} })}
         />
+      )}
+      {candidates.some(({ suggestedCounts }) => suggestedCounts.purchasedUnit !== suggestedCounts.baseUnit) && (
+        <SwitchRow label={t('countsBaseUnits')} value={countsBaseUnits} onChange={setCountsBaseUnits} />
       )}
     </>
   );
