@@ -3,7 +3,7 @@ import type { CorePlatform, SqlConnection } from '../platform';
 import { openCollections, type CollectionDocuments, type CollectionName, type Collections } from './collections';
 import { runWithMasterDataCache } from './masterDataCache';
 import { migrateDatabase } from './migrations';
-import { rebuildOutdatedProjections } from './projections/rebuildProjections';
+import { rebuildOutdatedProjections, type ProgressListener } from './projections/rebuildProjections';
 import { createQueryBuilder, toSqlList, type Db } from './queryBuilder';
 import { runInScratchDatabase } from './scratchDatabase';
 import { OPEN_TRANSACTION_CONTEXT } from './storage/SqliteStorageInstance';
@@ -46,6 +46,8 @@ export const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'cache_size = -32000',
+  // The write-ahead log would otherwise keep the size of the largest transaction, such as a rebuild.
+  'journal_size_limit = 16000000',
   // Sorts and statement journals would otherwise spill into temporary files.
   'temp_store = MEMORY',
 ];
@@ -105,6 +107,7 @@ function createTransaction(db: Db, collections: Collections): Transaction {
 export async function openDatabase(
   platform: Pick<CorePlatform, 'sql' | 'crypto'>,
   file: { fileName: string; key: string },
+  onRebuildProgress?: ProgressListener,
 ): Promise<Database> {
   const connections: SqlConnection[] = [];
   async function openConnection(): Promise<SqlConnection> {
@@ -118,7 +121,7 @@ export async function openDatabase(
     const writer = new Writer(await openConnection());
     await writer.runTransaction(async () => {
       await migrateDatabase(writer.db);
-      await rebuildOutdatedProjections(writer.db);
+      await rebuildOutdatedProjections(writer.db, onRebuildProgress);
     });
     const readConnection = await openConnection();
     const reader = createQueryBuilder(readConnection);

@@ -95,6 +95,8 @@ export interface TotalsTables {
   monthly_account_totals: { month: string; account: LedgerAccount; baseAmount: number };
   /** The net change of each cash register and bank account. */
   daily_money_totals: Omit<LedgerColumns, 'baseAmount'> & { businessDate: IsoDate };
+  /** The net change of what each party owes. */
+  daily_party_totals: { partyId: string; currency: string; businessDate: IsoDate; amount: number };
   /** The unsettled part of each document on a party account. Positive when the party owes the shop. */
   open_items: {
     partyId: string;
@@ -134,7 +136,8 @@ export interface Tables extends TotalsTables {
   posted_documents: CollectionRow;
   master_data: CollectionRow & { kind: Generated<MasterKind> };
   local_data: CollectionRow;
-  documents: DocumentRow;
+  /** `openAmount` is what is still owed on a sale or purchase, in its currency. */
+  documents: DocumentRow & { openAmount: Generated<number> };
   stock_moves: StockMoveRow;
   /** One row for each item that has moves: its balance after the last one. */
   item_balances: ItemBalanceRow & { lastSaleDate: IsoDate | null };

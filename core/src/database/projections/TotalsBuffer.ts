@@ -33,6 +33,7 @@ export class TotalsBuffer {
     const row = { businessDate, hlc, documentId, account, subledgerId, currency, amount, baseAmount };
     this.addRow('journal_lines', sign, row);
     if (!isPartyAccount(account)) return;
+    this.addRow('daily_party_totals', sign, { partyId: subledgerId, currency, businessDate, amount });
     const { openItemId = documentId } = line;
     this.addRow('open_items', sign, {
       partyId: subledgerId,

@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
+import { TRIGGER_DEFINITIONS } from './projectionTriggers';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 3;
+export const PROJECTION_VERSION = 4;
 
 function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
   const columns = [
@@ -10,12 +11,6 @@ function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayou
     ...sumColumns.map((column) => `${column} INTEGER NOT NULL`),
   ];
   return `(${columns.join(', ')}, PRIMARY KEY (${keyColumns.join(', ')})) STRICT, WITHOUT ROWID`;
-}
-
-function buildZeroRowTrigger(tableName: string, { keyColumns, sumColumns }: TotalsTableLayout): string {
-  return `CREATE TRIGGER ${tableName}_delete_zero AFTER UPDATE ON ${tableName}
-    WHEN ${sumColumns.map((column) => `new.${column} = 0`).join(' AND ')}
-    BEGIN DELETE FROM ${tableName} WHERE ${keyColumns.map((column) => `${column} = new.${column}`).join(' AND ')}; END`;
 }
 
 const ITEM_BALANCE_COLUMNS = `itemId TEXT, businessDate TEXT, hlc INTEGER, balanceThousandths INTEGER,
@@ -26,7 +21,7 @@ const TABLE_DEFINITIONS = {
   documents: `(id TEXT PRIMARY KEY, type TEXT, status TEXT, number TEXT, businessDate TEXT, hlc INTEGER,
     postedAt INTEGER, userId TEXT, deviceId TEXT, shiftId TEXT, deduplicationKey TEXT, title TEXT, partyId TEXT,
     referenceId TEXT, externalNumber TEXT, dueDate TEXT, currency TEXT, total INTEGER, baseTotal INTEGER,
-    isPrivate INTEGER) STRICT`,
+    isPrivate INTEGER, openAmount INTEGER DEFAULT 0) STRICT`,
   stock_moves: `(${ITEM_BALANCE_COLUMNS}, documentId TEXT, moveIndex INTEGER, kind TEXT, warehouseId TEXT,
     lotNumber TEXT, expiryDate TEXT, quantityThousandths INTEGER, costValue INTEGER, costThousandths INTEGER,
     value INTEGER, costAdjustment INTEGER, details TEXT,
@@ -53,11 +48,14 @@ const INDEX_DEFINITIONS = {
   purchase_moves_by_item: `stock_moves (itemId, kind, businessDate, hlc) WHERE kind = 'purchase'`,
   documents_by_user: 'documents (userId, type, businessDate, hlc)',
   voided_documents_by_type: `documents (type, businessDate, hlc) WHERE status = 'voided'`,
+  unpaid_documents_by_type: 'documents (type, businessDate, hlc) WHERE openAmount > 0',
+  unpaid_documents_by_party: 'documents (partyId, type, businessDate, hlc) WHERE openAmount > 0',
+  unpaid_documents_by_user: 'documents (userId, type, businessDate, hlc) WHERE openAmount > 0',
   lot_receipts_by_lot: 'lot_receipts (lotNumber COLLATE NOCASE, itemId)',
   journal_lines_by_account: 'journal_lines (account, subledgerId, businessDate, hlc)',
   open_items_by_document: 'open_items (documentId)',
-  open_items_by_party: 'open_items (partyId, documentId)',
-  open_receivables_by_document: `open_items (account, documentId) WHERE account = 'receivable'`,
+  credit_open_items: `open_items (documentId) WHERE iif(account = 'receivable', amount < 0, amount > 0)`,
+  negative_batches: 'batch_balances (itemId) WHERE quantityThousandths < 0',
   batch_balances_by_expiry: `batch_balances (expiryDate, quantityThousandths) WHERE expiryDate <> ''`,
   items_by_search_text: 'items (searchText, id, isDeleted, isActive)',
   item_shortages_by_search_text: 'item_shortages (searchText)',
@@ -66,28 +64,10 @@ const INDEX_DEFINITIONS = {
   parties_by_search_text: 'parties (searchText)',
 };
 
-function buildShortageUpdate(itemId: string): string {
-  return `DELETE FROM item_shortages WHERE id = ${itemId};
-    INSERT INTO item_shortages SELECT id, searchText FROM items LEFT JOIN item_balances ON itemId = id
-    WHERE id = ${itemId} AND isActive AND NOT isDeleted AND NOT isService
-      AND coalesce(balanceThousandths, 0) <= minimumStockThousandths;`;
-}
-
-// Rows of these tables are written with REPLACE, which fires insert triggers only.
-const TRIGGER_DEFINITIONS = {
-  item_saved: `AFTER INSERT ON items BEGIN ${buildShortageUpdate('new.id')} END`,
-  item_balance_deleted: `AFTER DELETE ON item_balances BEGIN ${buildShortageUpdate('old.itemId')} END`,
-  item_balance_saved: `AFTER INSERT ON item_balances BEGIN ${buildShortageUpdate('new.itemId')}
-    UPDATE item_balances SET lastSaleDate = (
-      SELECT businessDate FROM stock_moves WHERE itemId = new.itemId AND kind = 'sale' ORDER BY businessDate DESC LIMIT 1
-    ) WHERE itemId = new.itemId; END`,
-};
-
 export const PROJECTION_TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
 
 export const PROJECTION_SCHEMA_STATEMENTS = [
   ...Object.entries(TABLE_DEFINITIONS).map(([name, definition]) => `CREATE TABLE ${name} ${definition}`),
   ...Object.entries(INDEX_DEFINITIONS).map(([name, definition]) => `CREATE INDEX ${name} ON ${definition}`),
   ...Object.entries(TRIGGER_DEFINITIONS).map(([name, definition]) => `CREATE TRIGGER ${name} ${definition}`),
-  ...Object.entries(TOTALS_TABLE_LAYOUTS).map(([name, layout]) => buildZeroRowTrigger(name, layout)),
 ];

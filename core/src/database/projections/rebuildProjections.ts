@@ -57,7 +57,7 @@ export async function rebuildProjections(db: Db, onProgress?: ProgressListener):
   await sql`UPDATE projection_version SET version = ${PROJECTION_VERSION}`.execute(db);
 }
 
-export async function rebuildOutdatedProjections(db: Db): Promise<void> {
+export async function rebuildOutdatedProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
   const { rows } = await sql<{ version: number }>`SELECT version FROM projection_version`.execute(db);
-  if (rows[0]?.version !== PROJECTION_VERSION) await rebuildProjections(db);
+  if (rows[0]?.version !== PROJECTION_VERSION) await rebuildProjections(db, onProgress);
 }

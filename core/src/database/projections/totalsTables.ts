@@ -18,6 +18,7 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
     daily_account_totals: { keyColumns: ['businessDate', 'account'], sumColumns: ['baseAmount'] },
     monthly_account_totals: { keyColumns: ['month', 'account'], sumColumns: ['baseAmount'] },
     daily_money_totals: { keyColumns: ['account', 'subledgerId', 'currency', 'businessDate'], sumColumns: ['amount'] },
+    daily_party_totals: { keyColumns: ['partyId', 'currency', 'businessDate'], sumColumns: ['amount'] },
     open_items: { keyColumns: ['partyId', 'currency', 'documentId', 'account'], sumColumns: ['amount', 'baseAmount'] },
     open_item_settlements: { keyColumns: ['openItemId', 'documentId'], sumColumns: ['amount', 'baseAmount'] },
     uncleared_bank_entries: {

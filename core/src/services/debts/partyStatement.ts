@@ -48,19 +48,25 @@ function buildLineFilter(
 }
 
 /** Works back from the current balance, so it reads nothing older than the period. */
+async function readOpeningBalance(db: Db, request: StatementRequest): Promise<number> {
+  const { partyId, currency, range } = request;
+  const { rows } = await sql<{ balance: number }>`
+    SELECT (SELECT coalesce(sum(amount), 0) FROM account_balances WHERE ${buildLineFilter(request)}) - (
+      SELECT coalesce(sum(amount), 0) FROM daily_party_totals
+      WHERE partyId = ${partyId} AND currency = ${currency} AND businessDate >= ${range.from}
+    ) AS balance`.execute(db);
+  return rows[0]?.balance ?? 0;
+}
+
 export async function readStatementSummary(db: Db, request: StatementRequest): Promise<StatementSummary> {
   const { from, to } = request.range;
-  const { rows } = await sql<Omit<StatementSummary, 'closingBalance'>>`
-    SELECT
-      (SELECT coalesce(sum(amount), 0) FROM account_balances WHERE ${buildLineFilter(request)})
-        - coalesce(sum(change), 0) AS openingBalance,
-      coalesce(sum(max(change, 0)) FILTER (WHERE businessDate <= ${to}), 0) AS debit,
-      coalesce(sum(max(-change, 0)) FILTER (WHERE businessDate <= ${to}), 0) AS credit
-    FROM (
-      SELECT businessDate, sum(amount) AS change FROM journal_lines INDEXED BY journal_lines_by_account
-      WHERE ${buildLineFilter(request)} AND businessDate >= ${from} GROUP BY businessDate, hlc, documentId
+  const { rows } = await sql<Pick<StatementSummary, 'debit' | 'credit'>>`
+    SELECT coalesce(sum(max(change, 0)), 0) AS debit, coalesce(sum(max(-change, 0)), 0) AS credit FROM (
+      SELECT sum(amount) AS change FROM journal_lines INDEXED BY journal_lines_by_account
+      WHERE ${buildLineFilter(request)} AND businessDate BETWEEN ${from} AND ${to} GROUP BY businessDate, hlc, documentId
     )`.execute(db);
-  const { openingBalance = 0, debit = 0, credit = 0 } = rows[0] ?? {};
+  const { debit = 0, credit = 0 } = rows[0] ?? {};
+  const openingBalance = await readOpeningBalance(db, request);
   return { openingBalance, debit, credit, closingBalance: openingBalance + debit - credit };
 }
 
@@ -85,7 +91,7 @@ export async function readStatementPage(db: Db, request: StatementRequest): Prom
     CROSS JOIN documents ON documents.id = documentId
     ORDER BY entry.businessDate, entry.hlc, documentId`.execute(db);
 
-  let balance = cursor ? Number(cursor[3]) : (await readStatementSummary(db, request)).openingBalance;
+  let balance = cursor ? Number(cursor[3]) : await readOpeningBalance(db, request);
   const rows = entries.map((entry) => {
     balance += entry.amount;
     return { ...entry, balance };

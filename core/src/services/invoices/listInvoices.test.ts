@@ -1,9 +1,10 @@
-import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
+import { addChequeEvent, CHEQUE_INPUT, createDebtFixtures } from '../../../test/debtFixtures';
 import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { ALL_DATES } from '../../domain';
+import { bounceCheque } from '../cheques';
 import { listInvoices } from '.';
 
 /** M-S-1 is paid, M-S-2 overdue, M-S-3 not yet due, M-S-4 voided and by the manager, and M-P-1 unpaid. */
@@ -15,10 +16,10 @@ async function createShop() {
   const lines = [{ itemId, quantity: '1', unitPrice: '1000' }];
   const credit = { partyId, payments: [{ method: 'credit' }] };
   await addSale(session, lines);
-  await addSale(session, lines, { ...credit, id: 'a', businessDate: '2027-04-01', dueDate: '2027-04-14' });
-  await addSale(session, lines, { ...credit, id: 'b', businessDate: '2027-04-02', dueDate: '2027-04-15' });
+  await addSale(session, lines, { ...credit, businessDate: '2027-04-01', dueDate: '2027-04-14' });
+  await addSale(session, lines, { ...credit, businessDate: '2027-04-02', dueDate: '2027-04-15' });
   await addVoid(session, (await addSale(manager, lines, credit)).id);
-  await addPurchase(session, lines, { ...credit, id: 'c', externalNumber: 'INV-77' });
+  await addPurchase(session, lines, { ...credit, externalNumber: 'INV-77' });
   return { session, manager, partyId, lines, credit };
 }
 
@@ -62,6 +63,32 @@ it('filters unpaid invoices by party', async () => {
   ]);
 });
 
+it('filters unpaid invoices by user', async () => {
+  const { session, manager, lines, credit } = await createShop();
+  await addSale(manager, lines, credit);
+
+  expect(await listNumbers(session, { userId: manager.userId, status: 'unpaid' })).toEqual(['M-S-5']);
+});
+
+it('lowers the open amounts by a receipt', async () => {
+  const { session, partyId } = await createShop();
+
+  await createDebtFixtures(session, partyId).addReceipt('1400');
+
+  expect((await listInvoices(session, { type: 'sale', status: 'unpaid' })).rows).toMatchObject([
+    { number: 'M-S-3', openAmount: 600 },
+  ]);
+});
+
+it('lists an invoice as unpaid again after its cheque bounces', async () => {
+  const { session, partyId } = await createShop();
+  const cheque = await createDebtFixtures(session, partyId).addReceipt('2000', CHEQUE_INPUT);
+
+  await addChequeEvent(session, bounceCheque, cheque.id);
+
+  expect(await listNumbers(session, { type: 'sale', status: 'unpaid' })).toEqual(['M-S-3', 'M-S-2']);
+});
+
 it('filters by user', async () => {
   const { session, manager } = await createShop();
 
@@ -86,7 +113,7 @@ it.each([
   { status: 'unpaid', expectedNumbers: ['M-S-3', 'M-S-2'] },
 ])('continues on a second page with status $status', async ({ status, expectedNumbers }) => {
   const { session, lines, credit } = await createShop();
-  for (const index of range(49)) await addSale(session, lines, { ...credit, id: `d${index}` });
+  for (let count = 0; count < 49; count++) await addSale(session, lines, credit);
 
   const { nextCursor } = await listInvoices(session, { status, range: ALL_DATES });
 

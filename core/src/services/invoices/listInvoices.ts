@@ -1,22 +1,11 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { compact } from 'es-toolkit';
-import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import {
-  addCalendarMonths,
-  getToday,
-  hasPermission,
-  INVOICE_TYPES,
-  isSupplierInvoice,
-  type AccessRule,
-  type InvoiceType,
-  type IsoDate,
-  type User,
-} from '../../domain';
+import { getToday, INVOICE_TYPES, type AccessRule, type InvoiceType, type IsoDate, type User } from '../../domain';
 import {
   buildDocumentCondition,
   chooseDocumentIndex,
-  DOCUMENT_LIST_COLUMNS,
   expandDocumentNumber,
   readDocumentPage,
   selectDocumentRows,
@@ -24,15 +13,7 @@ import {
   type DocumentListRow,
   type DocumentRowQuery,
 } from '../documents';
-import {
-  buildCursorFilter,
-  buildPage,
-  defineQuery,
-  listMasterRecords,
-  PAGE_SIZE,
-  type Page,
-  type ServiceContext,
-} from '../shared';
+import { defineQuery, listMasterRecords, type Page, type ServiceContext } from '../shared';
 
 export const VIEW_INVOICES: AccessRule = ['sales.create', 'sales.return', 'purchases.manage', 'documents.viewAll'];
 
@@ -53,30 +34,20 @@ export interface InvoiceListRow extends DocumentListRow {
   isOverdue: SqlBool;
 }
 
-const OPEN_AMOUNT = sql<number>`max(0, (
-  SELECT coalesce(sum(amount), 0) FROM open_items AS item WHERE item.documentId = documents.id
-) * CASE type WHEN 'sale' THEN 1 WHEN 'purchase' THEN -1 ELSE 0 END)`;
-
 function buildStatusFilter(status: InvoiceStatus | undefined, today: IsoDate): RawBuilder<SqlBool> {
   switch (status) {
     case 'paid':
-      return sql`status = 'effective' AND type IN ('sale', 'purchase') AND ${OPEN_AMOUNT} = 0`;
+      return sql`status = 'effective' AND type IN ('sale', 'purchase') AND openAmount = 0`;
     case 'unpaid':
-      return sql`${OPEN_AMOUNT} > 0`;
+      return sql`openAmount > 0`;
     case 'overdue':
       // As in aging, an invoice without a due date is due on its own date.
-      return sql`coalesce(dueDate, businessDate) < ${today} AND ${OPEN_AMOUNT} > 0`;
+      return sql`coalesce(dueDate, businessDate) < ${today} AND openAmount > 0`;
     case 'voided':
       return sql`status = 'voided'`;
     case undefined:
       return sql`true`;
   }
-}
-
-function selectDebtColumns(
-  today: IsoDate,
-): [AliasedRawBuilder<number, 'openAmount'>, AliasedRawBuilder<SqlBool, 'isOverdue'>] {
-  return [OPEN_AMOUNT.as('openAmount'), buildStatusFilter('overdue', today).as('isOverdue')];
 }
 
 async function listMatchingNumbers(db: Db, searchText: string): Promise<string[]> {
@@ -98,47 +69,11 @@ async function selectCandidates({ db, user }: ServiceContext, search: InvoiceSea
       toSqlList(await listMatchingNumbers(db, search.searchText)),
     );
   }
-  return selectDocumentRows(
-    db,
-    search.status === 'voided' ? 'voided_documents_by_type' : chooseDocumentIndex(user, search),
-  );
-}
-
-async function buildInvoiceCondition(
-  context: ServiceContext,
-  search: InvoiceSearch,
-  today: IsoDate,
-): Promise<RawBuilder<SqlBool>> {
-  const types = search.type ? [search.type] : INVOICE_TYPES;
-  return sql`${await buildDocumentCondition(context, { ...search, types })} AND ${buildStatusFilter(search.status, today)}`;
-}
-
-/** Reads open items, which skips every settled invoice. IDs are UUIDv7, so their order is the order of entry. */
-async function readDebtPage(
-  context: ServiceContext,
-  search: InvoiceSearch,
-  today: IsoDate,
-): Promise<Page<InvoiceListRow>> {
-  const { type, partyId, cursor } = search;
-  let query = context.db
-    .selectFrom('open_items')
-    .crossJoin('documents')
-    .select([...DOCUMENT_LIST_COLUMNS, ...selectDebtColumns(today)])
-    .whereRef('documents.id', '=', 'open_items.documentId')
-    .where(await buildInvoiceCondition(context, { ...search, cursor: null }, today))
-    .where(buildCursorFilter(['open_items.documentId'], '<', cursor));
-  // Each of the two conditions has an index in the order of the page, so only one is given.
-  if (partyId) query = query.where('open_items.partyId', '=', partyId);
-  else if (type)
-    query = query.where('open_items.account', '=', sql.lit(isSupplierInvoice(type) ? 'payable' : 'receivable'));
-  const rows = await query.orderBy('open_items.documentId', 'desc').limit(PAGE_SIZE).execute();
-  return buildPage(rows, (row) => [row.id]);
-}
-
-/** True when the search covers only one number, one shift or one month, whatever the number of invoices. */
-function hasFewCandidates(user: User, { searchText, range }: InvoiceSearch): boolean {
-  const isWithinMonth = !!range && range.to < addCalendarMonths(range.from, 1);
-  return !!searchText || isWithinMonth || !hasPermission(user, 'documents.viewAll');
+  if (search.status === 'voided') return selectDocumentRows(db, 'voided_documents_by_type');
+  const indexName = chooseDocumentIndex(user, search);
+  const listsDebts = search.status === 'unpaid' || search.status === 'overdue';
+  // A shift has few documents, so its index has no counterpart for unpaid ones.
+  return selectDocumentRows(db, listsDebts && indexName !== 'documents_by_shift' ? `unpaid_${indexName}` : indexName);
 }
 
 export const listInvoices = defineQuery({
@@ -146,12 +81,12 @@ export const listInvoices = defineQuery({
   async run(context, input: InvoiceSearch): Promise<Page<InvoiceListRow>> {
     const search = { ...input, searchText: input.searchText?.trim() };
     const today = getToday(context.platform.clock);
-    const listsDebts = search.status === 'unpaid' || search.status === 'overdue';
-    if (listsDebts && !hasFewCandidates(context.user, search)) return readDebtPage(context, search, today);
-
-    const candidates = await selectCandidates(context, search);
-    const condition = await buildInvoiceCondition(context, search, today);
-    return readDocumentPage(candidates.select(selectDebtColumns(today)).where(condition), search.cursor);
+    const types = search.type ? [search.type] : INVOICE_TYPES;
+    const query = (await selectCandidates(context, search))
+      .select(['openAmount', buildStatusFilter('overdue', today).as('isOverdue')])
+      .where(await buildDocumentCondition(context, { ...search, types }))
+      .where(buildStatusFilter(search.status, today));
+    return readDocumentPage(query, search.cursor);
   },
 });
 
