@@ -1,9 +1,12 @@
 export * from './invoiceActivity';
+export { getOpenItem } from './invoiceHistory';
 export * from './invoiceInput';
 export * from './invoiceTerms';
 export * from './listInvoices';
 export * from './postInvoice';
 export * from './postReturn';
+export * from './prepareUnlinkedReturn';
+export * from './returnAutosave';
 export * from './returnDrafts';
 export * from './returnInput';
 export * from './returnSource';

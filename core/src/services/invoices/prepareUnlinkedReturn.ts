@@ -13,6 +13,7 @@ import {
   subtractBatches,
   sumQuantities,
   toStoredCost,
+  type ExchangeRate,
   type InvoiceLine,
   type InvoiceReturnType,
   type ResolvedLine,
@@ -43,14 +44,16 @@ async function issueLines(
   });
 }
 
-/** Builds a return without an invoice, at the entered prices and today's exchange and VAT rates. */
+/** Builds a return without an invoice, at the entered prices and, unless `input` has its own, today's rates. */
 export async function prepareUnlinkedReturn(
   context: ServiceContext,
   type: InvoiceReturnType,
-  input: z.output<typeof unlinkedReturnInputSchema>,
+  input: z.output<typeof unlinkedReturnInputSchema> & { exchangeRate?: ExchangeRate | null },
 ): Promise<PreparedReturn> {
   const terms = await loadInvoiceTerms(context, { ...input, dueDate: null });
-  const { settings, currency, baseCurrency } = terms;
+  const { settings, baseCurrency } = terms;
+  const exchangeRate = terms.currency.id === baseCurrency.id ? null : input.exchangeRate;
+  const currency = exchangeRate ? { ...terms.currency, exchangeRate } : terms.currency;
   const getItem = await loadMasterRecords(
     context.db,
     'item',
@@ -87,7 +90,8 @@ export async function prepareUnlinkedReturn(
   });
   const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
   const { refund } = input;
-  const refundCurrency = terms.getCurrency(refund.currency ?? currency.id);
+  const refundCurrency =
+    refund.currency && refund.currency !== currency.id ? terms.getCurrency(refund.currency) : currency;
   const settlement = settleReturn({ ...amounts, currency, baseCurrency, method: refund.method, refundCurrency });
   return { terms, refund, fields: { ...terms.fields, ...amounts, ...settlement, lines, externalNumber } };
 }

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { idSchema, RETURN_TYPE_BY_SOURCE } from '../../domain';
+import {
+  defineCommand,
+  defineQuery,
+  findDocument,
+  listLocalValues,
+  removeLocalValue,
+  saveLocalValue,
+  type ServiceContext,
+} from '../shared';
+import { AUTOSAVE_ID_PREFIX } from '../startup';
+import { POST_ANY_RETURN, type ReturnInput, type UnlinkedReturnInput } from './returnInput';
+
+export type AnyReturnInput = ReturnInput | UnlinkedReturnInput;
+
+const returnAutosaveSchema = z.object({
+  type: z.enum(RETURN_TYPE_BY_SOURCE),
+  /** Null for a return without an invoice. */
+  sourceId: idSchema.nullable(),
+  /** The form's values as typed, which need not be valid. */
+  input: z.custom<AnyReturnInput>(),
+});
+
+export interface UnfinishedReturn extends z.infer<typeof returnAutosaveSchema> {
+  sourceNumber: string | null;
+}
+
+function getIdPrefix({ user }: ServiceContext): string {
+  return `${AUTOSAVE_ID_PREFIX}${user.id}:return:`;
+}
+
+/** A user has one autosave for each invoice, and one for each type without an invoice. A null `input` removes it. */
+export const saveReturnAutosave = defineCommand({
+  permission: POST_ANY_RETURN,
+  inputSchema: returnAutosaveSchema.extend({ input: returnAutosaveSchema.shape.input.nullable() }),
+  run(context, autosave) {
+    const id = getIdPrefix(context) + (autosave.sourceId ?? autosave.type);
+    return autosave.input ? saveLocalValue(context, id, autosave) : removeLocalValue(context, id);
+  },
+});
+
+/** The user's autosaved returns, except those that were posted just before the process ended or lost their invoice. */
+export const listUnfinishedReturns = defineQuery({
+  permission: POST_ANY_RETURN,
+  async run(context): Promise<UnfinishedReturn[]> {
+    const { db } = context;
+    const unfinishedReturns: UnfinishedReturn[] = [];
+    for (const autosave of await listLocalValues(db, getIdPrefix(context), returnAutosaveSchema)) {
+      const source = autosave.sourceId === null ? null : await findDocument(db, autosave.sourceId);
+      if (source?.status === 'voided' || (await findDocument(db, autosave.input.id))) continue;
+      unfinishedReturns.push({ ...autosave, sourceNumber: source?.document.number ?? null });
+    }
+    return unfinishedReturns;
+  },
+});
+
+/** Fits `autosaved` to the lines of `blank`, which lack whatever another return has used up since. */
+export function restoreReturnInput(blank: AnyReturnInput, autosaved: AnyReturnInput): AnyReturnInput {
+  if (!('sourceId' in blank && 'sourceId' in autosaved)) return autosaved;
+  const autosavedLines = new Map(autosaved.lines.map((line) => [line.sourceLineIndex, line]));
+  return { ...autosaved, lines: blank.lines.map((line) => autosavedLines.get(line.sourceLineIndex) ?? line) };
+}
