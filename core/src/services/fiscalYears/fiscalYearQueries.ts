@@ -67,3 +67,9 @@ export const getFiscalYearOverview = defineQuery({
     lockDate: (await getPeriodLock(context.db)).lockDate,
   }),
 });
+
+/** The oldest year that has ended and is still open. */
+export const findClosableFiscalYear = defineQuery({
+  permission: 'fiscalYears.manage',
+  run: async (context) => (await loadFiscalYears(context)).find(({ isClosable }) => isClosable) ?? null,
+});
