@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 import type { TextInputHandle, TextInputProps } from '../../components/TextInput';
 import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
 
-const FOCUS_CHECK_INTERVAL_MS = 300;
+const FOCUS_CHECK_INTERVAL_MS = 150;
 
 interface ScannerInput {
   inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
@@ -15,12 +15,12 @@ interface ScannerInput {
 }
 
 /**
- * The state of a text input that a keyboard scanner also types into. It takes the focus while `isEnabled`, and opens
- * the soft keyboard only when it is touched.
+ * The state of a text input that a keyboard scanner also types into. It takes the focus when it becomes `isUncovered`,
+ * and whenever no other input has it, so a scan behind a sheet arrives too. Only a touch opens the soft keyboard.
  */
-export function useScannerInput(isEnabled: boolean): ScannerInput {
+export function useScannerInput(isUncovered: boolean): ScannerInput {
   const inputRef = useRef<TextInputHandle>(null);
-  const takesFocus = use(ScreenVisibilityContext) && isEnabled;
+  const isScreenVisible = use(ScreenVisibilityContext);
   const [value, setValue] = useState('');
   const [isTouched, setIsTouched] = useState(false);
   const nativeText = useRef('');
@@ -28,18 +28,28 @@ export function useScannerInput(isEnabled: boolean): ScannerInput {
   const clearedPrefix = useRef('');
 
   useEffect(() => {
-    if (!takesFocus) return;
+    if (isScreenVisible && isUncovered) inputRef.current?.focus();
+  }, [isScreenVisible, isUncovered]);
+
+  useEffect(() => {
+    if (isTouched && !isUncovered) inputRef.current?.blur();
+  }, [isTouched, isUncovered]);
+
+  useEffect(() => {
+    if (!isScreenVisible) return;
     const input = inputRef.current;
-    input?.focus();
-    // No event reports that a dialog or an unmounted field has left the focus on no input.
+    let unfocusedCheckCount = 0;
+    // No event reports that a dialog or an unmounted field has left the focus on no input. One check is not enough,
+    // because React Native learns of a field's `autoFocus` only from a later native event.
     const timer = setInterval(() => {
-      if (!TextInput.State.currentlyFocusedInput()) input?.focus();
+      unfocusedCheckCount = TextInput.State.currentlyFocusedInput() ? 0 : unfocusedCheckCount + 1;
+      if (unfocusedCheckCount > 1) input?.focus();
     }, FOCUS_CHECK_INTERVAL_MS);
     return () => {
       clearInterval(timer);
       input?.blur();
     };
-  }, [takesFocus]);
+  }, [isScreenVisible]);
 
   function getText(): string {
     return nativeText.current.slice(clearedPrefix.current.length);

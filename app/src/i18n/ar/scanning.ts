@@ -4,6 +4,7 @@ export const scanning = {
   torchOn: 'تشغيل الإضاءة',
   torchOff: 'إطفاء الإضاءة',
   scanRejected: 'لم يُضف الباركود. أكمل هذه البيانات ثم امسحه من جديد.',
+  scanDeferred: 'قُرئ الباركود، وسيُضاف صنفه عند عودتك إلى الأصناف.',
   typeBarcode: 'اكتب الباركود',
   openSettings: 'فتح إعدادات الهاتف',
   camera: {

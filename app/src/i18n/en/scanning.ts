@@ -4,6 +4,7 @@ export const scanning = {
   torchOn: 'Turn the light on',
   torchOff: 'Turn the light off',
   scanRejected: 'The scan was not added. Finish this form, then scan again.',
+  scanDeferred: 'Scanned. It will be added when you return to the items.',
   typeBarcode: 'Type the barcode',
   openSettings: 'Open phone settings',
   camera: {
