@@ -1,6 +1,7 @@
 import { ApprovalRequiredError, ConfirmationRequiredError } from '@retail/core/domain';
 import type { Approval, Session } from '@retail/core/services/shared';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDialogs } from './useDialogs';
 import { useSession } from './useSession';
 
@@ -27,16 +28,26 @@ export function useCommand<Input, Result>(
   command: CommandFunction<Input, Result>,
   options: CommandOptions<Result> = {},
 ): CommandRunner<Input> {
+  const { t } = useTranslation();
   const session = useSession();
-  const { requestApproval, showError } = useDialogs();
+  const { requestApproval, showError, showNotice } = useDialogs();
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before React renders `isPending`.
   const isRunning = useRef(false);
 
+  /** The command has committed by now. Reporting an exception as its failure would make the user enter it again. */
+  function completeCommand(result: Result): void {
+    try {
+      options.onSuccess?.(result);
+    } catch (error) {
+      console.error(error);
+      showNotice({ title: t('followUpFailed.title'), message: t('followUpFailed.message') });
+    }
+  }
+
   async function attemptCommand(input: Input, approvals: Approval[]): Promise<void> {
     try {
-      const result = await command(session, input, approvals);
-      options.onSuccess?.(result);
+      completeCommand(await command(session, input, approvals));
     } catch (error) {
       if (!(error instanceof ApprovalRequiredError || error instanceof ConfirmationRequiredError)) throw error;
       const approval = await requestApproval(error);

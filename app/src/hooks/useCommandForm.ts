@@ -16,13 +16,20 @@ export interface CommandForm<Input extends FieldValues> {
   confirmDiscard: (discard: () => void) => void;
 }
 
+interface CommandFormOptions<Input, Result> {
+  defaultValues: NoInfer<DefaultValues<Input>>;
+  onSuccess: (result: Result) => void;
+  /** Called when the user agrees to lose their changes. */
+  onDiscard?: () => void;
+}
+
 /**
  * A form whose values are the input of `command`. The command validates them, and each error appears at its field.
  * Leaving the screen with unsaved changes asks first.
  */
 export function useCommandForm<Input extends FieldValues, Result>(
   command: CommandFunction<Input, Result>,
-  options: { defaultValues: NoInfer<DefaultValues<Input>>; onSuccess: (result: Result) => void },
+  options: CommandFormOptions<Input, Result>,
 ): CommandForm<Input> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,8 +44,11 @@ export function useCommandForm<Input extends FieldValues, Result>(
     onSuccess(result) {
       form.reset(form.getValues(), { keepValues: true });
       isCompleting.current = true;
-      options.onSuccess(result);
-      isCompleting.current = false;
+      try {
+        options.onSuccess(result);
+      } finally {
+        isCompleting.current = false;
+      }
     },
     onError(error) {
       if (!showFieldErrors(form, getErrorMessages(error))) showError(error);
@@ -53,7 +63,11 @@ export function useCommandForm<Input extends FieldValues, Result>(
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && discard());
+    }).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      options.onDiscard?.();
+      discard();
+    });
   }
 
   usePreventRemove(isDirty, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));

@@ -11,10 +11,17 @@ export interface ConfirmationOptions {
   isDestructive?: boolean;
 }
 
+export interface Notice {
+  title: string;
+  message: string;
+}
+
 export interface Dialogs {
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   /** Asks the user, or a manager by PIN, to override `refusal`. Resolves to null when they cancel. */
   requestApproval: (refusal: BusinessRuleError) => Promise<Approval | null>;
+  /** A message that stays until the user dismisses it. */
+  showNotice: (notice: Notice) => void;
   showError: (error: unknown) => void;
   /** A short confirmation that needs no answer. */
   showToast: (message: string) => void;

@@ -109,7 +109,7 @@ export function CashRegisterCards(): ReactElement {
     <QueryView query={useServiceQuery(getCashRegisterState, undefined)}>
       {(state) => (
         <Row gap="md" align="stretch" wrap>
-          <CashCard {...state} />
+          {state.balances.length > 0 && <CashCard {...state} />}
           <ShiftCard {...state} />
         </Row>
       )}

@@ -14,7 +14,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Toast, type ToastMessage } from '../../components/Toast';
-import { DialogsContext, type ConfirmationOptions, type Dialogs } from '../../hooks/useDialogs';
+import { DialogsContext, type ConfirmationOptions, type Dialogs, type Notice } from '../../hooks/useDialogs';
 import { useSessionState } from '../../hooks/useSession';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { PinEntry } from './PinEntry';
@@ -67,6 +67,14 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
       return openDialog((closeDialog) => <ConfirmationSheet {...options} onAnswer={closeDialog} />);
     }
 
+    function showNotice({ title, message }: Notice): void {
+      void openDialog<void>((closeDialog) => (
+        <Sheet title={title} onDismiss={closeDialog} footer={<Button label={t('ok')} onPress={closeDialog} />}>
+          <Text>{message}</Text>
+        </Sheet>
+      ));
+    }
+
     async function requestApprover(refusal: BusinessRuleError): Promise<User | null> {
       const message = getErrorMessage(refusal);
       if (refusal instanceof ApprovalRequiredError && !hasPermission(user, 'overrides.approve')) {
@@ -88,17 +96,10 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
         const approver = await requestApprover(refusal);
         return approver && { code: refusal.code, parameters: refusal.parameters, user: approver };
       },
+      showNotice,
       showError(error) {
         if (!(error instanceof BusinessRuleError || error instanceof InputValidationError)) console.error(error);
-        void openDialog<void>((closeDialog) => (
-          <Sheet
-            title={t('actionFailed')}
-            onDismiss={closeDialog}
-            footer={<Button label={t('ok')} onPress={closeDialog} />}
-          >
-            <Text>{getErrorMessage(error)}</Text>
-          </Sheet>
-        ));
+        showNotice({ title: t('actionFailed'), message: getErrorMessage(error) });
       },
       showToast: (text) => setToast({ text }),
     };

@@ -56,6 +56,10 @@ export const common = {
   loadFailed: 'تعذّر الفتح',
   actionFailed: 'لم تتم العملية',
   unexpectedError: 'حدث خطأ ولم يتغيّر شيء. تأكد من وجود مساحة فارغة في الهاتف ثم أعد المحاولة.',
+  followUpFailed: {
+    title: 'تمت العملية',
+    message: 'سُجّلت العملية فلا تُدخلها مرة أخرى. تعذّر فتح الخطوة التالية، فارجع وتابع عملك.',
+  },
   invalidValue: 'راجع هذه القيمة.',
   warning: 'تنبيه قبل المتابعة',
   managerApproval: 'موافقة المدير',

@@ -56,6 +56,10 @@ export const common = {
   loadFailed: 'This could not be opened',
   actionFailed: 'That did not go through',
   unexpectedError: 'Something went wrong and nothing was changed. Check that the phone has free space, then try again.',
+  followUpFailed: {
+    title: 'That went through',
+    message: 'It is recorded, so do not enter it again. The screen could not move on: go back and continue from there.',
+  },
   invalidValue: 'Check this value.',
   warning: 'Check before you continue',
   managerApproval: 'Manager approval',
