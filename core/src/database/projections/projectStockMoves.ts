@@ -23,6 +23,9 @@ import {
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
 
+/** Revaluing many more items between two statements would freeze the screen. */
+const ITEM_BATCH_SIZE = 250;
+
 interface StockChanges {
   added: OrderedStockMove[];
   removed: OrderedStockMove[];
@@ -116,13 +119,13 @@ async function revalueNextPages(
 /** Adds and removes stock moves. Each affected item is revalued from its earliest changed move onwards. */
 export async function projectStockMoves(db: Db, totals: TotalsBuffer, changes: StockChanges): Promise<void> {
   const changedMovesByItem = groupBy([...changes.added, ...changes.removed], (move) => move.itemId);
-  let revaluations = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
+  const revaluations = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
     itemId,
     startTime: changedMoves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest)),
     changedMoves,
   }));
   while (revaluations.length > 0) {
-    revaluations = await revalueNextPages(db, totals, changes, revaluations);
+    revaluations.push(...(await revalueNextPages(db, totals, changes, revaluations.splice(0, ITEM_BATCH_SIZE))));
     // A count on the next page needs `batch_balances` to agree with the stored moves.
     if (revaluations.length > 0) await totals.writeChanges(db);
   }
