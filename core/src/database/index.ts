@@ -1,7 +1,7 @@
 export * from './collections';
 export { loadMasterData } from './masterDataCache';
 export * from './openDatabase';
-export * from './projections/rebuildProjections';
+export { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
 export * from './queryBuilder';
 export type { Checkpoint } from './storage/SqliteStorageInstance';
 export * from './tables';

@@ -3,7 +3,8 @@ import type { CorePlatform, SqlConnection } from '../platform';
 import { openCollections, type CollectionDocuments, type CollectionName, type Collections } from './collections';
 import { runWithMasterDataCache } from './masterDataCache';
 import { migrateDatabase } from './migrations';
-import { rebuildOutdatedProjections, type ProgressListener } from './projections/rebuildProjections';
+import type { ProgressListener } from './projections/rebuildProjections';
+import { upgradeProjections } from './projections/upgradeProjections';
 import { createQueryBuilder, toSqlList, type Db } from './queryBuilder';
 import { runInScratchDatabase } from './scratchDatabase';
 import { OPEN_TRANSACTION_CONTEXT } from './storage/SqliteStorageInstance';
@@ -119,10 +120,8 @@ export async function openDatabase(
 
   try {
     const writer = new Writer(await openConnection());
-    await writer.runTransaction(async () => {
-      await migrateDatabase(writer.db);
-      await rebuildOutdatedProjections(writer.db, onRebuildProgress);
-    });
+    await writer.runTransaction(() => migrateDatabase(writer.db));
+    await upgradeProjections(writer, onRebuildProgress);
     const readConnection = await openConnection();
     const reader = createQueryBuilder(readConnection);
     const rxDatabase = await openCollections({ writer, reader }, platform.crypto);

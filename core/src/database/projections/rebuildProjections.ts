@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../queryBuilder';
 import { projectDocuments } from './projectDocuments';
-import { PROJECTION_SCHEMA_STATEMENTS, PROJECTION_TABLE_NAMES, PROJECTION_VERSION } from './projectionSchema';
+import { PROJECTION_SCHEMA_STATEMENTS, PROJECTION_TABLE_NAMES } from './projectionSchema';
 import { projectMasterRecords } from './projectMasterRecords';
 
 const PAGE_SIZE = 200;
@@ -26,38 +26,43 @@ function* parseInBatches(rows: readonly { data: string }[]): Generator<never[]> 
   yield documents;
 }
 
-async function projectCollection(
+const PROJECTORS = { master_data: projectMasterRecords, posted_documents: projectDocuments };
+
+/** Projects the records after `startSequence`, and yields the completed fraction after each page. */
+export async function* projectPages(
   db: Db,
-  tableName: 'master_data' | 'posted_documents',
-  project: (db: Db, documents: never[]) => Promise<void>,
-  onProgress?: ProgressListener,
-): Promise<void> {
+  tableName: keyof typeof PROJECTORS,
+  startSequence = 0,
+): AsyncGenerator<number> {
   const collection = db.selectFrom(tableName).select(['sequence', 'data']);
   const lastSequence = (await collection.orderBy('sequence', 'desc').limit(1).executeTakeFirst())?.sequence ?? 0;
-  let sequence = 0;
+  let sequence = startSequence;
   while (sequence < lastSequence) {
     const rows = await collection.where('sequence', '>', sequence).orderBy('sequence').limit(PAGE_SIZE).execute();
-    for (const documents of parseInBatches(rows)) await project(db, documents);
+    for (const records of parseInBatches(rows)) await PROJECTORS[tableName](db, records);
     sequence = rows.at(-1)?.sequence ?? lastSequence;
-    onProgress?.(sequence / lastSequence);
+    yield sequence / lastSequence;
   }
 }
 
-/** Creates the projection tables in the main schema, and fills them from `master_data` and `posted_documents`. */
-export async function buildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
+export async function dropProjections(db: Db): Promise<void> {
+  for (const tableName of PROJECTION_TABLE_NAMES) await db.schema.dropTable(tableName).ifExists().execute();
+}
+
+/** Creates the projection tables in the main schema, with the master records and without the documents. */
+export async function createProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
   for (const statement of PROJECTION_SCHEMA_STATEMENTS) await sql.raw(statement).execute(db);
-  await projectCollection(db, 'master_data', projectMasterRecords);
-  await projectCollection(db, 'posted_documents', projectDocuments, onProgress);
+  // Only documents count as progress, but the listener can cancel here too.
+  for await (const _fraction of projectPages(db, 'master_data')) onProgress?.(0);
+}
+
+export async function buildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
+  await createProjections(db, onProgress);
+  for await (const fraction of projectPages(db, 'posted_documents')) onProgress?.(fraction);
 }
 
 /** Recreates every projection. The caller holds a transaction. */
 export async function rebuildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
-  for (const tableName of PROJECTION_TABLE_NAMES) await db.schema.dropTable(tableName).ifExists().execute();
+  await dropProjections(db);
   await buildProjections(db, onProgress);
-  await sql`UPDATE projection_version SET version = ${PROJECTION_VERSION}`.execute(db);
-}
-
-export async function rebuildOutdatedProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
-  const { rows } = await sql<{ version: number }>`SELECT version FROM projection_version`.execute(db);
-  if (rows[0]?.version !== PROJECTION_VERSION) await rebuildProjections(db, onProgress);
 }

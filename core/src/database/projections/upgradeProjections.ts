@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { Db } from '../queryBuilder';
+import type { Writer } from '../storage/Writer';
+import { PROJECTION_VERSION } from './projectionSchema';
+import { createProjections, dropProjections, projectPages, type ProgressListener } from './rebuildProjections';
+
+/** The stored version while the tables have the current schema and lack the newest documents. */
+const INCOMPLETE_VERSION = -PROJECTION_VERSION;
+const PAGES_PER_TRANSACTION = 25;
+
+async function readVersion(db: Db): Promise<number> {
+  const { rows } = await sql<{ version: number }>`SELECT version FROM projection_version`.execute(db);
+  return rows[0]?.version ?? 0;
+}
+
+async function writeVersion(db: Db, version: number): Promise<void> {
+  await sql`UPDATE projection_version SET version = ${version}`.execute(db);
+}
+
+/** Documents are projected in the order of their sequence. */
+async function readLastProjectedSequence(db: Db): Promise<number> {
+  const { rows } = await sql<{ sequence: number }>`
+    SELECT sequence FROM posted_documents WHERE id = (SELECT id FROM documents ORDER BY rowid DESC LIMIT 1)`.execute(
+    db,
+  );
+  return rows[0]?.sequence ?? 0;
+}
+
+async function projectNextDocuments(db: Db, onProgress?: ProgressListener): Promise<void> {
+  let pageCount = 0;
+  for await (const fraction of projectPages(db, 'posted_documents', await readLastProjectedSequence(db))) {
+    onProgress?.(fraction);
+    if (++pageCount === PAGES_PER_TRANSACTION) return;
+  }
+  await writeVersion(db, PROJECTION_VERSION);
+}
+
+/** Reads the version in the transaction, since another process can be upgrading the same file. */
+async function runUpgradeStep(db: Db, onProgress?: ProgressListener): Promise<void> {
+  const version = await readVersion(db);
+  if (version === PROJECTION_VERSION) return;
+  if (version === INCOMPLETE_VERSION) return projectNextDocuments(db, onProgress);
+  const isNewFile = version === 0;
+  if (!isNewFile) onProgress?.(0);
+  await dropProjections(db);
+  await createProjections(db);
+  await writeVersion(db, INCOMPLETE_VERSION);
+}
+
+/**
+ * Rebuilds projections of another version. That takes minutes in a large shop, so it commits in steps: the write-ahead
+ * log stays small, and a killed process loses only its last step.
+ */
+export async function upgradeProjections(writer: Writer, onProgress?: ProgressListener): Promise<void> {
+  while ((await readVersion(writer.db)) !== PROJECTION_VERSION)
+    await writer.runTransaction(() => runUpgradeStep(writer.db, onProgress));
+}
