@@ -141,8 +141,11 @@ function inspectInvoice(bytes: Uint8Array): Inspection {
   const invoice = readUblFile(bytes);
   const description = { ...invoice, total: invoice.totals.taxInclusiveAmount };
   try {
-    const { isReturn } = allocateUblTotal(invoice, { decimals: DECIMALS_BY_CURRENCY[invoice.currency] ?? 2 });
-    return { ...description, postsAs: isReturn ? 'purchaseReturn' : 'purchase', errors: [] };
+    const { isReturn, reversedLines } = allocateUblTotal(invoice, {
+      decimals: DECIMALS_BY_CURRENCY[invoice.currency] ?? 2,
+    });
+    const postsAs = isReturn ? 'purchaseReturn' : 'purchase';
+    return { ...description, postsAs, reversedLines: reversedLines.map(({ line }) => line?.name), errors: [] };
   } catch (error) {
     return { ...description, errors: [describeRefusal(error)] };
   }

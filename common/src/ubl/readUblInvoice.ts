@@ -7,7 +7,9 @@ import { findDate, findDecimal, findText, requireValue } from './ublValues';
 import { findElements, parseUblRoot } from './ublXml';
 
 const MAX_LINE_COUNT = 2000;
-const CREDIT_NOTE_TYPE_CODE = '381';
+// UNCL 1001.
+const CREDIT_NOTE_TYPE_CODES = ['81', '83', '261', '262', '296', '308', '381', '396', '420', '458', '532'];
+const ADVANCE_TYPE_CODES = ['325', '386'];
 const ADDRESS_ELEMENTS = ['BuildingNumber', 'StreetName', 'AddressLine/Line', 'CitySubdivisionName', 'CityName'];
 
 /**
@@ -16,17 +18,16 @@ const ADDRESS_ELEMENTS = ['BuildingNumber', 'StreetName', 'AddressLine/Line', 'C
  */
 export function readUblInvoice(xml: string): UblInvoice {
   const root = parseUblRoot(xml);
-  const isCreditNote = root.localName === 'CreditNote' || findText(root, 'InvoiceTypeCode') === CREDIT_NOTE_TYPE_CODE;
   const currency = readCurrency(root);
   const taxTotals = findTaxTotals(root, currency);
   const invoice: Omit<UblInvoice, 'totals'> = {
-    type: isCreditNote ? 'creditNote' : 'invoice',
+    type: readType(root),
     number: requireValue(root, 'ID', findText),
     uuid: findText(root, 'UUID'),
     issueDate: requireValue(root, 'IssueDate', findDate),
     dueDate: findDate(root, 'DueDate') ?? findDate(root, 'PaymentMeans/PaymentDueDate'),
     currency,
-    referencedInvoiceNumber: findText(root, 'BillingReference/InvoiceDocumentReference/ID'),
+    referencedInvoiceNumber: readReferencedNumber(root),
     supplier: readParty(root, 'AccountingSupplierParty/Party'),
     customer: readParty(root, 'AccountingCustomerParty/Party'),
     lines: readLines(root),
@@ -34,6 +35,12 @@ export function readUblInvoice(xml: string): UblInvoice {
     taxSubtotals: taxTotals.flatMap((taxTotal) => findElements(taxTotal, 'TaxSubtotal')).map(readTaxSubtotal),
   };
   return { ...invoice, totals: readTotals(root, invoice, taxTotals) };
+}
+
+function readType(root: Element): UblInvoice['type'] {
+  const typeCode = findText(root, 'InvoiceTypeCode') ?? '';
+  if (root.localName === 'CreditNote' || CREDIT_NOTE_TYPE_CODES.includes(typeCode)) return 'creditNote';
+  return ADVANCE_TYPE_CODES.includes(typeCode) ? 'advanceInvoice' : 'invoice';
 }
 
 function readCurrency(root: Element): string {
@@ -47,6 +54,11 @@ function readCurrency(root: Element): string {
 
 function findAmountCurrency(parent: Element, path: string): string | null {
   return findElements(parent, path)[0]?.getAttribute('currencyID')?.trim().toUpperCase() || null;
+}
+
+function readReferencedNumber(root: Element): string | null {
+  const path = 'BillingReference/InvoiceDocumentReference/ID';
+  return findElements(root, path).length === 1 ? findText(root, path) : null;
 }
 
 function readParty(root: Element, path: string): UblParty {

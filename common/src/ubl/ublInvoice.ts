@@ -62,14 +62,14 @@ export interface UblTotals {
 
 /** Amounts keep the file's signs, and dates are `YYYY-MM-DD`. */
 export interface UblInvoice {
-  /** `creditNote` for a `CreditNote`, and for an `Invoice` with type code 381. */
-  type: 'invoice' | 'creditNote';
+  /** An `Invoice` can be a credit note by its type code. An `advanceInvoice` is a pro forma or prepayment invoice. */
+  type: 'invoice' | 'creditNote' | 'advanceInvoice';
   number: string;
   uuid: string | null;
   issueDate: string;
   dueDate: string | null;
   currency: string;
-  /** The number of the invoice that this document corrects. */
+  /** The number of the invoice that this document corrects. Null if it corrects several. */
   referencedInvoiceNumber: string | null;
   supplier: UblParty;
   customer: UblParty;

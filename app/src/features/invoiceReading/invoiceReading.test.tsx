@@ -3,7 +3,7 @@ import { createInvoiceReview, listInvoiceReviews } from '@retail/core/services/i
 import { addItem, addParty } from '@retail/core/test/fixtures';
 import { signInToFakeServer, THREE_LINE_SCAN } from '@retail/core/test/licenseFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 const MISREAD_SCAN = createScanResponse({
@@ -106,7 +106,7 @@ it('posts a credit note as a return', async () => {
   await pressButton('Save return');
   await pressButton('Continue anyway');
 
-  expect(await screen.findByText(/Return .M-D-1. saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Return M-D-1 saved/, TEXT_OPTIONS)).toBeOnTheScreen();
 });
 
 it('offers the gallery when the camera is not allowed', async () => {

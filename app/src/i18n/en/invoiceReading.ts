@@ -28,7 +28,8 @@ export const invoiceReading = {
   review: {
     title: 'Review the invoice',
     creditNoteTitle: 'Review the credit note',
-    creditNote: 'This is a credit note. Saving it returns the goods to the supplier.',
+    returnedLines: 'The negative lines are saved as a return, which is deducted from this purchase.',
+    purchasedLines: 'The negative lines are saved as a purchase, which is deducted from this return.',
     unlinkedCount_one: '{{count}} line needs an item.',
     unlinkedCount_other: '{{count}} lines need an item.',
     createAll: 'Create all',
@@ -44,7 +45,21 @@ export const invoiceReading = {
     ended: 'This review has ended',
     returnSaved: 'Return {{number, ltr}} saved',
   },
+  creditedPurchase: {
+    linked: 'Return against {{number, ltr}}',
+    linkedHint: 'Reduces its debt first. The goods leave at its cost.',
+    none: 'Return without a purchase',
+    noneHint: 'Choose the purchase, so that its debt is reduced.',
+    choose: 'Which purchase is credited?',
+    empty: 'No purchases from this supplier',
+    otherCurrency: 'That purchase is in another currency.',
+  },
   line: {
+    returned: 'Returned',
+    purchased: 'Purchased',
+    rebate: 'Discount only',
+    markRebate: 'A discount: no goods go back',
+    markReturned: 'The goods go back',
     suggestion: '{{name}}?',
     link: 'Choose an item',
     create: 'New item',
@@ -74,7 +89,13 @@ export const invoiceReading = {
     scanHasNoLines: 'Could not read invoice; enter manually',
     lineNotLinked: 'Choose an item for this line, create one, or remove the line.',
     reviewTypeDiffers: 'An invoice is saved as a purchase, and a credit note as a return.',
-    creditNoteHasOwnRate: 'A return uses the current exchange rate. Turn off the invoice’s own rate.',
+    reversedLinesExceedTotal: 'The negative lines come to more than the others. Check the quantities and prices.',
+    reversedLinesNeedSupplier:
+      'Choose or add the supplier first. The purchase and the return are settled on their account.',
+    creditedItemsNotOnPurchase:
+      'These goods are not on purchase {{number, ltr}}, so they leave at their average cost: {{itemNames}}',
+    creditBelowPurchasePrice:
+      'The credit is less than you paid on {{number, ltr}} for: {{itemNames}}. If you kept the goods, tap the line’s item and choose “A discount: no goods go back”.',
     supplierCurrencyDiffers: 'The invoice is in {{invoiceCurrency}}, but its amounts will be recorded in {{currency}}.',
     supplierTotalDiffers: 'The invoice’s total is {{invoiceTotal}}, but the lines come to {{total}}.',
   },

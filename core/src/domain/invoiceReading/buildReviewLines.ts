@@ -53,8 +53,14 @@ function applyAllowance(lines: SupplierLine[], allowance: InvoiceAdjustment, cur
 }
 
 function addVatToCost(lines: SupplierLine[], vat: string, currency: Currency): SupplierLine[] {
-  const weights = lines.map((line) => calculatePercentage(calculateAmount(line, currency), line.vatRate ?? '0'));
-  return distributeChange(lines, toMinorUnits(vat, currency), weights, currency);
+  const [reversedLines, mainLines] = partition(lines, ({ isReversed }) => isReversed);
+  const calculateVat = (line: SupplierLine): number =>
+    calculatePercentage(calculateAmount(line, currency), line.vatRate ?? '0');
+  const reversedVat = sumBy(reversedLines, calculateVat);
+  return [
+    ...distributeChange(mainLines, toMinorUnits(vat, currency) + reversedVat, mainLines.map(calculateVat), currency),
+    ...distributeChange(reversedLines, reversedVat, reversedLines.map(calculateVat), currency),
+  ];
 }
 
 function buildChargeLine({ reason, amount, vatRate }: InvoiceAdjustment): SupplierLine {
@@ -85,7 +91,7 @@ export function isVatAddedToCost(
   { vat, pricesIncludeVat }: Pick<SupplierInvoice, 'vat' | 'pricesIncludeVat'>,
   shopVatRate: string,
 ): boolean {
-  return !isPositive(shopVatRate) && isPositive(vat) && !pricesIncludeVat;
+  return !isPositive(shopVatRate) && !new Big(vat ?? 0).eq(0) && !pricesIncludeVat;
 }
 
 /**
@@ -109,7 +115,9 @@ export function buildReviewLines(invoice: SupplierInvoice, currency: Currency, s
   for (const allowance of rateAllowances) lines = applyAllowance(lines, allowance, currency);
   if (isVatAddedToCost(invoice, shopVatRate)) lines = addVatToCost(lines, invoice.vat ?? '0', currency);
 
-  const hasVat = invoice.vat === null ? [...vatRates].some(isPositive) : isPositive(invoice.vat);
+  const hasVat =
+    isPositive(invoice.vat) ||
+    lines.some((line) => isPositive(line.vatRate) && (invoice.vat === null || line.isReversed));
   const chargesVat = hasVat && isPositive(shopVatRate);
   const sumAmounts = (adjustments: InvoiceAdjustment[]): string =>
     toAmountText(

@@ -28,6 +28,8 @@ export const invoiceReviewSchema = z.object({
   checkedGoodsKeys: z.array(z.string()),
   /** Stored together with the purchase. */
   newItems: z.array(itemSchema),
+  /** The user's choice of the purchase that a credit note corrects, or empty for none. Null follows `referencedNumber`. */
+  creditedPurchaseId: z.string().nullable().default(null),
 });
 export type InvoiceReview = z.output<typeof invoiceReviewSchema>;
 

@@ -28,7 +28,10 @@ export const supplierLineSchema = z.object({
   vatRate: optionalDecimalSchema,
   lotNumber: optionalTextSchema,
   expiryDate: optionalDateSchema,
+  /** A credited line that is a service moves no goods, whatever its item: it is a rebate. */
   isService: z.boolean().default(false),
+  /** A line that is deducted from the total: goods returned on an invoice, or goods charged on a credit note. */
+  isReversed: z.boolean().default(false),
 });
 export type SupplierLine = z.output<typeof supplierLineSchema>;
 
@@ -64,7 +67,11 @@ export const supplierInvoiceSchema = z.object({
   hasExactAmounts: z.boolean().default(false),
   lines: z.array(supplierLineSchema).min(1, 'linesRequired').max(MAX_INVOICE_LINE_COUNT, 'tooManyLines'),
   adjustments: z.array(adjustmentSchema).default([]),
-  vat: optionalDecimalSchema,
+  /** Negative if the reversed lines have more VAT than the others. */
+  vat: z
+    .templateLiteral([z.enum(['', '-']), decimalSchema])
+    .nullable()
+    .default(null),
   /** Includes VAT. */
   total: optionalDecimalSchema,
 });

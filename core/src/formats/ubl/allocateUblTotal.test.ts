@@ -42,13 +42,16 @@ function buildInvoice(lines, adjustments = [], vatRounding = 0) {
 }
 
 function calculatePostedTotals(invoice) {
-  const { lines, pricesIncludeVat } = allocateUblTotal(invoice, CURRENCY);
-  const pricedLines = lines.map(({ amount, vatRate }) => ({
-    quantity: '1',
-    unitPrice: toMajorUnits(amount, CURRENCY),
-    vatRate,
-  }));
-  return calculateInvoiceTotals({ lines: pricedLines, pricesIncludeVat, currency: CURRENCY });
+  const { lines, reversedLines, pricesIncludeVat } = allocateUblTotal(invoice, CURRENCY);
+  const [main, reversed] = [lines, reversedLines].map((documentLines) => {
+    const pricedLines = documentLines.map(({ amount, vatRate }) => ({
+      quantity: '1',
+      unitPrice: toMajorUnits(amount, CURRENCY),
+      vatRate,
+    }));
+    return calculateInvoiceTotals({ lines: pricedLines, pricesIncludeVat, currency: CURRENCY });
+  });
+  return { total: main.total - reversed.total, vat: main.vat - reversed.vat };
 }
 
 it('gives an allowance to the lines of its VAT rate', () => {
@@ -81,13 +84,44 @@ it('imports a negative invoice as a return', () => {
   });
 });
 
-it('refuses an invoice with a returned line', () => {
-  const invoice = buildInvoice([
-    { amount: 3000, vatRate: '15' },
-    { amount: -1000, vatRate: '15' },
-  ]);
+it('separates a returned line, and gives the allowance to the others', () => {
+  const invoice = buildInvoice(
+    [
+      { amount: 3000, vatRate: '15' },
+      { amount: -1000, vatRate: '15' },
+    ],
+    [{ amount: -200, vatRate: '15' }],
+  );
 
-  expect(() => allocateUblTotal(invoice, CURRENCY)).toThrow('ublMixedSigns');
+  expect(allocateUblTotal(invoice, CURRENCY)).toMatchObject({
+    lines: [{ amount: 2800 }],
+    reversedLines: [{ amount: 1000 }],
+    total: 2070,
+  });
+});
+
+it('refuses a prepayment invoice', () => {
+  expect(() => allocateUblTotal(readUblFile(Buffer.from(XML.replace('>380<', '>386<'))), CURRENCY)).toThrow(
+    'ublAdvanceInvoice',
+  );
+});
+
+it("keeps the supplier's total for any mix of positive and negative lines", () => {
+  const line = fc.record({
+    amount: fc.integer({ min: -100_000, max: 100_000 }),
+    vatRate: fc.constantFrom('0', '5', '15'),
+  });
+
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1 }), (lines) => {
+      const invoice = buildInvoice(lines);
+
+      expect(toMajorUnits(calculatePostedTotals(invoice).total, CURRENCY)).toBe(
+        invoice.totals.taxInclusiveAmount.replace('-', ''),
+      );
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
 
 it('refuses a total that the lines do not explain', () => {

@@ -1,6 +1,6 @@
 import type { UblInvoice, UblLine } from '@retail/common/ubl';
 import Big from 'big.js';
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import {
   BusinessRuleError,
   calculatePercentage,
@@ -28,6 +28,8 @@ export interface UblAllocation {
   isReturn: boolean;
   pricesIncludeVat: boolean;
   lines: AllocatedLine[];
+  /** The lines whose sign is opposite to the total's. Their amounts are positive, and deducted from `vat` and `total`. */
+  reversedLines: AllocatedLine[];
   vat: number;
   total: number;
 }
@@ -63,7 +65,7 @@ function calculateEffectiveRate({ vat, total }: FileAmounts): string {
 }
 
 /** Leaves out lines without a quantity or an amount, which only refer to an advance payment. */
-function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts, sign: number): AllocatedLine[] {
+function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts): AllocatedLine[] {
   const defaultRate = taxSubtotals.length === 1 ? taxSubtotals[0]?.vatRate : null;
   const netLines = lines
     .filter(({ quantity, netAmount }) => quantity !== '0' || netAmount !== '0')
@@ -73,15 +75,27 @@ function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts,
       amount: amounts.toAmount(line.netAmount),
     }));
   if (netLines.length === 0) throw new BusinessRuleError('ublMissingElement', { element: 'InvoicedQuantity' });
-  const returned = netLines.find(({ line, amount }) => amount < 0 || (sign > 0 && line.quantity.startsWith('-')));
-  if (returned) throw new BusinessRuleError('ublMixedSigns', { itemName: returned.line.name });
   return netLines;
+}
+
+/** Only its quantity tells the direction of a purchase's line without an amount. */
+function isReversed({ line, amount }: AllocatedLine, isReturn: boolean): boolean {
+  if (isReturn || !line?.quantity.startsWith('-')) return amount < 0;
+  if (amount > 0) throw new BusinessRuleError('ublInvalidValue', { element: 'InvoicedQuantity', value: line.quantity });
+  return true;
+}
+
+function addVatByRate(netLines: readonly AllocatedLine[]): Map<string, number> {
+  const netByRate = new Map<string, number>();
+  for (const { vatRate, amount } of netLines) netByRate.set(vatRate, (netByRate.get(vatRate) ?? 0) + amount);
+  return new Map([...netByRate].map(([vatRate, net]) => [vatRate, net + calculatePercentage(net, vatRate)]));
 }
 
 /** The VAT breakdown has each rate's amount after allowances and charges. Without one, the lines give the proportions. */
 function calculateGrossByRate(
   invoice: UblInvoice,
   lines: readonly AllocatedLine[],
+  reversedGrossByRate: Map<string, number>,
   { toAmount, total, tolerance }: FileAmounts,
 ): Map<string, number> {
   const grossByRate = new Map<string, number>();
@@ -100,6 +114,12 @@ function calculateGrossByRate(
       if (vatRate !== null) addNet(vatRate, (isCharge ? 1 : -1) * toAmount(amount));
     }
     return grossByRate;
+  }
+  for (const [vatRate, gross] of reversedGrossByRate) {
+    if (grossByRate.has(vatRate)) addGross(vatRate, gross);
+    const isRoundingResidue =
+      (grossByRate.get(vatRate) ?? 0) <= tolerance && !lines.some((line) => line.vatRate === vatRate);
+    if (isRoundingResidue) grossByRate.delete(vatRate);
   }
   const untaxedCharges = total - sumBy([...grossByRate], ([, gross]) => gross);
   if (untaxedCharges > tolerance) addGross('0', untaxedCharges);
@@ -144,6 +164,10 @@ function listRateTotals(grossLines: readonly AllocatedLine[]): { vatRate: string
   });
 }
 
+function sumAmounts(lines: readonly AllocatedLine[]): number {
+  return sumBy(lines, ({ amount }) => amount);
+}
+
 function sumVat(grossLines: readonly AllocatedLine[]): number {
   return sumBy(listRateTotals(grossLines), ({ vat }) => vat);
 }
@@ -153,32 +177,43 @@ function sumVat(grossLines: readonly AllocatedLine[]): number {
  * amounts has exactly that total. The amounts include VAT only where no amounts without it round to the total.
  */
 export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): UblAllocation {
+  // The final invoice repeats its amounts, so posting both would count them twice.
+  if (invoice.type === 'advanceInvoice') throw new BusinessRuleError('ublAdvanceInvoice');
   const { totals } = invoice;
   const sign = totals.taxInclusiveAmount.startsWith('-') ? -1 : 1;
   const toAmount = (decimal: string): number => checkAmountLimit(toMinorUnits(new Big(decimal).times(sign), currency));
-  const total = toAmount(totals.taxInclusiveAmount);
+  const isReturn = invoice.type === 'creditNote' || sign < 0;
   const tolerance = invoice.lines.length + 1 + Math.abs(toAmount(totals.roundingAmount));
-  const amounts = { toAmount, total, tolerance, vat: toAmount(totals.taxAmount) };
+  const stated = { toAmount, tolerance, total: toAmount(totals.taxInclusiveAmount), vat: toAmount(totals.taxAmount) };
 
-  function requireCloseAmounts(code: 'ublTotalsDiffer' | 'ublVatDiffers', stated: number, calculated: number): void {
-    if (Math.abs(stated - calculated) <= tolerance) return;
+  function requireCloseAmounts(code: 'ublTotalsDiffer' | 'ublVatDiffers', expected: number, actual: number): void {
+    if (Math.abs(expected - actual) <= tolerance) return;
     throw new BusinessRuleError(code, {
-      statedAmount: formatAmount(stated, currency),
-      calculatedAmount: formatAmount(calculated, currency),
+      statedAmount: formatAmount(expected, currency),
+      calculatedAmount: formatAmount(actual, currency),
     });
   }
 
-  const netLines = listNetLines(invoice, amounts, sign);
+  const signedLines = listNetLines(invoice, stated);
   const adjustment = toAmount(totals.chargeAmount) - toAmount(totals.allowanceAmount);
-  requireCloseAmounts('ublTotalsDiffer', total, sumBy(netLines, ({ amount }) => amount) + adjustment + amounts.vat);
+  requireCloseAmounts('ublTotalsDiffer', stated.total, sumAmounts(signedLines) + adjustment + stated.vat);
 
-  let grossLines = allocateGross(netLines, calculateGrossByRate(invoice, netLines, amounts), total);
+  // Reversed lines keep their own amounts, so the other lines take the allowances, charges and rounding.
+  const [negativeLines, netLines] = partition(signedLines, (line) => isReversed(line, isReturn));
+  const reversedNetLines = negativeLines.map((line) => ({ ...line, amount: Math.abs(line.amount) }));
+  const reversedGrossByRate = addVatByRate(reversedNetLines);
+  const reversedGrossLines = distributeByRate(reversedNetLines, reversedGrossByRate);
+  const reversedVat = sumVat(reversedGrossLines);
+  const amounts = { ...stated, total: stated.total + sumAmounts(reversedGrossLines), vat: stated.vat + reversedVat };
+
+  const grossByRate = calculateGrossByRate(invoice, netLines, reversedGrossByRate, amounts);
+  let grossLines = allocateGross(netLines, grossByRate, amounts.total);
   if (listRateTotals(grossLines).length === 1 && Math.abs(sumVat(grossLines) - amounts.vat) > tolerance) {
     // The file states no rate, or deducts an allowance after VAT.
     grossLines = grossLines.map((line) => ({ ...line, vatRate: calculateEffectiveRate(amounts) }));
   }
-  const vat = sumVat(grossLines);
-  requireCloseAmounts('ublVatDiffers', amounts.vat, vat);
+  const vat = sumVat(grossLines) - reversedVat;
+  requireCloseAmounts('ublVatDiffers', stated.vat, vat);
 
   const rateTotals = listRateTotals(grossLines);
   const pricesIncludeVat = rateTotals.some((rate) => calculatePercentage(rate.net, rate.vatRate) !== rate.vat);
@@ -186,5 +221,6 @@ export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): 
   const lines = pricesIncludeVat
     ? grossLines
     : distributeByRate(weightedLines, new Map(rateTotals.map(({ vatRate, net }) => [vatRate, net])));
-  return { isReturn: invoice.type === 'creditNote' || sign < 0, pricesIncludeVat, lines, vat, total };
+  const reversedLines = pricesIncludeVat ? reversedGrossLines : reversedNetLines;
+  return { isReturn, pricesIncludeVat, lines, reversedLines, vat, total: stated.total };
 }

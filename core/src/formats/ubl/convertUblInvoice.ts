@@ -35,18 +35,18 @@ export function convertUblInvoice(
   currency: CurrencyScale,
   language: Language,
 ): SupplierInvoiceInput {
-  const { isReturn, pricesIncludeVat, lines, vat, total } = allocateUblTotal(invoice, currency);
+  const { isReturn, pricesIncludeVat, lines, reversedLines, vat, total } = allocateUblTotal(invoice, currency);
   const [freightLines, invoiceLines] = partition(lines, ({ line, vatRate }) => !line && vatRate === '0' && !isReturn);
 
-  function convertLine({ line, vatRate, amount }: AllocatedLine): SupplierLineInput {
+  function convertLine({ line, vatRate, amount }: AllocatedLine, isReversed: boolean): SupplierLineInput {
     const goods = line
       ? describeGoods(line, language)
       : { name: UBL_LABELS[language].chargeName, quantity: '1', isService: true };
     // The review shows what the list price exceeds `amount` by as a discount, which a return cannot have.
-    const listPrice =
-      line?.price && !isReturn && !pricesIncludeVat ? new Big(line.price).div(line.baseQuantity).abs() : null;
+    const keepsListPrice = !isReturn && !isReversed && !pricesIncludeVat;
+    const listPrice = line?.price && keepsListPrice ? new Big(line.price).div(line.baseQuantity).abs() : null;
     const unitPrice = listPrice?.toFixed() ?? deriveUnitPrice(amount, goods.quantity, currency);
-    return { ...goods, vatRate, unitPrice, amount: toMajorUnits(amount, currency) };
+    return { ...goods, vatRate, unitPrice, isReversed, amount: toMajorUnits(amount, currency) };
   }
 
   return {
@@ -59,7 +59,10 @@ export function convertUblInvoice(
     supplier: invoice.supplier,
     pricesIncludeVat,
     hasExactAmounts: true,
-    lines: invoiceLines.map(convertLine),
+    lines: [
+      ...invoiceLines.map((line) => convertLine(line, false)),
+      ...reversedLines.map((line) => convertLine(line, true)),
+    ],
     adjustments: freightLines.map(({ amount }) => ({ isCharge: true, amount: toMajorUnits(amount, currency) })),
     vat: toMajorUnits(vat, currency),
     total: toMajorUnits(total, currency),

@@ -1,6 +1,7 @@
 import { BusinessRuleError } from '../../domain';
 import { writeUblInvoice } from '../../formats/ubl';
 import { requireActivation } from '../licensing';
+import { loadLetterhead } from '../profiles';
 import {
   defineQuery,
   findMasterRecord,
@@ -19,11 +20,12 @@ export const exportUblInvoice = defineQuery({
     const { document: invoice, status } = await getVisibleDocument(context, documentId, ['sale', 'saleReturn']);
     if (status !== 'effective') throw new BusinessRuleError('ublDocumentVoided');
     const { businessName, taxNumber } = await getShopSettings(db);
+    const { phone, address } = await loadLetterhead(db);
     const party = invoice.party && (await findMasterRecord(db, 'party', invoice.party.id));
     const xml = writeUblInvoice({
       invoice,
       currency: await getMasterRecord(db, 'currency', invoice.currency),
-      supplier: { name: businessName, taxNumber, phone: null, address: null },
+      supplier: { name: businessName, taxNumber, phone, address },
       customer: invoice.party && { ...invoice.party, phone: party?.phone ?? null, address: party?.address ?? null },
       getItem: await loadMasterRecords(
         db,

@@ -63,13 +63,17 @@ it('keeps the total in a shop that charges no VAT', async () => {
   expect(await postUblFile(smallShop, file)).toMatchObject({ vat: 0, total: sale.total });
 });
 
-it('posts an exported return as a purchase return', async () => {
+it('posts an exported return against its purchase', async () => {
   await postUblFile(buyer, file);
   const saleReturn = await addReturn(seller, sale, ['1']);
 
   const document = await postUblFile(buyer, await exportUblInvoice(seller, saleReturn.id));
 
-  expect(document).toMatchObject({ type: 'purchaseReturn', ...pick(saleReturn, ['net', 'vat', 'total']) });
+  expect(document).toMatchObject({
+    type: 'purchaseReturn',
+    source: { number: 'M-P-1' },
+    ...pick(saleReturn, ['net', 'vat', 'total']),
+  });
 });
 
 it('detects a file that is already posted', async () => {

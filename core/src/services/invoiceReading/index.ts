@@ -1,3 +1,4 @@
+export { findCreditedPurchase } from './creditedPurchase';
 export { findItemLinks, type ItemMatches } from './itemLinks';
 export { suggestItems } from './nameMatching';
 export * from './newItems';

@@ -1,40 +1,21 @@
 import { describe, expect, it } from 'vitest';
 import { addCurrency, addItem, addParty, addUser, readBatches, runApproved } from '../../../test/fixtures';
+import { linkLines, openLinkedReview, openReview, RICE_LINE } from '../../../test/reviewFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { fillReviewLinks, type SupplierInvoiceInput } from '../../domain/invoiceReading';
+import type { SupplierInvoiceInput } from '../../domain/invoiceReading';
 import { deleteItem, getItems } from '../items';
 import { listPurchaseDrafts } from '../purchases';
 import {
   autosaveInvoiceReview,
-  createInvoiceReview,
-  getReviewProgress,
   listInvoiceReviews,
   postReviewedCreditNote,
   postReviewedPurchase,
-  prepareNewItems,
   saveReviewAsDraft,
   suggestItems,
 } from '.';
 
-const RICE = { name: 'RICE 5KG', quantity: '10', unitPrice: '7500' };
 const CARTON = { id: 'carton', name: 'كرتون', factor: '12' };
 const SAUDI_SHOP = { baseCurrency: 'SAR', vatRate: '15' } as const;
-
-async function openReview(session, invoice: Partial<SupplierInvoiceInput> = {}) {
-  const reviewId = await createInvoiceReview(session, { lines: [RICE], ...invoice });
-  return (await getReviewProgress(session, reviewId)).review;
-}
-
-function linkLines(review, links) {
-  return { ...review, draft: fillReviewLinks(review.draft, links) };
-}
-
-/** A review in which every unmatched line has a new item. */
-async function openLinkedReview(session, invoice: Partial<SupplierInvoiceInput> = {}) {
-  const review = await openReview(session, invoice);
-  const { items, links } = await prepareNewItems(session, { review, markupPercent: '20', defaultUnitName: 'piece' });
-  return linkLines({ ...review, newItems: items }, links);
-}
 
 async function postInvoice(session, invoice: Partial<SupplierInvoiceInput>) {
   return postReviewedPurchase(session, await openLinkedReview(session, invoice));
@@ -45,7 +26,7 @@ describe('item matching', () => {
     const session = await createTestSession();
     const item = await addItem(session, { otherUnits: [{ ...CARTON, barcodes: ['6281234567895'] }] });
 
-    const { draft } = await openReview(session, { lines: [{ ...RICE, barcode: '06281234567895' }] });
+    const { draft } = await openReview(session, { lines: [{ ...RICE_LINE, barcode: '06281234567895' }] });
 
     expect(draft.lines).toMatchObject([{ itemId: item.id, unitId: 'carton' }]);
   });
@@ -54,7 +35,7 @@ describe('item matching', () => {
     const session = await createTestSession();
     const item = await addItem(session, { name: 'أرز بسمتي', otherUnits: [CARTON] });
 
-    const { draft } = await openReview(session, { lines: [{ ...RICE, name: 'ارز بسمتى', unitName: 'CTN' }] });
+    const { draft } = await openReview(session, { lines: [{ ...RICE_LINE, name: 'ارز بسمتى', unitName: 'CTN' }] });
 
     expect(draft.lines).toMatchObject([{ itemId: item.id, unitId: 'carton' }]);
   });
@@ -232,8 +213,8 @@ describe('new items', () => {
 
     const purchase = await postInvoice(session, {
       lines: [
-        { ...RICE, lotNumber: 'A' },
-        { ...RICE, lotNumber: 'B' },
+        { ...RICE_LINE, lotNumber: 'A' },
+        { ...RICE_LINE, lotNumber: 'B' },
       ],
     });
 
@@ -244,7 +225,7 @@ describe('new items', () => {
   });
 
   it('creates one item for the same goods in two units', async () => {
-    const piece = { ...RICE, supplierItemCode: 'R5', unitName: 'piece' };
+    const piece = { ...RICE_LINE, supplierItemCode: 'R5', unitName: 'piece' };
     const carton = { ...piece, unitName: 'carton', unitFactor: '12', baseUnitName: 'piece' };
     const session = await createTestSession();
 

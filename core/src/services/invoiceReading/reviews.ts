@@ -9,6 +9,7 @@ import {
   type ScanFile,
   type SupplierInvoice,
 } from '../../domain/invoiceReading';
+import { loadReturnSource } from '../invoices';
 import {
   createId,
   defineCommand,
@@ -20,6 +21,7 @@ import {
   getShopSettings,
   type ServiceContext,
 } from '../shared';
+import { loadCreditedPurchase } from './creditedPurchase';
 import { matchItems } from './itemLinks';
 import { findStoredReview, listStoredReviews, removeReview, writeReview } from './reviewStorage';
 import { findSupplier } from './supplierMatching';
@@ -53,7 +55,9 @@ export async function buildReview(
       payments: [{ method: invoice.dueDate || invoice.isCreditNote ? 'credit' : 'cash' }],
     },
   });
-  return { ...review, draft: fillReviewLinks(review.draft, links) };
+  const purchase = invoice.isCreditNote ? await loadCreditedPurchase(db, review) : null;
+  const { warehouseId } = purchase ? await loadReturnSource(context, purchase.id) : review.draft;
+  return { ...review, draft: { ...fillReviewLinks(review.draft, links), warehouseId } };
 }
 
 /** Stores an invoice for review on this device, and returns the ID that opens it and that its purchase will have. */

@@ -1,14 +1,14 @@
 import { BusinessRuleError, formatAmount, type DocumentOf } from '../../domain';
 import {
+  canBecomeDraft,
   findDifferingAmount,
   hasSourceCurrency,
   invoiceReviewSchema,
   type InvoiceReview,
 } from '../../domain/invoiceReading';
 import { purchaseDraftSchema } from '../../domain/purchases';
-import { unlinkedReturnInputSchema, writeUnlinkedReturn, type UnlinkedReturnInput } from '../invoices';
 import { itemInputSchema, toItemInput, writeItem } from '../items';
-import { purchaseInputSchema, writePurchase, writeSavedDraft, type ParsedPurchaseInput } from '../purchases';
+import { writeSavedDraft } from '../purchases';
 import {
   defineCommand,
   definePostingCommand,
@@ -19,6 +19,7 @@ import {
   type CommandContext,
 } from '../shared';
 import { rememberItemLinks } from './itemLinks';
+import { writeReviewedCreditNote, writeReviewedPurchase } from './reviewDocuments';
 import { removeReview } from './reviewStorage';
 import { rememberSupplier } from './supplierMatching';
 
@@ -46,6 +47,7 @@ async function completeReview(
 
 async function confirmTotal(context: CommandContext, review: InvoiceReview, total: number): Promise<void> {
   const { source, draft } = review;
+  if (total < 0) throw new BusinessRuleError('reversedLinesExceedTotal');
   if (!hasSourceCurrency(review)) {
     const parameters = { invoiceCurrency: source.currency ?? '', currency: draft.currency };
     return requireConfirmation(context, 'supplierCurrencyDiffers', parameters);
@@ -59,40 +61,29 @@ async function confirmTotal(context: CommandContext, review: InvoiceReview, tota
   });
 }
 
-/** Stores the new items, the links and the purchase, or nothing. */
+/** Stores the new items, the links, the purchase and the return of its reversed lines, or nothing. */
 export const postReviewedPurchase = definePostingCommand({
   documentType: 'purchase',
   permission: 'purchases.manage',
   inputSchema: postingInputSchema,
   async run(context, review): Promise<DocumentOf<'purchase'>> {
     await completeReview(context, review, 'purchase');
-    const purchase = await writePurchase(context, parseInput(purchaseInputSchema, review.draft));
-    await confirmTotal(context, review, purchase.total);
-    return purchase;
+    const { document, total } = await writeReviewedPurchase(context, review);
+    await confirmTotal(context, review, total);
+    return document;
   },
 });
 
-/** The purchase's first payment is the refund, and a bonus quantity becomes a line without a price. */
-function toReturnInput(purchase: ParsedPurchaseInput): UnlinkedReturnInput {
-  if (purchase.exchangeRate) throw new BusinessRuleError('creditNoteHasOwnRate', {}, 'exchangeRate');
-  const lines = purchase.lines.map((line) => ({ ...line, vatRate: purchase.chargesVat ? line.vatRate : '0' }));
-  const bonusLines = lines
-    .map((line) => ({ ...line, quantity: line.bonusQuantity ?? '0', unitPrice: '0', discount: null }))
-    .filter(({ quantity }) => quantity !== '0');
-  return { ...purchase, lines: [...lines, ...bonusLines], refund: purchase.payments[0] ?? { method: 'credit' } };
-}
-
-/** Posts a supplier's credit note as a return without an invoice. */
+/** Posts a supplier's credit note as a return, against its purchase if it has one. */
 export const postReviewedCreditNote = definePostingCommand({
   documentType: 'purchaseReturn',
   permission: 'purchases.manage',
   inputSchema: postingInputSchema,
   async run(context, review): Promise<DocumentOf<'purchaseReturn'>> {
     await completeReview(context, review, 'purchaseReturn');
-    const input = parseInput(unlinkedReturnInputSchema, toReturnInput(parseInput(purchaseInputSchema, review.draft)));
-    const creditNote = await writeUnlinkedReturn(context, 'purchaseReturn', input);
-    await confirmTotal(context, review, creditNote.total);
-    return { ...creditNote, type: 'purchaseReturn' };
+    const { document, total } = await writeReviewedCreditNote(context, review);
+    await confirmTotal(context, review, total);
+    return document;
   },
 });
 
@@ -101,6 +92,7 @@ export const saveReviewAsDraft = defineCommand({
   permission: 'purchases.manage',
   inputSchema: invoiceReviewSchema,
   async run(context, review): Promise<void> {
+    if (!canBecomeDraft(review)) throw new BusinessRuleError('reviewTypeDiffers');
     await completeReview(context, review, 'purchase');
     await writeSavedDraft(context, parseInput(purchaseDraftSchema, review.draft));
   },

@@ -1,5 +1,4 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import type { z } from 'zod';
 import {
   formatAmount,
   getBatchKey,
@@ -56,7 +55,8 @@ async function approveStockShortfall(
     requireApproval(context, 'returnExceedsStock', { itemNames: shortItemNames.join(' · ') });
 }
 
-async function writeReturn(
+/** The body of the return commands, for commands that post a return in their own transaction. */
+export async function writeReturn(
   context: CommandContext,
   type: InvoiceReturnType,
   prepared: PreparedReturn,
@@ -88,21 +88,12 @@ function defineReturnCommand(type: InvoiceReturnType): Command<ReturnInput, Post
   });
 }
 
-/** The body of the commands for returns without an invoice, for commands that post one in their own transaction. */
-export async function writeUnlinkedReturn(
-  context: CommandContext,
-  type: InvoiceReturnType,
-  input: z.output<typeof unlinkedReturnInputSchema>,
-): Promise<PostedReturn> {
-  return writeReturn(context, type, await prepareUnlinkedReturn(context, type, input));
-}
-
 function defineUnlinkedReturnCommand(type: InvoiceReturnType): Command<UnlinkedReturnInput, PostedReturn> {
   return definePostingCommand({
     documentType: type,
     permission: RETURN_PERMISSIONS[type],
     inputSchema: unlinkedReturnInputSchema,
-    run: (context, input) => writeUnlinkedReturn(context, type, input),
+    run: async (context, input) => writeReturn(context, type, await prepareUnlinkedReturn(context, type, input)),
   });
 }
 

@@ -1,6 +1,7 @@
 import { normalizeDigits } from '@retail/common/text';
 import { base64 } from '@scure/base';
 import { z } from 'zod';
+import type { Db } from '../../database';
 import { noteField, optionalTextField } from '../../domain';
 import type { Files } from '../../platform';
 import { isActivated, requireActivation } from '../licensing';
@@ -27,12 +28,16 @@ const letterheadSchema = z.object({
 export type Letterhead = z.output<typeof letterheadSchema>;
 export type LetterheadInput = z.input<typeof letterheadSchema>;
 
+export function loadLetterhead(db: Db): Promise<Letterhead> {
+  return getFeatureSetting(db, LETTERHEAD_SETTING, letterheadSchema.prefault({}));
+}
+
 /** Empty without activation. The stored values return when the app is activated again. */
 export const getLetterhead = defineQuery({
   permission: 'anyUser',
   async run(context): Promise<Letterhead> {
     if (!(await isActivated(context))) return letterheadSchema.parse({});
-    return getFeatureSetting(context.db, LETTERHEAD_SETTING, letterheadSchema.prefault({}));
+    return loadLetterhead(context.db);
   },
 });
 

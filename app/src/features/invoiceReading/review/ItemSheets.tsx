@@ -1,3 +1,4 @@
+import { isCreditedLine } from '@retail/core/domain/invoiceReading';
 import { suggestItems } from '@retail/core/services/invoiceReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,8 @@ function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineInd
   const canCreateItems = usePermission('items.manage');
   const { review, setItemSheet } = editor;
   const item = editor.itemById.get(review.draft.lines[lineIndex]?.itemId ?? '');
-  const name = review.sourceLines[lineIndex]?.name ?? item?.name ?? '';
+  const sourceLine = review.sourceLines[lineIndex];
+  const name = sourceLine?.name ?? item?.name ?? '';
   const suggestions = useServiceQuery(suggestItems, name).data?.filter(({ id }) => id !== item?.id) ?? [];
 
   function openItemForm(itemId: string): void {
@@ -28,9 +30,9 @@ function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineInd
     navigation.push('ItemForm', { itemId });
   }
 
-  function removeLine(): void {
+  function changeLine(type: 'removeLine' | 'toggleRebate'): void {
     setItemSheet(null);
-    editor.dispatch({ type: 'removeLine', lineIndex });
+    editor.dispatch({ type, lineIndex });
   }
 
   return (
@@ -67,7 +69,19 @@ function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineInd
         {canCreateItems && item && !review.newItems.includes(item) && (
           <ListRow icon="pencil-outline" title={t('line.editItem')} onPress={() => openItemForm(item.id)} />
         )}
-        <ListRow icon="trash-can-outline" iconColor="error" title={t('purchases:line.remove')} onPress={removeLine} />
+        {sourceLine && isCreditedLine(review, lineIndex) && (
+          <ListRow
+            icon={sourceLine.isService ? 'truck-outline' : 'sale-outline'}
+            title={t(sourceLine.isService ? 'line.markReturned' : 'line.markRebate')}
+            onPress={() => changeLine('toggleRebate')}
+          />
+        )}
+        <ListRow
+          icon="trash-can-outline"
+          iconColor="error"
+          title={t('purchases:line.remove')}
+          onPress={() => changeLine('removeLine')}
+        />
       </CardList>
     </Sheet>
   );

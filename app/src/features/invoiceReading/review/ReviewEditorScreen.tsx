@@ -1,4 +1,4 @@
-import type { InvoiceReview } from '@retail/core/domain/invoiceReading';
+import { canBecomeDraft, type InvoiceReview } from '@retail/core/domain/invoiceReading';
 import { autosaveInvoiceReview } from '@retail/core/services/invoiceReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,9 @@ export function ReviewEditorScreen({
           label={t(source.isCreditNote ? 'review.saveReturn' : 'review.savePurchase')}
           onPress={actions.startPayment}
         >
-          {!source.isCreditNote && <Button variant="tonal" label={t('review.saveDraft')} onPress={actions.saveDraft} />}
+          {canBecomeDraft(editor.review) && (
+            <Button variant="tonal" label={t('review.saveDraft')} onPress={actions.saveDraft} />
+          )}
         </PurchaseFooter>
       }
     >

@@ -1,8 +1,9 @@
-import type { Item } from '@retail/core/domain';
+import { negate, type Item } from '@retail/core/domain';
 import {
   findDifferingAmount,
   getGoodsKey,
   hasSourceCurrency,
+  isCreditedLine,
   isUnitDoubtful,
 } from '@retail/core/domain/invoiceReading';
 import type { DraftLine } from '@retail/core/domain/purchases';
@@ -67,6 +68,15 @@ function LinkedItem({ editor, lineIndex, item }: LineProps & { item: Item }): Re
   );
 }
 
+/** Marks a line whose goods do not move in the direction of its document. */
+function DirectionBadge({ editor: { review }, lineIndex }: LineProps): ReactElement | null {
+  const { t } = useTranslation('invoiceReading');
+  const { isService, isReversed } = review.sourceLines[lineIndex] ?? {};
+  const isCredited = isCreditedLine(review, lineIndex);
+  if (isCredited && isService) return <Badge tone="warning" label={t('line.rebate')} />;
+  return isReversed ? <Badge tone="warning" label={t(isCredited ? 'line.returned' : 'line.purchased')} /> : null;
+}
+
 /** A line under the supplier's name for it, with what does not add up and the item that it is linked to. */
 export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: DraftLine }): ReactElement {
   const { t } = useTranslation('invoiceReading');
@@ -91,13 +101,14 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
           item?.units.find(({ id }) => id === line.unitId)?.name ?? (sourceLine ? describeUnit(sourceLine) : undefined)
         }
         currency={terms.currency.id}
-        amount={lineTotals?.amount}
+        amount={lineTotals && sourceLine?.isReversed ? negate(lineTotals.amount) : lineTotals?.amount}
         discount={lineTotals?.discount}
         error={
           compact([...editor.errors, editor.totalsError]).find((error) => findErrorSheet(error) === lineIndex)?.message
         }
         onPress={item ? editor.openSheet : () => editor.setItemSheet({ type: 'choices', lineIndex })}
       >
+        <DirectionBadge editor={editor} lineIndex={lineIndex} />
         {statedAmount !== null && (
           <Badge
             tone="error"

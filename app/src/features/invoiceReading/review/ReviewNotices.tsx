@@ -1,4 +1,9 @@
-import { findDifferingAmount, hasSourceCurrency, isVatAddedToCost } from '@retail/core/domain/invoiceReading';
+import {
+  findDifferingAmount,
+  hasReversedLines,
+  hasSourceCurrency,
+  isVatAddedToCost,
+} from '@retail/core/domain/invoiceReading';
 import { saveParty } from '@retail/core/services/parties';
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -11,6 +16,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
+import { CreditedPurchaseRow } from './CreditedPurchaseRow';
 import type { ReviewEditor } from './useReviewEditor';
 
 function SupplierNotice({ editor }: { editor: ReviewEditor }): ReactElement | null {
@@ -86,7 +92,10 @@ export function ReviewNotices({ editor }: { editor: ReviewEditor }): ReactElemen
   return (
     <>
       <SupplierNotice editor={editor} />
-      {source.isCreditNote && <Banner tone="warning" message={t('review.creditNote')} />}
+      {source.isCreditNote && <CreditedPurchaseRow editor={editor} />}
+      {hasReversedLines(editor.review) && (
+        <Banner message={t(source.isCreditNote ? 'review.purchasedLines' : 'review.returnedLines')} />
+      )}
       {isVatAddedToCost(source, editor.terms.standardVatRate) && <Banner message={t('review.vatAddedToCost')} />}
       <TotalNotice editor={editor} />
       <UnlinkedLinesNotice editor={editor} />

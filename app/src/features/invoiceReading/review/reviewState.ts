@@ -15,6 +15,8 @@ export type ReviewState = EditorState & InvoiceReview;
 export type ReviewAction =
   | EditorAction
   | { type: 'linkLine'; lineIndex: number; link: ItemLink }
+  | { type: 'toggleRebate'; lineIndex: number }
+  | { type: 'choosePurchase'; creditedPurchaseId: string }
   | { type: 'storeNewItems'; items: Item[] }
   /** `sourceLines` are the lines that `matches` were found for. */
   | { type: 'applyMatches'; matches: ItemMatches; sourceLines: InvoiceReview['sourceLines'] };
@@ -35,6 +37,16 @@ export function reduceReviewState(state: ReviewState, action: ReviewAction): Rev
         checkedGoodsKeys: difference(checkedGoodsKeys, listGoodsKeys(state, action.lineIndex)),
         errors: [],
       };
+    case 'toggleRebate':
+      return {
+        ...state,
+        sourceLines: sourceLines.map((line, index) =>
+          line && index === action.lineIndex ? { ...line, isService: !line.isService } : line,
+        ),
+        errors: [],
+      };
+    case 'choosePurchase':
+      return { ...state, creditedPurchaseId: action.creditedPurchaseId, errors: [] };
     case 'storeNewItems':
       return { ...state, newItems: unionBy(action.items, state.newItems, ({ id }) => id) };
     case 'applyMatches':

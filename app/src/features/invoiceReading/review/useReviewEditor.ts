@@ -1,9 +1,10 @@
 import { BASE_UNIT_ID, type Item } from '@retail/core/domain';
-import { findLineUnit, type InvoiceReview } from '@retail/core/domain/invoiceReading';
+import { calculateReviewTotals, findLineUnit, type InvoiceReview } from '@retail/core/domain/invoiceReading';
 import { findItemLinks } from '@retail/core/services/invoiceReading';
 import { useEffect, useEffectEvent, useMemo, useReducer, useState, type Dispatch } from 'react';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSession } from '../../../hooks/useSession';
+import { useErrorMessages } from '../../../i18n/useErrorMessage';
 import { createEditorState } from '../../purchases/editorState';
 import { useDerivedEditor, type PurchaseEditor } from '../../purchases/usePurchaseEditor';
 import { reduceReviewState, type ReviewAction } from './reviewState';
@@ -24,17 +25,21 @@ export interface ReviewEditor extends PurchaseEditor {
 export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
   const session = useSession();
   const { showError } = useDialogs();
+  const getErrorMessages = useErrorMessages();
   const [state, dispatch] = useReducer(reduceReviewState, {
     ...initialReview,
     ...createEditorState(initialReview.draft),
   });
   const [itemSheet, setItemSheet] = useState<ItemSheet | null>(null);
-  const { source, files, draft, sourceLines, checkedGoodsKeys, newItems } = state;
+  const { source, files, draft, sourceLines, checkedGoodsKeys, newItems, creditedPurchaseId } = state;
   const editor = useDerivedEditor(state, dispatch, newItems);
   const review = useMemo(
-    () => ({ source, files, draft, sourceLines, checkedGoodsKeys, newItems }),
-    [source, files, draft, sourceLines, checkedGoodsKeys, newItems],
+    () => ({ source, files, draft, sourceLines, checkedGoodsKeys, newItems, creditedPurchaseId }),
+    [source, files, draft, sourceLines, checkedGoodsKeys, newItems, creditedPurchaseId],
   );
+  const { terms, itemById } = editor;
+  const { totals, error } = useMemo(() => calculateReviewTotals(review, terms, itemById), [review, terms, itemById]);
+  const totalsError = error && getErrorMessages(error)[0];
 
   const matchUnlinkedLines = useEffectEvent((partyId: string) => {
     const unlinkedLines = sourceLines.map((line, index) => (draft.lines[index]?.itemId === '' ? line : null));
@@ -53,5 +58,5 @@ export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
     if (!unit && item.units.length > 1) editor.openSheet(lineIndex);
   }
 
-  return { ...editor, review, dispatch, itemSheet, setItemSheet, linkLine };
+  return { ...editor, totals, totalsError, review, dispatch, itemSheet, setItemSheet, linkLine };
 }

@@ -2,7 +2,7 @@ import type { UblErrorCode } from '@retail/common/ubl';
 
 export type B2bErrorCode =
   | `ubl${Capitalize<UblErrorCode>}`
-  | 'ublMixedSigns'
+  | 'ublAdvanceInvoice'
   | 'ublTotalsDiffer'
   | 'ublVatDiffers'
   | 'ublCurrencyMissing'

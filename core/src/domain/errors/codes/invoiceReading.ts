@@ -7,6 +7,9 @@ export type InvoiceReadingErrorCode =
   | 'scanHasNoLines'
   | 'lineNotLinked'
   | 'reviewTypeDiffers'
-  | 'creditNoteHasOwnRate'
+  | 'reversedLinesExceedTotal'
+  | 'reversedLinesNeedSupplier'
+  | 'creditedItemsNotOnPurchase'
+  | 'creditBelowPurchasePrice'
   | 'supplierCurrencyDiffers'
   | 'supplierTotalDiffers';

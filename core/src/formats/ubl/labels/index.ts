@@ -13,8 +13,8 @@ const en = {
     ublNotAnInvoice: 'This XML file is not a UBL invoice or credit note.',
     ublMissingElement: 'The invoice has no {{element, ltr}}. Ask the supplier to export it again.',
     ublInvalidValue: 'The value "{{value}}" in {{element, ltr}} is not valid. Ask the supplier to correct it.',
-    ublMixedSigns:
-      'The line "{{itemName}}" is negative and others are not. Enter the invoice by hand, with that line as a return or a discount.',
+    ublAdvanceInvoice:
+      'This is a pro forma or advance payment invoice, which brings no goods. Record what you pay as a payment to the supplier, and import the final invoice.',
     ublTotalsDiffer:
       'The total in the file is {{statedAmount}}, but its lines, charges and VAT come to {{calculatedAmount}}. Ask the supplier to correct it.',
     ublVatDiffers:
@@ -39,7 +39,8 @@ const ar: typeof en = {
     ublNotAnInvoice: 'هذا الملف ليس فاتورة ولا إشعاراً دائناً بصيغة UBL.',
     ublMissingElement: 'ينقص الفاتورة الحقل {{element, ltr}}. اطلب من المورد تصديرها من جديد.',
     ublInvalidValue: 'القيمة «{{value}}» في الحقل {{element, ltr}} غير صحيحة. اطلب من المورد تصحيحها.',
-    ublMixedSigns: 'السطر «{{itemName}}» سالب وغيره موجب. أدخل الفاتورة يدوياً، وسجّل هذا السطر مرتجعاً أو خصماً.',
+    ublAdvanceInvoice:
+      'هذه فاتورة مبدئية أو فاتورة دفعة مقدّمة، ولا تدخل بها بضاعة. سجّل ما تدفعه سند صرف للمورد، ثم استورد الفاتورة النهائية.',
     ublTotalsDiffer:
       'إجمالي الملف {{statedAmount}}، ومجموع سطوره ومصاريفه وضريبته {{calculatedAmount}}. اطلب من المورد تصحيحه.',
     ublVatDiffers: 'الضريبة في الملف {{statedAmount}}، ونسبها تعطي {{calculatedAmount}}. اطلب من المورد تصحيحه.',

@@ -1,0 +1,107 @@
+import { sortBy, sumBy } from 'es-toolkit';
+import { BusinessRuleError } from '../errors';
+import {
+  buildReturnLine,
+  deriveUnitPrice,
+  getLineThousandths,
+  getReturnableThousandths,
+  listReturnableBatches,
+  toReturnQuantity,
+  type InvoiceLine,
+  type LineUnit,
+  type SourceLine,
+} from '../invoices';
+import { getBatchKey, type BatchIdentity } from '../stock';
+import { distributeAmount, formatQuantity, type CurrencyScale } from '../values';
+
+type PurchaseLine = SourceLine & { baseUnit: LineUnit };
+
+interface CreditedLine {
+  /** Has the supplier's amounts. */
+  line: InvoiceLine;
+  /** As far as the credit note names it. */
+  batch: BatchIdentity;
+  /** The path of the quantity's input field. */
+  field: string;
+}
+
+interface Pricing {
+  pricesIncludeVat: boolean;
+  currency: CurrencyScale;
+}
+
+function findBatchKey(source: SourceLine, { lotNumber, expiryDate }: BatchIdentity): string | null {
+  const batch = listReturnableBatches(source).find(
+    (candidate) =>
+      (lotNumber === '' || candidate.lotNumber === lotNumber) &&
+      (expiryDate === null || candidate.expiryDate === expiryDate),
+  );
+  return batch ? getBatchKey(batch) : null;
+}
+
+/**
+ * Returns the credited quantity from the purchase's lines of that item, at the purchase's amounts, and adds the results
+ * to their `returnedLines`. Returns no line if the purchase lacks the item.
+ */
+export function matchCreditedLine(
+  purchaseLines: readonly PurchaseLine[],
+  { line, batch, field }: CreditedLine,
+  pricing: Pricing,
+): InvoiceLine[] {
+  const candidates = [...purchaseLines.entries()]
+    .filter(([, source]) => source.line.itemId === line.itemId)
+    .map(([sourceLineIndex, source]) => ({ sourceLineIndex, source, batchKey: findBatchKey(source, batch) }));
+  const baseUnit = candidates[0]?.source.baseUnit;
+  if (!baseUnit) return [];
+
+  const { itemName, unitId, unitName, unitFactor } = line;
+  const returnableThousandths = sumBy(candidates, ({ source }) => getReturnableThousandths(source));
+  let remainingThousandths = getLineThousandths(line);
+  if (remainingThousandths > returnableThousandths) {
+    const returnableQuantity = formatQuantity(returnableThousandths);
+    throw new BusinessRuleError(
+      'returnQuantityExceeded',
+      { itemName, returnableQuantity, unitName: baseUnit.unitName },
+      field,
+    );
+  }
+
+  const returnLines: InvoiceLine[] = [];
+  for (const { source, ...request } of sortBy(candidates, [({ batchKey }) => Number(batchKey === null)])) {
+    const quantityThousandths = Math.min(remainingThousandths, getReturnableThousandths(source));
+    if (quantityThousandths === 0) continue;
+    const { quantity, usesBaseUnit } = toReturnQuantity(quantityThousandths, unitFactor);
+    const unit = usesBaseUnit ? baseUnit : { unitId, unitName, unitFactor };
+    const returnLine = buildReturnLine(
+      source,
+      { ...request, quantity, unit, baseUnitName: baseUnit.unitName, field },
+      pricing,
+    );
+    source.returnedLines.push(returnLine);
+    returnLines.push(returnLine);
+    remainingThousandths -= quantityThousandths;
+  }
+  return returnLines;
+}
+
+/** Distributes the supplier's amounts of `creditedLine` over `returnLines`, which keep their purchase cost. */
+export function applyCreditedAmounts(
+  returnLines: readonly InvoiceLine[],
+  creditedLine: InvoiceLine,
+  { pricesIncludeVat, currency }: Pricing,
+): InvoiceLine[] {
+  const weights = returnLines.map(getLineThousandths);
+  return returnLines.map((line, index) => {
+    const getShare = (amount: number): number => distributeAmount(amount, weights)[index] ?? 0;
+    const [net, vat] = [getShare(creditedLine.net), getShare(creditedLine.vat)];
+    return {
+      ...line,
+      vatRate: creditedLine.vatRate,
+      unitPrice: deriveUnitPrice(net + (pricesIncludeVat ? vat : 0), line.quantity, currency),
+      net,
+      vat,
+      baseNet: getShare(creditedLine.baseNet),
+      baseVat: getShare(creditedLine.baseVat),
+    };
+  });
+}
