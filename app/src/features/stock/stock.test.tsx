@@ -8,6 +8,7 @@ import {
   openDrawerEntry,
   pressButton,
   scanBarcode,
+  TEXT_OPTIONS,
   toggleSwitch,
 } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
@@ -166,7 +167,7 @@ it('transfers a batch to a second warehouse', async () => {
   await enterOutboundLine('pack', '1');
   await pressButton('Save transfer');
 
-  await screen.findByText(/M-T-1/);
+  await screen.findByText(/M-T-1/, TEXT_OPTIONS);
   await expectValue('To', 'Basement');
   await expectValue('Water', '4');
 });

@@ -133,8 +133,10 @@ export const stock = {
     zeroUncounted: 'اعتبار كميتها صفراً',
     zeroUncountedTitle: 'تصفير الأصناف التي لم تُجرد؟',
     zeroUncountedMessage: 'عند اعتماد الجرد يُسجَّل كل رصيدها عجزاً.',
+    posting: 'جارٍ اعتماد الجرد',
+    cancelHint: 'إن ألغيت بقيت الكميات التي عددتها، ولم يتغيّر المخزون.',
+    documents: 'سندات الجرد',
     post: 'اعتماد الجرد',
-    posting: 'جارٍ اعتماد الأصناف ({{itemCount}}). أبقِ التطبيق مفتوحاً.',
   },
   document: { stockValueChange: 'التغيّر في قيمة المخزون' },
   reorder: {
@@ -145,6 +147,7 @@ export const stock = {
     emptyTitle: 'لا حاجة إلى طلبية الآن',
     emptyMessage: 'مخزونك يكفي هذه المدة. اختر مدة أطول لتخطط مسبقاً.',
     searchPlaceholder: 'المورد أو الصنف',
+    lineLimit: 'تتسع المسودة لأول 2,000 صنف. يبقى الباقي هنا لطلبية أخرى.',
     createDraft: 'فتح مسودة شراء',
   },
   recall: {

@@ -119,8 +119,10 @@ export const stock = {
     zeroUncounted: 'Count them as zero',
     zeroUncountedTitle: 'Count the remaining items as zero?',
     zeroUncountedMessage: 'When you post the count, all their stock is recorded as missing.',
+    posting: 'Posting the count',
+    cancelHint: 'If you cancel, your counted quantities are kept and stock does not change.',
+    documents: 'Posted counts',
     post: 'Post count',
-    posting: 'Posting the counted items ({{itemCount}}). Keep the app open.',
   },
   document: { stockValueChange: 'Change in stock value' },
   reorder: {
@@ -131,6 +133,7 @@ export const stock = {
     emptyTitle: 'Nothing to reorder',
     emptyMessage: 'Your stock covers this period. Choose a longer one to plan ahead.',
     searchPlaceholder: 'Supplier or item',
+    lineLimit: 'A draft takes the first 2,000 items. The rest stay here for another order.',
     createDraft: 'Open as a purchase draft',
   },
   recall: {

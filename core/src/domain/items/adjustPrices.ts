@@ -5,7 +5,6 @@ import { divideToInteger, type CurrencyScale } from '../values';
 export interface PriceAdjustment {
   /** Negative for a decrease. */
   percent: string;
-  priceTier: PriceTier | 'both';
   /** In major units. Without it, a price keeps its own decimals or those of its currency. */
   roundingIncrement: string | null;
 }
@@ -17,7 +16,7 @@ function getSmallestIncrement(price: string, { decimals }: CurrencyScale): strin
 /** Returns `price` itself when rounding would make it zero or move it against the direction of `percent`. */
 export function adjustPrice(
   price: string,
-  { percent, roundingIncrement }: Omit<PriceAdjustment, 'priceTier'>,
+  { percent, roundingIncrement }: PriceAdjustment,
   currency: CurrencyScale,
 ): string {
   const increment = new Big(roundingIncrement ?? getSmallestIncrement(price, currency));
@@ -29,12 +28,12 @@ export function adjustPrice(
 /** Adjusts the entered prices of every unit. A derived price stays derived, so it follows its source. */
 export function adjustUnitPrices(
   [baseUnit, ...otherUnits]: Item['units'],
-  adjustment: PriceAdjustment,
-  currency: CurrencyScale,
+  affectedTier: PriceTier | 'both',
+  getNewPrice: (price: string) => string,
 ): Item['units'] {
   function adjustTierPrice(price: string | null, priceTier: PriceTier): string | null {
-    const isAffected = adjustment.priceTier === 'both' || adjustment.priceTier === priceTier;
-    return isAffected && price !== null ? adjustPrice(price, adjustment, currency) : price;
+    const isAffected = affectedTier === 'both' || affectedTier === priceTier;
+    return isAffected && price !== null ? getNewPrice(price) : price;
   }
   function adjustUnit(unit: ItemUnit): ItemUnit {
     return {

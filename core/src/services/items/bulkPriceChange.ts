@@ -1,15 +1,16 @@
-import { pick, uniq } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
-import { allowBlank, BusinessRuleError, idSchema, positiveDecimalField, type Item } from '../../domain';
-import { adjustUnitPrices, listPriceDifferences, type PriceDifference } from '../../domain/items';
+import type { Db, ProgressListener } from '../../database';
+import { allowBlank, BusinessRuleError, idSchema, positiveDecimalField, type Currency, type Item } from '../../domain';
+import { adjustPrice, adjustUnitPrices, listPriceDifferences, type PriceDifference } from '../../domain/items';
 import {
   buildCursorFilter,
   definePostingCommand,
   defineQuery,
   getMasterRecord,
   getShopSettings,
-  loadMasterRecords,
+  listMasterRecords,
   PAGE_SIZE,
   parseInput,
   saveMasterRecords,
@@ -45,79 +46,102 @@ export interface ItemPriceChange {
   differences: PriceDifference[];
 }
 
-/** Reprices the `CHUNK_SIZE` items after `cursor` in order of name, and returns those whose prices change. */
-async function repriceChunk(
+type RepricedItem = ItemPriceChange & { item: Item };
+
+function selectAffectedItems(db: Db, { groupId }: BulkPriceChange) {
+  const query = db.selectFrom('items').where('isDeleted', '=', 0);
+  return groupId ? query.where('groupId', '=', groupId) : query;
+}
+
+/** Many items share a price, and decimal arithmetic is slow, so each price is calculated once. */
+function createPriceCalculator(change: BulkPriceChange, currency: Currency, baseCurrencyCode: string) {
+  const adjustment = {
+    percent: change.direction === 'increase' ? change.percent : `-${change.percent}`,
+    roundingIncrement: currency.id === baseCurrencyCode ? change.roundingIncrement : null,
+  };
+  return memoize((price: string) => {
+    const newPrice = adjustPrice(price, adjustment, currency);
+    checkPriceLimit(newPrice, currency, 'percent');
+    return newPrice;
+  });
+}
+
+/** Returns a function that reprices the `CHUNK_SIZE` items after a cursor, and returns those whose prices change. */
+async function createChunkRepricer(
   db: Db,
   change: BulkPriceChange,
-  cursor: PageRequest['cursor'],
-): Promise<Page<ItemPriceChange & { item: Item }>> {
-  let query = db
-    .selectFrom('items')
-    .innerJoin('master_data', 'master_data.id', 'items.id')
-    .select(['items.id', 'searchText', 'data'])
-    .where(buildCursorFilter(['searchText', 'items.id'], '>', cursor))
-    .where('isDeleted', '=', 0);
-  if (change.groupId) query = query.where('groupId', '=', change.groupId);
-  const rows = await query.orderBy('searchText').orderBy('items.id').limit(CHUNK_SIZE).execute();
-  const items = rows.map((row) => JSON.parse(row.data) as Item);
-  const getCurrency = await loadMasterRecords(db, 'currency', uniq(items.map((item) => item.priceCurrency)));
+  sortColumns: readonly ('searchText' | 'itemId')[],
+): Promise<(cursor: PageRequest['cursor']) => Promise<Page<RepricedItem>>> {
   const { baseCurrency } = await getShopSettings(db);
-  const percent = change.direction === 'increase' ? change.percent : `-${change.percent}`;
+  const currencies = await listMasterRecords(db, 'currency', { includeDeleted: true });
+  const calculatorByCurrency = new Map(
+    currencies.map((currency) => [currency.id, createPriceCalculator(change, currency, baseCurrency)]),
+  );
 
-  const repricedItems = items.map((previous) => {
-    const currency = getCurrency(previous.priceCurrency);
-    const roundingIncrement = currency.id === baseCurrency ? change.roundingIncrement : null;
-    const units = adjustUnitPrices(
-      previous.units,
-      { percent, priceTier: change.priceTier, roundingIncrement },
-      currency,
-    );
-    const item = { ...previous, units };
-    const differences = listPriceDifferences(previous, item);
-    for (const { newPrice } of differences) checkPriceLimit(newPrice, currency, 'percent');
-    return { item, differences };
-  });
-  const lastRow = rows[CHUNK_SIZE - 1];
-  return {
-    rows: repricedItems.filter(({ differences }) => differences.length > 0),
-    nextCursor: lastRow ? [lastRow.searchText, lastRow.id] : null,
+  function repriceItem(previous: Item): RepricedItem {
+    const calculatePrice = calculatorByCurrency.get(previous.priceCurrency);
+    if (!calculatePrice) throw new BusinessRuleError('recordNotFound', { id: previous.priceCurrency });
+    const item = { ...previous, units: adjustUnitPrices(previous.units, change.priceTier, calculatePrice) };
+    return { item, differences: listPriceDifferences(previous, item) };
+  }
+
+  return async (cursor) => {
+    const rows = await selectAffectedItems(db, change)
+      .innerJoin('master_data', 'master_data.id', 'items.id')
+      .select(['items.id as itemId', 'searchText', 'data'])
+      .where(buildCursorFilter(sortColumns, '>', cursor))
+      .orderBy(sql.raw(sortColumns.join()))
+      .limit(CHUNK_SIZE)
+      .execute();
+    const lastRow = rows[CHUNK_SIZE - 1];
+    return {
+      rows: rows.map((row) => repriceItem(JSON.parse(row.data) as Item)).filter((row) => row.differences.length > 0),
+      nextCursor: lastRow ? sortColumns.map((column) => lastRow[column]) : null,
+    };
   };
 }
 
-/** Calls `onChunk` with each chunk of repriced items and the count so far, and returns their total count. */
+/** Calls `onChunk` with each chunk of repriced items and the completed fraction, and returns their total count. */
 async function repriceItems(
   db: Db,
   change: BulkPriceChange,
-  onChunk?: (items: Item[], itemCount: number) => Promise<void>,
+  onChunk?: (items: Item[], fraction: number) => Promise<void>,
 ): Promise<number> {
-  let itemCount = 0;
+  const { affectedCount } = await selectAffectedItems(db, change)
+    .select(({ fn }) => fn.countAll<number>().as('affectedCount'))
+    .executeTakeFirstOrThrow();
+  // Items with adjacent IDs share database pages.
+  const repriceChunk = await createChunkRepricer(db, change, ['itemId']);
+  let [readCount, repricedCount] = [0, 0];
   let cursor: PageRequest['cursor'];
   do {
-    const { rows, nextCursor } = await repriceChunk(db, change, cursor);
-    itemCount += rows.length;
+    const { rows, nextCursor } = await repriceChunk(cursor);
+    readCount += CHUNK_SIZE;
+    repricedCount += rows.length;
     await onChunk?.(
       rows.map(({ item }) => item),
-      itemCount,
+      Math.min(readCount / affectedCount, 1),
     );
     cursor = nextCursor;
   } while (cursor);
-  if (itemCount === 0) throw new BusinessRuleError('noPricesChanged');
-  return itemCount;
+  if (repricedCount === 0) throw new BusinessRuleError('noPricesChanged');
+  return repricedCount;
 }
 
 /** Validates `input` and counts the items whose prices it would change. */
 export const countRepricedItems = defineQuery({
   permission: 'items.manage',
+  usesSnapshot: true,
   run: ({ db }, input: BulkPriceChangeInput) => repriceItems(db, parseInput(priceChangeSchema, input)),
 });
 
 export const previewBulkPriceChange = defineQuery({
   permission: 'items.manage',
   async run({ db }, input: BulkPriceChangeInput & PageRequest): Promise<Page<ItemPriceChange>> {
-    const change = parseInput(priceChangeSchema, input);
+    const repriceChunk = await createChunkRepricer(db, parseInput(priceChangeSchema, input), ['searchText', 'itemId']);
     const page: Page<ItemPriceChange> = { rows: [], nextCursor: input.cursor ?? null };
     do {
-      const { rows, nextCursor } = await repriceChunk(db, change, page.nextCursor);
+      const { rows, nextCursor } = await repriceChunk(page.nextCursor);
       page.rows.push(...rows.map((row) => ({ ...row, item: pick(row.item, ['id', 'name', 'priceCurrency']) })));
       page.nextCursor = nextCursor;
     } while (page.nextCursor && page.rows.length < PAGE_SIZE);
@@ -129,15 +153,11 @@ export const previewBulkPriceChange = defineQuery({
 export const applyBulkPriceChange = definePostingCommand({
   permission: 'items.manage',
   documentType: 'audit',
-  inputSchema: priceChangeSchema.safeExtend({
-    onProgress: z.custom<(itemCount: number) => void>().optional(),
-    signal: z.custom<{ aborted: boolean }>().optional(),
-  }),
-  async run(context, { onProgress, signal, ...change }) {
-    const itemCount = await repriceItems(context.db, change, async (items, savedCount) => {
+  inputSchema: priceChangeSchema.safeExtend({ onProgress: z.custom<ProgressListener>().optional() }),
+  async run(context, { onProgress, ...change }) {
+    const itemCount = await repriceItems(context.db, change, async (items, fraction) => {
       await saveMasterRecords(context, 'item', items);
-      onProgress?.(savedCount);
-      if (signal?.aborted) throw new BusinessRuleError('priceChangeCancelled');
+      onProgress?.(fraction);
     });
     return writeDocument(context, 'audit', {
       id: change.id,

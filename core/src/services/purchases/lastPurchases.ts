@@ -1,11 +1,11 @@
 import { chunk, groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../shared';
 
-const DOCUMENT_BATCH_SIZE = 100;
+const DOCUMENT_BATCH_SIZE = 25;
 
 function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lines: InvoiceLine[]): LastPurchase {
   const { id: documentId, businessDate, party, currency, pricesIncludeVat } = purchase;
@@ -17,14 +17,18 @@ function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lin
   return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
 }
 
+/** The ID of the latest effective purchase of the item in `itemIdColumn`, or NULL. */
+export function selectLastPurchaseId(itemIdColumn: string): RawBuilder<string | null> {
+  // `kind` is a literal so that SQLite can use the partial index on purchase moves.
+  return sql`(
+    SELECT documentId FROM stock_moves WHERE itemId = ${sql.ref(itemIdColumn)} AND kind = 'purchase'
+    ORDER BY businessDate DESC, hlc DESC LIMIT 1)`;
+}
+
 /** The latest effective purchase of each stocked item that has one, by item ID. Does not check `costs.view`. */
 export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Promise<Map<string, LastPurchase>> {
-  // `kind` is a literal so that SQLite can use the partial index on purchase moves.
   const { rows } = await sql<{ itemId: string; documentId: string }>`
-    SELECT requested.value AS itemId, (
-      SELECT documentId FROM stock_moves WHERE itemId = requested.value AND kind = 'purchase'
-      ORDER BY businessDate DESC, hlc DESC LIMIT 1
-    ) AS documentId
+    SELECT requested.value AS itemId, ${selectLastPurchaseId('requested.value')} AS documentId
     FROM json_each(${JSON.stringify(itemIds)}) AS requested WHERE documentId IS NOT NULL`.execute(db);
 
   const lastPurchases = new Map<string, LastPurchase>();

@@ -1,5 +1,6 @@
-import { chunk, sortBy, uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { ProgressListener } from '../../database';
 import {
   BASE_UNIT_ID,
   batchQuantitySchema,
@@ -15,6 +16,7 @@ import {
   UNTRACKED_BATCH,
   type BatchIdentity,
   type BatchQuantity,
+  type DocumentOf,
 } from '../../domain';
 import {
   createId,
@@ -24,16 +26,17 @@ import {
   getMasterRecord,
   loadMasterRecords,
   postDocument,
-  removeLocalValue,
 } from '../shared';
 import {
-  COUNT_LINE_ID_PREFIX,
   countDraftSchema,
   createCountDraft,
   findDraftLine,
-  listDraftLines,
+  LINE_CHUNK_SIZE,
+  listCountedItemIds,
   listUncountedStockedItemIds,
+  loadDraftLines,
   removeCountDraft,
+  removeDraftLines,
   requireCountDraft,
   saveDraftLines,
 } from './countDraft';
@@ -76,7 +79,7 @@ export const saveCountLine = defineCommand({
 export const removeCountLine = defineCommand({
   permission: 'stock.manage',
   inputSchema: idSchema,
-  run: (context, itemId) => removeLocalValue(context, COUNT_LINE_ID_PREFIX + itemId),
+  run: (context, itemId) => removeDraftLines(context, [itemId]),
 });
 
 function getOnlyBatch(batches: BatchQuantity[]): BatchIdentity {
@@ -120,12 +123,14 @@ export const zeroUncountedItems = defineCommand({
   inputSchema: z.void(),
   async run(context) {
     const { db } = context;
-    const itemIds = await listUncountedStockedItemIds(db, await requireCountDraft(db));
-    const getItem = await loadMasterRecords(db, 'item', itemIds);
+    const uncountedItemIds = await listUncountedStockedItemIds(db, await requireCountDraft(db));
     const baseCurrency = await getBaseCurrency(db);
     const countedAt = await reserveCountTime(context);
-    const lines = itemIds.map((itemId) => ({ ...buildStockLine(getItem(itemId), [], baseCurrency), countedAt }));
-    await saveDraftLines(context, lines);
+    for (const itemIds of chunk(uncountedItemIds, LINE_CHUNK_SIZE)) {
+      const getItem = await loadMasterRecords(db, 'item', itemIds);
+      const lines = itemIds.map((itemId) => ({ ...buildStockLine(getItem(itemId), [], baseCurrency), countedAt }));
+      await saveDraftLines(context, lines);
+    }
   },
 });
 
@@ -133,19 +138,22 @@ export const zeroUncountedItems = defineCommand({
 export const postCount = definePostingCommand({
   documentType: 'stockCount',
   permission: 'stock.manage',
-  inputSchema: z.object({ id: idSchema }),
-  async run(context, { id }) {
+  inputSchema: z.object({ id: idSchema, onProgress: z.custom<ProgressListener>().optional() }),
+  async run(context, { id: draftId, onProgress }) {
     const { db } = context;
     const { warehouseId } = await requireCountDraft(db);
     await getActiveWarehouse(db, warehouseId);
-    const draftLines = sortBy(await listDraftLines(db), ['itemName']);
-    const openLines = await moveLinesToOpenPeriod(context, warehouseId, draftLines);
-    const [firstLines, ...otherChunks] = chunk(openLines, MAX_STOCK_LINE_COUNT);
-    if (!firstLines) throw new BusinessRuleError('stockLinesRequired');
-
-    const document = await postDocument(context, 'stockCount', { id, warehouseId, lines: firstLines, note: '' });
-    for (const lines of otherChunks) await postDocument(context, 'stockCount', { warehouseId, lines, note: '' });
+    const itemIdChunks = chunk(await listCountedItemIds(db), MAX_STOCK_LINE_COUNT);
+    const documents: DocumentOf<'stockCount'>[] = [];
+    for (const itemIds of itemIdChunks) {
+      const id = documents.length === 0 ? draftId : createId(context.platform);
+      const lines = await moveLinesToOpenPeriod(context, warehouseId, await loadDraftLines(db, itemIds));
+      documents.push(await postDocument(context, 'stockCount', { id, warehouseId, lines, note: '' }));
+      await removeDraftLines(context, itemIds);
+      onProgress?.(documents.length / itemIdChunks.length);
+    }
+    if (!documents[0]) throw new BusinessRuleError('stockLinesRequired');
     await removeCountDraft(context);
-    return document;
+    return documents[0];
   },
 });

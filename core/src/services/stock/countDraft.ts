@@ -1,18 +1,20 @@
 import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { toSqlList, type Db } from '../../database';
 import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
-import { findLocalValue, listLocalValues, saveLocalValue, type CommandContext } from '../shared';
+import { findLocalValue, removeLocalValue, saveLocalValue, type CommandContext } from '../shared';
 import { getActiveWarehouse } from './warehouses';
 
 // A device has at most one unposted count. Each line is its own local record, so saving one does not rewrite the rest.
 
 const DRAFT_ID = 'stockCountDraft';
-export const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
-const WRITE_BATCH_SIZE = 500;
+const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
+/** Bounds the work between two statements, during which the screen does not respond. */
+export const LINE_CHUNK_SIZE = 500;
 
 export const IS_DRAFT_LINE = sql<SqlBool>`local_data.id GLOB ${sql.lit(`${COUNT_LINE_ID_PREFIX}*`)} AND NOT isRemoved`;
+const LINE_ORDER = sql`data ->> '$.value.itemName', id`;
 
 /** `groupId` selects the items to count, and null means all. Other items can still be added. */
 export const countDraftSchema = z.object({ id: idSchema, warehouseId: idSchema, groupId: allowBlank(idSchema) });
@@ -34,23 +36,45 @@ export async function createCountDraft(context: CommandContext, draft: CountDraf
   await saveLocalValue(context, DRAFT_ID, draft);
 }
 
-export function findDraftLine(db: Db, itemId: string): Promise<CountLine | null> {
-  return findLocalValue(db, COUNT_LINE_ID_PREFIX + itemId, countLineSchema);
+function getLineId(itemId: string): string {
+  return COUNT_LINE_ID_PREFIX + itemId;
 }
 
-export function listDraftLines(db: Db): Promise<CountLine[]> {
-  return listLocalValues(db, COUNT_LINE_ID_PREFIX, countLineSchema);
+export function findDraftLine(db: Db, itemId: string): Promise<CountLine | null> {
+  return findLocalValue(db, getLineId(itemId), countLineSchema);
+}
+
+/** In order of item name. */
+export async function listCountedItemIds(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ itemId: string }>`
+    SELECT data ->> '$.value.itemId' AS itemId FROM local_data WHERE ${IS_DRAFT_LINE}
+    ORDER BY ${LINE_ORDER}`.execute(db);
+  return rows.map((row) => row.itemId);
+}
+
+/** `itemIds` are a slice of `listCountedItemIds`, and the lines are in the same order. */
+export async function loadDraftLines(db: Db, itemIds: readonly string[]): Promise<CountLine[]> {
+  const lines: CountLine[] = [];
+  for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE)) {
+    const { rows } = await sql<{ line: string }>`
+      SELECT data ->> 'value' AS line FROM local_data WHERE id IN ${toSqlList(ids)} ORDER BY ${LINE_ORDER}`.execute(db);
+    lines.push(...rows.map((row) => countLineSchema.parse(JSON.parse(row.line))));
+  }
+  return lines;
 }
 
 export async function saveDraftLines({ transaction }: CommandContext, lines: readonly CountLine[]): Promise<void> {
-  const records = lines.map((line) => ({ id: COUNT_LINE_ID_PREFIX + line.itemId, value: line }));
-  for (const batch of chunk(records, WRITE_BATCH_SIZE)) await transaction.write('local_data', batch);
+  const records = lines.map((line) => ({ id: getLineId(line.itemId), value: line }));
+  for (const batch of chunk(records, LINE_CHUNK_SIZE)) await transaction.write('local_data', batch);
 }
 
-export async function removeCountDraft({ db, transaction }: CommandContext): Promise<void> {
-  const lines = await db.selectFrom('local_data').select('id').where(IS_DRAFT_LINE).execute();
-  for (const ids of chunk([DRAFT_ID, ...lines.map(({ id }) => id)], WRITE_BATCH_SIZE))
-    await transaction.removeLocalRecords(ids);
+export async function removeDraftLines({ transaction }: CommandContext, itemIds: readonly string[]): Promise<void> {
+  for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE)) await transaction.removeLocalRecords(ids);
+}
+
+export async function removeCountDraft(context: CommandContext): Promise<void> {
+  await removeDraftLines(context, await listCountedItemIds(context.db));
+  await removeLocalValue(context, DRAFT_ID);
 }
 
 /** Conditions on the `items` table. */

@@ -1,17 +1,22 @@
-import { sortBy, sum } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
 import {
   calculateCost,
   hasPermission,
-  negate,
   parseStoredCost,
   revertLaterMoves,
   subtractBatches,
   sumQuantities,
-  type CountLine,
 } from '../../domain';
 import { defineQuery, loadBatchesByItem } from '../shared';
-import { listDraftLines, listUncountedStockedItemIds, requireCountDraft, type CountDraft } from './countDraft';
+import {
+  LINE_CHUNK_SIZE,
+  listCountedItemIds,
+  listUncountedStockedItemIds,
+  loadDraftLines,
+  requireCountDraft,
+  type CountDraft,
+} from './countDraft';
 import { loadLaterMoves } from './countTime';
 import { buildLineChanges, type LineChange, type LineEffect } from './lineChanges';
 
@@ -24,8 +29,8 @@ export interface CountReview extends CountDraft {
   values: { shortage: number; surplus: number } | null;
 }
 
-async function estimateEffects(db: Db, warehouseId: string, lines: CountLine[]): Promise<LineEffect[]> {
-  const itemIds = lines.map((line) => line.itemId);
+async function estimateEffects(db: Db, warehouseId: string, itemIds: string[]): Promise<LineEffect[]> {
+  const lines = await loadDraftLines(db, itemIds);
   const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
   const getLaterMoves = await loadLaterMoves(db, warehouseId, lines);
   const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
@@ -41,22 +46,25 @@ async function estimateEffects(db: Db, warehouseId: string, lines: CountLine[]):
 /** What posting the draft would change. */
 export const getCountReview = defineQuery({
   permission: 'stock.manage',
+  usesSnapshot: true,
   async run(context): Promise<CountReview> {
     const { db, user } = context;
     const draft = await requireCountDraft(db);
-    const lines = sortBy(await listDraftLines(db), ['itemName']);
-    const effects = (await estimateEffects(db, draft.warehouseId, lines)).filter(
-      ({ batchChanges }) => batchChanges.length > 0,
-    );
-    const values = {
-      shortage: negate(sum(effects.map(({ value }) => Math.min(value, 0)))),
-      surplus: sum(effects.map(({ value }) => Math.max(value, 0))),
-    };
+    const countedItemIds = await listCountedItemIds(db);
+    const differences: LineChange[] = [];
+    const values = { shortage: 0, surplus: 0 };
+    for (const itemIds of chunk(countedItemIds, LINE_CHUNK_SIZE)) {
+      const effects = (await estimateEffects(db, draft.warehouseId, itemIds)).filter(
+        ({ batchChanges }) => batchChanges.length > 0,
+      );
+      for (const { value } of effects) values[value < 0 ? 'shortage' : 'surplus'] += Math.abs(value);
+      differences.push(...(await buildLineChanges(context, effects)));
+    }
     return {
       ...draft,
-      countedItemCount: lines.length,
+      countedItemCount: countedItemIds.length,
       uncountedItemCount: (await listUncountedStockedItemIds(db, draft)).length,
-      differences: await buildLineChanges(context, effects),
+      differences,
       values: hasPermission(user, 'costs.view') ? values : null,
     };
   },

@@ -166,6 +166,21 @@ it('posts a draft once', async () => {
   expect(await findCountProgress(session)).toBeNull();
 });
 
+it('keeps the draft and the stock when posting is cancelled', async () => {
+  const { session, itemId, draft } = await createShopWithLine('8');
+
+  const posting = postCount(session, {
+    id: draft.id,
+    onProgress() {
+      throw new Error('Cancelled');
+    },
+  });
+
+  await expect(posting).rejects.toThrow('Cancelled');
+  expect(await findCountProgress(session)).toMatchObject({ countedItemCount: 1 });
+  expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 10_000 }]);
+});
+
 it('refuses to post a count whose only line was removed', async () => {
   const { session, itemId, draft } = await createShopWithLine('8');
   await removeCountLine(session, itemId);

@@ -1,14 +1,10 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { sql } from 'kysely';
 import { parseBatchRow, type Db } from '../../database';
-import type { BatchQuantity, IsoDate } from '../../domain';
+import { sumQuantities, type BatchQuantity, type DateRange, type IsoDate } from '../../domain';
 import { buildPage, defineQuery, getMasterRecord, PAGE_SIZE, type Page } from '../shared';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
-
-export interface ItemLot {
-  itemId: string;
-  lotNumber: string;
-}
+import { findLotPeriod, type ItemLot } from './lotPeriod';
 
 /** What one party supplied or bought of a lot. Invoices without a party share one row, whose `partyId` is null. */
 export interface LotParty {
@@ -17,7 +13,7 @@ export interface LotParty {
   phone: string | null;
   quantityThousandths: number;
   returnedThousandths: number;
-  /** The date and ID of the party's latest invoice or return of the lot. */
+  /** The date and ID of the party's latest invoice of the lot, or of its latest return if it has no invoice. */
   businessDate: IsoDate;
   documentId: string;
 }
@@ -51,17 +47,22 @@ export const searchLots = defineQuery({
   },
 });
 
-async function loadLotParties(db: Db, { itemId, lotNumber }: ItemLot, kind: 'sale' | 'purchase'): Promise<LotParty[]> {
+async function loadLotParties(
+  db: Db,
+  { itemId, lotNumber }: ItemLot,
+  period: DateRange,
+  kind: 'sale' | 'purchase',
+): Promise<LotParty[]> {
   // With one max() in a query, SQLite takes the bare columns from the row that has the maximum.
   const { rows } = await sql<LotParty>`
     SELECT documents.partyId, coalesce(party.data ->> 'name', documents.title) AS name, party.data ->> 'phone' AS phone,
       abs(sum(iif(move.kind = ${kind}, quantityThousandths, 0))) AS quantityThousandths,
       abs(sum(iif(move.kind = ${kind}, 0, quantityThousandths))) AS returnedThousandths,
-      max(move.businessDate || move.hlc) AS lastMoveTime, move.businessDate, move.documentId
+      max((move.kind = ${kind}) || move.businessDate || move.hlc) AS rank, move.businessDate, move.documentId
     FROM stock_moves AS move CROSS JOIN documents ON documents.id = move.documentId
     LEFT JOIN master_data AS party ON party.id = documents.partyId
     WHERE move.itemId = ${itemId} AND move.lotNumber = ${lotNumber} COLLATE NOCASE
-      AND move.kind IN (${kind}, ${`${kind}Return`})
+      AND move.businessDate BETWEEN ${period.from} AND ${period.to} AND move.kind IN (${kind}, ${`${kind}Return`})
     GROUP BY documents.partyId ORDER BY documents.partyId IS NULL, name`.execute(db);
   return rows;
 }
@@ -76,12 +77,13 @@ export const traceLot = defineQuery({
       .where('itemId', '=', lot.itemId)
       .where(sql`lotNumber COLLATE NOCASE`, '=', lot.lotNumber)
       .execute();
+    const period = await findLotPeriod(db, lot, sumQuantities(batchRows));
     return {
       itemName: item.name,
       unitName: item.units[0].name,
       remainingBatches: batchRows.map((row) => ({ ...parseBatchRow(row), warehouseId: row.warehouseId })),
-      suppliers: await loadLotParties(db, lot, 'purchase'),
-      customers: await loadLotParties(db, lot, 'sale'),
+      suppliers: await loadLotParties(db, lot, period, 'purchase'),
+      customers: await loadLotParties(db, lot, period, 'sale'),
     };
   },
 });

@@ -17,6 +17,7 @@ import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow,
 
 export const SLOW_MOVING_DAYS = 60;
 const MAX_NEAR_EXPIRY_DAYS = 730;
+const IDLE_SINCE_COLUMN = sql`coalesce(lastSaleDate, businessDate) AS idleSinceDate`;
 
 /** Shortages are items. The other two are batches, counted once in each warehouse. */
 export interface StockAlertCounts {
@@ -37,6 +38,8 @@ export interface ExpiringBatch extends ItemQuantityRow {
 
 export interface SlowMovingItem extends ItemQuantityRow {
   lastSaleDate: IsoDate | null;
+  /** `lastSaleDate`, or the date of the last move of an item that never sold. */
+  idleSinceDate: IsoDate;
   /** Null for a user without `costs.view`. */
   value: number | null;
 }
@@ -74,13 +77,13 @@ export const SHORTAGES_QUERY = sql<Shortage>`
   FROM item_shortages CROSS JOIN items USING (id, searchText)
   LEFT JOIN item_balances ON item_balances.itemId = items.id`;
 
-export async function loadShortages({ db }: ServiceContext, search: StockSearch): Promise<Page<Shortage>> {
+async function loadShortages({ db }: ServiceContext, search: StockSearch): Promise<Page<Shortage>> {
   const { rows } = await sql<Shortage>`${SHORTAGES_QUERY} WHERE ${buildItemPageClause(search)}`.execute(db);
   return buildItemPage(rows);
 }
 
 /** Batches in stock, earliest expiry first. */
-export async function loadExpiringBatches(
+async function loadExpiringBatches(
   context: ServiceContext,
   search: StockSearch & { status: ExpiryStatus },
 ): Promise<Page<ExpiringBatch>> {
@@ -94,20 +97,38 @@ export async function loadExpiringBatches(
   return buildPage(rows, (row) => sortColumns.map((column) => row[column]));
 }
 
-/** Items in stock without a sale in the last `SLOW_MOVING_DAYS` days. The query ends with its `WHERE` clause. */
-export function selectSlowMovingItems({ platform, user }: ServiceContext): RawBuilder<SlowMovingItem> {
+/** The condition on `item_balances` that selects items in stock without a sale in the last `SLOW_MOVING_DAYS` days. */
+function buildSlowMovingFilter({ platform }: ServiceContext): RawBuilder<SqlBool> {
   const cutoffDate = addCalendarDays(getToday(platform.clock), -SLOW_MOVING_DAYS);
-  return sql`
-    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths, lastSaleDate,
-      ${hasPermission(user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value
-    FROM items CROSS JOIN item_balances ON item_balances.itemId = items.id
-    WHERE balanceThousandths > 0 AND coalesce(lastSaleDate, '') <= ${cutoffDate}`;
+  return sql`balanceThousandths > 0 AND coalesce(lastSaleDate, '') <= ${cutoffDate}`;
 }
 
-export async function loadSlowMovingItems(context: ServiceContext, search: StockSearch): Promise<Page<SlowMovingItem>> {
-  const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} AND ${buildItemPageClause(search)}`;
-  const { rows } = await query.execute(context.db);
-  return buildItemPage(rows);
+/** The query ends with its `WHERE` clause. */
+export function selectSlowMovingItems(context: ServiceContext): RawBuilder<SlowMovingItem> {
+  return sql`
+    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths, lastSaleDate, ${IDLE_SINCE_COLUMN},
+      ${hasPermission(context.user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value
+    FROM item_balances CROSS JOIN items ON items.id = item_balances.itemId WHERE ${buildSlowMovingFilter(context)}`;
+}
+
+/** Longest idle first. It scans one row per item, because an index on `lastSaleDate` would slow down every sale. */
+async function loadSlowMovingItems(
+  context: ServiceContext,
+  { searchText, cursor }: StockSearch,
+): Promise<Page<SlowMovingItem>> {
+  const matchesSearch = searchText
+    ? sql`itemId IN (SELECT id FROM items WHERE ${buildSearchFilter('searchText', searchText)})`
+    : sql`true`;
+  const { rows } = await sql<SlowMovingItem>`
+    WITH page AS (
+      SELECT itemId, ${IDLE_SINCE_COLUMN} FROM item_balances
+      WHERE ${buildSlowMovingFilter(context)} AND ${matchesSearch}
+        AND ${buildCursorFilter(['idleSinceDate', 'itemId'], '>', cursor)}
+      ORDER BY idleSinceDate, itemId LIMIT ${sql.lit(PAGE_SIZE)}
+    )
+    ${selectSlowMovingItems(context)} AND item_balances.itemId IN (SELECT itemId FROM page)
+    ORDER BY idleSinceDate, itemId`.execute(context.db);
+  return buildPage(rows, (row) => [row.idleSinceDate, row.itemId]);
 }
 
 export const listShortages = defineQuery({ permission: 'anyUser', run: loadShortages });

@@ -1,10 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
+import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { openPurchase } from '../purchases';
+import { runWrite, saveMasterRecords } from '../shared';
 import {
+  createReorderDraft,
   getStockAlertCounts,
   listExpiringBatches,
+  listReorderLines,
   listReorderSuggestions,
   listShortages,
   listSlowMovingItems,
@@ -12,6 +17,7 @@ import {
   searchLots,
   traceLot,
 } from '.';
+import { findLotPeriod } from './lotPeriod';
 
 async function createShopWithBatches(batches: { lotNumber?: string; expiryDate?: string }[]) {
   const session = await createTestSession();
@@ -84,6 +90,35 @@ describe('alerts', () => {
     expect((await listSlowMovingItems(session, {})).rows).toMatchObject(expected);
   });
 
+  it('lists the longest idle item first', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '1' }]);
+    session.platform.clock.setLocalTime('2027-08-01T09:00');
+    const aspirin = await addItem(session, { name: 'Aspirin' });
+    await addPurchase(session, [{ itemId: aspirin.id, quantity: '1', unitPrice: '500' }]);
+
+    expect((await listSlowMovingItems(session, {})).rows).toMatchObject([
+      { itemName: 'Water' },
+      { itemName: 'Aspirin' },
+    ]);
+  });
+
+  it('searches slow-moving items by name', async () => {
+    const { session } = await createShopWithBatches([{}]);
+    await addItem(session, { name: 'Aspirin', cost: '1', openingQuantity: '1' });
+
+    expect((await listSlowMovingItems(session, { searchText: 'asp' })).rows).toMatchObject([{ itemName: 'Aspirin' }]);
+  });
+
+  it('continues slow-moving items after a cursor', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addItem(session, { id: 'z', name: 'Aspirin', cost: '1', openingQuantity: '1' });
+
+    const { rows } = await listSlowMovingItems(session, { cursor: ['2027-04-15', itemId] });
+
+    expect(rows).toMatchObject([{ itemName: 'Aspirin' }]);
+  });
+
   it('hides the value of slow-moving stock without costs.view', async () => {
     const { session } = await createShopWithBatches([{}]);
 
@@ -92,17 +127,62 @@ describe('alerts', () => {
 });
 
 describe('reorder suggestions', () => {
-  it('suggests whole units of the last purchase from its supplier', async () => {
+  /** Two cartons of 12 from each of two suppliers, and 40 pieces sold. */
+  async function createShopWithSuppliers() {
     const session = await createTestSession();
     const { id: itemId } = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
     const line = { itemId, unitId: 'carton', quantity: '2', unitPrice: '6000' };
     await addPurchase(session, [line], { partyId: (await addParty(session, { name: 'Earlier' })).id });
-    await addPurchase(session, [line], { partyId: (await addParty(session, { name: 'Latest' })).id });
+    await addPurchase(session, [line], { partyId: (await addParty(session, { id: 'latest', name: 'Latest' })).id });
     await addSale(session, [{ itemId, quantity: '40' }]);
+    return session;
+  }
 
-    expect(await listReorderSuggestions(session, { coverageDays: 30 })).toMatchObject([
-      { supplier: { name: 'Latest' }, lines: [{ unitId: 'carton', quantity: '3' }] },
+  async function createShopWithShortages(itemCount: number) {
+    const session = await createTestSession();
+    const item = await addItem(session, { minimumStock: '5' });
+    const copies = Array.from({ length: itemCount - 1 }, (_, index) => ({ ...item, id: `item-${index}` }));
+    await runWrite(session, (context) => saveMasterRecords(context, 'item', copies));
+    return session;
+  }
+
+  const UNASSIGNED_ORDER = { coverageDays: 14, supplierId: null };
+
+  it('groups an item under its last supplier', async () => {
+    expect(await listReorderSuggestions(await createShopWithSuppliers(), { coverageDays: 30 })).toEqual([
+      { supplierId: 'latest', supplierName: 'Latest', itemCount: 1, preview: 'Water', searchText: 'latest water' },
     ]);
+  });
+
+  it('suggests whole units of the last purchase', async () => {
+    const { rows } = await listReorderLines(await createShopWithSuppliers(), {
+      coverageDays: 30,
+      supplierId: 'latest',
+    });
+
+    expect(rows).toMatchObject([{ deficitThousandths: 32_000, order: { unitId: 'carton', quantity: '3' } }]);
+  });
+
+  it('suggests one unit for stock that equals its minimum', async () => {
+    const session = await createTestSession();
+    await addItem(session, { minimumStock: '5', cost: '1', openingQuantity: '5' });
+
+    expect((await listReorderLines(session, UNASSIGNED_ORDER)).rows).toMatchObject([{ order: { quantity: '1' } }]);
+  });
+
+  it('pages the lines of an order', async () => {
+    const session = await createShopWithShortages(60);
+    const { nextCursor } = await listReorderLines(session, UNASSIGNED_ORDER);
+
+    expect((await listReorderLines(session, { ...UNASSIGNED_ORDER, cursor: nextCursor })).rows).toHaveLength(10);
+  });
+
+  it('drafts the first 2,000 lines of a longer order', async () => {
+    const session = await createShopWithShortages(2001);
+
+    await createReorderDraft(session, { ...UNASSIGNED_ORDER, id: 'draft' });
+
+    expect((await openPurchase(session, { draftId: 'draft' })).lines).toHaveLength(2000);
   });
 
   it('suggests nothing while the stock covers the period', async () => {
@@ -116,9 +196,7 @@ describe('reorder suggestions', () => {
     const session = await createTestSession();
     await addItem(session, { minimumStock: '5', cost: '1', openingQuantity: '9', openingExpiryDate: '2027-04-14' });
 
-    expect(await listReorderSuggestions(session, { coverageDays: 14 })).toMatchObject([
-      { supplier: null, lines: [{ quantity: '5' }] },
-    ]);
+    expect((await listReorderLines(session, UNASSIGNED_ORDER)).rows).toMatchObject([{ order: { quantity: '5' } }]);
   });
 });
 
@@ -166,6 +244,38 @@ describe('recall', () => {
     const { customers } = await traceLot(session, { itemId, lotNumber: 'A' });
 
     expect(customers).toMatchObject([{ quantityThousandths: 3000, returnedThousandths: 1000 }]);
+  });
+
+  it('includes a sale two years after the receipt', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    session.platform.clock.setLocalTime('2029-04-15T09:00');
+    await addSale(session, [{ itemId, quantity: '3' }]);
+
+    const { customers } = await traceLot(session, { itemId, lotNumber: 'A' });
+
+    expect(customers).toMatchObject([{ quantityThousandths: 3000 }]);
+  });
+
+  it('includes a sale that precedes the entry of its purchase', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '3', chosenBatch: { lotNumber: 'A', expiryDate: null } }]);
+    session.platform.clock.setLocalTime('2027-05-15T09:00');
+    await addPurchase(session, [{ itemId, quantity: '10', unitPrice: '500', lotNumber: 'A' }]);
+
+    const { customers } = await traceLot(session, { itemId, lotNumber: 'A' });
+
+    expect(customers).toMatchObject([{ quantityThousandths: 3000 }]);
+  });
+
+  it('reads only the days around a lot that was sold and counted', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    await addSale(session, [{ itemId, quantity: '3' }]);
+    session.platform.clock.setLocalTime('2027-04-21T09:00');
+    await addCount(session, itemId, [buildEntry('5', { lotNumber: 'A' })]);
+
+    const period = await findLotPeriod(session.database.reader, { itemId, lotNumber: 'A' }, 5000);
+
+    expect(period).toEqual({ from: '2027-03-30', to: '2027-05-01' });
   });
 
   it('omits a voided sale', async () => {

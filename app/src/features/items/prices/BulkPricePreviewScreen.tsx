@@ -1,5 +1,5 @@
 import { applyBulkPriceChange, previewBulkPriceChange, type ItemPriceChange } from '@retail/core/services/items';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -10,10 +10,11 @@ import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { PagedList } from '../../../components/VirtualList';
-import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { TaskFooter } from '../../backup/TaskFooter';
+import { useCancellableCommand } from '../useCancellableCommand';
 import { useItemFormat } from '../useItemFormat';
 
 function PriceChangeRow({ item, differences }: ItemPriceChange): ReactElement {
@@ -40,41 +41,27 @@ function PriceChangeRow({ item, differences }: ItemPriceChange): ReactElement {
 }
 
 export function BulkPricePreviewScreen({ navigation, route }: ScreenProps<'BulkPricePreview'>): ReactElement {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation('items');
   const { showToast } = useDialogs();
   const { change, itemCount } = route.params;
-  const [savedCount, setSavedCount] = useState(0);
-  const abortController = useRef<AbortController>(null);
-  const { runCommand, isPending } = useCommand(applyBulkPriceChange, {
-    onSuccess() {
-      showToast(t('prices.changed'));
-      navigation.popTo('Items');
-    },
+  const { runCommand, task } = useCancellableCommand(applyBulkPriceChange, () => {
+    showToast(t('prices.changed'));
+    navigation.popTo('Items');
   });
-  useEffect(() => () => abortController.current?.abort(), []);
-
-  function applyChange(): void {
-    if (abortController.current?.signal.aborted !== false) abortController.current = new AbortController();
-    setSavedCount(0);
-    runCommand({ ...change, onProgress: setSavedCount, signal: abortController.current.signal });
-  }
 
   const footer = (
-    <>
+    <TaskFooter task={task} label={t('prices.progress')} hint={t('prices.cancelHint')}>
       <Text color="secondaryText" align="center">
-        {isPending ? t('prices.progress', { savedCount, itemCount }) : t('prices.summary', { itemCount })}
+        {t('prices.summary', { itemCount })}
       </Text>
-      {isPending && (
-        <Button variant="text" label={t('common:cancel')} onPress={() => abortController.current?.abort()} />
-      )}
-      <Button label={t('prices.apply')} onPress={applyChange} isPending={isPending} />
-    </>
+      <Button label={t('prices.apply')} onPress={() => runCommand(change)} />
+    </TaskFooter>
   );
 
   return (
     <Screen title={t('prices.previewTitle')} scrolls={false} footer={footer}>
       <PagedList
-        query={usePagedQuery(previewBulkPriceChange, change, { enabled: !isPending })}
+        query={usePagedQuery(previewBulkPriceChange, change, { enabled: task.percent === null })}
         getKey={({ item }) => item.id}
         renderRow={(row) => <PriceChangeRow {...row} />}
         emptyState={<EmptyState icon="tag-outline" title={t('errors.noPricesChanged')} />}

@@ -1,3 +1,4 @@
+import { MAX_STOCK_LINE_COUNT } from '@retail/core/domain';
 import { getCountReview, postCount, zeroUncountedItems, type CountReview } from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,14 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
-import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { TaskFooter } from '../../backup/TaskFooter';
+import { useCancellableCommand } from '../../items/useCancellableCommand';
 import { CountDifferenceRow } from '../StockLineRows';
 import { CountLineSheet } from './CountLineSheet';
 
@@ -65,11 +67,10 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const navigation = useAppNavigation();
   const [editedItemId, setEditedItemId] = useState<string | null>(null);
-  const posting = useCommand(postCount, {
-    onSuccess({ id }) {
-      navigation.pop(2);
-      navigation.push('DocumentDetail', { documentId: id });
-    },
+  const { runCommand, task } = useCancellableCommand(postCount, ({ id }) => {
+    navigation.pop(2);
+    if (review.countedItemCount <= MAX_STOCK_LINE_COUNT) navigation.push('DocumentDetail', { documentId: id });
+    else navigation.push('DocumentList', { title: t('documents'), types: ['stockCount'] });
   });
 
   return (
@@ -77,18 +78,9 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
       title={t('review')}
       scrolls={false}
       footer={
-        <>
-          {posting.isPending && (
-            <Text color="secondaryText" align="center">
-              {t('posting', { itemCount: review.countedItemCount })}
-            </Text>
-          )}
-          <Button
-            label={t('post')}
-            isPending={posting.isPending}
-            onPress={() => posting.runCommand({ id: review.id })}
-          />
-        </>
+        <TaskFooter task={task} label={t('posting')} hint={t('cancelHint')}>
+          <Button label={t('post')} onPress={() => runCommand({ id: review.id })} />
+        </TaskFooter>
       }
     >
       <VirtualList

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { REORDER_SALES_DAYS } from '@retail/core/domain';
-import { listReorderSuggestions, type ReorderGroup } from '@retail/core/services/stock';
+import { listReorderSuggestions, type ReorderSuggestion } from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/Chip';
@@ -16,13 +16,12 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { ReorderSheet } from './ReorderSheet';
 
 const COVERAGE_DAY_OPTIONS = [7, 14, 30, 60];
-const PREVIEW_ITEM_COUNT = 3;
 
 export function ReorderScreen(): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const [coverageDays, setCoverageDays] = useState(14);
   const [searchText, setSearchText] = useState('');
-  const [selectedGroup, setSelectedGroup] = useState<ReorderGroup | null>(null);
+  const [selectedSuggestion, setSelectedSuggestion] = useState<ReorderSuggestion | null>(null);
   const query = useServiceQuery(listReorderSuggestions, { coverageDays }, { keepsPreviousData: true });
   const normalizedSearch = normalizeSearchText(searchText);
 
@@ -37,7 +36,7 @@ export function ReorderScreen(): ReactElement {
     <Screen title={t('operations.reorder')} scrolls={false}>
       <SearchInput placeholder={t('reorder.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <VirtualList
-        rows={query.data?.filter((group) => group.searchText.includes(normalizedSearch)) ?? []}
+        rows={query.data?.filter((suggestion) => suggestion.searchText.includes(normalizedSearch)) ?? []}
         header={
           <FieldFrame
             label={t('reorder.coverage')}
@@ -51,26 +50,29 @@ export function ReorderScreen(): ReactElement {
             />
           </FieldFrame>
         }
-        getKey={({ supplier }) => supplier?.id ?? ''}
-        renderRow={(group) => (
+        getKey={({ supplierId }) => supplierId ?? ''}
+        renderRow={(suggestion) => (
           <ListRow
-            title={group.supplier?.name ?? t('reorder.noSupplier')}
+            title={suggestion.supplierName ?? t('reorder.noSupplier')}
             boldTitle
-            value={t('itemCount', { count: group.lines.length })}
+            value={t('itemCount', { count: suggestion.itemCount })}
             showsChevron
-            onPress={() => setSelectedGroup(group)}
+            onPress={() => setSelectedSuggestion(suggestion)}
           >
             <Text variant="caption" color="secondaryText" numberOfLines={1}>
-              {group.lines
-                .slice(0, PREVIEW_ITEM_COUNT)
-                .map((line) => line.itemName)
-                .join(' · ')}
+              {suggestion.preview}
             </Text>
           </ListRow>
         )}
         emptyState={<QueryView query={query}>{() => emptyState}</QueryView>}
       />
-      {selectedGroup && <ReorderSheet group={selectedGroup} onDismiss={() => setSelectedGroup(null)} />}
+      {selectedSuggestion && (
+        <ReorderSheet
+          suggestion={selectedSuggestion}
+          coverageDays={coverageDays}
+          onDismiss={() => setSelectedSuggestion(null)}
+        />
+      )}
     </Screen>
   );
 }

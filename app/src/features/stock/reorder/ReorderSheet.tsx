@@ -1,63 +1,76 @@
-import { formatDecimal } from '@retail/core/domain';
-import { savePurchaseDraft } from '@retail/core/services/purchases';
-import type { ReorderGroup } from '@retail/core/services/stock';
+import { formatDecimal, MAX_INVOICE_LINE_COUNT } from '@retail/core/domain';
+import { createReorderDraft, listReorderLines, type ReorderSuggestion } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { VirtualList } from '../../../components/VirtualList';
+import { EmptyState } from '../../../components/States';
+import { PagedList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useNewId } from '../../../hooks/useNewId';
+import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useStockFormat } from '../useStockFormat';
 
+interface ReorderSheetProps {
+  suggestion: ReorderSuggestion;
+  coverageDays: number;
+  onDismiss: () => void;
+}
+
 /** The suggested order from one supplier. */
-export function ReorderSheet({ group, onDismiss }: { group: ReorderGroup; onDismiss: () => void }): ReactElement {
+export function ReorderSheet({ suggestion, coverageDays, onDismiss }: ReorderSheetProps): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'reorder' });
   const navigation = useAppNavigation();
   const { formatQuantity } = useFormat();
   const { formatStock } = useStockFormat();
-  const canPurchase = usePermission(savePurchaseDraft.permission);
+  const canPurchase = usePermission(createReorderDraft.permission);
   const draftId = useNewId();
-  const { runCommand, isPending } = useCommand(savePurchaseDraft, {
+  const { runCommand, isPending } = useCommand(createReorderDraft, {
     onSuccess() {
       onDismiss();
       navigation.navigate('Purchase', { draftId });
     },
   });
-
-  function createDraft(): void {
-    const lines = group.lines.map(({ itemId, unitId, quantity }) => ({ itemId, unitId, quantity }));
-    runCommand({ id: draftId, partyId: group.supplier?.id, lines });
-  }
+  const order = { supplierId: suggestion.supplierId, coverageDays };
 
   return (
     <Sheet
-      title={group.supplier?.name ?? t('noSupplier')}
+      title={suggestion.supplierName ?? t('noSupplier')}
       scrolls={false}
       onDismiss={onDismiss}
-      footer={canPurchase && <Button label={t('createDraft')} onPress={createDraft} isPending={isPending} />}
+      footer={
+        canPurchase && (
+          <Button
+            label={t('createDraft')}
+            onPress={() => runCommand({ id: draftId, ...order })}
+            isPending={isPending}
+          />
+        )
+      }
     >
-      <VirtualList
-        rows={group.lines}
+      <PagedList
+        query={usePagedQuery(listReorderLines, order)}
+        header={canPurchase && suggestion.itemCount > MAX_INVOICE_LINE_COUNT && <Banner message={t('lineLimit')} />}
         getKey={(line) => line.itemId}
         renderRow={(line) => (
           <ListRow
             title={line.itemName}
             boldTitle
             subtitle={t('line', {
-              stock: formatStock(line.stockThousandths, line.baseUnitName),
+              stock: formatStock(line.quantityThousandths, line.unitName),
               sold: formatQuantity(line.soldThousandths),
             })}
-            value={formatDecimal(line.quantity)}
+            value={formatDecimal(line.order.quantity)}
             valueColor="primary"
-            valueCaption={line.unitName}
+            valueCaption={line.order.unitName}
           />
         )}
-        emptyState={null}
+        emptyState={<EmptyState icon="check-circle-outline" title={t('emptyTitle')} />}
       />
     </Sheet>
   );

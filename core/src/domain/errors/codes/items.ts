@@ -8,5 +8,4 @@ export type ItemsErrorCode =
   | 'itemHasHistory'
   | 'groupNameInUse'
   | 'decreaseTooLarge'
-  | 'noPricesChanged'
-  | 'priceChangeCancelled';
+  | 'noPricesChanged';
