@@ -58,6 +58,7 @@ beforeEach(() => {
   device = { mtu: 185, services: async () => [{ uuid: SERVICE_UUID, characteristics: async () => [characteristic] }] };
   mockManager = {
     connectToDevice: jest.fn(),
+    requestConnectionPriorityForDevice: jest.fn(async () => device),
     discoverAllServicesAndCharacteristicsForDevice: async () => device,
     cancelDeviceConnection: jest.fn(async () => device),
     stopDeviceScan: jest.fn(),
@@ -191,4 +192,11 @@ describe('a scan', () => {
 
     expect(await getOutcome(transport.scanDevices(jest.fn(), new AbortController().signal))).toBe('locationOff');
   });
+});
+
+it('prints although the high connection priority is refused', async () => {
+  mockManager.requestConnectionPriorityForDevice.mockRejectedValue(new Error('Operation was rejected'));
+
+  expect(await sendBytes()).toBeNull();
+  expect(mockManager.requestConnectionPriorityForDevice).toHaveBeenCalledWith('printer', 1);
 });

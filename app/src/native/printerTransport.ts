@@ -2,7 +2,14 @@ import { BusinessRuleError, type ErrorCode } from '@retail/core/domain';
 import type { DiscoveredDevice, PrinterTransport } from '@retail/core/services/printing';
 import { Mutex } from 'async-mutex';
 import { clamp, delay, noop } from 'es-toolkit';
-import { BleErrorCode, fullUUID, type BleManager, type Characteristic, type Device } from 'react-native-ble-plx';
+import {
+  BleErrorCode,
+  ConnectionPriority,
+  fullUUID,
+  type BleManager,
+  type Characteristic,
+  type Device,
+} from 'react-native-ble-plx';
 import { fromByteArray } from 'react-native-quick-base64';
 import { requireBluetooth } from './bluetoothAccess';
 
@@ -81,6 +88,8 @@ async function connectPrinter(
   printerId: string,
 ): Promise<{ characteristic: Characteristic | null; mtu: number }> {
   await manager.connectToDevice(printerId, { requestMTU: REQUESTED_MTU });
+  // Each write waits for a connection interval, which this shortens on Android. Printing also works without it.
+  await manager.requestConnectionPriorityForDevice(printerId, ConnectionPriority.High).catch(noop);
   // iOS negotiates the MTU itself after connecting, so it is read from the later result.
   const device = await manager.discoverAllServicesAndCharacteristicsForDevice(printerId);
   return { characteristic: await findPrinterCharacteristic(device), mtu: device.mtu };

@@ -8,7 +8,7 @@ jest.mock('react-native-tcp-socket', () => ({ createConnection: jest.fn(), creat
 const ADDRESS = { host: '127.0.0.1', port: 27480 };
 
 beforeEach(() => {
-  NativeModules.NetworkBinding = { bindProcessToWifi: jest.fn(), unbindProcess: jest.fn() };
+  NativeModules.LocalNetwork = { bindProcessToWifi: jest.fn(), unbindProcess: jest.fn() };
 });
 
 function createStream() {
@@ -61,7 +61,7 @@ describe('on Android', () => {
 
   it('binds the process to Wi-Fi only while it connects', async () => {
     const steps = [];
-    NativeModules.NetworkBinding = {
+    NativeModules.LocalNetwork = {
       bindProcessToWifi: () => steps.push('bind'),
       unbindProcess: () => steps.push('unbind'),
     };
@@ -77,7 +77,7 @@ describe('on Android', () => {
 
     await Promise.allSettled([nativeSockets.connect(ADDRESS)]);
 
-    expect(NativeModules.NetworkBinding.unbindProcess).toHaveBeenCalled();
+    expect(NativeModules.LocalNetwork.unbindProcess).toHaveBeenCalled();
   });
 });
 

@@ -3,18 +3,14 @@ import {
   CONNECT_TIMEOUT_MS,
   type Socket,
   type SocketAddress,
+  type SocketListener,
   type Sockets,
 } from '@retail/core/platform';
 import { Mutex } from 'async-mutex';
 import { once } from 'es-toolkit';
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
-
-/** Implemented in NetworkBindingModule.kt. */
-interface NetworkBinding {
-  bindProcessToWifi(): Promise<void>;
-  unbindProcess(): void;
-}
+import { getAndroidNetwork } from './androidNetwork';
 
 const bindingMutex = new Mutex();
 
@@ -38,23 +34,28 @@ function connectSocket({ host, port }: SocketAddress): Promise<Socket> {
  * leaks a thread for each attempt, and leaves the process bound, so that HTTP fails once the phone leaves that network.
  */
 function connectOverWifi(address: SocketAddress): Promise<Socket> {
-  const binding = NativeModules.NetworkBinding as NetworkBinding;
+  const network = getAndroidNetwork();
   return bindingMutex.runExclusive(async () => {
-    await binding.bindProcessToWifi();
-    return connectSocket(address).finally(() => binding.unbindProcess());
+    await network.bindProcessToWifi();
+    return connectSocket(address).finally(() => network.unbindProcess());
+  });
+}
+
+export function listenOnAddress(
+  address: SocketAddress,
+  onConnection: (socket: Socket) => void,
+): Promise<SocketListener> {
+  return new Promise((resolve, reject) => {
+    const server = TcpSocket.createServer((stream) => onConnection(adaptTcpSocket(stream)));
+    server.on('error', reject);
+    server.listen({ ...address, reuseAddress: true }, () =>
+      // Closing a server twice crashes Android.
+      resolve({ port: server.address()?.port ?? address.port, close: once(() => server.close()) }),
+    );
   });
 }
 
 export const nativeSockets: Sockets = {
   connect: (address) => (Platform.OS === 'android' ? connectOverWifi(address) : connectSocket(address)),
-
-  listen: (port, onConnection) =>
-    new Promise((resolve, reject) => {
-      const server = TcpSocket.createServer((stream) => onConnection(adaptTcpSocket(stream)));
-      server.on('error', reject);
-      server.listen({ port, host: '0.0.0.0', reuseAddress: true }, () =>
-        // Closing a server twice crashes Android.
-        resolve({ port: server.address()?.port ?? port, close: once(() => server.close()) }),
-      );
-    }),
+  listen: (port, onConnection) => listenOnAddress({ host: '0.0.0.0', port }, onConnection),
 };

@@ -40,14 +40,14 @@ export interface Sockets {
 export interface ServiceDiscovery {
   /** Returns the function that withdraws the service. Hosting works without it, so a failure is not reported. */
   publishHost(hostId: string, port: number): () => Promise<void>;
-  /** Null if the host does not answer within `DISCOVERY_TIMEOUT_MS`. */
-  findHost(hostId: string): Promise<SocketAddress | null>;
+  /** The host's likely address, or null if none is found within `DISCOVERY_TIMEOUT_MS`. */
+  findHost(hostId: string, lastPort: number): Promise<SocketAddress | null>;
 }
 
 export interface LocalNetwork {
   sockets: Sockets;
   discovery: ServiceDiscovery;
-  /** This device's IPv4 address, or null while it is on no local network. */
+  /** This device's IPv4 address on Wi-Fi or on its own hotspot, or null while it has neither. */
   getAddress(): Promise<string | null>;
   /** Whether the system lets the app use the local network. */
   checkPermission(options: { mayPrompt: boolean }): Promise<boolean>;

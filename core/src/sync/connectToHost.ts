@@ -45,7 +45,7 @@ export async function connectToHost(shop: Shop, network: LocalNetwork, signal?: 
     return await connectToAddress(role.hostAddress);
   } catch (error) {
     if (!(error instanceof TransportError) || signal?.aborted) throw error;
-    const hostAddress = await network.discovery.findHost(role.hostId);
+    const hostAddress = await network.discovery.findHost(role.hostId, role.hostAddress.port);
     if (!hostAddress || isEqual(hostAddress, role.hostAddress)) throw error;
     // Anyone can answer a discovery query, so the address is stored only after the host has proved its key.
     (await connectToAddress(hostAddress)).close();

@@ -63,8 +63,19 @@ it('finds a host that changed its address by its ID, and remembers the address',
   await sellItem(client);
   await syncDevices(client);
 
-  expect(findHost.mock.calls).toEqual([[host.deviceId]]);
+  expect(findHost.mock.calls).toEqual([[host.deviceId, host.server.port]]);
   expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
+});
+
+it('keeps sending its sales while it is too old to receive', async () => {
+  const { host, client, item, sellItem } = await createSyncedShop();
+  await host.database.runTransaction(({ write }) => write('master_data', [{ ...item, schemaVersion: 999 }]));
+  expect(await startClient(client)('failed')).toMatchObject({ error: { code: 'syncAppOutdated' } });
+  const change = new Promise((resolve) => host.database.subscribeToChanges(resolve));
+
+  const sale = await sellItem(client);
+
+  expect(await change).toEqual({ collectionName: 'posted_documents', ids: [sale.id] });
 });
 
 it('syncs with a wrong clock and reports it', async () => {

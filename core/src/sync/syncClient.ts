@@ -1,4 +1,3 @@
-import { BusinessRuleError } from '../domain';
 import type { LocalNetwork } from '../platform';
 import type { Shop } from '../services/shared';
 import type { Sequences } from '../services/sync';
@@ -94,7 +93,6 @@ export function startSyncClient(
       } catch (error) {
         if (signal.aborted) return;
         onStatus({ phase: 'failed', error: await explainFailure(shop, network, error).catch(() => error) });
-        if (error instanceof BusinessRuleError && error.code === 'syncAppOutdated') return;
         await stopEvent.wait(retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       }

@@ -11,13 +11,13 @@ export const sync = {
   status: {
     off: 'Sell on more than one device',
     offMessage:
-      "Cashiers' phones and your computer share this shop over its Wi-Fi, without internet. One of them is the main device, and the others connect to it.",
+      "Cashiers' phones and your computer share this shop over Wi-Fi or a phone's hotspot, without internet. One of them is the main device, and the others connect to it.",
     connecting: 'Looking for the main device',
     syncing: 'Syncing',
     synced: 'Everything is synced',
     failed: 'Not synced',
     hosting: 'This is the main device',
-    hostingMessage: "Keep the app open here and stay on the shop's Wi-Fi.",
+    hostingMessage: "Keep the app open here and stay on the shop's Wi-Fi, or keep this phone's hotspot on.",
     clientMessage: 'You can always keep selling. Changes are sent as soon as the devices connect.',
     lastSync: 'Last sync',
     never: 'Not yet',
@@ -185,14 +185,16 @@ export const sync = {
     hostHasNoShop: "The computer does not have the shop's data yet. Connect the owner's phone to it first.",
     hostUnreachable:
       'The main device does not answer. Check that the app is open on it, and that both devices are on the same Wi-Fi.',
-    hostOutdated: 'The app on the main device is outdated. Update it to continue syncing.',
+    hostOutdated: 'The app on the main device is outdated. Update it to continue syncing. Your sales are safe here.',
     hostFailed: 'The main device could not save the changes. Check that it has free space.',
-    noWifi: "This phone is not on Wi-Fi. Connect it to the shop's network.",
+    noWifi:
+      "This phone is not on Wi-Fi. Connect it to the shop's network, or turn on its hotspot and connect the other device to that.",
     otherWifi: 'This phone seems to be on another Wi-Fi than the main device. Connect both to the same network.',
     localNetworkDenied: "The app may not reach nearby devices. Allow local network access in the phone's settings.",
     deviceUnpaired:
       'The main device no longer knows this phone. Its sales are safe here. Ask the owner to connect it again.',
     deviceNotRevocable: 'This phone and the main device cannot be removed. Make another device the main one first.',
-    syncAppOutdated: 'Another device uses a newer version of the app. Update this one to continue syncing.',
+    syncAppOutdated:
+      'Another device uses a newer version of the app. Update this one to continue syncing. Your sales are safe.',
   },
 };

@@ -24,9 +24,9 @@ export const syncProblems: GuideArticle = {
       'إن ظهر «غير متزامن» فواصل البيع، ففواتيرك محفوظة على جهازك. ثم:',
       {
         steps: [
-          'تأكد أن الجهازين على شبكة واي فاي نفسها.',
+          'تأكد أن الجهازين على شبكة واي فاي نفسها، وأن نقطة الاتصال لم تنطفئ إن كنت تستعملها.',
           'افتح التطبيق على الجهاز الرئيسي.',
-          'افتح «المزامنة» واقرأ السبب، ثم اضغط «إعادة المحاولة». حدّث التطبيق إن طُلب منك.',
+          'افتح «المزامنة» واقرأ السبب، ثم اضغط «إعادة المحاولة». إن حدّثت التطبيق على جهاز فحدّثه على البقية.',
         ],
       },
       'يعرض «يحتاج مراجعة» ما حدث أثناء الانقطاع، كبيع آخر قطعة من جهازين، أو فاتورة سُدّدت أو أُرجعت مرتين، أو باركود مكرر. تحت كل حالة زر لتصحيحها.',
@@ -41,9 +41,9 @@ export const syncProblems: GuideArticle = {
       'If you see “Not synced”, keep selling: your invoices are safe on your device. Then:',
       {
         steps: [
-          'Check that both devices are on the same Wi-Fi.',
+          'Check that both devices are on the same Wi-Fi, and that a hotspot has not turned itself off.',
           'Open the app on the main device.',
-          'Open “Sync”, read the reason and tap “Try again”. Update the app if it asks you to.',
+          'Open “Sync”, read the reason and tap “Try again”. After you update the app on one device, update it on the others.',
         ],
       },
       '“Needs review” lists what happened while devices were apart, such as the last piece sold on two devices, an invoice paid or returned twice, or a repeated barcode. Each has a button to correct it.',

@@ -15,8 +15,8 @@ import {
 import type { EndpointOutput, ReplicatedDocument, WriteRow } from '../protocol';
 import { findValidationFailure, hasNewerSchema } from './validateDocument';
 
-/** Keeps a page far below the request limit and its transaction short. A larger document travels alone. */
-const MAX_PAGE_BYTES = 512 * 1024;
+/** Validating much more at once would freeze the screen. A larger document travels alone. */
+const MAX_PAGE_BYTES = 128 * 1024;
 
 export type ReplicaSide = 'host' | 'client';
 

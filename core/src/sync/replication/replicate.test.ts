@@ -24,7 +24,7 @@ import { openTestShop } from '../../../test/testShop';
 import { COLLECTION_SCHEMA } from '../../database';
 import { createNodePlatform } from '../../node';
 import { createLocalBackup, restoreBackup } from '../../services/backup';
-import { runWrite, saveMasterRecords } from '../../services/shared';
+import { listMasterRecords, runWrite, saveMasterRecords } from '../../services/shared';
 import { findOwnerSession } from '../../services/startup';
 import {
   cancelJoin,
@@ -322,6 +322,19 @@ describe('initial sync', () => {
     await syncOnce(device, network);
 
     expect(requests.map(getRequestPath)).not.toContain('/v1/masterWrite');
+  });
+
+  it('stores several pages in one transaction', async () => {
+    const { device } = await createJoiningDevice();
+    const committedGroups = [];
+    device.database.subscribeToChanges(({ collectionName }) => {
+      if (collectionName === 'master_data')
+        committedGroups.push(listMasterRecords(device.database.reader, 'itemGroup'));
+    });
+
+    await syncDevices(device);
+
+    expect(await committedGroups[0]).toHaveLength(500);
   });
 
   it('delivers every document before any user who could sell', async () => {

@@ -11,6 +11,7 @@ import {
   sumSequences,
   SYNCED_COLLECTIONS,
   type Checkpoints,
+  type Sequences,
   type SyncedCollection,
 } from '../../services/sync';
 import type { HostConnection } from '../connectToHost';
@@ -21,6 +22,21 @@ import { writePage } from './writePage';
 
 /** A new device gets its users and its own record last, so it cannot post before it has every document. */
 const JOINING_ORDER = ['posted_documents', 'master_data'] as const;
+
+/**
+ * A commit encrypts and writes every index page that it touched, which costs more than the documents themselves. A
+ * joining device commits rarely, since no sale can be waiting for its transaction.
+ */
+const JOINING_PAGES_PER_TRANSACTION = 32;
+
+type PulledPage = EndpointOutput<'masterChangesSince'>;
+
+interface PullOptions {
+  collection: SyncedCollection;
+  maxPageCount: number;
+  /** Receives the checkpoint after each page but the host's last. */
+  onPage: (pulled: Sequences) => void;
+}
 
 /** A data directory that was replaced by an older copy of itself keeps its epoch, but not its last documents. */
 async function hasLastPulledDocument(host: HostConnection, checkpoints: Checkpoints): Promise<boolean> {
@@ -74,25 +90,44 @@ async function skipPulledRows(
   return Math.max(pushed[collection], ...rows.map(({ sequence }) => sequence));
 }
 
-/** Stores the next page and its checkpoint in one transaction. Returns whether the host has more. */
-async function pullPage(shop: Shop, host: HostConnection, collection: SyncedCollection): Promise<boolean> {
+/** Stores `pages` and their checkpoint in one transaction. */
+function storePages(shop: Shop, pages: PulledPage[], { collection, onPage }: PullOptions): Promise<void> {
   const replica = new Replica(shop, collection, 'client');
-  const checkpoints = await getCheckpoints(shop.database.reader);
-  const checkpoint = { sequence: checkpoints.pulled[collection] };
-  const page = await host.call('masterChangesSince', { collection, checkpoint, batchSize: MAX_PAGE_DOCUMENT_COUNT });
-  const lastDocument = page.documents.at(-1);
-  if (!lastDocument) return false;
-
-  await runWrite(shop, async (context) => {
-    const hasUnsentRows = (await getLastSequences(context.db))[collection] > checkpoints.pushed[collection];
-    await writePage(page.documents, replica.conflictHandler, (rows) => replica.masterWrite(context, rows));
-    checkpoints.pulled[collection] = page.checkpoint.sequence;
-    if (collection === 'posted_documents') checkpoints.lastPulledDocumentId = lastDocument.id;
-    if (!hasUnsentRows)
-      checkpoints.pushed[collection] = await skipPulledRows(context.db, collection, checkpoints, page.documents);
+  return runWrite(shop, async (context) => {
+    const checkpoints = await getCheckpoints(context.db);
+    for (const { documents, checkpoint, hasMore } of pages) {
+      const hasUnsentRows = (await getLastSequences(context.db))[collection] > checkpoints.pushed[collection];
+      await writePage(documents, replica.conflictHandler, (rows) => replica.masterWrite(context, rows));
+      checkpoints.pulled[collection] = checkpoint.sequence;
+      if (collection === 'posted_documents') checkpoints.lastPulledDocumentId = documents.at(-1)?.id ?? null;
+      if (!hasUnsentRows)
+        checkpoints.pushed[collection] = await skipPulledRows(context.db, collection, checkpoints, documents);
+      if (hasMore) onPage(checkpoints.pulled);
+    }
     await saveCheckpoints(context, checkpoints);
   });
-  return page.hasMore;
+}
+
+/** Returns whether the host has more. The pages that arrived before a failed request are stored too. */
+async function pullPages(shop: Shop, host: HostConnection, options: PullOptions): Promise<boolean> {
+  const { collection, maxPageCount } = options;
+  const pages: PulledPage[] = [];
+  let checkpoint = { sequence: (await getCheckpoints(shop.database.reader)).pulled[collection] };
+  try {
+    while (pages.length < maxPageCount) {
+      const page = await host.call('masterChangesSince', {
+        collection,
+        checkpoint,
+        batchSize: MAX_PAGE_DOCUMENT_COUNT,
+      });
+      if (page.documents.length > 0) pages.push(page);
+      if (!page.hasMore) return false;
+      checkpoint = page.checkpoint;
+    }
+    return true;
+  } finally {
+    if (pages.length > 0) await storePages(shop, pages, options);
+  }
 }
 
 /** Exchanges all changes with the host. `onProgress` gets the pulled fraction between the pages of a long download. */
@@ -107,10 +142,12 @@ export async function replicateChanges(
 
   const { sequences } = await host.call('status', null);
   const { pulled } = await getCheckpoints(db);
+  const maxPageCount = role.isJoining ? JOINING_PAGES_PER_TRANSACTION : 1;
+  const onPage = (checkpoint: Sequences): void =>
+    onProgress?.(Math.min(1, sumSequences(checkpoint) / sumSequences(sequences)));
   for (const collection of role.isJoining ? JOINING_ORDER : SYNCED_COLLECTIONS) {
     if (pulled[collection] === sequences[collection]) continue;
-    while (await pullPage(shop, host, collection)) {
-      onProgress?.(Math.min(1, sumSequences((await getCheckpoints(db)).pulled) / sumSequences(sequences)));
+    while (await pullPages(shop, host, { collection, maxPageCount, onPage })) {
       // A sale does not wait for the end of a long download.
       await pushChanges(shop, host);
     }

@@ -69,7 +69,7 @@ export async function createCipher(crypto: WebCrypto, derivation: KeyDerivation)
       try {
         const algorithm = buildAlgorithm(context, message.subarray(0, IV_LENGTH));
         const plaintext = await subtle.decrypt(algorithm, key, new Uint8Array(message.subarray(IV_LENGTH)));
-        return JSON.parse(Buffer.from(plaintext).toString()) as unknown;
+        return JSON.parse(new TextDecoder().decode(plaintext)) as unknown;
       } catch {
         const status = context.direction === 'request' ? HTTP_STATUS.unauthorized : HTTP_STATUS.badRequest;
         throw new TransportError(`Authentication failed: context=${JSON.stringify(context)}`, status);
