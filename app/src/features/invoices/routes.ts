@@ -1,4 +1,4 @@
-import type { DateRange, InvoiceReturnType, InvoiceType } from '@retail/core/domain';
+import type { DateRange, InvoiceReturnType, InvoiceType, StockedBatch } from '@retail/core/domain';
 import { POST_ANY_RETURN, VIEW_INVOICES, type InvoiceStatus } from '@retail/core/services/invoices';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { InvoicesScreen } from './list/InvoicesScreen';
@@ -10,9 +10,9 @@ export type InvoicesRoutes = {
   Invoices: { type?: InvoiceType; status?: InvoiceStatus; range?: DateRange; partyId?: string } | undefined;
   Returns: undefined;
   /** `invoiceId` is a sale or purchase, and `sourceDocumentId` a voided return of it to reissue. */
-  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string };
+  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string; batch?: StockedBatch };
   /** A return without an invoice. `sourceDocumentId` is a voided one to reissue. */
-  UnlinkedReturn: { type: InvoiceReturnType; sourceDocumentId?: string };
+  UnlinkedReturn: { type: InvoiceReturnType; sourceDocumentId?: string; batch?: StockedBatch };
 };
 
 export const invoicesScreens: ScreenDefinitions<InvoicesRoutes> = {

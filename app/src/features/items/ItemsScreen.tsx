@@ -12,6 +12,7 @@ import { SearchInput } from '../../components/SearchInput';
 import { useCommand } from '../../hooks/useCommand';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
 import { ScannerSheet } from '../scanning/ScannerSheet';
 import { GroupChips } from './GroupChips';
 import { ItemList } from './ItemList';
@@ -89,7 +90,11 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
         }}
         onSelect={({ id }) => navigation.navigate('ItemDetail', { itemId: id })}
       />
-      {isScanning && <ScannerSheet onScan={scanLookup.runCommand} onDismiss={() => setIsScanning(false)} />}
+      {isScanning ? (
+        <ScannerSheet onScan={scanLookup.runCommand} onDismiss={() => setIsScanning(false)} />
+      ) : (
+        <HiddenScannerInput onScan={scanLookup.runCommand} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/States';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-export function PostedState({ documentId, title }: { documentId: string; title: string }): ReactElement {
+interface PostedStateProps {
+  documentId: string;
+  title: string;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+export function PostedState({ documentId, title, children }: PostedStateProps): ReactElement {
   const { t } = useTranslation('purchases');
   const navigation = useAppNavigation();
   return (
@@ -14,6 +21,7 @@ export function PostedState({ documentId, title }: { documentId: string; title: 
         label={t('posted.view')}
         onPress={() => navigation.push('DocumentDetail', { documentId })}
       />
+      {children}
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 import { formatDecimal, parseDateText } from '@retail/core/domain';
 import { hasNewSellingPrice, readDecimal, type DraftLine } from '@retail/core/domain/purchases';
 import { isolateUserText } from '@retail/core/formats/userText';
+import { listPerishableItemIds } from '@retail/core/services/purchases';
 import { compact } from 'es-toolkit';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { EmptyState, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { ExpiryBadge } from '../items/ExpiryBadge';
 import { findErrorSheet } from './editorState';
@@ -24,6 +26,7 @@ interface LineRowProps {
   amount: number | undefined;
   discount: number | undefined;
   error: string | undefined;
+  isPerishable?: boolean;
   onPress: (lineIndex: number) => void;
   /** Further badges. */
   children?: ReactNode;
@@ -60,6 +63,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
       <Row wrap gap="xs" style={{ rowGap: 0 }}>
         {props.children}
         <ExpiryBadge expiryDate={expiryDate} />
+        {props.isPerishable && !expiryDate && <Badge tone="warning" label={t('line.noExpiry')} />}
         {line.unitPrice === '' && <Badge tone="warning" label={t('line.noPrice')} />}
         {bonusQuantity !== '0' && <Badge label={t('line.bonus', { quantity: formatDecimal(bonusQuantity) })} />}
         {!!discount && <Badge label={t('line.discount', { amount: formatAmount(discount, currency) })} />}
@@ -79,6 +83,8 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
   const { t } = useTranslation('purchases');
   const { draft, itemById, totals, openSheet } = editor;
   const errors = compact([...editor.errors, editor.totalsError]);
+  const itemIds = draft.lines.map((line) => line.itemId);
+  const { data: perishableItemIds } = useServiceQuery(listPerishableItemIds, itemIds, { keepsPreviousData: true });
   if (editor.isLoading) return <LoadingState />;
   return (
     <VirtualList
@@ -94,6 +100,7 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
           amount={totals?.lines[lineIndex]?.amount}
           discount={totals?.lines[lineIndex]?.discount}
           error={errors.find((error) => findErrorSheet(error) === lineIndex)?.message}
+          isPerishable={perishableItemIds?.includes(line.itemId)}
           onPress={openSheet}
         />
       )}

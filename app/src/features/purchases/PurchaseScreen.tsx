@@ -7,13 +7,14 @@ import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PostedState } from './PostedState';
 import { PurchaseEditorScreen } from './PurchaseEditorScreen';
 
 /** Edits a draft until the database holds its ID, whichever screen posted it. A posted ID is never edited again. */
 function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactElement {
-  const { t } = useTranslation('purchases');
+  const { t } = useTranslation(['purchases', 'printing']);
+  const navigation = useAppNavigation();
   const [draft, setDraft] = useState(initialDraft);
   const { runCommand: open } = useCommand(openPurchase, { onSuccess: setDraft });
   const { data: number, refetch } = useServiceQuery(findPurchaseNumber, draft.id);
@@ -21,7 +22,14 @@ function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactE
   if (!number) return <PurchaseEditorScreen key={draft.id} initialDraft={draft} onOpen={open} onPosted={refetch} />;
   return (
     <Screen title={t('title')} footer={<Button icon="plus" label={t('posted.new')} onPress={() => open({})} />}>
-      <PostedState documentId={draft.id} title={t('posted.title', { number })} />
+      <PostedState documentId={draft.id} title={t('posted.title', { number })}>
+        <Button
+          variant="text"
+          icon="label-outline"
+          label={t('printing:labels.action')}
+          onPress={() => navigation.navigate('Labels', { kind: 'purchase', id: draft.id })}
+        />
+      </PostedState>
     </Screen>
   );
 }

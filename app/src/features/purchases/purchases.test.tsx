@@ -72,6 +72,28 @@ it('receives cartons into a lot with a month-only expiry', async () => {
   ]);
 });
 
+it('starts an item that is found by name in the unit of its last purchase', async () => {
+  const { session, item } = await createShop();
+  await addPurchase(session, [{ itemId: item.id, unitId: 'carton', quantity: '1', unitPrice: '6000' }]);
+  await openPurchaseScreen(session);
+
+  await selectWater();
+  await payInCash();
+
+  expect(await readBatches(session, item.id)).toMatchObject([{ quantityThousandths: 24_000 }]);
+});
+
+it('marks a line of a perishable item that has no expiry date', async () => {
+  const { session, item } = await createShop();
+  await addPurchase(session, [{ itemId: item.id, quantity: '1', unitPrice: '500', expiryDate: '2028-01-31' }]);
+  await openPurchaseScreen(session);
+
+  await selectWater();
+  await pressButton('Done');
+
+  expect(await screen.findByText('No expiry date')).toBeOnTheScreen();
+});
+
 it('splits a payment over dollars, dinars and credit', async () => {
   const { session, supplier } = await createShop();
   await addCurrency(session);

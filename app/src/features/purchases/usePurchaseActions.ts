@@ -6,12 +6,12 @@ import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';
 import { useErrorMessages } from '../../i18n/useErrorMessage';
-import type { ItemSelection } from '../items/ItemFinder';
+import type { FoundItem } from '../items/itemSelection';
 import { findErrorSheet } from './editorState';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 export interface PurchaseActions {
-  addSelection: (selection: ItemSelection) => void;
+  addSelection: (selection: FoundItem) => void;
   /** Opens the payment sheet, or the sheet of the first error. */
   startPayment: () => void;
   postDraft: () => void;
@@ -36,11 +36,19 @@ export function usePurchaseActions(
 
   const posting = useCommand(postCommand, { onSuccess: () => onPosted(), onError: reportError });
 
-  async function addLine({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
+  async function addLine({ item, unitId, hasDefaultUnit, batch, quantity }: FoundItem): Promise<void> {
     if (draft.lines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
     const lastPurchase = await findLastPurchase(session, item.id);
-    const unitPrice = suggestPurchasePrice(item, getItemUnit(item, unitId), lastPurchase, terms);
-    const line = draftLineSchema.parse({ ...batch, itemId: item.id, unitId, quantity: quantity ?? '1', unitPrice });
+    const lastUnit = item.units.find(({ id }) => id === lastPurchase?.unitId);
+    const unit = hasDefaultUnit && lastUnit ? lastUnit : getItemUnit(item, unitId);
+    const unitPrice = suggestPurchasePrice(item, unit, lastPurchase, terms);
+    const line = draftLineSchema.parse({
+      ...batch,
+      itemId: item.id,
+      unitId: unit.id,
+      quantity: quantity ?? '1',
+      unitPrice,
+    });
     dispatch({ type: 'addLine', line });
   }
 

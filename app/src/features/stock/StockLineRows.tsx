@@ -1,4 +1,4 @@
-import { getBatchKey, sumQuantities, UNTRACKED_BATCH, type BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, isTrackedBatch, sumQuantities, type BatchQuantity } from '@retail/core/domain';
 import type { LineChange, OutboundLine } from '@retail/core/services/stock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ interface BatchCaptionsProps {
 /** Renders nothing for stock without lots and expiry dates. A single batch does not repeat the row's quantity. */
 function BatchCaptions({ batches, formatValue }: BatchCaptionsProps): ReactNode {
   const { formatBatch } = useStockFormat();
-  if (batches.every((batch) => getBatchKey(batch) === getBatchKey(UNTRACKED_BATCH))) return null;
+  if (!batches.some(isTrackedBatch)) return null;
   return batches.map((batch) => (
     <Text key={getBatchKey(batch)} variant="caption" color="secondaryText">
       {batches.length > 1 ? `${formatBatch(batch)} (${formatValue(batch.quantityThousandths)})` : formatBatch(batch)}

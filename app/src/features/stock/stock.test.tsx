@@ -118,6 +118,17 @@ it('writes off a batch from the expired list', async () => {
   await expectValue('Reason', 'Expired');
 });
 
+it('returns what remains of an expiring batch against its purchase', async () => {
+  const { session, itemId } = await createStockedShop({ ...LOT, expiryDate: '2027-04-30' });
+  await addSale(session, [{ itemId, quantity: '3' }]);
+  await openAlertList(session, 'Near expiry');
+
+  await pressButton('Water');
+  await pressButton('Return to supplier');
+
+  await expectValue('Return total', '3,500 IQD');
+});
+
 it('shows an error at a quantity that exceeds its batch', async () => {
   const { session } = await createStockedShop();
   await openOperation(session, 'Write off stock');
@@ -228,7 +239,7 @@ it('writes off what remains of a traced lot', async () => {
   await fillField('Lot number', 'ab1');
   await pressButton('Water');
 
-  await pressButton('Write off Water');
+  await pressButton('Write off');
   await pressButton('Done');
   await pressButton('Save write-off');
 

@@ -79,6 +79,7 @@ export const items = {
     movements: 'الحركات',
     allMovements: 'كل الحركات',
     movementHistory: 'كشف حركة الصنف',
+    movementSearch: 'رقم المستند أو الدفعة أو الاسم',
     noMovements: 'لا توجد حركات بعد',
     noMovementsHint: 'ابدأ بفاتورة شراء أو أدخل بضاعة أول المدة.',
     balance: 'الرصيد {{quantity}}',
@@ -123,6 +124,8 @@ export const items = {
   errors: {
     decreaseTooLarge: 'أدخل نسبة تخفيض أقل من 100.',
     noPricesChanged: 'لن يتغير أي سعر. تأكد من المجموعة، أو زد النسبة أو قلّل التقريب.',
+    baseUnitChanged:
+      'الرصيد {{quantity}} {{oldUnitName}} سيُعدّ {{quantity}} {{newUnitName}} بالكلفة نفسها. إن كانت الوحدة الجديدة أصغر فأضف لها صنفاً جديداً.',
     unitNameRepeated: 'لهذا الصنف وحدة أخرى بالاسم نفسه.',
     unitFactorIsOne: 'أدخل عدد ما تحتويه من أصغر وحدة، مثل 12.',
     serviceTypeLocked: 'على هذا الصنف حركات فلا يمكن تغيير نوعه. أضف صنفاً جديداً.',

@@ -15,6 +15,7 @@ export const purchases = {
     summary: '{{quantity}} {{unitName}} × {{price}}',
     lot: 'دفعة {{lotNumber, ltr}}',
     expiry: 'ينتهي {{expiryDate, ltr}}',
+    noExpiry: 'بلا تاريخ انتهاء',
     noPrice: 'بلا سعر',
     bonus: '{{quantity}} مجاناً',
     discount: 'خصم {{amount}}',

@@ -21,6 +21,10 @@ export const stock = {
     add: 'إضافة دفعة',
     new: 'دفعة جديدة',
     remove: 'إزالة هذه الدفعة',
+    returnToSupplier: 'إرجاع إلى المورد',
+    writeOff: 'إتلاف',
+    trace: 'تتبّع هذه الدفعة',
+    openItem: 'عرض الصنف',
     none: 'لا رصيد لهذا الصنف هنا',
   },
   opening: {

@@ -71,6 +71,7 @@ export const items = {
     movements: 'Movements',
     allMovements: 'All movements',
     movementHistory: 'Movement history',
+    movementSearch: 'Number, lot or name',
     noMovements: 'No movements yet',
     noMovementsHint: 'Record a purchase or opening stock to start.',
     balance: 'Balance {{quantity}}',
@@ -116,6 +117,8 @@ export const items = {
   errors: {
     decreaseTooLarge: 'Enter a decrease below 100%.',
     noPricesChanged: 'No price would change. Check the group, or use a larger percentage or finer rounding.',
+    baseUnitChanged:
+      'The stock of {{quantity}} {{oldUnitName}} will count as {{quantity}} {{newUnitName}} at the same cost. If the new unit is smaller, add a new item for it instead.',
     unitNameRepeated: 'This item already has a unit with this name.',
     unitFactorIsOne: 'Enter how many of the smallest unit it contains, such as 12.',
     serviceTypeLocked: 'This item has movements, so its type cannot change. Create a new item instead.',

@@ -14,6 +14,7 @@ export const purchases = {
     summary: '{{quantity}} {{unitName}} × {{price}}',
     lot: 'Lot {{lotNumber, ltr}}',
     expiry: 'Expires {{expiryDate, ltr}}',
+    noExpiry: 'No expiry date',
     noPrice: 'No price yet',
     bonus: '{{quantity}} free',
     discount: 'Discount {{amount}}',

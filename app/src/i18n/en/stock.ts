@@ -13,6 +13,10 @@ export const stock = {
     add: 'Add a batch',
     new: 'New batch',
     remove: 'Remove this batch',
+    returnToSupplier: 'Return to supplier',
+    writeOff: 'Write off',
+    trace: 'Trace this lot',
+    openItem: 'View item',
     none: 'This item has no stock here',
   },
   opening: {

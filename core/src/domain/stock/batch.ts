@@ -10,10 +10,20 @@ export const batchQuantitySchema = z.object({
 export type BatchQuantity = z.infer<typeof batchQuantitySchema>;
 export type BatchIdentity = Pick<BatchQuantity, 'lotNumber' | 'expiryDate'>;
 
+/** A quantity of one batch of one item in one warehouse. */
+export interface StockedBatch extends BatchQuantity {
+  itemId: string;
+  warehouseId: string;
+}
+
 export const UNTRACKED_BATCH: BatchIdentity = { lotNumber: '', expiryDate: null };
 
 export function getBatchKey(batch: BatchIdentity): string {
   return `${batch.expiryDate ?? ''}|${batch.lotNumber}`;
+}
+
+export function isTrackedBatch({ lotNumber, expiryDate }: BatchIdentity): boolean {
+  return lotNumber !== '' || expiryDate !== null;
 }
 
 /** A batch is valid through its expiry date. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
 import {
+  ALL_DATES,
   allocateBatches,
   buildInvoiceAmounts,
   calculateCost,
@@ -19,15 +20,11 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { loadBatchesByItem, loadMasterRecords, type ServiceContext } from '../shared';
-import { loadInvoiceTerms, type InvoiceTerms } from './invoiceTerms';
+import { loadInvoiceTerms } from './invoiceTerms';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
 
 /** Goods that go back to a supplier leave at their average cost, and from the nearest expiry unless a batch is named. */
-async function issueLines(
-  db: Db,
-  lines: InvoiceLine[],
-  { warehouseId, businessDate }: InvoiceTerms['fields'],
-): Promise<InvoiceLine[]> {
+async function issueLines(db: Db, lines: InvoiceLine[], warehouseId: string): Promise<InvoiceLine[]> {
   const itemIds = lines.map((line) => line.itemId);
   const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
   const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
@@ -37,7 +34,8 @@ async function issueLines(
     const batches = batchesByItem.get(line.itemId) ?? [];
     const quantityThousandths = sumQuantities(line.allocations);
     const chosenBatch = line.allocations.find((batch) => batch.lotNumber !== '' || batch.expiryDate !== null);
-    const { allocations } = allocateBatches(batches, { quantityThousandths, saleDate: businessDate, chosenBatch });
+    // On the earliest date no batch is expired, so expired batches are taken first instead of skipped.
+    const { allocations } = allocateBatches(batches, { quantityThousandths, saleDate: ALL_DATES.from, chosenBatch });
     batchesByItem.set(line.itemId, subtractBatches(batches, allocations));
     const unitCost = averageCostByItem.get(line.itemId) ?? parseStoredCost(fallbackCost);
     return { ...line, allocations, baseCost: calculateCost(unitCost, quantityThousandths) };
@@ -88,7 +86,7 @@ export async function prepareUnlinkedReturn(
     currency,
     baseCurrency,
   });
-  const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields);
+  const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields.warehouseId);
   const { refund } = input;
   const refundCurrency =
     refund.currency && refund.currency !== currency.id ? terms.getCurrency(refund.currency) : currency;

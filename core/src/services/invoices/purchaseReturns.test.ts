@@ -120,6 +120,38 @@ it('removes goods without an invoice from the batch that is named, in any digits
   expect(await readBatches(session, itemId)).toMatchObject([{ lotNumber: 'A', quantityThousandths: 10_000 }]);
 });
 
+it('removes expired goods first when no batch is named', async () => {
+  const { session, itemId, buyOnCredit } = await createShop();
+  await buyOnCredit({ unitPrice: '1000', lotNumber: 'VALID', expiryDate: '2027-05-31' });
+  await buyOnCredit({ unitPrice: '1000', lotNumber: 'EXPIRED', expiryDate: '2027-03-31' });
+  const input = buildUnlinkedReturnInput(session, [{ itemId, quantity: '10', unitPrice: '1000' }]);
+
+  await runApproved(postUnlinkedPurchaseReturn, session, input);
+
+  expect(await readBatches(session, itemId)).toMatchObject([{ lotNumber: 'VALID', quantityThousandths: 10_000 }]);
+});
+
+it('spreads a batch over the lines of the draft that contain it', async () => {
+  const { session, itemId } = await createShop();
+  const lines = ['A', 'B', 'A'].map((lotNumber) => ({ itemId, quantity: '10', unitPrice: '500', lotNumber }));
+  const { id: invoiceId, warehouseId } = await addPurchase(session, lines);
+  const batch = { itemId, warehouseId, lotNumber: 'A', expiryDate: null, quantityThousandths: 13_000 };
+
+  const { input } = await getReturnDraft(session, { invoiceId, batch });
+
+  expect(input.lines).toMatchObject([{ quantity: '10' }, { quantity: '' }, { quantity: '3' }]);
+});
+
+it('starts a draft without an invoice from a batch', async () => {
+  const { session, itemId } = await createShop();
+  const batch = { itemId, warehouseId: 'basement', lotNumber: 'A', expiryDate: null, quantityThousandths: 2500 };
+
+  expect(await getUnlinkedReturnDraft(session, { batch })).toMatchObject({
+    warehouseId: 'basement',
+    lines: [{ itemId, lotNumber: 'A', quantity: '2.5' }],
+  });
+});
+
 it("takes the VAT terms and the number of a supplier's credit note", async () => {
   const { session, itemId } = await createShop();
   const lines = [{ itemId, quantity: '1', unitPrice: '1050', vatRate: '5' }];

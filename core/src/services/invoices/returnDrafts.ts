@@ -1,12 +1,14 @@
 import Big from 'big.js';
-import { maxBy, pick, sumBy } from 'es-toolkit';
+import { maxBy, pick, sortBy, sumBy } from 'es-toolkit';
 import {
+  BASE_UNIT_ID,
   deriveUnitPrice,
   getBatchKey,
   getLineThousandths,
   getReturnableThousandths,
   listReturnableBatches,
   RETURN_TYPE_BY_SOURCE,
+  toBaseUnits,
   toMajorUnits,
   toReturnQuantity,
   UNTRACKED_BATCH,
@@ -16,13 +18,14 @@ import {
   type Invoice,
   type InvoiceLine,
   type ReturnSourceType,
+  type StockedBatch,
 } from '../../domain';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../shared';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnTermsInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource } from './returnSource';
 
-const LINE_FIELDS = ['itemName', 'unitName', 'unitFactor'] as const;
+const LINE_FIELDS = ['itemId', 'itemName', 'unitName', 'unitFactor'] as const;
 const INVOICE_FIELDS = ['type', 'number', 'party', 'currency', 'freight'] as const;
 
 export interface ReturnableLine extends Pick<InvoiceLine, (typeof LINE_FIELDS)[number]> {
@@ -45,6 +48,14 @@ export interface ReturnDraft {
   invoice: ReturnableInvoice;
   /** The form's initial values, with one line for each of `invoice.lines`. */
   input: Omit<ReturnInput, 'id'>;
+}
+
+/** What fills a return form. Without either field, it is blank. */
+interface ReturnPrefill {
+  /** A voided return to copy. */
+  reissuedId?: string;
+  /** Stock that goes back to its supplier. */
+  batch?: StockedBatch;
 }
 
 /** Refunds the way that most of `invoice` was paid. */
@@ -73,19 +84,33 @@ function buildLineInput(line: ReturnableLine, reissued: Invoice | null): ReturnI
   return { ...blankLine, ...toReturnQuantity(sumBy(copiedLines, getLineThousandths), line.unitFactor) };
 }
 
+/** Spreads `batch` over the lines that contain it, as far as they can be returned. */
+function buildBatchLineInputs(lines: readonly ReturnableLine[], batch: StockedBatch): ReturnInput['lines'] {
+  const batchKey = getBatchKey(batch);
+  let remainingThousandths = batch.quantityThousandths;
+  return lines.map((line) => {
+    const blankLine = buildLineInput(line, null);
+    const returnable = line.batches.find((candidate) => getBatchKey(candidate) === batchKey);
+    if (line.itemId !== batch.itemId || !returnable || remainingThousandths === 0) return blankLine;
+    const quantityThousandths = Math.min(remainingThousandths, returnable.quantityThousandths);
+    remainingThousandths -= quantityThousandths;
+    return { ...blankLine, batchKey, ...toReturnQuantity(quantityThousandths, line.unitFactor) };
+  });
+}
+
 function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, currency: Currency): string {
   const quantity = new Big(line.quantity).plus(line.bonusQuantity ?? 0).toFixed();
   return deriveUnitPrice(line.net + (pricesIncludeVat ? line.vat : 0), quantity, currency);
 }
 
-/** A blank return against `invoiceId`, or a copy of the voided return `reissuedId`. */
+/** A return against `invoiceId`. */
 export const getReturnDraft = defineQuery({
   permission: POST_ANY_RETURN,
-  async run(context, { invoiceId, reissuedId }: { invoiceId: string; reissuedId?: string }): Promise<ReturnDraft> {
+  async run(context, { invoiceId, reissuedId, batch }: ReturnPrefill & { invoiceId: string }): Promise<ReturnDraft> {
     const { source, lines: sourceLines, debt, warehouseId } = await loadReturnSource(context, invoiceId);
     const reissued = await findReissuedReturn(context, reissuedId);
     const currency = await getMasterRecord(context.db, 'currency', source.currency);
-    const lines = sourceLines
+    const returnableLines = sourceLines
       .map((sourceLine, sourceLineIndex) => ({
         ...pick(sourceLine.line, LINE_FIELDS),
         sourceLineIndex,
@@ -95,26 +120,39 @@ export const getReturnDraft = defineQuery({
         batches: listReturnableBatches(sourceLine),
       }))
       .filter((line) => line.returnableThousandths > 0);
+    const lines = sortBy(returnableLines, [(line) => line.itemId !== batch?.itemId]);
     return {
       invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
       input: {
-        ...(reissued ? copyTerms(reissued) : { warehouseId, refund: suggestRefund(source) }),
+        ...(reissued
+          ? copyTerms(reissued)
+          : { warehouseId: batch?.warehouseId ?? warehouseId, refund: suggestRefund(source) }),
         sourceId: source.id,
-        lines: lines.map((line) => buildLineInput(line, reissued)),
+        lines: batch ? buildBatchLineInputs(lines, batch) : lines.map((line) => buildLineInput(line, reissued)),
       },
     };
   },
 });
 
-/** A blank return without an invoice, or a copy of the voided return `reissuedId`. */
+function buildUnlinkedLine({ quantityThousandths, ...batch }: StockedBatch): UnlinkedReturnInput['lines'][number] {
+  const quantity = toBaseUnits(quantityThousandths);
+  return { ...pick(batch, ['itemId', 'lotNumber', 'expiryDate']), unitId: BASE_UNIT_ID, quantity, unitPrice: '' };
+}
+
+/** A return without an invoice. */
 export const getUnlinkedReturnDraft = defineQuery({
   permission: POST_ANY_RETURN,
-  async run(context, { reissuedId }: { reissuedId?: string }): Promise<Omit<UnlinkedReturnInput, 'id'>> {
+  async run(context, { reissuedId, batch }: ReturnPrefill): Promise<Omit<UnlinkedReturnInput, 'id'>> {
     const reissued = await findReissuedReturn(context, reissuedId);
     if (!reissued) {
       const { baseCurrency: currency } = await getShopSettings(context.db);
-      const { warehouseId } = await getCurrentDevice(context);
-      return { currency, warehouseId, lines: [], refund: { method: 'cash', currency } };
+      const { warehouseId } = batch ?? (await getCurrentDevice(context));
+      return {
+        currency,
+        warehouseId,
+        lines: batch ? [buildUnlinkedLine(batch)] : [],
+        refund: { method: 'cash', currency },
+      };
     }
     const currency = await getMasterRecord(context.db, 'currency', reissued.currency);
     const toDiscount = (amount: number): UnlinkedReturnInput['discount'] => ({

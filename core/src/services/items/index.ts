@@ -4,4 +4,5 @@ export * from './itemGroups';
 export * from './itemLifecycle';
 export * from './itemMovements';
 export * from './itemQueries';
+export { checkPriceLimit } from './itemRules';
 export * from './saveItem';

@@ -1,8 +1,10 @@
-import { sql } from 'kysely';
+import { normalizeSearchText } from '@retail/common/text';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { AccessRule, IsoDate, StockMoveKind } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
+  buildSearchFilter,
   buildVisibilityFilter,
   defineQuery,
   PAGE_SIZE,
@@ -29,10 +31,25 @@ export interface ItemMovement {
 
 const ORDER_COLUMNS = ['move.businessDate', 'move.hlc', 'move.documentId', 'move.moveIndex'] as const;
 
+interface MovementSearch extends PageRequest {
+  itemId: string;
+  searchText?: string;
+}
+
+/** Matches the lot of any move, and the number and party of a document that the user may see. */
+function buildMovementFilter(searchText: string, isVisible: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+  const text = normalizeSearchText(searchText);
+  if (text === '') return sql`true`;
+  return sql`(instr(lower(lotNumber), ${text}) OR (${isVisible} AND (instr(lower(number), ${text})
+    OR partyId IN (SELECT id FROM parties WHERE ${buildSearchFilter('searchText', text)}))))`;
+}
+
 /** Newest first. */
 export const listItemMovements = defineQuery({
   permission: VIEW_ITEMS,
-  async run(context, { itemId, cursor }: PageRequest & { itemId: string }): Promise<Page<ItemMovement>> {
+  usesSnapshot: ({ searchText }: MovementSearch) => !!searchText,
+  async run(context, { itemId, searchText = '', cursor }: MovementSearch): Promise<Page<ItemMovement>> {
+    const visibilityFilter = await buildVisibilityFilter(context);
     const rows = await context.db
       .selectFrom('stock_moves as move')
       .innerJoin('documents', 'documents.id', 'move.documentId')
@@ -47,8 +64,9 @@ export const listItemMovements = defineQuery({
         'number',
         'title',
       ])
-      .select((await buildVisibilityFilter(context)).as('isVisible'))
+      .select(visibilityFilter.as('isVisible'))
       .where('itemId', '=', itemId)
+      .where(buildMovementFilter(searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))
       .orderBy(sql.join(ORDER_COLUMNS.map((column) => sql`${sql.ref(column)} DESC`)))
       .limit(PAGE_SIZE)

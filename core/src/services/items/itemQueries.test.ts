@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addItem, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
+import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getItemDetails, listItemBatches, listItemMovements, searchItems } from '.';
 
@@ -54,6 +54,22 @@ describe('movements', () => {
       { document: { number: 'M-S-1' }, quantityThousandths: -3_000, balanceThousandths: 7_000 },
       { document: { number: 'M-P-1' }, quantityThousandths: 10_000, balanceThousandths: 10_000 },
     ]);
+  });
+
+  it.each(['m-p-1', 'ab١', 'دجله'])('are found by %s', async (searchText) => {
+    const line = { itemId, quantity: '1', unitPrice: '500' };
+    const { id: partyId } = await addParty(session, { name: 'مذخر دجلة' });
+    await addPurchase(session, [{ ...line, lotNumber: 'AB1' }], { partyId });
+    await addPurchase(session, [line]);
+
+    expect((await listItemMovements(session, { itemId, searchText })).rows).toMatchObject([{ lotNumber: 'AB1' }]);
+  });
+
+  it('are not found by the number of a hidden document', async () => {
+    await addSale(session, [{ itemId, quantity: '3' }]);
+    const clerk = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
+
+    expect((await listItemMovements(clerk, { itemId, searchText: 'M-S-1' })).rows).toEqual([]);
   });
 
   it('omit a voided document', async () => {

@@ -3,12 +3,14 @@ import { toSqlList, type Db } from '../../database';
 import {
   BusinessRuleError,
   checkAmountLimit,
+  formatQuantity,
   getBarcodeKey,
   parseQuantity,
   toMinorUnits,
   type CurrencyScale,
   type Item,
 } from '../../domain';
+import { requireConfirmation, type CommandContext } from '../shared';
 
 /** The path in `ItemInput` of a field of `units[unitIndex]`. */
 function getUnitFieldPath(unitIndex: number, fieldName: string): string {
@@ -50,4 +52,22 @@ export async function requireUniqueBarcodes(db: Db, itemId: string, units: Item[
       .executeTakeFirst();
     if (otherItem) throw new BusinessRuleError('barcodeInUse', { itemName: otherItem.name }, field);
   }
+}
+
+/** Renaming the base unit while adding a unit usually means a smaller base unit, to which stock is not converted. */
+export async function confirmBaseUnitChange(
+  context: CommandContext,
+  previous: Item,
+  units: Item['units'],
+): Promise<void> {
+  const [oldUnitName, newUnitName] = [previous.units[0].name, units[0].name];
+  if (oldUnitName === newUnitName || units.length <= previous.units.length) return;
+  const balance = await context.db
+    .selectFrom('item_balances')
+    .select('balanceThousandths')
+    .where('itemId', '=', previous.id)
+    .executeTakeFirst();
+  if (!balance?.balanceThousandths) return;
+  const quantity = formatQuantity(balance.balanceThousandths);
+  requireConfirmation(context, 'baseUnitChanged', { quantity, oldUnitName, newUnitName });
 }

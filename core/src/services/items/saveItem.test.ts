@@ -92,6 +92,17 @@ it.each([true, false])('refuses to change isService=%s of an item that was sold'
   });
 });
 
+it('asks before stock is counted in a renamed base unit beside a new unit', async () => {
+  const item = await addItem(session, { baseUnitName: 'carton', cost: '700', openingQuantity: '5' });
+
+  const saving = saveItem(session, { ...toItemInput(item), baseUnitName: 'piece', otherUnits: [CARTON] });
+
+  await expect(saving).rejects.toMatchObject({
+    code: 'baseUnitChanged',
+    parameters: { quantity: '5', oldUnitName: 'carton', newUnitName: 'piece' },
+  });
+});
+
 it('refuses to delete an item with moves', async () => {
   const item = await addItem(session, { cost: '700', openingQuantity: '5' });
 

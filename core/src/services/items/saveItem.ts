@@ -37,7 +37,7 @@ import {
 } from '../shared';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost } from './itemQueries';
-import { checkPriceLimit, requireUniqueBarcodes, requireValidUnits } from './itemRules';
+import { checkPriceLimit, confirmBaseUnitChange, requireUniqueBarcodes, requireValidUnits } from './itemRules';
 
 const barcodesField = z
   .array(z.string().max(100, 'textTooLong').transform(extractItemBarcode))
@@ -152,7 +152,9 @@ export async function buildItemFields(
 /** The body of `saveItem`, for commands that create items in their own transaction. */
 export async function writeItem(context: CommandContext, input: ParsedItemInput): Promise<Item> {
   const previous = await findMasterRecord(context.db, 'item', input.id);
-  const item = await saveMasterRecord(context, 'item', await buildItemFields(context, input, previous));
+  const fields = await buildItemFields(context, input, previous);
+  if (previous) await confirmBaseUnitChange(context, previous, fields.units);
+  const item = await saveMasterRecord(context, 'item', fields);
   if (previous) await auditPriceChanges(context, previous, item);
   else await postOpeningQuantity(context, item, input);
   return item;

@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
+import { hasPermission, type DocumentOf, type InvoiceLine, type StockedBatch } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../shared';
 
@@ -17,18 +17,21 @@ function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lin
   return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
 }
 
-/** The ID of the latest effective purchase of the item in `itemIdColumn`, or NULL. */
-export function selectLastPurchaseId(itemIdColumn: string): RawBuilder<string | null> {
+/** `column` of the latest purchase move of the item in `itemIdColumn`, or NULL. */
+export function selectLastPurchaseColumn(
+  column: 'documentId' | 'expiryDate',
+  itemIdColumn: string,
+): RawBuilder<string | null> {
   // `kind` is a literal so that SQLite can use the partial index on purchase moves.
   return sql`(
-    SELECT documentId FROM stock_moves WHERE itemId = ${sql.ref(itemIdColumn)} AND kind = 'purchase'
+    SELECT ${sql.ref(column)} FROM stock_moves WHERE itemId = ${sql.ref(itemIdColumn)} AND kind = 'purchase'
     ORDER BY businessDate DESC, hlc DESC LIMIT 1)`;
 }
 
 /** The latest effective purchase of each stocked item that has one, by item ID. Does not check `costs.view`. */
 export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Promise<Map<string, LastPurchase>> {
   const { rows } = await sql<{ itemId: string; documentId: string }>`
-    SELECT requested.value AS itemId, ${selectLastPurchaseId('requested.value')} AS documentId
+    SELECT requested.value AS itemId, ${selectLastPurchaseColumn('documentId', 'requested.value')} AS documentId
     FROM json_each(${JSON.stringify(itemIds)}) AS requested WHERE documentId IS NOT NULL`.execute(db);
 
   const lastPurchases = new Map<string, LastPurchase>();
@@ -54,5 +57,29 @@ export const findLastPurchase = defineQuery({
   async run({ db, user }, itemId: string): Promise<LastPurchase | null> {
     if (!hasPermission(user, 'costs.view')) return null;
     return (await loadLastPurchases(db, [itemId])).get(itemId) ?? null;
+  },
+});
+
+/** The latest effective purchase of a batch. Null for one that came with opening stock or a count. */
+export const findBatchPurchaseId = defineQuery({
+  permission: 'purchases.manage',
+  async run({ db }, { itemId, lotNumber, expiryDate }: StockedBatch): Promise<string | null> {
+    const { rows } = await sql<{ documentId: string }>`
+      SELECT documentId FROM stock_moves
+      WHERE itemId = ${itemId} AND kind = 'purchase' AND lotNumber = ${lotNumber} AND expiryDate = ${expiryDate ?? ''}
+      ORDER BY businessDate DESC, hlc DESC LIMIT 1`.execute(db);
+    return rows[0]?.documentId ?? null;
+  },
+});
+
+/** Those of `itemIds` that have a batch with an expiry date, or were last bought with one. */
+export const listPerishableItemIds = defineQuery({
+  permission: 'purchases.manage',
+  async run({ db }, itemIds: readonly string[]): Promise<string[]> {
+    const { rows } = await sql<{ id: string }>`
+      SELECT id FROM items WHERE id IN ${toSqlList(itemIds)} AND (
+        EXISTS (SELECT 1 FROM batch_balances WHERE itemId = items.id AND expiryDate <> '')
+        OR ${selectLastPurchaseColumn('expiryDate', 'items.id')} <> '')`.execute(db);
+    return rows.map((row) => row.id);
   },
 });

@@ -11,7 +11,7 @@ import {
 import { createTestSession } from '../../../test/testShop';
 import { getItems } from '../items';
 import { createId, runWrite, saveMasterRecord } from '../shared';
-import { findLastPurchase, postPurchase } from '.';
+import { findBatchPurchaseId, findLastPurchase, listPerishableItemIds, postPurchase } from '.';
 
 let session;
 let item;
@@ -193,4 +193,28 @@ describe('the last purchase', () => {
 
     expect(await findLastPurchase(buyer, item.id)).toBeNull();
   });
+});
+
+it('refuses a selling price above the amount limit', async () => {
+  const sellingPrices = [{ unitId: item.units[0].id, retailPrice: '1000000000000000' }];
+
+  await expect(postUnconfirmed({ lines: [{ ...line, sellingPrices }] })).rejects.toMatchObject({
+    code: 'amountTooLarge',
+    field: 'lines.0.sellingPrices.0.retailPrice',
+  });
+});
+
+it('finds the purchase of a batch, not a later one of its item', async () => {
+  const { id, warehouseId } = await addPurchase(session, [{ ...line, lotNumber: 'A' }]);
+  await addPurchase(session, [{ ...line, lotNumber: 'B' }]);
+  const batch = { itemId: item.id, warehouseId, lotNumber: 'A', expiryDate: null, quantityThousandths: 1000 };
+
+  expect(await findBatchPurchaseId(session, batch)).toBe(id);
+});
+
+it('lists only an item that was bought with an expiry date as perishable', async () => {
+  await addItem(session, { id: 'milk', name: 'Milk' });
+  await addPurchase(session, [line, { ...line, itemId: 'milk', expiryDate: '2027-06-30' }]);
+
+  expect(await listPerishableItemIds(session, [item.id, 'milk'])).toEqual(['milk']);
 });

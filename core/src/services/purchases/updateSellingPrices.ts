@@ -1,8 +1,24 @@
 import { groupBy, isEqual } from 'es-toolkit';
+import type { Db } from '../../database';
+import type { Item } from '../../domain';
 import { applySellingPrices } from '../../domain/purchases';
-import { auditPriceChanges } from '../items';
-import { requirePermission, saveMasterRecord, type CommandContext, type RecordLookup } from '../shared';
+import { auditPriceChanges, checkPriceLimit } from '../items';
+import {
+  getMasterRecord,
+  requirePermission,
+  saveMasterRecord,
+  type CommandContext,
+  type RecordLookup,
+} from '../shared';
 import type { ParsedPurchaseLine } from './purchaseInput';
+
+async function checkSellingPriceLimits(db: Db, item: Item, line: ParsedPurchaseLine, lineIndex: number): Promise<void> {
+  for (const [index, prices] of line.sellingPrices.entries()) {
+    const currency = await getMasterRecord(db, 'currency', item.priceCurrency);
+    for (const name of ['retailPrice', 'wholesalePrice'] as const)
+      checkPriceLimit(prices[name], currency, `lines.${lineIndex}.sellingPrices.${index}.${name}`);
+  }
+}
 
 /** Saves and audits the selling prices entered on a purchase's lines. */
 export async function updateSellingPrices(
@@ -10,6 +26,8 @@ export async function updateSellingPrices(
   lines: readonly ParsedPurchaseLine[],
   getItem: RecordLookup<'item'>,
 ): Promise<void> {
+  for (const [index, line] of lines.entries())
+    await checkSellingPriceLimits(context.db, getItem(line.itemId), line, index);
   for (const [itemId, itemLines] of Object.entries(groupBy(lines, (line) => line.itemId))) {
     const item = getItem(itemId);
     const repricedItem = applySellingPrices(

@@ -1,7 +1,7 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { sql } from 'kysely';
 import { parseBatchRow, type Db } from '../../database';
-import { sumQuantities, type BatchQuantity, type DateRange, type IsoDate } from '../../domain';
+import { sumQuantities, type DateRange, type IsoDate, type StockedBatch } from '../../domain';
 import { buildPage, defineQuery, getMasterRecord, PAGE_SIZE, type Page } from '../shared';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { findLotPeriod, type ItemLot } from './lotPeriod';
@@ -21,7 +21,7 @@ export interface LotParty {
 export interface LotTrace {
   itemName: string;
   unitName: string;
-  remainingBatches: (BatchQuantity & { warehouseId: string })[];
+  remainingBatches: StockedBatch[];
   suppliers: LotParty[];
   customers: LotParty[];
 }
@@ -81,7 +81,7 @@ export const traceLot = defineQuery({
     return {
       itemName: item.name,
       unitName: item.units[0].name,
-      remainingBatches: batchRows.map((row) => ({ ...parseBatchRow(row), warehouseId: row.warehouseId })),
+      remainingBatches: batchRows.map((row) => ({ ...row, ...parseBatchRow(row) })),
       suppliers: await loadLotParties(db, lot, period, 'purchase'),
       customers: await loadLotParties(db, lot, period, 'sale'),
     };

@@ -12,7 +12,7 @@ import {
   type AccessRule,
 } from '../../domain';
 import { purchaseDraftSchema } from '../../domain/purchases';
-import { loadLastPurchases, selectLastPurchaseId, writeSavedDraft } from '../purchases';
+import { loadLastPurchases, selectLastPurchaseColumn, writeSavedDraft } from '../purchases';
 import {
   buildCursorFilter,
   defineCommand,
@@ -74,7 +74,7 @@ function selectDemand({ platform }: ServiceContext, coverageDays: number): RawBu
     SELECT *, minimumStockThousandths - max(quantityThousandths, 0)
       + round(soldThousandths * CAST(${coverageDays} AS REAL) / ${sql.lit(REORDER_SALES_DAYS)}) AS deficitThousandths, (
       SELECT parties.id FROM documents JOIN parties ON parties.id = partyId AND NOT parties.isDeleted
-      WHERE documents.id = ${selectLastPurchaseId('stock.itemId')}
+      WHERE documents.id = ${selectLastPurchaseColumn('documentId', 'stock.itemId')}
     ) AS supplierId
     FROM stock WHERE deficitThousandths > 0 OR (minimumStockThousandths > 0 AND quantityThousandths = minimumStockThousandths)`;
 }

@@ -257,7 +257,7 @@ describe('recall', () => {
   });
 
   it('includes a sale that precedes the entry of its purchase', async () => {
-    const { session, itemId } = await createShopWithBatches([{}]);
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'OTHER' }]);
     await addSale(session, [{ itemId, quantity: '3', chosenBatch: { lotNumber: 'A', expiryDate: null } }]);
     session.platform.clock.setLocalTime('2027-05-15T09:00');
     await addPurchase(session, [{ itemId, quantity: '10', unitPrice: '500', lotNumber: 'A' }]);

@@ -48,11 +48,11 @@ function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): Rea
 
 export function InvoiceReturnScreen({ route }: ScreenProps<'InvoiceReturn'>): ReactElement {
   const { t } = useTranslation('invoices');
-  const { invoiceId, sourceDocumentId } = route.params;
+  const { invoiceId, sourceDocumentId, batch } = route.params;
   return (
     <QueryScreen
       title={t('returns.title')}
-      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId })}
+      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId, batch })}
     >
       {(draft) => <InvoiceReturnForm initialDraft={draft} />}
     </QueryScreen>

@@ -1,4 +1,4 @@
-import type { Item } from '@retail/core/domain';
+import type { InvoiceReturnType, Item } from '@retail/core/domain';
 import type { UnlinkedReturnInput } from '@retail/core/services/invoices';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -13,20 +13,28 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Section } from '../../../components/Section';
 import { SPACING } from '../../../theme/tokens';
+import { BatchPicker } from '../../stock/BatchPicker';
 
 interface UnlinkedReturnLineProps {
+  type: InvoiceReturnType;
   item: Item;
   index: number;
   onUnitChange: (unitId: string) => void;
   onRemove: () => void;
 }
 
-export function UnlinkedReturnLine({ item, index, onUnitChange, onRemove }: UnlinkedReturnLineProps): ReactElement {
+export function UnlinkedReturnLine({
+  type,
+  item,
+  index,
+  onUnitChange,
+  onRemove,
+}: UnlinkedReturnLineProps): ReactElement {
   const { t } = useTranslation(['common', 'invoices']);
-  const { control } = useFormContext<UnlinkedReturnInput>();
-  const [currency, unitId, lotNumber] = useWatch({
+  const { control, setValue } = useFormContext<UnlinkedReturnInput>();
+  const [currency, warehouseId, unitId, lotNumber, expiryDate] = useWatch({
     control,
-    name: ['currency', `lines.${index}.unitId`, `lines.${index}.lotNumber`],
+    name: ['currency', 'warehouseId', `lines.${index}.unitId`, `lines.${index}.lotNumber`, `lines.${index}.expiryDate`],
   });
   const removeLabel = t('invoices:returns.removeItem', { itemName: item.name });
 
@@ -51,10 +59,23 @@ export function UnlinkedReturnLine({ item, index, onUnitChange, onRemove }: Unli
           <AmountField control={control} name={`lines.${index}.unitPrice`} label={t('price')} currency={currency} />
         </Column>
       </Row>
-      <CollapsibleFields title={t('invoices:returns.batch')} isInitiallyExpanded={!!lotNumber}>
-        <TextField control={control} name={`lines.${index}.lotNumber`} label={t('lotNumber')} autoCorrect={false} />
-        <DateField control={control} name={`lines.${index}.expiryDate`} label={t('expiryDate')} />
-      </CollapsibleFields>
+      {type === 'purchaseReturn' ? (
+        <BatchPicker
+          itemId={item.id}
+          warehouseId={warehouseId}
+          unitName={item.units[0].name}
+          value={{ lotNumber: lotNumber ?? '', expiryDate: expiryDate ?? null }}
+          onChange={(batch) => {
+            setValue(`lines.${index}.lotNumber`, batch.lotNumber, { shouldDirty: true });
+            setValue(`lines.${index}.expiryDate`, batch.expiryDate, { shouldDirty: true });
+          }}
+        />
+      ) : (
+        <CollapsibleFields title={t('invoices:returns.batch')} isInitiallyExpanded={!!lotNumber}>
+          <TextField control={control} name={`lines.${index}.lotNumber`} label={t('lotNumber')} autoCorrect={false} />
+          <DateField control={control} name={`lines.${index}.expiryDate`} label={t('expiryDate')} />
+        </CollapsibleFields>
+      )}
     </Card>
   );
 }

@@ -86,6 +86,7 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
           item && (
             <UnlinkedReturnLine
               key={line.id}
+              type={type}
               item={item}
               index={index}
               onUnitChange={(unitId) => changeUnit(index, item, unitId)}
@@ -106,11 +107,11 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
 export function UnlinkedReturnScreen({ route }: ScreenProps<'UnlinkedReturn'>): ReactElement {
   const { t } = useTranslation('invoices');
   const id = useNewId();
-  const { type, sourceDocumentId } = route.params;
+  const { type, sourceDocumentId, batch } = route.params;
   return (
     <QueryScreen
       title={t(`documentTypes.${type}`)}
-      query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: sourceDocumentId })}
+      query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: sourceDocumentId, batch })}
     >
       {(input) => (
         <ReturnForm

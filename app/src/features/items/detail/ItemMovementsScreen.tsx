@@ -1,9 +1,10 @@
 import { getItemDetails, listItemMovements } from '@retail/core/services/items';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { PagedList } from '../../../components/VirtualList';
@@ -14,16 +15,18 @@ import { useItemFormat } from '../useItemFormat';
 import { MovementRow } from './MovementRow';
 
 export function ItemMovementsScreen({ route }: ScreenProps<'ItemMovements'>): ReactElement {
-  const { t } = useTranslation('items');
+  const { t } = useTranslation(['items', 'common']);
   const { formatQuantity } = useFormat();
   const { formatUnitBreakdown } = useItemFormat();
   const { itemId } = route.params;
+  const [searchText, setSearchText] = useState('');
   const { data: details } = useServiceQuery(getItemDetails, itemId);
 
   return (
     <Screen title={t('detail.movementHistory')} scrolls={false}>
+      <SearchInput placeholder={t('detail.movementSearch')} value={searchText} onChangeText={setSearchText} />
       <PagedList
-        query={usePagedQuery(listItemMovements, { itemId })}
+        query={usePagedQuery(listItemMovements, { itemId, searchText })}
         getKey={({ key }) => key}
         renderRow={(movement) => <MovementRow movement={movement} isDetailed />}
         header={
@@ -39,7 +42,9 @@ export function ItemMovementsScreen({ route }: ScreenProps<'ItemMovements'>): Re
             </Card>
           )
         }
-        emptyState={<EmptyState icon="swap-vertical" title={t('detail.noMovements')} />}
+        emptyState={
+          <EmptyState icon="swap-vertical" title={t(searchText === '' ? 'detail.noMovements' : 'common:noResults')} />
+        }
       />
     </Screen>
   );

@@ -1,18 +1,20 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { getBatchKey, type BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, isTrackedBatch, type BatchQuantity } from '@retail/core/domain';
 import { listItemMovements, type ItemDetails } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useSessionState } from '../../../hooks/useSession';
+import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ExpiryBadge } from '../ExpiryBadge';
@@ -20,11 +22,18 @@ import { MovementRow } from './MovementRow';
 
 const RECENT_MOVEMENT_COUNT = 5;
 
-function BatchRow({ lotNumber, expiryDate, quantityThousandths }: BatchQuantity): ReactElement {
+function BatchRow({
+  itemId,
+  lotNumber,
+  expiryDate,
+  quantityThousandths,
+}: BatchQuantity & { itemId: string }): ReactElement {
   const { t } = useTranslation('items');
   const { formatDate, formatQuantity } = useFormat();
-  return (
-    <Row accessible style={styles.batchRow}>
+  const navigation = useAppNavigation();
+  const canTrace = usePermission('stock.manage') && lotNumber !== '';
+  const content = (
+    <Row accessible={!canTrace} style={styles.batchRow}>
       <Column grow>
         <Row wrap style={styles.batchTitle}>
           <Text bold>{lotNumber === '' ? t('detail.noLot') : isolateLeftToRight(lotNumber)}</Text>
@@ -39,19 +48,22 @@ function BatchRow({ lotNumber, expiryDate, quantityThousandths }: BatchQuantity)
       <Text bold color={quantityThousandths < 0 ? 'error' : 'text'}>
         {formatQuantity(quantityThousandths)}
       </Text>
+      {canTrace && <Icon name="chevron-right" size={22} />}
     </Row>
   );
+  if (!canTrace) return content;
+  return <Touchable onPress={() => navigation.navigate('LotTrace', { itemId, lotNumber })}>{content}</Touchable>;
 }
 
 /** Renders nothing for an item whose stock has neither lots nor expiry dates. */
-export function BatchesSection({ batches }: ItemDetails): ReactElement | null {
+export function BatchesSection({ item, batches }: ItemDetails): ReactElement | null {
   const { t } = useTranslation('items');
-  if (batches.every(({ lotNumber, expiryDate }) => lotNumber === '' && expiryDate === null)) return null;
+  if (!batches.some(isTrackedBatch)) return null;
   return (
     <Section title={t('detail.batches')}>
       <CardList>
         {batches.map((batch) => (
-          <BatchRow key={getBatchKey(batch)} {...batch} />
+          <BatchRow key={getBatchKey(batch)} itemId={item.id} {...batch} />
         ))}
       </CardList>
     </Section>

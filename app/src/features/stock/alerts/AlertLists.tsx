@@ -4,10 +4,11 @@ import {
   listShortages,
   listSlowMovingItems,
   SLOW_MOVING_DAYS,
+  type ExpiringBatch,
   type ExpiryStatus,
 } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
@@ -21,6 +22,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ExpiryBadge } from '../../items/ExpiryBadge';
 import { ItemQuantityListRow } from '../ItemQuantityListRow';
 import { useStockFormat } from '../useStockFormat';
+import { ExpiringBatchSheet } from './ExpiringBatchSheet';
 import { NearExpiryPeriod } from './NearExpiryPeriod';
 
 interface AlertListProps {
@@ -72,33 +74,40 @@ export function ExpiryList({ status, searchText }: AlertListProps & { status: Ex
   const navigation = useAppNavigation();
   const { formatBatch, findWarehouseName } = useStockFormat();
   const canWriteOff = usePermission('stock.manage') && status === 'expired';
+  const hasActions = usePermission(['stock.manage', 'purchases.manage']);
+  const [selectedBatch, setSelectedBatch] = useState<ExpiringBatch | null>(null);
   return (
-    <PagedList
-      query={usePagedQuery(listExpiringBatches, { status, searchText })}
-      header={status === 'nearExpiry' && <NearExpiryPeriod />}
-      getKey={(row) => `${row.itemId}|${row.warehouseId}|${getBatchKey(row)}`}
-      renderRow={(row) => (
-        <ItemQuantityListRow
-          row={row}
-          subtitle={compact([formatBatch(row), findWarehouseName(row.warehouseId)]).join('\n')}
-          trailing={
-            canWriteOff && (
-              <IconButton
-                icon="package-variant-remove"
-                color="error"
-                label={t('alerts.writeOffItem', { itemName: row.itemName })}
-                onPress={() =>
-                  navigation.navigate('WriteOff', { itemId: row.itemId, expiredWarehouseId: row.warehouseId })
-                }
-              />
-            )
-          }
-        >
-          {status === 'nearExpiry' && <ExpiryBadge expiryDate={row.expiryDate} />}
-        </ItemQuantityListRow>
-      )}
-      emptyState={<EmptyAlertList list={status} searchText={searchText} />}
-    />
+    <>
+      {' '}
+      <PagedList
+        query={usePagedQuery(listExpiringBatches, { status, searchText })}
+        header={status === 'nearExpiry' && <NearExpiryPeriod />}
+        getKey={(row) => `${row.itemId}|${row.warehouseId}|${getBatchKey(row)}`}
+        renderRow={(row) => (
+          <ItemQuantityListRow
+            row={row}
+            subtitle={compact([formatBatch(row), findWarehouseName(row.warehouseId)]).join('\n')}
+            onPress={hasActions ? () => setSelectedBatch(row) : undefined}
+            trailing={
+              canWriteOff && (
+                <IconButton
+                  icon="package-variant-remove"
+                  color="error"
+                  label={t('alerts.writeOffItem', { itemName: row.itemName })}
+                  onPress={() =>
+                    navigation.navigate('WriteOff', { itemId: row.itemId, expiredWarehouseId: row.warehouseId })
+                  }
+                />
+              )
+            }
+          >
+            {status === 'nearExpiry' && <ExpiryBadge expiryDate={row.expiryDate} />}
+          </ItemQuantityListRow>
+        )}
+        emptyState={<EmptyAlertList list={status} searchText={searchText} />}
+      />
+      {selectedBatch && <ExpiringBatchSheet batch={selectedBatch} onDismiss={() => setSelectedBatch(null)} />}
+    </>
   );
 }
 

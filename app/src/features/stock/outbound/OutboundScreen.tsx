@@ -8,7 +8,7 @@ import {
   type OutboundSource,
   type OutboundType,
 } from '@retail/core/services/stock';
-import { unionBy } from 'es-toolkit';
+import { pick, unionBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +34,7 @@ export interface OutboundParameters extends OutboundSource {
   /** The warehouse and the quantities with which the sheet of `itemId` opens. */
   warehouseId?: string;
   batches?: BatchQuantity[];
+  reason?: OutboundDraft['reason'];
 }
 
 interface OutboundScreenProps {
@@ -141,10 +142,7 @@ export function OutboundScreen(props: OutboundScreenProps): ReactElement {
       query={useServiceQuery(getOutboundDefaults, { ...props.source, type: props.type })}
     >
       {(defaults) => (
-        <OutboundForm
-          {...props}
-          defaults={{ ...defaults, warehouseId: props.source.warehouseId ?? defaults.warehouseId }}
-        />
+        <OutboundForm {...props} defaults={{ ...defaults, ...pick(props.source, ['warehouseId', 'reason']) }} />
       )}
     </QueryScreen>
   );

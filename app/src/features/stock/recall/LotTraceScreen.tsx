@@ -1,15 +1,16 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { getBatchKey, sumQuantities } from '@retail/core/domain';
+import { getBatchKey, sumQuantities, type StockedBatch } from '@retail/core/domain';
 import { traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
@@ -21,6 +22,8 @@ import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 import { DocumentLines } from '../../documents/DocumentLines';
+import { ExpiryBadge } from '../../items/ExpiryBadge';
+import { useBatchActions } from '../useBatchActions';
 import { useStockFormat } from '../useStockFormat';
 
 interface LotPartySectionProps {
@@ -79,11 +82,33 @@ function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
   );
 }
 
+function RemainingBatch({ batch }: { batch: StockedBatch }): ReactElement {
+  const { formatQuantity } = useFormat();
+  const { formatBatch, findWarehouseName } = useStockFormat();
+  const actions = useBatchActions(batch);
+  return (
+    <Column>
+      <Row accessible>
+        <Text variant="caption" color="secondaryText" grow>
+          {compact([findWarehouseName(batch.warehouseId), formatBatch(batch)]).join(' · ')}
+        </Text>
+        <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
+      </Row>
+      <ExpiryBadge expiryDate={batch.expiryDate} />
+      {batch.quantityThousandths > 0 && (
+        <Row wrap>
+          {actions.map(({ label, icon, onPress }) => (
+            <Button key={label} variant="text" label={label} icon={icon} onPress={onPress} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
 function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): ReactElement {
   const { t } = useTranslation('stock');
   const { formatQuantity } = useFormat();
-  const navigation = useAppNavigation();
-  const { formatBatch, findWarehouseName } = useStockFormat();
   const { itemName, unitName, remainingBatches } = trace;
   return (
     <Screen title={t('batches.lot', { lotNumber: lot.lotNumber })}>
@@ -92,21 +117,8 @@ function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): Rea
           {itemName}
         </Text>
         <Figure label={t('recall.remaining')} value={formatQuantity(sumQuantities(remainingBatches))} unit={unitName} />
-        {remainingBatches.map(({ warehouseId, ...batch }) => (
-          <Row key={`${warehouseId}|${getBatchKey(batch)}`} accessible>
-            <Text variant="caption" color="secondaryText" grow>
-              {compact([findWarehouseName(warehouseId), formatBatch(batch)]).join(' · ')}
-            </Text>
-            <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
-            {batch.quantityThousandths > 0 && (
-              <IconButton
-                icon="package-variant-remove"
-                color="error"
-                label={t('alerts.writeOffItem', { itemName })}
-                onPress={() => navigation.navigate('WriteOff', { itemId: lot.itemId, warehouseId, batches: [batch] })}
-              />
-            )}
-          </Row>
+        {remainingBatches.map((batch) => (
+          <RemainingBatch key={`${batch.warehouseId}|${getBatchKey(batch)}`} batch={batch} />
         ))}
       </Card>
       <LotPartySection role="suppliers" trace={trace} />

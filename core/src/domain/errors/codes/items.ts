@@ -1,4 +1,5 @@
 export type ItemsErrorCode =
+  | 'baseUnitChanged'
   | 'barcodeInUse'
   | 'barcodeRepeated'
   | 'openingCostRequired'

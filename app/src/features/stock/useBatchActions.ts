@@ -1,0 +1,43 @@
+import { getToday, isBatchExpired, type StockedBatch } from '@retail/core/domain';
+import { findBatchPurchaseId } from '@retail/core/services/purchases';
+import { compact, pick } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../../components/ActionMenu';
+import { useCommand } from '../../hooks/useCommand';
+import { usePermission } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { usePlatform } from '../../platform/appPlatform';
+
+/** The ways in which the user may take a batch out of stock. Each opens its form with the batch filled in. */
+export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): MenuAction[] {
+  const { t } = useTranslation('stock', { keyPrefix: 'batches' });
+  const navigation = useAppNavigation();
+  const { clock } = usePlatform();
+  const batchQuantity = pick(row, ['lotNumber', 'expiryDate', 'quantityThousandths']);
+  const batch = { ...batchQuantity, itemId, warehouseId };
+  const purchaseLookup = useCommand(findBatchPurchaseId, {
+    onSuccess(invoiceId) {
+      if (invoiceId) navigation.navigate('InvoiceReturn', { invoiceId, batch });
+      else navigation.navigate('UnlinkedReturn', { type: 'purchaseReturn', batch });
+    },
+  });
+
+  function openWriteOff(): void {
+    const reason = isBatchExpired(batch, getToday(clock)) ? 'expired' : 'damaged';
+    navigation.navigate('WriteOff', { itemId, warehouseId, batches: [batchQuantity], reason });
+  }
+
+  return compact<MenuAction | false>([
+    usePermission('purchases.manage') && {
+      label: t('returnToSupplier'),
+      icon: 'undo',
+      onPress: () => purchaseLookup.runCommand(batch),
+    },
+    usePermission('stock.manage') && {
+      label: t('writeOff'),
+      icon: 'package-variant-remove',
+      isDestructive: true,
+      onPress: openWriteOff,
+    },
+  ]);
+}
