@@ -82,6 +82,6 @@ export async function seedShift(simulation: Simulation, date: IsoDate, sales: Pl
   clock.moveTo(date, OPENING_HOUR + OPEN_HOUR_COUNT);
   await seedMoney(simulation, date, sales.length);
   if (date === simulation.lastDate) return;
-  const counts = await countCash(cashier, random.pickElement([0, -250, 250, -1000], 3));
+  const counts = await countCash(simulation.owner, random.pickElement([0, -250, 250, -1000], 3));
   await closeShift(cashier, { id: createId(cashier.platform), shiftId: shift.id, counts });
 }

@@ -15,6 +15,7 @@ it('check 6: a float of 50 and cash sales of 200, closed with 245 counted, repor
   await openDrawerEntry('Shift');
   await pressButton('Count cash and close');
   await fillField('Counted cash', '245');
+  await pressButton('Confirm the count');
   await pressButton('Close shift');
 
   expect(await screen.findByText('Closed by Test cashier')).toBeVisible();

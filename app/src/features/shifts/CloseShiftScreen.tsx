@@ -1,8 +1,15 @@
 import { previewCashDifference } from '@retail/core/domain';
-import { closeShift, getExpectedCash, type CloseShiftInput, type ExpectedCash } from '@retail/core/services/shifts';
+import {
+  closeShift,
+  getExpectedCash,
+  recordBlindCount,
+  type CloseShiftInput,
+  type ExpectedCash,
+} from '@retail/core/services/shifts';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
@@ -32,7 +39,7 @@ function CountFields({ control, index, balances }: CountFieldsProps): ReactEleme
   const { formatAmount, getCurrency } = useFormat();
   const getLabel = useCurrencyLabel();
   const { currency, counted } = useWatch({ control, name: `counts.${index}` });
-  const expected = balances.find((balance) => balance.currency === currency)?.amount ?? 0;
+  const expected = balances?.find((balance) => balance.currency === currency)?.amount ?? 0;
   const difference = previewCashDifference(counted, expected, getCurrency(currency));
   return (
     <>
@@ -42,26 +49,34 @@ function CountFields({ control, index, balances }: CountFieldsProps): ReactEleme
         label={getLabel(t('counted'), currency)}
         currency={currency}
       />
-      <CardList>
-        <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(expected, currency)} />
-        {difference !== null && <DifferenceRow difference={difference} currency={currency} />}
-      </CardList>
+      {balances && (
+        <CardList>
+          <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(expected, currency)} />
+          {difference !== null && <DifferenceRow difference={difference} currency={currency} />}
+        </CardList>
+      )}
     </>
   );
 }
 
-function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { shiftId: string }): ReactElement {
+function CloseShiftForm({
+  shiftId,
+  currencies,
+  balances,
+  canViewReport,
+}: ExpectedCash & { shiftId: string }): ReactElement {
   const { t } = useTranslation(['shifts', 'common']);
   const { showToast } = useDialogs();
   const navigation = useAppNavigation();
   const printPosting = usePostingPrint();
   const listResults = useCountResults();
   const [counts] = useState(() =>
-    balances.map(({ currency, amount }) => ({ currency, counted: amount === 0 ? '0' : '' })),
+    currencies.map((currency, index) => ({ currency, counted: balances?.[index]?.amount === 0 ? '0' : '' })),
   );
-  const { control, submitForm, isPending } = useCommandForm(closeShift, {
+  const { control, submitForm, isPending } = useCommandForm(balances ? closeShift : recordBlindCount, {
     defaultValues: { id: useNewId(), shiftId, counts, note: '' },
     onSuccess(closingCounts) {
+      if (!balances) return Keyboard.dismiss();
       const labels = listResults(closingCounts).map(({ label }) => label);
       showToast(t('closed', { result: labels.join(' · ') }));
       if (!canViewReport) return navigation.goBack();
@@ -71,12 +86,15 @@ function CloseShiftForm({ shiftId, balances, canViewReport }: ExpectedCash & { s
   });
 
   return (
-    <Screen title={t('close')} footer={<Button label={t('close')} onPress={submitForm} isPending={isPending} />}>
-      <Text color="secondaryText">{t('closeMessage')}</Text>
+    <Screen
+      title={t('close')}
+      footer={<Button label={t(balances ? 'close' : 'blindCount.submit')} onPress={submitForm} isPending={isPending} />}
+    >
+      <Text color="secondaryText">{t(balances ? 'closeMessage' : 'blindCount.message')}</Text>
       {counts.map(({ currency }, index) => (
         <CountFields key={currency} control={control} index={index} balances={balances} />
       ))}
-      <TextField control={control} name="note" label={t('common:note')} />
+      {balances && <TextField control={control} name="note" label={t('common:note')} />}
     </Screen>
   );
 }

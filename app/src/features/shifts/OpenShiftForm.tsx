@@ -1,4 +1,4 @@
-import { listFloatReasons, previewCashDifference, toMajorUnits } from '@retail/core/domain';
+import { isOpeningCash, listFloatReasons, previewCashDifference, toMajorUnits } from '@retail/core/domain';
 import { openShift, type CashRegisterState, type OpenShiftInput } from '@retail/core/services/shifts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
@@ -34,6 +34,7 @@ function FloatFields({
   const { currency, counted, reason } = useWatch({ control, name: `counts.${index}` });
   const balance = balances.find((candidate) => candidate.currency === currency)?.amount ?? 0;
   const difference = previewCashDifference(counted, balance, getCurrency(currency)) ?? 0;
+  const needsReason = difference !== 0 && !isOpeningCash(difference, isFirstFloat);
   const reasons = listFloatReasons(difference);
   const hasOtherRegisters = useSessionState().moneyAccounts.filter(({ type }) => type === 'cashRegister').length > 1;
 
@@ -56,20 +57,20 @@ function FloatFields({
       {(balance !== 0 || difference !== 0) && (
         <CardList>
           <ListRow title={t('bookBalance')} value={formatAmount(balance, currency)} />
-          {difference !== 0 && isFirstFloat && (
+          {difference !== 0 && !needsReason && (
             <ListRow
               title={t('openingCash')}
               subtitle={t('openingCashHint')}
               value={formatAmount(difference, currency)}
             />
           )}
-          {difference !== 0 && !isFirstFloat && <DifferenceRow difference={difference} currency={currency} />}
+          {needsReason && <DifferenceRow difference={difference} currency={currency} />}
         </CardList>
       )}
       {difference > 0 && isFirstFloat && hasOtherRegisters && (
         <Banner tone="warning" message={t('cashFromAnotherRegister')} />
       )}
-      {difference !== 0 && !isFirstFloat && (
+      {needsReason && (
         <ChipField
           control={control}
           name={`counts.${index}.reason`}

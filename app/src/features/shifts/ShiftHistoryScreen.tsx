@@ -1,6 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { ALL_DATES } from '@retail/core/domain';
-import { listShifts, type Shift } from '@retail/core/services/shifts';
+import { listShifts, VIEW_EXPECTED_CASH, type Shift } from '@retail/core/services/shifts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
@@ -27,6 +27,7 @@ function ShiftBadges({ closing }: Pick<Shift, 'closing'>): ReactElement {
       {listResults(closing.counts).map((result) => (
         <Badge key={result.label} {...result} />
       ))}
+      {closing.blindCount && <Badge tone="warning" label={t('blindCount.changed')} />}
     </Row>
   );
 }
@@ -35,6 +36,7 @@ function ShiftRow({ opening, closing }: Shift): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatAmount, formatInstant } = useFormat();
   const navigation = useAppNavigation();
+  const canViewReport = usePermission(VIEW_EXPECTED_CASH) || !!closing;
   return (
     <ListRow
       title={opening.userName}
@@ -42,7 +44,7 @@ function ShiftRow({ opening, closing }: Shift): ReactElement {
       subtitle={`${formatInstant(opening.postedAt)} · ${isolateLeftToRight(opening.number ?? '')}`}
       value={closing ? formatAmount(closing.report.sales.total) : undefined}
       valueCaption={t('sales.title')}
-      onPress={() => navigation.navigate('ShiftReport', { shiftId: opening.id })}
+      onPress={canViewReport ? () => navigation.navigate('ShiftReport', { shiftId: opening.id }) : undefined}
     >
       <ShiftBadges closing={closing} />
     </ListRow>

@@ -1,5 +1,12 @@
-import { getCashDifference, type CashCount, type DocumentType, type ShiftReport } from '@retail/core/domain';
+import {
+  getCashDifference,
+  type BlindCount,
+  type CashCount,
+  type DocumentType,
+  type ShiftReport,
+} from '@retail/core/domain';
 import type { ShiftDetail } from '@retail/core/services/shifts';
+import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -13,16 +20,30 @@ import { DifferenceRow } from './DifferenceRow';
 import { ReportRow } from './ReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-function CountCard({ count }: { count: CashCount }): ReactElement {
+function CountCard({ count, blindCount }: { count: CashCount; blindCount?: BlindCount }): ReactElement {
   const { t } = useTranslation('shifts');
-  const { formatAmount } = useFormat();
+  const { formatAmount, formatInstant } = useFormat();
   const getLabel = useCurrencyLabel();
   const { currency } = count;
+  const firstCount = blindCount?.counts.find(
+    (candidate) => candidate.currency === currency && !isEqual(candidate, count),
+  );
   return (
     <CardList>
       <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(count.expected, currency)} />
       <ListRow title={getLabel(t('counted'), currency)} value={formatAmount(count.counted, currency)} />
       <DifferenceRow difference={getCashDifference(count)} currency={currency} />
+      {blindCount && firstCount && (
+        <ListRow
+          title={t('blindCount.title')}
+          subtitle={t('blindCount.details', {
+            time: formatInstant(blindCount.countedAt),
+            expected: formatAmount(firstCount.expected, currency),
+          })}
+          value={formatAmount(firstCount.counted, currency)}
+          valueColor="warning"
+        />
+      )}
     </CardList>
   );
 }
@@ -77,7 +98,7 @@ export function ShiftReportSections({ opening, closing, report }: ShiftDetail): 
           ({ currency, expected, counted }) => currency === opening.baseCurrency || expected !== 0 || counted !== 0,
         )
         .map((count) => (
-          <CountCard key={count.currency} count={count} />
+          <CountCard key={count.currency} count={count} blindCount={closing.blindCount} />
         ))}
       {report.cashFlows.map((cashFlow) => (
         <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} buildLink={buildLink} />

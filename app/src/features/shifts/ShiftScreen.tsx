@@ -7,17 +7,20 @@ import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { OpenShiftForm } from './OpenShiftForm';
 import { ShiftHistoryScreen } from './ShiftHistoryScreen';
 import { ShiftReportView } from './ShiftReportScreen';
 
-function OtherUserShift({ shift, actions }: { shift: OpenShiftSummary; actions: ReactNode }): ReactElement {
+/** An open shift whose report the user may not read: another user's, or their own before its blind count. */
+function ShiftWithoutReport({ shift, actions }: { shift: OpenShiftSummary; actions: ReactNode }): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatInstant } = useFormat();
   const navigation = useAppNavigation();
+  const isOwnShift = useSessionState().user.id === shift.userId;
+  const time = formatInstant(shift.postedAt);
   return (
     <Screen
       title={t('title')}
@@ -26,12 +29,22 @@ function OtherUserShift({ shift, actions }: { shift: OpenShiftSummary; actions: 
         <Button label={t('countAndClose')} onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })} />
       }
     >
-      <EmptyState
-        icon="account-clock-outline"
-        tone="warning"
-        title={t('otherUserTitle', { name: shift.userName })}
-        message={t('otherUserMessage', { time: formatInstant(shift.postedAt) })}
-      />
+      {isOwnShift ? (
+        <EmptyState icon="cash-register" title={t('ownShiftTitle')} message={t('ownShiftMessage', { time })}>
+          <Button
+            variant="text"
+            label={t('allDocuments')}
+            onPress={() => navigation.push('DocumentList', { title: t('allDocuments'), shiftId: shift.id })}
+          />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="account-clock-outline"
+          tone="warning"
+          title={t('otherUserTitle', { name: shift.userName })}
+          message={t('otherUserMessage', { time })}
+        />
+      )}
     </Screen>
   );
 }
@@ -50,7 +63,7 @@ export function ShiftScreen({ navigation }: ScreenProps<'Shift'>): ReactElement 
     <QueryScreen title={t('title')} query={query}>
       {({ openShift, ...state }) => {
         if (!openShift) return <OpenShiftForm {...state} actions={actions} />;
-        if (!openShift.canView) return <OtherUserShift shift={openShift} actions={actions} />;
+        if (!openShift.canView) return <ShiftWithoutReport shift={openShift} actions={actions} />;
         return <ShiftReportView title={t('title')} shiftId={openShift.id} actions={actions} />;
       }}
     </QueryScreen>

@@ -43,6 +43,7 @@ it('has a cashier close the shift that another user left open before opening the
 
   await pressButton('Count cash and close');
   await fillField('Counted cash', '49000');
+  await pressButton('Confirm the count');
   await pressButton('Close shift');
 
   expect(await screen.findByText('Shift closed: Cash short 1,000 IQD')).toBeVisible();
@@ -59,4 +60,20 @@ it('opens the report of a past shift', async () => {
   await pressButton('Cash over 250 IQD');
 
   await expectValue('Counted cash', '50,250');
+});
+
+it("reports a cashier's first count after they change it to the expected cash", async () => {
+  const cashier = await addUser(await createAppSession(), 'cashier', { pin: '5678' });
+  await openTestShift(cashier, '50000');
+  await launchUnlockedApp(cashier, '5678');
+  await openDrawerEntry('Shift');
+  await pressButton('Count cash and close');
+
+  await fillField('Counted cash', '53000');
+  await pressButton('Confirm the count');
+  await expectValue('Expected cash', '50,000');
+  await fillField('Counted cash', '50000');
+  await pressButton('Close shift');
+
+  await expectValue('First count', '53,000');
 });

@@ -42,6 +42,14 @@ export const shifts = {
     cashOverAndShort: 'Difference at opening: {{amount}}',
   },
   closeMessage: 'Count all the cash in the drawer, including the opening float.',
+  blindCount: {
+    message:
+      'Count all the cash in the drawer, including the opening float. The expected cash and the difference appear once you confirm.',
+    submit: 'Confirm the count',
+    title: 'First count',
+    details: '{{time}} · {{expected, ltr}} was expected',
+    changed: 'Changed after the first count',
+  },
   expected: 'Expected cash',
   counted: 'Counted cash',
   difference: 'Difference',
@@ -64,6 +72,8 @@ export const shifts = {
     returnTotal: 'Returns',
   },
   voidCount: 'Voided documents',
+  ownShiftTitle: 'Your shift is open',
+  ownShiftMessage: 'Opened: {{time}}. Its report appears after you count the cash at the end.',
   otherUserTitle: "{{name}}'s shift is still open",
   otherUserMessage: 'Opened: {{time}}. Count the cash and close it, then open yours.',
   revokedDevice: {
@@ -80,6 +90,7 @@ export const shifts = {
     shiftAlreadyClosed: 'This shift is already closed.',
     shiftOnAnotherDevice:
       'Close this shift on its own device. If that device was removed, a manager can close it from here.',
+    shiftNotCounted: 'The shift report appears after you count the cash.',
     cashCountMissing: 'The register also holds {{currency, ltr}}. Open this screen again and count it.',
     floatReasonRequired: 'Choose why the cash differs from the recorded balance.',
     floatDeposit: `The shift opens with a deposit of ${MONEY} from the owner.`,

@@ -35,6 +35,11 @@ export function previewCashDifference(countedText: string, expected: number, cur
   return counted > MAX_AMOUNT ? null : getCashDifference({ counted, expected });
 }
 
+/** True if a float's `difference` is the register's starting cash. Less than the balance is missing cash, even at first. */
+export function isOpeningCash(difference: number, isFirstFloat: boolean): boolean {
+  return isFirstFloat && difference >= 0;
+}
+
 /** The reasons that can explain a float that differs from the ledger balance by `difference`. */
 export function listFloatReasons(difference: number): FloatReason[] {
   return difference > 0 ? ['deposit', 'over'] : ['withdrawal', 'short'];

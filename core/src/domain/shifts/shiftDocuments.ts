@@ -21,10 +21,16 @@ const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema 
 /** Its `id` is the shift's ID. */
 const shiftOpenSchema = shiftEventSchema.extend({ type: z.literal('shiftOpen'), counts: z.array(floatCountSchema) });
 
+/** What a cashier counted before they saw the expected cash. */
+export const blindCountSchema = z.object({ countedAt: z.int(), counts: z.array(cashCountSchema) });
+export type BlindCount = z.infer<typeof blindCountSchema>;
+
 const shiftCloseSchema = shiftEventSchema.extend({
   type: z.literal('shiftClose'),
   closedShiftId: idSchema,
   counts: z.array(cashCountSchema),
+  /** Present only if `counts` differ from it. */
+  blindCount: blindCountSchema.optional(),
   report: shiftReportSchema,
   note: z.string(),
 });

@@ -1,16 +1,13 @@
-import { z } from 'zod';
+import { isEqual } from 'es-toolkit';
+import type { z } from 'zod';
 import { idSchema, noteField } from '../../domain';
 import { defineCommand, findDocument, postDocument } from '../shared';
+import { shiftCountInputSchema, takeBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
-import { buildCashCounts, countInputSchema } from './cashCounts';
+import { buildCashCounts } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
 
-const closeShiftInputSchema = z.object({
-  id: idSchema,
-  shiftId: idSchema,
-  counts: z.array(countInputSchema),
-  note: noteField,
-});
+const closeShiftInputSchema = shiftCountInputSchema.extend({ id: idSchema, note: noteField });
 export type CloseShiftInput = z.input<typeof closeShiftInputSchema>;
 
 /**
@@ -20,18 +17,21 @@ export type CloseShiftInput = z.input<typeof closeShiftInputSchema>;
 export const closeShift = defineCommand({
   permission: 'shifts.operate',
   inputSchema: closeShiftInputSchema,
-  async run(context, { id, shiftId, counts, note }) {
+  async run(context, { id, shiftId, counts: countInputs, note }) {
     const { db } = context;
     const stored = await findDocument(db, id, ['shiftClose']);
     if (stored) return stored.document.counts;
     const opening = await getClosableOpening(context, shiftId);
+    const counts = await buildCashCounts(db, opening.cashRegisterId, countInputs);
+    const blindCount = await takeBlindCount(context, shiftId);
     const closing = await postDocument(context, 'shiftClose', {
       id,
       // Two offline managers can both close a revoked device's shift.
       deduplicationKey: `shiftClose:${shiftId}`,
       closedShiftId: shiftId,
       cashRegisterId: opening.cashRegisterId,
-      counts: await buildCashCounts(db, opening.cashRegisterId, counts),
+      counts,
+      blindCount: blindCount && !isEqual(blindCount.counts, counts) ? blindCount : undefined,
       report: await buildShiftReport(db, opening),
       note,
     });

@@ -1,3 +1,4 @@
+export { recordBlindCount, VIEW_EXPECTED_CASH } from './blindCount';
 export * from './closeShift';
 export * from './openShift';
 export * from './revokedDeviceCash';

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addAccountOpening } from '../../../test/accountFixtures';
 import { addItem, addPurchase, addUser, readAccountTotals } from '../../../test/fixtures';
 import { addDevice } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
@@ -37,6 +38,26 @@ describe('the first float', () => {
       openingEquity: -62_000,
       cashOverAndShort: 0,
     });
+  });
+
+  it("needs a manager when it is below the register's balance", async () => {
+    const owner = await createTestSession();
+    await addAccountOpening(owner, { amount: '50000' });
+    const cashier = await addUser(owner, 'cashier');
+
+    await expect(openShift(cashier, buildInput(cashier, '45000', 'short'))).rejects.toMatchObject({
+      name: 'ApprovalRequiredError',
+      code: 'floatShort',
+    });
+  });
+
+  it('posts missing cash as a shortage', async () => {
+    const session = await createTestSession();
+    await addAccountOpening(session, { amount: '50000' });
+
+    await openTestShift(session, [{ currency: 'IQD', counted: '45000', reason: 'short' }]);
+
+    expect(await readAccountTotals(session)).toMatchObject({ openingEquity: -50_000, cashOverAndShort: 5000 });
   });
 
   it('is separate for each device', async () => {

@@ -5,6 +5,7 @@ import {
   formatAmount,
   getCashDifference,
   idSchema,
+  isOpeningCash,
   listFloatReasons,
   type CashCount,
   type FloatCount,
@@ -34,7 +35,7 @@ const FLOAT_REASON_RULES = {
   short: { account: 'cashOverAndShort', approvalCode: 'floatShort' },
 } as const;
 
-/** Requires a reason and a manager's approval for a later float's difference, and returns the account that takes it. */
+/** Requires a reason and a manager's approval for a float's difference, and returns the account that takes it. */
 async function approveFloatDifference(
   context: CommandContext,
   count: CashCount,
@@ -72,7 +73,7 @@ export const openShift = definePostingCommand({
     const isFirstFloat = !(await hasOpenedShift(db, deviceId));
     const counts: FloatCount[] = [];
     for (const count of await buildCashCounts(db, cashRegisterId, input.counts)) {
-      const differenceAccount = isFirstFloat
+      const differenceAccount = isOpeningCash(getCashDifference(count), isFirstFloat)
         ? 'openingEquity'
         : await approveFloatDifference(context, count, input.counts);
       counts.push({ ...count, differenceAccount });

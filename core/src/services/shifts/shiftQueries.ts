@@ -10,6 +10,7 @@ import {
   type ServiceContext,
 } from '../shared';
 import { loadDocumentsByType, type PeriodPageRequest } from '../shared/documentsByType';
+import { needsBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { getCashBalances } from './cashCounts';
 import {
@@ -44,20 +45,24 @@ export interface OpenShiftSummary extends Pick<
 }
 
 export interface CashRegisterState {
+  /** Empty while the open shift awaits the user's blind count. */
   balances: CurrencyBalance[];
   openShift: OpenShiftSummary | null;
   isFirstFloat: boolean;
 }
 
 export interface ExpectedCash {
-  balances: CurrencyBalance[];
+  currencies: string[];
+  /** Null until the user's blind count. */
+  balances: CurrencyBalance[] | null;
   canViewReport: boolean;
 }
 
-async function findOpenShiftSummary({ db, user }: ServiceContext, deviceId: string): Promise<OpenShiftSummary | null> {
-  const opening = await findCurrentOpening(db, deviceId);
+async function findOpenShiftSummary(context: ServiceContext, deviceId: string): Promise<OpenShiftSummary | null> {
+  const opening = await findCurrentOpening(context.db, deviceId);
   if (!opening) return null;
-  return { ...pick(opening, ['id', 'number', 'userId', 'userName', 'postedAt']), canView: canViewShift(user, opening) };
+  const canView = canViewShift(context.user, opening) && !(await needsBlindCount(context, opening.id));
+  return { ...pick(opening, ['id', 'number', 'userId', 'userName', 'postedAt']), canView };
 }
 
 /** This device's cash and open shift. */
@@ -65,9 +70,11 @@ export const getCashRegisterState = defineQuery({
   permission: VIEW_SHIFTS,
   async run(context): Promise<CashRegisterState> {
     const { db, deviceId } = context;
+    const openShift = await findOpenShiftSummary(context, deviceId);
+    const isCashHidden = openShift && (await needsBlindCount(context, openShift.id));
     return {
-      balances: await getCashBalances(db, (await getCurrentDevice(context)).cashRegisterId),
-      openShift: await findOpenShiftSummary(context, deviceId),
+      balances: isCashHidden ? [] : await getCashBalances(db, (await getCurrentDevice(context)).cashRegisterId),
+      openShift,
       isFirstFloat: !(await hasOpenedShift(db, deviceId)),
     };
   },
@@ -81,6 +88,7 @@ export const getShift = defineQuery({
     if (!canViewShift(user, opening)) throw new BusinessRuleError('permissionDenied');
     const closing = await findShiftClosing(db, shiftId);
     if (closing) return { opening, closing, report: closing.report, canClose: false };
+    if (await needsBlindCount(context, shiftId)) throw new BusinessRuleError('shiftNotCounted');
     return {
       opening,
       closing,
@@ -95,8 +103,10 @@ export const getExpectedCash = defineQuery({
   permission: 'shifts.operate',
   async run(context, shiftId: string): Promise<ExpectedCash> {
     const opening = await getClosableOpening(context, shiftId);
+    const balances = await getCashBalances(context.db, opening.cashRegisterId);
     return {
-      balances: await getCashBalances(context.db, opening.cashRegisterId),
+      currencies: balances.map(({ currency }) => currency),
+      balances: (await needsBlindCount(context, shiftId)) ? null : balances,
       canViewReport: canViewShift(context.user, opening),
     };
   },

@@ -2,6 +2,7 @@ export type ShiftsErrorCode =
   | 'shiftAlreadyOpen'
   | 'shiftAlreadyClosed'
   | 'shiftOnAnotherDevice'
+  | 'shiftNotCounted'
   | 'cashCountMissing'
   | 'floatReasonRequired'
   | 'floatDeposit'

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import type { Db } from '../../database';
+import { blindCountSchema, hasPermission, idSchema, type BlindCount } from '../../domain';
+import {
+  defineCommand,
+  findLocalValue,
+  removeLocalValue,
+  saveLocalValue,
+  type CommandContext,
+  type ServiceContext,
+} from '../shared';
+import { buildCashCounts, countInputSchema } from './cashCounts';
+import { getClosableOpening } from './shiftRecords';
+
+/** Other users count blind: one who knew the expected cash could keep a surplus, or type it without counting. */
+export const VIEW_EXPECTED_CASH = ['documents.viewAll', 'accounts.manage', 'overrides.approve'] as const;
+
+const BLIND_COUNT_ID_PREFIX = 'blindCount:';
+
+export const shiftCountInputSchema = z.object({ shiftId: idSchema, counts: z.array(countInputSchema) });
+
+function findBlindCount(db: Db, shiftId: string): Promise<BlindCount | null> {
+  return findLocalValue(db, BLIND_COUNT_ID_PREFIX + shiftId, blindCountSchema);
+}
+
+/** True if the user must count the cash of the open shift `shiftId` before seeing its figures. */
+export async function needsBlindCount({ db, user }: ServiceContext, shiftId: string): Promise<boolean> {
+  return !hasPermission(user, VIEW_EXPECTED_CASH) && !(await findBlindCount(db, shiftId));
+}
+
+/** Returns the shift's blind count and removes it from the device. */
+export async function takeBlindCount(context: CommandContext, shiftId: string): Promise<BlindCount | null> {
+  const blindCount = await findBlindCount(context.db, shiftId);
+  if (blindCount) await removeLocalValue(context, BLIND_COUNT_ID_PREFIX + shiftId);
+  return blindCount;
+}
+
+/** Keeps the first count of a shift, after which its figures are visible. Repeating it returns that count unchanged. */
+export const recordBlindCount = defineCommand({
+  permission: 'shifts.operate',
+  inputSchema: shiftCountInputSchema,
+  async run(context, input) {
+    const { db, platform } = context;
+    const { id: shiftId, cashRegisterId } = await getClosableOpening(context, input.shiftId);
+    const stored = await findBlindCount(db, shiftId);
+    if (stored) return stored.counts;
+    const counts = await buildCashCounts(db, cashRegisterId, input.counts);
+    await saveLocalValue(context, BLIND_COUNT_ID_PREFIX + shiftId, { countedAt: platform.clock.now(), counts });
+    return counts;
+  },
+});
