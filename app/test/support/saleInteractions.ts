@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fillField, pressButton } from './interactions';
 
@@ -21,4 +21,11 @@ export async function expectCartTotal(expectedText: string) {
 export async function completeSale() {
   await pressButton('Save');
   await screen.findByText('Ready to sell');
+}
+
+/** Types a barcode and Enter on a screen on which no visible field has the focus. */
+export async function scanWithKeyboard(text: string) {
+  const input = await screen.findByTestId('hiddenScannerInput', { includeHiddenElements: true });
+  await fireEvent.changeText(input, text);
+  await fireEvent(input, 'submitEditing');
 }

@@ -52,6 +52,9 @@ export const invoices = {
     findMessage: 'Type the number on the receipt, or scan it.',
     notFoundTitle: 'No invoice has this number',
     notFoundMessage: 'Check the number, or return the goods without an invoice.',
+    unfinished: 'Unfinished return',
+    sourceNumber: 'From invoice {{number, ltr}}',
+    autosaveFailed: 'This return could not be kept on the phone. Check that it has free space.',
     recent: 'Latest returns',
     withoutInvoice: {
       saleReturn: 'Return without an invoice',

@@ -1,41 +1,33 @@
 import type { InvoiceReturnType } from '@retail/core/domain';
 import {
+  listUnfinishedReturns,
   previewReturn,
-  type PostedReturn,
-  type ReturnInput,
-  type UnlinkedReturnInput,
+  type AnyReturnInput,
+  type UnfinishedReturn,
 } from '@retail/core/services/invoices';
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useFormContext, useWatch, type DefaultValues } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
+import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import type { CommandFunction } from '../../../hooks/useCommand';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
-import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePostingPrint } from '../../printing/useReceiptJob';
 import { AmountRow } from '../AmountRow';
 import { SettlementRows } from '../SettlementRows';
+import { useReturnForm, type ReturnFormOptions } from './useReturnForm';
 
-type AnyReturnInput = ReturnInput | UnlinkedReturnInput;
-
-interface ReturnFormProps<Input extends AnyReturnInput> {
-  type: InvoiceReturnType;
-  command: CommandFunction<Input, PostedReturn>;
-  defaultValues: NoInfer<DefaultValues<Input>>;
+interface ReturnFormProps<Input extends AnyReturnInput> extends ReturnFormOptions<Input> {
   /** Fields that read the form with `useFormContext`. */
   children: ReactNode;
 }
 
 /** Renders nothing while the form is invalid. Saving then shows the error at its field. */
-function RefundPreview({ type }: { type: InvoiceReturnType }): ReactElement | null {
+function RefundPreview({ type, input }: { type: InvoiceReturnType; input: AnyReturnInput }): ReactElement | null {
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
-  const { control } = useFormContext<AnyReturnInput>();
-  const input = useWatch({ control }) as AnyReturnInput;
   const { data: preview } = useServiceQuery(previewReturn, { type, input }, { keepsPreviousData: true });
   if (!preview) return null;
   return (
@@ -46,36 +38,37 @@ function RefundPreview({ type }: { type: InvoiceReturnType }): ReactElement | nu
   );
 }
 
-/** The screen of a return, with or without an invoice. It previews the refund, posts, and opens the receipt. */
-export function ReturnForm<Input extends AnyReturnInput>({
-  type,
-  command,
-  defaultValues,
+function ReturnEditor<Input extends AnyReturnInput>({
   children,
-}: ReturnFormProps<Input>): ReactElement {
+  unfinishedReturns,
+  ...options
+}: ReturnFormProps<Input> & { unfinishedReturns: UnfinishedReturn[] }): ReactElement {
   const { t } = useTranslation('invoices');
-  const navigation = useAppNavigation();
-  const printPosting = usePostingPrint();
-  const { form, submitForm, isPending } = useCommandForm(command, {
-    defaultValues,
-    onSuccess(document) {
-      navigation.replace('DocumentDetail', { documentId: document.id });
-      printPosting(document);
-    },
-  });
+  const { form, input, submitForm, isPending, hasAutosaveFailed } = useReturnForm(options, unfinishedReturns);
   return (
     <FormProvider {...form}>
       <Screen
-        title={t(`documentTypes.${type}`)}
+        title={t(`documentTypes.${options.type}`)}
         footer={
           <>
-            <RefundPreview type={type} />
+            <RefundPreview type={options.type} input={input} />
             <Button label={t('returns.save')} onPress={submitForm} isPending={isPending} />
           </>
         }
       >
+        {hasAutosaveFailed && <Banner tone="error" message={t('returns.autosaveFailed')} />}
         {children}
       </Screen>
     </FormProvider>
+  );
+}
+
+/** The screen of a return, with or without an invoice. It previews the refund, posts, and opens the receipt. */
+export function ReturnForm<Input extends AnyReturnInput>(props: ReturnFormProps<Input>): ReactElement {
+  const { t } = useTranslation('invoices');
+  return (
+    <QueryScreen title={t(`documentTypes.${props.type}`)} query={useServiceQuery(listUnfinishedReturns, undefined)}>
+      {(unfinishedReturns) => <ReturnEditor {...props} unfinishedReturns={unfinishedReturns} />}
+    </QueryScreen>
   );
 }

@@ -13,6 +13,7 @@ import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { InvoiceNumberInput } from '../InvoiceNumberInput';
+import { UnfinishedReturns } from './UnfinishedReturns';
 
 function MatchingInvoices({ numberText }: { numberText: string }): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'returns' });
@@ -77,6 +78,7 @@ export function ReturnsScreen({ navigation }: ScreenProps<'Returns'>): ReactElem
       }
     >
       <InvoiceNumberInput value={numberText} onChangeText={setNumberText} />
+      <UnfinishedReturns />
       {numberText.trim() === '' ? <LatestReturns /> : <MatchingInvoices numberText={numberText} />}
     </Screen>
   );

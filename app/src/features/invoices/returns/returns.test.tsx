@@ -1,7 +1,8 @@
+import { listUnfinishedReturns } from '@retail/core/services/invoices';
 import { addItem, addParty, addPurchase, addSale, addUser } from '@retail/core/test/fixtures';
 import { addReturn } from '@retail/core/test/returnFixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectValue,
   fillField,
@@ -9,6 +10,7 @@ import {
   pressButton,
   scanBarcode,
 } from '../../../../test/support/interactions';
+import { scanWithKeyboard } from '../../../../test/support/saleInteractions';
 import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
 
 async function createShop() {
@@ -78,4 +80,70 @@ it('posts a return without an invoice once it is approved', async () => {
   await pressButton('Continue anyway');
 
   await expectValue('Total', '900 IQD');
+});
+
+it("finds an invoice by a keyboard scanner's scan, with no field touched", async () => {
+  const { session, lines } = await createShop();
+  await addSale(session, lines);
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Returns');
+
+  await scanWithKeyboard('M-S-1');
+
+  await expectValue('Sale M-S-1', '18,000');
+});
+
+describe('a return that a restart interrupted', () => {
+  async function restartApp(session) {
+    await screen.unmount();
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Returns');
+  }
+
+  async function interruptInvoiceReturn() {
+    const { session, lines } = await createShop();
+    await addSale(session, lines);
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Returns');
+    await fillField('Invoice number', '1');
+    await pressButton('Sale M-S-1');
+    await fillField('Returned quantity of Water', '1');
+    await waitFor(async () => expect(await listUnfinishedReturns(session)).toHaveLength(1));
+    await restartApp(session);
+  }
+
+  it('continues with its quantities', async () => {
+    await interruptInvoiceReturn();
+
+    await pressButton('From invoice M-S-1');
+
+    await expectValue('Return total', '9,000 IQD');
+  });
+
+  it('is gone once it is discarded', async () => {
+    await interruptInvoiceReturn();
+    await pressButton('Unfinished return');
+    await screen.findByText('Return total');
+
+    await pressButton('Back');
+    await pressButton(/^Discard/);
+
+    await screen.findByText('Find the invoice');
+    await waitFor(() => expect(screen.queryByText('Unfinished return')).toBeNull());
+  });
+
+  it('continues with its items when it has no invoice', async () => {
+    const { session } = await createShop();
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Returns');
+    await pressButton('Return without an invoice');
+    await pressButton('Add an item');
+    await pressButton('Water');
+    await waitFor(async () => expect(await listUnfinishedReturns(session)).toHaveLength(1));
+
+    await restartApp(session);
+    await pressButton('Unfinished return');
+
+    await expectValue('Return total', '1,000 IQD');
+  });
 });

@@ -1,0 +1,72 @@
+import type { InvoiceReturnType } from '@retail/core/domain';
+import {
+  restoreReturnInput,
+  saveReturnAutosave,
+  type AnyReturnInput,
+  type PostedReturn,
+  type UnfinishedReturn,
+} from '@retail/core/services/invoices';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch, type DefaultValues } from 'react-hook-form';
+import { useAutosave } from '../../../hooks/useAutosave';
+import { useCommand, type CommandFunction } from '../../../hooks/useCommand';
+import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingPrint } from '../../printing/useReceiptJob';
+
+export interface ReturnFormOptions<Input extends AnyReturnInput> {
+  type: InvoiceReturnType;
+  command: CommandFunction<Input, PostedReturn>;
+  defaultValues: NoInfer<Input>;
+}
+
+/**
+ * The form of a return, autosaved until it is posted or discarded. It continues the matching one of
+ * `unfinishedReturns`, unless `defaultValues` already have quantities.
+ */
+export function useReturnForm<Input extends AnyReturnInput>(
+  { type, command, defaultValues }: ReturnFormOptions<Input>,
+  unfinishedReturns: readonly UnfinishedReturn[],
+): CommandForm<Input> & { input: Input; hasAutosaveFailed: boolean } {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const printPosting = usePostingPrint();
+  const blankInput: AnyReturnInput = defaultValues;
+  const sourceId = 'sourceId' in blankInput ? blankInput.sourceId : null;
+  const [restoredInput] = useState(() => {
+    const unfinished = unfinishedReturns.find((entry) => entry.type === type && entry.sourceId === sourceId);
+    const isPrefilled = blankInput.lines.some((line) => line.quantity);
+    return unfinished && !isPrefilled ? (restoreReturnInput(blankInput, unfinished.input) as Input) : null;
+  });
+
+  const commandForm = useCommandForm(command, {
+    defaultValues: defaultValues as DefaultValues<Input>,
+    onDiscard: removeAutosave,
+    onSuccess(document) {
+      removeAutosave();
+      navigation.replace('DocumentDetail', { documentId: document.id });
+      printPosting(document);
+    },
+  });
+  const { form, control } = commandForm;
+
+  useEffect(() => {
+    // Restored values count as changes, so leaving the form asks first.
+    if (restoredInput) form.reset(restoredInput, { keepDefaultValues: true });
+  }, [form, restoredInput]);
+
+  const input = useWatch({ control }) as Input;
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  const autosave = useMemo(() => ({ type, sourceId, input: isDirty ? input : null }), [type, sourceId, isDirty, input]);
+  const { flushAutosave, hasAutosaveFailed } = useAutosave(saveReturnAutosave, autosave);
+  // An autosave refreshes no query, and the previous screen may already have listed this one.
+  const removal = useCommand(saveReturnAutosave, { onSuccess: () => void queryClient.invalidateQueries() });
+
+  function removeAutosave(): void {
+    flushAutosave();
+    removal.runCommand({ type, sourceId, input: null });
+  }
+
+  return { ...commandForm, input, hasAutosaveFailed };
+}
