@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { SearchInput } from '../../components/SearchInput';
+import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
 import { ScannerSheet } from '../scanning/ScannerSheet';
 
 interface InvoiceNumberInputProps {
@@ -20,6 +21,7 @@ export function InvoiceNumberInput(props: InvoiceNumberInputProps): ReactElement
         <SearchInput {...props} placeholder={t('searchPlaceholder')} selectTextOnFocus />
       </Column>
       <IconButton tonal icon="barcode-scan" label={t('scanning:scanBarcode')} onPress={() => setIsScanning(true)} />
+      <HiddenScannerInput onScan={props.onChangeText} />
       {isScanning && <ScannerSheet onScan={props.onChangeText} onDismiss={() => setIsScanning(false)} />}
     </Row>
   );

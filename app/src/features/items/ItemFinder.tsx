@@ -1,7 +1,7 @@
 import type { Item, PriceTier } from '@retail/core/domain';
 import { isLikelyBarcode } from '@retail/core/domain/items';
 import type { ItemSelection } from '@retail/core/services/scanning';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Badge';
@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { SearchInput } from '../../components/SearchInput';
+import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useSession';
 import { ScannerPanel } from '../scanning/ScannerPanel';
 import { useScannerInput } from '../scanning/useScannerInput';
@@ -24,7 +25,12 @@ export type { ItemSelection };
 
 const MIN_FULL_PLACEHOLDER_WIDTH = 350;
 
+export interface ItemFinderHandle {
+  enqueueScan: (text: string) => void;
+}
+
 export interface ItemFinderProps {
+  ref?: Ref<ItemFinderHandle>;
   onSelect: (selection: ItemSelection) => void;
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
   children: ReactNode;
@@ -32,7 +38,7 @@ export interface ItemFinderProps {
   showsGridButton?: boolean;
   /** False where the document itself brings a new item's stock, as a purchase or a count does. */
   asksOpeningQuantity?: boolean;
-  /** Ignores the camera and releases the focus, as while the screen has a sheet open. */
+  /** Ignores the camera and defers keyboard scans, as while the screen has a sheet open. */
   isPaused?: boolean;
 }
 
@@ -40,19 +46,23 @@ export interface ItemFinderProps {
 export function ItemFinder(props: ItemFinderProps): ReactElement {
   const { onSelect, children, priceTier = 'retail', showsGridButton = true, asksOpeningQuantity = true } = props;
   const { t } = useTranslation(['items', 'scanning', 'common']);
+  const { showToast } = useDialogs();
   const canCreate = usePermission('items.manage');
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
   const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
   const [newItemName, setNewItemName] = useState<string | null>(null);
-  const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect);
-  const isPaused = props.isPaused || prompt !== null || newItemName !== null;
+  const hasSheet = !!props.isPaused || newItemName !== null;
+  const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect, hasSheet);
+  useImperativeHandle(props.ref, () => ({ enqueueScan }));
+  const isPaused = hasSheet || prompt !== null;
   const { inputProps, takeText, restoreText, clearText } = useScannerInput(!isPaused);
   const searchText = useSearchText(inputProps.value.trim());
 
   function submitText(): void {
     const text = takeText().trim();
     if (text === '') return;
+    if (isPaused) showToast(t('scanning:scanDeferred'));
     // Any text can be an item's code. One that is not, and reads like a name, remains a search.
     enqueueScan(text, isLikelyBarcode(text) ? undefined : () => restoreText(text));
   }

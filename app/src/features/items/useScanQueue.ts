@@ -3,6 +3,7 @@ import { union } from 'es-toolkit';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission, useSession } from '../../hooks/useSession';
+import { usePauseGate } from '../scanning/usePauseGate';
 
 /** A scan that waits for the user to choose or create its item. */
 export interface ScanPrompt extends ScanResult {
@@ -18,13 +19,17 @@ interface ScanQueue {
   clearUnknownBarcodes: () => void;
 }
 
-/** Looks up scans one at a time, so that `onSelect` receives them in order even when one needs an answer. */
-export function useScanQueue(onSelect: (selection: ItemSelection) => void): ScanQueue {
+/**
+ * Looks up scans one at a time, so that `onSelect` receives them in order even when one needs an answer.
+ * While `isPaused`, they wait.
+ */
+export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPaused: boolean): ScanQueue {
   const session = useSession();
   const { showError } = useDialogs();
   const canCreate = usePermission('items.manage');
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
   const [unknownBarcodes, setUnknownBarcodes] = useState<string[]>([]);
+  const waitUntilResumed = usePauseGate(isPaused);
   const lastTask = useRef(Promise.resolve());
   const latestOnSelect = useRef(onSelect);
   useLayoutEffect(() => {
@@ -39,6 +44,7 @@ export function useScanQueue(onSelect: (selection: ItemSelection) => void): Scan
 
   async function processScan(text: string, onUnknown?: () => void): Promise<void> {
     const result = await resolveScan(session, text);
+    await waitUntilResumed();
     if (result.selections.length > 0) {
       const selection = result.selections.length === 1 ? result.selections[0] : await requestSelection(result);
       if (selection) latestOnSelect.current(selection);

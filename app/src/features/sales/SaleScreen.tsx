@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { addScannedLine, priceCart, setCartCustomer, type ScannedAddition } from '@retail/core/domain/sales';
 import { listHeldSales } from '@retail/core/services/sales';
-import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Badge';
@@ -11,7 +12,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { TABLET_MIN_WIDTH } from '../../theme/tokens';
-import { ItemFinder } from '../items/ItemFinder';
+import { ItemFinder, type ItemFinderHandle } from '../items/ItemFinder';
 import { ItemGrid } from '../items/ItemGrid';
 import { PartyPickerSheet } from '../parties/PartyPickerSheet';
 import { PrintFailureBanner } from '../printing/PrintFailures';
@@ -26,6 +27,7 @@ import { HeldSalesSheet } from './HeldSalesSheet';
 import { LastDocumentCard } from './LastDocumentCard';
 import { SaleActions } from './SaleActions';
 import { ShiftBanner } from './ShiftBanner';
+import { useCartCommands } from './useCartCommands';
 import { useSourceDocument } from './useSourceDocument';
 
 type SheetName = 'customer' | 'details' | 'discount' | 'heldSales';
@@ -46,7 +48,15 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const [editedLineKey, setEditedLineKey] = useState<number | null>(null);
   const editedLine = cart.lines.find(({ key }) => key === editedLineKey);
   const { priceTier } = cart;
+  const commands = useCartCommands();
+  const finderRef = useRef<ItemFinderHandle>(null);
   useSourceDocument(props);
+
+  useFocusEffect(
+    useCallback(() => {
+      for (const text of store.takeDeferredScans()) finderRef.current?.enqueueScan(text);
+    }, [store]),
+  );
 
   const addLine = useCallback(
     (addition: ScannedAddition) => {
@@ -64,15 +74,16 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
       title={t('title')}
       scrolls={false}
       isWide={isTablet}
-      actions={<SaleActions cart={cart} totals={totals} onOpenSheet={setSheet} />}
+      actions={<SaleActions cart={cart} totals={totals} commands={commands} onOpenSheet={setSheet} />}
       footer={<CartFooter cart={cart} totals={totals} onEditDiscount={() => setSheet('discount')} />}
     >
       <Row grow gap="lg" align="stretch">
         <ItemFinder
+          ref={finderRef}
           onSelect={addLine}
           priceTier={priceTier}
           showsGridButton={!isTablet}
-          isPaused={!!sheet || !!editedLine}
+          isPaused={!!sheet || !!editedLine || commands.isPending}
         >
           <CartChips cart={cart} heldCount={heldSalesQuery.data?.length ?? 0} onOpenSheet={setSheet} />
           <ShiftBanner />

@@ -14,7 +14,13 @@ import {
   scanBarcode,
 } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
-import { addToCart, completeSale, expectCartTotal, setWindowWidth } from '../../../test/support/saleInteractions';
+import {
+  addToCart,
+  completeSale,
+  expectCartTotal,
+  scanWithKeyboard,
+  setWindowWidth,
+} from '../../../test/support/saleInteractions';
 
 const CASHIER_PIN = '5678';
 let session;
@@ -218,6 +224,43 @@ describe('payment', () => {
     await completeSale();
 
     await expectValue('Change', '22,500');
+  });
+});
+
+describe('a keyboard scan', () => {
+  beforeEach(async () => {
+    await addItem(session, { name: 'Gum', barcodes: ['55555'], retailPrice: '250' });
+    await startSale();
+  });
+
+  it('behind a sheet is added when the sheet closes', async () => {
+    const input = screen.getByLabelText('Item name or barcode');
+    await pressButton('Cash customer');
+
+    await fireEvent.changeText(input, '55555');
+    await fireEvent(input, 'submitEditing');
+    await screen.findByText(/^Scanned/);
+    await pressButton('Close');
+
+    await expectCartTotal('7,750');
+  });
+
+  it('during payment joins the sale after going back', async () => {
+    await pressButton('Pay');
+
+    await scanWithKeyboard('55555');
+    await pressButton('Back');
+
+    await expectCartTotal('7,750');
+  });
+
+  it('during payment starts the next sale after saving', async () => {
+    await pressButton('Pay');
+
+    await scanWithKeyboard('55555');
+    await pressButton('Save');
+
+    await expectCartTotal('250');
   });
 });
 

@@ -38,6 +38,7 @@ export const sales = {
     title: 'خصم الفاتورة',
     remove: 'إلغاء الخصم',
     kind: 'نوع الخصم',
+    newTotal: 'الإجمالي بعد الخصم',
     amount: 'مبلغ',
   },
   vatAdded: 'الضريبة {{amount}}',

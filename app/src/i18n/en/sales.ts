@@ -34,6 +34,7 @@ export const sales = {
     title: 'Invoice discount',
     remove: 'Remove discount',
     kind: 'Discount type',
+    newTotal: 'Total after the discount',
     amount: 'Amount',
   },
   vatAdded: 'VAT {{amount}}',

@@ -35,6 +35,7 @@ export const sale: GuideArticle = {
         ],
       },
       'إن تأخر الزبون فاضغط رمز «تعليق الفاتورة» في الأعلى وحاسب غيره، ثم أكملها من «الفواتير المعلّقة» في «خيارات أخرى». الفاتورة المعلّقة لا تنقص المخزون.',
+      'قارئ الباركود الخارجي يعمل دون أن تلمس خانة البحث. وما تمسحه أثناء الدفع أو اختيار الزبون يُضاف حين تعود إلى الأصناف.',
       'الباركود غير المسجّل يفتح «صنف جديد» لمن يحق له إضافة الأصناف. وإن لم تعمل الكاميرا فاكتب أرقام الباركود.',
       {
         access:
@@ -69,6 +70,7 @@ export const sale: GuideArticle = {
         ],
       },
       'If a customer needs time, tap the “Hold the sale” icon at the top and serve the next one. Resume it from “Held sales” under “More actions”. A held sale does not reduce stock.',
+      'A USB or Bluetooth scanner works without touching the search field. What you scan during payment, or while choosing a customer, is added when you return to the items.',
       'An unknown barcode opens “New item” for a user who may add items. If the camera does not work, type the barcode’s digits.',
       {
         access:

@@ -16,7 +16,7 @@ import {
   type IsoDate,
 } from '../values';
 import { replaceCartLine, type Cart, type CartLine, type CartSettings } from './cart';
-import { calculateCartTotals, getCartListPrice } from './priceCart';
+import { calculateCartTotals, getCartListPrice, priceCart } from './priceCart';
 import { chosenBatchSchema } from './storedCart';
 
 /** A blank or zero value is no discount. */
@@ -64,6 +64,14 @@ export function editCartDiscount(
   const newCart = { ...cart, discount };
   if (discount) calculateCartTotals(newCart, settings);
   return newCart;
+}
+
+/** The cart's total with a discount that is still being typed, or null while that is invalid. */
+export function previewDiscountedTotal(cart: Cart, values: unknown, settings: CartSettings): number | null {
+  const { data: edit } = discountEditSchema.safeParse(values);
+  if (!edit) return null;
+  const { totals } = priceCart({ ...cart, ...edit }, settings);
+  return totals instanceof BusinessRuleError ? null : totals.total;
 }
 
 /** Today is stored as no date, so a cart that stays open past midnight is not back-dated. */

@@ -17,6 +17,7 @@ it.each([
   { due: 32_250, expected: [35_000, 40_000, 50_000] },
   { due: 5000, expected: [10_000, 20_000, 25_000] },
   { due: 14_500, expected: [15_000, 20_000, 25_000] },
+  { due: 78_500, expected: [80_000, 100_000] },
   { due: 0, expected: [] },
 ])('offers $expected for $due', ({ due, expected }) => {
   expect(listQuickAmounts(due, 'IQD')).toEqual(expected);

@@ -30,8 +30,11 @@ export interface Tender {
 const QUICK_AMOUNT_COUNT = 3;
 /** Banknote values, as multiples of the highest power of ten in the amount due. */
 const BANKNOTE_MULTIPLES = [0.5, 1, 5, 10, 20, 50];
-/** Common banknotes that `BANKNOTE_MULTIPLES` does not produce, in minor units. */
-const EXTRA_BANKNOTES: Partial<Record<string, number[]>> = { IQD: [25_000] };
+/** The largest banknotes of a currency, ascending, in minor units. */
+const LARGE_BANKNOTES: Partial<Record<string, number[]>> = {
+  IQD: [5000, 10_000, 25_000, 50_000],
+  USD: [2000, 5000, 10_000],
+};
 
 /** Ignores a key that would make the text an invalid amount of `currency`. */
 export function appendAmountKey(text: string, key: string, currency: CurrencyScale): string {
@@ -48,8 +51,11 @@ export function toAmountText(decimal: string, currency: CurrencyScale): string {
 /** The round amounts above `due` that a customer is most likely to hand over. */
 export function listQuickAmounts(due: number, currency: string): number[] {
   const magnitude = 10 ** (String(due).length - 1);
-  const banknotes = BANKNOTE_MULTIPLES.map((multiple) => Math.ceil(multiple * magnitude));
-  const amounts = [...banknotes, ...(EXTRA_BANKNOTES[currency] ?? [])]
+  const largeBanknotes = LARGE_BANKNOTES[currency] ?? [];
+  const banknotes = BANKNOTE_MULTIPLES.map((multiple) =>
+    Math.min(Math.ceil(multiple * magnitude), largeBanknotes.at(-1) ?? Infinity),
+  );
+  const amounts = [...banknotes, ...largeBanknotes]
     .map((banknote) => Math.ceil(due / banknote) * banknote)
     .sort((first, second) => first - second);
   return uniq(amounts.filter((amount) => amount > due && amount <= MAX_AMOUNT)).slice(0, QUICK_AMOUNT_COUNT);

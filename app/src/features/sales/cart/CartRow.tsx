@@ -2,7 +2,7 @@ import type { PricedCartLine } from '@retail/core/domain/sales';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -51,12 +51,18 @@ function CartRowContent({ unitPrice, amount, currency, onEdit, ...stockProps }: 
         {amount === null && <Badge tone="error" label={t('line.invalid')} />}
         {!item.isService && <StockBadges {...stockProps} />}
       </Touchable>
-      <Row style={isStacked && styles.stacked}>
+      {/* Extends the row's touch target to the quantity and the amount. Screen readers already have the one above. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onEdit(line.key)}
+        style={[styles.figures, isStacked && styles.stacked]}
+      >
         <QuantityStepper line={line} />
         <Text bold align="end" style={styles.amount}>
           {amountText}
         </Text>
-      </Row>
+      </Pressable>
     </Row>
   );
 }
@@ -66,6 +72,7 @@ export const CartRow = memo(CartRowContent, isEqual);
 
 const styles = StyleSheet.create({
   details: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 10 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0, paddingVertical: SPACING.sm },
   amount: { minWidth: 56 },
 });

@@ -18,6 +18,7 @@ export interface CartState {
 export class CartStore {
   private state: CartState;
   private isRestored = false;
+  private readonly deferredScans: string[] = [];
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -71,6 +72,15 @@ export class CartStore {
     // Commands run in order, so the autosave is written before the held sale is removed.
     this.updateCart(() => cart);
     await removeHeldSale(this.session, cart.id);
+  }
+
+  /** Keeps a barcode that was scanned during payment until the sale screen shows a cart again. */
+  deferScan(text: string): void {
+    this.deferredScans.push(text);
+  }
+
+  takeDeferredScans(): string[] {
+    return this.deferredScans.splice(0);
   }
 
   private createEmptyCart(): Cart {

@@ -6,6 +6,7 @@ import { AmountField } from '../../../components/form/AmountField';
 import { ChipField } from '../../../components/form/ChoiceFields';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/TextField';
+import type { TextInputProps } from '../../../components/TextInput';
 
 export const BLANK_DISCOUNT: Discount = { kind: 'amount', value: '' };
 
@@ -13,16 +14,20 @@ export const BLANK_DISCOUNT: Discount = { kind: 'amount', value: '' };
 export function DiscountFields<Values extends { discount: Pick<Discount, 'kind'> }>({
   control,
   currency,
-  autoFocus,
-}: {
-  control: Control<Values>;
-  currency: string;
-  autoFocus?: boolean;
-}): ReactElement {
+  ...inputProps
+}: { control: Control<Values>; currency: string } & Pick<
+  TextInputProps,
+  'autoFocus' | 'returnKeyType' | 'onSubmitEditing'
+>): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const kindName = 'discount.kind' as FieldPath<Values>;
   const isPercent = useWatch({ control, name: kindName }) === 'percent';
-  const valueProps = { control, name: 'discount.value' as FieldPath<Values>, label: t('common:discount'), autoFocus };
+  const valueProps = {
+    control,
+    name: 'discount.value' as FieldPath<Values>,
+    label: t('common:discount'),
+    ...inputProps,
+  };
   return (
     <FieldRow>
       {isPercent ? <NumberField {...valueProps} unit="%" /> : <AmountField {...valueProps} currency={currency} />}

@@ -1,15 +1,19 @@
-import { discountEditSchema, editCartDiscount, type Cart } from '@retail/core/domain/sales';
+import { discountEditSchema, editCartDiscount, previewDiscountedTotal, type Cart } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { useFormat } from '../../../i18n/useFormat';
 import { BLANK_DISCOUNT, DiscountFields } from './DiscountFields';
 import { useCartSettings } from './useCart';
 import { useCartForm } from './useCartForm';
 
 export function DiscountSheet({ cart, onDismiss }: { cart: Cart; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
+  const { formatMoney } = useFormat();
   const settings = useCartSettings();
   const { form, control, submitForm, confirmDiscard } = useCartForm({
     schema: discountEditSchema,
@@ -17,6 +21,7 @@ export function DiscountSheet({ cart, onDismiss }: { cart: Cart; onDismiss: () =
     applyEdit: (currentCart, edit) => editCartDiscount(currentCart, edit, settings),
     onSuccess: onDismiss,
   });
+  const total = previewDiscountedTotal(cart, useWatch({ control }), settings);
 
   function removeDiscount(): void {
     form.setValue('discount.value', '');
@@ -34,7 +39,14 @@ export function DiscountSheet({ cart, onDismiss }: { cart: Cart; onDismiss: () =
         </Row>
       }
     >
-      <DiscountFields control={control} currency={cart.currency} autoFocus />
+      <DiscountFields
+        control={control}
+        currency={cart.currency}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <ListRow title={t('discount.newTotal')} value={total === null ? '—' : formatMoney(total, cart.currency)} />
     </Sheet>
   );
 }

@@ -6,6 +6,9 @@ import { ChipGroup } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { HiddenScannerInput } from '../../scanning/HiddenScannerInput';
+import { useCartStore } from '../cart/useCart';
 import { AmountDueFigure } from './AmountDueFigure';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
@@ -19,7 +22,9 @@ import { useIsShortScreen } from './useIsShortScreen';
 import { usePaymentDraft } from './usePaymentDraft';
 
 export function PaymentScreen(): ReactElement {
-  const { t } = useTranslation(['sales', 'calculator']);
+  const { t } = useTranslation(['sales', 'calculator', 'scanning']);
+  const { showToast } = useDialogs();
+  const store = useCartStore();
   const checkout = useCheckout();
   const hasCustomer = checkout.cart.party !== null;
   const draft = usePaymentDraft(checkout.payable, checkout.cart);
@@ -29,6 +34,11 @@ export function PaymentScreen(): ReactElement {
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
   // In the footer while a customer must still be chosen, and below the keypad afterwards.
   const splitCreditFields = mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />;
+
+  function deferScan(text: string): void {
+    store.deferScan(text);
+    showToast(t('scanning:scanDeferred'));
+  }
 
   return (
     <Screen
@@ -63,6 +73,7 @@ export function PaymentScreen(): ReactElement {
         {hasCustomer && splitCreditFields}
         {hasCredit && checkout.cart.party && <CustomerBalance partyId={checkout.cart.party.id} />}
       </Column>
+      <HiddenScannerInput onScan={deferScan} />
       {isCalculatorOpen && (
         <CalculatorSheet
           currency={draft.activeTender.currency.id}

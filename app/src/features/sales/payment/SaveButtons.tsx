@@ -1,35 +1,34 @@
 import { getPrinterSettings } from '@retail/core/services/printing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { Checkout } from './useCheckout';
 import type { PaymentDraft } from './usePaymentDraft';
 
-/** With automatic printing, both buttons would do the same, so there is one. */
+/** Printing is the primary action only with a printer. With automatic printing, it is the only one. */
 export function SaveButtons({ checkout, draft }: { checkout: Checkout; draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation(['printing', 'common']);
-  const settings = useServiceQuery(getPrinterSettings, undefined).data?.receipt;
-  const isDisabled = draft.mode === 'bank' && draft.bankAccountId === null;
+  const { data, isLoading } = useServiceQuery(getPrinterSettings, undefined);
+  const settings = data?.receipt;
+  const isDisabled = isLoading || (draft.mode === 'bank' && draft.bankAccountId === null);
+  const hasPrinter = !!settings?.printer;
+  const buildProps = (printsReceipt: boolean): ButtonProps => ({
+    label: t(printsReceipt ? 'saveAndPrint' : 'common:save'),
+    disabled: isDisabled,
+    onPress: () => checkout.submitSale(draft, { printsReceipt }),
+  });
+
   return (
     <Row align="stretch">
       <Button
+        {...buildProps(hasPrinter)}
         grow
-        icon="printer-outline"
-        label={t('saveAndPrint')}
-        disabled={isDisabled}
+        icon={hasPrinter ? 'printer-outline' : undefined}
         isPending={checkout.isPending}
-        onPress={() => checkout.submitSale(draft, { printsReceipt: true })}
       />
-      {!(settings?.printer && settings.isAutomatic) && (
-        <Button
-          variant="tonal"
-          label={t('common:save')}
-          disabled={isDisabled}
-          onPress={() => checkout.submitSale(draft, { printsReceipt: false })}
-        />
-      )}
+      {!(hasPrinter && settings.isAutomatic) && <Button {...buildProps(!hasPrinter)} variant="tonal" />}
     </Row>
   );
 }
