@@ -13,7 +13,7 @@ export interface DecodedJob {
 }
 
 function unpackRows(rows: Uint8Array[], blackBit: number, copyCount: number): Printout {
-  const width = (rows[0]?.length ?? 0) * 8;
+  const width = rows.reduce((maxLength, row) => Math.max(maxLength, row.length), 0) * 8;
   const pixels = new Uint8ClampedArray(width * rows.length);
   rows.forEach((row, y) => {
     for (let x = 0; x < width; x++) {

@@ -14,6 +14,7 @@ import { StandaloneScreen } from '../startup/StandaloneScreen';
 import { useTimestampFormat } from './useTimestampFormat';
 
 interface BackupFileStepProps {
+  name: 'Restore' | 'OpenArchive';
   title: string;
   listBackups: () => Promise<LocalBackup[]>;
   onSelect: (path: string) => void;
@@ -21,7 +22,7 @@ interface BackupFileStepProps {
 }
 
 /** Selects a backup on this phone, or any file in the system's picker. */
-export function BackupFileStep({ title, listBackups, onSelect, onBack }: BackupFileStepProps): ReactElement {
+export function BackupFileStep({ name, title, listBackups, onSelect, onBack }: BackupFileStepProps): ReactElement {
   const { t } = useTranslation('backup', { keyPrefix: 'file' });
   const { filePicker } = usePlatform();
   const formatTimestamp = useTimestampFormat();
@@ -35,6 +36,7 @@ export function BackupFileStep({ title, listBackups, onSelect, onBack }: BackupF
 
   return (
     <StandaloneScreen
+      name={name}
       title={title}
       onBack={onBack}
       footer={
@@ -65,7 +67,11 @@ export function BackupFileStep({ title, listBackups, onSelect, onBack }: BackupF
           </CardList>
         </Section>
       )}
-      <EmptyState icon="file-lock-outline" title={t('chooseTitle')} message={t('chooseHint')} />
+      <EmptyState
+        icon="file-lock-outline"
+        title={t(backups.length > 0 ? 'chooseOtherTitle' : 'chooseTitle')}
+        message={t('chooseHint')}
+      />
     </StandaloneScreen>
   );
 }

@@ -24,7 +24,7 @@ export function OwnerPinResetScreen({
   });
 
   return (
-    <StandaloneScreen title={t('pinReset.title')} footer={footer} onBack={onBack}>
+    <StandaloneScreen name="ResetPin" title={t('pinReset.title')} footer={footer} onBack={onBack}>
       <Banner message={t('pinReset.message')} />
       <PasswordField control={control} name="password" label={t('password.label')} />
       <NewPinFields control={control} label={t('pinReset.newPin')} />

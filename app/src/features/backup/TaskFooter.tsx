@@ -1,11 +1,10 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useColors } from '../../theme/useColors';
 import type { CancellableTask } from './useCancellableTask';
 
 interface TaskFooterProps {
@@ -18,7 +17,6 @@ interface TaskFooterProps {
 
 export function TaskFooter({ task: { percent, cancelTask }, label, hint, children }: TaskFooterProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   if (percent === null) return children;
   return (
     <>
@@ -28,17 +26,7 @@ export function TaskFooter({ task: { percent, cancelTask }, label, hint, childre
         </Text>
         <Text bold>{isolateLeftToRight(`${percent}%`)}</Text>
       </Row>
-      <Row
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
-      >
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-      </Row>
+      <ProgressBar fraction={percent / 100} label={label} />
       {!!hint && (
         <Text variant="caption" color="secondaryText">
           {hint}
@@ -48,5 +36,3 @@ export function TaskFooter({ task: { percent, cancelTask }, label, hint, childre
     </>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: 4 } });

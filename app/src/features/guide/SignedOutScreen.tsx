@@ -9,8 +9,9 @@ import { ArticleContent } from './ArticleContent';
 /** The names by which articles refer to the screens outside the navigator. */
 export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'Lock'] as const;
 
-interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {
-  name: (typeof SIGNED_OUT_SCREEN_NAMES)[number];
+export interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {
+  /** Selects the articles of the help action. */
+  name: (typeof SIGNED_OUT_SCREEN_NAMES)[number] | 'Restore' | 'ConnectToHost' | 'OpenArchive' | 'ResetPin';
 }
 
 /** The frame of a screen that precedes sign-in. There is no navigator yet, so its help opens in a sheet. */

@@ -13,7 +13,12 @@ export function JoinFormScreen({ onClose }: { onClose: () => void }): ReactEleme
   const { localNetwork } = usePlatform();
   const pairingForm = usePairingForm((input) => joinShop(shop, localNetwork, input), onClose);
   return (
-    <StandaloneScreen title={t('join.title')} onBack={onClose} footer={<PairingFooter {...pairingForm} />}>
+    <StandaloneScreen
+      name="ConnectToHost"
+      title={t('join.title')}
+      onBack={onClose}
+      footer={<PairingFooter {...pairingForm} />}
+    >
       <PairingFields {...pairingForm} />
     </StandaloneScreen>
   );

@@ -4,12 +4,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ScreenLayout } from '../../components/ScreenLayout';
 import { Sheet } from '../../components/Sheet';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useShop } from '../../hooks/useSession';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { SyncActivity } from './SyncActivity';
 import { useSyncControls, useSyncSnapshot } from './useSync';
 
@@ -27,7 +27,8 @@ export function JoinProgressScreen({ businessName }: { businessName: string }): 
   useEffect(() => queryClient.removeQueries(), [queryClient]);
 
   return (
-    <ScreenLayout
+    <SignedOutScreen
+      name="ConnectToHost"
       title={t('title')}
       footer={
         <>
@@ -59,6 +60,6 @@ export function JoinProgressScreen({ businessName }: { businessName: string }): 
           {cancellation.error && <Banner tone="error" message={getErrorMessage(cancellation.error)} />}
         </Sheet>
       )}
-    </ScreenLayout>
+    </SignedOutScreen>
   );
 }

@@ -29,7 +29,8 @@ export const backup = {
   yourPin: 'رمزك السري',
   file: {
     choose: 'اختيار ملف',
-    chooseTitle: 'عندك الملف في مكان آخر؟',
+    chooseTitle: 'اختر ملف النسخة',
+    chooseOtherTitle: 'عندك الملف في مكان آخر؟',
     chooseHint: 'إن كان في محادثة أو بريد فاحفظه في الهاتف أولاً، ثم اختره.',
     localBackups: 'النسخ المحفوظة في الهاتف',
     passwordHint: 'كلمة المرور التي كانت معتمدة عند إنشاء هذا الملف',

@@ -30,7 +30,8 @@ export const backup = {
   yourPin: 'Your PIN',
   file: {
     choose: 'Choose a file',
-    chooseTitle: 'Do you have the file elsewhere?',
+    chooseTitle: 'Choose the backup file',
+    chooseOtherTitle: 'Do you have the file elsewhere?',
     chooseHint: 'If it is in a chat or an e-mail, save it to this phone first, then choose it.',
     localBackups: 'Backups on this phone',
     passwordHint: 'The password that was set when this file was made',

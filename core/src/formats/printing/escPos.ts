@@ -20,16 +20,20 @@ export const ESC_POS_COMMANDS = {
 // Some printers ignore the high byte of the row count.
 const MAX_RASTER_ROW_COUNT = 255;
 
-/** GS v 0 commands. */
+/** GS v 0 commands. Blank rows are sent one byte wide, since Bluetooth is slower than the printer. */
 export function encodeRaster({ width, height, bytes }: Bitmap): Uint8Array {
-  const rowByteCount = width / 8;
+  const getRows = (start: number, end: number) => bytes.subarray((start * width) / 8, (end * width) / 8);
+  const isBlankRow = (index: number) => getRows(index, index + 1).every((byte) => byte === 0);
   const parts: Uint8Array[] = [];
-  for (let rowIndex = 0; rowIndex < height; rowIndex += MAX_RASTER_ROW_COUNT) {
-    const rowCount = Math.min(MAX_RASTER_ROW_COUNT, height - rowIndex);
-    parts.push(
-      Uint8Array.of(GS, 0x76, 0x30, 0, rowByteCount, 0, rowCount, 0),
-      bytes.subarray(rowIndex * rowByteCount, (rowIndex + rowCount) * rowByteCount),
-    );
+  let start = 0;
+  while (start < height) {
+    const isBlank = isBlankRow(start);
+    const maxRowCount = Math.min(MAX_RASTER_ROW_COUNT, height - start);
+    let rowCount = 1;
+    while (rowCount < maxRowCount && isBlankRow(start + rowCount) === isBlank) rowCount++;
+    const rows = isBlank ? new Uint8Array(rowCount) : getRows(start, start + rowCount);
+    parts.push(Uint8Array.of(GS, 0x76, 0x30, 0, rows.length / rowCount, 0, rowCount, 0), rows);
+    start += rowCount;
   }
   return concatenateBytes(parts);
 }

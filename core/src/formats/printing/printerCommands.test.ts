@@ -29,6 +29,12 @@ it('splits a raster after 255 rows', () => {
   expect([...raster.subarray(8 + 255)]).toEqual([0x1d, 0x76, 0x30, 0, 1, 0, 2, 0, 9, 9]);
 });
 
+it('sends blank rows one byte wide', () => {
+  const raster = encodeRaster({ width: 16, height: 3, bytes: Uint8Array.of(0, 0, 0, 0, 0, 9) });
+
+  expect([...raster]).toEqual([...[0x1d, 0x76, 0x30, 0, 1, 0, 2, 0, 0, 0], ...[0x1d, 0x76, 0x30, 0, 2, 0, 1, 0, 0, 9]]);
+});
+
 it('dithers mid-grey into alternating dots', () => {
   const { bytes } = packBitmap(createPixels(Array(16).fill(128)), { width: 8, height: 2, isDithered: true });
 

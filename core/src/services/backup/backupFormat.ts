@@ -5,7 +5,6 @@ export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_EXTENSION = '.retailbackup';
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
 export const BACKUP_TABLE_NAMES = ['master_data', 'posted_documents'] as const;
-export const BACKUP_COLUMNS = 'sequence, id, revision, lastWriteTime, isRemoved, data';
 
 export interface BackupFile {
   path: string;

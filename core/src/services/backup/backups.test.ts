@@ -7,6 +7,7 @@ import { createTestSession, OWNER_PIN } from '../../../test/testShop';
 import { verifyPin } from '../startup';
 import {
   checkData,
+  createBackup,
   createDailyBackup,
   createLocalBackup,
   getBackupStatus,
@@ -61,6 +62,19 @@ describe('a backup', () => {
     expect(await inspectBackup(session.platform, { path, password: 'أسواق النور 2027' })).toMatchObject({
       businessName: 'Al Noor',
     });
+  });
+
+  it('leaves no file when its progress listener cancels it', async () => {
+    const { files } = session.platform;
+    const directory = `${files.persistentDirectory}/cancelled`;
+    const onProgress = () => {
+      throw new Error('Cancelled');
+    };
+
+    const creation = createBackup(session, { path: `${directory}/backup`, password: BACKUP_PASSWORD, onProgress });
+
+    await expect(creation).rejects.toThrow('Cancelled');
+    expect(await files.listDirectory(directory)).toEqual([]);
   });
 
   it('is never written with an empty key', async () => {

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { createQueryBuilder, type Db } from '../../database';
+import { createQueryBuilder, type Db, type ProgressListener } from '../../database';
 import { SCHEMA_VERSION, type DateRange } from '../../domain';
 import { findOpenShift, getShopSettings, parseInput, type Shop } from '../shared';
 import { getDatabaseKey } from '../startup';
 import {
-  BACKUP_COLUMNS,
   BACKUP_FORMAT_VERSION,
   BACKUP_TABLE_NAMES,
   manifestSchema,
   type BackupFile,
   type BackupManifest,
 } from './backupFormat';
+import { copyRows } from './copyRows';
 import { newBackupPasswordField } from './passwordFields';
 
 export const PARTIAL_FILE_SUFFIX = '.partial';
@@ -19,6 +19,8 @@ export const PARTIAL_FILE_SUFFIX = '.partial';
 interface BackupRequest extends BackupFile {
   /** Marks the file as this year's archive. */
   fiscalYear?: DateRange;
+  /** Throwing from it cancels the backup. */
+  onProgress?: ProgressListener;
 }
 
 async function buildManifest({ platform, deviceId }: Shop, db: Db, fiscalYear?: DateRange): Promise<BackupManifest> {
@@ -42,7 +44,10 @@ async function buildManifest({ platform, deviceId }: Shop, db: Db, fiscalYear?: 
   });
 }
 
-async function writeBackupFile(shop: Shop, { path, password, fiscalYear }: BackupRequest): Promise<BackupManifest> {
+async function writeBackupFile(
+  shop: Shop,
+  { path, password, fiscalYear, onProgress }: BackupRequest,
+): Promise<BackupManifest> {
   const { platform } = shop;
   const { fileName } = shop.database;
   const connection = await platform.sql.openConnection({ fileName, key: await getDatabaseKey(platform, fileName) });
@@ -58,8 +63,10 @@ async function writeBackupFile(shop: Shop, { path, password, fiscalYear }: Backu
     for (const tableName of BACKUP_TABLE_NAMES) {
       await connection.execute(`CREATE TABLE backup.${tableName} (sequence INTEGER PRIMARY KEY, id TEXT NOT NULL,
         revision TEXT NOT NULL, lastWriteTime REAL NOT NULL, isRemoved INTEGER NOT NULL, data TEXT NOT NULL) STRICT`);
-      await connection.execute(`INSERT INTO backup.${tableName} SELECT ${BACKUP_COLUMNS} FROM main.${tableName}`);
     }
+    await copyRows(connection, { source: 'main', target: 'backup' }, (count) =>
+      onProgress?.(count / manifest.rowCount),
+    );
     await connection.execute('COMMIT');
     return manifest;
   } finally {

@@ -5,18 +5,16 @@ import type { CorePlatform, SqlConnection } from '../../platform';
 import { createId, parseInput } from '../shared';
 import { createDatabaseKey, findStorageErrorCode, isDecryptionError } from '../startup';
 import {
-  BACKUP_COLUMNS,
   BACKUP_FORMAT_VERSION,
-  BACKUP_TABLE_NAMES,
   manifestSchema,
   manifestVersionsSchema,
   type BackupFile,
   type BackupManifest,
 } from './backupFormat';
+import { copyRows } from './copyRows';
 import { backupPasswordField } from './passwordFields';
 
 const PAGE_SIZE_BYTES = 4096;
-const COPY_BATCH_ROW_COUNT = 2000;
 
 interface DatabaseFile {
   fileName: string;
@@ -77,22 +75,12 @@ export async function inspectBackup(platform: CorePlatform, backup: BackupFile):
   }
 }
 
-async function copyRows(connection: SqlConnection, onProgress: ProgressListener): Promise<BackupManifest> {
+async function importRows(connection: SqlConnection, onProgress: ProgressListener): Promise<BackupManifest> {
   const manifest = await readManifest(connection);
-  let copiedCount = 0;
-  for (const tableName of BACKUP_TABLE_NAMES) {
-    const copyStatement = `INSERT INTO main.${tableName} (${BACKUP_COLUMNS})
-      SELECT ${BACKUP_COLUMNS} FROM backup.${tableName}
-      WHERE sequence > (SELECT coalesce(max(sequence), 0) FROM main.${tableName})
-      ORDER BY sequence LIMIT ${COPY_BATCH_ROW_COUNT}`;
-    let batchCount: number;
-    do {
-      await connection.execute(copyStatement).catch(throwReadRefusal);
-      batchCount = Number((await connection.execute('SELECT changes() AS rowCount'))[0]?.rowCount);
-      copiedCount += batchCount;
-      onProgress(copiedCount / manifest.rowCount);
-    } while (batchCount === COPY_BATCH_ROW_COUNT);
-  }
+  const execute = (statement: string) => connection.execute(statement).catch(throwReadRefusal);
+  const copiedCount = await copyRows({ execute }, { source: 'backup', target: 'main' }, (count) =>
+    onProgress(count / manifest.rowCount),
+  );
   if (copiedCount !== manifest.rowCount) throw new BusinessRuleError('backupDamaged');
   return manifest;
 }
@@ -107,7 +95,7 @@ export async function importBackup(
   const database = await openDatabase(platform, file);
   try {
     const manifest = await runWithBackup(platform, file, backup, (connection) =>
-      copyRows(connection, scaleProgress(onProgress, 0, 0.2)),
+      importRows(connection, scaleProgress(onProgress, 0, 0.2)),
     );
     await database.runTransaction(({ db }) => rebuildProjections(db, scaleProgress(onProgress, 0.2, 1)));
     return { database, manifest };

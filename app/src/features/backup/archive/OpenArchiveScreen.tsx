@@ -50,6 +50,7 @@ export function OpenArchiveScreen({ navigation, route }: ScreenProps<'OpenArchiv
   if (path) return <ArchivePasswordStep path={path} />;
   return (
     <BackupFileStep
+      name="OpenArchive"
       title={t('archive.open')}
       listBackups={() => listLocalBackups(session)}
       onSelect={setPath}

@@ -79,6 +79,7 @@ export function RestoreConfirmationStep({
 
   return (
     <StandaloneScreen
+      name="Restore"
       title={t('restore.title')}
       onBack={task.percent === null ? onBack : task.cancelTask}
       footer={

@@ -29,7 +29,7 @@ function PasswordStep({ path, onInspect, onBack }: PasswordStepProps): ReactElem
     },
   });
   return (
-    <StandaloneScreen title={t('restore.title')} footer={footer} onBack={onBack}>
+    <StandaloneScreen name="Restore" title={t('restore.title')} footer={footer} onBack={onBack}>
       <PasswordField
         control={control}
         name="password"
@@ -57,6 +57,7 @@ export function RestoreFlow(props: RestoreProps): ReactElement {
   if (path === null) {
     return (
       <BackupFileStep
+        name="Restore"
         title={t('restore.title')}
         listBackups={() =>
           currentBusiness ? listLocalBackups(currentBusiness.session) : listAllLocalBackups(platform)
