@@ -21,6 +21,8 @@ export interface ListRowProps {
   /** Shown at the end of the row, such as an icon button. */
   trailing?: ReactNode;
   showsChevron?: boolean;
+  /** For screen readers, in a list of options. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -70,7 +72,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <View style={styles.container}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable aria-selected={props.isSelected} onPress={onPress} style={styles.row}>
           {content}
         </Touchable>
       ) : (

@@ -42,6 +42,7 @@ function OptionList<Value>({ options, value, onSelect, onDismiss }: OptionSheetP
               subtitle={option.description}
               icon={option.value === value ? 'radiobox-marked' : 'radiobox-blank'}
               iconColor={option.value === value ? 'primary' : 'secondaryText'}
+              isSelected={option.value === value}
               onPress={() => {
                 onDismiss();
                 onSelect(option.value);

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { ErrorScrollContext, useErrorScroll, type ScrollViewHandle } from './form/useErrorScroll';
 import { Row } from './Layout';
 import { ScreenTitle } from './ScreenTitle';
 
@@ -38,6 +39,8 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
+  const scrollToError = useErrorScroll(scrollView);
   const widthStyle = !isWide && styles.centered;
   const bottomInset = footer ? 0 : insets.bottom;
 
@@ -59,12 +62,13 @@ export function ScreenLayout({
       </Row>
       {scrolls ? (
         <KeyboardAwareScrollView
+          ref={setScrollView}
           style={styles.fill}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, widthStyle, { paddingBottom: SPACING.lg + bottomInset }]}
         >
-          {children}
+          <ErrorScrollContext value={scrollToError}>{children}</ErrorScrollContext>
         </KeyboardAwareScrollView>
       ) : (
         <View

@@ -46,9 +46,16 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
       onLayout={(event) => setIsNarrow(Math.round(event.nativeEvent.layout.width) < MIN_TITLE_WIDTH + MIN_TOUCH_SIZE)}
     >
       <Column grow>
-        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'} bold numberOfLines={2}>
-          {title}
-        </Text>
+        {title !== '' && (
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'}
+            bold
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+        )}
         {onHelp && isCrowded && <HelpLink onPress={onHelp} />}
       </Column>
       {onHelp && !isCrowded && (

@@ -1,14 +1,36 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { ErrorScrollContext, useErrorScroll, type ScrollViewHandle } from './form/useErrorScroll';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 180;
+
+/** True inside a screen that another one covers. Its sheets then hide, or they would take Android's back button. */
+export const CoveredScreenContext = createContext(false);
+
+function useSlideIn(): Animated.Value {
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  useEffect(() => {
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [offset]);
+  return offset;
+}
 
 export interface SheetProps {
   title: string;
@@ -28,16 +50,20 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const isCovered = use(CoveredScreenContext);
+  const translateY = useSlideIn();
+  const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
+  const scrollToError = useErrorScroll(scrollView);
   const surface = { backgroundColor: colors.background, paddingBottom: Math.max(keyboardHeight, insets.bottom) };
 
   return (
     <Portal>
       <Modal
-        visible
+        visible={!isCovered}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('dismiss')}
         style={styles.overlay}
-        contentContainerStyle={[styles.sheet, surface, !scrolls && styles.fill]}
+        contentContainerStyle={[styles.sheet, surface, { transform: [{ translateY }] }, !scrolls && styles.fill]}
       >
         <Row style={styles.header}>
           <Text role="heading" variant="subtitle" bold grow numberOfLines={2}>
@@ -46,8 +72,8 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
           <IconButton icon="close" label={t('close')} onPress={onDismiss} />
         </Row>
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ErrorScrollContext value={scrollToError}>{children}</ErrorScrollContext>
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>

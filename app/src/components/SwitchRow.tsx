@@ -24,6 +24,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Swi
       role="switch"
       aria-label={label}
       aria-checked={value}
+      accessibilityHint={caption}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}

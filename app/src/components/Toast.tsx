@@ -5,7 +5,8 @@ import { CORNER_RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Text } from './Text';
 
-const DURATION_MS = 2500;
+const MIN_DURATION_MS = 2500;
+const READING_MS_PER_CHARACTER = 70;
 
 /** Each object is shown once, even when its text repeats. */
 export interface ToastMessage {
@@ -21,7 +22,8 @@ export function Toast({ message }: { message: ToastMessage | null }): ReactEleme
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setExpiredMessage(message), DURATION_MS);
+    const durationMs = Math.max(MIN_DURATION_MS, message.text.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => setExpiredMessage(message), durationMs);
     return () => clearTimeout(timer);
   }, [message]);
 

@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hasPermission, type User } from '@retail/core/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences';
 import { useSessionState } from '../hooks/useSession';
 import { useColors } from '../theme/useColors';
@@ -12,6 +14,8 @@ import { MenuEntriesContext, type PermittedMenuEntry } from './menuEntries';
 import { SCREEN_DEFINITIONS } from './routes';
 import type { RouteName, ScreenDefinition } from './screenDefinition';
 import { ScreenFrame } from './ScreenFrame';
+
+const MAX_DRAWER_WIDTH = 328;
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
@@ -41,8 +45,10 @@ function ScreenStack(): ReactElement {
 
 /** One stack inside the drawer. A drawer entry replaces everything above Home, so back always leads to Home. */
 export function AppNavigator(): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const { direction } = usePreferences();
+  const drawerWidth = Math.min(MAX_DRAWER_WIDTH, 0.9 * useWindowDimensions().width);
   const { user } = useSessionState();
   const menuEntries = useMemo(() => listMenuEntries(user), [user]);
   const theme = useMemo(
@@ -63,7 +69,8 @@ export function AppNavigator(): ReactElement {
             drawerType: 'front',
             swipeEdgeWidth: 0,
             overlayColor: colors.backdrop,
-            drawerStyle: { width: 288 },
+            drawerStyle: { width: drawerWidth, backgroundColor: colors.background, overflow: 'hidden' },
+            overlayAccessibilityLabel: t('closeMenu'),
           }}
         >
           <Drawer.Screen name="Stack" component={ScreenStack} />

@@ -1,59 +1,49 @@
-import { DrawerContentScrollView, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions, getFocusedRouteNameFromRoute, NavigationContainerRefContext } from '@react-navigation/native';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Divider } from '../components/Card';
-import { Icon } from '../components/Icon';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { usePreferences } from '../hooks/usePreferences';
 import { useLock, useSessionState } from '../hooks/useSession';
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { DrawerEntries } from './DrawerEntries';
 import { useMenuEntries } from './menuEntries';
-import { DRAWER_SECTIONS, type MenuEntry, type RouteName } from './screenDefinition';
+import { DRAWER_SECTIONS, type RouteName } from './screenDefinition';
 
 interface DrawerSectionProps {
-  section: MenuEntry['section'];
+  section: (typeof DRAWER_SECTIONS)[number];
   activeRouteName: string;
   onSelect: (routeName: RouteName) => void;
 }
 
-function DrawerSection({ section, activeRouteName, onSelect }: DrawerSectionProps): ReactElement | null {
-  const { i18n } = useTranslation();
-  const colors = useColors();
+function DrawerSection({ section, ...props }: DrawerSectionProps): ReactElement | null {
+  const { t } = useTranslation();
   const entries = useMenuEntries(section);
   if (entries.length === 0) return null;
   return (
-    <>
-      <Divider />
-      <Column style={styles.section}>
-        {entries.map(({ routeName, icon, getLabel }) => {
-          const isActive = routeName === activeRouteName;
-          return (
-            <Touchable
-              key={routeName}
-              role="menuitem"
-              aria-label={getLabel(i18n.t)}
-              onPress={() => onSelect(routeName)}
-              style={[styles.entry, isActive && { backgroundColor: colors.primaryContainer }]}
-            >
-              <Icon name={icon} color={isActive ? 'primary' : 'secondaryText'} />
-              <Text color={isActive ? 'primary' : 'text'} bold={isActive} grow>
-                {getLabel(i18n.t)}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Column>
-    </>
+    <Column gap="xs">
+      <Text role="heading" variant="caption" color="secondaryText" bold style={styles.sectionTitle}>
+        {t(`menuSections.${section}`)}
+      </Text>
+      <Card style={styles.section}>
+        <DrawerEntries entries={entries} columnCount={3} labelVariant="caption" {...props} />
+      </Card>
+    </Column>
   );
 }
 
 export function DrawerContent({ navigation, state }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { direction } = usePreferences();
+  const tools = useMenuEntries('tools');
   const { user, settings } = useSessionState();
   const { lockApp } = useLock();
   const container = use(NavigationContainerRefContext);
@@ -67,14 +57,23 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
     container?.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
   }
 
+  const selection = { activeRouteName, onSelect: openModule };
   return (
-    <DrawerContentScrollView>
+    <Column
+      role="menu"
+      grow
+      style={{ paddingTop: insets.top, paddingStart: direction === 'rtl' ? insets.right : insets.left }}
+    >
       <Row style={styles.header}>
         <Column grow>
-          <Text variant="title" bold numberOfLines={2}>
+          <Text variant="subtitle" bold numberOfLines={1}>
             {settings.businessName}
           </Text>
-          <Text variant="caption" color="secondaryText">{`${user.name} · ${t(`roles.${user.role}`)}`}</Text>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+          >{`${user.name} · ${t(`roles.${user.role}`)}`}</Text>
         </Column>
         <IconButton
           icon="account-switch-outline"
@@ -85,22 +84,27 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
           }}
         />
       </Row>
-      {DRAWER_SECTIONS.map((section) => (
-        <DrawerSection key={section} section={section} activeRouteName={activeRouteName} onSelect={openModule} />
-      ))}
-    </DrawerContentScrollView>
+      <ScrollView contentContainerStyle={styles.sections}>
+        {DRAWER_SECTIONS.map((section) => (
+          <DrawerSection key={section} section={section} {...selection} />
+        ))}
+      </ScrollView>
+      <Column
+        style={[
+          styles.tools,
+          { backgroundColor: colors.surface, borderColor: colors.outline, paddingBottom: SPACING.xs + insets.bottom },
+        ]}
+      >
+        <DrawerEntries entries={tools} columnCount={tools.length} labelVariant="footnote" {...selection} />
+      </Column>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingStart: SPACING.md, paddingBottom: SPACING.md },
-  section: { paddingVertical: SPACING.sm },
-  entry: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    borderRadius: CORNER_RADIUS,
-  },
+  header: { paddingStart: SPACING.lg, paddingEnd: SPACING.xs, paddingVertical: SPACING.sm },
+  sections: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  sectionTitle: { marginStart: SPACING.sm },
+  section: { padding: SPACING.xs },
+  tools: { borderTopWidth: 1, padding: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { Screen, TopLevelScreenContext } from '../components/Screen';
+import { CoveredScreenContext } from '../components/Sheet';
 import { EmptyState, ErrorState } from '../components/States';
 import { ScreenVisibilityContext } from '../hooks/useServiceQuery';
 import { useLock, usePermission } from '../hooks/useSession';
@@ -45,7 +46,9 @@ export function ScreenFrame({
     <ScreenVisibilityContext value={isFocused && !isLocked}>
       <TopLevelScreenContext value={isInDrawer && stackIndex <= 1}>
         <ErrorBoundary FallbackComponent={FailedScreen}>
-          <Portal.Host>{isPermitted ? children : <ForbiddenScreen />}</Portal.Host>
+          <CoveredScreenContext value={!isFocused}>
+            <Portal.Host>{isPermitted ? children : <ForbiddenScreen />}</Portal.Host>
+          </CoveredScreenContext>
         </ErrorBoundary>
       </TopLevelScreenContext>
     </ScreenVisibilityContext>

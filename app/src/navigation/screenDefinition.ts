@@ -9,12 +9,12 @@ import type { RouteParameters } from './routes';
 export type RouteName = keyof RouteParameters;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParameters, Name>;
 
-/** The drawer's sections, in order. */
+/** The drawer's titled sections, in order. */
 export const DRAWER_SECTIONS = ['selling', 'stock', 'money', 'management'] as const;
 
 export interface MenuEntry {
-  /** A section of the drawer, or the list on the Settings screen. */
-  section: (typeof DRAWER_SECTIONS)[number] | 'settings';
+  /** A section of the drawer, the tools at its bottom, or the list on the Settings screen. */
+  section: (typeof DRAWER_SECTIONS)[number] | 'tools' | 'settings';
   order: number;
   icon: IconName;
   getLabel: (t: i18n['t']) => string;

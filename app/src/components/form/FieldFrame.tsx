@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { Column } from '../Layout';
 import { Text } from '../Text';
+import { ErrorScrollContext, type ViewHandle } from './useErrorScroll';
 
 interface FieldFrameProps {
   label: string;
@@ -11,14 +12,22 @@ interface FieldFrameProps {
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+  const frameRef = useRef<ViewHandle>(null);
+  const scrollToError = use(ErrorScrollContext);
   return (
-    <Column gap="xs">
+    <Column ref={frameRef} gap="xs">
       <Text variant="label" color="secondaryText">
         {label}
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="error"
+          onLayout={() => frameRef.current && scrollToError?.(frameRef.current)}
+        >
           {error}
         </Text>
       ) : (

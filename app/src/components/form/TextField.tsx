@@ -27,11 +27,12 @@ export function TextField<Values extends FieldValues>({
   const { value, setValue, error } = useFormField({ control, name }, inputRef);
   const text = typeof value === 'string' ? value : '';
   const { recordChange, rejectScan } = useScanRejection(text, setValue);
-  // A collapsed field has no ref, so the keyboard's next key skips it.
   const isVisible = use(FieldGroupContext)?.isExpanded ?? true;
+  // Other fields have no ref, so the keyboard's next key skips them.
+  const isFocusable = isVisible && inputProps.editable !== false && !inputProps.readOnly;
 
   function focusNextInput(): void {
-    const nextInput = findNextInput(control, name);
+    const nextInput = findNextInput(control, inputRef.current);
     if (nextInput) nextInput.focus();
     else Keyboard.dismiss();
   }
@@ -39,8 +40,9 @@ export function TextField<Values extends FieldValues>({
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
-        ref={isVisible ? inputRef : undefined}
+        ref={isFocusable ? inputRef : undefined}
         aria-label={label}
+        accessibilityHint={error ?? hint}
         value={text}
         onChangeText={(newText) => {
           if (rejectsScans) recordChange(newText);

@@ -1,6 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { createContext, use, useEffect, type RefObject } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { ErrorMessage } from '../../i18n/useErrorMessage';
 import type { TextInputHandle } from '../TextInput';
 
@@ -14,7 +15,7 @@ export interface FieldProps<Values extends FieldValues> {
 /** Provided by `CollapsibleFields`. */
 export const FieldGroupContext = createContext<{ isExpanded: boolean; expand: () => void } | null>(null);
 
-/** The mounted fields of each form in mount order, with a ref to the input of each text field. */
+/** The mounted fields of each form, with a ref to the input of each text field. */
 const fieldsByForm = new WeakMap<object, Map<string, RefObject<TextInputHandle | null> | undefined>>();
 
 function getMountedFields(control: object): Map<string, RefObject<TextInputHandle | null> | undefined> {
@@ -23,10 +24,14 @@ function getMountedFields(control: object): Map<string, RefObject<TextInputHandl
   return fields;
 }
 
-export function findNextInput(control: object, name: string): TextInputHandle | undefined {
-  const fields = [...getMountedFields(control)];
-  const laterFields = fields.slice(fields.findIndex(([fieldName]) => fieldName === name) + 1);
-  return laterFields.map(([, inputRef]) => inputRef?.current).find((input) => !!input);
+/** `Node.DOCUMENT_POSITION_FOLLOWING` */
+const FOLLOWING_POSITION = 4;
+
+/** The next text input on the screen. Mount order would skip a field that a choice has just inserted. */
+export function findNextInput(control: object, currentInput: TextInputHandle | null): TextInputHandle | undefined {
+  const inputs = compact([...getMountedFields(control).values()].map((inputRef) => inputRef?.current));
+  inputs.sort((first, second) => (first.compareDocumentPosition(second) === FOLLOWING_POSITION ? -1 : 1));
+  return inputs[inputs.findIndex((input) => input === currentInput) + 1];
 }
 
 /** Shows each message at its field and focuses the first. Returns false if none of the fields is mounted. */
@@ -37,7 +42,10 @@ export function showFieldErrors<Values extends FieldValues>(
   const mountedFields = getMountedFields(form.control);
   const fieldMessages = uniqBy(messages, ({ field }) => field).filter(({ field = '' }) => mountedFields.has(field));
   for (const { field, message } of fieldMessages) form.setError(field as FieldPath<Values>, { message });
-  mountedFields.get(fieldMessages[0]?.field ?? '')?.current?.focus();
+  const firstInput = mountedFields.get(fieldMessages[0]?.field ?? '')?.current;
+  // The keyboard could cover an error at a field that takes no text.
+  if (firstInput) firstInput.focus();
+  else Keyboard.dismiss();
   return fieldMessages.length > 0;
 }
 

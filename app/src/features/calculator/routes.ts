@@ -8,7 +8,7 @@ export const calculatorScreens: ScreenDefinitions<CalculatorRoutes> = {
     getComponent: () => CalculatorScreen,
     permission: 'anyUser',
     menuEntry: {
-      section: 'management',
+      section: 'tools',
       order: 60,
       icon: 'calculator-variant-outline',
       getLabel: (t) => t('calculator:title'),

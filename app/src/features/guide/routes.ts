@@ -12,7 +12,7 @@ export const guideScreens: ScreenDefinitions<GuideRoutes> = {
   Guide: {
     getComponent: () => GuideScreen,
     permission: 'anyUser',
-    menuEntry: { section: 'management', order: 80, icon: 'book-open-outline', getLabel: (t) => t('guide:title') },
+    menuEntry: { section: 'tools', order: 80, icon: 'book-open-outline', getLabel: (t) => t('guide:title') },
   },
   GuideArticle: { getComponent: () => GuideArticleScreen, permission: 'anyUser' },
 };

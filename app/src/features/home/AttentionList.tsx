@@ -7,8 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { useDueChequeRows } from '../cheques/useDueChequeRows';
-import { useDueRecurringCount } from '../expenses/recurring/useDueRecurringCount';
+import { useTaskRows } from './useTaskRows';
 
 const STOCK_ALERTS = [
   { list: 'shortages', icon: 'package-variant', color: 'error' },
@@ -17,10 +16,9 @@ const STOCK_ALERTS = [
 ] as const;
 
 export function AttentionList(): ReactElement {
-  const { t } = useTranslation(['home', 'expenses']);
+  const { t } = useTranslation('home');
   const navigation = useAppNavigation();
-  const dueExpenseCount = useDueRecurringCount();
-  const chequeRows = useDueChequeRows();
+  const taskRows = useTaskRows();
   return (
     <Section title={t('attention.title')}>
       <QueryView query={useServiceQuery(getStockAlertCounts, undefined)}>
@@ -37,19 +35,9 @@ export function AttentionList(): ReactElement {
                 onPress={() => navigation.navigate('StockAlerts', { list })}
               />
             ))}
-            {chequeRows.map((row) => (
+            {taskRows.map((row) => (
               <ListRow key={row.title} showsChevron {...row} />
             ))}
-            {dueExpenseCount > 0 && (
-              <ListRow
-                title={t('expenses:recurring.dueTitle')}
-                icon="calendar-alert"
-                iconColor="warning"
-                value={String(dueExpenseCount)}
-                showsChevron
-                onPress={() => navigation.navigate('RecurringExpenses')}
-              />
-            )}
           </CardList>
         )}
       </QueryView>

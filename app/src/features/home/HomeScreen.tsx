@@ -1,11 +1,13 @@
-import { getHomeSummary } from '@retail/core/services/home';
+import { getHomeSummary, type HomeSummary } from '@retail/core/services/home';
 import { VIEW_SHIFTS } from '@retail/core/services/shifts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
@@ -18,16 +20,43 @@ import { FirstSteps } from './FirstSteps';
 import { QuickActions } from './QuickActions';
 import { OwnSalesCard, SalesCard } from './SalesCard';
 
+/** Figures, then actions and alerts. A tablet shows the two side by side. */
+function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
+  const isTablet = useIsTablet();
+  const canSell = usePermission('sales.create');
+  const canViewAll = usePermission('documents.viewAll');
+  const canViewCash = usePermission(VIEW_SHIFTS);
+  return (
+    <>
+      {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
+      <Column gap="md" style={isTablet && { flexDirection: 'row' }}>
+        {(canViewAll || canSell || canViewCash) && (
+          <Column gap="md" grow={isTablet}>
+            {canViewAll && <SalesCard {...summary} />}
+            {!canViewAll && canSell && <OwnSalesCard />}
+            {canViewCash && <CashRegisterCards />}
+          </Column>
+        )}
+        <Column gap="md" grow={isTablet}>
+          <QuickActions />
+          <RevokedDeviceTasks />
+          <BackupReminder />
+          <AttentionList />
+        </Column>
+      </Column>
+    </>
+  );
+}
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { settings } = useSessionState();
   const { lockApp } = useLock();
   const canSell = usePermission('sales.create');
-  const canViewAll = usePermission('documents.viewAll');
-  const canViewCash = usePermission(VIEW_SHIFTS);
   return (
     <Screen
       title={settings.businessName}
+      isWide={useIsTablet()}
       actions={
         <>
           <SyncIndicator />
@@ -39,18 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }
     >
       <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
-        {(summary) => (
-          <>
-            {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
-            {canViewAll && <SalesCard {...summary} />}
-            {!canViewAll && canSell && <OwnSalesCard />}
-            {canViewCash && <CashRegisterCards />}
-            <QuickActions />
-            <RevokedDeviceTasks />
-            <BackupReminder />
-            <AttentionList />
-          </>
-        )}
+        {(summary) => <HomeContent summary={summary} />}
       </QueryView>
     </Screen>
   );

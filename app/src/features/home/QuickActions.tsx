@@ -6,9 +6,10 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 const MAX_ACTION_COUNT = 4;
 
@@ -75,16 +76,17 @@ function useQuickActions(): QuickAction[] {
   ];
 }
 
-/** The first four actions that the user is permitted. */
+/** The first four actions that the user is permitted, in one row, or in two on a narrow screen. */
 export function QuickActions(): ReactElement {
   const { user } = useSessionState();
+  const isNarrow = useIsNarrowScreen();
   const actions = useQuickActions().filter(({ permission }) => hasPermission(user, permission));
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap={isNarrow}>
       {actions.slice(0, MAX_ACTION_COUNT).map(({ label, icon, onPress }) => (
-        <Card key={label} onPress={onPress} style={styles.action}>
+        <Card key={label} onPress={onPress} style={isNarrow ? styles.halfWidthAction : styles.action}>
           <Icon name={icon} color="primary" />
-          <Text variant="caption" align="center">
+          <Text variant="caption" align={isNarrow ? 'start' : 'center'} grow={isNarrow}>
             {label}
           </Text>
         </Card>
@@ -95,4 +97,13 @@ export function QuickActions(): ReactElement {
 
 const styles = StyleSheet.create({
   action: { flex: 1, alignItems: 'center', paddingHorizontal: 2, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  halfWidthAction: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
 });

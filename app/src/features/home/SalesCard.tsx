@@ -10,6 +10,7 @@ import { Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
@@ -55,6 +56,7 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatMoney } = useFormat();
   const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
   const range = { from: (previousDays[0] ?? today).date, to: today.date };
   const bars = [...previousDays, today].map(({ date, baseTotal }) => ({
     label: date === today.date ? t('common:today') : t(`weekdays.${WEEKDAYS[fromIsoDate(date).getDay()] ?? 'sunday'}`),
@@ -70,7 +72,7 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
         <Touchable
           onPress={() => navigation.navigate('DocumentList', { title: t('weekSales'), types: ['sale'], range })}
         >
-          <BarChart bars={bars} />
+          <BarChart bars={bars} height={isTablet ? 200 : undefined} />
         </Touchable>
       )}
     </Card>

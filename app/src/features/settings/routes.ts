@@ -9,7 +9,7 @@ export const settingsScreens: ScreenDefinitions<SettingsRoutes> = {
   Settings: {
     getComponent: () => SettingsScreen,
     permission: 'anyUser',
-    menuEntry: { section: 'management', order: 90, icon: 'cog-outline', getLabel: (t) => t('settings:title') },
+    menuEntry: { section: 'tools', order: 90, icon: 'cog-outline', getLabel: (t) => t('settings:title') },
   },
   ShopSettings: {
     getComponent: () => ShopSettingsScreen,

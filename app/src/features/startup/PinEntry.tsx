@@ -69,7 +69,7 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => verifyPin(shop, { userId, pin }),
     onSuccess: (user) => onVerify(user),
-    onError: () => setPin(''),
+    onSettled: () => setPin(''),
     // Nobody can sign in, so the error goes to the screen that offers a restore.
     throwOnError: isDatabaseUnreadable,
     gcTime: 0,

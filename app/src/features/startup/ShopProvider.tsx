@@ -8,6 +8,7 @@ import { usePlatform } from '../../platform/appPlatform';
 import { startForegroundJobs } from '../jobs/runBackgroundJobs';
 import { SyncProvider } from '../sync/SyncProvider';
 import { OpenShopProvider } from './OpenShopProvider';
+import { RebuildScreen } from './RebuildScreen';
 
 function ShopLoader({
   reopenShop,
@@ -16,9 +17,11 @@ function ShopLoader({
   const platform = usePlatform();
   const { showBoundary } = useErrorBoundary();
   const [shop, setShop] = useState<Shop | null>(null);
+  const [rebuildPercent, setRebuildPercent] = useState<number | null>(null);
 
   useEffect(() => {
-    const opening = openShop(platform).then((openedShop) => {
+    const showProgress = (fraction: number): void => setRebuildPercent(Math.floor(fraction * 100));
+    const opening = openShop(platform, undefined, showProgress).then((openedShop) => {
       setShop(openedShop);
       const stopJobs = startForegroundJobs(platform, openedShop);
       return () => stopJobs().then(() => openedShop.database.close());
@@ -26,7 +29,7 @@ function ShopLoader({
     return () => void opening.then((closeShop) => closeShop?.());
   }, [platform, showBoundary]);
 
-  if (!shop) return <LoadingState />;
+  if (!shop) return rebuildPercent === null ? <LoadingState /> : <RebuildScreen percent={rebuildPercent} />;
   return (
     <OpenShopProvider shop={shop} reopenShop={reopenShop}>
       <SyncProvider>{children}</SyncProvider>

@@ -2,7 +2,6 @@ export const users = {
   title: 'المستخدمون',
   add: 'مستخدم جديد',
   edit: 'الاسم والدور',
-  searchPlaceholder: 'ابحث بالاسم',
   role: 'الدور',
   roleHints: {
     owner: 'له كل الصلاحيات، ومنها المستخدمون والنسخ الاحتياطي وصندوق المالك.',

@@ -33,7 +33,14 @@ export const home = {
     reports: 'Reports',
     calculator: 'Calculator',
   },
-  attention: { title: 'Needs attention', shortages: 'Low stock', nearExpiry: 'Near expiry', expired: 'Expired' },
+  attention: {
+    title: 'Needs attention',
+    shortages: 'Low stock',
+    nearExpiry: 'Near expiry',
+    expired: 'Expired',
+    syncExceptions: 'To review after sync',
+    closeYear: 'Close the year {{name, ltr}}',
+  },
   firstSteps: {
     title: 'Start here',
     addItem: 'Add your first item',

@@ -16,6 +16,11 @@ export const startup = {
   enterPin: 'Enter your PIN',
   enteredDigits: 'Digits entered: {{digitCount}}',
   unlock: 'Unlock',
+  rebuild: {
+    title: 'Preparing your data for the new version',
+    message:
+      'This happens once, and can take several minutes in a large shop. Your data is safe: if the app closes, it continues when you open it again.',
+  },
   errors: {
     storageFull:
       'The phone is out of storage, so this was not saved. Your earlier data is safe. Delete some videos or apps, then try again.',

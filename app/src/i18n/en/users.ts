@@ -2,7 +2,6 @@ export const users = {
   title: 'Users',
   add: 'New user',
   edit: 'Name and role',
-  searchPlaceholder: 'Search by name',
   role: 'Role',
   roleHints: {
     owner: 'Has every permission, including users, backups and the owner box.',

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { openDatabase } from '../../database';
+import { openDatabase, type ProgressListener } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { createId, type Shop } from '../shared';
@@ -80,14 +80,21 @@ async function requireExistingData(platform: CorePlatform, fileName: string): Pr
   if ((await findDeviceId(platform)) === null) throw new BusinessRuleError('databaseKeyMissing');
 }
 
-/** Opens the business in `requestedFileName`, or the active one. The caller closes `shop.database`. */
-export async function openShop(platform: CorePlatform, requestedFileName?: string): Promise<Shop> {
+/**
+ * Opens the business in `requestedFileName`, or the active one. The caller closes `shop.database`.
+ * `onRebuildProgress` is called only when an update of the app has outdated the projections.
+ */
+export async function openShop(
+  platform: CorePlatform,
+  requestedFileName?: string,
+  onRebuildProgress?: ProgressListener,
+): Promise<Shop> {
   const fileName = requestedFileName ?? (await getActiveDatabaseFileName(platform));
   const isCreated = await hasMarker(platform, fileName);
   if (isCreated) await requireExistingData(platform, fileName);
   const key = await getDatabaseKey(platform, fileName);
   const deviceId = await getDeviceId(platform);
-  const database = await openDatabase(platform, { fileName, key });
+  const database = await openDatabase(platform, { fileName, key }, onRebuildProgress);
   try {
     if (!isCreated) await writeMarker(platform, fileName);
   } catch (error) {

@@ -1,0 +1,59 @@
+import { findClosableFiscalYear } from '@retail/core/services/fiscalYears';
+import { countSyncReviews } from '@retail/core/services/sync';
+import { useTranslation } from 'react-i18next';
+import type { ListRowProps } from '../../components/ListRow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useArchive } from '../backup/archive/useArchive';
+import { useDueChequeRows } from '../cheques/useDueChequeRows';
+import { useDueRecurringCount } from '../expenses/recurring/useDueRecurringCount';
+
+function useCountedRows(): ListRowProps[] {
+  const { t } = useTranslation(['home', 'expenses', 'sync']);
+  const navigation = useAppNavigation();
+  const enabled = usePermission(countSyncReviews.permission);
+  const { exceptionCount = 0, conflictCount = 0 } =
+    useServiceQuery(countSyncReviews, undefined, { enabled }).data ?? {};
+  const tasks = [
+    {
+      title: t('expenses:recurring.dueTitle'),
+      icon: 'calendar-alert',
+      count: useDueRecurringCount(),
+      routeName: 'RecurringExpenses',
+    },
+    { title: t('attention.syncExceptions'), icon: 'sync-alert', count: exceptionCount, routeName: 'SyncExceptions' },
+    { title: t('sync:conflicts.title'), icon: 'file-compare', count: conflictCount, routeName: 'SyncConflicts' },
+  ] as const;
+  return tasks
+    .filter(({ count }) => count > 0)
+    .map(({ title, icon, count, routeName }) => ({
+      title,
+      icon,
+      iconColor: 'warning',
+      value: String(count),
+      onPress: () => navigation.navigate(routeName),
+    }));
+}
+
+function useFiscalYearRows(): ListRowProps[] {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const enabled = usePermission(findClosableFiscalYear.permission);
+  const { data: year } = useServiceQuery(findClosableFiscalYear, undefined, { enabled });
+  if (!year) return [];
+  return [
+    {
+      title: t('attention.closeYear', { name: year.name }),
+      icon: 'calendar-lock-outline',
+      iconColor: 'warning',
+      onPress: () => navigation.navigate('FiscalYear', { endDate: year.to }),
+    },
+  ];
+}
+
+/** The work that waits for this user. An archive is read-only, so it has none. */
+export function useTaskRows(): ListRowProps[] {
+  const rows = [...useDueChequeRows(), ...useCountedRows(), ...useFiscalYearRows()];
+  return useArchive().isArchiveOpen ? [] : rows;
+}
