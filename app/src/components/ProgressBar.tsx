@@ -9,6 +9,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,10 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { ErrorScrollContext, useErrorScroll, type ScrollViewHandle } from './form/useErrorScroll';
@@ -14,9 +15,6 @@ import { Text } from './Text';
 
 const SLIDE_DISTANCE = 160;
 const SLIDE_DURATION_MS = 180;
-
-/** True inside a screen that another one covers. Its sheets then hide, or they would take Android's back button. */
-export const CoveredScreenContext = createContext(false);
 
 function useSlideIn(): Animated.Value {
   const isMotionReduced = useReducedMotion();
@@ -50,42 +48,51 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const isCovered = use(CoveredScreenContext);
   const translateY = useSlideIn();
   const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
   const scrollToError = useErrorScroll(scrollView);
   const surface = { backgroundColor: colors.background, paddingBottom: Math.max(keyboardHeight, insets.bottom) };
+  useHardwareBack(onDismiss);
 
+  // Not Paper's `Modal`: on iOS it splits the style between two views, so `flex` and `maxWidth` miss the content.
   return (
     <Portal>
-      <Modal
-        visible={!isCovered}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('dismiss')}
-        style={styles.overlay}
-        contentContainerStyle={[styles.sheet, surface, { transform: [{ translateY }] }, !scrolls && styles.fill]}
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDismiss}
+        style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Row style={styles.header}>
-          <Text role="heading" variant="subtitle" bold grow numberOfLines={2}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('close')} onPress={onDismiss} />
-        </Row>
-        {scrolls ? (
-          <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <ErrorScrollContext value={scrollToError}>{children}</ErrorScrollContext>
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
-        )}
-        {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-      </Modal>
+        <Pressable
+          accessible={false}
+          onPress={() => onDismiss()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        <Animated.View
+          aria-live="polite"
+          style={[styles.sheet, surface, { transform: [{ translateY }] }, !scrolls && styles.fill]}
+        >
+          <Row style={styles.header}>
+            <Text role="heading" variant="subtitle" bold grow numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onDismiss} />
+          </Row>
+          {scrolls ? (
+            <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ErrorScrollContext value={scrollToError}>{children}</ErrorScrollContext>
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        </Animated.View>
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xl },
+  overlay: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

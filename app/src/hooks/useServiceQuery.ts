@@ -26,6 +26,8 @@ interface QueryOptions {
   enabled?: boolean;
   /** Shows the previous input's result while the next one loads, as a search or a period filter should. */
   keepsPreviousData?: boolean;
+  /** Skips the deep comparison with the previous result, which blocks the thread for thousands of rows. */
+  isLarge?: boolean;
 }
 
 /** Runs a query service, and runs it again after every change to the database. `query` must not vary. */
@@ -38,6 +40,7 @@ export function useServiceQuery<Input, Result>(
   return useQuery({
     ...useScreenQueryOptions(input, options.enabled),
     queryFn: () => query(session, input),
+    structuralSharing: !options.isLarge,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -4,7 +4,6 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { Screen, TopLevelScreenContext } from '../components/Screen';
-import { CoveredScreenContext } from '../components/Sheet';
 import { EmptyState, ErrorState } from '../components/States';
 import { ScreenVisibilityContext } from '../hooks/useServiceQuery';
 import { useLock, usePermission } from '../hooks/useSession';
@@ -46,9 +45,7 @@ export function ScreenFrame({
     <ScreenVisibilityContext value={isFocused && !isLocked}>
       <TopLevelScreenContext value={isInDrawer && stackIndex <= 1}>
         <ErrorBoundary FallbackComponent={FailedScreen}>
-          <CoveredScreenContext value={!isFocused}>
-            <Portal.Host>{isPermitted ? children : <ForbiddenScreen />}</Portal.Host>
-          </CoveredScreenContext>
+          <Portal.Host>{isPermitted ? children : <ForbiddenScreen />}</Portal.Host>
         </ErrorBoundary>
       </TopLevelScreenContext>
     </ScreenVisibilityContext>

@@ -26,3 +26,14 @@ it("opens the invoices behind today's sales", async () => {
 
   expect(await screen.findByText(/M-S-1/, TEXT_OPTIONS)).toBeVisible();
 });
+
+it('leads to the closing of a year that has ended', async () => {
+  const session = await createAppSession();
+  await addItem(session, { cost: '2000', openingQuantity: '3' });
+  session.platform.clock.setLocalTime('2028-01-05T09:00');
+  await launchUnlockedApp(session);
+
+  await pressButton('Close the year 2027');
+
+  expect(await screen.findByRole('heading', { name: /2027/ })).toBeVisible();
+});

@@ -4,13 +4,13 @@ import { BackHandler } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useShop } from '../../hooks/useSession';
 import { OwnerPinResetScreen } from '../backup/OwnerPinResetScreen';
 import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { AppLogo } from './AppLogo';
 import { PinEntry } from './PinEntry';
-import { useHardwareBack } from './useHardwareBack';
 
 interface LockScreenProps {
   businessName: string;

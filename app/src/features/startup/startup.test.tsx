@@ -123,3 +123,16 @@ it('explains a lost database key instead of starting empty', async () => {
 
   expect(await screen.findByText(/cannot read the key to your data/)).toBeVisible();
 });
+
+it('shows its progress while it rebuilds the data of an earlier version', async () => {
+  const { platform, database } = await createAppSession();
+  await database.runTransaction(({ db }) => db.updateTable('projection_version').set({ version: 1 }).execute());
+  await database.close();
+  // Without its marker, opening the shop ends with a file write, which the test holds.
+  await platform.files.remove(`${platform.files.persistentDirectory}/shop.db.marker`);
+  jest.spyOn(platform.files, 'writeFile').mockReturnValueOnce(new Promise(() => {}));
+
+  await launchApp(platform);
+
+  expect(await screen.findByText('Preparing your data for the new version')).toBeVisible();
+});
