@@ -11,7 +11,7 @@ import { findKey } from 'es-toolkit';
 import { cachedLicenseSchema, type CachedLicense } from '../src/domain/licensing';
 import type { HttpClientRequest } from '../src/platform';
 import { refreshAccount, signIn, storeLicense } from '../src/services/licensing';
-import type { Session, Shop } from '../src/services/shared';
+import { getMasterRecord, runWrite, saveMasterRecord, type Session, type Shop } from '../src/services/shared';
 
 const SERVER_URL = 'https://server.test';
 const TOKEN = { token: 'test-token', expiresAt: '2030-01-01T00:00:00.000Z' };
@@ -46,6 +46,11 @@ export function activateTestShop(shop: Shop, license: Partial<CachedLicense> = {
   return storeLicense(shop, cachedLicenseSchema.parse({ ...ACTIVE_LICENSE, verifiedAt, ...license }));
 }
 
+export async function markRevoked(session: Session, deviceId: string) {
+  const device = await getMasterRecord(session.database.reader, 'device', deviceId);
+  await runWrite(session, (context) => saveMasterRecord(context, 'device', { ...device, isRevoked: true }));
+}
+
 type Handlers = Partial<Record<EndpointName, (request: HttpClientRequest) => unknown>>;
 
 /** A server whose `handlers` return a response body or throw an `ApiError`. By default the account is active. */
@@ -64,7 +69,7 @@ export function createFakeServer(overrides: Handlers = {}) {
   async function sendRequest(request: HttpClientRequest) {
     const name = findKey(
       ENDPOINTS,
-      ({ method, path }) => method === request.method && SERVER_URL + path === request.url,
+      ({ method, path }) => method === request.method && path === new URL(request.url).pathname,
     );
     requests.push({ ...request, name });
     try {

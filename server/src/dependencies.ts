@@ -26,7 +26,13 @@ export interface PaymentProvider {
   addRoutes?(router: Router): void;
 }
 
-export type InvoiceSource = { type: 'pdf'; content: Uint8Array } | { type: 'images'; pages: Uint8Array[] };
+export interface PdfSource {
+  type: 'pdf';
+  content: Uint8Array;
+  shopCurrency?: string;
+}
+
+export type InvoiceSource = PdfSource | { type: 'images'; pages: Uint8Array[] };
 
 export interface InvoiceReader {
   readInvoice(source: InvoiceSource, signal: AbortSignal): Promise<ScanResponse>;

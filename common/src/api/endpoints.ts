@@ -48,7 +48,7 @@ export const ENDPOINTS = {
   removeDevice: { method: 'POST', path: '/devices/remove', request: deviceIdRequestSchema, response: emptySchema },
   /** Owner only. Returns the pending payment if there is one. */
   createPayment: { method: 'POST', path: '/payments', request: paymentRequestSchema, response: paymentResponseSchema },
-  /** The body is `multipart/form-data`: see `SCAN_FILE_FIELD`. */
+  /** The body is `multipart/form-data`: see `SCAN_FILE_FIELD` and `scanQuerySchema`. */
   scan: { method: 'POST', path: '/scan', request: emptySchema, response: scanWithPagesSchema },
   assist: { method: 'POST', path: '/assist', request: assistRequestSchema, response: assistResponseSchema },
 } as const satisfies Record<string, Endpoint>;

@@ -7,6 +7,14 @@ export const SCAN_TIMEOUT_MS = 60_000;
 /** The `multipart/form-data` field that holds one PDF, or is repeated for each JPEG or PNG page in order. */
 export const SCAN_FILE_FIELD = 'file';
 
+/** The query string. `currency` is the shop's, which tells how to read 7.500 on an invoice that names none. */
+export const scanQuerySchema = z.object({
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/)
+    .optional(),
+});
+
 /** Amounts are in major units of the invoice's currency. */
 const amountSchema = z.number().nonnegative();
 
@@ -31,7 +39,7 @@ export const scanLineSchema = z.object({
   expiry: z.iso.date().nullable(),
 });
 
-/** A value that the invoice does not show is null. `lines` is empty if nothing could be read. */
+/** A value that the invoice does not show is null. */
 export const scanResponseSchema = z.object({
   invoiceNo: z.string().nullable(),
   date: z.iso.date().nullable(),
@@ -39,8 +47,12 @@ export const scanResponseSchema = z.object({
   /** An ISO 4217 code. */
   currency: z.string().nullable(),
   lines: z.array(scanLineSchema).max(SCAN_LIMITS.lineCount),
+  /** The negative lines of an invoice, or the lines of a credit note, with positive numbers. */
+  returnedLines: z.array(scanLineSchema).max(SCAN_LIMITS.lineCount).default([]),
   /** The discount on the whole invoice, in addition to the lines' discounts. */
   discount: amountSchema.nullable(),
+  /** Delivery and other charges on the whole invoice. */
+  freight: amountSchema.nullable().default(null),
   vat: amountSchema.nullable(),
   /** The printed total, including VAT. */
   total: amountSchema.nullable(),
@@ -53,6 +65,11 @@ export const scanWithPagesSchema = scanResponseSchema.extend({
 
 export type ScanLine = z.infer<typeof scanLineSchema>;
 export type ScanResponse = z.infer<typeof scanResponseSchema>;
+
+/** False if nothing could be read. */
+export function hasScanLines({ lines, returnedLines }: Pick<ScanResponse, 'lines' | 'returnedLines'>): boolean {
+  return lines.length + returnedLines.length > 0;
+}
 
 export function createScanLine(values: Pick<ScanLine, 'name' | 'qty' | 'unitPrice'> & Partial<ScanLine>): ScanLine {
   const { name, qty, unitPrice, ...optionalValues } = values;
@@ -80,7 +97,9 @@ export function createScanResponse(values: Partial<ScanResponse> = {}): ScanResp
     supplierName: null,
     currency: null,
     lines: [],
+    returnedLines: [],
     discount: null,
+    freight: null,
     vat: null,
     total: null,
     ...values,

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   advanceTime,
   countOutcomes,
@@ -95,6 +95,15 @@ describe('login codes', () => {
 });
 
 describe('rate limits', () => {
+  it('does not count a code that could not be sent', async () => {
+    const { client } = await startTestServer({
+      mailer: { sendLoginCode: vi.fn().mockRejectedValueOnce(new Error('refused')) },
+    });
+    await client.post('/auth/code').send({ email: EMAIL });
+
+    await client.post('/auth/code').send({ email: EMAIL }).expect(200);
+  });
+
   it('sends one code a minute to an address across two instances', async () => {
     const outcomes = await countOutcomes(await startTwoServers(), 6, ({ client }) =>
       client.post('/auth/code').send({ email: EMAIL }),

@@ -26,6 +26,9 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
     try {
       await mailer.sendLoginCode({ email, code, language });
     } catch (error) {
+      // Otherwise five retries during a mail outage would lock the address out for an hour.
+      await resendLimit.refundRequest(email);
+      await emailLimit.refundRequest(email);
       throw new ApiError('busy', {}, { cause: error });
     }
     return { expiresInSeconds: LOGIN_CODE_LIFETIME_MINUTES * 60, resendAfterSeconds: RESEND_INTERVAL_SECONDS };

@@ -42,8 +42,10 @@ export class ModelClient {
         { role: 'user', content: request.content },
       ],
     };
-    const { choices } = await runWithPermit(this.semaphore, () =>
-      this.client.chat.completions.create(body, { signal }),
+    const { choices } = await runWithPermit(
+      this.semaphore,
+      () => this.client.chat.completions.create(body, { signal }),
+      signal,
     );
     const [choice] = choices;
     if (!choice?.message.content || choice.finish_reason === 'length') {

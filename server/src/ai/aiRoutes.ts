@@ -1,12 +1,20 @@
 import type { Router } from '@koa/router';
-import { ApiError, assistResponseSchema, ENDPOINTS, MAX_QUESTION_LENGTH, scanResponseSchema } from '@retail/common/api';
+import {
+  ApiError,
+  assistResponseSchema,
+  ENDPOINTS,
+  hasScanLines,
+  MAX_QUESTION_LENGTH,
+  scanQuerySchema,
+  scanResponseSchema,
+} from '@retail/common/api';
 import { Semaphore } from 'es-toolkit';
 import type { Context } from 'koa';
 import { requireActiveLicense } from '../accounts/licenses';
 import { requireSession } from '../accounts/sessions';
 import { findGuideExcerpts } from '../assistant/findGuideExcerpts';
 import type { Dependencies } from '../dependencies';
-import { addEndpoint } from '../http/addEndpoint';
+import { addEndpoint, parseRequest } from '../http/addEndpoint';
 import { RateLimit } from '../http/RateLimit';
 import { createInvoiceSource } from '../scan/createInvoiceSource';
 import { encodePages } from '../scan/encodePages';
@@ -59,14 +67,15 @@ export function addAiRoutes(router: Router, dependencies: Dependencies): void {
       quotaName: 'scans',
       getResult: async () => {
         const files = await readUploadedFiles(context.req);
+        const { currency } = parseRequest(scanQuerySchema, context.query);
         return runWithTimeout(context.res, settings.SCAN_TIMEOUT_MS, async (signal) => {
-          const source = await createInvoiceSource(files, signal);
+          const source = await createInvoiceSource(files, signal, currency);
           const scan = scanResponseSchema.parse(await invoiceReader.readInvoice(source, signal));
-          if (source.type !== 'pdf' || scan.lines.length === 0) return scan;
+          if (source.type !== 'pdf' || !hasScanLines(scan)) return scan;
           return { ...scan, pageImages: await encodePages(source, signal) };
         });
       },
-      isSuccess: (scan) => scan.lines.length > 0,
+      isSuccess: hasScanLines,
     }),
   );
 

@@ -2,9 +2,30 @@ import { ApiError } from '@retail/common/api';
 import type { Semaphore } from 'es-toolkit';
 import type { ServerResponse } from 'node:http';
 
-/** Waits for a permit of `semaphore`, and holds it while `task` runs. */
-export async function runWithPermit<Result>(semaphore: Semaphore, task: () => Promise<Result>): Promise<Result> {
-  await semaphore.acquire();
+function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal | undefined): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    promise.then(resolve, reject);
+    signal?.throwIfAborted();
+    signal?.addEventListener('abort', () => reject(signal.reason as Error));
+  });
+}
+
+/**
+ * Waits for a permit of `semaphore`, and holds it while `task` runs. `signal` ends the wait, so that the queue does not
+ * keep the uploads of abandoned requests in memory.
+ */
+export async function runWithPermit<Result>(
+  semaphore: Semaphore,
+  task: () => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  const acquisition = semaphore.acquire();
+  try {
+    await rejectOnAbort(acquisition, signal);
+  } catch (error) {
+    void acquisition.then(() => semaphore.release());
+    throw error;
+  }
   try {
     return await task();
   } finally {
@@ -36,10 +57,7 @@ export async function runWithTimeout<Result>(
   );
   response.once('close', () => controller.abort());
   try {
-    return await new Promise<Result>((resolve, reject) => {
-      controller.signal.addEventListener('abort', () => reject(controller.signal.reason as Error));
-      task(controller.signal).then(resolve, reject);
-    });
+    return await rejectOnAbort(task(controller.signal), controller.signal);
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('busy', {}, { cause: error });
   } finally {

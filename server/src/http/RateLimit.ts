@@ -27,4 +27,8 @@ export class RateLimit {
       throw new ApiError('rateLimited', { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) });
     }
   }
+
+  async refundRequest(key: string): Promise<void> {
+    await this.limiter.reward(key);
+  }
 }

@@ -1,5 +1,6 @@
 import { createScanLine, type ScanLine, type ScanResponse } from '@retail/common/api';
 import { normalizeDigits } from '@retail/common/text';
+import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import type { ModelClient } from '../ai/ModelClient';
 import type { InvoiceReader, InvoiceSource } from '../dependencies';
@@ -20,7 +21,7 @@ const numberSchema = z.number().nullable();
 
 const replyLineSchema = z.object({
   name: z.string(),
-  qty: numberSchema,
+  qty: numberSchema.describe('Negative for returned goods'),
   unit: textSchema,
   unitPrice: numberSchema.describe('Before the discount of the line'),
   discountPercent: numberSchema,
@@ -34,12 +35,14 @@ const replyLineSchema = z.object({
 });
 
 const replySchema = z.object({
+  isCreditNote: z.boolean().describe('True for a credit note or a return invoice'),
   invoiceNo: textSchema,
   date: textSchema.describe('The Gregorian issue date as YYYY-MM-DD'),
   supplierName: textSchema.describe('The seller, not the customer'),
   currency: textSchema.describe('ISO 4217 code'),
   lines: z.array(replyLineSchema),
   discount: numberSchema.describe('The discount amount on the whole invoice, without the discounts of lines'),
+  freight: numberSchema.describe('Delivery and other charges that are not item rows'),
   vat: numberSchema.describe('The total VAT amount'),
   total: numberSchema.describe('Including VAT, without any previous balance'),
 });
@@ -55,32 +58,39 @@ export class ModelInvoiceReader implements InvoiceReader {
       { instructions: INSTRUCTIONS, content, replySchema, maxTokenCount: MAX_TOKEN_COUNT },
       signal,
     );
+    const [returnedLines, purchasedLines] = partition(
+      reply.lines,
+      ({ qty, unitPrice, lineTotal }) =>
+        reply.isCreditNote || [qty, unitPrice, lineTotal].some((value) => (value ?? 0) < 0),
+    );
     return {
       invoiceNo: normalizeCode(reply.invoiceNo),
       date: findDate(reply.date ?? '', 'dayFirst'),
       supplierName: reply.supplierName?.trim() || null,
       currency: reply.currency?.toUpperCase().match(/^[A-Z]{3}$/)?.[0] ?? null,
-      lines: reply.lines.flatMap((line) => convertLine(line) ?? []),
+      lines: purchasedLines.flatMap((line) => convertLine(line) ?? []),
+      returnedLines: returnedLines.flatMap((line) => convertLine(line) ?? []),
       discount: Math.abs(reply.discount ?? 0) || null,
-      vat: discardOutOfRange(reply.vat),
-      total: discardOutOfRange(reply.total),
+      freight: discardOutOfRange(reply.freight) || null,
+      vat: removeSign(reply.vat),
+      total: removeSign(reply.total),
     };
   }
 }
 
-/** Returns null for a row that is not a purchased item. */
+/** Returns null for a row that is not an item. */
 function convertLine(line: z.infer<typeof replyLineSchema>): ScanLine | null {
   const name = line.name.trim();
-  const quantity = line.qty ?? 1;
-  const listPrice = line.unitPrice ?? (line.lineTotal ?? 0) / quantity;
-  if (!name || quantity <= 0 || listPrice < 0) return null;
+  const quantity = Math.abs(line.qty ?? 1);
+  const listPrice = Math.abs(line.unitPrice ?? (line.lineTotal ?? 0) / quantity);
+  if (!name || quantity === 0) return null;
   const discount = Math.abs(line.discountAmount || (quantity * listPrice * (line.discountPercent ?? 0)) / 100);
   return createScanLine({
     name,
     // A price derived from `lineTotal` is already discounted.
     ...applyLineDiscount(quantity, listPrice, line.unitPrice === null ? 0 : discount),
     unit: line.unit?.trim() || null,
-    lineTotal: discardOutOfRange(line.lineTotal),
+    lineTotal: removeSign(line.lineTotal),
     bonusQty: discardOutOfRange(line.bonusQty),
     vatRate: discardOutOfRange(line.vatPercent, 100),
     barcode: normalizeCode(line.barcode),
@@ -91,6 +101,10 @@ function convertLine(line: z.infer<typeof replyLineSchema>): ScanLine | null {
 
 function normalizeCode(code: string | null): string | null {
   return normalizeDigits(code ?? '').trim() || null;
+}
+
+function removeSign(value: number | null): number | null {
+  return value === null ? null : Math.abs(value);
 }
 
 function discardOutOfRange(value: number | null, maximum = Infinity): number | null {

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_UBL_INVOICE } from '../../../common/test/sampleUblInvoice';
@@ -28,12 +29,14 @@ const REPLY_LINE = {
   expiry: '2028-02',
 };
 const REPLY = {
+  isCreditNote: false,
   invoiceNo: 'M-1',
   date: '2026-05-02',
   supplierName: 'مذخر الشفاء',
   currency: 'sar',
   lines: [REPLY_LINE],
   discount: null,
+  freight: null,
   vat: 27,
   total: 207,
 };
@@ -83,10 +86,13 @@ describe('without a model', () => {
     expect((await readInvoice(createPdfSource({ rows: TABLE_ROWS, attachment: '<other/>' }))).invoiceNo).toBe('T-1');
   });
 
-  it('reads no purchase lines from an embedded credit note', async () => {
+  it('reads the lines of an embedded credit note as returned', async () => {
     const attachment = SAMPLE_UBL_INVOICE.replace('>380<', '>381<');
 
-    expect((await readInvoice(createPdfSource({ attachment }))).lines).toEqual([]);
+    expect(await readInvoice(createPdfSource({ attachment }))).toMatchObject({
+      lines: [],
+      returnedLines: [{ qty: 20 }],
+    });
   });
 
   it.each([
@@ -108,7 +114,8 @@ describe('with a model', () => {
     const { scan } = await readWithModel(PHOTO);
 
     expect(scan).toEqual({
-      ...REPLY,
+      ...omit(REPLY, ['isCreditNote']),
+      returnedLines: [],
       currency: 'SAR',
       lines: [
         {
@@ -129,9 +136,18 @@ describe('with a model', () => {
     });
   });
 
+  it.each([
+    { variant: 'a negative line', fields: { lines: [{ ...REPLY_LINE, qty: -10 }] } },
+    { variant: 'the line of a credit note', fields: { isCreditNote: true } },
+  ])('reads $variant as returned', async ({ fields }) => {
+    const { scan } = await readWithModel(PHOTO, { ...REPLY, ...fields });
+
+    expect(scan).toMatchObject({ lines: [], returnedLines: [{ qty: 10, unitPrice: 18 }] });
+  });
+
   it('drops impossible values instead of failing', async () => {
     const lines = [
-      { ...REPLY_LINE, qty: -1 },
+      { ...REPLY_LINE, qty: 0 },
       { ...REPLY_LINE, vatPercent: 150 },
     ];
 

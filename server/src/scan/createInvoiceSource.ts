@@ -1,6 +1,6 @@
 import { ApiError, MAX_SCAN_UPLOAD_BYTES, SCAN_FILE_FIELD, SCAN_LIMITS } from '@retail/common/api';
 import { sumBy } from 'es-toolkit';
-import type { InvoiceSource } from '../dependencies';
+import type { InvoiceSource, PdfSource } from '../dependencies';
 import { validateImage } from './images';
 import { runPdfJob } from './pdf/runPdfJob';
 
@@ -8,7 +8,11 @@ import { runPdfJob } from './pdf/runPdfJob';
 const MAX_PDF_SIGNATURE_OFFSET = 1024;
 
 /** Checks `files` against `SCAN_LIMITS`. The type comes from the content, since pickers report unreliable MIME types. */
-export async function createInvoiceSource(files: Buffer[], signal: AbortSignal): Promise<InvoiceSource> {
+export async function createInvoiceSource(
+  files: Buffer[],
+  signal: AbortSignal,
+  shopCurrency?: string,
+): Promise<InvoiceSource> {
   const [firstFile] = files;
   if (!firstFile) throw new ApiError('invalidRequest', { field: SCAN_FILE_FIELD });
   if (sumBy(files, (file) => file.length) > MAX_SCAN_UPLOAD_BYTES) {
@@ -16,9 +20,10 @@ export async function createInvoiceSource(files: Buffer[], signal: AbortSignal):
   }
 
   const isPdf = files.length === 1 && firstFile.subarray(0, MAX_PDF_SIGNATURE_OFFSET).includes('%PDF-');
-  const pageCount = isPdf ? await runPdfJob('countPages', firstFile, signal) : files.length;
+  const pdf: PdfSource = { type: 'pdf', content: firstFile, shopCurrency };
+  const pageCount = isPdf ? await runPdfJob('countPages', pdf, signal) : files.length;
   if (pageCount > SCAN_LIMITS.pageCount) throw new ApiError('tooManyPages', { limit: SCAN_LIMITS.pageCount });
-  if (isPdf) return { type: 'pdf', content: firstFile };
+  if (isPdf) return pdf;
 
   for (const file of files) await validateImage(file);
   return { type: 'images', pages: files };

@@ -7,7 +7,7 @@ const cache = new WeakMap<InvoiceSource, string[]>();
 
 /** Decodes one photo at a time, which bounds memory. */
 async function createJpegs(source: InvoiceSource, signal: AbortSignal): Promise<Buffer[]> {
-  if (source.type === 'pdf') return runPdfJob('renderPages', source.content, signal);
+  if (source.type === 'pdf') return runPdfJob('renderPages', source, signal);
   const jpegs: Buffer[] = [];
   for (const page of source.pages) {
     signal.throwIfAborted();

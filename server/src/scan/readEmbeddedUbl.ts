@@ -1,6 +1,6 @@
 import { createScanLine, type ScanLine, type ScanResponse } from '@retail/common/api';
 import { readUblInvoice, UblError, type UblInvoice, type UblLine } from '@retail/common/ubl';
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { applyLineDiscount } from './linePrices';
 
 /** Converts the first attachment that is a valid UBL document. */
@@ -15,10 +15,18 @@ export function readEmbeddedUbl(attachments: Iterable<Uint8Array>): ScanResponse
   return null;
 }
 
+/** True if returned goods have positive amounts. */
+function hasInvertedSigns({ type, totals }: UblInvoice): boolean {
+  return type === 'creditNote' && !totals.taxInclusiveAmount.startsWith('-');
+}
+
 function convertInvoice(invoice: UblInvoice): ScanResponse {
-  // A scan becomes a purchase, so credited goods must not be returned as its lines.
-  const purchasedLines = invoice.lines.filter(
-    (line) => invoice.type === 'invoice' && Number(line.quantity) > 0 && Number(line.netAmount) >= 0,
+  // The final invoice repeats the amounts of an advance invoice.
+  const itemLines = invoice.type === 'advanceInvoice' ? [] : invoice.lines.filter(({ quantity }) => quantity !== '0');
+  const [returnedLines, purchasedLines] = partition(
+    itemLines,
+    ({ netAmount, quantity }) =>
+      (netAmount === '0' ? quantity : netAmount).startsWith('-') !== hasInvertedSigns(invoice),
   );
   return {
     invoiceNo: invoice.number,
@@ -26,15 +34,17 @@ function convertInvoice(invoice: UblInvoice): ScanResponse {
     supplierName: invoice.supplier.name,
     currency: invoice.currency,
     lines: purchasedLines.map(convertLine),
+    returnedLines: returnedLines.map(convertLine),
     discount: Math.abs(Number(invoice.totals.allowanceAmount)) || null,
+    freight: Math.abs(Number(invoice.totals.chargeAmount)) || null,
     vat: Math.abs(Number(invoice.totals.taxAmount)),
     total: Math.abs(Number(invoice.totals.taxInclusiveAmount)),
   };
 }
 
 function convertLine(line: UblLine): ScanLine {
-  const quantity = Number(line.quantity);
-  const netAmount = Number(line.netAmount);
+  const quantity = Math.abs(Number(line.quantity));
+  const netAmount = Math.abs(Number(line.netAmount));
   const discount = sumBy(line.allowanceCharges, ({ isCharge, amount }) => (isCharge ? 0 : Math.abs(Number(amount))));
   // UBL gives no quantity for each of several lots.
   const lot = line.lots.length === 1 ? line.lots[0] : undefined;

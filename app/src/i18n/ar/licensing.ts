@@ -76,7 +76,7 @@ export const licensing = {
     activationRequired: 'هذه الميزة تحتاج إلى النسخة المفعّلة. يفعّلها المالك من الإعدادات.',
     serverUnavailable: 'تعذّر الوصول إلى الخدمة. حاول لاحقاً.',
     serverBusy: 'الخدمة مشغولة. أعد المحاولة بعد قليل.',
-    serverRateLimited: 'محاولات كثيرة. انتظر {{retryAfterSeconds}} ثانية ثم أعد المحاولة.',
+    serverRateLimited: 'محاولات كثيرة. انتظر ثم أعد المحاولة. الدقائق المتبقية: {{minuteCount}}.',
     invalidEmail: 'اكتب بريداً صحيحاً مثل name@example.com',
     invalidLoginCode: 'اكتب الأرقام الستة التي وصلتك بالبريد.',
     wrongLoginCode: 'الرمز غير صحيح. المحاولات المتبقية: {{remainingAttempts}}.',

@@ -74,7 +74,7 @@ export const licensing = {
     activationRequired: 'This needs the activated version. The owner can activate it in Settings.',
     serverUnavailable: 'The service cannot be reached. Try later.',
     serverBusy: 'The service is busy. Try again in a moment.',
-    serverRateLimited: 'Too many attempts. Wait {{retryAfterSeconds}} s, then try again.',
+    serverRateLimited: 'Too many attempts. Try again in {{minuteCount}} min.',
     invalidEmail: 'Enter an address such as name@example.com.',
     invalidLoginCode: 'Enter the six digits from the e-mail.',
     wrongLoginCode: 'The code is wrong. Attempts left: {{remainingAttempts}}.',

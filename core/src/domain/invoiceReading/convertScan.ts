@@ -1,9 +1,23 @@
-import { matchPrintedTotal, type ScanLine, type ScanResponse } from '@retail/common/api';
+import {
+  calculateScanSubtotal,
+  matchPrintedTotal,
+  type Language,
+  type ScanLine,
+  type ScanResponse,
+} from '@retail/common/api';
 import Big from 'big.js';
-import { supplierInvoiceSchema, type SupplierInvoice, type SupplierInvoiceInput } from './supplierInvoice';
+import { compact } from 'es-toolkit';
+import { findStandardUnit } from '../units';
+import {
+  CHARGE_NAMES,
+  supplierInvoiceSchema,
+  type SupplierInvoice,
+  type SupplierInvoiceInput,
+} from './supplierInvoice';
 
 /** Removes floating-point noise, and keeps the digits of a price that was derived from a line total. */
 const MAX_DECIMAL_COUNT = 8;
+const VAT_TOLERANCE = 0.05;
 
 function toDecimal(value: number): string {
   return new Big(value).round(MAX_DECIMAL_COUNT).toFixed();
@@ -13,12 +27,18 @@ function toOptionalDecimal(value: number | null): string | null {
   return value === null ? null : toDecimal(value);
 }
 
-function convertLine(line: ScanLine): SupplierInvoiceInput['lines'][number] {
+/** Translates a unit's standard code, such as `C62`, and keeps any other text as printed. */
+function getUnitName(unit: string | null, language: Language): string | null {
+  const standardUnit = findStandardUnit(unit ?? '');
+  return standardUnit && /^[A-Z\d]+$/.test(unit ?? '') ? standardUnit[language] : unit;
+}
+
+function convertLine(line: ScanLine, language: Language, isReversed: boolean): SupplierInvoiceInput['lines'][number] {
   const listPrice = line.discount === null ? null : line.listPrice;
   return {
     name: line.name,
     barcode: line.barcode,
-    unitName: line.unit,
+    unitName: getUnitName(line.unit, language),
     quantity: toDecimal(line.qty),
     bonusQuantity: toOptionalDecimal(line.bonusQty),
     unitPrice: toDecimal(listPrice ?? line.unitPrice),
@@ -27,18 +47,40 @@ function convertLine(line: ScanLine): SupplierInvoiceInput['lines'][number] {
     vatRate: toOptionalDecimal(line.vatRate),
     lotNumber: line.lotNo,
     expiryDate: line.expiry,
+    isReversed,
   };
 }
 
-export function convertScan(scan: ScanResponse): SupplierInvoice {
+/** The rate of the freight, if the printed VAT is a whole percentage of an amount that includes it. */
+function inferFreightVatRate({ vat, total }: ScanResponse): string | null {
+  if (!vat || !total || total <= vat) return null;
+  const rate = Math.round((100 * vat) / (total - vat));
+  return Math.abs(((total - vat) * rate) / 100 - vat) <= VAT_TOLERANCE ? String(rate) : null;
+}
+
+export function convertScan(scan: ScanResponse, language: Language): SupplierInvoice {
+  const isCreditNote = scan.lines.length === 0 || calculateScanSubtotal(scan).lt(0);
+  const { discount, freight } = scan;
   return supplierInvoiceSchema.parse({
+    isCreditNote,
     number: scan.invoiceNo,
     date: scan.date,
     currency: scan.currency,
     supplier: { name: scan.supplierName },
     pricesIncludeVat: matchPrintedTotal(scan) === 'pricesIncludeVat',
-    lines: scan.lines.map(convertLine),
-    adjustments: scan.discount ? [{ isCharge: false, amount: toDecimal(scan.discount) }] : [],
+    lines: [
+      ...scan.lines.map((line) => convertLine(line, language, isCreditNote)),
+      ...scan.returnedLines.map((line) => convertLine(line, language, !isCreditNote)),
+    ],
+    adjustments: compact([
+      discount && { isCharge: false, amount: toDecimal(discount) },
+      freight && {
+        isCharge: true,
+        amount: toDecimal(freight),
+        vatRate: inferFreightVatRate(scan),
+        reason: CHARGE_NAMES[language],
+      },
+    ]),
     vat: toOptionalDecimal(scan.vat),
     total: toOptionalDecimal(scan.total),
   } satisfies SupplierInvoiceInput);

@@ -35,12 +35,14 @@ export const supplierLineSchema = z.object({
 });
 export type SupplierLine = z.output<typeof supplierLineSchema>;
 
+/** Names the line that a charge with VAT becomes. */
+export const CHARGE_NAMES = { ar: 'مصاريف إضافية', en: 'Additional charges' };
+
 /** An allowance or a charge on the whole invoice. */
 const adjustmentSchema = z.object({
   isCharge: z.boolean(),
   amount: decimalSchema,
   vatRate: optionalDecimalSchema,
-  /** Names the line that a charge with VAT becomes. */
   reason: z.string().default('—'),
 });
 export type InvoiceAdjustment = z.output<typeof adjustmentSchema>;

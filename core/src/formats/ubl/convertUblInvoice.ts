@@ -3,10 +3,9 @@ import type { UblInvoice, UblLine } from '@retail/common/ubl';
 import Big from 'big.js';
 import { compact, partition, uniq } from 'es-toolkit';
 import { deriveUnitPrice, positiveDecimalField, toMajorUnits, type CurrencyScale } from '../../domain';
-import type { SupplierInvoiceInput } from '../../domain/invoiceReading';
+import { CHARGE_NAMES, type SupplierInvoiceInput } from '../../domain/invoiceReading';
 import { findStandardUnit } from '../../domain/units';
 import { allocateUblTotal, type AllocatedLine } from './allocateUblTotal';
-import { UBL_LABELS } from './labels';
 import { UNIT_PROPERTIES } from './splitLineByLot';
 
 type SupplierLineInput = SupplierInvoiceInput['lines'][number];
@@ -41,7 +40,7 @@ export function convertUblInvoice(
   function convertLine({ line, vatRate, amount }: AllocatedLine, isReversed: boolean): SupplierLineInput {
     const goods = line
       ? describeGoods(line, language)
-      : { name: UBL_LABELS[language].chargeName, quantity: '1', isService: true };
+      : { name: CHARGE_NAMES[language], quantity: '1', isService: true };
     // The review shows what the list price exceeds `amount` by as a discount, which a return cannot have.
     const keepsListPrice = !isReturn && !isReversed && !pricesIncludeVat;
     const listPrice = line?.price && keepsListPrice ? new Big(line.price).div(line.baseQuantity).abs() : null;

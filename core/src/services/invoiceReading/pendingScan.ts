@@ -1,4 +1,11 @@
-import { MAX_SCAN_UPLOAD_BYTES, SCAN_FILE_FIELD, SCAN_LIMITS, SCAN_TIMEOUT_MS } from '@retail/common/api';
+import {
+  hasScanLines,
+  languageSchema,
+  MAX_SCAN_UPLOAD_BYTES,
+  SCAN_FILE_FIELD,
+  SCAN_LIMITS,
+  SCAN_TIMEOUT_MS,
+} from '@retail/common/api';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, idSchema } from '../../domain';
@@ -48,22 +55,27 @@ export const removeScanFile = defineCommand({
 /** Uploads the captured pages and returns the ID of their review. After a failure the pages remain. */
 export const readInvoice = defineServerCommand({
   permission: 'ai.scan',
-  inputSchema: z.void(),
-  async run(context): Promise<string> {
+  inputSchema: languageSchema.default('ar'),
+  async run(context, language): Promise<string> {
     requirePermission(context.user, 'purchases.manage');
     await requireActivation(context);
     const files = await listPendingFiles(context.db);
     if (files.length === 0) throw new BusinessRuleError('scanFileUnsupported');
-    const { businessId } = await getShopSettings(context.db);
+    const { businessId, baseCurrency } = await getShopSettings(context.db);
     const uploads = files.map((file) => ({
       fieldName: SCAN_FILE_FIELD,
       path: getScanFilePath(context.platform.files, businessId, file),
       mimeType: SCAN_MIME_TYPES[file.type],
     }));
 
-    const scan = await callServerWithToken(context, 'scan', {}, { files: uploads, serverTimeoutMs: SCAN_TIMEOUT_MS });
-    if (scan.lines.length === 0) throw new BusinessRuleError('scanHasNoLines');
-    const review = await buildReview(context, convertScan(scan), files);
+    const scan = await callServerWithToken(
+      context,
+      'scan',
+      {},
+      { files: uploads, queryString: `?currency=${baseCurrency}`, serverTimeoutMs: SCAN_TIMEOUT_MS },
+    );
+    if (!hasScanLines(scan)) throw new BusinessRuleError('scanHasNoLines');
+    const review = await buildReview(context, convertScan(scan, language), files);
     await runWrite(context.session, async (writeContext) => {
       const pages = await writePageImages(writeContext, scan.pageImages ?? []);
       await writeReview(writeContext, { ...review, files: [...files, ...pages] });

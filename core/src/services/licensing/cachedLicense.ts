@@ -1,4 +1,4 @@
-import { compact, maxBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import type { Db } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import {
@@ -33,10 +33,10 @@ async function readLicenseStatus({ db, platform }: LicenseContext): Promise<Lice
     await findSyncedLicense(db),
     await findSecureValue(platform, LICENSE_KEY, cachedLicenseSchema),
   ]);
-  return calculateLicenseStatus(maxBy(copies, ({ verifiedAt }) => verifiedAt) ?? null, {
-    trialStartedAt: (await getShopSettings(db)).createdAt,
-    now: platform.clock.now(),
-  });
+  const now = platform.clock.now();
+  // Not the latest copy: a device whose clock is ahead would end the grace period of every other device.
+  const license = minBy(copies, ({ verifiedAt }) => Math.abs(now - verifiedAt)) ?? null;
+  return calculateLicenseStatus(license, { trialStartedAt: (await getShopSettings(db)).createdAt, now });
 }
 
 export async function storeLicense(shop: Shop, license: CachedLicense): Promise<void> {

@@ -1,7 +1,13 @@
 import { ApiError } from '@retail/common/api';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { registerCleanup } from '../../../test/cleanup';
-import { activateTestShop, ACTIVE_LICENSE, createFakeServer, signInToFakeServer } from '../../../test/licenseFixtures';
+import {
+  activateTestShop,
+  ACTIVE_LICENSE,
+  createFakeServer,
+  markRevoked,
+  signInToFakeServer,
+} from '../../../test/licenseFixtures';
 import { addDevice, copyMissingData, readCollection } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { askAssistant } from '../assistant';
@@ -26,6 +32,17 @@ it('activates a second business on the same phone', async () => {
   await activateTestShop(session);
 
   expect(await getLicenseStatus({ ...secondShop, userId: session.userId })).toMatchObject({ state: 'active' });
+});
+
+it('stays active when a paired device verified the licence with its clock a year ahead', async () => {
+  const session = await createTestSession();
+  await activateTestShop(session);
+  const device = await addDevice(session);
+  await activateTestShop(device, { verifiedAt: Date.parse('2028-04-15') });
+
+  await copyMissingData(device, session);
+
+  expect(await getLicenseStatus(session)).toMatchObject({ state: 'active' });
 });
 
 it("keeps the owner's token out of synced data", async () => {
@@ -96,6 +113,34 @@ describe('refreshAccountIfDue', () => {
     await refreshAccountIfDue(session, undefined, { server: createFakeServer() });
 
     expect(await getLicenseStatus(session)).toMatchObject({ state: 'active' });
+  });
+
+  it('keeps the token of a sign-in that happens during the refresh', async () => {
+    const session = await createTestSession();
+    const expiresAt = '2030-01-01T00:00:00.000Z';
+    const server = await signInToFakeServer(session, {
+      async refreshToken() {
+        await signInToFakeServer(session, { signIn: () => ({ token: 'new-account', expiresAt }) });
+        return { token: 'old-account', expiresAt };
+      },
+    });
+    session.platform.clock.setLocalTime('2027-04-25T09:00');
+
+    await refreshAccountIfDue(session, undefined, { server });
+
+    expect(server.requests.at(-1).headers.Authorization).toBe('Bearer new-account');
+  });
+
+  it('removes an unpaired phone on which the owner had signed in', async () => {
+    const session = await createTestSession();
+    const { deviceId } = await addDevice(session);
+    await markRevoked(session, deviceId);
+    const removeDevice = vi.fn(() => ({}));
+    const devices = [{ deviceId, deviceName: 'B', registeredAt: '2027-01-01T00:00:00.000Z' }];
+
+    await signInToFakeServer(session, { listDevices: () => ({ devices }), removeDevice });
+
+    expect(removeDevice).toHaveBeenCalledWith(expect.objectContaining({ body: JSON.stringify({ deviceId }) }));
   });
 
   it('keeps the cached licence when the server is unreachable', async () => {

@@ -1,10 +1,12 @@
-import type { DeviceRequest } from '@retail/common/api';
+import type { DeviceRequest, DevicesResponse } from '@retail/common/api';
 import { z } from 'zod';
 import type { Device } from '../../domain';
 import { getFeatureSetting, listMasterRecords, runWrite, saveFeatureSetting, type ServiceContext } from '../shared';
 import type { ServerContext } from './serverCommand';
 import { ignoreRefusal } from './serverRequests';
 import { callServerWithToken, findDeviceToken, saveDeviceToken } from './tokens';
+
+type Account = DevicesResponse & { accountId: string };
 
 /** Marks a device that the owner removed from the account, which is not registered again automatically. */
 function getRemovalSettingName(deviceId: string): string {
@@ -32,10 +34,10 @@ export async function removeFromAccount(context: ServerContext, deviceId: string
   await saveDeviceToken(context.session, deviceId, null);
 }
 
-/** The paired devices that need a token of this account, and the unpaired ones that still have one. */
+/** The paired devices that need a token of this account, and the unpaired ones that the account still has. */
 export async function listDeviceChanges(
   { db, deviceId, platform }: ServiceContext,
-  accountId: string,
+  { accountId, devices }: Account,
 ): Promise<{ additions: Device[]; removals: Device[] }> {
   const additions: Device[] = [];
   const removals: Device[] = [];
@@ -44,15 +46,18 @@ export async function listDeviceChanges(
     const token = await findDeviceToken(db, device.id);
     const hasValidToken = token?.accountId === accountId && Date.parse(token.expiresAt) > platform.clock.now();
     const isRemoved = await getFeatureSetting(db, getRemovalSettingName(device.id), z.boolean().default(false));
-    if (device.isRevoked && token) removals.push(device);
+    // A lost phone on which the owner signed in has no device token, and an owner token that only removal revokes.
+    if (device.isRevoked && (token || devices.some(({ deviceId: id }) => id === device.id))) removals.push(device);
     if (!device.isRevoked && !hasValidToken && !isRemoved) additions.push(device);
   }
   return { additions, removals };
 }
 
-export async function updateDeviceTokens(context: ServerContext, accountId: string): Promise<void> {
-  const { additions, removals } = await listDeviceChanges(context, accountId);
+/** Returns false if there was nothing to change. */
+export async function updateDeviceTokens(context: ServerContext, account: Account): Promise<boolean> {
+  const { additions, removals } = await listDeviceChanges(context, account);
   for (const { id } of removals) await removeFromAccount(context, id);
   // A device beyond the limit stays in the overview's `unregisteredDevices`.
-  for (const device of additions) await registerWithAccount(context, device, accountId).catch(ignoreRefusal);
+  for (const device of additions) await registerWithAccount(context, device, account.accountId).catch(ignoreRefusal);
+  return additions.length + removals.length > 0;
 }

@@ -1,4 +1,4 @@
-import type { LicenseResponse } from '@retail/common/api';
+import type { DevicesResponse, LicenseResponse } from '@retail/common/api';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { cachedLicenseSchema } from '../../domain/licensing';
@@ -9,6 +9,15 @@ import { defineServerCommand, type ServerContext } from './serverCommand';
 import { ignoreRefusal } from './serverRequests';
 import { callServerWithToken, findOwnerToken, findOwnToken, refreshOwnToken } from './tokens';
 
+async function loadDevices(
+  context: ServerContext,
+  { accountId, isDeviceRegistered }: LicenseResponse,
+): Promise<DevicesResponse['devices']> {
+  const { devices } = await callServerWithToken(context, 'listDevices', {});
+  const hasChanged = isDeviceRegistered && (await updateDeviceTokens(context, { accountId, devices }));
+  return hasChanged ? (await callServerWithToken(context, 'listDevices', {})).devices : devices;
+}
+
 async function loadAccount(context: ServerContext): Promise<LicenseResponse> {
   const { session, platform } = context;
   const license = await callServerWithToken(context, 'getLicense', {});
@@ -17,8 +26,7 @@ async function loadAccount(context: ServerContext): Promise<LicenseResponse> {
     await storeLicense(session, cachedLicenseSchema.parse({ ...license, verifiedAt: refreshedAt }));
 
   const isOwner = (await findOwnerToken(platform)) !== null;
-  if (isOwner && license.isDeviceRegistered) await updateDeviceTokens(context, license.accountId);
-  const { devices } = isOwner ? await callServerWithToken(context, 'listDevices', {}) : { devices: [] };
+  const devices = isOwner ? await loadDevices(context, license) : [];
   await saveAccountState(session, { license, devices, refreshedAt });
   return license;
 }
@@ -28,8 +36,8 @@ async function isRefreshDue(context: ServerContext): Promise<boolean> {
   const state = await findAccountState(context.db);
   if (!state || state.license.payment?.status === 'pending') return true;
   if (Math.abs(context.platform.clock.now() - state.refreshedAt) >= millisecondsInDay) return true;
-  if (!(await findOwnerToken(context.platform))) return false;
-  const { additions, removals } = await listDeviceChanges(context, state.license.accountId);
+  if (!state.license.isDeviceRegistered || !(await findOwnerToken(context.platform))) return false;
+  const { additions, removals } = await listDeviceChanges(context, { ...state.license, devices: state.devices });
   return removals.length > 0 || (additions.length > 0 && state.devices.length < state.license.deviceLimit);
 }
 

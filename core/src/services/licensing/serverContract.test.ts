@@ -3,10 +3,10 @@ import { sendWebhook } from '../../../../server/dev/createFakePaymentProvider';
 import { startDevServer } from '../../../../server/dev/startDevServer';
 import { createTestSchema } from '../../../../server/test/testDatabase';
 import { registerCleanup } from '../../../test/cleanup';
+import { markRevoked } from '../../../test/licenseFixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { askAssistant } from '../assistant';
-import { getMasterRecord, runWrite, saveMasterRecord } from '../shared';
 import {
   addAccountDevice,
   getAccountOverview,
@@ -120,8 +120,7 @@ it('registers a waiting device in place of one that the owner removes', async ()
 it('revokes the token of an unpaired device', async () => {
   const { owner, call, pairDevice } = await createPaidShop();
   const device = await pairDevice('B');
-  const record = await getMasterRecord(owner.database.reader, 'device', device.deviceId);
-  await runWrite(owner, (context) => saveMasterRecord(context, 'device', { ...record, isRevoked: true }));
+  await markRevoked(owner, device.deviceId);
 
   await refreshAccountIfDue(owner, undefined, call);
 

@@ -48,13 +48,16 @@ export interface RequestOptions extends Pick<HttpClientRequest, 'signal' | 'onUp
   token?: string;
   /** Sent instead of the JSON body. */
   files?: UploadedFile[];
+  /** Starts with `?`. */
+  queryString?: string;
   serverTimeoutMs?: number;
 }
 
 function buildRefusal(responseBody: unknown): BusinessRuleError {
   const { data } = errorResponseSchema.safeParse(responseBody);
   if (!data) return new BusinessRuleError('serverUnavailable');
-  const { error, field, ...parameters } = data;
+  const { error, field, retryAfterSeconds, ...details } = data;
+  const parameters = error === 'rateLimited' ? { minuteCount: Math.ceil((retryAfterSeconds || 1) / 60) } : details;
   return new BusinessRuleError(ERROR_CODES[error], parameters, LOGIN_CODE_ERRORS.includes(error) ? 'code' : undefined);
 }
 
@@ -63,7 +66,7 @@ export async function callServer<Name extends EndpointName>(
   { serverUrl, httpClient }: Server,
   name: Name,
   request: EndpointRequest<Name>,
-  { token, files, serverTimeoutMs = 0, ...options }: RequestOptions = {},
+  { token, files, queryString = '', serverTimeoutMs = 0, ...options }: RequestOptions = {},
 ): Promise<EndpointResponse<Name>> {
   if (serverUrl === null) throw new BusinessRuleError('serverUnavailable');
   const { method, path, response: responseSchema } = ENDPOINTS[name];
@@ -74,7 +77,7 @@ export async function callServer<Name extends EndpointName>(
   };
   const idleTimeoutMs = serverTimeoutMs + NETWORK_TIMEOUT_MS;
   const response = await httpClient
-    .sendRequest({ ...options, method, url: serverUrl + path, headers, body, idleTimeoutMs })
+    .sendRequest({ ...options, method, url: serverUrl + path + queryString, headers, body, idleTimeoutMs })
     .catch(() => Promise.reject(new BusinessRuleError('serverUnavailable')));
 
   const [, responseBody] = attempt((): unknown => JSON.parse(response.body));

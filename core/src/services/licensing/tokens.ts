@@ -51,7 +51,7 @@ export async function callServerWithToken<Name extends EndpointName>(
   context: ServerContext,
   name: Name,
   request: EndpointRequest<Name>,
-  options: Pick<RequestOptions, 'files' | 'serverTimeoutMs'> = {},
+  options: Pick<RequestOptions, 'files' | 'queryString' | 'serverTimeoutMs'> = {},
 ): Promise<EndpointResponse<Name>> {
   const { server, session, platform, deviceId, signal, onUploadProgress } = context;
   const ownToken = await findOwnToken(context);
@@ -68,9 +68,10 @@ export async function callServerWithToken<Name extends EndpointName>(
 }
 
 export async function refreshOwnToken(context: ServerContext): Promise<void> {
-  const refreshedToken = await callServerWithToken(context, 'refreshToken', {});
   const ownToken = await findOwnToken(context);
-  if (!ownToken) return;
+  const refreshedToken = await callServerWithToken(context, 'refreshToken', {});
+  // The owner can sign out, or in to another account, during the request.
+  if (!ownToken || (await findOwnToken(context))?.token !== ownToken.token) return;
   if ('email' in ownToken) await saveOwnerToken(context.platform, { ...ownToken, ...refreshedToken });
   else await saveDeviceToken(context.session, context.deviceId, { ...ownToken, ...refreshedToken });
 }

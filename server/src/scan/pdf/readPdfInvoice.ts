@@ -4,9 +4,12 @@ import { readTextLayer } from '../textLayer/readTextLayer';
 import { extractPageContent } from './extractPageContent';
 import type { PdfDocument } from './PdfDocument';
 
-export function readPdfInvoice(document: PdfDocument): ScanResponse {
+export function readPdfInvoice(document: PdfDocument, shopCurrency?: string): ScanResponse {
   return (
     readEmbeddedUbl(document.readAttachments()) ??
-    readTextLayer(document.mapPages((page) => extractPageContent(document, page)))
+    readTextLayer(
+      document.mapPages((page) => extractPageContent(document, page)),
+      shopCurrency,
+    )
   );
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@retail/common/api';
 import { Semaphore } from 'es-toolkit';
 import { fork } from 'node:child_process';
 import { runWithPermit } from '../../ai/concurrency';
+import type { PdfSource } from '../../dependencies';
 import type { PdfJobName, PdfJobReply, PdfJobRequest, PdfJobResult } from './pdfProcess';
 
 const MAX_PROCESS_COUNT = 2;
@@ -15,17 +16,16 @@ class PdfProcessError extends Error {}
 /** Runs a job in a child process. Unlike a worker thread, a process can have a limit on WebAssembly memory. */
 export async function runPdfJob<Name extends PdfJobName>(
   name: Name,
-  content: Uint8Array,
+  source: PdfSource,
   signal: AbortSignal,
 ): Promise<PdfJobResult<Name>> {
-  const reply = await runWithPermit(semaphore, () => requestReply({ name, content }, signal));
+  const reply = await runWithPermit(semaphore, () => requestReply({ name, source }, signal), signal);
   if ('error' in reply) throw new ApiError('unreadableFile', {}, { cause: reply.error });
   return reply.result as PdfJobResult<Name>;
 }
 
 function requestReply(request: PdfJobRequest, signal: AbortSignal): Promise<PdfJobReply> {
   return new Promise((resolve, reject) => {
-    signal.throwIfAborted();
     const child = fork(new URL('./pdfProcess.ts', import.meta.url), {
       execArgv: ['--import', 'tsx', ...MEMORY_FLAGS],
       cwd: import.meta.dirname,

@@ -22,6 +22,11 @@ export class TermList {
     return this.splitText(text)?.before === '';
   }
 
+  isWholeOf(text: string): boolean {
+    const parts = this.splitText(text);
+    return parts?.before === '' && parts.after === '';
+  }
+
   /** Returns the normalized text around the first match. */
   splitText(text: string): { before: string; after: string } | null {
     const match = this.pattern.exec(normalizeSearchText(text));

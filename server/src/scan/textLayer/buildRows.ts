@@ -11,6 +11,8 @@ const GAPS_WITHOUT_SPACES = { word: 0.15, cell: 0.7 };
 // In points.
 const POSITION_TOLERANCE = 0.1;
 
+const PRODUCT = /^[\d.,٫٬]+ ([×xX*@]) [\d.,٫٬]+$/;
+
 /** Rebuilds text by position, because the order of glyphs in a PDF is arbitrary. */
 export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
   return pages.flatMap(({ glyphs, shapes }, pageIndex) => {
@@ -20,6 +22,7 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
       const baseline = median(rowGlyphs.map((glyph) => glyph.baseline));
       const fontSize = median(rowGlyphs.map((glyph) => glyph.fontSize));
       const cells = splitIntoCells(rowGlyphs, minimumGaps.cell, findBorders(shapes, baseline, fontSize))
+        .flatMap(splitProduct)
         .map((cellGlyphs) => buildCell(cellGlyphs, minimumGaps.word, isRightToLeft))
         .filter((cell) => cell.text !== '');
       return cells.length > 0 ? { cells, pageIndex, baseline, fontSize } : [];
@@ -74,6 +77,13 @@ function splitIntoCells(rowGlyphs: Glyph[], cellGap: number, borders: number[]):
     (previous, next) =>
       measureGlyphGap(previous, next) > cellGap || borders.some((x) => x > getCenter(previous) && x < getCenter(next)),
   );
+}
+
+/** A receipt prints the quantity and the price as "2 × 34.50". Without the spaces, it is the size of a pack. */
+function splitProduct(glyphs: Glyph[]): Glyph[][] {
+  const texts = glyphs.map(normalizeGlyphText);
+  const sign = PRODUCT.exec(texts.join('').trim())?.[1];
+  return sign ? [glyphs.slice(0, texts.indexOf(sign)), glyphs.slice(texts.indexOf(sign) + 1)] : [glyphs];
 }
 
 function buildCell(glyphs: Glyph[], wordGap: number, isRightToLeft: boolean): Cell {

@@ -14,6 +14,7 @@ export type ColumnRole =
   | 'barcode'
   | 'lot'
   | 'expiry'
+  | 'lotAndExpiry'
   | 'ignored'
   | 'unknown';
 
@@ -87,6 +88,7 @@ const TERMS_BY_ROLE: [ColumnRole, TermList][] = [
 
 export function classifyHeading(heading: string): ColumnRole {
   const subject = removeQualifier(heading);
+  if (LOT_TERMS.isIn(subject) && EXPIRY_TERMS.isIn(subject)) return 'lotAndExpiry';
   return TERMS_BY_ROLE.find(([, terms]) => terms.isIn(subject))?.[0] ?? 'unknown';
 }
 

@@ -1,6 +1,6 @@
 import { groupBy, meanBy, partition, sortBy, takeRightWhile } from 'es-toolkit';
 import { findDate, findExpiryDate } from '../dates';
-import type { Column, ColumnRole, Table } from './columns';
+import { hasRole, type Column, type ColumnRole, type Table } from './columns';
 import { groupCellsByColumn, measureOverlap, mergeSpans, type Cell, type Row } from './geometry';
 import { roundsTo } from './lineAmounts';
 import { BARCODE_PATTERN } from './lineDetails';
@@ -51,6 +51,8 @@ export function inferTable(document: TextDocument, headedColumns: Column[]): Tab
     ...mergeSpans(cells),
     role: rolesByGroup.get(cells) ?? findHeadedRole(headedColumns, cells) ?? classifyValues(document, cells),
   }));
+  // On a receipt, each name has a row of its own, across the columns.
+  if (!hasRole(columns, 'name') && !hasRole(columns, 'unknown')) columns.push({ ...mergeSpans(columns), role: 'name' });
   return { columns, rows: document.rows.slice(findTableStart(document.rows, productRows[0])) };
 }
 

@@ -88,7 +88,13 @@ function listReadings({ quantities, prices, discounts }: LineNumbers): Reading[]
       ])
       .map((discount) => ({ ...reading, discount })),
   );
-  return [...discountedReadings, ...readings];
+  // Several rates apply one after another.
+  const remainingFraction = discounts.reduce((fraction, { value }) => fraction * (1 - Math.abs(value) / 100), 1);
+  const chainedReadings = readings.map((reading) => ({
+    ...reading,
+    discount: getNetAmount(reading) * (1 - remainingFraction),
+  }));
+  return [...discountedReadings, ...(discounts.length > 1 ? chainedReadings : []), ...readings];
 }
 
 /** A number without a percent sign can be an amount or a rate. */

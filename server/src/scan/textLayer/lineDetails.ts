@@ -1,6 +1,8 @@
 import type { ScanLine } from '@retail/common/api';
+import { partition } from 'es-toolkit';
 import { findExpiryDate } from '../dates';
 import { EXPIRY_TERMS, LOT_TERMS, type Column, type ColumnRole } from './columns';
+import type { Cell } from './geometry';
 import { findCode } from './labelledValues';
 import { listColumnCells, type TableEntry } from './tableEntries';
 import type { TextDocument } from './textDocument';
@@ -17,17 +19,32 @@ export function readLineDetails(
   const listTexts = (...roles: ColumnRole[]): string[] =>
     columns
       .filter((column) => roles.includes(column.role))
-      .flatMap((column) => listColumnCells(entry.rows, columns, column))
-      .map((cell) => cell.text)
+      .flatMap((column) => joinWrappedCodes(listColumnCells(entry.rows, columns, column)))
       .filter((text) => /[\p{L}\d]/u.test(text));
   const otherTexts = listTexts('name', 'ignored', 'unknown');
   const notes = otherTexts.filter(isDetailText).join(' ');
+  const [expiryTexts, lotTexts] = partition(
+    listTexts('lotAndExpiry'),
+    (text) => findExpiryDate(text, dateOrder) !== null,
+  );
   return {
     unit: listTexts('unit')[0] ?? null,
     barcode: listTexts('barcode')[0] ?? otherTexts.find((text) => BARCODE_PATTERN.test(text)) ?? null,
-    lotNo: listTexts('lot')[0] ?? findCode(notes, LOT_TERMS.splitText(notes)?.after ?? ''),
-    expiry: findExpiryDate(listTexts('expiry').join(' ') || (EXPIRY_TERMS.splitText(notes)?.after ?? ''), dateOrder),
+    lotNo: listTexts('lot')[0] ?? lotTexts[0] ?? findCode(notes, LOT_TERMS.splitText(notes)?.after ?? ''),
+    expiry: findExpiryDate(
+      [...listTexts('expiry'), ...expiryTexts].join(' ') || (EXPIRY_TERMS.splitText(notes)?.after ?? ''),
+      dateOrder,
+    ),
   };
+}
+
+/** A code or a date wraps after a hyphen, which right-to-left text shows at the other end of the line. */
+function joinWrappedCodes(cells: Cell[]): string[] {
+  return cells
+    .map(({ text }) => text)
+    .join('\n')
+    .replace(/^(?:-(\w[\w-]*)|([\w-]*\w)-)\n/gm, '$1$2-')
+    .split('\n');
 }
 
 export function isDetailText(text: string): boolean {

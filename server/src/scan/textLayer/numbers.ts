@@ -9,6 +9,8 @@ export interface PrintedNumber {
   isPercent: boolean;
   /** The word beside the number, as in "20 pcs". */
   unit: string | null;
+  /** The free units of a quantity such as "10+2". */
+  bonus?: number;
 }
 
 const UNIT_TERMS = new TermList(
@@ -21,10 +23,16 @@ const CURRENCIES_PRICED_IN_THOUSANDS = ['IQD', 'SYP', 'LBP', 'YER', 'SDG'];
 const DIGITS = /\d{1,3}(?:[ '’]\d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,٫٬]\d+)*/g;
 const NUMBER_CELL = new RegExp(`^(?<prefix>\\D*)(?<digits>${DIGITS.source})(?<suffix>\\D*)$`);
 const SIGNS = /[-−+%٪():*×=]/g;
+const QUANTITY_WITH_BONUS = /^\d+ ?\+ ?\d+$/;
 const INTEGER_PART = /^(\d+|\d{1,3}(\D\d{2,3})*\D\d{3})$/;
 
 /** Parses text that is one number, with at most a currency, a percent sign or a unit. */
 export function parseNumber(text: string, defaultSeparator: DecimalSeparator): PrintedNumber | null {
+  if (QUANTITY_WITH_BONUS.test(text)) {
+    // Right-to-left text can show the two in either order.
+    const counts = text.split('+').map(Number);
+    return { value: Math.max(...counts), bonus: Math.min(...counts), decimalCount: 0, isPercent: false, unit: null };
+  }
   const { prefix = '', digits, suffix = '' } = NUMBER_CELL.exec(removeCurrency(text))?.groups ?? {};
   if (!digits) return null;
   const wordBefore = prefix.replace(SIGNS, '').trim();
@@ -65,6 +73,5 @@ function inferSeparator(digits: string): DecimalSeparator | null {
 }
 
 export function isUnit(text: string): boolean {
-  const parts = UNIT_TERMS.splitText(text);
-  return parts?.before === '' && parts.after === '';
+  return UNIT_TERMS.isWholeOf(text);
 }

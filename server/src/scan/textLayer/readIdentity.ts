@@ -1,21 +1,27 @@
 import type { ScanResponse } from '@retail/common/api';
-import { maxBy } from 'es-toolkit';
+import { maxBy, takeWhile } from 'es-toolkit';
 import { findDate } from '../dates';
 import type { Cell } from './geometry';
 import { findAdjacentValues, findCode, findLabels, type Label } from './labelledValues';
 import { TermList } from './TermList';
 import type { TextDocument } from './textDocument';
 
-const ARABIC_INVOICE = 'فاتورة|قائمة|وصل|إيصال|مستند';
-const INVOICE = `invoice|inv|bill|receipt|document|facture|factura|factuur|fatura|[a-z]*rechnungs?|beleg|${ARABIC_INVOICE}`;
+const ARABIC_INVOICE = 'فاتورة|قائمة|وصل|إيصال|مستند|إشعار(?: دائن)?|مرتجع|مردود';
+const INVOICE = `invoice|inv|credit (?:note|memo)|bill|receipt|document|facture|factura|factuur|fatura|[a-z]*rechnungs?|beleg|${ARABIC_INVOICE}`;
 const NUMBER = '#|number|num|no|nr|n°|id|ref|nummer|numéro|رقم|عدد';
 
 const INVOICE_TERMS = new TermList(INVOICE);
 const INVOICE_NUMBER_TERMS = new TermList(
-  `(?:${INVOICE})(?: (?:reference|serial|\\(\\d+\\)|ضريبية|مبسطة|مبيعات|بيع|نقدية|آجلة))* (?:${NUMBER})`,
+  `(?:${INVOICE})(?: (?:reference|serial|\\(\\d+\\)|ضريبية|مبسطة|مبيعات|بيع|نقد|نقدي|نقدية|آجل|آجلة|جملة))* (?:${NUMBER})`,
   `(?:رقم|عدد) (?:${ARABIC_INVOICE}|تسلسلي)|(?:n°|numéro)(?: de)? facture`,
 );
 const SHORT_NUMBER_TERMS = new TermList(`(?:(?:tax|sales) )?(?:${INVOICE})(?: (?:ضريبية|مبيعات))?`, NUMBER);
+
+const ORIGINAL_TERMS = new TermList('original|against|related|أصلية|مرجعية');
+const CREDIT_NOTE_TITLE_TERMS = new TermList(
+  '(?:(?:simplified|tax) )*credit (?:note|memo)|(?:sales|goods) returns?|return (?:invoice|note)',
+  'إشعار دائن|(?:فاتورة|قائمة|سند) (?:مرتجع|مرتجعات|مردود|مردودات|إرجاع|استرجاع)|(?:مرتجع|مرتجعات|مردود|مردودات) (?:مبيعات|بيع)',
+);
 
 const ISSUE_DATE_TERMS = new TermList(
   `(?:${INVOICE}|issue|billing) (?:date|datum)|issued|(?:date of|date de|تاريخ) (?:${INVOICE}|issue|facturation|إصدار|تحرير)`,
@@ -35,7 +41,21 @@ const COMPANY_TERMS = new TermList(
   'l l c|w l l|ltd|limited|inc|co|company|corp|est|trading|fze|gmbh|b v|sarl|شركة|مؤسسة|مذخر|مستودع|مخازن|مصنع|محلات|مجموعة|مكتب',
 );
 
+/** A quantity, a price and an amount. */
+const LINE_NUMBER_COUNT = 3;
 const LETTERHEAD_CELL_COUNT = 3;
+
+/** Reads only the rows above the first amounts, since the terms below an invoice can mention credit notes. */
+export function isCreditNote({ rows, numbersByCell }: TextDocument): boolean {
+  return takeWhile(rows, ({ cells }) => cells.filter((cell) => numbersByCell.has(cell)).length < LINE_NUMBER_COUNT)
+    .flatMap(({ cells }) => cells)
+    .some(({ text }) => CREDIT_NOTE_TITLE_TERMS.isAtStartOf(text));
+}
+
+/** Leaves out the labels of the invoice that a credit note corrects. */
+function findOwnLabels({ rows }: TextDocument, terms: TermList): Label[] {
+  return findLabels(rows, terms).filter(({ cell }) => !ORIGINAL_TERMS.isIn(cell.text));
+}
 
 /** `document` excludes the table's lines, whose dates and codes are not the invoice's. */
 export function readIdentity(document: TextDocument): Pick<ScanResponse, 'invoiceNo' | 'date' | 'supplierName'> {
@@ -50,7 +70,7 @@ function readInvoiceNumber(document: TextDocument): string | null {
   const shortLabels = findLabels(document.rows, SHORT_NUMBER_TERMS).filter(
     ({ before, after }) => before === '' && /^[.:# ]*([\w./-]*\d[\w./-]*)?$/.test(after),
   );
-  const codes = [...findLabels(document.rows, INVOICE_NUMBER_TERMS), ...shortLabels].flatMap((label) => {
+  const codes = [...findOwnLabels(document, INVOICE_NUMBER_TERMS), ...shortLabels].flatMap((label) => {
     const { cell, before, after } = label;
     // In "INV-17", the label is a part of the number.
     if (/^[-/]?\d/.test(after) && /^[\w/-]+$/.test(cell.text)) return cell.text;
@@ -68,7 +88,7 @@ function readIssueDate(document: TextDocument, invoiceNo: string | null): string
     ({ cells }) => invoiceNo && cells.some(({ text }) => text.split(' ').includes(invoiceNo)),
   );
   const labels = [
-    ...findLabels(document.rows, ISSUE_DATE_TERMS),
+    ...findOwnLabels(document, ISSUE_DATE_TERMS),
     ...findLabels([...numberRows, ...document.rows], DATE_TERMS).filter((label) => !isOtherDate(label)),
   ];
   const labelledDates = labels.flatMap(

@@ -1,13 +1,18 @@
 import { createScanLine, type ScanLine } from '@retail/common/api';
-import { hasRole, type Column, type ColumnRole, type Table } from './columns';
+import { dropWhile } from 'es-toolkit';
+import { DISCOUNT_TERMS, hasRole, type Column, type ColumnRole, type Table } from './columns';
 import type { Row } from './geometry';
 import { findConsistentAmounts, takePrintedAmounts, type LineAmounts, type LineNumbers } from './lineAmounts';
 import { readLineDetails } from './lineDetails';
 import { readLineNames } from './lineNames';
 import type { PrintedNumber } from './numbers';
-import { groupTableEntries, listColumnCells, type TableEntry } from './tableEntries';
+import { groupTableEntries, listColumnCells, VALUE_ROLES, type TableEntry } from './tableEntries';
+import { TermList } from './TermList';
 import type { TextDocument } from './textDocument';
 
+const RETURNS_HEADING_TERMS = new TermList(
+  'returns|returned (?:items|goods)|مرتجع|مرتجعات|مردودات|(?:أصناف|مواد|بضاعة) مرتجعة',
+);
 const DEFAULT_QUANTITY: PrintedNumber = { value: 1, decimalCount: 0, isPercent: false, unit: null };
 
 export interface TableLine {
@@ -15,6 +20,8 @@ export interface TableLine {
   valueRows: Row[];
   /** True if a printed quantity and price give a printed amount. */
   isVerified: boolean;
+  /** True for a negative line, and for one under a heading such as "Returns". */
+  isReturned: boolean;
 }
 
 interface PricedEntry extends TableEntry {
@@ -26,14 +33,23 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
   const { columns } = table;
   const entries = listPricedEntries(document, table);
   const names = readLineNames(document, columns, entries);
+  const returnRows = new Set(dropWhile(document.rows, (row) => !isReturnsHeading(row)));
   return entries.flatMap((entry, index) => {
     const name = names[index];
-    if (!name) return [];
+    const listValues = (role: ColumnRole): PrintedNumber[] => listNumbers(document, columns, entry, role);
+    const isNegative = VALUE_ROLES.flatMap(listValues).some(({ value, isPercent }) => value < 0 && !isPercent);
+    // `readTotals` reads a discount that is printed as a line.
+    if (!name || (isNegative && (!entry.isVerified || DISCOUNT_TERMS.isIn(name)))) return [];
     const { unit, ...details } = readLineDetails(document, columns, entry);
-    const bonusQty = Math.abs(listNumbers(document, columns, entry, 'bonus')[0]?.value ?? 0) || null;
+    const bonusQty = Math.abs(listValues('bonus')[0]?.value ?? listValues('quantity')[0]?.bonus ?? 0) || null;
     const line = createScanLine({ name, ...entry.amounts, ...details, unit: unit ?? entry.amounts.unit, bonusQty });
-    return { line, valueRows: entry.valueRows, isVerified: entry.isVerified };
+    const isReturned = isNegative || entry.valueRows.some((row) => returnRows.has(row));
+    return { line, valueRows: entry.valueRows, isVerified: entry.isVerified, isReturned };
   });
+}
+
+function isReturnsHeading({ cells }: Row): boolean {
+  return cells.every(({ text }) => RETURNS_HEADING_TERMS.isWholeOf(text.replace(':', '')));
 }
 
 /** A total ends the table, unless a verified line follows, as after the subtotal of a page or a section. */
@@ -51,7 +67,9 @@ function listPricedEntries(document: TextDocument, table: Table): PricedEntry[] 
 
 function readAmounts(document: TextDocument, columns: Column[], entry: TableEntry): PricedEntry | null {
   const listValues = (role: ColumnRole): PrintedNumber[] =>
-    listNumbers(document, columns, entry, role).filter(({ value, isPercent }) => value >= 0 && !isPercent);
+    listNumbers(document, columns, entry, role)
+      .filter(({ isPercent }) => !isPercent)
+      .map((number) => ({ ...number, value: Math.abs(number.value) }));
   const numbers: LineNumbers = {
     quantities: listValues('quantity').filter(({ value }) => value > 0),
     prices: listValues('price'),

@@ -99,6 +99,77 @@ describe('lines', () => {
 
     expect(lines).toMatchObject([{ name: 'Amoxicillin oral syrup', lotNo: 'Lx7', expiry: '2029-03-31' }]);
   });
+
+  it('reads a lot and an expiry that share a column', () => {
+    const { lines } = readText(`
+      Item      Batch / Expiry    Qty    Price    Amount
+      Syrup     LT-2026-           10     7.50     75.00
+                0091
+                04/01/2028`);
+
+    expect(lines).toMatchObject([{ lotNo: 'LT-2026-0091', expiry: '2028-01-04' }]);
+  });
+
+  it('reads 10+2 as a quantity and a bonus', () => {
+    expect(readText(TABLE.replace('  10', '10+2')).lines[0]).toMatchObject({ qty: 10, bonusQty: 2 });
+  });
+
+  it('applies two discount rates one after another', () => {
+    const { lines } = readText(`
+      Item    Qty    Price    Disc 1 %    Disc 2 %    Net
+      Oil     4      20.00    10          5           68.40`);
+
+    expect(lines).toMatchObject([{ qty: 4, unitPrice: 17.1 }]);
+  });
+
+  it("reads 7.500 by the shop's currency if the invoice names none", () => {
+    const page = createPage(`
+      Item    Qty    Price    Amount
+      Oil     10     7.500    75.000`);
+
+    expect(readTextLayer([page], 'IQD').lines).toMatchObject([{ unitPrice: 7500 }]);
+  });
+
+  it('reads a receipt that prints quantity × price under each name', () => {
+    const { lines } = readText(`
+      Receipt
+
+      Basmati rice 5kg
+      2 × 34.50          69.00
+      Tea bags
+      3 × 11.50          34.50`);
+
+    expect(lines).toMatchObject([
+      { name: 'Basmati rice 5kg', qty: 2, unitPrice: 34.5 },
+      { name: 'Tea bags', qty: 3, unitPrice: 11.5 },
+    ]);
+  });
+});
+
+describe('returned goods', () => {
+  it('reads a negative line', () => {
+    expect(readText(`${TABLE}  Milk           -2     4.00     -8.00`).returnedLines).toMatchObject([
+      { name: 'Milk', qty: 2, lineTotal: 8 },
+    ]);
+  });
+
+  it('reads the lines under a heading of returns', () => {
+    expect(
+      readText(`${TABLE}\n\n\n  Returns\n\n\n\n  Milk            2     4.00      8.00`).returnedLines,
+    ).toMatchObject([{ name: 'Milk' }]);
+  });
+
+  it('reads every line of a credit note, and its own number', () => {
+    expect(readText(`Original invoice no: A-9\nCredit note no: CN-4\n${TABLE}`)).toMatchObject({
+      invoiceNo: 'CN-4',
+      lines: [],
+      returnedLines: [{ name: 'Rice 5kg' }, { name: 'Tea' }],
+    });
+  });
+
+  it('ignores a mention of credit notes below the lines', () => {
+    expect(readText(`${TABLE}\n\n\nCredit note requests within 7 days`).returnedLines).toEqual([]);
+  });
 });
 
 describe('names', () => {
@@ -185,10 +256,28 @@ describe('totals', () => {
     expect(scan).toMatchObject({ discount: 20, vat: 12, total: 92 });
   });
 
-  it('does not take the subtotal for the total when a charge is unexplained', () => {
+  it('reads a delivery charge', () => {
     const scan = readText(`${TABLE}
       Subtotal         100.00
       Delivery           9.00
+      Total            109.00`);
+
+    expect(scan).toMatchObject({ freight: 9, total: 109 });
+  });
+
+  it('leaves the previous balance out of the total', () => {
+    const scan = readText(`${TABLE}
+      Net total           100.00
+      Previous balance    450.00
+      Grand total         550.00`);
+
+    expect(scan.total).toBe(100);
+  });
+
+  it('does not take the subtotal for the total when a charge is unexplained', () => {
+    const scan = readText(`${TABLE}
+      Subtotal         100.00
+      Sundries           9.00
       Total            109.00`);
 
     expect(matchPrintedTotal(scan)).toBeNull();

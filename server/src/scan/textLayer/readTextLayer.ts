@@ -1,24 +1,24 @@
-import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
-import { difference, groupBy, orderBy } from 'es-toolkit';
+import { hasScanLines, matchPrintedTotal, type ScanResponse } from '@retail/common/api';
+import { difference, groupBy, orderBy, partition } from 'es-toolkit';
 import type { Table } from './columns';
 import { findHeadedTables } from './findHeadedTables';
 import type { PageContent, Row } from './geometry';
 import { inferTable } from './inferTable';
-import { readIdentity } from './readIdentity';
+import { isCreditNote, readIdentity } from './readIdentity';
 import { readTableLines } from './readTableLines';
 import { readTotals } from './readTotals';
 import { buildTextDocument, type TextDocument } from './textDocument';
 
 interface Interpretation {
-  amounts: Pick<ScanResponse, 'lines' | 'discount' | 'vat' | 'total'>;
+  amounts: Pick<ScanResponse, 'lines' | 'returnedLines' | 'discount' | 'freight' | 'vat' | 'total'>;
   verifiedLineCount: number;
   /** The rows that are not lines. */
   otherRows: Row[];
 }
 
 /** Reads every table that could hold the items, and keeps the one whose arithmetic agrees best. */
-export function readTextLayer(pages: PageContent[]): ScanResponse {
-  const document = buildTextDocument(pages);
+export function readTextLayer(pages: PageContent[], shopCurrency?: string): ScanResponse {
+  const document = buildTextDocument(pages, shopCurrency);
   const headedTables = findHeadedTables(document);
   // A header that is repeated on each page continues one table.
   const tablesByHeader = groupBy(headedTables, ({ columns }) => columns.map(({ role }) => role).join());
@@ -27,11 +27,7 @@ export function readTextLayer(pages: PageContent[]): ScanResponse {
   // The sort is stable, so headings win a tie.
   const [best = inferred] = orderBy(
     [...Object.values(tablesByHeader).map((tables) => interpretTables(document, tables)), inferred],
-    [
-      'verifiedLineCount',
-      ({ amounts }) => matchPrintedTotal(amounts) !== null,
-      ({ amounts }) => amounts.lines.length > 0,
-    ],
+    ['verifiedLineCount', ({ amounts }) => matchPrintedTotal(amounts) !== null, ({ amounts }) => hasScanLines(amounts)],
     ['desc', 'desc', 'desc'],
   );
   return { ...readIdentity({ ...document, rows: best.otherRows }), currency: document.currency, ...best.amounts };
@@ -39,14 +35,16 @@ export function readTextLayer(pages: PageContent[]): ScanResponse {
 
 function interpretTables(document: TextDocument, tables: Table[]): Interpretation {
   const tableLines = tables.flatMap((table) => readTableLines(document, table));
-  const lines = tableLines.map(({ line }) => line);
+  const isAllReturned = isCreditNote(document);
+  const [returned, purchased] = partition(tableLines, ({ isReturned }) => isReturned || isAllReturned);
+  const lines = { lines: purchased.map(({ line }) => line), returnedLines: returned.map(({ line }) => line) };
   const otherRows = difference(
     document.rows,
     tableLines.flatMap(({ valueRows }) => valueRows),
   );
   return {
     // A heading such as "Total" must not take the first line's amount as its value.
-    amounts: { lines, ...readTotals({ ...document, rows: otherRows }, lines) },
+    amounts: { ...lines, ...readTotals({ ...document, rows: otherRows }, lines) },
     verifiedLineCount: tableLines.filter(({ isVerified }) => isVerified).length,
     otherRows,
   };

@@ -1,4 +1,4 @@
-import { matchPrintedTotal, type ScanLine, type ScanResponse } from '@retail/common/api';
+import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
 import { sum, sumBy, uniq } from 'es-toolkit';
 import { roundAmount } from '../linePrices';
 import { DISCOUNT_TERMS, removeQualifier, VAT_TERMS } from './columns';
@@ -15,17 +15,25 @@ export const TOTAL_TERMS = new TermList(
 const NON_INVOICE_TOTAL_TERMS = new TermList(
   'previous|qty|quantity|pcs|items|weight|رصيد|سابق|حساب|كمية|كميات|عدد|وزن',
 );
+const FREIGHT_TERMS = new TermList(
+  'delivery|shipping|freight|transport|transportation|handling|نقل|شحن|توصيل|تحميل|حمالة|مشال',
+);
+const PREVIOUS_BALANCE_TERMS = new TermList(
+  '(?:previous|old|opening) (?:unpaid )?(?:balance|due)|(?:رصيد|حساب|دين|طلب) (?:سابق|قديم)',
+);
 const RATE = /\(?(?:[\d.,٫]+ ?[%٪]|[%٪][\d.,٫]+)\)?/g;
 /** Bounds the combinations that are tried. */
 const MAX_CANDIDATE_COUNT = 8;
 
-type Totals = Pick<ScanResponse, 'discount' | 'vat' | 'total'>;
+type Totals = Pick<ScanResponse, 'discount' | 'freight' | 'vat' | 'total'>;
+type Lines = Pick<ScanResponse, 'lines' | 'returnedLines'>;
 
 /**
- * The largest labelled total is the invoice's, unless a discount explains a smaller one. A subtotal must not be chosen
+ * The largest labelled total is the invoice's, unless a discount or a return explains a smaller one. A subtotal must not be chosen
  * because it equals the sum of the lines: that would hide a charge or a missed line.
  */
-export function readTotals(document: TextDocument, lines: ScanLine[]): Totals {
+export function readTotals(document: TextDocument, scanLines: Lines): Totals {
+  const { lines } = scanLines;
   const listAmounts = (terms: TermList, excludedTerms: TermList[]): number[] => {
     const labels = findLabels(document.rows, terms).filter(({ cell }) => {
       const subject = removeQualifier(cell.text);
@@ -35,33 +43,43 @@ export function readTotals(document: TextDocument, lines: ScanLine[]): Totals {
       .slice(-MAX_CANDIDATE_COUNT)
       .sort((first, second) => second - first);
   };
-  const totals = listAmounts(TOTAL_TERMS, [VAT_TERMS, DISCOUNT_TERMS, NON_INVOICE_TOTAL_TERMS]);
-  const largestTotal = totals.find((total) => !isSumBeforeDiscounts(total, lines)) ?? null;
-  const discounts = listAmounts(DISCOUNT_TERMS, []).filter((amount) => amount > 0 && amount < (largestTotal ?? 0));
+  const printedTotals = listAmounts(TOTAL_TERMS, [VAT_TERMS, DISCOUNT_TERMS, NON_INVOICE_TOTAL_TERMS]);
+  const previousBalances = listAmounts(PREVIOUS_BALANCE_TERMS, []).filter((amount) => amount > 0);
+  const totals = printedTotals.filter(
+    (total) => !previousBalances.some((balance) => printedTotals.includes(roundAmount(total - balance))),
+  );
+  const largestTotal = totals.find((total) => !isSumBeforeDiscounts(total, scanLines)) ?? null;
+  const isPartOfTotal = (amount: number): boolean => amount > 0 && amount < (largestTotal ?? 0);
+  const discounts = listAmounts(DISCOUNT_TERMS, []).filter(isPartOfTotal);
+  const printedCharges = listAmounts(FREIGHT_TERMS, []).filter(isPartOfTotal);
+  const freights = uniq([null, ...printedCharges, roundAmount(sum(printedCharges)) || null]);
   const printedVats = listAmounts(VAT_TERMS, []).filter(
     (amount) => amount < ((largestTotal ?? 0) * MAX_VAT_RATE) / 100,
   );
   const lineVat = sumBy(lines, (line) => (line.qty * line.unitPrice * (line.vatRate ?? 0)) / 100);
   const vats = [...printedVats, ...[sum(printedVats), lineVat].filter((amount) => amount > 0).map(roundAmount), null];
 
-  const candidates: Totals[] = [
+  const undiscountedTotals = scanLines.returnedLines.length > 0 ? totals : [largestTotal];
+  const candidates = [
     ...totals.flatMap((total) => discounts.flatMap((discount) => vats.map((vat) => ({ discount, vat, total })))),
-    ...vats.map((vat) => ({ discount: null, vat, total: largestTotal })),
-  ];
+    ...undiscountedTotals.flatMap((total) => vats.map((vat) => ({ discount: null, vat, total }))),
+  ].flatMap((candidate) => freights.map((freight): Totals => ({ ...candidate, freight })));
   return (
-    candidates.find((candidate) => matchPrintedTotal({ ...candidate, lines })) ?? {
+    candidates.find((candidate) => matchPrintedTotal({ ...candidate, ...scanLines })) ?? {
       discount: lines.some((line) => line.discount !== null) ? null : (discounts[0] ?? null),
+      freight: null,
       vat: printedVats[0] ?? null,
       total: largestTotal,
     }
   );
 }
 
-function isSumBeforeDiscounts(total: number, lines: ScanLine[]): boolean {
+function isSumBeforeDiscounts(total: number, { lines, returnedLines }: Lines): boolean {
   const undiscountedLines = lines.map((line) => ({ ...line, unitPrice: line.listPrice ?? line.unitPrice }));
   return (
     lines.some((line) => line.discount !== null) &&
-    matchPrintedTotal({ lines: undiscountedLines, discount: null, vat: null, total }) !== null
+    matchPrintedTotal({ lines: undiscountedLines, returnedLines, discount: null, freight: null, vat: null, total }) !==
+      null
   );
 }
 

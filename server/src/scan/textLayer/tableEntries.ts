@@ -9,7 +9,7 @@ const MAX_HALF_LINE_GAP = 1.05;
 const MAX_LINE_GAP = 2.1;
 const GAP_TOLERANCE = 0.08;
 
-const VALUE_ROLES: ColumnRole[] = ['quantity', 'price', 'amount'];
+export const VALUE_ROLES: ColumnRole[] = ['quantity', 'price', 'amount'];
 
 /** One printed row of a table, which is several rows of text if a cell wraps. */
 export interface TableEntry {

@@ -16,7 +16,7 @@ export interface TextDocument {
   numbersByCell: Map<Cell, PrintedNumber>;
 }
 
-export function buildTextDocument(pages: PageContent[]): TextDocument {
+export function buildTextDocument(pages: PageContent[], shopCurrency?: string): TextDocument {
   const letters = pages.flatMap((page) => page.glyphs).filter((glyph) => /\p{L}/u.test(glyph.text));
   const arabicLetterCount = letters.filter((glyph) => hasArabicLetter(glyph.text)).length;
   const isRightToLeft = arabicLetterCount > letters.length / 2;
@@ -27,7 +27,7 @@ export function buildTextDocument(pages: PageContent[]): TextDocument {
   const currency = detectCurrency(texts);
   const isAmerican = currency === 'USD' && arabicLetterCount === 0;
   const dateOrder = detectDateOrder(texts) ?? (isAmerican ? 'monthFirst' : 'dayFirst');
-  const decimalSeparator = detectDecimalSeparator(texts, currency);
+  const decimalSeparator = detectDecimalSeparator(texts, currency ?? shopCurrency ?? null);
   const numbersByCell = new Map<Cell, PrintedNumber>();
   for (const cell of cells) {
     const number = parseNumber(cell.text, decimalSeparator);

@@ -1,6 +1,7 @@
 import { readInvoice } from '@retail/core/services/invoiceReading';
 import { useRef, useState } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
+import { usePreferences } from '../../../hooks/usePreferences';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';
 
@@ -18,6 +19,7 @@ export interface InvoiceUpload {
 /** An upload continues after the user leaves the screen, and its result waits among the unfinished reviews. */
 export function useInvoiceUpload(): InvoiceUpload {
   const server = usePlatform();
+  const { language } = usePreferences();
   const navigation = useAppNavigation();
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const [error, setError] = useState<unknown>(null);
@@ -29,7 +31,7 @@ export function useInvoiceUpload(): InvoiceUpload {
       setError(null);
       setUploadedFraction(0);
       const { signal } = abortController.current;
-      return readInvoice(session, undefined, { server, signal, onUploadProgress: setUploadedFraction });
+      return readInvoice(session, language, { server, signal, onUploadProgress: setUploadedFraction });
     },
     {
       onSuccess: (reviewId) => navigation.isFocused() && navigation.push('InvoiceReview', { reviewId }),

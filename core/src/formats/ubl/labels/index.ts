@@ -1,7 +1,6 @@
 import type { B2bErrorCode } from '../../../domain/errors/codes/b2b';
 
 const en = {
-  chargeName: 'Additional charges',
   errors: {
     ublEmptyFile: 'The file is empty. Ask the supplier to send it again.',
     ublFileTooLarge: 'The file is over the limit of {{limit}} MB for an invoice.',
@@ -27,7 +26,6 @@ const en = {
 };
 
 const ar: typeof en = {
-  chargeName: 'مصاريف إضافية',
   errors: {
     ublEmptyFile: 'الملف فارغ. اطلب من المورد إرساله من جديد.',
     ublFileTooLarge: 'حجم الملف يتجاوز حد ملف الفاتورة وهو {{limit}} ميغابايت.',
