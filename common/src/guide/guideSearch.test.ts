@@ -16,6 +16,7 @@ it.each([
   { variant: 'Gulf', language: 'ar', query: 'الطابعة ما تشبك مع الجوال', expected: 'printing' },
   { variant: 'Levantine', language: 'ar', query: 'اخدت مصاري من الصندوق للبيت', expected: 'ownerBox' },
   { variant: 'Egyptian', language: 'ar', query: 'عايز امسح فاتورة عملتها غلط', expected: 'invoiceMistake' },
+  { variant: 'a verb prefix', language: 'ar', query: 'كيف بجرد', expected: 'stockCount' },
   { variant: 'English', language: 'en', query: 'Why am I locked out?', expected: 'pinLock' },
 ])('ranks $expected first for $variant', ({ language, query, expected }) => {
   expect(createGuideSearch(GUIDE_ARTICLES, language)(query)[0].id).toBe(expected);

@@ -1,6 +1,6 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Banner } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -40,6 +40,11 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactEleme
   const isEmpty = exchanges.length === 0;
   const canSend = isOnline && !isPending;
 
+  // An answer can be taller than the screen, and is read from its first line.
+  function scrollToStart({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
   return (
     <Screen
       title={t('title')}
@@ -57,11 +62,12 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactEleme
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
-          onContentSizeChange={() => !isEmpty && scrollViewRef.current?.scrollToEnd()}
         >
           {isEmpty && (isOnline ? <Introduction onAsk={askQuestion} /> : <OfflineState />)}
           {exchanges.map((exchange, index) => (
-            <ExchangeView key={index} exchange={exchange} canRetry={canSend} onRetry={() => retryExchange(exchange)} />
+            <View key={index} onLayout={(event) => index === exchanges.length - 1 && scrollToStart(event)}>
+              <ExchangeView exchange={exchange} canRetry={canSend} onRetry={() => retryExchange(exchange)} />
+            </View>
           ))}
           {!isEmpty && !isOnline && <Banner tone="warning" message={t('licensing:offline.title')} />}
         </ScrollView>

@@ -18,12 +18,15 @@ import type { Exchange } from './useConversation';
 
 function Answer({ answer, articleIds }: AssistResponse): ReactElement {
   const navigation = useAppNavigation();
-  const { language } = usePreferences();
+  const { language, direction } = usePreferences();
   // A newer server can cite an article that this version of the app lacks.
   const articles = articleIds.flatMap((articleId) => GUIDE_ARTICLES.filter(({ id }) => id === articleId));
   return (
     <Card style={styles.answer}>
-      <Text selectable>{answer}</Text>
+      {/* Answers are Arabic in both languages of the app. */}
+      <Text selectable align={direction === 'rtl' ? 'start' : 'end'}>
+        {answer}
+      </Text>
       <Row wrap style={styles.links}>
         {articles.map((article) => (
           <Chip
