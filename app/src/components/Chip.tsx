@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -41,6 +41,33 @@ export function Chip({ label, onPress, isSelected, icon, hasMenu, grow }: ChipPr
   );
 }
 
+interface ChipRowProps {
+  /** One horizontally scrolling line. By default the chips wrap. */
+  scrolls?: boolean;
+  centered?: boolean;
+  children: ReactNode;
+}
+
+export function ChipRow({ scrolls, centered, children }: ChipRowProps): ReactElement {
+  const row = (
+    <Row wrap={!scrolls} justify={centered ? 'center' : undefined} style={styles.row}>
+      {children}
+    </Row>
+  );
+  if (!scrolls) return row;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollingRow}
+      contentContainerStyle={centered && styles.centeredContent}
+    >
+      {row}
+    </ScrollView>
+  );
+}
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -65,22 +92,7 @@ export function ChipGroup<const Value>({ options, value, onChange, scrolls }: Ch
       grow={!scrolls}
     />
   ));
-  if (!scrolls)
-    return (
-      <Row wrap style={styles.wrappingRow}>
-        {chips}
-      </Row>
-    );
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollingRow}
-    >
-      <Row>{chips}</Row>
-    </ScrollView>
-  );
+  return <ChipRow scrolls={scrolls}>{chips}</ChipRow>;
 }
 
 const styles = StyleSheet.create({
@@ -103,6 +115,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1, maxWidth: 240 },
-  wrappingRow: { rowGap: 0 },
+  row: { rowGap: 0 },
+  centeredContent: { flexGrow: 1, justifyContent: 'center' },
   scrollingRow: { flexGrow: 0, flexShrink: 0 },
 });

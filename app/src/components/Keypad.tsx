@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { usePreferences } from '../hooks/usePreferences';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -9,7 +10,6 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SHORT_SCREEN_HEIGHT = 740;
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -26,7 +26,7 @@ export function KeypadKey({
   children?: ReactNode;
 }): ReactElement {
   const colors = useColors();
-  const minHeight = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? MIN_TOUCH_SIZE : 56;
+  const minHeight = useIsShortScreen() ? MIN_TOUCH_SIZE : 56;
   return (
     <Touchable
       aria-label={label}

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { ArticleContent } from './ArticleContent';
 
 /** The names by which articles refer to the screens outside the navigator. */
-export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'Lock'] as const;
+export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'Lock', 'Crash'] as const;
 
 export interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {
   /** Selects the articles of the help action. */

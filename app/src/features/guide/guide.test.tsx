@@ -99,6 +99,18 @@ describe('help action', () => {
     expect(await screen.findByRole('heading', { name: 'Setting up your shop' })).toBeOnTheScreen();
   });
 
+  it('explains a database that does not open', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    const { platform, database } = await createAppSession();
+    await database.close();
+    await platform.secureStorage.removeItem('databaseKey.shop.db');
+    await launchApp(platform);
+
+    await pressButton('Help');
+
+    expect(await screen.findByRole('heading', { name: 'The app does not open' })).toBeOnTheScreen();
+  });
+
   it('explains a forgotten PIN on the lock screen', async () => {
     await launchApp((await createAppSession()).platform);
 

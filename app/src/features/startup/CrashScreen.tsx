@@ -4,10 +4,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ScreenLayout } from '../../components/ScreenLayout';
 import { ErrorState } from '../../components/States';
 import { usePreferences } from '../../hooks/usePreferences';
 import { RestoreFlow } from '../backup/restore/RestoreFlow';
+import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
 import { createQueryClient } from './createQueryClient';
 
@@ -33,10 +33,10 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
       {isRestoring ? (
         <RestoreFlow onRestore={completeRestore} onBack={() => setIsRestoring(false)} />
       ) : (
-        <ScreenLayout title={t('appName')} footer={restoreButton}>
+        <SignedOutScreen name="Crash" title={t('appName')} footer={restoreButton}>
           <ErrorState error={error} onRetry={resetErrorBoundary} />
           <BusinessSwitcher label={t('profiles:switch')} onSwitch={resetErrorBoundary} />
-        </ScreenLayout>
+        </SignedOutScreen>
       )}
     </QueryClientProvider>
   );

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShop } from '../../hooks/useSession';
 import { OwnerPinResetScreen } from '../backup/OwnerPinResetScreen';
 import { SignedOutScreen } from '../guide/SignedOutScreen';
@@ -21,6 +22,7 @@ interface LockScreenProps {
 export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenProps): ReactElement {
   const { t } = useTranslation(['startup', 'backup', 'profiles']);
   const { shop, reopenShop } = useShop();
+  const isShortScreen = useIsShortScreen();
   const [isResettingPin, setIsResettingPin] = useState(false);
   // Without this handler, Android's back button would pop the hidden screens behind the lock.
   useHardwareBack(() => BackHandler.exitApp());
@@ -31,12 +33,16 @@ export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenPro
     <SignedOutScreen
       name="Lock"
       title=""
-      navigationButton={<BusinessSwitcher label={t('profiles:switch')} currentShop={shop} onSwitch={reopenShop} />}
+      navigationButton={
+        <Column style={{ maxWidth: '44%' }}>
+          <BusinessSwitcher label={t('profiles:switch')} currentShop={shop} onSwitch={reopenShop} />
+        </Column>
+      }
       actions={<Button variant="text" label={t('backup:pinReset.link')} onPress={() => setIsResettingPin(true)} />}
     >
       <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
-        <AppLogo />
-        <Text role="heading" variant="headline" align="center" bold>
+        {!isShortScreen && <AppLogo />}
+        <Text role="heading" variant={isShortScreen ? 'title' : 'headline'} align="center" bold numberOfLines={2}>
           {businessName}
         </Text>
       </Column>

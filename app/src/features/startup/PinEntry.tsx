@@ -7,18 +7,21 @@ import {
   verifyPin,
 } from '@retail/core/services/startup';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipRow } from '../../components/Chip';
 import { Keypad } from '../../components/Keypad';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShop } from '../../hooks/useSession';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useColors } from '../../theme/useColors';
+
+const MAX_WRAPPING_USER_COUNT = 6;
 
 interface PinEntryProps {
   /** Which users can be chosen. */
@@ -78,11 +81,14 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
   const isExpiredLockout = error instanceof BusinessRuleError && error.code === 'pinLockedOut';
   const attemptError = error && !isExpiredLockout ? getErrorMessage(error) : null;
   const errorText = lockoutSeconds > 0 ? t('errors:pinLockedOut', { seconds: lockoutSeconds }) : attemptError;
+  // More than one line of users would push the keypad off the screen.
+  const scrollsUsers = useIsShortScreen() || users.length > MAX_WRAPPING_USER_COUNT;
+  const orderedUsers = scrollsUsers ? sortBy(users, [({ id }) => id !== initialUserId]) : users;
 
   return (
-    <Column gap="md">
-      <Row wrap justify="center" style={styles.users}>
-        {users.map(({ id, name }) => (
+    <Column gap="md" style={styles.container}>
+      <ChipRow centered scrolls={scrollsUsers}>
+        {orderedUsers.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
@@ -95,7 +101,7 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
             }}
           />
         ))}
-      </Row>
+      </ChipRow>
       <PinDots digitCount={pin.length} />
       <Text aria-live="polite" variant="label" color={errorText ? 'error' : 'secondaryText'} align="center">
         {errorText ?? t('enterPin')}
@@ -115,7 +121,7 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
 }
 
 const styles = StyleSheet.create({
-  users: { rowGap: 0 },
+  container: { width: '100%', maxWidth: 400, alignSelf: 'center' },
   dots: { height: 24 },
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 2 },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { SignedOutScreen, type SignedOutScreenProps } from '../guide/SignedOutScreen';
-import { useHardwareBack } from './useHardwareBack';
 
 /** A screen with a back button that needs no navigator, so it also works before anyone has signed in. */
 export function StandaloneScreen({

@@ -22,7 +22,7 @@ export const users = {
   permissionsOf: 'صلاحيات {{name}}',
   permissionSummary: '{{grantedCount}} من {{totalCount}} · خصم حتى {{maxDiscount, ltr}}',
   maxDiscount: 'أعلى خصم',
-  maxDiscountHint: 'الخصم الأكبر منه يحتاج موافقة المدير.',
+  maxDiscountHint: 'الخصم الأكبر منه يحتاج إلى موافقة المدير.',
   restoreDefaults: 'استعادة صلاحيات الدور',
   ownerOnlyNote: 'المستخدمون وصندوق المالك وإقفال السنة والنسخ الاحتياطي والمزامنة والتفعيل للمالك وحده.',
   permissionGroups: {
@@ -37,7 +37,7 @@ export const users = {
     sales: {
       create: { label: 'البيع وعروض الأسعار', hint: 'فواتير البيع وعروض الأسعار والفواتير المعلّقة' },
       changePrice: { label: 'تغيير السعر عند البيع', hint: 'كتابة سعر غير السعر المحدد للصنف' },
-      return: { label: 'مرتجع البيع', hint: 'استرجاع البضاعة وردّ ثمنها للزبون' },
+      return: { label: 'مرتجع البيع', hint: 'استلام البضاعة المرتجعة وردّ ثمنها للزبون' },
     },
     shifts: { operate: { label: 'فتح الوردية وإغلاقها', hint: 'بدونها لا يستطيع الكاشير قبض النقد' } },
     purchases: { manage: { label: 'الشراء من الموردين', hint: 'فواتير الشراء ومرتجعاتها، مع رؤية أسعار الشراء' } },
@@ -50,7 +50,7 @@ export const users = {
       collect: { label: 'قبض الديون', hint: 'سندات القبض من الزبائن' },
       pay: { label: 'تسديد الديون', hint: 'سندات الصرف للموردين' },
     },
-    expenses: { manage: { label: 'تسجيل المصاريف', hint: 'الإيجار والرواتب والمصاريف المتكررة' } },
+    expenses: { manage: { label: 'تسجيل المصاريف', hint: 'الإيجار والرواتب والمصاريف الدورية' } },
     cheques: { manage: { label: 'الشيكات', hint: 'استلامها وإصدارها وإيداعها وتحصيلها' } },
     accounts: { manage: { label: 'الصناديق والمصارف', hint: 'التحويل ومطابقة الأرصدة، عدا صندوق المالك' } },
     currencies: { manage: { label: 'تغيير أسعار الصرف', hint: 'إضافة العملات وتحديث أسعارها' } },

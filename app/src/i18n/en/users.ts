@@ -35,7 +35,7 @@ export const users = {
   },
   permissions: {
     sales: {
-      create: { label: 'Sell', hint: 'Sales, quotes and held invoices' },
+      create: { label: 'Sell', hint: 'Sales, quotes and held sales' },
       changePrice: { label: 'Change a price while selling', hint: 'Type a price other than the listed one' },
       return: { label: 'Take returns', hint: 'Take back goods and refund the customer' },
     },

@@ -38,6 +38,7 @@ import { salePayment } from './salePayment';
 import { settings } from './settings';
 import { shift } from './shift';
 import { shortages } from './shortages';
+import { startupProblems } from './startupProblems';
 import { stockCount } from './stockCount';
 import { sync } from './sync';
 import { syncProblems } from './syncProblems';
@@ -61,7 +62,18 @@ export const GUIDE_SECTIONS = [
   { name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },
   {
     name: 'administration',
-    articles: [users, approvals, backup, lostPhone, sync, syncProblems, importExport, profiles, activation],
+    articles: [
+      users,
+      approvals,
+      backup,
+      lostPhone,
+      startupProblems,
+      sync,
+      syncProblems,
+      importExport,
+      profiles,
+      activation,
+    ],
   },
 ] as const;
 
