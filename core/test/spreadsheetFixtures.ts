@@ -1,3 +1,4 @@
+import type { ByteSink } from '../src/formats/reports';
 import { readSheets, type PartyReadOptions, type TableKind } from '../src/formats/spreadsheets';
 import type { Session } from '../src/services/shared';
 import { previewImport, runImport } from '../src/services/spreadsheets';
@@ -7,6 +8,12 @@ import { createTestSession } from './testShop';
 
 export function encodeLines(...lines: string[]) {
   return new TextEncoder().encode(lines.join('\n'));
+}
+
+export async function collectBytes(writeFile: (sink: ByteSink) => Promise<void>) {
+  const chunks: Uint8Array[] = [];
+  await writeFile(async (bytes) => void chunks.push(bytes));
+  return Buffer.concat(chunks);
 }
 
 export async function createActivatedSession(setup: Partial<SetupInput> = {}) {

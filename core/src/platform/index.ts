@@ -6,3 +6,4 @@ export * from './localNetwork';
 export * from './sql';
 export * from './streamSocket';
 export * from './temporaryFiles';
+export * from './timeSlices';

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { utils, write } from '@e965/xlsx';
+import { utils } from '@e965/xlsx';
 import { chunk, range } from 'es-toolkit';
-import { unzipSync, Zip, ZipDeflate } from 'fflate';
 import { runCleanups } from '../cleanup';
 import { createActivatedSession, previewFile } from '../spreadsheetFixtures';
+import { createWorkbookFromParts, SHEET_PATH } from '../workbookFixtures';
 import { checkShopLimit } from './checkShopLimit';
-
-const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 function formatRow(values: (string | number)[], rowIndex: number) {
   const cells = values.map((value, columnIndex) => {
@@ -23,20 +21,8 @@ function* generateSheet(rowCount: number, extraValues: (string | number)[]) {
   yield '</sheetData></worksheet>';
 }
 
-/** Streams the sheet into the archive, so that building the file adds little to the measured memory. */
 function createWorkbook(rowCount: number, extraValues: (string | number)[] = []) {
-  const parts = unzipSync(write(utils.book_new(utils.aoa_to_sheet([])), { type: 'buffer', bookType: 'xlsx' }));
-  const chunks = [];
-  const archive = new Zip((_error, bytes) => chunks.push(Buffer.from(bytes)));
-  for (const [path, content] of Object.entries(parts)) {
-    const entry = new ZipDeflate(path, { level: 1 });
-    archive.add(entry);
-    for (const part of path === SHEET_PATH ? generateSheet(rowCount, extraValues) : [content])
-      entry.push(Buffer.from(part));
-    entry.push(new Uint8Array(), true);
-  }
-  archive.end();
-  return Buffer.concat(chunks);
+  return createWorkbookFromParts({ [SHEET_PATH]: generateSheet(rowCount, extraValues) });
 }
 
 async function checkWorkbookLimits() {

@@ -1,5 +1,6 @@
-import type { ReportRequest } from '@retail/core/domain/reports';
+import { REPORT_CATALOG, type Report, type ReportRequest } from '@retail/core/domain/reports';
 import { createReportPdf } from '@retail/core/services/printing';
+import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Card';
@@ -11,12 +12,19 @@ import { SharePdfButton } from '../printing/SharePdfButton';
 import { ExportForm, type ExportFormat, type ExportProps } from './ExportForm';
 
 interface ExportButtonProps<Format extends ExportFormat> extends ExportProps<Format> {
+  report: Report;
   /** Selects the rows of a paged report. */
   request?: ReportRequest;
 }
 
+function buildBaseName({ name, title, range }: Report): string {
+  const dates = REPORT_CATALOG[name].dateMode === 'period' ? uniq([range.from, range.to]) : [range.to];
+  return `${title} ${dates.join(' ')}`;
+}
+
 /** Whoever sees a report may share its PDF. Data files need `files.exchange` and activation. */
 export function ExportButton<Format extends ExportFormat>({
+  report,
   request,
   ...props
 }: ExportButtonProps<Format>): ReactElement {
@@ -29,15 +37,12 @@ export function ExportButton<Format extends ExportFormat>({
       <IconButton icon="share-variant-outline" label={t('export.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('export.title')} onDismiss={closeSheet}>
-          <SharePdfButton
-            createPdf={(context) => createReportPdf(context, props.report, request)}
-            onShared={closeSheet}
-          />
+          <SharePdfButton createPdf={(context) => createReportPdf(context, report, request)} onShared={closeSheet} />
           {canExportFiles && (
             <>
               <Divider />
               <ActivationGate>
-                <ExportForm {...props} onDismiss={closeSheet} />
+                <ExportForm {...props} baseName={buildBaseName(report)} onDismiss={closeSheet} />
               </ActivationGate>
             </>
           )}

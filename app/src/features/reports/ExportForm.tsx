@@ -1,8 +1,6 @@
-import { REPORT_CATALOG, type Report } from '@retail/core/domain/reports';
 import type { ByteSink } from '@retail/core/formats/reports';
 import { createTemporaryFilePath } from '@retail/core/platform';
 import type { Session } from '@retail/core/services/shared';
-import { uniq } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -11,7 +9,9 @@ import { LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useLock } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
+import type { SendMethod } from '../../platform/sendFile';
 
 const FILE_TYPES = {
   xlsx: { extension: 'xlsx', mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' },
@@ -21,26 +21,27 @@ const FILE_TYPES = {
 export type ExportFormat = keyof typeof FILE_TYPES;
 
 export interface ExportProps<Format extends ExportFormat> {
-  report: Report;
   formats: readonly [Format, ...Format[]];
   writeFile: (session: Session, format: Format, sink: ByteSink) => Promise<void>;
 }
 
-function buildFileName({ name, title, range }: Report, format: ExportFormat): string {
-  const dates = REPORT_CATALOG[name].dateMode === 'period' ? uniq([range.from, range.to]) : [range.to];
-  return `${title} ${dates.join(' ')}.${FILE_TYPES[format].extension}`;
+interface ExportFormProps<Format extends ExportFormat> extends ExportProps<Format> {
+  /** The file's name without its extension. */
+  baseName: string;
+  /** Replaces the description of the chosen format. */
+  hint?: string;
+  onDismiss: () => void;
 }
 
-/** Unmounting it cancels a running export. */
-export function ExportForm<Format extends ExportFormat>(
-  props: ExportProps<Format> & { onDismiss: () => void },
-): ReactElement {
-  const { report, formats, writeFile, onDismiss } = props;
+/** Writes a file, then shares or saves it. Unmounting it cancels a running export. */
+export function ExportForm<Format extends ExportFormat>(props: ExportFormProps<Format>): ReactElement {
+  const { baseName, hint, formats, writeFile, onDismiss } = props;
   const { t } = useTranslation(['reports', 'common']);
   const formatLabels = t('export.formats', { returnObjects: true });
   const formatHints = t('export.hints', { returnObjects: true });
   const platform = usePlatform();
   const { showError, showToast } = useDialogs();
+  const { reportActivity } = useLock();
   const [format, setFormat] = useState(formats[0]);
   const [writtenBytes, setWrittenBytes] = useState(0);
   const isMounted = useRef(false);
@@ -51,13 +52,14 @@ export function ExportForm<Format extends ExportFormat>(
     };
   }, []);
 
-  async function sendFile(session: Session, method: 'shareFile' | 'saveFile'): Promise<void> {
+  async function sendFile(session: Session, method: SendMethod): Promise<void> {
     setWrittenBytes(0);
-    const path = await createTemporaryFilePath(platform, buildFileName(report, format));
+    const path = await createTemporaryFilePath(platform, `${baseName}.${FILE_TYPES[format].extension}`);
     await writeFile(session, format, async (bytes) => {
       if (!isMounted.current) throw new Error(`Export cancelled: path=${path}`);
       await platform.files.appendFile(path, bytes);
       setWrittenBytes((byteCount) => byteCount + bytes.length);
+      reportActivity();
     });
     if (!(await platform.sharing[method]({ path, mimeType: FILE_TYPES[format].mimeType }))) return;
     if (method === 'saveFile') showToast(t('common:saved'));
@@ -78,13 +80,15 @@ export function ExportForm<Format extends ExportFormat>(
     );
   return (
     <>
-      <ChipGroup
-        options={formats.map((value) => ({ value, label: formatLabels[value] }))}
-        value={format}
-        onChange={setFormat}
-      />
+      {formats.length > 1 && (
+        <ChipGroup
+          options={formats.map((value) => ({ value, label: formatLabels[value] }))}
+          value={format}
+          onChange={setFormat}
+        />
+      )}
       <Text variant="label" color="secondaryText">
-        {formatHints[format]}
+        {hint ?? formatHints[format]}
       </Text>
       <Button icon="share-variant-outline" label={t('export.share')} onPress={() => runCommand('shareFile')} />
       <Button variant="tonal" icon="download-outline" label={t('export.save')} onPress={() => runCommand('saveFile')} />

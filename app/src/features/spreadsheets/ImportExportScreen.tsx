@@ -6,24 +6,18 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useCommand } from '../../hooks/useCommand';
 import { usePermission } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 import { InvoiceExchangeSection } from '../b2b/InvoiceExchangeSection';
 import { ActivationGate } from '../licensing/ActivationGate';
 import { SendTableSheet, type TableContentName } from './SendTableSheet';
+import { useImportFilePicker } from './useImportFilePicker';
 
 function TableSection({ kind }: { kind: TableKind }): ReactElement {
   const { t } = useTranslation('spreadsheets');
-  const navigation = useAppNavigation();
-  const { filePicker } = usePlatform();
   const canImport = usePermission(IMPORT_PERMISSIONS[kind]);
   const canExport = usePermission(EXPORT_PERMISSIONS[kind]);
   const [content, setContent] = useState<TableContentName | null>(null);
-  const { runCommand: pickFile } = useCommand(() => filePicker.pickDocument('any'), {
-    onSuccess: (file) => file && navigation.navigate('SpreadsheetImport', { kind, file }),
-  });
+  const pickFile = useImportFilePicker(kind, 'push');
 
   return (
     <Section title={t(`kinds.${kind}`)}>
@@ -34,7 +28,7 @@ function TableSection({ kind }: { kind: TableKind }): ReactElement {
             title={t(`${kind}.import`)}
             subtitle={t(`${kind}.importHint`)}
             showsChevron
-            onPress={() => pickFile(undefined)}
+            onPress={pickFile}
           />
         )}
         <ListRow

@@ -1,21 +1,20 @@
 import type { PartyReadOptions, Sheet, TableKind } from '@retail/core/formats/spreadsheets';
-import type { ImportResult } from '@retail/core/services/spreadsheets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ErrorState, LoadingState } from '../../components/States';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { ColumnsSheet } from './ColumnsSheet';
-import { ImportFooter } from './ImportFooter';
 import { ImportOutcome } from './ImportOutcome';
+import { ImportProgress } from './ImportProgress';
 import { findQuestion, ImportQuestion } from './ImportQuestion';
+import { PreparationScreen } from './PreparationScreen';
 import { PreviewList } from './PreviewList';
 import { useImportPreview, useSheets } from './useImportPreview';
+import { useImportRun } from './useImportRun';
 
 function ImportEditor({
   kind,
@@ -30,14 +29,15 @@ function ImportEditor({
   const navigation = useAppNavigation();
   const [options, setOptions] = useState<PartyReadOptions>({});
   const [showsColumns, setShowsColumns] = useState(false);
-  const [result, setResult] = useState<ImportResult | null>(null);
-  const { data: preview, error, isFetching, refetch } = useImportPreview(kind, sheets, options);
+  const { result, isRunning, processedCount, startImport, stopImport } = useImportRun();
+  const previewJob = useImportPreview(kind, sheets, options);
+  const { data: preview, isFetching } = previewJob.query;
   const title = t(`${kind}.import`);
 
   if (!preview) {
-    const retryPreview = (): unknown => (Object.keys(options).length > 0 ? setOptions({}) : refetch());
+    const resetOptions = Object.keys(options).length > 0 ? () => setOptions({}) : undefined;
     return (
-      <Screen title={title}>{error ? <ErrorState error={error} onRetry={retryPreview} /> : <LoadingState />}</Screen>
+      <PreparationScreen kind={kind} fileName={fileName} stage="checking" job={previewJob} onReset={resetOptions} />
     );
   }
   if (result) {
@@ -59,19 +59,24 @@ function ImportEditor({
   const ignoredHeaders = layout.columns
     .filter(({ sample }, index) => sample && !usedIndexes.includes(index))
     .map(({ header, letter }) => header || letter);
+
+  function renderFooter(): ReactElement {
+    const totalCount = plan.entries.length;
+    if (isFetching)
+      return (
+        <ImportProgress label={t('run.checking')} fraction={previewJob.fraction} onStop={() => navigation.goBack()} />
+      );
+    if (isRunning) {
+      const label = t('run.progress', { processedCount, totalCount });
+      return <ImportProgress label={label} fraction={processedCount / totalCount} onStop={stopImport} />;
+    }
+    const canStart = !question && totalCount > 0;
+    const label = t(errors.length > 0 ? 'run.startValid' : 'run.startAll', { totalCount });
+    return <Button label={canStart ? label : t('run.start')} disabled={!canStart} onPress={() => startImport(plan)} />;
+  }
+
   return (
-    <Screen
-      title={title}
-      scrolls={false}
-      footer={
-        <ImportFooter
-          plan={plan}
-          isReady={!question && !isFetching}
-          hasErrors={errors.length > 0}
-          onFinish={setResult}
-        />
-      }
-    >
+    <Screen title={title} scrolls={false} footer={renderFooter()}>
       <PreviewList preview={question ? null : preview}>
         <CardList>
           <ListRow
@@ -79,8 +84,8 @@ function ImportEditor({
             title={t('columns.title')}
             boldTitle
             subtitle={sheets.length > 1 ? `${fileName} · ${layout.sheetName}` : fileName}
-            showsChevron
-            onPress={() => setShowsColumns(true)}
+            showsChevron={!isRunning}
+            onPress={isRunning ? undefined : () => setShowsColumns(true)}
           />
         </CardList>
         {question && <ImportQuestion {...settings} error={question} onOpenColumns={() => setShowsColumns(true)} />}
@@ -94,11 +99,9 @@ function ImportEditor({
 }
 
 export function SpreadsheetImportScreen({ route }: ScreenProps<'SpreadsheetImport'>): ReactElement {
-  const { t } = useTranslation('spreadsheets');
   const { kind, file } = route.params;
-  return (
-    <QueryScreen title={t(`${kind}.import`)} query={useSheets(file)}>
-      {(sheets) => <ImportEditor kind={kind} fileName={file.name} sheets={sheets} />}
-    </QueryScreen>
-  );
+  const sheetsJob = useSheets(file);
+  const sheets = sheetsJob.query.data;
+  if (!sheets) return <PreparationScreen kind={kind} fileName={file.name} stage="reading" job={sheetsJob} />;
+  return <ImportEditor kind={kind} fileName={file.name} sheets={sheets} />;
 }

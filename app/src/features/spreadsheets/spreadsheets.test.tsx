@@ -64,11 +64,22 @@ it('explains a file that is not a spreadsheet', async () => {
   expect(await screen.findByText(/not a spreadsheet/)).toBeOnTheScreen();
 });
 
+it('offers another file after a refusal', async () => {
+  const { filePicker } = await openImportAndExport();
+  filePicker.queueFiles({ name: 'list.pdf', bytes: encodeLines('%PDF-1.7') });
+  await pressButton('Import items');
+  filePicker.queueFiles({ name: 'list.csv', bytes: encodeLines('Name,Price', 'Tea,2500') });
+
+  await pressButton('Choose another file');
+
+  await expectValue('Tea', '2,500');
+});
+
 it('shares an export that imports back unchanged', async () => {
   const { sharing, filePicker } = await openImportAndExport();
 
   await pressButton('Export items');
-  await pressButton('Share');
+  await pressButton('Share the file');
   await waitFor(() => expect(sharing.sentFiles).toMatchObject([{ name: 'Items 2027-04-15.xlsx' }]));
   filePicker.queueFiles(sharing.sentFiles[0]);
   await pressButton('Import items');

@@ -58,7 +58,7 @@ export const reports = {
     notificationBody: 'افتح التقارير، ثم التقارير المجدولة.',
   },
   errors: {
-    reportTooLongForExcel: 'الحد الأقصى لملف إكسل 50,000 سطر. اختر CSV أو فترة أقصر.',
+    reportTooLongForExcel: 'الحد الأقصى لملف إكسل {{limit}} سطر. اختر CSV أو فترة أقصر.',
     reportAlreadyScheduled: 'هذا التقرير مجدول بهذا التكرار من قبل. اختر تقريراً أو تكراراً آخر.',
   },
 };

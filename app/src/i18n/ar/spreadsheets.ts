@@ -18,8 +18,6 @@ export const spreadsheets = {
   },
   templateHint: 'جدول إكسل فارغ مع التعليمات',
   exportHint: 'ملف يمكنك تعديله ثم استيراده من جديد',
-  saveToPhone: 'حفظ في الهاتف',
-  formats: { xlsx: 'Excel', csv: 'CSV' },
   row: 'الصف {{row}}',
   column: 'العمود {{letter}}',
   columns: {
@@ -71,7 +69,14 @@ export const spreadsheets = {
     balanceHasHistory: 'الرصيد لا يتغير',
     openingNotPermitted: 'بلا رصيد افتتاحي',
   },
+  refusal: {
+    title: 'تعذّر استيراد هذا الملف',
+    pickFile: 'اختيار ملف آخر',
+    reset: 'التراجع عن اختياراتي',
+  },
   run: {
+    reading: 'جارٍ قراءة الملف…',
+    checking: 'جارٍ فحص الصفوف…',
     start: 'استيراد',
     startAll: 'استيراد ({{totalCount}})',
     startValid: 'استيراد السليم فقط ({{totalCount}})',

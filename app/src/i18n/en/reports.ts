@@ -58,7 +58,7 @@ export const reports = {
     notificationBody: 'Open Reports, then Scheduled reports.',
   },
   errors: {
-    reportTooLongForExcel: 'An Excel export holds at most 50,000 rows. Choose CSV or a shorter period.',
+    reportTooLongForExcel: 'An Excel export holds at most {{limit}} rows. Choose CSV or a shorter period.',
     reportAlreadyScheduled: 'This report already has this schedule. Choose another report or frequency.',
   },
 };

@@ -18,8 +18,6 @@ export const spreadsheets = {
   },
   templateHint: 'An empty Excel sheet with instructions',
   exportHint: 'A file that you can edit and import again',
-  saveToPhone: 'Save to the phone',
-  formats: { xlsx: 'Excel', csv: 'CSV' },
   row: 'Row {{row}}',
   column: 'Column {{letter}}',
   columns: {
@@ -73,7 +71,14 @@ export const spreadsheets = {
     balanceHasHistory: 'Balance stays',
     openingNotPermitted: 'No opening figure',
   },
+  refusal: {
+    title: 'This file cannot be imported',
+    pickFile: 'Choose another file',
+    reset: 'Undo my choices',
+  },
   run: {
+    reading: 'Reading the file…',
+    checking: 'Checking the rows…',
     start: 'Import',
     startAll: 'Import ({{totalCount}})',
     startValid: 'Import the valid ones ({{totalCount}})',

@@ -3,4 +3,5 @@ export * from './csvWriter';
 export * from './reportLabels';
 export * from './reportFormats';
 export * from './reportWriter';
-export * from './xlsxWriter';
+export * from './xlsx/dateSerials';
+export * from './xlsx/WorkbookWriter';

@@ -1,4 +1,6 @@
+import { chunk } from 'es-toolkit';
 import type { ReportRow } from '../../domain/reports';
+import { visitInSlices } from '../../platform';
 
 /** Receives a file in chunks. The next chunk waits for the returned promise. */
 export type ByteSink = (bytes: Uint8Array) => Promise<void>;
@@ -15,7 +17,8 @@ interface TextFormat<Row> {
   footer?: string;
 }
 
-const CHUNK_LENGTH = 64 * 1024;
+export const CHUNK_LENGTH = 64 * 1024;
+const FORMATTED_ROW_COUNT = 50;
 
 /** Writes UTF-8, holding about one chunk in memory. */
 export function createTextWriter<Row>(
@@ -31,12 +34,12 @@ export function createTextWriter<Row>(
   }
 
   return {
-    async writeRows(rows) {
-      if (rows.length === 0) return;
-      pendingText += formatRows(rows, previousRow);
-      previousRow = rows.at(-1);
-      if (pendingText.length >= CHUNK_LENGTH) await flushText();
-    },
+    writeRows: (rows) =>
+      visitInSlices(chunk(rows, FORMATTED_ROW_COUNT), async (batch) => {
+        pendingText += formatRows(batch, previousRow);
+        previousRow = batch.at(-1);
+        if (pendingText.length >= CHUNK_LENGTH) await flushText();
+      }),
     finishFile() {
       pendingText += footer;
       return flushText();

@@ -1,6 +1,6 @@
 import { BusinessRuleError, type ErrorCode, type ErrorParameters, type IsoDate } from '../../domain';
 import { parseChoice } from './cellValues';
-import type { ColumnReader, NumberValue } from './ColumnReader';
+import type { ColumnReader, DateField, NumberField, NumberValue } from './ColumnReader';
 import type { Choice, Field } from './labels';
 import type { Cell } from './sheet';
 import type { RowError, TableLayout, TableRow } from './table';
@@ -39,19 +39,19 @@ export class RowReader {
     }
   }
 
-  readSignedNumber(field: Field): NumberValue | null {
+  readSignedNumber(field: NumberField): NumberValue | null {
     // A merged quantity or balance counts once.
     return this.readValue(field, (cell) => (cell.isMergeCopy ? null : this.getColumnReader(field).parseNumber(cell)));
   }
 
-  readNumber(field: Field): NumberValue | null {
+  readNumber(field: NumberField): NumberValue | null {
     const number = this.readSignedNumber(field);
     if (!number?.value.startsWith('-')) return number;
     this.addError(field, 'cellNegative');
     return null;
   }
 
-  readDate(field: Field): IsoDate | null {
+  readDate(field: DateField): IsoDate | null {
     return this.readValue(field, (cell) => this.getColumnReader(field).parseDate(cell));
   }
 

@@ -1,5 +1,5 @@
-import { zipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { createWorkbookFromParts, SHEET_PATH } from '../../../test/workbookFixtures';
 import { readSheets } from './readSheets';
 
 it('refuses a CSV file of over 2,000,000 cells', async () => {
@@ -8,8 +8,15 @@ it('refuses a CSV file of over 2,000,000 cells', async () => {
   await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetTooManyCells' });
 });
 
-it('refuses a workbook of over 2,000,000 cells before parsing it', async () => {
-  const bytes = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<c></c>'.repeat(2_000_001)) }, { level: 0 });
+it('refuses a workbook of over 2,000,000 cells', async () => {
+  const rows = `<row>${'<c><v>1</v></c>'.repeat(200)}</row>`.repeat(10_001);
+  const bytes = createWorkbookFromParts({ [SHEET_PATH]: [`<worksheet><sheetData>${rows}</sheetData></worksheet>`] });
+
+  await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetTooManyCells' });
+});
+
+it('refuses an HTML table of over 2,000,000 cells', async () => {
+  const bytes = Buffer.from(`<table>${`<tr>${'<td>1'.repeat(200)}`.repeat(10_001)}</table>`);
 
   await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetTooManyCells' });
 });

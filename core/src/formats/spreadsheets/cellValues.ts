@@ -4,7 +4,7 @@ import { BusinessRuleError, getBarcodeKey, normalizeBarcode } from '../../domain
 import { extractItemBarcode } from '../barcodes';
 import { findCurrencyCode, isCurrencyName } from './currencyNames';
 import { SPREADSHEET_LABELS, type Choice } from './labels';
-import { SIGNIFICANT_DIGIT_COUNT } from './readWorkbook';
+import { SIGNIFICANT_DIGIT_COUNT } from './numberCells';
 import type { Cell } from './sheet';
 
 export const BARCODE_SEPARATOR = ' | ';

@@ -1,11 +1,10 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { parseDateText, type IsoDate } from '../../domain';
+import { fromDateSerial } from '../reports';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 // 1954 to 2173. A number outside this range is more likely a year or a quantity.
 const MIN_SERIAL = 20_000;
 const MAX_SERIAL = 99_999;
@@ -27,10 +26,8 @@ const MONTH_PATTERNS = [
   'december|dec|ديسمبر|كانون الاول',
 ].map((names) => new RegExp(`^(${names})$`));
 
-/** Converts Excel's day count, whose fraction is the time of day. */
 export function convertDateSerial(serial: number): IsoDate | null {
-  if (serial < MIN_SERIAL || serial > MAX_SERIAL) return null;
-  return new Date(SERIAL_EPOCH + Math.floor(serial) * DAY_MS).toISOString().slice(0, 10);
+  return serial < MIN_SERIAL || serial > MAX_SERIAL ? null : fromDateSerial(serial);
 }
 
 /** Without `day`, the last day of the month. */

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
+import { visitInSlices } from '../../platform';
 import type { Field } from './labels';
 import type { RowError } from './table';
 
@@ -44,10 +45,10 @@ function isOtherRecord(group: RowGroup<RecordRow>, keys: readonly RecordKey[]): 
 }
 
 /** Joins the rows that describe one record: by ID, then by key, then by name. A row that contradicts another is an error. */
-export function groupRows<Row extends RecordRow>(
+export async function groupRows<Row extends RecordRow>(
   rows: readonly Row[],
   rules: GroupingRules<Row>,
-): { groups: RowGroup<Row>[]; errors: RowError[] } {
+): Promise<{ groups: RowGroup<Row>[]; errors: RowError[] }> {
   const groups: RowGroup<Row>[] = [];
   const errors: RowError[] = [];
   const lastGroupByName = new Map<string, RowGroup<Row>>();
@@ -77,7 +78,7 @@ export function groupRows<Row extends RecordRow>(
       if (owner && (owner.group !== group || owner.scope !== scope || group.nameKey !== nameKey))
         return { field, code: 'rowKeyRepeated', parameters: { otherRow: owner.row } };
     }
-    for (const attribute of rules.listAttributes(row)) {
+    for (const attribute of group.rows[0] === row ? [] : rules.listAttributes(row)) {
       const known = attribute.value === null ? undefined : attributeByKey.get(getAttributeKey(group, attribute));
       if (known && known.value !== attribute.value)
         return { field: attribute.field, code: 'rowConflicts', parameters: { otherRow: known.row } };
@@ -96,18 +97,24 @@ export function groupRows<Row extends RecordRow>(
       group.keys.push(key);
       ownerByKey.set(key.value, { group, scope: key.scope, row: row.row });
     }
+  }
+
+  /** Most records have one row, so the attributes of a row are indexed only when another one follows it. */
+  function indexLastRow(group: RowGroup<Row>): void {
+    const row = group.rows.at(-1) ?? group.rows[0];
     for (const attribute of rules.listAttributes(row).filter(({ value }) => value !== null))
       attributeByKey.set(getAttributeKey(group, attribute), { ...attribute, row: row.row });
   }
 
-  for (const row of rows) {
+  await visitInSlices(rows, (row) => {
     const nameKey = normalizeSearchText(row.name);
     const idKeys: RecordKey[] = row.id === null ? [] : [{ field: 'id', scope: '#id', value: `#${row.id}` }];
     const keys = [...idKeys, ...rules.listKeys(row)];
     const group = findGroup(row, nameKey, keys) ?? { id: row.id, nameKey, keys: [], rows: [row] };
+    if (group.rows[0] !== row) indexLastRow(group);
     const error = findError(row, nameKey, keys, group);
     if (error) errors.push({ ...error, row: row.row });
     else addRow(row, keys, group);
-  }
+  });
   return { groups, errors };
 }

@@ -13,6 +13,7 @@ export {
   BALANCE_SIDES,
   detectTableKind,
   listCellTexts,
+  sortErrors,
   type Convention,
   type ReadOptions,
   type RowError,

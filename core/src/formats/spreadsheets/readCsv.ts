@@ -1,6 +1,7 @@
-import { maxBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import Papa from 'papaparse';
 import { BusinessRuleError } from '../../domain';
+import { reportProgress, visitInSlices, type JobControl } from '../../platform';
 import { countKnownHeaders } from './headers';
 import {
   checkCellCount,
@@ -9,47 +10,73 @@ import {
   HEADER_SEARCH_ROW_COUNT,
   isBlankRow,
   MAX_COLUMN_COUNT,
+  setRow,
   type Sheet,
   type SheetRow,
 } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|', '؛', '،'];
 /** Excel reads the delimiter from this line, and does not show it as a row. */
-const DELIMITER_LINE = /^"?sep=([,;\t|])"?\n/i;
+const DELIMITER_LINE = /^"?sep=([,;\t|])"?(\r\n?|\n)/i;
 /** Exports put an apostrophe before text that would start a formula, or wrap a code in `="…"`. */
 const TEXT_ESCAPE = /^'(?=[=+\-@])|^="([^"]*)"$/;
+const CHUNK_LENGTH = 32 * 1024;
 
-/** Title rows and decimal commas mislead papaparse's own detection, which an empty result selects. */
-function findHeaderDelimiter(text: string): string {
-  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    lines.map((line) => ({ delimiter, headerCount: countKnownHeaders(line.split(delimiter, MAX_COLUMN_COUNT)) })),
-  );
-  const best = maxBy(candidates, ({ headerCount }) => headerCount);
-  return best && best.headerCount > 1 ? best.delimiter : '';
+type CsvRecord = Papa.ParseStepResult<string[]>;
+
+function normalizeLineBreaks(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
 }
 
-export function readCsv(fileText: string): Sheet {
-  const normalizedText = fileText.replace(/\r\n?/g, '\n');
-  const text = normalizedText.replace(DELIMITER_LINE, '').replace(/(?<!\n)\n+$/, '');
-  const rows: SheetRow[] = [];
-  let rowNumber = 0;
-  let cellCount = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: DELIMITER_LINE.exec(normalizedText)?.[1] ?? findHeaderDelimiter(text),
-    newline: '\n',
-    step({ data, errors }) {
-      rowNumber += 1;
-      // An unmatched quote joins the following rows to its cell, so no later row can be trusted.
-      if (errors.some(({ type }) => type === 'Quotes'))
-        throw new BusinessRuleError('spreadsheetQuoteUnmatched', { row: rowNumber });
-      const row = data.slice(0, MAX_COLUMN_COUNT).map((value) => createTextCell(value.replace(TEXT_ESCAPE, '$1')));
-      if (isBlankRow(row)) return;
-      checkRowCount(rowNumber - HEADER_SEARCH_ROW_COUNT);
-      cellCount += row.filter(Boolean).length;
-      checkCellCount(cellCount);
-      rows[rowNumber - 1] = row;
-    },
+/** Title rows and decimal commas mislead papaparse's own detection, so it decides only for an unknown header. */
+async function findDelimiter(text: string): Promise<string> {
+  const sample = normalizeLineBreaks(text.slice(0, CHUNK_LENGTH)).replace(/(?<!\n)\n+$/, '');
+  const lines = sample.split('\n', HEADER_SEARCH_ROW_COUNT);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    lines.map((line) => ({ delimiter, headers: line.split(delimiter, MAX_COLUMN_COUNT) })),
+  );
+  let best = { delimiter: Papa.parse(sample, { newline: '\n', preview: 1 }).meta.delimiter, headerCount: 1 };
+  await visitInSlices(candidates, ({ delimiter, headers }) => {
+    const headerCount = countKnownHeaders(headers);
+    if (headerCount > best.headerCount) best = { delimiter, headerCount };
   });
-  return { name: '', rows: Array.from(rows, (row) => row ?? []), isDelimitedText: true };
+  return best.delimiter;
+}
+
+/** Parses one chunk at a time. The last record of a chunk may be incomplete, so the next chunk starts with it. */
+function* parseRecords(text: string, delimiter: string, control: JobControl): Generator<CsvRecord> {
+  let pendingText = '';
+  let start = 0;
+  while (start < text.length) {
+    // Chunks double while a record does not end, which keeps the time linear.
+    let end = start + Math.max(CHUNK_LENGTH, pendingText.length);
+    if (text[end] === '\n') end += 1;
+    pendingText += normalizeLineBreaks(text.slice(start, end));
+    const records: CsvRecord[] = [];
+    Papa.parse<string[]>(pendingText, { delimiter, newline: '\n', step: (record) => records.push(record) });
+    if (end < text.length) records.pop();
+    yield* records;
+    pendingText = pendingText.slice(records.at(-1)?.meta.cursor);
+    reportProgress(control, start / text.length);
+    start = end;
+  }
+}
+
+export async function readCsv(fileText: string, control: JobControl): Promise<Sheet> {
+  const text = fileText.replace(DELIMITER_LINE, '');
+  const delimiter = DELIMITER_LINE.exec(fileText)?.[1] ?? (await findDelimiter(text));
+  const rows: SheetRow[] = [];
+  let cellCount = 0;
+  await visitInSlices(parseRecords(text, delimiter, control), ({ data, errors }, rowIndex) => {
+    // An unmatched quote joins the following rows to its cell, so no later row can be trusted.
+    if (errors.some(({ type }) => type === 'Quotes'))
+      throw new BusinessRuleError('spreadsheetQuoteUnmatched', { row: rowIndex + 1 });
+    const row = data.slice(0, MAX_COLUMN_COUNT).map((value) => createTextCell(value.replace(TEXT_ESCAPE, '$1')));
+    if (isBlankRow(row)) return;
+    checkRowCount(rowIndex + 1 - HEADER_SEARCH_ROW_COUNT);
+    cellCount += compact(row).length;
+    checkCellCount(cellCount);
+    setRow(rows, rowIndex, row);
+  });
+  return { name: '', rows, isDelimitedText: true };
 }

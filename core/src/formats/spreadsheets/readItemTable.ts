@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@retail/common/text';
 import { compact, mapValues } from 'es-toolkit';
 import { getBarcodeKey, taxClassSchema, type IsoDate, type TaxClass } from '../../domain';
 import { getUnitKey } from '../../domain/units';
+import type { JobControl } from '../../platform';
 import { parseBarcodes, parseCode, parseCurrency, parseText } from './cellValues';
 import type { Attribute, RecordKey, RecordRow } from './groupRows';
 import { readTable, type TableContent } from './readTable';
@@ -131,8 +132,9 @@ function listItemAttributes(row: ItemRow): Attribute[] {
 export async function readItemTable(
   sheets: readonly Sheet[],
   options: ReadOptions = {},
+  control: JobControl = {},
 ): Promise<TableContent<ItemRow>> {
-  return readTable(locateTable(sheets, 'items', options), options, {
+  return readTable(await locateTable(sheets, 'items', options), options, control, {
     readValues: readItemValues,
     listKeys: listItemKeys,
     listAttributes: listItemAttributes,

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
 import { mapValues } from 'es-toolkit';
 import { partyTypeSchema, priceTierSchema, type IsoDate, type PartyType, type PriceTier } from '../../domain';
+import type { JobControl } from '../../platform';
 import { parseCode, parseCurrency, parseNote, parseText } from './cellValues';
 import type { RecordKey, RecordRow } from './groupRows';
 import { isHeaderOneOf } from './headers';
@@ -83,8 +84,9 @@ function readBalance(
 export async function readPartyTable(
   sheets: readonly Sheet[],
   options: PartyReadOptions = {},
+  control: JobControl = {},
 ): Promise<TableContent<PartyRow>> {
-  const table = locateTable(sheets, 'parties', options);
+  const table = await locateTable(sheets, 'parties', options);
   const defaultType = options.partyType ?? findHeaderPartyType(table);
 
   function readPartyValues(reader: RowReader): PartyValues {
@@ -108,7 +110,7 @@ export async function readPartyTable(
     };
   }
 
-  return readTable(table, options, {
+  return readTable(table, options, control, {
     readValues: readPartyValues,
     // A shop can have two parties of one name and phone, which only their IDs tell apart.
     listKeys: (row) => (row.id === null ? listPartyKeys(row) : []),

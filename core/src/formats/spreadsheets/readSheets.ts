@@ -1,37 +1,70 @@
+import { sumBy } from 'es-toolkit';
+import { unzipSync, zipSync } from 'fflate';
 import { BusinessRuleError } from '../../domain';
+import { visitInSlices, type JobControl } from '../../platform';
 import { decodeText } from '../text';
 import { readCsv } from './readCsv';
-import { inflateArchive, loadCodePages, readWorkbook } from './readWorkbook';
-import { checkSpreadsheetSize, isBlankRow, type Sheet } from './sheet';
+import { loadCodePages, readWholeWorkbook } from './readWholeWorkbook';
+import { checkCellCount, checkSpreadsheetSize, isBlankRow, MEGABYTE, type Sheet } from './sheet';
+import { listArchiveEntries, type ArchiveEntry } from './xlsx/archive';
+import { InvalidPartError, PartReader } from './xlsx/PartReader';
+import { readXlsx } from './xlsx/readXlsx';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const SNIFFED_LENGTH = 4096;
+const MAX_STREAMED_MEGABYTES = 200;
+/** An archive that is read whole takes several times its content in memory. */
+const MAX_WHOLE_MEGABYTES = 100;
+/** The start of a cell in HTML and in Excel 2003's XML. */
+const CELL_TAG = /<(t[dh]|(\w+:)?cell)\b/gi;
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
-async function parseContent(bytes: Uint8Array): Promise<Sheet[]> {
-  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(inflateArchive(bytes));
+function checkContentSize(entries: readonly ArchiveEntry[], limitMegabytes: number): void {
+  if (sumBy(entries, ({ size, originalSize }) => Math.max(size, originalSize)) > limitMegabytes * MEGABYTE)
+    throw new BusinessRuleError('spreadsheetContentTooLarge', { limit: limitMegabytes });
+}
+
+async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
+  const entries = listArchiveEntries(bytes);
+  checkContentSize(entries, MAX_STREAMED_MEGABYTES);
+  try {
+    return await readXlsx(new PartReader(entries, control));
+  } catch (error) {
+    if (!(error instanceof InvalidPartError)) throw error;
+    // ODS, XLSB, or an XLSX file with invalid XML. It is inflated here because the library's inflater has no size limit.
+    checkContentSize(entries, MAX_WHOLE_MEGABYTES);
+    return readWholeWorkbook(zipSync(unzipSync(bytes), { level: 0 }));
+  }
+}
+
+async function readMarkup(text: string): Promise<Sheet[]> {
+  await visitInSlices(text.matchAll(CELL_TAG), (_match, index) => checkCellCount(index + 1));
+  return readWholeWorkbook(text);
+}
+
+async function parseContent(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return readArchive(bytes, control);
   if (hasSignature(bytes, XLS_SIGNATURE)) {
     await loadCodePages();
-    return readWorkbook(bytes);
+    return readWholeWorkbook(bytes);
   }
   const text = decodeText(bytes);
   const start = text.slice(0, SNIFFED_LENGTH).trimStart();
   if (start.startsWith('%PDF') || start.includes('\u0001')) throw new BusinessRuleError('spreadsheetUnreadable');
-  return start.startsWith('<') ? readWorkbook(text.trimStart()) : [readCsv(text)];
+  return start.startsWith('<') ? readMarkup(text.trimStart()) : [await readCsv(text, control)];
 }
 
 /** Returns the sheets that have content. The format comes from the bytes, since messaging apps rename files. */
-export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readSheets(bytes: Uint8Array, control: JobControl = {}): Promise<Sheet[]> {
   checkSpreadsheetSize(bytes.length);
-  const sheets = await parseContent(bytes).catch((error: unknown) => {
+  const sheets = await parseContent(bytes, control).catch((error: unknown) => {
+    if (error instanceof BusinessRuleError || control.signal?.aborted) throw error;
     // The libraries report a damaged or encrypted file with untyped errors.
-    throw error instanceof BusinessRuleError
-      ? error
-      : new BusinessRuleError('spreadsheetUnreadable', { cause: String(error) });
+    throw new BusinessRuleError('spreadsheetUnreadable', { cause: String(error) });
   });
   return sheets.filter(({ rows }) => !rows.every(isBlankRow));
 }

@@ -1,15 +1,15 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { chunk, compact, delay, memoize, sortBy } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import { validate as isUuid } from 'uuid';
+import { reportProgress, visitInSlices, type JobControl } from '../../platform';
 import { parseText } from './cellValues';
-import { ColumnReader } from './ColumnReader';
+import { ColumnReader, DATE_FIELDS, NUMBER_FIELDS } from './ColumnReader';
 import { groupRows, type GroupingRules, type RecordRow, type RowGroup } from './groupRows';
 import type { Field } from './labels';
 import { RowReader } from './RowReader';
 import type { Cell } from './sheet';
-import type { ReadOptions, RowError, Table, TableLayout, TableRow } from './table';
+import { sortErrors, type ReadOptions, type RowError, type Table, type TableLayout, type TableRow } from './table';
 
-const ROWS_PER_YIELD = 500;
 const TOTAL_LABEL = /^((grand |sub ?)?totals?|sum|(ال)?(مجموع|اجمالي)( الكلي| العام| النهائي| الفرعي)?) ?:?$/;
 const IDENTIFYING_FIELDS: readonly Field[] = ['id', 'barcode', 'phone', 'unit', 'type', 'expiryDate'];
 
@@ -52,21 +52,29 @@ function isSeparatorRow({ cells }: TableRow): boolean {
   return !cells.some((cell) => cell && /[\p{L}\p{N}?]/u.test(cell.text));
 }
 
-/** Reads every row of `table`, and lets the event loop run between chunks of rows. */
+/** Returns the reader of each column, with the evidence of all its text cells. */
+async function prepareColumnReaders(table: Table, options: ReadOptions): Promise<(field: Field) => ColumnReader> {
+  const getColumnReader = memoize((field: Field) => {
+    const header = table.columns[table.mapping[field] ?? -1]?.header ?? '';
+    return new ColumnReader(header, options.conventions?.[field] ?? []);
+  });
+  const isMapped = (field: Field): boolean => typeof table.mapping[field] === 'number';
+  const [numberFields, dateFields] = [NUMBER_FIELDS.filter(isMapped), DATE_FIELDS.filter(isMapped)];
+  await visitInSlices(table.rows, (row) => {
+    for (const field of numberFields) getColumnReader(field).addNumberEvidence(findCell(row, table, field));
+    for (const field of dateFields) getColumnReader(field).addDateEvidence(findCell(row, table, field));
+  });
+  return getColumnReader;
+}
+
 export async function readTable<Values>(
   table: Table,
   options: ReadOptions,
+  control: JobControl,
   definition: TableDefinition<Values>,
 ): Promise<TableContent<Values & RecordRow>> {
   const { rows, maxCellCount, errors: tableErrors, ...layout } = table;
-  const getColumnReader = memoize((field: Field) => {
-    const header = layout.columns[layout.mapping[field] ?? -1]?.header ?? '';
-    return new ColumnReader(
-      header,
-      compact(rows.map((row) => findCell(row, layout, field))),
-      options.conventions?.[field] ?? [],
-    );
-  });
+  const getColumnReader = await prepareColumnReaders(table, options);
   const validRows: (Values & RecordRow)[] = [];
   const cellErrors: RowError[] = [];
   const skippedRows: number[] = [];
@@ -83,21 +91,19 @@ export async function readTable<Values>(
     cellErrors.push(...reader.errors);
   }
 
-  for (const chunkRows of chunk(tableErrors.length === 0 ? rows : [], ROWS_PER_YIELD)) {
-    for (const row of chunkRows) {
-      if (isSeparatorRow(row) || isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
-      else readRow(row);
-    }
-    if (chunkRows.length === ROWS_PER_YIELD) await delay(0);
-  }
+  await visitInSlices(tableErrors.length === 0 ? rows : [], (row, index) => {
+    if (isSeparatorRow(row) || isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
+    else readRow(row);
+    reportProgress(control, index / rows.length);
+  });
 
-  const { groups, errors: groupErrors } = groupRows(validRows, definition);
-  const errors = sortBy([...tableErrors, ...cellErrors, ...groupErrors], ['row']);
+  const { groups, errors: groupErrors } = await groupRows(validRows, definition);
+  const errors = sortErrors([...tableErrors, ...cellErrors, ...groupErrors]);
   const invalidRowNumbers = new Set(errors.map(({ row }) => row));
-  const invalidRowByName = new Map(
-    rows
-      .filter(({ row }) => invalidRowNumbers.has(row))
-      .map((row) => [normalizeSearchText(findCell(row, layout, 'name')?.text ?? ''), row.row]),
-  );
+  const invalidRowByName = new Map<string, number>();
+  await visitInSlices(rows, (row) => {
+    if (invalidRowNumbers.has(row.row))
+      invalidRowByName.set(normalizeSearchText(findCell(row, layout, 'name')?.text ?? ''), row.row);
+  });
   return { layout, groups, errors, skippedRows, invalidRowByName };
 }

@@ -2,9 +2,11 @@ import { BusinessRuleError, formatDecimal } from '../../domain';
 
 export const MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 20;
-export const MAX_ROW_COUNT = 100_000;
+const MAX_ROW_COUNT = 100_000;
 /** The header is looked for in this many rows from the top. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
+/** More than the limit, so that a longer sheet is refused instead of truncated. */
+export const MAX_READ_ROW_COUNT = MAX_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT;
 export const MAX_COLUMN_COUNT = 256;
 /** A parsed cell takes many times its size in the file, so the size limits do not bound memory. */
 const MAX_CELL_COUNT = 2_000_000;
@@ -49,8 +51,20 @@ export function isBlankRow(row: SheetRow): boolean {
   return !row.some(Boolean);
 }
 
-/** `A` for 0 and `AA` for 26. */
-export function getColumnLetter(columnIndex: number): string {
-  const prefix = columnIndex < 26 ? '' : getColumnLetter(Math.floor(columnIndex / 26) - 1);
-  return prefix + String.fromCharCode(65 + (columnIndex % 26));
+/** Fills the gap before `rowIndex` with blank rows. */
+export function setRow(rows: SheetRow[], rowIndex: number, row: SheetRow): void {
+  while (rows.length < rowIndex) rows.push([]);
+  rows[rowIndex] = row;
+}
+
+export function fillVerticalMerge(
+  rows: SheetRow[],
+  columnIndex: number,
+  firstRowIndex: number,
+  lastRowIndex: number,
+): void {
+  const cell = rows[firstRowIndex]?.[columnIndex];
+  if (!cell) return;
+  const copy = { ...cell, isMergeCopy: true };
+  for (const row of rows.slice(firstRowIndex + 1, lastRowIndex + 1)) row[columnIndex] = copy;
 }

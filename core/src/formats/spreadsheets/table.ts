@@ -1,17 +1,12 @@
 import { compact, maxBy, pickBy, range } from 'es-toolkit';
 import { BusinessRuleError, type ErrorCode, type ErrorParameters } from '../../domain';
+import { visitInSlices } from '../../platform';
+import { getColumnLetter } from '../reports';
 import type { DateOrder } from './dates';
 import { countKnownHeaders, recognizeHeaders, TABLE_KINDS, type ColumnMapping } from './headers';
 import type { Field, TableKind } from './labels';
 import type { DecimalSeparator } from './numbers';
-import {
-  checkRowCount,
-  getColumnLetter,
-  HEADER_SEARCH_ROW_COUNT,
-  isBlankRow,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { checkRowCount, HEADER_SEARCH_ROW_COUNT, isBlankRow, type Sheet, type SheetRow } from './sheet';
 
 /** Which side a supplier's positive balance is on. */
 export const BALANCE_SIDES = ['credit', 'debit'] as const;
@@ -63,6 +58,11 @@ export interface Table extends TableLayout {
   errors: RowError[];
 }
 
+/** Sorts by row, in place. */
+export function sortErrors(errors: RowError[]): RowError[] {
+  return errors.sort((first, second) => first.row - second.row);
+}
+
 export function listCellTexts(cells: SheetRow = []): string[] {
   return Array.from(cells, (cell) => cell?.text ?? '');
 }
@@ -98,7 +98,7 @@ function applyMapping(recognized: ColumnMapping, chosen: ColumnMapping = {}): Co
 }
 
 /** Finds the sheet, the header row and the columns of the table. */
-export function locateTable(sheets: readonly Sheet[], kind: TableKind, options: ReadOptions): Table {
+export async function locateTable(sheets: readonly Sheet[], kind: TableKind, options: ReadOptions): Promise<Table> {
   const candidates = sheets
     .filter(({ name }) => name === (options.sheetName ?? name))
     .map((sheet) => findHeader(sheet, kind));
@@ -107,9 +107,10 @@ export function locateTable(sheets: readonly Sheet[], kind: TableKind, options: 
 
   const { sheet } = best;
   const headerRow = options.headerRow ?? best.headerRow;
-  const rows = sheet.rows
-    .map((cells, index) => ({ row: index + 1, cells }))
-    .filter(({ row, cells }) => row > headerRow && !isBlankRow(cells));
+  const rows: TableRow[] = [];
+  await visitInSlices(sheet.rows, (cells, index) => {
+    if (index >= headerRow && !isBlankRow(cells)) rows.push({ row: index + 1, cells });
+  });
   const lastRow = rows.at(-1);
   if (!lastRow) throw new BusinessRuleError('spreadsheetEmpty');
   checkRowCount(lastRow.row - headerRow);

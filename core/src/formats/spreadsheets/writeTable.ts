@@ -3,14 +3,14 @@ import Big from 'big.js';
 import type { IsoDate } from '../../domain';
 import {
   buildDateCell,
-  BYTE_ORDER_MARK,
-  formatCsvRecords,
-  writeWorkbook,
+  createCsvWriter,
+  WorkbookWriter,
+  type ByteSink,
+  type RowWriter,
   type SheetCell,
-  type WorkbookSheet,
 } from '../reports';
 import { SPREADSHEET_LABELS, type Field, type TableKind } from './labels';
-import { SIGNIFICANT_DIGIT_COUNT } from './readWorkbook';
+import { SIGNIFICANT_DIGIT_COUNT } from './numberCells';
 
 export const TABLE_FORMATS = ['xlsx', 'csv'] as const;
 export type TableFormat = (typeof TABLE_FORMATS)[number];
@@ -18,13 +18,21 @@ export type TableFormat = (typeof TABLE_FORMATS)[number];
 export type ExportValue = string | { decimal: string | null } | { date: IsoDate | null } | null;
 export type ExportRow = Partial<Record<Field, ExportValue>>;
 
-export interface ExportTable {
+export interface ExportLayout {
   kind: TableKind;
   fields: readonly Field[];
   /** The currency of a column that does not follow the row's. */
   currencyByField?: Partial<Record<Field, string>>;
-  rows: ExportRow[];
 }
+
+export interface TableDestination {
+  format: TableFormat;
+  language: Language;
+  sink: ByteSink;
+}
+
+/** Excel would drop the leading zeros of what is typed in these columns, or round it, unless they are formatted as text. */
+const CODE_FIELDS: readonly Field[] = ['barcode', 'packBarcode', 'lotNumber', 'phone', 'taxNumber'];
 
 const TEMPLATE_FIELDS: Record<TableKind, Field[]> = {
   items: [
@@ -47,57 +55,67 @@ const TEMPLATE_FIELDS: Record<TableKind, Field[]> = {
   parties: ['name', 'type', 'phone', 'debit', 'credit', 'currency', 'balanceDate', 'creditLimit', 'address', 'note'],
 };
 
+/** A fourth decimal shows that the point in `1.125` does not separate thousands. */
+function toUnambiguousDecimal(decimal: string): string {
+  return decimal.replace(/\.\d{3}$/, '$&0');
+}
+
 function toCsvText(value: ExportValue = null): string | null {
   if (value === null || typeof value === 'string') return value;
   if ('date' in value) return value.date;
-  // A fourth decimal shows that the point in `1.125` does not separate thousands.
-  return value.decimal?.replace(/\.\d{3}$/, '$&0') ?? null;
+  return value.decimal && toUnambiguousDecimal(value.decimal);
 }
 
-function toSheetCell(value: ExportValue = null): SheetCell {
-  if (value === null || typeof value === 'string') return value || null;
-  if ('date' in value) return value.date && buildDateCell(value.date);
+function getNumberFormat(field: Field): string | undefined {
+  return CODE_FIELDS.includes(field) ? '@' : undefined;
+}
+
+function toSheetCell(field: Field, value: ExportValue = null): SheetCell {
+  if (!value) return null;
+  if (typeof value === 'string') return { value, numberFormat: getNumberFormat(field) };
+  if ('date' in value) return value.date === null ? null : buildDateCell(value.date);
   if (value.decimal === null) return null;
-  return new Big(value.decimal).c.length > SIGNIFICANT_DIGIT_COUNT
-    ? toCsvText(value)
-    : { t: 'n', v: Number(value.decimal) };
+  const isExact = new Big(value.decimal).c.length <= SIGNIFICANT_DIGIT_COUNT;
+  return { value: isExact ? Number(value.decimal) : toUnambiguousDecimal(value.decimal) };
 }
 
-function listRecords<Cell>(
-  { fields, currencyByField, rows }: ExportTable,
-  language: Language,
-  toCell: (value?: ExportValue) => Cell,
-): (Cell | string)[][] {
-  const headers = fields.map((field) => {
+function listHeaders({ fields, currencyByField }: ExportLayout, language: Language): string[] {
+  return fields.map((field) => {
     const label = SPREADSHEET_LABELS[language].fields[field];
     return currencyByField?.[field] ? `${label} (${currencyByField[field]})` : label;
   });
-  return [headers, ...rows.map((row) => fields.map((field) => toCell(row[field])))];
 }
 
-function buildSheet(table: ExportTable, language: Language): WorkbookSheet {
+function startWorkbook(layout: ExportLayout, language: Language, sink: ByteSink): WorkbookWriter {
+  return new WorkbookWriter(sink, language, {
+    name: SPREADSHEET_LABELS[language].kinds[layout.kind],
+    columns: layout.fields.map((field) => ({
+      width: field === 'name' ? 36 : 18,
+      numberFormat: getNumberFormat(field),
+    })),
+    headerRows: [listHeaders(layout, language)],
+  });
+}
+
+export function createTableWriter(
+  layout: ExportLayout,
+  { format, language, sink }: TableDestination,
+): RowWriter<ExportRow> {
+  const { fields } = layout;
+  if (format === 'csv')
+    return createCsvWriter(sink, listHeaders(layout, language), (row) => fields.map((field) => toCsvText(row[field])));
+  const workbook = startWorkbook(layout, language, sink);
   return {
-    name: SPREADSHEET_LABELS[language].kinds[table.kind],
-    records: listRecords(table, language, toSheetCell),
-    columnWidths: table.fields.map((field) => (field === 'name' ? 36 : 18)),
+    writeRows: (rows) => workbook.writeRows(rows, (row) => fields.map((field) => toSheetCell(field, row[field]))),
+    finishFile: () => workbook.finishFile(),
   };
-}
-
-export async function writeTable(table: ExportTable, format: TableFormat, language: Language): Promise<Uint8Array> {
-  if (format === 'xlsx') return writeWorkbook([buildSheet(table, language)], language);
-  return new TextEncoder().encode(BYTE_ORDER_MARK + formatCsvRecords(listRecords(table, language, toCsvText)));
 }
 
 /** The instructions have their own sheet, so that no example is imported by mistake. */
-export function writeTemplate(kind: TableKind, language: Language): Promise<Uint8Array> {
+export async function writeTemplate(kind: TableKind, language: Language, sink: ByteSink): Promise<void> {
   const { instructions } = SPREADSHEET_LABELS[language];
-  const instructionSheet = {
-    name: instructions.title,
-    records: instructions[kind].map((line) => [line]),
-    columnWidths: [120],
-  };
-  return writeWorkbook(
-    [buildSheet({ kind, fields: TEMPLATE_FIELDS[kind], rows: [] }, language), instructionSheet],
-    language,
-  );
+  const workbook = startWorkbook({ kind, fields: TEMPLATE_FIELDS[kind] }, language, sink);
+  workbook.startNextSheet({ name: instructions.title, columns: [{ width: 120 }], headerRows: [] });
+  await workbook.writeRows(instructions[kind], (line) => [{ value: line }]);
+  await workbook.finishFile();
 }

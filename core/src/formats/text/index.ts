@@ -1,7 +1,7 @@
 import { analyse } from 'chardet';
 
 const UNICODE_ENCODINGS: readonly string[] = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const SAMPLE_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 2 * 1024;
 
 /** Decodes Unicode or Windows-1256. A short file is too little evidence to choose among all code pages. */
 export function decodeText(bytes: Uint8Array): string {

@@ -5,16 +5,16 @@ import { addMoneyTransfer, addOwnerBoxEntry } from '../../../test/accountFixture
 import { addCurrency, addItem, addParty, addSale, addUser } from '../../../test/fixtures';
 import { activateTestShop } from '../../../test/licenseFixtures';
 import { buildReportRequest, createTradingShop } from '../../../test/reportFixtures';
+import { collectBytes } from '../../../test/spreadsheetFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
 import { REPORT_NAMES } from '../../domain/reports';
+import { REPORT_LABELS } from '../../formats/reports';
 import { exportJournal, exportReport } from './exportReport';
 
 async function readExport(exportFile, session, input) {
   await activateTestShop(session);
-  const chunks: Uint8Array[] = [];
-  await exportFile(session, { ...input, sink: async (bytes) => void chunks.push(bytes) });
-  return Buffer.concat(chunks);
+  return collectBytes((sink) => exportFile(session, { ...input, sink }));
 }
 
 function readReportFile(session, name, format, request = {}) {
@@ -97,6 +97,12 @@ describe('XLSX', () => {
     const cell = read(await readReportFile(owner, 'sales-by-customer', 'xlsx')).Sheets['Sales by customer'].A5;
 
     expect([cell.t, cell.v, cell.f]).toEqual(['s', '=1+1', undefined]);
+  });
+
+  it.each(['ar', 'en'])('has %s titles that Excel accepts as sheet names', (language) => {
+    const titles = Object.values<string>(REPORT_LABELS[language].titles);
+
+    expect(titles.filter((title) => !/^[^[\]:*?/\\]{1,31}$/.test(title))).toEqual([]);
   });
 
   it('is right to left in Arabic', async () => {

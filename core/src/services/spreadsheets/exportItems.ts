@@ -16,10 +16,11 @@ import {
 } from '../../domain';
 import {
   BARCODE_SEPARATOR,
+  createTableWriter,
   SPREADSHEET_LABELS,
   type ExportRow,
-  type ExportTable,
   type Field,
+  type TableDestination,
 } from '../../formats/spreadsheets';
 import { getBaseCurrency, listMasterRecords, loadBatchesByItem, type ServiceContext } from '../shared';
 import { visitRecordPages } from './records';
@@ -104,25 +105,12 @@ function buildItemRows(
   }));
 }
 
-export async function loadItemTable(context: ServiceContext, language: Language): Promise<ExportTable> {
+export async function writeItemTable(context: ServiceContext, destination: TableDestination): Promise<void> {
   const { db, user } = context;
+  const { language } = destination;
   const baseCurrency = await getBaseCurrency(db);
   const warehouses = await listMasterRecords(db, 'warehouse');
   const groupNameById = new Map((await listMasterRecords(db, 'itemGroup')).map(({ id, name }) => [id, name]));
-  const rows: ExportRow[] = [];
-  await visitRecordPages(db, 'item', async (items) => {
-    const itemIds = items.map(({ id }) => id);
-    const averageCosts = await loadAverageCosts(db, itemIds, baseCurrency);
-    const stockRows = await loadStockRows(context, itemIds, warehouses, language);
-    for (const item of items) {
-      const details = {
-        group: groupNameById.get(item.groupId ?? ''),
-        cost: { decimal: averageCosts.get(item.id) ?? item.cost },
-      };
-      rows.push(...buildItemRows(item, details, stockRows.get(item.id) ?? [], language));
-    }
-  });
-
   const fields = compact<Field | false>([
     ...(['name', 'barcode', 'group', 'unit', 'unitFactor', 'retailPrice', 'wholesalePrice', 'currency'] as const),
     hasPermission(user, 'costs.view') && 'cost',
@@ -130,5 +118,20 @@ export async function loadItemTable(context: ServiceContext, language: Language)
     warehouses.length > 1 && 'warehouse',
     ...(['minimumStock', 'taxClass', 'isService', 'isActive', 'id'] as const),
   ]);
-  return { kind: 'items', fields, currencyByField: { cost: baseCurrency.id }, rows };
+
+  const writer = createTableWriter({ kind: 'items', fields, currencyByField: { cost: baseCurrency.id } }, destination);
+  await visitRecordPages(db, 'item', async (items) => {
+    const itemIds = items.map(({ id }) => id);
+    const averageCosts = await loadAverageCosts(db, itemIds, baseCurrency);
+    const stockRows = await loadStockRows(context, itemIds, warehouses, language);
+    const rows = items.flatMap((item) => {
+      const details = {
+        group: groupNameById.get(item.groupId ?? ''),
+        cost: { decimal: averageCosts.get(item.id) ?? item.cost },
+      };
+      return buildItemRows(item, details, stockRows.get(item.id) ?? [], language);
+    });
+    await writer.writeRows(rows);
+  });
+  await writer.finishFile();
 }

@@ -2,7 +2,13 @@ import type { Language } from '@retail/common/api';
 import { groupBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { getToday, hasPermission, toMajorUnits, type IsoDate, type Party } from '../../domain';
-import { SPREADSHEET_LABELS, type ExportRow, type ExportTable, type Field } from '../../formats/spreadsheets';
+import {
+  createTableWriter,
+  SPREADSHEET_LABELS,
+  type ExportRow,
+  type Field,
+  type TableDestination,
+} from '../../formats/spreadsheets';
 import { getStatementAccessRule } from '../debts';
 import { selectOpenItems } from '../debts/loadOpenItems';
 import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../shared';
@@ -67,22 +73,23 @@ function buildPartyRows(
   return [firstRow, ...otherBalanceRows].map((row) => ({ ...row, id, name }));
 }
 
-export async function loadPartyTable(context: ServiceContext, language: Language): Promise<ExportTable> {
+export async function writePartyTable(context: ServiceContext, destination: TableDestination): Promise<void> {
   const balances = await loadDatedBalances(context);
   const balancesByParty = groupBy(balances, ({ partyId }) => partyId);
-  const rows: ExportRow[] = [];
+  const writer = createTableWriter({ kind: 'parties', fields: FIELDS }, destination);
   await visitRecordPages(context.db, 'party', async (parties) => {
     const getCurrency = await loadMasterRecords(
       context.db,
       'currency',
       uniq([...balances, ...parties].map(({ currency }) => currency)),
     );
-    for (const party of parties) {
+    const rows = parties.flatMap((party) => {
       const visibleBalances = hasPermission(context.user, getStatementAccessRule(party))
         ? balancesByParty[party.id]
         : [];
-      rows.push(...buildPartyRows(party, visibleBalances ?? [], getCurrency, language));
-    }
+      return buildPartyRows(party, visibleBalances ?? [], getCurrency, destination.language);
+    });
+    await writer.writeRows(rows);
   });
-  return { kind: 'parties', fields: FIELDS, rows };
+  await writer.finishFile();
 }

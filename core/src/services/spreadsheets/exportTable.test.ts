@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { exportTable } from '.';
 import { addCurrency, addItem, addParty, addPurchase, addUser, readBatches } from '../../../test/fixtures';
-import { createActivatedSession, importFile, previewFile } from '../../../test/spreadsheetFixtures';
+import { collectBytes, createActivatedSession, importFile, previewFile } from '../../../test/spreadsheetFixtures';
 import { PARTY_ACCOUNTS } from '../../domain';
 import { listCellTexts, readSheets, writeTemplate } from '../../formats/spreadsheets';
 import { recognizeHeaders } from '../../formats/spreadsheets/headers';
@@ -115,7 +115,7 @@ it.each([
         const [source, target] = [await createShop(), await createShop()];
         await addRecords(source, records);
 
-        const file = await exportTable(source, { kind, format, language });
+        const file = await collectBytes((sink) => exportTable(source, { kind, format, language, sink }));
 
         expect(await previewFile(source, kind, file)).toMatchObject({ errors: [], plan: { entries: [] } });
         await importFile(target, kind, file);
@@ -134,7 +134,7 @@ it('leaves the costs out for a user who cannot see them', async () => {
   await addItem(owner, { cost: '777.5' });
   const clerk = await addUser(owner, 'cashier', { permissions: ['files.exchange'] });
 
-  const file = await exportTable(clerk, { kind: 'items', format: 'csv', language: 'en' });
+  const file = await collectBytes((sink) => exportTable(clerk, { kind: 'items', format: 'csv', language: 'en', sink }));
 
   expect(new TextDecoder().decode(file)).not.toContain('777.5');
 });
@@ -145,7 +145,7 @@ it.each([
   { kind: 'parties', language: 'ar' },
   { kind: 'parties', language: 'en' },
 ])('recognizes every column of the $language template for $kind', async ({ kind, language }) => {
-  const [sheet] = await readSheets(await writeTemplate(kind, language));
+  const [sheet] = await readSheets(await collectBytes((sink) => writeTemplate(kind, language, sink)));
   const headers = listCellTexts(sheet.rows[0]);
 
   expect(new Set(Object.values(recognizeHeaders(kind, headers))).size).toBe(headers.length);

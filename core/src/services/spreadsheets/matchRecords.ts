@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@retail/common/text';
 import { compact, uniq } from 'es-toolkit';
 import { toSqlList } from '../../database';
 import type { RecordRow, RowError, RowGroup, TableContent } from '../../formats/spreadsheets';
+import { visitInSlices } from '../../platform';
 import { createId, type ServiceContext } from '../shared';
 import {
   mapAcceptedRows,
@@ -66,9 +67,10 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
   }
 
   // Exact matches claim their records first, so that a namesake in an earlier row cannot take one.
-  const ownerById = new Map(
-    [...groups].reverse().flatMap((group) => listExactMatches(group).map(({ id }) => [id, group] as const)),
-  );
+  const ownerById = new Map<string, RowGroup<Row>>();
+  await visitInSlices(groups, (group) => {
+    for (const { id } of listExactMatches(group)) if (!ownerById.has(id)) ownerById.set(id, group);
+  });
 
   function findByName(group: RowGroup<Row>): ImportedRecord<Kind> | undefined {
     const namesakes = (byName.get(group.nameKey) ?? []).filter(({ id }) => !ownerById.has(id));

@@ -101,14 +101,14 @@ function buildStockLine(item: StockedItem, rows: readonly ItemRow[], terms: Stoc
   if (defaultCost === null) return null;
   let value = new Big(0);
   const batches = rows.map((row, index) => {
-    const quantityThousandths = checkCell(row, 'quantity', () =>
-      parseQuantity(row.quantity ?? '0', getRowFactor(item.units, row)),
-    );
-    value = value.plus(new Big(costs[index] ?? defaultCost).times(quantityThousandths).div(1000));
+    const [quantity, factor] = [row.quantity ?? '0', getRowFactor(item.units, row)];
+    const quantityThousandths = checkCell(row, 'quantity', () => parseQuantity(quantity, factor));
+    value = value.plus(new Big(costs[index] ?? defaultCost).times(quantity).times(factor));
     checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(value, terms.baseCurrency)));
     return { lotNumber: row.lotNumber ?? '', expiryDate: row.expiryDate, quantityThousandths };
   });
-  const unitCost = toStoredCost(value.times(1000).div(sumQuantities(batches)).toFixed(), terms.baseCurrency);
+  const averageCost = rows.length === 1 ? defaultCost : value.times(1000).div(sumQuantities(batches)).toFixed();
+  const unitCost = toStoredCost(averageCost, terms.baseCurrency);
   return { itemId: item.id, itemName: item.name, batches: mergeBatches(batches), unitCost };
 }
 

@@ -1,9 +1,10 @@
 import type { Language } from '@retail/common/api';
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Permission } from '../../domain';
 import {
   readItemTable,
   readPartyTable,
+  sortErrors,
   type ItemRow,
   type PartyReadOptions,
   type PartyRow,
@@ -14,6 +15,7 @@ import {
   type TableKind,
   type TableLayout,
 } from '../../formats/spreadsheets';
+import { createStageControl, reportProgress, type JobControl } from '../../platform';
 import { requireActivation } from '../licensing';
 import { defineQuery, requirePermission, type ServiceContext } from '../shared';
 import { mapAcceptedRows, type ChangeSummary, type ImportedKind, type ImportEntry, type Importer } from './importer';
@@ -29,7 +31,10 @@ export const IMPORT_PERMISSIONS = { items: 'items.manage', parties: 'parties.man
 /** The records of one transaction. A sale waits for one batch at most. */
 export const IMPORT_BATCH_SIZE = 100;
 
-export interface ImportRequest {
+/** The part of a preview's time that reading the rows takes. */
+const READING_FRACTION = 0.5;
+
+export interface ImportRequest extends JobControl {
   kind: TableKind;
   sheets: readonly Sheet[];
   options?: PartyReadOptions;
@@ -63,15 +68,17 @@ async function previewContent<
   context: ServiceContext,
   importer: Importer<Row, Kind, Change>,
   content: TableContent<Row>,
-  language: Language,
+  request: ImportRequest,
 ): Promise<Omit<ImportPreview, 'plan'> & { entries: ImportEntry<Row>[] }> {
   const matches = await matchRecords(context, importer, content);
   const errors = [...content.errors, ...matches.errors];
   const changes: ChangeSummary[] = [];
   const entries: ImportEntry<Row>[] = [];
-  for (const batch of chunk(matches.results, IMPORT_BATCH_SIZE)) {
-    const { buildChange } = await importer.prepareBatch(context, batch, language);
-    const built = mapAcceptedRows(batch, (entry) => ({ entry, summary: buildChange(entry).summary }));
+  const batches = chunk(matches.results, IMPORT_BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    reportProgress(createStageControl(request, READING_FRACTION, 1), index / batches.length);
+    const { buildChange } = await importer.prepareBatch(context, batch, request.language);
+    const built = await mapAcceptedRows(batch, (entry) => ({ entry, summary: buildChange(entry).summary }));
     errors.push(...built.errors);
     for (const { entry, summary } of built.results) {
       changes.push(summary);
@@ -81,7 +88,7 @@ async function previewContent<
   return {
     layout: content.layout,
     skippedRows: content.skippedRows,
-    errors: sortBy(errors, ['row']),
+    errors: sortErrors(errors),
     changes,
     entries,
   };
@@ -91,23 +98,17 @@ async function previewContent<
 export const previewImport = defineQuery({
   permission: 'files.exchange',
   usesSnapshot: true,
-  async run(context, { kind, sheets, options, language }: ImportRequest): Promise<ImportPreview> {
+  async run(context, request: ImportRequest): Promise<ImportPreview> {
+    const { kind, sheets, options, language } = request;
     await authorizeImport(context, kind);
+    const readingControl = createStageControl(request, 0, READING_FRACTION);
     if (kind === 'items') {
-      const { entries, ...preview } = await previewContent(
-        context,
-        itemImporter,
-        await readItemTable(sheets, options),
-        language,
-      );
+      const content = await readItemTable(sheets, options, readingControl);
+      const { entries, ...preview } = await previewContent(context, itemImporter, content, request);
       return { ...preview, plan: { kind, entries, language } };
     }
-    const { entries, ...preview } = await previewContent(
-      context,
-      partyImporter,
-      await readPartyTable(sheets, options),
-      language,
-    );
+    const content = await readPartyTable(sheets, options, readingControl);
+    const { entries, ...preview } = await previewContent(context, partyImporter, content, request);
     return { ...preview, plan: { kind, entries, language } };
   },
 });

@@ -4,7 +4,7 @@ import { cleanText } from '../../formats/spreadsheets';
 import { buildCursorFilter, type Cursor } from '../shared';
 import type { ImportedKind, ImportedRecord } from './importer';
 
-const RECORD_PAGE_SIZE = 500;
+const RECORD_PAGE_SIZE = 200;
 const TABLE_BY_KIND = { item: 'items', party: 'parties' } as const;
 
 interface PageRow {

@@ -63,7 +63,6 @@ export const en = {
       'The quantity is the opening stock. It needs the cost of one unit.',
       'For several lots, repeat the name in a row for each lot, with its quantity, lot number and expiry date.',
       'Write dates as 2028-03-31. A month alone, such as 2028-03, means its last day.',
-      'Format the barcode columns as Text before you type, so that leading zeros are kept.',
       'An empty cell leaves what the app already has unchanged.',
     ],
     parties: [
@@ -71,7 +70,6 @@ export const en = {
       'Write the opening balance under Owes us or We owe. The debt date gives it its real age.',
       'For balances in several currencies or of several dates, repeat the name in a row for each.',
       'Write dates as 2026-12-31, and currencies as USD or IQD.',
-      'Format the phone column as Text before you type, so that leading zeros are kept.',
       'An empty cell leaves what the app already has unchanged.',
     ],
   },
