@@ -1,5 +1,5 @@
 import { maxBy, minBy } from 'es-toolkit';
-import { getLocalDateTime, getToday, type ExchangeRate, type IsoDate } from '../../domain';
+import { getLocalDateTime, getToday, type Currency, type ExchangeRate, type IsoDate } from '../../domain';
 import { defineQuery, getMasterRecord, listMasterRecords, type ServiceContext } from '../shared';
 
 /** The rate at the end of `date`, or the earliest known one if the history starts later. A null `date` is today. */
@@ -15,7 +15,17 @@ export async function getRateOnDate(
   return (maxBy(earlierChanges, ({ hlc }) => hlc) ?? minBy(changes, ({ hlc }) => hlc) ?? current).exchangeRate;
 }
 
+/** The currency `code` with the rate of `date`. */
+export async function getCurrencyOnDate(
+  context: ServiceContext,
+  code: string,
+  date: IsoDate | null,
+): Promise<Currency> {
+  const currency = await getMasterRecord(context.db, 'currency', code);
+  return { ...currency, exchangeRate: await getRateOnDate(context, code, date) };
+}
+
 export const getHistoricalRate = defineQuery({
-  permission: ['accounts.manage', 'expenses.manage'],
+  permission: 'anyUser',
   run: (context, { currency, date }: { currency: string; date: IsoDate }) => getRateOnDate(context, currency, date),
 });

@@ -57,7 +57,7 @@ async function postCreditAllocation(
 /** The allocations in open periods that took more from an item than it now holds, as after a void or a bounce. */
 async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
   const { rows } = await sql<DocumentReference>`
-    SELECT DISTINCT id, number, businessDate, hlc FROM open_items AS item
+    SELECT DISTINCT id, number, documents.businessDate, hlc FROM open_items AS item
     CROSS JOIN open_item_settlements AS settlement ON settlement.openItemId = item.documentId
     CROSS JOIN documents ON documents.id = settlement.documentId
     WHERE item.partyId = ${partyId} AND sign(settlement.amount) = sign(item.amount) AND +type = 'creditAllocation'`.execute(

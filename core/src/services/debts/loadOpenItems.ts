@@ -7,7 +7,7 @@ import type { ServiceContext } from '../shared';
 export function selectOpenItems(today: IsoDate, partyId?: string): RawBuilder<unknown> {
   // A payment can sync before its invoice, hence the outer join.
   return sql`
-    SELECT item.*, number, hlc, coalesce(dueDate, businessDate, ${today}) AS itemDate
+    SELECT item.*, number, hlc, coalesce(documents.dueDate, businessDate, ${today}) AS itemDate
     FROM open_items AS item LEFT JOIN documents ON documents.id = item.documentId
     WHERE ${partyId === undefined ? sql`true` : sql`item.partyId = ${partyId}`}`;
 }
