@@ -107,7 +107,15 @@ export interface TotalsTables {
     baseAmount: number;
   };
   /** What each later document settled of an open item. */
-  open_item_settlements: { openItemId: string; documentId: string; amount: number; baseAmount: number };
+  open_item_settlements: {
+    openItemId: string;
+    documentId: string;
+    businessDate: IsoDate;
+    partyId: string;
+    currency: string;
+    amount: number;
+    baseAmount: number;
+  };
   /** What no reconciliation has cleared. An entry that is voided after it was cleared remains, with the opposite sign. */
   uncleared_bank_entries: BankEntry;
   daily_document_totals: {
@@ -143,6 +151,10 @@ export interface Tables extends TotalsTables {
   item_balances: ItemBalanceRow & { lastSaleDate: IsoDate | null };
   /** The active items whose stock over all warehouses is at or below their minimum. */
   item_shortages: { id: string; searchText: string };
+  /** An item ages from `dueDate`. `invoiceSign` is the sign of its amount while it is an unpaid sale or purchase. */
+  open_items: TotalsTables['open_items'] & { dueDate: IsoDate; invoiceSign: 1 | -1 | null };
+  /** The earliest due date among a party's open items whose amounts have `sign`. */
+  oldest_debts: { partyId: string; currency: string; sign: 1 | -1; dueDate: IsoDate };
   /** The highest `hlc`, and the highest sequence of each number prefix such as `M-S`. */
   high_water_marks: { name: string; value: number };
   items: {

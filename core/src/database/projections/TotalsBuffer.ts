@@ -44,7 +44,15 @@ export class TotalsBuffer {
       baseAmount,
     });
     if (openItemId !== documentId)
-      this.addRow('open_item_settlements', sign, { openItemId, documentId, amount, baseAmount });
+      this.addRow('open_item_settlements', sign, {
+        openItemId,
+        documentId,
+        businessDate,
+        partyId: subledgerId,
+        currency,
+        amount,
+        baseAmount,
+      });
   }
 
   private listChanges<Name extends TotalsTableName>(tableName: Name): TotalsTables[Name][] {

@@ -3,7 +3,7 @@ import { TRIGGER_DEFINITIONS } from './projectionTriggers';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 4;
+export const PROJECTION_VERSION = 5;
 
 function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
   const columns = [
@@ -28,6 +28,11 @@ const TABLE_DEFINITIONS = {
     PRIMARY KEY (itemId, businessDate, hlc, documentId, moveIndex)) STRICT, WITHOUT ROWID`,
   item_balances: `(${ITEM_BALANCE_COLUMNS}, lastSaleDate TEXT, PRIMARY KEY (itemId)) STRICT, WITHOUT ROWID`,
   item_shortages: `(id TEXT PRIMARY KEY, searchText TEXT) STRICT, WITHOUT ROWID`,
+  open_items: `(partyId TEXT, currency TEXT, documentId TEXT, account TEXT, amount INTEGER NOT NULL,
+    baseAmount INTEGER NOT NULL, dueDate TEXT, invoiceSign INTEGER,
+    PRIMARY KEY (partyId, currency, documentId, account)) STRICT, WITHOUT ROWID`,
+  oldest_debts: `(partyId TEXT, currency TEXT, sign INTEGER, dueDate TEXT,
+    PRIMARY KEY (partyId, currency, sign)) STRICT, WITHOUT ROWID`,
   high_water_marks: `(name TEXT PRIMARY KEY, value INTEGER) STRICT, WITHOUT ROWID`,
   items: `(id TEXT PRIMARY KEY, name TEXT, searchText TEXT, groupId TEXT, baseUnitName TEXT,
     minimumStockThousandths INTEGER, isService INTEGER, isActive INTEGER, isDeleted INTEGER) STRICT, WITHOUT ROWID`,
@@ -53,6 +58,10 @@ const INDEX_DEFINITIONS = {
   unpaid_documents_by_user: 'documents (userId, type, businessDate, hlc) WHERE openAmount > 0',
   lot_receipts_by_lot: 'lot_receipts (lotNumber COLLATE NOCASE, itemId)',
   journal_lines_by_account: 'journal_lines (account, subledgerId, businessDate, hlc)',
+  endorsements_by_due_date: `documents (type, dueDate) WHERE type = 'payment' AND referenceId IS NOT NULL`,
+  open_items_by_due_date: 'open_items (partyId, currency, sign(amount), dueDate)',
+  open_items_except_unpaid_invoices: 'open_items (partyId) WHERE sign(amount) IS NOT invoiceSign',
+  oldest_debts_by_due_date: 'oldest_debts (sign, dueDate)',
   open_items_by_document: 'open_items (documentId)',
   credit_open_items: `open_items (documentId) WHERE iif(account = 'receivable', amount < 0, amount > 0)`,
   negative_batches: 'batch_balances (itemId) WHERE quantityThousandths < 0',

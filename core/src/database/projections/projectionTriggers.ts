@@ -1,3 +1,4 @@
+import { ALL_DATES } from '../../domain';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 function buildZeroRowTrigger(tableName: string, { keyColumns, sumColumns }: TotalsTableLayout): string {
@@ -19,6 +20,22 @@ function buildOpenAmountUpdate(documentId: string): string {
     )) WHERE id = ${documentId} AND type IN ('sale', 'purchase');`;
 }
 
+/** Fires `open_item_updated`. An item whose document has not arrived is not due. */
+function buildOpenItemUpdate(documentId: string): string {
+  return `UPDATE open_items SET (dueDate, invoiceSign) = (
+      SELECT coalesce(max(dueDate), max(businessDate), '${ALL_DATES.to}'),
+        CASE max(type) WHEN 'sale' THEN 1 WHEN 'purchase' THEN -1 END
+      FROM documents WHERE id = ${documentId}
+    ) WHERE documentId = ${documentId};`;
+}
+
+function buildOldestDebtUpdate(sign: 1 | -1): string {
+  const filter = 'partyId = new.partyId AND currency = new.currency';
+  return `DELETE FROM oldest_debts WHERE ${filter} AND sign = ${sign};
+    INSERT INTO oldest_debts SELECT partyId, currency, ${sign}, dueDate FROM open_items INDEXED BY open_items_by_due_date
+    WHERE ${filter} AND sign(amount) = ${sign} ORDER BY dueDate LIMIT 1;`;
+}
+
 export const TRIGGER_DEFINITIONS: Record<string, string> = {
   ...Object.fromEntries(
     Object.entries(TOTALS_TABLE_LAYOUTS).map(([name, layout]) => [
@@ -33,9 +50,10 @@ export const TRIGGER_DEFINITIONS: Record<string, string> = {
     UPDATE item_balances SET lastSaleDate = (
       SELECT businessDate FROM stock_moves WHERE itemId = new.itemId AND kind = 'sale' ORDER BY businessDate DESC LIMIT 1
     ) WHERE itemId = new.itemId; END`,
-  open_item_inserted: `AFTER INSERT ON open_items BEGIN ${buildOpenAmountUpdate('new.documentId')} END`,
-  open_item_updated: `AFTER UPDATE ON open_items BEGIN ${buildOpenAmountUpdate('new.documentId')} END`,
+  open_item_inserted: `AFTER INSERT ON open_items BEGIN ${buildOpenItemUpdate('new.documentId')} END`,
+  open_item_updated: `AFTER UPDATE ON open_items
+    BEGIN ${buildOpenAmountUpdate('new.documentId')} ${buildOldestDebtUpdate(1)} ${buildOldestDebtUpdate(-1)} END`,
   // A payment, and the bounce of its cheque, can sync before their invoice.
   document_inserted: `AFTER INSERT ON documents WHEN EXISTS (SELECT 1 FROM open_items WHERE documentId = new.id)
-    BEGIN ${buildOpenAmountUpdate('new.id')} END`,
+    BEGIN ${buildOpenItemUpdate('new.id')} END`,
 };

@@ -20,7 +20,10 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
     daily_money_totals: { keyColumns: ['account', 'subledgerId', 'currency', 'businessDate'], sumColumns: ['amount'] },
     daily_party_totals: { keyColumns: ['partyId', 'currency', 'businessDate'], sumColumns: ['amount'] },
     open_items: { keyColumns: ['partyId', 'currency', 'documentId', 'account'], sumColumns: ['amount', 'baseAmount'] },
-    open_item_settlements: { keyColumns: ['openItemId', 'documentId'], sumColumns: ['amount', 'baseAmount'] },
+    open_item_settlements: {
+      keyColumns: ['openItemId', 'documentId', 'businessDate', 'partyId', 'currency'],
+      sumColumns: ['amount', 'baseAmount'],
+    },
     uncleared_bank_entries: {
       keyColumns: ['accountId', 'currency', 'businessDate', 'documentId'],
       sumColumns: ['amount'],
