@@ -1,5 +1,6 @@
 import type { AssistResponse } from '@retail/common/api';
 import { GUIDE_ARTICLES } from '@retail/common/guide';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -19,14 +20,17 @@ import type { Exchange } from './useConversation';
 function Answer({ answer, articleIds }: AssistResponse): ReactElement {
   const navigation = useAppNavigation();
   const { language, direction } = usePreferences();
+  // Answers are Arabic in both languages of the app.
+  const align = direction === 'rtl' ? 'start' : 'end';
   // A newer server can cite an article that this version of the app lacks.
   const articles = articleIds.flatMap((articleId) => GUIDE_ARTICLES.filter(({ id }) => id === articleId));
   return (
     <Card style={styles.answer}>
-      {/* Answers are Arabic in both languages of the app. */}
-      <Text selectable align={direction === 'rtl' ? 'start' : 'end'}>
-        {answer}
-      </Text>
+      {compact(answer.split('\n')).map((paragraph, index) => (
+        <Text key={index} selectable align={align} style={styles.paragraph}>
+          {paragraph}
+        </Text>
+      ))}
       <Row wrap style={styles.links}>
         {articles.map((article) => (
           <Chip
@@ -79,5 +83,6 @@ export function ExchangeView({
 const styles = StyleSheet.create({
   question: { alignSelf: 'flex-end', maxWidth: '85%', borderRadius: CORNER_RADIUS, padding: SPACING.md },
   answer: { marginEnd: SPACING.xl },
+  paragraph: { marginBottom: SPACING.sm },
   links: { rowGap: 0 },
 });

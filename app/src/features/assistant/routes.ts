@@ -11,7 +11,7 @@ export const assistantScreens: ScreenDefinitions<AssistantRoutes> = {
     getComponent: () => AssistantScreen,
     permission: 'ai.assist',
     menuEntry: {
-      section: 'management',
+      section: 'tools',
       order: 70,
       icon: 'chat-question-outline',
       getLabel: (t) => t('assistant:title'),

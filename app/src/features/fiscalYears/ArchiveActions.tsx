@@ -1,40 +1,30 @@
-import type { DateRange } from '@retail/core/domain';
 import { BACKUP_MIME_TYPE } from '@retail/core/services/backup';
-import { writeYearArchive } from '@retail/core/services/fiscalYears';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { usePlatform } from '../../platform/appPlatform';
 
 interface ArchiveActionsProps {
-  year: DateRange;
   /** Null if this device has no archive of the year. */
   path: string | null;
   onWrite: () => void;
 }
 
-export function ArchiveActions({ year, path, onWrite }: ArchiveActionsProps): ReactElement {
+export function ArchiveActions({ path, onWrite }: ArchiveActionsProps): ReactElement {
   const { t } = useTranslation('fiscalYears');
   const navigation = useAppNavigation();
   const { sharing } = usePlatform();
   const { showError } = useDialogs();
-  const writing = useCommand(writeYearArchive, { onSuccess: onWrite });
 
   if (path === null) {
     return (
       <Banner tone="warning" message={t('archiveMissing')}>
-        <Button
-          variant="text"
-          label={t('writeArchive')}
-          onPress={() => writing.runCommand(year)}
-          isPending={writing.isPending}
-        />
+        <Button variant="text" label={t('writeArchive')} onPress={onWrite} />
       </Banner>
     );
   }

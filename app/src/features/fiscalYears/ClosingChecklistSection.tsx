@@ -16,6 +16,9 @@ export function ClosingChecklistSection({ checklist }: { checklist: ClosingCheck
   const pressHandlers: Partial<Record<keyof ClosingChecklist, () => void>> = {
     openShiftCount: () => navigation.navigate('ShiftHistory'),
     heldSaleCount: () => navigation.navigate('Sale', { showsHeldSales: true }),
+    draftCount: () => navigation.navigate('PurchaseDrafts'),
+    reviewCount: () => navigation.navigate('InvoiceScan'),
+    openStocktakeCount: () => navigation.navigate('StockCount'),
     unsyncedDeviceCount: () => navigation.navigate('Sync'),
   };
   return (

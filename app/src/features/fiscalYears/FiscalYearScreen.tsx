@@ -1,9 +1,4 @@
-import {
-  closeFiscalYear,
-  getFiscalYearDetail,
-  reopenFiscalYear,
-  type FiscalYearDetail,
-} from '@retail/core/services/fiscalYears';
+import { getFiscalYearDetail, reopenFiscalYear, type FiscalYearDetail } from '@retail/core/services/fiscalYears';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +7,17 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { LoadingState } from '../../components/States';
+import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { TaskFooter } from '../backup/TaskFooter';
 import { ArchiveActions } from './ArchiveActions';
 import { ClosingChecklistSection } from './ClosingChecklistSection';
 import { FiscalYearRow } from './FiscalYearRow';
+import { useYearClosing } from './useYearClosing';
 
 function FiscalYearContent({
   year,
@@ -30,7 +27,7 @@ function FiscalYearContent({
 }: FiscalYearDetail & { onArchiveWrite: () => void }): ReactElement {
   const { t } = useTranslation('fiscalYears');
   const { requestConfirmation } = useDialogs();
-  const closing = useCommand(closeFiscalYear, { onSuccess: onArchiveWrite });
+  const { task, closing, archiving } = useYearClosing(onArchiveWrite);
   const reopening = useCommand(reopenFiscalYear);
   const { name, status } = year;
 
@@ -38,7 +35,7 @@ function FiscalYearContent({
     const isIncomplete = Object.values(checklist).some((count) => count > 0);
     const message = compact([isIncomplete && t('checklist.incomplete'), t('closeMessage')]).join('\n');
     if (await requestConfirmation({ title: t('closeTitle', { name }), message, confirmLabel: t('close') }))
-      closing.runCommand(year.to);
+      closing.runCommand(year);
   }
 
   async function confirmReopening(): Promise<void> {
@@ -47,10 +44,18 @@ function FiscalYearContent({
   }
 
   // The year already reads as closed while its archive is being written.
-  if (closing.isPending) {
+  if (task.percent !== null) {
+    const hint = closing.isPending ? t('closingHint') : undefined;
     return (
-      <Screen title={t('year', { name })}>
-        <LoadingState />
+      <Screen
+        title={t('year', { name })}
+        footer={
+          <TaskFooter task={task} label={t('archiving')} hint={hint}>
+            {null}
+          </TaskFooter>
+        }
+      >
+        <EmptyState icon="archive-arrow-down-outline" title={t('year', { name })} message={t('closingEffect')} />
       </Screen>
     );
   }
@@ -68,7 +73,7 @@ function FiscalYearContent({
       {status === 'current' && <Banner message={t('notEnded')} />}
       {status === 'ended' && !year.isClosable && <Banner message={t('earlierYearOpen')} />}
       {year.isClosable && <ClosingChecklistSection checklist={checklist} />}
-      {status === 'closed' && <ArchiveActions year={year} path={archivePath} onWrite={onArchiveWrite} />}
+      {status === 'closed' && <ArchiveActions path={archivePath} onWrite={() => archiving.runCommand(year)} />}
       {year.isReopenable && (
         <Button
           variant="text"

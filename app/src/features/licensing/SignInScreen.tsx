@@ -8,6 +8,7 @@ import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -60,11 +61,11 @@ function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () =
       title={t('title')}
       footer={<Button label={t('signIn.submit')} onPress={submitForm} isPending={isPending} />}
     >
+      <Text>{t('signIn.codeHint', { email })}</Text>
       <TextField
         control={control}
         name="code"
         label={t('signIn.code')}
-        hint={t('signIn.codeHint', { email })}
         inputMode="numeric"
         autoComplete="one-time-code"
         maxLength={LOGIN_CODE_LENGTH}

@@ -9,7 +9,7 @@ export const expenses = {
     expense: 'سجّل هنا الإيجار والرواتب والفواتير ليظهر ربحك الحقيقي.',
     otherIncome: 'سجّل ما يدخل المتجر من غير المبيعات، كالعمولات.',
   },
-  searchPlaceholder: 'باب الصرف أو البيان أو الرقم',
+  searchPlaceholder: 'البيان أو الباب أو الرقم',
   vatBreakdown: '{{net}} وضريبة {{vat}}',
   categoryTotal: '{{name}} · {{total, ltr}}',
   report: 'تقرير المصاريف',
@@ -39,7 +39,7 @@ export const expenses = {
     periods: { monthly: 'شهري', weekly: 'أسبوعي' },
     nextDate: 'تاريخ الدفعة القادمة',
     nextDateHint: 'إذا اخترت تاريخاً سابقاً تُسجَّل كل الدفعات منذ ذلك اليوم.',
-    endDate: 'تاريخ الانتهاء',
+    endDate: 'تاريخ آخر دفعة',
     endDateHint: 'اتركه فارغاً ليتكرر حتى تحذفه.',
     cashHint:
       'يُسجَّل تلقائياً بين الورديات. أثناء الوردية ينتظر حتى تسجّله بنفسك، كي لا يتغير النقد المتوقع دون علم الكاشير.',
@@ -60,7 +60,7 @@ export const expenses = {
   documentTypes: { expense: 'مصروف', otherIncome: 'إيراد' },
   errors: {
     categoryNameTaken: 'يوجد باب صرف بهذا الاسم. اختره من القائمة.',
-    categoryInUse: 'هذا الباب مستخدم في مصروف دوري. عدّل المصروف أو احذفه أولاً.',
+    categoryInUse: 'هذا الباب مستعمل في مصروف دوري. عدّل المصروف أو احذفه أولاً.',
     recurrenceTooEarly: 'اختر {{date, ltr}} أو تاريخاً بعده.',
     recurrenceEndTooEarly: 'اختر تاريخاً لا يسبق الدفعة القادمة.',
   },

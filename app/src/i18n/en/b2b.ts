@@ -5,6 +5,6 @@ export const b2b = {
   import: "Import a supplier's invoice",
   importHint: 'An invoice or credit note in an XML (UBL) file',
   export: 'Send as a file to a merchant',
-  exportHint: 'To send your own invoice, open the sale or return and choose "Send as a file to a merchant".',
+  exportHint: 'To send your own invoice, open the sale or return and choose “Send as a file to a merchant”.',
   errors: UBL_LABELS.en.errors,
 };

@@ -9,7 +9,7 @@ export const expenses = {
     expense: 'Record rent, wages and bills here, so that your profit is right.',
     otherIncome: 'Record what the shop earns besides sales, such as a commission.',
   },
-  searchPlaceholder: 'Category, note or number',
+  searchPlaceholder: 'Description or number',
   vatBreakdown: '{{net}} plus {{vat}} VAT',
   categoryTotal: '{{name}} · {{total, ltr}}',
   report: 'Expense report',

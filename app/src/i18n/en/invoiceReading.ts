@@ -32,7 +32,7 @@ export const invoiceReading = {
     purchasedLines: 'The negative lines are saved as a purchase, which is deducted from this return.',
     unlinkedCount_one: '{{count}} line needs an item.',
     unlinkedCount_other: '{{count}} lines need an item.',
-    createAll: 'Create all',
+    createAll: 'Add all',
     unknownSupplier: '{{name}} is not among your suppliers.',
     addSupplier: 'Add supplier',
     vatAddedToCost: 'Your shop charges no VAT, so the invoice’s VAT is included in the prices.',
@@ -75,10 +75,10 @@ export const invoiceReading = {
   },
   newItems: {
     add: 'Add the item',
-    title: 'Create the new items',
+    title: 'Add the new items',
     markup: 'Profit on cost',
     markupHint: 'Sets each item’s retail price. You can edit any item before saving.',
-    create: 'Create the items',
+    create: 'Add the items',
   },
   errors: {
     scanTooLarge: 'An invoice can have up to {{limit}} MB. Use fewer pages or a smaller file.',

@@ -1,15 +1,18 @@
 import { addCalendarDays, fromIsoDate, getLocalDateTime, type IsoDate } from '../../domain';
+import { listInvoiceReviews } from '../invoiceReading';
 import { listPurchaseDrafts } from '../purchases';
 import { listHeldSales } from '../sales';
 import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../shared';
 import { findCountProgress } from '../stock';
 import { listUnsyncedDevices } from '../sync';
 
-/** What is unfinished. Held sales and drafts are those on this device. */
+/** What is unfinished. Held sales, drafts, reviews and stocktakes are those on this device. */
 export interface ClosingChecklist {
   openShiftCount: number;
   heldSaleCount: number;
   draftCount: number;
+  reviewCount: number;
+  openStocktakeCount: number;
   unsyncedDeviceCount: number;
 }
 
@@ -28,7 +31,9 @@ export async function getClosingChecklist(session: Session, endDate: IsoDate): P
   return {
     openShiftCount: await countOpenShifts(session, endDate),
     heldSaleCount: (await listHeldSales(session)).length,
-    draftCount: (await listPurchaseDrafts(session, {})).length + ((await findCountProgress(session)) ? 1 : 0),
+    draftCount: (await listPurchaseDrafts(session, {})).length,
+    reviewCount: (await listInvoiceReviews(session)).length,
+    openStocktakeCount: (await findCountProgress(session)) ? 1 : 0,
     unsyncedDeviceCount: (await listUnsyncedDevices(session, { since: yearEndedAt })).length,
   };
 }

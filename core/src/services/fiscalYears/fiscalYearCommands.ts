@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ProgressListener } from '../../database';
 import { allowBlank, BusinessRuleError, dateField, dateSchema, getToday, type IsoDate } from '../../domain';
 import { getBackupPassword, requireBackupPermission } from '../backup';
 import {
@@ -36,11 +37,15 @@ export const lockFiscalYear = defineCommand({
  * Locks the year that ends on `endDate`, then archives it, so that the archive has its final figures. If the second
  * step fails, the year stays closed and `writeYearArchive` repeats that step.
  */
-export async function closeFiscalYear(session: Session, endDate: IsoDate): Promise<void> {
+export async function closeFiscalYear(
+  session: Session,
+  endDate: IsoDate,
+  onProgress?: ProgressListener,
+): Promise<void> {
   await requireBackupPermission(session);
   // Refuses a missing password before anything is locked.
   await getBackupPassword(session);
-  await writeYearArchive(session, await lockFiscalYear(session, endDate));
+  await writeYearArchive(session, await lockFiscalYear(session, endDate), onProgress);
 }
 
 export const reopenFiscalYear = defineCommand({

@@ -1,4 +1,4 @@
-import type { Db } from '../../database';
+import type { Db, ProgressListener } from '../../database';
 import { BusinessRuleError, type DateRange, type DocumentOf, type IsoDate } from '../../domain';
 import {
   BACKUP_EXTENSION,
@@ -39,7 +39,11 @@ export async function findYearArchivePath(session: Session, year: DateRange): Pr
 }
 
 /** Copies all current data, because a document dated after the year can void or revalue one inside it. */
-export async function writeYearArchive(session: Session, year: DateRange): Promise<void> {
+export async function writeYearArchive(
+  session: Session,
+  year: DateRange,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const path = await getArchivePath(session, year);
-  await createBackup(session, { path, password: await getBackupPassword(session), fiscalYear: year });
+  await createBackup(session, { path, password: await getBackupPassword(session), fiscalYear: year, onProgress });
 }

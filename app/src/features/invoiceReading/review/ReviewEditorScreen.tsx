@@ -2,7 +2,6 @@ import { canBecomeDraft, type InvoiceReview } from '@retail/core/domain/invoiceR
 import { autosaveInvoiceReview } from '@retail/core/services/invoiceReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -10,7 +9,7 @@ import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
 import { useAutosave } from '../../../hooks/useAutosave';
-import { TABLET_MIN_WIDTH } from '../../../theme/tokens';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { EditorSheets } from '../../purchases/EditorSheets';
 import { PaymentSheet } from '../../purchases/PaymentSheet';
 import { PurchaseFooter } from '../../purchases/PurchaseFooter';
@@ -63,7 +62,7 @@ export function ReviewEditorScreen({
   const actions = useReviewActions(editor, onPosted);
   const { hasAutosaveFailed } = useAutosave(autosaveInvoiceReview, editor.review);
   const { files, sourceLines, source } = editor.review;
-  const isSourceBeside = useWindowDimensions().width >= TABLET_MIN_WIDTH && files[0]?.type === 'jpeg';
+  const isSourceBeside = useIsTablet() && files.some(({ type }) => type === 'jpeg');
   const SettlementSheet = source.isCreditNote ? RefundSheet : PaymentSheet;
   const editedSourceLine = typeof editor.sheet === 'number' ? sourceLines[editor.sheet] : null;
 

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { usePlatform } from '../../../platform/appPlatform';
 import { SPACING } from '../../../theme/tokens';
 import { ScanImage, useScanFilePath } from '../ScanImage';
@@ -50,7 +51,7 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
   const { height } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const [zoom, setZoom] = useState(1);
-  const [isExpanded, setIsExpanded] = useState(height >= MIN_EXPANDED_WINDOW_HEIGHT);
+  const [isExpanded, setIsExpanded] = useState(!useIsNarrowScreen() && height >= MIN_EXPANDED_WINDOW_HEIGHT);
   const [[pdf], pages] = partition(files, ({ type }) => type === 'pdf');
   const file = pages[pageIndex];
   if (!file) return null;
