@@ -35,6 +35,8 @@ test("a new shop's first day leaves the right stock, cash and profit after a res
     await pressButton(page, 'تم');
     await pressButton(page, 'الدفع');
     await pressButton(page, 'حفظ فاتورة الشراء');
+    // The cash register is still empty.
+    await pressButton(page, 'متابعة على أي حال');
     await expect(findText(page, 'عرض الفاتورة')).toBeVisible();
   });
 

@@ -64,13 +64,16 @@ async function paySuppliers(simulation: Simulation, attemptCount: number): Promi
 export async function seedMoney(simulation: Simulation, date: IsoDate, saleCount: number): Promise<void> {
   const { owner, random } = simulation;
   await collectDebts(simulation, Math.ceil(saleCount / 20));
-  await postExpense(owner, {
-    id: createId(owner.platform),
-    accountId: simulation.cashRegisterId,
-    currency: 'IQD',
-    categoryId: random.pickElement(simulation.expenseCategoryIds),
-    amount: String(saleCount * random.nextInteger(1, 6) * 500),
-  });
+  const cash = await getRoundedBalance(simulation, ['cashRegister'], simulation.cashRegisterId);
+  const expenseAmount = Math.min(cash, saleCount * random.nextInteger(1, 6) * 500);
+  if (expenseAmount > 0)
+    await postExpense(owner, {
+      id: createId(owner.platform),
+      accountId: simulation.cashRegisterId,
+      currency: 'IQD',
+      categoryId: random.pickElement(simulation.expenseCategoryIds),
+      amount: String(expenseAmount),
+    });
   if (date === simulation.lastDate) return;
   await depositCash(simulation);
   await paySuppliers(simulation, Math.ceil(saleCount / 30));

@@ -1,3 +1,4 @@
+import { addAccountOpening } from '@retail/core/test/accountFixtures';
 import { addItem } from '@retail/core/test/fixtures';
 import { signInToFakeServer, THREE_LINE_SCAN } from '@retail/core/test/licenseFixtures';
 import { screen } from '@testing-library/react-native';
@@ -7,6 +8,7 @@ import { createAppSession, launchUnlockedApp } from '../support/launchApp';
 it('check 8: a scanned invoice with two linked lines and a new item becomes a posted purchase', async () => {
   const session = await createAppSession();
   await signInToFakeServer(session, { scan: () => THREE_LINE_SCAN });
+  await addAccountOpening(session, { amount: '250000' });
   await addItem(session, { name: 'Basmati rice 5 kg', baseUnitName: 'bag' });
   await addItem(session, { name: 'Cooking oil' });
   session.platform.filePicker.queueFiles({ name: 'page.jpg', bytes: Uint8Array.of(1) });

@@ -23,6 +23,8 @@ it('check 2: a purchase of 2 cartons of 12 makes the stock 24 pieces', async () 
   await pressButton('Done');
   await pressButton('Payment');
   await pressButton('Save purchase');
+  // The cash register is still empty.
+  await pressButton('Continue anyway');
   await screen.findByText('View invoice');
 
   await openDrawerEntry('Items');

@@ -4,18 +4,22 @@ import {
   getVatPosition,
   postBankReconciliation,
   postCashReconciliation,
+  postExchangeAdjustments,
   postOpeningVat,
   postRevaluation,
   postVatSettlement,
   selectBankEntries,
 } from '../../src/services/accounts';
+import { postOtherIncome } from '../../src/services/expenses';
 import {
   addAccountOpening,
+  addExpense,
   addMoneyTransfer,
   addOwnerBoxEntry,
   getCashRegisterId,
   runWithNewId,
 } from '../accountFixtures';
+import { addBankAccount, addVoid } from '../fixtures';
 import {
   amountArbitrary,
   businessDateArbitrary,
@@ -36,7 +40,26 @@ async function pickAccountId(scenario: Scenario, index: number) {
   return index % 3 === 0 ? OWNER_BOX_ID : pickShopAccountId(scenario, index);
 }
 
+/** Two deposits at different rates and one withdrawal, so that voiding a deposit leaves only a base value. */
+const exchangeResidueAction = defineAction(
+  'emptyBankByVoid',
+  { amount: amountArbitrary },
+  async ({ session }, { amount }) => {
+    const entry = { accountId: (await addBankAccount(session)).id, currency: 'USD', amount };
+    await addAccountOpening(session, entry);
+    const income = await addExpense(
+      session,
+      { ...entry, exchangeRate: { foreign: '1', base: '1234' } },
+      postOtherIncome,
+    );
+    await addExpense(session, entry);
+    return addVoid(session, income.id);
+  },
+);
+
 export const accountActions = [
+  exchangeResidueAction,
+  defineAction('postExchangeAdjustments', {}, ({ session }) => postExchangeAdjustments(session)),
   defineAction(
     'moneyTransfer',
     {

@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+import { toMajorUnits } from '../../src/domain';
 import { bounceCheque, clearCheque, depositCheque, listCheques } from '../../src/services/cheques';
-import { addChequeEvent } from '../debtFixtures';
+import { getMasterRecord } from '../../src/services/shared';
+import { addChequeEvent, createDebtFixtures } from '../debtFixtures';
 import { defineDebtAction, directionArbitrary } from './debtActions';
-import { defineAction, indexArbitrary, pickElement } from './ledgerAction';
+import { currencyArbitrary, defineAction, indexArbitrary, pickElement } from './ledgerAction';
 
 const eventActions = Object.entries({ depositCheque, clearCheque, bounceCheque }).map(([name, command]) =>
   defineAction(
@@ -16,4 +19,23 @@ const eventActions = Object.entries({ depositCheque, clearCheque, bounceCheque }
   ),
 );
 
-export const chequeActions = [defineDebtAction('addOpeningCheque', { direction: directionArbitrary }), ...eventActions];
+const endorsementAction = defineAction(
+  'endorseCheque',
+  { index: indexArbitrary, partyIndex: indexArbitrary, debtCurrency: currencyArbitrary, bounces: fc.boolean() },
+  async ({ session, parties }, { index, partyIndex, debtCurrency, bounces }) => {
+    const { rows } = await listCheques(session, { direction: 'in', list: 'held' });
+    const cheque = pickElement(rows, index)?.cheque;
+    if (!cheque) return;
+    const currency = await getMasterRecord(session.database.reader, 'currency', cheque.currency);
+    const { addPayment } = createDebtFixtures(session, pickElement(parties, partyIndex).id);
+    const input = { method: 'endorsement', endorsedChequeId: cheque.id, currency: currency.id, debtCurrency } as const;
+    const endorsement = await addPayment(toMajorUnits(cheque.amount, currency), input);
+    return bounces ? addChequeEvent(session, bounceCheque, cheque.id) : endorsement;
+  },
+);
+
+export const chequeActions = [
+  defineDebtAction('addOpeningCheque', { direction: directionArbitrary }),
+  ...eventActions,
+  endorsementAction,
+];

@@ -1,12 +1,13 @@
-import { difference, sum } from 'es-toolkit';
+import { difference, sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { verifyLedger } from '../../src/database';
 import { chequeDocumentEffects } from '../../src/domain/cheques';
 import { debtDocumentEffects } from '../../src/domain/debts';
-import { getPartyDebts } from '../../src/services/debts';
+import { getPartyDebts, loadPastAging } from '../../src/services/debts';
 import { getParty } from '../../src/services/parties';
 import { runCleanups } from '../cleanup';
+import { readAccountTotals } from '../fixtures';
 import { readCollection } from '../secondDevice';
 import { chequeActions } from './chequeActions';
 import { debtActions } from './debtActions';
@@ -32,6 +33,9 @@ it('keeps aging totals equal to party balances after random documents', { timeou
 
     for (const { id } of parties)
       expect(await readAgingTotals(session, id)).toEqual((await getParty(session, id)).balances);
+    const { receivable, payable } = await readAccountTotals(session, { from: '2027-01-01', to: '2027-04-10' });
+    const pastAgings = await loadPastAging(session.database.reader, '2027-04-10');
+    expect(sumBy(pastAgings, ({ baseBalance }) => baseBalance)).toBe(receivable + payable);
     expect(await verifyLedger(session.database)).toEqual([]);
   });
 

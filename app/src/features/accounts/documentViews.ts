@@ -1,6 +1,6 @@
 import type { DocumentViews } from '../documents/documentView';
 import { AccountOpeningView, BankReconciliationView, CashReconciliationView } from './views/BalanceViews';
-import { OpeningVatView, RevaluationView, VatSettlementView } from './views/PeriodEndViews';
+import { ExchangeAdjustmentView, OpeningVatView, RevaluationView, VatSettlementView } from './views/PeriodEndViews';
 import { MoneyTransferView, OwnerBoxEntryView, OwnerTransferView } from './views/TransferViews';
 
 export const accountDocumentViews: DocumentViews = {
@@ -9,6 +9,7 @@ export const accountDocumentViews: DocumentViews = {
   capitalDeposit: OwnerTransferView,
   cashReconciliation: CashReconciliationView,
   drawing: OwnerTransferView,
+  exchangeAdjustment: ExchangeAdjustmentView,
   moneyTransfer: MoneyTransferView,
   openingVat: OpeningVatView,
   ownerBoxEntry: OwnerBoxEntryView,

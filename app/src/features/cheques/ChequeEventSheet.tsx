@@ -17,10 +17,11 @@ const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearChe
 interface ChequeEventSheetProps {
   type: ChequeEventType;
   initialValues: Omit<ChequeEventInput, 'id'>;
+  isEndorsed: boolean;
   onDismiss: () => void;
 }
 
-export function ChequeEventSheet({ type, initialValues, onDismiss }: ChequeEventSheetProps): ReactElement {
+export function ChequeEventSheet({ type, initialValues, isEndorsed, onDismiss }: ChequeEventSheetProps): ReactElement {
   const { t } = useTranslation(['cheques', 'debts', 'common']);
   const onlyBankAccountId = useOnlyBankAccountId();
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(EVENT_COMMANDS[type], {
@@ -34,6 +35,7 @@ export function ChequeEventSheet({ type, initialValues, onDismiss }: ChequeEvent
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
       <Text color="secondaryText">{t(`eventMessages.${type}`)}</Text>
+      {isEndorsed && <Text color="secondaryText">{t('endorsement.bounceMessage')}</Text>}
       {type !== 'chequeBounce' && (
         <MoneyAccountField control={control} name="accountId" label={t('debts:voucher.bankAccount')} types={['bank']} />
       )}

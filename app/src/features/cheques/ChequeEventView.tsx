@@ -18,6 +18,7 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
   const canReissue = usePermission('cheques.manage');
   const { cheque, businessDate, note } = document;
   const account = document.type === 'chequeBounce' ? undefined : document.account;
+  const endorsement = document.type === 'chequeBounce' ? document.endorsement : undefined;
   return (
     <DocumentScreen document={document} status={status} onReissue={canReissue ? () => setIsReissuing(true) : undefined}>
       <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)} note={note}>
@@ -30,9 +31,16 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
       )}
       <ChequeLink chequeId={cheque.id} />
       {document.type === 'chequeBounce' && <AllocationList title={t('reopenedDebts')} {...document.settlement} />}
+      {endorsement && (
+        <AllocationList
+          title={t('endorsement.reopenedDebts', { name: endorsement.party.name })}
+          {...endorsement.settlement}
+        />
+      )}
       {isReissuing && (
         <ChequeEventSheet
           type={document.type}
+          isEndorsed={!!endorsement}
           initialValues={{ chequeId: cheque.id, accountId: account?.id, businessDate, note }}
           onDismiss={() => setIsReissuing(false)}
         />

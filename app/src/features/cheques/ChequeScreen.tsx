@@ -1,9 +1,15 @@
-import { listNextEventTypes, type ChequeEventType } from '@retail/core/domain/cheques';
+import {
+  isChequeInHand,
+  isChequeOutstanding,
+  listNextEventTypes,
+  type ChequeEventType,
+} from '@retail/core/domain/cheques';
 import { getChequeState, type ChequeState } from '@retail/core/services/cheques';
+import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -14,56 +20,81 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { useAmountInput } from '../accounts/views/useAmountInput';
 import { PartyAmountCard } from '../debts/PartyAmountCard';
 import { useDocumentName } from '../documents/useDocumentName';
+import { PartyLink } from '../parties/PartyLink';
 import { ChequeBadges } from './ChequeBadges';
 import { ChequeEventSheet } from './ChequeEventSheet';
 
-interface EventButtonsProps {
-  types: ChequeEventType[];
-  onSelect: (type: ChequeEventType) => void;
+interface ChequeActionsProps extends Pick<ChequeState, 'cheque' | 'status'> {
+  onSelectEvent: (type: ChequeEventType) => void;
 }
 
-/** The first type is the usual next step. */
-function EventButtons({ types: [mainType, ...otherTypes], onSelect }: EventButtonsProps): ReactElement {
-  const { t } = useTranslation('cheques', { keyPrefix: 'actions' });
+function ChequeActions({ cheque, status, onSelectEvent }: ChequeActionsProps): ReactElement {
+  const { t } = useTranslation('cheques');
+  const navigation = useAppNavigation();
+  const { getCurrency } = useFormat();
+  const toAmountInput = useAmountInput();
+  const canPay = usePermission(VOUCHER_PERMISSIONS.out);
+
+  function renderEventButton(type: ChequeEventType, variant?: ButtonProps['variant']): ReactElement {
+    return <Button grow variant={variant} label={t(`actions.${type}`)} onPress={() => onSelectEvent(type)} />;
+  }
+
+  function openEndorsement(): void {
+    const { exchangeRate } = getCurrency(cheque.currency);
+    navigation.push('Voucher', {
+      direction: 'out',
+      initialValues: { ...toAmountInput(cheque), exchangeRate, method: 'endorsement', endorsedChequeId: cheque.id },
+    });
+  }
+
+  const isInHand = isChequeInHand(cheque, status);
   return (
     <>
       <Row align="stretch">
-        {otherTypes.map((type) => (
-          <Button
-            key={type}
-            grow
-            variant={type === 'chequeBounce' ? 'destructive' : 'tonal'}
-            label={t(type)}
-            onPress={() => onSelect(type)}
-          />
-        ))}
+        {isChequeOutstanding(status) && renderEventButton('chequeClearance', isInHand ? 'tonal' : undefined)}
+        {renderEventButton('chequeBounce', 'destructive')}
       </Row>
-      {mainType && <Button label={t(mainType)} onPress={() => onSelect(mainType)} />}
+      {isInHand && (
+        <Row align="stretch">
+          {renderEventButton('chequeDeposit')}
+          {canPay && <Button grow variant="tonal" label={t('endorsement.action')} onPress={openEndorsement} />}
+        </Row>
+      )}
     </>
   );
 }
 
-function ChequeDetail({ cheque, status, source, events, bankAccountId }: ChequeState): ReactElement {
+function ChequeDetail({
+  cheque,
+  status,
+  source,
+  events,
+  endorsement,
+  hasConflict,
+  bankAccountId,
+}: ChequeState): ReactElement {
   const { t } = useTranslation(['cheques', 'common']);
   const navigation = useAppNavigation();
   const { formatDate } = useFormat();
   const getDocumentName = useDocumentName();
   const [eventType, setEventType] = useState<ChequeEventType | null>(null);
-  const nextTypes = usePermission('cheques.manage') ? listNextEventTypes(cheque, status) : [];
+  const hasActions = usePermission('cheques.manage') && listNextEventTypes(cheque, status).length > 0;
   return (
     <Screen
       title={t('name', { number: cheque.number })}
-      footer={nextTypes.length > 0 && <EventButtons types={nextTypes} onSelect={setEventType} />}
+      footer={hasActions && <ChequeActions cheque={cheque} status={status} onSelectEvent={setEventType} />}
     >
-      {status === 'voided' && events.length > 0 && <Banner tone="warning" message={t('voidedWithEvents')} />}
+      {hasConflict && <Banner tone="warning" message={t('conflict')} />}
       <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)}>
         <ChequeBadges cheque={cheque} status={status} />
       </PartyAmountCard>
       <CardList>
         <ListRow title={t('common:dueDate')} value={formatDate(cheque.dueDate)} />
         <ListRow title={t('bankName')} value={cheque.bankName} />
+        {endorsement && <PartyLink party={endorsement.party} subtitle={t('endorsement.holder')} />}
       </CardList>
       <Section title={t('history')}>
         <CardList>
@@ -82,6 +113,7 @@ function ChequeDetail({ cheque, status, source, events, bankAccountId }: ChequeS
       {eventType && (
         <ChequeEventSheet
           type={eventType}
+          isEndorsed={!!endorsement}
           initialValues={{ chequeId: cheque.id, accountId: bankAccountId }}
           onDismiss={() => setEventType(null)}
         />

@@ -1,5 +1,5 @@
 import { moneyDirectionSchema, type MoneyDirection } from '@retail/core/domain/debts';
-import { CHEQUE_LISTS, getChequeTotals, listCheques, type ChequeSearch } from '@retail/core/services/cheques';
+import { CHEQUE_LISTS, getChequeTotals } from '@retail/core/services/cheques';
 import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,11 @@ import { Figure } from '../../components/Figure';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
-import { EmptyState } from '../../components/States';
-import { PagedList } from '../../components/VirtualList';
-import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { ChequeListRow } from './ChequeListRow';
+import { ChequeList } from './ChequeList';
 import { useReminderPermission } from './useReminderPermission';
 
 function OutstandingTotals({ direction }: { direction: MoneyDirection }): ReactElement | null {
@@ -42,9 +40,9 @@ function OutstandingTotals({ direction }: { direction: MoneyDirection }): ReactE
 }
 
 export function ChequesScreen({ route, navigation }: ScreenProps<'Cheques'>): ReactElement {
-  const { t } = useTranslation(['cheques', 'common']);
+  const { t } = useTranslation('cheques');
   const [direction, setDirection] = useState(route.params?.direction ?? 'in');
-  const [list, setList] = useState<ChequeSearch['list']>('outstanding');
+  const [list, setList] = useState<(typeof CHEQUE_LISTS.in)[number]>('outstanding');
   const [searchText, setSearchText] = useState('');
   const canPostVoucher = usePermission(VOUCHER_PERMISSIONS[direction]);
   return (
@@ -67,24 +65,28 @@ export function ChequesScreen({ route, navigation }: ScreenProps<'Cheques'>): Re
           <Button
             icon="plus"
             label={t(`add.${direction}`)}
-            onPress={() => navigation.navigate('Voucher', { direction, method: 'cheque' })}
+            onPress={() => navigation.navigate('Voucher', { direction, initialValues: { method: 'cheque' } })}
           />
         )
       }
     >
       <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
-      <PagedList
-        query={usePagedQuery(listCheques, { direction, list, searchText })}
+      <ChequeList
+        search={{ direction, list, searchText }}
         header={
           <>
             <Column>
               <ChipGroup
                 options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`directions.${value}`) }))}
                 value={direction}
-                onChange={setDirection}
+                onChange={(newDirection) => {
+                  setDirection(newDirection);
+                  setList('outstanding');
+                }}
               />
               <ChipGroup
-                options={CHEQUE_LISTS.map((value) => ({ value, label: t(`lists.${value}`) }))}
+                scrolls
+                options={CHEQUE_LISTS[direction].map((value) => ({ value, label: t(`lists.${value}`) }))}
                 value={list}
                 onChange={setList}
               />
@@ -92,15 +94,7 @@ export function ChequesScreen({ route, navigation }: ScreenProps<'Cheques'>): Re
             {list === 'outstanding' && !searchText && <OutstandingTotals direction={direction} />}
           </>
         }
-        getKey={({ cheque }) => cheque.id}
-        renderRow={(row) => <ChequeListRow {...row} />}
-        emptyState={
-          searchText ? (
-            <EmptyState icon="magnify" title={t('common:noResults')} />
-          ) : (
-            <EmptyState icon="checkbook" title={t('emptyTitle')} message={t('emptyMessage')} />
-          )
-        }
+        onSelect={({ id }) => navigation.navigate('Cheque', { chequeId: id })}
       />
     </Screen>
   );

@@ -7,11 +7,11 @@ import { Button } from '../../components/Button';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
-import { DateField } from '../../components/form/DateField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { BusinessDateField } from '../accounts/forms/BusinessDateField';
 import { DocumentRateFields } from '../debts/DocumentRateFields';
 import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
 import { useOpeningDefaults } from '../debts/useOpeningDefaults';
@@ -39,18 +39,18 @@ export function OpeningChequeScreen({ route, navigation }: ScreenProps<'OpeningC
         label={t('direction')}
         options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`kinds.${value}`) }))}
       />
-      <PartyField control={control} name="partyId" label={t(`debts:voucher.party.${direction}`)} />
+      <PartyField
+        control={control}
+        name="partyId"
+        onSelect={(party) => party && form.setValue('currency', party.currency)}
+        label={t(`debts:voucher.party.${direction}`)}
+      />
       <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />
       <CurrencyField control={control} name="currency" label={t('common:currency')} />
       <ChequeFields control={control} direction={direction} />
       <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
         <DocumentRateFields form={form} />
-        <DateField
-          control={control}
-          name="businessDate"
-          label={t('debts:opening.businessDate')}
-          hint={t('debts:voucher.dateHint')}
-        />
+        <BusinessDateField control={control} label={t('debts:opening.businessDate')} />
       </CollapsibleFields>
     </Screen>
   );

@@ -51,6 +51,41 @@ it('bounces a cheque opened from Home, and restores the age of its debt', async 
   await expectValue('Over 90 days', '5,000 IQD');
 });
 
+async function createShopWithSupplier() {
+  const shop = await createShop();
+  const supplier = await addDebtParty(shop.session, { name: 'Huda', type: 'supplier' });
+  await supplier.addCreditPurchase('8000');
+  await shop.addReceipt('5000', CHEQUE_INPUT);
+  return shop;
+}
+
+it('endorses a cheque from its own screen', async () => {
+  await openCheques(await createShopWithSupplier());
+
+  await pressButton('Ali');
+  await pressButton('Endorse to a supplier');
+  await pressButton('Huda');
+  await expectValue('Balance afterwards', 'We owe 3,000 IQD');
+  await pressButton('Save');
+
+  await expectValue('Cheque 4471', 'Endorsed');
+});
+
+it('pays a supplier with a cheque chosen in the voucher', async () => {
+  await launchUnlockedApp((await createShopWithSupplier()).session);
+  await openDrawerEntry('Debts');
+  await pressButton('We owe');
+  await pressButton('Pay money');
+  await pressButton('Huda');
+
+  await pressButton('Endorse a cheque');
+  await pressButton('Cheque to endorse');
+  await pressButton('Ali');
+  await pressButton('Save');
+
+  await expectValue('M-P-1', '5,000 IQD');
+});
+
 it('records an issued opening cheque', async () => {
   await openCheques(await createShop());
 
@@ -64,7 +99,7 @@ it('records an issued opening cheque', async () => {
   await fillField('Due date', '1/5/2027');
   await pressButton('Save');
 
-  await expectValue('Not yet cashed', '8,000 IQD');
+  await expectValue('Not yet cleared', '8,000 IQD');
 });
 
 it('voids and reissues a clearance', async () => {

@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '@retail/common/text';
-import { getOldestBucket, type MoneyDirection } from '@retail/core/domain/debts';
-import { listDebts, type DebtList as Debts, type PartyAging } from '@retail/core/services/debts';
+import { getToday } from '@retail/core/domain';
+import { buildAgingCalendar, getAgingBucket, type MoneyDirection } from '@retail/core/domain/debts';
+import { getDebtTotals, listDebts, type DebtRow } from '@retail/core/services/debts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
@@ -8,13 +8,13 @@ import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { QueryView } from '../../components/QueryView';
 import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { VirtualList } from '../../components/VirtualList';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { PagedList } from '../../components/VirtualList';
+import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
+import { usePlatform } from '../../platform/appPlatform';
 
 const BUCKET_TONES = {
   notDue: 'primary',
@@ -24,22 +24,24 @@ const BUCKET_TONES = {
   over90Days: 'error',
 } as const;
 
-function DebtTotals({ label, totals }: { label: string; totals: Debts['totals'] }): ReactElement {
+function DebtTotals({ direction }: { direction: MoneyDirection }): ReactElement | null {
   const { t } = useTranslation('debts');
   const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
+  const { data: totals = [] } = useServiceQuery(getDebtTotals, direction);
+  if (totals.length === 0) return null;
   return (
     <Card>
-      {totals.map(({ currency, balance, overdue }, index) => (
+      {totals.map(({ currency, amount, overdue }, index) => (
         <Column key={currency}>
           <Figure
-            label={index === 0 ? label : undefined}
-            value={formatAmount(Math.abs(balance), currency)}
+            label={index === 0 ? t(`totals.${direction}`) : undefined}
+            value={formatAmount(amount, currency)}
             unit={getCurrencySymbol(currency)}
             variant={totals.length === 1 ? 'display' : 'headline'}
           />
           {overdue !== 0 && (
             <Text variant="caption" color="warning">
-              {t('overdue', { amount: formatMoney(Math.abs(overdue), currency) })}
+              {t('overdue', { amount: formatMoney(overdue, currency) })}
             </Text>
           )}
         </Column>
@@ -48,18 +50,19 @@ function DebtTotals({ label, totals }: { label: string; totals: Debts['totals'] 
   );
 }
 
-function DebtRow({ aging, onPress }: { aging: PartyAging; onPress: () => void }): ReactElement {
+function DebtListRow({ debt, onPress }: { debt: DebtRow; onPress: () => void }): ReactElement {
   const { t } = useTranslation('debts');
   const { formatAmount, formatMoney } = useFormat();
-  const { balance, overdue, currency } = aging;
-  const bucket = getOldestBucket(aging);
-  const isPartlyOverdue = overdue !== 0 && overdue !== balance;
+  const calendar = buildAgingCalendar(getToday(usePlatform().clock));
+  const { amount, overdue, currency, dueDate } = debt;
+  const bucket = getAgingBucket(dueDate, calendar);
+  const isPartlyOverdue = overdue !== 0 && overdue !== amount;
   return (
     <ListRow
-      title={aging.partyName}
+      title={debt.partyName}
       boldTitle
-      value={formatMoney(Math.abs(balance), currency)}
-      valueCaption={isPartlyOverdue ? t('overdue', { amount: formatAmount(Math.abs(overdue), currency) }) : undefined}
+      value={formatMoney(amount, currency)}
+      valueCaption={isPartlyOverdue ? t('overdue', { amount: formatAmount(overdue, currency) }) : undefined}
       onPress={onPress}
     >
       {(overdue !== 0 || bucket === 'notDue') && (
@@ -77,12 +80,10 @@ interface DebtListProps {
   emptyAction?: ReactNode;
 }
 
-/** The searchable debtors or creditors, overdue first. */
+/** The searchable debtors or creditors, oldest debt first. */
 export function DebtList({ direction, onSelect, showsTotals, emptyAction }: DebtListProps): ReactElement {
   const { t } = useTranslation(['debts', 'parties', 'common']);
   const [searchText, setSearchText] = useState('');
-  const query = useServiceQuery(listDebts, { direction });
-  const searchWords = normalizeSearchText(searchText).split(' ');
   const emptyState = searchText ? (
     <EmptyState icon="magnify" title={t('common:noResults')} />
   ) : (
@@ -93,21 +94,13 @@ export function DebtList({ direction, onSelect, showsTotals, emptyAction }: Debt
   return (
     <>
       <SearchInput placeholder={t('parties:searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
-      <QueryView query={query}>
-        {({ rows, totals }) => (
-          <VirtualList
-            rows={rows.filter((row) => searchWords.every((word) => row.searchText.includes(word)))}
-            header={
-              showsTotals &&
-              searchText === '' &&
-              rows.length > 0 && <DebtTotals label={t(`totals.${direction}`)} totals={totals} />
-            }
-            getKey={({ partyId, currency }) => `${partyId} ${currency}`}
-            renderRow={(aging) => <DebtRow aging={aging} onPress={() => onSelect(aging.partyId, aging.currency)} />}
-            emptyState={emptyState}
-          />
-        )}
-      </QueryView>
+      <PagedList
+        query={usePagedQuery(listDebts, { direction, searchText })}
+        header={showsTotals && searchText === '' && <DebtTotals direction={direction} />}
+        getKey={({ partyId, currency }) => `${partyId} ${currency}`}
+        renderRow={(debt) => <DebtListRow debt={debt} onPress={() => onSelect(debt.partyId, debt.currency)} />}
+        emptyState={emptyState}
+      />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { BusinessDateField } from '../accounts/forms/BusinessDateField';
 import { PartyField } from '../parties/PartyField';
 import { DocumentRateFields } from './DocumentRateFields';
 import { useOpeningDefaults } from './useOpeningDefaults';
@@ -32,7 +33,12 @@ export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOp
       <Text variant="label" color="secondaryText">
         {t('opening.hint')}
       </Text>
-      <PartyField control={control} name="partyId" label={t('opening.party')} />
+      <PartyField
+        control={control}
+        name="partyId"
+        onSelect={(party) => party && form.setValue('currency', party.currency)}
+        label={t('opening.party')}
+      />
       <ChipField
         control={control}
         name="direction"
@@ -49,12 +55,7 @@ export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOp
       />
       <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
         <DocumentRateFields form={form} />
-        <DateField
-          control={control}
-          name="businessDate"
-          label={t('opening.businessDate')}
-          hint={t('voucher.dateHint')}
-        />
+        <BusinessDateField control={control} label={t('opening.businessDate')} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>
     </Screen>

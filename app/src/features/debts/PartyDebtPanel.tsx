@@ -99,6 +99,7 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
 /** A party's aging, and every action on their debts that the user is permitted. */
 export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation('debts');
+  const { formatMoney } = useFormat();
   const canPostVoucher = usePermission(Object.values(VOUCHER_PERMISSIONS));
   return (
     <>
@@ -118,6 +119,18 @@ export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
       <QueryView query={useServiceQuery(getPartyDebts, party.id)}>
         {(debts) => (
           <>
+            {debts.unclearedCheques.length > 0 && (
+              <CardList>
+                {debts.unclearedCheques.map(({ currency, amount }) => (
+                  <ListRow
+                    key={currency}
+                    icon="checkbook"
+                    title={t('unclearedCheques')}
+                    value={formatMoney(amount, currency)}
+                  />
+                ))}
+              </CardList>
+            )}
             <DebtActions party={party} {...debts} />
             {debts.agings.map((aging) => (
               <AgingSection key={aging.currency} aging={aging} />

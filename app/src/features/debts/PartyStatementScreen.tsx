@@ -12,19 +12,17 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
-import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { QueryScreen, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { PagedList } from '../../components/VirtualList';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { SPACING } from '../../theme/tokens';
 import { useDocumentName } from '../documents/useDocumentName';
 import { AmountRow } from '../invoices/AmountRow';
 import { SharePdfButton } from '../printing/SharePdfButton';
@@ -62,27 +60,15 @@ function StatementEntry({ row, currency }: { row: StatementRow; currency: string
   const formatBalance = useBalanceFormat();
   const getDocumentName = useDocumentName();
   return (
-    <Touchable
-      style={{ paddingVertical: SPACING.sm }}
+    <ListRow
+      title={getDocumentName(row)}
+      boldTitle
+      subtitle={formatDate(row.businessDate)}
+      value={formatAmount(row.amount, currency)}
+      valueColor={row.amount < 0 ? 'primary' : 'text'}
+      valueCaption={formatBalance(row.balance, currency)}
       onPress={() => navigation.push('DocumentDetail', { documentId: row.documentId })}
-    >
-      <Row>
-        <Text bold grow>
-          {getDocumentName(row)}
-        </Text>
-        <Text bold color={row.amount < 0 ? 'primary' : 'text'}>
-          {formatAmount(row.amount, currency)}
-        </Text>
-      </Row>
-      <Row justify="space-between" wrap>
-        <Text variant="caption" color="secondaryText">
-          {formatDate(row.businessDate)}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {formatBalance(row.balance, currency)}
-        </Text>
-      </Row>
-    </Touchable>
+    />
   );
 }
 
@@ -105,7 +91,7 @@ function PartyStatement({
   initialCurrency,
 }: PartyWithBalances & { initialCurrency?: string }): ReactElement {
   const { t } = useTranslation('debts');
-  const { currencies } = useSessionState();
+  const currencies = useSessionState().currencies.filter(({ isDeleted }) => !isDeleted);
   const { getCurrencyName } = useFormat();
   const mainBalance = balances.find(({ currency }) => currency === party.currency) ?? balances[0];
   const [currency, setCurrency] = useState(initialCurrency ?? mainBalance?.currency ?? party.currency);

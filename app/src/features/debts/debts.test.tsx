@@ -1,6 +1,7 @@
+import { createCurrency, updateCurrency } from '@retail/core/services/currencies';
 import { addDebtParty } from '@retail/core/test/debtFixtures';
 import { addCurrency, addUser } from '@retail/core/test/fixtures';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectValue,
   fillField,
@@ -49,7 +50,7 @@ it('finds a debtor by name', async () => {
   await fillField('Name or phone number', 'احمد');
 
   await expectValue('أحمد', '200 IQD');
-  expect(screen.queryByText('Ali')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Ali')).toBeNull());
 });
 
 it('settles the invoice that the user chooses', async () => {
@@ -93,6 +94,20 @@ it('settles a dollar debt in dinars', async () => {
 
   await screen.findByText('What it settles');
   await expectValue('Exchange loss', '2,000 IQD');
+});
+
+it('fills in the rate of the date of a back-dated voucher', async () => {
+  const shop = await createShop();
+  await createCurrency(shop.session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });
+  await shop.addCreditSale('100', { currency: 'USD' });
+  shop.session.platform.clock.setLocalTime('2027-04-17T10:00');
+  await updateCurrency(shop.session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1450' } });
+  await openReceiptForm(shop);
+
+  await pressButton('More details');
+  await fillField('Date', '16/4/2027');
+
+  expect(await screen.findByDisplayValue('1500')).toBeOnTheScreen();
 });
 
 it('shows an excessive discount at its field', async () => {

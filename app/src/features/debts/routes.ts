@@ -3,8 +3,8 @@ import {
   VIEW_DEBTS,
   VOUCHER_PERMISSIONS,
   type OpeningBalanceInput,
+  type VoucherDraft,
   type VoucherDraftRequest,
-  type VoucherInput,
 } from '@retail/core/services/debts';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { DebtsScreen } from './DebtsScreen';
@@ -14,7 +14,7 @@ import { VoucherScreen } from './voucher/VoucherScreen';
 
 export type DebtsRoutes = {
   Debts: undefined;
-  Voucher: VoucherDraftRequest & Pick<VoucherInput, 'method'>;
+  Voucher: VoucherDraftRequest & { initialValues?: Partial<VoucherDraft> };
   /** `currency` defaults to one in which the party has a balance. */
   PartyStatement: { partyId: string; currency?: string };
   /** The form's initial values. */

@@ -1,6 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { listDocuments } from '@retail/core/services/documents';
-import { deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
+import { canViewPartyBalances, deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -16,7 +16,7 @@ import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel } from '../debts/PartyDebtPanel';
@@ -50,9 +50,9 @@ function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement
   );
 }
 
-function PartySummary({ party, balances }: PartyWithBalances): ReactElement {
+function PartyBalances({ party, balances }: PartyWithBalances): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
-  const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
+  const { formatAmount, getCurrencySymbol } = useFormat();
   return (
     <>
       <Card>
@@ -74,25 +74,33 @@ function PartySummary({ party, balances }: PartyWithBalances): ReactElement {
         ))}
       </Card>
       <PartyDebtPanel party={party} />
-      <CardList>
-        <ListRow title={t('type')} value={t(`types.${party.type}`)} />
-        {!!party.phone && <ListRow title={t('phone')} value={isolateLeftToRight(party.phone)} />}
-        {party.type !== 'supplier' && (
-          <ListRow title={t('common:priceTier')} value={t(`common:priceTiers.${party.priceTier}`)} />
-        )}
-        {party.creditLimit !== null && (
-          <ListRow title={t('creditLimit')} value={formatMoney(party.creditLimit, party.currency)} />
-        )}
-        {!!party.taxNumber && <ListRow title={t('common:taxNumber')} value={party.taxNumber} />}
-        {!!party.address && <ListRow title={t('address')} subtitle={party.address} />}
-        {!!party.note && <ListRow title={t('common:note')} subtitle={party.note} />}
-      </CardList>
     </>
+  );
+}
+
+function PartyProperties({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
+  const { t } = useTranslation(['parties', 'common']);
+  const { formatMoney } = useFormat();
+  return (
+    <CardList>
+      <ListRow title={t('type')} value={t(`types.${party.type}`)} />
+      {!!party.phone && <ListRow title={t('phone')} value={isolateLeftToRight(party.phone)} />}
+      {party.type !== 'supplier' && (
+        <ListRow title={t('common:priceTier')} value={t(`common:priceTiers.${party.priceTier}`)} />
+      )}
+      {party.creditLimit !== null && (
+        <ListRow title={t('creditLimit')} value={formatMoney(party.creditLimit, party.currency)} />
+      )}
+      {!!party.taxNumber && <ListRow title={t('common:taxNumber')} value={party.taxNumber} />}
+      {!!party.address && <ListRow title={t('address')} subtitle={party.address} />}
+      {!!party.note && <ListRow title={t('common:note')} subtitle={party.note} />}
+    </CardList>
   );
 }
 
 function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
   const { t } = useTranslation('parties');
+  const { user } = useSessionState();
   const canManage = usePermission('parties.manage');
   return (
     <Screen title={party.name} actions={canManage && <PartyActions party={party} />} scrolls={false}>
@@ -100,7 +108,8 @@ function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
         query={usePagedQuery(listDocuments, { partyId: party.id })}
         header={
           <>
-            <PartySummary party={party} balances={balances} />
+            {canViewPartyBalances(user, party) && <PartyBalances party={party} balances={balances} />}
+            <PartyProperties party={party} />
             <Section title={t('documents')} />
           </>
         }

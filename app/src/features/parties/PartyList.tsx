@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { Party } from '@retail/core/domain';
 import { searchParties, type PartySearch, type PartyWithBalances } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
@@ -43,7 +44,7 @@ export function PartyList({
         <ListRow
           title={party.name}
           boldTitle
-          subtitle={t(`types.${party.type}`)}
+          subtitle={t(`types.${party.type}`) + (party.phone && ` · ${isolateLeftToRight(party.phone)}`)}
           value={<PartyBalances balances={balances} />}
           onPress={() => onSelect(party)}
         />

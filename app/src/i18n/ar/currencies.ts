@@ -5,7 +5,7 @@ export const currencies = {
   onlyBaseHint: 'أضف عملة لتشتري أو تبيع أو تسجّل الديون بها. تبقى التقارير بالعملة الأساسية.',
   other: 'عملة أخرى',
   code: 'رمز العملة',
-  codeHint: 'ثلاثة أحرف إنكليزية، مثل IRR.',
+  codeHint: 'ثلاثة أحرف إنجليزية، مثل IRR.',
   decimals: 'عدد الخانات العشرية',
   decimalsHint: 'لا يمكن تغييره بعد استعمال العملة.',
   cashIncrement: 'تقريب النقد إلى',
@@ -21,7 +21,7 @@ export const currencies = {
     history: 'سجل أسعار الصرف',
   },
   errors: {
-    invalidCurrencyCode: 'اكتب ثلاثة أحرف إنكليزية، مثل IRR.',
+    invalidCurrencyCode: 'اكتب ثلاثة أحرف إنجليزية، مثل IRR.',
     currencyRemoved: 'العملة {{code, ltr}} محذوفة. اختر غيرها أو أضفها مجدداً من الإعدادات.',
     currencyExists: 'هذه العملة موجودة في القائمة.',
     currencyDecimalsFixed: 'هذه العملة مستعملة، فيبقى عدد خاناتها العشرية {{decimals}}.',

@@ -8,6 +8,7 @@ export const debts = {
   actions: { in: 'قبض مبلغ', out: 'دفع مبلغ' },
   shortActions: { in: 'قبض', out: 'دفع' },
   balances: { in: 'عليه {{amount}}', out: 'له {{amount}}', settled: 'مسدَّد' },
+  unclearedCheques: 'شيكات منه لم تُصرف',
   aging: {
     title: 'أعمار الدين ({{currency}})',
     buckets: {
@@ -24,8 +25,9 @@ export const debts = {
     balance: 'الرصيد الحالي',
     balanceAfter: 'الرصيد بعد السند',
     wholeBalance: 'كامل الرصيد',
+    chosenTotal: 'مجموع الفواتير المختارة',
     method: 'طريقة الدفع',
-    methods: { cash: 'نقد', bank: 'مصرف', cheque: 'شيك' },
+    methods: { cash: 'نقد', bank: 'مصرف', cheque: 'شيك', endorsement: 'تظهير شيك' },
     bankAccount: 'الحساب المصرفي',
     currency: 'عملة الدفع',
     debtCurrency: 'عملة الدين',
@@ -34,7 +36,6 @@ export const debts = {
     exchangeRate: 'سعر الصرف',
     discount: 'خصم التسديد',
     discountHint: 'يُنزَّل من الدين فوق المبلغ المدفوع.',
-    dateHint: 'اتركه فارغاً لتاريخ اليوم.',
     allocations: 'ما يسدّده السند',
     oldestFirst: 'الأقدم أولاً',
     chooseItems: 'الفواتير التي تُسدَّد أولاً',
@@ -47,7 +48,7 @@ export const debts = {
     debit: 'مدين',
     credit: 'دائن',
     closingBalance: 'الرصيد الختامي',
-    emptyTitle: 'لا حركة في هذه الفترة',
+    emptyTitle: 'لا حركات في هذه الفترة',
     emptyMessage: 'اختر فترة أو عملة أخرى.',
   },
   reminder: {

@@ -12,6 +12,8 @@ export const accounts = {
   baseValue: 'Value in the books',
   exchangeGain: 'Exchange gain',
   exchangeLoss: 'Exchange loss',
+  exchangeAdjustmentNotice:
+    'An automatic entry. A void or a sync brought this balance to zero, so what was left of its book value became an exchange difference.',
   history: 'History',
   balanceAmount: 'Balance {{amount}}',
   posted: 'Saved: {{name}}',
@@ -125,6 +127,7 @@ export const accounts = {
     cashReconciliation: 'Cash count',
     bankReconciliation: 'Reconciliation',
     revaluation: 'Revaluation',
+    exchangeAdjustment: 'Exchange adjustment',
     openingVat: 'Opening VAT',
     vatSettlement: 'VAT settlement',
   },
@@ -134,6 +137,8 @@ export const accounts = {
     accountOpeningExists: 'The opening balance is recorded in {{number, ltr}}. Void it to enter another.',
     openingAfterFloat:
       "The first shift's float is already this register's opening balance. This amount is added to it.",
+    insufficientCash:
+      'The cash register holds less than this amount, and its balance will be negative. If the money came from you or the bank, record a transfer to the register.',
     insufficientFunds: 'The amount is more than the balance, which will become negative.',
     transferToSameAccount: 'Choose another account, or a currency to exchange into.',
     ownerTransferCurrency: 'A transfer with the owner box keeps its currency. Exchange the money before or after it.',

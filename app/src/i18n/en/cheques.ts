@@ -4,7 +4,7 @@ export const cheques = {
   directions: { in: 'Received', out: 'Issued' },
   kinds: { in: 'Received cheque', out: 'Issued cheque' },
   direction: 'Kind of cheque',
-  lists: { outstanding: 'Outstanding', cleared: 'Cleared', bounced: 'Bounced' },
+  lists: { outstanding: 'Outstanding', endorsed: 'Endorsed', cleared: 'Cleared', bounced: 'Bounced' },
   outstandingTotal: 'Total outstanding',
   searchPlaceholder: 'Name or cheque number',
   emptyTitle: 'No cheques here',
@@ -12,14 +12,21 @@ export const cheques = {
   add: { in: 'Receive a cheque', out: 'Issue a cheque' },
   number: 'Cheque number',
   bankName: 'Drawn on bank',
-  statuses: { held: 'In hand', deposited: 'Deposited', cleared: 'Cleared', bounced: 'Bounced', voided: 'Voided' },
-  issuedStatus: 'Not yet cashed',
+  statuses: {
+    held: 'In hand',
+    deposited: 'Deposited',
+    endorsed: 'Endorsed',
+    cleared: 'Cleared',
+    bounced: 'Bounced',
+    voided: 'Voided',
+  },
+  issuedStatus: 'Not yet cleared',
   due: 'Due {{date, ltr}}',
   dueToday: 'Due today',
   pastDue: 'Past due',
   history: 'History',
-  voidedWithEvents:
-    'This cheque was voided, but an entry from another device still counts. Open it below and void it to correct the balances.',
+  conflict:
+    'This cheque or its endorsement was voided, but an entry from another device still counts. Open it below and void it to correct the balances.',
   reopenedDebts: 'Debts reopened',
   actions: {
     chequeDeposit: 'Deposit in the bank',
@@ -31,9 +38,17 @@ export const cheques = {
     chequeClearance: 'The amount is posted to the bank account.',
     chequeBounce: 'The debt reopens with its original dates, and any settlement discount is cancelled.',
   },
+  endorsement: {
+    action: 'Endorse to a supplier',
+    cheque: 'Cheque to endorse',
+    endorsee: 'Endorsed to {{name}}',
+    holder: 'Endorsee',
+    bounceMessage: 'Your debt to the endorsee reopens too.',
+    reopenedDebts: 'Owed again to {{name}}',
+  },
   opening: {
     title: 'Opening cheque',
-    hint: "A cheque from before you used the app. It changes the party's balance only if it bounces.",
+    hint: 'A cheque from before you used the app. It changes their balance only if it bounces.',
   },
   dueThisWeek: { in: 'Cheques to collect this week', out: 'Cheques to cover this week' },
   reminder: {
@@ -51,6 +66,8 @@ export const cheques = {
     chequeNumberRepeated: 'Cheque {{chequeNumber, ltr}} is already recorded for this account in {{number, ltr}}.',
     chequeStatusChanged: "The cheque's status has changed. Check it before you continue.",
     chequeEventTooEarly: 'Choose {{earliestDate, ltr}} or a later date.',
+    chequeNotInHand: 'This cheque is no longer in hand. Choose another.',
+    endorsedAmountDiffers: 'A cheque is endorsed for its whole amount, in its currency. Choose it again.',
     chequeNotDue: 'This cheque is not due until {{dueDate, ltr}}.',
   },
 };

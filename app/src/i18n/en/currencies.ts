@@ -1,11 +1,11 @@
 export const currencies = {
   title: 'Currencies and rates',
   add: 'Add currency',
-  base: 'Base currency',
-  onlyBaseHint: 'Add a currency to buy, sell or keep debts in it. Reports stay in the base currency.',
+  base: 'Main currency',
+  onlyBaseHint: 'Add a currency to buy, sell or keep debts in it. Reports stay in the main currency.',
   other: 'Another currency',
   code: 'Currency code',
-  codeHint: 'Three Latin letters, such as IRR.',
+  codeHint: 'Three English letters, such as IRR.',
   decimals: 'Decimal places',
   decimalsHint: 'They cannot change once the currency is used.',
   cashIncrement: 'Round cash to',
@@ -21,12 +21,12 @@ export const currencies = {
     history: 'Rate history',
   },
   errors: {
-    invalidCurrencyCode: 'Enter three Latin letters, such as IRR.',
+    invalidCurrencyCode: 'Enter three English letters, such as IRR.',
     currencyRemoved: '{{code, ltr}} was removed from the currencies. Choose another, or add it again in Settings.',
     currencyExists: 'This currency is already in the list.',
     currencyDecimalsFixed: 'This currency is in use, so it keeps {{decimals}} decimal places.',
     currencyInUse:
-      'This currency cannot be removed: a document, an item, a party, an account or a recurring expense uses it.',
+      'This currency cannot be removed: a document, an item, a customer or supplier, an account or a recurring expense uses it.',
     rateChangeLarge:
       'The rate changes a lot, from {{oldRate, ltr}} to {{newRate, ltr}}. Check the numbers and their direction.',
   },

@@ -8,6 +8,7 @@ export const debts = {
   actions: { in: 'Receive money', out: 'Pay money' },
   shortActions: { in: 'Receive', out: 'Pay' },
   balances: { in: 'Owes us {{amount}}', out: 'We owe {{amount}}', settled: 'Settled' },
+  unclearedCheques: 'Their uncleared cheques',
   aging: {
     title: 'Age of the debt ({{currency}})',
     buckets: {
@@ -24,8 +25,9 @@ export const debts = {
     balance: 'Current balance',
     balanceAfter: 'Balance afterwards',
     wholeBalance: 'Whole balance',
+    chosenTotal: 'Total of chosen invoices',
     method: 'Payment method',
-    methods: { cash: 'Cash', bank: 'Bank', cheque: 'Cheque' },
+    methods: { cash: 'Cash', bank: 'Bank', cheque: 'Cheque', endorsement: 'Endorse a cheque' },
     bankAccount: 'Bank account',
     currency: 'Paid in',
     debtCurrency: 'Currency of the debt',
@@ -34,7 +36,6 @@ export const debts = {
     exchangeRate: 'Exchange rate',
     discount: 'Settlement discount',
     discountHint: 'Taken off the debt in addition to the amount paid.',
-    dateHint: 'Leave it empty for today.',
     allocations: 'What it settles',
     oldestFirst: 'Oldest debt first',
     chooseItems: 'Invoices to settle first',

@@ -20,7 +20,7 @@ export const parties = {
   types: {
     customer: 'Customer',
     supplier: 'Supplier',
-    both: 'Both',
+    both: 'Customer and supplier',
   },
   phone: 'Phone',
   address: 'Address',

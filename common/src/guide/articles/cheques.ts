@@ -18,6 +18,9 @@ export const cheques: GuideArticle = {
       'تحصيل الشيك',
       'الصك',
       'بلا رصيد',
+      'تظهير',
+      'تجيير',
+      'أجير الشيك',
     ],
     body: [
       {
@@ -29,13 +32,14 @@ export const cheques: GuideArticle = {
         ],
       },
       'ينقص الدين عند تسجيل الشيك، ولا يتغيّر رصيد المصرف إلا عند صرفه. والشيك الراجع يعيد الدين بتاريخه الأصلي.',
+      'لتدفع بشيك زبون افتحه واضغط «تظهير لمورد»، واختر المورد ثم «حفظ». ينقص دينك بكامل مبلغه وينتقل إلى «مظهَّرة». إن رجع فافتحه من هناك واضغط «رجع دون صرف»، فيعود دين الزبون ودينك للمورد. وإن أعاده المورد دون أن يقدّمه للمصرف فألغِ سند صرفه.',
       'تنبّهك «الرئيسية» إلى الشيكات التي تستحق هذا الأسبوع.',
       { access: 'للمالك والمدير والمحاسب، أو بصلاحية «الشيكات» مع «قبض الديون» أو «تسديد الديون».' },
     ],
   },
   en: {
     title: 'Received and issued cheques',
-    keywords: ['check', 'post-dated', 'bounce', 'dishonoured', 'clear'],
+    keywords: ['check', 'post-dated', 'bounce', 'dishonoured', 'clear', 'endorse'],
     body: [
       {
         steps: [
@@ -46,6 +50,7 @@ export const cheques: GuideArticle = {
         ],
       },
       'The debt falls when you record the cheque, but the bank balance changes only when it clears. A bounced cheque reopens the debt with its original date.',
+      'To pay with a customer’s cheque, open it, tap “Endorse to a supplier”, choose the supplier and tap “Save”. Your debt falls by its whole amount, and it moves to “Endorsed”. If it bounces, open it there and tap “Mark as bounced”: the customer’s debt and yours both reopen. If the supplier hands it back unused, void its payment voucher.',
       '“Home” warns you of cheques that are due this week.',
       {
         access:

@@ -27,7 +27,7 @@ export const debts: GuideArticle = {
       'الزباين',
     ],
     body: [
-      'تعرض «الديون» قائمتين: «ديون لنا» و«ديون علينا»، مع المتأخر منها. يُحسب عمر الدين من تاريخ استحقاقه، أو من تاريخ الفاتورة إن لم يكن لها موعد. لإرسال كشف:',
+      'تعرض «الديون» قائمتين: «ديون لنا» و«ديون علينا»، الأقدم أولاً، مع المتأخر منها. يُحسب عمر الدين من تاريخ استحقاقه، أو من تاريخ الفاتورة إن لم يكن لها موعد. لإرسال كشف:',
       {
         steps: [
           'اضغط اسم الزبون أو المورد.',
@@ -43,7 +43,7 @@ export const debts: GuideArticle = {
     title: 'Following debts and sending a statement',
     keywords: ['who owes', 'receivables', 'payables', 'overdue', 'late', 'aging', 'remind', 'account statement'],
     body: [
-      '“Debts” has two lists, “Owed to us” and “We owe”, and shows what is overdue. A debt ages from its due date, or from the invoice date if it has none. To send a statement:',
+      '“Debts” has two lists, “Owed to us” and “We owe”, oldest debt first, and shows what is overdue. A debt ages from its due date, or from the invoice date if it has none. To send a statement:',
       {
         steps: [
           'Tap the customer or supplier.',

@@ -27,6 +27,7 @@ export const parties: GuideArticle = {
           'اضغط «حفظ».',
         ],
       },
+      'يُحسب من سقف الدين ما على الزبون بكل العملات، وشيكاته التي لم تُصرف بعد.',
       'افتح الاسم لترى رصيده و«الفواتير والسندات». كلمة «عليه» تعني أنه مدين لك، و«له» أنك مدين له. لكل عملة رصيدها، ولا يُحذف حساب فيه رصيد.',
       { access: 'للمالك والمدير والمحاسب، أو بصلاحية «تعديل الزبائن والموردين».' },
     ],
@@ -38,11 +39,12 @@ export const parties: GuideArticle = {
       {
         steps: [
           'Open “Customers and suppliers” and tap “New customer or supplier”.',
-          'Type the “Name” and “Phone”, and choose the “Type”. Someone you both sell to and buy from is “Both”.',
+          'Type the “Name” and “Phone”, and choose the “Type”. Someone you both sell to and buy from is “Customer and supplier”.',
           'Under “More details”, set the “Price list” to “Wholesale” for a wholesale customer, and type a “Credit limit” if you want one.',
           'Tap “Save”.',
         ],
       },
+      'The credit limit counts what the customer owes in every currency, and their cheques that have not cleared yet.',
       'Open a name to see the balance and the “Invoices and payments”. The balance is marked “Owes us” or “We owe”. Each currency has its own, and an account with a balance cannot be deleted.',
       { access: 'For the owner, managers and accountants, or with the permission “Edit customers and suppliers”.' },
     ],

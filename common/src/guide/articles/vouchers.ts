@@ -27,7 +27,7 @@ export const vouchers: GuideArticle = {
         steps: [
           'افتح «الديون» واضغط «قبض مبلغ». وللمورد اختر «ديون علينا» واضغط «دفع مبلغ».',
           'اختر الاسم واكتب «المبلغ»، أو اضغط «كامل الرصيد».',
-          'اختر «طريقة الدفع»: «نقد» أو «مصرف» أو «شيك».',
+          'اختر «طريقة الدفع»: «نقد» أو «مصرف» أو «شيك». وللمورد أيضاً «تظهير شيك» استلمته من زبون.',
           'راجع «الرصيد بعد السند» واضغط «حفظ». يصدر «سند قبض» أو «سند صرف» يمكنك طباعته.',
         ],
       },
@@ -53,7 +53,7 @@ export const vouchers: GuideArticle = {
         steps: [
           'Open “Debts” and tap “Receive money”. For a supplier, choose “We owe” and tap “Pay money”.',
           'Choose the name and type the “Amount”, or tap “Whole balance”.',
-          'Choose the “Payment method”: “Cash”, “Bank” or “Cheque”.',
+          'Choose the “Payment method”: “Cash”, “Bank” or “Cheque”. For a supplier you can also “Endorse a cheque” that you received.',
           'Check the “Balance afterwards” and tap “Save”. You get a “Receipt voucher” or “Payment voucher” to print.',
         ],
       },

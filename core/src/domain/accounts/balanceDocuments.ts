@@ -13,6 +13,9 @@ const adjustmentSchema = documentHeaderSchema.extend({ movement: moneyMovementSc
 
 const accountOpeningSchema = adjustmentSchema.extend({ type: z.literal('accountOpening') });
 
+/** Writes off the base value of an emptied foreign balance. The `amount` of its `movement` is zero. */
+const exchangeAdjustmentSchema = adjustmentSchema.extend({ type: z.literal('exchangeAdjustment') });
+
 /** Its `movement` is `counted` less `expected`. */
 const cashReconciliationSchema = adjustmentSchema.extend({
   type: z.literal('cashReconciliation'),
@@ -39,6 +42,7 @@ const bankReconciliationSchema = documentHeaderSchema.extend({
 
 export const balanceDocumentSchemas = [
   accountOpeningSchema,
+  exchangeAdjustmentSchema,
   cashReconciliationSchema,
   bankReconciliationSchema,
 ] as const;
@@ -54,6 +58,12 @@ export const balanceDocumentEffects: EffectsByType<z.infer<(typeof balanceDocume
     isVoidable: true,
     buildSummary: ({ movement }) => summarizeMovement(movement),
     buildJournalLines: (opening) => buildAdjustmentLines(opening, 'openingEquity'),
+  },
+  exchangeAdjustment: {
+    numberLetter: 'FX',
+    isVoidable: false,
+    buildSummary: ({ movement }) => ({ title: movement.currency, total: movement.baseAmount }),
+    buildJournalLines: (adjustment) => buildAdjustmentLines(adjustment, 'exchangeDifferences'),
   },
   cashReconciliation: {
     numberLetter: 'K',

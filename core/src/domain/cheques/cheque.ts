@@ -7,19 +7,21 @@ import { chequeSchema, type Cheque, type ChequeEventType, type OpeningCheque } f
 export type ChequeSource = Voucher | OpeningCheque;
 export const CHEQUE_SOURCE_TYPES = ['receipt', 'payment', 'openingCheque'] as const;
 
-export type ChequeStatus = 'held' | 'deposited' | 'cleared' | 'bounced' | 'voided';
+export type ChequeStatus = 'held' | 'deposited' | 'endorsed' | 'cleared' | 'bounced' | 'voided';
 
 export function toCheque(source: ChequeSource): Cheque {
   if (source.type === 'openingCheque') return chequeSchema.parse({ ...source, ...source.cheque });
-  if (source.tender.method !== 'cheque') throw new BusinessRuleError('recordNotFound', { id: source.id });
+  if (source.tender.method !== 'cheque' || source.tender.endorsedCheque)
+    throw new BusinessRuleError('recordNotFound', { id: source.id });
   return chequeSchema.parse({ ...source, ...source.tender.cheque, direction: VOUCHER_DIRECTIONS[source.type] });
 }
 
-/** `eventTypes` are those of the cheque's effective events, in any order: another device can deposit it late. */
+/** `eventTypes` are those of the cheque's effective later documents, in any order: another device can deposit it late. */
 export function getChequeStatus(isVoided: boolean, eventTypes: readonly string[]): ChequeStatus {
   if (isVoided) return 'voided';
   if (eventTypes.includes('chequeClearance')) return 'cleared';
   if (eventTypes.includes('chequeBounce')) return 'bounced';
+  if (eventTypes.includes('payment')) return 'endorsed';
   return eventTypes.includes('chequeDeposit') ? 'deposited' : 'held';
 }
 
@@ -27,11 +29,21 @@ export function isChequeOutstanding(status: ChequeStatus): boolean {
   return status === 'held' || status === 'deposited';
 }
 
-/** Only a received cheque is deposited. */
-export function listNextEventTypes({ direction }: Cheque, status: ChequeStatus): ChequeEventType[] {
+/** True for a received cheque that the shop can still deposit or endorse. */
+export function isChequeInHand({ direction }: Cheque, status: ChequeStatus): boolean {
+  return status === 'held' && direction === 'in';
+}
+
+/** Shared by a cheque's clearance, bounce and endorsement, so that only one counts even if two devices disagree. */
+export function getOutcomeKey(chequeId: string): string {
+  return `chequeOutcome:${chequeId}`;
+}
+
+export function listNextEventTypes(cheque: Cheque, status: ChequeStatus): ChequeEventType[] {
+  if (status === 'endorsed') return ['chequeBounce'];
   if (!isChequeOutstanding(status)) return [];
   const outcomeTypes: ChequeEventType[] = ['chequeClearance', 'chequeBounce'];
-  return status === 'held' && direction === 'in' ? ['chequeDeposit', ...outcomeTypes] : outcomeTypes;
+  return isChequeInHand(cheque, status) ? ['chequeDeposit', ...outcomeTypes] : outcomeTypes;
 }
 
 /** What a bounce reverses. The debt behind an opening cheque is not in the books, so it opens on the cheque itself. */

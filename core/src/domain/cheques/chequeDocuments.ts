@@ -41,6 +41,13 @@ export type OpeningCheque = z.infer<typeof openingChequeSchema>;
 
 const eventSchema = documentHeaderSchema.extend({ cheque: chequeSchema, note: z.string() });
 
+/** The payment voucher that passed a received cheque on to `party`. */
+const endorsementSchema = z.object({
+  id: idSchema,
+  party: partyAmountSchema.shape.party,
+  settlement: debtSettlementSchema,
+});
+
 const chequeEventSchemas = [
   eventSchema.extend({ type: z.literal('chequeDeposit'), account: storedAccountSchema }),
   eventSchema.extend({
@@ -48,8 +55,12 @@ const chequeEventSchemas = [
     account: storedAccountSchema,
     carryingValue: carryingValueSchema,
   }),
-  // A bounce reverses `settlement`, which reopens each debt on its own document and so with its original age.
-  eventSchema.extend({ type: z.literal('chequeBounce'), settlement: debtSettlementSchema }),
+  // A bounce reverses each `settlement`, which reopens each debt on its own document and so with its original age.
+  eventSchema.extend({
+    type: z.literal('chequeBounce'),
+    settlement: debtSettlementSchema,
+    endorsement: endorsementSchema.optional(),
+  }),
 ] as const;
 export type ChequeEvent = z.infer<(typeof chequeEventSchemas)[number]>;
 export type ChequeEventType = ChequeEvent['type'];
@@ -85,9 +96,14 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
   },
   chequeBounce: {
     ...eventEffects,
-    buildJournalLines: ({ cheque, settlement, baseCurrency }) =>
-      [buildChequeLine(cheque), ...buildSettlementLines({ ...cheque, settlement, baseCurrency }, cheque.direction)].map(
-        reverseJournalLine,
-      ),
+    // Referring to the endorsement keeps that from being voided before the bounce.
+    buildSummary: (bounce) => ({ ...buildEventSummary(bounce), referenceId: (bounce.endorsement ?? bounce.cheque).id }),
+    buildJournalLines({ cheque, settlement, endorsement, baseCurrency }) {
+      const lines = [
+        ...(endorsement ? buildSettlementLines({ ...endorsement, baseCurrency }, 'out') : [buildChequeLine(cheque)]),
+        ...buildSettlementLines({ ...cheque, settlement, baseCurrency }, cheque.direction),
+      ];
+      return appendExchangeDifference({ baseCurrency }, lines.map(reverseJournalLine));
+    },
   },
 };

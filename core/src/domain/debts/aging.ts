@@ -26,7 +26,7 @@ export function buildAgingCalendar(today: IsoDate): AgingCalendar {
   return { today, cutoffDates: BUCKET_START_DAYS.map((dayCount) => addCalendarDays(today, -dayCount)) };
 }
 
-function getAgingBucket(dueDate: IsoDate, { cutoffDates }: AgingCalendar): AgingBucket {
+export function getAgingBucket(dueDate: IsoDate, { cutoffDates }: AgingCalendar): AgingBucket {
   return AGING_BUCKETS[cutoffDates.findIndex((cutoffDate) => dueDate > cutoffDate)] ?? 'over90Days';
 }
 
@@ -47,8 +47,4 @@ export function calculateAging(items: readonly { dueDate: IsoDate; amount: numbe
     remainder -= openAmount;
   }
   return { balance, overdue, buckets };
-}
-
-export function getOldestBucket({ buckets }: Aging): AgingBucket {
-  return AGING_BUCKETS.filter((bucket) => buckets[bucket] !== 0).pop() ?? 'notDue';
 }

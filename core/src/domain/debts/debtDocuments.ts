@@ -12,7 +12,7 @@ import { moneyAccountSchema } from '../masterData';
 import { currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
 import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_ACCOUNTS } from './debtJournalLines';
 import { openItemSchema, summarizeOffset } from './openItems';
-import { debtSettlementSchema, moneyDirectionSchema } from './settlement';
+import { debtSettlementSchema, moneyDirectionSchema, type MoneyDirection } from './settlement';
 
 /** A positive amount between the shop and a party. */
 export const partyAmountSchema = z.object({
@@ -35,11 +35,18 @@ export type ChequeDetails = z.infer<typeof chequeDetailsSchema>;
 
 export const storedAccountSchema = moneyAccountSchema.pick({ id: true, type: true, name: true });
 
+/** A received cheque with which the shop pays. `baseAmount` is its value in cheques receivable. */
+const endorsedChequeSchema = z.object({ id: idSchema, baseAmount: z.int() });
+
 const voucherBodySchema = documentHeaderSchema.extend({
   ...partyAmountSchema.shape,
   tender: z.discriminatedUnion('method', [
     z.object({ method: z.enum(['cash', 'bank']), account: storedAccountSchema, carryingValue: carryingValueSchema }),
-    z.object({ method: z.literal('cheque'), cheque: chequeDetailsSchema }),
+    z.object({
+      method: z.literal('cheque'),
+      cheque: chequeDetailsSchema,
+      endorsedCheque: endorsedChequeSchema.optional(),
+    }),
   ]),
   settlement: debtSettlementSchema,
   note: z.string(),
@@ -85,20 +92,31 @@ export function balanceWithOpeningEquity(document: { baseCurrency: string }, lin
   return [line, buildBaseCurrencyLine(document, 'openingEquity', negate(line.baseAmount))];
 }
 
-function buildVoucherLines(voucher: Voucher): JournalLine[] {
+function buildTenderLine(voucher: Voucher, direction: MoneyDirection): JournalLine {
   const { tender } = voucher;
-  const direction = VOUCHER_DIRECTIONS[voucher.type];
-  const moneyLine =
-    tender.method === 'cheque'
-      ? buildDirectedLine(direction, CHEQUE_ACCOUNTS[direction], voucher.id, voucher)
-      : buildDirectedLine(direction, tender.account.type, tender.account.id, {
-          ...voucher,
-          baseAmount: tender.carryingValue ?? voucher.baseAmount,
-        });
-  return appendExchangeDifference(voucher, [moneyLine, ...buildSettlementLines(voucher, direction)]);
+  if (tender.method !== 'cheque') {
+    const baseAmount = tender.carryingValue ?? voucher.baseAmount;
+    return buildDirectedLine(direction, tender.account.type, tender.account.id, { ...voucher, baseAmount });
+  }
+  if (!tender.endorsedCheque) return buildDirectedLine(direction, CHEQUE_ACCOUNTS[direction], voucher.id, voucher);
+  const { id, baseAmount } = tender.endorsedCheque;
+  return buildDirectedLine(direction, 'chequesReceivable', id, { ...voucher, baseAmount });
 }
 
-const voucherEffects = { isVoidable: true, buildSummary: buildPartySummary, buildJournalLines: buildVoucherLines };
+function buildVoucherLines(voucher: Voucher): JournalLine[] {
+  const direction = VOUCHER_DIRECTIONS[voucher.type];
+  const lines = [buildTenderLine(voucher, direction), ...buildSettlementLines(voucher, direction)];
+  return appendExchangeDifference(voucher, lines);
+}
+
+function buildVoucherSummary(voucher: Voucher): DocumentSummary {
+  const { tender } = voucher;
+  const summary = buildPartySummary(voucher);
+  if (tender.method !== 'cheque' || !tender.endorsedCheque) return summary;
+  return { ...summary, referenceId: tender.endorsedCheque.id, dueDate: tender.cheque.dueDate };
+}
+
+const voucherEffects = { isVoidable: true, buildSummary: buildVoucherSummary, buildJournalLines: buildVoucherLines };
 
 export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSchemas)[number]>> = {
   receipt: { ...voucherEffects, numberLetter: 'RV' },

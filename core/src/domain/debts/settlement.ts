@@ -31,7 +31,7 @@ export interface DebtSettlementInput extends Pick<DebtSettlement, 'currency' | '
   baseCurrency: string;
   /** The value of the money at the voucher's own exchange rate. */
   baseAmount: number;
-  /** The party's open items in `currency`, oldest first. */
+  /** The party's oldest open items in `currency`, in that order, and the chosen ones. */
   openItems: readonly OpenItem[];
   /** The documents to settle first, in this order. */
   chosenItemIds: readonly string[];

@@ -91,7 +91,7 @@ describe('transfers', () => {
     { code: 'transferToSameAccount', changes: { receivedCurrency: 'USD' } },
     { code: 'required', changes: { receivedAmount: '' } },
     { code: 'unusualExchange', changes: { receivedAmount: '14500' } },
-    { code: 'insufficientFunds', changes: { amount: '100.01' } },
+    { code: 'insufficientCash', changes: { amount: '100.01' } },
     { code: 'ownerTransferCurrency', changes: { destinationAccountId: OWNER_BOX_ID } },
   ])('stops an exchange with $code', async ({ code, changes }) => {
     const owner = await createShopWithDollars();

@@ -10,7 +10,6 @@ import {
   noteField,
   positiveDecimalField,
 } from '../../domain';
-import { getRateOnDate } from '../currencies';
 import { definePostingCommand, postDocument, requireConfirmation, resolveMoneyAccount } from '../shared';
 import { hasOpenedShift } from '../shifts/shiftRecords';
 import { findLastKeyedDocument } from './keyedDocuments';
@@ -18,7 +17,7 @@ import {
   buildMovement,
   confirmFunds,
   getAccountBalance,
-  getMarketValue,
+  getValueOnDate,
   OWNER_BOX,
   parseCurrencyAmount,
 } from './moneyMovements';
@@ -49,7 +48,7 @@ export const postAccountOpening = definePostingCommand({
     if (account.type === 'cashRegister' && (await hasOpenedShift(db, context.deviceId)))
       requireConfirmation(context, 'openingAfterFloat');
     const money = { currency, amount: isOverdrawn ? negate(amount) : amount };
-    const marketValue = await getMarketValue(db, money, await getRateOnDate(context, currency, businessDate));
+    const marketValue = await getValueOnDate(context, money, businessDate);
     const movement = await buildMovement(db, account, money, marketValue);
     return postDocument(context, 'accountOpening', { id, businessDate, deduplicationKey, movement });
   },

@@ -2,6 +2,7 @@ export { listBookEntries, type AccountEntry, type BookEntry, type BookKey } from
 export { getAccountBalances, listAccountBalances, type AccountBalances } from './accountQueries';
 export * from './balanceCommands';
 export * from './bankAccounts';
+export * from './exchangeResidues';
 export * from './postBankReconciliation';
 export * from './postMoneyTransfer';
 export {

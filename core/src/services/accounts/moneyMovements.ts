@@ -5,6 +5,7 @@ import {
   OWNER_BOX_ID,
   parseAmount,
   type ExchangeRate,
+  type IsoDate,
   type MoneyAccount,
 } from '../../domain';
 import {
@@ -14,6 +15,7 @@ import {
   type MoneyMovement,
 } from '../../domain/accounts';
 import { applyDirection, type MoneyDirection } from '../../domain/debts';
+import { getRateOnDate } from '../currencies';
 import {
   getBaseCurrency,
   getMasterRecord,
@@ -21,6 +23,7 @@ import {
   requireConfirmation,
   type CommandContext,
   type CurrencyBalance,
+  type ServiceContext,
 } from '../shared';
 
 type AccountKey = Pick<MoneyAccount, 'id' | 'type'>;
@@ -48,6 +51,15 @@ export async function getMarketValue(db: Db, money: CurrencyAmount, exchangeRate
   return checkAmountLimit(convertAmount(money.amount, ratedCurrency, await getBaseCurrency(db)), 'amount');
 }
 
+/** The value in the base currency at the rate of `date`. A null `date` is today. */
+export async function getValueOnDate(
+  context: ServiceContext,
+  money: CurrencyAmount,
+  date: IsoDate | null,
+): Promise<number> {
+  return getMarketValue(context.db, money, await getRateOnDate(context, money.currency, date));
+}
+
 /** Values a movement of a cash register or a bank account. `marketValue` defaults to the value at the current rate. */
 export async function buildMovement(
   db: Db,
@@ -73,7 +85,7 @@ export async function findCarryingValue(
   return debit === marketDebit ? undefined : applyDirection(direction, debit);
 }
 
-/** Asks before an outgoing, negative `amount` takes the balance below zero. */
+/** Asks before an outgoing, negative `amount` takes a bank or the owner box below zero. `postDocument` checks registers. */
 export async function confirmFunds(
   context: CommandContext,
   account: AccountKey,

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Db } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -11,11 +10,10 @@ import {
   noteField,
   positiveDecimalField,
   type DocumentOf,
-  type ExchangeRate,
+  type IsoDate,
   type MoneyAccount,
 } from '../../domain';
 import type { CurrencyAmount, MoneyMovement } from '../../domain/accounts';
-import { getRateOnDate } from '../currencies';
 import {
   defineCommand,
   findDocument,
@@ -26,7 +24,7 @@ import {
   resolveMoneyAccount,
   type CommandContext,
 } from '../shared';
-import { buildMovement, confirmFunds, getMarketValue, parseCurrencyAmount } from './moneyMovements';
+import { buildMovement, confirmFunds, getValueOnDate, parseCurrencyAmount } from './moneyMovements';
 
 const transferInputSchema = z.object({
   id: idSchema,
@@ -62,25 +60,25 @@ async function parseExchangeProceeds(
   context: CommandContext,
   sent: CurrencyAmount,
   currency: string,
-  decimal: string | null,
+  { receivedAmount: decimal, businessDate }: ParsedTransfer,
 ): Promise<CurrencyAmount> {
   if (decimal === null) throw new BusinessRuleError('required', {}, 'receivedAmount');
   const received = { currency, amount: await parseCurrencyAmount(context.db, decimal, currency, 'receivedAmount') };
-  const sentValue = negate(await getMarketValue(context.db, sent));
-  const receivedValue = await getMarketValue(context.db, received);
+  const sentValue = negate(await getValueOnDate(context, sent, businessDate));
+  const receivedValue = await getValueOnDate(context, received, businessDate);
   if (receivedValue >= 2 * sentValue || sentValue >= 2 * receivedValue) requireConfirmation(context, 'unusualExchange');
   return received;
 }
 
 /** Money that is only moved, or bought with the base currency, arrives at its cost. Selling a currency realizes its gain. */
 async function getArrivalValue(
-  db: Db,
+  context: CommandContext,
   source: MoneyMovement,
   received: CurrencyAmount,
-  receivedRate: ExchangeRate,
+  businessDate: IsoDate | null,
 ): Promise<number> {
-  const keepsCost = [received.currency, (await getShopSettings(db)).baseCurrency].includes(source.currency);
-  return keepsCost ? negate(source.baseAmount) : getMarketValue(db, received, receivedRate);
+  const keepsCost = [received.currency, (await getShopSettings(context.db)).baseCurrency].includes(source.currency);
+  return keepsCost ? negate(source.baseAmount) : getValueOnDate(context, received, businessDate);
 }
 
 /** Moves or exchanges money. A transfer to the owner box is a drawing, and one from it is capital. */
@@ -107,26 +105,25 @@ export const postMoneyTransfer = defineCommand({
     const amount = await parseCurrencyAmount(db, input.amount, currency);
     const sent = { currency, amount: negate(amount) };
     const received = isExchange
-      ? await parseExchangeProceeds(context, sent, receivedCurrency, input.receivedAmount)
+      ? await parseExchangeProceeds(context, sent, receivedCurrency, input)
       : { currency, amount };
-    await confirmFunds(context, sourceAccount, sent);
+    if (sourceAccount.type !== 'cashRegister') await confirmFunds(context, sourceAccount, sent);
 
-    const receivedRate = await getRateOnDate(context, receivedCurrency, businessDate);
     const fields = { id, businessDate, note };
     if (isFromBox && isToBox)
       return postDocument(context, 'ownerBoxEntry', { ...fields, kind: 'exchange', movements: [sent, received] });
     if (isFromBox || isToBox) {
       const money = isToBox ? sent : received;
-      const marketValue = await getMarketValue(db, money, receivedRate);
+      const marketValue = await getValueOnDate(context, money, businessDate);
       const movement = await buildMovement(db, isToBox ? sourceAccount : destinationAccount, money, marketValue);
       return postDocument(context, isToBox ? 'drawing' : 'capitalDeposit', { ...fields, movement, marketValue });
     }
-    const source = await buildMovement(db, sourceAccount, sent);
+    const source = await buildMovement(db, sourceAccount, sent, await getValueOnDate(context, sent, businessDate));
     const destination = await buildMovement(
       db,
       destinationAccount,
       received,
-      await getArrivalValue(db, source, received, receivedRate),
+      await getArrivalValue(context, source, received, businessDate),
     );
     return postDocument(context, 'moneyTransfer', { ...fields, source, destination });
   },

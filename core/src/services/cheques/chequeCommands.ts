@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { allowBlank, BusinessRuleError, dateField, getToday, idSchema, noteField } from '../../domain';
-import { getChequeSettlement, listNextEventTypes, type ChequeEvent, type ChequeEventType } from '../../domain/cheques';
+import {
+  getChequeSettlement,
+  getOutcomeKey,
+  listNextEventTypes,
+  type ChequeEvent,
+  type ChequeEventType,
+} from '../../domain/cheques';
 import { moneyDirectionSchema } from '../../domain/debts';
 import { findCarryingValue } from '../accounts/moneyMovements';
 import {
@@ -19,7 +25,7 @@ import {
   type Command,
   type CommandContext,
 } from '../shared';
-import { loadChequeState } from './chequeState';
+import { checkEventDate, loadChequeState } from './chequeState';
 
 const eventInputSchema = z.object({
   id: idSchema,
@@ -36,20 +42,21 @@ async function postChequeEvent(
   type: ChequeEventType,
   input: z.output<typeof eventInputSchema>,
 ): Promise<ChequeEvent> {
-  const { cheque, status, source, events, bankAccountId } = await loadChequeState(context.db, input.chequeId);
+  const state = await loadChequeState(context.db, input.chequeId);
+  const { cheque, status, source, endorsement, bankAccountId } = state;
   if (!listNextEventTypes(cheque, status).includes(type)) throw new BusinessRuleError('chequeStatusChanged');
   const businessDate = input.businessDate ?? getToday(context.platform.clock);
-  const earliestDate = (events[events.length - 1] ?? source).businessDate;
-  if (businessDate < earliestDate) throw new BusinessRuleError('chequeEventTooEarly', { earliestDate }, 'businessDate');
+  checkEventDate(state, businessDate);
 
-  // A clearance and a bounce share a key, so a cheque has one outcome even if two devices disagree.
-  const deduplicationKey = `${type === 'chequeDeposit' ? type : 'chequeOutcome'}:${cheque.id}`;
+  const deduplicationKey =
+    type === 'chequeDeposit' ? `${type}:${cheque.id}` : getOutcomeKey((endorsement ?? cheque).id);
   const fields = { id: input.id, note: input.note, businessDate, deduplicationKey, cheque };
   if (type === 'chequeBounce') {
     const party = await getMasterRecord(context.db, 'party', cheque.party.id);
     return postPartyDocument(context, type, {
       ...fields,
       settlement: getChequeSettlement(source, party.type),
+      endorsement,
     });
   }
   const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, { types: ['bank'] });
@@ -85,7 +92,7 @@ export const postOpeningCheque = definePostingCommand({
   inputSchema: openingChequeInputSchema,
   async run(context, input) {
     const { id, direction, businessDate } = input;
-    const { fields } = await resolvePartyAmount(context.db, input);
+    const { fields } = await resolvePartyAmount(context, input);
     const cheque = await resolveChequeDetails(context, direction, input);
     return postDocument(context, 'openingCheque', { ...fields, id, businessDate, direction, cheque });
   },

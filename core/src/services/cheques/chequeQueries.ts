@@ -3,7 +3,7 @@ import type { Db } from '../../database';
 import { hasPermission, type DocumentStatus } from '../../domain';
 import { getChequeStatus, toCheque, type ChequeEvent, type ChequeSource } from '../../domain/cheques';
 import { applyDirection, CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
-import { selectChequeField } from '../debts';
+import { selectChequeField, selectUnbouncedEndorsements } from '../debts';
 import {
   buildCursorFilter,
   buildPage,
@@ -16,16 +16,20 @@ import {
 } from '../shared';
 import { loadChequeState, type ChequeState } from './chequeState';
 
-export const CHEQUE_LISTS = ['outstanding', 'cleared', 'bounced'] as const;
+export const CHEQUE_LISTS = {
+  in: ['outstanding', 'endorsed', 'cleared', 'bounced'],
+  out: ['outstanding', 'cleared', 'bounced'],
+} as const;
 
 export interface ChequeSearch extends PageRequest {
   direction: MoneyDirection;
-  list: (typeof CHEQUE_LISTS)[number];
+  /** `held` is the part of `outstanding` that is not deposited. */
+  list: (typeof CHEQUE_LISTS.in)[number] | 'held';
   /** Matches the party and the cheque's number. */
   searchText?: string;
 }
 
-export type ChequeRow = Pick<ChequeState, 'cheque' | 'status'>;
+export type ChequeRow = Pick<ChequeState, 'cheque' | 'status'> & { endorseeName?: string };
 
 function selectSearchText(): RawBuilder<string> {
   return sql`coalesce((SELECT searchText FROM parties WHERE parties.id = partyId), '')
@@ -43,11 +47,30 @@ async function readOutstandingPage(db: Db, search: ChequeSearch): Promise<Page<C
     ) AS eventTypes
     FROM account_balances CROSS JOIN documents ON documents.id = subledgerId CROSS JOIN posted_documents USING (id)
     WHERE account = ${CHEQUE_ACCOUNTS[search.direction]} AND ${buildSearchFilter('chequeText', search.searchText)}
+      AND ${search.list === 'held' ? sql`eventTypes = '[]'` : sql`true`}
       AND ${buildCursorFilter(['chequeDueDate', 'subledgerId'], '>', search.cursor)}
     ORDER BY chequeDueDate, subledgerId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
   const cheques = rows.map(({ data, status, eventTypes }) => ({
     cheque: toCheque(JSON.parse(data) as ChequeSource),
     status: getChequeStatus(status === 'voided', JSON.parse(eventTypes) as string[]),
+  }));
+  return buildPage(cheques, ({ cheque }) => [cheque.dueDate, cheque.id]);
+}
+
+/** The endorsed cheques that have not bounced, latest due date first. */
+async function readEndorsedPage(db: Db, search: ChequeSearch): Promise<Page<ChequeRow>> {
+  const { rows } = await sql<{ data: string; endorseeName: string }>`
+    SELECT data, endorseeName, ${selectSearchText()} AS chequeText FROM (
+      SELECT referenceId AS id, dueDate AS chequeDueDate, title AS endorseeName
+      FROM ${selectUnbouncedEndorsements()}
+    ) AS endorsed CROSS JOIN documents USING (id) CROSS JOIN posted_documents USING (id)
+    WHERE ${buildSearchFilter('chequeText', search.searchText)}
+      AND ${buildCursorFilter(['chequeDueDate', 'endorsed.id'], '<', search.cursor)}
+    ORDER BY chequeDueDate DESC, endorsed.id DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
+  const cheques = rows.map(({ data, endorseeName }): ChequeRow => ({
+    cheque: toCheque(JSON.parse(data) as ChequeSource),
+    status: 'endorsed',
+    endorseeName,
   }));
   return buildPage(cheques, ({ cheque }) => [cheque.dueDate, cheque.id]);
 }
@@ -68,8 +91,11 @@ async function readOutcomePage(db: Db, search: ChequeSearch, status: 'cleared' |
 
 export const listCheques = defineQuery({
   permission: 'cheques.manage',
-  run: ({ db }, search: ChequeSearch): Promise<Page<ChequeRow>> =>
-    search.list === 'outstanding' ? readOutstandingPage(db, search) : readOutcomePage(db, search, search.list),
+  run({ db }, search: ChequeSearch): Promise<Page<ChequeRow>> {
+    const { list } = search;
+    if (list === 'cleared' || list === 'bounced') return readOutcomePage(db, search, list);
+    return list === 'endorsed' ? readEndorsedPage(db, search) : readOutstandingPage(db, search);
+  },
 });
 
 /** The total of the outstanding cheques in each currency. */

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import type { Db } from '../../database';
+import { BusinessRuleError, type IsoDate } from '../../domain';
 import {
-  CHEQUE_EVENT_TYPES,
   CHEQUE_SOURCE_TYPES,
   getChequeStatus,
   toCheque,
@@ -9,35 +10,56 @@ import {
   type ChequeSource,
   type ChequeStatus,
 } from '../../domain/cheques';
-import { selectDocumentRows } from '../documents';
+import type { Voucher } from '../../domain/debts';
 import { getDocument } from '../shared';
 
 export interface ChequeState {
   cheque: Cheque;
   status: ChequeStatus;
   source: ChequeSource;
-  /** The effective events, oldest first. */
-  events: ChequeEvent[];
+  /** The effective events and endorsement, oldest first. */
+  events: (ChequeEvent | Voucher)[];
+  /** The payment voucher that passed the cheque on. */
+  endorsement?: Voucher;
+  /** True when another device recorded an event after a document that has since lost its effect. */
+  hasConflict: boolean;
   /** The shop's account in which the cheque was deposited, or on which it is drawn. */
   bankAccountId: string | null;
 }
 
+async function loadEvents(db: Db, chequeId: string): Promise<ChequeState['events']> {
+  // The bounce of an endorsed cheque refers to the endorsement.
+  const { rows } = await sql<{ data: string }>`
+    SELECT data FROM documents INDEXED BY documents_by_reference CROSS JOIN posted_documents USING (id)
+    WHERE referenceId IN (
+      SELECT ${chequeId} UNION ALL SELECT id FROM documents WHERE referenceId = ${chequeId} AND +type = 'payment'
+    ) AND status = 'effective' AND type <> 'void' ORDER BY hlc`.execute(db);
+  return rows.map(({ data }) => JSON.parse(data) as ChequeEvent | Voucher);
+}
+
 export async function loadChequeState(db: Db, chequeId: string): Promise<ChequeState> {
   const { document: source, status: sourceStatus } = await getDocument(db, chequeId, CHEQUE_SOURCE_TYPES);
-  const rows = await selectDocumentRows(db, 'documents_by_reference')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select('data')
-    .where('referenceId', '=', chequeId)
-    .where('type', 'in', CHEQUE_EVENT_TYPES)
-    .where('status', '=', 'effective')
-    .orderBy('hlc')
-    .execute();
-  const events = rows.map(({ data }) => JSON.parse(data) as ChequeEvent);
+  const events = await loadEvents(db, chequeId);
   const cheque = toCheque(source);
-  const status = getChequeStatus(
-    sourceStatus === 'voided',
-    events.map(({ type }) => type),
-  );
+  const isVoided = sourceStatus === 'voided';
   const deposit = events.find((event) => event.type === 'chequeDeposit');
-  return { cheque, status, source, events, bankAccountId: deposit?.account.id ?? cheque.bankAccountId };
+  const bounce = events.find((event) => event.type === 'chequeBounce');
+  const endorsement = events.find((event) => event.type === 'payment');
+  return {
+    cheque,
+    status: getChequeStatus(
+      isVoided,
+      events.map(({ type }) => type),
+    ),
+    source,
+    events,
+    endorsement,
+    hasConflict: isVoided ? events.length > 0 : !!bounce && bounce.endorsement?.id !== endorsement?.id,
+    bankAccountId: deposit?.account.id ?? cheque.bankAccountId,
+  };
+}
+
+export function checkEventDate({ source, events }: ChequeState, businessDate: IsoDate): void {
+  const earliestDate = (events[events.length - 1] ?? source).businessDate;
+  if (businessDate < earliestDate) throw new BusinessRuleError('chequeEventTooEarly', { earliestDate }, 'businessDate');
 }

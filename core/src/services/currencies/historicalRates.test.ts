@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { addAccountOpening, addMoneyTransfer, addRecurringExpense } from '../../../test/accountFixtures';
-import { readAccountTotals } from '../../../test/fixtures';
+import { addDebtParty } from '../../../test/debtFixtures';
+import { addUser, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
+import { postReceipt } from '../debts';
 import { createCurrency, updateCurrency } from '.';
 
 /** The dollar was 1,500 on 15 April and is 1,450 today, 17 April. */
@@ -27,6 +29,31 @@ describe('a back-dated document takes the rate of its date', () => {
     const input = { ...DOLLARS, destinationAccountId: OWNER_BOX_ID, businessDate: '2027-04-16' };
 
     expect(await addMoneyTransfer(await createShop(), input)).toMatchObject({ marketValue: -150_000 });
+  });
+
+  it('for a voucher, without an approval of that rate', async () => {
+    const { session, buildInput } = await addDebtParty(await createShop());
+    const user = await addUser(session, 'accountant', { permissions: ['debts.collect', 'documents.backdate'] });
+
+    const receipt = await postReceipt(user, buildInput('100', { currency: 'USD', businessDate: '2027-04-16' }));
+
+    expect(receipt.baseAmount).toBe(150_000);
+  });
+
+  it('for the foreign debt that a voucher settles in the base currency', async () => {
+    const { addReceipt } = await addDebtParty(await createShop());
+
+    const receipt = await addReceipt('150000', { debtCurrency: 'USD', businessDate: '2027-04-16' });
+
+    expect(receipt.settlement.amount).toBe(10_000);
+  });
+
+  it("for a party's opening balance", async () => {
+    const { addOpeningBalance } = await addDebtParty(await createShop());
+
+    const opening = await addOpeningBalance('100', { currency: 'USD', businessDate: '2027-04-16' });
+
+    expect(opening.baseAmount).toBe(150_000);
   });
 
   it('for a missed recurring expense', async () => {

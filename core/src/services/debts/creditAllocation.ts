@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { uniq } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../database';
 import {
   BusinessRuleError,
@@ -20,67 +21,85 @@ import {
   type CommandContext,
   type DocumentFields,
 } from '../shared';
-import { loadOpenItems } from './loadOpenItems';
+import { loadOpenItems, type PartyBalanceKey } from './loadOpenItems';
 
 /** Without `account`, the scope covers both party accounts. */
-interface OffsetScope {
-  currency: string;
+interface OffsetScope extends PartyBalanceKey {
   account?: PartyAccount;
 }
 
-/** The groups of a party's open items in which `offsetOpenItems` has something to settle. */
-export async function listOffsetScopes(
-  db: Db,
-  partyId: string,
-  columns: (keyof OffsetScope)[],
-): Promise<OffsetScope[]> {
+/** Advances, return credit, opening balances and overpaid invoices. They are few, however many invoices are unpaid. */
+function selectItemsExceptUnpaidInvoices(partyId: string): RawBuilder<unknown> {
+  return sql`(
+    SELECT * FROM open_items INDEXED BY open_items_except_unpaid_invoices
+    WHERE partyId = ${partyId} AND sign(amount) IS NOT invoiceSign
+  )`;
+}
+
+/** The accounts of a party in which `offsetOpenItems` has something to settle. */
+async function listOffsetAccounts(db: Db, partyId: string): Promise<OffsetScope[]> {
+  const { rows } = await sql<OffsetScope>`
+    SELECT DISTINCT partyId, currency, account FROM ${selectItemsExceptUnpaidInvoices(partyId)} AS item
+    WHERE amount = 0 OR EXISTS (
+      SELECT 1 FROM open_items INDEXED BY open_items_by_due_date
+      WHERE partyId = item.partyId AND currency = item.currency AND sign(amount) = -sign(item.amount)
+        AND account = item.account
+    )`.execute(db);
+  return rows;
+}
+
+/** The currencies in which a party both owes and is owed. */
+export function listOffsetCurrencies(db: Db, partyId: string): Promise<OffsetScope[]> {
   return db
-    .selectFrom('open_items')
-    .select(columns)
+    .selectFrom('oldest_debts')
+    .select(['partyId', 'currency'])
     .where('partyId', '=', partyId)
-    .groupBy(columns)
-    .having(sql<boolean>`(min(amount) < 0 AND max(amount) > 0) OR min(abs(amount)) = 0`)
+    .groupBy('currency')
+    .having(sql<boolean>`count(*) = 2`)
     .execute();
 }
 
-async function postCreditAllocation(
-  context: CommandContext,
-  partyId: string,
-  { currency, account }: OffsetScope,
-): Promise<void> {
-  const party = await getMasterRecord(context.db, 'party', partyId);
-  const items = await loadOpenItems(context, partyId, currency);
-  const allocations = offsetOpenItems(items.filter((item) => !account || item.account === account));
-  await postDocument(context, 'creditAllocation', { party, currency, allocations });
+export async function buildCreditAllocation(db: Db, scope: OffsetScope): Promise<DocumentFields<'creditAllocation'>> {
+  const { partyId, currency, account } = scope;
+  const party = await getMasterRecord(db, 'party', partyId);
+  const items = await loadOpenItems(db, scope);
+  return {
+    party,
+    currency,
+    allocations: offsetOpenItems(items.filter((item) => !account || item.account === account)),
+  };
+}
+
+async function postCreditAllocations(context: CommandContext, scopes: readonly OffsetScope[]): Promise<void> {
+  for (const scope of scopes)
+    await postDocument(context, 'creditAllocation', await buildCreditAllocation(context.db, scope));
 }
 
 /** The allocations in open periods that took more from an item than it now holds, as after a void or a bounce. */
 async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
   const { rows } = await sql<DocumentReference>`
-    SELECT DISTINCT id, number, documents.businessDate, hlc FROM open_items AS item
+    SELECT DISTINCT id, number, documents.businessDate, hlc FROM ${selectItemsExceptUnpaidInvoices(partyId)} AS item
     CROSS JOIN open_item_settlements AS settlement ON settlement.openItemId = item.documentId
     CROSS JOIN documents ON documents.id = settlement.documentId
-    WHERE item.partyId = ${partyId} AND sign(settlement.amount) = sign(item.amount) AND +type = 'creditAllocation'`.execute(
-    db,
-  );
+    WHERE sign(settlement.amount) = sign(item.amount) AND +type = 'creditAllocation'`.execute(db);
   if (rows.length === 0) return [];
   const lockedThrough = (await getLockedThrough(db)) ?? '';
   return rows.filter(({ businessDate }) => businessDate > lockedThrough);
 }
 
 /**
- * Call after posting or voiding `document`, so that its party's advances and return credit settle their open invoices.
+ * Call after posting or voiding `document`, so that its parties' advances and return credit settle their open invoices.
  * Sales are not offset against purchases: that takes `offsetPartyDebts`.
  */
 export async function reallocatePartyCredit(context: CommandContext, document: PostedDocument): Promise<void> {
-  const lines = getDocumentEffects(document.type).buildJournalLines?.(document);
-  const partyId = lines?.find(({ account }) => isPartyAccount(account))?.subledgerId;
-  if (!partyId || document.type === 'creditAllocation') return;
-
-  for (const target of await listStaleAllocations(context.db, partyId))
-    await postDocument(context, 'void', { target, reason: document.number ?? '', isPrivate: false });
-  for (const scope of await listOffsetScopes(context.db, partyId, ['currency', 'account']))
-    await postCreditAllocation(context, partyId, scope);
+  if (document.type === 'creditAllocation') return;
+  const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
+  const partyLines = lines.filter(({ account }) => isPartyAccount(account));
+  for (const partyId of uniq(partyLines.map(({ subledgerId }) => subledgerId))) {
+    for (const target of await listStaleAllocations(context.db, partyId))
+      await postDocument(context, 'void', { target, reason: document.number ?? '', isPrivate: false });
+    await postCreditAllocations(context, await listOffsetAccounts(context.db, partyId));
+  }
 }
 
 /** `postDocument` for a type that can change a party's balance. */
@@ -99,8 +118,8 @@ export const offsetPartyDebts = defineCommand({
   permission: 'debts.pay',
   inputSchema: idSchema,
   async run(context, partyId) {
-    const scopes = await listOffsetScopes(context.db, partyId, ['currency']);
+    const scopes = await listOffsetCurrencies(context.db, partyId);
     if (scopes.length === 0) throw new BusinessRuleError('nothingToOffset');
-    for (const scope of scopes) await postCreditAllocation(context, partyId, scope);
+    await postCreditAllocations(context, scopes);
   },
 });

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { getStatementSummary, listDebts, listStatementRows, offsetPartyDebts } from '.';
+import { getDebtTotals, getPartyDebts, getStatementSummary, listDebts, listStatementRows, offsetPartyDebts } from '.';
 import { addDebtParty } from '../../../test/debtFixtures';
 import { addCurrency, addUser, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { ALL_DATES } from '../../domain';
+import { getParty } from '../parties';
 
 async function createShop(party = {}) {
   const shop = await addDebtParty(await createTestSession(), party);
@@ -36,10 +37,50 @@ describe('the list of debts', () => {
     await ali.addCreditSale('900', { dueDate: '2027-05-01' });
     await huda.addOpeningBalance('100', { originalDate: '2027-04-01' });
 
-    expect(await listDebts(ali.session, { direction: 'in' })).toMatchObject({
-      rows: [{ partyName: 'Huda' }, { partyName: 'Ali' }],
-      totals: [{ currency: 'IQD', balance: 1000, overdue: 100 }],
+    expect((await listDebts(ali.session, { direction: 'in' })).rows).toMatchObject([
+      { partyName: 'Huda', amount: 100, overdue: 100 },
+      { partyName: 'Ali', amount: 900, overdue: 0 },
+    ]);
+  });
+
+  it('dates a debt by its oldest invoice that is still unpaid', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('100', { businessDate: '2027-01-05' });
+    await shop.addCreditSale('200', { businessDate: '2027-03-05' });
+
+    await shop.addReceipt('100');
+
+    expect((await listDebts(shop.session, { direction: 'in' })).rows).toMatchObject([{ dueDate: '2027-03-05' }]);
+  });
+
+  it('finds a debtor by name', async () => {
+    const ali = await createShop();
+    await ali.addOpeningBalance('100');
+    await (await addDebtParty(ali.session, { name: 'أحمد' })).addOpeningBalance('200');
+
+    const { rows } = await listDebts(ali.session, { direction: 'in', searchText: 'احمد' });
+
+    expect(rows).toMatchObject([{ amount: 200 }]);
+  });
+
+  it('continues on the next page', async () => {
+    const session = await createTestSession();
+    await Promise.all(range(51).map(async () => (await addDebtParty(session)).addOpeningBalance('10')));
+    const { nextCursor: cursor } = await listDebts(session, { direction: 'in' });
+
+    expect(await listDebts(session, { direction: 'in', cursor })).toMatchObject({
+      rows: [{ amount: 10 }],
+      nextCursor: null,
     });
+  });
+
+  it('totals the debts and their overdue parts', async () => {
+    const ali = await createShop();
+    await ali.addCreditPurchase('900', { dueDate: '2027-05-01' });
+    await ali.addCreditPurchase('50', { businessDate: '2027-04-01' });
+    await (await addDebtParty(ali.session)).addCreditPurchase('100', { businessDate: '2027-04-01' });
+
+    expect(await getDebtTotals(ali.session, 'out')).toEqual([{ currency: 'IQD', amount: 1050, overdue: 150 }]);
   });
 
   it('lists a customer who is also a supplier on the side of their net balance', async () => {
@@ -48,7 +89,7 @@ describe('the list of debts', () => {
     await shop.addCreditPurchase('300');
 
     expect((await listDebts(shop.session, { direction: 'in' })).rows).toEqual([]);
-    expect((await listDebts(shop.session, { direction: 'out' })).rows).toMatchObject([{ balance: -200 }]);
+    expect((await listDebts(shop.session, { direction: 'out' })).rows).toMatchObject([{ amount: 200 }]);
   });
 });
 
@@ -113,4 +154,13 @@ it("hides payables and a supplier's statement from a user who only collects debt
 
   await expect(listDebts(cashier, { direction: 'out' })).rejects.toMatchObject({ code: 'permissionDenied' });
   await expect(listStatementRows(cashier, shop.request)).rejects.toMatchObject({ code: 'permissionDenied' });
+});
+
+it("hides a supplier's balance and aging from a user who only sells", async () => {
+  const shop = await createShop({ type: 'supplier' });
+  await shop.addCreditPurchase('300');
+  const cashier = await addUser(shop.session, 'cashier');
+
+  expect((await getParty(cashier, shop.partyId)).balances).toEqual([]);
+  await expect(getPartyDebts(cashier, shop.partyId)).rejects.toMatchObject({ code: 'permissionDenied' });
 });

@@ -1,44 +1,85 @@
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
-import { getToday } from '../../domain';
-import { AGING_BUCKETS, applyDirection, getOldestBucket, type MoneyDirection } from '../../domain/debts';
-import { VIEW_PARTIES } from '../parties';
-import { defineQuery, requirePermission } from '../shared';
-import { listOffsetScopes } from './creditAllocation';
+import { sql, type RawBuilder } from 'kysely';
+import { BusinessRuleError, getToday, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
+import type { CurrencyAmount } from '../../domain/accounts';
+import { applyDirection, type MoneyDirection } from '../../domain/debts';
+import { canViewPartyBalances, VIEW_PARTIES } from '../parties';
+import {
+  buildCursorFilter,
+  buildPage,
+  buildSearchFilter,
+  defineQuery,
+  getMasterRecord,
+  PAGE_SIZE,
+  requirePermission,
+  type Page,
+  type PageRequest,
+  type ServiceContext,
+} from '../shared';
+import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
+import { sumUnclearedCheques } from './unclearedCheques';
 
-export interface DebtList {
-  /** The sums of `rows` in each currency. */
-  totals: Pick<PartyAging, 'currency' | 'balance' | 'overdue'>[];
-  /** Overdue debts first, then by age and size. */
-  rows: PartyAging[];
+interface DebtSearch extends PageRequest {
+  direction: MoneyDirection;
+  /** Matches the party's name and phone number. */
+  searchText?: string;
 }
 
-/** Who owes the shop (`in`), or whom the shop owes (`out`). */
+/** Both amounts are positive. `overdue` is the part of `amount` that was due before today. */
+export interface DebtTotal {
+  currency: string;
+  amount: number;
+  overdue: number;
+}
+
+export interface DebtRow extends DebtTotal {
+  partyId: string;
+  partyName: string;
+  /** Of the oldest open item. */
+  dueDate: IsoDate;
+}
+
+/** The balances that money in `direction` settles. Credit offsets the oldest debts, as in `calculateAging`. */
+function selectDebts({ user, platform }: ServiceContext, direction: MoneyDirection): RawBuilder<unknown> {
+  if (direction === 'out') requirePermission(user, VIEW_PAYABLES);
+  const sign = sql.lit(applyDirection(direction, 1));
+  return sql`(
+    SELECT *, max(0, amount - ${sign} * (
+      SELECT coalesce(sum(amount), 0) FROM open_items INDEXED BY open_items_by_due_date
+      WHERE partyId = debt.partyId AND currency = debt.currency AND sign(amount) = ${sign}
+        AND dueDate >= ${getToday(platform.clock)}
+    )) AS overdue FROM (
+      SELECT partyId, currency, dueDate, sign * (
+        SELECT sum(amount) FROM account_balances
+        WHERE account IN (${sql.join(PARTY_ACCOUNTS)}) AND subledgerId = partyId AND currency = oldest_debts.currency
+      ) AS amount FROM oldest_debts WHERE sign = ${sign}
+    ) AS debt WHERE amount > 0
+  )`;
+}
+
+/** Who owes the shop (`in`), or whom the shop owes (`out`), oldest debt first. */
 export const listDebts = defineQuery({
   permission: VIEW_DEBTS,
-  usesSnapshot: true,
-  async run({ db, user, platform }, { direction }: { direction: MoneyDirection }): Promise<DebtList> {
-    if (direction === 'out') requirePermission(user, VIEW_PAYABLES);
-    const agings = await loadAging(db, getToday(platform.clock));
-    const rows = agings.filter(({ balance }) => applyDirection(direction, balance) > 0);
-    const totals = Object.entries(groupBy(rows, ({ currency }) => currency)).map(([currency, currencyRows]) => ({
-      currency,
-      balance: sumBy(currencyRows, ({ balance }) => balance),
-      overdue: sumBy(currencyRows, ({ overdue }) => overdue),
-    }));
-    return {
-      totals: orderBy(totals, ['currency'], ['asc']),
-      rows: orderBy(
-        rows,
-        [
-          ({ overdue }) => Number(overdue !== 0),
-          (row) => AGING_BUCKETS.indexOf(getOldestBucket(row)),
-          ({ baseBalance }) => Math.abs(baseBalance),
-        ],
-        ['desc'],
-      ),
-    };
+  async run(context, { direction, searchText, cursor }: DebtSearch): Promise<Page<DebtRow>> {
+    const { rows } = await sql<DebtRow>`
+      SELECT debt.*, coalesce(name, '') AS partyName
+      FROM ${selectDebts(context, direction)} AS debt LEFT JOIN parties ON parties.id = partyId
+      WHERE ${buildSearchFilter('searchText', searchText)} IS NOT false
+        AND ${buildCursorFilter(['dueDate', 'partyId', 'currency'], '>', cursor)}
+      ORDER BY dueDate, partyId, currency LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+    return buildPage(rows, ({ dueDate, partyId, currency }) => [dueDate, partyId, currency]);
+  },
+});
+
+/** The sums of all rows of `listDebts` in each currency. */
+export const getDebtTotals = defineQuery({
+  permission: VIEW_DEBTS,
+  async run(context, direction: MoneyDirection): Promise<DebtTotal[]> {
+    const { rows } = await sql<DebtTotal>`
+      SELECT currency, sum(amount) AS amount, sum(overdue) AS overdue
+      FROM ${selectDebts(context, direction)} GROUP BY currency ORDER BY currency`.execute(context.db);
+    return rows;
   },
 });
 
@@ -46,14 +87,18 @@ export interface PartyDebts {
   agings: PartyAging[];
   /** True when `offsetPartyDebts` has something to settle. */
   canOffset: boolean;
+  unclearedCheques: CurrencyAmount[];
 }
 
 export const getPartyDebts = defineQuery({
   permission: VIEW_PARTIES,
-  async run({ db, platform }, partyId: string): Promise<PartyDebts> {
+  async run({ db, user, platform }, partyId: string): Promise<PartyDebts> {
+    if (!canViewPartyBalances(user, await getMasterRecord(db, 'party', partyId)))
+      throw new BusinessRuleError('permissionDenied');
     return {
       agings: await loadAging(db, getToday(platform.clock), partyId),
-      canOffset: (await listOffsetScopes(db, partyId, ['currency'])).length > 0,
+      canOffset: (await listOffsetCurrencies(db, partyId)).length > 0,
+      unclearedCheques: await sumUnclearedCheques({ db, platform }, partyId),
     };
   },
 });

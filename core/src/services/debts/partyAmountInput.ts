@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Db } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -12,12 +11,12 @@ import {
   positiveDecimalField,
   toMajorUnits,
   type Currency,
-  type ExchangeRate,
   type Party,
 } from '../../domain';
 import { exchangeRateField } from '../../domain/currencies';
 import type { PartyAmount } from '../../domain/debts';
-import { getBaseCurrency, getMasterRecord } from '../shared';
+import { getCurrencyOnDate } from '../currencies';
+import { getBaseCurrency, getMasterRecord, type ServiceContext } from '../shared';
 
 export const partyAmountInputSchema = z.object({
   id: idSchema,
@@ -25,7 +24,7 @@ export const partyAmountInputSchema = z.object({
   amount: positiveDecimalField,
   /** Defaults to the party's currency. */
   currency: allowBlank(currencyCodeSchema),
-  /** Defaults to the current rate of `currency`. */
+  /** Defaults to the rate of `currency` on `businessDate`. */
   exchangeRate: exchangeRateField.nullable().default(null),
   businessDate: allowBlank(dateField),
 });
@@ -47,19 +46,20 @@ export function toPartyAmountInput(
 
 interface ResolvedPartyAmount {
   party: Party;
-  /** At its current rate, which `fields.exchangeRate` can differ from. */
+  /** At the shop's rate on the document's date, which `fields.exchangeRate` can differ from. */
   currency: Currency;
   baseCurrency: Currency;
   fields: PartyAmount;
 }
 
 export async function resolvePartyAmount(
-  db: Db,
-  input: { partyId: string; amount: string; currency: string | null; exchangeRate: ExchangeRate | null },
+  context: ServiceContext,
+  input: Omit<z.output<typeof partyAmountInputSchema>, 'id'>,
 ): Promise<ResolvedPartyAmount> {
+  const { db } = context;
   const party = await getMasterRecord(db, 'party', input.partyId);
   const baseCurrency = await getBaseCurrency(db);
-  const currency = await getMasterRecord(db, 'currency', input.currency ?? party.currency);
+  const currency = await getCurrencyOnDate(context, input.currency ?? party.currency, input.businessDate);
   if (currency.isDeleted) throw new BusinessRuleError('recordNotFound', { id: currency.id }, 'currency');
   const exchangeRate = (currency.id !== baseCurrency.id && input.exchangeRate) || currency.exchangeRate;
   const amount = parseAmount(input.amount, currency, 'amount');

@@ -19,7 +19,7 @@ export async function writeOpeningBalance(
   input: z.output<typeof openingBalanceInputSchema>,
 ): Promise<DocumentOf<'openingBalance'>> {
   const { id, direction, businessDate, note } = input;
-  const { party, fields } = await resolvePartyAmount(context.db, input);
+  const { party, fields } = await resolvePartyAmount(context, input);
   return postPartyDocument(context, 'openingBalance', {
     ...fields,
     id,

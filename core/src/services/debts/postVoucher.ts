@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { BusinessRuleError, calculatePercentage, formatAmount, hasPermission, noteField } from '../../domain';
+import {
+  allowBlank,
+  BusinessRuleError,
+  calculatePercentage,
+  formatAmount,
+  hasPermission,
+  idSchema,
+  noteField,
+} from '../../domain';
+import { getOutcomeKey } from '../../domain/cheques';
 import {
   VOUCHER_TYPES,
   type DebtSettlement,
@@ -22,15 +31,21 @@ import { postPartyDocument } from './creditAllocation';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { partyAmountInputSchema } from './partyAmountInput';
 import { prepareVoucher, voucherAmountsSchema, type Valuation } from './prepareVoucher';
+import { resolveEndorsement } from './resolveEndorsement';
 
 const MAX_USUAL_RATE_DEVIATION_PERCENT = '10';
 
-export const VOUCHER_METHODS = ['cash', 'bank', 'cheque'] as const;
+/** `endorsement` pays with a cheque that the shop received. */
+export const VOUCHER_METHODS = {
+  in: ['cash', 'bank', 'cheque'],
+  out: ['cash', 'bank', 'cheque', 'endorsement'],
+} as const;
 
 const voucherInputSchema = partyAmountInputSchema.extend({
   ...voucherAmountsSchema.shape,
   ...chequeInputSchema.shape,
-  method: z.enum(VOUCHER_METHODS).default('cash'),
+  method: z.enum(VOUCHER_METHODS.out).default('cash'),
+  endorsedChequeId: allowBlank(idSchema),
   note: noteField,
 });
 export type VoucherInput = z.input<typeof voucherInputSchema>;
@@ -42,6 +57,7 @@ async function resolveTender(
   money: PartyAmount,
 ): Promise<Voucher['tender']> {
   const { method } = input;
+  if (method === 'endorsement') return resolveEndorsement(context, input, money);
   if (method === 'cheque') {
     if (money.amount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
     return { method, cheque: await resolveChequeDetails(context, direction, input) };
@@ -75,17 +91,19 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
   return definePostingCommand({
     documentType: VOUCHER_TYPES[direction],
     permission: VOUCHER_PERMISSIONS[direction],
-    inputSchema: voucherInputSchema,
+    inputSchema: voucherInputSchema.extend({ method: z.enum(VOUCHER_METHODS[direction]).default('cash') }),
     async run(context, input) {
       const { id, businessDate, note } = input;
       const { fields, settlement, valuations } = await prepareVoucher(context, direction, input);
       const tender = await resolveTender(context, direction, input, fields);
       for (const valuation of valuations) checkValuation(context, valuation);
       if (direction === 'in') checkDiscountLimit(context, settlement);
+      const endorsedCheque = tender.method === 'cheque' ? tender.endorsedCheque : undefined;
       return postPartyDocument(context, VOUCHER_TYPES[direction], {
         ...fields,
         id,
         businessDate,
+        deduplicationKey: endorsedCheque && getOutcomeKey(endorsedCheque.id),
         tender,
         settlement,
         note,

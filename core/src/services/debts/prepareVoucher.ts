@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   allowBlank,
@@ -12,11 +13,12 @@ import {
   type Currency,
 } from '../../domain';
 import { settleDebts, type DebtSettlement, type MoneyDirection, type PartyAmount } from '../../domain/debts';
-import { getMasterRecord, type ServiceContext } from '../shared';
-import { loadOpenItems } from './loadOpenItems';
+import { getCurrencyOnDate } from '../currencies';
+import type { ServiceContext } from '../shared';
+import { loadChosenItems, loadOldestItems } from './loadOpenItems';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 
-export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true, businessDate: true }).extend({
+export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true }).extend({
   /** Zero when the voucher only writes off `discount`. */
   amount: decimalField,
   /** The currency of the balance to settle. Defaults to `currency`. */
@@ -28,7 +30,7 @@ export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true, busi
   chosenItemIds: z.array(idSchema).default([]),
 });
 
-/** A value that the voucher uses, and the same value at the shop's current exchange rates. */
+/** A value that the voucher uses, and the same value at the shop's exchange rates on its date. */
 export interface Valuation {
   currency: Currency;
   amount: number;
@@ -57,13 +59,16 @@ export async function prepareVoucher(
   direction: MoneyDirection,
   input: z.output<typeof voucherAmountsSchema>,
 ): Promise<PreparedVoucher> {
-  const { party, currency, baseCurrency, fields } = await resolvePartyAmount(context.db, input);
+  const { party, currency, baseCurrency, fields } = await resolvePartyAmount(context, input);
   const { amount, baseAmount, exchangeRate } = fields;
-  const debtCurrency = await getMasterRecord(context.db, 'currency', input.debtCurrency ?? currency.id);
+  const debtCurrency = await getCurrencyOnDate(context, input.debtCurrency ?? currency.id, input.businessDate);
   const discount = parseAmount(input.discount ?? '0', debtCurrency, 'discount');
   const settledAmount = resolveSettledAmount(amount, { ...currency, exchangeRate }, debtCurrency, input.settledAmount);
   if (settledAmount + discount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
 
+  const filter = { partyId: party.id, currency: debtCurrency.id, direction };
+  const chosenItems = await loadChosenItems(context.db, filter, input.chosenItemIds);
+  const oldestItems = await loadOldestItems(context.db, filter, settledAmount + discount);
   const settlement = settleDebts({
     direction,
     partyType: party.type,
@@ -72,7 +77,7 @@ export async function prepareVoucher(
     amount: settledAmount,
     baseAmount,
     discount,
-    openItems: await loadOpenItems(context, party.id, debtCurrency.id),
+    openItems: unionBy(oldestItems, chosenItems, ({ documentId, account }) => `${documentId} ${account}`),
     chosenItemIds: input.chosenItemIds,
   });
   const valuations = [

@@ -1,18 +1,25 @@
-import { sumBy } from 'es-toolkit';
 import type { z } from 'zod';
-import type { Db } from '../../database';
-import { BusinessRuleError, convertAmount } from '../../domain';
+import { BusinessRuleError, convertAmount, parseDateText, PARTY_ACCOUNTS } from '../../domain';
 import { exchangeRateField } from '../../domain/currencies';
 import {
   applyDirection,
-  filterSettleableItems,
+  sumOpenItems,
   type DebtSettlement,
   type MoneyDirection,
   type OpenItem,
 } from '../../domain/debts';
-import { defineQuery, getMasterRecord, requirePermission, type ServiceContext } from '../shared';
+import { getCurrencyOnDate } from '../currencies';
+import { canViewPartyBalances } from '../parties';
+import {
+  defineQuery,
+  getMasterRecord,
+  getSubledgerBalances,
+  requirePermission,
+  type PageRequest,
+  type ServiceContext,
+} from '../shared';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
-import { loadOpenItems } from './loadOpenItems';
+import { loadChosenItems, loadSettleablePage, type SettleableItemFilter } from './loadOpenItems';
 import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';
 
 type PreviewRequest = z.input<typeof voucherAmountsSchema> & { direction: MoneyDirection; debtCurrency: string };
@@ -24,8 +31,10 @@ export interface VoucherPreview {
   balanceAfter: number;
   /** What settles the whole balance after the discount, in the payment's currency. Negative for the other side. */
   amountDue: number;
-  /** What the voucher can settle, oldest first. */
-  openItems: OpenItem[];
+  /** What settles `chosenItems` after the discount, in the payment's currency. */
+  chosenAmount: number;
+  hasSeveralOpenItems: boolean;
+  chosenItems: OpenItem[];
   /** Null while the draft is incomplete or invalid. */
   settlement: DebtSettlement | null;
 }
@@ -41,10 +50,15 @@ async function findDraftSettlement(context: ServiceContext, draft: PreviewReques
   }
 }
 
-async function convertToPaymentCurrency(db: Db, debtAmount: number, draft: PreviewRequest): Promise<number> {
-  const debtCurrency = await getMasterRecord(db, 'currency', draft.debtCurrency);
-  if (!draft.currency || draft.currency === debtCurrency.id) return debtAmount;
-  const currency = await getMasterRecord(db, 'currency', draft.currency);
+async function convertToPaymentCurrency(
+  context: ServiceContext,
+  debtAmount: number,
+  draft: PreviewRequest,
+): Promise<number> {
+  if (!draft.currency || draft.currency === draft.debtCurrency) return debtAmount;
+  const date = parseDateText(draft.businessDate ?? '');
+  const debtCurrency = await getCurrencyOnDate(context, draft.debtCurrency, date);
+  const currency = await getCurrencyOnDate(context, draft.currency, date);
   const exchangeRate = exchangeRateField.safeParse(draft.exchangeRate).data ?? currency.exchangeRate;
   return convertAmount(debtAmount, debtCurrency, { ...currency, exchangeRate });
 }
@@ -54,19 +68,35 @@ export const previewVoucher = defineQuery({
   async run(context, draft: PreviewRequest): Promise<VoucherPreview> {
     const { direction, partyId, debtCurrency: currency } = draft;
     requirePermission(context.user, VOUCHER_PERMISSIONS[direction]);
-    const items = await loadOpenItems(context, partyId, currency);
+    if (!canViewPartyBalances(context.user, await getMasterRecord(context.db, 'party', partyId)))
+      throw new BusinessRuleError('permissionDenied');
+    const filter = { direction, partyId, currency };
     const settlement = await findDraftSettlement(context, draft);
-    const balance = sumBy(items, ({ amount }) => amount);
+    const balances = await getSubledgerBalances(context.db, PARTY_ACCOUNTS, partyId);
+    const balance = balances.find((row) => row.currency === currency)?.amount ?? 0;
     const balanceAfter = balance - applyDirection(direction, settlement ? settlement.amount + settlement.discount : 0);
     const discountOnly = await findDraftSettlement(context, { ...draft, amount: '0', settledAmount: null });
-    const debtAmount = applyDirection(direction, balance) - (discountOnly?.discount ?? 0);
+    const chosenItems = await loadChosenItems(context.db, filter, draft.chosenItemIds ?? []);
+    const toAmountDue = (debt: number): Promise<number> =>
+      convertToPaymentCurrency(context, debt - (discountOnly?.discount ?? 0), draft);
     return {
       currency,
       balance,
       balanceAfter,
-      amountDue: await convertToPaymentCurrency(context.db, debtAmount, draft),
-      openItems: filterSettleableItems(items, direction),
+      amountDue: await toAmountDue(applyDirection(direction, balance)),
+      chosenAmount: await toAmountDue(sumOpenItems(chosenItems).amount),
+      hasSeveralOpenItems: (await loadSettleablePage(context.db, filter)).rows.length > 1,
+      chosenItems,
       settlement,
     };
+  },
+});
+
+/** What a voucher can settle, oldest first. */
+export const listSettleableItems = defineQuery({
+  permission: Object.values(VOUCHER_PERMISSIONS),
+  run({ db, user }, request: SettleableItemFilter & PageRequest) {
+    requirePermission(user, VOUCHER_PERMISSIONS[request.direction]);
+    return loadSettleablePage(db, request);
   },
 });

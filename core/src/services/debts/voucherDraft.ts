@@ -20,14 +20,19 @@ export interface VoucherDraftRequest {
   sourceDocumentId?: string;
 }
 
+function toTenderInput(tender: Voucher['tender']): Partial<VoucherDraft> {
+  const { method } = tender;
+  if (method !== 'cheque') return method === 'bank' ? { method, accountId: tender.account.id } : { method };
+  if (tender.endorsedCheque) return { method: 'endorsement', endorsedChequeId: tender.endorsedCheque.id };
+  return { method, ...toChequeInput(tender.cheque) };
+}
+
 async function copyVoucher(db: Db, voucher: Voucher): Promise<VoucherDraft> {
   const { tender, settlement } = voucher;
   const debtCurrency = await getMasterRecord(db, 'currency', settlement.currency);
   return {
     ...toPartyAmountInput(voucher, await getMasterRecord(db, 'currency', voucher.currency)),
-    ...(tender.method === 'cheque' && toChequeInput(tender.cheque)),
-    ...(tender.method === 'bank' && { accountId: tender.account.id }),
-    method: tender.method,
+    ...toTenderInput(tender),
     debtCurrency: debtCurrency.id,
     settledAmount: debtCurrency.id === voucher.currency ? '' : toMajorUnits(settlement.amount, debtCurrency),
     discount: settlement.discount === 0 ? '' : toMajorUnits(settlement.discount, debtCurrency),

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { getVoucherDraft, postReceipt, previewVoucher } from '.';
 import { runWithNewId, setUsdRate } from '../../../test/accountFixtures';
@@ -34,6 +35,15 @@ describe('allocation', () => {
     await shop.addReceipt('250', { chosenItemIds: [sale.id] });
 
     expect(await shop.readOpenAmounts()).toEqual({ 'M-S-1': 50 });
+  });
+
+  it('settles more than a page of debts', async () => {
+    const shop = await createShop();
+    await Promise.all(range(52).map(() => shop.addOpeningBalance('10')));
+
+    await shop.addReceipt('515');
+
+    expect(await shop.readOpenAmounts()).toEqual({ 'M-OB-52': 5 });
   });
 
   it('keeps the excess as an advance', async () => {

@@ -1,5 +1,5 @@
-import { toSqlList, type Db } from '../../database';
-import { PARTY_ACCOUNTS, type AccessRule, type Party } from '../../domain';
+import { toSqlList } from '../../database';
+import { hasPermission, PARTY_ACCOUNTS, type AccessRule, type Party, type Permission, type User } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
@@ -9,24 +9,29 @@ import {
   PAGE_SIZE,
   type Page,
   type PageRequest,
+  type ServiceContext,
 } from '../shared';
 
-/** Whoever posts a document for a party can see parties and their balances. */
-export const VIEW_PARTIES: AccessRule = [
+const VIEW_SUPPLIER_BALANCES: readonly Permission[] = [
   'parties.manage',
-  'sales.create',
-  'sales.return',
   'purchases.manage',
-  'debts.collect',
   'debts.pay',
   'cheques.manage',
   'reports.view',
   'documents.viewAll',
 ];
 
+/** Whoever posts a document for a party can see parties. */
+export const VIEW_PARTIES: AccessRule = [...VIEW_SUPPLIER_BALANCES, 'sales.create', 'sales.return', 'debts.collect'];
+
+/** A user who only sells or collects debts may not see what the shop owes a supplier. */
+export function canViewPartyBalances(user: User, { type }: Party): boolean {
+  return type !== 'supplier' || hasPermission(user, VIEW_SUPPLIER_BALANCES);
+}
+
 export interface PartyWithBalances {
   party: Party;
-  /** The non-zero balances. Positive when the party owes the shop. */
+  /** The non-zero balances that the user may see. Positive when the party owes the shop. */
   balances: { currency: string; amount: number }[];
 }
 
@@ -36,13 +41,16 @@ export interface PartySearch extends PageRequest {
   role?: 'customer' | 'supplier' | null;
 }
 
-async function loadParties(db: Db, partyIds: string[]): Promise<(partyId: string) => PartyWithBalances> {
+async function loadParties(
+  { db, user }: ServiceContext,
+  partyIds: string[],
+): Promise<(partyId: string) => PartyWithBalances> {
   const getPartyRecord = await loadMasterRecords(db, 'party', partyIds);
   const rows = await db
     .selectFrom('account_balances')
     .select(({ fn }) => ['subledgerId', 'currency', fn.sum<number>('amount').as('amount')])
     .where('account', 'in', PARTY_ACCOUNTS)
-    .where('subledgerId', 'in', toSqlList(partyIds))
+    .where('subledgerId', 'in', toSqlList(partyIds.filter((id) => canViewPartyBalances(user, getPartyRecord(id)))))
     .groupBy(['subledgerId', 'currency'])
     .execute();
   return (partyId) => ({
@@ -55,8 +63,8 @@ async function loadParties(db: Db, partyIds: string[]): Promise<(partyId: string
 
 export const searchParties = defineQuery({
   permission: VIEW_PARTIES,
-  async run({ db }, search: PartySearch): Promise<Page<PartyWithBalances>> {
-    let query = db
+  async run(context, search: PartySearch): Promise<Page<PartyWithBalances>> {
+    let query = context.db
       .selectFrom('parties')
       .select(['id', 'searchText'])
       .where(buildSearchFilter('searchText', search.searchText))
@@ -66,14 +74,14 @@ export const searchParties = defineQuery({
     const rows = await query.orderBy('searchText').orderBy('id').limit(PAGE_SIZE).execute();
     const partyIds = rows.map((row) => row.id);
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
-    return { rows: partyIds.map(await loadParties(db, partyIds)), nextCursor };
+    return { rows: partyIds.map(await loadParties(context, partyIds)), nextCursor };
   },
 });
 
 export const getParty = defineQuery({
   permission: VIEW_PARTIES,
-  async run({ db }, partyId: string): Promise<PartyWithBalances> {
-    const getLoadedParty = await loadParties(db, [partyId]);
+  async run(context, partyId: string): Promise<PartyWithBalances> {
+    const getLoadedParty = await loadParties(context, [partyId]);
     return getLoadedParty(partyId);
   },
 });

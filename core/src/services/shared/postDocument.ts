@@ -12,6 +12,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import { requireApproval } from './authorization';
+import { confirmCashFunds } from './confirmCashFunds';
 import type { CommandContext, ServiceContext, WriteContext } from './context';
 import { createId, getNextHlc } from './ids';
 import { getCurrentDevice, getShopSettings } from './masterData';
@@ -35,7 +36,7 @@ async function getNextNumber(context: ServiceContext, type: DocumentType): Promi
   return `${prefix}-${(await getLastSequence(context.db, prefix)) + 1}`;
 }
 
-/** Writes a document without the date checks of `postDocument`. For events that have no effect on the books. */
+/** Writes a document without the checks of `postDocument`. For audit events and entries that no user makes. */
 export async function writeDocument<Type extends DocumentType>(
   context: UserWriteContext,
   type: Type,
@@ -87,7 +88,7 @@ export async function auditApprovals(context: CommandContext, document?: PostedD
   context.unauditedApprovals.clear();
 }
 
-/** Checks the device date, back-dating and the period lock, then numbers, stores and projects a document. */
+/** Numbers, stores and projects a document. Checks the device date, back-dating, the period lock and the cash it pays. */
 export async function postDocument<Type extends DocumentType>(
   context: CommandContext,
   type: Type,
@@ -102,6 +103,7 @@ export async function postDocument<Type extends DocumentType>(
     requireApproval(context, 'backdating', { businessDate });
 
   const document = await writeDocument(context, type, { ...fields, businessDate });
+  await confirmCashFunds(context, document);
   if (isBackdated)
     await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'backdating', details: { businessDate } });
   await auditApprovals(context, document);

@@ -6,15 +6,17 @@ import { DateField } from '../../../components/form/DateField';
 /** Blank means the day of saving, so a form that stays open past midnight does not back-date its document. */
 export function BusinessDateField<Values extends { businessDate?: string | null }>({
   control,
+  label,
 }: {
   control: Control<Values>;
+  label?: string;
 }): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   return (
     <DateField
       control={control}
       name={'businessDate' as FieldPath<Values>}
-      label={t('common:date')}
+      label={label ?? t('common:date')}
       hint={t('dateHint')}
     />
   );

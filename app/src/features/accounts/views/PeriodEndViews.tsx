@@ -2,6 +2,7 @@ import { addCalendarDays } from '@retail/core/domain';
 import type { StoredDocument } from '@retail/core/services/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { usePermission } from '../../../hooks/useSession';
@@ -9,6 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useRateFormat } from '../../currencies/useRateFormat';
 import { DocumentScreen } from '../../documents/DocumentScreen';
+import { ExchangeGainRow } from './ExchangeGainRow';
 import { MoneyDocumentScreen } from './MoneyDocumentScreen';
 import { RevaluationLines } from './RevaluationLines';
 import { useAmountInput } from './useAmountInput';
@@ -32,6 +34,22 @@ export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElem
         <ListRow title={t('revaluation.reversalDate')} value={formatDate(addCalendarDays(businessDate, 1))} />
       </CardList>
       <RevaluationLines lines={lines} currency={currency} />
+    </DocumentScreen>
+  );
+}
+
+export function ExchangeAdjustmentView(props: StoredDocument<'exchangeAdjustment'>): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const { getAccountName, getCurrencyName } = useFormat();
+  const { account, currency, baseAmount } = props.document.movement;
+  return (
+    <DocumentScreen {...props}>
+      <Banner message={t('exchangeAdjustmentNotice')} />
+      <CardList>
+        <ListRow title={t('account')} value={getAccountName(account)} />
+        <ListRow title={t('common:currency')} value={getCurrencyName(currency)} />
+        <ExchangeGainRow gain={baseAmount} />
+      </CardList>
     </DocumentScreen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
 
-interface OpenItemRowProps extends Pick<ListRowProps, 'icon' | 'showsChevron' | 'onPress'> {
+interface OpenItemRowProps extends Pick<ListRowProps, 'icon' | 'isSelected' | 'showsChevron' | 'onPress'> {
   item: OpenItem;
   currency: string;
 }

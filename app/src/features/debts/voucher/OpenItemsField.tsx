@@ -1,4 +1,5 @@
-import type { VoucherInput, VoucherPreview } from '@retail/core/services/debts';
+import type { OpenItem } from '@retail/core/domain/debts';
+import { listSettleableItems, type SettleableItemFilter, type VoucherInput } from '@retail/core/services/debts';
 import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -7,24 +8,25 @@ import { Button } from '../../../components/Button';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { DocumentLines } from '../../documents/DocumentLines';
+import { PagedList } from '../../../components/VirtualList';
+import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import { OpenItemRow } from './OpenItemRow';
 
-/** Chooses the open items that a voucher settles before the oldest ones. */
-export function OpenItemsField({
-  control,
-  preview,
-}: {
+interface OpenItemsFieldProps {
   control: Control<VoucherInput>;
-  preview: VoucherPreview;
-}): ReactElement {
+  filter: SettleableItemFilter;
+  chosenItems: OpenItem[];
+}
+
+/** Chooses the open items that a voucher settles before the oldest ones. */
+export function OpenItemsField({ control, filter, chosenItems }: OpenItemsFieldProps): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const { field } = useController({ control, name: 'chosenItemIds' });
   const [isOpen, setIsOpen] = useState(false);
-  const { openItems, currency } = preview;
+  const query = usePagedQuery(listSettleableItems, filter, { enabled: isOpen });
   const chosenIds = field.value ?? [];
   const chosenNumbers = chosenIds.flatMap(
-    (id) => openItems.find((item) => item.documentId === id)?.documentNumber ?? [],
+    (id) => chosenItems.find((item) => item.documentId === id)?.documentNumber ?? [],
   );
   return (
     <>
@@ -36,22 +38,26 @@ export function OpenItemsField({
       {isOpen && (
         <Sheet
           title={t('voucher.chooseItems')}
+          scrolls={false}
           onDismiss={() => setIsOpen(false)}
           footer={<Button label={t('common:done')} onPress={() => setIsOpen(false)} />}
         >
           <Text variant="label" color="secondaryText">
             {t('voucher.chooseItemsHint')}
           </Text>
-          <DocumentLines
-            lines={openItems}
-            renderLine={(item) => (
+          <PagedList
+            query={query}
+            getKey={({ documentId, account }) => `${documentId} ${account}`}
+            renderRow={(item) => (
               <OpenItemRow
                 item={item}
-                currency={currency}
+                currency={filter.currency}
                 icon={chosenIds.includes(item.documentId) ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                isSelected={chosenIds.includes(item.documentId)}
                 onPress={() => field.onChange(xor(chosenIds, [item.documentId]))}
               />
             )}
+            emptyState={null}
           />
         </Sheet>
       )}

@@ -1,4 +1,3 @@
-import { toMajorUnits } from '@retail/core/domain';
 import type { MoneyDirection } from '@retail/core/domain/debts';
 import {
   postPayment,
@@ -12,23 +11,22 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { Figure } from '../../../components/Figure';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
 import { ChipField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { TextField } from '../../../components/form/TextField';
-import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
 import { useValueChange } from '../../../hooks/useValueChange';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { BusinessDateField } from '../../accounts/forms/BusinessDateField';
 import { ChequeFields } from '../../cheques/ChequeFields';
+import { EndorsedChequeField } from '../../cheques/EndorsedChequeField';
 import { AmountRow } from '../../invoices/AmountRow';
 import { PartyField } from '../../parties/PartyField';
 import { usePostingPrint } from '../../printing/useReceiptJob';
@@ -37,6 +35,7 @@ import { useBalanceFormat } from '../useBalanceFormat';
 import { useOnlyBankAccountId } from '../useOnlyBankAccountId';
 import { OpenItemsField } from './OpenItemsField';
 import { SettlementAmounts } from './SettlementAmounts';
+import { VoucherAmountFields } from './VoucherAmountFields';
 
 interface VoucherFormProps {
   title: string;
@@ -47,9 +46,10 @@ interface VoucherFormProps {
 export function VoucherForm({ title, direction, draft }: VoucherFormProps): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const navigation = useAppNavigation();
-  const { getCurrency } = useFormat();
   const printPosting = usePostingPrint();
   const formatBalance = useBalanceFormat();
+  const canEndorse = usePermission('cheques.manage');
+  const methods = VOUCHER_METHODS[direction].filter((method) => canEndorse || method !== 'endorsement');
   const { form, control, submitForm, isPending } = useCommandForm(direction === 'in' ? postReceipt : postPayment, {
     defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
     onSuccess(voucher) {
@@ -59,26 +59,22 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   });
   // `useWatch` types every value as optional, although the default values are complete.
   const values = useWatch({ control }) as VoucherInput;
-  const { method, currency, debtCurrency, settledAmount } = values;
+  const { partyId, method, currency, debtCurrency, settledAmount } = values;
+  const hasEndorsedCheque = method === 'endorsement' && !!values.endorsedChequeId;
   const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
   const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
   useValueChange(
     form,
     (next) => next.debtCurrency,
-    (next) => form.setValue('currency', next.debtCurrency),
+    (next) => {
+      if (!hasEndorsedCheque) form.setValue('currency', next.debtCurrency);
+    },
   );
   useValueChange(
     form,
     (next) => next.currency,
     () => form.setValue('settledAmount', ''),
   );
-
-  function enterAmount(minorUnits: number): void {
-    form.setValue('amount', toMajorUnits(minorUnits, getCurrency(currency ?? undefined)), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
 
   const footer = (
     <>
@@ -94,25 +90,9 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
       <PartyField control={control} name="partyId" label={t(`voucher.party.${direction}`)} />
       <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
       {preview && (
-        <Row justify="space-between" wrap>
-          <Figure
-            variant="title"
-            label={t('voucher.balance')}
-            value={formatBalance(preview.balance, preview.currency)}
-          />
-          {preview.amountDue > 0 && (
-            <Chip label={t('voucher.wholeBalance')} onPress={() => enterAmount(preview.amountDue)} />
-          )}
-        </Row>
+        <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />
       )}
-      <AmountField
-        control={control}
-        name="amount"
-        label={t('common:amount')}
-        currency={currency}
-        autoFocus={draft.amount === ''}
-      />
-      <CurrencyField control={control} name="currency" label={t('voucher.currency')} />
+      {!hasEndorsedCheque && <VoucherAmountFields form={form} preview={preview} autoFocus={draft.amount === ''} />}
       {currency !== debtCurrency && (
         <AmountField
           control={control}
@@ -132,13 +112,20 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
         control={control}
         name="method"
         label={t('voucher.method')}
-        options={VOUCHER_METHODS.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
+        options={methods.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
       />
       {method === 'bank' && (
         <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
       )}
       {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
-      {preview && preview.openItems.length > 1 && <OpenItemsField control={control} preview={preview} />}
+      {method === 'endorsement' && <EndorsedChequeField form={form} />}
+      {preview?.hasSeveralOpenItems && (
+        <OpenItemsField
+          control={control}
+          filter={{ direction, partyId, currency: preview.currency }}
+          chosenItems={preview.chosenItems}
+        />
+      )}
       <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
         <AmountField
           control={control}

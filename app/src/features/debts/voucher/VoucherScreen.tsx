@@ -43,7 +43,7 @@ function PartyChoice({ title, direction, onSelect }: PartyChoiceProps): ReactEle
 
 export function VoucherScreen({ route, navigation }: ScreenProps<'Voucher'>): ReactElement {
   const { t } = useTranslation('documentTypes');
-  const { method, ...request } = route.params;
+  const { initialValues, ...request } = route.params;
   const { direction } = request;
   const title = t(VOUCHER_TYPES[direction]);
   const hasParty = !!(request.partyId ?? request.sourceDocumentId);
@@ -58,9 +58,7 @@ export function VoucherScreen({ route, navigation }: ScreenProps<'Voucher'>): Re
     );
   return (
     <QueryScreen title={title} query={query}>
-      {(draft) => (
-        <VoucherForm title={title} direction={direction} draft={{ ...draft, method: method ?? draft.method }} />
-      )}
+      {(draft) => <VoucherForm title={title} direction={direction} draft={{ ...draft, ...initialValues }} />}
     </QueryScreen>
   );
 }

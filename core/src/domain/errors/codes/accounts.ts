@@ -3,6 +3,7 @@ export type AccountsErrorCode =
   | 'accountInUse'
   | 'accountOpeningExists'
   | 'openingAfterFloat'
+  | 'insufficientCash'
   | 'insufficientFunds'
   | 'transferToSameAccount'
   | 'ownerTransferCurrency'

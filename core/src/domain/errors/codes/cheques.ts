@@ -1,1 +1,7 @@
-export type ChequesErrorCode = 'chequeNumberRepeated' | 'chequeStatusChanged' | 'chequeEventTooEarly' | 'chequeNotDue';
+export type ChequesErrorCode =
+  | 'chequeNumberRepeated'
+  | 'chequeStatusChanged'
+  | 'chequeEventTooEarly'
+  | 'chequeNotDue'
+  | 'chequeNotInHand'
+  | 'endorsedAmountDiffers';

@@ -1,0 +1,6 @@
+import { postExchangeAdjustments } from '@retail/core/services/accounts';
+import type { BackgroundJob, JobContext } from '../jobs/backgroundJob';
+
+export const accountsJobs: BackgroundJob[] = [
+  ({ session }: JobContext): Promise<void> => postExchangeAdjustments(session, undefined),
+];
