@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   // The touch target extends over the title, so it reaches the minimum size without a taller header.
   helpLink: {
     alignSelf: 'flex-start',
+    minWidth: MIN_TOUCH_SIZE,
     marginTop: -TEXT_VARIANTS.title.lineHeight,
     paddingTop: TEXT_VARIANTS.title.lineHeight,
   },

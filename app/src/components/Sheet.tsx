@@ -51,7 +51,11 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
   const translateY = useSlideIn();
   const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
   const scrollToError = useErrorScroll(scrollView);
-  const surface = { backgroundColor: colors.background, paddingBottom: Math.max(keyboardHeight, insets.bottom) };
+  const surface = {
+    backgroundColor: colors.background,
+    borderColor: colors.outline,
+    paddingBottom: Math.max(keyboardHeight, insets.bottom),
+  };
   useHardwareBack(onDismiss);
 
   // Not Paper's `Modal`: on iOS it splits the style between two views, so `flex` and `maxWidth` miss the content.
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     alignSelf: 'center',
+    borderTopWidth: 1,
     borderTopLeftRadius: 22,
     borderTopRightRadius: 22,
   },

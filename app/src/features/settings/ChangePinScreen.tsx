@@ -25,8 +25,8 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): React
       title={t('changePin')}
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
-      <PinField control={control} name="pin" label={t('currentPin')} />
-      <NewPinFields control={control} label={t('newPin')} />
+      <PinField control={control} name="pin" label={t('currentPin')} autoFocus />
+      <NewPinFields control={control} label={t('newPin')} onSubmit={submitForm} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { getToday } from '@retail/core/domain';
 import { AUTOSAVE_ID_PREFIX } from '@retail/core/services/startup';
 import { SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -6,8 +7,9 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { Portal } from 'react-native-paper';
 import { ShopContext, type ShopControls } from '../../hooks/useSession';
 import { createQueryClient } from './createQueryClient';
+import { subscribeToClock } from './subscribeToClock';
 
-/** Gives `shop` a query cache of its own, and refreshes its queries after each change. */
+/** Gives `shop` a query cache of its own, and refreshes its queries after each change and on a new day. */
 export function OpenShopProvider({ shop, reopenShop, children }: ShopControls & { children: ReactNode }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const controls = useMemo(() => ({ shop, reopenShop }), [shop, reopenShop]);
@@ -23,6 +25,15 @@ export function OpenShopProvider({ shop, reopenShop, children }: ShopControls & 
       invalidateQueries.cancel();
       queryClient.clear();
     };
+  }, [shop, queryClient]);
+
+  useEffect(() => {
+    let lastDate = getToday(shop.platform.clock);
+    return subscribeToClock(() => {
+      const today = getToday(shop.platform.clock);
+      if (today !== lastDate) void queryClient.invalidateQueries();
+      lastDate = today;
+    });
   }, [shop, queryClient]);
 
   return (

@@ -89,17 +89,18 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
     <Column gap="md" style={styles.container}>
       <ChipRow centered scrolls={scrollsUsers}>
         {orderedUsers.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            icon="account-outline"
-            isSelected={id === userId}
-            onPress={() => {
-              setChosenUserId(id);
-              setPin('');
-              reset();
-            }}
-          />
+          <View key={id} style={styles.user}>
+            <Chip
+              label={name}
+              icon="account-outline"
+              isSelected={id === userId}
+              onPress={() => {
+                setChosenUserId(id);
+                setPin('');
+                reset();
+              }}
+            />
+          </View>
         ))}
       </ChipRow>
       <PinDots digitCount={pin.length} />
@@ -122,6 +123,8 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
 
 const styles = StyleSheet.create({
   container: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  // One long name must not hide the other users.
+  user: { maxWidth: 170 },
   dots: { height: 24 },
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 2 },
 });

@@ -1,9 +1,9 @@
-import { addUser } from '@retail/core/test/fixtures';
+import { addItem, addSale, addUser } from '@retail/core/test/fixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
-import { fillField, openDrawerEntry, pressButton, pressKeys } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, pressKeys } from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
 import { App } from '../../App';
 
@@ -111,6 +111,18 @@ describe('auto-lock', () => {
 
     expect(await screen.findByLabelText('Lock')).toBeVisible();
   });
+});
+
+it("replaces yesterday's figures after midnight", async () => {
+  const session = await createAppSession();
+  session.platform.clock.setLocalTime('2027-04-15T23:59');
+  await addSale(session, [{ itemId: (await addItem(session, { isService: true })).id, quantity: '1' }]);
+  await launchUnlockedApp(session);
+  await expectValue("Today's sales", '1 invoice');
+
+  await returnFromBackground(session, 2);
+
+  await expectValue("Today's sales", '0 invoices');
 });
 
 it('explains a lost database key instead of starting empty', async () => {

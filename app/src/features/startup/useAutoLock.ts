@@ -1,8 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 import { usePlatform } from '../../platform/appPlatform';
-
-const CHECK_INTERVAL_MS = 5000;
+import { subscribeToClock } from './subscribeToClock';
 
 interface AutoLockOptions {
   timeoutMinutes: number;
@@ -21,17 +19,10 @@ export function useAutoLock({ timeoutMinutes, isLocked, lockApp }: AutoLockOptio
   useEffect(() => {
     if (isLocked) return;
     reportActivity();
-    function lockIfIdle(): void {
+    return subscribeToClock(() => {
       // The absolute difference also locks after the clock was set back.
       if (Math.abs(clock.now() - lastActivityAt.current) >= timeoutMinutes * 60_000) lockApp();
-    }
-    const timer = setInterval(lockIfIdle, CHECK_INTERVAL_MS);
-    // Timers stop in the background, so the time is checked again on return.
-    const subscription = AppState.addEventListener('change', lockIfIdle);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    });
   }, [clock, timeoutMinutes, isLocked, lockApp, reportActivity]);
 
   return reportActivity;

@@ -6,15 +6,24 @@ import { PinField } from '../../components/form/TextField';
 export function NewPinFields<Values extends { newPin: string; pinConfirmation: string }>({
   control,
   label,
+  onSubmit,
 }: {
   control: Control<Values>;
   label: string;
+  /** Called by the keyboard's action key in the last field. */
+  onSubmit?: () => void;
 }): ReactElement {
   const { t } = useTranslation('startup');
   return (
     <>
       <PinField control={control} name={'newPin' as FieldPath<Values>} label={label} hint={t('pinHint')} />
-      <PinField control={control} name={'pinConfirmation' as FieldPath<Values>} label={t('pinConfirmation')} />
+      <PinField
+        control={control}
+        name={'pinConfirmation' as FieldPath<Values>}
+        label={t('pinConfirmation')}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import type { ScreenProps } from '../../navigation/screenDefinition';
@@ -23,7 +24,10 @@ export function ResetPinScreen({ route, navigation }: ScreenProps<'ResetPin'>): 
       title={t('resetPin')}
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
-      <NewPinFields control={control} label={t('settings:newPin')} />
+      <Text variant="subtitle" bold>
+        {route.params.userName}
+      </Text>
+      <NewPinFields control={control} label={t('settings:newPin')} onSubmit={submitForm} />
     </Screen>
   );
 }

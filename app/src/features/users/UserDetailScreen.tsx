@@ -79,7 +79,9 @@ function UserDetail({ user }: { user: User }): ReactElement {
           title={t(isCurrentUser ? 'settings:changePin' : 'resetPin')}
           showsChevron
           onPress={() =>
-            isCurrentUser ? navigation.navigate('ChangePin') : navigation.navigate('ResetPin', { userId })
+            isCurrentUser
+              ? navigation.navigate('ChangePin')
+              : navigation.navigate('ResetPin', { userId, userName: user.name })
           }
         />
       </CardList>

@@ -46,7 +46,7 @@ export function NewUserScreen({ navigation }: ScreenProps<'NewUser'>): ReactElem
   return (
     <Screen title={t('add')} footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}>
       <UserFields control={control} role={useWatch({ control, name: 'role' })} />
-      <NewPinFields control={control} label={t('startup:pin')} />
+      <NewPinFields control={control} label={t('startup:pin')} onSubmit={submitForm} />
     </Screen>
   );
 }

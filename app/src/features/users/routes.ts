@@ -12,7 +12,7 @@ export type UsersRoutes = {
   UserDetail: { userId: string };
   EditUser: { userId: string };
   UserPermissions: { userId: string };
-  ResetPin: { userId: string };
+  ResetPin: { userId: string; userName: string };
   AuditLog: { userId?: string } | undefined;
 };
 
