@@ -133,6 +133,16 @@ export interface TotalsTables {
     revenue: number;
     cost: number;
   };
+  /** Sales and sale returns without VAT. `partyId` is an empty string for walk-in customers. */
+  daily_sale_totals: {
+    businessDate: IsoDate;
+    partyId: string;
+    userId: string;
+    invoiceCount: number;
+    sales: number;
+    returns: number;
+    cost: number;
+  };
   /** Counts the documents that use each foreign currency, voided ones included. */
   used_currencies: { currency: string; documentCount: number };
   batch_balances: BatchColumns & { warehouseId: string };

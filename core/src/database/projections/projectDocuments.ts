@@ -51,8 +51,18 @@ function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign:
     totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
   for (const entry of effects.buildClearedBankEntries?.(document) ?? [])
     totals.addRow('uncleared_bank_entries', sign, { ...entry, amount: -entry.amount });
-  const baseTotal = buildDocumentSummary(document).baseTotal ?? 0;
+  const { baseTotal = 0, partyId } = buildDocumentSummary(document);
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
+  if (type !== 'sale' && type !== 'saleReturn') return;
+  totals.addRow('daily_sale_totals', sign, {
+    businessDate,
+    partyId: partyId ?? '',
+    userId,
+    invoiceCount: Number(type === 'sale'),
+    sales: sumBy(journalLines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
+    returns: sumBy(journalLines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),
+    cost: 0,
+  });
 }
 
 function addUsedCurrencies(totals: TotalsBuffer, document: PostedDocument): void {

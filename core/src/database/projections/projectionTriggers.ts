@@ -36,6 +36,14 @@ function buildOldestDebtUpdate(sign: 1 | -1): string {
     WHERE ${filter} AND sign(amount) = ${sign} ORDER BY dueDate LIMIT 1;`;
 }
 
+/** A revalued stock move changes its sale's cost, and only `documents` has that sale's customer and user. */
+function buildSaleCostTrigger(event: 'INSERT' | 'UPDATE', costChange: string): string {
+  return `AFTER ${event} ON journal_lines WHEN new.account = 'costOfGoodsSold' AND ${costChange} <> 0 BEGIN
+    INSERT INTO daily_sale_totals SELECT businessDate, coalesce(partyId, ''), userId, 0, 0, 0, ${costChange}
+    FROM documents WHERE id = new.documentId AND type IN ('sale', 'saleReturn')
+    ON CONFLICT DO UPDATE SET cost = cost + excluded.cost; END`;
+}
+
 export const TRIGGER_DEFINITIONS: Record<string, string> = {
   ...Object.fromEntries(
     Object.entries(TOTALS_TABLE_LAYOUTS).map(([name, layout]) => [
@@ -50,6 +58,8 @@ export const TRIGGER_DEFINITIONS: Record<string, string> = {
     UPDATE item_balances SET lastSaleDate = (
       SELECT businessDate FROM stock_moves WHERE itemId = new.itemId AND kind = 'sale' ORDER BY businessDate DESC LIMIT 1
     ) WHERE itemId = new.itemId; END`,
+  sale_cost_inserted: buildSaleCostTrigger('INSERT', 'new.baseAmount'),
+  sale_cost_updated: buildSaleCostTrigger('UPDATE', 'new.baseAmount - old.baseAmount'),
   open_item_inserted: `AFTER INSERT ON open_items BEGIN ${buildOpenItemUpdate('new.documentId')} END`,
   open_item_updated: `AFTER UPDATE ON open_items
     BEGIN ${buildOpenAmountUpdate('new.documentId')} ${buildOldestDebtUpdate(1)} ${buildOldestDebtUpdate(-1)} END`,

@@ -37,6 +37,10 @@ export const TOTALS_TABLE_LAYOUTS: { [Name in TotalsTableName]: TotalsTableLayou
       keyColumns: ['businessDate', 'itemId'],
       sumColumns: ['quantityThousandths', 'revenue', 'cost'],
     },
+    daily_sale_totals: {
+      keyColumns: ['businessDate', 'partyId', 'userId'],
+      sumColumns: ['invoiceCount', 'sales', 'returns', 'cost'],
+    },
     used_currencies: { keyColumns: ['currency'], sumColumns: ['documentCount'] },
     batch_balances: {
       keyColumns: ['itemId', 'warehouseId', 'lotNumber', 'expiryDate'],

@@ -1,7 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { DateRange, DocumentType } from '../../../domain';
 import { buildDateFilter, selectRecordName } from '../reportRows';
-import { buildInvoiceSource, selectPostedAmount } from './invoiceTotals';
 
 export const SALE_TYPES: DocumentType[] = ['sale', 'saleReturn'];
 
@@ -60,13 +59,7 @@ export function selectGroupSales(range: DateRange): RawBuilder<SalesFigures> {
 
 export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesFigures> {
   return sql`
-    SELECT coalesce(recordId, '') AS id, ${selectRecordName('recordId')} AS name,
-      sales - returns AS netSales, returns, cost, invoiceCount
-    FROM (
-      SELECT ${sql.ref(idColumn)} AS recordId, sum(type = 'sale') AS invoiceCount,
-        -sum(${selectPostedAmount('sales')}) AS sales,
-        sum(iif(type = 'sale', 0, ${selectPostedAmount('salesReturns')})) AS returns,
-        sum(${selectPostedAmount('costOfGoodsSold')}) AS cost
-      FROM ${buildInvoiceSource(SALE_TYPES, range)} GROUP BY recordId
-    ) ORDER BY netSales DESC`;
+    SELECT ${sql.ref(idColumn)} AS id, ${selectRecordName(idColumn)} AS name, sum(invoiceCount) AS invoiceCount,
+      sum(sales - returns) AS netSales, sum(returns) AS returns, sum(cost) AS cost
+    FROM daily_sale_totals WHERE ${buildDateFilter(range)} GROUP BY ${sql.ref(idColumn)} ORDER BY netSales DESC`;
 }
