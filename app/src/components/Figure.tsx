@@ -1,3 +1,4 @@
+import { removeDirectionMarks } from '@retail/common/text';
 import type { ReactElement } from 'react';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ColorName } from '../theme/tokens';
@@ -20,7 +21,7 @@ const MAX_NARROW_DISPLAY_LENGTH = 9;
 /** A prominent number with its label above it. */
 export function Figure({ label, value, unit, variant = 'display', color, centered }: FigureProps): ReactElement {
   const maxLength = useIsNarrowScreen() ? MAX_NARROW_DISPLAY_LENGTH : MAX_DISPLAY_LENGTH;
-  const isTooLong = variant === 'display' && value.length > maxLength;
+  const isTooLong = variant === 'display' && removeDirectionMarks(value).length > maxLength;
   return (
     <Column accessible align={centered ? 'center' : undefined}>
       {!!label && (

@@ -18,10 +18,11 @@ const STOCK_ALERTS = [
 export function AttentionList(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  const stockAlertQuery = useServiceQuery(getStockAlertCounts, undefined);
   const taskRows = useTaskRows();
   return (
     <Section title={t('attention.title')}>
-      <QueryView query={useServiceQuery(getStockAlertCounts, undefined)}>
+      <QueryView query={stockAlertQuery}>
         {(counts) => (
           <CardList>
             {STOCK_ALERTS.map(({ list, icon, color }) => (

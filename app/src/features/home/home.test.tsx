@@ -1,3 +1,5 @@
+import { runWrite } from '@retail/core/services/shared';
+import { registerDevice } from '@retail/core/services/startup';
 import { addItem, addSale } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
 import { expectValue, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
@@ -36,4 +38,14 @@ it('leads to the closing of a year that has ended', async () => {
   await pressButton('Close the year 2027');
 
   expect(await screen.findByRole('heading', { name: /2027/ })).toBeVisible();
+});
+
+it('counts oversold stock for review in a shop with two devices', async () => {
+  const session = await createAppSession();
+  await runWrite(session, (context) => registerDevice(context, { id: 'second-device', code: 'B' }));
+  await addSale(session, [{ itemId: (await addItem(session)).id, quantity: '1' }]);
+
+  await launchUnlockedApp(session);
+
+  await expectValue('To review after sync', '1');
 });
