@@ -19,7 +19,7 @@ export function BackupPasswordScreen({ navigation }: ScreenProps<'BackupPassword
   const queryClient = useQueryClient();
   const { data: status } = useServiceQuery(getBackupStatus, undefined);
   // A new file is not a database change, so nothing else refreshes the screen that is visible by then.
-  const firstBackup = useCommand<void, unknown>(createManualBackup, {
+  const firstBackup = useCommand<void, unknown>((session) => createManualBackup(session), {
     onSuccess: () => void queryClient.invalidateQueries(),
   });
   const { control, submitForm, isPending } = useCommandForm(setBackupPassword, {

@@ -1,3 +1,4 @@
+import type { ProgressListener } from '@retail/core/database';
 import {
   BACKUP_MIME_TYPE,
   createManualBackup,
@@ -5,7 +6,6 @@ import {
   recordBackupExport,
   type BackupStatus,
 } from '@retail/core/services/backup';
-import type { Session } from '@retail/core/services/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
@@ -14,52 +14,43 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useCommand, type CommandRunner } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSession } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { usePlatform } from '../../platform/appPlatform';
+import type { SendMethod } from '../../platform/sendFile';
+import { ArchiveNoticeScreen } from './archive/ArchiveNoticeScreen';
+import { useArchive } from './archive/useArchive';
 import { ReplacedDatabaseList } from './restore/ReplacedDatabaseList';
+import { TaskFooter } from './TaskFooter';
+import { useCancellableTask } from './useCancellableTask';
 
-function useBackupExport(method: 'shareFile' | 'saveFile', onFinish: () => void): CommandRunner<void> {
+function ExportButtons({ onFinish }: { onFinish: () => void }): ReactElement {
   const { t } = useTranslation('backup');
+  const session = useSession();
   const { sharing } = usePlatform();
-  const { showToast } = useDialogs();
+  const { showError, showToast } = useDialogs();
+  const task = useCancellableTask();
 
-  async function exportBackup(session: Session): Promise<void> {
-    const backup = await createManualBackup(session);
+  async function exportBackup(method: SendMethod, onProgress: ProgressListener): Promise<void> {
+    const backup = await createManualBackup(session, onProgress);
     const isExported = await sharing[method]({ path: backup.path, mimeType: BACKUP_MIME_TYPE });
     if (!isExported) return;
     await recordBackupExport(session, backup);
     showToast(t('exported'));
   }
 
-  return useCommand(exportBackup, { onSuccess: onFinish });
-}
+  function startExport(method: SendMethod): void {
+    task.runTask((onProgress) => exportBackup(method, onProgress)).then(onFinish, showError);
+  }
 
-function ExportButtons({ onFinish }: { onFinish: () => void }): ReactElement {
-  const { t } = useTranslation('backup');
-  const share = useBackupExport('shareFile', onFinish);
-  const save = useBackupExport('saveFile', onFinish);
   return (
-    <>
-      <Button
-        icon="share-variant-outline"
-        label={t('share')}
-        onPress={share.runCommand}
-        isPending={share.isPending}
-        disabled={save.isPending}
-      />
-      <Button
-        variant="tonal"
-        icon="folder-outline"
-        label={t('saveFile')}
-        onPress={save.runCommand}
-        isPending={save.isPending}
-        disabled={share.isPending}
-      />
-    </>
+    <TaskFooter task={task} label={t('progress')}>
+      <Button icon="share-variant-outline" label={t('share')} onPress={() => startExport('shareFile')} />
+      <Button variant="tonal" icon="folder-outline" label={t('saveFile')} onPress={() => startExport('saveFile')} />
+    </TaskFooter>
   );
 }
 
@@ -86,6 +77,8 @@ function StatusSummary({ hasPassword, lastBackupAt, lastExportAt, isExportOverdu
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation('backup');
   const statusQuery = useServiceQuery(getBackupStatus, undefined);
+  if (useArchive().isArchiveOpen) return <ArchiveNoticeScreen title={t('title')} />;
+
   const hasPassword = statusQuery.data?.hasPassword;
   const openPasswordScreen = (): void => navigation.navigate('BackupPassword');
   const footer = hasPassword ? (

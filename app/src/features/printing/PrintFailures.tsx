@@ -2,7 +2,7 @@ import { BusinessRuleError } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -16,15 +16,13 @@ import { SharePdfButton } from './SharePdfButton';
 import { usePrintJobState, usePrintJobStore, useStartPrintJob } from './usePrintJobs';
 
 /** The way to the setting that caused `error`, if there is one. */
-export function RemedyButton({ error }: { error: unknown }): ReactElement | null {
+export function useRemedy(error: unknown): Pick<ButtonProps, 'label' | 'onPress'> | null {
   const { t } = useTranslation('printing', { keyPrefix: 'failure' });
   const navigation = useAppNavigation();
   const code = error instanceof BusinessRuleError ? error.code : null;
-  if (code === 'bluetoothDenied') {
-    return <Button variant="text" label={t('openSettings')} onPress={() => void Linking.openSettings()} />;
-  }
+  if (code === 'bluetoothDenied') return { label: t('openSettings'), onPress: () => void Linking.openSettings() };
   if (code !== 'printerNotChosen') return null;
-  return <Button variant="text" label={t('choosePrinter')} onPress={() => navigation.navigate('PrinterSettings')} />;
+  return { label: t('choosePrinter'), onPress: () => navigation.navigate('PrinterSettings') };
 }
 
 /** Opens when the job with this key has failed. */
@@ -34,15 +32,21 @@ export function PrintFailureSheet({ jobKey }: { jobKey: string }): ReactElement 
   const store = usePrintJobStore();
   const startPrintJob = useStartPrintJob();
   const failure = usePrintJobState().failures.find(({ job }) => job.key === jobKey);
+  const remedy = useRemedy(failure?.error);
   if (!failure) return null;
 
   const { job, error } = failure;
   const dismissFailure = (): void => store.dismissFailure(jobKey);
   const buttons = (
     <>
-      <Button icon="printer-outline" label={t('common:retry')} onPress={() => startPrintJob(job)} />
+      {remedy && <Button {...remedy} />}
+      <Button
+        variant={remedy ? 'tonal' : 'primary'}
+        icon="printer-outline"
+        label={t('common:retry')}
+        onPress={() => startPrintJob(job)}
+      />
       {job.createPdf && <SharePdfButton createPdf={job.createPdf} onShared={dismissFailure} />}
-      <RemedyButton error={error} />
     </>
   );
   return (

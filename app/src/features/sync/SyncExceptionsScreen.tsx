@@ -2,11 +2,12 @@ import { acceptLateDocument, listSyncExceptions, type SyncException } from '@ret
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -15,7 +16,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { SPACING } from '../../theme/tokens';
 
-interface ExceptionView extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
+interface ExceptionView extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'children'> {
   actions: Pick<ButtonProps, 'label' | 'onPress'>[];
 }
 
@@ -30,12 +31,14 @@ function useExceptionView(exception: SyncException): ExceptionView {
 
   switch (exception.type) {
     case 'negativeBatch': {
+      const { lotNumber } = exception;
       const warehouse = format.getWarehouseName(
         warehouses.find(({ id }) => id === exception.warehouseId) ?? { name: '' },
       );
       return {
         icon: 'package-variant-minus',
-        title: [exception.itemName, exception.lotNumber].filter(Boolean).join(' · '),
+        title: exception.itemName,
+        children: lotNumber !== '' && <Text variant="caption">{t('negativeBatch.lot', { lotNumber })}</Text>,
         subtitle: t('negativeBatch.message', {
           warehouse,
           quantity: format.formatQuantity(exception.quantityThousandths),
@@ -97,13 +100,12 @@ function useExceptionView(exception: SyncException): ExceptionView {
 function ExceptionRow({ exception }: { exception: SyncException }): ReactElement {
   const { actions, ...rowProps } = useExceptionView(exception);
   return (
-    <ListRow {...rowProps} boldTitle iconColor="warning">
-      <Row wrap style={{ marginTop: SPACING.sm }}>
-        {actions.map((action) => (
-          <Button key={action.label} variant="tonal" {...action} />
-        ))}
-      </Row>
-    </ListRow>
+    <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
+      <ListRow {...rowProps} boldTitle iconColor="warning" />
+      {actions.map((action) => (
+        <Button key={action.label} variant="tonal" {...action} />
+      ))}
+    </Column>
   );
 }
 

@@ -8,6 +8,8 @@ import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission, useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { ArchiveNoticeScreen } from '../backup/archive/ArchiveNoticeScreen';
+import { useArchive } from '../backup/archive/useArchive';
 import { RevokedDeviceTasks } from '../shifts/RevokedDeviceTasks';
 import { DeviceList } from './DeviceList';
 import { SyncManagement } from './SyncManagement';
@@ -30,6 +32,8 @@ export function SyncScreen(): ReactElement {
     () => database.subscribeToChanges(({ ids }) => ids.some((id) => id.startsWith(SYNC_ID_PREFIX)) && void refetch()),
     [database, refetch],
   );
+
+  if (useArchive().isArchiveOpen) return <ArchiveNoticeScreen title={t('title')} />;
 
   function renderPrimaryAction(): ReactElement | null {
     if (phase === 'off')

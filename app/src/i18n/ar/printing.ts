@@ -1,7 +1,7 @@
 export const printing = {
   title: 'الطابعات',
   print: 'طباعة',
-  printing: 'جارٍ الطباعة…',
+  printing: 'تجري الطباعة…',
   sent: 'تم الإرسال إلى الطابعة',
   saveAndPrint: 'حفظ وطباعة',
   sharePdf: 'مشاركة PDF',
@@ -59,7 +59,7 @@ export const printing = {
     emptyTitle: 'لا توجد بضاعة تحتاج ملصقات',
   },
   errors: {
-    bluetoothDenied: 'التطبيق غير مسموح له باستخدام البلوتوث. اسمح له من إعدادات الهاتف.',
+    bluetoothDenied: 'لا يملك التطبيق إذن البلوتوث. اسمح به من إعدادات الهاتف.',
     bluetoothOff: 'البلوتوث مطفأ. شغّله ثم أعد المحاولة.',
     bluetoothUnsupported: 'هذا الهاتف لا يتصل بطابعات البلوتوث.',
     locationOff: 'هذا الإصدار من أندرويد لا يجد الطابعات إلا والموقع مفعّل. فعّله ثم أعد البحث.',

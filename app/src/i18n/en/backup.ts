@@ -8,6 +8,7 @@ export const backup = {
     'If the phone is lost, its backups are lost with it. Send a copy to your e-mail, cloud drive or computer every week. Sync does not replace this.',
   share: 'Back up and send',
   saveFile: 'Back up to a file',
+  progress: 'Making the backup',
   exported: 'The backup is ready',
   reminder: {
     password: 'Your data has no backup yet. Choose a password to start daily backups.',
@@ -61,7 +62,7 @@ export const backup = {
     row: 'As it was on {{time}}',
     title: 'Undo the restore',
     message:
-      'The data returns to how it was on {{time}}. What you entered since then is not merged into it, but stays in this list.',
+      'The data returns to how it was on {{time}}. What you entered since then is not merged into it, but is kept so that you can return to it.',
     submit: 'Return to this data',
     delete: 'Delete the data of {{time}}',
     deleteMessage: 'This frees space. You will not be able to return to that data.',
@@ -78,6 +79,7 @@ export const backup = {
     progress: 'Opening the archive',
     year: 'Archive of {{name, ltr}}',
     backup: 'Backup of {{time}}',
+    unavailable: 'Leave the archive to open this screen',
     readOnly: 'For viewing only',
     leave: 'Leave archive',
   },

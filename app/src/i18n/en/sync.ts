@@ -57,7 +57,7 @@ export const sync = {
   },
   offer: {
     instructions:
-      'On the new phone, connect to the same Wi-Fi, choose "Join an existing shop" and scan this code. A phone that already has the shop uses Settings, Sync, "Connect to a main device".',
+      'On the new phone, connect to the same Wi-Fi, choose “Join an existing shop” and scan this code. A phone that already has the shop uses Settings, Sync, “Connect to a main device”.',
     qrLabel: 'Pairing QR code',
     validity: 'The code works once, for five minutes. Keep it from customers.',
     confirmTitle: 'A device asks to join',
@@ -73,7 +73,7 @@ export const sync = {
   join: {
     title: 'Join an existing shop',
     instructions:
-      'Connect to the shop\'s Wi-Fi. On the main device, open Settings, Sync, "Add a device", then scan or type the code.',
+      "Connect to the shop's Wi-Fi. On the main device, open Settings, Sync, “Add a device”, then scan or type the code.",
     scan: 'Scan the code',
     pairingCode: 'Pairing code',
     deviceCode: 'Device code (optional)',
@@ -135,12 +135,12 @@ export const sync = {
       taxNumber: 'Tax number',
       vatRate: 'VAT rate',
       pricesIncludeVat: 'Prices include VAT',
-      lockTimeoutMinutes: 'Minutes before locking',
+      lockTimeoutMinutes: 'Minutes before auto-lock',
       nearExpiryDays: 'Days of expiry warning',
       exchangeRate: 'Exchange rate',
       role: 'Role',
       permissionCount: 'Number of permissions',
-      maxDiscountPercent: 'Discount limit',
+      maxDiscountPercent: 'Maximum discount',
       isActive: 'Active',
       isRevoked: 'Removed',
       isDeleted: 'Deleted',
@@ -155,6 +155,7 @@ export const sync = {
       'Every sale is kept, even when two devices sell the last piece. What then needs correcting appears here.',
     negativeBatch: {
       message: 'More went out than was in stock. {{warehouse}} now has {{quantity}}.',
+      lot: 'Lot {{lotNumber, ltr}}',
       action: 'Count the stock',
     },
     duplicateBarcode: { message: 'It has the same barcode as {{otherItemName}}.', action: 'Change the barcode' },
@@ -172,7 +173,7 @@ export const sync = {
     deadLetter: {
       title: 'A record that could not be read',
       message:
-        'It arrived {{time}} and is kept, but is not in the books on this device. Update the app, and it is read again.',
+        'Received: {{time}}. It is kept, but is not in the books on this device. Update the app, and it is read again.',
     },
   },
   errors: {
@@ -189,7 +190,8 @@ export const sync = {
     hostFailed: 'The main device could not save the changes. Check that it has free space.',
     noWifi:
       "This phone is not on Wi-Fi. Connect it to the shop's network, or turn on its hotspot and connect the other device to that.",
-    otherWifi: 'This phone seems to be on another Wi-Fi than the main device. Connect both to the same network.',
+    otherWifi:
+      'This phone seems to be on a different Wi-Fi network from the main device. Connect both to the same network.',
     localNetworkDenied: "The app may not reach nearby devices. Allow local network access in the phone's settings.",
     deviceUnpaired:
       'The main device no longer knows this phone. Its sales are safe here. Ask the owner to connect it again.',

@@ -3,6 +3,7 @@ import { compact, sumBy } from 'es-toolkit';
 import { ALL_DATES, type DateRange, type DocumentType, type IsoDate, type Party } from '../../domain';
 import { buildBalanceRow, type PrintFormat, type PrintLetterhead } from '../printing';
 import { REPORT_LABELS } from '../reports/reportLabels';
+import { isolateUserText } from '../userText';
 import { markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
 import { renderTable, type TableColumn, type TableRow } from './table';
@@ -64,7 +65,7 @@ export function buildStatementPage(
   const [from, to] = [isolateLeftToRight(range.from), isolateLeftToRight(range.to)];
   const dates = range.from === ALL_DATES.from ? reportLabels.formatAsOf(to) : reportLabels.formatPeriod(from, to);
   const fields = compact([
-    { label: labels.statement.account, value: party.name },
+    { label: labels.statement.account, value: isolateUserText(party.name) },
     party.phone !== '' && { label: labels.phone, value: isolateLeftToRight(party.phone) },
     { label: labels.date, value: dates },
     buildBalanceRow(labels.statement.balance, getClosingBalance(statement), currency, format),

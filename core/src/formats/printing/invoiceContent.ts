@@ -29,7 +29,7 @@ function buildFields(invoice: Invoice, format: PrintFormat): PrintRow[] {
   return compact([
     { label: labels.date, value: format.formatDocumentDate(invoice) },
     { label: labels.user, value: invoice.userName },
-    party && { label: isSupplierInvoice(type) ? labels.supplier : labels.customer, value: party.name },
+    party && { label: isSupplierInvoice(type) ? labels.supplier : labels.customer, value: isolateUserText(party.name) },
     buildCodeField(labels.taxNumber, party?.taxNumber),
     buildCodeField(isReturnType(type) ? labels.sourceInvoice : labels.sourceQuote, invoice.source?.number),
     buildCodeField(labels.supplierNumber, invoice.externalNumber),
@@ -47,7 +47,7 @@ function listBatchTexts({ allocations }: InvoiceLine, { labels }: PrintFormat): 
     .map(({ lotNumber, expiryDate, quantityThousandths }) =>
       compact([
         lotNumber && `${labels.lot} ${isolateLeftToRight(lotNumber)}`,
-        expiryDate && `${labels.expiry} ${isolateLeftToRight(expiryDate)}`,
+        expiryDate && `${labels.expiry}\u00A0${isolateLeftToRight(expiryDate)}`,
         allocations.length > 1 && `(${formatQuantity(quantityThousandths)})`,
       ]).join(' '),
     );

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import {
   getCashDifference,
   type CashCount,
@@ -39,7 +39,11 @@ function buildSalesSection({ opening, report }: PrintedShift, format: PrintForma
   };
 }
 
-function buildCashSection(cashFlow: ShiftCashFlow, count: CashCount | undefined, format: PrintFormat): PrintSection {
+function buildCashSection(
+  cashFlow: ShiftCashFlow,
+  { count, firstCount }: Partial<Record<'count' | 'firstCount', CashCount>>,
+  format: PrintFormat,
+): PrintSection {
   const labels = format.labels.shift;
   const { documentTypes } = REPORT_LABELS[format.language];
   const { currency, earlierVoids, otherDevices } = cashFlow;
@@ -56,6 +60,7 @@ function buildCashSection(cashFlow: ShiftCashFlow, count: CashCount | undefined,
       earlierVoids !== 0 && buildRow(labels.earlierVoids, earlierVoids),
       otherDevices !== 0 && buildRow(labels.otherDevices, otherDevices),
       { ...buildRow(labels.expected, cashFlow.expected), emphasis: 'bold' },
+      firstCount && !isEqual(firstCount, count) && buildRow(labels.firstCount, firstCount.counted),
       count && buildRow(labels.counted, count.counted),
       count && { ...buildRow(difference === 0 ? labels.difference : imbalanceLabel, difference), emphasis: 'total' },
     ]),
@@ -67,8 +72,11 @@ function buildCashSections({ opening, closing, report }: PrintedShift, format: P
   return report.cashFlows.flatMap((cashFlow) => {
     const { currency, float, expected, movements } = cashFlow;
     const count = closing?.counts.find((candidate) => candidate.currency === currency);
+    const firstCount = closing?.blindCount?.counts.find((candidate) => candidate.currency === currency);
     const isUsed = float !== 0 || expected !== 0 || movements.length > 0 || !!count?.counted;
-    return isUsed || currency === opening.baseCurrency ? [buildCashSection(cashFlow, count, format)] : [];
+    return isUsed || currency === opening.baseCurrency
+      ? [buildCashSection(cashFlow, { count, firstCount }, format)]
+      : [];
   });
 }
 

@@ -1,6 +1,7 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { compact } from 'es-toolkit';
 import type { DocumentOf } from '../../domain';
+import { isolateUserText } from '../userText';
 import { buildBalanceSection, type BalanceChange } from './balanceSection';
 import type { DocumentContent, PrintRow } from './printableDocument';
 import { type PrintFormat } from './printFormat';
@@ -12,7 +13,7 @@ function buildTenderFields({ tender }: Voucher, { labels }: PrintFormat): PrintR
   const { number, bankName, dueDate } = tender.cheque;
   return compact([
     { label: labels.voucher.chequeNumber, value: isolateLeftToRight(number) },
-    bankName !== '' && { label: labels.voucher.bankName, value: bankName },
+    bankName !== '' && { label: labels.voucher.bankName, value: isolateUserText(bankName) },
     { label: labels.dueDate, value: isolateLeftToRight(dueDate) },
   ]);
 }
@@ -44,7 +45,7 @@ export function buildVoucherContent(
     fields: [
       { label: labels.date, value: format.formatDocumentDate(voucher) },
       { label: labels.user, value: voucher.userName },
-      { label: labels.voucher.parties[voucher.type], value: voucher.party.name },
+      { label: labels.voucher.parties[voucher.type], value: isolateUserText(voucher.party.name) },
       ...buildTenderFields(voucher, format),
     ],
     lines: [],

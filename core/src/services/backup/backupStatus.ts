@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ProgressListener } from '../../database';
 import { defineCommand, findLocalValue, getShopSettings, saveLocalValue, type Session } from '../shared';
 import { findBackupPassword, getBackupPassword, requireBackupPermission } from './backupPassword';
 import { createLocalBackup, listLocalBackups, type LocalBackup } from './localBackups';
@@ -28,9 +29,9 @@ export async function getBackupStatus(session: Session): Promise<BackupStatus> {
   };
 }
 
-export async function createManualBackup(session: Session): Promise<LocalBackup> {
+export async function createManualBackup(session: Session, onProgress?: ProgressListener): Promise<LocalBackup> {
   await requireBackupPermission(session);
-  return createLocalBackup(session, await getBackupPassword(session));
+  return createLocalBackup(session, await getBackupPassword(session), onProgress);
 }
 
 /** Records that the backup written at `createdAt` was saved or shared outside the app. */

@@ -2,6 +2,7 @@ import { mergeWith } from 'es-toolkit';
 import { z } from 'zod';
 import { HLC_MARK_NAME, type Db } from '../../database';
 import type { Device, MoneyAccount, Warehouse } from '../../domain';
+import { loadPrinterSettings, savePrinterSettings, type PrinterSettings } from '../printing/printerSettings';
 import {
   findLocalValue,
   findMasterRecord,
@@ -33,6 +34,7 @@ export interface DeviceState {
   records: DeviceRecords | null;
   backupPassword: string | null;
   numberFloors: NumberFloors;
+  printerSettings: PrinterSettings;
   /** Starts with the database that the state was read from. */
   replacedDatabases: ReplacedDatabase[];
 }
@@ -76,6 +78,7 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
     records: await findDeviceRecords(db, shop.deviceId),
     backupPassword: await findBackupPassword(shop),
     numberFloors: mergeNumberFloors(await getNumberFloors(db), { [businessId]: issuedSequences }),
+    printerSettings: await loadPrinterSettings(db),
     replacedDatabases: [
       { fileName, businessName, replacedAt: shop.platform.clock.now() },
       ...(await loadReplacedDatabases(db)),
@@ -83,9 +86,10 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
   };
 }
 
-/** Stores the number floors and the undo list in the database `fileName`, which `context` writes to. */
+/** Stores the number floors, the printers and the undo list in the database `fileName`, which `context` writes to. */
 export async function inheritDeviceState(context: WriteContext, fileName: string, state: DeviceState): Promise<void> {
   await saveNumberFloors(context, mergeNumberFloors(await getNumberFloors(context.db), state.numberFloors));
+  await savePrinterSettings(context, state.printerSettings);
   await saveReplacedDatabases(
     context,
     state.replacedDatabases.filter((replaced) => replaced.fileName !== fileName),

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { orderBy } from 'es-toolkit';
+import type { ProgressListener } from '../../database';
 import { getLocalDateTime, getToday } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { getShopSettings, type Shop } from '../shared';
@@ -50,7 +51,7 @@ export async function listAllLocalBackups(platform: CorePlatform): Promise<Local
 }
 
 /** Writes a backup in the business's directory, and only then deletes the expired ones. */
-export function createLocalBackup(shop: Shop, password: string): Promise<LocalBackup> {
+export function createLocalBackup(shop: Shop, password: string, onProgress?: ProgressListener): Promise<LocalBackup> {
   const { files, clock } = shop.platform;
   return rotationMutex.runExclusive(async () => {
     const directory = await getBackupDirectory(shop);
@@ -60,7 +61,7 @@ export function createLocalBackup(shop: Shop, password: string): Promise<LocalBa
     const createdAt = clock.now();
     const { date } = getLocalDateTime(clock, createdAt);
     const path = `${directory}/backup-${date}-${createdAt}${BACKUP_EXTENSION}`;
-    await createBackup(shop, { path, password });
+    await createBackup(shop, { path, password, onProgress });
     for (const expired of selectExpiredBackups(await listLocalBackups(shop), createdAt))
       await files.remove(expired.path);
     return { path, date, createdAt };

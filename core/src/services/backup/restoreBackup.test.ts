@@ -7,6 +7,7 @@ import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestCorePlatform, createTestSession, openTestShop, OWNER_PIN } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
 import { openSqliteFile } from '../../node';
+import { getPrinterSettings, updatePrinterSettings } from '../printing';
 import { findOpenShift, getCurrentDevice, runWrite, saveMasterRecords } from '../shared';
 import { findOwnerSession, getActiveDatabaseFileName, openShop } from '../startup';
 import {
@@ -58,6 +59,12 @@ describe('on the same device', () => {
 
   it('returns to the figures of the backup', async () => {
     expect(await readAccountTotals(await restoreOver(session))).toMatchObject({ cashRegister: 1000, inventory: 5400 });
+  });
+
+  it('keeps the printer settings', async () => {
+    await updatePrinterSettings(session, { receipt: { paperWidthMm: 80 } });
+
+    expect(await getPrinterSettings(await restoreOver(session))).toMatchObject({ receipt: { paperWidthMm: 80 } });
   });
 
   it('does not reuse a number issued after the backup', async () => {

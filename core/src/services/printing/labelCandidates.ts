@@ -119,7 +119,8 @@ export const listLabelCandidates = defineQuery({
         key: `${itemId}:${unit.id}:${expiryDate}`,
         itemId,
         unitId: unit.id,
-        name: unitIndex === 0 ? item.name : `${item.name} (${unit.name})`,
+        // The unit comes first, since a label cuts off the end of a long name.
+        name: unitIndex === 0 ? item.name : `${unit.name} · ${item.name}`,
         price: getShelfPrice(item, unit, settings, getCurrency(item.priceCurrency)),
         currency: item.priceCurrency,
         barcode: findPrintableBarcode(unit.barcodes, media),

@@ -18,6 +18,7 @@ import { createTestSession } from '../../../test/testShop';
 import { postReceipt } from '../debts';
 import { postQuote } from '../sales';
 import { createId } from '../shared';
+import { recordBlindCount } from '../shifts';
 import { loadPrintable } from './printableDocuments';
 import { saveSaudiQrSetting } from './printerSettings';
 
@@ -91,7 +92,7 @@ describe('an invoice', () => {
 
     const { lines } = await loadDocument(await sellWater('1'));
 
-    expect(lines[0].details.map(removeDirectionMarks)).toEqual(['Lot L-7 Exp. 2028-01-31']);
+    expect(lines[0].details.map(removeDirectionMarks)).toEqual(['Lot L-7 Exp.\u00A02028-01-31']);
   });
 
   it('is marked once it is voided', async () => {
@@ -199,4 +200,13 @@ it("reports a closed shift's sales, cash flow and shortage", async () => {
     'Counted cash: 12,500',
     'Cash short: −500',
   ]);
+});
+
+it("reports a cashier's first count when the shift closed with another", async () => {
+  const cashier = await addUser(session, 'cashier');
+  const { id } = await openTestShift(cashier, '10000');
+  await recordBlindCount(cashier, { shiftId: id, counts: [{ currency: 'IQD', counted: '15000' }] });
+  await closeTestShift(cashier, id, '10000');
+
+  expect(listSectionRows(await loadPrintable(context, { kind: 'shift', id }))).toContain('First count: 15,000');
 });

@@ -10,6 +10,7 @@ import {
   getShopSettings,
   saveFeatureSetting,
   saveLocalValue,
+  type WriteContext,
 } from '../shared';
 
 const PRINTER_SETTINGS_ID = 'printerSettings';
@@ -61,6 +62,10 @@ export async function loadPrinterSettings(db: Db): Promise<PrinterSettings> {
   return (await findLocalValue(db, PRINTER_SETTINGS_ID, printerSettingsSchema)) ?? DEFAULT_SETTINGS;
 }
 
+export function savePrinterSettings(context: WriteContext, settings: PrinterSettings): Promise<void> {
+  return saveLocalValue(context, PRINTER_SETTINGS_ID, settings);
+}
+
 /** The settings belong to this device. */
 export const getPrinterSettings = defineQuery({ permission: 'anyUser', run: ({ db }) => loadPrinterSettings(db) });
 
@@ -69,7 +74,7 @@ export const updatePrinterSettings = defineCommand({
   inputSchema: settingsChangeSchema,
   async run(context, change) {
     const { receipt, label } = await loadPrinterSettings(context.db);
-    await saveLocalValue(context, PRINTER_SETTINGS_ID, {
+    await savePrinterSettings(context, {
       receipt: { ...receipt, ...change.receipt },
       label: { ...label, ...change.label },
     });

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { addUser } from '../../../test/fixtures';
 import { createSyncedShop, editRecord, readRecord } from '../../../test/syncedShop';
 import { joinTestDevice, syncDevices } from '../../../test/syncFixtures';
-import { runWrite } from '../shared';
+import { runWrite, saveFeatureSetting } from '../shared';
 import { listUserChoices, savePin } from '../startup';
 import { setUserActive } from '../users';
 import { listSyncConflicts, resolveSyncConflict } from './conflictLog';
@@ -85,4 +85,14 @@ it('keeps one owner when two offline devices each disable another', async () => 
   expect(await listUserChoices(client)).toMatchObject([{ name: 'Omar', role: 'owner' }]);
   const [{ id: conflictId }] = await readConflicts(client);
   await expect(resolveSyncConflict(client, { conflictId, keep: 'loser' })).rejects.toMatchObject({ code: 'lastOwner' });
+});
+
+it.each(['deviceToken:device', 'supplierLink:name'])('logs nothing for the automatic setting %s', async (name) => {
+  const { host, client } = await createSyncedShop();
+  await runWrite(host, (context) => saveFeatureSetting(context, name, 'first'));
+  await runWrite(client, (context) => saveFeatureSetting(context, name, 'second'));
+
+  await syncDevices(client);
+
+  expect(await readConflicts(host)).toEqual([]);
 });

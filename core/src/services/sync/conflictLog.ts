@@ -31,6 +31,8 @@ import { listFieldDifferences, type FieldDifference } from './recordDifferences'
 
 // The log is master data, so the owner sees it on any device and a backup includes it.
 const CONFLICT_ID_PREFIX = 'syncConflict:';
+/** The app writes these records by itself, so the owner has no edit to review. */
+const UNLOGGED_ID_PREFIXES = [CONFLICT_ID_PREFIX, 'setting:license', 'setting:deviceToken:', 'setting:supplierLink:'];
 
 const versionsSchema = z.object({ winner: masterRecordSchema, loser: masterRecordSchema });
 export type ConflictVersions = z.infer<typeof versionsSchema>;
@@ -60,7 +62,8 @@ async function hasActiveOwner(db: Db): Promise<boolean> {
 
 /** Every device derives the same ID from the losing version, so a conflict is listed once. IDs sort by `hlc`. */
 export async function logConflict(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
-  if (loser.id.startsWith(CONFLICT_ID_PREFIX) || isEqual(getContent(winner), getContent(loser))) return;
+  if (UNLOGGED_ID_PREFIXES.some((prefix) => loser.id.startsWith(prefix))) return;
+  if (isEqual(getContent(winner), getContent(loser))) return;
   const id = `${CONFLICT_ID_PREFIX}${loser.hlc}:${createUuidV5(`${loser.deviceId}/${loser.id}`, createUuidV5.URL)}`;
   if (await findMasterRecord(context.db, 'featureSetting', id)) return;
   await saveMasterRecord(context, 'featureSetting', { id, value: { winner, loser } });

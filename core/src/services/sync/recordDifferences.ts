@@ -26,6 +26,7 @@ async function describeItem(db: Db, { units, groupId, ...item }: Item): Promise<
   return {
     ...item,
     group: groupId && (await findMasterRecord(db, 'itemGroup', groupId))?.name,
+    cost: item.cost && formatPrice(item.cost, await getBaseCurrency(db)),
     minimumStockThousandths: formatQuantity(item.minimumStockThousandths),
     unitNames: units.map(({ name, factor }) => `${name} ×${factor}`).join(' / '),
     retailPrice: listPrices(units.map((unit) => unit.retailPrice)),

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { usePlatform } from '../../../platform/appPlatform';
-import { RemedyButton } from '../PrintFailures';
+import { useRemedy } from '../PrintFailures';
 
 interface ScanState {
   devices: DiscoveredDevice[];
@@ -54,6 +54,7 @@ export function DiscoverySheet({ title, onSelect, onDismiss }: DiscoverySheetPro
   const { t } = useTranslation('printing', { keyPrefix: 'discovery' });
   const getErrorMessage = useErrorMessage();
   const { devices, isScanning, error, restartScan } = useDeviceScan();
+  const remedy = useRemedy(error);
   const searchButton = (
     <Button
       variant="tonal"
@@ -67,7 +68,7 @@ export function DiscoverySheet({ title, onSelect, onDismiss }: DiscoverySheetPro
     <Sheet title={title} onDismiss={onDismiss} footer={searchButton}>
       {error ? (
         <Banner tone="warning" message={getErrorMessage(error)}>
-          <RemedyButton error={error} />
+          {remedy && <Button variant="text" {...remedy} />}
         </Banner>
       ) : (
         <Text variant="label" color="secondaryText">

@@ -91,6 +91,7 @@ export const ARABIC_LABELS: PrintLabels = {
     otherDevices: 'مسجّل من أجهزة أخرى',
     otherDocuments: 'مستندات أخرى',
     expected: 'النقد المتوقع',
+    firstCount: 'العدّ الأول',
     counted: 'النقد المعدود',
     difference: 'الفرق',
     over: 'زيادة',

@@ -89,6 +89,7 @@ export const ENGLISH_LABELS = {
     otherDevices: 'From other devices',
     otherDocuments: 'Other documents',
     expected: 'Expected cash',
+    firstCount: 'First count',
     counted: 'Counted cash',
     difference: 'Difference',
     over: 'Cash over',
