@@ -31,7 +31,10 @@ export function Banner({
 }): ReactElement {
   const colors = useColors();
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, !!children && styles.bannerWithAction, { backgroundColor: colors[`${tone}Container`] }]}
+    >
       <Row align="flex-start">
         <Icon name={tone === 'primary' ? 'information-outline' : 'alert-outline'} color={tone} size={22} />
         <Text variant="label" color={tone} grow>
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
     marginVertical: 2,
   },
   banner: { borderRadius: CORNER_RADIUS, padding: SPACING.md },
+  bannerWithAction: { paddingBottom: SPACING.xs },
 });

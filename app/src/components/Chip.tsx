@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon, type IconName } from './Icon';
@@ -15,9 +15,10 @@ interface ChipProps {
   /** Shows that the chip opens a list of choices. */
   hasMenu?: boolean;
   grow?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, onPress, isSelected, icon, hasMenu, grow }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, icon, hasMenu, grow, onLayout }: ChipProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? 'primary' : 'text';
   const surface = isSelected
@@ -28,6 +29,7 @@ export function Chip({ label, onPress, isSelected, icon, hasMenu, grow }: ChipPr
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.touchTarget, grow && styles.grow]}
     >
       <View style={[styles.chip, surface]}>
@@ -45,10 +47,11 @@ interface ChipRowProps {
   /** One horizontally scrolling line. By default the chips wrap. */
   scrolls?: boolean;
   centered?: boolean;
+  scrollViewRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
-export function ChipRow({ scrolls, centered, children }: ChipRowProps): ReactElement {
+export function ChipRow({ scrolls, centered, scrollViewRef, children }: ChipRowProps): ReactElement {
   const row = (
     <Row wrap={!scrolls} justify={centered ? 'center' : undefined} style={styles.row}>
       {children}
@@ -57,6 +60,7 @@ export function ChipRow({ scrolls, centered, children }: ChipRowProps): ReactEle
   if (!scrolls) return row;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -83,6 +87,17 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<const Value>({ options, value, onChange, scrolls }: ChipGroupProps<Value>): ReactElement {
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasScrolled = useRef(false);
+
+  /** A screen can open with a chip selected that lies beyond its edge. */
+  function centerInitialChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!hasScrolled.current)
+      scrollViewRef.current?.scrollTo({ x: layout.x + (layout.width - width) / 2, animated: false });
+    hasScrolled.current = true;
+  }
+
   const chips = options.map((option) => (
     <Chip
       key={String(option.value)}
@@ -90,9 +105,14 @@ export function ChipGroup<const Value>({ options, value, onChange, scrolls }: Ch
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
       grow={!scrolls}
+      onLayout={scrolls && option.value === value ? centerInitialChip : undefined}
     />
   ));
-  return <ChipRow scrolls={scrolls}>{chips}</ChipRow>;
+  return (
+    <ChipRow scrolls={scrolls} scrollViewRef={scrollViewRef}>
+      {chips}
+    </ChipRow>
+  );
 }
 
 const styles = StyleSheet.create({

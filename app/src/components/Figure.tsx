@@ -1,5 +1,6 @@
 import { removeDirectionMarks } from '@retail/common/text';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ColorName } from '../theme/tokens';
 import { Column, Row } from './Layout';
@@ -30,11 +31,11 @@ export function Figure({ label, value, unit, variant = 'display', color, centere
         </Text>
       )}
       <Row align="baseline" wrap style={{ rowGap: 0 }}>
-        <Text variant={isTooLong ? 'headline' : variant} color={color} bold style={{ maxWidth: '100%' }}>
+        <Text variant={isTooLong ? 'headline' : variant} color={color} bold style={styles.text}>
           {value}
         </Text>
         {!!unit && (
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" style={styles.text}>
             {unit}
           </Text>
         )}
@@ -42,3 +43,7 @@ export function Figure({ label, value, unit, variant = 'display', color, centere
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+});

@@ -23,7 +23,7 @@ function useSlideIn(): Animated.Value {
     Animated.timing(offset, {
       toValue: 0,
       duration: SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.bezier(0, 0, 0.2, 1),
       useNativeDriver: true,
     }).start();
   }, [offset]);
@@ -56,6 +56,7 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
     borderColor: colors.outline,
     paddingBottom: Math.max(keyboardHeight, insets.bottom),
   };
+  const contentStyle = [styles.content, !!footer && styles.contentAboveFooter];
   useHardwareBack(onDismiss);
 
   // Not Paper's `Modal`: on iOS it splits the style between two views, so `flex` and `maxWidth` miss the content.
@@ -82,11 +83,11 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
             <IconButton icon="close" label={t('close')} onPress={onDismiss} />
           </Row>
           {scrolls ? (
-            <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
               <ErrorScrollContext value={scrollToError}>{children}</ErrorScrollContext>
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
+            <View style={[contentStyle, styles.fill]}>{children}</View>
           )}
           {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingStart: SPACING.lg, paddingEnd: SPACING.xs, paddingVertical: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
-  footer: { gap: SPACING.sm },
+  contentAboveFooter: { paddingBottom: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

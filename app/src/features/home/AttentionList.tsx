@@ -1,8 +1,9 @@
 import { getStockAlertCounts } from '@retail/core/services/stock';
+import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -20,23 +21,25 @@ export function AttentionList(): ReactElement {
   const navigation = useAppNavigation();
   const stockAlertQuery = useServiceQuery(getStockAlertCounts, undefined);
   const taskRows = useTaskRows();
+
+  /** Alerts without any item come last. */
+  function listRows(counts: Record<(typeof STOCK_ALERTS)[number]['list'], number>): ListRowProps[] {
+    const stockRows = STOCK_ALERTS.map(({ list, icon, color }): ListRowProps => ({
+      title: t(`attention.${list}`),
+      icon,
+      iconColor: counts[list] > 0 ? color : 'secondaryText',
+      value: String(counts[list]),
+      onPress: () => navigation.navigate('StockAlerts', { list }),
+    }));
+    return sortBy([...stockRows, ...taskRows], [({ value }) => value === '0']);
+  }
+
   return (
     <Section title={t('attention.title')}>
       <QueryView query={stockAlertQuery}>
         {(counts) => (
           <CardList>
-            {STOCK_ALERTS.map(({ list, icon, color }) => (
-              <ListRow
-                key={list}
-                title={t(`attention.${list}`)}
-                icon={icon}
-                iconColor={counts[list] > 0 ? color : 'secondaryText'}
-                value={String(counts[list])}
-                showsChevron
-                onPress={() => navigation.navigate('StockAlerts', { list })}
-              />
-            ))}
-            {taskRows.map((row) => (
+            {listRows(counts).map((row) => (
               <ListRow key={row.title} showsChevron {...row} />
             ))}
           </CardList>
