@@ -14,8 +14,9 @@ export async function insertRows(
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
   const values = rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column]));
+  // With `json_each`, SQLite would print and parse the row again for each column.
   // `WHERE true` resolves SQLite's parsing ambiguity between a join's ON and ON CONFLICT.
   const statement = `${conflictClause ? 'INSERT' : 'REPLACE'} INTO ${tableName} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true ${conflictClause}`;
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM jsonb_each(?) WHERE true ${conflictClause}`;
   await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(values)]));
 }
