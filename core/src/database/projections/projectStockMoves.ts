@@ -1,14 +1,11 @@
 import { groupBy, partition } from 'es-toolkit';
 import {
-  buildBaseCurrencyLine,
   compareMoveTimes,
   compareStockMoves,
   EMPTY_ITEM_BALANCE,
-  STOCK_OFFSET_ACCOUNTS,
   valueStockMoves,
   type MoveTime,
   type OrderedStockMove,
-  type ValuedStockMove,
 } from '../../domain';
 import { insertRows } from '../insertRows';
 import { toSqlList, type Db } from '../queryBuilder';
@@ -21,7 +18,8 @@ import {
   loadStockHistory,
 } from './stockHistory';
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
-import type { Sign, TotalsBuffer } from './TotalsBuffer';
+import { replaceMoveTotals } from './stockTotals';
+import type { TotalsBuffer } from './TotalsBuffer';
 
 /** Revaluing many more items between two statements would freeze the screen. */
 const ITEM_BATCH_SIZE = 250;
@@ -38,28 +36,6 @@ interface Revaluation {
   startTime: MoveTime;
   /** The added and removed moves at or after `startTime`. */
   changedMoves: OrderedStockMove[];
-}
-
-function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
-  const { kind, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
-  const journalLines = [
-    buildBaseCurrencyLine({ baseCurrency }, 'inventory', value),
-    buildBaseCurrencyLine({ baseCurrency }, STOCK_OFFSET_ACCOUNTS[kind], costAdjustment - value),
-    buildBaseCurrencyLine({ baseCurrency }, 'costOfGoodsSold', -costAdjustment),
-  ];
-  for (const line of journalLines) {
-    if (line.baseAmount !== 0) totals.addJournalLine(move, sign, line);
-  }
-
-  const cost = kind === 'sale' || kind === 'saleReturn' ? -value : -costAdjustment;
-  totals.addRow('daily_item_sales', sign, { businessDate, itemId, quantityThousandths: 0, revenue: 0, cost });
-
-  for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
-    const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
-    totals.addRow('batch_balances', sign, { warehouseId, ...batch });
-    if (lotNumber !== '' && quantityThousandths > 0)
-      totals.addRow('lot_receipts', sign, { businessDate, hlc, ...batch });
-  }
 }
 
 /** Revalues one page of each item's moves, and returns the work that remains. */
@@ -97,11 +73,8 @@ async function revalueNextPages(
       const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
       await db.deleteFrom('stock_moves').where(pageFilter).execute();
     }
-    for (const move of laterMoves) addMoveTotals(totals, move, -1, baseCurrency);
-    for (const move of valuedMoves) {
-      addMoveTotals(totals, move, 1, baseCurrency);
-      moveRows.push(buildStockMoveRow(move));
-    }
+    replaceMoveTotals(totals, laterMoves, valuedMoves, baseCurrency);
+    for (const move of valuedMoves) moveRows.push(buildStockMoveRow(move));
 
     const lastMove = valuedMoves.at(-1);
     const balanceRow = lastMove ? buildItemBalanceRow(lastMove) : startBalance;

@@ -1,0 +1,49 @@
+import { buildBaseCurrencyLine, STOCK_OFFSET_ACCOUNTS, type ValuedStockMove } from '../../domain';
+import type { Sign, TotalsBuffer } from './TotalsBuffer';
+
+function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
+  const { kind, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
+  const journalLines = [
+    buildBaseCurrencyLine({ baseCurrency }, 'inventory', value),
+    buildBaseCurrencyLine({ baseCurrency }, STOCK_OFFSET_ACCOUNTS[kind], costAdjustment - value),
+    buildBaseCurrencyLine({ baseCurrency }, 'costOfGoodsSold', -costAdjustment),
+  ];
+  for (const line of journalLines) {
+    if (line.baseAmount !== 0) totals.addJournalLine(move, sign, line);
+  }
+
+  const cost = kind === 'sale' || kind === 'saleReturn' ? -value : -costAdjustment;
+  totals.addRow('daily_item_sales', sign, { businessDate, itemId, quantityThousandths: 0, revenue: 0, cost });
+
+  for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
+    const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
+    totals.addRow('batch_balances', sign, { warehouseId, ...batch });
+    if (lotNumber !== '' && quantityThousandths > 0)
+      totals.addRow('lot_receipts', sign, { businessDate, hlc, ...batch });
+  }
+}
+
+function getMoveKey({ documentId, moveIndex }: ValuedStockMove): string {
+  return `${documentId} ${moveIndex}`;
+}
+
+/** Changes the totals from those of `storedMoves` to those of `valuedMoves`. */
+export function replaceMoveTotals(
+  totals: TotalsBuffer,
+  storedMoves: readonly ValuedStockMove[],
+  valuedMoves: readonly ValuedStockMove[],
+  baseCurrency: string,
+): void {
+  const unmatchedMoves = new Map(storedMoves.map((move) => [getMoveKey(move), move]));
+  for (const move of valuedMoves) {
+    const stored = unmatchedMoves.get(getMoveKey(move));
+    // Revaluing changes the quantities of a count only. For any other move, the change of value is enough.
+    if (stored && !move.countedBatches) {
+      unmatchedMoves.delete(getMoveKey(move));
+      const value = move.value - stored.value;
+      const costAdjustment = move.costAdjustment - stored.costAdjustment;
+      addMoveTotals(totals, { ...move, value, costAdjustment, batchChanges: [] }, 1, baseCurrency);
+    } else addMoveTotals(totals, move, 1, baseCurrency);
+  }
+  for (const move of unmatchedMoves.values()) addMoveTotals(totals, move, -1, baseCurrency);
+}
