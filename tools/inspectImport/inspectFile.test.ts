@@ -24,7 +24,7 @@ it('describes a UBL invoice', async () => {
 it('lists the valid rows and the errors of an item spreadsheet', async () => {
   expect(await inspectText('Name,Barcode,Price,Qty,Expiry\nTea,0123,1.5,4,03/2028\nRice,,free,,')).toMatchObject({
     items: [{ name: 'Tea', barcode: '0123', retailPrice: '1.5', quantity: '4', expiryDate: '2028-03-31' }],
-    errors: [{ row: 3, column: 'C', message: 'Retail price: "free" is not a number. Write the number alone.' }],
+    errors: [{ row: 3, column: 'C', message: 'Retail price: “free” is not a number. Write the number alone.' }],
   });
 });
 

@@ -1,13 +1,14 @@
 import { addDebtParty, CHEQUE_INPUT } from '@retail/core/test/debtFixtures';
+import { sql } from 'kysely';
 import { AppState } from 'react-native';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createAppSession } from '../../../test/support/launchApp';
 import { runBackgroundJobs } from './runBackgroundJobs';
 
-async function createPlatformWithDueCheque() {
+async function createShopWithDueCheque() {
   const { session, addReceipt } = await addDebtParty(await createAppSession());
   await addReceipt('5000', CHEQUE_INPUT);
-  return session.platform;
+  return session;
 }
 
 beforeEach(() => {
@@ -15,7 +16,7 @@ beforeEach(() => {
 });
 
 it('runs the jobs while the app is closed', async () => {
-  const platform = await createPlatformWithDueCheque();
+  const { platform } = await createShopWithDueCheque();
 
   await runBackgroundJobs(platform);
 
@@ -23,13 +24,22 @@ it('runs the jobs while the app is closed', async () => {
 });
 
 it('does not open the shop while the UI is opening it', async () => {
-  const platform = await createPlatformWithDueCheque();
+  const { platform } = await createShopWithDueCheque();
   const openConnection = jest.spyOn(platform.sql, 'openConnection');
   AppState.currentState = 'active';
 
   await runBackgroundJobs(platform);
 
   expect(openConnection).not.toHaveBeenCalled();
+});
+
+it('leaves the rebuild after an update to the UI', async () => {
+  const { platform, database } = await createShopWithDueCheque();
+  await database.runTransaction(({ db }) => sql`UPDATE projection_version SET version = 1`.execute(db));
+
+  await runBackgroundJobs(platform);
+
+  expect(platform.notifications.showNotification).not.toHaveBeenCalled();
 });
 
 it('creates no database key before the first launch', async () => {

@@ -1,10 +1,12 @@
 import type { Shop } from '@retail/core/services/shared';
 import { findDeviceId, findOwnerSession, openShop } from '@retail/core/services/startup';
 import { Mutex } from 'async-mutex';
+import { AbortError } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { loadPreferences } from '../../hooks/usePreferences';
 import { createI18n } from '../../i18n/createI18n';
 import type { AppPlatform } from '../../platform/appPlatform';
+import { accountsJobs } from '../accounts/jobs';
 import { backupJobs } from '../backup/jobs';
 import { chequesJobs } from '../cheques/jobs';
 import { expensesJobs } from '../expenses/jobs';
@@ -19,8 +21,15 @@ function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
     const session = await findOwnerSession(shop);
     if (!session) return;
     const i18n = createI18n((await loadPreferences(platform.secureStorage)).language);
-    // Expenses post before the reports that include them. The licence check is last because it waits for the network.
-    for (const runJob of [...expensesJobs, ...chequesJobs, ...reportsJobs, ...backupJobs, ...licensingJobs]) {
+    // Documents post before the reports that include them. The licence check is last because it waits for the network.
+    for (const runJob of [
+      ...expensesJobs,
+      ...accountsJobs,
+      ...chequesJobs,
+      ...reportsJobs,
+      ...backupJobs,
+      ...licensingJobs,
+    ]) {
       // A failed job is still due at the next run, and must not stop the others.
       await runJob({ session, platform, i18n }).catch(console.error);
     }
@@ -41,12 +50,24 @@ export function startForegroundJobs(platform: AppPlatform, shop: Shop): () => Pr
   };
 }
 
+/** Null after an update that needs a rebuild. It can hold the write lock for minutes, so it is left to the UI. */
+async function openUnlessOutdated(platform: AppPlatform): Promise<Shop | null> {
+  try {
+    return await openShop(platform, undefined, () => {
+      throw new AbortError();
+    });
+  } catch (error) {
+    if (error instanceof AbortError) return null;
+    throw error;
+  }
+}
+
 /** The system's periodic task. It can start while the UI is running, or without it. */
 export async function runBackgroundJobs(platform: AppPlatform): Promise<void> {
   if (foregroundShop) return runJobs(platform, foregroundShop);
   // Android can start a new or overdue task during a launch. Opening the shop beside the UI would hold the write lock
   // through a migration, and at the first launch would create a second database key.
   if (AppState.currentState === 'active' || !(await findDeviceId(platform))) return;
-  const shop = await openShop(platform);
-  await runJobs(platform, shop).finally(() => shop.database.close());
+  const shop = await openUnlessOutdated(platform);
+  if (shop) await runJobs(platform, shop).finally(() => shop.database.close());
 }

@@ -30,7 +30,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const [range, setRange] = useState(selection.range ?? presetRanges[getDefaultPreset(selection.name)]);
   const [includesComparison, setIncludesComparison] = useState(false);
   const request = { ...selection, range, language, includesComparison };
-  const query = useServiceQuery(getReport, request, { keepsPreviousData: true });
+  const query = useServiceQuery(getReport, request, { keepsPreviousData: true, isLarge: true });
   const { dateMode, isPaged } = REPORT_CATALOG[selection.name];
   const comparisonSwitch = (
     <SwitchRow label={t('compare')} value={includesComparison} onChange={setIncludesComparison} />

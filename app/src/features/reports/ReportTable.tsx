@@ -1,11 +1,12 @@
 import {
-  createRowSearch,
   omitEmptyOptionalRows,
   REPORT_CATALOG,
   type Report,
   type ReportRequest,
+  type ReportRow,
 } from '@retail/core/domain/reports';
 import { listReportRows } from '@retail/core/services/reports';
+import { partition } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchInput } from '../../components/SearchInput';
@@ -14,6 +15,7 @@ import { PagedList, VirtualList } from '../../components/VirtualList';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { HeadlineCard } from './HeadlineCard';
 import { ReportRowView } from './ReportRowView';
+import { useRowSearch } from './useRowSearch';
 
 const MAX_SHORT_ROW_COUNT = 12;
 
@@ -24,16 +26,27 @@ function NoRows({ report, searchText }: { report: Report; searchText: string }):
   return <EmptyState icon="chart-box-outline" title={t('emptyTitle')} message={t(`emptyMessages.${dateMode}`)} />;
 }
 
+function isLongReport({ titleColumn, rows }: Report): boolean {
+  return titleColumn !== 'line' && rows.length > MAX_SHORT_ROW_COUNT;
+}
+
+/** The totals of a long report come first, where they are seen without scrolling. */
+function listScreenRows(report: Report): ReportRow[] {
+  if (!isLongReport(report)) return omitEmptyOptionalRows(report.rows);
+  const [totalRows, detailRows] = partition(report.rows, (row) => row.emphasis === 'total');
+  return [...totalRows, ...detailRows];
+}
+
 /** A report whose rows are all loaded. `options` follow a short table, and precede a long one. */
 export function ReportTable({ report, options }: { report: Report; options?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchRows = useMemo(() => createRowSearch(omitEmptyOptionalRows(report.rows)), [report.rows]);
-  const isStatement = report.titleColumn === 'line';
-  const isLong = searchText !== '' || (!isStatement && report.rows.length > MAX_SHORT_ROW_COUNT);
+  const rows = useMemo(() => listScreenRows(report), [report]);
+  const matchingRows = useRowSearch(rows, searchText);
+  const isLong = searchText !== '' || isLongReport(report);
   return (
     <VirtualList
-      rows={searchRows(searchText)}
+      rows={matchingRows}
       getKey={(row) => `row:${row.id}`}
       renderRow={(row) => <ReportRowView report={report} row={row} />}
       header={

@@ -17,7 +17,7 @@ export const reportsScreens: ScreenDefinitions<ReportsRoutes> = {
   Reports: {
     getComponent: () => ReportsScreen,
     permission: 'reports.view',
-    menuEntry: { section: 'management', order: 10, icon: 'chart-box-outline', getLabel: (t) => t('reports:title') },
+    menuEntry: { section: 'money', order: 50, icon: 'chart-box-outline', getLabel: (t) => t('reports:title') },
   },
   Report: { getComponent: () => ReportScreen, permission: 'reports.view' },
   ScheduledReports: { getComponent: () => ScheduledReportsScreen, permission: 'reports.view' },

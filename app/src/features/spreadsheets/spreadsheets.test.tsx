@@ -23,7 +23,7 @@ async function pickFile(buttonName: string, ...lines: string[]) {
 it('lists the errors of a file and imports its valid rows', async () => {
   await pickFile('Import items', 'Name,Price', 'Tea,2500', 'Rice,free');
 
-  await expectValue('Row 3 · Price', '"free" is not a number. Write the number alone.');
+  await expectValue('Row 3 · Price', '“free” is not a number. Write the number alone.');
   await pressButton('Import the valid ones (1)');
   await pressButton('Done');
   await openDrawerEntry('Items');

@@ -25,7 +25,7 @@ export const reports = {
     hints: {
       xlsx: 'جدول أرقامه وتواريخه جاهزة للجمع والفرز.',
       csv: 'جدول بسيط بأي طول، يقرؤه إكسل وبرامج المحاسبة.',
-      ledger: 'قيود اليومية في ملف نصي لبرنامجي Ledger و hledger.',
+      ledger: 'قيود اليومية في ملف نصي لبرنامجي Ledger وhledger.',
     },
     share: 'مشاركة الملف',
     save: 'حفظ في الهاتف',
@@ -47,7 +47,7 @@ export const reports = {
     scheduleName: 'جدولة {{title}}',
     inbox: 'التقارير الجاهزة',
     unread: 'جديد',
-    unreadCount: '{{unreadCount}} جديد',
+    unreadCount: 'الجديدة: {{unreadCount}}',
     markAllRead: 'اطّلعت على الكل',
     emptyTitle: 'لا توجد تقارير بعد',
     emptyMessage: 'اختر تقريراً لتجده جاهزاً هنا كل يوم أو أسبوع أو شهر.',
@@ -58,7 +58,7 @@ export const reports = {
     notificationBody: 'افتح التقارير، ثم التقارير المجدولة.',
   },
   errors: {
-    reportTooLongForExcel: 'الحد الأقصى لملف إكسل {{limit}} سطر. اختر CSV أو فترة أقصر.',
+    reportTooLongForExcel: 'الحد الأقصى لملف إكسل {{limit}} صف. اختر CSV أو فترة أقصر.',
     reportAlreadyScheduled: 'هذا التقرير مجدول بهذا التكرار من قبل. اختر تقريراً أو تكراراً آخر.',
   },
 };

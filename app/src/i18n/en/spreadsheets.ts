@@ -32,8 +32,8 @@ export const spreadsheets = {
   questions: {
     sheet: 'Several sheets have data. Which one do you want to import now?',
     chooseColumns: 'Choose the columns',
-    number: '"{{column}}" has the number {{value, ltr}}, which can be read in two ways. Which is right?',
-    date: '"{{column}}" has the date {{value, ltr}}, which can be read in two ways. Which is right?',
+    number: '“{{column}}” has the number {{value, ltr}}, which can be read in two ways. Which is right?',
+    date: '“{{column}}” has the date {{value, ltr}}, which can be read in two ways. Which is right?',
     balance: "What does a supplier's positive balance mean in this file?",
     partyType: 'Some names have no type. What are they?',
   },

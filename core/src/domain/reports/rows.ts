@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { sumBy } from 'es-toolkit';
+import { isString, sumBy } from 'es-toolkit';
 import { prorate } from '../values';
 import type { ColumnKey } from './columns';
 import type { ReportCells, ReportRow } from './report';
@@ -28,18 +28,19 @@ export function omitEmptyOptionalRows(rows: readonly ReportRow[]): ReportRow[] {
   return rows.filter((row) => !row.isOptional || hasFigure(row));
 }
 
-/** Returns a search over the text cells. It omits headings and totals, which would not match the rows found. */
-export function createRowSearch(rows: readonly ReportRow[]): (searchText: string) => readonly ReportRow[] {
-  const rowTexts: string[] = [];
-  const getRowText = ({ cells }: ReportRow, index: number): string =>
-    (rowTexts[index] ??= normalizeSearchText(
-      Object.values(cells)
-        .filter((cell) => typeof cell === 'string')
-        .join(' '),
-    ));
-  return (searchText) => {
-    const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
-    if (words.length === 0) return rows;
-    return rows.filter((row, index) => !row.emphasis && words.every((word) => getRowText(row, index).includes(word)));
-  };
+const searchTextByRow = new WeakMap<ReportRow, string>();
+
+function getRowSearchText(row: ReportRow): string {
+  let text = searchTextByRow.get(row);
+  if (text === undefined) {
+    text = normalizeSearchText(Object.values(row.cells).filter(isString).join(' '));
+    searchTextByRow.set(row, text);
+  }
+  return text;
+}
+
+/** Matches the text cells. It omits headings and totals, which would not agree with the rows found. */
+export function createRowMatcher(searchText: string): (row: ReportRow) => boolean {
+  const words = normalizeSearchText(searchText).split(' ');
+  return (row) => !row.emphasis && words.every((word) => getRowSearchText(row).includes(word));
 }

@@ -70,7 +70,7 @@ export async function loadSavedReport(context: ServiceContext, entryId: string):
   const report = await findLocalValue(context.db, getReportKey(context, entryId), z.custom<SavedReport>());
   if (!report) throw new BusinessRuleError('recordNotFound', { id: entryId });
   requireReportAccess(context.user, report.name);
-  return { ...redactReportCosts(context.user, report), savedAt: report.savedAt };
+  return { ...(await redactReportCosts(context.user, report)), savedAt: report.savedAt };
 }
 
 export const getSavedReport = defineQuery({ permission: 'reports.view', run: loadSavedReport });

@@ -30,8 +30,10 @@ export interface ReportDefinition {
   rowCurrencyColumns?: readonly ColumnKey[];
   /** Rows can be matched by ID with those of the previous period. */
   isComparable?: boolean;
-  /** It reads a row for each document or item, not only totals. */
+  /** It can read many rows, so it runs on a snapshot. */
   isScan?: boolean;
+  /** A later date than today is read as today. */
+  excludesFuture?: boolean;
   trend?: Trend;
   /** A report has `loadPage` if the catalog marks it as paged, and `loadContent` otherwise. */
   loadContent?: (context: ReportContext) => Promise<ReportSummary & { rows: ReportRow[] }>;

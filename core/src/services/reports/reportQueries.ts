@@ -1,7 +1,6 @@
-import { getToday } from '../../domain';
+import { getToday, type DateRange, type IsoDate } from '../../domain';
 import { dateRangeField } from '../../domain/periods';
 import {
-  addComparison,
   COLUMN_TYPES,
   getComparedPeriod,
   REPORT_CATALOG,
@@ -12,6 +11,7 @@ import {
 } from '../../domain/reports';
 import { REPORT_LABELS } from '../../formats/reports';
 import { defineQuery, getShopSettings, listMasterRecords, parseInput, type Page, type ServiceContext } from '../shared';
+import { addComparison } from './addComparison';
 import { REPORT_DEFINITIONS } from './definitions';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
 import type { ReportContext, RowSearch } from './reportDefinition';
@@ -19,15 +19,19 @@ import { loadTrendSummary } from './trends';
 
 const COMPARISON_COLUMNS: readonly ColumnKey[] = ['previous', 'changePercent'];
 
+function resolveRange({ name, range }: ReportRequest, today: IsoDate): DateRange {
+  const todayRange = { from: today, to: today };
+  if (REPORT_CATALOG[name].dateMode === 'current') return todayRange;
+  const validRange = parseInput(dateRangeField, range);
+  return REPORT_DEFINITIONS[name].excludesFuture && validRange.to > today ? todayRange : validRange;
+}
+
 /** Refuses a report that the user may not see, and an invalid range. */
 export async function createReportContext(context: ServiceContext, request: ReportRequest): Promise<ReportContext> {
   const { name, groupId, book, language } = request;
   requireReportAccess(context.user, name);
   const today = getToday(context.platform.clock);
-  const range =
-    REPORT_CATALOG[name].dateMode === 'current'
-      ? { from: today, to: today }
-      : parseInput(dateRangeField, request.range);
+  const range = resolveRange(request, today);
   const settings = await getShopSettings(context.db);
   return { ...context, name, range, groupId, book, today, settings, labels: REPORT_LABELS[language] };
 }
@@ -47,7 +51,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
   if (request.includesComparison && isComparable && valueColumn) {
     const previous = await loadContent?.({ ...context, range: getComparedPeriod(range, context.today) });
     columnKeys = [...columnKeys, ...COMPARISON_COLUMNS];
-    rows = addComparison(rows, previous?.rows ?? [], titleColumn, valueColumn);
+    rows = await addComparison(rows, previous?.rows ?? [], titleColumn, valueColumn);
   }
 
   return redactReportCosts(context.user, {

@@ -30,10 +30,11 @@ export function appendTotal(
   rows: ReportRow[],
   titleColumn: ColumnKey,
   summedColumns: readonly ColumnKey[],
+  target?: DrillDownTarget,
 ): ReportRow[] {
   if (rows.length === 0) return rows;
   const cells = { [titleColumn]: labels.lines.total, ...sumColumns(rows, summedColumns) };
-  return [...rows, { id: 'total', emphasis: 'total', cells }];
+  return [...rows, { id: 'total', emphasis: 'total', cells, target }];
 }
 
 /** Adds one total for each value of the `currency` column. */

@@ -133,6 +133,31 @@ it.each([
   ]);
 });
 
+it('ages debts as they stood at the end of an earlier date', async () => {
+  const { owner } = await createTradingShop();
+  const range = { from: '2027-03-31', to: '2027-03-31' };
+
+  expect(await readCells(owner, 'payables-aging', ['party', 'days0To30', 'days31To60'], { range })).toEqual([
+    ['Baghdad Foods', 66_000, 0],
+    ['Total', 66_000, 0],
+  ]);
+});
+
+it('ages debts no further than today', async () => {
+  const { owner } = await createTradingShop();
+
+  expect((await readReport(owner, 'receivables-aging')).range.to).toBe('2027-04-15');
+});
+
+it.each([
+  ['sales-by-item', { types: ['sale', 'saleReturn'] }],
+  ['stock-valuation', { account: 'inventory' }],
+] as const)('opens the documents behind the total of %s', async (name, filter) => {
+  const { owner } = await createTradingShop();
+
+  expect((await readReport(owner, name)).rows.at(-1).target).toMatchObject({ kind: 'documents', filter });
+});
+
 describe('stock', () => {
   it('is valued at average cost', async () => {
     const { owner } = await createTradingShop();

@@ -141,6 +141,7 @@ export const ARABIC_LABELS: ReportLabels = {
     accountOpening: 'رصيد افتتاحي',
     cashReconciliation: 'جرد نقد',
     revaluation: 'إعادة تقييم',
+    exchangeAdjustment: 'تسوية فرق عملة',
     openingVat: 'ضريبة افتتاحية',
     vatSettlement: 'تسوية ضريبة',
   },

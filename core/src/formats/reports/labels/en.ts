@@ -143,6 +143,7 @@ const documentTypes: Partial<Record<DocumentType, string>> = {
   accountOpening: 'Opening balance',
   cashReconciliation: 'Cash count',
   revaluation: 'Revaluation',
+  exchangeAdjustment: 'Exchange adjustment',
   openingVat: 'Opening VAT',
   vatSettlement: 'VAT settlement',
 };

@@ -2,7 +2,7 @@ import { mapValues, sumBy } from 'es-toolkit';
 import { negate, prorate } from '../../../domain';
 import { AGING_BUCKETS } from '../../../domain/debts';
 import type { ReportRow } from '../../../domain/reports';
-import { loadAging } from '../../debts';
+import { loadAging, loadPastAging } from '../../debts';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals } from '../reportRows';
 
@@ -16,9 +16,11 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
     valueColumn: 'balance',
     rowCurrencyColumns: AMOUNT_COLUMNS,
     isScan: true,
+    excludesFuture: true,
     async loadContent(context) {
-      const { db, range, labels } = context;
-      const debts = (await loadAging(db, range.to))
+      const { db, range, today, labels } = context;
+      const loadBalances = range.to < today ? loadPastAging : loadAging;
+      const debts = (await loadBalances(db, range.to))
         .filter((debt) => toOwedAmount(debt.balance) > 0)
         .sort((first, second) => toOwedAmount(second.baseBalance - first.baseBalance));
       const rows = debts.map(({ partyId, partyName, currency, balance, buckets }): ReportRow => ({

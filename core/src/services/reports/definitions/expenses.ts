@@ -26,6 +26,8 @@ export const expenses: ReportDefinition = {
       cells: { category: name ?? labels.lines.noCategory, amount, share: calculatePercentTenths(amount, total) },
       target: buildDocumentsTarget({ account: 'expenses', subledgerId, range }),
     }));
-    return { rows: appendTotal(context, rows, 'category', ['amount']) };
+    return {
+      rows: appendTotal(context, rows, 'category', ['amount'], buildDocumentsTarget({ account: 'expenses', range })),
+    };
   },
 };

@@ -46,6 +46,14 @@ export const purchases: ReportDefinition = {
       cells: { supplier: name ?? labels.lines[partyId ? 'unknownRecord' : 'noSupplier'], ...figures },
       target: buildDocumentsTarget({ types: PURCHASE_TYPES, range, partyId }),
     }));
-    return { rows: appendTotal(context, rows, 'supplier', FIGURE_COLUMNS) };
+    return {
+      rows: appendTotal(
+        context,
+        rows,
+        'supplier',
+        FIGURE_COLUMNS,
+        buildDocumentsTarget({ types: PURCHASE_TYPES, range }),
+      ),
+    };
   },
 };

@@ -1,15 +1,16 @@
-import { sumBy } from 'es-toolkit';
 import type { RawBuilder } from 'kysely';
 import { hasPermission } from '../../../domain';
 import {
   calculatePercentTenths,
   getCellNumber,
+  sumColumn,
   type ColumnKey,
   type DrillDownTarget,
   type ReportRow,
 } from '../../../domain/reports';
 import type { ReportLabels } from '../../../formats/reports';
 import { getAccountTotals } from '../../shared';
+import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
 import { buildCreditTrend } from '../trends';
@@ -43,11 +44,11 @@ function addProfit(row: ReportRow): ReportRow {
 async function loadCostAdjustmentRows(
   context: ReportContext,
   titleColumn: ColumnKey,
-  figures: SalesFigures[],
+  salesRows: ReportRow[],
 ): Promise<ReportRow[]> {
   const { db, range, labels } = context;
   if (context.groupId !== undefined || !hasPermission(context.user, 'costs.view')) return [];
-  const cost = (await getAccountTotals(db, range)).costOfGoodsSold - sumBy(figures, (row) => row.cost);
+  const cost = (await getAccountTotals(db, range)).costOfGoodsSold - sumColumn(salesRows, 'cost');
   const target = buildDocumentsTarget({
     range,
     account: 'costOfGoodsSold',
@@ -65,18 +66,22 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     columns: [titleColumn, ...detailColumns, 'netSales', 'cost', 'profit', 'margin'],
     valueColumn: 'netSales',
     isComparable: titleColumn !== 'date',
-    isScan: titleColumn !== 'date',
+    isScan: true,
     trend: buildCreditTrend(['sales', 'salesReturns'], (labels) => labels.columns.netSales),
     async loadContent(context) {
-      const { lines } = context.labels;
-      const { rows: figures } = await dimension.selectFigures(context).execute(context.db);
-      const rows = figures.map(({ id, name, isService, ...cells }): ReportRow => ({
-        id,
-        cells: { ...cells, [titleColumn]: name ?? lines[id === '' ? defaultName : 'unknownRecord'] },
-        target: dimension.buildTarget(context, { id, isService }),
-      }));
-      rows.push(...(await loadCostAdjustmentRows(context, titleColumn, figures)));
-      return { rows: appendTotal(context, rows, titleColumn, [...summedColumns, 'netSales', 'cost']).map(addProfit) };
+      const { db, range, groupId, labels } = context;
+      const rows = await loadInBatches(db, dimension.selectFigures(context), ({ id, name, isService, ...cells }) =>
+        addProfit({
+          id,
+          cells: { ...cells, [titleColumn]: name ?? labels.lines[id === '' ? defaultName : 'unknownRecord'] },
+          target: dimension.buildTarget(context, { id, isService }),
+        }),
+      );
+      rows.push(...(await loadCostAdjustmentRows(context, titleColumn, rows)).map(addProfit));
+      // Documents cannot be listed by item group.
+      const target = groupId === undefined ? buildDocumentsTarget({ types: SALE_TYPES, range }) : undefined;
+      const totalledRows = appendTotal(context, rows, titleColumn, [...summedColumns, 'netSales', 'cost'], target);
+      return { rows: totalledRows.map((row) => (row.emphasis ? addProfit(row) : row)) };
     },
   };
 }

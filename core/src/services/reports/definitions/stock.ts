@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { prorate } from '../../../domain';
-import { sumColumn, type ReportCells, type ReportRow } from '../../../domain/reports';
+import { ALL_DATES, prorate } from '../../../domain';
+import { getCellNumber, type DrillDownTarget, type ReportCells, type ReportRow } from '../../../domain/reports';
 import {
   selectSlowMovingItems,
   SHORTAGES_QUERY,
@@ -8,8 +8,9 @@ import {
   type Shortage,
   type SlowMovingItem,
 } from '../../stock';
+import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
-import { appendTotal } from '../reportRows';
+import { appendTotal, buildDocumentsTarget } from '../reportRows';
 
 type ItemStock = Omit<ItemQuantityRow, 'searchText'>;
 
@@ -21,10 +22,15 @@ function buildItemRow({ itemId, itemName, unitName, quantityThousandths }: ItemS
   };
 }
 
-function addTotalValue(context: ReportContext, rows: ReportRow[]): ReportSummary & { rows: ReportRow[] } {
+function addTotalValue(
+  context: ReportContext,
+  itemRows: ReportRow[],
+  target?: DrillDownTarget,
+): ReportSummary & { rows: ReportRow[] } {
+  const rows = appendTotal(context, itemRows, 'item', ['stockValue'], target);
   return {
-    headline: { label: context.labels.columns.stockValue, amount: sumColumn(rows, 'stockValue') },
-    rows: appendTotal(context, rows, 'item', ['stockValue']),
+    headline: { label: context.labels.columns.stockValue, amount: getCellNumber(rows.at(-1), 'stockValue') },
+    rows,
   };
 }
 
@@ -38,27 +44,31 @@ export const stockValuation: ReportDefinition = {
       iif(latest.businessDate <= ${range.to}, ${sql.ref(`latest.${column}`)}, (
         SELECT ${sql.ref(column)} FROM stock_moves WHERE itemId = latest.itemId AND businessDate <= ${range.to}
         ORDER BY businessDate DESC, hlc DESC, documentId DESC, moveIndex DESC LIMIT 1))`;
-    const { rows: items } = await sql<ItemStock & { stockValue: number }>`
-      SELECT itemId, coalesce(name, ${labels.lines.unknownRecord}) AS itemName, coalesce(baseUnitName, '') AS unitName,
-        ${selectBalance('balanceThousandths')} AS quantityThousandths, ${selectBalance('balanceValue')} AS stockValue
-      FROM item_balances AS latest LEFT JOIN items ON items.id = itemId
-      WHERE quantityThousandths <> 0 ORDER BY stockValue DESC`.execute(db);
-    const rows = items.map((item) =>
+    const query = sql<ItemStock & { stockValue: number }>`
+      WITH balances AS MATERIALIZED (
+        SELECT itemId, ${selectBalance('balanceThousandths')} AS quantityThousandths,
+          ${selectBalance('balanceValue')} AS stockValue
+        FROM item_balances AS latest)
+      SELECT balances.*, coalesce(name, ${labels.lines.unknownRecord}) AS itemName, coalesce(baseUnitName, '') AS unitName
+      FROM balances LEFT JOIN items ON items.id = itemId WHERE quantityThousandths <> 0 ORDER BY stockValue DESC`;
+    const rows = await loadInBatches(db, query, (item) =>
       buildItemRow(item, {
         averageCost: prorate(item.stockValue, 1000, item.quantityThousandths),
         stockValue: item.stockValue,
       }),
     );
-    return addTotalValue(context, rows);
+    const history = { from: ALL_DATES.from, to: range.to };
+    return addTotalValue(context, rows, buildDocumentsTarget({ account: 'inventory', range: history }));
   },
 };
 
 export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
+  isScan: true,
   async loadContent(context) {
-    const { rows: items } = await sql<Shortage>`${SHORTAGES_QUERY} ORDER BY searchText, items.id`.execute(context.db);
+    const query = sql<Shortage>`${SHORTAGES_QUERY} ORDER BY searchText, items.id`;
     return {
-      rows: items.map((item) =>
+      rows: await loadInBatches(context.db, query, (item) =>
         buildItemRow(item, {
           minimumQuantity: item.minimumStockThousandths,
           shortfall: item.minimumStockThousandths - item.quantityThousandths,
@@ -74,8 +84,7 @@ export const slowMovingStock: ReportDefinition = {
   isScan: true,
   async loadContent(context) {
     const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} ORDER BY value DESC, searchText, items.id`;
-    const { rows: items } = await query.execute(context.db);
-    const rows = items.map((item) =>
+    const rows = await loadInBatches(context.db, query, (item) =>
       buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }),
     );
     return addTotalValue(context, rows);

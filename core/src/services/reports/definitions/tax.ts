@@ -88,6 +88,8 @@ export const taxByMonth: ReportDefinition = {
         target: { kind: 'report', selection: { name: 'tax', range: coveredRange } },
       };
     });
-    return { rows: appendTotal(context, rows, 'month', MONTH_COLUMNS) };
+    return {
+      rows: appendTotal(context, rows, 'month', MONTH_COLUMNS, { kind: 'report', selection: { name: 'tax', range } }),
+    };
   },
 };

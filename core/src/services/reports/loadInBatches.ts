@@ -1,0 +1,25 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../database';
+
+const BATCH_ROW_COUNT = 1000;
+
+/**
+ * Runs `query` once and converts its rows a batch at a time, since receiving a row for every item at once would freeze
+ * the screen. `db` must be a snapshot, whose connection no other caller shares.
+ */
+export async function loadInBatches<Row, Result>(
+  db: Db,
+  query: RawBuilder<Row>,
+  convertRow: (row: Row) => Result,
+): Promise<Result[]> {
+  await sql`CREATE TEMP TABLE report_rows AS ${query}`.execute(db);
+  const results: Result[] = [];
+  let rows: Row[];
+  do {
+    const batchQuery = sql<Row>`SELECT * FROM report_rows WHERE rowid > ${results.length} ORDER BY rowid LIMIT ${sql.lit(BATCH_ROW_COUNT)}`;
+    ({ rows } = await batchQuery.execute(db));
+    results.push(...rows.map(convertRow));
+  } while (rows.length === BATCH_ROW_COUNT);
+  await sql`DROP TABLE temp.report_rows`.execute(db);
+  return results;
+}
