@@ -2,16 +2,17 @@ import { describe, expect, it } from 'vitest';
 import { bounceCheque, clearCheque, depositCheque, getChequeState, listCheques } from '.';
 import { setUsdRate } from '../../../test/accountFixtures';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../../../test/debtFixtures';
-import { addBankAccount, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
+import { addBankAccount, addUser, addVoid, buildSaleInput, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { getPartyDebts, getVoucherDraft, postPayment } from '../debts';
+import { postSale } from '../sales';
 
 /** A customer paid a January sale of 500 with a cheque that is due on 20 April. The shop owes a supplier 800. */
 async function createShop(currency = 'IQD') {
   const session = await createTestSession();
   await setUsdRate(session, '1500');
-  const customer = await addDebtParty(session, { type: 'customer', currency });
+  const customer = await addDebtParty(session, { type: 'customer', currency, creditLimit: '600' });
   const supplier = await addDebtParty(session, { name: 'Huda', type: 'supplier', currency });
   await customer.addCreditSale('500', { businessDate: '2027-01-02' });
   await supplier.addCreditPurchase('800');
@@ -197,6 +198,17 @@ describe('the bounce of an endorsed cheque', () => {
 });
 
 describe("a customer's uncleared cheques", () => {
+  it('count against their credit limit', async () => {
+    const { session, customer } = await createShop();
+    const lines = [{ itemId: customer.itemId, quantity: '1', unitPrice: '101' }];
+    const input = buildSaleInput(session, lines, { partyId: customer.partyId, payments: [{ method: 'credit' }] });
+
+    await expect(postSale(session, input)).rejects.toMatchObject({
+      code: 'creditLimitExceeded',
+      parameters: { debt: '601' },
+    });
+  });
+
   it('include a deposited cheque', async () => {
     const shop = await createShop();
     await shop.addEvent(depositCheque);

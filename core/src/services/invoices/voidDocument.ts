@@ -7,6 +7,7 @@ import {
   nameField,
   toDocumentReference,
 } from '../../domain';
+import { writeOffExchangeResidues } from '../accounts/exchangeResidues';
 import { reallocatePartyCredit } from '../debts';
 import {
   buildAuditSubject,
@@ -56,6 +57,7 @@ export const voidDocument = definePostingCommand({
     });
     await writeAuditEvent(context, { ...buildAuditSubject(target), event: 'void', details: { reason } });
     await reallocatePartyCredit(context, target);
+    await writeOffExchangeResidues(context);
     return document;
   },
 });

@@ -10,6 +10,7 @@ import {
   type Invoice,
 } from '../../domain';
 import { exceedsDiscountLimit, isDiscountQuoted, isWeightRounding } from '../../domain/sales';
+import { sumUnclearedCheques } from '../debts';
 import type { InvoiceTerms } from '../invoices';
 import { getSubledgerBalances, requireApproval, type CommandContext } from '../shared';
 import type { PricedSale, SaleLine } from './priceSale';
@@ -46,7 +47,7 @@ export function requirePricingApproval(
     requireApproval(context, 'discountAboveLimit', { maxDiscountPercent: user.maxDiscountPercent });
 }
 
-/** Compares the limit with the customer's debt in every currency, converted at the current rates. */
+/** Compares the limit with the customer's debt and uncleared cheques in every currency, converted at the current rates. */
 export async function requireCreditApproval(
   context: CommandContext,
   { party, currency, getCurrency }: InvoiceTerms,
@@ -56,6 +57,7 @@ export async function requireCreditApproval(
   const limitCurrency = getCurrency(party.currency);
   const debts = [
     ...(await getSubledgerBalances(context.db, ['receivable'], party.id)),
+    ...(await sumUnclearedCheques(context, party.id)),
     ...credits.map(({ amount }) => ({ amount, currency: currency.id })),
   ];
   const debt = sumBy(debts, (entry) => convertAmount(entry.amount, getCurrency(entry.currency), limitCurrency));
