@@ -3,3 +3,4 @@ export * from './labelSheet';
 export * from './page';
 export * from './reportPage';
 export * from './statementPage';
+export * from './tablePage';

@@ -7,7 +7,7 @@ import { createTestSession } from '../../../test/testShop';
 import { getFileName } from '../../platform';
 import { getReport } from '../reports';
 import { createDocumentPdf } from './receiptJobs';
-import { createReportPdf, createStatementPdf } from './tablePdfs';
+import { createReportPdf, createStatementPdf, createTablePdf } from './tablePdfs';
 
 const APRIL = { from: '2027-04-01', to: '2027-04-30' };
 const MARKUP_TEXT = '</title><script>"/../';
@@ -88,4 +88,12 @@ it('refuses a report of over 5,000 rows', async () => {
   const creation = createReportPdf(context, { ...report, rows: Array(5001).fill({ id: '', cells: {} }) });
 
   await expect(creation).rejects.toMatchObject({ code: 'tooManyPdfRows', parameters: { limit: '5,000' } });
+});
+
+it("escapes a table's cells", async () => {
+  const columns = [{ label: 'Item', kind: 'text' }];
+
+  const path = await createTablePdf(context, { title: 'Write-off', fields: [], columns, rows: [['<b>Tea']] });
+
+  expect(readFileSync(path, 'utf8')).toContain('<td class="text"><bdi>&lt;b&gt;Tea</bdi></td>');
 });

@@ -1,6 +1,6 @@
 import { BusinessRuleError, formatDecimal, getToday } from '../../domain';
 import type { Report, ReportRequest } from '../../domain/reports';
-import { buildReportPage, buildStatementPage } from '../../formats/html';
+import { buildReportPage, buildStatementPage, buildTablePage, type PrintableTable } from '../../formats/html';
 import { getStatementSummary, listStatementRows, type StatementRequest } from '../debts';
 import { listReportRows } from '../reports';
 import { getMasterRecord, type Cursor, type Page } from '../shared';
@@ -25,6 +25,12 @@ async function loadAllRows<Row>(loadPage: (cursor: Cursor | null) => Promise<Pag
     cursor = page.nextCursor;
   } while (cursor);
   return rows;
+}
+
+export async function createTablePdf(context: PrintContext, table: PrintableTable): Promise<string> {
+  checkRowLimit(table.rows);
+  const { letterhead, format } = await loadPageSetup(context);
+  return createPdf(context, buildTablePage({ ...table, letterhead, language: format.language }));
 }
 
 /** A paged report has no rows of its own, and needs the `request` that loads them. */

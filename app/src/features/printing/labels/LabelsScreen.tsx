@@ -72,13 +72,16 @@ function LabelsEditor({ source, candidates, media }: LabelsEditorProps): ReactEl
   const [{ preset, countByKey }, setChoices] = useState<CountChoices>({ preset: 'purchased', countByKey: {} });
   const [countsBaseUnits, setCountsBaseUnits] = useState(false);
   const [previewKey, setPreviewKey] = useState<string | null>(null);
-  const previewCandidate = candidates.find(({ key }) => key === previewKey) ?? candidates[0];
   const selections = candidates.map((candidate) => ({
     candidate,
     count:
       countByKey[candidate.key] ??
       Math.min(candidate.suggestedCounts[countsBaseUnits ? 'baseUnit' : 'purchasedUnit'], MAX_COUNT_BY_PRESET[preset]),
   }));
+  const previewCandidate =
+    candidates.find(({ key }) => key === previewKey) ??
+    selections.find(({ count }) => count > 0)?.candidate ??
+    candidates[0];
   const labelCount = sumBy(selections, ({ count }) => count);
   const job: Required<PrintJob> = {
     key: `labels:${source.id}`,
