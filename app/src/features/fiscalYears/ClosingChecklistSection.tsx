@@ -1,17 +1,14 @@
-import { getBackupStatus } from '@retail/core/services/backup';
 import type { ClosingChecklist } from '@retail/core/services/fiscalYears';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 export function ClosingChecklistSection({ checklist }: { checklist: ClosingChecklist }): ReactElement {
-  const { t } = useTranslation(['fiscalYears', 'backup']);
+  const { t } = useTranslation('fiscalYears');
   const navigation = useAppNavigation();
-  const { data: backupStatus } = useServiceQuery(getBackupStatus, undefined);
   const entries = Object.entries(checklist) as [keyof ClosingChecklist, number][];
   const pressHandlers: Partial<Record<keyof ClosingChecklist, () => void>> = {
     openShiftCount: () => navigation.navigate('ShiftHistory'),
@@ -19,21 +16,12 @@ export function ClosingChecklistSection({ checklist }: { checklist: ClosingCheck
     draftCount: () => navigation.navigate('PurchaseDrafts'),
     reviewCount: () => navigation.navigate('InvoiceScan'),
     openStocktakeCount: () => navigation.navigate('StockCount'),
+    dueExpenseCount: () => navigation.navigate('RecurringExpenses'),
     unsyncedDeviceCount: () => navigation.navigate('Sync'),
   };
   return (
     <Section title={t('checklist.title')}>
       <CardList>
-        {backupStatus?.hasPassword === false && (
-          <ListRow
-            icon="key-outline"
-            iconColor="error"
-            title={t('backup:password.set')}
-            subtitle={t('checklist.passwordHint')}
-            showsChevron
-            onPress={() => navigation.navigate('BackupPassword')}
-          />
-        )}
         {entries.map(([name, count]) => (
           <ListRow
             key={name}

@@ -1,10 +1,11 @@
 import { getFiscalYearDetail, reopenFiscalYear, type FiscalYearDetail } from '@retail/core/services/fiscalYears';
-import { compact } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
@@ -12,9 +13,10 @@ import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { TaskFooter } from '../backup/TaskFooter';
 import { ArchiveActions } from './ArchiveActions';
+import { CloseYearButton } from './CloseYearButton';
 import { ClosingChecklistSection } from './ClosingChecklistSection';
 import { FiscalYearRow } from './FiscalYearRow';
 import { useYearClosing } from './useYearClosing';
@@ -26,6 +28,7 @@ function FiscalYearContent({
   onArchiveWrite,
 }: FiscalYearDetail & { onArchiveWrite: () => void }): ReactElement {
   const { t } = useTranslation('fiscalYears');
+  const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const { task, closing, archiving } = useYearClosing(onArchiveWrite);
   const reopening = useCommand(reopenFiscalYear);
@@ -62,12 +65,16 @@ function FiscalYearContent({
   return (
     <Screen
       title={t('year', { name })}
-      footer={
-        year.isClosable && <Button icon="lock-outline" label={t('close')} onPress={() => void confirmClosing()} />
-      }
+      footer={year.isClosable && <CloseYearButton onPress={() => void confirmClosing()} />}
     >
       <CardList>
         <FiscalYearRow year={year} />
+        <ListRow
+          icon="chart-box-outline"
+          title={t('profit')}
+          showsChevron
+          onPress={() => navigation.navigate('Report', { name: 'profit-and-loss', range: pick(year, ['from', 'to']) })}
+        />
       </CardList>
       <Text color="secondaryText">{t(status === 'closed' ? 'closedMessage' : 'closingEffect')}</Text>
       {status === 'current' && <Banner message={t('notEnded')} />}

@@ -17,6 +17,16 @@ async function openFiscalYears() {
   await openSettingsEntry('Fiscal years');
 }
 
+/** Returns the function that lets the archive be written. */
+function pauseArchiving() {
+  const { files } = session.platform;
+  const { createDirectory } = files;
+  let resumeArchiving;
+  const resumption = new Promise((resolve) => (resumeArchiving = resolve));
+  files.createDirectory = (path) => resumption.then(() => createDirectory(path));
+  return resumeArchiving;
+}
+
 it('closes an ended year and offers its archive', async () => {
   await addAuditEvent(session, { businessDate: '2026-06-01' });
   await storeBackupPassword(session, BACKUP_PASSWORD);
@@ -27,6 +37,31 @@ it('closes an ended year and offers its archive', async () => {
   await pressButton('Close the year');
 
   expect(await screen.findByText('View the archive')).toBeVisible();
+});
+
+it('leaves the year open when its closing is cancelled', async () => {
+  await addAuditEvent(session, { businessDate: '2026-06-01' });
+  await storeBackupPassword(session, BACKUP_PASSWORD);
+  await openFiscalYears();
+  await pressButton('Fiscal year 2026');
+  const resumeArchiving = pauseArchiving();
+  await pressButton('Close the year');
+  await pressButton('Close the year');
+  await screen.findByText('Saving the archive');
+
+  await pressButton('Cancel');
+  resumeArchiving();
+
+  expect(await screen.findByText('Before you close')).toBeVisible();
+});
+
+it('asks for the backup password before a year can be closed', async () => {
+  await addAuditEvent(session, { businessDate: '2026-06-01' });
+  await openFiscalYears();
+
+  await pressButton('Fiscal year 2026');
+
+  expect(await screen.findByText(/set the password that protects its archive/)).toBeVisible();
 });
 
 it('reopens the last closed year', async () => {

@@ -1,6 +1,6 @@
 import { ApiError, createScanLine, createScanResponse } from '@retail/common/api';
 import { createInvoiceReview, listInvoiceReviews } from '@retail/core/services/invoiceReading';
-import { addItem, addParty } from '@retail/core/test/fixtures';
+import { addItem, addParty, addPurchase } from '@retail/core/test/fixtures';
 import { signInToFakeServer, THREE_LINE_SCAN } from '@retail/core/test/licenseFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
 import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
@@ -107,6 +107,36 @@ it('posts a credit note as a return', async () => {
   await pressButton('Continue anyway');
 
   expect(await screen.findByText(/Return M-D-1 saved/, TEXT_OPTIONS)).toBeOnTheScreen();
+});
+
+it('links a credit note to the purchase that the user chooses', async () => {
+  const session = await createAppSession();
+  const supplier = await addParty(session);
+  await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '5', unitPrice: '500' }], {
+    partyId: supplier.id,
+  });
+  await createInvoiceReview(session, {
+    isCreditNote: true,
+    supplier,
+    lines: [{ name: 'Water', quantity: '2', unitPrice: '500' }],
+  });
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Read an invoice');
+  await pressButton('Ali');
+
+  await pressButton('Return without a purchase');
+  await pressButton(/M-P-1/);
+
+  expect(await screen.findByText('Return against M-P-1', TEXT_OPTIONS)).toBeOnTheScreen();
+});
+
+it('deducts a returned line from the total', async () => {
+  await uploadInvoice(() => ({
+    ...THREE_LINE_SCAN,
+    returnedLines: [createScanLine({ name: 'Water', qty: 2, unitPrice: 500 })],
+  }));
+
+  expect(await screen.findByText('218,000', TEXT_OPTIONS)).toBeOnTheScreen();
 });
 
 it('offers the gallery when the camera is not allowed', async () => {

@@ -11,7 +11,7 @@ export const expenses = {
   },
   searchPlaceholder: 'البيان أو الباب أو الرقم',
   vatBreakdown: '{{net}} وضريبة {{vat}}',
-  categoryTotal: '{{name}} · {{total, ltr}}',
+  categoryTotal: '{{total, ltr}} · {{name}}',
   report: 'تقرير المصاريف',
   description: 'البيان',
   externalNumber: 'رقم الوصل',
@@ -38,7 +38,7 @@ export const expenses = {
     period: 'التكرار',
     periods: { monthly: 'شهري', weekly: 'أسبوعي' },
     nextDate: 'تاريخ الدفعة القادمة',
-    nextDateHint: 'إذا اخترت تاريخاً سابقاً تُسجَّل كل الدفعات منذ ذلك اليوم.',
+    nextDateHint: 'إذا اخترت اليوم أو تاريخاً سابقاً تُسجَّل الدفعات المستحقة عند الحفظ.',
     endDate: 'تاريخ آخر دفعة',
     endDateHint: 'اتركه فارغاً ليتكرر حتى تحذفه.',
     cashHint:

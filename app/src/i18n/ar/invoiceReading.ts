@@ -27,7 +27,7 @@ export const invoiceReading = {
   },
   review: {
     title: 'مراجعة الفاتورة',
-    creditNoteTitle: 'مراجعة إشعار دائن',
+    creditNoteTitle: 'إشعار دائن',
     returnedLines: 'السطور السالبة تُحفظ مرتجعاً يُخصم من هذا الشراء.',
     purchasedLines: 'السطور السالبة تُحفظ شراءً يُخصم من هذا المرتجع.',
     unlinkedCount_zero: 'كل السطور مربوطة بأصناف.',

@@ -11,7 +11,7 @@ export const expenses = {
   },
   searchPlaceholder: 'Description or number',
   vatBreakdown: '{{net}} plus {{vat}} VAT',
-  categoryTotal: '{{name}} · {{total, ltr}}',
+  categoryTotal: '{{total, ltr}} · {{name}}',
   report: 'Expense report',
   description: 'Description',
   externalNumber: 'Receipt number',
@@ -38,7 +38,7 @@ export const expenses = {
     period: 'Repeats',
     periods: { monthly: 'Monthly', weekly: 'Weekly' },
     nextDate: 'Next payment date',
-    nextDateHint: 'With an earlier date, every payment since then is recorded.',
+    nextDateHint: 'With today or an earlier date, saving records the payments that are due.',
     endDate: 'Last date',
     endDateHint: 'Leave it empty to repeat until you delete it.',
     cashHint:

@@ -25,6 +25,7 @@ export const fiscalYears = {
   openArchiveFile: 'Open an archive from a file',
   closingEffect:
     'Closing stops any change dated in this year and saves an archive of it. Cash, stock, debts and cheques carry forward, and the profit moves to retained earnings.',
+  profit: 'Profit and loss of this year',
   notEnded: 'You can close this year after its last day.',
   earlierYearOpen: 'Close the earlier year first.',
   checklist: {
@@ -34,10 +35,11 @@ export const fiscalYears = {
     draftCount: 'Purchase drafts',
     reviewCount: 'Supplier invoices awaiting review',
     openStocktakeCount: 'Unfinished stock count',
+    dueExpenseCount: 'Recurring expenses due in this year',
     unsyncedDeviceCount: 'Devices not synced since the year ended',
-    passwordHint: 'The archive is protected with it',
     incomplete: 'Some points are not finished. Whatever is posted later must be dated in an open year.',
   },
+  passwordHint: 'Before you close the year, set the password that protects its archive.',
   close: 'Close the year',
   closeTitle: 'Close {{name, ltr}}?',
   closeMessage: 'Nothing dated in this year can be added or voided until you reopen it.',

@@ -27,7 +27,7 @@ export const invoiceReading = {
   },
   review: {
     title: 'Review the invoice',
-    creditNoteTitle: 'Review the credit note',
+    creditNoteTitle: 'Credit note',
     returnedLines: 'The negative lines are saved as a return, which is deducted from this purchase.',
     purchasedLines: 'The negative lines are saved as a purchase, which is deducted from this return.',
     unlinkedCount_one: '{{count}} line needs an item.',

@@ -5,7 +5,19 @@ export const invoiceReading: GuideArticle = {
   screens: ['InvoiceScan', 'InvoiceReview'],
   ar: {
     title: 'قراءة فاتورة المورد بالكاميرا',
-    keywords: ['أصور', 'تصوير', 'صورة', 'سكان', 'ذكاء اصطناعي', 'يقرأ', 'يقرا', 'تلقائي', 'بدون كتابة', 'بي دي اف'],
+    keywords: [
+      'أصور',
+      'تصوير',
+      'صورة',
+      'سكان',
+      'ذكاء اصطناعي',
+      'يقرأ',
+      'يقرا',
+      'تلقائي',
+      'بدون كتابة',
+      'بي دي اف',
+      'إشعار دائن',
+    ],
     body: [
       'يقرأ التطبيق الأصناف والكميات والأسعار من صورة الفاتورة أو ملفها. تُرسل الفاتورة لتُقرأ عبر الإنترنت، وتحتاج إلى نسخة مفعّلة.',
       {
@@ -18,12 +30,13 @@ export const invoiceReading: GuideArticle = {
         ],
       },
       'يتذكر التطبيق ربط الأصناف لفواتير المورد القادمة. وما لم تكمله تجده تحت «بانتظار المراجعة». إن تعذّرت القراءة فأدخل الفاتورة من «شراء».',
+      'السطر السالب في الفاتورة يُحفظ مرتجعاً يُخصم منها، فتدفع الفرق فقط. والإشعار الدائن يُحفظ مرتجعاً من فاتورة الشراء التي يذكرها؛ فإن ظهر «مرتجع بلا فاتورة شراء» فاضغطه واخترها. وإن كان السطر خصماً والبضاعة باقية عندك فاضغط صنفه واختر «خصم فقط، بلا إرجاع بضاعة».',
       { access: 'للمالك والمدير، أو بصلاحيتي «قراءة الفواتير بالذكاء الاصطناعي» و«الشراء من الموردين».' },
     ],
   },
   en: {
     title: 'Reading a supplier’s invoice with the camera',
-    keywords: ['photo', 'picture', 'OCR', 'AI', 'scan invoice', 'automatic', 'without typing'],
+    keywords: ['photo', 'picture', 'OCR', 'AI', 'scan invoice', 'automatic', 'without typing', 'credit note', 'rebate'],
     body: [
       'The app reads items, quantities and prices from a photo or file of the invoice. The invoice is sent over the internet to be read, and you need the activated version.',
       {
@@ -36,6 +49,7 @@ export const invoiceReading: GuideArticle = {
         ],
       },
       'The app remembers your choices for that supplier’s next invoices. Unfinished ones wait under “Awaiting review”. If the invoice cannot be read, enter it in “Purchase”.',
+      'A negative line is saved as a return and deducted from the invoice, so you pay only the difference. A credit note is saved as a return against the purchase that it names; if it shows “Return without a purchase”, tap that and choose one. If a line is a discount and you keep the goods, tap its item and choose “A discount: no goods go back”.',
       {
         access: 'For the owner and managers, or with the permissions “Read invoices with AI” and “Buy from suppliers”.',
       },

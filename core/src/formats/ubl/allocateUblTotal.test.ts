@@ -77,6 +77,13 @@ it('keeps the total of a supplier who rounds VAT another way', () => {
   expect(calculatePostedTotals(buildInvoice([{ amount: 1003, vatRate: '15' }], [], 1)).total).toBe(1154);
 });
 
+it('charges no VAT on the rounding that a total includes', () => {
+  const invoice = buildInvoice([{ amount: 1000, vatRate: '15' }]);
+  const totals = { ...invoice.totals, taxInclusiveAmount: '12', roundingAmount: '0.5' };
+
+  expect(calculatePostedTotals({ ...invoice, totals })).toEqual({ total: 1200, vat: 150 });
+});
+
 it('imports a negative invoice as a return', () => {
   expect(allocateUblTotal(buildInvoice([{ amount: -1000, vatRate: '15' }]), CURRENCY)).toMatchObject({
     isReturn: true,

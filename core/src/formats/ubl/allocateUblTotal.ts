@@ -122,7 +122,8 @@ function calculateGrossByRate(
     if (isRoundingResidue) grossByRate.delete(vatRate);
   }
   const untaxedCharges = total - sumBy([...grossByRate], ([, gross]) => gross);
-  if (untaxedCharges > tolerance) addGross('0', untaxedCharges);
+  // A total can include its own rounding, which has no VAT either.
+  if (untaxedCharges > invoice.lines.length + 1) addGross('0', untaxedCharges);
   return grossByRate;
 }
 

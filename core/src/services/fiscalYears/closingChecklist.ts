@@ -1,4 +1,5 @@
 import { addCalendarDays, fromIsoDate, getLocalDateTime, type IsoDate } from '../../domain';
+import { listRecurringExpenses } from '../expenses';
 import { listInvoiceReviews } from '../invoiceReading';
 import { listPurchaseDrafts } from '../purchases';
 import { listHeldSales } from '../sales';
@@ -13,6 +14,7 @@ export interface ClosingChecklist {
   draftCount: number;
   reviewCount: number;
   openStocktakeCount: number;
+  dueExpenseCount: number;
   unsyncedDeviceCount: number;
 }
 
@@ -34,6 +36,8 @@ export async function getClosingChecklist(session: Session, endDate: IsoDate): P
     draftCount: (await listPurchaseDrafts(session, {})).length,
     reviewCount: (await listInvoiceReviews(session)).length,
     openStocktakeCount: (await findCountProgress(session)) ? 1 : 0,
+    dueExpenseCount: (await listRecurringExpenses(session)).filter(({ nextDate }) => nextDate && nextDate <= endDate)
+      .length,
     unsyncedDeviceCount: (await listUnsyncedDevices(session, { since: yearEndedAt })).length,
   };
 }

@@ -11,18 +11,22 @@ export interface CreditNoteReference extends Pick<InvoiceReview, 'creditedPurcha
   draft: Pick<InvoiceReview['draft'], 'partyId' | 'currency'>;
 }
 
-/** Suppliers restart their numbers, so the latest purchase wins. */
-async function findReferencedId(db: Db, { source, draft }: CreditNoteReference): Promise<string | undefined> {
-  if (source.referencedNumber === null) return undefined;
-  const row = await db
-    .selectFrom('documents')
-    .select('id')
-    .where('externalNumber', '=', sql<string>`${normalizeDigits(source.referencedNumber)} COLLATE NOCASE`)
-    // The unary plus keeps SQLite on the index of `externalNumber`.
-    .where(sql<boolean>`+partyId IS ${draft.partyId || null} AND +type = 'purchase' AND status = 'effective'`)
-    .orderBy(sql`+businessDate`, 'desc')
-    .executeTakeFirst();
-  return row?.id;
+/** The effective document with a supplier's number. Suppliers restart their numbers, so the latest one wins. */
+export function findSupplierDocument(
+  db: Db,
+  type: 'purchase' | 'purchaseReturn',
+  { partyId, externalNumber }: Pick<InvoiceReview['draft'], 'partyId' | 'externalNumber'>,
+): Promise<Pick<DocumentOf<'purchase'>, 'id' | 'number'> | undefined> {
+  return (
+    db
+      .selectFrom('documents')
+      .select(['id', 'number'])
+      .where('externalNumber', '=', sql<string>`${normalizeDigits(externalNumber)} COLLATE NOCASE`)
+      // The unary plus keeps SQLite on the index of `externalNumber`.
+      .where(sql<boolean>`+partyId IS ${partyId || null} AND +type = ${type} AND status = 'effective'`)
+      .orderBy(sql`+businessDate`, 'desc')
+      .executeTakeFirst()
+  );
 }
 
 /** An effective purchase from the review's supplier in its currency, or null. */
@@ -30,7 +34,8 @@ export async function loadCreditedPurchase(
   db: Db,
   review: CreditNoteReference,
 ): Promise<DocumentOf<'purchase'> | null> {
-  const id = review.creditedPurchaseId ?? (await findReferencedId(db, review));
+  const reference = { partyId: review.draft.partyId, externalNumber: review.source.referencedNumber ?? '' };
+  const id = review.creditedPurchaseId ?? (await findSupplierDocument(db, 'purchase', reference))?.id;
   const stored = id ? await findDocument(db, id, ['purchase']) : null;
   if (stored?.status !== 'effective') return null;
   const { party, currency } = stored.document;

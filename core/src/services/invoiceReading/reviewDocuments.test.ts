@@ -79,7 +79,7 @@ describe('an invoice with a returned line', () => {
   });
 
   it('posts no purchase when the return is refused', async () => {
-    const review = await openLinkedReview(session, INVOICE);
+    const review = editDraft(await openLinkedReview(session, INVOICE), onCredit);
 
     await expect(postReviewedPurchase(session, review)).rejects.toMatchObject({ code: 'returnWithoutInvoice' });
 
@@ -201,6 +201,14 @@ describe('a credit note', () => {
     expect((await postReviewedCreditNote(session, { ...review, creditedPurchaseId: purchase.id })).source.number).toBe(
       'M-P-2',
     );
+  });
+
+  it('asks before it is posted a second time', async () => {
+    await postCreditNote([SOAP_LINE], { number: 'CN-1' });
+
+    await expect(
+      postReviewedCreditNote(session, await openCreditNote([SOAP_LINE], { number: 'CN-1' })),
+    ).rejects.toMatchObject({ code: 'supplierNumberRepeated', parameters: { number: 'M-D-1' } });
   });
 
   it('is not linked to a voided purchase', async () => {

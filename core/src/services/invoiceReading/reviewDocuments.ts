@@ -1,8 +1,8 @@
 import { BusinessRuleError, toMajorUnits, type DocumentOf } from '../../domain';
 import { hasReversedLines, type InvoiceReview } from '../../domain/invoiceReading';
 import { purchaseInputSchema, writePurchase, type ParsedPurchaseInput } from '../purchases';
-import { createId, parseInput, type CommandContext } from '../shared';
-import { loadCreditedPurchase } from './creditedPurchase';
+import { createId, parseInput, requireConfirmation, type CommandContext } from '../shared';
+import { findSupplierDocument, loadCreditedPurchase } from './creditedPurchase';
 import { prepareSupplierReturn, writeSupplierReturn, type SupplierReturnInput } from './supplierReturn';
 
 // The main lines and the reversed lines of a review are two documents, which offset each other on the supplier's account.
@@ -75,6 +75,11 @@ export async function writeReviewedCreditNote(
   context: CommandContext,
   review: InvoiceReview,
 ): Promise<ReviewDocument<'purchaseReturn'>> {
+  const { externalNumber } = review.draft;
+  const previous = await findSupplierDocument(context.db, 'purchaseReturn', review.draft);
+  if (previous)
+    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
+
   const creditedPurchase = await loadCreditedPurchase(context.db, review);
   const originalRate = creditedPurchase && { exchangeRate: creditedPurchase.exchangeRate };
   const offsetPurchase = hasReversedLines(review)

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addAccountOpening } from '../../../test/accountFixtures';
 import { addCurrency, addItem, addParty, addUser, readBatches, runApproved } from '../../../test/fixtures';
 import { linkLines, openLinkedReview, openReview, RICE_LINE } from '../../../test/reviewFixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -18,7 +19,9 @@ const CARTON = { id: 'carton', name: 'كرتون', factor: '12' };
 const SAUDI_SHOP = { baseCurrency: 'SAR', vatRate: '15' } as const;
 
 async function postInvoice(session, invoice: Partial<SupplierInvoiceInput>) {
-  return postReviewedPurchase(session, await openLinkedReview(session, invoice));
+  const review = await openLinkedReview(session, invoice);
+  await addAccountOpening(session, { amount: '10000000', currency: review.draft.currency });
+  return postReviewedPurchase(session, review);
 }
 
 describe('item matching', () => {
@@ -121,7 +124,7 @@ describe('supplier matching', () => {
     const session = await createTestSession();
     const party = await addParty(session, { name: 'Abu Ali' });
     const review = await openLinkedReview(session, { supplier: { name: 'Tigris Foods' } });
-    await postReviewedPurchase(session, { ...review, draft: { ...review.draft, partyId: party.id } });
+    await runApproved(postReviewedPurchase, session, { ...review, draft: { ...review.draft, partyId: party.id } });
 
     expect((await openReview(session, { supplier: { name: 'TIGRIS FOODS' } })).draft.partyId).toBe(party.id);
   });
@@ -266,7 +269,7 @@ describe('saving', () => {
   it('posts a repeated review once', async () => {
     const session = await createTestSession();
     const review = await openLinkedReview(session);
-    await postReviewedPurchase(session, review);
+    await runApproved(postReviewedPurchase, session, review);
 
     expect((await postReviewedPurchase(session, review)).number).toBe('M-P-1');
   });
@@ -274,7 +277,7 @@ describe('saving', () => {
   it('ignores an autosave that arrives after posting', async () => {
     const session = await createTestSession();
     const review = await openLinkedReview(session);
-    await postReviewedPurchase(session, review);
+    await runApproved(postReviewedPurchase, session, review);
 
     await autosaveInvoiceReview(session, review);
 

@@ -109,10 +109,13 @@ async function settleWithPurchases(
 ): Promise<Settlement> {
   const currency = { ...terms.currency, exchangeRate: fields.exchangeRate };
   const currencies = { currency, refundCurrency: currency, baseCurrency: terms.baseCurrency };
-  const offsetDebt = offsetPurchase ? await getOpenItem(db, offsetPurchase) : undefined;
-  const offsets = settleReturn({ ...fields, ...currencies, debt: offsetDebt, method: 'credit' }).credits.filter(
-    ({ openItemId }) => openItemId,
-  );
+  const { credits: offsets } = settleReturn({
+    ...currencies,
+    total: Math.min(fields.total, offsetPurchase?.total ?? 0),
+    baseTotal: Math.min(fields.baseTotal, offsetPurchase?.baseTotal ?? 0),
+    debt: offsetPurchase ? await getOpenItem(db, offsetPurchase) : undefined,
+    method: 'credit',
+  });
   const settlement = settleReturn({
     ...currencies,
     total: fields.total - sumBy(offsets, ({ amount }) => amount),

@@ -57,6 +57,7 @@ function LineChoicesSheet({ editor, lineIndex }: { editor: ReviewEditor; lineInd
         <ListRow
           icon="magnify"
           title={t(item ? 'line.relink' : 'line.link')}
+          subtitle={item?.name}
           onPress={() => setItemSheet({ type: 'search', lineIndex })}
         />
         {canCreateItems && (
