@@ -80,6 +80,17 @@ describe("keys in a line's quantity", () => {
   });
 });
 
+it('links an unknown barcode to a unit of an existing item and adds that unit', async () => {
+  await openSaleScreen();
+  await submitSearch('33333');
+
+  await pressButton('Link to an existing item');
+  await pressButton('Water');
+  await pressButton('carton');
+
+  await expectVisibleText('carton × 12,000');
+});
+
 it('keeps a submitted name as a search', async () => {
   await openSaleScreen();
 

@@ -3,27 +3,26 @@ import { isLikelyBarcode } from '@retail/core/domain/items';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { SearchInput } from '../../components/SearchInput';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePermission } from '../../hooks/useSession';
 import { ScannerPanel } from '../scanning/ScannerPanel';
 import { useScannerInput } from '../scanning/useScannerInput';
 import { AmbiguousBarcodeSheet } from './AmbiguousBarcodeSheet';
 import { ItemGrid } from './ItemGrid';
 import { ItemList } from './ItemList';
-import { buildItemSelection } from './itemSelection';
+import { buildItemSelection, type FoundItem } from './itemSelection';
 import { QuickItemSheet } from './QuickItemSheet';
 import { useScanQueue } from './useScanQueue';
 import { useSearchText } from './useSearchText';
 
 export type { ItemSelection };
-
-const MIN_FULL_PLACEHOLDER_WIDTH = 350;
 
 export interface ItemFinderHandle {
   enqueueScan: (text: string) => void;
@@ -31,7 +30,7 @@ export interface ItemFinderHandle {
 
 export interface ItemFinderProps {
   ref?: Ref<ItemFinderHandle>;
-  onSelect: (selection: ItemSelection) => void;
+  onSelect: (selection: FoundItem) => void;
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
   children: ReactNode;
   priceTier?: PriceTier;
@@ -48,8 +47,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const { t } = useTranslation(['items', 'scanning', 'common']);
   const { showToast } = useDialogs();
   const canCreate = usePermission('items.manage');
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const hasSheet = !!props.isPaused || newItemName !== null;

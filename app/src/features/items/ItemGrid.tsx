@@ -4,7 +4,7 @@ import type { ItemSelection } from '@retail/core/services/scanning';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
@@ -30,6 +30,7 @@ export function ItemGrid({ onSelect, priceTier = 'retail' }: ItemGridProps): Rea
   const { formatListPrice, formatBaseQuantity } = useItemFormat();
   const [groupId, setGroupId] = useState<string | null>(null);
   const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const query = usePagedQuery(searchItems, { groupId });
 
   return (
@@ -39,7 +40,7 @@ export function ItemGrid({ onSelect, priceTier = 'retail' }: ItemGridProps): Rea
         <FlashList
           key={groupId}
           data={query.data}
-          numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TILE_WIDTH))}
+          numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / (MIN_TILE_WIDTH * fontScale)))}
           keyExtractor={({ item }) => item.id}
           renderItem={({ item: { item, quantityThousandths } }) => (
             <Card style={styles.tile} onPress={() => onSelect(buildItemSelection(item))}>

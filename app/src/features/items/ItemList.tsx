@@ -1,7 +1,7 @@
 import type { Item, PriceTier } from '@retail/core/domain';
 import { isLikelyBarcode } from '@retail/core/domain/items';
 import { searchItems, type ItemSearch, type StockedItem } from '@retail/core/services/items';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -28,18 +28,26 @@ interface ItemListProps {
   onSelect: (item: Item) => void;
   /** Offered below the results, unless they already contain the searched barcode. */
   onCreate?: () => void;
+  /** Shown while there are no items. */
+  emptyAction?: ReactNode;
 }
 
-export function ItemList({ search, priceTier = 'retail', onSelect, onCreate }: ItemListProps): ReactElement {
+export function ItemList({
+  search,
+  priceTier = 'retail',
+  onSelect,
+  onCreate,
+  emptyAction,
+}: ItemListProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
-  const { formatItemQuantity, formatListPrice } = useItemFormat();
+  const { formatBaseQuantity, formatItemQuantity, formatListPrice } = useItemFormat();
   const query = usePagedQuery(searchItems, search);
   const hasBarcodeMatch = isLikelyBarcode(search.searchText ?? '') && query.data?.length !== 0;
   return (
     <PagedList
       query={query}
       getKey={({ item }) => item.id}
-      renderRow={({ item, quantityThousandths }) => (
+      renderRow={({ item, quantityThousandths, expiredThousandths }) => (
         <ListRow
           title={item.name}
           boldTitle
@@ -48,6 +56,12 @@ export function ItemList({ search, priceTier = 'retail', onSelect, onCreate }: I
           onPress={() => onSelect(item)}
         >
           <ItemStatusBadge item={item} quantityThousandths={quantityThousandths} />
+          {expiredThousandths > 0 && (
+            <Badge
+              tone="error"
+              label={t('expiredQuantity', { quantity: formatBaseQuantity(item, expiredThousandths) })}
+            />
+          )}
         </ListRow>
       )}
       footer={
@@ -57,7 +71,9 @@ export function ItemList({ search, priceTier = 'retail', onSelect, onCreate }: I
         search.searchText || search.excludeActive ? (
           <EmptyState icon="magnify" title={t('common:noResults')} />
         ) : (
-          <EmptyState icon="package-variant" title={t('emptyTitle')} message={t('emptyMessage')} />
+          <EmptyState icon="package-variant" title={t('emptyTitle')} message={t('emptyMessage')}>
+            {emptyAction}
+          </EmptyState>
         )
       }
     />

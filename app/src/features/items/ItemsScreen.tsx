@@ -18,8 +18,9 @@ import { GroupChips } from './GroupChips';
 import { ItemList } from './ItemList';
 
 export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement {
-  const { t } = useTranslation(['items', 'scanning']);
+  const { t } = useTranslation(['items', 'scanning', 'spreadsheets']);
   const canManage = usePermission('items.manage');
+  const canImport = usePermission('files.exchange') && canManage;
   const [searchText, setSearchText] = useState('');
   const [groupId, setGroupId] = useState<string | null>(null);
   const [showsInactive, setShowsInactive] = useState(false);
@@ -31,6 +32,10 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
       if (isUnique) navigation.navigate('ItemDetail', { itemId: selection.item.id });
     },
   });
+
+  function openImport(): void {
+    navigation.navigate('ImportExport');
+  }
 
   const menu = (
     <ActionMenu
@@ -45,6 +50,7 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
           icon: 'percent-outline',
           onPress: () => navigation.navigate('BulkPriceChange', { groupId }),
         },
+        canImport && { label: t('spreadsheets:items.import'), icon: 'file-excel-outline', onPress: openImport },
         { label: t('inactiveItems'), icon: 'archive-outline', onPress: () => setShowsInactive(true) },
       ]}
     />
@@ -89,6 +95,16 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
           excludeActive: showsInactive,
         }}
         onSelect={({ id }) => navigation.navigate('ItemDetail', { itemId: id })}
+        emptyAction={
+          canImport && (
+            <Button
+              variant="text"
+              icon="file-excel-outline"
+              label={t('spreadsheets:items.import')}
+              onPress={openImport}
+            />
+          )
+        }
       />
       {isScanning ? (
         <ScannerSheet onScan={scanLookup.runCommand} onDismiss={() => setIsScanning(false)} />

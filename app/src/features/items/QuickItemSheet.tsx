@@ -1,17 +1,19 @@
 import type { Item } from '@retail/core/domain';
 import { saveItem } from '@retail/core/services/items';
 import type { ScanResult } from '@retail/core/services/scanning';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { AmountField } from '../../components/form/AmountField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, TextField } from '../../components/form/TextField';
+import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
 import { TaxClassField } from './form/TaxClassField';
+import { LinkBarcodeSheet } from './LinkBarcodeSheet';
 
 interface QuickItemSheetProps {
   name?: string;
@@ -26,6 +28,7 @@ interface QuickItemSheetProps {
 export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
   const { name = '', scan, asksOpeningQuantity, onSave, onCancel } = props;
   const { t } = useTranslation(['items', 'scanning', 'common']);
+  const [isLinking, setIsLinking] = useState(false);
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(saveItem, {
     defaultValues: {
       id: useNewId(),
@@ -39,13 +42,25 @@ export function QuickItemSheet(props: QuickItemSheetProps): ReactElement {
     onSuccess: onSave,
   });
 
+  if (scan && isLinking)
+    return <LinkBarcodeSheet barcode={scan.barcode} onSave={onSave} onDismiss={() => setIsLinking(false)} />;
   return (
     <Sheet
       title={t('newItem')}
       onDismiss={() => confirmDiscard(onCancel)}
       footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
-      {scan && <Text color="secondaryText">{t('unknownBarcode', { barcode: scan.barcode })}</Text>}
+      {scan && (
+        <Column align="flex-start">
+          <Text color="secondaryText">{t('unknownBarcode', { barcode: scan.barcode })}</Text>
+          <Button
+            variant="text"
+            icon="link-variant"
+            label={t('linkBarcode.action')}
+            onPress={() => setIsLinking(true)}
+          />
+        </Column>
+      )}
       <TextField control={control} name="name" label={t('common:name')} autoFocus={name === ''} rejectsScans />
       <FieldRow>
         <AmountField control={control} name="retailPrice" label={t('retailPrice')} autoFocus={name !== ''} />

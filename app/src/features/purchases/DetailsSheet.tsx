@@ -14,13 +14,12 @@ import { useDraftFieldsForm } from './useSheetForm';
 
 export function DetailsSheet({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
-  const { getCurrency, getWarehouseName } = useFormat();
+  const { getWarehouseName } = useFormat();
   const formatRate = useRateFormat();
   const { warehouses, baseCurrency } = useSessionState();
   const form = useDraftFieldsForm(editor);
   const { control } = form;
-  const { draft } = editor;
-  const currentRate = getCurrency(draft.currency).exchangeRate;
+  const { draft, defaultRate } = editor;
 
   return (
     <FormSheet title={t('details.title')} editor={editor} form={form}>
@@ -43,9 +42,9 @@ export function DetailsSheet({ editor }: { editor: PurchaseEditor }): ReactEleme
       {draft.currency !== baseCurrency.id && (
         <SwitchRow
           label={t('details.ownRate')}
-          hint={t('details.currentRate', { rate: formatRate(draft.currency, currentRate) })}
+          hint={t('details.defaultRate', { rate: formatRate(draft.currency, defaultRate) })}
           value={draft.exchangeRate !== null}
-          onChange={(hasOwnRate) => form.setValue('exchangeRate', hasOwnRate ? currentRate : null)}
+          onChange={(hasOwnRate) => form.setValue('exchangeRate', hasOwnRate ? defaultRate : null)}
         />
       )}
       {draft.exchangeRate && <ExchangeRateFields form={form} currency={draft.currency} />}

@@ -113,6 +113,7 @@ function LineForm({
       {!item.isService && (
         <>
           <FieldRow>
+            <NumberField control={control} name="bonusQuantity" label={t('line.bonusQuantity')} unit={unit?.name} />
             <TextField
               control={control}
               name="lotNumber"
@@ -121,7 +122,6 @@ function LineForm({
               autoCapitalize="characters"
               autoCorrect={false}
             />
-            <NumberField control={control} name="bonusQuantity" label={t('line.bonusQuantity')} unit={unit?.name} />
           </FieldRow>
           <DateField control={control} name="expiryDate" label={t('common:expiryDate')} hint={t('line.expiryHint')} />
         </>

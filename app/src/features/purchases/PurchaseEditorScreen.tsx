@@ -11,7 +11,6 @@ import { EditorSheets } from './EditorSheets';
 import { PaymentSheet } from './PaymentSheet';
 import { PurchaseFooter } from './PurchaseFooter';
 import { PurchaseLines } from './PurchaseLines';
-import { TermsChips } from './TermsChips';
 import { usePurchaseActions } from './usePurchaseActions';
 import { usePurchaseEditor } from './usePurchaseEditor';
 
@@ -37,7 +36,6 @@ export function PurchaseEditorScreen({ initialDraft, onOpen, onPosted }: Purchas
     >
       {hasAutosaveFailed && <Banner tone="error" message={t('autosaveFailed')} />}
       <ItemFinder onSelect={actions.addSelection} asksOpeningQuantity={false} isPaused={editor.sheet !== null}>
-        <TermsChips editor={editor} />
         <PurchaseLines editor={editor} />
       </ItemFinder>
       <EditorSheets

@@ -33,20 +33,20 @@ export function PurchaseFooter({ editor, label, onPress, children }: PurchaseFoo
   return (
     <>
       {hasLines && (
-        <Row wrap justify="space-between" style={styles.row}>
-          <Touchable onPress={() => editor.openSheet('totals')} style={styles.summary}>
-            <Text variant="caption" color={totalsError ? 'error' : 'secondaryText'}>
-              {totalsError?.message ??
-                compact([t('lineCount', { count: draft.lines.length }), ...adjustmentTexts]).join(' · ')}
-            </Text>
+        <Touchable onPress={() => editor.openSheet('totals')} style={styles.summary}>
+          <Text variant="caption" color={totalsError ? 'error' : 'secondaryText'}>
+            {totalsError?.message ??
+              compact([t('lineCount', { count: draft.lines.length }), ...adjustmentTexts]).join(' · ')}
+          </Text>
+          <Row wrap justify="space-between" style={styles.row}>
             <Text variant="label" color="primary" bold>
               {t('totals.title')}
             </Text>
-          </Touchable>
-          {totals && (
-            <Figure value={formatAmount(totals.total, draft.currency)} unit={getCurrencySymbol(draft.currency)} />
-          )}
-        </Row>
+            {totals && (
+              <Figure value={formatAmount(totals.total, draft.currency)} unit={getCurrencySymbol(draft.currency)} />
+            )}
+          </Row>
+        </Touchable>
       )}
       <Row>
         <Button grow label={label} onPress={onPress} disabled={!hasLines} />
@@ -58,5 +58,5 @@ export function PurchaseFooter({ editor, label, onPress, children }: PurchaseFoo
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  summary: { flexGrow: 1, flexBasis: 110, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  summary: { minHeight: MIN_TOUCH_SIZE },
 });

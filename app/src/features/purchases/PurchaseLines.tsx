@@ -15,6 +15,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { ExpiryBadge } from '../items/ExpiryBadge';
 import { findErrorSheet } from './editorState';
+import { TermsChips } from './TermsChips';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface LineRowProps {
@@ -78,7 +79,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   );
 });
 
-/** The draft's lines, last added first. */
+/** The draft's terms, then its lines, last added first. */
 export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation('purchases');
   const { draft, itemById, totals, openSheet } = editor;
@@ -89,6 +90,7 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
   return (
     <VirtualList
       rows={[...draft.lines.entries()].reverse()}
+      header={<TermsChips editor={editor} />}
       getKey={([lineIndex]) => String(lineIndex)}
       renderRow={([lineIndex, line]) => (
         <LineRow

@@ -63,7 +63,9 @@ export function SellingPriceFields({
     const cost = findUnitCost(unit);
     const percent = cost && calculateMarginPercent(getListPrice(repricedItem, unit, priceTier), cost);
     if (!percent) return undefined;
-    return percent.startsWith('-') ? t('sellingPrices.belowCost') : t('sellingPrices.margin', { percent });
+    return percent.startsWith('-')
+      ? t('sellingPrices.belowCost')
+      : t('sellingPrices.margin', { percent: `${percent}%` });
   }
 
   function renderUnit(unit: ItemUnit, unitIndex: number): ReactElement {

@@ -1,4 +1,4 @@
-import type { Item } from '@retail/core/domain';
+import { parseDateText, type ExchangeRate, type Item } from '@retail/core/domain';
 import {
   buildDraftTerms,
   calculateDraftTotals,
@@ -6,12 +6,14 @@ import {
   type DraftTotals,
   type PurchaseDraft,
 } from '@retail/core/domain/purchases';
+import { getHistoricalRate } from '@retail/core/services/currencies';
 import { getItems } from '@retail/core/services/items';
 import { compact, difference, uniq } from 'es-toolkit';
 import { useCallback, useMemo, useReducer, type Dispatch } from 'react';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useErrorMessages, type ErrorMessage } from '../../i18n/useErrorMessage';
+import { useFormat } from '../../i18n/useFormat';
 import {
   createEditorState,
   reduceEditorState,
@@ -22,6 +24,8 @@ import {
 
 export interface PurchaseEditor extends EditorState {
   terms: DraftTerms;
+  /** The rate of the draft's currency on its date, which applies unless the draft has its own. */
+  defaultRate: ExchangeRate;
   itemById: ReadonlyMap<string, Item>;
   /** True until the items of a restored draft, which decide its VAT, have loaded. */
   isLoading: boolean;
@@ -34,6 +38,12 @@ export interface PurchaseEditor extends EditorState {
 }
 
 const NO_ITEMS: Item[] = [];
+
+function useDefaultRate({ currency, businessDate }: PurchaseDraft): ExchangeRate {
+  const { exchangeRate: currentRate } = useFormat().getCurrency(currency);
+  const date = parseDateText(businessDate) ?? '';
+  return useServiceQuery(getHistoricalRate, { currency, date }, { enabled: date !== '' }).data ?? currentRate;
+}
 
 /** Adds the items and totals to an editor's state. A line can have one of `unsavedItems`, or no item yet. */
 export function useDerivedEditor(
@@ -54,7 +64,11 @@ export function useDerivedEditor(
     () => new Map([...(items ?? []), ...unsavedItems].map((item) => [item.id, item])),
     [items, unsavedItems],
   );
-  const terms = useMemo(() => buildDraftTerms(draft, sessionState), [draft, sessionState]);
+  const defaultRate = useDefaultRate(draft);
+  const terms = useMemo(
+    () => buildDraftTerms({ ...draft, exchangeRate: draft.exchangeRate ?? defaultRate }, sessionState),
+    [draft, defaultRate, sessionState],
+  );
   const { totals, error } = useMemo(() => calculateDraftTotals(draft, terms, itemById), [draft, terms, itemById]);
 
   const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), [dispatch]);
@@ -65,6 +79,7 @@ export function useDerivedEditor(
   return {
     ...state,
     terms,
+    defaultRate,
     itemById,
     isLoading: !items && itemIds.length > 0,
     totals,

@@ -13,6 +13,7 @@ import { chunk, uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateField';
@@ -21,6 +22,7 @@ import { NumberField, TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { ExpiryBadge } from '../items/ExpiryBadge';
 import { useStockFormat } from './useStockFormat';
 
 const EMPTY_BATCH: BatchQuantity = { ...UNTRACKED_BATCH, quantityThousandths: 0 };
@@ -34,27 +36,47 @@ export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatc
   );
 }
 
-function BatchTotal({ item, batchIndex }: { item: Item; batchIndex: number }): ReactElement {
-  const { t } = useTranslation('stock');
+interface BatchTotalProps {
+  item: Item;
+  batchIndex: number;
+  /** The quantity that the entry replaces, if it is a count. */
+  recordedThousandths?: number;
+}
+
+function BatchTotal({ item, batchIndex, recordedThousandths }: BatchTotalProps): ReactElement {
+  const { t } = useTranslation('stock', { keyPrefix: 'batches' });
   const { formatStock } = useStockFormat();
   const { control } = useFormContext<ItemBatchesInput>();
-  const quantities = useWatch({ control, name: 'batches' })[batchIndex]?.quantities ?? [];
+  const total = previewEntryQuantity(item, useWatch({ control, name: 'batches' })[batchIndex]?.quantities ?? []);
+  const difference = total - (recordedThousandths ?? total);
+  const unitName = item.units[0].name;
   return (
-    <Text color="primary" bold>
-      {t('batches.total', { quantity: formatStock(previewEntryQuantity(item, quantities), item.units[0].name) })}
-    </Text>
+    <Row wrap justify="space-between">
+      {item.units.length > 1 && (
+        <Text color="primary" bold>
+          {t('total', { quantity: formatStock(total, unitName) })}
+        </Text>
+      )}
+      {difference !== 0 && (
+        <Badge
+          tone={difference < 0 ? 'error' : 'warning'}
+          label={t(difference < 0 ? 'shortage' : 'surplus', { quantity: formatStock(Math.abs(difference), unitName) })}
+        />
+      )}
+    </Row>
   );
 }
 
 interface BatchFieldsProps {
   stock: WarehouseStock;
-  allowsNewBatches?: boolean;
+  /** The quantities replace the stock instead of leaving it, so batches can be added and differences are shown. */
+  isCount?: boolean;
   /** The batch whose first quantity takes the focus. */
   focusedBatchIndex?: number;
 }
 
 /** The `batches` field of the surrounding `FormProvider`: a card for each batch, with a quantity for each unit. */
-export function BatchFields({ stock, allowsNewBatches, focusedBatchIndex }: BatchFieldsProps): ReactElement {
+export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatBatch, formatStock } = useStockFormat();
   const { control } = useFormContext<ItemBatchesInput>();
@@ -71,6 +93,7 @@ export function BatchFields({ stock, allowsNewBatches, focusedBatchIndex }: Batc
           <Text variant="caption" color="secondaryText">
             {t('batches.recorded', { quantity: formatStock(batch.quantityThousandths, item.units[0].name) })}
           </Text>
+          <ExpiryBadge expiryDate={batch.expiryDate} />
         </Column>
       );
     }
@@ -110,7 +133,11 @@ export function BatchFields({ stock, allowsNewBatches, focusedBatchIndex }: Batc
               ))}
             </FieldRow>
           ))}
-          {item.units.length > 1 && <BatchTotal item={item} batchIndex={batchIndex} />}
+          <BatchTotal
+            item={item}
+            batchIndex={batchIndex}
+            recordedThousandths={isCount ? batches[batchIndex]?.quantityThousandths : undefined}
+          />
           {batchIndex >= batches.length && (
             <>
               <TextField
@@ -126,7 +153,7 @@ export function BatchFields({ stock, allowsNewBatches, focusedBatchIndex }: Batc
           )}
         </Card>
       ))}
-      {allowsNewBatches && (
+      {isCount && (
         <Button
           variant="text"
           icon="plus"

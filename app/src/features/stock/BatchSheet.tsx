@@ -14,7 +14,7 @@ interface BatchSheetProps<Result> {
   initialBatches: BatchQuantity[];
   /** Takes the focus instead of the first batch. */
   scannedBatch?: BatchIdentity | null;
-  allowsNewBatches?: boolean;
+  isCount?: boolean;
   command: CommandFunction<ItemBatchesInput, Result>;
   submitLabel: string;
   /** `onDismiss` is called after it. */
@@ -44,11 +44,7 @@ export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement
     >
       {props.children}
       <FormProvider {...form}>
-        <BatchFields
-          stock={stock}
-          allowsNewBatches={props.allowsNewBatches}
-          focusedBatchIndex={Math.max(scannedIndex, 0)}
-        />
+        <BatchFields stock={stock} isCount={props.isCount} focusedBatchIndex={Math.max(scannedIndex, 0)} />
       </FormProvider>
     </Sheet>
   );

@@ -68,7 +68,7 @@ function OpeningStockForm({ source, defaults, onWarehouseChange }: OpeningStockF
         hint={t('opening.costHint')}
       />
       <FormProvider {...form}>
-        <BatchFields stock={stock} allowsNewBatches />
+        <BatchFields stock={stock} isCount />
       </FormProvider>
     </Screen>
   );

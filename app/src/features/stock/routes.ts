@@ -18,7 +18,8 @@ export type StockRoutes = {
   StockOperations: undefined;
   /** `sourceDocumentId` is a voided opening stock to reissue. `warehouseId` defaults to the device's. */
   OpeningStock: { itemId: string; warehouseId?: string; sourceDocumentId?: string };
-  StockCount: undefined;
+  /** The count opens with the sheet of `itemId`. */
+  StockCount: { itemId: string } | undefined;
   CountReview: undefined;
   StockTransfer: OutboundParameters;
   WriteOff: OutboundParameters;

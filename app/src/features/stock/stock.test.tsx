@@ -41,6 +41,15 @@ async function openAlertList(session, name: string) {
   await pressButton(name);
 }
 
+async function openItemAction(session, name: string) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Items');
+  await pressButton('Water');
+  await screen.findByLabelText('Edit');
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
 async function enterOutboundLine(unitName: string, quantity: string) {
   await fillField('Item name or barcode', 'Wat');
   await pressButton('Water');
@@ -50,12 +59,7 @@ async function enterOutboundLine(unitName: string, quantity: string) {
 
 it('adds a batch as opening stock and keeps the current one', async () => {
   const { session, itemId } = await createStockedShop();
-  await launchUnlockedApp(session);
-  await openDrawerEntry('Items');
-  await pressButton('Water');
-  await screen.findByLabelText('Edit');
-  await pressButton('More actions');
-  await pressButton('Opening stock');
+  await openItemAction(session, 'Opening stock');
 
   await pressButton('Add a batch');
   await fillField('Quantity (pack)', '2');
@@ -81,6 +85,16 @@ it('counts an item and posts its difference', async () => {
   await pressButton('Post count');
 
   await expectValue('Change in stock value', '−2,000 IQD');
+});
+
+it("shows the difference while an item is counted from the item's page", async () => {
+  const { session } = await createStockedShop();
+  await openItemAction(session, 'Count this item');
+  await pressButton('Start counting');
+
+  await fillField('Quantity (piece)', '10');
+
+  expect(await screen.findByText('8 piece more')).toBeOnTheScreen();
 });
 
 it('resumes a count and adds a scan to its line', async () => {

@@ -35,7 +35,7 @@ export const purchases = {
     hint: 'تُعتمد الأسعار الجديدة عند حفظ الفاتورة. اترك الحقل فارغاً ليبقى سعره.',
     cost: 'الكلفة {{cost}}',
     costWithVat: 'الكلفة مع الضريبة {{cost}}',
-    margin: 'هامش الربح {{percent}}٪',
+    margin: 'هامش الربح {{percent, ltr}}',
     belowCost: 'أقل من الكلفة',
   },
   details: {
@@ -44,7 +44,7 @@ export const purchases = {
     externalNumber: 'رقم فاتورة المورد',
     dateHint: 'اتركه فارغاً لتاريخ اليوم.',
     ownRate: 'سعر صرف خاص بهذه الفاتورة',
-    currentRate: 'السعر الحالي: {{rate}}',
+    defaultRate: 'السعر في تاريخ الفاتورة: {{rate}}',
   },
   conversion: {
     title: 'تحويل الأسعار إلى {{currencyName}}؟',
@@ -56,7 +56,7 @@ export const purchases = {
     title: 'الخصم والإضافات',
     subtotal: 'مجموع الأصناف',
     freight: 'أجور النقل',
-    freightHint: 'تُضاف إلى المجموع وتُوزَّع على كلفة الأصناف.',
+    freightHint: 'تُضاف إلى الإجمالي وتُوزَّع على كلفة الأصناف.',
     chargesVat: 'المورد يحتسب الضريبة',
     pricesIncludeVat: 'الأسعار شاملة الضريبة',
     includedVat: 'الضريبة ضمن الأسعار',
@@ -64,7 +64,7 @@ export const purchases = {
   },
   payment: {
     title: 'الدفع',
-    total: 'مجموع الفاتورة',
+    total: 'إجمالي الفاتورة',
     modes: { cash: 'نقد', bank: 'مصرف', credit: 'آجل', split: 'مقسّم' },
     part: 'الواصل',
     rest: 'الباقي',

@@ -19,6 +19,7 @@ export const items = {
   lowStock: 'Low stock',
   outOfStock: 'Out of stock',
   expired: 'Expired',
+  expiredQuantity: 'Expired: {{quantity}}',
   expiresToday: 'Expires today',
   expiresIn_one: 'Expires in {{count}} day',
   expiresIn_other: 'Expires in {{count}} days',
@@ -31,6 +32,12 @@ export const items = {
   minimumStock: 'Minimum stock',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
+  linkBarcode: {
+    action: 'Link to an existing item',
+    itemTitle: 'Which item has this barcode?',
+    unitTitle: 'Which unit is it printed on?',
+    searchPlaceholder: 'Item name',
+  },
   groups: {
     title: 'Groups',
     new: 'New group',
@@ -76,6 +83,7 @@ export const items = {
     noMovementsHint: 'Record a purchase or opening stock to start.',
     balance: 'Balance {{quantity}}',
     units: 'Units and barcodes',
+    count: 'Count this item',
     negativeStock: 'The recorded stock is {{quantity}}. Enter the missing purchase, or count the item.',
     deleteMessage: 'It has no movements, so your books stay the same.',
     deactivate: 'Deactivate',

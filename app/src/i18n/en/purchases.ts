@@ -34,7 +34,7 @@ export const purchases = {
     hint: 'New prices apply when you save the purchase. Leave a field empty to keep its price.',
     cost: 'Cost {{cost}}',
     costWithVat: 'Cost with VAT {{cost}}',
-    margin: 'Margin {{percent}}%',
+    margin: 'Margin {{percent, ltr}}',
     belowCost: 'Below cost',
   },
   details: {
@@ -43,7 +43,7 @@ export const purchases = {
     externalNumber: 'Supplier invoice number',
     dateHint: 'Leave it empty for today.',
     ownRate: 'Another exchange rate for this invoice',
-    currentRate: 'Current rate: {{rate}}',
+    defaultRate: 'Rate on the invoice date: {{rate}}',
   },
   conversion: {
     title: 'Convert the prices to {{currencyName}}?',

@@ -30,7 +30,7 @@ export const expiry: GuideArticle = {
     ],
     body: [
       'اكتب «تاريخ الانتهاء» عند الشراء، فيبيع التطبيق من الدفعة الأقرب انتهاءً أولاً ويتخطى المنتهية. ولبيع دفعة بعينها اضغط سطر الصنف في البيع واختر «الدفعة».',
-      'تعرض «قريبة الانتهاء» في «تنبيهات المخزون» ما ينتهي خلال 30 يوماً، ويمكن تغيير المدة من أعلى القائمة. بِعه أو أرجعه إلى المورد قبل فوات وقته. وفي «المنتهية» زر «إتلاف كل المنتهي». ولإخراج التالف أو المفقود:',
+      'تعرض «قريبة الانتهاء» في «تنبيهات المخزون» ما ينتهي خلال 30 يوماً، ويمكن تغيير المدة من أعلى القائمة. بِعه قبل فوات وقته، أو اضغط سطره واختر «إرجاع إلى المورد». وفي «المنتهية» زر «إتلاف كل المنتهي». ولإخراج التالف أو المفقود:',
       {
         steps: [
           'افتح «الجرد والمخزون» ثم «إتلاف بضاعة».',
@@ -59,7 +59,7 @@ export const expiry: GuideArticle = {
     ],
     body: [
       'Type the “Expiry date” when you buy, and the app sells the batch that expires first and skips expired ones. To sell a particular batch, tap the item’s line in the sale and choose its “Lot”.',
-      '“Near expiry” in “Stock alerts” lists what expires within 30 days; the period can be changed at the top of the list. Sell it or return it to the supplier in time. The “Expired” list has “Write off all expired stock”. For damaged or lost goods:',
+      '“Near expiry” in “Stock alerts” lists what expires within 30 days; the period can be changed at the top of the list. Sell it in time, or tap its row and choose “Return to supplier”. The “Expired” list has “Write off all expired stock”. For damaged or lost goods:',
       {
         steps: [
           'Open “Stock control”, then “Write off stock”.',

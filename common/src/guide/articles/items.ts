@@ -39,6 +39,7 @@ export const items: GuideArticle = {
         ],
       },
       'يُحسب المخزون بأصغر وحدة: شراء كرتونين في كل منهما 12 يضيف 24 قطعة.',
+      'إن مسحت في البيع أو الشراء باركوداً غير مسجّل لصنف عندك فاختر «ربطه بصنف موجود».',
       'افتح الصنف لترى رصيده و«الدفعات» و«الحركات». الصنف الذي له حركة لا يُحذف، فاختر له «إيقاف الصنف». وتجد «المجموعات» و«الأصناف الموقوفة» في «خيارات أخرى» بقائمة الأصناف.',
       { access: 'للمالك والمدير، أو بصلاحية «تعديل الأصناف والأسعار». يطّلع المحاسب دون تعديل.' },
     ],
@@ -70,6 +71,7 @@ export const items: GuideArticle = {
         ],
       },
       'Stock is kept in the smallest unit: buying two cartons of 12 adds 24 pieces.',
+      'When a sale or purchase does not know the barcode of an item that you already have, choose “Link to an existing item”.',
       'Open an item to see its stock, “Batches” and “Movements”. An item with movements cannot be deleted, so choose “Deactivate”. In the item list, “More actions” has “Groups” and “Inactive items”.',
       {
         access:

@@ -26,7 +26,7 @@ export const shortages: GuideArticle = {
     ],
     body: [
       'في «تنبيهات المخزون» أربع قوائم: «النواقص» و«قريبة الانتهاء» و«المنتهية» و«الراكدة».',
-      'يظهر الصنف في «النواقص» حين ينزل رصيده إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن كان له رصيد ولم يُبع منه 60 يوماً. لتجهيز طلبية:',
+      'يظهر الصنف في «النواقص» حين ينزل رصيده إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن كان له رصيد ولم يُبع منه 60 يوماً، والأطول ركوداً أولاً. لتجهيز طلبية:',
       {
         steps: [
           'اضغط «طلبيات مقترحة» تحت قائمة النواقص.',
@@ -42,7 +42,7 @@ export const shortages: GuideArticle = {
     keywords: ['low stock', 'running out', 'out of stock', 'order', 'restock', 'dead stock', 'not selling'],
     body: [
       '“Stock alerts” has four lists: “Shortages”, “Near expiry”, “Expired” and “Slow-moving”.',
-      'An item is in “Shortages” once its stock falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” when it has stock and no sale for 60 days. To prepare an order:',
+      'An item is in “Shortages” once its stock falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” when it has stock and no sale for 60 days; the longest idle comes first. To prepare an order:',
       {
         steps: [
           'Tap “Reorder suggestions” under the shortage list.',

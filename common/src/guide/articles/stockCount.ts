@@ -18,7 +18,7 @@ export const stockCount: GuideArticle = {
       'جرد سنوي',
     ],
     body: [
-      'إن خالفت الكمية في التطبيق ما على الرف فصحّحها بالجرد، لصنف واحد أو للمحل كله. لا حاجة إلى إيقاف البيع، ويمكنك أن تتوقف وتكمل لاحقاً.',
+      'إن خالفت الكمية في التطبيق ما على الرف فصحّحها بالجرد، لصنف واحد أو للمحل كله. لا حاجة إلى إيقاف البيع، ويمكنك أن تتوقف وتكمل لاحقاً. ولصنف واحد اختر «جرد هذا الصنف» من «خيارات أخرى» في صفحته.',
       {
         steps: [
           'افتح «الجرد والمخزون» ثم «جرد المخزون».',
@@ -36,7 +36,7 @@ export const stockCount: GuideArticle = {
     title: 'Counting stock and correcting quantities',
     keywords: ['stocktake', 'inventory', 'adjust', 'shelf', 'negative stock', 'shrinkage'],
     body: [
-      'When the app’s quantity differs from the shelf, correct it with a count, of one item or the whole shop. You can keep selling, and stop and resume later.',
+      'When the app’s quantity differs from the shelf, correct it with a count, of one item or the whole shop. You can keep selling, and stop and resume later. For one item, choose “Count this item” under “More actions” on its page.',
       {
         steps: [
           'Open “Stock control”, then “Stock count”.',

@@ -26,7 +26,7 @@ export interface ItemMovement {
   /** The item's quantity over all warehouses after this move. */
   balanceThousandths: number;
   /** Null when the user may not see the document. */
-  document: { id: string; number: string | null; title: string | null } | null;
+  document: { id: string; number: string | null; partyName: string | null } | null;
 }
 
 const ORDER_COLUMNS = ['move.businessDate', 'move.hlc', 'move.documentId', 'move.moveIndex'] as const;
@@ -62,6 +62,7 @@ export const listItemMovements = defineQuery({
         'balanceThousandths',
         'postedAt',
         'number',
+        'partyId',
         'title',
       ])
       .select(visibilityFilter.as('isVisible'))
@@ -72,10 +73,10 @@ export const listItemMovements = defineQuery({
       .limit(PAGE_SIZE)
       .execute();
     const { nextCursor } = buildPage(rows, (row) => [row.businessDate, row.hlc, row.documentId, row.moveIndex]);
-    const movements = rows.map(({ hlc, documentId, moveIndex, number, title, isVisible, ...movement }) => ({
+    const movements = rows.map(({ hlc, documentId, moveIndex, number, partyId, title, isVisible, ...movement }) => ({
       ...movement,
       key: `${documentId}:${moveIndex}`,
-      document: isVisible ? { id: documentId, number, title } : null,
+      document: isVisible ? { id: documentId, number, partyName: partyId && title } : null,
     }));
     return { rows: movements, nextCursor };
   },

@@ -32,6 +32,10 @@ describe('an item with a valid and an expired batch', () => {
     });
   });
 
+  it('is listed with its expired quantity', async () => {
+    expect((await searchItems(session, {})).rows).toMatchObject([{ expiredThousandths: 2_000 }]);
+  });
+
   it('has the average cost of both', async () => {
     expect((await getItemDetails(session, itemId)).averageCost).toBe('1200');
   });
@@ -70,6 +74,12 @@ describe('movements', () => {
     const clerk = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
 
     expect((await listItemMovements(clerk, { itemId, searchText: 'M-S-1' })).rows).toEqual([]);
+  });
+
+  it('name no party for a stock document', async () => {
+    const { id } = await addItem(session, { cost: '1', openingQuantity: '1' });
+
+    expect((await listItemMovements(session, { itemId: id })).rows).toMatchObject([{ document: { partyName: null } }]);
   });
 
   it('omit a voided document', async () => {

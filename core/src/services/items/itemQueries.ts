@@ -4,6 +4,7 @@ import { toSqlList, type Db } from '../../database';
 import {
   ALL_DATES,
   getBarcodeKey,
+  getToday,
   hasPermission,
   normalizeBarcode,
   type BatchQuantity,
@@ -30,6 +31,11 @@ export interface StockedItem {
   item: Item;
   /** Over all warehouses. */
   quantityThousandths: number;
+}
+
+export interface ListedItem extends StockedItem {
+  /** Part of `quantityThousandths`. */
+  expiredThousandths: number;
 }
 
 export interface BarcodeMatch extends StockedItem {
@@ -84,8 +90,12 @@ async function buildItemSearchFilter(db: Db, searchText = ''): Promise<RawBuilde
 
 export const searchItems = defineQuery({
   permission: 'anyUser',
-  async run({ db, user }, search: ItemSearch): Promise<Page<StockedItem>> {
+  async run({ db, user, platform }, search: ItemSearch): Promise<Page<ListedItem>> {
+    const expiredQuantity = sql<number>`(
+      SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances
+      WHERE itemId = items.id AND quantityThousandths > 0 AND nullif(expiryDate, '') < ${getToday(platform.clock)})`;
     let query = selectStockedItems(db)
+      .select(expiredQuantity.as('expiredThousandths'))
       .where(await buildItemSearchFilter(db, search.searchText))
       .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor))
       .where('isDeleted', '=', 0);
@@ -94,7 +104,8 @@ export const searchItems = defineQuery({
     if (search.excludeActive) query = query.where('isActive', '=', 0);
     const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_SIZE).execute();
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
-    return { rows: rows.map((row) => parseStockedItem(user, row)), nextCursor };
+    const items = rows.map((row) => ({ ...parseStockedItem(user, row), expiredThousandths: row.expiredThousandths }));
+    return { rows: items, nextCursor };
   },
 });
 

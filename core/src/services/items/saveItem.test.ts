@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addItem, addSale, addUser, readBatches } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { deleteItem, getItems, saveItem, searchItems, setItemActive, toItemInput } from '.';
+import { addItemBarcode, deleteItem, getItems, saveItem, searchItems, setItemActive, toItemInput } from '.';
 
 const CARTON = { id: 'carton', name: 'carton', factor: '12' };
 
@@ -72,6 +72,14 @@ it.each([
   await expect(addItem(session, input)).rejects.toMatchObject({ code, field });
 
   expect((await searchItems(session, {})).rows).toEqual([]);
+});
+
+it('adds a barcode to one unit', async () => {
+  const { id: itemId } = await addItem(session, { barcodes: ['555'], otherUnits: [CARTON] });
+
+  const { units } = await addItemBarcode(session, { itemId, unitId: 'carton', barcode: '777' });
+
+  expect(units).toMatchObject([{ barcodes: ['555'] }, { barcodes: ['777'] }]);
 });
 
 it("refuses another item's barcode", async () => {

@@ -8,6 +8,7 @@ import {
   decimalField,
   dateField,
   getBarcodeKey,
+  getItemUnit,
   getToday,
   hasPermission,
   idSchema,
@@ -29,6 +30,7 @@ import {
   getCurrentDevice,
   getMasterRecord,
   getNextHlc,
+  parseInput,
   postDocument,
   saveMasterRecord,
   writeAuditEvent,
@@ -164,4 +166,15 @@ export const saveItem = defineCommand({
   permission: 'items.manage',
   inputSchema: itemInputSchema,
   run: async (context, input) => redactItemCost(context.user, await writeItem(context, input)),
+});
+
+/** Gives an unknown barcode to one unit of an existing item. */
+export const addItemBarcode = defineCommand({
+  permission: 'items.manage',
+  inputSchema: z.object({ itemId: idSchema, unitId: idSchema, barcode: z.string() }),
+  async run(context, { itemId, unitId, barcode }) {
+    const item = await getMasterRecord(context.db, 'item', itemId);
+    getItemUnit(item, unitId).barcodes.push(barcode);
+    return redactItemCost(context.user, await writeItem(context, parseInput(itemInputSchema, toItemInput(item))));
+  },
 });

@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { addAccountOpening } from '../../../test/accountFixtures';
 import {
+  addCurrency,
   addItem,
   addParty,
   addPurchase,
@@ -19,6 +21,7 @@ let line;
 
 beforeEach(async () => {
   session = await createTestSession({ vatRate: '15' });
+  await addAccountOpening(session, { amount: '1000000' });
   item = await addItem(session);
   line = { itemId: item.id, quantity: '10', unitPrice: '6000' };
 });
@@ -217,4 +220,21 @@ it('lists only an item that was bought with an expiry date as perishable', async
   await addPurchase(session, [line, { ...line, itemId: 'milk', expiryDate: '2027-06-30' }]);
 
   expect(await listPerishableItemIds(session, [item.id, 'milk'])).toEqual(['milk']);
+});
+
+it('values a back-dated purchase at the exchange rate of its date', async () => {
+  await addCurrency(session);
+  const exchangeRate = { foreign: '1', base: '1400' };
+  const rateChange = {
+    id: 'march',
+    currency: 'USD',
+    exchangeRate,
+    changedAt: Date.parse('2027-03-01'),
+    userName: 'Ali',
+  };
+  await runWrite(session, (context) => saveMasterRecord(context, 'rateChange', rateChange));
+
+  const purchase = await addPurchase(session, [line], { currency: 'USD', businessDate: '2027-03-10' });
+
+  expect(purchase.exchangeRate).toEqual({ foreign: '1', base: '1400' });
 });

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { addAccountOpening } from '../../../test/accountFixtures';
 import { addBankAccount, addCurrency, addItem, addParty, addPurchase, addUser, addVoid } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import {
@@ -19,6 +20,7 @@ let draft;
 
 beforeEach(async () => {
   session = await createTestSession({ vatRate: '15' });
+  await addAccountOpening(session, { amount: '1000000' });
   const item = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
   line = { itemId: item.id, quantity: '10', unitPrice: '500' };
   draft = { id: 'draft', lines: [line], payments: [{ method: 'cash' }] };

@@ -6,6 +6,7 @@ import {
   formatQuantity,
   getBatchKey,
   getBatchQuantityPath,
+  MAX_STOCK_LINE_COUNT,
   mergeBatches,
   parseBatchEntries,
   type BatchQuantity,
@@ -99,7 +100,7 @@ export const getOutboundDefaults = defineQuery({
     if (sourceDocumentId) return copyDocument(context, sourceDocumentId);
     if (expiredWarehouseId) {
       const lines = await loadExpiredLines(context, expiredWarehouseId, itemId);
-      return { warehouseId: expiredWarehouseId, lines, reason: 'expired' };
+      return { warehouseId: expiredWarehouseId, lines: lines.slice(0, MAX_STOCK_LINE_COUNT), reason: 'expired' };
     }
     const emptyDefaults = { warehouseId: (await getCurrentDevice(context)).warehouseId, lines: [] };
     if (itemId) return emptyDefaults;

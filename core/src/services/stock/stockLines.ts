@@ -12,7 +12,7 @@ import {
   type StockDocumentType,
   type StockLine,
 } from '../../domain';
-import { redactItemCost } from '../items';
+import { redactItemCost, sortBatchesByExpiry } from '../items';
 import { defineQuery, getMasterRecord, getVisibleDocument, loadBatchesByItem, type ServiceContext } from '../shared';
 
 /** The typed quantities of one item's batches in one warehouse. */
@@ -54,7 +54,7 @@ export async function loadWarehouseBatches(
   { db }: ServiceContext,
   { itemId, warehouseId }: ItemLocation,
 ): Promise<BatchQuantity[]> {
-  return (await loadBatchesByItem(db, warehouseId, [itemId])).get(itemId) ?? [];
+  return sortBatchesByExpiry((await loadBatchesByItem(db, warehouseId, [itemId])).get(itemId) ?? []);
 }
 
 export async function loadWarehouseStock(context: ServiceContext, location: ItemLocation): Promise<WarehouseStock> {

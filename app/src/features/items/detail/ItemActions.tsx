@@ -50,6 +50,11 @@ export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetai
       <ActionMenu
         actions={[
           canAdjustStock && {
+            label: t('detail.count'),
+            icon: 'clipboard-check-outline',
+            onPress: () => navigation.navigate('StockCount', { itemId }),
+          },
+          canAdjustStock && {
             label: t('moveKinds.opening'),
             icon: 'package-variant-plus',
             onPress: () => navigation.navigate('OpeningStock', { itemId }),

@@ -26,7 +26,7 @@ export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactEl
   const { kind, document, businessDate, postedAt, lotNumber, quantityThousandths } = movement;
   const isBackdated = getLocalDateTime(clock, postedAt).date !== businessDate;
   const details = compact([
-    document?.title,
+    document?.partyName,
     lotNumber && t('detail.lot', { lotNumber }),
     findWarehouseName(movement.warehouseId),
   ]);

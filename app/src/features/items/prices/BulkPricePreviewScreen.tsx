@@ -27,7 +27,7 @@ function PriceChangeRow({ item, differences }: ItemPriceChange): ReactElement {
           <Text variant="caption" color="secondaryText" style={styles.label}>
             {unitName} · {t(`priceTiers.${priceTier}`)}
           </Text>
-          <Row>
+          <Row wrap style={styles.difference}>
             <Text color="secondaryText">{formatItemPrice(item, oldPrice)}</Text>
             <Icon name="arrow-right" color="secondaryText" size={16} />
             <Text color="primary" bold>
@@ -70,4 +70,4 @@ export function BulkPricePreviewScreen({ navigation, route }: ScreenProps<'BulkP
   );
 }
 
-const styles = StyleSheet.create({ difference: { rowGap: 0 }, label: { flexGrow: 1 } });
+const styles = StyleSheet.create({ difference: { rowGap: 0, maxWidth: '100%' }, label: { flexGrow: 1 } });

@@ -64,7 +64,6 @@ export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlert
     <Screen title={t('alerts.title')} scrolls={false} footer={renderFooter()}>
       <SearchInput placeholder={t('alerts.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <ChipGroup
-        scrolls
         options={LIST_NAMES.map((value) => ({ value, label: t(`alerts.lists.${value}`) }))}
         value={list}
         onChange={setList}

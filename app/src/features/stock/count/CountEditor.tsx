@@ -43,7 +43,13 @@ function CountMenu(): ReactElement {
   );
 }
 
-export function CountEditor({ progress }: { progress: CountProgress }): ReactElement {
+export function CountEditor({
+  progress,
+  initialItemId,
+}: {
+  progress: CountProgress;
+  initialItemId?: string;
+}): ReactElement {
   const { t } = useTranslation('stock');
   const navigation = useAppNavigation();
   const session = useSession();
@@ -51,7 +57,9 @@ export function CountEditor({ progress }: { progress: CountProgress }): ReactEle
   const { formatStock, findWarehouseName } = useStockFormat();
   const [list, setList] = useState<'remaining' | 'counted'>('remaining');
   const [isTallying, setIsTallying] = useState(false);
-  const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(null);
+  const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(
+    initialItemId ? { itemId: initialItemId } : null,
+  );
   const { warehouseId, countedItemCount, remainingItemCount } = progress;
 
   // `useCommand` would drop a scan that arrives while the previous one is being saved.

@@ -25,7 +25,7 @@ export function CountLineSheet({ scannedBatch, onDismiss, ...location }: CountLi
           warehouseId={location.warehouseId}
           initialBatches={unionBy(entry.countedBatches ?? entry.batches, scannedBatches, getBatchKey)}
           scannedBatch={scannedBatch}
-          allowsNewBatches
+          isCount
           command={saveCountLine}
           submitLabel={t('count.saveLine')}
           onDismiss={onDismiss}

@@ -1,4 +1,3 @@
-import { listItemGroups } from '@retail/core/services/items';
 import { findCountProgress, startCount } from '@retail/core/services/stock';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -12,6 +11,8 @@ import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
+import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { GroupField } from '../../items/groups/GroupField';
 import { useWarehouseOptions } from '../warehouses/WarehousePicker';
 import { CountEditor } from './CountEditor';
 
@@ -19,15 +20,10 @@ function CountStartForm(): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { device } = useSessionState();
   const warehouseOptions = useWarehouseOptions();
-  const { data: groups = [] } = useServiceQuery(listItemGroups, undefined);
   const { control, submitForm, isPending } = useCommandForm(startCount, {
-    defaultValues: { id: useNewId(), warehouseId: device.warehouseId, groupId: '' },
+    defaultValues: { id: useNewId(), warehouseId: device.warehouseId, groupId: null },
     onSuccess: noop,
   });
-  const groupOptions = [
-    { value: '', label: t('count.allItems') },
-    ...groups.map(({ id, name }) => ({ value: id, label: name })),
-  ];
   return (
     <Screen
       title={t('operations.count')}
@@ -37,17 +33,19 @@ function CountStartForm(): ReactElement {
       {warehouseOptions.length > 1 && (
         <SelectField control={control} name="warehouseId" label={t('common:warehouse')} options={warehouseOptions} />
       )}
-      <SelectField control={control} name="groupId" label={t('count.group')} options={groupOptions} />
+      <GroupField control={control} name="groupId" label={t('count.group')} noGroupLabel={t('count.allItems')} />
     </Screen>
   );
 }
 
 /** Resumes this device's count, or starts one. */
-export function StockCountScreen(): ReactElement {
+export function StockCountScreen({ route }: ScreenProps<'StockCount'>): ReactElement {
   const { t } = useTranslation('stock');
   return (
     <QueryScreen title={t('operations.count')} query={useServiceQuery(findCountProgress, undefined)}>
-      {(progress) => (progress ? <CountEditor progress={progress} /> : <CountStartForm />)}
+      {(progress) =>
+        progress ? <CountEditor progress={progress} initialItemId={route.params?.itemId} /> : <CountStartForm />
+      }
     </QueryScreen>
   );
 }

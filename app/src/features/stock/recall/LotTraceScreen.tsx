@@ -83,17 +83,22 @@ function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
 }
 
 function RemainingBatch({ batch }: { batch: StockedBatch }): ReactElement {
+  const { t } = useTranslation('stock');
   const { formatQuantity } = useFormat();
-  const { formatBatch, findWarehouseName } = useStockFormat();
+  const { findWarehouseName } = useStockFormat();
   const actions = useBatchActions(batch);
+  const expiryText = batch.expiryDate && t('batches.expiry', { date: batch.expiryDate });
+  const caption = compact([findWarehouseName(batch.warehouseId), expiryText]).join(' · ');
   return (
     <Column>
-      <Row accessible>
-        <Text variant="caption" color="secondaryText" grow>
-          {compact([findWarehouseName(batch.warehouseId), formatBatch(batch)]).join(' · ')}
-        </Text>
-        <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
-      </Row>
+      {caption !== '' && (
+        <Row accessible>
+          <Text variant="caption" color="secondaryText" grow>
+            {caption}
+          </Text>
+          <Text bold>{formatQuantity(batch.quantityThousandths)}</Text>
+        </Row>
+      )}
       <ExpiryBadge expiryDate={batch.expiryDate} />
       {batch.quantityThousandths > 0 && (
         <Row wrap>
