@@ -13,9 +13,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useSessionState } from '../../hooks/useSession';
+import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useForeignCurrencies } from '../currencies/useForeignCurrencies';
+import { useRateFormat } from '../currencies/useRateFormat';
 
 const ACCOUNT_ICONS: Record<MoneyAccountType, IconName> = {
   cashRegister: 'cash-register',
@@ -50,11 +52,34 @@ function AccountRow({ account, balances }: AccountBalances): ReactElement {
   );
 }
 
+/** A rate can change every day, so it is here as well as in Settings. */
+function ExchangeRateSection(): ReactElement | null {
+  const { t } = useTranslation('currencies');
+  const navigation = useAppNavigation();
+  const formatRate = useRateFormat();
+  const currencies = useForeignCurrencies();
+  if (!usePermission('currencies.manage') || currencies.length === 0) return null;
+  return (
+    <Section title={t('rate.title')}>
+      <CardList>
+        {currencies.map(({ id, exchangeRate }) => (
+          <ListRow
+            key={id}
+            icon="currency-usd"
+            title={formatRate(id, exchangeRate)}
+            showsChevron
+            onPress={() => navigation.navigate('Currency', { code: id })}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
 function PeriodEndSection(): ReactElement {
   const { t } = useTranslation('accounts');
   const navigation = useAppNavigation();
-  const { currencies, baseCurrency } = useSessionState();
-  const foreignCurrency = currencies.find(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id);
+  const [foreignCurrency] = useForeignCurrencies();
   return (
     <Section title={t('sections.periodEnd')}>
       <CardList>
@@ -114,6 +139,7 @@ export function AccountsScreen(): ReactElement {
         {(rows) => (
           <>
             {moneyAccountTypeSchema.options.map((type) => renderSection(type, rows))}
+            <ExchangeRateSection />
             <PeriodEndSection />
           </>
         )}

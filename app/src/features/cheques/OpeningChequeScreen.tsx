@@ -49,8 +49,8 @@ export function OpeningChequeScreen({ route, navigation }: ScreenProps<'OpeningC
       <CurrencyField control={control} name="currency" label={t('common:currency')} />
       <ChequeFields control={control} direction={direction} />
       <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
-        <DocumentRateFields form={form} />
         <BusinessDateField control={control} label={t('debts:opening.businessDate')} />
+        <DocumentRateFields form={form} />
       </CollapsibleFields>
     </Screen>
   );

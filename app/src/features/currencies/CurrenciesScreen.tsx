@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { useForeignCurrencies } from './useForeignCurrencies';
 import { useRateFormat } from './useRateFormat';
 
 export function CurrenciesScreen(): ReactElement {
@@ -17,8 +18,8 @@ export function CurrenciesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { formatMoney, getCurrencyName } = useFormat();
   const formatRate = useRateFormat();
-  const { currencies, baseCurrency } = useSessionState();
-  const foreignCurrencies = currencies.filter(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id);
+  const { baseCurrency } = useSessionState();
+  const foreignCurrencies = useForeignCurrencies();
 
   function renderCurrency({ id, exchangeRate, cashIncrement }: Currency): ReactElement {
     return (

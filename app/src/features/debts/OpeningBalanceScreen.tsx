@@ -54,8 +54,8 @@ export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOp
         hint={t('opening.originalDateHint')}
       />
       <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
-        <DocumentRateFields form={form} />
         <BusinessDateField control={control} label={t('opening.businessDate')} />
+        <DocumentRateFields form={form} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>
     </Screen>

@@ -25,6 +25,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { usePlatform } from '../../platform/appPlatform';
 import { AmountRow } from '../invoices/AmountRow';
+import { UnclearedChequesCard } from './UnclearedChequesCard';
 import { useDebtOffset } from './useDebtOffset';
 import { VoucherButton } from './voucher/VoucherButton';
 
@@ -99,10 +100,10 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
 /** A party's aging, and every action on their debts that the user is permitted. */
 export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation('debts');
-  const { formatMoney } = useFormat();
   const canPostVoucher = usePermission(Object.values(VOUCHER_PERMISSIONS));
   return (
     <>
+      <UnclearedChequesCard partyId={party.id} />
       {canPostVoucher && (
         <Row>
           {moneyDirectionSchema.options.map((direction) => (
@@ -119,18 +120,6 @@ export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
       <QueryView query={useServiceQuery(getPartyDebts, party.id)}>
         {(debts) => (
           <>
-            {debts.unclearedCheques.length > 0 && (
-              <CardList>
-                {debts.unclearedCheques.map(({ currency, amount }) => (
-                  <ListRow
-                    key={currency}
-                    icon="checkbook"
-                    title={t('unclearedCheques')}
-                    value={formatMoney(amount, currency)}
-                  />
-                ))}
-              </CardList>
-            )}
             <DebtActions party={party} {...debts} />
             {debts.agings.map((aging) => (
               <AgingSection key={aging.currency} aging={aging} />

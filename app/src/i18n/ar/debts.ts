@@ -33,6 +33,7 @@ export const debts = {
     debtCurrency: 'عملة الدين',
     settledAmount: 'ما يعادله من الدين',
     settledAmountHint: 'اتركه فارغاً ليُحسب بسعر الصرف.',
+    convertedAmount: 'إن تركته فارغاً: {{amount}} بسعر الصرف.',
     exchangeRate: 'سعر الصرف',
     discount: 'خصم التسديد',
     discountHint: 'يُنزَّل من الدين فوق المبلغ المدفوع.',

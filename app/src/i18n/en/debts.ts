@@ -33,6 +33,7 @@ export const debts = {
     debtCurrency: 'Currency of the debt',
     settledAmount: 'Counts against the debt as',
     settledAmountHint: 'Leave it empty to use the exchange rate.',
+    convertedAmount: 'If left empty: {{amount}} at the exchange rate.',
     exchangeRate: 'Exchange rate',
     discount: 'Settlement discount',
     discountHint: 'Taken off the debt in addition to the amount paid.',

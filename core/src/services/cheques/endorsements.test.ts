@@ -5,7 +5,7 @@ import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../../../test/debtFi
 import { addBankAccount, addUser, addVoid, buildSaleInput, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
-import { getPartyDebts, getVoucherDraft, postPayment } from '../debts';
+import { getUnclearedCheques, getVoucherDraft, postPayment } from '../debts';
 import { postSale } from '../sales';
 
 /** A customer paid a January sale of 500 with a cheque that is due on 20 April. The shop owes a supplier 800. */
@@ -27,7 +27,7 @@ async function createShop(currency = 'IQD') {
     endorsementInput,
     endorseCheque: (amount = '500') => supplier.addPayment(amount, endorsementInput),
     addEvent: (command, device = session) => addChequeEvent(device, command, chequeId, { accountId }),
-    readUnclearedCheques: async () => (await getPartyDebts(session, customer.partyId)).unclearedCheques,
+    readUnclearedCheques: () => getUnclearedCheques(session, customer.partyId),
   };
 }
 

@@ -1,14 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
-import { BusinessRuleError, getToday, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
-import type { CurrencyAmount } from '../../domain/accounts';
+import { getToday, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
 import { applyDirection, type MoneyDirection } from '../../domain/debts';
-import { canViewPartyBalances, VIEW_PARTIES } from '../parties';
+import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import {
   buildCursorFilter,
   buildPage,
   buildSearchFilter,
   defineQuery,
-  getMasterRecord,
   PAGE_SIZE,
   requirePermission,
   type Page,
@@ -18,7 +16,6 @@ import {
 import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
-import { sumUnclearedCheques } from './unclearedCheques';
 
 interface DebtSearch extends PageRequest {
   direction: MoneyDirection;
@@ -87,18 +84,16 @@ export interface PartyDebts {
   agings: PartyAging[];
   /** True when `offsetPartyDebts` has something to settle. */
   canOffset: boolean;
-  unclearedCheques: CurrencyAmount[];
 }
 
 export const getPartyDebts = defineQuery({
   permission: VIEW_PARTIES,
-  async run({ db, user, platform }, partyId: string): Promise<PartyDebts> {
-    if (!canViewPartyBalances(user, await getMasterRecord(db, 'party', partyId)))
-      throw new BusinessRuleError('permissionDenied');
+  async run(context, partyId: string): Promise<PartyDebts> {
+    const { db, platform } = context;
+    await requireBalanceAccess(context, partyId);
     return {
       agings: await loadAging(db, getToday(platform.clock), partyId),
       canOffset: (await listOffsetCurrencies(db, partyId)).length > 0,
-      unclearedCheques: await sumUnclearedCheques({ db, platform }, partyId),
     };
   },
 });

@@ -9,15 +9,8 @@ import {
   type OpenItem,
 } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
-import { canViewPartyBalances } from '../parties';
-import {
-  defineQuery,
-  getMasterRecord,
-  getSubledgerBalances,
-  requirePermission,
-  type PageRequest,
-  type ServiceContext,
-} from '../shared';
+import { requireBalanceAccess } from '../parties';
+import { defineQuery, getSubledgerBalances, requirePermission, type PageRequest, type ServiceContext } from '../shared';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { loadChosenItems, loadSettleablePage, type SettleableItemFilter } from './loadOpenItems';
 import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';
@@ -68,8 +61,7 @@ export const previewVoucher = defineQuery({
   async run(context, draft: PreviewRequest): Promise<VoucherPreview> {
     const { direction, partyId, debtCurrency: currency } = draft;
     requirePermission(context.user, VOUCHER_PERMISSIONS[direction]);
-    if (!canViewPartyBalances(context.user, await getMasterRecord(context.db, 'party', partyId)))
-      throw new BusinessRuleError('permissionDenied');
+    await requireBalanceAccess(context, partyId);
     const filter = { direction, partyId, currency };
     const settlement = await findDraftSettlement(context, draft);
     const balances = await getSubledgerBalances(context.db, PARTY_ACCOUNTS, partyId);

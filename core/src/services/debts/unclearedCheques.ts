@@ -1,7 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
-import type { ServiceContext } from '../shared';
+import { VIEW_PARTIES } from '../parties';
+import { defineQuery, type ServiceContext } from '../shared';
 
 /** The rows of `documents` that endorse a cheque, which is their `referenceId`, unless it has bounced since. */
 export function selectUnbouncedEndorsements(): RawBuilder<unknown> {
@@ -17,7 +18,7 @@ export function selectUnbouncedEndorsements(): RawBuilder<unknown> {
  * cheque clears, so that one counts through its due date.
  */
 export async function sumUnclearedCheques(
-  { db, platform }: Pick<ServiceContext, 'db' | 'platform'>,
+  { db, platform }: ServiceContext,
   partyId: string,
 ): Promise<CurrencyAmount[]> {
   const { rows } = await sql<CurrencyAmount>`
@@ -27,3 +28,5 @@ export async function sumUnclearedCheques(
     ) CROSS JOIN documents USING (id) WHERE +partyId = ${partyId} GROUP BY currency`.execute(db);
   return rows;
 }
+
+export const getUnclearedCheques = defineQuery({ permission: VIEW_PARTIES, run: sumUnclearedCheques });

@@ -1,10 +1,19 @@
 import { toSqlList } from '../../database';
-import { hasPermission, PARTY_ACCOUNTS, type AccessRule, type Party, type Permission, type User } from '../../domain';
+import {
+  BusinessRuleError,
+  hasPermission,
+  PARTY_ACCOUNTS,
+  type AccessRule,
+  type Party,
+  type Permission,
+  type User,
+} from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
   buildSearchFilter,
   defineQuery,
+  getMasterRecord,
   loadMasterRecords,
   PAGE_SIZE,
   type Page,
@@ -27,6 +36,11 @@ export const VIEW_PARTIES: AccessRule = [...VIEW_SUPPLIER_BALANCES, 'sales.creat
 /** A user who only sells or collects debts may not see what the shop owes a supplier. */
 export function canViewPartyBalances(user: User, { type }: Party): boolean {
   return type !== 'supplier' || hasPermission(user, VIEW_SUPPLIER_BALANCES);
+}
+
+export async function requireBalanceAccess({ db, user }: ServiceContext, partyId: string): Promise<void> {
+  if (!canViewPartyBalances(user, await getMasterRecord(db, 'party', partyId)))
+    throw new BusinessRuleError('permissionDenied');
 }
 
 export interface PartyWithBalances {

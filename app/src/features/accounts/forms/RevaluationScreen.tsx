@@ -9,18 +9,17 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';
 import { ExchangeRateFields } from '../../currencies/ExchangeRateFields';
+import { useForeignCurrencies } from '../../currencies/useForeignCurrencies';
 import { RevaluationLines } from '../views/RevaluationLines';
 import { useHistoricalRate } from './useHistoricalRate';
 import { usePostingForm } from './usePostingForm';
 
 export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluation'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
-  const { currencies, baseCurrency } = useSessionState();
   const { getCurrency, getCurrencyName } = useFormat();
   const { form, control, saveButton } = usePostingForm(postRevaluation, {
     businessDate: getToday(usePlatform().clock),
@@ -34,9 +33,7 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
   const terms = { currency, businessDate, exchangeRate: { foreign, base } };
   const hasValidTerms = revaluationTermsSchema.safeParse(terms).success;
   const preview = useServiceQuery(previewRevaluation, terms, { enabled: hasValidTerms, keepsPreviousData: true });
-  const currencyOptions = currencies
-    .filter(({ id, isDeleted }) => !isDeleted && id !== baseCurrency.id)
-    .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
+  const currencyOptions = useForeignCurrencies().map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 
   useHistoricalRate(form);
 

@@ -7,7 +7,7 @@ import { AmountRow } from '../../invoices/AmountRow';
 interface SettlementAmountsProps {
   settlement: DebtSettlement;
   /** True when the money is in another currency than the debt. */
-  isConverted: boolean;
+  isConverted?: boolean;
 }
 
 export function SettlementAmounts({ settlement, isConverted }: SettlementAmountsProps): ReactElement {

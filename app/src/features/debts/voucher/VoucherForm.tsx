@@ -23,6 +23,7 @@ import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useValueChange } from '../../../hooks/useValueChange';
+import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { BusinessDateField } from '../../accounts/forms/BusinessDateField';
 import { ChequeFields } from '../../cheques/ChequeFields';
@@ -46,6 +47,7 @@ interface VoucherFormProps {
 export function VoucherForm({ title, direction, draft }: VoucherFormProps): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const navigation = useAppNavigation();
+  const { formatMoney } = useFormat();
   const printPosting = usePostingPrint();
   const formatBalance = useBalanceFormat();
   const canEndorse = usePermission('cheques.manage');
@@ -92,22 +94,28 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
       {preview && (
         <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />
       )}
+      {preview?.hasSeveralOpenItems && (
+        <OpenItemsField
+          control={control}
+          filter={{ direction, partyId, currency: preview.currency }}
+          chosenItems={preview.chosenItems}
+        />
+      )}
       {!hasEndorsedCheque && <VoucherAmountFields form={form} preview={preview} autoFocus={draft.amount === ''} />}
       {currency !== debtCurrency && (
         <AmountField
           control={control}
           name="settledAmount"
           label={t('voucher.settledAmount')}
-          hint={t('voucher.settledAmountHint')}
+          hint={
+            preview?.settlement && !settledAmount
+              ? t('voucher.convertedAmount', { amount: formatMoney(preview.settlement.amount, preview.currency) })
+              : t('voucher.settledAmountHint')
+          }
           currency={debtCurrency}
         />
       )}
-      {preview?.settlement && (
-        <SettlementAmounts
-          settlement={preview.settlement}
-          isConverted={currency !== preview.currency && !settledAmount}
-        />
-      )}
+      {preview?.settlement && <SettlementAmounts settlement={preview.settlement} />}
       <ChipField
         control={control}
         name="method"
@@ -119,13 +127,6 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
       )}
       {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
       {method === 'endorsement' && <EndorsedChequeField form={form} />}
-      {preview?.hasSeveralOpenItems && (
-        <OpenItemsField
-          control={control}
-          filter={{ direction, partyId, currency: preview.currency }}
-          chosenItems={preview.chosenItems}
-        />
-      )}
       <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
         <AmountField
           control={control}
@@ -134,8 +135,8 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
           hint={t('voucher.discountHint')}
           currency={debtCurrency}
         />
-        <DocumentRateFields form={form} />
         <BusinessDateField control={control} />
+        <DocumentRateFields form={form} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>
     </Screen>

@@ -1,0 +1,22 @@
+import { getUnclearedCheques } from '@retail/core/services/debts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useFormat } from '../../i18n/useFormat';
+
+/** The cheques that count against a party's credit limit. Renders nothing if there are none. */
+export function UnclearedChequesCard({ partyId }: { partyId: string }): ReactElement | null {
+  const { t } = useTranslation('debts');
+  const { formatMoney } = useFormat();
+  const { data: totals = [] } = useServiceQuery(getUnclearedCheques, partyId);
+  if (totals.length === 0) return null;
+  return (
+    <CardList>
+      {totals.map(({ currency, amount }) => (
+        <ListRow key={currency} title={t('unclearedCheques')} value={formatMoney(amount, currency)} />
+      ))}
+    </CardList>
+  );
+}
