@@ -11,6 +11,8 @@ const GAPS_WITHOUT_SPACES = { word: 0.15, cell: 0.7 };
 // In points.
 const POSITION_TOLERANCE = 0.1;
 
+/** The product and the amount. In a longer row, a product is the size of a pack. */
+const RECEIPT_CELL_COUNT = 2;
 const PRODUCT = /^[\d.,٫٬]+ ([×xX*@]) [\d.,٫٬]+$/;
 
 /** Rebuilds text by position, because the order of glyphs in a PDF is arbitrary. */
@@ -22,7 +24,9 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
       const baseline = median(rowGlyphs.map((glyph) => glyph.baseline));
       const fontSize = median(rowGlyphs.map((glyph) => glyph.fontSize));
       const cells = splitIntoCells(rowGlyphs, minimumGaps.cell, findBorders(shapes, baseline, fontSize))
-        .flatMap(splitProduct)
+        .flatMap((cellGlyphs, _index, { length }) =>
+          length > RECEIPT_CELL_COUNT ? [cellGlyphs] : splitProduct(cellGlyphs),
+        )
         .map((cellGlyphs) => buildCell(cellGlyphs, minimumGaps.word, isRightToLeft))
         .filter((cell) => cell.text !== '');
       return cells.length > 0 ? { cells, pageIndex, baseline, fontSize } : [];
@@ -79,7 +83,7 @@ function splitIntoCells(rowGlyphs: Glyph[], cellGap: number, borders: number[]):
   );
 }
 
-/** A receipt prints the quantity and the price as "2 × 34.50". Without the spaces, it is the size of a pack. */
+/** A receipt prints the quantity and the price as "2 × 34.50". */
 function splitProduct(glyphs: Glyph[]): Glyph[][] {
   const texts = glyphs.map(normalizeGlyphText);
   const sign = PRODUCT.exec(texts.join('').trim())?.[1];

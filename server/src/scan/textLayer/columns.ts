@@ -37,6 +37,7 @@ export const EXPIRY_TERMS = new TermList(
   'exp|expiry|expires|expiration|best before|péremption|صلاحية|انتهاء|نفاذ|نفاد|اكسباير',
 );
 export const LOT_TERMS = new TermList('lot|batch|تشغيلة|دفعة|وجبة|طبخة|باتش|لوط');
+export const BONUS_TERMS = new TermList('bonus|free|foc|بونص|بونس|مجاني|مجانية|مجانا|هدية');
 export const DISCOUNT_TERMS = new TermList(DISCOUNT);
 
 /** "Total incl. VAT" and "Price after discount" name neither a tax nor a discount. */
@@ -49,7 +50,7 @@ const TERMS_BY_ROLE: [ColumnRole, TermList][] = [
   ['expiry', EXPIRY_TERMS],
   ['lot', LOT_TERMS],
   ['barcode', new TermList('bar code|ean|gtin|upc|بار كود')],
-  ['bonus', new TermList('bonus|free|foc|بونص|بونس|مجاني|مجانية|هدية')],
+  ['bonus', BONUS_TERMS],
   ['discount', DISCOUNT_TERMS],
   ['vat', VAT_TERMS],
   [

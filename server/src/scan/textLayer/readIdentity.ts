@@ -7,7 +7,7 @@ import { TermList } from './TermList';
 import type { TextDocument } from './textDocument';
 
 const ARABIC_INVOICE = 'فاتورة|قائمة|وصل|إيصال|مستند|إشعار(?: دائن)?|مرتجع|مردود';
-const INVOICE = `invoice|inv|credit (?:note|memo)|bill|receipt|document|facture|factura|factuur|fatura|[a-z]*rechnungs?|beleg|${ARABIC_INVOICE}`;
+const INVOICE = `invoice|inv|credit (?:note|memo)|bill|receipt|document|doc|facture|factura|factuur|fatura|[a-z]*rechnungs?|beleg|${ARABIC_INVOICE}`;
 const NUMBER = '#|number|num|no|nr|n°|id|ref|nummer|numéro|رقم|عدد';
 
 const INVOICE_TERMS = new TermList(INVOICE);

@@ -1,6 +1,6 @@
 import { createScanLine, type ScanLine } from '@retail/common/api';
 import { dropWhile } from 'es-toolkit';
-import { DISCOUNT_TERMS, hasRole, type Column, type ColumnRole, type Table } from './columns';
+import { BONUS_TERMS, DISCOUNT_TERMS, hasRole, type Column, type ColumnRole, type Table } from './columns';
 import type { Row } from './geometry';
 import { findConsistentAmounts, takePrintedAmounts, type LineAmounts, type LineNumbers } from './lineAmounts';
 import { readLineDetails } from './lineDetails';
@@ -14,6 +14,7 @@ const RETURNS_HEADING_TERMS = new TermList(
   'returns|returned (?:items|goods)|مرتجع|مرتجعات|مردودات|(?:أصناف|مواد|بضاعة) مرتجعة',
 );
 const DEFAULT_QUANTITY: PrintedNumber = { value: 1, decimalCount: 0, isPercent: false, unit: null };
+const ZERO: PrintedNumber = { ...DEFAULT_QUANTITY, value: 0 };
 
 export interface TableLine {
   line: ScanLine;
@@ -33,7 +34,8 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
   const { columns } = table;
   const entries = listPricedEntries(document, table);
   const names = readLineNames(document, columns, entries);
-  const returnRows = new Set(dropWhile(document.rows, (row) => !isReturnsHeading(row)));
+  // The last word of a wrapped column heading has a row of its own too.
+  const returnRows = new Set(dropWhile(document.rows, (row) => row === table.rows[0] || !isReturnsHeading(row)));
   return entries.flatMap((entry, index) => {
     const name = names[index];
     const listValues = (role: ColumnRole): PrintedNumber[] => listNumbers(document, columns, entry, role);
@@ -84,6 +86,10 @@ function readAmounts(document: TextDocument, columns: Column[], entry: TableEntr
     findConsistentAmounts({ ...numbers, taxes: percentages });
   if (verifiedAmounts) return { ...entry, amounts: verifiedAmounts, isVerified: true };
 
+  const freeAmounts =
+    isFree(columns, entry, numbers) && takePrintedAmounts({ ...numbers, prices: [ZERO], amounts: [ZERO] });
+  if (freeAmounts) return { ...entry, amounts: freeAmounts, isVerified: false };
+
   const isIncomplete = (['price', 'amount'] as const).some(
     (role) => hasRole(columns, role) && listValues(role).length === 0,
   );
@@ -94,6 +100,15 @@ function readAmounts(document: TextDocument, columns: Column[], entry: TableEntr
     (hasQuantity ? null : findConsistentAmounts(singleItem)) ??
     takePrintedAmounts(hasRole(columns, 'quantity') ? numbers : singleItem);
   return amounts && { ...entry, amounts, isVerified: false };
+}
+
+/** Free goods have an amount of zero, or a word in place of the price or the amount. */
+function isFree(columns: Column[], entry: TableEntry, { amounts }: LineNumbers): boolean {
+  if (amounts.length > 0) return amounts.every(({ value }) => value === 0);
+  return columns
+    .filter(({ role }) => role === 'price' || role === 'amount')
+    .flatMap((column) => listColumnCells(entry.rows, columns, column))
+    .some(({ text }) => BONUS_TERMS.isIn(text));
 }
 
 function listNumbers(

@@ -114,6 +114,18 @@ describe('lines', () => {
     expect(readText(TABLE.replace('  10', '10+2')).lines[0]).toMatchObject({ qty: 10, bonusQty: 2 });
   });
 
+  it.each(['FOC         -', '4.00     0.00'])('reads free goods printed as "%s"', (amounts) => {
+    expect(readText(`${TABLE}  Milk            2     ${amounts}`).lines[2]).toMatchObject({ qty: 2, unitPrice: 0 });
+  });
+
+  it('does not take a pack size for a quantity and a price', () => {
+    const { lines } = readText(`
+      Item    Qty    Packing     Price    Amount
+      Oil     4      12 x 400    20.00     80.00`);
+
+    expect(lines).toMatchObject([{ qty: 4, unitPrice: 20 }]);
+  });
+
   it('applies two discount rates one after another', () => {
     const { lines } = readText(`
       Item    Qty    Price    Disc 1 %    Disc 2 %    Net
