@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { nativeCamera } from './camera';
@@ -44,7 +44,26 @@ it.each([
 ])('sets the torch of a camera with hasTorch=%s to %s', async (hasTorch, torchMode) => {
   await renderScanner({ hasTorch });
 
+  await act(() => Camera.mock.lastCall[0].onStarted());
+
   expect(Camera.mock.lastCall[0].torchMode).toBe(torchMode);
+});
+
+it('sets no torch mode before the camera runs', async () => {
+  await renderScanner({ hasTorch: true });
+
+  expect(Camera.mock.lastCall[0].torchMode).toBeUndefined();
+});
+
+it.each([
+  { message: 'androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.', callCount: 0 },
+  { message: 'java.lang.Error: Camera is disabled', callCount: 1 },
+])('reports "$message" $callCount times', async ({ message, callCount }) => {
+  const { onError } = await renderScanner({ hasTorch: true });
+
+  Camera.mock.lastCall[0].onError(new Error(message));
+
+  expect(onError).toHaveBeenCalledTimes(callCount);
 });
 
 it('reports an error when no camera is found', async () => {

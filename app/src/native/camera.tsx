@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
@@ -19,12 +19,19 @@ const DEVICE_DISCOVERY_TIMEOUT_MS = 3000;
 
 function BarcodeScanner({ isActive, isTorchOn, onScan, onError }: BarcodeScannerProps): ReactElement | null {
   const device = useCameraDevice('back');
+  const [isRunning, setIsRunning] = useState(false);
+
+  function reportError({ message }: Error): void {
+    // CameraX cancels a torch request that a newer one replaces. The error has no code, only its Java class name.
+    if (isActive && !message.includes('OperationCanceledException')) onError();
+  }
+
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
       for (const { rawValue } of barcodes) if (rawValue) onScan(rawValue);
     },
-    onError,
+    onError: reportError,
   });
 
   // `useCameraDevice` returns undefined both while it lists the cameras and when there is none.
@@ -42,9 +49,14 @@ function BarcodeScanner({ isActive, isTorchOn, onScan, onError }: BarcodeScanner
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[output]}
+      // Android's default surface supports neither rounded corners nor the fade of a sheet.
+      implementationMode="compatible"
       isActive={isActive}
-      torchMode={device.hasTorch ? torchMode : undefined}
-      onError={onError}
+      // Until the camera runs, Android rejects any torch mode, `off` included.
+      torchMode={device.hasTorch && isRunning ? torchMode : undefined}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      onError={reportError}
     />
   );
 }
