@@ -71,9 +71,12 @@ export function createFakeServer(overrides: Handlers = {}) {
       ENDPOINTS,
       ({ method, path }) => method === request.method && path === new URL(request.url).pathname,
     );
+    if (!name) throw new Error(`Unknown endpoint: url=${request.url}`);
     requests.push({ ...request, name });
+    const handleRequest = handlers[name];
+    if (!handleRequest) throw new Error(`Missing handler: name=${name}`);
     try {
-      return { status: 200, body: JSON.stringify(await handlers[name](request)) };
+      return { status: 200, body: JSON.stringify(await handleRequest(request)) };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       return { status: API_ERROR_STATUSES[error.code], body: JSON.stringify(error.toResponse()) };
