@@ -24,6 +24,7 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
       const baseline = median(rowGlyphs.map((glyph) => glyph.baseline));
       const fontSize = median(rowGlyphs.map((glyph) => glyph.fontSize));
       const cells = splitIntoCells(rowGlyphs, minimumGaps.cell, findBorders(shapes, baseline, fontSize))
+        .filter((cellGlyphs) => !cellGlyphs.every(isSpace))
         .flatMap((cellGlyphs, _index, { length }) =>
           length > RECEIPT_CELL_COUNT ? [cellGlyphs] : splitProduct(cellGlyphs),
         )
