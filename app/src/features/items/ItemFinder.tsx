@@ -1,4 +1,4 @@
-import type { Item, PriceTier } from '@retail/core/domain';
+import type { Item } from '@retail/core/domain';
 import { isLikelyBarcode } from '@retail/core/domain/items';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -15,7 +15,7 @@ import { usePermission } from '../../hooks/useSession';
 import { ScannerPanel } from '../scanning/ScannerPanel';
 import { useScannerInput } from '../scanning/useScannerInput';
 import { AmbiguousBarcodeSheet } from './AmbiguousBarcodeSheet';
-import { ItemGrid } from './ItemGrid';
+import { ItemGrid, type ItemGridProps } from './ItemGrid';
 import { ItemList } from './ItemList';
 import { buildItemSelection, type FoundItem } from './itemSelection';
 import { QuickItemSheet } from './QuickItemSheet';
@@ -28,12 +28,11 @@ export interface ItemFinderHandle {
   enqueueScan: (text: string) => void;
 }
 
-export interface ItemFinderProps {
+export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'renderTileBadge'> {
   ref?: Ref<ItemFinderHandle>;
   onSelect: (selection: FoundItem) => void;
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
   children: ReactNode;
-  priceTier?: PriceTier;
   showsGridButton?: boolean;
   /** False where the document itself brings a new item's stock, as a purchase or a count does. */
   asksOpeningQuantity?: boolean;
@@ -119,7 +118,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
       )}
       {panel === 'grid' && (
         <Column grow style={searchText !== '' && styles.hidden}>
-          <ItemGrid priceTier={priceTier} onSelect={onSelect} />
+          <ItemGrid priceTier={priceTier} onSelect={onSelect} renderTileBadge={props.renderTileBadge} />
         </Column>
       )}
       <Column grow gap="sm" style={(searchText !== '' || panel === 'grid') && styles.hidden}>

@@ -1,8 +1,8 @@
-import type { PriceTier } from '@retail/core/domain';
+import type { Item, PriceTier } from '@retail/core/domain';
 import { searchItems } from '@retail/core/services/items';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
@@ -19,13 +19,14 @@ import { useItemFormat } from './useItemFormat';
 const MIN_TILE_WIDTH = 120;
 const MIN_COLUMN_COUNT = 2;
 
-interface ItemGridProps {
+export interface ItemGridProps {
   onSelect: (selection: ItemSelection) => void;
   priceTier?: PriceTier;
+  renderTileBadge?: (item: Item) => ReactNode;
 }
 
 /** Group chips above item tiles. It fills its parent. */
-export function ItemGrid({ onSelect, priceTier = 'retail' }: ItemGridProps): ReactElement {
+export function ItemGrid({ onSelect, priceTier = 'retail', renderTileBadge }: ItemGridProps): ReactElement {
   const { t } = useTranslation('items');
   const { formatListPrice, formatBaseQuantity } = useItemFormat();
   const [groupId, setGroupId] = useState<string | null>(null);
@@ -53,6 +54,7 @@ export function ItemGrid({ onSelect, priceTier = 'retail' }: ItemGridProps): Rea
               <Text variant="caption" color="secondaryText" numberOfLines={1}>
                 {item.isService ? t('service') : formatBaseQuantity(item, quantityThousandths)}
               </Text>
+              {renderTileBadge?.(item)}
             </Card>
           )}
           ListEmptyComponent={

@@ -10,13 +10,14 @@ import {
   readAccountTotals,
   readBatches,
 } from '@retail/core/test/fixtures';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectValue,
   fillField,
   openDrawerEntry,
   pressButton,
   scanBarcode,
+  TEXT_OPTIONS,
   toggleSwitch,
 } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
@@ -30,6 +31,11 @@ async function createShop(setup = {}) {
   });
   const supplier = await addParty(session, { name: 'Baghdad Foods', type: 'supplier' });
   return { session, item, supplier };
+}
+
+async function addDollars(session) {
+  await addCurrency(session);
+  await addAccountOpening(session, { currency: 'USD', amount: '100' });
 }
 
 async function openPurchaseScreen(session) {
@@ -98,7 +104,7 @@ it('marks a line of a perishable item that has no expiry date', async () => {
 
 it('splits a payment over dollars, dinars and credit', async () => {
   const { session, supplier } = await createShop();
-  await addCurrency(session);
+  await addDollars(session);
   await openPurchaseScreen(session);
   await pressButton('Choose supplier');
   await pressButton('Baghdad Foods');
@@ -189,7 +195,7 @@ it('shows the margin of a new selling price and saves it with the purchase', asy
   await pressButton('Selling prices and margin');
 
   await fillField('Wholesale', '13500');
-  await screen.findByText('Margin 20%');
+  await screen.findByText('Margin 20%', TEXT_OPTIONS);
   await payInCash();
 
   expect(await getItems(session, [item.id])).toMatchObject([
@@ -214,12 +220,12 @@ it('adds freight to VAT-inclusive prices', async () => {
 
 it("posts a dollar invoice at the invoice's own rate", async () => {
   const { session } = await createShop();
-  await addCurrency(session);
+  await addDollars(session);
   await openPurchaseScreen(session);
   await enterLine('10', '1500');
   await pressButton('Done');
 
-  await pressButton('IQD');
+  await fireEvent.press(screen.getByLabelText('IQD'));
   await pressButton('US dollar');
   await pressButton('Convert prices');
   await expectValue('Water', '10.00');

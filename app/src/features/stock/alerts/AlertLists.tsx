@@ -78,7 +78,6 @@ export function ExpiryList({ status, searchText }: AlertListProps & { status: Ex
   const [selectedBatch, setSelectedBatch] = useState<ExpiringBatch | null>(null);
   return (
     <>
-      {' '}
       <PagedList
         query={usePagedQuery(listExpiringBatches, { status, searchText })}
         header={status === 'nearExpiry' && <NearExpiryPeriod />}
