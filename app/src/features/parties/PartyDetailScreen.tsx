@@ -4,6 +4,7 @@ import { canViewPartyBalances, deleteParty, getParty, type PartyWithBalances } f
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
+import { Banner } from '../../components/Badge';
 import { Card, CardList } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
@@ -108,6 +109,7 @@ function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
         query={usePagedQuery(listDocuments, { partyId: party.id })}
         header={
           <>
+            {party.isDeleted && <Banner tone="warning" message={t('deletedNotice')} />}
             {canViewPartyBalances(user, party) && <PartyBalances party={party} balances={balances} />}
             <PartyProperties party={party} />
             <Section title={t('documents')} />

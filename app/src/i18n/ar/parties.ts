@@ -32,6 +32,7 @@ export const parties = {
   documents: 'الفواتير والسندات',
   noDocuments: 'لا توجد حركة على هذا الحساب بعد',
   deleteMessage: 'تبقى فواتيره السابقة في حساباتك.',
+  deletedNotice: 'هذا الحساب محذوف. لاستعادته عدّل بياناته واحفظها.',
   errors: {
     partyDeleted: 'حساب {{partyName}} محذوف. اختر غيره.',
     partyHasBalance: 'ما زال على هذا الحساب رصيد. سدّده قبل الحذف.',

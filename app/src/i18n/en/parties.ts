@@ -32,6 +32,7 @@ export const parties = {
   documents: 'Invoices and payments',
   noDocuments: 'Nothing on this account yet',
   deleteMessage: 'Their past invoices stay in your books.',
+  deletedNotice: 'This account was deleted. To restore it, edit and save it.',
   errors: {
     partyDeleted: '{{partyName}} was deleted. Choose someone else.',
     partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',

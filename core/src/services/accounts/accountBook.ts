@@ -50,10 +50,11 @@ async function readBookPage(context: ServiceContext, search: BookSearch): Promis
   const lines = sql`journal_lines INDEXED BY journal_lines_by_account`;
 
   async function getClosingBalance(): Promise<number> {
+    const changes = account.type === 'ownerBox' ? lines : sql`daily_money_totals`;
     const { rows } = await sql<{ balance: number | null }>`
         SELECT sum(amount) AS balance FROM (
           SELECT amount FROM account_balances WHERE ${bookFilter}
-          UNION ALL SELECT -amount FROM ${lines} WHERE ${bookFilter} AND businessDate > ${range.to}
+          UNION ALL SELECT -amount FROM ${changes} WHERE ${bookFilter} AND businessDate > ${range.to}
         )`.execute(context.db);
     return rows[0]?.balance ?? 0;
   }
