@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import { ALL_DATES } from '@retail/core/domain';
 import {
   getStatementSummary,
@@ -63,7 +64,9 @@ function StatementEntry({ row, currency }: { row: StatementRow; currency: string
     <ListRow
       title={getDocumentName(row)}
       boldTitle
-      subtitle={formatDate(row.businessDate)}
+      subtitle={
+        formatDate(row.businessDate) + (row.externalNumber ? ` · ${isolateLeftToRight(row.externalNumber)}` : '')
+      }
       value={formatAmount(row.amount, currency)}
       valueColor={row.amount < 0 ? 'primary' : 'text'}
       valueCaption={formatBalance(row.balance, currency)}

@@ -14,9 +14,10 @@ export function UnclearedChequesCard({ partyId }: { partyId: string }): ReactEle
   if (totals.length === 0) return null;
   return (
     <CardList>
-      {totals.map(({ currency, amount }) => (
-        <ListRow key={currency} title={t('unclearedCheques')} value={formatMoney(amount, currency)} />
-      ))}
+      <ListRow
+        title={t('unclearedCheques')}
+        value={totals.map(({ currency, amount }) => formatMoney(amount, currency)).join('\n')}
+      />
     </CardList>
   );
 }

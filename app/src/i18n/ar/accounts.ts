@@ -14,6 +14,7 @@ export const accounts = {
   exchangeLoss: 'خسارة فرق العملة',
   exchangeAdjustmentNotice:
     'قيد تلقائي: صار رصيد هذه العملة صفراً بعد إلغاء أو مزامنة، فسُجّل ما بقي من قيمته الدفترية فرقَ عملة.',
+  searchPlaceholder: 'الرقم أو الاسم',
   history: 'السجل',
   balanceAmount: 'الرصيد {{amount}}',
   posted: 'تم الحفظ: {{name}}',

@@ -14,6 +14,7 @@ export const accounts = {
   exchangeLoss: 'Exchange loss',
   exchangeAdjustmentNotice:
     'An automatic entry. A void or a sync brought this balance to zero, so what was left of its book value became an exchange difference.',
+  searchPlaceholder: 'Number or name',
   history: 'History',
   balanceAmount: 'Balance {{amount}}',
   posted: 'Saved: {{name}}',

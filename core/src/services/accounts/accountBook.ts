@@ -19,8 +19,11 @@ export interface BookKey {
   currency: string;
 }
 
-/** `isVisible` is 0, and `title` null, for a document that the user may not open. */
-export interface AccountEntry extends Pick<DocumentRow, 'businessDate' | 'type' | 'status' | 'number' | 'title'> {
+/** `isVisible` is 0, and `title` and `externalNumber` null, for a document that the user may not open. */
+export interface AccountEntry extends Pick<
+  DocumentRow,
+  'businessDate' | 'type' | 'status' | 'number' | 'title' | 'externalNumber'
+> {
   documentId: string;
   isVisible: number;
   amount: number;
@@ -36,8 +39,13 @@ export interface BookEntry extends AccountEntry {
 export async function buildEntryJoin(context: ServiceContext): Promise<RawBuilder<unknown>> {
   const isVisible = await buildVisibilityFilter(context);
   return sql`CROSS JOIN (
-    SELECT id, type, status, number, iif(${isVisible}, title, NULL) AS title, ${isVisible} AS isVisible FROM documents
+    SELECT id, type, status, number, iif(${isVisible}, title, NULL) AS title,
+      iif(${isVisible}, externalNumber, NULL) AS externalNumber, ${isVisible} AS isVisible FROM documents
   ) ON id = documentId`;
+}
+
+export function getEntrySearchText({ number, title, externalNumber }: AccountEntry): string {
+  return [number, title, externalNumber].join(' ');
 }
 
 type BookSearch = BookKey & SearchRequest & { range?: DateRange };
@@ -63,7 +71,7 @@ async function readBookPage(context: ServiceContext, search: BookSearch): Promis
     ? buildCursorFilter(['businessDate', 'hlc', 'documentId'], '<', cursor.slice(1))
     : sql`businessDate <= ${range.to}`;
   const { rows } = await sql<Omit<BookEntry, 'balance'>>`
-      SELECT businessDate, hlc, documentId, amount, type, status, number, title, isVisible
+      SELECT businessDate, hlc, documentId, amount, type, status, number, title, externalNumber, isVisible
       FROM ${lines} ${await buildEntryJoin(context)}
       WHERE ${bookFilter} AND amount <> 0 AND businessDate >= ${range.from} AND ${upperBound}
       ORDER BY businessDate DESC, hlc DESC, documentId DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
@@ -77,13 +85,9 @@ async function readBookPage(context: ServiceContext, search: BookSearch): Promis
   return buildPage(entries, (entry) => [balance, entry.businessDate, entry.hlc, entry.documentId]);
 }
 
-/** A book's entries, newest first. `searchText` matches the document's number and title. */
+/** A book's entries, newest first. */
 export const listBookEntries = defineQuery({
   permission: 'accounts.manage',
   run: (context, search: BookSearch): Promise<Page<BookEntry>> =>
-    searchPages(
-      search,
-      (cursor) => readBookPage(context, { ...search, cursor }),
-      ({ number, title }) => [number, title].join(' '),
-    ),
+    searchPages(search, (cursor) => readBookPage(context, { ...search, cursor }), getEntrySearchText),
 });

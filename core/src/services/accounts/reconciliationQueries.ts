@@ -2,8 +2,17 @@ import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf, IsoDate } from '../../domain';
-import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../shared';
-import { buildEntryJoin, type AccountEntry, type BookKey } from './accountBook';
+import {
+  buildCursorFilter,
+  buildPage,
+  defineQuery,
+  PAGE_SIZE,
+  type Page,
+  type PageRequest,
+  type ServiceContext,
+} from '../shared';
+import { searchPages, type SearchRequest } from '../shared/searchPages';
+import { buildEntryJoin, getEntrySearchText, type AccountEntry, type BookKey } from './accountBook';
 import { findLastKeyedDocument } from './keyedDocuments';
 import { getAccountBalance } from './moneyMovements';
 import { listSelectedEntries, loadDraft, type StatementText } from './reconciliationDraft';
@@ -56,16 +65,22 @@ export const getReconciliationState = defineQuery({
   },
 });
 
+async function readUnclearedPage(
+  context: ServiceContext,
+  { accountId, currency, cursor }: BookKey & PageRequest,
+): Promise<Page<AccountEntry>> {
+  const { rows } = await sql<AccountEntry>`
+    SELECT businessDate, documentId, amount, type, status, number, title, externalNumber, isVisible
+    FROM uncleared_bank_entries ${await buildEntryJoin(context)}
+    WHERE accountId = ${accountId} AND currency = ${currency}
+      AND ${buildCursorFilter(['businessDate', 'documentId'], '>', cursor)}
+    ORDER BY businessDate, documentId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+  return buildPage(rows, (entry) => [entry.businessDate, entry.documentId]);
+}
+
 /** The entries that no reconciliation has cleared, oldest first. */
 export const listUnclearedEntries = defineQuery({
   permission: 'accounts.manage',
-  async run(context, { accountId, currency, cursor }: BookKey & PageRequest): Promise<Page<AccountEntry>> {
-    const { rows } = await sql<AccountEntry>`
-      SELECT businessDate, documentId, amount, type, status, number, title, isVisible
-      FROM uncleared_bank_entries ${await buildEntryJoin(context)}
-      WHERE accountId = ${accountId} AND currency = ${currency}
-        AND ${buildCursorFilter(['businessDate', 'documentId'], '>', cursor)}
-      ORDER BY businessDate, documentId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
-    return buildPage(rows, (entry) => [entry.businessDate, entry.documentId]);
-  },
+  run: (context, search: BookKey & SearchRequest) =>
+    searchPages(search, (cursor) => readUnclearedPage(context, { ...search, cursor }), getEntrySearchText),
 });

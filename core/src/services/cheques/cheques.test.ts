@@ -13,6 +13,7 @@ import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../../../test/debtFi
 import { addBankAccount, addCurrency, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
+import { listUnclearedEntries } from '../accounts';
 import { postReceipt } from '../debts';
 
 async function createShop() {
@@ -223,6 +224,16 @@ describe('queries', () => {
     const { rows } = await listCheques(shop.session, { direction: 'in', list: 'cleared', searchText: 'ali ٩٠٠' });
 
     expect(rows).toMatchObject([{ cheque: { amount: 2 } }]);
+  });
+
+  it("finds a cleared cheque by its number among the bank's entries", async () => {
+    const { session, accountId, addEvent, receiveCheque } = await createShop();
+    await addEvent(clearCheque, await receiveCheque('1'));
+    await addEvent(clearCheque, await receiveCheque('2', { chequeNumber: '9008' }));
+
+    const { rows } = await listUnclearedEntries(session, { accountId, currency: 'IQD', searchText: '9008' });
+
+    expect(rows).toMatchObject([{ amount: 2 }]);
   });
 
   it('counts the cheques that are overdue or due within seven days', async () => {

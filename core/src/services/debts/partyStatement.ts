@@ -32,6 +32,8 @@ export interface StatementRow {
   documentId: string;
   type: DocumentType;
   number: string | null;
+  /** The number of a supplier's invoice or of a bounced cheque. */
+  externalNumber: string | null;
   businessDate: IsoDate;
   hlc: number;
   /** Positive for a debit. */
@@ -86,7 +88,7 @@ export async function readStatementPage(db: Db, request: StatementRequest): Prom
         AND ${buildCursorFilter(['businessDate', 'hlc', 'documentId'], '>', cursor?.slice(0, 3))} AND change <> 0`,
   );
   const { rows: entries } = await sql<Omit<StatementRow, 'balance'>>`
-    SELECT documentId, type, number, entry.businessDate, entry.hlc, change AS amount
+    SELECT documentId, type, number, externalNumber, entry.businessDate, entry.hlc, change AS amount
     FROM (${sql.join(entryQueries, sql` UNION `)} ORDER BY businessDate, hlc, documentId LIMIT ${sql.lit(PAGE_SIZE)}) AS entry
     CROSS JOIN documents ON documents.id = documentId
     ORDER BY entry.businessDate, entry.hlc, documentId`.execute(db);

@@ -21,7 +21,7 @@ import { AccountFooter, AccountMenu } from './AccountActions';
 import { EntryRow } from './EntryRow';
 
 function AccountBook({ account, balances }: AccountBalances): ReactElement {
-  const { t } = useTranslation(['accounts', 'reports', 'common']);
+  const { t } = useTranslation(['accounts', 'common']);
   const navigation = useAppNavigation();
   const { currencies } = useSessionState();
   const { formatAmount, getAccountName, getCurrencyName, getCurrencySymbol } = useFormat();
@@ -41,7 +41,7 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
       actions={!account.isDeleted && <AccountMenu account={account} currency={currency} range={range} />}
       footer={<AccountFooter account={account} currency={currency} />}
     >
-      <SearchInput placeholder={t('reports:searchEntries')} value={searchText} onChangeText={setSearchText} />
+      <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <PagedList
         query={usePagedQuery(listBookEntries, { ...book, range, searchText })}
         header={

@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from '@retail/common/text';
 import type { AccountEntry } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
@@ -28,6 +29,7 @@ export function EntryRow({ entry, currency, children, ...props }: EntryRowProps)
       )}
       <Text variant="caption" color="secondaryText">
         {formatRelativeDate(entry.businessDate)}
+        {!!entry.externalNumber && ` · ${isolateLeftToRight(entry.externalNumber)}`}
       </Text>
       {children}
     </ListRow>

@@ -11,7 +11,7 @@ import {
   type BookKey,
   type ReconciliationState,
 } from '@retail/core/services/accounts';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';
@@ -24,6 +24,7 @@ import { DateField } from '../../../components/form/DateField';
 import { Column, Row } from '../../../components/Layout';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
@@ -39,7 +40,8 @@ import { usePostingForm } from '../forms/usePostingForm';
 import { UnclearedEntryRow } from './UnclearedEntryRow';
 
 function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationState }): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'common']);
+  const [searchText, setSearchText] = useState('');
   const session = useSession();
   const { showError } = useDialogs();
   const { formatAmount, getCurrency } = useFormat();
@@ -112,6 +114,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
           />
         }
       />
+      <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
     </Column>
   );
   const footer = (
@@ -153,7 +156,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
       }
     >
       <PagedList
-        query={usePagedQuery(listUnclearedEntries, book)}
+        query={usePagedQuery(listUnclearedEntries, { ...book, searchText })}
         header={header}
         getKey={(entry) => entry.documentId}
         renderRow={(entry) => (
@@ -165,7 +168,13 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
             onToggle={() => void toggleBankEntry(session, { ...book, documentId: entry.documentId }).catch(showError)}
           />
         )}
-        emptyState={<EmptyState icon="check-all" title={t('reconciliation.emptyTitle')} />}
+        emptyState={
+          searchText ? (
+            <EmptyState icon="magnify" title={t('common:noResults')} />
+          ) : (
+            <EmptyState icon="check-all" title={t('reconciliation.emptyTitle')} />
+          )
+        }
       />
     </Screen>
   );

@@ -41,7 +41,7 @@ export function VoucherView({
         <ExchangeDifferenceRow document={voucher} />
       </PartyAmountCard>
       {tender.method === 'cheque' ? (
-        <ChequeLink chequeId={id} />
+        <ChequeLink chequeId={tender.endorsedCheque?.id ?? id} />
       ) : (
         <CardList>
           <ListRow title={t(`methods.${tender.method}`)} value={getAccountName(tender.account)} />
