@@ -1,5 +1,5 @@
 import type { DocumentViews } from '../documents/documentView';
-import { StockDocumentView } from './StockDocumentView';
+import { StockDocumentView } from './document/StockDocumentView';
 
 export const stockDocumentViews: DocumentViews = {
   openingStock: StockDocumentView,

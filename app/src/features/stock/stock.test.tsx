@@ -1,7 +1,7 @@
 import { postWriteOff, saveCountLine } from '@retail/core/services/stock';
 import { addItem, addParty, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
-import { addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
-import { screen } from '@testing-library/react-native';
+import { addCount, addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectValue,
   fillField,
@@ -48,6 +48,13 @@ async function openItemAction(session, name: string) {
   await screen.findByLabelText('Edit');
   await pressButton('More actions');
   await pressButton(name);
+}
+
+/** The fake converter writes the page's HTML. Returns its text with one space between cells. */
+async function readSharedPdfText(session) {
+  const { sentFiles } = session.platform.sharing;
+  await waitFor(() => expect(sentFiles).toHaveLength(1));
+  return TEXT_OPTIONS.normalizer(Buffer.from(sentFiles[0].bytes).toString()).replace(/(<[^>]*>|\s)+/g, ' ');
 }
 
 async function enterOutboundLine(unitName: string, quantity: string) {
@@ -232,6 +239,28 @@ it('opens a reorder suggestion as a purchase draft', async () => {
   await pressButton('Open as a purchase draft');
 
   expect(await screen.findAllByText(/2,500/)).not.toHaveLength(0);
+});
+
+it("shares a supplier's order as a PDF", async () => {
+  const { session, itemId } = await createStockedShop();
+  await addSale(session, [{ itemId, quantity: '10' }]);
+  await openAlertList(session, 'Reorder suggestions');
+  await pressButton('Baghdad Foods');
+
+  await pressButton('Share as PDF');
+
+  expect(await readSharedPdfText(session)).toContain('Item Unit Quantity Water piece 5');
+});
+
+it('shares a count as a PDF with the difference of each batch', async () => {
+  const { session, itemId } = await createStockedShop();
+  await addCount(session, itemId, [buildEntry('4', { lotNumber: 'NEW' })]);
+  await openOperation(session, 'Stock documents');
+  await pressButton(/M-C-1/);
+
+  await pressButton('Share as PDF');
+
+  expect(await readSharedPdfText(session)).toContain('Water NEW piece 4 +4 Water AB1 2027-06-15 piece 0 −10');
 });
 
 it('traces a scanned lot that sold out to its customer', async () => {

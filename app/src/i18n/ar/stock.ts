@@ -144,7 +144,7 @@ export const stock = {
     documents: 'سندات الجرد',
     post: 'اعتماد الجرد',
   },
-  document: { stockValueChange: 'التغيّر في قيمة المخزون' },
+  document: { item: 'الصنف', difference: 'الفرق', user: 'المستخدم', stockValueChange: 'التغيّر في قيمة المخزون' },
   reorder: {
     coverage: 'كمية تكفي لمدة',
     basis: 'حسب مبيعات آخر {{period}} والحد الأدنى لكل صنف.',
@@ -154,6 +154,7 @@ export const stock = {
     emptyMessage: 'مخزونك يكفي هذه المدة. اختر مدة أطول لتخطط مسبقاً.',
     searchPlaceholder: 'المورد أو الصنف',
     lineLimit: 'تتسع المسودة لأول 2,000 صنف. يبقى الباقي هنا لطلبية أخرى.',
+    pdfTitle: 'طلبية شراء',
     createDraft: 'فتح مسودة شراء',
   },
   recall: {

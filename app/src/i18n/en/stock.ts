@@ -130,7 +130,7 @@ export const stock = {
     documents: 'Posted counts',
     post: 'Post count',
   },
-  document: { stockValueChange: 'Change in stock value' },
+  document: { item: 'Item', difference: 'Difference', user: 'User', stockValueChange: 'Change in stock value' },
   reorder: {
     coverage: 'Buy enough for',
     basis: 'Based on the sales of the last {{period}} and on minimum stock.',
@@ -140,6 +140,7 @@ export const stock = {
     emptyMessage: 'Your stock covers this period. Choose a longer one to plan ahead.',
     searchPlaceholder: 'Supplier or item',
     lineLimit: 'A draft takes the first 2,000 items. The rest stay here for another order.',
+    pdfTitle: 'Purchase order',
     createDraft: 'Open as a purchase draft',
   },
   recall: {

@@ -35,7 +35,7 @@ export const expiry: GuideArticle = {
         steps: [
           'افتح «الجرد والمخزون» ثم «إتلاف بضاعة».',
           'اختر «السبب»، وأضف الأصناف وكمياتها.',
-          'اضغط «حفظ سند الإتلاف». تنقص الكمية وتُخصم كلفتها من الربح.',
+          'اضغط «حفظ سند الإتلاف». تنقص الكمية وتُخصم كلفتها من الربح. ومن رمز المشاركة في السند تحصل على محضر بصيغة PDF.',
         ],
       },
       { access: 'الإتلاف للمالك والمدير، أو بصلاحية «تسوية المخزون». بيع المنتهي يحتاج إلى «موافقة المدير».' },
@@ -64,7 +64,7 @@ export const expiry: GuideArticle = {
         steps: [
           'Open “Stock control”, then “Write off stock”.',
           'Choose the “Reason”, and add the items and quantities.',
-          'Tap “Save write-off”. Stock falls, and its cost is taken from profit.',
+          'Tap “Save write-off”. Stock falls, and its cost is taken from profit. The share icon on the document makes a PDF record.',
         ],
       },
       {

@@ -31,7 +31,7 @@ export const shortages: GuideArticle = {
         steps: [
           'اضغط «طلبيات مقترحة» تحت قائمة النواقص.',
           'اختر المدة في «كمية تكفي لمدة». يُحسب المقترح من مبيعاتك الأخيرة والحد الأدنى.',
-          'اختر المورد واضغط «فتح مسودة شراء»، وأكملها حين تصل البضاعة.',
+          'اختر المورد وأرسل له الطلبية من «مشاركة PDF»، ثم اضغط «فتح مسودة شراء»، وأكملها حين تصل البضاعة.',
         ],
       },
       { access: 'التنبيهات للجميع. الطلبيات للمالك والمدير.' },
@@ -47,7 +47,7 @@ export const shortages: GuideArticle = {
         steps: [
           'Tap “Reorder suggestions” under the shortage list.',
           'Choose a period under “Buy enough for”. Suggestions come from recent sales and minimum stock.',
-          'Choose the supplier and tap “Open as a purchase draft”. Finish it when the goods arrive.',
+          'Choose the supplier, send the order with “Share as PDF”, and tap “Open as a purchase draft”. Finish it when the goods arrive.',
         ],
       },
       { access: 'Alerts are for everyone. Reordering is for the owner and managers.' },

@@ -22,6 +22,11 @@ export function getBatchKey(batch: BatchIdentity): string {
   return `${batch.expiryDate ?? ''}|${batch.lotNumber}`;
 }
 
+/** Zero for a batch that is not among `batches`. */
+export function getBatchQuantity(batches: readonly BatchQuantity[], batch: BatchIdentity): number {
+  return batches.find((candidate) => getBatchKey(candidate) === getBatchKey(batch))?.quantityThousandths ?? 0;
+}
+
 export function isTrackedBatch({ lotNumber, expiryDate }: BatchIdentity): boolean {
   return lotNumber !== '' || expiryDate !== null;
 }

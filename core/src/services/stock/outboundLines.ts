@@ -4,7 +4,7 @@ import { parseBatchRow } from '../../database';
 import {
   BusinessRuleError,
   formatQuantity,
-  getBatchKey,
+  getBatchQuantity,
   getBatchQuantityPath,
   MAX_STOCK_LINE_COUNT,
   mergeBatches,
@@ -33,11 +33,11 @@ export interface OutboundSource {
 }
 
 export function requireBatchQuantity({ item, batches }: WarehouseStock, batch: BatchQuantity, field?: string): void {
-  const available = batches.find((stored) => getBatchKey(stored) === getBatchKey(batch))?.quantityThousandths ?? 0;
-  if (batch.quantityThousandths <= Math.max(available, 0)) return;
+  const available = Math.max(getBatchQuantity(batches, batch), 0);
+  if (batch.quantityThousandths <= available) return;
   const parameters = {
     itemName: item.name,
-    quantity: formatQuantity(Math.max(available, 0)),
+    quantity: formatQuantity(available),
     unitName: item.units[0].name,
   };
   throw new BusinessRuleError('batchQuantityExceeded', parameters, field);

@@ -82,7 +82,7 @@ function selectDemand({ platform }: ServiceContext, coverageDays: number): RawBu
 async function loadReorderLines(
   context: ServiceContext,
   { coverageDays, supplierId, cursor }: SupplierOrder & PageRequest,
-  maxLineCount: number,
+  maxLineCount = MAX_INVOICE_LINE_COUNT,
 ): Promise<ReorderLine[]> {
   const { rows } = await sql<ItemDemand>`
     SELECT * FROM (${selectDemand(context, coverageDays)})
@@ -129,12 +129,19 @@ export const listReorderLines = defineQuery({
   },
 });
 
-/** Saves one supplier's lines, up to the line limit of an invoice, as the purchase draft `id`. */
+/** One supplier's lines, up to the line limit of an invoice. */
+export const getReorderLines = defineQuery({
+  permission: VIEW_REORDER,
+  usesSnapshot: true,
+  run: (context, order: SupplierOrder) => loadReorderLines(context, order),
+});
+
+/** Saves the lines of `getReorderLines` as the purchase draft `id`. */
 export const createReorderDraft = defineCommand({
   permission: 'purchases.manage',
   inputSchema: supplierOrderSchema.extend({ id: idSchema }),
   async run(context, { id, ...supplierOrder }) {
-    const reorderLines = await loadReorderLines(context, supplierOrder, MAX_INVOICE_LINE_COUNT);
+    const reorderLines = await loadReorderLines(context, supplierOrder);
     const lines = reorderLines.map(({ itemId, order }) => ({ itemId, ...order }));
     await writeSavedDraft(context, purchaseDraftSchema.parse({ id, partyId: supplierOrder.supplierId, lines }));
   },

@@ -15,6 +15,7 @@ import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useStockFormat } from '../useStockFormat';
+import { OrderPdfButton } from './OrderPdfButton';
 
 interface ReorderSheetProps {
   suggestion: ReorderSuggestion;
@@ -44,13 +45,16 @@ export function ReorderSheet({ suggestion, coverageDays, onDismiss }: ReorderShe
       scrolls={false}
       onDismiss={onDismiss}
       footer={
-        canPurchase && (
-          <Button
-            label={t('createDraft')}
-            onPress={() => runCommand({ id: draftId, ...order })}
-            isPending={isPending}
-          />
-        )
+        <>
+          <OrderPdfButton order={order} supplierName={suggestion.supplierName} />
+          {canPurchase && (
+            <Button
+              label={t('createDraft')}
+              onPress={() => runCommand({ id: draftId, ...order })}
+              isPending={isPending}
+            />
+          )}
+        </>
       }
     >
       <PagedList
