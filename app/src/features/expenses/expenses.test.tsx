@@ -1,10 +1,10 @@
 import { OWNER_BOX_ID } from '@retail/core/domain';
-import { addExpense, addOwnerBoxEntry, addRecurringExpense, readMoneyBalance } from '@retail/core/test/accountFixtures';
+import { addAccountOpening, addExpense, addOwnerBoxEntry, addRecurringExpense, readMoneyBalance } from '@retail/core/test/accountFixtures';
 import { readAccountTotals } from '@retail/core/test/fixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
 import { screen } from '@testing-library/react-native';
 import { voidAndReissue } from '../../../test/support/documentInteractions';
-import { expectValue, fillField, openDrawerEntry, pressButton, toggleSwitch } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS, toggleSwitch } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 async function openExpenses(session) {
@@ -20,7 +20,9 @@ async function startOwnerBoxExpense(amount) {
 }
 
 it('records an expense with VAT in a category created in place', async () => {
-  await openExpenses(await createAppSession({ vatRate: '15' }));
+  const owner = await createAppSession({ vatRate: '15' });
+  await addAccountOpening(owner, { amount: '20000' });
+  await openExpenses(owner);
 
   await pressButton('New expense');
   await fillField('Amount', '11500');
@@ -32,7 +34,7 @@ it('records an expense with VAT in a category created in place', async () => {
   await toggleSwitch('The amount includes VAT');
   await pressButton('Save');
 
-  expect(await screen.findByText(/Electricity · .?11,500/)).toBeVisible();
+  expect(await screen.findByText('11,500 · Electricity', TEXT_OPTIONS)).toBeVisible();
   expect(screen.getByText('10,000 plus 1,500 VAT')).toBeVisible();
 });
 
@@ -49,6 +51,7 @@ it('records other income', async () => {
 
 it('voids an expense and reissues it with another amount', async () => {
   const owner = await createAppSession();
+  await addAccountOpening(owner, { amount: '20000' });
   await addExpense(owner, { amount: '9000', note: 'Generator' });
   await openExpenses(owner);
 

@@ -88,10 +88,7 @@ it('saves a draft that opens in the purchase screen', async () => {
   await expectValue('Water', '1,500');
 });
 
-it('posts a credit note as a return', async () => {
-  const session = await createAppSession();
-  await addItem(session, { cost: '500', openingQuantity: '5' });
-  const supplier = await addParty(session);
+async function openCreditNote(session, supplier) {
   await createInvoiceReview(session, {
     isCreditNote: true,
     supplier,
@@ -100,6 +97,13 @@ it('posts a credit note as a return', async () => {
   await launchUnlockedApp(session);
   await openDrawerEntry('Read an invoice');
   await pressButton('Ali');
+}
+
+it('posts a credit note as a return', async () => {
+  const session = await createAppSession();
+  await addItem(session, { cost: '500', openingQuantity: '5' });
+  const supplier = await addParty(session);
+  await openCreditNote(session, supplier);
 
   await pressButton('Save return');
   await screen.findByText('Supplier');
@@ -115,14 +119,7 @@ it('links a credit note to the purchase that the user chooses', async () => {
   await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '5', unitPrice: '500' }], {
     partyId: supplier.id,
   });
-  await createInvoiceReview(session, {
-    isCreditNote: true,
-    supplier,
-    lines: [{ name: 'Water', quantity: '2', unitPrice: '500' }],
-  });
-  await launchUnlockedApp(session);
-  await openDrawerEntry('Read an invoice');
-  await pressButton('Ali');
+  await openCreditNote(session, supplier);
 
   await pressButton('Return without a purchase');
   await pressButton(/M-P-1/);
