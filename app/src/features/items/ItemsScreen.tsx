@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
@@ -18,9 +19,10 @@ import { GroupChips } from './GroupChips';
 import { ItemList } from './ItemList';
 
 export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement {
-  const { t } = useTranslation(['items', 'scanning', 'spreadsheets']);
+  const { t } = useTranslation(['items', 'scanning', 'spreadsheets', 'common']);
   const canManage = usePermission('items.manage');
   const canImport = usePermission('files.exchange') && canManage;
+  const isNarrow = useIsNarrowScreen();
   const [searchText, setSearchText] = useState('');
   const [groupId, setGroupId] = useState<string | null>(null);
   const [showsInactive, setShowsInactive] = useState(false);
@@ -74,7 +76,8 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
       <Row>
         <Column grow>
           <SearchInput
-            placeholder={t('searchPlaceholder')}
+            aria-label={t('searchPlaceholder')}
+            placeholder={t(isNarrow ? 'common:search' : 'searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
             onSubmitEditing={({ nativeEvent: { text } }) => isLikelyBarcode(text) && scanLookup.runCommand(text)}

@@ -2,6 +2,7 @@ import { purchaseLineInputSchema } from '@retail/core/services/purchases';
 import { parseInput } from '@retail/core/services/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
@@ -35,23 +36,25 @@ export function LineFooter({ editor, lineIndex }: { editor: PurchaseEditor; line
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Figure
         label={t('line.total')}
         value={amount === undefined ? '—' : formatAmount(amount, draft.currency)}
         variant="title"
       />
-      <Row grow justify="flex-end">
+      <Row justify="flex-end" style={styles.actions}>
         <IconButton
           icon="trash-can-outline"
           color="error"
           label={t('line.remove')}
           onPress={() => dispatch({ type: 'removeLine', lineIndex })}
         />
-        <Column grow style={{ maxWidth: 160 }}>
+        <Column grow style={styles.doneButton}>
           <Button label={t('common:done')} onPress={finishLine} />
         </Column>
       </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexGrow: 1, flexBasis: 160 }, doneButton: { maxWidth: 160 } });

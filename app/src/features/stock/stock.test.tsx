@@ -101,7 +101,7 @@ it("shows the difference while an item is counted from the item's page", async (
 
   await fillField('Quantity (piece)', '10');
 
-  expect(await screen.findByText('8 piece more')).toBeOnTheScreen();
+  expect(await screen.findByText('Over by 8 piece')).toBeOnTheScreen();
 });
 
 it('resumes a count and adds a scan to its line', async () => {

@@ -119,6 +119,7 @@ export const stock = {
     tallied: '{{itemName}}: {{quantity}}',
     nothingRemaining: 'لم يبقَ صنف للجرد',
     nothingRemainingMessage: 'راجع الفروقات ثم اعتمد الجرد.',
+    emptyGroupMessage: 'ابحث عن صنف أو امسح باركوده لتضيفه إلى الجرد.',
     nothingCounted: 'لم تجرد شيئاً بعد',
     nothingCountedMessage: 'امسح باركود الصنف أو اختره من المتبقي.',
     movedSinceCount: 'تحرّك هذا الصنف بعد جرده، والكميات أدناه تشمل تلك الحركة.',

@@ -53,7 +53,7 @@ export const purchases = {
   },
   totals: {
     title: 'Discount and charges',
-    subtotal: 'Items',
+    subtotal: 'Subtotal',
     freight: 'Freight',
     freightHint: "Added to the total, and shared over the items' cost.",
     chargesVat: 'The supplier charges VAT',
@@ -90,7 +90,7 @@ export const purchases = {
     discard: 'Discard this purchase',
     delete: 'Delete draft',
     deleteTitle: 'Delete this unfinished purchase?',
-    searchPlaceholder: 'Supplier or invoice number',
+    searchPlaceholder: 'Supplier or number',
     emptyTitle: 'No drafts',
     emptyMessage: 'Save a purchase as a draft to finish it later. A draft changes neither stock nor balances.',
   },

@@ -6,6 +6,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
@@ -48,6 +49,7 @@ export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlert
   const { t } = useTranslation('stock');
   const canManage = usePermission('stock.manage');
   const canReorder = usePermission(VIEW_REORDER);
+  const isNarrow = useIsNarrowScreen();
   const [list, setList] = useState(route.params?.list ?? 'shortages');
   const [searchText, setSearchText] = useState('');
   const { data: counts } = useServiceQuery(getStockAlertCounts, undefined);
@@ -64,6 +66,7 @@ export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlert
     <Screen title={t('alerts.title')} scrolls={false} footer={renderFooter()}>
       <SearchInput placeholder={t('alerts.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <ChipGroup
+        scrolls={!isNarrow}
         options={LIST_NAMES.map((value) => ({ value, label: t(`alerts.lists.${value}`) }))}
         value={list}
         onChange={setList}

@@ -107,7 +107,7 @@ export function CountEditor({
           />
         </Column>
         {list === 'remaining' ? (
-          <RemainingItemList onSelect={(itemId) => setEditedLine({ itemId })} />
+          <RemainingItemList hasLines={countedItemCount > 0} onSelect={(itemId) => setEditedLine({ itemId })} />
         ) : (
           <CountedItemList onSelect={(itemId) => setEditedLine({ itemId })} />
         )}

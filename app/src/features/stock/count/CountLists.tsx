@@ -18,7 +18,7 @@ interface CountListProps {
   onSelect: (itemId: string) => void;
 }
 
-export function RemainingItemList({ onSelect }: CountListProps): ReactElement {
+export function RemainingItemList({ hasLines, onSelect }: CountListProps & { hasLines: boolean }): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   return (
     <PagedList
@@ -28,7 +28,11 @@ export function RemainingItemList({ onSelect }: CountListProps): ReactElement {
         <ItemQuantityListRow row={row} valueColor="secondaryText" onPress={() => onSelect(row.itemId)} />
       )}
       emptyState={
-        <EmptyState icon="check-circle-outline" title={t('nothingRemaining')} message={t('nothingRemainingMessage')} />
+        <EmptyState
+          icon="check-circle-outline"
+          title={t('nothingRemaining')}
+          message={t(hasLines ? 'nothingRemainingMessage' : 'emptyGroupMessage')}
+        />
       }
     />
   );
