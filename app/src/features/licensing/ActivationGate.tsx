@@ -1,3 +1,4 @@
+import type { LicenseStatus } from '@retail/core/domain/licensing';
 import { getLicenseStatus } from '@retail/core/services/licensing';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +14,24 @@ export function useIsActivated(): boolean {
   return useServiceQuery(getLicenseStatus, undefined).data?.state === 'active';
 }
 
-function ActivationInvitation(): ReactElement {
+function ActivationInvitation({ status }: { status: LicenseStatus }): ReactElement {
   const { t } = useTranslation('licensing');
   const navigation = useAppNavigation();
   const canActivate = usePermission('license.manage');
+  const needsCheck = status.state === 'expired' && status.reason === 'graceEnded';
+  const invitation = t(canActivate ? 'gate.ownerMessage' : 'gate.staffMessage');
   return (
     <EmptyState
       icon="key-outline"
-      title={t('gate.title')}
-      message={t(canActivate ? 'gate.ownerMessage' : 'gate.staffMessage')}
+      title={t(needsCheck ? 'status.graceEnded' : 'gate.title')}
+      message={needsCheck ? t('status.checkNow') : invitation}
     >
       {canActivate && (
-        <Button variant="tonal" label={t('gate.activate')} onPress={() => navigation.navigate('Activation')} />
+        <Button
+          variant="tonal"
+          label={t(needsCheck ? 'payment.check' : 'gate.activate')}
+          onPress={() => navigation.navigate('Activation')}
+        />
       )}
     </EmptyState>
   );
@@ -34,6 +41,8 @@ function ActivationInvitation(): ReactElement {
 export function ActivationGate({ children }: { children: ReactNode }): ReactElement {
   const query = useServiceQuery(getLicenseStatus, undefined);
   return (
-    <QueryView query={query}>{({ state }) => (state === 'active' ? children : <ActivationInvitation />)}</QueryView>
+    <QueryView query={query}>
+      {(status) => (status.state === 'active' ? children : <ActivationInvitation status={status} />)}
+    </QueryView>
   );
 }

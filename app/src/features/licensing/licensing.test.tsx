@@ -1,5 +1,10 @@
 import { ApiError } from '@retail/common/api';
-import { ACTIVE_LICENSE, connectFakeServer, signInToFakeServer } from '@retail/core/test/licenseFixtures';
+import {
+  activateTestShop,
+  ACTIVE_LICENSE,
+  connectFakeServer,
+  signInToFakeServer,
+} from '@retail/core/test/licenseFixtures';
 import { screen } from '@testing-library/react-native';
 import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
@@ -87,4 +92,14 @@ it('leads from a locked feature to activation', async () => {
   await pressButton('Activate the app');
 
   expect(await screen.findByText('Trial version')).toBeOnTheScreen();
+});
+
+it('asks a paid shop that was offline too long for a check, not for activation', async () => {
+  const session = await createAppSession();
+  await activateTestShop(session, { verifiedAt: Date.parse('2027-03-01') });
+  await launchUnlockedApp(session);
+
+  await openDrawerEntry('Read an invoice');
+
+  expect(await screen.findByText('The activation needs a check')).toBeOnTheScreen();
 });

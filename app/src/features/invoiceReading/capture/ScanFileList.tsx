@@ -30,7 +30,7 @@ export function ScanFileList({ files, upload }: { files: ScanFile[]; upload: Inv
             )}
             <Row style={styles.caption}>
               {isPdf && <Icon name="file-pdf-box" color="error" />}
-              <Text variant="label" bold grow numberOfLines={1}>
+              <Text variant="label" bold grow numberOfLines={2}>
                 {name}
               </Text>
               <IconButton
