@@ -22,6 +22,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel } from '../debts/PartyDebtPanel';
 import { DocumentRow } from '../documents/DocumentRow';
+import { usePhoneCall } from './usePhoneCall';
 
 /** A longer name can be cut off in the header of a narrow phone. */
 const MAX_HEADER_NAME_LENGTH = 28;
@@ -82,10 +83,17 @@ function PartyBalances({ party, balances }: PartyWithBalances): ReactElement {
 function PartyProperties({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
   const { formatMoney } = useFormat();
+  const callPhone = usePhoneCall();
   return (
     <CardList>
       <ListRow title={t('type')} value={t(`types.${party.type}`)} />
-      {!!party.phone && <ListRow title={t('phone')} value={isolateLeftToRight(party.phone)} />}
+      {!!party.phone && (
+        <ListRow
+          title={t('phone')}
+          value={isolateLeftToRight(party.phone)}
+          trailing={<IconButton icon="phone-outline" label={t('call')} onPress={() => callPhone(party.phone)} />}
+        />
+      )}
       {party.type !== 'supplier' && (
         <ListRow title={t('common:priceTier')} value={t(`common:priceTiers.${party.priceTier}`)} />
       )}

@@ -23,6 +23,8 @@ export const parties = {
     both: 'زبون ومورد',
   },
   phone: 'الهاتف',
+  call: 'اتصال',
+  callFailed: 'لا يمكن الاتصال من هذا الجهاز.',
   address: 'العنوان',
   defaultCurrency: 'عملة التعامل',
   creditLimit: 'سقف الدين',

@@ -134,6 +134,7 @@ export const accounts = {
   },
   errors: {
     accountHasBalance: 'This account still has a balance. Transfer it to another account first.',
+    accountHasCheques: 'Cheques drawn on this account are still outstanding. Clear or void them first.',
     accountInUse: 'A recurring expense is paid from this account. Change or delete it first.',
     accountOpeningExists: 'The opening balance is recorded in {{number, ltr}}. Void it to enter another.',
     openingAfterFloat:

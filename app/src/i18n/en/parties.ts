@@ -23,6 +23,8 @@ export const parties = {
     both: 'Customer and supplier',
   },
   phone: 'Phone',
+  call: 'Call',
+  callFailed: 'This device cannot make calls.',
   address: 'Address',
   defaultCurrency: 'Usual currency',
   creditLimit: 'Credit limit',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
+import { selectChequeField } from '../debts/chequeInput';
 import {
   defineCommand,
   findMasterRecord,
@@ -30,6 +32,17 @@ export const renameBankAccount = defineCommand({
   },
 });
 
+async function hasOutstandingCheque(db: Db, accountId: string): Promise<boolean> {
+  const cheque = await db
+    .selectFrom('account_balances')
+    .innerJoin('posted_documents', 'id', 'subledgerId')
+    .select('id')
+    .where('account', '=', 'chequesPayable')
+    .where(selectChequeField('bankAccountId'), '=', accountId)
+    .executeTakeFirst();
+  return cheque !== undefined;
+}
+
 export const deleteBankAccount = defineCommand({
   permission: 'accounts.manage',
   inputSchema: idSchema,
@@ -37,6 +50,7 @@ export const deleteBankAccount = defineCommand({
     const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
     const balances = await getSubledgerBalances(context.db, ['bank'], id);
     if (balances.some(({ amount }) => amount !== 0)) throw new BusinessRuleError('accountHasBalance');
+    if (await hasOutstandingCheque(context.db, id)) throw new BusinessRuleError('accountHasCheques');
     const templates = await listMasterRecords(context.db, 'recurringExpense');
     if (templates.some(({ accountId }) => accountId === id)) throw new BusinessRuleError('accountInUse');
     await saveMasterRecord(context, 'moneyAccount', { ...account, isDeleted: true });

@@ -135,6 +135,13 @@ describe('VAT settlement', () => {
     });
   });
 
+  it('shows no refund for a date inside the settled period', async () => {
+    const owner = await createShopWithVat();
+    await settleVat(owner, '4500');
+
+    await expect(getVatPosition(owner, '2027-02-28')).rejects.toMatchObject({ code: 'vatPeriodTooEarly' });
+  });
+
   it('refuses a period that ends before the last settled one', async () => {
     const owner = await createShopWithVat();
     await settleVat(owner, '4500');

@@ -11,6 +11,7 @@ import {
   negate,
   parseAmount,
   positiveDecimalField,
+  type DocumentOf,
   type IsoDate,
 } from '../../domain';
 import { calculateSettledVat, type VatAmounts } from '../../domain/accounts';
@@ -57,9 +58,20 @@ async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition>
   };
 }
 
+/** The latest settlement. Refuses a `periodEnd` before its own, at which the VAT would appear to be overpaid. */
+async function findPrecedingSettlement(db: Db, periodEnd: IsoDate): Promise<DocumentOf<'vatSettlement'> | null> {
+  const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
+  if (previous && periodEnd < previous.periodEnd)
+    throw new BusinessRuleError('vatPeriodTooEarly', { date: previous.periodEnd }, 'periodEnd');
+  return previous;
+}
+
 export const getVatPosition = defineQuery({
   permission: 'accounts.manage',
-  run: ({ db }, periodEnd: IsoDate) => loadVatPosition(db, periodEnd),
+  async run({ db }, periodEnd: IsoDate) {
+    await findPrecedingSettlement(db, periodEnd);
+    return loadVatPosition(db, periodEnd);
+  },
 });
 
 const openingVatInputSchema = z.object({
@@ -100,10 +112,8 @@ export const postVatSettlement = definePostingCommand({
   async run(context, { id, periodEnd, accountId, businessDate, ...input }) {
     const { db, platform } = context;
     const account = await resolveMoneyAccount(context, accountId);
-    const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
+    const previous = await findPrecedingSettlement(db, periodEnd);
     if (periodEnd > getToday(platform.clock)) throw new BusinessRuleError('futureDate', {}, 'periodEnd');
-    if (previous && periodEnd < previous.periodEnd)
-      throw new BusinessRuleError('vatPeriodTooEarly', { date: previous.periodEnd }, 'periodEnd');
 
     const baseCurrency = await getBaseCurrency(db);
     const amount = parseAmount(input.amount, baseCurrency, 'amount');

@@ -13,7 +13,7 @@ import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../../../test/debtFi
 import { addBankAccount, addCurrency, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
-import { listUnclearedEntries } from '../accounts';
+import { deleteBankAccount, listUnclearedEntries } from '../accounts';
 import { postReceipt } from '../debts';
 
 async function createShop() {
@@ -84,6 +84,13 @@ describe('an issued cheque', () => {
     await shop.addEvent(clearCheque, await shop.issueCheque('500'), { accountId: null });
 
     expect(await shop.readTotals()).toMatchObject({ chequesPayable: 0, bank: -500 });
+  });
+
+  it('keeps its account from being deleted', async () => {
+    const shop = await createShop();
+    await shop.issueCheque('500');
+
+    await expect(deleteBankAccount(shop.session, shop.accountId)).rejects.toMatchObject({ code: 'accountHasCheques' });
   });
 
   it('reopens the purchase when it bounces', async () => {

@@ -23,7 +23,7 @@ import { EntryRow } from './EntryRow';
 function AccountBook({ account, balances }: AccountBalances): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const navigation = useAppNavigation();
-  const { currencies } = useSessionState();
+  const { currencies, device } = useSessionState();
   const { formatAmount, getAccountName, getCurrencyName, getCurrencySymbol } = useFormat();
   const [currency, setCurrency] = useState(account.defaultCurrency);
   const [range, setRange] = useState(usePresetRanges().thisMonth);
@@ -76,7 +76,7 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
             <EmptyState icon="magnify" title={t('common:noResults')} />
           ) : (
             <EmptyState icon="book-open-outline" title={t('book.emptyTitle')} message={t('book.emptyMessage')}>
-              {account.type === 'bank' && amount === 0 && (
+              {(account.type === 'bank' || account.id === device.cashRegisterId) && amount === 0 && (
                 <Button
                   variant="tonal"
                   label={t('opening.title')}

@@ -89,7 +89,12 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
 
   return (
     <Screen title={title} footer={footer}>
-      <PartyField control={control} name="partyId" label={t(`voucher.party.${direction}`)} />
+      <PartyField
+        control={control}
+        name="partyId"
+        label={t(`voucher.party.${direction}`)}
+        onSelect={(party) => party && form.setValue('debtCurrency', party.currency)}
+      />
       <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
       {preview && (
         <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />

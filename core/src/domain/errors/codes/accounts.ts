@@ -1,5 +1,6 @@
 export type AccountsErrorCode =
   | 'accountHasBalance'
+  | 'accountHasCheques'
   | 'accountInUse'
   | 'accountOpeningExists'
   | 'openingAfterFloat'
