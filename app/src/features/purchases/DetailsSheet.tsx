@@ -5,16 +5,16 @@ import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { ExchangeRateFields } from '../currencies/ExchangeRateFields';
 import { useRateFormat } from '../currencies/useRateFormat';
+import { useWarehouseOptions } from '../stock/warehouses/WarehousePicker';
 import { FormSheet } from './FormSheet';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import { useDraftFieldsForm } from './useSheetForm';
 
 export function DetailsSheet({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
-  const { getWarehouseName } = useFormat();
+  const warehouseOptions = useWarehouseOptions();
   const formatRate = useRateFormat();
   const { warehouses, baseCurrency } = useSessionState();
   const form = useDraftFieldsForm(editor);
@@ -32,12 +32,7 @@ export function DetailsSheet({ editor }: { editor: PurchaseEditor }): ReactEleme
       />
       <DateField control={control} name="businessDate" label={t('common:date')} hint={t('details.dateHint')} />
       {warehouses.some(({ id }) => id !== draft.warehouseId) && (
-        <SelectField
-          control={control}
-          name="warehouseId"
-          label={t('common:warehouse')}
-          options={warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }))}
-        />
+        <SelectField control={control} name="warehouseId" label={t('common:warehouse')} options={warehouseOptions} />
       )}
       {draft.currency !== baseCurrency.id && (
         <SwitchRow

@@ -135,6 +135,8 @@ export const stock = {
     shortageValue: 'كلفة العجز',
     surplusValue: 'كلفة الزيادة',
     comparison: 'الدفتري {{recorded}} · الفعلي {{counted}}',
+    searchDifferences: 'اسم الصنف',
+    noMatchingDifferences: 'لا فرق في صنف بهذا الاسم',
     noDifferences: 'الجرد مطابق للسجلات',
     uncounted: 'أصناف لها رصيد ولم تُجرد: {{itemCount}}. يبقى رصيدها كما هو.',
     zeroUncounted: 'اعتبار كميتها صفراً',

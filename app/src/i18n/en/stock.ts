@@ -121,6 +121,8 @@ export const stock = {
     shortageValue: 'Cost of missing stock',
     surplusValue: 'Cost of extra stock',
     comparison: 'Recorded {{recorded}} · counted {{counted}}',
+    searchDifferences: 'Item name',
+    noMatchingDifferences: 'No item with this name differs',
     noDifferences: 'The count matches your records',
     uncounted: 'Items in stock that you have not counted: {{itemCount}}. Their stock stays as it is.',
     zeroUncounted: 'Count them as zero',

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { toSqlList, type Db } from '../../database';
 import type { AccessRule, IsoDate, StockMoveKind } from '../../domain';
+import { expandDocumentNumber } from '../documents';
 import {
   buildCursorFilter,
   buildPage,
@@ -37,11 +39,17 @@ interface MovementSearch extends PageRequest {
 }
 
 /** Matches the lot of any move, and the number and party of a document that the user may see. */
-function buildMovementFilter(searchText: string, isVisible: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+async function buildMovementFilter(
+  db: Db,
+  searchText: string,
+  isVisible: RawBuilder<SqlBool>,
+): Promise<RawBuilder<SqlBool>> {
   const text = normalizeSearchText(searchText);
   if (text === '') return sql`true`;
-  return sql`(instr(lower(lotNumber), ${text}) OR (${isVisible} AND (instr(lower(number), ${text})
-    OR partyId IN (SELECT id FROM parties WHERE ${buildSearchFilter('searchText', text)}))))`;
+  // A condition on the joined document would read the document of every move.
+  return sql`(instr(lower(lotNumber), ${text}) OR move.documentId IN (
+    SELECT id FROM documents WHERE ${isVisible} AND (number IN ${toSqlList(await expandDocumentNumber(db, text))}
+      OR partyId IN (SELECT id FROM parties WHERE ${buildSearchFilter('searchText', text)}))))`;
 }
 
 /** Newest first. */
@@ -67,7 +75,7 @@ export const listItemMovements = defineQuery({
       ])
       .select(visibilityFilter.as('isVisible'))
       .where('itemId', '=', itemId)
-      .where(buildMovementFilter(searchText, visibilityFilter))
+      .where(await buildMovementFilter(context.db, searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))
       .orderBy(sql.join(ORDER_COLUMNS.map((column) => sql`${sql.ref(column)} DESC`)))
       .limit(PAGE_SIZE)

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import { toSqlList, type Db } from '../../database';
+import type { Db } from '../../database';
 import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
 import { findLocalValue, removeLocalValue, saveLocalValue, type CommandContext } from '../shared';
 import { getActiveWarehouse } from './warehouses';
@@ -14,7 +14,9 @@ const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
 export const LINE_CHUNK_SIZE = 500;
 
 export const IS_DRAFT_LINE = sql<SqlBool>`local_data.id GLOB ${sql.lit(`${COUNT_LINE_ID_PREFIX}*`)} AND NOT isRemoved`;
-const LINE_ORDER = sql`data ->> '$.value.itemName', id`;
+/** A condition on the `items` table. */
+export const HAS_DRAFT_LINE = sql<SqlBool>`EXISTS (
+  SELECT 1 FROM local_data WHERE local_data.id = ${COUNT_LINE_ID_PREFIX} || items.id AND NOT isRemoved)`;
 
 /** `groupId` selects the items to count, and null means all. Other items can still be added. */
 export const countDraftSchema = z.object({ id: idSchema, warehouseId: idSchema, groupId: allowBlank(idSchema) });
@@ -48,16 +50,17 @@ export function findDraftLine(db: Db, itemId: string): Promise<CountLine | null>
 export async function listCountedItemIds(db: Db): Promise<string[]> {
   const { rows } = await sql<{ itemId: string }>`
     SELECT data ->> '$.value.itemId' AS itemId FROM local_data WHERE ${IS_DRAFT_LINE}
-    ORDER BY ${LINE_ORDER}`.execute(db);
+    ORDER BY data ->> '$.value.itemName', id`.execute(db);
   return rows.map((row) => row.itemId);
 }
 
-/** `itemIds` are a slice of `listCountedItemIds`, and the lines are in the same order. */
+/** The lines of counted items, in the order of `itemIds`. */
 export async function loadDraftLines(db: Db, itemIds: readonly string[]): Promise<CountLine[]> {
   const lines: CountLine[] = [];
   for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE)) {
     const { rows } = await sql<{ line: string }>`
-      SELECT data ->> 'value' AS line FROM local_data WHERE id IN ${toSqlList(ids)} ORDER BY ${LINE_ORDER}`.execute(db);
+      SELECT data ->> 'value' AS line FROM json_each(${JSON.stringify(ids)}) AS requested
+      CROSS JOIN local_data ON local_data.id = requested.value ORDER BY requested.key`.execute(db);
     lines.push(...rows.map((row) => countLineSchema.parse(JSON.parse(row.line))));
   }
   return lines;
@@ -83,8 +86,7 @@ export function buildCountFilters({
   groupId,
 }: CountDraft): Record<'isUncounted' | 'hasStock', RawBuilder<SqlBool>> {
   return {
-    isUncounted: sql`${groupId === null ? sql`true` : sql`groupId = ${groupId}`} AND NOT isService AND NOT EXISTS (
-      SELECT 1 FROM local_data WHERE local_data.id = ${COUNT_LINE_ID_PREFIX} || items.id AND NOT isRemoved)`,
+    isUncounted: sql`${groupId === null ? sql`true` : sql`groupId = ${groupId}`} AND NOT isService AND NOT ${HAS_DRAFT_LINE}`,
     hasStock: sql`EXISTS (SELECT 1 FROM batch_balances WHERE itemId = items.id AND warehouseId = ${warehouseId})`,
   };
 }

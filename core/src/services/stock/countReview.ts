@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
 import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
 import {
   calculateCost,
@@ -8,8 +9,9 @@ import {
   subtractBatches,
   sumQuantities,
 } from '../../domain';
-import { defineQuery, loadBatchesByItem } from '../shared';
+import { buildCursorFilter, buildSearchFilter, defineQuery, loadBatchesByItem, PAGE_SIZE, type Page } from '../shared';
 import {
+  HAS_DRAFT_LINE,
   LINE_CHUNK_SIZE,
   listCountedItemIds,
   listUncountedStockedItemIds,
@@ -18,29 +20,32 @@ import {
   type CountDraft,
 } from './countDraft';
 import { loadLaterMoves } from './countTime';
+import type { StockSearch } from './itemRows';
 import { buildLineChanges, type LineChange, type LineEffect } from './lineChanges';
 
 export interface CountReview extends CountDraft {
   countedItemCount: number;
   /** The items of the count's group that have stock and were not counted. */
   uncountedItemCount: number;
-  differences: LineChange[];
+  differingItemCount: number;
   /** At the current average cost. Null for a user without `costs.view`. */
   values: { shortage: number; surplus: number } | null;
 }
 
-async function estimateEffects(db: Db, warehouseId: string, itemIds: string[]): Promise<LineEffect[]> {
+/** The effects of the lines of `itemIds` that differ from the recorded stock. */
+async function estimateDifferences(db: Db, warehouseId: string, itemIds: string[]): Promise<LineEffect[]> {
   const lines = await loadDraftLines(db, itemIds);
   const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
   const getLaterMoves = await loadLaterMoves(db, warehouseId, lines);
   const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
   const averageCosts = new Map(balances.map((row) => [row.itemId, parseItemBalanceRow(row).averageCost]));
-  return lines.map((line) => {
+  const effects = lines.map((line) => {
     const recordedBatches = revertLaterMoves(batchesByItem.get(line.itemId) ?? [], getLaterMoves(line.itemId));
     const batchChanges = subtractBatches(line.batches, recordedBatches);
     const unitCost = averageCosts.get(line.itemId) ?? parseStoredCost(line.unitCost);
     return { line, batchChanges, value: calculateCost(unitCost, sumQuantities(batchChanges)) };
   });
+  return effects.filter(({ batchChanges }) => batchChanges.length > 0);
 }
 
 /** What posting the draft would change. */
@@ -51,21 +56,41 @@ export const getCountReview = defineQuery({
     const { db, user } = context;
     const draft = await requireCountDraft(db);
     const countedItemIds = await listCountedItemIds(db);
-    const differences: LineChange[] = [];
+    let differingItemCount = 0;
     const values = { shortage: 0, surplus: 0 };
     for (const itemIds of chunk(countedItemIds, LINE_CHUNK_SIZE)) {
-      const effects = (await estimateEffects(db, draft.warehouseId, itemIds)).filter(
-        ({ batchChanges }) => batchChanges.length > 0,
-      );
+      const effects = await estimateDifferences(db, draft.warehouseId, itemIds);
       for (const { value } of effects) values[value < 0 ? 'shortage' : 'surplus'] += Math.abs(value);
-      differences.push(...(await buildLineChanges(context, effects)));
+      differingItemCount += effects.length;
     }
     return {
       ...draft,
       countedItemCount: countedItemIds.length,
       uncountedItemCount: (await listUncountedStockedItemIds(db, draft)).length,
-      differences,
+      differingItemCount,
       values: hasPermission(user, 'costs.view') ? values : null,
     };
+  },
+});
+
+export const listCountDifferences = defineQuery({
+  permission: 'stock.manage',
+  usesSnapshot: true,
+  async run(context, { searchText, cursor = null }: StockSearch): Promise<Page<LineChange>> {
+    const { db } = context;
+    const { warehouseId } = await requireCountDraft(db);
+    const effects: LineEffect[] = [];
+    let nextCursor = cursor;
+    do {
+      const { rows } = await sql<{ id: string; searchText: string }>`
+        SELECT id, searchText FROM items WHERE ${buildSearchFilter('searchText', searchText)} AND ${HAS_DRAFT_LINE}
+          AND ${buildCursorFilter(['searchText', 'id'], '>', nextCursor)}
+        ORDER BY searchText, id LIMIT ${sql.lit(LINE_CHUNK_SIZE)}`.execute(db);
+      const itemIds = rows.map((row) => row.id);
+      effects.push(...(await estimateDifferences(db, warehouseId, itemIds)));
+      const lastRow = rows[LINE_CHUNK_SIZE - 1];
+      nextCursor = lastRow ? [lastRow.searchText, lastRow.id] : null;
+    } while (nextCursor && effects.length < PAGE_SIZE);
+    return { rows: await buildLineChanges(context, effects), nextCursor };
   },
 });

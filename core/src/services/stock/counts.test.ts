@@ -21,6 +21,7 @@ import {
   getCountEntry,
   getCountReview,
   getStockDocumentChanges,
+  listCountDifferences,
   listCountedItems,
   listRemainingItems,
   postCount,
@@ -207,17 +208,32 @@ it('reviews a difference at the time of its line', async () => {
   const { session, itemId } = await createShopWithLine('8');
   await addSale(session, [{ itemId, quantity: '3' }]);
 
+  expect((await listCountDifferences(session, {})).rows).toMatchObject([
+    { recordedThousandths: 10_000, batchChanges: [{ quantityThousandths: -2000 }], value: -1000 },
+  ]);
+});
+
+it('sums the cost of the differences', async () => {
+  const { session } = await createShopWithLine('8');
+
   expect(await getCountReview(session)).toMatchObject({
-    differences: [{ recordedThousandths: 10_000, batchChanges: [{ quantityThousandths: -2000 }], value: -1000 }],
+    differingItemCount: 1,
     values: { shortage: 1000, surplus: 0 },
   });
+});
+
+it('omits a difference that does not match the search', async () => {
+  const { session } = await createShopWithLine('8');
+
+  expect((await listCountDifferences(session, { searchText: 'milk' })).rows).toEqual([]);
 });
 
 it('hides the values of a review without costs.view', async () => {
   const { session } = await createShopWithLine('8');
   const keeper = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
 
-  expect(await getCountReview(keeper)).toMatchObject({ differences: [{ value: null }], values: null });
+  expect(await getCountReview(keeper)).toMatchObject({ values: null });
+  expect((await listCountDifferences(keeper, {})).rows).toMatchObject([{ value: null }]);
 });
 
 it('hides the values of a posted count without costs.view', async () => {
@@ -275,10 +291,7 @@ it('zeroes only the uncounted items of the group', async () => {
 
   await zeroUncountedItems(session);
 
-  expect(await getCountReview(session)).toMatchObject({
-    differences: [{ itemName: 'Milk', value: -1400 }],
-    uncountedItemCount: 0,
-  });
+  expect((await listCountDifferences(session, {})).rows).toMatchObject([{ itemName: 'Milk', value: -1400 }]);
 });
 
 it('reissues a voided count at its original time', async () => {
@@ -293,7 +306,8 @@ it('reissues a voided count at its original time', async () => {
   expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 5000 }]);
 });
 
-it('splits a count of 2,001 items into two documents', async () => {
+/** A draft of 2,001 items, all with a difference. */
+async function createLargeCount() {
   const { session, item, draft } = await createShopWithLine('8');
   const items = Array.from({ length: 2000 }, (_, index) => ({ ...item, id: `item-${index}` }));
   const line = {
@@ -309,6 +323,20 @@ it('splits a count of 2,001 items into two documents', async () => {
       items.map(({ id }) => ({ ...line, itemId: id })),
     ),
   );
+  return { session, draft };
+}
+
+it('pages the differences of a large count', async () => {
+  const { session } = await createLargeCount();
+  const firstPage = await listCountDifferences(session, {});
+
+  const secondPage = await listCountDifferences(session, { cursor: firstPage.nextCursor });
+
+  expect(new Set([...firstPage.rows, ...secondPage.rows].map((row) => row.itemId)).size).toBe(1000);
+});
+
+it('splits a count of 2,001 items into two documents', async () => {
+  const { session, draft } = await createLargeCount();
 
   const count = await postCount(session, draft);
 

@@ -1,5 +1,11 @@
-import { MAX_STOCK_LINE_COUNT } from '@retail/core/domain';
-import { getCountReview, postCount, zeroUncountedItems, type CountReview } from '@retail/core/services/stock';
+import { formatDecimal, MAX_STOCK_LINE_COUNT } from '@retail/core/domain';
+import {
+  getCountReview,
+  listCountDifferences,
+  postCount,
+  zeroUncountedItems,
+  type CountReview,
+} from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -8,11 +14,12 @@ import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
-import { VirtualList } from '../../../components/VirtualList';
+import { PagedList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { TaskFooter } from '../../backup/TaskFooter';
@@ -25,7 +32,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
   const { formatMoney } = useFormat();
   const { requestConfirmation } = useDialogs();
   const zeroing = useCommand(zeroUncountedItems);
-  const { countedItemCount, uncountedItemCount, differences, values } = review;
+  const { countedItemCount, uncountedItemCount, differingItemCount, values } = review;
 
   async function confirmZeroing(): Promise<void> {
     const options = {
@@ -40,8 +47,8 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
   return (
     <>
       <CardList>
-        <ListRow title={t('countedItems')} value={String(countedItemCount)} />
-        <ListRow title={t('differingItems')} value={String(differences.length)} />
+        <ListRow title={t('countedItems')} value={formatDecimal(String(countedItemCount))} />
+        <ListRow title={t('differingItems')} value={formatDecimal(String(differingItemCount))} />
         {!!values?.shortage && (
           <ListRow title={t('shortageValue')} value={formatMoney(values.shortage)} valueColor="error" />
         )}
@@ -66,6 +73,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
 function CountReviewContent({ review }: { review: CountReview }): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const navigation = useAppNavigation();
+  const [searchText, setSearchText] = useState('');
   const [editedItemId, setEditedItemId] = useState<string | null>(null);
   const { runCommand, task } = useCancellableCommand(postCount, ({ id }) => {
     navigation.pop(2);
@@ -83,12 +91,18 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
         </TaskFooter>
       }
     >
-      <VirtualList
-        rows={review.differences}
-        header={<ReviewSummary review={review} />}
+      <SearchInput placeholder={t('searchDifferences')} value={searchText} onChangeText={setSearchText} />
+      <PagedList
+        query={usePagedQuery(listCountDifferences, { searchText })}
+        header={searchText === '' && <ReviewSummary review={review} />}
         getKey={(line) => line.itemId}
         renderRow={(line) => <CountDifferenceRow line={line} onPress={() => setEditedItemId(line.itemId)} />}
-        emptyState={<EmptyState icon="check-circle-outline" title={t('noDifferences')} />}
+        emptyState={
+          <EmptyState
+            icon="check-circle-outline"
+            title={t(searchText === '' ? 'noDifferences' : 'noMatchingDifferences')}
+          />
+        }
       />
       {editedItemId !== null && (
         <CountLineSheet
