@@ -24,7 +24,10 @@ export function createStageControl(control: JobControl, startFraction: number, e
   };
 }
 
-/** Visits `values` in order, and lets the event loop run between slices of time, so that the screen stays responsive. */
+/**
+ * Visits `values` in order, and lets the event loop run between slices of time, so that the screen stays responsive.
+ * Android suspends timers while the app is in the background, so never call it inside a write transaction.
+ */
 export async function visitInSlices<Value>(
   values: Iterable<Value>,
   visitValue: (value: Value, index: number) => Promise<void> | void,

@@ -1,15 +1,19 @@
 import { fromIsoDate, type DateRange } from '@retail/core/domain';
 import type { ReportDateMode } from '@retail/core/domain/reports';
 import { REPORT_LABELS } from '@retail/core/formats/reports';
+import { uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Layout';
+import { ChipGroup } from '../../components/Chip';
+import { Column } from '../../components/Layout';
 import { PeriodPicker } from '../../components/PeriodPicker';
+import { Text } from '../../components/Text';
 import { usePreferences } from '../../hooks/usePreferences';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { useLock } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
+
+const BALANCE_PRESETS = ['today', 'lastMonth', 'lastYear'] as const;
 
 interface RangeProps {
   value: DateRange;
@@ -20,18 +24,27 @@ function BalanceDatePicker({ value, onChange }: RangeProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { DatePicker } = usePlatform();
   const { isLocked } = useLock();
-  const { today } = usePresetRanges();
+  const ranges = usePresetRanges();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isToday = value.to === today.to;
+  // In the first month of a fiscal year, last month and last year end on the same day.
+  const presets = uniqBy(BALANCE_PRESETS, (preset) => ranges[preset].to);
+  const selectedPreset = presets.find((preset) => ranges[preset].to === value.to);
   return (
-    <Row>
-      <Chip label={t('common:today')} isSelected={isToday} onPress={() => onChange(today)} />
-      <Chip
-        icon="calendar-outline"
-        label={isToday ? t('otherDate') : t('asOf', { date: value.to })}
-        isSelected={!isToday}
-        onPress={() => setIsPickerOpen(true)}
+    <Column>
+      <ChipGroup
+        scrolls
+        options={[...presets, 'other' as const].map((option) => ({
+          value: option,
+          label: t(`balanceDates.${option}`),
+        }))}
+        value={selectedPreset ?? 'other'}
+        onChange={(option) => (option === 'other' ? setIsPickerOpen(true) : onChange(ranges[option]))}
       />
+      {selectedPreset !== 'today' && (
+        <Text variant="caption" color="secondaryText">
+          {t('asOf', { date: value.to })}
+        </Text>
+      )}
       {isPickerOpen && !isLocked && (
         <DatePicker
           title={t('common:date')}
@@ -43,7 +56,7 @@ function BalanceDatePicker({ value, onChange }: RangeProps): ReactElement {
           }}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 

@@ -10,6 +10,9 @@ import { useDrillDown } from './useDrillDown';
 import { useRowLayout, type RowLayout } from './useRowLayout';
 
 const CHEVRON_SIZE = 22;
+/** A value that would leave a long title less than this, or a short one less than its own width, moves below it. */
+const MIN_TITLE_WIDTH = 140;
+const MAX_SHORT_TITLE_LENGTH = 16;
 const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
   heading: 'secondaryText',
   subtotal: 'text',
@@ -47,21 +50,25 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
   const content = (
     <>
       <Row>
-        <Text bold={isBold} color={color} grow numberOfLines={3}>
-          {title}
-        </Text>
-        {value !== '' && (
-          <Column style={styles.value}>
-            <Text bold={isBold} color={color} align="end">
-              {value}
+        <View style={styles.heading}>
+          <Column style={[styles.title, title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle]}>
+            <Text bold={isBold} color={color}>
+              {title}
             </Text>
-            {!!valueLabel && (
-              <Text variant="footnote" color="secondaryText" align="end">
-                {valueLabel}
-              </Text>
-            )}
           </Column>
-        )}
+          {value !== '' && (
+            <Column style={styles.value}>
+              <Text bold={isBold} color={color} align="end">
+                {value}
+              </Text>
+              {!!valueLabel && (
+                <Text variant="footnote" color="secondaryText" align="end">
+                  {valueLabel}
+                </Text>
+              )}
+            </Column>
+          )}
+        </View>
         <View style={styles.chevron}>{target && <Icon name="chevron-right" size={CHEVRON_SIZE} />}</View>
       </Row>
       {subtitle !== '' && (
@@ -73,7 +80,7 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
     </>
   );
   return target ? (
-    <Touchable onPress={() => openTarget(target, title)} style={styles.row}>
+    <Touchable onPress={() => openTarget(target, emphasis === 'total' ? report.title : title)} style={styles.row}>
       {content}
     </Touchable>
   ) : (
@@ -85,7 +92,17 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 10 },
-  value: { maxWidth: '60%' },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  longTitle: { flexBasis: MIN_TITLE_WIDTH },
+  value: { maxWidth: '100%' },
   chevron: { width: CHEVRON_SIZE },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
   figure: { minWidth: '25%', maxWidth: '100%', paddingEnd: SPACING.md },

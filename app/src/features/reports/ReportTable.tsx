@@ -6,7 +6,7 @@ import {
   type ReportRow,
 } from '@retail/core/domain/reports';
 import { listReportRows } from '@retail/core/services/reports';
-import { partition } from 'es-toolkit';
+import { isString, partition } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchInput } from '../../components/SearchInput';
@@ -37,12 +37,17 @@ function listScreenRows(report: Report): ReportRow[] {
   return [...totalRows, ...detailRows];
 }
 
+/** A search omits headings and totals, which would not agree with the rows found. */
+function getRowText({ cells, emphasis }: ReportRow): string {
+  return emphasis ? '' : Object.values(cells).filter(isString).join(' ');
+}
+
 /** A report whose rows are all loaded. `options` follow a short table, and precede a long one. */
 export function ReportTable({ report, options }: { report: Report; options?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const rows = useMemo(() => listScreenRows(report), [report]);
-  const matchingRows = useRowSearch(rows, searchText);
+  const matchingRows = useRowSearch(rows, searchText, getRowText);
   const isLong = searchText !== '' || isLongReport(report);
   return (
     <VirtualList

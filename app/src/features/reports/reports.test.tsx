@@ -39,6 +39,14 @@ it('values stock at a picked date', async () => {
   await expectValue('Stock value', '84,000');
 });
 
+it('values stock at the end of last month', async () => {
+  await openReport(await createOwnerSession(), 'Stock valuation');
+
+  await pressButton('End of last month');
+
+  await expectValue('Stock value', '84,000');
+});
+
 it('searches a long report', async () => {
   const owner = await createAppSession();
   await Promise.all(range(13).map((index) => addItem(owner, { name: `Tea ${index}` })));

@@ -1,24 +1,36 @@
-import { createRowMatcher, type ReportRow } from '@retail/core/domain/reports';
+import { normalizeSearchText } from '@retail/common/text';
 import { visitInSlices } from '@retail/core/platform';
-import { useEffect, useState } from 'react';
+import { memoize } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
 
-/** The rows that match `searchText`. A long report is searched in time slices, so the result can follow the typing. */
-export function useRowSearch(rows: readonly ReportRow[], searchText: string): readonly ReportRow[] {
+/**
+ * The rows whose text has every word of `searchText`. The search runs in time slices, so typing never waits for it.
+ * `rows` and `getRowText` must keep their identity between renders.
+ */
+export function useRowSearch<Row>(
+  rows: readonly Row[],
+  searchText: string,
+  getRowText: (row: Row) => string,
+): readonly Row[] {
+  const index = useMemo(
+    () => ({ rows, getText: memoize((row: Row) => normalizeSearchText(getRowText(row))) }),
+    [rows, getRowText],
+  );
   const [matches, setMatches] = useState(rows);
-  const isSearching = searchText.trim() !== '';
-  if (!isSearching && matches !== rows) setMatches(rows);
+  const normalizedText = normalizeSearchText(searchText);
+  if (normalizedText === '' && matches !== rows) setMatches(rows);
 
   useEffect(() => {
-    if (!isSearching) return undefined;
+    if (normalizedText === '') return undefined;
     let isCurrent = true;
-    const isMatch = createRowMatcher(searchText);
-    const foundRows: ReportRow[] = [];
-    void visitInSlices(rows, (row) => {
-      if (isCurrent && isMatch(row)) foundRows.push(row);
+    const words = normalizedText.split(' ');
+    const foundRows: Row[] = [];
+    void visitInSlices(index.rows, (row) => {
+      if (isCurrent && words.every((word) => index.getText(row).includes(word))) foundRows.push(row);
     }).then(() => isCurrent && setMatches(foundRows));
     return () => {
       isCurrent = false;
     };
-  }, [isSearching, rows, searchText]);
+  }, [index, normalizedText]);
   return matches;
 }

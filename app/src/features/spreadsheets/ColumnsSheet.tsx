@@ -1,4 +1,5 @@
 import {
+  applyMapping,
   listCellTexts,
   listFields,
   type Field,
@@ -36,6 +37,10 @@ interface ChoiceRowProps<Value> {
   onSelect: (value: Value) => void;
 }
 
+function shortenSample(text: string): string {
+  return text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
+}
+
 function ChoiceRow<Value>({ subtitle, ...props }: ChoiceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { title, options, value } = props;
@@ -62,7 +67,9 @@ export function ColumnsSheet({
   onDismiss,
 }: ImportSettings & { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['spreadsheets', 'common']);
-  const { kind, sheetName, headerRow, columns, mapping } = layout;
+  // A choice shows at once, although `layout` follows it only when a long file has been checked again.
+  const { kind, sheetName, headerRow, columns } = { ...layout, ...options };
+  const mapping = applyMapping(layout.mapping, options.mapping);
   const fields = listFields(kind);
   const fieldOptions: Option<Field | null>[] = [
     { value: null, label: t('columns.skip') },
@@ -74,7 +81,7 @@ export function ColumnsSheet({
     .map((cells, index) => ({
       value: index + 1,
       label: t('row', { row: index + 1 }),
-      description: compact(listCellTexts(cells)).join(' · ').slice(0, MAX_SAMPLE_LENGTH),
+      description: shortenSample(compact(listCellTexts(cells)).join(' · ')),
     }))
     .filter(({ description }) => description !== '');
 
@@ -119,7 +126,7 @@ export function ColumnsSheet({
               <ChoiceRow
                 key={letter}
                 title={header || t('column', { letter })}
-                subtitle={sample.slice(0, MAX_SAMPLE_LENGTH)}
+                subtitle={shortenSample(sample)}
                 options={fieldOptions}
                 value={field}
                 onSelect={(chosenField) => assignColumn(index, field, chosenField)}

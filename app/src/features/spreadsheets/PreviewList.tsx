@@ -5,14 +5,21 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { ChipGroup } from '../../components/Chip';
+import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
+import { useRowSearch } from '../reports/useRowSearch';
 import { ChangeRow, ErrorRow } from './PreviewRows';
 
 const TABS = ['errors', 'create', 'update', 'none'] as const;
 type Tab = (typeof TABS)[number];
-const MAX_LISTED_ROW_COUNT = 12;
+const MAX_LISTED_ROW_COUNT = 6;
+const MAX_UNSEARCHED_ROW_COUNT = 12;
+
+function getRowText(row: ChangeSummary | RowError): string {
+  return 'code' in row ? `${row.row} ${row.parameters.value ?? ''}` : `${row.row} ${row.name}`;
+}
 
 export function ImportNotices({ changes }: Pick<ImportPreview, 'changes'>): ReactNode {
   const { t } = useTranslation('spreadsheets');
@@ -25,10 +32,11 @@ export function ImportNotices({ changes }: Pick<ImportPreview, 'changes'>): Reac
 function SkippedRows({ rows }: { rows: number[] }): ReactNode {
   const { t } = useTranslation('spreadsheets');
   if (rows.length === 0) return null;
-  const rowNumbers = rows.slice(0, MAX_LISTED_ROW_COUNT).join(' · ') + (rows.length > MAX_LISTED_ROW_COUNT ? ' …' : '');
+  const rowNames = rows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => t('row', { row }));
+  if (rows.length > MAX_LISTED_ROW_COUNT) rowNames.push('…');
   return (
     <Text variant="caption" color="secondaryText">
-      {t('preview.skippedRows', { rowNumbers })}
+      {t('preview.skippedRows', { rowNames: rowNames.join(' · ') })}
     </Text>
   );
 }
@@ -41,7 +49,8 @@ export function PreviewList({
   preview: ImportPreview | null;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation('spreadsheets', { keyPrefix: 'preview' });
+  const { t } = useTranslation(['spreadsheets', 'common']);
+  const [searchText, setSearchText] = useState('');
   const [chosenTab, setChosenTab] = useState<Tab>();
   const rowsByTab = useMemo<Partial<Record<Tab, (ChangeSummary | RowError)[]>>>(
     () => (preview ? { ...groupBy(preview.changes, ({ action }) => action), errors: preview.errors } : {}),
@@ -49,6 +58,8 @@ export function PreviewList({
   );
   const tabs = TABS.filter((candidate) => rowsByTab[candidate]?.length);
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? tabs[0];
+  const rows = useMemo(() => (tab && rowsByTab[tab]) ?? [], [rowsByTab, tab]);
+  const matchingRows = useRowSearch(rows, searchText, getRowText);
 
   const header = (
     <>
@@ -60,11 +71,14 @@ export function PreviewList({
           <ChipGroup
             options={tabs.map((value) => ({
               value,
-              label: t(`tabs.${value}`, { rowCount: rowsByTab[value]?.length }),
+              label: t(`preview.tabs.${value}`, { rowCount: rowsByTab[value]?.length }),
             }))}
             value={tab}
             onChange={setChosenTab}
           />
+          {(searchText !== '' || rows.length > MAX_UNSEARCHED_ROW_COUNT) && (
+            <SearchInput placeholder={t('common:search')} value={searchText} onChangeText={setSearchText} />
+          )}
         </>
       )}
     </>
@@ -72,12 +86,14 @@ export function PreviewList({
   return (
     <VirtualList
       header={header}
-      rows={(tab && rowsByTab[tab]) ?? []}
+      rows={matchingRows}
       getKey={(_row, index) => `${tab}:${index}`}
       renderRow={(row) =>
         'code' in row ? preview && <ErrorRow error={row} layout={preview.layout} /> : <ChangeRow change={row} />
       }
-      emptyState={preview && <EmptyState icon="table" title={t('empty')} />}
+      emptyState={
+        preview && <EmptyState icon="table" title={t(searchText === '' ? 'preview.empty' : 'common:noResults')} />
+      }
     />
   );
 }

@@ -100,8 +100,10 @@ function ImportEditor({
 
 export function SpreadsheetImportScreen({ route }: ScreenProps<'SpreadsheetImport'>): ReactElement {
   const { kind, file } = route.params;
+  // A Latin extension is displaced in an Arabic name.
+  const fileName = file.name.replace(/\.\w+$/, '');
   const sheetsJob = useSheets(file);
   const sheets = sheetsJob.query.data;
-  if (!sheets) return <PreparationScreen kind={kind} fileName={file.name} stage="reading" job={sheetsJob} />;
-  return <ImportEditor kind={kind} fileName={file.name} sheets={sheets} />;
+  if (!sheets) return <PreparationScreen kind={kind} fileName={fileName} stage="reading" job={sheetsJob} />;
+  return <ImportEditor kind={kind} fileName={fileName} sheets={sheets} />;
 }

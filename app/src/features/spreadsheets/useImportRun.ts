@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { runImport, type ImportPreview, type ImportResult } from '@retail/core/services/spreadsheets';
 import { useEffect, useRef, useState } from 'react';
 import { useCommand } from '../../hooks/useCommand';
@@ -32,11 +33,8 @@ export function useImportRun(): ImportRunner {
     },
     { onSuccess: setResult },
   );
-  return {
-    result,
-    isRunning: isPending,
-    processedCount,
-    startImport: runCommand,
-    stopImport: () => abortController.current?.abort(),
-  };
+  const stopImport = (): void => abortController.current?.abort();
+  // Going back stops the import first, so that the user learns how much of it is saved.
+  usePreventRemove(isPending, stopImport);
+  return { result, isRunning: isPending, processedCount, startImport: runCommand, stopImport };
 }

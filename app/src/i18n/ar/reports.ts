@@ -10,7 +10,12 @@ export const reports = {
   compare: 'مقارنة بالفترة السابقة',
   increase: '▲ {{percent, ltr}} عن {{period}}',
   decrease: '▼ {{percent, ltr}} عن {{period}}',
-  otherDate: 'تاريخ آخر',
+  balanceDates: {
+    today: 'اليوم',
+    lastMonth: 'نهاية الشهر الماضي',
+    lastYear: 'نهاية السنة الماضية',
+    other: 'تاريخ آخر',
+  },
   asOf: 'حتى {{date, ltr}}',
   searchEntries: 'رقم المستند أو الاسم',
   emptyTitle: 'لا يوجد ما يُعرض',

@@ -53,7 +53,7 @@ export const spreadsheets = {
       none: 'بلا تغيير ({{rowCount}})',
     },
     previousName: 'كان: {{previousName}}',
-    skippedRows: 'صفوف مجاميع وعناوين لن تُستورد: {{rowNumbers}}',
+    skippedRows: 'مجاميع وعناوين لن تُستورد: {{rowNames}}',
     empty: 'ليس في هذه الورقة ما يُستورد',
   },
   notices: {

@@ -10,9 +10,9 @@ export const reports = {
   compare: 'Compare with the previous period',
   increase: '▲ {{percent, ltr}} on {{period}}',
   decrease: '▼ {{percent, ltr}} on {{period}}',
-  otherDate: 'Another date',
+  balanceDates: { today: 'Today', lastMonth: 'End of last month', lastYear: 'End of last year', other: 'Another date' },
   asOf: 'As of {{date, ltr}}',
-  searchEntries: 'Document number or name',
+  searchEntries: 'Number or name',
   emptyTitle: 'Nothing to show',
   emptyMessages: {
     period: 'Nothing was recorded in this period. Choose another one.',

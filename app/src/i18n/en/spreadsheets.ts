@@ -53,7 +53,7 @@ export const spreadsheets = {
       none: 'Unchanged ({{rowCount}})',
     },
     previousName: 'Was: {{previousName}}',
-    skippedRows: 'Total and header rows that are left out: {{rowNumbers}}',
+    skippedRows: 'Left out as totals or headers: {{rowNames}}',
     empty: 'Nothing to import in this sheet',
   },
   notices: {

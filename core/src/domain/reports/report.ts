@@ -49,7 +49,7 @@ export interface ReportRow {
   id: string;
   cells: ReportCells;
   emphasis?: 'heading' | 'subtotal' | 'total';
-  /** Files always have the row, and the screen omits it while its figures are zero. */
+  /** Data files always have the row. The screen and the PDF omit it while its figures are zero. */
   isOptional?: boolean;
   target?: DrillDownTarget;
 }

@@ -1,5 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
-import { isString, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { prorate } from '../values';
 import type { ColumnKey } from './columns';
 import type { ReportCells, ReportRow } from './report';
@@ -26,21 +25,4 @@ export function omitEmptyOptionalRows(rows: readonly ReportRow[]): ReportRow[] {
   const hasFigure = (row: ReportRow): boolean =>
     Object.values(row.cells).some((cell) => typeof cell === 'number' && cell !== 0);
   return rows.filter((row) => !row.isOptional || hasFigure(row));
-}
-
-const searchTextByRow = new WeakMap<ReportRow, string>();
-
-function getRowSearchText(row: ReportRow): string {
-  let text = searchTextByRow.get(row);
-  if (text === undefined) {
-    text = normalizeSearchText(Object.values(row.cells).filter(isString).join(' '));
-    searchTextByRow.set(row, text);
-  }
-  return text;
-}
-
-/** Matches the text cells. It omits headings and totals, which would not agree with the rows found. */
-export function createRowMatcher(searchText: string): (row: ReportRow) => boolean {
-  const words = normalizeSearchText(searchText).split(' ');
-  return (row) => !row.emphasis && words.every((word) => getRowSearchText(row).includes(word));
 }

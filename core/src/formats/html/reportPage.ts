@@ -1,11 +1,17 @@
 import { compact } from 'es-toolkit';
-import type { ColumnType, Report, ReportColumn, ReportRow } from '../../domain/reports';
+import {
+  omitEmptyOptionalRows,
+  type ColumnType,
+  type Report,
+  type ReportColumn,
+  type ReportRow,
+} from '../../domain/reports';
 import type { PrintFormat, PrintLetterhead } from '../printing';
 import { formatCell } from '../reports/cellText';
 import { formatReportDates } from '../reports/reportLabels';
 import { markup, type Markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
-import { renderTable, type TableColumn } from './table';
+import { renderLongTable, type TableColumn, type TableRow } from './table';
 
 const COLUMN_KINDS: Partial<Record<ColumnType, TableColumn['kind']>> = { text: 'text', date: 'code' };
 
@@ -14,7 +20,25 @@ function renderCell(report: Report, column: ReportColumn, row: ReportRow): Marku
   return markup`<bdi>${formatCell(report, column, row)}</bdi>`;
 }
 
-export function buildReportPage(report: Report, letterhead: PrintLetterhead, format: PrintFormat): HtmlPage {
+function toTableColumn({ key, label, type }: ReportColumn): TableColumn {
+  return { label, kind: key === 'documentNumber' ? 'code' : (COLUMN_KINDS[type] ?? 'number') };
+}
+
+/** A column that no row fills would only take width from the others. */
+function listUsedColumns({ columns, rows }: Report): ReportColumn[] {
+  return columns.filter(({ key }) => rows.length === 0 || rows.some(({ cells }) => cells[key] !== undefined));
+}
+
+function* generateRows(report: Report, columns: readonly ReportColumn[]): Generator<TableRow> {
+  for (const row of omitEmptyOptionalRows(report.rows))
+    yield { cells: columns.map((column) => renderCell(report, column, row)), emphasis: row.emphasis };
+}
+
+export async function buildReportPage(
+  report: Report,
+  letterhead: PrintLetterhead,
+  format: PrintFormat,
+): Promise<HtmlPage> {
   const { title, language, baseCurrency, headline, range } = report;
   const dates = formatReportDates(report);
   const fields = compact([
@@ -22,14 +46,8 @@ export function buildReportPage(report: Report, letterhead: PrintLetterhead, for
     { label: format.labels.currency, value: format.getCurrencySymbol(baseCurrency) },
     headline && { label: headline.label, value: format.formatMoney(headline.amount, baseCurrency) },
   ]);
-  const table = renderTable(
-    `${title} · ${dates}`,
-    report.columns.map(({ label, type }) => ({ label, kind: COLUMN_KINDS[type] ?? 'number' })),
-    report.rows.map((row) => ({
-      cells: report.columns.map((column) => renderCell(report, column, row)),
-      emphasis: row.emphasis,
-    })),
-  );
+  const columns = listUsedColumns(report);
+  const table = await renderLongTable(`${title} · ${dates}`, columns.map(toTableColumn), generateRows(report, columns));
   return {
     title: `${title} ${range.to}`,
     language,

@@ -6,7 +6,7 @@ import { REPORT_LABELS } from '../reports/reportLabels';
 import { isolateUserText } from '../userText';
 import { markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
-import { renderTable, type TableColumn, type TableRow } from './table';
+import { renderLongTable, type TableColumn, type TableRow } from './table';
 
 /** Amounts and balances are positive when the party owes the shop. */
 export interface PrintableStatement {
@@ -21,7 +21,7 @@ function getClosingBalance({ rows, openingBalance }: PrintableStatement): number
   return rows.at(-1)?.balance ?? openingBalance;
 }
 
-function buildRows(statement: PrintableStatement, format: PrintFormat): TableRow[] {
+function* generateRows(statement: PrintableStatement, format: PrintFormat): Generator<TableRow> {
   const { labels } = format;
   const { documentTypes } = REPORT_LABELS[format.language];
   const formatAmount = (amount: number) => format.formatAmount(Math.abs(amount), statement.currency);
@@ -35,9 +35,12 @@ function buildRows(statement: PrintableStatement, format: PrintFormat): TableRow
   const debit = sumBy(rows, ({ amount }) => Math.max(amount, 0));
   const credit = sumBy(rows, ({ amount }) => Math.min(amount, 0));
   const closingBalance = getClosingBalance(statement);
-  return [
-    { cells: ['', labels.statement.openingBalance, '', '', '', formatBalance(openingBalance)], emphasis: 'subtotal' },
-    ...rows.map(({ type, number, businessDate, amount, balance }) => ({
+  yield {
+    cells: ['', labels.statement.openingBalance, '', '', '', formatBalance(openingBalance)],
+    emphasis: 'subtotal',
+  };
+  for (const { type, number, businessDate, amount, balance } of rows) {
+    yield {
       cells: [
         isolateLeftToRight(businessDate),
         documentTypes[type],
@@ -46,19 +49,19 @@ function buildRows(statement: PrintableStatement, format: PrintFormat): TableRow
         amount < 0 && formatAmount(amount),
         formatBalance(balance),
       ],
-    })),
-    {
-      cells: ['', labels.total, '', formatAmount(debit), formatAmount(credit), formatBalance(closingBalance)],
-      emphasis: 'total',
-    },
-  ];
+    };
+  }
+  yield {
+    cells: ['', labels.total, '', formatAmount(debit), formatAmount(credit), formatBalance(closingBalance)],
+    emphasis: 'total',
+  };
 }
 
-export function buildStatementPage(
+export async function buildStatementPage(
   statement: PrintableStatement,
   letterhead: PrintLetterhead,
   format: PrintFormat,
-): HtmlPage {
+): Promise<HtmlPage> {
   const { labels, language } = format;
   const { party, range, currency } = statement;
   const reportLabels = REPORT_LABELS[language];
@@ -80,5 +83,6 @@ export function buildStatementPage(
   ];
   const title = `${labels.titles.statement} ${party.name}`;
   const heading = renderHeading({ language, letterhead, title: labels.titles.statement, fields });
-  return { title, language, body: markup`${heading}${renderTable(title, columns, buildRows(statement, format))}` };
+  const table = await renderLongTable(title, columns, generateRows(statement, format));
+  return { title, language, body: markup`${heading}${table}` };
 }

@@ -10,6 +10,7 @@ export * from './readSheets';
 export type { TableContent } from './readTable';
 export { checkSpreadsheetSize, type Sheet } from './sheet';
 export {
+  applyMapping,
   BALANCE_SIDES,
   detectTableKind,
   listCellTexts,

@@ -4,8 +4,9 @@ import { BusinessRuleError } from '../../domain';
 import { visitInSlices, type JobControl } from '../../platform';
 import { decodeText } from '../text';
 import { readCsv } from './readCsv';
-import { loadCodePages, readWholeWorkbook } from './readWholeWorkbook';
-import { checkCellCount, checkSpreadsheetSize, isBlankRow, MEGABYTE, type Sheet } from './sheet';
+import { readWholeWorkbook } from './readWholeWorkbook';
+import { readXls } from './readXls';
+import { checkCellCount, checkSpreadsheetSize, isBlankRow, MAX_WHOLE_CELL_COUNT, MEGABYTE, type Sheet } from './sheet';
 import { listArchiveEntries, type ArchiveEntry } from './xlsx/archive';
 import { InvalidPartError, PartReader } from './xlsx/PartReader';
 import { readXlsx } from './xlsx/readXlsx';
@@ -37,21 +38,18 @@ async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Shee
     if (!(error instanceof InvalidPartError)) throw error;
     // ODS, XLSB, or an XLSX file with invalid XML. It is inflated here because the library's inflater has no size limit.
     checkContentSize(entries, MAX_WHOLE_MEGABYTES);
-    return readWholeWorkbook(zipSync(unzipSync(bytes), { level: 0 }));
+    return readWholeWorkbook(zipSync(unzipSync(bytes), { level: 0 }), { sheetStubs: true });
   }
 }
 
 async function readMarkup(text: string): Promise<Sheet[]> {
-  await visitInSlices(text.matchAll(CELL_TAG), (_match, index) => checkCellCount(index + 1));
+  await visitInSlices(text.matchAll(CELL_TAG), (_match, index) => checkCellCount(index + 1, MAX_WHOLE_CELL_COUNT));
   return readWholeWorkbook(text);
 }
 
 async function parseContent(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readArchive(bytes, control);
-  if (hasSignature(bytes, XLS_SIGNATURE)) {
-    await loadCodePages();
-    return readWholeWorkbook(bytes);
-  }
+  if (hasSignature(bytes, XLS_SIGNATURE)) return readXls(bytes);
   const text = decodeText(bytes);
   const start = text.slice(0, SNIFFED_LENGTH).trimStart();
   if (start.startsWith('%PDF') || start.includes('\u0001')) throw new BusinessRuleError('spreadsheetUnreadable');

@@ -1,4 +1,4 @@
-import type { CellObject } from '@e965/xlsx';
+import type { CellObject, ParsingOptions } from '@e965/xlsx';
 import { compact } from 'es-toolkit';
 import { BusinessRuleError } from '../../domain';
 import { visitInSlices } from '../../platform';
@@ -23,17 +23,11 @@ function convertCell(cell: CellObject | undefined, uses1904Dates: boolean): Cell
     : createTextCell(String(cell.v));
 }
 
-/** Workbooks from before Excel 97 store text in a code page. */
-export async function loadCodePages(): Promise<void> {
-  const { set_cptable: setCodePageTable } = await import('@e965/xlsx');
-  setCodePageTable(await import('@e965/xlsx/dist/cpexcel'));
-}
-
 /**
  * Reads the visible sheets of a binary workbook, or of the HTML or XML that some programs save as `.xls`. The library
  * parses the file in one synchronous call.
  */
-export async function readWholeWorkbook(content: Uint8Array | string): Promise<Sheet[]> {
+export async function readWholeWorkbook(content: Uint8Array | string, options: ParsingOptions = {}): Promise<Sheet[]> {
   const { read } = await import('@e965/xlsx');
   const { SheetNames, Sheets, Workbook } = read(content, {
     type: typeof content === 'string' ? 'string' : 'array',
@@ -42,8 +36,8 @@ export async function readWholeWorkbook(content: Uint8Array | string): Promise<S
     raw: true,
     cellNF: true,
     cellHTML: false,
-    sheetStubs: true,
     sheetRows: MAX_READ_ROW_COUNT,
+    ...options,
   });
   const uses1904Dates = !!Workbook?.WBProps?.date1904;
   const sheets: Sheet[] = [];

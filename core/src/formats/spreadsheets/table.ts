@@ -92,7 +92,7 @@ function listColumns(headers: readonly string[], rows: readonly TableRow[]): Tab
 }
 
 /** A column that the user assigns to a field no longer serves the field of its header. */
-function applyMapping(recognized: ColumnMapping, chosen: ColumnMapping = {}): ColumnMapping {
+export function applyMapping(recognized: ColumnMapping, chosen: ColumnMapping = {}): ColumnMapping {
   const chosenIndexes = Object.values(chosen);
   return { ...pickBy(recognized, (index) => !chosenIndexes.includes(index ?? null)), ...chosen };
 }

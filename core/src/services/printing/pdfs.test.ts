@@ -82,6 +82,14 @@ it('includes every page of a paged report', async () => {
   expect(listTableRows(await createPdfOfReport('journal'))).toHaveLength(60);
 });
 
+it('omits the columns that no row of a report fills', async () => {
+  await sellOnCredit('1');
+
+  const [firstRow] = listTableRows(await createPdfOfReport('journal'));
+
+  expect(firstRow.split('|').slice(-2)).toEqual(['1,000', '0']);
+});
+
 it('refuses a report of over 5,000 rows', async () => {
   const report = await getReport(session, { name: 'sales-by-item', range: APRIL, language: 'en' });
 

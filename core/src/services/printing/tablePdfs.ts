@@ -2,7 +2,7 @@ import { BusinessRuleError, formatDecimal, getToday } from '../../domain';
 import type { Report, ReportRequest } from '../../domain/reports';
 import { buildReportPage, buildStatementPage, buildTablePage, type PrintableTable } from '../../formats/html';
 import { getStatementSummary, listStatementRows, type StatementRequest } from '../debts';
-import { listReportRows } from '../reports';
+import { listReportRows, visitPages } from '../reports';
 import { getMasterRecord, type Cursor, type Page } from '../shared';
 import { createPdf, loadPageSetup, type PrintContext } from './printContext';
 
@@ -17,13 +17,10 @@ function checkRowLimit(rows: readonly unknown[]): void {
 
 async function loadAllRows<Row>(loadPage: (cursor: Cursor | null) => Promise<Page<Row>>): Promise<Row[]> {
   const rows: Row[] = [];
-  let cursor: Cursor | null = null;
-  do {
-    const page: Page<Row> = await loadPage(cursor);
-    rows.push(...page.rows);
+  await visitPages(loadPage, (pageRows) => {
+    rows.push(...pageRows);
     checkRowLimit(rows);
-    cursor = page.nextCursor;
-  } while (cursor);
+  });
   return rows;
 }
 
@@ -42,7 +39,7 @@ export async function createReportPdf(context: PrintContext, report: Report, req
   // A saved report keeps the language in which it was made.
   const reportLocale = report.language === locale.language ? locale : { language: report.language };
   const { letterhead, format } = await loadPageSetup({ ...context, locale: reportLocale });
-  return createPdf(context, buildReportPage({ ...report, rows }, letterhead, format));
+  return createPdf(context, await buildReportPage({ ...report, rows }, letterhead, format));
 }
 
 export async function createStatementPdf(context: PrintContext, request: StatementRequest): Promise<string> {
@@ -54,5 +51,5 @@ export async function createStatementPdf(context: PrintContext, request: Stateme
   const range = { ...request.range, to: request.range.to < today ? request.range.to : today };
   const { letterhead, format } = await loadPageSetup(context);
   const statement = { party, currency: request.currency, range, openingBalance, rows };
-  return createPdf(context, buildStatementPage(statement, letterhead, format));
+  return createPdf(context, await buildStatementPage(statement, letterhead, format));
 }

@@ -8,4 +8,5 @@ export {
   type InboxEntry,
 } from './inbox';
 export { getReport, listReportRows } from './reportQueries';
+export { visitPages } from './reportRows';
 export * from './schedules';

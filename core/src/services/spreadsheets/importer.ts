@@ -8,7 +8,6 @@ import {
   type Party,
 } from '../../domain';
 import type { Field, RecordRow, RowError, RowGroup } from '../../formats/spreadsheets';
-import { visitInSlices } from '../../platform';
 import type { CommandContext, ServiceContext } from '../shared';
 
 export type ImportedKind = 'item' | 'party';
@@ -77,20 +76,20 @@ export function checkCell<Result>(row: RecordRow, field: Field, applyRule: () =>
 }
 
 /** Maps the values whose rows are accepted, and collects the errors of the others. */
-export async function mapAcceptedRows<Value, Result>(
+export function mapAcceptedRows<Value, Result>(
   values: readonly Value[],
   convert: (value: Value) => Result,
-): Promise<{ results: Result[]; errors: RowError[] }> {
+): { results: Result[]; errors: RowError[] } {
   const results: Result[] = [];
   const errors: RowError[] = [];
-  await visitInSlices(values, (value) => {
+  for (const value of values) {
     try {
       results.push(convert(value));
     } catch (error) {
       if (!(error instanceof RowRefusal)) throw error;
       errors.push(error.rowError);
     }
-  });
+  }
   return { results, errors };
 }
 

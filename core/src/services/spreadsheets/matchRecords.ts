@@ -89,12 +89,21 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
     return record;
   }
 
-  return mapAcceptedRows(groups, (group) => {
+  function buildEntry(group: RowGroup<Row>): ImportEntry<Row> {
     // Opening stock and balances are posted once, so a record waits until all of its rows are valid.
     const otherRow = invalidRowByName.get(group.nameKey);
     if (otherRow) throw new RowRefusal(group.rows[0], 'name', 'rowSiblingInvalid', { otherRow });
     // A new record keeps the file's ID, which tells namesakes apart when the file is imported again.
     const fileId = group.id !== null && !foreignIds.has(group.id) ? group.id : null;
     return { id: findRecord(group)?.id ?? fileId ?? createId(context.platform), rows: group.rows };
+  }
+
+  const results: ImportEntry<Row>[] = [];
+  const errors: RowError[] = [];
+  await visitInSlices(groups, (group) => {
+    const match = mapAcceptedRows([group], buildEntry);
+    results.push(...match.results);
+    errors.push(...match.errors);
   });
+  return { results, errors };
 }

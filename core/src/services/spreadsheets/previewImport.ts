@@ -78,7 +78,7 @@ async function previewContent<
   for (const [index, batch] of batches.entries()) {
     reportProgress(createStageControl(request, READING_FRACTION, 1), index / batches.length);
     const { buildChange } = await importer.prepareBatch(context, batch, request.language);
-    const built = await mapAcceptedRows(batch, (entry) => ({ entry, summary: buildChange(entry).summary }));
+    const built = mapAcceptedRows(batch, (entry) => ({ entry, summary: buildChange(entry).summary }));
     errors.push(...built.errors);
     for (const { entry, summary } of built.results) {
       changes.push(summary);

@@ -28,7 +28,7 @@ async function writeEntries<Row, Kind extends ImportedKind, Change extends { sum
   { entries, language }: { entries: ImportEntry<Row>[]; language: Language },
 ): Promise<RowError[]> {
   const { buildChange, writeChanges } = await importer.prepareBatch(context, entries, language);
-  const { results, errors } = await mapAcceptedRows(entries, buildChange);
+  const { results, errors } = mapAcceptedRows(entries, buildChange);
   const changes = results.filter(({ summary }) => summary.action !== 'none');
   if (changes.length > 0) await writeChanges(context, changes);
   return errors;

@@ -18,7 +18,7 @@ export function SavedReportScreen({ route, navigation }: ScreenProps<'SavedRepor
   const { t } = useTranslation('reports', { keyPrefix: 'schedules' });
   const { formatInstant } = useFormat();
   return (
-    <QueryScreen title={t('title')} query={useServiceQuery(getSavedReport, entryId)}>
+    <QueryScreen title={t('title')} query={useServiceQuery(getSavedReport, entryId, { isLarge: true })}>
       {(report) => (
         <Screen
           title={report.title}

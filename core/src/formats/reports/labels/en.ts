@@ -12,7 +12,7 @@ const titles: Record<ReportName, string> = {
   purchases: 'Purchases by supplier',
   'receivables-aging': 'Receivables aging',
   'payables-aging': 'Payables aging',
-  'cash-and-bank': 'Cash and bank summary',
+  'cash-and-bank': 'Cash and bank totals',
   'cash-book': 'Cash and bank book',
   shifts: 'Shifts',
   'stock-valuation': 'Stock valuation',

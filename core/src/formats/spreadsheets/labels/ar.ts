@@ -88,7 +88,7 @@ export const ar: typeof en = {
     cellCodeDamaged: 'اختصر برنامج الجداول هذا الرقم إلى {{value, ltr}}. اجعل تنسيق العمود «نص» واكتبه من جديد.',
     cellNotNumber: '«{{value}}» ليس رقماً. اكتب الرقم وحده.',
     cellNegative: 'القيمة {{value, ltr}} أقل من الصفر. صححها أو أفرغ الخلية.',
-    cellNotDate: '«{{value}}» ليس تاريخاً. اكتب السنة ثم الشهر ثم اليوم.',
+    cellNotDate: '«{{value}}» ليس تاريخاً ميلادياً. اكتب السنة ثم الشهر ثم اليوم.',
     cellNotChoice: '«{{value}}» غير معروف. اكتب واحداً من: {{choices}}.',
     cellCurrencyUnknown: '«{{value}}» لا يحدد عملة بعينها. اكتب رمزها مثل USD.',
     cellNumberAmbiguous: 'الفاصل في {{value, ltr}} قد يكون للآلاف أو للكسور.',

@@ -91,7 +91,7 @@ export const en = {
       'The spreadsheet shortened this number to {{value, ltr}}. Format the column as text and type it again.',
     cellNotNumber: '“{{value}}” is not a number. Write the number alone.',
     cellNegative: '{{value, ltr}} is below zero. Correct it or empty the cell.',
-    cellNotDate: '“{{value}}” is not a date. Write the year, the month, then the day.',
+    cellNotDate: '“{{value}}” is not a Gregorian date. Write the year, the month, then the day.',
     cellNotChoice: '“{{value}}” is not recognized. Write one of: {{choices}}.',
     cellCurrencyUnknown: '“{{value}}” does not name one currency. Write its code, such as USD.',
     cellNumberAmbiguous: 'The separator in {{value, ltr}} could mean thousands or decimals.',
