@@ -1,4 +1,4 @@
-import type { ChequeEventType } from '@retail/core/domain/cheques';
+import { listEventAccountTypes, type Cheque, type ChequeEventType } from '@retail/core/domain/cheques';
 import { bounceCheque, clearCheque, depositCheque, type ChequeEventInput } from '@retail/core/services/cheques';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +16,28 @@ const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearChe
 
 interface ChequeEventSheetProps {
   type: ChequeEventType;
-  initialValues: Omit<ChequeEventInput, 'id'>;
+  cheque: Cheque;
+  initialValues: Omit<ChequeEventInput, 'id' | 'chequeId'>;
   isEndorsed: boolean;
   onDismiss: () => void;
 }
 
-export function ChequeEventSheet({ type, initialValues, isEndorsed, onDismiss }: ChequeEventSheetProps): ReactElement {
-  const { t } = useTranslation(['cheques', 'debts', 'common']);
+export function ChequeEventSheet({
+  type,
+  cheque,
+  initialValues,
+  isEndorsed,
+  onDismiss,
+}: ChequeEventSheetProps): ReactElement {
+  const { t } = useTranslation(['cheques', 'accounts', 'common']);
   const onlyBankAccountId = useOnlyBankAccountId();
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(EVENT_COMMANDS[type], {
-    defaultValues: { ...initialValues, id: useNewId(), accountId: initialValues.accountId ?? onlyBankAccountId },
+    defaultValues: {
+      ...initialValues,
+      id: useNewId(),
+      chequeId: cheque.id,
+      accountId: initialValues.accountId ?? onlyBankAccountId,
+    },
     onSuccess: onDismiss,
   });
   return (
@@ -37,7 +49,12 @@ export function ChequeEventSheet({ type, initialValues, isEndorsed, onDismiss }:
       <Text color="secondaryText">{t(`eventMessages.${type}`)}</Text>
       {isEndorsed && <Text color="secondaryText">{t('endorsement.bounceMessage')}</Text>}
       {type !== 'chequeBounce' && (
-        <MoneyAccountField control={control} name="accountId" label={t('debts:voucher.bankAccount')} types={['bank']} />
+        <MoneyAccountField
+          control={control}
+          name="accountId"
+          label={t('accounts:account')}
+          types={listEventAccountTypes(cheque, type)}
+        />
       )}
       <BusinessDateField control={control} />
       <TextField control={control} name="note" label={t('common:note')} />

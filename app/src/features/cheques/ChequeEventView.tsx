@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { usePermission } from '../../hooks/useSession';
+import { useFormat } from '../../i18n/useFormat';
 import { ExchangeDifferenceRow } from '../debts/ExchangeDifferenceRow';
 import { PartyAmountCard } from '../debts/PartyAmountCard';
 import { AllocationList } from '../debts/voucher/AllocationList';
@@ -13,8 +14,9 @@ import { ChequeEventSheet } from './ChequeEventSheet';
 import { ChequeLink } from './ChequeLink';
 
 export function ChequeEventView({ document, status }: { document: ChequeEvent; status: DocumentStatus }): ReactElement {
-  const { t } = useTranslation(['cheques', 'debts']);
+  const { t } = useTranslation(['cheques', 'accounts']);
   const [isReissuing, setIsReissuing] = useState(false);
+  const { getAccountName } = useFormat();
   const canReissue = usePermission('cheques.manage');
   const { cheque, businessDate, note } = document;
   const account = document.type === 'chequeBounce' ? undefined : document.account;
@@ -26,7 +28,7 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
       </PartyAmountCard>
       {account && (
         <CardList>
-          <ListRow title={t('debts:voucher.bankAccount')} value={account.name} />
+          <ListRow title={t('accounts:account')} value={getAccountName(account)} />
         </CardList>
       )}
       <ChequeLink chequeId={cheque.id} />
@@ -41,7 +43,8 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
         <ChequeEventSheet
           type={document.type}
           isEndorsed={!!endorsement}
-          initialValues={{ chequeId: cheque.id, accountId: account?.id, businessDate, note }}
+          cheque={cheque}
+          initialValues={{ accountId: account?.id, businessDate, note }}
           onDismiss={() => setIsReissuing(false)}
         />
       )}

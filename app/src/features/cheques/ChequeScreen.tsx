@@ -114,7 +114,8 @@ function ChequeDetail({
         <ChequeEventSheet
           type={eventType}
           isEndorsed={!!endorsement}
-          initialValues={{ chequeId: cheque.id, accountId: bankAccountId }}
+          cheque={cheque}
+          initialValues={{ accountId: bankAccountId }}
           onDismiss={() => setEventType(null)}
         />
       )}

@@ -3,15 +3,14 @@ import { postOpeningCheque } from '@retail/core/services/cheques';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BusinessDateField } from '../accounts/forms/BusinessDateField';
+import { usePostingForm } from '../accounts/forms/usePostingForm';
 import { DocumentRateFields } from '../debts/DocumentRateFields';
 import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
 import { useOpeningDefaults } from '../debts/useOpeningDefaults';
@@ -20,16 +19,14 @@ import { ChequeFields } from './ChequeFields';
 
 export function OpeningChequeScreen({ route, navigation }: ScreenProps<'OpeningCheque'>): ReactElement {
   const { t } = useTranslation(['cheques', 'debts', 'common']);
-  const { form, control, submitForm, isPending } = useCommandForm(postOpeningCheque, {
-    defaultValues: { ...useOpeningDefaults(), accountId: useOnlyBankAccountId(), ...route.params },
-    onSuccess: () => navigation.goBack(),
+  const { form, control, saveButton } = usePostingForm(postOpeningCheque, {
+    ...useOpeningDefaults(),
+    accountId: useOnlyBankAccountId(),
+    ...route.params,
   });
   const [direction, currency] = useWatch({ control, name: ['direction', 'currency'] });
   return (
-    <Screen
-      title={t('opening.title')}
-      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
-    >
+    <Screen title={t('opening.title')} footer={saveButton}>
       <Text variant="label" color="secondaryText">
         {t('opening.hint')}
       </Text>

@@ -3,7 +3,6 @@ import { postOpeningBalance } from '@retail/core/services/debts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
@@ -11,25 +10,22 @@ import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BusinessDateField } from '../accounts/forms/BusinessDateField';
+import { usePostingForm } from '../accounts/forms/usePostingForm';
 import { PartyField } from '../parties/PartyField';
 import { DocumentRateFields } from './DocumentRateFields';
 import { useOpeningDefaults } from './useOpeningDefaults';
 
 export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOpeningBalance'>): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
-  const { form, control, submitForm, isPending } = useCommandForm(postOpeningBalance, {
-    defaultValues: { ...useOpeningDefaults(route.params.currency), ...route.params },
-    onSuccess: () => navigation.goBack(),
+  const { form, control, saveButton } = usePostingForm(postOpeningBalance, {
+    ...useOpeningDefaults(route.params.currency),
+    ...route.params,
   });
   const currency = useWatch({ control, name: 'currency' });
   return (
-    <Screen
-      title={t('opening.title')}
-      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
-    >
+    <Screen title={t('opening.title')} footer={saveButton}>
       <Text variant="label" color="secondaryText">
         {t('opening.hint')}
       </Text>

@@ -31,7 +31,7 @@ export const cheques = {
   actions: { chequeDeposit: 'إيداع في المصرف', chequeClearance: 'تم صرفه', chequeBounce: 'رجع دون صرف' },
   eventMessages: {
     chequeDeposit: 'لا يتغير رصيد المصرف حتى يُصرف الشيك.',
-    chequeClearance: 'يُقيَّد مبلغ الشيك في الحساب المصرفي.',
+    chequeClearance: 'يُقيَّد مبلغ الشيك في الحساب الذي تختاره.',
     chequeBounce: 'يعود الدين بتواريخه الأصلية، ويُلغى خصم التسديد إن وُجد.',
   },
   endorsement: {

@@ -35,7 +35,7 @@ export const cheques = {
   },
   eventMessages: {
     chequeDeposit: 'The bank balance changes only when the cheque clears.',
-    chequeClearance: 'The amount is posted to the bank account.',
+    chequeClearance: 'The amount is posted to the account that you choose.',
     chequeBounce: 'The debt reopens with its original dates, and any settlement discount is cancelled.',
   },
   endorsement: {

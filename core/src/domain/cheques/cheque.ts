@@ -1,6 +1,6 @@
 import { getPartyAccount, VOUCHER_DIRECTIONS, type DebtSettlement, type Voucher } from '../debts';
 import { BusinessRuleError } from '../errors';
-import type { PartyType } from '../masterData';
+import type { MoneyAccountType, PartyType } from '../masterData';
 import { chequeSchema, type Cheque, type ChequeEventType, type OpeningCheque } from './chequeDocuments';
 
 /** A document that can record a cheque. */
@@ -44,6 +44,11 @@ export function listNextEventTypes(cheque: Cheque, status: ChequeStatus): Cheque
   if (!isChequeOutstanding(status)) return [];
   const outcomeTypes: ChequeEventType[] = ['chequeClearance', 'chequeBounce'];
   return isChequeInHand(cheque, status) ? ['chequeDeposit', ...outcomeTypes] : outcomeTypes;
+}
+
+/** A received cheque can also be cashed at the bank's counter. */
+export function listEventAccountTypes({ direction }: Cheque, type: ChequeEventType): MoneyAccountType[] {
+  return type === 'chequeClearance' && direction === 'in' ? ['bank', 'cashRegister'] : ['bank'];
 }
 
 /** What a bounce reverses. The debt behind an opening cheque is not in the books, so it opens on the cheque itself. */

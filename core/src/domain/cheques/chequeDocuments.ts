@@ -90,7 +90,7 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
     ...eventEffects,
     buildJournalLines: ({ baseCurrency, cheque, account, carryingValue = cheque.baseAmount }) =>
       appendExchangeDifference({ baseCurrency }, [
-        buildDirectedLine(cheque.direction, 'bank', account.id, { ...cheque, baseAmount: carryingValue }),
+        buildDirectedLine(cheque.direction, account.type, account.id, { ...cheque, baseAmount: carryingValue }),
         reverseJournalLine(buildChequeLine(cheque)),
       ]),
   },

@@ -3,6 +3,7 @@ import { allowBlank, BusinessRuleError, dateField, getToday, idSchema, noteField
 import {
   getChequeSettlement,
   getOutcomeKey,
+  listEventAccountTypes,
   listNextEventTypes,
   type ChequeEvent,
   type ChequeEventType,
@@ -59,7 +60,9 @@ async function postChequeEvent(
       endorsement,
     });
   }
-  const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, { types: ['bank'] });
+  const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, {
+    types: listEventAccountTypes(cheque, type),
+  });
   if (type === 'chequeDeposit') return postDocument(context, type, { ...fields, account });
 
   if (businessDate < cheque.dueDate) requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });

@@ -9,6 +9,7 @@ import {
   listCheques,
   recordChequeReminder,
 } from '.';
+import { getCashRegisterId } from '../../../test/accountFixtures';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../../../test/debtFixtures';
 import { addBankAccount, addCurrency, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
@@ -48,6 +49,15 @@ describe('a received cheque', () => {
     await shop.addEvent(clearCheque, cheque, { accountId: null });
 
     expect(await shop.readTotals()).toMatchObject({ chequesReceivable: 0, bank: 500 });
+  });
+
+  it('can be cashed into the register', async () => {
+    const shop = await createShop();
+    const accountId = await getCashRegisterId(shop.session);
+
+    await shop.addEvent(clearCheque, await shop.receiveCheque('500'), { accountId });
+
+    expect(await shop.readTotals()).toMatchObject({ chequesReceivable: 0, cashRegister: 500, bank: 0 });
   });
 
   it('needs a number, a bank and a due date', async () => {

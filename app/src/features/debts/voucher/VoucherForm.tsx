@@ -99,13 +99,13 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
       {preview && (
         <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />
       )}
-      {preview?.hasSeveralOpenItems && (
-        <OpenItemsField
-          control={control}
-          filter={{ direction, partyId, currency: preview.currency }}
-          chosenItems={preview.chosenItems}
-        />
-      )}
+      <ChipField
+        control={control}
+        name="method"
+        label={t('voucher.method')}
+        options={methods.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
+      />
+      {method === 'endorsement' && <EndorsedChequeField form={form} />}
       {!hasEndorsedCheque && <VoucherAmountFields form={form} preview={preview} autoFocus={draft.amount === ''} />}
       {currency !== debtCurrency && (
         <AmountField
@@ -121,17 +121,17 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
         />
       )}
       {preview?.settlement && <SettlementAmounts settlement={preview.settlement} />}
-      <ChipField
-        control={control}
-        name="method"
-        label={t('voucher.method')}
-        options={methods.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
-      />
+      {preview?.hasSeveralOpenItems && (
+        <OpenItemsField
+          control={control}
+          filter={{ direction, partyId, currency: preview.currency }}
+          chosenItems={preview.chosenItems}
+        />
+      )}
       {method === 'bank' && (
         <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
       )}
       {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
-      {method === 'endorsement' && <EndorsedChequeField form={form} />}
       <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
         <AmountField
           control={control}
