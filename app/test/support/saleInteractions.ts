@@ -25,7 +25,7 @@ export async function completeSale() {
 
 /** Types a barcode and Enter on a screen on which no visible field has the focus. */
 export async function scanWithKeyboard(text: string) {
-  const input = await screen.findByTestId('hiddenScannerInput', { includeHiddenElements: true });
+  const input = (await screen.findAllByTestId('hiddenScannerInput', { includeHiddenElements: true })).at(-1);
   await fireEvent.changeText(input, text);
   await fireEvent(input, 'submitEditing');
 }

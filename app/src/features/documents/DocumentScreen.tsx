@@ -44,7 +44,12 @@ function PostingDetails({ document }: { document: PostedDocument }): ReactElemen
   const time = isBackdated ? t('enteredAt', { time: formatInstant(postedAt) }) : formatTime(postedAt);
   return (
     <Column grow>
-      <Text variant="label" color="secondaryText">{`${formatDate(businessDate)} · ${time}`}</Text>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Text variant="label">{formatDate(businessDate)}</Text>
+        <Text variant="label" color="secondaryText">
+          {time}
+        </Text>
+      </Row>
       <Text variant="label" color="secondaryText">
         {t('postedBy', { userName })}
       </Text>

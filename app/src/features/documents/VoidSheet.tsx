@@ -1,13 +1,16 @@
-import type { PostedDocument } from '@retail/core/domain';
-import { voidDocument } from '@retail/core/services/invoices';
+import { BusinessRuleError, type PostedDocument } from '@retail/core/domain';
+import { checkVoidable, voidDocument } from '@retail/core/services/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useDocumentName } from './useDocumentName';
 
 interface VoidSheetProps {
@@ -17,7 +20,7 @@ interface VoidSheetProps {
   onDismiss: () => void;
 }
 
-export function VoidSheet({ document, onReissue, onDismiss }: VoidSheetProps): ReactElement {
+function VoidForm({ document, onReissue, onDismiss }: VoidSheetProps): ReactElement {
   const { t } = useTranslation('documents', { keyPrefix: 'void' });
   const getDocumentName = useDocumentName();
   const { control, submitForm, isPending, confirmDiscard } = useCommandForm(voidDocument, {
@@ -38,6 +41,31 @@ export function VoidSheet({ document, onReissue, onDismiss }: VoidSheetProps): R
         {t('message')} {onReissue && t('reissueMessage')}
       </Text>
       <TextField control={control} name="reason" label={t('reason')} autoFocus returnKeyType="done" />
+    </Sheet>
+  );
+}
+
+/** Asks for the reason of a void, or says why the document cannot be voided. */
+export function VoidSheet(props: VoidSheetProps): ReactElement | null {
+  const { t } = useTranslation(['documents', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { data: isVoidable, error } = useServiceQuery(checkVoidable, props.document.id);
+  if (isVoidable) return <VoidForm {...props} />;
+  if (!error) return null;
+  // The general text of `periodLocked` asks for another date, which a void does not have.
+  const isLocked = error instanceof BusinessRuleError && error.code === 'periodLocked';
+  return (
+    <Sheet
+      title={t('void.refused')}
+      onDismiss={props.onDismiss}
+      footer={<Button label={t('common:ok')} onPress={props.onDismiss} />}
+    >
+      <Banner
+        tone="warning"
+        message={
+          isLocked ? t('void.periodLocked', { lockedThrough: error.parameters.lockedThrough }) : getErrorMessage(error)
+        }
+      />
     </Sheet>
   );
 }

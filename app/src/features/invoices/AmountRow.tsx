@@ -14,8 +14,8 @@ interface AmountRowProps {
 /** One line of a receipt's totals, denser than a `ListRow`. */
 export function AmountRow({ label, caption, value, color, isTotal }: AmountRowProps): ReactElement {
   return (
-    <Row accessible>
-      <Column grow>
+    <Row accessible wrap justify="flex-end" style={{ rowGap: 0 }}>
+      <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
         <Text color={color ?? (isTotal ? 'text' : 'secondaryText')} bold={isTotal}>
           {label}
         </Text>

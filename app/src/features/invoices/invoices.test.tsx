@@ -1,3 +1,4 @@
+import { saveLockDate } from '@retail/core/services/fiscalYears';
 import { postQuote } from '@retail/core/services/sales';
 import { addCurrency, addItem, addParty, addSale, buildSaleInput } from '@retail/core/test/fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -112,4 +113,19 @@ it("opens an invoice from its party's screen", async () => {
   await pressButton('Sale M-S-1');
 
   await expectValue('Still owed', '7,200');
+});
+
+it('says how to correct a sale of a locked period, without asking for a reason', async () => {
+  const { session, lines } = await createShop();
+  await addSale(session, lines, { businessDate: '2027-04-10' });
+  await saveLockDate(session, { lockDate: '2027-04-12' });
+  await openInvoices(session);
+  await pressButton('Sale M-S-1');
+  await screen.findByText('Return items');
+
+  await pressButton('More actions');
+  await pressButton('Void');
+
+  expect(await screen.findByText(/Correct it with a return/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Reason')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { BusinessRuleError } from '@retail/core/domain';
 import { priceCart, type Cart } from '@retail/core/domain/sales';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { removeHeldSale, type HeldSale } from '@retail/core/services/sales';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
   const { runCommand: removeSale } = useCommand(removeHeldSale);
   const { cart, heldAt, userName } = heldSale;
   const { totals } = priceCart(cart, useCartSettings());
-  const itemNames = cart.lines.slice(0, PREVIEW_LINE_COUNT).map((line) => line.item.name);
+  const itemNames = cart.lines.slice(0, PREVIEW_LINE_COUNT).map((line) => isolateUserText(line.item.name));
 
   async function confirmRemoval(): Promise<void> {
     const options = { title: t('held.discardTitle'), confirmLabel: t('common:delete'), isDestructive: true };
@@ -48,7 +49,7 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
         />
       }
     >
-      <Text variant="caption" color="secondaryText" numberOfLines={1}>
+      <Text variant="caption" color="secondaryText" numberOfLines={2}>
         {`${t('lineCount', { count: cart.lines.length })} · ${cart.note || itemNames.join(' · ')}`}
       </Text>
       <Text bold color="primary">

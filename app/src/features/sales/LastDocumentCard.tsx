@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 import { PrintButton } from '../printing/PrintActions';
 import { SharePdfButton } from '../printing/SharePdfButton';
 import { useReceiptJob } from '../printing/useReceiptJob';
-import { AmountRow } from './payment/AmountRow';
+import { FigureRow } from './payment/FigureRow';
 
 /** The sale or quote that was just posted, and the change to hand over. */
 export function LastDocumentCard({ document }: { document: Invoice }): ReactElement {
@@ -31,13 +31,21 @@ export function LastDocumentCard({ document }: { document: Invoice }): ReactElem
         onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
       />
       {changePayment && (
-        <AmountRow
+        <FigureRow
           label={t('payment.change')}
           amountText={formatAmount(changePayment.change, changePayment.currency)}
           currency={changePayment.currency}
           color="primary"
         />
       )}
+      {document.credits.map(({ amount }, index) => (
+        <ListRow
+          key={index}
+          title={document.party?.name ?? ''}
+          value={formatMoney(amount, document.currency)}
+          valueCaption={t('payment.modes.credit')}
+        />
+      ))}
       <Row>
         <PrintButton grow variant="text" label={t('printing:print')} job={job} />
         <SharePdfButton grow variant="text" createPdf={job.createPdf} />

@@ -1,17 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
+import type { Item } from '@retail/core/domain';
 import { addScannedLine, priceCart, setCartCustomer, type ScannedAddition } from '@retail/core/domain/sales';
 import { listHeldSales } from '@retail/core/services/sales';
 import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { TABLET_MIN_WIDTH } from '../../theme/tokens';
 import { ItemFinder, type ItemFinderHandle } from '../items/ItemFinder';
 import { ItemGrid } from '../items/ItemGrid';
 import { PartyPickerSheet } from '../parties/PartyPickerSheet';
@@ -19,6 +19,7 @@ import { PrintFailureBanner } from '../printing/PrintFailures';
 import { CartChips } from './cart/CartChips';
 import { CartFooter } from './cart/CartFooter';
 import { CartList } from './cart/CartList';
+import { CartQuantityBadge } from './cart/CartQuantityBadge';
 import { DetailsSheet } from './cart/DetailsSheet';
 import { DiscountSheet } from './cart/DiscountSheet';
 import { LineSheet } from './cart/LineSheet';
@@ -34,10 +35,14 @@ type SheetName = 'customer' | 'details' | 'discount' | 'heldSales';
 
 const MemoizedItemGrid = memo(ItemGrid);
 
+function renderTileBadge(item: Item): ReactElement {
+  return <CartQuantityBadge itemId={item.id} />;
+}
+
 function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const { t } = useTranslation('sales');
   const { showError } = useDialogs();
-  const isTablet = useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  const isTablet = useIsTablet();
   const store = useCartStore();
   const settings = useCartSettings();
   const { cart, lastDocument, hasAutosaveFailed } = useCartState();
@@ -82,6 +87,7 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
           ref={finderRef}
           onSelect={addLine}
           priceTier={priceTier}
+          renderTileBadge={renderTileBadge}
           showsGridButton={!isTablet}
           isPaused={!!sheet || !!editedLine || commands.isPending}
         >
@@ -96,7 +102,7 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
             header={lines.length === 0 && lastDocument && <LastDocumentCard document={lastDocument} />}
           />
         </ItemFinder>
-        {isTablet && <MemoizedItemGrid priceTier={priceTier} onSelect={addLine} />}
+        {isTablet && <MemoizedItemGrid priceTier={priceTier} onSelect={addLine} renderTileBadge={renderTileBadge} />}
       </Row>
       {editedLine && <LineSheet cart={cart} line={editedLine} onDismiss={() => setEditedLineKey(null)} />}
       {sheet === 'customer' && (

@@ -1,3 +1,4 @@
+import { createCurrency, updateCurrency } from '@retail/core/services/currencies';
 import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
 import { addCurrency, addItem, addParty, addSale, addUser, readAccountTotals } from '@retail/core/test/fixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
@@ -212,6 +213,23 @@ describe('payment', () => {
     await completeSale();
 
     expect(await readSaleRow()).toMatchObject({ title: 'Ali', businessDate: '2027-04-10', dueDate: '2027-04-17' });
+  });
+
+  it('takes dollars for a back-dated sale at the rate of its date', async () => {
+    await createCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });
+    session.platform.clock.setLocalTime('2027-04-17T10:00');
+    await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1450' } });
+    await startSale();
+    await chooseAction('Date and note');
+    await fillField('Date', '16/4/2027');
+    await pressButton('Done');
+    await pressButton('Pay');
+
+    await pressButton('USD');
+    await pressKeys('20');
+    await completeSale();
+
+    await expectValue('Change', '22,500');
   });
 
   it('gives change for dollars in dinars', async () => {

@@ -59,12 +59,8 @@ function CountFields({ control, index, balances }: CountFieldsProps): ReactEleme
   );
 }
 
-function CloseShiftForm({
-  shiftId,
-  currencies,
-  balances,
-  canViewReport,
-}: ExpectedCash & { shiftId: string }): ReactElement {
+function CloseShiftForm(props: ExpectedCash & { shiftId: string }): ReactElement {
+  const { shiftId, number, userName, currencies, balances, canViewReport } = props;
   const { t } = useTranslation(['shifts', 'common']);
   const { showToast } = useDialogs();
   const navigation = useAppNavigation();
@@ -90,6 +86,7 @@ function CloseShiftForm({
       title={t('close')}
       footer={<Button label={t(balances ? 'close' : 'blindCount.submit')} onPress={submitForm} isPending={isPending} />}
     >
+      <Text bold>{`${t('shiftName', { number })} · ${userName}`}</Text>
       <Text color="secondaryText">{t(balances ? 'closeMessage' : 'blindCount.message')}</Text>
       {counts.map(({ currency }, index) => (
         <CountFields key={currency} control={control} index={index} balances={balances} />

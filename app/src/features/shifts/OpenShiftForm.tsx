@@ -17,7 +17,6 @@ import { useNewId } from '../../hooks/useNewId';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { DifferenceRow } from './DifferenceRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 type FloatState = Omit<CashRegisterState, 'openShift'>;
@@ -64,7 +63,14 @@ function FloatFields({
               value={formatAmount(difference, currency)}
             />
           )}
-          {needsReason && <DifferenceRow difference={difference} currency={currency} />}
+          {needsReason && (
+            <ListRow
+              title={t('difference')}
+              boldTitle
+              value={formatAmount(difference, currency)}
+              valueColor="warning"
+            />
+          )}
         </CardList>
       )}
       {difference > 0 && isFirstFloat && hasOtherRegisters && (

@@ -16,6 +16,9 @@ export const documents = {
     reissueMessage: 'ثم تُفتح نسخة منه لتصححها.',
     reason: 'سبب الإلغاء',
     confirm: 'تأكيد الإلغاء',
+    refused: 'لا يمكن إلغاء هذا المستند الآن',
+    periodLocked:
+      'الحسابات مقفلة حتى {{lockedThrough, ltr}}. صحّحه بمرتجع أو بمستند معاكس بتاريخ اليوم، أو اطلب من المالك فتح الفترة.',
   },
   periods: {
     title: 'اختر الفترة',
@@ -30,7 +33,7 @@ export const documents = {
     lastQuarter: 'الربع الماضي',
     thisYear: 'هذه السنة',
     lastYear: 'السنة الماضية',
-    custom: 'أخرى',
+    custom: 'فترة أخرى',
     from: 'من تاريخ',
     to: 'إلى تاريخ',
     range: 'من {{from, ltr}} إلى {{to, ltr}}',

@@ -16,7 +16,7 @@ export const sales = {
   shift: {
     title: 'افتح ورديتك أولاً',
     open: 'الذهاب إلى الوردية',
-    notPermitted: 'قبض النقد يحتاج وردية. اطلب من المالك صلاحية فتح الوردية.',
+    notPermitted: 'قبض النقد يحتاج إلى وردية. اطلب من المالك صلاحية فتح الوردية.',
   },
   line: {
     increase: 'زيادة {{name}}',
@@ -64,13 +64,13 @@ export const sales = {
   },
   posted: {
     sale: { title: 'فاتورة {{number, ltr}}', open: 'عرض الوصل' },
-    quote: { title: 'عرض سعر {{number, ltr}}', open: 'فتح العرض' },
+    quote: { title: 'عرض سعر {{number, ltr}}', open: 'فتح عرض السعر' },
   },
   payment: {
     title: 'الدفع',
     due: 'المطلوب',
     rounded: 'بعد تقريب {{amount}}',
-    invoiceTotal: 'مجموع الفاتورة {{amount}}',
+    invoiceTotal: 'إجمالي الفاتورة {{amount}}',
     modes: { cash: 'نقد', bank: 'بطاقة', credit: 'آجل', split: 'مقسّم' },
     tendered: 'المستلم',
     change: 'الباقي للزبون',
@@ -96,14 +96,14 @@ export const sales = {
     create: 'إضافة الحساب',
   },
   errors: {
-    insufficientStock: 'الكمية في المخزن لا تكفي من: {{itemNames}}',
+    insufficientStock: 'الكمية في المخزن لا تكفي لهذه الأصناف: {{itemNames}}',
     expiredStock: 'في هذا البيع كمية منتهية الصلاحية من: {{itemNames}}',
     itemNotForSale: 'الصنف {{itemName}} موقوف عن البيع. احذفه من الفاتورة أو أعد تفعيله.',
     priceOverridden: 'السعر يختلف عن السعر المعتمد في: {{itemNames}}',
-    discountAboveLimit: 'الخصم أكبر من الحد المسموح، وهو {{maxDiscountPercent}}٪.',
-    creditLimitExceeded: `سيصبح دين {{partyName}} {{debt}} ${CURRENCY_SYMBOL}، وهو أكبر من سقف دينه البالغ {{creditLimit}}.`,
+    discountAboveLimit: 'الخصم أكبر من الحد المسموح، وهو {{maxDiscountPercent}}%.',
+    creditLimitExceeded: `سيصبح دين {{partyName}} {{debt}} ${CURRENCY_SYMBOL} مع ما لم يُصرف من شيكاته، وهو أكبر من سقف دينه البالغ {{creditLimit}}.`,
     newCustomer: 'سيُفتح حساب لزبون جديد باسم {{partyName}}، ويمكن البيع له بالآجل.',
-    saleAmountsChanged: 'تغيّر سعر صنف أو سعر الصرف قبل قليل، فلم تُحفظ الفاتورة. راجع المجموع الجديد.',
+    saleAmountsChanged: 'تغيّر سعر صنف أو سعر الصرف قبل قليل، فلم تُحفظ الفاتورة. راجع الإجمالي الجديد.',
     quoteAlreadyConverted: 'سبق تحويل عرض السعر هذا إلى الفاتورة {{number, ltr}}.',
     quoteVoided: 'عرض السعر هذا ملغى ولا يمكن تحويله إلى بيع.',
   },

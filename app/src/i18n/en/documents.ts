@@ -16,6 +16,9 @@ export const documents = {
     reissueMessage: 'A copy then opens for you to correct.',
     reason: 'Reason',
     confirm: 'Void document',
+    refused: 'This document cannot be voided now',
+    periodLocked:
+      'The books are locked through {{lockedThrough, ltr}}. Correct it with a return or an opposite document dated today, or ask the owner to reopen the period.',
   },
   periods: {
     title: 'Choose a period',

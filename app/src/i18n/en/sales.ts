@@ -16,7 +16,7 @@ export const sales = {
   },
   line: {
     increase: 'One more {{name}}',
-    decrease: 'One less {{name}}',
+    decrease: 'One fewer {{name}}',
     remove: 'Remove {{name}}',
     editHint: 'Opens the quantity, price and discount',
     listPrice: 'List price: {{price}}',
@@ -97,7 +97,7 @@ export const sales = {
     itemNotForSale: '{{itemName}} is no longer sold. Remove it from the sale, or activate it again.',
     priceOverridden: 'The price differs from the list price of: {{itemNames}}',
     discountAboveLimit: 'The discount is over the allowed {{maxDiscountPercent}}%.',
-    creditLimitExceeded: `{{partyName}} would owe {{debt}} ${CURRENCY_SYMBOL}, which is over the credit limit of {{creditLimit}}.`,
+    creditLimitExceeded: `{{partyName}} would owe {{debt}} ${CURRENCY_SYMBOL} with any uncleared cheques, which is over the credit limit of {{creditLimit}}.`,
     newCustomer: 'This opens an account for the new customer {{partyName}}, who can then buy on credit.',
     saleAmountsChanged: 'A price or an exchange rate has just changed, so nothing was saved. Check the new total.',
     quoteAlreadyConverted: 'This quote has already become sale {{number, ltr}}.',

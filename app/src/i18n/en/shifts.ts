@@ -16,11 +16,11 @@ export const shifts = {
   goToShift: 'Go to the current shift',
   labelWithCurrency: '{{label}} ({{currency}})',
   float: 'Opening float',
-  floatMessage: 'Count the cash in the drawer before you start selling.',
-  firstFloatMessage: 'This is the first shift on this device. Enter the cash that is in the drawer now.',
+  floatMessage: 'Count the cash in the register before you start selling.',
+  firstFloatMessage: 'This is the first shift on this device. Enter the cash that is in the register now.',
   paidBeforeFirstFloat:
-    'You paid {{amount}} from the register before its starting cash was recorded, so its balance is below zero. Enter only what is left in the drawer now, and the balance will be corrected.',
-  negativeBalance: 'Recorded payments exceed the recorded cash by {{amount}}. Enter what is in the drawer now.',
+    'You paid {{amount}} from the register before its starting cash was recorded, so its balance is below zero. Enter only what is left in it now, and the balance will be corrected.',
+  negativeBalance: 'Recorded payments exceed the recorded cash by {{amount}}. Enter what is in the register now.',
   cashFromAnotherRegister:
     "If this cash came from another device's register, ask a manager to record the transfer first, or it will count twice.",
   bookBalance: 'Recorded balance',
@@ -41,10 +41,10 @@ export const shifts = {
     drawings: 'After a withdrawal of {{amount}}',
     cashOverAndShort: 'Difference at opening: {{amount}}',
   },
-  closeMessage: 'Count all the cash in the drawer, including the opening float.',
+  closeMessage: 'Count all the cash in the register, including the opening float.',
   blindCount: {
     message:
-      'Count all the cash in the drawer, including the opening float. The expected cash and the difference appear once you confirm.',
+      'Count all the cash in the register, including the opening float. The expected cash and the difference appear once you confirm.',
     submit: 'Confirm the count',
     title: 'First count',
     details: '{{time}} · {{expected, ltr}} was expected',

@@ -25,12 +25,12 @@ export const returns: GuideArticle = {
       {
         steps: [
           'افتح «المرتجعات» واكتب رقم الفاتورة أو امسح باركود الوصل، ثم اخترها.',
-          'اكتب «الكمية المرتجعة» من كل صنف، أو اضغط «إرجاع الكل».',
+          'اكتب الكمية المرتجعة من كل صنف أو امسحه بقارئ الباركود، أو اضغط «إرجاع الكل».',
           'في «ردّ المبلغ» اختر «نقد» أو «مصرف» أو «في الحساب».',
           'اضغط «حفظ المرتجع».',
         ],
       },
-      'يُحسب المرتجع بسعر الفاتورة بعد خصمها، ولا يزيد على كميتها. وإن بقي عليها دين نُزّل منه أولاً. للاستبدال سجّل المرتجع ثم بيعاً جديداً.',
+      'يُحسب المرتجع بسعر الفاتورة بعد خصمها، ولا يزيد على كميتها. وإن بقي عليها دين نُزّل منه أولاً. للاستبدال سجّل المرتجع ثم بيعاً جديداً. وإن أُغلق التطبيق قبل الحفظ وجدت «مرتجع لم يكتمل» في «المرتجعات».',
       'للإرجاع إلى مورد افتح فاتورة الشراء واضغط «إرجاع أصناف». وإن ضاع الوصل فاختر «مرتجع بدون فاتورة» أو «إرجاع إلى مورد بدون فاتورة» واكتب الأصناف وأسعارها.',
       {
         access:
@@ -45,12 +45,12 @@ export const returns: GuideArticle = {
       {
         steps: [
           'Open “Returns”, type the invoice number or scan the receipt’s barcode, and choose the invoice.',
-          'Type the “Returned quantity” of each item, or tap “Return everything”.',
+          'Type the returned quantity of each item or scan it with a barcode scanner, or tap “Return everything”.',
           'Under “Refund”, choose “Cash”, “Bank” or “On account”.',
           'Tap “Save return”.',
         ],
       },
-      'A return uses the invoice’s price after its discount, and cannot exceed its quantity. Whatever is still owed on the invoice is deducted first. For an exchange, record the return and then a new sale.',
+      'A return uses the invoice’s price after its discount, and cannot exceed its quantity. Whatever is still owed on the invoice is deducted first. For an exchange, record the return and then a new sale. If the app closes before you save, “Returns” shows the “Unfinished return”.',
       'To send goods back to a supplier, open the purchase and tap “Return items”. If the receipt is lost, choose “Return without an invoice” or “Return to a supplier without an invoice”, and enter the items and prices.',
       {
         access:

@@ -27,7 +27,7 @@ export const salePayment: GuideArticle = {
     ],
     body: [
       'بعد أن تضغط «الدفع» في شاشة البيع اختر طريقة الدفع، ثم اضغط «حفظ» أو «حفظ وطباعة».',
-      '«نقد»: إن دفع الزبون المبلغ بالضبط فاحفظ مباشرة. وإلا فاكتب ما استلمته ليظهر «الباقي للزبون».',
+      '«نقد»: إن دفع الزبون المبلغ بالضبط فاحفظ مباشرة. وإلا فاكتب ما استلمته ليظهر «الباقي للزبون». ولتقريب النقد إلى أصغر فئة، مثل 250 ديناراً، اضبط «تقريب النقد إلى» في «العملات وأسعار الصرف».',
       '«بطاقة»: اختر «الحساب المصرفي» الذي يصل إليه المبلغ. التطبيق يسجّل الدفع فقط، أما السحب فمن جهاز البطاقات.',
       '«آجل»: اختر «الزبون»، و«تاريخ الاستحقاق» إن اتفقتما على موعد. يُضاف المبلغ إلى دينه.',
       '«مقسّم»: لمن يدفع جزءاً ويبقى عليه جزء، أو يدفع بأكثر من طريقة. اضغط كل طريقة واكتب مبلغها، وتأخذ إحداها بقية المبلغ.',
@@ -39,7 +39,7 @@ export const salePayment: GuideArticle = {
     keywords: ['pay later', 'on account', 'tab', 'visa', 'change', 'partial payment', 'half', 'mixed', 'split'],
     body: [
       'After you tap “Pay” on the sale screen, choose how the customer pays, then tap “Save” or “Save and print”.',
-      '“Cash”: if they pay the exact amount, just save. Otherwise type what you received to see the “Change”.',
+      '“Cash”: if they pay the exact amount, just save. Otherwise type what you received to see the “Change”. To round cash to your smallest banknote, such as 250 dinars, set “Round cash to” in “Currencies and rates”.',
       '“Card”: choose the “Bank account” that gets the money. The app only records the payment; your card terminal takes it.',
       '“Credit”: choose the “Customer”, and a “Due date” if you agreed on one. The amount is added to their debt.',
       '“Split”: for paying part now and owing the rest, or paying in several ways. Tap each way and type its amount; one of them takes the rest.',

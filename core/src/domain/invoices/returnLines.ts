@@ -2,7 +2,15 @@ import Big from 'big.js';
 import { clamp, groupBy, sortBy, sumBy } from 'es-toolkit';
 import { BusinessRuleError } from '../errors';
 import { getBatchKey, subtractBatches, takeQuantity, type BatchQuantity } from '../stock';
-import { formatQuantity, parseQuantity, prorate, toBaseUnits, toMajorUnits, type CurrencyScale } from '../values';
+import {
+  formatQuantity,
+  parseDecimalText,
+  parseQuantity,
+  prorate,
+  toBaseUnits,
+  toMajorUnits,
+  type CurrencyScale,
+} from '../values';
 import type { Invoice, InvoiceLine } from './invoice';
 
 export type LineUnit = Pick<InvoiceLine, 'unitId' | 'unitName' | 'unitFactor'>;
@@ -23,6 +31,13 @@ export interface ReturnLineRequest {
   batchKey: string | null;
   /** The path of the quantity's input field. */
   field: string;
+}
+
+/** A returned quantity as the form holds it. */
+export interface ReturnQuantity {
+  quantity: string;
+  /** By default `quantity` is in the unit of the invoice's line. */
+  usesBaseUnit: boolean;
 }
 
 export function listSourceLines(
@@ -47,13 +62,27 @@ export function getReturnableThousandths({ line, returnedLines }: SourceLine): n
 }
 
 /** Expresses a quantity in the unit of the invoice's line if it is a whole number of them, and otherwise in base units. */
-export function toReturnQuantity(
-  quantityThousandths: number,
-  unitFactor: string,
-): { quantity: string; usesBaseUnit: boolean } {
+export function toReturnQuantity(quantityThousandths: number, unitFactor: string): ReturnQuantity {
   const baseQuantity = new Big(toBaseUnits(quantityThousandths));
   const usesBaseUnit = !baseQuantity.mod(unitFactor).eq(0);
   return { quantity: baseQuantity.div(usesBaseUnit ? 1 : unitFactor).toFixed(), usesBaseUnit };
+}
+
+/** Adds `addition`, which can be negative, within what is returnable. Text that is not a number counts as zero. */
+export function addReturnQuantity(
+  { quantity, usesBaseUnit }: ReturnQuantity,
+  addition: Pick<InvoiceLine, 'quantity' | 'unitFactor'>,
+  line: { unitFactor: string; returnableThousandths: number },
+): ReturnQuantity {
+  const parsed = parseDecimalText(quantity);
+  const baseQuantity = new Big('value' in parsed ? parsed.value : 0)
+    .times(usesBaseUnit ? 1 : line.unitFactor)
+    .plus(new Big(addition.quantity).times(addition.unitFactor));
+  const thousandths = clamp(baseQuantity.times(1000).round().toNumber(), 0, line.returnableThousandths);
+  if (thousandths === 0) return { quantity: '', usesBaseUnit };
+  return usesBaseUnit
+    ? { quantity: toBaseUnits(thousandths), usesBaseUnit }
+    : toReturnQuantity(thousandths, line.unitFactor);
 }
 
 export function listReturnableBatches({ line, returnedLines }: SourceLine): BatchQuantity[] {

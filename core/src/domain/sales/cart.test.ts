@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { buildCart, CART_SETTINGS, WATER } from '../../../test/cartFixtures';
-import { addCartLine, refreshCartItems, removeCartLine, stepCartLine } from './cart';
+import { addCartLine, getCartBaseQuantity, refreshCartItems, removeCartLine, stepCartLine } from './cart';
 import { editCartDetails, editCartLine, lineEditSchema } from './cartEdits';
 import { setCartCurrency, setCartCustomer, setCartPriceTier } from './cartTerms';
 import { calculateCartTotals, priceCart } from './priceCart';
@@ -28,6 +28,10 @@ describe('lines', () => {
     const cart = buildCart({}, { unitId: 'carton' }, { batch: { lotNumber: 'A', expiryDate: null } });
 
     expect(cart.lines).toHaveLength(3);
+  });
+
+  it("sums an item's lines in base units", () => {
+    expect(getCartBaseQuantity(buildCart({}, { unitId: 'carton' }, { item: RICE }), 'water')).toBe('13');
   });
 
   it('refuses line 2,001', () => {

@@ -101,6 +101,14 @@ export function stepCartLine(cart: Cart, key: number, step: 1 | -1): Cart {
   return quantity.gt(0) ? replaceCartLine(cart, { ...line, quantity: quantity.toFixed() }) : removeCartLine(cart, key);
 }
 
+/** The quantity of an item over all its lines, in base units. */
+export function getCartBaseQuantity(cart: Cart, itemId: string): string {
+  return cart.lines
+    .filter((line) => line.item.id === itemId)
+    .reduce((sum, line) => sum.plus(new Big(line.quantity).times(line.unit.factor)), new Big(0))
+    .toFixed();
+}
+
 export function canDecrement(line: CartLine): boolean {
   return new Big(line.quantity).gt(1);
 }

@@ -1,3 +1,4 @@
+export * from './historicalTerms';
 export * from './invoiceActivity';
 export { getOpenItem } from './invoiceHistory';
 export * from './invoiceInput';

@@ -69,9 +69,9 @@ export async function writeReturn(
       : '';
   if (type === 'purchaseReturn') await approveStockShortfall(context, fields);
   if (!fields.source) {
-    requireApproval(context, 'returnWithoutInvoice', {
-      total: `${formatAmount(fields.total, terms.currency)} ${fields.currency}`,
-    });
+    const amount = formatAmount(fields.total, terms.currency);
+    const total = fields.currency === terms.baseCurrency.id ? amount : `${amount} ${fields.currency}`;
+    requireApproval(context, 'returnWithoutInvoice', { total });
   }
   return postInvoice(context, type, {
     ...fields,

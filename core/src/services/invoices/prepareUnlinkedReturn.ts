@@ -20,6 +20,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { loadBatchesByItem, loadMasterRecords, type ServiceContext } from '../shared';
+import { applyHistoricalRates } from './historicalTerms';
 import { loadInvoiceTerms } from './invoiceTerms';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
 
@@ -42,13 +43,13 @@ async function issueLines(db: Db, lines: InvoiceLine[], warehouseId: string): Pr
   });
 }
 
-/** Builds a return without an invoice, at the entered prices and, unless `input` has its own, today's rates. */
+/** Builds a return without an invoice, at the entered prices. Its exchange rate defaults to that of its date. */
 export async function prepareUnlinkedReturn(
   context: ServiceContext,
   type: InvoiceReturnType,
   input: z.output<typeof unlinkedReturnInputSchema> & { exchangeRate?: ExchangeRate | null },
 ): Promise<PreparedReturn> {
-  const terms = await loadInvoiceTerms(context, { ...input, dueDate: null });
+  const terms = await applyHistoricalRates(context, await loadInvoiceTerms(context, { ...input, dueDate: null }));
   const { settings, baseCurrency } = terms;
   const exchangeRate = terms.currency.id === baseCurrency.id ? null : input.exchangeRate;
   const currency = exchangeRate ? { ...terms.currency, exchangeRate } : terms.currency;

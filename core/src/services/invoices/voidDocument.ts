@@ -6,21 +6,56 @@ import {
   idSchema,
   nameField,
   toDocumentReference,
+  type PostedDocument,
 } from '../../domain';
 import { writeOffExchangeResidues } from '../accounts/exchangeResidues';
 import { reallocatePartyCredit } from '../debts';
 import {
   buildAuditSubject,
   definePostingCommand,
+  defineQuery,
   getVisibleDocument,
   postDocument,
   requireCashierShift,
   requireOpenPeriod,
   requirePermission,
   writeAuditEvent,
+  type ServiceContext,
 } from '../shared';
 
 export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
+
+async function getVoidableDocument(context: ServiceContext, documentId: string): Promise<PostedDocument> {
+  const { document: target, status } = await getVisibleDocument(context, documentId);
+  const effects = getDocumentEffects(target.type);
+  if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
+  if (!effects.isVoidable || (effects.isVoidFinal && status === 'duplicate'))
+    throw new BusinessRuleError('notVoidable');
+  requirePermission(context.user, effects.voidPermission ?? 'anyUser');
+  // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
+  const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
+  for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
+
+  const dependent = await context.db
+    .selectFrom('documents')
+    .select('number')
+    .where('referenceId', '=', documentId)
+    .where('status', '=', 'effective')
+    .executeTakeFirst();
+  if (dependent) throw new BusinessRuleError('voidBlockedByDocument', { number: dependent.number ?? '' });
+  if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
+    await requireCashierShift(context);
+  return target;
+}
+
+/** Refuses as `voidDocument` would, so that the user learns of it before typing a reason. */
+export const checkVoidable = defineQuery({
+  permission: 'documents.void',
+  async run(context, documentId: string): Promise<true> {
+    await getVoidableDocument(context, documentId);
+    return true;
+  },
+});
 
 /** Cancels the effects of any voidable document on its original date. */
 export const voidDocument = definePostingCommand({
@@ -28,26 +63,7 @@ export const voidDocument = definePostingCommand({
   permission: 'documents.void',
   inputSchema: voidInputSchema,
   async run(context, { id, documentId, reason }) {
-    const { document: target, status } = await getVisibleDocument(context, documentId);
-    const effects = getDocumentEffects(target.type);
-    if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
-    if (!effects.isVoidable || (effects.isVoidFinal && status === 'duplicate'))
-      throw new BusinessRuleError('notVoidable');
-    requirePermission(context.user, effects.voidPermission ?? 'anyUser');
-    // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
-    const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
-    for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
-
-    const dependent = await context.db
-      .selectFrom('documents')
-      .select('number')
-      .where('referenceId', '=', documentId)
-      .where('status', '=', 'effective')
-      .executeTakeFirst();
-    if (dependent) throw new BusinessRuleError('voidBlockedByDocument', { number: dependent.number ?? '' });
-    if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
-      await requireCashierShift(context);
-
+    const target = await getVoidableDocument(context, documentId);
     const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
     const document = await postDocument(context, 'void', {
       id,

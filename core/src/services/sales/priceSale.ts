@@ -15,7 +15,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { applyOriginalRate } from '../../domain/sales';
-import { loadInvoiceTerms, type InvoiceTerms } from '../invoices';
+import { applyHistoricalRates, loadInvoiceTerms, type InvoiceTerms } from '../invoices';
 import { getDocument, loadMasterRecords, type ServiceContext } from '../shared';
 import type { quoteInputSchema } from './saleInput';
 
@@ -49,9 +49,8 @@ export async function priceSale(
   quote: Invoice | null,
 ): Promise<PricedSale> {
   const currentTerms = await loadInvoiceTerms(context, input);
-  const terms = input.reissuedSaleId
-    ? await applyReissueRate(context, currentTerms, input.reissuedSaleId)
-    : currentTerms;
+  const datedTerms = await applyHistoricalRates(context, currentTerms);
+  const terms = input.reissuedSaleId ? await applyReissueRate(context, datedTerms, input.reissuedSaleId) : datedTerms;
   // List prices use the current rates, as the cart does.
   const { settings, currency, baseCurrency, getCurrency } = currentTerms;
   const priceTier = input.priceTier ?? terms.party?.priceTier ?? 'retail';

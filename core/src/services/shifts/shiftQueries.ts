@@ -51,7 +51,7 @@ export interface CashRegisterState {
   isFirstFloat: boolean;
 }
 
-export interface ExpectedCash {
+export interface ExpectedCash extends Pick<OpenShiftSummary, 'number' | 'userName'> {
   currencies: string[];
   /** Null until the user's blind count. */
   balances: CurrencyBalance[] | null;
@@ -105,6 +105,7 @@ export const getExpectedCash = defineQuery({
     const opening = await getClosableOpening(context, shiftId);
     const balances = await getCashBalances(context.db, opening.cashRegisterId);
     return {
+      ...pick(opening, ['number', 'userName']),
       currencies: balances.map(({ currency }) => currency),
       balances: (await needsBlindCount(context, shiftId)) ? null : balances,
       canViewReport: canViewShift(context.user, opening),

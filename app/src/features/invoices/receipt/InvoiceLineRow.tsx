@@ -4,10 +4,8 @@ import { isolateUserText } from '@retail/core/formats/userText';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
+import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
-import { SPACING } from '../../../theme/tokens';
 import { useStockFormat } from '../../stock/useStockFormat';
 
 export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency: string }): ReactElement {
@@ -29,16 +27,11 @@ export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency
   ]);
 
   return (
-    <Column accessible style={{ paddingVertical: SPACING.sm }}>
-      <Row gap="md" align="flex-start">
-        <Text bold grow>
-          {line.itemName}
-        </Text>
-        <Text bold>{formatAmount(getLineAmount(line, getCurrency(currency)), currency)}</Text>
-      </Row>
-      <Text variant="caption" color="secondaryText">
-        {details.join('\n')}
-      </Text>
-    </Column>
+    <ListRow
+      title={line.itemName}
+      boldTitle
+      subtitle={details.join('\n')}
+      value={formatAmount(getLineAmount(line, getCurrency(currency)), currency)}
+    />
   );
 }

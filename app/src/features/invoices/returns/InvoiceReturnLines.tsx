@@ -1,97 +1,30 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { formatDecimal, getBatchKey, toReturnQuantity } from '@retail/core/domain';
-import type { ReturnableInvoice, ReturnableLine, ReturnInput } from '@retail/core/services/invoices';
+import { addReturnQuantity, getBatchKey, getItemUnit, toReturnQuantity } from '@retail/core/domain';
+import type { ReturnableInvoice } from '@retail/core/services/invoices';
+import type { ItemSelection } from '@retail/core/services/scanning';
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
-import { FieldRow } from '../../../components/form/FieldRow';
-import { NumberField } from '../../../components/form/TextField';
-import { Column } from '../../../components/Layout';
 import { SearchInput } from '../../../components/SearchInput';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
-import { SPACING } from '../../../theme/tokens';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { useDocumentName } from '../../documents/useDocumentName';
-import { useStockFormat } from '../../stock/useStockFormat';
+import { HiddenItemScanner } from '../../scanning/HiddenItemScanner';
+import { InvoiceReturnLine, type ReturnLinesValues } from './InvoiceReturnLine';
 
 const MAX_LINE_COUNT_WITHOUT_SEARCH = 6;
-
-function LineFields({
-  line,
-  index,
-  currency,
-}: {
-  line: ReturnableLine;
-  index: number;
-  currency: string;
-}): ReactElement {
-  const { t } = useTranslation(['invoices', 'common']);
-  const { formatPrice, formatQuantity } = useFormat();
-  const { formatBatch } = useStockFormat();
-  const { control } = useFormContext<ReturnInput>();
-  const [quantity, usesBaseUnit] = useWatch({
-    control,
-    name: [`lines.${index}.quantity`, `lines.${index}.usesBaseUnit`],
-  });
-  const { itemName, unitName, baseUnitName, batches } = line;
-  const limit = toReturnQuantity(line.returnableThousandths, line.unitFactor);
-  const limitText = `${formatDecimal(limit.quantity)} ${limit.usesBaseUnit ? baseUnitName : unitName}`;
-
-  return (
-    <Column gap="sm" style={{ paddingVertical: SPACING.md }}>
-      <Column>
-        <Text bold>{itemName}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t('returns.lineHint', { quantity: limitText, price: formatPrice(line.unitPrice, currency), unitName })}
-        </Text>
-      </Column>
-      <FieldRow>
-        <NumberField
-          control={control}
-          name={`lines.${index}.quantity`}
-          label={t('returns.quantity')}
-          aria-label={t('returns.quantityOf', { itemName })}
-          placeholder="0"
-          unit={usesBaseUnit ? baseUnitName : unitName}
-        />
-        {line.unitFactor !== '1' && (
-          <ChipField
-            control={control}
-            name={`lines.${index}.usesBaseUnit`}
-            label={t('common:unit')}
-            options={[
-              { value: false, label: unitName },
-              { value: true, label: baseUnitName },
-            ]}
-          />
-        )}
-      </FieldRow>
-      {batches.length > 1 && !!quantity && (
-        <SelectField
-          control={control}
-          name={`lines.${index}.batchKey`}
-          label={t('returns.batch')}
-          options={batches.map((batch) => ({
-            value: getBatchKey(batch),
-            label: formatBatch(batch),
-            description: `${formatQuantity(batch.quantityThousandths)} ${baseUnitName}`,
-          }))}
-        />
-      )}
-    </Column>
-  );
-}
 
 /** One quantity field for each returnable line. The form's `lines` are in the order of `invoice.lines`. */
 export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
+  const { showToast } = useDialogs();
   const getDocumentName = useDocumentName();
-  const { getValues, setValue, clearErrors } = useFormContext<ReturnInput>();
+  const { getValues, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
   const [searchText, setSearchText] = useState('');
   const matches = [...invoice.lines.entries()].filter(([, { itemName }]) =>
     normalizeSearchText(itemName).includes(normalizeSearchText(searchText)),
@@ -104,6 +37,24 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
     }));
     setValue('lines', lines, { shouldDirty: true });
     clearErrors();
+  }
+
+  /** Adds to the first line of the scanned item that has something left to return. */
+  function addScannedItem(selections: ItemSelection[]): void {
+    for (const [index, line] of invoice.lines.entries()) {
+      const selection = selections.find(({ item }) => item.id === line.itemId);
+      if (!selection) continue;
+      const { item, unitId, quantity, batch } = selection;
+      const values = getValues(`lines.${index}`);
+      const addition = { quantity: quantity ?? '1', unitFactor: getItemUnit(item, unitId).factor };
+      const sum = addReturnQuantity(values, addition, line);
+      if (isEqual({ ...values, ...sum }, values)) continue;
+      const batchKey =
+        line.batches.map(getBatchKey).find((key) => batch && key === getBatchKey(batch)) ?? values.batchKey;
+      setValue(`lines.${index}`, { ...values, ...sum, batchKey }, { shouldDirty: true });
+      return showToast(t('returns.scanAdded', { itemName: line.itemName }));
+    }
+    showToast(t('returns.scanNotReturnable'));
   }
 
   return (
@@ -121,10 +72,11 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
         <DocumentLines
           lines={matches}
           renderLine={([index, line]) => (
-            <LineFields key={index} line={line} index={index} currency={invoice.currency} />
+            <InvoiceReturnLine key={index} line={line} index={index} currency={invoice.currency} />
           )}
         />
       )}
+      <HiddenItemScanner onScan={addScannedItem} />
     </Section>
   );
 }

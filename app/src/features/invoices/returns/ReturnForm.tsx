@@ -8,6 +8,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
@@ -29,11 +30,13 @@ function RefundPreview({ type, input }: { type: InvoiceReturnType; input: AnyRet
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
   const { data: preview } = useServiceQuery(previewReturn, { type, input }, { keepsPreviousData: true });
+  // Above the keyboard, the refund's rows would cover the field on a small phone.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (!preview) return null;
   return (
     <Column>
       <AmountRow isTotal label={t('returns.total')} value={formatMoney(preview.total, preview.currency)} />
-      <SettlementRows invoice={preview} />
+      {!isKeyboardVisible && <SettlementRows invoice={preview} />}
     </Column>
   );
 }

@@ -14,6 +14,7 @@ import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CurrencyField } from '../../../components/form/AmountField';
 import { QueryScreen } from '../../../components/QueryView';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useFormat } from '../../../i18n/useFormat';
@@ -21,12 +22,14 @@ import type { ScreenProps } from '../../../navigation/screenDefinition';
 import type { ItemSelection } from '../../items/ItemFinder';
 import { ItemPickerSheet } from '../../items/ItemPickerSheet';
 import { PartyField } from '../../parties/PartyField';
+import { HiddenItemScanner } from '../../scanning/HiddenItemScanner';
 import { RefundFields } from './RefundFields';
 import { ReturnForm } from './ReturnForm';
 import { UnlinkedReturnLine } from './UnlinkedReturnLine';
 
 function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactElement {
   const { t } = useTranslation(['invoices', 'parties', 'common']);
+  const { showToast } = useDialogs();
   const { getCurrency } = useFormat();
   const { control, setValue } = useFormContext<UnlinkedReturnInput>();
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
@@ -63,6 +66,12 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
     );
   }
 
+  function addScannedLine([selection, ...others]: ItemSelection[]): void {
+    if (selection && others.length === 0) return addLine(selection);
+    showToast(t('returns.scanNotIdentified'));
+    setIsPickerOpen(true);
+  }
+
   function changeUnit(index: number, item: Item, unitId: string): void {
     setValue(`lines.${index}.unitId`, unitId);
     setValue(`lines.${index}.unitPrice`, suggestPrice(item, unitId));
@@ -97,8 +106,10 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
       })}
       <Button variant="tonal" icon="plus" label={t('returns.addItem')} onPress={() => setIsPickerOpen(true)} />
       {lines.length > 0 && <RefundFields hasParty={!!partyId} />}
-      {isPickerOpen && (
+      {isPickerOpen ? (
         <ItemPickerSheet priceTier={priceTier} onSelect={addLine} onDismiss={() => setIsPickerOpen(false)} />
+      ) : (
+        <HiddenItemScanner onScan={addScannedLine} />
       )}
     </>
   );

@@ -15,8 +15,19 @@ import { createAppSession, launchUnlockedApp } from '../../../../test/support/la
 
 async function createShop() {
   const session = await createAppSession();
-  const item = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
+  const item = await addItem(session, {
+    barcodes: ['55555'],
+    otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }],
+  });
   return { session, lines: [{ itemId: item.id, unitId: 'carton', quantity: '2', unitPrice: '9000' }] };
+}
+
+async function openSaleReturn(session) {
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Returns');
+  await fillField('Invoice number', '1');
+  await pressButton('Sale M-S-1');
+  await screen.findByText('Return everything');
 }
 
 it("lets a cashier scan yesterday's receipt and take back a part of a carton", async () => {
@@ -69,7 +80,9 @@ it('opens a prefilled copy after "Void and reissue"', async () => {
 });
 
 it('posts a return without an invoice once it is approved', async () => {
-  await launchUnlockedApp((await createShop()).session);
+  const { session } = await createShop();
+  await openTestShift(session, '5000');
+  await launchUnlockedApp(session);
   await openDrawerEntry('Returns');
 
   await pressButton('Return without an invoice');
@@ -93,6 +106,27 @@ it("finds an invoice by a keyboard scanner's scan, with no field touched", async
   await expectValue('Sale M-S-1', '18,000');
 });
 
+describe('the quantity of a returned line', () => {
+  beforeEach(async () => {
+    const { session, lines } = await createShop();
+    await addSale(session, lines);
+    await openSaleReturn(session);
+  });
+
+  it('rises by one unit with its button', async () => {
+    await pressButton('One more Water');
+
+    await expectValue('Return total', '9,000 IQD');
+    expect(screen.getByLabelText('Returned quantity of Water')).toHaveDisplayValue('1');
+  });
+
+  it('rises by the scanned unit', async () => {
+    await scanWithKeyboard('55555');
+
+    await expectValue('Return total', '750 IQD');
+  });
+});
+
 describe('a return that a restart interrupted', () => {
   async function restartApp(session) {
     await screen.unmount();
@@ -103,10 +137,7 @@ describe('a return that a restart interrupted', () => {
   async function interruptInvoiceReturn() {
     const { session, lines } = await createShop();
     await addSale(session, lines);
-    await launchUnlockedApp(session);
-    await openDrawerEntry('Returns');
-    await fillField('Invoice number', '1');
-    await pressButton('Sale M-S-1');
+    await openSaleReturn(session);
     await fillField('Returned quantity of Water', '1');
     await waitFor(async () => expect(await listUnfinishedReturns(session)).toHaveLength(1));
     await restartApp(session);

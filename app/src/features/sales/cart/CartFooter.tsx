@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Figure } from '../../../components/Figure';
@@ -28,6 +29,7 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
   const { settings } = useSessionState();
   const { formatAmount, getCurrencySymbol } = useFormat();
   const getErrorMessage = useErrorMessage();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const isEmpty = cart.lines.length === 0;
   const amounts = totals instanceof BusinessRuleError ? null : totals;
@@ -35,6 +37,11 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
   const vatText =
     amounts?.vat && t(settings.pricesIncludeVat ? 'vatIncluded' : 'vatAdded', { amount: formatTotal(amounts.vat) });
 
+  const payProps = { disabled: isEmpty || !amounts, onPress: () => navigation.navigate('SalePayment') };
+
+  // Above the keyboard, the whole footer would leave a small phone one search result.
+  if (isKeyboardVisible && amounts)
+    return <Button {...payProps} label={`${t('pay')} · ${formatTotal(amounts.total)}`} />;
   return (
     <>
       {!amounts && <Banner tone="error" message={getErrorMessage(totals)} />}
@@ -51,7 +58,7 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
           <Figure value={formatTotal(amounts?.total)} unit={getCurrencySymbol(cart.currency)} />
         </Column>
       </Row>
-      <Button label={t('pay')} disabled={isEmpty || !amounts} onPress={() => navigation.navigate('SalePayment')} />
+      <Button {...payProps} label={t('pay')} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { PricedCartLine } from '@retail/core/domain/sales';
+import { isolateUserText } from '@retail/core/formats/userText';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ function CartRowContent({ unitPrice, amount, currency, onEdit, ...stockProps }: 
           {item.name}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {`${unit.name} × ${formatPrice(unitPrice, currency)}`}
+          {`${isolateUserText(unit.name)} × ${formatPrice(unitPrice, currency)}`}
         </Text>
         {discount && (
           <Text variant="caption" color="primary">

@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { usePreferences } from '../../../hooks/usePreferences';
 import { useColors } from '../../../theme/useColors';
 import { useCartStore } from './useCart';
 
 export function QuantityStepper({ line }: { line: CartLine }): ReactElement {
   const { t } = useTranslation('sales');
   const colors = useColors();
+  // Plus is on the right in both languages.
+  const flexDirection = usePreferences().direction === 'rtl' ? 'row' : 'row-reverse';
   const store = useCartStore();
   const { name } = line.item;
   const removesLine = !canDecrement(line);
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.background }]}>
+    <View style={[styles.stepper, { flexDirection, backgroundColor: colors.background }]}>
       <IconButton
         icon="plus"
         color="primary"
@@ -36,6 +39,6 @@ export function QuantityStepper({ line }: { line: CartLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
+  stepper: { alignItems: 'center', borderRadius: 12 },
   quantity: { minWidth: 34, marginHorizontal: -6, pointerEvents: 'none' },
 });

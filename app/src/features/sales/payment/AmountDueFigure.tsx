@@ -6,7 +6,7 @@ import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsCompactPayment } from './useIsCompactPayment';
 import type { PaymentDraft } from './usePaymentDraft';
 
 /** A longer amount at the display size leaves no width for the label beside it. */
@@ -15,7 +15,7 @@ const MAX_INLINE_LENGTH = 9;
 export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatAmount, formatMoney, getCurrencySymbol } = useFormat();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactPayment();
   const { payable, activeTender } = draft;
   const isSplit = draft.mode === 'split';
   const currency = isSplit ? payable.currency.id : activeTender.currency.id;
@@ -27,7 +27,7 @@ export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElemen
   ]);
   const figureProps = { value: formatAmount(due, currency), unit: getCurrencySymbol(currency) };
 
-  if (isShortScreen) {
+  if (isCompact) {
     return (
       <Row accessible>
         <Column grow>

@@ -7,12 +7,13 @@ import { CardList } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { useFormat } from '../../../i18n/useFormat';
 import { AmountKeypad } from './AmountKeypad';
-import { AmountRow } from './AmountRow';
+import { FigureRow } from './FigureRow';
 import { ChangeRow } from './ChangeRow';
 import { CurrencyChoice } from './CurrencyChoice';
 import type { PaymentDraft } from './usePaymentDraft';
 
-const CHIP_WIDTH = 88;
+const MIN_CHIP_WIDTH = 88;
+const CHIP_WIDTH_PER_CHARACTER = 12;
 
 export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
@@ -20,8 +21,10 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { amountText, currency } = draft.activeTender;
   const { due } = getAmountDue(draft.payable, { ...draft.activeTender, amountText: '' });
   const { width, fontScale } = useWindowDimensions();
+  const dueText = formatAmount(due, currency.id);
+  const chipWidth = Math.max(MIN_CHIP_WIDTH, dueText.length * CHIP_WIDTH_PER_CHARACTER);
   // One row also holds the exact amount. A second row would push the keypad off a small screen.
-  const quickAmountCount = Math.floor(width / fontScale / CHIP_WIDTH) - 1;
+  const quickAmountCount = Math.max(0, Math.floor(width / fontScale / chipWidth) - 1);
   const quickTexts = listQuickAmounts(due, currency.id)
     .slice(0, quickAmountCount)
     .map((amount) => toMajorUnits(amount, currency));
@@ -29,9 +32,9 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
     <>
       <CurrencyChoice draft={draft} name="currency" />
       <CardList>
-        <AmountRow
+        <FigureRow
           label={t('payment.tendered')}
-          amountText={amountText === '' ? formatAmount(due, currency.id) : formatDecimal(amountText)}
+          amountText={amountText === '' ? dueText : formatDecimal(amountText)}
           currency={currency.id}
         />
         <ChangeRow draft={draft} />

@@ -2,7 +2,7 @@ import { BusinessRuleError } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
-import { AmountRow } from './AmountRow';
+import { FigureRow } from './FigureRow';
 import { CurrencyChoice } from './CurrencyChoice';
 import type { PaymentDraft } from './usePaymentDraft';
 
@@ -14,7 +14,7 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
 
   if (settlement instanceof BusinessRuleError) {
     return (
-      <AmountRow
+      <FigureRow
         label={t(settlement.code === 'paymentsAboveTotal' ? 'payment.excess' : 'payment.shortfall')}
         amountText={String(settlement.parameters.difference)}
         currency={String(settlement.parameters.currency)}
@@ -29,7 +29,7 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
   const offersCurrency = change > 0 && (hasForeignMoney || currency !== payable.baseCurrency.id);
   return (
     <>
-      <AmountRow
+      <FigureRow
         label={t('payment.change')}
         amountText={formatAmount(change, currency)}
         currency={currency}

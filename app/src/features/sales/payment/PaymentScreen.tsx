@@ -1,12 +1,18 @@
+import type { Currency } from '@retail/core/domain';
 import { toAmountText } from '@retail/core/domain/sales';
+import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalculatorSheet } from '../../../components/calculator/CalculatorSheet';
 import { ChipGroup } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/Layout';
+import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useSessionState } from '../../../hooks/useSession';
+import { UnclearedChequesCard } from '../../debts/UnclearedChequesCard';
 import { HiddenScannerInput } from '../../scanning/HiddenScannerInput';
 import { useCartStore } from '../cart/useCart';
 import { AmountDueFigure } from './AmountDueFigure';
@@ -18,18 +24,18 @@ import { PAYMENT_MODES } from './paymentChoices';
 import { SaveButtons } from './SaveButtons';
 import { SplitPanel } from './SplitPanel';
 import { useCheckout } from './useCheckout';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsCompactPayment } from './useIsCompactPayment';
 import { usePaymentDraft } from './usePaymentDraft';
 
-export function PaymentScreen(): ReactElement {
+function PaymentForm({ currencies }: { currencies: readonly Currency[] }): ReactElement {
   const { t } = useTranslation(['sales', 'calculator', 'scanning']);
   const { showToast } = useDialogs();
   const store = useCartStore();
-  const checkout = useCheckout();
+  const checkout = useCheckout(currencies);
   const hasCustomer = checkout.cart.party !== null;
-  const draft = usePaymentDraft(checkout.payable, checkout.cart);
+  const draft = usePaymentDraft(checkout.payable, checkout.currencies, checkout.cart);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactPayment();
   const { mode } = draft;
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
   // In the footer while a customer must still be chosen, and below the keypad afterwards.
@@ -59,7 +65,7 @@ export function PaymentScreen(): ReactElement {
         </>
       }
     >
-      <Column gap={isShortScreen ? 'xs' : 'sm'}>
+      <Column gap={isCompact ? 'xs' : 'sm'}>
         <AmountDueFigure draft={draft} />
         <ChipGroup
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`payment.modes.${value}`) }))}
@@ -71,7 +77,12 @@ export function PaymentScreen(): ReactElement {
         {mode === 'credit' && <CreditFields checkout={checkout} />}
         {mode === 'split' && <SplitPanel draft={draft} />}
         {hasCustomer && splitCreditFields}
-        {hasCredit && checkout.cart.party && <CustomerBalance partyId={checkout.cart.party.id} />}
+        {hasCredit && checkout.cart.party && (
+          <>
+            <CustomerBalance partyId={checkout.cart.party.id} />
+            <UnclearedChequesCard partyId={checkout.cart.party.id} />
+          </>
+        )}
       </Column>
       <HiddenScannerInput onScan={deferScan} />
       {isCalculatorOpen && (
@@ -82,5 +93,19 @@ export function PaymentScreen(): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+/** A back-dated sale is paid at the exchange rates of its date. Any other sale waits for no query. */
+export function PaymentScreen(): ReactElement {
+  const { t } = useTranslation('sales');
+  const { currencies } = useSessionState();
+  const [businessDate] = useState(useCartStore().getState().cart.businessDate);
+  const query = useServiceQuery(listCurrenciesOnDate, businessDate, { enabled: businessDate !== null });
+  if (businessDate === null) return <PaymentForm currencies={currencies} />;
+  return (
+    <QueryScreen title={t('payment.title')} query={query}>
+      {(datedCurrencies) => <PaymentForm currencies={datedCurrencies} />}
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { BusinessRuleError, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
+import { BusinessRuleError, type Currency, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
 import {
   applyOriginalRate,
   calculateCartTotals,
@@ -21,6 +21,8 @@ import type { PaymentDraft } from './usePaymentDraft';
 export interface Checkout {
   cart: Cart;
   payable: AmountPayable;
+  /** The currencies in which the customer can pay. */
+  currencies: Currency[];
   dueDate: IsoDate | null;
   setDueDate: (dueDate: IsoDate | null) => void;
   /** Keeps the prices, since the customer has already been told the total. */
@@ -32,7 +34,7 @@ export interface Checkout {
 }
 
 /** Posts the cart at the prices and rates of the moment at which the payment screen opened. */
-export function useCheckout(): Checkout {
+export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();
   const { requestConfirmation, showError } = useDialogs();
@@ -41,9 +43,12 @@ export function useCheckout(): Checkout {
   const store = useCartStore();
   const [settings] = useState(useCartSettings());
   const [cart, setCart] = useState(store.getState().cart);
+  const [currencies] = useState(() =>
+    datedCurrencies.filter(({ isDeleted }) => !isDeleted).map((currency) => applyOriginalRate(currency, cart.reissue)),
+  );
   const [payable] = useState(() => ({
     total: calculateCartTotals(cart, settings).total,
-    currency: applyOriginalRate(settings.getCurrency(cart.currency), cart.reissue),
+    currency: currencies.find(({ id }) => id === cart.currency) ?? settings.getCurrency(cart.currency),
     baseCurrency: settings.getCurrency(settings.baseCurrency),
   }));
   const [dueDate, setDueDate] = useState<IsoDate | null>(cart.reissue?.dueDate ?? null);
@@ -91,5 +96,5 @@ export function useCheckout(): Checkout {
     setIsCustomerMissing(false);
   }
 
-  return { cart, payable, dueDate, setDueDate, setCustomer, isCustomerMissing, submitSale, isPending };
+  return { cart, payable, currencies, dueDate, setDueDate, setCustomer, isCustomerMissing, submitSale, isPending };
 }

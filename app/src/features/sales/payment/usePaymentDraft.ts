@@ -6,7 +6,6 @@ import {
   type Settlement,
 } from '@retail/core/domain';
 import {
-  applyOriginalRate,
   findRemainderTender,
   previewSettlement,
   selectSplitTenders,
@@ -45,15 +44,13 @@ export interface PaymentDraft extends PaymentChoices {
   presetAmountText: (text: string) => void;
 }
 
-/** The state of the payment screen. It uses the exchange rates of the moment at which the screen opened. */
-export function usePaymentDraft(payable: AmountPayable, { party, reissue }: Cart): PaymentDraft {
-  const sessionState = useSessionState();
-  const [currencies] = useState(() =>
-    sessionState.currencies
-      .filter(({ isDeleted }) => !isDeleted)
-      .map((currency) => applyOriginalRate(currency, reissue)),
-  );
-  const bankAccounts = sessionState.moneyAccounts.filter(({ type }) => type === 'bank');
+/** The state of the payment screen. */
+export function usePaymentDraft(
+  payable: AmountPayable,
+  currencies: Currency[],
+  { party, reissue }: Cart,
+): PaymentDraft {
+  const bankAccounts = useSessionState().moneyAccounts.filter(({ type }) => type === 'bank');
   const getCurrency = (code: string): Currency => currencies.find(({ id }) => id === code) ?? payable.currency;
   const listCurrencies = (codes: string[]): Currency[] => uniq([payable.currency.id, ...codes].map(getCurrency));
 

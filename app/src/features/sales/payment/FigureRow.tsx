@@ -5,9 +5,9 @@ import { Text } from '../../../components/Text';
 import { useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ColorName } from '../../../theme/tokens';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsCompactPayment } from './useIsCompactPayment';
 
-interface AmountRowProps {
+interface FigureRowProps {
   label: string;
   amountText: string;
   currency: string;
@@ -15,14 +15,14 @@ interface AmountRowProps {
 }
 
 /** A labelled amount that can be read at arm's length. A shop with one currency sees no symbol. */
-export function AmountRow({ label, amountText, currency, color }: AmountRowProps): ReactElement {
+export function FigureRow({ label, amountText, currency, color }: FigureRowProps): ReactElement {
   const { currencies } = useSessionState();
   const { getCurrencySymbol } = useFormat();
   const symbol = currencies.length > 1 ? getCurrencySymbol(currency) : undefined;
-  const minHeight = useIsShortScreen() ? 42 : 56;
+  const minHeight = useIsCompactPayment() ? 42 : 56;
   return (
-    <Row accessible style={{ minHeight }}>
-      <Text grow color={color}>
+    <Row accessible wrap justify="flex-end" style={{ minHeight, rowGap: 0, alignContent: 'center' }}>
+      <Text color={color} style={{ flexGrow: 1 }}>
         {label}
       </Text>
       <Figure variant="headline" value={amountText} unit={symbol} color={color} />
