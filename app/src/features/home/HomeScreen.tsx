@@ -11,6 +11,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import { useArchive } from '../backup/archive/useArchive';
 import { BackupReminder } from '../backup/BackupReminder';
 import { RevokedDeviceTasks } from '../shifts/RevokedDeviceTasks';
 import { SyncIndicator } from '../sync/SyncIndicator';
@@ -23,12 +24,13 @@ import { OwnSalesCard, SalesCard } from './SalesCard';
 /** Figures, then actions and alerts. A tablet shows the two side by side. */
 function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
   const isTablet = useIsTablet();
+  const { isArchiveOpen } = useArchive();
   const canSell = usePermission('sales.create');
   const canViewAll = usePermission('documents.viewAll');
   const canViewCash = usePermission(VIEW_SHIFTS);
   return (
     <>
-      {!summary.hasSales && <FirstSteps hasItems={summary.hasItems} />}
+      {!summary.hasSales && !isArchiveOpen && <FirstSteps hasItems={summary.hasItems} />}
       <Column gap="md" style={isTablet && { flexDirection: 'row' }}>
         {(canViewAll || canSell || canViewCash) && (
           <Column gap="md" grow={isTablet}>
@@ -38,8 +40,8 @@ function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
           </Column>
         )}
         <Column gap="md" grow={isTablet}>
-          <QuickActions />
-          <RevokedDeviceTasks />
+          {!isArchiveOpen && <QuickActions />}
+          {!isArchiveOpen && <RevokedDeviceTasks />}
           <BackupReminder />
           <AttentionList />
         </Column>
@@ -52,7 +54,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { settings } = useSessionState();
   const { lockApp } = useLock();
-  const canSell = usePermission('sales.create');
+  const { isArchiveOpen } = useArchive();
+  const saleButton = usePermission('sales.create') && (
+    <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
+  );
+  const reportsButton = usePermission('reports.view') && (
+    <Button icon="chart-box-outline" label={t('actions.reports')} onPress={() => navigation.navigate('Reports')} />
+  );
   return (
     <Screen
       title={settings.businessName}
@@ -63,9 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <IconButton icon="lock-outline" label={t('lock')} onPress={lockApp} />
         </>
       }
-      footer={
-        canSell && <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
-      }
+      footer={isArchiveOpen ? reportsButton : saleButton}
     >
       <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
         {(summary) => <HomeContent summary={summary} />}
