@@ -173,7 +173,6 @@ export const stock = {
     notPurchased: 'دخلت هذه الدفعة مع بضاعة أول المدة أو بجرد، لا بفاتورة شراء.',
     notSold: 'لم يُبع شيء من هذه الدفعة',
     returned: 'المرتجع {{quantity}}',
-    callFailed: 'لا يمكن الاتصال من هذا الجهاز.',
     call: 'اتصال: {{name}}',
   },
   documentTypes: {

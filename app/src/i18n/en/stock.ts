@@ -159,7 +159,6 @@ export const stock = {
     notPurchased: 'This lot came from opening stock or a count, not from a purchase.',
     notSold: 'Nothing was sold from this lot',
     returned: 'Returned {{quantity}}',
-    callFailed: 'This device cannot make calls.',
     call: 'Call {{name}}',
   },
   documentTypes: {

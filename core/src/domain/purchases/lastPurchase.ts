@@ -20,7 +20,8 @@ export function suggestPurchasePrice(
 ): string {
   const includedVatRate = terms.pricesIncludeVat ? getPurchaseVatRate(terms, item.taxClass) : '0';
   const target = { currency: terms.currency, unitFactor: unit.factor, includedVatRate };
-  if (lastPurchase) {
+  // A delivery of free goods does not tell the price.
+  if (lastPurchase && lastPurchase.unitPrice !== '0') {
     const { unitPrice, unitFactor, currency, pricesIncludeVat, vatRate } = lastPurchase;
     const source = {
       currency: terms.getCurrency(currency),

@@ -60,13 +60,16 @@ export const findLastPurchase = defineQuery({
   },
 });
 
-/** The latest effective purchase of a batch. Null for one that came with opening stock or a count. */
+/** The latest purchase from which some of a batch can be returned. Null if it came with opening stock or a count. */
 export const findBatchPurchaseId = defineQuery({
   permission: 'purchases.manage',
   async run({ db }, { itemId, lotNumber, expiryDate }: StockedBatch): Promise<string | null> {
+    const isBatchMove = sql`itemId = ${itemId} AND lotNumber = ${lotNumber} AND expiryDate = ${expiryDate ?? ''}`;
     const { rows } = await sql<{ documentId: string }>`
-      SELECT documentId FROM stock_moves
-      WHERE itemId = ${itemId} AND kind = 'purchase' AND lotNumber = ${lotNumber} AND expiryDate = ${expiryDate ?? ''}
+      SELECT documentId FROM stock_moves AS purchase WHERE kind = 'purchase' AND ${isBatchMove}
+      GROUP BY documentId HAVING sum(quantityThousandths) > (
+        SELECT -total(quantityThousandths) FROM documents CROSS JOIN stock_moves USING (businessDate, hlc)
+        WHERE referenceId = purchase.documentId AND documentId = documents.id AND ${isBatchMove})
       ORDER BY businessDate DESC, hlc DESC LIMIT 1`.execute(db);
     return rows[0]?.documentId ?? null;
   },

@@ -10,6 +10,7 @@ import {
   readAccountTotals,
   readBatches,
 } from '../../../test/fixtures';
+import { addReturn } from '../../../test/returnFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getItems } from '../items';
 import { createId, runWrite, saveMasterRecord } from '../shared';
@@ -210,6 +211,14 @@ it('refuses a selling price above the amount limit', async () => {
 it('finds the purchase of a batch, not a later one of its item', async () => {
   const { id, warehouseId } = await addPurchase(session, [{ ...line, lotNumber: 'A' }]);
   await addPurchase(session, [{ ...line, lotNumber: 'B' }]);
+  const batch = { itemId: item.id, warehouseId, lotNumber: 'A', expiryDate: null, quantityThousandths: 1000 };
+
+  expect(await findBatchPurchaseId(session, batch)).toBe(id);
+});
+
+it('finds the earlier purchase of a batch once the later one is returned', async () => {
+  const { id, warehouseId } = await addPurchase(session, [{ ...line, lotNumber: 'A' }]);
+  await addReturn(session, await addPurchase(session, [{ ...line, lotNumber: 'A' }]), ['10']);
   const batch = { itemId: item.id, warehouseId, lotNumber: 'A', expiryDate: null, quantityThousandths: 1000 };
 
   expect(await findBatchPurchaseId(session, batch)).toBe(id);

@@ -35,6 +35,13 @@ describe('a saved draft', () => {
     ]);
   });
 
+  it('takes no price from a last purchase of free goods', async () => {
+    await addPurchase(session, [{ ...line, unitPrice: '0' }]);
+    await savePurchaseDraft(session, { id: 'draft', lines: [{ ...line, unitPrice: '' }] });
+
+    expect((await openPurchase(session, { draftId: 'draft' })).lines).toMatchObject([{ unitPrice: '' }]);
+  });
+
   it('is removed by posting', async () => {
     await postPurchase(session, await savePurchaseDraft(session, draft));
 

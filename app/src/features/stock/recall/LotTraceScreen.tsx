@@ -4,7 +4,6 @@ import { traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/co
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -16,13 +15,13 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 import { DocumentLines } from '../../documents/DocumentLines';
 import { ExpiryBadge } from '../../items/ExpiryBadge';
+import { usePhoneCall } from '../../parties/usePhoneCall';
 import { useBatchActions } from '../useBatchActions';
 import { useStockFormat } from '../useStockFormat';
 
@@ -34,14 +33,10 @@ interface LotPartySectionProps {
 function LotPartySection({ role, trace }: LotPartySectionProps): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'recall' });
   const navigation = useAppNavigation();
-  const { showToast } = useDialogs();
+  const callPhone = usePhoneCall();
   const { formatDate, formatQuantity } = useFormat();
   const canViewDocuments = usePermission('documents.viewAll');
   const isSupplier = role === 'suppliers';
-
-  function callPhone(phone: string): void {
-    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => showToast(t('callFailed')));
-  }
 
   function renderParty({ phone, documentId, ...party }: LotParty): ReactElement {
     const name = party.name ?? t(isSupplier ? 'noSupplier' : 'noCustomer');
