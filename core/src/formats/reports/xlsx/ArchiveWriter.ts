@@ -3,7 +3,7 @@ import { concatenateBytes } from '../../printing/concatenateBytes';
 import { CHUNK_LENGTH, type ByteSink } from '../reportWriter';
 
 /** One call compresses about this much text, which bounds its duration. */
-const DEFLATED_LENGTH = 16 * 1024;
+const DEFLATED_LENGTH = 8 * 1024;
 
 export interface TextEntry {
   appendText(text: string): void;
