@@ -5,8 +5,8 @@ export interface SharedFile {
 }
 
 /**
- * Each method resolves to false if the user cancels. After sharing on Android, true means only that the user chose an
- * app: the system does not report whether that app sent anything.
+ * Each method resolves to false if the user cancels. On Android, sharing also resolves to false after an app that reports
+ * no result has sent the content, as mail and many messaging apps do.
  */
 export interface Sharing {
   shareText(text: string): Promise<boolean>;

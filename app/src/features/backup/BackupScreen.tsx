@@ -31,13 +31,15 @@ function ExportButtons({ onFinish }: { onFinish: () => void }): ReactElement {
   const { t } = useTranslation('backup');
   const session = useSession();
   const { sharing } = usePlatform();
-  const { showError, showToast } = useDialogs();
+  const { requestConfirmation, showError, showToast } = useDialogs();
   const task = useCancellableTask();
 
   async function exportBackup(method: SendMethod, onProgress: ProgressListener): Promise<void> {
     const backup = await createManualBackup(session, onProgress);
     const isExported = await sharing[method]({ path: backup.path, mimeType: BACKUP_MIME_TYPE });
-    if (!isExported) return;
+    const isOutcomeUnknown = !isExported && method === 'shareFile';
+    if (!(isOutcomeUnknown ? await requestConfirmation(t('sentQuestion', { returnObjects: true })) : isExported))
+      return;
     await recordBackupExport(session, backup);
     showToast(t('exported'));
   }

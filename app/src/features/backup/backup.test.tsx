@@ -47,14 +47,25 @@ describe('with a backup password', () => {
     await expectValue('Last copy outside this phone', 'Today 9:00 AM');
   });
 
-  it('does not count a cancelled share as a copy', async () => {
+  it('asks whether the file was sent when sharing reports no result', async () => {
     session.platform.sharing.shareFile.mockResolvedValueOnce(false);
+    await launchUnlockedApp(session);
+    await openSettingsEntry('Backup and restore');
+    await pressButton('Back up and send');
+
+    await pressButton('Yes, it was sent');
+
+    await expectValue('Last copy outside this phone', 'Today 9:00 AM');
+  });
+
+  it('does not count a cancelled save as a copy', async () => {
+    session.platform.sharing.saveFile.mockResolvedValueOnce(false);
     await launchUnlockedApp(session);
     await openSettingsEntry('Backup and restore');
     await expectValue('Last copy outside this phone', 'None yet');
     session.platform.clock.advanceBy(60_000);
 
-    await pressButton('Back up and send');
+    await pressButton('Back up to a file');
 
     await expectValue('Last backup on this phone', 'Today 9:01 AM');
     await expectValue('Last copy outside this phone', 'None yet');

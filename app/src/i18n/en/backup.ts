@@ -9,6 +9,11 @@ export const backup = {
   share: 'Back up and send',
   saveFile: 'Back up to a file',
   progress: 'Making the backup',
+  sentQuestion: {
+    title: 'Did you send the backup?',
+    message: 'The phone did not report it. Confirm only if the file has arrived.',
+    confirmLabel: 'Yes, it was sent',
+  },
   exported: 'The backup is ready',
   reminder: {
     password: 'Your data has no backup yet. Choose a password to start daily backups.',
