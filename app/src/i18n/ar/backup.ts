@@ -13,6 +13,7 @@ export const backup = {
     title: 'هل أرسلت النسخة؟',
     message: 'لم يؤكد الهاتف إرسالها. لا تؤكد إلا إذا وصل الملف.',
     confirmLabel: 'نعم، أرسلتها',
+    cancelLabel: 'لا',
   },
   exported: 'النسخة الاحتياطية جاهزة',
   reminder: {

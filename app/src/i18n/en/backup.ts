@@ -13,6 +13,7 @@ export const backup = {
     title: 'Did you send the backup?',
     message: 'The phone did not report it. Confirm only if the file has arrived.',
     confirmLabel: 'Yes, it was sent',
+    cancelLabel: 'No',
   },
   exported: 'The backup is ready',
   reminder: {

@@ -81,7 +81,7 @@ export const sync = {
     submit: 'Connect',
     waiting: 'Now allow this phone on the main device.',
     connected: 'Connected to the main device',
-    progressTitle: 'Copying the data of {{businessName}}',
+    progressTitle: 'Copying the data of\n{{businessName}}',
     progressMessage: 'Keep the app open on both devices. After an interruption it continues where it stopped.',
     newCode: 'Enter a new code',
     cancel: 'Cancel joining',

@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { detectTextDirection } from '../userText';
+import { detectTextDirection, isolateUserText } from '../userText';
 import {
   DOTS_PER_MM,
   fitFontSize,
@@ -27,6 +27,8 @@ export interface LabelMedia {
 export interface ItemLabel {
   language: PrintLanguage;
   name: string;
+  /** Null for the base unit. */
+  unitName: string | null;
   /** Formatted, with its currency. */
   price: string;
   barcode: string | null;
@@ -77,7 +79,9 @@ export function layOutLabel(label: ItemLabel, media: LabelMedia, rasterizer: Ras
     return buildText(text, { ...style, fontSize: fitFontSize(rasterizer, block) });
   }
 
-  const nameShape = buildText(label.name, {
+  // The unit comes first, since the end of a long name is cut off.
+  const unitPrefix = label.unitName === null ? '' : `${isolateUserText(label.unitName)} · `;
+  const nameShape = buildText(unitPrefix + label.name, {
     fontSize: barcode ? fontSize : Math.round(fontSize * 1.4),
     isBold: true,
     align: 'center',

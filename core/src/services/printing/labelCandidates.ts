@@ -39,6 +39,8 @@ export interface LabelCandidate {
   itemId: string;
   unitId: string;
   name: string;
+  /** Null for the base unit. */
+  unitName: string | null;
   price: string;
   currency: string;
   barcode: string | null;
@@ -119,8 +121,8 @@ export const listLabelCandidates = defineQuery({
         key: `${itemId}:${unit.id}:${expiryDate}`,
         itemId,
         unitId: unit.id,
-        // The unit comes first, since a label cuts off the end of a long name.
-        name: unitIndex === 0 ? item.name : `${unit.name} · ${item.name}`,
+        name: item.name,
+        unitName: unitIndex === 0 ? null : unit.name,
         price: getShelfPrice(item, unit, settings, getCurrency(item.priceCurrency)),
         currency: item.priceCurrency,
         barcode: findPrintableBarcode(unit.barcodes, media),

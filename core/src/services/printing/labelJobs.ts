@@ -22,9 +22,12 @@ export interface LabelSelection {
   count: number;
 }
 
-function buildLabel({ name, price, currency, barcode, expiryDate }: LabelCandidate, format: PrintFormat): ItemLabel {
+function buildLabel(
+  { name, unitName, price, currency, barcode, expiryDate }: LabelCandidate,
+  format: PrintFormat,
+): ItemLabel {
   const priceText = `${format.formatPrice(price, currency)} ${format.getCurrencySymbol(currency)}`;
-  return { language: format.language, name, price: priceText, barcode, expiryDate };
+  return { language: format.language, name, unitName, price: priceText, barcode, expiryDate };
 }
 
 async function loadOrders(context: PrintContext, selections: readonly LabelSelection[]): Promise<LabelOrder[]> {
@@ -49,7 +52,7 @@ export function printTestLabel(context: PrintContext): Promise<void> {
   const name = PRINT_LABELS[language].testPage.itemName;
   const expiryDate = getToday(context.session.platform.clock);
   return sendOrders(context, [
-    { label: { language, name, price: '1,250', barcode: '1234567890', expiryDate }, count: 1 },
+    { label: { language, name, unitName: null, price: '1,250', barcode: '1234567890', expiryDate }, count: 1 },
   ]);
 }
 

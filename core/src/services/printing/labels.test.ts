@@ -105,8 +105,8 @@ describe('label candidates', () => {
     ]);
 
     expect(await listLabelCandidates(session, { kind: 'purchase', id: purchase.id })).toMatchObject([
-      { name: 'Water', price: '1000', suggestedCounts: { purchasedUnit: 5, baseUnit: 41 } },
-      { name: 'carton · Water', price: '12000', suggestedCounts: { purchasedUnit: 3, baseUnit: 0 } },
+      { unitName: null, price: '1000', suggestedCounts: { purchasedUnit: 5, baseUnit: 41 } },
+      { unitName: 'carton', price: '12000', suggestedCounts: { purchasedUnit: 3, baseUnit: 0 } },
     ]);
   });
 

@@ -23,7 +23,8 @@ function parseCount(text: string): number {
 export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRowProps): ReactElement {
   const { t } = useTranslation('printing', { keyPrefix: 'labels' });
   const { formatPrice, getCurrencySymbol } = useFormat();
-  const { name, price, currency, expiryDate, barcode } = candidate;
+  const { unitName, price, currency, expiryDate, barcode } = candidate;
+  const name = unitName === null ? candidate.name : `${candidate.name} (${unitName})`;
   const stepper = (
     <Row style={{ gap: 0 }}>
       <IconButton
@@ -55,8 +56,9 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
     <Column style={{ paddingVertical: SPACING.sm }}>
       <Touchable onPress={onPreview} style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}>
         <Text bold numberOfLines={2}>
-          {name}
+          {candidate.name}
         </Text>
+        {unitName !== null && <Text color="primary">{unitName}</Text>}
         {!!expiryDate && (
           <Text variant="caption" color="secondaryText">
             {t('expiry', { date: expiryDate })}
