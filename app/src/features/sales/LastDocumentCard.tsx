@@ -46,9 +46,9 @@ export function LastDocumentCard({ document }: { document: Invoice }): ReactElem
           valueCaption={t('payment.modes.credit')}
         />
       ))}
-      <Row>
-        <PrintButton grow variant="text" label={t('printing:print')} job={job} />
-        <SharePdfButton grow variant="text" createPdf={job.createPdf} />
+      <Row wrap justify="space-around" style={{ rowGap: 0 }}>
+        <PrintButton variant="text" label={t('printing:print')} job={job} />
+        <SharePdfButton variant="text" createPdf={job.createPdf} />
       </Row>
     </CardList>
   );

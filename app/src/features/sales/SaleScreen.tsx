@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { Item } from '@retail/core/domain';
 import { addScannedLine, priceCart, setCartCustomer, type ScannedAddition } from '@retail/core/domain/sales';
 import { listHeldSales } from '@retail/core/services/sales';
-import { memo, useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Row } from '../../components/Layout';
@@ -53,15 +53,15 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const [editedLineKey, setEditedLineKey] = useState<number | null>(null);
   const editedLine = cart.lines.find(({ key }) => key === editedLineKey);
   const { priceTier } = cart;
+  const isFocused = useIsFocused();
   const commands = useCartCommands();
   const finderRef = useRef<ItemFinderHandle>(null);
   useSourceDocument(props);
 
-  useFocusEffect(
-    useCallback(() => {
-      for (const text of store.takeDeferredScans()) finderRef.current?.enqueueScan(text);
-    }, [store]),
-  );
+  useEffect(() => {
+    if (!isFocused) return;
+    for (const text of store.takeDeferredScans()) finderRef.current?.enqueueScan(text);
+  }, [isFocused, store]);
 
   const addLine = useCallback(
     (addition: ScannedAddition) => {
@@ -89,17 +89,21 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
           priceTier={priceTier}
           renderTileBadge={renderTileBadge}
           showsGridButton={!isTablet}
-          isPaused={!!sheet || !!editedLine || commands.isPending}
+          isPaused={!isFocused || !!sheet || !!editedLine || commands.isPending}
         >
-          <CartChips cart={cart} heldCount={heldSalesQuery.data?.length ?? 0} onOpenSheet={setSheet} />
-          <ShiftBanner />
-          <PrintFailureBanner />
-          {hasAutosaveFailed && <Banner tone="error" message={t('autosaveFailed')} />}
           <CartList
             cart={cart}
             lines={lines}
             onEditLine={setEditedLineKey}
-            header={lines.length === 0 && lastDocument && <LastDocumentCard document={lastDocument} />}
+            header={
+              <>
+                <CartChips cart={cart} heldCount={heldSalesQuery.data?.length ?? 0} onOpenSheet={setSheet} />
+                <ShiftBanner />
+                <PrintFailureBanner />
+                {hasAutosaveFailed && <Banner tone="error" message={t('autosaveFailed')} />}
+                {lines.length === 0 && lastDocument && <LastDocumentCard document={lastDocument} />}
+              </>
+            }
           />
         </ItemFinder>
         {isTablet && <MemoizedItemGrid priceTier={priceTier} onSelect={addLine} renderTileBadge={renderTileBadge} />}

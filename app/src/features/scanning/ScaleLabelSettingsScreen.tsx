@@ -11,8 +11,13 @@ import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSessionState } from '../../hooks/useSession';
+import { useValueChange } from '../../hooks/useValueChange';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { ScaleLabelExample } from './ScaleLabelExample';
+
+/** Scales print a weight in grams. */
+const WEIGHT_DECIMALS = 3;
 
 function buildNumberOptions(values: number[]): Option<number>[] {
   return values.map((value) => ({ value, label: String(value) }));
@@ -21,10 +26,16 @@ function buildNumberOptions(values: number[]): Option<number>[] {
 function ScaleLabelForm({ layout }: { layout: ScaleLabelLayout }): ReactElement {
   const { t } = useTranslation(['scanning', 'common']);
   const navigation = useAppNavigation();
-  const { control, submitForm, isPending } = useCommandForm(saveScaleLabelLayout, {
+  const { baseCurrency } = useSessionState();
+  const { form, control, submitForm, isPending } = useCommandForm(saveScaleLabelLayout, {
     defaultValues: layout,
     onSuccess: () => navigation.goBack(),
   });
+  useValueChange(
+    form,
+    ({ valueType }) => valueType,
+    ({ valueType }) => form.setValue('valueDecimals', valueType === 'weight' ? WEIGHT_DECIMALS : baseCurrency.decimals),
+  );
   const editedLayout = scaleLabelLayoutSchema.safeParse(useWatch({ control })).data;
 
   return (

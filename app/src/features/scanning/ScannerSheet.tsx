@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { HiddenScannerInput } from './HiddenScannerInput';
 import { ScannerPanel } from './ScannerPanel';
 
 interface ScannerSheetProps {
@@ -10,7 +11,7 @@ interface ScannerSheetProps {
   onDismiss: () => void;
 }
 
-/** Scans one barcode. */
+/** Scans one barcode, with the camera or a keyboard scanner. */
 export function ScannerSheet({ title, onScan, onDismiss }: ScannerSheetProps): ReactElement {
   const { t } = useTranslation('scanning');
   // One frame can contain several barcodes.
@@ -26,6 +27,7 @@ export function ScannerSheet({ title, onScan, onDismiss }: ScannerSheetProps): R
   return (
     <Sheet title={title ?? t('scanBarcode')} onDismiss={onDismiss}>
       <ScannerPanel onScan={completeScan} height={260} />
+      <HiddenScannerInput onScan={completeScan} />
     </Sheet>
   );
 }

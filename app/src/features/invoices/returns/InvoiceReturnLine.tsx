@@ -11,12 +11,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
 import { NumberField } from '../../../components/form/TextField';
-import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { SPACING } from '../../../theme/tokens';
 import { useStockFormat } from '../../stock/useStockFormat';
+import { Stepper } from '../Stepper';
 
 /** The part of the return form that the lines edit. */
 export interface ReturnLinesValues {
@@ -30,7 +30,7 @@ interface InvoiceReturnLineProps {
 }
 
 export function InvoiceReturnLine({ line, index, currency }: InvoiceReturnLineProps): ReactElement {
-  const { t } = useTranslation(['invoices', 'sales', 'common']);
+  const { t } = useTranslation(['invoices', 'common']);
   const { formatPrice, formatQuantity } = useFormat();
   const { formatBatch } = useStockFormat();
   const { control, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
@@ -40,9 +40,9 @@ export function InvoiceReturnLine({ line, index, currency }: InvoiceReturnLinePr
   const limit = toReturnQuantity(line.returnableThousandths, line.unitFactor);
   const limitText = `${formatDecimal(limit.quantity)} ${getUnitName(limit)}`;
 
-  function stepQuantity(quantity: '1' | '-1'): void {
-    const step = { quantity, unitFactor: values.usesBaseUnit ? '1' : line.unitFactor };
-    setValue(`lines.${index}`, { ...values, ...addReturnQuantity(values, step, line) }, { shouldDirty: true });
+  function stepQuantity(step: 1 | -1): void {
+    const addition = { quantity: String(step), unitFactor: values.usesBaseUnit ? '1' : line.unitFactor };
+    setValue(`lines.${index}`, { ...values, ...addReturnQuantity(values, addition, line) }, { shouldDirty: true });
     clearErrors();
   }
 
@@ -60,23 +60,7 @@ export function InvoiceReturnLine({ line, index, currency }: InvoiceReturnLinePr
         label={t('returns.quantity', { unitName: getUnitName(values) })}
         aria-label={t('returns.quantityOf', { itemName })}
         placeholder="0"
-        trailing={
-          <Row style={{ gap: 0 }}>
-            <IconButton
-              icon="plus"
-              color="primary"
-              label={t('sales:line.increase', { name: itemName })}
-              onPress={() => stepQuantity('1')}
-            />
-            <IconButton
-              icon="minus"
-              color="primary"
-              label={t('sales:line.decrease', { name: itemName })}
-              disabled={!values.quantity}
-              onPress={() => stepQuantity('-1')}
-            />
-          </Row>
-        }
+        trailing={<Stepper itemName={itemName} onStep={stepQuantity} />}
       />
       {line.unitFactor !== '1' && (
         <ChipField

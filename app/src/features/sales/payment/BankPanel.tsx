@@ -29,6 +29,7 @@ export function BankPanel({ draft }: { draft: PaymentDraft }): ReactElement {
             <ListRow
               key={id}
               title={name}
+              isSelected={id === draft.bankAccountId}
               icon={id === draft.bankAccountId ? 'radiobox-marked' : 'radiobox-blank'}
               onPress={() => draft.updateChoices({ bankAccountId: id })}
             />

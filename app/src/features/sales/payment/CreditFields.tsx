@@ -6,6 +6,7 @@ import { FieldRow } from '../../../components/form/FieldRow';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { Column } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useLock } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePlatform } from '../../../platform/appPlatform';
 import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
@@ -16,6 +17,8 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
   const { t } = useTranslation(['sales', 'common', 'errors']);
   const { DatePicker, clock } = usePlatform();
   const { formatDate } = useFormat();
+  // Android's date dialog is a window of its own, which the lock screen cannot cover.
+  const { isLocked } = useLock();
   const [picker, setPicker] = useState<'customer' | 'term' | 'calendar' | null>(null);
   const { cart, dueDate, setDueDate } = checkout;
   const saleDate = cart.businessDate ?? getToday(clock);
@@ -57,7 +60,7 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
           footer={<Button variant="tonal" label={t('payment.otherDueDate')} onPress={() => setPicker('calendar')} />}
         />
       )}
-      {picker === 'calendar' && (
+      {picker === 'calendar' && !isLocked && (
         <DatePicker
           title={t('common:dueDate')}
           initialDate={dueDate ?? saleDate}

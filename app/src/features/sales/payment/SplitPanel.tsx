@@ -29,6 +29,7 @@ function TenderRow({ draft, tender }: { draft: PaymentDraft; tender: Tender }): 
       iconColor={isSelected ? 'primary' : 'secondaryText'}
       title={takesRemainder ? t('payment.remainder', { name }) : name}
       boldTitle={isSelected}
+      isSelected={isSelected}
       value={
         <Figure
           variant="title"
