@@ -5,13 +5,40 @@ import { CardList } from './Card';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
 export interface MenuAction {
   label: string;
   icon: IconName;
   onPress: () => void;
   isDestructive?: boolean;
+}
+
+interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onDismiss' | 'children'> {
+  actions: readonly MenuAction[];
+}
+
+/** Lists `actions` below `children`. `onDismiss` is called before the selected action. */
+export function ActionSheet({ title, actions, onDismiss, children }: ActionSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      {children}
+      <CardList>
+        {actions.map(({ label, icon, onPress, isDestructive }) => (
+          <ListRow
+            key={label}
+            title={label}
+            icon={icon}
+            iconColor={isDestructive ? 'error' : 'primary'}
+            onPress={() => {
+              onDismiss();
+              onPress();
+            }}
+          />
+        ))}
+      </CardList>
+    </Sheet>
+  );
 }
 
 /** A header button that lists secondary actions. `false` entries are skipped, and an empty menu renders nothing. */
@@ -23,24 +50,7 @@ export function ActionMenu({ actions }: { actions: readonly (MenuAction | false)
   return (
     <>
       <IconButton icon="dots-vertical" label={t('moreActions')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={t('moreActions')} onDismiss={() => setIsOpen(false)}>
-          <CardList>
-            {availableActions.map(({ label, icon, onPress, isDestructive }) => (
-              <ListRow
-                key={label}
-                title={label}
-                icon={icon}
-                iconColor={isDestructive ? 'error' : 'primary'}
-                onPress={() => {
-                  setIsOpen(false);
-                  onPress();
-                }}
-              />
-            ))}
-          </CardList>
-        </Sheet>
-      )}
+      {isOpen && <ActionSheet title={t('moreActions')} actions={availableActions} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,13 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type Colors } from './tokens';
 
-function createPaperTheme(base: MD3Theme, colors: Colors, inverse: Colors): MD3Theme {
+// Paper's Babel plugin cannot map `MD3LightTheme` or `MD3DarkTheme`, so importing one loads every component at start-up.
+function createPaperTheme(colors: Colors, inverse: Colors): MD3Theme {
   const { primary, onPrimary, primaryContainer, surface, text } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary,
       onPrimary,
       primaryContainer,
@@ -49,5 +50,5 @@ function createPaperTheme(base: MD3Theme, colors: Colors, inverse: Colors): MD3T
   };
 }
 
-export const LIGHT_PAPER_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
-export const DARK_PAPER_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
+export const LIGHT_PAPER_THEME = createPaperTheme(LIGHT_COLORS, DARK_COLORS);
+export const DARK_PAPER_THEME = { ...createPaperTheme(DARK_COLORS, LIGHT_COLORS), dark: true };

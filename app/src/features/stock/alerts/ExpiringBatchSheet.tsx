@@ -2,10 +2,7 @@ import { traceLot, type ExpiringBatch } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MenuAction } from '../../../components/ActionMenu';
-import { CardList } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { ActionSheet, type MenuAction } from '../../../components/ActionMenu';
 import { Text } from '../../../components/Text';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
@@ -38,25 +35,9 @@ export function ExpiringBatchSheet({
     },
   ]);
 
-  function selectAction(action: MenuAction): void {
-    onDismiss();
-    action.onPress();
-  }
-
   return (
-    <Sheet title={batch.itemName} onDismiss={onDismiss}>
+    <ActionSheet actions={actions} title={batch.itemName} onDismiss={onDismiss}>
       <Text color="secondaryText">{`${formatBatch(batch)} · ${formatStock(batch.quantityThousandths, batch.unitName)}`}</Text>
-      <CardList>
-        {actions.map((action) => (
-          <ListRow
-            key={action.label}
-            title={action.label}
-            icon={action.icon}
-            iconColor={action.isDestructive ? 'error' : 'primary'}
-            onPress={() => selectAction(action)}
-          />
-        ))}
-      </CardList>
-    </Sheet>
+    </ActionSheet>
   );
 }
