@@ -24,7 +24,7 @@ export const reports: GuideArticle = {
       {
         steps: [
           'افتح «التقارير» واختر التقرير: «الأرباح والخسائر» لتعرف ربحك، أو «مبيعات الأصناف» لتعرف ما يُباع أكثر.',
-          'اختر الفترة من أعلى الشاشة.',
+          'اختر الفترة من أعلى الشاشة. وفي تقارير الأرصدة، كأعمار الديون، اختر «نهاية الشهر الماضي» أو «تاريخ آخر».',
           'اضغط السطر لترى المستندات التي وراء رقمه.',
           'اضغط رمز «تصدير» ثم «مشاركة PDF». ملفات «إكسل» و«CSV» تحتاج إلى نسخة مفعّلة.',
         ],
@@ -57,7 +57,7 @@ export const reports: GuideArticle = {
       {
         steps: [
           'Open “Reports” and choose one: “Profit and loss” for your profit, or “Sales by item” for what sells most.',
-          'Choose the period at the top.',
+          'Choose the period at the top. In a report of balances, such as aging, choose “End of last month” or “Another date”.',
           'Tap a row to see the documents behind its figure.',
           'Tap the “Export” icon, then “Share as PDF”. “Excel” and “CSV” files need the activated version.',
         ],

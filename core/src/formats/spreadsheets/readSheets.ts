@@ -6,8 +6,9 @@ import { decodeText } from '../text';
 import { readCsv } from './readCsv';
 import { readWholeWorkbook } from './readWholeWorkbook';
 import { readXls } from './readXls';
-import { checkCellCount, checkSpreadsheetSize, isBlankRow, MAX_WHOLE_CELL_COUNT, MEGABYTE, type Sheet } from './sheet';
+import { checkCellCount, checkSpreadsheetSize, isBlankRow, MEGABYTE, type Sheet } from './sheet';
 import { listArchiveEntries, type ArchiveEntry } from './xlsx/archive';
+import { checkCellTagCount } from './xlsx/checkCellTagCount';
 import { InvalidPartError, PartReader } from './xlsx/PartReader';
 import { readXlsx } from './xlsx/readXlsx';
 
@@ -32,6 +33,7 @@ function checkContentSize(entries: readonly ArchiveEntry[], limitMegabytes: numb
 async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
   const entries = listArchiveEntries(bytes);
   checkContentSize(entries, MAX_STREAMED_MEGABYTES);
+  await checkCellTagCount(entries, control);
   try {
     return await readXlsx(new PartReader(entries, control));
   } catch (error) {
@@ -43,7 +45,7 @@ async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Shee
 }
 
 async function readMarkup(text: string): Promise<Sheet[]> {
-  await visitInSlices(text.matchAll(CELL_TAG), (_match, index) => checkCellCount(index + 1, MAX_WHOLE_CELL_COUNT));
+  await visitInSlices(text.matchAll(CELL_TAG), (_match, index) => checkCellCount(index + 1));
   return readWholeWorkbook(text);
 }
 

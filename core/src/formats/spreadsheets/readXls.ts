@@ -1,6 +1,8 @@
 import { readWholeWorkbook } from './readWholeWorkbook';
-import { checkCellCount, MAX_WHOLE_CELL_COUNT, type Sheet } from './sheet';
+import { checkCellCount, type Sheet } from './sheet';
 
+/** The library needs about 400 bytes for each cell of this format. */
+const MAX_XLS_CELL_COUNT = 500_000;
 /** Each record starts with its type and its length, in two bytes each. */
 const RECORD_HEADER_BYTES = 4;
 /** Formula, LabelSst, Number, Label, BoolErr and RK of [MS-XLS]. */
@@ -12,7 +14,9 @@ interface CompoundFileLibrary {
   read(bytes: Uint8Array, options: { type: 'array' }): { FileIndex: { name: string; content: ArrayLike<number> }[] };
 }
 
-function countCells(records: ArrayLike<number>): number {
+function countCells(library: CompoundFileLibrary, bytes: Uint8Array): number {
+  const streams = library.read(bytes, { type: 'array' }).FileIndex;
+  const records = streams.find(({ name }) => /^(work)?book$/i.test(name))?.content ?? [];
   const readUint16 = (offset: number): number => (records[offset] ?? 0) + (records[offset + 1] ?? 0) * 256;
   let cellCount = 0;
   for (let offset = 0; offset < records.length; offset += RECORD_HEADER_BYTES + readUint16(offset + 2)) {
@@ -26,9 +30,7 @@ function countCells(records: ArrayLike<number>): number {
 /** Counts the cells first, since parsing too many would exhaust the memory. */
 export async function readXls(bytes: Uint8Array): Promise<Sheet[]> {
   const library = await import('@e965/xlsx');
-  const { FileIndex: streams } = (library.CFB as CompoundFileLibrary).read(bytes, { type: 'array' });
-  const records = streams.find(({ name }) => /^(work)?book$/i.test(name))?.content ?? [];
-  checkCellCount(countCells(records), MAX_WHOLE_CELL_COUNT);
+  checkCellCount(countCells(library.CFB as CompoundFileLibrary, bytes), MAX_XLS_CELL_COUNT);
   // Workbooks from before Excel 97 store text in a code page.
   library.set_cptable(await import('@e965/xlsx/dist/cpexcel'));
   return readWholeWorkbook(bytes);

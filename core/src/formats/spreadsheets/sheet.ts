@@ -9,9 +9,7 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 export const MAX_READ_ROW_COUNT = MAX_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT;
 export const MAX_COLUMN_COUNT = 256;
 /** A parsed cell takes many times its size in the file, so the size limits do not bound memory. */
-const MAX_CELL_COUNT = 2_000_000;
-/** For the formats that are parsed whole. */
-export const MAX_WHOLE_CELL_COUNT = 1_000_000;
+export const MAX_CELL_COUNT = 2_000_000;
 
 export interface Cell {
   /** A `number` is a plain decimal, a `date` is `YYYY-MM-DD` or `YYYY-MM`, and an `error` has no value, like `#N/A`. */

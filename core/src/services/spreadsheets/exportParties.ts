@@ -76,12 +76,13 @@ function buildPartyRows(
 export async function writePartyTable(context: ServiceContext, destination: TableDestination): Promise<void> {
   const balances = await loadDatedBalances(context);
   const balancesByParty = groupBy(balances, ({ partyId }) => partyId);
+  const balanceCurrencies = uniq(balances.map(({ currency }) => currency));
   const writer = createTableWriter({ kind: 'parties', fields: FIELDS }, destination);
   await visitRecordPages(context.db, 'party', async (parties) => {
     const getCurrency = await loadMasterRecords(
       context.db,
       'currency',
-      uniq([...balances, ...parties].map(({ currency }) => currency)),
+      uniq([...balanceCurrencies, ...parties.map(({ currency }) => currency)]),
     );
     const rows = parties.flatMap((party) => {
       const visibleBalances = hasPermission(context.user, getStatementAccessRule(party))

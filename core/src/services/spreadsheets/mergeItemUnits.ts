@@ -70,8 +70,9 @@ function mergeUnit(
   unit.factor = values.factor ?? unit.factor;
   unit.barcodes = uniqBy([...unit.barcodes, ...values.barcodes], getBarcodeKey);
   for (const field of ['retailPrice', 'wholesalePrice'] as const) {
+    if (values[field] === null) continue;
     checkCell(row, field, () => checkPriceLimit(values[field], terms.currency, field));
-    unit[field] = values[field] ?? unit[field];
+    unit[field] = values[field];
   }
   return unit;
 }
