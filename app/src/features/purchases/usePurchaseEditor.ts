@@ -6,14 +6,13 @@ import {
   type DraftTotals,
   type PurchaseDraft,
 } from '@retail/core/domain/purchases';
-import { getHistoricalRate } from '@retail/core/services/currencies';
+import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { getItems } from '@retail/core/services/items';
 import { compact, difference, uniq } from 'es-toolkit';
 import { useCallback, useMemo, useReducer, type Dispatch } from 'react';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useErrorMessages, type ErrorMessage } from '../../i18n/useErrorMessage';
-import { useFormat } from '../../i18n/useFormat';
 import {
   createEditorState,
   reduceEditorState,
@@ -39,12 +38,6 @@ export interface PurchaseEditor extends EditorState {
 
 const NO_ITEMS: Item[] = [];
 
-function useDefaultRate({ currency, businessDate }: PurchaseDraft): ExchangeRate {
-  const { exchangeRate: currentRate } = useFormat().getCurrency(currency);
-  const date = parseDateText(businessDate) ?? '';
-  return useServiceQuery(getHistoricalRate, { currency, date }, { enabled: date !== '' }).data ?? currentRate;
-}
-
 /** Adds the items and totals to an editor's state. A line can have one of `unsavedItems`, or no item yet. */
 export function useDerivedEditor(
   state: EditorState,
@@ -64,11 +57,12 @@ export function useDerivedEditor(
     () => new Map([...(items ?? []), ...unsavedItems].map((item) => [item.id, item])),
     [items, unsavedItems],
   );
-  const defaultRate = useDefaultRate(draft);
-  const terms = useMemo(
-    () => buildDraftTerms({ ...draft, exchangeRate: draft.exchangeRate ?? defaultRate }, sessionState),
-    [draft, defaultRate, sessionState],
-  );
+  const date = parseDateText(draft.businessDate);
+  const { data: currencies = sessionState.currencies } = useServiceQuery(listCurrenciesOnDate, date, {
+    enabled: date !== null,
+  });
+  const shop = useMemo(() => ({ ...sessionState, currencies }), [sessionState, currencies]);
+  const terms = useMemo(() => buildDraftTerms(draft, shop), [draft, shop]);
   const { totals, error } = useMemo(() => calculateDraftTotals(draft, terms, itemById), [draft, terms, itemById]);
 
   const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), [dispatch]);
@@ -79,7 +73,7 @@ export function useDerivedEditor(
   return {
     ...state,
     terms,
-    defaultRate,
+    defaultRate: buildDraftTerms({ ...draft, exchangeRate: null }, shop).currency.exchangeRate,
     itemById,
     isLoading: !items && itemIds.length > 0,
     totals,

@@ -1,13 +1,11 @@
-import { getRateOnDate } from '../currencies';
-import { loadInvoiceTerms, refuseDeletedRecords, type InvoiceTerms } from '../invoices';
+import { applyHistoricalRates, loadInvoiceTerms, refuseDeletedRecords, type InvoiceTerms } from '../invoices';
 import type { ServiceContext } from '../shared';
 import type { ParsedPurchaseInput } from './purchaseInput';
 
-/** The invoice's terms, with the purchase's own exchange rate or else the rate of its date. */
+/** The invoice's terms at the rates of its date, with the purchase's own exchange rate if it has one. */
 export async function loadPurchaseTerms(context: ServiceContext, input: ParsedPurchaseInput): Promise<InvoiceTerms> {
-  const terms = await loadInvoiceTerms(context, input);
+  const terms = await applyHistoricalRates(context, await loadInvoiceTerms(context, input));
   await refuseDeletedRecords(context, terms, input.payments);
-  if (terms.currency.id === terms.baseCurrency.id) return terms;
-  const exchangeRate = input.exchangeRate ?? (await getRateOnDate(context, terms.currency.id, input.businessDate));
-  return { ...terms, currency: { ...terms.currency, exchangeRate } };
+  if (!input.exchangeRate || terms.currency.id === terms.baseCurrency.id) return terms;
+  return { ...terms, currency: { ...terms.currency, exchangeRate: input.exchangeRate } };
 }
