@@ -1,7 +1,9 @@
 import { runWrite } from '@retail/core/services/shared';
 import { registerDevice } from '@retail/core/services/startup';
+import { closeTestFiscalYear } from '@retail/core/test/backupFixtures';
 import { addItem, addSale } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
+import { enterBackupPassword, openSettingsEntry } from '../../../test/support/backupInteractions';
 import { expectValue, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -48,4 +50,18 @@ it('counts oversold stock for review in a shop with two devices', async () => {
   await launchUnlockedApp(session);
 
   await expectValue('To review after sync', '1');
+});
+
+it('offers reports instead of a sale in an archive', async () => {
+  const session = await createAppSession();
+  await closeTestFiscalYear(session);
+  await launchUnlockedApp(session);
+  await openSettingsEntry('Fiscal years');
+  await pressButton('Fiscal year 2026');
+
+  await pressButton('View the archive');
+  await enterBackupPassword();
+
+  expect(await screen.findByRole('button', { name: 'Reports' })).toBeVisible();
+  expect(screen.queryByText('New sale')).toBeNull();
 });
