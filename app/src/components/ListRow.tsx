@@ -31,41 +31,60 @@ const MIN_TEXT_WIDTH = 140;
 /** A title of this length needs no more than `MIN_TEXT_WIDTH`, so it reserves only its own width. */
 const MAX_SHORT_TITLE_LENGTH = 16;
 
+interface TextAndValueProps {
+  /** The title, when `children` show nothing else. */
+  soleTitle?: string;
+  value: ReactNode;
+  children: ReactNode;
+}
+
+/** Text with a value at its end, or below it when they do not fit side by side. */
+export function TextAndValue({ soleTitle, value, children }: TextAndValueProps): ReactElement {
+  const isTextShort = soleTitle !== undefined && soleTitle.length <= MAX_SHORT_TITLE_LENGTH;
+  return (
+    <View style={styles.body}>
+      <Column style={[styles.text, !isTextShort && styles.longText]}>{children}</Column>
+      {!!value && (
+        <Column align="flex-end" style={styles.value}>
+          {value}
+        </Column>
+      )}
+    </View>
+  );
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, boldTitle, subtitle, icon, iconColor = 'primary', value, valueColor, valueCaption, onPress } = props;
-  const isTextShort = title.length <= MAX_SHORT_TITLE_LENGTH && !subtitle && !props.children;
+  const valueContent = value !== undefined && (
+    <>
+      {typeof value === 'string' ? (
+        <Text bold color={valueColor} align="end">
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {!!valueCaption && (
+        <Text variant="caption" color="secondaryText" align="end">
+          {valueCaption}
+        </Text>
+      )}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
-      <View style={styles.body}>
-        <Column style={[styles.text, !isTextShort && styles.longText]}>
-          <Text bold={boldTitle} numberOfLines={3}>
-            {title}
+      <TextAndValue soleTitle={subtitle || props.children ? undefined : title} value={valueContent}>
+        <Text bold={boldTitle} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
           </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="secondaryText">
-              {subtitle}
-            </Text>
-          )}
-          {props.children}
-        </Column>
-        {value !== undefined && (
-          <Column align="flex-end" style={styles.value}>
-            {typeof value === 'string' ? (
-              <Text bold color={valueColor} align="end">
-                {value}
-              </Text>
-            ) : (
-              value
-            )}
-            {!!valueCaption && (
-              <Text variant="caption" color="secondaryText" align="end">
-                {valueCaption}
-              </Text>
-            )}
-          </Column>
         )}
-      </View>
+        {props.children}
+      </TextAndValue>
       {props.showsChevron && <Icon name="chevron-right" size={22} />}
     </>
   );

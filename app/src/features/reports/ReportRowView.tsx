@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { TextAndValue } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme/tokens';
@@ -10,9 +11,6 @@ import { useDrillDown } from './useDrillDown';
 import { useRowLayout, type RowLayout } from './useRowLayout';
 
 const CHEVRON_SIZE = 22;
-/** A value that would leave a long title less than this, or a short one less than its own width, moves below it. */
-const MIN_TITLE_WIDTH = 140;
-const MAX_SHORT_TITLE_LENGTH = 16;
 const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
   heading: 'secondaryText',
   subtotal: 'text',
@@ -47,28 +45,26 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
   const color = emphasis && EMPHASIS_COLORS[emphasis];
   const isBold = !!emphasis || report.titleColumn !== 'line';
 
+  const valueContent = value !== '' && (
+    <>
+      <Text bold={isBold} color={color} align="end">
+        {value}
+      </Text>
+      {!!valueLabel && (
+        <Text variant="footnote" color="secondaryText" align="end">
+          {valueLabel}
+        </Text>
+      )}
+    </>
+  );
   const content = (
     <>
       <Row>
-        <View style={styles.heading}>
-          <Column style={[styles.title, title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle]}>
-            <Text bold={isBold} color={color}>
-              {title}
-            </Text>
-          </Column>
-          {value !== '' && (
-            <Column style={styles.value}>
-              <Text bold={isBold} color={color} align="end">
-                {value}
-              </Text>
-              {!!valueLabel && (
-                <Text variant="footnote" color="secondaryText" align="end">
-                  {valueLabel}
-                </Text>
-              )}
-            </Column>
-          )}
-        </View>
+        <TextAndValue soleTitle={title} value={valueContent}>
+          <Text bold={isBold} color={color}>
+            {title}
+          </Text>
+        </TextAndValue>
         <View style={styles.chevron}>{target && <Icon name="chevron-right" size={CHEVRON_SIZE} />}</View>
       </Row>
       {subtitle !== '' && (
@@ -92,17 +88,6 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 10 },
-  heading: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-  },
-  title: { flexGrow: 1, maxWidth: '100%' },
-  longTitle: { flexBasis: MIN_TITLE_WIDTH },
-  value: { maxWidth: '100%' },
   chevron: { width: CHEVRON_SIZE },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
   figure: { minWidth: '25%', maxWidth: '100%', paddingEnd: SPACING.md },
