@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { TextInput } from '../../components/TextInput';
 import { useScannerInput } from './useScannerInput';
 
-/** Receives what a keyboard scanner types while no other input of the screen has the focus. */
-export function HiddenScannerInput({ onScan }: { onScan: (text: string) => void }): ReactElement {
+interface HiddenScannerInputProps {
+  onScan: (text: string) => void;
+}
+
+function TransparentInput({ onScan }: HiddenScannerInputProps): ReactElement {
   const { inputProps, takeText } = useScannerInput(true);
 
   function submitText(): void {
@@ -23,6 +27,16 @@ export function HiddenScannerInput({ onScan }: { onScan: (text: string) => void 
         onSubmitEditing={submitText}
       />
     </View>
+  );
+}
+
+/** Receives what a keyboard scanner types while no other input of the screen has the focus. */
+export function HiddenScannerInput(props: HiddenScannerInputProps): ReactElement {
+  // Inside a scroll view, Android would scroll to the input whenever it takes the focus.
+  return (
+    <Portal>
+      <TransparentInput {...props} />
+    </Portal>
   );
 }
 
