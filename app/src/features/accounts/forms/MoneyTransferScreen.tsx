@@ -27,7 +27,11 @@ function TransferAccountField({
 }): ReactElement {
   const { t } = useTranslation('accounts');
   const { formatMoney } = useFormat();
-  const [accountId, currency] = useWatch({ control, name: [`${side}AccountId`, 'currency'] });
+  const [accountId, sentCurrency, receivedCurrency] = useWatch({
+    control,
+    name: [`${side}AccountId`, 'currency', 'receivedCurrency'],
+  });
+  const currency = side === 'source' ? sentCurrency : (receivedCurrency ?? sentCurrency);
   const balance = useAccountBalance(accountId, currency);
   return (
     <MoneyAccountField

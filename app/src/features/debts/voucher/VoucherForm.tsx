@@ -121,6 +121,10 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
         />
       )}
       {preview?.settlement && <SettlementAmounts settlement={preview.settlement} />}
+      {method === 'bank' && (
+        <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
+      )}
+      {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
       {preview?.hasSeveralOpenItems && (
         <OpenItemsField
           control={control}
@@ -128,10 +132,6 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
           chosenItems={preview.chosenItems}
         />
       )}
-      {method === 'bank' && (
-        <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
-      )}
-      {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
       <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
         <AmountField
           control={control}
