@@ -41,7 +41,7 @@ export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'rend
 }
 
 /** Selects items by name, keyboard scanner, camera or group. Its `Screen` needs `scrolls={false}`. */
-export function ItemFinder(props: ItemFinderProps): ReactElement {
+export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
   const { onSelect, children, priceTier = 'retail', showsGridButton = true, asksOpeningQuantity = true } = props;
   const { t } = useTranslation(['items', 'scanning', 'common']);
   const { showToast } = useDialogs();
@@ -51,7 +51,7 @@ export function ItemFinder(props: ItemFinderProps): ReactElement {
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const hasSheet = !!props.isPaused || newItemName !== null;
   const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect, hasSheet);
-  useImperativeHandle(props.ref, () => ({ enqueueScan }));
+  useImperativeHandle(ref, () => ({ enqueueScan }));
   const isPaused = hasSheet || prompt !== null;
   const { inputProps, takeText, restoreText, clearText } = useScannerInput(!isPaused);
   const searchText = useSearchText(inputProps.value.trim());
