@@ -17,7 +17,7 @@ import { useOpeningDefaults } from '../debts/useOpeningDefaults';
 import { PartyField } from '../parties/PartyField';
 import { ChequeFields } from './ChequeFields';
 
-export function OpeningChequeScreen({ route, navigation }: ScreenProps<'OpeningCheque'>): ReactElement {
+export function OpeningChequeScreen({ route }: ScreenProps<'OpeningCheque'>): ReactElement {
   const { t } = useTranslation(['cheques', 'debts', 'common']);
   const { form, control, saveButton } = usePostingForm(postOpeningCheque, {
     ...useOpeningDefaults(),

@@ -17,7 +17,7 @@ import { PartyField } from '../parties/PartyField';
 import { DocumentRateFields } from './DocumentRateFields';
 import { useOpeningDefaults } from './useOpeningDefaults';
 
-export function OpeningBalanceScreen({ route, navigation }: ScreenProps<'PartyOpeningBalance'>): ReactElement {
+export function OpeningBalanceScreen({ route }: ScreenProps<'PartyOpeningBalance'>): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const { form, control, saveButton } = usePostingForm(postOpeningBalance, {
     ...useOpeningDefaults(route.params.currency),
