@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -12,6 +13,7 @@ import { Touchable } from './Touchable';
 const MIN_TITLE_WIDTH = 168;
 /** A longer title, such as a record's name, is set smaller, so that two lines fit the header. */
 const MAX_LARGE_TITLE_LENGTH = 24;
+const MAX_NARROW_LARGE_TITLE_LENGTH = 18;
 
 interface ScreenTitleProps {
   title: string;
@@ -37,6 +39,7 @@ function HelpLink({ onPress }: { onPress: () => void }): ReactElement {
 export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactElement {
   const { t } = useTranslation('guide');
   const [isNarrow, setIsNarrow] = useState(false);
+  const maxLargeLength = useIsNarrowScreen() ? MAX_NARROW_LARGE_TITLE_LENGTH : MAX_LARGE_TITLE_LENGTH;
   const isCrowded = isNarrow && title !== '';
 
   return (
@@ -47,12 +50,7 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
     >
       <Column grow>
         {title !== '' && (
-          <Text
-            role="heading"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'}
-            bold
-            numberOfLines={2}
-          >
+          <Text role="heading" variant={title.length > maxLargeLength ? 'body' : 'title'} bold numberOfLines={2}>
             {title}
           </Text>
         )}
