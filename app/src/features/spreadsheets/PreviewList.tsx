@@ -14,6 +14,7 @@ import { ChangeRow, ErrorRow } from './PreviewRows';
 
 const TABS = ['errors', 'create', 'update', 'none'] as const;
 type Tab = (typeof TABS)[number];
+const NO_ROWS: never[] = [];
 const MAX_LISTED_ROW_COUNT = 6;
 const MAX_UNSEARCHED_ROW_COUNT = 12;
 
@@ -58,7 +59,7 @@ export function PreviewList({
   );
   const tabs = TABS.filter((candidate) => rowsByTab[candidate]?.length);
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? tabs[0];
-  const rows = useMemo(() => (tab && rowsByTab[tab]) ?? [], [rowsByTab, tab]);
+  const rows = (tab && rowsByTab[tab]) ?? NO_ROWS;
   const matchingRows = useRowSearch(rows, searchText, getRowText);
 
   const header = (

@@ -49,7 +49,7 @@ export function listArchiveEntries(bytes: Uint8Array): ArchiveEntry[] {
   return entries;
 }
 
-function* splitBytes(bytes: Uint8Array, length: number): Generator<Uint8Array> {
+function* splitBytes(bytes: Uint8Array, length: number): Generator<Uint8Array, void> {
   for (let offset = 0; offset < bytes.length; offset += length) yield bytes.subarray(offset, offset + length);
 }
 
