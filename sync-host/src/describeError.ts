@@ -15,6 +15,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   deviceNotRevocable: 'The host cannot revoke itself',
   invalidDate: 'Expected a date such as 2027-01-31',
   periodEndTooEarly: '--to is earlier than --from',
+  storageFull: 'The disk is full. Free some space and repeat the command',
 };
 
 function describeCode(code: string): string {
