@@ -46,6 +46,10 @@ export const reports = {
     nextRun: 'Next on {{date, ltr}}',
     scheduleName: 'the schedule for {{title}}',
     inbox: 'Inbox',
+    retention: 'Each schedule keeps its latest {{limit}} reports.',
+    onlyTotals: 'Totals only',
+    onlyTotalsMessage:
+      'To save space, only the totals of this long report were kept. The latest figures have every row.',
     unread: 'New',
     unreadCount: '{{unreadCount}} new',
     markAllRead: 'Mark all as read',

@@ -30,7 +30,7 @@ export const reports: GuideArticle = {
         ],
       },
       'لمحاسبك «ميزان المراجعة» و«الميزانية العمومية» و«دفتر اليومية».',
-      'ليجهز تقرير كل يوم أو أسبوع أو شهر افتح «التقارير المجدولة» واضغط «جدولة تقرير». تجده بعد نهاية فترته في «التقارير الجاهزة» على هذا الهاتف، ولا يُرسل إلى أحد.',
+      'ليجهز تقرير كل يوم أو أسبوع أو شهر افتح «التقارير المجدولة» واضغط «جدولة تقرير». تجده بعد نهاية فترته في «التقارير الجاهزة» على هذا الهاتف، ولا يُرسل إلى أحد. يُحفظ من كل جدولة آخر 60 تقريراً، وإن كانت طويلة جداً بقيت من أقدمها «المجاميع فقط».',
       {
         access:
           'للمالك والمدير والمحاسب، أو بصلاحية «رؤية التقارير». أرقام الكلفة والربح تحتاج إلى «رؤية الكلفة والأرباح».',
@@ -63,7 +63,7 @@ export const reports: GuideArticle = {
         ],
       },
       'For your accountant there are the “Trial balance”, “Balance sheet” and “Journal”.',
-      'To have a report ready every day, week or month, open “Scheduled reports” and tap “Schedule a report”. After its period ends it is in the “Inbox” on this phone; it is not sent to anyone.',
+      'To have a report ready every day, week or month, open “Scheduled reports” and tap “Schedule a report”. After its period ends it is in the “Inbox” on this phone; it is not sent to anyone. A schedule keeps its latest 60 reports, and if they are very long the older ones keep their “Totals only”.',
       {
         access:
           'For the owner, managers and accountants, or with the permission “See reports”. Cost and profit figures need “See costs and profit”.',

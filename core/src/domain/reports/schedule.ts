@@ -9,6 +9,8 @@ export const WEEK_START_DAYS = ['saturday', 'sunday', 'monday'] as const;
 export const SCHEDULABLE_REPORT_NAMES = REPORT_NAMES.filter((name) => !REPORT_CATALOG[name].isPaged);
 /** The inbox keeps this many reports of each schedule. */
 export const MAX_SAVED_REPORT_COUNT = 60;
+/** The rows that the reports of one schedule keep between them, at about 250 bytes each. */
+export const MAX_SAVED_ROW_COUNT = 100_000;
 
 const WEEKDAY_INDEXES = { saturday: 6, sunday: 0, monday: 1 };
 

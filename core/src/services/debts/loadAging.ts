@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { ALL_DATES, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
 import { buildAgingCalendar, calculateAging, type Aging } from '../../domain/debts';
+import { visitInSlices } from '../../platform';
 
 export interface PartyAging extends Aging {
   partyId: string;
@@ -31,13 +32,15 @@ async function ageOpenItems(db: Db, date: IsoDate, openItems: RawBuilder<unknown
     ) AS itemGroup LEFT JOIN parties ON parties.id = partyId
     ORDER BY parties.searchText, partyId, currency`.execute(db);
 
-  return Object.values(groupBy(rows, (row) => `${row.partyId} ${row.currency}`))
-    .map((groups) => ({
+  const agings: PartyAging[] = [];
+  await visitInSlices(Object.values(groupBy(rows, (row) => `${row.partyId} ${row.currency}`)), (groups) => {
+    agings.push({
       ...pick(groups[0] as ItemGroup, ['partyId', 'partyName', 'currency']),
       ...calculateAging(groups, calendar),
       baseBalance: sumBy(groups, ({ baseAmount }) => baseAmount),
-    }))
-    .filter(({ balance }) => balance !== 0);
+    });
+  });
+  return agings.filter(({ balance }) => balance !== 0);
 }
 
 /**

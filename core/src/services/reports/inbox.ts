@@ -1,6 +1,14 @@
+import { chunk, range, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, dateSchema, idSchema } from '../../domain';
-import { canViewReport, MAX_SAVED_REPORT_COUNT, REPORT_NAMES, type Report } from '../../domain/reports';
+import {
+  canViewReport,
+  MAX_SAVED_REPORT_COUNT,
+  MAX_SAVED_ROW_COUNT,
+  REPORT_NAMES,
+  type Report,
+  type ReportRow,
+} from '../../domain/reports';
 import {
   defineCommand,
   defineQuery,
@@ -13,7 +21,10 @@ import {
 } from '../shared';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
 
-// An entry is stored apart from its report, so listing the inbox reads no report. Both keys contain the user's ID.
+// An entry is stored apart from its report, so listing the inbox reads no report. The report holds its total rows, and
+// all rows are stored in pages, since serializing them at once would freeze the screen. Every key contains the user's ID.
+
+const PAGE_ROW_COUNT = 1000;
 
 const inboxEntrySchema = z.object({
   id: idSchema,
@@ -21,12 +32,20 @@ const inboxEntrySchema = z.object({
   name: z.enum(REPORT_NAMES),
   range: z.object({ from: dateSchema, to: dateSchema }),
   isRead: z.boolean(),
+  /** The rows in the report's pages. An entry of an earlier version has none, and its report holds all rows. */
+  rowCount: z.int().default(0),
+  /** True once the pages were removed to save space. */
+  hasOnlyTotals: z.boolean().default(false),
 });
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;
 
-export interface SavedReport extends Report {
+interface StoredReport extends Report {
   savedAt: number;
 }
+
+export type SavedReport = StoredReport & Pick<InboxEntry, 'hasOnlyTotals'>;
+
+type InboxContext = ServiceContext & WriteContext;
 
 function getEntryKey({ user }: ServiceContext, entryId: string): string {
   return `reportInbox:${user.id}:${entryId}`;
@@ -34,6 +53,18 @@ function getEntryKey({ user }: ServiceContext, entryId: string): string {
 
 function getReportKey({ user }: ServiceContext, entryId: string): string {
   return `savedReport:${user.id}:${entryId}`;
+}
+
+function getPageKey({ user }: ServiceContext, entryId: string, pageIndex: number): string {
+  return `savedReportPage:${user.id}:${entryId}:${pageIndex}`;
+}
+
+function listPageKeys(context: ServiceContext, { id, rowCount }: InboxEntry): string[] {
+  return range(Math.ceil(rowCount / PAGE_ROW_COUNT)).map((pageIndex) => getPageKey(context, id, pageIndex));
+}
+
+function findEntry(context: ServiceContext, entryId: string): Promise<InboxEntry | null> {
+  return findLocalValue(context.db, getEntryKey(context, entryId), inboxEntrySchema);
 }
 
 /** Latest period first. */
@@ -45,35 +76,77 @@ async function loadViewableEntries(context: ServiceContext): Promise<InboxEntry[
   return (await loadEntries(context)).filter(({ name }) => canViewReport(context.user, name));
 }
 
-async function removeEntry(context: ServiceContext & WriteContext, entryId: string): Promise<void> {
+async function removePages(context: InboxContext, entry: InboxEntry): Promise<void> {
+  for (const key of listPageKeys(context, entry)) await removeLocalValue(context, key);
+}
+
+async function removeEntry(context: InboxContext, entryId: string): Promise<void> {
+  const entry = await findEntry(context, entryId);
+  if (!entry) return;
+  await removePages(context, entry);
   await removeLocalValue(context, getEntryKey(context, entryId));
   await removeLocalValue(context, getReportKey(context, entryId));
 }
 
-/** Replaces the schedule's report for the same period, and removes its oldest ones past the limit. */
-export async function addToInbox(
-  context: ServiceContext & WriteContext,
-  scheduleId: string,
-  report: Report,
-): Promise<void> {
-  const { name, range } = report;
-  const entry: InboxEntry = { id: `${range.to}:${scheduleId}`, scheduleId, name, range, isRead: false };
-  const savedReport: SavedReport = { ...report, savedAt: context.platform.clock.now() };
+/** Applies a schedule's limits to its other reports. Read reports lose their rows first, and then the oldest. */
+async function pruneReports(context: InboxContext, newEntry: InboxEntry): Promise<void> {
+  const entries = (await loadEntries(context)).filter(({ scheduleId }) => scheduleId === newEntry.scheduleId);
+  const keptEntries = entries.slice(0, MAX_SAVED_REPORT_COUNT - 1);
+  for (const { id } of entries.slice(keptEntries.length)) await removeEntry(context, id);
+
+  let totalRowCount = newEntry.rowCount;
+  for (const entry of sortBy(keptEntries, [({ isRead }) => Number(isRead)])) {
+    totalRowCount += entry.rowCount;
+    if (entry.rowCount === 0 || totalRowCount <= MAX_SAVED_ROW_COUNT) continue;
+    await removePages(context, entry);
+    await saveLocalValue(context, getEntryKey(context, entry.id), { ...entry, rowCount: 0, hasOnlyTotals: true });
+  }
+}
+
+/** Saves a report whole, in place of the schedule's report for the same period. */
+export async function addToInbox(context: InboxContext, scheduleId: string, report: Report): Promise<void> {
+  const entry: InboxEntry = {
+    id: `${report.range.to}:${scheduleId}`,
+    scheduleId,
+    name: report.name,
+    range: report.range,
+    isRead: false,
+    rowCount: report.rows.length,
+    hasOnlyTotals: false,
+  };
+  await removeEntry(context, entry.id);
+  await pruneReports(context, entry);
+
+  const totalRows = report.rows.filter(({ emphasis }) => emphasis === 'total');
+  const storedReport: StoredReport = { ...report, rows: totalRows, savedAt: context.platform.clock.now() };
   await saveLocalValue(context, getEntryKey(context, entry.id), entry);
-  await saveLocalValue(context, getReportKey(context, entry.id), savedReport);
-  const scheduleEntries = (await loadEntries(context)).filter((stored) => stored.scheduleId === scheduleId);
-  for (const { id } of scheduleEntries.slice(MAX_SAVED_REPORT_COUNT)) await removeEntry(context, id);
+  await saveLocalValue(context, getReportKey(context, entry.id), storedReport);
+  for (const [pageIndex, rows] of chunk(report.rows, PAGE_ROW_COUNT).entries())
+    await saveLocalValue(context, getPageKey(context, entry.id, pageIndex), rows);
 }
 
-/** Applies the user's present permissions, which may be fewer than when the report was saved. */
+async function loadPagedRows(context: ServiceContext, entry: InboxEntry): Promise<ReportRow[]> {
+  const rows: ReportRow[] = [];
+  for (const key of listPageKeys(context, entry)) {
+    const page = await findLocalValue(context.db, key, z.custom<ReportRow[]>());
+    if (!page) throw new Error(`Saved report page is missing: key=${key}`);
+    rows.push(...page);
+  }
+  return rows;
+}
+
+/** Applies the user's present permissions, which may be fewer than when the report was saved. Needs a snapshot. */
 export async function loadSavedReport(context: ServiceContext, entryId: string): Promise<SavedReport> {
-  const report = await findLocalValue(context.db, getReportKey(context, entryId), z.custom<SavedReport>());
-  if (!report) throw new BusinessRuleError('recordNotFound', { id: entryId });
+  const entry = await findEntry(context, entryId);
+  const report = await findLocalValue(context.db, getReportKey(context, entryId), z.custom<StoredReport>());
+  if (!entry || !report) throw new BusinessRuleError('recordNotFound', { id: entryId });
   requireReportAccess(context.user, report.name);
-  return { ...(await redactReportCosts(context.user, report)), savedAt: report.savedAt };
+  const rows = entry.rowCount > 0 ? await loadPagedRows(context, entry) : report.rows;
+  const visibleReport = await redactReportCosts(context.user, { ...report, rows });
+  return { ...visibleReport, savedAt: report.savedAt, hasOnlyTotals: entry.hasOnlyTotals };
 }
 
-export const getSavedReport = defineQuery({ permission: 'reports.view', run: loadSavedReport });
+export const getSavedReport = defineQuery({ permission: 'reports.view', usesSnapshot: true, run: loadSavedReport });
 
 export const listInbox = defineQuery({ permission: 'reports.view', run: loadViewableEntries });
 

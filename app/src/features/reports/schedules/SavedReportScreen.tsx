@@ -2,6 +2,7 @@ import { formatReportDates } from '@retail/core/formats/reports';
 import { exportSavedReport, getSavedReport } from '@retail/core/services/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { QueryScreen } from '../../../components/QueryView';
@@ -24,11 +25,13 @@ export function SavedReportScreen({ route, navigation }: ScreenProps<'SavedRepor
           title={report.title}
           scrolls={false}
           actions={
-            <ExportButton
-              report={report}
-              formats={['xlsx', 'csv']}
-              writeFile={(session, format, sink) => exportSavedReport(session, { entryId, format, sink })}
-            />
+            !report.hasOnlyTotals && (
+              <ExportButton
+                report={report}
+                formats={['xlsx', 'csv']}
+                writeFile={(session, format, sink) => exportSavedReport(session, { entryId, format, sink })}
+              />
+            )
           }
           footer={
             <Button
@@ -44,6 +47,7 @@ export function SavedReportScreen({ route, navigation }: ScreenProps<'SavedRepor
               {t('savedAt', { time: formatInstant(report.savedAt) })}
             </Text>
           </Column>
+          {report.hasOnlyTotals && <Banner message={t('onlyTotalsMessage')} />}
           <ReportTable report={report} />
         </Screen>
       )}

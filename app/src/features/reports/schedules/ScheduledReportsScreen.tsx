@@ -1,4 +1,4 @@
-import type { ReportSchedule } from '@retail/core/domain/reports';
+import { MAX_SAVED_REPORT_COUNT, type ReportSchedule } from '@retail/core/domain/reports';
 import { formatReportDates } from '@retail/core/formats/reports';
 import {
   deleteReportSchedule,
@@ -18,6 +18,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -51,7 +52,7 @@ function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
     <ListRow
       title={title}
       boldTitle={!entry.isRead}
-      subtitle={dates}
+      subtitle={entry.hasOnlyTotals ? `${dates} · ${t('onlyTotals')}` : dates}
       value={entry.isRead ? undefined : <Badge label={t('unread')} />}
       onPress={() => {
         markRead([entry.id]);
@@ -84,7 +85,13 @@ function Inbox({ schedules }: { schedules: ReportSchedule[] }): ReactElement {
               ))}
             </CardList>
           )}
-          {entries.length > 0 && <Section title={t('inbox')} action={unreadIds.length > 1 && markAllButton} />}
+          {entries.length > 0 && (
+            <Section title={t('inbox')} action={unreadIds.length > 1 && markAllButton}>
+              <Text variant="caption" color="secondaryText">
+                {t('retention', { limit: MAX_SAVED_REPORT_COUNT })}
+              </Text>
+            </Section>
+          )}
         </>
       }
       emptyState={

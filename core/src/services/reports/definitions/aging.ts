@@ -2,6 +2,7 @@ import { mapValues, sumBy } from 'es-toolkit';
 import { negate, prorate } from '../../../domain';
 import { AGING_BUCKETS } from '../../../domain/debts';
 import type { ReportRow } from '../../../domain/reports';
+import { visitInSlices } from '../../../platform';
 import { loadAging, loadPastAging } from '../../debts';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals } from '../reportRows';
@@ -23,15 +24,18 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
       const debts = (await loadBalances(db, range.to))
         .filter((debt) => toOwedAmount(debt.balance) > 0)
         .sort((first, second) => toOwedAmount(second.baseBalance - first.baseBalance));
-      const rows = debts.map(({ partyId, partyName, currency, balance, buckets }): ReportRow => ({
-        id: `${partyId}:${currency}`,
-        cells: {
-          party: partyName || labels.lines.unknownRecord,
-          currency,
-          ...mapValues({ ...buckets, balance }, toOwedAmount),
-        },
-        target: { kind: 'party', partyId, currency },
-      }));
+      const rows: ReportRow[] = [];
+      await visitInSlices(debts, ({ partyId, partyName, currency, balance, buckets }) => {
+        rows.push({
+          id: `${partyId}:${currency}`,
+          cells: {
+            party: partyName || labels.lines.unknownRecord,
+            currency,
+            ...mapValues({ ...buckets, balance }, toOwedAmount),
+          },
+          target: { kind: 'party', partyId, currency },
+        });
+      });
       return {
         headline: { label: labels.lines[side], amount: toOwedAmount(sumBy(debts, (debt) => debt.baseBalance)) },
         chart: AGING_BUCKETS.map((bucket) => ({
