@@ -127,6 +127,7 @@ export const sync = {
       phone: 'الهاتف',
       address: 'العنوان',
       creditLimit: 'سقف الدين',
+      paymentTermDays: 'مهلة السداد (بالأيام)',
       priceTier: 'نوع السعر',
       note: 'ملاحظة',
       taxNumber: 'الرقم الضريبي',

@@ -130,6 +130,7 @@ export const sync = {
       phone: 'Phone',
       address: 'Address',
       creditLimit: 'Credit limit',
+      paymentTermDays: 'Payment terms (days)',
       priceTier: 'Price list',
       note: 'Note',
       taxNumber: 'Tax number',
