@@ -28,6 +28,15 @@ describe('aging at the end of March', () => {
     expect(await shop.readMarchAging()).toEqual([]);
   });
 
+  it("omits April's invoice that was paid on its own day", async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('500', { businessDate: '2027-03-05' });
+    const sale = await shop.addCreditSale('200');
+    await shop.addReceipt('200', { chosenItemIds: [sale.id] });
+
+    expect(await shop.readMarchAging()).toMatchObject([{ buckets: { notDue: 0, days0To30: 500 } }]);
+  });
+
   it('shows an advance that settled an invoice in April', async () => {
     const shop = await createShop();
     await shop.addReceipt('200', { businessDate: '2027-03-20' });

@@ -63,7 +63,7 @@ export function loadPastAging(db: Db, date: IsoDate): Promise<PartyAging[]> {
         UNION ALL SELECT partyId, currency, documentId, amount, baseAmount FROM later_settlements
         UNION ALL SELECT subledgerId, currency, documentId, -amount, -baseAmount FROM journal_lines
           WHERE account IN ${toSqlList(PARTY_ACCOUNTS)} AND businessDate > ${date}
-            AND subledgerId IN (SELECT partyId FROM daily_party_totals WHERE businessDate > ${date})
+            AND subledgerId IN (SELECT id FROM parties)
       ) GROUP BY partyId, currency, documentId HAVING sum(amount) <> 0 OR sum(baseAmount) <> 0
     ) AS item LEFT JOIN documents ON documents.id = documentId
   )`;
