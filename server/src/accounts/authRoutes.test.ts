@@ -32,6 +32,15 @@ describe('login codes', () => {
     await submitCode(server, arabicCode, ' Owner@Example.com ').expect(200);
   });
 
+  it('refuses a code that could not be sent', async () => {
+    const sendLoginCode = vi.fn().mockRejectedValue(new Error('refused'));
+    const server = await startTestServer({ mailer: { sendLoginCode } });
+    await server.client.post('/auth/code').send({ email: EMAIL });
+    const [{ code }] = sendLoginCode.mock.lastCall;
+
+    expect((await submitCode(server, code)).body).toEqual({ error: 'codeExpired' });
+  });
+
   it('names the field of an invalid address', async () => {
     const { client } = await startTestServer();
 

@@ -5,7 +5,7 @@ import { addEndpoint } from '../http/addEndpoint';
 import { RateLimit } from '../http/RateLimit';
 import { registerDevice } from './devices';
 import { findOrCreateAccount } from './licenses';
-import { consumeLoginCode, createLoginCode, LOGIN_CODE_LIFETIME_MINUTES } from './loginCodes';
+import { consumeLoginCode, generateLoginCode, LOGIN_CODE_LIFETIME_MINUTES, storeLoginCode } from './loginCodes';
 import { createSession, requireSession, signToken } from './sessions';
 
 const RESEND_INTERVAL_SECONDS = 60;
@@ -22,7 +22,7 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
     await ipLimit.countRequest(context.ip);
     await resendLimit.countRequest(email);
     await emailLimit.countRequest(email);
-    const code = await createLoginCode(dependencies, email);
+    const code = generateLoginCode();
     try {
       await mailer.sendLoginCode({ email, code, language });
     } catch (error) {
@@ -31,6 +31,8 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
       await emailLimit.refundRequest(email);
       throw new ApiError('busy', {}, { cause: error });
     }
+    // Only after sending: a refunded request must not allow further attempts.
+    await storeLoginCode(dependencies, email, code);
     return { expiresInSeconds: LOGIN_CODE_LIFETIME_MINUTES * 60, resendAfterSeconds: RESEND_INTERVAL_SECONDS };
   });
 

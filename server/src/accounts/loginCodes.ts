@@ -5,9 +5,12 @@ import type { Dependencies } from '../dependencies';
 export const LOGIN_CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Returns a new code, which replaces the previous one of `email`. */
-export async function createLoginCode({ database, settings }: Dependencies, email: string): Promise<string> {
-  const code = String(randomInt(10 ** LOGIN_CODE_LENGTH)).padStart(LOGIN_CODE_LENGTH, '0');
+export function generateLoginCode(): string {
+  return String(randomInt(10 ** LOGIN_CODE_LENGTH)).padStart(LOGIN_CODE_LENGTH, '0');
+}
+
+/** Replaces the previous code of `email`. */
+export async function storeLoginCode({ database, settings }: Dependencies, email: string, code: string): Promise<void> {
   const values = {
     codeHash: hashLoginCode(settings.AUTH_SECRET, email, code),
     expiresAt: new Date(Date.now() + LOGIN_CODE_LIFETIME_MINUTES * 60_000),
@@ -19,7 +22,6 @@ export async function createLoginCode({ database, settings }: Dependencies, emai
     .values({ email, ...values })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
     .execute();
-  return code;
 }
 
 export async function consumeLoginCode(
