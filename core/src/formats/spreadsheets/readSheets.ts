@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 import { BusinessRuleError } from '../../domain';
 import { visitInSlices, type JobControl } from '../../platform';
@@ -7,7 +6,7 @@ import { readCsv } from './readCsv';
 import { readWholeWorkbook } from './readWholeWorkbook';
 import { readXls } from './readXls';
 import { checkCellCount, checkSpreadsheetSize, isBlankRow, MEGABYTE, type Sheet } from './sheet';
-import { listArchiveEntries, type ArchiveEntry } from './xlsx/archive';
+import { getContentByteCount, listArchiveEntries } from './xlsx/archive';
 import { checkCellTagCount } from './xlsx/checkCellTagCount';
 import { InvalidPartError, PartReader } from './xlsx/PartReader';
 import { readXlsx } from './xlsx/readXlsx';
@@ -25,21 +24,21 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
-function checkContentSize(entries: readonly ArchiveEntry[], limitMegabytes: number): void {
-  if (sumBy(entries, ({ size, originalSize }) => Math.max(size, originalSize)) > limitMegabytes * MEGABYTE)
+function checkContentSize(archive: Uint8Array, limitMegabytes: number): void {
+  if (getContentByteCount(archive) > limitMegabytes * MEGABYTE)
     throw new BusinessRuleError('spreadsheetContentTooLarge', { limit: limitMegabytes });
 }
 
 async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
+  checkContentSize(bytes, MAX_STREAMED_MEGABYTES);
   const entries = listArchiveEntries(bytes);
-  checkContentSize(entries, MAX_STREAMED_MEGABYTES);
   await checkCellTagCount(entries, control);
   try {
     return await readXlsx(new PartReader(entries, control));
   } catch (error) {
     if (!(error instanceof InvalidPartError)) throw error;
     // ODS, XLSB, or an XLSX file with invalid XML. It is inflated here because the library's inflater has no size limit.
-    checkContentSize(entries, MAX_WHOLE_MEGABYTES);
+    checkContentSize(bytes, MAX_WHOLE_MEGABYTES);
     return readWholeWorkbook(zipSync(unzipSync(bytes), { level: 0 }), { sheetStubs: true });
   }
 }

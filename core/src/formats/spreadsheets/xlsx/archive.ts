@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { Inflate, strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
@@ -14,15 +15,20 @@ export interface ArchiveEntry extends UnzipFileInfo {
   storedBytes: Uint8Array;
 }
 
-function listDirectory(bytes: Uint8Array): Map<string, UnzipFileInfo> {
-  const directory = new Map<string, UnzipFileInfo>();
+function listDirectory(bytes: Uint8Array): UnzipFileInfo[] {
+  const directory: UnzipFileInfo[] = [];
   unzipSync(bytes, {
     filter(file) {
-      directory.set(file.name, file);
+      directory.push(file);
       return false;
     },
   });
   return directory;
+}
+
+/** The size of all entries once inflated, as the directory declares it. */
+export function getContentByteCount(bytes: Uint8Array): number {
+  return sumBy(listDirectory(bytes), ({ size, originalSize }) => Math.max(size, originalSize));
 }
 
 /**
@@ -30,7 +36,7 @@ function listDirectory(bytes: Uint8Array): Map<string, UnzipFileInfo> {
  * searches for the end of an entry instead, and so cuts one whose compressed data happens to contain a signature.
  */
 export function listArchiveEntries(bytes: Uint8Array): ArchiveEntry[] {
-  const directory = listDirectory(bytes);
+  const fileByName = new Map(listDirectory(bytes).map((file) => [file.name, file]));
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const entries: ArchiveEntry[] = [];
   let offset: number | undefined = 0;
@@ -38,7 +44,7 @@ export function listArchiveEntries(bytes: Uint8Array): ArchiveEntry[] {
     const nameEnd: number = offset + LOCAL_HEADER.name + view.getUint16(offset + LOCAL_HEADER.nameLength, true);
     const isUtf8 = view.getUint16(offset + LOCAL_HEADER.flags, true) & UTF8_NAME_FLAG;
     const name = strFromU8(bytes.subarray(offset + LOCAL_HEADER.name, nameEnd), !isUtf8);
-    const file = directory.get(name);
+    const file = fileByName.get(name);
     if (!file) throw new Error(`ZIP entry is not in the directory: name=${name}`);
     const start: number = nameEnd + view.getUint16(offset + LOCAL_HEADER.extraLength, true);
     entries.push({ ...file, storedBytes: bytes.subarray(start, start + file.size) });

@@ -37,17 +37,18 @@ async function readNumberFormats(reader: PartReader, stylesPath: string): Promis
     ...DAY_FORMAT_IDS.map((id) => [id, 'm/d/yy'] as const),
     ...MONTH_FORMAT_IDS.map((id) => [id, 'mmm-yy'] as const),
   ]);
-  const formatIds: number[] = [];
+  const formats: string[] = [];
   let isInCellStyles = false;
   await reader.parsePart(stylesPath, {
     onStart: {
       numFmt: ({ numFmtId, formatCode = '' }) => formatById.set(Number(numFmtId), formatCode),
       cellXfs: () => (isInCellStyles = true),
-      xf: ({ numFmtId }) => isInCellStyles && formatIds.push(Number(numFmtId)),
+      // Looked up now, because the formats of tables come later and reuse built-in IDs.
+      xf: ({ numFmtId }) => isInCellStyles && formats.push(formatById.get(Number(numFmtId)) ?? ''),
     },
     onEnd: { cellXfs: () => (isInCellStyles = false) },
   });
-  return formatIds.map((id) => formatById.get(id) ?? '');
+  return formats;
 }
 
 /** Reads what a workbook says about its sheets. */

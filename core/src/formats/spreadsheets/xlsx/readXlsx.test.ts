@@ -3,10 +3,15 @@ import { AbortError } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { createWorkbookFromParts, SHEET_PATH } from '../../../../test/workbookFixtures';
 import { readSheets } from '../readSheets';
+import { MEGABYTE } from '../sheet';
 import { listCellTexts } from '../table';
 import { listArchiveEntries } from './archive';
 import { PartReader } from './PartReader';
 import { readXlsx } from './readXlsx';
+
+// In a record of the ZIP directory.
+const STORED_SIZE_OFFSET = 20;
+const ORIGINAL_SIZE_OFFSET = 24;
 
 const buildSheet = (rows: string) => [`<worksheet><sheetData>${rows}</sheetData></worksheet>`];
 const buildTextRow = (text: string) => `<row><c t="str"><v>${text}</v></c></row>`;
@@ -42,6 +47,16 @@ it('leaves the pronunciation guide out of a shared string', async () => {
   });
 
   expect(texts).toEqual([['Tea']]);
+});
+
+it("reads a date whose format ID is also that of a table's percentage format", async () => {
+  const tableFormats = '<dxfs><dxf><numFmt numFmtId="14" formatCode="0.00%"/></dxf></dxfs>';
+  const texts = await readTexts({
+    'xl/styles.xml': [`<styleSheet><cellXfs><xf/><xf numFmtId="14"/></cellXfs>${tableFormats}</styleSheet>`],
+    [SHEET_PATH]: buildSheet('<row><c s="1"><v>46843</v></c></row>'),
+  });
+
+  expect(texts).toEqual([['2028-03-31']]);
 });
 
 it('puts a row or a cell without an address after the previous one', async () => {
@@ -85,10 +100,18 @@ it('reads a sheet whose text is not escaped', async () => {
 
 it('refuses a sheet that is larger than the archive declares', async () => {
   const bytes = createWorkbookFromParts({ [SHEET_PATH]: buildSheet(buildTextRow('Tea')) });
-  const declaredSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
-  bytes.writeUInt32LE(10, declaredSizeOffset);
+  bytes.writeUInt32LE(10, bytes.indexOf('PK\x01\x02') + ORIGINAL_SIZE_OFFSET);
 
   await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetUnreadable' });
+});
+
+it('limits the size of an entry that only the directory locates', async () => {
+  const megabytes = Array(201).fill(Buffer.alloc(MEGABYTE));
+  const bytes = createWorkbookFromParts({ 'xl/media/image1.png': ['unused'], [SHEET_PATH]: megabytes });
+  const imageSizeOffset = bytes.indexOf('PK\x01\x02') + STORED_SIZE_OFFSET;
+  bytes.writeUInt32LE(bytes.readUInt32LE(imageSizeOffset) + 1, imageSizeOffset);
+
+  await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetContentTooLarge' });
 });
 
 it('stops when it is cancelled', async () => {
