@@ -143,6 +143,20 @@ describe('refreshAccountIfDue', () => {
     expect(removeDevice).toHaveBeenCalledWith(expect.objectContaining({ body: JSON.stringify({ deviceId }) }));
   });
 
+  it('leaves an unpaired phone in the account once the owner has signed in on it again', async () => {
+    const session = await createTestSession();
+    const { deviceId } = await addDevice(session);
+    await markRevoked(session, deviceId);
+    const removeDevice = vi.fn(() => ({}));
+    const devices = [{ deviceId, deviceName: 'B', registeredAt: '2027-01-01T00:00:00.000Z' }];
+    const server = await signInToFakeServer(session, { listDevices: () => ({ devices }), removeDevice });
+    session.platform.clock.setLocalTime('2027-04-25T09:00');
+
+    await refreshAccountIfDue(session, undefined, { server });
+
+    expect(removeDevice).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the cached licence when the server is unreachable', async () => {
     const session = await createTestSession();
     const server = await signInToFakeServer(session, { refreshToken: () => Promise.reject(new Error('Timeout')) });

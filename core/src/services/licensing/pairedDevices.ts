@@ -47,7 +47,9 @@ export async function listDeviceChanges(
     const hasValidToken = token?.accountId === accountId && Date.parse(token.expiresAt) > platform.clock.now();
     const isRemoved = await getFeatureSetting(db, getRemovalSettingName(device.id), z.boolean().default(false));
     // A lost phone on which the owner signed in has no device token, and an owner token that only removal revokes.
-    if (device.isRevoked && (token || devices.some(({ deviceId: id }) => id === device.id))) removals.push(device);
+    // It is removed only once, since the owner can later sign in on it for another shop.
+    const awaitsRemoval = !isRemoved && devices.some(({ deviceId: id }) => id === device.id);
+    if (device.isRevoked && (token || awaitsRemoval)) removals.push(device);
     if (!device.isRevoked && !hasValidToken && !isRemoved) additions.push(device);
   }
   return { additions, removals };
