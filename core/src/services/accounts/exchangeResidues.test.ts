@@ -4,7 +4,9 @@ import { addAccountOpening, setUsdRate } from '../../../test/accountFixtures';
 import { addDebtParty, createDebtFixtures } from '../../../test/debtFixtures';
 import { addBankAccount, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
+import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { getCashRegisterState, getShift } from '../shifts';
 
 const AT_1400 = { currency: 'USD', exchangeRate: { foreign: '1', base: '1400' } };
 
@@ -18,6 +20,10 @@ describe('a void that empties a foreign balance', () => {
   /** In March, 100 USD came in at 1,500 and 100 at 1,400, and 100 left at their average. The second is then voided. */
   async function createResidue() {
     const shop = await createShop();
+    await openTestShift(shop.session, [
+      { currency: 'IQD', counted: '0' },
+      { currency: 'USD', counted: '0' },
+    ]);
     const businessDate = '2027-03-10';
     await shop.addReceipt('100', { currency: 'USD', businessDate });
     const otherCustomer = await addDebtParty(shop.session);
@@ -29,6 +35,14 @@ describe('a void that empties a foreign balance', () => {
 
   it('leaves it no base value', async () => {
     expect(await readAccountTotals(await createResidue())).toMatchObject({ cashRegister: 0, exchangeDifferences: 0 });
+  });
+
+  it("adds no line to the shift's cash movements", async () => {
+    const session = await createResidue();
+
+    const { report } = await getShift(session, (await getCashRegisterState(session)).openShift.id);
+
+    expect(report.cashFlows[1].movements).toMatchObject([{ documentType: 'receipt' }, { documentType: 'payment' }]);
   });
 
   it('corrects the period of its last entry', async () => {

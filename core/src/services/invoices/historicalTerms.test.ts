@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addItem, addSale, runApproved } from '../../../test/fixtures';
-import { buildUnlinkedReturnInput } from '../../../test/returnFixtures';
+import { addReturn, buildUnlinkedReturnInput } from '../../../test/returnFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { createCurrency, updateCurrency } from '../currencies';
 import { postUnlinkedSaleReturn } from './postReturn';
@@ -25,4 +25,16 @@ it('values a back-dated return without an invoice at the rate of its date', asyn
   const input = buildUnlinkedReturnInput(session, lines, YESTERDAY_IN_DOLLARS);
 
   expect((await runApproved(postUnlinkedSaleReturn, session, input)).baseTotal).toBe(15_000);
+});
+
+it("converts a back-dated return's refund at the rate of its date", async () => {
+  const businessDate = '2027-04-16';
+  const sale = await addSale(session, [{ ...lines[0], unitPrice: '15000' }], { businessDate });
+
+  const { payments } = await addReturn(session, sale, ['1'], {
+    businessDate,
+    refund: { method: 'cash', currency: 'USD' },
+  });
+
+  expect(payments).toMatchObject([{ currency: 'USD', amount: 1000 }]);
 });

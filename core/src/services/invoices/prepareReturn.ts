@@ -12,6 +12,7 @@ import {
   type InvoiceReturnType,
 } from '../../domain';
 import type { ServiceContext } from '../shared';
+import { applyHistoricalRates } from './historicalTerms';
 import { loadInvoiceTerms } from './invoiceTerms';
 import type { PreparedReturn, returnInputSchema } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
@@ -56,13 +57,14 @@ export async function prepareReturn(
   const { source, returns, debt } = returnSource;
   if (RETURN_TYPE_BY_SOURCE[source.type] !== type) throw new BusinessRuleError('recordNotFound', { id: source.id });
 
-  const terms = await loadInvoiceTerms(context, {
+  const currentTerms = await loadInvoiceTerms(context, {
     ...input,
     partyId: source.party?.id ?? null,
     currency: source.currency,
     warehouseId: input.warehouseId ?? returnSource.warehouseId,
     dueDate: null,
   });
+  const terms = await applyHistoricalRates(context, currentTerms);
   if (terms.fields.businessDate < source.businessDate) {
     throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: source.businessDate }, 'businessDate');
   }

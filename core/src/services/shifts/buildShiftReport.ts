@@ -63,7 +63,7 @@ async function buildCashFlows(
 ): Promise<ShiftCashFlow[]> {
   const isCashLine = (line: JournalLine): boolean =>
     line.account === 'cashRegister' && line.subledgerId === opening.cashRegisterId;
-  const cashTotals = journalTotals.filter(isCashLine);
+  const cashTotals = journalTotals.filter((total) => isCashLine(total) && total.documentType !== 'exchangeAdjustment');
   const voidLines = (await listEarlierVoidLines(db, opening.id)).filter(isCashLine);
   const balances = await getCashBalances(db, opening.cashRegisterId);
   const currencies = uniq([...balances, ...opening.counts, ...cashTotals].map(({ currency }) => currency));
