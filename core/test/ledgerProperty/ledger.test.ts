@@ -9,7 +9,7 @@ import { createTestCorePlatform, openTestShop } from '../testShop';
 import { actionArbitrary, createScenario, readProjections, runAction } from './scenario';
 
 const TIMEOUT_MS = 300_000;
-const MIN_RUN_COUNT = 8;
+const MIN_RUN_COUNT = 10;
 /** The runs past the minimum continue only while some document type has not been posted. */
 const MAX_RUN_COUNT = 60;
 

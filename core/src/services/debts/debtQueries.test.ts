@@ -1,6 +1,14 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { getDebtTotals, getPartyDebts, getStatementSummary, listDebts, listStatementRows, offsetPartyDebts } from '.';
+import {
+  getDebtTotals,
+  getPartyDebts,
+  getStatementSummary,
+  listDebts,
+  listSettleableItems,
+  listStatementRows,
+  offsetPartyDebts,
+} from '.';
 import { addDebtParty } from '../../../test/debtFixtures';
 import { addCurrency, addUser, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -163,4 +171,13 @@ it("hides a supplier's balance and aging from a user who only sells", async () =
 
   expect((await getParty(cashier, shop.partyId)).balances).toEqual([]);
   await expect(getPartyDebts(cashier, shop.partyId)).rejects.toMatchObject({ code: 'permissionDenied' });
+});
+
+it("refuses a supplier's open items to a user who only collects debts", async () => {
+  const { session, request } = await createShop({ type: 'supplier' });
+  const collector = await addUser(session, 'cashier', { permissions: ['debts.collect'] });
+
+  await expect(listSettleableItems(collector, { ...request, direction: 'in' })).rejects.toMatchObject({
+    code: 'permissionDenied',
+  });
 });

@@ -87,8 +87,9 @@ export const previewVoucher = defineQuery({
 /** What a voucher can settle, oldest first. */
 export const listSettleableItems = defineQuery({
   permission: Object.values(VOUCHER_PERMISSIONS),
-  run({ db, user }, request: SettleableItemFilter & PageRequest) {
-    requirePermission(user, VOUCHER_PERMISSIONS[request.direction]);
-    return loadSettleablePage(db, request);
+  async run(context, request: SettleableItemFilter & PageRequest) {
+    requirePermission(context.user, VOUCHER_PERMISSIONS[request.direction]);
+    await requireBalanceAccess(context, request.partyId);
+    return loadSettleablePage(context.db, request);
   },
 });

@@ -292,6 +292,7 @@ it('zeroes only the uncounted items of the group', async () => {
   await zeroUncountedItems(session);
 
   expect((await listCountDifferences(session, {})).rows).toMatchObject([{ itemName: 'Milk', value: -1400 }]);
+  expect((await getCountReview(session)).uncountedItemCount).toBe(0);
 });
 
 it('reissues a voided count at its original time', async () => {
