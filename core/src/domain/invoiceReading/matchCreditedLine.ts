@@ -96,6 +96,7 @@ export function applyCreditedAmounts(
     const [net, vat] = [getShare(creditedLine.net), getShare(creditedLine.vat)];
     return {
       ...line,
+      hasOwnPrice: true,
       vatRate: creditedLine.vatRate,
       unitPrice: deriveUnitPrice(net + (pricesIncludeVat ? vat : 0), line.quantity, currency),
       net,

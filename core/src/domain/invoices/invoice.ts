@@ -36,6 +36,8 @@ const invoiceLineSchema = z.object({
   baseCost: z.int().optional(),
   /** Returns: the index of the returned line in `source`. */
   sourceLineIndex: z.int().optional(),
+  /** Purchase returns: the amounts are those of a supplier's credit note, not a share of the returned line's. */
+  hasOwnPrice: z.boolean().optional(),
 });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 

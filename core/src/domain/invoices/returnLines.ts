@@ -90,24 +90,39 @@ export function listReturnableBatches({ line, returnedLines }: SourceLine): Batc
   return subtractBatches(line.allocations, returnedBatches).filter((batch) => batch.quantityThousandths > 0);
 }
 
-/** The line's amounts in proportion to `quantityThousandths`. The last unit takes whatever earlier returns left. */
+/** The line's amounts in proportion to `quantityThousandths`. */
+function calculateShares(line: InvoiceLine, quantityThousandths: number): Record<AmountKey, number> {
+  const getShare = (amount: number): number => prorate(amount, quantityThousandths, getLineThousandths(line));
+  // Net is the difference of two shares: rounding net and VAT apart could refund more than a VAT-inclusive price.
+  return {
+    net: getShare(line.net + line.vat) - getShare(line.vat),
+    vat: getShare(line.vat),
+    baseNet: getShare(line.baseNet + line.baseVat) - getShare(line.baseVat),
+    baseVat: getShare(line.baseVat),
+    baseCost: getShare(line.baseCost ?? 0),
+  };
+}
+
+/** The shares of `quantityThousandths`, except that the last unit takes whatever earlier returns left. */
 function prorateAmounts(source: SourceLine, quantityThousandths: number): Pick<InvoiceLine, AmountKey> {
   const { line, returnedLines } = source;
   const isLast = quantityThousandths === getReturnableThousandths(source);
-  const getShare = (amount: number): number => prorate(amount, quantityThousandths, getLineThousandths(line));
+  const shares = calculateShares(line, quantityThousandths);
+  const returnedShares = returnedLines.map((returned) =>
+    returned.hasOwnPrice ? calculateShares(line, getLineThousandths(returned)) : returned,
+  );
 
-  function limitShare(key: AmountKey, share: number): number {
-    const remainder = Math.max(0, (line[key] ?? 0) - sumBy(returnedLines, (returned) => returned[key] ?? 0));
-    return isLast ? remainder : clamp(share, remainder);
+  function limitShare(key: AmountKey): number {
+    const remainder = Math.max(0, (line[key] ?? 0) - sumBy(returnedShares, (returned) => returned[key] ?? 0));
+    return isLast ? remainder : clamp(shares[key], remainder);
   }
 
-  // Net is the difference of two shares: rounding net and VAT apart could refund more than a VAT-inclusive price.
   return {
-    net: limitShare('net', getShare(line.net + line.vat) - getShare(line.vat)),
-    vat: limitShare('vat', getShare(line.vat)),
-    baseNet: limitShare('baseNet', getShare(line.baseNet + line.baseVat) - getShare(line.baseVat)),
-    baseVat: limitShare('baseVat', getShare(line.baseVat)),
-    baseCost: line.baseCost === undefined ? undefined : limitShare('baseCost', getShare(line.baseCost)),
+    net: limitShare('net'),
+    vat: limitShare('vat'),
+    baseNet: limitShare('baseNet'),
+    baseVat: limitShare('baseVat'),
+    baseCost: line.baseCost === undefined ? undefined : limitShare('baseCost'),
   };
 }
 

@@ -94,6 +94,25 @@ describe('an invoice with a returned line', () => {
     ).rejects.toMatchObject({ field: expect.stringMatching(/^lines.1./) });
   });
 
+  it('keeps the purchase from being voided before the return', async () => {
+    const purchase = await postInvoice();
+
+    await expect(addVoid(session, purchase.id)).rejects.toMatchObject({
+      code: 'voidBlockedByDocument',
+      parameters: { number: 'M-D-1' },
+    });
+  });
+
+  it('asks before its return is posted a second time', async () => {
+    const creditNote = { ...INVOICE, isCreditNote: true, lines: [{ ...INVOICE.lines[0], isReversed: false }] };
+    await runApproved(postReviewedCreditNote, session, await openLinkedReview(session, creditNote));
+
+    await expect(postReviewedPurchase(session, await openLinkedReview(session, INVOICE))).rejects.toMatchObject({
+      code: 'supplierNumberRepeated',
+      parameters: { number: 'M-D-1' },
+    });
+  });
+
   it('needs a supplier', async () => {
     await expect(postInvoice({ partyId: '' })).rejects.toMatchObject({ code: 'reversedLinesNeedSupplier' });
   });
@@ -154,6 +173,23 @@ describe('a credit note', () => {
       total: 10_925,
       lines: [{ baseCost: 10_000 }],
     });
+  });
+
+  it.each(['10', '25'])('at a price of %s leaves the last unit its purchase price', async (unitPrice) => {
+    await postCreditNote([{ ...SOAP_LINE, quantity: '4', unitPrice }]);
+
+    expect(await addReturn(session, purchase, ['1'])).toMatchObject({ net: 2000, vat: 300 });
+  });
+
+  it('credits its freight less its discount', async () => {
+    const adjustments = [
+      { isCharge: true, amount: '8' },
+      { isCharge: false, amount: '4' },
+    ];
+
+    await postCreditNote([SOAP_LINE], { adjustments });
+
+    expect(await readOpenAmount(purchase)).toBe(11_160);
   });
 
   it('asks whether goods go back for a much lower price', async () => {

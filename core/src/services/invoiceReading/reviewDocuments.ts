@@ -50,6 +50,13 @@ function addCredit(input: ParsedPurchaseInput, amount: string): ParsedPurchaseIn
   return isRestOnCredit ? input : { ...input, payments: [{ ...CREDIT_PAYMENT, amount }, ...input.payments] };
 }
 
+async function confirmRepeatedReturn(context: CommandContext, { draft }: InvoiceReview): Promise<void> {
+  const { externalNumber } = draft;
+  const previous = await findSupplierDocument(context.db, 'purchaseReturn', draft);
+  if (previous)
+    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
+}
+
 export async function writeReviewedPurchase(
   context: CommandContext,
   review: InvoiceReview,
@@ -58,6 +65,7 @@ export async function writeReviewedPurchase(
     const document = await writePurchase(context, parseInput(purchaseInputSchema, review.draft));
     return { document, total: document.total };
   }
+  await confirmRepeatedReturn(context, review);
   const { terms, fields } = await runWithLines(context, review, 'reversed', (input) =>
     prepareSupplierReturn(context, input),
   );
@@ -75,11 +83,7 @@ export async function writeReviewedCreditNote(
   context: CommandContext,
   review: InvoiceReview,
 ): Promise<ReviewDocument<'purchaseReturn'>> {
-  const { externalNumber } = review.draft;
-  const previous = await findSupplierDocument(context.db, 'purchaseReturn', review.draft);
-  if (previous)
-    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
-
+  await confirmRepeatedReturn(context, review);
   const creditedPurchase = await loadCreditedPurchase(context.db, review);
   const originalRate = creditedPurchase && { exchangeRate: creditedPurchase.exchangeRate };
   const offsetPurchase = hasReversedLines(review)
