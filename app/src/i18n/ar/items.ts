@@ -18,6 +18,7 @@ export const items = {
   inactive: 'موقوف',
   lowStock: 'قارب النفاد',
   outOfStock: 'نفد',
+  lotStopped: 'دفعة مسحوبة',
   expired: 'منتهية الصلاحية',
   expiredQuantity: 'المنتهي: {{quantity}}',
   expiresToday: 'ينتهي اليوم',

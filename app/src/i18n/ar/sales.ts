@@ -98,6 +98,7 @@ export const sales = {
   errors: {
     insufficientStock: 'الكمية في المخزن لا تكفي لهذه الأصناف: {{itemNames}}',
     expiredStock: 'في هذا البيع كمية منتهية الصلاحية من: {{itemNames}}',
+    lotStopped: 'الدفعة {{lotNumber, ltr}} من {{itemName}} مسحوبة وبيعها موقوف. اعزلها وبِع من الدفعات الأخرى فقط.',
     itemNotForSale: 'الصنف {{itemName}} موقوف عن البيع. احذفه من الفاتورة أو أعد تفعيله.',
     priceOverridden: 'السعر يختلف عن السعر المعتمد في: {{itemNames}}',
     discountAboveLimit: 'الخصم أكبر من الحد المسموح، وهو {{maxDiscountPercent}}%.',

@@ -18,6 +18,7 @@ export const items = {
   inactive: 'Inactive',
   lowStock: 'Low stock',
   outOfStock: 'Out of stock',
+  lotStopped: 'Recalled lot',
   expired: 'Expired',
   expiredQuantity: 'Expired: {{quantity}}',
   expiresToday: 'Expires today',

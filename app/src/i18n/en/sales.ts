@@ -94,6 +94,8 @@ export const sales = {
   errors: {
     insufficientStock: 'Not enough stock of: {{itemNames}}',
     expiredStock: 'This sale includes expired stock of: {{itemNames}}',
+    lotStopped:
+      'Lot {{lotNumber, ltr}} of {{itemName}} is recalled, and its sale is stopped. Set it aside and sell only from other lots.',
     itemNotForSale: '{{itemName}} is no longer sold. Remove it from the sale, or activate it again.',
     priceOverridden: 'The price differs from the list price of: {{itemNames}}',
     discountAboveLimit: 'The discount is over the allowed {{maxDiscountPercent}}%.',

@@ -8,11 +8,15 @@ const BATCHES = [
 ];
 
 function checkLastLine({ lines }) {
-  return checkLineStock(lines.at(-1), lines, BATCHES, '2027-04-15');
+  return checkLineStock(lines.at(-1), lines, BATCHES, { saleDate: '2027-04-15' });
 }
 
 it('reports the valid batch while it covers the line', () => {
-  expect(checkLastLine(buildCart({ quantity: '8' }))).toEqual({ availableThousandths: null, expiryDate: '2027-06-30' });
+  expect(checkLastLine(buildCart({ quantity: '8' }))).toEqual({
+    availableThousandths: null,
+    expiryDate: '2027-06-30',
+    includesStoppedLot: false,
+  });
 });
 
 it('reports the expired batch once the line needs it', () => {
@@ -27,7 +31,7 @@ describe('a scanned lot that was never recorded', () => {
   function allocatePack(expiryDate: string) {
     const batches = [{ lotNumber: '', expiryDate: null, quantityThousandths: 5000 }];
     const line = { quantityThousandths: 1000, chosenBatch: { lotNumber: 'AB1', expiryDate } };
-    return allocateItemLines(batches, [line], '2027-04-15')[0];
+    return allocateItemLines(batches, [line], { saleDate: '2027-04-15' })[0];
   }
 
   it('comes from the stock without a lot', () => {

@@ -4,12 +4,14 @@ import {
   allocateBatches,
   getBatchKey,
   isBatchExpired,
+  isLotStopped,
   subtractBatches,
   UNTRACKED_BATCH,
   type AllocationRequest,
   type AllocationResult,
   type BatchIdentity,
   type BatchQuantity,
+  type SaleConditions,
 } from '../stock';
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
@@ -21,19 +23,33 @@ function findRecordedBatch(batches: readonly BatchQuantity[], chosenBatch: Batch
   return isUntracked ? UNTRACKED_BATCH : chosenBatch;
 }
 
+interface LineAllocation<Line> extends AllocationResult {
+  line: Line;
+  /** A stopped lot that the line names or would take. */
+  stoppedLotNumber: string | null;
+}
+
 /** Allocates the lines of one item. Those with a chosen batch go first, so the others do not use up that batch. */
-export function allocateItemLines<Line extends Omit<AllocationRequest, 'saleDate'>>(
+export function allocateItemLines<Line extends Omit<AllocationRequest, keyof SaleConditions>>(
   batches: readonly BatchQuantity[],
   lines: readonly Line[],
-  saleDate: IsoDate,
-): (AllocationResult & { line: Line })[] {
+  conditions: SaleConditions,
+): LineAllocation<Line>[] {
   let remainingBatches = batches;
   return sortBy(lines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)]).map((line) => {
     const chosenBatch = line.chosenBatch && findRecordedBatch(batches, line.chosenBatch);
-    const result = allocateBatches(remainingBatches, { ...line, chosenBatch, saleDate });
+    const result = allocateBatches(remainingBatches, { ...line, ...conditions, chosenBatch });
     remainingBatches = subtractBatches(remainingBatches, result.allocations);
-    const isPackExpired = !!line.chosenBatch && isBatchExpired(line.chosenBatch, saleDate);
-    return { ...result, includesExpired: result.includesExpired || isPackExpired, line };
+    const isPackExpired = !!line.chosenBatch && isBatchExpired(line.chosenBatch, conditions.saleDate);
+    const stoppedBatch = compact([line.chosenBatch, ...result.allocations]).find((batch) =>
+      isLotStopped(batch, conditions.stoppedLots),
+    );
+    return {
+      ...result,
+      includesExpired: result.includesExpired || isPackExpired,
+      line,
+      stoppedLotNumber: stoppedBatch?.lotNumber ?? null,
+    };
   });
 }
 
@@ -42,6 +58,7 @@ export interface LineStock {
   availableThousandths: number | null;
   /** The earliest expiry date among the batches that the line would take. */
   expiryDate: IsoDate | null;
+  includesStoppedLot: boolean;
 }
 
 /** What posting would take for `line`. `itemLines` are all the cart's lines of its item, itself included. */
@@ -49,18 +66,19 @@ export function checkLineStock(
   line: CartLine,
   itemLines: readonly CartLine[],
   batches: readonly BatchQuantity[],
-  saleDate: IsoDate,
+  conditions: SaleConditions,
 ): LineStock {
   const requests = itemLines.map(({ key, quantity, unit, chosenBatch }) => ({
     key,
     chosenBatch,
     quantityThousandths: roundToInteger(new Big(quantity).times(unit.factor).times(1000)),
   }));
-  const result = allocateItemLines(batches, requests, saleDate).find((entry) => entry.line.key === line.key);
+  const result = allocateItemLines(batches, requests, conditions).find((entry) => entry.line.key === line.key);
   if (!result) throw new Error(`Line is missing from itemLines: key=${line.key}`);
   const { shortfallThousandths, allocations } = result;
   return {
     availableThousandths: shortfallThousandths > 0 ? result.line.quantityThousandths - shortfallThousandths : null,
     expiryDate: compact([...allocations, line.chosenBatch].map((batch) => batch?.expiryDate)).sort()[0] ?? null,
+    includesStoppedLot: result.stoppedLotNumber !== null,
   };
 }

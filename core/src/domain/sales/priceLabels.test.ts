@@ -15,6 +15,12 @@ it('charges each label the amount that it prints', () => {
   ]);
 });
 
+it('refuses a pack of a stopped lot', () => {
+  const pack = { item: WATER, unitId: 'base', stoppedLotNumber: 'AB1' };
+
+  expect(() => addScannedLine(buildCart(), pack, CART_SETTINGS)).toThrow(/lotStopped/);
+});
+
 it.each([
   { quantity: '0.143', unitPrice: '8811', expected: true },
   { quantity: '0.143', unitPrice: '8700', expected: false },

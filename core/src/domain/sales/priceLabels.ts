@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { range } from 'es-toolkit';
+import { BusinessRuleError } from '../errors';
 import { toMinorUnits } from '../values';
 import { addCartLine, appendCartLine, createCartLine, type Cart, type CartAddition, type CartSettings } from './cart';
 import { getCartListPrice } from './priceCart';
@@ -9,14 +10,17 @@ const MAX_PRICE_DECIMALS = 8;
 export interface ScannedAddition extends CartAddition {
   /** The amount printed on a scale label, in major units of the base currency. */
   labelAmount?: string;
+  /** The scanned lot, if its sale is stopped. */
+  stoppedLotNumber?: string;
 }
 
 /**
  * Like `addCartLine`. A label with an amount gets its own line at exactly that amount: its quantity was rounded to a
- * thousandth, so the unit price absorbs the difference.
+ * thousandth, so the unit price absorbs the difference. Refuses a pack of a stopped lot.
  */
 export function addScannedLine(cart: Cart, addition: ScannedAddition, settings: CartSettings): Cart {
-  const { labelAmount, quantity } = addition;
+  const { item, labelAmount, quantity, stoppedLotNumber } = addition;
+  if (stoppedLotNumber) throw new BusinessRuleError('lotStopped', { itemName: item.name, lotNumber: stoppedLotNumber });
   if (!labelAmount || !quantity) return addCartLine(cart, addition);
 
   const currency = settings.getCurrency(settings.baseCurrency);

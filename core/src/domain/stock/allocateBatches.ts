@@ -3,6 +3,7 @@ import { ALL_DATES, type IsoDate } from '../values';
 import {
   getBatchKey,
   isBatchExpired,
+  isLotStopped,
   mergeBatches,
   subtractBatches,
   sumQuantities,
@@ -11,9 +12,14 @@ import {
   type BatchQuantity,
 } from './batch';
 
-export interface AllocationRequest {
-  quantityThousandths: number;
+/** What decides which of an item's batches can be sold. */
+export interface SaleConditions {
   saleDate: IsoDate;
+  stoppedLots?: readonly string[];
+}
+
+export interface AllocationRequest extends SaleConditions {
+  quantityThousandths: number;
   /** A scanned or chosen batch, which supplies the whole quantity. */
   chosenBatch?: BatchIdentity | null;
 }
@@ -38,10 +44,14 @@ export function takeQuantity(batches: readonly BatchQuantity[], quantityThousand
   return taken;
 }
 
-/** Positive batches in allocation order, expired ones last, less the deficit of negative batches. */
-function listAvailableBatches(batches: readonly BatchQuantity[], saleDate: IsoDate): BatchQuantity[] {
+/** Positive batches in allocation order, expired and then stopped ones last, less the deficit of negative batches. */
+function listAvailableBatches(
+  batches: readonly BatchQuantity[],
+  { saleDate, stoppedLots }: SaleConditions,
+): BatchQuantity[] {
   const [positive, negative] = partition(batches, (batch) => batch.quantityThousandths > 0);
   const ordered = sortBy(positive, [
+    (batch) => Number(isLotStopped(batch, stoppedLots)),
     (batch) => Number(isBatchExpired(batch, saleDate)),
     (batch) => batch.expiryDate ?? ALL_DATES.to,
   ]);
@@ -49,19 +59,26 @@ function listAvailableBatches(batches: readonly BatchQuantity[], saleDate: IsoDa
 }
 
 /** The quantity that can be sold on `saleDate` without approval. */
-export function getSellableQuantity(batches: readonly BatchQuantity[], saleDate: IsoDate): number {
-  return sumQuantities(listAvailableBatches(batches, saleDate).filter((batch) => !isBatchExpired(batch, saleDate)));
+export function getSellableQuantity(
+  batches: readonly BatchQuantity[],
+  saleDate: IsoDate,
+  stoppedLots?: readonly string[],
+): number {
+  const availableBatches = listAvailableBatches(batches, { saleDate, stoppedLots });
+  return sumQuantities(
+    availableBatches.filter((batch) => !isBatchExpired(batch, saleDate) && !isLotStopped(batch, stoppedLots)),
+  );
 }
 
 /**
- * Allocates nearest expiry first. `batches` are in order of first receipt, which breaks ties. Expired batches supply
- * only what valid ones cannot, and a shortfall makes the untracked batch negative.
+ * Allocates nearest expiry first. `batches` are in order of first receipt, which breaks ties. Expired and stopped
+ * batches supply only what valid ones cannot, and a shortfall makes the untracked batch negative.
  */
 export function allocateBatches(batches: readonly BatchQuantity[], request: AllocationRequest): AllocationResult {
   const { quantityThousandths, saleDate, chosenBatch } = request;
   const candidates = chosenBatch
     ? batches.filter((batch) => batch.quantityThousandths > 0 && getBatchKey(batch) === getBatchKey(chosenBatch))
-    : listAvailableBatches(batches, saleDate);
+    : listAvailableBatches(batches, request);
   const taken = takeQuantity(candidates, Math.min(quantityThousandths, sumQuantities(batches)));
   const shortfallThousandths = quantityThousandths - sumQuantities(taken);
   const shortfall = { ...(chosenBatch ?? UNTRACKED_BATCH), quantityThousandths: shortfallThousandths };

@@ -36,6 +36,11 @@ export function isBatchExpired(batch: BatchIdentity, date: IsoDate): boolean {
   return batch.expiryDate !== null && batch.expiryDate < date;
 }
 
+/** `stoppedLots` holds the upper-case numbers of the item's lots whose sale is stopped. */
+export function isLotStopped({ lotNumber }: { lotNumber: string }, stoppedLots: readonly string[] = []): boolean {
+  return stoppedLots.includes(lotNumber.toUpperCase());
+}
+
 /** Sums the quantities of equal batches in order of first appearance, and drops batches at zero. */
 export function mergeBatches(batches: readonly BatchQuantity[]): BatchQuantity[] {
   const merged = new Map<string, BatchQuantity>();

@@ -11,13 +11,13 @@ import {
   type BatchQuantity,
   type Item,
 } from '../../domain';
-import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from '../shared';
+import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord, loadStoppedLots } from '../shared';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
 
 export interface ItemDetails extends StockedItem {
   groupName: string | null;
-  /** Excludes expired batches. */
+  /** Excludes expired batches and stopped lots. */
   sellableThousandths: number;
   /** Of one base unit in major units. Null when it is unknown or the user lacks `costs.view`. */
   averageCost: string | null;
@@ -45,7 +45,7 @@ export const getItemDetails = defineQuery({
       item: redactItemCost(user, item),
       groupName: group && !group.isDeleted ? group.name : null,
       quantityThousandths: sumQuantities(batchRows),
-      sellableThousandths: getSellableQuantity(batches, getToday(platform.clock)),
+      sellableThousandths: getSellableQuantity(batches, getToday(platform.clock), (await loadStoppedLots(db))[itemId]),
       averageCost: hasPermission(user, 'costs.view') ? await findAverageCost(db, item) : null,
       batches,
       warehouseQuantities: rowsByWarehouse.map(([warehouseId, rows]) => ({

@@ -1,11 +1,11 @@
 import { groupBy } from 'es-toolkit';
-import type { BatchQuantity, IsoDate } from '../../domain';
+import { BusinessRuleError, type BatchQuantity, type IsoDate } from '../../domain';
 import { allocateItemLines } from '../../domain/sales';
-import { loadBatchesByItem, type CommandContext } from '../shared';
+import { loadBatchesByItem, loadStoppedLots, type CommandContext } from '../shared';
 import type { SaleLine } from './priceSale';
 import { requireLineApproval } from './saleApprovals';
 
-/** Returns each line's batch allocations. Selling expired stock or more than the stock needs approval. */
+/** Returns each line's batch allocations. Refuses a stopped lot. Expired stock or more than the stock needs approval. */
 export async function allocateSaleLines(
   context: CommandContext,
   lines: readonly SaleLine[],
@@ -14,9 +14,17 @@ export async function allocateSaleLines(
   const stockedLines = lines.filter((line) => !line.item.isService);
   const linesByItem = groupBy(stockedLines, (line) => line.item.id);
   const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
+  const stoppedLotsByItem = await loadStoppedLots(context.db);
   const results = Object.entries(linesByItem).flatMap(([itemId, itemLines]) =>
-    allocateItemLines(batchesByItem.get(itemId) ?? [], itemLines, businessDate),
+    allocateItemLines(batchesByItem.get(itemId) ?? [], itemLines, {
+      saleDate: businessDate,
+      stoppedLots: stoppedLotsByItem[itemId],
+    }),
   );
+  for (const { line, stoppedLotNumber } of results) {
+    if (stoppedLotNumber)
+      throw new BusinessRuleError('lotStopped', { itemName: line.item.name, lotNumber: stoppedLotNumber });
+  }
 
   const shortLines = results.filter((result) => result.shortfallThousandths > 0).map((result) => result.line);
   const expiredLines = results.filter((result) => result.includesExpired).map((result) => result.line);

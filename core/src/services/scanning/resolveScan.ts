@@ -8,6 +8,7 @@ import {
   getBatchKey,
   getItemUnit,
   getListPrice,
+  isLotStopped,
   normalizeBarcode,
   toBaseUnits,
   type BatchIdentity,
@@ -15,7 +16,7 @@ import {
 } from '../../domain';
 import { parseGs1Barcode, parseScaleLabel } from '../../formats/barcodes';
 import { loadBarcodeMatches } from '../items';
-import { defineQuery, getBaseCurrency, getMasterRecord, type ServiceContext } from '../shared';
+import { defineQuery, getBaseCurrency, getMasterRecord, loadStoppedLots, type ServiceContext } from '../shared';
 import { loadScaleLabelLayout } from './scaleLabelLayout';
 
 export interface ItemSelection {
@@ -23,6 +24,8 @@ export interface ItemSelection {
   unitId: string;
   /** The lot and expiry date of a GS1 barcode. */
   batch: BatchIdentity | null;
+  /** The number of that lot, if its sale is stopped. */
+  stoppedLotNumber?: string;
   /** The quantity of `unitId` on a scale label. */
   quantity: string | null;
   /** The amount on a price label, in major units of the base currency. `quantity` gives it only to the nearest thousandth. */
@@ -68,8 +71,11 @@ async function resolveGs1Barcode(context: ServiceContext, text: string): Promise
   if (!gs1Barcode) return null;
   const { gtin, batch, possibleBatches } = gs1Barcode;
   const selections = await loadSelections(context, [gtin]);
+  const stoppedLotsByItem = await loadStoppedLots(context.db);
   for (const selection of selections) {
     selection.batch = (await findStoredBatch(context.db, selection.item.id, possibleBatches)) ?? batch;
+    if (selection.batch && isLotStopped(selection.batch, stoppedLotsByItem[selection.item.id]))
+      selection.stoppedLotNumber = selection.batch.lotNumber;
   }
   return { barcode: gtin, batch, selections };
 }

@@ -14,3 +14,4 @@ export * from './postDocument';
 export * from './postingDate';
 export * from './redactDocumentCosts';
 export * from './stockQueries';
+export * from './stoppedLots';

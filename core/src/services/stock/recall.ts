@@ -1,8 +1,26 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { parseBatchRow, type Db } from '../../database';
-import { sumQuantities, type DateRange, type IsoDate, type StockedBatch } from '../../domain';
-import { buildPage, defineQuery, getMasterRecord, PAGE_SIZE, type Page } from '../shared';
+import {
+  idSchema,
+  isLotStopped,
+  nameField,
+  sumQuantities,
+  type DateRange,
+  type IsoDate,
+  type StockedBatch,
+} from '../../domain';
+import {
+  buildPage,
+  defineCommand,
+  defineQuery,
+  getMasterRecord,
+  loadStoppedLots,
+  PAGE_SIZE,
+  saveLotStop,
+  type Page,
+} from '../shared';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { findLotPeriod, type ItemLot } from './lotPeriod';
 
@@ -21,6 +39,7 @@ export interface LotParty {
 export interface LotTrace {
   itemName: string;
   unitName: string;
+  isStopped: boolean;
   remainingBatches: StockedBatch[];
   suppliers: LotParty[];
   customers: LotParty[];
@@ -81,9 +100,19 @@ export const traceLot = defineQuery({
     return {
       itemName: item.name,
       unitName: item.units[0].name,
+      isStopped: isLotStopped(lot, (await loadStoppedLots(db))[lot.itemId]),
       remainingBatches: batchRows.map((row) => ({ ...row, ...parseBatchRow(row) })),
       suppliers: await loadLotParties(db, lot, period, 'purchase'),
       customers: await loadLotParties(db, lot, period, 'sale'),
     };
   },
 });
+
+/** Stops or resumes the sale of a lot in every warehouse. It can still be returned, moved and written off. */
+export const setLotStopped = defineCommand({
+  permission: 'stock.manage',
+  inputSchema: z.object({ itemId: idSchema, lotNumber: nameField, isStopped: z.boolean() }),
+  run: saveLotStop,
+});
+
+export const listStoppedLots = defineQuery({ permission: 'anyUser', run: ({ db }) => loadStoppedLots(db) });

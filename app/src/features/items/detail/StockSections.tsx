@@ -1,9 +1,11 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { getBatchKey, isTrackedBatch, type BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, isLotStopped, isTrackedBatch, type BatchQuantity } from '@retail/core/domain';
 import { listItemMovements, type ItemDetails } from '@retail/core/services/items';
+import { listStoppedLots } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -32,11 +34,13 @@ function BatchRow({
   const { formatDate, formatQuantity } = useFormat();
   const navigation = useAppNavigation();
   const canTrace = usePermission('stock.manage') && lotNumber !== '';
+  const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[itemId];
   const content = (
     <Row accessible={!canTrace} style={styles.batchRow}>
       <Column grow>
         <Row wrap style={styles.batchTitle}>
           <Text bold>{lotNumber === '' ? t('detail.noLot') : isolateLeftToRight(lotNumber)}</Text>
+          {isLotStopped({ lotNumber }, stoppedLots) && <Badge tone="error" label={t('lotStopped')} />}
           <ExpiryBadge expiryDate={expiryDate} />
         </Row>
         {expiryDate !== null && (

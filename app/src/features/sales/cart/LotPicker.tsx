@@ -1,6 +1,7 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { getBatchKey, type BatchIdentity, type Item } from '@retail/core/domain';
+import { getBatchKey, isLotStopped, type BatchIdentity, type Item } from '@retail/core/domain';
 import { listItemBatches } from '@retail/core/services/items';
+import { listStoppedLots } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,8 @@ export function LotPicker({ item, warehouseId, value, onChange }: LotPickerProps
   const { formatBaseQuantity } = useItemFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { data: allBatches = [] } = useServiceQuery(listItemBatches, { itemId: item.id, warehouseId });
-  const batches = allBatches.filter((batch) => batch.quantityThousandths > 0);
+  const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[item.id];
+  const batches = allBatches.filter((batch) => batch.quantityThousandths > 0 && !isLotStopped(batch, stoppedLots));
   if (!value && !batches.some((batch) => batch.lotNumber || batch.expiryDate)) return null;
 
   function getLabel(batch: BatchIdentity | null): string {

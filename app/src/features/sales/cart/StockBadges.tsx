@@ -1,6 +1,7 @@
 import type { IsoDate } from '@retail/core/domain';
 import { checkLineStock, type CartLine } from '@retail/core/domain/sales';
 import { listItemBatches } from '@retail/core/services/items';
+import { listStoppedLots } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
@@ -16,14 +17,18 @@ export interface StockBadgesProps {
   saleDate: IsoDate;
 }
 
-/** Warns of a shortage and of expired or nearly expired stock. Only the rows on the screen read their batches. */
+/** Warns of a shortage, a stopped lot, and a past or near expiry. Only the rows on the screen read their batches. */
 export function StockBadges({ line, itemLines, warehouseId, saleDate }: StockBadgesProps): ReactElement | null {
-  const { t } = useTranslation('sales');
+  const { t } = useTranslation(['sales', 'items']);
   const { formatQuantity } = useFormat();
   const { data: batches } = useServiceQuery(listItemBatches, { itemId: line.item.id, warehouseId });
+  const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[line.item.id];
   if (!batches) return null;
 
-  const { availableThousandths, expiryDate } = checkLineStock(line, itemLines, batches, saleDate);
+  const { availableThousandths, expiryDate, includesStoppedLot } = checkLineStock(line, itemLines, batches, {
+    saleDate,
+    stoppedLots,
+  });
   const unitName = line.item.units[0].name;
   return (
     <>
@@ -31,6 +36,7 @@ export function StockBadges({ line, itemLines, warehouseId, saleDate }: StockBad
       {!!availableThousandths && (
         <Badge tone="error" label={t('line.available', { quantity: formatQuantity(availableThousandths), unitName })} />
       )}
+      {includesStoppedLot && <Badge tone="error" label={t('items:lotStopped')} />}
       <ExpiryBadge expiryDate={expiryDate} />
     </>
   );

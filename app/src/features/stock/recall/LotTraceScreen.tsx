@@ -1,10 +1,10 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { getBatchKey, sumQuantities, type StockedBatch } from '@retail/core/domain';
-import { traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/core/services/stock';
+import { setLotStopped, traceLot, type ItemLot, type LotParty, type LotTrace } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
+import { Badge, Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
@@ -15,6 +15,7 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { useCommand } from '../../../hooks/useCommand';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
@@ -109,9 +110,21 @@ function RemainingBatch({ batch }: { batch: StockedBatch }): ReactElement {
 function LotTraceContent({ lot, trace }: { lot: ItemLot; trace: LotTrace }): ReactElement {
   const { t } = useTranslation('stock');
   const { formatQuantity } = useFormat();
-  const { itemName, unitName, remainingBatches } = trace;
+  const { runCommand, isPending } = useCommand(setLotStopped);
+  const { itemName, unitName, isStopped, remainingBatches } = trace;
   return (
-    <Screen title={t('batches.lot', { lotNumber: lot.lotNumber })}>
+    <Screen
+      title={t('batches.lot', { lotNumber: lot.lotNumber })}
+      footer={
+        <Button
+          variant={isStopped ? 'tonal' : 'destructive'}
+          label={t(isStopped ? 'recall.resumeSale' : 'recall.stopSale')}
+          onPress={() => runCommand({ ...lot, isStopped: !isStopped })}
+          isPending={isPending}
+        />
+      }
+    >
+      {isStopped && <Banner tone="error" message={t('recall.stoppedNotice')} />}
       <Card>
         <Text variant="subtitle" bold>
           {itemName}

@@ -1,6 +1,7 @@
 export type SalesErrorCode =
   | 'insufficientStock'
   | 'expiredStock'
+  | 'lotStopped'
   | 'itemNotForSale'
   | 'priceOverridden'
   | 'discountAboveLimit'
