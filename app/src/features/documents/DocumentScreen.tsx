@@ -1,4 +1,4 @@
-import { getDocumentEffects, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
+import { canRequestVoid, getDocumentEffects, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
 import { findVoidDetails } from '@retail/core/services/documents';
 import type { StoredDocument } from '@retail/core/services/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { usePermission } from '../../hooks/useSession';
+import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { usePlatform } from '../../platform/appPlatform';
 import { useDocumentName } from './useDocumentName';
@@ -63,9 +63,8 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
   const { t } = useTranslation('documents');
   const getDocumentName = useDocumentName();
   const [voidRequest, setVoidRequest] = useState<Pick<DocumentScreenProps, 'onReissue'> | null>(null);
-  const { isVoidable, voidPermission = 'anyUser' } = getDocumentEffects(document.type);
-  const canVoidType = usePermission(voidPermission) && isVoidable;
-  const canVoid = usePermission('documents.void') && canVoidType && status !== 'voided';
+  const { user } = useSessionState();
+  const canVoid = getDocumentEffects(document.type).isVoidable && status !== 'voided' && canRequestVoid(user, document);
 
   const voidActions: (MenuAction | false)[] = [
     !!onReissue &&

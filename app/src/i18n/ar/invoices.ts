@@ -1,3 +1,5 @@
+import { CURRENCY_SYMBOL } from '../currencySymbol';
+
 export const invoices = {
   title: 'الفواتير',
   searchPlaceholder: 'رقم الفاتورة',
@@ -104,6 +106,7 @@ export const invoices = {
     returnExceedsStock: 'الكمية المرتجعة أكبر من المتبقي في دفعة: {{itemNames}}',
     alreadyVoided: 'هذا المستند ملغى من قبل.',
     notVoidable: 'لا يمكن إلغاء هذا النوع من المستندات.',
+    voidingOwnSale: `ستُلغى فاتورة البيع {{number, ltr}} بمبلغ {{total}} ${CURRENCY_SYMBOL}.`,
     voidBlockedByDocument: 'المستند {{number, ltr}} مرتبط بهذا المستند. ألغِه أولاً.',
   },
 };

@@ -1,3 +1,5 @@
+import { CURRENCY_SYMBOL } from '../currencySymbol';
+
 export const invoices = {
   title: 'Invoices',
   searchPlaceholder: 'Invoice number',
@@ -107,6 +109,7 @@ export const invoices = {
     returnExceedsStock: 'The return is more than the stock left in the batch of: {{itemNames}}',
     alreadyVoided: 'This document is already voided.',
     notVoidable: 'This kind of document cannot be voided.',
+    voidingOwnSale: `Sale {{number, ltr}} for {{total}} ${CURRENCY_SYMBOL} will be voided.`,
     voidBlockedByDocument: '{{number, ltr}} depends on this document. Void it first.',
   },
 };

@@ -19,7 +19,7 @@ export const approvals: GuideArticle = {
       'تدقيق',
     ],
     body: [
-      'تظهر «موافقة المدير» عند تغيير السعر بلا صلاحية، أو تجاوز حد الخصم أو سقف الدين، أو بيع المنتهي أو أكثر من الموجود، أو مرتجع بلا فاتورة، أو إضافة زبون أثناء البيع بلا صلاحية، أو تاريخ سابق، أو فرق في نقد بداية الوردية.',
+      'تظهر «موافقة المدير» عند تغيير السعر بلا صلاحية، أو تجاوز حد الخصم أو سقف الدين، أو بيع المنتهي أو أكثر من الموجود، أو مرتجع بلا فاتورة، أو إلغاء الكاشير فاتورة باعها، أو إضافة زبون أثناء البيع بلا صلاحية، أو تاريخ سابق، أو فرق في نقد بداية الوردية.',
       {
         steps: [
           'يقرأ المدير السبب على شاشة الموظف.',
@@ -34,7 +34,7 @@ export const approvals: GuideArticle = {
     title: 'Manager approval and the audit log',
     keywords: ['override', 'authorize', 'supervisor', 'monitor', 'fraud', 'theft', 'who changed', 'who voided'],
     body: [
-      '“Manager approval” appears for a price changed without permission, a discount or debt over its limit, selling expired goods or more than the stock, a return without an invoice, a customer added during a sale without permission, an earlier date, or a difference in the opening float.',
+      '“Manager approval” appears for a price changed without permission, a discount or debt over its limit, selling expired goods or more than the stock, a return without an invoice, a cashier voiding their own sale, a customer added during a sale without permission, an earlier date, or a difference in the opening float.',
       {
         steps: [
           'The manager reads the reason on the employee’s screen.',

@@ -34,7 +34,10 @@ export const invoiceMistake: GuideArticle = {
       },
       'يزول أثر الفاتورة من المخزون والصندوق والديون بتاريخها الأصلي، ولا رجوع عن الإلغاء. تبقى ظاهرة بعلامة «ملغى» مع اسم من ألغاها.',
       'إن كان عليها مرتجع فألغِ المرتجع أولاً. ولا يُلغى مستند في فترة مقفلة. أما إن أعاد الزبون البضاعة فعلاً فسجّل مرتجعاً.',
-      { access: 'للمالك والمدير، أو بصلاحية «إلغاء المستندات».' },
+      {
+        access:
+          'للمالك والمدير، أو بصلاحية «إلغاء المستندات». ويلغي الكاشير فاتورة باعها في ورديته المفتوحة بعد «موافقة المدير».',
+      },
     ],
   },
   en: {
@@ -65,7 +68,10 @@ export const invoiceMistake: GuideArticle = {
       },
       'The invoice’s effect on stock, cash and debts is cancelled on its original date, and this cannot be undone. It stays visible, marked “Voided”, with the name of who voided it.',
       'If it has a return, void the return first. A document in a closed period cannot be voided. If the customer really brought goods back, record a return instead.',
-      { access: 'For the owner and managers, or with the permission “Void documents”.' },
+      {
+        access:
+          'For the owner and managers, or with the permission “Void documents”. A cashier can void a sale of their own open shift with “Manager approval”.',
+      },
     ],
   },
 };

@@ -1,2 +1,3 @@
+export * from './canRequestVoid';
 export * from './controlDocuments';
 export * from './postedDocument';

@@ -1,10 +1,12 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { addItem, addSale, addUser, addVoid, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
+import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { findVoidDetails } from '../documents';
-import { defineCommand, writeDocument } from '../shared';
+import { defineCommand, getMasterRecord, writeDocument } from '../shared';
+import { listAuditEvents } from '../users';
 import { voidDocument } from '.';
 
 const lockPeriod = defineCommand({
@@ -98,4 +100,65 @@ it('cannot itself be voided', async () => {
   const { id } = await addVoid(session, sale.id);
 
   await expect(addVoid(session, id)).rejects.toMatchObject({ code: 'notVoidable' });
+});
+
+describe('by a cashier', () => {
+  const REQUEST = { code: 'voidingOwnSale', parameters: { number: 'M-S-2', total: '1,000', currency: 'IQD' } };
+
+  async function createCashierSale() {
+    const { session: owner, itemId, sale: ownerSale } = await createShop();
+    const cashier = await addUser(owner, 'cashier');
+    const shift = await openTestShift(cashier, '2000');
+    return { owner, ownerSale, cashier, shift, sale: await addSale(cashier, [{ itemId, quantity: '1' }]) };
+  }
+
+  async function voidWithApproval(cashier, documentId: string) {
+    const manager = await addUser(cashier, 'manager', { name: 'Huda' });
+    const user = await getMasterRecord(manager.database.reader, 'user', manager.userId);
+    return voidDocument(cashier, { id: 'void', documentId, reason: 'Wrong item' }, [{ ...REQUEST, user }]);
+  }
+
+  it("needs a manager's approval", async () => {
+    const { cashier, sale } = await createCashierSale();
+
+    await expect(addVoid(cashier, sale.id)).rejects.toMatchObject(REQUEST);
+  });
+
+  it("is posted under the cashier's name once approved", async () => {
+    const { cashier, sale } = await createCashierSale();
+
+    await voidWithApproval(cashier, sale.id);
+
+    expect(await findVoidDetails(cashier, sale.id)).toMatchObject({ userName: 'Test cashier' });
+  });
+
+  it('audits the approval against the sale', async () => {
+    const { owner, cashier, sale } = await createCashierSale();
+
+    await voidWithApproval(cashier, sale.id);
+
+    const [latestApproval] = (await listAuditEvents(owner, { event: 'approval' })).rows;
+    expect(latestApproval).toMatchObject({ subject: 'M-S-2', details: { approverName: 'Huda' } });
+  });
+
+  it("is refused for another user's sale, even a visible one", async () => {
+    const { owner, ownerSale } = await createCashierSale();
+    const seller = await addUser(owner, 'cashier', { permissions: ['sales.create', 'documents.viewAll'] });
+
+    await expect(voidWithApproval(seller, ownerSale.id)).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
+
+  it('is refused for their own return', async () => {
+    const { cashier, sale } = await createCashierSale();
+    const { id } = await addReturn(cashier, sale, ['1']);
+
+    await expect(voidWithApproval(cashier, id)).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
+
+  it('is refused after the shift has closed', async () => {
+    const { cashier, shift, sale } = await createCashierSale();
+    await closeTestShift(cashier, shift.id, '3000');
+
+    await expect(voidWithApproval(cashier, sale.id)).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
 });

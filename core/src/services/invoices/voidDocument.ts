@@ -2,26 +2,36 @@ import { z } from 'zod';
 import {
   buildDocumentSummary,
   BusinessRuleError,
+  canRequestVoid,
+  formatAmount,
   getDocumentEffects,
+  hasPermission,
   idSchema,
   nameField,
   toDocumentReference,
+  type AccessRule,
+  type DocumentOf,
   type PostedDocument,
 } from '../../domain';
 import { writeOffExchangeResidues } from '../accounts/exchangeResidues';
 import { reallocatePartyCredit } from '../debts';
 import {
+  auditApprovals,
   buildAuditSubject,
   definePostingCommand,
   defineQuery,
+  getMasterRecord,
   getVisibleDocument,
   postDocument,
+  requireApproval,
   requireCashierShift,
   requireOpenPeriod,
-  requirePermission,
   writeAuditEvent,
+  type CommandContext,
   type ServiceContext,
 } from '../shared';
+
+const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 
 export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
 
@@ -31,7 +41,7 @@ async function getVoidableDocument(context: ServiceContext, documentId: string):
   if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
   if (!effects.isVoidable || (effects.isVoidFinal && status === 'duplicate'))
     throw new BusinessRuleError('notVoidable');
-  requirePermission(context.user, effects.voidPermission ?? 'anyUser');
+  if (!canRequestVoid(context.user, target)) throw new BusinessRuleError('permissionDenied');
   // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
   const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
   for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
@@ -48,9 +58,16 @@ async function getVoidableDocument(context: ServiceContext, documentId: string):
   return target;
 }
 
+async function requireSaleVoidApproval(context: CommandContext, sale: DocumentOf<'sale'>): Promise<void> {
+  if (hasPermission(context.user, 'documents.void')) return;
+  const total = formatAmount(sale.total, await getMasterRecord(context.db, 'currency', sale.currency));
+  requireApproval(context, 'voidingOwnSale', { number: sale.number ?? '', total, currency: sale.currency });
+  await auditApprovals(context, sale);
+}
+
 /** Refuses as `voidDocument` would, so that the user learns of it before typing a reason. */
 export const checkVoidable = defineQuery({
-  permission: 'documents.void',
+  permission: REQUEST_VOID,
   async run(context, documentId: string): Promise<true> {
     await getVoidableDocument(context, documentId);
     return true;
@@ -60,10 +77,11 @@ export const checkVoidable = defineQuery({
 /** Cancels the effects of any voidable document on its original date. */
 export const voidDocument = definePostingCommand({
   documentType: 'void',
-  permission: 'documents.void',
+  permission: REQUEST_VOID,
   inputSchema: voidInputSchema,
   async run(context, { id, documentId, reason }) {
     const target = await getVoidableDocument(context, documentId);
+    if (target.type === 'sale') await requireSaleVoidApproval(context, target);
     const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
     const document = await postDocument(context, 'void', {
       id,

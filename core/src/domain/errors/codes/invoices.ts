@@ -16,4 +16,5 @@ export type InvoicesErrorCode =
   | 'returnExceedsStock'
   | 'alreadyVoided'
   | 'notVoidable'
+  | 'voidingOwnSale'
   | 'voidBlockedByDocument';
