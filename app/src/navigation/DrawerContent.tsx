@@ -84,7 +84,7 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
           }}
         />
       </Row>
-      <ScrollView contentContainerStyle={styles.sections}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sections}>
         {DRAWER_SECTIONS.map((section) => (
           <DrawerSection key={section} section={section} {...selection} />
         ))}
