@@ -77,6 +77,18 @@ function useExceptionView(exception: SyncException): ExceptionView {
           },
         ],
       };
+    case 'chequeOutcome': {
+      const { number, documentId, effectiveNumber, effectiveId } = exception;
+      return {
+        icon: 'checkbook',
+        title: number ?? '',
+        subtitle: t('chequeOutcome.message', { effectiveNumber }),
+        actions: [
+          { label: t('chequeOutcome.action', { number }), onPress: () => openDocument(documentId) },
+          { label: t('chequeOutcome.action', { number: effectiveNumber }), onPress: () => openDocument(effectiveId) },
+        ],
+      };
+    }
     case 'closedPeriod':
       return {
         icon: 'calendar-lock-outline',

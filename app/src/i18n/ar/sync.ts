@@ -158,6 +158,10 @@ export const sync = {
     duplicateBarcode: { message: 'له الباركود نفسه مع {{otherItemName}}.', action: 'تغيير الباركود' },
     excessReturn: { message: 'أُرجع من هذه الفاتورة أكثر مما فيها.', action: 'فتح آخر مرتجع لإلغائه' },
     excessPayment: { message: 'سُدّدت هذه الفاتورة بزيادة {{amount}}', action: 'ردّ الزيادة أو إلغاء سند' },
+    chequeOutcome: {
+      message: 'لم يُحتسب، لأن جهازاً آخر سجّل قبله {{effectiveNumber, ltr}} للشيك نفسه. ألغِ الخاطئ منهما.',
+      action: 'فتح {{number, ltr}}',
+    },
     closedPeriod: {
       message: 'تاريخه {{date}} ووصل بعد إقفال تلك الفترة. حُسب ضمنها، فراجع التقارير التي قدّمتها.',
       action: 'فتح المستند',

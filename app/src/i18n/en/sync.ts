@@ -165,6 +165,10 @@ export const sync = {
       action: 'Open the last return to void it',
     },
     excessPayment: { message: 'This invoice was overpaid by {{amount}}.', action: 'Refund it or void a payment' },
+    chequeOutcome: {
+      message: 'It is not counted, because another device recorded {{effectiveNumber, ltr}} for the same cheque first. Void the wrong one.',
+      action: 'Open {{number, ltr}}',
+    },
     closedPeriod: {
       message:
         'It is dated {{date}} and arrived after that period was closed. It is counted there, so check the reports that you filed.',

@@ -210,3 +210,14 @@ it("reports a cashier's first count when the shift closed with another", async (
 
   expect(listSectionRows(await loadPrintable(context, { kind: 'shift', id }))).toContain('First count: 15,000');
 });
+
+it("omits a supplier's balance from the voucher of a user who only collects debts", async () => {
+  const { id: partyId } = await addParty(session, { type: 'supplier' });
+  const cashier = await addUser(session, 'cashier', { permissions: ['shifts.operate', 'debts.collect'] });
+  await openTestShift(cashier);
+  const { id } = await postReceipt(cashier, { id: createId(session.platform), partyId, amount: '500' });
+
+  const rows = listSectionRows(await loadPrintable({ ...context, session: cashier }, { kind: 'document', id }));
+
+  expect(rows).toEqual(['Amount: 500 IQD']);
+});

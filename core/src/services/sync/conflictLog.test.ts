@@ -5,7 +5,7 @@ import { joinTestDevice, syncDevices } from '../../../test/syncFixtures';
 import { runWrite, saveFeatureSetting } from '../shared';
 import { listUserChoices, savePin } from '../startup';
 import { setUserActive } from '../users';
-import { listSyncConflicts, resolveSyncConflict } from './conflictLog';
+import { listSyncConflicts, logConflict, resolveSyncConflict } from './conflictLog';
 
 async function readConflicts(session) {
   return (await listSyncConflicts(session, {})).rows;
@@ -95,4 +95,21 @@ it.each(['deviceToken:device', 'supplierLink:name'])('logs nothing for the autom
   await syncDevices(client);
 
   expect(await readConflicts(host)).toEqual([]);
+});
+
+it('logs nothing for the same edit on a device that was not yet updated', async () => {
+  const { host, item } = await createSyncedShop();
+
+  await runWrite(host, (context) => logConflict(context, { winner: item, loser: { ...item, schemaVersion: 1 } }));
+
+  expect(await readConflicts(host)).toEqual([]);
+});
+
+it('does not list the format version as a difference', async () => {
+  const { host, item } = await createSyncedShop();
+  const loser = { ...item, schemaVersion: 1, name: 'Still water' };
+
+  await runWrite(host, (context) => logConflict(context, { winner: item, loser }));
+
+  expect(await readConflicts(host)).toMatchObject([{ differences: [{ field: 'name' }] }]);
 });

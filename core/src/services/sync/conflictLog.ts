@@ -27,7 +27,7 @@ import {
   type PageRequest,
   type WriteContext,
 } from '../shared';
-import { listFieldDifferences, type FieldDifference } from './recordDifferences';
+import { listFieldDifferences, VERSION_FIELDS, type FieldDifference } from './recordDifferences';
 
 // The log is master data, so the owner sees it on any device and a backup includes it.
 const CONFLICT_ID_PREFIX = 'syncConflict:';
@@ -49,7 +49,7 @@ export interface SyncConflict {
 }
 
 function getContent(record: MasterRecord): object {
-  return omit(masterRecordSchema.parse(record), ['hlc', 'deviceId']);
+  return omit(masterRecordSchema.parse(record), VERSION_FIELDS);
 }
 
 function isActiveOwner(record: MasterRecord): record is User {

@@ -10,6 +10,9 @@ import {
 } from '../../domain';
 import { findMasterRecord, getBaseCurrency, getMasterRecord } from '../shared';
 
+/** The fields that describe a write, not the record's content. */
+export const VERSION_FIELDS = ['hlc', 'deviceId', 'schemaVersion'] as const;
+
 /** Null stands for a value that has no readable form, such as a PIN hash. */
 export type FieldValue = string | boolean | null;
 
@@ -69,7 +72,7 @@ export async function listFieldDifferences(
   loser: MasterRecord,
 ): Promise<FieldDifference[]> {
   const getFields = async (record: MasterRecord): Promise<Record<string, unknown>> =>
-    omit(await describeRecord(db, masterRecordSchema.parse(record)), ['hlc', 'deviceId']);
+    omit(await describeRecord(db, masterRecordSchema.parse(record)), VERSION_FIELDS);
   const currentFields = await getFields(current);
   const loserFields = await getFields(loser);
   return union(Object.keys(currentFields), Object.keys(loserFields))

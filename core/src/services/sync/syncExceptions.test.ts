@@ -1,10 +1,11 @@
-import { expect, it } from 'vitest';
-import { createDebtFixtures } from '../../../test/debtFixtures';
+import { describe, expect, it } from 'vitest';
+import { addChequeEvent, addDebtParty, CHEQUE_INPUT, createDebtFixtures } from '../../../test/debtFixtures';
 import { addItem, addParty, addSale, addVoid } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
 import { createSyncedShop, editRecord } from '../../../test/syncedShop';
 import { syncDevices } from '../../../test/syncFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { bounceCheque } from '../cheques';
 import { saveLockDate } from '../fiscalYears';
 import { acceptLateDocument } from './flaggedDocuments';
 import { countSyncReviews, listSyncExceptions } from './syncExceptions';
@@ -108,4 +109,47 @@ it('counts no overselling in a shop with one device', async () => {
   await addSale(session, [{ itemId: (await addItem(session)).id, quantity: '1' }]);
 
   expect(await countSyncReviews(session)).toEqual({ exceptionCount: 0, conflictCount: 0 });
+});
+
+describe('a cheque with an outcome on each device', () => {
+  async function createShopWithCheque() {
+    const { host, client } = await createSyncedShop();
+    const { addReceipt, addPayment } = await addDebtParty(host);
+    const { id: chequeId } = await addReceipt('500', CHEQUE_INPUT);
+    await syncDevices(client);
+    client.platform.clock.advanceBy(60_000);
+    const bounce = await addChequeEvent(client, bounceCheque, chequeId);
+    const endorseCheque = () => addPayment('500', { method: 'endorsement', endorsedChequeId: chequeId });
+    return { host, client, chequeId, bounce, endorseCheque };
+  }
+
+  it('is listed when its bounce lost to an endorsement', async () => {
+    const { host, client, endorseCheque } = await createShopWithCheque();
+    await endorseCheque();
+
+    await syncDevices(client);
+
+    expect(await listSyncExceptions(host)).toMatchObject([
+      { type: 'chequeOutcome', number: 'A-CH-1', effectiveNumber: 'M-PV-1' },
+    ]);
+  });
+
+  it('leaves the list when the losing outcome is voided', async () => {
+    const { host, client, bounce, endorseCheque } = await createShopWithCheque();
+    await endorseCheque();
+    await syncDevices(client);
+
+    await addVoid(host, bounce.id);
+
+    expect(await listSyncExceptions(host)).toEqual([]);
+  });
+
+  it('is not listed when both devices recorded a bounce', async () => {
+    const { host, client, chequeId } = await createShopWithCheque();
+    await addChequeEvent(host, bounceCheque, chequeId);
+
+    await syncDevices(client);
+
+    expect(await listSyncExceptions(host)).toEqual([]);
+  });
 });

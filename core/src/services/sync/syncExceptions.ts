@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { parseQuantity, type InvoiceLine, type IsoDate } from '../../domain';
+import { getLineThousandths, type IsoDate } from '../../domain';
+import { getOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices/invoiceHistory';
 import { defineQuery, findDocument, listMasterRecords } from '../shared';
 import { countUnreviewedConflicts } from './conflictLog';
@@ -26,6 +27,7 @@ interface ExceptionFields {
   duplicateBarcode: ItemSubject & { otherItemName: string };
   excessReturn: DocumentSubject & { lastReturnId: string };
   excessPayment: DocumentSubject & { partyId: string; currency: string; amount: number };
+  chequeOutcome: DocumentSubject & { effectiveId: string; effectiveNumber: string | null };
   closedPeriod: DocumentSubject & { businessDate: IsoDate };
   deadLetter: { number: string | null; receivedAt: number };
 }
@@ -49,10 +51,6 @@ async function listDuplicateBarcodes(db: Db): Promise<SyncException[]> {
     CROSS JOIN items AS older ON older.id = olderId CROSS JOIN items AS newer ON newer.id = newerId
     LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
   return rows;
-}
-
-function getLineThousandths(line: InvoiceLine): number {
-  return parseQuantity(line.quantity, line.unitFactor) + parseQuantity(line.bonusQuantity ?? '0', line.unitFactor);
 }
 
 async function listExcessReturns(db: Db): Promise<SyncException[]> {
@@ -81,6 +79,22 @@ async function listExcessPayments(db: Db): Promise<SyncException[]> {
   return rows;
 }
 
+/** The subject is a clearance, bounce or endorsement that has no effect because a different outcome was earlier. */
+async function listConflictingChequeOutcomes(db: Db): Promise<SyncException[]> {
+  const { rows } = await sql<ExceptionOf<'chequeOutcome'>>`
+    SELECT 'chequeOutcome' AS type, later.id AS documentId, later.number,
+      earlier.id AS effectiveId, earlier.number AS effectiveNumber
+    FROM (
+      SELECT deduplicationKey FROM documents INDEXED BY documents_by_deduplication_key
+      WHERE deduplicationKey BETWEEN ${getOutcomeKey('')} AND ${getOutcomeKey('\u{10FFFF}')}
+      GROUP BY deduplicationKey HAVING count(*) > 1
+    ) CROSS JOIN documents AS later USING (deduplicationKey) CROSS JOIN documents AS earlier USING (deduplicationKey)
+    WHERE later.status = 'duplicate' AND earlier.status = 'effective'
+      AND (later.type, later.partyId) <> (earlier.type, earlier.partyId)
+    LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
+  return rows;
+}
+
 async function listClosedPeriodDocuments(db: Db): Promise<SyncException[]> {
   const { rows } = await sql<ExceptionOf<'closedPeriod'>>`
     SELECT 'closedPeriod' AS type, id AS documentId, number, businessDate FROM documents
@@ -101,6 +115,7 @@ const EXCEPTION_SOURCES = [
   listUnreadableDocuments,
   listExcessReturns,
   listExcessPayments,
+  listConflictingChequeOutcomes,
   listClosedPeriodDocuments,
   listDuplicateBarcodes,
   listNegativeBatches,
