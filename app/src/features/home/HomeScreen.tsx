@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { getHomeSummary, type HomeSummary } from '@retail/core/services/home';
 import { VIEW_SHIFTS } from '@retail/core/services/shifts';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { useLock, usePermission, useSessionState } from '../../hooks/useSession'
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { useArchive } from '../backup/archive/useArchive';
 import { BackupReminder } from '../backup/BackupReminder';
+import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
 import { RevokedDeviceTasks } from '../shifts/RevokedDeviceTasks';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { AttentionList } from './AttentionList';
@@ -55,7 +57,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { settings } = useSessionState();
   const { lockApp } = useLock();
   const { isArchiveOpen } = useArchive();
-  const saleButton = usePermission('sales.create') && (
+  const canSell = usePermission('sales.create');
+  const takesScans = useIsFocused() && canSell && !isArchiveOpen;
+  const saleButton = canSell && (
     <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
   );
   const reportsButton = usePermission('reports.view') && (
@@ -76,6 +80,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
         {(summary) => <HomeContent summary={summary} />}
       </QueryView>
+      {takesScans && <HiddenScannerInput onScan={(scannedText) => navigation.navigate('Sale', { scannedText })} />}
     </Screen>
   );
 }

@@ -63,6 +63,14 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
     for (const text of store.takeDeferredScans()) finderRef.current?.enqueueScan(text);
   }, [isFocused, store]);
 
+  const { navigation } = props;
+  const scannedText = props.route.params?.scannedText;
+  useEffect(() => {
+    if (!scannedText) return;
+    navigation.setParams({ scannedText: undefined });
+    finderRef.current?.enqueueScan(scannedText);
+  }, [navigation, scannedText]);
+
   const addLine = useCallback(
     (addition: ScannedAddition) => {
       try {

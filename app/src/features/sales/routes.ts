@@ -3,8 +3,8 @@ import { PaymentScreen } from './payment/PaymentScreen';
 import { SaleScreen } from './SaleScreen';
 
 export type SalesRoutes = {
-  /** `sourceDocumentId` is a quote to convert, or a voided sale or quote to reissue. */
-  Sale: { sourceDocumentId?: string; showsHeldSales?: boolean } | undefined;
+  /** `sourceDocumentId` is a quote to convert, or a voided sale or quote to reissue. `scannedText` adds its item. */
+  Sale: { sourceDocumentId?: string; scannedText?: string; showsHeldSales?: boolean } | undefined;
   /** Pays for the cart of the `Sale` screen. */
   SalePayment: undefined;
 };

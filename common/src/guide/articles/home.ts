@@ -11,7 +11,7 @@ export const home: GuideArticle = {
       {
         steps: [
           'في الصباح عدّ النقد وافتح الوردية.',
-          'اضغط «بيع جديد» وابدأ البيع.',
+          'اضغط «بيع جديد» وابدأ البيع، أو امسح أول صنف بقارئ الباركود الموصول بالهاتف.',
           'سجّل كل شراء ومصروف وتسديد في وقته، ليبقى الصندوق مطابقاً.',
           'في آخر اليوم عدّ النقد وأغلق الوردية.',
         ],
@@ -28,7 +28,7 @@ export const home: GuideArticle = {
       {
         steps: [
           'In the morning, count the cash and open a shift.',
-          'Tap “New sale” and start selling.',
+          'Tap “New sale” and start selling, or scan the first item with a barcode scanner that is connected to the phone.',
           'Record each purchase, expense and payment when it happens, so that the register stays right.',
           'At the end of the day, count the cash and close the shift.',
         ],
