@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Db } from '../../database';
 import {
   buildDocumentSummary,
   BusinessRuleError,
@@ -35,6 +37,15 @@ const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 
 export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
 
+/** The return on a supplier's mixed invoice does not refer to that invoice's purchase, but settles it. */
+async function findDependentDocument(db: Db, documentId: string): Promise<{ number: string | null } | undefined> {
+  const { rows } = await sql<{ number: string | null }>`
+    SELECT number FROM documents WHERE referenceId = ${documentId} AND status = 'effective'
+    UNION ALL SELECT number FROM open_item_settlements CROSS JOIN documents ON id = documentId
+    WHERE openItemId = ${documentId} AND type = 'purchaseReturn' LIMIT 1`.execute(db);
+  return rows[0];
+}
+
 async function getVoidableDocument(context: ServiceContext, documentId: string): Promise<PostedDocument> {
   const { document: target, status } = await getVisibleDocument(context, documentId);
   const effects = getDocumentEffects(target.type);
@@ -46,12 +57,7 @@ async function getVoidableDocument(context: ServiceContext, documentId: string):
   const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
   for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
 
-  const dependent = await context.db
-    .selectFrom('documents')
-    .select('number')
-    .where('referenceId', '=', documentId)
-    .where('status', '=', 'effective')
-    .executeTakeFirst();
+  const dependent = await findDependentDocument(context.db, documentId);
   if (dependent) throw new BusinessRuleError('voidBlockedByDocument', { number: dependent.number ?? '' });
   if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
     await requireCashierShift(context);
