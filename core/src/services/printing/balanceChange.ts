@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
 import { PARTY_ACCOUNTS, type DocumentHeader } from '../../domain';
 import type { BalanceChange } from '../../formats/printing';
+import { canViewPartyBalances } from '../parties';
+import { findMasterRecord, type ServiceContext } from '../shared';
 
 /**
  * The party's balance around the document, in the order of their statement, so later documents do not change a reprint.
- * It works back from the current balance, and so reads nothing older than the document.
+ * It works back from the current balance, and so reads nothing older than the document. Null if the user may not see it.
  */
 export async function loadBalanceChange(
-  db: Db,
+  { db, user }: ServiceContext,
   { id, businessDate, hlc }: DocumentHeader,
   { partyId, currency }: { partyId: string; currency: string },
-): Promise<BalanceChange> {
+): Promise<BalanceChange | null> {
+  const party = await findMasterRecord(db, 'party', partyId);
+  if (!party || !canViewPartyBalances(user, party)) return null;
   const filter = sql`account IN (${sql.join(PARTY_ACCOUNTS)}) AND subledgerId = ${partyId} AND currency = ${currency}`;
   const { rows } = await sql<{ previous: number; change: number }>`
     SELECT

@@ -31,7 +31,7 @@ async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Pr
   const { type, party, currency } = invoice;
   const hasTaxNumber = letterhead.taxNumber !== '';
   const balanceChange =
-    isInLedger && party ? await loadBalanceChange(db, invoice, { partyId: party.id, currency }) : null;
+    isInLedger && party ? await loadBalanceChange(context, invoice, { partyId: party.id, currency }) : null;
   const content = buildInvoiceContent(invoice, { hasTaxNumber, balanceChange }, format);
 
   const isTaxDocument = isInLedger && hasTaxNumber && (type === 'sale' || type === 'saleReturn');
@@ -41,11 +41,12 @@ async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Pr
 }
 
 async function loadVoucherContent(
-  { db, format, isInLedger }: ContentContext,
+  context: ContentContext,
   voucher: DocumentOf<'receipt' | 'payment'>,
 ): Promise<DocumentContent> {
   const account = { partyId: voucher.party.id, currency: voucher.settlement.currency };
-  return buildVoucherContent(voucher, isInLedger ? await loadBalanceChange(db, voucher, account) : null, format);
+  const balanceChange = context.isInLedger ? await loadBalanceChange(context, voucher, account) : null;
+  return buildVoucherContent(voucher, balanceChange, context.format);
 }
 
 const getDocumentContent = defineQuery({
