@@ -19,7 +19,7 @@ interface VirtualListProps<Row> {
 }
 
 /** One slice of the card that surrounds a virtualized list. */
-export function CardSegment({
+function CardSegment({
   isFirst,
   isLast,
   children,

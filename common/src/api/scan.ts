@@ -18,7 +18,7 @@ export const scanQuerySchema = z.object({
 /** Amounts are in major units of the invoice's currency. */
 const amountSchema = z.number().nonnegative();
 
-export const scanLineSchema = z.object({
+const scanLineSchema = z.object({
   name: z.string().min(1),
   qty: z.number().positive(),
   unit: z.string().nullable(),

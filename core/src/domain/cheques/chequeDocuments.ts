@@ -64,7 +64,6 @@ const chequeEventSchemas = [
 ] as const;
 export type ChequeEvent = z.infer<(typeof chequeEventSchemas)[number]>;
 export type ChequeEventType = ChequeEvent['type'];
-export const CHEQUE_EVENT_TYPES = chequeEventSchemas.map((schema) => schema.shape.type.value);
 
 export const chequeDocumentSchemas = [openingChequeSchema, ...chequeEventSchemas] as const;
 

@@ -1,7 +1,7 @@
-import { sortBy, sumBy } from 'es-toolkit';
-import { BusinessRuleError } from '../errors';
+import { sortBy } from 'es-toolkit';
 import {
   buildReturnLine,
+  checkReturnLimit,
   deriveUnitPrice,
   getLineThousandths,
   getReturnableThousandths,
@@ -12,7 +12,7 @@ import {
   type SourceLine,
 } from '../invoices';
 import { getBatchKey, type BatchIdentity } from '../stock';
-import { distributeAmount, formatQuantity, type CurrencyScale } from '../values';
+import { distributeAmount, type CurrencyScale } from '../values';
 
 type PurchaseLine = SourceLine & { baseUnit: LineUnit };
 
@@ -55,16 +55,9 @@ export function matchCreditedLine(
   if (!baseUnit) return [];
 
   const { itemName, unitId, unitName, unitFactor } = line;
-  const returnableThousandths = sumBy(candidates, ({ source }) => getReturnableThousandths(source));
   let remainingThousandths = getLineThousandths(line);
-  if (remainingThousandths > returnableThousandths) {
-    const returnableQuantity = formatQuantity(returnableThousandths);
-    throw new BusinessRuleError(
-      'returnQuantityExceeded',
-      { itemName, returnableQuantity, unitName: baseUnit.unitName },
-      field,
-    );
-  }
+  const sources = candidates.map(({ source }) => source);
+  checkReturnLimit(sources, remainingThousandths, { itemName, unitName: baseUnit.unitName, field });
 
   const returnLines: InvoiceLine[] = [];
   for (const { source, ...request } of sortBy(candidates, [({ batchKey }) => Number(batchKey === null)])) {

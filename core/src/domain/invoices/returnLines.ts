@@ -132,6 +132,18 @@ export function deriveUnitPrice(amount: number, quantity: string, currency: Curr
   return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
 }
 
+/** Refuses more than `sources` have left together. `unitName` is that of the base unit. */
+export function checkReturnLimit(
+  sources: readonly SourceLine[],
+  quantityThousandths: number,
+  { itemName, unitName, field }: Record<'itemName' | 'unitName' | 'field', string>,
+): void {
+  const returnableThousandths = sumBy(sources, getReturnableThousandths);
+  if (quantityThousandths <= returnableThousandths) return;
+  const returnableQuantity = formatQuantity(returnableThousandths);
+  throw new BusinessRuleError('returnQuantityExceeded', { itemName, returnableQuantity, unitName }, field);
+}
+
 /** Builds the line that returns a part of `source`. Its unit price is the refund per unit, after every discount. */
 export function buildReturnLine(
   source: SourceLine,
@@ -141,15 +153,7 @@ export function buildReturnLine(
   const { sourceLineIndex, quantity, unit, field } = request;
   const { itemId, itemName, taxClass, vatRate, fallbackCost } = source.line;
   const quantityThousandths = parseQuantity(quantity, unit.unitFactor, field);
-  const returnableThousandths = getReturnableThousandths(source);
-  if (quantityThousandths > returnableThousandths) {
-    const returnableQuantity = formatQuantity(returnableThousandths);
-    throw new BusinessRuleError(
-      'returnQuantityExceeded',
-      { itemName, returnableQuantity, unitName: request.baseUnitName },
-      field,
-    );
-  }
+  checkReturnLimit([source], quantityThousandths, { itemName, unitName: request.baseUnitName, field });
 
   const amounts = prorateAmounts(source, quantityThousandths);
   const batches = sortBy(listReturnableBatches(source), [(batch) => Number(getBatchKey(batch) !== request.batchKey)]);

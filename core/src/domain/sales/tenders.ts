@@ -61,7 +61,7 @@ export function listQuickAmounts(due: number, currency: string): number[] {
   return uniq(amounts.filter((amount) => amount > due && amount <= MAX_AMOUNT)).slice(0, QUICK_AMOUNT_COUNT);
 }
 
-export function findTenderedAmount({ amountText, currency }: Tender): number | null {
+function findTenderedAmount({ amountText, currency }: Tender): number | null {
   return amountText === '' ? null : toMinorUnits(amountText, currency);
 }
 

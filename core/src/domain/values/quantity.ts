@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { BusinessRuleError } from '../errors';
 import { formatDecimal } from './decimalText';
 
-export const MAX_QUANTITY_THOUSANDTHS = 10 ** 12;
+const MAX_QUANTITY_THOUSANDTHS = 10 ** 12;
 
 /** Converts a quantity of a unit that holds `unitFactor` base units, refusing one that would need rounding. */
 export function parseQuantity(quantity: string, unitFactor = '1', field?: string): number {

@@ -25,7 +25,7 @@ import {
 } from '../shared';
 import { hasStoredAmounts, isCurrencyInUse } from './currencyUsage';
 
-export const currencyInputSchema = z.object({
+const currencyInputSchema = z.object({
   id: z
     .string()
     .trim()

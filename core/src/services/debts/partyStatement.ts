@@ -60,7 +60,7 @@ async function readOpeningBalance(db: Db, request: StatementRequest): Promise<nu
   return rows[0]?.balance ?? 0;
 }
 
-export async function readStatementSummary(db: Db, request: StatementRequest): Promise<StatementSummary> {
+async function readStatementSummary(db: Db, request: StatementRequest): Promise<StatementSummary> {
   const { from, to } = request.range;
   const { rows } = await sql<Pick<StatementSummary, 'debit' | 'credit'>>`
     SELECT coalesce(sum(max(change, 0)), 0) AS debit, coalesce(sum(max(-change, 0)), 0) AS credit FROM (
@@ -73,7 +73,7 @@ export async function readStatementSummary(db: Db, request: StatementRequest): P
 }
 
 /** The documents that changed the balance, oldest first. The cursor carries the running balance. */
-export async function readStatementPage(db: Db, request: StatementRequest): Promise<Page<StatementRow>> {
+async function readStatementPage(db: Db, request: StatementRequest): Promise<Page<StatementRow>> {
   const { range, cursor } = request;
   // One ordered index scan for each account, which SQLite merges and stops after one page.
   const entryQueries = PARTY_ACCOUNTS.map(

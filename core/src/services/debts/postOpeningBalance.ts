@@ -5,7 +5,7 @@ import { definePostingCommand, type CommandContext } from '../shared';
 import { postPartyDocument } from './creditAllocation';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 
-export const openingBalanceInputSchema = partyAmountInputSchema.extend({
+const openingBalanceInputSchema = partyAmountInputSchema.extend({
   /** `in` when the party owes the shop. */
   direction: moneyDirectionSchema,
   originalDate: allowBlank(dateField),

@@ -11,7 +11,7 @@ import {
   positiveDecimalField,
 } from '../../domain';
 
-export const discountField = z.object({ kind: z.enum(['amount', 'percent']), value: decimalField }).nullish();
+const discountField = z.object({ kind: z.enum(['amount', 'percent']), value: decimalField }).nullish();
 
 export const paymentInputSchema = z.object({
   method: z.enum(['cash', 'bank', 'credit']),

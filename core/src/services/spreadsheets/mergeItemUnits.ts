@@ -14,7 +14,7 @@ export interface UnitTerms {
   createUnitId: () => string;
 }
 
-export function findUnitByName(units: readonly ItemUnit[], name: string): ItemUnit | undefined {
+function findUnitByName(units: readonly ItemUnit[], name: string): ItemUnit | undefined {
   const findByKey = (getKey: (text: string) => string): ItemUnit | undefined =>
     units.find((unit) => unit.name === name || getKey(unit.name) === getKey(name));
   return findByKey(normalizeSearchText) ?? findByKey(getUnitKey);

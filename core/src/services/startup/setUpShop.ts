@@ -33,7 +33,7 @@ export const deviceCodeField = z
   .toUpperCase()
   .regex(/^[A-Z]{1,3}$/, 'invalidDeviceCode');
 
-export const setupInputSchema = z
+const setupInputSchema = z
   .object({
     businessName: nameField,
     baseCurrency: z.enum(KNOWN_CURRENCY_CODES, 'required'),
