@@ -32,7 +32,7 @@ it('gives a cashier only their own sales', async () => {
   const { session, lines } = await createShopWithService();
   const cashier = await addUser(session, 'cashier');
   await addSale(session, lines);
-  await openTestShift(cashier);
+  await openTestShift(cashier, '1000');
   await addSale(cashier, lines);
 
   expect((await getHomeSummary(cashier)).today.baseTotal).toBe(1000);
