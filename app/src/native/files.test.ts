@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { createTemporaryDirectory } from '@retail/core/test/cleanup';
+import BlobUtil from 'react-native-blob-util';
 import { nativeFiles } from './files';
 
 jest.mock('react-native-quick-base64', () => ({
@@ -19,6 +20,7 @@ jest.mock('react-native-blob-util', () => {
       isDir: async (path) => fs.existsSync(path) && fs.statSync(path).isDirectory(),
       ls: fs.promises.readdir,
       unlink: (path) => fs.promises.rm(path, { recursive: true }),
+      df: jest.fn(),
       cp,
       mv: (source, destination) => cp(source, destination).then(() => fs.rmSync(source)),
       async mkdir(path) {
@@ -39,6 +41,16 @@ it('reads the bytes that were written and appended', async () => {
   await nativeFiles.appendFile(`${directory}/a`, Uint8Array.of(128));
 
   expect(await nativeFiles.readFile(`${directory}/a`)).toEqual(Uint8Array.of(0, 255, 128));
+});
+
+it.each([
+  { space: { free: 4096 }, expectedCode: 'storageFull' },
+  { space: { internal_free: '134217728' }, expectedCode: 'storageFull' },
+  { space: { internal_free: '5000000000' }, expectedCode: 'EISDIR' },
+])('reports a failed write as $expectedCode when the space is $space', async ({ space, expectedCode }) => {
+  BlobUtil.fs.df.mockResolvedValue(space);
+
+  await expect(nativeFiles.writeFile(directory, Uint8Array.of(1))).rejects.toMatchObject({ code: expectedCode });
 });
 
 describe.each(['copyFile', 'moveFile'])('%s', (method) => {

@@ -1,8 +1,19 @@
+import { BusinessRuleError } from '@retail/core/domain';
 import type { Files } from '@retail/core/platform';
 import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 const { fs } = BlobUtil;
+
+/** Android's free space includes the blocks that it reserves for the system. */
+const FULL_DISK_FREE_BYTES = 200_000_000;
+
+/** The library has no error code for a full disk. */
+async function throwWriteError(error: unknown): Promise<never> {
+  const space = await fs.df();
+  if (Number(space.free ?? space.internal_free) < FULL_DISK_FREE_BYTES) throw new BusinessRuleError('storageFull');
+  throw error;
+}
 
 async function createDirectory(path: string): Promise<void> {
   try {
@@ -31,10 +42,10 @@ export const nativeFiles: Files = {
   temporaryDirectory: `${fs.dirs.CacheDir}/temporary`,
   readFile: async (path) => toByteArray((await fs.readFile(path, 'base64')) as string),
   async writeFile(path, bytes) {
-    await fs.writeFile(path, fromByteArray(bytes), 'base64');
+    await fs.writeFile(path, fromByteArray(bytes), 'base64').catch(throwWriteError);
   },
   async appendFile(path, bytes) {
-    await fs.appendFile(path, fromByteArray(bytes), 'base64');
+    await fs.appendFile(path, fromByteArray(bytes), 'base64').catch(throwWriteError);
   },
   getSizeBytes: async (path) => (await fs.stat(path)).size,
   exists: (path) => fs.exists(path),
@@ -42,11 +53,11 @@ export const nativeFiles: Files = {
   createDirectory,
   async copyFile(sourcePath, destinationPath) {
     await prepareTransfer(sourcePath, destinationPath);
-    await fs.cp(sourcePath, destinationPath);
+    await fs.cp(sourcePath, destinationPath).catch(throwWriteError);
   },
   async moveFile(sourcePath, destinationPath) {
     await prepareTransfer(sourcePath, destinationPath);
-    await fs.mv(sourcePath, destinationPath);
+    await fs.mv(sourcePath, destinationPath).catch(throwWriteError);
   },
   remove,
 };
