@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencyCodeSchema } from '../values';
+import { addCalendarDays, currencyCodeSchema, type IsoDate } from '../values';
 import { priceTierSchema } from './item';
 import { recordHeaderSchema } from './recordHeader';
 
@@ -14,9 +14,16 @@ export const partySchema = recordHeaderSchema.extend({
   priceTier: priceTierSchema,
   /** In minor units of `currency`. Null means no limit. */
   creditLimit: z.int().nullable(),
+  /** The days from a credit invoice to its default due date. */
+  paymentTermDays: z.int().nonnegative().optional(),
   phone: z.string(),
   address: z.string(),
   taxNumber: z.string(),
   note: z.string(),
 });
 export type Party = z.infer<typeof partySchema>;
+
+/** Undefined for a party without payment terms. */
+export function getDefaultDueDate({ paymentTermDays }: Party, invoiceDate: IsoDate): IsoDate | undefined {
+  return paymentTermDays === undefined ? undefined : addCalendarDays(invoiceDate, paymentTermDays);
+}

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import {
   BusinessRuleError,
+  getDefaultDueDate,
   getToday,
   parseAmount,
   settleInvoice,
@@ -71,6 +72,11 @@ export async function loadInvoiceTerms(context: ServiceContext, input: TermsInpu
       note: input.note,
     },
   };
+}
+
+/** An invoice with a credit part and no due date takes that of its party's payment terms. */
+export function resolveDueDate({ party, fields }: InvoiceTerms, { credits }: Settlement): IsoDate | undefined {
+  return fields.dueDate ?? (party && credits.length > 0 ? getDefaultDueDate(party, fields.businessDate) : undefined);
 }
 
 export async function resolveAccountId(

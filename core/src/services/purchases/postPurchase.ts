@@ -11,7 +11,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
-import { postInvoice, settlePayments } from '../invoices';
+import { postInvoice, resolveDueDate, settlePayments } from '../invoices';
 import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../shared';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
@@ -101,6 +101,7 @@ export async function writePurchase(
     ...terms.fields,
     ...amounts,
     ...settlement,
+    dueDate: resolveDueDate(terms, settlement),
     externalNumber: input.externalNumber || undefined,
   });
 }

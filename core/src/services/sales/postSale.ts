@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
-import { postInvoice, refuseDeletedRecords, settlePayments } from '../invoices';
+import { postInvoice, refuseDeletedRecords, resolveDueDate, settlePayments } from '../invoices';
 import { definePostingCommand } from '../shared';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
@@ -31,6 +31,7 @@ export const postSale = definePostingCommand({
       ...terms.fields,
       ...amounts,
       ...settlement,
+      dueDate: resolveDueDate(terms, settlement),
       lines: amounts.lines.map((line, index) => ({ ...line, allocations: allocations[index] ?? [] })),
       priceTier: sale.priceTier,
       source: quote ? toDocumentReference(quote) : undefined,

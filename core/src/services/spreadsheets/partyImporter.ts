@@ -96,6 +96,7 @@ function mergeParty(
     creditLimit: limit
       ? checkCell(firstRow, 'creditLimit', () => parseAmount(limit, currency))
       : (previousLimit ?? null),
+    paymentTermDays: previous?.paymentTermDays,
     priceTier: findFirstValue(rows, 'priceTier') ?? previous?.priceTier ?? 'retail',
     name: mergeField('name'),
     // Spreadsheets drop the leading zero or plus sign of a number.
