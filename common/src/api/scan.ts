@@ -54,7 +54,9 @@ export const scanResponseSchema = z.object({
   /** Delivery and other charges on the whole invoice. */
   freight: amountSchema.nullable().default(null),
   vat: amountSchema.nullable(),
-  /** The printed total, including VAT. */
+  /** Tax that the buyer keeps back for the tax authority. It lowers what the supplier is paid, and not the cost. */
+  withheldTax: amountSchema.nullable().default(null),
+  /** The printed total, including VAT and before `withheldTax` is deducted. */
   total: amountSchema.nullable(),
 });
 
@@ -101,6 +103,7 @@ export function createScanResponse(values: Partial<ScanResponse> = {}): ScanResp
     discount: null,
     freight: null,
     vat: null,
+    withheldTax: null,
     total: null,
     ...values,
   };

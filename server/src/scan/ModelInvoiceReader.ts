@@ -1,4 +1,4 @@
-import { createScanLine, type ScanLine, type ScanResponse } from '@retail/common/api';
+import { createScanLine, matchPrintedTotal, type ScanLine, type ScanResponse } from '@retail/common/api';
 import { normalizeDigits } from '@retail/common/text';
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
@@ -6,7 +6,7 @@ import type { ModelClient } from '../ai/ModelClient';
 import type { InvoiceReader, InvoiceSource } from '../dependencies';
 import { findDate, findExpiryDate } from './dates';
 import { encodePages } from './encodePages';
-import { applyLineDiscount } from './linePrices';
+import { applyLineDiscount, roundAmount } from './linePrices';
 
 const MAX_TOKEN_COUNT = 8000;
 
@@ -44,6 +44,7 @@ const replySchema = z.object({
   discount: numberSchema.describe('The discount amount on the whole invoice, without the discounts of lines'),
   freight: numberSchema.describe('Delivery and other charges that are not item rows'),
   vat: numberSchema.describe('The total VAT amount'),
+  withheldTax: numberSchema.describe('Withholding tax, such as خصم من المنبع. It is neither a discount nor VAT'),
   total: numberSchema.describe('Including VAT, without any previous balance'),
 });
 
@@ -63,7 +64,7 @@ export class ModelInvoiceReader implements InvoiceReader {
       ({ qty, unitPrice, lineTotal }) =>
         reply.isCreditNote || [qty, unitPrice, lineTotal].some((value) => (value ?? 0) < 0),
     );
-    return {
+    return restoreGrossTotal({
       invoiceNo: normalizeCode(reply.invoiceNo),
       date: findDate(reply.date ?? '', 'dayFirst'),
       supplierName: reply.supplierName?.trim() || null,
@@ -73,9 +74,17 @@ export class ModelInvoiceReader implements InvoiceReader {
       discount: Math.abs(reply.discount ?? 0) || null,
       freight: discardOutOfRange(reply.freight) || null,
       vat: removeSign(reply.vat),
+      withheldTax: Math.abs(reply.withheldTax ?? 0) || null,
       total: removeSign(reply.total),
-    };
+    });
   }
+}
+
+/** Adds the withheld tax back to a total from which it was deducted. */
+function restoreGrossTotal(scan: ScanResponse): ScanResponse {
+  if (scan.total === null || scan.withheldTax === null) return scan;
+  const grossScan = { ...scan, total: roundAmount(scan.total + scan.withheldTax) };
+  return matchPrintedTotal(grossScan) ? grossScan : scan;
 }
 
 /** Returns null for a row that is not an item. */

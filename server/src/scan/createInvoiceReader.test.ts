@@ -38,6 +38,7 @@ const REPLY = {
   discount: null,
   freight: null,
   vat: 27,
+  withheldTax: null,
   total: 207,
 };
 
@@ -203,4 +204,10 @@ describe('with a model', () => {
 
     await uploadFiles(await signInAndActivate(server), [JPEG]).expect(503, { error: 'busy' });
   });
+});
+
+it.each([205.2, 207])('gives the total before withheld tax when the model reads a total of %d', async (total) => {
+  const { scan } = await readWithModel(PHOTO, { ...REPLY, withheldTax: -1.8, total });
+
+  expect(scan).toMatchObject({ withheldTax: 1.8, total: 207 });
 });

@@ -38,6 +38,7 @@ function convertInvoice(invoice: UblInvoice): ScanResponse {
     discount: Math.abs(Number(invoice.totals.allowanceAmount)) || null,
     freight: Math.abs(Number(invoice.totals.chargeAmount)) || null,
     vat: Math.abs(Number(invoice.totals.taxAmount)),
+    withheldTax: null,
     total: Math.abs(Number(invoice.totals.taxInclusiveAmount)),
   };
 }

@@ -8,7 +8,17 @@ function createNullFields(...names: string[]): Record<string, null> {
 
 /** Satisfies the reply schemas of both the invoice reader and the assistant. */
 const REPLY = {
-  ...createNullFields('invoiceNo', 'date', 'supplierName', 'currency', 'discount', 'freight', 'vat', 'total'),
+  ...createNullFields(
+    'invoiceNo',
+    'date',
+    'supplierName',
+    'currency',
+    'discount',
+    'freight',
+    'vat',
+    'withheldTax',
+    'total',
+  ),
   isCreditNote: false,
   lines: [
     {

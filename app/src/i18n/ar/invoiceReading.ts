@@ -40,6 +40,8 @@ export const invoiceReading = {
     unknownSupplier: '«{{name}}» ليس ضمن مورديك.',
     addSupplier: 'أضف المورد',
     vatAddedToCost: 'متجرك لا يحتسب ضريبة، لذلك أُضيفت ضريبة الفاتورة إلى الأسعار.',
+    withheldTax:
+      'الضريبة المستقطعة ({{amount}}) ليست خصماً، فيشملها الإجمالي. تبقى في حساب المورد حتى تدفعها إلى الضرائب.',
     addLine: 'إضافة سطر ناقص',
     savePurchase: 'حفظ الشراء',
     saveReturn: 'حفظ المرتجع',

@@ -36,6 +36,8 @@ export const invoiceReading = {
     unknownSupplier: '{{name}} is not among your suppliers.',
     addSupplier: 'Add supplier',
     vatAddedToCost: 'Your shop charges no VAT, so the invoice’s VAT is included in the prices.',
+    withheldTax:
+      'Withheld tax of {{amount}} is not a discount, so the total includes it. It stays on the supplier’s account until you pay it to the tax office.',
     addLine: 'Add a missing line',
     savePurchase: 'Save purchase',
     saveReturn: 'Save return',

@@ -30,6 +30,7 @@ export const invoiceReading: GuideArticle = {
         ],
       },
       'يتذكر التطبيق ربط الأصناف لفواتير المورد القادمة. وما لم تكمله تجده تحت «بانتظار المراجعة». إن تعذّرت القراءة فأدخل الفاتورة من «شراء».',
+      'الضريبة المستقطعة (الخصم من المنبع) لا تنقص الكلفة، وتبقى في حساب المورد. حين تدفعها إلى الضرائب سجّلها دفعةً لهذا المورد.',
       'السطر السالب في الفاتورة يُحفظ مرتجعاً يُخصم منها، فتدفع الفرق فقط. والإشعار الدائن يُحفظ مرتجعاً من فاتورة الشراء التي يذكرها؛ فإن ظهر «مرتجع بلا فاتورة شراء» فاضغطه واخترها. وإن كان السطر خصماً والبضاعة باقية عندك فاضغط صنفه واختر «خصم فقط، بلا إرجاع بضاعة».',
       { access: 'للمالك والمدير، أو بصلاحيتي «قراءة الفواتير بالذكاء الاصطناعي» و«الشراء من الموردين».' },
     ],
@@ -49,6 +50,7 @@ export const invoiceReading: GuideArticle = {
         ],
       },
       'The app remembers your choices for that supplier’s next invoices. Unfinished ones wait under “Awaiting review”. If the invoice cannot be read, enter it in “Purchase”.',
+      'Withheld tax does not lower the cost, and stays on the supplier’s account. When you pay it to the tax office, record that as a payment to this supplier.',
       'A negative line is saved as a return and deducted from the invoice, so you pay only the difference. A credit note is saved as a return against the purchase that it names; if it shows “Return without a purchase”, tap that and choose one. If a line is a discount and you keep the goods, tap its item and choose “A discount: no goods go back”.',
       {
         access: 'For the owner and managers, or with the permissions “Read invoices with AI” and “Buy from suppliers”.',

@@ -83,5 +83,6 @@ export function convertScan(scan: ScanResponse, language: Language): SupplierInv
     ]),
     vat: toOptionalDecimal(scan.vat),
     total: toOptionalDecimal(scan.total),
+    withheldTax: toOptionalDecimal(scan.withheldTax),
   } satisfies SupplierInvoiceInput);
 }

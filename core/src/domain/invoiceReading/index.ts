@@ -5,5 +5,6 @@ export * from './matchCreditedLine';
 export * from './nameSimilarity';
 export * from './newItemDefaults';
 export * from './reviewTotals';
+export * from './suggestPayments';
 export * from './supplierInvoice';
 export * from './unitNames';

@@ -76,6 +76,8 @@ export const supplierInvoiceSchema = z.object({
     .default(null),
   /** Includes VAT. */
   total: optionalDecimalSchema,
+  /** The part of `total` that the buyer pays to the tax authority on the supplier's behalf. */
+  withheldTax: optionalDecimalSchema,
 });
 export type SupplierInvoice = z.output<typeof supplierInvoiceSchema>;
 export type SupplierInvoiceInput = z.input<typeof supplierInvoiceSchema>;

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { addAccountOpening } from '../../../test/accountFixtures';
-import { addCurrency, addItem, addParty, addUser, readBatches, runApproved } from '../../../test/fixtures';
+import {
+  addCurrency,
+  addItem,
+  addParty,
+  addUser,
+  readAccountTotals,
+  readBatches,
+  runApproved,
+} from '../../../test/fixtures';
 import { linkLines, openLinkedReview, openReview, RICE_LINE } from '../../../test/reviewFixtures';
 import { createTestSession } from '../../../test/testShop';
 import type { SupplierInvoiceInput } from '../../domain/invoiceReading';
@@ -319,4 +327,14 @@ describe('saving', () => {
       code: 'reviewTypeDiffers',
     });
   });
+});
+
+it("keeps withheld tax in the cost and on the supplier's account", async () => {
+  const session = await createTestSession(SAUDI_SHOP);
+  await addParty(session, { name: 'Delta' });
+  const lines = [{ name: 'Rice', quantity: '10', unitPrice: '10', vatRate: '15' }];
+
+  await postInvoice(session, { supplier: { name: 'Delta' }, lines, vat: '15', withheldTax: '1', total: '115' });
+
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 10_000, payable: -100 });
 });

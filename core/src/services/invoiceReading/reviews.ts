@@ -4,6 +4,7 @@ import {
   buildReviewLines,
   fillReviewLinks,
   invoiceReviewSchema,
+  suggestPayments,
   supplierInvoiceSchema,
   type InvoiceReview,
   type ScanFile,
@@ -52,7 +53,7 @@ export async function buildReview(
       dueDate: invoice.dueDate,
       currency: currency.id,
       warehouseId: (await getCurrentDevice(context)).warehouseId,
-      payments: [{ method: invoice.dueDate || invoice.isCreditNote ? 'credit' : 'cash' }],
+      payments: suggestPayments(invoice, currency),
     },
   });
   const purchase = invoice.isCreditNote ? await loadCreditedPurchase(db, review) : null;

@@ -31,6 +31,11 @@ export interface Table {
 const VAT =
   'vat|tax(?:es)?|[cis]?gst|tva|ust|mwst|btw|iva|kdv|(?:umsatz|mehrwert)?steuer(?:satz|betrag)?|ضريبة|ضرائب|أداء|ض ق م';
 const DISCOUNT = 'discounts?|disc|remise|rabatt|korting|خصم|خصومات|حسم|تخفيض';
+const WITHHELD_TAX = [
+  'with holding|withheld|wht|tds|retenue à la source|أرباح تجارية|أ ت ص',
+  'ضريبة (?:خصم|مخصومة|استقطاع|مستقطعة|مقتطعة)',
+  '(?:خصم|استقطاع|اقتطاع) (?:ضريبة|ضريبي|ضرائب|تحت حساب|(?:من |عند )?(?:منبع|مصدر)|و (?:إضافة|تحصيل))',
+].join('|');
 
 export const VAT_TERMS = new TermList(VAT);
 export const EXPIRY_TERMS = new TermList(
@@ -39,10 +44,11 @@ export const EXPIRY_TERMS = new TermList(
 export const LOT_TERMS = new TermList('lot|batch|تشغيلة|دفعة|وجبة|طبخة|باتش|لوط');
 export const BONUS_TERMS = new TermList('bonus|free|foc|بونص|بونس|مجاني|مجانية|مجانا|هدية');
 export const DISCOUNT_TERMS = new TermList(DISCOUNT);
+export const WITHHELD_TAX_TERMS = new TermList(WITHHELD_TAX);
 
 /** "Total incl. VAT" and "Price after discount" name neither a tax nor a discount. */
 const QUALIFIER_TERMS = new TermList(
-  `(?:(?:in|ex)(?:c|[ck]l[a-z]*)?(?: of)?|\\+|with|without|before|after|ohne|mit|hors|شامل|شاملة|شاملا|قبل|بعد|مع|بدون) (?:${VAT}|${DISCOUNT})`,
+  `(?:(?:in|ex)(?:c|[ck]l[a-z]*)?(?: of)?|\\+|with|without|before|after|ohne|mit|hors|شامل|شاملة|شاملا|قبل|بعد|مع|بدون) (?:${VAT}|${DISCOUNT}|${WITHHELD_TAX})`,
 );
 
 /** The first match wins, so "VAT amount" is a tax and "Unit price" is a price. */

@@ -268,6 +268,42 @@ describe('totals', () => {
     expect(scan).toMatchObject({ discount: 20, vat: 12, total: 92 });
   });
 
+  it.each(['خصم من المنبع', 'ضريبة الخصم والإضافة', 'الخصم تحت حساب الضريبة', 'خصم أ.ت.ص', 'ضريبة الاستقطاع'])(
+    'reads %s as withheld tax',
+    (label) => {
+      const page = createArabicPage([
+        ['الصنف', 'الكمية', 'السعر', 'القيمة'],
+        ['أرز', '10', '10.00', '100.00'],
+        ['المجموع', '100.00'],
+        ['الضريبة', '14.00'],
+        [label, '1.00'],
+        ['الصافي', '113.00'],
+      ]);
+
+      expect(readTextLayer([page])).toMatchObject({ discount: null, vat: 14, withheldTax: 1, total: 114 });
+    },
+  );
+
+  it('tells a discount from withheld tax', () => {
+    const scan = readText(`${TABLE}
+      Subtotal                     100.00
+      Discount                     -20.00
+      VAT 15%                       12.00
+      Withholding tax 5%            -4.00
+      Total after withholding tax   88.00`);
+
+    expect(scan).toMatchObject({ discount: 20, vat: 12, withheldTax: 4, total: 92 });
+  });
+
+  it('keeps a total that is printed before the withheld tax', () => {
+    const scan = readText(`${TABLE}
+      VAT 15%           15.00
+      Total            115.00
+      WHT 1%             1.00`);
+
+    expect(scan).toMatchObject({ vat: 15, withheldTax: 1, total: 115 });
+  });
+
   it('reads a delivery charge', () => {
     const scan = readText(`${TABLE}
       Subtotal         100.00

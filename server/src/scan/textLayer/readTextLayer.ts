@@ -6,11 +6,11 @@ import type { PageContent, Row } from './geometry';
 import { inferTable } from './inferTable';
 import { isCreditNote, readIdentity } from './readIdentity';
 import { readTableLines } from './readTableLines';
-import { readTotals } from './readTotals';
+import { readTotals, type Totals } from './readTotals';
 import { buildTextDocument, type TextDocument } from './textDocument';
 
 interface Interpretation {
-  amounts: Pick<ScanResponse, 'lines' | 'returnedLines' | 'discount' | 'freight' | 'vat' | 'total'>;
+  amounts: Pick<ScanResponse, 'lines' | 'returnedLines'> & Totals;
   verifiedLineCount: number;
   /** The rows that are not lines. */
   otherRows: Row[];

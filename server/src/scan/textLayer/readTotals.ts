@@ -1,7 +1,7 @@
 import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
 import { sum, sumBy, uniq } from 'es-toolkit';
 import { roundAmount } from '../linePrices';
-import { DISCOUNT_TERMS, removeQualifier, VAT_TERMS } from './columns';
+import { DISCOUNT_TERMS, removeQualifier, VAT_TERMS, WITHHELD_TAX_TERMS } from './columns';
 import { findAdjacentValues, findLabels, type Label } from './labelledValues';
 import { MAX_VAT_RATE } from './lineAmounts';
 import { parseNumber } from './numbers';
@@ -25,7 +25,7 @@ const RATE = /\(?(?:[\d.,٫]+ ?[%٪]|[%٪][\d.,٫]+)\)?/g;
 /** Bounds the combinations that are tried. */
 const MAX_CANDIDATE_COUNT = 8;
 
-type Totals = Pick<ScanResponse, 'discount' | 'freight' | 'vat' | 'total'>;
+export type Totals = Pick<ScanResponse, 'discount' | 'freight' | 'vat' | 'withheldTax' | 'total'>;
 type Lines = Pick<ScanResponse, 'lines' | 'returnedLines'>;
 
 /**
@@ -43,32 +43,42 @@ export function readTotals(document: TextDocument, scanLines: Lines): Totals {
       .slice(-MAX_CANDIDATE_COUNT)
       .sort((first, second) => second - first);
   };
-  const printedTotals = listAmounts(TOTAL_TERMS, [VAT_TERMS, DISCOUNT_TERMS, NON_INVOICE_TOTAL_TERMS]);
+  const printedTotals = listAmounts(TOTAL_TERMS, [
+    VAT_TERMS,
+    DISCOUNT_TERMS,
+    WITHHELD_TAX_TERMS,
+    NON_INVOICE_TOTAL_TERMS,
+  ]);
   const previousBalances = listAmounts(PREVIOUS_BALANCE_TERMS, []).filter((amount) => amount > 0);
   const totals = printedTotals.filter(
     (total) => !previousBalances.some((balance) => printedTotals.includes(roundAmount(total - balance))),
   );
   const largestTotal = totals.find((total) => !isSumBeforeDiscounts(total, scanLines)) ?? null;
   const isPartOfTotal = (amount: number): boolean => amount > 0 && amount < (largestTotal ?? 0);
-  const discounts = listAmounts(DISCOUNT_TERMS, []).filter(isPartOfTotal);
+  const discounts = listAmounts(DISCOUNT_TERMS, [WITHHELD_TAX_TERMS]).filter(isPartOfTotal);
   const printedCharges = listAmounts(FREIGHT_TERMS, []).filter(isPartOfTotal);
   const freights = uniq([null, ...printedCharges, roundAmount(sum(printedCharges)) || null]);
-  const printedVats = listAmounts(VAT_TERMS, []).filter(
-    (amount) => amount < ((largestTotal ?? 0) * MAX_VAT_RATE) / 100,
-  );
+  const isPossibleTax = (amount: number): boolean => amount < ((largestTotal ?? 0) * MAX_VAT_RATE) / 100;
+  const printedVats = listAmounts(VAT_TERMS, [WITHHELD_TAX_TERMS]).filter(isPossibleTax);
+  const withheldTax = listAmounts(WITHHELD_TAX_TERMS, []).filter(isPartOfTotal).find(isPossibleTax) ?? null;
+  // Some invoices print their total only after the withheld tax is deducted.
+  const grossTotals = withheldTax ? totals.map((total) => roundAmount(total + withheldTax)) : [];
   const lineVat = sumBy(lines, (line) => (line.qty * line.unitPrice * (line.vatRate ?? 0)) / 100);
   const vats = [...printedVats, ...[sum(printedVats), lineVat].filter((amount) => amount > 0).map(roundAmount), null];
 
-  const undiscountedTotals = scanLines.returnedLines.length > 0 ? totals : [largestTotal];
+  const undiscountedTotals = [...grossTotals, ...(scanLines.returnedLines.length > 0 ? totals : [largestTotal])];
   const candidates = [
-    ...totals.flatMap((total) => discounts.flatMap((discount) => vats.map((vat) => ({ discount, vat, total })))),
+    ...[...grossTotals, ...totals].flatMap((total) =>
+      discounts.flatMap((discount) => vats.map((vat) => ({ discount, vat, total }))),
+    ),
     ...undiscountedTotals.flatMap((total) => vats.map((vat) => ({ discount: null, vat, total }))),
-  ].flatMap((candidate) => freights.map((freight): Totals => ({ ...candidate, freight })));
+  ].flatMap((candidate) => freights.map((freight): Totals => ({ ...candidate, freight, withheldTax })));
   return (
     candidates.find((candidate) => matchPrintedTotal({ ...candidate, ...scanLines })) ?? {
       discount: lines.some((line) => line.discount !== null) ? null : (discounts[0] ?? null),
       freight: null,
       vat: printedVats[0] ?? null,
+      withheldTax,
       total: largestTotal,
     }
   );

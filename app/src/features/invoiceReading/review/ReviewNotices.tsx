@@ -1,3 +1,4 @@
+import { formatPrice } from '@retail/core/domain';
 import {
   findDifferingAmount,
   hasReversedLines,
@@ -97,6 +98,9 @@ export function ReviewNotices({ editor }: { editor: ReviewEditor }): ReactElemen
         <Banner message={t(source.isCreditNote ? 'review.purchasedLines' : 'review.returnedLines')} />
       )}
       {isVatAddedToCost(source, editor.terms.standardVatRate) && <Banner message={t('review.vatAddedToCost')} />}
+      {!!source.withheldTax && !source.isCreditNote && (
+        <Banner message={t('review.withheldTax', { amount: formatPrice(source.withheldTax, editor.terms.currency) })} />
+      )}
       <TotalNotice editor={editor} />
       <UnlinkedLinesNotice editor={editor} />
     </>
