@@ -1,3 +1,4 @@
+import type { Sheet } from '@retail/core/formats/spreadsheets';
 import type { ImportPreview, ImportResult } from '@retail/core/services/spreadsheets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,16 @@ import { EmptyState } from '../../components/States';
 import { VirtualList } from '../../components/VirtualList';
 import { ImportNotices } from './PreviewList';
 import { ErrorRow } from './PreviewRows';
+import { RejectedRowsButton } from './RejectedRowsButton';
 
-export function ImportOutcome({ preview, result }: { preview: ImportPreview; result: ImportResult }): ReactElement {
+interface ImportOutcomeProps {
+  fileName: string;
+  sheets: Sheet[];
+  preview: ImportPreview;
+  result: ImportResult;
+}
+
+export function ImportOutcome({ fileName, sheets, preview, result }: ImportOutcomeProps): ReactElement {
   const { t } = useTranslation('spreadsheets', { keyPrefix: 'outcome' });
   const { savedCount, isComplete } = result;
   const errors = [...result.errors, ...preview.errors];
@@ -20,6 +29,7 @@ export function ImportOutcome({ preview, result }: { preview: ImportPreview; res
       )}
       <ImportNotices changes={preview.changes} />
       {errors.length > 0 && <Banner tone="error" message={t('correctErrors')} />}
+      <RejectedRowsButton fileName={fileName} rejected={{ ...preview, sheets, errors }} />
     </>
   );
   return (

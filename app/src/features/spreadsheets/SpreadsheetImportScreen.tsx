@@ -13,6 +13,7 @@ import { ImportProgress } from './ImportProgress';
 import { findQuestion, ImportQuestion } from './ImportQuestion';
 import { PreparationScreen } from './PreparationScreen';
 import { PreviewList } from './PreviewList';
+import { RejectedRowsButton } from './RejectedRowsButton';
 import { useImportPreview, useSheets } from './useImportPreview';
 import { useImportRun } from './useImportRun';
 
@@ -47,7 +48,7 @@ function ImportEditor({
         scrolls={false}
         footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
       >
-        <ImportOutcome preview={preview} result={result} />
+        <ImportOutcome fileName={fileName} sheets={sheets} preview={preview} result={result} />
       </Screen>
     );
   }
@@ -92,6 +93,7 @@ function ImportEditor({
         {!question && ignoredHeaders.length > 0 && (
           <Banner message={t('columns.ignored', { headers: ignoredHeaders.join(' · ') })} />
         )}
+        {!question && !isRunning && <RejectedRowsButton fileName={fileName} rejected={{ ...preview, sheets }} />}
       </PreviewList>
       {showsColumns && <ColumnsSheet {...settings} onDismiss={() => setShowsColumns(false)} />}
     </Screen>

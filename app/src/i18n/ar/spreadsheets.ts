@@ -83,6 +83,11 @@ export const spreadsheets = {
     progress: 'حُفظ {{processedCount}} من {{totalCount}}',
     stop: 'إيقاف',
   },
+  rejected: {
+    action: 'حفظ الصفوف المرفوضة',
+    title: 'الصفوف المرفوضة',
+    hint: 'ملف إكسل فيه هذه الصفوف وحدها، وبجانب كل صف ما يلزم تصحيحه. صحّحه ثم استورده.',
+  },
   outcome: {
     complete: 'اكتمل الاستيراد',
     stopped: 'توقف الاستيراد',

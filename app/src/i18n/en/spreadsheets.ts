@@ -85,6 +85,11 @@ export const spreadsheets = {
     progress: 'Saved {{processedCount}} of {{totalCount}}',
     stop: 'Stop',
   },
+  rejected: {
+    action: 'Save the rejected rows',
+    title: 'Rejected rows',
+    hint: 'An Excel file of these rows alone, with what to correct beside each. Correct it and import it.',
+  },
   outcome: {
     complete: 'Import finished',
     stopped: 'Import stopped',

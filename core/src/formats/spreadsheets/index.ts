@@ -20,4 +20,5 @@ export {
   type RowError,
   type TableLayout,
 } from './table';
+export * from './writeRejectedRows';
 export * from './writeTable';

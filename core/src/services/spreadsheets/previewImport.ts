@@ -52,6 +52,8 @@ export interface ImportPreview {
   changes: ChangeSummary[];
   errors: RowError[];
   skippedRows: number[];
+  /** The row numbers of each record that has several rows. */
+  rowGroups: number[][];
   plan: ImportPlan;
 }
 
@@ -88,6 +90,7 @@ async function previewContent<
   return {
     layout: content.layout,
     skippedRows: content.skippedRows,
+    rowGroups: content.groups.filter(({ rows }) => rows.length > 1).map(({ rows }) => rows.map(({ row }) => row)),
     errors: sortErrors(errors),
     changes,
     entries,

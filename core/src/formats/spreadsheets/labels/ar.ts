@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const ar: typeof en = {
   kinds: { items: 'الأصناف', parties: 'الزبائن والموردون' },
+  errorColumn: 'ما يلزم تصحيحه',
   fields: {
     name: 'الاسم',
     barcode: 'الباركود',

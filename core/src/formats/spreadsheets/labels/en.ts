@@ -2,6 +2,7 @@ import type { SpreadsheetsErrorCode } from '../../../domain/errors/codes/spreads
 
 export const en = {
   kinds: { items: 'Items', parties: 'Customers and suppliers' },
+  errorColumn: 'What to correct',
   fields: {
     name: 'Name',
     barcode: 'Barcode',

@@ -1,0 +1,59 @@
+import type { Language } from '@retail/common/api';
+import { groupBy, range, union } from 'es-toolkit';
+import { dateSchema } from '../../domain';
+import { buildDateCell, WorkbookWriter, type ByteSink, type SheetCell } from '../reports';
+import { NUMBER_FIELDS } from './ColumnReader';
+import { SPREADSHEET_LABELS } from './labels';
+import type { Cell, Sheet } from './sheet';
+import type { RowError, TableLayout } from './table';
+
+export interface RejectedRows {
+  sheets: readonly Sheet[];
+  layout: TableLayout;
+  errors: readonly RowError[];
+  /** The row numbers of each record that has several rows. */
+  rowGroups: readonly number[][];
+  describeError: (error: RowError) => string;
+}
+
+/** A record is imported whole, so an error in one of its rows rejects them all. */
+function listRowNumbers({ errors, rowGroups }: RejectedRows): number[] {
+  const invalidRows = new Set(errors.map(({ row }) => row));
+  const siblingRows = rowGroups.filter((rows) => rows.some((row) => invalidRows.has(row))).flat();
+  return union([...invalidRows], siblingRows).sort((first, second) => first - second);
+}
+
+function copyCell({ type, text }: Cell): SheetCell {
+  if (type === 'number') return { value: Number(text), numberFormat: text.includes('.') ? undefined : '0' };
+  if (type === 'date' && dateSchema.safeParse(text).success) return buildDateCell(text);
+  return { value: text, numberFormat: '@' };
+}
+
+/** Writes a workbook of the rejected rows under their own headers, with the errors in a column that imports ignore. */
+export async function writeRejectedRows(rejected: RejectedRows, language: Language, sink: ByteSink): Promise<void> {
+  const { sheets, layout, errors, describeError } = rejected;
+  const { kinds, errorColumn } = SPREADSHEET_LABELS[language];
+  const sourceRows = sheets.find(({ name }) => name === layout.sheetName)?.rows ?? [];
+  const rows = listRowNumbers(rejected).map((row) => ({ row, cells: sourceRows[row - 1] ?? [] }));
+  const errorsByRow = groupBy(errors, ({ row }) => row);
+  const numberIndexes = NUMBER_FIELDS.map((field) => layout.mapping[field]);
+
+  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), layout.columns.length);
+  const headers = range(columnCount).map((index) => layout.columns[index]?.header ?? '');
+  if (!headers.includes(errorColumn)) headers.push(errorColumn);
+
+  const workbook = new WorkbookWriter(sink, language, {
+    name: kinds[layout.kind],
+    columns: headers.map((header) => ({ width: header === errorColumn ? 80 : 20 })),
+    headerRows: layout.headerRow > 0 ? [headers] : [],
+  });
+  await workbook.writeRows(rows, ({ row, cells }) =>
+    headers.map((header, index) => {
+      if (header === errorColumn) return { value: errorsByRow[row]?.map(describeError).join(' ') ?? '' };
+      const cell = cells[index];
+      // A merged quantity or balance counts once.
+      return !cell || (cell.isMergeCopy && numberIndexes.includes(index)) ? null : copyCell(cell);
+    }),
+  );
+  await workbook.finishFile();
+}
