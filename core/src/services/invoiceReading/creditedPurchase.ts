@@ -1,32 +1,13 @@
-import { normalizeDigits } from '@retail/common/text';
-import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf } from '../../domain';
 import type { InvoiceReview } from '../../domain/invoiceReading';
+import { findSupplierDocument } from '../purchases';
 import { defineQuery, findDocument } from '../shared';
 
 /** The parts of a review that decide which purchase its credit note corrects. */
 export interface CreditNoteReference extends Pick<InvoiceReview, 'creditedPurchaseId'> {
   source: Pick<InvoiceReview['source'], 'referencedNumber'>;
   draft: Pick<InvoiceReview['draft'], 'partyId' | 'currency'>;
-}
-
-/** The effective document with a supplier's number. Suppliers restart their numbers, so the latest one wins. */
-export function findSupplierDocument(
-  db: Db,
-  type: 'purchase' | 'purchaseReturn',
-  { partyId, externalNumber }: Pick<InvoiceReview['draft'], 'partyId' | 'externalNumber'>,
-): Promise<Pick<DocumentOf<'purchase'>, 'id' | 'number'> | undefined> {
-  return (
-    db
-      .selectFrom('documents')
-      .select(['id', 'number'])
-      .where('externalNumber', '=', sql<string>`${normalizeDigits(externalNumber)} COLLATE NOCASE`)
-      // The unary plus keeps SQLite on the index of `externalNumber`.
-      .where(sql<boolean>`+partyId IS ${partyId || null} AND +type = ${type} AND status = 'effective'`)
-      .orderBy(sql`+businessDate`, 'desc')
-      .executeTakeFirst()
-  );
 }
 
 /** An effective purchase from the review's supplier in its currency, or null. */

@@ -1,8 +1,8 @@
 import { BusinessRuleError, toMajorUnits, type DocumentOf } from '../../domain';
 import { hasReversedLines, type InvoiceReview } from '../../domain/invoiceReading';
-import { purchaseInputSchema, writePurchase, type ParsedPurchaseInput } from '../purchases';
-import { createId, parseInput, requireConfirmation, type CommandContext } from '../shared';
-import { findSupplierDocument, loadCreditedPurchase } from './creditedPurchase';
+import { confirmRepeatedNumber, purchaseInputSchema, writePurchase, type ParsedPurchaseInput } from '../purchases';
+import { createId, parseInput, type CommandContext } from '../shared';
+import { loadCreditedPurchase } from './creditedPurchase';
 import { prepareSupplierReturn, writeSupplierReturn, type SupplierReturnInput } from './supplierReturn';
 
 // The main lines and the reversed lines of a review are two documents, which offset each other on the supplier's account.
@@ -50,13 +50,6 @@ function addCredit(input: ParsedPurchaseInput, amount: string): ParsedPurchaseIn
   return isRestOnCredit ? input : { ...input, payments: [{ ...CREDIT_PAYMENT, amount }, ...input.payments] };
 }
 
-async function confirmRepeatedReturn(context: CommandContext, { draft }: InvoiceReview): Promise<void> {
-  const { externalNumber } = draft;
-  const previous = await findSupplierDocument(context.db, 'purchaseReturn', draft);
-  if (previous)
-    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
-}
-
 export async function writeReviewedPurchase(
   context: CommandContext,
   review: InvoiceReview,
@@ -65,7 +58,7 @@ export async function writeReviewedPurchase(
     const document = await writePurchase(context, parseInput(purchaseInputSchema, review.draft));
     return { document, total: document.total };
   }
-  await confirmRepeatedReturn(context, review);
+  await confirmRepeatedNumber(context, 'purchaseReturn', review.draft);
   const { terms, fields } = await runWithLines(context, review, 'reversed', (input) =>
     prepareSupplierReturn(context, input),
   );
@@ -83,7 +76,7 @@ export async function writeReviewedCreditNote(
   context: CommandContext,
   review: InvoiceReview,
 ): Promise<ReviewDocument<'purchaseReturn'>> {
-  await confirmRepeatedReturn(context, review);
+  await confirmRepeatedNumber(context, 'purchaseReturn', review.draft);
   const creditedPurchase = await loadCreditedPurchase(context.db, review);
   const originalRate = creditedPurchase && { exchangeRate: creditedPurchase.exchangeRate };
   const offsetPurchase = hasReversedLines(review)

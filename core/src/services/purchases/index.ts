@@ -4,3 +4,4 @@ export * from './openPurchase';
 export * from './postPurchase';
 export * from './purchaseDrafts';
 export * from './purchaseInput';
+export * from './supplierNumber';
