@@ -1,4 +1,5 @@
-import { findItemsByBarcode, saveItemGroup } from '@retail/core/services/items';
+import { saveItemGroup } from '@retail/core/services/items';
+import { resolveScan } from '@retail/core/services/scanning';
 import { addCurrency, addItem, addPurchase, addSale } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
@@ -102,7 +103,7 @@ describe('item form', () => {
 
     await expectValue('carton (12 piece)', '555');
     await waitFor(() => expect(screen.queryByText('pack (6 piece)')).toBeNull());
-    expect(await findItemsByBarcode(session, '555')).toMatchObject([{ unitId: 'carton' }]);
+    expect(await resolveScan(session, '555')).toMatchObject({ selections: [{ unitId: 'carton' }] });
   });
 });
 

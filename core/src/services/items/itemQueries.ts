@@ -119,14 +119,6 @@ export async function loadBarcodeMatches({ db, user }: ServiceContext, barcodes:
   return rows.map((row) => ({ ...parseStockedItem(user, row), unitId: row.unitId }));
 }
 
-/** The active items with this barcode. Two offline devices can give one barcode to two items. */
-export const findItemsByBarcode = defineQuery({
-  permission: 'anyUser',
-  async run(context, barcode: string): Promise<BarcodeMatch[]> {
-    return (await loadBarcodeMatches(context, [barcode])).filter(({ item }) => item.isActive);
-  },
-});
-
 /** The items in the order of `itemIds`, inactive and deleted ones included. */
 export const getItems = defineQuery({
   permission: 'anyUser',
