@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import {
   buildInvoiceAmounts,
   BusinessRuleError,
@@ -16,6 +15,7 @@ import { definePostingCommand, loadMasterRecords, requireConfirmation, type Comm
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseTerms } from './purchaseTerms';
+import { confirmRepeatedNumber } from './supplierNumber';
 import { updateSellingPrices } from './updateSellingPrices';
 
 function resolveLine(line: ParsedPurchaseLine, index: number, item: Item, vatRate: string): ResolvedLine {
@@ -47,24 +47,6 @@ function confirmExpiredGoods(context: CommandContext, lines: readonly ResolvedLi
   });
 }
 
-async function confirmRepeatedNumber(
-  context: CommandContext,
-  { partyId, externalNumber }: ParsedPurchaseInput,
-): Promise<void> {
-  if (externalNumber === '') return;
-  const previous = await context.db
-    .selectFrom('documents')
-    .select('number')
-    .where('externalNumber', '=', sql<string>`${externalNumber} COLLATE NOCASE`)
-    .where('partyId', partyId === null ? 'is' : '=', partyId)
-    .where('type', '=', 'purchase')
-    .where('status', '=', 'effective')
-    .limit(1)
-    .executeTakeFirst();
-  if (previous)
-    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
-}
-
 /** The body of `postPurchase`, for commands that post a purchase in their own transaction. */
 export async function writePurchase(
   context: CommandContext,
@@ -93,7 +75,7 @@ export async function writePurchase(
   requirePaymentAmounts(input);
   const settlement = await settlePayments(context, terms, amounts.total, input.payments);
   confirmExpiredGoods(context, lines, terms.fields.businessDate);
-  await confirmRepeatedNumber(context, input);
+  await confirmRepeatedNumber(context, 'purchase', input);
 
   await updateSellingPrices(context, input.lines, getItem);
   await removeDraft(context, input.id);
