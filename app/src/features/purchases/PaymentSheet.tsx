@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@retail/core/domain';
+import { parseDateText, type PaymentMethod } from '@retail/core/domain';
 import type { DraftPayment } from '@retail/core/domain/purchases';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -10,6 +10,7 @@ import { DateField } from '../../components/form/DateField';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { PartyField } from '../parties/PartyField';
+import { useDefaultDueDate } from '../parties/useDefaultDueDate';
 import { FormSheet } from './FormSheet';
 import { PaymentPartFields } from './PaymentPartFields';
 import type { PurchaseEditor } from './usePurchaseEditor';
@@ -30,7 +31,8 @@ export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps)
   const form = useDraftFieldsForm(editor);
   const { control } = form;
   const parts = useFieldArray({ control, name: 'payments' });
-  const { payments, currency } = editor.draft;
+  const { payments, currency, partyId, businessDate } = editor.draft;
+  const defaultDueDate = useDefaultDueDate(partyId, parseDateText(businessDate));
   const mode = payments.length > 1 ? 'split' : payments[0]?.method;
 
   function createPart(method: PaymentMethod): DraftPayment {
@@ -82,7 +84,12 @@ export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps)
       {payments.some(({ method }) => method === 'credit') && (
         <>
           <PartyField control={control} name="partyId" label={t('supplier')} role="supplier" />
-          <DateField control={control} name="dueDate" label={t('common:dueDate')} hint={t('payment.dueDateHint')} />
+          <DateField
+            control={control}
+            name="dueDate"
+            label={t('common:dueDate')}
+            hint={defaultDueDate ? t('payment.dueByTermsHint', { date: defaultDueDate }) : t('payment.dueDateHint')}
+          />
         </>
       )}
     </FormSheet>

@@ -75,6 +75,7 @@ export const purchases = {
     addPart: 'إضافة مبلغ آخر',
     removePart: 'حذف هذا المبلغ',
     lastAmounts: { cash: 'يُدفع من الصندوق', bank: 'يُدفع من المصرف', credit: 'دين علينا للمورد' },
+    dueByTermsHint: 'إن تركته فارغاً فهو {{date, ltr}} حسب مهلة المورد.',
     dueDateHint: 'اختياري.',
     save: 'حفظ فاتورة الشراء',
   },

@@ -82,6 +82,7 @@ export const sales = {
     remainder: '{{name}} (بقية المبلغ)',
     previousBalance: 'رصيده قبل هذه الفاتورة',
     noDueDate: 'بلا موعد',
+    dueByTerms: 'حسب مهلة الزبون',
     dueInWeek: 'بعد أسبوع',
     dueInTwoWeeks: 'بعد أسبوعين',
     dueInMonth: 'بعد شهر',

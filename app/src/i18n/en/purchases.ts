@@ -74,6 +74,7 @@ export const purchases = {
     addPart: 'Add another payment',
     removePart: 'Remove this payment',
     lastAmounts: { cash: 'From the cash register', bank: 'From the bank', credit: 'Owed to the supplier' },
+    dueByTermsHint: 'If left empty: {{date, ltr}}, by the supplier’s terms.',
     dueDateHint: 'Optional.',
     save: 'Save purchase',
   },

@@ -78,6 +78,7 @@ export const sales = {
     remainder: '{{name}} (the rest)',
     previousBalance: 'Balance before this sale',
     noDueDate: 'No due date',
+    dueByTerms: 'By the customer’s terms',
     dueInWeek: 'In a week',
     dueInTwoWeeks: 'In two weeks',
     dueInMonth: 'In a month',

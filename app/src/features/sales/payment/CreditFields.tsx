@@ -10,6 +10,7 @@ import { useLock } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePlatform } from '../../../platform/appPlatform';
 import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
+import { useDefaultDueDate } from '../../parties/useDefaultDueDate';
 import type { Checkout } from './useCheckout';
 
 /** The customer who owes the credit, and its due date. `isCompact` puts them side by side. */
@@ -20,12 +21,14 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
   // Android's date dialog is a window of its own, which the lock screen cannot cover.
   const { isLocked } = useLock();
   const [picker, setPicker] = useState<'customer' | 'term' | 'calendar' | null>(null);
-  const { cart, dueDate, setDueDate } = checkout;
+  const { cart, setDueDate } = checkout;
   const saleDate = cart.businessDate ?? getToday(clock);
+  const defaultDueDate = useDefaultDueDate(cart.party?.id ?? '', saleDate);
+  const dueDate = checkout.dueDate ?? defaultDueDate;
   const closePicker = (): void => setPicker(null);
   const Layout = isCompact ? FieldRow : Column;
   const terms = [
-    { value: null, label: t('payment.noDueDate') },
+    { value: null, label: t(defaultDueDate ? 'payment.dueByTerms' : 'payment.noDueDate') },
     { value: addCalendarDays(saleDate, 7), label: t('payment.dueInWeek') },
     { value: addCalendarDays(saleDate, 14), label: t('payment.dueInTwoWeeks') },
     { value: addCalendarMonths(saleDate, 1), label: t('payment.dueInMonth') },
@@ -53,8 +56,11 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
       {picker === 'term' && (
         <OptionSheet
           title={t('common:dueDate')}
-          options={terms.map((term) => ({ ...term, description: term.value ? formatDate(term.value) : undefined }))}
-          value={dueDate}
+          options={terms.map((term) => ({
+            ...term,
+            description: term.value ? formatDate(term.value) : defaultDueDate && formatDate(defaultDueDate),
+          }))}
+          value={checkout.dueDate}
           onSelect={setDueDate}
           onDismiss={closePicker}
           footer={<Button variant="tonal" label={t('payment.otherDueDate')} onPress={() => setPicker('calendar')} />}
