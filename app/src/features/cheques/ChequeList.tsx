@@ -12,14 +12,14 @@ import { ChequeBadges } from './ChequeBadges';
 
 function ChequeListRow({ cheque, status, endorseeName, onPress }: ChequeRow & { onPress: () => void }): ReactElement {
   const { t } = useTranslation('cheques');
-  const { formatMoney, formatDate } = useFormat();
+  const { formatMoney } = useFormat();
   return (
     <ListRow
       title={cheque.party.name}
       boldTitle
       subtitle={`${t('name', { number: cheque.number })} · ${cheque.bankName}`}
       value={formatMoney(cheque.amount, cheque.currency)}
-      valueCaption={formatDate(cheque.dueDate)}
+      valueCaption={t('due', { date: cheque.dueDate })}
       onPress={onPress}
     >
       {endorseeName ? (

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
-import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -70,27 +69,25 @@ export function ChequesScreen({ route, navigation }: ScreenProps<'Cheques'>): Re
         )
       }
     >
+      <ChipGroup
+        options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`directions.${value}`) }))}
+        value={direction}
+        onChange={(newDirection) => {
+          setDirection(newDirection);
+          setList('outstanding');
+        }}
+      />
       <SearchInput placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <ChequeList
         search={{ direction, list, searchText }}
         header={
           <>
-            <Column>
-              <ChipGroup
-                options={moneyDirectionSchema.options.map((value) => ({ value, label: t(`directions.${value}`) }))}
-                value={direction}
-                onChange={(newDirection) => {
-                  setDirection(newDirection);
-                  setList('outstanding');
-                }}
-              />
-              <ChipGroup
-                scrolls
-                options={CHEQUE_LISTS[direction].map((value) => ({ value, label: t(`lists.${value}`) }))}
-                value={list}
-                onChange={setList}
-              />
-            </Column>
+            <ChipGroup
+              scrolls
+              options={CHEQUE_LISTS[direction].map((value) => ({ value, label: t(`lists.${value}`) }))}
+              value={list}
+              onChange={setList}
+            />
             {list === 'outstanding' && !searchText && <OutstandingTotals direction={direction} />}
           </>
         }

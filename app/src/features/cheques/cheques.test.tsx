@@ -23,7 +23,7 @@ it('receives, deposits and clears a cheque', async () => {
   await pressButton('Ali');
   await fillField('Amount', '5000');
   await fillField('Cheque number', '4471');
-  await fillField('Drawn on bank', 'Rasheed');
+  await fillField('Issuing bank', 'Rasheed');
   await fillField('Due date', '15/4/2027');
   await pressButton('Save');
   await pressButton('Cheque 4471');

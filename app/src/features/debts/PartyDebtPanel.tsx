@@ -1,5 +1,5 @@
 import { getToday, type Party } from '@retail/core/domain';
-import { AGING_BUCKETS, moneyDirectionSchema } from '@retail/core/domain/debts';
+import { AGING_BUCKETS } from '@retail/core/domain/debts';
 import {
   getPartyDebts,
   getStatementAccessRule,
@@ -14,7 +14,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionMenu';
 import { Card, CardList } from '../../components/Card';
-import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
@@ -27,7 +26,6 @@ import { usePlatform } from '../../platform/appPlatform';
 import { AmountRow } from '../invoices/AmountRow';
 import { UnclearedChequesCard } from './UnclearedChequesCard';
 import { useDebtOffset } from './useDebtOffset';
-import { VoucherButton } from './voucher/VoucherButton';
 
 function AgingSection({ aging: { currency, buckets } }: { aging: PartyAging }): ReactElement {
   const { t } = useTranslation('debts', { keyPrefix: 'aging' });
@@ -97,26 +95,11 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
   );
 }
 
-/** A party's aging, and every action on their debts that the user is permitted. */
+/** A party's uncleared cheques and aging, and the permitted actions on their debts other than vouchers. */
 export function PartyDebtPanel({ party }: { party: Party }): ReactElement {
-  const { t } = useTranslation('debts');
-  const canPostVoucher = usePermission(Object.values(VOUCHER_PERMISSIONS));
   return (
     <>
       <UnclearedChequesCard partyId={party.id} />
-      {canPostVoucher && (
-        <Row>
-          {moneyDirectionSchema.options.map((direction) => (
-            <VoucherButton
-              key={direction}
-              variant="tonal"
-              grow
-              label={t(`shortActions.${direction}`)}
-              request={{ direction, partyId: party.id }}
-            />
-          ))}
-        </Row>
-      )}
       <QueryView query={useServiceQuery(getPartyDebts, party.id)}>
         {(debts) => (
           <>

@@ -106,15 +106,14 @@ function PartyStatement({
       scrolls={false}
       actions={<SharePdfButton isCompact createPdf={(context) => createStatementPdf(context, request)} />}
     >
-      <PeriodPicker value={range} onChange={setRange} allowsAllDates />
       {currencies.length > 1 && (
         <ChipGroup
-          scrolls
           options={currencies.map(({ id }) => ({ value: id, label: getCurrencyName(id) }))}
           value={currency}
           onChange={setCurrency}
         />
       )}
+      <PeriodPicker value={range} onChange={setRange} allowsAllDates />
       {/* The key discards the previous currency's rows, which would be formatted with the wrong decimals. */}
       <StatementList key={currency} partyName={party.name} request={request} />
     </Screen>

@@ -1,4 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
+import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { listDocuments } from '@retail/core/services/documents';
 import { canViewPartyBalances, deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
@@ -21,6 +22,7 @@ import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel } from '../debts/PartyDebtPanel';
+import { PartyVoucherButtons } from '../debts/voucher/PartyVoucherButtons';
 import { DocumentRow } from '../documents/DocumentRow';
 import { usePhoneCall } from './usePhoneCall';
 
@@ -111,15 +113,24 @@ function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
   const { t } = useTranslation('parties');
   const { user } = useSessionState();
   const canManage = usePermission('parties.manage');
+  const canPostVoucher = usePermission(Object.values(VOUCHER_PERMISSIONS));
+  const canViewBalances = canViewPartyBalances(user, party);
   return (
-    <Screen title={party.name} actions={canManage && <PartyActions party={party} />} scrolls={false}>
+    <Screen
+      title={party.name}
+      actions={canManage && <PartyActions party={party} />}
+      footer={canViewBalances && canPostVoucher && <PartyVoucherButtons party={party} />}
+      scrolls={false}
+    >
       <PagedList
         query={usePagedQuery(listDocuments, { partyId: party.id })}
         header={
           <>
             {party.isDeleted && <Banner tone="warning" message={t('deletedNotice')} />}
-            {canViewPartyBalances(user, party) && <PartyBalances party={party} balances={balances} />}
-            <PartyProperties party={party} />
+            {canViewBalances && <PartyBalances party={party} balances={balances} />}
+            <Section title={t('details')}>
+              <PartyProperties party={party} />
+            </Section>
             <Section title={t('documents')} />
           </>
         }

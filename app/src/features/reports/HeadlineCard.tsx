@@ -27,7 +27,7 @@ export function HeadlineCard({ report }: { report: Report }): ReactElement | nul
             {headline.label}
           </Text>
           {change && (
-            <Text variant="caption" color={change.isFavorable ? 'primary' : 'warning'}>
+            <Text variant="caption" color={change.isFavorable ? 'primary' : 'warning'} style={{ maxWidth: '100%' }}>
               {t(change.percentTenths < 0 ? 'decrease' : 'increase', {
                 percent: `${formatDecimal(Math.abs(change.percentTenths / 10).toFixed())}%`,
                 period: change.previousPeriodName,
@@ -35,7 +35,11 @@ export function HeadlineCard({ report }: { report: Report }): ReactElement | nul
             </Text>
           )}
         </Row>
-        <Figure value={formatAmount(headline.amount)} unit={getCurrencySymbol(report.baseCurrency)} />
+        <Figure
+          value={formatAmount(headline.amount)}
+          unit={getCurrencySymbol(report.baseCurrency)}
+          color={headline.amount < 0 ? 'error' : 'text'}
+        />
       </Column>
       {bars.length > 1 && bars.some((bar) => bar.value !== 0) && <BarChart bars={bars} height={CHART_HEIGHT} />}
     </Card>

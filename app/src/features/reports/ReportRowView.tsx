@@ -6,26 +6,31 @@ import { Column, Row } from '../../components/Layout';
 import { TextAndValue } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme/tokens';
 import { useDrillDown } from './useDrillDown';
 import { useRowLayout, type RowLayout } from './useRowLayout';
 
 const CHEVRON_SIZE = 22;
 const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
-  heading: 'secondaryText',
+  heading: 'primary',
   subtotal: 'text',
   total: 'primary',
 };
 
 function Figures({ figures, isBold }: Pick<RowLayout, 'figures'> & { isBold: boolean }): ReactElement | null {
+  const columnWidth = useIsNarrowScreen() ? '50%' : '25%';
   const [firstFigure] = figures;
   if (!firstFigure) return null;
   if (figures.length === 1)
     return <Text variant="caption" color="secondaryText">{`${firstFigure.label}: ${firstFigure.text}`}</Text>;
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, text }) => (
-        <Column key={label} style={styles.figure}>
+      {figures.map(({ label, text }, index) => (
+        <Column
+          key={label}
+          style={[styles.figure, index < figures.length - 1 && { minWidth: columnWidth, paddingEnd: SPACING.md }]}
+        >
           <Text variant="footnote" color="secondaryText">
             {label}
           </Text>
@@ -39,10 +44,10 @@ function Figures({ figures, isBold }: Pick<RowLayout, 'figures'> & { isBold: boo
 }
 
 export function ReportRowView({ report, row }: { report: Report; row: ReportRow }): ReactElement {
-  const { title, value, valueLabel, subtitle, figures } = useRowLayout(report, row);
+  const { title, value, isNegative, valueLabel, subtitle, figures } = useRowLayout(report, row);
   const openTarget = useDrillDown();
   const { emphasis, target } = row;
-  const color = emphasis && EMPHASIS_COLORS[emphasis];
+  const color = emphasis === 'total' && isNegative ? 'error' : emphasis && EMPHASIS_COLORS[emphasis];
   const isBold = !!emphasis || report.titleColumn !== 'line';
 
   const valueContent = value !== '' && (
@@ -61,7 +66,7 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
     <>
       <Row>
         <TextAndValue soleTitle={title} value={valueContent}>
-          <Text bold={isBold} color={color}>
+          <Text variant={emphasis === 'heading' ? 'subtitle' : 'body'} bold={isBold} color={color}>
             {title}
           </Text>
         </TextAndValue>
@@ -90,5 +95,5 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 10 },
   chevron: { width: CHEVRON_SIZE },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
-  figure: { minWidth: '25%', maxWidth: '100%', paddingEnd: SPACING.md },
+  figure: { maxWidth: '100%' },
 });

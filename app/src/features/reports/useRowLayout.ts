@@ -3,11 +3,13 @@ import type { ColumnKey, Report, ReportColumn, ReportRow } from '@retail/core/do
 import { formatCell } from '@retail/core/formats/reports';
 import { partition } from 'es-toolkit';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 
 export interface RowLayout {
   title: string;
   value: string;
+  isNegative: boolean;
   valueLabel?: string;
   subtitle: string;
   figures: { label: string; text: string }[];
@@ -34,6 +36,7 @@ function joinParts(parts: string[], direction: 'rtl' | 'ltr'): string {
 export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   const { getCurrencySymbol } = useFormat();
   const { direction } = usePreferences();
+  const { currencies } = useSessionState();
   const { currency = report.baseCurrency, unit } = row.cells;
 
   function formatColumn(column: ReportColumn | undefined): string {
@@ -41,8 +44,7 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
     const cellText = formatCell(report, column, row);
     const needsIsolation = column.type !== 'text' && /[-−%]/.test(cellText);
     const text = needsIsolation ? isolateLeftToRight(cellText) : cellText;
-    if (column.usesRowCurrency && currency !== report.baseCurrency)
-      return `${text} ${getCurrencySymbol(String(currency))}`;
+    if (column.usesRowCurrency && currencies.length > 1) return `${text} ${getCurrencySymbol(String(currency))}`;
     return column.key === 'quantity' && unit ? `${text} ${unit}` : text;
   }
 
@@ -58,6 +60,7 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   return {
     title: formatColumn(titleColumn),
     value: formatColumn(valueColumn),
+    isNegative: !!valueColumn && Number(row.cells[valueColumn.key]) < 0,
     valueLabel: report.valueColumn || valueColumn?.key === 'balance' ? undefined : valueColumn?.label,
     subtitle: joinParts(textColumns.map(formatColumn), direction),
     figures: figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),

@@ -15,6 +15,7 @@ export const parties = {
     customer: 'اختر الزبون',
     supplier: 'اختر المورد',
   },
+  details: 'البيانات',
   edit: 'تعديل البيانات',
   type: 'النوع',
   types: {

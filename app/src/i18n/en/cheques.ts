@@ -3,7 +3,7 @@ export const cheques = {
   name: 'Cheque {{number, ltr}}',
   directions: { in: 'Received', out: 'Issued' },
   kinds: { in: 'Received cheque', out: 'Issued cheque' },
-  direction: 'Kind of cheque',
+  direction: 'Cheque type',
   lists: { outstanding: 'Outstanding', endorsed: 'Endorsed', cleared: 'Cleared', bounced: 'Bounced' },
   outstandingTotal: 'Total outstanding',
   searchPlaceholder: 'Name or cheque number',
@@ -11,7 +11,7 @@ export const cheques = {
   emptyMessage: 'Record a cheque to follow it until the bank pays it.',
   add: { in: 'Receive a cheque', out: 'Issue a cheque' },
   number: 'Cheque number',
-  bankName: 'Drawn on bank',
+  bankName: 'Issuing bank',
   statuses: {
     held: 'In hand',
     deposited: 'Deposited',

@@ -10,7 +10,7 @@ export const debts = {
   balances: { in: 'Owes us {{amount}}', out: 'We owe {{amount}}', settled: 'Settled' },
   unclearedCheques: 'Their uncleared cheques',
   aging: {
-    title: 'Age of the debt ({{currency}})',
+    title: 'Debt aging ({{currency}})',
     buckets: {
       notDue: 'Not yet due',
       days0To30: 'Up to 30 days',
@@ -30,7 +30,7 @@ export const debts = {
     methods: { cash: 'Cash', bank: 'Bank', cheque: 'Cheque', endorsement: 'Endorse a cheque' },
     bankAccount: 'Bank account',
     currency: 'Paid in',
-    debtCurrency: 'Currency of the debt',
+    debtCurrency: 'Debt currency',
     settledAmount: 'Counts against the debt as',
     settledAmountHint: 'Leave it empty to use the exchange rate.',
     convertedAmount: 'If left empty: {{amount}} at the exchange rate.',
@@ -62,7 +62,7 @@ export const debts = {
     message:
       'What they owe is settled with what you owe them, oldest first. No money moves and the balance stays the same.',
     confirm: 'Offset',
-    sides: { in: 'Settled of what they owe', out: 'Settled of what we owe' },
+    sides: { in: 'Their debts settled', out: 'Our debts settled' },
   },
   opening: {
     title: 'Opening balance',

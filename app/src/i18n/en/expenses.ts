@@ -39,7 +39,7 @@ export const expenses = {
     periods: { monthly: 'Monthly', weekly: 'Weekly' },
     nextDate: 'Next payment date',
     nextDateHint: 'With today or an earlier date, saving records the payments that are due.',
-    endDate: 'Last date',
+    endDate: 'Last payment date',
     endDateHint: 'Leave it empty to repeat until you delete it.',
     cashHint:
       'It is recorded automatically between shifts. During a shift it waits until you record it, so the expected cash does not change unnoticed.',

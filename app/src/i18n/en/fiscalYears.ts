@@ -25,7 +25,7 @@ export const fiscalYears = {
   openArchiveFile: 'Open an archive from a file',
   closingEffect:
     'Closing stops any change dated in this year and saves an archive of it. Cash, stock, debts and cheques carry forward, and the profit moves to retained earnings.',
-  profit: 'Profit and loss of this year',
+  profit: 'Profit and loss for this year',
   notEnded: 'You can close this year after its last day.',
   earlierYearOpen: 'Close the earlier year first.',
   checklist: {

@@ -52,7 +52,7 @@ export const licensing = {
     refusedWithReason: 'The payment was refused: {{reason}}',
   },
   usage: {
-    title: 'Use this month',
+    title: 'Usage this month',
     scans: 'Invoices read',
     chats: 'Questions to the assistant',
     ratio: '{{used}} of {{limit}}',

@@ -15,6 +15,7 @@ export const parties = {
     customer: 'Choose a customer',
     supplier: 'Choose a supplier',
   },
+  details: 'Details',
   edit: 'Edit details',
   type: 'Type',
   types: {

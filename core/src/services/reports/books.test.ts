@@ -37,7 +37,7 @@ it('keeps later entries out of the cash book of an earlier period', async () => 
       range: { from: '2027-03-01', to: '2027-03-31' },
     }),
   ).toEqual([
-    ['Opening balance', undefined, undefined, 0],
+    ['Previous balance', undefined, undefined, 0],
     ['Purchase', 0, 33_000, -33_000],
     ['Sale', 11_000, 0, -22_000],
     ['Closing balance', undefined, undefined, -22_000],
@@ -50,7 +50,7 @@ it('carries the running balance across pages, and restarts it for the next accou
   expect((await readCells(owner, 'cash-book', ['account', 'document', 'balance'])).slice(60)).toEqual([
     ['Cash register M', 'Sale', 60_000],
     ['Cash register M', 'Closing balance', 60_000],
-    ['Rafidain', 'Opening balance', 0],
+    ['Rafidain', 'Previous balance', 0],
     ['Rafidain', 'Sale', 1_000],
     ['Rafidain', 'Closing balance', 1_000],
   ]);

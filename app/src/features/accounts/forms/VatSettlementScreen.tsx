@@ -39,14 +39,14 @@ function VatBreakdown({ position, periodEnd }: { position: VatPosition; periodEn
           <ListRow
             key={account}
             title={t(account)}
-            value={formatAmount(position[account])}
+            value={formatAmount(account === 'inputVat' ? -position.inputVat : position.outputVat)}
             showsChevron
             onPress={() => navigation.push('DocumentList', { title: t(account), account, subledgerId: '', range })}
           />
         ))}
         <ListRow
           title={t('settled')}
-          value={formatAmount(settledVat)}
+          value={formatAmount(-settledVat)}
           showsChevron
           onPress={() => navigation.push('DocumentList', { title: t('settled'), types: ['vatSettlement'] })}
         />

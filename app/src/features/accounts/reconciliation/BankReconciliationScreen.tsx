@@ -27,11 +27,12 @@ import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { PagedList } from '../../../components/VirtualList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useSession } from '../../../hooks/useSession';
+import { useSession, useSessionState } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { usePlatform } from '../../../platform/appPlatform';
@@ -44,7 +45,8 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
   const [searchText, setSearchText] = useState('');
   const session = useSession();
   const { showError } = useDialogs();
-  const { formatAmount, getCurrency } = useFormat();
+  const { formatAmount, getAccountName, getCurrency } = useFormat();
+  const account = useSessionState().moneyAccounts.find(({ id }) => id === book.accountId);
   const today = getToday(usePlatform().clock);
   const { form, control, submitForm, isPending } = usePostingForm(postBankReconciliation, {
     ...book,
@@ -85,6 +87,11 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
 
   const header = (
     <Column gap="md">
+      {account && (
+        <Text variant="subtitle" bold>
+          {getAccountName(account)}
+        </Text>
+      )}
       <DateField control={control} name="statementDate" label={t('reconciliation.statementDate')} />
       <AmountField
         control={control}

@@ -81,6 +81,7 @@ export function BankReconciliationView(props: StoredDocument<'bankReconciliation
         renderLine={({ documentId, number, businessDate, amount }) => (
           <ListRow
             title={isolateLeftToRight(number ?? '')}
+            boldTitle
             subtitle={formatDate(businessDate)}
             value={formatAmount(amount, currency)}
             showsChevron

@@ -65,6 +65,9 @@ export function OwnerTransferView(props: StoredDocument<'drawing'> | StoredDocum
   const reissueTransfer = useTransferReissue(props.document);
   const { type, movement, marketValue, note, baseCurrency } = props.document;
   const boxSide = { currency: movement.currency, amount: movement.amount };
+  const isDrawing = type === 'drawing';
+  const accountName = getAccountName(movement.account);
+  const boxName = t('common:accountNames.ownerBox');
   return (
     <MoneyDocumentScreen
       {...props}
@@ -72,12 +75,10 @@ export function OwnerTransferView(props: StoredDocument<'drawing'> | StoredDocum
       money={movement}
       note={note}
       reissuePermission="ownerBox.access"
-      onReissue={() => (type === 'drawing' ? reissueTransfer(movement, boxSide) : reissueTransfer(boxSide, movement))}
+      onReissue={() => (isDrawing ? reissueTransfer(movement, boxSide) : reissueTransfer(boxSide, movement))}
     >
-      <ListRow
-        title={t(type === 'drawing' ? 'transfer.source' : 'transfer.destination')}
-        value={getAccountName(movement.account)}
-      />
+      <ListRow title={t('transfer.source')} value={isDrawing ? accountName : boxName} />
+      <ListRow title={t('transfer.destination')} value={isDrawing ? boxName : accountName} />
       {movement.currency !== baseCurrency && (
         <ListRow title={t('baseValue')} value={formatMoney(Math.abs(marketValue))} />
       )}

@@ -164,7 +164,7 @@ export const ENGLISH_LABELS = {
     noGroup: 'No group',
     noCategory: 'No category',
     unknownRecord: 'Not synced yet',
-    openingBalance: 'Opening balance',
+    openingBalance: 'Previous balance',
     closingBalance: 'Closing balance',
     openShift: 'Open',
     closedShift: 'Closed',
