@@ -32,7 +32,7 @@ export function Chip({ label, onPress, isSelected, icon, hasMenu, grow, onLayout
       onLayout={onLayout}
       style={[styles.touchTarget, grow && styles.grow]}
     >
-      <View style={[styles.chip, surface]}>
+      <View style={[styles.chip, grow && styles.growingChip, surface]}>
         {icon && <Icon name={icon} color={color} size={18} />}
         <Text variant="label" color={color} bold={isSelected} numberOfLines={1} style={styles.label}>
           {label}
@@ -53,7 +53,11 @@ interface ChipRowProps {
 
 export function ChipRow({ scrolls, centered, scrollViewRef, children }: ChipRowProps): ReactElement {
   const row = (
-    <Row wrap={!scrolls} justify={centered ? 'center' : undefined} style={styles.row}>
+    <Row
+      wrap={!scrolls}
+      justify={centered ? 'center' : undefined}
+      style={[styles.row, scrolls && styles.scrollingContent]}
+    >
       {children}
     </Row>
   );
@@ -134,8 +138,11 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: 1,
   },
+  growingChip: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, maxWidth: 240 },
   row: { rowGap: 0 },
   centeredContent: { flexGrow: 1, justifyContent: 'center' },
-  scrollingRow: { flexGrow: 0, flexShrink: 0 },
+  // The row extends over the screen's padding, where a partly visible chip shows that it scrolls.
+  scrollingRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  scrollingContent: { paddingHorizontal: SPACING.lg },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable';
 
 /** What a 320 dp header leaves for its title beside the back button and two actions. */
 const MIN_TITLE_WIDTH = 168;
-/** A longer title, such as a record's name, is set smaller, so that two lines fit the header. */
+/** A longer title, such as a record's name, is set smaller, so that two lines fit a phone's header. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 const MAX_NARROW_LARGE_TITLE_LENGTH = 18;
 
@@ -40,6 +41,7 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
   const { t } = useTranslation('guide');
   const [isNarrow, setIsNarrow] = useState(false);
   const maxLargeLength = useIsNarrowScreen() ? MAX_NARROW_LARGE_TITLE_LENGTH : MAX_LARGE_TITLE_LENGTH;
+  const isLong = !useIsTablet() && title.length > maxLargeLength;
   const isCrowded = isNarrow && title !== '';
 
   return (
@@ -50,7 +52,7 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
     >
       <Column grow>
         {title !== '' && (
-          <Text role="heading" variant={title.length > maxLargeLength ? 'body' : 'title'} bold numberOfLines={2}>
+          <Text role="heading" variant={isLong ? 'body' : 'title'} bold numberOfLines={2}>
             {title}
           </Text>
         )}

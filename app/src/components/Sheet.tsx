@@ -77,7 +77,7 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
           style={[styles.sheet, surface, { transform: [{ translateY }] }, !scrolls && styles.fill]}
         >
           <Row style={styles.header}>
-            <Text role="heading" variant="subtitle" bold grow numberOfLines={2}>
+            <Text role="heading" variant="subtitle" bold grow numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onDismiss} />
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   header: { paddingStart: SPACING.lg, paddingEnd: SPACING.xs, paddingVertical: SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
   contentAboveFooter: { paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingTop: SPACING.md },

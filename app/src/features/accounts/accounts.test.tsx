@@ -1,5 +1,12 @@
 import { OWNER_BOX_ID } from '@retail/core/domain';
-import { addAccountOpening, addMoneyTransfer, setUsdRate } from '@retail/core/test/accountFixtures';
+import { postOpeningVat, postVatSettlement } from '@retail/core/services/accounts';
+import {
+  addAccountOpening,
+  addMoneyTransfer,
+  getCashRegisterId,
+  runWithNewId,
+  setUsdRate,
+} from '@retail/core/test/accountFixtures';
 import { addBankAccount } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { voidAndReissue } from '../../../test/support/documentInteractions';
@@ -166,4 +173,28 @@ it('settles the opening VAT with the prefilled amount', async () => {
   await pressButton('Save');
 
   await expectValue('Rafidain', '42,000 IQD');
+});
+
+it('shows a VAT payment as a deduction from the VAT to pay', async () => {
+  const owner = await createFundedSession();
+  const accountId = await getCashRegisterId(owner);
+  await runWithNewId(postOpeningVat, owner, { direction: 'payable', amount: '8000' });
+  await runWithNewId(postVatSettlement, owner, { periodEnd: '2027-03-31', accountId, amount: '3000' });
+  await openAccounts(owner);
+
+  await pressButton('VAT settlement');
+
+  await expectValue('Settled earlier', '−3,000');
+});
+
+it('names both sides of a capital deposit', async () => {
+  const owner = await createAppSession();
+  await addMoneyTransfer(owner, { sourceAccountId: OWNER_BOX_ID });
+  await openAccounts(owner);
+
+  await pressButton('Cash register M');
+  await pressButton('Added capital M-X-1');
+
+  await expectValue('From', 'Owner box');
+  await expectValue('To', 'Cash register M');
 });

@@ -1,5 +1,5 @@
 import type { LicenseResponse } from '@retail/common/api';
-import { signOut, startPayment, type AccountOverview } from '@retail/core/services/licensing';
+import { addAccountDevice, signOut, startPayment, type AccountOverview } from '@retail/core/services/licensing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useSession } from '../../hooks/useSession';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { DeviceSection } from './DeviceSection';
@@ -53,6 +54,13 @@ function PaymentButton({ license }: { license: LicenseResponse }): ReactElement 
   );
 }
 
+function AddThisPhoneButton(): ReactElement {
+  const { t } = useTranslation('licensing');
+  const { deviceId } = useSession();
+  const { runCommand, isPending } = useCommand(useServerCommand(addAccountDevice));
+  return <Button label={t('devices.addCurrent')} onPress={() => runCommand(deviceId)} isPending={isPending} />;
+}
+
 function AccountRow({ email }: { email: string }): ReactElement {
   const { t } = useTranslation('licensing');
   const { requestConfirmation } = useDialogs();
@@ -83,13 +91,15 @@ export function AccountScreen({ overview }: { overview: AccountOverview }): Reac
   const getErrorMessage = useErrorMessage();
   const license = overview.state?.license;
   const payment = license?.payment;
+  // A payment would only extend such a subscription, without activating this phone.
+  const needsRegistration = license?.state === 'active' && !license.isDeviceRegistered;
   const { refreshNow, isRefreshing, error } = useAccountRefresh(payment?.status === 'pending');
 
   return (
     <Screen
       title={t('title')}
       actions={<IconButton icon="refresh" label={t('account.refresh')} onPress={refreshNow} disabled={isRefreshing} />}
-      footer={license && <PaymentButton license={license} />}
+      footer={needsRegistration ? <AddThisPhoneButton /> : license && <PaymentButton license={license} />}
     >
       <LicenseCard />
       {error !== null && <Banner tone="warning" message={getErrorMessage(error)} />}
@@ -108,8 +118,13 @@ export function AccountScreen({ overview }: { overview: AccountOverview }): Reac
           }
         />
       )}
-      {license?.isDeviceRegistered === false && <Banner tone="warning" message={t('devices.notCovered')} />}
-      {license?.state === 'active' && (
+      {license?.isDeviceRegistered === false && (
+        <Banner
+          tone="warning"
+          message={t(license.deviceCount < license.deviceLimit ? 'devices.notAdded' : 'devices.notCovered')}
+        />
+      )}
+      {license?.state === 'active' && !needsRegistration && (
         <Section title={t('usage.title')}>
           <Card>
             <Column gap="md">

@@ -103,3 +103,21 @@ it('asks a paid shop that was offline too long for a check, not for activation',
 
   expect(await screen.findByText('The activation needs a check')).toBeOnTheScreen();
 });
+
+it('activates a phone that a paid subscription does not cover, without a payment', async () => {
+  const session = await createAppSession();
+  const license = { ...ACTIVE_LICENSE, isDeviceRegistered: false };
+  await signInToFakeServer(session, {
+    getLicense: () => license,
+    registerDevice() {
+      license.isDeviceRegistered = true;
+      return { token: 'device-token', expiresAt: '2030-01-01T00:00:00.000Z' };
+    },
+  });
+  await openActivation(session);
+  await screen.findByText('The subscription has room for this phone. Add it to activate it.');
+
+  await pressButton('Add this phone');
+
+  expect(await screen.findByText('Activated')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { createReportSchedule } from '@retail/core/services/reports';
+import { addAccountOpening, addExpense, setUsdRate } from '@retail/core/test/accountFixtures';
 import { addItem, addUser } from '@retail/core/test/fixtures';
 import { activateTestShop } from '@retail/core/test/licenseFixtures';
 import { createTradingShop } from '@retail/core/test/reportFixtures';
@@ -28,6 +29,35 @@ it('shows profit and loss, compares it, and opens the documents behind a line', 
   await expectValue('Cost of goods sold', '−6,000');
   await pressButton('Returns');
   await expectValue('Sale return M-R-1', '−5,000');
+});
+
+it('shows a loss in the error colour', async () => {
+  const owner = await createAppSession();
+  await addExpense(owner, { amount: '1000' });
+  await openReport(owner, 'Profit and loss');
+
+  await screen.findByText('Gross profit');
+
+  expect(screen.getAllByText('Net profit').at(-1)).toHaveStyle({ color: '#B3261E' });
+});
+
+it('names the base currency of a balance in a shop with two currencies', async () => {
+  const owner = await createAppSession();
+  await setUsdRate(owner, '1500');
+  await addAccountOpening(owner, { amount: '9000' });
+
+  await openReport(owner, 'Cash and bank totals');
+
+  await expectValue('Cash register M', '9,000 IQD');
+});
+
+it("shows an account's number before its name", async () => {
+  const owner = await createAppSession();
+  await addAccountOpening(owner, { amount: '9000' });
+
+  await openReport(owner, 'Trial balance');
+
+  await expectValue('1100 Cash registers', '9,000');
 });
 
 it('values stock at a picked date', async () => {

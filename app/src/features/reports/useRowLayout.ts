@@ -1,7 +1,7 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import type { ColumnKey, Report, ReportColumn, ReportRow } from '@retail/core/domain/reports';
 import { formatCell } from '@retail/core/formats/reports';
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
@@ -17,8 +17,8 @@ export interface RowLayout {
 
 /** In a report without a value column, the first of these that a row fills is its value. */
 const FALLBACK_VALUE_COLUMNS: readonly ColumnKey[] = ['debit', 'credit', 'received', 'paid', 'balance'];
-/** These appear after the figure that they qualify. */
-const UNIT_COLUMNS: readonly ColumnKey[] = ['currency', 'unit'];
+/** These appear beside the title or figure that they qualify. */
+const QUALIFIER_COLUMNS: readonly ColumnKey[] = ['accountNumber', 'currency', 'unit'];
 
 /** A zero is omitted unless it is a fact of its own, such as an empty account. */
 function isFilled(row: ReportRow, { key, type }: ReportColumn): boolean {
@@ -37,19 +37,23 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   const { getCurrencySymbol } = useFormat();
   const { direction } = usePreferences();
   const { currencies } = useSessionState();
-  const { currency = report.baseCurrency, unit } = row.cells;
+  const { accountNumber, currency = report.baseCurrency, unit } = row.cells;
 
   function formatColumn(column: ReportColumn | undefined): string {
     if (!column || row.cells[column.key] === undefined) return '';
     const cellText = formatCell(report, column, row);
     const needsIsolation = column.type !== 'text' && /[-−%]/.test(cellText);
     const text = needsIsolation ? isolateLeftToRight(cellText) : cellText;
-    if (column.usesRowCurrency && currencies.length > 1) return `${text} ${getCurrencySymbol(String(currency))}`;
+    const showsCurrency =
+      currency !== report.baseCurrency || (currencies.length > 1 && column.key === report.valueColumn);
+    if (column.usesRowCurrency && showsCurrency) return `${text} ${getCurrencySymbol(String(currency))}`;
     return column.key === 'quantity' && unit ? `${text} ${unit}` : text;
   }
 
   const titleColumn = report.columns.find(({ key }) => key === report.titleColumn);
-  const filledColumns = report.columns.filter((column) => isFilled(row, column) && !UNIT_COLUMNS.includes(column.key));
+  const filledColumns = report.columns.filter(
+    (column) => isFilled(row, column) && !QUALIFIER_COLUMNS.includes(column.key),
+  );
   const valueColumn = report.valueColumn
     ? report.columns.find(({ key }) => key === report.valueColumn)
     : filledColumns.find(({ key }) => FALLBACK_VALUE_COLUMNS.includes(key));
@@ -57,11 +61,13 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
     filledColumns.filter((column) => column !== titleColumn && column !== valueColumn),
     ({ key, type }) => type === 'text' || key === 'date',
   );
+  // A shift's value is its sales, while the report's headline is the cash difference.
+  const needsValueLabel = report.name === 'shifts' || (!report.valueColumn && valueColumn?.key !== 'balance');
   return {
-    title: formatColumn(titleColumn),
+    title: compact([accountNumber, formatColumn(titleColumn)]).join(' '),
     value: formatColumn(valueColumn),
     isNegative: !!valueColumn && Number(row.cells[valueColumn.key]) < 0,
-    valueLabel: report.valueColumn || valueColumn?.key === 'balance' ? undefined : valueColumn?.label,
+    valueLabel: needsValueLabel ? valueColumn?.label : undefined,
     subtitle: joinParts(textColumns.map(formatColumn), direction),
     figures: figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),
   };

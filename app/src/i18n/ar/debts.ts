@@ -21,7 +21,7 @@ export const debts = {
   },
   voucher: {
     party: { in: 'قبضنا من', out: 'دفعنا إلى' },
-    otherParty: 'شخص آخر',
+    otherParty: 'كل الزبائن والموردين',
     balance: 'الرصيد الحالي',
     balanceAfter: 'الرصيد بعد السند',
     wholeBalance: 'كامل الرصيد',

@@ -21,7 +21,7 @@ export const debts = {
   },
   voucher: {
     party: { in: 'Received from', out: 'Paid to' },
-    otherParty: 'Someone else',
+    otherParty: 'All customers and suppliers',
     balance: 'Current balance',
     balanceAfter: 'Balance afterwards',
     wholeBalance: 'Whole balance',

@@ -67,6 +67,8 @@ export const licensing = {
     remove: 'Remove device {{name}}',
     removeTitle: 'Remove device {{name, ltr}} from the subscription?',
     removeMessage: 'It keeps selling and syncing, without invoice reading and the assistant.',
+    addCurrent: 'Add this phone',
+    notAdded: 'The subscription has room for this phone. Add it to activate it.',
     notCovered:
       'The subscription does not cover this phone. Remove a device that you no longer use, then add this one.',
   },

@@ -77,22 +77,24 @@ function Inbox({ schedules }: { schedules: ReportSchedule[] }): ReactElement {
       getKey={(entry) => entry.id}
       renderRow={(entry) => <InboxRow entry={entry} />}
       header={
-        <>
-          {schedules.length > 0 && (
-            <CardList>
-              {schedules.map((schedule) => (
-                <ScheduleRow key={schedule.id} schedule={schedule} />
-              ))}
-            </CardList>
-          )}
-          {entries.length > 0 && (
-            <Section title={t('inbox')} action={unreadIds.length > 1 && markAllButton}>
-              <Text variant="caption" color="secondaryText">
-                {t('retention', { limit: MAX_SAVED_REPORT_COUNT })}
-              </Text>
-            </Section>
-          )}
-        </>
+        schedules.length + entries.length > 0 && (
+          <>
+            {schedules.length > 0 && (
+              <CardList>
+                {schedules.map((schedule) => (
+                  <ScheduleRow key={schedule.id} schedule={schedule} />
+                ))}
+              </CardList>
+            )}
+            {entries.length > 0 && (
+              <Section title={t('inbox')} action={unreadIds.length > 1 && markAllButton}>
+                <Text variant="caption" color="secondaryText">
+                  {t('retention', { limit: MAX_SAVED_REPORT_COUNT })}
+                </Text>
+              </Section>
+            )}
+          </>
+        )
       }
       emptyState={
         <QueryView query={query}>
