@@ -102,6 +102,9 @@ function PartyProperties({ party }: Pick<PartyWithBalances, 'party'>): ReactElem
       {party.creditLimit !== null && (
         <ListRow title={t('creditLimit')} value={formatMoney(party.creditLimit, party.currency)} />
       )}
+      {party.paymentTermDays !== undefined && (
+        <ListRow title={t('paymentTermDays')} value={String(party.paymentTermDays)} />
+      )}
       {!!party.taxNumber && <ListRow title={t('common:taxNumber')} value={party.taxNumber} />}
       {!!party.address && <ListRow title={t('address')} subtitle={party.address} />}
       {!!party.note && <ListRow title={t('common:note')} subtitle={party.note} />}

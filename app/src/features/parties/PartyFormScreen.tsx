@@ -56,6 +56,13 @@ function PartyForm({ title, defaultValues }: { title: string; defaultValues: Par
             />
           </>
         )}
+        <TextField
+          control={control}
+          name="paymentTermDays"
+          label={t('paymentTermDays')}
+          hint={t('paymentTermHint')}
+          inputMode="numeric"
+        />
         <TextField control={control} name="address" label={t('address')} />
         <TextField control={control} name="taxNumber" label={t('common:taxNumber')} autoCorrect={false} />
         <TextField control={control} name="note" label={t('common:note')} />
@@ -72,7 +79,8 @@ function EditPartyForm({ partyId }: { partyId: string }): ReactElement {
       {({ party }) => {
         const creditLimit =
           party.creditLimit === null ? '' : toMajorUnits(party.creditLimit, getCurrency(party.currency));
-        return <PartyForm title={t('edit')} defaultValues={{ ...party, creditLimit }} />;
+        const paymentTermDays = String(party.paymentTermDays ?? '');
+        return <PartyForm title={t('edit')} defaultValues={{ ...party, creditLimit, paymentTermDays }} />;
       }}
     </QueryScreen>
   );

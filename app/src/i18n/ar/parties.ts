@@ -28,6 +28,8 @@ export const parties = {
   callFailed: 'لا يمكن الاتصال من هذا الجهاز.',
   address: 'العنوان',
   defaultCurrency: 'عملة التعامل',
+  paymentTermDays: 'مهلة السداد (بالأيام)',
+  paymentTermHint: 'يُحسب منها تاريخ استحقاق الفاتورة الآجلة.',
   creditLimit: 'سقف الدين',
   creditLimitHint: 'اتركه فارغاً إن لم يكن له سقف.',
   owesUs: 'عليه',
@@ -37,6 +39,7 @@ export const parties = {
   deleteMessage: 'تبقى فواتيره السابقة في حساباتك.',
   deletedNotice: 'هذا الحساب محذوف. لاستعادته عدّل بياناته واحفظها.',
   errors: {
+    invalidPaymentTerm: 'اكتب عدد أيام صحيحاً لا يزيد على 365.',
     partyDeleted: 'حساب {{partyName}} محذوف. اختر غيره.',
     partyHasBalance: 'ما زال على هذا الحساب رصيد. سدّده قبل الحذف.',
   },

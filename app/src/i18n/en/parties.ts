@@ -28,6 +28,8 @@ export const parties = {
   callFailed: 'This device cannot make calls.',
   address: 'Address',
   defaultCurrency: 'Usual currency',
+  paymentTermDays: 'Payment terms (days)',
+  paymentTermHint: 'Sets the due date of a credit invoice.',
   creditLimit: 'Credit limit',
   creditLimitHint: 'Leave it empty for no limit.',
   owesUs: 'Owes us',
@@ -37,6 +39,7 @@ export const parties = {
   deleteMessage: 'Their past invoices stay in your books.',
   deletedNotice: 'This account was deleted. To restore it, edit and save it.',
   errors: {
+    invalidPaymentTerm: 'Enter a whole number of days, up to 365.',
     partyDeleted: '{{partyName}} was deleted. Choose someone else.',
     partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',
   },

@@ -24,6 +24,12 @@ import {
   type CommandContext,
 } from '../shared';
 
+const MAX_PAYMENT_TERM_DAYS = 365;
+
+const paymentTermField = decimalField
+  .transform(Number)
+  .refine((dayCount) => Number.isInteger(dayCount) && dayCount <= MAX_PAYMENT_TERM_DAYS, 'invalidPaymentTerm');
+
 export const partyInputSchema = z.object({
   id: idSchema,
   name: nameField,
@@ -31,6 +37,7 @@ export const partyInputSchema = z.object({
   currency: allowBlank(currencyCodeSchema),
   priceTier: priceTierSchema.default('retail'),
   creditLimit: allowBlank(decimalField),
+  paymentTermDays: allowBlank(paymentTermField).transform((dayCount) => dayCount ?? undefined),
   phone: optionalTextField.transform(normalizeDigits),
   address: optionalTextField,
   taxNumber: optionalTextField.transform(normalizeDigits),

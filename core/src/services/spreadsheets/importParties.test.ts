@@ -74,3 +74,11 @@ it('leaves out the balances of a user who cannot post them', async () => {
   expect(changes[0].notice).toBe('openingNotPermitted');
   expect((await readAccountTotals(session)).receivable).toBe(0);
 });
+
+it('keeps the payment terms of a party that it updates', async () => {
+  await addParty(session, { paymentTermDays: '30' });
+
+  await importFile(session, 'parties', encodeLines('Name,Address', 'Ali,Karrada'));
+
+  expect(await listParties()).toMatchObject([{ address: 'Karrada', paymentTermDays: 30 }]);
+});

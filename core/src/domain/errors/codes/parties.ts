@@ -1,1 +1,1 @@
-export type PartiesErrorCode = 'partyDeleted' | 'partyHasBalance';
+export type PartiesErrorCode = 'partyDeleted' | 'partyHasBalance' | 'invalidPaymentTerm';
