@@ -3,44 +3,66 @@ import { parseDateText, type Party } from '@retail/core/domain';
 import { convertDraftAmounts } from '@retail/core/domain/purchases';
 import { getParty } from '@retail/core/services/parties';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useDialogs } from '../../hooks/useDialogs';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { PartyPickerSheet } from '../parties/PartyPickerSheet';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
+interface ConversionSheetProps {
+  currencyName: string;
+  onAnswer: (convertsAmounts: boolean) => void;
+  onDismiss: () => void;
+}
+
+/** Not a confirmation dialog: both answers change the currency, and dismissing it must not. */
+function ConversionSheet({ currencyName, onAnswer, onDismiss }: ConversionSheetProps): ReactElement {
+  const { t } = useTranslation('purchases', { keyPrefix: 'conversion' });
+  const buttons = (
+    <>
+      <Button label={t('confirm')} onPress={() => onAnswer(true)} />
+      <Button variant="text" label={t('cancel')} onPress={() => onAnswer(false)} />
+    </>
+  );
+  return (
+    <Sheet title={t('title', { currencyName })} onDismiss={onDismiss} footer={buttons}>
+      <Text>{t('message')}</Text>
+    </Sheet>
+  );
+}
+
 function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | null {
   const { t } = useTranslation(['purchases', 'common']);
-  const { requestConfirmation } = useDialogs();
+  const [requestedCurrency, setRequestedCurrency] = useState<string | null>(null);
   const { getCurrency, getCurrencyName, getCurrencySymbol } = useFormat();
   const { draft, terms, dispatch } = editor;
   const options = useSessionState()
     .currencies.filter(({ id, isDeleted }) => !isDeleted || id === draft.currency)
     .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 
-  async function changeCurrency(currency: string): Promise<void> {
-    if (currency === draft.currency) return;
-    const convertsAmounts =
-      draft.lines.length > 0 &&
-      (await requestConfirmation({
-        title: t('conversion.title', { currencyName: getCurrencyName(currency) }),
-        message: t('conversion.message'),
-        confirmLabel: t('conversion.confirm'),
-        cancelLabel: t('conversion.cancel'),
-      }));
+  function changeCurrency(currency: string, { convertsAmounts = false } = {}): void {
+    setRequestedCurrency(null);
     const amounts = convertsAmounts ? convertDraftAmounts(draft, terms.currency, getCurrency(currency)) : {};
     // An entered part of the payment is money that was paid, so it stays in the currency that it was entered in.
     const payments = draft.payments.map((payment) =>
       convertsAmounts && payment.amount !== '' ? { ...payment, currency: payment.currency || draft.currency } : payment,
     );
     dispatch({ type: 'updateFields', fields: { ...amounts, payments, currency, exchangeRate: null } });
+  }
+
+  function selectCurrency(currency: string): void {
+    if (currency === draft.currency) return;
+    if (draft.lines.length > 0) setRequestedCurrency(currency);
+    else changeCurrency(currency);
   }
 
   if (options.length < 2) return null;
@@ -52,8 +74,15 @@ function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | nu
           title={t('common:currency')}
           options={options}
           value={draft.currency}
-          onSelect={(currency) => void changeCurrency(currency)}
+          onSelect={selectCurrency}
           onDismiss={editor.closeSheet}
+        />
+      )}
+      {requestedCurrency && (
+        <ConversionSheet
+          currencyName={getCurrencyName(requestedCurrency)}
+          onAnswer={(convertsAmounts) => changeCurrency(requestedCurrency, { convertsAmounts })}
+          onDismiss={() => setRequestedCurrency(null)}
         />
       )}
     </>
@@ -82,7 +111,7 @@ export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement
   }
 
   return (
-    <Row wrap style={styles.chips}>
+    <ChipRow>
       <Row style={styles.supplier}>
         <Chip
           icon="truck-outline"
@@ -104,12 +133,11 @@ export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement
           onDismiss={editor.closeSheet}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
   // A long name is shortened before the other chips wrap.
   supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -237,6 +237,22 @@ it("posts a dollar invoice at the invoice's own rate", async () => {
   expect(await readAccountTotals(session)).toMatchObject({ inventory: 14_500 });
 });
 
+it('keeps the currency when the conversion question is dismissed', async () => {
+  const { session } = await createShop();
+  await addDollars(session);
+  await openPurchaseScreen(session);
+  await enterLine('10', '1500');
+  await pressButton('Done');
+
+  await fireEvent.press(screen.getByLabelText('IQD'));
+  await pressButton('US dollar');
+  await pressButton('Close');
+  await pressButton('Number and date');
+  await payInCash();
+
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 15_000 });
+});
+
 it('fills the item, lot and expiry from a GS1 scan', async () => {
   await openPurchaseScreen((await createShop()).session);
   await pressButton('Scan barcode');
