@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
+import { TextAndValue } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { useIsCompactPayment } from './useIsCompactPayment';
@@ -28,17 +29,20 @@ export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElemen
   const figureProps = { value: formatAmount(due, currency), unit: getCurrencySymbol(currency) };
 
   if (isCompact) {
+    const variant = figureProps.value.length > MAX_INLINE_LENGTH ? 'headline' : 'display';
     return (
       <Row accessible>
-        <Column grow>
+        <TextAndValue
+          soleTitle={notes.length === 0 ? t('payment.due') : undefined}
+          value={<Figure {...figureProps} variant={variant} />}
+        >
           <Text variant="label">{t('payment.due')}</Text>
           {notes.map((note) => (
             <Text key={note} variant="caption" color="secondaryText">
               {note}
             </Text>
           ))}
-        </Column>
-        <Figure {...figureProps} variant={figureProps.value.length > MAX_INLINE_LENGTH ? 'headline' : 'display'} />
+        </TextAndValue>
       </Row>
     );
   }

@@ -6,11 +6,11 @@ import { FigureRow } from './FigureRow';
 import { CurrencyChoice } from './CurrencyChoice';
 import type { PaymentDraft } from './usePaymentDraft';
 
-/** The change, with the choice of its currency when foreign money is involved, or how far the payment is off. */
+/** The change, or how far the payment is off. */
 export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatAmount } = useFormat();
-  const { settlement, payable, tenders } = draft;
+  const { settlement } = draft;
 
   if (settlement instanceof BusinessRuleError) {
     return (
@@ -25,17 +25,21 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
 
   const { change = 0, currency = draft.changeCurrency } =
     settlement.payments.find((payment) => payment.change > 0) ?? {};
-  const hasForeignMoney = [payable, ...tenders].some((entry) => entry.currency.id !== payable.baseCurrency.id);
-  const offersCurrency = change > 0 && (hasForeignMoney || currency !== payable.baseCurrency.id);
   return (
-    <>
-      <FigureRow
-        label={t('payment.change')}
-        amountText={formatAmount(change, currency)}
-        currency={currency}
-        color="primary"
-      />
-      {offersCurrency && <CurrencyChoice draft={draft} name="changeCurrency" />}
-    </>
+    <FigureRow
+      label={t('payment.change')}
+      amountText={formatAmount(change, currency)}
+      currency={currency}
+      color="primary"
+    />
   );
+}
+
+/** Renders nothing unless there is change and foreign money is involved. */
+export function ChangeCurrencyChoice({ draft }: { draft: PaymentDraft }): ReactElement | null {
+  const { settlement, payable, tenders, changeCurrency } = draft;
+  const hasChange = !(settlement instanceof BusinessRuleError) && settlement.payments.some(({ change }) => change > 0);
+  const currencies = [changeCurrency, ...[payable, ...tenders].map(({ currency }) => currency.id)];
+  const hasForeignMoney = currencies.some((currency) => currency !== payable.baseCurrency.id);
+  return hasChange && hasForeignMoney ? <CurrencyChoice draft={draft} name="changeCurrency" /> : null;
 }

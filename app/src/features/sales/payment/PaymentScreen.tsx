@@ -18,6 +18,7 @@ import { useCartStore } from '../cart/useCart';
 import { AmountDueFigure } from './AmountDueFigure';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
+import { ChangeCurrencyChoice } from './ChangeRow';
 import { CreditFields } from './CreditFields';
 import { CustomerBalance } from './CustomerBalance';
 import { PAYMENT_MODES } from './paymentChoices';
@@ -37,6 +38,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const isCompact = useIsCompactPayment();
   const { mode } = draft;
+  const hasKeypad = mode === 'cash' || mode === 'split';
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
   // In the footer while a customer must still be chosen, and below the keypad afterwards.
   const splitCreditFields = mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />;
@@ -50,7 +52,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
     <Screen
       title={t('payment.title')}
       actions={
-        (mode === 'cash' || mode === 'split') && (
+        hasKeypad && (
           <IconButton
             icon="calculator-variant-outline"
             label={t('calculator:open')}
@@ -65,7 +67,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
         </>
       }
     >
-      <Column gap={isCompact ? 'xs' : 'sm'}>
+      <Column gap={isCompact && hasKeypad ? 'xs' : 'sm'}>
         <AmountDueFigure draft={draft} />
         <ChipGroup
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`payment.modes.${value}`) }))}
@@ -76,6 +78,8 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
         {mode === 'bank' && <BankPanel draft={draft} />}
         {mode === 'credit' && <CreditFields checkout={checkout} />}
         {mode === 'split' && <SplitPanel draft={draft} />}
+        {/* Below the keypad: it appears during typing, and must not move the keys. */}
+        <ChangeCurrencyChoice draft={draft} />
         {hasCustomer && splitCreditFields}
         {hasCredit && checkout.cart.party && (
           <>
