@@ -12,7 +12,7 @@ const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
 interface OptionSheetProps<Value> {
   title: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { badge?: ReactNode })[];
   value?: NoInfer<Value>;
   /** `onDismiss` is called before it. */
   onSelect: (value: NoInfer<Value>) => void;
@@ -47,7 +47,9 @@ function OptionList<Value>({ options, value, onSelect, onDismiss }: OptionSheetP
                 onDismiss();
                 onSelect(option.value);
               }}
-            />
+            >
+              {option.badge}
+            </ListRow>
           ))}
         </CardList>
       )}

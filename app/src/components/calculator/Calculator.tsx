@@ -14,6 +14,7 @@ import { Icon } from '../Icon';
 import { KeypadKey, KeypadRow } from '../Keypad';
 import { Column } from '../Layout';
 import { Text } from '../Text';
+import { usePreferences } from '../../hooks/usePreferences';
 import { TEXT_VARIANTS } from '../../theme/tokens';
 
 const KEY_ROWS: CalculatorKey[][] = [
@@ -46,8 +47,10 @@ function toDisplayText(text: string): string {
 function CalculatorDisplay({ operands, isResult }: CalculatorState): ReactElement {
   const { t } = useTranslation('calculator');
   const evaluation = evaluateExpression(operands);
+  // Numbers are on the right in both languages.
+  const alignItems = usePreferences().direction === 'rtl' ? 'flex-start' : 'flex-end';
   return (
-    <Card>
+    <Card style={{ alignItems }}>
       <Text variant="subtitle" color="secondaryText" style={{ minHeight: TEXT_VARIANTS.subtitle.lineHeight }}>
         {!isResult && toDisplayText(formatExpression(operands))}
       </Text>

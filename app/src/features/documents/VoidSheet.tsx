@@ -11,6 +11,7 @@ import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useDocumentName } from './useDocumentName';
 
 interface VoidSheetProps {
@@ -48,12 +49,20 @@ function VoidForm({ document, onReissue, onDismiss }: VoidSheetProps): ReactElem
 /** Asks for the reason of a void, or says why the document cannot be voided. */
 export function VoidSheet(props: VoidSheetProps): ReactElement | null {
   const { t } = useTranslation(['documents', 'common']);
+  const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { data: isVoidable, error } = useServiceQuery(checkVoidable, props.document.id);
   if (isVoidable) return <VoidForm {...props} />;
   if (!error) return null;
   // The general text of `periodLocked` asks for another date, which a void does not have.
   const isLocked = error instanceof BusinessRuleError && error.code === 'periodLocked';
+  const dependent = error instanceof BusinessRuleError && error.code === 'voidBlockedByDocument' && error.parameters;
+
+  function openDocument(documentId: string): void {
+    props.onDismiss();
+    navigation.push('DocumentDetail', { documentId });
+  }
+
   return (
     <Sheet
       title={t('void.refused')}
@@ -65,7 +74,15 @@ export function VoidSheet(props: VoidSheetProps): ReactElement | null {
         message={
           isLocked ? t('void.periodLocked', { lockedThrough: error.parameters.lockedThrough }) : getErrorMessage(error)
         }
-      />
+      >
+        {dependent && (
+          <Button
+            variant="text"
+            label={t('void.openDependent', { number: dependent.number })}
+            onPress={() => openDocument(String(dependent.documentId))}
+          />
+        )}
+      </Banner>
     </Sheet>
   );
 }

@@ -96,7 +96,13 @@ export function QuickActions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center', paddingHorizontal: 2, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
   halfWidthAction: {
     flexGrow: 1,
     flexBasis: '45%',

@@ -1,6 +1,7 @@
 import { saveLockDate } from '@retail/core/services/fiscalYears';
 import { postQuote } from '@retail/core/services/sales';
 import { addCurrency, addItem, addParty, addSale, buildSaleInput } from '@retail/core/test/fixtures';
+import { addReturn } from '@retail/core/test/returnFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectValue,
@@ -88,6 +89,19 @@ it('shows who voided an invoice, when and why', async () => {
   await pressButton('Void document');
 
   expect(await screen.findByText('Voided by Omar, Today 9:00 AM. Reason: Wrong customer')).toBeVisible();
+});
+
+it('opens the return that prevents a void', async () => {
+  const { session, lines } = await createShop();
+  await addReturn(session, await addSale(session, lines), ['1']);
+  await openInvoices(session);
+  await pressButton('Sale M-S-1');
+
+  await pressButton('More actions');
+  await pressButton('Void');
+  await pressButton('Open M-R-1');
+
+  await expectValue('Original invoice', 'M-S-1');
 });
 
 it('links a converted quote to its sale instead of offering conversion', async () => {

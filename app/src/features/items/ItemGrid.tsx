@@ -11,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
 import { GroupChips } from './GroupChips';
 import { buildItemSelection } from './itemSelection';
@@ -33,6 +34,7 @@ export function ItemGrid({ onSelect, priceTier = 'retail', renderTileBadge }: It
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
   const query = usePagedQuery(searchItems, { groupId });
+  const emptyMessage = usePermission('items.manage') && groupId === null ? t('emptyGridMessage') : undefined;
 
   return (
     <Column grow gap="xs">
@@ -58,7 +60,9 @@ export function ItemGrid({ onSelect, priceTier = 'retail', renderTileBadge }: It
             </Card>
           )}
           ListEmptyComponent={
-            <QueryView query={query}>{() => <EmptyState icon="package-variant" title={t('emptyTitle')} />}</QueryView>
+            <QueryView query={query}>
+              {() => <EmptyState icon="package-variant" title={t('emptyTitle')} message={emptyMessage} />}
+            </QueryView>
           }
           onEndReached={() => {
             if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

@@ -35,7 +35,7 @@ export function DraftList({ onSelect, onDelete }: DraftListProps): ReactElement 
         trailing={
           <IconButton
             icon="trash-can-outline"
-            color="error"
+            color="secondaryText"
             label={t('drafts.delete')}
             onPress={() => onDelete(draft.id)}
           />

@@ -38,8 +38,8 @@ export function PurchaseFooter({ editor, label, onPress, children }: PurchaseFoo
             {totalsError?.message ??
               compact([t('lineCount', { count: draft.lines.length }), ...adjustmentTexts]).join(' · ')}
           </Text>
-          <Row wrap justify="space-between" style={styles.row}>
-            <Text variant="label" color="primary" bold>
+          <Row wrap justify="flex-end" style={styles.row}>
+            <Text variant="label" color="primary" bold style={styles.link}>
               {t('totals.title')}
             </Text>
             {totals && (
@@ -58,5 +58,6 @@ export function PurchaseFooter({ editor, label, onPress, children }: PurchaseFoo
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
+  link: { flexGrow: 1 },
   summary: { minHeight: MIN_TOUCH_SIZE },
 });

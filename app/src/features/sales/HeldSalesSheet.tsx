@@ -43,7 +43,7 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
       trailing={
         <IconButton
           icon="trash-can-outline"
-          color="error"
+          color="secondaryText"
           label={t('held.discard')}
           onPress={() => void confirmRemoval()}
         />

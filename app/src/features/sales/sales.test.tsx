@@ -94,6 +94,18 @@ describe('cart', () => {
     await expectValue('Lot AB1', 'Expires in 9 days');
   });
 
+  it('marks an expired lot in the lot picker', async () => {
+    const opening = { cost: '1', openingQuantity: '5', openingLotNumber: 'AB1', openingExpiryDate: '2027-01-31' };
+    await addItem(session, { name: 'Aspirin', ...opening });
+    await startSale();
+    await addToCart('Aspirin');
+
+    await pressButton('Aspirin');
+    await pressButton('Lot');
+
+    await expectValue('Lot AB1 · Expiry 2027-01-31', 'Expired');
+  });
+
   it("reprices at the customer's tier", async () => {
     await addParty(session, { priceTier: 'wholesale' });
     await startSale();

@@ -105,7 +105,7 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
         {fields.length > 1 && (
           <IconButton
             icon="trash-can-outline"
-            color="error"
+            color="secondaryText"
             label={t('batches.remove')}
             onPress={() => remove(batchIndex)}
           />

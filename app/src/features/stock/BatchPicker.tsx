@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerInput } from '../../components/form/PickerInput';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { ExpiryBadge } from '../items/ExpiryBadge';
 import { useStockFormat } from './useStockFormat';
 
 interface BatchPickerProps {
@@ -30,6 +31,7 @@ export function BatchPicker({ unitName, value, onChange, ...location }: BatchPic
     value: getBatchKey(batch),
     label: formatBatch(batch),
     description: formatStock(batch.quantityThousandths, unitName),
+    badge: <ExpiryBadge expiryDate={batch.expiryDate} />,
   }));
   return (
     <>

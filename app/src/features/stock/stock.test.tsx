@@ -68,7 +68,7 @@ it('adds a batch as opening stock and keeps the current one', async () => {
   const { session, itemId } = await createStockedShop();
   await openItemAction(session, 'Opening stock');
 
-  await pressButton('Add a batch');
+  await pressButton('Add a lot');
   await fillField('Quantity (pack)', '2');
   await fillField('Cost of one piece', '400');
   await pressButton('Save');

@@ -16,6 +16,7 @@ export const documents = {
     reissueMessage: 'ثم تُفتح نسخة منه لتصححها.',
     reason: 'سبب الإلغاء',
     confirm: 'تأكيد الإلغاء',
+    openDependent: 'فتح {{number, ltr}}',
     refused: 'لا يمكن إلغاء هذا المستند الآن',
     periodLocked:
       'الحسابات مقفلة حتى {{lockedThrough, ltr}}. صحّحه بمرتجع أو بمستند معاكس بتاريخ اليوم، أو اطلب من المالك فتح الفترة.',

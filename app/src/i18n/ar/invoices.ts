@@ -107,6 +107,6 @@ export const invoices = {
     alreadyVoided: 'هذا المستند ملغى من قبل.',
     notVoidable: 'لا يمكن إلغاء هذا النوع من المستندات.',
     voidingOwnSale: `ستُلغى فاتورة البيع {{number, ltr}} بمبلغ {{total}} ${CURRENCY_SYMBOL}.`,
-    voidBlockedByDocument: 'المستند {{number, ltr}} مرتبط بهذا المستند. ألغِه أولاً.',
+    voidBlockedByDocument: 'ألغِ المستند {{number, ltr}} أولاً، فهو مرتبط بهذا المستند.',
   },
 };

@@ -6,6 +6,7 @@ export const items = {
   newItem: 'صنف جديد',
   emptyTitle: 'لا توجد أصناف بعد',
   emptyMessage: 'أضف ما تبيعه مع سعره وباركوده.',
+  emptyGridMessage: 'لتضيف صنفاً، اكتب اسمه في خانة البحث أو امسح باركوده.',
   unknownBarcode: 'الباركود {{barcode, ltr}} غير مسجّل لأي صنف.',
   unknownBarcodeRefusal: 'الباركود {{barcode, ltr}} غير مسجّل. ابحث بالاسم، أو اطلب من المدير إضافته.',
   ambiguousBarcode: 'الباركود {{barcode, ltr}} مسجّل لأكثر من صنف.',

@@ -48,8 +48,6 @@ export const printing = {
     print: 'طباعة الملصقات ({{labelCount}})',
     preview: 'ملصق {{name}}',
     count: 'عدد ملصقات {{name}}',
-    increase: 'زيادة ملصقات {{name}}',
-    decrease: 'إنقاص ملصقات {{name}}',
     expiry: 'ينتهي {{date, ltr}}',
     presets: { purchased: 'بعدد المشترى', one: 'واحد لكل صنف', none: 'تصفير' },
     countsBaseUnits: 'ملصق لكل قطعة داخل العبوة',

@@ -13,7 +13,7 @@ export const shifts = {
   closed: 'تم إغلاق الوردية: {{result}}',
   stillOpen: 'مفتوحة',
   shiftName: 'الوردية {{number, ltr}}',
-  goToShift: 'إلى الوردية الحالية',
+  goToShift: 'الذهاب إلى الوردية',
   labelWithCurrency: '{{label}} ({{currency}})',
   float: 'نقد بداية الوردية',
   floatMessage: 'عُدّ النقد الموجود في الصندوق قبل أن تبدأ البيع.',

@@ -16,6 +16,7 @@ export const documents = {
     reissueMessage: 'A copy then opens for you to correct.',
     reason: 'Reason',
     confirm: 'Void document',
+    openDependent: 'Open {{number, ltr}}',
     refused: 'This document cannot be voided now',
     periodLocked:
       'The books are locked through {{lockedThrough, ltr}}. Correct it with a return or an opposite document dated today, or ask the owner to reopen the period.',

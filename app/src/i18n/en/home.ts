@@ -19,7 +19,7 @@ export const home = {
   cash: 'Cash in register',
   enterFirstFloat: 'Enter starting cash',
   noShift: 'No open shift',
-  openShift: 'Start a shift',
+  openShift: 'Open a shift',
   viewShifts: 'View shifts',
   shiftOpen: 'Shift open',
   since: 'Since {{time}}',

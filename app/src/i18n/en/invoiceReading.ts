@@ -2,7 +2,7 @@ export const invoiceReading = {
   title: 'Read an invoice',
   capture: {
     title: 'Photograph the supplier’s invoice',
-    message: 'Lay it flat in good light. You check the items, quantities and prices before anything is saved.',
+    message: 'Lay it flat in good light. You will check the items, quantities and prices before anything is saved.',
     camera: 'Take a photo',
     anotherPage: 'Another page',
     gallery: 'Gallery',

@@ -106,10 +106,10 @@ export const invoices = {
     returnOfVoidedInvoice: 'This invoice is voided, so nothing can be returned against it.',
     returnDateTooEarly: "Choose a date on or after the invoice's date, {{invoiceDate, ltr}}.",
     returnWithoutInvoice: 'This return of {{total, ltr}} has no invoice.',
-    returnExceedsStock: 'The return is more than the stock left in the batch of: {{itemNames}}',
+    returnExceedsStock: 'The return is more than the stock left in the lot of: {{itemNames}}',
     alreadyVoided: 'This document is already voided.',
     notVoidable: 'This kind of document cannot be voided.',
     voidingOwnSale: `Sale {{number, ltr}} for {{total}} ${CURRENCY_SYMBOL} will be voided.`,
-    voidBlockedByDocument: '{{number, ltr}} depends on this document. Void it first.',
+    voidBlockedByDocument: 'Void {{number, ltr}} first, because it depends on this document.',
   },
 };

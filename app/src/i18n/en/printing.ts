@@ -48,8 +48,6 @@ export const printing = {
     print: 'Print labels ({{labelCount}})',
     preview: 'Label of {{name}}',
     count: 'Labels of {{name}}',
-    increase: 'One more label of {{name}}',
-    decrease: 'One label fewer of {{name}}',
     expiry: 'Expires {{date, ltr}}',
     presets: { purchased: 'As purchased', one: 'One each', none: 'Clear' },
     countsBaseUnits: 'Label the pieces inside each pack',

@@ -13,7 +13,7 @@ export const shifts = {
   closed: 'Shift closed: {{result}}',
   stillOpen: 'Open',
   shiftName: 'Shift {{number, ltr}}',
-  goToShift: 'Go to the current shift',
+  goToShift: 'Go to the shift',
   labelWithCurrency: '{{label}} ({{currency}})',
   float: 'Opening float',
   floatMessage: 'Count the cash in the register before you start selling.',

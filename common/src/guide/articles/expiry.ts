@@ -58,7 +58,7 @@ export const expiry: GuideArticle = {
       'expiring products',
     ],
     body: [
-      'Type the “Expiry date” when you buy, and the app sells the batch that expires first and skips expired ones. To sell a particular batch, tap the item’s line in the sale and choose its “Lot”.',
+      'Type the “Expiry date” when you buy, and the app sells the lot that expires first and skips expired ones. To sell a particular batch, tap the item’s line in the sale and choose its “Lot”.',
       '“Near expiry” in “Stock alerts” lists what expires within 30 days; the period can be changed at the top of the list. Sell it in time, or tap its row and choose “Return to supplier”. The “Expired” list has “Write off all expired stock”. For damaged or lost goods:',
       {
         steps: [

@@ -72,7 +72,7 @@ export const items: GuideArticle = {
       },
       'Stock is kept in the smallest unit: buying two cartons of 12 adds 24 pieces.',
       'When a sale or purchase does not know the barcode of an item that you already have, choose “Link to an existing item”.',
-      'Open an item to see its stock, “Batches” and “Movements”. An item with movements cannot be deleted, so choose “Deactivate”. In the item list, “More actions” has “Groups” and “Inactive items”.',
+      'Open an item to see its stock, “Lots” and “Movements”. An item with movements cannot be deleted, so choose “Deactivate”. In the item list, “More actions” has “Groups” and “Inactive items”.',
       {
         access:
           'For the owner and managers, or with the permission “Edit items and prices”. An accountant can look but not edit.',

@@ -41,7 +41,7 @@ export const stockCount: GuideArticle = {
         steps: [
           'Open “Stock control”, then “Stock count”.',
           'Choose a group or “All items” and tap “Start counting”.',
-          'Scan or choose an item, type what you found of each batch and tap “Save quantity”. Or turn on “Each scan adds one”.',
+          'Scan or choose an item, type what you found of each lot and tap “Save quantity”. Or turn on “Each scan adds one”.',
           'Tap “Review differences”, then “Post count”.',
         ],
       },

@@ -31,7 +31,7 @@ export const warehouses: GuideArticle = {
           'Add the items and quantities, then tap “Save transfer”.',
         ],
       },
-      'Batches move with their expiry dates, and neither cost nor profit changes. An item’s page shows its stock “By warehouse”.',
+      'Lots move with their expiry dates, and neither cost nor profit changes. An item’s page shows its stock “By warehouse”.',
       { access: 'For the owner and managers, or with the permission “Adjust stock”.' },
     ],
   },

@@ -38,10 +38,13 @@ const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
 
 /** The return on a supplier's mixed invoice does not refer to that invoice's purchase, but settles it. */
-async function findDependentDocument(db: Db, documentId: string): Promise<{ number: string | null } | undefined> {
-  const { rows } = await sql<{ number: string | null }>`
-    SELECT number FROM documents WHERE referenceId = ${documentId} AND status = 'effective'
-    UNION ALL SELECT number FROM open_item_settlements CROSS JOIN documents ON id = documentId
+async function findDependentDocument(
+  db: Db,
+  documentId: string,
+): Promise<{ id: string; number: string | null } | undefined> {
+  const { rows } = await sql<{ id: string; number: string | null }>`
+    SELECT id, number FROM documents WHERE referenceId = ${documentId} AND status = 'effective'
+    UNION ALL SELECT id, number FROM open_item_settlements CROSS JOIN documents ON id = documentId
     WHERE openItemId = ${documentId} AND type = 'purchaseReturn' LIMIT 1`.execute(db);
   return rows[0];
 }
@@ -58,7 +61,8 @@ async function getVoidableDocument(context: ServiceContext, documentId: string):
   for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
 
   const dependent = await findDependentDocument(context.db, documentId);
-  if (dependent) throw new BusinessRuleError('voidBlockedByDocument', { number: dependent.number ?? '' });
+  if (dependent)
+    throw new BusinessRuleError('voidBlockedByDocument', { documentId: dependent.id, number: dependent.number ?? '' });
   if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
     await requireCashierShift(context);
   return target;

@@ -92,7 +92,7 @@ export function InvoiceScanScreen(): ReactElement {
     <Screen title={t('title')} footer={isActivated && footer}>
       <ActivationGate>
         <QueryView query={query}>
-          {() => (isEmpty ? <Introduction /> : <ScanFileList files={files} upload={upload} />)}
+          {() => (isEmpty ? !isCameraDenied && <Introduction /> : <ScanFileList files={files} upload={upload} />)}
         </QueryView>
         {isCameraDenied && (
           <Banner tone="warning" message={t('capture.cameraDenied')}>

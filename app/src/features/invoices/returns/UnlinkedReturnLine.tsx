@@ -42,7 +42,7 @@ export function UnlinkedReturnLine({
     <Card style={{ paddingVertical: SPACING.sm }}>
       <Section
         title={item.name}
-        action={<IconButton icon="trash-can-outline" color="error" label={removeLabel} onPress={onRemove} />}
+        action={<IconButton icon="trash-can-outline" color="secondaryText" label={removeLabel} onPress={onRemove} />}
       />
       {item.units.length > 1 && (
         <ChipGroup

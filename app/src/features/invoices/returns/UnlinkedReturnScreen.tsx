@@ -17,6 +17,7 @@ import { QueryScreen } from '../../../components/QueryView';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { usePermission } from '../../../hooks/useSession';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import type { ItemSelection } from '../../items/ItemFinder';
@@ -28,8 +29,9 @@ import { ReturnForm } from './ReturnForm';
 import { UnlinkedReturnLine } from './UnlinkedReturnLine';
 
 function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactElement {
-  const { t } = useTranslation(['invoices', 'parties', 'common']);
+  const { t } = useTranslation(['invoices', 'sales', 'purchases', 'common']);
   const { showToast } = useDialogs();
+  const canApprove = usePermission('overrides.approve');
   const { getCurrency } = useFormat();
   const { control, setValue } = useFormContext<UnlinkedReturnInput>();
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
@@ -79,11 +81,11 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
 
   return (
     <>
-      <Banner message={t('returns.withoutInvoiceMessage')} />
+      {!canApprove && <Banner message={t('returns.withoutInvoiceMessage')} />}
       <PartyField
         control={control}
         name="partyId"
-        label={t(`parties:types.${role}`)}
+        label={t(role === 'customer' ? 'sales:customer' : 'purchases:supplier')}
         role={role}
         noPartyLabel={t('returns.noParty')}
       />

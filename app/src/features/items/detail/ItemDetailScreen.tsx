@@ -4,7 +4,7 @@ import { getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/servi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Banner } from '../../../components/Badge';
+import { Badge, Banner } from '../../../components/Badge';
 import { Card, CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
@@ -34,7 +34,9 @@ function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCo
   const { formatUnitBreakdown, formatListPrice } = useItemFormat();
   return (
     <Card>
-      {!item.isService && (
+      {item.isService ? (
+        <Badge label={t('service')} />
+      ) : (
         <Figure
           label={t('detail.sellable')}
           value={formatQuantity(sellableThousandths)}

@@ -39,7 +39,9 @@ function BatchRow({
     <Row accessible={!canTrace} style={styles.batchRow}>
       <Column grow>
         <Row wrap style={styles.batchTitle}>
-          <Text bold>{lotNumber === '' ? t('detail.noLot') : isolateLeftToRight(lotNumber)}</Text>
+          <Text bold style={styles.lotNumber}>
+            {lotNumber === '' ? t('detail.noLot') : isolateLeftToRight(lotNumber)}
+          </Text>
           {isLotStopped({ lotNumber }, stoppedLots) && <Badge tone="error" label={t('lotStopped')} />}
           <ExpiryBadge expiryDate={expiryDate} />
         </Row>
@@ -125,4 +127,8 @@ export function RecentMovementsSection({ itemId }: { itemId: string }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ batchRow: { paddingVertical: 10 }, batchTitle: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  batchRow: { paddingVertical: 10 },
+  batchTitle: { rowGap: 0 },
+  lotNumber: { maxWidth: '100%' },
+});

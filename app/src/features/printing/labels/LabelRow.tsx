@@ -1,15 +1,16 @@
 import { normalizeDigits } from '@retail/common/text';
 import { MAX_LABEL_COUNT, type LabelSelection } from '@retail/core/services/printing';
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
-import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
 import { Touchable } from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { Stepper } from '../../invoices/Stepper';
 
 interface LabelRowProps extends LabelSelection {
   onPreview: () => void;
@@ -26,14 +27,7 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
   const { unitName, price, currency, expiryDate, barcode } = candidate;
   const name = unitName === null ? candidate.name : `${candidate.name} (${unitName})`;
   const stepper = (
-    <Row style={{ gap: 0 }}>
-      <IconButton
-        icon="plus"
-        color="primary"
-        label={t('increase', { name })}
-        disabled={count === MAX_LABEL_COUNT}
-        onPress={() => onChangeCount(count + 1)}
-      />
+    <Stepper itemName={name} onStep={(step) => onChangeCount(clamp(count + step, 0, MAX_LABEL_COUNT))}>
       <Column style={{ width: 68 }}>
         <TextInput
           aria-label={t('count', { name })}
@@ -43,14 +37,7 @@ export function LabelRow({ candidate, count, onPreview, onChangeCount }: LabelRo
           onChangeText={(text) => onChangeCount(parseCount(text))}
         />
       </Column>
-      <IconButton
-        icon="minus"
-        color="primary"
-        label={t('decrease', { name })}
-        disabled={count === 0}
-        onPress={() => onChangeCount(count - 1)}
-      />
-    </Row>
+    </Stepper>
   );
   return (
     <Column style={{ paddingVertical: SPACING.sm }}>

@@ -45,7 +45,7 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
   return (
     <>
       {!amounts && <Banner tone="error" message={getErrorMessage(totals)} />}
-      <Row wrap justify="space-between" style={styles.totals}>
+      <Row wrap justify="flex-end" style={styles.totals}>
         <Touchable disabled={isEmpty} onPress={onEditDiscount} style={styles.discount}>
           <Text variant="caption" color="secondaryText">
             {compact([t('lineCount', { count: cart.lines.length }), vatText]).join(' · ')}
@@ -65,5 +65,5 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
 
 const styles = StyleSheet.create({
   totals: { rowGap: 0 },
-  discount: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  discount: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -1,14 +1,14 @@
-import { isolateLeftToRight } from '@retail/common/text';
 import { getBatchKey, isLotStopped, type BatchIdentity, type Item } from '@retail/core/domain';
 import { listItemBatches } from '@retail/core/services/items';
 import { listStoppedLots } from '@retail/core/services/stock';
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { ExpiryBadge } from '../../items/ExpiryBadge';
 import { useItemFormat } from '../../items/useItemFormat';
+import { useStockFormat } from '../../stock/useStockFormat';
 
 interface LotPickerProps {
   item: Item;
@@ -22,21 +22,19 @@ interface LotPickerProps {
 export function LotPicker({ item, warehouseId, value, onChange }: LotPickerProps): ReactElement | null {
   const { t } = useTranslation('sales');
   const { formatBaseQuantity } = useItemFormat();
+  const { formatBatch } = useStockFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { data: allBatches = [] } = useServiceQuery(listItemBatches, { itemId: item.id, warehouseId });
   const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[item.id];
   const batches = allBatches.filter((batch) => batch.quantityThousandths > 0 && !isLotStopped(batch, stoppedLots));
   if (!value && !batches.some((batch) => batch.lotNumber || batch.expiryDate)) return null;
 
-  function getLabel(batch: BatchIdentity | null): string {
-    if (!batch) return t('line.automaticLot');
-    return compact([batch.lotNumber, batch.expiryDate]).map(isolateLeftToRight).join(' · ') || t('line.noLotNumber');
-  }
-
+  const getLabel = (batch: BatchIdentity | null): string => (batch ? formatBatch(batch) : t('line.automaticLot'));
   const options = [null, ...batches].map((batch) => ({
     value: batch && getBatchKey(batch),
     label: getLabel(batch),
     description: batch ? formatBaseQuantity(item, batch.quantityThousandths) : undefined,
+    badge: batch && <ExpiryBadge expiryDate={batch.expiryDate} />,
   }));
   return (
     <>

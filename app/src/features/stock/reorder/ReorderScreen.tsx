@@ -59,7 +59,7 @@ export function ReorderScreen(): ReactElement {
             showsChevron
             onPress={() => setSelectedSuggestion(suggestion)}
           >
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {suggestion.preview}
             </Text>
           </ListRow>
