@@ -52,12 +52,12 @@ export async function dropProjections(db: Db): Promise<void> {
 /** Creates the projection tables in the main schema, with the master records and without the documents. */
 export async function createProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
   for (const statement of PROJECTION_SCHEMA_STATEMENTS) await sql.raw(statement).execute(db);
-  // Only documents count as progress, but the listener can cancel here too.
-  for await (const _fraction of projectPages(db, 'master_data')) onProgress?.(0);
+  for await (const fraction of projectPages(db, 'master_data')) onProgress?.(fraction);
 }
 
 export async function buildProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
-  await createProjections(db, onProgress);
+  // Only documents count as progress, but the listener can cancel before them too.
+  await createProjections(db, () => onProgress?.(0));
   for await (const fraction of projectPages(db, 'posted_documents')) onProgress?.(fraction);
 }
 
