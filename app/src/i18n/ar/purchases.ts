@@ -93,7 +93,7 @@ export const purchases = {
     delete: 'حذف المسودة',
     deleteTitle: 'حذف فاتورة الشراء غير المكتملة؟',
     searchPlaceholder: 'المورد أو رقم الفاتورة',
-    emptyTitle: 'لا مسودات',
+    emptyTitle: 'لا توجد مسودات',
     emptyMessage: 'احفظ فاتورة الشراء كمسودة لتكملها لاحقاً. المسودة لا تغيّر المخزون ولا الأرصدة.',
   },
   errors: {

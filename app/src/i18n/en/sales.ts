@@ -22,7 +22,6 @@ export const sales = {
     listPrice: 'List price: {{price}}',
     lot: 'Lot',
     automaticLot: 'Nearest expiry first',
-    noLotNumber: 'No lot number',
     chosenLot: 'Lot {{lotNumber, ltr}}',
     outOfStock: 'Out of stock',
     available: 'Only {{quantity}} {{unitName}} left',
