@@ -1,5 +1,5 @@
 import { useRef, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon, type IconName } from './Icon';
@@ -91,15 +91,17 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<const Value>({ options, value, onChange, scrolls }: ChipGroupProps<Value>): ReactElement {
-  const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolled = useRef(false);
 
   /** A screen can open with a chip selected that lies beyond its edge. */
   function centerInitialChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!hasScrolled.current)
-      scrollViewRef.current?.scrollTo({ x: layout.x + (layout.width - width) / 2, animated: false });
+    if (hasScrolled.current) return;
     hasScrolled.current = true;
+    const scrollView = scrollViewRef.current;
+    scrollView?.measure((_x, _y, rowWidth) =>
+      scrollView.scrollTo({ x: layout.x + (layout.width - rowWidth) / 2, animated: false }),
+    );
   }
 
   const chips = options.map((option) => (

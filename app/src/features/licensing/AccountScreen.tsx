@@ -1,5 +1,12 @@
 import type { LicenseResponse } from '@retail/common/api';
-import { addAccountDevice, signOut, startPayment, type AccountOverview } from '@retail/core/services/licensing';
+import { hasGraceEnded } from '@retail/core/domain/licensing';
+import {
+  addAccountDevice,
+  getLicenseStatus,
+  signOut,
+  startPayment,
+  type AccountOverview,
+} from '@retail/core/services/licensing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
@@ -15,6 +22,7 @@ import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSession } from '../../hooks/useSession';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
@@ -94,12 +102,20 @@ export function AccountScreen({ overview }: { overview: AccountOverview }): Reac
   // A payment would only extend such a subscription, without activating this phone.
   const needsRegistration = license?.state === 'active' && !license.isDeviceRegistered;
   const { refreshNow, isRefreshing, error } = useAccountRefresh(payment?.status === 'pending');
+  const { data: status } = useServiceQuery(getLicenseStatus, undefined);
+
+  function renderFooter(): ReactElement | undefined {
+    if (needsRegistration) return <AddThisPhoneButton />;
+    if (status && hasGraceEnded(status))
+      return <Button label={t('payment.check')} onPress={refreshNow} isPending={isRefreshing} />;
+    return license && <PaymentButton license={license} />;
+  }
 
   return (
     <Screen
       title={t('title')}
       actions={<IconButton icon="refresh" label={t('account.refresh')} onPress={refreshNow} disabled={isRefreshing} />}
-      footer={needsRegistration ? <AddThisPhoneButton /> : license && <PaymentButton license={license} />}
+      footer={renderFooter()}
     >
       <LicenseCard />
       {error !== null && <Banner tone="warning" message={getErrorMessage(error)} />}

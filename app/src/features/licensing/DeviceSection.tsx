@@ -55,7 +55,7 @@ export function DeviceSection({
               deviceId !== currentDeviceId && (
                 <IconButton
                   icon="trash-can-outline"
-                  color="error"
+                  color="secondaryText"
                   label={t('devices.remove', { name: deviceName })}
                   onPress={() => confirmRemoval({ deviceId, deviceName })}
                   disabled={removal.isPending}

@@ -121,3 +121,17 @@ it('activates a phone that a paid subscription does not cover, without a payment
 
   expect(await screen.findByText('Activated')).toBeOnTheScreen();
 });
+
+it('offers a check instead of a renewal after 30 days offline', async () => {
+  const session = await createAppSession();
+  const server = await signInToFakeServer(session);
+  server.handlers.getLicense = () => Promise.reject(new ApiError('busy'));
+  session.platform.clock.setLocalTime('2027-06-01T08:00');
+  await openActivation(session);
+  await screen.findByText(/The service is busy/);
+  server.handlers.getLicense = () => ACTIVE_LICENSE;
+
+  await pressButton('Check now');
+
+  expect(await screen.findByText('Activated')).toBeOnTheScreen();
+});

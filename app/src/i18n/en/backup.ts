@@ -103,7 +103,7 @@ export const backup = {
     invariants: {
       balancedEntries: 'A journal entry is not balanced',
       inventoryValue: 'The stock value differs from the inventory account',
-      batchQuantities: "An item's quantity differs from its batches",
+      batchQuantities: "An item's quantity differs from its lots",
       partyBalances: 'A balance differs from its unpaid invoices',
       vatAccounts: 'The VAT accounts differ from the tax report',
       rebuiltProjections: 'Stored totals differ from the documents',

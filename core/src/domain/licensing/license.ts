@@ -16,6 +16,10 @@ export type LicenseStatus =
   | { state: 'active'; expiresAt: number | null; remainingOfflineDays: number }
   | { state: 'expired'; reason: 'trialEnded' | 'licenseEnded' | 'graceEnded' };
 
+export function hasGraceEnded(status: LicenseStatus): boolean {
+  return status.state === 'expired' && status.reason === 'graceEnded';
+}
+
 function countRemainingDays(periodDays: number, elapsedMs: number): number {
   // A clock that was set back must not extend the period.
   return Math.ceil(periodDays - Math.abs(elapsedMs) / millisecondsInDay);

@@ -82,6 +82,17 @@ it('does not search the documents that the user may not see', async () => {
   expect(await readCells(cashier, 'cash-book', ['received'], { searchText: 'M-S' })).toEqual([]);
 });
 
+it('omits a currency that the register did not hold during a shift', async () => {
+  const owner = await createTestSession();
+  await addCurrency(owner);
+  await closeTestShift(owner, (await openTestShift(owner, '50')).id, '50');
+
+  expect(await readCells(owner, 'shifts', ['status', 'currency'])).toEqual([
+    ['Closed', 'IQD'],
+    [undefined, 'IQD'],
+  ]);
+});
+
 it('lists the sales and the closing difference of each shift', async () => {
   const owner = await createTestSession();
   const item = await addItem(owner, { isService: true, retailPrice: '200' });

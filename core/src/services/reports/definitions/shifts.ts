@@ -5,9 +5,14 @@ import { loadShifts, type Shift } from '../../shifts';
 import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals, collectPages } from '../reportRows';
 
-/** One row for each counted currency. Sales are in the base currency, so they appear on its row alone. */
+/** One row for each currency that the register held. Sales appear only on the base currency's row. */
 function buildShiftRows({ labels, settings }: ReportContext, { opening, closing }: Shift): ReportRow[] {
-  return (closing ?? opening).counts.map((count) => {
+  const cashCounts = [...opening.counts, ...(closing?.counts ?? [])].filter(
+    ({ expected, counted }) => expected !== 0 || counted !== 0,
+  );
+  const heldCurrencies = new Set([settings.baseCurrency, ...cashCounts.map(({ currency }) => currency)]);
+  const counts = (closing ?? opening).counts.filter(({ currency }) => heldCurrencies.has(currency));
+  return counts.map((count) => {
     const { currency, expected, counted } = count;
     const closingCells: ReportCells | null = closing && {
       ...(currency === settings.baseCurrency && {
