@@ -3,12 +3,16 @@ import { countBy, difference } from 'es-toolkit';
 import fc from 'fast-check';
 import { DOCUMENT_TYPES, masterRecordSchema } from '../../src/domain';
 import { createLocalBackup, storeBackupPassword } from '../../src/services/backup';
+import { bounceCheque, depositCheque } from '../../src/services/cheques';
 import { updateCurrency } from '../../src/services/currencies';
 import { saveItemGroup } from '../../src/services/items';
 import { getDatabaseKeyName } from '../../src/services/startup';
 import { addExpenseCategory, runWithNewId } from '../accountFixtures';
 import { BACKUP_PASSWORD } from '../backupFixtures';
 import { runCleanups } from '../cleanup';
+import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../debtFixtures';
+import { addBankAccount } from '../fixtures';
+import { exchangeResidueAction } from '../ledgerProperty/accountActions';
 import type { Scenario } from '../ledgerProperty/ledgerAction';
 import { actionArbitrary, createScenario, runAction } from '../ledgerProperty/scenario';
 import { activateTestShop } from '../licenseFixtures';
@@ -41,6 +45,20 @@ async function postEveryType(scenario: Scenario) {
   }
 }
 
+/** Random actions rarely produce an exchange adjustment, a cheque deposit, or the bounce of an endorsed cheque. */
+async function postRareDocuments(scenario: Scenario) {
+  const { session } = scenario;
+  await runAction(scenario, fc.sample(exchangeResidueAction, { seed: 1, numRuns: 1 })[0]);
+  const customer = await addDebtParty(session, { name: 'Huda', paymentTermDays: '30' });
+  const supplier = await addDebtParty(session, { name: 'Tigris Foods' });
+  const cheque = await customer.addReceipt('5000', CHEQUE_INPUT);
+  await supplier.addPayment('5000', { method: 'endorsement', endorsedChequeId: cheque.id });
+  await addChequeEvent(session, bounceCheque, cheque.id);
+  const depositedCheque = await customer.addOpeningCheque('7000', { chequeNumber: '4472' });
+  const bank = await addBankAccount(session, { name: 'Rasheed' });
+  await addChequeEvent(session, depositCheque, depositedCheque.id, { accountId: bank.id });
+}
+
 async function requireEveryTypeAndKind(session) {
   const types = (await readCollection(session, 'posted_documents')).map(({ type }) => type);
   const kinds = (await readCollection(session, 'master_data')).map(({ kind }) => kind);
@@ -58,6 +76,7 @@ async function createFixture(outputDirectory: string) {
   await addExpenseCategory(session, 'إيجار');
   await runWithNewId(saveItemGroup, session, { name: 'مشروبات' });
   await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1480' } });
+  await postRareDocuments(scenario);
   await postEveryType(scenario);
   await requireEveryTypeAndKind(session);
 

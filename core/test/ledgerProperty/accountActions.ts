@@ -41,7 +41,7 @@ async function pickAccountId(scenario: Scenario, index: number) {
 }
 
 /** Two deposits at different rates and one withdrawal, so that voiding a deposit leaves only a base value. */
-const exchangeResidueAction = defineAction(
+export const exchangeResidueAction = defineAction(
   'emptyBankByVoid',
   { amount: amountArbitrary },
   async ({ session }, { amount }) => {
