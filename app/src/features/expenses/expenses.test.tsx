@@ -1,10 +1,23 @@
 import { OWNER_BOX_ID } from '@retail/core/domain';
-import { addAccountOpening, addExpense, addOwnerBoxEntry, addRecurringExpense, readMoneyBalance } from '@retail/core/test/accountFixtures';
+import {
+  addAccountOpening,
+  addExpense,
+  addOwnerBoxEntry,
+  addRecurringExpense,
+  readMoneyBalance,
+} from '@retail/core/test/accountFixtures';
 import { readAccountTotals } from '@retail/core/test/fixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
 import { screen } from '@testing-library/react-native';
 import { voidAndReissue } from '../../../test/support/documentInteractions';
-import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS, toggleSwitch } from '../../../test/support/interactions';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  TEXT_OPTIONS,
+  toggleSwitch,
+} from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 async function openExpenses(session) {

@@ -166,7 +166,8 @@ export const sync = {
     },
     excessPayment: { message: 'This invoice was overpaid by {{amount}}.', action: 'Refund it or void a payment' },
     chequeOutcome: {
-      message: 'It is not counted, because another device recorded {{effectiveNumber, ltr}} for the same cheque first. Void the wrong one.',
+      message:
+        'It is not counted, because another device recorded {{effectiveNumber, ltr}} for the same cheque first. Void the wrong one.',
       action: 'Open {{number, ltr}}',
     },
     closedPeriod: {
