@@ -23,8 +23,14 @@ function listRowNumbers({ errors, rowGroups }: RejectedRows): number[] {
   return union([...invalidRows], siblingRows).sort((first, second) => first - second);
 }
 
+/** A code that is stored as a number has its leading zeros only in its format. */
+function getNumberFormat(text: string): string | undefined {
+  if (text.includes('.')) return undefined;
+  return text.startsWith('0') ? '0'.repeat(text.length) : '0';
+}
+
 function copyCell({ type, text }: Cell): SheetCell {
-  if (type === 'number') return { value: Number(text), numberFormat: text.includes('.') ? undefined : '0' };
+  if (type === 'number') return { value: Number(text), numberFormat: getNumberFormat(text) };
   if (type === 'date' && dateSchema.safeParse(text).success) return buildDateCell(text);
   return { value: text, numberFormat: '@' };
 }

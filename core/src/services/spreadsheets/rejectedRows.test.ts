@@ -49,6 +49,7 @@ it('replaces the errors when its own file is rejected again', async () => {
 
 it.each([
   { type: 'number', text: '1.125' },
+  { type: 'number', text: '00123' },
   { type: 'date', text: '2028-03-04' },
 ])('keeps a $type cell', async (cell) => {
   const sheets = await readLines('Name,Price,Other', 'Rice,-5,x');
