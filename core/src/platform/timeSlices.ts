@@ -16,12 +16,18 @@ export function reportProgress({ signal, onProgress }: JobControl, fraction: num
   onProgress?.(fraction);
 }
 
+/** Maps a step's progress onto the part of the whole from `start` to `end`. */
+export function scaleProgress(
+  onProgress: JobControl['onProgress'],
+  start: number,
+  end: number,
+): (fraction: number) => void {
+  return (fraction) => onProgress?.(start + fraction * (end - start));
+}
+
 /** The control of a stage that takes its job from `startFraction` to `endFraction`. */
 export function createStageControl(control: JobControl, startFraction: number, endFraction: number): JobControl {
-  return {
-    signal: control.signal,
-    onProgress: (fraction) => control.onProgress?.(startFraction + fraction * (endFraction - startFraction)),
-  };
+  return { signal: control.signal, onProgress: scaleProgress(control.onProgress, startFraction, endFraction) };
 }
 
 /**

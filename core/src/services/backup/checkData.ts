@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { rebuildProjections, verifyLedger, type LedgerInvariant, type ProgressListener } from '../../database';
+import { scaleProgress } from '../../platform';
 import type { Session } from '../shared';
 import { requireBackupPermission } from './backupPassword';
-import { scaleProgress } from './readBackup';
 
 /** Returns the invariants that do not hold. */
 export async function checkData(session: Session, onProgress?: ProgressListener): Promise<LedgerInvariant[]> {

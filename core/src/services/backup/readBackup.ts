@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { openDatabase, rebuildProjections, type Database, type ProgressListener } from '../../database';
 import { BusinessRuleError, SCHEMA_VERSION } from '../../domain';
-import type { CorePlatform, SqlConnection } from '../../platform';
+import { scaleProgress, type CorePlatform, type SqlConnection } from '../../platform';
 import { createId, parseInput } from '../shared';
 import { createDatabaseKey, findStorageErrorCode, isDecryptionError } from '../startup';
 import {
@@ -19,11 +19,6 @@ const PAGE_SIZE_BYTES = 4096;
 interface DatabaseFile {
   fileName: string;
   key: string;
-}
-
-/** Maps a step's progress onto the part of the whole from `start` to `end`. */
-export function scaleProgress(onProgress: ProgressListener | undefined, start: number, end: number): ProgressListener {
-  return (fraction) => onProgress?.(start + fraction * (end - start));
 }
 
 /** SQLCipher reports a page that fails authentication as a generic error, so any other failure means damage. */

@@ -1,6 +1,6 @@
 import { verifyLedger, type ProgressListener } from '../../database';
 import { BusinessRuleError, getLocalDateTime } from '../../domain';
-import type { CorePlatform } from '../../platform';
+import { scaleProgress, type CorePlatform } from '../../platform';
 import { listMasterRecords, runWrite, writeAuditEvent, type Session, type Shop, type WriteContext } from '../shared';
 import {
   createDatabaseFileName,
@@ -16,7 +16,7 @@ import {
 import type { BackupFile, BackupManifest } from './backupFormat';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import { inheritDeviceState, readDeviceState, type DeviceState } from './deviceState';
-import { importBackup, scaleProgress } from './readBackup';
+import { importBackup } from './readBackup';
 import { assignNewDeviceCode, keepDevice } from './restoreDevice';
 
 export interface RestoreRequest extends BackupFile {
