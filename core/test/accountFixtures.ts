@@ -14,7 +14,7 @@ import {
   type ExpenseInput,
   type RecurringExpenseInput,
 } from '../src/services/expenses';
-import { createId, getCurrentDevice, type Command, type Session } from '../src/services/shared';
+import { createId, getCurrentDevice, type Command, type Session } from '../src/services/framework';
 import { addCurrency, runApproved } from './fixtures';
 
 /** Runs a command with a new ID, and confirms whatever it asks. */

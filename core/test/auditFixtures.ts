@@ -1,4 +1,10 @@
-import { getMasterRecord, runWrite, writeAuditEvent, type DocumentFields, type Session } from '../src/services/shared';
+import {
+  getMasterRecord,
+  runWrite,
+  writeAuditEvent,
+  type DocumentFields,
+  type Session,
+} from '../src/services/framework';
 
 export function addAuditEvent(session: Session, fields: Partial<DocumentFields<'audit'>>) {
   return runWrite(session, async (context) => {

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { createTemporaryFilePath, type CorePlatform } from '../src/platform';
 import { createLocalBackup, storeBackupPassword } from '../src/services/backup';
 import { closeFiscalYear } from '../src/services/fiscalYears';
-import type { Session } from '../src/services/shared';
+import type { Session } from '../src/services/framework';
 import { addAuditEvent } from './auditFixtures';
 
 export const BACKUP_PASSWORD = 'dates and tea 2027';

@@ -14,7 +14,7 @@ import {
   type VoucherInput,
 } from '../src/services/debts';
 import type { PartyInput } from '../src/services/parties';
-import { createId, type Session } from '../src/services/shared';
+import { createId, type Session } from '../src/services/framework';
 import { addItem, addParty, addPurchase, addSale, runApproved } from './fixtures';
 
 /** The fields of a voucher by cheque, or of an opening cheque. */

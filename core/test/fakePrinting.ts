@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { BusinessRuleError, type ErrorCode } from '../src/domain';
-import { concatenateBytes } from '../src/formats/printing/concatenateBytes';
+import { concatenateBytes } from '../src/formats/printing';
 import type { Files } from '../src/platform';
 import type { DiscoveredDevice, PrintingAdapters } from '../src/services/printing';
 import { decodePrintJob, type DecodedJob } from './printerDecoder';

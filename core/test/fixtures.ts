@@ -7,23 +7,23 @@ import {
   type Role,
   type User,
 } from '../src/domain';
-import { voidDocument } from '../src/services/invoices';
-import { saveItem, type ItemInput } from '../src/services/items';
-import { saveParty, type PartyInput } from '../src/services/parties';
-import { postPurchase, type PurchaseInput } from '../src/services/purchases';
-import { postSale, type SaleInput } from '../src/services/sales';
+import { loadBatchesByItem } from '../src/services/batches';
+import { voidDocument } from '../src/services/corrections';
 import {
   createId,
-  getAccountTotals,
   getMasterRecord,
-  loadBatchesByItem,
   runWrite,
   saveMasterRecord,
   type Approval,
   type Command,
   type MasterFields,
   type Session,
-} from '../src/services/shared';
+} from '../src/services/framework';
+import { saveItem, type ItemInput } from '../src/services/items';
+import { getAccountTotals } from '../src/services/ledger';
+import { saveParty, type PartyInput } from '../src/services/parties';
+import { postPurchase, type PurchaseInput } from '../src/services/purchases';
+import { postSale, type SaleInput } from '../src/services/sales';
 import { savePin } from '../src/services/startup';
 
 /** Runs a command, and confirms or approves whatever it asks as the session's own user. */

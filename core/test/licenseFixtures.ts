@@ -11,7 +11,7 @@ import { findKey } from 'es-toolkit';
 import { cachedLicenseSchema, type CachedLicense } from '../src/domain/licensing';
 import type { HttpClientRequest } from '../src/platform';
 import { refreshAccount, signIn, storeLicense } from '../src/services/licensing';
-import { getMasterRecord, runWrite, saveMasterRecord, type Session, type Shop } from '../src/services/shared';
+import { getMasterRecord, runWrite, saveMasterRecord, type Session, type Shop } from '../src/services/framework';
 
 const SERVER_URL = 'https://server.test';
 const TOKEN = { token: 'test-token', expiresAt: '2030-01-01T00:00:00.000Z' };

@@ -10,7 +10,7 @@ import {
 import sharp from 'sharp';
 import type { PrintableDocument, PrintLanguage } from '../src/formats/printing';
 import { updatePrinterSettings, type PrinterSettingsChange } from '../src/services/printing';
-import { getShopSettings, runWrite, saveMasterRecord, type Session } from '../src/services/shared';
+import { getShopSettings, runWrite, saveMasterRecord, type Session } from '../src/services/framework';
 import type { ShopSettings } from '../src/domain';
 import { loadCanvasKitSkia } from './canvasKit';
 import { createFakePrinting, TEST_PRINTER } from './fakePrinting';

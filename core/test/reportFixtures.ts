@@ -2,7 +2,7 @@ import type { ColumnKey, ReportName, ReportRequest, ReportRow } from '../src/dom
 import { saveItemGroup } from '../src/services/items';
 import { getReport, listReportRows } from '../src/services/reports';
 import { collectPages } from '../src/services/reports/reportRows';
-import { createId, type Session } from '../src/services/shared';
+import { createId, type Session } from '../src/services/framework';
 import { addItem, addParty, addPurchase, addSale, addVoid } from './fixtures';
 import { addReturn } from './returnFixtures';
 import { createTestSession } from './testShop';

@@ -5,7 +5,7 @@ import {
   type ReturnInput,
   type UnlinkedReturnInput,
 } from '../src/services/invoices';
-import { createId, type Session } from '../src/services/shared';
+import { createId, type Session } from '../src/services/framework';
 import { runApproved } from './fixtures';
 
 /** A cash return of `quantities`, which are in the order of the invoice's lines. */

@@ -1,5 +1,4 @@
-import type { Session } from '../src/services/shared';
-import { runWrite } from '../src/services/shared';
+import { runWrite, type Session } from '../src/services/framework';
 import { registerDevice } from '../src/services/startup';
 import { createTestCorePlatform, openTestShop } from './testShop';
 

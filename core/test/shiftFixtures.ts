@@ -1,4 +1,4 @@
-import { createId, getShopSettings, type Session } from '../src/services/shared';
+import { createId, getShopSettings, type Session } from '../src/services/framework';
 import { closeShift, openShift, type CloseShiftInput, type OpenShiftInput } from '../src/services/shifts';
 import { runApproved } from './fixtures';
 

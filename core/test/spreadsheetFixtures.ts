@@ -1,6 +1,6 @@
 import type { ByteSink } from '../src/formats/reports';
 import { readSheets, type PartyReadOptions, type TableKind } from '../src/formats/spreadsheets';
-import type { Session } from '../src/services/shared';
+import type { Session } from '../src/services/framework';
 import { previewImport, runImport } from '../src/services/spreadsheets';
 import type { SetupInput } from '../src/services/startup';
 import { activateTestShop } from './licenseFixtures';

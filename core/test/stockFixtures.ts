@@ -1,6 +1,7 @@
 import { MAIN_WAREHOUSE_ID, type BatchIdentity } from '../src/domain';
-import { createId, type Session } from '../src/services/shared';
-import { postCount, saveCountLine, saveWarehouse, startCount, type OutboundInput } from '../src/services/stock';
+import { createId, type Session } from '../src/services/framework';
+import { postCount, saveCountLine, startCount, type OutboundInput } from '../src/services/stock';
+import { saveWarehouse } from '../src/services/warehouses';
 import { runApproved } from './fixtures';
 
 export function addWarehouse(session: Session, name = 'Basement') {

@@ -1,6 +1,6 @@
 import { createNodeLocalNetwork } from '../src/node';
 import type { CorePlatform, LocalNetwork, Socket } from '../src/platform';
-import { runWrite, type Session, type Shop } from '../src/services/shared';
+import { runWrite, type Session, type Shop } from '../src/services/framework';
 import { takeHostRole } from '../src/services/sync';
 import { joinShop, SyncHost, syncOnce, type HostOptions, type PairingOptions } from '../src/sync';
 import { registerCleanup } from './cleanup';

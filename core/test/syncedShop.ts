@@ -1,5 +1,5 @@
 import type { MasterRecord } from '../src/domain';
-import { getMasterRecord, runWrite, saveMasterRecord, type Session } from '../src/services/shared';
+import { getMasterRecord, runWrite, saveMasterRecord, type Session } from '../src/services/framework';
 import { addItem, addSale } from './fixtures';
 import { addSqlFaults, joinTestDevice, startTestHost } from './syncFixtures';
 import { createTestCorePlatform, setUpTestShop } from './testShop';

@@ -1,7 +1,7 @@
 import { readUblFile } from '../src/formats/ubl';
 import { importUblInvoice } from '../src/services/b2b';
 import { getReviewProgress, postReviewedCreditNote, postReviewedPurchase } from '../src/services/invoiceReading';
-import type { Session } from '../src/services/shared';
+import type { Session } from '../src/services/framework';
 import { addParty, runApproved } from './fixtures';
 import { editDraft, linkNewItems } from './reviewFixtures';
 

@@ -8,7 +8,7 @@ import {
   newBackupPasswordField,
   restoreBackup,
 } from '@retail/core/services/backup';
-import { parseInput, type Shop } from '@retail/core/services/shared';
+import { parseInput, type Shop } from '@retail/core/services/framework';
 import { findShopSettings, isDatabaseUnreadable, openShop } from '@retail/core/services/startup';
 import { withExclusiveDirectory, withOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
 import { printLine, type Terminal } from './terminal';

@@ -4,7 +4,7 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 import { createNodePlatform } from '@retail/core/node';
 import type { CorePlatform } from '@retail/core/platform';
-import type { Session, Shop } from '@retail/core/services/shared';
+import type { Session, Shop } from '@retail/core/services/framework';
 import { findOwnerSession, openShop } from '@retail/core/services/startup';
 
 export interface DataOptions {

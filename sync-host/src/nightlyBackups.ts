@@ -1,5 +1,5 @@
 import { createDailyBackup, getBackupPassword, storeBackupPassword } from '@retail/core/services/backup';
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { findOwnerSession } from '@retail/core/services/startup';
 import { requireSyncRole } from '@retail/core/services/sync';
 import { describeError } from './describeError';

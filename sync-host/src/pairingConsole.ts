@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { findOwnerSession } from '@retail/core/services/startup';
 import type { PairingCandidate, SyncHost } from '@retail/core/sync';
 import { renderUnicodeCompact } from 'uqr';

@@ -1,5 +1,5 @@
 import { createNodeLocalNetwork, LOOPBACK_ADDRESS } from '@retail/core/node';
-import { runWrite, type Shop } from '@retail/core/services/shared';
+import { runWrite, type Shop } from '@retail/core/services/framework';
 import { takeHostRole } from '@retail/core/services/sync';
 import { SyncHost } from '@retail/core/sync';
 import { readPassword, type PasswordOptions } from './backupCommands';

@@ -9,7 +9,7 @@ import { getLedgerAccountName } from '@retail/core/formats/journal';
 import { toFixedDecimal } from '@retail/core/formats/reports';
 import { createNodePlatform } from '@retail/core/node';
 import { exportJournal, getReport } from '@retail/core/services/reports';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { findOwnerSession, openShop } from '@retail/core/services/startup';
 import { seedShop } from '../seed/seedShop';
 

@@ -1,7 +1,13 @@
 import { roundToIncrement, type Item, type Party } from '@retail/core/domain';
 import { itemInputSchema, writeItem, type ItemInput } from '@retail/core/services/items';
 import { partyInputSchema, writeParty, type PartyInput } from '@retail/core/services/parties';
-import { createId, defineCommand, type Command, type CommandContext, type Session } from '@retail/core/services/shared';
+import {
+  createId,
+  defineCommand,
+  type Command,
+  type CommandContext,
+  type Session,
+} from '@retail/core/services/framework';
 import { range, sumBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { BRANDS, FAMILY_NAMES, FATHER_NAMES, GIVEN_NAMES, PRODUCTS, type Product } from './groceryCatalog';

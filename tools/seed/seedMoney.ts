@@ -2,7 +2,8 @@ import { PARTY_ACCOUNTS, toMajorUnits, type IsoDate, type LedgerAccount } from '
 import { postMoneyTransfer } from '@retail/core/services/accounts';
 import { postPayment, postReceipt } from '@retail/core/services/debts';
 import { postExpense } from '@retail/core/services/expenses';
-import { createId, getSubledgerBalances } from '@retail/core/services/shared';
+import { createId } from '@retail/core/services/framework';
+import { getSubledgerBalances } from '@retail/core/services/ledger';
 import { range } from 'es-toolkit';
 import type { Simulation } from './simulation';
 

@@ -7,7 +7,7 @@ import {
   type IsoDate,
 } from '@retail/core/domain';
 import { postPurchase, type PurchaseInput } from '@retail/core/services/purchases';
-import { createId } from '@retail/core/services/shared';
+import { createId } from '@retail/core/services/framework';
 import { chunk, groupBy, range } from 'es-toolkit';
 import { CARTON_UNIT_ID, type SeededItem } from './seedMasterData';
 import type { Simulation } from './simulation';

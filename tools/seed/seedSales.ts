@@ -1,7 +1,7 @@
 import { addCalendarDays, mergeBatches, subtractBatches, type IsoDate } from '@retail/core/domain';
 import { postSaleReturn } from '@retail/core/services/invoices';
 import { postSale } from '@retail/core/services/sales';
-import { createId, type Session } from '@retail/core/services/shared';
+import { createId, type Session } from '@retail/core/services/framework';
 import { closeShift, getCashRegisterState, openShift } from '@retail/core/services/shifts';
 import type { SeededItem } from './seedMasterData';
 import { CASH_FLOAT, seedMoney, toAmountText } from './seedMoney';

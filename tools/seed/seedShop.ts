@@ -6,7 +6,7 @@ import { createCurrency, updateCurrency } from '@retail/core/services/currencies
 import { saveExpenseCategory } from '@retail/core/services/expenses';
 import { saveItemGroup } from '@retail/core/services/items';
 import { storeLicense } from '@retail/core/services/licensing';
-import { createId, type Session } from '@retail/core/services/shared';
+import { createId, type Session } from '@retail/core/services/framework';
 import { getSessionState, openShop, setUpShop } from '@retail/core/services/startup';
 import { createUser } from '@retail/core/services/users';
 import { chunk, range, uniq } from 'es-toolkit';

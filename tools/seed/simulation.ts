@@ -1,5 +1,5 @@
 import type { BatchQuantity, IsoDate, Party } from '@retail/core/domain';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import type { Random } from './random';
 import type { SeededItem } from './seedMasterData';
 import type { ShopProfile } from './shopProfiles';

@@ -1,6 +1,6 @@
 import type { DateRange } from '@retail/core/domain';
 import { dateRangeField, type PeriodPreset } from '@retail/core/domain/periods';
-import { parseInput } from '@retail/core/services/shared';
+import { parseInput } from '@retail/core/services/framework';
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { ApprovalRequiredError, ConfirmationRequiredError } from '@retail/core/domain';
-import type { Approval, Session } from '@retail/core/services/shared';
+import type { Approval, Session } from '@retail/core/services/framework';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from './useDialogs';

@@ -1,5 +1,5 @@
 import type { BusinessRuleError } from '@retail/core/domain';
-import type { Approval } from '@retail/core/services/shared';
+import type { Approval } from '@retail/core/services/framework';
 import { createContext } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,4 +1,4 @@
-import { createId } from '@retail/core/services/shared';
+import { createId } from '@retail/core/services/framework';
 import { useState } from 'react';
 import { usePlatform } from '../platform/appPlatform';
 

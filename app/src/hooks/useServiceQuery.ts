@@ -1,4 +1,4 @@
-import type { Cursor, Page, PageRequest, Query, Session } from '@retail/core/services/shared';
+import type { Cursor, Page, PageRequest, Query, Session } from '@retail/core/services/framework';
 import {
   keepPreviousData,
   useInfiniteQuery,

@@ -1,5 +1,5 @@
 import { hasPermission, type AccessRule } from '@retail/core/domain';
-import type { Session, Shop } from '@retail/core/services/shared';
+import type { Session, Shop } from '@retail/core/services/framework';
 import type { SessionState } from '@retail/core/services/startup';
 import { createContext } from 'react';
 import { useRequiredContext } from './useRequiredContext';

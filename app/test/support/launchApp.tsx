@@ -1,4 +1,4 @@
-import { getMasterRecord, type Session } from '@retail/core/services/shared';
+import { getMasterRecord, type Session } from '@retail/core/services/framework';
 import type { SetupInput } from '@retail/core/services/startup';
 import { OWNER_PIN, setUpTestShop } from '@retail/core/test/testShop';
 import { render, screen } from '@testing-library/react-native';

@@ -1,6 +1,6 @@
 import { BusinessRuleError } from '../domain';
 import type { LocalNetwork, Socket, SocketListener } from '../platform';
-import { runWrite, type Shop } from '../services/shared';
+import { runWrite, type Shop } from '../services/framework';
 import { requireSyncRole, saveSyncRole } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
 import { handleRequest } from './hostEndpoints';

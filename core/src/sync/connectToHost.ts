@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError } from '../domain';
 import type { LocalNetwork, SocketAddress } from '../platform';
-import { runWrite, type Shop } from '../services/shared';
+import { runWrite, type Shop } from '../services/framework';
 import { requireSyncRole, saveSyncRole } from '../services/sync';
 import {
   AUTHENTICATED_LIMITS,

@@ -1,4 +1,4 @@
-import { runWrite, type Shop } from '../services/shared';
+import { runWrite, type Shop } from '../services/framework';
 import {
   getEpoch,
   getLastSequences,

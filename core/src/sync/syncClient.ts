@@ -1,5 +1,5 @@
 import type { LocalNetwork } from '../platform';
-import type { Shop } from '../services/shared';
+import type { Shop } from '../services/framework';
 import type { Sequences } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
 import { connectToHost, explainFailure, type HostConnection } from './connectToHost';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createNodePlatform } from '../../src/node';
 import { createLocalBackup, storeBackupPassword } from '../../src/services/backup';
-import type { Session } from '../../src/services/shared';
+import type { Session } from '../../src/services/framework';
 import { BACKUP_PASSWORD } from '../backupFixtures';
 import { createFakeClock } from '../fakeClock';
 import { addItem, addPurchase, addSale } from '../fixtures';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { difference, groupBy } from 'es-toolkit';
 import { verifyLedger } from '../../src/database';
 import { postedDocumentSchema } from '../../src/domain';
-import type { Shop } from '../../src/services/shared';
+import type { Shop } from '../../src/services/framework';
 import { readCollection } from '../secondDevice';
 import { listDocumentNumbers } from '../syncFixtures';
 

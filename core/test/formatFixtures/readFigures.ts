@@ -1,5 +1,5 @@
 import { masterRecordSchema, postedDocumentSchema } from '../../src/domain';
-import type { Session } from '../../src/services/shared';
+import type { Session } from '../../src/services/framework';
 import { readAccountTotals } from '../fixtures';
 import { readCollection } from '../secondDevice';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { toMajorUnits } from '../../src/domain';
 import { bounceCheque, clearCheque, depositCheque, listCheques } from '../../src/services/cheques';
-import { getMasterRecord } from '../../src/services/shared';
+import { getMasterRecord } from '../../src/services/framework';
 import { addChequeEvent, createDebtFixtures } from '../debtFixtures';
 import { defineDebtAction, directionArbitrary } from './debtActions';
 import { currencyArbitrary, defineAction, indexArbitrary, pickElement } from './ledgerAction';

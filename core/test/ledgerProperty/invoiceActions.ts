@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { DOCUMENT_TYPES, getDocumentEffects } from '../../src/domain';
 import { postUnlinkedPurchaseReturn, postUnlinkedSaleReturn } from '../../src/services/invoices';
-import { getDocument } from '../../src/services/shared';
+import { getDocument } from '../../src/services/framework';
 import { addCurrency, addPurchase, addSale, addVoid, runApproved } from '../fixtures';
 import { addReturn, buildUnlinkedReturnInput } from '../returnFixtures';
 import {

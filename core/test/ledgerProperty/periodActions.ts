@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { lockFiscalYear, reopenFiscalYear, saveFiscalYearStart, saveLockDate } from '../../src/services/fiscalYears';
-import { getPeriodLock } from '../../src/services/shared';
+import { getPeriodLock } from '../../src/services/framework';
 import { defineAction } from './ledgerAction';
 
 // With years that start in April, the scenario's earliest business date is the last day of an ended year.

@@ -1,5 +1,5 @@
 import { postQuote } from '../../src/services/sales';
-import { createId, getDocument } from '../../src/services/shared';
+import { createId, getDocument } from '../../src/services/framework';
 import { addSale, runApproved } from '../fixtures';
 import {
   amountArbitrary,

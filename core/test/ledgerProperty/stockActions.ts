@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MAIN_WAREHOUSE_ID } from '../../src/domain';
-import { createId } from '../../src/services/shared';
+import { createId } from '../../src/services/framework';
 import {
   findCountProgress,
   postCount,
@@ -8,8 +8,8 @@ import {
   postStockTransfer,
   postWriteOff,
   saveCountLine,
-  saveWarehouse,
 } from '../../src/services/stock';
+import { saveWarehouse } from '../../src/services/warehouses';
 import { readBatches, runApproved } from '../fixtures';
 import { addCountDraft, buildEntry, buildOutboundInput } from '../stockFixtures';
 import {

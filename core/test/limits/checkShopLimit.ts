@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { checkLimit } from '../../../common/test/checkLimit';
-import type { Shop } from '../../src/services/shared';
+import type { Shop } from '../../src/services/framework';
 
 export const MEGABYTE = 1024 * 1024;
 

@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto';
 import type fc from 'fast-check';
-import type { Session } from '../../src/services/shared';
+import type { Session } from '../../src/services/framework';
 import { getSyncRole } from '../../src/services/sync';
 import { addSqlFaults, InjectedFailure, interceptTraffic, startTestHost, type TestHost } from '../syncFixtures';
 import { createTestCorePlatform, openTestShop } from '../testShop';

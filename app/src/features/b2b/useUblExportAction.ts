@@ -1,6 +1,6 @@
 import type { DocumentStatus, Invoice } from '@retail/core/domain';
 import { exportUblInvoice } from '@retail/core/services/b2b';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionMenu';
 import { useCommand } from '../../hooks/useCommand';

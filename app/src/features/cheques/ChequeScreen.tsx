@@ -4,8 +4,8 @@ import {
   listNextEventTypes,
   type ChequeEventType,
 } from '@retail/core/domain/cheques';
-import { getChequeState, type ChequeState } from '@retail/core/services/cheques';
-import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
+import { getChequeState } from '@retail/core/services/cheques';
+import { VOUCHER_PERMISSIONS, type ChequeState } from '@retail/core/services/debts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';

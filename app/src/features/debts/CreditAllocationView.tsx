@@ -1,6 +1,6 @@
 import { filterSettleableItems, moneyDirectionSchema, summarizeOffset } from '@retail/core/domain/debts';
 import { offsetPartyDebts } from '@retail/core/services/debts';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/useSession';

@@ -1,6 +1,6 @@
 import { buildDocumentSummary } from '@retail/core/domain';
 import { getDocumentDetail } from '@retail/core/services/documents';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';

@@ -1,6 +1,6 @@
 import { canRequestVoid, getDocumentEffects, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
 import { findVoidDetails } from '@retail/core/services/documents';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';

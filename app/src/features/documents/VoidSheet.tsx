@@ -1,5 +1,5 @@
 import { BusinessRuleError, type PostedDocument } from '@retail/core/domain';
-import { checkVoidable, voidDocument } from '@retail/core/services/invoices';
+import { checkVoidable, voidDocument } from '@retail/core/services/corrections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';

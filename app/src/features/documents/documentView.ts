@@ -1,5 +1,5 @@
 import type { DocumentType } from '@retail/core/domain';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ComponentType } from 'react';
 
 /** The detail screen of each document type. A view renders `DocumentScreen` around its own content. */

@@ -1,4 +1,4 @@
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';

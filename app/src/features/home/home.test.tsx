@@ -1,4 +1,4 @@
-import { runWrite } from '@retail/core/services/shared';
+import { runWrite } from '@retail/core/services/framework';
 import { registerDevice } from '@retail/core/services/startup';
 import { closeTestFiscalYear } from '@retail/core/test/backupFixtures';
 import { addItem, addSale } from '@retail/core/test/fixtures';

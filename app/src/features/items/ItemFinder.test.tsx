@@ -1,5 +1,5 @@
 import { saveItemGroup } from '@retail/core/services/items';
-import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
+import { runWrite, saveMasterRecord } from '@retail/core/services/framework';
 import { addItem, addUser } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import type { i18n } from 'i18next';
 import type { AppPlatform } from '../../platform/appPlatform';
 

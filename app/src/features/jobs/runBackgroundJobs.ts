@@ -1,4 +1,4 @@
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { findDeviceId, findOwnerSession, openShop } from '@retail/core/services/startup';
 import { Mutex } from 'async-mutex';
 import { AbortError } from 'es-toolkit';

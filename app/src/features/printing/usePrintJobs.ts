@@ -1,4 +1,4 @@
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../hooks/useDialogs';

@@ -1,5 +1,5 @@
 import { switchBusiness } from '@retail/core/services/profiles';
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { purchaseLineInputSchema } from '@retail/core/services/purchases';
-import { parseInput } from '@retail/core/services/shared';
+import { parseInput } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

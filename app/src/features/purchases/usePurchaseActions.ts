@@ -1,7 +1,7 @@
 import { BusinessRuleError, getItemUnit, MAX_INVOICE_LINE_COUNT } from '@retail/core/domain';
 import { draftLineSchema, suggestPurchasePrice, type PurchaseDraft } from '@retail/core/domain/purchases';
 import { findLastPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
-import { parseInput } from '@retail/core/services/shared';
+import { parseInput } from '@retail/core/services/framework';
 import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';

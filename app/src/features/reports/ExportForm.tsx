@@ -1,6 +1,6 @@
 import type { ByteSink } from '@retail/core/formats/reports';
 import { createTemporaryFilePath } from '@retail/core/platform';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';

@@ -1,5 +1,5 @@
 import { createCurrency, updateCurrency } from '@retail/core/services/currencies';
-import { runWrite, saveMasterRecord } from '@retail/core/services/shared';
+import { runWrite, saveMasterRecord } from '@retail/core/services/framework';
 import { addCurrency, addItem, addParty, addSale, addUser, readAccountTotals } from '@retail/core/test/fixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';

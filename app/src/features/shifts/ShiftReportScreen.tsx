@@ -1,4 +1,4 @@
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import { getShift } from '@retail/core/services/shifts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

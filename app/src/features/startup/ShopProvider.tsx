@@ -1,4 +1,4 @@
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { openShop } from '@retail/core/services/startup';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';

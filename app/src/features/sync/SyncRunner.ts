@@ -1,5 +1,5 @@
 import type { LocalNetwork } from '@retail/core/platform';
-import type { Shop } from '@retail/core/services/shared';
+import type { Shop } from '@retail/core/services/framework';
 import { getSyncRole, type SyncRole } from '@retail/core/services/sync';
 import { startSyncClient, SyncHost, type ClientStatus, type SyncClient } from '@retail/core/sync';
 import { Mutex } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import { UBL_LABELS } from '@retail/core/formats/ubl/labels';
+import { UBL_LABELS } from '@retail/core/formats/ubl';
 
 export const b2b = {
   title: 'Invoices between merchants',

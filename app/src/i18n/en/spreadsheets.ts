@@ -1,4 +1,4 @@
-import { SPREADSHEET_LABELS } from '@retail/core/formats/spreadsheets/labels';
+import { SPREADSHEET_LABELS } from '@retail/core/formats/spreadsheets';
 
 const { kinds, fields, choices, errors } = SPREADSHEET_LABELS.en;
 

@@ -4,7 +4,7 @@ import { addItem, addPurchase, addSale, addVoid, readAccountTotals, readBatches 
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId } from '../../services/shared';
+import { createId } from '../../services/framework';
 import { verifyLedger } from '../verifyLedger';
 import { MOVE_PAGE_SIZE } from './stockHistory';
 

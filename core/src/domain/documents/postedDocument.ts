@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { debtDocumentEffects, debtDocumentSchemas } from '../debts/debtDocuments';
-import { chequeDocumentEffects, chequeDocumentSchemas } from '../cheques/chequeDocuments';
 import { accountDocumentEffects, accountDocumentSchemas } from '../accounts/accountDocuments';
-import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses/expenseDocuments';
+import { chequeDocumentEffects, chequeDocumentSchemas } from '../cheques';
+import { debtDocumentEffects, debtDocumentSchemas } from '../debts';
+import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses';
 import { invoiceEffects, invoiceSchemas } from '../invoices';
 import type { DocumentEffects, DocumentSummary, EffectsByType } from '../ledger';
 import { shiftDocumentEffects, shiftDocumentSchemas } from '../shifts';

@@ -7,8 +7,7 @@ import {
   type ReportRow,
 } from '../../domain/reports';
 import type { PrintFormat, PrintLetterhead } from '../printing';
-import { formatCell } from '../reports/cellText';
-import { formatReportDates } from '../reports/reportLabels';
+import { formatCell, formatReportDates } from '../reports';
 import { markup, type Markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
 import { renderLongTable, type TableColumn, type TableRow } from './table';

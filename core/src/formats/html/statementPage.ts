@@ -2,7 +2,7 @@ import { isolateLeftToRight } from '@retail/common/text';
 import { compact, sumBy } from 'es-toolkit';
 import { ALL_DATES, type DateRange, type DocumentType, type IsoDate, type Party } from '../../domain';
 import { buildBalanceRow, type PrintFormat, type PrintLetterhead } from '../printing';
-import { REPORT_LABELS } from '../reports/reportLabels';
+import { REPORT_LABELS } from '../reports';
 import { isolateUserText } from '../userText';
 import { markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';

@@ -7,7 +7,7 @@ import {
   type ShiftCashFlow,
   type ShiftReport,
 } from '../../domain';
-import { REPORT_LABELS } from '../reports/reportLabels';
+import { REPORT_LABELS } from '../reports';
 import type { DocumentContent, PrintRow, PrintSection } from './printableDocument';
 import type { PrintFormat } from './printFormat';
 

@@ -7,10 +7,11 @@ import {
   buildVisibilityFilter,
   defineQuery,
   PAGE_SIZE,
+  searchPages,
   type Page,
+  type SearchRequest,
   type ServiceContext,
-} from '../shared';
-import { searchPages, type SearchRequest } from '../shared/searchPages';
+} from '../framework';
 import { getVisibleAccount } from './accountQueries';
 
 /** One currency of a money account. */

@@ -1,12 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { BusinessRuleError, hasPermission, moneyAccountTypeSchema, type MoneyAccount } from '../../domain';
-import {
-  defineQuery,
-  getSubledgerBalances,
-  listMasterRecords,
-  type CurrencyBalance,
-  type ServiceContext,
-} from '../shared';
+import { defineQuery, listMasterRecords, type ServiceContext } from '../framework';
+import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 export interface AccountBalances {
   account: MoneyAccount;

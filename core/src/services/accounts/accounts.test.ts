@@ -14,7 +14,7 @@ import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
 import { postPayment, postReceipt } from '../debts';
-import { PAGE_SIZE } from '../shared';
+import { PAGE_SIZE } from '../framework';
 import { getExpectedCash } from '../shifts';
 import {
   deleteBankAccount,

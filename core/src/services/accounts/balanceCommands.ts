@@ -10,9 +10,8 @@ import {
   noteField,
   positiveDecimalField,
 } from '../../domain';
-import { definePostingCommand, postDocument, requireConfirmation, resolveMoneyAccount } from '../shared';
-import { hasOpenedShift } from '../shifts/shiftRecords';
-import { findLastKeyedDocument } from './keyedDocuments';
+import { findLastKeyedDocument } from '../documents';
+import { definePostingCommand, postDocument, requireConfirmation } from '../framework';
 import {
   buildMovement,
   confirmFunds,
@@ -20,7 +19,9 @@ import {
   getValueOnDate,
   OWNER_BOX,
   parseCurrencyAmount,
-} from './moneyMovements';
+  resolveMoneyAccount,
+} from '../money';
+import { hasOpenedShift } from '../shifts/shiftRecords';
 
 const openingInputSchema = z.object({
   id: idSchema,

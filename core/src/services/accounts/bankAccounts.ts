@@ -1,16 +1,10 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
-import { selectChequeField } from '../debts/chequeInput';
-import {
-  defineCommand,
-  findMasterRecord,
-  getMasterRecord,
-  getSubledgerBalances,
-  listMasterRecords,
-  resolveMoneyAccount,
-  saveMasterRecord,
-} from '../shared';
+import { selectChequeField } from '../debts';
+import { defineCommand, findMasterRecord, getMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
+import { getSubledgerBalances } from '../ledger';
+import { resolveMoneyAccount } from '../money';
 
 /** Repeating the command returns the account unchanged. */
 export const createBankAccount = defineCommand({

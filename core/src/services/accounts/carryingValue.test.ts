@@ -5,7 +5,7 @@ import { addBankAccount, addPurchase, addSale, addVoid, readAccountTotals, runAp
 import { createTestSession } from '../../../test/testShop';
 import { clearCheque } from '../cheques';
 import { postUnlinkedSaleReturn } from '../invoices';
-import { createId } from '../shared';
+import { createId } from '../framework';
 
 /** A register and a bank account that each hold 100 USD at 1,500, while the rate is 1,450. */
 async function createShop() {

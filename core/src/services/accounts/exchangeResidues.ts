@@ -3,10 +3,9 @@ import { z } from 'zod';
 import type { Db } from '../../database';
 import { getToday, isPartyAccount, type IsoDate, type LedgerAccount } from '../../domain';
 import { shopAccountSchema } from '../../domain/accounts';
-import { buildCreditAllocation } from '../debts/creditAllocation';
-import { getFirstOpenDate } from '../expenses/entryFields';
-import { defineCommand, getMasterRecord, writeDocument, type CommandContext } from '../shared';
-import { buildNextSeriesKey, findLastKeyedDocument } from './keyedDocuments';
+import { buildCreditAllocation } from '../debts';
+import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
+import { defineCommand, getFirstOpenDate, getMasterRecord, writeDocument, type CommandContext } from '../framework';
 
 /** The base value of a party's or a money account's foreign balance whose amount is zero. */
 interface Residue {

@@ -14,17 +14,18 @@ import {
   type MoneyAccount,
 } from '../../domain';
 import { shopAccountSchema } from '../../domain/accounts';
-import { buildEntryFields, getFirstOpenDate } from '../expenses/entryFields';
+import { buildNextSeriesKey } from '../documents';
+import { buildEntryFields } from '../expenses';
 import {
   definePostingCommand,
+  getFirstOpenDate,
   getMasterRecord,
   postDocument,
   removeLocalValue,
   requireConfirmation,
-  resolveMoneyAccount,
   type CommandContext,
-} from '../shared';
-import { buildNextSeriesKey } from './keyedDocuments';
+} from '../framework';
+import { resolveMoneyAccount } from '../money';
 import { bookKeySchema, getDraftId, listSelectedEntries, type SelectedEntry } from './reconciliationDraft';
 import { getReconciliationKeyPrefix, loadReconciliationStart } from './reconciliationQueries';
 

@@ -21,10 +21,9 @@ import {
   getVisibleDocument,
   postDocument,
   requireConfirmation,
-  resolveMoneyAccount,
   type CommandContext,
-} from '../shared';
-import { buildMovement, confirmFunds, getValueOnDate, parseCurrencyAmount } from './moneyMovements';
+} from '../framework';
+import { buildMovement, confirmFunds, getValueOnDate, parseCurrencyAmount, resolveMoneyAccount } from '../money';
 
 const transferInputSchema = z.object({
   id: idSchema,

@@ -10,7 +10,7 @@ import {
   getVisibleDocument,
   saveLocalValue,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import type { BookKey } from './accountBook';
 
 /** Keeps a reconciliation, which embeds its entries, well below the size of one sync request. */

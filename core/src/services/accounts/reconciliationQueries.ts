@@ -2,19 +2,20 @@ import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf, IsoDate } from '../../domain';
+import { findLastKeyedDocument } from '../documents';
 import {
   buildCursorFilter,
   buildPage,
   defineQuery,
   PAGE_SIZE,
+  searchPages,
   type Page,
   type PageRequest,
+  type SearchRequest,
   type ServiceContext,
-} from '../shared';
-import { searchPages, type SearchRequest } from '../shared/searchPages';
+} from '../framework';
+import { getAccountBalance } from '../money';
 import { buildEntryJoin, getEntrySearchText, type AccountEntry, type BookKey } from './accountBook';
-import { findLastKeyedDocument } from './keyedDocuments';
-import { getAccountBalance } from './moneyMovements';
 import { listSelectedEntries, loadDraft, type StatementText } from './reconciliationDraft';
 
 export interface ReconciliationStart {

@@ -12,6 +12,7 @@ import {
 } from '../../domain';
 import { calculateRevaluationGain, REVALUED_ACCOUNTS, type RevaluationLine } from '../../domain/accounts';
 import { exchangeRateField } from '../../domain/currencies';
+import { findLastKeyedDocument } from '../documents';
 import {
   definePostingCommand,
   defineQuery,
@@ -19,8 +20,7 @@ import {
   getMasterRecord,
   parseInput,
   postDocument,
-} from '../shared';
-import { findLastKeyedDocument } from './keyedDocuments';
+} from '../framework';
 
 export const revaluationTermsSchema = z.object({
   currency: currencyCodeSchema,

@@ -15,9 +15,9 @@ import {
   type IsoDate,
 } from '../../domain';
 import { calculateSettledVat, type VatAmounts } from '../../domain/accounts';
-import { definePostingCommand, defineQuery, getBaseCurrency, postDocument, resolveMoneyAccount } from '../shared';
-import { buildNextSeriesKey, findLastKeyedDocument } from './keyedDocuments';
-import { buildMovement } from './moneyMovements';
+import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
+import { definePostingCommand, defineQuery, getBaseCurrency, postDocument } from '../framework';
+import { buildMovement, resolveMoneyAccount } from '../money';
 
 const OPENING_KEY = 'openingVat';
 const SETTLEMENT_KEY_PREFIX = 'vatSettlement:';

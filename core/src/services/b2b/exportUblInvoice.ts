@@ -9,7 +9,7 @@ import {
   getShopSettings,
   getVisibleDocument,
   loadMasterRecords,
-} from '../shared';
+} from '../framework';
 
 /** Returns a sale or a sale return as a UBL file. */
 export const exportUblInvoice = defineQuery({

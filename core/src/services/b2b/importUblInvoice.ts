@@ -10,7 +10,7 @@ import { supplierInvoiceSchema, type SupplierInvoice } from '../../domain/invoic
 import { convertUblInvoice } from '../../formats/ubl';
 import { buildReview, findSupplier, listStoredReviews, writeReview } from '../invoiceReading';
 import { requireActivation } from '../licensing';
-import { defineCommand, findMasterRecord, parseInput, requireConfirmation, requirePermission } from '../shared';
+import { defineCommand, findMasterRecord, parseInput, requireConfirmation, requirePermission } from '../framework';
 
 /** Suppliers' numbers can coincide, so the supplier or the total must match too. */
 async function findPostedNumber(db: Db, invoice: SupplierInvoice, currency: Currency): Promise<string | null> {

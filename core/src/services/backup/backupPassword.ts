@@ -9,7 +9,7 @@ import {
   writeAuditEvent,
   type Session,
   type Shop,
-} from '../shared';
+} from '../framework';
 import { enforceAttemptLimit, findOwnerSession, findReadableEntry, pinField, savePin, verifyPin } from '../startup';
 import { newPinSchema } from '../users';
 import { backupPasswordField, newBackupPasswordField } from './passwordFields';

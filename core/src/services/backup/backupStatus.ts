@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ProgressListener } from '../../database';
-import { defineCommand, findLocalValue, getShopSettings, saveLocalValue, type Session } from '../shared';
+import { defineCommand, findLocalValue, getShopSettings, saveLocalValue, type Session } from '../framework';
 import { findBackupPassword, getBackupPassword, requireBackupPermission } from './backupPassword';
 import { createLocalBackup, listLocalBackups, type LocalBackup } from './localBackups';
 

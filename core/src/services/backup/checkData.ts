@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { rebuildProjections, verifyLedger, type LedgerInvariant, type ProgressListener } from '../../database';
 import { scaleProgress } from '../../platform';
-import type { Session } from '../shared';
+import type { Session } from '../framework';
 import { requireBackupPermission } from './backupPassword';
 
 /** Returns the invariants that do not hold. */

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { createQueryBuilder, type Db, type ProgressListener } from '../../database';
 import { SCHEMA_VERSION, type DateRange } from '../../domain';
-import { findOpenShift, getShopSettings, parseInput, type Shop } from '../shared';
+import { findOpenShift, getShopSettings, parseInput, type Shop } from '../framework';
 import { getDatabaseKey } from '../startup';
 import {
   BACKUP_FORMAT_VERSION,

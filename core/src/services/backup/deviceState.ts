@@ -2,7 +2,6 @@ import { mergeWith } from 'es-toolkit';
 import { z } from 'zod';
 import { HLC_MARK_NAME, type Db } from '../../database';
 import type { Device, MoneyAccount, Warehouse } from '../../domain';
-import { loadPrinterSettings, savePrinterSettings, type PrinterSettings } from '../printing/printerSettings';
 import {
   findLocalValue,
   findMasterRecord,
@@ -14,7 +13,8 @@ import {
   type NumberFloors,
   type Shop,
   type WriteContext,
-} from '../shared';
+} from '../framework';
+import { loadPrinterSettings, savePrinterSettings, type PrinterSettings } from '../printing';
 import { findBackupPassword } from './backupPassword';
 
 const REPLACED_DATABASES_ID = 'replacedDatabases';

@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import type { ProgressListener } from '../../database';
 import { getLocalDateTime, getToday } from '../../domain';
 import type { CorePlatform } from '../../platform';
-import { getShopSettings, type Shop } from '../shared';
+import { getShopSettings, type Shop } from '../framework';
 import { BACKUP_EXTENSION } from './backupFormat';
 import { createBackup, PARTIAL_FILE_SUFFIX } from './createBackup';
 import { selectExpiredBackups, type DatedBackup } from './selectExpiredBackups';

@@ -1,6 +1,6 @@
 import type { Database, ProgressListener } from '../../database';
 import { BusinessRuleError } from '../../domain';
-import { listMasterRecords, type Session } from '../shared';
+import { listMasterRecords, type Session } from '../framework';
 import {
   createDatabaseFileName,
   createDatabaseKey,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { openDatabase, rebuildProjections, type Database, type ProgressListener } from '../../database';
 import { BusinessRuleError, SCHEMA_VERSION } from '../../domain';
 import { scaleProgress, type CorePlatform, type SqlConnection } from '../../platform';
-import { createId, parseInput } from '../shared';
+import { createId, parseInput } from '../framework';
 import { createDatabaseKey, findStorageErrorCode, isDecryptionError } from '../startup';
 import {
   BACKUP_FORMAT_VERSION,

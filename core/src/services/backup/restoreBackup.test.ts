@@ -8,7 +8,7 @@ import { createTestCorePlatform, createTestSession, openTestShop, OWNER_PIN } fr
 import { verifyLedger } from '../../database';
 import { openSqliteFile } from '../../node';
 import { getPrinterSettings, updatePrinterSettings } from '../printing';
-import { findOpenShift, getCurrentDevice, runWrite, saveMasterRecords } from '../shared';
+import { findOpenShift, getCurrentDevice, runWrite, saveMasterRecords } from '../framework';
 import { findOwnerSession, getActiveDatabaseFileName, openShop } from '../startup';
 import {
   deleteReplacedDatabase,

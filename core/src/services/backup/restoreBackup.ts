@@ -1,7 +1,7 @@
 import { verifyLedger, type ProgressListener } from '../../database';
 import { BusinessRuleError, getLocalDateTime } from '../../domain';
 import { scaleProgress, type CorePlatform } from '../../platform';
-import { listMasterRecords, runWrite, writeAuditEvent, type Session, type Shop, type WriteContext } from '../shared';
+import { listMasterRecords, runWrite, writeAuditEvent, type Session, type Shop, type WriteContext } from '../framework';
 import {
   createDatabaseFileName,
   deleteDatabaseFile,

@@ -1,4 +1,4 @@
-import { findMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../shared';
+import { findMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../framework';
 import { createRandomDeviceCode, registerDevice } from '../startup';
 import { findDeviceRecords, type DeviceRecords } from './deviceState';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError } from '../../domain';
-import { defineCommand, defineQuery, getShopSettings, runWrite, type Session } from '../shared';
+import { defineCommand, defineQuery, getShopSettings, runWrite, type Session } from '../framework';
 import { deleteDatabaseFile, openShop, setActiveDatabaseFileName } from '../startup';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import {

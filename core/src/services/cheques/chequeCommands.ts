@@ -9,9 +9,10 @@ import {
   type ChequeEventType,
 } from '../../domain/cheques';
 import { moneyDirectionSchema } from '../../domain/debts';
-import { findCarryingValue } from '../accounts/moneyMovements';
 import {
+  checkEventDate,
   chequeInputSchema,
+  loadChequeState,
   partyAmountInputSchema,
   postPartyDocument,
   resolveChequeDetails,
@@ -22,11 +23,10 @@ import {
   getMasterRecord,
   postDocument,
   requireConfirmation,
-  resolveMoneyAccount,
   type Command,
   type CommandContext,
-} from '../shared';
-import { checkEventDate, loadChequeState } from './chequeState';
+} from '../framework';
+import { findCarryingValue, resolveMoneyAccount } from '../money';
 
 const eventInputSchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@ import type { Db } from '../../database';
 import { hasPermission, type DocumentStatus } from '../../domain';
 import { getChequeStatus, toCheque, type ChequeEvent, type ChequeSource } from '../../domain/cheques';
 import { applyDirection, CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
-import { selectChequeField, selectUnbouncedEndorsements } from '../debts';
+import { loadChequeState, selectChequeField, selectUnbouncedEndorsements, type ChequeState } from '../debts';
 import {
   buildCursorFilter,
   buildPage,
@@ -13,8 +13,7 @@ import {
   PAGE_SIZE,
   type Page,
   type PageRequest,
-} from '../shared';
-import { loadChequeState, type ChequeState } from './chequeState';
+} from '../framework';
 
 export const CHEQUE_LISTS = {
   in: ['outstanding', 'endorsed', 'cleared', 'bounced'],

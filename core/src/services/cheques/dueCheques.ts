@@ -5,7 +5,7 @@ import type { Db } from '../../database';
 import { addCalendarDays, dateSchema, getToday, type IsoDate } from '../../domain';
 import { CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
 import { selectChequeField } from '../debts';
-import { defineCommand, defineQuery, findLocalValue, saveLocalValue } from '../shared';
+import { defineCommand, defineQuery, findLocalValue, saveLocalValue } from '../framework';
 
 const LAST_REMINDER_DATE_ID = 'lastChequeReminderDate';
 const DUE_SOON_DAYS = 7;

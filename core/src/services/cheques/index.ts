@@ -1,4 +1,3 @@
 export * from './chequeCommands';
 export * from './chequeQueries';
-export type { ChequeState } from './chequeState';
 export * from './dueCheques';

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { addRecurringExpense } from '../../../test/accountFixtures';
 import { addItem, addParty, addPurchase, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { getDocument } from '../shared';
+import { getDocument } from '../framework';
 import { createCurrency, deleteCurrency, getCurrencyDetail, listRateChanges, updateCurrency } from '.';
 
 const USD = { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } };

@@ -8,7 +8,7 @@ import {
   PAGE_SIZE,
   type Page,
   type PageRequest,
-} from '../shared';
+} from '../framework';
 import { hasStoredAmounts } from './currencyUsage';
 
 export interface CurrencyDetail {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database';
-import { getShopSettings } from '../shared';
+import { getShopSettings } from '../framework';
 
 async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
   const { baseCurrency } = await getShopSettings(db);

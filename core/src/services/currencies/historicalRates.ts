@@ -1,6 +1,6 @@
 import { maxBy, minBy } from 'es-toolkit';
 import { getLocalDateTime, getToday, type Currency, type ExchangeRate, type IsoDate } from '../../domain';
-import { defineQuery, getMasterRecord, listMasterRecords, type ServiceContext } from '../shared';
+import { defineQuery, getMasterRecord, listMasterRecords, type ServiceContext } from '../framework';
 
 /** The rate at the end of `date`, or the earliest known one if the history starts later. A null `date` is today. */
 export async function getRateOnDate(

@@ -22,7 +22,7 @@ import {
   saveMasterRecord,
   writeAuditEvent,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import { hasStoredAmounts, isCurrencyInUse } from './currencyUsage';
 
 const currencyInputSchema = z.object({

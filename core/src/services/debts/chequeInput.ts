@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { allowBlank, dateField, idSchema, nameField, optionalTextField } from '../../domain';
 import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../domain/debts';
 import { selectDocumentRows } from '../documents';
-import { parseInput, requireConfirmation, resolveMoneyAccount, type CommandContext } from '../shared';
+import { parseInput, requireConfirmation, type CommandContext } from '../framework';
+import { resolveMoneyAccount } from '../money';
 
 /** `bankName` is that of a received cheque. An issued one is drawn on `accountId`. */
 export const chequeInputSchema = z.object({

@@ -20,7 +20,7 @@ import {
   postDocument,
   type CommandContext,
   type DocumentFields,
-} from '../shared';
+} from '../framework';
 import { loadOpenItems, type PartyBalanceKey } from './loadOpenItems';
 
 /** Without `account`, the scope covers both party accounts. */

@@ -12,7 +12,7 @@ import {
   type Page,
   type PageRequest,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';

@@ -1,4 +1,5 @@
 export * from './chequeInput';
+export * from './chequeState';
 export * from './creditAllocation';
 export * from './debtAccess';
 export * from './debtQueries';

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import type { IsoDate } from '../../domain';
 import { applyDirection, sumOpenItems, type MoneyDirection, type OpenItem } from '../../domain/debts';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../shared';
+import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../framework';
 
 export interface PartyBalanceKey {
   partyId: string;

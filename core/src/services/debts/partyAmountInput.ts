@@ -16,7 +16,7 @@ import {
 import { exchangeRateField } from '../../domain/currencies';
 import type { PartyAmount } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
-import { getBaseCurrency, getMasterRecord, type ServiceContext } from '../shared';
+import { getBaseCurrency, getMasterRecord, type ServiceContext } from '../framework';
 
 export const partyAmountInputSchema = z.object({
   id: idSchema,

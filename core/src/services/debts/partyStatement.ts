@@ -11,7 +11,7 @@ import {
   type Page,
   type PageRequest,
   type Query,
-} from '../shared';
+} from '../framework';
 import { getStatementAccessRule, VIEW_DEBTS } from './debtAccess';
 
 export interface StatementRequest extends PageRequest {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { allowBlank, dateField, getToday, noteField, type DocumentOf } from '../../domain';
 import { getPartyAccount, moneyDirectionSchema } from '../../domain/debts';
-import { definePostingCommand, type CommandContext } from '../shared';
+import { definePostingCommand, type CommandContext } from '../framework';
 import { postPartyDocument } from './creditAllocation';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 

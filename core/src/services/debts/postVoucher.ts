@@ -16,16 +16,15 @@ import {
   type PartyAmount,
   type Voucher,
 } from '../../domain/debts';
-import { findCarryingValue } from '../accounts/moneyMovements';
 import {
   definePostingCommand,
   getCurrentDevice,
   requireApproval,
   requireConfirmation,
-  resolveMoneyAccount,
   type Command,
   type CommandContext,
-} from '../shared';
+} from '../framework';
+import { findCarryingValue, resolveMoneyAccount } from '../money';
 import { chequeInputSchema, resolveChequeDetails } from './chequeInput';
 import { postPartyDocument } from './creditAllocation';
 import { VOUCHER_PERMISSIONS } from './debtAccess';

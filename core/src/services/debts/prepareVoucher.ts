@@ -14,7 +14,7 @@ import {
 } from '../../domain';
 import { settleDebts, type DebtSettlement, type MoneyDirection, type PartyAmount } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
-import type { ServiceContext } from '../shared';
+import type { ServiceContext } from '../framework';
 import { loadChosenItems, loadOldestItems } from './loadOpenItems';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 

@@ -9,8 +9,9 @@ import {
   type OpenItem,
 } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
+import { defineQuery, requirePermission, type PageRequest, type ServiceContext } from '../framework';
+import { getSubledgerBalances } from '../ledger';
 import { requireBalanceAccess } from '../parties';
-import { defineQuery, getSubledgerBalances, requirePermission, type PageRequest, type ServiceContext } from '../shared';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { loadChosenItems, loadSettleablePage, type SettleableItemFilter } from './loadOpenItems';
 import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';

@@ -1,8 +1,8 @@
 import { BusinessRuleError, getToday, type IsoDate } from '../../domain';
 import { isChequeInHand } from '../../domain/cheques';
 import type { PartyAmount, Voucher } from '../../domain/debts';
-import { checkEventDate, loadChequeState } from '../cheques/chequeState';
-import { requirePermission, type ServiceContext } from '../shared';
+import { checkEventDate, loadChequeState } from './chequeState';
+import { requirePermission, type ServiceContext } from '../framework';
 
 /** The tender of a payment voucher that passes the received cheque `endorsedChequeId` on, for its whole amount. */
 export async function resolveEndorsement(

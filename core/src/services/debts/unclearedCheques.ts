@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
 import { VIEW_PARTIES } from '../parties';
-import { defineQuery, type ServiceContext } from '../shared';
+import { defineQuery, type ServiceContext } from '../framework';
 
 /** The rows of `documents` that endorse a cheque, which is their `referenceId`, unless it has bounced since. */
 export function selectUnbouncedEndorsements(): RawBuilder<unknown> {

@@ -1,7 +1,8 @@
 import type { Db } from '../../database';
 import { PARTY_ACCOUNTS, toMajorUnits } from '../../domain';
 import { applyDirection, VOUCHER_TYPES, type MoneyDirection, type Voucher } from '../../domain/debts';
-import { defineQuery, getMasterRecord, getSubledgerBalances, getVisibleDocument, requirePermission } from '../shared';
+import { defineQuery, getMasterRecord, getVisibleDocument, requirePermission } from '../framework';
+import { getSubledgerBalances } from '../ledger';
 import { toChequeInput } from './chequeInput';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { toPartyAmountInput } from './partyAmountInput';

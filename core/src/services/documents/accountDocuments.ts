@@ -2,7 +2,14 @@ import { uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { ALL_DATES, CHART_OF_ACCOUNTS, negate, type IsoDate, type LedgerAccount } from '../../domain';
-import { buildCursorFilter, buildPage, PAGE_SIZE, requirePermission, type Page, type ServiceContext } from '../shared';
+import {
+  buildCursorFilter,
+  buildPage,
+  PAGE_SIZE,
+  requirePermission,
+  type Page,
+  type ServiceContext,
+} from '../framework';
 import { getAccountPermission } from './documentAccess';
 import { buildDocumentCondition, selectDocumentRows, type DocumentFilter, type DocumentListRow } from './documentRows';
 

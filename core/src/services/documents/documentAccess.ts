@@ -9,7 +9,7 @@ import {
   type Permission,
   type User,
 } from '../../domain';
-import { getVisibleDocument, redactDocumentCosts, type ServiceContext, type StoredDocument } from '../shared';
+import { getVisibleDocument, redactDocumentCosts, type ServiceContext, type StoredDocument } from '../framework';
 
 /** The prices of a purchase are costs. */
 const VIEW_PURCHASES: AccessRule = ['purchases.manage', 'costs.view'];

@@ -1,5 +1,5 @@
 import type { DocumentOf } from '../../domain';
-import { defineQuery, getDocument, type StoredDocument } from '../shared';
+import { defineQuery, getDocument, type StoredDocument } from '../framework';
 import { getReadableDocument } from './documentAccess';
 
 export type VoidDetails = Pick<DocumentOf<'void'>, 'reason' | 'userName' | 'postedAt'>;

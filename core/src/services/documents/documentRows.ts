@@ -9,7 +9,7 @@ import {
   type Page,
   type PageRequest,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { canViewDocumentType } from './documentAccess';
 
 const LIST_COLUMNS = [

@@ -1,4 +1,4 @@
-import { defineQuery, type Page } from '../shared';
+import { defineQuery, type Page } from '../framework';
 import { readAccountPage, type AccountDocumentRow, type AccountSearch } from './accountDocuments';
 import {
   buildDocumentCondition,

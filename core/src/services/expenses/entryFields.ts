@@ -1,15 +1,8 @@
-import type { Db } from '../../database';
-import { addCalendarDays, distributeAmount, type ExchangeRate, type IsoDate, type MoneyAccount } from '../../domain';
+import { distributeAmount, type ExchangeRate, type IsoDate, type MoneyAccount } from '../../domain';
 import { calculateIncludedVat, type ExpenseEntryType } from '../../domain/expenses';
-import { buildMovement, getMarketValue } from '../accounts/moneyMovements';
 import { getRateOnDate } from '../currencies';
-import {
-  getLockedThrough,
-  getMasterRecord,
-  getShopSettings,
-  type DocumentFields,
-  type ServiceContext,
-} from '../shared';
+import { getMasterRecord, getShopSettings, type DocumentFields, type ServiceContext } from '../framework';
+import { buildMovement, getMarketValue } from '../money';
 
 interface EntryTerms {
   account: MoneyAccount;
@@ -56,10 +49,4 @@ export async function buildEntryFields(
     externalNumber,
     note,
   };
-}
-
-/** `date`, or the day after the period lock if that covers it. */
-export async function getFirstOpenDate(db: Db, date: IsoDate): Promise<IsoDate> {
-  const lockedThrough = await getLockedThrough(db);
-  return lockedThrough !== null && date <= lockedThrough ? addCalendarDays(lockedThrough, 1) : date;
 }

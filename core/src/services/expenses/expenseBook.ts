@@ -10,8 +10,15 @@ import {
   type DocumentListRow,
   type DocumentRowQuery,
 } from '../documents';
-import { defineQuery, listMasterRecords, type Page, type PageRequest, type ServiceContext } from '../shared';
-import { searchPages, type SearchRequest } from '../shared/searchPages';
+import {
+  defineQuery,
+  listMasterRecords,
+  searchPages,
+  type Page,
+  type PageRequest,
+  type SearchRequest,
+  type ServiceContext,
+} from '../framework';
 
 export interface ExpenseBookFilter extends PageRequest {
   type: ExpenseEntryType;

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@retail/common/text';
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, idSchema, nameField, type ExpenseCategory } from '../../domain';
-import { defineCommand, defineQuery, getMasterRecord, listMasterRecords, saveMasterRecord } from '../shared';
+import { defineCommand, defineQuery, getMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
 
 export const listExpenseCategories = defineQuery({
   permission: ['expenses.manage', 'accounts.manage'],

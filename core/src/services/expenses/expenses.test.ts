@@ -10,7 +10,7 @@ import { addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { APRIL, readCells } from '../../../test/reportFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
-import { PAGE_SIZE } from '../shared';
+import { PAGE_SIZE } from '../framework';
 import { deleteExpenseCategory, getExpenseCopy, getExpenseTotals, listExpenseEntries, postOtherIncome } from '.';
 
 describe('posting', () => {

@@ -1,3 +1,4 @@
+export * from './entryFields';
 export * from './expenseBook';
 export * from './expenseCategories';
 export { POSTABLE_STATUSES, type RecurringExpenseState } from './occurrences';

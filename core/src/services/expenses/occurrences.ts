@@ -1,17 +1,18 @@
 import type { Db } from '../../database';
 import { getToday, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
 import { findNextOccurrence } from '../../domain/expenses';
-import { findLastKeyedDocument } from '../accounts/keyedDocuments';
+import { findLastKeyedDocument } from '../documents';
 import {
   findOpenShift,
   getCurrentDevice,
+  getFirstOpenDate,
   getMasterRecord,
   postDocument,
-  resolveMoneyAccount,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
-import { buildEntryFields, getFirstOpenDate } from './entryFields';
+} from '../framework';
+import { resolveMoneyAccount } from '../money';
+import { buildEntryFields } from './entryFields';
 
 /**
  * Only a `due` template posts by itself. Cash is never taken from an open shift unattended, because its cashier answers

@@ -13,7 +13,6 @@ import {
 } from '../../domain';
 import { exchangeRateField } from '../../domain/currencies';
 import type { ExpenseEntry, ExpenseEntryType } from '../../domain/expenses';
-import { parseCurrencyAmount } from '../accounts/moneyMovements';
 import {
   definePostingCommand,
   defineQuery,
@@ -21,9 +20,9 @@ import {
   getVisibleDocument,
   listMasterRecords,
   postDocument,
-  resolveMoneyAccount,
   type Command,
-} from '../shared';
+} from '../framework';
+import { parseCurrencyAmount, resolveMoneyAccount } from '../money';
 import { buildEntryFields } from './entryFields';
 
 /** The fields that an expense shares with a recurring template. */

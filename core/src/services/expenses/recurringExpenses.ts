@@ -13,19 +13,18 @@ import {
   recurrencePeriodSchema,
   type IsoDate,
 } from '../../domain';
-import { getMarketValue, parseCurrencyAmount } from '../accounts/moneyMovements';
 import {
   defineCommand,
   defineQuery,
   findMasterRecord,
+  getFirstOpenDate,
   getMasterRecord,
   listMasterRecords,
-  resolveMoneyAccount,
   saveMasterRecord,
   type ServiceContext,
   type Session,
-} from '../shared';
-import { getFirstOpenDate } from './entryFields';
+} from '../framework';
+import { getMarketValue, parseCurrencyAmount, resolveMoneyAccount } from '../money';
 import {
   findLastOccurrenceDate,
   loadRecurrenceState,

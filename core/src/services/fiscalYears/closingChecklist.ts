@@ -3,7 +3,7 @@ import { listRecurringExpenses } from '../expenses';
 import { listInvoiceReviews } from '../invoiceReading';
 import { listPurchaseDrafts } from '../purchases';
 import { listHeldSales } from '../sales';
-import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../shared';
+import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../framework';
 import { findCountProgress } from '../stock';
 import { listUnsyncedDevices } from '../sync';
 

@@ -12,7 +12,7 @@ import {
   type CommandContext,
   type PeriodLock,
   type Session,
-} from '../shared';
+} from '../framework';
 import { loadFiscalYears } from './fiscalYearQueries';
 import { writeYearArchive } from './yearArchives';
 

@@ -1,5 +1,5 @@
 import { BusinessRuleError, type IsoDate } from '../../domain';
-import type { Session } from '../shared';
+import type { Session } from '../framework';
 import { getClosingChecklist, type ClosingChecklist } from './closingChecklist';
 import { getFiscalYearOverview, type FiscalYear } from './fiscalYearQueries';
 import { findYearArchivePath } from './yearArchives';

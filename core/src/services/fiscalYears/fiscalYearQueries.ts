@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { addCalendarDays, getLocalDateTime, getToday, type DateRange, type IsoDate } from '../../domain';
 import { getFiscalYearRange } from '../../domain/periods';
-import { defineQuery, getPeriodLock, getShopSettings, type ServiceContext } from '../shared';
+import { defineQuery, getPeriodLock, getShopSettings, type ServiceContext } from '../framework';
 
 export interface FiscalYear extends DateRange {
   name: string;

@@ -6,7 +6,7 @@ import { addDevice, readCollection } from '../../../test/secondDevice';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { openArchive } from '../backup';
-import { getPeriodLock } from '../shared';
+import { getPeriodLock } from '../framework';
 import {
   closeFiscalYear,
   findYearArchivePath,

@@ -7,7 +7,7 @@ import {
   getBackupPassword,
   requireBackupPermission,
 } from '../backup';
-import type { Session } from '../shared';
+import type { Session } from '../framework';
 
 /** The `hlc` of the last document that moved `closedThrough` up to or past `endDate`. */
 async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { addCalendarDays, getToday, hasPermission, type IsoDate } from '../../domain';
-import { defineQuery, type ServiceContext } from '../shared';
+import { defineQuery, type ServiceContext } from '../framework';
 
 const PREVIOUS_DAY_COUNT = 6;
 

@@ -2,7 +2,7 @@ import type { Db } from '../../database';
 import type { DocumentOf } from '../../domain';
 import type { InvoiceReview } from '../../domain/invoiceReading';
 import { findSupplierDocument } from '../purchases';
-import { defineQuery, findDocument } from '../shared';
+import { defineQuery, findDocument } from '../framework';
 
 /** The parts of a review that decide which purchase its credit note corrects. */
 export interface CreditNoteReference extends Pick<InvoiceReview, 'creditedPurchaseId'> {

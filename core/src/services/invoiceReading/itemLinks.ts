@@ -10,7 +10,7 @@ import {
   type ItemLink,
   type SupplierLine,
 } from '../../domain/invoiceReading';
-import { defineQuery, loadMasterRecords, type WriteContext } from '../shared';
+import { defineQuery, loadMasterRecords, type WriteContext } from '../framework';
 import { loadRememberedValues, saveRememberedValues } from './rememberedValues';
 
 interface SupplierLines extends Pick<InvoiceReview, 'sourceLines'> {

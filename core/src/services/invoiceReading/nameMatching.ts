@@ -4,7 +4,7 @@ import type { Db } from '../../database';
 import type { Item } from '../../domain';
 import { calculateNameSimilarity, listNameTerms } from '../../domain/invoiceReading';
 import { redactItemCost } from '../items';
-import { defineQuery, loadMasterRecords } from '../shared';
+import { defineQuery, loadMasterRecords } from '../framework';
 
 const MAX_TERM_COUNT = 8;
 /** Comparing the start of a word tolerates plurals, abbreviations and misread endings. */

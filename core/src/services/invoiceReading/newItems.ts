@@ -13,7 +13,7 @@ import {
 } from '../../domain/invoiceReading';
 import { buildItemFields, itemInputSchema } from '../items';
 import { loadDraftTerms } from '../purchases';
-import { createId, defineCommand, getShopSettings, parseInput, type CommandContext } from '../shared';
+import { createId, defineCommand, getShopSettings, parseInput, type CommandContext } from '../framework';
 
 // These commands validate items without storing them. The review holds them until its purchase is saved.
 

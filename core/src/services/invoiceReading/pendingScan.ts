@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { BusinessRuleError, idSchema } from '../../domain';
 import { convertScan, scanFileSchema, type ScanFile } from '../../domain/invoiceReading';
 import { callServerWithToken, defineServerCommand, requireActivation } from '../licensing';
-import { createId, defineCommand, defineQuery, getShopSettings, requirePermission, runWrite } from '../shared';
+import { createId, defineCommand, defineQuery, getShopSettings, requirePermission, runWrite } from '../framework';
 import { buildReview } from './reviews';
 import { listPendingFiles, removePendingFiles, writePendingFiles, writeReview } from './reviewStorage';
 import { getScanFilePath, removeUnusedScanFiles, SCAN_MIME_TYPES, writePageImages } from './scanFiles';

@@ -2,7 +2,7 @@ import { NIL, v5 as createUuidV5 } from 'uuid';
 import type { z } from 'zod';
 import { toSqlList, type Db } from '../../database';
 import type { MasterRecordOf } from '../../domain';
-import { saveMasterRecords, type WriteContext } from '../shared';
+import { saveMasterRecords, type WriteContext } from '../framework';
 
 // What a review teaches is synced, one record for each key, so that two devices never overwrite each other's links.
 

@@ -1,7 +1,7 @@
 import { BusinessRuleError, toMajorUnits, type DocumentOf } from '../../domain';
 import { hasReversedLines, type InvoiceReview } from '../../domain/invoiceReading';
 import { confirmRepeatedNumber, purchaseInputSchema, writePurchase, type ParsedPurchaseInput } from '../purchases';
-import { createId, parseInput, type CommandContext } from '../shared';
+import { createId, parseInput, type CommandContext } from '../framework';
 import { loadCreditedPurchase } from './creditedPurchase';
 import { prepareSupplierReturn, writeSupplierReturn, type SupplierReturnInput } from './supplierReturn';
 

@@ -2,7 +2,7 @@ import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { invoiceReviewSchema, scanFileSchema, type InvoiceReview, type ScanFile } from '../../domain/invoiceReading';
-import { findLocalValue, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../shared';
+import { findLocalValue, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
 import { AUTOSAVE_ID_PREFIX } from '../startup';
 
 // A review is saved on every edit, so it has the prefix of the values whose changes refresh no screen.

@@ -21,7 +21,7 @@ import {
   getCurrentDevice,
   getShopSettings,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { loadCreditedPurchase } from './creditedPurchase';
 import { matchItems } from './itemLinks';
 import { findStoredReview, listStoredReviews, removeReview, writeReview } from './reviewStorage';

@@ -17,7 +17,7 @@ import {
   requireConfirmation,
   requirePermission,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import { rememberItemLinks } from './itemLinks';
 import { writeReviewedCreditNote, writeReviewedPurchase } from './reviewDocuments';
 import { removeReview } from './reviewStorage';

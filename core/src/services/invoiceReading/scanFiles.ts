@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 import type { ScanFile } from '../../domain/invoiceReading';
 import type { Files } from '../../platform';
-import { createId, getShopSettings, type WriteContext } from '../shared';
+import { createId, getShopSettings, type WriteContext } from '../framework';
 import { listPendingFiles, listStoredReviews } from './reviewStorage';
 
 export const SCAN_MIME_TYPES: Record<ScanFile['type'], string> = { jpeg: 'image/jpeg', pdf: 'application/pdf' };

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { idSchema, type Party } from '../../domain';
 import type { SupplierInvoice } from '../../domain/invoiceReading';
-import { findMasterRecord, type WriteContext } from '../shared';
+import { findMasterRecord, type WriteContext } from '../framework';
 import { listSimilarNames } from './nameMatching';
 import { loadRememberedValues, saveRememberedValues } from './rememberedValues';
 

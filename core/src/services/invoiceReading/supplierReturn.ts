@@ -17,7 +17,7 @@ import {
   type PreparedReturn,
 } from '../invoices';
 import type { ParsedPurchaseInput, ParsedPurchaseLine } from '../purchases';
-import { parseInput, requireApproval, requireConfirmation, type CommandContext } from '../shared';
+import { parseInput, requireApproval, requireConfirmation, type CommandContext } from '../framework';
 
 /** A credit below this part of the purchase price may be a rebate, for which no goods go back. */
 const MIN_CREDIT_RATIO = 0.9;

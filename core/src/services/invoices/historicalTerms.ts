@@ -1,6 +1,6 @@
 import { getToday, type Currency, type IsoDate } from '../../domain';
 import { getCurrencyOnDate } from '../currencies';
-import { defineQuery, listMasterRecords, type ServiceContext } from '../shared';
+import { defineQuery, listMasterRecords, type ServiceContext } from '../framework';
 import type { InvoiceTerms } from './invoiceTerms';
 
 async function loadCurrenciesOnDate(context: ServiceContext, date: IsoDate | null): Promise<Currency[]> {

@@ -12,4 +12,3 @@ export * from './returnDrafts';
 export * from './returnInput';
 export * from './returnSource';
 export * from './refuseDeletedRecords';
-export * from './voidDocument';

@@ -6,7 +6,7 @@ import {
   selectDocumentRows,
   type DocumentListRow,
 } from '../documents';
-import { defineQuery, type ServiceContext } from '../shared';
+import { defineQuery, type ServiceContext } from '../framework';
 import { getOpenItem, listEffectiveReturns, toOwedAmount } from './invoiceHistory';
 
 /** What happened to an invoice after it was posted. The lists hold only the documents that the user may see. */

@@ -21,7 +21,7 @@ import {
   requireCashierShift,
   type RecordLookup,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import type { invoiceInputSchema, paymentInputSchema } from './invoiceInput';
 
 type TermsInput = Omit<z.output<typeof invoiceInputSchema>, 'discount' | 'payments'>;

@@ -13,7 +13,7 @@ import {
   type DocumentListRow,
   type DocumentRowQuery,
 } from '../documents';
-import { defineQuery, listMasterRecords, type Page, type ServiceContext } from '../shared';
+import { defineQuery, listMasterRecords, type Page, type ServiceContext } from '../framework';
 
 export const VIEW_INVOICES: AccessRule = ['sales.create', 'sales.return', 'purchases.manage', 'documents.viewAll'];
 

@@ -5,9 +5,9 @@ import {
   type InvoicePayment,
   type InvoiceType,
 } from '../../domain';
-import { findCarryingValue } from '../accounts/moneyMovements';
 import { postPartyDocument } from '../debts';
-import type { CommandContext, DocumentFields } from '../shared';
+import type { CommandContext, DocumentFields } from '../framework';
+import { findCarryingValue } from '../money';
 
 /** Posts a sale, a purchase or a return, with the carrying value of each payment. */
 export async function postInvoice<Type extends InvoiceType>(

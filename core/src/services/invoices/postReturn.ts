@@ -8,16 +8,16 @@ import {
   type Invoice,
   type InvoiceReturnType,
 } from '../../domain';
+import { loadBatchesByItem } from '../batches';
 import {
   definePostingCommand,
   defineQuery,
-  loadBatchesByItem,
   parseInput,
   requireApproval,
   requirePermission,
   type Command,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import { resolveAccountId } from './invoiceTerms';
 import { postInvoice } from './postInvoice';
 import { prepareReturn } from './prepareReturn';

@@ -11,7 +11,7 @@ import {
   type InvoiceLine,
   type InvoiceReturnType,
 } from '../../domain';
-import type { ServiceContext } from '../shared';
+import type { ServiceContext } from '../framework';
 import { applyHistoricalRates } from './historicalTerms';
 import { loadInvoiceTerms } from './invoiceTerms';
 import type { PreparedReturn, returnInputSchema } from './returnInput';

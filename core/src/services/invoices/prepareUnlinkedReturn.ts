@@ -19,7 +19,8 @@ import {
   type InvoiceReturnType,
   type ResolvedLine,
 } from '../../domain';
-import { loadBatchesByItem, loadMasterRecords, type ServiceContext } from '../shared';
+import { loadBatchesByItem } from '../batches';
+import { loadMasterRecords, type ServiceContext } from '../framework';
 import { applyHistoricalRates } from './historicalTerms';
 import { loadInvoiceTerms } from './invoiceTerms';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';

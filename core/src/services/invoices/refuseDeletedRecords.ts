@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
-import type { ServiceContext } from '../shared';
-import { getActiveWarehouse } from '../stock/warehouses';
+import type { ServiceContext } from '../framework';
+import { getActiveWarehouse } from '../warehouses';
 import type { paymentInputSchema } from './invoiceInput';
 import type { InvoiceTerms } from './invoiceTerms';
 

@@ -1,10 +1,10 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addItem, addSale, addUser } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId } from '../shared';
+import { voidDocument } from '../corrections';
+import { createId } from '../framework';
 import { postSaleReturn } from './postReturn';
 import { listUnfinishedReturns, restoreReturnInput, saveReturnAutosave } from './returnAutosave';
-import { voidDocument } from './voidDocument';
 
 let session;
 let input;

@@ -8,7 +8,7 @@ import {
   removeLocalValue,
   saveLocalValue,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { AUTOSAVE_ID_PREFIX } from '../startup';
 import { POST_ANY_RETURN, type ReturnInput, type UnlinkedReturnInput } from './returnInput';
 

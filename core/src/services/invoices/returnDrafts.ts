@@ -21,7 +21,7 @@ import {
   type StockedBatch,
 } from '../../domain';
 import { getReadableDocument } from '../documents';
-import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../shared';
+import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../framework';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnTermsInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource } from './returnSource';
 

@@ -10,7 +10,7 @@ import {
   type InvoiceReturnType,
   type Permission,
 } from '../../domain';
-import type { DocumentFields } from '../shared';
+import type { DocumentFields } from '../framework';
 import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, paymentInputSchema } from './invoiceInput';
 import type { InvoiceTerms } from './invoiceTerms';
 

@@ -21,7 +21,7 @@ import {
   loadMasterRecords,
   requirePermission,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { getOpenItem, listEffectiveReturns } from './invoiceHistory';
 import { POST_ANY_RETURN, RETURN_PERMISSIONS } from './returnInput';
 

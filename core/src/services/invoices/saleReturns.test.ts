@@ -15,7 +15,7 @@ import {
 import { addReturn, buildReturnInput, buildUnlinkedReturnInput } from '../../../test/returnFixtures';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { getShopSettings, runWrite, saveMasterRecord } from '../shared';
+import { getShopSettings, runWrite, saveMasterRecord } from '../framework';
 import {
   findInvoicesToReturn,
   getInvoiceActivity,

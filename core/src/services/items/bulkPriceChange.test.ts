@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
 import { addCurrency, addItem } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { runWrite, saveMasterRecords } from '../shared';
+import { runWrite, saveMasterRecords } from '../framework';
 import { applyBulkPriceChange, countRepricedItems, getItems, previewBulkPriceChange, saveItemGroup } from '.';
 
 const CHANGE = { id: 'change', groupId: 'dairy', direction: 'increase', percent: '10' } as const;

@@ -17,7 +17,7 @@ import {
   writeDocument,
   type Page,
   type PageRequest,
-} from '../shared';
+} from '../framework';
 import { checkPriceLimit } from './itemRules';
 
 const CHUNK_SIZE = 200;

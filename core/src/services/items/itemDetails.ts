@@ -11,7 +11,8 @@ import {
   type BatchQuantity,
   type Item,
 } from '../../domain';
-import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord, loadStoppedLots } from '../shared';
+import { loadStoppedLots } from '../batches';
+import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from '../framework';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
 

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, idSchema, nameField, type ItemGroup } from '../../domain';
-import { defineCommand, defineQuery, getMasterRecord, listMasterRecords, saveMasterRecord } from '../shared';
+import { defineCommand, defineQuery, getMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
 
 const itemGroupInputSchema = z.object({ id: idSchema, name: nameField });
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, idSchema } from '../../domain';
-import { defineCommand, getMasterRecord, saveMasterRecord } from '../shared';
+import { defineCommand, getMasterRecord, saveMasterRecord } from '../framework';
 
 /** True once the item has stock moves or, for a service, sales. */
 export async function hasItemHistory(db: Db, itemId: string): Promise<boolean> {

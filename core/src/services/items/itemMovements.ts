@@ -12,7 +12,7 @@ import {
   PAGE_SIZE,
   type Page,
   type PageRequest,
-} from '../shared';
+} from '../framework';
 
 /** Whoever works with stock or its reports can browse items and their movements. */
 export const VIEW_ITEMS: AccessRule = ['items.manage', 'stock.manage', 'purchases.manage', 'reports.view'];

@@ -11,19 +11,19 @@ import {
   type Item,
   type User,
 } from '../../domain';
+import { loadBatchesByItem } from '../batches';
 import {
   buildCursorFilter,
   buildPage,
   buildSearchFilter,
   defineQuery,
   getCurrentDevice,
-  loadBatchesByItem,
   loadMasterRecords,
   PAGE_SIZE,
   type Page,
   type PageRequest,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 
 const BARCODE_SUFFIX = /^\d{4,}$/;
 

@@ -10,7 +10,7 @@ import {
   type CurrencyScale,
   type Item,
 } from '../../domain';
-import { requireConfirmation, type CommandContext } from '../shared';
+import { requireConfirmation, type CommandContext } from '../framework';
 
 /** The path in `ItemInput` of a field of `units[unitIndex]`. */
 function getUnitFieldPath(unitIndex: number, fieldName: string): string {

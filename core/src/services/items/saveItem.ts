@@ -36,7 +36,7 @@ import {
   writeAuditEvent,
   type CommandContext,
   type MasterFields,
-} from '../shared';
+} from '../framework';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost } from './itemQueries';
 import { checkPriceLimit, confirmBaseUnitChange, requireUniqueBarcodes, requireValidUnits } from './itemRules';

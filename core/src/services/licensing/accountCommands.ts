@@ -1,7 +1,7 @@
 import { emailSchema, languageSchema, loginCodeSchema } from '@retail/common/api';
 import { z } from 'zod';
 import { idSchema, type ErrorCode } from '../../domain';
-import { getCurrentDevice, getMasterRecord } from '../shared';
+import { getCurrentDevice, getMasterRecord } from '../framework';
 import { saveAccountState } from './accountState';
 import { registerWithAccount, removeFromAccount, toDeviceRequest } from './pairedDevices';
 import { refreshAccount } from './refreshAccount';

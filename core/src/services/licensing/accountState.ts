@@ -1,7 +1,7 @@
 import { devicesResponseSchema, licenseResponseSchema, type DeviceRequest } from '@retail/common/api';
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { defineQuery, findLocalValue, listMasterRecords, runWrite, saveLocalValue, type Shop } from '../shared';
+import { defineQuery, findLocalValue, listMasterRecords, runWrite, saveLocalValue, type Shop } from '../framework';
 import { toDeviceRequest } from './pairedDevices';
 import { findOwnerToken } from './tokens';
 

@@ -15,7 +15,7 @@ import {
   saveFeatureSetting,
   type ServiceContext,
   type Shop,
-} from '../shared';
+} from '../framework';
 import { findSecureValue, saveSecureValue } from './secureValues';
 
 // The licence has two copies: the synced one reaches paired devices, and the one in secure storage reaches the other

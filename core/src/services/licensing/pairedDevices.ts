@@ -1,7 +1,7 @@
 import type { DeviceRequest, DevicesResponse } from '@retail/common/api';
 import { z } from 'zod';
 import type { Device } from '../../domain';
-import { getFeatureSetting, listMasterRecords, runWrite, saveFeatureSetting, type ServiceContext } from '../shared';
+import { getFeatureSetting, listMasterRecords, runWrite, saveFeatureSetting, type ServiceContext } from '../framework';
 import type { ServerContext } from './serverCommand';
 import { ignoreRefusal } from './serverRequests';
 import { callServerWithToken, findDeviceToken, saveDeviceToken } from './tokens';

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { AccessRule } from '../../domain';
-import { defineQuery, parseInput, type ServiceContext, type Session } from '../shared';
+import { defineQuery, parseInput, type ServiceContext, type Session } from '../framework';
 import type { RequestOptions, Server } from './serverRequests';
 
 export interface ServerCall extends Pick<RequestOptions, 'signal' | 'onUploadProgress'> {

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
-import { getFeatureSetting, runWrite, saveFeatureSetting, type ServiceContext, type Shop } from '../shared';
+import { getFeatureSetting, runWrite, saveFeatureSetting, type ServiceContext, type Shop } from '../framework';
 import { findSecureValue, saveSecureValue } from './secureValues';
 import type { ServerContext } from './serverCommand';
 import { callServer, type RequestOptions } from './serverRequests';

@@ -19,7 +19,7 @@ import {
   type Page,
   type PageRequest,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 
 const VIEW_SUPPLIER_BALANCES: readonly Permission[] = [
   'parties.manage',

@@ -15,14 +15,8 @@ import {
   priceTierSchema,
   type Party,
 } from '../../domain';
-import {
-  defineCommand,
-  getBaseCurrency,
-  getMasterRecord,
-  getSubledgerBalances,
-  saveMasterRecord,
-  type CommandContext,
-} from '../shared';
+import { defineCommand, getBaseCurrency, getMasterRecord, saveMasterRecord, type CommandContext } from '../framework';
+import { getSubledgerBalances } from '../ledger';
 
 const MAX_PAYMENT_TERM_DAYS = 365;
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { PARTY_ACCOUNTS, type DocumentHeader } from '../../domain';
 import type { BalanceChange } from '../../formats/printing';
 import { canViewPartyBalances } from '../parties';
-import { findMasterRecord, type ServiceContext } from '../shared';
+import { findMasterRecord, type ServiceContext } from '../framework';
 
 /**
  * The party's balance around the document, in the order of their statement, so later documents do not change a reprint.

@@ -10,7 +10,7 @@ import {
   getMasterRecord,
   saveFeatureSetting,
   saveMasterRecords,
-} from '../shared';
+} from '../framework';
 import { loadPrinterSettings } from './printerSettings';
 
 const DEVICE_NUMBER_OFFSET = 80_000;

@@ -15,15 +15,9 @@ import {
   type ShopSettings,
 } from '../../domain';
 import { findPrintableBarcode } from '../../formats/printing';
+import { loadBatchesByItem } from '../batches';
 import { getReadableDocument } from '../documents';
-import {
-  defineQuery,
-  getCurrentDevice,
-  getShopSettings,
-  loadBatchesByItem,
-  loadMasterRecords,
-  type ServiceContext,
-} from '../shared';
+import { defineQuery, getCurrentDevice, getShopSettings, loadMasterRecords, type ServiceContext } from '../framework';
 import { loadPrinterSettings } from './printerSettings';
 
 export const MAX_LABEL_COUNT = 999;

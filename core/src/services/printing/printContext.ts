@@ -3,7 +3,7 @@ import { renderPage, type HtmlPage } from '../../formats/html';
 import { createPrintFormat, type PrintFormat, type PrintLetterhead, type PrintLocale } from '../../formats/printing';
 import { createTemporaryFilePath } from '../../platform';
 import { getLetterhead } from '../profiles';
-import { getShopSettings, listMasterRecords, type Session } from '../shared';
+import { getShopSettings, listMasterRecords, type Session } from '../framework';
 import type { Printer } from './printerSettings';
 import type { PrintingAdapters } from './printingAdapters';
 

@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { idSchema } from '../../domain';
-import { defineCommand, defineQuery, findLocalValue, getDocument, saveLocalValue } from '../shared';
+import { defineCommand, defineQuery, findLocalValue, getDocument, saveLocalValue } from '../framework';
 
 // The history is one bounded value, so printing adds no storage to a sale. An `hlc` is unique within its device.
 const HISTORY_ID = 'printHistory';

@@ -17,7 +17,7 @@ import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { postReceipt } from '../debts';
 import { postQuote } from '../sales';
-import { createId } from '../shared';
+import { createId } from '../framework';
 import { recordBlindCount } from '../shifts';
 import { loadPrintable } from './printableDocuments';
 import { saveSaudiQrSetting } from './printerSettings';

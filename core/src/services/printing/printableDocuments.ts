@@ -9,7 +9,7 @@ import {
   type PrintableDocument,
 } from '../../formats/printing';
 import { getReadableDocument } from '../documents';
-import { defineQuery, type ServiceContext } from '../shared';
+import { defineQuery, type ServiceContext } from '../framework';
 import { getShift } from '../shifts';
 import { loadBalanceChange } from './balanceChange';
 import { loadPageSetup, type PageSetup, type PrintContext } from './printContext';

@@ -11,7 +11,7 @@ import {
   saveFeatureSetting,
   saveLocalValue,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 
 const PRINTER_SETTINGS_ID = 'printerSettings';
 const SAUDI_QR_SETTING_NAME = 'saudiQr';

@@ -7,7 +7,7 @@ import { createPrintContext, scanPrintout, updateShopSettings } from '../../../t
 import { addDevice } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { saveLetterhead } from '../profiles';
-import { runWrite, saveLocalValue } from '../shared';
+import { runWrite, saveLocalValue } from '../framework';
 import { saveSaudiQrSetting } from './printerSettings';
 import { isReprint, MAX_HISTORY_LENGTH } from './printHistory';
 import { openCashDrawer, printReceipt, printTestPage } from './receiptJobs';

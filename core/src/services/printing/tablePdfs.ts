@@ -3,7 +3,7 @@ import type { Report, ReportRequest } from '../../domain/reports';
 import { buildReportPage, buildStatementPage, buildTablePage, type PrintableTable } from '../../formats/html';
 import { getStatementSummary, listStatementRows, type StatementRequest } from '../debts';
 import { listReportRows, visitPages } from '../reports';
-import { getMasterRecord, type Cursor, type Page } from '../shared';
+import { getMasterRecord, type Cursor, type Page } from '../framework';
 import { createPdf, loadPageSetup, type PrintContext } from './printContext';
 
 // The converter lays out the whole page in memory, and on Android it times out after 30 seconds.

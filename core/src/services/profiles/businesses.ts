@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { requireActivation } from '../licensing';
-import { defineCommand, getShopSettings, type Shop } from '../shared';
+import { defineCommand, getShopSettings, type Shop } from '../framework';
 import {
   createDatabaseFileName,
   findShopSettings,

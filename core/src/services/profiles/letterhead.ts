@@ -5,7 +5,7 @@ import type { Db } from '../../database';
 import { noteField, optionalTextField } from '../../domain';
 import type { Files } from '../../platform';
 import { isActivated, requireActivation } from '../licensing';
-import { defineCommand, defineQuery, getFeatureSetting, parseInput, saveFeatureSetting } from '../shared';
+import { defineCommand, defineQuery, getFeatureSetting, parseInput, saveFeatureSetting } from '../framework';
 
 /** The printable width of a 58 mm receipt. */
 export const LOGO_MAX_SIDE_PIXELS = 384;

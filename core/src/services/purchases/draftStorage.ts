@@ -8,7 +8,7 @@ import {
   saveLocalValue,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { AUTOSAVE_ID_PREFIX } from '../startup';
 
 // Saved drafts belong to the device. The autosave is the one purchase that a user has open.

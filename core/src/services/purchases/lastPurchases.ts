@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { hasPermission, type DocumentOf, type InvoiceLine, type StockedBatch } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
-import { defineQuery } from '../shared';
+import { defineQuery } from '../framework';
 
 const DOCUMENT_BATCH_SIZE = 25;
 

@@ -23,7 +23,7 @@ import {
   listMasterRecords,
   loadMasterRecords,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
 import { loadLastPurchases } from './lastPurchases';
 

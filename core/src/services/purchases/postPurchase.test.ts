@@ -13,7 +13,7 @@ import {
 import { addReturn } from '../../../test/returnFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getItems } from '../items';
-import { createId, runWrite, saveMasterRecord } from '../shared';
+import { createId, runWrite, saveMasterRecord } from '../framework';
 import { findBatchPurchaseId, findLastPurchase, listPerishableItemIds, postPurchase } from '.';
 
 let session;

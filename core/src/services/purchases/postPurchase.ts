@@ -11,7 +11,7 @@ import {
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
 import { postInvoice, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../shared';
+import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../framework';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseTerms } from './purchaseTerms';

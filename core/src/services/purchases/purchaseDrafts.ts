@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, idSchema } from '../../domain';
 import { purchaseDraftSchema, type PurchaseDraft } from '../../domain/purchases';
-import { defineCommand, defineQuery, findMasterRecord } from '../shared';
+import { defineCommand, defineQuery, findMasterRecord } from '../framework';
 import { isPosted, listSavedDrafts, removeDraft, writeSavedDraft, type SavedDraft } from './draftStorage';
 
 export interface ListedPurchaseDraft extends SavedDraft {

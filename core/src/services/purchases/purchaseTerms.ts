@@ -1,5 +1,5 @@
 import { applyHistoricalRates, loadInvoiceTerms, refuseDeletedRecords, type InvoiceTerms } from '../invoices';
-import type { ServiceContext } from '../shared';
+import type { ServiceContext } from '../framework';
 import type { ParsedPurchaseInput } from './purchaseInput';
 
 /** The invoice's terms at the rates of its date, with the purchase's own exchange rate if it has one. */

@@ -2,7 +2,7 @@ import { normalizeDigits } from '@retail/common/text';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf } from '../../domain';
-import { requireConfirmation, type CommandContext } from '../shared';
+import { requireConfirmation, type CommandContext } from '../framework';
 
 type SupplierDocumentType = 'purchase' | 'purchaseReturn';
 

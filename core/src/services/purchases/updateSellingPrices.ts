@@ -9,7 +9,7 @@ import {
   saveMasterRecord,
   type CommandContext,
   type RecordLookup,
-} from '../shared';
+} from '../framework';
 import type { ParsedPurchaseLine } from './purchaseInput';
 
 async function checkSellingPriceLimits(db: Db, item: Item, line: ParsedPurchaseLine, lineIndex: number): Promise<void> {

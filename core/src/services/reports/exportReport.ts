@@ -4,7 +4,7 @@ import type { ReportLanguage, ReportRequest } from '../../domain/reports';
 import { createLedgerWriter } from '../../formats/journal';
 import { createReportWriter, type ByteSink, type ReportFormat } from '../../formats/reports';
 import { requireActivation } from '../licensing';
-import { defineQuery, type Query, type ServiceContext } from '../shared';
+import { defineQuery, type Query, type ServiceContext } from '../framework';
 import { REPORT_DEFINITIONS } from './definitions';
 import { getEntryTypeName } from './definitions/entryDocument';
 import { loadJournalLines } from './definitions/journal';

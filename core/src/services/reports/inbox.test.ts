@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
 import { z } from 'zod';
 import { createTestSession } from '../../../test/testShop';
-import { getMasterRecord, listLocalValues, runWrite, saveLocalValue } from '../shared';
+import { getMasterRecord, listLocalValues, runWrite, saveLocalValue } from '../framework';
 import { addToInbox, deleteSavedReport, getSavedReport, listInbox, markReportsRead } from './inbox';
 
 const TOTAL_ROW = { id: 'total', emphasis: 'total', cells: { stockValue: 900 } };

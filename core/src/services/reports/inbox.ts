@@ -18,7 +18,7 @@ import {
   saveLocalValue,
   type ServiceContext,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
 
 // An entry is stored apart from its report, so listing the inbox reads no report. The report holds its total rows, and

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate, ShopSettings } from '../../domain';
 import type { ColumnKey, Report, ReportRow, ReportSelection } from '../../domain/reports';
 import type { ReportLabels } from '../../formats/reports';
-import type { Page, PageRequest, ServiceContext } from '../shared';
+import type { Page, PageRequest, ServiceContext } from '../framework';
 
 export interface ReportContext extends ServiceContext, ReportSelection {
   today: IsoDate;

@@ -10,7 +10,14 @@ import {
   type ReportRow,
 } from '../../domain/reports';
 import { REPORT_LABELS } from '../../formats/reports';
-import { defineQuery, getShopSettings, listMasterRecords, parseInput, type Page, type ServiceContext } from '../shared';
+import {
+  defineQuery,
+  getShopSettings,
+  listMasterRecords,
+  parseInput,
+  type Page,
+  type ServiceContext,
+} from '../framework';
 import { addComparison } from './addComparison';
 import { REPORT_DEFINITIONS } from './definitions';
 import { redactReportCosts, requireReportAccess } from './reportAccess';

@@ -8,7 +8,7 @@ import {
   type DrillDownTarget,
   type ReportRow,
 } from '../../domain/reports';
-import type { Cursor, Page } from '../shared';
+import type { Cursor, Page } from '../framework';
 import type { ReportContext } from './reportDefinition';
 
 export function buildDateFilter({ from, to }: DateRange, column = 'businessDate'): RawBuilder<boolean> {

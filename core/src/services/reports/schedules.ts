@@ -19,7 +19,7 @@ import {
   runWrite,
   saveLocalValue,
   type Shop,
-} from '../shared';
+} from '../framework';
 import { addToInbox } from './inbox';
 import { requireReportAccess } from './reportAccess';
 import { loadReport } from './reportQueries';

@@ -3,7 +3,7 @@ import { CHART_OF_ACCOUNTS, LEDGER_ACCOUNTS, negate, type AccountCategory, type 
 import { getPreviousPeriod } from '../../domain/periods';
 import { calculatePercentTenths, getComparedPeriod, type ReportHeadline } from '../../domain/reports';
 import { formatChartLabel, formatPreviousPeriod } from '../../formats/reports';
-import { getAccountTotals, type AccountTotals } from '../shared';
+import { getAccountTotals, type AccountTotals } from '../ledger';
 import type { ReportContext, ReportSummary, Trend } from './reportDefinition';
 
 const CHART_PERIOD_COUNT = 6;

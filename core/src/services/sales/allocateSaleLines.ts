@@ -1,7 +1,8 @@
 import { groupBy } from 'es-toolkit';
 import { BusinessRuleError, type BatchQuantity, type IsoDate } from '../../domain';
 import { allocateItemLines } from '../../domain/sales';
-import { loadBatchesByItem, loadStoppedLots, type CommandContext } from '../shared';
+import { loadBatchesByItem, loadStoppedLots } from '../batches';
+import type { CommandContext } from '../framework';
 import type { SaleLine } from './priceSale';
 import { requireLineApproval } from './saleApprovals';
 

@@ -7,7 +7,7 @@ import {
   getMasterRecord,
   getVisibleDocument,
   requireCashierShift,
-} from '../shared';
+} from '../framework';
 import { isSaleHeld } from './heldSales';
 import { loadCart } from './loadCart';
 import { findConversionRefusal, restateForShop } from './quotes';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { addParty, addUser } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId } from '../shared';
+import { createId } from '../framework';
 import { createCustomer } from './createCustomer';
 
 it('creates a retail customer in the base currency', async () => {

@@ -1,6 +1,6 @@
 import { hasPermission } from '../../domain';
 import { partyInputSchema, writeParty } from '../parties';
-import { defineCommand, findMasterRecord, requireApproval } from '../shared';
+import { defineCommand, findMasterRecord, requireApproval } from '../framework';
 
 /**
  * Adds a customer during a sale. A user without `parties.manage` needs approval, because a cash sale could be hidden as

@@ -11,7 +11,7 @@ import {
   listLocalValues,
   removeLocalValue,
   saveLocalValue,
-} from '../shared';
+} from '../framework';
 import { loadCart } from './loadCart';
 
 const HELD_SALE_ID_PREFIX = 'heldSale:';

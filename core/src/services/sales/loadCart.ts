@@ -1,6 +1,6 @@
 import { fromStoredCart, type Cart, type StoredCart } from '../../domain/sales';
 import { redactItemCost } from '../items';
-import { loadMasterRecords, type ServiceContext } from '../shared';
+import { loadMasterRecords, type ServiceContext } from '../framework';
 
 export async function loadCart({ db, user }: ServiceContext, stored: StoredCart): Promise<Cart> {
   const itemIds = stored.lines.map((line) => line.itemId);

@@ -14,7 +14,7 @@ import {
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { IDENTITY_RATE } from '../../domain';
-import { getShopSettings, runWrite, saveMasterRecord } from '../shared';
+import { getShopSettings, runWrite, saveMasterRecord } from '../framework';
 import { postSale } from './postSale';
 
 let session;

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
 import { postInvoice, refuseDeletedRecords, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand } from '../shared';
+import { definePostingCommand } from '../framework';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
 import { getConvertibleQuote } from './quotes';

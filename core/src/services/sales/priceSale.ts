@@ -16,7 +16,7 @@ import {
 } from '../../domain';
 import { applyOriginalRate } from '../../domain/sales';
 import { applyHistoricalRates, loadInvoiceTerms, type InvoiceTerms } from '../invoices';
-import { getDocument, loadMasterRecords, type ServiceContext } from '../shared';
+import { getDocument, loadMasterRecords, type ServiceContext } from '../framework';
 import type { quoteInputSchema } from './saleInput';
 
 export interface SaleLine extends ResolvedLine {

@@ -4,7 +4,7 @@ import { addItem, addSale, addUser, addVoid, readBatches } from '../../../test/f
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { saveShopSettings } from '../settings';
-import { createId, getShopSettings } from '../shared';
+import { createId, getShopSettings } from '../framework';
 import { getCartFromDocument } from './cartQueries';
 import { postSale } from './postSale';
 import { postQuote } from './quotes';

@@ -1,7 +1,7 @@
 import type { Db } from '../../database';
 import { BusinessRuleError, type DocumentOf, type Invoice } from '../../domain';
 import { restatePrices } from '../../domain/sales';
-import { definePostingCommand, getDocument, getMasterRecord, getShopSettings, postDocument } from '../shared';
+import { definePostingCommand, getDocument, getMasterRecord, getShopSettings, postDocument } from '../framework';
 import { priceSale } from './priceSale';
 import { requirePricingApproval } from './saleApprovals';
 import { quoteInputSchema } from './saleInput';

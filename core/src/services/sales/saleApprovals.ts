@@ -11,8 +11,9 @@ import {
 } from '../../domain';
 import { exceedsDiscountLimit, isDiscountQuoted, isWeightRounding } from '../../domain/sales';
 import { sumUnclearedCheques } from '../debts';
+import { requireApproval, type CommandContext } from '../framework';
 import type { InvoiceTerms } from '../invoices';
-import { getSubledgerBalances, requireApproval, type CommandContext } from '../shared';
+import { getSubledgerBalances } from '../ledger';
 import type { PricedSale, SaleLine } from './priceSale';
 
 /** Needs one approval that names the items of `lines`, unless there are none. */

@@ -15,8 +15,9 @@ import {
   type Item,
 } from '../../domain';
 import { parseGs1Barcode, parseScaleLabel } from '../../formats/barcodes';
+import { loadStoppedLots } from '../batches';
+import { defineQuery, getBaseCurrency, getMasterRecord, type ServiceContext } from '../framework';
 import { loadBarcodeMatches } from '../items';
-import { defineQuery, getBaseCurrency, getMasterRecord, loadStoppedLots, type ServiceContext } from '../shared';
 import { loadScaleLabelLayout } from './scaleLabelLayout';
 
 export interface ItemSelection {

@@ -1,6 +1,6 @@
 import type { Db } from '../../database';
 import { scaleLabelLayoutSchema, type ScaleLabelLayout } from '../../formats/barcodes';
-import { defineCommand, defineQuery, getFeatureSetting, saveFeatureSetting } from '../shared';
+import { defineCommand, defineQuery, getFeatureSetting, saveFeatureSetting } from '../framework';
 
 const SETTING_NAME = 'scaleLabelLayout';
 

@@ -1,7 +1,7 @@
 import { normalizeDigits } from '@retail/common/text';
 import { z } from 'zod';
 import { decimalField, nameField, optionalTextField, percentageField } from '../../domain';
-import { defineCommand, getShopSettings, saveMasterRecord, writeAuditEvent } from '../shared';
+import { defineCommand, getShopSettings, saveMasterRecord, writeAuditEvent } from '../framework';
 
 const MAX_LOCK_TIMEOUT_MINUTES = 720;
 

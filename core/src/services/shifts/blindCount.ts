@@ -8,7 +8,7 @@ import {
   saveLocalValue,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { buildCashCounts, countInputSchema } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
 

@@ -10,14 +10,8 @@ import {
   parseAmount,
   type CashCount,
 } from '../../domain';
-import {
-  getBaseCurrency,
-  getMasterRecord,
-  getShopSettings,
-  getSubledgerBalances,
-  listMasterRecords,
-  type CurrencyBalance,
-} from '../shared';
+import { getBaseCurrency, getMasterRecord, getShopSettings, listMasterRecords } from '../framework';
+import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 export const countInputSchema = z.object({ currency: currencyCodeSchema, counted: decimalField });
 

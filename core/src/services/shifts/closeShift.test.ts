@@ -3,7 +3,7 @@ import { addCurrency, addItem, addPurchase, addUser, readAccountTotals } from '.
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId, getMasterRecord, runWrite, saveMasterRecord } from '../shared';
+import { createId, getMasterRecord, runWrite, saveMasterRecord } from '../framework';
 import { closeShift } from './closeShift';
 import { listRevokedDeviceCash } from './revokedDeviceCash';
 import { getCashRegisterState, getShift, listRevokedDeviceShifts, listShifts } from './shiftQueries';

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import { idSchema, noteField } from '../../domain';
-import { defineCommand, findDocument, postDocument } from '../shared';
+import { defineCommand, findDocument, postDocument } from '../framework';
 import { shiftCountInputSchema, takeBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { buildCashCounts } from './cashCounts';

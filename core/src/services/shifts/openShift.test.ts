@@ -4,7 +4,7 @@ import { addItem, addPurchase, addUser, readAccountTotals } from '../../../test/
 import { addDevice } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { createId } from '../shared';
+import { createId } from '../framework';
 import { openShift } from './openShift';
 
 /** A shop whose first shift closed with 50,000 in the register. */

@@ -18,7 +18,7 @@ import {
   postDocument,
   requireApproval,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import { buildCashCounts, countInputSchema } from './cashCounts';
 import { hasOpenedShift } from './shiftRecords';
 

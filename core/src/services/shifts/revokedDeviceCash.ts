@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
-import { defineQuery, getSubledgerBalances, listMasterRecords, type CurrencyBalance } from '../shared';
+import { defineQuery, listMasterRecords } from '../framework';
+import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 export interface RevokedDeviceCash extends CurrencyBalance {
   deviceCode: string;

@@ -1,15 +1,9 @@
 import { compact, pick } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { BusinessRuleError, hasPermission, type DocumentOf, type ShiftReport } from '../../domain';
-import {
-  defineQuery,
-  getCurrentDevice,
-  listMasterRecords,
-  type CurrencyBalance,
-  type Page,
-  type ServiceContext,
-} from '../shared';
-import { loadDocumentsByType, type PeriodPageRequest } from '../shared/documentsByType';
+import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
+import { defineQuery, getCurrentDevice, listMasterRecords, type Page, type ServiceContext } from '../framework';
+import type { CurrencyBalance } from '../ledger';
 import { needsBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { getCashBalances } from './cashCounts';

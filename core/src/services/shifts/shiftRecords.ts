@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
-import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../shared';
+import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../framework';
 
 export async function getShiftOpening(db: Db, shiftId: string): Promise<DocumentOf<'shiftOpen'>> {
   return (await getDocument(db, shiftId, ['shiftOpen'])).document;

@@ -12,8 +12,8 @@ import {
   type User,
 } from '../../domain';
 import type { Field, ItemRow } from '../../formats/spreadsheets';
-import { checkPriceLimit } from '../items/itemRules';
-import type { MasterFields } from '../shared';
+import type { MasterFields } from '../framework';
+import { checkPriceLimit } from '../items';
 import {
   checkCell,
   findFirstValue,

@@ -22,7 +22,8 @@ import {
   type Field,
   type TableDestination,
 } from '../../formats/spreadsheets';
-import { getBaseCurrency, listMasterRecords, loadBatchesByItem, type ServiceContext } from '../shared';
+import { loadBatchesByItem } from '../batches';
+import { getBaseCurrency, listMasterRecords, type ServiceContext } from '../framework';
 import { visitRecordPages } from './records';
 
 async function loadAverageCosts(

@@ -11,7 +11,7 @@ import {
 } from '../../formats/spreadsheets';
 import { getStatementAccessRule } from '../debts';
 import { selectOpenItems } from '../debts/loadOpenItems';
-import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../shared';
+import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../framework';
 import { visitRecordPages } from './records';
 
 const FIELDS: Field[] = [

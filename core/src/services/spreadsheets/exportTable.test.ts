@@ -8,7 +8,8 @@ import { PARTY_ACCOUNTS } from '../../domain';
 import { listCellTexts, readSheets, writeTemplate } from '../../formats/spreadsheets';
 import { recognizeHeaders } from '../../formats/spreadsheets/headers';
 import { postOpeningBalance } from '../debts';
-import { createId, getSubledgerBalances, listMasterRecords } from '../shared';
+import { createId, listMasterRecords } from '../framework';
+import { getSubledgerBalances } from '../ledger';
 
 const text = fc.constantFrom('ماء معدني', '=1+1', '-5', 'Tea, "Gold"; 1kg', '007', 'Total', 'Name', 'a  b', '1/2');
 const decimal = fc.constantFrom('0', '1.125', '250', '1500.5', '0.001', '123456789.12345678');

@@ -2,7 +2,7 @@ import type { AccessRule } from '../../domain';
 import type { TableDestination, TableKind } from '../../formats/spreadsheets';
 import { requireActivation } from '../licensing';
 import { VIEW_PARTIES } from '../parties';
-import { defineQuery, requirePermission } from '../shared';
+import { defineQuery, requirePermission } from '../framework';
 import { writeItemTable } from './exportItems';
 import { writePartyTable } from './exportParties';
 

@@ -4,7 +4,7 @@ import { runImport } from '.';
 import { addCurrency, addItem, addSale, addUser, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { createActivatedSession, encodeLines, importFile, previewFile } from '../../../test/spreadsheetFixtures';
 import { createTestSession } from '../../../test/testShop';
-import { listMasterRecords } from '../shared';
+import { listMasterRecords } from '../framework';
 
 const STOCK_FILE = encodeLines('Name,Price,Cost,Quantity', 'Water,500,300,10');
 let session;

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addParty, addUser, readAccountTotals } from '../../../test/fixtures';
 import { createActivatedSession, encodeLines, importFile } from '../../../test/spreadsheetFixtures';
-import { listMasterRecords } from '../shared';
+import { listMasterRecords } from '../framework';
 
 const BALANCE_FILE = encodeLines('الاسم,النوع,مدين,دائن', 'علي,زبون,50000,', 'مذخر النور,مورد,,80000');
 const SUPPLIER_FILE = encodeLines('Supplier,Balance', 'Baghdad Foods,80000');

@@ -8,7 +8,7 @@ import {
   type Party,
 } from '../../domain';
 import type { Field, RecordRow, RowError, RowGroup } from '../../formats/spreadsheets';
-import type { CommandContext, ServiceContext } from '../shared';
+import type { CommandContext, ServiceContext } from '../framework';
 
 export type ImportedKind = 'item' | 'party';
 export type ImportedRecord<Kind extends ImportedKind> = { item: Item; party: Party }[Kind];

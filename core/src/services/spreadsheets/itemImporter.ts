@@ -12,7 +12,7 @@ import {
   type CommandContext,
   type MasterFields,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { buildItemChange, listBarcodeKeys, type ItemChange, type ItemTerms } from './buildItemChange';
 import { findFirstValue, type ImportEntry, type Importer, type PreparedBatch } from './importer';
 import { findUnit } from './mergeItemUnits';

@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { toSqlList } from '../../database';
 import type { RecordRow, RowError, RowGroup, TableContent } from '../../formats/spreadsheets';
 import { visitInSlices } from '../../platform';
-import { createId, type ServiceContext } from '../shared';
+import { createId, type ServiceContext } from '../framework';
 import {
   mapAcceptedRows,
   RowRefusal,

@@ -2,9 +2,9 @@ import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
 import { cloneDeep, uniqBy } from 'es-toolkit';
 import { BASE_UNIT_ID, getBarcodeKey, parseQuantity, type Currency, type Item, type ItemUnit } from '../../domain';
-import type { Field, ItemRow, UnitValues } from '../../formats/spreadsheets';
 import { getUnitKey } from '../../domain/units';
-import { checkPriceLimit } from '../items/itemRules';
+import type { Field, ItemRow, UnitValues } from '../../formats/spreadsheets';
+import { checkPriceLimit } from '../items';
 import { checkCell, RowRefusal } from './importer';
 
 export interface UnitTerms {

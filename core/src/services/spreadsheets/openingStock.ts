@@ -27,7 +27,7 @@ import {
   postDocument,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { checkCell, getRowCurrency, RowRefusal, type ImportNotice } from './importer';
 import { findUnit } from './mergeItemUnits';
 

@@ -19,7 +19,7 @@ import {
   saveMasterRecords,
   type CommandContext,
   type MasterFields,
-} from '../shared';
+} from '../framework';
 import {
   checkCell,
   findFirstValue,

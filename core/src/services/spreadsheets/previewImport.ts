@@ -17,7 +17,7 @@ import {
 } from '../../formats/spreadsheets';
 import { createStageControl, reportProgress, type JobControl } from '../../platform';
 import { requireActivation } from '../licensing';
-import { defineQuery, requirePermission, type ServiceContext } from '../shared';
+import { defineQuery, requirePermission, type ServiceContext } from '../framework';
 import { mapAcceptedRows, type ChangeSummary, type ImportedKind, type ImportEntry, type Importer } from './importer';
 import { itemImporter } from './itemImporter';
 import { matchRecords } from './matchRecords';

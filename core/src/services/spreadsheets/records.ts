@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { cleanText } from '../../formats/spreadsheets';
-import { buildCursorFilter, type Cursor } from '../shared';
+import { buildCursorFilter, type Cursor } from '../framework';
 import type { ImportedKind, ImportedRecord } from './importer';
 
 const RECORD_PAGE_SIZE = 200;

@@ -1,7 +1,7 @@
 import type { Language } from '@retail/common/api';
 import { z } from 'zod';
 import type { RowError } from '../../formats/spreadsheets';
-import { defineCommand, type Approval, type CommandContext, type Session } from '../shared';
+import { defineCommand, type Approval, type CommandContext, type Session } from '../framework';
 import { mapAcceptedRows, type ChangeSummary, type ImportedKind, type ImportEntry, type Importer } from './importer';
 import { itemImporter } from './itemImporter';
 import { partyImporter } from './partyImporter';

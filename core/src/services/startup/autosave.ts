@@ -6,7 +6,7 @@ import {
   removeLocalValue,
   saveLocalValue,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 
 /** An autosave is the unfinished state of one user's form or cart, kept across process death. */
 export const AUTOSAVE_ID_PREFIX = 'autosave:';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
-import { createId } from '../shared';
+import { createId } from '../framework';
 import { hasMarker, removeMarker, writeMarker } from './markerFiles';
 
 export const CATALOG_KEY = 'databaseCatalog';

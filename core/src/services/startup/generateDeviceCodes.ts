@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { z } from 'zod';
-import { findLocalValue, saveLocalValue, type ServiceContext, type WriteContext } from '../shared';
+import { findLocalValue, saveLocalValue, type ServiceContext, type WriteContext } from '../framework';
 
 const ORIGINAL_DATABASE_ID = 'isOriginalDatabase';
 /** Without I and O, which read as digits in an invoice number. */

@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 import { openDatabase, type ProgressListener } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import type { CorePlatform } from '../../platform';
-import { createId, type Shop } from '../shared';
+import { createId, type Shop } from '../framework';
 import { CATALOG_KEY, getActiveDatabaseFileName, getDatabaseKeyName } from './databaseCatalog';
 import { hasMarker, writeMarker } from './markerFiles';
 import { isDatabaseUnreadable } from './storageErrors';

@@ -1,4 +1,4 @@
-import { listMasterRecords, type Session, type Shop } from '../shared';
+import { listMasterRecords, type Session, type Shop } from '../framework';
 
 /** The session for work that no signed-in user starts. Null until the shop has an owner. */
 export async function findOwnerSession(shop: Shop): Promise<Session | null> {

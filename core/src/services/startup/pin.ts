@@ -3,7 +3,7 @@ import { hex } from '@scure/base';
 import { z } from 'zod';
 import { getPinCredentialId, type PinCredential } from '../../domain';
 import type { WebCrypto } from '../../platform';
-import { saveMasterRecord, type WriteContext } from '../shared';
+import { saveMasterRecord, type WriteContext } from '../framework';
 
 export const PIN_LENGTH = { min: 4, max: 6 };
 const PBKDF2_ITERATION_COUNT = 210_000;

@@ -7,7 +7,7 @@ import {
   type User,
   type Warehouse,
 } from '../../domain';
-import { defineQuery, getBaseCurrency, getCurrentDevice, getShopSettings, listMasterRecords } from '../shared';
+import { defineQuery, getBaseCurrency, getCurrentDevice, getShopSettings, listMasterRecords } from '../framework';
 
 /** The small master data that most screens need. */
 export interface SessionState {

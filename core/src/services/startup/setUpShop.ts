@@ -23,7 +23,7 @@ import {
   saveMasterRecord,
   type Shop,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { markOriginalDatabase } from './generateDeviceCodes';
 import { pinField, savePin } from './pin';
 

@@ -12,7 +12,7 @@ import {
   writeAuditEvent,
   type Shop,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { hashPin, pinField } from './pin';
 
 const MAX_FAILURE_COUNT = 5;

@@ -26,7 +26,8 @@ import {
   getMasterRecord,
   loadMasterRecords,
   postDocument,
-} from '../shared';
+} from '../framework';
+import { getActiveWarehouse } from '../warehouses';
 import {
   countDraftSchema,
   createCountDraft,
@@ -42,7 +43,6 @@ import {
 } from './countDraft';
 import { moveLinesToOpenPeriod, reserveCountTime } from './countTime';
 import { buildStockLine, getVoidedDocument, itemBatchesInputSchema, loadWarehouseBatches } from './stockLines';
-import { getActiveWarehouse } from './warehouses';
 
 export const startCount = defineCommand({
   permission: 'stock.manage',

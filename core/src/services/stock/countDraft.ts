@@ -3,8 +3,8 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
-import { findLocalValue, removeLocalValue, saveLocalValue, type CommandContext } from '../shared';
-import { getActiveWarehouse } from './warehouses';
+import { findLocalValue, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
+import { getActiveWarehouse } from '../warehouses';
 
 // A device has at most one unposted count. Each line is its own local record, so saving one does not rewrite the rest.
 

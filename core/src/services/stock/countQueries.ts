@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { applyLaterMoves, sumQuantities, type BatchQuantity } from '../../domain';
-import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../shared';
+import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../framework';
 import { buildCountFilters, findDraftLine, IS_DRAFT_LINE, loadCountDraft, type CountDraft } from './countDraft';
 import { loadLaterMoves } from './countTime';
 import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow } from './itemRows';

@@ -9,7 +9,8 @@ import {
   subtractBatches,
   sumQuantities,
 } from '../../domain';
-import { buildCursorFilter, buildSearchFilter, defineQuery, loadBatchesByItem, PAGE_SIZE, type Page } from '../shared';
+import { loadBatchesByItem } from '../batches';
+import { buildCursorFilter, buildSearchFilter, defineQuery, PAGE_SIZE, type Page } from '../framework';
 import {
   HAS_DRAFT_LINE,
   LINE_CHUNK_SIZE,

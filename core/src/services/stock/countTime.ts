@@ -16,7 +16,7 @@ import {
   saveFeatureSetting,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 
 /** A time after every stored document and before every later one, even if the device clock does not advance. */
 export async function reserveCountTime(context: CommandContext): Promise<MoveTime> {

@@ -13,7 +13,7 @@ import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { addCount, addCountDraft, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession, openTestShop } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
-import { getMasterRecord, runWrite, saveMasterRecords, writeDocument } from '../shared';
+import { getMasterRecord, runWrite, saveMasterRecords, writeDocument } from '../framework';
 import {
   addCountScan,
   discardCount,

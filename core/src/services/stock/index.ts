@@ -12,4 +12,3 @@ export * from './recall';
 export * from './reorderSuggestions';
 export * from './stockAlerts';
 export * from './stockLines';
-export * from './warehouses';

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { buildCursorFilter, buildPage, buildSearchFilter, PAGE_SIZE, type Page, type PageRequest } from '../shared';
+import { buildCursorFilter, buildPage, buildSearchFilter, PAGE_SIZE, type Page, type PageRequest } from '../framework';
 
 export interface StockSearch extends PageRequest {
   searchText?: string;

@@ -10,7 +10,7 @@ import {
   type StockLine,
   type Warehouse,
 } from '../../domain';
-import { defineQuery, getVisibleDocument, listMasterRecords, type ServiceContext } from '../shared';
+import { defineQuery, getVisibleDocument, listMasterRecords, type ServiceContext } from '../framework';
 import { loadBaseUnitNames } from './itemRows';
 
 export interface LineEffect {

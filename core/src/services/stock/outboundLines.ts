@@ -11,7 +11,7 @@ import {
   parseBatchEntries,
   type BatchQuantity,
 } from '../../domain';
-import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../shared';
+import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../framework';
 import { ITEM_COLUMNS, loadBaseUnitNames } from './itemRows';
 import { findOutboundDraft, type OutboundDraft, type OutboundLine, type OutboundType } from './outboundDraft';
 import { buildExpiryFilter, type ExpiringBatch } from './stockAlerts';

@@ -28,7 +28,8 @@ import {
   postDocument,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
+import { getActiveWarehouse } from '../warehouses';
 import { moveLinesToOpenPeriod } from './countTime';
 import {
   buildStockLine,
@@ -38,7 +39,6 @@ import {
   loadWarehouseStock,
   type WarehouseStock,
 } from './stockLines';
-import { getActiveWarehouse } from './warehouses';
 
 const openingStockInputSchema = itemBatchesInputSchema.extend({
   id: idSchema,

@@ -9,17 +9,17 @@ import {
   writeOffReasonSchema,
   type StockLine,
 } from '../../domain';
+import { loadBatchesByItem } from '../batches';
 import {
   definePostingCommand,
   getBaseCurrency,
-  loadBatchesByItem,
   loadMasterRecords,
   postDocument,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
+import { getActiveWarehouse } from '../warehouses';
 import { requireBatchQuantity } from './outboundLines';
 import { buildStockLine } from './stockLines';
-import { getActiveWarehouse } from './warehouses';
 
 const outboundLineSchema = z.object({
   itemId: idSchema,

@@ -11,16 +11,8 @@ import {
   type IsoDate,
   type StockedBatch,
 } from '../../domain';
-import {
-  buildPage,
-  defineCommand,
-  defineQuery,
-  getMasterRecord,
-  loadStoppedLots,
-  PAGE_SIZE,
-  saveLotStop,
-  type Page,
-} from '../shared';
+import { loadStoppedLots, saveLotStop } from '../batches';
+import { buildPage, defineCommand, defineQuery, getMasterRecord, PAGE_SIZE, type Page } from '../framework';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { findLotPeriod, type ItemLot } from './lotPeriod';
 

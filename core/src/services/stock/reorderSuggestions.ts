@@ -22,7 +22,7 @@ import {
   type Page,
   type PageRequest,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { buildItemPage, ITEM_COLUMNS, type ItemQuantityRow } from './itemRows';
 
 export const VIEW_REORDER: AccessRule = ['stock.manage', 'purchases.manage'];

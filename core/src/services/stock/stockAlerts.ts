@@ -12,7 +12,7 @@ import {
   saveMasterRecord,
   type Page,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 
 export const SLOW_MOVING_DAYS = 60;

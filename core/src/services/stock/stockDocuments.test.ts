@@ -1,18 +1,16 @@
 import { describe, expect, it } from 'vitest';
-import { addItem, addPurchase, addSale, addVoid, readAccountTotals, readBatches } from '../../../test/fixtures';
-import { addWarehouse, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
-import { createTestSession } from '../../../test/testShop';
 import {
-  deleteWarehouse,
   getOutboundDefaults,
-  listWarehouses,
   parseOutboundLine,
   postOpeningStock,
   postStockTransfer,
   postWriteOff,
   saveOutboundDraft,
-  setDefaultWarehouse,
 } from '.';
+import { addItem, addPurchase, addSale, addVoid, readAccountTotals, readBatches } from '../../../test/fixtures';
+import { addWarehouse, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
+import { createTestSession } from '../../../test/testShop';
+import { deleteWarehouse, listWarehouses, setDefaultWarehouse } from '../warehouses';
 
 const LOT_A = { lotNumber: 'A', expiryDate: '2027-06-30' };
 

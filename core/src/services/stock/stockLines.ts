@@ -12,8 +12,9 @@ import {
   type StockDocumentType,
   type StockLine,
 } from '../../domain';
+import { loadBatchesByItem } from '../batches';
+import { defineQuery, getMasterRecord, getVisibleDocument, type ServiceContext } from '../framework';
 import { redactItemCost, sortBatchesByExpiry } from '../items';
-import { defineQuery, getMasterRecord, getVisibleDocument, loadBatchesByItem, type ServiceContext } from '../shared';
 
 /** The typed quantities of one item's batches in one warehouse. */
 export const itemBatchesInputSchema = z.object({

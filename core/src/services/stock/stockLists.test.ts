@@ -4,7 +4,7 @@ import { addReturn } from '../../../test/returnFixtures';
 import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { openPurchase } from '../purchases';
-import { runWrite, saveMasterRecords } from '../shared';
+import { runWrite, saveMasterRecords } from '../framework';
 import {
   createReorderDraft,
   getStockAlertCounts,

@@ -1,6 +1,6 @@
 import { rebuildProjections } from '../../database';
 import { BusinessRuleError } from '../../domain';
-import { runWrite, type Shop } from '../shared';
+import { runWrite, type Shop } from '../framework';
 import { createInitialCheckpoints, saveCheckpoints, SYNCED_COLLECTIONS } from './checkpoints';
 import { listDeadLetters, removeDeadLetter } from './deadLetters';
 import { switchSyncRole } from './peers';

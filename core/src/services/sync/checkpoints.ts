@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { findLocalValue, saveLocalValue, type WriteContext } from '../shared';
+import { findLocalValue, saveLocalValue, type WriteContext } from '../framework';
 import { SYNC_ID_PREFIX } from './syncState';
 
 const CHECKPOINTS_ID = `${SYNC_ID_PREFIX}checkpoints`;

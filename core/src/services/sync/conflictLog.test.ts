@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { addUser } from '../../../test/fixtures';
 import { createSyncedShop, editRecord, readRecord } from '../../../test/syncedShop';
 import { joinTestDevice, syncDevices } from '../../../test/syncFixtures';
-import { runWrite, saveFeatureSetting } from '../shared';
+import { runWrite, saveFeatureSetting } from '../framework';
 import { listUserChoices, savePin } from '../startup';
 import { setUserActive } from '../users';
 import { listSyncConflicts, logConflict, resolveSyncConflict } from './conflictLog';

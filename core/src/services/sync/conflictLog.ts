@@ -26,7 +26,7 @@ import {
   type Page,
   type PageRequest,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { listFieldDifferences, VERSION_FIELDS, type FieldDifference } from './recordDifferences';
 
 // The log is master data, so the owner sees it on any device and a backup includes it.

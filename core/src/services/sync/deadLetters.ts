@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../shared';
+import { listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
 import { syncedCollectionSchema } from './checkpoints';
 import { SYNC_ID_PREFIX } from './syncState';
 

@@ -9,7 +9,7 @@ import {
   saveMasterRecord,
   writeAuditEvent,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { countUnsentChanges } from './checkpoints';
 import { listPeers, removeRevokedPeers, switchSyncRole, type Peer } from './peers';
 import { getSyncRole, type SyncRole } from './syncState';

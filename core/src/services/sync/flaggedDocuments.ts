@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { toSqlList, type Db } from '../../database';
 import { getDocumentEffects, idSchema, type IsoDate, type PostedDocument } from '../../domain';
-import { defineCommand, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../shared';
+import { defineCommand, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
 
 // Documents are flagged when they arrive, so that listing the sync exceptions does not scan all documents.
 

@@ -10,7 +10,7 @@ import {
   saveLocalValue,
   type Shop,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { getEpoch, saveSyncRole, SYNC_ID_PREFIX, type SyncRole } from './syncState';
 
 const PEER_ID_PREFIX = `${SYNC_ID_PREFIX}peer:`;

@@ -8,7 +8,7 @@ import {
   type Item,
   type MasterRecord,
 } from '../../domain';
-import { findMasterRecord, getBaseCurrency, getMasterRecord } from '../shared';
+import { findMasterRecord, getBaseCurrency, getMasterRecord } from '../framework';
 
 /** The fields that describe a write, not the record's content. */
 export const VERSION_FIELDS = ['hlc', 'deviceId', 'schemaVersion'] as const;

@@ -4,7 +4,7 @@ import { toSqlList, type Db } from '../../database';
 import { getLineThousandths, type IsoDate } from '../../domain';
 import { getOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices/invoiceHistory';
-import { defineQuery, findDocument, listMasterRecords } from '../shared';
+import { defineQuery, findDocument, listMasterRecords } from '../framework';
 import { countUnreviewedConflicts } from './conflictLog';
 import { listDeadLetters } from './deadLetters';
 import { listFlaggedDocumentIds } from './flaggedDocuments';

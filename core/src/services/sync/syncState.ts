@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { createId, findLocalValue, saveLocalValue, type WriteContext } from '../shared';
+import { createId, findLocalValue, saveLocalValue, type WriteContext } from '../framework';
 
 // Sync keeps its state in `local_data`. A restored database has none, so it is unpaired and gets a new epoch.
 

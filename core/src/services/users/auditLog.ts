@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { hasPermission, type AuditEvent, type DocumentOf, type User } from '../../domain';
-import { defineQuery, listMasterRecords, type Page } from '../shared';
-import { loadDocumentsByType, type PeriodPageRequest } from '../shared/documentsByType';
+import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
+import { defineQuery, listMasterRecords, type Page } from '../framework';
 
 export interface AuditSearch extends PeriodPageRequest {
   event?: AuditEvent;

@@ -9,7 +9,7 @@ import {
   type ServiceContext,
   type Session,
   type WriteContext,
-} from '../shared';
+} from '../framework';
 import { pinField, savePin, verifyPin } from '../startup';
 
 export const newPinSchema = z

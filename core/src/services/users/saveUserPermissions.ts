@@ -1,7 +1,7 @@
 import { difference, intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, GRANTABLE_PERMISSIONS, idSchema, percentageField } from '../../domain';
-import { defineCommand, getMasterRecord, saveMasterRecord, writeAuditEvent } from '../shared';
+import { defineCommand, getMasterRecord, saveMasterRecord, writeAuditEvent } from '../framework';
 
 export const saveUserPermissions = defineCommand({
   permission: 'users.manage',

@@ -10,7 +10,7 @@ import {
   saveMasterRecord,
   writeAuditEvent,
   type CommandContext,
-} from '../shared';
+} from '../framework';
 import { savePin } from '../startup';
 import { newPinSchema } from './pinCommands';
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { ROLES, type User } from '../../domain';
-import { defineQuery, getMasterRecord, listMasterRecords } from '../shared';
+import { defineQuery, getMasterRecord, listMasterRecords } from '../framework';
 
 /** Active users first, then by role. */
 export const listUsers = defineQuery({

@@ -1,6 +1,6 @@
 import { BusinessRuleError } from '../../domain';
 import type { SocketAddress } from '../../platform';
-import { runWrite, type Shop } from '../../services/shared';
+import { runWrite, type Shop } from '../../services/framework';
 import { CONFIRMATION_LIMITS, PAIRING_TIMEOUT_MS } from '../protocol';
 import { createCipher, createRandomBytes } from '../transport/cipher';
 import type { HttpConnection, HttpMessage } from '../transport/HttpConnection';

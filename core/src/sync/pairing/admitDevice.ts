@@ -5,7 +5,7 @@ import {
   requirePermission,
   writeAuditEvent,
   type WriteContext,
-} from '../../services/shared';
+} from '../../services/framework';
 import { registerDevice } from '../../services/startup';
 import { addPeer, requireSyncRole, saveSyncRole } from '../../services/sync';
 import { chooseDeviceCode, reinstateDevice } from './deviceCodes';

@@ -1,6 +1,6 @@
 import type { Db } from '../../database';
 import { BusinessRuleError, type Device } from '../../domain';
-import { getMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../../services/shared';
+import { getMasterRecord, listMasterRecords, saveMasterRecord, type WriteContext } from '../../services/framework';
 import { generateDeviceCodes } from '../../services/startup';
 import { listPeers } from '../../services/sync';
 import type { PairingRequest } from './keyExchange';

@@ -11,7 +11,7 @@ import {
   runWrite,
   type Session,
   type Shop,
-} from '../../services/shared';
+} from '../../services/framework';
 import { deviceCodeField, findShopSettings } from '../../services/startup';
 import { addPeer, getSyncRole, isJoiningRole, switchSyncRole } from '../../services/sync';
 import { CONFIRMATION_LIMITS, PAIRING_PATH } from '../protocol';

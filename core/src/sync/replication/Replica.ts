@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { RxCollection, RxConflictHandler } from 'rxdb/plugins/core';
 import { areConcurrentVersions, createReplicationHandler, type Checkpoint } from '../../database';
 import { BusinessRuleError, type MasterRecord, type PostedDocument } from '../../domain';
-import { getLockedThrough, type Shop, type WriteContext } from '../../services/shared';
+import { getLockedThrough, type Shop, type WriteContext } from '../../services/framework';
 import {
   flagReceivedDocuments,
   getLastSequences,

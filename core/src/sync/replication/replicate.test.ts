@@ -24,7 +24,7 @@ import { openTestShop } from '../../../test/testShop';
 import { COLLECTION_SCHEMA } from '../../database';
 import { createNodePlatform } from '../../node';
 import { createLocalBackup, restoreBackup } from '../../services/backup';
-import { listMasterRecords, runWrite, saveMasterRecords } from '../../services/shared';
+import { listMasterRecords, runWrite, saveMasterRecords } from '../../services/framework';
 import { findOwnerSession } from '../../services/startup';
 import {
   cancelJoin,

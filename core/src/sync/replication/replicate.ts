@@ -1,5 +1,5 @@
 import type { Db } from '../../database';
-import { runWrite, type Shop } from '../../services/shared';
+import { runWrite, type Shop } from '../../services/framework';
 import {
   createInitialCheckpoints,
   getCheckpoints,

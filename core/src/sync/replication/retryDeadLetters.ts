@@ -1,4 +1,4 @@
-import { runWrite, type Shop } from '../../services/shared';
+import { runWrite, type Shop } from '../../services/framework';
 import { listDeadLetters, removeDeadLetter } from '../../services/sync';
 import { Replica, type ReplicaSide } from './Replica';
 import { findValidationFailure } from './validateDocument';

@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { WebCrypto } from '../../platform';
-import type { Shop } from '../../services/shared';
+import type { Shop } from '../../services/framework';
 import { findPeerKey } from '../../services/sync';
 import { getSessionPath, UNAUTHENTICATED_LIMITS } from '../protocol';
 import { createCipher, createRandomBytes, type Cipher } from './cipher';

@@ -1,6 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { copyReconciliationToDraft } from '@retail/core/services/accounts';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';

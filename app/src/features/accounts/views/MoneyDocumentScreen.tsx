@@ -1,6 +1,6 @@
 import type { AccessRule } from '@retail/core/domain';
 import type { CurrencyAmount } from '@retail/core/domain/accounts';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';

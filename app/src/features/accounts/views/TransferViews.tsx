@@ -1,6 +1,6 @@
 import { OWNER_BOX_ID } from '@retail/core/domain';
 import type { CurrencyAmount } from '@retail/core/domain/accounts';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';

@@ -5,7 +5,7 @@ import {
   type BackupFile,
   type BackupManifest,
 } from '@retail/core/services/backup';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';

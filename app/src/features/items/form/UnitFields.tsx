@@ -1,5 +1,5 @@
 import type { ItemInput } from '@retail/core/services/items';
-import { createId } from '@retail/core/services/shared';
+import { createId } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { toStoredCart } from '@retail/core/domain/sales';
-import { runWrite, saveMasterRecords } from '@retail/core/services/shared';
+import { runWrite, saveMasterRecords } from '@retail/core/services/framework';
 import { saveAutosave } from '@retail/core/services/startup';
 import { buildCart } from '@retail/core/test/cartFixtures';
 import { addItem } from '@retail/core/test/fixtures';

@@ -1,5 +1,5 @@
 import type { CartSettings } from '@retail/core/domain/sales';
-import type { Session } from '@retail/core/services/shared';
+import type { Session } from '@retail/core/services/framework';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use, useId, useMemo, useSyncExternalStore } from 'react';
 import { ScreenVisibilityContext } from '../../../hooks/useServiceQuery';

@@ -1,5 +1,5 @@
 import type { Cart } from '@retail/core/domain/sales';
-import { parseInput, type Session } from '@retail/core/services/shared';
+import { parseInput, type Session } from '@retail/core/services/framework';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';

@@ -7,7 +7,7 @@ import {
 } from '@retail/core/domain';
 import type { PrintableTable } from '@retail/core/formats/html';
 import { createTablePdf } from '@retail/core/services/printing';
-import type { StoredDocument } from '@retail/core/services/shared';
+import type { StoredDocument } from '@retail/core/services/framework';
 import type { LineChange, StockDocumentChanges } from '@retail/core/services/stock';
 import { compact, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';

@@ -5,7 +5,7 @@ import {
   saveWarehouse,
   setDefaultWarehouse,
   type WarehouseSummary,
-} from '@retail/core/services/stock';
+} from '@retail/core/services/warehouses';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../../components/Badge';

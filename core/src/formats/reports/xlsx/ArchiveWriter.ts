@@ -1,5 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
-import { concatenateBytes } from '../../printing/concatenateBytes';
+import { concatenateBytes } from '../../printing';
 import { CHUNK_LENGTH, type ByteSink } from '../reportWriter';
 
 /** One call compresses about this much text, which bounds its duration. */

@@ -1,7 +1,7 @@
 import { addCalendarDays, ALL_DATES, negate, type DateRange } from '../../../domain';
 import { getFiscalYearRange } from '../../../domain/periods';
 import { sumColumn, type ReportRow } from '../../../domain/reports';
-import { getAccountTotals } from '../../shared';
+import { getAccountTotals } from '../../ledger';
 import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { buildDocumentsTarget } from '../reportRows';
 import { listAccounts, PROFIT_ACCOUNTS, sumCredits } from '../trends';

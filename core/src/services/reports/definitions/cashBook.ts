@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Tables } from '../../../database';
 import type { ReportRow } from '../../../domain/reports';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Cursor, type Page } from '../../shared';
+import { buildCursorFilter, buildPage, PAGE_SIZE, type Cursor, type Page } from '../../framework';
 import type { ReportContext, ReportDefinition, RowSearch } from '../reportDefinition';
 import { buildDocumentJoin, buildEntryRow, ENTRY_COLUMNS, type EntryDocument } from './entryDocument';
 import { buildBookFilter, findOpeningBalance, listBooks, type MoneyBook } from './moneyBooks';

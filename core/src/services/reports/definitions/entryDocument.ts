@@ -2,7 +2,7 @@ import { normalizeDigits } from '@retail/common/text';
 import { sql, type RawBuilder } from 'kysely';
 import type { DocumentRow } from '../../../database';
 import type { ReportCells, ReportRow } from '../../../domain/reports';
-import { buildVisibilityFilter } from '../../shared';
+import { buildVisibilityFilter } from '../../framework';
 import type { ReportContext } from '../reportDefinition';
 
 /** The document of a journal line. One that the user may not see has no `number` or `title`. */

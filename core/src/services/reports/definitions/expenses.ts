@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { calculatePercentTenths } from '../../../domain/reports';
-import { getAccountTotals } from '../../shared';
+import { getAccountTotals } from '../../ledger';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDateFilter, buildDocumentsTarget, selectRecordName } from '../reportRows';
 

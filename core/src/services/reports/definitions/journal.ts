@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { toSqlList, type Tables } from '../../../database';
 import { CHART_OF_ACCOUNTS } from '../../../domain';
 import type { ReportRow } from '../../../domain/reports';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page } from '../../shared';
+import { buildCursorFilter, buildPage, PAGE_SIZE, type Page } from '../../framework';
 import type { ReportContext, ReportDefinition, RowSearch } from '../reportDefinition';
 import { selectRecordName } from '../reportRows';
 import { listAccounts } from '../trends';

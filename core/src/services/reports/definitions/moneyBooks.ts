@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { DateRange, MoneyAccountType } from '../../../domain';
-import { listMasterRecords } from '../../shared';
+import { listMasterRecords } from '../../framework';
 import type { ReportContext } from '../reportDefinition';
 import { buildDateFilter } from '../reportRows';
 

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { negate, type LedgerAccount } from '../../../domain';
 import type { ReportRow } from '../../../domain/reports';
-import { getAccountTotals } from '../../shared';
+import { getAccountTotals } from '../../ledger';
 import type { ReportDefinition } from '../reportDefinition';
 import { buildDocumentsTarget } from '../reportRows';
 import { buildCreditTrend, PROFIT_ACCOUNTS, sumCredits } from '../trends';

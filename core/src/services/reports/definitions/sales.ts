@@ -9,7 +9,7 @@ import {
   type ReportRow,
 } from '../../../domain/reports';
 import type { ReportLabels } from '../../../formats/reports';
-import { getAccountTotals } from '../../shared';
+import { getAccountTotals } from '../../ledger';
 import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';

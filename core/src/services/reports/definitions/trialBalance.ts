@@ -1,5 +1,5 @@
 import { ALL_DATES, CHART_OF_ACCOUNTS } from '../../../domain';
-import { getAccountTotals } from '../../shared';
+import { getAccountTotals } from '../../ledger';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
 import { SHOP_ACCOUNTS } from '../trends';

@@ -19,12 +19,11 @@ import { getRateOnDate } from '../currencies';
 import {
   getBaseCurrency,
   getMasterRecord,
-  getSubledgerBalances,
   requireConfirmation,
   type CommandContext,
-  type CurrencyBalance,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
+import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 type AccountKey = Pick<MoneyAccount, 'id' | 'type'>;
 

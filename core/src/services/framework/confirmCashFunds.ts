@@ -1,7 +1,7 @@
 import { getDocumentEffects, type JournalLine, type PostedDocument } from '../../domain';
+import { getSubledgerBalances } from '../ledger';
 import { requireConfirmation } from './authorization';
 import type { CommandContext } from './context';
-import { getSubledgerBalances } from './ledgerQueries';
 
 function listCashOutflows(document: PostedDocument): JournalLine[] {
   // A sale gives out only change, and no user is present when a recurring expense posts.

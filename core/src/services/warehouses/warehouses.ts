@@ -10,7 +10,7 @@ import {
   getCurrentDevice,
   listMasterRecords,
   saveMasterRecord,
-} from '../shared';
+} from '../framework';
 
 export interface WarehouseSummary {
   warehouse: Warehouse;

@@ -5,9 +5,9 @@ import { addReturn } from '../../../test/returnFixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { findVoidDetails } from '../documents';
-import { defineCommand, getMasterRecord, writeDocument } from '../shared';
+import { defineCommand, getMasterRecord, writeDocument } from '../framework';
 import { listAuditEvents } from '../users';
-import { voidDocument } from '.';
+import { voidDocument } from './voidDocument';
 
 const lockPeriod = defineCommand({
   permission: 'anyUser',

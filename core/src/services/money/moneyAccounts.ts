@@ -1,8 +1,11 @@
 import { BusinessRuleError, type MoneyAccount, type MoneyAccountType } from '../../domain';
-import { requirePermission } from './authorization';
-import type { ServiceContext } from './context';
-import { findMasterRecord, getCurrentDevice } from './masterData';
-import { requireCashierShift } from './openShift';
+import {
+  findMasterRecord,
+  getCurrentDevice,
+  requireCashierShift,
+  requirePermission,
+  type ServiceContext,
+} from '../framework';
 
 export interface MoneyAccountOptions {
   /** Defaults to this device's cash register and the banks. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf, DocumentType } from '../../domain';
-import { getDocument } from '../shared';
+import { getDocument } from '../framework';
 
 /** Of the documents whose `deduplicationKey` starts with `keyPrefix`, the one whose key sorts last. */
 export async function findLastKeyedDocument<Type extends DocumentType>(

@@ -2,8 +2,7 @@ import { groupBy, mapValues } from 'es-toolkit';
 import { sql } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
 import type { Db } from '../../database';
-import type { WriteContext } from './context';
-import { saveMasterRecord } from './masterData';
+import { saveMasterRecord, type WriteContext } from '../framework';
 
 // Each lot has its own record, so that two offline devices can stop different lots of one item.
 

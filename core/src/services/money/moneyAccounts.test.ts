@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
-import { defineQuery, getCurrentDevice, resolveMoneyAccount } from '.';
 import { addBankAccount, addUser } from '../../../test/fixtures';
 import { addDevice } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
+import { defineQuery, getCurrentDevice } from '../framework';
+import { resolveMoneyAccount } from './moneyAccounts';
 
 const resolveAccount = defineQuery({
   permission: 'anyUser',

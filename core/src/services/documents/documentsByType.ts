@@ -1,7 +1,7 @@
 import type { Expression, SqlBool } from 'kysely';
 import type { Db } from '../../database';
 import { ALL_DATES, type DateRange, type DocumentOf, type DocumentType } from '../../domain';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from './pagination';
+import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../framework';
 
 export interface PeriodPageRequest extends PageRequest {
   range?: DateRange;

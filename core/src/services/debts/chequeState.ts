@@ -11,7 +11,7 @@ import {
   type ChequeStatus,
 } from '../../domain/cheques';
 import type { Voucher } from '../../domain/debts';
-import { getDocument } from '../shared';
+import { getDocument } from '../framework';
 
 export interface ChequeState {
   cheque: Cheque;

@@ -15,7 +15,7 @@ import {
   type DocumentOf,
   type PostedDocument,
 } from '../../domain';
-import { writeOffExchangeResidues } from '../accounts/exchangeResidues';
+import { writeOffExchangeResidues } from '../accounts';
 import { reallocatePartyCredit } from '../debts';
 import {
   auditApprovals,
@@ -31,7 +31,7 @@ import {
   writeAuditEvent,
   type CommandContext,
   type ServiceContext,
-} from '../shared';
+} from '../framework';
 
 const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 

@@ -1,6 +1,14 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database';
-import { BusinessRuleError, countDaysBetween, dateSchema, getToday, type DocumentOf, type IsoDate } from '../../domain';
+import {
+  addCalendarDays,
+  BusinessRuleError,
+  countDaysBetween,
+  dateSchema,
+  getToday,
+  type DocumentOf,
+  type IsoDate,
+} from '../../domain';
 import { requireConfirmation } from './authorization';
 import type { CommandContext } from './context';
 import { findLocalValue, saveLocalValue } from './localData';
@@ -25,6 +33,12 @@ export async function getPeriodLock(db: Db): Promise<PeriodLock> {
 export async function getLockedThrough(db: Db): Promise<IsoDate | null> {
   const { closedThrough, lockDate } = await getPeriodLock(db);
   return (closedThrough ?? '') > (lockDate ?? '') ? closedThrough : lockDate;
+}
+
+/** `date`, or the day after the period lock if that covers it. */
+export async function getFirstOpenDate(db: Db, date: IsoDate): Promise<IsoDate> {
+  const lockedThrough = await getLockedThrough(db);
+  return lockedThrough !== null && date <= lockedThrough ? addCalendarDays(lockedThrough, 1) : date;
 }
 
 export async function requireOpenPeriod(db: Db, date: IsoDate): Promise<void> {

@@ -1,0 +1,2 @@
+export * from './batchQueries';
+export * from './stoppedLots';

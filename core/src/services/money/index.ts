@@ -1,0 +1,2 @@
+export * from './moneyAccounts';
+export * from './moneyMovements';
