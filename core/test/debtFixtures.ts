@@ -60,16 +60,16 @@ export async function addDebtParty<ShopSession extends Session>(session: ShopSes
   const { id: partyId } = await addParty(session, party);
   const { id: itemId } = await addItem(session, { name: `Delivery ${partyId}`, isService: true });
   const { reader } = session.database;
-  const creditTerms = { partyId, payments: [{ method: 'credit' as const }] };
+  const creditFields = { partyId, payments: [{ method: 'credit' as const }] };
   return {
     ...createDebtFixtures(session, partyId),
     session,
     partyId,
     itemId,
     addCreditSale: (unitPrice: string, input = {}) =>
-      addSale(session, [{ itemId, quantity: '1', unitPrice }], { ...creditTerms, ...input }),
+      addSale(session, [{ itemId, quantity: '1', unitPrice }], { ...creditFields, ...input }),
     addCreditPurchase: (unitPrice: string, input = {}) =>
-      addPurchase(session, [{ itemId, quantity: '1', unitPrice }], { ...creditTerms, ...input }),
+      addPurchase(session, [{ itemId, quantity: '1', unitPrice }], { ...creditFields, ...input }),
     readAging: () => loadAging(reader, getToday(session.platform.clock), partyId),
     /** The open amount of each document by its number. A base-currency residue appears as 0. */
     async readOpenAmounts() {

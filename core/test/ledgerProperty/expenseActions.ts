@@ -10,7 +10,7 @@ import {
   indexArbitrary,
 } from './ledgerAction';
 
-const termsArbitraries = {
+const entryArbitraries = {
   accountIndex: indexArbitrary,
   amount: amountArbitrary,
   currency: currencyArbitrary,
@@ -20,7 +20,7 @@ const termsArbitraries = {
 export const expenseActions = [
   defineAction(
     'expenseOrIncome',
-    { ...termsArbitraries, businessDate: businessDateArbitrary, isIncome: fc.boolean() },
+    { ...entryArbitraries, businessDate: businessDateArbitrary, isIncome: fc.boolean() },
     async (scenario, { accountIndex, isIncome, ...input }) =>
       addExpense(
         scenario.session,
@@ -29,7 +29,7 @@ export const expenseActions = [
       ),
   ),
   // Both devices save the same template, so they post the same occurrences.
-  defineAction('recurringExpense', termsArbitraries, async (scenario, { accountIndex, ...input }) => {
+  defineAction('recurringExpense', entryArbitraries, async (scenario, { accountIndex, ...input }) => {
     const accountId = await pickShopAccountId(scenario, accountIndex);
     await postDueRecurringExpenses(scenario.session);
     return addRecurringExpense(scenario.session, {

@@ -42,7 +42,7 @@ function buildLines({ items }: Scenario, { lines }) {
   }));
 }
 
-function buildTerms({ parties, bankAccount }: Scenario, parameters) {
+function buildInvoiceFields({ parties, bankAccount }: Scenario, parameters) {
   return {
     partyId: pickElement(parties, parameters.partyIndex).id,
     currency: parameters.currency,
@@ -61,7 +61,7 @@ function defineReturnAction(sourceType: 'sale' | 'purchase') {
     const quantities = source.lines.map((line) =>
       parameters.quantity === 'whole' ? line.quantity : parameters.quantity,
     );
-    return addReturn(session, source, quantities, { refund: buildTerms(scenario, parameters).payments[0] });
+    return addReturn(session, source, quantities, { refund: buildInvoiceFields(scenario, parameters).payments[0] });
   });
 }
 
@@ -69,20 +69,20 @@ const VOIDABLE_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).
 
 export const invoiceActions = [
   defineAction('sale', invoiceArbitraries, (scenario, parameters) =>
-    addSale(scenario.session, buildLines(scenario, parameters), buildTerms(scenario, parameters)),
+    addSale(scenario.session, buildLines(scenario, parameters), buildInvoiceFields(scenario, parameters)),
   ),
   defineAction('purchase', { ...invoiceArbitraries, freight: fc.constantFrom('0', '17') }, (scenario, parameters) =>
     addPurchase(scenario.session, buildLines(scenario, parameters), {
-      ...buildTerms(scenario, parameters),
+      ...buildInvoiceFields(scenario, parameters),
       freight: parameters.freight,
     }),
   ),
   defineReturnAction('sale'),
   defineReturnAction('purchase'),
   defineAction('unlinkedReturn', { ...invoiceArbitraries, isSale: fc.boolean() }, (scenario, parameters) => {
-    const { payments, ...terms } = buildTerms(scenario, parameters);
+    const { payments, ...fields } = buildInvoiceFields(scenario, parameters);
     const input = buildUnlinkedReturnInput(scenario.session, buildLines(scenario, parameters), {
-      ...terms,
+      ...fields,
       refund: payments[0],
     });
     return runApproved(

@@ -1,5 +1,5 @@
 import type { LicenseResponse } from '@retail/common/api';
-import { hasGraceEnded } from '@retail/core/domain/licensing';
+import { hasGracePeriodEnded } from '@retail/core/domain/licensing';
 import {
   addAccountDevice,
   getLicenseStatus,
@@ -106,7 +106,7 @@ export function AccountScreen({ overview }: { overview: AccountOverview }): Reac
 
   function renderFooter(): ReactElement | undefined {
     if (needsRegistration) return <AddThisPhoneButton />;
-    if (status && hasGraceEnded(status))
+    if (status && hasGracePeriodEnded(status))
       return <Button label={t('payment.check')} onPress={refreshNow} isPending={isRefreshing} />;
     return license && <PaymentButton license={license} />;
   }

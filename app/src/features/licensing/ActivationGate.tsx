@@ -1,4 +1,4 @@
-import { hasGraceEnded, type LicenseStatus } from '@retail/core/domain/licensing';
+import { hasGracePeriodEnded, type LicenseStatus } from '@retail/core/domain/licensing';
 import { getLicenseStatus } from '@retail/core/services/licensing';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ function ActivationInvitation({ status }: { status: LicenseStatus }): ReactEleme
   const { t } = useTranslation('licensing');
   const navigation = useAppNavigation();
   const canActivate = usePermission('license.manage');
-  const needsCheck = hasGraceEnded(status);
+  const needsCheck = hasGracePeriodEnded(status);
   const invitation = t(canActivate ? 'gate.ownerMessage' : 'gate.staffMessage');
   return (
     <EmptyState

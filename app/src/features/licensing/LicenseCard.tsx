@@ -1,5 +1,5 @@
 import { getLocalDateTime } from '@retail/core/domain';
-import { hasGraceEnded, type LicenseStatus } from '@retail/core/domain/licensing';
+import { hasGracePeriodEnded, type LicenseStatus } from '@retail/core/domain/licensing';
 import { getLicenseStatus } from '@retail/core/services/licensing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,7 @@ function StatusDetails({ status }: { status: LicenseStatus }): ReactElement {
           message={t('status.checkSoon', { days: t('dayCount', { count: status.remainingOfflineDays }) })}
         />
       )}
-      {hasGraceEnded(status) && <Banner tone="warning" message={t('status.checkNow')} />}
+      {hasGracePeriodEnded(status) && <Banner tone="warning" message={t('status.checkNow')} />}
       {status.state !== 'active' && (
         <Text variant="label" color="secondaryText">{`${t('gate.ownerMessage')} ${t('status.neverLocked')}`}</Text>
       )}

@@ -63,18 +63,18 @@ function LineForm({
   item,
 }: LineSheetProps & { line: DraftLine; item: Item }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
-  const { draft, terms, dispatch } = editor;
+  const { draft, pricing, dispatch } = editor;
   const form = useSheetForm({ ...line, sellingPrices: listSellingPrices(line, item) }, (values) =>
     dispatch({ type: 'updateLine', lineIndex, line: values }),
   );
   const { control } = form;
   const { data: lastPurchase = null } = useServiceQuery(findLastPurchase, item.id);
   const showsSellingPrices = usePermission('items.manage') || hasNewSellingPrice(line);
-  const showsVatRate = (terms.chargesVat && terms.standardVatRate !== '0') || line.vatRate !== '';
+  const showsVatRate = (pricing.chargesVat && pricing.standardVatRate !== '0') || line.vatRate !== '';
   const unit = item.units.find(({ id }) => id === line.unitId);
 
   function suggestPrice(priceUnit: ItemUnit | undefined): string {
-    return priceUnit ? suggestPurchasePrice(item, priceUnit, lastPurchase, terms) : '';
+    return priceUnit ? suggestPurchasePrice(item, priceUnit, lastPurchase, pricing) : '';
   }
 
   /** A suggested price follows the unit, and a typed one stays. */
@@ -137,7 +137,7 @@ function LineForm({
             name="vatRate"
             label={t('line.vatRate')}
             unit="%"
-            placeholder={getPurchaseVatRate(terms, item.taxClass)}
+            placeholder={getPurchaseVatRate(pricing, item.taxClass)}
           />
         )}
       </CollapsibleFields>

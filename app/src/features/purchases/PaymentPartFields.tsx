@@ -31,9 +31,9 @@ export function PaymentPartFields({ form, editor, payment, index, onRemove }: Pa
   const { currencies, moneyAccounts } = useSessionState();
   const canCreateBankAccount = usePermission(createBankAccount.permission);
   const { control } = form;
-  const { draft, terms, totals } = editor;
+  const { draft, pricing, totals } = editor;
   const isLast = index === draft.payments.length - 1;
-  const currency = getPaymentCurrency(payment, terms).id;
+  const currency = getPaymentCurrency(payment, pricing).id;
   const methods: PaymentMethod[] = isLast ? ['cash', 'bank', 'credit'] : ['cash', 'bank'];
   const bankOptions = moneyAccounts
     .filter(({ type }) => type === 'bank')
@@ -44,7 +44,7 @@ export function PaymentPartFields({ form, editor, payment, index, onRemove }: Pa
       value: id === draft.currency && payment.currency !== id ? '' : id,
       label: getCurrencySymbol(id),
     }));
-  const lastAmount = calculateLastPayment(draft, terms, totals?.total ?? 0);
+  const lastAmount = calculateLastPayment(draft, pricing, totals?.total ?? 0);
 
   return (
     <Card>

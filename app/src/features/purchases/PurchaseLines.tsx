@@ -1,5 +1,5 @@
 import { formatDecimal, parseDateText } from '@retail/core/domain';
-import { hasNewSellingPrice, readDecimal, type DraftLine } from '@retail/core/domain/purchases';
+import { hasNewSellingPrice, parseDecimalOrZero, type DraftLine } from '@retail/core/domain/purchases';
 import { isolateUserText } from '@retail/core/formats/userText';
 import { listPerishableItemIds } from '@retail/core/services/purchases';
 import { compact } from 'es-toolkit';
@@ -15,7 +15,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { ExpiryBadge } from '../items/ExpiryBadge';
 import { findErrorSheet } from './editorState';
-import { TermsChips } from './TermsChips';
+import { PurchaseHeaderChips } from './PurchaseHeaderChips';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface LineRowProps {
@@ -38,7 +38,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   const { t } = useTranslation('purchases');
   const { formatAmount, formatPrice } = useFormat();
   const expiryDate = parseDateText(line.expiryDate);
-  const bonusQuantity = readDecimal(line.bonusQuantity);
+  const bonusQuantity = parseDecimalOrZero(line.bonusQuantity);
   const batchText = compact([
     line.lotNumber && t('line.lot', { lotNumber: line.lotNumber }),
     expiryDate && t('line.expiry', { expiryDate }),
@@ -49,9 +49,9 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
       title={itemName}
       boldTitle
       subtitle={t('line.summary', {
-        quantity: formatDecimal(readDecimal(line.quantity)),
+        quantity: formatDecimal(parseDecimalOrZero(line.quantity)),
         unitName: isolateUserText(unitName),
-        price: formatPrice(readDecimal(line.unitPrice), currency),
+        price: formatPrice(parseDecimalOrZero(line.unitPrice), currency),
       })}
       value={amount === undefined ? undefined : formatAmount(amount, currency)}
       onPress={() => onPress(lineIndex)}
@@ -90,7 +90,7 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
   return (
     <VirtualList
       rows={[...draft.lines.entries()].reverse()}
-      header={<TermsChips editor={editor} />}
+      header={<PurchaseHeaderChips editor={editor} />}
       getKey={([lineIndex]) => String(lineIndex)}
       renderRow={([lineIndex, line]) => (
         <LineRow

@@ -10,8 +10,8 @@ import {
   applySellingPrices,
   calculateLandedCost,
   calculateMarginPercent,
-  readSellingPrices,
-  restatePrice,
+  parseSellingPrices,
+  convertPriceBasis,
   type DraftLine,
 } from '@retail/core/domain/purchases';
 import type { ReactElement } from 'react';
@@ -44,18 +44,18 @@ export function SellingPriceFields({
   const { t } = useTranslation(['purchases', 'common']);
   const { formatPrice } = useFormat();
   const { settings } = useSessionState();
-  const { totals, terms } = editor;
-  const repricedItem = applySellingPrices(item, readSellingPrices(useWatch({ control, name: 'sellingPrices' })));
-  const landedCost = totals && calculateLandedCost(totals, lineIndex, terms.currency);
+  const { totals, pricing } = editor;
+  const repricedItem = applySellingPrices(item, parseSellingPrices(useWatch({ control, name: 'sellingPrices' })));
+  const landedCost = totals && calculateLandedCost(totals, lineIndex, pricing.currency);
   const includedVatRate = settings.pricesIncludeVat ? getVatRate(item.taxClass, settings.vatRate) : '0';
 
   /** The cost in the currency and VAT basis of the unit's selling prices. */
   function findUnitCost(unit: ItemUnit): string | null {
     if (!landedCost || !purchasedUnit) return null;
-    return restatePrice(
+    return convertPriceBasis(
       landedCost,
-      { currency: terms.currency, unitFactor: purchasedUnit.factor, includedVatRate: '0' },
-      { currency: terms.getCurrency(item.priceCurrency), unitFactor: unit.factor, includedVatRate },
+      { currency: pricing.currency, unitFactor: purchasedUnit.factor, includedVatRate: '0' },
+      { currency: pricing.getCurrency(item.priceCurrency), unitFactor: unit.factor, includedVatRate },
     );
   }
 

@@ -19,8 +19,8 @@ export function TotalsSheet({ editor }: { editor: PurchaseEditor }): ReactElemen
   const { formatAmount, formatMoney } = useFormat();
   const form = useDraftFieldsForm(editor);
   const { control } = form;
-  const { terms, totals, totalsError } = editor;
-  const currency = terms.currency.id;
+  const { pricing, totals, totalsError } = editor;
+  const currency = pricing.currency.id;
 
   return (
     <FormSheet title={t('totals.title')} editor={editor} form={form}>
@@ -32,10 +32,10 @@ export function TotalsSheet({ editor }: { editor: PurchaseEditor }): ReactElemen
         hint={t('totals.freightHint')}
         currency={currency}
       />
-      {terms.standardVatRate !== '0' && (
+      {pricing.standardVatRate !== '0' && (
         <Column>
           <SwitchField control={control} name="chargesVat" label={t('totals.chargesVat')} />
-          {terms.chargesVat && (
+          {pricing.chargesVat && (
             <SwitchField control={control} name="pricesIncludeVat" label={t('totals.pricesIncludeVat')} />
           )}
         </Column>
@@ -49,7 +49,7 @@ export function TotalsSheet({ editor }: { editor: PurchaseEditor }): ReactElemen
           )}
           {totals.vat > 0 && (
             <ListRow
-              title={t(terms.pricesIncludeVat ? 'totals.includedVat' : 'common:vat')}
+              title={t(pricing.pricesIncludeVat ? 'totals.includedVat' : 'common:vat')}
               value={formatAmount(totals.vat, currency)}
             />
           )}

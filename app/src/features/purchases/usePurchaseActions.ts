@@ -23,7 +23,7 @@ export function usePurchaseActions(
   postCommand: CommandFunction<PurchaseDraft, unknown>,
   onPosted: () => unknown,
 ): PurchaseActions {
-  const { draft, terms, totalsError, dispatch } = editor;
+  const { draft, pricing, totalsError, dispatch } = editor;
   const session = useSession();
   const { showError } = useDialogs();
   const getErrorMessages = useErrorMessages();
@@ -41,7 +41,7 @@ export function usePurchaseActions(
     const lastPurchase = await findLastPurchase(session, item.id);
     const lastUnit = item.units.find(({ id }) => id === lastPurchase?.unitId);
     const unit = hasDefaultUnit && lastUnit ? lastUnit : getItemUnit(item, unitId);
-    const unitPrice = suggestPurchasePrice(item, unit, lastPurchase, terms);
+    const unitPrice = suggestPurchasePrice(item, unit, lastPurchase, pricing);
     const line = draftLineSchema.parse({
       ...batch,
       itemId: item.id,

@@ -1,8 +1,8 @@
 import { parseDateText, type ExchangeRate, type Item } from '@retail/core/domain';
 import {
-  buildDraftTerms,
+  buildDraftPricing,
   calculateDraftTotals,
-  type DraftTerms,
+  type DraftPricing,
   type DraftTotals,
   type PurchaseDraft,
 } from '@retail/core/domain/purchases';
@@ -22,7 +22,7 @@ import {
 } from './editorState';
 
 export interface PurchaseEditor extends EditorState {
-  terms: DraftTerms;
+  pricing: DraftPricing;
   /** The rate of the draft's currency on its date, which applies unless the draft has its own. */
   defaultRate: ExchangeRate;
   itemById: ReadonlyMap<string, Item>;
@@ -62,8 +62,8 @@ export function useDerivedEditor(
     enabled: date !== null,
   });
   const shop = useMemo(() => ({ ...sessionState, currencies }), [sessionState, currencies]);
-  const terms = useMemo(() => buildDraftTerms(draft, shop), [draft, shop]);
-  const { totals, error } = useMemo(() => calculateDraftTotals(draft, terms, itemById), [draft, terms, itemById]);
+  const pricing = useMemo(() => buildDraftPricing(draft, shop), [draft, shop]);
+  const { totals, error } = useMemo(() => calculateDraftTotals(draft, pricing, itemById), [draft, pricing, itemById]);
 
   const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), [dispatch]);
   const closeSheet = useCallback(() => dispatch({ type: 'openSheet', sheet: null }), [dispatch]);
@@ -72,8 +72,8 @@ export function useDerivedEditor(
   const totalsError = error && getErrorMessages(error)[0];
   return {
     ...state,
-    terms,
-    defaultRate: buildDraftTerms({ ...draft, exchangeRate: null }, shop).currency.exchangeRate,
+    pricing,
+    defaultRate: buildDraftPricing({ ...draft, exchangeRate: null }, shop).currency.exchangeRate,
     itemById,
     isLoading: !items && itemIds.length > 0,
     totals,

@@ -35,7 +35,7 @@ export function isChequeInHand({ direction }: Cheque, status: ChequeStatus): boo
 }
 
 /** Shared by a cheque's clearance, bounce and endorsement, so that only one counts even if two devices disagree. */
-export function getOutcomeKey(chequeId: string): string {
+export function getChequeOutcomeKey(chequeId: string): string {
   return `chequeOutcome:${chequeId}`;
 }
 

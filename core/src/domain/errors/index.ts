@@ -1,2 +1,3 @@
+export * from './catchBusinessRuleError';
 export * from './errorClasses';
 export * from './errorCode';

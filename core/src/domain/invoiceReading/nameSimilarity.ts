@@ -2,14 +2,14 @@ import { normalizeSearchText } from '@retail/common/text';
 import { intersection, range, uniq } from 'es-toolkit';
 
 /** A name's words and numbers, without the Arabic definite article. `5kg` and `5 kg` give the same terms. */
-export function listNameTerms(name: string): string[] {
+export function tokenizeName(name: string): string[] {
   const words = normalizeSearchText(name).match(/\p{L}+|\d+(\.\d+)?/gu) ?? [];
   return uniq(words.map((word) => word.replace(/^ال(?=.{2})/, '')));
 }
 
 function listTrigrams(name: string): string[] {
   return uniq(
-    listNameTerms(name).flatMap((term) => range(term.length).map((index) => ` ${term} `.slice(index, index + 3))),
+    tokenizeName(name).flatMap((term) => range(term.length).map((index) => ` ${term} `.slice(index, index + 3))),
   );
 }
 

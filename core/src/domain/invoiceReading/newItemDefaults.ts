@@ -4,11 +4,11 @@ import { getVatRate } from '../invoices';
 import type { Item, ItemUnit, ShopSettings, TaxClass } from '../masterData';
 import {
   getPurchaseVatRate,
-  readDecimal,
-  readOptionalDecimal,
-  restatePrice,
+  parseDecimalOrZero,
+  parseDecimalOrNull,
+  convertPriceBasis,
   type DraftLine,
-  type DraftTerms,
+  type DraftPricing,
 } from '../purchases';
 import { toMajorUnits } from '../values';
 import { getGoodsKey, type SupplierLine } from './supplierInvoice';
@@ -25,7 +25,7 @@ interface NewItemFields {
 }
 
 function inferTaxClass({ vatRate }: DraftLine): TaxClass {
-  return readOptionalDecimal(vatRate) === '0' ? 'zeroRated' : 'standard';
+  return parseDecimalOrNull(vatRate) === '0' ? 'zeroRated' : 'standard';
 }
 
 /** The line's unit is the item's last: its base unit, or a pack if the invoice tells what it holds. */
@@ -59,16 +59,16 @@ export function mergeItemUnits(item: Item, other: Item): Item {
 export function calculateRetailPrice(
   line: DraftLine & { unitFactor: string },
   markupPercent: string,
-  terms: DraftTerms,
+  pricing: DraftPricing,
   settings: Pick<ShopSettings, 'pricesIncludeVat'>,
 ): string {
-  const { currency, baseCurrency } = terms;
+  const { currency, baseCurrency } = pricing;
   const taxClass = inferTaxClass(line);
-  const purchaseVatRate = getPurchaseVatRate(terms, taxClass, readOptionalDecimal(line.vatRate));
-  const sellingVatRate = getVatRate(taxClass, terms.standardVatRate);
-  const price = restatePrice(
-    readDecimal(line.unitPrice),
-    { currency, unitFactor: line.unitFactor, includedVatRate: terms.pricesIncludeVat ? purchaseVatRate : '0' },
+  const purchaseVatRate = getPurchaseVatRate(pricing, taxClass, parseDecimalOrNull(line.vatRate));
+  const sellingVatRate = getVatRate(taxClass, pricing.standardVatRate);
+  const price = convertPriceBasis(
+    parseDecimalOrZero(line.unitPrice),
+    { currency, unitFactor: line.unitFactor, includedVatRate: pricing.pricesIncludeVat ? purchaseVatRate : '0' },
     { currency: baseCurrency, unitFactor: '1', includedVatRate: settings.pricesIncludeVat ? sellingVatRate : '0' },
   );
   const increment = toMajorUnits(baseCurrency.cashIncrement, baseCurrency);

@@ -1,6 +1,6 @@
 import { BusinessRuleError } from '../errors';
 import type { Item } from '../masterData';
-import { calculateDraftTotals, type DraftTerms, type PurchaseDraft } from '../purchases';
+import { calculateDraftTotals, type DraftPricing, type PurchaseDraft } from '../purchases';
 import type { InvoiceReview } from './invoiceReview';
 
 // A review posts its main lines as a purchase or a return, and its reversed lines as the opposite document.
@@ -14,7 +14,7 @@ export function hasReversedLines({ sourceLines }: Pick<InvoiceReview, 'sourceLin
 }
 
 /** A purchase draft cannot hold a return. */
-export function canBecomeDraft(review: Pick<InvoiceReview, 'source' | 'sourceLines'>): boolean {
+export function canSaveAsDraft(review: Pick<InvoiceReview, 'source' | 'sourceLines'>): boolean {
   return !review.source.isCreditNote && !hasReversedLines(review);
 }
 
@@ -37,12 +37,12 @@ function selectLines({ draft, sourceLines }: ReviewedLines, isReversed: boolean)
 /** Like `calculateDraftTotals`, with the reversed lines deducted from `net`, `vat` and `total`. */
 export function calculateReviewTotals(
   review: ReviewedLines,
-  terms: DraftTerms,
+  pricing: DraftPricing,
   itemById: ReadonlyMap<string, Pick<Item, 'taxClass'>>,
 ): ReturnType<typeof calculateDraftTotals> {
-  const main = calculateDraftTotals(selectLines(review, false), terms, itemById);
+  const main = calculateDraftTotals(selectLines(review, false), pricing, itemById);
   if (main.error || !hasReversedLines(review)) return main;
-  const { totals: reversed, error } = calculateDraftTotals(selectLines(review, true), terms, itemById);
+  const { totals: reversed, error } = calculateDraftTotals(selectLines(review, true), pricing, itemById);
   if (error) return { error };
   const { lines, net, vat, total } = main.totals;
   if (reversed.total > total) return { error: new BusinessRuleError('reversedLinesExceedTotal') };

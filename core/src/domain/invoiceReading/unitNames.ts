@@ -24,6 +24,6 @@ export function buildItemLink(item: Item, line: SupplierLine): ItemLink {
 }
 
 /** True when the invoice names a unit that is not evidently the line's, which could multiply the stock. */
-export function isUnitDoubtful(item: Item, unitId: string, line: SupplierLine): boolean {
+export function isUnitUnmatched(item: Item, unitId: string, line: SupplierLine): boolean {
   return line.unitName !== null && findLineUnit(item, { ...line, barcode: null })?.id !== unitId;
 }

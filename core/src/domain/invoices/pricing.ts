@@ -26,13 +26,17 @@ export function convertPrice(price: string, source: Currency, target: Currency):
   return toMajorUnits(convertAmount(new Big(price).times(10 ** source.decimals), source, target), target);
 }
 
-export interface PriceTerms {
+export interface SellingPriceContext {
   priceTier: PriceTier;
   currency: Currency;
   getCurrency: (code: string) => Currency;
 }
 
 /** The list price of `unit` in the invoice's currency. */
-export function getSellingPrice(item: Item, unit: ItemUnit, { priceTier, currency, getCurrency }: PriceTerms): string {
+export function getSellingPrice(
+  item: Item,
+  unit: ItemUnit,
+  { priceTier, currency, getCurrency }: SellingPriceContext,
+): string {
   return convertPrice(getListPrice(item, unit, priceTier), getCurrency(item.priceCurrency), currency);
 }

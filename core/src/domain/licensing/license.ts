@@ -16,7 +16,7 @@ export type LicenseStatus =
   | { state: 'active'; expiresAt: number | null; remainingOfflineDays: number }
   | { state: 'expired'; reason: 'trialEnded' | 'licenseEnded' | 'graceEnded' };
 
-export function hasGraceEnded(status: LicenseStatus): boolean {
+export function hasGracePeriodEnded(status: LicenseStatus): boolean {
   return status.state === 'expired' && status.reason === 'graceEnded';
 }
 

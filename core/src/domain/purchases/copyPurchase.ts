@@ -1,12 +1,12 @@
 import { getVatRate, type Invoice } from '../invoices';
 import { toMajorUnits } from '../values';
-import type { DraftTerms } from './draftTotals';
+import type { DraftPricing } from './draftTotals';
 import { purchaseDraftSchema, type DraftPayment, type PurchaseDraft } from './purchaseDraft';
 
-type CopyTerms = Pick<DraftTerms, 'getCurrency' | 'standardVatRate'>;
+type CopyPricing = Pick<DraftPricing, 'getCurrency' | 'standardVatRate'>;
 
 /** The last part is left blank, so that it follows a corrected total. */
-function copyPayments(purchase: Invoice, { getCurrency }: CopyTerms): DraftPayment[] {
+function copyPayments(purchase: Invoice, { getCurrency }: CopyPricing): DraftPayment[] {
   const paidParts = purchase.payments.map(({ accountType, accountId, currency, amount }): DraftPayment => ({
     method: accountType === 'bank' ? 'bank' : 'cash',
     accountId: accountType === 'bank' ? accountId : '',
@@ -26,14 +26,14 @@ function copyPayments(purchase: Invoice, { getCurrency }: CopyTerms): DraftPayme
 }
 
 /** A draft that posts the same amounts as `purchase`, on its date and at its exchange rate. */
-export function copyPurchase(purchase: Invoice, id: string, terms: CopyTerms): PurchaseDraft {
-  const currency = terms.getCurrency(purchase.currency);
+export function copyPurchase(purchase: Invoice, id: string, pricing: CopyPricing): PurchaseDraft {
+  const currency = pricing.getCurrency(purchase.currency);
   const toAmountText = (amount = 0): string => (amount === 0 ? '' : toMajorUnits(amount, currency));
   const lines = purchase.lines.map((line) => ({
     ...line,
     ...line.allocations[0],
     discount: { kind: 'amount', value: toAmountText(line.discount) },
-    vatRate: line.vatRate === getVatRate(line.taxClass, terms.standardVatRate) ? '' : line.vatRate,
+    vatRate: line.vatRate === getVatRate(line.taxClass, pricing.standardVatRate) ? '' : line.vatRate,
   }));
   const isVatWaived =
     lines.some(({ vatRate }) => vatRate === '0') && purchase.lines.every(({ vatRate }) => vatRate === '0');
@@ -47,6 +47,6 @@ export function copyPurchase(purchase: Invoice, id: string, terms: CopyTerms): P
     lines: isVatWaived ? lines.map((line) => ({ ...line, vatRate: '' })) : lines,
     discount: { kind: 'amount', value: toAmountText(purchase.discount) },
     freight: toAmountText(purchase.freight),
-    payments: copyPayments(purchase, terms),
+    payments: copyPayments(purchase, pricing),
   });
 }

@@ -2,9 +2,9 @@ import Big from 'big.js';
 import { convertPrice, type Discount } from '../invoices';
 import type { Currency } from '../masterData';
 import { parseDateText } from '../values';
-import { readDecimal, readOptionalDecimal } from './draftTotals';
+import { parseDecimalOrZero, parseDecimalOrNull } from './draftTotals';
 import type { DraftLine, PurchaseDraft } from './purchaseDraft';
-import { restatePrice } from './unitPrices';
+import { convertPriceBasis } from './unitPrices';
 
 function hasSameGoods(a: DraftLine, b: DraftLine): boolean {
   return (
@@ -24,13 +24,13 @@ export function addDraftLine(
   if (lineIndex === -1) return { lines: [...lines, newLine], lineIndex: lines.length };
   const addQuantity = (line: DraftLine): DraftLine => ({
     ...line,
-    quantity: new Big(readDecimal(line.quantity)).plus(newLine.quantity).toFixed(),
+    quantity: new Big(parseDecimalOrZero(line.quantity)).plus(newLine.quantity).toFixed(),
   });
   return { lines: lines.map((line, index) => (index === lineIndex ? addQuantity(line) : line)), lineIndex };
 }
 
 function mapDecimalText(text: string, convert: (decimal: string) => string): string {
-  const decimal = readOptionalDecimal(text);
+  const decimal = parseDecimalOrNull(text);
   return decimal === null ? text : convert(decimal);
 }
 
@@ -41,8 +41,8 @@ export function convertDraftAmounts(
   target: Currency,
 ): Pick<PurchaseDraft, 'lines' | 'discount' | 'freight'> {
   const basis = { unitFactor: '1', includedVatRate: '0' };
-  const convertUnitPrice = (price: string): string =>
-    restatePrice(price, { ...basis, currency: source }, { ...basis, currency: target });
+  const convertLinePrice = (price: string): string =>
+    convertPriceBasis(price, { ...basis, currency: source }, { ...basis, currency: target });
   const convertAmountText = (text: string): string =>
     mapDecimalText(text, (amount) => convertPrice(amount, source, target));
   const convertDiscount = ({ kind, value }: Discount): Discount => ({
@@ -52,7 +52,7 @@ export function convertDraftAmounts(
   return {
     lines: draft.lines.map((line) => ({
       ...line,
-      unitPrice: mapDecimalText(line.unitPrice, convertUnitPrice),
+      unitPrice: mapDecimalText(line.unitPrice, convertLinePrice),
       discount: convertDiscount(line.discount),
     })),
     discount: convertDiscount(draft.discount),

@@ -16,7 +16,7 @@ import type { DraftPayment, PurchaseDraft } from './purchaseDraft';
 import { roundUnitPrice } from './unitPrices';
 
 /** The master data that a draft's amounts depend on. */
-export interface DraftTerms extends Pick<PurchaseDraft, 'chargesVat' | 'pricesIncludeVat'> {
+export interface DraftPricing extends Pick<PurchaseDraft, 'chargesVat' | 'pricesIncludeVat'> {
   /** The invoice's currency at the invoice's rate. */
   currency: Currency;
   baseCurrency: Currency;
@@ -29,10 +29,10 @@ export interface DraftTotals extends InvoiceTotals<PricedLine & { bonusQuantity:
   freight: number;
 }
 
-export function buildDraftTerms(
+export function buildDraftPricing(
   draft: Pick<PurchaseDraft, 'currency' | 'exchangeRate' | 'chargesVat' | 'pricesIncludeVat'>,
   shop: { currencies: readonly Currency[]; baseCurrency: Currency; settings: { vatRate: string } },
-): DraftTerms {
+): DraftPricing {
   const { currencies, baseCurrency } = shop;
   const findCurrency = (code: string): Currency => currencies.find(({ id }) => id === code) ?? baseCurrency;
   const storedCurrency = findCurrency(draft.currency);
@@ -50,53 +50,53 @@ export function buildDraftTerms(
 }
 
 /** Null for blank or unfinished text. */
-export function readOptionalDecimal(text: string): string | null {
+export function parseDecimalOrNull(text: string): string | null {
   const result = parseDecimalText(text);
   return 'value' in result ? result.value : null;
 }
 
 /** Blank or unfinished text counts as zero. */
-export function readDecimal(text: string): string {
-  return readOptionalDecimal(text) ?? '0';
+export function parseDecimalOrZero(text: string): string {
+  return parseDecimalOrNull(text) ?? '0';
 }
 
-function readDiscount({ kind, value }: Discount): Discount {
-  return { kind, value: readDecimal(value) };
+function parseDiscount({ kind, value }: Discount): Discount {
+  return { kind, value: parseDecimalOrZero(value) };
 }
 
 export function getPurchaseVatRate(
-  terms: Pick<DraftTerms, 'chargesVat' | 'standardVatRate'>,
+  pricing: Pick<DraftPricing, 'chargesVat' | 'standardVatRate'>,
   taxClass: TaxClass,
   enteredRate: string | null = null,
 ): string {
-  return terms.chargesVat ? (enteredRate ?? getVatRate(taxClass, terms.standardVatRate)) : '0';
+  return pricing.chargesVat ? (enteredRate ?? getVatRate(taxClass, pricing.standardVatRate)) : '0';
 }
 
 /** The totals while the user types, or the refusal that makes them undefined, such as a discount above the amount. */
 export function calculateDraftTotals(
   draft: PurchaseDraft,
-  terms: DraftTerms,
+  pricing: DraftPricing,
   itemById: ReadonlyMap<string, Pick<Item, 'taxClass'>>,
 ): { totals: DraftTotals; error?: never } | { totals?: never; error: BusinessRuleError } {
-  const { currency, pricesIncludeVat } = terms;
+  const { currency, pricesIncludeVat } = pricing;
   const lines = draft.lines.map((line) => {
-    const enteredRate = readOptionalDecimal(line.vatRate);
+    const enteredRate = parseDecimalOrNull(line.vatRate);
     return {
-      quantity: readDecimal(line.quantity),
-      bonusQuantity: readDecimal(line.bonusQuantity),
-      unitPrice: readDecimal(line.unitPrice),
-      discount: readDiscount(line.discount),
-      vatRate: getPurchaseVatRate(terms, itemById.get(line.itemId)?.taxClass ?? 'standard', enteredRate),
+      quantity: parseDecimalOrZero(line.quantity),
+      bonusQuantity: parseDecimalOrZero(line.bonusQuantity),
+      unitPrice: parseDecimalOrZero(line.unitPrice),
+      discount: parseDiscount(line.discount),
+      vatRate: getPurchaseVatRate(pricing, itemById.get(line.itemId)?.taxClass ?? 'standard', enteredRate),
     };
   });
   try {
     const totals = calculateInvoiceTotals({
       lines,
-      discount: readDiscount(draft.discount),
+      discount: parseDiscount(draft.discount),
       pricesIncludeVat,
       currency,
     });
-    const freight = parseAmount(readDecimal(draft.freight), currency, 'freight');
+    const freight = parseAmount(parseDecimalOrZero(draft.freight), currency, 'freight');
     return { totals: { ...totals, freight, total: totals.total + freight } };
   } catch (error) {
     if (error instanceof BusinessRuleError) return { error };
@@ -114,19 +114,19 @@ export function calculateLandedCost(totals: DraftTotals, lineIndex: number, curr
 }
 
 /** What the last payment has to settle, in minor units of its own currency and rounded if it is cash. */
-export function calculateLastPayment(draft: PurchaseDraft, terms: DraftTerms, total: number): number {
+export function calculateLastPayment(draft: PurchaseDraft, pricing: DraftPricing, total: number): number {
   const lastPayment = draft.payments.at(-1);
   if (!lastPayment) return total;
   const settledAmount = sumBy(draft.payments.slice(0, -1), (payment) => {
-    const currency = getPaymentCurrency(payment, terms);
-    return convertAmount(toMinorUnits(readDecimal(payment.amount), currency), currency, terms.currency);
+    const currency = getPaymentCurrency(payment, pricing);
+    return convertAmount(toMinorUnits(parseDecimalOrZero(payment.amount), currency), currency, pricing.currency);
   });
-  const currency = getPaymentCurrency(lastPayment, terms);
-  const amount = convertAmount(total - settledAmount, terms.currency, currency);
+  const currency = getPaymentCurrency(lastPayment, pricing);
+  const amount = convertAmount(total - settledAmount, pricing.currency, currency);
   return lastPayment.method === 'cash' ? roundToIncrement(amount, currency.cashIncrement) : amount;
 }
 
 /** Credit is always in the invoice's currency. */
-export function getPaymentCurrency({ method, currency }: DraftPayment, terms: DraftTerms): Currency {
-  return method === 'credit' ? terms.currency : terms.getCurrency(currency);
+export function getPaymentCurrency({ method, currency }: DraftPayment, pricing: DraftPricing): Currency {
+  return method === 'credit' ? pricing.currency : pricing.getCurrency(currency);
 }

@@ -1,7 +1,7 @@
 import type { Invoice, InvoiceLine } from '../invoices';
 import type { Item, ItemUnit } from '../masterData';
-import { getPurchaseVatRate, type DraftTerms } from './draftTotals';
-import { restatePrice } from './unitPrices';
+import { getPurchaseVatRate, type DraftPricing } from './draftTotals';
+import { convertPriceBasis } from './unitPrices';
 
 /** An item's line in its latest effective purchase. `unitPrice` is in `currency`, before discounts. */
 export interface LastPurchase
@@ -16,20 +16,24 @@ export function suggestPurchasePrice(
   item: Pick<Item, 'cost' | 'taxClass'>,
   unit: Pick<ItemUnit, 'factor'>,
   lastPurchase: LastPurchase | null,
-  terms: DraftTerms,
+  pricing: DraftPricing,
 ): string {
-  const includedVatRate = terms.pricesIncludeVat ? getPurchaseVatRate(terms, item.taxClass) : '0';
-  const target = { currency: terms.currency, unitFactor: unit.factor, includedVatRate };
+  const includedVatRate = pricing.pricesIncludeVat ? getPurchaseVatRate(pricing, item.taxClass) : '0';
+  const target = { currency: pricing.currency, unitFactor: unit.factor, includedVatRate };
   // A delivery of free goods does not tell the price.
   if (lastPurchase && lastPurchase.unitPrice !== '0') {
     const { unitPrice, unitFactor, currency, pricesIncludeVat, vatRate } = lastPurchase;
     const source = {
-      currency: terms.getCurrency(currency),
+      currency: pricing.getCurrency(currency),
       unitFactor,
       includedVatRate: pricesIncludeVat ? vatRate : '0',
     };
-    return restatePrice(unitPrice, source, target);
+    return convertPriceBasis(unitPrice, source, target);
   }
   if (item.cost === null) return '';
-  return restatePrice(item.cost, { currency: terms.baseCurrency, unitFactor: '1', includedVatRate: '0' }, target);
+  return convertPriceBasis(
+    item.cost,
+    { currency: pricing.baseCurrency, unitFactor: '1', includedVatRate: '0' },
+    target,
+  );
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   addDraftLine,
-  buildDraftTerms,
+  buildDraftPricing,
   calculateDraftTotals,
   calculateLandedCost,
   calculateLastPayment,
@@ -21,13 +21,13 @@ function createDraft(fields = {}) {
   return purchaseDraftSchema.parse({ id: 'draft', lines: [LINE], ...fields });
 }
 
-function createTerms(draft = createDraft()) {
-  return buildDraftTerms(draft, { currencies: [IQD, USD], baseCurrency: IQD, settings: { vatRate: '15' } });
+function createPricing(draft = createDraft()) {
+  return buildDraftPricing(draft, { currencies: [IQD, USD], baseCurrency: IQD, settings: { vatRate: '15' } });
 }
 
 function calculateTotals(fields) {
   const draft = createDraft(fields);
-  return calculateDraftTotals(draft, createTerms(draft), new Map([['water', ITEM]]));
+  return calculateDraftTotals(draft, createPricing(draft), new Map([['water', ITEM]]));
 }
 
 describe('draft totals', () => {
@@ -55,7 +55,7 @@ describe('draft totals', () => {
 it('rounds the cash that settles the rest after a dollar payment', () => {
   const draft = createDraft({ payments: [{ method: 'cash', currency: 'USD', amount: '10' }, { method: 'cash' }] });
 
-  expect(calculateLastPayment(draft, createTerms(draft), 22_350)).toBe(7250);
+  expect(calculateLastPayment(draft, createPricing(draft), 22_350)).toBe(7250);
 });
 
 describe('the suggested price', () => {
@@ -68,11 +68,11 @@ describe('the suggested price', () => {
       vatRate: '15',
     };
 
-    expect(suggestPurchasePrice(ITEM, { factor: '1' }, lastPurchase, createTerms())).toBe('500');
+    expect(suggestPurchasePrice(ITEM, { factor: '1' }, lastPurchase, createPricing())).toBe('500');
   });
 
   it("falls back to the item's cost", () => {
-    expect(suggestPurchasePrice(ITEM, { factor: '12' }, null, createTerms())).toBe('4800');
+    expect(suggestPurchasePrice(ITEM, { factor: '12' }, null, createPricing())).toBe('4800');
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Item, ItemUnit } from '../masterData';
-import { readOptionalDecimal } from './draftTotals';
+import { parseDecimalOrNull } from './draftTotals';
 import type { DraftLine } from './purchaseDraft';
 
 /** New prices of one unit, in the item's price currency. A null price stays as it is. */
@@ -7,11 +7,11 @@ export interface SellingPrices extends Pick<ItemUnit, 'retailPrice' | 'wholesale
   unitId: string;
 }
 
-export function readSellingPrices(entries: DraftLine['sellingPrices']): SellingPrices[] {
+export function parseSellingPrices(entries: DraftLine['sellingPrices']): SellingPrices[] {
   return entries.map(({ unitId, retailPrice, wholesalePrice }) => ({
     unitId,
-    retailPrice: readOptionalDecimal(retailPrice),
-    wholesalePrice: readOptionalDecimal(wholesalePrice),
+    retailPrice: parseDecimalOrNull(retailPrice),
+    wholesalePrice: parseDecimalOrNull(wholesalePrice),
   }));
 }
 

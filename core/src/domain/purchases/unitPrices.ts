@@ -15,7 +15,7 @@ export function roundUnitPrice(price: Big, currency: Currency): string {
 }
 
 /** Restates a unit price for another unit, currency or VAT basis. An unchanged basis returns `price` unrounded. */
-export function restatePrice(price: string, source: PriceBasis, target: PriceBasis): string {
+export function convertPriceBasis(price: string, source: PriceBasis, target: PriceBasis): string {
   const numerator = new Big(target.unitFactor)
     .times(new Big(target.includedVatRate).plus(100))
     .times(source.currency.exchangeRate.base)

@@ -5,7 +5,7 @@ import type { ReportRow } from './report';
 import { calculatePercentTenths, getCellNumber } from './rows';
 
 /** The previous period. While `range` is in progress, only as many of its days as have passed of `range`. */
-export function getComparedPeriod(range: DateRange, today: IsoDate): DateRange {
+export function getComparisonPeriod(range: DateRange, today: IsoDate): DateRange {
   const previous = getPreviousPeriod(range);
   if (today < range.from || today >= range.to) return previous;
   const to = addCalendarDays(previous.from, countDaysBetween(range.from, today));

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildCart, CART_SETTINGS, WATER } from '../../../test/cartFixtures';
 import { addCartLine, getCartBaseQuantity, refreshCartItems, removeCartLine, stepCartLine } from './cart';
 import { editCartDetails, editCartLine, lineEditSchema } from './cartEdits';
-import { setCartCurrency, setCartCustomer, setCartPriceTier } from './cartTerms';
+import { setCartCurrency, setCartCustomer, setCartPriceTier } from './cartHeader';
 import { calculateCartTotals, priceCart } from './priceCart';
 
 const RICE = { ...WATER, id: 'rice', name: 'Rice' };

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError } from '../errors';
-import { MAX_INVOICE_LINE_COUNT, type PriceTerms } from '../invoices';
+import { MAX_INVOICE_LINE_COUNT, type SellingPriceContext } from '../invoices';
 import { getItemUnit, type Item, type ItemUnit } from '../masterData';
 import type { BatchIdentity } from '../stock';
 import type { StoredCart, StoredCartLine } from './storedCart';
@@ -29,7 +29,7 @@ export interface CartAddition {
 }
 
 /** The shop's settings that decide a cart's amounts. */
-export interface CartSettings extends Pick<PriceTerms, 'getCurrency'> {
+export interface CartSettings extends Pick<SellingPriceContext, 'getCurrency'> {
   baseCurrency: string;
   vatRate: string;
   pricesIncludeVat: boolean;
@@ -109,7 +109,7 @@ export function getCartBaseQuantity(cart: Cart, itemId: string): string {
     .toFixed();
 }
 
-export function canDecrement(line: CartLine): boolean {
+export function canDecrementQuantity(line: CartLine): boolean {
   return new Big(line.quantity).gt(1);
 }
 

@@ -24,7 +24,7 @@ export function exceedsDiscountLimit(invoice: DiscountedInvoice, currency: Curre
   return totalDiscount > totalLimit || lines.some((line) => line.discount > line.limit);
 }
 
-function getLineTerms({ itemId, unitFactor, quantity, unitPrice, discount }: InvoiceLine): string {
+function getLineKey({ itemId, unitFactor, quantity, unitPrice, discount }: InvoiceLine): string {
   return [itemId, unitFactor, quantity, unitPrice, discount].join('|');
 }
 
@@ -33,6 +33,6 @@ export function isDiscountQuoted(sale: DiscountedInvoice, quote: DiscountedInvoi
   return (
     sale.currency === quote.currency &&
     sumDiscounts(sale) <= sumDiscounts(quote) &&
-    differenceBy(quote.lines, sale.lines, getLineTerms).length === 0
+    differenceBy(quote.lines, sale.lines, getLineKey).length === 0
   );
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildCart } from '../../../test/cartFixtures';
-import { allocateItemLines, checkLineStock } from './lineStock';
+import { allocateItemLines, previewLineStock } from './lineStock';
 
 const BATCHES = [
   { lotNumber: 'A', expiryDate: '2027-04-01', quantityThousandths: 5000 },
@@ -8,7 +8,7 @@ const BATCHES = [
 ];
 
 function checkLastLine({ lines }) {
-  return checkLineStock(lines.at(-1), lines, BATCHES, { saleDate: '2027-04-15' });
+  return previewLineStock(lines.at(-1), lines, BATCHES, { saleDate: '2027-04-15' });
 }
 
 it('reports the valid batch while it covers the line', () => {

@@ -62,7 +62,7 @@ export interface LineStock {
 }
 
 /** What posting would take for `line`. `itemLines` are all the cart's lines of its item, itself included. */
-export function checkLineStock(
+export function previewLineStock(
   line: CartLine,
   itemLines: readonly CartLine[],
   batches: readonly BatchQuantity[],

@@ -1,4 +1,4 @@
-import { BusinessRuleError } from '../errors';
+import { BusinessRuleError, catchBusinessRuleError } from '../errors';
 import {
   calculateInvoiceTotals,
   convertPrice,
@@ -8,7 +8,6 @@ import {
   type PricedLine,
 } from '../invoices';
 import type { Cart, CartLine, CartSettings } from './cart';
-import { catchRefusal } from './catchRefusal';
 
 export interface PricedCartLine {
   line: CartLine;
@@ -54,11 +53,13 @@ export function calculateCartTotals(cart: Cart, settings: CartSettings): Invoice
 /** The amounts that the sale screen shows. An invalid line leaves the amounts of the other lines readable. */
 export function priceCart(cart: Cart, settings: CartSettings): PricedCart {
   function calculateLineAmount(line: CartLine): number | null {
-    const result = catchRefusal(() => calculateCartTotals({ ...cart, lines: [line], discount: null }, settings));
+    const result = catchBusinessRuleError(() =>
+      calculateCartTotals({ ...cart, lines: [line], discount: null }, settings),
+    );
     return result instanceof BusinessRuleError ? null : result.subtotal;
   }
 
-  const totals = catchRefusal(() => calculateCartTotals(cart, settings));
+  const totals = catchBusinessRuleError(() => calculateCartTotals(cart, settings));
   const lines = cart.lines.map((line, index) => {
     const lineTotals = totals instanceof BusinessRuleError ? undefined : totals.lines[index];
     return lineTotals

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildCart, CART_SETTINGS, WATER } from '../../../test/cartFixtures';
 import { priceCart } from './priceCart';
-import { addScannedLine, isWeightRounding } from './priceLabels';
+import { addScannedLine, isWeightRoundingDifference } from './priceLabels';
 
 const CHEESE = { ...WATER, units: [{ ...WATER.units[0], retailPrice: '8800' }] };
 const LABEL = { item: CHEESE, unitId: 'base', quantity: '0.143', labelAmount: '1260' };
@@ -26,5 +26,5 @@ it.each([
   { quantity: '0.143', unitPrice: '8700', expected: false },
   { quantity: '1', unitPrice: '8795', expected: false },
 ])('counts $quantity at $unitPrice as weight rounding: $expected', ({ expected, ...line }) => {
-  expect(isWeightRounding({ ...line, listPrice: '8800' })).toBe(expected);
+  expect(isWeightRoundingDifference({ ...line, listPrice: '8800' })).toBe(expected);
 });

@@ -37,7 +37,7 @@ export function addScannedLine(cart: Cart, addition: ScannedAddition, settings: 
 }
 
 /** True if the quantity is fractional and `unitPrice` changes the amount by less than a thousandth of `listPrice`. */
-export function isWeightRounding(line: { quantity: string; unitPrice: string; listPrice: string }): boolean {
+export function isWeightRoundingDifference(line: { quantity: string; unitPrice: string; listPrice: string }): boolean {
   const difference = new Big(line.unitPrice).minus(line.listPrice).abs().times(line.quantity);
   return !new Big(line.quantity).mod(1).eq(0) && difference.times(1000).lt(line.listPrice);
 }

@@ -1,5 +1,5 @@
 import { clamp, sumBy, uniq } from 'es-toolkit';
-import type { BusinessRuleError } from '../errors';
+import { type BusinessRuleError, catchBusinessRuleError } from '../errors';
 import {
   calculateAmountDue,
   settleInvoice,
@@ -11,7 +11,6 @@ import {
 } from '../invoices';
 import type { Currency } from '../masterData';
 import { convertAmount, MAX_AMOUNT, toMajorUnits, toMinorUnits, type CurrencyScale } from '../values';
-import { catchRefusal } from './catchRefusal';
 
 /** The total of a sale that awaits payment. */
 export type AmountPayable = Omit<SettlementInput, 'parts'>;
@@ -108,7 +107,7 @@ export function selectSplitTenders(
 
 /** The settlement that posting would store, or the reason why `tenders` do not settle the sale. */
 export function previewSettlement(payable: AmountPayable, tenders: readonly Tender[]): Settlement | BusinessRuleError {
-  return catchRefusal(() => settleInvoice({ ...payable, parts: tenders.map(toPaymentPart) }));
+  return catchBusinessRuleError(() => settleInvoice({ ...payable, parts: tenders.map(toPaymentPart) }));
 }
 
 /** The amount of the tender that takes whatever the others leave, in its own currency. */

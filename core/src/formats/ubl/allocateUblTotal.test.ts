@@ -3,9 +3,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { allocateUblTotal, convertUblInvoice, readUblFile } from '.';
 import { SAMPLE_UBL_INVOICE as XML } from '../../../../common/test/sampleUblInvoice';
-import { calculateInvoiceTotals, calculatePercentage, toMajorUnits } from '../../domain';
+import { calculateInvoiceTotals, calculatePercentage, catchBusinessRuleError, toMajorUnits } from '../../domain';
 import { supplierInvoiceSchema } from '../../domain/invoiceReading';
-import { catchRefusal } from '../../domain/sales/catchRefusal';
 
 const CURRENCY = { decimals: 2 };
 const SAMPLE = readUblFile(Buffer.from(XML));
@@ -168,7 +167,9 @@ it('gives a valid review or a clear error for changed values', () => {
       const bytes = Buffer.from(tokens.map((token, index) => valueByIndex.get(index) ?? token).join(''));
 
       expect(() =>
-        catchRefusal(() => supplierInvoiceSchema.parse(convertUblInvoice(readUblFile(bytes), CURRENCY, 'en'))),
+        catchBusinessRuleError(() =>
+          supplierInvoiceSchema.parse(convertUblInvoice(readUblFile(bytes), CURRENCY, 'en')),
+        ),
       ).not.toThrow();
     }),
     { seed: 1, numRuns: 300 },

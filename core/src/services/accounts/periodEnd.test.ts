@@ -9,7 +9,7 @@ import { postOtherIncome } from '../expenses';
 import { getVatPosition, postOpeningVat, postRevaluation, postVatSettlement, previewRevaluation } from '.';
 
 describe('revaluation', () => {
-  const terms = { currency: 'USD', businessDate: '2027-04-15', exchangeRate: { foreign: '1', base: '1450' } };
+  const fields = { currency: 'USD', businessDate: '2027-04-15', exchangeRate: { foreign: '1', base: '1450' } };
   const throughRevaluation = { from: '2027-01-01', to: '2027-04-15' };
 
   /** A credit sale of 1,000 USD at 1,500 on 15 April. */
@@ -35,7 +35,7 @@ describe('revaluation', () => {
   it('shows the loss on its date in the adjustment account', async () => {
     const { owner } = await createShopWithDollarDebt();
 
-    await runWithNewId(postRevaluation, owner, terms);
+    await runWithNewId(postRevaluation, owner, fields);
 
     expect(await readAccountTotals(owner, throughRevaluation)).toMatchObject({
       receivable: 1_500_000,
@@ -46,7 +46,7 @@ describe('revaluation', () => {
 
   it('leaves nothing owed and a total loss of 50,000 after the debt is received at the same rate', async () => {
     const { owner, partyId } = await createShopWithDollarDebt();
-    await runWithNewId(postRevaluation, owner, terms);
+    await runWithNewId(postRevaluation, owner, fields);
 
     await receiveDebtOnLaterDay(owner, partyId);
 
@@ -61,7 +61,7 @@ describe('revaluation', () => {
     const { owner, partyId } = await createShopWithDollarDebt();
     await receiveDebtOnLaterDay(owner, partyId);
 
-    expect(await previewRevaluation(owner, terms)).toEqual([
+    expect(await previewRevaluation(owner, fields)).toEqual([
       { account: 'receivable', amount: 100_000, carryingValue: 1_500_000, marketValue: 1_450_000 },
     ]);
   });
@@ -69,8 +69,8 @@ describe('revaluation', () => {
   it('counts once when two devices revalue the same date', async () => {
     const { owner } = await createShopWithDollarDebt();
     const second = await addDevice(owner);
-    await runWithNewId(postRevaluation, owner, terms);
-    await runWithNewId(postRevaluation, second, terms);
+    await runWithNewId(postRevaluation, owner, fields);
+    await runWithNewId(postRevaluation, second, fields);
 
     await copyMissingData(second, owner);
 
@@ -79,9 +79,9 @@ describe('revaluation', () => {
 
   it('refuses a second revaluation of a date', async () => {
     const { owner } = await createShopWithDollarDebt();
-    await runWithNewId(postRevaluation, owner, terms);
+    await runWithNewId(postRevaluation, owner, fields);
 
-    await expect(runWithNewId(postRevaluation, owner, terms)).rejects.toMatchObject({ code: 'revaluationExists' });
+    await expect(runWithNewId(postRevaluation, owner, fields)).rejects.toMatchObject({ code: 'revaluationExists' });
   });
 });
 

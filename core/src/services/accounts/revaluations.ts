@@ -22,20 +22,20 @@ import {
   postDocument,
 } from '../framework';
 
-export const revaluationTermsSchema = z.object({
+export const revaluationFieldsSchema = z.object({
   currency: currencyCodeSchema,
   businessDate: dateField,
   exchangeRate: exchangeRateField,
 });
-const revaluationInputSchema = revaluationTermsSchema.extend({ id: idSchema });
+const revaluationInputSchema = revaluationFieldsSchema.extend({ id: idSchema });
 export type RevaluationInput = z.input<typeof revaluationInputSchema>;
 
 /** Works back from the current balances, so it reads no journal line through `businessDate`. */
 async function buildRevaluationLines(
   db: Db,
-  terms: z.output<typeof revaluationTermsSchema>,
+  fields: z.output<typeof revaluationFieldsSchema>,
 ): Promise<RevaluationLine[]> {
-  const currency = { ...(await getMasterRecord(db, 'currency', terms.currency)), exchangeRate: terms.exchangeRate };
+  const currency = { ...(await getMasterRecord(db, 'currency', fields.currency)), exchangeRate: fields.exchangeRate };
   const baseCurrency = await getBaseCurrency(db);
   if (currency.id === baseCurrency.id) return [];
   // The unary plus keeps SQLite on the primary key, which starts with the date.
@@ -45,7 +45,7 @@ async function buildRevaluationLines(
       WHERE currency = ${currency.id} AND account IN ${toSqlList(REVALUED_ACCOUNTS)}
       UNION ALL SELECT account, -amount, -baseAmount FROM journal_lines
       WHERE currency = ${currency.id} AND +account IN ${toSqlList(REVALUED_ACCOUNTS)}
-        AND businessDate > ${terms.businessDate}
+        AND businessDate > ${fields.businessDate}
     ) GROUP BY account HAVING sum(amount) <> 0 OR sum(baseAmount) <> 0`.execute(db);
   return sortBy(rows, [({ account }) => REVALUED_ACCOUNTS.indexOf(account)]).map((row) => ({
     ...row,
@@ -55,8 +55,8 @@ async function buildRevaluationLines(
 
 export const previewRevaluation = defineQuery({
   permission: 'accounts.manage',
-  run: ({ db }, terms: z.input<typeof revaluationTermsSchema>) =>
-    buildRevaluationLines(db, parseInput(revaluationTermsSchema, terms)),
+  run: ({ db }, fields: z.input<typeof revaluationFieldsSchema>) =>
+    buildRevaluationLines(db, parseInput(revaluationFieldsSchema, fields)),
 });
 
 /** Restates one currency's balances at the end of a date. The entry reverses itself on the next day. */

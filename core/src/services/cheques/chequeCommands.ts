@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { allowBlank, BusinessRuleError, dateField, getToday, idSchema, noteField } from '../../domain';
 import {
   getChequeSettlement,
-  getOutcomeKey,
+  getChequeOutcomeKey,
   listEventAccountTypes,
   listNextEventTypes,
   type ChequeEvent,
@@ -50,7 +50,7 @@ async function postChequeEvent(
   checkEventDate(state, businessDate);
 
   const deduplicationKey =
-    type === 'chequeDeposit' ? `${type}:${cheque.id}` : getOutcomeKey((endorsement ?? cheque).id);
+    type === 'chequeDeposit' ? `${type}:${cheque.id}` : getChequeOutcomeKey((endorsement ?? cheque).id);
   const fields = { id: input.id, note: input.note, businessDate, deduplicationKey, cheque };
   if (type === 'chequeBounce') {
     const party = await getMasterRecord(context.db, 'party', cheque.party.id);

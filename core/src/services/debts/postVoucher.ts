@@ -8,7 +8,7 @@ import {
   idSchema,
   noteField,
 } from '../../domain';
-import { getOutcomeKey } from '../../domain/cheques';
+import { getChequeOutcomeKey } from '../../domain/cheques';
 import {
   VOUCHER_TYPES,
   type DebtSettlement,
@@ -102,7 +102,7 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
         ...fields,
         id,
         businessDate,
-        deduplicationKey: endorsedCheque && getOutcomeKey(endorsedCheque.id),
+        deduplicationKey: endorsedCheque && getChequeOutcomeKey(endorsedCheque.id),
         tender,
         settlement,
         note,

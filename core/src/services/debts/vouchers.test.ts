@@ -99,11 +99,11 @@ describe('foreign currencies', () => {
 
   it('counts the loss once when a revalued sale is received later', async () => {
     const shop = await createShop();
-    const terms = { currency: 'USD', exchangeRate: { foreign: '1', base: '1450' } };
+    const fields = { currency: 'USD', exchangeRate: { foreign: '1', base: '1450' } };
     await shop.addCreditSale('1000', { currency: 'USD', businessDate: '2027-03-20' });
-    await runWithNewId(postRevaluation, shop.session, { ...terms, businessDate: '2027-03-31' });
+    await runWithNewId(postRevaluation, shop.session, { ...fields, businessDate: '2027-03-31' });
 
-    await shop.addReceipt('1000', terms);
+    await shop.addReceipt('1000', fields);
 
     expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 0, exchangeDifferences: 50_000 });
   });

@@ -4,7 +4,7 @@ import { getRateOnDate } from '../currencies';
 import { getMasterRecord, getShopSettings, type DocumentFields, type ServiceContext } from '../framework';
 import { buildMovement, getMarketValue } from '../money';
 
-interface EntryTerms {
+interface EntryInput {
   account: MoneyAccount;
   /** Other income has none. */
   categoryId: string | null;
@@ -23,15 +23,15 @@ interface EntryTerms {
 export async function buildEntryFields(
   context: ServiceContext,
   type: ExpenseEntryType,
-  terms: EntryTerms,
+  fields: EntryInput,
 ): Promise<DocumentFields<ExpenseEntryType>> {
   const { db } = context;
-  const { account, businessDate, categoryId, currency, total, vatRate, externalNumber = '', note } = terms;
+  const { account, businessDate, categoryId, currency, total, vatRate, externalNumber = '', note } = fields;
   const isExpense = type === 'expense';
   const category = isExpense && categoryId !== null ? await getMasterRecord(db, 'expenseCategory', categoryId) : null;
   const vat = calculateIncludedVat(total, vatRate);
   const net = total - vat;
-  const enteredRate = currency === (await getShopSettings(db)).baseCurrency ? null : terms.exchangeRate;
+  const enteredRate = currency === (await getShopSettings(db)).baseCurrency ? null : fields.exchangeRate;
   const exchangeRate = enteredRate ?? (await getRateOnDate(context, currency, businessDate));
   const baseTotal = await getMarketValue(db, { currency, amount: total }, exchangeRate);
   const sign = isExpense ? -1 : 1;

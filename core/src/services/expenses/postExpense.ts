@@ -26,7 +26,7 @@ import { parseCurrencyAmount, resolveMoneyAccount } from '../money';
 import { buildEntryFields } from './entryFields';
 
 /** The fields that an expense shares with a recurring template. */
-export const expenseTermsSchema = z.object({
+export const expenseFieldsSchema = z.object({
   id: idSchema,
   /** Includes VAT. */
   amount: positiveDecimalField,
@@ -37,7 +37,7 @@ export const expenseTermsSchema = z.object({
   note: noteField,
 });
 
-const expenseInputSchema = expenseTermsSchema.extend({
+const expenseInputSchema = expenseFieldsSchema.extend({
   businessDate: allowBlank(dateField),
   exchangeRate: exchangeRateField.nullish(),
   externalNumber: optionalTextField.transform(normalizeDigits),

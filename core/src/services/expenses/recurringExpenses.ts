@@ -32,11 +32,11 @@ import {
   postOccurrences,
   type RecurringExpenseState,
 } from './occurrences';
-import { expenseTermsSchema } from './postExpense';
+import { expenseFieldsSchema } from './postExpense';
 
 const MAX_CATCH_UP_MONTHS = 12;
 
-const templateInputSchema = expenseTermsSchema
+const templateInputSchema = expenseFieldsSchema
   .extend({ period: recurrencePeriodSchema, nextDate: dateField, endDate: allowBlank(dateField) })
   .refine(({ nextDate, endDate }) => endDate === null || endDate >= nextDate, {
     path: ['endDate'],

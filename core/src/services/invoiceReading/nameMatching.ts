@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { Item } from '../../domain';
-import { calculateNameSimilarity, listNameTerms } from '../../domain/invoiceReading';
+import { calculateNameSimilarity, tokenizeName } from '../../domain/invoiceReading';
 import { redactItemCost } from '../items';
 import { defineQuery, loadMasterRecords } from '../framework';
 
@@ -25,7 +25,7 @@ export async function listSimilarNames(
   name: string,
   minSimilarity: number,
 ): Promise<{ id: string; similarity: number }[]> {
-  const prefixes = listNameTerms(name)
+  const prefixes = tokenizeName(name)
     .slice(0, MAX_TERM_COUNT)
     .map((term) => term.slice(0, TERM_PREFIX_LENGTH));
   if (prefixes.length === 0) return [];

@@ -12,7 +12,7 @@ import {
   type ItemLink,
 } from '../../domain/invoiceReading';
 import { buildItemFields, itemInputSchema } from '../items';
-import { loadDraftTerms } from '../purchases';
+import { loadDraftPricing } from '../purchases';
 import { createId, defineCommand, getShopSettings, parseInput, type CommandContext } from '../framework';
 
 // These commands validate items without storing them. The review holds them until its purchase is saved.
@@ -49,7 +49,7 @@ export const prepareNewItems = defineCommand({
     const { db, platform } = context;
     const { draft, sourceLines, newItems } = input.review;
     const settings = await getShopSettings(db);
-    const terms = await loadDraftTerms(context, draft);
+    const pricing = await loadDraftPricing(context, draft);
     const usedBarcodeKeys = new Set([
       ...(await listStoredBarcodeKeys(context, compact(sourceLines.map((line) => line?.barcode)))),
       ...newItems.flatMap(({ units }) => units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey))),
@@ -64,7 +64,7 @@ export const prepareNewItems = defineCommand({
       usedBarcodeKeys.add(barcodeKey);
       const fields = buildNewItemFields({ ...sourceLine, barcode }, line, input.defaultUnitName);
       const unitFactor = fields.otherUnits[0]?.factor ?? '1';
-      const retailPrice = calculateRetailPrice({ ...line, unitFactor }, input.markupPercent, terms, settings);
+      const retailPrice = calculateRetailPrice({ ...line, unitFactor }, input.markupPercent, pricing, settings);
       const itemInput = parseInput(itemInputSchema, { ...fields, id: createId(platform), retailPrice });
       const item = await buildUnsavedItem(context, itemInput);
       const earlierItem = itemByKey.get(getNewItemKey(sourceLine));

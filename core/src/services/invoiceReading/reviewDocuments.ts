@@ -59,11 +59,11 @@ export async function writeReviewedPurchase(
     return { document, total: document.total };
   }
   await confirmRepeatedNumber(context, 'purchaseReturn', review.draft);
-  const { terms, fields } = await runWithLines(context, review, 'reversed', (input) =>
+  const { invoiceContext, fields } = await runWithLines(context, review, 'reversed', (input) =>
     prepareSupplierReturn(context, input),
   );
   const document = await runWithLines(context, review, 'main', (input) =>
-    writePurchase(context, addCredit(input, toMajorUnits(fields.total, terms.currency))),
+    writePurchase(context, addCredit(input, toMajorUnits(fields.total, invoiceContext.currency))),
   );
   // The return follows the purchase, because it can take goods that the purchase brings.
   await runWithLines(context, review, 'reversed', (input) =>

@@ -1,6 +1,6 @@
 import { BusinessRuleError, formatAmount, type DocumentOf } from '../../domain';
 import {
-  canBecomeDraft,
+  canSaveAsDraft,
   findDifferingAmount,
   hasSourceCurrency,
   invoiceReviewSchema,
@@ -92,7 +92,7 @@ export const saveReviewAsDraft = defineCommand({
   permission: 'purchases.manage',
   inputSchema: invoiceReviewSchema,
   async run(context, review): Promise<void> {
-    if (!canBecomeDraft(review)) throw new BusinessRuleError('reviewTypeDiffers');
+    if (!canSaveAsDraft(review)) throw new BusinessRuleError('reviewTypeDiffers');
     await completeReview(context, review, 'purchase');
     await writeSavedDraft(context, parseInput(purchaseDraftSchema, review.draft));
   },

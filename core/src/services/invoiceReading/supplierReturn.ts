@@ -65,13 +65,13 @@ export async function prepareSupplierReturn(
 async function linkToPurchase(
   context: CommandContext,
   input: SupplierReturnInput,
-  { terms, fields }: PreparedReturn,
+  { invoiceContext, fields }: PreparedReturn,
   purchase: DocumentOf<'purchase'>,
 ): Promise<Pick<PreparedReturn['fields'], 'lines' | 'source'>> {
-  if (terms.fields.businessDate < purchase.businessDate)
+  if (invoiceContext.fields.businessDate < purchase.businessDate)
     throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: purchase.businessDate }, 'businessDate');
   const { lines: purchaseLines } = await loadReturnSource(context, purchase.id);
-  const pricing = { pricesIncludeVat: fields.pricesIncludeVat, currency: terms.currency };
+  const pricing = { pricesIncludeVat: fields.pricesIncludeVat, currency: invoiceContext.currency };
   const inputLines = listReturnLines(input);
   const matches = fields.lines.map((line, index) => {
     const batch = inputLines[index];
@@ -104,11 +104,11 @@ async function linkToPurchase(
 
 async function settleWithPurchases(
   { db }: CommandContext,
-  { terms, refund, fields }: PreparedReturn,
+  { invoiceContext, refund, fields }: PreparedReturn,
   { creditedPurchase, offsetPurchase }: RelatedPurchases,
 ): Promise<Settlement> {
-  const currency = { ...terms.currency, exchangeRate: fields.exchangeRate };
-  const currencies = { currency, refundCurrency: currency, baseCurrency: terms.baseCurrency };
+  const currency = { ...invoiceContext.currency, exchangeRate: fields.exchangeRate };
+  const currencies = { currency, refundCurrency: currency, baseCurrency: invoiceContext.baseCurrency };
   const { credits: offsets } = settleReturn({
     ...currencies,
     total: Math.min(fields.total, offsetPurchase?.total ?? 0),

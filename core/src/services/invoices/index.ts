@@ -1,8 +1,8 @@
-export * from './historicalTerms';
+export * from './historicalRates';
 export * from './invoiceActivity';
 export { getOpenItem } from './invoiceHistory';
 export * from './invoiceInput';
-export * from './invoiceTerms';
+export * from './invoiceContext';
 export * from './listInvoices';
 export * from './postInvoice';
 export * from './postReturn';

@@ -18,7 +18,7 @@ import {
   type Command,
   type CommandContext,
 } from '../framework';
-import { resolveAccountId } from './invoiceTerms';
+import { resolveAccountId } from './invoiceContext';
 import { postInvoice } from './postInvoice';
 import { prepareReturn } from './prepareReturn';
 import { prepareUnlinkedReturn } from './prepareUnlinkedReturn';
@@ -61,16 +61,16 @@ export async function writeReturn(
   type: InvoiceReturnType,
   prepared: PreparedReturn,
 ): Promise<PostedReturn> {
-  const { terms, refund, fields } = prepared;
+  const { invoiceContext, refund, fields } = prepared;
   const debtReduction = sumBy(fields.credits, (credit) => (credit.openItemId ? credit.amount : 0));
   const accountId =
     fields.total > debtReduction
-      ? await resolveAccountId(context, terms, { ...refund, amount: null }, 'refund.accountId')
+      ? await resolveAccountId(context, invoiceContext, { ...refund, amount: null }, 'refund.accountId')
       : '';
   if (type === 'purchaseReturn') await approveStockShortfall(context, fields);
   if (!fields.source) {
-    const amount = formatAmount(fields.total, terms.currency);
-    const total = fields.currency === terms.baseCurrency.id ? amount : `${amount} ${fields.currency}`;
+    const amount = formatAmount(fields.total, invoiceContext.currency);
+    const total = fields.currency === invoiceContext.baseCurrency.id ? amount : `${amount} ${fields.currency}`;
     requireApproval(context, 'returnWithoutInvoice', { total });
   }
   return postInvoice(context, type, {

@@ -12,8 +12,8 @@ import {
   type InvoiceReturnType,
 } from '../../domain';
 import type { ServiceContext } from '../framework';
-import { applyHistoricalRates } from './historicalTerms';
-import { loadInvoiceTerms } from './invoiceTerms';
+import { applyHistoricalRates } from './historicalRates';
+import { loadInvoiceContext } from './invoiceContext';
 import type { PreparedReturn, returnInputSchema } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
 
@@ -57,37 +57,37 @@ export async function prepareReturn(
   const { source, returns, debt } = returnSource;
   if (RETURN_TYPE_BY_SOURCE[source.type] !== type) throw new BusinessRuleError('recordNotFound', { id: source.id });
 
-  const currentTerms = await loadInvoiceTerms(context, {
+  const currentInvoiceContext = await loadInvoiceContext(context, {
     ...input,
     partyId: source.party?.id ?? null,
     currency: source.currency,
     warehouseId: input.warehouseId ?? returnSource.warehouseId,
     dueDate: null,
   });
-  const terms = await applyHistoricalRates(context, currentTerms);
-  if (terms.fields.businessDate < source.businessDate) {
+  const invoiceContext = await applyHistoricalRates(context, currentInvoiceContext);
+  if (invoiceContext.fields.businessDate < source.businessDate) {
     throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: source.businessDate }, 'businessDate');
   }
 
   const { exchangeRate, pricesIncludeVat } = source;
-  const currency = { ...terms.currency, exchangeRate };
-  const getCurrency = (code: string): Currency => (code === currency.id ? currency : terms.getCurrency(code));
+  const currency = { ...invoiceContext.currency, exchangeRate };
+  const getCurrency = (code: string): Currency => (code === currency.id ? currency : invoiceContext.getCurrency(code));
   const refundCurrency = getCurrency(input.refund.currency ?? currency.id);
   const amounts = sumReturnLines(buildLines(returnSource, input, currency));
   const settlement = settleReturn({
     ...amounts,
     currency,
-    baseCurrency: terms.baseCurrency,
+    baseCurrency: invoiceContext.baseCurrency,
     debt,
     method: input.refund.method,
     refundCurrency,
     cashLimit: calculateRefundLimit({ source, returns, openAmount: debt.amount }, refundCurrency, getCurrency),
   });
   return {
-    terms,
+    invoiceContext,
     refund: input.refund,
     fields: {
-      ...terms.fields,
+      ...invoiceContext.fields,
       ...amounts,
       ...settlement,
       currency: currency.id,

@@ -21,8 +21,8 @@ import {
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
 import { loadMasterRecords, type ServiceContext } from '../framework';
-import { applyHistoricalRates } from './historicalTerms';
-import { loadInvoiceTerms } from './invoiceTerms';
+import { applyHistoricalRates } from './historicalRates';
+import { loadInvoiceContext } from './invoiceContext';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
 
 /** Goods that go back to a supplier leave at their average cost, and from the nearest expiry unless a batch is named. */
@@ -50,10 +50,13 @@ export async function prepareUnlinkedReturn(
   type: InvoiceReturnType,
   input: z.output<typeof unlinkedReturnInputSchema> & { exchangeRate?: ExchangeRate | null },
 ): Promise<PreparedReturn> {
-  const terms = await applyHistoricalRates(context, await loadInvoiceTerms(context, { ...input, dueDate: null }));
-  const { settings, baseCurrency } = terms;
-  const exchangeRate = terms.currency.id === baseCurrency.id ? null : input.exchangeRate;
-  const currency = exchangeRate ? { ...terms.currency, exchangeRate } : terms.currency;
+  const invoiceContext = await applyHistoricalRates(
+    context,
+    await loadInvoiceContext(context, { ...input, dueDate: null }),
+  );
+  const { settings, baseCurrency } = invoiceContext;
+  const exchangeRate = invoiceContext.currency.id === baseCurrency.id ? null : input.exchangeRate;
+  const currency = exchangeRate ? { ...invoiceContext.currency, exchangeRate } : invoiceContext.currency;
   const getItem = await loadMasterRecords(
     context.db,
     'item',
@@ -88,10 +91,16 @@ export async function prepareUnlinkedReturn(
     currency,
     baseCurrency,
   });
-  const lines = isSaleReturn ? amounts.lines : await issueLines(context.db, amounts.lines, terms.fields.warehouseId);
+  const lines = isSaleReturn
+    ? amounts.lines
+    : await issueLines(context.db, amounts.lines, invoiceContext.fields.warehouseId);
   const { refund } = input;
   const refundCurrency =
-    refund.currency && refund.currency !== currency.id ? terms.getCurrency(refund.currency) : currency;
+    refund.currency && refund.currency !== currency.id ? invoiceContext.getCurrency(refund.currency) : currency;
   const settlement = settleReturn({ ...amounts, currency, baseCurrency, method: refund.method, refundCurrency });
-  return { terms, refund, fields: { ...terms.fields, ...amounts, ...settlement, lines, externalNumber } };
+  return {
+    invoiceContext,
+    refund,
+    fields: { ...invoiceContext.fields, ...amounts, ...settlement, lines, externalNumber },
+  };
 }

@@ -3,20 +3,21 @@ import { BusinessRuleError } from '../../domain';
 import type { ServiceContext } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
 import type { paymentInputSchema } from './invoiceInput';
-import type { InvoiceTerms } from './invoiceTerms';
+import type { InvoiceContext } from './invoiceContext';
 
 /** A draft or a cart can outlive its party, warehouse or currencies. Debt or stock posted to them would be hidden. */
 export async function refuseDeletedRecords(
   { db }: ServiceContext,
-  terms: InvoiceTerms,
+  invoiceContext: InvoiceContext,
   payments: readonly z.output<typeof paymentInputSchema>[],
 ): Promise<void> {
-  if (terms.party?.isDeleted) throw new BusinessRuleError('partyDeleted', { partyName: terms.party.name });
-  await getActiveWarehouse(db, terms.fields.warehouseId);
+  if (invoiceContext.party?.isDeleted)
+    throw new BusinessRuleError('partyDeleted', { partyName: invoiceContext.party.name });
+  await getActiveWarehouse(db, invoiceContext.fields.warehouseId);
 
   const paymentCurrencies = payments
     .filter(({ method }) => method !== 'credit')
-    .map(({ currency }) => terms.getCurrency(currency ?? terms.currency.id));
-  const deletedCurrency = [terms.currency, ...paymentCurrencies].find(({ isDeleted }) => isDeleted);
+    .map(({ currency }) => invoiceContext.getCurrency(currency ?? invoiceContext.currency.id));
+  const deletedCurrency = [invoiceContext.currency, ...paymentCurrencies].find(({ isDeleted }) => isDeleted);
   if (deletedCurrency) throw new BusinessRuleError('currencyRemoved', { code: deletedCurrency.id });
 }

@@ -22,7 +22,7 @@ import {
 } from '../../domain';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../framework';
-import { POST_ANY_RETURN, type ReturnInput, type ReturnTermsInput, type UnlinkedReturnInput } from './returnInput';
+import { POST_ANY_RETURN, type ReturnInput, type ReturnHeaderInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource } from './returnSource';
 
 const LINE_FIELDS = ['itemId', 'itemName', 'unitName', 'unitFactor'] as const;
@@ -59,7 +59,7 @@ interface ReturnPrefill {
 }
 
 /** Refunds the way that most of `invoice` was paid. */
-function suggestRefund({ payments, party, currency }: Invoice): ReturnTermsInput['refund'] {
+function suggestRefund({ payments, party, currency }: Invoice): ReturnHeaderInput['refund'] {
   const payment = maxBy(payments, ({ settledAmount }) => settledAmount);
   if (!payment) return { method: party ? 'credit' : 'cash', currency };
   if (payment.accountType === 'bank')
@@ -67,7 +67,7 @@ function suggestRefund({ payments, party, currency }: Invoice): ReturnTermsInput
   return { method: 'cash', currency: payment.currency };
 }
 
-function copyTerms(reissued: Invoice): Omit<ReturnTermsInput, 'id'> {
+function copyHeader(reissued: Invoice): Omit<ReturnHeaderInput, 'id'> {
   return { ...pick(reissued, ['warehouseId', 'businessDate', 'note']), refund: suggestRefund(reissued) };
 }
 
@@ -125,7 +125,7 @@ export const getReturnDraft = defineQuery({
       invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
       input: {
         ...(reissued
-          ? copyTerms(reissued)
+          ? copyHeader(reissued)
           : { warehouseId: batch?.warehouseId ?? warehouseId, refund: suggestRefund(source) }),
         sourceId: source.id,
         lines: batch ? buildBatchLineInputs(lines, batch) : lines.map((line) => buildLineInput(line, reissued)),
@@ -165,7 +165,7 @@ export const getUnlinkedReturnDraft = defineQuery({
       return { itemId, unitId, quantity, unitPrice, discount: toDiscount(discount), vatRate, lotNumber, expiryDate };
     });
     return {
-      ...copyTerms(reissued),
+      ...copyHeader(reissued),
       partyId: reissued.party?.id,
       ...pick(reissued, ['currency', 'pricesIncludeVat', 'externalNumber']),
       discount: toDiscount(reissued.discount),

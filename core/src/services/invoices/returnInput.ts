@@ -12,7 +12,7 @@ import {
 } from '../../domain';
 import type { DocumentFields } from '../framework';
 import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, paymentInputSchema } from './invoiceInput';
-import type { InvoiceTerms } from './invoiceTerms';
+import type { InvoiceContext } from './invoiceContext';
 
 export const RETURN_PERMISSIONS = {
   saleReturn: 'sales.return',
@@ -21,12 +21,12 @@ export const RETURN_PERMISSIONS = {
 export const POST_ANY_RETURN = Object.values(RETURN_PERMISSIONS);
 
 /** The fields that returns with and without an invoice share. `refund` applies to the part above the invoice's debt. */
-const returnTermsSchema = invoiceInputSchema
+const returnHeaderSchema = invoiceInputSchema
   .pick({ id: true, warehouseId: true, businessDate: true, note: true })
   .extend({ refund: paymentInputSchema.pick({ method: true, accountId: true, currency: true }) });
-export type ReturnTermsInput = z.input<typeof returnTermsSchema>;
+export type ReturnHeaderInput = z.input<typeof returnHeaderSchema>;
 
-export const returnInputSchema = returnTermsSchema.extend({
+export const returnInputSchema = returnHeaderSchema.extend({
   sourceId: idSchema,
   lines: createLinesField(
     z.object({
@@ -42,7 +42,7 @@ export const returnInputSchema = returnTermsSchema.extend({
 });
 export type ReturnInput = z.input<typeof returnInputSchema>;
 
-export const unlinkedReturnInputSchema = returnTermsSchema.extend({
+export const unlinkedReturnInputSchema = returnHeaderSchema.extend({
   ...invoiceInputSchema.pick({ partyId: true, currency: true, discount: true }).shape,
   /** With `externalNumber`, `freight` and each line's `vatRate`, applies to a supplier's credit note only. */
   pricesIncludeVat: z.boolean().default(false),
@@ -62,7 +62,7 @@ export type UnlinkedReturnInput = z.input<typeof unlinkedReturnInputSchema>;
 
 /** A return that is complete but for the account of its refund and the approvals that posting needs. */
 export interface PreparedReturn {
-  terms: InvoiceTerms;
-  refund: z.output<typeof returnTermsSchema>['refund'];
+  invoiceContext: InvoiceContext;
+  refund: z.output<typeof returnHeaderSchema>['refund'];
   fields: DocumentFields<InvoiceReturnType>;
 }

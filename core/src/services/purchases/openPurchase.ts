@@ -1,13 +1,13 @@
 import { hasPermission } from '../../domain';
 import {
-  buildDraftTerms,
+  buildDraftPricing,
   copyPurchase,
   draftPaymentSchema,
   isDraftEmpty,
   purchaseDraftSchema,
   suggestPurchasePrice,
   type DraftLine,
-  type DraftTerms,
+  type DraftPricing,
   type PurchaseDraft,
 } from '../../domain/purchases';
 import {
@@ -35,8 +35,8 @@ export interface PurchaseSource {
   partyId?: string;
 }
 
-export async function loadDraftTerms({ db }: ServiceContext, draft: PurchaseDraft): Promise<DraftTerms> {
-  return buildDraftTerms(draft, {
+export async function loadDraftPricing({ db }: ServiceContext, draft: PurchaseDraft): Promise<DraftPricing> {
+  return buildDraftPricing(draft, {
     currencies: await listMasterRecords(db, 'currency', { includeDeleted: true }),
     baseCurrency: await getBaseCurrency(db),
     settings: await getShopSettings(db),
@@ -58,7 +58,7 @@ async function loadDraft(context: ServiceContext, source: PurchaseSource): Promi
   const newDraft = purchaseDraftSchema.parse({ id: createId(context.platform), partyId: source.partyId });
   if (source.sourceDocumentId) {
     const { document } = await getVisibleDocument(context, source.sourceDocumentId, ['purchase']);
-    return copyPurchase(document, newDraft.id, await loadDraftTerms(context, newDraft));
+    return copyPurchase(document, newDraft.id, await loadDraftPricing(context, newDraft));
   }
   const storedDraft = await findStoredDraft(context, source);
   // Posting an ID again returns the first document, which would drop whatever the user enters next.
@@ -68,7 +68,7 @@ async function loadDraft(context: ServiceContext, source: PurchaseSource): Promi
 async function prefillPrices(context: ServiceContext, draft: PurchaseDraft): Promise<DraftLine[]> {
   const itemIds = draft.lines.filter((line) => line.unitPrice === '').map((line) => line.itemId);
   if (itemIds.length === 0 || !hasPermission(context.user, 'costs.view')) return draft.lines;
-  const terms = await loadDraftTerms(context, draft);
+  const pricing = await loadDraftPricing(context, draft);
   const getItem = await loadMasterRecords(context.db, 'item', itemIds);
   const lastPurchases = await loadLastPurchases(context.db, itemIds);
   return draft.lines.map((line) => {
@@ -76,7 +76,7 @@ async function prefillPrices(context: ServiceContext, draft: PurchaseDraft): Pro
     const item = getItem(line.itemId);
     const unit = item.units.find(({ id }) => id === line.unitId);
     return unit
-      ? { ...line, unitPrice: suggestPurchasePrice(item, unit, lastPurchases.get(item.id) ?? null, terms) }
+      ? { ...line, unitPrice: suggestPurchasePrice(item, unit, lastPurchases.get(item.id) ?? null, pricing) }
       : line;
   });
 }

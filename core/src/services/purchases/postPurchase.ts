@@ -14,7 +14,7 @@ import { postInvoice, resolveDueDate, settlePayments } from '../invoices';
 import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../framework';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
-import { loadPurchaseTerms } from './purchaseTerms';
+import { loadPurchaseContext } from './purchaseContext';
 import { confirmRepeatedNumber } from './supplierNumber';
 import { updateSellingPrices } from './updateSellingPrices';
 
@@ -52,38 +52,38 @@ export async function writePurchase(
   context: CommandContext,
   input: ParsedPurchaseInput,
 ): Promise<DocumentOf<'purchase'>> {
-  const terms = await loadPurchaseTerms(context, input);
+  const invoiceContext = await loadPurchaseContext(context, input);
   const getItem = await loadMasterRecords(
     context.db,
     'item',
     input.lines.map((line) => line.itemId),
   );
-  const vatTerms = { chargesVat: input.chargesVat, standardVatRate: terms.settings.vatRate };
+  const vatSettings = { chargesVat: input.chargesVat, standardVatRate: invoiceContext.settings.vatRate };
   const lines = input.lines.map((line, index) => {
     const item = getItem(line.itemId);
-    return resolveLine(line, index, item, getPurchaseVatRate(vatTerms, item.taxClass, line.vatRate));
+    return resolveLine(line, index, item, getPurchaseVatRate(vatSettings, item.taxClass, line.vatRate));
   });
 
   const amounts = buildInvoiceAmounts({
     lines,
     discount: input.discount,
     pricesIncludeVat: input.pricesIncludeVat,
-    currency: terms.currency,
-    baseCurrency: terms.baseCurrency,
-    freight: parseAmount(input.freight ?? '0', terms.currency, 'freight'),
+    currency: invoiceContext.currency,
+    baseCurrency: invoiceContext.baseCurrency,
+    freight: parseAmount(input.freight ?? '0', invoiceContext.currency, 'freight'),
   });
   requirePaymentAmounts(input);
-  const settlement = await settlePayments(context, terms, amounts.total, input.payments);
-  confirmExpiredGoods(context, lines, terms.fields.businessDate);
+  const settlement = await settlePayments(context, invoiceContext, amounts.total, input.payments);
+  confirmExpiredGoods(context, lines, invoiceContext.fields.businessDate);
   await confirmRepeatedNumber(context, 'purchase', input);
 
   await updateSellingPrices(context, input.lines, getItem);
   await removeDraft(context, input.id);
   return postInvoice(context, 'purchase', {
-    ...terms.fields,
+    ...invoiceContext.fields,
     ...amounts,
     ...settlement,
-    dueDate: resolveDueDate(terms, settlement),
+    dueDate: resolveDueDate(invoiceContext, settlement),
     externalNumber: input.externalNumber || undefined,
   });
 }

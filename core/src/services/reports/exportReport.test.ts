@@ -29,8 +29,8 @@ async function readLedger(session) {
 async function createShopWithCustomer(name: string, setup = {}) {
   const owner = await createTestSession(setup);
   const lines = [{ itemId: (await addItem(owner, { isService: true })).id, quantity: '1' }];
-  const terms = { partyId: (await addParty(owner, { name })).id, payments: [{ method: 'credit' }] };
-  const repeatSale = () => addSale(owner, lines, terms);
+  const fields = { partyId: (await addParty(owner, { name })).id, payments: [{ method: 'credit' }] };
+  const repeatSale = () => addSale(owner, lines, fields);
   await repeatSale();
   return { owner, lines, repeatSale };
 }

@@ -31,7 +31,7 @@ export interface ReportDefinition {
   /** Rows can be matched by ID with those of the previous period. */
   isComparable?: boolean;
   /** It can read many rows, so it runs on a snapshot. */
-  isScan?: boolean;
+  usesSnapshot?: boolean;
   /** A later date than today is read as today. */
   excludesFuture?: boolean;
   trend?: Trend;

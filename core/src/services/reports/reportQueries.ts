@@ -2,7 +2,7 @@ import { getToday, type DateRange, type IsoDate } from '../../domain';
 import { dateRangeField } from '../../domain/periods';
 import {
   COLUMN_TYPES,
-  getComparedPeriod,
+  getComparisonPeriod,
   REPORT_CATALOG,
   type ColumnKey,
   type Report,
@@ -56,7 +56,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
   let columnKeys: readonly ColumnKey[] = columns;
   let rows = content?.rows ?? [];
   if (request.includesComparison && isComparable && valueColumn) {
-    const previous = await loadContent?.({ ...context, range: getComparedPeriod(range, context.today) });
+    const previous = await loadContent?.({ ...context, range: getComparisonPeriod(range, context.today) });
     columnKeys = [...columnKeys, ...COMPARISON_COLUMNS];
     rows = await addComparison(rows, previous?.rows ?? [], titleColumn, valueColumn);
   }
@@ -87,7 +87,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
 export const getReport = defineQuery({
   permission: 'reports.view',
   // On the shared connection, a scan would delay the barcode lookups of a sale.
-  usesSnapshot: ({ name }: ReportRequest) => REPORT_DEFINITIONS[name].isScan ?? false,
+  usesSnapshot: ({ name }: ReportRequest) => REPORT_DEFINITIONS[name].usesSnapshot ?? false,
   run: loadReport,
 });
 

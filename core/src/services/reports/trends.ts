@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { CHART_OF_ACCOUNTS, LEDGER_ACCOUNTS, negate, type AccountCategory, type LedgerAccount } from '../../domain';
 import { getPreviousPeriod } from '../../domain/periods';
-import { calculatePercentTenths, getComparedPeriod, type ReportHeadline } from '../../domain/reports';
+import { calculatePercentTenths, getComparisonPeriod, type ReportHeadline } from '../../domain/reports';
 import { formatChartLabel, formatPreviousPeriod } from '../../formats/reports';
 import { getAccountTotals, type AccountTotals } from '../ledger';
 import type { ReportContext, ReportSummary, Trend } from './reportDefinition';
@@ -32,7 +32,7 @@ export function buildCreditTrend(accounts: readonly LedgerAccount[], getLabel: T
 
 async function loadChange(context: ReportContext, trend: Trend, amount: number): Promise<ReportHeadline['change']> {
   const { range, labels } = context;
-  const comparedPeriod = getComparedPeriod(range, context.today);
+  const comparedPeriod = getComparisonPeriod(range, context.today);
   const previousAmount = await trend.loadAmount(context, comparedPeriod);
   const percentTenths = calculatePercentTenths(amount - previousAmount, previousAmount);
   if (percentTenths === undefined) return undefined;

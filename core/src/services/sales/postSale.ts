@@ -15,23 +15,23 @@ export const postSale = definePostingCommand({
   async run(context, input) {
     const quote = input.quoteId === null ? null : await getConvertibleQuote(context.db, input.quoteId);
     const sale = await priceSale(context, input, quote);
-    const { terms, amounts } = sale;
+    const { invoiceContext, amounts } = sale;
 
-    await refuseDeletedRecords(context, terms, input.payments);
-    const settlement = await settlePayments(context, terms, amounts.total, input.payments);
+    await refuseDeletedRecords(context, invoiceContext, input.payments);
+    const settlement = await settlePayments(context, invoiceContext, amounts.total, input.payments);
     const paymentAmounts = settlement.payments.map((payment) => payment.amount);
     const { expectedPaymentAmounts = paymentAmounts } = input;
     if (!isEqual(paymentAmounts, expectedPaymentAmounts)) throw new BusinessRuleError('saleAmountsChanged');
 
-    const allocations = await allocateSaleLines(context, sale.lines, terms.fields);
+    const allocations = await allocateSaleLines(context, sale.lines, invoiceContext.fields);
     requirePricingApproval(context, sale, quote);
-    await requireCreditApproval(context, terms, settlement.credits);
+    await requireCreditApproval(context, invoiceContext, settlement.credits);
 
     return postInvoice(context, 'sale', {
-      ...terms.fields,
+      ...invoiceContext.fields,
       ...amounts,
       ...settlement,
-      dueDate: resolveDueDate(terms, settlement),
+      dueDate: resolveDueDate(invoiceContext, settlement),
       lines: amounts.lines.map((line, index) => ({ ...line, allocations: allocations[index] ?? [] })),
       priceTier: sale.priceTier,
       source: quote ? toDocumentReference(quote) : undefined,

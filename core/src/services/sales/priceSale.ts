@@ -15,7 +15,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { applyOriginalRate } from '../../domain/sales';
-import { applyHistoricalRates, loadInvoiceTerms, type InvoiceTerms } from '../invoices';
+import { applyHistoricalRates, loadInvoiceContext, type InvoiceContext } from '../invoices';
 import { getDocument, loadMasterRecords, type ServiceContext } from '../framework';
 import type { quoteInputSchema } from './saleInput';
 
@@ -28,18 +28,23 @@ export interface SaleLine extends ResolvedLine {
 }
 
 export interface PricedSale {
-  terms: InvoiceTerms;
+  invoiceContext: InvoiceContext;
   priceTier: PriceTier;
   lines: SaleLine[];
   /** Its lines have no batch allocations. */
   amounts: InvoiceAmounts;
 }
 
-async function applyReissueRate(context: ServiceContext, terms: InvoiceTerms, saleId: string): Promise<InvoiceTerms> {
+async function applyReissueRate(
+  context: ServiceContext,
+  invoiceContext: InvoiceContext,
+  saleId: string,
+): Promise<InvoiceContext> {
   const { document, status } = await getDocument(context.db, saleId, ['sale']);
   if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id: saleId });
-  const getCurrency: InvoiceTerms['getCurrency'] = (code) => applyOriginalRate(terms.getCurrency(code), document);
-  return { ...terms, getCurrency, currency: getCurrency(terms.currency.id) };
+  const getCurrency: InvoiceContext['getCurrency'] = (code) =>
+    applyOriginalRate(invoiceContext.getCurrency(code), document);
+  return { ...invoiceContext, getCurrency, currency: getCurrency(invoiceContext.currency.id) };
 }
 
 /** Prices a sale or a quote. A line without a price takes its price in `quote`, or else the list price. */
@@ -48,12 +53,14 @@ export async function priceSale(
   input: z.output<typeof quoteInputSchema>,
   quote: Invoice | null,
 ): Promise<PricedSale> {
-  const currentTerms = await loadInvoiceTerms(context, input);
-  const datedTerms = await applyHistoricalRates(context, currentTerms);
-  const terms = input.reissuedSaleId ? await applyReissueRate(context, datedTerms, input.reissuedSaleId) : datedTerms;
+  const currentInvoiceContext = await loadInvoiceContext(context, input);
+  const historicalInvoiceContext = await applyHistoricalRates(context, currentInvoiceContext);
+  const invoiceContext = input.reissuedSaleId
+    ? await applyReissueRate(context, historicalInvoiceContext, input.reissuedSaleId)
+    : historicalInvoiceContext;
   // List prices use the current rates, as the cart does.
-  const { settings, currency, baseCurrency, getCurrency } = currentTerms;
-  const priceTier = input.priceTier ?? terms.party?.priceTier ?? 'retail';
+  const { settings, currency, baseCurrency, getCurrency } = currentInvoiceContext;
+  const priceTier = input.priceTier ?? invoiceContext.party?.priceTier ?? 'retail';
   const itemIds = input.lines.map((line) => line.itemId);
   const getItem = await loadMasterRecords(context.db, 'item', itemIds);
   const quoteCurrency = quote ? getCurrency(quote.currency) : currency;
@@ -85,10 +92,10 @@ export async function priceSale(
     lines,
     discount: input.discount,
     pricesIncludeVat,
-    currency: terms.currency,
+    currency: invoiceContext.currency,
     baseCurrency,
   });
   const { expectedTotal = amounts.total } = input;
   if (amounts.total !== expectedTotal) throw new BusinessRuleError('saleAmountsChanged');
-  return { terms, priceTier, lines, amounts };
+  return { invoiceContext, priceTier, lines, amounts };
 }

@@ -1,6 +1,6 @@
 import type { Db } from '../../database';
 import { BusinessRuleError, type DocumentOf, type Invoice } from '../../domain';
-import { restatePrices } from '../../domain/sales';
+import { convertVatBasis } from '../../domain/sales';
 import { definePostingCommand, getDocument, getMasterRecord, getShopSettings, postDocument } from '../framework';
 import { priceSale } from './priceSale';
 import { requirePricingApproval } from './saleApprovals';
@@ -15,7 +15,7 @@ export const postQuote = definePostingCommand({
     const sale = await priceSale(context, input, null);
     requirePricingApproval(context, sale, null);
     return postDocument(context, 'quote', {
-      ...sale.terms.fields,
+      ...sale.invoiceContext.fields,
       ...sale.amounts,
       priceTier: sale.priceTier,
       payments: [],
@@ -43,7 +43,7 @@ export async function findConversionRefusal(db: Db, quoteId: string): Promise<Bu
 /** `invoice` with prices that include VAT if the shop's prices do now. */
 export async function restateForShop<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
   const { pricesIncludeVat } = await getShopSettings(db);
-  return restatePrices(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
+  return convertVatBasis(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
 }
 
 export async function getConvertibleQuote(db: Db, quoteId: string): Promise<DocumentOf<'quote'>> {

@@ -9,10 +9,10 @@ import {
   type ErrorCode,
   type Invoice,
 } from '../../domain';
-import { exceedsDiscountLimit, isDiscountQuoted, isWeightRounding } from '../../domain/sales';
+import { exceedsDiscountLimit, isDiscountQuoted, isWeightRoundingDifference } from '../../domain/sales';
 import { sumUnclearedCheques } from '../debts';
 import { requireApproval, type CommandContext } from '../framework';
-import type { InvoiceTerms } from '../invoices';
+import type { InvoiceContext } from '../invoices';
 import { getSubledgerBalances } from '../ledger';
 import type { PricedSale, SaleLine } from './priceSale';
 
@@ -26,7 +26,7 @@ export function requireLineApproval(context: CommandContext, code: ErrorCode, li
 function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null): SaleLine[] {
   return lines.filter(({ item, quantity, unitPrice, listPrice, quotedPrices }) => {
     const price = new Big(unitPrice);
-    if (price.eq(listPrice) || isWeightRounding({ quantity, unitPrice, listPrice })) return false;
+    if (price.eq(listPrice) || isWeightRoundingDifference({ quantity, unitPrice, listPrice })) return false;
     if (!quote || !quotedPrices.some((quotedPrice) => price.eq(quotedPrice))) return true;
     const quotedLines = quote.lines.filter((line) => line.itemId === item.id);
     const quotedThousandths = sumBy(quotedLines, (line) => parseQuantity(line.quantity, line.unitFactor));
@@ -37,21 +37,21 @@ function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null):
 /** Prices and discounts beyond the user's permissions need approval. Those of `quote` were checked when it was posted. */
 export function requirePricingApproval(
   context: CommandContext,
-  { terms, lines, amounts }: PricedSale,
+  { invoiceContext, lines, amounts }: PricedSale,
   quote: Invoice | null,
 ): void {
   const { user } = context;
   if (!hasPermission(user, 'sales.changePrice'))
     requireLineApproval(context, 'priceOverridden', listOverriddenLines(lines, quote));
   if (quote && isDiscountQuoted(amounts, quote)) return;
-  if (exceedsDiscountLimit(amounts, terms.currency, user.maxDiscountPercent))
+  if (exceedsDiscountLimit(amounts, invoiceContext.currency, user.maxDiscountPercent))
     requireApproval(context, 'discountAboveLimit', { maxDiscountPercent: user.maxDiscountPercent });
 }
 
 /** Compares the limit with the customer's debt and uncleared cheques in every currency, converted at the current rates. */
 export async function requireCreditApproval(
   context: CommandContext,
-  { party, currency, getCurrency }: InvoiceTerms,
+  { party, currency, getCurrency }: InvoiceContext,
   credits: Invoice['credits'],
 ): Promise<void> {
   if (credits.length === 0 || !party || party.creditLimit === null) return;

@@ -23,14 +23,20 @@ import {
   type ChangeSummary,
   type ImportEntry,
 } from './importer';
-import { mergeItemUnits, type UnitTerms } from './mergeItemUnits';
-import { buildOpeningLines, calculateBaseCost, getRowFactor, type OpeningLine, type StockTerms } from './openingStock';
+import { mergeItemUnits, type UnitImportContext } from './mergeItemUnits';
+import {
+  buildOpeningLines,
+  calculateBaseCost,
+  getRowFactor,
+  type OpeningLine,
+  type StockImportContext,
+} from './openingStock';
 import { mergeText } from './records';
 
 type ItemFields = MasterFields<'item'>;
 
 /** What a batch of items is built from. */
-export interface ItemTerms extends StockTerms, Omit<UnitTerms, 'currency'> {
+export interface ItemImportContext extends StockImportContext, Omit<UnitImportContext, 'currency'> {
   user: User;
   itemById: Map<string, Item>;
   groupIdByName: Map<string, string>;
@@ -77,13 +83,18 @@ function convertUnitPrices({ units }: Item, source: Currency, target: Currency):
   return units.map(convertUnit) as Item['units'];
 }
 
-function mergeCost(units: Item['units'], { id, rows }: ImportEntry<ItemRow>, terms: ItemTerms): string | null {
-  const previous = terms.itemById.get(id);
+function mergeCost(
+  units: Item['units'],
+  { id, rows }: ImportEntry<ItemRow>,
+  importContext: ItemImportContext,
+): string | null {
+  const previous = importContext.itemById.get(id);
   const row = rows.find(({ cost }) => cost !== null);
-  const isEditable = !previous || (hasPermission(terms.user, 'costs.view') && !terms.itemIdsWithAverageCost.has(id));
+  const isEditable =
+    !previous || (hasPermission(importContext.user, 'costs.view') && !importContext.itemIdsWithAverageCost.has(id));
   if (!row || !isEditable) return previous?.cost ?? null;
-  const cost = calculateBaseCost(units, row, terms);
-  checkCell(row, 'cost', () => checkPriceLimit(cost, terms.baseCurrency, 'cost'));
+  const cost = calculateBaseCost(units, row, importContext);
+  checkCell(row, 'cost', () => checkPriceLimit(cost, importContext.baseCurrency, 'cost'));
   return cost;
 }
 
@@ -92,12 +103,24 @@ function parseMinimumStock(units: Item['units'], rows: readonly ItemRow[]): numb
   return row && checkCell(row, 'minimumStock', () => parseQuantity(row.minimumStock ?? '0', getRowFactor(units, row)));
 }
 
-function mergeItem(entry: ImportEntry<ItemRow>, previous: Item | undefined, terms: ItemTerms): ItemFields {
+function mergeItem(
+  entry: ImportEntry<ItemRow>,
+  previous: Item | undefined,
+  importContext: ItemImportContext,
+): ItemFields {
   const { id, rows } = entry;
-  const previousCurrency = getRowCurrency(terms.currencies, previous?.priceCurrency ?? terms.baseCurrency.id, rows[0]);
-  const currency = getRowCurrency(terms.currencies, findFirstValue(rows, 'currency') ?? previousCurrency.id, rows[0]);
+  const previousCurrency = getRowCurrency(
+    importContext.currencies,
+    previous?.priceCurrency ?? importContext.baseCurrency.id,
+    rows[0],
+  );
+  const currency = getRowCurrency(
+    importContext.currencies,
+    findFirstValue(rows, 'currency') ?? previousCurrency.id,
+    rows[0],
+  );
   const units = mergeItemUnits(previous && convertUnitPrices(previous, previousCurrency, currency), rows, {
-    ...terms,
+    ...importContext,
     currency,
   });
   if (units[0].retailPrice === null) throw new RowRefusal(rows[0], 'retailPrice', 'cellRequired');
@@ -106,9 +129,10 @@ function mergeItem(entry: ImportEntry<ItemRow>, previous: Item | undefined, term
     id,
     units,
     name: mergeText(previous?.name, rows[0].name),
-    groupId: (groupName && terms.groupIdByName.get(normalizeSearchText(groupName))) ?? previous?.groupId ?? null,
+    groupId:
+      (groupName && importContext.groupIdByName.get(normalizeSearchText(groupName))) ?? previous?.groupId ?? null,
     priceCurrency: currency.id,
-    cost: mergeCost(units, entry, terms),
+    cost: mergeCost(units, entry, importContext),
     minimumStockThousandths: parseMinimumStock(units, rows) ?? previous?.minimumStockThousandths ?? 0,
     taxClass: findFirstValue(rows, 'taxClass') ?? previous?.taxClass ?? 'standard',
     isService: findFirstValue(rows, 'isService') ?? previous?.isService ?? false,
@@ -116,7 +140,12 @@ function mergeItem(entry: ImportEntry<ItemRow>, previous: Item | undefined, term
   };
 }
 
-function checkBarcodes(item: ItemFields, previous: Item | undefined, row: ItemRow, { barcodeOwners }: ItemTerms): void {
+function checkBarcodes(
+  item: ItemFields,
+  previous: Item | undefined,
+  row: ItemRow,
+  { barcodeOwners }: ItemImportContext,
+): void {
   const keys = listBarcodeKeys(item);
   if (new Set(keys).size < keys.length) throw new RowRefusal(row, 'barcode', 'barcodeRepeated');
   const previousKeys = previous ? listBarcodeKeys(previous) : [];
@@ -136,16 +165,16 @@ function listChangedFields(previous: Item, item: ItemFields): Field[] {
   ].map(([field]) => field as Field);
 }
 
-export function buildItemChange(entry: ImportEntry<ItemRow>, terms: ItemTerms): ItemChange {
+export function buildItemChange(entry: ImportEntry<ItemRow>, importContext: ItemImportContext): ItemChange {
   const { id, rows } = entry;
-  if (terms.itemIdsWithLockedType.has(id)) throw new RowRefusal(rows[0], 'isService', 'serviceTypeLocked');
-  const previous = terms.itemById.get(id);
-  const item = mergeItem(entry, previous, terms);
-  checkBarcodes(item, previous, rows[0], terms);
+  if (importContext.itemIdsWithLockedType.has(id)) throw new RowRefusal(rows[0], 'isService', 'serviceTypeLocked');
+  const previous = importContext.itemById.get(id);
+  const item = mergeItem(entry, previous, importContext);
+  checkBarcodes(item, previous, rows[0], importContext);
 
   const stockRows = item.isService ? [] : rows.filter(({ quantity }) => (quantity ?? '0') !== '0');
-  const opening = buildOpeningLines(item, stockRows, terms);
-  const isRefused = opening.lines.length > 0 && !hasPermission(terms.user, 'stock.manage');
+  const opening = buildOpeningLines(item, stockRows, importContext);
+  const isRefused = opening.lines.length > 0 && !hasPermission(importContext.user, 'stock.manage');
   const openingLines = isRefused ? [] : opening.lines;
   const quantityThousandths = sumBy(openingLines, ({ batches }) => sumQuantities(batches));
 

@@ -13,15 +13,15 @@ import {
   type MasterFields,
   type ServiceContext,
 } from '../framework';
-import { buildItemChange, listBarcodeKeys, type ItemChange, type ItemTerms } from './buildItemChange';
+import { buildItemChange, listBarcodeKeys, type ItemChange, type ItemImportContext } from './buildItemChange';
 import { findFirstValue, type ImportEntry, type Importer, type PreparedBatch } from './importer';
 import { findUnit } from './mergeItemUnits';
-import { loadStockTerms, postOpeningLines } from './openingStock';
+import { loadStockImportContext, postOpeningLines } from './openingStock';
 import { findRecords } from './records';
 
 type Entries = readonly ImportEntry<ItemRow>[];
 
-function loadBarcodeOwners(db: Db, rows: readonly ItemRow[]): Promise<ItemTerms['barcodeOwners']> {
+function loadBarcodeOwners(db: Db, rows: readonly ItemRow[]): Promise<ItemImportContext['barcodeOwners']> {
   const barcodes = rows.flatMap(({ unit, pack }) => [...unit.barcodes, ...(pack?.barcodes ?? [])]);
   return db
     .selectFrom('item_barcodes')
@@ -92,8 +92,8 @@ async function prepareBatch(
   for (const { id, name } of newGroups) groupIdByName.set(normalizeSearchText(name), id);
 
   const { defaultUnitName, defaultPackName } = SPREADSHEET_LABELS[language];
-  const terms: ItemTerms = {
-    ...(await loadStockTerms(context, itemIds)),
+  const importContext: ItemImportContext = {
+    ...(await loadStockImportContext(context, itemIds)),
     user,
     itemById,
     groupIdByName,
@@ -105,7 +105,7 @@ async function prepareBatch(
     itemIdsWithLockedType: await loadIdsWithLockedType(db, entries, itemById),
   };
   return {
-    buildChange: (entry) => buildItemChange(entry, terms),
+    buildChange: (entry) => buildItemChange(entry, importContext),
     writeChanges: (commandContext, changes) => writeItemChanges(commandContext, changes, newGroups),
   };
 }

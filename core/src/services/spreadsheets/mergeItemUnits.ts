@@ -7,7 +7,7 @@ import type { Field, ItemRow, UnitValues } from '../../formats/spreadsheets';
 import { checkPriceLimit } from '../items';
 import { checkCell, RowRefusal } from './importer';
 
-export interface UnitTerms {
+export interface UnitImportContext {
   currency: Currency;
   defaultUnitName: string;
   defaultPackName: string;
@@ -37,16 +37,16 @@ function addUnit(
   values: UnitValues,
   row: ItemRow,
   factorField: Field,
-  terms: UnitTerms,
+  importContext: UnitImportContext,
 ): ItemUnit {
-  const unitName = values.name ?? terms.defaultPackName;
+  const unitName = values.name ?? importContext.defaultPackName;
   const namesake = findUnitByName(units, unitName);
   if (namesake) return namesake;
   if (values.factor === null || values.factor === '1') {
     const code = factorField === 'packFactor' ? 'cellRequired' : 'rowFactorRequired';
     throw new RowRefusal(row, factorField, code, { unitName, baseUnitName: units[0].name });
   }
-  const unit = createUnit(terms.createUnitId(), unitName, values.factor);
+  const unit = createUnit(importContext.createUnitId(), unitName, values.factor);
   units.push(unit);
   return unit;
 }
@@ -63,15 +63,15 @@ function mergeUnit(
   values: UnitValues,
   row: ItemRow,
   factorField: Field,
-  terms: UnitTerms,
+  importContext: UnitImportContext,
 ): ItemUnit {
-  const unit = findUnit(units, values) ?? addUnit(units, values, row, factorField, terms);
+  const unit = findUnit(units, values) ?? addUnit(units, values, row, factorField, importContext);
   if (values.factor !== null) checkFactor(unit, values.factor, row, factorField);
   unit.factor = values.factor ?? unit.factor;
   unit.barcodes = uniqBy([...unit.barcodes, ...values.barcodes], getBarcodeKey);
   for (const field of ['retailPrice', 'wholesalePrice'] as const) {
     if (values[field] === null) continue;
-    checkCell(row, field, () => checkPriceLimit(values[field], terms.currency, field));
+    checkCell(row, field, () => checkPriceLimit(values[field], importContext.currency, field));
     unit[field] = values[field];
   }
   return unit;
@@ -81,18 +81,18 @@ function mergeUnit(
 export function mergeItemUnits(
   previousUnits: Item['units'] | undefined,
   rows: readonly ItemRow[],
-  terms: UnitTerms,
+  importContext: UnitImportContext,
 ): Item['units'] {
   const baseUnitName = rows.find(({ unit }) => unit.name !== null && (unit.factor ?? '1') === '1')?.unit.name;
   const units: Item['units'] = cloneDeep(previousUnits) ?? [
-    createUnit(BASE_UNIT_ID, baseUnitName ?? terms.defaultUnitName, '1'),
+    createUnit(BASE_UNIT_ID, baseUnitName ?? importContext.defaultUnitName, '1'),
   ];
   for (const row of rows) {
-    const unit = mergeUnit(units, row.unit, row, 'unitFactor', terms);
+    const unit = mergeUnit(units, row.unit, row, 'unitFactor', importContext);
     if (!row.pack) continue;
     const factor = row.pack.factor && new Big(row.pack.factor).times(unit.factor).toFixed();
-    const name = row.pack.name ?? (factor === null ? terms.defaultPackName : null);
-    mergeUnit(units, { ...row.pack, name, factor }, row, 'packFactor', terms);
+    const name = row.pack.name ?? (factor === null ? importContext.defaultPackName : null);
+    mergeUnit(units, { ...row.pack, name, factor }, row, 'packFactor', importContext);
   }
   return units;
 }

@@ -39,7 +39,7 @@ const MAIN_WAREHOUSE_KEYS = Object.values(SPREADSHEET_LABELS).map(({ mainWarehou
 type StockedItem = Pick<Item, 'id' | 'name' | 'units' | 'cost'>;
 export type OpeningLine = StockLine & { warehouseId: string };
 
-export interface StockTerms {
+export interface StockImportContext {
   baseCurrency: Currency;
   currencies: Currency[];
   warehouses: Warehouse[];
@@ -48,7 +48,10 @@ export interface StockTerms {
   historyKeys: Set<string>;
 }
 
-export async function loadStockTerms(context: ServiceContext, itemIds: readonly string[]): Promise<StockTerms> {
+export async function loadStockImportContext(
+  context: ServiceContext,
+  itemIds: readonly string[],
+): Promise<StockImportContext> {
   const { db } = context;
   const { rows } = await sql<{ historyKey: string }>`
     SELECT item.itemId || '|' || warehouse.id AS historyKey FROM item_balances AS item, master_data AS warehouse
@@ -71,7 +74,7 @@ export function getRowFactor(units: Item['units'], row: ItemRow): string {
 export function calculateBaseCost(
   units: Item['units'],
   row: ItemRow,
-  { currencies, baseCurrency }: StockTerms,
+  { currencies, baseCurrency }: StockImportContext,
 ): string | null {
   if (row.cost === null) return null;
   if (row.costCurrency === null && row.currency !== null && row.currency !== baseCurrency.id)
@@ -85,7 +88,7 @@ export function calculateBaseCost(
   return factor === '1' ? cost : new Big(cost).div(factor).round(COST_DECIMAL_COUNT).toFixed();
 }
 
-function getWarehouseId(row: ItemRow, { warehouses, defaultWarehouseId }: StockTerms): string {
+function getWarehouseId(row: ItemRow, { warehouses, defaultWarehouseId }: StockImportContext): string {
   if (row.warehouse === null) return defaultWarehouseId;
   const nameKey = normalizeSearchText(row.warehouse);
   const warehouse = warehouses.find(({ name }) => normalizeSearchText(name) === nameKey);
@@ -95,8 +98,12 @@ function getWarehouseId(row: ItemRow, { warehouses, defaultWarehouseId }: StockT
 }
 
 /** Lots of different costs are valued at their weighted average. Returns null if a row has no cost. */
-function buildStockLine(item: StockedItem, rows: readonly ItemRow[], terms: StockTerms): StockLine | null {
-  const costs = rows.map((row) => calculateBaseCost(item.units, row, terms));
+function buildStockLine(
+  item: StockedItem,
+  rows: readonly ItemRow[],
+  importContext: StockImportContext,
+): StockLine | null {
+  const costs = rows.map((row) => calculateBaseCost(item.units, row, importContext));
   const defaultCost = costs.find((cost) => cost !== null) ?? item.cost;
   if (defaultCost === null) return null;
   let value = new Big(0);
@@ -104,11 +111,11 @@ function buildStockLine(item: StockedItem, rows: readonly ItemRow[], terms: Stoc
     const [quantity, factor] = [row.quantity ?? '0', getRowFactor(item.units, row)];
     const quantityThousandths = checkCell(row, 'quantity', () => parseQuantity(quantity, factor));
     value = value.plus(new Big(costs[index] ?? defaultCost).times(quantity).times(factor));
-    checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(value, terms.baseCurrency)));
+    checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(value, importContext.baseCurrency)));
     return { lotNumber: row.lotNumber ?? '', expiryDate: row.expiryDate, quantityThousandths };
   });
   const averageCost = rows.length === 1 ? defaultCost : value.times(1000).div(sumQuantities(batches)).toFixed();
-  const unitCost = toStoredCost(averageCost, terms.baseCurrency);
+  const unitCost = toStoredCost(averageCost, importContext.baseCurrency);
   return { itemId: item.id, itemName: item.name, batches: mergeBatches(batches), unitCost };
 }
 
@@ -116,13 +123,15 @@ function buildStockLine(item: StockedItem, rows: readonly ItemRow[], terms: Stoc
 export function buildOpeningLines(
   item: StockedItem,
   rows: readonly ItemRow[],
-  terms: StockTerms,
+  importContext: StockImportContext,
 ): { lines: OpeningLine[]; notice: ImportNotice | null } {
   const lines: OpeningLine[] = [];
   let notice: ImportNotice | null = null;
-  for (const [warehouseId, warehouseRows] of Object.entries(groupBy(rows, (row) => getWarehouseId(row, terms)))) {
-    const hasHistory = terms.historyKeys.has(`${item.id}|${warehouseId}`);
-    const line = hasHistory ? null : buildStockLine(item, warehouseRows, terms);
+  for (const [warehouseId, warehouseRows] of Object.entries(
+    groupBy(rows, (row) => getWarehouseId(row, importContext)),
+  )) {
+    const hasHistory = importContext.historyKeys.has(`${item.id}|${warehouseId}`);
+    const line = hasHistory ? null : buildStockLine(item, warehouseRows, importContext);
     if (line) lines.push({ ...line, warehouseId });
     else notice = hasHistory ? 'stockHasHistory' : 'costMissing';
   }

@@ -33,7 +33,7 @@ import {
 } from './importer';
 import { findRecords, mergeText } from './records';
 
-interface PartyTerms {
+interface PartyImportContext {
   baseCurrency: Currency;
   currencies: Currency[];
   partyById: Map<string, Party>;
@@ -69,18 +69,18 @@ const COMPARED_FIELDS = [
 function mergeParty(
   { id, rows }: ImportEntry<PartyRow>,
   previous: Party | undefined,
-  terms: PartyTerms,
+  importContext: PartyImportContext,
 ): MasterFields<'party'> {
   const [firstRow] = rows;
   const type = findFirstValue(rows, 'type') ?? previous?.type;
   if (!type) throw new RowRefusal(firstRow, 'type', 'cellRequired');
   const previousCurrency = getRowCurrency(
-    terms.currencies,
-    previous?.currency ?? firstRow.currency ?? terms.baseCurrency.id,
+    importContext.currencies,
+    previous?.currency ?? firstRow.currency ?? importContext.baseCurrency.id,
     firstRow,
   );
   const currency = getRowCurrency(
-    terms.currencies,
+    importContext.currencies,
     findFirstValue(rows, 'defaultCurrency') ?? previousCurrency.id,
     firstRow,
   );
@@ -107,29 +107,29 @@ function mergeParty(
   };
 }
 
-function parseBalance(row: PartyRow, defaultCurrency: string, terms: PartyTerms): OpeningBalance {
-  const currency = getRowCurrency(terms.currencies, row.currency ?? defaultCurrency, row);
+function parseBalance(row: PartyRow, defaultCurrency: string, importContext: PartyImportContext): OpeningBalance {
+  const currency = getRowCurrency(importContext.currencies, row.currency ?? defaultCurrency, row);
   return checkCell(row, row.balanceField, () => {
     const amount = parseAmount(row.balance, currency);
-    checkAmountLimit(convertAmount(amount, currency, terms.baseCurrency));
+    checkAmountLimit(convertAmount(amount, currency, importContext.baseCurrency));
     return { amount, currency, originalDate: row.dueDate ?? row.balanceDate };
   });
 }
 
 /** An account with documents may already hold the file's balance, which must not count twice. */
-function findBalanceNotice(partyId: string, terms: PartyTerms): ImportNotice | null {
-  if (terms.partyIdsWithHistory.has(partyId)) return 'balanceHasHistory';
-  return terms.canPostBalances ? null : 'openingNotPermitted';
+function findBalanceNotice(partyId: string, importContext: PartyImportContext): ImportNotice | null {
+  if (importContext.partyIdsWithHistory.has(partyId)) return 'balanceHasHistory';
+  return importContext.canPostBalances ? null : 'openingNotPermitted';
 }
 
-function buildPartyChange(entry: ImportEntry<PartyRow>, terms: PartyTerms): PartyChange {
-  const previous = terms.partyById.get(entry.id);
-  const party = mergeParty(entry, previous, terms);
-  const defaultCurrency = findFirstValue(entry.rows, 'defaultCurrency') ?? terms.baseCurrency.id;
+function buildPartyChange(entry: ImportEntry<PartyRow>, importContext: PartyImportContext): PartyChange {
+  const previous = importContext.partyById.get(entry.id);
+  const party = mergeParty(entry, previous, importContext);
+  const defaultCurrency = findFirstValue(entry.rows, 'defaultCurrency') ?? importContext.baseCurrency.id;
   const fileBalances = entry.rows
     .filter((row) => !new Big(row.balance).eq(0))
-    .map((row) => parseBalance(row, defaultCurrency, terms));
-  const notice = fileBalances.length > 0 ? findBalanceNotice(entry.id, terms) : null;
+    .map((row) => parseBalance(row, defaultCurrency, importContext));
+  const notice = fileBalances.length > 0 ? findBalanceNotice(entry.id, importContext) : null;
   const balances = notice ? [] : fileBalances;
   const changedFields: Field[] = COMPARED_FIELDS.filter((field) => previous?.[field] !== party[field]);
   const summary = {
@@ -188,13 +188,13 @@ export const partyImporter: Importer<PartyRow, 'party', PartyChange> = {
   hasOtherKeys: (party, rows) => listPartyKeys(party).length > 0 && rows.flatMap(listPartyKeys).length > 0,
   async prepareBatch({ db, user }, entries) {
     const partyIds = entries.map(({ id }) => id);
-    const terms = {
+    const importContext = {
       baseCurrency: await getBaseCurrency(db),
       currencies: await listMasterRecords(db, 'currency'),
       partyById: await findRecords(db, 'party', partyIds),
       partyIdsWithHistory: await loadIdsWithHistory(db, partyIds),
       canPostBalances: hasPermission(user, 'accounts.manage'),
     };
-    return { buildChange: (entry) => buildPartyChange(entry, terms), writeChanges: writePartyChanges };
+    return { buildChange: (entry) => buildPartyChange(entry, importContext), writeChanges: writePartyChanges };
   },
 };

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { getLineThousandths, type IsoDate } from '../../domain';
-import { getOutcomeKey } from '../../domain/cheques';
+import { getChequeOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices/invoiceHistory';
 import { defineQuery, findDocument, listMasterRecords } from '../framework';
 import { countUnreviewedConflicts } from './conflictLog';
@@ -86,7 +86,7 @@ async function listConflictingChequeOutcomes(db: Db): Promise<SyncException[]> {
       earlier.id AS effectiveId, earlier.number AS effectiveNumber
     FROM (
       SELECT deduplicationKey FROM documents INDEXED BY documents_by_deduplication_key
-      WHERE deduplicationKey BETWEEN ${getOutcomeKey('')} AND ${getOutcomeKey('\u{10FFFF}')}
+      WHERE deduplicationKey BETWEEN ${getChequeOutcomeKey('')} AND ${getChequeOutcomeKey('\u{10FFFF}')}
       GROUP BY deduplicationKey HAVING count(*) > 1
     ) CROSS JOIN documents AS later USING (deduplicationKey) CROSS JOIN documents AS earlier USING (deduplicationKey)
     WHERE later.status = 'duplicate' AND earlier.status = 'effective'

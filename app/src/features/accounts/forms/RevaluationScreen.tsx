@@ -1,5 +1,5 @@
 import { getToday } from '@retail/core/domain';
-import { postRevaluation, previewRevaluation, revaluationTermsSchema } from '@retail/core/services/accounts';
+import { postRevaluation, previewRevaluation, revaluationFieldsSchema } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
     name: ['currency', 'businessDate', 'exchangeRate.foreign', 'exchangeRate.base'],
   });
   const terms = { currency, businessDate, exchangeRate: { foreign, base } };
-  const hasValidTerms = revaluationTermsSchema.safeParse(terms).success;
+  const hasValidTerms = revaluationFieldsSchema.safeParse(terms).success;
   const preview = useServiceQuery(previewRevaluation, terms, { enabled: hasValidTerms, keepsPreviousData: true });
   const currencyOptions = useForeignCurrencies().map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 

@@ -1,4 +1,4 @@
-import { canBecomeDraft, type InvoiceReview } from '@retail/core/domain/invoiceReading';
+import { canSaveAsDraft, type InvoiceReview } from '@retail/core/domain/invoiceReading';
 import { autosaveInvoiceReview } from '@retail/core/services/invoiceReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { EditorSheets } from '../../purchases/EditorSheets';
 import { PaymentSheet } from '../../purchases/PaymentSheet';
 import { PurchaseFooter } from '../../purchases/PurchaseFooter';
-import { TermsChips } from '../../purchases/TermsChips';
+import { PurchaseHeaderChips } from '../../purchases/PurchaseHeaderChips';
 import { ItemSheets } from './ItemSheets';
 import { RefundSheet } from './RefundSheet';
 import { ReviewLineRow } from './ReviewLineRow';
@@ -32,7 +32,7 @@ function ReviewLines({ editor }: { editor: ReviewEditor }): ReactElement {
       renderRow={(line, lineIndex) => <ReviewLineRow editor={editor} lineIndex={lineIndex} line={line} />}
       header={
         <Column gap="xs">
-          <TermsChips editor={editor} />
+          <PurchaseHeaderChips editor={editor} />
           <ReviewNotices editor={editor} />
         </Column>
       }
@@ -78,7 +78,7 @@ export function ReviewEditorScreen({
           label={t(source.isCreditNote ? 'review.saveReturn' : 'review.savePurchase')}
           onPress={actions.startPayment}
         >
-          {canBecomeDraft(editor.review) && (
+          {canSaveAsDraft(editor.review) && (
             <Button variant="tonal" label={t('review.saveDraft')} onPress={actions.saveDraft} />
           )}
         </PurchaseFooter>

@@ -4,7 +4,7 @@ import {
   getGoodsKey,
   hasSourceCurrency,
   isCreditedLine,
-  isUnitDoubtful,
+  isUnitUnmatched,
 } from '@retail/core/domain/invoiceReading';
 import type { DraftLine } from '@retail/core/domain/purchases';
 import { suggestItems } from '@retail/core/services/invoiceReading';
@@ -82,12 +82,12 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
   const { t } = useTranslation('invoiceReading');
   const { formatAmount } = useFormat();
   const { describeUnit } = useSourceLineText();
-  const { review, terms, totals } = editor;
+  const { review, pricing, totals } = editor;
   const sourceLine = review.sourceLines[lineIndex];
   const item = editor.itemById.get(line.itemId);
   const lineTotals = totals?.lines[lineIndex];
   const statedAmount = hasSourceCurrency(review)
-    ? findDifferingAmount(sourceLine?.amount, lineTotals?.amount, terms.currency)
+    ? findDifferingAmount(sourceLine?.amount, lineTotals?.amount, pricing.currency)
     : null;
   const isUnitUnchecked = sourceLine && !review.checkedGoodsKeys.includes(getGoodsKey(sourceLine));
 
@@ -100,7 +100,7 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
         unitName={
           item?.units.find(({ id }) => id === line.unitId)?.name ?? (sourceLine ? describeUnit(sourceLine) : undefined)
         }
-        currency={terms.currency.id}
+        currency={pricing.currency.id}
         amount={lineTotals && sourceLine?.isReversed ? negate(lineTotals.amount) : lineTotals?.amount}
         discount={lineTotals?.discount}
         error={
@@ -112,10 +112,10 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
         {statedAmount !== null && (
           <Badge
             tone="error"
-            label={t('line.amountDiffers', { amount: formatAmount(statedAmount, terms.currency.id) })}
+            label={t('line.amountDiffers', { amount: formatAmount(statedAmount, pricing.currency.id) })}
           />
         )}
-        {item && isUnitUnchecked && isUnitDoubtful(item, line.unitId, sourceLine) && (
+        {item && isUnitUnchecked && isUnitUnmatched(item, line.unitId, sourceLine) && (
           <Badge tone="warning" label={t('line.checkUnit', { unitName: describeUnit(sourceLine) })} />
         )}
       </LineRow>

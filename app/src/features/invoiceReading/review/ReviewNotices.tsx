@@ -47,10 +47,14 @@ function SupplierNotice({ editor }: { editor: ReviewEditor }): ReactElement | nu
   );
 }
 
-function TotalNotice({ editor: { review, terms, totals, isLoading } }: { editor: ReviewEditor }): ReactElement | null {
+function TotalNotice({
+  editor: { review, pricing, totals, isLoading },
+}: {
+  editor: ReviewEditor;
+}): ReactElement | null {
   const { t } = useTranslation('invoiceReading');
   const { formatAmount } = useFormat();
-  const currency = terms.currency.id;
+  const currency = pricing.currency.id;
   if (!hasSourceCurrency(review))
     return (
       <Banner
@@ -59,7 +63,7 @@ function TotalNotice({ editor: { review, terms, totals, isLoading } }: { editor:
       />
     );
 
-  const statedTotal = findDifferingAmount(review.source.total, totals?.total, terms.currency);
+  const statedTotal = findDifferingAmount(review.source.total, totals?.total, pricing.currency);
   if (isLoading || !totals || statedTotal === null) return null;
   const amounts = { invoiceTotal: formatAmount(statedTotal, currency), total: formatAmount(totals.total, currency) };
   return <Banner tone="warning" message={t('errors.supplierTotalDiffers', amounts)} />;
@@ -97,9 +101,11 @@ export function ReviewNotices({ editor }: { editor: ReviewEditor }): ReactElemen
       {hasReversedLines(editor.review) && (
         <Banner message={t(source.isCreditNote ? 'review.purchasedLines' : 'review.returnedLines')} />
       )}
-      {isVatAddedToCost(source, editor.terms.standardVatRate) && <Banner message={t('review.vatAddedToCost')} />}
+      {isVatAddedToCost(source, editor.pricing.standardVatRate) && <Banner message={t('review.vatAddedToCost')} />}
       {!!source.withheldTax && !source.isCreditNote && (
-        <Banner message={t('review.withheldTax', { amount: formatPrice(source.withheldTax, editor.terms.currency) })} />
+        <Banner
+          message={t('review.withheldTax', { amount: formatPrice(source.withheldTax, editor.pricing.currency) })}
+        />
       )}
       <TotalNotice editor={editor} />
       <UnlinkedLinesNotice editor={editor} />

@@ -37,8 +37,11 @@ export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
     () => ({ source, files, draft, sourceLines, checkedGoodsKeys, newItems, creditedPurchaseId }),
     [source, files, draft, sourceLines, checkedGoodsKeys, newItems, creditedPurchaseId],
   );
-  const { terms, itemById } = editor;
-  const { totals, error } = useMemo(() => calculateReviewTotals(review, terms, itemById), [review, terms, itemById]);
+  const { pricing, itemById } = editor;
+  const { totals, error } = useMemo(
+    () => calculateReviewTotals(review, pricing, itemById),
+    [review, pricing, itemById],
+  );
   const totalsError = error && getErrorMessages(error)[0];
 
   const matchUnlinkedLines = useEffectEvent((partyId: string) => {

@@ -1,4 +1,4 @@
-import type { ReturnTermsInput } from '@retail/core/services/invoices';
+import type { ReturnHeaderInput } from '@retail/core/services/invoices';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -16,7 +16,7 @@ export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: str
   const { t } = useTranslation(['invoices', 'common']);
   const { moneyAccounts, warehouses } = useSessionState();
   const { getWarehouseName } = useFormat();
-  const { control } = useFormContext<ReturnTermsInput>();
+  const { control } = useFormContext<ReturnHeaderInput>();
   const method = useWatch({ control, name: 'refund.method' });
   const banks = moneyAccounts.filter(({ type }) => type === 'bank');
   const methods = compact(['cash', banks.length > 0 && 'bank', hasParty && 'credit'] as const);

@@ -1,5 +1,5 @@
 import { formatDecimal } from '@retail/core/domain';
-import { canDecrement, stepCartLine, type CartLine } from '@retail/core/domain/sales';
+import { canDecrementQuantity, stepCartLine, type CartLine } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -13,7 +13,7 @@ export function QuantityStepper({ line }: { line: CartLine }): ReactElement {
   return (
     <Stepper
       itemName={line.item.name}
-      removesLine={!canDecrement(line)}
+      removesLine={!canDecrementQuantity(line)}
       onStep={(step) => store.updateCart((cart) => stepCartLine(cart, line.key, step))}
       style={{ borderRadius: 12, backgroundColor: colors.background }}
     >

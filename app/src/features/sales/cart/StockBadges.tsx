@@ -1,5 +1,5 @@
 import type { IsoDate } from '@retail/core/domain';
-import { checkLineStock, type CartLine } from '@retail/core/domain/sales';
+import { previewLineStock, type CartLine } from '@retail/core/domain/sales';
 import { listItemBatches } from '@retail/core/services/items';
 import { listStoppedLots } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function StockBadges({ line, itemLines, warehouseId, saleDate }: StockBad
   const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[line.item.id];
   if (!batches) return null;
 
-  const { availableThousandths, expiryDate, includesStoppedLot } = checkLineStock(line, itemLines, batches, {
+  const { availableThousandths, expiryDate, includesStoppedLot } = previewLineStock(line, itemLines, batches, {
     saleDate,
     stoppedLots,
   });

@@ -16,7 +16,7 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
     columns: ['party', 'currency', ...AMOUNT_COLUMNS],
     valueColumn: 'balance',
     rowCurrencyColumns: AMOUNT_COLUMNS,
-    isScan: true,
+    usesSnapshot: true,
     excludesFuture: true,
     async loadContent(context) {
       const { db, range, today, labels } = context;

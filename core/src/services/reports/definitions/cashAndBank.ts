@@ -9,7 +9,7 @@ export const cashAndBank: ReportDefinition = {
   columns: ['account', 'currency', ...AMOUNT_COLUMNS],
   valueColumn: 'balance',
   rowCurrencyColumns: AMOUNT_COLUMNS,
-  isScan: true,
+  usesSnapshot: true,
   async loadContent(context) {
     const rows: ReportRow[] = [];
     for (const book of await listBooks(context)) {

@@ -8,17 +8,14 @@ const PURCHASE_TYPES: DocumentType[] = ['purchase', 'purchaseReturn'];
 const FIGURE_COLUMNS = ['invoiceCount', 'purchases', 'returns', 'vat', 'total'] as const;
 const NET_TOTAL = sql<number>`coalesce(sum(iif(type = 'purchase', baseTotal, -baseTotal)), 0)`;
 
-type SupplierFigures = { partyId: string | null; name: string | null } & Record<
-  (typeof FIGURE_COLUMNS)[number],
-  number
->;
+type SupplierTotals = { partyId: string | null; name: string | null } & Record<(typeof FIGURE_COLUMNS)[number], number>;
 
 /** `purchases` and `returns` exclude VAT, so purchases − returns + VAT = total. */
 export const purchases: ReportDefinition = {
   columns: ['supplier', ...FIGURE_COLUMNS],
   valueColumn: 'total',
   isComparable: true,
-  isScan: true,
+  usesSnapshot: true,
   trend: {
     getLabel: (labels) => labels.lines.netPurchases,
     isRiseFavorable: false,
@@ -35,7 +32,7 @@ export const purchases: ReportDefinition = {
   async loadContent(context) {
     const { db, range, labels } = context;
     const vat = selectPostedAmount('inputVat');
-    const { rows: suppliers } = await sql<SupplierFigures>`
+    const { rows: suppliers } = await sql<SupplierTotals>`
       SELECT partyId, ${selectRecordName('partyId')} AS name, sum(type = 'purchase') AS invoiceCount,
         sum(iif(type = 'purchase', baseTotal - ${vat}, 0)) AS purchases,
         sum(iif(type = 'purchase', 0, baseTotal + ${vat})) AS returns,

@@ -20,16 +20,16 @@ import {
   selectGroupSales,
   selectInvoiceSales,
   selectItemSales,
-  type SalesFigures,
-} from './salesFigures';
+  type SalesTotals,
+} from './salesTotals';
 
 interface SalesDimension {
   titleColumn: ColumnKey;
   detailColumns: readonly ColumnKey[];
   /** Names the row whose ID is empty. */
   defaultName?: keyof ReportLabels['lines'];
-  selectFigures: (context: ReportContext) => RawBuilder<SalesFigures>;
-  buildTarget: (context: ReportContext, record: Pick<SalesFigures, 'id' | 'isService'>) => DrillDownTarget;
+  selectTotals: (context: ReportContext) => RawBuilder<SalesTotals>;
+  buildTarget: (context: ReportContext, record: Pick<SalesTotals, 'id' | 'isService'>) => DrillDownTarget;
 }
 
 const INVOICE_COLUMNS = ['invoiceCount', 'returns'] as const;
@@ -66,11 +66,11 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     columns: [titleColumn, ...detailColumns, 'netSales', 'cost', 'profit', 'margin'],
     valueColumn: 'netSales',
     isComparable: titleColumn !== 'date',
-    isScan: true,
+    usesSnapshot: true,
     trend: buildCreditTrend(['sales', 'salesReturns'], (labels) => labels.columns.netSales),
     async loadContent(context) {
       const { db, range, groupId, labels } = context;
-      const rows = await loadInBatches(db, dimension.selectFigures(context), ({ id, name, isService, ...cells }) =>
+      const rows = await loadInBatches(db, dimension.selectTotals(context), ({ id, name, isService, ...cells }) =>
         addProfit({
           id,
           cells: { ...cells, [titleColumn]: name ?? labels.lines[id === '' ? defaultName : 'unknownRecord'] },
@@ -89,14 +89,14 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
 export const salesByDay = defineSalesReport({
   titleColumn: 'date',
   detailColumns: INVOICE_COLUMNS,
-  selectFigures: ({ range }) => selectDailySales(range),
+  selectTotals: ({ range }) => selectDailySales(range),
   buildTarget: (_context, { id: date }) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
 });
 
 export const salesByItem = defineSalesReport({
   titleColumn: 'item',
   detailColumns: ['quantity', 'unit'],
-  selectFigures: ({ range, groupId }) => selectItemSales(range, groupId),
+  selectTotals: ({ range, groupId }) => selectItemSales(range, groupId),
   // Invoices are found by their stock moves, and a service has none.
   buildTarget: ({ range }, { id: itemId, isService }) =>
     isService ? { kind: 'item', itemId } : buildDocumentsTarget({ types: SALE_TYPES, range, itemId }),
@@ -106,7 +106,7 @@ export const salesByGroup = defineSalesReport({
   titleColumn: 'group',
   detailColumns: [],
   defaultName: 'noGroup',
-  selectFigures: ({ range }) => selectGroupSales(range),
+  selectTotals: ({ range }) => selectGroupSales(range),
   buildTarget: ({ range }, { id: groupId }) => ({
     kind: 'report',
     selection: { name: 'sales-by-item', range, groupId },
@@ -117,7 +117,7 @@ export const salesByCustomer = defineSalesReport({
   titleColumn: 'customer',
   detailColumns: INVOICE_COLUMNS,
   defaultName: 'walkInCustomers',
-  selectFigures: ({ range }) => selectInvoiceSales(range, 'partyId'),
+  selectTotals: ({ range }) => selectInvoiceSales(range, 'partyId'),
   buildTarget: ({ range }, { id: partyId }) =>
     buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
 });
@@ -125,6 +125,6 @@ export const salesByCustomer = defineSalesReport({
 export const salesByCashier = defineSalesReport({
   titleColumn: 'cashier',
   detailColumns: INVOICE_COLUMNS,
-  selectFigures: ({ range }) => selectInvoiceSales(range, 'userId'),
+  selectTotals: ({ range }) => selectInvoiceSales(range, 'userId'),
   buildTarget: ({ range }, { id: userId }) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
 });

@@ -37,7 +37,7 @@ function addTotalValue(
 export const stockValuation: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'averageCost', 'stockValue'],
   valueColumn: 'stockValue',
-  isScan: true,
+  usesSnapshot: true,
   async loadContent(context) {
     const { db, range, labels } = context;
     const selectBalance = (column: 'balanceThousandths' | 'balanceValue') => sql`
@@ -64,7 +64,7 @@ export const stockValuation: ReportDefinition = {
 
 export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
-  isScan: true,
+  usesSnapshot: true,
   async loadContent(context) {
     const query = sql<Shortage>`${SHORTAGES_QUERY} ORDER BY searchText, items.id`;
     return {
@@ -81,7 +81,7 @@ export const shortages: ReportDefinition = {
 export const slowMovingStock: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'lastSaleDate', 'stockValue'],
   valueColumn: 'stockValue',
-  isScan: true,
+  usesSnapshot: true,
   async loadContent(context) {
     const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} ORDER BY value DESC, searchText, items.id`;
     const rows = await loadInBatches(context.db, query, (item) =>

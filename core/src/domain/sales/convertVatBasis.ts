@@ -10,22 +10,22 @@ const EXTRA_PRICE_DECIMALS = 4;
  * `invoice` with its prices and discounts expressed with or without VAT, so that a copy has the same total, to within
  * the rounding of VAT, after the shop has changed `pricesIncludeVat`.
  */
-export function restatePrices<Source extends Invoice>(
+export function convertVatBasis<Source extends Invoice>(
   invoice: Source,
   pricesIncludeVat: boolean,
   currency: CurrencyScale,
 ): Source {
   if (invoice.pricesIncludeVat === pricesIncludeVat) return invoice;
 
-  function restateLine(line: InvoiceLine): InvoiceLine {
+  function convertLine(line: InvoiceLine): InvoiceLine {
     const vatFactor = new Big(line.vatRate).div(100).plus(1);
-    const restate = (value: Big.BigSource): Big =>
+    const convertValue = (value: Big.BigSource): Big =>
       pricesIncludeVat ? vatFactor.times(value) : new Big(value).div(vatFactor);
-    const unitPrice = restate(line.unitPrice).round(currency.decimals + EXTRA_PRICE_DECIMALS);
-    return { ...line, unitPrice: unitPrice.toFixed(), discount: roundToInteger(restate(line.discount)) };
+    const unitPrice = convertValue(line.unitPrice).round(currency.decimals + EXTRA_PRICE_DECIMALS);
+    return { ...line, unitPrice: unitPrice.toFixed(), discount: roundToInteger(convertValue(line.discount)) };
   }
 
-  const lines = invoice.lines.map(restateLine);
+  const lines = invoice.lines.map(convertLine);
   const subtotal = sumBy(
     lines,
     (line) => toMinorUnits(new Big(line.quantity).times(line.unitPrice), currency) - line.discount,

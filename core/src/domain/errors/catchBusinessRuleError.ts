@@ -1,7 +1,7 @@
-import { BusinessRuleError } from '../errors';
+import { BusinessRuleError } from './errorClasses';
 
 /** Returns a refusal instead of throwing it, for a calculation on input that the user is still editing. */
-export function catchRefusal<Result>(calculate: () => Result): Result | BusinessRuleError {
+export function catchBusinessRuleError<Result>(calculate: () => Result): Result | BusinessRuleError {
   try {
     return calculate();
   } catch (error) {

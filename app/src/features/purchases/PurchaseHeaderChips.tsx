@@ -44,14 +44,14 @@ function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | nu
   const { t } = useTranslation(['purchases', 'common']);
   const [requestedCurrency, setRequestedCurrency] = useState<string | null>(null);
   const { getCurrency, getCurrencyName, getCurrencySymbol } = useFormat();
-  const { draft, terms, dispatch } = editor;
+  const { draft, pricing, dispatch } = editor;
   const options = useSessionState()
     .currencies.filter(({ id, isDeleted }) => !isDeleted || id === draft.currency)
     .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 
   function changeCurrency(currency: string, { convertsAmounts = false } = {}): void {
     setRequestedCurrency(null);
-    const amounts = convertsAmounts ? convertDraftAmounts(draft, terms.currency, getCurrency(currency)) : {};
+    const amounts = convertsAmounts ? convertDraftAmounts(draft, pricing.currency, getCurrency(currency)) : {};
     // An entered part of the payment is money that was paid, so it stays in the currency that it was entered in.
     const payments = draft.payments.map((payment) =>
       convertsAmounts && payment.amount !== '' ? { ...payment, currency: payment.currency || draft.currency } : payment,
@@ -90,7 +90,7 @@ function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | nu
 }
 
 /** The supplier, the invoice's number, date and warehouse, and its currency. */
-export function TermsChips({ editor }: { editor: PurchaseEditor }): ReactElement {
+export function PurchaseHeaderChips({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation('purchases');
   const { formatRelativeDate, getWarehouseName } = useFormat();
   const { warehouses } = useSessionState();

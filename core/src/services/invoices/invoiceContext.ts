@@ -24,11 +24,11 @@ import {
 } from '../framework';
 import type { invoiceInputSchema, paymentInputSchema } from './invoiceInput';
 
-type TermsInput = Omit<z.output<typeof invoiceInputSchema>, 'discount' | 'payments'>;
+type InvoiceHeaderInput = Omit<z.output<typeof invoiceInputSchema>, 'discount' | 'payments'>;
 type ParsedPayment = z.output<typeof paymentInputSchema>;
 
 /** The master data that an invoice is built from, with the input's blanks resolved to defaults. */
-export interface InvoiceTerms {
+export interface InvoiceContext {
   settings: ShopSettings;
   party: Party | null;
   currency: Currency;
@@ -39,7 +39,7 @@ export interface InvoiceTerms {
   fields: Pick<Invoice, 'id' | 'party' | 'warehouseId' | 'dueDate' | 'note'> & { businessDate: IsoDate };
 }
 
-export async function loadInvoiceTerms(context: ServiceContext, input: TermsInput): Promise<InvoiceTerms> {
+export async function loadInvoiceContext(context: ServiceContext, input: InvoiceHeaderInput): Promise<InvoiceContext> {
   const { db } = context;
   const settings = await getShopSettings(db);
   const device = await getCurrentDevice(context);
@@ -75,22 +75,22 @@ export async function loadInvoiceTerms(context: ServiceContext, input: TermsInpu
 }
 
 /** An invoice with a credit part and no due date takes that of its party's payment terms. */
-export function resolveDueDate({ party, fields }: InvoiceTerms, { credits }: Settlement): IsoDate | undefined {
+export function resolveDueDate({ party, fields }: InvoiceContext, { credits }: Settlement): IsoDate | undefined {
   return fields.dueDate ?? (party && credits.length > 0 ? getDefaultDueDate(party, fields.businessDate) : undefined);
 }
 
 export async function resolveAccountId(
   context: ServiceContext,
-  terms: InvoiceTerms,
+  invoiceContext: InvoiceContext,
   payment: ParsedPayment,
   field: string,
 ): Promise<string> {
   switch (payment.method) {
     case 'cash':
       await requireCashierShift(context);
-      return terms.cashRegisterId;
+      return invoiceContext.cashRegisterId;
     case 'credit':
-      if (!terms.party) throw new BusinessRuleError('creditNeedsParty', {}, 'partyId');
+      if (!invoiceContext.party) throw new BusinessRuleError('creditNeedsParty', {}, 'partyId');
       return '';
     case 'bank': {
       const account =
@@ -104,22 +104,22 @@ export async function resolveAccountId(
 /** Resolves the entered payments' accounts and currencies, and settles `total` with them. */
 export async function settlePayments(
   context: ServiceContext,
-  terms: InvoiceTerms,
+  invoiceContext: InvoiceContext,
   total: number,
   payments: readonly ParsedPayment[],
 ): Promise<Settlement> {
   const parts: PaymentPart[] = [];
   for (const [index, payment] of payments.entries()) {
     const usesInvoiceCurrency =
-      payment.method === 'credit' || payment.currency === null || payment.currency === terms.currency.id;
-    const currency = usesInvoiceCurrency ? terms.currency : terms.getCurrency(payment.currency ?? '');
+      payment.method === 'credit' || payment.currency === null || payment.currency === invoiceContext.currency.id;
+    const currency = usesInvoiceCurrency ? invoiceContext.currency : invoiceContext.getCurrency(payment.currency ?? '');
     parts.push({
       method: payment.method,
-      accountId: await resolveAccountId(context, terms, payment, `payments.${index}.accountId`),
+      accountId: await resolveAccountId(context, invoiceContext, payment, `payments.${index}.accountId`),
       currency,
       amount: payment.amount === null ? null : parseAmount(payment.amount, currency, `payments.${index}.amount`),
-      changeCurrency: payment.changeCurrency ? terms.getCurrency(payment.changeCurrency) : undefined,
+      changeCurrency: payment.changeCurrency ? invoiceContext.getCurrency(payment.changeCurrency) : undefined,
     });
   }
-  return settleInvoice({ total, currency: terms.currency, baseCurrency: terms.baseCurrency, parts });
+  return settleInvoice({ total, currency: invoiceContext.currency, baseCurrency: invoiceContext.baseCurrency, parts });
 }

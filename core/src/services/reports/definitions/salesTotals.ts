@@ -5,7 +5,7 @@ import { buildDateFilter, selectRecordName } from '../reportRows';
 export const SALE_TYPES: DocumentType[] = ['sale', 'saleReturn'];
 
 /** Base-currency amounts without VAT, net of returns. */
-export interface SalesFigures {
+export interface SalesTotals {
   /** An empty string for the sales without a customer or group. */
   id: string;
   name: string | null;
@@ -18,7 +18,7 @@ export interface SalesFigures {
   isService?: number | null;
 }
 
-export function selectDailySales(range: DateRange): RawBuilder<SalesFigures> {
+export function selectDailySales(range: DateRange): RawBuilder<SalesTotals> {
   return sql`
     SELECT businessDate AS id, businessDate AS name,
       -sum(iif(account = 'costOfGoodsSold', 0, baseAmount)) AS netSales,
@@ -42,7 +42,7 @@ function buildItemSalesSource(range: DateRange): RawBuilder<unknown> {
   ) LEFT JOIN items ON items.id = itemId`;
 }
 
-export function selectItemSales(range: DateRange, groupId: string | undefined): RawBuilder<SalesFigures> {
+export function selectItemSales(range: DateRange, groupId: string | undefined): RawBuilder<SalesTotals> {
   return sql`
     SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, isService, quantity, netSales, cost
     FROM ${buildItemSalesSource(range)}
@@ -50,14 +50,14 @@ export function selectItemSales(range: DateRange, groupId: string | undefined): 
     ORDER BY netSales DESC, searchText`;
 }
 
-export function selectGroupSales(range: DateRange): RawBuilder<SalesFigures> {
+export function selectGroupSales(range: DateRange): RawBuilder<SalesTotals> {
   return sql`
     SELECT recordId AS id, ${selectRecordName('recordId')} AS name, sum(netSales) AS netSales, sum(cost) AS cost
     FROM (SELECT ${GROUP_ID} AS recordId, netSales, cost FROM ${buildItemSalesSource(range)})
     GROUP BY recordId ORDER BY netSales DESC`;
 }
 
-export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesFigures> {
+export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesTotals> {
   return sql`
     SELECT ${sql.ref(idColumn)} AS id, ${selectRecordName(idColumn)} AS name, sum(invoiceCount) AS invoiceCount,
       sum(sales - returns) AS netSales, sum(returns) AS returns, sum(cost) AS cost
