@@ -1,6 +1,5 @@
 import { fromIsoDate } from '@retail/core/domain';
-import type { DailySales, HomeSummary } from '@retail/core/services/home';
-import { getOwnVisibleSales } from '@retail/core/services/sales';
+import { getOwnVisibleSales, type DailySales, type HomeSummary } from '@retail/core/services/home';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/BarChart';

@@ -1,5 +1,5 @@
 import { getToday } from '@retail/core/domain';
-import { AUTOSAVE_ID_PREFIX } from '@retail/core/services/startup';
+import { AUTOSAVE_ID_PREFIX } from '@retail/core/services/framework';
 import { SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit';

@@ -1,8 +1,15 @@
 import type { z } from 'zod';
 import type { Db, LocalRecord } from '../../database';
-import type { WriteContext } from './context';
+import type { ServiceContext, WriteContext } from './context';
 
 // Local values stay on this device: they are neither synced nor backed up.
+
+/** An autosave is the unfinished state of one user's form or cart, kept across process death. */
+export const AUTOSAVE_ID_PREFIX = 'autosave:';
+
+export function getAutosaveId({ user }: ServiceContext, name: string): string {
+  return `${AUTOSAVE_ID_PREFIX}${user.id}:${name}`;
+}
 
 function selectLocalRows(db: Db) {
   return db.selectFrom('local_data').select('data').where('isRemoved', '=', 0);

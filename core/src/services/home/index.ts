@@ -1,1 +1,2 @@
 export * from './homeSummary';
+export * from './visibleSales';

@@ -11,7 +11,7 @@ import {
   type SupplierLine,
 } from '../../domain/invoiceReading';
 import { defineQuery, loadMasterRecords, type WriteContext } from '../framework';
-import { loadRememberedValues, saveRememberedValues } from './rememberedValues';
+import { loadSupplierMappings, saveSupplierMappings } from './supplierMappings';
 
 interface SupplierLines extends Pick<InvoiceReview, 'sourceLines'> {
   /** Empty for a purchase without a supplier. */
@@ -39,7 +39,7 @@ export async function matchItems(db: Db, { partyId, sourceLines }: SupplierLines
   const barcodeKeys = sourceLines.map((line) => getBarcodeKey(line?.barcode ?? ''));
   const nameKeys = sourceLines.map((line) => normalizeSearchText(line?.name ?? ''));
   const linkKeys = sourceLines.map((line) => (line ? getLinkKey(partyId, line) : ''));
-  const rememberedLinks = await loadRememberedValues(db, linkKeys, itemLinkSchema);
+  const savedLinks = await loadSupplierMappings(db, linkKeys, itemLinkSchema);
   const barcodeRows = await db
     .selectFrom('item_barcodes')
     .select(['barcodeKey as key', 'itemId'])
@@ -51,20 +51,20 @@ export async function matchItems(db: Db, { partyId, sourceLines }: SupplierLines
     .where('isDeleted', '=', 0)
     .where('searchText', 'in', toSqlList(nameKeys))
     .execute();
-  const itemIds = [...compact(rememberedLinks), ...barcodeRows, ...nameRows].map(({ itemId }) => itemId);
+  const itemIds = [...compact(savedLinks), ...barcodeRows, ...nameRows].map(({ itemId }) => itemId);
   const getItem = await loadMasterRecords(db, 'item', itemIds);
   const [itemIdByBarcode, itemIdByName] = [indexUniqueItemIds(barcodeRows), indexUniqueItemIds(nameRows)];
   const isUsable = ({ itemId, unitId }: ItemLink): boolean =>
     !getItem(itemId).isDeleted && getItem(itemId).units.some(({ id }) => id === unitId);
 
   const links = sourceLines.map((line, index) => {
-    const rememberedLink = rememberedLinks[index];
-    if (rememberedLink && isUsable(rememberedLink)) return rememberedLink;
+    const savedLink = savedLinks[index];
+    if (savedLink && isUsable(savedLink)) return savedLink;
     const itemId = itemIdByBarcode.get(barcodeKeys[index] ?? '') ?? itemIdByName.get(nameKeys[index] ?? '');
     return line && itemId ? buildItemLink(getItem(itemId), line) : null;
   });
-  const rememberedLines = sourceLines.filter((_line, index) => links[index] && links[index] === rememberedLinks[index]);
-  return { links, checkedGoodsKeys: compact(rememberedLines).map(getGoodsKey) };
+  const savedLines = sourceLines.filter((_line, index) => links[index] && links[index] === savedLinks[index]);
+  return { links, checkedGoodsKeys: compact(savedLines).map(getGoodsKey) };
 }
 
 export const findItemLinks = defineQuery({
@@ -72,10 +72,10 @@ export const findItemLinks = defineQuery({
   run: ({ db }, lines: SupplierLines) => matchItems(db, lines),
 });
 
-export function rememberItemLinks(context: WriteContext, { draft, sourceLines }: InvoiceReview): Promise<void> {
+export function saveItemLinks(context: WriteContext, { draft, sourceLines }: InvoiceReview): Promise<void> {
   const entries = draft.lines.flatMap(({ itemId, unitId }, index) => {
     const sourceLine = sourceLines[index];
     return sourceLine ? [[getLinkKey(draft.partyId, sourceLine), { itemId, unitId }] as const] : [];
   });
-  return saveRememberedValues(context, new Map(entries));
+  return saveSupplierMappings(context, new Map(entries));
 }

@@ -2,8 +2,14 @@ import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { invoiceReviewSchema, scanFileSchema, type InvoiceReview, type ScanFile } from '../../domain/invoiceReading';
-import { findLocalValue, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
-import { AUTOSAVE_ID_PREFIX } from '../startup';
+import {
+  AUTOSAVE_ID_PREFIX,
+  findLocalValue,
+  listLocalValues,
+  removeLocalValue,
+  saveLocalValue,
+  type WriteContext,
+} from '../framework';
 
 // A review is saved on every edit, so it has the prefix of the values whose changes refresh no screen.
 const REVIEW_ID_PREFIX = `${AUTOSAVE_ID_PREFIX}invoiceReview:`;

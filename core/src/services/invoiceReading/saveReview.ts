@@ -18,10 +18,10 @@ import {
   requirePermission,
   type CommandContext,
 } from '../framework';
-import { rememberItemLinks } from './itemLinks';
+import { saveItemLinks } from './itemLinks';
 import { writeReviewedCreditNote, writeReviewedPurchase } from './reviewDocuments';
 import { removeReview } from './reviewStorage';
-import { rememberSupplier } from './supplierMatching';
+import { saveSupplierAlias } from './supplierMatching';
 
 const postingInputSchema = invoiceReviewSchema.transform((review) => ({ ...review, id: review.draft.id }));
 
@@ -40,8 +40,8 @@ async function completeReview(
     requirePermission(context.user, 'items.manage');
     await writeItem(context, parseInput(itemInputSchema, toItemInput(item)));
   }
-  await rememberItemLinks(context, review);
-  if (source.supplier.name && draft.partyId) await rememberSupplier(context, source.supplier.name, draft.partyId);
+  await saveItemLinks(context, review);
+  if (source.supplier.name && draft.partyId) await saveSupplierAlias(context, source.supplier.name, draft.partyId);
   await removeReview(context, draft.id);
 }
 

@@ -5,7 +5,7 @@ import { idSchema, type Party } from '../../domain';
 import type { SupplierInvoice } from '../../domain/invoiceReading';
 import { findMasterRecord, type WriteContext } from '../framework';
 import { listSimilarNames } from './nameMatching';
-import { loadRememberedValues, saveRememberedValues } from './rememberedValues';
+import { loadSupplierMappings, saveSupplierMappings } from './supplierMappings';
 
 // Trade names share long generic words, such as "company" and "foodstuffs".
 const MIN_SUPPLIER_SIMILARITY = 0.9;
@@ -32,9 +32,9 @@ async function findByTaxNumber(db: Db, taxNumber: string): Promise<Party | null>
 }
 
 async function findByName(db: Db, name: string): Promise<Party | null> {
-  const [rememberedId] = await loadRememberedValues(db, [getAliasKey(name)], idSchema);
+  const [aliasPartyId] = await loadSupplierMappings(db, [getAliasKey(name)], idSchema);
   const [bestMatch] = await listSimilarNames(db, 'supplier', name, MIN_SUPPLIER_SIMILARITY);
-  return (await findParty(db, rememberedId)) ?? findParty(db, bestMatch?.id);
+  return (await findParty(db, aliasPartyId)) ?? findParty(db, bestMatch?.id);
 }
 
 /** Matches by tax number, then by the party last chosen for this name, then by a nearly equal name. */
@@ -43,6 +43,6 @@ export async function findSupplier(db: Db, { name, taxNumber }: SupplierInvoice[
   return party ?? (name ? findByName(db, name) : null);
 }
 
-export function rememberSupplier(context: WriteContext, name: string, partyId: string): Promise<void> {
-  return saveRememberedValues(context, new Map([[getAliasKey(name), partyId]]));
+export function saveSupplierAlias(context: WriteContext, name: string, partyId: string): Promise<void> {
+  return saveSupplierMappings(context, new Map([[getAliasKey(name), partyId]]));
 }

@@ -1,6 +1,6 @@
 export * from './historicalRates';
 export * from './invoiceActivity';
-export { getOpenItem } from './invoiceHistory';
+export { getOpenItem, listEffectiveReturns } from './invoiceHistory';
 export * from './invoiceInput';
 export * from './invoiceContext';
 export * from './listInvoices';

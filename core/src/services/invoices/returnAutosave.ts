@@ -4,12 +4,12 @@ import {
   defineCommand,
   defineQuery,
   findDocument,
+  getAutosaveId,
   listLocalValues,
   removeLocalValue,
   saveLocalValue,
   type ServiceContext,
 } from '../framework';
-import { AUTOSAVE_ID_PREFIX } from '../startup';
 import { POST_ANY_RETURN, type ReturnInput, type UnlinkedReturnInput } from './returnInput';
 
 export type AnyReturnInput = ReturnInput | UnlinkedReturnInput;
@@ -26,8 +26,8 @@ export interface UnfinishedReturn extends z.infer<typeof returnAutosaveSchema> {
   sourceNumber: string | null;
 }
 
-function getIdPrefix({ user }: ServiceContext): string {
-  return `${AUTOSAVE_ID_PREFIX}${user.id}:return:`;
+function getIdPrefix(context: ServiceContext): string {
+  return getAutosaveId(context, 'return:');
 }
 
 /** A user has one autosave for each invoice, and one for each type without an invoice. A null `input` removes it. */

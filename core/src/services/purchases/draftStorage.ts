@@ -3,31 +3,28 @@ import type { Db } from '../../database';
 import { purchaseDraftSchema, type PurchaseDraft } from '../../domain/purchases';
 import {
   findLocalValue,
+  getAutosaveId,
   listLocalValues,
   removeLocalValue,
   saveLocalValue,
   type CommandContext,
   type ServiceContext,
 } from '../framework';
-import { AUTOSAVE_ID_PREFIX } from '../startup';
 
 // Saved drafts belong to the device. The autosave is the one purchase that a user has open.
 
 const DRAFT_ID_PREFIX = 'purchaseDraft:';
+const AUTOSAVE_NAME = 'purchase';
 
 const savedDraftSchema = z.object({ draft: purchaseDraftSchema, savedAt: z.int(), userName: z.string() });
 export type SavedDraft = z.output<typeof savedDraftSchema>;
 
-function getAutosaveId({ user }: ServiceContext): string {
-  return `${AUTOSAVE_ID_PREFIX}${user.id}:purchase`;
-}
-
 export function findAutosavedDraft(context: ServiceContext): Promise<PurchaseDraft | null> {
-  return findLocalValue(context.db, getAutosaveId(context), purchaseDraftSchema);
+  return findLocalValue(context.db, getAutosaveId(context, AUTOSAVE_NAME), purchaseDraftSchema);
 }
 
 export function writeAutosavedDraft(context: CommandContext, draft: PurchaseDraft): Promise<void> {
-  return saveLocalValue(context, getAutosaveId(context), draft);
+  return saveLocalValue(context, getAutosaveId(context, AUTOSAVE_NAME), draft);
 }
 
 export function findSavedDraft(db: Db, id: string): Promise<SavedDraft | null> {
@@ -39,7 +36,8 @@ export function listSavedDrafts(db: Db): Promise<SavedDraft[]> {
 }
 
 async function removeAutosavedDraft(context: CommandContext, id: string): Promise<void> {
-  if ((await findAutosavedDraft(context))?.id === id) await removeLocalValue(context, getAutosaveId(context));
+  if ((await findAutosavedDraft(context))?.id === id)
+    await removeLocalValue(context, getAutosaveId(context, AUTOSAVE_NAME));
 }
 
 /** Stores `draft` in the list of drafts, in place of its autosave. */

@@ -4,4 +4,3 @@ export { holdSale, listHeldSales, removeHeldSale, type HeldSale } from './heldSa
 export * from './postSale';
 export { postQuote } from './quotes';
 export * from './saleInput';
-export * from './visibleSales';

@@ -3,17 +3,10 @@ import {
   defineCommand,
   defineQuery,
   findLocalValue,
+  getAutosaveId,
   removeLocalValue,
   saveLocalValue,
-  type ServiceContext,
 } from '../framework';
-
-/** An autosave is the unfinished state of one user's form or cart, kept across process death. */
-export const AUTOSAVE_ID_PREFIX = 'autosave:';
-
-function getAutosaveId({ user }: ServiceContext, name: string): string {
-  return `${AUTOSAVE_ID_PREFIX}${user.id}:${name}`;
-}
 
 export const findAutosave = defineQuery({
   permission: 'anyUser',

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { batchQuantitySchema, idSchema, writeOffReasonSchema } from '../../domain';
-import { defineCommand, findDocument, findLocalValue, saveLocalValue } from '../framework';
-import { AUTOSAVE_ID_PREFIX } from '../startup';
+import { AUTOSAVE_ID_PREFIX, defineCommand, findDocument, findLocalValue, saveLocalValue } from '../framework';
 
 // Transfers and write-offs are outbound documents: they take chosen batches out of one warehouse.
 

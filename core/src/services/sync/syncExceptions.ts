@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { getLineThousandths, type IsoDate } from '../../domain';
 import { getChequeOutcomeKey } from '../../domain/cheques';
-import { listEffectiveReturns } from '../invoices/invoiceHistory';
+import { listEffectiveReturns } from '../invoices';
 import { defineQuery, findDocument, listMasterRecords } from '../framework';
 import { countUnreviewedConflicts } from './conflictLog';
 import { listDeadLetters } from './deadLetters';

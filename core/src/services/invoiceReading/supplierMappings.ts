@@ -12,7 +12,7 @@ function getRecordId(key: string): string {
 }
 
 /** Returns a value or null for each key. */
-export async function loadRememberedValues<Value>(
+export async function loadSupplierMappings<Value>(
   db: Db,
   keys: string[],
   schema: z.ZodType<Value>,
@@ -25,7 +25,7 @@ export async function loadRememberedValues<Value>(
   return ids.map((id) => valueById.get(id) ?? null);
 }
 
-export async function saveRememberedValues(context: WriteContext, valueByKey: Map<string, unknown>): Promise<void> {
+export async function saveSupplierMappings(context: WriteContext, valueByKey: Map<string, unknown>): Promise<void> {
   const records = [...valueByKey].map(([key, value]) => ({ id: getRecordId(key), value }));
   await saveMasterRecords(context, 'featureSetting', records);
 }

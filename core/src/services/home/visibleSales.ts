@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { getToday } from '../../domain';
-import type { DailySales } from '../home';
 import { buildVisibilityFilter, defineQuery } from '../framework';
+import type { DailySales } from './homeSummary';
 
 /** The user's own sales of today that they may open. For a cashier, these are the sales of the open shift. */
 export const getOwnVisibleSales = defineQuery({
