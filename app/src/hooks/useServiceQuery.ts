@@ -1,4 +1,4 @@
-import type { Cursor, Page, PageRequest, Query, Session } from '@retail/core/services/framework';
+import type { Page, PageRequest, Query, Session } from '@retail/core/services/framework';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -45,13 +45,13 @@ export function useServiceQuery<Input, Result>(
   });
 }
 
-function flattenPages<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
+function flattenPages<Row>({ pages }: { pages: Page<Row, unknown>[] }): Row[] {
   return pages.flatMap((page) => page.rows);
 }
 
 /** Like `useServiceQuery` for a query with keyset pagination. `data` holds the rows of all loaded pages. */
-export function usePagedQuery<Input extends PageRequest, Row>(
-  query: Query<Input, Page<Row>>,
+export function usePagedQuery<Input extends PageRequest<unknown>, Row>(
+  query: Query<Input, Page<Row, unknown>>,
   input: NoInfer<Input>,
   options: Pick<QueryOptions, 'enabled'> = {},
 ): UseInfiniteQueryResult<Row[]> {
@@ -59,7 +59,7 @@ export function usePagedQuery<Input extends PageRequest, Row>(
   return useInfiniteQuery({
     ...useScreenQueryOptions(input, options.enabled),
     queryFn: ({ pageParam }) => query(session, { ...input, cursor: pageParam }),
-    initialPageParam: null as Cursor | null,
+    initialPageParam: null as unknown,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,

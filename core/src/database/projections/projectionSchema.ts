@@ -73,6 +73,8 @@ const INDEX_DEFINITIONS = {
   parties_by_search_text: 'parties (searchText)',
 };
 
+export type IndexName = keyof typeof INDEX_DEFINITIONS;
+
 export const PROJECTION_TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
 
 export const PROJECTION_SCHEMA_STATEMENTS = [

@@ -3,20 +3,26 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 export const PAGE_SIZE = 50;
 
-/** The sort key of the last row of a page. */
+/** `PAGE_SIZE` for `limit`. With a bound `LIMIT`, SQLite plans the statement again on every execution. */
+export const PAGE_LIMIT = sql.lit(PAGE_SIZE);
+
+/** The sort key of the last row of a page. A list whose cursor holds more than that declares its own `PageCursor`. */
 export type Cursor = readonly (string | number)[];
 
-export interface PageRequest {
-  cursor?: Cursor | null;
+export interface PageRequest<PageCursor = Cursor> {
+  cursor?: PageCursor | null;
 }
 
-export interface Page<Row> {
+export interface Page<Row, PageCursor = Cursor> {
   rows: Row[];
-  nextCursor: Cursor | null;
+  nextCursor: PageCursor | null;
 }
 
-/** Builds a page from the result of a query with `limit(PAGE_SIZE)`. */
-export function buildPage<Row>(rows: Row[], getCursor: (row: Row) => Cursor): Page<Row> {
+/** Builds a page from the result of a query with `limit(PAGE_LIMIT)`. */
+export function buildPage<Row, PageCursor = Cursor>(
+  rows: Row[],
+  getCursor: (row: Row) => PageCursor,
+): Page<Row, PageCursor> {
   const lastRow = rows[PAGE_SIZE - 1];
   return { rows, nextCursor: lastRow ? getCursor(lastRow) : null };
 }

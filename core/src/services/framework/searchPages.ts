@@ -1,19 +1,19 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { PAGE_SIZE, type Cursor, type Page, type PageRequest } from './pagination';
 
-export interface SearchRequest extends PageRequest {
+export interface SearchRequest<PageCursor = Cursor> extends PageRequest<PageCursor> {
   searchText?: string;
 }
 
 /** Filters pages until one is full. For text that has no normalized column, since SQLite cannot normalize Arabic. */
-export async function searchPages<Row>(
-  request: SearchRequest,
-  loadPage: (cursor: Cursor | null) => Promise<Page<Row>>,
+export async function searchPages<Row, PageCursor>(
+  request: SearchRequest<PageCursor>,
+  loadPage: (cursor: PageCursor | null) => Promise<Page<Row, PageCursor>>,
   getRowText: (row: Row) => string,
-): Promise<Page<Row>> {
+): Promise<Page<Row, PageCursor>> {
   const words = normalizeSearchText(request.searchText ?? '').split(' ');
   const rows: Row[] = [];
-  let cursor = request.cursor ?? null;
+  let cursor: PageCursor | null = request.cursor ?? null;
   do {
     const page = await loadPage(cursor);
     for (const row of page.rows) {
