@@ -3,6 +3,7 @@ export * from './indexHints';
 export * from './jsonFields';
 export { loadMasterData } from './masterDataCache';
 export * from './openDatabase';
+export * from './postedDocuments';
 export { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
 export * from './queryBuilder';
 export type { Checkpoint } from './storage/SqliteStorageInstance';

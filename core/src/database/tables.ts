@@ -1,8 +1,10 @@
 import type { Generated } from 'kysely';
 import type {
   BankEntry,
+  ChequeSummary,
   DocumentStatus,
   DocumentType,
+  ExpenseSummary,
   IsoDate,
   LedgerAccount,
   MasterKind,
@@ -156,6 +158,9 @@ export interface Tables extends TotalsTables {
   local_data: CollectionRow;
   /** `openAmount` is what is still owed on a sale or purchase, in its currency. */
   documents: DocumentRow & { openAmount: Generated<number> };
+  document_cheques: ChequeSummary & { documentId: string };
+  expense_entries: ExpenseSummary & { documentId: string };
+  audit_events: { documentId: string; event: string };
   stock_moves: StockMoveRow;
   /** One row for each item that has moves: its balance after the last one. */
   item_balances: ItemBalanceRow & { lastSaleDate: IsoDate | null };

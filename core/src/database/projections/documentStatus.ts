@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, getDocumentEffects, type DocumentStatus, type PostedDocument } from '../../domain';
+import { loadDocumentsByIds } from '../postedDocuments';
 import { toSqlList, type Db } from '../queryBuilder';
 
 const FINAL_VOID_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).isVoidFinal);
@@ -8,7 +9,6 @@ interface StatusChange {
   id: string;
   oldStatus: DocumentStatus;
   newStatus: DocumentStatus;
-  data: string;
 }
 
 /** Recomputes the status of `ids` and of the documents that share a deduplication key with them. */
@@ -36,8 +36,7 @@ async function findStatusChanges(db: Db, ids: string[]): Promise<StatusChange[]>
         ELSE 'effective' END AS newStatus
       FROM candidates CROSS JOIN documents AS candidate USING (id)
     )
-    SELECT id, oldStatus, newStatus, data FROM statuses CROSS JOIN posted_documents USING (id)
-    WHERE newStatus <> oldStatus`.execute(db);
+    SELECT id, oldStatus, newStatus FROM statuses WHERE newStatus <> oldStatus`.execute(db);
   return rows;
 }
 
@@ -50,14 +49,18 @@ export async function updateDocumentStatuses(
   newDocuments: readonly PostedDocument[],
 ): Promise<{ applied: PostedDocument[]; removed: PostedDocument[] }> {
   const applied = new Map(newDocuments.map((document) => [document.id, document]));
-  const removed: PostedDocument[] = [];
+  const restoredIds: string[] = [];
+  const removedIds: string[] = [];
   const voidedIds = newDocuments.flatMap((document) => (document.type === 'void' ? [document.target.id] : []));
 
-  for (const { id, oldStatus, newStatus, data } of await findStatusChanges(db, [...applied.keys(), ...voidedIds])) {
+  for (const { id, oldStatus, newStatus } of await findStatusChanges(db, [...applied.keys(), ...voidedIds])) {
     await db.updateTable('documents').set({ status: newStatus }).where('id', '=', id).execute();
     if (applied.has(id)) applied.delete(id);
-    else if (newStatus === 'effective') applied.set(id, JSON.parse(data) as PostedDocument);
-    else if (oldStatus === 'effective') removed.push(JSON.parse(data) as PostedDocument);
+    else if (newStatus === 'effective') restoredIds.push(id);
+    else if (oldStatus === 'effective') removedIds.push(id);
   }
-  return { applied: [...applied.values()], removed };
+  return {
+    applied: [...applied.values(), ...(await loadDocumentsByIds(db, restoredIds))],
+    removed: await loadDocumentsByIds(db, removedIds),
+  };
 }

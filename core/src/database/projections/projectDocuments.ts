@@ -1,39 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import { buildDocumentSummary, getDocumentEffects, type OrderedStockMove, type PostedDocument } from '../../domain';
-import { insertRows } from '../insertRows';
 import type { Db } from '../queryBuilder';
-import type { DocumentRow } from '../tables';
+import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
 import { raiseHighWaterMarks } from './highWaterMarks';
 import { projectStockMoves } from './projectStockMoves';
 import { TotalsBuffer, type Sign } from './TotalsBuffer';
-
-function buildDocumentRow(document: PostedDocument): DocumentRow {
-  const { id, type, number, businessDate, hlc, postedAt, userId, deviceId, shiftId } = document;
-  const summary = buildDocumentSummary(document);
-  return {
-    id,
-    type,
-    number,
-    businessDate,
-    hlc,
-    postedAt,
-    userId,
-    deviceId,
-    shiftId,
-    status: 'effective',
-    deduplicationKey: document.deduplicationKey ?? null,
-    title: summary.title ?? null,
-    partyId: summary.partyId ?? null,
-    referenceId: summary.referenceId ?? null,
-    externalNumber: summary.externalNumber ?? null,
-    dueDate: summary.dueDate ?? null,
-    currency: summary.currency ?? document.baseCurrency,
-    total: summary.total ?? 0,
-    baseTotal: summary.baseTotal ?? 0,
-    isPrivate: Number(summary.isPrivate ?? false),
-  };
-}
 
 function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign: Sign): void {
   const { id: documentId, type, businessDate, hlc, userId } = document;
@@ -84,7 +56,7 @@ function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
 /** Updates every projection for newly stored documents. The result does not depend on their arrival order. */
 export async function projectDocuments(db: Db, documents: PostedDocument[]): Promise<void> {
   if (!documents[0]) return;
-  await insertRows(db, 'documents', documents.map(buildDocumentRow));
+  await insertDocumentRows(db, documents);
   await raiseHighWaterMarks(db, documents);
 
   const { applied, removed } = await updateDocumentStatuses(db, documents);

@@ -3,7 +3,7 @@ import { TRIGGER_DEFINITIONS } from './projectionTriggers';
 import { TOTALS_TABLE_LAYOUTS, type TotalsTableLayout } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 6;
+export const PROJECTION_VERSION = 7;
 
 function buildTotalsTableDefinition({ keyColumns, sumColumns }: TotalsTableLayout): string {
   const columns = [
@@ -22,6 +22,10 @@ const TABLE_DEFINITIONS = {
     postedAt INTEGER, userId TEXT, deviceId TEXT, shiftId TEXT, deduplicationKey TEXT, title TEXT, partyId TEXT,
     referenceId TEXT, externalNumber TEXT, dueDate TEXT, currency TEXT, total INTEGER, baseTotal INTEGER,
     isPrivate INTEGER, openAmount INTEGER DEFAULT 0) STRICT`,
+  document_cheques: `(documentId TEXT PRIMARY KEY, direction TEXT, number TEXT, dueDate TEXT, bankAccountId TEXT)
+    STRICT, WITHOUT ROWID`,
+  expense_entries: `(documentId TEXT PRIMARY KEY, categoryId TEXT, baseVat INTEGER) STRICT, WITHOUT ROWID`,
+  audit_events: `(documentId TEXT PRIMARY KEY, event TEXT) STRICT, WITHOUT ROWID`,
   stock_moves: `(${ITEM_BALANCE_COLUMNS}, documentId TEXT, moveIndex INTEGER, kind TEXT, warehouseId TEXT,
     lotNumber TEXT, expiryDate TEXT, quantityThousandths INTEGER, costValue INTEGER, costThousandths INTEGER,
     value INTEGER, costAdjustment INTEGER, details TEXT,

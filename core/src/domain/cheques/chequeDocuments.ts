@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { appendExchangeDifference, carryingValueSchema } from '../accounts';
 import {
   balanceWithOpeningEquity,
+  buildChequeSummary,
   buildDirectedLine,
   buildPartySummary,
   buildSettlementLines,
@@ -72,7 +73,12 @@ function buildChequeLine(cheque: Cheque | OpeningCheque): JournalLine {
 }
 
 function buildEventSummary({ cheque }: ChequeEvent): DocumentSummary {
-  return { ...buildPartySummary(cheque), referenceId: cheque.id, externalNumber: cheque.number };
+  return {
+    ...buildPartySummary(cheque),
+    referenceId: cheque.id,
+    externalNumber: cheque.number,
+    cheque: buildChequeSummary(cheque.direction, cheque),
+  };
 }
 
 const eventEffects = { numberLetter: 'CH', isVoidable: true, buildSummary: buildEventSummary };
@@ -81,7 +87,11 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
   openingCheque: {
     numberLetter: 'OC',
     isVoidable: true,
-    buildSummary: (opening) => ({ ...buildPartySummary(opening), dueDate: opening.cheque.dueDate }),
+    buildSummary: (opening) => ({
+      ...buildPartySummary(opening),
+      dueDate: opening.cheque.dueDate,
+      cheque: buildChequeSummary(opening.direction, opening.cheque),
+    }),
     buildJournalLines: (opening) => balanceWithOpeningEquity(opening, buildChequeLine(opening)),
   },
   chequeDeposit: eventEffects,

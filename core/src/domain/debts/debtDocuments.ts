@@ -4,6 +4,7 @@ import {
   buildBaseCurrencyLine,
   documentHeaderSchema,
   PARTY_ACCOUNTS,
+  type ChequeSummary,
   type DocumentSummary,
   type EffectsByType,
   type JournalLine,
@@ -88,6 +89,10 @@ export function buildPartySummary(document: Omit<PartyAmount, 'exchangeRate'>): 
   return { title: party.name, partyId: party.id, currency, total: amount, baseTotal: baseAmount };
 }
 
+export function buildChequeSummary(direction: MoneyDirection, cheque: ChequeDetails): ChequeSummary {
+  return { direction, number: cheque.number, dueDate: cheque.dueDate, bankAccountId: cheque.bankAccountId };
+}
+
 export function balanceWithOpeningEquity(document: { baseCurrency: string }, line: JournalLine): JournalLine[] {
   return [line, buildBaseCurrencyLine(document, 'openingEquity', negate(line.baseAmount))];
 }
@@ -112,8 +117,15 @@ function buildVoucherLines(voucher: Voucher): JournalLine[] {
 function buildVoucherSummary(voucher: Voucher): DocumentSummary {
   const { tender } = voucher;
   const summary = buildPartySummary(voucher);
-  if (tender.method !== 'cheque' || !tender.endorsedCheque) return summary;
-  return { ...summary, referenceId: tender.endorsedCheque.id, dueDate: tender.cheque.dueDate };
+  if (tender.method !== 'cheque') return summary;
+  const { cheque, endorsedCheque } = tender;
+  if (!endorsedCheque) return { ...summary, cheque: buildChequeSummary(VOUCHER_DIRECTIONS[voucher.type], cheque) };
+  return {
+    ...summary,
+    referenceId: endorsedCheque.id,
+    dueDate: cheque.dueDate,
+    cheque: buildChequeSummary('in', cheque),
+  };
 }
 
 const voucherEffects = { isVoidable: true, buildSummary: buildVoucherSummary, buildJournalLines: buildVoucherLines };

@@ -60,7 +60,7 @@ export const controlDocumentEffects: EffectsByType<z.infer<(typeof controlDocume
   audit: {
     numberLetter: null,
     isVoidable: false,
-    buildSummary: ({ subject, isPrivate }) => ({ title: subject, isPrivate }),
+    buildSummary: ({ subject, isPrivate, event }) => ({ title: subject, isPrivate, auditEvent: event }),
   },
   periodLock: { numberLetter: null, isVoidable: false },
 };

@@ -53,6 +53,7 @@ function buildSummary({ category, note, externalNumber, movement, baseNet, baseV
     title: compact([category?.name, note]).join(' · '),
     externalNumber: externalNumber || null,
     baseTotal: baseNet + baseVat,
+    expense: { categoryId: category?.id ?? '', baseVat },
   };
 }
 

@@ -3,6 +3,23 @@ import type { StockMove } from '../stock';
 import type { IsoDate } from '../values';
 import type { JournalLine } from './journalLine';
 
+/** The cheque that a document records, endorses or continues. */
+export interface ChequeSummary {
+  /** `in` for a cheque that the shop received, also on the payment that endorses it. */
+  direction: 'in' | 'out';
+  number: string;
+  dueDate: IsoDate;
+  /** The shop's account on which an issued cheque is drawn. */
+  bankAccountId: string | null;
+}
+
+/** What the expense book groups and sums, besides the total. */
+export interface ExpenseSummary {
+  /** An empty string for an entry without a category. */
+  categoryId: string;
+  baseVat: number;
+}
+
 /** The columns by which lists find and show a document. */
 export interface DocumentSummary {
   /** The party's name, or other text that the user entered. */
@@ -17,6 +34,9 @@ export interface DocumentSummary {
   baseTotal?: number;
   /** Only the owner may see the document. */
   isPrivate?: boolean;
+  cheque?: ChequeSummary;
+  expense?: ExpenseSummary;
+  auditEvent?: string;
 }
 
 /** Base-currency amounts for the tax report. Returns are negative. */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
-import { selectChequeField } from '../debts';
 import { defineCommand, findMasterRecord, getMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import { resolveMoneyAccount } from '../money';
@@ -29,10 +28,10 @@ export const renameBankAccount = defineCommand({
 async function hasOutstandingCheque(db: Db, accountId: string): Promise<boolean> {
   const cheque = await db
     .selectFrom('account_balances')
-    .innerJoin('posted_documents', 'id', 'subledgerId')
-    .select('id')
+    .innerJoin('document_cheques', 'documentId', 'subledgerId')
+    .select('documentId')
     .where('account', '=', 'chequesPayable')
-    .where(selectChequeField('bankAccountId'), '=', accountId)
+    .where('bankAccountId', '=', accountId)
     .executeTakeFirst();
   return cheque !== undefined;
 }

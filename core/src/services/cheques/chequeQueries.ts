@@ -1,9 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../database';
-import { hasPermission, type DocumentStatus } from '../../domain';
-import { getChequeStatus, toCheque, type ChequeEvent, type ChequeSource } from '../../domain/cheques';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { loadDocuments, loadRowsWithDocuments, type Db } from '../../database';
+import { hasPermission } from '../../domain';
+import { CHEQUE_SOURCE_TYPES, getChequeStatus, toCheque } from '../../domain/cheques';
 import { applyDirection, CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
-import { loadChequeState, selectChequeField, selectUnbouncedEndorsements, type ChequeState } from '../debts';
+import { loadChequeState, selectUnbouncedEndorsements, type ChequeState } from '../debts';
 import {
   buildCursorFilter,
   buildPage,
@@ -30,9 +30,10 @@ export interface ChequeSearch extends PageRequest {
 
 export type ChequeRow = Pick<ChequeState, 'cheque' | 'status'> & { endorseeName?: string };
 
-function selectSearchText(): RawBuilder<string> {
-  return sql`coalesce((SELECT searchText FROM parties WHERE parties.id = partyId), '')
-    || ' ' || lower(${selectChequeField('number')})`;
+/** For a query on `documents` and `document_cheques`. */
+function buildChequeFilter(searchText?: string): RawBuilder<SqlBool> {
+  const partyText = sql`coalesce((SELECT searchText FROM parties WHERE parties.id = documents.partyId), '')`;
+  return buildSearchFilter(sql`${partyText} || ' ' || lower(document_cheques.number)`, searchText);
 }
 
 /**
@@ -40,50 +41,65 @@ function selectSearchText(): RawBuilder<string> {
  * here, as voided, until that outcome is voided too.
  */
 async function readOutstandingPage(db: Db, search: ChequeSearch): Promise<Page<ChequeRow>> {
-  const { rows } = await sql<{ data: string; status: DocumentStatus; eventTypes: string }>`
-    SELECT data, status, ${selectChequeField('dueDate')} AS chequeDueDate, ${selectSearchText()} AS chequeText, (
-      SELECT json_group_array(type) FROM documents WHERE referenceId = subledgerId AND status = 'effective'
-    ) AS eventTypes
-    FROM account_balances CROSS JOIN documents ON documents.id = subledgerId CROSS JOIN posted_documents USING (id)
-    WHERE account = ${CHEQUE_ACCOUNTS[search.direction]} AND ${buildSearchFilter('chequeText', search.searchText)}
-      AND ${search.list === 'held' ? sql`eventTypes = '[]'` : sql`true`}
-      AND ${buildCursorFilter(['chequeDueDate', 'subledgerId'], '>', search.cursor)}
-    ORDER BY chequeDueDate, subledgerId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
-  const cheques = rows.map(({ data, status, eventTypes }) => ({
-    cheque: toCheque(JSON.parse(data) as ChequeSource),
-    status: getChequeStatus(status === 'voided', JSON.parse(eventTypes) as string[]),
+  const eventTypes = sql<string>`(
+    SELECT json_group_array(type) FROM documents WHERE referenceId = subledgerId AND status = 'effective')`;
+  const query = db
+    .selectFrom('account_balances')
+    .innerJoin('document_cheques', 'documentId', 'subledgerId')
+    .innerJoin('documents', 'documents.id', 'subledgerId')
+    .select(['status', eventTypes.as('eventTypes')])
+    .where('account', '=', CHEQUE_ACCOUNTS[search.direction])
+    .where(buildChequeFilter(search.searchText))
+    .$if(search.list === 'held', (outstanding) => outstanding.where(eventTypes, '=', '[]'))
+    .where(buildCursorFilter(['document_cheques.dueDate', 'subledgerId'], '>', search.cursor))
+    .orderBy('document_cheques.dueDate')
+    .orderBy('subledgerId')
+    .limit(PAGE_SIZE);
+  const cheques = (await loadRowsWithDocuments(query, CHEQUE_SOURCE_TYPES)).map((row) => ({
+    cheque: toCheque(row.document),
+    status: getChequeStatus(row.status === 'voided', JSON.parse(row.eventTypes) as string[]),
   }));
   return buildPage(cheques, ({ cheque }) => [cheque.dueDate, cheque.id]);
 }
 
 /** The endorsed cheques that have not bounced, latest due date first. */
 async function readEndorsedPage(db: Db, search: ChequeSearch): Promise<Page<ChequeRow>> {
-  const { rows } = await sql<{ data: string; endorseeName: string }>`
-    SELECT data, endorseeName, ${selectSearchText()} AS chequeText FROM (
-      SELECT referenceId AS id, dueDate AS chequeDueDate, title AS endorseeName
-      FROM ${selectUnbouncedEndorsements()}
-    ) AS endorsed CROSS JOIN documents USING (id) CROSS JOIN posted_documents USING (id)
-    WHERE ${buildSearchFilter('chequeText', search.searchText)}
-      AND ${buildCursorFilter(['chequeDueDate', 'endorsed.id'], '<', search.cursor)}
-    ORDER BY chequeDueDate DESC, endorsed.id DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
-  const cheques = rows.map(({ data, endorseeName }): ChequeRow => ({
-    cheque: toCheque(JSON.parse(data) as ChequeSource),
-    status: 'endorsed',
-    endorseeName,
-  }));
+  const query = db
+    .selectFrom(selectUnbouncedEndorsements().as('endorsement'))
+    .innerJoin('document_cheques', 'documentId', 'endorsement.referenceId')
+    .innerJoin('documents', 'documents.id', 'endorsement.referenceId')
+    .select('endorsement.title as endorseeName')
+    .where(buildChequeFilter(search.searchText))
+    .where(buildCursorFilter(['endorsement.dueDate', 'endorsement.referenceId'], '<', search.cursor))
+    .orderBy('endorsement.dueDate', 'desc')
+    .orderBy('endorsement.referenceId', 'desc')
+    .limit(PAGE_SIZE);
+  const cheques = (await loadRowsWithDocuments(query, CHEQUE_SOURCE_TYPES)).map(
+    ({ document, endorseeName }): ChequeRow => ({
+      cheque: toCheque(document),
+      status: 'endorsed',
+      endorseeName: endorseeName ?? undefined,
+    }),
+  );
   return buildPage(cheques, ({ cheque }) => [cheque.dueDate, cheque.id]);
 }
 
 /** By the date of the outcome, newest first. */
 async function readOutcomePage(db: Db, search: ChequeSearch, status: 'cleared' | 'bounced'): Promise<Page<ChequeRow>> {
-  const { rows } = await sql<{ data: string }>`
-    SELECT data, ${selectSearchText()} AS chequeText
-    FROM documents INDEXED BY documents_by_type CROSS JOIN posted_documents USING (id)
-    WHERE type = ${status === 'cleared' ? 'chequeClearance' : 'chequeBounce'} AND status = 'effective'
-      AND data ->> '$.cheque.direction' = ${search.direction} AND ${buildSearchFilter('chequeText', search.searchText)}
-      AND ${buildCursorFilter(['businessDate', 'hlc', 'id'], '<', search.cursor)}
-    ORDER BY businessDate DESC, hlc DESC, id DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
-  const events = rows.map(({ data }) => JSON.parse(data) as ChequeEvent);
+  const type = status === 'cleared' ? 'chequeClearance' : 'chequeBounce';
+  const query = db
+    .selectFrom('documents')
+    .innerJoin('document_cheques', 'documentId', 'documents.id')
+    .where('type', '=', type)
+    .where('status', '=', 'effective')
+    .where('direction', '=', search.direction)
+    .where(buildChequeFilter(search.searchText))
+    .where(buildCursorFilter(['businessDate', 'hlc', 'id'], '<', search.cursor))
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE);
+  const events = await loadDocuments(query, [type]);
   const { nextCursor } = buildPage(events, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
   return { rows: events.map(({ cheque }) => ({ cheque, status })), nextCursor };
 }

@@ -1,10 +1,8 @@
 import { mapValues } from 'es-toolkit';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { addCalendarDays, dateSchema, getToday, type IsoDate } from '../../domain';
 import { CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
-import { selectChequeField } from '../debts';
 import { defineCommand, defineQuery, findLocalValue, saveLocalValue } from '../framework';
 
 const LAST_REMINDER_DATE_ID = 'lastChequeReminderDate';
@@ -12,12 +10,16 @@ const DUE_SOON_DAYS = 7;
 const REMINDER_LEAD_DAYS = 1;
 
 async function countChequesDueBy(db: Db, lastDate: IsoDate): Promise<Record<MoneyDirection, number>> {
-  const { rows } = await sql<{ account: string; chequeCount: number }>`
-    SELECT account, count(*) AS chequeCount
-    FROM account_balances CROSS JOIN documents ON documents.id = subledgerId CROSS JOIN posted_documents USING (id)
-    WHERE account IN (${sql.join(Object.values(CHEQUE_ACCOUNTS))}) AND status = 'effective'
-      AND ${selectChequeField('dueDate')} <= ${lastDate}
-    GROUP BY account`.execute(db);
+  const rows = await db
+    .selectFrom('account_balances')
+    .innerJoin('document_cheques', 'documentId', 'subledgerId')
+    .innerJoin('documents', 'documents.id', 'subledgerId')
+    .select(({ fn }) => ['account', fn.countAll<number>().as('chequeCount')])
+    .where('account', 'in', Object.values(CHEQUE_ACCOUNTS))
+    .where('status', '=', 'effective')
+    .where('document_cheques.dueDate', '<=', lastDate)
+    .groupBy('account')
+    .execute();
   return mapValues(CHEQUE_ACCOUNTS, (account) => rows.find((row) => row.account === account)?.chequeCount ?? 0);
 }
 

@@ -1,5 +1,4 @@
 import { normalizeDigits } from '@retail/common/text';
-import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { allowBlank, dateField, idSchema, nameField, optionalTextField } from '../../domain';
 import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../domain/debts';
@@ -23,22 +22,17 @@ export function toChequeInput({ number, bankName, bankAccountId, dueDate }: Cheq
 const issuedChequeSchema = z.object({ chequeNumber: nameField, dueDate: nameField.pipe(dateField) });
 const REQUIRED_FIELDS = { in: issuedChequeSchema.extend({ bankName: nameField }), out: issuedChequeSchema };
 
-/** A field of the cheque that a row of `posted_documents` records or continues. */
-export function selectChequeField(name: keyof ChequeDetails): RawBuilder<string> {
-  return sql`coalesce(data ->> ${`$.tender.cheque.${name}`}, data ->> ${`$.cheque.${name}`})`;
-}
-
 async function confirmRepeatedCheque(
   context: CommandContext,
   direction: MoneyDirection,
   { partyId, chequeNumber }: { partyId: string; chequeNumber: string },
 ): Promise<void> {
   const previous = await selectDocumentRows(context.db, 'documents_by_party')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
+    .innerJoin('document_cheques', 'documentId', 'documents.id')
     .where('partyId', '=', partyId)
     .where('type', 'in', [VOUCHER_TYPES[direction], 'openingCheque'])
     .where('status', '=', 'effective')
-    .where(selectChequeField('number'), '=', chequeNumber)
+    .where('document_cheques.number', '=', chequeNumber)
     .limit(1)
     .executeTakeFirst();
   if (previous) requireConfirmation(context, 'chequeNumberRepeated', { chequeNumber, number: previous.number ?? '' });

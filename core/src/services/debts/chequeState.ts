@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { loadDocuments, selectThroughIndex, type Db } from '../../database';
 import { BusinessRuleError, type IsoDate } from '../../domain';
 import {
   CHEQUE_SOURCE_TYPES,
@@ -27,14 +27,18 @@ export interface ChequeState {
   bankAccountId: string | null;
 }
 
-async function loadEvents(db: Db, chequeId: string): Promise<ChequeState['events']> {
+function loadEvents(db: Db, chequeId: string): Promise<ChequeState['events']> {
+  // SQLite would otherwise read every payment through `documents_by_type`.
+  const references = db.selectFrom(selectThroughIndex('documents', 'documents_by_reference'));
+  const endorsements = references.select('id').where('referenceId', '=', chequeId).where('type', '=', 'payment');
   // The bounce of an endorsed cheque refers to the endorsement.
-  const { rows } = await sql<{ data: string }>`
-    SELECT data FROM documents INDEXED BY documents_by_reference CROSS JOIN posted_documents USING (id)
-    WHERE referenceId IN (
-      SELECT ${chequeId} UNION ALL SELECT id FROM documents WHERE referenceId = ${chequeId} AND +type = 'payment'
-    ) AND status = 'effective' AND type <> 'void' ORDER BY hlc`.execute(db);
-  return rows.map(({ data }) => JSON.parse(data) as ChequeEvent | Voucher);
+  const referenceIds = db.selectNoFrom(sql.val(chequeId).as('id')).unionAll(endorsements);
+  const query = references
+    .where('referenceId', 'in', referenceIds)
+    .where('status', '=', 'effective')
+    .where('type', '<>', 'void')
+    .orderBy('hlc');
+  return loadDocuments(query, ['payment', 'chequeDeposit', 'chequeClearance', 'chequeBounce']);
 }
 
 export async function loadChequeState(db: Db, chequeId: string): Promise<ChequeState> {

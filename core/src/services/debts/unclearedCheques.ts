@@ -1,11 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { DocumentRow } from '../../database';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
 import { VIEW_PARTIES } from '../parties';
 import { defineQuery, type ServiceContext } from '../framework';
 
 /** The rows of `documents` that endorse a cheque, which is their `referenceId`, unless it has bounced since. */
-export function selectUnbouncedEndorsements(): RawBuilder<unknown> {
+export function selectUnbouncedEndorsements(): RawBuilder<DocumentRow> {
   return sql`(
     SELECT * FROM documents AS endorsement INDEXED BY endorsements_by_due_date
     WHERE type = 'payment' AND referenceId IS NOT NULL AND status = 'effective'

@@ -1,5 +1,5 @@
 import type { Expression, SqlBool } from 'kysely';
-import type { Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import { ALL_DATES, type DateRange, type DocumentOf, type DocumentType } from '../../domain';
 import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../framework';
 
@@ -8,8 +8,8 @@ export interface PeriodPageRequest extends PageRequest {
 }
 
 /**
- * One page of whole documents of `type`, newest first. `conditions` can use the columns of `documents` and the JSON in
- * `data`. Does not check that the user may see the documents.
+ * One page of whole documents of `type`, newest first. `conditions` can use the columns of `documents`. Does not check
+ * that the user may see the documents.
  */
 export async function loadDocumentsByType<Type extends DocumentType>(
   db: Db,
@@ -17,10 +17,8 @@ export async function loadDocumentsByType<Type extends DocumentType>(
   { cursor, range = ALL_DATES }: PeriodPageRequest,
   conditions: readonly Expression<SqlBool>[],
 ): Promise<Page<DocumentOf<Type>>> {
-  const rows = await db
+  const query = db
     .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select(['businessDate', 'hlc', 'documents.id', 'data'])
     .where('type', '=', type)
     .where('businessDate', '>=', range.from)
     // With two upper bounds, SQLite would seek to the end of the range instead of the cursor.
@@ -30,8 +28,7 @@ export async function loadDocumentsByType<Type extends DocumentType>(
     .orderBy('businessDate', 'desc')
     .orderBy('hlc', 'desc')
     .orderBy('documents.id', 'desc')
-    .limit(PAGE_SIZE)
-    .execute();
-  const { nextCursor } = buildPage(rows, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
-  return { rows: rows.map(({ data }) => JSON.parse(data) as DocumentOf<Type>), nextCursor };
+    .limit(PAGE_SIZE);
+  const documents = await loadDocuments(query, [type]);
+  return buildPage(documents, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
 }

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { DateRange } from '../../domain';
 import type { ExpenseEntryType } from '../../domain/expenses';
 import {
@@ -42,9 +41,6 @@ export interface ExpenseTotals {
   categories: CategoryTotal[];
 }
 
-const DOCUMENT_DATA = sql`(SELECT data FROM posted_documents WHERE posted_documents.id = documents.id)`;
-const CATEGORY_ID = sql<string>`coalesce(${DOCUMENT_DATA} ->> '$.category.id', '')`;
-
 async function selectEntries(
   context: ServiceContext,
   { type, range, cursor }: ExpenseBookFilter,
@@ -54,21 +50,26 @@ async function selectEntries(
   return query.where(await buildDocumentCondition(context, filter));
 }
 
+function filterByCategory(query: DocumentRowQuery, categoryId: string): DocumentRowQuery {
+  return query.where(
+    (builder) => builder.selectFrom('expense_entries').select('categoryId').whereRef('documentId', '=', 'documents.id'),
+    '=',
+    categoryId,
+  );
+}
+
 /** Totals of the entries that the user may see. */
 export const getExpenseTotals = defineQuery({
   permission: 'expenses.manage',
   async run(context, filter: ExpenseBookFilter): Promise<ExpenseTotals> {
     const query = await selectEntries(context, filter);
     const rows = await query
+      .innerJoin('expense_entries', 'documentId', 'documents.id')
       .clearSelect()
-      .select([
-        CATEGORY_ID.as('categoryId'),
-        sql<number>`sum(baseTotal)`.as('total'),
-        sql<number>`sum(${DOCUMENT_DATA} ->> 'baseVat')`.as('vat'),
-      ])
+      .select(({ fn }) => ['categoryId', fn.sum<number>('baseTotal').as('total'), fn.sum<number>('baseVat').as('vat')])
       .where('status', '=', 'effective')
       .groupBy('categoryId')
-      .orderBy(sql`sum(baseTotal) DESC`)
+      .orderBy('total', 'desc')
       .execute();
     const categories = await listMasterRecords(context.db, 'expenseCategory', { includeDeleted: true });
     const nameById = new Map(categories.map(({ id, name }) => [id, name]));
@@ -96,7 +97,7 @@ export const listExpenseEntries = defineQuery({
       search,
       async (cursor) => {
         const query = await selectEntries(context, { ...search, cursor });
-        const categoryQuery = categoryId === undefined ? query : query.where(CATEGORY_ID, '=', categoryId);
+        const categoryQuery = categoryId === undefined ? query : filterByCategory(query, categoryId);
         return readDocumentPage(categoryQuery.select('externalNumber'), cursor);
       },
       (row) => [row.title, row.number, row.externalNumber].join(' '),

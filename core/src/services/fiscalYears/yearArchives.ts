@@ -1,5 +1,5 @@
-import type { Db, ProgressListener } from '../../database';
-import { BusinessRuleError, type DateRange, type DocumentOf, type IsoDate } from '../../domain';
+import { loadDocuments, type Db, type ProgressListener } from '../../database';
+import { BusinessRuleError, type DateRange, type IsoDate } from '../../domain';
 import {
   BACKUP_EXTENSION,
   createBackup,
@@ -11,14 +11,8 @@ import type { Session } from '../framework';
 
 /** The `hlc` of the last document that moved `closedThrough` up to or past `endDate`. */
 async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
-  const rows = await db
-    .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select('data')
-    .where('type', '=', 'periodLock')
-    .orderBy('hlc')
-    .execute();
-  const locks = rows.map(({ data }) => JSON.parse(data) as DocumentOf<'periodLock'>);
+  const query = db.selectFrom('documents').where('type', '=', 'periodLock').orderBy('hlc');
+  const locks = await loadDocuments(query, ['periodLock']);
   const isClosedAt = (index: number): boolean => (locks[index]?.closedThrough ?? '') >= endDate;
   const closing = locks.filter((_, index) => isClosedAt(index) && !isClosedAt(index - 1)).at(-1);
   if (!closing) throw new BusinessRuleError('recordNotFound', { id: endDate });

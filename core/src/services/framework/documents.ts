@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Db } from '../../database';
+import { loadRowsWithDocuments, type Db } from '../../database';
 import {
   BusinessRuleError,
   hasPermission,
@@ -21,14 +21,10 @@ export async function findDocument<Type extends DocumentType = DocumentType>(
   id: string,
   types?: readonly Type[],
 ): Promise<StoredDocument<Type> | null> {
-  const row = await db
-    .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select(['type', 'status', 'data'])
-    .where('documents.id', '=', id)
-    .executeTakeFirst();
-  if (!row || (types && !types.includes(row.type as Type))) return null;
-  return { document: JSON.parse(row.data) as DocumentOf<Type>, status: row.status };
+  const query = db.selectFrom('documents').select('status').where('id', '=', id);
+  const [stored] = await loadRowsWithDocuments(query);
+  if (!stored || (types && !types.includes(stored.document.type as Type))) return null;
+  return stored as StoredDocument<Type>;
 }
 
 export async function getDocument<Type extends DocumentType = DocumentType>(

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 export const PAGE_SIZE = 50;
 
@@ -37,11 +37,12 @@ export function buildCursorFilter(
   return sql`(${sql.join(columns.map((column) => sql.ref(column)))}) ${sql.raw(operator)} (${sql.join(cursor)})`;
 }
 
-/** Selects the rows whose normalized `column` contains every word of `searchText`. */
-export function buildSearchFilter(column: string, searchText = ''): RawBuilder<SqlBool> {
+/** Selects the rows whose normalized `column`, a name or an expression, contains every word of `searchText`. */
+export function buildSearchFilter(column: string | Expression<unknown>, searchText = ''): RawBuilder<SqlBool> {
+  const text = typeof column === 'string' ? sql.ref(column) : column;
   const words = normalizeSearchText(searchText).split(' ', 10);
   return sql`(${sql.join(
-    words.map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`),
+    words.map((word) => sql`instr(${text}, ${word}) > 0`),
     sql` AND `,
   )})`;
 }

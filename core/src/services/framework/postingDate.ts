@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import {
   addCalendarDays,
   BusinessRuleError,
@@ -20,13 +20,11 @@ export type PeriodLock = Pick<DocumentOf<'periodLock'>, 'closedThrough' | 'lockD
 
 export async function getPeriodLock(db: Db): Promise<PeriodLock> {
   // `type` is a literal: a parameter that could select a partial index makes SQLite plan the statement twice.
-  const { rows } = await sql<{ data: string }>`
-    SELECT data FROM documents JOIN posted_documents USING (id)
-    WHERE type = 'periodLock' ORDER BY hlc DESC, id DESC LIMIT 1`.execute(db);
-  const [row] = rows;
-  if (!row) return { closedThrough: null, lockDate: null };
-  const { closedThrough, lockDate } = JSON.parse(row.data) as PeriodLock;
-  return { closedThrough, lockDate };
+  const query = db.selectFrom('documents').where('type', '=', sql.lit('periodLock'));
+  const [lock] = await loadDocuments(query.orderBy('hlc', 'desc').orderBy('id', 'desc').limit(sql.lit(1)), [
+    'periodLock',
+  ]);
+  return { closedThrough: lock?.closedThrough ?? null, lockDate: lock?.lockDate ?? null };
 }
 
 /** The last date on which nothing can be posted or voided. */

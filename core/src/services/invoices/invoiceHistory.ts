@@ -1,4 +1,4 @@
-import type { Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import {
   getPaymentDirection,
   RETURN_TYPE_BY_SOURCE,
@@ -29,14 +29,12 @@ export async function getOpenItem(db: Db, invoice: Pick<Invoice, 'id' | 'type'>)
   };
 }
 
-export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
-  const rows = await db
+export function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
+  const returnType = RETURN_TYPE_BY_SOURCE[source.type];
+  const query = db
     .selectFrom('documents')
-    .innerJoin('posted_documents', 'posted_documents.id', 'documents.id')
-    .select('data')
     .where('referenceId', '=', source.id)
-    .where('type', '=', RETURN_TYPE_BY_SOURCE[source.type])
-    .where('status', '=', 'effective')
-    .execute();
-  return rows.map((row) => JSON.parse(row.data) as Invoice);
+    .where('type', '=', returnType)
+    .where('status', '=', 'effective');
+  return loadDocuments(query, [returnType]);
 }

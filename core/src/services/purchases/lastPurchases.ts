@@ -1,6 +1,6 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { loadDocumentsByIds, toSqlList, type Db } from '../../database';
 import { hasPermission, type DocumentOf, type InvoiceLine, type StockedBatch } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../framework';
@@ -37,12 +37,7 @@ export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Pro
   const lastPurchases = new Map<string, LastPurchase>();
   const rowsByDocument = groupBy(rows, (row) => row.documentId);
   for (const ids of chunk(Object.keys(rowsByDocument), DOCUMENT_BATCH_SIZE)) {
-    const documents = await db
-      .selectFrom('posted_documents')
-      .select('data')
-      .where('id', 'in', toSqlList(ids))
-      .execute();
-    for (const purchase of documents.map(({ data }) => JSON.parse(data) as DocumentOf<'purchase'>)) {
+    for (const purchase of await loadDocumentsByIds(db, ids, ['purchase'])) {
       const linesByItem = groupBy(purchase.lines, (line) => line.itemId);
       for (const { itemId } of rowsByDocument[purchase.id] ?? [])
         lastPurchases.set(itemId, buildLastPurchase(purchase, itemId, linesByItem[itemId] ?? []));

@@ -1,6 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { loadDocuments, selectThroughIndex, type Db } from '../../database';
 import {
   getDocumentEffects,
   reverseJournalLine,
@@ -8,7 +8,6 @@ import {
   type DocumentType,
   type JournalLine,
   type LedgerAccount,
-  type PostedDocument,
   type ShiftCashFlow,
   type ShiftReport,
   type ShiftSales,
@@ -45,13 +44,15 @@ async function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[
 
 /** The reversals that the shift's voids caused. A document voided in its own shift is absent from the report instead. */
 async function listEarlierVoidLines(db: Db, shiftId: string): Promise<JournalLine[]> {
-  const { rows } = await sql<{ data: string }>`
-    SELECT data FROM documents AS void INDEXED BY documents_by_shift
-    CROSS JOIN documents AS target ON target.id = void.referenceId
-    CROSS JOIN posted_documents ON posted_documents.id = target.id
-    WHERE void.shiftId = ${shiftId} AND void.type = 'void' AND target.shiftId IS NOT ${shiftId}`.execute(db);
-  return rows
-    .map(({ data }) => JSON.parse(data) as PostedDocument)
+  const voidedIds = db
+    .selectFrom(selectThroughIndex('documents', 'documents_by_shift'))
+    .select('referenceId')
+    .where('shiftId', '=', shiftId)
+    .where('type', '=', 'void');
+  const targets = await loadDocuments(
+    db.selectFrom('documents').where('id', 'in', voidedIds).where('shiftId', 'is not', shiftId),
+  );
+  return targets
     .flatMap((target) => getDocumentEffects(target.type).buildJournalLines?.(target) ?? [])
     .map(reverseJournalLine);
 }

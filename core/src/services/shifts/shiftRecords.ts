@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { loadDocuments, selectThroughIndex, toSqlList, type Db } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
 import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../framework';
 
@@ -12,11 +12,15 @@ export async function loadShiftClosings(
   db: Db,
   shiftIds: readonly string[],
 ): Promise<Map<string, DocumentOf<'shiftClose'>>> {
-  const { rows } = await sql<{ referenceId: string; data: string }>`
-    SELECT referenceId, data FROM documents INDEXED BY documents_by_reference JOIN posted_documents USING (id)
-    WHERE referenceId IN ${toSqlList(shiftIds)} AND referenceId IS NOT NULL
-      AND type = 'shiftClose' AND status = 'effective'`.execute(db);
-  return new Map(rows.map(({ referenceId, data }) => [referenceId, JSON.parse(data) as DocumentOf<'shiftClose'>]));
+  // SQLite would otherwise read the closing of every shift through `documents_by_type`.
+  const query = db
+    .selectFrom(selectThroughIndex('documents', 'documents_by_reference'))
+    .where('referenceId', 'in', toSqlList(shiftIds))
+    .where('referenceId', 'is not', null)
+    .where('type', '=', 'shiftClose')
+    .where('status', '=', 'effective');
+  const closings = await loadDocuments(query, ['shiftClose']);
+  return new Map(closings.map((closing) => [closing.closedShiftId, closing]));
 }
 
 export async function findShiftClosing(db: Db, shiftId: string): Promise<DocumentOf<'shiftClose'> | null> {

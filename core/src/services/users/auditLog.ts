@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
+import type { Tables } from '../../database';
 import { hasPermission, type AuditEvent, type DocumentOf, type User } from '../../domain';
 import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
 import { defineQuery, listMasterRecords, type Page } from '../framework';
@@ -13,10 +14,12 @@ export interface AuditSearch extends PeriodPageRequest {
 export const listAuditEvents = defineQuery({
   permission: 'audit.view',
   run({ db, user }, { event, userId, ...request }: AuditSearch): Promise<Page<DocumentOf<'audit'>>> {
+    const builder = expressionBuilder<Tables, 'documents'>();
+    const eventRow = builder.selectFrom('audit_events').select('event').whereRef('documentId', '=', 'documents.id');
     const conditions = compact([
-      !hasPermission(user, 'ownerBox.access') && sql<SqlBool>`isPrivate = 0`,
-      userId && sql<SqlBool>`userId = ${userId}`,
-      event && sql<SqlBool>`data ->> 'event' = ${event}`,
+      !hasPermission(user, 'ownerBox.access') && builder('isPrivate', '=', 0),
+      userId && builder('userId', '=', userId),
+      event && builder(eventRow, '=', event),
     ]);
     return loadDocumentsByType(db, 'audit', request, conditions);
   },

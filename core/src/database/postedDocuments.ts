@@ -1,0 +1,42 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DocumentOf, DocumentType, PostedDocument } from '../domain';
+import { toSqlList, type Db } from './queryBuilder';
+
+// Services read whole posted documents only through this module, so they do not depend on how a document is stored.
+// None of these functions checks that the user may see a document.
+
+const DOCUMENT_DATA = sql<string>`(SELECT data FROM posted_documents WHERE posted_documents.id = documents.id)`;
+
+function parseDocument<Type extends DocumentType>(data: string, types?: readonly Type[]): DocumentOf<Type> {
+  const document = JSON.parse(data) as PostedDocument;
+  if (types && !types.includes(document.type as Type))
+    throw new Error(`Unexpected document type: id=${document.id}, type=${document.type}, expected=${types.join()}`);
+  return document as DocumentOf<Type>;
+}
+
+/** Runs `query`, whose tables include `documents`, and adds its document to each row. Throws if one is not of `types`. */
+export async function loadRowsWithDocuments<Schema, TableName extends keyof Schema, Row, Type extends DocumentType>(
+  query: SelectQueryBuilder<Schema, TableName, Row>,
+  types?: readonly Type[],
+): Promise<(Row & { document: DocumentOf<Type> })[]> {
+  const rows = await query.select(DOCUMENT_DATA.as('documentData')).$castTo<{ documentData: string }>().execute();
+  return rows.map(({ documentData, ...row }) => ({ ...(row as Row), document: parseDocument(documentData, types) }));
+}
+
+/** The documents that `query` selects, in its order. Throws if one is not of `types`. */
+export async function loadDocuments<Schema, TableName extends keyof Schema, Row, Type extends DocumentType>(
+  query: SelectQueryBuilder<Schema, TableName, Row>,
+  types?: readonly Type[],
+): Promise<DocumentOf<Type>[]> {
+  return (await loadRowsWithDocuments(query, types)).map(({ document }) => document);
+}
+
+/** The stored documents among `ids`, in no particular order. Throws if one is not of `types`. */
+export async function loadDocumentsByIds<Type extends DocumentType>(
+  db: Db,
+  ids: readonly string[],
+  types?: readonly Type[],
+): Promise<DocumentOf<Type>[]> {
+  if (ids.length === 0) return [];
+  return loadDocuments(db.selectFrom('documents').where('id', 'in', toSqlList(ids)), types);
+}
