@@ -50,8 +50,8 @@ function flattenPages<Row>({ pages }: { pages: Page<Row, unknown>[] }): Row[] {
 }
 
 /** Like `useServiceQuery` for a query with keyset pagination. `data` holds the rows of all loaded pages. */
-export function usePagedQuery<Input extends PageRequest<unknown>, Row>(
-  query: Query<Input, Page<Row, unknown>>,
+export function usePagedQuery<Input extends PageRequest<PageCursor>, Row, PageCursor>(
+  query: Query<Input, Page<Row, PageCursor>>,
   input: NoInfer<Input>,
   options: Pick<QueryOptions, 'enabled'> = {},
 ): UseInfiniteQueryResult<Row[]> {
@@ -59,7 +59,7 @@ export function usePagedQuery<Input extends PageRequest<unknown>, Row>(
   return useInfiniteQuery({
     ...useScreenQueryOptions(input, options.enabled),
     queryFn: ({ pageParam }) => query(session, { ...input, cursor: pageParam }),
-    initialPageParam: null as unknown,
+    initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
