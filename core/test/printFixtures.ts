@@ -1,3 +1,4 @@
+import type { Language } from '@retail/common/api';
 import { removeDirectionMarks } from '@retail/common/text';
 import {
   BarcodeFormat,
@@ -8,7 +9,7 @@ import {
   RGBLuminanceSource,
 } from '@zxing/library';
 import sharp from 'sharp';
-import type { PrintableDocument, PrintLanguage } from '../src/formats/printing';
+import type { PrintableDocument } from '../src/formats/printing';
 import { updatePrinterSettings, type PrinterSettingsChange } from '../src/services/printing';
 import { getShopSettings, runWrite, saveMasterRecord, type Session } from '../src/services/framework';
 import type { ShopSettings } from '../src/domain';
@@ -19,7 +20,7 @@ import type { Printout } from './printerDecoder';
 /** A context whose printers are chosen. `jobs` lists what they have printed. */
 export async function createPrintContext(
   session: Session,
-  { language = 'en', receipt, label }: PrinterSettingsChange & { language?: PrintLanguage } = {},
+  { language = 'en', receipt, label }: PrinterSettingsChange & { language?: Language } = {},
 ) {
   const adapters = createFakePrinting(session.platform.files, loadCanvasKitSkia);
   await updatePrinterSettings(session, {

@@ -1,3 +1,4 @@
+import { removeDirectionMarks } from '@retail/common/text';
 import {
   BusinessRuleError,
   DEFAULT_CURRENCY_DECIMALS,
@@ -5,6 +6,7 @@ import {
   type ErrorParameters,
   type PartyType,
 } from '@retail/core/domain';
+import { getTranslator } from '@retail/core/formats/i18n';
 import {
   checkSpreadsheetSize,
   detectTableKind,
@@ -12,7 +14,6 @@ import {
   readItemTable,
   readPartyTable,
   readSheets,
-  SPREADSHEET_LABELS,
   type Convention,
   type ItemRow,
   type RecordRow,
@@ -22,7 +23,7 @@ import {
   type TableLayout,
 } from '@retail/core/formats/spreadsheets';
 import { decodeText } from '@retail/core/formats/text';
-import { allocateUblTotal, checkUblSize, readUblFile, UBL_LABELS } from '@retail/core/formats/ubl';
+import { allocateUblTotal, checkUblSize, readUblFile } from '@retail/core/formats/ubl';
 import { compact, mapValues, sortBy } from 'es-toolkit';
 import { readFile, stat } from 'node:fs/promises';
 
@@ -49,7 +50,7 @@ export interface Inspection {
 }
 
 const SNIFFED_BYTES = 8192;
-const MESSAGES: Partial<Record<ErrorCode, string>> = { ...SPREADSHEET_LABELS.en.errors, ...UBL_LABELS.en.errors };
+const t = getTranslator('en', 'spreadsheetText');
 const DECIMALS_BY_CURRENCY: Partial<Record<string, number>> = DEFAULT_CURRENCY_DECIMALS;
 const OPTION_HINTS: Partial<Record<ErrorCode, string>> = {
   cellNumberAmbiguous: 'Pass --decimal-separator point or comma.',
@@ -60,10 +61,13 @@ const OPTION_HINTS: Partial<Record<ErrorCode, string>> = {
 };
 
 function describeError({ code, parameters }: { code: ErrorCode; parameters: ErrorParameters }): ReportedError {
-  const text = (MESSAGES[code] ?? `Refused: code=${code}`).replace(/{{(\w+)[^}]*}}/g, (_match, name: string) =>
-    String(parameters[name]),
-  );
-  return { code, message: compact([text, OPTION_HINTS[code]]).join(' ') };
+  const text = t(`errors.${code}`, {
+    ns: ['spreadsheetText', 'ublText'],
+    replace: { ...parameters },
+    defaultValue: `Refused: code=${code}`,
+  });
+  // A terminal would show the isolates of `{{value, ltr}}` as stray characters.
+  return { code, message: compact([removeDirectionMarks(text), OPTION_HINTS[code]]).join(' ') };
 }
 
 function describeRefusal(error: unknown): ReportedError {
@@ -79,7 +83,7 @@ function describeRowError(error: RowError, { columns, mapping }: TableLayout): R
     row,
     column: columns[mapping[field] ?? -1]?.letter,
     code,
-    message: `${SPREADSHEET_LABELS.en.fields[field]}: ${message}`,
+    message: `${t(`fields.${field}`)}: ${message}`,
   };
 }
 

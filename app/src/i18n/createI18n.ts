@@ -1,8 +1,8 @@
-import { isolateLeftToRight } from '@retail/common/text';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
+import { createI18nInstance, FORMAT_RESOURCES } from '@retail/core/formats/i18n';
+import type { i18n, ResourceLanguage } from 'i18next';
 import * as ar from './ar';
 import * as en from './en';
 
@@ -32,17 +32,6 @@ function buildResources(areas: Record<string, Area>): ResourceLanguage {
 }
 
 export function createI18n(language: Language): i18n {
-  const instance = createInstance();
-  void instance.init({
-    lng: language,
-    fallbackLng: false,
-    defaultNS: 'common',
-    resources: { [language]: buildResources(language === 'ar' ? ar : en) },
-    // React Native renders strings as text, so there is no markup to escape.
-    interpolation: { escapeValue: false },
-    initAsync: false,
-  });
-  // Translations use it as `{{value, ltr}}`.
-  instance.services.formatter?.add('ltr', (value) => isolateLeftToRight(String(value)));
-  return instance;
+  const resources = { ...FORMAT_RESOURCES[language], ...buildResources(language === 'ar' ? ar : en) };
+  return createI18nInstance({ lng: language, defaultNS: 'common', resources: { [language]: resources } });
 }

@@ -1,5 +1,5 @@
 import { formatGuideBody, GUIDE_ARTICLES, splitQuotedLabels } from '@retail/common/guide';
-import { REPORT_LABELS } from '@retail/core/formats/reports';
+import { FORMAT_RESOURCES } from '@retail/core/formats/i18n';
 import { difference, flattenObject } from 'es-toolkit';
 import * as ar from '../../i18n/ar';
 import * as en from '../../i18n/en';
@@ -12,7 +12,10 @@ const APP_SCREENS = [...Object.keys(SCREEN_DEFINITIONS), ...SIGNED_OUT_SCREEN_NA
 const COVERED_SCREENS = GUIDE_ARTICLES.flatMap(({ screens }) => screens);
 
 function listAppLabels(language) {
-  const texts = flattenObject({ ...TRANSLATIONS[language], reportTitles: REPORT_LABELS[language].titles });
+  const texts = flattenObject({
+    ...TRANSLATIONS[language],
+    reportTitles: FORMAT_RESOURCES[language].reportText.titles,
+  });
   return Object.values(texts).map((text) => text.replace(COUNT_SUFFIX, ''));
 }
 

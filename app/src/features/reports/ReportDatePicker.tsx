@@ -1,6 +1,5 @@
 import { fromIsoDate, type DateRange } from '@retail/core/domain';
 import type { ReportDateMode } from '@retail/core/domain/reports';
-import { REPORT_LABELS } from '@retail/core/formats/reports';
 import { uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { ChipGroup } from '../../components/Chip';
 import { Column } from '../../components/Layout';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Text } from '../../components/Text';
-import { usePreferences } from '../../hooks/usePreferences';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { useLock } from '../../hooks/useSession';
 import { usePlatform } from '../../platform/appPlatform';
@@ -64,7 +62,8 @@ export function ReportDatePicker({
   dateMode,
   ...props
 }: RangeProps & { dateMode: ReportDateMode }): ReactElement | null {
-  const { months } = REPORT_LABELS[usePreferences().language];
+  const { t } = useTranslation('reportText');
+  const months = t('months', { returnObjects: true });
   const { thisMonth } = usePresetRanges();
   if (dateMode === 'current') return null;
   if (dateMode === 'asOf') return <BalanceDatePicker {...props} />;

@@ -1,7 +1,7 @@
 import type { ReportName } from '@retail/core/domain/reports';
-import { REPORT_LABELS } from '@retail/core/formats/reports';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useTranslation } from 'react-i18next';
 
 export function useReportTitles(): Record<ReportName, string> {
-  return REPORT_LABELS[usePreferences().language].titles;
+  const { t } = useTranslation('reportText');
+  return t('titles', { returnObjects: true });
 }

@@ -1,4 +1,4 @@
-import { UBL_LABELS } from '@retail/core/formats/ubl';
+import { ublText } from '@retail/core/formats/i18n/ar';
 
 export const b2b = {
   title: 'الفواتير بين التجار',
@@ -6,5 +6,5 @@ export const b2b = {
   importHint: 'فاتورة أو إشعار دائن في ملف XML بصيغة UBL',
   export: 'إرسال كملف إلى تاجر',
   exportHint: 'لإرسال فاتورتك افتح فاتورة البيع أو المرتجع واختر «إرسال كملف إلى تاجر».',
-  errors: UBL_LABELS.ar.errors,
+  errors: ublText.errors,
 };

@@ -1,6 +1,6 @@
-import { SPREADSHEET_LABELS } from '@retail/core/formats/spreadsheets';
+import { spreadsheetText } from '@retail/core/formats/i18n/ar';
 
-const { kinds, fields, choices, errors } = SPREADSHEET_LABELS.ar;
+const { kinds, fields, choices, errors } = spreadsheetText;
 
 export const spreadsheets = {
   title: 'الاستيراد والتصدير',

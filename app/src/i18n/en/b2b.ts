@@ -1,4 +1,4 @@
-import { UBL_LABELS } from '@retail/core/formats/ubl';
+import { ublText } from '@retail/core/formats/i18n/en';
 
 export const b2b = {
   title: 'Invoices between merchants',
@@ -6,5 +6,5 @@ export const b2b = {
   importHint: 'An invoice or credit note in an XML (UBL) file',
   export: 'Send as a file to a merchant',
   exportHint: 'To send your own invoice, open the sale or return and choose “Send as a file to a merchant”.',
-  errors: UBL_LABELS.en.errors,
+  errors: ublText.errors,
 };

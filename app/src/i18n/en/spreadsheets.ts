@@ -1,6 +1,6 @@
-import { SPREADSHEET_LABELS } from '@retail/core/formats/spreadsheets';
+import { spreadsheetText } from '@retail/core/formats/i18n/en';
 
-const { kinds, fields, choices, errors } = SPREADSHEET_LABELS.en;
+const { kinds, fields, choices, errors } = spreadsheetText;
 
 export const spreadsheets = {
   title: 'Import and export',

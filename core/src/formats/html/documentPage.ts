@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
+import { getTranslator } from '../i18n';
 import {
   encodeBarcode,
   encodeQrCode,
-  PRINT_LABELS,
   type CodeSymbol,
   type PrintableDocument,
   type PrintLine,
@@ -26,14 +26,14 @@ function buildLineRow({ name, details, quantity, unitPrice, vat, amount }: Print
 }
 
 function renderLines({ language, lines }: PrintableDocument, caption: string): Markup {
-  const labels = PRINT_LABELS[language];
+  const t = getTranslator(language, 'printText');
   const columns = compact<TableColumn | false>([
     { label: '#', kind: 'index' },
-    { label: labels.item, kind: 'text' },
-    { label: labels.quantity, kind: 'text' },
-    { label: labels.unitPrice, kind: 'number' },
-    { label: labels.amount, kind: 'number' },
-    lines.some((line) => line.vat) && { label: labels.vat, kind: 'number' },
+    { label: t('item'), kind: 'text' },
+    { label: t('quantity'), kind: 'text' },
+    { label: t('unitPrice'), kind: 'number' },
+    { label: t('amount'), kind: 'number' },
+    lines.some((line) => line.vat) && { label: t('vat'), kind: 'number' },
   ]);
   return renderTable(caption, columns, lines.map(buildLineRow));
 }

@@ -1,19 +1,12 @@
-import {
-  DOTS_PER_MM,
-  getLabelDots,
-  layOutLabel,
-  PRINT_LABELS,
-  type LabelMedia,
-  type LabelOrder,
-  type PrintLanguage,
-  type Rasterizer,
-} from '../printing';
+import type { Language } from '@retail/common/api';
+import { getTranslator } from '../i18n';
+import { DOTS_PER_MM, getLabelDots, layOutLabel, type LabelMedia, type LabelOrder, type Rasterizer } from '../printing';
 import { markup, type Markup } from './markup';
 import type { HtmlPage } from './page';
 
 /** Labels at their real size, to cut out of A4 paper. Each picture is embedded once, however often it repeats. */
 export function buildLabelSheet(
-  { orders, language }: { orders: readonly LabelOrder[]; language: PrintLanguage },
+  { orders, language }: { orders: readonly LabelOrder[]; language: Language },
   media: LabelMedia,
   rasterizer: Rasterizer,
 ): HtmlPage {
@@ -29,7 +22,7 @@ export function buildLabelSheet(
     ),
   );
   return {
-    title: PRINT_LABELS[language].titles.itemLabels,
+    title: getTranslator(language, 'printText')('titles.itemLabels'),
     language,
     body: markup`<svg width="0" height="0"><defs>${definitions}</defs></svg>${labels}`,
   };

@@ -1,11 +1,6 @@
-import {
-  getTextDirection,
-  listLetterheadDetails,
-  PRINT_LABELS,
-  type Fonts,
-  type PrintableDocument,
-  type PrintLanguage,
-} from '../printing';
+import type { Language } from '@retail/common/api';
+import { getTranslator } from '../i18n';
+import { getTextDirection, listLetterheadDetails, type Fonts, type PrintableDocument } from '../printing';
 import { isolateUserText } from '../userText';
 import { Markup, markup } from './markup';
 import { PAGE_STYLES } from './pageStyles';
@@ -13,7 +8,7 @@ import { PAGE_STYLES } from './pageStyles';
 export interface HtmlPage {
   /** Also the name of the PDF file. */
   title: string;
-  language: PrintLanguage;
+  language: Language;
   body: Markup;
 }
 
@@ -25,6 +20,7 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; 
 
 export function renderHeading({ language, letterhead, title, number, marks = [], fields }: PageHeading): Markup {
   const { logoUri, businessName } = letterhead;
+  const t = getTranslator(language, 'printText');
   return markup`
     <header>
       ${logoUri && markup`<img alt="" src="${logoUri}">`}
@@ -34,7 +30,7 @@ export function renderHeading({ language, letterhead, title, number, marks = [],
       </div>
       <div class="title"><h1>${title}</h1><b>${number}</b></div>
     </header>
-    ${marks.map((mark) => markup`<h3 class="mark">${PRINT_LABELS[language].marks[mark]}</h3>`)}
+    ${marks.map((mark) => markup`<h3 class="mark">${t(`marks.${mark}`)}</h3>`)}
     <div class="fields">
       ${fields.map(({ label, value }) => markup`<div><p class="secondary">${label}</p><b>${value}</b></div>`)}
     </div>`;

@@ -41,8 +41,8 @@ export async function buildReportPage(
   const { title, language, baseCurrency, headline, range } = report;
   const dates = formatReportDates(report);
   const fields = compact([
-    { label: format.labels.date, value: dates },
-    { label: format.labels.currency, value: format.getCurrencySymbol(baseCurrency) },
+    { label: format.t('date'), value: dates },
+    { label: format.t('currency'), value: format.getCurrencySymbol(baseCurrency) },
     headline && { label: headline.label, value: format.formatMoney(headline.amount, baseCurrency) },
   ]);
   const columns = listUsedColumns(report);

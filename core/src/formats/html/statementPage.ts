@@ -1,8 +1,8 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { compact, sumBy } from 'es-toolkit';
 import { ALL_DATES, type DateRange, type DocumentType, type IsoDate, type Party } from '../../domain';
+import { getTranslator } from '../i18n';
 import { buildBalanceRow, type PrintFormat, type PrintLetterhead } from '../printing';
-import { REPORT_LABELS } from '../reports';
 import { isolateUserText } from '../userText';
 import { markup } from './markup';
 import { renderHeading, type HtmlPage } from './page';
@@ -22,13 +22,14 @@ function getClosingBalance({ rows, openingBalance }: PrintableStatement): number
 }
 
 function* generateRows(statement: PrintableStatement, format: PrintFormat): Generator<TableRow> {
-  const { labels } = format;
-  const { documentTypes } = REPORT_LABELS[format.language];
+  const { t } = format;
+  const typeNames = getTranslator(format.language, 'reportText')('documentTypes', { returnObjects: true });
+  const [debitMark, creditMark] = [t('statement.debitMark'), t('statement.creditMark')];
   const formatAmount = (amount: number) => format.formatAmount(Math.abs(amount), statement.currency);
 
   function formatBalance(balance: number): string {
     if (balance === 0) return formatAmount(0);
-    return `${formatAmount(balance)} ${balance > 0 ? labels.statement.debitMark : labels.statement.creditMark}`;
+    return `${formatAmount(balance)} ${balance > 0 ? debitMark : creditMark}`;
   }
 
   const { openingBalance, rows } = statement;
@@ -36,14 +37,14 @@ function* generateRows(statement: PrintableStatement, format: PrintFormat): Gene
   const credit = sumBy(rows, ({ amount }) => Math.min(amount, 0));
   const closingBalance = getClosingBalance(statement);
   yield {
-    cells: ['', labels.statement.openingBalance, '', '', '', formatBalance(openingBalance)],
+    cells: ['', t('statement.openingBalance'), '', '', '', formatBalance(openingBalance)],
     emphasis: 'subtotal',
   };
   for (const { type, number, businessDate, amount, balance } of rows) {
     yield {
       cells: [
         isolateLeftToRight(businessDate),
-        documentTypes[type],
+        typeNames[type],
         number,
         amount > 0 && formatAmount(amount),
         amount < 0 && formatAmount(amount),
@@ -52,7 +53,7 @@ function* generateRows(statement: PrintableStatement, format: PrintFormat): Gene
     };
   }
   yield {
-    cells: ['', labels.total, '', formatAmount(debit), formatAmount(credit), formatBalance(closingBalance)],
+    cells: ['', t('total'), '', formatAmount(debit), formatAmount(credit), formatBalance(closingBalance)],
     emphasis: 'total',
   };
 }
@@ -62,27 +63,28 @@ export async function buildStatementPage(
   letterhead: PrintLetterhead,
   format: PrintFormat,
 ): Promise<HtmlPage> {
-  const { labels, language } = format;
+  const { t, language } = format;
   const { party, range, currency } = statement;
-  const reportLabels = REPORT_LABELS[language];
-  const [from, to] = [isolateLeftToRight(range.from), isolateLeftToRight(range.to)];
-  const dates = range.from === ALL_DATES.from ? reportLabels.formatAsOf(to) : reportLabels.formatPeriod(from, to);
+  const { from, to } = range;
+  const translateReportText = getTranslator(language, 'reportText');
+  const dates =
+    from === ALL_DATES.from ? translateReportText('asOf', { date: to }) : translateReportText('period', { from, to });
   const fields = compact([
-    { label: labels.statement.account, value: isolateUserText(party.name) },
-    party.phone !== '' && { label: labels.phone, value: isolateLeftToRight(party.phone) },
-    { label: labels.date, value: dates },
-    buildBalanceRow(labels.statement.balance, getClosingBalance(statement), currency, format),
+    { label: t('statement.account'), value: isolateUserText(party.name) },
+    party.phone !== '' && { label: t('phone'), value: isolateLeftToRight(party.phone) },
+    { label: t('date'), value: dates },
+    buildBalanceRow(t('statement.balance'), getClosingBalance(statement), currency, format),
   ]);
   const columns: TableColumn[] = [
-    { label: labels.date, kind: 'code' },
-    { label: labels.statement.description, kind: 'text' },
-    { label: labels.number, kind: 'code' },
-    { label: labels.statement.debit, kind: 'number' },
-    { label: labels.statement.credit, kind: 'number' },
-    { label: labels.statement.balance, kind: 'number' },
+    { label: t('date'), kind: 'code' },
+    { label: t('statement.description'), kind: 'text' },
+    { label: t('number'), kind: 'code' },
+    { label: t('statement.debit'), kind: 'number' },
+    { label: t('statement.credit'), kind: 'number' },
+    { label: t('statement.balance'), kind: 'number' },
   ];
-  const title = `${labels.titles.statement} ${party.name}`;
-  const heading = renderHeading({ language, letterhead, title: labels.titles.statement, fields });
+  const title = `${t('titles.statement')} ${party.name}`;
+  const heading = renderHeading({ language, letterhead, title: t('titles.statement'), fields });
   const table = await renderLongTable(title, columns, generateRows(statement, format));
   return { title, language, body: markup`${heading}${table}` };
 }

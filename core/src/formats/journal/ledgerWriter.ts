@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
 import { CHART_OF_ACCOUNTS, type AccountCategory, type IsoDate, type LedgerAccount } from '../../domain';
 import type { Report } from '../../domain/reports';
-import { createTextWriter, REPORT_LABELS, toFixedDecimal, type ByteSink, type RowWriter } from '../reports';
+import { FORMAT_RESOURCES } from '../i18n';
+import { createTextWriter, toFixedDecimal, type ByteSink, type RowWriter } from '../reports';
 
 export interface LedgerPosting {
   /** Consecutive postings with equal keys form one transaction. */
@@ -29,7 +30,7 @@ const ROOT_ACCOUNTS: Record<AccountCategory, string> = {
 /** `assets:1100 Cash registers`, in every language. */
 export function getLedgerAccountName(account: LedgerAccount): string {
   const { category, number } = CHART_OF_ACCOUNTS[account];
-  return `${ROOT_ACCOUNTS[category]}:${number} ${REPORT_LABELS.en.accounts[account]}`;
+  return `${ROOT_ACCOUNTS[category]}:${number} ${FORMAT_RESOURCES.en.reportText.accounts[account]}`;
 }
 
 /** The format has no escapes. These characters start a line, a comment, a tag, a posting date or a note. */

@@ -10,7 +10,7 @@ export interface BalanceChange {
 
 /** Says in words who owes the balance, since the party reads the paper and a sign would be ambiguous. */
 export function buildBalanceRow(label: string, balance: number, currency: string, format: PrintFormat): PrintRow {
-  const side = balance > 0 ? format.labels.owedByParty : format.labels.owedToParty;
+  const side = balance > 0 ? format.t('owedByParty') : format.t('owedToParty');
   return {
     label: balance === 0 ? label : `${label} (${side})`,
     value: format.formatMoney(Math.abs(balance), currency),
@@ -22,8 +22,8 @@ export function buildBalanceSection(change: BalanceChange | null, format: PrintF
   if (!change || (change.previous === 0 && change.next === 0)) return null;
   return {
     rows: [
-      buildBalanceRow(format.labels.previousBalance, change.previous, change.currency, format),
-      { ...buildBalanceRow(format.labels.newBalance, change.next, change.currency, format), emphasis: 'bold' },
+      buildBalanceRow(format.t('previousBalance'), change.previous, change.currency, format),
+      { ...buildBalanceRow(format.t('newBalance'), change.next, change.currency, format), emphasis: 'bold' },
     ],
   };
 }

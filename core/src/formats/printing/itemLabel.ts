@@ -1,4 +1,6 @@
+import type { Language } from '@retail/common/api';
 import { isolateLeftToRight } from '@retail/common/text';
+import { getTranslator } from '../i18n';
 import { detectTextDirection, isolateUserText } from '../userText';
 import {
   DOTS_PER_MM,
@@ -11,7 +13,7 @@ import {
   type TextStyle,
 } from './drawing';
 import { encodeRaster, ESC_POS_COMMANDS } from './escPos';
-import { getTextDirection, PRINT_LABELS, type PrintLanguage } from './printFormat';
+import { getTextDirection } from './printFormat';
 import { buildSymbolShapes, encodeBarcode, fitModuleWidth, isEncodableBarcode } from './symbols';
 import { encodeTsplLabel } from './tspl';
 
@@ -25,7 +27,7 @@ export interface LabelMedia {
 }
 
 export interface ItemLabel {
-  language: PrintLanguage;
+  language: Language;
   name: string;
   /** Null for the base unit. */
   unitName: string | null;
@@ -98,7 +100,7 @@ export function layOutLabel(label: ItemLabel, media: LabelMedia, rasterizer: Ras
   const shapes: Shape[] = [name, { ...price, y: priceY }];
 
   if (expiryDate) {
-    const text = `${PRINT_LABELS[language].expiry} ${isolateLeftToRight(expiryDate)}`;
+    const text = `${getTranslator(language, 'printText')('expiry')} ${isolateLeftToRight(expiryDate)}`;
     const expiry = buildSingleLine(text, 0.48, { fontSize: fontSize - 3, align: 'end' });
     shapes.push({ ...expiry, y: priceY + Math.round((price.height - expiry.height) / 2) });
   }

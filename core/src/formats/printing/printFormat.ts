@@ -1,23 +1,20 @@
+import type { Language } from '@retail/common/api';
 import { isolateLeftToRight } from '@retail/common/text';
 import { formatAmount, formatPrice, getLocalDateTime, type Currency } from '../../domain';
 import type { Clock } from '../../platform';
+import { getTranslator, type PrintTranslator } from '../i18n';
 import type { TextDirection } from './drawing';
-import { ARABIC_LABELS } from './labels/ar';
-import { ENGLISH_LABELS, type PrintLabels } from './labels/en';
-
-export const PRINT_LABELS = { ar: ARABIC_LABELS, en: ENGLISH_LABELS };
-export type PrintLanguage = keyof typeof PRINT_LABELS;
 
 export interface PrintLocale {
-  language: PrintLanguage;
+  language: Language;
   /** By currency code. A currency without a symbol prints its code. */
   currencySymbols?: Record<string, string>;
 }
 
 /** Amounts are in minor units of the currency with this `code`. */
 export interface PrintFormat {
-  language: PrintLanguage;
-  labels: PrintLabels;
+  language: Language;
+  t: PrintTranslator;
   getCurrency: (code: string) => Currency;
   getCurrencySymbol: (code: string) => string;
   formatAmount: (amount: number, code: string) => string;
@@ -28,15 +25,15 @@ export interface PrintFormat {
   formatDocumentDate: (document: { businessDate: string; postedAt: number }) => string;
 }
 
-export function getTextDirection(language: PrintLanguage): TextDirection {
+export function getTextDirection(language: Language): TextDirection {
   return language === 'ar' ? 'rtl' : 'ltr';
 }
 
 export function createPrintFormat(locale: PrintLocale, currencies: readonly Currency[], clock: Clock): PrintFormat {
-  const labels = PRINT_LABELS[locale.language];
+  const t = getTranslator(locale.language, 'printText');
   const format: PrintFormat = {
     language: locale.language,
-    labels,
+    t,
     getCurrency(code) {
       const currency = currencies.find(({ id }) => id === code);
       if (!currency) throw new Error(`Unknown currency: code=${code}`);
@@ -52,7 +49,7 @@ export function createPrintFormat(locale: PrintLocale, currencies: readonly Curr
     formatInstant(instant) {
       const { date, time } = getLocalDateTime(clock, instant);
       const hour = Number(time.slice(0, 2));
-      const period = hour < 12 ? labels.beforeNoon : labels.afterNoon;
+      const period = hour < 12 ? t('beforeNoon') : t('afterNoon');
       return `${isolateLeftToRight(date)} ${hour % 12 || 12}${time.slice(2)} ${period}`;
     },
     formatDocumentDate: ({ businessDate, postedAt }) =>

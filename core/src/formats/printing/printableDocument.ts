@@ -1,8 +1,9 @@
+import type { Language } from '@retail/common/api';
 import { isolateLeftToRight } from '@retail/common/text';
 import { compact } from 'es-toolkit';
+import { getTranslator } from '../i18n';
+import type { printText } from '../i18n/en';
 import { isolateUserText } from '../userText';
-import type { PrintLabels } from './labels/en';
-import { PRINT_LABELS, type PrintLanguage } from './printFormat';
 
 export interface PrintLetterhead {
   businessName: string;
@@ -38,7 +39,7 @@ export interface PrintLine {
   vat?: { rate: string; amount: string };
 }
 
-export type PrintMark = keyof PrintLabels['marks'];
+export type PrintMark = keyof typeof printText.marks;
 
 /** What a document says, as formatted text in one language. */
 export interface DocumentContent {
@@ -56,19 +57,16 @@ export interface DocumentContent {
 
 /** The input of both the receipt renderer and the A4 renderer. */
 export interface PrintableDocument extends DocumentContent {
-  language: PrintLanguage;
+  language: Language;
   letterhead: PrintLetterhead;
 }
 
 /** The lines below the business name. */
-export function listLetterheadDetails(
-  { address, phone, taxNumber }: PrintLetterhead,
-  language: PrintLanguage,
-): string[] {
-  const labels = PRINT_LABELS[language];
+export function listLetterheadDetails({ address, phone, taxNumber }: PrintLetterhead, language: Language): string[] {
+  const t = getTranslator(language, 'printText');
   return compact([
     isolateUserText(address),
-    phone && `${labels.phone} ${isolateLeftToRight(phone)}`,
-    taxNumber && `${labels.taxNumber} ${isolateLeftToRight(taxNumber)}`,
+    phone && `${t('phone')} ${isolateLeftToRight(phone)}`,
+    taxNumber && `${t('taxNumber')} ${isolateLeftToRight(taxNumber)}`,
   ]);
 }

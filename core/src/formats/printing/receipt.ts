@@ -1,9 +1,10 @@
+import { getTranslator } from '../i18n';
 import { isolateUserText } from '../userText';
 import { BandBuilder } from './BandBuilder';
 import type { Drawing, Rasterizer, TextStyle } from './drawing';
 import { encodeRaster, ESC_POS_COMMANDS } from './escPos';
 import { listLetterheadDetails, type PrintableDocument, type PrintLine, type PrintSection } from './printableDocument';
-import { getTextDirection, PRINT_LABELS } from './printFormat';
+import { getTextDirection } from './printFormat';
 
 export const PAPER_WIDTHS_MM = [58, 80] as const;
 export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];
@@ -26,14 +27,15 @@ export interface ReceiptOptions {
 
 function* generateHeader(document: PrintableDocument, builder: BandBuilder): Generator<Drawing> {
   const { letterhead, language, number } = document;
+  const t = getTranslator(language, 'printText');
   const logo = letterhead.logoUri && builder.buildLogo(letterhead.logoUri);
   if (logo) yield logo;
   yield builder.buildText(isolateUserText(letterhead.businessName), STYLES.businessName);
   for (const detail of listLetterheadDetails(letterhead, language)) yield builder.buildText(detail, STYLES.centered);
   yield builder.buildRule('solid');
   yield builder.buildText(document.title, STYLES.title);
-  for (const mark of document.marks) yield builder.buildText(`— ${PRINT_LABELS[language].marks[mark]} —`, STYLES.title);
-  if (number) yield builder.buildPair(PRINT_LABELS[language].number, number, STYLES.body, STYLES.bold);
+  for (const mark of document.marks) yield builder.buildText(`— ${t(`marks.${mark}`)} —`, STYLES.title);
+  if (number) yield builder.buildPair(t('number'), number, STYLES.body, STYLES.bold);
   for (const { label, value } of document.fields) yield builder.buildPair(label, value, STYLES.body);
 }
 

@@ -7,7 +7,7 @@ import {
   type ShiftCashFlow,
   type ShiftReport,
 } from '../../domain';
-import { REPORT_LABELS } from '../reports';
+import { getTranslator } from '../i18n';
 import type { DocumentContent, PrintRow, PrintSection } from './printableDocument';
 import type { PrintFormat } from './printFormat';
 
@@ -18,23 +18,23 @@ interface PrintedShift {
 }
 
 function buildSalesSection({ opening, report }: PrintedShift, format: PrintFormat): PrintSection {
-  const { labels } = format;
+  const { t } = format;
   const { sales, voidCount } = report;
   const buildRow = (label: string, amount: number) => ({
     label,
     value: format.formatAmount(amount, opening.baseCurrency),
   });
   return {
-    title: labels.shift.sales,
+    title: t('shift.sales'),
     rows: compact<PrintRow | false>([
-      { label: labels.shift.saleCount, value: String(sales.count) },
-      buildRow(labels.cash, sales.cash),
-      buildRow(labels.bank, sales.card),
-      buildRow(labels.credit, sales.credit),
-      sales.rounding !== 0 && buildRow(labels.rounding, sales.rounding),
-      { ...buildRow(labels.shift.salesTotal, sales.total), emphasis: 'bold' },
-      sales.returnTotal !== 0 && buildRow(labels.shift.returnTotal, sales.returnTotal),
-      voidCount > 0 && { label: labels.shift.voidCount, value: String(voidCount) },
+      { label: t('shift.saleCount'), value: String(sales.count) },
+      buildRow(t('cash'), sales.cash),
+      buildRow(t('bank'), sales.card),
+      buildRow(t('credit'), sales.credit),
+      sales.rounding !== 0 && buildRow(t('rounding'), sales.rounding),
+      { ...buildRow(t('shift.salesTotal'), sales.total), emphasis: 'bold' },
+      sales.returnTotal !== 0 && buildRow(t('shift.returnTotal'), sales.returnTotal),
+      voidCount > 0 && { label: t('shift.voidCount'), value: String(voidCount) },
     ]),
   };
 }
@@ -44,25 +44,28 @@ function buildCashSection(
   { count, firstCount }: Partial<Record<'count' | 'firstCount', CashCount>>,
   format: PrintFormat,
 ): PrintSection {
-  const labels = format.labels.shift;
-  const { documentTypes } = REPORT_LABELS[format.language];
+  const { t } = format;
+  const typeNames = getTranslator(format.language, 'reportText')('documentTypes', { returnObjects: true });
   const { currency, earlierVoids, otherDevices } = cashFlow;
   const buildRow = (label: string, amount: number) => ({ label, value: format.formatAmount(amount, currency) });
   const difference = count ? getCashDifference(count) : 0;
-  const imbalanceLabel = difference > 0 ? labels.over : labels.short;
+  const imbalanceLabel = difference > 0 ? t('shift.over') : t('shift.short');
   return {
-    title: `${labels.cashFlow} (${format.getCurrencySymbol(currency)})`,
+    title: `${t('shift.cashFlow')} (${format.getCurrencySymbol(currency)})`,
     rows: compact<PrintRow | false | undefined>([
-      buildRow(labels.float, cashFlow.float),
+      buildRow(t('shift.float'), cashFlow.float),
       ...cashFlow.movements.map(({ documentType, documentCount, amount }) =>
-        buildRow(`${documentTypes[documentType as DocumentType] ?? labels.otherDocuments} (${documentCount})`, amount),
+        buildRow(`${typeNames[documentType as DocumentType] ?? t('shift.otherDocuments')} (${documentCount})`, amount),
       ),
-      earlierVoids !== 0 && buildRow(labels.earlierVoids, earlierVoids),
-      otherDevices !== 0 && buildRow(labels.otherDevices, otherDevices),
-      { ...buildRow(labels.expected, cashFlow.expected), emphasis: 'bold' },
-      firstCount && !isEqual(firstCount, count) && buildRow(labels.firstCount, firstCount.counted),
-      count && buildRow(labels.counted, count.counted),
-      count && { ...buildRow(difference === 0 ? labels.difference : imbalanceLabel, difference), emphasis: 'total' },
+      earlierVoids !== 0 && buildRow(t('shift.earlierVoids'), earlierVoids),
+      otherDevices !== 0 && buildRow(t('shift.otherDevices'), otherDevices),
+      { ...buildRow(t('shift.expected'), cashFlow.expected), emphasis: 'bold' },
+      firstCount && !isEqual(firstCount, count) && buildRow(t('shift.firstCount'), firstCount.counted),
+      count && buildRow(t('shift.counted'), count.counted),
+      count && {
+        ...buildRow(difference === 0 ? t('shift.difference') : imbalanceLabel, difference),
+        emphasis: 'total',
+      },
     ]),
   };
 }
@@ -81,19 +84,19 @@ function buildCashSections({ opening, closing, report }: PrintedShift, format: P
 }
 
 export function buildShiftContent(shift: PrintedShift, printedAt: number, format: PrintFormat): DocumentContent {
-  const { labels, formatInstant } = format;
+  const { t, formatInstant } = format;
   const { opening, closing } = shift;
   return {
-    title: labels.titles.shift,
+    title: t('titles.shift'),
     number: opening.number,
     marks: closing ? [] : ['openShift'],
     fields: compact([
-      { label: labels.shift.openedBy, value: opening.userName },
-      { label: labels.shift.openedAt, value: formatInstant(opening.postedAt) },
-      closing && { label: labels.shift.closedBy, value: closing.userName },
+      { label: t('shift.openedBy'), value: opening.userName },
+      { label: t('shift.openedAt'), value: formatInstant(opening.postedAt) },
+      closing && { label: t('shift.closedBy'), value: closing.userName },
       closing
-        ? { label: labels.shift.closedAt, value: formatInstant(closing.postedAt) }
-        : { label: labels.shift.printedAt, value: formatInstant(printedAt) },
+        ? { label: t('shift.closedAt'), value: formatInstant(closing.postedAt) }
+        : { label: t('shift.printedAt'), value: formatInstant(printedAt) },
     ]),
     lines: [],
     sections: [buildSalesSection(shift, format), ...buildCashSections(shift, format)],

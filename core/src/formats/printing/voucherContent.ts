@@ -8,25 +8,25 @@ import { type PrintFormat } from './printFormat';
 
 type Voucher = DocumentOf<'receipt' | 'payment'>;
 
-function buildTenderFields({ tender }: Voucher, { labels }: PrintFormat): PrintRow[] {
-  if (tender.method !== 'cheque') return [{ label: labels.voucher.method, value: labels[tender.method] }];
+function buildTenderFields({ tender }: Voucher, { t }: PrintFormat): PrintRow[] {
+  if (tender.method !== 'cheque') return [{ label: t('voucher.method'), value: t(tender.method) }];
   const { number, bankName, dueDate } = tender.cheque;
   return compact([
-    { label: labels.voucher.chequeNumber, value: isolateLeftToRight(number) },
-    bankName !== '' && { label: labels.voucher.bankName, value: isolateUserText(bankName) },
-    { label: labels.dueDate, value: isolateLeftToRight(dueDate) },
+    { label: t('voucher.chequeNumber'), value: isolateLeftToRight(number) },
+    bankName !== '' && { label: t('voucher.bankName'), value: isolateUserText(bankName) },
+    { label: t('dueDate'), value: isolateLeftToRight(dueDate) },
   ]);
 }
 
-function buildAmountRows({ amount, currency, settlement }: Voucher, { labels, formatMoney }: PrintFormat): PrintRow[] {
+function buildAmountRows({ amount, currency, settlement }: Voucher, { t, formatMoney }: PrintFormat): PrintRow[] {
   return compact<PrintRow | false>([
-    { label: labels.amount, value: formatMoney(amount, currency), emphasis: 'total' },
+    { label: t('amount'), value: formatMoney(amount, currency), emphasis: 'total' },
     settlement.currency !== currency && {
-      label: labels.voucher.countedAs,
+      label: t('voucher.countedAs'),
       value: formatMoney(settlement.amount, settlement.currency),
     },
     settlement.discount !== 0 && {
-      label: labels.discount,
+      label: t('discount'),
       value: formatMoney(settlement.discount, settlement.currency),
     },
   ]);
@@ -37,20 +37,20 @@ export function buildVoucherContent(
   balanceChange: BalanceChange | null,
   format: PrintFormat,
 ): DocumentContent {
-  const { labels } = format;
+  const { t } = format;
   return {
-    title: labels.titles[voucher.type],
+    title: t(`titles.${voucher.type}`),
     number: voucher.number,
     marks: [],
     fields: [
-      { label: labels.date, value: format.formatDocumentDate(voucher) },
-      { label: labels.user, value: voucher.userName },
-      { label: labels.voucher.parties[voucher.type], value: isolateUserText(voucher.party.name) },
+      { label: t('date'), value: format.formatDocumentDate(voucher) },
+      { label: t('user'), value: voucher.userName },
+      { label: t(`voucher.parties.${voucher.type}`), value: isolateUserText(voucher.party.name) },
       ...buildTenderFields(voucher, format),
     ],
     lines: [],
     sections: compact([{ rows: buildAmountRows(voucher, format) }, buildBalanceSection(balanceChange, format)]),
     note: voucher.note,
-    signatureLabel: labels.voucher.signature,
+    signatureLabel: t('voucher.signature'),
   };
 }

@@ -1,6 +1,6 @@
 export * from './cellText';
 export * from './csvWriter';
-export * from './reportLabels';
+export * from './periodText';
 export * from './reportFormats';
 export * from './reportWriter';
 export * from './xlsx/dateSerials';

@@ -1,7 +1,7 @@
 import { BusinessRuleError, dateSchema, formatDecimal } from '../../domain';
 import type { Report, ReportColumn, ReportRow } from '../../domain/reports';
 import { toPlainText } from './cellText';
-import { formatReportDates } from './reportLabels';
+import { formatReportDates } from './periodText';
 import type { ByteSink, RowWriter } from './reportWriter';
 import { buildDateCell, WorkbookWriter, type SheetCell } from './xlsx/WorkbookWriter';
 

@@ -3,7 +3,7 @@ import { compact, memoize, uniq } from 'es-toolkit';
 import { BusinessRuleError, type IsoDate } from '../../domain';
 import { parseDateReadings } from './dates';
 import { findHeaderCurrency } from './headers';
-import type { Field } from './labels';
+import type { Field } from './fields';
 import { parseNumberText } from './numbers';
 import type { Cell } from './sheet';
 import type { Convention } from './table';

@@ -1,7 +1,7 @@
 import { BusinessRuleError, type ErrorCode, type ErrorParameters, type IsoDate } from '../../domain';
 import { parseChoice } from './cellValues';
 import type { ColumnReader, DateField, NumberField, NumberValue } from './ColumnReader';
-import type { Choice, Field } from './labels';
+import type { Choice, Field } from './fields';
 import type { Cell } from './sheet';
 import type { RowError, TableLayout, TableRow } from './table';
 

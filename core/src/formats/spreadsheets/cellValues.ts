@@ -2,8 +2,9 @@ import { normalizeSearchText } from '@retail/common/text';
 import { compact, mapValues, uniqBy } from 'es-toolkit';
 import { BusinessRuleError, getBarcodeKey, normalizeBarcode } from '../../domain';
 import { extractItemBarcode } from '../barcodes';
+import { getTranslator, listTranslators } from '../i18n';
 import { findCurrencyCode, isCurrencyName } from './currencyNames';
-import { SPREADSHEET_LABELS, type Choice } from './labels';
+import type { Choice } from './fields';
 import { SIGNIFICANT_DIGIT_COUNT } from './numberCells';
 import type { Cell } from './sheet';
 
@@ -30,9 +31,10 @@ const CHOICE_SYNONYMS: Record<Choice, string> = {
   wholesale: 'الجملة',
 };
 
-const { ar, en } = SPREADSHEET_LABELS;
 const KEYS_BY_CHOICE = mapValues(CHOICE_SYNONYMS, (synonyms, choice) =>
-  [ar.choices[choice], en.choices[choice], ...synonyms.split(',')].map(normalizeSearchText),
+  [...listTranslators('spreadsheetText').map((t) => t(`choices.${choice}`)), ...synonyms.split(',')].map(
+    normalizeSearchText,
+  ),
 );
 
 function checkText(text: string, limit: number): string {
@@ -88,6 +90,7 @@ export function parseChoice<Value extends Choice>(cell: Cell, choices: readonly 
   const key = normalizeSearchText(cell.text);
   const choice = choices.find((candidate) => KEYS_BY_CHOICE[candidate].includes(key));
   if (choice) return choice;
-  const labels = /[a-z]/.test(key) ? en : ar;
-  throw new BusinessRuleError('cellNotChoice', { choices: choices.map((value) => labels.choices[value]).join(' · ') });
+  const t = getTranslator(/[a-z]/.test(key) ? 'en' : 'ar', 'spreadsheetText');
+  const labels = choices.map((value: Choice) => t(`choices.${value}`));
+  throw new BusinessRuleError('cellNotChoice', { choices: labels.join(' · ') });
 }

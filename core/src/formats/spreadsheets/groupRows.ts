@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { visitInSlices } from '../../platform';
-import type { Field } from './labels';
+import type { Field } from './fields';
 import type { RowError } from './table';
 
 export interface RecordRow {

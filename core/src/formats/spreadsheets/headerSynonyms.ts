@@ -1,4 +1,4 @@
-import type { Field, TableKind } from './labels';
+import type { Field, TableKind } from './fields';
 
 export const CUSTOMER_HEADERS = 'customer name,customer,client name,client,اسم الزبون,الزبون,اسم العميل,العميل';
 export const SUPPLIER_HEADERS = 'supplier name,supplier,vendor name,vendor,اسم المورد,المورد,اسم المجهز,المجهز';

@@ -1,8 +1,9 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { compact, memoize } from 'es-toolkit';
+import { listTranslators } from '../i18n';
 import { findCurrencyCode, isCurrencyName } from './currencyNames';
 import { HEADER_SYNONYMS } from './headerSynonyms';
-import { SPREADSHEET_LABELS, type Field, type TableKind } from './labels';
+import type { Field, TableKind } from './fields';
 
 /** The column index of each field. Null leaves a field out. */
 export type ColumnMapping = Partial<Record<Field, number | null>>;
@@ -40,10 +41,10 @@ export function isHeaderOneOf(header: string, synonyms: string): boolean {
 }
 
 const listFieldKeys = memoize((kind: TableKind) => {
-  const { ar, en } = SPREADSHEET_LABELS;
+  const translators = listTranslators('spreadsheetText');
   return listFields(kind).map((field) => ({
     field,
-    keys: listSynonymKeys([ar.fields[field], en.fields[field], HEADER_SYNONYMS[kind][field]].join(',')),
+    keys: listSynonymKeys([...translators.map((t) => t(`fields.${field}`)), HEADER_SYNONYMS[kind][field]].join(',')),
   }));
 });
 

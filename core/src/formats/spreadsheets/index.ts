@@ -2,7 +2,7 @@ export { BARCODE_SEPARATOR, cleanText } from './cellValues';
 export { DATE_ORDERS } from './dates';
 export type { RecordRow, RowGroup } from './groupRows';
 export { listFields, TABLE_KINDS } from './headers';
-export * from './labels';
+export * from './fields';
 export { DECIMAL_SEPARATORS } from './numbers';
 export * from './readItemTable';
 export * from './readPartyTable';

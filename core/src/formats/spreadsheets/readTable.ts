@@ -5,7 +5,7 @@ import { reportProgress, visitInSlices, type JobControl } from '../../platform';
 import { parseText } from './cellValues';
 import { ColumnReader, DATE_FIELDS, NUMBER_FIELDS } from './ColumnReader';
 import { groupRows, type GroupingRules, type RecordRow, type RowGroup } from './groupRows';
-import type { Field } from './labels';
+import type { Field } from './fields';
 import { RowReader } from './RowReader';
 import type { Cell } from './sheet';
 import { sortErrors, type ReadOptions, type RowError, type Table, type TableLayout, type TableRow } from './table';

@@ -4,7 +4,7 @@ import { visitInSlices } from '../../platform';
 import { getColumnLetter } from '../reports';
 import type { DateOrder } from './dates';
 import { countKnownHeaders, recognizeHeaders, TABLE_KINDS, type ColumnMapping } from './headers';
-import type { Field, TableKind } from './labels';
+import type { Field, TableKind } from './fields';
 import type { DecimalSeparator } from './numbers';
 import { checkRowCount, HEADER_SEARCH_ROW_COUNT, isBlankRow, type Sheet, type SheetRow } from './sheet';
 

@@ -1,9 +1,9 @@
 import type { Language } from '@retail/common/api';
 import { groupBy, range, union } from 'es-toolkit';
 import { dateSchema } from '../../domain';
+import { getTranslator } from '../i18n';
 import { buildDateCell, WorkbookWriter, type ByteSink, type SheetCell } from '../reports';
 import { NUMBER_FIELDS } from './ColumnReader';
-import { SPREADSHEET_LABELS } from './labels';
 import type { Cell, Sheet } from './sheet';
 import type { RowError, TableLayout } from './table';
 
@@ -38,7 +38,8 @@ function copyCell({ type, text }: Cell): SheetCell {
 /** Writes a workbook of the rejected rows under their own headers, with the errors in a column that imports ignore. */
 export async function writeRejectedRows(rejected: RejectedRows, language: Language, sink: ByteSink): Promise<void> {
   const { sheets, layout, errors, describeError } = rejected;
-  const { kinds, errorColumn } = SPREADSHEET_LABELS[language];
+  const t = getTranslator(language, 'spreadsheetText');
+  const errorColumn = t('errorColumn');
   const sourceRows = sheets.find(({ name }) => name === layout.sheetName)?.rows ?? [];
   const rows = listRowNumbers(rejected).map((row) => ({ row, cells: sourceRows[row - 1] ?? [] }));
   const errorsByRow = groupBy(errors, ({ row }) => row);
@@ -49,7 +50,7 @@ export async function writeRejectedRows(rejected: RejectedRows, language: Langua
   if (!headers.includes(errorColumn)) headers.push(errorColumn);
 
   const workbook = new WorkbookWriter(sink, language, {
-    name: kinds[layout.kind],
+    name: t(`kinds.${layout.kind}`),
     columns: headers.map((header) => ({ width: header === errorColumn ? 80 : 20 })),
     headerRows: layout.headerRow > 0 ? [headers] : [],
   });

@@ -1,6 +1,7 @@
 import type { Language } from '@retail/common/api';
 import Big from 'big.js';
 import type { IsoDate } from '../../domain';
+import { getTranslator } from '../i18n';
 import {
   buildDateCell,
   createCsvWriter,
@@ -9,7 +10,7 @@ import {
   type RowWriter,
   type SheetCell,
 } from '../reports';
-import { SPREADSHEET_LABELS, type Field, type TableKind } from './labels';
+import type { Field, TableKind } from './fields';
 import { SIGNIFICANT_DIGIT_COUNT } from './numberCells';
 
 export const TABLE_FORMATS = ['xlsx', 'csv'] as const;
@@ -80,15 +81,17 @@ function toSheetCell(field: Field, value: ExportValue = null): SheetCell {
 }
 
 function listHeaders({ fields, currencyByField }: ExportLayout, language: Language): string[] {
+  const t = getTranslator(language, 'spreadsheetText');
   return fields.map((field) => {
-    const label = SPREADSHEET_LABELS[language].fields[field];
+    const label = t(`fields.${field}`);
     return currencyByField?.[field] ? `${label} (${currencyByField[field]})` : label;
   });
 }
 
 function startWorkbook(layout: ExportLayout, language: Language, sink: ByteSink): WorkbookWriter {
+  const t = getTranslator(language, 'spreadsheetText');
   return new WorkbookWriter(sink, language, {
-    name: SPREADSHEET_LABELS[language].kinds[layout.kind],
+    name: t(`kinds.${layout.kind}`),
     columns: layout.fields.map((field) => ({
       width: field === 'name' ? 36 : 18,
       numberFormat: getNumberFormat(field),
@@ -113,7 +116,8 @@ export function createTableWriter(
 
 /** The instructions have their own sheet, so that no example is imported by mistake. */
 export async function writeTemplate(kind: TableKind, language: Language, sink: ByteSink): Promise<void> {
-  const { instructions } = SPREADSHEET_LABELS[language];
+  const t = getTranslator(language, 'spreadsheetText');
+  const instructions = t('instructions', { returnObjects: true });
   const workbook = startWorkbook({ kind, fields: TEMPLATE_FIELDS[kind] }, language, sink);
   workbook.startNextSheet({ name: instructions.title, columns: [{ width: 120 }], headerRows: [] });
   await workbook.writeRows(instructions[kind], (line) => [{ value: line }]);

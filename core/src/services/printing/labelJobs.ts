@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import { BusinessRuleError, formatDecimal, getToday } from '../../domain';
 import { buildLabelSheet } from '../../formats/html';
+import { getTranslator } from '../../formats/i18n';
 import {
   encodeLabels,
   layOutLabel,
-  PRINT_LABELS,
   type ItemLabel,
   type LabelMedia,
   type LabelOrder,
@@ -49,7 +49,7 @@ export async function printLabels(context: PrintContext, selections: readonly La
 
 export function printTestLabel(context: PrintContext): Promise<void> {
   const { language } = context.locale;
-  const name = PRINT_LABELS[language].testPage.itemName;
+  const name = getTranslator(language, 'printText')('testPage.itemName');
   const expiryDate = getToday(context.session.platform.clock);
   return sendOrders(context, [
     { label: { language, name, unitName: null, price: '1,250', barcode: '1234567890', expiryDate }, count: 1 },

@@ -44,21 +44,21 @@ export async function printTestPage(context: PrintContext): Promise<void> {
   const { receipt: settings } = await getPrinterSettings(session);
   const printer = requirePrinter(settings);
   const { letterhead, format } = await loadPageSetup(context);
-  const { labels, language } = format;
+  const { t, language } = format;
   const page: PrintableDocument = {
     language,
     letterhead,
-    title: labels.titles.testPage,
+    title: t('titles.testPage'),
     number: null,
     marks: [],
     fields: [
-      { label: labels.date, value: format.formatInstant(session.platform.clock.now()) },
-      { label: labels.testPage.printer, value: printer.name },
-      { label: labels.testPage.paperWidth, value: String(settings.paperWidthMm) },
+      { label: t('date'), value: format.formatInstant(session.platform.clock.now()) },
+      { label: t('testPage.printer'), value: printer.name },
+      { label: t('testPage.paperWidth'), value: String(settings.paperWidthMm) },
     ],
     lines: [],
     sections: [],
-    note: labels.testPage.note,
+    note: t('testPage.note'),
     barcode: 'TEST-1234',
   };
   await adapters.transport.sendJob(printer.id, encodeReceipt(page, settings, await loadRasterizer(adapters)));

@@ -9,7 +9,7 @@ import { collectBytes } from '../../../test/spreadsheetFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { OWNER_BOX_ID } from '../../domain';
 import { REPORT_NAMES } from '../../domain/reports';
-import { REPORT_LABELS } from '../../formats/reports';
+import { getTranslator } from '../../formats/i18n';
 import { exportJournal, exportReport } from './exportReport';
 
 async function readExport(exportFile, session, input) {
@@ -100,7 +100,7 @@ describe('XLSX', () => {
   });
 
   it.each(['ar', 'en'])('has %s titles that Excel accepts as sheet names', (language) => {
-    const titles = Object.values<string>(REPORT_LABELS[language].titles);
+    const titles = Object.values<string>(getTranslator(language, 'reportText')('titles', { returnObjects: true }));
 
     expect(titles.filter((title) => !/^[^[\]:*?/\\]{1,31}$/.test(title))).toEqual([]);
   });

@@ -1,11 +1,11 @@
 import type { DateRange, IsoDate, ShopSettings } from '../../domain';
 import type { ColumnKey, Report, ReportRow, ReportSelection } from '../../domain/reports';
-import type { ReportLabels } from '../../formats/reports';
+import type { ReportTranslator } from '../../formats/i18n';
 import type { Page, PageRequest, ServiceContext } from '../framework';
 
 export interface ReportContext extends ServiceContext, ReportSelection {
   today: IsoDate;
-  labels: ReportLabels;
+  t: ReportTranslator;
   settings: ShopSettings;
 }
 
@@ -13,7 +13,7 @@ export type ReportSummary = Pick<Report, 'headline' | 'chart'>;
 
 /** A figure that is cheap to read for any period. It supplies the headline, its change and the chart. */
 export interface Trend {
-  getLabel: (labels: ReportLabels) => string;
+  getLabel: (t: ReportTranslator) => string;
   loadAmount: (context: ReportContext, range: DateRange) => Promise<number>;
   isRiseFavorable: boolean;
 }

@@ -9,7 +9,7 @@ import {
   type ReportRequest,
   type ReportRow,
 } from '../../domain/reports';
-import { REPORT_LABELS } from '../../formats/reports';
+import { getTranslator } from '../../formats/i18n';
 import {
   defineQuery,
   getShopSettings,
@@ -40,12 +40,12 @@ export async function createReportContext(context: ServiceContext, request: Repo
   const today = getToday(context.platform.clock);
   const range = resolveRange(request, today);
   const settings = await getShopSettings(context.db);
-  return { ...context, name, range, groupId, book, today, settings, labels: REPORT_LABELS[language] };
+  return { ...context, name, range, groupId, book, today, settings, t: getTranslator(language, 'reportText') };
 }
 
 export async function loadReport(serviceContext: ServiceContext, request: ReportRequest): Promise<Report> {
   const context = await createReportContext(serviceContext, request);
-  const { name, range, labels, settings } = context;
+  const { name, range, t, settings } = context;
   const { isComparable = false, trend, loadContent, ...layout } = REPORT_DEFINITIONS[name];
   const { columns, titleColumn = columns[0], valueColumn, rowCurrencyColumns = [] } = layout;
   const content = await loadContent?.(context);
@@ -63,7 +63,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
 
   return redactReportCosts(context.user, {
     name,
-    title: labels.titles[name],
+    title: t(`titles.${name}`),
     businessName: settings.businessName,
     language: request.language,
     range,
@@ -71,7 +71,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
     decimalsByCurrency: Object.fromEntries(currencies.map(({ id, decimals }) => [id, decimals])),
     columns: columnKeys.map((key) => ({
       key,
-      label: labels.columns[key],
+      label: t(`columns.${key}`),
       type: COLUMN_TYPES[key],
       usesRowCurrency: rowCurrencyColumns.includes(key),
     })),

@@ -26,20 +26,20 @@ export function buildDocumentsTarget(filter: DrillDownFilter): DrillDownTarget {
 
 /** A report without rows gets no total. */
 export function appendTotal(
-  { labels }: ReportContext,
+  { t }: ReportContext,
   rows: ReportRow[],
   titleColumn: ColumnKey,
   summedColumns: readonly ColumnKey[],
   target?: DrillDownTarget,
 ): ReportRow[] {
   if (rows.length === 0) return rows;
-  const cells = { [titleColumn]: labels.lines.total, ...sumColumns(rows, summedColumns) };
+  const cells = { [titleColumn]: t('lines.total'), ...sumColumns(rows, summedColumns) };
   return [...rows, { id: 'total', emphasis: 'total', cells, target }];
 }
 
 /** Adds one total for each value of the `currency` column. */
 export function appendCurrencyTotals(
-  { labels }: ReportContext,
+  { t }: ReportContext,
   rows: ReportRow[],
   titleColumn: ColumnKey,
   summedColumns: readonly ColumnKey[],
@@ -48,7 +48,7 @@ export function appendCurrencyTotals(
     ([currency, currencyRows]): ReportRow => ({
       id: `total:${currency}`,
       emphasis: 'total',
-      cells: { [titleColumn]: labels.lines.total, currency, ...sumColumns(currencyRows, summedColumns) },
+      cells: { [titleColumn]: t('lines.total'), currency, ...sumColumns(currencyRows, summedColumns) },
     }),
   );
   return [...rows, ...totalRows];

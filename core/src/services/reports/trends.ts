@@ -31,35 +31,35 @@ export function buildCreditTrend(accounts: readonly LedgerAccount[], getLabel: T
 }
 
 async function loadChange(context: ReportContext, trend: Trend, amount: number): Promise<ReportHeadline['change']> {
-  const { range, labels } = context;
+  const { range, t } = context;
   const comparedPeriod = getComparisonPeriod(range, context.today);
   const previousAmount = await trend.loadAmount(context, comparedPeriod);
   const percentTenths = calculatePercentTenths(amount - previousAmount, previousAmount);
   if (percentTenths === undefined) return undefined;
   const previousPeriod = getPreviousPeriod(range);
-  const periodName = formatPreviousPeriod(labels, previousPeriod);
+  const periodName = formatPreviousPeriod(t, previousPeriod);
   return {
     percentTenths,
-    previousPeriodName: comparedPeriod.to === previousPeriod.to ? periodName : labels.formatSameDays(periodName),
+    previousPeriodName: comparedPeriod.to === previousPeriod.to ? periodName : t('sameDays', { periodName }),
     isFavorable: trend.isRiseFavorable ? percentTenths >= 0 : percentTenths <= 0,
   };
 }
 
 export async function loadTrendSummary(context: ReportContext, trend: Trend): Promise<ReportSummary> {
-  const { labels } = context;
+  const { t } = context;
   let range = context.range;
   const amount = await trend.loadAmount(context, range);
-  const chart = [{ label: formatChartLabel(labels, range), amount, isHighlighted: true }];
+  const chart = [{ label: formatChartLabel(t, range), amount, isHighlighted: true }];
   while (chart.length < CHART_PERIOD_COUNT && range.from > EARLIEST_CHARTED_DATE) {
     range = getPreviousPeriod(range);
     chart.unshift({
-      label: formatChartLabel(labels, range),
+      label: formatChartLabel(t, range),
       amount: await trend.loadAmount(context, range),
       isHighlighted: false,
     });
   }
   return {
-    headline: { label: trend.getLabel(labels), amount, change: await loadChange(context, trend, amount) },
+    headline: { label: trend.getLabel(t), amount, change: await loadChange(context, trend, amount) },
     chart,
   };
 }

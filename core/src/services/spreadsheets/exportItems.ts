@@ -14,10 +14,10 @@ import {
   type ItemUnit,
   type Warehouse,
 } from '../../domain';
+import { getTranslator } from '../../formats/i18n';
 import {
   BARCODE_SEPARATOR,
   createTableWriter,
-  SPREADSHEET_LABELS,
   type ExportRow,
   type Field,
   type TableDestination,
@@ -57,7 +57,7 @@ async function loadStockRows(
       const quantityThousandths = Math.max(sumQuantities(batches), 0);
       for (const batch of allocateBatches(batches, { quantityThousandths, saleDate }).allocations) {
         rowsByItem.get(itemId)?.push({
-          warehouse: name || SPREADSHEET_LABELS[language].mainWarehouse,
+          warehouse: name || getTranslator(language, 'spreadsheetText')('mainWarehouse'),
           quantity: { decimal: toBaseUnits(batch.quantityThousandths) },
           lotNumber: batch.lotNumber,
           expiryDate: { date: batch.expiryDate },
@@ -85,7 +85,7 @@ function buildItemRows(
   stockRows: readonly ExportRow[],
   language: Language,
 ): ExportRow[] {
-  const { choices } = SPREADSHEET_LABELS[language];
+  const t = getTranslator(language, 'spreadsheetText');
   const [baseUnit, ...otherUnits] = item.units;
   const [firstStockRow, ...otherStockRows] = stockRows;
   const firstRow: ExportRow = {
@@ -94,9 +94,9 @@ function buildItemRows(
     ...firstStockRow,
     currency: item.priceCurrency,
     minimumStock: { decimal: toBaseUnits(item.minimumStockThousandths) },
-    taxClass: choices[item.taxClass],
-    isService: item.isService ? choices.yes : choices.no,
-    isActive: item.isActive ? choices.yes : choices.no,
+    taxClass: t(`choices.${item.taxClass}`),
+    isService: t(item.isService ? 'choices.yes' : 'choices.no'),
+    isActive: t(item.isActive ? 'choices.yes' : 'choices.no'),
   };
   return [firstRow, ...otherStockRows, ...otherUnits.map(buildUnitRow)].map((row) => ({
     id: item.id,

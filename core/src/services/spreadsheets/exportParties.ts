@@ -2,13 +2,8 @@ import type { Language } from '@retail/common/api';
 import { groupBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { getToday, hasPermission, toMajorUnits, type IsoDate, type Party } from '../../domain';
-import {
-  createTableWriter,
-  SPREADSHEET_LABELS,
-  type ExportRow,
-  type Field,
-  type TableDestination,
-} from '../../formats/spreadsheets';
+import { getTranslator } from '../../formats/i18n';
+import { createTableWriter, type ExportRow, type Field, type TableDestination } from '../../formats/spreadsheets';
 import { getStatementAccessRule } from '../debts';
 import { selectOpenItems } from '../debts/loadOpenItems';
 import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../framework';
@@ -52,7 +47,7 @@ function buildPartyRows(
   getCurrency: RecordLookup<'currency'>,
   language: Language,
 ): ExportRow[] {
-  const { choices } = SPREADSHEET_LABELS[language];
+  const t = getTranslator(language, 'spreadsheetText');
   const { id, name, phone, address, taxNumber, note, creditLimit } = party;
   const [firstBalanceRow, ...otherBalanceRows] = balances.map(({ amount, currency, itemDate }): ExportRow => ({
     [amount > 0 ? 'debit' : 'credit']: { decimal: toMajorUnits(Math.abs(amount), getCurrency(currency)) },
@@ -65,8 +60,8 @@ function buildPartyRows(
     address,
     taxNumber,
     note,
-    type: choices[party.type],
-    priceTier: choices[party.priceTier],
+    type: t(`choices.${party.type}`),
+    priceTier: t(`choices.${party.priceTier}`),
     defaultCurrency: party.currency,
     creditLimit: creditLimit === null ? null : { decimal: toMajorUnits(creditLimit, getCurrency(party.currency)) },
   };

@@ -3,7 +3,8 @@ import { normalizeSearchText } from '@retail/common/text';
 import { compact, uniqBy } from 'es-toolkit';
 import { toSqlList, type Db } from '../../database';
 import { getBarcodeKey, type Item } from '../../domain';
-import { SPREADSHEET_LABELS, type ItemRow } from '../../formats/spreadsheets';
+import { getTranslator } from '../../formats/i18n';
+import type { ItemRow } from '../../formats/spreadsheets';
 import { auditPriceChanges, hasItemHistory } from '../items';
 import {
   createId,
@@ -91,14 +92,14 @@ async function prepareBatch(
     .map((name) => ({ id: createId(platform), name }));
   for (const { id, name } of newGroups) groupIdByName.set(normalizeSearchText(name), id);
 
-  const { defaultUnitName, defaultPackName } = SPREADSHEET_LABELS[language];
+  const t = getTranslator(language, 'spreadsheetText');
   const importContext: ItemImportContext = {
     ...(await loadStockImportContext(context, itemIds)),
     user,
     itemById,
     groupIdByName,
-    defaultUnitName,
-    defaultPackName,
+    defaultUnitName: t('defaultUnitName'),
+    defaultPackName: t('defaultPackName'),
     createUnitId: () => createId(platform),
     barcodeOwners: await loadBarcodeOwners(db, rows),
     itemIdsWithAverageCost: await loadIdsWithAverageCost(db, itemIds),

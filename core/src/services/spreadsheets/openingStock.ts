@@ -18,7 +18,8 @@ import {
   type StockLine,
   type Warehouse,
 } from '../../domain';
-import { SPREADSHEET_LABELS, type ItemRow } from '../../formats/spreadsheets';
+import { listTranslators } from '../../formats/i18n';
+import type { ItemRow } from '../../formats/spreadsheets';
 import {
   getBaseCurrency,
   getCurrentDevice,
@@ -32,9 +33,7 @@ import { checkCell, getRowCurrency, RowRefusal, type ImportNotice } from './impo
 import { findUnit } from './mergeItemUnits';
 
 const COST_DECIMAL_COUNT = 6;
-const MAIN_WAREHOUSE_KEYS = Object.values(SPREADSHEET_LABELS).map(({ mainWarehouse }) =>
-  normalizeSearchText(mainWarehouse),
-);
+const MAIN_WAREHOUSE_KEYS = listTranslators('spreadsheetText').map((t) => normalizeSearchText(t('mainWarehouse')));
 
 type StockedItem = Pick<Item, 'id' | 'name' | 'units' | 'cost'>;
 export type OpeningLine = StockLine & { warehouseId: string };

@@ -19,7 +19,7 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
     usesSnapshot: true,
     excludesFuture: true,
     async loadContent(context) {
-      const { db, range, today, labels } = context;
+      const { db, range, today, t } = context;
       const loadBalances = range.to < today ? loadPastAging : loadAging;
       const debts = (await loadBalances(db, range.to))
         .filter((debt) => toOwedAmount(debt.balance) > 0)
@@ -29,7 +29,7 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
         rows.push({
           id: `${partyId}:${currency}`,
           cells: {
-            party: partyName || labels.lines.unknownRecord,
+            party: partyName || t('lines.unknownRecord'),
             currency,
             ...mapValues({ ...buckets, balance }, toOwedAmount),
           },
@@ -37,9 +37,9 @@ function defineAgingReport(side: 'receivable' | 'payable'): ReportDefinition {
         });
       });
       return {
-        headline: { label: labels.lines[side], amount: toOwedAmount(sumBy(debts, (debt) => debt.baseBalance)) },
+        headline: { label: t(`lines.${side}`), amount: toOwedAmount(sumBy(debts, (debt) => debt.baseBalance)) },
         chart: AGING_BUCKETS.map((bucket) => ({
-          label: labels.shortAgingBuckets[bucket],
+          label: t(`shortAgingBuckets.${bucket}`),
           amount: toOwedAmount(sumBy(debts, (debt) => prorate(debt.baseBalance, debt.buckets[bucket], debt.balance))),
           isHighlighted: bucket !== 'notDue',
         })),

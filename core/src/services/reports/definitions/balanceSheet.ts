@@ -8,26 +8,23 @@ import { listAccounts, PROFIT_ACCOUNTS, sumCredits } from '../trends';
 
 type SectionName = 'asset' | 'liability' | 'equity';
 
-function buildSection({ labels }: ReportContext, name: SectionName, rows: ReportRow[]): ReportRow[] {
-  const totalCells = { line: labels.lines[`${name}Total`], amount: sumColumn(rows, 'amount') };
+function buildSection({ t }: ReportContext, name: SectionName, rows: ReportRow[]): ReportRow[] {
+  const totalCells = { line: t(`lines.${name}Total`), amount: sumColumn(rows, 'amount') };
   return [
-    { id: name, emphasis: 'heading', cells: { line: labels.lines[name] } },
+    { id: name, emphasis: 'heading', cells: { line: t(`lines.${name}`) } },
     ...rows.filter((row) => row.cells.amount !== 0),
     { id: `${name}Total`, emphasis: 'subtotal', cells: totalCells },
   ];
 }
 
 /** Closing a year posts nothing, so the profit to date is split at the start of the fiscal year. */
-async function loadProfitRows(
-  { db, range, labels, settings }: ReportContext,
-  profitToDate: number,
-): Promise<ReportRow[]> {
+async function loadProfitRows({ db, range, t, settings }: ReportContext, profitToDate: number): Promise<ReportRow[]> {
   const yearStart = getFiscalYearRange(range.to, settings.fiscalYearStartMonth).from;
   const earlierYears = { from: ALL_DATES.from, to: addCalendarDays(yearStart, -1) };
   const retainedEarnings = sumCredits(await getAccountTotals(db, earlierYears), PROFIT_ACCOUNTS);
   const buildRow = (id: 'retainedEarnings' | 'currentYearProfit', amount: number, period: DateRange): ReportRow => ({
     id,
-    cells: { line: labels.lines[id], amount },
+    cells: { line: t(`lines.${id}`), amount },
     target: { kind: 'report', selection: { name: 'profit-and-loss', range: period } },
   });
   return [
@@ -40,13 +37,13 @@ export const balanceSheet: ReportDefinition = {
   columns: ['line', 'amount'],
   valueColumn: 'amount',
   async loadContent(context) {
-    const { labels } = context;
+    const { t } = context;
     const history = { from: ALL_DATES.from, to: context.range.to };
     const totals = await getAccountTotals(context.db, history);
     const buildAccountRows = (name: SectionName): ReportRow[] =>
       listAccounts(name).map((account) => ({
         id: account,
-        cells: { line: labels.accounts[account], amount: name === 'asset' ? totals[account] : negate(totals[account]) },
+        cells: { line: t(`accounts.${account}`), amount: name === 'asset' ? totals[account] : negate(totals[account]) },
         target: buildDocumentsTarget({ account, range: history }),
       }));
     const assets = buildAccountRows('asset');
@@ -56,7 +53,7 @@ export const balanceSheet: ReportDefinition = {
       ...(await loadProfitRows(context, sumCredits(totals, PROFIT_ACCOUNTS))),
     ];
     return {
-      headline: { label: labels.lines.netAssets, amount: sumColumn(equity, 'amount') },
+      headline: { label: t('lines.netAssets'), amount: sumColumn(equity, 'amount') },
       rows: [
         ...buildSection(context, 'asset', assets),
         ...buildSection(context, 'liability', liabilities),
@@ -64,7 +61,7 @@ export const balanceSheet: ReportDefinition = {
         {
           id: 'liabilitiesAndEquity',
           emphasis: 'total',
-          cells: { line: labels.lines.liabilitiesAndEquity, amount: sumColumn([...liabilities, ...equity], 'amount') },
+          cells: { line: t('lines.liabilitiesAndEquity'), amount: sumColumn([...liabilities, ...equity], 'amount') },
         },
       ],
     };

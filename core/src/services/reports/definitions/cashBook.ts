@@ -38,7 +38,7 @@ async function loadBookPage(
   const buildBalanceRow = (id: 'openingBalance' | 'closingBalance', balance: number): ReportRow => ({
     id: `${book.id}:${id}`,
     emphasis: id === 'openingBalance' ? 'subtotal' : 'total',
-    cells: { ...bookCells, document: context.labels.lines[id], balance },
+    cells: { ...bookCells, document: context.t(`lines.${id}`), balance },
   });
 
   const startBalance = cursor ? cursor[1] : await findOpeningBalance(context, book);

@@ -24,8 +24,8 @@ export async function buildDocumentJoin(context: ReportContext, searchText = '')
   ) ON id = documentId AND ${isMatch}`;
 }
 
-export function getEntryTypeName({ labels }: ReportContext, { type }: EntryDocument): string {
-  return labels.documentTypes[type] ?? labels.columns.document;
+export function getEntryTypeName({ t }: ReportContext, { type }: EntryDocument): string {
+  return t([`documentTypes.${type}`, 'columns.document']);
 }
 
 export const ENTRY_COLUMNS = ['date', 'document', 'documentNumber', 'description'] as const;

@@ -10,12 +10,12 @@ export const expenses: ReportDefinition = {
   valueColumn: 'amount',
   isComparable: true,
   trend: {
-    getLabel: (labels) => labels.accounts.expenses,
+    getLabel: (t) => t('accounts.expenses'),
     isRiseFavorable: false,
     loadAmount: async ({ db }, range) => (await getAccountTotals(db, range)).expenses,
   },
   async loadContent(context) {
-    const { db, range, labels } = context;
+    const { db, range, t } = context;
     const { rows: categories } = await sql<{ subledgerId: string; name: string | null; amount: number }>`
       SELECT subledgerId, ${selectRecordName('subledgerId')} AS name, sum(baseAmount) AS amount
       FROM journal_lines INDEXED BY journal_lines_by_account WHERE account = 'expenses' AND ${buildDateFilter(range)}
@@ -23,7 +23,7 @@ export const expenses: ReportDefinition = {
     const total = sumBy(categories, (category) => category.amount);
     const rows = categories.map(({ subledgerId, name, amount }) => ({
       id: subledgerId,
-      cells: { category: name ?? labels.lines.noCategory, amount, share: calculatePercentTenths(amount, total) },
+      cells: { category: name ?? t('lines.noCategory'), amount, share: calculatePercentTenths(amount, total) },
       target: buildDocumentsTarget({ account: 'expenses', subledgerId, range }),
     }));
     return {

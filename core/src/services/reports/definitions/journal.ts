@@ -31,7 +31,7 @@ export async function loadJournalLines(
   // A cash register's stored name is only its device code.
   const lines = rows.map((line) =>
     line.account === 'cashRegister'
-      ? { ...line, subledgerName: context.labels.formatCashRegister(line.subledgerName ?? '') }
+      ? { ...line, subledgerName: context.t('cashRegister', { deviceCode: line.subledgerName ?? '' }) }
       : line,
   );
   return buildPage(lines, getLineKey);
@@ -41,7 +41,7 @@ function buildRow(context: ReportContext, line: JournalReportLine): ReportRow {
   const { account, currency, amount, baseAmount } = line;
   return buildEntryRow(context, getLineKey(line).join(':'), line, {
     accountNumber: String(CHART_OF_ACCOUNTS[account].number),
-    account: context.labels.accounts[account],
+    account: context.t(`accounts.${account}`),
     subledger: line.subledgerName ?? undefined,
     debit: Math.max(baseAmount, 0),
     credit: Math.max(-baseAmount, 0),

@@ -17,7 +17,7 @@ export interface MoneyBook {
 export type BookTotals = Record<'openingBalance' | 'received' | 'paid' | 'balance', number>;
 
 /** Every book that the report selects, used or not. The owner box is outside the shop's statements. */
-export async function listBooks({ db, labels, settings, book }: ReportContext): Promise<MoneyBook[]> {
+export async function listBooks({ db, t, settings, book }: ReportContext): Promise<MoneyBook[]> {
   const accounts = await listMasterRecords(db, 'moneyAccount', { includeDeleted: true });
   const currencies = await listMasterRecords(db, 'currency', { includeDeleted: true });
   const shopAccounts = accounts.filter(({ type }) => type !== 'ownerBox');
@@ -27,7 +27,7 @@ export async function listBooks({ db, labels, settings, book }: ReportContext): 
         id: `${id}:${currency.id}`,
         accountId: id,
         accountType: type,
-        accountName: type === 'cashRegister' ? labels.formatCashRegister(name) : name,
+        accountName: type === 'cashRegister' ? t('cashRegister', { deviceCode: name }) : name,
         currency: currency.id,
       })),
     )

@@ -13,12 +13,12 @@ export const profitAndLoss: ReportDefinition = {
   columns: ['line', 'amount'],
   valueColumn: 'amount',
   isComparable: true,
-  trend: buildCreditTrend(PROFIT_ACCOUNTS, (labels) => labels.lines.netProfit),
-  async loadContent({ db, range, labels }) {
+  trend: buildCreditTrend(PROFIT_ACCOUNTS, (t) => t('lines.netProfit')),
+  async loadContent({ db, range, t }) {
     const totals = await getAccountTotals(db, range);
     const buildAccountRow = (account: LedgerAccount): ReportRow => ({
       id: account,
-      cells: { line: labels.accounts[account], amount: negate(totals[account]) },
+      cells: { line: t(`accounts.${account}`), amount: negate(totals[account]) },
       target: buildDocumentsTarget({ account, range }),
     });
     return {
@@ -27,14 +27,14 @@ export const profitAndLoss: ReportDefinition = {
         {
           id: 'grossProfit',
           emphasis: 'subtotal',
-          cells: { line: labels.lines.grossProfit, amount: sumCredits(totals, GROSS_PROFIT_ACCOUNTS) },
+          cells: { line: t('lines.grossProfit'), amount: sumCredits(totals, GROSS_PROFIT_ACCOUNTS) },
         },
         buildAccountRow('expenses'),
         ...OCCASIONAL_ACCOUNTS.map((account) => ({ ...buildAccountRow(account), isOptional: true })),
         {
           id: 'netProfit',
           emphasis: 'total',
-          cells: { line: labels.lines.netProfit, amount: sumCredits(totals, PROFIT_ACCOUNTS) },
+          cells: { line: t('lines.netProfit'), amount: sumCredits(totals, PROFIT_ACCOUNTS) },
         },
       ],
     };

@@ -17,7 +17,7 @@ export const purchases: ReportDefinition = {
   isComparable: true,
   usesSnapshot: true,
   trend: {
-    getLabel: (labels) => labels.lines.netPurchases,
+    getLabel: (t) => t('lines.netPurchases'),
     isRiseFavorable: false,
     async loadAmount({ db }, range) {
       const { total } = await db
@@ -30,7 +30,7 @@ export const purchases: ReportDefinition = {
     },
   },
   async loadContent(context) {
-    const { db, range, labels } = context;
+    const { db, range, t } = context;
     const vat = selectPostedAmount('inputVat');
     const { rows: suppliers } = await sql<SupplierTotals>`
       SELECT partyId, ${selectRecordName('partyId')} AS name, sum(type = 'purchase') AS invoiceCount,
@@ -40,7 +40,7 @@ export const purchases: ReportDefinition = {
       FROM ${buildInvoiceSource(PURCHASE_TYPES, range)} GROUP BY partyId ORDER BY ${NET_TOTAL} DESC`.execute(db);
     const rows = suppliers.map(({ partyId, name, ...figures }) => ({
       id: partyId ?? '',
-      cells: { supplier: name ?? labels.lines[partyId ? 'unknownRecord' : 'noSupplier'], ...figures },
+      cells: { supplier: name ?? t(`lines.${partyId ? 'unknownRecord' : 'noSupplier'}`), ...figures },
       target: buildDocumentsTarget({ types: PURCHASE_TYPES, range, partyId }),
     }));
     return {

@@ -8,7 +8,7 @@ import {
   type DrillDownTarget,
   type ReportRow,
 } from '../../../domain/reports';
-import type { ReportLabels } from '../../../formats/reports';
+import type { reportText } from '../../../formats/i18n/en';
 import { getAccountTotals } from '../../ledger';
 import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition } from '../reportDefinition';
@@ -27,7 +27,7 @@ interface SalesDimension {
   titleColumn: ColumnKey;
   detailColumns: readonly ColumnKey[];
   /** Names the row whose ID is empty. */
-  defaultName?: keyof ReportLabels['lines'];
+  defaultName?: keyof typeof reportText.lines;
   selectTotals: (context: ReportContext) => RawBuilder<SalesTotals>;
   buildTarget: (context: ReportContext, record: Pick<SalesTotals, 'id' | 'isService'>) => DrillDownTarget;
 }
@@ -46,7 +46,7 @@ async function loadCostAdjustmentRows(
   titleColumn: ColumnKey,
   salesRows: ReportRow[],
 ): Promise<ReportRow[]> {
-  const { db, range, labels } = context;
+  const { db, range, t } = context;
   if (context.groupId !== undefined || !hasPermission(context.user, 'costs.view')) return [];
   const cost = (await getAccountTotals(db, range)).costOfGoodsSold - sumColumn(salesRows, 'cost');
   const target = buildDocumentsTarget({
@@ -56,7 +56,7 @@ async function loadCostAdjustmentRows(
   });
   return cost === 0
     ? []
-    : [{ id: 'costAdjustments', cells: { [titleColumn]: labels.lines.costAdjustments, cost }, target }];
+    : [{ id: 'costAdjustments', cells: { [titleColumn]: t('lines.costAdjustments'), cost }, target }];
 }
 
 function defineSalesReport(dimension: SalesDimension): ReportDefinition {
@@ -67,13 +67,13 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     valueColumn: 'netSales',
     isComparable: titleColumn !== 'date',
     usesSnapshot: true,
-    trend: buildCreditTrend(['sales', 'salesReturns'], (labels) => labels.columns.netSales),
+    trend: buildCreditTrend(['sales', 'salesReturns'], (t) => t('columns.netSales')),
     async loadContent(context) {
-      const { db, range, groupId, labels } = context;
+      const { db, range, groupId, t } = context;
       const rows = await loadInBatches(db, dimension.selectTotals(context), ({ id, name, isService, ...cells }) =>
         addProfit({
           id,
-          cells: { ...cells, [titleColumn]: name ?? labels.lines[id === '' ? defaultName : 'unknownRecord'] },
+          cells: { ...cells, [titleColumn]: name ?? t(`lines.${id === '' ? defaultName : 'unknownRecord'}`) },
           target: dimension.buildTarget(context, { id, isService }),
         }),
       );

@@ -6,7 +6,7 @@ import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals, collectPages } from '../reportRows';
 
 /** One row for each currency that the register held. Sales appear only on the base currency's row. */
-function buildShiftRows({ labels, settings }: ReportContext, { opening, closing }: Shift): ReportRow[] {
+function buildShiftRows({ t, settings }: ReportContext, { opening, closing }: Shift): ReportRow[] {
   const cashCounts = [...opening.counts, ...(closing?.counts ?? [])].filter(
     ({ expected, counted }) => expected !== 0 || counted !== 0,
   );
@@ -29,7 +29,7 @@ function buildShiftRows({ labels, settings }: ReportContext, { opening, closing 
         date: opening.businessDate,
         documentNumber: opening.number ?? undefined,
         cashier: opening.userName,
-        status: labels.lines[closing ? 'closedShift' : 'openShift'],
+        status: t(`lines.${closing ? 'closedShift' : 'openShift'}`),
         currency,
         float: opening.counts.find((float) => float.currency === currency)?.counted ?? 0,
         ...closingCells,
@@ -52,7 +52,7 @@ export const shifts: ReportDefinition = {
     const rows = periodShifts.flatMap((shift) => buildShiftRows(context, shift));
     return {
       headline: {
-        label: context.labels.lines.closingDifferences,
+        label: context.t('lines.closingDifferences'),
         amount: sumBy(closingCounts, (count) => count.baseDifference),
       },
       rows: appendCurrencyTotals(context, rows, 'cashier', ['invoiceCount', 'sales', 'difference']),

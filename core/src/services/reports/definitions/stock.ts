@@ -29,7 +29,7 @@ function addTotalValue(
 ): ReportSummary & { rows: ReportRow[] } {
   const rows = appendTotal(context, itemRows, 'item', ['stockValue'], target);
   return {
-    headline: { label: context.labels.columns.stockValue, amount: getCellNumber(rows.at(-1), 'stockValue') },
+    headline: { label: context.t('columns.stockValue'), amount: getCellNumber(rows.at(-1), 'stockValue') },
     rows,
   };
 }
@@ -39,7 +39,7 @@ export const stockValuation: ReportDefinition = {
   valueColumn: 'stockValue',
   usesSnapshot: true,
   async loadContent(context) {
-    const { db, range, labels } = context;
+    const { db, range, t } = context;
     const selectBalance = (column: 'balanceThousandths' | 'balanceValue') => sql`
       iif(latest.businessDate <= ${range.to}, ${sql.ref(`latest.${column}`)}, (
         SELECT ${sql.ref(column)} FROM stock_moves WHERE itemId = latest.itemId AND businessDate <= ${range.to}
@@ -49,7 +49,7 @@ export const stockValuation: ReportDefinition = {
         SELECT itemId, ${selectBalance('balanceThousandths')} AS quantityThousandths,
           ${selectBalance('balanceValue')} AS stockValue
         FROM item_balances AS latest)
-      SELECT balances.*, coalesce(name, ${labels.lines.unknownRecord}) AS itemName, coalesce(baseUnitName, '') AS unitName
+      SELECT balances.*, coalesce(name, ${t('lines.unknownRecord')}) AS itemName, coalesce(baseUnitName, '') AS unitName
       FROM balances LEFT JOIN items ON items.id = itemId WHERE quantityThousandths <> 0 ORDER BY stockValue DESC`;
     const rows = await loadInBatches(db, query, (item) =>
       buildItemRow(item, {

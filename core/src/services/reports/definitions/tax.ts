@@ -10,7 +10,7 @@ const VAT_DUE = sql<number>`coalesce(sum(iif(direction = 'output', vat, -vat)), 
 const MONTH_COLUMNS = ['outputVat', 'inputVat', 'vatDue'] as const;
 
 const vatDueTrend: Trend = {
-  getLabel: (labels) => labels.columns.vatDue,
+  getLabel: (t) => t('columns.vatDue'),
   isRiseFavorable: false,
   async loadAmount({ db }, range) {
     const query = db.selectFrom('daily_tax_totals').select(VAT_DUE.as('vatDue')).where(buildDateFilter(range));
@@ -18,11 +18,7 @@ const vatDueTrend: Trend = {
   },
 };
 
-function buildSection(
-  { labels, range }: ReportContext,
-  direction: TaxLine['direction'],
-  taxLines: TaxLine[],
-): ReportRow[] {
+function buildSection({ t, range }: ReportContext, direction: TaxLine['direction'], taxLines: TaxLine[]): ReportRow[] {
   const vatTarget = buildDocumentsTarget({ account: `${direction}Vat`, subledgerId: '', range });
   // An invoice without VAT has no line on the VAT account.
   const invoicesTarget = buildDocumentsTarget({
@@ -34,15 +30,15 @@ function buildSection(
     .map(({ taxClass, vatRate, net, vat }) => ({
       id: `${direction}:${taxClass}:${vatRate}`,
       cells: {
-        line: taxClass === 'standard' ? labels.formatStandardRate(vatRate) : labels.lines[taxClass],
+        line: taxClass === 'standard' ? t('standardRate', { vatRate }) : t(`lines.${taxClass}`),
         taxableAmount: net,
         vat,
       },
       target: vat === 0 ? invoicesTarget : vatTarget,
     }));
-  const totalCells = { line: labels.lines[`${direction}Total`], ...sumColumns(rows, ['taxableAmount', 'vat']) };
+  const totalCells = { line: t(`lines.${direction}Total`), ...sumColumns(rows, ['taxableAmount', 'vat']) };
   return [
-    { id: direction, emphasis: 'heading', cells: { line: labels.lines[direction] } },
+    { id: direction, emphasis: 'heading', cells: { line: t(`lines.${direction}`) } },
     ...rows,
     { id: `${direction}Total`, emphasis: 'subtotal', cells: totalCells, target: vatTarget },
   ];
@@ -63,7 +59,7 @@ export const taxByRate: ReportDefinition = {
     const totalRow: ReportRow = {
       id: 'vatDue',
       emphasis: 'total',
-      cells: { line: context.labels.columns.vatDue, vat },
+      cells: { line: context.t('columns.vatDue'), vat },
     };
     return { rows: [...outputRows, ...inputRows, totalRow] };
   },
@@ -74,7 +70,7 @@ export const taxByMonth: ReportDefinition = {
   valueColumn: 'vatDue',
   trend: vatDueTrend,
   async loadContent(context) {
-    const { db, range, labels } = context;
+    const { db, range, t } = context;
     const { rows: months } = await sql<{ month: string } & Record<(typeof MONTH_COLUMNS)[number], number>>`
       SELECT substr(businessDate, 1, 7) AS month, sum(iif(direction = 'output', vat, 0)) AS outputVat,
         sum(iif(direction = 'input', vat, 0)) AS inputVat, ${VAT_DUE} AS vatDue
@@ -84,7 +80,7 @@ export const taxByMonth: ReportDefinition = {
       const coveredRange = { from: from < range.from ? range.from : from, to: to > range.to ? range.to : to };
       return {
         id: month,
-        cells: { month: formatMonth(labels, from), ...figures },
+        cells: { month: formatMonth(t, from), ...figures },
         target: { kind: 'report', selection: { name: 'tax', range: coveredRange } },
       };
     });

@@ -8,7 +8,7 @@ import { SHOP_ACCOUNTS } from '../trends';
 export const trialBalance: ReportDefinition = {
   columns: ['account', 'accountNumber', 'openingBalance', 'netChange', 'debit', 'credit'],
   async loadContent(context) {
-    const { db, range, labels } = context;
+    const { db, range, t } = context;
     const history = { from: ALL_DATES.from, to: range.to };
     const balances = await getAccountTotals(db, history);
     const changes = await getAccountTotals(db, range);
@@ -16,7 +16,7 @@ export const trialBalance: ReportDefinition = {
       (account) => ({
         id: account,
         cells: {
-          account: labels.accounts[account],
+          account: t(`accounts.${account}`),
           accountNumber: String(CHART_OF_ACCOUNTS[account].number),
           openingBalance: balances[account] - changes[account],
           netChange: changes[account],

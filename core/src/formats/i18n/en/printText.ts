@@ -1,4 +1,4 @@
-export const ENGLISH_LABELS = {
+export const printText = {
   titles: {
     sale: 'Sales invoice',
     taxInvoice: 'Tax invoice',
@@ -102,5 +102,3 @@ export const ENGLISH_LABELS = {
     itemName: 'Test label',
   },
 };
-
-export type PrintLabels = typeof ENGLISH_LABELS;

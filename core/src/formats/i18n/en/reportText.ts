@@ -148,7 +148,7 @@ const documentTypes: Partial<Record<DocumentType, string>> = {
   vatSettlement: 'VAT settlement',
 };
 
-export const ENGLISH_LABELS = {
+export const reportText = {
   titles,
   columns,
   accounts,
@@ -198,11 +198,9 @@ export const ENGLISH_LABELS = {
   previousPeriods: { day: 'the day before', other: 'the previous period' },
   months: 'January February March April May June July August September October November December'.split(' '),
   shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
-  formatSameDays: (periodName: string): string => `same days of ${periodName}`,
-  formatStandardRate: (vatRate: string): string => `Standard rate ${vatRate}%`,
-  formatCashRegister: (deviceCode: string): string => `Cash register ${deviceCode}`,
-  formatPeriod: (from: string, to: string): string => `From ${from} to ${to}`,
-  formatAsOf: (date: string): string => `As of ${date}`,
+  sameDays: 'same days of {{periodName}}',
+  standardRate: 'Standard rate {{vatRate}}%',
+  cashRegister: 'Cash register {{deviceCode}}',
+  period: 'From {{from, ltr}} to {{to, ltr}}',
+  asOf: 'As of {{date, ltr}}',
 };
-
-export type ReportLabels = typeof ENGLISH_LABELS;

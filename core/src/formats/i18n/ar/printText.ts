@@ -1,6 +1,6 @@
-import type { PrintLabels } from './en';
+import type * as en from '../en';
 
-export const ARABIC_LABELS: PrintLabels = {
+export const printText: typeof en.printText = {
   titles: {
     sale: 'فاتورة بيع',
     taxInvoice: 'فاتورة ضريبية',

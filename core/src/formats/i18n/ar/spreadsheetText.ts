@@ -1,6 +1,6 @@
-import type { en } from './en';
+import type * as en from '../en';
 
-export const ar: typeof en = {
+export const spreadsheetText: typeof en.spreadsheetText = {
   kinds: { items: 'الأصناف', parties: 'الزبائن والموردون' },
   errorColumn: 'ما يلزم تصحيحه',
   fields: {

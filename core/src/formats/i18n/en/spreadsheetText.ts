@@ -1,6 +1,6 @@
 import type { SpreadsheetsErrorCode } from '../../../domain/errors/codes/spreadsheets';
 
-export const en = {
+export const spreadsheetText = {
   kinds: { items: 'Items', parties: 'Customers and suppliers' },
   errorColumn: 'What to correct',
   fields: {

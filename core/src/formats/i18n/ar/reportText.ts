@@ -1,8 +1,8 @@
-import type { ReportLabels } from './en';
+import type * as en from '../en';
 
 const months = 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(' ');
 
-export const ARABIC_LABELS: ReportLabels = {
+export const reportText: typeof en.reportText = {
   titles: {
     'profit-and-loss': 'الأرباح والخسائر',
     expenses: 'المصاريف حسب باب الصرف',
@@ -190,9 +190,9 @@ export const ARABIC_LABELS: ReportLabels = {
   previousPeriods: { day: 'اليوم السابق', other: 'الفترة السابقة' },
   months,
   shortMonths: months,
-  formatSameDays: (periodName) => `نفس الأيام من ${periodName}`,
-  formatStandardRate: (vatRate) => `خاضع بنسبة ${vatRate}%`,
-  formatCashRegister: (deviceCode) => `صندوق ${deviceCode}`,
-  formatPeriod: (from, to) => `من ${from} إلى ${to}`,
-  formatAsOf: (date) => `حتى ${date}`,
+  sameDays: 'نفس الأيام من {{periodName}}',
+  standardRate: 'خاضع بنسبة {{vatRate}}%',
+  cashRegister: 'صندوق {{deviceCode}}',
+  period: 'من {{from, ltr}} إلى {{to, ltr}}',
+  asOf: 'حتى {{date, ltr}}',
 };

@@ -1,0 +1,2 @@
+export * from './createI18nInstance';
+export * from './translator';
