@@ -4,13 +4,11 @@ import {
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type AliasedRawBuilder,
   type CompiledQuery,
   type DatabaseConnection,
   type Driver,
   type QueryResult,
   type RawBuilder,
-  type Selectable,
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../platform';
 import type { Tables } from './tables';
@@ -55,18 +53,4 @@ export function createQueryBuilder(connection: SqlConnection): Db {
 /** The right side of `IN`, bound as one JSON parameter, so the statement is the same for any number of values. */
 export function toSqlList<Value extends string>(values: readonly Value[]): RawBuilder<Value> {
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
-}
-
-/**
- * `tableName INDEXED BY indexName`, for `selectFrom` and joins. SQLite has no statistics here, so it can choose an
- * index that reads more rows. Say at each call which one it would choose.
- */
-export function selectThroughIndex<Name extends keyof Tables>(
-  tableName: Name,
-  indexName: string,
-): AliasedRawBuilder<Selectable<Tables[Name]>, Name> {
-  // SQLite flattens this subquery. Kysely would put the alias after INDEXED BY, where it is a syntax error.
-  return sql<Selectable<Tables[Name]>>`(SELECT * FROM ${sql.table(tableName)} INDEXED BY ${sql.id(indexName)})`.as(
-    tableName,
-  );
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadDocuments, selectThroughIndex, type Db } from '../../database';
+import { loadDocuments, withIndex, type Db } from '../../database';
 import { BusinessRuleError, type IsoDate } from '../../domain';
 import {
   CHEQUE_SOURCE_TYPES,
@@ -29,7 +29,7 @@ export interface ChequeState {
 
 function loadEvents(db: Db, chequeId: string): Promise<ChequeState['events']> {
   // SQLite would otherwise read every payment through `documents_by_type`.
-  const references = db.selectFrom(selectThroughIndex('documents', 'documents_by_reference'));
+  const references = db.selectFrom(withIndex('documents', 'documents_by_reference'));
   const endorsements = references.select('id').where('referenceId', '=', chequeId).where('type', '=', 'payment');
   // The bounce of an endorsed cheque refers to the endorsement.
   const referenceIds = db.selectNoFrom(sql.val(chequeId).as('id')).unionAll(endorsements);

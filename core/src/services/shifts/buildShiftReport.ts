@@ -1,6 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { loadDocuments, selectThroughIndex, type Db } from '../../database';
+import { loadDocuments, withIndex, type Db } from '../../database';
 import {
   getDocumentEffects,
   reverseJournalLine,
@@ -45,7 +45,7 @@ async function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[
 /** The reversals that the shift's voids caused. A document voided in its own shift is absent from the report instead. */
 async function listEarlierVoidLines(db: Db, shiftId: string): Promise<JournalLine[]> {
   const voidedIds = db
-    .selectFrom(selectThroughIndex('documents', 'documents_by_shift'))
+    .selectFrom(withIndex('documents', 'documents_by_shift'))
     .select('referenceId')
     .where('shiftId', '=', shiftId)
     .where('type', '=', 'void');

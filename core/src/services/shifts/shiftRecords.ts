@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadDocuments, selectThroughIndex, toSqlList, type Db } from '../../database';
+import { loadDocuments, withIndex, toSqlList, type Db } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
 import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../framework';
 
@@ -14,7 +14,7 @@ export async function loadShiftClosings(
 ): Promise<Map<string, DocumentOf<'shiftClose'>>> {
   // SQLite would otherwise read the closing of every shift through `documents_by_type`.
   const query = db
-    .selectFrom(selectThroughIndex('documents', 'documents_by_reference'))
+    .selectFrom(withIndex('documents', 'documents_by_reference'))
     .where('referenceId', 'in', toSqlList(shiftIds))
     .where('referenceId', 'is not', null)
     .where('type', '=', 'shiftClose')
