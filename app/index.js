@@ -5,7 +5,7 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName, serverUrl } from './app.json';
 import { App } from './src/App';
-import { runBackgroundJobs } from './src/features/jobs/runBackgroundJobs';
+import { runBackgroundJobs } from './src/shell/runBackgroundJobs';
 import { createNativePlatform } from './src/native/createNativePlatform';
 
 const platform = createNativePlatform({ serverUrl });

@@ -5,7 +5,7 @@ import { removeExpiredTemporaryFiles } from '@retail/core/platform';
 import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
 import { App } from '../src/App';
-import { runBackgroundJobs } from '../src/features/jobs/runBackgroundJobs';
+import { runBackgroundJobs } from '../src/shell/runBackgroundJobs';
 import { createPreviewPlatform } from './createPreviewPlatform';
 
 const rootElement = document.getElementById('root');

@@ -3,12 +3,11 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashScreen } from './features/startup/CrashScreen';
-import { PreferencesProvider } from './features/startup/PreferencesProvider';
-import { SessionGate } from './features/startup/SessionGate';
-import { ShopProvider } from './features/startup/ShopProvider';
-import { AppNavigator } from './navigation/AppNavigator';
-import { PlatformContext, type AppPlatform } from './platform/appPlatform';
+import { CrashScreen, PreferencesProvider, SessionGate } from './features/startup';
+import { PlatformContext } from './hooks/usePlatform';
+import type { AppPlatform } from './platform/appPlatform';
+import { AppNavigator } from './shell/AppNavigator';
+import { ShopProvider } from './shell/ShopProvider';
 
 /** With Metro's inline requires, the navigator and the routes load when this renders, which is after the PIN screen. */
 function DeferredNavigator(): ReactElement {

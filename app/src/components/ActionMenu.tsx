@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '../theme/tokens';
 import { CardList } from './Card';
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';

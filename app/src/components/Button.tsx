@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING, type ColorName } from '../theme/tokens';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING, type ColorName, type IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

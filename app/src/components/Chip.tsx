@@ -1,8 +1,8 @@
 import { useRef, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING, type IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

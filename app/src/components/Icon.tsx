@@ -1,13 +1,8 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
 import { usePreferences } from '../hooks/usePreferences';
-import type { ColorName } from '../theme/tokens';
+import type { ColorName, IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-
-export type IconName = MaterialDesignIconsIconName;
 
 /** Icons that point along the reading direction. Name them as in English; they are mirrored in Arabic. */
 const DIRECTIONAL_ICONS = new Set<IconName>([

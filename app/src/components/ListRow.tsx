@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { MIN_TOUCH_SIZE, SPACING, type ColorName, type IconName } from '../theme/tokens';
+import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CommandFunction } from '../hooks/useCommand';
+import { useNewId } from '../hooks/useNewId';
 import { Button } from './Button';
 import { TextField } from './form/TextField';
+import { useCommandForm } from './form/useCommandForm';
 import { Sheet } from './Sheet';
-import type { CommandFunction } from '../hooks/useCommand';
-import { useCommandForm } from '../hooks/useCommandForm';
-import { useNewId } from '../hooks/useNewId';
 
 interface NamedRecord {
   id: string;

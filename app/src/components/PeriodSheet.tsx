@@ -4,11 +4,11 @@ import { parseInput } from '@retail/core/services/framework';
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommandForm } from '../hooks/useCommandForm';
 import { usePresetRanges } from '../hooks/usePresetRanges';
 import { Button } from './Button';
 import { ChipGroup } from './Chip';
 import { DateField } from './form/DateField';
+import { useCommandForm } from './form/useCommandForm';
 import { Sheet } from './Sheet';
 
 interface PeriodSheetProps {

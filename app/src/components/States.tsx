@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useErrorMessage } from '../i18n/useErrorMessage';
-import { SPACING } from '../theme/tokens';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { SPACING, type IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import type { Tone } from './Badge';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {

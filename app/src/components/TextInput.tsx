@@ -1,7 +1,7 @@
 import { use, useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
-  TextInput as NativeTextInput,
   StyleSheet,
+  TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
   type ViewStyle,

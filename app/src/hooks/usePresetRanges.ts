@@ -1,7 +1,7 @@
 import { getToday, type DateRange } from '@retail/core/domain';
 import { getPresetRanges, type PeriodPreset } from '@retail/core/domain/periods';
 import { useMemo } from 'react';
-import { usePlatform } from '../platform/appPlatform';
+import { usePlatform } from './usePlatform';
 import { useSessionState } from './useSession';
 
 /** The range of each period preset, by today's date and the shop's fiscal year. */

@@ -3,8 +3,8 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestPlatform } from '../../test/support/createTestPlatform';
 import { pressButton } from '../../test/support/interactions';
-import { PreferencesProvider } from '../features/startup/PreferencesProvider';
-import { PlatformContext } from '../platform/appPlatform';
+import { PreferencesProvider } from '../features/startup';
+import { PlatformContext } from '../hooks/usePlatform';
 import { NativeDatePicker } from './NativeDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -3,10 +3,12 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { AccessRule } from '@retail/core/domain';
 import type { i18n } from 'i18next';
 import type { ComponentType } from 'react';
-import type { IconName } from '../components/Icon';
-import type { RouteParameters } from './routes';
+import type { IconName } from '../theme/tokens';
 
-export type RouteName = keyof RouteParameters;
+/** `shell/routes.ts` declares the routes of every feature in `RootParamList`. */
+export type RouteName = keyof ReactNavigation.RootParamList;
+/** The parameters of every screen, by route name. */
+export type RouteParameters = { [Name in RouteName]: ReactNavigation.RootParamList[Name] };
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParameters, Name>;
 
 /** The drawer's titled sections, in order. */

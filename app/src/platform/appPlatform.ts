@@ -1,7 +1,6 @@
 import type { CorePlatform, HttpClient, LocalNetwork } from '@retail/core/platform';
 import type { PrintingAdapters } from '@retail/core/services/printing';
-import { createContext, type ComponentType } from 'react';
-import { useRequiredContext } from '../hooks/useRequiredContext';
+import type { ComponentType } from 'react';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { Camera } from './camera';
 import type { DatePickerComponent } from './datePicker';
@@ -31,10 +30,4 @@ export interface AppPlatform extends CorePlatform {
   getImageUri(path: string): Promise<string>;
   /** Restarts the app if its layout direction differs, since React Native fixes the direction at launch. */
   applyLayoutDirection(direction: 'rtl' | 'ltr'): void;
-}
-
-export const PlatformContext = createContext<AppPlatform | null>(null);
-
-export function usePlatform(): AppPlatform {
-  return useRequiredContext(PlatformContext, 'PlatformContext');
 }

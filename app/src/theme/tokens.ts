@@ -1,3 +1,5 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+
 export const LIGHT_COLORS = {
   primary: '#0B6B57',
   onPrimary: '#FFFFFF',
@@ -54,3 +56,5 @@ export const MIN_TOUCH_SIZE = 48;
 /** Forms and lists are centred at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 export const TABLET_MIN_WIDTH = 720;
+
+export type IconName = MaterialDesignIconsIconName;

@@ -8,14 +8,14 @@ import {
 } from '@retail/core/domain/calculator';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePreferences } from '../../hooks/usePreferences';
+import { TEXT_VARIANTS } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { KeypadKey, KeypadRow } from '../Keypad';
 import { Column } from '../Layout';
 import { Text } from '../Text';
-import { usePreferences } from '../../hooks/usePreferences';
-import { TEXT_VARIANTS } from '../../theme/tokens';
 
 const KEY_ROWS: CalculatorKey[][] = [
   ['clear', 'backspace', '%', '÷'],

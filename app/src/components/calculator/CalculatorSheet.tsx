@@ -2,7 +2,7 @@ import { formatDecimal } from '@retail/core/domain';
 import { applyCalculatorKey, createCalculatorState, evaluateExpression } from '@retail/core/domain/calculator';
 import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Calculator } from './Calculator';

@@ -3,10 +3,9 @@ import { createBankAccount } from '@retail/core/services/accounts';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useNewId } from '../../hooks/useNewId';
 import { usePermission, useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../Button';
 import { OptionSheet } from '../OptionSheet';
 import { Sheet } from '../Sheet';
@@ -14,6 +13,7 @@ import { CurrencyField } from './AmountField';
 import { useFormField, type FieldProps } from './fieldRegistry';
 import { PickerInput } from './PickerInput';
 import { TextField } from './TextField';
+import { useCommandForm } from './useCommandForm';
 
 interface NewBankSheetProps {
   onCreated: (account: MoneyAccount) => void;

@@ -2,7 +2,7 @@ import { compact, uniqBy } from 'es-toolkit';
 import { createContext, use, useEffect, type RefObject } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import type { ErrorMessage } from '../../i18n/useErrorMessage';
+import type { ErrorMessage } from '../../hooks/useErrorMessage';
 import type { TextInputHandle } from '../TextInput';
 
 export interface FieldProps<Values extends FieldValues> {

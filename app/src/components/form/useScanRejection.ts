@@ -2,7 +2,7 @@ import { findTextBeforeScan, type TextChange } from '@retail/core/formats/barcod
 import { use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogsContext } from '../../hooks/useDialogs';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 
 interface ScanRejection {
   recordChange: (newText: string) => void;

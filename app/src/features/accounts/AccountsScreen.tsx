@@ -6,18 +6,18 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { NewBankSheet } from '../../components/form/MoneyAccountField';
-import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { useForeignCurrencies } from '../currencies/useForeignCurrencies';
-import { useRateFormat } from '../currencies/useRateFormat';
+import type { IconName } from '../../theme/tokens';
+import { useForeignCurrencies } from '../currencies';
 
 const ACCOUNT_ICONS: Record<MoneyAccountType, IconName> = {
   cashRegister: 'cash-register',

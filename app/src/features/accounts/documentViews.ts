@@ -1,11 +1,10 @@
-import type { DocumentViews } from '../documents/documentView';
-import { AccountOpeningView, BankReconciliationView, CashReconciliationView } from './views/BalanceViews';
+import type { DocumentViews } from '../documents';
+import { AccountOpeningView, CashReconciliationView } from './views/BalanceViews';
 import { ExchangeAdjustmentView, OpeningVatView, RevaluationView, VatSettlementView } from './views/PeriodEndViews';
 import { MoneyTransferView, OwnerBoxEntryView, OwnerTransferView } from './views/TransferViews';
 
-export const accountDocumentViews: DocumentViews = {
+export const accountDocumentViews = {
   accountOpening: AccountOpeningView,
-  bankReconciliation: BankReconciliationView,
   capitalDeposit: OwnerTransferView,
   cashReconciliation: CashReconciliationView,
   drawing: OwnerTransferView,
@@ -15,4 +14,4 @@ export const accountDocumentViews: DocumentViews = {
   ownerBoxEntry: OwnerBoxEntryView,
   revaluation: RevaluationView,
   vatSettlement: VatSettlementView,
-};
+} satisfies DocumentViews;

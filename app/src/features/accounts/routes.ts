@@ -18,14 +18,12 @@ import { OpeningVatScreen } from './forms/OpeningVatScreen';
 import { OwnerBoxEntryScreen } from './forms/OwnerBoxEntryScreen';
 import { RevaluationScreen } from './forms/RevaluationScreen';
 import { VatSettlementScreen } from './forms/VatSettlementScreen';
-import { BankReconciliationScreen } from './reconciliation/BankReconciliationScreen';
 
 /** The parameters of a form are its initial values. */
 export type AccountsRoutes = {
   Accounts: undefined;
   AccountBook: { accountId: string };
   AccountOpening: BookKey & Partial<AccountOpeningInput>;
-  BankReconciliation: BookKey;
   CashReconciliation: BookKey & Partial<CashReconciliationInput>;
   MoneyTransfer: Partial<MoneyTransferInput> | undefined;
   OpeningVat: Partial<OpeningVatInput> | undefined;
@@ -42,7 +40,6 @@ export const accountsScreens: ScreenDefinitions<AccountsRoutes> = {
   },
   AccountBook: { getComponent: () => AccountBookScreen, permission: 'accounts.manage' },
   AccountOpening: { getComponent: () => AccountOpeningScreen, permission: 'accounts.manage' },
-  BankReconciliation: { getComponent: () => BankReconciliationScreen, permission: 'accounts.manage' },
   CashReconciliation: { getComponent: () => CashReconciliationScreen, permission: 'accounts.manage' },
   MoneyTransfer: { getComponent: () => MoneyTransferScreen, permission: 'accounts.manage' },
   OpeningVat: { getComponent: () => OpeningVatScreen, permission: 'accounts.manage' },

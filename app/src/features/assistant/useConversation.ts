@@ -2,7 +2,7 @@ import type { AssistResponse } from '@retail/common/api';
 import { askAssistant } from '@retail/core/services/assistant';
 import { useState } from 'react';
 import { useCommand } from '../../hooks/useCommand';
-import { useServerCommand } from '../licensing/useServerCommand';
+import { useServerCommand } from '../licensing';
 
 /** Without `response` and `error`, the question is pending. */
 export interface Exchange {

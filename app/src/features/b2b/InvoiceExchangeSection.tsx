@@ -7,11 +7,11 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePreferences } from '../../hooks/usePreferences';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
-import { UnfinishedReviews } from '../invoiceReading/UnfinishedReviews';
+import { UnfinishedReviews } from '../invoiceReading';
 
 function InvoiceImportRow(): ReactElement {
   const { t } = useTranslation(['b2b', 'common']);

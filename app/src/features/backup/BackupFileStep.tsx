@@ -7,11 +7,11 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { StandaloneScreen } from '../../components/StandaloneScreen';
 import { EmptyState } from '../../components/States';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { usePlatform } from '../../platform/appPlatform';
-import { StandaloneScreen } from '../startup/StandaloneScreen';
-import { useTimestampFormat } from './useTimestampFormat';
+import { useTimestampFormat } from '../../hooks/format/useTimestampFormat';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { usePlatform } from '../../hooks/usePlatform';
 
 interface BackupFileStepProps {
   name: 'Restore' | 'OpenArchive';

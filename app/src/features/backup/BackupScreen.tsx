@@ -14,18 +14,18 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { TaskFooter } from '../../components/TaskFooter';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSession } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 import type { SendMethod } from '../../platform/sendFile';
 import { ArchiveNoticeScreen } from './archive/ArchiveNoticeScreen';
 import { useArchive } from './archive/useArchive';
 import { ReplacedDatabaseList } from './restore/ReplacedDatabaseList';
-import { TaskFooter } from './TaskFooter';
-import { useCancellableTask } from './useCancellableTask';
 
 function ExportButtons({ onFinish }: { onFinish: () => void }): ReactElement {
   const { t } = useTranslation('backup');

@@ -8,10 +8,10 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
+import { TaskFooter } from '../../components/TaskFooter';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';
-import { TaskFooter } from './TaskFooter';
-import { useCancellableTask } from './useCancellableTask';
 
 function CheckResult({ violations }: { violations: LedgerInvariant[] | null }): ReactElement {
   const { t } = useTranslation('backup', { keyPrefix: 'check' });

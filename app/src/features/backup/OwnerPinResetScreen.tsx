@@ -2,10 +2,10 @@ import { resetOwnerPin, type OwnerPinResetInput } from '@retail/core/services/ba
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
+import { NewPinFields } from '../../components/form/NewPinFields';
+import { useStandaloneForm } from '../../components/form/useStandaloneForm';
+import { StandaloneScreen } from '../../components/StandaloneScreen';
 import { useShop } from '../../hooks/useSession';
-import { StandaloneScreen } from '../startup/StandaloneScreen';
-import { useStandaloneForm } from '../startup/useStandaloneForm';
-import { NewPinFields } from '../users/NewPinFields';
 import { PasswordField } from './PasswordField';
 
 export function OwnerPinResetScreen({

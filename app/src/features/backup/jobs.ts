@@ -1,5 +1,5 @@
 import { createDailyBackup, findBackupPassword } from '@retail/core/services/backup';
-import type { BackgroundJob, JobContext } from '../jobs/backgroundJob';
+import type { BackgroundJob, JobContext } from '../../platform/backgroundJob';
 import { setBackupFailureTime } from './backupFailure';
 
 async function runDailyBackup({ session, platform }: JobContext): Promise<void> {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 
 export function ChequeBadges({ cheque, status }: ChequeRow): ReactElement {
   const { t } = useTranslation('cheques');

@@ -3,14 +3,14 @@ import { bounceCheque, clearCheque, depositCheque, type ChequeEventInput } from 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { MoneyAccountField } from '../../components/form/MoneyAccountField';
 import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
-import { BusinessDateField } from '../accounts/forms/BusinessDateField';
-import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
+import { useOnlyBankAccountId } from '../../hooks/useOnlyBankAccountId';
 
 const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
 

@@ -4,12 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { ExchangeDifferenceRow } from '../debts/ExchangeDifferenceRow';
-import { PartyAmountCard } from '../debts/PartyAmountCard';
-import { AllocationList } from '../debts/voucher/AllocationList';
-import { DocumentScreen } from '../documents/DocumentScreen';
+import { AllocationList, ExchangeDifferenceRow, PartyAmountCard } from '../debts';
+import { DocumentScreen } from '../documents';
 import { ChequeEventSheet } from './ChequeEventSheet';
 import { ChequeLink } from './ChequeLink';
 

@@ -6,8 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
 import { ChequeBadges } from './ChequeBadges';
 
 function ChequeListRow({ cheque, status, endorseeName, onPress }: ChequeRow & { onPress: () => void }): ReactElement {

@@ -8,9 +8,9 @@ import { useFormField } from '../../components/form/fieldRegistry';
 import { PickerInput } from '../../components/form/PickerInput';
 import { SearchInput } from '../../components/SearchInput';
 import { Sheet } from '../../components/Sheet';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useAmountInput } from '../../hooks/useAmountInput';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
-import { useAmountInput } from '../accounts/views/useAmountInput';
 import { ChequeList } from './ChequeList';
 
 function HeldCheques({ onSelect }: { onSelect: (cheque: Cheque) => void }): ReactElement {

@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useOnlyBankAccountId } from '../../hooks/useOnlyBankAccountId';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { BusinessDateField } from '../accounts/forms/BusinessDateField';
-import { usePostingForm } from '../accounts/forms/usePostingForm';
-import { DocumentRateFields } from '../debts/DocumentRateFields';
-import { useOnlyBankAccountId } from '../debts/useOnlyBankAccountId';
-import { useOpeningDefaults } from '../debts/useOpeningDefaults';
-import { PartyField } from '../parties/PartyField';
+import { DocumentRateFields } from '../currencies';
+import { useOpeningDefaults } from '../debts';
+import { usePostingForm } from '../documents';
+import { PartyField } from '../partyPicker';
 import { ChequeFields } from './ChequeFields';
 
 export function OpeningChequeScreen({ route }: ScreenProps<'OpeningCheque'>): ReactElement {

@@ -3,11 +3,11 @@ import { toChequeInput, toPartyAmountInput } from '@retail/core/services/debts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { PartyAmountCard } from '../debts/PartyAmountCard';
-import { DocumentScreen } from '../documents/DocumentScreen';
+import { PartyAmountCard } from '../debts';
+import { DocumentScreen } from '../documents';
 import { ChequeLink } from './ChequeLink';
 
 export function OpeningChequeView({ document, status }: StoredDocument<'openingCheque'>): ReactElement {

@@ -1,10 +1,10 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { ChequeEventView } from './ChequeEventView';
 import { OpeningChequeView } from './OpeningChequeView';
 
-export const chequeDocumentViews: DocumentViews = {
+export const chequeDocumentViews = {
   openingCheque: OpeningChequeView,
   chequeDeposit: ChequeEventView,
   chequeClearance: ChequeEventView,
   chequeBounce: ChequeEventView,
-};
+} satisfies DocumentViews;

@@ -1,5 +1,5 @@
 import { isChequeReminderDue, recordChequeReminder } from '@retail/core/services/cheques';
-import type { BackgroundJob, JobContext } from '../jobs/backgroundJob';
+import type { BackgroundJob, JobContext } from '../../platform/backgroundJob';
 
 /** A notification is readable on a locked phone, so it holds no name, count or amount. */
 async function showChequeReminder({ session, platform, i18n }: JobContext): Promise<void> {

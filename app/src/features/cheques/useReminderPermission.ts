@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 
 /** Asks for the notification permission once the user is looking at a cheque that will need a reminder. */
 export function useReminderPermission(hasOutstandingCheque: boolean): void {

@@ -7,11 +7,11 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useForeignCurrencies } from './useForeignCurrencies';
-import { useRateFormat } from './useRateFormat';
 
 export function CurrenciesScreen(): ReactElement {
   const { t } = useTranslation('currencies');

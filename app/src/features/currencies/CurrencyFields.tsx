@@ -6,8 +6,8 @@ import { CardList } from '../../components/Card';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { NumberField } from '../../components/form/TextField';
 import { ListRow } from '../../components/ListRow';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import { ExchangeRateFields } from './ExchangeRateFields';
 
 const DECIMALS_OPTIONS = [0, 1, 2, 3].map((value) => ({ value, label: String(value) }));

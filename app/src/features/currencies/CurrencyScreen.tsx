@@ -10,16 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useCommand } from '../../hooks/useCommand';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { CurrencyFields } from './CurrencyFields';
 

@@ -8,9 +8,9 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField } from '../../components/form/TextField';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
-import { useRateFormat } from './useRateFormat';
 
 /** The two sides of a form's `exchangeRate`, and the rate as it will be read. */
 export function ExchangeRateFields<Values extends { exchangeRate: ExchangeRate | null }>({

@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import type { Option } from '../../components/Chip';
 import { PickerInput } from '../../components/form/PickerInput';
 import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CurrencyFields } from './CurrencyFields';
 

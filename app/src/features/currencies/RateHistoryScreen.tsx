@@ -5,10 +5,10 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { useRateFormat } from './useRateFormat';
 
 export function RateHistoryScreen({ route }: ScreenProps<'RateHistory'>): ReactElement {
   const { t } = useTranslation('currencies');

@@ -4,11 +4,11 @@ import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/useSession';
-import { DocumentScreen } from '../documents/DocumentScreen';
+import { DocumentScreen } from '../documents';
+import { AllocationList } from './AllocationList';
 import { ExchangeDifferenceRow } from './ExchangeDifferenceRow';
 import { PartyAmountCard } from './PartyAmountCard';
 import { useDebtOffset } from './useDebtOffset';
-import { AllocationList } from './voucher/AllocationList';
 
 export function CreditAllocationView({ document, status }: StoredDocument<'creditAllocation'>): ReactElement {
   const { t } = useTranslation('debts');

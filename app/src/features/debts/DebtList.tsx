@@ -12,9 +12,9 @@ import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
-import { usePlatform } from '../../platform/appPlatform';
 
 const BUCKET_TONES = {
   notDue: 'primary',

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { DebtList } from './DebtList';
-import { VoucherButton } from './voucher/VoucherButton';
+import { VoucherButton } from './VoucherButton';
 
 export function DebtsScreen({ navigation }: ScreenProps<'Debts'>): ReactElement {
   const { t } = useTranslation('debts');

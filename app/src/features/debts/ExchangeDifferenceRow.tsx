@@ -1,9 +1,9 @@
 import type { PostedDocument } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/useFormat';
-import { getDocumentExchangeGain } from '../documents/getDocumentExchangeGain';
-import { AmountRow } from '../invoices/AmountRow';
+import { AmountRow } from '../../components/AmountRow';
+import { useFormat } from '../../hooks/format/useFormat';
+import { getDocumentExchangeGain } from '../documents';
 
 export function ExchangeDifferenceRow({ document }: { document: PostedDocument }): ReactElement | null {
   const { t } = useTranslation('accounts');

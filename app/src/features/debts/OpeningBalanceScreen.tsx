@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { DateField } from '../../components/form/DateField';
@@ -11,10 +12,9 @@ import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { BusinessDateField } from '../accounts/forms/BusinessDateField';
-import { usePostingForm } from '../accounts/forms/usePostingForm';
-import { PartyField } from '../parties/PartyField';
-import { DocumentRateFields } from './DocumentRateFields';
+import { DocumentRateFields } from '../currencies';
+import { usePostingForm } from '../documents';
+import { PartyField } from '../partyPicker';
 import { useOpeningDefaults } from './useOpeningDefaults';
 
 export function OpeningBalanceScreen({ route }: ScreenProps<'PartyOpeningBalance'>): ReactElement {

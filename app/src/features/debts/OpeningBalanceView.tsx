@@ -2,11 +2,11 @@ import { postOpeningBalance, toPartyAmountInput } from '@retail/core/services/de
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { DocumentScreen } from '../documents/DocumentScreen';
-import { AmountRow } from '../invoices/AmountRow';
+import { DocumentScreen } from '../documents';
 import { PartyAmountCard } from './PartyAmountCard';
 
 export function OpeningBalanceView({ document, status }: StoredDocument<'openingBalance'>): ReactElement {

@@ -1,14 +1,14 @@
 import type { PartyAmount } from '@retail/core/domain/debts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { useRateFormat } from '../currencies/useRateFormat';
-import { AmountRow } from '../invoices/AmountRow';
-import { PartyLink } from '../parties/PartyLink';
+import { PartyLink } from '../partyPicker';
 
 interface PartyAmountCardProps {
   value: Pick<PartyAmount, 'party' | 'currency' | 'amount'> & Partial<PartyAmount>;

@@ -10,6 +10,7 @@ import { getParty, type PartyWithBalances } from '@retail/core/services/parties'
 import { createStatementPdf } from '@retail/core/services/printing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
 import { Card, Divider } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
@@ -20,13 +21,12 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { useDocumentName } from '../documents/useDocumentName';
-import { AmountRow } from '../invoices/AmountRow';
-import { SharePdfButton } from '../printing/SharePdfButton';
+import { useDocumentName } from '../documents';
+import { SharePdfButton } from '../printing';
 import { useBalanceFormat } from './useBalanceFormat';
 
 function StatementTotals({ partyName, request }: { partyName: string; request: StatementRequest }): ReactElement {

@@ -1,11 +1,8 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { CreditAllocationView } from './CreditAllocationView';
 import { OpeningBalanceView } from './OpeningBalanceView';
-import { VoucherView } from './voucher/VoucherView';
 
-export const debtDocumentViews: DocumentViews = {
-  receipt: VoucherView,
-  payment: VoucherView,
+export const debtDocumentViews = {
   openingBalance: OpeningBalanceView,
   creditAllocation: CreditAllocationView,
-};
+} satisfies DocumentViews;

@@ -1,20 +1,11 @@
-import {
-  postOpeningBalance,
-  VIEW_DEBTS,
-  VOUCHER_PERMISSIONS,
-  type OpeningBalanceInput,
-  type VoucherDraft,
-  type VoucherDraftRequest,
-} from '@retail/core/services/debts';
+import { postOpeningBalance, VIEW_DEBTS, type OpeningBalanceInput } from '@retail/core/services/debts';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { DebtsScreen } from './DebtsScreen';
 import { OpeningBalanceScreen } from './OpeningBalanceScreen';
 import { PartyStatementScreen } from './PartyStatementScreen';
-import { VoucherScreen } from './voucher/VoucherScreen';
 
 export type DebtsRoutes = {
   Debts: undefined;
-  Voucher: VoucherDraftRequest & { initialValues?: Partial<VoucherDraft> };
   /** `currency` defaults to one in which the party has a balance. */
   PartyStatement: { partyId: string; currency?: string };
   /** The form's initial values. */
@@ -27,7 +18,6 @@ export const debtsScreens: ScreenDefinitions<DebtsRoutes> = {
     permission: VIEW_DEBTS,
     menuEntry: { section: 'money', order: 5, icon: 'notebook-outline', getLabel: (t) => t('debts:title') },
   },
-  Voucher: { getComponent: () => VoucherScreen, permission: Object.values(VOUCHER_PERMISSIONS) },
   PartyStatement: { getComponent: () => PartyStatementScreen, permission: VIEW_DEBTS },
   PartyOpeningBalance: { getComponent: () => OpeningBalanceScreen, permission: postOpeningBalance.permission },
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 
 /** Returns the function that words a party's balance by its sign: `Owes us 1,500 IQD`. */
 export function useBalanceFormat(): (balance: number, currency: string) => string {

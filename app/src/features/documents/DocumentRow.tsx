@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 import { useDocumentName } from './useDocumentName';
 
 interface DocumentRowProps {

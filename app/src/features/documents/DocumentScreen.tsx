@@ -8,10 +8,10 @@ import { Banner } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { usePlatform } from '../../platform/appPlatform';
 import { useDocumentName } from './useDocumentName';
 import { VoidSheet } from './VoidSheet';
 

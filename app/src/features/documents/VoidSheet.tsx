@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useDocumentName } from './useDocumentName';
 

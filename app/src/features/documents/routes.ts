@@ -1,10 +1,8 @@
 import type { DateRange, DocumentType, LedgerAccount } from '@retail/core/domain';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
-import { DocumentDetailScreen } from './DocumentDetailScreen';
 import { DocumentListScreen } from './DocumentListScreen';
 
 export type DocumentsRoutes = {
-  DocumentDetail: { documentId: string };
   /** The documents behind a figure. With `account`, those that posted to that ledger account. */
   DocumentList: {
     title: string;
@@ -21,6 +19,5 @@ export type DocumentsRoutes = {
 };
 
 export const documentsScreens: ScreenDefinitions<DocumentsRoutes> = {
-  DocumentDetail: { getComponent: () => DocumentDetailScreen, permission: 'anyUser' },
   DocumentList: { getComponent: () => DocumentListScreen, permission: 'anyUser' },
 };

@@ -7,8 +7,8 @@ import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 
 interface ExpenseSummaryProps {
   type: ExpenseEntryType;

@@ -2,10 +2,10 @@ import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { MoneyDocumentScreen } from '../accounts/views/MoneyDocumentScreen';
-import { useRateFormat } from '../currencies/useRateFormat';
+import { MoneyDocumentScreen } from '../documents';
 
 export function ExpenseView(props: StoredDocument<'expense'> | StoredDocument<'otherIncome'>): ReactElement {
   const { t } = useTranslation(['expenses', 'common', 'currencies']);

@@ -18,7 +18,7 @@ import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { DocumentRow } from '../documents/DocumentRow';
+import { DocumentRow } from '../documents';
 import { ExpenseSummary } from './ExpenseSummary';
 import { useDueRecurringCount } from './recurring/useDueRecurringCount';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldPath, type Control } from 'react-hook-form';
+import { useController, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/form/TextField';
 import { SwitchRow } from '../../components/SwitchRow';

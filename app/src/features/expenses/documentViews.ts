@@ -1,4 +1,4 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { ExpenseView } from './ExpenseView';
 
-export const expenseDocumentViews: DocumentViews = { expense: ExpenseView, otherIncome: ExpenseView };
+export const expenseDocumentViews = { expense: ExpenseView, otherIncome: ExpenseView } satisfies DocumentViews;

@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 
 interface ArchiveActionsProps {
   /** Null if this device has no archive of the year. */

@@ -6,9 +6,9 @@ import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { FiscalYearRow } from './FiscalYearRow';
 

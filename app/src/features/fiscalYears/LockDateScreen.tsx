@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 
 export function LockDateScreen({ navigation, route }: ScreenProps<'LockDate'>): ReactElement {

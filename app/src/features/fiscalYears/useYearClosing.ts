@@ -4,8 +4,8 @@ import {
   writeYearArchive,
   type FiscalYear,
 } from '@retail/core/services/fiscalYears';
+import { useCancellableTask, type CancellableTask } from '../../hooks/useCancellableTask';
 import { useCommand, type CommandRunner } from '../../hooks/useCommand';
-import { useCancellableTask, type CancellableTask } from '../backup/useCancellableTask';
 
 interface YearClosing {
   /** The progress of either command. */

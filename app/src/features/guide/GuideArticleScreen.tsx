@@ -2,12 +2,12 @@ import { CommonActions } from '@react-navigation/native';
 import { GUIDE_ARTICLES, listScreenArticles, type GuideArticle } from '@retail/common/guide';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ArticleContent } from '../../components/ArticleContent';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { MenuEntriesContext, type PermittedMenuEntry } from '../../navigation/menuEntries';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { ArticleContent } from './ArticleContent';
 import { ArticleList } from './ArticleList';
 import { AssistantButton } from './AssistantButton';
 

@@ -9,11 +9,11 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 
 function CashCard({ balances, isFirstFloat }: CashRegisterState): ReactElement {
   const { t } = useTranslation('home');

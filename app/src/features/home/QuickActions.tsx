@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING, type IconName } from '../../theme/tokens';
 
 const MAX_ACTION_COUNT = 4;
 

@@ -9,9 +9,9 @@ import { Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;

@@ -5,9 +5,9 @@ import type { ListRowProps } from '../../components/ListRow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { useArchive } from '../backup/archive/useArchive';
-import { useDueChequeRows } from '../cheques/useDueChequeRows';
-import { useDueRecurringCount } from '../expenses/recurring/useDueRecurringCount';
+import { useArchive } from '../backup';
+import { useDueChequeRows } from '../cheques';
+import { useDueRecurringCount } from '../expenses';
 
 function useCountedRows(): ListRowProps[] {
   const { t } = useTranslation(['home', 'expenses', 'sync']);

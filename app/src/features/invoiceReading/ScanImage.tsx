@@ -4,8 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionState } from '../../hooks/useSession';
-import { usePlatform } from '../../platform/appPlatform';
 
 export function useScanFilePath(file: ScanFile): string {
   return getScanFilePath(usePlatform().files, useSessionState().settings.businessId, file);

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { SearchInput } from '../../components/SearchInput';
-import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
-import { ScannerSheet } from '../scanning/ScannerSheet';
+import { HiddenScannerInput, ScannerSheet } from '../scanning';
 
 interface InvoiceNumberInputProps {
   value: string;

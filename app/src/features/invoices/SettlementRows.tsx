@@ -1,9 +1,9 @@
 import { getTenderedAmount, isReturnType, type Invoice, type InvoicePayment } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { AmountRow } from './AmountRow';
 
 function PaymentRows({ payment, invoiceCurrency }: { payment: InvoicePayment; invoiceCurrency: string }): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });

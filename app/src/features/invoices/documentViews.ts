@@ -1,10 +1,10 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { InvoiceView } from './receipt/InvoiceView';
 
-export const invoiceDocumentViews: DocumentViews = {
+export const invoiceDocumentViews = {
   sale: InvoiceView,
   purchase: InvoiceView,
   saleReturn: InvoiceView,
   purchaseReturn: InvoiceView,
   quote: InvoiceView,
-};
+} satisfies DocumentViews;

@@ -13,10 +13,8 @@ import { useCommand } from '../../hooks/useCommand';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { HiddenScannerInput } from '../scanning/HiddenScannerInput';
-import { ScannerSheet } from '../scanning/ScannerSheet';
-import { GroupChips } from './GroupChips';
-import { ItemList } from './ItemList';
+import { GroupChips, ItemList } from '../itemPicker';
+import { HiddenScannerInput, ScannerSheet } from '../scanning';
 
 export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement {
   const { t } = useTranslation(['items', 'scanning', 'spreadsheets', 'common']);

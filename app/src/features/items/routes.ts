@@ -1,6 +1,5 @@
 import { VIEW_ITEMS, type BulkPriceChangeInput } from '@retail/core/services/items';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
-import { ScaleLabelSettingsScreen } from '../scanning/ScaleLabelSettingsScreen';
 import { ItemDetailScreen } from './detail/ItemDetailScreen';
 import { ItemMovementsScreen } from './detail/ItemMovementsScreen';
 import { ItemFormScreen } from './form/ItemFormScreen';
@@ -18,7 +17,6 @@ export type ItemsRoutes = {
   ItemMovements: { itemId: string };
   BulkPriceChange: { groupId: string | null };
   BulkPricePreview: { change: BulkPriceChangeInput; itemCount: number };
-  ScaleLabelSettings: undefined;
 };
 
 export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
@@ -33,9 +31,4 @@ export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
   ItemMovements: { getComponent: () => ItemMovementsScreen, permission: VIEW_ITEMS },
   BulkPriceChange: { getComponent: () => BulkPriceChangeScreen, permission: 'items.manage' },
   BulkPricePreview: { getComponent: () => BulkPricePreviewScreen, permission: 'items.manage' },
-  ScaleLabelSettings: {
-    getComponent: () => ScaleLabelSettingsScreen,
-    permission: 'settings.manage',
-    menuEntry: { section: 'settings', order: 45, icon: 'scale', getLabel: (t) => t('scanning:scale.title') },
-  },
 };

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ErrorState } from '../../components/States';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 import { useAccountRefresh } from './useAccountRefresh';
 
 /** The provider's page. It closes when the server reports the payment's outcome. */

@@ -8,10 +8,10 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useServerCommand } from './useServerCommand';
 
 export function DeviceSection({

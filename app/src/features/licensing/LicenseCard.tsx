@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, type Tone } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { usePlatform } from '../../platform/appPlatform';
+import type { IconName } from '../../theme/tokens';
 
 const GRACE_WARNING_DAYS = 7;
 

@@ -1,5 +1,5 @@
 import { refreshAccountIfDue } from '@retail/core/services/licensing';
-import type { BackgroundJob } from '../jobs/backgroundJob';
+import type { BackgroundJob } from '../../platform/backgroundJob';
 
 const refreshLicense: BackgroundJob = async ({ session, platform }) => {
   if (platform.network.isOnline()) await refreshAccountIfDue(session, undefined, { server: platform });

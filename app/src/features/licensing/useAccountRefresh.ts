@@ -1,8 +1,8 @@
 import { refreshAccount } from '@retail/core/services/licensing';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
-import { useIsOnline } from '../../platform/useIsOnline';
 import { usePolling } from './usePolling';
 import { useServerCommand } from './useServerCommand';
 

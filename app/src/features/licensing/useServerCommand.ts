@@ -1,6 +1,6 @@
 import type { ServerCommand } from '@retail/core/services/licensing';
 import type { CommandFunction } from '../../hooks/useCommand';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 
 /** Binds a command to the app's server, for `useCommand` and `useCommandForm`. */
 export function useServerCommand<Input, Result>(command: ServerCommand<Input, Result>): CommandFunction<Input, Result> {

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { PartyList } from './PartyList';
+import { PartyList } from '../partyPicker';
 
 export function PartiesScreen({ navigation }: ScreenProps<'Parties'>): ReactElement {
   const { t } = useTranslation(['parties', 'common']);

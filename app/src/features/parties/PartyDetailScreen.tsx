@@ -16,15 +16,14 @@ import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { PartyDebtPanel } from '../debts/PartyDebtPanel';
-import { PartyVoucherButtons } from '../debts/voucher/PartyVoucherButtons';
-import { DocumentRow } from '../documents/DocumentRow';
-import { usePhoneCall } from './usePhoneCall';
+import { PartyDebtPanel, PartyVoucherButtons } from '../debts';
+import { DocumentRow } from '../documents';
 
 /** A longer name can be cut off in the header of a narrow phone. */
 const MAX_HEADER_NAME_LENGTH = 28;

@@ -8,13 +8,13 @@ import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 
 function PartyForm({ title, defaultValues }: { title: string; defaultValues: PartyInput }): ReactElement {

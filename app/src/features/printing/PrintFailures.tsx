@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useColors } from '../../theme/useColors';
 import type { PrintFailure } from './PrintJobStore';

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 import type { PdfCreator } from './PrintJobStore';
 import { usePrintContext } from './usePrintContext';
 

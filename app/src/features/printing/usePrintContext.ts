@@ -1,9 +1,9 @@
 import type { PrintContext } from '@retail/core/services/printing';
 import { useMemo } from 'react';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSession, useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
-import { usePlatform } from '../../platform/appPlatform';
 
 export function usePrintContext(): PrintContext {
   const session = useSession();

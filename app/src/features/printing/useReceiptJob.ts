@@ -8,7 +8,7 @@ import {
 } from '@retail/core/services/printing';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useDocumentName } from '../documents/useDocumentName';
+import { useDocumentName } from '../documents';
 import type { PrintJob } from './PrintJobStore';
 import { usePrintContext } from './usePrintContext';
 import { useStartPrintJob } from './usePrintJobs';

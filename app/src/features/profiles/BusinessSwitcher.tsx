@@ -1,5 +1,5 @@
-import { switchBusiness } from '@retail/core/services/profiles';
 import type { Shop } from '@retail/core/services/framework';
+import { switchBusiness } from '@retail/core/services/profiles';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { usePlatform } from '../../platform/appPlatform';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useOtherBusinesses } from './useOtherBusinesses';
 
 interface BusinessSwitcherProps {

@@ -9,7 +9,7 @@ import { useFormField } from '../../components/form/fieldRegistry';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { useDialogs } from '../../hooks/useDialogs';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 import { CORNER_RADIUS } from '../../theme/tokens';
 
 export function LogoField({ control }: { control: Control<LetterheadInput> }): ReactElement {

@@ -11,7 +11,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission, useSessionState, useShop } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { ActivationGate } from '../licensing/ActivationGate';
+import { ActivationGate } from '../licensing';
 import { useOtherBusinesses } from './useOtherBusinesses';
 
 function BusinessSection(): ReactElement {

@@ -1,7 +1,7 @@
 import { listOtherBusinesses, type Business } from '@retail/core/services/profiles';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 
 export function useOtherBusinesses(): Business[] {
   const { t } = useTranslation('profiles');

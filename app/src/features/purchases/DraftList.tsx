@@ -10,8 +10,8 @@ import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useFormat } from '../../i18n/useFormat';
 
 interface DraftListProps {
   onSelect: (draftId: string) => void;

@@ -1,5 +1,5 @@
-import { purchaseLineInputSchema } from '@retail/core/services/purchases';
 import { parseInput } from '@retail/core/services/framework';
+import { purchaseLineInputSchema } from '@retail/core/services/purchases';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { useErrorMessages } from '../../i18n/useErrorMessage';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useErrorMessages } from '../../hooks/useErrorMessage';
 import { findErrorSheet } from './editorState';
 import type { PurchaseEditor } from './usePurchaseEditor';
 

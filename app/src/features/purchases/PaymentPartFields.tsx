@@ -10,9 +10,9 @@ import { AmountField } from '../../components/form/AmountField';
 import { ChipField, SelectField } from '../../components/form/ChoiceFields';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission, useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { NewBankAccountForm } from '../sales/payment/NewBankAccountForm';
+import { NewBankAccountForm } from '../accounts';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import type { DraftFields } from './useSheetForm';
 

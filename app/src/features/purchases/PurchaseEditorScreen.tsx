@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Screen } from '../../components/Screen';
 import { useAutosave } from '../../hooks/useAutosave';
-import { ItemFinder } from '../items/ItemFinder';
+import { ItemFinder } from '../itemPicker';
 import { DraftActions } from './DraftActions';
 import { EditorSheets } from './EditorSheets';
 import { PaymentSheet } from './PaymentSheet';

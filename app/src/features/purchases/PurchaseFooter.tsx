@@ -7,7 +7,7 @@ import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import type { PurchaseEditor } from './usePurchaseEditor';
 

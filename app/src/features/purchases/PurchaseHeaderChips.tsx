@@ -12,10 +12,10 @@ import { Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
-import { PartyPickerSheet } from '../parties/PartyPickerSheet';
+import { PartyPickerSheet } from '../partyPicker';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface ConversionSheetProps {

@@ -10,8 +10,8 @@ import {
   applySellingPrices,
   calculateLandedCost,
   calculateMarginPercent,
-  parseSellingPrices,
   convertPriceBasis,
+  parseSellingPrices,
   type DraftLine,
 } from '@retail/core/domain/purchases';
 import type { ReactElement } from 'react';
@@ -21,8 +21,8 @@ import { AmountField } from '../../components/form/AmountField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface SellingPriceFieldsProps {

@@ -1,6 +1,6 @@
 import { addDraftLine, type DraftLine, type PurchaseDraft } from '@retail/core/domain/purchases';
 import { isEqual } from 'es-toolkit';
-import type { ErrorMessage } from '../../i18n/useErrorMessage';
+import type { ErrorMessage } from '../../hooks/useErrorMessage';
 
 /** A number is the index of the line being edited. */
 export type EditorSheet = number | 'supplier' | 'currency' | 'details' | 'totals' | 'payment' | 'drafts';

@@ -1,12 +1,12 @@
 import { BusinessRuleError, getItemUnit, MAX_INVOICE_LINE_COUNT } from '@retail/core/domain';
 import { draftLineSchema, suggestPurchasePrice, type PurchaseDraft } from '@retail/core/domain/purchases';
-import { findLastPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
 import { parseInput } from '@retail/core/services/framework';
+import { findLastPurchase, purchaseInputSchema } from '@retail/core/services/purchases';
 import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useErrorMessages } from '../../hooks/useErrorMessage';
 import { useSession } from '../../hooks/useSession';
-import { useErrorMessages } from '../../i18n/useErrorMessage';
-import type { FoundItem } from '../items/itemSelection';
+import type { FoundItem } from '../itemPicker';
 import { findErrorSheet } from './editorState';
 import type { PurchaseEditor } from './usePurchaseEditor';
 

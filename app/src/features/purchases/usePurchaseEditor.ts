@@ -10,9 +10,9 @@ import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { getItems } from '@retail/core/services/items';
 import { compact, difference, uniq } from 'es-toolkit';
 import { useCallback, useMemo, useReducer, type Dispatch } from 'react';
+import { useErrorMessages, type ErrorMessage } from '../../hooks/useErrorMessage';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useErrorMessages, type ErrorMessage } from '../../i18n/useErrorMessage';
 import {
   createEditorState,
   reduceEditorState,

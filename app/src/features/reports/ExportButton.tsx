@@ -7,8 +7,8 @@ import { Divider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { usePermission } from '../../hooks/useSession';
-import { ActivationGate } from '../licensing/ActivationGate';
-import { SharePdfButton } from '../printing/SharePdfButton';
+import { ActivationGate } from '../licensing';
+import { SharePdfButton } from '../printing';
 import { ExportForm, type ExportFormat, type ExportProps } from './ExportForm';
 
 interface ExportButtonProps<Format extends ExportFormat> extends ExportProps<Format> {

@@ -9,8 +9,8 @@ import { LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useLock } from '../../hooks/useSession';
-import { usePlatform } from '../../platform/appPlatform';
 import type { SendMethod } from '../../platform/sendFile';
 
 const FILE_TYPES = {

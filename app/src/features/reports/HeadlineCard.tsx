@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 
 const CHART_HEIGHT = 110;
 

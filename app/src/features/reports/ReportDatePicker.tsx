@@ -7,9 +7,9 @@ import { ChipGroup } from '../../components/Chip';
 import { Column } from '../../components/Layout';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Text } from '../../components/Text';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 import { useLock } from '../../hooks/useSession';
-import { usePlatform } from '../../platform/appPlatform';
 
 const BALANCE_PRESETS = ['today', 'lastMonth', 'lastYear'] as const;
 

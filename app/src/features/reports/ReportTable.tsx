@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { PagedList, VirtualList } from '../../components/VirtualList';
+import { useRowSearch } from '../../hooks/useRowSearch';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { HeadlineCard } from './HeadlineCard';
 import { ReportRowView } from './ReportRowView';
-import { useRowSearch } from './useRowSearch';
 
 const MAX_SHORT_ROW_COUNT = 12;
 

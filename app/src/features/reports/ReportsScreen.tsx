@@ -10,13 +10,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { CardList } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
+import type { IconName } from '../../theme/tokens';
 import { useReportTitles } from './useReportTitles';
 
 const REPORT_ICONS: Record<ReportName, IconName> = {

@@ -1,7 +1,7 @@
 import { REPORT_LANGUAGES } from '@retail/core/domain/reports';
 import { runReportSchedules } from '@retail/core/services/reports';
 import { z } from 'zod';
-import type { BackgroundJob, JobContext } from '../jobs/backgroundJob';
+import type { BackgroundJob, JobContext } from '../../platform/backgroundJob';
 
 async function saveScheduledReports({ session, platform, i18n }: JobContext): Promise<void> {
   const savedCount = await runReportSchedules(session, z.enum(REPORT_LANGUAGES).parse(i18n.language));

@@ -2,9 +2,9 @@ import { isolateLeftToRight } from '@retail/common/text';
 import type { ColumnKey, Report, ReportColumn, ReportRow } from '@retail/core/domain/reports';
 import { formatCell } from '@retail/core/formats/reports';
 import { compact, partition } from 'es-toolkit';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 
 export interface RowLayout {
   title: string;

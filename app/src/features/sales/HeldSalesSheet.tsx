@@ -13,9 +13,9 @@ import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useFormat } from '../../i18n/useFormat';
 import { useCartSettings, useCartState, useCartStore } from './cart/useCart';
 
 const PREVIEW_LINE_COUNT = 4;

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { PrintButton } from '../printing/PrintActions';
-import { SharePdfButton } from '../printing/SharePdfButton';
-import { useReceiptJob } from '../printing/useReceiptJob';
+import { PrintButton, SharePdfButton, useReceiptJob } from '../printing';
 import { FigureRow } from './payment/FigureRow';
 
 /** The sale or quote that was just posted, and the change to hand over. */

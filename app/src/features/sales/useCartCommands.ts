@@ -2,7 +2,7 @@ import { buildCartInput, postQuote } from '@retail/core/services/sales';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
-import { usePostingPrint } from '../printing/useReceiptJob';
+import { usePostingPrint } from '../printing';
 import { useCartSettings, useCartStore } from './cart/useCart';
 
 export interface CartCommands {

@@ -1,5 +1,5 @@
-import { getCartFromDocument } from '@retail/core/services/sales';
 import type { Session } from '@retail/core/services/framework';
+import { getCartFromDocument } from '@retail/core/services/sales';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Layout';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { ScannerSheet } from './ScannerSheet';
 
 /** Shows how `layout` reads an example, or a label that the user scans. `layout` is undefined while it is invalid. */

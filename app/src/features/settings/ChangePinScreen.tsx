@@ -2,12 +2,12 @@ import { changeOwnPin } from '@retail/core/services/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { NewPinFields } from '../../components/form/NewPinFields';
 import { PinField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { NewPinFields } from '../users/NewPinFields';
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

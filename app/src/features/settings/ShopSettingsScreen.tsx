@@ -5,12 +5,12 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { SwitchField } from '../../components/form/ChoiceFields';
 import { NumberField, TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 
 export function ShopSettingsScreen({ navigation }: ScreenProps<'ShopSettings'>): ReactElement {

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import type { ListRowProps } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useFormat } from '../../i18n/useFormat';
-import { useDocumentName } from '../documents/useDocumentName';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useDocumentName } from '../documents';
 import { ReportRow } from './ReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 export function describeDifference(difference: number): {

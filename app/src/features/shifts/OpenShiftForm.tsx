@@ -8,14 +8,14 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useNewId } from '../../hooks/useNewId';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useCurrencyLabel } from './useCurrencyLabel';
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 /** What remains to do after a device is revoked: first close its shift, then transfer its cash. */

@@ -7,8 +7,8 @@ import { QueryScreen, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { DocumentScreen } from '../documents/DocumentScreen';
-import { PrintActions } from '../printing/PrintActions';
+import { DocumentScreen } from '../documents';
+import { PrintActions } from '../printing';
 import { ShiftReportSections } from './ShiftReportSections';
 
 interface ShiftReportViewProps {

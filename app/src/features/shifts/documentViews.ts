@@ -1,4 +1,7 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { ShiftDocumentView } from './ShiftReportScreen';
 
-export const shiftDocumentViews: DocumentViews = { shiftOpen: ShiftDocumentView, shiftClose: ShiftDocumentView };
+export const shiftDocumentViews = {
+  shiftOpen: ShiftDocumentView,
+  shiftClose: ShiftDocumentView,
+} satisfies DocumentViews;

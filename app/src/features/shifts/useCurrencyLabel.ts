@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useSessionState } from '../../hooks/useSession';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
 
 /** Returns the function that adds a foreign currency's name to a label. */
 export function useCurrencyLabel(): (label: string, currency: string) => string {

@@ -7,8 +7,8 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { usePermission } from '../../hooks/useSession';
-import { InvoiceExchangeSection } from '../b2b/InvoiceExchangeSection';
-import { ActivationGate } from '../licensing/ActivationGate';
+import { InvoiceExchangeSection } from '../b2b';
+import { ActivationGate } from '../licensing';
 import { SendTableSheet, type TableContentName } from './SendTableSheet';
 import { useImportFilePicker } from './useImportFilePicker';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { ImportProgress } from './ImportProgress';
-import type { JobQuery } from './useImportPreview';
 import { useImportFilePicker } from './useImportFilePicker';
+import type { JobQuery } from './useImportPreview';
 
 interface PreparationScreenProps {
   kind: TableKind;

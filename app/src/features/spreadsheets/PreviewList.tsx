@@ -9,7 +9,7 @@ import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
-import { useRowSearch } from '../reports/useRowSearch';
+import { useRowSearch } from '../../hooks/useRowSearch';
 import { ChangeRow, ErrorRow } from './PreviewRows';
 
 const TABS = ['errors', 'create', 'update', 'none'] as const;

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { useFormat } from '../../i18n/useFormat';
-import { useItemFormat } from '../items/useItemFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useItemFormat } from '../../hooks/format/useItemFormat';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 
 export function ErrorRow({ error, layout }: { error: RowError; layout: TableLayout }): ReactElement {
   const { t } = useTranslation('spreadsheets');

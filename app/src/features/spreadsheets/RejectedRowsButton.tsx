@@ -6,9 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { ExportForm } from '../reports/ExportForm';
+import { ExportForm } from '../reports';
 
 interface RejectedRowsButtonProps {
   /** The imported file's name without its extension. */

@@ -4,9 +4,9 @@ import { exportTable } from '@retail/core/services/spreadsheets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePreferences } from '../../hooks/usePreferences';
-import { usePlatform } from '../../platform/appPlatform';
-import { ExportForm } from '../reports/ExportForm';
+import { ExportForm } from '../reports';
 
 export type TableContentName = 'template' | 'export';
 

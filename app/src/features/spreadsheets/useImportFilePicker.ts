@@ -1,7 +1,7 @@
 import type { TableKind } from '@retail/core/formats/spreadsheets';
 import { useCommand } from '../../hooks/useCommand';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 
 /** Returns the function that lets the user pick a file, and opens its import. */
 export function useImportFilePicker(kind: TableKind, navigationMethod: 'push' | 'replace'): () => void {

@@ -4,12 +4,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { SignedOutScreen } from '../../components/SignedOutScreen';
 import { ErrorState } from '../../components/States';
 import { usePreferences } from '../../hooks/usePreferences';
-import { RestoreFlow } from '../backup/restore/RestoreFlow';
-import { SignedOutScreen } from '../guide/SignedOutScreen';
-import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
-import { createQueryClient } from './createQueryClient';
+import { RestoreFlow } from '../backup';
+import { BusinessSwitcher } from '../profiles';
+import { createQueryClient } from '../session';
 
 /** Shown when the database does not open, or when rendering fails outside a screen. */
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {

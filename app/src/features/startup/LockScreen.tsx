@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { SignedOutScreen } from '../../components/SignedOutScreen';
 import { Text } from '../../components/Text';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShop } from '../../hooks/useSession';
-import { OwnerPinResetScreen } from '../backup/OwnerPinResetScreen';
-import { SignedOutScreen } from '../guide/SignedOutScreen';
-import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
+import { OwnerPinResetScreen } from '../backup';
+import { BusinessSwitcher } from '../profiles';
+import { PinEntry } from '../session';
 import { AppLogo } from './AppLogo';
-import { PinEntry } from './PinEntry';
 
 interface LockScreenProps {
   businessName: string;

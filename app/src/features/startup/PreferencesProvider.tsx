@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Column } from '../../components/Layout';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   loadPreferences,
   PreferencesContext,
@@ -12,7 +13,6 @@ import {
   type Preferences,
 } from '../../hooks/usePreferences';
 import { createI18n } from '../../i18n/createI18n';
-import { usePlatform } from '../../platform/appPlatform';
 import { DARK_PAPER_THEME, LIGHT_PAPER_THEME } from '../../theme/paperTheme';
 
 function LoadedPreferencesProvider({

@@ -4,9 +4,9 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { Keyboard } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { SessionContext, useShop } from '../../hooks/useSession';
-import { ArchiveProvider } from '../backup/archive/ArchiveProvider';
+import { ArchiveProvider } from '../backup';
+import { SessionProvider } from '../session';
 import { LockScreen } from './LockScreen';
-import { SessionProvider } from './SessionProvider';
 import { SetupScreen } from './SetupScreen';
 
 /**

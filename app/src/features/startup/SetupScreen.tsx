@@ -6,18 +6,18 @@ import { Button } from '../../components/Button';
 import { SelectField } from '../../components/form/ChoiceFields';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, PinField, TextField } from '../../components/form/TextField';
+import { useStandaloneForm } from '../../components/form/useStandaloneForm';
 import { Column, Row } from '../../components/Layout';
+import { SignedOutScreen } from '../../components/SignedOutScreen';
 import { Text } from '../../components/Text';
+import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useShop } from '../../hooks/useSession';
 import { LANGUAGE_NAMES } from '../../i18n/createI18n';
-import { useCurrencyNames } from '../../i18n/useCurrencyNames';
-import { RestoreFlow } from '../backup/restore/RestoreFlow';
-import { SignedOutScreen } from '../guide/SignedOutScreen';
-import { BusinessSwitcher } from '../profiles/BusinessSwitcher';
-import { JoinShopButton } from '../sync/JoinShopButton';
+import { RestoreFlow } from '../backup';
+import { BusinessSwitcher } from '../profiles';
+import { JoinShopButton } from '../sync';
 import { AppLogo } from './AppLogo';
-import { useStandaloneForm } from './useStandaloneForm';
 
 const DEFAULT_VALUES: SetupInput = {
   businessName: '',

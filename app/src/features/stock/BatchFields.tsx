@@ -16,14 +16,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { ExpiryBadge } from '../items/ExpiryBadge';
-import { useStockFormat } from './useStockFormat';
+import { useStockFormat } from '../../hooks/format/useStockFormat';
 
 const EMPTY_BATCH: BatchQuantity = { ...UNTRACKED_BATCH, quantityThousandths: 0 };
 

@@ -2,11 +2,11 @@ import { getBatchKey, isTrackedBatch, UNTRACKED_BATCH, type BatchIdentity } from
 import { listItemBatches } from '@retail/core/services/items';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { PickerInput } from '../../components/form/PickerInput';
 import { OptionSheet } from '../../components/OptionSheet';
+import { useStockFormat } from '../../hooks/format/useStockFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { ExpiryBadge } from '../items/ExpiryBadge';
-import { useStockFormat } from './useStockFormat';
 
 interface BatchPickerProps {
   itemId: string;

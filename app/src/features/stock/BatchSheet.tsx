@@ -3,9 +3,9 @@ import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/sto
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Sheet } from '../../components/Sheet';
 import type { CommandFunction } from '../../hooks/useCommand';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { BatchFields, buildBatchEntries } from './BatchFields';
 
 interface BatchSheetProps<Result> {

@@ -1,7 +1,7 @@
 import type { ItemQuantityRow } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
 interface ItemQuantityListRowProps extends Partial<ListRowProps> {

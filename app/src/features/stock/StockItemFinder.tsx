@@ -2,7 +2,7 @@ import type { ItemSelection } from '@retail/core/services/scanning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../hooks/useDialogs';
-import { ItemFinder, type ItemFinderProps } from '../items/ItemFinder';
+import { ItemFinder, type ItemFinderProps } from '../itemPicker';
 
 /** An `ItemFinder` that refuses service items. */
 export function StockItemFinder({ onSelect, ...props }: ItemFinderProps): ReactElement {

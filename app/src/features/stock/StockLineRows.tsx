@@ -4,9 +4,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useStockFormat } from '../../hooks/format/useStockFormat';
 import { ItemQuantityListRow } from './ItemQuantityListRow';
-import { useStockFormat } from './useStockFormat';
 
 interface BatchCaptionsProps {
   batches: readonly BatchQuantity[];

@@ -1,9 +1,9 @@
-import type { DocumentViews } from '../documents/documentView';
+import type { DocumentViews } from '../documents';
 import { StockDocumentView } from './document/StockDocumentView';
 
-export const stockDocumentViews: DocumentViews = {
+export const stockDocumentViews = {
   openingStock: StockDocumentView,
   stockCount: StockDocumentView,
   stockTransfer: StockDocumentView,
   writeOff: StockDocumentView,
-};
+} satisfies DocumentViews;

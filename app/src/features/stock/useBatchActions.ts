@@ -4,9 +4,9 @@ import { compact, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionMenu';
 import { useCommand } from '../../hooks/useCommand';
+import { usePlatform } from '../../hooks/usePlatform';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 
 /** The ways in which the user may take a batch out of stock. Each opens its form with the batch filled in. */
 export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): MenuAction[] {

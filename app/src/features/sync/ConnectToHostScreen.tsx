@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { usePlatform } from '../../platform/appPlatform';
 import { PairingFields, PairingFooter } from './PairingFields';
 import { usePairingForm } from './usePairingForm';
 

@@ -6,10 +6,10 @@ import { CardList } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 
 function DeviceRow({ id, code, isHost, isCurrent, isRevoked, lastSyncAt }: SyncDevice): ReactElement {
   const { t } = useTranslation(['sync', 'common']);

@@ -1,9 +1,9 @@
 import { joinShop } from '@retail/core/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StandaloneScreen } from '../../components/StandaloneScreen';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useShop } from '../../hooks/useSession';
-import { usePlatform } from '../../platform/appPlatform';
-import { StandaloneScreen } from '../startup/StandaloneScreen';
 import { PairingFields, PairingFooter } from './PairingFields';
 import { usePairingForm } from './usePairingForm';
 

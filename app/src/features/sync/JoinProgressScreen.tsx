@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { SignedOutScreen } from '../../components/SignedOutScreen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useShop } from '../../hooks/useSession';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { SignedOutScreen } from '../guide/SignedOutScreen';
 import { SyncActivity } from './SyncActivity';
 import { useSyncControls, useSyncSnapshot } from './useSync';
 

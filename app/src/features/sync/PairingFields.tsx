@@ -4,7 +4,7 @@ import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
-import { ScannerSheet } from '../scanning/ScannerSheet';
+import { ScannerSheet } from '../scanning';
 import type { PairingForm } from './usePairingForm';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSyncControls, useSyncSnapshot } from './useSync';
 
 /** The progress of a long download, or the reason why sync has failed. */

@@ -9,10 +9,10 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { SPACING } from '../../theme/tokens';
 

@@ -1,6 +1,6 @@
 import { registerCleanup } from '@retail/core/test/cleanup';
-import { createSyncedShop } from '@retail/core/test/syncedShop';
 import { loopbackNetwork, syncDevices } from '@retail/core/test/syncFixtures';
+import { createSyncedShop } from '@retail/core/test/syncedShop';
 import { createTestSession } from '@retail/core/test/testShop';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';

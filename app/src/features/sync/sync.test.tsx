@@ -1,9 +1,10 @@
 import { joinShop, pairWithHost } from '@retail/core/sync';
 import { addItem, addUser } from '@retail/core/test/fixtures';
-import { createSyncedShop, editRecord, readRecord } from '@retail/core/test/syncedShop';
 import { loopbackNetwork, pairNewDevice, startTestHost, syncDevices } from '@retail/core/test/syncFixtures';
+import { createSyncedShop, editRecord, readRecord } from '@retail/core/test/syncedShop';
 import { createTestCorePlatform, createTestSession, openTestShop, OWNER_PIN } from '@retail/core/test/testShop';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import {
   expectValue,
   fillField,
@@ -12,7 +13,6 @@ import {
   pressButton,
   scanBarcode,
 } from '../../../test/support/interactions';
-import { createTestPlatform } from '../../../test/support/createTestPlatform';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
 
 const PAIRING_CODE = /FW00(-\w{4}){6}/;

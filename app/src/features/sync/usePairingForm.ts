@@ -2,7 +2,7 @@ import type { PairingInput } from '@retail/core/sync';
 import { useEffect, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { showFieldErrors } from '../../components/form/fieldRegistry';
-import { useErrorMessages } from '../../i18n/useErrorMessage';
+import { useErrorMessages } from '../../hooks/useErrorMessage';
 import { useSyncControls } from './useSync';
 
 export interface PairingForm {

@@ -1,7 +1,7 @@
 import { enableHosting } from '@retail/core/services/sync';
 import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs, type ConfirmationOptions } from '../../hooks/useDialogs';
-import { usePlatform } from '../../platform/appPlatform';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useSyncControls } from './useSync';
 
 /** Returns the function that runs a command which changes the sync role, after `confirmation` if there is one. */

@@ -10,9 +10,9 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useFormat } from '../../hooks/format/useFormat';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { useAuditSentence } from './useAuditSentence';
 

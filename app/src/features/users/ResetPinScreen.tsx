@@ -2,12 +2,12 @@ import { resetUserPin } from '@retail/core/services/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { NewPinFields } from '../../components/form/NewPinFields';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDialogs } from '../../hooks/useDialogs';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { NewPinFields } from './NewPinFields';
 
 export function ResetPinScreen({ route, navigation }: ScreenProps<'ResetPin'>): ReactElement {
   const { t } = useTranslation(['users', 'settings', 'common']);

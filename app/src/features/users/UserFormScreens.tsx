@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChoiceFields';
+import { NewPinFields } from '../../components/form/NewPinFields';
 import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useCommandForm } from '../../hooks/useCommandForm';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
-import { NewPinFields } from './NewPinFields';
 
 function UserFields<Values extends UserInput>({
   control,

@@ -12,9 +12,9 @@ import type { ShopSettingsInput } from '@retail/core/services/settings';
 import type { UserChange } from '@retail/core/services/users';
 import { compact, mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { useFormat } from '../../i18n/useFormat';
-import { useRateFormat } from '../currencies/useRateFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRateFormat } from '../../hooks/format/useRateFormat';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 
 type Details = Partial<Record<string, string>>;
 

@@ -3,8 +3,8 @@ import type { AccountEntry } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
-import { useDocumentName } from '../../documents/useDocumentName';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useDocumentName } from '../../documents';
 
 interface EntryRowProps extends Partial<ListRowProps> {
   entry: AccountEntry;

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { SwitchField } from '../../../components/form/ChoiceFields';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { Screen } from '../../../components/Screen';
 import { useSessionState } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { BusinessDateField } from './BusinessDateField';
-import { usePostingForm } from './usePostingForm';
+import { usePostingForm } from '../../documents';
 
 export function AccountOpeningScreen({ route }: ScreenProps<'AccountOpening'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);

@@ -8,11 +8,11 @@ import { AmountField, CurrencyField } from '../../../components/form/AmountField
 import { TextField } from '../../../components/form/TextField';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { DifferenceRow } from '../../shifts/DifferenceRow';
+import { usePostingForm } from '../../documents';
+import { DifferenceRow } from '../../shifts';
 import { useAccountBalance } from './useAccountBalance';
-import { usePostingForm } from './usePostingForm';
 
 export function CashReconciliationScreen({ route }: ScreenProps<'CashReconciliation'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);

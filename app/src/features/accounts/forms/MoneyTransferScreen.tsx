@@ -6,17 +6,17 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
 import { useValueChange } from '../../../hooks/useValueChange';
-import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { BusinessDateField } from './BusinessDateField';
+import { usePostingForm } from '../../documents';
 import { useAccountBalance } from './useAccountBalance';
-import { usePostingForm } from './usePostingForm';
 
 function TransferAccountField({
   control,

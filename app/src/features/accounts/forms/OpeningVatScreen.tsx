@@ -2,11 +2,11 @@ import { postOpeningVat } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/form/AmountField';
+import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { ChipField } from '../../../components/form/ChoiceFields';
 import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { BusinessDateField } from './BusinessDateField';
-import { usePostingForm } from './usePostingForm';
+import { usePostingForm } from '../../documents';
 
 export function OpeningVatScreen({ route }: ScreenProps<'OpeningVat'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);

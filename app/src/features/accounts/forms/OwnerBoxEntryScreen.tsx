@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { BusinessDateField } from './BusinessDateField';
+import { usePostingForm } from '../../documents';
 import { PrivateSpendingNotice } from './PrivateSpendingNotice';
-import { usePostingForm } from './usePostingForm';
 
 export function OwnerBoxEntryScreen({ route }: ScreenProps<'OwnerBoxEntry'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);

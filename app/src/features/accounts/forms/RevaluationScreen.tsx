@@ -8,15 +8,13 @@ import { DateField } from '../../../components/form/DateField';
 import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { usePlatform } from '../../../platform/appPlatform';
-import { ExchangeRateFields } from '../../currencies/ExchangeRateFields';
-import { useForeignCurrencies } from '../../currencies/useForeignCurrencies';
+import { ExchangeRateFields, useForeignCurrencies, useHistoricalRate } from '../../currencies';
+import { usePostingForm } from '../../documents';
 import { RevaluationLines } from '../views/RevaluationLines';
-import { useHistoricalRate } from './useHistoricalRate';
-import { usePostingForm } from './usePostingForm';
 
 export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluation'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);

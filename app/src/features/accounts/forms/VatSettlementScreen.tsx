@@ -5,19 +5,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
 import { AmountField } from '../../../components/form/AmountField';
+import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { DateField } from '../../../components/form/DateField';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { BusinessDateField } from './BusinessDateField';
-import { usePostingForm } from './usePostingForm';
+import { usePostingForm } from '../../documents';
 
 function VatBreakdown({ position, periodEnd }: { position: VatPosition; periodEnd: string }): ReactElement {
   const { t } = useTranslation('accounts', { keyPrefix: 'vat' });

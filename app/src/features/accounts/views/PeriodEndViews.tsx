@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useRateFormat } from '../../../hooks/format/useRateFormat';
+import { useAmountInput } from '../../../hooks/useAmountInput';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useRateFormat } from '../../currencies/useRateFormat';
-import { DocumentScreen } from '../../documents/DocumentScreen';
-import { ExchangeGainRow } from './ExchangeGainRow';
-import { MoneyDocumentScreen } from './MoneyDocumentScreen';
+import { DocumentScreen, ExchangeGainRow, MoneyDocumentScreen } from '../../documents';
 import { RevaluationLines } from './RevaluationLines';
-import { useAmountInput } from './useAmountInput';
 
 export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElement {
   const { t } = useTranslation(['accounts', 'currencies']);

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useFormat } from '../../../i18n/useFormat';
-import { ExchangeGainRow } from './ExchangeGainRow';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { ExchangeGainRow } from '../../documents';
 
 export function RevaluationLines({ lines, currency }: { lines: RevaluationLine[]; currency: string }): ReactElement {
   const { t } = useTranslation('accounts', { keyPrefix: 'revaluation' });

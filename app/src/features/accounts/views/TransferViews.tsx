@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useAmountInput } from '../../../hooks/useAmountInput';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { MoneyDocumentScreen } from './MoneyDocumentScreen';
-import { useAmountInput } from './useAmountInput';
+import { MoneyDocumentScreen } from '../../documents';
 
 /** A side without `account` is the owner box. */
 type TransferSide = CurrencyAmount & { account?: { id: string } };

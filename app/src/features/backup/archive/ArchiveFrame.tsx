@@ -6,9 +6,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useTimestampFormat } from '../../../hooks/format/useTimestampFormat';
 import { SPACING } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { useTimestampFormat } from '../useTimestampFormat';
 
 interface ArchiveFrameProps {
   manifest: BackupManifest;

@@ -1,8 +1,7 @@
 import type { Archive } from '@retail/core/services/backup';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SessionContext, useLock, useShop } from '../../../hooks/useSession';
-import { OpenShopProvider } from '../../startup/OpenShopProvider';
-import { SessionProvider } from '../../startup/SessionProvider';
+import { OpenShopProvider, SessionProvider } from '../../session';
 import { ArchiveFrame } from './ArchiveFrame';
 import { ArchiveContext } from './useArchive';
 

@@ -1,14 +1,14 @@
 import { listLocalBackups, openArchive } from '@retail/core/services/backup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
 import { Screen } from '../../../components/Screen';
+import { TaskFooter } from '../../../components/TaskFooter';
+import { useCancellableTask } from '../../../hooks/useCancellableTask';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { useStandaloneForm } from '../../startup/useStandaloneForm';
 import { BackupFileStep } from '../BackupFileStep';
 import { PasswordField } from '../PasswordField';
-import { TaskFooter } from '../TaskFooter';
-import { useCancellableTask } from '../useCancellableTask';
 import { useArchive } from './useArchive';
 
 function ArchivePasswordStep({ path }: { path: string }): ReactElement {

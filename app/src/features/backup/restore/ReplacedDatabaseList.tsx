@@ -5,11 +5,11 @@ import { CardList } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
+import { useTimestampFormat } from '../../../hooks/format/useTimestampFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useTimestampFormat } from '../useTimestampFormat';
 
 function ReplacedDatabaseRow({ database }: { database: ReplacedDatabase }): ReactElement {
   const { t } = useTranslation(['backup', 'common']);

@@ -14,14 +14,14 @@ import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { SwitchField } from '../../../components/form/ChoiceFields';
 import { PinField } from '../../../components/form/TextField';
+import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
 import { ListRow } from '../../../components/ListRow';
+import { StandaloneScreen } from '../../../components/StandaloneScreen';
+import { TaskFooter } from '../../../components/TaskFooter';
 import { Text } from '../../../components/Text';
-import { usePlatform } from '../../../platform/appPlatform';
-import { StandaloneScreen } from '../../startup/StandaloneScreen';
-import { useStandaloneForm } from '../../startup/useStandaloneForm';
-import { TaskFooter } from '../TaskFooter';
-import { useCancellableTask } from '../useCancellableTask';
-import { useTimestampFormat } from '../useTimestampFormat';
+import { useTimestampFormat } from '../../../hooks/format/useTimestampFormat';
+import { useCancellableTask } from '../../../hooks/useCancellableTask';
+import { usePlatform } from '../../../hooks/usePlatform';
 
 const COUNT_NAMES = ['saleCount', 'purchaseCount', 'itemCount', 'partyCount'] as const;
 

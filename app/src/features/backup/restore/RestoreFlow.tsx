@@ -2,9 +2,9 @@ import { inspectBackup, listAllLocalBackups, listLocalBackups } from '@retail/co
 import { findDeviceId } from '@retail/core/services/startup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../../platform/appPlatform';
-import { StandaloneScreen } from '../../startup/StandaloneScreen';
-import { useStandaloneForm } from '../../startup/useStandaloneForm';
+import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
+import { StandaloneScreen } from '../../../components/StandaloneScreen';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { BackupFileStep } from '../BackupFileStep';
 import { PasswordField } from '../PasswordField';
 import { RestoreConfirmationStep, type InspectedBackup, type RestoreProps } from './RestoreConfirmationStep';

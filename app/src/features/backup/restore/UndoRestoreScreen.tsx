@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { PinField } from '../../../components/form/TextField';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { Screen } from '../../../components/Screen';
-import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useTimestampFormat } from '../../../hooks/format/useTimestampFormat';
 import { useShop } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { useTimestampFormat } from '../useTimestampFormat';
 
 export function UndoRestoreScreen({ route }: ScreenProps<'UndoRestore'>): ReactElement {
   const { t } = useTranslation('backup');

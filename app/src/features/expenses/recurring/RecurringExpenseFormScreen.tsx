@@ -10,14 +10,14 @@ import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
 import { TextField } from '../../../components/form/TextField';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useNewId } from '../../../hooks/useNewId';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useSessionState } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { usePlatform } from '../../../platform/appPlatform';
 import { CategoryField } from '../categories/CategoryField';
 import { VatField } from '../VatField';
 

@@ -15,12 +15,12 @@ import { Screen } from '../../../components/Screen';
 import { SearchableList } from '../../../components/SearchableList';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { usePlatform } from '../../../platform/appPlatform';
 
 function TemplateRow({ title, template, nextDate, status }: RecurringExpenseState & { title: string }): ReactElement {
   const { t } = useTranslation('expenses', { keyPrefix: 'recurring' });

@@ -3,7 +3,7 @@ import { addScanFiles } from '@retail/core/services/invoiceReading';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
-import { usePlatform } from '../../../platform/appPlatform';
+import { usePlatform } from '../../../hooks/usePlatform';
 import type { PickedFile } from '../../../platform/filePicker';
 
 /** The server reduces larger pages to this size. */

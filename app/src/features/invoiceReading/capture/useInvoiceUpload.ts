@@ -1,9 +1,9 @@
 import { readInvoice } from '@retail/core/services/invoiceReading';
 import { useRef, useState } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePlatform } from '../../../platform/appPlatform';
 
 export interface InvoiceUpload {
   isPending: boolean;

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
-import { DocumentRow } from '../../documents/DocumentRow';
+import { DocumentRow } from '../../documents';
 import type { ReviewEditor } from './useReviewEditor';
 
 function PurchaseSheet({ editor, onDismiss }: { editor: ReviewEditor; onDismiss: () => void }): ReactElement {

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { PostedState } from '../../purchases/PostedState';
+import { PostedState } from '../../purchases';
 import { ReviewEditorScreen } from './ReviewEditorScreen';
 
 export function InvoiceReviewScreen({ navigation, route }: ScreenProps<'InvoiceReview'>): ReactElement {

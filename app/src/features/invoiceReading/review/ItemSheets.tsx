@@ -1,5 +1,6 @@
 import { isCreditedLine } from '@retail/core/domain/invoiceReading';
 import { suggestItems } from '@retail/core/services/invoiceReading';
+import type { ItemSelection } from '@retail/core/services/scanning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -10,8 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import type { ItemSelection } from '../../items/ItemFinder';
-import { ItemPickerSheet } from '../../items/ItemPickerSheet';
+import { ItemPickerSheet } from '../../itemPicker';
 import { NewItemSheet, NewItemsSheet } from './NewItemSheets';
 import type { ReviewEditor } from './useReviewEditor';
 

@@ -8,14 +8,12 @@ import { Button } from '../../../components/Button';
 import { AmountField } from '../../../components/form/AmountField';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { FieldRow } from '../../../components/form/FieldRow';
+import { TaxClassField } from '../../../components/form/TaxClassField';
 import { NumberField, TextField } from '../../../components/form/TextField';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { Sheet } from '../../../components/Sheet';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
-import { BarcodesField } from '../../items/form/BarcodesField';
-import { TaxClassField } from '../../items/form/TaxClassField';
-import { UnitFields } from '../../items/form/UnitFields';
-import { GroupField } from '../../items/groups/GroupField';
+import { BarcodesField, GroupField, UnitFields } from '../../items';
 import type { ReviewEditor } from './useReviewEditor';
 import { useSourceLineText } from './useSourceLineText';
 

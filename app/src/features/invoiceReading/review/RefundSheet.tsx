@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
 import { useSessionState } from '../../../hooks/useSession';
-import { PartyField } from '../../parties/PartyField';
-import { FormSheet } from '../../purchases/FormSheet';
-import type { PaymentSheetProps } from '../../purchases/PaymentSheet';
-import { useDraftFieldsForm } from '../../purchases/useSheetForm';
+import { PartyField } from '../../partyPicker';
+import { FormSheet, useDraftFieldsForm, type PaymentSheetProps } from '../../purchases';
 
 /** How a credit note is settled. It edits the draft's first payment. */
 export function RefundSheet({ editor, onSubmit, isPending }: PaymentSheetProps): ReactElement {

@@ -15,12 +15,11 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { SPACING } from '../../../theme/tokens';
-import { findErrorSheet } from '../../purchases/editorState';
-import { LineRow } from '../../purchases/PurchaseLines';
+import { findErrorSheet, LineRow } from '../../purchases';
 import type { ReviewEditor } from './useReviewEditor';
 import { useSourceLineText } from './useSourceLineText';
 

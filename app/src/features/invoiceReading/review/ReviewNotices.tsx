@@ -13,10 +13,10 @@ import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { CreditedPurchaseRow } from './CreditedPurchaseRow';
 import type { ReviewEditor } from './useReviewEditor';
 

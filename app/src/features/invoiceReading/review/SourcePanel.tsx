@@ -10,7 +10,7 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
-import { usePlatform } from '../../../platform/appPlatform';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { SPACING } from '../../../theme/tokens';
 import { ScanImage, useScanFilePath } from '../ScanImage';
 

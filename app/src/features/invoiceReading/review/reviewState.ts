@@ -8,7 +8,7 @@ import {
 } from '@retail/core/domain/invoiceReading';
 import type { ItemMatches } from '@retail/core/services/invoiceReading';
 import { difference, union, unionBy } from 'es-toolkit';
-import { reduceEditorState, type EditorAction, type EditorState } from '../../purchases/editorState';
+import { reduceEditorState, type EditorAction, type EditorState } from '../../purchases';
 
 export type ReviewState = EditorState & InvoiceReview;
 

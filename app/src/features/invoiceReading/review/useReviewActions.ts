@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePurchaseActions, type PurchaseActions } from '../../purchases/usePurchaseActions';
+import { usePurchaseActions, type PurchaseActions } from '../../purchases';
 import type { ReviewEditor } from './useReviewEditor';
 
 interface ReviewActions extends PurchaseActions {

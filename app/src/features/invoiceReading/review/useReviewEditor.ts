@@ -3,10 +3,9 @@ import { calculateReviewTotals, findLineUnit, type InvoiceReview } from '@retail
 import { findItemLinks } from '@retail/core/services/invoiceReading';
 import { useEffect, useEffectEvent, useMemo, useReducer, useState, type Dispatch } from 'react';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useErrorMessages } from '../../../hooks/useErrorMessage';
 import { useSession } from '../../../hooks/useSession';
-import { useErrorMessages } from '../../../i18n/useErrorMessage';
-import { createEditorState } from '../../purchases/editorState';
-import { useDerivedEditor, type PurchaseEditor } from '../../purchases/usePurchaseEditor';
+import { createEditorState, useDerivedEditor, type PurchaseEditor } from '../../purchases';
 import { reduceReviewState, type ReviewAction } from './reviewState';
 
 /** The sheets that choose or create items. The purchase editor's own sheets edit everything else. */

@@ -13,7 +13,7 @@ import { PeriodSheet } from '../../../components/PeriodSheet';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
-import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
+import { PartyPickerSheet } from '../../partyPicker';
 
 export type InvoiceFilterValues = Pick<InvoiceSearch, 'type' | 'status' | 'range' | 'partyId' | 'userId'>;
 

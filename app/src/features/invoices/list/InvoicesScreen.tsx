@@ -8,11 +8,11 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { DocumentRow } from '../../documents/DocumentRow';
+import { DocumentRow } from '../../documents';
 import { InvoiceNumberInput } from '../InvoiceNumberInput';
 import { InvoiceFilters, type InvoiceFilterValues } from './InvoiceFilters';
 

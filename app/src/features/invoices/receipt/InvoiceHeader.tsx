@@ -6,13 +6,13 @@ import { CardList } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useRateFormat } from '../../../hooks/format/useRateFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { SPACING } from '../../../theme/tokens';
-import { useRateFormat } from '../../currencies/useRateFormat';
-import { PartyLink } from '../../parties/PartyLink';
-import { useStockFormat } from '../../stock/useStockFormat';
+import { PartyLink } from '../../partyPicker';
 
 function Letterhead(): ReactElement {
   const { t } = useTranslation('invoices');

@@ -5,8 +5,8 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
-import { useFormat } from '../../../i18n/useFormat';
-import { useStockFormat } from '../../stock/useStockFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 
 export function InvoiceLineRow({ line, currency }: { line: InvoiceLine; currency: string }): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });

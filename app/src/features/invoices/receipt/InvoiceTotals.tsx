@@ -1,11 +1,11 @@
 import { isReturnType, negate, summarizeInvoice, type Invoice } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../../components/AmountRow';
 import { Card, Divider } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { SPACING } from '../../../theme/tokens';
-import { AmountRow } from '../AmountRow';
 import { SettlementRows } from '../SettlementRows';
 
 export function InvoiceTotals({ invoice, openAmount }: { invoice: Invoice; openAmount: number }): ReactElement {

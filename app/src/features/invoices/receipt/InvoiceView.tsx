@@ -15,19 +15,17 @@ import { CardList } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useUblExportAction } from '../../b2b/useUblExportAction';
-import { VoucherButton } from '../../debts/voucher/VoucherButton';
-import { DocumentLines } from '../../documents/DocumentLines';
-import { DocumentRow } from '../../documents/DocumentRow';
-import { DocumentScreen } from '../../documents/DocumentScreen';
-import { PrintActions } from '../../printing/PrintActions';
+import { VoucherButton } from '../../debts';
+import { DocumentLines, DocumentRow, DocumentScreen } from '../../documents';
+import { PrintActions } from '../../printing';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceLineRow } from './InvoiceLineRow';
 import { InvoiceTotals } from './InvoiceTotals';
+import { useUblExportAction } from './useUblExportAction';
 
 const POSTING_PERMISSIONS: Record<InvoiceType, Permission> = {
   ...RETURN_PERMISSIONS,

@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
 import { NumberField } from '../../../components/form/TextField';
 import { Column } from '../../../components/Layout';
+import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { SPACING } from '../../../theme/tokens';
-import { useStockFormat } from '../../stock/useStockFormat';
-import { Stepper } from '../Stepper';
 
 /** The part of the return form that the lines edit. */
 export interface ReturnLinesValues {

@@ -12,9 +12,8 @@ import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { DocumentLines } from '../../documents/DocumentLines';
-import { useDocumentName } from '../../documents/useDocumentName';
-import { HiddenItemScanner } from '../../scanning/HiddenItemScanner';
+import { DocumentLines, useDocumentName } from '../../documents';
+import { HiddenItemScanner } from '../../scanning';
 import { InvoiceReturnLine, type ReturnLinesValues } from './InvoiceReturnLine';
 
 const MAX_LINE_COUNT_WITHOUT_SEARCH = 6;

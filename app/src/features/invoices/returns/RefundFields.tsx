@@ -8,8 +8,8 @@ import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 
 /** How a return is refunded, and its optional terms. */
 export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: string }): ReactElement {

@@ -9,14 +9,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AmountRow } from '../../../components/AmountRow';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
-import { AmountRow } from '../AmountRow';
 import { SettlementRows } from '../SettlementRows';
 import { useReturnForm, type ReturnFormOptions } from './useReturnForm';
 

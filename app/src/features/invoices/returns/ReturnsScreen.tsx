@@ -11,7 +11,7 @@ import { PagedList, VirtualList } from '../../../components/VirtualList';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { DocumentRow } from '../../documents/DocumentRow';
+import { DocumentRow } from '../../documents';
 import { InvoiceNumberInput } from '../InvoiceNumberInput';
 import { UnfinishedReturns } from './UnfinishedReturns';
 

@@ -13,7 +13,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Section } from '../../../components/Section';
 import { SPACING } from '../../../theme/tokens';
-import { BatchPicker } from '../../stock/BatchPicker';
+import { BatchPicker } from '../../stock';
 
 interface UnlinkedReturnLineProps {
   type: InvoiceReturnType;

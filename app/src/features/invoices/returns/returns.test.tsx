@@ -10,8 +10,8 @@ import {
   pressButton,
   scanBarcode,
 } from '../../../../test/support/interactions';
-import { scanWithKeyboard } from '../../../../test/support/saleInteractions';
 import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
+import { scanWithKeyboard } from '../../../../test/support/saleInteractions';
 
 async function createShop() {
   const session = await createAppSession();

@@ -9,11 +9,11 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type DefaultValues } from 'react-hook-form';
+import { useCommandForm, type CommandForm } from '../../../components/form/useCommandForm';
 import { useAutosave } from '../../../hooks/useAutosave';
 import { useCommand, type CommandFunction } from '../../../hooks/useCommand';
-import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePostingPrint } from '../../printing/useReceiptJob';
+import { usePostingPrint } from '../../printing';
 
 export interface ReturnFormOptions<Input extends AnyReturnInput> {
   type: InvoiceReturnType;

@@ -13,12 +13,12 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useItemFormat } from '../../../hooks/format/useItemFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { ItemStatusBadge } from '../ItemList';
-import { useItemFormat } from '../useItemFormat';
+import { ItemStatusBadge } from '../../itemPicker';
 import { ItemActions } from './ItemActions';
 import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
 

@@ -8,10 +8,10 @@ import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { PagedList } from '../../../components/VirtualList';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useItemFormat } from '../../../hooks/format/useItemFormat';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { useItemFormat } from '../useItemFormat';
 import { MovementRow } from './MovementRow';
 
 export function ItemMovementsScreen({ route }: ScreenProps<'ItemMovements'>): ReactElement {

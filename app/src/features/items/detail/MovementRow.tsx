@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePlatform } from '../../../platform/appPlatform';
-import { useStockFormat } from '../../stock/useStockFormat';
 
 interface MovementRowProps {
   movement: ItemMovement;

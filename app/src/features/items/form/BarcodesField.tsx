@@ -8,7 +8,7 @@ import { FieldFrame } from '../../../components/form/FieldFrame';
 import { useFormField } from '../../../components/form/fieldRegistry';
 import { IconButton } from '../../../components/IconButton';
 import { TextInput } from '../../../components/TextInput';
-import { ScannerSheet } from '../../scanning/ScannerSheet';
+import { ScannerSheet } from '../../scanning';
 
 interface BarcodesFieldProps {
   control: Control<ItemInput>;

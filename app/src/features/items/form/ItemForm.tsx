@@ -8,15 +8,15 @@ import { SwitchField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
+import { TaxClassField } from '../../../components/form/TaxClassField';
 import { NumberField, TextField } from '../../../components/form/TextField';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { Screen } from '../../../components/Screen';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { GroupField } from '../groups/GroupField';
 import { BarcodesField } from './BarcodesField';
-import { TaxClassField } from './TaxClassField';
 import { UnitFields } from './UnitFields';
 
 export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValues: ItemInput }): ReactElement {

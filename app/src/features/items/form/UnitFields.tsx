@@ -1,5 +1,5 @@
-import type { ItemInput } from '@retail/core/services/items';
 import { createId } from '@retail/core/services/framework';
+import type { ItemInput } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField, TextField } from '../../../components/form/TextField';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { usePlatform } from '../../../platform/appPlatform';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { BarcodesField } from './BarcodesField';
 
 interface UnitCardProps {

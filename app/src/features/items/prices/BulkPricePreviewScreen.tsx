@@ -8,14 +8,14 @@ import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { TaskFooter } from '../../../components/TaskFooter';
 import { Text } from '../../../components/Text';
 import { PagedList } from '../../../components/VirtualList';
+import { useItemFormat } from '../../../hooks/format/useItemFormat';
+import { useCancellableCommand } from '../../../hooks/useCancellableCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { TaskFooter } from '../../backup/TaskFooter';
-import { useCancellableCommand } from '../useCancellableCommand';
-import { useItemFormat } from '../useItemFormat';
 
 function PriceChangeRow({ item, differences }: ItemPriceChange): ReactElement {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Layout';
+import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
 import { Touchable } from '../../../components/Touchable';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
-import { Stepper } from '../../invoices/Stepper';
 
 interface LabelRowProps extends LabelSelection {
   onPreview: () => void;

@@ -9,8 +9,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { useErrorMessage } from '../../../i18n/useErrorMessage';
-import { usePlatform } from '../../../platform/appPlatform';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useRemedy } from '../PrintFailures';
 
 interface ScanState {

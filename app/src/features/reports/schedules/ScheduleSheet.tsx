@@ -10,11 +10,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { Sheet } from '../../../components/Sheet';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useSessionState } from '../../../hooks/useSession';
-import { usePlatform } from '../../../platform/appPlatform';
 import { useReportTitles } from '../useReportTitles';
 
 export function ScheduleSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip, type Option } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useWarehouseOptions } from '../../stock/warehouses/WarehousePicker';
+import { useWarehouseOptions } from '../../stock';
 import { useCartSettings, useCartStore } from './useCart';
 
 interface MenuChipProps<Value> {

@@ -11,9 +11,9 @@ import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useSessionState } from '../../../hooks/useSession';
-import { useErrorMessage } from '../../../i18n/useErrorMessage';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 

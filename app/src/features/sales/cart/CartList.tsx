@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/States';
 import { VirtualList } from '../../../components/VirtualList';
-import { usePlatform } from '../../../platform/appPlatform';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { CartRow } from './CartRow';
 
 interface CartListProps {

@@ -8,7 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { SPACING } from '../../../theme/tokens';
 import { QuantityStepper } from './QuantityStepper';
 import { StockBadges, type StockBadgesProps } from './StockBadges';

@@ -1,8 +1,8 @@
 import type { Invoice } from '@retail/core/domain';
 import { createCart, refreshCartItems, toStoredCart, type Cart } from '@retail/core/domain/sales';
+import { createId, type Session } from '@retail/core/services/framework';
 import { getItems } from '@retail/core/services/items';
 import { holdSale, removeHeldSale, restoreCart } from '@retail/core/services/sales';
-import { createId, type Session } from '@retail/core/services/framework';
 import { findAutosave, saveAutosave } from '@retail/core/services/startup';
 
 export const CART_AUTOSAVE_NAME = 'cart';

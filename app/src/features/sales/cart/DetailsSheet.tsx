@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
-import { usePlatform } from '../../../platform/appPlatform';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useCartForm } from './useCartForm';
 
 export function DetailsSheet({ cart, onDismiss }: { cart: Cart; onDismiss: () => void }): ReactElement {

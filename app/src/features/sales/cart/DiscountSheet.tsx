@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { BLANK_DISCOUNT, DiscountFields } from '../../../components/form/DiscountFields';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { useFormat } from '../../../i18n/useFormat';
-import { BLANK_DISCOUNT, DiscountFields } from './DiscountFields';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useCartSettings } from './useCart';
 import { useCartForm } from './useCartForm';
 

@@ -3,12 +3,12 @@ import { listItemBatches } from '@retail/core/services/items';
 import { listStoppedLots } from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useItemFormat } from '../../../hooks/format/useItemFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { ExpiryBadge } from '../../items/ExpiryBadge';
-import { useItemFormat } from '../../items/useItemFormat';
-import { useStockFormat } from '../../stock/useStockFormat';
 
 interface LotPickerProps {
   item: Item;

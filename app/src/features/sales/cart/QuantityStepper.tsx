@@ -2,9 +2,9 @@ import { formatDecimal } from '@retail/core/domain';
 import { canDecrementQuantity, stepCartLine, type CartLine } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { useColors } from '../../../theme/useColors';
-import { Stepper } from '../../invoices/Stepper';
 import { useCartStore } from './useCart';
 
 export function QuantityStepper({ line }: { line: CartLine }): ReactElement {

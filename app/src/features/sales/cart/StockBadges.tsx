@@ -5,9 +5,9 @@ import { listStoppedLots } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
+import { ExpiryBadge } from '../../../components/ExpiryBadge';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
-import { ExpiryBadge } from '../../items/ExpiryBadge';
 
 export interface StockBadgesProps {
   line: CartLine;

@@ -2,9 +2,9 @@ import type { CartSettings } from '@retail/core/domain/sales';
 import type { Session } from '@retail/core/services/framework';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use, useId, useMemo, useSyncExternalStore } from 'react';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { ScreenVisibilityContext } from '../../../hooks/useServiceQuery';
 import { useSession, useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { CartStore, type CartState } from './CartStore';
 
 const storeBySession = new WeakMap<Session, CartStore>();

@@ -2,7 +2,7 @@ import type { Cart } from '@retail/core/domain/sales';
 import { parseInput, type Session } from '@retail/core/services/framework';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';
+import { useCommandForm, type CommandForm } from '../../../components/form/useCommandForm';
 import { useCartStore } from './useCart';
 
 interface CartFormOptions<Values, Edit> {

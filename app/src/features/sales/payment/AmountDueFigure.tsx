@@ -6,7 +6,7 @@ import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
 import { TextAndValue } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useIsCompactPayment } from './useIsCompactPayment';
 import type { PaymentDraft } from './usePaymentDraft';
 

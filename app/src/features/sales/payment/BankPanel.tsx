@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { usePermission } from '../../../hooks/useSession';
+import { NewBankAccountForm } from '../../accounts';
 import { CurrencyChoice } from './CurrencyChoice';
-import { NewBankAccountForm } from './NewBankAccountForm';
 import type { PaymentDraft } from './usePaymentDraft';
 
 export function BankPanel({ draft }: { draft: PaymentDraft }): ReactElement {

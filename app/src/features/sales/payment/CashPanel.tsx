@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { CardList } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { AmountKeypad } from './AmountKeypad';
-import { FigureRow } from './FigureRow';
 import { ChangeRow } from './ChangeRow';
 import { CurrencyChoice } from './CurrencyChoice';
+import { FigureRow } from './FigureRow';
 import type { PaymentDraft } from './usePaymentDraft';
 
 const MIN_CHIP_WIDTH = 88;

@@ -1,9 +1,9 @@
 import { BusinessRuleError } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/useFormat';
-import { FigureRow } from './FigureRow';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { CurrencyChoice } from './CurrencyChoice';
+import { FigureRow } from './FigureRow';
 import type { PaymentDraft } from './usePaymentDraft';
 
 /** The change, or how far the payment is off. */

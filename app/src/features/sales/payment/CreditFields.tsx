@@ -6,11 +6,10 @@ import { FieldRow } from '../../../components/form/FieldRow';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { Column } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useLock } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
-import { usePlatform } from '../../../platform/appPlatform';
-import { PartyPickerSheet } from '../../parties/PartyPickerSheet';
-import { useDefaultDueDate } from '../../parties/useDefaultDueDate';
+import { PartyPickerSheet, useDefaultDueDate } from '../../partyPicker';
 import type { Checkout } from './useCheckout';
 
 /** The customer who owes the credit, and its due date. `isCompact` puts them side by side. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/Chip';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import type { PaymentDraft } from './usePaymentDraft';
 
 interface CurrencyChoiceProps {

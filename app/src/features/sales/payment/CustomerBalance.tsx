@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
 
 /** The customer's balances before this sale, and their credit limit. Renders nothing if there are none. */
 export function CustomerBalance({ partyId }: { partyId: string }): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Figure } from '../../../components/Figure';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import type { ColorName } from '../../../theme/tokens';
 import { useIsCompactPayment } from './useIsCompactPayment';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { ListRow } from '../../../components/ListRow';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { AmountKeypad } from './AmountKeypad';
 import { ChangeRow } from './ChangeRow';
 import { getTenderKey } from './paymentChoices';

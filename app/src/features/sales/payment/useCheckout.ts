@@ -11,10 +11,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePermission } from '../../../hooks/useSession';
-import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { usePostingPrint } from '../../printing/useReceiptJob';
+import { usePostingPrint } from '../../printing';
 import { useCartSettings, useCartStore } from '../cart/useCart';
 import type { PaymentDraft } from './usePaymentDraft';
 

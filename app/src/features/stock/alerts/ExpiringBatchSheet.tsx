@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type MenuAction } from '../../../components/ActionMenu';
 import { Text } from '../../../components/Text';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useBatchActions } from '../useBatchActions';
-import { useStockFormat } from '../useStockFormat';
 
 export function ExpiringBatchSheet({
   batch,

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { NumberField } from '../../../components/form/TextField';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 
 function NearExpirySheet({ onDismiss }: { onDismiss: () => void }): ReactElement {

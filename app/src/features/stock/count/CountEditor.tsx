@@ -10,12 +10,12 @@ import { ChipGroup } from '../../../components/Chip';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { StockItemFinder } from '../StockItemFinder';
-import { useStockFormat } from '../useStockFormat';
 import { CountLineSheet } from './CountLineSheet';
 import { CountedItemList, RemainingItemList } from './CountLists';
 

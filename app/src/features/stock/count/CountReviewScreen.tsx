@@ -16,14 +16,14 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
+import { TaskFooter } from '../../../components/TaskFooter';
 import { PagedList } from '../../../components/VirtualList';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useCancellableCommand } from '../../../hooks/useCancellableCommand';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { TaskFooter } from '../../backup/TaskFooter';
-import { useCancellableCommand } from '../../items/useCancellableCommand';
 import { CountDifferenceRow } from '../StockLineRows';
 import { CountLineSheet } from './CountLineSheet';
 

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { SelectField } from '../../../components/form/ChoiceFields';
+import { useCommandForm } from '../../../components/form/useCommandForm';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { GroupField } from '../../items/groups/GroupField';
+import { GroupField } from '../../items';
 import { useWarehouseOptions } from '../warehouses/WarehousePicker';
 import { CountEditor } from './CountEditor';
 

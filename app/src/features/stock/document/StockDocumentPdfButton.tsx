@@ -6,15 +6,15 @@ import {
   type StockDocument,
 } from '@retail/core/domain';
 import type { PrintableTable } from '@retail/core/formats/html';
-import { createTablePdf } from '@retail/core/services/printing';
 import type { StoredDocument } from '@retail/core/services/framework';
+import { createTablePdf } from '@retail/core/services/printing';
 import type { LineChange, StockDocumentChanges } from '@retail/core/services/stock';
 import { compact, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/useFormat';
-import { SharePdfButton } from '../../printing/SharePdfButton';
-import { useStockFormat } from '../useStockFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
+import { SharePdfButton } from '../../printing';
 import { useDocumentFields } from './useDocumentFields';
 
 export interface StockDocumentProps extends Pick<StoredDocument, 'status'> {

@@ -2,7 +2,7 @@ import type { StockDocument } from '@retail/core/domain';
 import type { StockDocumentChanges } from '@retail/core/services/stock';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat } from '../../../hooks/format/useFormat';
 
 /** The warehouses, reason and value of a stock document, for its screen and its PDF. */
 export function useDocumentFields(

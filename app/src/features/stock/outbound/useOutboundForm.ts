@@ -10,8 +10,8 @@ import {
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCommandForm, type CommandForm } from '../../../components/form/useCommandForm';
 import type { CommandFunction } from '../../../hooks/useCommand';
-import { useCommandForm, type CommandForm } from '../../../hooks/useCommandForm';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession, useSessionState } from '../../../hooks/useSession';

@@ -12,7 +12,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { ScannerSheet } from '../../scanning/ScannerSheet';
+import { ScannerSheet } from '../../scanning';
 import { ItemQuantityListRow } from '../ItemQuantityListRow';
 
 function getScannedLotNumber({ batch, selections }: ScanResult): string {

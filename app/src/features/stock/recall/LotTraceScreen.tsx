@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -15,16 +16,15 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useCommand } from '../../../hooks/useCommand';
+import { usePhoneCall } from '../../../hooks/usePhoneCall';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { DocumentLines } from '../../documents/DocumentLines';
-import { ExpiryBadge } from '../../items/ExpiryBadge';
-import { usePhoneCall } from '../../parties/usePhoneCall';
+import { DocumentLines } from '../../documents';
 import { useBatchActions } from '../useBatchActions';
-import { useStockFormat } from '../useStockFormat';
 
 interface LotPartySectionProps {
   role: 'suppliers' | 'customers';

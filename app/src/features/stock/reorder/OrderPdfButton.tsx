@@ -4,8 +4,8 @@ import { getReorderLines, type SupplierOrder } from '@retail/core/services/stock
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/useFormat';
-import { SharePdfButton } from '../../printing/SharePdfButton';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { SharePdfButton } from '../../printing';
 
 /** The PDF is for the supplier, so it omits the shop's stock and sales. */
 export function OrderPdfButton({

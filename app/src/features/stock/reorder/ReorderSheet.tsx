@@ -8,13 +8,13 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
+import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePagedQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useStockFormat } from '../useStockFormat';
 import { OrderPdfButton } from './OrderPdfButton';
 
 interface ReorderSheetProps {

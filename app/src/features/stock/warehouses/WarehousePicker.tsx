@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/Chip';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 
 export function useWarehouseOptions(): Option<string>[] {
   const { getWarehouseName } = useFormat();

@@ -16,11 +16,11 @@ import { NameSheet } from '../../../components/NameSheet';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
-import { useFormat } from '../../../i18n/useFormat';
 
 function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);

@@ -1,0 +1,81 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCommand, type CommandFunction } from '../../hooks/useCommand';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useErrorMessages } from '../../hooks/useErrorMessage';
+import { showFieldErrors } from './fieldRegistry';
+
+export interface CommandForm<Input extends FieldValues> {
+  form: UseFormReturn<Input>;
+  control: UseFormReturn<Input>['control'];
+  submitForm: () => void;
+  isPending: boolean;
+  /** Calls `discard`, after asking the user if the form has unsaved changes. For a form in a sheet. */
+  confirmDiscard: (discard: () => void) => void;
+}
+
+interface CommandFormOptions<Input, Result> {
+  defaultValues: NoInfer<DefaultValues<Input>>;
+  onSuccess: (result: Result) => void;
+  /** Called when the user agrees to lose their changes. */
+  onDiscard?: () => void;
+}
+
+/**
+ * A form whose values are the input of `command`. The command validates them, and each error appears at its field.
+ * Leaving the screen with unsaved changes asks first.
+ */
+export function useCommandForm<Input extends FieldValues, Result>(
+  command: CommandFunction<Input, Result>,
+  options: CommandFormOptions<Input, Result>,
+): CommandForm<Input> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation, showError } = useDialogs();
+  const getErrorMessages = useErrorMessages();
+  const form = useForm<Input>({ defaultValues: options.defaultValues, mode: 'onChange' });
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  // `onSuccess` navigates before React renders the reset form.
+  const isCompleting = useRef(false);
+
+  const { runCommand, isPending } = useCommand(command, {
+    onSuccess(result) {
+      form.reset(form.getValues(), { keepValues: true });
+      isCompleting.current = true;
+      try {
+        options.onSuccess(result);
+      } finally {
+        isCompleting.current = false;
+      }
+    },
+    onError(error) {
+      if (!showFieldErrors(form, getErrorMessages(error))) showError(error);
+    },
+  });
+
+  function confirmDiscard(discard: () => void): void {
+    if (!isDirty || isCompleting.current) return discard();
+    void requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      options.onDiscard?.();
+      discard();
+    });
+  }
+
+  usePreventRemove(isDirty, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
+
+  function submitForm(): void {
+    form.clearErrors();
+    runCommand(form.getValues());
+  }
+
+  return { form, control: form.control, submitForm, isPending, confirmDiscard };
+}

@@ -1,0 +1,1 @@
+export { assistantScreens, type AssistantRoutes } from './routes';

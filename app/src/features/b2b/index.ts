@@ -1,0 +1,1 @@
+export { InvoiceExchangeSection } from './InvoiceExchangeSection';

@@ -1,0 +1,2 @@
+export { bankReconciliationDocumentViews } from './documentViews';
+export { bankReconciliationScreens, type BankReconciliationRoutes } from './routes';

@@ -1,0 +1,1 @@
+export { calculatorScreens, type CalculatorRoutes } from './routes';

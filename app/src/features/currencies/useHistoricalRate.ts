@@ -1,0 +1,32 @@
+import { getToday, parseDateText, type ExchangeRate } from '@retail/core/domain';
+import { getHistoricalRate } from '@retail/core/services/currencies';
+import type { FieldPath, FieldPathValue, UseFormReturn } from 'react-hook-form';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useSession } from '../../hooks/useSession';
+import { useValueChange } from '../../hooks/useValueChange';
+
+interface RatedValues {
+  currency: string;
+  businessDate?: string | null;
+  exchangeRate: ExchangeRate | null;
+}
+
+/** Sets the form's `exchangeRate` to the rate of its date whenever the user changes that date or the currency. */
+export function useHistoricalRate<Values extends RatedValues>(form: UseFormReturn<Values>): void {
+  const session = useSession();
+  const { showError } = useDialogs();
+  const getDate = ({ businessDate }: Values): string =>
+    parseDateText(businessDate ?? '') ?? getToday(session.platform.clock);
+
+  // A date field rewrites its text on blur. Comparing parsed dates keeps that from replacing a typed rate.
+  useValueChange(
+    form,
+    (values) => `${values.currency} ${getDate(values)}`,
+    (values) => {
+      getHistoricalRate(session, { currency: values.currency, date: getDate(values) }).then(
+        (rate) => form.setValue('exchangeRate' as FieldPath<Values>, rate as FieldPathValue<Values, FieldPath<Values>>),
+        showError,
+      );
+    },
+  );
+}

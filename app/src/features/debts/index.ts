@@ -1,0 +1,13 @@
+export { AllocationList } from './AllocationList';
+export { DebtList } from './DebtList';
+export { debtDocumentViews } from './documentViews';
+export { ExchangeDifferenceRow } from './ExchangeDifferenceRow';
+export { OpenItemRow } from './OpenItemRow';
+export { PartyAmountCard } from './PartyAmountCard';
+export { PartyDebtPanel } from './PartyDebtPanel';
+export { PartyVoucherButtons } from './PartyVoucherButtons';
+export { debtsScreens, type DebtsRoutes } from './routes';
+export { UnclearedChequesCard } from './UnclearedChequesCard';
+export { useBalanceFormat } from './useBalanceFormat';
+export { useOpeningDefaults } from './useOpeningDefaults';
+export { VoucherButton } from './VoucherButton';

@@ -1,0 +1,11 @@
+export { DocumentLines } from './DocumentLines';
+export { DocumentRow } from './DocumentRow';
+export { DocumentScreen } from './DocumentScreen';
+export { DocumentSummaryView } from './DocumentSummaryView';
+export type { DocumentViews } from './documentView';
+export { ExchangeGainRow } from './ExchangeGainRow';
+export { getDocumentExchangeGain } from './getDocumentExchangeGain';
+export { MoneyDocumentScreen } from './MoneyDocumentScreen';
+export { documentsScreens, type DocumentsRoutes } from './routes';
+export { useDocumentName } from './useDocumentName';
+export { usePostingForm } from './usePostingForm';

@@ -1,0 +1,5 @@
+export { CategoryField } from './categories/CategoryField';
+export { expenseDocumentViews } from './documentViews';
+export { expensesJobs } from './jobs';
+export { useDueRecurringCount } from './recurring/useDueRecurringCount';
+export { expensesScreens, type ExpensesRoutes } from './routes';

@@ -1,0 +1,1 @@
+export { fiscalYearsScreens, type FiscalYearsRoutes } from './routes';

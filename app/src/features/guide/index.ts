@@ -1,0 +1,1 @@
+export { guideScreens, type GuideRoutes } from './routes';

@@ -1,0 +1,1 @@
+export { homeScreens, type HomeRoutes } from './routes';

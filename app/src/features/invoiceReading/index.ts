@@ -1,0 +1,2 @@
+export { invoiceReadingScreens, type InvoiceReadingRoutes } from './routes';
+export { UnfinishedReviews } from './UnfinishedReviews';

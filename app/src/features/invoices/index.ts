@@ -1,0 +1,2 @@
+export { invoiceDocumentViews } from './documentViews';
+export { invoicesScreens, type InvoicesRoutes } from './routes';

@@ -1,0 +1,66 @@
+import { resolveScan, type ItemSelection, type ScanResult } from '@retail/core/services/scanning';
+import { union } from 'es-toolkit';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useDialogs } from '../../hooks/useDialogs';
+import { usePermission, useSession } from '../../hooks/useSession';
+import { usePauseGate } from '../scanning';
+
+/** A scan that waits for the user to choose or create its item. */
+export interface ScanPrompt extends ScanResult {
+  resolve: (selection: ItemSelection | null) => void;
+}
+
+interface ScanQueue {
+  /** `onUnknown` replaces the handling of text that matches no barcode. */
+  enqueueScan: (text: string, onUnknown?: () => void) => void;
+  prompt: ScanPrompt | null;
+  /** The unknown barcodes of a user who cannot create items. */
+  unknownBarcodes: string[];
+  clearUnknownBarcodes: () => void;
+}
+
+/**
+ * Looks up scans one at a time, so that `onSelect` receives them in order even when one needs an answer.
+ * While `isPaused`, they wait.
+ */
+export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPaused: boolean): ScanQueue {
+  const session = useSession();
+  const { showError } = useDialogs();
+  const canCreate = usePermission('items.manage');
+  const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
+  const [unknownBarcodes, setUnknownBarcodes] = useState<string[]>([]);
+  const waitUntilResumed = usePauseGate(isPaused);
+  const lastTask = useRef(Promise.resolve());
+  const latestOnSelect = useRef(onSelect);
+  useLayoutEffect(() => {
+    latestOnSelect.current = onSelect;
+  });
+
+  async function requestSelection(result: ScanResult): Promise<ItemSelection | null> {
+    const selection = await new Promise<ItemSelection | null>((resolve) => setPrompt({ ...result, resolve }));
+    setPrompt(null);
+    return selection;
+  }
+
+  async function processScan(text: string, onUnknown?: () => void): Promise<void> {
+    const result = await resolveScan(session, text);
+    await waitUntilResumed();
+    if (result.selections.length > 0) {
+      const selection = result.selections.length === 1 ? result.selections[0] : await requestSelection(result);
+      if (selection) latestOnSelect.current(selection);
+    } else if (onUnknown) {
+      onUnknown();
+    } else if (!canCreate) {
+      setUnknownBarcodes((barcodes) => union(barcodes, [result.barcode]));
+    } else if (await requestSelection(result)) {
+      // The quantity on a price label depends on the new item's price.
+      await processScan(text);
+    }
+  }
+
+  function enqueueScan(text: string, onUnknown?: () => void): void {
+    lastTask.current = lastTask.current.then(() => processScan(text, onUnknown)).catch(showError);
+  }
+
+  return { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes: () => setUnknownBarcodes([]) };
+}

@@ -1,0 +1,4 @@
+export { BarcodesField } from './form/BarcodesField';
+export { UnitFields } from './form/UnitFields';
+export { GroupField } from './groups/GroupField';
+export { itemsScreens, type ItemsRoutes } from './routes';

@@ -1,0 +1,1 @@
+export { partiesScreens, type PartiesRoutes } from './routes';

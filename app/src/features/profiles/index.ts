@@ -1,0 +1,2 @@
+export { BusinessSwitcher } from './BusinessSwitcher';
+export { profilesScreens, type ProfilesRoutes } from './routes';

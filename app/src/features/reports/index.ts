@@ -1,0 +1,3 @@
+export { ExportForm } from './ExportForm';
+export { reportsJobs } from './jobs';
+export { reportsScreens, type ReportsRoutes } from './routes';

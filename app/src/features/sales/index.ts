@@ -1,0 +1,1 @@
+export { salesScreens, type SalesRoutes } from './routes';

@@ -1,0 +1,7 @@
+export { HiddenItemScanner } from './HiddenItemScanner';
+export { HiddenScannerInput } from './HiddenScannerInput';
+export { scanningScreens, type ScanningRoutes } from './routes';
+export { ScannerPanel } from './ScannerPanel';
+export { ScannerSheet } from './ScannerSheet';
+export { usePauseGate } from './usePauseGate';
+export { useScannerInput } from './useScannerInput';

@@ -1,0 +1,1 @@
+export { settingsScreens, type SettingsRoutes } from './routes';

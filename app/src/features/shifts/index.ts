@@ -1,0 +1,4 @@
+export { DifferenceRow } from './DifferenceRow';
+export { shiftDocumentViews } from './documentViews';
+export { RevokedDeviceTasks } from './RevokedDeviceTasks';
+export { shiftsScreens, type ShiftsRoutes } from './routes';

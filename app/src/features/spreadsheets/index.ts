@@ -1,0 +1,1 @@
+export { spreadsheetsScreens, type SpreadsheetsRoutes } from './routes';

@@ -1,0 +1,4 @@
+export { BatchPicker } from './BatchPicker';
+export { stockDocumentViews } from './documentViews';
+export { stockScreens, type StockRoutes } from './routes';
+export { useWarehouseOptions } from './warehouses/WarehousePicker';

@@ -1,0 +1,1 @@
+export { usersScreens, type UsersRoutes } from './routes';

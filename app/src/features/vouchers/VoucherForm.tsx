@@ -1,0 +1,148 @@
+import type { MoneyDirection } from '@retail/core/domain/debts';
+import {
+  postPayment,
+  postReceipt,
+  previewVoucher,
+  VOUCHER_METHODS,
+  type VoucherDraft,
+  type VoucherInput,
+} from '@retail/core/services/debts';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
+import { Button } from '../../components/Button';
+import { Figure } from '../../components/Figure';
+import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { BusinessDateField } from '../../components/form/BusinessDateField';
+import { ChipField } from '../../components/form/ChoiceFields';
+import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { MoneyAccountField } from '../../components/form/MoneyAccountField';
+import { TextField } from '../../components/form/TextField';
+import { useCommandForm } from '../../components/form/useCommandForm';
+import { Screen } from '../../components/Screen';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useNewId } from '../../hooks/useNewId';
+import { useOnlyBankAccountId } from '../../hooks/useOnlyBankAccountId';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useValueChange } from '../../hooks/useValueChange';
+import { useAppNavigation } from '../../navigation/screenDefinition';
+import { ChequeFields, EndorsedChequeField } from '../cheques';
+import { DocumentRateFields } from '../currencies';
+import { useBalanceFormat } from '../debts';
+import { PartyField } from '../partyPicker';
+import { usePostingPrint } from '../printing';
+import { OpenItemsField } from './OpenItemsField';
+import { SettlementAmounts } from './SettlementAmounts';
+import { VoucherAmountFields } from './VoucherAmountFields';
+
+interface VoucherFormProps {
+  title: string;
+  direction: MoneyDirection;
+  draft: VoucherDraft;
+}
+
+export function VoucherForm({ title, direction, draft }: VoucherFormProps): ReactElement {
+  const { t } = useTranslation(['debts', 'common']);
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormat();
+  const printPosting = usePostingPrint();
+  const formatBalance = useBalanceFormat();
+  const canEndorse = usePermission('cheques.manage');
+  const methods = VOUCHER_METHODS[direction].filter((method) => canEndorse || method !== 'endorsement');
+  const { form, control, submitForm, isPending } = useCommandForm(direction === 'in' ? postReceipt : postPayment, {
+    defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
+    onSuccess(voucher) {
+      navigation.replace('DocumentDetail', { documentId: voucher.id });
+      printPosting(voucher);
+    },
+  });
+  // `useWatch` types every value as optional, although the default values are complete.
+  const values = useWatch({ control }) as VoucherInput;
+  const { partyId, method, currency, debtCurrency, settledAmount } = values;
+  const hasEndorsedCheque = method === 'endorsement' && !!values.endorsedChequeId;
+  const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
+  const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
+  useValueChange(
+    form,
+    (next) => next.debtCurrency,
+    (next) => {
+      if (!hasEndorsedCheque) form.setValue('currency', next.debtCurrency);
+    },
+  );
+  useValueChange(
+    form,
+    (next) => next.currency,
+    () => form.setValue('settledAmount', ''),
+  );
+
+  const footer = (
+    <>
+      {preview?.settlement && (
+        <AmountRow label={t('voucher.balanceAfter')} value={formatBalance(preview.balanceAfter, preview.currency)} />
+      )}
+      <Button label={t('common:save')} onPress={submitForm} isPending={isPending} />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <PartyField
+        control={control}
+        name="partyId"
+        label={t(`voucher.party.${direction}`)}
+        onSelect={(party) => party && form.setValue('debtCurrency', party.currency)}
+      />
+      <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
+      {preview && (
+        <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />
+      )}
+      <ChipField
+        control={control}
+        name="method"
+        label={t('voucher.method')}
+        options={methods.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
+      />
+      {method === 'endorsement' && <EndorsedChequeField form={form} />}
+      {!hasEndorsedCheque && <VoucherAmountFields form={form} preview={preview} autoFocus={draft.amount === ''} />}
+      {currency !== debtCurrency && (
+        <AmountField
+          control={control}
+          name="settledAmount"
+          label={t('voucher.settledAmount')}
+          hint={
+            preview?.settlement && !settledAmount
+              ? t('voucher.convertedAmount', { amount: formatMoney(preview.settlement.amount, preview.currency) })
+              : t('voucher.settledAmountHint')
+          }
+          currency={debtCurrency}
+        />
+      )}
+      {preview?.settlement && <SettlementAmounts settlement={preview.settlement} />}
+      {method === 'bank' && (
+        <MoneyAccountField control={control} name="accountId" label={t('voucher.bankAccount')} types={['bank']} />
+      )}
+      {method === 'cheque' && <ChequeFields control={control} direction={direction} />}
+      {preview?.hasSeveralOpenItems && (
+        <OpenItemsField
+          control={control}
+          filter={{ direction, partyId, currency: preview.currency }}
+          chosenItems={preview.chosenItems}
+        />
+      )}
+      <CollapsibleFields isInitiallyExpanded={!!draft.businessDate}>
+        <AmountField
+          control={control}
+          name="discount"
+          label={t('voucher.discount')}
+          hint={t('voucher.discountHint')}
+          currency={debtCurrency}
+        />
+        <BusinessDateField control={control} />
+        <DocumentRateFields form={form} />
+        <TextField control={control} name="note" label={t('common:note')} />
+      </CollapsibleFields>
+    </Screen>
+  );
+}

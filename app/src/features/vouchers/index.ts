@@ -1,0 +1,2 @@
+export { voucherDocumentViews } from './documentViews';
+export { vouchersScreens, type VouchersRoutes } from './routes';

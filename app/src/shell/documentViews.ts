@@ -1,0 +1,26 @@
+import { accountDocumentViews } from '../features/accounts';
+import { bankReconciliationDocumentViews } from '../features/bankReconciliation';
+import { chequeDocumentViews } from '../features/cheques';
+import { debtDocumentViews } from '../features/debts';
+import { DocumentSummaryView, type DocumentViews } from '../features/documents';
+import { expenseDocumentViews } from '../features/expenses';
+import { invoiceDocumentViews } from '../features/invoices';
+import { shiftDocumentViews } from '../features/shifts';
+import { stockDocumentViews } from '../features/stock';
+import { voucherDocumentViews } from '../features/vouchers';
+
+/** `Required`, so that a document type without a view fails to compile. */
+export const DOCUMENT_VIEWS: Required<DocumentViews> = {
+  ...accountDocumentViews,
+  ...bankReconciliationDocumentViews,
+  ...chequeDocumentViews,
+  ...debtDocumentViews,
+  ...expenseDocumentViews,
+  ...invoiceDocumentViews,
+  ...shiftDocumentViews,
+  ...stockDocumentViews,
+  ...voucherDocumentViews,
+  audit: DocumentSummaryView,
+  periodLock: DocumentSummaryView,
+  void: DocumentSummaryView,
+};
