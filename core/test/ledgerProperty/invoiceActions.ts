@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { DOCUMENT_TYPES, getDocumentEffects } from '../../src/domain';
+import { listDocumentTypes } from '../../src/domain';
 import { postUnlinkedPurchaseReturn, postUnlinkedSaleReturn } from '../../src/services/invoices';
 import { getDocument } from '../../src/services/framework';
 import { addCurrency, addPurchase, addSale, addVoid, runApproved } from '../fixtures';
@@ -65,7 +65,7 @@ function defineReturnAction(sourceType: 'sale' | 'purchase') {
   });
 }
 
-const VOIDABLE_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).isVoidable);
+const VOIDABLE_TYPES = listDocumentTypes(({ voidRule }) => voidRule !== null);
 
 export const invoiceActions = [
   defineAction('sale', invoiceArbitraries, (scenario, parameters) =>

@@ -1,4 +1,4 @@
-import { canRequestVoid, getDocumentEffects, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
+import { canRequestVoid, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
 import { findVoidDetails } from '@retail/core/services/documents';
 import type { StoredDocument } from '@retail/core/services/framework';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -64,7 +64,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
   const getDocumentName = useDocumentName();
   const [voidRequest, setVoidRequest] = useState<Pick<DocumentScreenProps, 'onReissue'> | null>(null);
   const { user } = useSessionState();
-  const canVoid = getDocumentEffects(document.type).isVoidable && status !== 'voided' && canRequestVoid(user, document);
+  const canVoid = status !== 'voided' && canRequestVoid(user, document);
 
   const voidActions: (MenuAction | false)[] = [
     !!onReissue &&

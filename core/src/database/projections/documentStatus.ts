@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { DOCUMENT_TYPES, getDocumentEffects, type DocumentStatus, type PostedDocument } from '../../domain';
+import { listDocumentTypes, type DocumentStatus, type PostedDocument } from '../../domain';
 import { loadDocumentsByIds } from '../postedDocuments';
 import { toSqlList, type Db } from '../queryBuilder';
 
-const FINAL_VOID_TYPES = DOCUMENT_TYPES.filter((type) => getDocumentEffects(type).isVoidFinal);
+const FINAL_VOID_TYPES = listDocumentTypes(({ voidRule }) => voidRule?.cancelsDuplicates ?? false);
 
 interface StatusChange {
   id: string;

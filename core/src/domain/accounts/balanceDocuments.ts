@@ -54,26 +54,18 @@ function buildAdjustmentLines(document: z.infer<typeof adjustmentSchema>, offset
 
 export const balanceDocumentEffects: EffectsByType<z.infer<(typeof balanceDocumentSchemas)[number]>> = {
   accountOpening: {
-    numberLetter: 'AO',
-    isVoidable: true,
     buildSummary: ({ movement }) => summarizeMovement(movement),
     buildJournalLines: (opening) => buildAdjustmentLines(opening, 'openingEquity'),
   },
   exchangeAdjustment: {
-    numberLetter: 'FX',
-    isVoidable: false,
     buildSummary: ({ movement }) => ({ title: movement.currency, total: movement.baseAmount }),
     buildJournalLines: (adjustment) => buildAdjustmentLines(adjustment, 'exchangeDifferences'),
   },
   cashReconciliation: {
-    numberLetter: 'K',
-    isVoidable: true,
     buildSummary: ({ movement, note }) => ({ ...summarizeMovement(movement), title: note }),
     buildJournalLines: (count) => buildAdjustmentLines(count, 'cashOverAndShort'),
   },
   bankReconciliation: {
-    numberLetter: 'K',
-    isVoidable: true,
     buildSummary: ({ account, currency, statementBalance, previousId }) => ({
       title: account.name,
       referenceId: previousId,

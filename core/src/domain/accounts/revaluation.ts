@@ -34,8 +34,6 @@ export function calculateRevaluationGain(lines: readonly RevaluationLine[]): num
 }
 
 export const revaluationEffects: DocumentEffects<z.infer<typeof revaluationSchema>> = {
-  numberLetter: 'FX',
-  isVoidable: true,
   buildSummary: ({ currency, lines }) => ({ title: currency, total: calculateRevaluationGain(lines) }),
   buildJournalLines(revaluation) {
     const gain = calculateRevaluationGain(revaluation.lines);

@@ -43,9 +43,6 @@ export const transferDocumentSchemas = [
 ] as const;
 
 const ownerTransferEffects: DocumentEffects<z.infer<typeof drawingSchema | typeof capitalDepositSchema>> = {
-  numberLetter: 'X',
-  isVoidable: true,
-  voidPermission: 'ownerBox.access',
   buildSummary: ({ movement, note }) => ({ ...summarizeMovement(movement), title: note }),
   buildJournalLines(document) {
     const { type, movement, marketValue } = document;
@@ -59,8 +56,6 @@ const ownerTransferEffects: DocumentEffects<z.infer<typeof drawingSchema | typeo
 
 export const transferDocumentEffects: EffectsByType<z.infer<(typeof transferDocumentSchemas)[number]>> = {
   moneyTransfer: {
-    numberLetter: 'X',
-    isVoidable: true,
     buildSummary: ({ source, note }) => ({ ...summarizeMovement(source), title: note }),
     buildJournalLines: (transfer) =>
       appendExchangeDifference(transfer, [transfer.source, transfer.destination].map(buildMovementLine)),
@@ -68,9 +63,6 @@ export const transferDocumentEffects: EffectsByType<z.infer<(typeof transferDocu
   drawing: ownerTransferEffects,
   capitalDeposit: ownerTransferEffects,
   ownerBoxEntry: {
-    // A series of its own, so that no series which other users see has a gap.
-    numberLetter: 'PB',
-    isVoidable: true,
     buildSummary: ({ movements: [{ currency, amount }], note }) => ({
       title: note,
       currency,

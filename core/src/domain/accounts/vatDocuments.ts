@@ -33,8 +33,6 @@ export function calculateSettledVat({ outputVat, inputVat }: VatAmounts, amount:
 // The lines of the VAT accounts that have no subledger equal the tax report.
 export const vatDocumentEffects: EffectsByType<z.infer<(typeof vatDocumentSchemas)[number]>> = {
   openingVat: {
-    numberLetter: 'AO',
-    isVoidable: true,
     buildSummary: ({ vatDue }) => ({ total: Math.abs(vatDue) }),
     buildJournalLines: (opening) => [
       buildBaseCurrencyLine(opening, 'openingEquity', opening.vatDue),
@@ -42,8 +40,6 @@ export const vatDocumentEffects: EffectsByType<z.infer<(typeof vatDocumentSchema
     ],
   },
   vatSettlement: {
-    numberLetter: 'V',
-    isVoidable: true,
     buildSummary: ({ movement, previousId }) => ({ ...summarizeMovement(movement), referenceId: previousId }),
     buildJournalLines: (settlement) => [
       buildBaseCurrencyLine(settlement, 'outputVat', settlement.outputVat, 'settlement'),

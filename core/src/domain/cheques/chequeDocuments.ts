@@ -81,12 +81,8 @@ function buildEventSummary({ cheque }: ChequeEvent): DocumentSummary {
   };
 }
 
-const eventEffects = { numberLetter: 'CH', isVoidable: true, buildSummary: buildEventSummary };
-
 export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> = {
   openingCheque: {
-    numberLetter: 'OC',
-    isVoidable: true,
     buildSummary: (opening) => ({
       ...buildPartySummary(opening),
       dueDate: opening.cheque.dueDate,
@@ -94,9 +90,9 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
     }),
     buildJournalLines: (opening) => balanceWithOpeningEquity(opening, buildChequeLine(opening)),
   },
-  chequeDeposit: eventEffects,
+  chequeDeposit: { buildSummary: buildEventSummary },
   chequeClearance: {
-    ...eventEffects,
+    buildSummary: buildEventSummary,
     buildJournalLines: ({ baseCurrency, cheque, account, carryingValue = cheque.baseAmount }) =>
       appendExchangeDifference({ baseCurrency }, [
         buildDirectedLine(cheque.direction, account.type, account.id, { ...cheque, baseAmount: carryingValue }),
@@ -104,8 +100,7 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
       ]),
   },
   chequeBounce: {
-    ...eventEffects,
-    // Referring to the endorsement keeps that from being voided before the bounce.
+    // A `referenceId` of the endorsement blocks its void while the bounce is effective.
     buildSummary: (bounce) => ({ ...buildEventSummary(bounce), referenceId: (bounce.endorsement ?? bounce.cheque).id }),
     buildJournalLines({ cheque, settlement, endorsement, baseCurrency }) {
       const lines = [

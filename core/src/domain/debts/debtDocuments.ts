@@ -128,14 +128,12 @@ function buildVoucherSummary(voucher: Voucher): DocumentSummary {
   };
 }
 
-const voucherEffects = { isVoidable: true, buildSummary: buildVoucherSummary, buildJournalLines: buildVoucherLines };
+const voucherEffects = { buildSummary: buildVoucherSummary, buildJournalLines: buildVoucherLines };
 
 export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSchemas)[number]>> = {
-  receipt: { ...voucherEffects, numberLetter: 'RV' },
-  payment: { ...voucherEffects, numberLetter: 'PV' },
+  receipt: voucherEffects,
+  payment: voucherEffects,
   openingBalance: {
-    numberLetter: 'OB',
-    isVoidable: true,
     buildSummary: (opening) => ({ ...buildPartySummary(opening), dueDate: opening.originalDate }),
     buildJournalLines: (opening) =>
       balanceWithOpeningEquity(
@@ -144,8 +142,6 @@ export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSche
       ),
   },
   creditAllocation: {
-    numberLetter: 'CA',
-    isVoidable: true,
     buildSummary: (document) => buildPartySummary({ ...document, ...summarizeOffset(document.allocations) }),
     buildJournalLines(document) {
       const { baseExchangeLoss } = summarizeOffset(document.allocations);

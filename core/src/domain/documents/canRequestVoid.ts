@@ -1,9 +1,11 @@
 import { hasPermission, type User } from '../masterData';
-import { getDocumentEffects, type PostedDocument } from './postedDocument';
+import { getDocumentTraits } from './documentTraits';
+import type { PostedDocument } from './postedDocument';
 
-/** Without `documents.void`, a seller can void only a sale of their own, which a manager must approve. */
+/** True if `user` may void `document`. A user without `documents.void` also needs a manager's approval. */
 export function canRequestVoid(user: User, document: PostedDocument): boolean {
-  if (hasPermission(user, 'documents.void'))
-    return hasPermission(user, getDocumentEffects(document.type).voidPermission ?? 'anyUser');
-  return document.type === 'sale' && document.userId === user.id && hasPermission(user, 'sales.create');
+  const { voidRule } = getDocumentTraits(document.type);
+  if (!voidRule) return false;
+  if (hasPermission(user, 'documents.void')) return hasPermission(user, voidRule.extraPermission);
+  return voidRule.allowsSellerRequest && document.userId === user.id && hasPermission(user, 'sales.create');
 }

@@ -53,14 +53,10 @@ export const controlDocumentSchemas = [voidSchema, auditSchema, periodLockSchema
 
 export const controlDocumentEffects: EffectsByType<z.infer<(typeof controlDocumentSchemas)[number]>> = {
   void: {
-    numberLetter: null,
-    isVoidable: false,
     buildSummary: ({ target, reason, isPrivate }) => ({ referenceId: target.id, title: reason, isPrivate }),
   },
   audit: {
-    numberLetter: null,
-    isVoidable: false,
     buildSummary: ({ subject, isPrivate, event }) => ({ title: subject, isPrivate, auditEvent: event }),
   },
-  periodLock: { numberLetter: null, isVoidable: false },
+  periodLock: {},
 };

@@ -1,3 +1,4 @@
 export * from './canRequestVoid';
 export * from './controlDocuments';
+export * from './documentTraits';
 export * from './postedDocument';

@@ -37,6 +37,13 @@ const EFFECTS_BY_TYPE: EffectsByType<PostedDocument> = {
 
 export const DOCUMENT_TYPES = Object.keys(EFFECTS_BY_TYPE) as DocumentType[];
 
+export function hasDocumentType<Type extends DocumentType>(
+  document: PostedDocument,
+  types: readonly Type[],
+): document is DocumentOf<Type> {
+  return types.some((type) => type === document.type);
+}
+
 /** The caller passes documents of `type` only, a correlation that TypeScript cannot express. */
 export function getDocumentEffects(type: DocumentType): DocumentEffects<PostedDocument> {
   return EFFECTS_BY_TYPE[type] as DocumentEffects<PostedDocument>;

@@ -72,9 +72,9 @@ function buildTaxLines({ type, vatRate, baseNet, baseVat }: ExpenseEntry): TaxLi
   return [{ direction: POSTING_RULES[type].taxDirection, taxClass: 'standard', vatRate, net: baseNet, vat: baseVat }];
 }
 
-const entryEffects = { isVoidable: true, buildSummary, buildJournalLines, buildTaxLines };
+const entryEffects = { buildSummary, buildJournalLines, buildTaxLines };
 
 export const expenseDocumentEffects: EffectsByType<ExpenseEntry> = {
-  expense: { ...entryEffects, numberLetter: 'E', isVoidFinal: true },
-  otherIncome: { ...entryEffects, numberLetter: 'I' },
+  expense: entryEffects,
+  otherIncome: entryEffects,
 };

@@ -2,6 +2,7 @@ export * from './buildInvoiceAmounts';
 export * from './calculateInvoiceTotals';
 export * from './invoice';
 export * from './invoiceEffects';
+export * from './invoiceTraits';
 export * from './pricing';
 export * from './returnLines';
 export * from './settleInvoice';

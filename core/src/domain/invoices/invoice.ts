@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { carryingValueSchema } from '../accounts';
-import type { MoneyDirection } from '../debts';
 import { documentHeaderSchema, documentReferenceSchema } from '../ledger';
 import { priceTierSchema, taxClassSchema } from '../masterData';
 import { batchQuantitySchema } from '../stock';
@@ -100,20 +99,3 @@ export const invoiceSchemas = [
 export type Invoice = z.infer<(typeof invoiceSchemas)[number]>;
 export type InvoiceType = Invoice['type'];
 export const INVOICE_TYPES: readonly InvoiceType[] = invoiceSchemas.map((schema) => schema.shape.type.value);
-
-export const RETURN_TYPE_BY_SOURCE = { sale: 'saleReturn', purchase: 'purchaseReturn' } as const;
-export type ReturnSourceType = keyof typeof RETURN_TYPE_BY_SOURCE;
-export type InvoiceReturnType = (typeof RETURN_TYPE_BY_SOURCE)[ReturnSourceType];
-
-export function isReturnType(type: InvoiceType): type is InvoiceReturnType {
-  return type === 'saleReturn' || type === 'purchaseReturn';
-}
-
-export function isSupplierInvoice(type: InvoiceType): boolean {
-  return type === 'purchase' || type === 'purchaseReturn';
-}
-
-/** The direction of the money that settles an invoice of this type. */
-export function getPaymentDirection(type: InvoiceType): MoneyDirection {
-  return type === 'sale' || type === 'purchaseReturn' ? 'in' : 'out';
-}

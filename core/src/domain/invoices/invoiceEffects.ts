@@ -12,8 +12,6 @@ import { parseStoredCost, sumQuantities, type StockMove, type UnitCost } from '.
 import { negate, parseQuantity } from '../values';
 import type { Invoice, InvoiceLine } from './invoice';
 
-type TradeInvoice = Exclude<Invoice, { type: 'quote' }>;
-
 const SELLING = { partyAccount: 'receivable', vatAccount: 'outputVat', taxDirection: 'output' } as const;
 const BUYING = { partyAccount: 'payable', vatAccount: 'inputVat', taxDirection: 'input' } as const;
 
@@ -24,6 +22,8 @@ const POSTING_RULES = {
   purchase: { ...BUYING, goodsAccount: 'costOfGoodsSold', stockSign: 1, reportSign: 1 },
   purchaseReturn: { ...BUYING, goodsAccount: 'costOfGoodsSold', stockSign: -1, reportSign: -1 },
 } as const;
+
+type TradeInvoice = Extract<Invoice, { type: keyof typeof POSTING_RULES }>;
 
 function buildSummary(invoice: Invoice): DocumentSummary {
   const { party, source, externalNumber, dueDate, currency, total, baseTotal } = invoice;
@@ -109,12 +109,12 @@ function buildItemSales(invoice: TradeInvoice): ItemSale[] {
   }));
 }
 
-const tradeEffects = { isVoidable: true, buildSummary, buildJournalLines, buildStockMoves, buildTaxLines };
+const tradeEffects = { buildSummary, buildJournalLines, buildStockMoves, buildTaxLines };
 
 export const invoiceEffects: EffectsByType<Invoice> = {
-  sale: { ...tradeEffects, numberLetter: 'S', buildItemSales },
-  saleReturn: { ...tradeEffects, numberLetter: 'R', buildItemSales },
-  purchase: { ...tradeEffects, numberLetter: 'P' },
-  purchaseReturn: { ...tradeEffects, numberLetter: 'D' },
-  quote: { numberLetter: 'Q', isVoidable: true, buildSummary },
+  sale: { ...tradeEffects, buildItemSales },
+  saleReturn: { ...tradeEffects, buildItemSales },
+  purchase: tradeEffects,
+  purchaseReturn: tradeEffects,
+  quote: { buildSummary },
 };

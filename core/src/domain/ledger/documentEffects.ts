@@ -1,4 +1,4 @@
-import type { Permission, TaxClass } from '../masterData';
+import type { TaxClass } from '../masterData';
 import type { StockMove } from '../stock';
 import type { IsoDate } from '../values';
 import type { JournalLine } from './journalLine';
@@ -71,12 +71,6 @@ export interface BankEntry {
  * then transfers its derived value between inventory and the offset account of its kind.
  */
 export interface DocumentEffects<Document> {
-  numberLetter: string | null;
-  isVoidable: boolean;
-  /** Needed in addition to `documents.void`. */
-  voidPermission?: Permission;
-  /** A void also cancels every copy with the same `deduplicationKey`, instead of making the next one effective. */
-  isVoidFinal?: boolean;
   buildSummary?: (document: Document) => DocumentSummary;
   buildJournalLines?: (document: Document) => JournalLine[];
   buildStockMoves?: (document: Document) => StockMove[];

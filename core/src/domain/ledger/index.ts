@@ -1,4 +1,5 @@
 export * from './chartOfAccounts';
 export * from './documentEffects';
 export * from './documentHeader';
+export * from './documentTraits';
 export * from './journalLine';

@@ -56,15 +56,11 @@ function buildSummary({ counts, baseCurrency, userName }: ShiftEvent): DocumentS
 
 export const shiftDocumentEffects: EffectsByType<ShiftEvent> = {
   shiftOpen: {
-    numberLetter: 'H',
-    isVoidable: false,
     buildSummary,
     buildJournalLines: (event) =>
       event.counts.flatMap((count) => buildDifferenceLines(event, count, count.differenceAccount)),
   },
   shiftClose: {
-    numberLetter: null,
-    isVoidable: false,
     buildSummary: (event) => ({ ...buildSummary(event), referenceId: event.closedShiftId }),
     buildJournalLines: (event) =>
       event.counts.flatMap((count) => buildDifferenceLines(event, count, 'cashOverAndShort')),

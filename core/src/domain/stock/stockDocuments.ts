@@ -75,22 +75,18 @@ function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: s
   );
 }
 
-const sharedEffects = { isVoidable: true, buildSummary };
-
 export const stockDocumentEffects: EffectsByType<StockDocument> = {
-  openingStock: { ...sharedEffects, numberLetter: 'O', buildStockMoves: (count) => buildCountMoves(count, 'opening') },
-  stockCount: { ...sharedEffects, numberLetter: 'C', buildStockMoves: (count) => buildCountMoves(count, 'count') },
+  openingStock: { buildSummary, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
+  stockCount: { buildSummary, buildStockMoves: (count) => buildCountMoves(count, 'count') },
   stockTransfer: {
-    ...sharedEffects,
-    numberLetter: 'T',
+    buildSummary,
     buildStockMoves: ({ lines, warehouseId, targetWarehouseId }) => [
       ...buildBatchMoves(lines, 'transfer', warehouseId, -1),
       ...buildBatchMoves(lines, 'transfer', targetWarehouseId, 1),
     ],
   },
   writeOff: {
-    ...sharedEffects,
-    numberLetter: 'W',
+    buildSummary,
     buildStockMoves: ({ lines, warehouseId }) => buildBatchMoves(lines, 'writeOff', warehouseId, -1),
   },
 };

@@ -3,10 +3,10 @@ import { compact, sumBy } from 'es-toolkit';
 import {
   formatDecimal,
   formatQuantity,
+  getInvoiceTraits,
   getLineAmount,
   getTenderedAmount,
   isReturnType,
-  isSupplierInvoice,
   summarizeInvoice,
   type Invoice,
   type InvoiceLine,
@@ -17,6 +17,8 @@ import { buildBalanceSection, type BalanceChange } from './balanceSection';
 import type { DocumentContent, PrintLine, PrintRow } from './printableDocument';
 import { type PrintFormat } from './printFormat';
 
+const SOURCE_LABEL_KEYS = { quote: 'sourceQuote', invoice: 'sourceInvoice' } as const;
+
 function getTitle({ type, vat, party }: Invoice, hasTaxNumber: boolean, { t }: PrintFormat): string {
   if (type !== 'sale' || vat === 0 || !hasTaxNumber) return t(`titles.${type}`);
   return party?.taxNumber ? t('titles.taxInvoice') : t('titles.simplifiedTaxInvoice');
@@ -24,14 +26,15 @@ function getTitle({ type, vat, party }: Invoice, hasTaxNumber: boolean, { t }: P
 
 function buildFields(invoice: Invoice, format: PrintFormat): PrintRow[] {
   const { t, getCurrencySymbol } = format;
-  const { type, party, currency, baseCurrency } = invoice;
+  const { party, currency, baseCurrency } = invoice;
+  const { partyRole, sourceKind } = getInvoiceTraits(invoice.type);
   const buildCodeField = (label: string, code?: string | null) => !!code && { label, value: isolateLeftToRight(code) };
   return compact([
     { label: t('date'), value: format.formatDocumentDate(invoice) },
     { label: t('user'), value: invoice.userName },
-    party && { label: isSupplierInvoice(type) ? t('supplier') : t('customer'), value: isolateUserText(party.name) },
+    party && { label: t(partyRole), value: isolateUserText(party.name) },
     buildCodeField(t('taxNumber'), party?.taxNumber),
-    buildCodeField(isReturnType(type) ? t('sourceInvoice') : t('sourceQuote'), invoice.source?.number),
+    sourceKind && buildCodeField(t(SOURCE_LABEL_KEYS[sourceKind]), invoice.source?.number),
     buildCodeField(t('supplierNumber'), invoice.externalNumber),
     buildCodeField(t('dueDate'), invoice.dueDate),
     currency !== baseCurrency && {

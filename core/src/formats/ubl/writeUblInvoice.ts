@@ -7,9 +7,11 @@ import {
   toMajorUnits,
   toMinorUnits,
   type Currency,
+  type DocumentOf,
   type Invoice,
   type InvoiceLine,
   type Item,
+  type SaleType,
   type TaxClass,
 } from '../../domain';
 import { findStandardUnit } from '../../domain/units';
@@ -19,7 +21,7 @@ import { createElement, serializeDocument, type XmlElement } from './xml';
 // The schema fixes the order of an element's children.
 
 export interface UblExport {
-  invoice: Invoice;
+  invoice: DocumentOf<SaleType>;
   currency: Currency;
   supplier: UblParty;
   customer: UblParty | null;
@@ -163,7 +165,7 @@ function buildLine(
 export function writeUblInvoice(input: UblExport): string {
   const { invoice, currency, supplier, customer, getItem } = input;
   const isSale = invoice.type === 'sale';
-  const names = isSale ? DOCUMENT_NAMES.sale : DOCUMENT_NAMES.saleReturn;
+  const names = DOCUMENT_NAMES[invoice.type];
   const lines = invoice.lines.flatMap((line) => splitLineByLot(line, getItem(line.itemId)));
   const sourceNumber = isSale ? null : invoice.source?.number;
   const children = [

@@ -1,4 +1,4 @@
-import { BusinessRuleError } from '../../domain';
+import { BusinessRuleError, SALE_TYPES } from '../../domain';
 import { writeUblInvoice } from '../../formats/ubl';
 import { requireActivation } from '../licensing';
 import { loadLetterhead } from '../profiles';
@@ -17,7 +17,7 @@ export const exportUblInvoice = defineQuery({
   async run(context, documentId: string): Promise<Uint8Array> {
     const { db } = context;
     await requireActivation(context);
-    const { document: invoice, status } = await getVisibleDocument(context, documentId, ['sale', 'saleReturn']);
+    const { document: invoice, status } = await getVisibleDocument(context, documentId, SALE_TYPES);
     if (status !== 'effective') throw new BusinessRuleError('ublDocumentVoided');
     const { businessName, taxNumber } = await getShopSettings(db);
     const { phone, address } = await loadLetterhead(db);

@@ -7,12 +7,12 @@ import {
   canRequestVoid,
   formatAmount,
   getDocumentEffects,
+  getDocumentTraits,
   hasPermission,
   idSchema,
   nameField,
   toDocumentReference,
   type AccessRule,
-  type DocumentOf,
   type PostedDocument,
 } from '../../domain';
 import { writeOffExchangeResidues } from '../accounts';
@@ -51,10 +51,10 @@ async function findDependentDocument(
 
 async function getVoidableDocument(context: ServiceContext, documentId: string): Promise<PostedDocument> {
   const { document: target, status } = await getVisibleDocument(context, documentId);
+  const { voidRule } = getDocumentTraits(target.type);
   const effects = getDocumentEffects(target.type);
   if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
-  if (!effects.isVoidable || (effects.isVoidFinal && status === 'duplicate'))
-    throw new BusinessRuleError('notVoidable');
+  if (!voidRule || (voidRule.cancelsDuplicates && status === 'duplicate')) throw new BusinessRuleError('notVoidable');
   if (!canRequestVoid(context.user, target)) throw new BusinessRuleError('permissionDenied');
   // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
   const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
@@ -68,11 +68,12 @@ async function getVoidableDocument(context: ServiceContext, documentId: string):
   return target;
 }
 
-async function requireSaleVoidApproval(context: CommandContext, sale: DocumentOf<'sale'>): Promise<void> {
+async function requireVoidApproval(context: CommandContext, target: PostedDocument): Promise<void> {
   if (hasPermission(context.user, 'documents.void')) return;
-  const total = formatAmount(sale.total, await getMasterRecord(context.db, 'currency', sale.currency));
-  requireApproval(context, 'voidingOwnSale', { number: sale.number ?? '', total, currency: sale.currency });
-  await auditApprovals(context, sale);
+  const { total: amount = 0, currency = target.baseCurrency } = buildDocumentSummary(target);
+  const total = formatAmount(amount, await getMasterRecord(context.db, 'currency', currency));
+  requireApproval(context, 'voidingOwnSale', { number: target.number ?? '', total, currency });
+  await auditApprovals(context, target);
 }
 
 /** Refuses as `voidDocument` would, so that the user learns of it before typing a reason. */
@@ -91,7 +92,7 @@ export const voidDocument = definePostingCommand({
   inputSchema: voidInputSchema,
   async run(context, { id, documentId, reason }) {
     const target = await getVoidableDocument(context, documentId);
-    if (target.type === 'sale') await requireSaleVoidApproval(context, target);
+    await requireVoidApproval(context, target);
     const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
     const document = await postDocument(context, 'void', {
       id,

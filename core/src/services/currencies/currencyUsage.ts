@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { BUSINESS_DOCUMENT_TYPES } from '../../domain';
 import type { Db } from '../../database';
 import { getShopSettings } from '../framework';
 
@@ -6,7 +7,7 @@ async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
   const { baseCurrency } = await getShopSettings(db);
   const query =
     code === baseCurrency
-      ? db.selectFrom('documents').select('currency').where('type', 'not in', ['audit', 'periodLock']).limit(1)
+      ? db.selectFrom('documents').select('currency').where('type', 'in', BUSINESS_DOCUMENT_TYPES).limit(1)
       : db.selectFrom('used_currencies').select('currency').where('currency', '=', code);
   return (await query.executeTakeFirst()) !== undefined;
 }

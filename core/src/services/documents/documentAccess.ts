@@ -1,9 +1,9 @@
 import {
   BusinessRuleError,
   CHART_OF_ACCOUNTS,
+  getDocumentTraits,
   hasPermission,
   STOCK_OFFSET_ACCOUNTS,
-  type AccessRule,
   type DocumentType,
   type LedgerAccount,
   type Permission,
@@ -11,19 +11,10 @@ import {
 } from '../../domain';
 import { getVisibleDocument, redactDocumentCosts, type ServiceContext, type StoredDocument } from '../framework';
 
-/** The prices of a purchase are costs. */
-const VIEW_PURCHASES: AccessRule = ['purchases.manage', 'costs.view'];
-
-const ACCESS_RULE_BY_TYPE: Partial<Record<DocumentType, AccessRule>> = {
-  purchase: VIEW_PURCHASES,
-  purchaseReturn: VIEW_PURCHASES,
-  audit: 'audit.view',
-};
-
 const COST_ACCOUNTS: readonly LedgerAccount[] = Object.values(STOCK_OFFSET_ACCOUNTS);
 
 export function canViewDocumentType(user: User, type: DocumentType): boolean {
-  return hasPermission(user, ACCESS_RULE_BY_TYPE[type] ?? 'anyUser');
+  return hasPermission(user, getDocumentTraits(type).viewPermission);
 }
 
 /** The permission to see the amounts that documents posted to `account`. */

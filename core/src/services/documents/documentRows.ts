@@ -1,6 +1,6 @@
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db, DocumentRow, Tables } from '../../database';
-import { DOCUMENT_TYPES, hasPermission, type DateRange, type DocumentType, type User } from '../../domain';
+import { BUSINESS_DOCUMENT_TYPES, hasPermission, type DateRange, type DocumentType, type User } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
@@ -25,8 +25,6 @@ const LIST_COLUMNS = [
   'currency',
   'total',
 ] as const;
-
-const CONTROL_TYPES: readonly DocumentType[] = ['void', 'audit', 'periodLock'];
 
 export type DocumentListRow = Pick<DocumentRow, (typeof LIST_COLUMNS)[number]>;
 
@@ -66,7 +64,7 @@ export async function buildDocumentCondition(
   filter: DocumentFilter = {},
 ): Promise<Expression<SqlBool>> {
   const builder = expressionBuilder<Tables, 'documents'>();
-  const types = filter.types ?? DOCUMENT_TYPES.filter((type) => !CONTROL_TYPES.includes(type));
+  const types = filter.types ?? BUSINESS_DOCUMENT_TYPES;
   const viewableTypes = types.filter((type) => canViewDocumentType(context.user, type));
   const conditions = [await buildVisibilityFilter(context), builder('documents.type', 'in', viewableTypes)];
   if (filter.range) {

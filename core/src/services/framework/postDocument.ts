@@ -1,7 +1,7 @@
 import {
   buildDocumentSummary,
   BusinessRuleError,
-  getDocumentEffects,
+  getDocumentTraits,
   getToday,
   hasPermission,
   postedDocumentSchema,
@@ -30,7 +30,7 @@ export type DocumentFields<Type extends DocumentType> = Omit<DocumentOf<Type>, k
 type UserWriteContext = ServiceContext & WriteContext;
 
 async function getNextNumber(context: ServiceContext, type: DocumentType): Promise<string | null> {
-  const { numberLetter } = getDocumentEffects(type);
+  const { numberLetter } = getDocumentTraits(type);
   if (numberLetter === null) return null;
   const prefix = `${(await getCurrentDevice(context)).code}-${numberLetter}`;
   return `${prefix}-${(await getLastSequence(context.db, prefix)) + 1}`;

@@ -1,4 +1,12 @@
-import { getReturnableThousandths, INVOICE_TYPES, listSourceLines, negate, type Invoice } from '../../domain';
+import {
+  DEBT_INVOICE_TYPES,
+  getReturnableThousandths,
+  hasDocumentType,
+  INVOICE_TYPES,
+  listSourceLines,
+  negate,
+  type Invoice,
+} from '../../domain';
 import {
   buildDocumentCondition,
   DOCUMENT_LIST_COLUMNS,
@@ -36,7 +44,7 @@ async function listSettlements(context: ServiceContext, invoice: Invoice): Promi
 }
 
 async function hasReturnableLines({ db }: ServiceContext, invoice: Invoice): Promise<boolean> {
-  if (invoice.type !== 'sale' && invoice.type !== 'purchase') return false;
+  if (!hasDocumentType(invoice, DEBT_INVOICE_TYPES)) return false;
   const sourceLines = listSourceLines(invoice, await listEffectiveReturns(db, invoice));
   return sourceLines.some((line) => getReturnableThousandths(line) > 0);
 }

@@ -1,6 +1,6 @@
 import { loadDocuments, type Db } from '../../database';
 import {
-  getPaymentDirection,
+  getInvoiceTraits,
   RETURN_TYPE_BY_SOURCE,
   type DocumentOf,
   type Invoice,
@@ -11,7 +11,7 @@ import { applyDirection } from '../../domain/debts';
 
 /** Converts a debit on the party's account to an amount that is positive in the direction of the invoice's credit. */
 export function toOwedAmount({ type }: Pick<Invoice, 'type'>, debit: number): number {
-  return applyDirection(getPaymentDirection(type), debit);
+  return applyDirection(getInvoiceTraits(type).paymentDirection, debit);
 }
 
 /** The unsettled part of an invoice: the debt of a sale or purchase, or the unused credit of a return. */

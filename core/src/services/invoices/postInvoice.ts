@@ -1,10 +1,4 @@
-import {
-  getPaymentDirection,
-  type DocumentOf,
-  type Invoice,
-  type InvoicePayment,
-  type InvoiceType,
-} from '../../domain';
+import { getInvoiceTraits, type DocumentOf, type Invoice, type InvoicePayment, type InvoiceType } from '../../domain';
 import { postPartyDocument } from '../debts';
 import type { CommandContext, DocumentFields } from '../framework';
 import { findCarryingValue } from '../money';
@@ -18,7 +12,12 @@ export async function postInvoice<Type extends InvoiceType>(
   const payments: InvoicePayment[] = [];
   for (const payment of fields.payments) {
     const account = { id: payment.accountId, type: payment.accountType };
-    const carryingValue = await findCarryingValue(context.db, account, getPaymentDirection(type), payment);
+    const carryingValue = await findCarryingValue(
+      context.db,
+      account,
+      getInvoiceTraits(type).paymentDirection,
+      payment,
+    );
     payments.push({ ...payment, carryingValue });
   }
   return postPartyDocument<Type>(context, type, { ...fields, payments });

@@ -1,4 +1,11 @@
-import { INVOICE_TYPES, type DocumentOf, type Invoice } from '../../domain';
+import {
+  getDocumentTraits,
+  hasDocumentType,
+  INVOICE_TYPES,
+  SALE_TYPES,
+  type DocumentOf,
+  type Invoice,
+} from '../../domain';
 import {
   buildInvoiceContent,
   buildShiftContent,
@@ -22,19 +29,19 @@ export interface PrintSource {
 }
 
 interface ContentContext extends ServiceContext, PageSetup {
-  /** False for a quote and for a voided or duplicate document, which show no balance and no tax QR code. */
+  /** False for a voided or duplicate document and a type without ledger effects: they print no balance or tax QR code. */
   isInLedger: boolean;
 }
 
 async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Promise<DocumentContent> {
   const { db, letterhead, format, isInLedger } = context;
-  const { type, party, currency } = invoice;
+  const { party, currency } = invoice;
   const hasTaxNumber = letterhead.taxNumber !== '';
   const balanceChange =
     isInLedger && party ? await loadBalanceChange(context, invoice, { partyId: party.id, currency }) : null;
   const content = buildInvoiceContent(invoice, { hasTaxNumber, balanceChange }, format);
 
-  const isTaxDocument = isInLedger && hasTaxNumber && (type === 'sale' || type === 'saleReturn');
+  const isTaxDocument = isInLedger && hasTaxNumber && hasDocumentType(invoice, SALE_TYPES);
   if (!isTaxDocument || !(await loadSaudiQrSetting(db))) return content;
   const figures = getSaudiQrFigures(invoice, format.getCurrency(invoice.baseCurrency), context.platform.clock);
   return { ...content, qrText: encodeSaudiQr({ ...letterhead, ...figures }) };
@@ -57,7 +64,8 @@ const getDocumentContent = defineQuery({
       'receipt',
       'payment',
     ]);
-    const context = { ...serviceContext, ...setup, isInLedger: status === 'effective' && document.type !== 'quote' };
+    const isInLedger = status === 'effective' && getDocumentTraits(document.type).hasLedgerEffects;
+    const context = { ...serviceContext, ...setup, isInLedger };
     const content =
       document.type === 'receipt' || document.type === 'payment'
         ? await loadVoucherContent(context, document)

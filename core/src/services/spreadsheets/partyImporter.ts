@@ -4,6 +4,7 @@ import {
   convertAmount,
   hasPermission,
   parseAmount,
+  PARTY_LEDGER_TYPES,
   toMajorUnits,
   type Currency,
   type IsoDate,
@@ -175,7 +176,7 @@ async function loadIdsWithHistory(db: Db, partyIds: readonly string[]): Promise<
           .select('documents.id')
           .whereRef('partyId', '=', 'parties.id')
           .where('status', '=', 'effective')
-          .where('documents.type', 'not in', ['quote', 'void']),
+          .where('documents.type', 'in', PARTY_LEDGER_TYPES),
       ),
     )
     .execute();

@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { isSupplierInvoice, type Invoice } from '@retail/core/domain';
+import { getInvoiceTraits, type Invoice } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
@@ -13,6 +13,8 @@ import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { SPACING } from '../../../theme/tokens';
 import { PartyLink } from '../../partyPicker';
+
+const SOURCE_LABEL_KEYS = { quote: 'receipt.sourceQuote', invoice: 'receipt.sourceInvoice' } as const;
 
 function Letterhead(): ReactElement {
   const { t } = useTranslation('invoices');
@@ -31,7 +33,7 @@ function Letterhead(): ReactElement {
   );
 }
 
-/** The shop, the party and the terms of an invoice. */
+/** The letterhead, the party and the header fields of an invoice. */
 export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'parties', 'common']);
   const navigation = useAppNavigation();
@@ -40,7 +42,8 @@ export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
   const canOpenSource = usePermission('documents.viewAll');
   const { party, source, externalNumber, dueDate, currency, baseCurrency, exchangeRate, note } = invoice;
   const warehouseName = useStockFormat().findWarehouseName(invoice.warehouseId);
-  const partyRole = t(`parties:types.${isSupplierInvoice(invoice.type) ? 'supplier' : 'customer'}`);
+  const { partyRole, sourceKind } = getInvoiceTraits(invoice.type);
+  const roleName = t(`parties:types.${partyRole}`);
 
   return (
     <CardList>
@@ -49,13 +52,13 @@ export function InvoiceHeader({ invoice }: { invoice: Invoice }): ReactElement {
         <PartyLink
           party={party}
           subtitle={
-            party.taxNumber ? `${partyRole} · ${t('receipt.taxNumber', { taxNumber: party.taxNumber })}` : partyRole
+            party.taxNumber ? `${roleName} · ${t('receipt.taxNumber', { taxNumber: party.taxNumber })}` : roleName
           }
         />
       )}
-      {source && (
+      {source && sourceKind && (
         <ListRow
-          title={t(invoice.type === 'sale' ? 'receipt.sourceQuote' : 'receipt.sourceInvoice')}
+          title={t(SOURCE_LABEL_KEYS[sourceKind])}
           value={isolateLeftToRight(source.number ?? '')}
           showsChevron={canOpenSource}
           onPress={canOpenSource ? () => navigation.push('DocumentDetail', { documentId: source.id }) : undefined}

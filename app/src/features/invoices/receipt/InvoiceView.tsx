@@ -1,6 +1,5 @@
 import {
-  getPaymentDirection,
-  isReturnType,
+  getInvoiceTraits,
   type DocumentStatus,
   type Invoice,
   type InvoiceType,
@@ -55,7 +54,7 @@ function RelatedDocuments({ invoice, activity }: { invoice: Invoice; activity: I
         </Section>
       )}
       {dependents.length > 0 && (
-        <Section title={t(invoice.type === 'quote' ? 'receipt.convertedTo' : 'returns.title')}>
+        <Section title={t(getInvoiceTraits(invoice.type).hasLedgerEffects ? 'returns.title' : 'receipt.convertedTo')}>
           <CardList>
             {dependents.map((row) => (
               <DocumentRow key={row.id} row={row} hidesTitle />
@@ -96,10 +95,27 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
 
 /** The button that collects or pays what is open on an invoice, or refunds a return's unused credit. */
 function useSettleButton({ id: invoiceId, type, party }: Invoice, openAmount: number): ReactElement | null {
-  const direction = getPaymentDirection(type);
+  const direction = getInvoiceTraits(type).paymentDirection;
   const canSettle = usePermission(VOUCHER_PERMISSIONS[direction]);
   if (!canSettle || !party || openAmount <= 0) return null;
   return <VoucherButton grow icon={undefined} request={{ direction, partyId: party.id, invoiceId }} />;
+}
+
+/** Returns the function that opens the form of the invoice's type, prefilled with a copy of it. */
+function getCopyAction(navigation: ReturnType<typeof useAppNavigation>, invoice: Invoice): () => void {
+  const { id: sourceDocumentId, type, source } = invoice;
+  switch (type) {
+    case 'sale':
+    case 'quote':
+      return () => navigation.navigate('Sale', { sourceDocumentId });
+    case 'purchase':
+      return () => navigation.navigate('Purchase', { sourceDocumentId });
+    case 'saleReturn':
+    case 'purchaseReturn':
+      return source
+        ? () => navigation.navigate('InvoiceReturn', { invoiceId: source.id, sourceDocumentId })
+        : () => navigation.navigate('UnlinkedReturn', { type, sourceDocumentId });
+  }
 }
 
 export function InvoiceView({
@@ -117,14 +133,6 @@ export function InvoiceView({
   const settleButton = useSettleButton(invoice, openAmount);
   const ublExportAction = useUblExportAction(invoice, status);
   const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
-
-  function openCopy(): void {
-    const { id: sourceDocumentId, type, source } = invoice;
-    if (type === 'purchase') navigation.navigate('Purchase', { sourceDocumentId });
-    else if (!isReturnType(type)) navigation.navigate('Sale', { sourceDocumentId });
-    else if (source) navigation.navigate('InvoiceReturn', { invoiceId: source.id, sourceDocumentId });
-    else navigation.navigate('UnlinkedReturn', { type, sourceDocumentId });
-  }
 
   return (
     <DocumentScreen
@@ -148,7 +156,7 @@ export function InvoiceView({
           </Row>
         )
       }
-      onReissue={canReissue ? openCopy : undefined}
+      onReissue={canReissue ? getCopyAction(navigation, invoice) : undefined}
     >
       <InvoiceHeader invoice={invoice} />
       <DocumentLines

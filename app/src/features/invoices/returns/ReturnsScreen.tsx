@@ -1,3 +1,4 @@
+import { RETURN_TYPES } from '@retail/core/domain';
 import { listDocuments } from '@retail/core/services/documents';
 import { findInvoicesToReturn, RETURN_PERMISSIONS } from '@retail/core/services/invoices';
 import { useState, type ReactElement } from 'react';
@@ -36,7 +37,7 @@ function MatchingInvoices({ numberText }: { numberText: string }): ReactElement 
 
 function LatestReturns(): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'returns' });
-  const query = usePagedQuery(listDocuments, { types: ['saleReturn', 'purchaseReturn'] });
+  const query = usePagedQuery(listDocuments, { types: RETURN_TYPES });
   return (
     <PagedList
       query={query}
