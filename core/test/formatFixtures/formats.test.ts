@@ -1,9 +1,12 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
+import { compact } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { verifyLedger } from '../../src/database';
 import { listAllLocalBackups, restoreBackup } from '../../src/services/backup';
 import { listUserChoices, verifyPin } from '../../src/services/startup';
+import { findValidationFailure } from '../../src/sync/replication/validateDocument';
+import { readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
 import { readFigures } from './readFigures';
 
@@ -99,6 +102,14 @@ describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedFi
     const { database } = await openTestShop(platform);
 
     expect(await verifyLedger(database)).toEqual([]);
+  });
+
+  it('holds only documents that another device accepts', async () => {
+    const documents = await readCollection(await openTestShop(platform), 'posted_documents');
+
+    const failures = compact(documents.map((document) => findValidationFailure('posted_documents', document)));
+
+    expect(failures).toEqual([]);
   });
 
   it("accepts the owner's PIN", async () => {

@@ -1,4 +1,4 @@
-import { ALL_DATES, auditEventSchema, type AuditEvent, type DocumentOf } from '@retail/core/domain';
+import { ALL_DATES, AUDIT_EVENTS, type AuditEvent, type DocumentOf } from '@retail/core/domain';
 import { listAuditedUsers, listAuditEvents } from '@retail/core/services/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement
         <Row>
           <OptionFilter
             label={t('event')}
-            options={auditEventSchema.options.map((value) => ({ value, label: t(`events.${value}`) }))}
+            options={AUDIT_EVENTS.map((value) => ({ value, label: t(`events.${value}`) }))}
             value={event}
             onChange={setEvent}
           />

@@ -1,4 +1,4 @@
-import { auditEventSchema } from '@retail/core/domain';
+import { AUDIT_EVENTS } from '@retail/core/domain';
 import { addAuditEvent } from '@retail/core/test/auditFixtures';
 import { addItem, addSale, addVoid } from '@retail/core/test/fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -34,7 +34,7 @@ const SENTENCE_CASES = [
   },
   {
     event: 'bulkPriceChange',
-    details: { percent: '+10', priceTier: 'wholesale', itemCount: 40 },
+    details: { percent: '+10', priceTier: 'wholesale', roundingIncrement: '', itemCount: 40 },
     expected: 'The wholesale price of all items changed by +10%. Items changed: 40.',
   },
   {
@@ -79,7 +79,7 @@ const SENTENCE_CASES = [
 it('has a sentence case for every event', () => {
   expect(
     difference(
-      auditEventSchema.options,
+      AUDIT_EVENTS,
       SENTENCE_CASES.map(({ event }) => event),
     ),
   ).toEqual([]);

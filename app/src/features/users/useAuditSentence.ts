@@ -2,23 +2,20 @@ import { isolateLeftToRight } from '@retail/common/text';
 import {
   BusinessRuleError,
   formatDecimal,
+  type AuditDetails,
   type DocumentOf,
   type ErrorCode,
   type GrantablePermission,
   type PriceTier,
   type Role,
 } from '@retail/core/domain';
-import type { ShopSettingsInput } from '@retail/core/services/settings';
-import type { UserChange } from '@retail/core/services/users';
-import { compact, mapValues } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
-type Details = Partial<Record<string, string>>;
-
-function formatPercent(percent = ''): string {
+function formatPercent(percent: string): string {
   return isolateLeftToRight(`${percent}%`);
 }
 
@@ -29,9 +26,9 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
   const formatExchangeRate = useRateFormat();
   const getErrorMessage = useErrorMessage();
 
-  const formatPrice = (price = ''): string => (price ? formatDecimal(price) : t('audit.values.empty'));
-  const getPriceName = (priceTier = ''): string => t(`audit.prices.${priceTier as PriceTier | 'both'}`);
-  const getRoleName = (role = ''): string => role && t(`common:roles.${role as Role}`);
+  const formatPrice = (price: string): string => (price ? formatDecimal(price) : t('audit.values.empty'));
+  const getPriceName = (priceTier: PriceTier | 'both'): string => t(`audit.prices.${priceTier}`);
+  const getRoleName = (role: Role): string => t(`common:roles.${role}`);
   const listPermissionNames = (permissions: string): string =>
     (permissions.split(',') as GrantablePermission[])
       .map((permission) => t(`permissions.${permission}.label`))
@@ -39,7 +36,7 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
 
   function describePermissionChange(
     subject: string,
-    { granted, revoked, oldMaxDiscount, newMaxDiscount }: Details,
+    { granted, revoked, oldMaxDiscount, newMaxDiscount }: AuditDetails<'permissionChange'>,
   ): string {
     return compact([
       t('audit.sentences.permissionChange', { subject }),
@@ -54,29 +51,58 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
     ]).join(' ');
   }
 
-  function formatSetting(field: keyof ShopSettingsInput, value = ''): string {
+  function formatSetting(field: AuditDetails<'settingsChange'>['field'], value: string): string {
     if (field === 'vatRate') return formatPercent(value);
     if (field === 'pricesIncludeVat')
       return t(value === 'true' ? 'audit.values.vatInclusive' : 'audit.values.vatExclusive');
     return value || t('audit.values.empty');
   }
 
-  function describeRateChange(currency: string, { oldForeign, oldBase, newForeign, newBase }: Details): string {
-    const formatRate = (foreign = '', base = ''): string => formatExchangeRate(currency, { foreign, base });
+  function describeSettingsChange({ field, oldValue, newValue }: AuditDetails<'settingsChange'>): string {
+    return t('audit.sentences.valueChange', {
+      name: t(`audit.settings.${field}`),
+      oldValue: formatSetting(field, String(oldValue)),
+      newValue: formatSetting(field, String(newValue)),
+    });
+  }
+
+  function describeRateChange(currency: string, details: AuditDetails<'rateChange'>): string {
+    const { oldForeign, oldBase, newForeign, newBase } = details;
+    const formatRate = (foreign: string, base: string): string => formatExchangeRate(currency, { foreign, base });
     return compact([
       t('audit.sentences.rateChange', { subject: getCurrencyName(currency), rate: formatRate(newForeign, newBase) }),
-      oldBase && t('audit.sentences.previousRate', { rate: formatRate(oldForeign, oldBase) }),
+      oldForeign && oldBase && t('audit.sentences.previousRate', { rate: formatRate(oldForeign, oldBase) }),
     ]).join(' ');
   }
 
-  return (entry) => {
-    const { event, subject } = entry;
-    const details: Details = mapValues(entry.details, String);
+  function describeUserChange(subject: string, details: AuditDetails<'userChange'>): string {
+    switch (details.change) {
+      case 'created':
+        return t('audit.userChanges.created', { subject, role: getRoleName(details.role) });
+      case 'renamed':
+        return t('audit.userChanges.renamed', { subject, oldName: details.oldName });
+      case 'roleChanged':
+        return t('audit.userChanges.roleChanged', {
+          subject,
+          oldRole: getRoleName(details.oldRole),
+          role: getRoleName(details.role),
+        });
+      case 'disabled':
+      case 'enabled':
+        return t(`audit.userChanges.${details.change}`, { subject });
+    }
+  }
+
+  function describeEvent({ event, subject, details }: DocumentOf<'audit'>): string {
     switch (event) {
+      case 'void':
+        return t('audit.sentences.void', { subject, reason: details.reason });
       case 'approval': {
-        const reason = getErrorMessage(new BusinessRuleError(details.code as ErrorCode, entry.details));
+        const reason = getErrorMessage(new BusinessRuleError(details.code as ErrorCode, details));
         return t('audit.sentences.approval', { approverName: details.approverName, reason });
       }
+      case 'backdating':
+        return t('audit.sentences.backdating', { subject, businessDate: details.businessDate });
       case 'priceChange':
         return t('audit.sentences.priceChange', {
           subject,
@@ -93,22 +119,11 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
           itemCount: details.itemCount,
         });
       case 'userChange':
-        return t(`audit.userChanges.${details.change as UserChange}`, {
-          subject,
-          oldName: details.oldName,
-          role: getRoleName(details.role),
-          oldRole: getRoleName(details.oldRole),
-        });
+        return describeUserChange(subject, details);
       case 'permissionChange':
         return describePermissionChange(subject, details);
-      case 'settingsChange': {
-        const field = details.field as keyof ShopSettingsInput;
-        return t('audit.sentences.valueChange', {
-          name: t(`audit.settings.${field}`),
-          oldValue: formatSetting(field, details.oldValue),
-          newValue: formatSetting(field, details.newValue),
-        });
-      }
+      case 'settingsChange':
+        return describeSettingsChange(details);
       case 'pinReset':
         return t(details.method === 'backupPassword' ? 'audit.sentences.pinRecovery' : 'audit.sentences.pinReset', {
           subject,
@@ -117,8 +132,15 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
         return describeRateChange(subject, details);
       case 'lockDateChange':
         return subject ? t('audit.sentences.lockDateChange', { subject }) : t('audit.sentences.lockDateRemoval');
-      default:
-        return t(`audit.sentences.${event}`, { replace: { ...details, subject } });
+      case 'lockout':
+      case 'yearClose':
+      case 'yearReopen':
+      case 'restore':
+      case 'devicePairing':
+      case 'deviceRevocation':
+        return t(`audit.sentences.${event}`, { subject });
     }
-  };
+  }
+
+  return describeEvent;
 }

@@ -1,43 +1,13 @@
 import { z } from 'zod';
 import { documentHeaderSchema, documentReferenceSchema, type EffectsByType } from '../ledger';
 import { dateSchema } from '../values';
+import { auditSchema } from './auditDocument';
 
 const voidSchema = documentHeaderSchema.extend({
   type: z.literal('void'),
   target: documentReferenceSchema,
   reason: z.string(),
   isPrivate: z.boolean(),
-});
-
-export const auditEventSchema = z.enum([
-  'void',
-  'approval',
-  'backdating',
-  'lockout',
-  'priceChange',
-  'bulkPriceChange',
-  'userChange',
-  'permissionChange',
-  'pinReset',
-  'settingsChange',
-  'rateChange',
-  'yearClose',
-  'yearReopen',
-  'lockDateChange',
-  'restore',
-  'devicePairing',
-  'deviceRevocation',
-]);
-export type AuditEvent = z.infer<typeof auditEventSchema>;
-
-const auditSchema = documentHeaderSchema.extend({
-  type: z.literal('audit'),
-  event: auditEventSchema,
-  /** The name or number of what the event concerns. */
-  subject: z.string(),
-  details: z.record(z.string(), z.union([z.string(), z.number()])),
-  documentId: z.string().optional(),
-  isPrivate: z.boolean().optional(),
 });
 
 /** The state of both period locks. The document with the highest `hlc` applies. */

@@ -1,3 +1,4 @@
+export * from './auditDocument';
 export * from './canRequestVoid';
 export * from './controlDocuments';
 export * from './documentTraits';

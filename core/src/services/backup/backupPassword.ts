@@ -75,7 +75,7 @@ export async function resetOwnerPin(shop: Shop, input: OwnerPinResetInput): Prom
 
   await runWrite(shop, async (context) => {
     await savePin(context, user.id, newPin);
-    const details = { method: 'backupPassword' };
+    const details = { method: 'backupPassword' } as const;
     await writeAuditEvent({ ...context, user }, { event: 'pinReset', subject: user.name, details });
   });
   return user.id;

@@ -81,7 +81,7 @@ export const saveFiscalYearStart = defineCommand({
     const oldValue = settings.fiscalYearStartMonth;
     if (fiscalYearStartMonth === oldValue) return;
     await saveMasterRecord(context, 'shopSettings', { ...settings, fiscalYearStartMonth });
-    const details = { field: 'fiscalYearStartMonth', oldValue, newValue: fiscalYearStartMonth };
+    const details = { field: 'fiscalYearStartMonth', oldValue, newValue: fiscalYearStartMonth } as const;
     await writeAuditEvent(context, { event: 'settingsChange', subject: '', details });
   },
 });

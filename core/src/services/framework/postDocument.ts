@@ -20,8 +20,11 @@ import { getLastSequence } from './numberFloors';
 import { findOpenShift } from './openShift';
 import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
 
+/** Unlike `Omit`, keeps the members of a union apart, such as the events of an audit document. */
+type OmitHeader<Document> = Document extends unknown ? Omit<Document, keyof DocumentHeader | 'type'> : never;
+
 /** A document's own fields. `id` defaults to a new one, and `businessDate` to today. */
-export type DocumentFields<Type extends DocumentType> = Omit<DocumentOf<Type>, keyof DocumentHeader | 'type'> & {
+export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Type>> & {
   id?: string;
   businessDate?: string | null;
   deduplicationKey?: string;

@@ -11,7 +11,7 @@ async function listSubjects(session, search) {
 
 it('filters by event', async () => {
   const session = await createTestSession();
-  await addAuditEvent(session, { event: 'void', subject: 'A' });
+  await addAuditEvent(session, { event: 'void', subject: 'A', details: { reason: 'Typo' } });
   await addAuditEvent(session, { event: 'lockout', subject: 'B' });
 
   expect(await listSubjects(session, { event: 'void' })).toEqual(['A']);

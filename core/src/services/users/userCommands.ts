@@ -1,7 +1,15 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { BusinessRuleError, idSchema, nameField, ROLE_DEFAULTS, ROLES, type User } from '../../domain';
+import {
+  BusinessRuleError,
+  idSchema,
+  nameField,
+  ROLE_DEFAULTS,
+  ROLES,
+  type AuditDetails,
+  type User,
+} from '../../domain';
 import {
   defineCommand,
   findMasterRecord,
@@ -13,8 +21,6 @@ import {
 } from '../framework';
 import { savePin } from '../startup';
 import { newPinSchema } from './pinCommands';
-
-export type UserChange = 'created' | 'renamed' | 'roleChanged' | 'disabled' | 'enabled';
 
 const userInputSchema = z.object({ id: idSchema, name: nameField, role: z.enum(ROLES, 'required') });
 export type UserInput = z.input<typeof userInputSchema>;
@@ -39,7 +45,7 @@ async function requireAnotherOwner(db: Db, userId: string): Promise<void> {
 function auditUserChange(
   context: CommandContext,
   userName: string,
-  details: Record<string, string> & { change: UserChange },
+  details: AuditDetails<'userChange'>,
 ): Promise<void> {
   return writeAuditEvent(context, { event: 'userChange', subject: userName, details });
 }
