@@ -1,7 +1,7 @@
 import { disabledDiscovery, type LocalNetwork, type Socket, type SocketEvents } from '@retail/core/platform';
 import { base64 } from '@scure/base';
 import { Buffer } from 'buffer';
-import type { Network } from '../../src/platform/network';
+import type { NetworkStore } from '../../src/platform/network';
 import { callDevServer } from '../rpc/callDevServer';
 import { SOCKET_EVENT, type SocketEvent } from '../rpc/protocol';
 
@@ -28,8 +28,9 @@ import.meta.hot?.on(SOCKET_EVENT, (event: SocketEvent) => {
 });
 
 /** Loopback sockets in the dev process, without service discovery. Airplane mode disconnects them. */
-export function createPreviewLocalNetwork({ isOnline, subscribe }: Network): LocalNetwork {
-  subscribe(() => {
+export function createPreviewLocalNetwork(network: NetworkStore): LocalNetwork {
+  const isOnline = (): boolean => network.getState().isOnline;
+  network.subscribe(() => {
     if (!isOnline()) for (const socketId of eventsBySocketId.keys()) createRemoteSocket(socketId).close();
   });
   return {

@@ -1,11 +1,11 @@
-import { createNetworkStore, type Network } from '../../src/platform/network';
+import { createNetworkStore, type NetworkStore } from '../../src/platform/network';
 import { queryParameters } from '../queryParameters';
 
 /** `?network=offline` starts in airplane mode. `dispatchEvent(new Event('online'))` or `'offline'` switches it. */
-export function createPreviewNetwork(): Network {
+export function createPreviewNetwork(): NetworkStore {
   const network = createNetworkStore();
-  network.setOnline(queryParameters.get('network') !== 'offline');
-  window.addEventListener('online', () => network.setOnline(true));
-  window.addEventListener('offline', () => network.setOnline(false));
+  network.setState({ isOnline: queryParameters.get('network') !== 'offline' });
+  window.addEventListener('online', () => network.setState({ isOnline: true }));
+  window.addEventListener('offline', () => network.setState({ isOnline: false }));
   return network;
 }

@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { usePlatform } from './usePlatform';
 
 export function useIsOnline(): boolean {
-  const { network } = usePlatform();
-  return useSyncExternalStore(network.subscribe, network.isOnline);
+  return useStore(usePlatform().network, (state) => state.isOnline);
 }

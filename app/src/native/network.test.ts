@@ -16,7 +16,7 @@ it.each([
 
   emitStatus(isConnected);
 
-  expect(network.isOnline()).toBe(isOnline);
+  expect(network.getState().isOnline).toBe(isOnline);
 });
 
 it('notifies a listener until it unsubscribes', () => {

@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createNetworkStore, type Network } from '../platform/network';
+import { createNetworkStore, type NetworkStore } from '../platform/network';
 
-export function createNativeNetwork(): Network {
+export function createNativeNetwork(): NetworkStore {
   const network = createNetworkStore();
   // By default the library polls a Google host, which says nothing about our server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // An unknown status is null, and must not prevent a request.
-  NetInfo.addEventListener(({ isConnected }) => network.setOnline(isConnected !== false));
+  NetInfo.addEventListener(({ isConnected }) => network.setState({ isOnline: isConnected !== false }));
   return network;
 }

@@ -5,7 +5,7 @@ import type { BackgroundTasks } from './backgroundTasks';
 import type { Camera } from './camera';
 import type { DatePickerComponent } from './datePicker';
 import type { FilePicker } from './filePicker';
-import type { Network } from './network';
+import type { NetworkStore } from './network';
 import type { Notifications } from './notifications';
 import type { Sharing } from './sharing';
 import type { WebViewProps } from './webView';
@@ -19,7 +19,7 @@ export interface AppPlatform extends CorePlatform {
   sharing: Sharing;
   filePicker: FilePicker;
   printing: PrintingAdapters;
-  network: Network;
+  network: NetworkStore;
   localNetwork: LocalNetwork;
   notifications: Notifications;
   backgroundTasks: BackgroundTasks;

@@ -1,23 +1,13 @@
-export interface Network {
+import { createStore, type StoreApi } from 'zustand';
+
+export interface NetworkState {
   /** Whether the device is connected to a network. A request can still fail, as on Wi-Fi without internet. */
-  isOnline: () => boolean;
-  /** Calls `listener` when the status may have changed. Returns the function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  isOnline: boolean;
 }
 
-/** A status that is online until its adapter calls `setOnline`. */
-export function createNetworkStore(): Network & { setOnline: (isOnline: boolean) => void } {
-  const listeners = new Set<() => void>();
-  let isOnline = true;
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setOnline(value) {
-      isOnline = value;
-      for (const listener of listeners) listener();
-    },
-  };
+/** Its adapter sets the state after every network change, also when `isOnline` stays the same. */
+export type NetworkStore = StoreApi<NetworkState>;
+
+export function createNetworkStore(): NetworkStore {
+  return createStore<NetworkState>(() => ({ isOnline: true }));
 }

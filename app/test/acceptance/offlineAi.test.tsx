@@ -6,7 +6,7 @@ import { createAppSession, launchUnlockedApp } from '../support/launchApp';
 it('check 7: invoice reading in airplane mode shows "Needs internet"', async () => {
   const session = await createAppSession();
   await signInToFakeServer(session);
-  session.platform.network.setOnline(false);
+  session.platform.network.setState({ isOnline: false });
   await launchUnlockedApp(session);
 
   await openDrawerEntry('Read an invoice');

@@ -52,7 +52,7 @@ it('does not send a question of more than 2,000 characters', async () => {
 it('shows "Needs internet" when the connection drops', async () => {
   const session = await openAssistant();
 
-  session.platform.network.setOnline(false);
+  session.platform.network.setState({ isOnline: false });
 
   expect(await screen.findByText('Needs internet')).toBeOnTheScreen();
 });

@@ -1,23 +1,23 @@
 import type { Database } from '@retail/core/database';
-import { useSyncExternalStore } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useSession } from '../../hooks/useSession';
 
+interface BackupFailureState {
+  /** The database of the last daily backup. */
+  database: Database | null;
+  /** Null if that backup succeeded. */
+  failedAt: number | null;
+}
+
 // Kept in memory, because the usual cause is a full disk. The job runs again at the next launch.
-const failureTimes = new WeakMap<Database, number | null>();
-const listeners = new Set<() => void>();
+const failureStore = createStore<BackupFailureState>(() => ({ database: null, failedAt: null }));
 
-function subscribeToFailures(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+export function setBackupFailureTime(database: Database, failedAt: number | null): void {
+  failureStore.setState({ database, failedAt });
 }
 
-export function setBackupFailureTime(database: Database, failureTime: number | null): void {
-  failureTimes.set(database, failureTime);
-  for (const listener of listeners) listener();
-}
-
-/** Null unless the last run of the daily backup failed. */
+/** Null unless the last daily backup of the session's database failed. */
 export function useBackupFailureTime(): number | null {
   const { database } = useSession();
-  return useSyncExternalStore(subscribeToFailures, () => failureTimes.get(database) ?? null);
+  return useStore(failureStore, (state) => (state.database === database ? state.failedAt : null));
 }

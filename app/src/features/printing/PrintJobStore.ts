@@ -1,5 +1,6 @@
 import { BusinessRuleError } from '@retail/core/domain';
 import type { PrintContext } from '@retail/core/services/printing';
+import { createStore } from 'zustand';
 
 /** Resolves to the path of the file. */
 export type PdfCreator = (context: PrintContext) => Promise<string>;
@@ -26,40 +27,28 @@ export interface PrintJobState {
 
 /** Holds jobs outside the screens, so that a job and its failure outlive the screen that started it. */
 export class PrintJobStore {
-  private state: PrintJobState = { pendingKeys: [], failures: [] };
-  private readonly listeners = new Set<() => void>();
-
-  readonly getState = (): PrintJobState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly state = createStore<PrintJobState>(() => ({ pendingKeys: [], failures: [] }));
 
   /** Resolves to whether the job was sent. A job whose key is already pending is ignored. */
   async runJob(job: PrintJob, context: PrintContext): Promise<boolean> {
-    if (this.state.pendingKeys.includes(job.key)) return false;
-    const isRetry = this.state.failures.some((failure) => failure.job.key === job.key);
+    const { pendingKeys, failures } = this.state.getState();
+    if (pendingKeys.includes(job.key)) return false;
+    const isRetry = failures.some((failure) => failure.job.key === job.key);
     this.dismissFailure(job.key);
-    this.updateState({ pendingKeys: [...this.state.pendingKeys, job.key] });
+    this.state.setState({ pendingKeys: [...pendingKeys, job.key] });
     try {
       await job.run(context, { isRetry });
       return true;
     } catch (error) {
       if (!(error instanceof BusinessRuleError)) console.error(error);
-      this.updateState({ failures: [...this.state.failures, { job, error }] });
+      this.state.setState((state) => ({ failures: [...state.failures, { job, error }] }));
       return false;
     } finally {
-      this.updateState({ pendingKeys: this.state.pendingKeys.filter((key) => key !== job.key) });
+      this.state.setState((state) => ({ pendingKeys: state.pendingKeys.filter((key) => key !== job.key) }));
     }
   }
 
   dismissFailure(key: string): void {
-    this.updateState({ failures: this.state.failures.filter(({ job }) => job.key !== key) });
-  }
-
-  private updateState(changes: Partial<PrintJobState>): void {
-    this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.state.setState((state) => ({ failures: state.failures.filter(({ job }) => job.key !== key) }));
   }
 }

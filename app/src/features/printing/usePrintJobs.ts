@@ -1,6 +1,6 @@
 import type { Session } from '@retail/core/services/framework';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSession } from '../../hooks/useSession';
 import { PrintJobStore, type PrintJob, type PrintJobState } from './PrintJobStore';
@@ -16,8 +16,7 @@ export function usePrintJobStore(): PrintJobStore {
 }
 
 export function usePrintJobState(): PrintJobState {
-  const store = usePrintJobStore();
-  return useSyncExternalStore(store.subscribe, store.getState);
+  return useStore(usePrintJobStore().state);
 }
 
 /** Returns the function that starts a job in the background. */

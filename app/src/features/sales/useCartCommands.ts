@@ -27,8 +27,7 @@ export function useCartCommands(): CartCommands {
   });
   return {
     holdCart: holdCommand.runCommand,
-    saveQuote: (expectedTotal) =>
-      quoteCommand.runCommand(buildCartInput(store.getState().cart, settings, expectedTotal)),
+    saveQuote: (expectedTotal) => quoteCommand.runCommand(buildCartInput(store.getCart(), settings, expectedTotal)),
     isPending: holdCommand.isPending || quoteCommand.isPending,
   };
 }

@@ -17,7 +17,7 @@ export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): v
   const { runCommand: fillCart } = useCommand(async (session: Session, documentId: string) => {
     const cart = await getCartFromDocument(session, documentId);
     const isAllowed =
-      store.getState().cart.lines.length === 0 ||
+      store.getCart().lines.length === 0 ||
       (await requestConfirmation({
         title: t('source.title'),
         message: t('source.message'),
@@ -28,7 +28,7 @@ export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): v
 
   const openDocument = useEffectEvent((documentId: string) => {
     navigation.setParams({ sourceDocumentId: undefined });
-    if (store.getState().cart.quote?.id !== documentId) fillCart(documentId);
+    if (store.getCart().quote?.id !== documentId) fillCart(documentId);
   });
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 import { QrCode } from './QrCode';
 import { SyncActivity } from './SyncActivity';
 import { usePairingOffer, type OfferState } from './usePairingOffer';
-import { useSyncSnapshot } from './useSync';
+import { useSyncState } from './useSync';
 
 interface OfferProps {
   state: OfferState;
@@ -84,7 +84,7 @@ function OfferScreen({ host, onRenew }: { host: SyncHost; onRenew: () => void })
 
 export function AddDeviceScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { status } = useSyncSnapshot();
+  const { status } = useSyncState();
   const [offerCount, setOfferCount] = useState(0);
   if (status.phase === 'hosting')
     return <OfferScreen key={offerCount} host={status.host} onRenew={() => setOfferCount(offerCount + 1)} />;

@@ -11,14 +11,14 @@ import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useShop } from '../../hooks/useSession';
 import { SyncActivity } from './SyncActivity';
-import { useSyncControls, useSyncSnapshot } from './useSync';
+import { useSyncControls, useSyncState } from './useSync';
 
 export function JoinProgressScreen({ businessName }: { businessName: string }): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'join' });
   const getErrorMessage = useErrorMessage();
   const { shop } = useShop();
   const { runner, openJoinForm } = useSyncControls();
-  const { status } = useSyncSnapshot();
+  const { status } = useSyncState();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const cancellation = useMutation({ mutationFn: () => runner.changeRole(() => cancelJoin(shop)) });
 

@@ -8,14 +8,14 @@ import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useSyncControls, useSyncSnapshot } from './useSync';
+import { useSyncControls, useSyncState } from './useSync';
 
 /** The progress of a long download, or the reason why sync has failed. */
 export function SyncActivity(): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const getErrorMessage = useErrorMessage();
   const { runner } = useSyncControls();
-  const { status } = useSyncSnapshot();
+  const { status } = useSyncState();
 
   if (status.phase === 'failed') {
     const isDenied = status.error instanceof BusinessRuleError && status.error.code === 'localNetworkDenied';

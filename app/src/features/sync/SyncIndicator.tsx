@@ -5,13 +5,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { useSyncSnapshot } from './useSync';
+import { useSyncState } from './useSync';
 
 /** The status in a header. It opens the Sync screen, and is absent while sync is off. */
 export function SyncIndicator(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
-  const { phase } = useSyncSnapshot().status;
+  const { phase } = useSyncState().status;
   if (phase === 'off') return null;
   return (
     <Touchable style={styles.indicator} onPress={() => navigation.navigate('Sync')}>

@@ -7,12 +7,12 @@ import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useEnableHosting, useRoleCommand } from './useRoleCommand';
-import { useSyncSnapshot } from './useSync';
+import { useSyncState } from './useSync';
 
 export function SyncManagement(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useAppNavigation();
-  const roleType = useSyncSnapshot().role?.type;
+  const roleType = useSyncState().role?.type;
   const counts = useServiceQuery(countSyncReviews, undefined).data;
   const moveHost = useEnableHosting({
     title: t('actions.moveHostTitle'),

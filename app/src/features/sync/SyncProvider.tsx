@@ -1,6 +1,7 @@
 import { isJoiningRole } from '@retail/core/services/sync';
-import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 import { LoadingState } from '../../components/States';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useShop } from '../../hooks/useSession';
@@ -22,7 +23,7 @@ function useSyncRunner(): SyncRunner {
       if (state !== 'inactive') wasInBackground = state === 'background';
     });
     const unsubscribeFromNetwork = network.subscribe(() => {
-      if (runner.getSnapshot().status.phase === 'failed') runner.restart();
+      if (runner.state.getState().status.phase === 'failed') runner.restart();
     });
     return () => {
       appStateSubscription.remove();
@@ -37,7 +38,7 @@ function useSyncRunner(): SyncRunner {
 /** Syncs while the shop is open, locked or not. A joining device shows `children` only after its initial sync. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
   const runner = useSyncRunner();
-  const { role, status } = useSyncExternalStore(runner.subscribe, runner.getSnapshot);
+  const { role, status } = useStore(runner.state);
   const [isJoinFormOpen, setIsJoinFormOpen] = useState(false);
   const controls = useMemo(() => ({ runner, openJoinForm: () => setIsJoinFormOpen(true) }), [runner]);
   // The database is unreadable. The error boundary offers a retry and a restore.

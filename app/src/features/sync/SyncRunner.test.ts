@@ -6,11 +6,11 @@ import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SyncRunner } from './SyncRunner';
 
-async function startRunner(shop, network, expectedSnapshot) {
+async function startRunner(shop, network, expectedState) {
   const runner = new SyncRunner(shop, network);
   runner.setActive(true);
   registerCleanup(() => runner.setActive(false));
-  await waitFor(() => expect(runner.getSnapshot()).toMatchObject(expectedSnapshot));
+  await waitFor(() => expect(runner.state.getState()).toMatchObject(expectedState));
   return runner;
 }
 

@@ -2,12 +2,13 @@ import type { LocalNetwork } from '@retail/core/platform';
 import type { Shop } from '@retail/core/services/framework';
 import { getSyncRole, type SyncRole } from '@retail/core/services/sync';
 import { startSyncClient, SyncHost, type ClientStatus, type SyncClient } from '@retail/core/sync';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand';
 
 export type SyncStatus = ClientStatus | { phase: 'off' } | { phase: 'hosting'; host: SyncHost };
 
-export interface SyncSnapshot {
+export interface SyncState {
   /** Null until it has been read. */
   role: SyncRole | null;
   status: SyncStatus;
@@ -15,23 +16,15 @@ export interface SyncSnapshot {
 
 /** Runs the host or the client that the shop's sync role asks for. While sync is off, it reads that role and nothing else. */
 export class SyncRunner {
-  private snapshot: SyncSnapshot = { role: null, status: { phase: 'off' } };
+  readonly state = createStore<SyncState>(() => ({ role: null, status: { phase: 'off' } }));
   private service: SyncClient | SyncHost | undefined;
   private isActive = false;
-  private readonly listeners = new Set<() => void>();
   private readonly mutex = new Mutex();
 
   constructor(
     private readonly shop: Shop,
     private readonly network: LocalNetwork,
   ) {}
-
-  readonly getSnapshot = (): SyncSnapshot => this.snapshot;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   setActive(isActive: boolean): void {
     this.isActive = isActive;
@@ -44,15 +37,15 @@ export class SyncRunner {
 
   /** Call when the app returns from the background. */
   resume(): void {
-    const { status } = this.snapshot;
+    const { status } = this.state.getState();
     if (status.phase === 'off') return;
     if (status.phase !== 'hosting') return this.restart();
-    if (Platform.OS === 'ios') void this.runExclusive(() => this.listenAgain());
+    if (Platform.OS === 'ios') void this.mutex.runExclusive(() => this.listenAgain());
   }
 
   /** Stops syncing, runs `change`, and continues in the role that is stored then. */
   changeRole(change: () => Promise<void>): Promise<void> {
-    return this.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       await this.service?.stop();
       this.service = undefined;
       try {
@@ -63,11 +56,6 @@ export class SyncRunner {
     });
   }
 
-  private async runExclusive(task: () => Promise<void>): Promise<void> {
-    await this.mutex.acquire();
-    await task().finally(() => this.mutex.release());
-  }
-
   private async listenAgain(): Promise<void> {
     if (this.service instanceof SyncHost) await this.service.listen().catch((error) => this.reportFailure(error));
   }
@@ -75,26 +63,21 @@ export class SyncRunner {
   private async startService(): Promise<void> {
     const { shop, network } = this;
     const role = await getSyncRole(shop.database.reader);
-    this.updateSnapshot({ role, status: { phase: role.type === 'off' ? 'off' : 'connecting' } });
+    this.state.setState({ role, status: { phase: role.type === 'off' ? 'off' : 'connecting' } });
     if (role.type === 'host') {
       // The device whose request failed shows the failure.
       const host = await SyncHost.start(shop, network, { onError: console.error });
       this.service = host;
-      this.updateSnapshot({ status: { phase: 'hosting', host } });
+      this.state.setState({ status: { phase: 'hosting', host } });
     } else if (role.type === 'client') {
       const joinedRole = { ...role, isJoining: false };
       this.service = startSyncClient(shop, network, (status) =>
-        this.updateSnapshot(status.phase === 'synced' ? { status, role: joinedRole } : { status }),
+        this.state.setState(status.phase === 'synced' ? { status, role: joinedRole } : { status }),
       );
     }
   }
 
   private reportFailure(error: unknown): void {
-    this.updateSnapshot({ status: { phase: 'failed', error } });
-  }
-
-  private updateSnapshot(changes: Partial<SyncSnapshot>): void {
-    this.snapshot = { ...this.snapshot, ...changes };
-    for (const listener of this.listeners) listener();
+    this.state.setState({ status: { phase: 'failed', error } });
   }
 }

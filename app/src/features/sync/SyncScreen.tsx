@@ -14,14 +14,14 @@ import { DeviceList } from './DeviceList';
 import { SyncManagement } from './SyncManagement';
 import { SyncStatusCard } from './SyncStatusCard';
 import { useEnableHosting } from './useRoleCommand';
-import { useSyncSnapshot } from './useSync';
+import { useSyncState } from './useSync';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
   const { database } = useSession();
   const canManage = usePermission('sync.manage');
-  const { phase } = useSyncSnapshot().status;
+  const { phase } = useSyncState().status;
   const startHosting = useEnableHosting();
   const overviewQuery = useServiceQuery(getSyncOverview, undefined);
   const { refetch } = overviewQuery;

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/format/useFormat';
 import type { IconName } from '../../theme/tokens';
 import { SyncActivity } from './SyncActivity';
 import type { SyncStatus } from './SyncRunner';
-import { useSyncSnapshot } from './useSync';
+import { useSyncState } from './useSync';
 
 const ICON_BY_PHASE: Record<SyncStatus['phase'], IconName> = {
   off: 'cellphone-link',
@@ -23,7 +23,7 @@ const MESSAGE_BY_ROLE = { off: 'offMessage', host: 'hostingMessage', client: 'cl
 export function SyncStatusCard({ devices, unsentChangeCount }: SyncOverview): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'status' });
   const { formatInstant } = useFormat();
-  const { role, status } = useSyncSnapshot();
+  const { role, status } = useSyncState();
   const isClient = role?.type === 'client';
   const lastSyncAt = devices.find(({ isHost }) => isHost)?.lastSyncAt;
   return (

@@ -1,6 +1,7 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext } from 'react';
+import { useStore } from 'zustand';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import type { SyncRunner, SyncSnapshot } from './SyncRunner';
+import type { SyncRunner, SyncState } from './SyncRunner';
 
 export interface SyncControls {
   runner: SyncRunner;
@@ -14,7 +15,7 @@ export function useSyncControls(): SyncControls {
   return useRequiredContext(SyncContext, 'SyncContext');
 }
 
-export function useSyncSnapshot(): SyncSnapshot {
+export function useSyncState(): SyncState {
   const { runner } = useSyncControls();
-  return useSyncExternalStore(runner.subscribe, runner.getSnapshot);
+  return useStore(runner.state);
 }

@@ -1,7 +1,8 @@
 import { formatDecimal } from '@retail/core/domain';
 import { getCartBaseQuantity } from '@retail/core/domain/sales';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
@@ -10,8 +11,7 @@ import { useCartStore } from './useCart';
 /** How much of an item the cart holds, in the corner of the item's tile. It renders only when that changes. */
 export function CartQuantityBadge({ itemId }: { itemId: string }): ReactElement | null {
   const colors = useColors();
-  const store = useCartStore();
-  const quantity = useSyncExternalStore(store.subscribe, () => getCartBaseQuantity(store.getState().cart, itemId));
+  const quantity = useStore(useCartStore().state, ({ cart }) => getCartBaseQuantity(cart, itemId));
   if (quantity === '0') return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.primary }]}>

@@ -4,6 +4,7 @@ import { createId, type Session } from '@retail/core/services/framework';
 import { getItems } from '@retail/core/services/items';
 import { holdSale, removeHeldSale, restoreCart } from '@retail/core/services/sales';
 import { findAutosave, saveAutosave } from '@retail/core/services/startup';
+import { createStore, type StoreApi } from 'zustand';
 
 export const CART_AUTOSAVE_NAME = 'cart';
 
@@ -16,37 +17,37 @@ export interface CartState {
 
 /** One user's cart. It outlives the screens that show it, and autosaves every change. */
 export class CartStore {
-  private state: CartState;
+  readonly state: StoreApi<CartState>;
   private isRestored = false;
   private readonly deferredScans: string[] = [];
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly session: Session,
     private readonly baseCurrency: string,
   ) {
-    this.state = { cart: this.createEmptyCart(), lastDocument: null, hasAutosaveFailed: false };
+    this.state = createStore<CartState>(() => ({
+      cart: this.createEmptyCart(),
+      lastDocument: null,
+      hasAutosaveFailed: false,
+    }));
   }
 
-  readonly getState = (): CartState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  getCart(): Cart {
+    return this.state.getState().cart;
+  }
 
   /** The first call restores the autosave. Later calls read the cart's items again. */
   async loadCart(): Promise<void> {
     if (!this.isRestored) return this.restoreAutosave();
-    const itemIds = this.state.cart.lines.map((line) => line.item.id);
+    const itemIds = this.getCart().lines.map((line) => line.item.id);
     const items = await getItems(this.session, itemIds);
     this.updateCart((cart) => refreshCartItems(cart, items));
   }
 
   updateCart(update: (cart: Cart) => Cart): void {
-    const cart = update(this.state.cart);
-    if (cart === this.state.cart) return;
-    this.setState({ cart });
+    const cart = update(this.getCart());
+    if (cart === this.getCart()) return;
+    this.state.setState({ cart });
     void this.autosaveCart(cart);
   }
 
@@ -56,13 +57,13 @@ export class CartStore {
 
   /** Starts the next sale, unless a repeated post of `document` has already done so. */
   completeCart(document: Invoice): void {
-    this.setState({ lastDocument: document });
-    if (this.state.cart.id === document.id) this.clearCart();
+    this.state.setState({ lastDocument: document });
+    if (this.getCart().id === document.id) this.clearCart();
   }
 
   async holdCart(): Promise<void> {
-    if (this.state.cart.lines.length === 0) return;
-    await holdSale(this.session, toStoredCart(this.state.cart));
+    if (this.getCart().lines.length === 0) return;
+    await holdSale(this.session, toStoredCart(this.getCart()));
     this.clearCart();
   }
 
@@ -87,14 +88,9 @@ export class CartStore {
     return createCart(createId(this.session.platform), this.baseCurrency);
   }
 
-  private setState(changes: Partial<CartState>): void {
-    this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
-  }
-
   private async restoreAutosave(): Promise<void> {
     const cart = await restoreCart(this.session, await findAutosave(this.session, CART_AUTOSAVE_NAME));
-    if (cart && !this.isRestored) this.setState({ cart });
+    if (cart && !this.isRestored) this.state.setState({ cart });
     this.isRestored = true;
   }
 
@@ -104,6 +100,6 @@ export class CartStore {
       () => false,
       () => true,
     );
-    if (hasAutosaveFailed !== this.state.hasAutosaveFailed) this.setState({ hasAutosaveFailed });
+    if (hasAutosaveFailed !== this.state.getState().hasAutosaveFailed) this.state.setState({ hasAutosaveFailed });
   }
 }

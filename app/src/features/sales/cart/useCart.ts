@@ -1,7 +1,8 @@
 import type { CartSettings } from '@retail/core/domain/sales';
 import type { Session } from '@retail/core/services/framework';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { use, useId, useMemo, useSyncExternalStore } from 'react';
+import { use, useId, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { ScreenVisibilityContext } from '../../../hooks/useServiceQuery';
 import { useSession, useSessionState } from '../../../hooks/useSession';
@@ -19,8 +20,7 @@ export function useCartStore(): CartStore {
 }
 
 export function useCartState(): CartState {
-  const store = useCartStore();
-  return useSyncExternalStore(store.subscribe, store.getState);
+  return useStore(useCartStore().state);
 }
 
 /** Restores the cart, and keeps its items current after every change to the database. */

@@ -104,7 +104,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation('sales');
   const { currencies } = useSessionState();
-  const [businessDate] = useState(useCartStore().getState().cart.businessDate);
+  const [businessDate] = useState(useCartStore().getCart().businessDate);
   const query = useServiceQuery(listCurrenciesOnDate, businessDate, { enabled: businessDate !== null });
   if (businessDate === null) return <PaymentForm currencies={currencies} />;
   return (

@@ -42,7 +42,7 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   const canOperateShift = usePermission('shifts.operate');
   const store = useCartStore();
   const [settings] = useState(useCartSettings());
-  const [cart, setCart] = useState(store.getState().cart);
+  const [cart, setCart] = useState(store.getCart());
   const [currencies] = useState(() =>
     datedCurrencies.filter(({ isDeleted }) => !isDeleted).map((currency) => applyOriginalRate(currency, cart.reissue)),
   );
