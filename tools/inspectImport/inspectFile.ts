@@ -1,3 +1,4 @@
+import { decodeText } from '@retail/common/encoding';
 import { removeDirectionMarks } from '@retail/common/text';
 import {
   BusinessRuleError,
@@ -22,7 +23,6 @@ import {
   type TableKind,
   type TableLayout,
 } from '@retail/core/formats/spreadsheets';
-import { decodeText } from '@retail/core/formats/text';
 import { allocateUblTotal, checkUblSize, readUblFile } from '@retail/core/formats/ubl';
 import { compact, mapValues, sortBy } from 'es-toolkit';
 import { readFile, stat } from 'node:fs/promises';

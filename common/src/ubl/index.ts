@@ -1,4 +1,4 @@
 export * from './readUblInvoice';
 export * from './ublError';
 export * from './ublInvoice';
-export { MAX_UBL_BYTES, MAX_UBL_MEGABYTES, UBL_NAMESPACES } from './ublXml';
+export { decodeXml, MAX_UBL_BYTES, MAX_UBL_MEGABYTES, UBL_NAMESPACES } from './ublXml';

@@ -1,4 +1,5 @@
 import { DOMParser, onErrorStopParsing, ParseError, type Element } from '@xmldom/xmldom';
+import { decodeText } from '../encoding';
 import { UblError } from './ublError';
 
 export const MAX_UBL_MEGABYTES = 10;
@@ -13,12 +14,21 @@ export const UBL_NAMESPACES = {
   cbc: 'urn:oasis:names:specification:ubl:schema:xsd:CommonBasicComponents-2',
 } as const;
 
+/** Decodes an XML file in the encoding that it declares, or throws `UblError` if that encoding is not supported. */
+export function decodeXml(bytes: Uint8Array): string {
+  try {
+    return decodeText(bytes);
+  } catch (error) {
+    throw error instanceof RangeError ? new UblError('invalidEncoding') : error;
+  }
+}
+
 /** Returns the `Invoice` or `CreditNote` element of `xml`. */
 export function parseUblRoot(xml: string): Element {
   if (xml.length > MAX_UBL_BYTES) throw new UblError('fileTooLarge', { limit: MAX_UBL_MEGABYTES });
   if (xml.trim() === '') throw new UblError('emptyFile');
   if (/<!DOCTYPE/i.test(xml)) throw new UblError('dtdForbidden');
-  // Decoders write U+FFFD for bytes of another encoding, so names would be imported corrupted.
+  // U+FFFD or NUL shows that the bytes were decoded in the wrong encoding, which would corrupt imported names.
   if (xml.includes('\uFFFD') || xml.includes('\0')) throw new UblError('invalidEncoding');
   if (xml.split(/<(?!\/)/, MAX_ELEMENT_COUNT + 2).length - 1 > MAX_ELEMENT_COUNT)
     throw new UblError('tooManyElements', { limit: MAX_ELEMENT_COUNT });

@@ -1,4 +1,4 @@
-import { Semaphore } from 'es-toolkit';
+import { Semaphore } from 'async-mutex';
 import OpenAI from 'openai';
 import { z } from 'zod';
 import type { ModelConfiguration } from '../configuration';

@@ -8,7 +8,7 @@ import {
   scanQuerySchema,
   scanResponseSchema,
 } from '@retail/common/api';
-import { Semaphore } from 'es-toolkit';
+import { Semaphore } from 'async-mutex';
 import type { Context } from 'koa';
 import { requireActiveLicense } from '../accounts/licenses';
 import { requireSession } from '../accounts/sessions';

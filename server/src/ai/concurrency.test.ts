@@ -1,4 +1,4 @@
-import { Semaphore } from 'es-toolkit';
+import { Semaphore } from 'async-mutex';
 import { expect, it } from 'vitest';
 import { runWithPermit } from './concurrency';
 

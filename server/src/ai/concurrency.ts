@@ -1,5 +1,5 @@
 import { ApiError } from '@retail/common/api';
-import type { Semaphore } from 'es-toolkit';
+import type { Semaphore } from 'async-mutex';
 import type { ServerResponse } from 'node:http';
 
 function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal | undefined): Promise<Result> {
@@ -22,19 +22,15 @@ export async function runWithPermit<Result>(
   const acquisition = semaphore.acquire();
   try {
     await rejectOnAbort(acquisition, signal);
-  } catch (error) {
-    void acquisition.then(() => semaphore.release());
-    throw error;
-  }
-  try {
     return await task();
   } finally {
-    semaphore.release();
+    // After an abort the permit arrives later, and is then released unused.
+    void acquisition.then(([, release]) => release());
   }
 }
 
 export function requireAvailablePermit(semaphore: Semaphore): void {
-  if (semaphore.available === 0) throw new ApiError('busy');
+  if (semaphore.isLocked()) throw new ApiError('busy');
 }
 
 /** Like `runWithPermit`, but throws `busy` instead of waiting. */
@@ -43,7 +39,7 @@ export async function runUnlessBusy<Result>(semaphore: Semaphore, task: () => Pr
   return runWithPermit(semaphore, task);
 }
 
-/** Aborts `task` after `timeoutMs`, or when the client disconnects. Every failure but a refusal becomes `busy`. */
+/** Aborts `task` after `timeoutMs`, or when the client disconnects. Any error but an `ApiError` becomes `busy`. */
 export async function runWithTimeout<Result>(
   response: ServerResponse,
   timeoutMs: number,

@@ -1,5 +1,5 @@
 import { ApiError, SCAN_LIMITS } from '@retail/common/api';
-import { Semaphore } from 'es-toolkit';
+import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { runWithPermit } from '../ai/concurrency';
 import { PAGE_IMAGE_SIZE, type PageBitmap } from './pdf/renderPages';

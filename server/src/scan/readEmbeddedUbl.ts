@@ -1,5 +1,5 @@
 import { createScanLine, type ScanLine, type ScanResponse } from '@retail/common/api';
-import { readUblInvoice, UblError, type UblInvoice, type UblLine } from '@retail/common/ubl';
+import { decodeXml, readUblInvoice, UblError, type UblInvoice, type UblLine } from '@retail/common/ubl';
 import { partition, sumBy } from 'es-toolkit';
 import { applyLineDiscount } from './linePrices';
 
@@ -7,7 +7,7 @@ import { applyLineDiscount } from './linePrices';
 export function readEmbeddedUbl(attachments: Iterable<Uint8Array>): ScanResponse | null {
   for (const attachment of attachments) {
     try {
-      return convertInvoice(readUblInvoice(new TextDecoder().decode(attachment)));
+      return convertInvoice(readUblInvoice(decodeXml(attachment)));
     } catch (error) {
       if (!(error instanceof UblError)) throw error;
     }

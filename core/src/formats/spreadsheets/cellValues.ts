@@ -16,6 +16,8 @@ const MAX_BARCODE_LENGTH = 100;
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 /** Saving in a code page without Arabic turns each letter into a question mark. */
 const LOST_LETTERS = /\uFFFD|(^|\s)\?{3,}/;
+/** One invalid byte makes a UTF-8 file decode as Windows-1256, in which each Arabic letter becomes ط or ظ and a symbol. */
+const MISDECODED_LETTERS = /([طظ][^ -~ء-٩]){2}/;
 const EXPONENT_NOTATION = /^\d([.,٫]\d+e\+?|e\+)\d+$/i;
 
 const CHOICE_SYNONYMS: Record<Choice, string> = {
@@ -39,7 +41,7 @@ const KEYS_BY_CHOICE = mapValues(CHOICE_SYNONYMS, (synonyms, choice) =>
 
 function checkText(text: string, limit: number): string {
   if (text.length > limit) throw new BusinessRuleError('cellTooLong', { limit });
-  if (LOST_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
+  if (LOST_LETTERS.test(text) || MISDECODED_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
   return text;
 }
 

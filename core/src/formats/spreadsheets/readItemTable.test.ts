@@ -42,6 +42,7 @@ describe('files', () => {
     },
     { variant: 'XLSX after a sheet of notes', bytes: buildWorkbook({ Notes: [['Exported in May']], Items: RECORDS }) },
     { variant: 'XLS', bytes: buildWorkbook({ Items: RECORDS }, { bookType: 'biff8' }) },
+    { variant: 'XLSB', bytes: buildWorkbook({ Items: RECORDS }, { bookType: 'xlsb' }) },
     { variant: 'ODS', bytes: buildWorkbook({ Items: RECORDS }, { bookType: 'ods' }) },
     {
       variant: 'an HTML table',
@@ -62,6 +63,12 @@ describe('files', () => {
     { code: 'spreadsheetQuoteUnmatched', bytes: encodeLines('Name,Price', '"Tea,1', 'Rice,2') },
   ])('refuses a file with $code', async ({ code, bytes }) => {
     await expect(readItems(bytes)).rejects.toMatchObject({ code });
+  });
+
+  it('refuses the Arabic names of a UTF-8 file that has an invalid byte', async () => {
+    const bytes = Buffer.concat([Buffer.from(TEXT), Buffer.of(0xd8)]);
+
+    expect((await readItems(bytes)).errors).toMatchObject([{ row: 2, code: 'cellTextDamaged' }]);
   });
 
   it('reads an Excel 95 workbook in Windows-1256', async () => {

@@ -1,12 +1,12 @@
+import { decodeText } from '@retail/common/encoding';
 import { unzipSync, zipSync } from 'fflate';
 import { BusinessRuleError } from '../../domain';
 import { visitInSlices, type JobControl } from '../../platform';
-import { decodeText } from '../text';
 import { readCsv } from './readCsv';
 import { readWholeWorkbook } from './readWholeWorkbook';
 import { readXls } from './readXls';
 import { checkCellCount, checkSpreadsheetSize, isBlankRow, MEGABYTE, type Sheet } from './sheet';
-import { getContentByteCount, listArchiveEntries } from './xlsx/archive';
+import { findArchiveEntry, getContentByteCount, listArchiveEntries, type ArchiveEntry } from './xlsx/archive';
 import { checkCellTagCount } from './xlsx/checkCellTagCount';
 import { InvalidPartError, PartReader } from './xlsx/PartReader';
 import { readXlsx } from './xlsx/readXlsx';
@@ -15,7 +15,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const SNIFFED_LENGTH = 4096;
 const MAX_STREAMED_MEGABYTES = 200;
-/** An archive that is read whole takes several times its content in memory. */
+/** `readWholeWorkbook` needs several times an archive's uncompressed size in memory. */
 const MAX_WHOLE_MEGABYTES = 100;
 /** The start of a cell in HTML and in Excel 2003's XML. */
 const CELL_TAG = /<(t[dh]|(\w+:)?cell)\b/gi;
@@ -29,17 +29,29 @@ function checkContentSize(archive: Uint8Array, limitMegabytes: number): void {
     throw new BusinessRuleError('spreadsheetContentTooLarge', { limit: limitMegabytes });
 }
 
+/** XLSX and XLSB are both Office packages, and XLSB stores its workbook part in binary. ODS has neither part. */
+function isXlsxArchive(entries: readonly ArchiveEntry[]): boolean {
+  return !!findArchiveEntry(entries, '_rels/.rels') && !findArchiveEntry(entries, 'xl/workbook.bin');
+}
+
+function readWholeArchive(bytes: Uint8Array): Promise<Sheet[]> {
+  checkContentSize(bytes, MAX_WHOLE_MEGABYTES);
+  // fflate inflates each entry to its declared size at most. SheetJS's inflater has no limit, so it gets a stored copy.
+  const uncompressedArchive = zipSync(unzipSync(bytes), { level: 0 });
+  return readWholeWorkbook(uncompressedArchive, { sheetStubs: true });
+}
+
 async function readArchive(bytes: Uint8Array, control: JobControl): Promise<Sheet[]> {
   checkContentSize(bytes, MAX_STREAMED_MEGABYTES);
   const entries = listArchiveEntries(bytes);
+  if (!isXlsxArchive(entries)) return readWholeArchive(bytes);
   await checkCellTagCount(entries, control);
   try {
     return await readXlsx(new PartReader(entries, control));
   } catch (error) {
     if (!(error instanceof InvalidPartError)) throw error;
-    // ODS, XLSB, or an XLSX file with invalid XML. It is inflated here because the library's inflater has no size limit.
-    checkContentSize(bytes, MAX_WHOLE_MEGABYTES);
-    return readWholeWorkbook(zipSync(unzipSync(bytes), { level: 0 }), { sheetStubs: true });
+    // Some programs write XLSX with malformed XML, such as an unescaped `&`, which SheetJS tolerates.
+    return readWholeArchive(bytes);
   }
 }
 
@@ -57,7 +69,7 @@ async function parseContent(bytes: Uint8Array, control: JobControl): Promise<She
   return start.startsWith('<') ? readMarkup(text.trimStart()) : [await readCsv(text, control)];
 }
 
-/** Returns the sheets that have content. The format comes from the bytes, since messaging apps rename files. */
+/** Returns the sheets that have content. The format is identified from `bytes`, since messaging apps rename files. */
 export async function readSheets(bytes: Uint8Array, control: JobControl = {}): Promise<Sheet[]> {
   checkSpreadsheetSize(bytes.length);
   const sheets = await parseContent(bytes, control).catch((error: unknown) => {

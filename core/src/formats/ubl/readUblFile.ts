@@ -1,4 +1,5 @@
 import {
+  decodeXml,
   MAX_UBL_BYTES,
   MAX_UBL_MEGABYTES,
   readUblInvoice,
@@ -8,7 +9,6 @@ import {
 } from '@retail/common/ubl';
 import { upperFirst } from 'es-toolkit';
 import { BusinessRuleError } from '../../domain';
-import { decodeText } from '../text';
 
 export function checkUblSize(sizeBytes: number): void {
   if (sizeBytes > MAX_UBL_BYTES) throw new BusinessRuleError('ublFileTooLarge', { limit: MAX_UBL_MEGABYTES });
@@ -17,7 +17,7 @@ export function checkUblSize(sizeBytes: number): void {
 export function readUblFile(bytes: Uint8Array): UblInvoice {
   checkUblSize(bytes.length);
   try {
-    return readUblInvoice(decodeText(bytes));
+    return readUblInvoice(decodeXml(bytes));
   } catch (error) {
     if (!(error instanceof UblError)) throw error;
     throw new BusinessRuleError(`ubl${upperFirst(error.code) as Capitalize<UblErrorCode>}`, { ...error.details });

@@ -15,8 +15,8 @@ import {
   type TaxClass,
 } from '../../domain';
 import { findStandardUnit } from '../../domain/units';
+import { createElement, serializeDocument, type XmlElement } from '../xml';
 import { splitLineByLot, UNIT_PROPERTIES, type LotLine } from './splitLineByLot';
-import { createElement, serializeDocument, type XmlElement } from './xml';
 
 // The schema fixes the order of an element's children.
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@retail/common/api';
-import { Semaphore } from 'es-toolkit';
+import { Semaphore } from 'async-mutex';
 import { fork } from 'node:child_process';
 import { runWithPermit } from '../../ai/concurrency';
 import type { PdfSource } from '../../dependencies';

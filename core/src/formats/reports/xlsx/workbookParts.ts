@@ -1,24 +1,30 @@
-import { escape } from 'es-toolkit';
+import { escape, mapValues } from 'es-toolkit';
+import { createElement, serializeDocument, serializeElement, XML_DECLARATION, type XmlElement } from '../../xml';
 
-// The XML of a workbook apart from its cells, as in ECMA-376.
+// The parts of a workbook, as in ECMA-376. Sheets and shared strings are streamed as text, since a DOM of a million
+// rows would not fit in memory. The other parts go through the XML serializer.
 
-const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const MAIN_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
 /** Lower IDs belong to the built-in number formats. */
 const FIRST_CUSTOM_FORMAT_ID = 164;
-/** The characters that XML forbids or normalizes, and an underscore that would read as the start of their escape. */
+/** Written as `_xHHHH_`: the characters that XML forbids or normalizes, and the `_` of a literal `_xHHHH_`. */
 const ESCAPED_CHARACTERS = /[^\t\n -\uFFFD]|_(?=x[\da-f]{4}_)/gi;
 
 export const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
-export const SHARED_STRINGS_START = `${DECLARATION}<sst xmlns="${MAIN_NAMESPACE}">`;
+export const SHARED_STRINGS_START = `${XML_DECLARATION}<sst xmlns="${MAIN_NAMESPACE}">`;
 export const SHARED_STRINGS_END = '</sst>';
 export const SHEET_END = '</sheetData></worksheet>';
 
 export interface CellStyle {
   numberFormat?: string;
   isBold?: boolean;
+}
+
+interface Part {
+  type: string;
+  path: string;
 }
 
 interface SheetView {
@@ -44,60 +50,102 @@ export function getSheetPath(sheetIndex: number): string {
 }
 
 export function buildSheetStart({ columns, frozenRowCount, isRightToLeft }: SheetView): string {
-  const pane = `<pane ySplit="${frozenRowCount}" topLeftCell="A${frozenRowCount + 1}" activePane="bottomLeft" state="frozen"/>`;
-  const columnElements = columns.map(
-    ({ width, styleIndex }, index) =>
-      `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styleIndex}" customWidth="1"/>`,
-  );
-  return `${DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}"><sheetViews>
-    <sheetView rightToLeft="${Number(isRightToLeft)}" workbookViewId="0">${frozenRowCount > 0 ? pane : ''}</sheetView>
-    </sheetViews><cols>${columnElements.join('')}</cols><sheetData>`;
-}
-
-function buildStyles(styles: readonly CellStyle[]): string {
-  const formatElements = styles.flatMap(({ numberFormat }, index) =>
-    numberFormat ? `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT_ID + index}" formatCode="${escape(numberFormat)}"/>` : [],
-  );
-  const styleElements = styles.map(({ numberFormat, isBold }, index) => {
-    const ids = `numFmtId="${numberFormat ? FIRST_CUSTOM_FORMAT_ID + index : 0}" fontId="${isBold ? 1 : 0}"`;
-    return `<xf ${ids} fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>`;
+  const pane = createElement('pane', [], {
+    ySplit: frozenRowCount,
+    topLeftCell: `A${frozenRowCount + 1}`,
+    activePane: 'bottomLeft',
+    state: 'frozen',
   });
-  const font = '<sz val="11"/><name val="Calibri"/>';
-  return `${DECLARATION}<styleSheet xmlns="${MAIN_NAMESPACE}">
-    <numFmts count="${formatElements.length}">${formatElements.join('')}</numFmts>
-    <fonts count="2"><font>${font}</font><font><b/>${font}</font></fonts>
-    <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
-    <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
-    <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="${styles.length}">${styleElements.join('')}</cellXfs>
-    <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`;
-}
-
-function buildRelationships(targets: readonly { type: string; path: string }[]): string {
-  const elements = targets.map(
-    ({ type, path }, index) =>
-      `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIP_NAMESPACE}/${type}" Target="${path}"/>`,
+  const view = createElement('sheetView', [frozenRowCount > 0 && pane], {
+    rightToLeft: Number(isRightToLeft),
+    workbookViewId: 0,
+  });
+  const columnElements = columns.map(({ width, styleIndex }, index) =>
+    createElement('col', [], { min: index + 1, max: index + 1, width, style: styleIndex, customWidth: 1 }),
   );
-  return `${DECLARATION}<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships">${elements.join('')}</Relationships>`;
+  const settings = [createElement('sheetViews', [view]), createElement('cols', columnElements)];
+  return `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">${settings.map(serializeElement).join('')}<sheetData>`;
 }
 
-function buildContentTypes(parts: readonly { type: string; path: string }[]): string {
+function buildCountedList(name: string, children: XmlElement[]): XmlElement {
+  return createElement(name, children, { count: children.length });
+}
+
+function buildFont(isBold: boolean): XmlElement {
+  return createElement('font', [
+    isBold && createElement('b'),
+    createElement('sz', [], { val: 11 }),
+    createElement('name', [], { val: 'Calibri' }),
+  ]);
+}
+
+function buildFill(patternType: string): XmlElement {
+  return createElement('fill', [createElement('patternFill', [], { patternType })]);
+}
+
+function buildCellFormat({ numberFormat, isBold }: CellStyle, styleIndex: number): XmlElement {
+  return createElement('xf', [], {
+    numFmtId: numberFormat ? FIRST_CUSTOM_FORMAT_ID + styleIndex : 0,
+    fontId: isBold ? 1 : 0,
+    fillId: 0,
+    borderId: 0,
+    xfId: 0,
+    applyNumberFormat: 1,
+    applyFont: 1,
+  });
+}
+
+function buildStyles(styles: readonly CellStyle[]): XmlElement {
+  const numberFormats = styles.flatMap(({ numberFormat }, index) =>
+    numberFormat
+      ? createElement('numFmt', [], { numFmtId: FIRST_CUSTOM_FORMAT_ID + index, formatCode: numberFormat })
+      : [],
+  );
+  const borderEdges = ['left', 'right', 'top', 'bottom', 'diagonal'].map((name) => createElement(name));
+  const lists = [
+    buildCountedList('numFmts', numberFormats),
+    buildCountedList('fonts', [buildFont(false), buildFont(true)]),
+    buildCountedList('fills', [buildFill('none'), buildFill('gray125')]),
+    buildCountedList('borders', [createElement('border', borderEdges)]),
+    buildCountedList('cellStyleXfs', [createElement('xf', [], { numFmtId: 0, fontId: 0, fillId: 0, borderId: 0 })]),
+    buildCountedList('cellXfs', styles.map(buildCellFormat)),
+    buildCountedList('cellStyles', [createElement('cellStyle', [], { name: 'Normal', xfId: 0, builtinId: 0 })]),
+  ];
+  return createElement('styleSheet', lists, { xmlns: MAIN_NAMESPACE });
+}
+
+function buildRelationships(targets: readonly Part[]): XmlElement {
+  const relationships = targets.map(({ type, path }, index) =>
+    createElement('Relationship', [], {
+      Id: `rId${index + 1}`,
+      Type: `${RELATIONSHIP_NAMESPACE}/${type}`,
+      Target: path,
+    }),
+  );
+  return createElement('Relationships', relationships, { xmlns: `${PACKAGE_NAMESPACE}/relationships` });
+}
+
+function buildContentTypes(parts: readonly Part[]): XmlElement {
   const prefix = 'application/vnd.openxmlformats';
-  const elements = parts.map(
-    ({ type, path }) =>
-      `<Override PartName="/${path}" ContentType="${prefix}-officedocument.spreadsheetml.${type}+xml"/>`,
-  );
-  return `${DECLARATION}<Types xmlns="${PACKAGE_NAMESPACE}/content-types">
-    <Default Extension="rels" ContentType="${prefix}-package.relationships+xml"/>
-    <Default Extension="xml" ContentType="application/xml"/>${elements.join('')}</Types>`;
+  const contentTypes = [
+    createElement('Default', [], { Extension: 'rels', ContentType: `${prefix}-package.relationships+xml` }),
+    createElement('Default', [], { Extension: 'xml', ContentType: 'application/xml' }),
+    ...parts.map(({ type, path }) =>
+      createElement('Override', [], {
+        PartName: `/${path}`,
+        ContentType: `${prefix}-officedocument.spreadsheetml.${type}+xml`,
+      }),
+    ),
+  ];
+  return createElement('Types', contentTypes, { xmlns: `${PACKAGE_NAMESPACE}/content-types` });
 }
 
-function buildWorkbook(sheetNames: readonly string[]): string {
-  const elements = sheetNames.map(
-    (name, index) => `<sheet name="${escapeText(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+function buildWorkbook(sheetNames: readonly string[]): XmlElement {
+  const sheets = sheetNames.map((name, index) =>
+    createElement('sheet', [], { name, sheetId: index + 1, 'r:id': `rId${index + 1}` }),
   );
-  return `${DECLARATION}<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">
-    <bookViews><workbookView/></bookViews><sheets>${elements.join('')}</sheets></workbook>`;
+  const children = [createElement('bookViews', [createElement('workbookView')]), createElement('sheets', sheets)];
+  return createElement('workbook', children, { xmlns: MAIN_NAMESPACE, 'xmlns:r': RELATIONSHIP_NAMESPACE });
 }
 
 /** The parts that list the sheets and their styles, by path. */
@@ -108,7 +156,7 @@ export function buildIndexParts(sheetNames: readonly string[], styles: readonly 
     { type: 'styles', path: 'xl/styles.xml' },
     { type: 'sharedStrings', path: SHARED_STRINGS_PATH },
   ];
-  return {
+  const rootByPath = {
     '[Content_Types].xml': buildContentTypes([{ type: 'sheet.main', path: 'xl/workbook.xml' }, ...parts]),
     '_rels/.rels': buildRelationships([{ type: 'officeDocument', path: 'xl/workbook.xml' }]),
     'xl/workbook.xml': buildWorkbook(sheetNames),
@@ -117,4 +165,5 @@ export function buildIndexParts(sheetNames: readonly string[], styles: readonly 
     ),
     'xl/styles.xml': buildStyles(styles),
   };
+  return mapValues(rootByPath, serializeDocument);
 }

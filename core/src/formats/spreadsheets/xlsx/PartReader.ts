@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { SaxesParser } from 'saxes';
 import { reportProgress, visitInSlices, type JobControl } from '../../../platform';
-import { inflateEntry, type ArchiveEntry } from './archive';
+import { findArchiveEntry, inflateEntry, type ArchiveEntry } from './archive';
 
 export type Attributes = Partial<Record<string, string>>;
 
@@ -20,11 +20,6 @@ function removePrefix(name: string): string {
   return name.slice(name.indexOf(':') + 1);
 }
 
-/** Part names ignore case, and some Windows programs write them with backslashes. */
-function getPartKey(path: string): string {
-  return path.replace(/\\/g, '/').toLowerCase();
-}
-
 /** Parses the XML parts of an archive as they inflate. Progress is the share of the archive's content read so far. */
 export class PartReader {
   private readonly totalBytes: number;
@@ -38,7 +33,7 @@ export class PartReader {
   }
 
   async parsePart(path: string, { onStart = {}, onEnd = {} }: ElementHandlers): Promise<void> {
-    const entry = this.entries.find(({ name }) => getPartKey(name) === getPartKey(path));
+    const entry = findArchiveEntry(this.entries, path);
     if (!entry) throw new InvalidPartError(`Part is missing: path=${path}`);
     const parser = new SaxesParser({ xmlns: false, position: false });
     let text = '';

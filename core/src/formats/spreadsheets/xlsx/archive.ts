@@ -55,6 +55,15 @@ export function listArchiveEntries(bytes: Uint8Array): ArchiveEntry[] {
   return entries;
 }
 
+/** Part names ignore case, and some Windows programs write them with backslashes. */
+function normalizePartName(name: string): string {
+  return name.replaceAll('\\', '/').toLowerCase();
+}
+
+export function findArchiveEntry(entries: readonly ArchiveEntry[], path: string): ArchiveEntry | undefined {
+  return entries.find(({ name }) => normalizePartName(name) === normalizePartName(path));
+}
+
 function* splitBytes(bytes: Uint8Array, length: number): Generator<Uint8Array, void> {
   for (let offset = 0; offset < bytes.length; offset += length) yield bytes.subarray(offset, offset + length);
 }
