@@ -1,3 +1,4 @@
+export * from './batches';
 export * from './documents';
 export * from './errors';
 export * from './invoices';

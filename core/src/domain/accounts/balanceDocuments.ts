@@ -6,7 +6,7 @@ import {
   type JournalLine,
   type LedgerAccount,
 } from '../ledger';
-import { currencyCodeSchema, dateSchema, idSchema, negate } from '../values';
+import { amountSchema, currencyCodeSchema, dateSchema, idSchema, negate } from '../values';
 import { buildMovementLine, moneyMovementSchema, shopAccountSchema, summarizeMovement } from './moneyMovement';
 
 const adjustmentSchema = documentHeaderSchema.extend({ movement: moneyMovementSchema });
@@ -19,8 +19,8 @@ const exchangeAdjustmentSchema = adjustmentSchema.extend({ type: z.literal('exch
 /** Its `movement` is `counted` less `expected`. */
 const cashReconciliationSchema = adjustmentSchema.extend({
   type: z.literal('cashReconciliation'),
-  expected: z.int(),
-  counted: z.int(),
+  expected: amountSchema,
+  counted: amountSchema,
   note: z.string(),
 });
 
@@ -31,10 +31,10 @@ const bankReconciliationSchema = documentHeaderSchema.extend({
   currency: currencyCodeSchema,
   previousId: idSchema.nullable(),
   statementDate: dateSchema,
-  openingBalance: z.int(),
-  statementBalance: z.int(),
+  openingBalance: amountSchema,
+  statementBalance: amountSchema,
   entries: z.array(
-    z.object({ businessDate: dateSchema, documentId: idSchema, number: z.string().nullable(), amount: z.int() }),
+    z.object({ businessDate: dateSchema, documentId: idSchema, number: z.string().nullable(), amount: amountSchema }),
   ),
   /** The expense or other income, among `entries`, that was posted for the unexplained difference. */
   adjustmentId: idSchema.nullable(),

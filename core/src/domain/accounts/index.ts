@@ -1,3 +1,4 @@
+export * from './accountDocuments';
 export * from './moneyMovement';
 export * from './previews';
 export * from './revaluation';

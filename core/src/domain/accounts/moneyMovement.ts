@@ -2,16 +2,19 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { buildBaseCurrencyLine, reverseJournalLine, type DocumentSummary, type JournalLine } from '../ledger';
 import { OWNER_BOX_ID } from '../masterData';
-import { currencyCodeSchema, idSchema, negate, prorate } from '../values';
+import { amountSchema, currencyCodeSchema, idSchema, negate, prorate } from '../values';
 
 /** Money that enters an account is positive. */
-export const currencyAmountSchema = z.object({ currency: currencyCodeSchema, amount: z.int() });
+export const currencyAmountSchema = z.object({ currency: currencyCodeSchema, amount: amountSchema });
 export type CurrencyAmount = z.infer<typeof currencyAmountSchema>;
 
 /** A cash register or a bank account, as it was named when the document was posted. */
 export const shopAccountSchema = z.object({ id: idSchema, type: z.enum(['cashRegister', 'bank']), name: z.string() });
 
-export const moneyMovementSchema = currencyAmountSchema.extend({ account: shopAccountSchema, baseAmount: z.int() });
+export const moneyMovementSchema = currencyAmountSchema.extend({
+  account: shopAccountSchema,
+  baseAmount: amountSchema,
+});
 export type MoneyMovement = z.infer<typeof moneyMovementSchema>;
 
 /**
@@ -32,7 +35,7 @@ export function calculateCarryingValue(
  * The base value with which a document's foreign money changes its account, if that is not the document's own value of
  * it. The difference is an exchange gain or loss.
  */
-export const carryingValueSchema = z.int().optional();
+export const carryingValueSchema = amountSchema.optional();
 
 export function buildMovementLine({ account, currency, amount, baseAmount }: MoneyMovement): JournalLine {
   return { account: account.type, subledgerId: account.id, currency, amount, baseAmount };

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { buildBaseCurrencyLine, documentHeaderSchema, reverseJournalLine, type DocumentEffects } from '../ledger';
-import { addCalendarDays, currencyCodeSchema, exchangeRateSchema, negate } from '../values';
+import { addCalendarDays, amountSchema, currencyCodeSchema, exchangeRateSchema, negate } from '../values';
 
 export const REVALUED_ACCOUNTS = [
   'cashRegister',
@@ -15,9 +15,9 @@ export const REVALUED_ACCOUNTS = [
 /** A ledger account's balance in one foreign currency. Debits are positive. */
 const revaluationLineSchema = z.object({
   account: z.enum(REVALUED_ACCOUNTS),
-  amount: z.int(),
-  carryingValue: z.int(),
-  marketValue: z.int(),
+  amount: amountSchema,
+  carryingValue: amountSchema,
+  marketValue: amountSchema,
 });
 export type RevaluationLine = z.infer<typeof revaluationLineSchema>;
 

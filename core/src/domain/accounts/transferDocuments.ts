@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { buildBaseCurrencyLine, documentHeaderSchema, type DocumentEffects, type EffectsByType } from '../ledger';
-import { negate } from '../values';
+import { amountSchema, negate } from '../values';
 import {
   appendExchangeDifference,
   buildMovementLine,
@@ -21,7 +21,7 @@ const moneyTransferSchema = documentHeaderSchema.extend({
 const ownerTransferSchema = documentHeaderSchema.extend({
   movement: moneyMovementSchema,
   /** At the rate of the document's date, with the sign of `movement`. */
-  marketValue: z.int(),
+  marketValue: amountSchema,
   note: z.string(),
 });
 const drawingSchema = ownerTransferSchema.extend({ type: z.literal('drawing') });

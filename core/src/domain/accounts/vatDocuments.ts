@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { buildBaseCurrencyLine, documentHeaderSchema, type EffectsByType } from '../ledger';
-import { dateSchema, idSchema, negate } from '../values';
+import { amountSchema, dateSchema, idSchema, negate } from '../values';
 import { buildMovementLine, moneyMovementSchema, summarizeMovement } from './moneyMovement';
 
-const vatAmountsSchema = z.object({ outputVat: z.int(), inputVat: z.int() });
+const vatAmountsSchema = z.object({ outputVat: amountSchema, inputVat: amountSchema });
 export type VatAmounts = z.infer<typeof vatAmountsSchema>;
 
 const openingVatSchema = documentHeaderSchema.extend({
   type: z.literal('openingVat'),
   /** Negative when the tax authority owed the shop. */
-  vatDue: z.int(),
+  vatDue: amountSchema,
 });
 
 /** Its `outputVat` and `inputVat` are what it takes off each VAT account. */

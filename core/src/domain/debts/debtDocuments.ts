@@ -10,7 +10,7 @@ import {
   type JournalLine,
 } from '../ledger';
 import { moneyAccountSchema } from '../masterData';
-import { currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
+import { amountSchema, currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
 import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_ACCOUNTS } from './debtJournalLines';
 import { openItemSchema, summarizeOffset } from './openItems';
 import { debtSettlementSchema, moneyDirectionSchema, type MoneyDirection } from './settlement';
@@ -20,8 +20,8 @@ export const partyAmountSchema = z.object({
   party: z.object({ id: idSchema, name: z.string() }),
   currency: currencyCodeSchema,
   exchangeRate: exchangeRateSchema,
-  amount: z.int(),
-  baseAmount: z.int(),
+  amount: amountSchema,
+  baseAmount: amountSchema,
 });
 export type PartyAmount = z.infer<typeof partyAmountSchema>;
 
@@ -37,7 +37,7 @@ export type ChequeDetails = z.infer<typeof chequeDetailsSchema>;
 export const storedAccountSchema = moneyAccountSchema.pick({ id: true, type: true, name: true });
 
 /** A received cheque with which the shop pays. `baseAmount` is its value in cheques receivable. */
-const endorsedChequeSchema = z.object({ id: idSchema, baseAmount: z.int() });
+const endorsedChequeSchema = z.object({ id: idSchema, baseAmount: amountSchema });
 
 const voucherBodySchema = documentHeaderSchema.extend({
   ...partyAmountSchema.shape,

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { PARTY_ACCOUNTS } from '../ledger';
-import { dateSchema, idSchema, prorate } from '../values';
+import { amountSchema, dateSchema, idSchema, prorate } from '../values';
 
 /** A document's unsettled amount, or a part of it. Amounts are positive when the party owes the shop. */
 export const openItemSchema = z.object({
@@ -9,8 +9,8 @@ export const openItemSchema = z.object({
   documentNumber: z.string().nullable(),
   dueDate: dateSchema,
   account: z.enum(PARTY_ACCOUNTS),
-  amount: z.int(),
-  baseAmount: z.int(),
+  amount: amountSchema,
+  baseAmount: amountSchema,
 });
 export type OpenItem = z.infer<typeof openItemSchema>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
 import { PARTY_ACCOUNTS, type PartyAccount } from '../ledger';
 import type { PartyType } from '../masterData';
-import { currencyCodeSchema, negate, prorate } from '../values';
+import { amountSchema, currencyCodeSchema, negate, prorate } from '../values';
 import { allocateToItems, openItemSchema, sumOpenItems, type OpenItem } from './openItems';
 
 /** Whether the shop receives the money or pays it. */
@@ -14,14 +14,14 @@ export type MoneyDirection = z.infer<typeof moneyDirectionSchema>;
 export const debtSettlementSchema = z.object({
   currency: currencyCodeSchema,
   /** What the money counted as, without the discount. */
-  amount: z.int(),
-  discount: z.int(),
-  baseDiscount: z.int(),
+  amount: amountSchema,
+  discount: amountSchema,
+  baseDiscount: amountSchema,
   allocations: z.array(openItemSchema),
   /** The part of `amount` that no open item took. It becomes the voucher's own open item. */
-  advance: z.object({ account: z.enum(PARTY_ACCOUNTS), amount: z.int(), baseAmount: z.int() }),
+  advance: z.object({ account: z.enum(PARTY_ACCOUNTS), amount: amountSchema, baseAmount: amountSchema }),
   /** Negative for a gain. */
-  baseExchangeLoss: z.int(),
+  baseExchangeLoss: amountSchema,
 });
 export type DebtSettlement = z.infer<typeof debtSettlementSchema>;
 

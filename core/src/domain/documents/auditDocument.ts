@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { documentHeaderSchema } from '../ledger';
 import { priceTierSchema, ROLES } from '../masterData';
-import { dateSchema, decimalSchema } from '../values';
+import { counterSchema, dateSchema, numberRegistry, rateSchema } from '../values';
 
 const roleSchema = z.enum(ROLES);
 const noDetailsSchema = z.object({});
@@ -9,7 +9,7 @@ const noDetailsSchema = z.object({});
 /** Its other keys are the `ErrorParameters` of the approved `code`. */
 const approvalSchema = z
   .object({ code: z.string(), approverName: z.string() })
-  .catchall(z.union([z.string(), z.number()]));
+  .catchall(z.union([z.string(), z.number().register(numberRegistry, { isCost: false })]));
 
 /** A price is empty if the unit derives it. */
 const priceChangeSchema = z.object({
@@ -25,7 +25,7 @@ const bulkPriceChangeSchema = z.object({
   priceTier: z.enum([...priceTierSchema.options, 'both']),
   /** Empty if the prices were not rounded to an increment. */
   roundingIncrement: z.string(),
-  itemCount: z.int(),
+  itemCount: counterSchema,
 });
 
 const userChangeSchema = z.discriminatedUnion('change', [
@@ -39,12 +39,12 @@ const userChangeSchema = z.discriminatedUnion('change', [
 const permissionChangeSchema = z.object({
   granted: z.string(),
   revoked: z.string(),
-  oldMaxDiscount: decimalSchema,
-  newMaxDiscount: decimalSchema,
+  oldMaxDiscount: rateSchema,
+  newMaxDiscount: rateSchema,
 });
 
 /** A number for `fiscalYearStartMonth`, and the value as text for the other fields. */
-const settingValueSchema = z.union([z.string(), z.int()]);
+const settingValueSchema = z.union([z.string(), counterSchema]);
 
 const settingsChangeSchema = z.object({
   field: z.enum([
@@ -61,10 +61,10 @@ const settingsChangeSchema = z.object({
 
 /** A currency's first rate has no `oldForeign` and `oldBase`. */
 const rateChangeSchema = z.object({
-  oldForeign: decimalSchema.optional(),
-  oldBase: decimalSchema.optional(),
-  newForeign: decimalSchema,
-  newBase: decimalSchema,
+  oldForeign: rateSchema.optional(),
+  oldBase: rateSchema.optional(),
+  newForeign: rateSchema,
+  newBase: rateSchema,
 });
 
 const eventSchema = documentHeaderSchema.extend({

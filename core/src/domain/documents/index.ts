@@ -3,3 +3,4 @@ export * from './canRequestVoid';
 export * from './controlDocuments';
 export * from './documentTraits';
 export * from './postedDocument';
+export * from './redactCosts';

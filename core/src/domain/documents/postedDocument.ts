@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountDocumentEffects, accountDocumentSchemas } from '../accounts/accountDocuments';
+import { accountDocumentEffects, accountDocumentSchemas } from '../accounts';
 import { chequeDocumentEffects, chequeDocumentSchemas } from '../cheques';
 import { debtDocumentEffects, debtDocumentSchemas } from '../debts';
 import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses';

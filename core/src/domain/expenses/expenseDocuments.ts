@@ -10,18 +10,18 @@ import {
   type JournalLine,
   type TaxLine,
 } from '../ledger';
-import { dateSchema, decimalSchema, divideToInteger, exchangeRateSchema, idSchema } from '../values';
+import { amountSchema, dateSchema, divideToInteger, exchangeRateSchema, idSchema, rateSchema } from '../values';
 
 const entrySchema = documentHeaderSchema.extend({
   category: z.object({ id: idSchema, name: z.string() }).nullable(),
   /** Includes VAT. */
   movement: moneyMovementSchema,
   exchangeRate: exchangeRateSchema,
-  vatRate: decimalSchema,
-  net: z.int(),
-  vat: z.int(),
-  baseNet: z.int(),
-  baseVat: z.int(),
+  vatRate: rateSchema,
+  net: amountSchema,
+  vat: amountSchema,
+  baseNet: amountSchema,
+  baseVat: amountSchema,
   externalNumber: z.string(),
   note: z.string(),
   /** The date on which a recurring expense fell due. It precedes `businessDate` if its period was locked. */

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { getBatchKey, type BatchIdentity } from '../batches';
 import {
   buildReturnLine,
   checkReturnLimit,
@@ -11,7 +12,6 @@ import {
   type LineUnit,
   type SourceLine,
 } from '../invoices';
-import { getBatchKey, type BatchIdentity } from '../stock';
 import { distributeAmount, type CurrencyScale } from '../values';
 
 type PurchaseLine = SourceLine & { baseUnit: LineUnit };

@@ -1,9 +1,22 @@
 import { z } from 'zod';
 import { carryingValueSchema } from '../accounts';
+import { batchQuantitySchema } from '../batches';
 import { documentHeaderSchema, documentReferenceSchema } from '../ledger';
 import { priceTierSchema, taxClassSchema } from '../masterData';
-import { batchQuantitySchema } from '../stock';
-import { currencyCodeSchema, dateSchema, decimalSchema, exchangeRateSchema, idSchema } from '../values';
+import {
+  amountSchema,
+  costAmountSchema,
+  counterSchema,
+  currencyCodeSchema,
+  dateSchema,
+  exchangeRateSchema,
+  idSchema,
+  priceSchema,
+  quantitySchema,
+  rateSchema,
+  thousandthsSchema,
+  unitCostSchema,
+} from '../values';
 
 export const MAX_INVOICE_LINE_COUNT = 2000;
 
@@ -15,26 +28,26 @@ const invoiceLineSchema = z.object({
   itemName: z.string(),
   unitId: idSchema,
   unitName: z.string(),
-  unitFactor: decimalSchema,
-  quantity: decimalSchema,
-  bonusQuantity: decimalSchema.optional(),
-  unitPrice: decimalSchema,
+  unitFactor: rateSchema,
+  quantity: quantitySchema,
+  bonusQuantity: quantitySchema.optional(),
+  unitPrice: priceSchema,
   /** The line's own discount. Its share of the invoice discount is already deducted from `net`. */
-  discount: z.int(),
+  discount: amountSchema,
   taxClass: taxClassSchema,
-  vatRate: decimalSchema,
-  net: z.int(),
-  vat: z.int(),
-  baseNet: z.int(),
-  baseVat: z.int(),
+  vatRate: rateSchema,
+  net: amountSchema,
+  vat: amountSchema,
+  baseNet: amountSchema,
+  baseVat: amountSchema,
   /** The batches that moved, bonus quantity included. Empty for a service item and in a quote. */
-  allocations: z.array(batchQuantitySchema.extend({ quantityThousandths: z.int().positive() })),
-  /** Sales and sale returns: minor units per base unit, used when the item has no average cost. */
-  fallbackCost: decimalSchema.optional(),
+  allocations: z.array(batchQuantitySchema.extend({ quantityThousandths: thousandthsSchema.positive() })),
+  /** Sales and sale returns: the cost that applies if the item has no average cost. */
+  fallbackCost: unitCostSchema.optional(),
   /** Purchases and purchase returns: the cost of the goods, freight included. */
-  baseCost: z.int().optional(),
+  baseCost: costAmountSchema.optional(),
   /** Returns: the index of the returned line in `source`. */
-  sourceLineIndex: z.int().optional(),
+  sourceLineIndex: counterSchema.optional(),
   /** Purchase returns: the amounts are those of a supplier's credit note, not a share of the returned line's. */
   hasOwnPrice: z.boolean().optional(),
 });
@@ -46,19 +59,23 @@ const invoicePaymentSchema = z.object({
   /** The currency of `amount`, `change` and `rounding`. */
   currency: currencyCodeSchema,
   /** The money that moved, change excluded. */
-  amount: z.int(),
-  change: z.int(),
+  amount: amountSchema,
+  change: amountSchema,
   /** What cash rounding added to the amount due; negative when it rounded down. */
-  rounding: z.int(),
-  baseAmount: z.int(),
+  rounding: amountSchema,
+  baseAmount: amountSchema,
   carryingValue: carryingValueSchema,
   /** The part of the invoice's total that this payment settles, in the invoice's currency. */
-  settledAmount: z.int(),
+  settledAmount: amountSchema,
 });
 export type InvoicePayment = z.infer<typeof invoicePaymentSchema>;
 
 /** A part of the total that goes to the party's balance. A return names the invoice whose debt it reduces. */
-const invoiceCreditSchema = z.object({ amount: z.int(), baseAmount: z.int(), openItemId: idSchema.optional() });
+const invoiceCreditSchema = z.object({
+  amount: amountSchema,
+  baseAmount: amountSchema,
+  openItemId: idSchema.optional(),
+});
 export type InvoiceCredit = z.infer<typeof invoiceCreditSchema>;
 
 const invoiceBodySchema = documentHeaderSchema.extend({
@@ -69,17 +86,17 @@ const invoiceBodySchema = documentHeaderSchema.extend({
   priceTier: priceTierSchema.optional(),
   pricesIncludeVat: z.boolean(),
   lines: z.array(invoiceLineSchema).max(MAX_INVOICE_LINE_COUNT),
-  discount: z.int(),
+  discount: amountSchema,
   /** Purchases: part of `total`, and distributed into the lines' `baseCost`. */
-  freight: z.int().optional(),
-  net: z.int(),
-  vat: z.int(),
-  total: z.int(),
-  baseTotal: z.int(),
+  freight: amountSchema.optional(),
+  net: amountSchema,
+  vat: amountSchema,
+  total: amountSchema,
+  baseTotal: amountSchema,
   payments: z.array(invoicePaymentSchema),
   credits: z.array(invoiceCreditSchema),
   /** `baseTotal` less the base amounts of `payments` and `credits`. */
-  baseRounding: z.int(),
+  baseRounding: amountSchema,
   dueDate: dateSchema.optional(),
   /** The supplier's own invoice number. */
   externalNumber: z.string().optional(),

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { sumQuantities } from '../batches';
 import {
   buildBaseCurrencyLine,
   reverseJournalLine,
@@ -6,10 +7,10 @@ import {
   type EffectsByType,
   type ItemSale,
   type JournalLine,
+  type StockMove,
   type TaxLine,
 } from '../ledger';
-import { parseStoredCost, sumQuantities, type StockMove, type UnitCost } from '../stock';
-import { negate, parseQuantity } from '../values';
+import { negate, parseQuantity, parseStoredCost, type UnitCost } from '../values';
 import type { Invoice, InvoiceLine } from './invoice';
 
 const SELLING = { partyAccount: 'receivable', vatAccount: 'outputVat', taxDirection: 'output' } as const;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { clamp, groupBy, sortBy, sumBy } from 'es-toolkit';
+import { getBatchKey, subtractBatches, takeQuantity, type BatchQuantity } from '../batches';
 import { BusinessRuleError } from '../errors';
-import { getBatchKey, subtractBatches, takeQuantity, type BatchQuantity } from '../stock';
 import {
   formatQuantity,
   parseDecimalText,

@@ -1,7 +1,7 @@
 import type { TaxClass } from '../masterData';
-import type { StockMove } from '../stock';
 import type { IsoDate } from '../values';
 import type { JournalLine } from './journalLine';
+import type { StockMove } from './stockMove';
 
 /** The cheque that a document records, endorses or continues. */
 export interface ChequeSummary {

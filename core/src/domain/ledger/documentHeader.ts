@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { schemaVersionSchema } from '../masterData';
-import { currencyCodeSchema, dateSchema, idSchema } from '../values';
+import { counterSchema, currencyCodeSchema, dateSchema, idSchema, timestampSchema } from '../values';
 
 export const documentHeaderSchema = z.object({
   id: idSchema,
@@ -11,10 +11,9 @@ export const documentHeaderSchema = z.object({
     .regex(/^[A-Z]{1,3}-[A-Z]{1,2}-\d+$/)
     .nullable(),
   businessDate: dateSchema,
-  /** UTC instant in milliseconds. */
-  postedAt: z.int(),
+  postedAt: timestampSchema,
   /** Hybrid logical clock. It orders documents within a business date and is never a date itself. */
-  hlc: z.int(),
+  hlc: counterSchema,
   deviceId: idSchema,
   userId: idSchema,
   userName: z.string(),

@@ -3,3 +3,4 @@ export * from './documentEffects';
 export * from './documentHeader';
 export * from './documentTraits';
 export * from './journalLine';
+export * from './stockMove';

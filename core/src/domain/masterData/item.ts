@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
-import { currencyCodeSchema, decimalSchema, idSchema } from '../values';
+import { currencyCodeSchema, enteredCostSchema, idSchema, priceSchema, rateSchema, thousandthsSchema } from '../values';
 import { recordHeaderSchema } from './recordHeader';
 
 export const taxClassSchema = z.enum(['standard', 'zeroRated', 'exempt']);
@@ -15,10 +15,10 @@ const itemUnitSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** Base units in one of this unit. */
-  factor: decimalSchema,
+  factor: rateSchema,
   /** A null price is derived by `getListPrice`. */
-  retailPrice: decimalSchema.nullable(),
-  wholesalePrice: decimalSchema.nullable(),
+  retailPrice: priceSchema.nullable(),
+  wholesalePrice: priceSchema.nullable(),
   barcodes: z.array(z.string()),
 });
 export type ItemUnit = z.infer<typeof itemUnitSchema>;
@@ -32,8 +32,8 @@ export const itemSchema = recordHeaderSchema.extend({
   priceCurrency: currencyCodeSchema,
   taxClass: taxClassSchema,
   /** Entered cost of one base unit in the base currency. It applies until the item has an average cost. */
-  cost: decimalSchema.nullable(),
-  minimumStockThousandths: z.int(),
+  cost: enteredCostSchema,
+  minimumStockThousandths: thousandthsSchema,
   isService: z.boolean(),
   isActive: z.boolean(),
 });

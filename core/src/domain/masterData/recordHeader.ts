@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { idSchema } from '../values';
+import { counterSchema, idSchema } from '../values';
 
 /** The format version of new documents and master records. Each version only adds types and optional fields. */
 export const SCHEMA_VERSION = 2;
 
-export const schemaVersionSchema = z.int().min(1).max(SCHEMA_VERSION);
+export const schemaVersionSchema = counterSchema.min(1).max(SCHEMA_VERSION);
 
 export const recordHeaderSchema = z.object({
   id: idSchema,
   schemaVersion: schemaVersionSchema,
   /** Hybrid logical clock of the last write. The highest `hlc`, then `deviceId`, wins a conflict. */
-  hlc: z.int(),
+  hlc: counterSchema,
   deviceId: idSchema,
   isDeleted: z.boolean(),
 });

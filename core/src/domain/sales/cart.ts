@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
+import type { BatchIdentity } from '../batches';
 import { BusinessRuleError } from '../errors';
 import { MAX_INVOICE_LINE_COUNT, type SellingPriceContext } from '../invoices';
 import { getItemUnit, type Item, type ItemUnit } from '../masterData';
-import type { BatchIdentity } from '../stock';
 import type { StoredCart, StoredCartLine } from './storedCart';
 
 // Every function keeps the identity of the lines that it does not change, so that their rows do not render again.

@@ -12,7 +12,7 @@ import {
   type BatchIdentity,
   type BatchQuantity,
   type SaleConditions,
-} from '../stock';
+} from '../batches';
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
 

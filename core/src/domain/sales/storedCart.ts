@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { batchQuantitySchema } from '../batches';
 import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice, type InvoiceLine } from '../invoices';
 import { priceTierSchema } from '../masterData';
-import { batchQuantitySchema } from '../stock';
 import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, toMajorUnits, type CurrencyScale } from '../values';
 import { reissueSchema } from './reissue';
 

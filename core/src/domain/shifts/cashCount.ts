@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Currency } from '../masterData';
 import {
+  amountSchema,
   convertAmount,
   currencyCodeSchema,
   MAX_AMOUNT,
@@ -13,9 +14,9 @@ import {
 /** One currency of a cash register: its ledger balance, the counted cash, and their difference in the base currency. */
 export const cashCountSchema = z.object({
   currency: currencyCodeSchema,
-  expected: z.int(),
-  counted: z.int(),
-  baseDifference: z.int(),
+  expected: amountSchema,
+  counted: amountSchema,
+  baseDifference: amountSchema,
 });
 export type CashCount = z.infer<typeof cashCountSchema>;
 

@@ -7,7 +7,7 @@ import {
   type JournalLine,
   type LedgerAccount,
 } from '../ledger';
-import { idSchema, negate } from '../values';
+import { idSchema, negate, timestampSchema } from '../values';
 import { cashCountSchema, getCashDifference, type CashCount } from './cashCount';
 import { shiftReportSchema } from './shiftReport';
 
@@ -22,7 +22,7 @@ const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema 
 const shiftOpenSchema = shiftEventSchema.extend({ type: z.literal('shiftOpen'), counts: z.array(floatCountSchema) });
 
 /** What a cashier counted before they saw the expected cash. */
-export const blindCountSchema = z.object({ countedAt: z.int(), counts: z.array(cashCountSchema) });
+export const blindCountSchema = z.object({ countedAt: timestampSchema, counts: z.array(cashCountSchema) });
 export type BlindCount = z.infer<typeof blindCountSchema>;
 
 const shiftCloseSchema = shiftEventSchema.extend({

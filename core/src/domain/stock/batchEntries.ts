@@ -2,6 +2,7 @@ import { normalizeDigits } from '@retail/common/text';
 import Big from 'big.js';
 import { sum, sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { BatchQuantity } from '../batches';
 import { splitQuantity } from '../items';
 import { BASE_UNIT_ID, getItemUnit, type Item } from '../masterData';
 import {
@@ -15,7 +16,6 @@ import {
   roundToInteger,
   toBaseUnits,
 } from '../values';
-import type { BatchQuantity } from './batch';
 
 /** Digits are normalized, so a typed lot number equals the scanned one. */
 export const lotNumberField = optionalTextField.transform(normalizeDigits);

@@ -1,7 +1,7 @@
+import { mergeBatches, subtractBatches, type BatchQuantity } from '../batches';
+import { compareMoveTimes } from '../ledger';
 import { addCalendarDays, type IsoDate } from '../values';
-import { mergeBatches, subtractBatches, type BatchQuantity } from './batch';
 import type { CountLine } from './stockDocuments';
-import { compareMoveTimes } from './stockMove';
 import type { ValuedStockMove } from './valueStockMoves';
 
 // `laterMoves` are the moves of the counted item and warehouse that follow the count, in move order.

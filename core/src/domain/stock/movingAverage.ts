@@ -1,4 +1,4 @@
-import { calculateCost, type UnitCost } from './unitCost';
+import { calculateCost, type UnitCost } from '../values';
 
 /** An item's quantity and value over all warehouses. `averageCost` keeps its last value at zero and below. */
 export interface ItemBalance {

@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { documentHeaderSchema, type DocumentSummary, type EffectsByType } from '../ledger';
-import { dateSchema, decimalSchema, idSchema } from '../values';
-import { batchQuantitySchema, UNTRACKED_BATCH } from './batch';
-import type { StockMove, StockMoveKind } from './stockMove';
-import { parseStoredCost } from './unitCost';
+import { batchQuantitySchema, UNTRACKED_BATCH } from '../batches';
+import {
+  documentHeaderSchema,
+  type DocumentSummary,
+  type EffectsByType,
+  type StockMove,
+  type StockMoveKind,
+} from '../ledger';
+import { counterSchema, dateSchema, idSchema, parseStoredCost, unitCostSchema } from '../values';
 
 export const MAX_STOCK_LINE_COUNT = 2000;
 
@@ -11,14 +15,14 @@ const stockLineSchema = z.object({
   itemId: idSchema,
   itemName: z.string(),
   batches: z.array(batchQuantitySchema),
-  /** Minor units per base unit: the cost of opening stock, and the fallback cost otherwise. */
-  unitCost: decimalSchema,
+  /** The cost of opening stock. In other documents, the cost that applies if the item has no average cost. */
+  unitCost: unitCostSchema,
 });
 export type StockLine = z.infer<typeof stockLineSchema>;
 
 /** Unlisted batches are counted as zero. */
 export const countLineSchema = stockLineSchema.extend({
-  countedAt: z.object({ businessDate: dateSchema, hlc: z.int() }),
+  countedAt: z.object({ businessDate: dateSchema, hlc: counterSchema }),
 });
 export type CountLine = z.infer<typeof countLineSchema>;
 

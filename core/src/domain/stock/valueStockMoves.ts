@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
-import { getBatchKey, mergeBatches, subtractBatches, sumQuantities, type BatchQuantity } from './batch';
+import { getBatchKey, mergeBatches, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
+import type { OrderedStockMove } from '../ledger';
+import { calculateCost, type UnitCost } from '../values';
 import { issueStock, receiveStock, returnStockToSupplier, type ItemBalance } from './movingAverage';
-import type { OrderedStockMove } from './stockMove';
-import { calculateCost, type UnitCost } from './unitCost';
 
 export interface ValuedStockMove extends OrderedStockMove {
   batchChanges: BatchQuantity[];

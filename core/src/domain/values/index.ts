@@ -5,3 +5,6 @@ export * from './decimalText';
 export * from './fields';
 export * from './money';
 export * from './quantity';
+export * from './schemaFields';
+export * from './storedNumbers';
+export * from './unitCost';

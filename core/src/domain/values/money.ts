@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
 import { divideToInteger, prorate, roundToInteger } from './arithmetic';
 import { formatDecimal } from './decimalText';
-import { decimalSchema } from './fields';
+import { rateSchema } from './storedNumbers';
 
 export const MAX_AMOUNT = 10 ** 14;
 
 /** `foreign` units of a currency equal `base` units of the base currency, exactly as the user typed them. */
-export const exchangeRateSchema = z.object({ foreign: decimalSchema, base: decimalSchema });
+export const exchangeRateSchema = z.object({ foreign: rateSchema, base: rateSchema });
 export type ExchangeRate = z.infer<typeof exchangeRateSchema>;
 export const IDENTITY_RATE: ExchangeRate = { foreign: '1', base: '1' };
 

@@ -3,13 +3,14 @@ import {
   CHART_OF_ACCOUNTS,
   getDocumentTraits,
   hasPermission,
+  redactDocumentCosts,
   STOCK_OFFSET_ACCOUNTS,
   type DocumentType,
   type LedgerAccount,
   type Permission,
   type User,
 } from '../../domain';
-import { getVisibleDocument, redactDocumentCosts, type ServiceContext, type StoredDocument } from '../framework';
+import { getVisibleDocument, type ServiceContext, type StoredDocument } from '../framework';
 
 const COST_ACCOUNTS: readonly LedgerAccount[] = Object.values(STOCK_OFFSET_ACCOUNTS);
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { loadMasterData, type Db } from '../../database';
 import {
   InputValidationError,
+  redactDocumentCosts,
   SHOP_SETTINGS_ID,
   type AccessRule,
   type DocumentOf,
@@ -12,7 +13,6 @@ import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteCont
 import { findDocument } from './documents';
 import { getMasterRecord } from './masterData';
 import { auditApprovals } from './postDocument';
-import { redactDocumentCosts } from './redactDocumentCosts';
 
 export interface Command<Input, Result> {
   (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;

@@ -10,5 +10,4 @@ export * from './openShift';
 export * from './pagination';
 export * from './postDocument';
 export * from './postingDate';
-export * from './redactDocumentCosts';
 export * from './searchPages';

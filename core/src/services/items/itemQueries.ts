@@ -5,8 +5,9 @@ import {
   ALL_DATES,
   getBarcodeKey,
   getToday,
-  hasPermission,
+  itemSchema,
   normalizeBarcode,
+  redactCosts,
   type BatchQuantity,
   type Item,
   type User,
@@ -51,7 +52,7 @@ export interface ItemSearch extends PageRequest {
 
 /** Removes the cost from an item that is returned to a user without `costs.view`. */
 export function redactItemCost(user: User, item: Item): Item {
-  return hasPermission(user, 'costs.view') ? item : { ...item, cost: null };
+  return redactCosts(user, itemSchema, item);
 }
 
 function selectStockedItems(db: Db) {

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { prorate, roundToInteger, type CurrencyScale } from '../values';
+import { prorate, roundToInteger } from './arithmetic';
+import type { CurrencyScale } from './money';
 
 /** An exact ratio: `quantityThousandths` of an item cost `value` minor units of the base currency. */
 export interface UnitCost {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { dateSchema, type IsoDate } from '../values';
+import { dateSchema, thousandthsSchema, type IsoDate } from '../values';
 
 /** A quantity of one batch of an item. Stock without a lot has an empty `lotNumber`. */
 export const batchQuantitySchema = z.object({
   lotNumber: z.string(),
   expiryDate: dateSchema.nullable(),
-  quantityThousandths: z.int(),
+  quantityThousandths: thousandthsSchema,
 });
 export type BatchQuantity = z.infer<typeof batchQuantitySchema>;
 export type BatchIdentity = Pick<BatchQuantity, 'lotNumber' | 'expiryDate'>;

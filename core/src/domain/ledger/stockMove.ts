@@ -1,7 +1,7 @@
-import type { DocumentReference, LedgerAccount } from '../ledger';
-import type { IsoDate } from '../values';
-import type { BatchQuantity } from './batch';
-import type { UnitCost } from './unitCost';
+import type { BatchQuantity } from '../batches';
+import type { IsoDate, UnitCost } from '../values';
+import type { LedgerAccount } from './chartOfAccounts';
+import type { DocumentReference } from './documentHeader';
 
 /** The account that each kind of move offsets against inventory. A transfer has no value. */
 export const STOCK_OFFSET_ACCOUNTS = {

@@ -1,0 +1,2 @@
+export * from './allocateBatches';
+export * from './batch';
