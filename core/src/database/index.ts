@@ -6,6 +6,7 @@ export * from './openDatabase';
 export * from './postedDocuments';
 export { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
 export * from './queryBuilder';
+export * from './sqlFragments';
 export type { Checkpoint } from './storage/SqliteStorageInstance';
 export * from './tables';
 export * from './verifyLedger';

@@ -1,8 +1,6 @@
 import { languageSchema } from '@retail/common/api';
-import { normalizeDigits } from '@retail/common/text';
 import type { UblInvoice } from '@retail/common/ubl';
 import { isEqual, omit } from 'es-toolkit';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, toMinorUnits, type Currency } from '../../domain';
@@ -11,17 +9,13 @@ import { convertUblInvoice } from '../../formats/ubl';
 import { buildReview, findSupplier, listStoredReviews, writeReview } from '../invoiceReading';
 import { requireActivation } from '../licensing';
 import { defineCommand, findMasterRecord, parseInput, requireConfirmation, requirePermission } from '../framework';
+import { selectByExternalNumber } from '../purchases';
 
-/** Suppliers' numbers can coincide, so the supplier or the total must match too. */
+/** Two suppliers can use the same invoice number, so `partyId` or `total` must match too. */
 async function findPostedNumber(db: Db, invoice: SupplierInvoice, currency: Currency): Promise<string | null> {
   const supplier = await findSupplier(db, invoice.supplier);
-  const row = await db
-    .selectFrom('documents')
-    .select('number')
-    .where('externalNumber', '=', sql<string>`${normalizeDigits(invoice.number ?? '')} COLLATE NOCASE`)
-    // The unary plus keeps SQLite from choosing the index on `type`, which would scan every purchase.
-    .where(sql`+type`, '=', invoice.isCreditNote ? 'purchaseReturn' : 'purchase')
-    .where('status', '=', 'effective')
+  const type = invoice.isCreditNote ? 'purchaseReturn' : 'purchase';
+  const row = await selectByExternalNumber(db, type, invoice.number ?? '')
     .where((builder) => builder.or({ partyId: supplier?.id ?? '', total: toMinorUnits(invoice.total ?? 0, currency) }))
     .executeTakeFirst();
   return row?.number ?? null;

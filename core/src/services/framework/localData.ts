@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Db, LocalRecord } from '../../database';
+import { getPrefixEnd, toSqlList, type Db, type LocalRecord } from '../../database';
 import type { ServiceContext, WriteContext } from './context';
 
 // Local values stay on this device: they are neither synced nor backed up.
@@ -24,11 +24,22 @@ export async function findLocalValue<Value>(db: Db, id: string, schema: z.ZodTyp
   return row ? parseLocalRow(row, schema) : null;
 }
 
+/** The values of those of `ids` that exist, in the order of `ids`. */
+export async function loadLocalValues<Value>(
+  db: Db,
+  ids: readonly string[],
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const rows = await selectLocalRows(db).select('id').where('id', 'in', toSqlList(ids)).execute();
+  const rowById = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => rowById.get(id) ?? []).map((row) => parseLocalRow(row, schema));
+}
+
 /** The values whose ID starts with `idPrefix`, in order of ID. */
 export async function listLocalValues<Value>(db: Db, idPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
   const rows = await selectLocalRows(db)
     .where('id', '>=', idPrefix)
-    .where('id', '<', `${idPrefix}\u{10FFFF}`)
+    .where('id', '<', getPrefixEnd(idPrefix))
     .orderBy('id')
     .execute();
   return rows.map((row) => parseLocalRow(row, schema));

@@ -8,10 +8,18 @@ export const getOwnVisibleSales = defineQuery({
   permission: 'sales.create',
   async run(context): Promise<DailySales> {
     const date = getToday(context.platform.clock);
-    const { rows } = await sql<Omit<DailySales, 'date'>>`
-      SELECT count(*) AS invoiceCount, coalesce(sum(baseTotal), 0) AS baseTotal FROM documents
-      WHERE userId = ${context.user.id} AND type = 'sale' AND businessDate = ${date} AND status = 'effective'
-        AND ${await buildVisibilityFilter(context)}`.execute(context.db);
-    return { date, invoiceCount: 0, baseTotal: 0, ...rows[0] };
+    const totals = await context.db
+      .selectFrom('documents')
+      .select((builder) => [
+        builder.fn.countAll<number>().as('invoiceCount'),
+        builder.fn.coalesce(builder.fn.sum<number>('baseTotal'), builder.lit(0)).as('baseTotal'),
+      ])
+      .where('userId', '=', context.user.id)
+      .where('type', '=', sql.lit('sale'))
+      .where('businessDate', '=', date)
+      .where('status', '=', sql.lit('effective'))
+      .where(await buildVisibilityFilter(context))
+      .executeTakeFirstOrThrow();
+    return { date, ...totals };
   },
 });

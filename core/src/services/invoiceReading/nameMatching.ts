@@ -13,15 +13,24 @@ const CANDIDATE_COUNT = 40;
 const SUGGESTION_COUNT = 3;
 const MIN_SUGGESTION_SIMILARITY = 0.35;
 
-const CANDIDATE_SOURCES = {
-  item: sql`items WHERE isDeleted = 0 AND isActive = 1`,
-  supplier: sql`parties WHERE isDeleted = 0 AND type <> 'customer'`,
-};
+type CandidateKind = 'item' | 'supplier';
 
-/** Most similar first. One SQL scan selects the few candidates that share the most terms, and only those are scored. */
+function selectCandidates(db: Db, kind: CandidateKind) {
+  const candidates =
+    kind === 'item'
+      ? db.selectFrom('items').select(['id', 'name', 'searchText']).where('isDeleted', '=', 0).where('isActive', '=', 1)
+      : db
+          .selectFrom('parties')
+          .select(['id', 'name', 'searchText'])
+          .where('isDeleted', '=', 0)
+          .where('type', '<>', 'customer');
+  return db.selectFrom(candidates.as('candidate')).select(['id', 'name']);
+}
+
+/** Most similar first. SQL selects the `CANDIDATE_COUNT` names that share the most terms, and only those are scored. */
 export async function listSimilarNames(
   db: Db,
-  kind: keyof typeof CANDIDATE_SOURCES,
+  kind: CandidateKind,
   name: string,
   minSimilarity: number,
 ): Promise<{ id: string; similarity: number }[]> {
@@ -29,18 +38,19 @@ export async function listSimilarNames(
     .slice(0, MAX_TERM_COUNT)
     .map((term) => term.slice(0, TERM_PREFIX_LENGTH));
   if (prefixes.length === 0) return [];
-  const termScores = prefixes.map((prefix) => sql`(instr(searchText, ${prefix}) > 0) * ${sql.lit(prefix.length)}`);
-  const { rows } = await sql<{ id: string; name: string }>`
-    SELECT id, name FROM ${CANDIDATE_SOURCES[kind]}
-    ORDER BY ${sql.join(termScores, sql` + `)} DESC, length(name)
-    LIMIT ${sql.lit(CANDIDATE_COUNT)}`.execute(db);
+  const matchedLengths = prefixes.map((prefix) => sql`iif(instr(searchText, ${prefix}), ${sql.lit(prefix.length)}, 0)`);
+  const rows = await selectCandidates(db, kind)
+    .orderBy(sql.join(matchedLengths, sql` + `), 'desc')
+    .orderBy(({ fn }) => fn('length', ['name']))
+    .limit(sql.lit(CANDIDATE_COUNT))
+    .execute();
   const matches = rows
     .map((row) => ({ id: row.id, similarity: calculateNameSimilarity(name, row.name) }))
     .filter(({ similarity }) => similarity >= minSimilarity);
   return orderBy(matches, ['similarity'], ['desc']);
 }
 
-/** The items whose names resemble a supplier's name for them. */
+/** The items whose names are most similar to `name`, the text of a supplier's invoice line. */
 export const suggestItems = defineQuery({
   permission: 'purchases.manage',
   async run({ db, user }, name: string): Promise<Item[]> {

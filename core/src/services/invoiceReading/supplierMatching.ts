@@ -1,14 +1,15 @@
 import { normalizeDigits, normalizeSearchText } from '@retail/common/text';
-import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { createJsonFieldSelector, type Db } from '../../database';
 import { idSchema, type Party } from '../../domain';
 import type { SupplierInvoice } from '../../domain/invoiceReading';
 import { findMasterRecord, type WriteContext } from '../framework';
 import { listSimilarNames } from './nameMatching';
 import { loadSupplierMappings, saveSupplierMappings } from './supplierMappings';
 
-// Trade names share long generic words, such as "company" and "foodstuffs".
+// The threshold is high because unrelated trade names share long words, such as "company" and "foodstuffs".
 const MIN_SUPPLIER_SIMILARITY = 0.9;
+
+const selectPartyField = createJsonFieldSelector<Party>('master_data.data');
 
 function getAliasKey(name: string): string {
   return `supplier|${normalizeSearchText(name)}`;
@@ -26,7 +27,7 @@ async function findByTaxNumber(db: Db, taxNumber: string): Promise<Party | null>
     .select('parties.id')
     .where('isDeleted', '=', 0)
     .where('type', '<>', 'customer')
-    .where(sql`json_extract(data, '$.taxNumber')`, '=', normalizeDigits(taxNumber))
+    .where(selectPartyField('taxNumber'), '=', normalizeDigits(taxNumber))
     .executeTakeFirst();
   return findParty(db, row?.id);
 }

@@ -7,13 +7,7 @@ import {
   negate,
   type Invoice,
 } from '../../domain';
-import {
-  buildDocumentCondition,
-  DOCUMENT_LIST_COLUMNS,
-  getReadableDocument,
-  selectDocumentRows,
-  type DocumentListRow,
-} from '../documents';
+import { buildDocumentCondition, DOCUMENT_LIST_COLUMNS, getReadableDocument, type DocumentListRow } from '../documents';
 import { defineQuery, type ServiceContext } from '../framework';
 import { getOpenItem, listEffectiveReturns, toOwedAmount } from './invoiceHistory';
 
@@ -32,9 +26,8 @@ export interface InvoiceActivity {
 async function listSettlements(context: ServiceContext, invoice: Invoice): Promise<InvoiceActivity['settlements']> {
   const rows = await context.db
     .selectFrom('open_item_settlements')
-    .crossJoin('documents')
+    .innerJoin('documents', 'documents.id', 'documentId')
     .select([...DOCUMENT_LIST_COLUMNS, 'amount'])
-    .whereRef('documents.id', '=', 'documentId')
     .where('openItemId', '=', invoice.id)
     .where('referenceId', 'is distinct from', invoice.id)
     .where(await buildDocumentCondition(context))
@@ -53,7 +46,10 @@ export const getInvoiceActivity = defineQuery({
   permission: 'anyUser',
   async run(context, invoiceId: string): Promise<InvoiceActivity> {
     const { document: invoice, status } = await getReadableDocument(context, invoiceId, INVOICE_TYPES);
-    const dependents = selectDocumentRows(context.db, 'documents_by_reference').where('referenceId', '=', invoiceId);
+    const dependents = context.db
+      .selectFrom('documents')
+      .select(DOCUMENT_LIST_COLUMNS)
+      .where('referenceId', '=', invoiceId);
     const sale = await dependents.where('type', '=', 'sale').where('status', '=', 'effective').executeTakeFirst();
     return {
       openAmount: (await getOpenItem(context.db, invoice)).amount,

@@ -1,8 +1,16 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { compact } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { toSqlList, type Db } from '../../database';
-import { getToday, INVOICE_TYPES, type AccessRule, type InvoiceType, type IsoDate, type User } from '../../domain';
+import { expressionBuilder, sql, type AliasableExpression, type SqlBool } from 'kysely';
+import { ignoreCase, toSqlList, type Db, type Tables } from '../../database';
+import {
+  DEBT_INVOICE_TYPES,
+  getToday,
+  INVOICE_TYPES,
+  type AccessRule,
+  type InvoiceType,
+  type IsoDate,
+  type User,
+} from '../../domain';
 import {
   buildDocumentCondition,
   chooseDocumentIndex,
@@ -34,19 +42,22 @@ export interface InvoiceListRow extends DocumentListRow {
   isOverdue: SqlBool;
 }
 
-function buildStatusFilter(status: InvoiceStatus | undefined, today: IsoDate): RawBuilder<SqlBool> {
+function buildStatusFilter(status: InvoiceStatus | undefined, today: IsoDate): AliasableExpression<SqlBool> {
+  const builder = expressionBuilder<Tables, 'documents'>();
+  // SQLite uses the partial indexes of unpaid and voided documents only if their conditions appear with a literal.
+  const isUnpaid = builder('openAmount', '>', sql.lit(0));
   switch (status) {
     case 'paid':
-      return sql`status = 'effective' AND type IN ('sale', 'purchase') AND openAmount = 0`;
+      return builder.and({ status: 'effective', openAmount: 0 }).and('type', 'in', DEBT_INVOICE_TYPES);
     case 'unpaid':
-      return sql`openAmount > 0`;
+      return isUnpaid;
     case 'overdue':
       // As in aging, an invoice without a due date is due on its own date.
-      return sql`coalesce(dueDate, businessDate) < ${today} AND openAmount > 0`;
+      return builder(builder.fn.coalesce('dueDate', 'businessDate'), '<', today).and(isUnpaid);
     case 'voided':
-      return sql`status = 'voided'`;
+      return builder('status', '=', sql.lit('voided'));
     case undefined:
-      return sql`true`;
+      return builder.lit(true);
   }
 }
 
@@ -55,25 +66,23 @@ async function listMatchingNumbers(db: Db, searchText: string): Promise<string[]
   const purchases = await db
     .selectFrom('documents')
     .select('number')
-    .where(sql`externalNumber COLLATE NOCASE`, 'in', [text, normalizeDigits(text)])
+    .where((builder) => builder(ignoreCase(builder.ref('externalNumber')), 'in', [text, normalizeDigits(text)]))
     .where('externalNumber', 'is not', null)
     .execute();
   return [...(await expandDocumentNumber(db, text)), ...compact(purchases.map(({ number }) => number))];
 }
 
+/** Forces the most selective index. Given `searchText`, SQLite would choose the one on `type` and read every invoice. */
 async function selectCandidates({ db, user }: ServiceContext, search: InvoiceSearch): Promise<DocumentRowQuery> {
   if (search.searchText) {
-    return selectDocumentRows(db, 'documents_by_number').where(
-      'number',
-      'in',
-      toSqlList(await listMatchingNumbers(db, search.searchText)),
-    );
+    const numbers = await listMatchingNumbers(db, search.searchText);
+    return selectDocumentRows(db, 'documents_by_number').where('number', 'in', toSqlList(numbers));
   }
   if (search.status === 'voided') return selectDocumentRows(db, 'voided_documents_by_type');
   const indexName = chooseDocumentIndex(user, search);
-  const listsDebts = search.status === 'unpaid' || search.status === 'overdue';
+  const isUnpaidOnly = search.status === 'unpaid' || search.status === 'overdue';
   // A shift has few documents, so its index has no counterpart for unpaid ones.
-  return selectDocumentRows(db, listsDebts && indexName !== 'documents_by_shift' ? `unpaid_${indexName}` : indexName);
+  return selectDocumentRows(db, isUnpaidOnly && indexName !== 'documents_by_shift' ? `unpaid_${indexName}` : indexName);
 }
 
 export const listInvoices = defineQuery({
@@ -90,7 +99,7 @@ export const listInvoices = defineQuery({
   },
 });
 
-/** The choices of the list's user filter. Disabled users stay, since their invoices do. */
+/** The choices of the list's user filter. Includes deactivated and deleted users, since their invoices remain. */
 export const listInvoiceUsers = defineQuery({
   permission: 'documents.viewAll',
   async run({ db }): Promise<Pick<User, 'id' | 'name'>[]> {

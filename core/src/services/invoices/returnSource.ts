@@ -63,6 +63,7 @@ export const findInvoicesToReturn = defineQuery({
   permission: POST_ANY_RETURN,
   async run({ db, user }, numberText: string): Promise<DocumentListRow[]> {
     const types = SOURCE_TYPES.filter((type) => hasPermission(user, RETURN_PERMISSIONS[RETURN_TYPE_BY_SOURCE[type]]));
+    // Without the hint, SQLite chooses the index on `type`, and reads every invoice.
     return selectDocumentRows(db, 'documents_by_number')
       .where('number', 'in', toSqlList(await expandDocumentNumber(db, numberText)))
       .where('type', 'in', types)

@@ -86,13 +86,12 @@ async function createChunkRepricer(
   }
 
   return async (cursor) => {
-    const rows = await selectAffectedItems(db, change)
+    let query = selectAffectedItems(db, change)
       .innerJoin('master_data', 'master_data.id', 'items.id')
       .select(['items.id as itemId', 'searchText', 'data'])
-      .where(buildCursorFilter(sortColumns, '>', cursor))
-      .orderBy(sql.raw(sortColumns.join()))
-      .limit(CHUNK_SIZE)
-      .execute();
+      .where(buildCursorFilter(sortColumns, '>', cursor));
+    for (const column of sortColumns) query = query.orderBy(column);
+    const rows = await query.limit(sql.lit(CHUNK_SIZE)).execute();
     const lastRow = rows[CHUNK_SIZE - 1];
     return {
       rows: rows.map((row) => repriceItem(JSON.parse(row.data) as Item)).filter((row) => row.differences.length > 0),

@@ -1,3 +1,4 @@
+export * from './averageCosts';
 export * from './bulkPriceChange';
 export * from './itemDetails';
 export * from './itemGroups';

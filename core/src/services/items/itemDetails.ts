@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { parseBatchRow, parseItemBalanceRow, type Db } from '../../database';
+import { parseBatchRow, type Db } from '../../database';
 import {
   calculateCost,
   getSellableQuantity,
@@ -13,6 +13,7 @@ import {
 } from '../../domain';
 import { loadStoppedLots } from '../batches';
 import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from '../framework';
+import { loadAverageCosts } from './averageCosts';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
 
@@ -29,8 +30,7 @@ export interface ItemDetails extends StockedItem {
 }
 
 async function findAverageCost(db: Db, item: Item): Promise<string | null> {
-  const row = await db.selectFrom('item_balances').selectAll().where('itemId', '=', item.id).executeTakeFirst();
-  const averageCost = row && parseItemBalanceRow(row).averageCost;
+  const averageCost = (await loadAverageCosts(db, [item.id])).get(item.id);
   return averageCost ? toMajorUnits(calculateCost(averageCost, 1000), await getBaseCurrency(db)) : item.cost;
 }
 

@@ -6,13 +6,17 @@ import { defineCommand, getMasterRecord, saveMasterRecord } from '../framework';
 
 /** True once the item has stock moves or, for a service, sales. */
 export async function hasItemHistory(db: Db, itemId: string): Promise<boolean> {
-  // The list of dates turns a scan of `daily_item_sales` into one primary key lookup per day.
-  const { rows } = await sql`
-    SELECT 1 FROM item_balances WHERE itemId = ${itemId}
-    UNION ALL SELECT 1 FROM daily_item_sales
-      WHERE businessDate IN (SELECT businessDate FROM daily_document_totals) AND itemId = ${itemId}
-    LIMIT 1`.execute(db);
-  return rows.length > 0;
+  const balance = await db.selectFrom('item_balances').select('itemId').where('itemId', '=', itemId).executeTakeFirst();
+  if (balance) return true;
+  const dailySale = await db
+    .selectFrom('daily_item_sales')
+    .select('itemId')
+    // The primary key starts with `businessDate`, so listing the dates turns a table scan into one lookup per day.
+    .where('businessDate', 'in', db.selectFrom('daily_document_totals').select('businessDate'))
+    .where('itemId', '=', itemId)
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return dailySale !== undefined;
 }
 
 export const deleteItem = defineCommand({

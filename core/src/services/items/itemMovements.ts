@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { toSqlList, type Db, type StockMoveRow } from '../../database';
 import type { AccessRule, IsoDate, StockMoveKind } from '../../domain';
 import { expandDocumentNumber } from '../documents';
 import {
@@ -9,12 +9,12 @@ import {
   buildSearchFilter,
   buildVisibilityFilter,
   defineQuery,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
 } from '../framework';
 
-/** Whoever works with stock or its reports can browse items and their movements. */
+/** Any one of these permissions allows browsing items and their movements. */
 export const VIEW_ITEMS: AccessRule = ['items.manage', 'stock.manage', 'purchases.manage', 'reports.view'];
 
 export interface ItemMovement {
@@ -42,14 +42,23 @@ interface MovementSearch extends PageRequest {
 async function buildMovementFilter(
   db: Db,
   searchText: string,
-  isVisible: RawBuilder<SqlBool>,
-): Promise<RawBuilder<SqlBool>> {
+  isVisible: Expression<SqlBool>,
+): Promise<Expression<SqlBool>> {
   const text = normalizeSearchText(searchText);
   if (text === '') return sql`true`;
-  // A condition on the joined document would read the document of every move.
-  return sql`(instr(lower(lotNumber), ${text}) OR move.documentId IN (
-    SELECT id FROM documents WHERE ${isVisible} AND (number IN ${toSqlList(await expandDocumentNumber(db, text))}
-      OR partyId IN (SELECT id FROM parties WHERE ${buildSearchFilter('searchText', text)}))))`;
+  const numbers = await expandDocumentNumber(db, text);
+  const partyIds = db.selectFrom('parties').select('id').where(buildSearchFilter('searchText', text));
+  // A subquery finds the documents by index. A condition on the joined table would read the document of every move.
+  const documentIds = db
+    .selectFrom('documents')
+    .select('id')
+    .where(isVisible)
+    .where((builder) => builder('number', 'in', toSqlList(numbers)).or('partyId', 'in', partyIds));
+  const builder = expressionBuilder<{ move: StockMoveRow }, 'move'>();
+  return builder.or([
+    sql<SqlBool>`instr(lower(move.lotNumber), ${text})`,
+    builder('move.documentId', 'in', documentIds),
+  ]);
 }
 
 /** Newest first. */
@@ -77,14 +86,17 @@ export const listItemMovements = defineQuery({
       .where('itemId', '=', itemId)
       .where(await buildMovementFilter(context.db, searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))
-      .orderBy(sql.join(ORDER_COLUMNS.map((column) => sql`${sql.ref(column)} DESC`)))
-      .limit(PAGE_SIZE)
+      .orderBy('move.businessDate', 'desc')
+      .orderBy('move.hlc', 'desc')
+      .orderBy('move.documentId', 'desc')
+      .orderBy('move.moveIndex', 'desc')
+      .limit(PAGE_LIMIT)
       .execute();
     const { nextCursor } = buildPage(rows, (row) => [row.businessDate, row.hlc, row.documentId, row.moveIndex]);
     const movements = rows.map(({ hlc, documentId, moveIndex, number, partyId, title, isVisible, ...movement }) => ({
       ...movement,
       key: `${documentId}:${moveIndex}`,
-      document: isVisible ? { id: documentId, number, partyName: partyId && title } : null,
+      document: isVisible ? { id: documentId, number, partyName: partyId === null ? null : title } : null,
     }));
     return { rows: movements, nextCursor };
   },

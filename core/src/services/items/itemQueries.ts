@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { toSqlList, type Db, type Tables } from '../../database';
 import {
   ALL_DATES,
   getBarcodeKey,
@@ -12,7 +12,7 @@ import {
   type Item,
   type User,
 } from '../../domain';
-import { loadBatchesByItem } from '../batches';
+import { loadBatchesByItem, selectBatchQuantity } from '../batches';
 import {
   buildCursorFilter,
   buildPage,
@@ -20,7 +20,7 @@ import {
   defineQuery,
   getCurrentDevice,
   loadMasterRecords,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
   type ServiceContext,
@@ -63,6 +63,7 @@ function selectStockedItems(db: Db) {
       'items.id',
       'searchText',
       'balanceThousandths',
+      // Unlike a join, a subquery reads the record only of a row that is returned.
       builder
         .selectFrom('master_data')
         .select('data')
@@ -78,7 +79,7 @@ function parseStockedItem(user: User, row: { data: string; balanceThousandths: n
 }
 
 /** Matches a name, a whole barcode, or the last digits of a barcode that is too damaged to scan. */
-async function buildItemSearchFilter(db: Db, searchText = ''): Promise<RawBuilder<SqlBool>> {
+async function buildItemSearchFilter(db: Db, searchText = ''): Promise<Expression<SqlBool>> {
   const nameFilter = buildSearchFilter('searchText', searchText);
   const barcode = normalizeBarcode(searchText);
   const barcodes = db.selectFrom('item_barcodes').select('itemId');
@@ -86,24 +87,27 @@ async function buildItemSearchFilter(db: Db, searchText = ''): Promise<RawBuilde
     ? barcodes.where('barcodeKey', 'like', `%${barcode}`)
     : barcodes.where('barcodeKey', '=', getBarcodeKey(barcode));
   const itemIds = (await matchingBarcodes.execute()).map((row) => row.itemId);
-  return itemIds.length === 0 ? nameFilter : sql`(${nameFilter} OR items.id IN ${toSqlList(itemIds)})`;
+  if (itemIds.length === 0) return nameFilter;
+  const builder = expressionBuilder<Tables, 'items'>();
+  return builder.or([nameFilter, builder('items.id', 'in', toSqlList(itemIds))]);
 }
 
 export const searchItems = defineQuery({
   permission: 'anyUser',
   async run({ db, user, platform }, search: ItemSearch): Promise<Page<ListedItem>> {
-    const expiredQuantity = sql<number>`(
-      SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances
-      WHERE itemId = items.id AND quantityThousandths > 0 AND nullif(expiryDate, '') < ${getToday(platform.clock)})`;
+    const expiredQuantity = selectBatchQuantity()
+      .where('quantityThousandths', '>', 0)
+      .where('expiryDate', '<>', '')
+      .where('expiryDate', '<', getToday(platform.clock));
     let query = selectStockedItems(db)
-      .select(expiredQuantity.as('expiredThousandths'))
+      .select(expiredQuantity.$asScalar().as('expiredThousandths'))
       .where(await buildItemSearchFilter(db, search.searchText))
       .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor))
       .where('isDeleted', '=', 0);
     if (search.groupId) query = query.where('groupId', '=', search.groupId);
     if (!search.includeInactive) query = query.where('isActive', '=', 1);
     if (search.excludeActive) query = query.where('isActive', '=', 0);
-    const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_SIZE).execute();
+    const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_LIMIT).execute();
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
     const items = rows.map((row) => ({ ...parseStockedItem(user, row), expiredThousandths: row.expiredThousandths }));
     return { rows: items, nextCursor };

@@ -1,15 +1,18 @@
 import { chunk, groupBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import { loadDocumentsByIds, toSqlList, type Db } from '../../database';
+import { expressionBuilder, sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { loadDocumentsByIds, toSqlList, toSqlTable, type Db, type Tables } from '../../database';
 import { hasPermission, type DocumentOf, type InvoiceLine, type StockedBatch } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../framework';
 
 const DOCUMENT_BATCH_SIZE = 25;
 
+// `kind` is compared with a literal so that SQLite can use the partial index `purchase_moves_by_item`.
+const IS_PURCHASE_MOVE = expressionBuilder<Tables, 'stock_moves'>()('kind', '=', sql.lit('purchase'));
+
 function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lines: InvoiceLine[]): LastPurchase {
   const { id: documentId, businessDate, party, currency, pricesIncludeVat } = purchase;
-  // A line of free goods does not tell the price.
+  // Prefer a priced line, since a line of free goods has a `unitPrice` of zero.
   const line = lines.find(({ unitPrice }) => unitPrice !== '0') ?? lines[0];
   if (!line) throw new Error(`Purchase move without a line: documentId=${documentId}, itemId=${itemId}`);
   const { unitId, unitName, unitFactor, unitPrice, vatRate } = line;
@@ -17,25 +20,33 @@ function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lin
   return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
 }
 
-/** `column` of the latest purchase move of the item in `itemIdColumn`, or NULL. */
-export function selectLastPurchaseColumn(
-  column: 'documentId' | 'expiryDate',
-  itemIdColumn: string,
-): RawBuilder<string | null> {
-  // `kind` is a literal so that SQLite can use the partial index on purchase moves.
-  return sql`(
-    SELECT ${sql.ref(column)} FROM stock_moves WHERE itemId = ${sql.ref(itemIdColumn)} AND kind = 'purchase'
-    ORDER BY businessDate DESC, hlc DESC LIMIT 1)`;
+/** A subquery for the latest purchase move of `itemId`. The caller selects its column. */
+export function selectLastPurchaseMove(
+  db: Db,
+  itemId: Expression<string>,
+): SelectQueryBuilder<Tables, 'stock_moves', object> {
+  return db
+    .selectFrom('stock_moves')
+    .where('stock_moves.itemId', '=', itemId)
+    .where(IS_PURCHASE_MOVE)
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .limit(sql.lit(1));
 }
 
 /** The latest effective purchase of each stocked item that has one, by item ID. Does not check `costs.view`. */
 export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Promise<Map<string, LastPurchase>> {
-  const { rows } = await sql<{ itemId: string; documentId: string }>`
-    SELECT requested.value AS itemId, ${selectLastPurchaseColumn('documentId', 'requested.value')} AS documentId
-    FROM json_each(${JSON.stringify(itemIds)}) AS requested WHERE documentId IS NOT NULL`.execute(db);
+  const rows = await db
+    .selectFrom(toSqlTable(itemIds).as('requested'))
+    .select((builder) => [
+      'value as itemId',
+      selectLastPurchaseMove(db, builder.ref('requested.value')).select('documentId').as('documentId'),
+    ])
+    .execute();
 
   const lastPurchases = new Map<string, LastPurchase>();
-  const rowsByDocument = groupBy(rows, (row) => row.documentId);
+  const purchasedRows = rows.flatMap(({ itemId, documentId }) => (documentId === null ? [] : { itemId, documentId }));
+  const rowsByDocument = groupBy(purchasedRows, (row) => row.documentId);
   for (const ids of chunk(Object.keys(rowsByDocument), DOCUMENT_BATCH_SIZE)) {
     for (const purchase of await loadDocumentsByIds(db, ids, ['purchase'])) {
       const linesByItem = groupBy(purchase.lines, (line) => line.itemId);
@@ -59,14 +70,29 @@ export const findLastPurchase = defineQuery({
 export const findBatchPurchaseId = defineQuery({
   permission: 'purchases.manage',
   async run({ db }, { itemId, lotNumber, expiryDate }: StockedBatch): Promise<string | null> {
-    const isBatchMove = sql`itemId = ${itemId} AND lotNumber = ${lotNumber} AND expiryDate = ${expiryDate ?? ''}`;
-    const { rows } = await sql<{ documentId: string }>`
-      SELECT documentId FROM stock_moves AS purchase WHERE kind = 'purchase' AND ${isBatchMove}
-      GROUP BY documentId HAVING sum(quantityThousandths) > (
-        SELECT -total(quantityThousandths) FROM documents CROSS JOIN stock_moves USING (businessDate, hlc)
-        WHERE referenceId = purchase.documentId AND documentId = documents.id AND ${isBatchMove})
-      ORDER BY businessDate DESC, hlc DESC LIMIT 1`.execute(db);
-    return rows[0]?.documentId ?? null;
+    const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '' };
+    const returnedQuantity = db
+      .selectFrom('documents')
+      // CROSS JOIN starts from the purchase's few returns, so SQLite does not read every move of the item.
+      .crossJoin('stock_moves as move')
+      .select(sql<number>`-total(move.quantityThousandths)`.as('returnedThousandths'))
+      .where('documents.referenceId', '=', sql.ref<string>('purchase.documentId'))
+      .whereRef('move.businessDate', '=', 'documents.businessDate')
+      .whereRef('move.hlc', '=', 'documents.hlc')
+      .whereRef('move.documentId', '=', 'documents.id')
+      .where((builder) => builder.and(batch));
+    const row = await db
+      .selectFrom('stock_moves as purchase')
+      .select('documentId')
+      .where(IS_PURCHASE_MOVE)
+      .where((builder) => builder.and(batch))
+      .groupBy('documentId')
+      .having(({ fn }) => fn.sum<number>('quantityThousandths'), '>', returnedQuantity)
+      .orderBy('businessDate', 'desc')
+      .orderBy('hlc', 'desc')
+      .limit(sql.lit(1))
+      .executeTakeFirst();
+    return row?.documentId ?? null;
   },
 });
 
@@ -74,10 +100,20 @@ export const findBatchPurchaseId = defineQuery({
 export const listPerishableItemIds = defineQuery({
   permission: 'purchases.manage',
   async run({ db }, itemIds: readonly string[]): Promise<string[]> {
-    const { rows } = await sql<{ id: string }>`
-      SELECT id FROM items WHERE id IN ${toSqlList(itemIds)} AND (
-        EXISTS (SELECT 1 FROM batch_balances WHERE itemId = items.id AND expiryDate <> '')
-        OR ${selectLastPurchaseColumn('expiryDate', 'items.id')} <> '')`.execute(db);
+    const rows = await db
+      .selectFrom('items')
+      .select('id')
+      .where('id', 'in', toSqlList(itemIds))
+      .where((builder) => {
+        const datedBatches = builder
+          .selectFrom('batch_balances')
+          .select('itemId')
+          .whereRef('itemId', '=', 'items.id')
+          .where('expiryDate', '<>', sql.lit(''));
+        const lastExpiryDate = selectLastPurchaseMove(db, builder.ref('items.id')).select('expiryDate');
+        return builder.exists(datedBatches).or(builder(lastExpiryDate, '<>', ''));
+      })
+      .execute();
     return rows.map((row) => row.id);
   },
 });

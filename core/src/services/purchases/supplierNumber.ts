@@ -1,7 +1,6 @@
 import { normalizeDigits } from '@retail/common/text';
-import { sql } from 'kysely';
-import type { Db } from '../../database';
-import type { DocumentOf } from '../../domain';
+import type { SelectQueryBuilder } from 'kysely';
+import { ignoreCase, withIndex, type Db, type DocumentRow, type Tables } from '../../database';
 import { requireConfirmation, type CommandContext } from '../framework';
 
 type SupplierDocumentType = 'purchase' | 'purchaseReturn';
@@ -11,22 +10,33 @@ interface SupplierReference {
   externalNumber: string;
 }
 
-/** The effective document with a supplier's number. Suppliers restart their numbers, so the latest one wins. */
+/** The effective documents of `type` that have this supplier's invoice number, in any digits and letter case. */
+export function selectByExternalNumber(
+  db: Db,
+  type: SupplierDocumentType,
+  externalNumber: string,
+): SelectQueryBuilder<Tables, 'documents', Pick<DocumentRow, 'id' | 'number'>> {
+  return (
+    db
+      // Without the hint, SQLite chooses the index on `type`, and reads every purchase.
+      .selectFrom(withIndex('documents', 'documents_by_external_number'))
+      .select(['id', 'number'])
+      .where('externalNumber', '=', ignoreCase(normalizeDigits(externalNumber)))
+      .where('type', '=', type)
+      .where('status', '=', 'effective')
+  );
+}
+
+/** Returns the latest match, since suppliers restart their numbering. */
 export function findSupplierDocument(
   db: Db,
   type: SupplierDocumentType,
   { partyId, externalNumber }: SupplierReference,
-): Promise<Pick<DocumentOf<'purchase'>, 'id' | 'number'> | undefined> {
-  return (
-    db
-      .selectFrom('documents')
-      .select(['id', 'number'])
-      .where('externalNumber', '=', sql<string>`${normalizeDigits(externalNumber)} COLLATE NOCASE`)
-      // The unary plus keeps SQLite on the index of `externalNumber`.
-      .where(sql<boolean>`+partyId IS ${partyId || null} AND +type = ${type} AND status = 'effective'`)
-      .orderBy(sql`+businessDate`, 'desc')
-      .executeTakeFirst()
-  );
+): Promise<Pick<DocumentRow, 'id' | 'number'> | undefined> {
+  return selectByExternalNumber(db, type, externalNumber)
+    .where('partyId', 'is', partyId || null)
+    .orderBy('businessDate', 'desc')
+    .executeTakeFirst();
 }
 
 export async function confirmRepeatedNumber(

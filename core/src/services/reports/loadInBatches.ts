@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../database';
 
 const BATCH_ROW_COUNT = 1000;
@@ -9,10 +9,10 @@ const BATCH_ROW_COUNT = 1000;
  */
 export async function loadInBatches<Row, Result>(
   db: Db,
-  query: RawBuilder<Row>,
+  query: Expression<Row>,
   convertRow: (row: Row) => Result,
 ): Promise<Result[]> {
-  await sql`CREATE TEMP TABLE report_rows AS ${query}`.execute(db);
+  await db.schema.createTable('report_rows').temporary().as(query).execute();
   const results: Result[] = [];
   let rows: Row[];
   do {

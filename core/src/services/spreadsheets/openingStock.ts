@@ -1,8 +1,7 @@
 import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
 import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
-import { toSqlList } from '../../database';
+import { toSqlList, type Db } from '../../database';
 import {
   checkAmountLimit,
   convertPrice,
@@ -43,8 +42,32 @@ export interface StockImportContext {
   currencies: Currency[];
   warehouses: Warehouse[];
   defaultWarehouseId: string;
-  /** `itemId|warehouseId` for each pair that has stock moves. */
+  /** The `getHistoryKey` of each item and warehouse that have stock moves. */
   historyKeys: Set<string>;
+}
+
+function getHistoryKey(itemId: string, warehouseId: string): string {
+  return `${itemId}|${warehouseId}`;
+}
+
+async function loadHistoryKeys(db: Db, itemIds: readonly string[]): Promise<Set<string>> {
+  // EXISTS stops at the first move in each warehouse, whereas DISTINCT would read every move of an item.
+  const rows = await db
+    .selectFrom(['item_balances as item', 'master_data as warehouse'])
+    .select(['item.itemId', 'warehouse.id as warehouseId'])
+    .where('item.itemId', 'in', toSqlList(itemIds))
+    .where('warehouse.kind', '=', 'warehouse')
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('stock_moves as move')
+          .select('move.itemId')
+          .whereRef('move.itemId', '=', 'item.itemId')
+          .whereRef('move.warehouseId', '=', 'warehouse.id'),
+      ),
+    )
+    .execute();
+  return new Set(rows.map(({ itemId, warehouseId }) => getHistoryKey(itemId, warehouseId)));
 }
 
 export async function loadStockImportContext(
@@ -52,16 +75,12 @@ export async function loadStockImportContext(
   itemIds: readonly string[],
 ): Promise<StockImportContext> {
   const { db } = context;
-  const { rows } = await sql<{ historyKey: string }>`
-    SELECT item.itemId || '|' || warehouse.id AS historyKey FROM item_balances AS item, master_data AS warehouse
-    WHERE item.itemId IN ${toSqlList(itemIds)} AND warehouse.kind = 'warehouse'
-      AND EXISTS (SELECT 1 FROM stock_moves WHERE itemId = item.itemId AND warehouseId = warehouse.id)`.execute(db);
   return {
     baseCurrency: await getBaseCurrency(db),
     currencies: await listMasterRecords(db, 'currency'),
     warehouses: await listMasterRecords(db, 'warehouse'),
     defaultWarehouseId: (await getCurrentDevice(context)).warehouseId,
-    historyKeys: new Set(rows.map(({ historyKey }) => historyKey)),
+    historyKeys: await loadHistoryKeys(db, itemIds),
   };
 }
 
@@ -129,7 +148,7 @@ export function buildOpeningLines(
   for (const [warehouseId, warehouseRows] of Object.entries(
     groupBy(rows, (row) => getWarehouseId(row, importContext)),
   )) {
-    const hasHistory = importContext.historyKeys.has(`${item.id}|${warehouseId}`);
+    const hasHistory = importContext.historyKeys.has(getHistoryKey(item.id, warehouseId));
     const line = hasHistory ? null : buildStockLine(item, warehouseRows, importContext);
     if (line) lines.push({ ...line, warehouseId });
     else notice = hasHistory ? 'stockHasHistory' : 'costMissing';

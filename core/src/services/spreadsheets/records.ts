@@ -7,19 +7,17 @@ import type { ImportedKind, ImportedRecord } from './importer';
 const RECORD_PAGE_SIZE = 200;
 const TABLE_BY_KIND = { item: 'items', party: 'parties' } as const;
 
-interface PageRow {
-  id: string;
-  searchText: string;
-  data: string;
-}
-
-async function loadPage(db: Db, kind: ImportedKind, cursor: Cursor | null): Promise<PageRow[]> {
-  const { rows } = await sql<PageRow>`
-    SELECT record.id, searchText, data FROM ${sql.table(TABLE_BY_KIND[kind])} AS record
-    JOIN master_data ON master_data.id = record.id
-    WHERE ${buildCursorFilter(['searchText', 'record.id'], '>', cursor)} AND isDeleted = 0
-    ORDER BY searchText, record.id LIMIT ${RECORD_PAGE_SIZE}`.execute(db);
-  return rows;
+function loadPage(db: Db, kind: ImportedKind, cursor: Cursor | null) {
+  return db
+    .selectFrom(db.dynamic.table(TABLE_BY_KIND[kind]).as('record'))
+    .innerJoin('master_data', 'master_data.id', 'record.id')
+    .select(['record.id', 'searchText', 'data'])
+    .where(buildCursorFilter(['searchText', 'record.id'], '>', cursor))
+    .where('isDeleted', '=', 0)
+    .orderBy('searchText')
+    .orderBy('record.id')
+    .limit(sql.lit(RECORD_PAGE_SIZE))
+    .execute();
 }
 
 /** Calls `visitPage` with the items or parties that are not deleted, in order of name. */

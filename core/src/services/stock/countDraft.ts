@@ -1,22 +1,30 @@
 import { chunk } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
 import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
-import { findLocalValue, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
+import { findLocalValue, loadLocalValues, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
 
 // A device has at most one unposted count. Each line is its own local record, so saving one does not rewrite the rest.
 
 const DRAFT_ID = 'stockCountDraft';
 const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
-/** Bounds the work between two statements, during which the screen does not respond. */
+/** The number of lines per statement. JavaScript blocks the screen while it processes one statement's rows. */
 export const LINE_CHUNK_SIZE = 500;
 
-export const IS_DRAFT_LINE = sql<SqlBool>`local_data.id GLOB ${sql.lit(`${COUNT_LINE_ID_PREFIX}*`)} AND NOT isRemoved`;
+export const selectLineField = createJsonFieldSelector<CountLine>('data', '$.value');
+
+const itemsBuilder = expressionBuilder<Tables, 'items'>();
+
 /** A condition on the `items` table. */
-export const HAS_DRAFT_LINE = sql<SqlBool>`EXISTS (
-  SELECT 1 FROM local_data WHERE local_data.id = ${COUNT_LINE_ID_PREFIX} || items.id AND NOT isRemoved)`;
+export const HAS_DRAFT_LINE: Expression<SqlBool> = itemsBuilder.exists(
+  itemsBuilder
+    .selectFrom('local_data')
+    .select('local_data.id')
+    .where('local_data.id', '=', sql<string>`${COUNT_LINE_ID_PREFIX} || items.id`)
+    .where('isRemoved', '=', 0),
+);
 
 /** `groupId` selects the items to count, and null means all. Other items can still be added. */
 export const countDraftSchema = z.object({ id: idSchema, warehouseId: idSchema, groupId: allowBlank(idSchema) });
@@ -46,29 +54,35 @@ export function findDraftLine(db: Db, itemId: string): Promise<CountLine | null>
   return findLocalValue(db, getLineId(itemId), countLineSchema);
 }
 
+export function selectDraftLines(db: Db): SelectQueryBuilder<Tables, 'local_data', object> {
+  return db
+    .selectFrom('local_data')
+    .where('id', '>=', COUNT_LINE_ID_PREFIX)
+    .where('id', '<', getPrefixEnd(COUNT_LINE_ID_PREFIX))
+    .where('isRemoved', '=', 0);
+}
+
 /** In order of item name. */
 export async function listCountedItemIds(db: Db): Promise<string[]> {
-  const { rows } = await sql<{ itemId: string }>`
-    SELECT data ->> '$.value.itemId' AS itemId FROM local_data WHERE ${IS_DRAFT_LINE}
-    ORDER BY data ->> '$.value.itemName', id`.execute(db);
+  const rows = await selectDraftLines(db)
+    .select(selectLineField('itemId').as('itemId'))
+    .orderBy(selectLineField('itemName'))
+    .orderBy('id')
+    .execute();
   return rows.map((row) => row.itemId);
 }
 
 /** The lines of counted items, in the order of `itemIds`. */
 export async function loadDraftLines(db: Db, itemIds: readonly string[]): Promise<CountLine[]> {
   const lines: CountLine[] = [];
-  for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE)) {
-    const { rows } = await sql<{ line: string }>`
-      SELECT data ->> 'value' AS line FROM json_each(${JSON.stringify(ids)}) AS requested
-      CROSS JOIN local_data ON local_data.id = requested.value ORDER BY requested.key`.execute(db);
-    lines.push(...rows.map((row) => countLineSchema.parse(JSON.parse(row.line))));
-  }
+  for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE))
+    lines.push(...(await loadLocalValues(db, ids, countLineSchema)));
   return lines;
 }
 
 export async function saveDraftLines({ transaction }: CommandContext, lines: readonly CountLine[]): Promise<void> {
   const records = lines.map((line) => ({ id: getLineId(line.itemId), value: line }));
-  for (const batch of chunk(records, LINE_CHUNK_SIZE)) await transaction.write('local_data', batch);
+  for (const recordChunk of chunk(records, LINE_CHUNK_SIZE)) await transaction.write('local_data', recordChunk);
 }
 
 export async function removeDraftLines({ transaction }: CommandContext, itemIds: readonly string[]): Promise<void> {
@@ -80,20 +94,28 @@ export async function removeCountDraft(context: CommandContext): Promise<void> {
   await removeLocalValue(context, DRAFT_ID);
 }
 
-/** Conditions on the `items` table. */
-export function buildCountFilters({
-  warehouseId,
-  groupId,
-}: CountDraft): Record<'isUncounted' | 'hasStock', RawBuilder<SqlBool>> {
-  return {
-    isUncounted: sql`${groupId === null ? sql`true` : sql`groupId = ${groupId}`} AND NOT isService AND NOT ${HAS_DRAFT_LINE}`,
-    hasStock: sql`EXISTS (SELECT 1 FROM batch_balances WHERE itemId = items.id AND warehouseId = ${warehouseId})`,
-  };
+/** A condition on the `items` table: the item has a batch in the warehouse. */
+export function buildStockedFilter(warehouseId: string): Expression<SqlBool> {
+  return itemsBuilder.exists(
+    itemsBuilder
+      .selectFrom('batch_balances')
+      .select('itemId')
+      .whereRef('itemId', '=', 'items.id')
+      .where('warehouseId', '=', warehouseId),
+  );
+}
+
+/** The items of the draft's group that have no line, except services. */
+export function selectUncountedItems(db: Db, { groupId }: CountDraft): SelectQueryBuilder<Tables, 'items', object> {
+  const query = db.selectFrom('items').where('isService', '=', 0).where(itemsBuilder.not(HAS_DRAFT_LINE));
+  return groupId === null ? query : query.where('groupId', '=', groupId);
 }
 
 /** The items of the draft's group that have stock in its warehouse and no line. */
 export async function listUncountedStockedItemIds(db: Db, draft: CountDraft): Promise<string[]> {
-  const { isUncounted, hasStock } = buildCountFilters(draft);
-  const rows = await db.selectFrom('items').select('id').where(isUncounted).where(hasStock).execute();
+  const rows = await selectUncountedItems(db, draft)
+    .select('id')
+    .where(buildStockedFilter(draft.warehouseId))
+    .execute();
   return rows.map((row) => row.id);
 }

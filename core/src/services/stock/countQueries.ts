@@ -1,9 +1,26 @@
-import { sql } from 'kysely';
-import { applyLaterMoves, sumQuantities, type BatchQuantity } from '../../domain';
-import { buildCursorFilter, buildPage, defineQuery, PAGE_SIZE, type Page, type PageRequest } from '../framework';
-import { buildCountFilters, findDraftLine, IS_DRAFT_LINE, loadCountDraft, type CountDraft } from './countDraft';
+import type { Db } from '../../database';
+import { applyLaterMoves, sumQuantities, type BatchQuantity, type CountLine } from '../../domain';
+import { selectBatchQuantity } from '../batches';
+import {
+  buildCursorFilter,
+  buildPage,
+  buildSearchFilter,
+  defineQuery,
+  PAGE_LIMIT,
+  type Page,
+  type PageRequest,
+} from '../framework';
+import {
+  buildStockedFilter,
+  findDraftLine,
+  loadCountDraft,
+  selectDraftLines,
+  selectLineField,
+  selectUncountedItems,
+  type CountDraft,
+} from './countDraft';
 import { loadLaterMoves } from './countTime';
-import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow } from './itemRows';
+import { buildItemPage, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { loadWarehouseStock, type ItemLocation, type WarehouseStock } from './stockLines';
 
 export interface CountProgress extends CountDraft {
@@ -12,14 +29,16 @@ export interface CountProgress extends CountDraft {
 }
 
 export interface CountEntry extends WarehouseStock {
-  /** The item's line restated by the moves since, so that saving it again keeps its difference. Null if uncounted. */
+  /** The line's batches plus the moves after its `countedAt`, so saving them keeps the difference. Null if uncounted. */
   countedBatches: BatchQuantity[] | null;
   hasLaterMoves: boolean;
 }
 
-function buildRemainingFilter(draft: CountDraft) {
-  const { isUncounted, hasStock } = buildCountFilters(draft);
-  return sql`${isUncounted} AND ((isActive AND NOT isDeleted) OR ${hasStock})`;
+/** An inactive or deleted item must be counted only while it has stock. */
+function selectRemainingItems(db: Db, draft: CountDraft) {
+  return selectUncountedItems(db, draft).where((builder) =>
+    builder.or([builder.and({ isActive: 1, isDeleted: 0 }), buildStockedFilter(draft.warehouseId)]),
+  );
 }
 
 /** Null unless a count is in progress on this device. */
@@ -28,10 +47,11 @@ export const findCountProgress = defineQuery({
   async run({ db }): Promise<CountProgress | null> {
     const draft = await loadCountDraft(db);
     if (!draft) return null;
+    const rowCount = db.fn.countAll<number>().as('rowCount');
     const itemCounts = await db
       .selectNoFrom([
-        sql<number>`(SELECT count(*) FROM local_data WHERE ${IS_DRAFT_LINE})`.as('countedItemCount'),
-        sql<number>`(SELECT count(*) FROM items WHERE ${buildRemainingFilter(draft)})`.as('remainingItemCount'),
+        selectDraftLines(db).select(rowCount).$asScalar().as('countedItemCount'),
+        selectRemainingItems(db, draft).select(rowCount).$asScalar().as('remainingItemCount'),
       ])
       .executeTakeFirstOrThrow();
     return { ...draft, ...itemCounts };
@@ -41,15 +61,18 @@ export const findCountProgress = defineQuery({
 /** The uncounted items of the draft's group, with their recorded quantity. */
 export const listRemainingItems = defineQuery({
   permission: 'stock.manage',
-  async run({ db }, request: PageRequest): Promise<Page<ItemQuantityRow>> {
+  async run({ db }, { searchText, cursor }: StockSearch): Promise<Page<ItemQuantityRow>> {
     const draft = await loadCountDraft(db);
     if (!draft) return buildItemPage([]);
-    const { rows } = await sql<ItemQuantityRow>`
-      SELECT ${ITEM_COLUMNS}, (
-        SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances
-        WHERE itemId = items.id AND warehouseId = ${draft.warehouseId}
-      ) AS quantityThousandths
-      FROM items WHERE ${buildRemainingFilter(draft)} AND ${buildItemPageClause(request)}`.execute(db);
+    const recordedQuantity = selectBatchQuantity().where('warehouseId', '=', draft.warehouseId);
+    const rows = await selectRemainingItems(db, draft)
+      .select([...ITEM_COLUMNS, recordedQuantity.$asScalar().as('quantityThousandths')])
+      .where(buildSearchFilter('searchText', searchText))
+      .where(buildCursorFilter(['searchText', 'id'], '>', cursor))
+      .orderBy('searchText')
+      .orderBy('id')
+      .limit(PAGE_LIMIT)
+      .execute();
     return buildItemPage(rows);
   },
 });
@@ -58,15 +81,20 @@ export const listRemainingItems = defineQuery({
 export const listCountedItems = defineQuery({
   permission: 'stock.manage',
   async run({ db }, { cursor }: PageRequest): Promise<Page<ItemQuantityRow>> {
-    const { rows } = await sql<Omit<ItemQuantityRow, 'quantityThousandths'> & { sequence: number; batches: string }>`
-      SELECT ${ITEM_COLUMNS}, sequence, data ->> '$.value.batches' AS batches FROM (
-        SELECT sequence, data FROM local_data WHERE ${IS_DRAFT_LINE} AND ${buildCursorFilter(['sequence'], '<', cursor)}
-        ORDER BY sequence DESC LIMIT ${sql.lit(PAGE_SIZE)}
-      ) CROSS JOIN items ON items.id = data ->> '$.value.itemId'
-      ORDER BY sequence DESC`.execute(db);
+    const lines = selectDraftLines(db)
+      .select(['sequence', 'data'])
+      .where(buildCursorFilter(['sequence'], '<', cursor))
+      .orderBy('sequence', 'desc')
+      .limit(PAGE_LIMIT);
+    const rows = await db
+      .selectFrom(lines.as('line'))
+      .innerJoin('items', (join) => join.on('items.id', '=', selectLineField('itemId')))
+      .select([...ITEM_COLUMNS, 'sequence', selectLineField('batches').as('batches')])
+      .orderBy('sequence', 'desc')
+      .execute();
     const countedRows = rows.map(({ batches, ...row }) => ({
       ...row,
-      quantityThousandths: sumQuantities(JSON.parse(batches) as BatchQuantity[]),
+      quantityThousandths: sumQuantities(JSON.parse(batches) as CountLine['batches']),
     }));
     return buildPage(countedRows, (row) => [row.sequence]);
   },

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
+import type { Db } from '../../database';
 import {
   calculateCost,
   hasPermission,
@@ -11,6 +11,7 @@ import {
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
 import { buildCursorFilter, buildSearchFilter, defineQuery, PAGE_SIZE, type Page } from '../framework';
+import { loadAverageCosts } from '../items';
 import {
   HAS_DRAFT_LINE,
   LINE_CHUNK_SIZE,
@@ -38,8 +39,7 @@ async function estimateDifferences(db: Db, warehouseId: string, itemIds: string[
   const lines = await loadDraftLines(db, itemIds);
   const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
   const getLaterMoves = await loadLaterMoves(db, warehouseId, lines);
-  const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-  const averageCosts = new Map(balances.map((row) => [row.itemId, parseItemBalanceRow(row).averageCost]));
+  const averageCosts = await loadAverageCosts(db, itemIds);
   const effects = lines.map((line) => {
     const recordedBatches = revertLaterMoves(batchesByItem.get(line.itemId) ?? [], getLaterMoves(line.itemId));
     const batchChanges = subtractBatches(line.batches, recordedBatches);
@@ -49,7 +49,7 @@ async function estimateDifferences(db: Db, warehouseId: string, itemIds: string[
   return effects.filter(({ batchChanges }) => batchChanges.length > 0);
 }
 
-/** What posting the draft would change. */
+/** The totals of the differences that posting the draft would book. */
 export const getCountReview = defineQuery({
   permission: 'stock.manage',
   usesSnapshot: true,
@@ -61,7 +61,10 @@ export const getCountReview = defineQuery({
     const values = { shortage: 0, surplus: 0 };
     for (const itemIds of chunk(countedItemIds, LINE_CHUNK_SIZE)) {
       const effects = await estimateDifferences(db, draft.warehouseId, itemIds);
-      for (const { value } of effects) values[value < 0 ? 'shortage' : 'surplus'] += Math.abs(value);
+      for (const { value } of effects) {
+        if (value < 0) values.shortage -= value;
+        else values.surplus += value;
+      }
       differingItemCount += effects.length;
     }
     return {
@@ -74,6 +77,7 @@ export const getCountReview = defineQuery({
   },
 });
 
+/** Differences are calculated in TypeScript, so a page takes whole chunks of lines until it has `PAGE_SIZE` rows. */
 export const listCountDifferences = defineQuery({
   permission: 'stock.manage',
   usesSnapshot: true,
@@ -83,10 +87,16 @@ export const listCountDifferences = defineQuery({
     const effects: LineEffect[] = [];
     let nextCursor = cursor;
     do {
-      const { rows } = await sql<{ id: string; searchText: string }>`
-        SELECT id, searchText FROM items WHERE ${buildSearchFilter('searchText', searchText)} AND ${HAS_DRAFT_LINE}
-          AND ${buildCursorFilter(['searchText', 'id'], '>', nextCursor)}
-        ORDER BY searchText, id LIMIT ${sql.lit(LINE_CHUNK_SIZE)}`.execute(db);
+      const rows = await db
+        .selectFrom('items')
+        .select(['id', 'searchText'])
+        .where(buildSearchFilter('searchText', searchText))
+        .where(HAS_DRAFT_LINE)
+        .where(buildCursorFilter(['searchText', 'id'], '>', nextCursor))
+        .orderBy('searchText')
+        .orderBy('id')
+        .limit(sql.lit(LINE_CHUNK_SIZE))
+        .execute();
       const itemIds = rows.map((row) => row.id);
       effects.push(...(await estimateDifferences(db, warehouseId, itemIds)));
       const lastRow = rows[LINE_CHUNK_SIZE - 1];

@@ -1,6 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
-import { parseStockMoveRow, type Db, type StockMoveRow } from '../../database';
+import { parseStockMoveRow, type Db } from '../../database';
 import {
   compareStockMoves,
   getToday,
@@ -17,11 +16,12 @@ import {
   type CommandContext,
   type ServiceContext,
 } from '../framework';
+import { selectMovesByTime } from './moveQueries';
 
 /** A time after every stored document and before every later one, even if the device clock does not advance. */
 export async function reserveCountTime(context: CommandContext): Promise<MoveTime> {
   const countedAt = { businessDate: await confirmDeviceDate(context), hlc: await getNextHlc(context) };
-  // Local data does not advance the hybrid logical clock. A master record does, also on the devices that receive it.
+  // A draft line is local data, which does not advance the stored `hlc`. This setting does, on every synced device.
   await saveFeatureSetting(context, `lastCountTime:${context.deviceId}`, countedAt);
   return countedAt;
 }
@@ -33,15 +33,15 @@ export async function loadLaterMoves(
   lines: readonly CountLine[],
 ): Promise<(itemId: string) => ValuedStockMove[]> {
   const countTimes = lines.map(({ itemId, countedAt }) => ({ itemId, ...countedAt }));
-  const { rows } = await sql<StockMoveRow>`
-    SELECT move.* FROM json_each(${JSON.stringify(countTimes)}) AS line CROSS JOIN stock_moves AS move
-    WHERE move.itemId = line.value ->> 'itemId' AND move.warehouseId = ${warehouseId}
-      AND (move.businessDate, move.hlc) > (line.value ->> 'businessDate', line.value ->> 'hlc')`.execute(db);
+  const rows = await selectMovesByTime(db, '>', countTimes).where('warehouseId', '=', warehouseId).execute();
   const movesByItem = groupBy(rows.map(parseStockMoveRow).sort(compareStockMoves), (move) => move.itemId);
   return (itemId) => movesByItem[itemId] ?? [];
 }
 
-/** A line takes effect when it was counted, which the period check on its document's date does not cover. */
+/**
+ * Moves each line whose `countedAt` is in a locked period or in the future to an open date. `postDocument` checks only
+ * the document's `businessDate`, but a line takes effect at `countedAt`.
+ */
 export async function moveLinesToOpenPeriod(
   { db, platform }: ServiceContext,
   warehouseId: string,

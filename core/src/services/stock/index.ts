@@ -3,6 +3,7 @@ export * from './countQueries';
 export * from './countReview';
 export * from './itemRows';
 export * from './lineChanges';
+export type { LotParty } from './lotParties';
 export type { ItemLot } from './lotPeriod';
 export * from './outboundDraft';
 export * from './outboundLines';

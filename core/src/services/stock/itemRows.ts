@@ -1,6 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { buildCursorFilter, buildPage, buildSearchFilter, PAGE_SIZE, type Page, type PageRequest } from '../framework';
+import { buildPage, type Page, type PageRequest } from '../framework';
 
 export interface StockSearch extends PageRequest {
   searchText?: string;
@@ -16,15 +15,14 @@ export interface ItemQuantityRow {
 }
 
 /** The columns of `ItemQuantityRow` that the `items` table supplies. */
-export const ITEM_COLUMNS = sql`items.id AS itemId, name AS itemName, searchText, baseUnitName AS unitName`;
+export const ITEM_COLUMNS = [
+  'items.id as itemId',
+  'items.name as itemName',
+  'items.searchText',
+  'items.baseUnitName as unitName',
+] as const;
 
-/** Ends a `WHERE` clause on `items`: applies the search and selects one page in order of name. */
-export function buildItemPageClause({ searchText, cursor }: StockSearch): RawBuilder<unknown> {
-  return sql`
-    ${buildSearchFilter('searchText', searchText)} AND ${buildCursorFilter(['searchText', 'items.id'], '>', cursor)}
-    ORDER BY searchText, items.id LIMIT ${sql.lit(PAGE_SIZE)}`;
-}
-
+/** For a query that is sorted by `searchText` and item ID. */
 export function buildItemPage<Row extends ItemQuantityRow>(rows: Row[]): Page<Row> {
   return buildPage(rows, (row) => [row.searchText, row.itemId]);
 }

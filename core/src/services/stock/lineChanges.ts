@@ -1,6 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
-import { parseStockMoveRow, type Db, type StockMoveRow } from '../../database';
+import { parseStockMoveRow, type Db } from '../../database';
 import {
   hasPermission,
   STOCK_DOCUMENT_TYPES,
@@ -12,6 +11,7 @@ import {
 } from '../../domain';
 import { defineQuery, getVisibleDocument, listMasterRecords, type ServiceContext } from '../framework';
 import { loadBaseUnitNames } from './itemRows';
+import { selectMovesByTime } from './moveQueries';
 
 export interface LineEffect {
   line: StockLine;
@@ -53,15 +53,12 @@ export async function buildLineChanges({ db, user }: ServiceContext, effects: Li
   }));
 }
 
-async function loadEffects(db: Db, document: StockDocument): Promise<LineEffect[]> {
-  const moveKeys = document.lines.map((line) => {
+async function loadLineEffects(db: Db, document: StockDocument): Promise<LineEffect[]> {
+  const itemTimes = document.lines.map((line) => {
     const { businessDate, hlc } = 'countedAt' in line ? line.countedAt : document;
     return { itemId: line.itemId, businessDate, hlc };
   });
-  const { rows } = await sql<StockMoveRow>`
-    SELECT move.* FROM json_each(${JSON.stringify(moveKeys)}) AS line CROSS JOIN stock_moves AS move
-    WHERE move.itemId = line.value ->> 'itemId' AND move.businessDate = line.value ->> 'businessDate'
-      AND move.hlc = line.value ->> 'hlc' AND move.documentId = ${document.id}`.execute(db);
+  const rows = await selectMovesByTime(db, '=', itemTimes).where('documentId', '=', document.id).execute();
   const movesByItem = groupBy(rows.map(parseStockMoveRow), (move) => move.itemId);
   return document.lines.map((line) => {
     const moves = movesByItem[line.itemId] ?? [];
@@ -78,7 +75,7 @@ export const getStockDocumentChanges = defineQuery({
   permission: 'anyUser',
   async run(context, documentId: string): Promise<StockDocumentChanges> {
     const { document } = await getVisibleDocument(context, documentId, STOCK_DOCUMENT_TYPES);
-    const effects = await loadEffects(context.db, document);
+    const effects = await loadLineEffects(context.db, document);
     return {
       lines: await buildLineChanges(context, effects),
       value: hasPermission(context.user, 'costs.view') ? sumBy(effects, (effect) => effect.value) : null,

@@ -1,42 +1,83 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
-import { addCalendarDays, ALL_DATES, type DateRange, type IsoDate } from '../../domain';
+import { createJsonFieldSelector, ignoreCase, type Db } from '../../database';
+import { addCalendarDays, ALL_DATES, type BatchQuantity, type DateRange, type IsoDate } from '../../domain';
 
 export interface ItemLot {
   itemId: string;
   lotNumber: string;
 }
 
-const SEARCH_MARGINS_DAYS = [4, 16, 64, 256];
+/** The days that each candidate range adds before a lot's first receipt and after its last. */
+const CANDIDATE_MARGINS_DAYS = [4, 16, 64, 256];
 
+const selectCountedField = createJsonFieldSelector<BatchQuantity>('countedChange.value');
+
+interface LotReceipts {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+  receivedThousandths: number;
+}
+
+function findLotReceipts(db: Db, { itemId, lotNumber }: ItemLot): Promise<LotReceipts | undefined> {
+  return db
+    .selectFrom('lot_receipts')
+    .select(({ fn }) => [
+      fn.min('businessDate').as('firstDate'),
+      fn.max('businessDate').as('lastDate'),
+      fn.sum<number>('quantityThousandths').as('receivedThousandths'),
+    ])
+    .where('lotNumber', '=', ignoreCase(lotNumber))
+    .where('itemId', '=', itemId)
+    .groupBy('itemId')
+    .executeTakeFirst();
+}
+
+/** Narrowest first. A range starts before the first receipt, since a scanned pack can be sold before it is entered. */
+function listCandidateRanges({ firstDate, lastDate }: LotReceipts): DateRange[] {
+  return CANDIDATE_MARGINS_DAYS.map((marginDays) => ({
+    from: addCalendarDays(firstDate, -marginDays),
+    to: addCalendarDays(lastDate, marginDays),
+  }));
+}
+
+/** The quantity of a lot that left any warehouse within `range`, as a positive number. */
 async function sumOutboundQuantity(db: Db, { itemId, lotNumber }: ItemLot, range: DateRange): Promise<number> {
-  // A count has an empty `lotNumber`, and lists the batches that it changed in `details`.
-  const { rows } = await sql<{ outboundThousandths: number }>`
-    SELECT -total(min(0, coalesce(change.value ->> 'quantityThousandths', quantityThousandths))) AS outboundThousandths
-    FROM stock_moves LEFT JOIN json_each(details, '$.batchChanges') AS change
-    WHERE itemId = ${itemId} AND businessDate BETWEEN ${range.from} AND ${range.to}
-      AND lotNumber COLLATE NOCASE IN (${lotNumber}, '')
-      AND coalesce(change.value ->> 'lotNumber', lotNumber) = ${lotNumber} COLLATE NOCASE`.execute(db);
-  return rows[0]?.outboundThousandths ?? 0;
+  // A count's move has an empty `lotNumber`, and one entry in `details.batchChanges` for each batch that it changed.
+  const countedChanges = sql<{ value: string }>`json_each(details, '$.batchChanges')`;
+  const changes = db
+    .selectFrom('stock_moves')
+    .leftJoin(countedChanges.as('countedChange'), (join) => join.onTrue())
+    .select(({ fn }) => [
+      fn.coalesce(selectCountedField('lotNumber'), 'lotNumber').as('lotNumber'),
+      fn.coalesce(selectCountedField('quantityThousandths'), 'quantityThousandths').as('quantityThousandths'),
+    ])
+    .where('itemId', '=', itemId)
+    .where((builder) => builder.between('businessDate', range.from, range.to))
+    .where((builder) => builder(ignoreCase(builder.ref('lotNumber')), 'in', [lotNumber, '']));
+  const { changeThousandths } = await db
+    .selectFrom(changes.as('change'))
+    .select(({ fn }) => fn.sum<number | null>('quantityThousandths').as('changeThousandths'))
+    .where('lotNumber', '=', ignoreCase(lotNumber))
+    .where('quantityThousandths', '<', 0)
+    .executeTakeFirstOrThrow();
+  return Math.abs(changeThousandths ?? 0);
 }
 
 /**
- * A range that contains every move of a lot. Moves have no index by lot, which would enlarge every sale, so the range
- * of the lot's receipts is widened until it accounts for all that was received and no longer remains.
+ * A date range that contains every move of `lot`, so that tracing it need not read the item's whole history.
+ * `stock_moves` has no index on `lotNumber`, because one would add to the stored size of every sale.
+ *
+ * `lot_receipts` dates the inbound moves. The outbound moves sum to the received quantity less `remainingThousandths`,
+ * so a range in which they reach that sum contains all of them. For example, with 10 received on 15 April and 5
+ * remaining, 11–19 April is rejected if only 3 left in it, and 30 March–1 May is accepted if 5 did.
  */
 export async function findLotPeriod(db: Db, lot: ItemLot, remainingThousandths: number): Promise<DateRange> {
-  const {
-    rows: [receipts],
-  } = await sql<{ firstDate: IsoDate; lastDate: IsoDate; receivedThousandths: number }>`
-    SELECT min(businessDate) AS firstDate, max(businessDate) AS lastDate, sum(quantityThousandths) AS receivedThousandths
-    FROM lot_receipts WHERE lotNumber = ${lot.lotNumber} COLLATE NOCASE AND itemId = ${lot.itemId}
-    GROUP BY itemId`.execute(db);
+  const receipts = await findLotReceipts(db, lot);
   if (!receipts) return ALL_DATES;
-  const { firstDate, lastDate, receivedThousandths } = receipts;
-  for (const marginDays of SEARCH_MARGINS_DAYS) {
-    // A scanned pack can be sold before its purchase is entered.
-    const range = { from: addCalendarDays(firstDate, -marginDays), to: addCalendarDays(lastDate, marginDays) };
-    if ((await sumOutboundQuantity(db, lot, range)) === receivedThousandths - remainingThousandths) return range;
+  const totalOutboundThousandths = receipts.receivedThousandths - remainingThousandths;
+  for (const range of listCandidateRanges(receipts)) {
+    const containsAllMoves = (await sumOutboundQuantity(db, lot, range)) === totalOutboundThousandths;
+    if (containsAllMoves) return range;
   }
   return ALL_DATES;
 }

@@ -1,5 +1,4 @@
 import { groupBy, uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { parseBatchRow } from '../../database';
 import {
   BusinessRuleError,
@@ -12,9 +11,9 @@ import {
   type BatchQuantity,
 } from '../../domain';
 import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../framework';
-import { ITEM_COLUMNS, loadBaseUnitNames } from './itemRows';
+import { loadBaseUnitNames } from './itemRows';
 import { findOutboundDraft, type OutboundDraft, type OutboundLine, type OutboundType } from './outboundDraft';
-import { buildExpiryFilter, type ExpiringBatch } from './stockAlerts';
+import { buildExpiryFilter, selectExpiringBatches } from './stockAlerts';
 import { itemBatchesInputSchema, loadWarehouseStock, type ItemBatchesInput, type WarehouseStock } from './stockLines';
 
 export interface OutboundDefaults extends Partial<OutboundDraft> {
@@ -62,12 +61,12 @@ async function loadExpiredLines(
   warehouseId: string,
   onlyItemId?: string,
 ): Promise<OutboundLine[]> {
-  const { rows } = await sql<ExpiringBatch>`
-    SELECT ${ITEM_COLUMNS}, warehouseId, lotNumber, expiryDate, quantityThousandths
-    FROM batch_balances CROSS JOIN items ON items.id = batch_balances.itemId
-    WHERE ${await buildExpiryFilter(context, 'expired')} AND warehouseId = ${warehouseId}
-      AND ${onlyItemId ? sql`batch_balances.itemId = ${onlyItemId}` : sql`true`}
-    ORDER BY searchText, expiryDate`.execute(context.db);
+  let query = selectExpiringBatches(context.db, await buildExpiryFilter(context, 'expired'))
+    .where('warehouseId', '=', warehouseId)
+    .orderBy('searchText')
+    .orderBy('expiryDate');
+  if (onlyItemId) query = query.where('batch_balances.itemId', '=', onlyItemId);
+  const rows = await query.execute();
   const rowsByItem = groupBy(rows, (row) => row.itemId);
   return uniqBy(rows, (row) => row.itemId).map(({ itemId, itemName, unitName }) => ({
     itemId,

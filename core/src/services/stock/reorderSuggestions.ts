@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import {
@@ -12,7 +12,8 @@ import {
   type AccessRule,
 } from '../../domain';
 import { purchaseDraftSchema } from '../../domain/purchases';
-import { loadLastPurchases, selectLastPurchaseColumn, writeSavedDraft } from '../purchases';
+import { selectBatchQuantity } from '../batches';
+import { loadLastPurchases, selectLastPurchaseMove, writeSavedDraft } from '../purchases';
 import {
   buildCursorFilter,
   defineCommand,
@@ -36,7 +37,7 @@ export type SupplierOrder = z.infer<typeof supplierOrderSchema>;
 export interface ReorderSuggestion extends Pick<SupplierOrder, 'supplierId'> {
   supplierName: string | null;
   itemCount: number;
-  /** The start of the list of item names. */
+  /** The first `PREVIEW_LENGTH` characters of the item names. */
   preview: string;
   /** The normalized names of the supplier and the items. */
   searchText: string;
@@ -46,7 +47,7 @@ export interface ReorderSuggestion extends Pick<SupplierOrder, 'supplierId'> {
 interface ItemDemand extends ItemQuantityRow {
   /** Net of returns, in the last `REORDER_SALES_DAYS` days. */
   soldThousandths: number;
-  /** What the stock lacks to be at its minimum after `coverageDays` days of sales. */
+  /** The quantity to buy so that the stock is still at its minimum after `coverageDays` days of sales. */
   deficitThousandths: number;
 }
 
@@ -55,28 +56,68 @@ export interface ReorderLine extends ItemDemand {
   order: { unitId: string; unitName: string; quantity: string };
 }
 
-/** The active items that have a deficit or are at their minimum, each with its last `supplierId`. */
-function selectDemand({ platform }: ServiceContext, coverageDays: number): RawBuilder<ItemDemand> {
+/** The active stocked items that have recent sales or a minimum, with their stock and the quantity sold. */
+function selectItemStock({ db, platform }: ServiceContext) {
   const today = getToday(platform.clock);
-  // MATERIALIZED evaluates each subquery once for an item, not once for every use of its column.
-  return sql`
-    WITH sales AS (
-      SELECT itemId, sum(quantityThousandths) AS quantity FROM daily_item_sales
-      WHERE businessDate > ${addCalendarDays(today, -REORDER_SALES_DAYS)} GROUP BY itemId HAVING quantity > 0
-    ), stock AS MATERIALIZED (
-      SELECT ${ITEM_COLUMNS}, minimumStockThousandths, coalesce(sales.quantity, 0) AS soldThousandths, (
-        SELECT coalesce(sum(quantityThousandths), 0) FROM batch_balances
-        WHERE itemId = items.id AND (expiryDate = '' OR expiryDate >= ${today} OR quantityThousandths < 0)
-      ) AS quantityThousandths
-      FROM items LEFT JOIN sales ON sales.itemId = items.id
-      WHERE isActive AND NOT isDeleted AND NOT isService AND (sales.quantity > 0 OR minimumStockThousandths > 0)
-    )
-    SELECT *, minimumStockThousandths - max(quantityThousandths, 0)
-      + round(soldThousandths * CAST(${coverageDays} AS REAL) / ${sql.lit(REORDER_SALES_DAYS)}) AS deficitThousandths, (
-      SELECT parties.id FROM documents JOIN parties ON parties.id = partyId AND NOT parties.isDeleted
-      WHERE documents.id = ${selectLastPurchaseColumn('documentId', 'stock.itemId')}
-    ) AS supplierId
-    FROM stock WHERE deficitThousandths > 0 OR (minimumStockThousandths > 0 AND quantityThousandths = minimumStockThousandths)`;
+  const sales = db
+    .selectFrom('daily_item_sales')
+    .select(({ fn }) => ['itemId', fn.sum<number>('quantityThousandths').as('soldThousandths')])
+    .where('businessDate', '>', addCalendarDays(today, -REORDER_SALES_DAYS))
+    .groupBy('itemId')
+    .having(({ fn }) => fn.sum<number>('quantityThousandths'), '>', 0);
+  // A negative batch reduces the stock even after its expiry date.
+  const unexpiredQuantity = selectBatchQuantity().where((builder) =>
+    builder('expiryDate', '=', '').or('expiryDate', '>=', today).or('quantityThousandths', '<', 0),
+  );
+  return (
+    db
+      .selectFrom('items')
+      .leftJoin(sales.as('sales'), 'sales.itemId', 'items.id')
+      .select([...ITEM_COLUMNS, 'minimumStockThousandths', unexpiredQuantity.$asScalar().as('quantityThousandths')])
+      .select((builder) => builder.fn.coalesce('sales.soldThousandths', builder.lit(0)).as('soldThousandths'))
+      // With `isActive = 1`, SQLite would scan `items_by_search_text` and look up every row in the table.
+      .where(sql<SqlBool>`isActive AND NOT isDeleted AND NOT isService`)
+      .where((builder) => builder('sales.soldThousandths', '>', 0).or('minimumStockThousandths', '>', 0))
+  );
+}
+
+/** The ID of the supplier of the item's last purchase. NULL if there is none, or if that supplier is deleted. */
+function selectLastSupplierId(db: Db, itemId: Expression<string>) {
+  return db
+    .selectFrom('documents')
+    .innerJoin('parties', 'parties.id', 'documents.partyId')
+    .select('parties.id')
+    .where('documents.id', '=', selectLastPurchaseMove(db, itemId).select('documentId'))
+    .where('parties.isDeleted', '=', 0);
+}
+
+/** The items that have a deficit or are exactly at their minimum, each with its last `supplierId`. */
+function selectDemand(context: ServiceContext, coverageDays: number) {
+  const { db } = context;
+  const expectedSales = sql`round(soldThousandths * CAST(${coverageDays} AS REAL) / ${sql.lit(REORDER_SALES_DAYS)})`;
+  const deficit = sql<number>`minimumStockThousandths + ${expectedSales} - max(quantityThousandths, 0)`;
+  return (
+    db
+      // Without MATERIALIZED, SQLite would sum an item's batches again for each use of `quantityThousandths`.
+      .with(
+        (cte) => cte('stock').materialized(),
+        () => selectItemStock(context),
+      )
+      .selectFrom('stock')
+      .selectAll()
+      .select((builder) => [
+        deficit.as('deficitThousandths'),
+        selectLastSupplierId(db, builder.ref('stock.itemId')).as('supplierId'),
+      ])
+      .where((builder) => {
+        const isAtMinimum = builder('minimumStockThousandths', '>', 0).and(
+          'quantityThousandths',
+          '=',
+          builder.ref('minimumStockThousandths'),
+        );
+        return builder(deficit, '>', 0).or(isAtMinimum);
+      })
+  );
 }
 
 async function loadReorderLines(
@@ -84,10 +125,15 @@ async function loadReorderLines(
   { coverageDays, supplierId, cursor }: SupplierOrder & PageRequest,
   maxLineCount = MAX_INVOICE_LINE_COUNT,
 ): Promise<ReorderLine[]> {
-  const { rows } = await sql<ItemDemand>`
-    SELECT * FROM (${selectDemand(context, coverageDays)})
-    WHERE supplierId IS ${supplierId} AND ${buildCursorFilter(['searchText', 'itemId'], '>', cursor)}
-    ORDER BY searchText, itemId LIMIT ${sql.lit(maxLineCount)}`.execute(context.db);
+  const rows = await context.db
+    .selectFrom(selectDemand(context, coverageDays).as('demand'))
+    .selectAll()
+    .where('supplierId', 'is', supplierId)
+    .where(buildCursorFilter(['searchText', 'itemId'], '>', cursor))
+    .orderBy('searchText')
+    .orderBy('itemId')
+    .limit(sql.lit(maxLineCount))
+    .execute();
   const lines: ReorderLine[] = [];
   for (const demands of chunk(rows, PAGE_SIZE)) lines.push(...(await addOrderQuantities(context.db, demands)));
   return lines;
@@ -110,14 +156,27 @@ export const listReorderSuggestions = defineQuery({
   permission: VIEW_REORDER,
   usesSnapshot: true,
   async run(context, { coverageDays }: Pick<SupplierOrder, 'coverageDays'>): Promise<ReorderSuggestion[]> {
-    const { rows } = await sql<ReorderSuggestion>`
-      WITH demand AS MATERIALIZED (${selectDemand(context, coverageDays)})
-      SELECT supplierId, parties.name AS supplierName, count(*) AS itemCount,
-        substr(group_concat(itemName, ' · ' ORDER BY demand.searchText), 1, ${sql.lit(PREVIEW_LENGTH)}) AS preview,
-        concat_ws(' ', parties.searchText, group_concat(demand.searchText, ' ')) AS searchText
-      FROM demand LEFT JOIN parties ON parties.id = supplierId
-      GROUP BY supplierId ORDER BY parties.searchText NULLS LAST`.execute(context.db);
-    return rows;
+    const itemNames = sql`group_concat(itemName, ' · ' ORDER BY demand.searchText)`;
+    return (
+      context.db
+        // Without MATERIALIZED, SQLite would look up an item's supplier again for each use of `supplierId`.
+        .with(
+          (cte) => cte('demand').materialized(),
+          () => selectDemand(context, coverageDays),
+        )
+        .selectFrom('demand')
+        .leftJoin('parties', 'parties.id', 'supplierId')
+        .select(({ fn }) => [
+          'supplierId',
+          'parties.name as supplierName',
+          fn.countAll<number>().as('itemCount'),
+          sql<string>`substr(${itemNames}, 1, ${sql.lit(PREVIEW_LENGTH)})`.as('preview'),
+          sql<string>`concat_ws(' ', parties.searchText, group_concat(demand.searchText, ' '))`.as('searchText'),
+        ])
+        .groupBy('supplierId')
+        .orderBy('parties.searchText', (order) => order.nullsLast())
+        .execute()
+    );
   },
 });
 

@@ -1,5 +1,13 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type AliasableExpression,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { z } from 'zod';
+import type { Db, Tables } from '../../database';
 import { addCalendarDays, decimalField, getToday, hasPermission, type IsoDate } from '../../domain';
 import {
   buildCursorFilter,
@@ -8,18 +16,17 @@ import {
   defineCommand,
   defineQuery,
   getShopSettings,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   saveMasterRecord,
   type Page,
   type ServiceContext,
 } from '../framework';
-import { buildItemPage, buildItemPageClause, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
+import { buildItemPage, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 
 export const SLOW_MOVING_DAYS = 60;
 const MAX_NEAR_EXPIRY_DAYS = 730;
-const IDLE_SINCE_COLUMN = sql`coalesce(lastSaleDate, businessDate) AS idleSinceDate`;
 
-/** Shortages are items. The other two are batches, counted once in each warehouse. */
+/** `shortages` counts items. `nearExpiry` and `expired` count batches, once for each warehouse that holds one. */
 export interface StockAlertCounts {
   shortages: number;
   nearExpiry: number;
@@ -47,68 +54,108 @@ export interface SlowMovingItem extends ItemQuantityRow {
 export type ExpiryStatus = 'nearExpiry' | 'expired';
 
 /** The condition on `batch_balances` that selects the batches in stock with this status. */
-export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<RawBuilder<SqlBool>> {
+export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<Expression<SqlBool>> {
+  const builder = expressionBuilder<Tables, 'batch_balances'>();
   const today = getToday(context.platform.clock);
-  // SQLite uses the partial index only if its condition appears literally.
-  const hasDatedStock = sql`expiryDate <> '' AND quantityThousandths > 0`;
-  if (status === 'expired') return sql`${hasDatedStock} AND expiryDate < ${today}`;
+  // SQLite uses the partial index `batch_balances_by_expiry` only if its condition appears with a literal.
+  const hasDatedStock = builder('expiryDate', '<>', sql.lit('')).and('quantityThousandths', '>', 0);
+  if (status === 'expired') return hasDatedStock.and('expiryDate', '<', today);
   const { nearExpiryDays } = await getShopSettings(context.db);
-  return sql`${hasDatedStock} AND expiryDate BETWEEN ${today} AND ${addCalendarDays(today, nearExpiryDays)}`;
+  return hasDatedStock.and(builder.between('expiryDate', today, addCalendarDays(today, nearExpiryDays)));
 }
 
 export const getStockAlertCounts = defineQuery({
   permission: 'anyUser',
   async run(context): Promise<StockAlertCounts> {
+    const { db } = context;
+    const rowCount = db.fn.countAll<number>().as('rowCount');
+    const batchCount = db.selectFrom('batch_balances').select(rowCount);
     const isNearExpiry = await buildExpiryFilter(context, 'nearExpiry');
     const isExpired = await buildExpiryFilter(context, 'expired');
-    return context.db
+    return db
       .selectNoFrom([
-        sql<number>`(SELECT count(*) FROM item_shortages)`.as('shortages'),
-        sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isNearExpiry})`.as('nearExpiry'),
-        sql<number>`(SELECT count(*) FROM batch_balances WHERE ${isExpired})`.as('expired'),
+        db.selectFrom('item_shortages').select(rowCount).$asScalar().as('shortages'),
+        batchCount.where(isNearExpiry).$asScalar().as('nearExpiry'),
+        batchCount.where(isExpired).$asScalar().as('expired'),
       ])
       .executeTakeFirstOrThrow();
   },
 });
 
-/** Active items whose stock over all warehouses is at or below their minimum. */
-export const SHORTAGES_QUERY = sql<Shortage>`
-  SELECT ${ITEM_COLUMNS}, coalesce(balanceThousandths, 0) AS quantityThousandths, minimumStockThousandths
-  FROM item_shortages CROSS JOIN items USING (id, searchText)
-  LEFT JOIN item_balances ON item_balances.itemId = items.id`;
+/** Active items whose stock over all warehouses is at or below their minimum, in order of name. */
+export function selectShortages(db: Db): SelectQueryBuilder<Tables, 'item_shortages' | 'items', Shortage> {
+  return db
+    .selectFrom('item_shortages')
+    .innerJoin('items', 'items.id', 'item_shortages.id')
+    .select((builder) => {
+      const balance = builder
+        .selectFrom('item_balances')
+        .select('balanceThousandths')
+        .whereRef('itemId', '=', 'items.id');
+      return [
+        ...ITEM_COLUMNS,
+        'minimumStockThousandths',
+        builder.fn.coalesce(balance, builder.lit(0)).as('quantityThousandths'),
+      ];
+    })
+    .orderBy('item_shortages.searchText')
+    .orderBy('item_shortages.id');
+}
 
-async function loadShortages({ db }: ServiceContext, search: StockSearch): Promise<Page<Shortage>> {
-  const { rows } = await sql<Shortage>`${SHORTAGES_QUERY} WHERE ${buildItemPageClause(search)}`.execute(db);
+async function loadShortages({ db }: ServiceContext, { searchText, cursor }: StockSearch): Promise<Page<Shortage>> {
+  const rows = await selectShortages(db)
+    .where(buildSearchFilter('item_shortages.searchText', searchText))
+    .where(buildCursorFilter(['item_shortages.searchText', 'item_shortages.id'], '>', cursor))
+    .limit(PAGE_LIMIT)
+    .execute();
   return buildItemPage(rows);
+}
+
+export function selectExpiringBatches(
+  db: Db,
+  expiryFilter: Expression<SqlBool>,
+): SelectQueryBuilder<Tables, 'batch_balances' | 'items', ExpiringBatch> {
+  return db
+    .selectFrom('batch_balances')
+    .innerJoin('items', 'items.id', 'batch_balances.itemId')
+    .select([...ITEM_COLUMNS, 'warehouseId', 'lotNumber', 'expiryDate', 'quantityThousandths'])
+    .where(expiryFilter);
 }
 
 /** Batches in stock, earliest expiry first. */
 async function loadExpiringBatches(
   context: ServiceContext,
-  search: StockSearch & { status: ExpiryStatus },
+  { status, searchText, cursor }: StockSearch & { status: ExpiryStatus },
 ): Promise<Page<ExpiringBatch>> {
   const sortColumns = ['expiryDate', 'itemId', 'warehouseId', 'lotNumber'] as const;
-  const { rows } = await sql<ExpiringBatch>`
-    SELECT ${ITEM_COLUMNS}, warehouseId, lotNumber, expiryDate, quantityThousandths
-    FROM batch_balances CROSS JOIN items ON items.id = batch_balances.itemId
-    WHERE ${await buildExpiryFilter(context, search.status)}
-      AND ${buildSearchFilter('searchText', search.searchText)} AND ${buildCursorFilter(sortColumns, '>', search.cursor)}
-    ORDER BY ${sql.raw(sortColumns.join())} LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
-  return buildPage(rows, (row) => sortColumns.map((column) => row[column]));
+  let query = selectExpiringBatches(context.db, await buildExpiryFilter(context, status))
+    .where(buildSearchFilter('searchText', searchText))
+    .where(buildCursorFilter(sortColumns, '>', cursor));
+  for (const column of sortColumns) query = query.orderBy(column);
+  return buildPage(await query.limit(PAGE_LIMIT).execute(), (row) => sortColumns.map((column) => row[column]));
 }
 
-/** The condition on `item_balances` that selects items in stock without a sale in the last `SLOW_MOVING_DAYS` days. */
-function buildSlowMovingFilter({ platform }: ServiceContext): RawBuilder<SqlBool> {
+/** The balances of the items in stock that have no sale in the last `SLOW_MOVING_DAYS` days. */
+function selectSlowMovingBalances({ db, platform }: ServiceContext) {
   const cutoffDate = addCalendarDays(getToday(platform.clock), -SLOW_MOVING_DAYS);
-  return sql`balanceThousandths > 0 AND coalesce(lastSaleDate, '') <= ${cutoffDate}`;
+  return db
+    .selectFrom('item_balances')
+    .select(({ fn }) => ['item_balances.itemId', fn.coalesce('lastSaleDate', 'businessDate').as('idleSinceDate')])
+    .where('balanceThousandths', '>', 0)
+    .where((builder) => builder('lastSaleDate', 'is', null).or('lastSaleDate', '<=', cutoffDate));
 }
 
-/** The query ends with its `WHERE` clause. */
-export function selectSlowMovingItems(context: ServiceContext): RawBuilder<SlowMovingItem> {
-  return sql`
-    SELECT ${ITEM_COLUMNS}, balanceThousandths AS quantityThousandths, lastSaleDate, ${IDLE_SINCE_COLUMN},
-      ${hasPermission(context.user, 'costs.view') ? sql`balanceValue` : sql`NULL`} AS value
-    FROM item_balances CROSS JOIN items ON items.id = item_balances.itemId WHERE ${buildSlowMovingFilter(context)}`;
+export function selectSlowMovingItems(
+  context: ServiceContext,
+): SelectQueryBuilder<Tables, 'item_balances' | 'items', SlowMovingItem> {
+  const builder = expressionBuilder<Tables, 'item_balances'>();
+  const value: AliasableExpression<number | null> = hasPermission(context.user, 'costs.view')
+    ? builder.ref('balanceValue')
+    : builder.lit(null);
+  return selectSlowMovingBalances(context)
+    .innerJoin('items', 'items.id', 'item_balances.itemId')
+    .select(['items.name as itemName', 'searchText', 'baseUnitName as unitName'])
+    .select(['balanceThousandths as quantityThousandths', 'lastSaleDate', value.as('value')]);
 }
 
 /** Longest idle first. It scans one row per item, because an index on `lastSaleDate` would slow down every sale. */
@@ -116,18 +163,20 @@ async function loadSlowMovingItems(
   context: ServiceContext,
   { searchText, cursor }: StockSearch,
 ): Promise<Page<SlowMovingItem>> {
-  const matchesSearch = searchText
-    ? sql`itemId IN (SELECT id FROM items WHERE ${buildSearchFilter('searchText', searchText)})`
-    : sql`true`;
-  const { rows } = await sql<SlowMovingItem>`
-    WITH page AS (
-      SELECT itemId, ${IDLE_SINCE_COLUMN} FROM item_balances
-      WHERE ${buildSlowMovingFilter(context)} AND ${matchesSearch}
-        AND ${buildCursorFilter(['idleSinceDate', 'itemId'], '>', cursor)}
-      ORDER BY idleSinceDate, itemId LIMIT ${sql.lit(PAGE_SIZE)}
-    )
-    ${selectSlowMovingItems(context)} AND item_balances.itemId IN (SELECT itemId FROM page)
-    ORDER BY idleSinceDate, itemId`.execute(context.db);
+  const { db } = context;
+  const matchingItemIds = db.selectFrom('items').select('id').where(buildSearchFilter('searchText', searchText));
+  // The page is selected before the join, so only its own rows look up their item.
+  const page = selectSlowMovingBalances(context)
+    .$if(!!searchText, (query) => query.where('itemId', 'in', matchingItemIds))
+    .where(buildCursorFilter(['idleSinceDate', 'itemId'], '>', cursor))
+    .orderBy('idleSinceDate')
+    .orderBy('itemId')
+    .limit(PAGE_LIMIT);
+  const rows = await selectSlowMovingItems(context)
+    .where('item_balances.itemId', 'in', db.selectFrom(page.as('page')).select('itemId'))
+    .orderBy('idleSinceDate')
+    .orderBy('itemId')
+    .execute();
   return buildPage(rows, (row) => [row.idleSinceDate, row.itemId]);
 }
 

@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
 import { ALL_DATES, prorate } from '../../../domain';
 import { getCellNumber, type DrillDownTarget, type ReportCells, type ReportRow } from '../../../domain/reports';
-import {
-  selectSlowMovingItems,
-  SHORTAGES_QUERY,
-  type ItemQuantityRow,
-  type Shortage,
-  type SlowMovingItem,
-} from '../../stock';
+import { selectShortages, selectSlowMovingItems, type ItemQuantityRow } from '../../stock';
 import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
@@ -66,7 +60,7 @@ export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
   usesSnapshot: true,
   async loadContent(context) {
-    const query = sql<Shortage>`${SHORTAGES_QUERY} ORDER BY searchText, items.id`;
+    const query = selectShortages(context.db);
     return {
       rows: await loadInBatches(context.db, query, (item) =>
         buildItemRow(item, {
@@ -83,7 +77,7 @@ export const slowMovingStock: ReportDefinition = {
   valueColumn: 'stockValue',
   usesSnapshot: true,
   async loadContent(context) {
-    const query = sql<SlowMovingItem>`${selectSlowMovingItems(context)} ORDER BY value DESC, searchText, items.id`;
+    const query = selectSlowMovingItems(context).orderBy('value', 'desc').orderBy('searchText').orderBy('items.id');
     const rows = await loadInBatches(context.db, query, (item) =>
       buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }),
     );
