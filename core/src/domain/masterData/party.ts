@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addCalendarDays, currencyCodeSchema, type IsoDate } from '../values';
+import { addCalendarDays, currencyCodeSchema, decimalField, type IsoDate } from '../values';
 import { priceTierSchema } from './item';
 import { recordHeaderSchema } from './recordHeader';
 
@@ -22,6 +22,12 @@ export const partySchema = recordHeaderSchema.extend({
   note: z.string(),
 });
 export type Party = z.infer<typeof partySchema>;
+
+const MAX_PAYMENT_TERM_DAYS = 365;
+
+export const paymentTermField = decimalField
+  .transform(Number)
+  .refine((dayCount) => Number.isInteger(dayCount) && dayCount <= MAX_PAYMENT_TERM_DAYS, 'invalidPaymentTerm');
 
 /** Undefined for a party without payment terms. */
 export function getDefaultDueDate({ paymentTermDays }: Party, invoiceDate: IsoDate): IsoDate | undefined {

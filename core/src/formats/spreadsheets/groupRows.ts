@@ -14,7 +14,7 @@ export interface RecordRow {
 export interface Attribute {
   field: Field;
   scope?: string;
-  value: string | boolean | null;
+  value: string | number | boolean | null;
 }
 
 /** A value that belongs to one record only, such as a barcode. */

@@ -55,6 +55,7 @@ export const HEADER_SYNONYMS: Record<TableKind, Partial<Record<Field, string>>> 
     dueDate: 'الاستحقاق',
     defaultCurrency: 'default currency,العملة الافتراضية',
     creditLimit: 'limit,حد الائتمان,الحد الائتماني,حد الدين',
+    paymentTermDays: 'payment term days,credit days,أيام السداد,أيام الائتمان',
     priceTier: 'price tier,price level,فئة السعر,قائمة الأسعار',
     note: 'notes,remarks,comment,ملاحظات',
     id: '',

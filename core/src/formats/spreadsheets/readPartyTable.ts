@@ -1,7 +1,15 @@
 import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
 import { mapValues } from 'es-toolkit';
-import { partyTypeSchema, priceTierSchema, type IsoDate, type PartyType, type PriceTier } from '../../domain';
+import {
+  BusinessRuleError,
+  partyTypeSchema,
+  paymentTermField,
+  priceTierSchema,
+  type IsoDate,
+  type PartyType,
+  type PriceTier,
+} from '../../domain';
 import type { JobControl } from '../../platform';
 import { parseCode, parseCurrency, parseNote, parseText } from './cellValues';
 import type { RecordKey, RecordRow } from './groupRows';
@@ -9,7 +17,7 @@ import { isHeaderOneOf } from './headers';
 import { CUSTOMER_HEADERS, SUPPLIER_HEADERS } from './headerSynonyms';
 import { readTable, type TableContent } from './readTable';
 import type { RowReader } from './RowReader';
-import type { Sheet } from './sheet';
+import type { Cell, Sheet } from './sheet';
 import { BALANCE_SIDES, locateTable, type ReadOptions, type TableLayout } from './table';
 
 /** Null is a blank cell or a missing column. */
@@ -26,6 +34,7 @@ interface PartyValues {
   dueDate: IsoDate | null;
   defaultCurrency: string | null;
   creditLimit: string | null;
+  paymentTermDays: number | null;
   priceTier: PriceTier | null;
   note: string | null;
 }
@@ -36,7 +45,15 @@ export interface PartyReadOptions extends ReadOptions {
   partyType?: PartyType;
 }
 
-const PARTY_ATTRIBUTES = ['type', 'address', 'taxNumber', 'defaultCurrency', 'creditLimit', 'priceTier'] as const;
+const PARTY_ATTRIBUTES = [
+  'type',
+  'address',
+  'taxNumber',
+  'defaultCurrency',
+  'creditLimit',
+  'paymentTermDays',
+  'priceTier',
+] as const;
 /** Fewer than a national number has, so a lost leading zero or a country code makes no difference. */
 const COMPARED_PHONE_DIGIT_COUNT = 8;
 
@@ -50,6 +67,12 @@ function findHeaderPartyType({ columns, mapping }: TableLayout): PartyType | nul
   const header = columns[mapping.name ?? -1]?.header ?? '';
   if (isHeaderOneOf(header, CUSTOMER_HEADERS)) return 'customer';
   return isHeaderOneOf(header, SUPPLIER_HEADERS) ? 'supplier' : null;
+}
+
+function parsePaymentTermDays({ text }: Cell): number {
+  const result = paymentTermField.safeParse(text);
+  if (!result.success) throw new BusinessRuleError('invalidPaymentTerm');
+  return result.data;
 }
 
 function readBalance(
@@ -105,6 +128,7 @@ export async function readPartyTable(
         creditLimit: creditLimit?.currency,
       }),
       creditLimit: creditLimit?.value ?? null,
+      paymentTermDays: reader.readValue('paymentTermDays', parsePaymentTermDays),
       priceTier: reader.readChoice('priceTier', priceTierSchema.options),
       note: reader.readValue('note', parseNote),
     };

@@ -12,17 +12,12 @@ import {
   parseAmount,
   PARTY_ACCOUNTS,
   partyTypeSchema,
+  paymentTermField,
   priceTierSchema,
   type Party,
 } from '../../domain';
 import { defineCommand, getBaseCurrency, getMasterRecord, saveMasterRecord, type CommandContext } from '../framework';
 import { getSubledgerBalances } from '../ledger';
-
-const MAX_PAYMENT_TERM_DAYS = 365;
-
-const paymentTermField = decimalField
-  .transform(Number)
-  .refine((dayCount) => Number.isInteger(dayCount) && dayCount <= MAX_PAYMENT_TERM_DAYS, 'invalidPaymentTerm');
 
 export const partyInputSchema = z.object({
   id: idSchema,

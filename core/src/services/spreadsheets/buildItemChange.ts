@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { isEqual, sumBy } from 'es-toolkit';
+import { isEqual, pickBy, sumBy } from 'es-toolkit';
 import {
   convertPrice,
   getBarcodeKey,
@@ -52,22 +52,23 @@ export interface ItemChange {
   summary: ChangeSummary;
 }
 
-const ITEM_KEY_BY_FIELD = {
+/** The column under which the preview reports a change of each key. An import skips an item with no such change. */
+const FIELD_BY_ITEM_KEY: Record<Exclude<keyof ItemFields, 'id' | 'isDeleted' | 'units'>, Field> = {
   name: 'name',
-  group: 'groupId',
-  currency: 'priceCurrency',
+  groupId: 'group',
+  priceCurrency: 'currency',
   cost: 'cost',
-  minimumStock: 'minimumStockThousandths',
+  minimumStockThousandths: 'minimumStock',
   taxClass: 'taxClass',
   isService: 'isService',
   isActive: 'isActive',
-} as const;
-const UNIT_KEY_BY_FIELD = {
-  unit: 'factor',
-  barcode: 'barcodes',
+};
+const FIELD_BY_UNIT_KEY: Record<Exclude<keyof ItemUnit, 'id' | 'name'>, Field> = {
+  factor: 'unit',
+  barcodes: 'barcode',
   retailPrice: 'retailPrice',
   wholesalePrice: 'wholesalePrice',
-} as const;
+};
 
 export function listBarcodeKeys({ units }: Pick<Item, 'units'>): string[] {
   return units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey));
@@ -158,11 +159,11 @@ function listChangedFields(previous: Item, item: ItemFields): Field[] {
   const listUnitValues = ({ units }: ItemFields, key: keyof ItemUnit): unknown[] =>
     units.flatMap((unit) => unit[key] ?? []);
   return [
-    ...Object.entries(ITEM_KEY_BY_FIELD).filter(([, key]) => previous[key] !== item[key]),
-    ...Object.entries(UNIT_KEY_BY_FIELD).filter(
-      ([, key]) => !isEqual(listUnitValues(previous, key), listUnitValues(item, key)),
+    ...Object.values(pickBy(FIELD_BY_ITEM_KEY, (_field, key) => !isEqual(previous[key], item[key]))),
+    ...Object.values(
+      pickBy(FIELD_BY_UNIT_KEY, (_field, key) => !isEqual(listUnitValues(previous, key), listUnitValues(item, key))),
     ),
-  ].map(([field]) => field as Field);
+  ];
 }
 
 export function buildItemChange(entry: ImportEntry<ItemRow>, importContext: ItemImportContext): ItemChange {

@@ -19,6 +19,7 @@ const FIELDS: Field[] = [
   'balanceDate',
   'defaultCurrency',
   'creditLimit',
+  'paymentTermDays',
   'priceTier',
   'address',
   'taxNumber',
@@ -48,7 +49,7 @@ function buildPartyRows(
   language: Language,
 ): ExportRow[] {
   const t = getTranslator(language, 'spreadsheetText');
-  const { id, name, phone, address, taxNumber, note, creditLimit } = party;
+  const { id, name, phone, address, taxNumber, note, creditLimit, paymentTermDays } = party;
   const [firstBalanceRow, ...otherBalanceRows] = balances.map(({ amount, currency, itemDate }): ExportRow => ({
     [amount > 0 ? 'debit' : 'credit']: { decimal: toMajorUnits(Math.abs(amount), getCurrency(currency)) },
     currency,
@@ -64,6 +65,7 @@ function buildPartyRows(
     priceTier: t(`choices.${party.priceTier}`),
     defaultCurrency: party.currency,
     creditLimit: creditLimit === null ? null : { decimal: toMajorUnits(creditLimit, getCurrency(party.currency)) },
+    paymentTermDays: paymentTermDays === undefined ? null : { decimal: String(paymentTermDays) },
   };
   return [firstRow, ...otherBalanceRows].map((row) => ({ ...row, id, name }));
 }

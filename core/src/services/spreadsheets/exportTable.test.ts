@@ -48,6 +48,7 @@ const party = fc.record({
   note: fc.constantFrom('', 'two\nlines'),
   currency,
   creditLimit: fc.constantFrom('', '0', '500'),
+  paymentTermDays: fc.constantFrom('', '0', '30'),
   priceTier: fc.constantFrom('retail', 'wholesale'),
   balances: fc.array(
     fc.record({

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addParty, addUser, readAccountTotals } from '../../../test/fixtures';
-import { createActivatedSession, encodeLines, importFile } from '../../../test/spreadsheetFixtures';
+import { createActivatedSession, encodeLines, importFile, previewFile } from '../../../test/spreadsheetFixtures';
 import { listMasterRecords } from '../framework';
 
 const BALANCE_FILE = encodeLines('الاسم,النوع,مدين,دائن', 'علي,زبون,50000,', 'مذخر النور,مورد,,80000');
@@ -81,4 +81,20 @@ it('keeps the payment terms of a party that it updates', async () => {
   await importFile(session, 'parties', encodeLines('Name,Address', 'Ali,Karrada'));
 
   expect(await listParties()).toMatchObject([{ address: 'Karrada', paymentTermDays: 30 }]);
+});
+
+it('updates a party whose only change is its payment terms', async () => {
+  await addParty(session, { paymentTermDays: '30' });
+
+  await importFile(session, 'parties', encodeLines('الاسم,أيام السداد', 'Ali,٤٥'));
+
+  expect(await listParties()).toMatchObject([{ paymentTermDays: 45 }]);
+});
+
+it.each(['1.5', '366', '-1', '2 months'])('rejects a row with payment terms of %s', async (text) => {
+  const file = encodeLines('Customer,Payment terms (days)', `Ali,${text}`);
+
+  const { errors } = await previewFile(session, 'parties', file);
+
+  expect(errors).toMatchObject([{ row: 2, field: 'paymentTermDays', code: 'invalidPaymentTerm' }]);
 });

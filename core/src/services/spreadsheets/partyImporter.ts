@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { pickBy } from 'es-toolkit';
 import {
   checkAmountLimit,
   convertAmount,
@@ -55,17 +56,19 @@ interface PartyChange {
   summary: ChangeSummary;
 }
 
-const COMPARED_FIELDS = [
-  'name',
-  'type',
-  'phone',
-  'address',
-  'taxNumber',
-  'currency',
-  'creditLimit',
-  'priceTier',
-  'note',
-] as const;
+/** The column under which the preview reports a change of each key. An import skips a party with no such change. */
+const FIELD_BY_PARTY_KEY: Record<Exclude<keyof MasterFields<'party'>, 'id' | 'isDeleted'>, Field> = {
+  name: 'name',
+  type: 'type',
+  phone: 'phone',
+  address: 'address',
+  taxNumber: 'taxNumber',
+  currency: 'currency',
+  creditLimit: 'creditLimit',
+  paymentTermDays: 'paymentTermDays',
+  priceTier: 'priceTier',
+  note: 'note',
+};
 
 function mergeParty(
   { id, rows }: ImportEntry<PartyRow>,
@@ -97,7 +100,7 @@ function mergeParty(
     creditLimit: limit
       ? checkCell(firstRow, 'creditLimit', () => parseAmount(limit, currency))
       : (previousLimit ?? null),
-    paymentTermDays: previous?.paymentTermDays,
+    paymentTermDays: findFirstValue(rows, 'paymentTermDays') ?? previous?.paymentTermDays,
     priceTier: findFirstValue(rows, 'priceTier') ?? previous?.priceTier ?? 'retail',
     name: mergeField('name'),
     // Spreadsheets drop the leading zero or plus sign of a number.
@@ -132,7 +135,7 @@ function buildPartyChange(entry: ImportEntry<PartyRow>, importContext: PartyImpo
     .map((row) => parseBalance(row, defaultCurrency, importContext));
   const notice = fileBalances.length > 0 ? findBalanceNotice(entry.id, importContext) : null;
   const balances = notice ? [] : fileBalances;
-  const changedFields: Field[] = COMPARED_FIELDS.filter((field) => previous?.[field] !== party[field]);
+  const changedFields = Object.values(pickBy(FIELD_BY_PARTY_KEY, (_field, key) => previous?.[key] !== party[key]));
   const summary = {
     ...summarizeChange(entry, previous, balances.length > 0 ? [...changedFields, 'balance'] : changedFields),
     notice,

@@ -38,6 +38,7 @@ export const spreadsheetText: typeof en.spreadsheetText = {
     dueDate: 'تاريخ الاستحقاق',
     defaultCurrency: 'عملة التعامل',
     creditLimit: 'سقف الدين',
+    paymentTermDays: 'مهلة السداد (بالأيام)',
     priceTier: 'نوع السعر',
     note: 'ملاحظة',
   },

@@ -38,6 +38,7 @@ export const spreadsheetText = {
     dueDate: 'Due date',
     defaultCurrency: 'Usual currency',
     creditLimit: 'Credit limit',
+    paymentTermDays: 'Payment terms (days)',
     priceTier: 'Price list',
     note: 'Note',
   },
