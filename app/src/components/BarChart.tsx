@@ -14,7 +14,7 @@ export interface Bar {
 }
 
 const MIN_BAR_HEIGHT = 3;
-/** Seven labels that are scaled further overlap at 320 dp. */
+/** Above this font scale, the labels of seven bars overlap at 320 dp. */
 const MAX_LABEL_SCALE = 1.2;
 
 /** A few bars without axes. Negative values hang below the baseline in the error colour. */

@@ -94,7 +94,7 @@ export function ChipGroup<const Value>({ options, value, onChange, scrolls }: Ch
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolled = useRef(false);
 
-  /** A screen can open with a chip selected that lies beyond its edge. */
+  /** Scrolls once, because the initial `value` can be a chip outside the viewport. */
   function centerInitialChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, maxWidth: 240 },
   row: { rowGap: 0 },
   centeredContent: { flexGrow: 1, justifyContent: 'center' },
-  // The row extends over the screen's padding, where a partly visible chip shows that it scrolls.
+  // The negative margin cancels the screen's padding, so a clipped chip at the edge shows that the row scrolls.
   scrollingRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollingContent: { paddingHorizontal: SPACING.lg },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, type Option } from './Chip';
 import { OptionSheet } from './OptionSheet';
 
-/** An undefined value filters nothing. */
+/** `value` is undefined while the filter is off. */
 export interface FilterProps<Value> {
   label: string;
   value: Value | undefined;

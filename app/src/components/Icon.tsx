@@ -4,7 +4,7 @@ import { usePreferences } from '../hooks/usePreferences';
 import type { ColorName, IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
-/** Icons that point along the reading direction. Name them as in English; they are mirrored in Arabic. */
+/** Mirrored in a right-to-left layout, so callers pass the left-to-right name. */
 const DIRECTIONAL_ICONS = new Set<IconName>([
   'arrow-left',
   'arrow-right',

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
-  /** A name or number of a record is bold. The label of a figure or a setting is not. */
+  /** Set it when `title` is a record's name or number, not a label. */
   boldTitle?: boolean;
   subtitle?: string;
   icon?: IconName;
@@ -26,13 +26,13 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A value that would leave the text less than this moves to a line of its own. */
+/** `value` wraps to its own line when the text beside it would be narrower than this. */
 const MIN_TEXT_WIDTH = 140;
-/** A title of this length needs no more than `MIN_TEXT_WIDTH`, so it reserves only its own width. */
+/** A title of at most this length fits in `MIN_TEXT_WIDTH`, so it gets its natural width instead of that minimum. */
 const MAX_SHORT_TITLE_LENGTH = 16;
 
 interface TextAndValueProps {
-  /** The title, when `children` show nothing else. */
+  /** The title's text, if `children` contain only that. A short one leaves more width to `value`. */
   soleTitle?: string;
   value: ReactNode;
   children: ReactNode;

@@ -18,7 +18,7 @@ interface NameSheetProps {
   command: CommandFunction<NamedRecord, NamedRecord>;
   /** The record to rename. Without it, the sheet creates one. */
   record?: NamedRecord;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onSave?: (record: NamedRecord) => void;
   onDismiss: () => void;
 }

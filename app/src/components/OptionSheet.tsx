@@ -14,7 +14,7 @@ interface OptionSheetProps<Value> {
   title: string;
   options: readonly (Option<Value> & { badge?: ReactNode })[];
   value?: NoInfer<Value>;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onSelect: (value: NoInfer<Value>) => void;
   onDismiss: () => void;
   footer?: ReactNode;

@@ -14,7 +14,7 @@ import { Sheet } from './Sheet';
 interface PeriodSheetProps {
   presets: readonly PeriodPreset[];
   value: DateRange;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onSelect: (range: DateRange) => void;
   onDismiss: () => void;
 }

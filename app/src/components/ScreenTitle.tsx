@@ -10,9 +10,9 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** What a 320 dp header leaves for its title beside the back button and two actions. */
+/** The title's width in a 320 dp header that has a back button and two actions. */
 const MIN_TITLE_WIDTH = 168;
-/** A longer title, such as a record's name, is set smaller, so that two lines fit a phone's header. */
+/** A longer `title` uses a smaller font, so that it fits in two lines on a phone. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 const MAX_NARROW_LARGE_TITLE_LENGTH = 18;
 
@@ -36,13 +36,13 @@ function HelpLink({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-/** The title and its help action: an icon beside the title, or a link below it when the header is crowded. */
+/** The title and its help action: an icon beside the title, or a link below it when the icon does not fit. */
 export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactElement {
   const { t } = useTranslation('guide');
   const [isNarrow, setIsNarrow] = useState(false);
   const maxLargeLength = useIsNarrowScreen() ? MAX_NARROW_LARGE_TITLE_LENGTH : MAX_LARGE_TITLE_LENGTH;
   const isLong = !useIsTablet() && title.length > maxLargeLength;
-  const isCrowded = isNarrow && title !== '';
+  const showsHelpLink = isNarrow && title !== '';
 
   return (
     <Row
@@ -56,9 +56,9 @@ export function ScreenTitle({ title, onHelp, style }: ScreenTitleProps): ReactEl
             {title}
           </Text>
         )}
-        {onHelp && isCrowded && <HelpLink onPress={onHelp} />}
+        {onHelp && showsHelpLink && <HelpLink onPress={onHelp} />}
       </Column>
-      {onHelp && !isCrowded && (
+      {onHelp && !showsHelpLink && (
         <IconButton icon="help-circle-outline" color="secondaryText" label={t('help')} onPress={onHelp} />
       )}
     </Row>

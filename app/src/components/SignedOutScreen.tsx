@@ -6,7 +6,7 @@ import { ArticleContent } from './ArticleContent';
 import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
 import { Sheet } from './Sheet';
 
-/** The names by which articles refer to the screens outside the navigator. */
+/** The values of `GuideArticle.screens` that are not route names. */
 export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'Lock', 'Crash'] as const;
 
 export interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {

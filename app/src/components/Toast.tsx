@@ -8,7 +8,7 @@ import { Text } from './Text';
 const MIN_DURATION_MS = 2500;
 const READING_MS_PER_CHARACTER = 70;
 
-/** Each object is shown once, even when its text repeats. */
+/** `Toast` compares messages by identity, so a new object shows the same `text` again. */
 export interface ToastMessage {
   text: string;
 }

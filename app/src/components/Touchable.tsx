@@ -7,7 +7,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children: ReactNode;
 }
 
-/** A button without a look of its own that dims while it is pressed or disabled. */
+/** An unstyled button that dims while it is pressed or disabled. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable

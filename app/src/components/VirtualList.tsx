@@ -18,7 +18,7 @@ interface VirtualListProps<Row> {
   onEndReached?: () => void;
 }
 
-/** One slice of the card that surrounds a virtualized list. */
+/** Draws one row's part of the card border, since a virtualized list cannot be wrapped in a `Card`. */
 function CardSegment({
   isFirst,
   isLast,
@@ -69,7 +69,7 @@ export function VirtualList<Row>({
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      // New rows are prepended and must scroll into view.
+      // By default FlashList keeps its scroll position, which would hide a prepended row.
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

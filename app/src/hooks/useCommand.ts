@@ -35,7 +35,7 @@ export function useCommand<Input, Result>(
   // A second tap can arrive before React renders `isPending`.
   const isRunning = useRef(false);
 
-  /** The command has committed by now. Reporting an exception as its failure would make the user enter it again. */
+  /** Catches errors of `onSuccess`. The command has committed, and a reported failure would make the user repeat it. */
   function completeCommand(result: Result): void {
     try {
       options.onSuccess?.(result);

@@ -15,7 +15,7 @@ export function useErrorMessages(): (error: unknown) => ErrorMessage[] {
   return useCallback(
     (error) => {
       if (error instanceof BusinessRuleError) {
-        // i18next adds keys to `replace`, and an approval must repeat the original parameters.
+        // A copy, because i18next mutates `replace`, and an approval must match the original `parameters`.
         return [{ field: error.field, message: t(`errors:${error.code}`, { replace: { ...error.parameters } }) }];
       }
       if (error instanceof InputValidationError) {
@@ -31,7 +31,7 @@ export function useErrorMessages(): (error: unknown) => ErrorMessage[] {
   );
 }
 
-/** Like `useErrorMessages`, for a place that shows a single message. */
+/** Like `useErrorMessages`, but returns only the first message. */
 export function useErrorMessage(): (error: unknown) => string {
   const getErrorMessages = useErrorMessages();
   return useCallback((error) => getErrorMessages(error)[0]?.message ?? '', [getErrorMessages]);

@@ -14,7 +14,7 @@ export const ScreenVisibilityContext = createContext(true);
 
 function useScreenQueryOptions(input: unknown, isEnabled = true) {
   return {
-    // Each hook instance has its own key, so a screen never opens with, or fills a form from, an outdated result.
+    // `useId` gives each hook instance its own cache entry, so a screen or a form never starts from a stale result.
     queryKey: [useId(), input],
     gcTime: 0,
     // `subscribed: false` would let the result expire, which unmounts a covered form together with its input.
@@ -30,7 +30,10 @@ interface QueryOptions {
   isLarge?: boolean;
 }
 
-/** Runs a query service, and runs it again after every change to the database. `query` must not vary. */
+/**
+ * Runs a query service, and runs it again after every change to the database. `query` is not part of the cache key, so
+ * it must be the same function in every render.
+ */
 export function useServiceQuery<Input, Result>(
   query: (session: Session, input: Input) => Promise<Result>,
   input: NoInfer<Input>,

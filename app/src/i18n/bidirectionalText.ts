@@ -6,13 +6,16 @@ const STARTS_ARABIC_THEN_LATIN = /^[^\u0621-\u064Aa-z]*[\u0621-\u064A][^a-z]*[a-
 const ANY_LETTER = /[\u0621-\u064Aa-z]/i;
 const ISOLATED_TEXT = /[\u2066\u2067][^\u2069]*\u2069/g;
 
-/** True for figures around an isolated name, such as `2 box × 1,500`. The name does not decide their order. */
+/**
+ * True if all letters of `text` are inside bidirectional isolates, as in `2 box × 1,500`. They do not affect its
+ * direction.
+ */
 function hasOnlyIsolatedLetters(text: string): boolean {
   const surroundingText = text.replace(ISOLATED_TEXT, '');
   return surroundingText !== '' && !ANY_LETTER.test(surroundingText) && ANY_LETTER.test(text);
 }
 
-/** Text wholly in the other script keeps its own direction, so that its punctuation and ellipsis are at its end. */
+/** `layoutDirection`, unless all letters of `text` are in the other script. Its punctuation would then be misplaced. */
 export function getParagraphDirection(text: string, layoutDirection: Direction): Direction {
   const oppositeDirection = layoutDirection === 'rtl' ? 'ltr' : 'rtl';
   return LETTERS[oppositeDirection].test(text) && !LETTERS[layoutDirection].test(text) && !hasOnlyIsolatedLetters(text)
@@ -20,7 +23,10 @@ export function getParagraphDirection(text: string, layoutDirection: Direction):
     : layoutDirection;
 }
 
-/** Android takes a paragraph's direction from its first letter, so mixed text that starts in the other script gets a mark. */
+/**
+ * Android takes a paragraph's direction from its first letter, so mixed text that starts in the other script gets a
+ * leading direction mark.
+ */
 export function applyParagraphDirection(text: string, direction: Direction): string {
   const [mixedPattern, mark] =
     direction === 'rtl' ? [STARTS_LATIN_THEN_ARABIC, '\u200F'] : [STARTS_ARABIC_THEN_LATIN, '\u200E'];

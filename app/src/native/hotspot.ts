@@ -12,7 +12,7 @@ async function findAndroidHotspotAddress(): Promise<string | null> {
   return entries.find(([name]) => ANDROID_HOTSPOT_INTERFACE.test(name))?.[1] ?? null;
 }
 
-/** Listening on an address succeeds only on the device that has it. An iPhone has it while a device uses its hotspot. */
+/** Detects `IOS_HOTSPOT_ADDRESS` by binding to it. An iPhone has that address only while a device uses its hotspot. */
 async function findIosHotspotAddress(): Promise<string | null> {
   const listener = await listenOnAddress({ host: IOS_HOTSPOT_ADDRESS, port: 0 }, noop).catch(() => null);
   listener?.close();

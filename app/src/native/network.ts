@@ -3,7 +3,7 @@ import { createNetworkStore, type NetworkStore } from '../platform/network';
 
 export function createNativeNetwork(): NetworkStore {
   const network = createNetworkStore();
-  // By default the library polls a Google host, which says nothing about our server.
+  // By default the library polls a Google host, whose reachability does not imply that of `serverUrl`.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // An unknown status is null, and must not prevent a request.
   NetInfo.addEventListener(({ isConnected }) => network.setState({ isOnline: isConnected !== false }));

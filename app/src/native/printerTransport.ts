@@ -128,7 +128,7 @@ async function sendJob(printerId: string, parts: Iterable<Uint8Array>): Promise<
 
 export function createBleTransport(): PrinterTransport {
   const jobMutex = new Mutex();
-  // The manager has one scan, so the end of an aborted scan would stop its successor.
+  // `BleManager` runs one scan at a time, so the cleanup of an aborted scan would stop the next one.
   const scanMutex = new Mutex();
   return {
     scanDevices: (onDevice, signal) => scanMutex.runExclusive(() => scanDevices(onDevice, signal)),

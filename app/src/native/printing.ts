@@ -17,7 +17,7 @@ async function readFont(familyName: string): Promise<string> {
 }
 
 export function createNativePrinting(files: Files): PrintingAdapters {
-  // The converter holds the state of a single conversion.
+  // `generatePDF` keeps its state in a singleton, so conversions must not overlap.
   const pdfMutex = new Mutex();
   return {
     transport: createBleTransport(),

@@ -52,7 +52,7 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
   function openModule(routeName: RouteName): void {
     navigation.closeDrawer();
     if (routeName === activeRouteName) return;
-    // One action, so that a changed form can ask before it is left and then repeat the action.
+    // A single `reset` action, so that `usePreventRemove` can dispatch it again after the user discards a form.
     const routes = routeName === 'Home' ? [{ name: 'Home' }] : [{ name: 'Home' }, { name: routeName }];
     container?.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
   }

@@ -10,7 +10,7 @@ import type { RouteName } from '../navigation/screenDefinition';
 import { CORNER_RADIUS, SPACING, type TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
-/** A label that is scaled further breaks inside a word. */
+/** Above this font scale, a label wraps inside a word. */
 const MAX_LABEL_SCALE = 1.3;
 
 interface DrawerEntriesProps {

@@ -50,8 +50,11 @@ export function startForegroundJobs(platform: AppPlatform, shop: Shop): () => Pr
   };
 }
 
-/** Null after an update that needs a rebuild. It can hold the write lock for minutes, so it is left to the UI. */
-async function openUnlessOutdated(platform: AppPlatform): Promise<Shop | null> {
+/**
+ * Null if the projections need a rebuild, which can hold the write lock for minutes and is left to the UI. Only a
+ * rebuild calls the progress listener, so throwing from it aborts exactly that case.
+ */
+async function openShopUnlessOutdated(platform: AppPlatform): Promise<Shop | null> {
   try {
     return await openShop(platform, undefined, () => {
       throw new AbortError();
@@ -68,6 +71,6 @@ export async function runBackgroundJobs(platform: AppPlatform): Promise<void> {
   // Android can start a new or overdue task during a launch. Opening the shop beside the UI would hold the write lock
   // through a migration, and at the first launch would create a second database key.
   if (AppState.currentState === 'active' || !(await findDeviceId(platform))) return;
-  const shop = await openUnlessOutdated(platform);
+  const shop = await openShopUnlessOutdated(platform);
   if (shop) await runJobs(platform, shop).finally(() => shop.database.close());
 }

@@ -12,7 +12,7 @@ interface CalculatorSheetProps {
   initialText?: string;
   /** The result is rounded to this currency, which defaults to the base currency. */
   currency?: string;
-  /** Receives a non-negative decimal string. `onDismiss` is called before it. */
+  /** Called after `onDismiss`, with a non-negative decimal string. */
   onResult: (text: string) => void;
   onDismiss: () => void;
 }

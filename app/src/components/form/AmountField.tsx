@@ -14,7 +14,7 @@ import { ChipField } from './ChoiceFields';
 import type { FieldProps } from './fieldRegistry';
 import { NumberField, type TextFieldProps } from './TextField';
 
-/** The typed amount with thousands separators, once it has too many digits to count at a glance. */
+/** `text` with thousands separators. Undefined unless it has at least six integer digits. */
 function formatLongAmount(text: string): string | undefined {
   const result = parseDecimalText(text);
   return 'value' in result && /^\d{6}/.test(result.value) ? `= ${formatDecimal(result.value)}` : undefined;

@@ -3,7 +3,10 @@ import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from './DateField';
 
-/** Blank means the day of saving, so a form that stays open past midnight does not back-date its document. */
+/**
+ * A blank `businessDate` is the date at submission, so a form that stays open past midnight does not back-date its
+ * document.
+ */
 export function BusinessDateField<Values extends { businessDate?: string | null }>({
   control,
   label,

@@ -12,7 +12,7 @@ import { TextField } from './TextField';
 /** On each platform, the keypad that has digits, a slash and a hyphen. */
 const DATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
-/** A date that is typed or picked. On blur it is rewritten as `YYYY-MM-DD`, which shows how it was read. */
+/** A date that is typed or picked. On blur, the text is replaced by the parsed date as `YYYY-MM-DD`. */
 export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { DatePicker, clock } = usePlatform();

@@ -16,7 +16,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
   const frameRef = useRef<ViewHandle>(null);
   const scrollToError = use(ErrorScrollContext);
 
-  function revealError({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToFieldError({ nativeEvent }: LayoutChangeEvent): void {
     // The error has no height until its collapsed group has expanded.
     if (frameRef.current && nativeEvent.layout.height > 0) scrollToError?.(frameRef.current);
   }
@@ -28,7 +28,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
       </Text>
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error" onLayout={revealError}>
+        <Text role="alert" aria-live="polite" variant="caption" color="error" onLayout={scrollToFieldError}>
           {error}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../Layout';
 
-/** Holds nine digits beside the calculator button. */
+/** The width of an `AmountField` that shows nine digits. */
 const MIN_FIELD_WIDTH = 142;
 
 /** Short fields side by side in equal widths. Those that do not fit move to the next line. */

@@ -10,7 +10,7 @@ import { useScanRejection } from './useScanRejection';
 
 export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<TextInputProps, 'value' | 'onChangeText' | 'ref'> & {
-    /** For a field in which a product's barcode never belongs. */
+    /** Undoes a barcode that a keyboard scanner types into this field. */
     rejectsScans?: boolean;
   };
 
@@ -28,7 +28,7 @@ export function TextField<Values extends FieldValues>({
   const text = typeof value === 'string' ? value : '';
   const { recordChange, rejectScan } = useScanRejection(text, setValue);
   const isVisible = use(FieldGroupContext)?.isExpanded ?? true;
-  // Other fields have no ref, so the keyboard's next key skips them.
+  // Only a focusable field registers `inputRef`, so `findNextInput` skips the others.
   const isFocusable = isVisible && inputProps.editable !== false && !inputProps.readOnly;
 
   function focusNextInput(): void {

@@ -27,7 +27,7 @@ function getMountedFields(control: object): Map<string, RefObject<TextInputHandl
 /** `Node.DOCUMENT_POSITION_FOLLOWING` */
 const FOLLOWING_POSITION = 4;
 
-/** The next text input on the screen. Mount order would skip a field that a choice has just inserted. */
+/** The input after `currentInput` in view order. Mount order is wrong for a field that is rendered conditionally. */
 export function findNextInput(control: object, currentInput: TextInputHandle | null): TextInputHandle | undefined {
   const inputs = compact([...getMountedFields(control).values()].map((inputRef) => inputRef?.current));
   inputs.sort((first, second) => (first.compareDocumentPosition(second) === FOLLOWING_POSITION ? -1 : 1));

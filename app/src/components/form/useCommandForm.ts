@@ -37,7 +37,7 @@ export function useCommandForm<Input extends FieldValues, Result>(
   const getErrorMessages = useErrorMessages();
   const form = useForm<Input>({ defaultValues: options.defaultValues, mode: 'onChange' });
   const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
-  // `onSuccess` navigates before React renders the reset form.
+  // `onSuccess` navigates before React renders the reset form, when `isDirty` is still true.
   const isCompleting = useRef(false);
 
   const { runCommand, isPending } = useCommand(command, {

@@ -3,7 +3,7 @@ import { createContext, useMemo, type ComponentRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 
-/** The errors of one submission appear within this time, the topmost first. */
+/** The errors of one submission are laid out within this time, topmost first, so only the first one scrolls. */
 const SUBMISSION_WINDOW_MS = 300;
 
 export type ScrollViewHandle = ComponentRef<typeof ScrollView>;

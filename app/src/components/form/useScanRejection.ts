@@ -14,7 +14,7 @@ interface ScanRejection {
 export function useScanRejection(text: string, setText: (text: string) => void): ScanRejection {
   const { t } = useTranslation('scanning');
   const { clock } = usePlatform();
-  // The first-run form has no dialogs.
+  // Not `useDialogs`: the setup form renders outside `DialogsProvider`.
   const dialogs = use(DialogsContext);
   const changes = useRef<TextChange[]>([]);
 

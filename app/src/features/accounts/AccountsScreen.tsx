@@ -52,7 +52,7 @@ function AccountRow({ account, balances }: AccountBalances): ReactElement {
   );
 }
 
-/** A rate can change every day, so it is here as well as in Settings. */
+/** Repeats the rates of the Currencies screen, because they can change every day. */
 function ExchangeRateSection(): ReactElement | null {
   const { t } = useTranslation('currencies');
   const navigation = useAppNavigation();

@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { SPACING } from '../../theme/tokens';
 import { ActivationGate, OfflineState, useIsActivated } from '../licensing';
-import { ExchangeView } from './ExchangeView';
+import { ConversationTurnView } from './ConversationTurnView';
 import { QuestionInput } from './QuestionInput';
 import { useConversation } from './useConversation';
 
@@ -34,12 +34,12 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactEleme
   const { t } = useTranslation(['assistant', 'licensing']);
   const isOnline = useIsOnline();
   const isActivated = useIsActivated();
-  const { exchanges, isPending, askQuestion, retryExchange, clearConversation } = useConversation(route.params?.screen);
+  const { turns, isPending, askQuestion, retryTurn, clearConversation } = useConversation(route.params?.screen);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const isEmpty = exchanges.length === 0;
+  const isEmpty = turns.length === 0;
   const canSend = isOnline && !isPending;
 
-  // An answer can be taller than the screen, and is read from its first line.
+  // Scrolls to the top of the last turn, not its end, because an answer can be taller than the screen.
   function scrollToStart({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
   }
@@ -63,9 +63,9 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactEleme
           showsVerticalScrollIndicator={false}
         >
           {isEmpty && (isOnline ? <Introduction onAsk={askQuestion} /> : <OfflineState />)}
-          {exchanges.map((exchange, index) => (
-            <View key={index} onLayout={(event) => index === exchanges.length - 1 && scrollToStart(event)}>
-              <ExchangeView exchange={exchange} canRetry={canSend} onRetry={() => retryExchange(exchange)} />
+          {turns.map((turn, index) => (
+            <View key={index} onLayout={(event) => index === turns.length - 1 && scrollToStart(event)}>
+              <ConversationTurnView turn={turn} canRetry={canSend} onRetry={() => retryTurn(turn)} />
             </View>
           ))}
           {!isEmpty && !isOnline && <Banner tone="warning" message={t('licensing:offline.title')} />}

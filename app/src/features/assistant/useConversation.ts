@@ -5,50 +5,48 @@ import { useCommand } from '../../hooks/useCommand';
 import { useServerCommand } from '../licensing';
 
 /** Without `response` and `error`, the question is pending. */
-export interface Exchange {
+export interface ConversationTurn {
   question: string;
   response?: AssistResponse;
   error?: unknown;
 }
 
 export interface Conversation {
-  exchanges: Exchange[];
+  turns: ConversationTurn[];
   isPending: boolean;
   askQuestion: (question: string) => void;
-  /** Asks a failed question again, at the end of the conversation. */
-  retryExchange: (exchange: Exchange) => void;
+  /** Asks a failedTurn question again, at the end of the conversation. */
+  retryTurn: (turn: ConversationTurn) => void;
   clearConversation: () => void;
 }
 
-function isExchangePending({ response, error }: Exchange): boolean {
+function isTurnPending({ response, error }: ConversationTurn): boolean {
   return !response && !error;
 }
 
 export function useConversation(screen: string | undefined): Conversation {
-  const [exchanges, setExchanges] = useState<Exchange[]>([]);
-  const completeExchange = (outcome: Omit<Exchange, 'question'>): void =>
-    setExchanges((current) =>
-      current.map((exchange) => (isExchangePending(exchange) ? { ...exchange, ...outcome } : exchange)),
-    );
+  const [turns, setTurns] = useState<ConversationTurn[]>([]);
+  const completeTurn = (outcome: Omit<ConversationTurn, 'question'>): void =>
+    setTurns((current) => current.map((turn) => (isTurnPending(turn) ? { ...turn, ...outcome } : turn)));
   const { runCommand, isPending } = useCommand(useServerCommand(askAssistant), {
-    onSuccess: (response) => completeExchange({ response }),
-    onError: (error) => completeExchange({ error }),
+    onSuccess: (response) => completeTurn({ response }),
+    onError: (error) => completeTurn({ error }),
   });
 
-  function sendQuestion(question: string, previousExchanges: Exchange[]): void {
-    setExchanges([...previousExchanges, { question }]);
+  function sendQuestion(question: string, previousTurns: ConversationTurn[]): void {
+    setTurns([...previousTurns, { question }]);
     runCommand({ question, screen });
   }
 
   return {
-    exchanges,
+    turns,
     isPending,
-    askQuestion: (question) => sendQuestion(question, exchanges),
-    retryExchange: (failed) =>
+    askQuestion: (question) => sendQuestion(question, turns),
+    retryTurn: (failedTurn) =>
       sendQuestion(
-        failed.question,
-        exchanges.filter((exchange) => exchange !== failed),
+        failedTurn.question,
+        turns.filter((turn) => turn !== failedTurn),
       ),
-    clearConversation: () => setExchanges([]),
+    clearConversation: () => setTurns([]),
   };
 }

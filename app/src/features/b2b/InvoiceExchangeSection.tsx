@@ -18,26 +18,26 @@ function InvoiceImportRow(): ReactElement {
   const navigation = useAppNavigation();
   const { filePicker, files } = usePlatform();
   const { language } = usePreferences();
-  const importing = useCommand(importUblInvoice, {
+  const importCommand = useCommand(importUblInvoice, {
     onSuccess: (reviewId) => navigation.push('InvoiceReview', { reviewId }),
   });
 
-  // Picking is a separate step, so that a confirmation repeats the import without opening the picker again.
-  const picking = useCommand(async () => {
+  // `useCommand` runs a command again after a confirmation. Two commands keep that from opening the picker twice.
+  const pickFileCommand = useCommand(async () => {
     const file = await filePicker.pickDocument('any');
     if (!file) return;
     checkUblSize(file.sizeBytes);
-    importing.runCommand({ invoice: readUblFile(await files.readFile(file.path)), language });
+    importCommand.runCommand({ invoice: readUblFile(await files.readFile(file.path)), language });
   });
 
-  const isPending = picking.isPending || importing.isPending;
+  const isPending = pickFileCommand.isPending || importCommand.isPending;
   return (
     <ListRow
       icon="file-document-arrow-right-outline"
       title={t('import')}
       subtitle={isPending ? t('common:loading') : t('importHint')}
       showsChevron
-      onPress={() => picking.runCommand(undefined)}
+      onPress={() => pickFileCommand.runCommand(undefined)}
     />
   );
 }

@@ -28,7 +28,7 @@ export function BackupFileStep({ name, title, listBackups, onSelect, onBack }: B
   const formatTimestamp = useTimestampFormat();
   const getErrorMessage = useErrorMessage();
   const { data: backups = [] } = useQuery({ queryKey: [useId()], queryFn: listBackups });
-  const picking = useMutation({
+  const pickFileCommand = useMutation({
     mutationFn: () => filePicker.pickDocument('any'),
     onSuccess: (file) => file && onSelect(file.path),
     gcTime: 0,
@@ -41,13 +41,13 @@ export function BackupFileStep({ name, title, listBackups, onSelect, onBack }: B
       onBack={onBack}
       footer={
         <>
-          {picking.error && <Banner tone="error" message={getErrorMessage(picking.error)} />}
+          {pickFileCommand.error && <Banner tone="error" message={getErrorMessage(pickFileCommand.error)} />}
           <Button
             icon="folder-outline"
             label={t('choose')}
-            onPress={picking.mutate}
-            isPending={picking.isPending}
-            disabled={picking.isPending}
+            onPress={pickFileCommand.mutate}
+            isPending={pickFileCommand.isPending}
+            disabled={pickFileCommand.isPending}
           />
         </>
       }

@@ -18,14 +18,14 @@ export function BackupPasswordScreen({ navigation }: ScreenProps<'BackupPassword
   const { showToast } = useDialogs();
   const queryClient = useQueryClient();
   const { data: status } = useServiceQuery(getBackupStatus, undefined);
-  // A new file is not a database change, so nothing else refreshes the screen that is visible by then.
-  const firstBackup = useCommand<void, unknown>((session) => createManualBackup(session), {
+  // A backup writes no database row, so the queries of the previous screen must be invalidated here.
+  const firstBackupCommand = useCommand<void, unknown>((session) => createManualBackup(session), {
     onSuccess: () => void queryClient.invalidateQueries(),
   });
   const { control, submitForm, isPending } = useCommandForm(setBackupPassword, {
     defaultValues: { password: '', passwordConfirmation: '', pin: '' },
     onSuccess() {
-      firstBackup.runCommand();
+      firstBackupCommand.runCommand();
       showToast(t('common:saved'));
       navigation.goBack();
     },

@@ -59,8 +59,8 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
     control,
     name: ['statementDate', 'statementBalance', 'isOverdrawn'],
   });
-  const selection = useCommand(selectBankEntries);
-  const deselection = useCommand(deselectBankEntries);
+  const selectCommand = useCommand(selectBankEntries);
+  const deselectCommand = useCommand(deselectBankEntries);
   const { currency } = book;
   const selectedIds = new Set(state.selectedIds);
   const difference = previewStatementDifference(
@@ -69,7 +69,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
     getCurrency(currency),
   );
 
-  // Each edit goes into the draft, so the form is marked as saved and leaving it asks nothing.
+  // Saves each edit to the draft and then resets the dirty state, so leaving the screen needs no confirmation.
   useEffect(
     () =>
       form.subscribe({
@@ -117,7 +117,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
           <Button
             variant="text"
             label={t('reconciliation.selectAll')}
-            onPress={() => selection.runCommand({ ...book, statementDate })}
+            onPress={() => selectCommand.runCommand({ ...book, statementDate })}
           />
         }
       />
@@ -156,7 +156,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
             selectedIds.size > 0 && {
               label: t('reconciliation.deselectAll'),
               icon: 'checkbox-blank-outline',
-              onPress: () => deselection.runCommand(book),
+              onPress: () => deselectCommand.runCommand(book),
             },
           ]}
         />

@@ -15,8 +15,8 @@ export function BankReconciliationView(props: StoredDocument<'bankReconciliation
   const { t } = useTranslation('accounts', { keyPrefix: 'reconciliation' });
   const navigation = useAppNavigation();
   const { formatAmount, formatDate } = useFormat();
-  const draftCopy = useCommand(copyReconciliationToDraft, {
-    // The void sheet can still be mounted here, and would ask before `replace` removed this screen.
+  const copyToDraftCommand = useCommand(copyReconciliationToDraft, {
+    // Not `replace`: the void sheet's form can still be mounted, and would ask to discard its changes.
     onSuccess: (book) => navigation.push('BankReconciliation', book),
   });
   const { id, account, currency, statementDate, statementBalance, openingBalance, entries, adjustmentId } =
@@ -49,8 +49,8 @@ export function BankReconciliationView(props: StoredDocument<'bankReconciliation
       money={{ currency, amount: statementBalance }}
       showsSign
       note={account.name}
-      appendix={entryList}
-      onReissue={() => draftCopy.runCommand(id)}
+      additionalContent={entryList}
+      onReissue={() => copyToDraftCommand.runCommand(id)}
     >
       <ListRow title={t('statementDate')} value={formatDate(statementDate)} />
       <ListRow title={t('openingBalance')} value={formatAmount(openingBalance, currency)} />

@@ -24,7 +24,7 @@ function HeldCheques({ onSelect }: { onSelect: (cheque: Cheque) => void }): Reac
   );
 }
 
-/** Chooses the received cheque that a payment voucher passes on, and gives the voucher its amount and currency. */
+/** Selects `endorsedChequeId`, and copies the cheque's `amount` and `currency` to the voucher. */
 export function EndorsedChequeField({ form }: { form: UseFormReturn<VoucherInput> }): ReactElement {
   const { t } = useTranslation('cheques');
   const { formatMoney } = useFormat();

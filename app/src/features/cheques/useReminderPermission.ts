@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { usePlatform } from '../../hooks/usePlatform';
 
-/** Asks for the notification permission once the user is looking at a cheque that will need a reminder. */
+/** Requests the notification permission, which due-date reminders need, when `hasOutstandingCheque` becomes true. */
 export function useReminderPermission(hasOutstandingCheque: boolean): void {
   const { notifications } = usePlatform();
   useEffect(() => {

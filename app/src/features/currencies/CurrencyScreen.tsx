@@ -35,9 +35,9 @@ function CurrencyForm({ name, currency, hasFixedDecimals }: CurrencyDetail & { n
     },
     onSuccess: () => navigation.goBack(),
   });
-  const deletion = useCommand(deleteCurrency, { onSuccess: () => form.reset() });
+  const deleteCommand = useCommand(deleteCurrency, { onSuccess: () => form.reset() });
 
-  // Leaving after the reset has rendered skips the question about unsaved changes.
+  // Going back in an effect, after `form.reset()` has rendered, avoids the confirmation for unsaved changes.
   useEffect(() => {
     if (currency.isDeleted) navigation.goBack();
   }, [currency.isDeleted, navigation]);
@@ -47,7 +47,7 @@ function CurrencyForm({ name, currency, hasFixedDecimals }: CurrencyDetail & { n
       title: t('common:deleteTitle', { name }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && deletion.runCommand({ id: currency.id }));
+    }).then((isConfirmed) => isConfirmed && deleteCommand.runCommand({ id: currency.id }));
   }
 
   return (

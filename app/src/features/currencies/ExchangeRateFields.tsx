@@ -12,7 +12,7 @@ import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
 import { useRateFormat } from '../../hooks/format/useRateFormat';
 import { useSessionState } from '../../hooks/useSession';
 
-/** The two sides of a form's `exchangeRate`, and the rate as it will be read. */
+/** The fields `exchangeRate.foreign` and `exchangeRate.base`, and the formatted rate below them. */
 export function ExchangeRateFields<Values extends { exchangeRate: ExchangeRate | null }>({
   form,
   currency,

@@ -18,7 +18,7 @@ export function useHistoricalRate<Values extends RatedValues>(form: UseFormRetur
   const getDate = ({ businessDate }: Values): string =>
     parseDateText(businessDate ?? '') ?? getToday(session.platform.clock);
 
-  // A date field rewrites its text on blur. Comparing parsed dates keeps that from replacing a typed rate.
+  // Compares the parsed date: `DateField` reformats its text on blur, which must not overwrite a typed `exchangeRate`.
   useValueChange(
     form,
     (values) => `${values.currency} ${getDate(values)}`,

@@ -6,7 +6,7 @@ import { Row } from '../../components/Layout';
 import { useSessionState } from '../../hooks/useSession';
 import { VoucherButton } from './VoucherButton';
 
-/** The vouchers that the user may post for a party. The usual one for the party's type is the primary action. */
+/** One button for each voucher that the user may post. A payment is first for a supplier, and a receipt otherwise. */
 export function PartyVoucherButtons({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation('debts');
   const { user } = useSessionState();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/format/useFormat';
 
-/** Returns the function that words a party's balance by its sign: `Owes us 1,500 IQD`. */
+/** Returns the function that formats a party's signed balance: `Owes us 1,500 IQD`. */
 export function useBalanceFormat(): (balance: number, currency: string) => string {
   const { t } = useTranslation('debts', { keyPrefix: 'balances' });
   const { formatMoney } = useFormat();

@@ -19,8 +19,8 @@ interface MoneyDocumentScreenProps extends StoredDocument {
   note?: string;
   /** The rows of the card below the amount. */
   children?: ReactNode;
-  /** Content below that card. */
-  appendix?: ReactNode;
+  /** Shown below the card of `children`. */
+  additionalContent?: ReactNode;
   reissuePermission?: AccessRule;
   onReissue: () => void;
 }
@@ -48,7 +48,7 @@ export function MoneyDocumentScreen(props: MoneyDocumentScreenProps): ReactEleme
           {exchangeGain !== 0 && <ExchangeGainRow gain={exchangeGain} />}
         </CardList>
       )}
-      {props.appendix}
+      {props.additionalContent}
     </DocumentScreen>
   );
 }

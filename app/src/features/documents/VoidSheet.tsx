@@ -54,9 +54,10 @@ export function VoidSheet(props: VoidSheetProps): ReactElement | null {
   const { data: isVoidable, error } = useServiceQuery(checkVoidable, props.document.id);
   if (isVoidable) return <VoidForm {...props} />;
   if (!error) return null;
-  // The general text of `periodLocked` asks for another date, which a void does not have.
-  const isLocked = error instanceof BusinessRuleError && error.code === 'periodLocked';
-  const dependent = error instanceof BusinessRuleError && error.code === 'voidBlockedByDocument' && error.parameters;
+  // The default message of `periodLocked` asks for another date, but a void always has the date of its document.
+  const isPeriodLocked = error instanceof BusinessRuleError && error.code === 'periodLocked';
+  const blockingDocument =
+    error instanceof BusinessRuleError && error.code === 'voidBlockedByDocument' && error.parameters;
 
   function openDocument(documentId: string): void {
     props.onDismiss();
@@ -72,14 +73,16 @@ export function VoidSheet(props: VoidSheetProps): ReactElement | null {
       <Banner
         tone="warning"
         message={
-          isLocked ? t('void.periodLocked', { lockedThrough: error.parameters.lockedThrough }) : getErrorMessage(error)
+          isPeriodLocked
+            ? t('void.periodLocked', { lockedThrough: error.parameters.lockedThrough })
+            : getErrorMessage(error)
         }
       >
-        {dependent && (
+        {blockingDocument && (
           <Button
             variant="text"
-            label={t('void.openDependent', { number: dependent.number })}
-            onPress={() => openDocument(String(dependent.documentId))}
+            label={t('void.openDependent', { number: blockingDocument.number })}
+            onPress={() => openDocument(String(blockingDocument.documentId))}
           />
         )}
       </Banner>

@@ -25,7 +25,7 @@ import { VatField } from './VatField';
 
 type ExpenseValues = ExpenseInput & { exchangeRate: ExchangeRate | null };
 
-/** Money of the owner box is never the shop's expense or income. */
+/** With the owner box as `accountId`, the command posts a private `ownerBoxEntry` instead of an expense or income. */
 function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseValues, PostedDocument> {
   const postShopEntry = type === 'expense' ? postExpense : postOtherIncome;
   const kind = type === 'expense' ? 'spending' : 'income';

@@ -5,7 +5,7 @@ import { NumberField } from '../../components/form/TextField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSessionState } from '../../hooks/useSession';
 
-/** A switch, and the form's `vatRate` while it is on. Renders nothing in a shop without VAT. */
+/** A switch that shows the `vatRate` field. Renders nothing in a shop without VAT. */
 export function VatField<Values extends { vatRate?: string | null }>({
   control,
 }: {

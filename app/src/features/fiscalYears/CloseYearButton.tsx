@@ -6,7 +6,9 @@ import { Text } from '../../components/Text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** Asks for the backup password first, which the archive needs. */
+/**
+ * The year's archive is encrypted with the backup password. Without one, the button opens the password form instead.
+ */
 export function CloseYearButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation(['fiscalYears', 'backup']);
   const navigation = useAppNavigation();

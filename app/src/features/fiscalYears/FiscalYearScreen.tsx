@@ -30,25 +30,25 @@ function FiscalYearContent({
   const { t } = useTranslation('fiscalYears');
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
-  const { task, closing, archiving } = useYearClosing(onArchiveWrite);
-  const reopening = useCommand(reopenFiscalYear);
+  const { task, closeCommand, archiveCommand } = useYearClosing(onArchiveWrite);
+  const reopenCommand = useCommand(reopenFiscalYear);
   const { name, status } = year;
 
   async function confirmClosing(): Promise<void> {
     const isIncomplete = Object.values(checklist).some((count) => count > 0);
     const message = compact([isIncomplete && t('checklist.incomplete'), t('closeMessage')]).join('\n');
     if (await requestConfirmation({ title: t('closeTitle', { name }), message, confirmLabel: t('close') }))
-      closing.runCommand(year);
+      closeCommand.runCommand(year);
   }
 
   async function confirmReopening(): Promise<void> {
     const options = { title: t('reopenTitle', { name }), message: t('reopenMessage'), confirmLabel: t('reopen') };
-    if (await requestConfirmation(options)) reopening.runCommand(year.to);
+    if (await requestConfirmation(options)) reopenCommand.runCommand(year.to);
   }
 
-  // The year already reads as closed while its archive is being written.
+  // Checked before `status`, which is already `closed` while the archive is being written.
   if (task.percent !== null) {
-    const hint = closing.isPending ? t('closingHint') : undefined;
+    const hint = closeCommand.isPending ? t('closingHint') : undefined;
     return (
       <Screen
         title={t('year', { name })}
@@ -80,14 +80,14 @@ function FiscalYearContent({
       {status === 'current' && <Banner message={t('notEnded')} />}
       {status === 'ended' && !year.isClosable && <Banner message={t('earlierYearOpen')} />}
       {year.isClosable && <ClosingChecklistSection checklist={checklist} />}
-      {status === 'closed' && <ArchiveActions path={archivePath} onWrite={() => archiving.runCommand(year)} />}
+      {status === 'closed' && <ArchiveActions path={archivePath} onWrite={() => archiveCommand.runCommand(year)} />}
       {year.isReopenable && (
         <Button
           variant="text"
           icon="lock-open-variant-outline"
           label={t('reopen')}
           onPress={() => void confirmReopening()}
-          isPending={reopening.isPending}
+          isPending={reopenCommand.isPending}
         />
       )}
     </Screen>

@@ -10,15 +10,15 @@ import { useCommand, type CommandRunner } from '../../hooks/useCommand';
 interface YearClosing {
   /** The progress of either command. */
   task: CancellableTask;
-  /** A cancellation reopens the year. */
-  closing: CommandRunner<FiscalYear>;
-  /** For a year that is already closed. */
-  archiving: CommandRunner<FiscalYear>;
+  /** Closes the year and writes its archive. Cancelling `task` reopens the year. */
+  closeCommand: CommandRunner<FiscalYear>;
+  /** Writes the archive of a year that is already closed. */
+  archiveCommand: CommandRunner<FiscalYear>;
 }
 
 export function useYearClosing(onFinish: () => void): YearClosing {
   const task = useCancellableTask();
-  const closing = useCommand(
+  const closeCommand = useCommand(
     async (session, year: FiscalYear) => {
       let isClosed = false;
       await task.runTask(async (onProgress) => {
@@ -29,9 +29,9 @@ export function useYearClosing(onFinish: () => void): YearClosing {
     },
     { onSuccess: onFinish },
   );
-  const archiving = useCommand(
+  const archiveCommand = useCommand(
     (session, year: FiscalYear) => task.runTask((onProgress) => writeYearArchive(session, year, onProgress)),
     { onSuccess: onFinish },
   );
-  return { task, closing, archiving };
+  return { task, closeCommand, archiveCommand };
 }

@@ -11,7 +11,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefin
 import { ArticleList } from './ArticleList';
 import { AssistantButton } from './AssistantButton';
 
-/** The first of the article's screens that the user's menus offer. Such a screen is permitted and needs no parameters. */
+/** The user's first menu entry among `screens`. A screen with a menu entry is permitted and needs no parameters. */
 function useArticleMenuEntry({ screens }: GuideArticle): PermittedMenuEntry | undefined {
   const entries = use(MenuEntriesContext);
   return screens.flatMap((screen) => entries.filter(({ routeName }) => routeName === screen))[0];

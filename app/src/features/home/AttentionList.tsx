@@ -22,7 +22,7 @@ export function AttentionList(): ReactElement {
   const stockAlertQuery = useServiceQuery(getStockAlertCounts, undefined);
   const taskRows = useTaskRows();
 
-  /** Alerts without any item come last. */
+  /** Rows with a count of 0 come last. */
   function listRows(counts: Record<(typeof STOCK_ALERTS)[number]['list'], number>): ListRowProps[] {
     const stockRows = STOCK_ALERTS.map(({ list, icon, color }): ListRowProps => ({
       title: t(`attention.${list}`),

@@ -6,7 +6,7 @@ import { Section } from '../../components/Section';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** Leads a new shop to its first item and its first sale. */
+/** The checklist of a shop without sales: add an item, then sell it. */
 export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement | null {
   const { t } = useTranslation('home', { keyPrefix: 'firstSteps' });
   const navigation = useAppNavigation();

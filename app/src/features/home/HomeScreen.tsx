@@ -22,7 +22,7 @@ import { FirstSteps } from './FirstSteps';
 import { QuickActions } from './QuickActions';
 import { OwnSalesCard, SalesCard } from './SalesCard';
 
-/** Figures, then actions and alerts. A tablet shows the two side by side. */
+/** Sales and cash, then actions and alerts. A tablet shows them in two columns. */
 function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
   const isTablet = useIsTablet();
   const { isArchiveOpen } = useArchive();
@@ -57,7 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { lockApp } = useLock();
   const { isArchiveOpen } = useArchive();
   const canSell = usePermission('sales.create');
-  const takesScans = useIsFocused() && canSell && !isArchiveOpen;
+  const acceptsScans = useIsFocused() && canSell && !isArchiveOpen;
   const saleButton = canSell && (
     <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
   );
@@ -79,7 +79,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
         {(summary) => <HomeContent summary={summary} />}
       </QueryView>
-      {takesScans && <HiddenScannerInput onScan={(scannedText) => navigation.navigate('Sale', { scannedText })} />}
+      {acceptsScans && <HiddenScannerInput onScan={(scannedText) => navigation.navigate('Sale', { scannedText })} />}
     </Screen>
   );
 }

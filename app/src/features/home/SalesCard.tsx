@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
-function SalesFigure({ title, date, invoiceCount, baseTotal }: DailySales & { title: string }): ReactElement {
+function DailySalesTotal({ title, date, invoiceCount, baseTotal }: DailySales & { title: string }): ReactElement {
   const { t } = useTranslation('home');
   const { formatAmount, getCurrency, getCurrencySymbol } = useFormat();
   const navigation = useAppNavigation();
@@ -44,7 +44,7 @@ export function OwnSalesCard(): ReactElement {
     <QueryView query={useServiceQuery(getOwnVisibleSales, undefined)}>
       {(sales) => (
         <Card>
-          <SalesFigure title={t('ownTodaySales')} {...sales} />
+          <DailySalesTotal title={t('ownTodaySales')} {...sales} />
         </Card>
       )}
     </QueryView>
@@ -66,7 +66,7 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
 
   return (
     <Card>
-      <SalesFigure title={t('todaySales')} {...today} />
+      <DailySalesTotal title={t('todaySales')} {...today} />
       {bars.some(({ value }) => value !== 0) && (
         <Touchable
           onPress={() => navigation.navigate('DocumentList', { title: t('weekSales'), types: ['sale'], range })}

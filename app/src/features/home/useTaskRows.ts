@@ -9,7 +9,7 @@ import { useArchive } from '../backup';
 import { useDueChequeRows } from '../cheques';
 import { useDueRecurringCount } from '../expenses';
 
-function useCountedRows(): ListRowProps[] {
+function usePendingCountRows(): ListRowProps[] {
   const { t } = useTranslation(['home', 'expenses', 'sync']);
   const navigation = useAppNavigation();
   const enabled = usePermission(countSyncReviews.permission);
@@ -52,8 +52,8 @@ function useFiscalYearRows(): ListRowProps[] {
   ];
 }
 
-/** The work that waits for this user. An archive is read-only, so it has none. */
+/** The user's pending tasks. Empty while an archive is open, since it is read-only. */
 export function useTaskRows(): ListRowProps[] {
-  const rows = [...useDueChequeRows(), ...useCountedRows(), ...useFiscalYearRows()];
+  const rows = [...useDueChequeRows(), ...usePendingCountRows(), ...useFiscalYearRows()];
   return useArchive().isArchiveOpen ? [] : rows;
 }

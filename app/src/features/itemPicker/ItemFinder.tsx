@@ -30,7 +30,7 @@ export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'rend
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
   children: ReactNode;
   showsGridButton?: boolean;
-  /** False where the document itself brings a new item's stock, as a purchase or a count does. */
+  /** False for a purchase or a count, which sets a new item's stock itself. */
   asksOpeningQuantity?: boolean;
   /** Ignores the camera and defers keyboard scans, as while the screen has a sheet open. */
   isPaused?: boolean;
@@ -56,7 +56,8 @@ export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
     const text = takeText().trim();
     if (text === '') return;
     if (isPaused) showToast(t('scanning:scanDeferred'));
-    // Any text can be an item's code. One that is not, and reads like a name, remains a search.
+    // Any text is looked up as a barcode first. If none matches and `isLikelyBarcode` is false, it is restored as a
+    // search.
     enqueueScan(text, isLikelyBarcode(text) ? undefined : () => restoreText(text));
   }
 

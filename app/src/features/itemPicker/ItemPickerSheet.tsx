@@ -8,7 +8,7 @@ import { buildItemSelection } from './itemSelection';
 
 interface ItemPickerSheetProps extends Pick<ItemFinderProps, 'priceTier' | 'asksOpeningQuantity'> {
   title?: string;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onSelect: (selection: ItemSelection) => void;
   onDismiss: () => void;
 }

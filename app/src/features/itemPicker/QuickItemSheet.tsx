@@ -17,7 +17,7 @@ import { LinkBarcodeSheet } from './LinkBarcodeSheet';
 
 interface QuickItemSheetProps {
   name?: string;
-  /** Supplies the barcode, and the batch of the quantity on hand. */
+  /** Supplies `barcodes`, `openingLotNumber` and `openingExpiryDate`. */
   scan?: ScanResult;
   asksOpeningQuantity: boolean;
   onSave: (item: Item) => void;

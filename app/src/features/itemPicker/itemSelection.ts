@@ -2,7 +2,7 @@ import { BASE_UNIT_ID, getBarcodeKey, type Item } from '@retail/core/domain';
 import type { ItemSelection } from '@retail/core/services/scanning';
 
 export interface FoundItem extends ItemSelection {
-  /** True when no barcode named the unit, so that a screen can prefer another one. */
+  /** True when `unitId` is the base unit because no barcode matched. A screen may then choose another unit. */
   hasDefaultUnit?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { union } from 'es-toolkit';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission, useSession } from '../../hooks/useSession';
-import { usePauseGate } from '../scanning';
+import { useWaitUntilResumed } from '../scanning';
 
 /** A scan that waits for the user to choose or create its item. */
 export interface ScanPrompt extends ScanResult {
@@ -14,7 +14,7 @@ interface ScanQueue {
   /** `onUnknown` replaces the handling of text that matches no barcode. */
   enqueueScan: (text: string, onUnknown?: () => void) => void;
   prompt: ScanPrompt | null;
-  /** The unknown barcodes of a user who cannot create items. */
+  /** The scanned barcodes that match no item. Collected only when the user lacks `items.manage`. */
   unknownBarcodes: string[];
   clearUnknownBarcodes: () => void;
 }
@@ -29,7 +29,7 @@ export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPau
   const canCreate = usePermission('items.manage');
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
   const [unknownBarcodes, setUnknownBarcodes] = useState<string[]>([]);
-  const waitUntilResumed = usePauseGate(isPaused);
+  const waitUntilResumed = useWaitUntilResumed(isPaused);
   const lastTask = useRef(Promise.resolve());
   const latestOnSelect = useRef(onSelect);
   useLayoutEffect(() => {

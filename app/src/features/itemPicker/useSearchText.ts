@@ -2,7 +2,10 @@ import { normalizeDigits } from '@retail/common/text';
 import { TYPING_PAUSE_MS } from '@retail/core/formats/barcodes';
 import { useEffect, useState } from 'react';
 
-/** Returns `text`, unless it starts with a digit and its typing has not paused yet, so that a scan runs no search. */
+/**
+ * Returns `text`. Text that starts with a digit gives an empty string until typing pauses for `TYPING_PAUSE_MS`, so a
+ * keyboard scan runs no search.
+ */
 export function useSearchText(text: string): string {
   const [hasPaused, setHasPaused] = useState(false);
   if (text === '' && hasPaused) setHasPaused(false);

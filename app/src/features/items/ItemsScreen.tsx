@@ -25,7 +25,7 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
   const [groupId, setGroupId] = useState<string | null>(null);
   const [showsInactive, setShowsInactive] = useState(false);
   const [isScanning, setIsScanning] = useState(false);
-  const scanLookup = useCommand(identifyScan, {
+  const identifyScanCommand = useCommand(identifyScan, {
     onSuccess({ barcode, selections: [selection, ...otherSelections] }) {
       const isUnique = selection && otherSelections.length === 0;
       setSearchText(isUnique ? '' : barcode);
@@ -78,7 +78,9 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
             placeholder={t(isNarrow ? 'common:search' : 'searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
-            onSubmitEditing={({ nativeEvent: { text } }) => isLikelyBarcode(text) && scanLookup.runCommand(text)}
+            onSubmitEditing={({ nativeEvent: { text } }) =>
+              isLikelyBarcode(text) && identifyScanCommand.runCommand(text)
+            }
             selectTextOnFocus
           />
         </Column>
@@ -108,9 +110,9 @@ export function ItemsScreen({ navigation }: ScreenProps<'Items'>): ReactElement 
         }
       />
       {isScanning ? (
-        <ScannerSheet onScan={scanLookup.runCommand} onDismiss={() => setIsScanning(false)} />
+        <ScannerSheet onScan={identifyScanCommand.runCommand} onDismiss={() => setIsScanning(false)} />
       ) : (
-        <HiddenScannerInput onScan={scanLookup.runCommand} />
+        <HiddenScannerInput onScan={identifyScanCommand.runCommand} />
       )}
     </Screen>
   );

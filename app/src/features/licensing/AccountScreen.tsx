@@ -99,7 +99,7 @@ export function AccountScreen({ overview }: { overview: AccountOverview }): Reac
   const getErrorMessage = useErrorMessage();
   const license = overview.state?.license;
   const payment = license?.payment;
-  // A payment would only extend such a subscription, without activating this phone.
+  // The subscription is active but this device is not on it. A payment would extend it without adding the device.
   const needsRegistration = license?.state === 'active' && !license.isDeviceRegistered;
   const { refreshNow, isRefreshing, error } = useAccountRefresh(payment?.status === 'pending');
   const { data: status } = useServiceQuery(getLicenseStatus, undefined);

@@ -14,17 +14,17 @@ export function useIsActivated(): boolean {
   return useServiceQuery(getLicenseStatus, undefined).data?.state === 'active';
 }
 
-function ActivationInvitation({ status }: { status: LicenseStatus }): ReactElement {
+function ActivationPrompt({ status }: { status: LicenseStatus }): ReactElement {
   const { t } = useTranslation('licensing');
   const navigation = useAppNavigation();
   const canActivate = usePermission('license.manage');
   const needsCheck = hasGracePeriodEnded(status);
-  const invitation = t(canActivate ? 'gate.ownerMessage' : 'gate.staffMessage');
+  const promptMessage = t(canActivate ? 'gate.ownerMessage' : 'gate.staffMessage');
   return (
     <EmptyState
       icon="key-outline"
       title={t(needsCheck ? 'status.graceEnded' : 'gate.title')}
-      message={needsCheck ? t('status.checkNow') : invitation}
+      message={needsCheck ? t('status.checkNow') : promptMessage}
     >
       {canActivate && (
         <Button
@@ -37,12 +37,12 @@ function ActivationInvitation({ status }: { status: LicenseStatus }): ReactEleme
   );
 }
 
-/** Renders its children in the activated version, and otherwise an invitation to activate. Use it inside `Screen`. */
+/** Renders `children` if the licence is active, and otherwise a prompt to activate. Use it inside `Screen`. */
 export function ActivationGate({ children }: { children: ReactNode }): ReactElement {
   const query = useServiceQuery(getLicenseStatus, undefined);
   return (
     <QueryView query={query}>
-      {(status) => (status.state === 'active' ? children : <ActivationInvitation status={status} />)}
+      {(status) => (status.state === 'active' ? children : <ActivationPrompt status={status} />)}
     </QueryView>
   );
 }

@@ -10,7 +10,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { useAccountRefresh } from './useAccountRefresh';
 
-/** The provider's page. It closes when the server reports the payment's outcome. */
+/** The payment provider's page. It closes when the payment's `status` is no longer `pending`. */
 export function ActivationPaymentScreen({ navigation, route }: ScreenProps<'ActivationPayment'>): ReactElement {
   const { t } = useTranslation(['licensing', 'common']);
   const { WebView } = usePlatform();

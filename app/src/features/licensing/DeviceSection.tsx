@@ -23,8 +23,8 @@ export function DeviceSection({
   const { formatInstant } = useFormat();
   const { requestConfirmation } = useDialogs();
   const { deviceId: currentDeviceId } = useSession();
-  const addition = useCommand(useServerCommand(addAccountDevice));
-  const removal = useCommand(useServerCommand(removeAccountDevice));
+  const addCommand = useCommand(useServerCommand(addAccountDevice));
+  const removeCommand = useCommand(useServerCommand(removeAccountDevice));
 
   function confirmRemoval({ deviceId, deviceName }: DeviceRequest): void {
     void requestConfirmation({
@@ -32,7 +32,7 @@ export function DeviceSection({
       message: t('devices.removeMessage'),
       confirmLabel: t('common:remove'),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && removal.runCommand(deviceId));
+    }).then((isConfirmed) => isConfirmed && removeCommand.runCommand(deviceId));
   }
 
   if (!state) return null;
@@ -58,7 +58,7 @@ export function DeviceSection({
                   color="secondaryText"
                   label={t('devices.remove', { name: deviceName })}
                   onPress={() => confirmRemoval({ deviceId, deviceName })}
-                  disabled={removal.isPending}
+                  disabled={removeCommand.isPending}
                 />
               )
             }
@@ -77,8 +77,8 @@ export function DeviceSection({
                 icon="plus"
                 color="primary"
                 label={t('devices.add', { name: deviceName })}
-                onPress={() => addition.runCommand(deviceId)}
-                disabled={addition.isPending}
+                onPress={() => addCommand.runCommand(deviceId)}
+                disabled={addCommand.isPending}
               />
             }
           >

@@ -50,10 +50,12 @@ function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () =
   const { t } = useTranslation('licensing');
   const { language } = usePreferences();
   const { showToast } = useDialogs();
-  const resending = useCommand(useServerCommand(requestLoginCode), { onSuccess: () => showToast(t('signIn.resent')) });
+  const resendCommand = useCommand(useServerCommand(requestLoginCode), {
+    onSuccess: () => showToast(t('signIn.resent')),
+  });
   const { control, submitForm, isPending } = useCommandForm(useServerCommand(signIn), {
     defaultValues: { email, code: '' },
-    // The account's query replaces this screen.
+    // `ActivationScreen` replaces this form when its `getAccountOverview` query refetches.
     onSuccess: noop,
   });
   return (
@@ -77,8 +79,8 @@ function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () =
         <Button
           variant="text"
           label={t('signIn.resend')}
-          onPress={() => resending.runCommand({ email, language })}
-          isPending={resending.isPending}
+          onPress={() => resendCommand.runCommand({ email, language })}
+          isPending={resendCommand.isPending}
         />
         <Button variant="text" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
       </Row>

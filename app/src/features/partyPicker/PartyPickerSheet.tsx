@@ -17,7 +17,7 @@ export interface PartyPickerProps {
   role?: 'customer' | 'supplier';
   /** The label of the button that selects no party. Without it, a party is required. */
   noPartyLabel?: string;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onSelect: (party: Party | null) => void;
   onDismiss: () => void;
 }

@@ -15,8 +15,8 @@ import type { PrintFailure } from './PrintJobStore';
 import { SharePdfButton } from './SharePdfButton';
 import { usePrintJobState, usePrintJobStore, useStartPrintJob } from './usePrintJobs';
 
-/** The way to the setting that caused `error`, if there is one. */
-export function useRemedy(error: unknown): Pick<ButtonProps, 'label' | 'onPress'> | null {
+/** The button that opens the setting which resolves `error`. Null if there is none. */
+export function useErrorAction(error: unknown): Pick<ButtonProps, 'label' | 'onPress'> | null {
   const { t } = useTranslation('printing', { keyPrefix: 'failure' });
   const navigation = useAppNavigation();
   const code = error instanceof BusinessRuleError ? error.code : null;
@@ -32,16 +32,16 @@ export function PrintFailureSheet({ jobKey }: { jobKey: string }): ReactElement 
   const store = usePrintJobStore();
   const startPrintJob = useStartPrintJob();
   const failure = usePrintJobState().failures.find(({ job }) => job.key === jobKey);
-  const remedy = useRemedy(failure?.error);
+  const errorAction = useErrorAction(failure?.error);
   if (!failure) return null;
 
   const { job, error } = failure;
   const dismissFailure = (): void => store.dismissFailure(jobKey);
   const buttons = (
     <>
-      {remedy && <Button {...remedy} />}
+      {errorAction && <Button {...errorAction} />}
       <Button
-        variant={remedy ? 'tonal' : 'primary'}
+        variant={errorAction ? 'tonal' : 'primary'}
         icon="printer-outline"
         label={t('common:retry')}
         onPress={() => startPrintJob(job)}

@@ -32,7 +32,7 @@ export function useReceiptJob(): (document: PrintedDocument, options?: { movesCa
     return {
       key: document.id,
       name: isShift ? t('report') : getDocumentName(document),
-      // By the time of a retry, the cash has already changed hands.
+      // A retry does not open the cash drawer, since the cash was handled at the first attempt.
       run: (context, { isRetry }) => printReceipt(context, { ...source, movesCash: options?.movesCash && !isRetry }),
       createPdf: (context) => createDocumentPdf(context, source),
     };
@@ -50,12 +50,12 @@ export function usePostingPrint(): (document: PrintedDocument, options?: { isReq
   const buildReceiptJob = useReceiptJob();
   const startPrintJob = useStartPrintJob();
 
-  async function handlePosting(document: PrintedDocument, isRequested: boolean): Promise<void> {
+  async function printOrOpenDrawer(document: PrintedDocument, isRequested: boolean): Promise<void> {
     const { printer, isAutomatic } = (await getPrinterSettings(context.session)).receipt;
     const movesCash = isCashDocument(document);
     if (isRequested || (printer && isAutomatic)) startPrintJob(buildReceiptJob(document, { movesCash }));
     else if (movesCash) await openCashDrawer(context).catch(() => showToast(t('drawerFailed')));
   }
 
-  return (document, options) => void handlePosting(document, options?.isRequested ?? false).catch(showError);
+  return (document, options) => void printOrOpenDrawer(document, options?.isRequested ?? false).catch(showError);
 }

@@ -19,7 +19,7 @@ interface BusinessSwitcherProps {
   onSwitch: () => void;
 }
 
-/** Renders nothing on a phone with one business. It needs no activation, so a lapsed licence locks no data away. */
+/** Renders nothing on a phone with one business. It works without activation, so an expired licence hides no data. */
 export function BusinessSwitcher({ label, currentShop, onSwitch }: BusinessSwitcherProps): ReactElement | null {
   const { t } = useTranslation('profiles');
   const platform = usePlatform();

@@ -22,7 +22,7 @@ export function DraftActions({ editor, flushAutosave, onOpen }: DraftActionsProp
   const { t } = useTranslation('purchases');
   const { showToast } = useDialogs();
   const { draft } = editor;
-  const saving = useCommand(savePurchaseDraft, {
+  const saveCommand = useCommand(savePurchaseDraft, {
     onSuccess() {
       showToast(t('drafts.saved'));
       onOpen({});
@@ -32,7 +32,7 @@ export function DraftActions({ editor, flushAutosave, onOpen }: DraftActionsProp
 
   function saveDraft(): void {
     flushAutosave();
-    saving.runCommand(draft);
+    saveCommand.runCommand(draft);
   }
 
   function openDraft(draftId: string): void {

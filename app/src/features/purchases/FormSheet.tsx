@@ -16,7 +16,10 @@ interface FormErrorsProps<Values extends FieldValues> {
 
 const LINE_PATH_PREFIX = /^lines\.\d+\./;
 
-/** Shows the open sheet's errors at their fields, and one without a field as a banner. It must render after the fields. */
+/**
+ * Shows the open sheet's errors at their fields, and one without a field as a banner. Render it after the fields, whose
+ * effects must register them first.
+ */
 function FormErrors<Values extends FieldValues>({ editor, form }: FormErrorsProps<Values>): ReactElement | null {
   const { errors, sheet } = editor;
   const rootMessage = useFormState({ control: form.control }).errors.root?.message;

@@ -77,7 +77,7 @@ function LineForm({
     return priceUnit ? suggestPurchasePrice(item, priceUnit, lastPurchase, pricing) : '';
   }
 
-  /** A suggested price follows the unit, and a typed one stays. */
+  /** Replaces `unitPrice` with the new unit's suggested price, unless the user has edited it. */
   function changeUnit(unitId: string): void {
     if (line.unitPrice === suggestPrice(unit))
       form.setValue('unitPrice', suggestPrice(item.units.find(({ id }) => id === unitId)));

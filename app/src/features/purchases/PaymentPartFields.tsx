@@ -24,7 +24,7 @@ interface PaymentPartFieldsProps {
   onRemove: () => void;
 }
 
-/** One part of the payment. The last part has no amount field, since it settles whatever the others leave. */
+/** One of `draft.payments`. The last one has no amount field: it pays the total less the other payments. */
 export function PaymentPartFields({ form, editor, payment, index, onRemove }: PaymentPartFieldsProps): ReactElement {
   const { t } = useTranslation('purchases');
   const { formatAmount, getCurrencySymbol } = useFormat();

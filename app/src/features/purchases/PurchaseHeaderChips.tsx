@@ -52,7 +52,7 @@ function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | nu
   function changeCurrency(currency: string, { convertsAmounts = false } = {}): void {
     setRequestedCurrency(null);
     const amounts = convertsAmounts ? convertDraftAmounts(draft, pricing.currency, getCurrency(currency)) : {};
-    // An entered part of the payment is money that was paid, so it stays in the currency that it was entered in.
+    // A payment with an `amount` is not converted, so its blank `currency` is set to the draft's previous currency.
     const payments = draft.payments.map((payment) =>
       convertsAmounts && payment.amount !== '' ? { ...payment, currency: payment.currency || draft.currency } : payment,
     );
@@ -104,9 +104,9 @@ export function PurchaseHeaderChips({ editor }: { editor: PurchaseEditor }): Rea
   const warehouse = warehouses.find(({ id }) => id === draft.warehouseId);
 
   function selectSupplier(party: Party | null): void {
-    // Once there are prices, the currency changes only when the user asks for it.
-    const adoptsCurrency = party !== null && draft.lines.length === 0 && party.currency !== draft.currency;
-    const currencyFields = adoptsCurrency ? { currency: party.currency, exchangeRate: null } : {};
+    // Only a draft without lines takes the supplier's currency, since existing prices would need converting.
+    const usesSupplierCurrency = party !== null && draft.lines.length === 0 && party.currency !== draft.currency;
+    const currencyFields = usesSupplierCurrency ? { currency: party.currency, exchangeRate: null } : {};
     dispatch({ type: 'updateFields', fields: { ...currencyFields, partyId: party?.id ?? '' } });
   }
 

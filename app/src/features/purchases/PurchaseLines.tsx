@@ -79,7 +79,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   );
 });
 
-/** The draft's terms, then its lines, last added first. */
+/** The header chips, then the lines in reverse order. */
 export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation('purchases');
   const { draft, itemById, totals, openSheet } = editor;

@@ -11,17 +11,20 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefin
 import { PostedState } from './PostedState';
 import { PurchaseEditorScreen } from './PurchaseEditorScreen';
 
-/** Edits a draft until the database holds its ID, whichever screen posted it. A posted ID is never edited again. */
+/**
+ * Shows the editor until a purchase with `draft.id` is posted, by this or another screen, and then the confirmation.
+ */
 function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactElement {
   const { t } = useTranslation(['purchases', 'printing']);
   const navigation = useAppNavigation();
   const [draft, setDraft] = useState(initialDraft);
-  const { runCommand: open } = useCommand(openPurchase, { onSuccess: setDraft });
+  const { runCommand: openDraft } = useCommand(openPurchase, { onSuccess: setDraft });
   const { data: number, refetch } = useServiceQuery(findPurchaseNumber, draft.id);
 
-  if (!number) return <PurchaseEditorScreen key={draft.id} initialDraft={draft} onOpen={open} onPosted={refetch} />;
+  if (!number)
+    return <PurchaseEditorScreen key={draft.id} initialDraft={draft} onOpen={openDraft} onPosted={refetch} />;
   return (
-    <Screen title={t('title')} footer={<Button icon="plus" label={t('posted.new')} onPress={() => open({})} />}>
+    <Screen title={t('title')} footer={<Button icon="plus" label={t('posted.new')} onPress={() => openDraft({})} />}>
       <PostedState documentId={draft.id} title={t('posted.title', { number })}>
         <Button
           variant="text"

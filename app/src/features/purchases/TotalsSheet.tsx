@@ -13,7 +13,7 @@ import { FormSheet } from './FormSheet';
 import type { PurchaseEditor } from './usePurchaseEditor';
 import { useDraftFieldsForm } from './useSheetForm';
 
-/** The invoice discount, freight and VAT terms, above the totals that they produce. */
+/** The `discount`, `freight` and VAT fields, above the resulting totals. */
 export function TotalsSheet({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const { formatAmount, formatMoney } = useFormat();

@@ -7,7 +7,10 @@ export type EditorSheet = number | 'supplier' | 'currency' | 'details' | 'totals
 
 export interface EditorState {
   draft: PurchaseDraft;
-  /** The errors of the last attempt to continue. Editing a line or the other fields clears theirs. */
+  /**
+   * The errors of the last validation. Editing a line clears its errors, and editing a header field clears all header
+   * errors.
+   */
   errors: ErrorMessage[];
   sheet: EditorSheet | null;
   /** True while the sheet shows a line that was just added. */
@@ -46,7 +49,7 @@ export function findErrorSheet({ field = '' }: ErrorMessage): EditorSheet | null
 
 function addLine(state: EditorState, line: DraftLine): EditorState {
   const { lines, lineIndex } = addDraftLine(state.draft.lines, line);
-  // A GS1 scan of an item with a known price leaves nothing to type, so scanning continues.
+  // A GS1 scan of an item with a known price fills every field, so its sheet stays closed and scanning continues.
   const isComplete = line.unitPrice !== '' && line.lotNumber !== '' && line.expiryDate !== '';
   const opensSheet = lines.length > state.draft.lines.length && !isComplete;
   return { ...state, draft: { ...state.draft, lines }, sheet: opensSheet ? lineIndex : null, isNewLine: opensSheet };

@@ -34,7 +34,7 @@ export function usePurchaseActions(
     else showError(error);
   }
 
-  const posting = useCommand(postCommand, { onSuccess: () => onPosted(), onError: reportError });
+  const postDraftCommand = useCommand(postCommand, { onSuccess: () => onPosted(), onError: reportError });
 
   async function addLine({ item, unitId, hasDefaultUnit, batch, quantity }: FoundItem): Promise<void> {
     if (draft.lines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
@@ -64,13 +64,13 @@ export function usePurchaseActions(
 
   function postDraft(): void {
     const hasCredit = draft.payments.some(({ method }) => method === 'credit');
-    posting.runCommand({ ...draft, dueDate: hasCredit ? draft.dueDate : '' });
+    postDraftCommand.runCommand({ ...draft, dueDate: hasCredit ? draft.dueDate : '' });
   }
 
   return {
     addSelection: (selection) => void addLine(selection).catch(showError),
     startPayment,
     postDraft,
-    isPosting: posting.isPending,
+    isPosting: postDraftCommand.isPending,
   };
 }

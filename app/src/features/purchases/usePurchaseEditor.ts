@@ -23,7 +23,7 @@ import {
 
 export interface PurchaseEditor extends EditorState {
   pricing: DraftPricing;
-  /** The rate of the draft's currency on its date, which applies unless the draft has its own. */
+  /** The shop's rate of `draft.currency` on `draft.businessDate`. It applies while `draft.exchangeRate` is null. */
   defaultRate: ExchangeRate;
   itemById: ReadonlyMap<string, Item>;
   /** True until the items of a restored draft, which decide its VAT, have loaded. */
@@ -36,7 +36,7 @@ export interface PurchaseEditor extends EditorState {
   closeSheet: () => void;
 }
 
-const NO_ITEMS: Item[] = [];
+const NO_UNSAVED_ITEMS: Item[] = [];
 
 /** Adds the items and totals to an editor's state. A line can have one of `unsavedItems`, or no item yet. */
 export function useDerivedEditor(
@@ -86,5 +86,5 @@ export function useDerivedEditor(
 
 export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
   const [state, dispatch] = useReducer(reduceEditorState, initialDraft, createEditorState);
-  return useDerivedEditor(state, dispatch, NO_ITEMS);
+  return useDerivedEditor(state, dispatch, NO_UNSAVED_ITEMS);
 }

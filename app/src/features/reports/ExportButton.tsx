@@ -22,7 +22,7 @@ function buildBaseName({ name, title, range }: Report): string {
   return `${title} ${dates.join(' ')}`;
 }
 
-/** Whoever sees a report may share its PDF. Data files need `files.exchange` and activation. */
+/** The PDF needs only the report's permission. The other formats need `files.exchange` and activation. */
 export function ExportButton<Format extends ExportFormat>({
   report,
   request,

@@ -18,18 +18,24 @@ const EMPHASIS_COLORS: Record<NonNullable<ReportRow['emphasis']>, ColorName> = {
   total: 'primary',
 };
 
-function Figures({ figures, isBold }: Pick<RowLayout, 'figures'> & { isBold: boolean }): ReactElement | null {
+function LabeledValues({
+  labeledValues,
+  isBold,
+}: Pick<RowLayout, 'labeledValues'> & { isBold: boolean }): ReactElement | null {
   const columnWidth = useIsNarrowScreen() ? '50%' : '25%';
-  const [firstFigure] = figures;
-  if (!firstFigure) return null;
-  if (figures.length === 1)
-    return <Text variant="caption" color="secondaryText">{`${firstFigure.label}: ${firstFigure.text}`}</Text>;
+  const [firstValue] = labeledValues;
+  if (!firstValue) return null;
+  if (labeledValues.length === 1)
+    return <Text variant="caption" color="secondaryText">{`${firstValue.label}: ${firstValue.text}`}</Text>;
   return (
-    <View style={styles.figures}>
-      {figures.map(({ label, text }, index) => (
+    <View style={styles.labeledValues}>
+      {labeledValues.map(({ label, text }, index) => (
         <Column
           key={label}
-          style={[styles.figure, index < figures.length - 1 && { minWidth: columnWidth, paddingEnd: SPACING.md }]}
+          style={[
+            styles.labeledValue,
+            index < labeledValues.length - 1 && { minWidth: columnWidth, paddingEnd: SPACING.md },
+          ]}
         >
           <Text variant="footnote" color="secondaryText">
             {label}
@@ -44,7 +50,7 @@ function Figures({ figures, isBold }: Pick<RowLayout, 'figures'> & { isBold: boo
 }
 
 export function ReportRowView({ report, row }: { report: Report; row: ReportRow }): ReactElement {
-  const { title, value, isNegative, valueLabel, subtitle, figures } = useRowLayout(report, row);
+  const { title, value, isNegative, valueLabel, subtitle, labeledValues } = useRowLayout(report, row);
   const openTarget = useDrillDown();
   const { emphasis, target } = row;
   const color = emphasis === 'total' && isNegative ? 'error' : emphasis && EMPHASIS_COLORS[emphasis];
@@ -77,7 +83,7 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
           {subtitle}
         </Text>
       )}
-      <Figures figures={figures} isBold={!!emphasis} />
+      <LabeledValues labeledValues={labeledValues} isBold={!!emphasis} />
     </>
   );
   return target ? (
@@ -94,6 +100,6 @@ export function ReportRowView({ report, row }: { report: Report; row: ReportRow 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 10 },
   chevron: { width: CHEVRON_SIZE },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
-  figure: { maxWidth: '100%' },
+  labeledValues: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
+  labeledValue: { maxWidth: '100%' },
 });

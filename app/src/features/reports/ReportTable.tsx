@@ -19,7 +19,7 @@ import { ReportRowView } from './ReportRowView';
 
 const MAX_SHORT_ROW_COUNT = 12;
 
-function NoRows({ report, searchText }: { report: Report; searchText: string }): ReactElement {
+function EmptyReportState({ report, searchText }: { report: Report; searchText: string }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   if (searchText !== '') return <EmptyState icon="magnify" title={t('common:noResults')} />;
   const { dateMode } = REPORT_CATALOG[report.name];
@@ -30,14 +30,14 @@ function isLongReport({ titleColumn, rows }: Report): boolean {
   return titleColumn !== 'line' && rows.length > MAX_SHORT_ROW_COUNT;
 }
 
-/** The totals of a long report come first, where they are seen without scrolling. */
+/** A long report lists its total rows first, so they are visible without scrolling. */
 function listScreenRows(report: Report): ReportRow[] {
   if (!isLongReport(report)) return omitEmptyOptionalRows(report.rows);
   const [totalRows, detailRows] = partition(report.rows, (row) => row.emphasis === 'total');
   return [...totalRows, ...detailRows];
 }
 
-/** A search omits headings and totals, which would not agree with the rows found. */
+/** Headings and totals have no search text, since a total would not match the filtered rows. */
 function getRowText({ cells, emphasis }: ReportRow): string {
   return emphasis ? '' : Object.values(cells).filter(isString).join(' ');
 }
@@ -64,7 +64,7 @@ export function ReportTable({ report, options }: { report: Report; options?: Rea
         )
       }
       footer={!isLong && options}
-      emptyState={<NoRows report={report} searchText={searchText} />}
+      emptyState={<EmptyReportState report={report} searchText={searchText} />}
     />
   );
 }
@@ -79,7 +79,7 @@ export function PagedReportTable({ report, request }: { report: Report; request:
       getKey={(row) => row.id}
       renderRow={(row) => <ReportRowView report={report} row={row} />}
       header={<SearchInput placeholder={t('searchEntries')} value={searchText} onChangeText={setSearchText} />}
-      emptyState={<NoRows report={report} searchText={searchText} />}
+      emptyState={<EmptyReportState report={report} searchText={searchText} />}
     />
   );
 }

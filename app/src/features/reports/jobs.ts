@@ -6,7 +6,7 @@ import type { BackgroundJob, JobContext } from '../../platform/backgroundJob';
 async function saveScheduledReports({ session, platform, i18n }: JobContext): Promise<void> {
   const savedCount = await runReportSchedules(session, z.enum(REPORT_LANGUAGES).parse(i18n.language));
   if (savedCount === 0) return;
-  // Anyone can read a notification on the lock screen, so it has no figures.
+  // A notification is readable on a locked phone, so it contains no amounts.
   await platform.notifications.showNotification({
     id: 'scheduledReports',
     title: i18n.t('reports:schedules.notificationTitle'),

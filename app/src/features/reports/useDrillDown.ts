@@ -1,7 +1,7 @@
 import type { DrillDownTarget } from '@retail/core/domain/reports';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** Returns the function that opens what lies behind a row with this `title`. */
+/** Returns the function that navigates to a row's `target`. `title` is the row's title. */
 export function useDrillDown(): (target: DrillDownTarget, title: string) => void {
   const navigation = useAppNavigation();
   return (target, title) => {

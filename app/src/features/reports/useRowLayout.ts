@@ -12,15 +12,15 @@ export interface RowLayout {
   isNegative: boolean;
   valueLabel?: string;
   subtitle: string;
-  figures: { label: string; text: string }[];
+  labeledValues: { label: string; text: string }[];
 }
 
-/** In a report without a value column, the first of these that a row fills is its value. */
+/** Without `report.valueColumn`, a row's value is the first of these columns that it fills. */
 const FALLBACK_VALUE_COLUMNS: readonly ColumnKey[] = ['debit', 'credit', 'received', 'paid', 'balance'];
-/** These appear beside the title or figure that they qualify. */
+/** These columns are joined to the title or to a number, instead of being listed on their own. */
 const QUALIFIER_COLUMNS: readonly ColumnKey[] = ['accountNumber', 'currency', 'unit'];
 
-/** A zero is omitted unless it is a fact of its own, such as an empty account. */
+/** A zero cell counts as empty, except in a quantity, `balance` or `previous` column. */
 function isFilled(row: ReportRow, { key, type }: ReportColumn): boolean {
   const isZeroMeaningful = type === 'quantity' || key === 'balance' || key === 'previous';
   return isZeroMeaningful ? row.cells[key] !== undefined : !!row.cells[key];
@@ -32,7 +32,7 @@ function joinParts(parts: string[], direction: 'rtl' | 'ltr'): string {
   return parts.map((part) => `${directionMark}\u2068${part}\u2069`).join(' · ');
 }
 
-/** Arranges any number of columns for a phone: a title and its value, a line of text, then labelled figures. */
+/** Arranges any number of columns for a phone: a title and its value, a subtitle, then the labelled numbers. */
 export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   const { getCurrencySymbol } = useFormat();
   const { direction } = usePreferences();
@@ -57,11 +57,11 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   const valueColumn = report.valueColumn
     ? report.columns.find(({ key }) => key === report.valueColumn)
     : filledColumns.find(({ key }) => FALLBACK_VALUE_COLUMNS.includes(key));
-  const [textColumns, figureColumns] = partition(
+  const [textColumns, numericColumns] = partition(
     filledColumns.filter((column) => column !== titleColumn && column !== valueColumn),
     ({ key, type }) => type === 'text' || key === 'date',
   );
-  // A shift's value is its sales, while the report's headline is the cash difference.
+  // The shifts report labels its values, because a row shows sales while the headline shows the cash difference.
   const needsValueLabel = report.name === 'shifts' || (!report.valueColumn && valueColumn?.key !== 'balance');
   return {
     title: compact([accountNumber, formatColumn(titleColumn)]).join(' '),
@@ -69,6 +69,6 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
     isNegative: !!valueColumn && Number(row.cells[valueColumn.key]) < 0,
     valueLabel: needsValueLabel ? valueColumn?.label : undefined,
     subtitle: joinParts(textColumns.map(formatColumn), direction),
-    figures: figureColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),
+    labeledValues: numericColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),
   };
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { PrintButton, SharePdfButton, useReceiptJob } from '../printing';
-import { FigureRow } from './payment/FigureRow';
+import { LargeAmountRow } from './payment/LargeAmountRow';
 
 /** The sale or quote that was just posted, and the change to hand over. */
 export function LastDocumentCard({ document }: { document: Invoice }): ReactElement {
@@ -29,7 +29,7 @@ export function LastDocumentCard({ document }: { document: Invoice }): ReactElem
         onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
       />
       {changePayment && (
-        <FigureRow
+        <LargeAmountRow
           label={t('payment.change')}
           amountText={formatAmount(changePayment.change, changePayment.currency)}
           currency={changePayment.currency}

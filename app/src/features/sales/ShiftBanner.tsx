@@ -7,7 +7,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** Leads a cashier who has no open shift to the shift screen. */
+/** Shown when the user must open a shift before selling. */
 export function ShiftBanner(): ReactElement | null {
   const { t } = useTranslation('sales');
   const navigation = useAppNavigation();

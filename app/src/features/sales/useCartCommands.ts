@@ -8,7 +8,7 @@ import { useCartSettings, useCartStore } from './cart/useCart';
 export interface CartCommands {
   holdCart: () => void;
   saveQuote: (expectedTotal: number) => void;
-  /** Each command ends by clearing the cart, so a line that is added meanwhile would be lost. */
+  /** Scans are paused while this is true: both commands clear the cart, which would drop a line added meanwhile. */
   isPending: boolean;
 }
 
@@ -17,12 +17,12 @@ export function useCartCommands(): CartCommands {
   const { showToast } = useDialogs();
   const store = useCartStore();
   const settings = useCartSettings();
-  const printPosting = usePostingPrint();
+  const printPostedDocument = usePostingPrint();
   const holdCommand = useCommand<void, void>(() => store.holdCart(), { onSuccess: () => showToast(t('held.done')) });
   const quoteCommand = useCommand(postQuote, {
     onSuccess(quote) {
       store.completeCart(quote);
-      printPosting(quote);
+      printPostedDocument(quote);
     },
   });
   return {

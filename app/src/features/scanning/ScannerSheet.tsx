@@ -6,7 +6,7 @@ import { ScannerPanel } from './ScannerPanel';
 
 interface ScannerSheetProps {
   title?: string;
-  /** `onDismiss` is called before it. */
+  /** Called after `onDismiss`. */
   onScan: (text: string) => void;
   onDismiss: () => void;
 }

@@ -1,4 +1,4 @@
-/** Longer than the gaps that blur or refocusing leave between two frames with the same barcode. */
+/** Longer than the time for which blur or refocusing can hide a barcode that is still in view. */
 const VISIBILITY_TIMEOUT_MS = 1000;
 
 /** Returns a function that is true when `text` enters the camera's view, and false while it stays there. */

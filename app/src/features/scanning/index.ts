@@ -3,5 +3,5 @@ export { HiddenScannerInput } from './HiddenScannerInput';
 export { scanningScreens, type ScanningRoutes } from './routes';
 export { ScannerPanel } from './ScannerPanel';
 export { ScannerSheet } from './ScannerSheet';
-export { usePauseGate } from './usePauseGate';
 export { useScannerInput } from './useScannerInput';
+export { useWaitUntilResumed } from './useWaitUntilResumed';

@@ -9,31 +9,32 @@ interface ScannerInput {
   inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
   /** Clears the input and returns its latest text, which React may not have rendered when a scanner's Enter arrives. */
   takeText: () => string;
-  /** Puts taken text back, unless more has been typed since. */
+  /** Undoes `takeText`, unless more has been typed since. */
   restoreText: (text: string) => void;
   clearText: () => void;
 }
 
 /**
- * The state of a text input that a keyboard scanner also types into. It takes the focus when it becomes `isUncovered`,
+ * The state of a text input that a keyboard scanner also types into. It takes the focus when it becomes `isActive`,
  * and whenever no other input has it, so a scan behind a sheet arrives too. Only a touch opens the soft keyboard.
  */
-export function useScannerInput(isUncovered: boolean): ScannerInput {
+export function useScannerInput(isActive: boolean): ScannerInput {
   const inputRef = useRef<TextInputHandle>(null);
   const isScreenVisible = use(ScreenVisibilityContext);
   const [value, setValue] = useState('');
   const [isTouched, setIsTouched] = useState(false);
   const nativeText = useRef('');
-  // React Native drops a new value when more keys arrived in the meantime, so cleared text can precede the next scan.
+  // The text that `takeText` cleared. React Native ignores a new `value` if more keys have arrived, so the native text
+  // can still start with it.
   const clearedPrefix = useRef('');
 
   useEffect(() => {
-    if (isScreenVisible && isUncovered) inputRef.current?.focus();
-  }, [isScreenVisible, isUncovered]);
+    if (isScreenVisible && isActive) inputRef.current?.focus();
+  }, [isScreenVisible, isActive]);
 
   useEffect(() => {
-    if (isTouched && !isUncovered) inputRef.current?.blur();
-  }, [isTouched, isUncovered]);
+    if (isTouched && !isActive) inputRef.current?.blur();
+  }, [isTouched, isActive]);
 
   useEffect(() => {
     if (!isScreenVisible) return;

@@ -73,7 +73,7 @@ export function PinEntry({ userRule, initialUserId, submitLabel, onVerify }: Pin
     mutationFn: () => verifyPin(shop, { userId, pin }),
     onSuccess: (user) => onVerify(user),
     onSettled: () => setPin(''),
-    // Nobody can sign in, so the error goes to the screen that offers a restore.
+    // With an unreadable database nobody can sign in, so the error goes to `CrashScreen`, which offers a restore.
     throwOnError: isDatabaseUnreadable,
     gcTime: 0,
   });

@@ -12,10 +12,10 @@ import type { ListRowProps } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useDocumentName } from '../documents';
-import { ReportRow } from './ReportRow';
+import { ShiftReportRow } from './ShiftReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-/** Builds the props with which a row opens the shift's documents of `type`, or of every type. */
+/** Builds the props that make a row open the shift's documents of `type`, or of every type. */
 export type DocumentLinkBuilder = (
   title: string,
   type?: DocumentType,
@@ -47,7 +47,7 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
   return (
     <Section title={getLabel(t('cashFlow'), currency)}>
       <CardList>
-        <ReportRow
+        <ShiftReportRow
           title={t('float')}
           subtitle={adjustedFloat && describeFloatDifference(adjustedFloat)}
           value={formatAmount(float, currency)}
@@ -56,7 +56,7 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
           const type = documentType as DocumentType;
           const title = getDocumentName({ type, number: null });
           return (
-            <ReportRow
+            <ShiftReportRow
               key={type}
               title={title}
               subtitle={t('documentCount', { documentCount })}
@@ -66,14 +66,16 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
           );
         })}
         {earlierVoids !== 0 && (
-          <ReportRow
+          <ShiftReportRow
             title={t('earlierVoids')}
             value={formatAmount(earlierVoids, currency)}
             {...buildLink(t('voidCount'), 'void')}
           />
         )}
-        {otherDevices !== 0 && <ReportRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />}
-        <ReportRow
+        {otherDevices !== 0 && (
+          <ShiftReportRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />
+        )}
+        <ShiftReportRow
           title={t('expected')}
           boldTitle
           value={formatAmount(expected, currency)}

@@ -25,7 +25,7 @@ import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { usePostingPrint } from '../printing';
-import { DifferenceRow } from './DifferenceRow';
+import { CashDifferenceRow } from './CashDifferenceRow';
 import { useCountResults } from './useCountResults';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
@@ -52,7 +52,7 @@ function CountFields({ control, index, balances }: CountFieldsProps): ReactEleme
       {balances && (
         <CardList>
           <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(expected, currency)} />
-          {difference !== null && <DifferenceRow difference={difference} currency={currency} />}
+          {difference !== null && <CashDifferenceRow difference={difference} currency={currency} />}
         </CardList>
       )}
     </>
@@ -64,7 +64,7 @@ function CloseShiftForm(props: ExpectedCash & { shiftId: string }): ReactElement
   const { t } = useTranslation(['shifts', 'common']);
   const { showToast } = useDialogs();
   const navigation = useAppNavigation();
-  const printPosting = usePostingPrint();
+  const printPostedDocument = usePostingPrint();
   const listResults = useCountResults();
   const [counts] = useState(() =>
     currencies.map((currency, index) => ({ currency, counted: balances?.[index]?.amount === 0 ? '0' : '' })),
@@ -77,7 +77,7 @@ function CloseShiftForm(props: ExpectedCash & { shiftId: string }): ReactElement
       showToast(t('closed', { result: labels.join(' · ') }));
       if (!canViewReport) return navigation.goBack();
       navigation.popTo('ShiftReport', { shiftId, isJustClosed: true });
-      printPosting({ type: 'shiftReport', id: shiftId });
+      printPostedDocument({ type: 'shiftReport', id: shiftId });
     },
   });
 

@@ -97,7 +97,7 @@ export function OpenShiftForm({ actions, ...state }: FloatState & { actions: Rea
   const [counts] = useState(() =>
     state.balances.map(({ currency, amount }) => ({
       currency,
-      // A negative balance cannot be the cash in the drawer, so it has to be counted.
+      // A negative book balance is not a possible count, so the field starts blank.
       counted: amount < 0 ? '' : toMajorUnits(amount, getCurrency(currency)),
       reason: null,
     })),

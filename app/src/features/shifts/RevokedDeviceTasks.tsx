@@ -9,7 +9,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** What remains to do after a device is revoked: first close its shift, then transfer its cash. */
+/** The open shifts of revoked devices. Once there are none, their cash balances to transfer. */
 function useRevokedDeviceRows(): (ListRowProps & { id: string })[] {
   const { t } = useTranslation('shifts', { keyPrefix: 'revokedDevice' });
   const { formatMoney, getCurrency } = useFormat();

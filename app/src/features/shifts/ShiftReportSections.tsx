@@ -15,9 +15,9 @@ import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { CashDifferenceRow } from './CashDifferenceRow';
 import { CashFlowSection, type DocumentLinkBuilder } from './CashFlowSection';
-import { DifferenceRow } from './DifferenceRow';
-import { ReportRow } from './ReportRow';
+import { ShiftReportRow } from './ShiftReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 function CountCard({ count, blindCount }: { count: CashCount; blindCount?: BlindCount }): ReactElement {
@@ -32,7 +32,7 @@ function CountCard({ count, blindCount }: { count: CashCount; blindCount?: Blind
     <CardList>
       <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(count.expected, currency)} />
       <ListRow title={getLabel(t('counted'), currency)} value={formatAmount(count.counted, currency)} />
-      <DifferenceRow difference={getCashDifference(count)} currency={currency} />
+      <CashDifferenceRow difference={getCashDifference(count)} currency={currency} />
       {blindCount && firstCount && (
         <ListRow
           title={t('blindCount.title')}
@@ -55,21 +55,21 @@ function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: D
   return (
     <Section title={t('sales.title')}>
       <CardList>
-        <ReportRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
-        <ReportRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
-        <ReportRow title={t('sales.card')} value={formatAmount(sales.card)} />
-        <ReportRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
-        {sales.rounding !== 0 && <ReportRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
-        <ReportRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
+        <ShiftReportRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
+        <ShiftReportRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
+        <ShiftReportRow title={t('sales.card')} value={formatAmount(sales.card)} />
+        <ShiftReportRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
+        {sales.rounding !== 0 && <ShiftReportRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
+        <ShiftReportRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
         {sales.returnTotal !== 0 && (
-          <ReportRow
+          <ShiftReportRow
             title={t('sales.returnTotal')}
             value={formatAmount(sales.returnTotal)}
             {...buildLink(t('sales.returnTotal'), 'saleReturn')}
           />
         )}
         {voidCount > 0 && (
-          <ReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
+          <ShiftReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
         )}
       </CardList>
     </Section>

@@ -1,4 +1,4 @@
-export { DifferenceRow } from './DifferenceRow';
+export { CashDifferenceRow } from './CashDifferenceRow';
 export { shiftDocumentViews } from './documentViews';
 export { RevokedDeviceTasks } from './RevokedDeviceTasks';
 export { shiftsScreens, type ShiftsRoutes } from './routes';

@@ -2,7 +2,7 @@ import { getCashDifference, type CashCount } from '@retail/core/domain';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../components/Badge';
 import { useFormat } from '../../hooks/format/useFormat';
-import { describeDifference } from './DifferenceRow';
+import { describeDifference } from './CashDifferenceRow';
 
 /** Returns the function that describes a closing count: each currency that is over or short, or else that it balanced. */
 export function useCountResults(): (counts: readonly CashCount[]) => { label: string; tone: Tone }[] {

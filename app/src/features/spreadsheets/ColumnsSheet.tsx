@@ -21,7 +21,7 @@ import { Text } from '../../components/Text';
 const MIN_HEADER_OPTION_COUNT = 7;
 const MAX_SAMPLE_LENGTH = 60;
 
-/** How a file is being read, and the way to change it. */
+/** The detected `layout` of a file, and the user's `options` that override it. */
 export interface ImportSettings {
   layout: TableLayout;
   sheets: readonly FileSheet[];
@@ -67,7 +67,7 @@ export function ColumnsSheet({
   onDismiss,
 }: ImportSettings & { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['spreadsheets', 'common']);
-  // A choice shows at once, although `layout` follows it only when a long file has been checked again.
+  // `options` override `layout`, which is outdated until the preview of a long file has run again.
   const { kind, sheetName, headerRow, columns } = { ...layout, ...options };
   const mapping = applyMapping(layout.mapping, options.mapping);
   const fields = listFields(kind);
@@ -86,11 +86,11 @@ export function ColumnsSheet({
     .filter(({ description }) => description !== '');
 
   function assignColumn(columnIndex: number, previousField: Field | null, field: Field | null): void {
-    const chosen = { ...options.mapping };
-    if (previousField) chosen[previousField] = null;
-    if (field) chosen[field] = columnIndex;
-    // The answers were about the columns as they were assigned before.
-    onChange({ ...options, mapping: chosen, conventions: {} });
+    const updatedMapping = { ...options.mapping };
+    if (previousField) updatedMapping[previousField] = null;
+    if (field) updatedMapping[field] = columnIndex;
+    // `conventions` are per field, so a new mapping invalidates them.
+    onChange({ ...options, mapping: updatedMapping, conventions: {} });
   }
 
   return (

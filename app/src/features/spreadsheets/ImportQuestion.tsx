@@ -22,7 +22,7 @@ const QUESTION_CODES: readonly ErrorCode[] = [
   'rowBalanceAmbiguous',
 ];
 
-/** The first error that an answer resolves without a change to the file. */
+/** The first of `errors` that the user can resolve by answering a question, without editing the file. */
 export function findQuestion(errors: readonly RowError[]): RowError | undefined {
   return errors.find(
     ({ code, field }) => QUESTION_CODES.includes(code) || (code === 'cellRequired' && field === 'type'),
@@ -42,9 +42,9 @@ function useQuestion({ error, sheets, options, onChange, onOpenColumns }: Import
   const { code, parameters } = error;
   const field = error.field ?? 'name';
   const subject = { column: t(`fields.${field}`), value: String(parameters.value) };
-  const buildAnswer = (convention: Convention, reading?: string): ListRowProps => ({
+  const buildAnswer = (convention: Convention, parsedText?: string): ListRowProps => ({
     title: t(`conventions.${convention}`),
-    value: reading && isolateLeftToRight(reading),
+    value: parsedText && isolateLeftToRight(parsedText),
     onPress: () => onChange({ ...options, conventions: { ...options.conventions, [field]: [convention] } }),
   });
 

@@ -15,11 +15,11 @@ interface PreparationScreenProps {
   fileName: string;
   stage: 'reading' | 'checking';
   job: JobQuery<unknown>;
-  /** Discards the user's choice of sheet and columns. Absent while there is none. */
+  /** Resets the sheet and column options. Undefined while none is set. */
   onReset?: () => void;
 }
 
-/** Shows a file's progress until it has a preview, or why it has none. */
+/** Shows the progress or the error of `job`. */
 export function PreparationScreen({ kind, fileName, stage, job, onReset }: PreparationScreenProps): ReactElement {
   const { t } = useTranslation('spreadsheets');
   const navigation = useAppNavigation();

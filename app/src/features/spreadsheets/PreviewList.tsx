@@ -42,7 +42,7 @@ function SkippedRows({ rows }: { rows: number[] }): ReactNode {
   );
 }
 
-/** What an import would do, below `children`. `preview` is null while a question is open. */
+/** The rows of `preview` by action, below `children`. `preview` is null while a question is open. */
 export function PreviewList({
   preview,
   children,

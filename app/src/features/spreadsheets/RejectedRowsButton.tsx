@@ -25,7 +25,7 @@ export function RejectedRowsButton({ fileName, rejected }: RejectedRowsButtonPro
   const closeSheet = (): void => setIsOpen(false);
   if (rejected.errors.length === 0) return null;
 
-  // Errors refer to each other by the row numbers of the imported file.
+  // Includes the row number of the imported file, because a message can refer to another row by that number.
   function describeError({ row, field, code, parameters }: RowError): string {
     const location = compact([t('row', { row }), field && t(`fields.${field}`)]).join(' · ');
     return removeDirectionMarks(`${location}: ${getErrorMessage(new BusinessRuleError(code, parameters))}`);

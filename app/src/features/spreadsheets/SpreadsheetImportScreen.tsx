@@ -102,7 +102,7 @@ function ImportEditor({
 
 export function SpreadsheetImportScreen({ route }: ScreenProps<'SpreadsheetImport'>): ReactElement {
   const { kind, file } = route.params;
-  // A Latin extension is displaced in an Arabic name.
+  // The extension is removed, because bidirectional reordering would misplace it in an Arabic name.
   const fileName = file.name.replace(/\.\w+$/, '');
   const sheetsJob = useSheets(file);
   const sheets = sheetsJob.query.data;

@@ -34,7 +34,7 @@ export function useImportRun(): ImportRunner {
     { onSuccess: setResult },
   );
   const stopImport = (): void => abortController.current?.abort();
-  // Going back stops the import first, so that the user learns how much of it is saved.
+  // Going back stops the import and stays on the screen, which then shows how many rows were saved.
   usePreventRemove(isPending, stopImport);
   return { result, isRunning: isPending, processedCount, startImport: runCommand, stopImport };
 }

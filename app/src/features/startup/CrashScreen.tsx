@@ -20,7 +20,8 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   function completeRestore(): void {
-    // Background jobs read the stored preferences, which can have become unreadable together with the key.
+    // Rewrites the preferences, which jobs read: a keychain failure that lost the database key can have corrupted them
+    // too.
     void updatePreferences({}).catch(console.error).finally(resetErrorBoundary);
   }
 

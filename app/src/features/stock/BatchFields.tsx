@@ -27,7 +27,10 @@ import { useStockFormat } from '../../hooks/format/useStockFormat';
 
 const EMPTY_BATCH: BatchQuantity = { ...UNTRACKED_BATCH, quantityThousandths: 0 };
 
-/** The default value of `BatchFields`: the batches in stock, then any other of `enteredBatches`, or one blank entry. */
+/**
+ * The initial `batches` of `BatchFields`: the batches in stock and `enteredBatches`, or one blank entry if there are
+ * none.
+ */
 export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatches: BatchQuantity[]): BatchEntry[] {
   const quantityByKey = new Map(enteredBatches.map((batch) => [getBatchKey(batch), batch.quantityThousandths]));
   const listedBatches = uniqBy([...batches, ...enteredBatches], getBatchKey);
@@ -39,7 +42,7 @@ export function buildBatchEntries({ item, batches }: WarehouseStock, enteredBatc
 interface BatchTotalProps {
   item: Item;
   batchIndex: number;
-  /** The quantity that the entry replaces, if it is a count. */
+  /** The batch's recorded quantity. Set only in a count. */
   recordedThousandths?: number;
 }
 
@@ -69,7 +72,7 @@ function BatchTotal({ item, batchIndex, recordedThousandths }: BatchTotalProps):
 
 interface BatchFieldsProps {
   stock: WarehouseStock;
-  /** The quantities replace the stock instead of leaving it, so batches can be added and differences are shown. */
+  /** True when the quantities are counted stock, not stock to remove. Allows new batches and shows differences. */
   isCount?: boolean;
   /** The batch whose first quantity takes the focus. */
   focusedBatchIndex?: number;
@@ -81,7 +84,7 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
   const { formatBatch, formatStock } = useStockFormat();
   const { control } = useFormContext<ItemBatchesInput>();
   const { fields, append, remove } = useFieldArray({ control, name: 'batches' });
-  // Fields match batches and units by index, so a sale or a sync must not change either while the form is open.
+  // Keeps the first `stock`: fields are bound to batches and units by index, which a refetch could change.
   const [{ item, batches }] = useState(stock);
 
   function renderHeader(batchIndex: number): ReactElement {

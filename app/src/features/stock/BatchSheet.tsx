@@ -17,7 +17,7 @@ interface BatchSheetProps<Result> {
   isCount?: boolean;
   command: CommandFunction<ItemBatchesInput, Result>;
   submitLabel: string;
-  /** `onDismiss` is called after it. */
+  /** Called before `onDismiss`. */
   onSuccess?: (result: Result) => void;
   onDismiss: () => void;
   /** Shown above the fields. */

@@ -8,14 +8,14 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** The ways in which the user may take a batch out of stock. Each opens its form with the batch filled in. */
+/** The permitted actions that remove a batch from stock. Each opens its form with the batch filled in. */
 export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): MenuAction[] {
   const { t } = useTranslation('stock', { keyPrefix: 'batches' });
   const navigation = useAppNavigation();
   const { clock } = usePlatform();
   const batchQuantity = pick(row, ['lotNumber', 'expiryDate', 'quantityThousandths']);
   const batch = { ...batchQuantity, itemId, warehouseId };
-  const purchaseLookup = useCommand(findBatchPurchaseId, {
+  const findPurchaseCommand = useCommand(findBatchPurchaseId, {
     onSuccess(invoiceId) {
       if (invoiceId) navigation.navigate('InvoiceReturn', { invoiceId, batch });
       else navigation.navigate('UnlinkedReturn', { type: 'purchaseReturn', batch });
@@ -31,7 +31,7 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
     usePermission('purchases.manage') && {
       label: t('returnToSupplier'),
       icon: 'undo',
-      onPress: () => purchaseLookup.runCommand(batch),
+      onPress: () => findPurchaseCommand.runCommand(batch),
     },
     usePermission('stock.manage') && {
       label: t('writeOff'),

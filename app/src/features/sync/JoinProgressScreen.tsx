@@ -20,9 +20,9 @@ export function JoinProgressScreen({ businessName }: { businessName: string }): 
   const { runner, openJoinForm } = useSyncControls();
   const { status } = useSyncState();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const cancellation = useMutation({ mutationFn: () => runner.changeRole(() => cancelJoin(shop)) });
+  const cancelCommand = useMutation({ mutationFn: () => runner.changeRole(() => cancelJoin(shop)) });
 
-  // A cached "no shop yet" would show the first-run screen for a moment after the initial sync.
+  // Clears the cached null of `findShopSettings`, which would briefly show the setup screen after the initial sync.
   const queryClient = useQueryClient();
   useEffect(() => queryClient.removeQueries(), [queryClient]);
 
@@ -51,13 +51,13 @@ export function JoinProgressScreen({ businessName }: { businessName: string }): 
             <Button
               variant="destructive"
               label={t('cancel')}
-              isPending={cancellation.isPending}
-              onPress={() => cancellation.mutate()}
+              isPending={cancelCommand.isPending}
+              onPress={() => cancelCommand.mutate()}
             />
           }
         >
           <Text>{t('cancelMessage')}</Text>
-          {cancellation.error && <Banner tone="error" message={getErrorMessage(cancellation.error)} />}
+          {cancelCommand.error && <Banner tone="error" message={getErrorMessage(cancelCommand.error)} />}
         </Sheet>
       )}
     </SignedOutScreen>

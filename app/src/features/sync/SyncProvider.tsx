@@ -41,7 +41,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   const { role, status } = useStore(runner.state);
   const [isJoinFormOpen, setIsJoinFormOpen] = useState(false);
   const controls = useMemo(() => ({ runner, openJoinForm: () => setIsJoinFormOpen(true) }), [runner]);
-  // The database is unreadable. The error boundary offers a retry and a restore.
+  // A failure without a `role` means that the database is unreadable. The error boundary offers a retry and a restore.
   if (!role && status.phase === 'failed') throw status.error;
 
   function renderContent(): ReactNode {

@@ -9,12 +9,12 @@ import { createStore } from 'zustand';
 export type SyncStatus = ClientStatus | { phase: 'off' } | { phase: 'hosting'; host: SyncHost };
 
 export interface SyncState {
-  /** Null until it has been read. */
+  /** Null until it has been read from the database. */
   role: SyncRole | null;
   status: SyncStatus;
 }
 
-/** Runs the host or the client that the shop's sync role asks for. While sync is off, it reads that role and nothing else. */
+/** Runs a `SyncHost` or a `SyncClient`, according to the stored sync role. With the role `off`, it uses no network. */
 export class SyncRunner {
   readonly state = createStore<SyncState>(() => ({ role: null, status: { phase: 'off' } }));
   private service: SyncClient | SyncHost | undefined;
@@ -65,7 +65,7 @@ export class SyncRunner {
     const role = await getSyncRole(shop.database.reader);
     this.state.setState({ role, status: { phase: role.type === 'off' ? 'off' : 'connecting' } });
     if (role.type === 'host') {
-      // The device whose request failed shows the failure.
+      // The host only logs a failed request. The client that sent it shows the error.
       const host = await SyncHost.start(shop, network, { onError: console.error });
       this.service = host;
       this.state.setState({ status: { phase: 'hosting', host } });

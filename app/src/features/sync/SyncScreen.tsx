@@ -26,7 +26,8 @@ export function SyncScreen(): ReactElement {
   const overviewQuery = useServiceQuery(getSyncOverview, undefined);
   const { refetch } = overviewQuery;
 
-  // Checkpoints change after every sale, so they refresh no query but this one.
+  // `OpenShopProvider` ignores changes to sync records, since checkpoints change after every sale. This screen shows
+  // them.
   useEffect(
     () => database.subscribeToChanges(({ ids }) => ids.some((id) => id.startsWith(SYNC_ID_PREFIX)) && void refetch()),
     [database, refetch],

@@ -13,7 +13,7 @@ export interface PairingForm {
   errorMessage: string | undefined;
 }
 
-/** The form of a device that enters a host's pairing code. Leaving it withdraws a pending request. */
+/** The form for a host's pairing code. Unmounting aborts a pending request. */
 export function usePairingForm(pairDevice: (input: PairingInput) => Promise<void>, onPaired: () => void): PairingForm {
   const { runner } = useSyncControls();
   const getErrorMessages = useErrorMessages();

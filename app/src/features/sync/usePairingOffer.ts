@@ -15,13 +15,13 @@ export function usePairingOffer(host: SyncHost): OfferState {
   const [state, setState] = useState<OfferState>({ step: 'creating' });
 
   useEffect(() => {
-    let answerCandidate: ((isAllowed: boolean) => void) | undefined;
+    let answerPendingDevice: ((isAllowed: boolean) => void) | undefined;
     const creation = host
       .offerPairing({
         ownerId: userId,
         confirmDevice: ({ deviceCode }) =>
           new Promise((answer) => {
-            answerCandidate = answer;
+            answerPendingDevice = answer;
             setState({ step: 'confirming', deviceCode, answer });
           }),
         onFinish: (deviceCode) => setState(deviceCode ? { step: 'paired', deviceCode } : { step: 'closed' }),
@@ -34,7 +34,7 @@ export function usePairingOffer(host: SyncHost): OfferState {
     );
     return () => {
       clearTimeout(expiryTimer);
-      answerCandidate?.(false);
+      answerPendingDevice?.(false);
       void creation.then((offer) => offer?.close());
     };
   }, [host, userId]);

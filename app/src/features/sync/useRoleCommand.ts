@@ -19,7 +19,7 @@ export function useEnableHosting(confirmation?: ConfirmationOptions): () => void
   const { localNetwork } = usePlatform();
   return useRoleCommand(async (session) => {
     await enableHosting(session);
-    // Only the owner's action prompts. The host reports a denial each time it starts.
+    // Requests the local network permission here, in response to a tap. `SyncHost.start` only checks it.
     await localNetwork.checkPermission({ mayPrompt: true });
   }, confirmation);
 }

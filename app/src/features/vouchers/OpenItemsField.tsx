@@ -18,7 +18,7 @@ interface OpenItemsFieldProps {
   chosenItems: OpenItem[];
 }
 
-/** Chooses the open items that a voucher settles before the oldest ones. */
+/** Selects `chosenItemIds`: the open items that a voucher settles first. The rest are settled oldest first. */
 export function OpenItemsField({ control, filter, chosenItems }: OpenItemsFieldProps): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const { field } = useController({ control, name: 'chosenItemIds' });

@@ -47,7 +47,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const { t } = useTranslation(['debts', 'common']);
   const navigation = useAppNavigation();
   const { formatMoney } = useFormat();
-  const printPosting = usePostingPrint();
+  const printPostedDocument = usePostingPrint();
   const formatBalance = useBalanceFormat();
   const canEndorse = usePermission('cheques.manage');
   const methods = VOUCHER_METHODS[direction].filter((method) => canEndorse || method !== 'endorsement');
@@ -55,7 +55,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
     defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
     onSuccess(voucher) {
       navigation.replace('DocumentDetail', { documentId: voucher.id });
-      printPosting(voucher);
+      printPostedDocument(voucher);
     },
   });
   // `useWatch` types every value as optional, although the default values are complete.

@@ -80,9 +80,10 @@ export function AccountFooter({ account, currency }: AccountActionsProps): React
   const { t } = useTranslation('accounts');
   const navigation = useAppNavigation();
   const { device } = useSessionState();
-  const restoration = useCommand(restoreBankAccount);
+  const restoreCommand = useCommand(restoreBankAccount);
   const book = { accountId: account.id, currency };
-  if (account.isDeleted) return <Button label={t('bank.restore')} onPress={() => restoration.runCommand(account.id)} />;
+  if (account.isDeleted)
+    return <Button label={t('bank.restore')} onPress={() => restoreCommand.runCommand(account.id)} />;
   return (
     <Row align="stretch">
       <Button

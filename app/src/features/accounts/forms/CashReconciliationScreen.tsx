@@ -11,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/format/useFormat';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { usePostingForm } from '../../documents';
-import { DifferenceRow } from '../../shifts';
+import { CashDifferenceRow } from '../../shifts';
 import { useAccountBalance } from './useAccountBalance';
 
 export function CashReconciliationScreen({ route }: ScreenProps<'CashReconciliation'>): ReactElement {
@@ -35,7 +35,7 @@ export function CashReconciliationScreen({ route }: ScreenProps<'CashReconciliat
       {expected !== undefined && (
         <CardList>
           <ListRow title={t('count.expected')} value={formatAmount(expected, currency)} />
-          {difference !== null && <DifferenceRow difference={difference} currency={currency} />}
+          {difference !== null && <CashDifferenceRow difference={difference} currency={currency} />}
         </CardList>
       )}
       <TextField control={control} name="note" label={t('common:note')} />

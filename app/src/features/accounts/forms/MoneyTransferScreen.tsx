@@ -83,10 +83,10 @@ export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): Re
     control,
     name: ['sourceAccountId', 'destinationAccountId', 'currency'],
   });
-  const isFromBox = sourceId === OWNER_BOX_ID;
-  const isToBox = destinationId === OWNER_BOX_ID;
+  const isFromOwnerBox = sourceId === OWNER_BOX_ID;
+  const isToOwnerBox = destinationId === OWNER_BOX_ID;
 
-  // Changing the currency must not turn a plain transfer into an exchange.
+  // `receivedCurrency` follows `currency`, because a difference between them makes the transfer an exchange.
   useValueChange(
     form,
     (values) => values.currency,
@@ -97,8 +97,8 @@ export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): Re
     <Screen title={t('transfer.title')} footer={saveButton}>
       <TransferAccountField control={control} side="source" />
       <TransferAccountField control={control} side="destination" />
-      {destinationId !== '' && isFromBox !== isToBox && (
-        <Banner message={t(isToBox ? 'transfer.drawingNotice' : 'transfer.capitalNotice')} />
+      {destinationId !== '' && isFromOwnerBox !== isToOwnerBox && (
+        <Banner message={t(isToOwnerBox ? 'transfer.drawingNotice' : 'transfer.capitalNotice')} />
       )}
       <CurrencyField control={control} name="currency" label={t('common:currency')} />
       <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />

@@ -7,10 +7,10 @@ import { useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
 interface PrivateSpendingNoticeProps {
-  /** As typed. */
+  /** The amount field's text, in major units. */
   amount: string;
   currency: string;
-  /** Called with the account that the offered transfer pays into, as that transfer's form opens. */
+  /** Called with the transfer's `destinationAccountId` when its form opens. */
   onTransfer?: (accountId: string) => void;
 }
 

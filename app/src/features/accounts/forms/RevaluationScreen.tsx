@@ -28,9 +28,12 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
     control,
     name: ['currency', 'businessDate', 'exchangeRate.foreign', 'exchangeRate.base'],
   });
-  const terms = { currency, businessDate, exchangeRate: { foreign, base } };
-  const hasValidTerms = revaluationFieldsSchema.safeParse(terms).success;
-  const preview = useServiceQuery(previewRevaluation, terms, { enabled: hasValidTerms, keepsPreviousData: true });
+  const previewInput = { currency, businessDate, exchangeRate: { foreign, base } };
+  const isPreviewInputValid = revaluationFieldsSchema.safeParse(previewInput).success;
+  const preview = useServiceQuery(previewRevaluation, previewInput, {
+    enabled: isPreviewInputValid,
+    keepsPreviousData: true,
+  });
   const currencyOptions = useForeignCurrencies().map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
 
   useHistoricalRate(form);
@@ -52,7 +55,7 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
       )}
       <DateField control={control} name="businessDate" label={t('common:date')} hint={t('revaluation.hint')} />
       <ExchangeRateFields form={form} currency={currency} />
-      {hasValidTerms && (
+      {isPreviewInputValid && (
         <QueryView query={preview}>{(lines) => <RevaluationLines lines={lines} currency={currency} />}</QueryView>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { useFormat } from '../../../hooks/format/useFormat';
 import { useAmountInput } from '../../../hooks/useAmountInput';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MoneyDocumentScreen } from '../../documents';
-import { DifferenceRow } from '../../shifts';
+import { CashDifferenceRow } from '../../shifts';
 
 export function AccountOpeningView(props: StoredDocument<'accountOpening'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
@@ -52,7 +52,7 @@ export function CashReconciliationView(props: StoredDocument<'cashReconciliation
     >
       <ListRow title={t('account')} value={getAccountName(account)} />
       <ListRow title={t('count.expected')} value={formatAmount(expected, currency)} />
-      <DifferenceRow difference={movement.amount} currency={currency} />
+      <CashDifferenceRow difference={movement.amount} currency={currency} />
     </MoneyDocumentScreen>
   );
 }

@@ -64,10 +64,10 @@ export function OwnerTransferView(props: StoredDocument<'drawing'> | StoredDocum
   const { formatMoney, getAccountName } = useFormat();
   const reissueTransfer = useTransferReissue(props.document);
   const { type, movement, marketValue, note, baseCurrency } = props.document;
-  const boxSide = { currency: movement.currency, amount: movement.amount };
+  const ownerBoxSide = { currency: movement.currency, amount: movement.amount };
   const isDrawing = type === 'drawing';
   const accountName = getAccountName(movement.account);
-  const boxName = t('common:accountNames.ownerBox');
+  const ownerBoxName = t('common:accountNames.ownerBox');
   return (
     <MoneyDocumentScreen
       {...props}
@@ -75,10 +75,10 @@ export function OwnerTransferView(props: StoredDocument<'drawing'> | StoredDocum
       money={movement}
       note={note}
       reissuePermission="ownerBox.access"
-      onReissue={() => (isDrawing ? reissueTransfer(movement, boxSide) : reissueTransfer(boxSide, movement))}
+      onReissue={() => (isDrawing ? reissueTransfer(movement, ownerBoxSide) : reissueTransfer(ownerBoxSide, movement))}
     >
-      <ListRow title={t('transfer.source')} value={isDrawing ? accountName : boxName} />
-      <ListRow title={t('transfer.destination')} value={isDrawing ? boxName : accountName} />
+      <ListRow title={t('transfer.source')} value={isDrawing ? accountName : ownerBoxName} />
+      <ListRow title={t('transfer.destination')} value={isDrawing ? ownerBoxName : accountName} />
       {movement.currency !== baseCurrency && (
         <ListRow title={t('baseValue')} value={formatMoney(Math.abs(marketValue))} />
       )}
@@ -108,7 +108,7 @@ export function OwnerBoxEntryView(props: StoredDocument<'ownerBoxEntry'>): React
       money={movement}
       showsSign={kind === 'count'}
       note={note}
-      appendix={<Banner message={t('ownerBox.notice')} />}
+      additionalContent={<Banner message={t('ownerBox.notice')} />}
       onReissue={reissueEntry}
     >
       {proceeds && (

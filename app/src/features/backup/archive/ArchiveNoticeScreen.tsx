@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 
-/** Replaces a screen about the device's own state, which an archive does not contain. */
+/** Replaces the Backup and Sync screens while an archive is open, since an archive has no device state. */
 export function ArchiveNoticeScreen({ title }: { title: string }): ReactElement {
   const { t } = useTranslation('backup');
   return (

@@ -15,7 +15,7 @@ function ReplacedDatabaseRow({ database }: { database: ReplacedDatabase }): Reac
   const { t } = useTranslation(['backup', 'common']);
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
-  const deletion = useCommand(deleteReplacedDatabase);
+  const deleteCommand = useCommand(deleteReplacedDatabase);
   const formatTimestamp = useTimestampFormat();
   const time = formatTimestamp(database.replacedAt);
 
@@ -26,7 +26,7 @@ function ReplacedDatabaseRow({ database }: { database: ReplacedDatabase }): Reac
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.runCommand(database.fileName);
+    if (isConfirmed) deleteCommand.runCommand(database.fileName);
   }
 
   return (

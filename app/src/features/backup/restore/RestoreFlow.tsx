@@ -23,7 +23,7 @@ function PasswordStep({ path, onInspect, onBack }: PasswordStepProps): ReactElem
     submitLabel: t('file.open'),
     async onSubmit({ password }) {
       const manifest = await inspectBackup(platform, { path, password });
-      // An unreadable ID is replaced by the restore, as on a new phone.
+      // An unreadable device ID counts as none: the restore creates a new one.
       const deviceId = await findDeviceId(platform).catch(() => null);
       onInspect({ path, password, manifest, isFromThisDevice: manifest.deviceId === deviceId });
     },

@@ -2,7 +2,7 @@ import { listRecurringExpenses, POSTABLE_STATUSES } from '@retail/core/services/
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 
-/** How many recurring expenses wait for a user of this device to post them. 0 for a user who may not. */
+/** The number of due recurring expenses that this device can post. 0 for a user without the permission. */
 export function useDueRecurringCount(): number {
   const enabled = usePermission(listRecurringExpenses.permission);
   const { data: states = [] } = useServiceQuery(listRecurringExpenses, undefined, { enabled });

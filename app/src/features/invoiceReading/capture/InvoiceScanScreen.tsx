@@ -19,7 +19,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { ActivationGate, OfflineState, useIsActivated } from '../../licensing';
 import { UnfinishedReviews } from '../UnfinishedReviews';
 import { ScanFileList } from './ScanFileList';
-import { useCapture } from './useCapture';
+import { useInvoiceCapture } from './useInvoiceCapture';
 import { useInvoiceUpload, type InvoiceUpload } from './useInvoiceUpload';
 
 function UploadControls({ upload }: { upload: InvoiceUpload }): ReactElement {
@@ -78,7 +78,7 @@ export function InvoiceScanScreen(): ReactElement {
   const query = useServiceQuery(listScanFiles, undefined);
   const { data: files = [] } = query;
   const upload = useInvoiceUpload();
-  const { addFiles, isCameraDenied } = useCapture(files.length, upload.clearError);
+  const { addFiles, isCameraDenied } = useInvoiceCapture(files.length, upload.clearError);
   const isEmpty = files.length === 0;
   const canAddPages = !upload.isPending && files.length < SCAN_LIMITS.pageCount && files[0]?.type !== 'pdf';
   const footer = isEmpty ? (

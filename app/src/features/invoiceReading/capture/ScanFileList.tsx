@@ -15,7 +15,7 @@ import type { InvoiceUpload } from './useInvoiceUpload';
 
 export function ScanFileList({ files, upload }: { files: ScanFile[]; upload: InvoiceUpload }): ReactElement {
   const { t } = useTranslation('invoiceReading');
-  const removal = useCommand(removeScanFile, { onSuccess: upload.clearError });
+  const removeCommand = useCommand(removeScanFile, { onSuccess: upload.clearError });
   return (
     <Row wrap justify="space-between">
       {files.map((file, index) => {
@@ -37,7 +37,7 @@ export function ScanFileList({ files, upload }: { files: ScanFile[]; upload: Inv
                 icon="trash-can-outline"
                 color="secondaryText"
                 label={t('capture.removeFile', { name })}
-                onPress={() => removal.runCommand(file.id)}
+                onPress={() => removeCommand.runCommand(file.id)}
                 disabled={upload.isPending}
               />
             </Row>

@@ -16,7 +16,7 @@ export interface InvoiceUpload {
   clearError: () => void;
 }
 
-/** An upload continues after the user leaves the screen, and its result waits among the unfinished reviews. */
+/** The upload continues after unmounting. `UnfinishedReviews` then lists its result. */
 export function useInvoiceUpload(): InvoiceUpload {
   const server = usePlatform();
   const { language } = usePreferences();

@@ -59,7 +59,7 @@ export function ReviewEditorScreen({
   const actions = useReviewActions(editor, onPosted);
   const { hasAutosaveFailed } = useAutosave(autosaveInvoiceReview, editor.review);
   const { files, sourceLines, source } = editor.review;
-  const isSourceBeside = useIsTablet() && files.some(({ type }) => type === 'jpeg');
+  const isSideBySide = useIsTablet() && files.some(({ type }) => type === 'jpeg');
   const SettlementSheet = source.isCreditNote ? RefundSheet : PaymentSheet;
   const editedSourceLine = typeof editor.sheet === 'number' ? sourceLines[editor.sheet] : null;
 
@@ -67,7 +67,7 @@ export function ReviewEditorScreen({
     <Screen
       title={t(source.isCreditNote ? 'review.creditNoteTitle' : 'review.title')}
       scrolls={false}
-      isWide={isSourceBeside}
+      isWide={isSideBySide}
       actions={<IconButton icon="trash-can-outline" label={t('review.delete')} onPress={actions.confirmDeletion} />}
       footer={
         <PurchaseFooter
@@ -82,8 +82,8 @@ export function ReviewEditorScreen({
       }
     >
       {hasAutosaveFailed && <Banner tone="error" message={t('purchases:autosaveFailed')} />}
-      <Column grow gap={isSourceBeside ? 'lg' : 'xs'} style={isSourceBeside && { flexDirection: 'row' }}>
-        <SourcePanel files={files} isBeside={isSourceBeside} />
+      <Column grow gap={isSideBySide ? 'lg' : 'xs'} style={isSideBySide && { flexDirection: 'row' }}>
+        <SourcePanel files={files} isSideBySide={isSideBySide} />
         <Column grow>
           <ReviewLines editor={editor} />
         </Column>

@@ -67,7 +67,9 @@ function LinkedItem({ editor, lineIndex, item }: LineProps & { item: Item }): Re
   );
 }
 
-/** Marks a line whose goods do not move in the direction of its document. */
+/**
+ * Marks a rebate line, and a line whose `isReversed` makes it a return on an invoice or a purchase on a credit note.
+ */
 function DirectionBadge({ editor: { review }, lineIndex }: LineProps): ReactElement | null {
   const { t } = useTranslation('invoiceReading');
   const { isService, isReversed } = review.sourceLines[lineIndex] ?? {};
@@ -76,7 +78,7 @@ function DirectionBadge({ editor: { review }, lineIndex }: LineProps): ReactElem
   return isReversed ? <Badge tone="warning" label={t(isCredited ? 'line.returned' : 'line.purchased')} /> : null;
 }
 
-/** A line under the supplier's name for it, with what does not add up and the item that it is linked to. */
+/** A line with the supplier's item name, its amount and unit warnings, and its linked item. */
 export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: DraftLine }): ReactElement {
   const { t } = useTranslation('invoiceReading');
   const { formatAmount } = useFormat();

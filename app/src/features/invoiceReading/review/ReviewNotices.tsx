@@ -90,7 +90,7 @@ function UnlinkedLinesNotice({ editor }: { editor: ReviewEditor }): ReactElement
   );
 }
 
-/** What the user should settle before saving. */
+/** The warnings and missing links of a review. */
 export function ReviewNotices({ editor }: { editor: ReviewEditor }): ReactElement {
   const { t } = useTranslation('invoiceReading');
   const { source } = editor.review;

@@ -46,7 +46,13 @@ function OpenPdfButton({ file }: { file: ScanFile }): ReactElement {
 }
 
 /** The scanned pages: a full-height column beside the lines, or a collapsible strip above them. */
-export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: boolean }): ReactElement | null {
+export function SourcePanel({
+  files,
+  isSideBySide,
+}: {
+  files: ScanFile[];
+  isSideBySide: boolean;
+}): ReactElement | null {
   const { t } = useTranslation('invoiceReading');
   const { height } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
@@ -56,13 +62,13 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
   const file = pages[pageIndex];
   if (!file) return null;
 
-  const showsPage = isBeside || isExpanded;
+  const showsPage = isSideBySide || isExpanded;
   const hasSeveralPages = showsPage && pages.length > 1;
   const title = hasSeveralPages
     ? t('source.pageOfCount', { number: pageIndex + 1, pageCount: pages.length })
     : t('source.title');
   return (
-    <Card style={[styles.card, isBeside && styles.besideCard]}>
+    <Card style={[styles.card, isSideBySide && styles.sideCard]}>
       <Row style={styles.header}>
         <Text variant="label" bold grow numberOfLines={1}>
           {title}
@@ -82,7 +88,7 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
             onPress={() => setZoom((zoom % MAX_ZOOM) + 1)}
           />
         )}
-        {!isBeside && (
+        {!isSideBySide && (
           <IconButton
             icon={isExpanded ? 'chevron-up' : 'chevron-down'}
             label={t(isExpanded ? 'source.hide' : 'source.show')}
@@ -91,7 +97,7 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
         )}
       </Row>
       {showsPage && (
-        <View style={isBeside ? { flex: 1 } : { height: height * PHONE_HEIGHT_FRACTION }}>
+        <View style={isSideBySide ? { flex: 1 } : { height: height * PHONE_HEIGHT_FRACTION }}>
           <ZoomedPage key={file.id} file={file} label={title} zoom={zoom} />
         </View>
       )}
@@ -101,6 +107,6 @@ export function SourcePanel({ files, isBeside }: { files: ScanFile[]; isBeside: 
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  besideCard: { flex: 1, marginBottom: SPACING.md },
+  sideCard: { flex: 1, marginBottom: SPACING.md },
   header: { gap: 0, paddingStart: SPACING.md },
 });

@@ -18,7 +18,7 @@ export type ReviewAction =
   | { type: 'toggleRebate'; lineIndex: number }
   | { type: 'choosePurchase'; creditedPurchaseId: string }
   | { type: 'storeNewItems'; items: Item[] }
-  /** `sourceLines` are the lines that `matches` were found for. */
+  /** Ignored unless `sourceLines`, for which `matches` were computed, are still the state's lines. */
   | { type: 'applyMatches'; matches: ItemMatches; sourceLines: InvoiceReview['sourceLines'] };
 
 function listGoodsKeys({ sourceLines }: ReviewState, lineIndex: number): string[] {

@@ -27,15 +27,15 @@ export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown):
     (session, draft, approvals) => postReview(session, { ...review, draft }, approvals),
     onPosted,
   );
-  const deletion = useCommand(deleteInvoiceReview, { onSuccess: () => navigation.goBack() });
-  const draftSaving = useCommand(saveReviewAsDraft, {
+  const deleteCommand = useCommand(deleteInvoiceReview, { onSuccess: () => navigation.goBack() });
+  const saveDraftCommand = useCommand(saveReviewAsDraft, {
     onSuccess() {
       showToast(t('purchases:drafts.saved'));
       navigation.replace('PurchaseDrafts');
     },
   });
 
-  /** Asks for the item of the first unlinked line instead, if there is one. */
+  /** Runs `action` if every line has an `itemId`. Otherwise opens the item sheet of the first line without one. */
   function runIfLinked(action: () => void): void {
     const lineIndex = review.draft.lines.findIndex(({ itemId }) => itemId === '');
     if (lineIndex === -1) action();
@@ -47,13 +47,13 @@ export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown):
       title: t('review.deleteTitle'),
       confirmLabel: t('common:delete'),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && deletion.runCommand(review.draft.id));
+    }).then((isConfirmed) => isConfirmed && deleteCommand.runCommand(review.draft.id));
   }
 
   return {
     ...purchaseActions,
     startPayment: () => runIfLinked(purchaseActions.startPayment),
-    saveDraft: () => runIfLinked(() => draftSaving.runCommand(review)),
+    saveDraft: () => runIfLinked(() => saveDraftCommand.runCommand(review)),
     confirmDeletion,
   };
 }

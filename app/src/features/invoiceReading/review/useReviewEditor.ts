@@ -17,7 +17,7 @@ export interface ReviewEditor extends PurchaseEditor {
   dispatch: Dispatch<ReviewAction>;
   itemSheet: ItemSheet | null;
   setItemSheet: (sheet: ItemSheet | null) => void;
-  /** Opens the line if the invoice does not tell which of the item's units it means. */
+  /** Sets the line's item. Opens the line's sheet if the item has several units and none matches the source line. */
   linkLine: (lineIndex: number, item: Item) => void;
 }
 

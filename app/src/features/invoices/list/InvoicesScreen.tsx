@@ -31,7 +31,7 @@ function InvoiceRow({ row }: { row: InvoiceListRow }): ReactElement {
   );
 }
 
-/** The button that creates an invoice of the listed type, or of the one type that the user may create. */
+/** The New purchase button if `type` is `purchase` or the user cannot sell, and otherwise the New sale button. */
 function useCreateButton(type: InvoiceType | undefined): ReactElement | false {
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();

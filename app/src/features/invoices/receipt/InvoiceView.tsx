@@ -66,7 +66,7 @@ function RelatedDocuments({ invoice, activity }: { invoice: Invoice; activity: I
   );
 }
 
-/** The button for what can follow an effective invoice: a quote's conversion, or a return. */
+/** The button that converts a quote or returns an invoice's items. Null if neither is possible. */
 function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | undefined): ReactElement | null {
   const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });
   const navigation = useAppNavigation();

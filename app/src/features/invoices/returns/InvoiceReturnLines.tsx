@@ -38,7 +38,7 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
     clearErrors();
   }
 
-  /** Adds to the first line of the scanned item that has something left to return. */
+  /** Adds the scanned quantity to the first line of that item that is below its returnable quantity. */
   function addScannedItem(selections: ItemSelection[]): void {
     for (const [index, line] of invoice.lines.entries()) {
       const selection = selections.find(({ item }) => item.id === line.itemId);

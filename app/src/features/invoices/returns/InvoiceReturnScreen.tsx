@@ -18,7 +18,8 @@ function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): Rea
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
   const id = useNewId();
-  // The fields are bound by index, so a line that another return uses up must not leave the open form.
+  // Keeps the first `initialDraft`: fields are bound by line index, and a refetch omits lines that were returned
+  // meanwhile.
   const [{ invoice, input }] = useState(initialDraft);
   const { openAmount, currency } = invoice;
   const type = RETURN_TYPE_BY_SOURCE[invoice.type];

@@ -11,7 +11,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
 
-/** How a return is refunded, and its optional terms. */
+/** The `refund` fields of a return, and its optional warehouse, date and note. */
 export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: string }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { moneyAccounts, warehouses } = useSessionState();

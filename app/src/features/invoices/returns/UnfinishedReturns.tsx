@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
-/** Leads back to the returns that a restart or a change of user interrupted. Renders nothing if there are none. */
+/** The autosaved returns, each of which opens its form. Renders nothing if there are none. */
 export function UnfinishedReturns(): ReactElement | null {
   const { t } = useTranslation('invoices', { keyPrefix: 'returns' });
   const navigation = useAppNavigation();

@@ -45,7 +45,7 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
   const priceTier = useServiceQuery(getParty, partyId ?? '', { enabled: !!partyId }).data?.party.priceTier ?? 'retail';
   const role = type === 'saleReturn' ? 'customer' : 'supplier';
 
-  /** Only a customer's refund has a list price to start from. */
+  /** The selling price for a sale return, and an empty string for a purchase return. */
   function suggestPrice(item: Item, unitId: string): string {
     if (type === 'purchaseReturn') return '';
     return getSellingPrice(item, getItemUnit(item, unitId), {
@@ -68,8 +68,8 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
     );
   }
 
-  function addScannedLine([selection, ...others]: ItemSelection[]): void {
-    if (selection && others.length === 0) return addLine(selection);
+  function addScannedLine([selection, ...otherSelections]: ItemSelection[]): void {
+    if (selection && otherSelections.length === 0) return addLine(selection);
     showToast(t('returns.scanNotIdentified'));
     setIsPickerOpen(true);
   }

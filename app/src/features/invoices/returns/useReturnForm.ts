@@ -31,7 +31,7 @@ export function useReturnForm<Input extends AnyReturnInput>(
 ): CommandForm<Input> & { input: Input; hasAutosaveFailed: boolean } {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
-  const printPosting = usePostingPrint();
+  const printPostedDocument = usePostingPrint();
   const blankInput: AnyReturnInput = defaultValues;
   const sourceId = 'sourceId' in blankInput ? blankInput.sourceId : null;
   const [restoredInput] = useState(() => {
@@ -46,13 +46,13 @@ export function useReturnForm<Input extends AnyReturnInput>(
     onSuccess(document) {
       removeAutosave();
       navigation.replace('DocumentDetail', { documentId: document.id });
-      printPosting(document);
+      printPostedDocument(document);
     },
   });
   const { form, control } = commandForm;
 
   useEffect(() => {
-    // Restored values count as changes, so leaving the form asks first.
+    // `keepDefaultValues` leaves the form dirty, so leaving it asks for confirmation.
     if (restoredInput) form.reset(restoredInput, { keepDefaultValues: true });
   }, [form, restoredInput]);
 
@@ -60,12 +60,12 @@ export function useReturnForm<Input extends AnyReturnInput>(
   const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
   const autosave = useMemo(() => ({ type, sourceId, input: isDirty ? input : null }), [type, sourceId, isDirty, input]);
   const { flushAutosave, hasAutosaveFailed } = useAutosave(saveReturnAutosave, autosave);
-  // An autosave refreshes no query, and the previous screen may already have listed this one.
-  const removal = useCommand(saveReturnAutosave, { onSuccess: () => void queryClient.invalidateQueries() });
+  // Writing an autosave invalidates no query, and `UnfinishedReturns` on the previous screen may list this one.
+  const removeCommand = useCommand(saveReturnAutosave, { onSuccess: () => void queryClient.invalidateQueries() });
 
   function removeAutosave(): void {
     flushAutosave();
-    removal.runCommand({ type, sourceId, input: null });
+    removeCommand.runCommand({ type, sourceId, input: null });
   }
 
   return { ...commandForm, input, hasAutosaveFailed };

@@ -16,7 +16,7 @@ export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetai
   const canManage = usePermission('items.manage');
   const canAdjustStock = usePermission('stock.manage') && !item.isService;
   const confirmDeletion = useConfirmedDeletion(deleteItem, t('detail.deleteMessage'), () => navigation.goBack());
-  const activation = useCommand(setItemActive);
+  const setActiveCommand = useCommand(setItemActive);
   const { device } = useSessionState();
   const { id: itemId, name, isActive } = item;
   const stockedWarehouseIds = warehouseQuantities
@@ -30,7 +30,7 @@ export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetai
       message: t('detail.deactivateMessage'),
       confirmLabel: t('detail.deactivate'),
     });
-    if (isConfirmed) activation.runCommand({ itemId, isActive: false });
+    if (isConfirmed) setActiveCommand.runCommand({ itemId, isActive: false });
   }
 
   return (
@@ -75,7 +75,7 @@ export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetai
             !isActive && {
               label: t('detail.reactivate'),
               icon: 'archive-arrow-up-outline',
-              onPress: () => activation.runCommand({ itemId, isActive: true }),
+              onPress: () => setActiveCommand.runCommand({ itemId, isActive: true }),
             },
           canManage &&
             !hasHistory && {

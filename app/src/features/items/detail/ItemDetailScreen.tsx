@@ -22,9 +22,9 @@ import { ItemStatusBadge } from '../../itemPicker';
 import { ItemActions } from './ItemActions';
 import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
 
-/** The back button, three actions and the padding. */
+/** The width of the header's back button, three actions and padding. */
 const HEADER_CONTROLS_WIDTH = 200;
-/** Beyond this width, the help icon shares the title's row. */
+/** A wider header also shows the help icon, so the title never gets more than this. */
 const MAX_TITLE_WIDTH = 190;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 11;
 

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePlatform } from '../../../hooks/usePlatform';
-import { useRemedy } from '../PrintFailures';
+import { useErrorAction } from '../PrintFailures';
 
 interface ScanState {
   devices: DiscoveredDevice[];
@@ -54,7 +54,7 @@ export function DiscoverySheet({ title, onSelect, onDismiss }: DiscoverySheetPro
   const { t } = useTranslation('printing', { keyPrefix: 'discovery' });
   const getErrorMessage = useErrorMessage();
   const { devices, isScanning, error, restartScan } = useDeviceScan();
-  const remedy = useRemedy(error);
+  const errorAction = useErrorAction(error);
   const searchButton = (
     <Button
       variant="tonal"
@@ -68,7 +68,7 @@ export function DiscoverySheet({ title, onSelect, onDismiss }: DiscoverySheetPro
     <Sheet title={title} onDismiss={onDismiss} footer={searchButton}>
       {error ? (
         <Banner tone="warning" message={getErrorMessage(error)}>
-          {remedy && <Button variant="text" {...remedy} />}
+          {errorAction && <Button variant="text" {...errorAction} />}
         </Banner>
       ) : (
         <Text variant="label" color="secondaryText">

@@ -39,7 +39,7 @@ interface CartChipsProps {
   onOpenSheet: (sheet: 'customer' | 'details' | 'heldSales') => void;
 }
 
-/** The terms of the sale, and the way to the held sales. */
+/** The cart's customer, price tier, currency, warehouse, date and note, and the count of held sales. */
 export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const { currencies, device } = useSessionState();

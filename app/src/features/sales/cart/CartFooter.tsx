@@ -39,7 +39,7 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
 
   const payProps = { disabled: isEmpty || !amounts, onPress: () => navigation.navigate('SalePayment') };
 
-  // Above the keyboard, the whole footer would leave a small phone one search result.
+  // With the keyboard open, the full footer would leave room for one search result on a small phone.
   if (isKeyboardVisible && amounts)
     return <Button {...payProps} label={`${t('pay')} · ${formatTotal(amounts.total)}`} />;
   return (

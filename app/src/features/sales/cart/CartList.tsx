@@ -16,7 +16,7 @@ interface CartListProps {
   onEditLine: (lineKey: number) => void;
 }
 
-/** The most recent line is first, where the cashier sees each scan without scrolling. */
+/** Lists `lines` in reverse, so the last scan is visible without scrolling. */
 export function CartList({ cart, lines, header, onEditLine }: CartListProps): ReactElement {
   const { t } = useTranslation('sales');
   const { clock } = usePlatform();

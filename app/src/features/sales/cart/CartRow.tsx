@@ -13,7 +13,7 @@ import { SPACING } from '../../../theme/tokens';
 import { QuantityStepper } from './QuantityStepper';
 import { StockBadges, type StockBadgesProps } from './StockBadges';
 
-// Past these limits the amount moves above the stepper, which leaves the name its width.
+// Below this width or above this character count, the amount moves above the stepper to leave room for the name.
 const MIN_INLINE_WIDTH = 350;
 const MAX_INLINE_CHARACTER_COUNT = 10;
 
@@ -57,7 +57,7 @@ function CartRowContent({ unitPrice, amount, currency, onEdit, ...stockProps }: 
         accessible={false}
         tabIndex={-1}
         onPress={() => onEdit(line.key)}
-        style={[styles.figures, isStacked && styles.stacked]}
+        style={[styles.quantityAndAmount, isStacked && styles.stacked]}
       >
         <QuantityStepper line={line} />
         <Text bold align="end" style={styles.amount}>
@@ -73,7 +73,7 @@ export const CartRow = memo(CartRowContent, isEqual);
 
 const styles = StyleSheet.create({
   details: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 10 },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  quantityAndAmount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0, paddingVertical: SPACING.sm },
   amount: { minWidth: 56 },
 });

@@ -55,7 +55,7 @@ export class CartStore {
     this.updateCart(() => this.createEmptyCart());
   }
 
-  /** Starts the next sale, unless a repeated post of `document` has already done so. */
+  /** Clears the cart if it is still the one posted as `document`. A repeated post must not clear the next cart. */
   completeCart(document: Invoice): void {
     this.state.setState({ lastDocument: document });
     if (this.getCart().id === document.id) this.clearCart();
@@ -75,7 +75,7 @@ export class CartStore {
     await removeHeldSale(this.session, cart.id);
   }
 
-  /** Keeps a barcode that was scanned during payment until the sale screen shows a cart again. */
+  /** Queues a barcode that was scanned on the payment screen. The sale screen reads it with `takeDeferredScans`. */
   deferScan(text: string): void {
     this.deferredScans.push(text);
   }

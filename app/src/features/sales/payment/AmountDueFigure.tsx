@@ -49,7 +49,7 @@ export function AmountDueFigure({ draft }: { draft: PaymentDraft }): ReactElemen
   return (
     <Column>
       <Figure centered label={t('payment.due')} {...figureProps} />
-      {/* The line keeps its height when empty, so the buttons below do not move under the cashier's thumb. */}
+      {/* `minHeight` keeps the buttons below from moving when `notes` change. */}
       <Text variant="caption" color="secondaryText" align="center" style={{ minHeight: 20 }}>
         {notes.join(' · ')}
       </Text>

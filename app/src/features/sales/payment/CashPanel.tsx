@@ -9,7 +9,7 @@ import { useFormat } from '../../../hooks/format/useFormat';
 import { AmountKeypad } from './AmountKeypad';
 import { ChangeRow } from './ChangeRow';
 import { CurrencyChoice } from './CurrencyChoice';
-import { FigureRow } from './FigureRow';
+import { LargeAmountRow } from './LargeAmountRow';
 import type { PaymentDraft } from './usePaymentDraft';
 
 const MIN_CHIP_WIDTH = 88;
@@ -23,7 +23,7 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const dueText = formatAmount(due, currency.id);
   const chipWidth = Math.max(MIN_CHIP_WIDTH, dueText.length * CHIP_WIDTH_PER_CHARACTER);
-  // One row also holds the exact amount. A second row would push the keypad off a small screen.
+  // Minus one for the Exact chip. A second row of chips would push the keypad off a small screen.
   const quickAmountCount = Math.max(0, Math.floor(width / fontScale / chipWidth) - 1);
   const quickTexts = listQuickAmounts(due, currency.id)
     .slice(0, quickAmountCount)
@@ -32,7 +32,7 @@ export function CashPanel({ draft }: { draft: PaymentDraft }): ReactElement {
     <>
       <CurrencyChoice draft={draft} name="currency" />
       <CardList>
-        <FigureRow
+        <LargeAmountRow
           label={t('payment.tendered')}
           amountText={amountText === '' ? dueText : formatDecimal(amountText)}
           currency={currency.id}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { CurrencyChoice } from './CurrencyChoice';
-import { FigureRow } from './FigureRow';
+import { LargeAmountRow } from './LargeAmountRow';
 import type { PaymentDraft } from './usePaymentDraft';
 
-/** The change, or how far the payment is off. */
+/** The change, or the shortfall or excess of an invalid `settlement`. */
 export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation('sales');
   const { formatAmount } = useFormat();
@@ -14,7 +14,7 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
 
   if (settlement instanceof BusinessRuleError) {
     return (
-      <FigureRow
+      <LargeAmountRow
         label={t(settlement.code === 'paymentsAboveTotal' ? 'payment.excess' : 'payment.shortfall')}
         amountText={String(settlement.parameters.difference)}
         currency={String(settlement.parameters.currency)}
@@ -26,7 +26,7 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
   const { change = 0, currency = draft.changeCurrency } =
     settlement.payments.find((payment) => payment.change > 0) ?? {};
   return (
-    <FigureRow
+    <LargeAmountRow
       label={t('payment.change')}
       amountText={formatAmount(change, currency)}
       currency={currency}
@@ -35,7 +35,7 @@ export function ChangeRow({ draft }: { draft: PaymentDraft }): ReactElement {
   );
 }
 
-/** Renders nothing unless there is change and foreign money is involved. */
+/** Renders nothing unless there is change, and the invoice, a tender or the change is in a foreign currency. */
 export function ChangeCurrencyChoice({ draft }: { draft: PaymentDraft }): ReactElement | null {
   const { settlement, payable, tenders, changeCurrency } = draft;
   const hasChange = !(settlement instanceof BusinessRuleError) && settlement.payments.some(({ change }) => change > 0);

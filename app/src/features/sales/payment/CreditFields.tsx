@@ -26,7 +26,7 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
   const dueDate = checkout.dueDate ?? defaultDueDate;
   const closePicker = (): void => setPicker(null);
   const Layout = isCompact ? FieldRow : Column;
-  const terms = [
+  const paymentTerms = [
     { value: null, label: t(defaultDueDate ? 'payment.dueByTerms' : 'payment.noDueDate') },
     { value: addCalendarDays(saleDate, 7), label: t('payment.dueInWeek') },
     { value: addCalendarDays(saleDate, 14), label: t('payment.dueInTwoWeeks') },
@@ -55,7 +55,7 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
       {picker === 'term' && (
         <OptionSheet
           title={t('common:dueDate')}
-          options={terms.map((term) => ({
+          options={paymentTerms.map((term) => ({
             ...term,
             description: term.value ? formatDate(term.value) : defaultDueDate && formatDate(defaultDueDate),
           }))}

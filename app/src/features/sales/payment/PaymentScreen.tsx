@@ -40,7 +40,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
   const { mode } = draft;
   const hasKeypad = mode === 'cash' || mode === 'split';
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
-  // In the footer while a customer must still be chosen, and below the keypad afterwards.
+  // Rendered in the footer until a customer is chosen, and below the keypad afterwards.
   const splitCreditFields = mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />;
 
   function deferScan(text: string): void {
@@ -100,7 +100,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
   );
 }
 
-/** A back-dated sale is paid at the exchange rates of its date. Any other sale waits for no query. */
+/** Loads the exchange rates of `businessDate` for a back-dated sale. Any other sale uses the session's rates. */
 export function PaymentScreen(): ReactElement {
   const { t } = useTranslation('sales');
   const { currencies } = useSessionState();

@@ -7,7 +7,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { Checkout } from './useCheckout';
 import type { PaymentDraft } from './usePaymentDraft';
 
-/** Printing is the primary action only with a printer. With automatic printing, it is the only one. */
+/** Save and Save and print. With a printer, the second is primary, and with `isAutomatic` it is the only button. */
 export function SaveButtons({ checkout, draft }: { checkout: Checkout; draft: PaymentDraft }): ReactElement {
   const { t } = useTranslation(['printing', 'common']);
   const { data, isLoading } = useServiceQuery(getPrinterSettings, undefined);

@@ -43,7 +43,7 @@ function TenderRow({ draft, tender }: { draft: PaymentDraft; tender: Tender }): 
   );
 }
 
-/** One row for each way to pay. The keypad edits the selected row, and one row takes whatever the others leave. */
+/** One row for each of `splitTenders`. The keypad edits the selected one, and `remainderTender` pays the rest. */
 export function SplitPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const { settlement } = draft;
   const hasDifference = settlement instanceof BusinessRuleError || settlement.payments.some(({ change }) => change > 0);

@@ -25,7 +25,7 @@ export function getAmountKey(mode: PaymentChoices['mode'], tender: Tender): stri
   return `${mode}:${getTenderKey(tender)}`;
 }
 
-/** Exact cash, unless `originalTenders` tell how the voided sale that this one replaces was paid. */
+/** `originalTenders` are those of the voided sale being reissued. Without any, the choice is exact cash. */
 export function buildInitialChoices(payable: AmountPayable, originalTenders: readonly Tender[]): PaymentChoices {
   const lastTender = originalTenders.at(-1) ?? createTender('cash', payable.currency);
   return {
@@ -37,7 +37,7 @@ export function buildInitialChoices(payable: AmountPayable, originalTenders: rea
   };
 }
 
-/** The last tender stays blank, so that it takes any change in the total. */
+/** The last of `originalTenders` gets no amount, so it pays the remainder if the total has changed. */
 export function buildInitialAmounts(
   originalTenders: readonly Tender[],
 ): Record<string, { text: string; isPreset: boolean }> {

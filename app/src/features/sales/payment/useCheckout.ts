@@ -25,7 +25,7 @@ export interface Checkout {
   currencies: Currency[];
   dueDate: IsoDate | null;
   setDueDate: (dueDate: IsoDate | null) => void;
-  /** Keeps the prices, since the customer has already been told the total. */
+  /** Does not reprice the cart, since the customer has already been told the total. */
   setCustomer: (party: Party | null) => void;
   /** True after an attempt to sell on credit without a customer. */
   isCustomerMissing: boolean;
@@ -53,23 +53,24 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   }));
   const [dueDate, setDueDate] = useState<IsoDate | null>(cart.reissue?.dueDate ?? null);
   const [isCustomerMissing, setIsCustomerMissing] = useState(false);
-  const printPosting = usePostingPrint();
+  const printPostedDocument = usePostingPrint();
   const isPrintRequested = useRef(false);
 
   function handlePostedSale(sale: Invoice): void {
     store.completeCart(sale);
     navigation.popTo('Sale');
-    printPosting(sale, { isRequested: isPrintRequested.current });
+    printPostedDocument(sale, { isRequested: isPrintRequested.current });
   }
 
-  async function offerShift(refusal: unknown): Promise<void> {
+  async function promptToOpenShift(refusal: unknown): Promise<void> {
     const options = { title: t('shift.title'), message: getErrorMessage(refusal), confirmLabel: t('shift.open') };
     if (await requestConfirmation(options)) navigation.navigate('Shift');
   }
 
   function handleError(error: unknown): void {
     const code = error instanceof BusinessRuleError ? error.code : null;
-    if (canOperateShift && (code === 'shiftRequired' || code === 'shiftOfAnotherUser')) return void offerShift(error);
+    if (canOperateShift && (code === 'shiftRequired' || code === 'shiftOfAnotherUser'))
+      return void promptToOpenShift(error);
     if (code === 'creditNeedsParty') return setIsCustomerMissing(true);
     if (code === 'saleAmountsChanged') navigation.popTo('Sale');
     showError(error);

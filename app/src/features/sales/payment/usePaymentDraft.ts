@@ -33,14 +33,14 @@ export interface PaymentDraft extends PaymentChoices {
   activeTender: Tender;
   /** Every tender that a split payment offers. */
   splitTenders: Tender[];
-  /** The one of `splitTenders` that takes whatever the others leave. */
+  /** The one of `splitTenders` that pays the total less the other tenders. */
   remainderTender: Tender | undefined;
   /** The tenders that would be posted. */
   tenders: Tender[];
   settlement: Settlement | BusinessRuleError;
   updateChoices: (changes: Partial<PaymentChoices>) => void;
   editAmountText: (edit: (text: string) => string) => void;
-  /** Sets a whole amount, which the next key replaces. */
+  /** Sets the active tender's amount. The next `editAmountText` starts from empty text instead of appending. */
   presetAmountText: (text: string) => void;
 }
 
@@ -68,7 +68,7 @@ export function usePaymentDraft(
   const { mode } = choices;
   const bankAccountId = choices.bankAccountId ?? bankAccounts[0]?.id ?? null;
 
-  // Each mode keeps its own amounts, so cash that was typed in one does not appear in another.
+  // Keyed by mode and tender, so an amount typed in cash mode does not appear in split mode.
   const [amounts, setAmounts] = useState(() => buildInitialAmounts(originalTenders));
   const fillTender = (tender: Tender): Tender => ({
     ...tender,

@@ -22,7 +22,7 @@ import { CountedItemList, RemainingItemList } from './CountLists';
 function CountMenu(): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const { requestConfirmation } = useDialogs();
-  const discard = useCommand(discardCount);
+  const discardCommand = useCommand(discardCount);
 
   async function confirmDiscard(): Promise<void> {
     const options = {
@@ -31,7 +31,7 @@ function CountMenu(): ReactElement {
       confirmLabel: t('discard'),
       isDestructive: true,
     };
-    if (await requestConfirmation(options)) discard.runCommand();
+    if (await requestConfirmation(options)) discardCommand.runCommand();
   }
 
   return (
@@ -56,18 +56,18 @@ export function CountEditor({
   const { showError, showToast } = useDialogs();
   const { formatStock, findWarehouseName } = useStockFormat();
   const [list, setList] = useState<'remaining' | 'counted'>('remaining');
-  const [isTallying, setIsTallying] = useState(false);
+  const [isCountingByScan, setIsCountingByScan] = useState(false);
   const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(
     initialItemId ? { itemId: initialItemId } : null,
   );
   const { warehouseId, countedItemCount, remainingItemCount } = progress;
 
   // `useCommand` would drop a scan that arrives while the previous one is being saved.
-  async function tallyScan({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
+  async function saveCountScan({ item, unitId, batch, quantity }: ItemSelection): Promise<void> {
     try {
       const total = await addCountScan(session, { itemId: item.id, unitId, batch, quantity: quantity ?? '1' });
       setList('counted');
-      showToast(t('count.tallied', { itemName: item.name, quantity: formatStock(total, item.units[0].name) }));
+      showToast(t('count.scanCounted', { itemName: item.name, quantity: formatStock(total, item.units[0].name) }));
     } catch (error) {
       const needsBatch = error instanceof BusinessRuleError && error.code === 'batchRequired';
       if (needsBatch || error instanceof ConfirmationRequiredError)
@@ -77,7 +77,7 @@ export function CountEditor({
   }
 
   function selectItem(selection: ItemSelection): void {
-    if (isTallying) void tallyScan(selection);
+    if (isCountingByScan) void saveCountScan(selection);
     else setEditedLine({ itemId: selection.item.id, scannedBatch: selection.batch });
   }
 
@@ -96,7 +96,7 @@ export function CountEditor({
     >
       <StockItemFinder onSelect={selectItem} isPaused={editedLine !== null}>
         <Column>
-          <SwitchRow label={t('count.tally')} value={isTallying} onChange={setIsTallying} />
+          <SwitchRow label={t('count.countByScan')} value={isCountingByScan} onChange={setIsCountingByScan} />
           <ChipGroup
             options={[
               { value: 'remaining', label: t('count.remaining', { itemCount: remainingItemCount }) },

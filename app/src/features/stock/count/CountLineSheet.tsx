@@ -9,7 +9,7 @@ import { BatchSheet } from '../BatchSheet';
 import { StockSheetLoader } from '../StockSheetLoader';
 
 interface CountLineSheetProps extends ItemLocation {
-  /** Listed even when it is not in stock, so that its lot and date need no typing. */
+  /** Gets an entry even if it is not in stock, so its lot number and expiry date are prefilled. */
   scannedBatch?: BatchIdentity | null;
   onDismiss: () => void;
 }

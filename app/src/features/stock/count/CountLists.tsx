@@ -41,11 +41,11 @@ export function RemainingItemList({ hasLines, onSelect }: CountListProps & { has
 export function CountedItemList({ onSelect }: CountListProps): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const { requestConfirmation } = useDialogs();
-  const removal = useCommand(removeCountLine);
+  const removeCommand = useCommand(removeCountLine);
 
   async function confirmRemoval({ itemId, itemName }: ItemQuantityRow): Promise<void> {
     const options = { title: t('removeLine', { itemName }), confirmLabel: t('confirmRemoveLine'), isDestructive: true };
-    if (await requestConfirmation(options)) removal.runCommand(itemId);
+    if (await requestConfirmation(options)) removeCommand.runCommand(itemId);
   }
 
   return (

@@ -31,7 +31,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const { formatMoney } = useFormat();
   const { requestConfirmation } = useDialogs();
-  const zeroing = useCommand(zeroUncountedItems);
+  const zeroUncountedCommand = useCommand(zeroUncountedItems);
   const { countedItemCount, uncountedItemCount, differingItemCount, values } = review;
 
   async function confirmZeroing(): Promise<void> {
@@ -41,7 +41,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
       confirmLabel: t('zeroUncounted'),
       isDestructive: true,
     };
-    if (await requestConfirmation(options)) zeroing.runCommand();
+    if (await requestConfirmation(options)) zeroUncountedCommand.runCommand();
   }
 
   return (
@@ -61,7 +61,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
           <Button
             variant="text"
             label={t('zeroUncounted')}
-            isPending={zeroing.isPending}
+            isPending={zeroUncountedCommand.isPending}
             onPress={() => void confirmZeroing()}
           />
         </Banner>
@@ -115,7 +115,7 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
   );
 }
 
-/** Opens above `StockCountScreen`. The posted document replaces both. */
+/** Opens above `StockCountScreen`. After posting, the document's screen replaces both. */
 export function CountReviewScreen(): ReactElement {
   const { t } = useTranslation('stock');
   return (

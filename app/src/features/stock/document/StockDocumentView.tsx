@@ -12,7 +12,7 @@ import { DocumentLines, DocumentScreen } from '../../documents';
 import { CountDifferenceRow, StockLineRow } from '../StockLineRows';
 import { StockDocumentPdfButton, type StockDocumentProps } from './StockDocumentPdfButton';
 import { useDocumentFields } from './useDocumentFields';
-import { useReissue } from './useReissue';
+import { useStockReissue } from './useStockReissue';
 
 function StockDocumentContent({ document, status, changes }: StockDocumentProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
@@ -48,7 +48,7 @@ export function StockDocumentView({ document, status }: Omit<StockDocumentProps,
       document={document}
       status={status}
       actions={query.data && <StockDocumentPdfButton document={document} status={status} changes={query.data} />}
-      onReissue={useReissue(document)}
+      onReissue={useStockReissue(document)}
     >
       <QueryView query={query}>
         {(changes) => <StockDocumentContent document={document} status={status} changes={changes} />}

@@ -26,7 +26,7 @@ export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): React
   const [isScanning, setIsScanning] = useState(false);
   const hasSearchText = searchText.trim() !== '';
   const query = usePagedQuery(searchLots, { searchText }, { enabled: hasSearchText });
-  const cameraScan = useCommand(identifyScan, {
+  const cameraScanCommand = useCommand(identifyScan, {
     onSuccess(scan) {
       const lotNumber = getScannedLotNumber(scan);
       // A barcode that identifies no item can be the lot number itself.
@@ -34,7 +34,7 @@ export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): React
       else showToast(t('recall.noLotInBarcode'));
     },
   });
-  const keyboardScan = useCommand(identifyScan, {
+  const keyboardScanCommand = useCommand(identifyScan, {
     onSuccess: (scan) => setSearchText((typedText) => getScannedLotNumber(scan) || typedText),
   });
 
@@ -46,7 +46,7 @@ export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): React
             placeholder={t('common:lotNumber')}
             value={searchText}
             onChangeText={setSearchText}
-            onSubmitEditing={({ nativeEvent }) => keyboardScan.runCommand(nativeEvent.text)}
+            onSubmitEditing={({ nativeEvent }) => keyboardScanCommand.runCommand(nativeEvent.text)}
             autoFocus
           />
         </Column>
@@ -70,7 +70,11 @@ export function LotSearchScreen({ navigation }: ScreenProps<'LotSearch'>): React
         <EmptyState icon="text-search" title={t('recall.promptTitle')} message={t('recall.promptMessage')} />
       )}
       {isScanning && (
-        <ScannerSheet title={t('recall.scan')} onScan={cameraScan.runCommand} onDismiss={() => setIsScanning(false)} />
+        <ScannerSheet
+          title={t('recall.scan')}
+          onScan={cameraScanCommand.runCommand}
+          onDismiss={() => setIsScanning(false)}
+        />
       )}
     </Screen>
   );

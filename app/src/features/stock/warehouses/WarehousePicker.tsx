@@ -17,7 +17,9 @@ interface WarehousePickerProps {
   onChange: (warehouseId: string) => void;
 }
 
-/** For a warehouse whose change resets the form. Renders nothing in a shop with one warehouse. */
+/**
+ * Not a form field, so that `onChange` can ask before it resets the form. Renders nothing in a shop with one warehouse.
+ */
 export function WarehousePicker({ label, value, onChange }: WarehousePickerProps): ReactElement | null {
   const { t } = useTranslation();
   const options = useWarehouseOptions();

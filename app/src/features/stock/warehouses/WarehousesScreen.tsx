@@ -42,9 +42,9 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
   const { requestConfirmation } = useDialogs();
   const name = useFormat().getWarehouseName(warehouse);
   const [isRenaming, setIsRenaming] = useState(false);
-  const selection = useCommand(setDefaultWarehouse, { onSuccess: onDismiss });
-  const restoration = useCommand(saveWarehouse, { onSuccess: onDismiss });
-  const deletion = useCommand(deleteWarehouse, { onSuccess: onDismiss });
+  const selectCommand = useCommand(setDefaultWarehouse, { onSuccess: onDismiss });
+  const restoreCommand = useCommand(saveWarehouse, { onSuccess: onDismiss });
+  const deleteCommand = useCommand(deleteWarehouse, { onSuccess: onDismiss });
   const { id, isDeleted } = warehouse;
 
   async function confirmDeletion(): Promise<void> {
@@ -54,7 +54,7 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
       confirmLabel: t('common:delete'),
       isDestructive: true,
     };
-    if (await requestConfirmation(options)) deletion.runCommand(id);
+    if (await requestConfirmation(options)) deleteCommand.runCommand(id);
   }
 
   if (isRenaming) return <WarehouseNameSheet warehouse={warehouse} onDismiss={onDismiss} />;
@@ -65,7 +65,7 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
           <ListRow
             title={t('warehouses.restore')}
             icon="restore"
-            onPress={() => restoration.runCommand({ id, name })}
+            onPress={() => restoreCommand.runCommand({ id, name })}
           />
         )}
         {!isDeleted && id !== device.warehouseId && (
@@ -73,7 +73,7 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
             title={t('warehouses.makeDefault')}
             subtitle={t('warehouses.makeDefaultHint')}
             icon="cellphone-check"
-            onPress={() => selection.runCommand(id)}
+            onPress={() => selectCommand.runCommand(id)}
           />
         )}
         <ListRow title={t('warehouses.rename')} icon="pencil-outline" onPress={() => setIsRenaming(true)} />

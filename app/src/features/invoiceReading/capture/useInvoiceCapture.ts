@@ -11,7 +11,7 @@ const IMAGE_OPTIONS = { maxSidePixels: 2000 };
 
 export type CaptureSource = 'camera' | 'gallery' | 'pdf';
 
-export function useCapture(
+export function useInvoiceCapture(
   pageCount: number,
   onAdded: () => void,
 ): { addFiles: (source: CaptureSource) => void; isCameraDenied: boolean } {

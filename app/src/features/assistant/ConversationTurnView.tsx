@@ -15,7 +15,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CORNER_RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import type { Exchange } from './useConversation';
+import type { ConversationTurn } from './useConversation';
 
 function Answer({ answer, articleIds }: AssistResponse): ReactElement {
   const navigation = useAppNavigation();
@@ -45,17 +45,17 @@ function Answer({ answer, articleIds }: AssistResponse): ReactElement {
   );
 }
 
-interface ExchangeViewProps {
-  exchange: Exchange;
+interface ConversationTurnViewProps {
+  turn: ConversationTurn;
   canRetry: boolean;
   onRetry: () => void;
 }
 
-export function ExchangeView({
-  exchange: { question, response, error },
+export function ConversationTurnView({
+  turn: { question, response, error },
   canRetry,
   onRetry,
-}: ExchangeViewProps): ReactElement {
+}: ConversationTurnViewProps): ReactElement {
   const { t } = useTranslation(['assistant', 'common']);
   const colors = useColors();
   const getErrorMessage = useErrorMessage();

@@ -7,15 +7,15 @@ import { useSessionState } from '../../../hooks/useSession';
 import type { ColorName } from '../../../theme/tokens';
 import { useIsCompactPayment } from './useIsCompactPayment';
 
-interface FigureRowProps {
+interface LargeAmountRowProps {
   label: string;
   amountText: string;
   currency: string;
   color?: ColorName;
 }
 
-/** A labelled amount that can be read at arm's length. A shop with one currency sees no symbol. */
-export function FigureRow({ label, amountText, currency, color }: FigureRowProps): ReactElement {
+/** A labelled amount in a large font. The symbol is omitted in a shop with one currency. */
+export function LargeAmountRow({ label, amountText, currency, color }: LargeAmountRowProps): ReactElement {
   const { currencies } = useSessionState();
   const { getCurrencySymbol } = useFormat();
   const symbol = currencies.length > 1 ? getCurrencySymbol(currency) : undefined;

@@ -13,7 +13,7 @@ export function describeDifference(difference: number): {
   return difference > 0 ? { textKey: 'reasons.over', tone: 'warning' } : { textKey: 'reasons.short', tone: 'error' };
 }
 
-export function DifferenceRow({ difference, currency }: { difference: number; currency: string }): ReactElement {
+export function CashDifferenceRow({ difference, currency }: { difference: number; currency: string }): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatAmount } = useFormat();
   const getLabel = useCurrencyLabel();

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
 /** Returns the function that waits until `isPaused` is false. */
-export function usePauseGate(isPaused: boolean): () => Promise<void> {
+export function useWaitUntilResumed(isPaused: boolean): () => Promise<void> {
   const pauseEnd = useRef(Promise.resolve());
 
   useLayoutEffect(() => {
