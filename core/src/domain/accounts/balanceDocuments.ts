@@ -13,10 +13,10 @@ const adjustmentSchema = documentHeaderSchema.extend({ movement: moneyMovementSc
 
 const accountOpeningSchema = adjustmentSchema.extend({ type: z.literal('accountOpening') });
 
-/** Writes off the base value of an emptied foreign balance. The `amount` of its `movement` is zero. */
+/** Writes off the `baseAmount` that remains on a foreign-currency balance of zero. `movement.amount` is 0. */
 const exchangeAdjustmentSchema = adjustmentSchema.extend({ type: z.literal('exchangeAdjustment') });
 
-/** Its `movement` is `counted` less `expected`. */
+/** `movement.amount` is `counted - expected`. */
 const cashReconciliationSchema = adjustmentSchema.extend({
   type: z.literal('cashReconciliation'),
   expected: amountSchema,
@@ -36,7 +36,7 @@ const bankReconciliationSchema = documentHeaderSchema.extend({
   entries: z.array(
     z.object({ businessDate: dateSchema, documentId: idSchema, number: z.string().nullable(), amount: amountSchema }),
   ),
-  /** The expense or other income, among `entries`, that was posted for the unexplained difference. */
+  /** The ID of the expense or other income that was posted for the difference. It is one of `entries`. */
   adjustmentId: idSchema.nullable(),
 });
 

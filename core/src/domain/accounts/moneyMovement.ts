@@ -4,7 +4,7 @@ import { buildBaseCurrencyLine, reverseJournalLine, type DocumentSummary, type J
 import { OWNER_BOX_ID } from '../masterData';
 import { amountSchema, currencyCodeSchema, idSchema, negate, prorate } from '../values';
 
-/** Money that enters an account is positive. */
+/** `amount` is positive for money that enters an account. */
 export const currencyAmountSchema = z.object({ currency: currencyCodeSchema, amount: amountSchema });
 export type CurrencyAmount = z.infer<typeof currencyAmountSchema>;
 
@@ -18,8 +18,9 @@ export const moneyMovementSchema = currencyAmountSchema.extend({
 export type MoneyMovement = z.infer<typeof moneyMovementSchema>;
 
 /**
- * The base value with which `amount` changes `balance`. The part that moves the balance toward zero takes its share of
- * the carrying value, so a zero balance keeps none. The rest takes its share of `marketValue`.
+ * The base-currency value of adding `amount` to `balance`. The part of `amount` that moves the balance toward zero is
+ * valued in proportion to `balance.baseAmount`, so both reach zero together. Any other part is valued in proportion to
+ * `marketValue`, which is `amount` at the document's exchange rate.
  */
 export function calculateCarryingValue(
   balance: { amount: number; baseAmount: number },
@@ -32,8 +33,8 @@ export function calculateCarryingValue(
 }
 
 /**
- * The base value with which a document's foreign money changes its account, if that is not the document's own value of
- * it. The difference is an exchange gain or loss.
+ * The result of `calculateCarryingValue`, stored only if it differs from the payment's `baseAmount`. The money account
+ * changes by this value, and the difference is an exchange gain or loss.
  */
 export const carryingValueSchema = amountSchema.optional();
 
@@ -45,13 +46,13 @@ export function summarizeMovement({ currency, amount, baseAmount }: MoneyMovemen
   return { currency, total: Math.abs(amount), baseTotal: Math.abs(baseAmount) };
 }
 
-/** Balances `lines` with the gain or loss between a currency's carrying value and what it was given for. */
+/** Appends an `exchangeDifferences` line if the `baseAmount` of `lines` does not sum to zero. */
 export function appendExchangeDifference(document: { baseCurrency: string }, lines: JournalLine[]): JournalLine[] {
   const difference = negate(sumBy(lines, (line) => line.baseAmount));
   return difference === 0 ? lines : [...lines, buildBaseCurrencyLine(document, 'exchangeDifferences', difference)];
 }
 
-/** The owner box is in no statement, so its foreign currencies have no base value. */
+/** The owner box is in no financial statement, so a foreign amount in it has a `baseAmount` of 0. */
 export function buildOwnerBoxLines(
   document: { baseCurrency: string },
   { currency, amount }: CurrencyAmount,

@@ -1,10 +1,9 @@
-import { previewCashDifference } from '../shifts';
-import { convertAmount, negate, type CurrencyScale, type RatedCurrency } from '../values';
+import { convertAmount, negate, previewAmount, type CurrencyScale, type RatedCurrency } from '../values';
 
-// Each function takes text that is still being typed, and returns null while it is not an amount.
+// Each function takes unvalidated form text, and returns null if it is not a valid amount.
 
 export function previewExchange(amountText: string, source: RatedCurrency, target: RatedCurrency): number | null {
-  const amount = previewCashDifference(amountText, 0, source);
+  const amount = previewAmount(amountText, source);
   return amount === null ? null : convertAmount(amount, source, target);
 }
 
@@ -14,6 +13,6 @@ export function previewStatementDifference(
   clearedBalance: number,
   currency: CurrencyScale,
 ): number | null {
-  const balance = previewCashDifference(statementBalance, 0, currency);
+  const balance = previewAmount(statementBalance, currency);
   return balance === null ? null : (isOverdrawn ? negate(balance) : balance) - clearedBalance;
 }

@@ -17,10 +17,10 @@ const moneyTransferSchema = documentHeaderSchema.extend({
   note: z.string(),
 });
 
-/** The shop's side of a transfer to or from the owner box. It is not private, so it stores nothing about the box. */
+/** A transfer to or from the owner box. Other users can view it, so it stores only the shop account's movement. */
 const ownerTransferSchema = documentHeaderSchema.extend({
   movement: moneyMovementSchema,
-  /** At the rate of the document's date, with the sign of `movement`. */
+  /** `movement.amount` in the base currency, at the exchange rate of `businessDate`. */
   marketValue: amountSchema,
   note: z.string(),
 });
@@ -30,7 +30,7 @@ const capitalDepositSchema = ownerTransferSchema.extend({ type: z.literal('capit
 const ownerBoxEntrySchema = documentHeaderSchema.extend({
   type: z.literal('ownerBoxEntry'),
   kind: z.enum(['spending', 'income', 'opening', 'count', 'exchange']),
-  /** An exchange has two. */
+  /** Two movements for the kind `exchange`, and otherwise one. */
   movements: z.tuple([currencyAmountSchema], currencyAmountSchema),
   note: z.string(),
 });

@@ -12,7 +12,7 @@ const openingVatSchema = documentHeaderSchema.extend({
   vatDue: amountSchema,
 });
 
-/** Its `outputVat` and `inputVat` are what it takes off each VAT account. */
+/** `outputVat` and `inputVat` are the amounts by which it reduces the two VAT accounts. */
 const vatSettlementSchema = documentHeaderSchema.extend({
   type: z.literal('vatSettlement'),
   previousId: idSchema.nullable(),
@@ -23,14 +23,14 @@ const vatSettlementSchema = documentHeaderSchema.extend({
 
 export const vatDocumentSchemas = [openingVatSchema, vatSettlementSchema] as const;
 
-/** What a payment or a refund of `amount` settles: all of the smaller side, and that much more of the larger one. */
+/** Offsets output VAT against input VAT, and settles a further `amount` of whichever is larger. */
 export function calculateSettledVat({ outputVat, inputVat }: VatAmounts, amount: number): VatAmounts {
   return outputVat >= inputVat
     ? { outputVat: inputVat + amount, inputVat }
     : { outputVat, inputVat: outputVat + amount };
 }
 
-// The lines of the VAT accounts that have no subledger equal the tax report.
+// These lines have a `subledgerId`, because `verifyLedger` compares only VAT lines without one to the tax report.
 export const vatDocumentEffects: EffectsByType<z.infer<(typeof vatDocumentSchemas)[number]>> = {
   openingVat: {
     buildSummary: ({ vatDue }) => ({ total: Math.abs(vatDue) }),

@@ -7,7 +7,13 @@ const MAY = { lotNumber: 'B', expiryDate: '2027-05-31', quantityThousandths: 10_
 const JUNE = { lotNumber: 'A', expiryDate: '2027-06-30', quantityThousandths: 5000 };
 const UNDATED = { lotNumber: '', expiryDate: null, quantityThousandths: 4000 };
 
-it('takes the nearest expiry first and undated stock last', () => {
+it('allocates the nearest expiry first', () => {
+  const { allocations } = allocateBatches([JUNE, MAY], { quantityThousandths: 11_000, saleDate });
+
+  expect(allocations).toEqual([MAY, { ...JUNE, quantityThousandths: 1000 }]);
+});
+
+it('allocates undated stock after dated stock', () => {
   const { allocations } = allocateBatches([UNDATED, JUNE, MAY], { quantityThousandths: 16_000, saleDate });
 
   expect(allocations).toEqual([MAY, JUNE, { ...UNDATED, quantityThousandths: 1000 }]);

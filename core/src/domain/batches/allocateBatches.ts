@@ -12,7 +12,7 @@ import {
   type BatchQuantity,
 } from './batch';
 
-/** What decides which of an item's batches can be sold. */
+/** The inputs that determine which of an item's batches are sellable. */
 export interface SaleConditions {
   saleDate: IsoDate;
   stoppedLots?: readonly string[];
@@ -44,7 +44,10 @@ export function takeQuantity(batches: readonly BatchQuantity[], quantityThousand
   return taken;
 }
 
-/** Positive batches in allocation order, expired and then stopped ones last, less the deficit of negative batches. */
+/**
+ * The positive batches in allocation order: valid ones by expiry date, then expired ones, then stopped ones. The sum of
+ * the negative batches is subtracted from the first.
+ */
 function listAvailableBatches(
   batches: readonly BatchQuantity[],
   { saleDate, stoppedLots }: SaleConditions,

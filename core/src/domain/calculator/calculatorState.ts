@@ -7,7 +7,7 @@ export type CalculatorKey = DigitKey | Operator | '%' | '=' | 'backspace' | 'cle
 export interface CalculatorState {
   /** Never empty. The last operand is the one being typed. */
   operands: Operand[];
-  /** The only operand is a result, so a digit starts a new calculation and an operator continues from it. */
+  /** True after `=`: a digit then starts a new expression, and an operator continues from the result. */
   isResult: boolean;
 }
 

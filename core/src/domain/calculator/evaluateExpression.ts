@@ -51,7 +51,7 @@ function splitIntoTerms(operands: readonly Operand[]): Operand[][] {
 
 /**
  * Multiplies and divides before it adds and subtracts, and ignores a trailing operator. A percentage that is added or
- * subtracted on its own applies to everything before it, so `200 + 15%` is 230.
+ * subtracted on its own applies to the preceding total, so `200 + 15%` is 230.
  */
 export function evaluateExpression(operands: readonly Operand[], decimals = DEFAULT_DECIMALS): Evaluation {
   let total = ZERO;

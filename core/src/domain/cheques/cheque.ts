@@ -16,7 +16,7 @@ export function toCheque(source: ChequeSource): Cheque {
   return chequeSchema.parse({ ...source, ...source.tender.cheque, direction: VOUCHER_DIRECTIONS[source.type] });
 }
 
-/** `eventTypes` are those of the cheque's effective later documents, in any order: another device can deposit it late. */
+/** The order of `eventTypes` is ignored, since an offline device can post a deposit after the clearance. */
 export function getChequeStatus(isVoided: boolean, eventTypes: readonly string[]): ChequeStatus {
   if (isVoided) return 'voided';
   if (eventTypes.includes('chequeClearance')) return 'cleared';
@@ -34,7 +34,7 @@ export function isChequeInHand({ direction }: Cheque, status: ChequeStatus): boo
   return status === 'held' && direction === 'in';
 }
 
-/** Shared by a cheque's clearance, bounce and endorsement, so that only one counts even if two devices disagree. */
+/** The `deduplicationKey` of a cheque's clearance, bounce and endorsement, so that only the earliest is effective. */
 export function getChequeOutcomeKey(chequeId: string): string {
   return `chequeOutcome:${chequeId}`;
 }
@@ -51,7 +51,10 @@ export function listEventAccountTypes({ direction }: Cheque, type: ChequeEventTy
   return type === 'chequeClearance' && direction === 'in' ? ['bank', 'cashRegister'] : ['bank'];
 }
 
-/** What a bounce reverses. The debt behind an opening cheque is not in the books, so it opens on the cheque itself. */
+/**
+ * The settlement that a bounce reverses. An opening cheque settled no open item, so its whole amount counts as an
+ * advance, and a bounce creates an open item with the cheque's ID.
+ */
 export function getChequeSettlement(source: ChequeSource, partyType: PartyType): DebtSettlement {
   if (source.type !== 'openingCheque') return source.settlement;
   const { currency, amount, baseAmount, direction } = source;

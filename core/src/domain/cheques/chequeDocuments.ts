@@ -31,7 +31,7 @@ export const chequeSchema = z.object({
 });
 export type Cheque = z.infer<typeof chequeSchema>;
 
-/** A cheque that was outstanding when the books began. */
+/** A cheque that was outstanding before the shop started using the app. */
 const openingChequeSchema = documentHeaderSchema.extend({
   type: z.literal('openingCheque'),
   direction: moneyDirectionSchema,
@@ -42,7 +42,7 @@ export type OpeningCheque = z.infer<typeof openingChequeSchema>;
 
 const eventSchema = documentHeaderSchema.extend({ cheque: chequeSchema, note: z.string() });
 
-/** The payment voucher that passed a received cheque on to `party`. */
+/** The payment voucher that endorsed a received cheque to `party`. */
 const endorsementSchema = z.object({
   id: idSchema,
   party: partyAmountSchema.shape.party,
@@ -56,7 +56,7 @@ const chequeEventSchemas = [
     account: storedAccountSchema,
     carryingValue: carryingValueSchema,
   }),
-  // A bounce reverses each `settlement`, which reopens each debt on its own document and so with its original age.
+  // A bounce reverses both `settlement` fields. The original open items reopen, so they keep their due dates.
   eventSchema.extend({
     type: z.literal('chequeBounce'),
     settlement: debtSettlementSchema,

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { formatDecimal, positiveDecimalField, type ExchangeRate } from '../values';
 
-/** Both sides are typed, so `1 USD = 1500 IQD`, `1500 IQD = 1 USD` and `100 USD = 150000 IQD` are all stored exactly. */
+/** Has both sides, so `1 USD = 1500 IQD`, `1500 IQD = 1 USD` and `100 USD = 150000 IQD` are all stored exactly. */
 export const exchangeRateField = z.object({ foreign: positiveDecimalField, base: positiveDecimalField });
 
 /** `1 USD = 1,500 IQD`. The stronger currency comes first, as rates are quoted. */

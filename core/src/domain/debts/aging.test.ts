@@ -12,7 +12,7 @@ it.each([
   ['2027-02-13', 'days61To90'],
   ['2027-01-15', 'days61To90'],
   ['2027-01-14', 'over90Days'],
-])('puts a debt due on %s in %s', (dueDate, bucket) => {
+])('assigns a debt due on %s to %s', (dueDate, bucket) => {
   expect(calculateAging([{ dueDate, amount: 100 }], calendar).buckets[bucket]).toBe(100);
 });
 

@@ -5,7 +5,7 @@ import { addCalendarDays, type IsoDate } from '../values';
 export const AGING_BUCKETS = ['notDue', 'days0To30', 'days31To60', 'days61To90', 'over90Days'] as const;
 export type AgingBucket = (typeof AGING_BUCKETS)[number];
 
-/** The age at which each bucket after `notDue` starts. */
+/** The number of days past due at which each bucket after `notDue` starts. */
 const BUCKET_START_DAYS = [0, 31, 61, 91];
 
 export interface AgingCalendar {
@@ -27,12 +27,13 @@ export function buildAgingCalendar(today: IsoDate): AgingCalendar {
 }
 
 export function getAgingBucket(dueDate: IsoDate, { cutoffDates }: AgingCalendar): AgingBucket {
-  return AGING_BUCKETS[cutoffDates.findIndex((cutoffDate) => dueDate > cutoffDate)] ?? 'over90Days';
+  const reachedCutoffCount = cutoffDates.filter((cutoffDate) => dueDate <= cutoffDate).length;
+  return AGING_BUCKETS[reachedCutoffCount] ?? 'over90Days';
 }
 
 /**
- * Ages one party's open items in one currency. Items on the other side of the balance (advances, return credit, or
- * purchases from a customer) offset the oldest debts, so the buckets sum to the balance.
+ * Ages one party's open items in one currency. Items whose sign is opposite to the balance's (advances, return credit,
+ * or purchases from a customer) offset the oldest debts, so the buckets sum to the balance.
  */
 export function calculateAging(items: readonly { dueDate: IsoDate; amount: number }[], calendar: AgingCalendar): Aging {
   const balance = sumBy(items, ({ amount }) => amount);

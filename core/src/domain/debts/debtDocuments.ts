@@ -15,7 +15,7 @@ import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_A
 import { openItemSchema, summarizeOffset } from './openItems';
 import { debtSettlementSchema, moneyDirectionSchema, type MoneyDirection } from './settlement';
 
-/** A positive amount between the shop and a party. */
+/** `amount` and `baseAmount` are positive. The document's type or `direction` says who pays. */
 export const partyAmountSchema = z.object({
   party: z.object({ id: idSchema, name: z.string() }),
   currency: currencyCodeSchema,
@@ -36,7 +36,7 @@ export type ChequeDetails = z.infer<typeof chequeDetailsSchema>;
 
 export const storedAccountSchema = moneyAccountSchema.pick({ id: true, type: true, name: true });
 
-/** A received cheque with which the shop pays. `baseAmount` is its value in cheques receivable. */
+/** A received cheque that the shop endorses. `baseAmount` is its book value in `chequesReceivable`. */
 const endorsedChequeSchema = z.object({ id: idSchema, baseAmount: amountSchema });
 
 const voucherBodySchema = documentHeaderSchema.extend({
@@ -70,7 +70,7 @@ const openingBalanceSchema = documentHeaderSchema.extend({
   note: z.string(),
 });
 
-/** Settles a party's debits with their credits. No money moves, so the amounts of `allocations` sum to zero. */
+/** Offsets a party's debit items against their credit items. The amounts of `allocations` sum to zero. */
 const creditAllocationSchema = documentHeaderSchema.extend({
   type: z.literal('creditAllocation'),
   ...partyAmountSchema.pick({ party: true, currency: true }).shape,

@@ -11,7 +11,7 @@ interface Money {
 /** Each cheque is a subledger of its account, so the account's balances are the outstanding cheques. */
 export const CHEQUE_ACCOUNTS = { in: 'chequesReceivable', out: 'chequesPayable' } as const;
 
-/** A debit for money that comes in, and a credit for money that goes out. */
+/** A debit if `direction` is `in`, and a credit if it is `out`. */
 export function buildDirectedLine(
   direction: MoneyDirection,
   account: JournalLine['account'],
@@ -28,7 +28,7 @@ export function buildAllocationLines(partyId: string, currency: string, allocati
   );
 }
 
-/** Every line of the voucher `id` except that of its money. */
+/** A voucher's journal lines, except the line of its cash, bank account or cheque. */
 export function buildSettlementLines(
   voucher: { id: string; baseCurrency: string; party: { id: string }; settlement: DebtSettlement },
   direction: MoneyDirection,

@@ -14,7 +14,7 @@ export const openItemSchema = z.object({
 });
 export type OpenItem = z.infer<typeof openItemSchema>;
 
-/** The absolute amounts of `items`, which have one sign. */
+/** Sums the magnitudes of `items`, whose amounts must all have the same sign. */
 export function sumOpenItems(items: readonly OpenItem[]): { amount: number; baseAmount: number } {
   return {
     amount: sumBy(items, ({ amount }) => Math.abs(amount)),
@@ -23,8 +23,8 @@ export function sumOpenItems(items: readonly OpenItem[]): { amount: number; base
 }
 
 /**
- * The parts of `items` that `total` settles, in their order. A part takes its share of the item's remaining base
- * amount, so the last part leaves no residue.
+ * Allocates `total` to `items` in their order. An allocation's `baseAmount` is prorated from the item's remaining
+ * `baseAmount`, so a fully settled item has none left.
  */
 export function allocateToItems(items: readonly OpenItem[], total: number): OpenItem[] {
   const allocations: OpenItem[] = [];
@@ -38,17 +38,17 @@ export function allocateToItems(items: readonly OpenItem[], total: number): Open
   return allocations;
 }
 
-/** The parts of the debits and of the credits among `items` that cancel each other, in the order of `items`. */
+/** Returns the allocations that offset the debit items against the credit items, in the order of `items`. */
 export function offsetOpenItems(items: readonly OpenItem[]): OpenItem[] {
   const debits = items.filter(({ amount }) => amount > 0);
   const credits = items.filter(({ amount }) => amount < 0);
   const total = Math.min(sumOpenItems(debits).amount, sumOpenItems(credits).amount);
-  // Two offline devices can settle an item with parts whose base amounts round the same way.
+  // When two offline devices each settle part of an item, rounding can leave a `baseAmount` on an `amount` of 0.
   const residues = items.filter(({ amount }) => amount === 0);
   return [...allocateToItems(debits, total), ...allocateToItems(credits, total), ...residues];
 }
 
-/** The amount that the result of `offsetOpenItems` settles on each side, and the difference between the sides' rates. */
+/** Totals the result of `offsetOpenItems`: the debits that it settles, and the exchange loss against the credits. */
 export function summarizeOffset(allocations: readonly OpenItem[]): {
   amount: number;
   baseAmount: number;

@@ -10,15 +10,15 @@ import { allocateToItems, openItemSchema, sumOpenItems, type OpenItem } from './
 export const moneyDirectionSchema = z.enum(['in', 'out']);
 export type MoneyDirection = z.infer<typeof moneyDirectionSchema>;
 
-/** What a voucher did to the party's balance in `currency`. */
+/** A voucher's effect on the party's balance in `currency`. */
 export const debtSettlementSchema = z.object({
   currency: currencyCodeSchema,
-  /** What the money counted as, without the discount. */
+  /** The voucher's amount converted to `currency`, excluding `discount`. */
   amount: amountSchema,
   discount: amountSchema,
   baseDiscount: amountSchema,
   allocations: z.array(openItemSchema),
-  /** The part of `amount` that no open item took. It becomes the voucher's own open item. */
+  /** The part of `amount` that is not allocated. It becomes an open item with the voucher's ID. */
   advance: z.object({ account: z.enum(PARTY_ACCOUNTS), amount: amountSchema, baseAmount: amountSchema }),
   /** Negative for a gain. */
   baseExchangeLoss: amountSchema,
@@ -29,26 +29,26 @@ export interface DebtSettlementInput extends Pick<DebtSettlement, 'currency' | '
   direction: MoneyDirection;
   partyType: PartyType;
   baseCurrency: string;
-  /** The value of the money at the voucher's own exchange rate. */
+  /** The voucher's amount in the base currency, at the voucher's exchange rate. */
   baseAmount: number;
-  /** The party's oldest open items in `currency`, in that order, and the chosen ones. */
+  /** The party's open items in `currency`, oldest first. Includes those of `chosenItemIds`. */
   openItems: readonly OpenItem[];
   /** The documents to settle first, in this order. */
   chosenItemIds: readonly string[];
 }
 
-/** Converts between an amount that moves in `direction` and its debit on a money account. */
+/** Returns `amount` for `in`, and its negation for `out`. */
 export function applyDirection(direction: MoneyDirection, amount: number): number {
   return direction === 'in' ? amount : negate(amount);
 }
 
-/** For a party of both types, money that the shop receives concerns its customer account. */
+/** A party of type `both` uses `receivable` for money that the shop receives, and `payable` for money that it pays. */
 export function getPartyAccount(partyType: PartyType, direction: MoneyDirection): PartyAccount {
   const isCustomer = partyType === 'both' ? direction === 'in' : partyType === 'customer';
   return isCustomer ? 'receivable' : 'payable';
 }
 
-/** The items that money in `direction` settles: debts, and credit to refund. */
+/** A receipt (`in`) settles the items with a positive amount, and a payment (`out`) those with a negative one. */
 export function filterSettleableItems(items: readonly OpenItem[], direction: MoneyDirection): OpenItem[] {
   return items.filter(({ amount }) => applyDirection(direction, amount) > 0);
 }

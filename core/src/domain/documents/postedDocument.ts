@@ -44,7 +44,7 @@ export function hasDocumentType<Type extends DocumentType>(
   return types.some((type) => type === document.type);
 }
 
-/** The caller passes documents of `type` only, a correlation that TypeScript cannot express. */
+/** Call the returned functions only with documents of `type`: TypeScript cannot check that. */
 export function getDocumentEffects(type: DocumentType): DocumentEffects<PostedDocument> {
   return EFFECTS_BY_TYPE[type] as DocumentEffects<PostedDocument>;
 }

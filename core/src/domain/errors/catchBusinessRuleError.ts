@@ -1,6 +1,6 @@
 import { BusinessRuleError } from './errorClasses';
 
-/** Returns a refusal instead of throwing it, for a calculation on input that the user is still editing. */
+/** Returns a `BusinessRuleError` instead of throwing it, for a calculation on input that the user is still editing. */
 export function catchBusinessRuleError<Result>(calculate: () => Result): Result | BusinessRuleError {
   try {
     return calculate();

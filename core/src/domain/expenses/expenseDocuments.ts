@@ -24,7 +24,7 @@ const entrySchema = documentHeaderSchema.extend({
   baseVat: amountSchema,
   externalNumber: z.string(),
   note: z.string(),
-  /** The date on which a recurring expense fell due. It precedes `businessDate` if its period was locked. */
+  /** The scheduled date of a recurring expense. It precedes `businessDate` if its period was locked. */
   occurrenceDate: dateSchema.optional(),
 });
 
@@ -66,7 +66,7 @@ function buildJournalLines(entry: ExpenseEntry): JournalLine[] {
   ]);
 }
 
-/** An entry without VAT, such as wages, is outside the tax report. */
+/** An entry with a `vatRate` of 0, such as wages, is excluded from the tax report. */
 function buildTaxLines({ type, vatRate, baseNet, baseVat }: ExpenseEntry): TaxLine[] {
   if (vatRate === '0') return [];
   return [{ direction: POSTING_RULES[type].taxDirection, taxClass: 'standard', vatRate, net: baseNet, vat: baseVat }];

@@ -8,7 +8,7 @@ it.each([
   { lastDate: '2027-01-31', expected: '2027-02-28' },
   { lastDate: '2027-02-28', expected: '2027-03-31' },
   { lastDate: '2048-01-31', expected: '2048-02-29' },
-])('follows $lastDate with $expected when counting months from 31 January', ({ lastDate, expected }) => {
+])('returns $expected after $lastDate for a monthly anchor of 31 January', ({ lastDate, expected }) => {
   expect(findNextOccurrence(monthly, lastDate)).toBe(expected);
 });
 

@@ -5,7 +5,7 @@ type Recurrence = Pick<RecurringExpense, 'period' | 'anchorDate' | 'endDate'>;
 
 const MAX_PERIOD_DAYS = { weekly: 7, monthly: 31 };
 
-/** Counts from the anchor, so 31 January is followed by 28 February and then 31 March. */
+/** Adds `index` periods to `anchorDate`, so 31 January is followed by 28 February and then 31 March. */
 function getOccurrence({ period, anchorDate }: Recurrence, index: number): IsoDate {
   return period === 'weekly' ? addCalendarDays(anchorDate, 7 * index) : addCalendarMonths(anchorDate, index);
 }

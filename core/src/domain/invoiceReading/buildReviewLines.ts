@@ -23,7 +23,7 @@ function calculateAmount(line: SupplierLine, currency: Currency): number {
   return Math.max(0, calculateGross(line, currency) - toMinorUnits(line.discount ?? 0, currency));
 }
 
-/** Makes the line come to `amount`: by its discount where that suffices, and otherwise by a higher price. */
+/** Sets the line's discount so that its amount equals `amount`, or raises its price if `amount` exceeds the gross. */
 function fitLineToAmount(line: SupplierLine, amount: number, currency: Currency): SupplierLine {
   const gross = calculateGross(line, currency);
   if (amount <= gross) return { ...line, discount: toMajorUnits(gross - amount, currency) };
@@ -31,7 +31,7 @@ function fitLineToAmount(line: SupplierLine, amount: number, currency: Currency)
   return { ...line, unitPrice: deriveUnitPrice(amount, line.quantity, currency), discount: null };
 }
 
-/** Distributes the signed `change` over the lines in proportion to `weights`, their stated amounts included. */
+/** Distributes the signed `change` over the lines in proportion to `weights`, and adjusts each stated `amount` too. */
 function distributeChange(
   lines: SupplierLine[],
   change: number,
@@ -95,8 +95,8 @@ export function isVatAddedToCost(
 }
 
 /**
- * Expresses a supplier's amounts in a purchase's fields. A purchase's freight has no VAT and its discount covers all
- * lines, so a charge with VAT becomes a line, and an allowance on one of several rates goes to that rate's lines.
+ * Converts a supplier's invoice to the fields of a purchase draft. `freight` has no VAT, so a charge with VAT becomes a
+ * line. `discount` applies to all lines, so an allowance on one of several VAT rates discounts that rate's lines.
  */
 export function buildReviewLines(invoice: SupplierInvoice, currency: Currency, shopVatRate: string): ReviewLines {
   const [charges, allowances] = partition(invoice.adjustments, ({ isCharge }) => isCharge);

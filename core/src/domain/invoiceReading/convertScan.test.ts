@@ -9,14 +9,14 @@ function convertValues(values) {
   return convertScan(createScanResponse(values), 'en');
 }
 
-it('deducts returned lines from an invoice', () => {
+it('marks the returned lines of an invoice as reversed', () => {
   expect(convertValues({ lines: [RICE], returnedLines: [TEA] })).toMatchObject({
     isCreditNote: false,
     lines: [{ isReversed: false }, { name: 'Tea', isReversed: true }],
   });
 });
 
-it('gives a credit note when more is returned than purchased', () => {
+it('converts to a credit note when more is returned than purchased', () => {
   expect(convertValues({ lines: [TEA], returnedLines: [RICE] })).toMatchObject({
     isCreditNote: true,
     lines: [{ name: 'Tea', isReversed: true }, { isReversed: false }],
@@ -26,7 +26,7 @@ it('gives a credit note when more is returned than purchased', () => {
 it.each([
   { vat: 18, total: 138, expected: '15' },
   { vat: 15, total: 135, expected: null },
-])('gives freight the VAT rate $expected when the printed VAT is $vat', ({ vat, total, expected }) => {
+])('infers a freight VAT rate of $expected when the printed VAT is $vat', ({ vat, total, expected }) => {
   expect(convertValues({ lines: [RICE], freight: 20, vat, total }).adjustments).toMatchObject([
     { isCharge: true, amount: '20', vatRate: expected },
   ]);

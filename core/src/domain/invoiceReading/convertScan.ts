@@ -51,7 +51,7 @@ function convertLine(line: ScanLine, language: Language, isReversed: boolean): S
   };
 }
 
-/** The rate of the freight, if the printed VAT is a whole percentage of an amount that includes it. */
+/** Assumes that freight is taxed if `vat` is a whole percentage of `total - vat`, and returns that percentage. */
 function inferFreightVatRate({ vat, total }: ScanResponse): string | null {
   if (!vat || !total || total <= vat) return null;
   const rate = Math.round((100 * vat) / (total - vat));

@@ -10,13 +10,13 @@ export type ItemLink = z.infer<typeof itemLinkSchema>;
 export const scanFileSchema = z.object({
   id: z.uuid(),
   type: z.enum(['jpeg', 'pdf']),
-  /** The name that the user knows the file by. */
+  /** The display name of the file. */
   name: z.string(),
   sizeBytes: z.int(),
 });
 export type ScanFile = z.infer<typeof scanFileSchema>;
 
-/** A purchase in the making, beside the supplier's invoice that it came from. Its ID is the draft's. */
+/** A purchase draft with the supplier's invoice from which it was built. The review's ID is `draft.id`. */
 export const invoiceReviewSchema = z.object({
   source: supplierInvoiceSchema.omit({ lines: true, adjustments: true }),
   files: z.array(scanFileSchema),
@@ -26,16 +26,16 @@ export const invoiceReviewSchema = z.object({
   sourceLines: z.array(supplierLineSchema.nullable()),
   /** The `getGoodsKey` of the lines whose unit the user has checked, in this review or an earlier one. */
   checkedGoodsKeys: z.array(z.string()),
-  /** Stored together with the purchase. */
+  /** The items that are created in the transaction that posts the purchase. */
   newItems: z.array(itemSchema),
-  /** The user's choice of the purchase that a credit note corrects, or empty for none. Null follows `referencedNumber`. */
+  /** The purchase that a credit note corrects. Empty means none, and null means a lookup by `referencedNumber`. */
   creditedPurchaseId: z.string().nullable().default(null),
 });
 export type InvoiceReview = z.output<typeof invoiceReviewSchema>;
 
 type LinkedLines = Pick<InvoiceReview, 'draft' | 'sourceLines'>;
 
-/** Links a line, and the unlinked lines that have the same goods, such as other lots. */
+/** Links the line at `lineIndex`, and each unlinked line with the same `getGoodsKey`, such as another lot. */
 export function linkReviewLine(
   { draft, sourceLines }: LinkedLines,
   lineIndex: number,
@@ -72,7 +72,7 @@ export function findDifferingAmount(
   return amount === calculatedAmount ? null : amount;
 }
 
-/** Amounts in different currencies are not compared. */
+/** True if the draft is in the supplier's currency, so that their amounts can be compared. */
 export function hasSourceCurrency({ source, draft }: Pick<InvoiceReview, 'source' | 'draft'>): boolean {
   return source.currency === null || source.currency === draft.currency;
 }

@@ -17,9 +17,9 @@ import { distributeAmount, type CurrencyScale } from '../values';
 type PurchaseLine = SourceLine & { baseUnit: LineUnit };
 
 interface CreditedLine {
-  /** Has the supplier's amounts. */
+  /** The line as priced on the credit note. */
   line: InvoiceLine;
-  /** As far as the credit note names it. */
+  /** An empty `lotNumber` or a null `expiryDate` matches any batch. */
   batch: BatchIdentity;
   /** The path of the quantity's input field. */
   field: string;
@@ -40,8 +40,8 @@ function findBatchKey(source: SourceLine, { lotNumber, expiryDate }: BatchIdenti
 }
 
 /**
- * Returns the credited quantity from the purchase's lines of that item, at the purchase's amounts, and adds the results
- * to their `returnedLines`. Returns no line if the purchase lacks the item.
+ * Builds the return lines for a credited line, at the purchase's amounts. The result is empty if the purchase lacks the
+ * item. Appends each result to the `returnedLines` of `purchaseLines`, so that the next call sees the reduced quantity.
  */
 export function matchCreditedLine(
   purchaseLines: readonly PurchaseLine[],

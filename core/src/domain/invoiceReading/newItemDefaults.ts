@@ -28,7 +28,7 @@ function inferTaxClass({ vatRate }: DraftLine): TaxClass {
   return parseDecimalOrNull(vatRate) === '0' ? 'zeroRated' : 'standard';
 }
 
-/** The line's unit is the item's last: its base unit, or a pack if the invoice tells what it holds. */
+/** The line's unit becomes the base unit, or a pack in `otherUnits` if the line has `baseUnitName` and `unitFactor`. */
 export function buildNewItemFields(sourceLine: SupplierLine, line: DraftLine, defaultUnitName: string): NewItemFields {
   const { name, baseUnitName, unitFactor, isService } = sourceLine;
   const unitName = sourceLine.unitName || defaultUnitName;
@@ -44,7 +44,7 @@ export function buildNewItemFields(sourceLine: SupplierLine, line: DraftLine, de
   };
 }
 
-/** Equal for the lines that become one item. They can be in several units if the invoice tells what each holds. */
+/** Lines with the same key become one item. A pack has the key of its base unit if the line has a `unitFactor`. */
 export function getNewItemKey(line: SupplierLine): string {
   return getGoodsKey({ ...line, unitName: (line.unitFactor && line.baseUnitName) || line.unitName });
 }
@@ -55,7 +55,7 @@ export function mergeItemUnits(item: Item, other: Item): Item {
   return { ...item, units: [...item.units, ...packs] };
 }
 
-/** A base unit's cost plus the markup, in the base currency and the shop's VAT basis, rounded up to payable cash. */
+/** A base unit's cost plus the markup, in the base currency and the shop's VAT basis. Rounded up to `cashIncrement`. */
 export function calculateRetailPrice(
   line: DraftLine & { unitFactor: string },
   markupPercent: string,

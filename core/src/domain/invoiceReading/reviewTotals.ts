@@ -3,7 +3,7 @@ import type { Item } from '../masterData';
 import { calculateDraftTotals, type DraftPricing, type PurchaseDraft } from '../purchases';
 import type { InvoiceReview } from './invoiceReview';
 
-// A review posts its main lines as a purchase or a return, and its reversed lines as the opposite document.
+// An invoice posts as a purchase, and its `isReversed` lines as a return. For a credit note, the two are swapped.
 
 type ReviewedLines = Pick<InvoiceReview, 'draft' | 'sourceLines'>;
 
@@ -13,7 +13,7 @@ export function hasReversedLines({ sourceLines }: Pick<InvoiceReview, 'sourceLin
   return sourceLines.some((line) => line?.isReversed);
 }
 
-/** A purchase draft cannot hold a return. */
+/** False if any line posts as a return, which a purchase draft cannot store. */
 export function canSaveAsDraft(review: Pick<InvoiceReview, 'source' | 'sourceLines'>): boolean {
   return !review.source.isCreditNote && !hasReversedLines(review);
 }
@@ -26,7 +26,7 @@ export function isCreditedLine(
   return source.isCreditNote !== (sourceLines[lineIndex]?.isReversed ?? false);
 }
 
-/** The other lines remain without an amount, so that every line keeps its index. */
+/** Blanks the quantity of the lines that do not match `isReversed`. Removing them would change the line indexes. */
 function selectLines({ draft, sourceLines }: ReviewedLines, isReversed: boolean): PurchaseDraft {
   const lines = draft.lines.map((line, index) =>
     (sourceLines[index]?.isReversed ?? false) === isReversed ? line : { ...line, quantity: '', discount: NO_DISCOUNT },

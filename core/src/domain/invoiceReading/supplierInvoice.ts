@@ -19,23 +19,23 @@ export const supplierLineSchema = z.object({
   baseUnitName: optionalTextSchema,
   quantity: decimalSchema,
   bonusQuantity: optionalDecimalSchema,
-  /** Before `discount`. */
+  /** The price before `discount`. */
   unitPrice: decimalSchema,
-  /** On the whole line. */
+  /** The discount of the whole line, not of one unit. */
   discount: optionalDecimalSchema,
   /** The line's amount as the supplier states it. */
   amount: optionalDecimalSchema,
   vatRate: optionalDecimalSchema,
   lotNumber: optionalTextSchema,
   expiryDate: optionalDateSchema,
-  /** A credited line that is a service moves no goods, whatever its item: it is a rebate. */
+  /** On a credited line, true means a rebate: no stock moves, even if the linked item is stocked. */
   isService: z.boolean().default(false),
   /** A line that is deducted from the total: goods returned on an invoice, or goods charged on a credit note. */
   isReversed: z.boolean().default(false),
 });
 export type SupplierLine = z.output<typeof supplierLineSchema>;
 
-/** Names the line that a charge with VAT becomes. */
+/** The default name of the line that `buildReviewLines` creates for a charge with VAT. */
 export const CHARGE_NAMES = { ar: 'مصاريف إضافية', en: 'Additional charges' };
 
 /** An allowance or a charge on the whole invoice. */
@@ -82,7 +82,7 @@ export const supplierInvoiceSchema = z.object({
 export type SupplierInvoice = z.output<typeof supplierInvoiceSchema>;
 export type SupplierInvoiceInput = z.input<typeof supplierInvoiceSchema>;
 
-/** Equal for the lines on which one supplier sells the same goods in the same unit. */
+/** Identifies a product and unit among one supplier's lines. */
 export function getGoodsKey({ supplierItemCode, barcode, name, unitName }: SupplierLine): string {
   return normalizeSearchText(`${supplierItemCode || barcode || name}|${unitName ?? ''}`);
 }

@@ -5,7 +5,7 @@ import { getBarcodeKey } from '../values';
 import type { ItemLink } from './invoiceReview';
 import type { SupplierLine } from './supplierInvoice';
 
-/** The barcode comes last, because suppliers print a piece's barcode on a line of cartons. */
+/** Matches by factor, then name, then barcode. Suppliers often print a piece's barcode on a line of cartons. */
 export function findLineUnit({ units }: Item, line: SupplierLine): ItemUnit | undefined {
   const findByName = (unitName: string | null): ItemUnit | undefined =>
     units.find(({ name }) => unitName && getUnitKey(name) === getUnitKey(unitName));
@@ -23,7 +23,7 @@ export function buildItemLink(item: Item, line: SupplierLine): ItemLink {
   return { itemId: item.id, unitId: findLineUnit(item, line)?.id ?? BASE_UNIT_ID };
 }
 
-/** True when the invoice names a unit that is not evidently the line's, which could multiply the stock. */
+/** True if the line names a unit whose factor or name does not match `unitId`. A wrong unit multiplies the stock. */
 export function isUnitUnmatched(item: Item, unitId: string, line: SupplierLine): boolean {
   return line.unitName !== null && findLineUnit(item, { ...line, barcode: null })?.id !== unitId;
 }

@@ -8,7 +8,7 @@ import {
 } from './calculateInvoiceTotals';
 import type { Invoice, InvoiceLine } from './invoice';
 
-/** A line whose item, unit, price and batches are decided. */
+/** A line whose item, unit, price and batch allocations are resolved. */
 export interface ResolvedLine extends PricedLine, Pick<InvoiceLine, 'allocations' | 'bonusQuantity' | 'fallbackCost'> {
   item: Item;
   unit: ItemUnit;
@@ -17,7 +17,7 @@ export interface ResolvedLine extends PricedLine, Pick<InvoiceLine, 'allocations
 export interface InvoiceAmountsInput extends InvoicePricing<ResolvedLine> {
   currency: Currency;
   baseCurrency: Currency;
-  /** Given for a purchase only, even when zero. Its lines then get a `baseCost`. */
+  /** Defined for a purchase, even when 0, and undefined otherwise. If it is defined, each line gets a `baseCost`. */
   freight?: number;
 }
 

@@ -58,7 +58,7 @@ const invoicePaymentSchema = z.object({
   accountId: idSchema,
   /** The currency of `amount`, `change` and `rounding`. */
   currency: currencyCodeSchema,
-  /** The money that moved, change excluded. */
+  /** The amount that entered or left the account: the tendered amount less `change`. */
   amount: amountSchema,
   change: amountSchema,
   /** What cash rounding added to the amount due; negative when it rounded down. */
@@ -70,7 +70,7 @@ const invoicePaymentSchema = z.object({
 });
 export type InvoicePayment = z.infer<typeof invoicePaymentSchema>;
 
-/** A part of the total that goes to the party's balance. A return names the invoice whose debt it reduces. */
+/** The part of `total` posted to the party's balance. In a return, `openItemId` is the invoice that it reduces. */
 const invoiceCreditSchema = z.object({
   amount: amountSchema,
   baseAmount: amountSchema,

@@ -16,7 +16,7 @@ import type { Invoice, InvoiceLine } from './invoice';
 const SELLING = { partyAccount: 'receivable', vatAccount: 'outputVat', taxDirection: 'output' } as const;
 const BUYING = { partyAccount: 'payable', vatAccount: 'inputVat', taxDirection: 'input' } as const;
 
-/** `stockSign` is the direction of the goods, and `reportSign` is negative for returns. */
+/** `stockSign` is -1 if goods leave the warehouse. `reportSign` is -1 if the amounts are subtracted in reports. */
 const POSTING_RULES = {
   sale: { ...SELLING, goodsAccount: 'sales', stockSign: -1, reportSign: 1 },
   saleReturn: { ...SELLING, goodsAccount: 'salesReturns', stockSign: 1, reportSign: -1 },
@@ -47,6 +47,7 @@ function buildJournalLines(invoice: TradeInvoice): JournalLine[] {
     invoice.payments,
     ({ baseAmount, carryingValue = baseAmount }) => baseAmount - carryingValue,
   );
+  // The lines of an invoice whose goods leave the warehouse. Inbound goods reverse each line.
   const outboundGoodsLines: JournalLine[] = [
     ...invoice.payments.map(({ accountType, accountId, currency, amount, baseAmount, carryingValue }) => ({
       account: accountType,

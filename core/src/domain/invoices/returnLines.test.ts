@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { addReturnQuantity } from './returnLines';
 
-describe('adding to the return of a line of two cartons of 12', () => {
+describe('addReturnQuantity, on a line of two cartons of 12', () => {
   const line = { unitFactor: '12', returnableThousandths: 24_000 };
   const oneCarton = { quantity: '1', usesBaseUnit: false };
 
-  it('stops at the returnable quantity', () => {
+  it('clamps to the returnable quantity', () => {
     expect(addReturnQuantity(oneCarton, { quantity: '5', unitFactor: '12' }, line).quantity).toBe('2');
   });
 
@@ -16,7 +16,7 @@ describe('adding to the return of a line of two cartons of 12', () => {
     });
   });
 
-  it('is blank at zero', () => {
+  it('returns a blank quantity for zero', () => {
     expect(addReturnQuantity(oneCarton, { quantity: '-1', unitFactor: '12' }, line).quantity).toBe('');
   });
 

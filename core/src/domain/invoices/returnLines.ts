@@ -51,7 +51,7 @@ export function listSourceLines(
   return source.lines.map((line, index) => ({ line, returnedLines: returnedLinesByIndex[index] ?? [] }));
 }
 
-/** Bonus goods count, so a line's amounts are spread over everything that was received. */
+/** Includes `bonusQuantity`, so that a return prorates the line's amounts over paid and free units alike. */
 export function getLineThousandths({ quantity, bonusQuantity = '0', unitFactor }: InvoiceLine): number {
   return parseQuantity(quantity, unitFactor) + parseQuantity(bonusQuantity, unitFactor);
 }
@@ -61,14 +61,14 @@ export function getReturnableThousandths({ line, returnedLines }: SourceLine): n
   return Math.max(0, getLineThousandths(line) - sumBy(returnedLines, getLineThousandths));
 }
 
-/** Expresses a quantity in the unit of the invoice's line if it is a whole number of them, and otherwise in base units. */
+/** Uses the unit of `unitFactor` if the quantity is a whole number of that unit, and otherwise the base unit. */
 export function toReturnQuantity(quantityThousandths: number, unitFactor: string): ReturnQuantity {
   const baseQuantity = new Big(toBaseUnits(quantityThousandths));
   const usesBaseUnit = !baseQuantity.mod(unitFactor).eq(0);
   return { quantity: baseQuantity.div(usesBaseUnit ? 1 : unitFactor).toFixed(), usesBaseUnit };
 }
 
-/** Adds `addition`, which can be negative, within what is returnable. Text that is not a number counts as zero. */
+/** Adds `addition`, which can be negative, and clamps to `returnableThousandths`. An invalid `quantity` counts as 0. */
 export function addReturnQuantity(
   { quantity, usesBaseUnit }: ReturnQuantity,
   addition: Pick<InvoiceLine, 'quantity' | 'unitFactor'>,
@@ -93,7 +93,7 @@ export function listReturnableBatches({ line, returnedLines }: SourceLine): Batc
 /** The line's amounts in proportion to `quantityThousandths`. */
 function calculateShares(line: InvoiceLine, quantityThousandths: number): Record<AmountKey, number> {
   const getShare = (amount: number): number => prorate(amount, quantityThousandths, getLineThousandths(line));
-  // Net is the difference of two shares: rounding net and VAT apart could refund more than a VAT-inclusive price.
+  // `net` is the gross share less the VAT share. Rounding both separately could refund more than was paid.
   return {
     net: getShare(line.net + line.vat) - getShare(line.vat),
     vat: getShare(line.vat),
@@ -103,7 +103,7 @@ function calculateShares(line: InvoiceLine, quantityThousandths: number): Record
   };
 }
 
-/** The shares of `quantityThousandths`, except that the last unit takes whatever earlier returns left. */
+/** Like `calculateShares`, but the return that completes the line takes each amount's unreturned remainder. */
 function prorateAmounts(source: SourceLine, quantityThousandths: number): Pick<InvoiceLine, AmountKey> {
   const { line, returnedLines } = source;
   const isLast = quantityThousandths === getReturnableThousandths(source);
@@ -132,7 +132,7 @@ export function deriveUnitPrice(amount: number, quantity: string, currency: Curr
   return new Big(toMajorUnits(amount, currency)).div(quantity).round(decimalCount).toFixed();
 }
 
-/** Refuses more than `sources` have left together. `unitName` is that of the base unit. */
+/** Throws if `quantityThousandths` exceeds the returnable quantity of `sources`. `unitName` names the base unit. */
 export function checkReturnLimit(
   sources: readonly SourceLine[],
   quantityThousandths: number,

@@ -12,7 +12,7 @@ export interface PaymentPart {
   accountId: string;
   /** The invoice's currency for credit. */
   currency: Currency;
-  /** Minor units of `currency`; for cash, the amount tendered. Null means whatever the other parts leave. */
+  /** Minor units of `currency`; for cash, the amount tendered. Null means the remainder of the total. */
   amount: number | null;
   /** The currency in which change is given. Defaults to `currency`. */
   changeCurrency?: Currency;
@@ -42,7 +42,7 @@ function createMismatchError(unpaidAmount: number, currency: Currency): Business
   );
 }
 
-/** What `part` must cover of `remainder`, in its own currency. Cash is rounded unless it is the exact amount. */
+/** `remainder` in the currency of `part`. Cash is rounded to `cashIncrement`, unless the exact amount is tendered. */
 export function calculateAmountDue(part: PaymentPart, remainder: number, invoiceCurrency: Currency): AmountDue {
   const exactDue = convertAmount(remainder, invoiceCurrency, part.currency);
   const isRounded = part.method === 'cash' && part.amount !== exactDue;
@@ -58,7 +58,7 @@ function settleRemainder(part: PaymentPart, remainder: number, invoiceCurrency: 
   return { ...part, amount: due, change, rounding, settledAmount: remainder };
 }
 
-/** Change in another currency leaves the whole tender in the cash register, and is a second, negative payment. */
+/** With change in another currency, returns two parts: the whole tendered amount, and the change as a negative one. */
 function settleFinalPart(part: PaymentPart, remainder: number, invoiceCurrency: Currency): SettledPart[] {
   const settled = settleRemainder(part, remainder, invoiceCurrency);
   const { changeCurrency = part.currency } = part;
@@ -82,9 +82,14 @@ function settleFinalPart(part: PaymentPart, remainder: number, invoiceCurrency: 
   ];
 }
 
+/** The part that settles the remainder: the one without an amount, else the last cash part, else the last part. */
+function findFinalPart(parts: readonly PaymentPart[]): PaymentPart | undefined {
+  const cashParts = parts.filter((part) => part.method === 'cash');
+  return parts.find((part) => part.amount === null) ?? cashParts.at(-1) ?? parts.at(-1);
+}
+
 function settleParts({ total, currency, parts }: SettlementInput): SettledPart[] {
-  const finalPart =
-    parts.find((part) => part.amount === null) ?? parts.filter((part) => part.method === 'cash').at(-1) ?? parts.at(-1);
+  const finalPart = findFinalPart(parts);
   const fixedParts = parts
     .filter((part) => part !== finalPart)
     .map((part) => {
@@ -96,7 +101,7 @@ function settleParts({ total, currency, parts }: SettlementInput): SettledPart[]
   return finalPart ? [...fixedParts, ...settleFinalPart(finalPart, remainder, currency)] : [];
 }
 
-/** Turns the entered payment parts into the payments and credit that an invoice stores. */
+/** Converts the entered payment parts to the payments and credit that an invoice stores. */
 export function settleInvoice(input: SettlementInput): Settlement {
   const { currency, baseCurrency } = input;
   const settlement: Settlement = { payments: [], credits: [], baseRounding: 0 };

@@ -10,16 +10,16 @@ export interface ReturnSettlementInput {
   /** The return's currency, at the exchange rate of the invoice that it reverses. */
   currency: Currency;
   baseCurrency: Currency;
-  /** What is still owed on that invoice. */
+  /** The open amount of that invoice. */
   debt?: Required<InvoiceCredit>;
   /** How the part above the debt is refunded. */
   method: PaymentMethod;
   refundCurrency: Currency;
-  /** The most that may be refunded in cash, in `refundCurrency`. */
+  /** The maximum cash refund, in `refundCurrency`. */
   cashLimit?: number;
 }
 
-/** What was paid on `source`, cash rounding included, and is not yet refunded, in `refundCurrency`. */
+/** The amount paid on `source`, including cash rounding, less earlier refunds. In `refundCurrency`. */
 export function calculateRefundLimit(
   { source, returns, openAmount }: { source: Invoice; returns: readonly Invoice[]; openAmount: number },
   refundCurrency: Currency,
@@ -32,7 +32,7 @@ export function calculateRefundLimit(
   return Math.max(0, convertAmount(paidAmount, getCurrency(source.currency), refundCurrency) + rounding);
 }
 
-/** Settling the whole debt takes its whole base amount too, so that no residue keeps the open item alive. */
+/** If `total` covers the debt, the credit takes the debt's whole `baseAmount` too, so that the open item closes. */
 function reduceDebt({ total, baseTotal, debt }: ReturnSettlementInput): InvoiceCredit[] {
   if (!debt || debt.amount <= 0 || total === 0) return [];
   return [total >= debt.amount ? debt : { ...debt, amount: total, baseAmount: Math.min(baseTotal, debt.baseAmount) }];

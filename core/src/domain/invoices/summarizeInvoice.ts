@@ -9,7 +9,7 @@ export interface VatRateTotal {
   vat: number;
 }
 
-/** The figures that a receipt shows and an invoice does not store. */
+/** The totals that a receipt shows, derived from an invoice's lines. */
 export interface InvoiceSummary {
   /** The sum of the line amounts, before the invoice discount. */
   subtotal: number;

@@ -5,7 +5,7 @@ import { divideToInteger, type CurrencyScale } from '../values';
 export interface PriceAdjustment {
   /** Negative for a decrease. */
   percent: string;
-  /** In major units. Without it, a price keeps its own decimals or those of its currency. */
+  /** In major units. If null, a price is rounded to its own decimals or its currency's, whichever are more. */
   roundingIncrement: string | null;
 }
 
@@ -25,7 +25,7 @@ export function adjustPrice(
   return newPrice.eq(0) || newPrice.minus(price).times(percent).lte(0) ? price : newPrice.toFixed();
 }
 
-/** Adjusts the entered prices of every unit. A derived price stays derived, so it follows its source. */
+/** Adjusts the entered prices of every unit. A null price stays null, since `getListPrice` derives it. */
 export function adjustUnitPrices(
   [baseUnit, ...otherUnits]: Item['units'],
   affectedTier: PriceTier | 'both',

@@ -1,9 +1,9 @@
 import { priceTierSchema, type Item, type PriceTier } from '../masterData';
 
-/** An empty price is a derived one. */
+/** A price is empty if the unit has none of its own. */
 export type PriceDifference = { unitName: string; priceTier: PriceTier; oldPrice: string; newPrice: string };
 
-/** The entered prices that differ between two versions of an item. A new price currency changes all of them. */
+/** The entered prices that differ between two versions of an item. If `priceCurrency` changed, all of them. */
 export function listPriceDifferences(previous: Item, item: Item): PriceDifference[] {
   const hasNewCurrency = previous.priceCurrency !== item.priceCurrency;
   return item.units.flatMap((unit) => {

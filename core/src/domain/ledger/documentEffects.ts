@@ -20,7 +20,7 @@ export interface ExpenseSummary {
   baseVat: number;
 }
 
-/** The columns by which lists find and show a document. */
+/** The values that the projector stores for filtering and displaying a document in lists. */
 export interface DocumentSummary {
   /** The party's name, or other text that the user entered. */
   title?: string | null;
@@ -65,7 +65,7 @@ export interface BankEntry {
 }
 
 /**
- * All that the projector knows about a document type. Every function is pure and reads only the document.
+ * The projector's only input for a document type. Every function is pure and reads only the document.
  *
  * `buildJournalLines` never uses the inventory account: a purchase debits cost of goods sold, and each stock move
  * then transfers its derived value between inventory and the offset account of its kind.

@@ -12,7 +12,7 @@ export const documentHeaderSchema = z.object({
     .nullable(),
   businessDate: dateSchema,
   postedAt: timestampSchema,
-  /** Hybrid logical clock. It orders documents within a business date and is never a date itself. */
+  /** Hybrid logical clock. It orders documents within a business date. Do not read it as a time. */
   hlc: counterSchema,
   deviceId: idSchema,
   userId: idSchema,

@@ -19,7 +19,7 @@ export const STANDARD_VOID_RULE: VoidRule = {
 export interface DocumentTraits {
   /** Types with the same letter share one number sequence. Null for a type without numbers. */
   numberLetter: string | null;
-  /** Applies in addition to `buildVisibilityFilter`, which limits a cashier to their own documents of the open shift. */
+  /** Applies in addition to `buildVisibilityFilter`, which limits a cashier to their own documents of one shift. */
   viewPermission: AccessRule;
   /** The role of the party that the document names. Null if it names none. */
   partyRole: 'customer' | 'supplier' | 'either' | null;

@@ -31,7 +31,7 @@ export interface StockMove extends BatchQuantity {
   /** The sale that a sale return reverses. */
   source?: DocumentReference;
   countedBatches?: BatchQuantity[];
-  /** Replaces the document's time in the order of moves. */
+  /** Overrides the document's `businessDate` and `hlc` when moves are ordered. */
   countedAt?: MoveTime;
 }
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 const TRIAL_DAYS = 30;
 const OFFLINE_GRACE_DAYS = 30;
 
-/** What the server last said. `verifiedAt` is the device's time of that reply. */
+/** The server's last response. `verifiedAt` is the device's time when it was received. */
 export const cachedLicenseSchema = licenseResponseSchema
   .pick({ accountId: true, state: true, activatedAt: true, expiresAt: true })
   .extend({ verifiedAt: z.int() });

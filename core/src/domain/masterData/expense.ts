@@ -7,7 +7,7 @@ export type ExpenseCategory = z.infer<typeof expenseCategorySchema>;
 
 export const recurrencePeriodSchema = z.enum(['monthly', 'weekly']);
 
-/** Its next date is derived from the posted occurrences, so posting one never changes this record. */
+/** The next date is derived from the posted occurrences, so posting one does not modify this record. */
 const recurringExpenseSchema = recordHeaderSchema.extend({
   kind: z.literal('recurringExpense'),
   categoryId: idSchema.nullable(),

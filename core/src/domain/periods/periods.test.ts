@@ -18,11 +18,11 @@ it('starts a fiscal year on the first day of its start month', () => {
   expect(getFiscalYearRange('2027-03-01', 3)).toEqual({ from: '2027-03-01', to: '2028-02-29' });
 });
 
-it('precedes whole months by as many months', () => {
+it('gives a range of whole months a previous period with the same month count', () => {
   expect(getPreviousPeriod({ from: '2027-03-01', to: '2027-03-31' })).toEqual({ from: '2027-02-01', to: '2027-02-28' });
 });
 
-it('precedes any other range by as many days', () => {
+it('gives a range of partial months a previous period with the same day count', () => {
   expect(getPreviousPeriod({ from: '2027-03-01', to: '2027-03-10' })).toEqual({ from: '2027-02-19', to: '2027-02-28' });
 });
 

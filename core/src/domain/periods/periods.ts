@@ -48,7 +48,7 @@ export function getFiscalYearRange(date: IsoDate, fiscalYearStartMonth: number):
   return getContainingMonths(date, 12, fiscalYearStartMonth);
 }
 
-/** The period that ends the day before `range`: as many months if `range` is whole months, and as many days otherwise. */
+/** The period of equal length that ends the day before `range`. The length is in months if `range` is whole months. */
 export function getPreviousPeriod({ from, to }: DateRange): DateRange {
   const isWholeMonths = from === getMonthStart(from) && to === getMonthEnd(to);
   return {

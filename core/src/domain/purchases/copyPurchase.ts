@@ -5,7 +5,7 @@ import { purchaseDraftSchema, type DraftPayment, type PurchaseDraft } from './pu
 
 type CopyPricing = Pick<DraftPricing, 'getCurrency' | 'standardVatRate'>;
 
-/** The last part is left blank, so that it follows a corrected total. */
+/** The last part has a blank amount, so that it settles the remainder if the user changes the total. */
 function copyPayments(purchase: Invoice, { getCurrency }: CopyPricing): DraftPayment[] {
   const paidParts = purchase.payments.map(({ accountType, accountId, currency, amount }): DraftPayment => ({
     method: accountType === 'bank' ? 'bank' : 'cash',
@@ -19,7 +19,7 @@ function copyPayments(purchase: Invoice, { getCurrency }: CopyPricing): DraftPay
     currency: '',
     amount: toMajorUnits(amount, getCurrency(purchase.currency)),
   }));
-  // Only the part that settles the remainder is rounded.
+  // Only the last part can be rounded, so a rounded cash payment must come after the credit.
   const isRounded = purchase.payments.some(({ rounding }) => rounding !== 0);
   const parts = isRounded ? [...creditParts, ...paidParts] : [...paidParts, ...creditParts];
   return parts.map((part, index) => (index === parts.length - 1 ? { ...part, amount: '' } : part));

@@ -34,7 +34,7 @@ function mapDecimalText(text: string, convert: (decimal: string) => string): str
   return decimal === null ? text : convert(decimal);
 }
 
-/** Converts a draft's prices, discounts and freight to another currency. Unfinished text stays as it is. */
+/** Converts a draft's prices, discounts and freight to another currency. Invalid numbers are unchanged. */
 export function convertDraftAmounts(
   draft: PurchaseDraft,
   source: Currency,

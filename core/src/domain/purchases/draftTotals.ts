@@ -49,13 +49,13 @@ export function buildDraftPricing(
   };
 }
 
-/** Null for blank or unfinished text. */
+/** Returns null if `text` is blank or not a valid number. */
 export function parseDecimalOrNull(text: string): string | null {
   const result = parseDecimalText(text);
   return 'value' in result ? result.value : null;
 }
 
-/** Blank or unfinished text counts as zero. */
+/** Returns `'0'` if `text` is blank or not a valid number. */
 export function parseDecimalOrZero(text: string): string {
   return parseDecimalOrNull(text) ?? '0';
 }
@@ -72,7 +72,7 @@ export function getPurchaseVatRate(
   return pricing.chargesVat ? (enteredRate ?? getVatRate(taxClass, pricing.standardVatRate)) : '0';
 }
 
-/** The totals while the user types, or the refusal that makes them undefined, such as a discount above the amount. */
+/** The totals of an unvalidated draft, or the error that prevents them, such as `discountExceedsAmount`. */
 export function calculateDraftTotals(
   draft: PurchaseDraft,
   pricing: DraftPricing,
@@ -113,7 +113,7 @@ export function calculateLandedCost(totals: DraftTotals, lineIndex: number, curr
   return roundUnitPrice(new Big(toMajorUnits(lineTotals.net + freightShare, currency)).div(receivedQuantity), currency);
 }
 
-/** What the last payment has to settle, in minor units of its own currency and rounded if it is cash. */
+/** The remainder that the last payment settles, in minor units of its currency. Cash is rounded to `cashIncrement`. */
 export function calculateLastPayment(draft: PurchaseDraft, pricing: DraftPricing, total: number): number {
   const lastPayment = draft.payments.at(-1);
   if (!lastPayment) return total;

@@ -20,7 +20,7 @@ export function suggestPurchasePrice(
 ): string {
   const includedVatRate = pricing.pricesIncludeVat ? getPurchaseVatRate(pricing, item.taxClass) : '0';
   const target = { currency: pricing.currency, unitFactor: unit.factor, includedVatRate };
-  // A delivery of free goods does not tell the price.
+  // A `unitPrice` of 0 means free goods, so it is not suggested.
   if (lastPurchase && lastPurchase.unitPrice !== '0') {
     const { unitPrice, unitFactor, currency, pricesIncludeVat, vatRate } = lastPurchase;
     const source = {

@@ -58,7 +58,7 @@ export const purchaseDraftSchema = z.object({
 });
 export type PurchaseDraft = z.output<typeof purchaseDraftSchema>;
 
-/** True when nothing was typed that would be worth keeping. */
+/** True if the draft has no lines, supplier's invoice number or note. */
 export function isDraftEmpty({ lines, externalNumber, note }: PurchaseDraft): boolean {
   return lines.length === 0 && externalNumber === '' && note === '';
 }

@@ -30,36 +30,40 @@ function calculateTotals(fields) {
   return calculateDraftTotals(draft, createPricing(draft), new Map([['water', ITEM]]));
 }
 
-describe('draft totals', () => {
-  it('add VAT and freight', () => {
+describe('calculateDraftTotals', () => {
+  it('adds VAT to the total', () => {
+    expect(calculateTotals({}).totals).toMatchObject({ vat: 9000, total: 69_000 });
+  });
+
+  it('adds freight without VAT', () => {
     expect(calculateTotals({ freight: '١٠٠٠' }).totals).toMatchObject({ vat: 9000, total: 70_000 });
   });
 
-  it('count an unfinished line as zero', () => {
+  it('counts a line with an invalid quantity as zero', () => {
     expect(calculateTotals({ lines: [LINE, { ...LINE, quantity: '1..' }] }).totals).toMatchObject({ subtotal: 60_000 });
   });
 
-  it('name the line whose discount exceeds its amount', () => {
+  it('reports the field of the line whose discount exceeds its amount', () => {
     const lines = [LINE, { ...LINE, discount: { kind: 'percent', value: '101' } }];
 
     expect(calculateTotals({ lines }).error).toMatchObject({ field: 'lines.1.discount.value' });
   });
 
-  it('give a landed cost with bonus and freight and without VAT', () => {
+  it('gives the landed cost as net plus freight, over the paid and bonus quantity', () => {
     const { totals } = calculateTotals({ lines: [{ ...LINE, bonusQuantity: '2' }], freight: '1200' });
 
     expect(calculateLandedCost(totals, 0, IQD)).toBe('5100');
   });
 });
 
-it('rounds the cash that settles the rest after a dollar payment', () => {
+it('rounds the cash that settles the remainder after a dollar payment', () => {
   const draft = createDraft({ payments: [{ method: 'cash', currency: 'USD', amount: '10' }, { method: 'cash' }] });
 
   expect(calculateLastPayment(draft, createPricing(draft), 22_350)).toBe(7250);
 });
 
-describe('the suggested price', () => {
-  it('takes VAT out of an inclusive last price', () => {
+describe('suggestPurchasePrice', () => {
+  it('excludes VAT from a VAT-inclusive last price', () => {
     const lastPurchase = {
       unitPrice: '6900',
       unitFactor: '12',
@@ -80,11 +84,11 @@ it.each([
   ['1500', '33.3'],
   ['800', '-25'],
   ['0', null],
-])('gives a price of %s at a cost of 1000 a margin of %s', (price, expected) => {
+])('calculates the margin of a price of %s over a cost of 1000 as %s', (price, expected) => {
   expect(calculateMarginPercent(price, '1000')).toBe(expected);
 });
 
-describe('adding a line', () => {
+describe('addDraftLine', () => {
   it('adds to the quantity of the same batch', () => {
     const { lines } = addDraftLine([{ ...LINE, expiryDate: '6.2028' }], {
       ...LINE,
@@ -100,12 +104,14 @@ describe('adding a line', () => {
   });
 });
 
-it('converts prices and amounts but not percentages', () => {
+describe('convertDraftAmounts', () => {
   const draft = createDraft({ freight: '1000', discount: { kind: 'percent', value: '5' } });
 
-  expect(convertDraftAmounts(draft, IQD, USD)).toMatchObject({
-    lines: [{ unitPrice: '4' }],
-    freight: '0.67',
-    discount: { value: '5' },
+  it('converts prices and amounts', () => {
+    expect(convertDraftAmounts(draft, IQD, USD)).toMatchObject({ lines: [{ unitPrice: '4' }], freight: '0.67' });
+  });
+
+  it('leaves a percentage discount unchanged', () => {
+    expect(convertDraftAmounts(draft, IQD, USD).discount).toEqual({ kind: 'percent', value: '5' });
   });
 });

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { Currency } from '../masterData';
 
-/** What a unit price refers to. */
+/** The currency, unit and VAT treatment in which a unit price is expressed. */
 export interface PriceBasis {
   currency: Currency;
   unitFactor: string;
@@ -14,7 +14,7 @@ export function roundUnitPrice(price: Big, currency: Currency): string {
   return price.round(currency.decimals + 2).toFixed();
 }
 
-/** Restates a unit price for another unit, currency or VAT basis. An unchanged basis returns `price` unrounded. */
+/** Converts a unit price to another unit, currency or VAT basis. An unchanged basis returns `price` unrounded. */
 export function convertPriceBasis(price: string, source: PriceBasis, target: PriceBasis): string {
   const numerator = new Big(target.unitFactor)
     .times(new Big(target.includedVatRate).plus(100))

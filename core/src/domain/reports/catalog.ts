@@ -3,7 +3,7 @@ import { hasPermission, type AccessRule, type User } from '../masterData';
 export const REPORT_SECTIONS = ['profit', 'sales', 'money', 'stock', 'accounting'] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
-/** A report covers a period, shows balances at the end of a date, or shows the present state. */
+/** `period` covers a date range, `asOf` shows balances at the end of a date, and `current` takes no date. */
 export type ReportDateMode = 'period' | 'asOf' | 'current';
 
 interface CatalogEntry {

@@ -4,7 +4,7 @@ import type { ColumnKey } from './columns';
 import type { ReportRow } from './report';
 import { calculatePercentTenths, getCellNumber } from './rows';
 
-/** The previous period. While `range` is in progress, only as many of its days as have passed of `range`. */
+/** The previous period. If `today` is inside `range`, it is truncated to the number of elapsed days. */
 export function getComparisonPeriod(range: DateRange, today: IsoDate): DateRange {
   const previous = getPreviousPeriod(range);
   if (today < range.from || today >= range.to) return previous;
@@ -12,11 +12,11 @@ export function getComparisonPeriod(range: DateRange, today: IsoDate): DateRange
   return to < previous.to ? { ...previous, to } : previous;
 }
 
-/** Adds the value of `previousRow`, and the change from it. */
+/** Adds the cells `previous` and `changePercent` to `row`. */
 export function compareRow(row: ReportRow, previousRow: ReportRow | undefined, valueColumn: ColumnKey): ReportRow {
   const previous = getCellNumber(previousRow, valueColumn);
   const change = getCellNumber(row, valueColumn) - previous;
-  // A line of costs is negative and grows downwards, whereas a smaller loss is an improvement.
+  // A cost row is negative, so a lower value is growth. A total (`emphasis`) is negative for a loss and keeps its sign.
   const growth = previous < 0 && !row.emphasis ? -change : change;
   return { ...row, cells: { ...row.cells, previous, changePercent: calculatePercentTenths(growth, previous) } };
 }

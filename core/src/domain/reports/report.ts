@@ -9,7 +9,7 @@ export type ReportLanguage = (typeof REPORT_LANGUAGES)[number];
 
 export interface ReportSelection {
   name: ReportName;
-  /** A report of balances reads only `to`, and one of the present state reads neither end. */
+  /** A report whose `dateMode` is `asOf` uses only `to`, and `current` ignores the range. */
   range: DateRange;
   /** Limits `sales-by-item` to one group. An empty string selects the items without a group. */
   groupId?: string;
@@ -49,7 +49,7 @@ export interface ReportRow {
   id: string;
   cells: ReportCells;
   emphasis?: 'heading' | 'subtotal' | 'total';
-  /** Data files always have the row. The screen and the PDF omit it while its figures are zero. */
+  /** Data files always have the row. The screen and the PDF omit it if all its numbers are zero. */
   isOptional?: boolean;
   target?: DrillDownTarget;
 }
@@ -62,7 +62,7 @@ export interface ReportColumn {
   usesRowCurrency: boolean;
 }
 
-/** The report's main figure, in the base currency. */
+/** The report's main total, in the base currency. */
 export interface ReportHeadline {
   label: string;
   amount: number;
@@ -75,7 +75,7 @@ export interface ReportChartBar {
   isHighlighted: boolean;
 }
 
-/** All that a renderer needs. Every label is already in `language`. */
+/** The complete input of a renderer. Every label is already in `language`. */
 export interface Report {
   name: ReportName;
   title: string;
@@ -87,7 +87,7 @@ export interface Report {
   columns: ReportColumn[];
   /** The column that names a row. */
   titleColumn: ColumnKey;
-  /** The figure that a narrow layout shows beside the row's title. */
+  /** The column that a narrow layout shows beside the row's title. */
   valueColumn?: ColumnKey;
   /** Empty in a paged report. */
   rows: ReportRow[];

@@ -22,7 +22,7 @@ export function calculatePercentTenths(part: number, whole: number): number | un
 }
 
 export function omitEmptyOptionalRows(rows: readonly ReportRow[]): ReportRow[] {
-  const hasFigure = (row: ReportRow): boolean =>
+  const hasNonZeroCell = (row: ReportRow): boolean =>
     Object.values(row.cells).some((cell) => typeof cell === 'number' && cell !== 0);
-  return rows.filter((row) => !row.isOptional || hasFigure(row));
+  return rows.filter((row) => !row.isOptional || hasNonZeroCell(row));
 }

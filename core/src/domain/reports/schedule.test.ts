@@ -8,21 +8,21 @@ it.each([
   [{ frequency: 'weekly' }, '2027-04-17'],
   [{ frequency: 'weekly', weekStartDay: 'monday' }, '2027-04-19'],
   [{ frequency: 'monthly' }, '2027-05-01'],
-])('first runs %j, created on Thursday 15 April, on %s', (rule, expectedDate) => {
+])('schedules %j, created on Thursday 15 April, to run on %s', (rule, expectedDate) => {
   expect(getNextRunDate({ ...schedule, ...rule }, '2027-04-15')).toBe(expectedDate);
 });
 
-it('has nothing due until the period ends', () => {
+it('lists no period before the first one ends', () => {
   expect(listDuePeriods({ ...schedule, frequency: 'monthly' }, '2027-01-31')).toEqual([]);
 });
 
-it('catches up on missed months', () => {
+it('lists every missed month', () => {
   expect(listDuePeriods({ ...schedule, frequency: 'monthly' }, '2027-03-10')).toEqual([
     { from: '2027-01-01', to: '2027-01-31' },
     { from: '2027-02-01', to: '2027-02-28' },
   ]);
 });
 
-it('runs a report of the present state once, however many periods were missed', () => {
+it('lists one period for a report of the current state, however many were missed', () => {
   expect(listDuePeriods({ ...schedule, name: 'shortages' }, '2027-03-10')).toHaveLength(1);
 });

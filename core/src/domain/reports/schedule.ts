@@ -9,7 +9,7 @@ export const WEEK_START_DAYS = ['saturday', 'sunday', 'monday'] as const;
 export const SCHEDULABLE_REPORT_NAMES = REPORT_NAMES.filter((name) => !REPORT_CATALOG[name].isPaged);
 /** The inbox keeps this many reports of each schedule. */
 export const MAX_SAVED_REPORT_COUNT = 60;
-/** The rows that the reports of one schedule keep between them, at about 250 bytes each. */
+/** The maximum number of rows in all saved reports of one schedule. A row takes about 250 bytes. */
 export const MAX_SAVED_ROW_COUNT = 100_000;
 
 const WEEKDAY_INDEXES = { saturday: 6, sunday: 0, monday: 1 };
@@ -40,7 +40,7 @@ export function getNextRunDate(rule: ScheduleRule, today: IsoDate): IsoDate {
   return addCalendarDays(getSchedulePeriod(rule, today).to, 1);
 }
 
-/** The ended periods without a report, oldest first. A report of the present state has no past to catch up on. */
+/** The ended periods that have no report, oldest first. At most one if the report's `dateMode` is `current`. */
 export function listDuePeriods(schedule: ReportSchedule, today: IsoDate): DateRange[] {
   const maxCount = REPORT_CATALOG[schedule.name].dateMode === 'current' ? 1 : MAX_SAVED_REPORT_COUNT;
   const periods: DateRange[] = [];

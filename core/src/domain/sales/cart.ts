@@ -6,7 +6,7 @@ import { MAX_INVOICE_LINE_COUNT, type SellingPriceContext } from '../invoices';
 import { getItemUnit, type Item, type ItemUnit } from '../masterData';
 import type { StoredCart, StoredCartLine } from './storedCart';
 
-// Every function keeps the identity of the lines that it does not change, so that their rows do not render again.
+// Every function returns unchanged lines by reference, so that React does not render their rows again.
 
 export interface CartLine extends Omit<StoredCartLine, 'itemId' | 'unitId' | 'unitFactor'> {
   /** Unique within the cart. */
@@ -28,7 +28,7 @@ export interface CartAddition {
   quantity?: string | null;
 }
 
-/** The shop's settings that decide a cart's amounts. */
+/** The shop settings that a cart's amounts depend on. */
 export interface CartSettings extends Pick<SellingPriceContext, 'getCurrency'> {
   baseCurrency: string;
   vatRate: string;
@@ -50,7 +50,7 @@ export function createCart(id: string, currency: string): Cart {
   };
 }
 
-/** A line with no quantity, which is not yet in `cart`. */
+/** Creates a line with a `quantity` of 0 and a key that is unique in `cart`. It does not add the line. */
 export function createCartLine(cart: Cart, { item, unitId, batch }: CartAddition): CartLine {
   return {
     key: Math.max(-1, ...cart.lines.map(({ key }) => key)) + 1,
@@ -63,14 +63,14 @@ export function createCartLine(cart: Cart, { item, unitId, batch }: CartAddition
   };
 }
 
-/** Makes `line` the most recent, in place of the line with its key if there is one. */
+/** Appends `line`, and removes any existing line with the same `key`. */
 export function appendCartLine(cart: Cart, line: CartLine): Cart {
   const otherLines = cart.lines.filter(({ key }) => key !== line.key);
   if (otherLines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');
   return { ...cart, lines: [...otherLines, line] };
 }
 
-/** Adds to the line with the same item, unit and batch if there is one, and makes that line the most recent. */
+/** Increments the line with the same item, unit and batch, or creates one, and moves it to the end. */
 export function addCartLine(cart: Cart, addition: CartAddition): Cart {
   const newLine = createCartLine(cart, addition);
   const line =
@@ -85,7 +85,7 @@ export function replaceCartLine(cart: Cart, newLine: CartLine): Cart {
   return { ...cart, lines: cart.lines.map((line) => (line.key === newLine.key ? newLine : line)) };
 }
 
-/** Removing the last line also removes the discount, date and source, which must not pass to the next sale. */
+/** Removing the only line also clears the discount, date and source, so that the next sale does not inherit them. */
 export function removeCartLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);
   return lines.length > 0

@@ -37,6 +37,12 @@ export const discountEditSchema = z.object({ discount: discountFormField });
 
 export const detailsEditSchema = z.object({ businessDate: allowBlank(dateField), note: noteField });
 
+/** Validates it as the invoice discount of a one-line cart, so that an error has the form's path, `discount.value`. */
+function validateLineDiscount(cart: Cart, line: CartLine, settings: CartSettings): void {
+  if (line.discount)
+    calculateCartTotals({ ...cart, lines: [{ ...line, discount: null }], discount: line.discount }, settings);
+}
+
 export function editCartLine(
   cart: Cart,
   line: CartLine,
@@ -51,8 +57,7 @@ export function editCartLine(
 
   parseQuantity(newLine.quantity, unit.factor, 'quantity');
   checkAmountLimit(toMinorUnits(price.times(newLine.quantity), settings.getCurrency(cart.currency)), 'unitPrice');
-  // As the discount of a one-line cart, an invalid discount is reported at `discount.value`.
-  editCartDiscount({ ...cart, lines: [{ ...newLine, discount: null }] }, fields, settings);
+  validateLineDiscount(cart, newLine, settings);
   return replaceCartLine(cart, newLine);
 }
 
@@ -74,7 +79,7 @@ export function previewDiscountedTotal(cart: Cart, values: unknown, settings: Ca
   return totals instanceof BusinessRuleError ? null : totals.total;
 }
 
-/** Today is stored as no date, so a cart that stays open past midnight is not back-dated. */
+/** Today's date is stored as null, so a cart that stays open past midnight is not back-dated. */
 export function editCartDetails(
   cart: Cart,
   { businessDate, note }: z.output<typeof detailsEditSchema>,

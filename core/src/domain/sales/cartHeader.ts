@@ -14,7 +14,7 @@ export function setCartCurrency(cart: Cart, currency: string, { getCurrency }: C
   return convertDiscount({ ...cart, currency, lines: cart.lines.map(convertDiscount) });
 }
 
-/** A copied price that equals the list price follows the new tier. Any other custom price stays. */
+/** Clears each `customPrice` that equals the old tier's list price, so that the line uses the new tier's price. */
 export function setCartPriceTier(cart: Cart, priceTier: PriceTier, settings: CartSettings): Cart {
   if (priceTier === cart.priceTier) return cart;
   const lines = cart.lines.map((line) => {

@@ -3,12 +3,12 @@ import { sumBy } from 'es-toolkit';
 import type { Invoice, InvoiceLine } from '../invoices';
 import { roundToInteger, toMinorUnits, type CurrencyScale } from '../values';
 
-/** Keeps the rounding of a unit price from adding up over a large quantity. */
+/** Extra precision, because the quantity multiplies a unit price's rounding error. */
 const EXTRA_PRICE_DECIMALS = 4;
 
 /**
- * `invoice` with its prices and discounts expressed with or without VAT, so that a copy has the same total, to within
- * the rounding of VAT, after the shop has changed `pricesIncludeVat`.
+ * Converts the prices and discounts of `invoice` to the VAT basis `pricesIncludeVat`. A copy made after the shop
+ * changed that setting then has the same total, except for the rounding of VAT.
  */
 export function convertVatBasis<Source extends Invoice>(
   invoice: Source,

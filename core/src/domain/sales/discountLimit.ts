@@ -17,7 +17,7 @@ export function exceedsDiscountLimit(invoice: DiscountedInvoice, currency: Curre
     const gross = toMinorUnits(new Big(quantity).times(unitPrice), currency);
     return { gross, discount, limit: calculatePercentage(gross, maxPercent) };
   });
-  // `maxPercent` rounds differently per line and on the whole, and both ways of giving it are allowed.
+  // Line discounts and an invoice discount of `maxPercent` round differently, so the larger total is the limit.
   const totalGross = sumBy(lines, (line) => line.gross);
   const lineLimitSum = sumBy(lines, (line) => line.limit);
   const totalLimit = Math.max(calculatePercentage(totalGross, maxPercent), lineLimitSum);

@@ -7,12 +7,12 @@ const BATCHES = [
   { lotNumber: 'B', expiryDate: '2027-06-30', quantityThousandths: 8000 },
 ];
 
-function checkLastLine({ lines }) {
+function previewLastLine({ lines }) {
   return previewLineStock(lines.at(-1), lines, BATCHES, { saleDate: '2027-04-15' });
 }
 
 it('reports the valid batch while it covers the line', () => {
-  expect(checkLastLine(buildCart({ quantity: '8' }))).toEqual({
+  expect(previewLastLine(buildCart({ quantity: '8' }))).toEqual({
     availableThousandths: null,
     expiryDate: '2027-06-30',
     includesStoppedLot: false,
@@ -20,11 +20,11 @@ it('reports the valid batch while it covers the line', () => {
 });
 
 it('reports the expired batch once the line needs it', () => {
-  expect(checkLastLine(buildCart({ quantity: '9' })).expiryDate).toBe('2027-04-01');
+  expect(previewLastLine(buildCart({ quantity: '9' })).expiryDate).toBe('2027-04-01');
 });
 
-it('subtracts what other lines of the item take', () => {
-  expect(checkLastLine(buildCart({ unitId: 'carton' }, { quantity: '2' })).availableThousandths).toBe(1000);
+it('subtracts the allocations of the same item on other lines', () => {
+  expect(previewLastLine(buildCart({ unitId: 'carton' }, { quantity: '2' })).availableThousandths).toBe(1000);
 });
 
 describe('a scanned lot that was never recorded', () => {
@@ -34,11 +34,11 @@ describe('a scanned lot that was never recorded', () => {
     return allocateItemLines(batches, [line], { saleDate: '2027-04-15' })[0];
   }
 
-  it('comes from the stock without a lot', () => {
+  it('is allocated from the untracked batch', () => {
     expect(allocatePack('2028-06-15')).toMatchObject({ allocations: [{ lotNumber: '' }], shortfallThousandths: 0 });
   });
 
-  it('counts as expired by its own date', () => {
+  it('is expired according to its scanned expiry date', () => {
     expect(allocatePack('2027-04-14').includesExpired).toBe(true);
   });
 });

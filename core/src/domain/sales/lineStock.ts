@@ -16,7 +16,7 @@ import {
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
 
-/** A scanned pack whose lot was never recorded belongs to the stock that was entered without a lot, if there is any. */
+/** Returns `UNTRACKED_BATCH` if `chosenBatch` is not in stock and untracked stock exists, else `chosenBatch`. */
 function findRecordedBatch(batches: readonly BatchQuantity[], chosenBatch: BatchIdentity): BatchIdentity {
   const keys = batches.filter((batch) => batch.quantityThousandths > 0).map(getBatchKey);
   const isUntracked = !keys.includes(getBatchKey(chosenBatch)) && keys.includes(getBatchKey(UNTRACKED_BATCH));
@@ -25,11 +25,11 @@ function findRecordedBatch(batches: readonly BatchQuantity[], chosenBatch: Batch
 
 interface LineAllocation<Line> extends AllocationResult {
   line: Line;
-  /** A stopped lot that the line names or would take. */
+  /** A stopped lot among the line's `chosenBatch` and `allocations`. */
   stoppedLotNumber: string | null;
 }
 
-/** Allocates the lines of one item. Those with a chosen batch go first, so the others do not use up that batch. */
+/** Allocates the lines of one item. Lines with a `chosenBatch` go first, so the others cannot exhaust it. */
 export function allocateItemLines<Line extends Omit<AllocationRequest, keyof SaleConditions>>(
   batches: readonly BatchQuantity[],
   lines: readonly Line[],
@@ -54,14 +54,14 @@ export function allocateItemLines<Line extends Omit<AllocationRequest, keyof Sal
 }
 
 export interface LineStock {
-  /** The stock that is left for the line when it is not enough, and null when it is. */
+  /** The quantity available to the line if it has a shortfall, and otherwise null. */
   availableThousandths: number | null;
-  /** The earliest expiry date among the batches that the line would take. */
+  /** The earliest expiry date among the batches that the line would be allocated. */
   expiryDate: IsoDate | null;
   includesStoppedLot: boolean;
 }
 
-/** What posting would take for `line`. `itemLines` are all the cart's lines of its item, itself included. */
+/** Previews the allocation of `line`. `itemLines` are all the cart's lines of the same item, including `line`. */
 export function previewLineStock(
   line: CartLine,
   itemLines: readonly CartLine[],

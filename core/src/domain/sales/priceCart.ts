@@ -18,7 +18,7 @@ export interface PricedCartLine {
 
 export interface PricedCart {
   lines: PricedCartLine[];
-  /** The refusal when the cart cannot be totalled, as when a lower quantity leaves a discount above its amount. */
+  /** An error if the totals cannot be calculated, such as `discountExceedsAmount` after a quantity was reduced. */
   totals: InvoiceTotals<PricedLine> | BusinessRuleError;
 }
 
@@ -50,7 +50,7 @@ export function calculateCartTotals(cart: Cart, settings: CartSettings): Invoice
   });
 }
 
-/** The amounts that the sale screen shows. An invalid line leaves the amounts of the other lines readable. */
+/** The amounts that the sale screen shows. If one line is invalid, the other lines still have an amount. */
 export function priceCart(cart: Cart, settings: CartSettings): PricedCart {
   function calculateLineAmount(line: CartLine): number | null {
     const result = catchBusinessRuleError(() =>

@@ -6,7 +6,7 @@ import { addScannedLine, isWeightRoundingDifference } from './priceLabels';
 const CHEESE = { ...WATER, units: [{ ...WATER.units[0], retailPrice: '8800' }] };
 const LABEL = { item: CHEESE, unitId: 'base', quantity: '0.143', labelAmount: '1260' };
 
-it('charges each label the amount that it prints', () => {
+it('prices each scale label at its printed amount', () => {
   const cart = addScannedLine(addScannedLine(buildCart(), LABEL, CART_SETTINGS), LABEL, CART_SETTINGS);
 
   expect(priceCart(cart, CART_SETTINGS).lines).toMatchObject([

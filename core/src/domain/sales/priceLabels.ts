@@ -36,7 +36,7 @@ export function addScannedLine(cart: Cart, addition: ScannedAddition, settings: 
   return appendCartLine(cart, { ...line, customPrice: { value, currency: currency.id } });
 }
 
-/** True if the quantity is fractional and `unitPrice` changes the amount by less than a thousandth of `listPrice`. */
+/** True if `unitPrice` differs from `listPrice` only by what `addScannedLine` adds for a rounded weight. */
 export function isWeightRoundingDifference(line: { quantity: string; unitPrice: string; listPrice: string }): boolean {
   const difference = new Big(line.unitPrice).minus(line.listPrice).abs().times(line.quantity);
   return !new Big(line.quantity).mod(1).eq(0) && difference.times(1000).lt(line.listPrice);

@@ -3,7 +3,7 @@ import type { Invoice } from '../invoices';
 import type { Currency } from '../masterData';
 import { currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema } from '../values';
 
-/** What the copy of a voided sale keeps besides its lines. */
+/** The exchange rate, due date and payments that the copy of a voided sale inherits. */
 export const reissueSchema = z.object({
   saleId: idSchema,
   currency: currencyCodeSchema,

@@ -13,7 +13,7 @@ const storedCartLineSchema = z.object({
   unitId: idSchema,
   unitFactor: decimalSchema,
   quantity: decimalSchema,
-  /** An entered or quoted price. Null follows the list price. */
+  /** An entered or quoted price. Null means the list price. */
   customPrice: z.object({ value: decimalSchema, currency: currencyCodeSchema }).nullable(),
   discount: discountSchema.nullable(),
   chosenBatch: chosenBatchSchema.nullable(),
@@ -28,9 +28,9 @@ export const storedCartSchema = z.object({
   party: z.object({ id: idSchema, name: z.string() }).nullable(),
   priceTier: priceTierSchema,
   currency: currencyCodeSchema,
-  /** Null is the device's warehouse. */
+  /** Null means the device's warehouse. */
   warehouseId: idSchema.nullable(),
-  /** Null is the day of posting. */
+  /** Null means the date of posting. */
   businessDate: dateSchema.nullable(),
   discount: discountSchema.nullable(),
   note: z.string(),
@@ -43,7 +43,7 @@ function toAmountDiscount(amount: number, currency: CurrencyScale): Discount | n
   return amount === 0 ? null : { kind: 'amount', value: toMajorUnits(amount, currency) };
 }
 
-/** The customer holds the packs of the original line, so its copy takes the same lot. */
+/** Returns the line's lot if it has exactly one. The customer already has those goods, so a copy uses the same lot. */
 function findSoldLot([batch, ...otherBatches]: InvoiceLine['allocations']): StoredCartLine['chosenBatch'] {
   return batch?.lotNumber && otherBatches.length === 0 ? chosenBatchSchema.parse(batch) : null;
 }

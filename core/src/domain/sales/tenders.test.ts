@@ -9,7 +9,7 @@ it.each([
   { text: '1.5', key: '.', currency: USD, expected: '1.5' },
   { text: '1.25', key: '5', currency: USD, expected: '1.25' },
   { text: '999999999999', key: '000', currency: IQD, expected: '999999999999' },
-])('turns $text and the key $key into $expected', ({ text, key, currency, expected }) => {
+])('returns $expected for the text $text and the key $key', ({ text, key, currency, expected }) => {
   expect(appendAmountKey(text, key, currency)).toBe(expected);
 });
 
@@ -19,7 +19,7 @@ it.each([
   { due: 14_500, expected: [15_000, 20_000, 25_000] },
   { due: 78_500, expected: [80_000, 100_000] },
   { due: 0, expected: [] },
-])('offers $expected for $due', ({ due, expected }) => {
+])('suggests the cash amounts $expected for an amount due of $due', ({ due, expected }) => {
   expect(listQuickAmounts(due, 'IQD')).toEqual(expected);
 });
 
@@ -30,15 +30,15 @@ describe('split payment', () => {
   const bank = createTender('bank');
   const credit = createTender('credit');
 
-  it('puts the rest on credit for a known customer', () => {
+  it('assigns the remainder to credit for a known customer', () => {
     expect(findRemainderTender([cash, bank, credit], cash, true)).toBe(credit);
   });
 
-  it('puts the rest on the card without a customer', () => {
+  it('assigns the remainder to the card without a customer', () => {
     expect(findRemainderTender([cash, bank, credit], cash, false)).toBe(bank);
   });
 
-  it('puts the rest on the selected tender', () => {
+  it('assigns the remainder to the selected tender', () => {
     expect(findRemainderTender([cash, bank, credit], bank, true)).toBe(bank);
   });
 

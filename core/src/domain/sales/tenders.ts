@@ -15,13 +15,13 @@ import { convertAmount, MAX_AMOUNT, toMajorUnits, toMinorUnits, type CurrencySca
 /** The total of a sale that awaits payment. */
 export type AmountPayable = Omit<SettlementInput, 'parts'>;
 
-/** One way in which the customer pays, as entered on the payment screen. */
+/** A payment method and its amount, as entered on the payment screen. */
 export interface Tender {
   method: PaymentMethod;
   /** The bank account. Empty for cash and credit. */
   accountId: string;
   currency: Currency;
-  /** Keypad text. Empty means whatever the other tenders leave. */
+  /** Keypad text. Empty means the remainder of the total. */
   amountText: string;
   changeCurrency?: Currency;
 }
@@ -47,7 +47,7 @@ export function toAmountText(decimal: string, currency: CurrencyScale): string {
   return toMajorUnits(clamp(toMinorUnits(decimal, currency), 0, MAX_AMOUNT), currency);
 }
 
-/** The round amounts above `due` that a customer is most likely to hand over. */
+/** The round amounts above `due` that a customer is most likely to tender. */
 export function listQuickAmounts(due: number, currency: string): number[] {
   const magnitude = 10 ** (String(due).length - 1);
   const largeBanknotes = LARGE_BANKNOTES[currency] ?? [];
@@ -68,7 +68,7 @@ function toPaymentPart(tender: Tender): PaymentPart {
   return { ...tender, amount: findTenderedAmount(tender) };
 }
 
-/** What `tender` must cover when it pays the whole sale, in its own currency. */
+/** The sale's total in the currency of `tender`, rounded if it is cash. */
 export function getAmountDue({ total, currency }: AmountPayable, tender: Tender): AmountDue {
   return calculateAmountDue(toPaymentPart(tender), total, currency);
 }
@@ -78,8 +78,9 @@ function getUnpaidAmount({ total, currency }: AmountPayable, tenders: readonly T
 }
 
 /**
- * The tender without an amount that takes the rest of a split payment: the selected one once another has an amount,
- * and otherwise credit for a known customer, then cash, then card.
+ * The blank tender that settles the remainder of a split payment. It is `selectedTender` if that is blank and another
+ * tender has an amount. Otherwise it is the first blank, unselected one: credit, cash, then card if `hasCustomer`, and
+ * cash, card, then credit if not.
  */
 export function findRemainderTender(
   tenders: readonly Tender[],
@@ -94,7 +95,7 @@ export function findRemainderTender(
     .find((tender) => tender?.amountText === '' && tender !== selectedTender);
 }
 
-/** The tenders of a split payment: those with an amount, and `remainderTender` while they leave something to pay. */
+/** The tenders of a split payment: those with an amount, and `remainderTender` if they sum to less than the total. */
 export function selectSplitTenders(
   payable: AmountPayable,
   tenders: readonly Tender[],
@@ -110,7 +111,7 @@ export function previewSettlement(payable: AmountPayable, tenders: readonly Tend
   return catchBusinessRuleError(() => settleInvoice({ ...payable, parts: tenders.map(toPaymentPart) }));
 }
 
-/** The amount of the tender that takes whatever the others leave, in its own currency. */
+/** The part of the total that `tenders` leave unpaid, in the currency of `remainderTender`. */
 export function getRemainderDue(payable: AmountPayable, tenders: readonly Tender[], remainderTender: Tender): number {
   return getAmountDue({ ...payable, total: Math.max(0, getUnpaidAmount(payable, tenders)) }, remainderTender).due;
 }

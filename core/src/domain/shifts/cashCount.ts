@@ -1,15 +1,6 @@
 import { z } from 'zod';
 import type { Currency } from '../masterData';
-import {
-  amountSchema,
-  convertAmount,
-  currencyCodeSchema,
-  MAX_AMOUNT,
-  parseDecimalText,
-  prorate,
-  toMinorUnits,
-  type CurrencyScale,
-} from '../values';
+import { amountSchema, convertAmount, currencyCodeSchema, previewAmount, prorate, type CurrencyScale } from '../values';
 
 /** One currency of a cash register: its ledger balance, the counted cash, and their difference in the base currency. */
 export const cashCountSchema = z.object({
@@ -28,15 +19,13 @@ export function getCashDifference({ counted, expected }: Pick<CashCount, 'counte
   return counted - expected;
 }
 
-/** The difference for a count that is still being typed, or null while `countedText` is not an amount. */
+/** `countedText` less `expected`, or null if `countedText` is not a valid amount. */
 export function previewCashDifference(countedText: string, expected: number, currency: CurrencyScale): number | null {
-  const result = parseDecimalText(countedText);
-  if ('error' in result) return null;
-  const counted = toMinorUnits(result.value, currency);
-  return counted > MAX_AMOUNT ? null : getCashDifference({ counted, expected });
+  const counted = previewAmount(countedText, currency);
+  return counted === null ? null : getCashDifference({ counted, expected });
 }
 
-/** True if a float's `difference` is the register's starting cash. Less than the balance is missing cash, even at first. */
+/** True if `difference` is posted as opening equity. A negative difference is a shortage, even in the first float. */
 export function isOpeningCash(difference: number, isFirstFloat: boolean): boolean {
   return isFirstFloat && difference >= 0;
 }
@@ -47,8 +36,8 @@ export function listFloatReasons(difference: number): FloatReason[] {
 }
 
 /**
- * The change in a balance's base value when it becomes `counted`. Missing cash leaves at its book value, so a balance
- * counted to zero keeps none, and extra cash enters at the current rate.
+ * The change of `balance.baseAmount` when `balance.amount` becomes `counted`. A shortage is valued in proportion to
+ * `baseAmount`, so both reach zero together. A surplus is valued at the current exchange rate.
  */
 export function calculateBaseDifference(
   balance: { amount: number; baseAmount: number },

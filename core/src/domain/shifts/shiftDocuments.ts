@@ -21,7 +21,7 @@ const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema 
 /** Its `id` is the shift's ID. */
 const shiftOpenSchema = shiftEventSchema.extend({ type: z.literal('shiftOpen'), counts: z.array(floatCountSchema) });
 
-/** What a cashier counted before they saw the expected cash. */
+/** The count that a cashier confirmed before the expected cash was shown. */
 export const blindCountSchema = z.object({ countedAt: timestampSchema, counts: z.array(cashCountSchema) });
 export type BlindCount = z.infer<typeof blindCountSchema>;
 
@@ -29,7 +29,7 @@ const shiftCloseSchema = shiftEventSchema.extend({
   type: z.literal('shiftClose'),
   closedShiftId: idSchema,
   counts: z.array(cashCountSchema),
-  /** Present only if `counts` differ from it. */
+  /** Stored only if it differs from `counts`. */
   blindCount: blindCountSchema.optional(),
   report: shiftReportSchema,
   note: z.string(),
@@ -41,7 +41,7 @@ type ShiftEvent = z.infer<(typeof shiftDocumentSchemas)[number]>;
 function buildDifferenceLines(event: ShiftEvent, count: CashCount, differenceAccount: LedgerAccount): JournalLine[] {
   const { currency, baseDifference } = count;
   const amount = getCashDifference(count);
-  // A base value without any cash is what remains of a currency that came in and went out at different rates.
+  // A `baseDifference` without a cash difference comes from receiving and paying a currency at different rates.
   const offsetAccount = amount === 0 ? 'exchangeDifferences' : differenceAccount;
   return [
     { account: 'cashRegister', subledgerId: event.cashRegisterId, currency, amount, baseAmount: baseDifference },

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { amountSchema, counterSchema, currencyCodeSchema } from '../values';
 
-/** How one currency went from the float to the expected cash. Cash that left the register is negative. */
+/** The changes of one currency from `float` to `expected`. Cash that left the register is negative. */
 const cashFlowSchema = z.object({
   currency: currencyCodeSchema,
   float: amountSchema,
   movements: z.array(z.object({ documentType: z.string(), documentCount: counterSchema, amount: amountSchema })),
-  /** Voids, in this shift, of documents that were posted before it. */
+  /** The cash effect of this shift's voids of documents that were posted before it. */
   earlierVoids: amountSchema,
-  /** What documents and voids from other devices changed in this cash register. */
+  /** The cash effect of other devices' documents and voids on this register. */
   otherDevices: amountSchema,
   expected: amountSchema,
 });

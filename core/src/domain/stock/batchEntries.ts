@@ -45,7 +45,7 @@ export function parseBatchEntries(item: Item, entries: readonly z.output<typeof 
   });
 }
 
-/** The thousandths of a batch while it is being typed. An invalid quantity counts as zero. */
+/** The total of unvalidated `quantities`, in thousandths of the base unit. An invalid quantity counts as zero. */
 export function previewEntryQuantity(item: Item, quantities: BatchEntry['quantities']): number {
   return sumBy(quantities, ({ unitId = BASE_UNIT_ID, quantity }) => {
     const parsed = parseDecimalText(quantity ?? '');

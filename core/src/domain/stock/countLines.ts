@@ -6,7 +6,7 @@ import type { ValuedStockMove } from './valueStockMoves';
 
 // `laterMoves` are the moves of the counted item and warehouse that follow the count, in move order.
 
-/** What remains of `countedBatches` after `laterMoves`. */
+/** Applies `laterMoves` to `countedBatches`. A later count replaces them. */
 export function applyLaterMoves(
   countedBatches: BatchQuantity[],
   laterMoves: readonly ValuedStockMove[],
@@ -17,7 +17,7 @@ export function applyLaterMoves(
   );
 }
 
-/** The recorded batches at the time of the count. */
+/** Subtracts `laterMoves` from `currentBatches`, which gives the book stock at the time of the count. */
 export function revertLaterMoves(
   currentBatches: BatchQuantity[],
   laterMoves: readonly ValuedStockMove[],
@@ -29,8 +29,9 @@ export function revertLaterMoves(
 }
 
 /**
- * Dates a line between the first open day and `today`. A line of a locked period is restated by the moves that it
- * skips, so it keeps its difference. A line after `today` was counted while the device date was wrong.
+ * Clamps the date of `line.countedAt` between the day after `lockedThrough` and `today`. If the date moves forward, the
+ * moves in between are applied to `line.batches`, so the count's difference is unchanged. A date after `today` comes
+ * from a wrong device clock.
  */
 export function moveLineToOpenPeriod(
   line: CountLine,

@@ -1,6 +1,6 @@
 import { calculateCost, type UnitCost } from '../values';
 
-/** An item's quantity and value over all warehouses. `averageCost` keeps its last value at zero and below. */
+/** An item's quantity and value over all warehouses. `averageCost` is unchanged while the quantity is <= 0. */
 export interface ItemBalance {
   quantityThousandths: number;
   value: number;
@@ -17,7 +17,7 @@ function createBalance(quantityThousandths: number, value: number, lastAverage: 
   };
 }
 
-/** Adds stock at `unitCost`. Into negative stock, whatever remains is valued at `unitCost`. */
+/** Adds stock at `unitCost`. If the quantity was negative, the whole new quantity is valued at `unitCost`. */
 export function receiveStock(balance: ItemBalance, quantityThousandths: number, unitCost: UnitCost): ItemBalance {
   const newQuantity = balance.quantityThousandths + quantityThousandths;
   const newValue =
@@ -33,7 +33,7 @@ export function issueStock(balance: ItemBalance, quantityThousandths: number, fa
   return createBalance(balance.quantityThousandths - quantityThousandths, balance.value - cost, balance.averageCost);
 }
 
-/** Removes stock at `purchaseCost`, or at the average cost if the remaining value would be impossible. */
+/** Removes stock at `purchaseCost`, or at the average cost if no stock or a negative value would remain. */
 export function returnStockToSupplier(
   balance: ItemBalance,
   quantityThousandths: number,

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { getBatchKey, mergeBatches, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
-import type { OrderedStockMove } from '../ledger';
+import type { OrderedStockMove, StockMoveKind } from '../ledger';
 import { calculateCost, type UnitCost } from '../values';
 import { issueStock, receiveStock, returnStockToSupplier, type ItemBalance } from './movingAverage';
 
@@ -8,20 +8,39 @@ export interface ValuedStockMove extends OrderedStockMove {
   batchChanges: BatchQuantity[];
   /** The change of the item's value. */
   value: number;
-  /** The part of `value` that revalues negative stock, which offsets cost of goods sold for every kind of move. */
+  /** The part of `value` that revalues negative stock. It is posted to `costOfGoodsSold` for every `kind`. */
   costAdjustment: number;
   /** The item's balance after this move. */
   balance: ItemBalance;
 }
 
-/** What is known about one item before the first move to value. */
+/** One item's state before the first of the moves to value. */
 export interface ValuationStart {
   balance: ItemBalance;
-  /** Batches by warehouse ID. Only the warehouses that the moves count are needed. */
+  /** Batches by warehouse ID. Required only for the warehouses of count moves. */
   batchesByWarehouse: ReadonlyMap<string, BatchQuantity[]>;
-  /** The cost at which the item left, by sale ID. Only the sales that the moves return are needed. */
+  /** The item's cost of goods sold, by sale ID. Required only for the `source` of each sale return move. */
   saleCosts: ReadonlyMap<string, UnitCost>;
 }
+
+interface ValuationRule {
+  /** True if an inbound move is valued at its `unitCost`. Otherwise `getDerivedCost` applies. */
+  receivesAtOwnCost: boolean;
+  /** True if an outbound move is valued at its `unitCost`. Otherwise it takes the average cost. */
+  issuesAtOwnCost: boolean;
+}
+
+/** Null for a kind that does not change the item's value. */
+const VALUATION_RULES: Record<StockMoveKind, ValuationRule | null> = {
+  sale: { receivesAtOwnCost: false, issuesAtOwnCost: false },
+  saleReturn: { receivesAtOwnCost: false, issuesAtOwnCost: false },
+  purchase: { receivesAtOwnCost: true, issuesAtOwnCost: false },
+  purchaseReturn: { receivesAtOwnCost: false, issuesAtOwnCost: true },
+  transfer: null,
+  writeOff: { receivesAtOwnCost: false, issuesAtOwnCost: false },
+  count: { receivesAtOwnCost: false, issuesAtOwnCost: false },
+  opening: { receivesAtOwnCost: true, issuesAtOwnCost: false },
+};
 
 function deriveBatchChanges(move: OrderedStockMove, batches: readonly BatchQuantity[]): BatchQuantity[] {
   const { lotNumber, expiryDate, quantityThousandths, countedBatches } = move;
@@ -30,12 +49,11 @@ function deriveBatchChanges(move: OrderedStockMove, batches: readonly BatchQuant
     : [{ lotNumber, expiryDate, quantityThousandths }];
 }
 
-function getInboundCost(
+function getDerivedCost(
   move: OrderedStockMove,
   balance: ItemBalance,
   saleCosts: ValuationStart['saleCosts'],
 ): UnitCost {
-  if (move.kind === 'purchase' || move.kind === 'opening') return move.unitCost;
   return (move.source && saleCosts.get(move.source.id)) ?? balance.averageCost ?? move.unitCost;
 }
 
@@ -45,12 +63,13 @@ function applyMove(
   quantityThousandths: number,
   saleCosts: ValuationStart['saleCosts'],
 ): Pick<ValuedStockMove, 'balance' | 'costAdjustment'> {
-  if (move.kind === 'transfer' || quantityThousandths === 0) return { balance, costAdjustment: 0 };
+  const rule = VALUATION_RULES[move.kind];
+  if (!rule || quantityThousandths === 0) return { balance, costAdjustment: 0 };
   if (quantityThousandths < 0) {
-    const removeStock = move.kind === 'purchaseReturn' ? returnStockToSupplier : issueStock;
+    const removeStock = rule.issuesAtOwnCost ? returnStockToSupplier : issueStock;
     return { balance: removeStock(balance, -quantityThousandths, move.unitCost), costAdjustment: 0 };
   }
-  const unitCost = getInboundCost(move, balance, saleCosts);
+  const unitCost = rule.receivesAtOwnCost ? move.unitCost : getDerivedCost(move, balance, saleCosts);
   const newBalance = receiveStock(balance, quantityThousandths, unitCost);
   const costAdjustment = newBalance.value - balance.value - calculateCost(unitCost, quantityThousandths);
   return { balance: newBalance, costAdjustment };

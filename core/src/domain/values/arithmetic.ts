@@ -11,11 +11,12 @@ export function negate(value: number): number {
   return 0 - value;
 }
 
-/** `dividend / divisor` for decimals, rounded half away from zero. */
+/** `dividend / divisor` for decimals, rounded half away from zero. Adding 0 converts -0 to 0. */
 export function divideToInteger(dividend: Big.BigSource, divisor: Big.BigSource): number {
   return Number(new IntegerBig(dividend).div(divisor).toFixed()) + 0;
 }
 
+/** Rounds half away from zero. Adding 0 converts -0 to 0. */
 export function roundToInteger(value: Big): number {
   return Number(value.toFixed(0, Big.roundHalfUp)) + 0;
 }

@@ -61,8 +61,8 @@ export function getMonthEnd(date: IsoDate): IsoDate {
 }
 
 /**
- * Parses year-month-day or day-month-year, with a four-digit year. A month alone, as packs print their expiry, means
- * its last day. Returns null for anything else.
+ * Parses year-month-day or day-month-year, with a four-digit year. Text without a day, as in a printed expiry, gives
+ * the month's last day. Returns null for anything else.
  */
 export function parseDateText(text: string): IsoDate | null {
   const parts = normalizeDigits(removeDirectionMarks(text))

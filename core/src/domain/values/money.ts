@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
 import { divideToInteger, prorate, roundToInteger } from './arithmetic';
-import { formatDecimal } from './decimalText';
+import { formatDecimal, parseDecimalText } from './decimalText';
 import { rateSchema } from './storedNumbers';
 
 export const MAX_AMOUNT = 10 ** 14;
@@ -42,6 +42,14 @@ export function parseAmount(decimal: string, currency: CurrencyScale, field?: st
     throw new BusinessRuleError(decimals === 0 ? 'wholeAmountRequired' : 'tooManyDecimals', { decimals }, field);
   }
   return checkAmountLimit(toMinorUnits(decimal, currency), field);
+}
+
+/** Converts unvalidated form text to minor units. Returns null if it is not a number or exceeds `MAX_AMOUNT`. */
+export function previewAmount(text: string, currency: CurrencyScale): number | null {
+  const result = parseDecimalText(text);
+  if ('error' in result) return null;
+  const amount = toMinorUnits(result.value, currency);
+  return amount > MAX_AMOUNT ? null : amount;
 }
 
 export function formatAmount(amount: number, { decimals }: CurrencyScale): string {

@@ -24,6 +24,7 @@ export function fromStoredCost(storedCost: string, baseCurrency: CurrencyScale):
   return new Big(storedCost).div(10 ** baseCurrency.decimals).toFixed();
 }
 
+/** A stored cost has three decimals, so the cost of 1,000 base units (1,000,000 thousandths) is an exact integer. */
 export function parseStoredCost(storedCost: string): UnitCost {
   return { value: roundToInteger(new Big(storedCost).times(1000)), quantityThousandths: 1_000_000 };
 }

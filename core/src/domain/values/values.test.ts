@@ -25,7 +25,7 @@ describe('parseDecimalText', () => {
     { text: '0,750', expected: '0.75' },
     { text: ' .5 ', expected: '0.5' },
     { text: '12.', expected: '12' },
-  ])('reads "$text" as $expected', ({ text, expected }) => {
+  ])('parses "$text" as $expected', ({ text, expected }) => {
     expect(parseDecimalText(text)).toEqual({ value: expected });
   });
 
@@ -95,7 +95,7 @@ describe('parseDateText', () => {
     { text: '31/6/2027', expected: null },
     { text: '6/27', expected: null },
     { text: '2027', expected: null },
-  ])('reads "$text" as $expected', ({ text, expected }) => {
+  ])('parses "$text" as $expected', ({ text, expected }) => {
     expect(parseDateText(text)).toBe(expected);
   });
 });
