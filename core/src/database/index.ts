@@ -8,6 +8,7 @@ export { rebuildProjections, type ProgressListener } from './projections/rebuild
 export * from './queryBuilder';
 export * from './sqlFragments';
 export type { Checkpoint } from './storage/SqliteStorageInstance';
+export * from './sqlFragments';
 export * from './tables';
 export * from './verifyLedger';
 export { parseBatchRow, parseItemBalanceRow, parseStockMoveRow } from './projections/stockRows';

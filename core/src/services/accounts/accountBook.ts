@@ -1,12 +1,18 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { DocumentRow } from '../../database';
-import { ALL_DATES, type DateRange } from '../../domain';
+import type { Db, Tables } from '../../database';
+import { ALL_DATES, type DateRange, type IsoDate } from '../../domain';
 import {
-  buildCursorFilter,
+  ENTRY_DOCUMENT_COLUMNS,
+  ENTRY_KEY_COLUMNS,
+  getEntrySortKey,
+  selectEntryDocuments,
+  type BalanceCursor,
+  type EntryDocument,
+} from '../documents';
+import {
   buildPage,
-  buildVisibilityFilter,
+  buildRangeCursorFilter,
   defineQuery,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   searchPages,
   type Page,
   type SearchRequest,
@@ -20,75 +26,77 @@ export interface BookKey {
   currency: string;
 }
 
-/** `isVisible` is 0, and `title` and `externalNumber` null, for a document that the user may not open. */
-export interface AccountEntry extends Pick<
-  DocumentRow,
-  'businessDate' | 'type' | 'status' | 'number' | 'title' | 'externalNumber'
-> {
+export interface AccountEntry extends EntryDocument {
+  businessDate: IsoDate;
   documentId: string;
-  isVisible: number;
   amount: number;
 }
 
 export interface BookEntry extends AccountEntry {
   hlc: number;
-  /** After this entry. */
+  /** The balance after this entry. */
   balance: number;
 }
 
-/** Joins the document columns of `AccountEntry` to a table that has `documentId`. */
-export async function buildEntryJoin(context: ServiceContext): Promise<RawBuilder<unknown>> {
-  const isVisible = await buildVisibilityFilter(context);
-  return sql`CROSS JOIN (
-    SELECT id, type, status, number, iif(${isVisible}, title, NULL) AS title,
-      iif(${isVisible}, externalNumber, NULL) AS externalNumber, ${isVisible} AS isVisible FROM documents
-  ) ON id = documentId`;
-}
+type BookSearch = BookKey & SearchRequest<BalanceCursor> & { range?: DateRange };
+type Subledger = Pick<Tables['journal_lines'], 'account' | 'subledgerId' | 'currency'>;
 
 export function getEntrySearchText({ number, title, externalNumber }: AccountEntry): string {
   return [number, title, externalNumber].join(' ');
 }
 
-type BookSearch = BookKey & SearchRequest & { range?: DateRange };
+/** The balance at the end of `date`: the current balance less the later changes, so that no older row is read. */
+async function getClosingBalance(db: Db, subledger: Subledger, date: IsoDate): Promise<number> {
+  // `daily_money_totals` has no rows for the owner box.
+  const changeTable = subledger.account === 'ownerBox' ? 'journal_lines' : 'daily_money_totals';
+  const { currentBalance, laterChange } = await db
+    .selectNoFrom([
+      db
+        .selectFrom('account_balances')
+        .select('amount')
+        .where((builder) => builder.and(subledger))
+        .as('currentBalance'),
+      db
+        .selectFrom(changeTable)
+        .select(({ fn }) => fn.sum<number>('amount').as('amount'))
+        .where((builder) => builder.and(subledger))
+        .where('businessDate', '>', date)
+        .as('laterChange'),
+    ])
+    .executeTakeFirstOrThrow();
+  return (currentBalance ?? 0) - (laterChange ?? 0);
+}
 
-/** Balances work back from the current one, and the cursor starts with the next. */
-async function readBookPage(context: ServiceContext, search: BookSearch): Promise<Page<BookEntry>> {
+async function readBookPage(context: ServiceContext, search: BookSearch): Promise<Page<BookEntry, BalanceCursor>> {
+  const { db } = context;
   const { accountId, currency, range = ALL_DATES, cursor } = search;
   const account = await getVisibleAccount(context, accountId);
-  const bookFilter = sql`account = ${account.type} AND subledgerId = ${accountId} AND currency = ${currency}`;
-  const lines = sql`journal_lines INDEXED BY journal_lines_by_account`;
-
-  async function getClosingBalance(): Promise<number> {
-    const changes = account.type === 'ownerBox' ? lines : sql`daily_money_totals`;
-    const { rows } = await sql<{ balance: number | null }>`
-        SELECT sum(amount) AS balance FROM (
-          SELECT amount FROM account_balances WHERE ${bookFilter}
-          UNION ALL SELECT -amount FROM ${changes} WHERE ${bookFilter} AND businessDate > ${range.to}
-        )`.execute(context.db);
-    return rows[0]?.balance ?? 0;
-  }
-
-  const upperBound = cursor
-    ? buildCursorFilter(['businessDate', 'hlc', 'documentId'], '<', cursor.slice(1))
-    : sql`businessDate <= ${range.to}`;
-  const { rows } = await sql<Omit<BookEntry, 'balance'>>`
-      SELECT businessDate, hlc, documentId, amount, type, status, number, title, externalNumber, isVisible
-      FROM ${lines} ${await buildEntryJoin(context)}
-      WHERE ${bookFilter} AND amount <> 0 AND businessDate >= ${range.from} AND ${upperBound}
-      ORDER BY businessDate DESC, hlc DESC, documentId DESC LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+  const subledger = { account: account.type, subledgerId: accountId, currency };
+  const rows = await db
+    .selectFrom('journal_lines')
+    .innerJoin(await selectEntryDocuments(context), 'document.id', 'documentId')
+    .select([...ENTRY_KEY_COLUMNS, 'amount', ...ENTRY_DOCUMENT_COLUMNS])
+    .where((builder) => builder.and(subledger))
+    .where('amount', '<>', 0)
+    .where(buildRangeCursorFilter(ENTRY_KEY_COLUMNS, '<', range, cursor?.sortKey))
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documentId', 'desc')
+    .limit(PAGE_LIMIT)
+    .execute();
 
   const entries: BookEntry[] = [];
-  let balance = cursor ? Number(cursor[0]) : await getClosingBalance();
+  let runningBalance = cursor?.runningBalance ?? (await getClosingBalance(db, subledger, range.to));
   for (const row of rows) {
-    entries.push({ ...row, balance });
-    balance -= row.amount;
+    entries.push({ ...row, balance: runningBalance });
+    runningBalance -= row.amount;
   }
-  return buildPage(entries, (entry) => [balance, entry.businessDate, entry.hlc, entry.documentId]);
+  return buildPage(entries, (lastEntry) => ({ sortKey: getEntrySortKey(lastEntry), runningBalance }));
 }
 
 /** A book's entries, newest first. */
 export const listBookEntries = defineQuery({
   permission: 'accounts.manage',
-  run: (context, search: BookSearch): Promise<Page<BookEntry>> =>
+  run: (context, search: BookSearch): Promise<Page<BookEntry, BalanceCursor>> =>
     searchPages(search, (cursor) => readBookPage(context, { ...search, cursor }), getEntrySearchText),
 });

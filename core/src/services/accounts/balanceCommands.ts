@@ -21,7 +21,7 @@ import {
   parseCurrencyAmount,
   resolveMoneyAccount,
 } from '../money';
-import { hasOpenedShift } from '../shifts/shiftRecords';
+import { hasOpenedShift } from '../shifts';
 
 const openingInputSchema = z.object({
   id: idSchema,
@@ -64,7 +64,10 @@ const cashReconciliationInputSchema = z.object({
 });
 export type CashReconciliationInput = z.input<typeof cashReconciliationInputSchema>;
 
-/** Makes the counted cash the balance of this device's register. Another register can have sales that are not synced. */
+/**
+ * Posts the difference between `counted` and the balance of this device's cash register. Another device's register is
+ * refused, because its balance here can lack sales that have not synced.
+ */
 export const postCashReconciliation = definePostingCommand({
   documentType: 'cashReconciliation',
   permission: 'accounts.manage',
@@ -84,7 +87,7 @@ const ownerBoxInputSchema = z
     id: idSchema,
     kind: z.enum(['spending', 'income', 'opening', 'count']),
     currency: currencyCodeSchema,
-    /** For a count, all that the box holds. */
+    /** For the kind `count`, the box's whole balance instead of a change. */
     amount: decimalField,
     businessDate: allowBlank(dateField),
     note: noteField,
@@ -92,7 +95,7 @@ const ownerBoxInputSchema = z
   .refine(({ kind, amount }) => kind === 'count' || amount !== '0', { path: ['amount'], error: 'mustBePositive' });
 export type OwnerBoxEntryInput = z.input<typeof ownerBoxInputSchema>;
 
-/** Changes the owner box without touching the shop's books. */
+/** Posts to the private accounts only, so no statement of the shop changes. */
 export const postOwnerBoxEntry = definePostingCommand({
   documentType: 'ownerBoxEntry',
   permission: 'ownerBox.access',

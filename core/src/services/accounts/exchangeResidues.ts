@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { getToday, isPartyAccount, type IsoDate, type LedgerAccount } from '../../domain';
+import { getToday, isPartyAccount, PARTY_ACCOUNTS, type IsoDate, type LedgerAccount } from '../../domain';
 import { shopAccountSchema } from '../../domain/accounts';
 import { buildCreditAllocation } from '../debts';
 import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
 import { defineCommand, getFirstOpenDate, getMasterRecord, writeDocument, type CommandContext } from '../framework';
 
-/** The base value of a party's or a money account's foreign balance whose amount is zero. */
+/** The `baseAmount` that remains on a party's or a money account's foreign balance after its `amount` reached zero. */
 interface Residue {
   account: LedgerAccount;
   subledgerId: string;
@@ -16,16 +16,26 @@ interface Residue {
   lastEntryDate: IsoDate;
 }
 
-async function listResidues(db: Db): Promise<Residue[]> {
-  const { rows } = await sql<Residue>`
-    SELECT account, subledgerId, currency, baseAmount, (
-      SELECT businessDate FROM journal_lines INDEXED BY journal_lines_by_account
-      WHERE (account, subledgerId, currency) = (balance.account, balance.subledgerId, balance.currency)
-      ORDER BY businessDate DESC LIMIT 1
-    ) AS lastEntryDate
-    FROM account_balances AS balance
-    WHERE account IN ('cashRegister', 'bank', 'receivable', 'payable') AND amount = 0`.execute(db);
-  return rows;
+/** `account_balances` has no row whose sums are all zero, so a row with a zero `amount` has a `baseAmount`. */
+function listResidues(db: Db): Promise<Residue[]> {
+  return db
+    .selectFrom('account_balances as balance')
+    .selectAll()
+    .select((builder) =>
+      builder
+        .selectFrom('journal_lines')
+        .select('businessDate')
+        .whereRef('account', '=', 'balance.account')
+        .whereRef('subledgerId', '=', 'balance.subledgerId')
+        .whereRef('currency', '=', 'balance.currency')
+        .orderBy('businessDate', 'desc')
+        .limit(sql.lit(1))
+        .$asScalar()
+        .as('lastEntryDate'),
+    )
+    .where('account', 'in', ['cashRegister', 'bank', ...PARTY_ACCOUNTS])
+    .where('amount', '=', 0)
+    .execute();
 }
 
 async function writeOffResidue(context: CommandContext, residue: Residue, businessDate: IsoDate): Promise<void> {
@@ -57,7 +67,7 @@ export async function writeOffExchangeResidues(context: CommandContext): Promise
   }
 }
 
-/** For the residues that arrive by sync. Devices that run it at the same time post each one once. */
+/** Writes off the residues that a sync caused. If two devices do so, `deduplicationKey` leaves one document effective. */
 export const postExchangeAdjustments = defineCommand({
   permission: 'accounts.manage',
   inputSchema: z.void(),

@@ -1,5 +1,4 @@
 import { xor } from 'es-toolkit';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { toSqlList, type Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, dateField, idSchema, toMajorUnits, type BankEntry } from '../../domain';
@@ -13,7 +12,7 @@ import {
 } from '../framework';
 import type { BookKey } from './accountBook';
 
-/** Keeps a reconciliation, which embeds its entries, well below the size of one sync request. */
+/** A reconciliation stores its entries, and the document must stay well below the size limit of a sync request. */
 const MAX_CLEARED_ENTRY_COUNT = 20_000;
 
 export const bookKeySchema = z.object({ accountId: idSchema, currency: currencyCodeSchema });
@@ -51,14 +50,19 @@ export type SelectedEntry = Omit<BankEntry, keyof BookKey> & { number: string | 
 /** The draft's entries, oldest first, without those that have since been voided or cleared on another device. */
 export async function listSelectedEntries(db: Db, book: BookKey): Promise<SelectedEntry[]> {
   const { selectedIds } = await loadDraft(db, book);
-  const { rows } = await sql<SelectedEntry>`
-    SELECT entry.businessDate, documentId, number, amount
-    FROM documents CROSS JOIN uncleared_bank_entries AS entry
-      ON (accountId, entry.currency, entry.businessDate, documentId)
-        = (${book.accountId}, ${book.currency}, documents.businessDate, id)
-    WHERE id IN ${toSqlList(selectedIds)}
-    ORDER BY entry.businessDate, hlc`.execute(db);
-  return rows;
+  // `crossJoin` keeps `documents` as the outer table. SQLite would otherwise read all of the book's uncleared entries.
+  return db
+    .selectFrom('documents')
+    .crossJoin('uncleared_bank_entries as entry')
+    .select(['entry.businessDate', 'documentId', 'number', 'amount'])
+    .where('documents.id', 'in', toSqlList(selectedIds))
+    .where('entry.accountId', '=', book.accountId)
+    .where('entry.currency', '=', book.currency)
+    .whereRef('entry.businessDate', '=', 'documents.businessDate')
+    .whereRef('entry.documentId', '=', 'documents.id')
+    .orderBy('entry.businessDate')
+    .orderBy('hlc')
+    .execute();
 }
 
 /** Stores the statement's date and balance as typed. */
@@ -77,7 +81,7 @@ export const toggleBankEntry = defineCommand({
   },
 });
 
-/** Selects exactly the uncleared entries through `statementDate`. */
+/** Replaces the selection with all uncleared entries dated on or before `statementDate`. */
 export const selectBankEntries = defineCommand({
   permission: 'accounts.manage',
   inputSchema: bookKeySchema.extend({ statementDate: dateField }),
@@ -99,7 +103,7 @@ export const deselectBankEntries = defineCommand({
   run: (context, book) => updateDraft(context, book, { selectedIds: [] }),
 });
 
-/** Makes a voided reconciliation's statement and entries the draft of its account. */
+/** Copies the statement and the entries of a voided reconciliation into the draft of its account. */
 export const copyReconciliationToDraft = defineCommand({
   permission: 'accounts.manage',
   inputSchema: idSchema,

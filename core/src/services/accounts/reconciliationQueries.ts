@@ -1,13 +1,12 @@
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { DocumentOf, IsoDate } from '../../domain';
-import { findLastKeyedDocument } from '../documents';
+import { ENTRY_DOCUMENT_COLUMNS, findLastKeyedDocument, selectEntryDocuments } from '../documents';
 import {
   buildCursorFilter,
   buildPage,
   defineQuery,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   searchPages,
   type Page,
   type PageRequest,
@@ -15,7 +14,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import { getAccountBalance } from '../money';
-import { buildEntryJoin, getEntrySearchText, type AccountEntry, type BookKey } from './accountBook';
+import { getEntrySearchText, type AccountEntry, type BookKey } from './accountBook';
 import { listSelectedEntries, loadDraft, type StatementText } from './reconciliationDraft';
 
 export interface ReconciliationStart {
@@ -44,10 +43,10 @@ export async function loadReconciliationStart(db: Db, book: BookKey): Promise<Re
   const balance = await getAccountBalance(db, { id: accountId, type: 'bank' }, currency);
   const uncleared = await db
     .selectFrom('uncleared_bank_entries')
-    .select(sql<number>`coalesce(sum(amount), 0)`.as('amount'))
+    .select(({ fn }) => fn.sum<number | null>('amount').as('amount'))
     .where((builder) => builder.and({ accountId, currency }))
     .executeTakeFirstOrThrow();
-  return { previous, openingBalance: balance.amount - uncleared.amount };
+  return { previous, openingBalance: balance.amount - (uncleared.amount ?? 0) };
 }
 
 /** The reconciliation in progress on this device. */
@@ -70,12 +69,16 @@ async function readUnclearedPage(
   context: ServiceContext,
   { accountId, currency, cursor }: BookKey & PageRequest,
 ): Promise<Page<AccountEntry>> {
-  const { rows } = await sql<AccountEntry>`
-    SELECT businessDate, documentId, amount, type, status, number, title, externalNumber, isVisible
-    FROM uncleared_bank_entries ${await buildEntryJoin(context)}
-    WHERE accountId = ${accountId} AND currency = ${currency}
-      AND ${buildCursorFilter(['businessDate', 'documentId'], '>', cursor)}
-    ORDER BY businessDate, documentId LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+  const rows = await context.db
+    .selectFrom('uncleared_bank_entries')
+    .innerJoin(await selectEntryDocuments(context), 'document.id', 'documentId')
+    .select(['businessDate', 'documentId', 'amount', ...ENTRY_DOCUMENT_COLUMNS])
+    .where((builder) => builder.and({ accountId, currency }))
+    .where(buildCursorFilter(['businessDate', 'documentId'], '>', cursor))
+    .orderBy('businessDate')
+    .orderBy('documentId')
+    .limit(PAGE_LIMIT)
+    .execute();
   return buildPage(rows, (entry) => [entry.businessDate, entry.documentId]);
 }
 

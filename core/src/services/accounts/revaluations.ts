@@ -1,7 +1,6 @@
-import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { toSqlList, type Db } from '../../database';
+import type { Db } from '../../database';
 import {
   BusinessRuleError,
   checkAmountLimit,
@@ -9,6 +8,7 @@ import {
   currencyCodeSchema,
   dateField,
   idSchema,
+  type LedgerAccount,
 } from '../../domain';
 import { calculateRevaluationGain, REVALUED_ACCOUNTS, type RevaluationLine } from '../../domain/accounts';
 import { exchangeRateField } from '../../domain/currencies';
@@ -30,7 +30,7 @@ export const revaluationFieldsSchema = z.object({
 const revaluationInputSchema = revaluationFieldsSchema.extend({ id: idSchema });
 export type RevaluationInput = z.input<typeof revaluationInputSchema>;
 
-/** Works back from the current balances, so it reads no journal line through `businessDate`. */
+/** Each balance is the current one less the lines dated after `businessDate`, so no older journal line is read. */
 async function buildRevaluationLines(
   db: Db,
   fields: z.output<typeof revaluationFieldsSchema>,
@@ -38,19 +38,33 @@ async function buildRevaluationLines(
   const currency = { ...(await getMasterRecord(db, 'currency', fields.currency)), exchangeRate: fields.exchangeRate };
   const baseCurrency = await getBaseCurrency(db);
   if (currency.id === baseCurrency.id) return [];
-  // The unary plus keeps SQLite on the primary key, which starts with the date.
-  const { rows } = await sql<Omit<RevaluationLine, 'marketValue'>>`
-    SELECT account, sum(amount) AS amount, sum(baseAmount) AS carryingValue FROM (
-      SELECT account, amount, baseAmount FROM account_balances
-      WHERE currency = ${currency.id} AND account IN ${toSqlList(REVALUED_ACCOUNTS)}
-      UNION ALL SELECT account, -amount, -baseAmount FROM journal_lines
-      WHERE currency = ${currency.id} AND +account IN ${toSqlList(REVALUED_ACCOUNTS)}
-        AND businessDate > ${fields.businessDate}
-    ) GROUP BY account HAVING sum(amount) <> 0 OR sum(baseAmount) <> 0`.execute(db);
-  return sortBy(rows, [({ account }) => REVALUED_ACCOUNTS.indexOf(account)]).map((row) => ({
-    ...row,
-    marketValue: checkAmountLimit(convertAmount(row.amount, currency, baseCurrency), 'exchangeRate.base'),
-  }));
+  const currentBalances = db
+    .selectFrom('account_balances')
+    .select(['account', 'amount', 'baseAmount'])
+    .where('currency', '=', currency.id)
+    .where('account', 'in', REVALUED_ACCOUNTS);
+  const laterReversals = db
+    .selectFrom('journal_lines')
+    .select((builder) => ['account', builder.neg('amount').as('amount'), builder.neg('baseAmount').as('baseAmount')])
+    .where('currency', '=', currency.id)
+    // The unary plus rules out `journal_lines_by_account`, through which SQLite would read the lines of all dates.
+    .where(sql<LedgerAccount>`+account`, 'in', REVALUED_ACCOUNTS)
+    .where('businessDate', '>', fields.businessDate);
+  const totals = await db
+    .selectFrom(currentBalances.unionAll(laterReversals).as('change'))
+    .select(({ fn }) => [
+      'account',
+      fn.sum<number>('amount').as('amount'),
+      fn.sum<number>('baseAmount').as('carryingValue'),
+    ])
+    .groupBy('account')
+    .execute();
+  return REVALUED_ACCOUNTS.flatMap((account) => {
+    const { amount = 0, carryingValue = 0 } = totals.find((total) => total.account === account) ?? {};
+    if (amount === 0 && carryingValue === 0) return [];
+    const marketValue = checkAmountLimit(convertAmount(amount, currency, baseCurrency), 'exchangeRate.base');
+    return { account, amount, carryingValue, marketValue };
+  });
 }
 
 export const previewRevaluation = defineQuery({

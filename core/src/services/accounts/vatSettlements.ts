@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import {
@@ -31,19 +31,42 @@ export interface VatPosition extends VatAmounts {
   unsettled: VatAmounts;
 }
 
-/** Counts from the first document, so a late or back-dated one is in the next settlement. */
+/** The VAT of all documents dated on or before `periodEnd`, as in the tax report. */
+async function loadReportedVat(db: Db, periodEnd: IsoDate): Promise<VatAmounts> {
+  const { outputVat, inputVat } = await db
+    .selectFrom('daily_tax_totals')
+    .select(({ fn }) => [
+      fn.sum<number | null>('vat').filterWhere('direction', '=', 'output').as('outputVat'),
+      fn.sum<number | null>('vat').filterWhere('direction', '=', 'input').as('inputVat'),
+    ])
+    .where('businessDate', '<=', periodEnd)
+    .executeTakeFirstOrThrow();
+  return { outputVat: outputVat ?? 0, inputVat: inputVat ?? 0 };
+}
+
+/** What opening VAT and settlements posted to the two VAT accounts, each positive on its account's normal side. */
+async function loadPostedVat(db: Db): Promise<Record<'opening' | 'settlement', VatAmounts>> {
+  const balances = await db
+    .selectFrom('account_balances')
+    .select(['account', 'subledgerId', 'baseAmount'])
+    .where('account', 'in', ['outputVat', 'inputVat'])
+    .execute();
+  const sumDebits = (account: keyof VatAmounts, subledgerId: string): number =>
+    sumBy(
+      balances.filter((balance) => balance.account === account && balance.subledgerId === subledgerId),
+      ({ baseAmount }) => baseAmount,
+    );
+  const getAmounts = (subledgerId: string): VatAmounts => ({
+    outputVat: negate(sumDebits('outputVat', subledgerId)),
+    inputVat: sumDebits('inputVat', subledgerId),
+  });
+  return { opening: getAmounts('opening'), settlement: getAmounts('settlement') };
+}
+
+/** The sums have no start date, so the next settlement includes a back-dated or late-synced document. */
 async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition> {
-  const { rows } = await sql<VatAmounts & { subledgerId: string }>`
-    SELECT '' AS subledgerId, sum(iif(direction = 'output', vat, 0)) AS outputVat,
-      sum(iif(direction = 'input', vat, 0)) AS inputVat
-    FROM daily_tax_totals WHERE businessDate <= ${periodEnd} HAVING count(*) > 0
-    UNION ALL
-    SELECT subledgerId, sum(iif(account = 'outputVat', -baseAmount, 0)), sum(iif(account = 'inputVat', baseAmount, 0))
-    FROM account_balances WHERE account IN ('inputVat', 'outputVat') AND subledgerId <> ''
-    GROUP BY subledgerId`.execute(db);
-  const getAmounts = (subledgerId: string): VatAmounts =>
-    rows.find((row) => row.subledgerId === subledgerId) ?? { outputVat: 0, inputVat: 0 };
-  const [reported, opening, settled] = [getAmounts(''), getAmounts('opening'), getAmounts('settlement')];
+  const reported = await loadReportedVat(db, periodEnd);
+  const { opening, settlement: settled } = await loadPostedVat(db);
   const unsettled = {
     outputVat: reported.outputVat + opening.outputVat + settled.outputVat,
     inputVat: reported.inputVat + opening.inputVat + settled.inputVat,
@@ -58,7 +81,7 @@ async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition>
   };
 }
 
-/** The latest settlement. Refuses a `periodEnd` before its own, at which the VAT would appear to be overpaid. */
+/** The latest settlement. Refuses a `periodEnd` before that settlement's, for which `vatDue` would show an overpayment. */
 async function findPrecedingSettlement(db: Db, periodEnd: IsoDate): Promise<DocumentOf<'vatSettlement'> | null> {
   const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
   if (previous && periodEnd < previous.periodEnd)

@@ -1,5 +1,5 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { loadDocuments, loadRowsWithDocuments, type Db } from '../../database';
+import { expressionBuilder, sql, type RawBuilder, type SqlBool } from 'kysely';
+import { loadDocuments, loadRowsWithDocuments, type Db, type Tables } from '../../database';
 import { hasPermission } from '../../domain';
 import { CHEQUE_SOURCE_TYPES, getChequeStatus, toCheque } from '../../domain/cheques';
 import { applyDirection, CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
@@ -10,7 +10,7 @@ import {
   buildSearchFilter,
   defineQuery,
   getVisibleDocument,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
 } from '../framework';
@@ -30,10 +30,13 @@ export interface ChequeSearch extends PageRequest {
 
 export type ChequeRow = Pick<ChequeState, 'cheque' | 'status'> & { endorseeName?: string };
 
-/** For a query on `documents` and `document_cheques`. */
+/** Matches the party's name and phone, and the cheque's number. For a query on `documents` and `document_cheques`. */
 function buildChequeFilter(searchText?: string): RawBuilder<SqlBool> {
-  const partyText = sql`coalesce((SELECT searchText FROM parties WHERE parties.id = documents.partyId), '')`;
-  return buildSearchFilter(sql`${partyText} || ' ' || lower(document_cheques.number)`, searchText);
+  const partyText = expressionBuilder<Tables, 'documents'>()
+    .selectFrom('parties')
+    .select('searchText')
+    .whereRef('parties.id', '=', 'documents.partyId');
+  return buildSearchFilter(sql`coalesce(${partyText}, '') || ' ' || lower(document_cheques.number)`, searchText);
 }
 
 /**
@@ -41,8 +44,12 @@ function buildChequeFilter(searchText?: string): RawBuilder<SqlBool> {
  * here, as voided, until that outcome is voided too.
  */
 async function readOutstandingPage(db: Db, search: ChequeSearch): Promise<Page<ChequeRow>> {
-  const eventTypes = sql<string>`(
-    SELECT json_group_array(type) FROM documents WHERE referenceId = subledgerId AND status = 'effective')`;
+  const eventTypes = expressionBuilder<Tables, 'account_balances'>()
+    .selectFrom('documents')
+    .select(({ fn }) => fn.agg<string>('json_group_array', ['type']).as('types'))
+    .whereRef('referenceId', '=', 'subledgerId')
+    .where('status', '=', sql.lit('effective'))
+    .$asScalar();
   const query = db
     .selectFrom('account_balances')
     .innerJoin('document_cheques', 'documentId', 'subledgerId')
@@ -54,7 +61,7 @@ async function readOutstandingPage(db: Db, search: ChequeSearch): Promise<Page<C
     .where(buildCursorFilter(['document_cheques.dueDate', 'subledgerId'], '>', search.cursor))
     .orderBy('document_cheques.dueDate')
     .orderBy('subledgerId')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   const cheques = (await loadRowsWithDocuments(query, CHEQUE_SOURCE_TYPES)).map((row) => ({
     cheque: toCheque(row.document),
     status: getChequeStatus(row.status === 'voided', JSON.parse(row.eventTypes) as string[]),
@@ -65,7 +72,7 @@ async function readOutstandingPage(db: Db, search: ChequeSearch): Promise<Page<C
 /** The endorsed cheques that have not bounced, latest due date first. */
 async function readEndorsedPage(db: Db, search: ChequeSearch): Promise<Page<ChequeRow>> {
   const query = db
-    .selectFrom(selectUnbouncedEndorsements().as('endorsement'))
+    .selectFrom(selectUnbouncedEndorsements(db))
     .innerJoin('document_cheques', 'documentId', 'endorsement.referenceId')
     .innerJoin('documents', 'documents.id', 'endorsement.referenceId')
     .select('endorsement.title as endorseeName')
@@ -73,7 +80,7 @@ async function readEndorsedPage(db: Db, search: ChequeSearch): Promise<Page<Cheq
     .where(buildCursorFilter(['endorsement.dueDate', 'endorsement.referenceId'], '<', search.cursor))
     .orderBy('endorsement.dueDate', 'desc')
     .orderBy('endorsement.referenceId', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   const cheques = (await loadRowsWithDocuments(query, CHEQUE_SOURCE_TYPES)).map(
     ({ document, endorseeName }): ChequeRow => ({
       cheque: toCheque(document),
@@ -90,15 +97,15 @@ async function readOutcomePage(db: Db, search: ChequeSearch, status: 'cleared' |
   const query = db
     .selectFrom('documents')
     .innerJoin('document_cheques', 'documentId', 'documents.id')
-    .where('type', '=', type)
-    .where('status', '=', 'effective')
+    .where('type', '=', sql.lit(type))
+    .where('status', '=', sql.lit('effective'))
     .where('direction', '=', search.direction)
     .where(buildChequeFilter(search.searchText))
     .where(buildCursorFilter(['businessDate', 'hlc', 'id'], '<', search.cursor))
     .orderBy('businessDate', 'desc')
     .orderBy('hlc', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   const events = await loadDocuments(query, [type]);
   const { nextCursor } = buildPage(events, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
   return { rows: events.map(({ cheque }) => ({ cheque, status })), nextCursor };

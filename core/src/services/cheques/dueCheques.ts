@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { addCalendarDays, dateSchema, getToday, type IsoDate } from '../../domain';
@@ -16,7 +17,7 @@ async function countChequesDueBy(db: Db, lastDate: IsoDate): Promise<Record<Mone
     .innerJoin('documents', 'documents.id', 'subledgerId')
     .select(({ fn }) => ['account', fn.countAll<number>().as('chequeCount')])
     .where('account', 'in', Object.values(CHEQUE_ACCOUNTS))
-    .where('status', '=', 'effective')
+    .where('status', '=', sql.lit('effective'))
     .where('document_cheques.dueDate', '<=', lastDate)
     .groupBy('account')
     .execute();
@@ -29,7 +30,7 @@ export const countChequesDueSoon = defineQuery({
   run: ({ db, platform }) => countChequesDueBy(db, addCalendarDays(getToday(platform.clock), DUE_SOON_DAYS)),
 });
 
-/** True once a day while an outstanding cheque is due by tomorrow, until `recordChequeReminder` runs. */
+/** True if an outstanding cheque is due by tomorrow and `recordChequeReminder` has not run today. */
 export const isChequeReminderDue = defineQuery({
   permission: 'cheques.manage',
   async run({ db, platform }): Promise<boolean> {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import type { Db, DocumentRow } from '../../database';
 import {
   buildDocumentSummary,
   BusinessRuleError,
@@ -37,16 +37,25 @@ const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 
 export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
 
-/** The return on a supplier's mixed invoice does not refer to that invoice's purchase, but settles it. */
-async function findDependentDocument(
-  db: Db,
-  documentId: string,
-): Promise<{ id: string; number: string | null } | undefined> {
-  const { rows } = await sql<{ id: string; number: string | null }>`
-    SELECT id, number FROM documents WHERE referenceId = ${documentId} AND status = 'effective'
-    UNION ALL SELECT id, number FROM open_item_settlements CROSS JOIN documents ON id = documentId
-    WHERE openItemId = ${documentId} AND type = 'purchaseReturn' LIMIT 1`.execute(db);
-  return rows[0];
+/**
+ * An effective document that refers to `documentId`, or a purchase return that settled it. A supplier's invoice with
+ * both purchased and returned lines posts such a return, whose `referenceId` is not that purchase.
+ */
+function findDependentDocument(db: Db, documentId: string): Promise<Pick<DocumentRow, 'id' | 'number'> | undefined> {
+  const settlingReturns = db
+    .selectFrom('open_item_settlements')
+    .innerJoin('documents', 'documents.id', 'documentId')
+    .select(['id', 'number'])
+    .where('openItemId', '=', documentId)
+    .where('type', '=', sql.lit('purchaseReturn'));
+  return db
+    .selectFrom('documents')
+    .select(['id', 'number'])
+    .where('referenceId', '=', documentId)
+    .where('status', '=', sql.lit('effective'))
+    .unionAll(settlingReturns)
+    .limit(sql.lit(1))
+    .executeTakeFirst();
 }
 
 async function getVoidableDocument(context: ServiceContext, documentId: string): Promise<PostedDocument> {

@@ -1,15 +1,17 @@
-import { sql } from 'kysely';
+import { createJsonFieldSelector } from '../../database';
 import type { Currency, RateChange } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
   defineQuery,
   getMasterRecord,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
 } from '../framework';
 import { hasStoredAmounts } from './currencyUsage';
+
+const selectRateChangeField = createJsonFieldSelector<RateChange>('data');
 
 export interface CurrencyDetail {
   currency: Currency;
@@ -30,10 +32,16 @@ export const getCurrencyDetail = defineQuery({
 export const listRateChanges = defineQuery({
   permission: 'currencies.manage',
   async run({ db }, { currency, cursor }: PageRequest & { currency: string }): Promise<Page<RateChange>> {
-    const { rows } = await sql<{ data: string }>`
-      SELECT data, data ->> 'hlc' AS hlc FROM master_data
-      WHERE kind = 'rateChange' AND data ->> 'currency' = ${currency} AND ${buildCursorFilter(['hlc', 'id'], '<', cursor)}
-      ORDER BY hlc DESC, id DESC LIMIT ${PAGE_SIZE}`.execute(db);
+    const rows = await db
+      .selectFrom('master_data')
+      .select(['data', selectRateChangeField('hlc').as('hlc')])
+      .where('kind', '=', 'rateChange')
+      .where(selectRateChangeField('currency'), '=', currency)
+      .where(buildCursorFilter(['hlc', 'id'], '<', cursor))
+      .orderBy('hlc', 'desc')
+      .orderBy('id', 'desc')
+      .limit(PAGE_LIMIT)
+      .execute();
     const changes = rows.map((row) => JSON.parse(row.data) as RateChange);
     return buildPage(changes, ({ hlc, id }) => [hlc, id]);
   },

@@ -1,7 +1,18 @@
-import { sql } from 'kysely';
 import { BUSINESS_DOCUMENT_TYPES } from '../../domain';
-import type { Db } from '../../database';
+import { createJsonFieldSelector, type Db } from '../../database';
+import type { Item, MasterRecord, MoneyAccount, Party, RecurringExpense } from '../../domain';
 import { getShopSettings } from '../framework';
+
+const selectPartyField = createJsonFieldSelector<Party>('data');
+const IS_DELETED = createJsonFieldSelector<MasterRecord>('data')('isDeleted');
+
+/** The field in which each kind of master record refers to a currency. */
+const CURRENCY_REFERENCES = [
+  { kind: 'item', field: createJsonFieldSelector<Item>('data')('priceCurrency') },
+  { kind: 'party', field: selectPartyField('currency') },
+  { kind: 'moneyAccount', field: createJsonFieldSelector<MoneyAccount>('data')('defaultCurrency') },
+  { kind: 'recurringExpense', field: createJsonFieldSelector<RecurringExpense>('data')('currency') },
+] as const;
 
 async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
   const { baseCurrency } = await getShopSettings(db);
@@ -15,19 +26,30 @@ async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
 /** True when a document of any status or a credit limit stores minor units of the currency. */
 export async function hasStoredAmounts(db: Db, code: string): Promise<boolean> {
   if (await isUsedInDocuments(db, code)) return true;
-  const { rows } = await sql`
-    SELECT 1 FROM master_data
-    WHERE kind = 'party' AND data ->> 'currency' = ${code} AND data ->> 'creditLimit' > 0 LIMIT 1`.execute(db);
-  return rows.length > 0;
+  const partyWithLimit = await db
+    .selectFrom('master_data')
+    .select('id')
+    .where('kind', '=', 'party')
+    .where(selectPartyField('currency'), '=', code)
+    .where(selectPartyField('creditLimit'), '>', 0)
+    .limit(1)
+    .executeTakeFirst();
+  return partyWithLimit !== undefined;
 }
 
 /** True for the base currency, and for one that a document or another master record refers to. */
 export async function isCurrencyInUse(db: Db, code: string): Promise<boolean> {
   if (code === (await getShopSettings(db)).baseCurrency || (await isUsedInDocuments(db, code))) return true;
-  const { rows } = await sql`
-    SELECT 1 FROM master_data
-    WHERE kind IN ('item', 'party', 'moneyAccount', 'recurringExpense') AND NOT data ->> 'isDeleted'
-      AND ${code} IN (data ->> 'priceCurrency', data ->> 'currency', data ->> 'defaultCurrency')
-    LIMIT 1`.execute(db);
-  return rows.length > 0;
+  for (const { kind, field } of CURRENCY_REFERENCES) {
+    const record = await db
+      .selectFrom('master_data')
+      .select('id')
+      .where('kind', '=', kind)
+      .where(field, '=', code)
+      .where(IS_DELETED, '=', 0)
+      .limit(1)
+      .executeTakeFirst();
+    if (record) return true;
+  }
+  return false;
 }

@@ -2,7 +2,6 @@ import { normalizeDigits } from '@retail/common/text';
 import { z } from 'zod';
 import { allowBlank, dateField, idSchema, nameField, optionalTextField } from '../../domain';
 import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../domain/debts';
-import { selectDocumentRows } from '../documents';
 import { parseInput, requireConfirmation, type CommandContext } from '../framework';
 import { resolveMoneyAccount } from '../money';
 
@@ -27,8 +26,10 @@ async function confirmRepeatedCheque(
   direction: MoneyDirection,
   { partyId, chequeNumber }: { partyId: string; chequeNumber: string },
 ): Promise<void> {
-  const previous = await selectDocumentRows(context.db, 'documents_by_party')
+  const previous = await context.db
+    .selectFrom('documents')
     .innerJoin('document_cheques', 'documentId', 'documents.id')
+    .select('documents.number')
     .where('partyId', '=', partyId)
     .where('type', 'in', [VOUCHER_TYPES[direction], 'openingCheque'])
     .where('status', '=', 'effective')

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadDocuments, withIndex, type Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import { BusinessRuleError, type IsoDate } from '../../domain';
 import {
   CHEQUE_SOURCE_TYPES,
@@ -21,21 +21,27 @@ export interface ChequeState {
   events: (ChequeEvent | Voucher)[];
   /** The payment voucher that passed the cheque on. */
   endorsement?: Voucher;
-  /** True when another device recorded an event after a document that has since lost its effect. */
+  /**
+   * True when offline devices disagreed: the voided `source` still has an effective event, or the bounce was recorded for
+   * another endorsement than the effective one.
+   */
   hasConflict: boolean;
   /** The shop's account in which the cheque was deposited, or on which it is drawn. */
   bankAccountId: string | null;
 }
 
 function loadEvents(db: Db, chequeId: string): Promise<ChequeState['events']> {
-  // SQLite would otherwise read every payment through `documents_by_type`.
-  const references = db.selectFrom(withIndex('documents', 'documents_by_reference'));
-  const endorsements = references.select('id').where('referenceId', '=', chequeId).where('type', '=', 'payment');
+  const endorsements = db
+    .selectFrom('documents')
+    .select('id')
+    .where('referenceId', '=', chequeId)
+    .where('type', '=', sql.lit('payment'));
   // The bounce of an endorsed cheque refers to the endorsement.
   const referenceIds = db.selectNoFrom(sql.val(chequeId).as('id')).unionAll(endorsements);
-  const query = references
+  const query = db
+    .selectFrom('documents')
     .where('referenceId', 'in', referenceIds)
-    .where('status', '=', 'effective')
+    .where('status', '=', sql.lit('effective'))
     .where('type', '<>', 'void')
     .orderBy('hlc');
   return loadDocuments(query, ['payment', 'chequeDeposit', 'chequeClearance', 'chequeBounce']);

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../database';
+import { sql, type SqlBool } from 'kysely';
+import { withIndex, type Db } from '../../database';
 import {
   BusinessRuleError,
   getDocumentEffects,
@@ -28,34 +28,46 @@ interface OffsetScope extends PartyBalanceKey {
   account?: PartyAccount;
 }
 
-/** Advances, return credit, opening balances and overpaid invoices. They are few, however many invoices are unpaid. */
-function selectItemsExceptUnpaidInvoices(partyId: string): RawBuilder<unknown> {
-  return sql`(
-    SELECT * FROM open_items INDEXED BY open_items_except_unpaid_invoices
-    WHERE partyId = ${partyId} AND sign(amount) IS NOT invoiceSign
-  )`;
+/**
+ * A party's advances, return credit, opening balances and overpaid invoices, which are few. Without the index hint,
+ * SQLite takes the primary key and also reads all of the party's unpaid invoices.
+ */
+function selectItemsExceptUnpaidInvoices(db: Db, partyId: string) {
+  return db
+    .selectFrom(withIndex('open_items', 'open_items_except_unpaid_invoices', 'item'))
+    .where('item.partyId', '=', partyId)
+    .where(sql<SqlBool>`sign(item.amount) IS NOT item.invoiceSign`);
 }
 
-/** The accounts of a party in which `offsetOpenItems` has something to settle. */
-async function listOffsetAccounts(db: Db, partyId: string): Promise<OffsetScope[]> {
-  const { rows } = await sql<OffsetScope>`
-    SELECT DISTINCT partyId, currency, account FROM ${selectItemsExceptUnpaidInvoices(partyId)} AS item
-    WHERE amount = 0 OR EXISTS (
-      SELECT 1 FROM open_items INDEXED BY open_items_by_due_date
-      WHERE partyId = item.partyId AND currency = item.currency AND sign(amount) = -sign(item.amount)
-        AND account = item.account
-    )`.execute(db);
-  return rows;
+/**
+ * The party's accounts in which `offsetOpenItems` has something to settle: two items of opposite signs, or an item with
+ * only a `baseAmount`.
+ */
+function listOffsetAccounts(db: Db, partyId: string): Promise<OffsetScope[]> {
+  return selectItemsExceptUnpaidInvoices(db, partyId)
+    .select(['partyId', 'currency', 'account'])
+    .distinct()
+    .where((builder) => {
+      const oppositeItems = builder
+        .selectFrom('open_items as other')
+        .select('other.account')
+        .whereRef('other.partyId', '=', 'item.partyId')
+        .whereRef('other.currency', '=', 'item.currency')
+        .whereRef('other.account', '=', 'item.account')
+        .where(sql<SqlBool>`sign(other.amount) = -sign(item.amount)`);
+      return builder('item.amount', '=', 0).or(builder.exists(oppositeItems));
+    })
+    .execute();
 }
 
-/** The currencies in which a party both owes and is owed. */
+/** The currencies in which a party both owes and is owed, for which `oldest_debts` has a row of each `sign`. */
 export function listOffsetCurrencies(db: Db, partyId: string): Promise<OffsetScope[]> {
   return db
     .selectFrom('oldest_debts')
     .select(['partyId', 'currency'])
     .where('partyId', '=', partyId)
     .groupBy('currency')
-    .having(sql<boolean>`count(*) = 2`)
+    .having(({ fn }) => fn.countAll(), '=', 2)
     .execute();
 }
 
@@ -75,13 +87,19 @@ async function postCreditAllocations(context: CommandContext, scopes: readonly O
     await postDocument(context, 'creditAllocation', await buildCreditAllocation(context.db, scope));
 }
 
-/** The allocations in open periods that took more from an item than it now holds, as after a void or a bounce. */
+/**
+ * The credit allocations in open periods that settled more of an item than it is now worth, as after a void or a bounce.
+ * Such an item is left with the sign of its settlement.
+ */
 async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
-  const { rows } = await sql<DocumentReference>`
-    SELECT DISTINCT id, number, documents.businessDate, hlc FROM ${selectItemsExceptUnpaidInvoices(partyId)} AS item
-    CROSS JOIN open_item_settlements AS settlement ON settlement.openItemId = item.documentId
-    CROSS JOIN documents ON documents.id = settlement.documentId
-    WHERE sign(settlement.amount) = sign(item.amount) AND +type = 'creditAllocation'`.execute(db);
+  const rows = await selectItemsExceptUnpaidInvoices(db, partyId)
+    .innerJoin('open_item_settlements as settlement', 'settlement.openItemId', 'item.documentId')
+    .innerJoin('documents', 'documents.id', 'settlement.documentId')
+    .select(['id', 'number', 'documents.businessDate', 'hlc'])
+    .distinct()
+    .where('type', '=', sql.lit('creditAllocation'))
+    .where(sql<SqlBool>`sign(settlement.amount) = sign(item.amount)`)
+    .execute();
   if (rows.length === 0) return [];
   const lockedThrough = (await getLockedThrough(db)) ?? '';
   return rows.filter(({ businessDate }) => businessDate > lockedThrough);
@@ -89,7 +107,7 @@ async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentRe
 
 /**
  * Call after posting or voiding `document`, so that its parties' advances and return credit settle their open invoices.
- * Sales are not offset against purchases: that takes `offsetPartyDebts`.
+ * Only `offsetPartyDebts` offsets sales against purchases.
  */
 export async function reallocatePartyCredit(context: CommandContext, document: PostedDocument): Promise<void> {
   if (document.type === 'creditAllocation') return;

@@ -1,13 +1,14 @@
-import { sql, type RawBuilder } from 'kysely';
+import { expressionBuilder, sql, type Expression, type RawBuilder } from 'kysely';
+import type { Tables } from '../../database';
 import { getToday, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
-import { applyDirection, type MoneyDirection } from '../../domain/debts';
+import type { MoneyDirection } from '../../domain/debts';
 import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import {
   buildCursorFilter,
   buildPage,
   buildSearchFilter,
   defineQuery,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   requirePermission,
   type Page,
   type PageRequest,
@@ -16,6 +17,7 @@ import {
 import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
+import { buildSettleableFilter, SETTLEABLE_AMOUNT_SIGNS } from './loadOpenItems';
 
 interface DebtSearch extends PageRequest {
   direction: MoneyDirection;
@@ -33,38 +35,59 @@ export interface DebtTotal {
 export interface DebtRow extends DebtTotal {
   partyId: string;
   partyName: string;
-  /** Of the oldest open item. */
+  /** The due date of the oldest open item. */
   dueDate: IsoDate;
 }
 
-/** The balances that money in `direction` settles. Credit offsets the oldest debts, as in `calculateAging`. */
-function selectDebts({ user, platform }: ServiceContext, direction: MoneyDirection): RawBuilder<unknown> {
+/** Converts a ledger amount, which is positive when the party owes the shop, to what is owed in `direction`. */
+function toOwedAmount(direction: MoneyDirection, ledgerAmount: Expression<unknown>): RawBuilder<number> {
+  return direction === 'in' ? sql`coalesce(${ledgerAmount}, 0)` : sql`-coalesce(${ledgerAmount}, 0)`;
+}
+
+/**
+ * One row for each party and currency whose net balance is owed in `direction`. Credit offsets the oldest debts, as in
+ * `calculateAging`, so `overdue` is what remains of `amount` after the items that are not due yet.
+ */
+function selectDebts({ db, user, platform }: ServiceContext, direction: MoneyDirection) {
   if (direction === 'out') requirePermission(user, VIEW_PAYABLES);
-  const sign = sql.lit(applyDirection(direction, 1));
-  return sql`(
-    SELECT *, max(0, amount - ${sign} * (
-      SELECT coalesce(sum(amount), 0) FROM open_items INDEXED BY open_items_by_due_date
-      WHERE partyId = debt.partyId AND currency = debt.currency AND sign(amount) = ${sign}
-        AND dueDate >= ${getToday(platform.clock)}
-    )) AS overdue FROM (
-      SELECT partyId, currency, dueDate, sign * (
-        SELECT sum(amount) FROM account_balances
-        WHERE account IN (${sql.join(PARTY_ACCOUNTS)}) AND subledgerId = partyId AND currency = oldest_debts.currency
-      ) AS amount FROM oldest_debts WHERE sign = ${sign}
-    ) AS debt WHERE amount > 0
-  )`;
+  const builder = expressionBuilder<Tables, 'oldest_debts'>();
+  const balance = builder
+    .selectFrom('account_balances')
+    .select(({ fn }) => fn.sum('amount').as('amount'))
+    .where('account', 'in', PARTY_ACCOUNTS)
+    .whereRef('subledgerId', '=', 'oldest_debts.partyId')
+    .whereRef('currency', '=', 'oldest_debts.currency');
+  const notDueBalance = builder
+    .selectFrom('open_items')
+    .select(({ fn }) => fn.sum('amount').as('amount'))
+    .whereRef('partyId', '=', 'oldest_debts.partyId')
+    .whereRef('currency', '=', 'oldest_debts.currency')
+    .where(buildSettleableFilter(direction))
+    .where('dueDate', '>=', getToday(platform.clock));
+  const amount = toOwedAmount(direction, balance);
+  const overdue = sql<number>`max(0, ${amount} - ${toOwedAmount(direction, notDueBalance)})`;
+  return db
+    .selectFrom('oldest_debts')
+    .select(['partyId', 'currency', 'dueDate', amount.as('amount'), overdue.as('overdue')])
+    .where('oldest_debts.sign', '=', SETTLEABLE_AMOUNT_SIGNS[direction])
+    .where(amount, '>', 0);
 }
 
 /** Who owes the shop (`in`), or whom the shop owes (`out`), oldest debt first. */
 export const listDebts = defineQuery({
   permission: VIEW_DEBTS,
   async run(context, { direction, searchText, cursor }: DebtSearch): Promise<Page<DebtRow>> {
-    const { rows } = await sql<DebtRow>`
-      SELECT debt.*, coalesce(name, '') AS partyName
-      FROM ${selectDebts(context, direction)} AS debt LEFT JOIN parties ON parties.id = partyId
-      WHERE ${buildSearchFilter('searchText', searchText)} IS NOT false
-        AND ${buildCursorFilter(['dueDate', 'partyId', 'currency'], '>', cursor)}
-      ORDER BY dueDate, partyId, currency LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+    const rows = await selectDebts(context, direction)
+      .leftJoin('parties', 'parties.id', 'partyId')
+      .select(({ fn }) => fn.coalesce('name', sql.val('')).as('partyName'))
+      // A debt can sync before its party. It then has no name to search, and is always listed.
+      .where((builder) => builder('parties.id', 'is', null).or(buildSearchFilter('searchText', searchText)))
+      .where(buildCursorFilter(['dueDate', 'partyId', 'currency'], '>', cursor))
+      .orderBy('dueDate')
+      .orderBy('partyId')
+      .orderBy('currency')
+      .limit(PAGE_LIMIT)
+      .execute();
     return buildPage(rows, ({ dueDate, partyId, currency }) => [dueDate, partyId, currency]);
   },
 });
@@ -72,12 +95,13 @@ export const listDebts = defineQuery({
 /** The sums of all rows of `listDebts` in each currency. */
 export const getDebtTotals = defineQuery({
   permission: VIEW_DEBTS,
-  async run(context, direction: MoneyDirection): Promise<DebtTotal[]> {
-    const { rows } = await sql<DebtTotal>`
-      SELECT currency, sum(amount) AS amount, sum(overdue) AS overdue
-      FROM ${selectDebts(context, direction)} GROUP BY currency ORDER BY currency`.execute(context.db);
-    return rows;
-  },
+  run: (context, direction: MoneyDirection): Promise<DebtTotal[]> =>
+    context.db
+      .selectFrom(selectDebts(context, direction).as('debt'))
+      .select(({ fn }) => ['currency', fn.sum<number>('amount').as('amount'), fn.sum<number>('overdue').as('overdue')])
+      .groupBy('currency')
+      .orderBy('currency')
+      .execute(),
 });
 
 export interface PartyDebts {

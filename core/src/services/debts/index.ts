@@ -4,7 +4,7 @@ export * from './creditAllocation';
 export * from './debtAccess';
 export * from './debtQueries';
 export * from './loadAging';
-export type { SettleableItemFilter } from './loadOpenItems';
+export { listDatedBalances, type DatedBalance, type SettleableItemFilter } from './loadOpenItems';
 export * from './partyAmountInput';
 export * from './partyStatement';
 export * from './postOpeningBalance';

@@ -1,6 +1,6 @@
-import { groupBy, pick, sumBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { groupBy, sumBy } from 'es-toolkit';
+import { sql, type AliasedExpression } from 'kysely';
+import type { Db, Tables } from '../../database';
 import { ALL_DATES, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
 import { buildAgingCalendar, calculateAging, type Aging } from '../../domain/debts';
 import { visitInSlices } from '../../platform';
@@ -13,29 +13,51 @@ export interface PartyAging extends Aging {
   baseBalance: number;
 }
 
-interface ItemGroup extends Pick<PartyAging, 'partyId' | 'partyName' | 'currency'> {
-  dueDate: IsoDate;
-  amount: number;
-  baseAmount: number;
-}
+type AgingItem = Pick<Tables['open_items'], 'partyId' | 'currency' | 'dueDate' | 'amount' | 'baseAmount'>;
 
-/** `openItems` has the columns of `open_items`. */
-async function ageOpenItems(db: Db, date: IsoDate, openItems: RawBuilder<unknown>): Promise<PartyAging[]> {
+const REVERSED_AMOUNTS = [sql<number>`-amount`.as('amount'), sql<number>`-baseAmount`.as('baseAmount')] as const;
+
+async function ageOpenItems(
+  db: Db,
+  date: IsoDate,
+  openItems: AliasedExpression<AgingItem, 'item'>,
+): Promise<PartyAging[]> {
   const calendar = buildAgingCalendar(date);
-  // Items that age alike are summed in SQL.
-  const { rows } = await sql<ItemGroup>`
-    SELECT itemGroup.*, coalesce(parties.name, '') AS partyName FROM (
-      SELECT partyId, currency, min(dueDate) AS dueDate, sum(amount) AS amount, sum(baseAmount) AS baseAmount
-      FROM ${openItems}
-      GROUP BY partyId, currency, amount > 0, dueDate < ${date},
-        ${sql.join(calendar.cutoffDates.map((cutoffDate) => sql`dueDate > ${cutoffDate}`))}
-    ) AS itemGroup LEFT JOIN parties ON parties.id = partyId
-    ORDER BY parties.searchText, partyId, currency`.execute(db);
+  // Items with the same sign, overdue state and aging bucket are summed in SQL, so a party has only a few rows.
+  const itemGroups = db
+    .selectFrom(openItems)
+    .select(({ fn }) => [
+      'partyId',
+      'currency',
+      fn.min('dueDate').as('dueDate'),
+      fn.sum<number>('amount').as('amount'),
+      fn.sum<number>('baseAmount').as('baseAmount'),
+    ])
+    .groupBy((builder) => [
+      'partyId',
+      'currency',
+      builder('amount', '>', 0),
+      builder('dueDate', '<', date),
+      ...calendar.cutoffDates.map((cutoffDate) => builder('dueDate', '>', cutoffDate)),
+    ]);
+  const rows = await db
+    .selectFrom(itemGroups.as('itemGroup'))
+    .leftJoin('parties', 'parties.id', 'partyId')
+    .selectAll('itemGroup')
+    .select('parties.name as partyName')
+    .orderBy('parties.searchText')
+    .orderBy('partyId')
+    .orderBy('currency')
+    .execute();
 
   const agings: PartyAging[] = [];
   await visitInSlices(Object.values(groupBy(rows, (row) => `${row.partyId} ${row.currency}`)), (groups) => {
+    const [firstGroup] = groups;
+    if (!firstGroup) return;
     agings.push({
-      ...pick(groups[0] as ItemGroup, ['partyId', 'partyName', 'currency']),
+      partyId: firstGroup.partyId,
+      partyName: firstGroup.partyName ?? '',
+      currency: firstGroup.currency,
       ...calculateAging(groups, calendar),
       baseBalance: sumBy(groups, ({ baseAmount }) => baseAmount),
     });
@@ -48,24 +70,57 @@ async function ageOpenItems(db: Db, date: IsoDate, openItems: RawBuilder<unknown
  * A positive balance is a receivable and a negative one a payable, whatever the party's type.
  */
 export function loadAging(db: Db, today: IsoDate, partyId?: string): Promise<PartyAging[]> {
-  return ageOpenItems(db, today, partyId === undefined ? sql`open_items` : sql`open_items WHERE partyId = ${partyId}`);
+  const allItems = db.selectFrom('open_items').selectAll();
+  const items = partyId === undefined ? allItems : allItems.where('partyId', '=', partyId);
+  return ageOpenItems(db, today, items.as('item'));
 }
 
-/** Like `loadAging` for the end of an earlier day. It undoes what later documents settled and opened. */
+/**
+ * Rows that sum, for each `documentId`, to its open amount at the end of `date`: the current open items, and the reversal
+ * of every later document. Such a document added its settlements to the items that it settled, and its journal line
+ * less those settlements to its own item.
+ */
+function selectPastItemParts(db: Db, date: IsoDate) {
+  return db
+    .with('later_settlements', (query) =>
+      query.selectFrom('open_item_settlements').selectAll().where('businessDate', '>', date),
+    )
+    .selectFrom('open_items')
+    .select(['partyId', 'currency', 'documentId', 'amount', 'baseAmount'])
+    .unionAll((builder) =>
+      builder
+        .selectFrom('later_settlements')
+        .select(['partyId', 'currency', 'openItemId as documentId'])
+        .select(REVERSED_AMOUNTS),
+    )
+    .unionAll((builder) =>
+      builder.selectFrom('later_settlements').select(['partyId', 'currency', 'documentId', 'amount', 'baseAmount']),
+    )
+    .unionAll((builder) =>
+      builder
+        .selectFrom('journal_lines')
+        .select(['subledgerId as partyId', 'currency', 'documentId'])
+        .select(REVERSED_AMOUNTS)
+        .where('account', 'in', PARTY_ACCOUNTS)
+        // With the IDs, SQLite seeks to `date` in `journal_lines_by_account` for each party, and reads no older line.
+        .where('subledgerId', 'in', builder.selectFrom('parties').select('id'))
+        .where('businessDate', '>', date),
+    );
+}
+
+/** Like `loadAging`, for the end of the earlier day `date`. */
 export function loadPastAging(db: Db, date: IsoDate): Promise<PartyAging[]> {
-  // A document's journal line is its own item plus what it settled of other items.
-  const openItems = sql`(
-    SELECT item.*, coalesce(dueDate, businessDate, ${ALL_DATES.to}) AS dueDate FROM (
-      WITH later_settlements AS (SELECT * FROM open_item_settlements WHERE businessDate > ${date})
-      SELECT partyId, currency, documentId, sum(amount) AS amount, sum(baseAmount) AS baseAmount FROM (
-        SELECT partyId, currency, documentId, amount, baseAmount FROM open_items
-        UNION ALL SELECT partyId, currency, openItemId, -amount, -baseAmount FROM later_settlements
-        UNION ALL SELECT partyId, currency, documentId, amount, baseAmount FROM later_settlements
-        UNION ALL SELECT subledgerId, currency, documentId, -amount, -baseAmount FROM journal_lines
-          WHERE account IN ${toSqlList(PARTY_ACCOUNTS)} AND businessDate > ${date}
-            AND subledgerId IN (SELECT id FROM parties)
-      ) GROUP BY partyId, currency, documentId HAVING sum(amount) <> 0 OR sum(baseAmount) <> 0
-    ) AS item LEFT JOIN documents ON documents.id = documentId
-  )`;
-  return ageOpenItems(db, date, openItems);
+  const pastItems = db
+    .selectFrom(selectPastItemParts(db, date).as('part'))
+    .select(['partyId', 'currency', 'documentId'])
+    .select(({ fn }) => [fn.sum<number>('amount').as('amount'), fn.sum<number>('baseAmount').as('baseAmount')])
+    .groupBy(['partyId', 'currency', 'documentId'])
+    .having((builder) => builder(builder.fn.sum('amount'), '<>', 0).or(builder.fn.sum('baseAmount'), '<>', 0));
+  // As in `open_items`, an item whose document has not synced is not due.
+  const datedItems = db
+    .selectFrom(pastItems.as('pastItem'))
+    .leftJoin('documents', 'documents.id', 'documentId')
+    .selectAll('pastItem')
+    .select(({ fn }) => fn.coalesce('dueDate', 'businessDate', sql.val(ALL_DATES.to)).as('dueDate'));
+  return ageOpenItems(db, date, datedItems.as('item'));
 }

@@ -1,8 +1,8 @@
-import { sql, type RawBuilder } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { sql, type AliasedExpression, type RawBuilder, type SqlBool } from 'kysely';
+import { toSqlList, withIndex, type Db, type Tables } from '../../database';
 import type { IsoDate } from '../../domain';
-import { applyDirection, sumOpenItems, type MoneyDirection, type OpenItem } from '../../domain/debts';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../framework';
+import { sumOpenItems, type MoneyDirection, type OpenItem } from '../../domain/debts';
+import { buildCursorFilter, buildPage, PAGE_LIMIT, type Page, type PageRequest } from '../framework';
 
 export interface PartyBalanceKey {
   partyId: string;
@@ -14,43 +14,54 @@ export interface SettleableItemFilter extends PartyBalanceKey {
   direction: MoneyDirection;
 }
 
-/** The open items of all parties, with the date from which each ages. */
-export function selectOpenItems(today: IsoDate): RawBuilder<unknown> {
-  return sql`
-    SELECT item.*, iif(documents.id IS NULL, ${today}, item.dueDate) AS itemDate
-    FROM open_items AS item LEFT JOIN documents ON documents.id = item.documentId`;
+/** The sign of the `amount` of the open items that money in each direction settles. */
+export const SETTLEABLE_AMOUNT_SIGNS = { in: 1, out: -1 } as const;
+
+/** A condition on `open_items`. It has `sign(amount)` and not `amount > 0`, to match `open_items_by_due_date`. */
+export function buildSettleableFilter(direction: MoneyDirection): RawBuilder<SqlBool> {
+  return sql`sign(amount) = ${sql.lit(SETTLEABLE_AMOUNT_SIGNS[direction])}`;
 }
+
+/** Through the primary key, SQLite would read and sort all of a party's items for each page. */
+const ITEMS_BY_DUE_DATE = withIndex('open_items', 'open_items_by_due_date', 'item');
 
 /** Oldest first. A payment can sync before its invoice, hence the outer join. */
 function selectPartyItems(
+  db: Db,
   { partyId, currency }: PartyBalanceKey,
-  indexName: string,
-  condition: RawBuilder<unknown>,
-): RawBuilder<OpenItem> {
-  return sql`
-    SELECT documentId, number AS documentNumber, item.dueDate, account, amount, baseAmount, coalesce(hlc, 0) AS itemHlc
-    FROM open_items AS item INDEXED BY ${sql.id(indexName)} LEFT JOIN documents ON documents.id = documentId
-    WHERE item.partyId = ${partyId} AND item.currency = ${currency} AND ${condition}
-    ORDER BY item.dueDate, itemHlc, documentId`;
+  items: AliasedExpression<Tables['open_items'], 'item'>,
+) {
+  return db
+    .selectFrom(items)
+    .leftJoin('documents', 'documents.id', 'documentId')
+    .select(['documentId', 'number as documentNumber', 'item.dueDate', 'account', 'amount', 'baseAmount'])
+    .select(({ fn }) => fn.coalesce('hlc', sql.lit(0)).as('itemHlc'))
+    .where('item.partyId', '=', partyId)
+    .where('item.currency', '=', currency)
+    .orderBy('item.dueDate')
+    .orderBy('itemHlc')
+    .orderBy('documentId');
 }
 
-export async function loadOpenItems(db: Db, key: PartyBalanceKey): Promise<OpenItem[]> {
-  return (await selectPartyItems(key, 'open_items_by_due_date', sql`true`).execute(db)).rows;
+export function loadOpenItems(db: Db, key: PartyBalanceKey): Promise<OpenItem[]> {
+  return selectPartyItems(db, key, ITEMS_BY_DUE_DATE).execute();
 }
 
-export async function loadChosenItems(db: Db, key: PartyBalanceKey, ids: readonly string[]): Promise<OpenItem[]> {
-  return (await selectPartyItems(key, 'open_items_by_document', sql`documentId IN ${toSqlList(ids)}`).execute(db)).rows;
+export function loadChosenItems(db: Db, key: PartyBalanceKey, ids: readonly string[]): Promise<OpenItem[]> {
+  const chosenItems = db.selectFrom('open_items').selectAll().where('documentId', 'in', toSqlList(ids));
+  return selectPartyItems(db, key, chosenItems.as('item')).execute();
 }
 
 export async function loadSettleablePage(db: Db, request: SettleableItemFilter & PageRequest): Promise<Page<OpenItem>> {
-  const condition = sql`sign(amount) = ${sql.lit(applyDirection(request.direction, 1))}
-    AND ${buildCursorFilter(['item.dueDate', 'itemHlc', 'documentId'], '>', request.cursor)}`;
-  const { rows } = await sql<OpenItem & { itemHlc: number }>`
-    ${selectPartyItems(request, 'open_items_by_due_date', condition)} LIMIT ${sql.lit(PAGE_SIZE)}`.execute(db);
+  const rows = await selectPartyItems(db, request, ITEMS_BY_DUE_DATE)
+    .where(buildSettleableFilter(request.direction))
+    .where(buildCursorFilter(['item.dueDate', 'itemHlc', 'documentId'], '>', request.cursor))
+    .limit(PAGE_LIMIT)
+    .execute();
   return buildPage(rows, ({ dueDate, itemHlc, documentId }) => [dueDate, itemHlc, documentId]);
 }
 
-/** Enough of the oldest items to take `total`, or all of them. */
+/** Loads pages of settleable items, oldest first, until their amounts sum to at least `total` or none is left. */
 export async function loadOldestItems(db: Db, filter: SettleableItemFilter, total: number): Promise<OpenItem[]> {
   const items: OpenItem[] = [];
   let remainder = total;
@@ -62,4 +73,28 @@ export async function loadOldestItems(db: Db, filter: SettleableItemFilter, tota
     cursor = page.nextCursor;
   } while (cursor && remainder > 0);
   return items;
+}
+
+export interface DatedBalance extends PartyBalanceKey {
+  itemDate: IsoDate;
+  amount: number;
+}
+
+/** Every party's open items, summed by currency and due date. An item whose document has not synced is due `today`. */
+export function listDatedBalances(db: Db, today: IsoDate): Promise<DatedBalance[]> {
+  return db
+    .selectFrom('open_items as item')
+    .leftJoin('documents', 'documents.id', 'documentId')
+    .select((builder) => [
+      'item.partyId',
+      'item.currency',
+      builder.case().when('documents.id', 'is', null).then(today).elseRef('item.dueDate').end().as('itemDate'),
+      builder.fn.sum<number>('amount').as('amount'),
+    ])
+    .groupBy(['item.partyId', 'item.currency', 'itemDate'])
+    .having(({ fn }) => fn.sum('amount'), '<>', 0)
+    .orderBy('item.partyId')
+    .orderBy('item.currency')
+    .orderBy('itemDate')
+    .execute();
 }

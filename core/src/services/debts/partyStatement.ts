@@ -1,12 +1,13 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../../database';
-import { PARTY_ACCOUNTS, type DateRange, type DocumentType, type IsoDate } from '../../domain';
+import { PARTY_ACCOUNTS, type DateRange, type DocumentType, type IsoDate, type PartyAccount } from '../../domain';
+import { ENTRY_KEY_COLUMNS, getEntrySortKey, selectEntryLines, type BalanceCursor } from '../documents';
 import {
-  buildCursorFilter,
   buildPage,
+  buildRangeCursorFilter,
   defineQuery,
   getMasterRecord,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   requirePermission,
   type Page,
   type PageRequest,
@@ -14,7 +15,7 @@ import {
 } from '../framework';
 import { getStatementAccessRule, VIEW_DEBTS } from './debtAccess';
 
-export interface StatementRequest extends PageRequest {
+export interface StatementRequest extends PageRequest<BalanceCursor> {
   partyId: string;
   currency: string;
   range: DateRange;
@@ -42,63 +43,89 @@ export interface StatementRow {
   balance: number;
 }
 
-function buildLineFilter(
-  { partyId, currency }: StatementRequest,
-  accounts: readonly string[] = PARTY_ACCOUNTS,
-): RawBuilder<unknown> {
-  return sql`account IN (${sql.join(accounts)}) AND subledgerId = ${partyId} AND currency = ${currency}`;
-}
-
-/** Works back from the current balance, so it reads nothing older than the period. */
-async function readOpeningBalance(db: Db, request: StatementRequest): Promise<number> {
-  const { partyId, currency, range } = request;
-  const { rows } = await sql<{ balance: number }>`
-    SELECT (SELECT coalesce(sum(amount), 0) FROM account_balances WHERE ${buildLineFilter(request)}) - (
-      SELECT coalesce(sum(amount), 0) FROM daily_party_totals
-      WHERE partyId = ${partyId} AND currency = ${currency} AND businessDate >= ${range.from}
-    ) AS balance`.execute(db);
-  return rows[0]?.balance ?? 0;
+/** The current balance less the changes since `range.from`, so that no row older than the period is read. */
+async function readOpeningBalance(db: Db, { partyId, currency, range }: StatementRequest): Promise<number> {
+  const { currentBalance, laterChange } = await db
+    .selectNoFrom([
+      db
+        .selectFrom('account_balances')
+        .select(({ fn }) => fn.sum<number>('amount').as('amount'))
+        .where('account', 'in', PARTY_ACCOUNTS)
+        .where((builder) => builder.and({ subledgerId: partyId, currency }))
+        .as('currentBalance'),
+      db
+        .selectFrom('daily_party_totals')
+        .select(({ fn }) => fn.sum<number>('amount').as('amount'))
+        .where((builder) => builder.and({ partyId, currency }))
+        .where('businessDate', '>=', range.from)
+        .as('laterChange'),
+    ])
+    .executeTakeFirstOrThrow();
+  return (currentBalance ?? 0) - (laterChange ?? 0);
 }
 
 async function readStatementSummary(db: Db, request: StatementRequest): Promise<StatementSummary> {
-  const { from, to } = request.range;
-  const { rows } = await sql<Pick<StatementSummary, 'debit' | 'credit'>>`
-    SELECT coalesce(sum(max(change, 0)), 0) AS debit, coalesce(sum(max(-change, 0)), 0) AS credit FROM (
-      SELECT sum(amount) AS change FROM journal_lines INDEXED BY journal_lines_by_account
-      WHERE ${buildLineFilter(request)} AND businessDate BETWEEN ${from} AND ${to} GROUP BY businessDate, hlc, documentId
-    )`.execute(db);
-  const { debit = 0, credit = 0 } = rows[0] ?? {};
+  const { partyId, currency, range } = request;
+  const entries = db
+    .selectFrom('journal_lines')
+    .select(({ fn }) => fn.sum<number>('amount').as('amount'))
+    .where('account', 'in', PARTY_ACCOUNTS)
+    .where((builder) => builder.and({ subledgerId: partyId, currency }))
+    .where((builder) => builder.between('businessDate', range.from, range.to))
+    .groupBy(ENTRY_KEY_COLUMNS);
+  const { debit, credit } = await db
+    .selectFrom(entries.as('entry'))
+    .select([
+      sql<number>`coalesce(sum(max(amount, 0)), 0)`.as('debit'),
+      sql<number>`coalesce(sum(max(-amount, 0)), 0)`.as('credit'),
+    ])
+    .executeTakeFirstOrThrow();
   const openingBalance = await readOpeningBalance(db, request);
   return { openingBalance, debit, credit, closingBalance: openingBalance + debit - credit };
 }
 
-/** The documents that changed the balance, oldest first. The cursor carries the running balance. */
-async function readStatementPage(db: Db, request: StatementRequest): Promise<Page<StatementRow>> {
-  const { range, cursor } = request;
-  // One ordered index scan for each account, which SQLite merges and stops after one page.
-  const entryQueries = PARTY_ACCOUNTS.map(
-    (account) => sql`
-      SELECT businessDate, hlc, documentId, (
-        SELECT sum(amount) FROM journal_lines
-        WHERE (businessDate, hlc, documentId) = (line.businessDate, line.hlc, line.documentId)
-          AND ${buildLineFilter(request)}
-      ) AS change
-      FROM journal_lines AS line INDEXED BY journal_lines_by_account
-      WHERE ${buildLineFilter(request, [account])} AND businessDate BETWEEN ${cursor?.[0] ?? range.from} AND ${range.to}
-        AND ${buildCursorFilter(['businessDate', 'hlc', 'documentId'], '>', cursor?.slice(0, 3))} AND change <> 0`,
-  );
-  const { rows: entries } = await sql<Omit<StatementRow, 'balance'>>`
-    SELECT documentId, type, number, externalNumber, entry.businessDate, entry.hlc, change AS amount
-    FROM (${sql.join(entryQueries, sql` UNION `)} ORDER BY businessDate, hlc, documentId LIMIT ${sql.lit(PAGE_SIZE)}) AS entry
-    CROSS JOIN documents ON documents.id = documentId
-    ORDER BY entry.businessDate, entry.hlc, documentId`.execute(db);
+/** The entries after the cursor that have a line on `account`. `amount` is the entry's sum over both party accounts. */
+function selectAccountEntries(db: Db, { partyId, currency, range, cursor }: StatementRequest, account: PartyAccount) {
+  const partyFilter = { subledgerId: partyId, currency };
+  const entryAmount = selectEntryLines('line')
+    .select(({ fn }) => fn.sum<number>('amount').as('amount'))
+    .where('account', 'in', PARTY_ACCOUNTS)
+    .where((builder) => builder.and(partyFilter))
+    .$asScalar();
+  return db
+    .selectFrom('journal_lines as line')
+    .select([...ENTRY_KEY_COLUMNS, entryAmount.as('amount')])
+    .where((builder) => builder.and({ account, ...partyFilter }))
+    .where(buildRangeCursorFilter(ENTRY_KEY_COLUMNS, '>', range, cursor?.sortKey))
+    .where(entryAmount, '<>', 0);
+}
 
-  let balance = cursor ? Number(cursor[3]) : await readOpeningBalance(db, request);
-  const rows = entries.map((entry) => {
-    balance += entry.amount;
-    return { ...entry, balance };
-  });
-  return buildPage(rows, (row) => [row.businessDate, row.hlc, row.documentId, row.balance]);
+/** The documents that changed the balance, oldest first. */
+async function readStatementPage(db: Db, request: StatementRequest): Promise<Page<StatementRow, BalanceCursor>> {
+  // Each side of the union is an ordered index scan, so SQLite merges them and stops after one page.
+  const pageEntries = PARTY_ACCOUNTS.map((account) => selectAccountEntries(db, request, account))
+    .reduce((union, accountEntries) => union.union(accountEntries))
+    .orderBy('businessDate')
+    .orderBy('hlc')
+    .orderBy('documentId')
+    .limit(PAGE_LIMIT);
+  const entries = await db
+    .selectFrom(pageEntries.as('entry'))
+    .innerJoin('documents', 'documents.id', 'documentId')
+    .selectAll('entry')
+    .select(['type', 'number', 'externalNumber'])
+    .orderBy('entry.businessDate')
+    .orderBy('entry.hlc')
+    .orderBy('documentId')
+    .execute();
+
+  const rows: StatementRow[] = [];
+  let runningBalance = request.cursor?.runningBalance ?? (await readOpeningBalance(db, request));
+  for (const entry of entries) {
+    runningBalance += entry.amount;
+    rows.push({ ...entry, balance: runningBalance });
+  }
+  return buildPage(rows, (lastRow) => ({ sortKey: getEntrySortKey(lastRow), runningBalance }));
 }
 
 function defineStatementQuery<Result>(

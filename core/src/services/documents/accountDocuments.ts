@@ -1,20 +1,24 @@
 import { uniqBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { ALL_DATES, CHART_OF_ACCOUNTS, negate, type IsoDate, type LedgerAccount } from '../../domain';
+import { ALL_DATES, CHART_OF_ACCOUNTS, negate, type LedgerAccount } from '../../domain';
 import {
-  buildCursorFilter,
   buildPage,
+  buildRangeCursorFilter,
+  PAGE_LIMIT,
   PAGE_SIZE,
   requirePermission,
   type Page,
   type ServiceContext,
 } from '../framework';
 import { getAccountPermission } from './documentAccess';
-import { buildDocumentCondition, selectDocumentRows, type DocumentFilter, type DocumentListRow } from './documentRows';
-
-/** SQLite's own name for the index of `documents.id`. */
-const PRIMARY_KEY_INDEX = 'sqlite_autoindex_documents_1';
+import {
+  buildDocumentCondition,
+  DOCUMENT_LIST_COLUMNS,
+  type DocumentFilter,
+  type DocumentListRow,
+} from './documentRows';
+import { ENTRY_KEY_COLUMNS, getEntrySortKey, selectEntryLines, type EntryKey } from './journalEntries';
 
 export interface AccountSearch extends DocumentFilter {
   account: LedgerAccount;
@@ -26,42 +30,55 @@ export interface AccountDocumentRow extends DocumentListRow {
   accountAmount: number;
 }
 
-interface AccountEntry {
-  businessDate: IsoDate;
-  hlc: number;
-  documentId: string;
+interface AccountEntry extends EntryKey {
   baseAmount: number;
 }
 
-/** Finds each subledger of `account` with one index seek. `account_balances` lacks those whose balance is zero. */
+/**
+ * The distinct subledger IDs of `account` in `journal_lines`, with one index seek for each. `SELECT DISTINCT` would read
+ * every line of the account, and `account_balances` lacks the subledgers whose balance is zero.
+ */
 function selectSubledgerIds(account: LedgerAccount): RawBuilder<string> {
-  return sql`WITH RECURSIVE subledgers (id) AS (
-    SELECT min(subledgerId) FROM journal_lines WHERE account = ${account}
-    UNION ALL
-    SELECT (SELECT min(subledgerId) FROM journal_lines WHERE account = ${account} AND subledgerId > subledgers.id)
-    FROM subledgers WHERE id IS NOT NULL
-  ) SELECT id FROM subledgers`;
+  return sql`(
+    WITH RECURSIVE subledgers (id) AS (
+      SELECT min(subledgerId) FROM journal_lines WHERE account = ${account}
+      UNION ALL
+      SELECT (SELECT min(subledgerId) FROM journal_lines WHERE account = ${account} AND subledgerId > subledgers.id)
+      FROM subledgers WHERE id IS NOT NULL
+    ) SELECT id FROM subledgers
+  )`;
 }
 
+/** The journal entries of one page of the account's lines, newest first, each with its whole amount on the account. */
 async function readEntryPage(db: Db, search: AccountSearch): Promise<Page<AccountEntry>> {
   const { account, subledgerId, range = ALL_DATES, cursor } = search;
-  const isWholeAccount = subledgerId === undefined;
-  const { rows } = await sql<AccountEntry>`
-    SELECT businessDate, hlc, documentId, (
-      SELECT sum(baseAmount) FROM journal_lines
-      WHERE (businessDate, hlc, documentId) = (line.businessDate, line.hlc, line.documentId) AND account = ${account}
-        AND ${isWholeAccount ? sql`true` : sql`subledgerId = ${subledgerId}`}
-    ) AS baseAmount
-    FROM (
-      SELECT businessDate, hlc, documentId FROM journal_lines INDEXED BY journal_lines_by_account
-      WHERE account = ${account} AND subledgerId IN (${isWholeAccount ? selectSubledgerIds(account) : subledgerId})
-        AND businessDate >= ${range.from}
-        AND ${cursor ? buildCursorFilter(['businessDate', 'hlc', 'documentId'], '<', cursor) : sql`businessDate <= ${range.to}`}
-      ORDER BY businessDate DESC, hlc DESC, documentId DESC LIMIT ${sql.lit(PAGE_SIZE)}
-    ) AS line
-    ORDER BY businessDate DESC, hlc DESC, documentId DESC`.execute(db);
-  const { nextCursor } = buildPage(rows, (row) => [row.businessDate, row.hlc, row.documentId]);
-  return { rows: uniqBy(rows, (row) => `${row.businessDate}|${row.hlc}|${row.documentId}`), nextCursor };
+  // `journal_lines_by_account` is sorted by date within a subledger. Given their IDs, SQLite reads one page of each.
+  const lines = db
+    .selectFrom('journal_lines')
+    .select(ENTRY_KEY_COLUMNS)
+    .where('account', '=', account)
+    .where('subledgerId', 'in', subledgerId === undefined ? selectSubledgerIds(account) : [subledgerId])
+    .where(buildRangeCursorFilter(ENTRY_KEY_COLUMNS, '<', range, cursor))
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documentId', 'desc')
+    .limit(PAGE_LIMIT);
+  const rows = await db
+    .selectFrom(lines.as('line'))
+    .selectAll()
+    .select(
+      selectEntryLines('line')
+        .select(({ fn }) => fn.sum<number>('baseAmount').as('baseAmount'))
+        .where((builder) => builder.and(subledgerId === undefined ? { account } : { account, subledgerId }))
+        .$asScalar()
+        .as('baseAmount'),
+    )
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documentId', 'desc')
+    .execute();
+  const { nextCursor } = buildPage(rows, getEntrySortKey);
+  return { rows: uniqBy(rows, (row) => getEntrySortKey(row).join()), nextCursor };
 }
 
 function toNormalSign(account: LedgerAccount, baseAmount: number): number {
@@ -84,12 +101,16 @@ export async function readAccountPage(
 
   do {
     const entries = await readEntryPage(context.db, { ...search, cursor });
-    const documents = await selectDocumentRows(context.db, PRIMARY_KEY_INDEX)
+    const documents = await context.db
+      .selectFrom('documents')
+      .select(DOCUMENT_LIST_COLUMNS)
       .where('id', 'in', toSqlList(entries.rows.map((entry) => entry.documentId)))
-      .where(condition)
+      // The unary plus keeps SQLite from using an index for `condition`, which would read all documents of its types.
+      .where(sql<SqlBool>`+(${condition})`)
       .execute();
+    const documentById = new Map(documents.map((document) => [document.id, document]));
     for (const { documentId, baseAmount } of entries.rows) {
-      const document = documents.find(({ id }) => id === documentId);
+      const document = documentById.get(documentId);
       const accountAmount = (rowById.get(documentId)?.accountAmount ?? 0) + toNormalSign(search.account, baseAmount);
       if (document) rowById.set(documentId, { ...document, accountAmount });
     }

@@ -1,11 +1,11 @@
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Db, DocumentRow, Tables } from '../../database';
+import { withIndex, type Db, type DocumentRow, type IndexName, type Tables } from '../../database';
 import { BUSINESS_DOCUMENT_TYPES, hasPermission, type DateRange, type DocumentType, type User } from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
   buildVisibilityFilter,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
   type ServiceContext,
@@ -28,7 +28,6 @@ const LIST_COLUMNS = [
 
 export type DocumentListRow = Pick<DocumentRow, (typeof LIST_COLUMNS)[number]>;
 
-/** The first value of `cursor` is a business date. */
 export interface DocumentFilter extends PageRequest {
   /** Defaults to every type but voids, audit events and period locks. */
   types?: readonly DocumentType[];
@@ -45,17 +44,17 @@ export type DocumentRowQuery<Row = DocumentListRow> = SelectQueryBuilder<Tables,
 
 export const DOCUMENT_LIST_COLUMNS = LIST_COLUMNS.map((column) => `documents.${column}` as const);
 
+type FilterIndexName = `documents_by_${'shift' | 'party' | 'user' | 'type'}`;
+
 /** The index that reads the fewest rows for `filter`. SQLite has no statistics from which to choose it. */
-export function chooseDocumentIndex(user: User, filter: DocumentFilter): string {
+export function chooseDocumentIndex(user: User, filter: DocumentFilter): FilterIndexName {
   if (filter.shiftId || !hasPermission(user, 'documents.viewAll')) return 'documents_by_shift';
   if (filter.partyId) return 'documents_by_party';
   return filter.userId ? 'documents_by_user' : 'documents_by_type';
 }
 
-export function selectDocumentRows(db: Db, indexName: string): DocumentRowQuery {
-  // SQLite flattens this subquery. Kysely would put the alias after INDEXED BY, where it is a syntax error.
-  const table = sql<DocumentRow>`(SELECT rowid, * FROM documents INDEXED BY ${sql.id(indexName)})`;
-  return db.selectFrom(table.as('documents')).select(DOCUMENT_LIST_COLUMNS);
+export function selectDocumentRows(db: Db, indexName: IndexName): DocumentRowQuery {
+  return db.selectFrom(withIndex('documents', indexName)).select(DOCUMENT_LIST_COLUMNS);
 }
 
 /** The condition on the `documents` table that selects what matches `filter` and the user may see. */
@@ -68,22 +67,33 @@ export async function buildDocumentCondition(
   const viewableTypes = types.filter((type) => canViewDocumentType(context.user, type));
   const conditions = [await buildVisibilityFilter(context), builder('documents.type', 'in', viewableTypes)];
   if (filter.range) {
-    // SQLite seeks by only one of two upper bounds, so the range must end where the cursor does.
-    const lastDate = String(filter.cursor?.[0] ?? filter.range.to);
-    conditions.push(builder.between('documents.businessDate', filter.range.from, lastDate));
+    // Given both `range.to` and the cursor as upper bounds, SQLite would seek to `range.to` and reread earlier pages.
+    const [cursorDate] = filter.cursor ?? [];
+    conditions.push(
+      builder.between('documents.businessDate', filter.range.from, String(cursorDate ?? filter.range.to)),
+    );
   }
   if (filter.partyId === null) conditions.push(builder('documents.partyId', 'is', null));
   for (const column of ['partyId', 'userId', 'shiftId'] as const) {
     if (filter[column]) conditions.push(builder(`documents.${column}`, '=', filter[column]));
   }
-  if (filter.itemId)
-    conditions.push(sql<SqlBool>`EXISTS (
-      SELECT 1 FROM stock_moves AS move WHERE move.itemId = ${filter.itemId}
-        AND (move.businessDate, move.hlc, move.documentId) = (documents.businessDate, documents.hlc, documents.id))`);
+  if (filter.itemId) {
+    const itemMoves = builder
+      .selectFrom('stock_moves as move')
+      .select('move.itemId')
+      .where('move.itemId', '=', filter.itemId)
+      .whereRef('move.businessDate', '=', 'documents.businessDate')
+      .whereRef('move.hlc', '=', 'documents.hlc')
+      .whereRef('move.documentId', '=', 'documents.id');
+    conditions.push(builder.exists(itemMoves));
+  }
   return builder.and(conditions);
 }
 
-/** Reads one page, newest first. Every index ends with `rowid`, so SQLite stops reading each type after one page. */
+/**
+ * Reads one page, newest first. Ties sort by `rowid` and not by `id`, because `rowid` is the last column of every index:
+ * SQLite can then stop after one page of each document type.
+ */
 export async function readDocumentPage<Row extends DocumentListRow>(
   query: DocumentRowQuery<Row>,
   cursor: PageRequest['cursor'],
@@ -92,7 +102,7 @@ export async function readDocumentPage<Row extends DocumentListRow>(
     .select(sql<number>`rowid`.as('rowid'))
     .where(buildCursorFilter(['businessDate', 'hlc', 'rowid'], '<', cursor))
     .orderBy(sql`businessDate DESC, hlc DESC, rowid DESC`)
-    .limit(PAGE_SIZE)
+    .limit(PAGE_LIMIT)
     .execute();
   return buildPage(rows as (Row & { rowid: number })[], (row) => [row.businessDate, row.hlc, row.rowid]);
 }

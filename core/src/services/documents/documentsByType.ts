@@ -1,7 +1,7 @@
 import type { Expression, SqlBool } from 'kysely';
 import { loadDocuments, type Db } from '../../database';
 import { ALL_DATES, type DateRange, type DocumentOf, type DocumentType } from '../../domain';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page, type PageRequest } from '../framework';
+import { buildPage, buildRangeCursorFilter, PAGE_LIMIT, type Page, type PageRequest } from '../framework';
 
 export interface PeriodPageRequest extends PageRequest {
   range?: DateRange;
@@ -20,15 +20,12 @@ export async function loadDocumentsByType<Type extends DocumentType>(
   const query = db
     .selectFrom('documents')
     .where('type', '=', type)
-    .where('businessDate', '>=', range.from)
-    // With two upper bounds, SQLite would seek to the end of the range instead of the cursor.
-    .$if(!cursor, (query) => query.where('businessDate', '<=', range.to))
-    .where(buildCursorFilter(['businessDate', 'hlc', 'documents.id'], '<', cursor))
+    .where(buildRangeCursorFilter(['businessDate', 'hlc', 'documents.id'], '<', range, cursor))
     .where((builder) => builder.and(conditions))
     .orderBy('businessDate', 'desc')
     .orderBy('hlc', 'desc')
     .orderBy('documents.id', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   const documents = await loadDocuments(query, [type]);
   return buildPage(documents, ({ businessDate, hlc, id }) => [businessDate, hlc, id]);
 }

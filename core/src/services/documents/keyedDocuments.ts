@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import type { Db } from '../../database';
+import { getPrefixEnd, loadDocuments, type Db } from '../../database';
 import type { DocumentOf, DocumentType } from '../../domain';
-import { getDocument } from '../framework';
 
 /** Of the documents whose `deduplicationKey` starts with `keyPrefix`, the one whose key sorts last. */
 export async function findLastKeyedDocument<Type extends DocumentType>(
@@ -10,15 +9,21 @@ export async function findLastKeyedDocument<Type extends DocumentType>(
   keyPrefix: string,
   { includesVoided = false } = {},
 ): Promise<DocumentOf<Type> | null> {
-  const { rows } = await sql<{ id: string }>`
-    SELECT id FROM documents INDEXED BY documents_by_deduplication_key
-    WHERE deduplicationKey >= ${keyPrefix} AND deduplicationKey < ${`${keyPrefix}\u{10FFFF}`}
-      AND ${includesVoided ? sql`true` : sql`status = 'effective'`}
-    ORDER BY deduplicationKey DESC LIMIT 1`.execute(db);
-  return rows[0] ? (await getDocument(db, rows[0].id, [type])).document : null;
+  const query = db
+    .selectFrom('documents')
+    .where('deduplicationKey', '>=', keyPrefix)
+    .where('deduplicationKey', '<', getPrefixEnd(keyPrefix))
+    .$if(!includesVoided, (keyed) => keyed.where('status', '=', sql.lit('effective')))
+    .orderBy('deduplicationKey', 'desc')
+    .limit(sql.lit(1));
+  const [document] = await loadDocuments(query, [type]);
+  return document ?? null;
 }
 
-/** The key of the document that follows `previous` in a series. Two devices that continue from it build the same key. */
+/**
+ * The `deduplicationKey` that follows that of `previous`: `keyPrefix` and the next index. Two offline devices that
+ * continue from the same document build the same key, so only one of their documents takes effect.
+ */
 export function buildNextSeriesKey(keyPrefix: string, previous: { deduplicationKey?: string } | null): string {
   const previousIndex = Number(previous?.deduplicationKey?.slice(keyPrefix.length) ?? 0);
   return keyPrefix + String(previousIndex + 1).padStart(6, '0');

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { DateRange } from '../../domain';
 
 export const PAGE_SIZE = 50;
 
@@ -35,6 +36,22 @@ export function buildCursorFilter(
 ): RawBuilder<SqlBool> {
   if (!cursor) return sql`true`;
   return sql`(${sql.join(columns.map((column) => sql.ref(column)))}) ${sql.raw(operator)} (${sql.join(cursor)})`;
+}
+
+/**
+ * Like `buildCursorFilter`, within `range`, for a list whose first sort column is a date. `cursor` replaces the bound of
+ * `range` on its side: given both, SQLite seeks to that bound and reads all earlier pages again.
+ */
+export function buildRangeCursorFilter(
+  columns: readonly [dateColumn: string, ...string[]],
+  operator: '>' | '<',
+  range: DateRange,
+  cursor: PageRequest['cursor'],
+): RawBuilder<SqlBool> {
+  const date = sql.ref(columns[0]);
+  if (!cursor) return sql`${date} BETWEEN ${range.from} AND ${range.to}`;
+  const rangeEnd = operator === '>' ? sql`${date} <= ${range.to}` : sql`${date} >= ${range.from}`;
+  return sql`(${buildCursorFilter(columns, operator, cursor)} AND ${rangeEnd})`;
 }
 
 /** Selects the rows whose normalized `column`, a name or an expression, contains every word of `searchText`. */

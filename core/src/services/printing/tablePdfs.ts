@@ -2,8 +2,9 @@ import { BusinessRuleError, formatDecimal, getToday } from '../../domain';
 import type { Report, ReportRequest } from '../../domain/reports';
 import { buildReportPage, buildStatementPage, buildTablePage, type PrintableTable } from '../../formats/html';
 import { getStatementSummary, listStatementRows, type StatementRequest } from '../debts';
-import { listReportRows, visitPages } from '../reports';
-import { getMasterRecord, type Cursor, type Page } from '../framework';
+import type { BalanceCursor } from '../documents';
+import { listReportRows, visitPages, type ReportCursor } from '../reports';
+import { getMasterRecord, type Page } from '../framework';
 import { createPdf, loadPageSetup, type PrintContext } from './printContext';
 
 // The converter lays out the whole page in memory, and on Android it times out after 30 seconds.
@@ -15,7 +16,9 @@ function checkRowLimit(rows: readonly unknown[]): void {
   }
 }
 
-async function loadAllRows<Row>(loadPage: (cursor: Cursor | null) => Promise<Page<Row>>): Promise<Row[]> {
+async function loadAllRows<Row, PageCursor>(
+  loadPage: (cursor: PageCursor | null) => Promise<Page<Row, PageCursor>>,
+): Promise<Row[]> {
   const rows: Row[] = [];
   await visitPages(loadPage, (pageRows) => {
     rows.push(...pageRows);
@@ -33,7 +36,9 @@ export async function createTablePdf(context: PrintContext, table: PrintableTabl
 /** A paged report has no rows of its own, and needs the `request` that loads them. */
 export async function createReportPdf(context: PrintContext, report: Report, request?: ReportRequest): Promise<string> {
   const { session, locale } = context;
-  const pagedRows = request ? await loadAllRows((cursor) => listReportRows(session, { ...request, cursor })) : [];
+  const pagedRows = request
+    ? await loadAllRows((cursor: ReportCursor | null) => listReportRows(session, { ...request, cursor }))
+    : [];
   const rows = [...report.rows, ...pagedRows];
   checkRowLimit(rows);
   // A saved report keeps the language in which it was made.
@@ -45,7 +50,7 @@ export async function createReportPdf(context: PrintContext, report: Report, req
 export async function createStatementPdf(context: PrintContext, request: StatementRequest): Promise<string> {
   const { session } = context;
   const { openingBalance } = await getStatementSummary(session, request);
-  const rows = await loadAllRows((cursor) => listStatementRows(session, { ...request, cursor }));
+  const rows = await loadAllRows((cursor: BalanceCursor | null) => listStatementRows(session, { ...request, cursor }));
   const party = await getMasterRecord(session.database.reader, 'party', request.partyId);
   const today = getToday(session.platform.clock);
   const range = { ...request.range, to: request.range.to < today ? request.range.to : today };

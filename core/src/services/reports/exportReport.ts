@@ -6,9 +6,10 @@ import { createReportWriter, type ByteSink, type ReportFormat } from '../../form
 import { requireActivation } from '../licensing';
 import { defineQuery, type Query, type ServiceContext } from '../framework';
 import { REPORT_DEFINITIONS } from './definitions';
-import { getEntryTypeName } from './definitions/entryDocument';
+import { getEntryTypeName } from './definitions/reportLines';
 import { loadJournalLines } from './definitions/journal';
 import { loadSavedReport } from './inbox';
+import type { ReportCursor } from './reportDefinition';
 import { createReportContext, loadReport } from './reportQueries';
 import { visitPages } from './reportRows';
 
@@ -45,7 +46,7 @@ async function writeReport(context: ServiceContext, input: ReportRequest & Desti
   if (loadPage) {
     const reportContext = await createReportContext(context, input);
     await visitPages(
-      (cursor) => loadPage(reportContext, { cursor }),
+      (cursor: ReportCursor | null) => loadPage(reportContext, { cursor }),
       (rows) => writer.writeRows(rows),
     );
   }
@@ -56,7 +57,7 @@ async function writeLedger(context: ServiceContext, request: ReportRequest, sink
   const reportContext = await createReportContext(context, request);
   const writer = createLedgerWriter(await loadReport(context, request), sink);
   await visitPages(
-    (cursor) => loadJournalLines(reportContext, { cursor }),
+    (cursor: ReportCursor | null) => loadJournalLines(reportContext, { cursor }),
     (lines) =>
       writer.writeRows(
         lines.map((line) => ({

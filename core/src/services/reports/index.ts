@@ -7,6 +7,7 @@ export {
   markReportsRead,
   type InboxEntry,
 } from './inbox';
+export type { ReportCursor } from './reportDefinition';
 export { getReport, listReportRows } from './reportQueries';
 export { visitPages } from './reportRows';
 export * from './schedules';

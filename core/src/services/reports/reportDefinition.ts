@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate, ShopSettings } from '../../domain';
 import type { ColumnKey, Report, ReportRow, ReportSelection } from '../../domain/reports';
 import type { ReportTranslator } from '../../formats/i18n';
-import type { Page, PageRequest, ServiceContext } from '../framework';
+import type { Cursor, Page, PageRequest, ServiceContext } from '../framework';
 
 export interface ReportContext extends ServiceContext, ReportSelection {
   today: IsoDate;
@@ -11,14 +11,22 @@ export interface ReportContext extends ServiceContext, ReportSelection {
 
 export type ReportSummary = Pick<Report, 'headline' | 'chart'>;
 
-/** A figure that is cheap to read for any period. It supplies the headline, its change and the chart. */
+/** An amount that is cheap to read for any period. It supplies the headline, its change and the chart. */
 export interface Trend {
   getLabel: (t: ReportTranslator) => string;
   loadAmount: (context: ReportContext, range: DateRange) => Promise<number>;
   isRiseFavorable: boolean;
 }
 
-export interface RowSearch extends PageRequest {
+export interface ReportCursor {
+  sortKey: Cursor;
+  /** In the cash book, the book of the page's last row. */
+  bookId?: string;
+  /** In the cash book, the balance after the page's last row. */
+  runningBalance?: number;
+}
+
+export interface RowSearch extends PageRequest<ReportCursor> {
   searchText?: string;
 }
 
@@ -28,14 +36,14 @@ export interface ReportDefinition {
   titleColumn?: ColumnKey;
   valueColumn?: ColumnKey;
   rowCurrencyColumns?: readonly ColumnKey[];
-  /** Rows can be matched by ID with those of the previous period. */
+  /** True if a row has the same `id` in every period, so that it can be compared with the previous period's. */
   isComparable?: boolean;
   /** It can read many rows, so it runs on a snapshot. */
   usesSnapshot?: boolean;
-  /** A later date than today is read as today. */
+  /** True if a `range` that ends after today is replaced with today. */
   excludesFuture?: boolean;
   trend?: Trend;
   /** A report has `loadPage` if the catalog marks it as paged, and `loadContent` otherwise. */
   loadContent?: (context: ReportContext) => Promise<ReportSummary & { rows: ReportRow[] }>;
-  loadPage?: (context: ReportContext, search: RowSearch) => Promise<Page<ReportRow>>;
+  loadPage?: (context: ReportContext, search: RowSearch) => Promise<Page<ReportRow, ReportCursor>>;
 }

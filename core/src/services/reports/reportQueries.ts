@@ -21,7 +21,7 @@ import {
 import { addComparison } from './addComparison';
 import { REPORT_DEFINITIONS } from './definitions';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
-import type { ReportContext, RowSearch } from './reportDefinition';
+import type { ReportContext, ReportCursor, RowSearch } from './reportDefinition';
 import { loadTrendSummary } from './trends';
 
 const COMPARISON_COLUMNS: readonly ColumnKey[] = ['previous', 'changePercent'];
@@ -91,10 +91,10 @@ export const getReport = defineQuery({
   run: loadReport,
 });
 
-/** The rows of a paged report. Any other report has them in `getReport`, and none here. */
+/** The rows of a paged report. For any other report the page is empty, because `getReport` returns its rows. */
 export const listReportRows = defineQuery({
   permission: 'reports.view',
-  async run(context, request: ReportRequest & RowSearch): Promise<Page<ReportRow>> {
+  async run(context, request: ReportRequest & RowSearch): Promise<Page<ReportRow, ReportCursor>> {
     const page = await REPORT_DEFINITIONS[request.name].loadPage?.(
       await createReportContext(context, request),
       request,

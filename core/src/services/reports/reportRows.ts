@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import type { DateRange } from '../../domain';
+import { expressionBuilder, sql, type AliasableExpression, type RawBuilder } from 'kysely';
+import { createJsonFieldSelector, type Tables } from '../../database';
+import type { DateRange, MasterRecord } from '../../domain';
 import {
   sumColumns,
   type ColumnKey,
@@ -11,13 +12,19 @@ import {
 import type { Cursor, Page } from '../framework';
 import type { ReportContext } from './reportDefinition';
 
-export function buildDateFilter({ from, to }: DateRange, column = 'businessDate'): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} BETWEEN ${from} AND ${to}`;
+const RECORD_NAME = createJsonFieldSelector<Extract<MasterRecord, { name: string }>>('master_data.data')('name');
+
+export function buildDateFilter({ from, to }: DateRange): RawBuilder<boolean> {
+  return sql`businessDate BETWEEN ${from} AND ${to}`;
 }
 
-/** The name of the master record whose ID is in `idColumn`, or null if the record has not synced yet. */
-export function selectRecordName(idColumn: string): RawBuilder<string | null> {
-  return sql`(SELECT data ->> '$.name' FROM master_data WHERE master_data.id = ${sql.ref(idColumn)})`;
+/** The name of the master record whose ID is in the outer query's `idColumn`, or null if the record has not synced. */
+export function selectRecordName(idColumn: string): AliasableExpression<string | null> {
+  return expressionBuilder<Tables>()
+    .selectFrom('master_data')
+    .select(RECORD_NAME.as('name'))
+    .where('master_data.id', '=', sql.ref<string>(idColumn))
+    .$asScalar();
 }
 
 export function buildDocumentsTarget(filter: DrillDownFilter): DrillDownTarget {
@@ -54,18 +61,21 @@ export function appendCurrencyTotals(
   return [...rows, ...totalRows];
 }
 
-type PageLoader<Row> = (cursor: Cursor | null) => Promise<Page<Row>>;
+type PageLoader<Row, PageCursor> = (cursor: PageCursor | null) => Promise<Page<Row, PageCursor>>;
 
-export async function visitPages<Row>(loadPage: PageLoader<Row>, visitRows: (rows: Row[]) => unknown): Promise<void> {
-  let cursor: Cursor | null = null;
+export async function visitPages<Row, PageCursor>(
+  loadPage: PageLoader<Row, PageCursor>,
+  visitRows: (rows: Row[]) => unknown,
+): Promise<void> {
+  let cursor: PageCursor | null = null;
   do {
-    const page: Page<Row> = await loadPage(cursor);
+    const page: Page<Row, PageCursor> = await loadPage(cursor);
     await visitRows(page.rows);
     cursor = page.nextCursor;
   } while (cursor);
 }
 
-export async function collectPages<Row>(loadPage: PageLoader<Row>): Promise<Row[]> {
+export async function collectPages<Row>(loadPage: PageLoader<Row, Cursor>): Promise<Row[]> {
   const allRows: Row[] = [];
   await visitPages(loadPage, (rows) => allRows.push(...rows));
   return allRows;

@@ -1,6 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { loadDocuments, withIndex, type Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import {
   getDocumentEffects,
   reverseJournalLine,
@@ -22,33 +22,47 @@ interface DocumentTotal {
 
 type JournalTotal = JournalLine & Omit<DocumentTotal, 'baseTotal'>;
 
-async function listDocumentTotals(db: Db, shiftId: string): Promise<DocumentTotal[]> {
-  const { rows } = await sql<DocumentTotal>`
-    SELECT type AS documentType, count(*) AS documentCount, sum(baseTotal) AS baseTotal
-    FROM documents INDEXED BY documents_by_shift
-    WHERE shiftId = ${shiftId} AND status = 'effective' AND NOT isPrivate GROUP BY type`.execute(db);
-  return rows;
+function selectShiftDocuments(db: Db, shiftId: string) {
+  return db
+    .selectFrom('documents')
+    .select(({ fn }) => ['type as documentType', fn.countAll<number>().as('documentCount')])
+    .where('shiftId', '=', shiftId)
+    .where('status', '=', sql.lit('effective'))
+    .groupBy('type');
 }
 
-async function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[]> {
-  const { rows } = await sql<JournalTotal>`
-    SELECT type AS documentType, count(*) AS documentCount, account, subledgerId, line.currency,
-      sum(amount) AS amount, sum(baseAmount) AS baseAmount
-    FROM documents INDEXED BY documents_by_shift
-    CROSS JOIN journal_lines AS line
-      ON line.businessDate = documents.businessDate AND line.hlc = documents.hlc AND line.documentId = documents.id
-    WHERE shiftId = ${shiftId} AND status = 'effective'
-    GROUP BY type, account, subledgerId, line.currency ORDER BY sum(amount) DESC`.execute(db);
-  return rows;
+function listDocumentTotals(db: Db, shiftId: string): Promise<DocumentTotal[]> {
+  return selectShiftDocuments(db, shiftId)
+    .select(({ fn }) => fn.sum<number>('baseTotal').as('baseTotal'))
+    .where('isPrivate', '=', 0)
+    .execute();
 }
 
-/** The reversals that the shift's voids caused. A document voided in its own shift is absent from the report instead. */
+function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[]> {
+  return selectShiftDocuments(db, shiftId)
+    .innerJoin('journal_lines as line', (join) =>
+      join
+        .onRef('line.businessDate', '=', 'documents.businessDate')
+        .onRef('line.hlc', '=', 'documents.hlc')
+        .onRef('line.documentId', '=', 'documents.id'),
+    )
+    .select(['account', 'subledgerId', 'line.currency'])
+    .select(({ fn }) => [fn.sum<number>('amount').as('amount'), fn.sum<number>('baseAmount').as('baseAmount')])
+    .groupBy(['account', 'subledgerId', 'line.currency'])
+    .orderBy('amount', 'desc')
+    .execute();
+}
+
+/**
+ * The reversed journal lines of the documents that were voided in this shift but posted outside it. A document that was
+ * posted and voided in this shift needs no reversal, because the totals include only effective documents.
+ */
 async function listEarlierVoidLines(db: Db, shiftId: string): Promise<JournalLine[]> {
   const voidedIds = db
-    .selectFrom(withIndex('documents', 'documents_by_shift'))
+    .selectFrom('documents')
     .select('referenceId')
     .where('shiftId', '=', shiftId)
-    .where('type', '=', 'void');
+    .where('type', '=', sql.lit('void'));
   const targets = await loadDocuments(
     db.selectFrom('documents').where('id', 'in', voidedIds).where('shiftId', 'is not', shiftId),
   );

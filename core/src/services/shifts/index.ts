@@ -3,3 +3,4 @@ export * from './closeShift';
 export * from './openShift';
 export * from './revokedDeviceCash';
 export * from './shiftQueries';
+export { hasOpenedShift } from './shiftRecords';

@@ -1,5 +1,6 @@
 import { compact, pick } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
+import type { Tables } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type ShiftReport } from '../../domain';
 import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
 import { defineQuery, getCurrentDevice, listMasterRecords, type Page, type ServiceContext } from '../framework';
@@ -109,7 +110,8 @@ export const getExpectedCash = defineQuery({
 
 /** Newest first. A user without `documents.viewAll` gets only the shifts that they opened. */
 export async function loadShifts({ db, user }: ServiceContext, request: PeriodPageRequest): Promise<Page<Shift>> {
-  const conditions = hasPermission(user, 'documents.viewAll') ? [] : [sql<SqlBool>`userId = ${user.id}`];
+  const builder = expressionBuilder<Tables, 'documents'>();
+  const conditions = hasPermission(user, 'documents.viewAll') ? [] : [builder('userId', '=', user.id)];
   const { rows: openings, nextCursor } = await loadDocumentsByType(db, 'shiftOpen', request, conditions);
   const closings = await loadShiftClosings(
     db,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadDocuments, withIndex, toSqlList, type Db } from '../../database';
+import { loadDocuments, toSqlList, type Db } from '../../database';
 import { BusinessRuleError, hasPermission, type DocumentOf, type User } from '../../domain';
 import { findOpenShift, getDocument, getMasterRecord, listMasterRecords, type ServiceContext } from '../framework';
 
@@ -12,13 +12,11 @@ export async function loadShiftClosings(
   db: Db,
   shiftIds: readonly string[],
 ): Promise<Map<string, DocumentOf<'shiftClose'>>> {
-  // SQLite would otherwise read the closing of every shift through `documents_by_type`.
   const query = db
-    .selectFrom(withIndex('documents', 'documents_by_reference'))
+    .selectFrom('documents')
     .where('referenceId', 'in', toSqlList(shiftIds))
-    .where('referenceId', 'is not', null)
-    .where('type', '=', 'shiftClose')
-    .where('status', '=', 'effective');
+    .where('type', '=', sql.lit('shiftClose'))
+    .where('status', '=', sql.lit('effective'));
   const closings = await loadDocuments(query, ['shiftClose']);
   return new Map(closings.map((closing) => [closing.closedShiftId, closing]));
 }
@@ -38,9 +36,14 @@ export async function hasOpenedShift(db: Db, deviceId: string): Promise<boolean>
   const { cashRegisterId } = await getMasterRecord(db, 'device', deviceId);
   const devices = await listMasterRecords(db, 'device');
   const deviceIds = devices.filter((device) => device.cashRegisterId === cashRegisterId).map(({ id }) => id);
-  const { rows } = await sql`
-    SELECT 1 FROM documents WHERE type = 'shiftOpen' AND deviceId IN ${toSqlList(deviceIds)} LIMIT 1`.execute(db);
-  return rows.length > 0;
+  const opening = await db
+    .selectFrom('documents')
+    .select('deviceId')
+    .where('type', '=', sql.lit('shiftOpen'))
+    .where('deviceId', 'in', toSqlList(deviceIds))
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return opening !== undefined;
 }
 
 export function canViewShift(user: User, opening: Pick<DocumentOf<'shiftOpen'>, 'userId'>): boolean {

@@ -1,11 +1,9 @@
 import type { Language } from '@retail/common/api';
 import { groupBy, uniq } from 'es-toolkit';
-import { sql } from 'kysely';
-import { getToday, hasPermission, toMajorUnits, type IsoDate, type Party } from '../../domain';
+import { getToday, hasPermission, toMajorUnits, type Party } from '../../domain';
 import { getTranslator } from '../../formats/i18n';
 import { createTableWriter, type ExportRow, type Field, type TableDestination } from '../../formats/spreadsheets';
-import { getStatementAccessRule } from '../debts';
-import { selectOpenItems } from '../debts/loadOpenItems';
+import { getStatementAccessRule, listDatedBalances, type DatedBalance } from '../debts';
 import { loadMasterRecords, type RecordLookup, type ServiceContext } from '../framework';
 import { visitRecordPages } from './records';
 
@@ -26,21 +24,6 @@ const FIELDS: Field[] = [
   'note',
   'id',
 ];
-
-interface DatedBalance {
-  partyId: string;
-  currency: string;
-  itemDate: IsoDate;
-  amount: number;
-}
-
-/** A balance is split by date, so that it keeps its aging in the shop that imports it. */
-async function loadDatedBalances({ db, platform }: ServiceContext): Promise<DatedBalance[]> {
-  const { rows } = await sql<DatedBalance>`
-    SELECT partyId, currency, itemDate, sum(amount) AS amount FROM (${selectOpenItems(getToday(platform.clock))})
-    GROUP BY partyId, currency, itemDate HAVING sum(amount) <> 0 ORDER BY partyId, currency, itemDate`.execute(db);
-  return rows;
-}
 
 function buildPartyRows(
   party: Party,
@@ -71,7 +54,8 @@ function buildPartyRows(
 }
 
 export async function writePartyTable(context: ServiceContext, destination: TableDestination): Promise<void> {
-  const balances = await loadDatedBalances(context);
+  // A balance is split by date, so that it keeps its aging in the shop that imports it.
+  const balances = await listDatedBalances(context.db, getToday(context.platform.clock));
   const balancesByParty = groupBy(balances, ({ partyId }) => partyId);
   const balanceCurrencies = uniq(balances.map(({ currency }) => currency));
   const writer = createTableWriter({ kind: 'parties', fields: FIELDS }, destination);

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { calculatePercentTenths } from '../../../domain/reports';
 import { getAccountTotals } from '../../ledger';
 import type { ReportDefinition } from '../reportDefinition';
@@ -16,10 +15,15 @@ export const expenses: ReportDefinition = {
   },
   async loadContent(context) {
     const { db, range, t } = context;
-    const { rows: categories } = await sql<{ subledgerId: string; name: string | null; amount: number }>`
-      SELECT subledgerId, ${selectRecordName('subledgerId')} AS name, sum(baseAmount) AS amount
-      FROM journal_lines INDEXED BY journal_lines_by_account WHERE account = 'expenses' AND ${buildDateFilter(range)}
-      GROUP BY subledgerId ORDER BY sum(baseAmount) DESC`.execute(db);
+    const categories = await db
+      .selectFrom('journal_lines')
+      .select(['subledgerId', selectRecordName('subledgerId').as('name')])
+      .select(({ fn }) => fn.sum<number>('baseAmount').as('amount'))
+      .where('account', '=', 'expenses')
+      .where(buildDateFilter(range))
+      .groupBy('subledgerId')
+      .orderBy('amount', 'desc')
+      .execute();
     const total = sumBy(categories, (category) => category.amount);
     const rows = categories.map(({ subledgerId, name, amount }) => ({
       id: subledgerId,

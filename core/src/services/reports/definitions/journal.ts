@@ -1,40 +1,40 @@
 import { sql } from 'kysely';
-import { toSqlList, type Tables } from '../../../database';
 import { CHART_OF_ACCOUNTS } from '../../../domain';
 import type { ReportRow } from '../../../domain/reports';
-import { buildCursorFilter, buildPage, PAGE_SIZE, type Page } from '../../framework';
-import type { ReportContext, ReportDefinition, RowSearch } from '../reportDefinition';
+import { buildPage, buildRangeCursorFilter, PAGE_LIMIT, type Cursor, type Page } from '../../framework';
+import type { ReportContext, ReportCursor, ReportDefinition, RowSearch } from '../reportDefinition';
 import { selectRecordName } from '../reportRows';
 import { listAccounts } from '../trends';
-import { buildDocumentJoin, buildEntryRow, ENTRY_COLUMNS, type EntryDocument } from './entryDocument';
+import { buildEntryRow, ENTRY_COLUMNS, selectReportLines, type ReportLine } from './reportLines';
 
-export type JournalReportLine = Tables['journal_lines'] & EntryDocument & { subledgerName: string | null };
+export type JournalReportLine = ReportLine & { subledgerName: string | null };
 
 const KEY_COLUMNS = ['businessDate', 'hlc', 'documentId', 'account', 'subledgerId', 'currency'] as const;
 
-function getLineKey(line: JournalReportLine): (string | number)[] {
+function getLineKey(line: JournalReportLine): Cursor {
   return KEY_COLUMNS.map((column) => line[column]);
 }
 
-/** Oldest first. The private accounts of an entry sum to zero, so it still balances without them. */
+/** Oldest first, without the lines on private accounts. Those sum to zero in each entry, so the rest still balances. */
 export async function loadJournalLines(
   context: ReportContext,
   { cursor, searchText }: RowSearch,
-): Promise<Page<JournalReportLine>> {
-  const { from, to } = context.range;
-  const { rows } = await sql<JournalReportLine>`
-    SELECT journal_lines.*, type, number, title, isVisible, ${selectRecordName('subledgerId')} AS subledgerName
-    FROM journal_lines ${await buildDocumentJoin(context, searchText)}
-    WHERE ${cursor ? buildCursorFilter(KEY_COLUMNS, '>', cursor) : sql`businessDate >= ${from}`} AND businessDate <= ${to}
-      AND account NOT IN ${toSqlList(listAccounts('private'))}
-    ORDER BY ${sql.raw(KEY_COLUMNS.join())} LIMIT ${sql.lit(PAGE_SIZE)}`.execute(context.db);
+): Promise<Page<JournalReportLine, ReportCursor>> {
+  const allLines = await selectReportLines(context, searchText);
+  const rows = await allLines
+    .select(selectRecordName('subledgerId').as('subledgerName'))
+    .where(buildRangeCursorFilter(KEY_COLUMNS, '>', context.range, cursor?.sortKey))
+    .where('account', 'not in', listAccounts('private'))
+    .orderBy(sql.join(KEY_COLUMNS.map((column) => sql.ref(column))))
+    .limit(PAGE_LIMIT)
+    .execute();
   // A cash register's stored name is only its device code.
   const lines = rows.map((line) =>
     line.account === 'cashRegister'
       ? { ...line, subledgerName: context.t('cashRegister', { deviceCode: line.subledgerName ?? '' }) }
       : line,
   );
-  return buildPage(lines, getLineKey);
+  return buildPage(lines, (lastLine) => ({ sortKey: getLineKey(lastLine) }));
 }
 
 function buildRow(context: ReportContext, line: JournalReportLine): ReportRow {

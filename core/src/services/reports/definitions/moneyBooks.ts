@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import type { DateRange, MoneyAccountType } from '../../../domain';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import type { Tables } from '../../../database';
+import type { MoneyAccountType } from '../../../domain';
 import { listMasterRecords } from '../../framework';
 import type { ReportContext } from '../reportDefinition';
 import { buildDateFilter } from '../reportRows';
@@ -16,7 +17,7 @@ export interface MoneyBook {
 
 export type BookTotals = Record<'openingBalance' | 'received' | 'paid' | 'balance', number>;
 
-/** Every book that the report selects, used or not. The owner box is outside the shop's statements. */
+/** Every pair of a shop account and a currency, even without entries, or only `context.book`. Excludes the owner box. */
 export async function listBooks({ db, t, settings, book }: ReportContext): Promise<MoneyBook[]> {
   const accounts = await listMasterRecords(db, 'moneyAccount', { includeDeleted: true });
   const currencies = await listMasterRecords(db, 'currency', { includeDeleted: true });
@@ -34,25 +35,29 @@ export async function listBooks({ db, t, settings, book }: ReportContext): Promi
     .filter(({ accountId, currency }) => !book || (accountId === book.accountId && currency === book.currency));
 }
 
-export function buildBookFilter({ accountType, accountId, currency }: MoneyBook): RawBuilder<boolean> {
-  return sql`account = ${accountType} AND subledgerId = ${accountId} AND currency = ${currency}`;
+/** A condition on `journal_lines` or `daily_money_totals`. */
+export function buildBookFilter({ accountType, accountId, currency }: MoneyBook): Expression<SqlBool> {
+  return expressionBuilder<Tables, 'journal_lines'>().and({ account: accountType, subledgerId: accountId, currency });
 }
 
-function buildEntrySource(book: MoneyBook, range: DateRange): RawBuilder<unknown> {
-  return sql`journal_lines INDEXED BY journal_lines_by_account
-    WHERE ${buildBookFilter(book)} AND ${buildDateFilter(range)} AND amount <> 0`;
+function selectPeriodLines({ db, range }: ReportContext, book: MoneyBook) {
+  return db
+    .selectFrom('journal_lines')
+    .where(buildBookFilter(book))
+    .where(buildDateFilter(range))
+    .where('amount', '<>', 0);
 }
 
-/** Null for a book that starts the period empty and has no entry in it. */
-export async function findOpeningBalance({ db, range }: ReportContext, book: MoneyBook): Promise<number | null> {
-  const { openingBalance, hasEntries } = await db
+/** Null for a book whose opening balance is zero and that has no entry in the period. */
+export async function findOpeningBalance(context: ReportContext, book: MoneyBook): Promise<number | null> {
+  const { openingBalance, hasEntries } = await context.db
     .selectFrom('daily_money_totals')
-    .select([
+    .select((builder) => [
       sql<number>`coalesce(sum(amount), 0)`.as('openingBalance'),
-      sql<number>`EXISTS (SELECT 1 FROM ${buildEntrySource(book, range)})`.as('hasEntries'),
+      builder.exists(selectPeriodLines(context, book).select('amount')).as('hasEntries'),
     ])
     .where(buildBookFilter(book))
-    .where('businessDate', '<', range.from)
+    .where('businessDate', '<', context.range.from)
     .executeTakeFirstOrThrow();
   return openingBalance !== 0 || hasEntries ? openingBalance : null;
 }
@@ -60,9 +65,11 @@ export async function findOpeningBalance({ db, range }: ReportContext, book: Mon
 export async function findBookTotals(context: ReportContext, book: MoneyBook): Promise<BookTotals | null> {
   const openingBalance = await findOpeningBalance(context, book);
   if (openingBalance === null) return null;
-  const { rows } = await sql<Pick<BookTotals, 'received' | 'paid'>>`
-    SELECT coalesce(sum(max(amount, 0)), 0) AS received, coalesce(sum(max(-amount, 0)), 0) AS paid
-    FROM ${buildEntrySource(book, context.range)}`.execute(context.db);
-  const { received = 0, paid = 0 } = rows[0] ?? {};
+  const { received, paid } = await selectPeriodLines(context, book)
+    .select([
+      sql<number>`coalesce(sum(max(amount, 0)), 0)`.as('received'),
+      sql<number>`coalesce(sum(max(-amount, 0)), 0)`.as('paid'),
+    ])
+    .executeTakeFirstOrThrow();
   return { openingBalance, received, paid, balance: openingBalance + received - paid };
 }

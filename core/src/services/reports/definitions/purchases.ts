@@ -1,18 +1,49 @@
 import { sql } from 'kysely';
-import type { DocumentType } from '../../../domain';
+import type { Db } from '../../../database';
+import { PURCHASE_TYPES, type DateRange } from '../../../domain';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDateFilter, buildDocumentsTarget, selectRecordName } from '../reportRows';
-import { buildInvoiceSource, selectPostedAmount } from './invoiceTotals';
 
-const PURCHASE_TYPES: DocumentType[] = ['purchase', 'purchaseReturn'];
-const FIGURE_COLUMNS = ['invoiceCount', 'purchases', 'returns', 'vat', 'total'] as const;
+const SUMMED_COLUMNS = ['invoiceCount', 'purchases', 'returns', 'vat', 'total'] as const;
 const NET_TOTAL = sql<number>`coalesce(sum(iif(type = 'purchase', baseTotal, -baseTotal)), 0)`;
 
-type SupplierTotals = { partyId: string | null; name: string | null } & Record<(typeof FIGURE_COLUMNS)[number], number>;
+function listSupplierTotals(db: Db, range: DateRange) {
+  // `vat` is the debit on input VAT, so it is negative on a return.
+  const invoices = db
+    .selectFrom('documents')
+    .select(['partyId', 'type', 'baseTotal'])
+    .select((builder) =>
+      builder
+        .selectFrom('journal_lines as line')
+        .select(({ fn }) => fn.coalesce(fn.sum<number | null>('baseAmount'), sql.lit(0)).as('vat'))
+        .whereRef('line.businessDate', '=', 'documents.businessDate')
+        .whereRef('line.hlc', '=', 'documents.hlc')
+        .whereRef('line.documentId', '=', 'documents.id')
+        .where('line.account', '=', 'inputVat')
+        .as('vat'),
+    )
+    .where('type', 'in', PURCHASE_TYPES)
+    .where(buildDateFilter(range))
+    .where('status', '=', sql.lit('effective'));
+  return db
+    .selectFrom(invoices.as('invoice'))
+    .select(({ fn }) => [
+      'partyId',
+      selectRecordName('partyId').as('name'),
+      fn.countAll<number>().filterWhere('type', '=', 'purchase').as('invoiceCount'),
+      sql<number>`sum(iif(type = 'purchase', baseTotal - vat, 0))`.as('purchases'),
+      sql<number>`sum(iif(type = 'purchase', 0, baseTotal + vat))`.as('returns'),
+      fn.sum<number>('vat').as('vat'),
+      NET_TOTAL.as('total'),
+    ])
+    .groupBy('partyId')
+    .orderBy('total', 'desc')
+    .execute();
+}
 
 /** `purchases` and `returns` exclude VAT, so purchases − returns + VAT = total. */
 export const purchases: ReportDefinition = {
-  columns: ['supplier', ...FIGURE_COLUMNS],
+  columns: ['supplier', ...SUMMED_COLUMNS],
   valueColumn: 'total',
   isComparable: true,
   usesSnapshot: true,
@@ -31,16 +62,10 @@ export const purchases: ReportDefinition = {
   },
   async loadContent(context) {
     const { db, range, t } = context;
-    const vat = selectPostedAmount('inputVat');
-    const { rows: suppliers } = await sql<SupplierTotals>`
-      SELECT partyId, ${selectRecordName('partyId')} AS name, sum(type = 'purchase') AS invoiceCount,
-        sum(iif(type = 'purchase', baseTotal - ${vat}, 0)) AS purchases,
-        sum(iif(type = 'purchase', 0, baseTotal + ${vat})) AS returns,
-        sum(${vat}) AS vat, ${NET_TOTAL} AS total
-      FROM ${buildInvoiceSource(PURCHASE_TYPES, range)} GROUP BY partyId ORDER BY ${NET_TOTAL} DESC`.execute(db);
-    const rows = suppliers.map(({ partyId, name, ...figures }) => ({
+    const suppliers = await listSupplierTotals(db, range);
+    const rows = suppliers.map(({ partyId, name, ...totals }) => ({
       id: partyId ?? '',
-      cells: { supplier: name ?? t(`lines.${partyId ? 'unknownRecord' : 'noSupplier'}`), ...figures },
+      cells: { supplier: name ?? t(`lines.${partyId ? 'unknownRecord' : 'noSupplier'}`), ...totals },
       target: buildDocumentsTarget({ types: PURCHASE_TYPES, range, partyId }),
     }));
     return {
@@ -48,7 +73,7 @@ export const purchases: ReportDefinition = {
         context,
         rows,
         'supplier',
-        FIGURE_COLUMNS,
+        SUMMED_COLUMNS,
         buildDocumentsTarget({ types: PURCHASE_TYPES, range }),
       ),
     };

@@ -1,5 +1,5 @@
-import type { RawBuilder } from 'kysely';
-import { hasPermission } from '../../../domain';
+import type { Expression } from 'kysely';
+import { hasPermission, SALE_TYPES } from '../../../domain';
 import {
   calculatePercentTenths,
   getCellNumber,
@@ -15,7 +15,6 @@ import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
 import { buildCreditTrend } from '../trends';
 import {
-  SALE_TYPES,
   selectDailySales,
   selectGroupSales,
   selectInvoiceSales,
@@ -26,9 +25,9 @@ import {
 interface SalesDimension {
   titleColumn: ColumnKey;
   detailColumns: readonly ColumnKey[];
-  /** Names the row whose ID is empty. */
+  /** The text key for the name of the row whose `id` is an empty string. */
   defaultName?: keyof typeof reportText.lines;
-  selectTotals: (context: ReportContext) => RawBuilder<SalesTotals>;
+  selectTotals: (context: ReportContext) => Expression<SalesTotals>;
   buildTarget: (context: ReportContext, record: Pick<SalesTotals, 'id' | 'isService'>) => DrillDownTarget;
 }
 
@@ -40,7 +39,10 @@ function addProfit(row: ReportRow): ReportRow {
   return { ...row, cells: { ...row.cells, profit, margin: calculatePercentTenths(profit, netSales) } };
 }
 
-/** The cost of goods sold that no row has, such as the loss on a purchase return. With it, profit is gross profit. */
+/**
+ * A row for the cost of goods sold that belongs to none of `salesRows`, such as the loss on a purchase return. With it,
+ * the total `profit` equals the gross profit of the profit and loss report.
+ */
 async function loadCostAdjustmentRows(
   context: ReportContext,
   titleColumn: ColumnKey,
@@ -89,14 +91,14 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
 export const salesByDay = defineSalesReport({
   titleColumn: 'date',
   detailColumns: INVOICE_COLUMNS,
-  selectTotals: ({ range }) => selectDailySales(range),
+  selectTotals: ({ db, range }) => selectDailySales(db, range),
   buildTarget: (_context, { id: date }) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
 });
 
 export const salesByItem = defineSalesReport({
   titleColumn: 'item',
   detailColumns: ['quantity', 'unit'],
-  selectTotals: ({ range, groupId }) => selectItemSales(range, groupId),
+  selectTotals: ({ db, range, groupId }) => selectItemSales(db, range, groupId),
   // Invoices are found by their stock moves, and a service has none.
   buildTarget: ({ range }, { id: itemId, isService }) =>
     isService ? { kind: 'item', itemId } : buildDocumentsTarget({ types: SALE_TYPES, range, itemId }),
@@ -106,7 +108,7 @@ export const salesByGroup = defineSalesReport({
   titleColumn: 'group',
   detailColumns: [],
   defaultName: 'noGroup',
-  selectTotals: ({ range }) => selectGroupSales(range),
+  selectTotals: ({ db, range }) => selectGroupSales(db, range),
   buildTarget: ({ range }, { id: groupId }) => ({
     kind: 'report',
     selection: { name: 'sales-by-item', range, groupId },
@@ -117,7 +119,7 @@ export const salesByCustomer = defineSalesReport({
   titleColumn: 'customer',
   detailColumns: INVOICE_COLUMNS,
   defaultName: 'walkInCustomers',
-  selectTotals: ({ range }) => selectInvoiceSales(range, 'partyId'),
+  selectTotals: ({ db, range }) => selectInvoiceSales(db, range, 'partyId'),
   buildTarget: ({ range }, { id: partyId }) =>
     buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
 });
@@ -125,6 +127,6 @@ export const salesByCustomer = defineSalesReport({
 export const salesByCashier = defineSalesReport({
   titleColumn: 'cashier',
   detailColumns: INVOICE_COLUMNS,
-  selectTotals: ({ range }) => selectInvoiceSales(range, 'userId'),
+  selectTotals: ({ db, range }) => selectInvoiceSales(db, range, 'userId'),
   buildTarget: ({ range }, { id: userId }) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
 });

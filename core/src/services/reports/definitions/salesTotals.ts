@@ -1,8 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { DateRange, DocumentType } from '../../../domain';
+import { sql, type Expression } from 'kysely';
+import { createJsonFieldSelector, type Db } from '../../../database';
+import type { DateRange, ItemGroup } from '../../../domain';
 import { buildDateFilter, selectRecordName } from '../reportRows';
 
-export const SALE_TYPES: DocumentType[] = ['sale', 'saleReturn'];
+const selectGroupField = createJsonFieldSelector<ItemGroup>('master_data.data');
 
 /** Base-currency amounts without VAT, net of returns. */
 export interface SalesTotals {
@@ -18,48 +19,84 @@ export interface SalesTotals {
   isService?: number | null;
 }
 
-export function selectDailySales(range: DateRange): RawBuilder<SalesTotals> {
-  return sql`
-    SELECT businessDate AS id, businessDate AS name,
-      -sum(iif(account = 'costOfGoodsSold', 0, baseAmount)) AS netSales,
-      sum(iif(account = 'salesReturns', baseAmount, 0)) AS returns,
-      sum(iif(account = 'costOfGoodsSold', baseAmount, 0)) AS cost,
-      (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals
-        WHERE businessDate = totals.businessDate AND type = 'sale') AS invoiceCount
-    FROM daily_account_totals AS totals
-    WHERE ${buildDateFilter(range)} AND account IN ('sales', 'salesReturns', 'costOfGoodsSold')
-    GROUP BY businessDate ORDER BY businessDate DESC`;
+export function selectDailySales(db: Db, range: DateRange): Expression<SalesTotals> {
+  return db
+    .selectFrom('daily_account_totals as totals')
+    .select(['businessDate as id', 'businessDate as name'])
+    .select((builder) => [
+      sql<number>`-sum(iif(account = 'costOfGoodsSold', 0, baseAmount))`.as('netSales'),
+      sql<number>`sum(iif(account = 'salesReturns', baseAmount, 0))`.as('returns'),
+      sql<number>`sum(iif(account = 'costOfGoodsSold', baseAmount, 0))`.as('cost'),
+      builder
+        .selectFrom('daily_document_totals')
+        .select(({ fn }) => fn.coalesce(fn.sum<number | null>('documentCount'), sql.lit(0)).as('invoiceCount'))
+        .whereRef('businessDate', '=', 'totals.businessDate')
+        .where('type', '=', 'sale')
+        .$asScalar()
+        .as('invoiceCount'),
+    ])
+    .where(buildDateFilter(range))
+    .where('account', 'in', ['sales', 'salesReturns', 'costOfGoodsSold'])
+    .groupBy('businessDate')
+    .orderBy('businessDate', 'desc');
 }
 
-/** A deleted group's ID stays on its items, which then count as ungrouped. */
-const GROUP_ID = sql`iif(groupId IS NULL OR groupId IN (
-  SELECT id FROM master_data WHERE kind = 'itemGroup' AND data ->> 'isDeleted'), '', groupId)`;
-
-function buildItemSalesSource(range: DateRange): RawBuilder<unknown> {
-  return sql`(
-    SELECT itemId, sum(quantityThousandths) AS quantity, sum(revenue) AS netSales, sum(cost) AS cost
-    FROM daily_item_sales WHERE ${buildDateFilter(range)} GROUP BY itemId
-  ) LEFT JOIN items ON items.id = itemId`;
+/** The `groupId` of a row of `items`, or an empty string if it has none. A deleted group's ID stays on its items. */
+function selectActiveGroupId(db: Db) {
+  const deletedGroupIds = db
+    .selectFrom('master_data')
+    .select('id')
+    .where('kind', '=', 'itemGroup')
+    .where(selectGroupField('isDeleted'), '=', 1);
+  return sql<string>`iif(groupId IS NULL OR groupId IN ${deletedGroupIds}, '', groupId)`;
 }
 
-export function selectItemSales(range: DateRange, groupId: string | undefined): RawBuilder<SalesTotals> {
-  return sql`
-    SELECT itemId AS id, name, coalesce(baseUnitName, '') AS unit, isService, quantity, netSales, cost
-    FROM ${buildItemSalesSource(range)}
-    WHERE ${groupId === undefined ? sql`true` : sql`${GROUP_ID} = ${groupId}`}
-    ORDER BY netSales DESC, searchText`;
+/** One row for each item sold in `range`. Its columns from `items` are null until the item has synced. */
+function selectSoldItems(db: Db, range: DateRange) {
+  const itemSales = db
+    .selectFrom('daily_item_sales')
+    .select(({ fn }) => [
+      'itemId',
+      fn.sum<number>('quantityThousandths').as('quantity'),
+      fn.sum<number>('revenue').as('netSales'),
+      fn.sum<number>('cost').as('cost'),
+    ])
+    .where(buildDateFilter(range))
+    .groupBy('itemId');
+  return db.selectFrom(itemSales.as('sales')).leftJoin('items', 'items.id', 'itemId');
 }
 
-export function selectGroupSales(range: DateRange): RawBuilder<SalesTotals> {
-  return sql`
-    SELECT recordId AS id, ${selectRecordName('recordId')} AS name, sum(netSales) AS netSales, sum(cost) AS cost
-    FROM (SELECT ${GROUP_ID} AS recordId, netSales, cost FROM ${buildItemSalesSource(range)})
-    GROUP BY recordId ORDER BY netSales DESC`;
+export function selectItemSales(db: Db, range: DateRange, groupId: string | undefined): Expression<SalesTotals> {
+  const query = selectSoldItems(db, range)
+    .select(['itemId as id', 'name', 'isService', 'quantity', 'netSales', 'cost'])
+    .select(({ fn }) => fn.coalesce('baseUnitName', sql.val('')).as('unit'))
+    .orderBy('netSales', 'desc')
+    .orderBy('searchText');
+  return groupId === undefined ? query : query.where(selectActiveGroupId(db), '=', groupId);
 }
 
-export function selectInvoiceSales(range: DateRange, idColumn: 'partyId' | 'userId'): RawBuilder<SalesTotals> {
-  return sql`
-    SELECT ${sql.ref(idColumn)} AS id, ${selectRecordName(idColumn)} AS name, sum(invoiceCount) AS invoiceCount,
-      sum(sales - returns) AS netSales, sum(returns) AS returns, sum(cost) AS cost
-    FROM daily_sale_totals WHERE ${buildDateFilter(range)} GROUP BY ${sql.ref(idColumn)} ORDER BY netSales DESC`;
+export function selectGroupSales(db: Db, range: DateRange): Expression<SalesTotals> {
+  const soldItems = selectSoldItems(db, range).select([selectActiveGroupId(db).as('groupId'), 'netSales', 'cost']);
+  return db
+    .selectFrom(soldItems.as('item'))
+    .select(['groupId as id', selectRecordName('groupId').as('name')])
+    .select(({ fn }) => [fn.sum<number>('netSales').as('netSales'), fn.sum<number>('cost').as('cost')])
+    .groupBy('groupId')
+    .orderBy('netSales', 'desc');
+}
+
+export function selectInvoiceSales(db: Db, range: DateRange, idColumn: 'partyId' | 'userId'): Expression<SalesTotals> {
+  return db
+    .selectFrom('daily_sale_totals')
+    .select((builder) => [
+      builder.ref(idColumn).as('id'),
+      selectRecordName(idColumn).as('name'),
+      builder.fn.sum<number>('invoiceCount').as('invoiceCount'),
+      builder.fn.sum<number>(builder('sales', '-', builder.ref('returns'))).as('netSales'),
+      builder.fn.sum<number>('returns').as('returns'),
+      builder.fn.sum<number>('cost').as('cost'),
+    ])
+    .where(buildDateFilter(range))
+    .groupBy(idColumn)
+    .orderBy('netSales', 'desc');
 }

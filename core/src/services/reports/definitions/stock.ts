@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
-import { ALL_DATES, prorate } from '../../../domain';
+import { expressionBuilder, sql } from 'kysely';
+import type { Tables } from '../../../database';
+import { ALL_DATES, prorate, type IsoDate } from '../../../domain';
 import { getCellNumber, type DrillDownTarget, type ReportCells, type ReportRow } from '../../../domain/reports';
 import { selectShortages, selectSlowMovingItems, type ItemQuantityRow } from '../../stock';
 import { loadInBatches } from '../loadInBatches';
@@ -28,24 +29,57 @@ function addTotalValue(
   };
 }
 
+/** An item's `column` at the end of `date`, for a query on `item_balances`. It is null before the item's first move. */
+function selectBalanceOnDate(column: 'balanceThousandths' | 'balanceValue', date: IsoDate) {
+  const builder = expressionBuilder<Tables, 'item_balances'>();
+  const pastBalance = builder
+    .selectFrom('stock_moves')
+    .select((move) => move.ref(column).as('balance'))
+    .whereRef('itemId', '=', 'item_balances.itemId')
+    .where('businessDate', '<=', date)
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documentId', 'desc')
+    .orderBy('moveIndex', 'desc')
+    .limit(builder.lit(1))
+    .$asScalar();
+  return builder.case().when('businessDate', '<=', date).thenRef(column).else(pastBalance).end();
+}
+
+function selectItemValues({ db, range, t }: ReportContext) {
+  return (
+    db
+      // Unless it is materialized, SQLite repeats a subquery of `selectBalanceOnDate` at each use of its column.
+      .with(
+        (cte) => cte('balances').materialized(),
+        (query) =>
+          query
+            .selectFrom('item_balances')
+            .select([
+              'itemId',
+              selectBalanceOnDate('balanceThousandths', range.to).as('quantityThousandths'),
+              selectBalanceOnDate('balanceValue', range.to).as('stockValue'),
+            ]),
+      )
+      .selectFrom('balances')
+      .leftJoin('items', 'items.id', 'itemId')
+      .selectAll('balances')
+      .select(({ fn }) => [
+        fn.coalesce('name', sql.val(t('lines.unknownRecord'))).as('itemName'),
+        fn.coalesce('baseUnitName', sql.val('')).as('unitName'),
+      ])
+      .where('quantityThousandths', '<>', 0)
+      .orderBy('stockValue', 'desc')
+  );
+}
+
 export const stockValuation: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'averageCost', 'stockValue'],
   valueColumn: 'stockValue',
   usesSnapshot: true,
   async loadContent(context) {
-    const { db, range, t } = context;
-    const selectBalance = (column: 'balanceThousandths' | 'balanceValue') => sql`
-      iif(latest.businessDate <= ${range.to}, ${sql.ref(`latest.${column}`)}, (
-        SELECT ${sql.ref(column)} FROM stock_moves WHERE itemId = latest.itemId AND businessDate <= ${range.to}
-        ORDER BY businessDate DESC, hlc DESC, documentId DESC, moveIndex DESC LIMIT 1))`;
-    const query = sql<ItemStock & { stockValue: number }>`
-      WITH balances AS MATERIALIZED (
-        SELECT itemId, ${selectBalance('balanceThousandths')} AS quantityThousandths,
-          ${selectBalance('balanceValue')} AS stockValue
-        FROM item_balances AS latest)
-      SELECT balances.*, coalesce(name, ${t('lines.unknownRecord')}) AS itemName, coalesce(baseUnitName, '') AS unitName
-      FROM balances LEFT JOIN items ON items.id = itemId WHERE quantityThousandths <> 0 ORDER BY stockValue DESC`;
-    const rows = await loadInBatches(db, query, (item) =>
+    const { db, range } = context;
+    const rows = await loadInBatches(db, selectItemValues(context), (item) =>
       buildItemRow(item, {
         averageCost: prorate(item.stockValue, 1000, item.quantityThousandths),
         stockValue: item.stockValue,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { TaxLine } from '../../../domain';
+import { PURCHASE_TYPES, SALE_TYPES, type TaxLine } from '../../../domain';
 import { getMonthRange } from '../../../domain/periods';
 import { getCellNumber, sumColumns, type ReportRow } from '../../../domain/reports';
 import { formatMonth } from '../../../formats/reports';
@@ -22,7 +22,7 @@ function buildSection({ t, range }: ReportContext, direction: TaxLine['direction
   const vatTarget = buildDocumentsTarget({ account: `${direction}Vat`, subledgerId: '', range });
   // An invoice without VAT has no line on the VAT account.
   const invoicesTarget = buildDocumentsTarget({
-    types: direction === 'output' ? ['sale', 'saleReturn'] : ['purchase', 'purchaseReturn'],
+    types: direction === 'output' ? SALE_TYPES : PURCHASE_TYPES,
     range,
   });
   const rows = taxLines
@@ -49,10 +49,15 @@ export const taxByRate: ReportDefinition = {
   valueColumn: 'vat',
   trend: vatDueTrend,
   async loadContent(context) {
-    const { rows: taxLines } = await sql<TaxLine>`
-      SELECT direction, taxClass, vatRate, sum(net) AS net, sum(vat) AS vat
-      FROM daily_tax_totals WHERE ${buildDateFilter(context.range)}
-      GROUP BY direction, taxClass, vatRate ORDER BY CAST(vatRate AS REAL) DESC, taxClass DESC`.execute(context.db);
+    const taxLines = await context.db
+      .selectFrom('daily_tax_totals')
+      .select(['direction', 'taxClass', 'vatRate'])
+      .select(({ fn }) => [fn.sum<number>('net').as('net'), fn.sum<number>('vat').as('vat')])
+      .where(buildDateFilter(context.range))
+      .groupBy(['direction', 'taxClass', 'vatRate'])
+      .orderBy((builder) => builder.cast('vatRate', 'real'), 'desc')
+      .orderBy('taxClass', 'desc')
+      .execute();
     const outputRows = buildSection(context, 'output', taxLines);
     const inputRows = buildSection(context, 'input', taxLines);
     const vat = getCellNumber(outputRows.at(-1), 'vat') - getCellNumber(inputRows.at(-1), 'vat');
@@ -71,16 +76,24 @@ export const taxByMonth: ReportDefinition = {
   trend: vatDueTrend,
   async loadContent(context) {
     const { db, range, t } = context;
-    const { rows: months } = await sql<{ month: string } & Record<(typeof MONTH_COLUMNS)[number], number>>`
-      SELECT substr(businessDate, 1, 7) AS month, sum(iif(direction = 'output', vat, 0)) AS outputVat,
-        sum(iif(direction = 'input', vat, 0)) AS inputVat, ${VAT_DUE} AS vatDue
-      FROM daily_tax_totals WHERE ${buildDateFilter(range)} GROUP BY month ORDER BY month`.execute(db);
-    const rows = months.map(({ month, ...figures }): ReportRow => {
+    const months = await db
+      .selectFrom('daily_tax_totals')
+      .select([
+        sql<string>`substr(businessDate, 1, 7)`.as('month'),
+        sql<number>`sum(iif(direction = 'output', vat, 0))`.as('outputVat'),
+        sql<number>`sum(iif(direction = 'input', vat, 0))`.as('inputVat'),
+        VAT_DUE.as('vatDue'),
+      ])
+      .where(buildDateFilter(range))
+      .groupBy('month')
+      .orderBy('month')
+      .execute();
+    const rows = months.map(({ month, ...vatTotals }): ReportRow => {
       const { from, to } = getMonthRange(`${month}-01`);
       const coveredRange = { from: from < range.from ? range.from : from, to: to > range.to ? range.to : to };
       return {
         id: month,
-        cells: { month: formatMonth(t, from), ...figures },
+        cells: { month: formatMonth(t, from), ...vatTotals },
         target: { kind: 'report', selection: { name: 'tax', range: coveredRange } },
       };
     });
