@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 export function useDocumentName(): (document: Pick<PostedDocument, 'type' | 'number'>) => string {
   const { t } = useTranslation('documentTypes');
   return ({ type, number }) => {
-    const typeName = t(type, { defaultValue: '' });
+    const typeName = t(type);
     return number ? `${typeName} ${isolateLeftToRight(number)}` : typeName;
   };
 }

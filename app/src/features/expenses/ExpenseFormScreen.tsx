@@ -25,13 +25,17 @@ import { VatField } from './VatField';
 
 type ExpenseValues = ExpenseInput & { exchangeRate: ExchangeRate | null };
 
+const ENTRY_COMMANDS = {
+  expense: { postShopEntry: postExpense, ownerBoxKind: 'spending' },
+  otherIncome: { postShopEntry: postOtherIncome, ownerBoxKind: 'income' },
+} as const;
+
 /** With the owner box as `accountId`, the command posts a private `ownerBoxEntry` instead of an expense or income. */
 function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseValues, PostedDocument> {
-  const postShopEntry = type === 'expense' ? postExpense : postOtherIncome;
-  const kind = type === 'expense' ? 'spending' : 'income';
+  const { postShopEntry, ownerBoxKind } = ENTRY_COMMANDS[type];
   return (session, input, approvals) =>
     input.accountId === OWNER_BOX_ID
-      ? postOwnerBoxEntry(session, { ...input, kind }, approvals)
+      ? postOwnerBoxEntry(session, { ...input, kind: ownerBoxKind }, approvals)
       : postShopEntry(session, input, approvals);
 }
 

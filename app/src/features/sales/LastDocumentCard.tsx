@@ -1,4 +1,4 @@
-import type { Invoice } from '@retail/core/domain';
+import type { CartDocument } from '@retail/core/domain/sales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -10,20 +10,19 @@ import { PrintButton, SharePdfButton, useReceiptJob } from '../printing';
 import { LargeAmountRow } from './payment/LargeAmountRow';
 
 /** The sale or quote that was just posted, and the change to hand over. */
-export function LastDocumentCard({ document }: { document: Invoice }): ReactElement {
+export function LastDocumentCard({ document }: { document: CartDocument }): ReactElement {
   const { t } = useTranslation(['sales', 'printing']);
   const navigation = useAppNavigation();
   const { formatAmount, formatMoney } = useFormat();
   const job = useReceiptJob()(document);
-  const kind = document.type === 'quote' ? 'quote' : 'sale';
   const changePayment = document.payments.find((payment) => payment.change > 0);
   return (
     <CardList>
       <ListRow
         icon="check-circle"
         boldTitle
-        title={t(`posted.${kind}.title`, { number: document.number })}
-        subtitle={t(`posted.${kind}.open`)}
+        title={t(`posted.${document.type}.title`, { number: document.number })}
+        subtitle={t(`posted.${document.type}.open`)}
         value={formatMoney(document.total, document.currency)}
         showsChevron
         onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}

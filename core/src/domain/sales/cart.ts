@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
 import type { BatchIdentity } from '../batches';
 import { BusinessRuleError } from '../errors';
-import { MAX_INVOICE_LINE_COUNT, type SellingPriceContext } from '../invoices';
+import { MAX_INVOICE_LINE_COUNT, type Invoice, type SellingPriceContext } from '../invoices';
 import { getItemUnit, type Item, type ItemUnit } from '../masterData';
 import type { StoredCart, StoredCartLine } from './storedCart';
 
@@ -19,6 +19,9 @@ export interface Cart extends Omit<StoredCart, 'lines'> {
   /** The most recently added line is last. */
   lines: CartLine[];
 }
+
+/** A document that a cart posts. */
+export type CartDocument = Extract<Invoice, { type: 'sale' | 'quote' }>;
 
 export interface CartAddition {
   item: Item;

@@ -50,7 +50,10 @@ export const getInvoiceActivity = defineQuery({
       .selectFrom('documents')
       .select(DOCUMENT_LIST_COLUMNS)
       .where('referenceId', '=', invoiceId);
-    const sale = await dependents.where('type', '=', 'sale').where('status', '=', 'effective').executeTakeFirst();
+    const conversion = await dependents
+      .where('type', 'in', DEBT_INVOICE_TYPES)
+      .where('status', '=', 'effective')
+      .executeTakeFirst();
     return {
       openAmount: (await getOpenItem(context.db, invoice)).amount,
       dependents: await dependents
@@ -59,7 +62,7 @@ export const getInvoiceActivity = defineQuery({
         .execute(),
       settlements: await listSettlements(context, invoice),
       isReturnable: status === 'effective' && (await hasReturnableLines(context, invoice)),
-      isConverted: sale !== undefined,
+      isConverted: conversion !== undefined,
     };
   },
 });

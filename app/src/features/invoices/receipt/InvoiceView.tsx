@@ -66,13 +66,23 @@ function RelatedDocuments({ invoice, activity }: { invoice: Invoice; activity: I
   );
 }
 
+/** What the user can post from an effective invoice of each type, and the permission that it needs. */
+const NEXT_STEPS: Record<InvoiceType, { action: 'convertToSale' | 'return'; permission: Permission } | null> = {
+  sale: { action: 'return', permission: POSTING_PERMISSIONS.saleReturn },
+  purchase: { action: 'return', permission: POSTING_PERMISSIONS.purchaseReturn },
+  saleReturn: null,
+  purchaseReturn: null,
+  quote: { action: 'convertToSale', permission: POSTING_PERMISSIONS.sale },
+};
+
 /** The button that converts a quote or returns an invoice's items. Null if neither is possible. */
 function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | undefined): ReactElement | null {
   const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });
   const navigation = useAppNavigation();
-  const canSell = usePermission(POSTING_PERMISSIONS.sale);
-  const canReturn = usePermission(POSTING_PERMISSIONS[type === 'sale' ? 'saleReturn' : 'purchaseReturn']);
-  if (type === 'quote' && canSell && activity?.isConverted === false) {
+  const nextStep = NEXT_STEPS[type];
+  const isPermitted = usePermission(nextStep?.permission ?? 'anyUser');
+  if (!nextStep || !isPermitted || !activity) return null;
+  if (nextStep.action === 'convertToSale' && !activity.isConverted) {
     return (
       <Button
         grow
@@ -82,7 +92,7 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
       />
     );
   }
-  if (!canReturn || !activity?.isReturnable) return null;
+  if (!activity.isReturnable) return null;
   return (
     <Button
       grow

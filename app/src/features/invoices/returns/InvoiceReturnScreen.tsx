@@ -14,6 +14,8 @@ import { InvoiceReturnLines } from './InvoiceReturnLines';
 import { RefundFields } from './RefundFields';
 import { ReturnForm } from './ReturnForm';
 
+const RETURN_COMMANDS = { saleReturn: postSaleReturn, purchaseReturn: postPurchaseReturn };
+
 function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): ReactElement {
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
@@ -32,11 +34,7 @@ function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): Rea
     );
   }
   return (
-    <ReturnForm
-      type={type}
-      command={type === 'saleReturn' ? postSaleReturn : postPurchaseReturn}
-      defaultValues={{ ...input, id }}
-    >
+    <ReturnForm type={type} command={RETURN_COMMANDS[type]} defaultValues={{ ...input, id }}>
       <InvoiceReturnLines invoice={invoice} />
       {!!invoice.freight && <Banner message={t('returns.freightMessage')} />}
       <RefundFields

@@ -1,4 +1,11 @@
-import { getItemUnit, getSellingPrice, UNTRACKED_BATCH, type InvoiceReturnType, type Item } from '@retail/core/domain';
+import {
+  getInvoiceTraits,
+  getItemUnit,
+  getSellingPrice,
+  UNTRACKED_BATCH,
+  type InvoiceReturnType,
+  type Item,
+} from '@retail/core/domain';
 import {
   getUnlinkedReturnDraft,
   postUnlinkedPurchaseReturn,
@@ -28,6 +35,8 @@ import { RefundFields } from './RefundFields';
 import { ReturnForm } from './ReturnForm';
 import { UnlinkedReturnLine } from './UnlinkedReturnLine';
 
+const RETURN_COMMANDS = { saleReturn: postUnlinkedSaleReturn, purchaseReturn: postUnlinkedPurchaseReturn };
+
 function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactElement {
   const { t } = useTranslation(['invoices', 'sales', 'purchases', 'common']);
   const { showToast } = useDialogs();
@@ -43,11 +52,11 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
     { keepsPreviousData: true },
   );
   const priceTier = useServiceQuery(getParty, partyId ?? '', { enabled: !!partyId }).data?.party.priceTier ?? 'retail';
-  const role = type === 'saleReturn' ? 'customer' : 'supplier';
+  const role = getInvoiceTraits(type).partyRole;
 
   /** The selling price for a sale return, and an empty string for a purchase return. */
   function suggestPrice(item: Item, unitId: string): string {
-    if (type === 'purchaseReturn') return '';
+    if (role === 'supplier') return '';
     return getSellingPrice(item, getItemUnit(item, unitId), {
       priceTier,
       currency: getCurrency(currency ?? undefined),
@@ -127,11 +136,7 @@ export function UnlinkedReturnScreen({ route }: ScreenProps<'UnlinkedReturn'>): 
       query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: sourceDocumentId, batch })}
     >
       {(input) => (
-        <ReturnForm
-          type={type}
-          command={type === 'saleReturn' ? postUnlinkedSaleReturn : postUnlinkedPurchaseReturn}
-          defaultValues={{ ...input, id }}
-        >
+        <ReturnForm type={type} command={RETURN_COMMANDS[type]} defaultValues={{ ...input, id }}>
           <UnlinkedReturnFields type={type} />
         </ReturnForm>
       )}

@@ -1,5 +1,4 @@
-import type { Invoice } from '@retail/core/domain';
-import { createCart, refreshCartItems, toStoredCart, type Cart } from '@retail/core/domain/sales';
+import { createCart, refreshCartItems, toStoredCart, type Cart, type CartDocument } from '@retail/core/domain/sales';
 import { createId, type Session } from '@retail/core/services/framework';
 import { getItems } from '@retail/core/services/items';
 import { holdSale, removeHeldSale, restoreCart } from '@retail/core/services/sales';
@@ -11,7 +10,7 @@ export const CART_AUTOSAVE_NAME = 'cart';
 export interface CartState {
   cart: Cart;
   /** The sale or quote that was posted last. */
-  lastDocument: Invoice | null;
+  lastDocument: CartDocument | null;
   hasAutosaveFailed: boolean;
 }
 
@@ -56,7 +55,7 @@ export class CartStore {
   }
 
   /** Clears the cart if it is still the one posted as `document`. A repeated post must not clear the next cart. */
-  completeCart(document: Invoice): void {
+  completeCart(document: CartDocument): void {
     this.state.setState({ lastDocument: document });
     if (this.getCart().id === document.id) this.clearCart();
   }

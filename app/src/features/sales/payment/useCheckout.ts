@@ -1,10 +1,11 @@
-import { BusinessRuleError, type Currency, type Invoice, type IsoDate, type Party } from '@retail/core/domain';
+import { BusinessRuleError, type Currency, type IsoDate, type Party } from '@retail/core/domain';
 import {
   applyOriginalRate,
   calculateCartTotals,
   setCartParty,
   type AmountPayable,
   type Cart,
+  type CartDocument,
 } from '@retail/core/domain/sales';
 import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
 import { useRef, useState } from 'react';
@@ -56,7 +57,7 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   const printPostedDocument = usePostingPrint();
   const isPrintRequested = useRef(false);
 
-  function handlePostedSale(sale: Invoice): void {
+  function handlePostedSale(sale: CartDocument): void {
     store.completeCart(sale);
     navigation.popTo('Sale');
     printPostedDocument(sale, { isRequested: isPrintRequested.current });

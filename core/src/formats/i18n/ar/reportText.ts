@@ -144,6 +144,13 @@ export const reportText: typeof en.reportText = {
     exchangeAdjustment: 'تسوية فرق عملة',
     openingVat: 'ضريبة افتتاحية',
     vatSettlement: 'تسوية ضريبة',
+    quote: 'عرض سعر',
+    chequeDeposit: 'إيداع شيك',
+    bankReconciliation: 'مطابقة كشف',
+    ownerBoxEntry: 'حركة شخصية',
+    void: 'إلغاء',
+    audit: 'قيد مراقبة',
+    periodLock: 'إقفال فترة',
   },
   lines: {
     total: 'الإجمالي',

@@ -116,8 +116,7 @@ const accounts: Record<LedgerAccount, string> = {
   ownerFunds: 'Owner funds',
 };
 
-/** The types that have journal lines. */
-const documentTypes: Partial<Record<DocumentType, string>> = {
+const documentTypes: Record<DocumentType, string> = {
   sale: 'Sale',
   purchase: 'Purchase',
   saleReturn: 'Sale return',
@@ -146,6 +145,13 @@ const documentTypes: Partial<Record<DocumentType, string>> = {
   exchangeAdjustment: 'Exchange adjustment',
   openingVat: 'Opening VAT',
   vatSettlement: 'VAT settlement',
+  quote: 'Quote',
+  chequeDeposit: 'Cheque deposit',
+  bankReconciliation: 'Reconciliation',
+  ownerBoxEntry: 'Private entry',
+  void: 'Void',
+  audit: 'Audit entry',
+  periodLock: 'Period lock',
 };
 
 export const reportText = {
