@@ -51,7 +51,10 @@ export function createDevice(dataDirectory: string, emitSocketEvent: (event: Soc
       writeBase64: (path, content) => files.writeFile(path, base64.decode(content)),
       appendBase64: (path, content) => files.appendFile(path, base64.decode(content)),
       deleteDatabase: (fileName) => sql.deleteDatabase(fileName),
-      openConnection: async (options) => connections.push(await sql.openConnection(options)) - 1,
+      async openConnection(options) {
+        connections.push(await sql.openConnection(options));
+        return connections.length - 1;
+      },
       executeStatement: (connectionId, statement, parameters) =>
         getConnection(connectionId).execute(statement, parameters),
       closeConnection: (connectionId) => getConnection(connectionId).close(),

@@ -5,7 +5,7 @@ import { useDialogs } from './useDialogs';
 /** Returns the function that asks the user, and then runs `command` with the record's ID. */
 export function useConfirmedDeletion(
   command: CommandFunction<string, void>,
-  message: string,
+  message?: string,
   onSuccess?: () => void,
 ): (record: { id: string; name: string }) => void {
   const { t } = useTranslation();

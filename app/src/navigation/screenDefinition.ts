@@ -14,9 +14,13 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RoutePa
 /** The drawer's titled sections, in order. */
 export const DRAWER_SECTIONS = ['selling', 'stock', 'money', 'management'] as const;
 
+/** The sections of the Settings screen, in order. */
+export const SETTINGS_SECTIONS = ['shopSettings', 'hardwareSettings', 'dataSettings', 'appSettings'] as const;
+
 export interface MenuEntry {
-  /** A section of the drawer, the tools at its bottom, or the list on the Settings screen. */
-  section: (typeof DRAWER_SECTIONS)[number] | 'tools' | 'settings';
+  /** `tools` is the row at the bottom of the drawer. */
+  section: (typeof DRAWER_SECTIONS)[number] | 'tools' | (typeof SETTINGS_SECTIONS)[number];
+  /** The sort key within `section`. */
   order: number;
   icon: IconName;
   getLabel: (t: i18n['t']) => string;

@@ -7,7 +7,7 @@ import { Screen, TopLevelScreenContext } from '../components/Screen';
 import { EmptyState, ErrorState } from '../components/States';
 import { ScreenVisibilityContext } from '../hooks/useServiceQuery';
 import { useLock, usePermission } from '../hooks/useSession';
-import type { ScreenDefinition } from '../navigation/screenDefinition';
+import { SETTINGS_SECTIONS, type ScreenDefinition } from '../navigation/screenDefinition';
 
 function FailedScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
@@ -39,7 +39,8 @@ export function ScreenFrame({
   const { isLocked } = useLock();
   const isPermitted = usePermission(definition.permission);
   const stackIndex = useNavigationState((state) => state.routes.findIndex((route) => route.key === routeKey));
-  const isInDrawer = !!definition.menuEntry && definition.menuEntry.section !== 'settings';
+  const { menuEntry } = definition;
+  const isInDrawer = !!menuEntry && !SETTINGS_SECTIONS.some((section) => section === menuEntry.section);
 
   return (
     <ScreenVisibilityContext value={isFocused && !isLocked}>

@@ -10,6 +10,7 @@ import { CalculatorSheet } from '../calculator/CalculatorSheet';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useCurrencyOptions } from '../useOptions';
 import { ChipField } from './ChoiceFields';
 import type { FieldProps } from './fieldRegistry';
 import { NumberField, type TextFieldProps } from './TextField';
@@ -69,11 +70,7 @@ export function AmountField<Values extends FieldValues>({
 
 /** Renders nothing in a shop with one currency. */
 export function CurrencyField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement | null {
-  const { currencies } = useSessionState();
-  const { getCurrencyName } = useCurrencyNames();
-  const options = currencies
-    .filter(({ isDeleted }) => !isDeleted)
-    .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
+  const options = useCurrencyOptions();
   return options.length > 1 ? <ChipField {...props} options={options} /> : null;
 }
 

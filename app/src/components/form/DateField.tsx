@@ -4,7 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useLock } from '../../hooks/useSession';
+import { DatePicker } from '../DatePicker';
 import { IconButton } from '../IconButton';
 import type { FieldProps } from './fieldRegistry';
 import { TextField } from './TextField';
@@ -15,11 +15,9 @@ const DATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : '
 /** A date that is typed or picked. On blur, the text is replaced by the parsed date as `YYYY-MM-DD`. */
 export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { DatePicker, clock } = usePlatform();
+  const { clock } = usePlatform();
   const { field } = useController({ control: props.control, name: props.name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // Android's date dialog is a window of its own, which the lock screen cannot cover.
-  const { isLocked } = useLock();
   const date = typeof field.value === 'string' ? parseDateText(field.value) : null;
 
   return (
@@ -38,7 +36,7 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
           />
         }
       />
-      {isPickerOpen && !isLocked && (
+      {isPickerOpen && (
         <DatePicker
           title={props.label}
           initialDate={date ?? getToday(clock)}

@@ -36,10 +36,11 @@ function ExportButtons({ onFinish }: { onFinish: () => void }): ReactElement {
 
   async function exportBackup(method: SendMethod, onProgress: ProgressListener): Promise<void> {
     const backup = await createManualBackup(session, onProgress);
-    const isExported = await sharing[method]({ path: backup.path, mimeType: BACKUP_MIME_TYPE });
-    const isOutcomeUnknown = !isExported && method === 'shareFile';
-    if (!(isOutcomeUnknown ? await requestConfirmation(t('sentQuestion', { returnObjects: true })) : isExported))
-      return;
+    let isExported = await sharing[method]({ path: backup.path, mimeType: BACKUP_MIME_TYPE });
+    // On Android, `shareFile` also resolves to false after a successful share, so the user is asked.
+    if (!isExported && method === 'shareFile')
+      isExported = await requestConfirmation(t('sentQuestion', { returnObjects: true }));
+    if (!isExported) return;
     await recordBackupExport(session, backup);
     showToast(t('exported'));
   }

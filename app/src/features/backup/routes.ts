@@ -23,7 +23,7 @@ export const backupScreens: ScreenDefinitions<BackupRoutes> = {
   Backup: {
     getComponent: () => BackupScreen,
     permission,
-    menuEntry: { section: 'settings', order: 50, icon: 'backup-restore', getLabel: (t) => t('backup:title') },
+    menuEntry: { section: 'dataSettings', order: 50, icon: 'backup-restore', getLabel: (t) => t('backup:title') },
   },
   BackupPassword: { getComponent: () => BackupPasswordScreen, permission },
   Restore: { getComponent: () => RestoreScreen, permission },
@@ -33,7 +33,7 @@ export const backupScreens: ScreenDefinitions<BackupRoutes> = {
     getComponent: () => CheckDataScreen,
     permission,
     menuEntry: {
-      section: 'settings',
+      section: 'dataSettings',
       order: 52,
       icon: 'database-check-outline',
       getLabel: (t) => t('backup:check.title'),

@@ -9,8 +9,8 @@ import { TextField } from '../../components/form/TextField';
 import { useCommandForm } from '../../components/form/useCommandForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
 import { useNewId } from '../../hooks/useNewId';
-import { useOnlyBankAccountId } from '../../hooks/useOnlyBankAccountId';
 
 const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
 

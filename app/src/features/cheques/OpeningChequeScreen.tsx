@@ -9,7 +9,7 @@ import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useOnlyBankAccountId } from '../../hooks/useOnlyBankAccountId';
+import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { DocumentRateFields } from '../currencies';
 import { useOpeningDefaults } from '../debts';

@@ -15,7 +15,7 @@ export const currenciesScreens: ScreenDefinitions<CurrenciesRoutes> = {
   Currencies: {
     getComponent: () => CurrenciesScreen,
     permission: 'currencies.manage',
-    menuEntry: { section: 'settings', order: 20, icon: 'currency-usd', getLabel: (t) => t('currencies:title') },
+    menuEntry: { section: 'shopSettings', order: 20, icon: 'currency-usd', getLabel: (t) => t('currencies:title') },
   },
   NewCurrency: { getComponent: () => NewCurrencyScreen, permission: 'currencies.manage' },
   Currency: { getComponent: () => CurrencyScreen, permission: 'currencies.manage' },

@@ -53,6 +53,10 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
   const { businessName } = useSessionState().settings;
   const { formatMoney } = useFormat();
   const { showError } = useDialogs();
+  const canViewStatement = usePermission(getStatementAccessRule(party));
+  const canCollect = usePermission(VOUCHER_PERMISSIONS.in);
+  const canPostOffset = usePermission(offsetPartyDebts.permission);
+  const canPostOpeningBalance = usePermission(postOpeningBalance.permission);
   const confirmOffset = useDebtOffset(party.id);
   const { id: partyId, name: partyName, currency } = party;
   const debts = agings.filter(({ balance }) => balance > 0);
@@ -65,16 +69,15 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
   }
 
   const actions = compact<MenuAction | false>([
-    usePermission(getStatementAccessRule(party)) && {
+    canViewStatement && {
       label: t('statement.title'),
       icon: 'file-table-outline',
       onPress: () => navigation.navigate('PartyStatement', { partyId }),
     },
-    usePermission(VOUCHER_PERMISSIONS.in) &&
+    canCollect &&
       debts.length > 0 && { label: t('reminder.action'), icon: 'message-text-outline', onPress: shareReminder },
-    usePermission(offsetPartyDebts.permission) &&
-      canOffset && { label: t('offset.action'), icon: 'swap-horizontal', onPress: confirmOffset },
-    usePermission(postOpeningBalance.permission) && {
+    canPostOffset && canOffset && { label: t('offset.action'), icon: 'swap-horizontal', onPress: confirmOffset },
+    canPostOpeningBalance && {
       label: t('opening.action'),
       icon: 'notebook-plus-outline',
       onPress: () =>

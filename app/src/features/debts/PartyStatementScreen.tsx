@@ -20,10 +20,10 @@ import { QueryScreen, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useCurrencyOptions } from '../../components/useOptions';
 import { PagedList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
-import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { useDocumentName } from '../documents';
 import { SharePdfButton } from '../printing';
@@ -94,8 +94,7 @@ function PartyStatement({
   initialCurrency,
 }: PartyWithBalances & { initialCurrency?: string }): ReactElement {
   const { t } = useTranslation('debts');
-  const currencies = useSessionState().currencies.filter(({ isDeleted }) => !isDeleted);
-  const { getCurrencyName } = useFormat();
+  const currencyOptions = useCurrencyOptions();
   const mainBalance = balances.find(({ currency }) => currency === party.currency) ?? balances[0];
   const [currency, setCurrency] = useState(initialCurrency ?? mainBalance?.currency ?? party.currency);
   const [range, setRange] = useState(ALL_DATES);
@@ -106,13 +105,7 @@ function PartyStatement({
       scrolls={false}
       actions={<SharePdfButton isCompact createPdf={(context) => createStatementPdf(context, request)} />}
     >
-      {currencies.length > 1 && (
-        <ChipGroup
-          options={currencies.map(({ id }) => ({ value: id, label: getCurrencyName(id) }))}
-          value={currency}
-          onChange={setCurrency}
-        />
-      )}
+      {currencyOptions.length > 1 && <ChipGroup options={currencyOptions} value={currency} onChange={setCurrency} />}
       <PeriodPicker value={range} onChange={setRange} allowsAllDates />
       {/* The key discards the previous currency's rows, which would be formatted with the wrong decimals. */}
       <StatementList key={currency} partyName={party.name} request={request} />

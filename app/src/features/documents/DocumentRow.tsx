@@ -1,4 +1,3 @@
-import { getLocalDateTime } from '@retail/core/domain';
 import type { ListedDocument } from '@retail/core/services/documents';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,6 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/format/useFormat';
-import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { useDocumentName } from './useDocumentName';
@@ -26,11 +24,9 @@ interface DocumentRowProps {
 export function DocumentRow({ row, hidesTitle, value, onPress, children }: DocumentRowProps): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
-  const { clock } = usePlatform();
   const { baseCurrency } = useSessionState();
-  const { formatAmount, formatMoney, formatInstant, formatRelativeDate } = useFormat();
+  const { formatAmount, formatMoney, formatPostingTime } = useFormat();
   const getDocumentName = useDocumentName();
-  const isBackdated = getLocalDateTime(clock, row.postedAt).date !== row.businessDate;
 
   function formatTotal(): string | undefined {
     if (row.accountAmount !== undefined) return formatAmount(row.accountAmount);
@@ -52,7 +48,7 @@ export function DocumentRow({ row, hidesTitle, value, onPress, children }: Docum
         </Text>
       )}
       <Text variant="caption" color="secondaryText">
-        {isBackdated ? formatRelativeDate(row.businessDate) : formatInstant(row.postedAt)}
+        {formatPostingTime(row)}
       </Text>
       {row.status !== 'effective' && <Badge tone="error" label={t(`statuses.${row.status}`)} />}
       {children}

@@ -62,7 +62,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
   const { document, status, menuActions = [], onReissue } = props;
   const { t } = useTranslation('documents');
   const getDocumentName = useDocumentName();
-  const [voidRequest, setVoidRequest] = useState<Pick<DocumentScreenProps, 'onReissue'> | null>(null);
+  const [voidMode, setVoidMode] = useState<'void' | 'voidAndReissue' | null>(null);
   const { user } = useSessionState();
   const canVoid = status !== 'voided' && canRequestVoid(user, document);
 
@@ -73,9 +73,9 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
       canVoid && {
         label: t('void.reissueAction'),
         icon: 'file-replace-outline',
-        onPress: () => setVoidRequest({ onReissue }),
+        onPress: () => setVoidMode('voidAndReissue'),
       },
-    canVoid && { label: t('void.action'), icon: 'cancel', isDestructive: true, onPress: () => setVoidRequest({}) },
+    canVoid && { label: t('void.action'), icon: 'cancel', isDestructive: true, onPress: () => setVoidMode('void') },
   ];
 
   return (
@@ -91,7 +91,13 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
         {props.actions}
       </Row>
       {props.children}
-      {voidRequest && <VoidSheet document={document} {...voidRequest} onDismiss={() => setVoidRequest(null)} />}
+      {voidMode && (
+        <VoidSheet
+          document={document}
+          onReissue={voidMode === 'voidAndReissue' ? onReissue : undefined}
+          onDismiss={() => setVoidMode(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export const fiscalYearsScreens: ScreenDefinitions<FiscalYearsRoutes> = {
     getComponent: () => FiscalYearsScreen,
     permission,
     menuEntry: {
-      section: 'settings',
+      section: 'dataSettings',
       order: 55,
       icon: 'calendar-lock-outline',
       getLabel: (t) => t('fiscalYears:title'),

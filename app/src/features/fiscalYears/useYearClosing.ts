@@ -20,6 +20,7 @@ export function useYearClosing(onFinish: () => void): YearClosing {
   const task = useCancellableTask();
   const closeCommand = useCommand(
     async (session, year: FiscalYear) => {
+      // `runTask` also resolves after a cancellation, which skips the assignment.
       let isClosed = false;
       await task.runTask(async (onProgress) => {
         await closeFiscalYear(session, year.to, onProgress);

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useSessionState } from '../../hooks/useSession';
+import { useBankAccounts } from '../../hooks/useBankAccounts';
 
 function PaymentRows({ payment, invoiceCurrency }: { payment: InvoicePayment; invoiceCurrency: string }): ReactElement {
   const { t } = useTranslation('invoices', { keyPrefix: 'receipt' });
   const { formatAmount, formatMoney } = useFormat();
   const { accountType, accountId, currency, rounding, change } = payment;
-  const bank = useSessionState().moneyAccounts.find(({ id, type }) => id === accountId && type === 'bank');
+  const bank = useBankAccounts().find(({ id }) => id === accountId);
   const formatValue = currency === invoiceCurrency ? formatAmount : formatMoney;
   const tenderedAmount = getTenderedAmount(payment);
   return (

@@ -1,4 +1,5 @@
 import { resolveScan, type ItemSelection, type ScanResult } from '@retail/core/services/scanning';
+import { Mutex } from 'async-mutex';
 import { union } from 'es-toolkit';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -30,7 +31,7 @@ export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPau
   const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
   const [unknownBarcodes, setUnknownBarcodes] = useState<string[]>([]);
   const waitUntilResumed = useWaitUntilResumed(isPaused);
-  const lastTask = useRef(Promise.resolve());
+  const [scanMutex] = useState(() => new Mutex());
   const latestOnSelect = useRef(onSelect);
   useLayoutEffect(() => {
     latestOnSelect.current = onSelect;
@@ -48,18 +49,17 @@ export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPau
     if (result.selections.length > 0) {
       const selection = result.selections.length === 1 ? result.selections[0] : await requestSelection(result);
       if (selection) latestOnSelect.current(selection);
-    } else if (onUnknown) {
-      onUnknown();
-    } else if (!canCreate) {
-      setUnknownBarcodes((barcodes) => union(barcodes, [result.barcode]));
-    } else if (await requestSelection(result)) {
-      // The quantity on a price label depends on the new item's price.
-      await processScan(text);
+      return;
     }
+    if (onUnknown) return onUnknown();
+    if (!canCreate) return setUnknownBarcodes((barcodes) => union(barcodes, [result.barcode]));
+    const newItemSelection = await requestSelection(result);
+    // Resolves `text` again, because the quantity in a scale's price label depends on the new item's price.
+    if (newItemSelection) await processScan(text);
   }
 
   function enqueueScan(text: string, onUnknown?: () => void): void {
-    lastTask.current = lastTask.current.then(() => processScan(text, onUnknown)).catch(showError);
+    scanMutex.runExclusive(() => processScan(text, onUnknown)).catch(showError);
   }
 
   return { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes: () => setUnknownBarcodes([]) };

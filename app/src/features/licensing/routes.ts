@@ -11,7 +11,7 @@ export const licensingScreens: ScreenDefinitions<LicensingRoutes> = {
   Activation: {
     getComponent: () => ActivationScreen,
     permission: 'license.manage',
-    menuEntry: { section: 'settings', order: 80, icon: 'key-outline', getLabel: (t) => t('licensing:title') },
+    menuEntry: { section: 'appSettings', order: 80, icon: 'key-outline', getLabel: (t) => t('licensing:title') },
   },
   ActivationPayment: { getComponent: () => ActivationPaymentScreen, permission: 'license.manage' },
 };

@@ -12,7 +12,12 @@ export const printingScreens: ScreenDefinitions<PrintingRoutes> = {
   PrinterSettings: {
     getComponent: () => PrinterSettingsScreen,
     permission: 'anyUser',
-    menuEntry: { section: 'settings', order: 40, icon: 'printer-outline', getLabel: (t) => t('printing:title') },
+    menuEntry: {
+      section: 'hardwareSettings',
+      order: 40,
+      icon: 'printer-outline',
+      getLabel: (t) => t('printing:title'),
+    },
   },
   Labels: { getComponent: () => LabelsScreen, permission: 'anyUser' },
 };

@@ -9,7 +9,7 @@ export const profilesScreens: ScreenDefinitions<ProfilesRoutes> = {
     getComponent: () => ProfilesScreen,
     permission: 'settings.manage',
     menuEntry: {
-      section: 'settings',
+      section: 'shopSettings',
       order: 2,
       icon: 'card-account-details-outline',
       getLabel: (t) => t('profiles:title'),

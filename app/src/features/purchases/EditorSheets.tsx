@@ -12,10 +12,12 @@ interface EditorSheetsProps {
 }
 
 export function EditorSheets({ editor, paymentSheet, lineNote }: EditorSheetsProps): ReactElement {
-  const { sheet } = editor;
+  const { sheet, editedLineIndex } = editor;
   return (
     <>
-      {typeof sheet === 'number' && <LineSheet key={sheet} editor={editor} lineIndex={sheet} note={lineNote} />}
+      {editedLineIndex !== null && (
+        <LineSheet key={editedLineIndex} editor={editor} lineIndex={editedLineIndex} note={lineNote} />
+      )}
       {sheet === 'details' && <DetailsSheet editor={editor} />}
       {sheet === 'totals' && <TotalsSheet editor={editor} />}
       {sheet === 'payment' && paymentSheet}

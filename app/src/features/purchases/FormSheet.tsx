@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { showFieldErrors } from '../../components/form/fieldRegistry';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { findErrorSheet } from './editorState';
+import { findErrorLineIndex, findErrorSheet } from './editorState';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 interface FormErrorsProps<Values extends FieldValues> {
@@ -21,18 +21,18 @@ const LINE_PATH_PREFIX = /^lines\.\d+\./;
  * effects must register them first.
  */
 function FormErrors<Values extends FieldValues>({ editor, form }: FormErrorsProps<Values>): ReactElement | null {
-  const { errors, sheet } = editor;
+  const { errors, sheet, editedLineIndex } = editor;
   const rootMessage = useFormState({ control: form.control }).errors.root?.message;
 
   useEffect(() => {
     const messages = errors
-      .filter((error) => findErrorSheet(error) === sheet)
+      .filter((error) => findErrorSheet(error) === sheet && findErrorLineIndex(error) === editedLineIndex)
       .map(({ field, message }) => ({ field: field?.replace(LINE_PATH_PREFIX, ''), message }));
     const [firstMessage] = messages;
     if (!firstMessage) return form.clearErrors('root');
     form.clearErrors();
     if (!showFieldErrors(form, messages)) form.setError('root', { message: firstMessage.message });
-  }, [errors, sheet, form]);
+  }, [errors, sheet, editedLineIndex, form]);
 
   return rootMessage ? <Banner tone="error" message={rootMessage} /> : null;
 }

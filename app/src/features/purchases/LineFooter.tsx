@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useErrorMessages } from '../../hooks/useErrorMessage';
-import { findErrorSheet } from './editorState';
+import { findErrorLineIndex } from './editorState';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
 /** The line's total and actions in one row, which leaves room for the fields above the keyboard. */
@@ -30,7 +30,7 @@ export function LineFooter({ editor, lineIndex }: { editor: PurchaseEditor; line
       }));
       return dispatch({ type: 'showErrors', errors });
     }
-    if (totalsError && findErrorSheet(totalsError) === lineIndex)
+    if (totalsError && findErrorLineIndex(totalsError) === lineIndex)
       dispatch({ type: 'showErrors', errors: [totalsError] });
     else editor.closeSheet();
   }

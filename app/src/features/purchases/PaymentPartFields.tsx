@@ -11,6 +11,7 @@ import { ChipField, SelectField } from '../../components/form/ChoiceFields';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useBankAccounts } from '../../hooks/useBankAccounts';
 import { usePermission, useSessionState } from '../../hooks/useSession';
 import { NewBankAccountForm } from '../accounts';
 import type { PurchaseEditor } from './usePurchaseEditor';
@@ -28,16 +29,15 @@ interface PaymentPartFieldsProps {
 export function PaymentPartFields({ form, editor, payment, index, onRemove }: PaymentPartFieldsProps): ReactElement {
   const { t } = useTranslation('purchases');
   const { formatAmount, getCurrencySymbol } = useFormat();
-  const { currencies, moneyAccounts } = useSessionState();
+  const { currencies } = useSessionState();
   const canCreateBankAccount = usePermission(createBankAccount.permission);
   const { control } = form;
   const { draft, pricing, totals } = editor;
   const isLast = index === draft.payments.length - 1;
   const currency = getPaymentCurrency(payment, pricing).id;
   const methods: PaymentMethod[] = isLast ? ['cash', 'bank', 'credit'] : ['cash', 'bank'];
-  const bankOptions = moneyAccounts
-    .filter(({ type }) => type === 'bank')
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const bankOptions = useBankAccounts().map(({ id, name }) => ({ value: id, label: name }));
+  // A blank `payment.currency` means the draft's currency, and follows it when that changes.
   const currencyOptions = currencies
     .filter(({ isDeleted }) => !isDeleted)
     .map(({ id }) => ({

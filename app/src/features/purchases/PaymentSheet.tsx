@@ -8,7 +8,7 @@ import { ChipGroup } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
 import { DateField } from '../../components/form/DateField';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useSessionState } from '../../hooks/useSession';
+import { useBankAccounts } from '../../hooks/useBankAccounts';
 import { PartyField, useDefaultDueDate } from '../partyPicker';
 import { FormSheet } from './FormSheet';
 import { PaymentPartFields } from './PaymentPartFields';
@@ -26,7 +26,7 @@ export interface PaymentSheetProps {
 export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const { formatAmount, getCurrencySymbol } = useFormat();
-  const { moneyAccounts } = useSessionState();
+  const [firstBank] = useBankAccounts();
   const form = useDraftFieldsForm(editor);
   const { control } = form;
   const parts = useFieldArray({ control, name: 'payments' });
@@ -35,7 +35,7 @@ export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps)
   const mode = payments.length > 1 ? 'split' : payments[0]?.method;
 
   function createPart(method: PaymentMethod): DraftPayment {
-    return { method, accountId: moneyAccounts.find(({ type }) => type === 'bank')?.id ?? '', currency: '', amount: '' };
+    return { method, accountId: firstBank?.id ?? '', currency: '', amount: '' };
   }
 
   function changeMode(newMode: (typeof PAYMENT_MODES)[number]): void {

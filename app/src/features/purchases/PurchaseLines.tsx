@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { findErrorSheet } from './editorState';
+import { findErrorLineIndex } from './editorState';
 import { PurchaseHeaderChips } from './PurchaseHeaderChips';
 import type { PurchaseEditor } from './usePurchaseEditor';
 
@@ -82,7 +82,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
 /** The header chips, then the lines in reverse order. */
 export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElement {
   const { t } = useTranslation('purchases');
-  const { draft, itemById, totals, openSheet } = editor;
+  const { draft, itemById, totals, openLine } = editor;
   const errors = compact([...editor.errors, editor.totalsError]);
   const itemIds = draft.lines.map((line) => line.itemId);
   const { data: perishableItemIds } = useServiceQuery(listPerishableItemIds, itemIds, { keepsPreviousData: true });
@@ -101,9 +101,9 @@ export function PurchaseLines({ editor }: { editor: PurchaseEditor }): ReactElem
           currency={draft.currency}
           amount={totals?.lines[lineIndex]?.amount}
           discount={totals?.lines[lineIndex]?.discount}
-          error={errors.find((error) => findErrorSheet(error) === lineIndex)?.message}
+          error={errors.find((error) => findErrorLineIndex(error) === lineIndex)?.message}
           isPerishable={perishableItemIds?.includes(line.itemId)}
-          onPress={openSheet}
+          onPress={openLine}
         />
       )}
       emptyState={<EmptyState icon="truck-outline" title={t('empty.title')} message={t('empty.message')} />}

@@ -1,7 +1,7 @@
 export { EditorSheets } from './EditorSheets';
 export {
   createEditorState,
-  findErrorSheet,
+  findErrorLineIndex,
   reduceEditorState,
   type EditorAction,
   type EditorState,

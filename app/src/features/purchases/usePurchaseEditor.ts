@@ -32,7 +32,9 @@ export interface PurchaseEditor extends EditorState {
   totals: DraftTotals | undefined;
   totalsError: ErrorMessage | undefined;
   dispatch: Dispatch<EditorAction>;
-  openSheet: (sheet: EditorSheet) => void;
+  openSheet: (sheet: Exclude<EditorSheet, 'line'>) => void;
+  /** Keeps its identity, so that a memoized `LineRow` does not render again. */
+  openLine: (lineIndex: number) => void;
   closeSheet: () => void;
 }
 
@@ -65,8 +67,7 @@ export function useDerivedEditor(
   const pricing = useMemo(() => buildDraftPricing(draft, shop), [draft, shop]);
   const { totals, error } = useMemo(() => calculateDraftTotals(draft, pricing, itemById), [draft, pricing, itemById]);
 
-  const openSheet = useCallback((sheet: EditorSheet) => dispatch({ type: 'openSheet', sheet }), [dispatch]);
-  const closeSheet = useCallback(() => dispatch({ type: 'openSheet', sheet: null }), [dispatch]);
+  const openLine = useCallback((lineIndex: number) => dispatch({ type: 'openLine', lineIndex }), [dispatch]);
   // The screen's error boundary offers a retry, which restores the autosave.
   if (itemsError) throw itemsError;
   const totalsError = error && getErrorMessages(error)[0];
@@ -79,8 +80,9 @@ export function useDerivedEditor(
     totals,
     totalsError,
     dispatch,
-    openSheet,
-    closeSheet,
+    openSheet: (sheet) => dispatch({ type: 'openSheet', sheet }),
+    openLine,
+    closeSheet: () => dispatch({ type: 'openSheet', sheet: null }),
   };
 }
 

@@ -4,12 +4,11 @@ import { uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/Chip';
+import { DatePicker } from '../../components/DatePicker';
 import { Column } from '../../components/Layout';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Text } from '../../components/Text';
-import { usePlatform } from '../../hooks/usePlatform';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
-import { useLock } from '../../hooks/useSession';
 
 const BALANCE_PRESETS = ['today', 'lastMonth', 'lastYear'] as const;
 
@@ -20,8 +19,6 @@ interface RangeProps {
 
 function BalanceDatePicker({ value, onChange }: RangeProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { DatePicker } = usePlatform();
-  const { isLocked } = useLock();
   const ranges = usePresetRanges();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // In the first month of a fiscal year, last month and last year end on the same day.
@@ -43,7 +40,7 @@ function BalanceDatePicker({ value, onChange }: RangeProps): ReactElement {
           {t('asOf', { date: value.to })}
         </Text>
       )}
-      {isPickerOpen && !isLocked && (
+      {isPickerOpen && (
         <DatePicker
           title={t('common:date')}
           initialDate={value.to}

@@ -55,7 +55,7 @@ export function ReportTable({ report, options }: { report: Report; options?: Rea
       getKey={(row) => `row:${row.id}`}
       renderRow={(row) => <ReportRowView report={report} row={row} />}
       header={
-        (report.headline ?? isLong) && (
+        (!!report.headline || isLong) && (
           <>
             {searchText === '' && <HeadlineCard report={report} />}
             {isLong && options}

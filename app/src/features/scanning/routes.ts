@@ -7,6 +7,6 @@ export const scanningScreens: ScreenDefinitions<ScanningRoutes> = {
   ScaleLabelSettings: {
     getComponent: () => ScaleLabelSettingsScreen,
     permission: 'settings.manage',
-    menuEntry: { section: 'settings', order: 45, icon: 'scale', getLabel: (t) => t('scanning:scale.title') },
+    menuEntry: { section: 'hardwareSettings', order: 45, icon: 'scale', getLabel: (t) => t('scanning:scale.title') },
   },
 };

@@ -11,25 +11,17 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { preferencesSchema, usePreferences, type Preferences } from '../../hooks/usePreferences';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/createI18n';
 import { useMenuEntries } from '../../navigation/menuEntries';
-import { useAppNavigation } from '../../navigation/screenDefinition';
+import { SETTINGS_SECTIONS, useAppNavigation } from '../../navigation/screenDefinition';
 
 const THEMES = preferencesSchema.shape.theme.unwrap().options;
 
-/** An entry belongs to the group whose range contains its `order`. */
-const ENTRY_GROUPS = [
-  { name: 'shop', minOrder: 0, maxOrder: 39 },
-  { name: 'hardware', minOrder: 40, maxOrder: 49 },
-  { name: 'data', minOrder: 50, maxOrder: 69 },
-  { name: 'app', minOrder: 70, maxOrder: Infinity },
-] as const;
-
-function EntryGroup({ name, minOrder, maxOrder }: (typeof ENTRY_GROUPS)[number]): ReactElement | null {
+function SettingsSection({ section }: { section: (typeof SETTINGS_SECTIONS)[number] }): ReactElement | null {
   const { t, i18n } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const entries = useMenuEntries('settings').filter(({ order }) => order >= minOrder && order <= maxOrder);
+  const entries = useMenuEntries(section);
   if (entries.length === 0) return null;
   return (
-    <Section title={t(`groups.${name}`)}>
+    <Section title={t(`sections.${section}`)}>
       <CardList>
         {entries.map(({ routeName, icon, getLabel }) => (
           <ListRow
@@ -70,8 +62,8 @@ export function SettingsScreen(): ReactElement {
           onChange={(theme) => savePreferences({ theme })}
         />
       </FieldFrame>
-      {ENTRY_GROUPS.map((group) => (
-        <EntryGroup key={group.name} {...group} />
+      {SETTINGS_SECTIONS.map((section) => (
+        <SettingsSection key={section} section={section} />
       ))}
     </Screen>
   );

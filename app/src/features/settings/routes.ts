@@ -14,13 +14,13 @@ export const settingsScreens: ScreenDefinitions<SettingsRoutes> = {
   ShopSettings: {
     getComponent: () => ShopSettingsScreen,
     permission: 'settings.manage',
-    menuEntry: { section: 'settings', order: 0, icon: 'storefront-outline', getLabel: (t) => t('settings:shop') },
+    menuEntry: { section: 'shopSettings', order: 0, icon: 'storefront-outline', getLabel: (t) => t('settings:shop') },
   },
   ChangePin: {
     getComponent: () => ChangePinScreen,
     permission: 'anyUser',
     menuEntry: {
-      section: 'settings',
+      section: 'appSettings',
       order: 70,
       icon: 'form-textbox-password',
       getLabel: (t) => t('settings:changePin'),

@@ -69,10 +69,12 @@ function CloseShiftForm(props: ExpectedCash & { shiftId: string }): ReactElement
   const [counts] = useState(() =>
     currencies.map((currency, index) => ({ currency, counted: balances?.[index]?.amount === 0 ? '0' : '' })),
   );
-  const { control, submitForm, isPending } = useCommandForm(balances ? closeShift : recordBlindCount, {
+  // `balances` are withheld from a user who must count before seeing the expected cash.
+  const isBlindCount = !balances;
+  const { control, submitForm, isPending } = useCommandForm(isBlindCount ? recordBlindCount : closeShift, {
     defaultValues: { id: useNewId(), shiftId, counts, note: '' },
     onSuccess(closingCounts) {
-      if (!balances) return Keyboard.dismiss();
+      if (isBlindCount) return Keyboard.dismiss();
       const labels = listResults(closingCounts).map(({ label }) => label);
       showToast(t('closed', { result: labels.join(' · ') }));
       if (!canViewReport) return navigation.goBack();
@@ -84,14 +86,16 @@ function CloseShiftForm(props: ExpectedCash & { shiftId: string }): ReactElement
   return (
     <Screen
       title={t('close')}
-      footer={<Button label={t(balances ? 'close' : 'blindCount.submit')} onPress={submitForm} isPending={isPending} />}
+      footer={
+        <Button label={t(isBlindCount ? 'blindCount.submit' : 'close')} onPress={submitForm} isPending={isPending} />
+      }
     >
       <Text bold>{`${t('shiftName', { number })} · ${userName}`}</Text>
-      <Text color="secondaryText">{t(balances ? 'closeMessage' : 'blindCount.message')}</Text>
+      <Text color="secondaryText">{t(isBlindCount ? 'blindCount.message' : 'closeMessage')}</Text>
       {counts.map(({ currency }, index) => (
         <CountFields key={currency} control={control} index={index} balances={balances} />
       ))}
-      {balances && <TextField control={control} name="note" label={t('common:note')} />}
+      {!isBlindCount && <TextField control={control} name="note" label={t('common:note')} />}
     </Screen>
   );
 }

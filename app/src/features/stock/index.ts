@@ -1,4 +1,3 @@
 export { BatchPicker } from './BatchPicker';
 export { stockDocumentViews } from './documentViews';
 export { stockScreens, type StockRoutes } from './routes';
-export { useWarehouseOptions } from './warehouses/WarehousePicker';

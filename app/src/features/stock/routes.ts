@@ -51,6 +51,6 @@ export const stockScreens: ScreenDefinitions<StockRoutes> = {
   Warehouses: {
     getComponent: () => WarehousesScreen,
     permission: 'stock.manage',
-    menuEntry: { section: 'settings', order: 25, icon: 'warehouse', getLabel: (t) => t('stock:warehouses.title') },
+    menuEntry: { section: 'shopSettings', order: 25, icon: 'warehouse', getLabel: (t) => t('stock:warehouses.title') },
   },
 };

@@ -13,6 +13,8 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
   const { t } = useTranslation('stock', { keyPrefix: 'batches' });
   const navigation = useAppNavigation();
   const { clock } = usePlatform();
+  const canReturn = usePermission('purchases.manage');
+  const canWriteOff = usePermission('stock.manage');
   const batchQuantity = pick(row, ['lotNumber', 'expiryDate', 'quantityThousandths']);
   const batch = { ...batchQuantity, itemId, warehouseId };
   const findPurchaseCommand = useCommand(findBatchPurchaseId, {
@@ -28,12 +30,12 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
   }
 
   return compact<MenuAction | false>([
-    usePermission('purchases.manage') && {
+    canReturn && {
       label: t('returnToSupplier'),
       icon: 'undo',
       onPress: () => findPurchaseCommand.runCommand(batch),
     },
-    usePermission('stock.manage') && {
+    canWriteOff && {
       label: t('writeOff'),
       icon: 'package-variant-remove',
       isDestructive: true,

@@ -33,10 +33,11 @@ function VersionSection({
   const differences = unlabeled.length > 0 ? [...labeled, UNLABELED_DIFFERENCE] : labeled;
   const code = conflict.deviceCodes[version];
 
-  function formatValue({ field, [version]: value }: FieldDifference): string {
+  function formatValue(difference: FieldDifference): string {
+    const value = difference[version];
     if (value === null) return t('conflicts.hiddenValue');
     if (typeof value === 'boolean') return t(value ? 'conflicts.yes' : 'conflicts.no');
-    return valueLabelsByField[field]?.[value] ?? (value || '—');
+    return valueLabelsByField[difference.field]?.[value] ?? (value || '—');
   }
 
   return (

@@ -29,7 +29,10 @@ export function SyncScreen(): ReactElement {
   // `OpenShopProvider` ignores changes to sync records, since checkpoints change after every sale. This screen shows
   // them.
   useEffect(
-    () => database.subscribeToChanges(({ ids }) => ids.some((id) => id.startsWith(SYNC_ID_PREFIX)) && void refetch()),
+    () =>
+      database.subscribeToChanges(({ ids }) => {
+        if (ids.some((id) => id.startsWith(SYNC_ID_PREFIX))) void refetch();
+      }),
     [database, refetch],
   );
 

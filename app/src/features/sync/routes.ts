@@ -17,7 +17,7 @@ export const syncScreens: ScreenDefinitions<SyncRoutes> = {
   Sync: {
     getComponent: () => SyncScreen,
     permission: 'anyUser',
-    menuEntry: { section: 'settings', order: 50, icon: 'sync', getLabel: (t) => t('sync:title') },
+    menuEntry: { section: 'dataSettings', order: 50, icon: 'sync', getLabel: (t) => t('sync:title') },
   },
   AddDevice: { getComponent: () => AddDeviceScreen, permission: 'sync.manage' },
   ConnectToHost: { getComponent: () => ConnectToHostScreen, permission: 'sync.manage' },

@@ -22,6 +22,8 @@ export interface Formatter extends CurrencyNames {
   formatTime: (instant: number) => string;
   /** `Today 8:05 AM` */
   formatInstant: (instant: number) => string;
+  /** `postedAt` as an instant, or `businessDate` if the document is back-dated. */
+  formatPostingTime: (document: { businessDate: domain.IsoDate; postedAt: number }) => string;
   getAccountName: (account: Pick<domain.MoneyAccount, 'type' | 'name'>) => string;
   getWarehouseName: (warehouse: Pick<domain.Warehouse, 'name'>) => string;
 }
@@ -58,6 +60,10 @@ export function useFormat(): Formatter {
       },
       formatInstant: (instant) =>
         `${formatter.formatRelativeDate(domain.getLocalDateTime(clock, instant).date)} ${formatter.formatTime(instant)}`,
+      formatPostingTime({ businessDate, postedAt }) {
+        const isBackdated = domain.getLocalDateTime(clock, postedAt).date !== businessDate;
+        return isBackdated ? formatter.formatRelativeDate(businessDate) : formatter.formatInstant(postedAt);
+      },
       getAccountName: ({ type, name }) => (type === 'bank' ? name : t(`accountNames.${type}`, { name })),
       getWarehouseName: ({ name }) => name || t('mainWarehouse'),
     };

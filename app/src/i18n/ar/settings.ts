@@ -4,7 +4,12 @@ export const settings = {
   languageHint: 'يُعاد تشغيل التطبيق عند تغيير اللغة.',
   theme: 'المظهر',
   themes: { system: 'تلقائي', light: 'نهاري', dark: 'ليلي' },
-  groups: { shop: 'المتجر', hardware: 'الطابعة والميزان', data: 'البيانات', app: 'التطبيق' },
+  sections: {
+    shopSettings: 'المتجر',
+    hardwareSettings: 'الطابعة والميزان',
+    dataSettings: 'البيانات',
+    appSettings: 'التطبيق',
+  },
   shop: 'المتجر والضريبة والقفل',
   taxNumberHint: 'يُطبع على الفواتير',
   vatRateHint: 'صفر إن لم تكن عليك ضريبة. الفواتير السابقة تبقى بنسبتها.',

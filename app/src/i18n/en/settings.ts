@@ -4,7 +4,7 @@ export const settings = {
   languageHint: 'The app restarts when the language changes.',
   theme: 'Appearance',
   themes: { system: 'Automatic', light: 'Light', dark: 'Night' },
-  groups: { shop: 'Shop', hardware: 'Printer and scale', data: 'Data', app: 'App' },
+  sections: { shopSettings: 'Shop', hardwareSettings: 'Printer and scale', dataSettings: 'Data', appSettings: 'App' },
   shop: 'Shop, VAT and auto-lock',
   taxNumberHint: 'Printed on receipts',
   vatRateHint: '0 if you charge none. Earlier invoices keep their rate.',

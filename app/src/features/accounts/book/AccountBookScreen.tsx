@@ -11,6 +11,7 @@ import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { EmptyState } from '../../../components/States';
+import { useCurrencyOptions } from '../../../components/useOptions';
 import { PagedList } from '../../../components/VirtualList';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
@@ -23,16 +24,14 @@ import { EntryRow } from './EntryRow';
 function AccountBook({ account, balances }: AccountBalances): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const navigation = useAppNavigation();
-  const { currencies, device } = useSessionState();
-  const { formatAmount, getAccountName, getCurrencyName, getCurrencySymbol } = useFormat();
+  const { device } = useSessionState();
+  const { formatAmount, getAccountName, getCurrencySymbol } = useFormat();
   const [currency, setCurrency] = useState(account.defaultCurrency);
   const [range, setRange] = useState(usePresetRanges().thisMonth);
   const [searchText, setSearchText] = useState('');
   const book = { accountId: account.id, currency };
   const amount = balances.find((balance) => balance.currency === currency)?.amount ?? 0;
-  const currencyOptions = currencies
-    .filter(({ isDeleted }) => !isDeleted)
-    .map(({ id }) => ({ value: id, label: getCurrencyName(id) }));
+  const currencyOptions = useCurrencyOptions();
 
   return (
     <Screen

@@ -13,6 +13,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useFormat } from '../../../hooks/format/useFormat';
+import { useBankAccounts } from '../../../hooks/useBankAccounts';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
@@ -63,10 +64,11 @@ function VatBreakdown({ position, periodEnd }: { position: VatPosition; periodEn
 
 export function VatSettlementScreen({ route }: ScreenProps<'VatSettlement'>): ReactElement {
   const { t } = useTranslation('accounts');
-  const { moneyAccounts, device, baseCurrency } = useSessionState();
+  const { device, baseCurrency } = useSessionState();
+  const [firstBank] = useBankAccounts();
   const { form, control, saveButton } = usePostingForm(postVatSettlement, {
     periodEnd: usePresetRanges().lastMonth.to,
-    accountId: moneyAccounts.find(({ type }) => type === 'bank')?.id ?? device.cashRegisterId,
+    accountId: firstBank?.id ?? device.cashRegisterId,
     amount: '',
     ...route.params,
   });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
-import { useSessionState } from '../../../hooks/useSession';
+import { useBankAccounts } from '../../../hooks/useBankAccounts';
 import { PartyField } from '../../partyPicker';
 import { FormSheet, useDraftFieldsForm, type PaymentSheetProps } from '../../purchases';
 
@@ -13,7 +13,7 @@ export function RefundSheet({ editor, onSubmit, isPending }: PaymentSheetProps):
   const form = useDraftFieldsForm(editor);
   const { control } = form;
   const method = editor.draft.payments[0]?.method;
-  const banks = useSessionState().moneyAccounts.filter(({ type }) => type === 'bank');
+  const banks = useBankAccounts();
   const methods = compact(['credit', 'cash', banks.length > 0 && 'bank'] as const);
   const saveLabel = t('invoiceReading:review.saveReturn');
 

@@ -61,7 +61,7 @@ export function ReviewEditorScreen({
   const { files, sourceLines, source } = editor.review;
   const isSideBySide = useIsTablet() && files.some(({ type }) => type === 'jpeg');
   const SettlementSheet = source.isCreditNote ? RefundSheet : PaymentSheet;
-  const editedSourceLine = typeof editor.sheet === 'number' ? sourceLines[editor.sheet] : null;
+  const editedSourceLine = editor.editedLineIndex === null ? null : sourceLines[editor.editedLineIndex];
 
   return (
     <Screen

@@ -19,7 +19,7 @@ import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { SPACING } from '../../../theme/tokens';
-import { findErrorSheet, LineRow } from '../../purchases';
+import { findErrorLineIndex, LineRow } from '../../purchases';
 import type { ReviewEditor } from './useReviewEditor';
 import { useSourceLineText } from './useSourceLineText';
 
@@ -105,9 +105,10 @@ export function ReviewLineRow({ editor, lineIndex, line }: LineProps & { line: D
         amount={lineTotals && sourceLine?.isReversed ? negate(lineTotals.amount) : lineTotals?.amount}
         discount={lineTotals?.discount}
         error={
-          compact([...editor.errors, editor.totalsError]).find((error) => findErrorSheet(error) === lineIndex)?.message
+          compact([...editor.errors, editor.totalsError]).find((error) => findErrorLineIndex(error) === lineIndex)
+            ?.message
         }
-        onPress={item ? editor.openSheet : () => editor.setItemSheet({ type: 'choices', lineIndex })}
+        onPress={item ? editor.openLine : () => editor.setItemSheet({ type: 'choices', lineIndex })}
       >
         <DirectionBadge editor={editor} lineIndex={lineIndex} />
         {statedAmount !== null && (

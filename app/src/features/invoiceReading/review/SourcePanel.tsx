@@ -1,6 +1,5 @@
 import type { ScanFile } from '@retail/core/domain/invoiceReading';
 import { SCAN_MIME_TYPES } from '@retail/core/services/invoiceReading';
-import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -58,7 +57,8 @@ export function SourcePanel({
   const [pageIndex, setPageIndex] = useState(0);
   const [zoom, setZoom] = useState(1);
   const [isExpanded, setIsExpanded] = useState(!useIsNarrowScreen() && height >= MIN_EXPANDED_WINDOW_HEIGHT);
-  const [[pdf], pages] = partition(files, ({ type }) => type === 'pdf');
+  const pdf = files.find(({ type }) => type === 'pdf');
+  const pages = files.filter(({ type }) => type !== 'pdf');
   const file = pages[pageIndex];
   if (!file) return null;
 

@@ -61,7 +61,8 @@ export function reduceReviewState(state: ReviewState, action: ReviewAction): Rev
         ...state,
         draft: { ...draft, lines: [...draft.lines, action.line] },
         sourceLines: [...sourceLines, null],
-        sheet: draft.lines.length,
+        sheet: 'line',
+        editedLineIndex: draft.lines.length,
         isNewLine: true,
       };
     case 'removeLine':
@@ -70,8 +71,8 @@ export function reduceReviewState(state: ReviewState, action: ReviewAction): Rev
         ...reduceEditorState(state, action),
         sourceLines: sourceLines.filter((_line, index) => index !== action.lineIndex),
       };
-    case 'openSheet': {
-      const openedKeys = typeof action.sheet === 'number' ? listGoodsKeys(state, action.sheet) : [];
+    case 'openLine': {
+      const openedKeys = listGoodsKeys(state, action.lineIndex);
       return { ...state, ...reduceEditorState(state, action), checkedGoodsKeys: union(checkedGoodsKeys, openedKeys) };
     }
     default:

@@ -57,7 +57,7 @@ export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
     const unit = sourceLine && findLineUnit(item, sourceLine);
     dispatch({ type: 'linkLine', lineIndex, link: { itemId: item.id, unitId: unit?.id ?? BASE_UNIT_ID } });
     setItemSheet(null);
-    if (!unit && item.units.length > 1) editor.openSheet(lineIndex);
+    if (!unit && item.units.length > 1) editor.openLine(lineIndex);
   }
 
   return { ...editor, totals, totalsError, review, dispatch, itemSheet, setItemSheet, linkLine };

@@ -8,17 +8,16 @@ import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
-import { useFormat } from '../../../hooks/format/useFormat';
-import { useSessionState } from '../../../hooks/useSession';
+import { useWarehouseOptions } from '../../../components/useOptions';
+import { useBankAccounts } from '../../../hooks/useBankAccounts';
 
 /** The `refund` fields of a return, and its optional warehouse, date and note. */
 export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: string }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
-  const { moneyAccounts, warehouses } = useSessionState();
-  const { getWarehouseName } = useFormat();
+  const warehouseOptions = useWarehouseOptions();
   const { control } = useFormContext<ReturnHeaderInput>();
   const method = useWatch({ control, name: 'refund.method' });
-  const banks = moneyAccounts.filter(({ type }) => type === 'bank');
+  const banks = useBankAccounts();
   const methods = compact(['cash', banks.length > 0 && 'bank', hasParty && 'credit'] as const);
 
   return (
@@ -42,13 +41,8 @@ export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: str
         <CurrencyField control={control} name="refund.currency" label={t('returns.refundCurrency')} />
       )}
       <CollapsibleFields>
-        {warehouses.length > 1 && (
-          <SelectField
-            control={control}
-            name="warehouseId"
-            label={t('common:warehouse')}
-            options={warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }))}
-          />
+        {warehouseOptions.length > 1 && (
+          <SelectField control={control} name="warehouseId" label={t('common:warehouse')} options={warehouseOptions} />
         )}
         <DateField control={control} name="businessDate" label={t('common:date')} />
         <TextField control={control} name="note" label={t('common:note')} />

@@ -1,5 +1,4 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { getLocalDateTime } from '@retail/core/domain';
 import type { ItemMovement } from '@retail/core/services/items';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -8,7 +7,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
-import { usePlatform } from '../../../hooks/usePlatform';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
 interface MovementRowProps {
@@ -20,11 +18,9 @@ interface MovementRowProps {
 export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactElement {
   const { t } = useTranslation('items');
   const navigation = useAppNavigation();
-  const { clock } = usePlatform();
   const { formatChange, findWarehouseName } = useStockFormat();
-  const { formatQuantity, formatInstant, formatRelativeDate } = useFormat();
-  const { kind, document, businessDate, postedAt, lotNumber, quantityThousandths } = movement;
-  const isBackdated = getLocalDateTime(clock, postedAt).date !== businessDate;
+  const { formatQuantity, formatPostingTime } = useFormat();
+  const { kind, document, lotNumber, quantityThousandths } = movement;
   const details = compact([
     document?.partyName,
     lotNumber && t('detail.lot', { lotNumber }),
@@ -34,7 +30,7 @@ export function MovementRow({ movement, isDetailed }: MovementRowProps): ReactEl
   return (
     <ListRow
       title={compact([t(`moveKinds.${kind}`), document?.number && isolateLeftToRight(document.number)]).join(' ')}
-      subtitle={isBackdated ? formatRelativeDate(businessDate) : formatInstant(postedAt)}
+      subtitle={formatPostingTime(movement)}
       value={formatChange(quantityThousandths)}
       valueColor={quantityThousandths > 0 ? 'primary' : 'text'}
       valueCaption={

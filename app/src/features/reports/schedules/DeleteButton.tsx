@@ -2,8 +2,7 @@ import type { Command } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
-import { useCommand } from '../../../hooks/useCommand';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 
 interface DeleteButtonProps {
   id: string;
@@ -13,22 +12,14 @@ interface DeleteButtonProps {
 
 export function DeleteButton({ id, name, command }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { requestConfirmation } = useDialogs();
-  const { runCommand } = useCommand(command);
-
-  async function confirmDeletion(): Promise<void> {
-    if (
-      await requestConfirmation({ title: t('deleteTitle', { name }), confirmLabel: t('delete'), isDestructive: true })
-    )
-      runCommand(id);
-  }
+  const confirmDeletion = useConfirmedDeletion(command);
 
   return (
     <IconButton
       icon="trash-can-outline"
       color="secondaryText"
       label={`${t('delete')} ${name}`}
-      onPress={() => void confirmDeletion()}
+      onPress={() => confirmDeletion({ id, name })}
     />
   );
 }

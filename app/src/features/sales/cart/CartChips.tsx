@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip, type Option } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useCurrencyOptions, useWarehouseOptions } from '../../../components/useOptions';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useWarehouseOptions } from '../../stock';
 import { useCartSettings, useCartStore } from './useCart';
 
 interface MenuChipProps<Value> {
@@ -42,8 +42,9 @@ interface CartChipsProps {
 /** The cart's customer, price tier, currency, warehouse, date and note, and the count of held sales. */
 export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
-  const { currencies, device } = useSessionState();
-  const { formatDate, getCurrencyName, getCurrencySymbol } = useFormat();
+  const { device } = useSessionState();
+  const { formatDate, getCurrencySymbol } = useFormat();
+  const currencyOptions = useCurrencyOptions();
   const warehouseOptions = useWarehouseOptions();
   const store = useCartStore();
   const settings = useCartSettings();
@@ -67,9 +68,7 @@ export function CartChips({ cart, heldCount, onOpenSheet }: CartChipsProps): Rea
       <MenuChip
         title={t('common:currency')}
         label={getCurrencySymbol(cart.currency)}
-        options={currencies
-          .filter(({ isDeleted }) => !isDeleted)
-          .map(({ id }) => ({ value: id, label: getCurrencyName(id) }))}
+        options={currencyOptions}
         value={cart.currency}
         onSelect={(currency) => store.updateCart((current) => setCartCurrency(current, currency, settings))}
       />

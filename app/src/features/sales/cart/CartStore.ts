@@ -95,10 +95,12 @@ export class CartStore {
 
   private async autosaveCart(cart: Cart): Promise<void> {
     const value = cart.lines.length === 0 ? null : toStoredCart(cart);
-    const hasAutosaveFailed = await saveAutosave(this.session, { name: CART_AUTOSAVE_NAME, value }).then(
-      () => false,
-      () => true,
-    );
-    if (hasAutosaveFailed !== this.state.getState().hasAutosaveFailed) this.state.setState({ hasAutosaveFailed });
+    try {
+      await saveAutosave(this.session, { name: CART_AUTOSAVE_NAME, value });
+      // Every `setState` renders the sale screen, so a successful autosave sets nothing unless it clears a failure.
+      if (this.state.getState().hasAutosaveFailed) this.state.setState({ hasAutosaveFailed: false });
+    } catch {
+      this.state.setState({ hasAutosaveFailed: true });
+    }
   }
 }

@@ -28,7 +28,11 @@ export function useCartLoader(): UseQueryResult<true> {
   const store = useCartStore();
   return useQuery({
     queryKey: [useId()],
-    queryFn: () => store.loadCart().then(() => true as const),
+    async queryFn() {
+      await store.loadCart();
+      // React Query treats an undefined result as an error.
+      return true as const;
+    },
     enabled: use(ScreenVisibilityContext),
   });
 }

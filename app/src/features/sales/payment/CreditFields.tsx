@@ -2,23 +2,21 @@ import { addCalendarDays, addCalendarMonths, getToday } from '@retail/core/domai
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { DatePicker } from '../../../components/DatePicker';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { Column } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
-import { useLock } from '../../../hooks/useSession';
 import { PartyPickerSheet, useDefaultDueDate } from '../../partyPicker';
 import type { Checkout } from './useCheckout';
 
 /** The customer who owes the credit, and its due date. `isCompact` puts them side by side. */
 export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCompact?: boolean }): ReactElement {
   const { t } = useTranslation(['sales', 'common', 'errors']);
-  const { DatePicker, clock } = usePlatform();
+  const { clock } = usePlatform();
   const { formatDate } = useFormat();
-  // Android's date dialog is a window of its own, which the lock screen cannot cover.
-  const { isLocked } = useLock();
   const [picker, setPicker] = useState<'customer' | 'term' | 'calendar' | null>(null);
   const { cart, setDueDate } = checkout;
   const saleDate = cart.businessDate ?? getToday(clock);
@@ -65,7 +63,7 @@ export function CreditFields({ checkout, isCompact }: { checkout: Checkout; isCo
           footer={<Button variant="tonal" label={t('payment.otherDueDate')} onPress={() => setPicker('calendar')} />}
         />
       )}
-      {picker === 'calendar' && !isLocked && (
+      {picker === 'calendar' && (
         <DatePicker
           title={t('common:dueDate')}
           initialDate={dueDate ?? saleDate}

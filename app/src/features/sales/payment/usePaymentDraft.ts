@@ -15,7 +15,7 @@ import {
 } from '@retail/core/domain/sales';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
-import { useSessionState } from '../../../hooks/useSession';
+import { useBankAccounts } from '../../../hooks/useBankAccounts';
 import {
   buildInitialAmounts,
   buildInitialChoices,
@@ -50,7 +50,7 @@ export function usePaymentDraft(
   currencies: Currency[],
   { party, reissue }: Cart,
 ): PaymentDraft {
-  const bankAccounts = useSessionState().moneyAccounts.filter(({ type }) => type === 'bank');
+  const bankAccounts = useBankAccounts();
   const getCurrency = (code: string): Currency => currencies.find(({ id }) => id === code) ?? payable.currency;
   const listCurrencies = (codes: string[]): Currency[] => uniq([payable.currency.id, ...codes].map(getCurrency));
 

@@ -6,11 +6,11 @@ import { ChipGroup } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
+import { useWarehouseOptions } from '../../../components/useOptions';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { useWarehouseOptions } from '../warehouses/WarehousePicker';
 import { ExpiryList, ShortageList, SlowMovingList } from './AlertLists';
 
 const LIST_NAMES = ['shortages', 'nearExpiry', 'expired', 'slowMoving'] as const;

@@ -8,12 +8,12 @@ import { SelectField } from '../../../components/form/ChoiceFields';
 import { useCommandForm } from '../../../components/form/useCommandForm';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { useWarehouseOptions } from '../../../components/useOptions';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { GroupField } from '../../items';
-import { useWarehouseOptions } from '../warehouses/WarehousePicker';
 import { CountEditor } from './CountEditor';
 
 function CountStartForm(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../components/form/ChoiceFields';
+import { useWarehouseOptions } from '../../../components/useOptions';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { useWarehouseOptions } from '../warehouses/WarehousePicker';
 import { OutboundScreen } from './OutboundScreen';
 
 export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): ReactElement {

@@ -1,15 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../../../components/Chip';
 import { PickerInput } from '../../../components/form/PickerInput';
 import { OptionSheet } from '../../../components/OptionSheet';
-import { useFormat } from '../../../hooks/format/useFormat';
-import { useSessionState } from '../../../hooks/useSession';
-
-export function useWarehouseOptions(): Option<string>[] {
-  const { getWarehouseName } = useFormat();
-  return useSessionState().warehouses.map((warehouse) => ({ value: warehouse.id, label: getWarehouseName(warehouse) }));
-}
+import { useWarehouseOptions } from '../../../components/useOptions';
 
 interface WarehousePickerProps {
   label?: string;

@@ -18,7 +18,7 @@ import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 
@@ -39,23 +39,12 @@ function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; o
 function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { device } = useSessionState();
-  const { requestConfirmation } = useDialogs();
   const name = useFormat().getWarehouseName(warehouse);
   const [isRenaming, setIsRenaming] = useState(false);
   const selectCommand = useCommand(setDefaultWarehouse, { onSuccess: onDismiss });
   const restoreCommand = useCommand(saveWarehouse, { onSuccess: onDismiss });
-  const deleteCommand = useCommand(deleteWarehouse, { onSuccess: onDismiss });
+  const confirmDeletion = useConfirmedDeletion(deleteWarehouse, t('warehouses.deleteMessage'), onDismiss);
   const { id, isDeleted } = warehouse;
-
-  async function confirmDeletion(): Promise<void> {
-    const options = {
-      title: t('common:deleteTitle', { name }),
-      message: t('warehouses.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(options)) deleteCommand.runCommand(id);
-  }
 
   if (isRenaming) return <WarehouseNameSheet warehouse={warehouse} onDismiss={onDismiss} />;
   return (
@@ -82,7 +71,7 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
             title={t('common:delete')}
             icon="trash-can-outline"
             iconColor="error"
-            onPress={() => void confirmDeletion()}
+            onPress={() => confirmDeletion({ id, name })}
           />
         )}
       </CardList>
