@@ -1,5 +1,5 @@
-import { expect } from '@playwright/test';
-import { test } from './support/devProcess';
+import { expect, type Page } from '@playwright/test';
+import { test, type DevProcess } from './support/devProcess';
 import {
   expectScreenText,
   expectValue,
@@ -10,24 +10,36 @@ import {
   setUpShop,
 } from './support/interactions';
 
-test('the owner signs in, pays, and posts a scanned invoice', async ({ page, devProcess }) => {
-  await setUpShop(page);
-
+/** The server sends one code a minute to an address, so each test passes its own `email`. */
+async function signInAndPay(page: Page, devProcess: DevProcess, email: string) {
   await test.step('sign in', async () => {
     await openDrawerEntry(page, 'الإعدادات');
     await pressButton(page, /التفعيل/);
-    await fillField(page, 'البريد الإلكتروني', 'owner@example.com');
+    await fillField(page, 'البريد الإلكتروني', email);
     await pressButton(page, 'أرسل الرمز');
-    await fillField(page, 'رمز التحقق', await devProcess.waitForOutput(/owner@example\.com: (\d{6})/));
+    await fillField(page, 'رمز التحقق', await devProcess.waitForOutput(new RegExp(`${email}: (\\d{6})`)));
     await pressButton(page, 'تسجيل الدخول');
   });
 
   await test.step('pay', async () => {
     await pressButton(page, 'ادفع وفعّل');
     await page.frameLocator('iframe').getByRole('button', { name: 'تأكيد الدفع' }).click();
-    await expect(findText(page, 'النسخة مفعّلة')).toBeVisible();
-    await pressButton(page, 'رجوع');
   });
+}
+
+test('a confirmed payment activates the app', async ({ page, devProcess }) => {
+  await setUpShop(page);
+
+  await signInAndPay(page, devProcess, 'payer@example.com');
+
+  await expect(findText(page, 'النسخة مفعّلة')).toBeVisible();
+});
+
+test('a scanned invoice is posted as a purchase', async ({ page, devProcess }) => {
+  await setUpShop(page);
+  await signInAndPay(page, devProcess, 'scanner@example.com');
+  await findText(page, 'النسخة مفعّلة').waitFor();
+  await pressButton(page, 'رجوع');
 
   await test.step('scan', async () => {
     await openDrawerEntry(page, 'قراءة فاتورة');

@@ -17,7 +17,7 @@ import {
 import { createId, getCurrentDevice, type Command, type Session } from '../src/services/framework';
 import { addCurrency, runApproved } from './fixtures';
 
-/** Runs a command with a new ID, and confirms whatever it asks. */
+/** Runs a command with a new ID, and grants every confirmation and approval that it requires. */
 export function runWithNewId<Input extends { id: string }, Result>(
   command: Command<Input, Result>,
   session: Session,
@@ -30,7 +30,7 @@ export async function getCashRegisterId({ database, deviceId }: Session) {
   return (await getCurrentDevice({ db: database.reader, deviceId })).cashRegisterId;
 }
 
-/** 1,000 IQD in the device's cash register. */
+/** The default fields of a cash document: 1,000 IQD in the device's cash register. */
 async function buildCashDefaults(session: Session) {
   return { accountId: await getCashRegisterId(session), currency: 'IQD', amount: '1000' };
 }

@@ -22,7 +22,10 @@ export function invertByte(path: string, offset: number) {
   writeFileSync(path, bytes);
 }
 
-/** Closes the year that ends on `endDate`, after giving it a document so that it exists. */
+/**
+ * Closes the year that ends on `endDate`. It first posts an audit event on that date, since only a year with a document
+ * exists.
+ */
 export async function closeTestFiscalYear(session: Session, endDate = '2026-12-31') {
   await addAuditEvent(session, { businessDate: endDate });
   await storeBackupPassword(session, BACKUP_PASSWORD);
@@ -39,7 +42,7 @@ export function limitDatabaseSize<Platform extends CorePlatform>(platform: Platf
   return { ...platform, sql: { ...platform.sql, openConnection } };
 }
 
-/** Like Android after the loss of its keystore: an entry is unreadable until it is removed. */
+/** Makes `getItem` reject for each of `keys` until it is removed, as on Android after the loss of its keystore. */
 export function invalidateEntries(secureStorage, keys: string[]) {
   const unreadableKeys = new Set(keys);
   const { getItem, removeItem } = secureStorage;

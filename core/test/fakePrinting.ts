@@ -12,7 +12,7 @@ function readFont(weight: string) {
   return readFile(path.join(__dirname, `../../app/assets/fonts/IBMPlexSansArabic-${weight}.ttf`), 'base64');
 }
 
-/** `jobs` records what was printed. While `failureCode` is set, every call is refused with it. */
+/** `jobs` records what was printed. While `failureCode` is set, every call throws a `BusinessRuleError` with it. */
 function createFakeTransport() {
   const transport = {
     jobs: [] as (DecodedJob & { printerId: string })[],

@@ -26,7 +26,7 @@ import { postPurchase, type PurchaseInput } from '../src/services/purchases';
 import { postSale, type SaleInput } from '../src/services/sales';
 import { savePin } from '../src/services/startup';
 
-/** Runs a command, and confirms or approves whatever it asks as the session's own user. */
+/** Runs a command, and grants every confirmation and approval that it requires as the session's user. */
 export async function runApproved<Input, Result>(command: Command<Input, Result>, session: Session, input: Input) {
   const user = await getMasterRecord(session.database.reader, 'user', session.userId);
   const approvals: Approval[] = [];

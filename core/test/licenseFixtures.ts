@@ -40,7 +40,10 @@ export const THREE_LINE_SCAN = createScanResponse({
   total: 219_000,
 });
 
-/** Stores an active licence that was verified just now. Call it again after moving the clock by 30 days or more. */
+/**
+ * Stores an active licence that was verified at the clock's current time. Call it again after moving the clock by 30
+ * days or more.
+ */
 export function activateTestShop(shop: Shop, license: Partial<CachedLicense> = {}) {
   const verifiedAt = shop.platform.clock.now();
   return storeLicense(shop, cachedLicenseSchema.parse({ ...ACTIVE_LICENSE, verifiedAt, ...license }));

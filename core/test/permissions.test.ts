@@ -10,7 +10,10 @@ const services = Object.values(import.meta.glob('../src/services/*/index.ts', { 
   .filter(([, exported]) => typeof exported === 'function' && 'permission' in exported)
   .map(([name, service]) => ({ name, service }));
 
-/** Calls each service as a new user with the fields from `buildUser`, and returns the names of those that did not refuse. */
+/**
+ * Calls each service as a new user with the fields from `buildUser`, and returns the names of those that did not
+ * refuse.
+ */
 async function listUnguardedServices(testedServices, buildUser) {
   const owner = await createTestSession();
   const names = [];

@@ -17,7 +17,7 @@ import { loadCanvasKitSkia } from './canvasKit';
 import { createFakePrinting, TEST_PRINTER } from './fakePrinting';
 import type { Printout } from './printerDecoder';
 
-/** A context whose printers are chosen. `jobs` lists what they have printed. */
+/** A print context with `TEST_PRINTER` as both printers. `jobs` lists the decoded print jobs. */
 export async function createPrintContext(
   session: Session,
   { language = 'en', receipt, label }: PrinterSettingsChange & { language?: Language } = {},

@@ -1,4 +1,4 @@
-/** A receipt or a label as a printer outputs it. `pixels` has one grey level a dot. */
+/** A receipt or a label as a printer outputs it. `pixels` has one grey level per dot. */
 export interface Printout {
   width: number;
   height: number;

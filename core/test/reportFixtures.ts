@@ -36,7 +36,8 @@ export async function readCells(
 
 /**
  * A shop with 10% VAT. In March it buys 100 Water at 600 on credit and 10 Rice at 3,000 in cash, and sells 10 Water at
- * 1,000. On 15 April it sells 20 Water in cash, sells Ali 3 Rice at 5,000 on credit, takes 1 Rice back and voids a sale.
+ * 1,000. On 15 April it sells 20 Water in cash, sells Ali 3 Rice at 5,000 on credit, takes 1 Rice back and voids a
+ * sale.
  */
 export async function createTradingShop(createSession = createTestSession) {
   const owner = await createSession({ vatRate: '10' });

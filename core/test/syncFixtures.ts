@@ -11,7 +11,7 @@ export const loopbackNetwork = createNodeLocalNetwork();
 
 export class InjectedFailure extends Error {}
 
-/** Makes `shop` a host. Its owner confirms every device unless `createCode` is told otherwise. */
+/** Makes `shop` a host. `createCode` confirms every device unless it is given another `confirmDevice`. */
 export async function startTestHost<HostShop extends Shop & { userId?: string }>(
   shop: HostShop,
   options: Partial<HostOptions> = {},
@@ -48,7 +48,7 @@ export async function syncDevices(...clients: Shop[]) {
   for (const client of clients) await syncOnce(client, loopbackNetwork);
 }
 
-/** A platform on which a statement fails, as on a full disk, when `faults.shouldFail` says so. */
+/** A platform on which a statement fails, as on a full disk, if `faults.shouldFail` returns true for it. */
 export function addSqlFaults<Platform extends CorePlatform>(platform: Platform) {
   const faults = { shouldFail: (_statement: string) => false };
   async function openConnection(file) {

@@ -3,7 +3,9 @@ import { unzipSync, Zip, ZipDeflate } from 'fflate';
 
 export const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
-/** An empty workbook with these parts replaced. Each is compressed piece by piece, so a large one takes little memory. */
+/**
+ * An empty workbook with these parts replaced. Each is compressed piece by piece, so a large one takes little memory.
+ */
 export function createWorkbookFromParts(piecesByPath: Record<string, Iterable<string | Uint8Array>>, level: 0 | 1 = 1) {
   const emptyWorkbook = write(utils.book_new(utils.aoa_to_sheet([['']])), {
     type: 'buffer',

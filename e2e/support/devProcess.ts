@@ -8,7 +8,7 @@ import { createTestSchema } from '../../server/test/testDatabase';
 
 const START_TIMEOUT_MS = 120_000;
 
-interface DevProcess {
+export interface DevProcess {
   /** Resolves to the first group of `pattern` once the process has printed a match. */
   waitForOutput: (pattern: RegExp) => Promise<string>;
 }

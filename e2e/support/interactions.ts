@@ -5,7 +5,7 @@ import { removeDirectionMarks } from '@retail/common/text';
 const OWNER_PIN = '1234';
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
 
-/** Of several matches, the last is in the top sheet. */
+/** Returns the last visible match, which belongs to the topmost sheet if one is open. */
 export function findText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }

@@ -8,7 +8,7 @@ const secretSchema = z.string().min(32);
 
 export const databaseConfigurationSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
 
-/** What `createApp` reads. */
+/** The variables that `createApp` reads. */
 export const settingsSchema = z.object({
   AUTH_SECRET: secretSchema,
   TRUSTED_PROXY_COUNT: countSchema.default(0),

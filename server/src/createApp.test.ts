@@ -9,7 +9,7 @@ it('reports its health', async () => {
   await client.get('/health').expect(200, { status: 'ok' });
 });
 
-it('answers an unknown path with JSON', async () => {
+it('responds to an unknown path with JSON', async () => {
   const { client } = await startTestServer();
 
   await client.get('/unknown').expect(404, { error: 'notFound' });
@@ -28,25 +28,30 @@ it('hides the details of a database failure', async () => {
   await server.client.post('/auth/code').send({ email: EMAIL }).expect(500, { error: 'internal' });
 });
 
-it('logs a failed request without the address, the token or the question', async () => {
+async function sendFailingQuestion() {
   const assistant = { answerQuestion: ({ question }) => Promise.reject(new TypeError(question)) };
   const server = await startTestServer({ assistant });
   const owner = await signInAndActivate(server);
-
   await owner.client.post('/assist?confidential').send({ question: 'confidential\n    at confidential' });
+  return { logLines: server.logLines, token: owner.token };
+}
 
-  expect(JSON.parse(server.logLines.at(-1))).toMatchObject({
-    route: '/assist',
-    status: 503,
-    error: { type: 'TypeError' },
-  });
-  expect(server.logLines.join()).not.toMatch(new RegExp(`confidential|${EMAIL}|${owner.token}`));
+it('logs the route, status and error type of a failed request', async () => {
+  const { logLines } = await sendFailingQuestion();
+
+  expect(JSON.parse(logLines.at(-1))).toMatchObject({ route: '/assist', status: 503, error: { type: 'TypeError' } });
+});
+
+it('logs no e-mail address, token or question', async () => {
+  const { logLines, token } = await sendFailingQuestion();
+
+  expect(logLines.join()).not.toMatch(new RegExp(`confidential|${EMAIL}|${token}`));
 });
 
 it.each([
   { origin: 'http://127.0.0.1:5173', expected: 'http://127.0.0.1:5173' },
   { origin: 'https://example.com', expected: undefined },
-])('answers a preflight from $origin with $expected in development', async ({ origin, expected }) => {
+])('responds to a preflight from $origin with $expected in development', async ({ origin, expected }) => {
   const { client } = await startTestServer();
 
   const { headers } = await client.options('/scan').set('Origin', origin);

@@ -18,7 +18,7 @@ export interface WebhookRequest {
 }
 
 export interface PaymentProvider {
-  /** Is called again with the same `reference` when the user reopens a pending payment. */
+  /** Called again with the same `reference` when the user reopens a pending payment. */
   createSession(payment: { reference: string; language: Language }): Promise<{ paymentUrl: string }>;
   /** Throws the `ApiError` `invalidSignature` unless the provider signed `request`. */
   parseWebhook(request: WebhookRequest): PaymentEvent;

@@ -29,7 +29,8 @@ it.each([
   expect(() => parseConfiguration(serverConfigurationSchema, { ...ENVIRONMENT, [name]: value })).toThrow(name);
 });
 
-it('finishes a request in progress after SIGTERM, then exits with status 0', async () => {
+/** Starts the server, and sends it SIGTERM while a request waits for the SMTP server. */
+async function terminateDuringRequest() {
   const { smtpUrl } = await startSmtpServer({
     onConnect(_session, accept) {
       child.kill('SIGTERM');
@@ -49,7 +50,17 @@ it('finishes a request in progress after SIGTERM, then exits with status 0', asy
   const response = await supertest(`http://127.0.0.1:${JSON.parse(startLine).port}`)
     .post('/auth/code')
     .send({ email: 'owner@example.com' });
+  return { response, exit };
+}
+
+it('finishes a request in progress after SIGTERM', async () => {
+  const { response } = await terminateDuringRequest();
 
   expect(response.status).toBe(200);
+});
+
+it('exits with status 0 after SIGTERM', async () => {
+  const { exit } = await terminateDuringRequest();
+
   expect(await exit).toEqual([0, null]);
 });

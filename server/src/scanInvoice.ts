@@ -15,8 +15,8 @@ async function printScan(paths: string[]): Promise<void> {
     const scan = await reader.readInvoice(await createInvoiceSource(files, signal), signal);
     console.log(JSON.stringify(scanResponseSchema.parse(scan), null, 2));
   } catch (error) {
-    const refusal = error instanceof ApiError ? error : new ApiError('busy');
-    console.log(JSON.stringify(refusal.toResponse()));
+    const apiError = error instanceof ApiError ? error : new ApiError('busy');
+    console.log(JSON.stringify(apiError.toResponse()));
     throw error;
   }
 }

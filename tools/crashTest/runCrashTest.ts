@@ -48,7 +48,7 @@ async function countWrites({ bundlePath, copyTemplate }: Workspace): Promise<Map
   return writeCounts;
 }
 
-/** Consecutive seeds take the operations in turn. */
+/** Consecutive seeds cycle through `OPERATION_NAMES`. */
 function planRun(seed: number, writeCounts: Map<OperationName, number | null>): Omit<CrashRun, 'directory'> {
   const operationName = OPERATION_NAMES[seed % OPERATION_NAMES.length];
   const writeCount = operationName && writeCounts.get(operationName);
@@ -61,7 +61,7 @@ function planRun(seed: number, writeCounts: Map<OperationName, number | null>): 
   };
 }
 
-/** Kills one process for each seed. Each process first verifies what its predecessor left, which halves the starts. */
+/** Kills one process for each seed. Each first verifies the previous run's data, which halves the process count. */
 export async function* runCrashTest(firstSeed: number, runCount: number): AsyncGenerator<CrashResult> {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'retail-crash-'));
   try {

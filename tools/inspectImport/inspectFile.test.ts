@@ -21,11 +21,24 @@ it('describes a UBL invoice', async () => {
   });
 });
 
-it('lists the valid rows and the errors of an item spreadsheet', async () => {
-  expect(await inspectText('Name,Barcode,Price,Qty,Expiry\nTea,0123,1.5,4,03/2028\nRice,,free,,')).toMatchObject({
-    items: [{ name: 'Tea', barcode: '0123', retailPrice: '1.5', quantity: '4', expiryDate: '2028-03-31' }],
-    errors: [{ row: 3, column: 'C', message: 'Retail price: “free” is not a number. Write the number alone.' }],
-  });
+const ITEM_CSV = 'Name,Barcode,Price,Qty,Expiry\nTea,0123,1.5,4,03/2028\nRice,,free,,';
+
+it('lists the valid rows of an item spreadsheet', async () => {
+  expect((await inspectText(ITEM_CSV)).items).toMatchObject([
+    { name: 'Tea', barcode: '0123', retailPrice: '1.5', quantity: '4', expiryDate: '2028-03-31' },
+  ]);
+});
+
+it('reports the row, column and message of an invalid cell', async () => {
+  expect((await inspectText(ITEM_CSV)).errors).toMatchObject([
+    { row: 3, column: 'C', message: 'Retail price: “free” is not a number. Write the number alone.' },
+  ]);
+});
+
+it("reports an invoice's error without direction marks", async () => {
+  expect((await inspectText(SAMPLE_UBL_INVOICE.replace('A-S-17', ''))).errors).toMatchObject([
+    { message: 'The invoice has no ID. Ask the supplier to export it again.' },
+  ]);
 });
 
 it('names the option that resolves an ambiguity', async () => {

@@ -11,6 +11,7 @@ import { getTranslator } from '@retail/core/formats/i18n';
 import {
   checkSpreadsheetSize,
   detectTableKind,
+  findFieldElement,
   listFields,
   readItemTable,
   readPartyTable,
@@ -70,18 +71,13 @@ function describeError({ code, parameters }: { code: ErrorCode; parameters: Erro
   return { code, message: compact([removeDirectionMarks(text), OPTION_HINTS[code]]).join(' ') };
 }
 
-function describeRefusal(error: unknown): ReportedError {
-  if (!(error instanceof BusinessRuleError)) throw error;
-  return describeError(error);
-}
-
 function describeRowError(error: RowError, { columns, mapping }: TableLayout): ReportedError {
   const { row, field } = error;
   const { code, message } = describeError(error);
   if (!field) return { row, code, message };
   return {
     row,
-    column: columns[mapping[field] ?? -1]?.letter,
+    column: findFieldElement(columns, mapping, field)?.letter,
     code,
     message: `${t(`fields.${field}`)}: ${message}`,
   };
@@ -99,7 +95,10 @@ function describeTable({ layout, errors, skippedRows }: TableContent<RecordRow>)
     errors: errors.map((error) => describeRowError(error, layout)),
     sheet: layout.sheetName || null,
     headerRow: layout.headerRow,
-    columns: mapValues(layout.mapping, (index) => layout.columns[index ?? -1]?.letter),
+    columns: mapValues(
+      layout.mapping,
+      (_index, field) => findFieldElement(layout.columns, layout.mapping, field)?.letter,
+    ),
     ignoredColumns: compact(
       layout.columns.map(({ header }, index) => !Object.values(layout.mapping).includes(index) && header),
     ),
@@ -125,8 +124,8 @@ function describeItem({ row, name, unit, ...values }: ItemRow): object {
 async function inspectSpreadsheet(bytes: Uint8Array, options: InspectOptions): Promise<Inspection> {
   const sheets = await readSheets(bytes);
   const kind = options.kind ?? detectTableKind(sheets);
-  const answers = compact([options.decimalSeparator, options.dateOrder, options.supplierBalance]);
-  const conventions = Object.fromEntries(listFields(kind).map((field) => [field, answers]));
+  const selectedConventions = compact([options.decimalSeparator, options.dateOrder, options.supplierBalance]);
+  const conventions = Object.fromEntries(listFields(kind).map((field) => [field, selectedConventions]));
   const readOptions = {
     sheetName: options.sheet,
     headerRow: options.headerRow,
@@ -151,7 +150,8 @@ function inspectInvoice(bytes: Uint8Array): Inspection {
     const postsAs = isReturn ? 'purchaseReturn' : 'purchase';
     return { ...description, postsAs, reversedLines: reversedLines.map(({ line }) => line?.name), errors: [] };
   } catch (error) {
-    return { ...description, errors: [describeRefusal(error)] };
+    if (!(error instanceof BusinessRuleError)) throw error;
+    return { ...description, errors: [describeError(error)] };
   }
 }
 
@@ -172,8 +172,8 @@ export async function inspectFile(path: string, options: InspectOptions = {}): P
     const bytes = await readFile(path);
     return isInvoiceFile(path, bytes) ? inspectInvoice(bytes) : await inspectSpreadsheet(bytes, options);
   } catch (error) {
-    const refusal = describeRefusal(error);
-    const { row, lineNumber } = (error as BusinessRuleError).parameters;
-    return { items: [], errors: [{ row: Number(row ?? lineNumber ?? 1), ...refusal }] };
+    if (!(error instanceof BusinessRuleError)) throw error;
+    const { row, lineNumber } = error.parameters;
+    return { items: [], errors: [{ row: Number(row ?? lineNumber ?? 1), ...describeError(error) }] };
   }
 }

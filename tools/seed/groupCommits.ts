@@ -10,8 +10,13 @@ async function groupConnectionCommits(connection: SqlConnection, groupSize: numb
   let pendingCount = 0;
   return {
     async execute(statement, parameters) {
-      if (APP_PRAGMA_STATEMENTS.includes(statement) || (pendingCount > 0 && statement.startsWith('BEGIN'))) return [];
-      if (statement === 'COMMIT' && ++pendingCount < groupSize) return [];
+      if (APP_PRAGMA_STATEMENTS.includes(statement)) return [];
+      // The transaction of the previous commands is still open.
+      if (statement.startsWith('BEGIN') && pendingCount > 0) return [];
+      if (statement === 'COMMIT') {
+        pendingCount += 1;
+        if (pendingCount < groupSize) return [];
+      }
       if (statement === 'COMMIT' || statement === 'ROLLBACK') pendingCount = 0;
       return connection.execute(statement, parameters);
     },
@@ -33,10 +38,8 @@ export function groupCommits(driver: SqlDriver, groupSize = 10_000): SqlDriver {
   return {
     ...driver,
     async openConnection(options) {
-      const connection = (sharedConnection ??= await groupConnectionCommits(
-        await driver.openConnection(options),
-        groupSize,
-      ));
+      sharedConnection ??= await groupConnectionCommits(await driver.openConnection(options), groupSize);
+      const connection = sharedConnection;
       return {
         ...connection,
         close() {

@@ -16,12 +16,12 @@ const DOCUMENT_NUMBER_PATTERN = /"([A-Z]+-[A-Z]+)-(\d+)"/g;
 interface MultiplyOptions {
   sourceDirectory: string;
   dataDirectory: string;
-  /** At most 256. */
+  /** At most 256, since a copy's index replaces the last two hex digits of each ID. */
   copyCount: number;
   onProgress?: (fraction: number) => void;
 }
 
-/** Gives a document, and every document that it refers to, the ID, number and `hlc` of one copy. */
+/** Rewrites the document IDs, numbers and `hlc` values in `json`, references included, for the copy `copyIndex`. */
 function copyDocument(json: string, masterIds: Set<string>, copyIndex: number, copyCount: number): PostedDocument {
   const idSuffix = copyIndex.toString(16).padStart(2, '0');
   const interleaveSequence = (sequence: string): number => (Number(sequence) - 1) * copyCount + copyIndex + 1;

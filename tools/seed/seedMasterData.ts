@@ -1,4 +1,5 @@
 import { roundToIncrement, type Item, type Party } from '@retail/core/domain';
+import { appendCheckDigit } from '@retail/core/formats/barcodes';
 import { itemInputSchema, writeItem, type ItemInput } from '@retail/core/services/items';
 import { partyInputSchema, writeParty, type PartyInput } from '@retail/core/services/parties';
 import {
@@ -8,7 +9,7 @@ import {
   type CommandContext,
   type Session,
 } from '@retail/core/services/framework';
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { z } from 'zod';
 import { BRANDS, FAMILY_NAMES, FATHER_NAMES, GIVEN_NAMES, PRODUCTS, type Product } from './groceryCatalog';
 import type { Random } from './random';
@@ -21,6 +22,7 @@ export interface SeededItem {
 }
 
 export const CARTON_UNIT_ID = 'carton';
+const FIRST_BARCODE_DIGITS = 628_100_000_000;
 
 /** Runs the body of a save command for many inputs in one transaction. */
 function defineBulkCommand<Schema extends z.ZodType, Result>(
@@ -40,12 +42,6 @@ function defineBulkCommand<Schema extends z.ZodType, Result>(
 
 function getCyclicElement<Element>(elements: readonly Element[], index: number): Element {
   return elements[Math.floor(index) % elements.length] as Element;
-}
-
-function buildBarcode(index: number): string {
-  const digits = String(628_100_000_000 + index);
-  const checksum = sumBy(range(12), (position) => Number(digits[position]) * (position % 2 === 0 ? 1 : 3));
-  return `${digits}${(10 - (checksum % 10)) % 10}`;
 }
 
 export function seedParties(
@@ -91,7 +87,7 @@ export async function seedItems(session: Session, random: Random, options: ItemS
       wholesalePrice: String((price * 9) / 10),
       cost: String(Math.round((price * random.nextInteger(70, 84)) / 100)),
       minimumStock: '3',
-      barcodes: [buildBarcode(index)],
+      barcodes: [appendCheckDigit(String(FIRST_BARCODE_DIGITS + index))],
       otherUnits:
         product.cartonSize > 1 ? [{ id: CARTON_UNIT_ID, name: 'كرتون', factor: String(product.cartonSize) }] : [],
     };

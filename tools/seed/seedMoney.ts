@@ -13,7 +13,7 @@ export function toAmountText(amount: number, currency: string): string {
   return toMajorUnits(amount, { decimals: currency === 'USD' ? 2 : 0 });
 }
 
-/** Rounded down to whole thousands, as cash is counted out. */
+/** Returns the balance truncated to whole thousands, so that the seeded payments are round amounts. */
 async function getRoundedBalance(
   { owner }: Simulation,
   accounts: readonly LedgerAccount[],
@@ -61,7 +61,10 @@ async function paySuppliers(simulation: Simulation, attemptCount: number): Promi
   }
 }
 
-/** The owner's work at the end of a day with `saleCount` sales. Today's cash stays in the register. */
+/**
+ * Posts a day's receipts and expense, scaled by `saleCount`. Before `lastDate` it also deposits cash and pays
+ * suppliers.
+ */
 export async function seedMoney(simulation: Simulation, date: IsoDate, saleCount: number): Promise<void> {
   const { owner, random } = simulation;
   await collectDebts(simulation, Math.ceil(saleCount / 20));

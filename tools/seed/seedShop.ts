@@ -28,7 +28,7 @@ export interface SeedOptions {
   dataDirectory: string;
   /** Defaults to the grocery. */
   profile?: ShopProfile;
-  /** The number of sales. Purchases, returns and payments come on top. */
+  /** The number of sales. It excludes purchases, returns and payments. */
   invoiceCount: number;
   itemCount: number;
   partyCount: number;
@@ -118,7 +118,7 @@ async function seedTrading(simulation: Simulation, { invoiceCount, dayCount, onP
   }
 }
 
-/** Builds an Arabic shop through the real services. Equal options give equal figures. */
+/** Builds an Arabic shop through the real services. Equal options give equal amounts. */
 export async function seedShop(options: SeedOptions): Promise<void> {
   const { profile = SHOP_PROFILES.grocery } = options;
   const clock = createSimulatedClock();

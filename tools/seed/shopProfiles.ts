@@ -4,7 +4,7 @@ export interface ShopProfile {
   businessName: string;
   vatRate: string;
   saleLineCount: number;
-  /** Above 1, the first items sell most. */
+  /** The `skew` of `pickElement`. Above 1, the first items are sold most often. */
   popularitySkew: number;
   /** Multiplies the quantity of each sale line. */
   quantityFactor: number;

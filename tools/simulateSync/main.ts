@@ -34,7 +34,7 @@ let passedCount = 0;
 async function runWorker(): Promise<void> {
   const worker = fork(WORKER_URL);
   const messages = on(worker, 'message', { close: ['exit'] }) as AsyncIterator<[RunResult], undefined>;
-  // The first message says that the worker is ready.
+  // The worker's first message signals that it is ready.
   await messages.next();
   for (let seed = pendingSeeds.shift(); seed !== undefined; seed = pendingSeeds.shift()) {
     worker.send(seed);

@@ -7,7 +7,7 @@ export const SCAN_TIMEOUT_MS = 60_000;
 /** The `multipart/form-data` field that holds one PDF, or is repeated for each JPEG or PNG page in order. */
 export const SCAN_FILE_FIELD = 'file';
 
-/** The query string. `currency` is the shop's, which tells how to read 7.500 on an invoice that names none. */
+/** The query string. `currency` is the shop's. If the invoice names none, it decides whether 7.500 is 7.5 or 7,500. */
 export const scanQuerySchema = z.object({
   currency: z
     .string()
@@ -54,7 +54,7 @@ export const scanResponseSchema = z.object({
   /** Delivery and other charges on the whole invoice. */
   freight: amountSchema.nullable().default(null),
   vat: amountSchema.nullable(),
-  /** Tax that the buyer keeps back for the tax authority. It lowers what the supplier is paid, and not the cost. */
+  /** Withholding tax. It reduces the payment to the supplier, but not the cost of the goods. */
   withheldTax: amountSchema.nullable().default(null),
   /** The printed total, including VAT and before `withheldTax` is deducted. */
   total: amountSchema.nullable(),

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { hasScanLines, type ScanLine, type ScanResponse } from './scan';
 
-/** The most that rounding to two decimals changes one printed amount. */
+/** The maximum error of one amount that is rounded to two decimals. */
 const ROUNDING_TOLERANCE = 0.005;
 
 function sumLines(lines: ScanLine[]): Big {
@@ -13,7 +13,7 @@ export function calculateScanSubtotal({ lines, returnedLines }: Pick<ScanRespons
   return sumLines(lines).minus(sumLines(returnedLines));
 }
 
-/** Tells how the lines add up to the printed total, or returns null if they do not. */
+/** Returns the VAT basis on which the lines sum to `scan.total`, or null if they do so on neither. */
 export function matchPrintedTotal(
   scan: Pick<ScanResponse, 'lines' | 'returnedLines' | 'discount' | 'freight' | 'vat' | 'total'>,
 ): 'pricesExcludeVat' | 'pricesIncludeVat' | null {

@@ -1,8 +1,8 @@
 import type { Language } from '../api';
 
 /**
- * A paragraph, a list of numbered steps, or a note on who is permitted. Quotation marks, «…» or “…”, are reserved for
- * labels spelled exactly as the app shows them.
+ * A paragraph, a list of numbered steps, or a note on the permissions that a task needs. Quotation marks, «…» or “…”,
+ * are reserved for labels spelled exactly as the app shows them.
  */
 export type GuideBlock = string | { steps: string[] } | { access: string };
 

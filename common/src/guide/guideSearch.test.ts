@@ -40,7 +40,7 @@ it('numbers the steps of a body', () => {
   expect(formatGuideBody(['Intro.', { steps: ['Open.', 'Save.'] }])).toBe('Intro.\n1. Open.\n2. Save.');
 });
 
-it.each(['ar', 'en'])('ends every article with who is permitted, in "%s"', (language) => {
+it.each(['ar', 'en'])('ends every article with an access block, in "%s"', (language) => {
   const articles = GUIDE_ARTICLES.filter((article) => !article[language].body.at(-1).access);
 
   expect(articles.map(({ id }) => id)).toEqual([]);

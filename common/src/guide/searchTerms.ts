@@ -16,7 +16,10 @@ const STOP_WORDS = new Set(
 );
 const PREFIXES = ['وبال', 'عال', 'وال', 'بال', 'كال', 'فال', 'لل', 'ال'];
 const SUFFIXES = ['يات', 'ات', 'ون', 'ين', 'ها', 'يه', 'تي', 'ه', 'ي', 'ing', 'ed', 'es', 's', 'e'];
-/** Marks person and tense, as in أقفل, بيقفل, هقفل and دتقفل. A noun loses it too, in the guide and the query alike. */
+/**
+ * The person and tense prefixes of verbs, as in أقفل, بيقفل, هقفل and دتقفل. It also matches the start of some nouns,
+ * which still match each other, since articles and queries are stemmed alike.
+ */
 const VERB_PREFIX = /^و?(?:[بحهد][يتن]|[ابهيتن])(?=.{3})/;
 
 function stemWord(word: string): string {

@@ -3,13 +3,20 @@ import { expect, it } from 'vitest';
 import { MAX_UBL_BYTES, readUblInvoice, UblError } from '.';
 import { SAMPLE_UBL_INVOICE as XML } from '../../test/sampleUblInvoice';
 
-it('reads the header and the supplier', () => {
+it('reads the header', () => {
   expect(readUblInvoice(XML)).toMatchObject({
     type: 'invoice',
     number: 'A-S-17',
     issueDate: '2026-05-02',
     currency: 'SAR',
-    supplier: { name: 'مذخر الرافدين', taxNumber: '300000000000003', address: 'Olaya, Riyadh' },
+  });
+});
+
+it('reads the supplier', () => {
+  expect(readUblInvoice(XML).supplier).toMatchObject({
+    name: 'مذخر الرافدين',
+    taxNumber: '300000000000003',
+    address: 'Olaya, Riyadh',
   });
 });
 

@@ -79,7 +79,10 @@ function readLines(root: Element): UblLine[] {
   return elements.map(readUblLine);
 }
 
-/** A `TaxTotal` without subtotals repeats the tax in the accounting currency, which can equal the document's. */
+/**
+ * Returns the `TaxTotal` elements in `currency`. If some have subtotals, the others are dropped: they repeat the tax in
+ * the accounting currency, and would double it when that is also `currency`.
+ */
 function findTaxTotals(root: Element, currency: string): Element[] {
   const taxTotals = findElements(root, 'TaxTotal').filter(
     (taxTotal) => (findAmountCurrency(taxTotal, 'TaxAmount') ?? currency) === currency,

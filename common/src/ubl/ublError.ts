@@ -15,7 +15,7 @@ export interface UblErrorDetails {
   limit?: number;
   element?: string;
   value?: string;
-  /** The line of the XML text. */
+  /** The line number in the XML text, not an invoice line. */
   lineNumber?: number;
 }
 

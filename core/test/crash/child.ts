@@ -32,7 +32,9 @@ async function runOperation({ operationName, directory, killPoint, pausesAtKillP
   let isStarted = false;
   let writeCount = 0;
   function countWrite() {
-    if (!isStarted || ++writeCount !== killPoint) return;
+    if (!isStarted) return;
+    writeCount += 1;
+    if (writeCount !== killPoint) return;
     sendMessage({ type: 'killPoint' });
     if (pausesAtKillPoint) waitForKill();
   }

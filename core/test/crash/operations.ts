@@ -27,16 +27,16 @@ export interface OperationContext {
 
 interface Operation {
   run(context: OperationContext, acknowledgeDocuments: (ids: string[]) => void): Promise<unknown>;
-  /** Checks what `verifyShop` on the host does not. */
+  /** The operation's own checks, which follow `verifyShop` on the host. */
   verify(context: OperationContext, outcome: CrashOutcome): Promise<void>;
 }
 
 const HOST_NUMBERS = ['M-P-1', 'M-S-1', 'M-S-2', 'M-S-3'];
 const YEAR = { from: '2026-01-01', to: '2026-12-31' };
-/** Two batches. */
+/** More rows than one import transaction writes. */
 const IMPORT_LINES = range(105).map((index) => `Imported ${index},500,300,10`);
 
-/** Ignores the port in the template, which another process can have taken since. */
+/** Connects to a free port instead of the one stored in the template, which another process may be using. */
 async function syncWithHost(client, host) {
   const { server } = await startTestHost(host, { port: 0 });
   const connect = (address) => loopbackNetwork.sockets.connect({ ...address, port: server.port });
@@ -54,7 +54,7 @@ export const OPERATIONS: Record<OperationName, Operation> = {
         acknowledgeDocuments([(await addVoid(session, sale.id)).id]);
       }
     },
-    // A back-dated invoice and its audit event are two writes of one command.
+    // One command writes a back-dated invoice and its audit event, so a kill must keep both or neither.
     async verify({ session }) {
       const documents = await readCollection(session, 'posted_documents');
       assert.deepEqual(

@@ -18,9 +18,9 @@ import { actionArbitrary, createScenario, runAction } from '../ledgerProperty/sc
 import { activateTestShop } from '../licenseFixtures';
 import { readCollection } from '../secondDevice';
 import { createTestCorePlatform } from '../testShop';
-import { readFigures } from './readFigures';
+import { readDataSummary } from './readDataSummary';
 
-// Writes a data directory in the current format to the path in its argument, and prints its figures.
+// Writes a data directory in the current format to the path in its argument, and prints its summary.
 
 const MAX_COUNT_PER_TYPE = 3;
 
@@ -82,7 +82,7 @@ async function createFixture(outputDirectory: string) {
 
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await createLocalBackup(session, BACKUP_PASSWORD);
-  console.log(await readFigures(session));
+  console.log(await readDataSummary(session));
   await session.database.close();
   cpSync(platform.dataDirectory, outputDirectory, { recursive: true, force: false, errorOnExist: true });
 }

@@ -8,12 +8,12 @@ import { listUserChoices, verifyPin } from '../../src/services/startup';
 import { findValidationFailure } from '../../src/sync/replication/validateDocument';
 import { readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
-import { readFigures } from './readFigures';
+import { readDataSummary } from './readDataSummary';
 
 const FORMATS = [
   {
     directoryName: 'v1',
-    expectedFigures: {
+    expectedSummary: {
       documentCount: 91,
       documentTypeCount: 34,
       recordCount: 22,
@@ -50,7 +50,7 @@ const FORMATS = [
   },
   {
     directoryName: 'v2',
-    expectedFigures: {
+    expectedSummary: {
       documentCount: 89,
       documentTypeCount: 35,
       recordCount: 32,
@@ -87,15 +87,15 @@ const FORMATS = [
   },
 ];
 
-describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedFigures }) => {
+describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedSummary }) => {
   let platform;
   beforeEach(() => {
     platform = createTestCorePlatform();
     cpSync(path.join(import.meta.dirname, directoryName), platform.dataDirectory, { recursive: true });
   });
 
-  it('opens with the same figures', async () => {
-    expect(await readFigures(await openTestShop(platform))).toEqual(expectedFigures);
+  it('opens with the same counts and balances', async () => {
+    expect(await readDataSummary(await openTestShop(platform))).toEqual(expectedSummary);
   });
 
   it('keeps every ledger invariant', async () => {
@@ -119,11 +119,11 @@ describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedFi
     expect(await verifyPin(shop, { userId: owner.id, pin: '1234' })).toMatchObject({ name: 'Omar' });
   });
 
-  it('restores its backup with the same figures', async () => {
+  it('restores its backup with the same counts and balances', async () => {
     const [backup] = await listAllLocalBackups(platform);
 
     await restoreBackup(platform, { path: backup.path, password: 'dates and tea 2027' });
 
-    expect(await readFigures(await openTestShop(platform))).toEqual(expectedFigures);
+    expect(await readDataSummary(await openTestShop(platform))).toEqual(expectedSummary);
   });
 });

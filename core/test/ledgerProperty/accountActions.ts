@@ -40,7 +40,10 @@ async function pickAccountId(scenario: Scenario, index: number) {
   return index % 3 === 0 ? OWNER_BOX_ID : pickShopAccountId(scenario, index);
 }
 
-/** Two deposits at different rates and one withdrawal, so that voiding a deposit leaves only a base value. */
+/**
+ * Posts two USD deposits at different rates and one withdrawal, then voids a deposit: 0 USD with a non-zero base
+ * amount.
+ */
 export const exchangeResidueAction = defineAction(
   'emptyBankByVoid',
   { amount: amountArbitrary },

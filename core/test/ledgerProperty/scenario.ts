@@ -40,7 +40,7 @@ export async function createScenario(platform = createTestCorePlatform()): Promi
   return { session, items, parties, bankAccount: await addBankAccount(session) };
 }
 
-/** A random action can break a business rule. Any other error is a fault. */
+/** Ignores a `BusinessRuleError`, since a random action can violate a rule. Any other error is rethrown. */
 export async function runAction(scenario: Scenario, action: LedgerAction) {
   try {
     return await action.run(scenario);

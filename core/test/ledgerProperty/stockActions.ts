@@ -29,7 +29,7 @@ const entriesArbitrary = fc.array(
   { maxLength: 2 },
 );
 
-/** Takes half of one batch. An item without stock yields an input that is refused. */
+/** Builds an outbound input for half of one batch. For an item without stock, the command refuses it. */
 async function buildHalfBatchInput({ session, items }: Scenario, warehouseId: string, { itemIndex, batchIndex }) {
   const itemId = pickElement(items, itemIndex).id;
   const batch = pickElement(await readBatches(session, itemId, warehouseId), batchIndex);
@@ -50,7 +50,7 @@ export const stockActions = [
         cost,
       }),
   ),
-  // An unposted line stays in the draft while other actions run.
+  // If `isPosted` is false, the line stays in the count's draft while other actions run.
   defineAction(
     'stockCount',
     { itemIndex: indexArbitrary, batches: entriesArbitrary, isPosted: fc.boolean() },

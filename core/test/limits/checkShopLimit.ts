@@ -9,7 +9,7 @@ async function countWrites({ database }: Shop) {
   return rows[0].writeCount;
 }
 
-/** A job that is refused must also have written nothing to `shop`. */
+/** Like `checkLimit`, and also fails if `runJob` throws after writing to `shop`. */
 export function checkShopLimit(shop: Shop, name: string, expected: string, runJob: () => Promise<unknown>) {
   async function run() {
     const writeCount = await countWrites(shop);

@@ -23,7 +23,7 @@ function createSeededCrypto(random: fc.Random) {
 export class SimulatedDevice {
   readonly platform;
   session: Session;
-  /** Set while it hosts. */
+  /** Defined only while this device is the host. */
   host: TestHost | undefined;
   isPartitioned = false;
   backupPath: string | undefined;
@@ -43,12 +43,12 @@ export class SimulatedDevice {
     this.platform = addSqlFaults({ ...createTestCorePlatform(), crypto: createSeededCrypto(random) });
   }
 
-  /** Applies `type` to the request number `requestCount` from now. */
+  /** Schedules the fault `type` for the `requestCount`-th request from now. */
   injectRequestFault(type: (typeof REQUEST_FAULTS)[number], requestCount: number) {
     this.requestFault = { type, remainingCount: requestCount };
   }
 
-  /** Fails the writing statement number `statementCount` from now. */
+  /** Makes the `statementCount`-th write statement from now fail. */
   injectWriteFault(statementCount: number) {
     let remainingCount = statementCount;
     this.platform.faults.shouldFail = (statement) => WRITE_STATEMENT.test(statement) && --remainingCount === 0;

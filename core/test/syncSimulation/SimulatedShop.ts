@@ -10,14 +10,14 @@ import { InjectedFailure } from '../syncFixtures';
 import type { SimulatedDevice } from './SimulatedDevice';
 
 const BACKUP_PASSWORD = 'simulation password';
-/** What a client reports after an injected fault. The host answers a repeated request as it does an unpaired device. */
+/** A client's error codes after an injected fault. The host rejects a replayed request with `deviceUnpaired`. */
 const FAULT_CODES = ['hostUnreachable', 'hostFailed', 'deviceUnpaired'];
 
 async function hasCompleteShop({ session }: SimulatedDevice) {
   return (await findShopSettings(session)) !== null && !isJoiningRole(await getSyncRole(session.database.reader));
 }
 
-/** The devices of one business, and what their users do with them. */
+/** The devices of one business, and the operations that a simulation runs on them. */
 export class SimulatedShop {
   /** The stored JSON of every document that a command committed, by ID. */
   readonly acknowledgedDocuments = new Map<string, string>();
@@ -70,7 +70,7 @@ export class SimulatedShop {
     for (const { id, data } of rows) this.acknowledgedDocuments.set(id, data);
   }
 
-  /** Syncs `device`. Like an owner, it pairs first when the device is new, restored, or unknown to the host. */
+  /** Syncs `device`. It pairs first if the device is new, restored, or unknown to the host. */
   async syncDevice(device: SimulatedDevice) {
     const role = await getSyncRole(device.session.database.reader);
     if (role.type !== 'client' || role.hostId !== this.hostDevice.session.deviceId) await this.pairDevice(device);
@@ -99,7 +99,7 @@ export class SimulatedShop {
     device.backupPath = (await createLocalBackup(device.session, BACKUP_PASSWORD)).path;
   }
 
-  /** A restore discards by design what no other device has, so exactly one other device gets a copy first. */
+  /** Syncs `device` with one other device first, since a restore discards the documents that were never synced. */
   async restoreDevice(device: SimulatedDevice) {
     const otherClient = this.clients.find((client) => client !== device);
     await this.syncDevice(device === this.hostDevice ? otherClient : device);
@@ -116,7 +116,7 @@ export class SimulatedShop {
     await pair(device.session, this.getNetwork(device), { pairingCode: await this.hostDevice.host.createCode() });
   }
 
-  /** Reaches only the current host, since another process may have taken a port that this run has released. */
+  /** Connects only to the current host's port, since another process may be using a port that this run has released. */
   private getNetwork({ network }: SimulatedDevice) {
     const hostAddress = { host: LOOPBACK_ADDRESS, port: this.hostDevice.host.server.port };
     const connect = (address) =>

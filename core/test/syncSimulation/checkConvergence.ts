@@ -28,7 +28,7 @@ async function readState({ session, platform }: SimulatedDevice) {
   };
 }
 
-/** Throws unless the synced devices agree, and have lost and repeated nothing. */
+/** Throws unless all devices have equal data and reports, with no lost or duplicated document. */
 export async function checkConvergence({ devices, hostDevice, clients, acknowledgedDocuments }: SimulatedShop) {
   const hostState = await readState(hostDevice);
   for (const client of clients) {

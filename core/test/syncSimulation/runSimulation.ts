@@ -29,7 +29,7 @@ interface StepContext {
   random: fc.Random;
   device: SimulatedDevice;
   client: SimulatedDevice;
-  /** The true time. */
+  /** The simulated real time. Each device's clock can differ from it. */
   now: number;
 }
 
@@ -90,7 +90,7 @@ const STEPS: Record<string, { weight: number; run(context: StepContext): unknown
 };
 const WEIGHTED_STEPS = Object.values(STEPS).flatMap(({ weight, run }) => range(weight).map(() => run));
 
-/** Random steps. Every run also has a backup, its restore and a change of host, which are too slow to draw often. */
+/** Draws the steps by weight, and inserts one backup, its restore and one host change, which are too slow to repeat. */
 function planSteps(random: fc.Random) {
   const steps = range(STEP_COUNT).map(() => pickElement(random, WEIGHTED_STEPS));
   const insertStep = (minIndex, maxIndex, step) => steps.splice(random.nextInt(minIndex, maxIndex), 0, step);
@@ -131,7 +131,8 @@ export async function runSimulation(seed: number): Promise<string[]> {
       const device = pickElement(random, await shop.listUsableDevices());
       await runStep({ shop, random, now, device, client: pickElement(random, shop.clients) });
     }
-    // The first round collects everything, the second distributes it, and the third the conflicts that the second logged.
+    // Round 1 sends all changes to the host, round 2 to every client, and round 3 syncs the conflicts logged in round
+    // 2.
     for (const client of range(3).flatMap(() => shop.clients)) await shop.syncDevice(client);
     await checkConvergence(shop);
     return uniq([...shop.acknowledgedDocuments.values()].map((data) => JSON.parse(data).type));

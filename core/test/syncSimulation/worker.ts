@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { runSimulation } from './runSimulation';
 
-// A child process of `npm run simulate-sync`. It answers each seed with that run's result.
+// A child process of `npm run simulate-sync`. It replies to each seed with that run's result.
 process.on('message', (seed: number) => {
   runSimulation(seed).then(
     (documentTypes) => process.send({ documentTypes }),

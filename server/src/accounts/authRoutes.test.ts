@@ -25,11 +25,17 @@ describe('login codes', () => {
     expect(await getLicense(owner)).toMatchObject({ state: 'trial', deviceCount: 1, isDeviceRegistered: true });
   });
 
-  it('accepts Arabic digits and another letter case', async () => {
+  it('accepts a code in Arabic digits', async () => {
     const server = await startTestServer();
     const arabicCode = (await requestCode(server)).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
-    await submitCode(server, arabicCode, ' Owner@Example.com ').expect(200);
+    await submitCode(server, arabicCode).expect(200);
+  });
+
+  it('ignores the letter case of an address and the spaces around it', async () => {
+    const server = await startTestServer();
+
+    await submitCode(server, await requestCode(server), ' Owner@Example.com ').expect(200);
   });
 
   it('refuses a code that could not be sent', async () => {
@@ -50,7 +56,7 @@ describe('login codes', () => {
       .expect(400, { error: 'invalidRequest', field: 'email' });
   });
 
-  it('stores a hash that is useless without the secret', async () => {
+  it('rejects a stored code on a server with another AUTH_SECRET', async () => {
     const server = await startTestServer();
     const otherServer = await startTestServer({
       databaseUrl: server.databaseUrl,
@@ -88,7 +94,7 @@ describe('login codes', () => {
   it.each([
     { failureCount: 4, status: 200 },
     { failureCount: 5, status: 429 },
-  ])('answers the right code with $status after $failureCount failures', async ({ failureCount, status }) => {
+  ])('responds to the correct code with $status after $failureCount failures', async ({ failureCount, status }) => {
     const server = await startTestServer();
     const code = await requestCode(server);
     await countOutcomes([server], failureCount, () => submitCode(server, getWrongCode(code)));
@@ -96,7 +102,7 @@ describe('login codes', () => {
     await submitCode(server, code).expect(status);
   });
 
-  it('answers busy when the mail cannot be sent', async () => {
+  it('responds with busy when the mail cannot be sent', async () => {
     const { client } = await startTestServer({ mailer: { sendLoginCode: () => Promise.reject(new Error('refused')) } });
 
     await client.post('/auth/code').send({ email: EMAIL }).expect(503, { error: 'busy' });

@@ -31,7 +31,8 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
       await emailLimit.refundRequest(email);
       throw new ApiError('busy', {}, { cause: error });
     }
-    // Only after sending: a refunded request must not allow further attempts.
+    // Storing a code resets `attempts`, so it follows the send. Otherwise each refunded request would allow more
+    // guesses.
     await storeLoginCode(dependencies, email, code);
     return { expiresInSeconds: LOGIN_CODE_LIFETIME_MINUTES * 60, resendAfterSeconds: RESEND_INTERVAL_SECONDS };
   });

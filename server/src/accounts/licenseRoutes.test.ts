@@ -67,7 +67,7 @@ it('enforces the device limit exactly across two instances', async () => {
   expect(outcomes).toEqual({ ok: 2, deviceLimitReached: 8 });
 });
 
-it('lists a device that registers again once, under its new name', async () => {
+it('renames a device that registers again instead of adding it', async () => {
   const { server, owner, device } = await setUpPairedDevice();
 
   await pairDevice(server, owner, { deviceId: device.deviceId, deviceName: 'المخزن' });
@@ -119,7 +119,7 @@ it('lets an owner replace a lost phone at the device limit', async () => {
   expect(await getLicense(newPhone)).toMatchObject({ deviceCount: 1, isDeviceRegistered: true });
 });
 
-it('reports a licence as expired after its days', async () => {
+it('reports a licence as expired after LICENSE_DAYS', async () => {
   const owner = await signInAndActivate(await startTestServer({ settings: { LICENSE_DAYS: 30 } }));
 
   advanceTime(30 * DAY_MS);

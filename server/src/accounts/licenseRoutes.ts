@@ -13,7 +13,8 @@ export function addLicenseRoutes(router: Router, dependencies: Dependencies): vo
 
   addEndpoint(router, ENDPOINTS.getLicense, async (context) => {
     const session = await requireSession(dependencies, context);
-    // The payment is read first, so that a confirmed payment is never returned with the licence from before it.
+    // `payment` is read before `license`, so that a confirmed payment is never returned with a licence that is not yet
+    // active.
     const payment = session.role === 'owner' ? await findLatestPayment(database, session.accountId) : null;
     const license = await getLicense(database, session);
     return { ...license, usage: await getUsage(dependencies, session.accountId), payment };

@@ -67,7 +67,7 @@ export function lockLicense(
     .executeTakeFirstOrThrow();
 }
 
-/** An early renewal keeps the remaining days. */
+/** Activates the licence for `dayCount` days from now, or from its `expiresAt` if that is later. */
 export async function extendLicense(
   transaction: Transaction<Tables>,
   accountId: string,

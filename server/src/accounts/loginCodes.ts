@@ -29,8 +29,8 @@ export async function consumeLoginCode(
   email: string,
   code: string,
 ): Promise<void> {
-  // The transaction returns its refusal, because throwing would roll back the attempt count.
-  const refusal = await database.transaction().execute(async (transaction) => {
+  // The transaction returns the error, because throwing it would roll back the increment of `attempts`.
+  const apiError = await database.transaction().execute(async (transaction) => {
     const stored = await transaction
       .selectFrom('loginCodes')
       .selectAll()
@@ -48,10 +48,10 @@ export async function consumeLoginCode(
     await transaction.updateTable('loginCodes').set({ attempts }).where('email', '=', email).execute();
     return new ApiError('wrongCode', { remainingAttempts: MAX_ATTEMPT_COUNT - attempts });
   });
-  if (refusal) throw refusal;
+  if (apiError) throw apiError;
 }
 
-/** The hash is keyed, because a million codes can be tried against a plain one in a second. */
+/** An HMAC with `secret`, because all million codes can be tried against an unkeyed hash in a second. */
 function hashLoginCode(secret: string, email: string, code: string): Buffer {
   return createHmac('sha256', secret).update(`login-code:${email}:${code}`).digest();
 }

@@ -7,7 +7,7 @@ import type { Tables } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { addDays } from '../time';
 
-/** A token names its session, so deleting the row revokes the token on every instance. */
+/** A token contains its session's `id`, so deleting the row revokes the token on every instance. */
 export type Session = Selectable<Tables['sessions']>;
 
 /** Replaces the device's previous session of the same role. */

@@ -22,7 +22,7 @@ export class ModelClient {
   constructor(options: { baseUrl: string; apiKey: string; modelName: string; concurrency: number }) {
     this.client = new OpenAI({ baseURL: options.baseUrl, apiKey: options.apiKey, maxRetries: 0, logLevel: 'off' });
     this.modelName = options.modelName;
-    // An overloaded endpoint can hang instead of refusing.
+    // Concurrency is limited here, because an overloaded endpoint can hang instead of returning an error.
     this.semaphore = new Semaphore(options.concurrency);
   }
 
@@ -34,7 +34,7 @@ export class ModelClient {
       max_tokens: request.maxTokenCount,
       response_format: { type: 'json_schema', json_schema: { name: 'reply', schema } },
       messages: [
-        // `response_format` constrains the output, but the model does not see it.
+        // `response_format` constrains the output, but is not part of the prompt, so the schema is repeated here.
         {
           role: 'system',
           content: `${request.instructions}\nReply with JSON of this schema:\n${JSON.stringify(schema)}`,

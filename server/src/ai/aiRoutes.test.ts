@@ -106,7 +106,11 @@ describe('licence and quotas', () => {
 });
 
 describe('/scan', () => {
-  it("returns the reader's invoice and the page images of a PDF", async () => {
+  it("returns the reader's invoice", async () => {
+    await uploadFiles(await setUpOwner(), [JPEG]).expect(200, FAKE_SCAN);
+  });
+
+  it('adds the page images of a PDF to the invoice', async () => {
     const { body } = await uploadFiles(await setUpOwner(), [createPdf()]).expect(200);
 
     expect(body).toEqual({ ...FAKE_SCAN, pageImages: [expect.stringMatching(/^\/9j\//)] });
@@ -178,7 +182,7 @@ describe('/scan', () => {
     return { owner, upload, signal };
   }
 
-  it('answers busy beyond MAX_CONCURRENT_SCANS', async () => {
+  it('responds with busy beyond MAX_CONCURRENT_SCANS', async () => {
     const { owner } = await startPendingScan();
 
     await uploadFiles(owner, [JPEG]).expect(503, { error: 'busy' });

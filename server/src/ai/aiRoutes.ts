@@ -35,7 +35,7 @@ export function addAiRoutes(router: Router, dependencies: Dependencies): void {
     scans: new Semaphore(settings.MAX_CONCURRENT_SCANS),
     chats: new Semaphore(settings.MAX_CONCURRENT_CHATS),
   };
-  // Failed calls use no quota, so this limit bounds them.
+  // A failed call is refunded to the quota, so only this limit bounds the number of failed calls.
   const accountLimit = new RateLimit(pool, { name: 'aiByAccount', requestCount: 100, windowSeconds: 600 });
 
   async function runWithQuota<Result>(accountId: string, call: MeteredCall<Result>): Promise<Result> {
@@ -52,7 +52,7 @@ export function addAiRoutes(router: Router, dependencies: Dependencies): void {
 
   async function runMeteredCall<Result>(context: Context, call: MeteredCall<Result>): Promise<Result> {
     const semaphore = semaphores[call.quotaName];
-    // Refused before any query, so that an overload leaves the database connections to the other routes.
+    // Checked before the session query, so that an overload of AI calls does not exhaust the connection pool.
     requireAvailablePermit(semaphore);
     const session = await requireSession(dependencies, context);
     return runUnlessBusy(semaphore, async () => {

@@ -22,7 +22,9 @@ export async function getUsage(
   };
 }
 
-/** Counts a call before it runs, so that concurrent calls cannot exceed the limit. Returns the function that undoes it. */
+/**
+ * Counts a call before it runs, so that concurrent calls cannot exceed the limit. Returns the function that undoes it.
+ */
 export async function reserveQuota(
   { database, settings }: Dependencies,
   accountId: string,

@@ -14,20 +14,26 @@ async function askModel(sendReply, settings = {}) {
   return { body, requests };
 }
 
+async function readModelInput() {
+  const { requests } = await askModel(replyWithJson(REPLY));
+  return JSON.parse(requests[0].body.messages[1].content);
+}
+
 it('returns the answer with only the articles that the model was given', async () => {
   const { body } = await askModel(replyWithJson(REPLY));
 
   expect(body).toEqual({ answer: 'انتظر دقيقة.', articleIds: ['pinLock'] });
 });
 
-it('sends the question, the screen and the best excerpt first', async () => {
-  const { requests } = await askModel(replyWithJson(REPLY));
-
-  const { question, screen, excerpts } = JSON.parse(requests[0].body.messages[1].content);
-  expect([question, screen, excerpts[0].text]).toEqual(['التطبيق اتقفل', 'Home', expect.stringContaining('60 ثانية')]);
+it('sends the question with its screen', async () => {
+  expect(await readModelInput()).toMatchObject({ question: 'التطبيق اتقفل', screen: 'Home' });
 });
 
-it.each(listModelFailures(REPLY))('answers busy after $failure', async ({ sendReply }) => {
+it('sends the best excerpt first', async () => {
+  expect((await readModelInput()).excerpts[0].text).toContain('60 ثانية');
+});
+
+it.each(listModelFailures(REPLY))('responds with busy after $failure', async ({ sendReply }) => {
   const { body } = await askModel(sendReply, { ASSIST_TIMEOUT_MS: 500 });
 
   expect(body).toEqual({ error: 'busy' });

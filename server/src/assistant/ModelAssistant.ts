@@ -24,7 +24,7 @@ export class ModelAssistant implements Assistant {
       },
       signal,
     );
-    // The app links to each ID, so one that the model invented is dropped.
+    // The app renders each ID as a link, so an ID that is not in `question.excerpts` is dropped.
     const articleIds = question.excerpts
       .map(({ articleId }) => articleId)
       .filter((id) => reply.articleIds.includes(id));

@@ -11,7 +11,7 @@ const searchEnglishGuide = createGuideSearch(GUIDE_ARTICLES, 'en');
 export function findGuideExcerpts(question: string, screen: string | null): AssistantQuestion['excerpts'] {
   const searchGuide = /\p{Script=Arabic}/u.test(question) ? searchArabicGuide : searchEnglishGuide;
   const matches = searchGuide(question, screen).slice(0, MAX_EXCERPT_COUNT - 1);
-  // A question such as "what is this for?" names nothing to search.
+  // The articles of `screen` are added because a question such as "what is this for?" has no search terms.
   const screenArticles = GUIDE_ARTICLES.filter((article) => screen !== null && article.screens.includes(screen));
   return uniq([...matches, ...screenArticles])
     .slice(0, MAX_EXCERPT_COUNT)

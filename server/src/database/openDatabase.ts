@@ -8,7 +8,7 @@ import type { Database, Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-/** `pool.end()` closes both. */
+/** `database` runs on `pool`, so `pool.end()` closes both. */
 export interface DatabaseConnection {
   database: Database;
   pool: pg.Pool;
@@ -54,7 +54,7 @@ async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database,
     provider: { getMigrations: async () => MIGRATIONS },
-    // Without a schema, Kysely takes a migration table in any other schema for its own.
+    // Without this option, Kysely skips creating its migration table if any other schema has one.
     migrationTableSchema: rows[0]?.name,
   });
   const { error } = await migrator.migrateToLatest();

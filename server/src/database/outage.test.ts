@@ -15,7 +15,7 @@ it('fails the health check during an outage', async () => {
   await server.client.get('/health').expect(503, { error: 'busy' });
 });
 
-it('does not refuse a valid token during an outage, which would sign the owner out', async () => {
+it('responds to a valid token with 500 during an outage, since 401 would sign the owner out', async () => {
   proxy.startOutage();
 
   await owner.client.get('/license').expect(500, { error: 'internal' });
@@ -30,7 +30,7 @@ it('recovers from an outage that closed its idle connections', async () => {
   expect(await getLicense(owner)).toMatchObject({ state: 'active' });
 });
 
-it('recovers from an outage in a transaction, which writes nothing', async () => {
+it('rolls back a transaction that an outage interrupts', async () => {
   proxy.scheduleOutage('insert into "devices"');
   await owner.client.post('/devices').send(createDevice()).expect(500);
 

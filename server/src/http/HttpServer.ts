@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-/** Longer than a scan, so that requests in progress can finish. */
+/** Longer than `SCAN_TIMEOUT_MS`, so that requests in progress can finish. */
 const SHUTDOWN_TIMEOUT_MS = 70_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 

@@ -20,14 +20,14 @@ export function createResponseMiddleware(logger: Logger): Middleware {
     const startTime = performance.now();
     const requestId = randomUUID();
     context.set('X-Request-Id', requestId);
-    let refusal: ApiError | undefined;
+    let apiError: ApiError | undefined;
     try {
       await next();
     } catch (error) {
-      refusal = error instanceof ApiError ? error : new ApiError('internal', {}, { cause: error });
-      context.status = API_ERROR_STATUSES[refusal.code];
-      context.body = refusal.toResponse();
-      if (refusal.details.retryAfterSeconds) context.set('Retry-After', String(refusal.details.retryAfterSeconds));
+      apiError = error instanceof ApiError ? error : new ApiError('internal', {}, { cause: error });
+      context.status = API_ERROR_STATUSES[apiError.code];
+      context.body = apiError.toResponse();
+      if (apiError.details.retryAfterSeconds) context.set('Retry-After', String(apiError.details.retryAfterSeconds));
     }
     logger[context.status >= 500 ? 'error' : 'info'](
       {
@@ -37,8 +37,8 @@ export function createResponseMiddleware(logger: Logger): Middleware {
         route: (context as RouterContext).routerPath,
         status: context.status,
         durationMs: Math.round(performance.now() - startTime),
-        errorCode: refusal?.code,
-        error: refusal?.cause,
+        errorCode: apiError?.code,
+        error: apiError?.cause,
       },
       'Request completed',
     );

@@ -9,12 +9,12 @@ const TEXTS = {
   ar: {
     subject: 'رمز الدخول لتفعيل التطبيق',
     introduction: 'رمز الدخول الخاص بك:',
-    advice: `الرمز صالح لمدة ${LOGIN_CODE_LIFETIME_MINUTES} دقائق. لا تعطه لأحد، وإن لم تطلبه فتجاهل هذه الرسالة.`,
+    securityNote: `الرمز صالح لمدة ${LOGIN_CODE_LIFETIME_MINUTES} دقائق. لا تعطه لأحد، وإن لم تطلبه فتجاهل هذه الرسالة.`,
   },
   en: {
     subject: 'Your sign-in code',
     introduction: 'Your sign-in code is:',
-    advice: `It works for ${LOGIN_CODE_LIFETIME_MINUTES} minutes. Do not share it. If you did not ask for it, ignore this message.`,
+    securityNote: `It works for ${LOGIN_CODE_LIFETIME_MINUTES} minutes. Do not share it. If you did not ask for it, ignore this message.`,
   },
 };
 
@@ -34,7 +34,7 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendLoginCode({ email, code, language }: { email: string; code: string; language: Language }): Promise<void> {
-    const { subject, introduction, advice } = TEXTS[language];
-    await this.transporter.sendMail({ to: email, subject, text: [introduction, code, advice].join('\n\n') });
+    const { subject, introduction, securityNote } = TEXTS[language];
+    await this.transporter.sendMail({ to: email, subject, text: [introduction, code, securityNote].join('\n\n') });
   }
 }

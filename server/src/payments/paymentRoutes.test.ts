@@ -36,23 +36,35 @@ it('activates the licence when the fake page confirms', async () => {
   expect(await getLicense(owner)).toMatchObject({ state: 'active', activatedAt: '2027-01-08T00:00:00.000Z' });
 });
 
-it('keeps the trial and gives the reason when the fake page refuses', async () => {
+it('keeps the trial when the fake page refuses', async () => {
   const { owner, paymentUrl } = await setUpPayment();
 
   await fetch(`${paymentUrl}/refused`, { method: 'POST' });
 
-  expect(await getLicense(owner)).toMatchObject({
-    state: 'trial',
-    payment: { status: 'refused', refusalReason: 'Insufficient funds' },
-  });
+  expect((await getLicense(owner)).state).toBe('trial');
 });
 
-it('ignores a webhook signed with another secret', async () => {
-  const { server, owner, reference } = await setUpPayment();
+it('reports the reason of a refused payment', async () => {
+  const { owner, paymentUrl } = await setUpPayment();
+
+  await fetch(`${paymentUrl}/refused`, { method: 'POST' });
+
+  expect((await getLicense(owner)).payment).toMatchObject({ status: 'refused', refusalReason: 'Insufficient funds' });
+});
+
+it('responds with 401 to a webhook signed with another secret', async () => {
+  const { server, reference } = await setUpPayment();
 
   const response = await sendWebhook(server.url, { reference, status: 'confirmed' }, 'another secret');
 
   expect(response.status).toBe(401);
+});
+
+it('does not apply a webhook signed with another secret', async () => {
+  const { server, owner, reference } = await setUpPayment();
+
+  await sendWebhook(server.url, { reference, status: 'confirmed' }, 'another secret');
+
   expect((await getLicense(owner)).state).toBe('trial');
 });
 
@@ -65,7 +77,7 @@ it('refuses an unsigned webhook', async () => {
     .expect(401, { error: 'invalidSignature' });
 });
 
-it('answers 404 to a webhook with an unknown reference', async () => {
+it('responds with 404 to a webhook with an unknown reference', async () => {
   const { url } = await startTestServer();
 
   expect((await sendWebhook(url, { reference: 'AAAAAAAAAA', status: 'confirmed' })).status).toBe(404);
@@ -112,13 +124,20 @@ it("limits the web view to the provider's origin", async () => {
   expect((await setUpPayment({ paymentProvider })).allowedOrigin).toBe('https://shop.example.com');
 });
 
-it('shows the escaped instructions and the reference of a manual transfer', async () => {
+async function loadManualTransferPage() {
   const { server, paymentUrl, reference } = await setUpPayment({ paymentProvider });
-
   const { text } = await server.client.get(new URL(paymentUrl).pathname).expect('Content-Type', /html/);
+  return { html: text, reference };
+}
 
-  expect(text).toContain('Send 100 USD to &lt;Bank &amp; Co&gt;');
-  expect(text).toContain(reference);
+it('escapes the instructions of a manual transfer', async () => {
+  expect((await loadManualTransferPage()).html).toContain('Send 100 USD to &lt;Bank &amp; Co&gt;');
+});
+
+it('shows the reference of a manual transfer', async () => {
+  const { html, reference } = await loadManualTransferPage();
+
+  expect(html).toContain(reference);
 });
 
 it('refuses a payment page whose reference is markup', async () => {

@@ -7,7 +7,9 @@ import { runPdfJob } from './pdf/runPdfJob';
 /** PDF readers accept this many bytes before the signature. */
 const MAX_PDF_SIGNATURE_OFFSET = 1024;
 
-/** Checks `files` against `SCAN_LIMITS`. The type comes from the content, since pickers report unreliable MIME types. */
+/**
+ * Checks `files` against `SCAN_LIMITS`. The type comes from the content, since pickers report unreliable MIME types.
+ */
 export async function createInvoiceSource(
   files: Buffer[],
   signal: AbortSignal,

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { range } from 'es-toolkit';
 
-/** How to read a date such as 03/04/2026. */
+/** The order of day and month in a date such as 03/04/2026. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 // Egypt, the Levant, Algeria and Morocco each have their own month names.
@@ -9,7 +9,7 @@ const MONTH_LOCALES = ['en-US', 'en-GB', 'ar-EG', 'ar-SY', 'ar-DZ', 'ar-MA', 'fr
 const MONTHS_BY_NAME = new Map(MONTH_LOCALES.flatMap(listMonthNames));
 const MONTH_NAME = `(?<!\\p{L})(?<month>${[...MONTHS_BY_NAME.keys()].join('|')})(?!\\p{L})`;
 
-// The century excludes Hijri years.
+// Requiring 19xx or 20xx excludes Hijri years, such as 1447.
 const FULL_YEAR = '(?<year>(?:19|20)\\d\\d)';
 const YEAR = '(?<year>(?:19|20)?\\d\\d)';
 const MONTH = '(?<month>\\d\\d?)';

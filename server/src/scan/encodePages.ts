@@ -2,7 +2,7 @@ import type { InvoiceSource } from '../dependencies';
 import { encodePageImage } from './images';
 import { runPdfJob } from './pdf/runPdfJob';
 
-// Both the model and the response can need the pages of one PDF.
+// One request can need a PDF's pages twice: for the model, and for `pageImages` in the response.
 const cache = new WeakMap<InvoiceSource, string[]>();
 
 /** Decodes one photo at a time, which bounds memory. */

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { createPhoto } from '../../test/testImages';
 import { encodePageImage } from './images';
 
-it("leaves two of libuv's four threads to other requests", async () => {
+it('encodes at most two images at a time', async () => {
   const photo = await createPhoto({ width: 1000, height: 1000 });
 
   const encodings = range(8).map(() => encodePageImage(photo));

@@ -1,7 +1,7 @@
 import type { ScanLine } from '@retail/common/api';
 import { round } from 'es-toolkit';
 
-/** More than any currency has, so that a derived unit price times the quantity gives the line's amount. */
+/** More decimals than any currency has, so that a derived `unitPrice` × `qty` rounds to the line's amount. */
 const DECIMAL_PLACES = 6;
 
 export function roundAmount(amount: number): number {

@@ -9,7 +9,7 @@ const IDLE_TIMEOUT_MS = 30_000;
 
 /** Reads the files of a `multipart/form-data` body into memory, and stops at the first exceeded limit. */
 export async function readUploadedFiles(request: IncomingMessage): Promise<Buffer[]> {
-  // A stalled upload would keep its scan permit.
+  // Without a timeout, a stalled upload would hold its semaphore permit indefinitely.
   request.socket.setTimeout(IDLE_TIMEOUT_MS);
   try {
     return await parseMultipartBody(request);

@@ -3,7 +3,7 @@ import { Agent, request, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 
-/** Shorter than the server's, so that no request meets a closing connection. */
+/** Shorter than the server's keep-alive timeout, so that no request is sent on a connection that it is closing. */
 const IDLE_TIMEOUT_MS = 1000;
 const BOUNDARY = 'page-boundary-5f0c9a7e';
 const PART_HEADER = `--${BOUNDARY}\r\nContent-Disposition: form-data; name="file"; filename="page"\r\n\r\n`;

@@ -26,11 +26,11 @@ it('returns no batch for a GTIN alone', () => {
   expect(parseGs1Barcode('0109501101530003')).toMatchObject({ gtin: '9501101530003', batch: null });
 });
 
-it('keeps a lot whole that contains the identifier of a serial number', () => {
+it('does not split a lot number that contains the serial number identifier 21', () => {
   expect(parseGs1Barcode('01095011015300031728063010PB2117')?.batch?.lotNumber).toBe('PB2117');
 });
 
-it('gives the date alone when the lot can end at two positions', () => {
+it('returns only the expiry date when the end of the lot number is ambiguous', () => {
   expect(parseGs1Barcode('01095011015300031728063010PB211721SN98765432')?.batch).toEqual({
     lotNumber: '',
     expiryDate: '2028-06-30',

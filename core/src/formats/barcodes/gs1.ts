@@ -18,10 +18,10 @@ const APPLICATION_IDENTIFIERS = {
 };
 
 export interface Gs1Barcode {
-  /** As EAN-13 where the GTIN-14 is a padded one. */
+  /** The GTIN-14 without its leading zero, if it has one, which gives the EAN-13. */
   gtin: string;
   batch: BatchIdentity | null;
-  /** Several when a keyboard scanner may have dropped the separator that ends the lot number. */
+  /** The batch of each valid parse. There can be several, since keyboard scanners drop the separator after the lot. */
   possibleBatches: BatchIdentity[];
 }
 
@@ -38,20 +38,24 @@ function readBatch(elements: Gs1Elements): BatchIdentity | null {
   return lotNumber || expiryDate ? { lotNumber, expiryDate } : null;
 }
 
-function listBatches(readings: Gs1Elements[]): BatchIdentity[] {
-  return uniqBy(compact(readings.map(readBatch)), getBatchKey);
+function listBatches(parses: Gs1Elements[]): BatchIdentity[] {
+  return uniqBy(compact(parses.map(readBatch)), getBatchKey);
 }
 
-/** A medicine pack carries a lot number, an expiry date and a serial number, so the likeliest readings find most of them. */
-function selectLikeliestReadings(readings: Gs1Elements[]): Gs1Elements[] {
+/**
+ * Returns the `parses` that have the most of lot number, expiry date and serial number. A medicine pack has all three.
+ */
+function selectMostCompleteParses(parses: Gs1Elements[]): Gs1Elements[] {
   const { lotNumber, expiryDate, serialNumber } = APPLICATION_IDENTIFIERS;
   const countElements = (elements: Gs1Elements): number =>
     [lotNumber, expiryDate, serialNumber].filter((identifier) => identifier in elements).length;
-  const maxCount = Math.max(...readings.map(countElements));
-  return readings.filter((elements) => countElements(elements) === maxCount);
+  const maxCount = Math.max(...parses.map(countElements));
+  return parses.filter((elements) => countElements(elements) === maxCount);
 }
 
-/** Keeps only what all of `batches` agree on, so a guessed lot is never recorded. */
+/**
+ * Returns the only batch, or the `expiryDate` that all batches share, so an ambiguous `lotNumber` is never recorded.
+ */
 function findCommonBatch([batch, ...otherBatches]: BatchIdentity[]): BatchIdentity | null {
   if (!batch || otherBatches.some(({ expiryDate }) => expiryDate !== batch.expiryDate)) return null;
   return otherBatches.length === 0 ? batch : { lotNumber: '', expiryDate: batch.expiryDate };
@@ -66,19 +70,19 @@ export function parseGs1Barcode(text: string): Gs1Barcode | null {
   const gtin = elements[APPLICATION_IDENTIFIERS.gtin];
   if (!gtin || !hasValidCheckDigit(gtin)) return null;
 
-  // Any serial number can contain `10`, so a reading that assumes a dropped separator must also find a date.
-  const unseparatedReadings = splitGs1Elements(barcode.replace(GTIN_PREFIX, '')).filter(
-    (reading) => APPLICATION_IDENTIFIERS.expiryDate in reading,
+  // Any serial number can contain `10`, so a parse that assumes a dropped separator must also have an expiry date.
+  const unseparatedParses = splitGs1Elements(barcode.replace(GTIN_PREFIX, '')).filter(
+    (parse) => APPLICATION_IDENTIFIERS.expiryDate in parse,
   );
-  const readings = [elements, ...unseparatedReadings];
+  const parses = [elements, ...unseparatedParses];
   return {
     gtin: gtin.replace(/^0/, ''),
-    batch: findCommonBatch(listBatches(selectLikeliestReadings(readings))),
-    possibleBatches: listBatches(readings),
+    batch: findCommonBatch(listBatches(selectMostCompleteParses(parses))),
+    possibleBatches: listBatches(parses),
   };
 }
 
-/** The part of a scan that is the same on every pack of an item. */
+/** Returns the GTIN of a GS1 barcode, without its per-pack elements, and any other barcode normalized. */
 export function extractItemBarcode(text: string): string {
   return parseGs1Barcode(text)?.gtin ?? normalizeBarcode(text);
 }

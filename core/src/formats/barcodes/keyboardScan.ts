@@ -5,11 +5,11 @@ import { extractItemBarcode } from './gs1';
 
 /** Longer than the interval between two keys of a scanner, and shorter than a person's. */
 export const TYPING_PAUSE_MS = 100;
-/** The least time that a person takes to go from typing to scanning. */
+/** The minimum time between a person's last key and a scan. It is assumed before the first change. */
 const MIN_PAUSE_BEFORE_SCAN_MS = 400;
-/** A paste is one change, however long its text. */
+/** A scan causes one change for each character. This minimum excludes a paste, which is a single change. */
 const MIN_SCAN_CHANGE_COUNT = 6;
-/** A longer barcode is a scan at any speed, since a slow phone delays each key by a render. */
+/** A longer barcode counts as scanned even if `isFast` is false, since a slow phone renders between two keys. */
 const MAX_TYPED_LENGTH = 12;
 
 export interface TextChange {
@@ -37,10 +37,11 @@ export function findTextBeforeScan(changes: readonly TextChange[], submittedAt: 
     };
   });
 
-  const replacement = candidates.find(({ isFast }) => isScannedBarcode(text, isFast));
-  const additions = candidates.filter(({ previousText, isFast }) =>
+  const replacingScan = candidates.find(({ isFast }) => isScannedBarcode(text, isFast));
+  const appendedScans = candidates.filter(({ previousText, isFast }) =>
     isScannedBarcode(text.slice(previousText.length), isFast),
   );
-  // A barcode stays valid after a zero, so only the pause tells `10` and a scan from `1` and a scan.
-  return (replacement ?? maxBy(additions, ({ precedingPauseMs }) => precedingPauseMs))?.previousText ?? null;
+  // A GTIN with a leading zero is also valid, so the scan in `10<GTIN>` could start after `1` or after `10`. The
+  // candidate with the longest `precedingPauseMs` is taken as its start.
+  return (replacingScan ?? maxBy(appendedScans, ({ precedingPauseMs }) => precedingPauseMs))?.previousText ?? null;
 }

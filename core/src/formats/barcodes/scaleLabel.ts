@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { normalizeBarcode } from '../../domain';
 import { appendCheckDigit, hasValidCheckDigit } from './checkDigit';
 
-/** The digits of an EAN-13 before its check digit. */
+/** The number of digits of an EAN-13 before its check digit. */
 const DATA_LENGTH = 12;
 
 /** An EAN-13 of prefix, item code, unused digits (such as a price check digit), value and check digit. */
@@ -47,7 +47,7 @@ export function parseScaleLabel(text: string, layout: ScaleLabelLayout): ScaleLa
   };
 }
 
-/** The label of item code 123 with the value digits 1250. */
+/** Builds the barcode that this layout gives for the item code 123 and the value digits 1250. */
 export function buildExampleScaleLabel({ prefix, itemCodeLength }: ScaleLabelLayout): string {
   const itemDigits = prefix + '123'.padStart(itemCodeLength, '0');
   return appendCheckDigit(itemDigits + '1250'.padStart(DATA_LENGTH - itemDigits.length, '0'));

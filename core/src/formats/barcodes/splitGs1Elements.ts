@@ -12,18 +12,18 @@ const VALUE_PATTERNS: Partial<Record<string, RegExp>> = {
   '21': /^[\w./-]{8,20}$/,
 };
 
-/** Every way to read `text` as elements without separators, in which no identifier repeats. */
+/** Lists every parse of `text` as elements without separators, in which no identifier repeats. */
 export function splitGs1Elements(text: string, elements: Gs1Elements = {}): Gs1Elements[] {
   if (text === '') return [elements];
   const identifier = text.slice(0, 2);
   const pattern = VALUE_PATTERNS[identifier];
   if (!pattern || identifier in elements) return [];
 
-  const readings: Gs1Elements[] = [];
+  const parses: Gs1Elements[] = [];
   for (let endIndex = 3; endIndex <= text.length; endIndex++) {
     const value = text.slice(2, endIndex);
     if (pattern.test(value))
-      readings.push(...splitGs1Elements(text.slice(endIndex), { ...elements, [identifier]: value }));
+      parses.push(...splitGs1Elements(text.slice(endIndex), { ...elements, [identifier]: value }));
   }
-  return readings;
+  return parses;
 }

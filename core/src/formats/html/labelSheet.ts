@@ -4,7 +4,7 @@ import { DOTS_PER_MM, getLabelDots, layOutLabel, type LabelMedia, type LabelOrde
 import { markup, type Markup } from './markup';
 import type { HtmlPage } from './page';
 
-/** Labels at their real size, to cut out of A4 paper. Each picture is embedded once, however often it repeats. */
+/** Lays out labels at their physical size on A4. Each order's PNG is embedded once and referenced `count` times. */
 export function buildLabelSheet(
   { orders, language }: { orders: readonly LabelOrder[]; language: Language },
   media: LabelMedia,

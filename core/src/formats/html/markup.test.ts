@@ -11,6 +11,10 @@ it('escapes nested markup once', () => {
   );
 });
 
-it('renders zero, and nothing for an absent value', () => {
-  expect(markup`${0}${false}${null}${undefined}`.html).toBe('0');
+it('renders zero', () => {
+  expect(markup`${0}`.html).toBe('0');
+});
+
+it('renders nothing for false, null and undefined', () => {
+  expect(markup`${false}${null}${undefined}`.html).toBe('');
 });

@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 
-/** HTML that is inserted as it is. Every other value is escaped. */
+/** Trusted HTML, which `markup` inserts without escaping. */
 export class Markup {
   constructor(readonly html: string) {}
 }

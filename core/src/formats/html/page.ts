@@ -15,7 +15,7 @@ export interface HtmlPage {
 export type PageHeading = Pick<PrintableDocument, 'language' | 'letterhead' | 'title' | 'fields'> &
   Partial<Pick<PrintableDocument, 'number' | 'marks'>>;
 
-// The converter's web view runs scripts and reads files, so the page forbids both.
+// The PDF converter's web view can run scripts and read local files. This policy forbids both.
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
 
 export function renderHeading({ language, letterhead, title, number, marks = [], fields }: PageHeading): Markup {
@@ -40,7 +40,7 @@ function renderFontFace(base64: string, weight: number): string {
   return `@font-face { font-family: Plex; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
-/** A complete HTML file that loads nothing. */
+/** Renders a self-contained HTML file, with `fonts` embedded. */
 export function renderPage({ title, language, body }: HtmlPage, fonts: Fonts): string {
   const styles = new Markup(renderFontFace(fonts.regular, 400) + renderFontFace(fonts.bold, 600) + PAGE_STYLES);
   return markup`<!doctype html>

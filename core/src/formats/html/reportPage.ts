@@ -14,7 +14,7 @@ import { renderLongTable, type TableColumn, type TableRow } from './table';
 
 const COLUMN_KINDS: Partial<Record<ColumnType, TableColumn['kind']>> = { text: 'text', date: 'code' };
 
-/** A cell without letters, such as a date or a signed amount, runs left to right inside `bdi`. */
+/** `bdi` lays out a cell without letters, such as a date or a signed amount, from left to right on an Arabic page. */
 function renderCell(report: Report, column: ReportColumn, row: ReportRow): Markup {
   return markup`<bdi>${formatCell(report, column, row)}</bdi>`;
 }
@@ -23,7 +23,7 @@ function toTableColumn({ key, label, type }: ReportColumn): TableColumn {
   return { label, kind: key === 'documentNumber' ? 'code' : (COLUMN_KINDS[type] ?? 'number') };
 }
 
-/** A column that no row fills would only take width from the others. */
+/** Omits the columns that are empty in every row, which leaves more page width to the others. */
 function listUsedColumns({ columns, rows }: Report): ReportColumn[] {
   return columns.filter(({ key }) => rows.length === 0 || rows.some(({ cells }) => cells[key] !== undefined));
 }

@@ -3,7 +3,7 @@ import { markup, type Markup, type MarkupValue } from './markup';
 
 export interface TableColumn {
   label: string;
-  /** Only `text` wraps. */
+  /** The CSS class of the cells. Only `text` cells wrap. */
   kind: 'text' | 'code' | 'number' | 'index';
 }
 
@@ -18,7 +18,7 @@ function renderRow(columns: readonly TableColumn[], { cells, emphasis }: TableRo
   return markup`<tr class="${emphasis}">${columns.map(({ kind }, index) => markup`<td class="${kind}">${cells[index]}</td>`)}</tr>`;
 }
 
-function wrapRows(caption: string, columns: readonly TableColumn[], rows: Markup[]): Markup {
+function renderTableElement(caption: string, columns: readonly TableColumn[], rows: Markup[]): Markup {
   return markup`
     <table class="rows ${columns.length >= MIN_DENSE_COLUMN_COUNT && 'dense'}">
       <thead>
@@ -29,16 +29,16 @@ function wrapRows(caption: string, columns: readonly TableColumn[], rows: Markup
     </table>`;
 }
 
-/** `caption` identifies the document on each page, since it repeats with the column headers. */
+/** `caption` is part of the table header, so it repeats on every printed page. */
 export function renderTable(caption: string, columns: readonly TableColumn[], rows: readonly TableRow[]): Markup {
-  return wrapRows(
+  return renderTableElement(
     caption,
     columns,
     rows.map((row) => renderRow(columns, row)),
   );
 }
 
-/** Like `renderTable`, in time slices. */
+/** Like `renderTable`, but yields to the event loop between slices of `rows`. */
 export async function renderLongTable(
   caption: string,
   columns: readonly TableColumn[],
@@ -48,5 +48,5 @@ export async function renderLongTable(
   await visitInSlices(rows, (row) => {
     renderedRows.push(renderRow(columns, row));
   });
-  return wrapRows(caption, columns, renderedRows);
+  return renderTableElement(caption, columns, renderedRows);
 }

@@ -27,14 +27,14 @@ const ROOT_ACCOUNTS: Record<AccountCategory, string> = {
   private: 'private',
 };
 
-/** `assets:1100 Cash registers`, in every language. */
+/** Returns a name such as `assets:1100 Cash registers`. It is English whatever the language of the export. */
 export function getLedgerAccountName(account: LedgerAccount): string {
   const { category, number } = CHART_OF_ACCOUNTS[account];
   return `${ROOT_ACCOUNTS[category]}:${number} ${FORMAT_RESOURCES.en.reportText.accounts[account]}`;
 }
 
-/** The format has no escapes. These characters start a line, a comment, a tag, a posting date or a note. */
-function removeSyntax(text: string): string {
+/** Replaces the characters that start a line, comment, tag, posting date or note, since the format has no escapes. */
+function sanitizeText(text: string): string {
   return text.replace(/[\p{Cc}\s;:[\]|]+/gu, ' ').trim();
 }
 
@@ -52,14 +52,14 @@ export function createLedgerWriter(
   function formatPosting(posting: LedgerPosting, previous: LedgerPosting | undefined): string {
     const { businessDate, number, account, currency } = posting;
     const foreignAmount = currency !== baseCurrency && formatMoney(posting.amount, currency);
-    const comment = removeSyntax(compact([posting.subledgerName, foreignAmount]).join(', '));
+    const comment = sanitizeText(compact([posting.subledgerName, foreignAmount]).join(', '));
     const line = `    ${getLedgerAccountName(account)}  ${formatMoney(posting.baseAmount, baseCurrency)}${comment && `  ; ${comment}`}\n`;
     if (posting.entryKey === previous?.entryKey) return line;
-    return `\n${compact([businessDate, number && `(${number})`, removeSyntax(posting.description)]).join(' ')}\n${line}`;
+    return `\n${compact([businessDate, number && `(${number})`, sanitizeText(posting.description)]).join(' ')}\n${line}`;
   }
 
   return createTextWriter(sink, {
-    header: `; ${removeSyntax(businessName)}\n`,
+    header: `; ${sanitizeText(businessName)}\n`,
     formatRows: (postings, previous) =>
       postings.map((posting, index) => formatPosting(posting, postings[index - 1] ?? previous)).join(''),
   });

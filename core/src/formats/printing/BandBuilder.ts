@@ -42,7 +42,7 @@ export class BandBuilder {
     };
   }
 
-  /** Like `buildPair`, and shrinks a long amount instead of breaking it. */
+  /** Like `buildPair`, but reduces the font size until `amount` fits on one line. */
   buildAmount(label: string, amount: string, labelStyle: TextStyle, amountStyle = labelStyle): Drawing {
     const fontSize = fitFontSize(this.rasterizer, this.buildValueBlock(amount, amountStyle));
     return this.buildPair(label, amount, { ...labelStyle, fontSize }, { ...amountStyle, fontSize });
@@ -65,7 +65,7 @@ export class BandBuilder {
     return { width: this.width, height, shapes: [] };
   }
 
-  /** Null if the image cannot be decoded: the receipt matters more than its logo. */
+  /** Returns null if the image cannot be decoded, so that the receipt still prints. */
   buildLogo(dataUri: string): Drawing | null {
     const base64 = dataUri.slice(dataUri.indexOf(',') + 1);
     const size = this.rasterizer.measureImage(base64);

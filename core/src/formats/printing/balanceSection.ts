@@ -8,7 +8,7 @@ export interface BalanceChange {
   next: number;
 }
 
-/** Says in words who owes the balance, since the party reads the paper and a sign would be ambiguous. */
+/** Prints the absolute `balance` and names the debtor in the label, since a sign would be ambiguous to the party. */
 export function buildBalanceRow(label: string, balance: number, currency: string, format: PrintFormat): PrintRow {
   const side = balance > 0 ? format.t('owedByParty') : format.t('owedToParty');
   return {
@@ -17,7 +17,7 @@ export function buildBalanceRow(label: string, balance: number, currency: string
   };
 }
 
-/** Null for a party that owes nothing either way. */
+/** Returns null without a `change`, or if both of its balances are zero. */
 export function buildBalanceSection(change: BalanceChange | null, format: PrintFormat): PrintSection | null {
   if (!change || (change.previous === 0 && change.next === 0)) return null;
   return {

@@ -1,4 +1,4 @@
-/** One bit a dot, row by row. The most significant bit is leftmost, and 1 is black. `width` is a multiple of 8. */
+/** One bit per dot, row by row. The most significant bit is leftmost, and 1 is black. `width` is a multiple of 8. */
 export interface Bitmap {
   width: number;
   height: number;
@@ -11,7 +11,7 @@ const BAYER_THRESHOLDS = Uint8Array.of(0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 1
   (level) => level * 16 + 8,
 );
 
-/** Converts opaque RGBA pixels. Dithering keeps the colours of a logo apart. */
+/** Converts opaque RGBA `pixels` to a bitmap. `isDithered` renders the shades of a logo as dot patterns. */
 export function packBitmap(
   pixels: ArrayLike<number>,
   { width, height, isDithered }: { width: number; height: number; isDithered: boolean },

@@ -1,10 +1,14 @@
 import type { Bitmap } from './bitmap';
 import type { Rectangle } from './skiaApi';
 
-// Lengths are printer dots.
+// All lengths are in printer dots.
 
 /** 203 dpi. */
 export const DOTS_PER_MM = 8;
+/** Wide enough that no text wraps. */
+const UNWRAPPED_WIDTH = 100_000;
+/** Allows for text whose width is not exactly proportional to its font size. */
+const FIT_MARGIN = 2;
 
 export type TextDirection = 'rtl' | 'ltr';
 
@@ -46,8 +50,8 @@ export interface Rasterizer {
   drawPngUri(drawing: Drawing): string;
 }
 
-/** The largest font size, up to the block's own, at which its text takes one line. */
+/** Returns the largest font size, at most `block.fontSize`, at which `block.text` fits in `block.width` on one line. */
 export function fitFontSize(rasterizer: Rasterizer, block: TextBlock): number {
-  const { width } = rasterizer.measureText({ ...block, width: 100_000 });
-  return Math.min(block.fontSize, Math.floor((block.fontSize * block.width) / (width + 2)));
+  const { width } = rasterizer.measureText({ ...block, width: UNWRAPPED_WIDTH });
+  return Math.min(block.fontSize, Math.floor((block.fontSize * block.width) / (width + FIT_MARGIN)));
 }

@@ -20,7 +20,9 @@ export const ESC_POS_COMMANDS = {
 // Some printers ignore the high byte of the row count.
 const MAX_RASTER_ROW_COUNT = 255;
 
-/** GS v 0 commands. Blank rows are sent one byte wide, since Bluetooth is slower than the printer. */
+/**
+ * Encodes a bitmap as GS v 0 commands. A blank row is sent as one byte, since Bluetooth throughput limits the speed.
+ */
 export function encodeRaster({ width, height, bytes }: Bitmap): Uint8Array {
   const getRows = (start: number, end: number) => bytes.subarray((start * width) / 8, (end * width) / 8);
   const isBlankRow = (index: number) => getRows(index, index + 1).every((byte) => byte === 0);

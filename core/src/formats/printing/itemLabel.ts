@@ -46,7 +46,7 @@ const MARGIN = 10;
 // Bars of one dot merge on thermal paper.
 const MIN_MODULE_WIDTH = 2;
 const MAX_MODULE_WIDTH = 3;
-// The head of a 58 mm ESC/POS printer.
+// The width of a 58 mm ESC/POS printer's print head.
 const MAX_ESC_POS_WIDTH = 384;
 const MIN_TWO_LINE_NAME_HEIGHT = 30 * DOTS_PER_MM;
 
@@ -63,7 +63,7 @@ export function findPrintableBarcode(barcodes: readonly string[], media: LabelMe
   return barcodes.find(isPrintable) ?? null;
 }
 
-/** The name at the top, the price and the expiry date at the bottom, and the barcode in the height that remains. */
+/** Puts the name at the top, the price and expiry date at the bottom, and the barcode in the remaining height. */
 export function layOutLabel(label: ItemLabel, media: LabelMedia, rasterizer: Rasterizer): Drawing {
   const { language, barcode, expiryDate } = label;
   const { width, height } = getLabelDots(media);

@@ -21,7 +21,7 @@ export interface PrintFormat {
   formatMoney: (amount: number, code: string) => string;
   formatPrice: (price: string, code: string) => string;
   formatInstant: (instant: number) => string;
-  /** A back-dated document has no time of day. */
+  /** Includes the time of `postedAt` only if it falls on `businessDate`, so a back-dated document shows none. */
   formatDocumentDate: (document: { businessDate: string; postedAt: number }) => string;
 }
 

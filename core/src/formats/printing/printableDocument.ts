@@ -18,7 +18,7 @@ export interface PrintLetterhead {
 export interface PrintRow {
   label: string;
   value: string;
-  /** `total` is the document's main figure. */
+  /** `total` marks the document's main amount. */
   emphasis?: 'bold' | 'total';
 }
 
@@ -41,7 +41,7 @@ export interface PrintLine {
 
 export type PrintMark = keyof typeof printText.marks;
 
-/** What a document says, as formatted text in one language. */
+/** A document's content, formatted in one language. */
 export interface DocumentContent {
   title: string;
   number: string | null;
@@ -61,7 +61,7 @@ export interface PrintableDocument extends DocumentContent {
   letterhead: PrintLetterhead;
 }
 
-/** The lines below the business name. */
+/** Returns the lines that are printed below the business name. */
 export function listLetterheadDetails({ address, phone, taxNumber }: PrintLetterhead, language: Language): string[] {
   const t = getTranslator(language, 'printText');
   return compact([

@@ -68,7 +68,9 @@ function* generateBands(document: PrintableDocument, builder: BandBuilder): Gene
   if (letterhead.footer) yield builder.buildText(isolateUserText(letterhead.footer), STYLES.centered);
 }
 
-/** Yields ESC/POS commands. A band is laid out and drawn only when it is requested, so memory does not grow with length. */
+/**
+ * Yields ESC/POS commands. A band is laid out and drawn only when it is requested, so memory does not grow with length.
+ */
 export function* encodeReceipt(
   document: PrintableDocument,
   { paperWidthMm, cutsPaper }: ReceiptOptions,

@@ -16,7 +16,7 @@ export interface SaudiQrFields {
   vat: string;
 }
 
-/** The length is one byte, so a longer value loses its last characters. */
+/** Truncates `value` at a character boundary to `MAX_VALUE_BYTES`, since the length field is one byte. */
 function encodeTagLengthValue(tag: number, value: string): Uint8Array {
   const bytes = new TextEncoder().encode(value);
   if (bytes.length > MAX_VALUE_BYTES) return encodeTagLengthValue(tag, [...value].slice(0, -1).join(''));
@@ -29,8 +29,8 @@ export function encodeSaudiQr({ businessName, taxNumber, timestamp, total, vat }
   return base64.encode(concatenateBytes(values.map((value, index) => encodeTagLengthValue(index + 1, value))));
 }
 
-/** The amounts are in the base currency, and the timestamp is on the business date, which the invoice shows. */
-export function getSaudiQrFigures(
+/** `total` and `vat` are in the base currency. `timestamp` is `postedAt` shifted to the printed `businessDate`. */
+export function getSaudiQrInvoiceFields(
   invoice: Invoice,
   baseCurrency: CurrencyScale,
   clock: Clock,

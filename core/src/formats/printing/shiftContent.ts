@@ -70,7 +70,7 @@ function buildCashSection(
   };
 }
 
-/** Leaves out a foreign currency that the shift never held. */
+/** Omits a foreign currency that has no float, movement, expected cash or counted cash. */
 function buildCashSections({ opening, closing, report }: PrintedShift, format: PrintFormat): PrintSection[] {
   return report.cashFlows.flatMap((cashFlow) => {
     const { currency, float, expected, movements } = cashFlow;

@@ -1,4 +1,5 @@
-// The part of react-native-skia that printing uses. The library's own types would load React Native's globals into core.
+// The part of react-native-skia that printing uses. The library's own types would load React Native's globals into
+// core.
 
 interface SkiaResource {
   dispose(): void;

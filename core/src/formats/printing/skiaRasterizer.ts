@@ -15,8 +15,8 @@ import {
 /** TrueType files in base64. */
 export type Fonts = Record<'regular' | 'bold', string>;
 
-/** The garbage collector does not see the native memory behind a Skia object. */
-function consumeResource<Resource extends { dispose(): void }, Result>(
+/** Disposes `resource` after `callback`, since the garbage collector does not count a Skia object's native memory. */
+function runAndDispose<Resource extends { dispose(): void }, Result>(
   resource: Resource,
   callback: (resource: Resource) => Result,
 ): Result {
@@ -43,8 +43,10 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
   const builderByStyle = new Map<string, SkiaParagraphBuilder>();
   const decodeImage = (base64: string) => skia.Image.MakeImageFromEncoded(skia.Data.fromBase64(base64));
 
-  /** Each builder has its own font collection and shaping cache, so builders are reused. */
-  function getEmptyBuilder(style: SkiaParagraphStyle): SkiaParagraphBuilder {
+  /**
+   * Returns the cached builder of `style` after a reset. A new one would rebuild its font collection and shaping cache.
+   */
+  function acquireBuilder(style: SkiaParagraphStyle): SkiaParagraphBuilder {
     const key = JSON.stringify(style);
     const builder = builderByStyle.get(key) ?? skia.ParagraphBuilder.Make(style, fontProvider);
     builderByStyle.set(key, builder);
@@ -54,7 +56,7 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
 
   function buildParagraph(block: TextBlock): SkiaParagraph {
     const { fontSize, isBold, align = 'start', maxLineCount } = block;
-    const builder = getEmptyBuilder({
+    const builder = acquireBuilder({
       textDirection: TEXT_DIRECTIONS[block.direction],
       textAlign: TEXT_ALIGNMENTS[align],
       ...(maxLineCount !== undefined && { maxLines: maxLineCount, ellipsis: '…' }),
@@ -69,18 +71,18 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
   function drawShape(canvas: SkiaCanvas, shape: Shape): void {
     if (shape.kind === 'rectangle') return canvas.drawRect(shape, blackPaint);
     if (shape.kind === 'text') {
-      return consumeResource(buildParagraph(shape), (paragraph) => paragraph.paint(canvas, shape.x, shape.y));
+      return runAndDispose(buildParagraph(shape), (paragraph) => paragraph.paint(canvas, shape.x, shape.y));
     }
     const image = decodeImage(shape.base64);
     if (!image) throw new Error(`Invalid image: base64Length=${shape.base64.length}`);
     const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-    consumeResource(image, () => canvas.drawImageRect(image, source, shape, blackPaint));
+    runAndDispose(image, () => canvas.drawImageRect(image, source, shape, blackPaint));
   }
 
   function renderDrawing<Result>(drawing: Drawing, readResult: (surface: SkiaSurface) => Result): Result {
     const surface = skia.Surface.Make(drawing.width, drawing.height);
     if (!surface) throw new Error(`Cannot create a surface: width=${drawing.width}, height=${drawing.height}`);
-    return consumeResource(surface, () => {
+    return runAndDispose(surface, () => {
       const canvas = surface.getCanvas();
       canvas.clear(skia.Color('white'));
       for (const shape of drawing.shapes) drawShape(canvas, shape);
@@ -90,13 +92,13 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
 
   return {
     measureText: (block) =>
-      consumeResource(buildParagraph(block), (paragraph) => ({
+      runAndDispose(buildParagraph(block), (paragraph) => ({
         width: Math.max(0, Math.ceil(paragraph.getLongestLine())),
         height: Math.max(1, Math.ceil(paragraph.getHeight())),
       })),
     measureImage(base64) {
       const image = decodeImage(base64);
-      return image && consumeResource(image, () => ({ width: image.width(), height: image.height() }));
+      return image && runAndDispose(image, () => ({ width: image.width(), height: image.height() }));
     },
     drawBitmap(drawing) {
       const { width, height, shapes } = drawing;
@@ -108,7 +110,7 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
     },
     drawPngUri: (drawing) =>
       renderDrawing(drawing, (surface) =>
-        consumeResource(surface.makeImageSnapshot(), (image) => `data:image/png;base64,${image.encodeToBase64()}`),
+        runAndDispose(surface.makeImageSnapshot(), (image) => `data:image/png;base64,${image.encodeToBase64()}`),
       ),
   };
 }

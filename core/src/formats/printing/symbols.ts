@@ -36,7 +36,7 @@ export function encodeQrCode(text: string): CodeSymbol {
   return parseModuleRows(encode(text, { ecc: 'M', border: 4 }).data.map((row) => row.map(Number).join('')));
 }
 
-/** Centres the symbol in `width`. A module is a whole number of dots, or bars would print unevenly. */
+/** Centres the symbol in `width`. `moduleSize` must be whole dots, or the bars would print unevenly. */
 export function buildSymbolShapes(
   symbol: CodeSymbol,
   moduleSize: Size,

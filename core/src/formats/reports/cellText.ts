@@ -19,14 +19,14 @@ export function toFixedDecimal(scaledInteger: number, decimals: number): string 
   return new Big(`${scaledInteger}e-${decimals}`).toFixed(decimals);
 }
 
-/** A cell for programs to read: `-1500.50`. An empty cell is null. */
+/** Formats a cell as machine-readable text, such as `-1500.50`. An empty cell is null. */
 export function toPlainText(report: Report, column: ReportColumn, row: ReportRow): string | null {
   const cell = row.cells[column.key];
   if (typeof cell !== 'number') return cell ?? null;
   return column.type === 'quantity' ? toBaseUnits(cell) : toFixedDecimal(cell, getCellDecimals(report, column, row));
 }
 
-/** A cell for people to read: `−1,500.50` or `12.5%`. An empty cell is an empty string. */
+/** Formats a cell for display, such as `−1,500.50` or `12.5%`. An empty cell is an empty string. */
 export function formatCell(report: Report, column: ReportColumn, row: ReportRow): string {
   const text = toPlainText(report, column, row) ?? '';
   if (typeof row.cells[column.key] !== 'number') return text;

@@ -3,9 +3,9 @@ import type { Report, ReportRow } from '../../domain/reports';
 import { toPlainText } from './cellText';
 import { createTextWriter, type ByteSink, type RowWriter } from './reportWriter';
 
-/** Numbers are decimal strings in major units, so that no reader rounds them. */
+/** Numbers are decimal strings in major units, so that no parser rounds them to floating point. */
 export function createJsonWriter(report: Report, sink: ByteSink): RowWriter {
-  const description = pick(report, ['name', 'title', 'businessName', 'range', 'baseCurrency', 'columns']);
+  const metadata = pick(report, ['name', 'title', 'businessName', 'range', 'baseCurrency', 'columns']);
 
   function formatRow(row: ReportRow): string {
     const cells = Object.fromEntries(report.columns.map((column) => [column.key, toPlainText(report, column, row)]));
@@ -13,7 +13,7 @@ export function createJsonWriter(report: Report, sink: ByteSink): RowWriter {
   }
 
   return createTextWriter(sink, {
-    header: `{"report":${JSON.stringify(description)},"rows":[`,
+    header: `{"report":${JSON.stringify(metadata)},"rows":[`,
     formatRows: (rows, previousRow) => (previousRow ? ',' : '') + rows.map(formatRow).join(','),
     footer: '\n]}\n',
   });

@@ -9,14 +9,14 @@ function getMonthNumber(date: IsoDate): number {
   return Number(date.slice(5, 7));
 }
 
-/** The name of a whole month or year, and otherwise undefined. */
+/** Returns the month's name or the year's number if `range` is exactly one month or fiscal year. */
 function findPeriodName(range: DateRange, monthNames: readonly string[]): string | undefined {
   const monthNumber = getMonthNumber(range.from);
   if (isEqual(range, getMonthRange(range.from))) return monthNames[monthNumber - 1];
   return isEqual(range, getFiscalYearRange(range.from, monthNumber)) ? range.from.slice(0, 4) : undefined;
 }
 
-/** `Dec`, `2027`, or the first day and its month as `8/1`. */
+/** Returns `Dec` for a month, `2027` for a year, and otherwise the day and month of `range.from`, as in `8/1`. */
 export function formatChartLabel(t: ReportTranslator, range: DateRange): string {
   return (
     findPeriodName(range, t('shortMonths', { returnObjects: true })) ??
@@ -31,7 +31,7 @@ export function formatPreviousPeriod(t: ReportTranslator, range: DateRange): str
   );
 }
 
-/** `December 2027` */
+/** Returns text such as `December 2027`. */
 export function formatMonth(t: ReportTranslator, date: IsoDate): string {
   return `${t('months', { returnObjects: true })[getMonthNumber(date) - 1]} ${date.slice(0, 4)}`;
 }

@@ -12,13 +12,13 @@ export interface RowWriter<Row = ReportRow> {
 
 interface TextFormat<Row> {
   header: string;
-  /** Is never called without rows. */
+  /** `rows` is never empty. `previousRow` is the last row of the previous call. */
   formatRows: (rows: readonly Row[], previousRow: Row | undefined) => string;
   footer?: string;
 }
 
 export const CHUNK_LENGTH = 64 * 1024;
-const FORMATTED_ROW_COUNT = 50;
+const ROWS_PER_BATCH = 50;
 
 /** Writes UTF-8, holding about one chunk in memory. */
 export function createTextWriter<Row>(
@@ -35,7 +35,7 @@ export function createTextWriter<Row>(
 
   return {
     writeRows: (rows) =>
-      visitInSlices(chunk(rows, FORMATTED_ROW_COUNT), async (batch) => {
+      visitInSlices(chunk(rows, ROWS_PER_BATCH), async (batch) => {
         pendingText += formatRows(batch, previousRow);
         previousRow = batch.at(-1);
         if (pendingText.length >= CHUNK_LENGTH) await flushText();

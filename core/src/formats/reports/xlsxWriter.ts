@@ -12,7 +12,7 @@ function buildCell(report: Report, column: ReportColumn, row: ReportRow): SheetC
   const text = toPlainText(report, column, row);
   if (text === null) return null;
   if (column.type === 'text') return { value: text };
-  // A total row has its label in the date column.
+  // A date column can hold text: the label of a total row.
   if (column.type === 'date') return dateSchema.safeParse(text).success ? buildDateCell(text) : { value: text };
   if (column.type === 'percent') return { value: Number(`${text}e-2`), numberFormat: '0.0%' };
   const fraction = text.split('.')[1];

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { compact, memoize, uniq } from 'es-toolkit';
 import { BusinessRuleError, type IsoDate } from '../../domain';
-import { parseDateReadings } from './dates';
+import { parseDateByOrder } from './dates';
 import { findHeaderCurrency } from './headers';
 import type { Field } from './fields';
 import { parseNumberText } from './numbers';
@@ -27,7 +27,8 @@ export const DATE_FIELDS = ['expiryDate', 'balanceDate', 'dueDate'] as const sat
 export type NumberField = (typeof NUMBER_FIELDS)[number];
 export type DateField = (typeof DATE_FIELDS)[number];
 
-type Readings = Partial<Record<Convention, string | null>>;
+/** What a cell's text means under each convention. Null where the text is invalid under it. */
+type Candidates = Partial<Record<Convention, string | null>>;
 
 export interface NumberValue {
   /** A signed decimal. */
@@ -37,59 +38,65 @@ export interface NumberValue {
   unit: string | null;
 }
 
-function listValidConventions(readings: Readings): Convention[] {
-  return (Object.keys(readings) as Convention[]).filter((convention) => readings[convention] !== null);
+function listValidConventions(candidates: Candidates): Convention[] {
+  return (Object.keys(candidates) as Convention[]).filter((convention) => candidates[convention] !== null);
 }
 
-/** Reads the numbers or dates of one column. A cell that is valid in one convention only is evidence for it. */
+/**
+ * Parses the numbers or dates of one column. An ambiguous cell, such as `1.250`, follows the convention that the
+ * column's unambiguous cells share, or else `selectedConventions`, which the user chose.
+ */
 export class ColumnReader {
   private readonly parseNumberText = memoize(parseNumberText);
-  private readonly parseDateReadings = memoize(parseDateReadings);
-  private readonly evidence = new Set<Convention>();
+  private readonly parseDateByOrder = memoize(parseDateByOrder);
+  private readonly detectedConventions = new Set<Convention>();
   private readonly headerCurrency: string | null;
 
   constructor(
     header: string,
-    private readonly answers: readonly Convention[],
+    private readonly selectedConventions: readonly Convention[],
   ) {
     this.headerCurrency = findHeaderCurrency(header);
   }
 
-  addNumberEvidence(cell: Cell | null): void {
-    if (cell?.type === 'text') this.addEvidence(this.parseNumberText(cell.text)?.readings ?? {});
+  detectNumberConvention(cell: Cell | null): void {
+    if (cell?.type === 'text') this.recordConvention(this.parseNumberText(cell.text)?.valueBySeparator ?? {});
   }
 
-  addDateEvidence(cell: Cell | null): void {
-    if (cell?.type === 'text') this.addEvidence(this.parseDateReadings(cell.text));
+  detectDateConvention(cell: Cell | null): void {
+    if (cell?.type === 'text') this.recordConvention(this.parseDateByOrder(cell.text));
   }
 
   parseNumber(cell: Cell): NumberValue {
     if (cell.type === 'number')
       return { value: new Big(cell.text).toFixed(), currency: this.headerCurrency, unit: null };
     const number = this.parseNumberText(cell.text);
-    if (!number || listValidConventions(number.readings).length === 0) throw new BusinessRuleError('cellNotNumber');
-    const value = this.chooseReading(number.readings, 'cellNumberAmbiguous');
+    if (!number || listValidConventions(number.valueBySeparator).length === 0)
+      throw new BusinessRuleError('cellNotNumber');
+    const value = this.selectCandidate(number.valueBySeparator, 'cellNumberAmbiguous');
     return { value, currency: number.currency ?? this.headerCurrency, unit: number.unit };
   }
 
   parseDate(cell: Cell): IsoDate {
-    const readings = this.parseDateReadings(cell.text);
-    if (listValidConventions(readings).length === 0) throw new BusinessRuleError('cellNotDate');
-    return this.chooseReading(readings, 'cellDateAmbiguous');
+    const candidates = this.parseDateByOrder(cell.text);
+    if (listValidConventions(candidates).length === 0) throw new BusinessRuleError('cellNotDate');
+    return this.selectCandidate(candidates, 'cellDateAmbiguous');
   }
 
-  private addEvidence(readings: Readings): void {
-    const [convention, otherConvention] = listValidConventions(readings);
-    if (convention && !otherConvention) this.evidence.add(convention);
+  private recordConvention(candidates: Candidates): void {
+    const [convention, otherConvention] = listValidConventions(candidates);
+    if (convention && !otherConvention) this.detectedConventions.add(convention);
   }
 
-  /** The error has each reading as a parameter, so that the user can be asked to choose one. */
-  private chooseReading(readings: Readings, errorCode: 'cellNumberAmbiguous' | 'cellDateAmbiguous'): string {
-    const [firstValue, secondValue] = uniq(compact(Object.values(readings)));
+  /**
+   * Throws `errorCode` if the cell stays ambiguous. Its parameters are `candidates`, which the UI offers as choices.
+   */
+  private selectCandidate(candidates: Candidates, errorCode: 'cellNumberAmbiguous' | 'cellDateAmbiguous'): string {
+    const [firstValue, secondValue] = uniq(compact(Object.values(candidates)));
     if (firstValue && !secondValue) return firstValue;
-    const conventions = this.evidence.size === 1 ? [...this.evidence] : this.answers;
-    const [value] = compact(conventions.map((convention) => readings[convention]));
-    if (!value) throw new BusinessRuleError(errorCode, readings as Record<string, string>);
+    const conventions = this.detectedConventions.size === 1 ? [...this.detectedConventions] : this.selectedConventions;
+    const [value] = compact(conventions.map((convention) => candidates[convention]));
+    if (!value) throw new BusinessRuleError(errorCode, candidates as Record<string, string>);
     return value;
   }
 }

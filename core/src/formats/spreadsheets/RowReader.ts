@@ -2,11 +2,12 @@ import { BusinessRuleError, type ErrorCode, type ErrorParameters, type IsoDate }
 import { parseChoice } from './cellValues';
 import type { ColumnReader, DateField, NumberField, NumberValue } from './ColumnReader';
 import type { Choice, Field } from './fields';
+import { findFieldElement } from './headers';
 import type { Cell } from './sheet';
 import type { RowError, TableLayout, TableRow } from './table';
 
 const MAX_QUOTED_LENGTH = 40;
-/** What exports write in a cell that has no value. */
+/** The placeholders that other programs export for an empty cell. */
 const BLANK_MARKER = /^([-–—]+|null|none|لا يوجد|بدون|0000-00-00)$/i;
 const FREE_TEXT_FIELDS: readonly Field[] = ['name', 'group', 'unit', 'lotNumber', 'address', 'note'];
 
@@ -40,7 +41,7 @@ export class RowReader {
   }
 
   readSignedNumber(field: NumberField): NumberValue | null {
-    // A merged quantity or balance counts once.
+    // The lower cells of a vertical merge are ignored, or a quantity or balance would be counted for each row.
     return this.readValue(field, (cell) => (cell.isMergeCopy ? null : this.getColumnReader(field).parseNumber(cell)));
   }
 
@@ -64,8 +65,8 @@ export class RowReader {
     return choice && choice === 'yes';
   }
 
-  /** Returns the first of the values that several cells name, and adds an error for each cell that names another. */
-  requireAgreement(
+  /** Returns the first non-blank value of `valueByField`, and adds `errorCode` for each field whose value differs. */
+  requireEqualValues(
     errorCode: 'cellUnitDiffers' | 'cellCurrencyDiffers',
     valueByField: Partial<Record<Field, string | null>>,
     getKey = (value: string): string => value,
@@ -80,6 +81,6 @@ export class RowReader {
   }
 
   private findCell(field: Field): Cell | null {
-    return this.tableRow.cells[this.layout.mapping[field] ?? -1] ?? null;
+    return findFieldElement(this.tableRow.cells, this.layout.mapping, field);
   }
 }

@@ -12,11 +12,13 @@ export const BARCODE_SEPARATOR = ' | ';
 const MAX_TEXT_LENGTH = 200;
 const MAX_NOTE_LENGTH = 1000;
 const MAX_BARCODE_LENGTH = 100;
-/** Joiners stay, since Kurdish words and emoji need them. */
+/** Excludes the zero-width joiner and non-joiner, which Kurdish words and emoji need. */
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
-/** Saving in a code page without Arabic turns each letter into a question mark. */
-const LOST_LETTERS = /\uFFFD|(^|\s)\?{3,}/;
-/** One invalid byte makes a UTF-8 file decode as Windows-1256, in which each Arabic letter becomes ط or ظ and a symbol. */
+/** Saving in a code page without Arabic turns each letter into `?`, and a failed decoding into U+FFFD. */
+const REPLACED_LETTERS = /\uFFFD|(^|\s)\?{3,}/;
+/**
+ * One invalid byte makes a UTF-8 file decode as Windows-1256, in which each Arabic letter becomes ط or ظ and a symbol.
+ */
 const MISDECODED_LETTERS = /([طظ][^ -~ء-٩]){2}/;
 const EXPONENT_NOTATION = /^\d([.,٫]\d+e\+?|e\+)\d+$/i;
 
@@ -41,7 +43,7 @@ const KEYS_BY_CHOICE = mapValues(CHOICE_SYNONYMS, (synonyms, choice) =>
 
 function checkText(text: string, limit: number): string {
   if (text.length > limit) throw new BusinessRuleError('cellTooLong', { limit });
-  if (LOST_LETTERS.test(text) || MISDECODED_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
+  if (REPLACED_LETTERS.test(text) || MISDECODED_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
   return text;
 }
 
@@ -69,7 +71,7 @@ export function parseCode(cell: Cell): string {
   return checkText(code, MAX_TEXT_LENGTH);
 }
 
-/** Undoes the formatting of a barcode as a number: `6,281,000,000,113` and `6281000000113.0`. */
+/** Removes the number formatting from a barcode such as `6,281,000,000,113` or `6281000000113.0`. */
 function removeNumberFormat(text: string): string {
   return /^(\d{1,3}(,\d{3}){2,}|\d{8,})([.,]0{1,2})?$/.test(text) ? text.replace(/[.,]0{1,2}$|,/g, '') : text;
 }
@@ -81,7 +83,7 @@ export function parseBarcodes(cell: Cell): string[] {
   return uniqBy(compact(barcodes), getBarcodeKey).filter((barcode) => barcode !== '0');
 }
 
-/** Null for a name that several currencies share, which means the shop's own. */
+/** Returns null for a name that several currencies share, such as "dinar". The importer then applies its default. */
 export function parseCurrency(cell: Cell): string | null {
   if (isCurrencyName(cell.text)) return findCurrencyCode(cell.text);
   if (!/^[a-z]{3}$/i.test(cell.text)) throw new BusinessRuleError('cellCurrencyUnknown');

@@ -35,7 +35,7 @@ const CURRENCY_BY_NAME = new Map(
   ),
 );
 
-// The signs of AED and JOD differ only by a hamza, which users omit.
+// `د.ا` is generic too: the symbols of AED and JOD differ only by a hamza, which users omit.
 const GENERIC_NAMES = new Set(
   ['دينار', 'ريال', 'درهم', 'جنيه', 'ليرة', 'د.ا', 'dinar', 'riyal', 'dirham', '£'].map(getNameKey),
 );

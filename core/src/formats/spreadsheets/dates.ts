@@ -30,7 +30,7 @@ export function convertDateSerial(serial: number): IsoDate | null {
   return serial < MIN_SERIAL || serial > MAX_SERIAL ? null : fromDateSerial(serial);
 }
 
-/** Without `day`, the last day of the month. */
+/** `day` defaults to the last day of the month. */
 function buildDate(year: string, month: string, day = ''): IsoDate | null {
   return parseDateText(`${year.length === 2 ? `20${year}` : year} ${month} ${day}`);
 }
@@ -59,13 +59,13 @@ function parseDate(text: string, order: DateOrder): IsoDate | null {
   const [first = '', second, third, ...rest] = text.split(/[-/.\\ ]+/);
   if (second === undefined || rest.length > 0) return null;
   if (first.length === 4) return buildDate(first, second, third);
-  // In `03/04`, the second number could be a day or a month as well as a year.
+  // With two numbers, `second` is taken as a year only above 12: `03/04` could also be a day and a month.
   if (third === undefined) return Number(second) > 12 ? buildDate(second, first) : null;
   return order === 'dayFirst' ? buildDate(third, second, first) : buildDate(third, first, second);
 }
 
 /** The date under each order, or null where the text is invalid in it. A two-digit year is the last number. */
-export function parseDateReadings(cellText: string): Record<DateOrder, IsoDate | null> {
+export function parseDateByOrder(cellText: string): Record<DateOrder, IsoDate | null> {
   // م marks a Gregorian year.
   const text = normalizeSearchText(cellText)
     .replace(TIME_SUFFIX, '')

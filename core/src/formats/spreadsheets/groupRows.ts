@@ -39,12 +39,16 @@ function getAttributeKey(group: RowGroup<RecordRow>, { field, scope }: Attribute
   return `${group.rows[0].row}|${field}|${scope ?? ''}`;
 }
 
-/** For `keys` that the group does not have: true if it has others in their scope, such as another barcode of a unit. */
-function isOtherRecord(group: RowGroup<RecordRow>, keys: readonly RecordKey[]): boolean {
+/** True if `group` already has a key in the `scope` of one of `keys`, such as another barcode for the same unit. */
+function hasKeyInSameScope(group: RowGroup<RecordRow>, keys: readonly RecordKey[]): boolean {
   return keys.some(({ scope }) => group.keys.some((key) => key.scope === scope));
 }
 
-/** Joins the rows that describe one record: by ID, then by key, then by name. A row that contradicts another is an error. */
+function areIdsCompatible(firstId: string | null, secondId: string | null): boolean {
+  return firstId === null || secondId === null || firstId === secondId;
+}
+
+/** Groups the rows of each record: by ID, then by key, then by name. A row that conflicts with another is an error. */
 export async function groupRows<Row extends RecordRow>(
   rows: readonly Row[],
   rules: GroupingRules<Row>,
@@ -59,39 +63,45 @@ export async function groupRows<Row extends RecordRow>(
   function findGroup(row: Row, nameKey: string, keys: readonly RecordKey[]): RowGroup<Row> | undefined {
     const owner = keys
       .map(({ value }) => ownerByKey.get(value)?.group)
-      .find((group) => group && (group.id ?? row.id) === (row.id ?? group.id));
+      .find((group) => group && areIdsCompatible(group.id, row.id));
     if (owner) return owner;
-    const namesake = lastGroupByName.get(nameKey);
-    return namesake && !isOtherRecord(namesake, keys) ? namesake : undefined;
+    const sameNameGroup = lastGroupByName.get(nameKey);
+    return sameNameGroup && !hasKeyInSameScope(sameNameGroup, keys) ? sameNameGroup : undefined;
   }
 
+  /** `group` is undefined for a row that starts a new record. */
   function findError(
     row: Row,
     nameKey: string,
     keys: readonly RecordKey[],
-    group: RowGroup<Row>,
+    group: RowGroup<Row> | undefined,
   ): Omit<RowError, 'row'> | null {
+    // A row without keys cannot choose among records of one name, unless it continues the latest record.
     if (keys.length === 0 && repeatedNames.has(nameKey) && group !== groups.at(-1))
       return { field: 'name', code: 'rowNameAmbiguous', parameters: {} };
     for (const { field, scope, value } of keys) {
       const owner = ownerByKey.get(value);
-      if (owner && (owner.group !== group || owner.scope !== scope || group.nameKey !== nameKey))
+      if (owner && (owner.group !== group || owner.scope !== scope || owner.group.nameKey !== nameKey))
         return { field, code: 'rowKeyRepeated', parameters: { otherRow: owner.row } };
     }
-    for (const attribute of group.rows[0] === row ? [] : rules.listAttributes(row)) {
-      const known = attribute.value === null ? undefined : attributeByKey.get(getAttributeKey(group, attribute));
-      if (known && known.value !== attribute.value)
-        return { field: attribute.field, code: 'rowConflicts', parameters: { otherRow: known.row } };
+    if (!group) return null;
+    for (const attribute of rules.listAttributes(row).filter(({ value }) => value !== null)) {
+      const previous = attributeByKey.get(getAttributeKey(group, attribute));
+      if (previous && previous.value !== attribute.value)
+        return { field: attribute.field, code: 'rowConflicts', parameters: { otherRow: previous.row } };
     }
     return null;
   }
 
-  function addRow(row: Row, keys: readonly RecordKey[], group: RowGroup<Row>): void {
-    if (group.rows[0] === row) {
-      if (lastGroupByName.has(group.nameKey)) repeatedNames.add(group.nameKey);
-      lastGroupByName.set(group.nameKey, group);
-      groups.push(group);
-    } else group.rows.push(row);
+  function startGroup(row: Row, nameKey: string): RowGroup<Row> {
+    const group: RowGroup<Row> = { id: row.id, nameKey, keys: [], rows: [row] };
+    if (lastGroupByName.has(nameKey)) repeatedNames.add(nameKey);
+    lastGroupByName.set(nameKey, group);
+    groups.push(group);
+    return group;
+  }
+
+  function addKeys(group: RowGroup<Row>, row: Row, keys: readonly RecordKey[]): void {
     group.id ??= row.id;
     for (const key of keys.filter(({ value }) => !ownerByKey.has(value))) {
       group.keys.push(key);
@@ -99,7 +109,9 @@ export async function groupRows<Row extends RecordRow>(
     }
   }
 
-  /** Most records have one row, so the attributes of a row are indexed only when another one follows it. */
+  /**
+   * Adds the last row's attributes to `attributeByKey`. It runs only when a group gets a further row, which is rare.
+   */
   function indexLastRow(group: RowGroup<Row>): void {
     const row = group.rows.at(-1) ?? group.rows[0];
     for (const attribute of rules.listAttributes(row).filter(({ value }) => value !== null))
@@ -110,11 +122,15 @@ export async function groupRows<Row extends RecordRow>(
     const nameKey = normalizeSearchText(row.name);
     const idKeys: RecordKey[] = row.id === null ? [] : [{ field: 'id', scope: '#id', value: `#${row.id}` }];
     const keys = [...idKeys, ...rules.listKeys(row)];
-    const group = findGroup(row, nameKey, keys) ?? { id: row.id, nameKey, keys: [], rows: [row] };
-    if (group.rows[0] !== row) indexLastRow(group);
+    const group = findGroup(row, nameKey, keys);
+    if (group) indexLastRow(group);
     const error = findError(row, nameKey, keys, group);
-    if (error) errors.push({ ...error, row: row.row });
-    else addRow(row, keys, group);
+    if (error) {
+      errors.push({ ...error, row: row.row });
+      return;
+    }
+    if (group) group.rows.push(row);
+    addKeys(group ?? startGroup(row, nameKey), row, keys);
   });
   return { groups, errors };
 }

@@ -5,7 +5,7 @@ export const SUPPLIER_HEADERS = 'supplier name,supplier,vendor name,vendor,اس�
 
 /**
  * The fields of each kind of table, with the headers that other programs give them. When several columns match a field,
- * its own label wins, and then the earliest synonym.
+ * the column with the field's own label is chosen, or else the one with the earliest synonym.
  */
 export const HEADER_SYNONYMS: Record<TableKind, Partial<Record<Field, string>>> = {
   items: {

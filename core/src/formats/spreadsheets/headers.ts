@@ -5,11 +5,21 @@ import { findCurrencyCode, isCurrencyName } from './currencyNames';
 import { HEADER_SYNONYMS } from './headerSynonyms';
 import type { Field, TableKind } from './fields';
 
-/** The column index of each field. Null leaves a field out. */
+/** The column index of each field. Null means that the field is not imported. */
 export type ColumnMapping = Partial<Record<Field, number | null>>;
 
 export const TABLE_KINDS: readonly TableKind[] = ['items', 'parties'];
 const MAX_HEADER_LENGTH = 80;
+
+/** Returns the element of `elements`, which are in column order, for the column that `mapping` assigns to `field`. */
+export function findFieldElement<Element>(
+  elements: readonly Element[],
+  mapping: ColumnMapping,
+  field: Field,
+): Element | null {
+  const columnIndex = mapping[field];
+  return typeof columnIndex === 'number' ? (elements[columnIndex] ?? null) : null;
+}
 
 export function listFields(kind: TableKind): Field[] {
   return Object.keys(HEADER_SYNONYMS[kind]) as Field[];

@@ -1,7 +1,7 @@
 export { BARCODE_SEPARATOR, cleanText } from './cellValues';
 export { DATE_ORDERS } from './dates';
 export type { RecordRow, RowGroup } from './groupRows';
-export { listFields, TABLE_KINDS } from './headers';
+export { findFieldElement, listFields, TABLE_KINDS } from './headers';
 export * from './fields';
 export { DECIMAL_SEPARATORS } from './numbers';
 export * from './readItemTable';

@@ -7,21 +7,21 @@ export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 export interface NumberText {
-  /** The signed decimal under each convention, or null where the text is invalid in it. */
-  readings: Record<DecimalSeparator, string | null>;
+  /** The signed decimal under each decimal separator, or null where the text is invalid in it. */
+  valueBySeparator: Record<DecimalSeparator, string | null>;
   currency: string | null;
   unit: string | null;
 }
 
 const MAX_TEXT_LENGTH = 60;
-const PARTS = /^(\D*?)((?:(?<!\p{L})[.,٫])?\d(?:[\d.,٫٬' ]*\d)?(?:e[+-]?\d{1,2})?)(\D*)$/iu;
-const PATTERNS: Record<DecimalSeparator, RegExp> = {
+const NUMBER_WITH_AFFIXES = /^(\D*?)((?:(?<!\p{L})[.,٫])?\d(?:[\d.,٫٬' ]*\d)?(?:e[+-]?\d{1,2})?)(\D*)$/iu;
+const DIGIT_PATTERNS: Record<DecimalSeparator, RegExp> = {
   point: /^(\d*|[1-9]\d{0,2}(?:[,٬' ]\d{3})+)(?:[.٫](\d+))?(e.+)?$/i,
   comma: /^(\d*|[1-9]\d{0,2}(?:[.٬' ]\d{3})+(?!e))(?:[,٫](\d+))?(e.+)?$/i,
 };
 
 function parseDigits(digits: string, separator: DecimalSeparator, sign: 1 | -1): string | null {
-  const match = PATTERNS[separator].exec(digits);
+  const match = DIGIT_PATTERNS[separator].exec(digits);
   if (!match) return null;
   const [, integer = '', fraction = '0', exponent = ''] = match;
   const value = new Big(`0${integer.replace(/\D/g, '')}.${fraction}${exponent}`);
@@ -32,11 +32,11 @@ function parseDigits(digits: string, separator: DecimalSeparator, sign: 1 | -1):
 export function parseNumberText(cellText: string): NumberText | null {
   if (cellText.length > MAX_TEXT_LENGTH) return null;
   if (/^(0|[1-9]\d*)$/.test(cellText))
-    return { readings: { point: cellText, comma: cellText }, currency: null, unit: null };
+    return { valueBySeparator: { point: cellText, comma: cellText }, currency: null, unit: null };
   const text = normalizeDigits(removeDirectionMarks(cellText).normalize('NFKC'))
     .replace(/،/g, ',')
     .replace(/[−–]/g, '-');
-  const [, prefix = '', digits, suffix = ''] = PARTS.exec(text) ?? [];
+  const [, prefix = '', digits, suffix = ''] = NUMBER_WITH_AFFIXES.exec(text) ?? [];
   if (digits === undefined) return null;
 
   const isNegative =
@@ -49,7 +49,7 @@ export function parseNumberText(cellText: string): NumberText | null {
   const currencyNames = words.filter((word) => word !== unit);
   if (!currencyNames.every(isCurrencyName)) return null;
   return {
-    readings: { point: parseDigits(digits, 'point', sign), comma: parseDigits(digits, 'comma', sign) },
+    valueBySeparator: { point: parseDigits(digits, 'point', sign), comma: parseDigits(digits, 'comma', sign) },
     currency: currencyNames.map(findCurrencyCode).find(Boolean) ?? null,
     unit,
   };

@@ -28,7 +28,10 @@ function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-/** Title rows and decimal commas mislead papaparse's own detection, so it decides only for an unknown header. */
+/**
+ * Returns the delimiter that splits some line into the most known headers. papaparse's own detection fails on title
+ * rows and decimal commas, so it is used only if no line has two known headers.
+ */
 async function findDelimiter(text: string): Promise<string> {
   const sample = normalizeLineBreaks(text.slice(0, CHUNK_LENGTH)).replace(/(?<!\n)\n+$/, '');
   const lines = sample.split('\n', HEADER_SEARCH_ROW_COUNT);
@@ -48,7 +51,7 @@ function* parseRecords(text: string, delimiter: string, control: JobControl): Ge
   let pendingText = '';
   let start = 0;
   while (start < text.length) {
-    // Chunks double while a record does not end, which keeps the time linear.
+    // The chunk is at least as long as `pendingText`, so a very long record is not parsed again in quadratic time.
     let end = start + Math.max(CHUNK_LENGTH, pendingText.length);
     if (text[end] === '\n') end += 1;
     pendingText += normalizeLineBreaks(text.slice(start, end));
@@ -68,7 +71,7 @@ export async function readCsv(fileText: string, control: JobControl): Promise<Sh
   const rows: SheetRow[] = [];
   let cellCount = 0;
   await visitInSlices(parseRecords(text, delimiter, control), ({ data, errors }, rowIndex) => {
-    // An unmatched quote joins the following rows to its cell, so no later row can be trusted.
+    // An unmatched quote merges the following rows into its cell, so the whole file is refused.
     if (errors.some(({ type }) => type === 'Quotes'))
       throw new BusinessRuleError('spreadsheetQuoteUnmatched', { row: rowIndex + 1 });
     const row = data.slice(0, MAX_COLUMN_COUNT).map((value) => createTextCell(value.replace(TEXT_ESCAPE, '$1')));

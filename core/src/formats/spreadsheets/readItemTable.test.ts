@@ -97,7 +97,7 @@ describe('files', () => {
     await expect(readSheets(archive)).rejects.toMatchObject({ code: 'spreadsheetContentTooLarge' });
   });
 
-  it('asks which of several sheets to read', async () => {
+  it('reports rowSheetAmbiguous when several sheets have data', async () => {
     expect((await readItems(buildWorkbook({ Food: RECORDS, Drinks: RECORDS }))).errors).toMatchObject([
       { code: 'rowSheetAmbiguous' },
     ]);
@@ -142,7 +142,7 @@ describe('numbers', () => {
     expect((await readColumn('Price', [text])).errors).toMatchObject([{ row: 2, field: 'retailPrice', code }]);
   });
 
-  it("applies the user's answer to an ambiguous column", async () => {
+  it('applies the selected convention to an ambiguous column', async () => {
     expect((await readColumn('Quantity', ['1,250'], { conventions: { quantity: ['comma'] } })).rows[0].quantity).toBe(
       '1.25',
     );
@@ -262,13 +262,13 @@ describe('rows', () => {
     { line: 'Rice,222,1,250', code: 'rowHasExtraCells' },
     { line: 'Rice,111,5', code: 'rowKeyRepeated' },
     { line: 'Tea,111,6', code: 'rowConflicts' },
-  ])('reports $code at the row that a spreadsheet shows', async ({ line, code }) => {
+  ])('reports $code with the row number that a spreadsheet program shows', async ({ line, code }) => {
     const { errors } = await readItems(encodeLines('Name,Barcode,Price', '"Tea\n",111,5', '', line));
 
     expect(errors).toMatchObject([{ row: 4, code }]);
   });
 
-  it('keeps namesakes with different barcodes apart', async () => {
+  it('treats rows with the same name and different barcodes as two items', async () => {
     expect((await readItems(encodeLines('Name,Barcode', 'Chips,111', 'Chips,222'))).groups).toHaveLength(2);
   });
 
@@ -278,7 +278,7 @@ describe('rows', () => {
 });
 
 describe('fuzzing', () => {
-  async function expectClearOutcome(bytes) {
+  async function expectNoUnexpectedError(bytes) {
     for (const readTable of [readItemTable, readPartyTable]) {
       await readSheets(bytes)
         .then((sheets) => readTable(sheets))
@@ -292,7 +292,7 @@ describe('fuzzing', () => {
     ],
   });
 
-  it('gives only clear errors for random cells', async () => {
+  it('throws only BusinessRuleError for random cells', async () => {
     const cell = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 6 }),
       fc.string({ unit: fc.constantFrom(...'0123456789٣.,٫-/ e$()"', 'kg', 'mar') }),
@@ -301,32 +301,32 @@ describe('fuzzing', () => {
     const lines = fc.array(fc.array(cell, { maxLength: 10 }).map((cells) => cells.join(';')));
 
     await fc.assert(
-      fc.asyncProperty(lines, (rows) => expectClearOutcome(encodeLines(header, ...rows))),
+      fc.asyncProperty(lines, (rows) => expectNoUnexpectedError(encodeLines(header, ...rows))),
       { seed: 1, numRuns: 300 },
     );
   });
 
-  it('gives only clear errors for a workbook with changed bytes', async () => {
+  it('throws only BusinessRuleError for a workbook with changed bytes', async () => {
     const changes = fc
       .array(fc.tuple(fc.nat(workbook.length - 1), fc.nat(255)), { minLength: 1 })
       .map((entries) => new Map(entries));
 
     await fc.assert(
       fc.asyncProperty(changes, (byteByIndex) =>
-        expectClearOutcome(workbook.map((byte, index) => byteByIndex.get(index) ?? byte)),
+        expectNoUnexpectedError(workbook.map((byte, index) => byteByIndex.get(index) ?? byte)),
       ),
       { seed: 1, numRuns: 100 },
     );
   });
 
-  it('gives only clear errors for a sheet with changed values', async () => {
+  it('throws only BusinessRuleError for a sheet with changed values', async () => {
     const entries = unzipSync(workbook);
     const tokens = new TextDecoder().decode(entries['xl/worksheets/sheet1.xml']).split(/(?=[<"])|(?<=[>"])/);
     const replacement = fc.constantFrom('', '-1', '1e400', 'NaN', 'XFD1048576', 'A0', 'd', 'b', 'e', ...tokens);
 
     await fc.assert(
       fc.asyncProperty(fc.nat(tokens.length - 1), replacement, (index, token) =>
-        expectClearOutcome(
+        expectNoUnexpectedError(
           zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(tokens.with(index, token).join('')) }),
         ),
       ),

@@ -23,7 +23,7 @@ export interface UnitValues {
 interface ItemValues {
   /** `quantity`, `cost` and `minimumStock` are in this unit. */
   unit: UnitValues;
-  /** A larger unit in the same row. Its factor counts `unit`. */
+  /** A larger unit in the same row. Its `factor` is the number of `unit` that it contains. */
   pack: UnitValues | null;
   group: string | null;
   currency: string | null;
@@ -69,7 +69,7 @@ function readItemValues(reader: RowReader): ItemValues {
 
   return {
     unit: {
-      name: reader.requireAgreement(
+      name: reader.requireEqualValues(
         'cellUnitDiffers',
         { unit: reader.readValue('unit', parseText), ...cellUnits },
         getUnitKey,
@@ -81,7 +81,7 @@ function readItemValues(reader: RowReader): ItemValues {
     },
     pack: hasPack ? pack : null,
     group: reader.readValue('group', parseText),
-    currency: reader.requireAgreement('cellCurrencyDiffers', { currency: rowCurrency, ...cellCurrencies }),
+    currency: reader.requireEqualValues('cellCurrencyDiffers', { currency: rowCurrency, ...cellCurrencies }),
     cost: cost?.value ?? null,
     costCurrency: cost?.currency ?? rowCurrency,
     quantity: quantity?.value ?? null,

@@ -13,7 +13,7 @@ import {
 import type { JobControl } from '../../platform';
 import { parseCode, parseCurrency, parseNote, parseText } from './cellValues';
 import type { RecordKey, RecordRow } from './groupRows';
-import { isHeaderOneOf } from './headers';
+import { findFieldElement, isHeaderOneOf } from './headers';
 import { CUSTOMER_HEADERS, SUPPLIER_HEADERS } from './headerSynonyms';
 import { readTable, type TableContent } from './readTable';
 import type { RowReader } from './RowReader';
@@ -54,7 +54,7 @@ const PARTY_ATTRIBUTES = [
   'paymentTermDays',
   'priceTier',
 ] as const;
-/** Fewer than a national number has, so a lost leading zero or a country code makes no difference. */
+/** Phones are compared by this many final digits, which ignores a country code or a lost leading zero. */
 const COMPARED_PHONE_DIGIT_COUNT = 8;
 
 /** Relatives share a phone, so it identifies a party only together with the name. */
@@ -64,7 +64,7 @@ export function listPartyKeys({ name, phone }: Pick<PartyRow, 'name' | 'phone'>)
 }
 
 function findHeaderPartyType({ columns, mapping }: TableLayout): PartyType | null {
-  const header = columns[mapping.name ?? -1]?.header ?? '';
+  const header = findFieldElement(columns, mapping, 'name')?.header ?? '';
   if (isHeaderOneOf(header, CUSTOMER_HEADERS)) return 'customer';
   return isHeaderOneOf(header, SUPPLIER_HEADERS) ? 'supplier' : null;
 }
@@ -85,17 +85,18 @@ function readBalance(
     debit: reader.readNumber('debit'),
     credit: reader.readNumber('credit'),
   };
-  const currency = reader.requireAgreement('cellCurrencyDiffers', {
+  const currency = reader.requireEqualValues('cellCurrencyDiffers', {
     currency: reader.readValue('currency', parseCurrency),
     ...mapValues(amounts, (amount) => amount?.currency),
   });
   const difference = new Big(amounts.debit?.value ?? 0).minus(amounts.credit?.value ?? 0);
   const balance = new Big(amounts.balance?.value ?? difference);
-  // Debit and credit that differ from the balance beside them are a period's turnover, without the earlier balance.
+  // If `debit` less `credit` equals `balance` apart from its sign, they give the sign. Otherwise they are one period's
+  // turnover, and only `balance` is used.
   if (balance.abs().eq(difference.abs()))
     return { balance: difference.toFixed(), balanceField: difference.lt(0) ? 'credit' : 'debit', currency };
 
-  // A list of suppliers shows what the shop owes as positive, and a ledger shows it as negative.
+  // The sign of a supplier's balance is ambiguous: a payable is positive in a supplier list and negative in a ledger.
   const side =
     type === 'supplier'
       ? BALANCE_SIDES.find((candidate) => options.conventions?.balance?.includes(candidate))
@@ -123,7 +124,7 @@ export async function readPartyTable(
       ...readBalance(reader, type, options),
       balanceDate: reader.readDate('balanceDate'),
       dueDate: reader.readDate('dueDate'),
-      defaultCurrency: reader.requireAgreement('cellCurrencyDiffers', {
+      defaultCurrency: reader.requireEqualValues('cellCurrencyDiffers', {
         defaultCurrency: reader.readValue('defaultCurrency', parseCurrency),
         creditLimit: creditLimit?.currency,
       }),
@@ -136,7 +137,7 @@ export async function readPartyTable(
 
   return readTable(table, options, control, {
     readValues: readPartyValues,
-    // A shop can have two parties of one name and phone, which only their IDs tell apart.
+    // Two parties can share a name and a phone, so a row that has an `id` is matched by that alone.
     listKeys: (row) => (row.id === null ? listPartyKeys(row) : []),
     listAttributes: (row) => PARTY_ATTRIBUTES.map((field) => ({ field, value: row[field] })),
   });

@@ -6,6 +6,7 @@ import { parseText } from './cellValues';
 import { ColumnReader, DATE_FIELDS, NUMBER_FIELDS } from './ColumnReader';
 import { groupRows, type GroupingRules, type RecordRow, type RowGroup } from './groupRows';
 import type { Field } from './fields';
+import { findFieldElement } from './headers';
 import { RowReader } from './RowReader';
 import type { Cell } from './sheet';
 import { sortErrors, type ReadOptions, type RowError, type Table, type TableLayout, type TableRow } from './table';
@@ -17,9 +18,9 @@ export interface TableContent<Row> {
   layout: TableLayout;
   groups: RowGroup<Row>[];
   errors: RowError[];
-  /** The numbers of total rows, of lines of dashes, and of repeated or second header rows. */
+  /** The row numbers of total rows, separator rows, and repeated or secondary header rows. */
   skippedRows: number[];
-  /** The number of an invalid row, by its normalized name. */
+  /** The row number of each invalid row, by the normalized text of its name cell. */
   invalidRowByName: Map<string, number>;
 }
 
@@ -28,10 +29,10 @@ interface TableDefinition<Values> extends GroupingRules<Values & RecordRow> {
 }
 
 function findCell({ cells }: TableRow, { mapping }: TableLayout, field: Field): Cell | null {
-  return cells[mapping[field] ?? -1] ?? null;
+  return findFieldElement(cells, mapping, field);
 }
 
-/** A product can be named "Total", so a named row with an identifying value is data. */
+/** An item can be named "Total", so a row that has one of `IDENTIFYING_FIELDS` beside that name is not a total row. */
 function isTotalRow(row: TableRow, table: Table): boolean {
   const nameCell = findCell(row, table, 'name');
   const hasLabel = (nameCell ? [nameCell] : compact(row.cells)).some(({ text }) =>
@@ -52,17 +53,19 @@ function isSeparatorRow({ cells }: TableRow): boolean {
   return !cells.some((cell) => cell && /[\p{L}\p{N}?]/u.test(cell.text));
 }
 
-/** Returns the reader of each column, with the evidence of all its text cells. */
+/**
+ * Detects each column's convention from all its cells, and returns the function that gives a field's `ColumnReader`.
+ */
 async function prepareColumnReaders(table: Table, options: ReadOptions): Promise<(field: Field) => ColumnReader> {
   const getColumnReader = memoize((field: Field) => {
-    const header = table.columns[table.mapping[field] ?? -1]?.header ?? '';
+    const header = findFieldElement(table.columns, table.mapping, field)?.header ?? '';
     return new ColumnReader(header, options.conventions?.[field] ?? []);
   });
   const isMapped = (field: Field): boolean => typeof table.mapping[field] === 'number';
   const [numberFields, dateFields] = [NUMBER_FIELDS.filter(isMapped), DATE_FIELDS.filter(isMapped)];
   await visitInSlices(table.rows, (row) => {
-    for (const field of numberFields) getColumnReader(field).addNumberEvidence(findCell(row, table, field));
-    for (const field of dateFields) getColumnReader(field).addDateEvidence(findCell(row, table, field));
+    for (const field of numberFields) getColumnReader(field).detectNumberConvention(findCell(row, table, field));
+    for (const field of dateFields) getColumnReader(field).detectDateConvention(findCell(row, table, field));
   });
   return getColumnReader;
 }
@@ -84,14 +87,15 @@ export async function readTable<Values>(
     if (tableRow.cells.slice(maxCellCount).some(Boolean)) reader.addError(null, 'rowHasExtraCells');
     const name = reader.readValue('name', parseText) ?? '';
     if (name === '') reader.addError('name', 'cellRequired');
-    // Another program's IDs mean nothing here.
+    // An ID that is not a UUID comes from another program, and is ignored.
     const id = reader.readValue('id', ({ text }) => (isUuid(text) ? text : null));
     const row = { row: tableRow.row, name, ...definition.readValues(reader), id };
     if (reader.errors.length === 0) validRows.push(row);
     cellErrors.push(...reader.errors);
   }
 
-  await visitInSlices(tableErrors.length === 0 ? rows : [], (row, index) => {
+  const readableRows = tableErrors.length === 0 ? rows : [];
+  await visitInSlices(readableRows, (row, index) => {
     if (isSeparatorRow(row) || isHeaderRow(row, table) || isTotalRow(row, table)) skippedRows.push(row.row);
     else readRow(row);
     reportProgress(control, index / rows.length);

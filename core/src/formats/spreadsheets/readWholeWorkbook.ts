@@ -24,7 +24,7 @@ function convertCell(cell: CellObject | undefined, uses1904Dates: boolean): Cell
 }
 
 /**
- * Reads the visible sheets of a binary workbook, or of the HTML or XML that some programs save as `.xls`. The library
+ * Reads the visible sheets of a binary workbook, or of the HTML or XML that some programs save as `.xls`. SheetJS
  * parses the file in one synchronous call.
  */
 export async function readWholeWorkbook(content: Uint8Array | string, options: ParsingOptions = {}): Promise<Sheet[]> {
@@ -32,7 +32,7 @@ export async function readWholeWorkbook(content: Uint8Array | string, options: P
   const { SheetNames, Sheets, Workbook } = read(content, {
     type: typeof content === 'string' ? 'string' : 'array',
     dense: true,
-    // Leaves the text of an HTML table unparsed, so the library guesses no date or number.
+    // Leaves the text of an HTML table unparsed, so that SheetJS does not convert it to dates or numbers.
     raw: true,
     cellNF: true,
     cellHTML: false,
@@ -44,7 +44,7 @@ export async function readWholeWorkbook(content: Uint8Array | string, options: P
   let cellCount = 0;
   for (const name of SheetNames.filter((_name, index) => !Workbook?.Sheets?.[index]?.Hidden)) {
     const worksheet = Sheets[name];
-    // The library omits a sheet that it fails to parse.
+    // SheetJS omits a sheet that it fails to parse.
     if (!worksheet) throw new BusinessRuleError('spreadsheetUnreadable');
     const rows: SheetRow[] = [];
     await visitInSlices(worksheet['!data'] ?? [], (cells = []) => {

@@ -5,7 +5,7 @@ const MAX_FILE_MEGABYTES = 20;
 const MAX_ROW_COUNT = 100_000;
 /** The header is looked for in this many rows from the top. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
-/** More than the limit, so that a longer sheet is refused instead of truncated. */
+/** Readers stop at this row. It exceeds `MAX_ROW_COUNT`, so that a longer sheet is refused instead of truncated. */
 export const MAX_READ_ROW_COUNT = MAX_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT;
 export const MAX_COLUMN_COUNT = 256;
 /** A parsed cell takes many times its size in the file, so the size limits do not bound memory. */

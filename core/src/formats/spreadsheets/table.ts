@@ -8,17 +8,17 @@ import type { Field, TableKind } from './fields';
 import type { DecimalSeparator } from './numbers';
 import { checkRowCount, HEADER_SEARCH_ROW_COUNT, isBlankRow, type Sheet, type SheetRow } from './sheet';
 
-/** Which side a supplier's positive balance is on. */
+/** The ledger side of a supplier's positive balance: `credit` if the shop owes it. */
 export const BALANCE_SIDES = ['credit', 'debit'] as const;
 export type Convention = DecimalSeparator | DateOrder | (typeof BALANCE_SIDES)[number];
 
-/** The user's answers and corrections. */
+/** The user's overrides of what is detected. */
 export interface ReadOptions {
   sheetName?: string;
   /** 0 for a table without a header. */
   headerRow?: number;
   mapping?: ColumnMapping;
-  /** Applies to the cells that a column's own evidence leaves ambiguous. */
+  /** Applies to an ambiguous cell if the other cells of its column do not determine the convention. */
   conventions?: Partial<Record<Field, readonly Convention[]>>;
 }
 
@@ -54,7 +54,7 @@ export interface Table extends TableLayout {
   rows: TableRow[];
   /** The cell count of a delimited file's header, which no row may exceed. */
   maxCellCount: number;
-  /** Errors that leave no row readable. */
+  /** Errors of the table as a whole. If there is one, no row is read. */
   errors: RowError[];
 }
 
@@ -91,7 +91,7 @@ function listColumns(headers: readonly string[], rows: readonly TableRow[]): Tab
   }));
 }
 
-/** A column that the user assigns to a field no longer serves the field of its header. */
+/** Merges `chosen` over `recognized`. A column in `chosen` is unassigned from the field that its header matched. */
 export function applyMapping(recognized: ColumnMapping, chosen: ColumnMapping = {}): ColumnMapping {
   const chosenIndexes = Object.values(chosen);
   return { ...pickBy(recognized, (index) => !chosenIndexes.includes(index ?? null)), ...chosen };
@@ -100,7 +100,7 @@ export function applyMapping(recognized: ColumnMapping, chosen: ColumnMapping = 
 /** Finds the sheet, the header row and the columns of the table. */
 export async function locateTable(sheets: readonly Sheet[], kind: TableKind, options: ReadOptions): Promise<Table> {
   const candidates = sheets
-    .filter(({ name }) => name === (options.sheetName ?? name))
+    .filter(({ name }) => options.sheetName === undefined || name === options.sheetName)
     .map((sheet) => findHeader(sheet, kind));
   const best = maxBy(candidates, ({ headerCount }) => headerCount);
   if (!best) throw new BusinessRuleError('spreadsheetEmpty');

@@ -19,11 +19,11 @@ export interface RejectedRows {
 /** A record is imported whole, so an error in one of its rows rejects them all. */
 function listRowNumbers({ errors, rowGroups }: RejectedRows): number[] {
   const invalidRows = new Set(errors.map(({ row }) => row));
-  const siblingRows = rowGroups.filter((rows) => rows.some((row) => invalidRows.has(row))).flat();
-  return union([...invalidRows], siblingRows).sort((first, second) => first - second);
+  const sameRecordRows = rowGroups.filter((rows) => rows.some((row) => invalidRows.has(row))).flat();
+  return union([...invalidRows], sameRecordRows).sort((first, second) => first - second);
 }
 
-/** A code that is stored as a number has its leading zeros only in its format. */
+/** Returns a format that keeps the leading zeros of the integer `text`, and prevents exponent notation. */
 function getNumberFormat(text: string): string | undefined {
   if (text.includes('.')) return undefined;
   return text.startsWith('0') ? '0'.repeat(text.length) : '0';
@@ -58,7 +58,7 @@ export async function writeRejectedRows(rejected: RejectedRows, language: Langua
     headers.map((header, index) => {
       if (header === errorColumn) return { value: errorsByRow[row]?.map(describeError).join(' ') ?? '' };
       const cell = cells[index];
-      // A merged quantity or balance counts once.
+      // The lower cells of a merged number are left empty, or importing this file would count it for each row.
       return !cell || (cell.isMergeCopy && numberIndexes.includes(index)) ? null : copyCell(cell);
     }),
   );

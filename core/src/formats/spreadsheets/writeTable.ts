@@ -22,7 +22,7 @@ export type ExportRow = Partial<Record<Field, ExportValue>>;
 export interface ExportLayout {
   kind: TableKind;
   fields: readonly Field[];
-  /** The currency of a column that does not follow the row's. */
+  /** The currency of each column whose amounts are not in the row's currency. Its header names it. */
   currencyByField?: Partial<Record<Field, string>>;
 }
 
@@ -32,7 +32,9 @@ export interface TableDestination {
   sink: ByteSink;
 }
 
-/** Excel would drop the leading zeros of what is typed in these columns, or round it, unless they are formatted as text. */
+/**
+ * Excel would drop the leading zeros of what is typed in these columns, or round it, unless they are formatted as text.
+ */
 const CODE_FIELDS: readonly Field[] = ['barcode', 'packBarcode', 'lotNumber', 'phone', 'taxNumber'];
 
 const TEMPLATE_FIELDS: Record<TableKind, Field[]> = {
@@ -56,7 +58,7 @@ const TEMPLATE_FIELDS: Record<TableKind, Field[]> = {
   parties: ['name', 'type', 'phone', 'debit', 'credit', 'currency', 'balanceDate', 'creditLimit', 'address', 'note'],
 };
 
-/** A fourth decimal shows that the point in `1.125` does not separate thousands. */
+/** Writes `1.125` as `1.1250`, so that an import cannot take the point for a thousands separator. */
 function toUnambiguousDecimal(decimal: string): string {
   return decimal.replace(/\.\d{3}$/, '$&0');
 }

@@ -1,6 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { allocateUblTotal, convertUblInvoice, readUblFile } from '.';
 import { SAMPLE_UBL_INVOICE as XML } from '../../../../common/test/sampleUblInvoice';
 import { calculateInvoiceTotals, calculatePercentage, catchBusinessRuleError, toMajorUnits } from '../../domain';
@@ -53,7 +53,7 @@ function calculatePostedTotals(invoice) {
   return { total: main.total - reversed.total, vat: main.vat - reversed.vat };
 }
 
-it('gives an allowance to the lines of its VAT rate', () => {
+it('distributes an allowance over the lines of its VAT rate', () => {
   const invoice = buildInvoice(
     [
       { amount: 3000, vatRate: '15' },
@@ -90,7 +90,7 @@ it('imports a negative invoice as a return', () => {
   });
 });
 
-it('separates a returned line, and gives the allowance to the others', () => {
+describe('an invoice with a returned line and an allowance', () => {
   const invoice = buildInvoice(
     [
       { amount: 3000, vatRate: '15' },
@@ -99,10 +99,12 @@ it('separates a returned line, and gives the allowance to the others', () => {
     [{ amount: -200, vatRate: '15' }],
   );
 
-  expect(allocateUblTotal(invoice, CURRENCY)).toMatchObject({
-    lines: [{ amount: 2800 }],
-    reversedLines: [{ amount: 1000 }],
-    total: 2070,
+  it('lists the returned line as reversed, with its own amount', () => {
+    expect(allocateUblTotal(invoice, CURRENCY).reversedLines).toMatchObject([{ amount: 1000 }]);
+  });
+
+  it('deducts the allowance from the other line', () => {
+    expect(allocateUblTotal(invoice, CURRENCY)).toMatchObject({ lines: [{ amount: 2800 }], total: 2070 });
   });
 });
 
@@ -130,7 +132,7 @@ it("keeps the supplier's total for any mix of positive and negative lines", () =
   );
 });
 
-it('refuses a total that the lines do not explain', () => {
+it('refuses a total that differs from the sum of its lines, charges and VAT', () => {
   expect(() =>
     allocateUblTotal({ ...SAMPLE, totals: { ...SAMPLE.totals, taxInclusiveAmount: '920' } }, CURRENCY),
   ).toThrow('ublTotalsDiffer');
@@ -156,7 +158,7 @@ it("keeps the supplier's total and VAT for any rates, allowances and charges", (
   );
 });
 
-it('gives a valid review or a clear error for changed values', () => {
+it('returns a valid review or throws BusinessRuleError for mutated values', () => {
   const tokens = XML.split(/(?<=>)([\d.]+)(?=<)/);
   const valueIndex = fc.nat((tokens.length - 3) / 2).map((index) => 2 * index + 1);
   const value = fc.constantFrom('', '0', '-1', '-100', '0.001', '90', '12', '9'.repeat(30));

@@ -12,11 +12,11 @@ import {
   type CurrencyScale,
 } from '../../domain';
 
-// Amounts are in minor units, with the sign that makes the total positive.
+// Amounts are in minor units. If the file's total is negative, all of them are negated.
 
 const RATE_DECIMAL_COUNT = 4;
 
-/** A line's share of the total. `line` is null for charges at a VAT rate that no goods have. */
+/** A line's share of the total. `line` is null for the charges at a `vatRate` that no invoice line has. */
 export interface AllocatedLine {
   line: UblLine | null;
   vatRate: string;
@@ -28,17 +28,22 @@ export interface UblAllocation {
   isReturn: boolean;
   pricesIncludeVat: boolean;
   lines: AllocatedLine[];
-  /** The lines whose sign is opposite to the total's. Their amounts are positive, and deducted from `vat` and `total`. */
+  /**
+   * The lines whose sign is opposite to the total's. Their amounts are positive, and deducted from `vat` and `total`.
+   */
   reversedLines: AllocatedLine[];
   vat: number;
   total: number;
 }
 
 interface FileAmounts {
+  /** Converts one of the file's decimals to an amount. */
   toAmount: (decimal: string) => number;
   vat: number;
   total: number;
-  /** What rounding each line and the total can explain. */
+  /**
+   * The largest difference that counts as rounding: one minor unit for each line and the total, plus `roundingAmount`.
+   */
   tolerance: number;
 }
 
@@ -64,7 +69,7 @@ function calculateEffectiveRate({ vat, total }: FileAmounts): string {
     : '0';
 }
 
-/** Leaves out lines without a quantity or an amount, which only refer to an advance payment. */
+/** Omits lines whose `quantity` and `netAmount` are both zero. They only refer to an advance payment. */
 function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts): AllocatedLine[] {
   const defaultRate = taxSubtotals.length === 1 ? taxSubtotals[0]?.vatRate : null;
   const netLines = lines
@@ -78,20 +83,23 @@ function listNetLines({ lines, taxSubtotals }: UblInvoice, amounts: FileAmounts)
   return netLines;
 }
 
-/** Only its quantity tells the direction of a purchase's line without an amount. */
+/** True for a negative `amount`. In a purchase also for a negative quantity, since a free line's `amount` is zero. */
 function isReversed({ line, amount }: AllocatedLine, isReturn: boolean): boolean {
   if (isReturn || !line?.quantity.startsWith('-')) return amount < 0;
   if (amount > 0) throw new BusinessRuleError('ublInvalidValue', { element: 'InvoicedQuantity', value: line.quantity });
   return true;
 }
 
-function addVatByRate(netLines: readonly AllocatedLine[]): Map<string, number> {
+function sumGrossByRate(netLines: readonly AllocatedLine[]): Map<string, number> {
   const netByRate = new Map<string, number>();
   for (const { vatRate, amount } of netLines) netByRate.set(vatRate, (netByRate.get(vatRate) ?? 0) + amount);
   return new Map([...netByRate].map(([vatRate, net]) => [vatRate, net + calculatePercentage(net, vatRate)]));
 }
 
-/** The VAT breakdown has each rate's amount after allowances and charges. Without one, the lines give the proportions. */
+/**
+ * Returns the gross amount of each VAT rate, after allowances and charges. It comes from `invoice.taxSubtotals` if
+ * those cover the rate of every line, and otherwise from `lines` and `invoice.allowanceCharges`.
+ */
 function calculateGrossByRate(
   invoice: UblInvoice,
   lines: readonly AllocatedLine[],
@@ -122,7 +130,7 @@ function calculateGrossByRate(
     if (isRoundingResidue) grossByRate.delete(vatRate);
   }
   const untaxedCharges = total - sumBy([...grossByRate], ([, gross]) => gross);
-  // A total can include its own rounding, which has no VAT either.
+  // The remainder of `total` is charges without VAT or a rounding amount, unless the lines' own rounding explains it.
   if (untaxedCharges > invoice.lines.length + 1) addGross('0', untaxedCharges);
   return grossByRate;
 }
@@ -175,10 +183,11 @@ function sumVat(grossLines: readonly AllocatedLine[]): number {
 
 /**
  * Distributes the supplier's total, with its allowances and charges, over the lines, so that an invoice of those line
- * amounts has exactly that total. The amounts include VAT only where no amounts without it round to the total.
+ * amounts has exactly that total. The amounts are net, unless adding VAT to net amounts would miss the total by
+ * rounding. Then they are gross, and `pricesIncludeVat` is true.
  */
 export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): UblAllocation {
-  // The final invoice repeats its amounts, so posting both would count them twice.
+  // The final invoice repeats an advance invoice's amounts, so posting both would count them twice.
   if (invoice.type === 'advanceInvoice') throw new BusinessRuleError('ublAdvanceInvoice');
   const { totals } = invoice;
   const sign = totals.taxInclusiveAmount.startsWith('-') ? -1 : 1;
@@ -187,7 +196,7 @@ export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): 
   const tolerance = invoice.lines.length + 1 + Math.abs(toAmount(totals.roundingAmount));
   const stated = { toAmount, tolerance, total: toAmount(totals.taxInclusiveAmount), vat: toAmount(totals.taxAmount) };
 
-  function requireCloseAmounts(code: 'ublTotalsDiffer' | 'ublVatDiffers', expected: number, actual: number): void {
+  function requireWithinTolerance(code: 'ublTotalsDiffer' | 'ublVatDiffers', expected: number, actual: number): void {
     if (Math.abs(expected - actual) <= tolerance) return;
     throw new BusinessRuleError(code, {
       statedAmount: formatAmount(expected, currency),
@@ -197,12 +206,12 @@ export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): 
 
   const signedLines = listNetLines(invoice, stated);
   const adjustment = toAmount(totals.chargeAmount) - toAmount(totals.allowanceAmount);
-  requireCloseAmounts('ublTotalsDiffer', stated.total, sumAmounts(signedLines) + adjustment + stated.vat);
+  requireWithinTolerance('ublTotalsDiffer', stated.total, sumAmounts(signedLines) + adjustment + stated.vat);
 
-  // Reversed lines keep their own amounts, so the other lines take the allowances, charges and rounding.
+  // Allowances, charges and rounding are distributed over `netLines` only. Reversed lines keep the file's amounts.
   const [negativeLines, netLines] = partition(signedLines, (line) => isReversed(line, isReturn));
   const reversedNetLines = negativeLines.map((line) => ({ ...line, amount: Math.abs(line.amount) }));
-  const reversedGrossByRate = addVatByRate(reversedNetLines);
+  const reversedGrossByRate = sumGrossByRate(reversedNetLines);
   const reversedGrossLines = distributeByRate(reversedNetLines, reversedGrossByRate);
   const reversedVat = sumVat(reversedGrossLines);
   const amounts = { ...stated, total: stated.total + sumAmounts(reversedGrossLines), vat: stated.vat + reversedVat };
@@ -210,11 +219,11 @@ export function allocateUblTotal(invoice: UblInvoice, currency: CurrencyScale): 
   const grossByRate = calculateGrossByRate(invoice, netLines, reversedGrossByRate, amounts);
   let grossLines = allocateGross(netLines, grossByRate, amounts.total);
   if (listRateTotals(grossLines).length === 1 && Math.abs(sumVat(grossLines) - amounts.vat) > tolerance) {
-    // The file states no rate, or deducts an allowance after VAT.
+    // The file states no rate, or deducts an allowance after VAT. The rate is then derived from `vat` and `total`.
     grossLines = grossLines.map((line) => ({ ...line, vatRate: calculateEffectiveRate(amounts) }));
   }
   const vat = sumVat(grossLines) - reversedVat;
-  requireCloseAmounts('ublVatDiffers', stated.vat, vat);
+  requireWithinTolerance('ublVatDiffers', stated.vat, vat);
 
   const rateTotals = listRateTotals(grossLines);
   const pricesIncludeVat = rateTotals.some((rate) => calculatePercentage(rate.net, rate.vatRate) !== rate.vat);

@@ -10,7 +10,7 @@ import { UNIT_PROPERTIES } from './splitLineByLot';
 
 type SupplierLineInput = SupplierInvoiceInput['lines'][number];
 
-function describeGoods(line: UblLine, language: Language): Omit<SupplierLineInput, 'unitPrice'> {
+function buildItemFields(line: UblLine, language: Language): Omit<SupplierLineInput, 'unitPrice'> {
   const findProperty = (name: string): string | null =>
     line.properties.find((property) => property.name === name)?.value ?? null;
   return {
@@ -28,7 +28,7 @@ function describeGoods(line: UblLine, language: Language): Omit<SupplierLineInpu
   };
 }
 
-/** Converts a UBL document to the input of the invoice review, whose lines come to the supplier's total. */
+/** Converts a UBL document to the input of the invoice review, whose lines sum to the supplier's total. */
 export function convertUblInvoice(
   invoice: UblInvoice,
   currency: CurrencyScale,
@@ -38,14 +38,15 @@ export function convertUblInvoice(
   const [freightLines, invoiceLines] = partition(lines, ({ line, vatRate }) => !line && vatRate === '0' && !isReturn);
 
   function convertLine({ line, vatRate, amount }: AllocatedLine, isReversed: boolean): SupplierLineInput {
-    const goods = line
-      ? describeGoods(line, language)
+    const itemFields = line
+      ? buildItemFields(line, language)
       : { name: CHARGE_NAMES[language], quantity: '1', isService: true };
-    // The review shows what the list price exceeds `amount` by as a discount, which a return cannot have.
+    // The review turns the difference between list price × quantity and `amount` into a discount. A return cannot have
+    // one, and the list price excludes VAT, so those cases derive `unitPrice` from `amount`.
     const keepsListPrice = !isReturn && !isReversed && !pricesIncludeVat;
     const listPrice = line?.price && keepsListPrice ? new Big(line.price).div(line.baseQuantity).abs() : null;
-    const unitPrice = listPrice?.toFixed() ?? deriveUnitPrice(amount, goods.quantity, currency);
-    return { ...goods, vatRate, unitPrice, isReversed, amount: toMajorUnits(amount, currency) };
+    const unitPrice = listPrice?.toFixed() ?? deriveUnitPrice(amount, itemFields.quantity, currency);
+    return { ...itemFields, vatRate, unitPrice, isReversed, amount: toMajorUnits(amount, currency) };
   }
 
   return {

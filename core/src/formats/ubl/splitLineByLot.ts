@@ -22,11 +22,14 @@ export interface LotLine
     Pick<InvoiceLine, 'itemId' | 'itemName' | 'unitName' | 'unitFactor' | 'quantity' | 'net' | 'taxClass' | 'vatRate'> {
   baseUnitName: string;
   barcode: string | undefined;
-  /** Null when the line is no longer in the unit that was priced. */
+  /** Null if the line was converted to the base unit, since the invoice has no price for that unit. */
   unitPrice: string | null;
 }
 
-/** UBL has no quantity per lot, so each lot is a line. If a lot splits a carton, all are in base units. */
+/**
+ * Returns one line for each allocation, since UBL has no quantity per lot. If an allocation is not a whole number of
+ * the line's unit, all the lines are in the base unit.
+ */
 export function splitLineByLot(line: InvoiceLine, { units }: Pick<Item, 'units'>): LotLine[] {
   const [baseUnit] = units;
   const barcode = units.find(({ id }) => id === line.unitId)?.barcodes[0];

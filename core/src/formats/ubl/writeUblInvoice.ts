@@ -49,7 +49,7 @@ function buildTaxScheme(): XmlElement {
   return createElement('cac:TaxScheme', [createElement('cbc:ID', 'VAT')]);
 }
 
-/** Standard goods of a shop that charges no VAT are outside its scope. */
+/** `O` (outside the scope of VAT) applies to standard-rated goods when the shop's `vatRate` is 0. */
 function getTaxCategoryCode({ taxClass, vatRate }: Pick<InvoiceLine, 'taxClass' | 'vatRate'>): string {
   return taxClass === 'standard' && vatRate === '0' ? 'O' : TAX_CATEGORY_CODES[taxClass];
 }
@@ -129,7 +129,7 @@ function buildItem(line: LotLine): XmlElement {
   ]);
 }
 
-/** UBL prices exclude VAT. Where the sale's price cannot be kept, the price is the net amount per unit. */
+/** UBL prices exclude VAT. Returns `net` ÷ `quantity` if `unitPrice` is null, includes VAT or gives less than `net`. */
 function getNetPrice({ unitPrice, quantity, net }: LotLine, pricesIncludeVat: boolean, currency: Currency): string {
   if (unitPrice !== null && !pricesIncludeVat && toMinorUnits(new Big(quantity).times(unitPrice), currency) >= net)
     return unitPrice;

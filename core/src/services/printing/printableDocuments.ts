@@ -11,7 +11,7 @@ import {
   buildShiftContent,
   buildVoucherContent,
   encodeSaudiQr,
-  getSaudiQrFigures,
+  getSaudiQrInvoiceFields,
   type DocumentContent,
   type PrintableDocument,
 } from '../../formats/printing';
@@ -43,7 +43,7 @@ async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Pr
 
   const isTaxDocument = isInLedger && hasTaxNumber && hasDocumentType(invoice, SALE_TYPES);
   if (!isTaxDocument || !(await loadSaudiQrSetting(db))) return content;
-  const figures = getSaudiQrFigures(invoice, format.getCurrency(invoice.baseCurrency), context.platform.clock);
+  const figures = getSaudiQrInvoiceFields(invoice, format.getCurrency(invoice.baseCurrency), context.platform.clock);
   return { ...content, qrText: encodeSaudiQr({ ...letterhead, ...figures }) };
 }
 

@@ -69,7 +69,7 @@ export class PdfDocument {
     }
   }
 
-  /** Calls a PDFium function that writes `count` numbers through pointers. Returns none if the function fails. */
+  /** Calls a PDFium function that writes `count` numbers through pointers. Returns [] if the function fails. */
   readOutputs(
     type: NumberType,
     count: number,

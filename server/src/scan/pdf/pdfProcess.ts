@@ -8,7 +8,8 @@ const JOBS = {
   // Loaded on demand, so that the other jobs start quickly.
   readInvoice: async (document: PdfDocument, { shopCurrency }: PdfSource) =>
     (await import('./readPdfInvoice')).readPdfInvoice(document, shopCurrency),
-  // Encoded here, because the bitmaps of ten pages would take over 100 MB of the server's memory.
+  // The pages are encoded in this process, because the bitmaps of ten pages would take over 100 MB of the server's
+  // memory.
   async renderPages(document: PdfDocument) {
     const { encodePageImage } = await import('../images');
     return Promise.all(renderPages(document).map(encodePageImage));

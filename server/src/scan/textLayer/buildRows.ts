@@ -11,9 +11,9 @@ const GAPS_WITHOUT_SPACES = { word: 0.15, cell: 0.7 };
 // In points.
 const POSITION_TOLERANCE = 0.1;
 
-/** The product and the amount. In a longer row, a product is the size of a pack. */
+/** A receipt row has two cells: `quantity × price`, and the amount. In a longer row, `12 × 400` is a pack size. */
 const RECEIPT_CELL_COUNT = 2;
-const PRODUCT = /^[\d.,٫٬]+ ([×xX*@]) [\d.,٫٬]+$/;
+const MULTIPLICATION = /^[\d.,٫٬]+ ([×xX*@]) [\d.,٫٬]+$/;
 
 /** Rebuilds text by position, because the order of glyphs in a PDF is arbitrary. */
 export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
@@ -26,7 +26,7 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
       const cells = splitIntoCells(rowGlyphs, minimumGaps.cell, findBorders(shapes, baseline, fontSize))
         .filter((cellGlyphs) => !cellGlyphs.every(isSpace))
         .flatMap((cellGlyphs, _index, { length }) =>
-          length > RECEIPT_CELL_COUNT ? [cellGlyphs] : splitProduct(cellGlyphs),
+          length > RECEIPT_CELL_COUNT ? [cellGlyphs] : splitMultiplication(cellGlyphs),
         )
         .map((cellGlyphs) => buildCell(cellGlyphs, minimumGaps.word, isRightToLeft))
         .filter((cell) => cell.text !== '');
@@ -35,7 +35,7 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
   });
 }
 
-/** Diacritics are dropped, because their baseline is not their letter's. */
+/** False for a zero-width space, and for a diacritic, whose `baseline` differs from its letter's. */
 function isPrintable(glyph: Glyph): boolean {
   return isSpace(glyph) ? glyph.right - glyph.left > POSITION_TOLERANCE : !/\p{M}/u.test(glyph.text);
 }
@@ -84,10 +84,10 @@ function splitIntoCells(rowGlyphs: Glyph[], cellGap: number, borders: number[]):
   );
 }
 
-/** A receipt prints the quantity and the price as "2 × 34.50". */
-function splitProduct(glyphs: Glyph[]): Glyph[][] {
+/** Splits a receipt's cell such as "2 × 34.50" into a quantity cell and a price cell. */
+function splitMultiplication(glyphs: Glyph[]): Glyph[][] {
   const texts = glyphs.map(normalizeGlyphText);
-  const sign = PRODUCT.exec(texts.join('').trim())?.[1];
+  const sign = MULTIPLICATION.exec(texts.join('').trim())?.[1];
   return sign ? [glyphs.slice(0, texts.indexOf(sign)), glyphs.slice(texts.indexOf(sign) + 1)] : [glyphs];
 }
 

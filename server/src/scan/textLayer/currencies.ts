@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
-import { TermList } from './TermList';
+import { KeywordMatcher } from './KeywordMatcher';
 
-const TERMS_BY_CURRENCY = {
+const KEYWORDS_BY_CURRENCY = {
   SAR: 'sar|s r|ر س|ريال سعودي',
   AED: 'aed|د إ|درهم إماراتي',
   QAR: 'qar|ر ق|ريال قطري',
@@ -26,15 +26,18 @@ const TERMS_BY_CURRENCY = {
   USD: 'usd|(?:us)?\\$|دولار',
 };
 
-const CURRENCIES = Object.entries(TERMS_BY_CURRENCY).map(([code, terms]) => ({ code, terms: new TermList(terms) }));
-const ANY_CURRENCY = new TermList(...Object.values(TERMS_BY_CURRENCY), 'ريال|دينار|درهم|جنيه|ليرة|dhs?|rs');
+const CURRENCIES = Object.entries(KEYWORDS_BY_CURRENCY).map(([code, keywords]) => ({
+  code,
+  keywords: new KeywordMatcher(keywords),
+}));
+const ANY_CURRENCY = new KeywordMatcher(...Object.values(KEYWORDS_BY_CURRENCY), 'ريال|دينار|درهم|جنيه|ليرة|dhs?|rs');
 
 /** Returns the ISO code of the currency that most of `texts` name. */
 export function detectCurrency(texts: string[]): string | null {
-  const currencyTexts = texts.filter((text) => ANY_CURRENCY.isIn(text));
-  const counts = CURRENCIES.map(({ code, terms }) => ({
+  const currencyTexts = texts.filter((text) => ANY_CURRENCY.matchesAnywhere(text));
+  const counts = CURRENCIES.map(({ code, keywords }) => ({
     code,
-    count: currencyTexts.filter((text) => terms.isIn(text)).length,
+    count: currencyTexts.filter((text) => keywords.matchesAnywhere(text)).length,
   }));
   const mostFrequent = maxBy(counts, ({ count }) => count);
   return mostFrequent?.count ? mostFrequent.code : null;

@@ -3,7 +3,7 @@ import { classifyHeading, hasRole, type Column, type Table } from './columns';
 import { groupCellsByColumn, measureOverlap, measureRowGap, mergeSpans, type Cell, type Row } from './geometry';
 import type { TextDocument } from './textDocument';
 
-// In multiples of the font size. A row without a known heading could be the start of an item's name.
+// In multiples of the font size. A row without a known heading must be closer, since it could start an item's name.
 const MAX_HEADING_GAP = 1.8;
 const MAX_WRAPPED_HEADING_GAP = 1.25;
 
@@ -33,7 +33,7 @@ function countHeadings({ cells }: Row): number {
   return cells.filter(({ text }) => classifyHeading(text) !== 'unknown').length;
 }
 
-/** A rate is not a value, because a heading can have one, as in "VAT 15%". */
+/** True if a cell has digits. Percentages are ignored, because a heading can contain one, as in "VAT 15%". */
 function hasValue({ cells }: Row): boolean {
   return cells.some(({ text }) => /\d/.test(text) && !/[%٪]/.test(text));
 }
@@ -64,7 +64,9 @@ function isItemTable(columns: Column[]): boolean {
   return hasItem && (hasRole(columns, 'price') || hasRole(columns, 'amount'));
 }
 
-/** A heading is often narrower than its values or aligned differently, so the fullest rows extend each column. */
+/**
+ * Extends each column over the cells of the rows with the most cells, since a heading can be narrower than its values.
+ */
 function widenColumns({ numbersByCell }: TextDocument, columns: Column[], rows: Row[]): Column[] {
   const valueRows = rows.filter(({ cells }) => cells.some((cell) => numbersByCell.has(cell)));
   const maxCellCount = Math.max(...valueRows.map(({ cells }) => cells.length));
@@ -78,7 +80,9 @@ function widenColumns({ numbersByCell }: TextDocument, columns: Column[], rows: 
   }));
 }
 
-/** Gives each cell its own column, in order and nearest overall. Returns each column's cell, or null. */
+/**
+ * Assigns `cells` to distinct `columns` in order, minimizing the total distance. Returns each column's cell, or null.
+ */
 function alignCells(cells: Cell[], columns: Column[]): (Cell | null)[] {
   const measureDistance = (alignment: (Cell | null)[]): number =>
     sumBy(columns, (column, index) => Math.max(0, -measureOverlap(column, alignment[index] ?? column)));

@@ -2,7 +2,7 @@ import { groupBy, meanBy, partition, sortBy, takeRightWhile } from 'es-toolkit';
 import { findDate, findExpiryDate } from '../dates';
 import { hasRole, type Column, type ColumnRole, type Table } from './columns';
 import { groupCellsByColumn, measureOverlap, mergeSpans, type Cell, type Row } from './geometry';
-import { roundsTo } from './lineAmounts';
+import { equalsWhenRounded } from './lineAmounts';
 import { BARCODE_PATTERN } from './lineDetails';
 import { isUnit } from './numbers';
 import type { TextDocument } from './textDocument';
@@ -17,8 +17,8 @@ interface Product {
 }
 
 /**
- * Finds a table from the rows in which one number is the product of two others. `headedColumns`, if there are any, name
- * only the remaining columns.
+ * Finds a table from the rows in which one number is the product of two others. Those numbers identify the quantity,
+ * price and amount columns. The other columns take their roles from `headedColumns`, or else from their values.
  */
 export function inferTable(document: TextDocument, headedColumns: Column[]): Table | null {
   const productRows = document.rows.filter((row) => findProducts(document, row).length > 0);
@@ -26,18 +26,20 @@ export function inferTable(document: TextDocument, headedColumns: Column[]): Tab
   const cellGroups = groupCellsByColumn(productRows);
   const findGroupIndex = (cell: Cell): number => cellGroups.findIndex((cells) => cells.includes(cell));
 
-  const votes = products
+  // Each product gives a triple of column indexes: the amount's and both factors'.
+  const indexTriples = products
     .map(({ factors, amount }) => [amount, ...factors].map(findGroupIndex))
     .filter((indexes) => new Set(indexes).size === indexes.length);
-  // On a tie, the nearest columns win: a row number of 1 multiplies as well as a quantity of 1.
-  const rankedVotes = sortBy(Object.values(groupBy(votes, String)), [
-    (equalVotes) => -equalVotes.length,
+  // The most frequent triple is chosen. On a tie it is the one whose columns are closest together, since a row number
+  // of 1 gives the same product as a quantity of 1.
+  const rankedTriples = sortBy(Object.values(groupBy(indexTriples, String)), [
+    (equalTriples) => -equalTriples.length,
     ([indexes = []]) => Math.max(...indexes) - Math.min(...indexes),
   ]);
-  const [amountCells, ...factorGroups] = rankedVotes[0]?.[0]?.map((index) => cellGroups[index] ?? []) ?? [];
+  const [amountCells, ...factorGroups] = rankedTriples[0]?.[0]?.map((index) => cellGroups[index] ?? []) ?? [];
   if (!amountCells || !productRows[0]) return null;
 
-  // A quantity has fewer decimals than a price, or else is smaller.
+  // The quantity is the factor with fewer decimals or, on a tie, the smaller one.
   const [quantityCells, priceCells] = sortBy(factorGroups, [
     (cells) => meanBy(cells, (cell) => document.numbersByCell.get(cell)?.decimalCount ?? 0),
     (cells) => meanBy(cells, (cell) => document.numbersByCell.get(cell)?.value ?? 0),
@@ -51,7 +53,7 @@ export function inferTable(document: TextDocument, headedColumns: Column[]): Tab
     ...mergeSpans(cells),
     role: rolesByGroup.get(cells) ?? findHeadedRole(headedColumns, cells) ?? classifyValues(document, cells),
   }));
-  // On a receipt, each name has a row of its own, across the columns.
+  // A receipt prints each name on a separate row, so its name column spans all the others.
   if (!hasRole(columns, 'name') && !hasRole(columns, 'unknown')) columns.push({ ...mergeSpans(columns), role: 'name' });
   return { columns, rows: document.rows.slice(findTableStart(document.rows, productRows[0])) };
 }
@@ -84,7 +86,9 @@ function findProducts({ numbersByCell }: TextDocument, row: Row): Product[] {
   return pairs.flatMap(({ first, second }) =>
     values
       .filter((amount) => amount !== first && amount !== second)
-      .filter((amount) => multipliers.some((multiplier) => roundsTo(first.value * second.value * multiplier, amount)))
+      .filter((amount) =>
+        multipliers.some((multiplier) => equalsWhenRounded(first.value * second.value * multiplier, amount)),
+      )
       .map((amount): Product => ({ factors: [first.cell, second.cell], amount: amount.cell })),
   );
 }

@@ -2,7 +2,7 @@ import { partition, sortBy, takeWhile } from 'es-toolkit';
 import { findDate } from '../dates';
 import { removeCurrency } from './currencies';
 import { measureOverlap, measureRowGap, type Cell, type Row } from './geometry';
-import type { TermList } from './TermList';
+import type { KeywordMatcher } from './KeywordMatcher';
 import type { TextDocument } from './textDocument';
 
 // In multiples of the font size.
@@ -14,21 +14,23 @@ const CODE = /[a-z\d]+(?:[-_/.]+[a-z\d]+)*/g;
 export interface Label {
   row: Row;
   cell: Cell;
-  /** The cell's normalized text around the term. */
+  /** The cell's normalized text before and after the keyword. */
   before: string;
   after: string;
 }
 
-export function findLabels(rows: Row[], terms: TermList): Label[] {
+export function findLabels(rows: Row[], keywords: KeywordMatcher): Label[] {
   return rows.flatMap((row) =>
     row.cells.flatMap((cell) => {
-      const parts = terms.splitText(cell.text);
+      const parts = keywords.splitText(cell.text);
       return parts ? { row, cell, ...parts } : [];
     }),
   );
 }
 
-/** Returns the consecutive values that follow `label` in reading order, or else those below it, or else those before it. */
+/**
+ * Returns the consecutive values that follow `label` in reading order, or else those below it, or else those before it.
+ */
 export function findAdjacentValues<Value>(
   { rows, isRightToLeft }: TextDocument,
   label: Label,

@@ -3,10 +3,10 @@ import { applyLineDiscount, roundAmount } from '../linePrices';
 import type { PrintedNumber } from './numbers';
 
 export const MAX_VAT_RATE = 30;
-/** The largest relative error that a rounded unit price may explain. */
+/** The largest relative error in an amount that is attributed to a rounded unit price. */
 const MAX_PRICE_ROUNDING_ERROR = 0.005;
 
-/** The numbers of one line, by what their columns could mean. */
+/** The numbers of one line, by the role of their columns. A role can have several columns. */
 export interface LineNumbers {
   quantities: PrintedNumber[];
   prices: PrintedNumber[];
@@ -20,43 +20,44 @@ export type LineAmounts = Pick<
   'qty' | 'unit' | 'unitPrice' | 'listPrice' | 'discount' | 'lineTotal' | 'vatRate'
 >;
 
-interface Reading {
+/** One combination of a line's numbers. */
+interface Combination {
   quantity: PrintedNumber;
   price: PrintedNumber;
   /** The amount deducted from the whole line. */
   discount: number;
 }
 
-export function roundsTo(value: number, printed: PrintedNumber): boolean {
+export function equalsWhenRounded(value: number, printed: PrintedNumber): boolean {
   return roundAmount(Math.abs(value - printed.value)) <= getRoundingError(printed);
 }
 
 /**
- * Returns the reading of `numbers` that gives a printed amount, or null. Headings alone cannot tell a rate from an
- * amount, a net price from a gross one, or whether the amount includes the discount and the tax.
+ * Returns the first combination of `numbers` that yields a printed amount, or null. Headings do not distinguish a rate
+ * from an amount or a net price from a gross one, nor show whether the amount includes the discount and the tax.
  */
 export function findConsistentAmounts(numbers: LineNumbers): LineAmounts | null {
-  const readings = listReadings(numbers);
-  for (const reading of readings) {
-    const netAmount = getNetAmount(reading);
-    const printedNetAmount = numbers.amounts.find((amount) => roundsTo(netAmount, amount));
-    if (printedNetAmount) return buildAmounts(reading, printedNetAmount.value, numbers.taxes);
+  const combinations = listCombinations(numbers);
+  for (const combination of combinations) {
+    const netAmount = getNetAmount(combination);
+    const printedNetAmount = numbers.amounts.find((amount) => equalsWhenRounded(netAmount, amount));
+    if (printedNetAmount) return buildAmounts(combination, printedNetAmount.value, numbers.taxes);
 
     const taxAmounts = numbers.taxes.flatMap((tax) => listPossibleAmounts(tax, netAmount));
     const hasGrossAmount = taxAmounts.some((tax) =>
-      numbers.amounts.some((amount) => roundsTo(netAmount + tax, amount)),
+      numbers.amounts.some((amount) => equalsWhenRounded(netAmount + tax, amount)),
     );
-    if (hasGrossAmount) return buildAmounts(reading, roundAmount(netAmount), numbers.taxes);
+    if (hasGrossAmount) return buildAmounts(combination, roundAmount(netAmount), numbers.taxes);
   }
-  for (const reading of readings) {
-    const amount = numbers.amounts.find((candidate) => differsByPriceRounding(reading, candidate));
-    if (amount) return buildAmounts(reading, amount.value, numbers.taxes);
+  for (const combination of combinations) {
+    const amount = numbers.amounts.find((candidate) => differsByPriceRounding(combination, candidate));
+    if (amount) return buildAmounts(combination, amount.value, numbers.taxes);
   }
   return null;
 }
 
-/** For a line that does not add up. The review screen flags it. */
-export function takePrintedAmounts({
+/** Uses the first number of each role, for a line that `findConsistentAmounts` rejects. The review screen flags it. */
+export function buildUnverifiedAmounts({
   quantities: [quantity],
   prices: [price],
   amounts: [amount],
@@ -77,24 +78,24 @@ export function takePrintedAmounts({
   );
 }
 
-/** Discounted readings come first, because a table can print the amount both before and after the discount. */
-function listReadings({ quantities, prices, discounts }: LineNumbers): Reading[] {
-  const readings = quantities.flatMap((quantity) => prices.map((price) => ({ quantity, price, discount: 0 })));
-  const discountedReadings = readings.flatMap((reading) =>
+/** Discounted combinations come first, because a table can print the amount both before and after the discount. */
+function listCombinations({ quantities, prices, discounts }: LineNumbers): Combination[] {
+  const combinations = quantities.flatMap((quantity) => prices.map((price) => ({ quantity, price, discount: 0 })));
+  const discountedCombinations = combinations.flatMap((combination) =>
     discounts
       .flatMap((discount) => [
-        ...listPossibleAmounts(discount, getNetAmount(reading)),
-        ...(discount.isPercent ? [] : [Math.abs(discount.value) * reading.quantity.value]),
+        ...listPossibleAmounts(discount, getNetAmount(combination)),
+        ...(discount.isPercent ? [] : [Math.abs(discount.value) * combination.quantity.value]),
       ])
-      .map((discount) => ({ ...reading, discount })),
+      .map((discount) => ({ ...combination, discount })),
   );
-  // Several rates apply one after another.
+  // Several discount rates are compounded: 10% and 5% leave 85.5%.
   const remainingFraction = discounts.reduce((fraction, { value }) => fraction * (1 - Math.abs(value) / 100), 1);
-  const chainedReadings = readings.map((reading) => ({
-    ...reading,
-    discount: getNetAmount(reading) * (1 - remainingFraction),
+  const compoundedCombinations = combinations.map((combination) => ({
+    ...combination,
+    discount: getNetAmount(combination) * (1 - remainingFraction),
   }));
-  return [...discountedReadings, ...(discounts.length > 1 ? chainedReadings : []), ...readings];
+  return [...discountedCombinations, ...(discounts.length > 1 ? compoundedCombinations : []), ...combinations];
 }
 
 /** A number without a percent sign can be an amount or a rate. */
@@ -103,16 +104,16 @@ function listPossibleAmounts({ value, isPercent }: PrintedNumber, baseAmount: nu
   return isPercent ? [amountAtRate] : [Math.abs(value), amountAtRate];
 }
 
-function differsByPriceRounding(reading: Reading, amount: PrintedNumber): boolean {
+function differsByPriceRounding(combination: Combination, amount: PrintedNumber): boolean {
   const tolerance = Math.min(
-    reading.quantity.value * getRoundingError(reading.price),
+    combination.quantity.value * getRoundingError(combination.price),
     amount.value * MAX_PRICE_ROUNDING_ERROR,
   );
-  return Math.abs(getNetAmount(reading) - amount.value) <= tolerance;
+  return Math.abs(getNetAmount(combination) - amount.value) <= tolerance;
 }
 
 function buildAmounts(
-  { quantity, price, discount }: Reading,
+  { quantity, price, discount }: Combination,
   lineTotal: number | null,
   taxes: PrintedNumber[],
 ): LineAmounts {
@@ -124,26 +125,26 @@ function buildAmounts(
   };
 }
 
-function findVatRate(taxes: PrintedNumber[], reading: Reading): number | null {
+function findVatRate(taxes: PrintedNumber[], combination: Combination): number | null {
   const isRate = (value: number): boolean => value >= 0 && value <= MAX_VAT_RATE;
   const percentage = taxes.find((tax) => tax.isPercent && isRate(tax.value));
   if (percentage) return percentage.value;
 
-  const netAmount = getNetAmount(reading);
+  const netAmount = getNetAmount(combination);
   for (const tax of taxes) {
     const rate = Math.round((tax.value / netAmount) * 100);
-    // A whole number with fewer decimals than the price is a rate, even if it fits as an amount.
+    // `tax` is taken as an amount only if it has the price's `decimalCount`, up to two. Otherwise it is a rate.
     if (
       isRate(rate) &&
-      tax.decimalCount >= Math.min(2, reading.price.decimalCount) &&
-      roundsTo((netAmount * rate) / 100, tax)
+      tax.decimalCount >= Math.min(2, combination.price.decimalCount) &&
+      equalsWhenRounded((netAmount * rate) / 100, tax)
     )
       return rate;
   }
   return taxes.find((tax) => isRate(tax.value) && Number.isInteger(tax.value))?.value ?? null;
 }
 
-function getNetAmount({ quantity, price, discount }: Reading): number {
+function getNetAmount({ quantity, price, discount }: Combination): number {
   return quantity.value * price.value - discount;
 }
 

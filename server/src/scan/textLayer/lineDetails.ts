@@ -1,7 +1,7 @@
 import type { ScanLine } from '@retail/common/api';
 import { partition } from 'es-toolkit';
 import { findExpiryDate } from '../dates';
-import { EXPIRY_TERMS, LOT_TERMS, type Column, type ColumnRole } from './columns';
+import { EXPIRY_KEYWORDS, LOT_KEYWORDS, type Column, type ColumnRole } from './columns';
 import type { Cell } from './geometry';
 import { findCode } from './labelledValues';
 import { listColumnCells, type TableEntry } from './tableEntries';
@@ -30,15 +30,15 @@ export function readLineDetails(
   return {
     unit: listTexts('unit')[0] ?? null,
     barcode: listTexts('barcode')[0] ?? otherTexts.find((text) => BARCODE_PATTERN.test(text)) ?? null,
-    lotNo: listTexts('lot')[0] ?? lotTexts[0] ?? findCode(notes, LOT_TERMS.splitText(notes)?.after ?? ''),
+    lotNo: listTexts('lot')[0] ?? lotTexts[0] ?? findCode(notes, LOT_KEYWORDS.splitText(notes)?.after ?? ''),
     expiry: findExpiryDate(
-      [...listTexts('expiry'), ...expiryTexts].join(' ') || (EXPIRY_TERMS.splitText(notes)?.after ?? ''),
+      [...listTexts('expiry'), ...expiryTexts].join(' ') || (EXPIRY_KEYWORDS.splitText(notes)?.after ?? ''),
       dateOrder,
     ),
   };
 }
 
-/** A code or a date wraps after a hyphen, which right-to-left text shows at the other end of the line. */
+/** Joins a code or date that wraps after a hyphen. In right-to-left text, that hyphen appears at the line's start. */
 function joinWrappedCodes(cells: Cell[]): string[] {
   return cells
     .map(({ text }) => text)
@@ -51,7 +51,7 @@ export function isDetailText(text: string): boolean {
   return (
     /(?<!\d):|:(?!\d)/.test(text) ||
     BARCODE_PATTERN.test(text) ||
-    LOT_TERMS.isAtStartOf(text) ||
-    EXPIRY_TERMS.isAtStartOf(text)
+    LOT_KEYWORDS.matchesStart(text) ||
+    EXPIRY_KEYWORDS.matchesStart(text)
   );
 }

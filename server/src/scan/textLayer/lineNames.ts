@@ -9,7 +9,7 @@ const WORD = /(?<![\p{L}\d-])\p{L}{2,}(?![\p{L}\d-])/gu;
 const ROW_NUMBER = /^(\d+)[-.) ]* /;
 /** In points. */
 const FONT_SIZE_TOLERANCE = 0.3;
-/** A word's width is estimated from its length, so a line this close to full counts as full. */
+/** A word's width is estimated from its length, so this fraction of the column's width counts as full. */
 const FULL_LINE_RATIO = 0.9;
 
 interface NameLine extends Cell {
@@ -34,7 +34,7 @@ export function readLineNames(document: TextDocument, columns: Column[], entries
   return hasRowNumbers ? names.map((name) => name.replace(ROW_NUMBER, '')) : names;
 }
 
-/** "Item" can head codes as well as names, so the content decides. */
+/** Chooses the column by its content, since a heading such as "Item" is used for codes as well as for names. */
 function findNameColumn(
   { isRightToLeft, numbersByCell }: TextDocument,
   columns: Column[],
@@ -72,7 +72,7 @@ function listNameLines(
   return dropWhile(lines, (line) => !hasLetter(line));
 }
 
-/** Text wraps only when its next word does not fit. Any other line under a name is a note. */
+/** True if `next` continues the name: its first word would not have fitted after `previous`. Otherwise it is a note. */
 function isWrapped(previous: NameLine, next: NameLine, columnWidth: number): boolean {
   if (isDetailText(next.text) || Math.abs(next.fontSize - previous.fontSize) > FONT_SIZE_TOLERANCE) return false;
   const [firstWord = ''] = next.text.split(' ');

@@ -1,5 +1,5 @@
 import { removeCurrency } from './currencies';
-import { TermList } from './TermList';
+import { KeywordMatcher } from './KeywordMatcher';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -13,7 +13,7 @@ export interface PrintedNumber {
   bonus?: number;
 }
 
-const UNIT_TERMS = new TermList(
+const UNIT_KEYWORDS = new KeywordMatcher(
   'pcs?|pieces?|each|ea|units?|box(?:es)?|cartons?|ctn|cases?|packs?|pkt|bags?|bottles?|cans?|rolls?|dozen|kg|ltr',
   'حبة|قطعة|عدد|علبة|كرتون|كرتونة|كارتون|صندوق|باكيت|كيس|شوال|ربطة|شدة|شريط|عبوة|زجاجة|درزن|دستة|كيلو|كجم|كغم|لتر|متر|طن',
 );
@@ -53,12 +53,12 @@ export function parseNumber(text: string, defaultSeparator: DecimalSeparator): P
   };
 }
 
-/** Lets the unambiguous numbers of a document decide how to read 1.250 or 1,250. */
+/** Returns the separator that most unambiguous numbers in `texts` use. On a tie, `currency` decides. */
 export function detectDecimalSeparator(texts: string[], currency: string | null): DecimalSeparator {
   const numbers = texts.filter((text) => parseNumber(text, '.') !== null).flatMap((text) => text.match(DIGITS) ?? []);
   const separators = numbers.map(inferSeparator);
-  const countVotes = (separator: DecimalSeparator): number => separators.filter((vote) => vote === separator).length;
-  if (countVotes(',') !== countVotes('.')) return countVotes(',') > countVotes('.') ? ',' : '.';
+  const countUses = (separator: DecimalSeparator): number => separators.filter((used) => used === separator).length;
+  if (countUses(',') !== countUses('.')) return countUses(',') > countUses('.') ? ',' : '.';
   const isPricedInThousands = currency !== null && CURRENCIES_PRICED_IN_THOUSANDS.includes(currency);
   return isPricedInThousands && numbers.some((digits) => digits.includes('.')) ? ',' : '.';
 }
@@ -73,5 +73,5 @@ function inferSeparator(digits: string): DecimalSeparator | null {
 }
 
 export function isUnit(text: string): boolean {
-  return UNIT_TERMS.isWholeOf(text);
+  return UNIT_KEYWORDS.matchesWhole(text);
 }

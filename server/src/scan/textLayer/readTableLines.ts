@@ -1,16 +1,16 @@
 import { createScanLine, type ScanLine } from '@retail/common/api';
 import { dropWhile } from 'es-toolkit';
-import { BONUS_TERMS, DISCOUNT_TERMS, hasRole, type Column, type ColumnRole, type Table } from './columns';
+import { BONUS_KEYWORDS, DISCOUNT_KEYWORDS, hasRole, type Column, type ColumnRole, type Table } from './columns';
 import type { Row } from './geometry';
-import { findConsistentAmounts, takePrintedAmounts, type LineAmounts, type LineNumbers } from './lineAmounts';
+import { findConsistentAmounts, buildUnverifiedAmounts, type LineAmounts, type LineNumbers } from './lineAmounts';
 import { readLineDetails } from './lineDetails';
 import { readLineNames } from './lineNames';
 import type { PrintedNumber } from './numbers';
 import { groupTableEntries, listColumnCells, VALUE_ROLES, type TableEntry } from './tableEntries';
-import { TermList } from './TermList';
+import { KeywordMatcher } from './KeywordMatcher';
 import type { TextDocument } from './textDocument';
 
-const RETURNS_HEADING_TERMS = new TermList(
+const RETURNS_HEADING_KEYWORDS = new KeywordMatcher(
   'returns|returned (?:items|goods)|مرتجع|مرتجعات|مردودات|(?:أصناف|مواد|بضاعة) مرتجعة',
 );
 const DEFAULT_QUANTITY: PrintedNumber = { value: 1, decimalCount: 0, isPercent: false, unit: null };
@@ -34,14 +34,14 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
   const { columns } = table;
   const entries = listPricedEntries(document, table);
   const names = readLineNames(document, columns, entries);
-  // The last word of a wrapped column heading has a row of its own too.
+  // The header row is skipped, since the wrapped last word of a column heading can look like a heading of returns.
   const returnRows = new Set(dropWhile(document.rows, (row) => row === table.rows[0] || !isReturnsHeading(row)));
   return entries.flatMap((entry, index) => {
     const name = names[index];
     const listValues = (role: ColumnRole): PrintedNumber[] => listNumbers(document, columns, entry, role);
     const isNegative = VALUE_ROLES.flatMap(listValues).some(({ value, isPercent }) => value < 0 && !isPercent);
     // `readTotals` reads a discount that is printed as a line.
-    if (!name || (isNegative && (!entry.isVerified || DISCOUNT_TERMS.isIn(name)))) return [];
+    if (!name || (isNegative && (!entry.isVerified || DISCOUNT_KEYWORDS.matchesAnywhere(name)))) return [];
     const { unit, ...details } = readLineDetails(document, columns, entry);
     const bonusQty = Math.abs(listValues('bonus')[0]?.value ?? listValues('quantity')[0]?.bonus ?? 0) || null;
     const line = createScanLine({ name, ...entry.amounts, ...details, unit: unit ?? entry.amounts.unit, bonusQty });
@@ -51,10 +51,10 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
 }
 
 function isReturnsHeading({ cells }: Row): boolean {
-  return cells.every(({ text }) => RETURNS_HEADING_TERMS.isWholeOf(text.replace(':', '')));
+  return cells.every(({ text }) => RETURNS_HEADING_KEYWORDS.matchesWhole(text.replace(':', '')));
 }
 
-/** A total ends the table, unless a verified line follows, as after the subtotal of a page or a section. */
+/** Skips the entries after a total until the next one with `isVerified`, which follows a page or section subtotal. */
 function listPricedEntries(document: TextDocument, table: Table): PricedEntry[] {
   const entries: PricedEntry[] = [];
   let hasEnded = false;
@@ -87,7 +87,7 @@ function readAmounts(document: TextDocument, columns: Column[], entry: TableEntr
   if (verifiedAmounts) return { ...entry, amounts: verifiedAmounts, isVerified: true };
 
   const freeAmounts =
-    isFree(columns, entry, numbers) && takePrintedAmounts({ ...numbers, prices: [ZERO], amounts: [ZERO] });
+    isFree(columns, entry, numbers) && buildUnverifiedAmounts({ ...numbers, prices: [ZERO], amounts: [ZERO] });
   if (freeAmounts) return { ...entry, amounts: freeAmounts, isVerified: false };
 
   const isIncomplete = (['price', 'amount'] as const).some(
@@ -98,7 +98,7 @@ function readAmounts(document: TextDocument, columns: Column[], entry: TableEntr
   const hasQuantity = listNumbers(document, columns, entry, 'quantity').length > 0;
   const amounts =
     (hasQuantity ? null : findConsistentAmounts(singleItem)) ??
-    takePrintedAmounts(hasRole(columns, 'quantity') ? numbers : singleItem);
+    buildUnverifiedAmounts(hasRole(columns, 'quantity') ? numbers : singleItem);
   return amounts && { ...entry, amounts, isVerified: false };
 }
 
@@ -108,7 +108,7 @@ function isFree(columns: Column[], entry: TableEntry, { amounts }: LineNumbers):
   return columns
     .filter(({ role }) => role === 'price' || role === 'amount')
     .flatMap((column) => listColumnCells(entry.rows, columns, column))
-    .some(({ text }) => BONUS_TERMS.isIn(text));
+    .some(({ text }) => BONUS_KEYWORDS.matchesAnywhere(text));
 }
 
 function listNumbers(

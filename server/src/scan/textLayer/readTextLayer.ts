@@ -4,36 +4,40 @@ import type { Table } from './columns';
 import { findHeadedTables } from './findHeadedTables';
 import type { PageContent, Row } from './geometry';
 import { inferTable } from './inferTable';
-import { isCreditNote, readIdentity } from './readIdentity';
+import { isCreditNote, readInvoiceMetadata } from './readInvoiceMetadata';
 import { readTableLines } from './readTableLines';
 import { readTotals, type Totals } from './readTotals';
 import { buildTextDocument, type TextDocument } from './textDocument';
 
-interface Interpretation {
+interface TableResult {
   amounts: Pick<ScanResponse, 'lines' | 'returnedLines'> & Totals;
   verifiedLineCount: number;
   /** The rows that are not lines. */
   otherRows: Row[];
 }
 
-/** Reads every table that could hold the items, and keeps the one whose arithmetic agrees best. */
+/** Reads every table that could hold the items, and returns the one with the most verified lines. */
 export function readTextLayer(pages: PageContent[], shopCurrency?: string): ScanResponse {
   const document = buildTextDocument(pages, shopCurrency);
   const headedTables = findHeadedTables(document);
   // A header that is repeated on each page continues one table.
   const tablesByHeader = groupBy(headedTables, ({ columns }) => columns.map(({ role }) => role).join());
   const inferredTable = inferTable(document, headedTables[0]?.columns ?? []);
-  const inferred = interpretTables(document, inferredTable ? [inferredTable] : []);
-  // The sort is stable, so headings win a tie.
+  const inferred = readTables(document, inferredTable ? [inferredTable] : []);
+  // The sort is stable, so on a tie a table with a header precedes `inferred`.
   const [best = inferred] = orderBy(
-    [...Object.values(tablesByHeader).map((tables) => interpretTables(document, tables)), inferred],
+    [...Object.values(tablesByHeader).map((tables) => readTables(document, tables)), inferred],
     ['verifiedLineCount', ({ amounts }) => matchPrintedTotal(amounts) !== null, ({ amounts }) => hasScanLines(amounts)],
     ['desc', 'desc', 'desc'],
   );
-  return { ...readIdentity({ ...document, rows: best.otherRows }), currency: document.currency, ...best.amounts };
+  return {
+    ...readInvoiceMetadata({ ...document, rows: best.otherRows }),
+    currency: document.currency,
+    ...best.amounts,
+  };
 }
 
-function interpretTables(document: TextDocument, tables: Table[]): Interpretation {
+function readTables(document: TextDocument, tables: Table[]): TableResult {
   const tableLines = tables.flatMap((table) => readTableLines(document, table));
   const isAllReturned = isCreditNote(document);
   const [returned, purchased] = partition(tableLines, ({ isReturned }) => isReturned || isAllReturned);
@@ -43,7 +47,7 @@ function interpretTables(document: TextDocument, tables: Table[]): Interpretatio
     tableLines.flatMap(({ valueRows }) => valueRows),
   );
   return {
-    // A heading such as "Total" must not take the first line's amount as its value.
+    // Only `otherRows` are searched, or the column heading "Total" would be read as a label of the first line's amount.
     amounts: { ...lines, ...readTotals({ ...document, rows: otherRows }, lines) },
     verifiedLineCount: tableLines.filter(({ isVerified }) => isVerified).length,
     otherRows,

@@ -1,24 +1,24 @@
 import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
 import { sum, sumBy, uniq } from 'es-toolkit';
 import { roundAmount } from '../linePrices';
-import { DISCOUNT_TERMS, removeQualifier, VAT_TERMS, WITHHELD_TAX_TERMS } from './columns';
+import { DISCOUNT_KEYWORDS, removeQualifier, VAT_KEYWORDS, WITHHELD_TAX_KEYWORDS } from './columns';
 import { findAdjacentValues, findLabels, type Label } from './labelledValues';
 import { MAX_VAT_RATE } from './lineAmounts';
 import { parseNumber } from './numbers';
-import { TermList } from './TermList';
+import { KeywordMatcher } from './KeywordMatcher';
 import type { TextDocument } from './textDocument';
 
-export const TOTAL_TERMS = new TermList(
+export const TOTAL_KEYWORDS = new KeywordMatcher(
   '(?:(?:sub|grand|net|page|invoice) )?totals?|(?:amount|balance) due|net amount|payable|(?:carried|brought) forward',
   'net à payer|[a-z]*summe|(?:gesamt|zahl|rechnungs)betrag|(?:sub)?totaal|إجمالي|مجموع|صافي|مستحق|مطلوب|منقول|مبلغ (?:نهائي|كلي)',
 );
-const NON_INVOICE_TOTAL_TERMS = new TermList(
+const NON_INVOICE_TOTAL_KEYWORDS = new KeywordMatcher(
   'previous|qty|quantity|pcs|items|weight|رصيد|سابق|حساب|كمية|كميات|عدد|وزن',
 );
-const FREIGHT_TERMS = new TermList(
+const FREIGHT_KEYWORDS = new KeywordMatcher(
   'delivery|shipping|freight|transport|transportation|handling|نقل|شحن|توصيل|تحميل|حمالة|مشال',
 );
-const PREVIOUS_BALANCE_TERMS = new TermList(
+const PREVIOUS_BALANCE_KEYWORDS = new KeywordMatcher(
   '(?:previous|old|opening) (?:unpaid )?(?:balance|due)|(?:رصيد|حساب|دين|طلب) (?:سابق|قديم)',
 );
 const RATE = /\(?(?:[\d.,٫]+ ?[%٪]|[%٪][\d.,٫]+)\)?/g;
@@ -29,38 +29,41 @@ export type Totals = Pick<ScanResponse, 'discount' | 'freight' | 'vat' | 'withhe
 type Lines = Pick<ScanResponse, 'lines' | 'returnedLines'>;
 
 /**
- * The largest labelled total is the invoice's, unless a discount or a return explains a smaller one. A subtotal must not be chosen
- * because it equals the sum of the lines: that would hide a charge or a missed line.
+ * Returns the first combination of labelled amounts that agrees with `scanLines`, or else the largest amounts. A total
+ * below the largest is tried only with a discount or returned lines. Otherwise the subtotal, which always equals the
+ * sum of the lines, would be chosen and would hide a missed charge or line.
  */
 export function readTotals(document: TextDocument, scanLines: Lines): Totals {
   const { lines } = scanLines;
-  const listAmounts = (terms: TermList, excludedTerms: TermList[]): number[] => {
-    const labels = findLabels(document.rows, terms).filter(({ cell }) => {
+  const listAmounts = (keywords: KeywordMatcher, excludedKeywords: KeywordMatcher[]): number[] => {
+    const labels = findLabels(document.rows, keywords).filter(({ cell }) => {
       const subject = removeQualifier(cell.text);
-      return terms.isIn(subject) && !excludedTerms.some((excluded) => excluded.isIn(subject));
+      return (
+        keywords.matchesAnywhere(subject) && !excludedKeywords.some((excluded) => excluded.matchesAnywhere(subject))
+      );
     });
     return uniq(labels.flatMap((label) => readAmounts(document, label)))
       .slice(-MAX_CANDIDATE_COUNT)
       .sort((first, second) => second - first);
   };
-  const printedTotals = listAmounts(TOTAL_TERMS, [
-    VAT_TERMS,
-    DISCOUNT_TERMS,
-    WITHHELD_TAX_TERMS,
-    NON_INVOICE_TOTAL_TERMS,
+  const printedTotals = listAmounts(TOTAL_KEYWORDS, [
+    VAT_KEYWORDS,
+    DISCOUNT_KEYWORDS,
+    WITHHELD_TAX_KEYWORDS,
+    NON_INVOICE_TOTAL_KEYWORDS,
   ]);
-  const previousBalances = listAmounts(PREVIOUS_BALANCE_TERMS, []).filter((amount) => amount > 0);
+  const previousBalances = listAmounts(PREVIOUS_BALANCE_KEYWORDS, []).filter((amount) => amount > 0);
   const totals = printedTotals.filter(
     (total) => !previousBalances.some((balance) => printedTotals.includes(roundAmount(total - balance))),
   );
   const largestTotal = totals.find((total) => !isSumBeforeDiscounts(total, scanLines)) ?? null;
   const isPartOfTotal = (amount: number): boolean => amount > 0 && amount < (largestTotal ?? 0);
-  const discounts = listAmounts(DISCOUNT_TERMS, [WITHHELD_TAX_TERMS]).filter(isPartOfTotal);
-  const printedCharges = listAmounts(FREIGHT_TERMS, []).filter(isPartOfTotal);
+  const discounts = listAmounts(DISCOUNT_KEYWORDS, [WITHHELD_TAX_KEYWORDS]).filter(isPartOfTotal);
+  const printedCharges = listAmounts(FREIGHT_KEYWORDS, []).filter(isPartOfTotal);
   const freights = uniq([null, ...printedCharges, roundAmount(sum(printedCharges)) || null]);
   const isPossibleTax = (amount: number): boolean => amount < ((largestTotal ?? 0) * MAX_VAT_RATE) / 100;
-  const printedVats = listAmounts(VAT_TERMS, [WITHHELD_TAX_TERMS]).filter(isPossibleTax);
-  const withheldTax = listAmounts(WITHHELD_TAX_TERMS, []).filter(isPartOfTotal).find(isPossibleTax) ?? null;
+  const printedVats = listAmounts(VAT_KEYWORDS, [WITHHELD_TAX_KEYWORDS]).filter(isPossibleTax);
+  const withheldTax = listAmounts(WITHHELD_TAX_KEYWORDS, []).filter(isPartOfTotal).find(isPossibleTax) ?? null;
   // Some invoices print their total only after the withheld tax is deducted.
   const grossTotals = withheldTax ? totals.map((total) => roundAmount(total + withheldTax)) : [];
   const lineVat = sumBy(lines, (line) => (line.qty * line.unitPrice * (line.vatRate ?? 0)) / 100);

@@ -1,7 +1,7 @@
 import { intersection } from 'es-toolkit';
 import { findColumn, type Column, type ColumnRole, type Table } from './columns';
 import { measureRowGap, splitBetween, type Cell, type Row } from './geometry';
-import { TOTAL_TERMS } from './readTotals';
+import { TOTAL_KEYWORDS } from './readTotals';
 import type { TextDocument } from './textDocument';
 
 // In multiples of the font size.
@@ -39,7 +39,7 @@ export function groupTableEntries({ numbersByCell }: TextDocument, { columns, ro
   });
   const gapsAbove = rows.map((row, index) => measureRowGap(rows[index - 1] ?? row, row));
   const isAdjacent = (index: number): boolean => (gapsAbove[index] ?? Infinity) <= MAX_LINE_GAP;
-  // On a receipt, each name is on a row of its own above its numbers.
+  // A receipt prints each name on a separate row above its numbers.
   const areNamesAbove =
     (ranges[0]?.start ?? 0) > 1 &&
     !!valueGroups[0]?.every(({ cells }) => cells.every((cell) => numbersByCell.has(cell)));
@@ -60,14 +60,16 @@ export function listColumnCells(rows: Row[], columns: Column[], column: Column):
   return rows.flatMap((row) => row.cells).filter((cell) => findColumn(columns, cell) === column);
 }
 
-/** Cell padding makes the gap between entries the widest. `tieWinner` chooses among equal gaps. */
-function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number, tieWinner: 'first' | 'last'): number {
+/**
+ * Returns the index of the widest gap, which cell padding puts between entries. `tieBreak` chooses among equal gaps.
+ */
+function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number, tieBreak: 'first' | 'last'): number {
   const candidates = gaps.slice(firstIndex, lastIndex + 1);
   const widestGap = Math.max(...candidates);
   const isWidest = candidates.map((gap) => gap >= widestGap - GAP_TOLERANCE);
-  return firstIndex + (tieWinner === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true));
+  return firstIndex + (tieBreak === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true));
 }
 
 function isTotalRow(row: Row): boolean {
-  return row.cells.some((cell) => TOTAL_TERMS.isAtStartOf(cell.text));
+  return row.cells.some((cell) => TOTAL_KEYWORDS.matchesStart(cell.text));
 }

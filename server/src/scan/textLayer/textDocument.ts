@@ -12,7 +12,7 @@ export interface TextDocument {
   currency: string | null;
   decimalSeparator: DecimalSeparator;
   dateOrder: DateOrder;
-  /** Has the cells that are one number. */
+  /** The parsed value of each cell whose text is a single number. */
   numbersByCell: Map<Cell, PrintedNumber>;
 }
 
@@ -25,8 +25,8 @@ export function buildTextDocument(pages: PageContent[], shopCurrency?: string): 
   const texts = cells.map((cell) => cell.text);
 
   const currency = detectCurrency(texts);
-  const isAmerican = currency === 'USD' && arabicLetterCount === 0;
-  const dateOrder = detectDateOrder(texts) ?? (isAmerican ? 'monthFirst' : 'dayFirst');
+  const isUsFormat = currency === 'USD' && arabicLetterCount === 0;
+  const dateOrder = detectDateOrder(texts) ?? (isUsFormat ? 'monthFirst' : 'dayFirst');
   const decimalSeparator = detectDecimalSeparator(texts, currency ?? shopCurrency ?? null);
   const numbersByCell = new Map<Cell, PrintedNumber>();
   for (const cell of cells) {

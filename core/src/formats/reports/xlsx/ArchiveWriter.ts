@@ -2,8 +2,8 @@ import { Zip, ZipDeflate } from 'fflate';
 import { concatenateBytes } from '../../printing';
 import { CHUNK_LENGTH, type ByteSink } from '../reportWriter';
 
-/** One call compresses about this much text, which bounds its duration. */
-const DEFLATED_LENGTH = 8 * 1024;
+/** Text is deflated in chunks of about this length, so that no call blocks the thread for long. */
+const DEFLATE_CHUNK_LENGTH = 8 * 1024;
 
 export interface TextEntry {
   appendText(text: string): void;
@@ -15,6 +15,7 @@ export class ArchiveWriter {
   private readonly archive = new Zip();
   private readonly chunks: Uint8Array[] = [];
   private byteCount = 0;
+  // Resolves with an error instead of rejecting, since nothing awaits it before `finishFile`.
   private readonly completion = new Promise<Error | null>((resolve) => {
     this.archive.ondata = (error, bytes, isLast) => {
       if (error) return resolve(error);
@@ -37,7 +38,7 @@ export class ArchiveWriter {
     return {
       appendText(text) {
         pendingText += text;
-        if (pendingText.length >= DEFLATED_LENGTH) deflateText(false);
+        if (pendingText.length >= DEFLATE_CHUNK_LENGTH) deflateText(false);
       },
       close: () => deflateText(true),
     };

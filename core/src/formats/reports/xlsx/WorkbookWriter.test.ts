@@ -24,7 +24,7 @@ it.each(['<b>Tom & "Jerry\'s"</b>', ' padded ', 'two\nlines', 'GS1\u001Dcode', '
   },
 );
 
-it('keeps text that repeats after it has left the index', async () => {
+it('keeps text that repeats after the shared string cache is cleared', async () => {
   expect(await roundTripTexts(MANY_NAMES)).toEqual(MANY_NAMES);
 });
 

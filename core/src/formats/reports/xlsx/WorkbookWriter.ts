@@ -16,8 +16,8 @@ import {
   type CellStyle,
 } from './workbookParts';
 
-/** Bounds the memory that finds repeated text. A forgotten text is stored again. */
-const MAX_INDEXED_TEXT_COUNT = 5000;
+/** Bounds the memory of `indexByText`. A text that repeats after the map is cleared is written a second time. */
+const MAX_CACHED_TEXT_COUNT = 5000;
 
 /** A string is always text, even if it looks like a number or a formula. */
 export type SheetCell = ({ value: string | number } & CellStyle) | null;
@@ -45,10 +45,10 @@ export class WorkbookWriter {
   private readonly archive: ArchiveWriter;
   private readonly sheetNames: string[] = [];
   private readonly styles: CellStyle[] = [{ isBold: false }];
-  // Apple's Numbers and the iOS file preview show text that is stored in its cell as empty.
+  // All text goes into shared strings, since Apple's Numbers and the iOS file preview show inline strings as empty.
   private readonly sharedStrings: TextEntry;
   private readonly indexByText = new Map<string, number>();
-  private textCount = 0;
+  private sharedStringCount = 0;
   private sheet: { entry: TextEntry; rowCount: number };
 
   constructor(
@@ -90,7 +90,7 @@ export class WorkbookWriter {
     this.sheetNames.push(name);
     entry.appendText(
       buildSheetStart({
-        columns: columns.map((column) => ({ width: column.width, styleIndex: this.getStyleIndex(column) })),
+        columns: columns.map((column) => ({ width: column.width, styleIndex: this.findOrAddStyle(column) })),
         frozenRowCount: headerRows.length,
         isRightToLeft: this.language === 'ar',
       }),
@@ -112,27 +112,31 @@ export class WorkbookWriter {
     const { entry, rowCount } = this.sheet;
     const elements = cells.map((cell, columnIndex) => {
       if (!cell) return '';
-      const styleIndex = this.getStyleIndex(cell);
+      const styleIndex = this.findOrAddStyle(cell);
       const attributes = `r="${getColumnLetter(columnIndex)}${rowCount}"${styleIndex > 0 ? ` s="${styleIndex}"` : ''}`;
       return typeof cell.value === 'number'
         ? `<c ${attributes}><v>${cell.value}</v></c>`
-        : `<c ${attributes} t="s"><v>${this.getTextIndex(cell.value)}</v></c>`;
+        : `<c ${attributes} t="s"><v>${this.findOrAddSharedString(cell.value)}</v></c>`;
     });
     entry.appendText(`<row r="${rowCount}">${elements.join('')}</row>`);
   }
 
-  private getStyleIndex({ numberFormat, isBold = false }: CellStyle): number {
+  /** Returns the style's index. */
+  private findOrAddStyle({ numberFormat, isBold = false }: CellStyle): number {
     const index = this.styles.findIndex((style) => style.numberFormat === numberFormat && style.isBold === isBold);
-    return index >= 0 ? index : this.styles.push({ numberFormat, isBold }) - 1;
+    if (index >= 0) return index;
+    this.styles.push({ numberFormat, isBold });
+    return this.styles.length - 1;
   }
 
-  private getTextIndex(text: string): number {
+  /** Returns the shared string's index. */
+  private findOrAddSharedString(text: string): number {
     const index = this.indexByText.get(text);
     if (index !== undefined) return index;
-    if (this.indexByText.size === MAX_INDEXED_TEXT_COUNT) this.indexByText.clear();
+    if (this.indexByText.size === MAX_CACHED_TEXT_COUNT) this.indexByText.clear();
     this.sharedStrings.appendText(buildSharedString(text));
-    this.indexByText.set(text, this.textCount);
-    this.textCount += 1;
-    return this.textCount - 1;
+    this.indexByText.set(text, this.sharedStringCount);
+    this.sharedStringCount += 1;
+    return this.sharedStringCount - 1;
   }
 }

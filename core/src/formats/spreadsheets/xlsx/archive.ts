@@ -7,7 +7,7 @@ const LOCAL_HEADER = { flags: 6, nameLength: 26, extraLength: 28, name: 30 };
 const UTF8_NAME_FLAG = 0x800;
 /** An entry's data can be followed by its sizes, in 32 or 64 bits and with or without a signature. */
 const DESCRIPTOR_LENGTHS = [0, 12, 16, 20, 24];
-/** Deflate expands data up to about a thousand times. */
+/** Small, since deflated data can expand about a thousand times in one call. */
 const COMPRESSED_CHUNK_BYTES = 512;
 const CHUNK_BYTES = 8 * 1024;
 

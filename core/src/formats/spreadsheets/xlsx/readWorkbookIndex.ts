@@ -43,7 +43,7 @@ async function readNumberFormats(reader: PartReader, stylesPath: string): Promis
     onStart: {
       numFmt: ({ numFmtId, formatCode = '' }) => formatById.set(Number(numFmtId), formatCode),
       cellXfs: () => (isInCellStyles = true),
-      // Looked up now, because the formats of tables come later and reuse built-in IDs.
+      // `numFmtId` is resolved immediately, because the `dxfs` element that follows can redefine the same IDs.
       xf: ({ numFmtId }) => isInCellStyles && formats.push(formatById.get(Number(numFmtId)) ?? ''),
     },
     onEnd: { cellXfs: () => (isInCellStyles = false) },
@@ -51,7 +51,7 @@ async function readNumberFormats(reader: PartReader, stylesPath: string): Promis
   return formats;
 }
 
-/** Reads what a workbook says about its sheets. */
+/** Reads the parts that locate the sheets and shared strings, and define the number formats. */
 export async function readWorkbookIndex(reader: PartReader): Promise<WorkbookIndex> {
   const workbookPath = (await readRelationships(reader, '')).pathByType.get('officeDocument') ?? '';
   const { pathById, pathByType } = await readRelationships(reader, workbookPath);

@@ -9,7 +9,7 @@ import { listArchiveEntries } from './archive';
 import { PartReader } from './PartReader';
 import { readXlsx } from './readXlsx';
 
-// In a record of the ZIP directory.
+// Byte offsets in a record of the ZIP central directory.
 const STORED_SIZE_OFFSET = 20;
 const ORIGINAL_SIZE_OFFSET = 24;
 
@@ -105,7 +105,7 @@ it('refuses a sheet that is larger than the archive declares', async () => {
   await expect(readSheets(bytes)).rejects.toMatchObject({ code: 'spreadsheetUnreadable' });
 });
 
-it('limits the size of an entry that only the directory locates', async () => {
+it('applies the size limit to an entry whose local header is unreachable', async () => {
   const megabytes = Array(201).fill(Buffer.alloc(MEGABYTE));
   const bytes = createWorkbookFromParts({ 'xl/media/image1.png': ['unused'], [SHEET_PATH]: megabytes });
   const imageSizeOffset = bytes.indexOf('PK\x01\x02') + STORED_SIZE_OFFSET;

@@ -25,7 +25,7 @@ interface CellContent {
   formula: string | null;
 }
 
-/** Text stores a character that XML forbids as `_x000D_`. */
+/** Decodes the `_xHHHH_` escapes with which a workbook stores the characters that XML forbids. */
 function createUnescapedCell(text: string): Cell | null {
   const unescapedText = text.replace(/_x([\da-f]{4})_/gi, (_match, code: string) =>
     String.fromCharCode(parseInt(code, 16)),

@@ -4,7 +4,7 @@ import { readAccountTotals } from '../fixtures';
 import { readCollection } from '../secondDevice';
 
 /** Throws if the current schemas refuse a stored document or record. */
-export async function readFigures(session: Session) {
+export async function readDataSummary(session: Session) {
   const documents = postedDocumentSchema.array().parse(await readCollection(session, 'posted_documents'));
   const records = masterRecordSchema.array().parse(await readCollection(session, 'master_data'));
   const stockRows = await session.database.reader

@@ -6,23 +6,23 @@ const ARTICLE = '(?:ال)?';
  * Matches whole words, ignoring case, diacritics, letter variants and the Arabic article. Each argument is a regular
  * expression in lower case, in which a space also matches a period, a hyphen or nothing.
  */
-export class TermList {
+export class KeywordMatcher {
   private readonly pattern: RegExp;
 
-  constructor(...terms: string[]) {
-    const alternatives = normalizeSearchText(terms.join('|')).replaceAll(' ', `[-. ]*${ARTICLE}`);
+  constructor(...keywords: string[]) {
+    const alternatives = normalizeSearchText(keywords.join('|')).replaceAll(' ', `[-. ]*${ARTICLE}`);
     this.pattern = new RegExp(`(?<!\\p{L})${ARTICLE}(?:${alternatives})(?![\\p{L}_])`, 'u');
   }
 
-  isIn(text: string): boolean {
+  matchesAnywhere(text: string): boolean {
     return this.splitText(text) !== null;
   }
 
-  isAtStartOf(text: string): boolean {
+  matchesStart(text: string): boolean {
     return this.splitText(text)?.before === '';
   }
 
-  isWholeOf(text: string): boolean {
+  matchesWhole(text: string): boolean {
     const parts = this.splitText(text);
     return parts?.before === '' && parts.after === '';
   }
