@@ -1,3 +1,4 @@
+export * from './addUnitBarcode';
 export * from './adjustPrices';
 export * from './isLikelyBarcode';
 export * from './listPriceDifferences';

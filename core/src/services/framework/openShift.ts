@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db, DocumentRow } from '../../database';
-import { BusinessRuleError } from '../../domain';
+import { BusinessRuleError, type ErrorCode } from '../../domain';
 import type { ServiceContext } from './context';
 
 export type OpenShift = Pick<DocumentRow, 'id' | 'userId' | 'postedAt'>;
@@ -15,10 +15,16 @@ export async function findOpenShift(db: Db, deviceId: string): Promise<OpenShift
   return rows[0] ?? null;
 }
 
-/** Call before moving money in the cash register: a cashier needs a shift of their own. */
-export async function requireCashierShift({ db, deviceId, user }: ServiceContext): Promise<void> {
-  if (user.role !== 'cashier') return;
+/** The reason why the user may not move cash, or null. A cashier needs an open shift of their own. */
+export async function findShiftRefusal({ db, deviceId, user }: ServiceContext): Promise<ErrorCode | null> {
+  if (user.role !== 'cashier') return null;
   const shift = await findOpenShift(db, deviceId);
-  if (!shift) throw new BusinessRuleError('shiftRequired');
-  if (shift.userId !== user.id) throw new BusinessRuleError('shiftOfAnotherUser');
+  if (!shift) return 'shiftRequired';
+  return shift.userId === user.id ? null : 'shiftOfAnotherUser';
+}
+
+/** Call before moving money in the cash register. */
+export async function requireCashierShift(context: ServiceContext): Promise<void> {
+  const errorCode = await findShiftRefusal(context);
+  if (errorCode) throw new BusinessRuleError(errorCode);
 }

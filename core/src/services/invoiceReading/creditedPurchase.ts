@@ -10,7 +10,9 @@ export interface CreditNoteReference extends Pick<InvoiceReview, 'creditedPurcha
   draft: Pick<InvoiceReview['draft'], 'partyId' | 'currency'>;
 }
 
-/** An effective purchase from the review's supplier in its currency, or null. */
+/**
+ * The purchase that a credit note corrects. Null unless it is effective and has the draft's `partyId` and `currency`.
+ */
 export async function loadCreditedPurchase(
   db: Db,
   review: CreditNoteReference,

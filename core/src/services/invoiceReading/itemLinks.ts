@@ -23,7 +23,7 @@ export interface ItemMatches extends Pick<InvoiceReview, 'checkedGoodsKeys'> {
 }
 
 function getLinkKey(partyId: string, line: SupplierLine): string {
-  // An item code means nothing without its supplier.
+  // `supplierItemCode` is unique only within one supplier, so it is ignored when `partyId` is empty.
   return `item|${partyId}|${getGoodsKey(partyId ? line : { ...line, supplierItemCode: null })}`;
 }
 
@@ -53,18 +53,20 @@ export async function matchItems(db: Db, { partyId, sourceLines }: SupplierLines
     .execute();
   const itemIds = [...compact(savedLinks), ...barcodeRows, ...nameRows].map(({ itemId }) => itemId);
   const getItem = await loadMasterRecords(db, 'item', itemIds);
-  const [itemIdByBarcode, itemIdByName] = [indexUniqueItemIds(barcodeRows), indexUniqueItemIds(nameRows)];
+  const itemIdByBarcode = indexUniqueItemIds(barcodeRows);
+  const itemIdByName = indexUniqueItemIds(nameRows);
   const isUsable = ({ itemId, unitId }: ItemLink): boolean =>
     !getItem(itemId).isDeleted && getItem(itemId).units.some(({ id }) => id === unitId);
+  const usableSavedLinks = savedLinks.map((link) => (link && isUsable(link) ? link : null));
 
   const links = sourceLines.map((line, index) => {
-    const savedLink = savedLinks[index];
-    if (savedLink && isUsable(savedLink)) return savedLink;
+    const savedLink = usableSavedLinks[index];
+    if (savedLink) return savedLink;
     const itemId = itemIdByBarcode.get(barcodeKeys[index] ?? '') ?? itemIdByName.get(nameKeys[index] ?? '');
     return line && itemId ? buildItemLink(getItem(itemId), line) : null;
   });
-  const savedLines = sourceLines.filter((_line, index) => links[index] && links[index] === savedLinks[index]);
-  return { links, checkedGoodsKeys: compact(savedLines).map(getGoodsKey) };
+  const previouslyLinkedLines = sourceLines.filter((_line, index) => usableSavedLinks[index]);
+  return { links, checkedGoodsKeys: compact(previouslyLinkedLines).map(getGoodsKey) };
 }
 
 export const findItemLinks = defineQuery({
@@ -73,9 +75,10 @@ export const findItemLinks = defineQuery({
 });
 
 export function saveItemLinks(context: WriteContext, { draft, sourceLines }: InvoiceReview): Promise<void> {
-  const entries = draft.lines.flatMap(({ itemId, unitId }, index) => {
+  const linkByKey = new Map<string, ItemLink>();
+  for (const [index, { itemId, unitId }] of draft.lines.entries()) {
     const sourceLine = sourceLines[index];
-    return sourceLine ? [[getLinkKey(draft.partyId, sourceLine), { itemId, unitId }] as const] : [];
-  });
-  return saveSupplierMappings(context, new Map(entries));
+    if (sourceLine) linkByKey.set(getLinkKey(draft.partyId, sourceLine), { itemId, unitId });
+  }
+  return saveSupplierMappings(context, linkByKey);
 }

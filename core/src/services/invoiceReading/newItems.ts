@@ -41,7 +41,9 @@ async function listStoredBarcodeKeys({ db }: CommandContext, barcodes: string[])
   return rows.map(({ barcodeKey }) => barcodeKey);
 }
 
-/** One item for the goods of each unlinked line. `links` has an entry for each of the review's lines. */
+/**
+ * Builds an item for each unlinked line; lines with one `getNewItemKey` share it. `links` is indexed like the lines.
+ */
 export const prepareNewItems = defineCommand({
   permission: 'items.manage',
   inputSchema: z.object({ review: invoiceReviewSchema, markupPercent: decimalField, defaultUnitName: nameField }),

@@ -5,23 +5,27 @@ import { createId, parseInput, type CommandContext } from '../framework';
 import { loadCreditedPurchase } from './creditedPurchase';
 import { prepareSupplierReturn, writeSupplierReturn, type SupplierReturnInput } from './supplierReturn';
 
-// The main lines and the reversed lines of a review are two documents, which offset each other on the supplier's account.
+// A review's lines with `isReversed` are posted as a second document: a return beside a purchase, or a purchase beside
+// a credit note. The two offset each other on the supplier's account.
 
 interface ReviewDocument<Type extends 'purchase' | 'purchaseReturn'> {
   document: DocumentOf<Type>;
-  /** After the reversed lines. */
+  /** `document.total` less the total of the reversed lines. */
   total: number;
 }
 
 const CREDIT_PAYMENT = { method: 'credit', accountId: null, currency: null, amount: null } as const;
 
-/** Calls `action` with the input of one document. A refusal's field keeps the index that its line has in the review. */
-async function runWithLines<Result>(
-  context: CommandContext,
-  { draft, sourceLines }: InvoiceReview,
-  selection: 'main' | 'reversed',
-  action: (input: SupplierReturnInput) => Promise<Result>,
-): Promise<Result> {
+type LineSelection = 'main' | 'reversed';
+
+interface ReviewLinesInput extends SupplierReturnInput {
+  /** `reviewIndex` is the line's index in the review. */
+  lines: (SupplierReturnInput['lines'][number] & { reviewIndex: number })[];
+}
+
+/** The main document keeps the draft's ID, discount, freight and payments. The reversed one is wholly on credit. */
+function buildLinesInput(context: CommandContext, review: InvoiceReview, selection: LineSelection): ReviewLinesInput {
+  const { draft, sourceLines } = review;
   const input = parseInput(purchaseInputSchema, draft);
   const isReversed = selection === 'reversed';
   if (isReversed && input.partyId === null) throw new BusinessRuleError('reversedLinesNeedSupplier');
@@ -29,25 +33,42 @@ async function runWithLines<Result>(
     .map((line, reviewIndex) => ({ ...line, reviewIndex, isRebate: sourceLines[reviewIndex]?.isService ?? false }))
     .filter(({ reviewIndex }) => (sourceLines[reviewIndex]?.isReversed ?? false) === isReversed);
   if (lines.length === 0) throw new BusinessRuleError('reversedLinesExceedTotal');
-  const ownFields = isReversed && {
-    id: createId(context.platform),
-    discount: null,
-    freight: null,
-    payments: [CREDIT_PAYMENT],
-  };
+  if (!isReversed) return { ...input, lines };
+  return { ...input, lines, id: createId(context.platform), discount: null, freight: null, payments: [CREDIT_PAYMENT] };
+}
+
+/** Replaces the index in a `field` such as `lines.0.quantity` with the index of that line in the review. */
+function toReviewField(field: string, { lines }: ReviewLinesInput): string {
+  return field.replace(/\d+/, (index) => {
+    // A return has extra lines for bonus goods, whose refusals are shown at the first line.
+    const line = lines[Number(index)] ?? lines[0];
+    return String(line?.reviewIndex);
+  });
+}
+
+/** Calls `action` with the input of one of the two documents, and reports its refusals at the review's lines. */
+async function runWithLines<Result>(
+  context: CommandContext,
+  review: InvoiceReview,
+  selection: LineSelection,
+  action: (input: SupplierReturnInput) => Promise<Result>,
+): Promise<Result> {
+  const input = buildLinesInput(context, review, selection);
   try {
-    return await action({ ...input, ...ownFields, lines });
+    return await action(input);
   } catch (error) {
     if (!(error instanceof BusinessRuleError) || !error.field?.startsWith('lines.')) throw error;
-    const field = error.field.replace(/\d+/, (index) => String((lines[Number(index)] ?? lines[0])?.reviewIndex));
-    throw new BusinessRuleError(error.code, error.parameters, field);
+    throw new BusinessRuleError(error.code, error.parameters, toReviewField(error.field, input));
   }
 }
 
-/** Leaves `amount` unpaid, unless the payments leave everything on credit that they do not name. */
-function addCredit(input: ParsedPurchaseInput, amount: string): ParsedPurchaseInput {
-  const isRestOnCredit = input.payments.some((payment) => payment.method === 'credit' && payment.amount === null);
-  return isRestOnCredit ? input : { ...input, payments: [{ ...CREDIT_PAYMENT, amount }, ...input.payments] };
+/**
+ * Adds a credit payment of `amount`, the debt that the return of the reversed lines then settles. None is added if
+ * `input.payments` has a credit payment with a blank `amount`, which already leaves the whole remainder on credit.
+ */
+function addCreditPayment(input: ParsedPurchaseInput, amount: string): ParsedPurchaseInput {
+  const isRemainderOnCredit = input.payments.some((payment) => payment.method === 'credit' && payment.amount === null);
+  return isRemainderOnCredit ? input : { ...input, payments: [{ ...CREDIT_PAYMENT, amount }, ...input.payments] };
 }
 
 export async function writeReviewedPurchase(
@@ -63,9 +84,9 @@ export async function writeReviewedPurchase(
     prepareSupplierReturn(context, input),
   );
   const document = await runWithLines(context, review, 'main', (input) =>
-    writePurchase(context, addCredit(input, toMajorUnits(fields.total, invoiceContext.currency))),
+    writePurchase(context, addCreditPayment(input, toMajorUnits(fields.total, invoiceContext.currency))),
   );
-  // The return follows the purchase, because it can take goods that the purchase brings.
+  // The return is posted after the purchase, because it can remove stock that the purchase adds.
   await runWithLines(context, review, 'reversed', (input) =>
     writeSupplierReturn(context, input, { offsetPurchase: document }),
   );
@@ -78,7 +99,7 @@ export async function writeReviewedCreditNote(
 ): Promise<ReviewDocument<'purchaseReturn'>> {
   await confirmRepeatedNumber(context, 'purchaseReturn', review.draft);
   const creditedPurchase = await loadCreditedPurchase(context.db, review);
-  const originalRate = creditedPurchase && { exchangeRate: creditedPurchase.exchangeRate };
+  const originalRate = creditedPurchase ? { exchangeRate: creditedPurchase.exchangeRate } : {};
   const offsetPurchase = hasReversedLines(review)
     ? await runWithLines(context, review, 'reversed', (input) => writePurchase(context, { ...input, ...originalRate }))
     : null;

@@ -11,7 +11,7 @@ import {
   type WriteContext,
 } from '../framework';
 
-// A review is saved on every edit, so it has the prefix of the values whose changes refresh no screen.
+// A review is saved on every edit. The app does not reload its queries after a write with `AUTOSAVE_ID_PREFIX`.
 const REVIEW_ID_PREFIX = `${AUTOSAVE_ID_PREFIX}invoiceReview:`;
 const PENDING_FILES_ID = 'pendingScanFiles';
 

@@ -61,7 +61,7 @@ export async function buildReview(
   return { ...review, draft: { ...fillReviewLinks(review.draft, links), warehouseId } };
 }
 
-/** Stores an invoice for review on this device, and returns the ID that opens it and that its purchase will have. */
+/** Stores a review of the invoice on this device. Returns its ID, which its posted document will also have. */
 export const createInvoiceReview = defineCommand({
   permission: 'purchases.manage',
   inputSchema: supplierInvoiceSchema,
@@ -93,7 +93,7 @@ export const listInvoiceReviews = defineQuery({
   run: async ({ db }) => (await listStoredReviews(db)).reverse(),
 });
 
-/** Ignores a review that has ended, so a late autosave cannot restore it. */
+/** Ignores a review that is no longer stored, so a late autosave cannot recreate one that was posted or deleted. */
 export const autosaveInvoiceReview = defineCommand({
   permission: 'purchases.manage',
   inputSchema: invoiceReviewSchema,

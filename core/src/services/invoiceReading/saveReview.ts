@@ -25,7 +25,7 @@ import { saveSupplierAlias } from './supplierMatching';
 
 const postingInputSchema = invoiceReviewSchema.transform((review) => ({ ...review, id: review.draft.id }));
 
-/** Stores the new items that lines still use, remembers the links, and removes the review. */
+/** Stores the new items that lines still use, saves the supplier mappings, and removes the review. */
 async function completeReview(
   context: CommandContext,
   review: InvoiceReview,
@@ -50,7 +50,8 @@ async function confirmTotal(context: CommandContext, review: InvoiceReview, tota
   if (total < 0) throw new BusinessRuleError('reversedLinesExceedTotal');
   if (!hasSourceCurrency(review)) {
     const parameters = { invoiceCurrency: source.currency ?? '', currency: draft.currency };
-    return requireConfirmation(context, 'supplierCurrencyDiffers', parameters);
+    requireConfirmation(context, 'supplierCurrencyDiffers', parameters);
+    return;
   }
   const currency = await getMasterRecord(context.db, 'currency', draft.currency);
   const invoiceTotal = findDifferingAmount(source.total, total, currency);
@@ -61,7 +62,7 @@ async function confirmTotal(context: CommandContext, review: InvoiceReview, tota
   });
 }
 
-/** Stores the new items, the links, the purchase and the return of its reversed lines, or nothing. */
+/** Stores the new items, the links, the purchase and the return of its reversed lines in one transaction. */
 export const postReviewedPurchase = definePostingCommand({
   documentType: 'purchase',
   permission: 'purchases.manage',

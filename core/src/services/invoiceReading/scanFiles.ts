@@ -14,7 +14,7 @@ export function getScanFilePath(files: Files, businessId: string, { id, type }: 
   return `${getScanDirectory(files, businessId)}/${id}.${type}`;
 }
 
-/** Stores the pages that the server drew from a PDF. `pageImages` are JPEG files in base64. */
+/** Stores the pages that the server rendered from a PDF. `pageImages` are JPEG files in base64. */
 export async function writePageImages({ db, platform }: WriteContext, pageImages: string[]): Promise<ScanFile[]> {
   const { businessId } = await getShopSettings(db);
   const pages: ScanFile[] = [];
@@ -27,7 +27,10 @@ export async function writePageImages({ db, platform }: WriteContext, pageImages
   return pages;
 }
 
-/** Removes the files of finished reviews and removed pages. Commands leave them, since a rollback cannot restore one. */
+/**
+ * Removes the files that no pending scan or stored review refers to. The commands that end a review or remove a page do
+ * not delete files themselves, since a rollback could not restore them.
+ */
 export async function removeUnusedScanFiles({ db, platform: { files } }: WriteContext): Promise<void> {
   const { businessId } = await getShopSettings(db);
   const usedFiles = [

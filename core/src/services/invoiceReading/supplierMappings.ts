@@ -4,9 +4,10 @@ import { toSqlList, type Db } from '../../database';
 import type { MasterRecordOf } from '../../domain';
 import { saveMasterRecords, type WriteContext } from '../framework';
 
-// What a review teaches is synced, one record for each key, so that two devices never overwrite each other's links.
+// A mapping stores the item or party that a user chose for a supplier's text. Each key is its own synced record, so
+// two devices never overwrite each other's mappings.
 
-/** A key contains a supplier's text of any length, so the ID has its hash. */
+/** The ID holds a hash of `key`, which contains a supplier's text of any length. */
 function getRecordId(key: string): string {
   return `setting:supplierLink:${createUuidV5(key, NIL)}`;
 }
@@ -18,10 +19,9 @@ export async function loadSupplierMappings<Value>(
   schema: z.ZodType<Value>,
 ): Promise<(Value | null)[]> {
   const ids = keys.map(getRecordId);
-  const rows = await db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', toSqlList(ids)).execute();
-  const valueById = new Map(
-    rows.map(({ id, data }) => [id, schema.parse((JSON.parse(data) as MasterRecordOf<'featureSetting'>).value)]),
-  );
+  const rows = await db.selectFrom('master_data').select('data').where('id', 'in', toSqlList(ids)).execute();
+  const records = rows.map(({ data }) => JSON.parse(data) as MasterRecordOf<'featureSetting'>);
+  const valueById = new Map(records.map(({ id, value }) => [id, schema.parse(value)]));
   return ids.map((id) => valueById.get(id) ?? null);
 }
 

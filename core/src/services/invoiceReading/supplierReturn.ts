@@ -19,24 +19,26 @@ import {
 import type { ParsedPurchaseInput, ParsedPurchaseLine } from '../purchases';
 import { parseInput, requireApproval, requireConfirmation, type CommandContext } from '../framework';
 
-/** A credit below this part of the purchase price may be a rebate, for which no goods go back. */
+/**
+ * A credit below this fraction of the purchase price needs confirmation: it may be a rebate, which returns no goods.
+ */
 const MIN_CREDIT_RATIO = 0.9;
 
 type CreditedLine = ParsedPurchaseLine & { isRebate: boolean };
 
-/** The fields of a purchase, read as a return. Its first payment is the refund. */
+/** A return entered in the fields of a purchase. `payments[0]` is its refund. */
 export interface SupplierReturnInput extends ParsedPurchaseInput {
   lines: CreditedLine[];
 }
 
 interface RelatedPurchases {
-  /** The purchase that the goods came from. */
+  /** The earlier purchase in which the returned goods were bought. */
   creditedPurchase?: DocumentOf<'purchase'> | null;
-  /** The purchase on the same supplier's document, whose debt is reduced first. */
+  /** The purchase posted from the other lines of the same review. The return reduces its debt first. */
   offsetPurchase?: DocumentOf<'purchase'> | null;
 }
 
-/** A bonus quantity becomes a line without a price. */
+/** A return has no `bonusQuantity`, so each one is appended as a line with a `unitPrice` of zero. */
 function listReturnLines({ lines, chargesVat }: SupplierReturnInput): CreditedLine[] {
   const bonusLines = lines
     .map((line) => ({ ...line, quantity: line.bonusQuantity ?? '0', unitPrice: '0', discount: null }))
@@ -44,7 +46,9 @@ function listReturnLines({ lines, chargesVat }: SupplierReturnInput): CreditedLi
   return [...lines, ...bonusLines].map((line) => (chargesVat ? line : { ...line, vatRate: '0' }));
 }
 
-/** Builds a return with the supplier's amounts, whose goods leave at their average cost. */
+/**
+ * Builds a return with the supplier's amounts. Stock is removed at its average cost, and a rebate line removes none.
+ */
 export async function prepareSupplierReturn(
   context: CommandContext,
   input: SupplierReturnInput,
@@ -61,7 +65,7 @@ export async function prepareSupplierReturn(
   return { ...prepared, fields: { ...prepared.fields, lines } };
 }
 
-/** Makes the lines whose items are on `purchase` leave from its batches and at its cost. */
+/** Gives each line whose item is on `purchase` the batches and the cost of that purchase. */
 async function linkToPurchase(
   context: CommandContext,
   input: SupplierReturnInput,
@@ -87,12 +91,16 @@ async function linkToPurchase(
     itemNames: uniq(selection.map(({ line }) => line.itemName)).join(' · '),
     number: purchase.number ?? '',
   });
-  const underpriced = matches.filter(
+  const underpricedMatches = matches.filter(
     ({ line, returnLines }) => sumGross([line]) < sumGross(returnLines) * MIN_CREDIT_RATIO,
   );
-  if (underpriced.length > 0) requireConfirmation(context, 'creditBelowPurchasePrice', describeMatches(underpriced));
-  const unmatched = matches.filter(({ line, returnLines }) => returnLines.length === 0 && line.allocations.length > 0);
-  if (unmatched.length > 0) requireApproval(context, 'creditedItemsNotOnPurchase', describeMatches(unmatched));
+  if (underpricedMatches.length > 0)
+    requireConfirmation(context, 'creditBelowPurchasePrice', describeMatches(underpricedMatches));
+  const unmatchedLines = matches.filter(
+    ({ line, returnLines }) => returnLines.length === 0 && line.allocations.length > 0,
+  );
+  if (unmatchedLines.length > 0)
+    requireApproval(context, 'creditedItemsNotOnPurchase', describeMatches(unmatchedLines));
 
   return {
     source: toDocumentReference(purchase),
@@ -102,6 +110,9 @@ async function linkToPurchase(
   };
 }
 
+/**
+ * Applies the return's total to the debt of `offsetPurchase`, then to that of `creditedPurchase`, then to the refund.
+ */
 async function settleWithPurchases(
   { db }: CommandContext,
   { invoiceContext, refund, fields }: PreparedReturn,
@@ -126,15 +137,17 @@ async function settleWithPurchases(
   return { ...settlement, credits: [...offsets, ...settlement.credits] };
 }
 
-/** Posts what a supplier credits. It reduces the debts of `purchases`, and only the rest is refunded. */
+/**
+ * Posts a supplier's credit as a purchase return. It reduces the debts of `purchases`, and the remainder is refunded.
+ */
 export async function writeSupplierReturn(
   context: CommandContext,
   input: SupplierReturnInput,
   purchases: RelatedPurchases,
 ): Promise<DocumentOf<'purchaseReturn'>> {
   const prepared = await prepareSupplierReturn(context, input);
-  const link =
-    purchases.creditedPurchase && (await linkToPurchase(context, input, prepared, purchases.creditedPurchase));
-  const fields = { ...prepared.fields, ...link, ...(await settleWithPurchases(context, prepared, purchases)) };
+  const { creditedPurchase } = purchases;
+  const linkedFields = creditedPurchase ? await linkToPurchase(context, input, prepared, creditedPurchase) : {};
+  const fields = { ...prepared.fields, ...linkedFields, ...(await settleWithPurchases(context, prepared, purchases)) };
   return { ...(await writeReturn(context, 'purchaseReturn', { ...prepared, fields })), type: 'purchaseReturn' };
 }

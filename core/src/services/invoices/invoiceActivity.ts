@@ -11,7 +11,7 @@ import { buildDocumentCondition, DOCUMENT_LIST_COLUMNS, getReadableDocument, typ
 import { defineQuery, type ServiceContext } from '../framework';
 import { getOpenItem, listEffectiveReturns, toOwedAmount } from './invoiceHistory';
 
-/** What happened to an invoice after it was posted. The lists hold only the documents that the user may see. */
+/** An invoice's open amount and related documents. The lists hold only the documents that the user may see. */
 export interface InvoiceActivity {
   /** In the invoice's currency. Negative when more was paid than is owed, as after a void. */
   openAmount: number;

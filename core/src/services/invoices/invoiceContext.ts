@@ -74,11 +74,12 @@ export async function loadInvoiceContext(context: ServiceContext, input: Invoice
   };
 }
 
-/** An invoice with a credit part and no due date takes that of its party's payment terms. */
+/** The entered `dueDate`. Without one, an invoice with a credit part is due after its party's `paymentTermDays`. */
 export function resolveDueDate({ party, fields }: InvoiceContext, { credits }: Settlement): IsoDate | undefined {
   return fields.dueDate ?? (party && credits.length > 0 ? getDefaultDueDate(party, fields.businessDate) : undefined);
 }
 
+/** The money account of `payment`, or an empty string for credit. `field` is the path that a refusal names. */
 export async function resolveAccountId(
   context: ServiceContext,
   invoiceContext: InvoiceContext,
@@ -101,6 +102,12 @@ export async function resolveAccountId(
   }
 }
 
+function getPaymentCurrency({ currency, getCurrency }: InvoiceContext, payment: ParsedPayment): Currency {
+  // `currency` can have the invoice's own exchange rate, which `getCurrency` would not return.
+  if (payment.method === 'credit' || payment.currency === null || payment.currency === currency.id) return currency;
+  return getCurrency(payment.currency);
+}
+
 /** Resolves the entered payments' accounts and currencies, and settles `total` with them. */
 export async function settlePayments(
   context: ServiceContext,
@@ -110,9 +117,7 @@ export async function settlePayments(
 ): Promise<Settlement> {
   const parts: PaymentPart[] = [];
   for (const [index, payment] of payments.entries()) {
-    const usesInvoiceCurrency =
-      payment.method === 'credit' || payment.currency === null || payment.currency === invoiceContext.currency.id;
-    const currency = usesInvoiceCurrency ? invoiceContext.currency : invoiceContext.getCurrency(payment.currency ?? '');
+    const currency = getPaymentCurrency(invoiceContext, payment);
     parts.push({
       method: payment.method,
       accountId: await resolveAccountId(context, invoiceContext, payment, `payments.${index}.accountId`),

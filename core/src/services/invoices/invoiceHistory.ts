@@ -9,7 +9,9 @@ import {
 } from '../../domain';
 import { applyDirection } from '../../domain/debts';
 
-/** Converts a debit on the party's account to an amount that is positive in the direction of the invoice's credit. */
+/**
+ * Converts `debit`, an amount on the party's account, so that it is positive while an invoice of `type` is unsettled.
+ */
 export function toOwedAmount({ type }: Pick<Invoice, 'type'>, debit: number): number {
   return applyDirection(getInvoiceTraits(type).paymentDirection, debit);
 }

@@ -19,7 +19,7 @@ export const paymentInputSchema = z.object({
   accountId: allowBlank(idSchema),
   /** Defaults to the invoice's currency. */
   currency: allowBlank(currencyCodeSchema),
-  /** For cash, the amount tendered. Blank means whatever the other parts leave. */
+  /** For cash, the amount tendered. Blank means the total less the other payments. */
   amount: allowBlank(decimalField),
   /** The currency in which cash change is given. Defaults to `currency`. */
   changeCurrency: currencyCodeSchema.optional(),

@@ -1,9 +1,10 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, intersectionBy, sumBy } from 'es-toolkit';
 import {
   formatAmount,
   getBatchKey,
   subtractBatches,
   sumQuantities,
+  type BatchQuantity,
   type DocumentOf,
   type Invoice,
   type InvoiceReturnType,
@@ -35,8 +36,16 @@ import {
 export type PostedReturn = DocumentOf<InvoiceReturnType>;
 export type ReturnPreview = Pick<Invoice, 'type' | 'currency' | 'total' | 'payments' | 'credits'>;
 
-/** Sending back more than the warehouse holds of a batch or of an item needs approval, as overselling does. */
-async function approveStockShortfall(
+/** True if removing `allocations` leaves one of their batches, or the item's total, below zero. */
+function exceedsStock(batches: readonly BatchQuantity[], allocations: readonly BatchQuantity[]): boolean {
+  if (allocations.length === 0) return false;
+  const remainingBatches = subtractBatches(batches, allocations);
+  const negativeBatches = remainingBatches.filter((batch) => batch.quantityThousandths < 0);
+  return sumQuantities(remainingBatches) < 0 || intersectionBy(allocations, negativeBatches, getBatchKey).length > 0;
+}
+
+/** Returning more to a supplier than the warehouse holds needs approval, as selling more does. */
+async function requireShortfallApproval(
   context: CommandContext,
   { lines, warehouseId }: PreparedReturn['fields'],
 ): Promise<void> {
@@ -44,12 +53,7 @@ async function approveStockShortfall(
   const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
   const shortItemNames = Object.entries(linesByItem).flatMap(([itemId, itemLines]) => {
     const allocations = itemLines.flatMap((line) => line.allocations);
-    const remainder = subtractBatches(batchesByItem.get(itemId) ?? [], allocations);
-    const negativeKeys = remainder.filter((batch) => batch.quantityThousandths < 0).map(getBatchKey);
-    const isShort = allocations.some(
-      (batch) => negativeKeys.includes(getBatchKey(batch)) || sumQuantities(remainder) < 0,
-    );
-    return isShort ? [itemLines[0]?.itemName] : [];
+    return exceedsStock(batchesByItem.get(itemId) ?? [], allocations) ? [itemLines[0]?.itemName] : [];
   });
   if (shortItemNames.length > 0)
     requireApproval(context, 'returnExceedsStock', { itemNames: shortItemNames.join(' · ') });
@@ -63,11 +67,11 @@ export async function writeReturn(
 ): Promise<PostedReturn> {
   const { invoiceContext, refund, fields } = prepared;
   const debtReduction = sumBy(fields.credits, (credit) => (credit.openItemId ? credit.amount : 0));
-  const accountId =
-    fields.total > debtReduction
-      ? await resolveAccountId(context, invoiceContext, { ...refund, amount: null }, 'refund.accountId')
-      : '';
-  if (type === 'purchaseReturn') await approveStockShortfall(context, fields);
+  const hasRefund = fields.total > debtReduction;
+  const accountId = hasRefund
+    ? await resolveAccountId(context, invoiceContext, { ...refund, amount: null }, 'refund.accountId')
+    : '';
+  if (type === 'purchaseReturn') await requireShortfallApproval(context, fields);
   if (!fields.source) {
     const amount = formatAmount(fields.total, invoiceContext.currency);
     const total = fields.currency === invoiceContext.baseCurrency.id ? amount : `${amount} ${fields.currency}`;

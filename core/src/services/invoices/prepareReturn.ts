@@ -25,6 +25,8 @@ function buildLines(
   currency: Currency,
 ): InvoiceLine[] {
   const lines: InvoiceLine[] = [];
+  // `input.lines` can name a source line twice, in two units or batches. The later one counts the earlier as returned.
+  const returnedLinesByIndex = sourceLines.map((sourceLine) => sourceLine.returnedLines);
   for (const [index, { sourceLineIndex, quantity, usesBaseUnit, batchKey }] of input.lines.entries()) {
     if (quantity === null || quantity === '0') continue;
     const sourceLine = sourceLines[sourceLineIndex];
@@ -38,9 +40,10 @@ function buildLines(
       baseUnitName: sourceLine.baseUnit.unitName,
       field: `lines.${index}.quantity`,
     };
-    const line = buildReturnLine(sourceLine, request, { pricesIncludeVat: source.pricesIncludeVat, currency });
-    // The input can name a line twice, in two units or batches.
-    sourceLine.returnedLines.push(line);
+    const returnedLines = returnedLinesByIndex[sourceLineIndex] ?? [];
+    const pricing = { pricesIncludeVat: source.pricesIncludeVat, currency };
+    const line = buildReturnLine({ ...sourceLine, returnedLines }, request, pricing);
+    returnedLinesByIndex[sourceLineIndex] = [...returnedLines, line];
     lines.push(line);
   }
   if (lines.length === 0) throw new BusinessRuleError('returnQuantityRequired', {}, 'lines.0.quantity');

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
+import type { Db } from '../../database';
 import {
   ALL_DATES,
   allocateBatches,
@@ -7,6 +7,7 @@ import {
   calculateCost,
   getItemUnit,
   getVatRate,
+  isTrackedBatch,
   parseAmount,
   parseQuantity,
   parseStoredCost,
@@ -21,27 +22,31 @@ import {
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
 import { loadMasterRecords, type ServiceContext } from '../framework';
+import { loadAverageCosts } from '../items';
 import { applyHistoricalRates } from './historicalRates';
 import { loadInvoiceContext } from './invoiceContext';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
 
-/** Goods that go back to a supplier leave at their average cost, and from the nearest expiry unless a batch is named. */
-async function issueLines(db: Db, lines: InvoiceLine[], warehouseId: string): Promise<InvoiceLine[]> {
+/**
+ * Sets the `allocations` of a supplier return's lines, nearest expiry first, and their `baseCost` at the average cost.
+ */
+async function allocateReturnLines(db: Db, lines: InvoiceLine[], warehouseId: string): Promise<InvoiceLine[]> {
   const itemIds = lines.map((line) => line.itemId);
-  const batchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
-  const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-  const averageCostByItem = new Map(balances.map((row) => [row.itemId, parseItemBalanceRow(row).averageCost]));
+  const remainingBatchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
+  const averageCostByItem = await loadAverageCosts(db, itemIds);
 
-  return lines.map(({ fallbackCost = '0', ...line }) => {
-    const batches = batchesByItem.get(line.itemId) ?? [];
+  const allocatedLines: InvoiceLine[] = [];
+  for (const { fallbackCost = '0', ...line } of lines) {
+    const batches = remainingBatchesByItem.get(line.itemId) ?? [];
     const quantityThousandths = sumQuantities(line.allocations);
-    const chosenBatch = line.allocations.find((batch) => batch.lotNumber !== '' || batch.expiryDate !== null);
-    // On the earliest date no batch is expired, so expired batches are taken first instead of skipped.
+    const chosenBatch = line.allocations.find(isTrackedBatch);
+    // No batch is expired on `ALL_DATES.from`, so expired batches are taken first instead of skipped.
     const { allocations } = allocateBatches(batches, { quantityThousandths, saleDate: ALL_DATES.from, chosenBatch });
-    batchesByItem.set(line.itemId, subtractBatches(batches, allocations));
+    remainingBatchesByItem.set(line.itemId, subtractBatches(batches, allocations));
     const unitCost = averageCostByItem.get(line.itemId) ?? parseStoredCost(fallbackCost);
-    return { ...line, allocations, baseCost: calculateCost(unitCost, quantityThousandths) };
-  });
+    allocatedLines.push({ ...line, allocations, baseCost: calculateCost(unitCost, quantityThousandths) });
+  }
+  return allocatedLines;
 }
 
 /** Builds a return without an invoice, at the entered prices. Its exchange rate defaults to that of its date. */
@@ -93,7 +98,7 @@ export async function prepareUnlinkedReturn(
   });
   const lines = isSaleReturn
     ? amounts.lines
-    : await issueLines(context.db, amounts.lines, invoiceContext.fields.warehouseId);
+    : await allocateReturnLines(context.db, amounts.lines, invoiceContext.fields.warehouseId);
   const { refund } = input;
   const refundCurrency =
     refund.currency && refund.currency !== currency.id ? invoiceContext.getCurrency(refund.currency) : currency;

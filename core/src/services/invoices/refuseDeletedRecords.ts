@@ -5,7 +5,10 @@ import { getActiveWarehouse } from '../warehouses';
 import type { paymentInputSchema } from './invoiceInput';
 import type { InvoiceContext } from './invoiceContext';
 
-/** A draft or a cart can outlive its party, warehouse or currencies. Debt or stock posted to them would be hidden. */
+/**
+ * Refuses a party, warehouse or currency that was deleted after the draft or cart was saved. Lists omit deleted
+ * records, so nobody would see the debt or stock posted to one.
+ */
 export async function refuseDeletedRecords(
   { db }: ServiceContext,
   invoiceContext: InvoiceContext,

@@ -40,7 +40,9 @@ export const saveReturnAutosave = defineCommand({
   },
 });
 
-/** The user's autosaved returns, except those that were posted just before the process ended or lost their invoice. */
+/**
+ * The user's autosaved returns. Omits one that was posted just before the process ended, or whose invoice is voided.
+ */
 export const listUnfinishedReturns = defineQuery({
   permission: POST_ANY_RETURN,
   async run(context): Promise<UnfinishedReturn[]> {
@@ -55,7 +57,9 @@ export const listUnfinishedReturns = defineQuery({
   },
 });
 
-/** Fits `autosaved` to the lines of `blank`, which lack whatever another return has used up since. */
+/**
+ * `autosaved` with only the lines that `blank` has. `blank` omits a line that was fully returned after the autosave.
+ */
 export function restoreReturnInput(blank: AnyReturnInput, autosaved: AnyReturnInput): AnyReturnInput {
   if (!('sourceId' in blank && 'sourceId' in autosaved)) return autosaved;
   const autosavedLines = new Map(autosaved.lines.map((line) => [line.sourceLineIndex, line]));

@@ -1,9 +1,10 @@
 import Big from 'big.js';
-import { maxBy, pick, sortBy, sumBy } from 'es-toolkit';
+import { maxBy, partition, pick, sumBy } from 'es-toolkit';
 import {
   BASE_UNIT_ID,
   deriveUnitPrice,
   getBatchKey,
+  getBatchQuantity,
   getLineThousandths,
   getReturnableThousandths,
   listReturnableBatches,
@@ -37,10 +38,10 @@ export interface ReturnableLine extends Pick<InvoiceLine, (typeof LINE_FIELDS)[n
   batches: BatchQuantity[];
 }
 
-/** What the return form shows of an invoice, which its user may otherwise be unable to see. */
+/** Only the fields that the return form needs, because its user may lack permission to view the whole invoice. */
 export interface ReturnableInvoice extends Pick<DocumentOf<ReturnSourceType>, (typeof INVOICE_FIELDS)[number]> {
   openAmount: number;
-  /** The lines of which something is left to return. */
+  /** The lines whose `returnableThousandths` is above zero. */
   lines: ReturnableLine[];
 }
 
@@ -50,15 +51,15 @@ export interface ReturnDraft {
   input: Omit<ReturnInput, 'id'>;
 }
 
-/** What fills a return form. Without either field, it is blank. */
+/** The source of a return form's initial values. Without either field, the form is blank. */
 interface ReturnPrefill {
   /** A voided return to copy. */
   reissuedId?: string;
-  /** Stock that goes back to its supplier. */
+  /** A batch to return to its supplier. */
   batch?: StockedBatch;
 }
 
-/** Refunds the way that most of `invoice` was paid. */
+/** The method, currency and account of the invoice's largest payment. */
 function suggestRefund({ payments, party, currency }: Invoice): ReturnHeaderInput['refund'] {
   const payment = maxBy(payments, ({ settledAmount }) => settledAmount);
   if (!payment) return { method: party ? 'credit' : 'cash', currency };
@@ -84,18 +85,25 @@ function buildLineInput(line: ReturnableLine, reissued: Invoice | null): ReturnI
   return { ...blankLine, ...toReturnQuantity(sumBy(copiedLines, getLineThousandths), line.unitFactor) };
 }
 
-/** Spreads `batch` over the lines that contain it, as far as they can be returned. */
+/**
+ * Distributes the quantity of `batch` over the lines that contain it, in order, up to each one's returnable quantity.
+ */
 function buildBatchLineInputs(lines: readonly ReturnableLine[], batch: StockedBatch): ReturnInput['lines'] {
   const batchKey = getBatchKey(batch);
   let remainingThousandths = batch.quantityThousandths;
-  return lines.map((line) => {
+  const lineInputs: ReturnInput['lines'] = [];
+  for (const line of lines) {
     const blankLine = buildLineInput(line, null);
-    const returnable = line.batches.find((candidate) => getBatchKey(candidate) === batchKey);
-    if (line.itemId !== batch.itemId || !returnable || remainingThousandths === 0) return blankLine;
-    const quantityThousandths = Math.min(remainingThousandths, returnable.quantityThousandths);
+    const returnableThousandths = line.itemId === batch.itemId ? getBatchQuantity(line.batches, batch) : 0;
+    const quantityThousandths = Math.min(remainingThousandths, returnableThousandths);
     remainingThousandths -= quantityThousandths;
-    return { ...blankLine, batchKey, ...toReturnQuantity(quantityThousandths, line.unitFactor) };
-  });
+    lineInputs.push(
+      quantityThousandths === 0
+        ? blankLine
+        : { ...blankLine, batchKey, ...toReturnQuantity(quantityThousandths, line.unitFactor) },
+    );
+  }
+  return lineInputs;
 }
 
 function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, currency: Currency): string {
@@ -103,7 +111,7 @@ function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, cu
   return deriveUnitPrice(line.net + (pricesIncludeVat ? line.vat : 0), quantity, currency);
 }
 
-/** A return against `invoiceId`. */
+/** The initial values of the form that returns goods against `invoiceId`. */
 export const getReturnDraft = defineQuery({
   permission: POST_ANY_RETURN,
   async run(context, { invoiceId, reissuedId, batch }: ReturnPrefill & { invoiceId: string }): Promise<ReturnDraft> {
@@ -120,7 +128,8 @@ export const getReturnDraft = defineQuery({
         batches: listReturnableBatches(sourceLine),
       }))
       .filter((line) => line.returnableThousandths > 0);
-    const lines = sortBy(returnableLines, [(line) => line.itemId !== batch?.itemId]);
+    const [batchItemLines, otherLines] = partition(returnableLines, (line) => line.itemId === batch?.itemId);
+    const lines = [...batchItemLines, ...otherLines];
     return {
       invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
       input: {
@@ -139,7 +148,7 @@ function buildUnlinkedLine({ quantityThousandths, ...batch }: StockedBatch): Unl
   return { ...pick(batch, ['itemId', 'lotNumber', 'expiryDate']), unitId: BASE_UNIT_ID, quantity, unitPrice: '' };
 }
 
-/** A return without an invoice. */
+/** The initial values of the form that returns goods without an invoice. */
 export const getUnlinkedReturnDraft = defineQuery({
   permission: POST_ANY_RETURN,
   async run(context, { reissuedId, batch }: ReturnPrefill): Promise<Omit<UnlinkedReturnInput, 'id'>> {
@@ -160,8 +169,9 @@ export const getUnlinkedReturnDraft = defineQuery({
       value: toMajorUnits(amount, currency),
     });
     const lines = reissued.lines.map(({ itemId, unitId, quantity, unitPrice, discount, vatRate, allocations }) => {
-      // Several batches were allocated automatically, which a blank batch repeats.
-      const [{ lotNumber, expiryDate } = UNTRACKED_BATCH] = allocations.length === 1 ? allocations : [];
+      // A line with several `allocations` named no batch, so its copy names none either and is allocated again.
+      const chosenBatch = allocations.length === 1 ? allocations[0] : undefined;
+      const { lotNumber, expiryDate } = chosenBatch ?? UNTRACKED_BATCH;
       return { itemId, unitId, quantity, unitPrice, discount: toDiscount(discount), vatRate, lotNumber, expiryDate };
     });
     return {

@@ -44,7 +44,7 @@ export type ReturnInput = z.input<typeof returnInputSchema>;
 
 export const unlinkedReturnInputSchema = returnHeaderSchema.extend({
   ...invoiceInputSchema.pick({ partyId: true, currency: true, discount: true }).shape,
-  /** With `externalNumber`, `freight` and each line's `vatRate`, applies to a supplier's credit note only. */
+  /** This field, `externalNumber`, `freight` and each line's `vatRate` are ignored in a sale return. */
   pricesIncludeVat: z.boolean().default(false),
   externalNumber: optionalTextField,
   freight: allowBlank(decimalField),
@@ -60,7 +60,7 @@ export const unlinkedReturnInputSchema = returnHeaderSchema.extend({
 /** A return without an invoice. */
 export type UnlinkedReturnInput = z.input<typeof unlinkedReturnInputSchema>;
 
-/** A return that is complete but for the account of its refund and the approvals that posting needs. */
+/** A calculated return. `writeReturn` sets the `accountId` of its payments and requires its approvals. */
 export interface PreparedReturn {
   invoiceContext: InvoiceContext;
   refund: z.output<typeof returnHeaderSchema>['refund'];

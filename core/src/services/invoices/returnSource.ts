@@ -36,7 +36,9 @@ export interface ReturnSource {
   warehouseId: string;
 }
 
-/** Whoever may post a return may load its invoice, even one of another shift. */
+/**
+ * Checks the permission to post the return, not the invoice's visibility: a cashier returns other shifts' sales too.
+ */
 export async function loadReturnSource(context: ServiceContext, sourceId: string): Promise<ReturnSource> {
   const { db, user } = context;
   const { document: source, status } = await getDocument(db, sourceId, SOURCE_TYPES);
@@ -58,7 +60,7 @@ export async function loadReturnSource(context: ServiceContext, sourceId: string
   return { source, returns, lines, warehouseId, debt: await getOpenItem(db, source) };
 }
 
-/** The invoices with this number that the user may return against, from any shift. Devices can share a sequence. */
+/** The invoices of any shift that the user may return against. `numberText` "7" matches both M-S-7 and B-S-7. */
 export const findInvoicesToReturn = defineQuery({
   permission: POST_ANY_RETURN,
   async run({ db, user }, numberText: string): Promise<DocumentListRow[]> {

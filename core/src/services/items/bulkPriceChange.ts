@@ -31,7 +31,7 @@ const priceChangeSchema = z
     direction: z.enum(['increase', 'decrease']),
     percent: positiveDecimalField,
     priceTier: z.enum(['both', 'retail', 'wholesale']).default('both'),
-    /** In the base currency. It does not apply to prices in another currency. */
+    /** New prices in the base currency are rounded to a multiple of this. Prices in other currencies are not. */
     roundingIncrement: allowBlank(positiveDecimalField),
   })
   .refine(({ direction, percent }) => direction === 'increase' || Number(percent) < 100, {
@@ -66,7 +66,9 @@ function createPriceCalculator(change: BulkPriceChange, currency: Currency, base
   });
 }
 
-/** Returns a function that reprices the `CHUNK_SIZE` items after a cursor, and returns those whose prices change. */
+/**
+ * Creates a page loader: it reads the `CHUNK_SIZE` items after a cursor, and returns those whose prices would change.
+ */
 async function createChunkRepricer(
   db: Db,
   change: BulkPriceChange,
@@ -104,14 +106,15 @@ async function createChunkRepricer(
 async function repriceItems(
   db: Db,
   change: BulkPriceChange,
-  onChunk?: (items: Item[], fraction: number) => Promise<void>,
+  onChunk?: (items: Item[], completedFraction: number) => Promise<void>,
 ): Promise<number> {
   const { affectedCount } = await selectAffectedItems(db, change)
     .select(({ fn }) => fn.countAll<number>().as('affectedCount'))
     .executeTakeFirstOrThrow();
-  // Items with adjacent IDs share database pages.
+  // `master_data` is read and written faster in order of ID than of name, since adjacent IDs share database pages.
   const repriceChunk = await createChunkRepricer(db, change, ['itemId']);
-  let [readCount, repricedCount] = [0, 0];
+  let readCount = 0;
+  let repricedCount = 0;
   let cursor: PageRequest['cursor'];
   do {
     const { rows, nextCursor } = await repriceChunk(cursor);
@@ -154,9 +157,9 @@ export const applyBulkPriceChange = definePostingCommand({
   documentType: 'audit',
   inputSchema: priceChangeSchema.safeExtend({ onProgress: z.custom<ProgressListener>().optional() }),
   async run(context, { onProgress, ...change }) {
-    const itemCount = await repriceItems(context.db, change, async (items, fraction) => {
+    const itemCount = await repriceItems(context.db, change, async (items, completedFraction) => {
       await saveMasterRecords(context, 'item', items);
-      onProgress?.(fraction);
+      onProgress?.(completedFraction);
     });
     return writeDocument(context, 'audit', {
       id: change.id,

@@ -21,9 +21,9 @@ export interface ItemDetails extends StockedItem {
   groupName: string | null;
   /** Excludes expired batches and stopped lots. */
   sellableThousandths: number;
-  /** Of one base unit in major units. Null when it is unknown or the user lacks `costs.view`. */
+  /** The cost of one base unit, in major units. Null when it is unknown or the user lacks `costs.view`. */
   averageCost: string | null;
-  /** Over all warehouses, nearest expiry first. */
+  /** Summed over all warehouses, nearest expiry first. */
   batches: BatchQuantity[];
   warehouseQuantities: { warehouseId: string; quantityThousandths: number }[];
   hasHistory: boolean;

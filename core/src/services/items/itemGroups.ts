@@ -39,7 +39,7 @@ export const saveItemGroup = defineCommand({
   },
 });
 
-/** The group's items count as ungrouped. Rewriting them would override their edits on other devices. */
+/** Items keep their `groupId` and show as ungrouped. Saving them would overwrite other devices' edits. */
 export const deleteItemGroup = defineCommand({
   permission: 'items.manage',
   inputSchema: idSchema,

@@ -30,12 +30,12 @@ const BARCODE_SUFFIX = /^\d{4,}$/;
 
 export interface StockedItem {
   item: Item;
-  /** Over all warehouses. */
+  /** The sum over all warehouses. */
   quantityThousandths: number;
 }
 
 export interface ListedItem extends StockedItem {
-  /** Part of `quantityThousandths`. */
+  /** The part of `quantityThousandths` that is in expired batches. */
   expiredThousandths: number;
 }
 

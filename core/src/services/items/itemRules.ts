@@ -54,13 +54,17 @@ export async function requireUniqueBarcodes(db: Db, itemId: string, units: Item[
   }
 }
 
-/** Renaming the base unit while adding a unit usually means a smaller base unit, to which stock is not converted. */
+/**
+ * Asks when the base unit of a stocked item is renamed and a unit is added. The user probably means a smaller base unit
+ * ("carton" becomes "piece"), but the stock keeps its number: 5 cartons become 5 pieces.
+ */
 export async function confirmBaseUnitChange(
   context: CommandContext,
   previous: Item,
   units: Item['units'],
 ): Promise<void> {
-  const [oldUnitName, newUnitName] = [previous.units[0].name, units[0].name];
+  const oldUnitName = previous.units[0].name;
+  const newUnitName = units[0].name;
   if (oldUnitName === newUnitName || units.length <= previous.units.length) return;
   const balance = await context.db
     .selectFrom('item_balances')

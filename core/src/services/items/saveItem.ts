@@ -5,10 +5,9 @@ import {
   BASE_UNIT_ID,
   BusinessRuleError,
   currencyCodeSchema,
-  decimalField,
   dateField,
+  decimalField,
   getBarcodeKey,
-  getItemUnit,
   getToday,
   hasPermission,
   idSchema,
@@ -21,7 +20,7 @@ import {
   toStoredCost,
   type Item,
 } from '../../domain';
-import { listPriceDifferences } from '../../domain/items';
+import { addUnitBarcode, listPriceDifferences } from '../../domain/items';
 import { extractItemBarcode } from '../../formats/barcodes';
 import {
   defineCommand,
@@ -145,7 +144,7 @@ export async function buildItemFields(
     isService,
     isActive,
     priceCurrency: priceCurrency.id,
-    // A user who cannot see the cost submits a form without it.
+    // A user without `costs.view` submits a blank `cost`, which must not erase the stored one.
     cost: previous && !hasPermission(context.user, 'costs.view') ? previous.cost : input.cost,
     minimumStockThousandths: parseQuantity(input.minimumStock ?? '0', '1', 'minimumStock'),
   };
@@ -168,13 +167,12 @@ export const saveItem = defineCommand({
   run: async (context, input) => redactItemCost(context.user, await writeItem(context, input)),
 });
 
-/** Gives an unknown barcode to one unit of an existing item. */
+/** Adds `barcode` to one unit of an existing item, with the validation of `saveItem`. */
 export const addItemBarcode = defineCommand({
   permission: 'items.manage',
   inputSchema: z.object({ itemId: idSchema, unitId: idSchema, barcode: z.string() }),
   async run(context, { itemId, unitId, barcode }) {
-    const item = await getMasterRecord(context.db, 'item', itemId);
-    getItemUnit(item, unitId).barcodes.push(barcode);
+    const item = addUnitBarcode(await getMasterRecord(context.db, 'item', itemId), unitId, barcode);
     return redactItemCost(context.user, await writeItem(context, parseInput(itemInputSchema, toItemInput(item))));
   },
 });

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { getItemUnit, idSchema, type Item } from '../../domain';
+import { addUnitBarcode } from '../../domain/items';
 import { findPrintableBarcode } from '../../formats/printing';
 import {
   defineCommand,
@@ -17,8 +18,8 @@ const DEVICE_NUMBER_OFFSET = 80_000;
 const MAX_SEQUENCE = 99_999;
 
 /**
- * Five digits from the device code and five of sequence. A scale label has 12 or 13 digits, its item code at most 9,
- * and a GTIN 8 or 12 to 14, so ten digits are none of them.
+ * Five digits for `deviceCode` and five for `sequence`. Ten digits cannot be mistaken for a scale label (12 or 13), a
+ * scale's item code (at most 9) or a GTIN (8, or 12 to 14).
  */
 export function buildInternalBarcode(deviceCode: string, sequence: number): string {
   if (sequence > MAX_SEQUENCE)
@@ -29,10 +30,22 @@ export function buildInternalBarcode(deviceCode: string, sequence: number): stri
 }
 
 async function isBarcodeInUse(db: Db, barcode: string): Promise<boolean> {
-  return !!(await db.selectFrom('item_barcodes').select('itemId').where('barcodeKey', '=', barcode).executeTakeFirst());
+  const row = await db
+    .selectFrom('item_barcodes')
+    .select('itemId')
+    .where('barcodeKey', '=', barcode)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
-/** Adds a barcode to each of these units that has none that fits this device's labels. */
+/** The first sequence after `lastSequence` whose barcode no item has. */
+async function getNextFreeSequence(db: Db, deviceCode: string, lastSequence: number): Promise<number> {
+  let sequence = lastSequence + 1;
+  while (await isBarcodeInUse(db, buildInternalBarcode(deviceCode, sequence))) sequence++;
+  return sequence;
+}
+
+/** Adds an internal barcode to each selected unit, unless one of its barcodes is printable on this device's labels. */
 export const assignInternalBarcodes = defineCommand({
   permission: 'items.manage',
   inputSchema: z.array(z.object({ itemId: idSchema, unitId: idSchema })),
@@ -44,23 +57,19 @@ export const assignInternalBarcodes = defineCommand({
     const counterName = `internalBarcodeSequence:${code}`;
     let sequence = await getFeatureSetting(db, counterName, z.int().default(0));
 
-    async function allocateBarcode(): Promise<string> {
-      const barcode = buildInternalBarcode(code, ++sequence);
-      return (await isBarcodeInUse(db, barcode)) ? allocateBarcode() : barcode;
-    }
-
-    const changedItems = new Set<Item>();
+    const changedItems: Item[] = [];
     for (const [itemId, itemSelections] of Object.entries(groupBy(selections, (selection) => selection.itemId))) {
-      const item = await getMasterRecord(db, 'item', itemId);
+      const storedItem = await getMasterRecord(db, 'item', itemId);
+      let item = storedItem;
       for (const { unitId } of itemSelections) {
-        const { barcodes } = getItemUnit(item, unitId);
-        if (findPrintableBarcode(barcodes, media)) continue;
-        barcodes.push(await allocateBarcode());
-        changedItems.add(item);
+        if (findPrintableBarcode(getItemUnit(item, unitId).barcodes, media)) continue;
+        sequence = await getNextFreeSequence(db, code, sequence);
+        item = addUnitBarcode(item, unitId, buildInternalBarcode(code, sequence));
       }
+      if (item !== storedItem) changedItems.push(item);
     }
-    if (changedItems.size === 0) return;
-    await saveMasterRecords(context, 'item', [...changedItems]);
+    if (changedItems.length === 0) return;
+    await saveMasterRecords(context, 'item', changedItems);
     await saveFeatureSetting(context, counterName, sequence);
   },
 });

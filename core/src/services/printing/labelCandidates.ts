@@ -4,6 +4,7 @@ import {
   getListPrice,
   getToday,
   getVatRate,
+  isBatchExpired,
   parseQuantity,
   sumQuantities,
   toMajorUnits,
@@ -18,6 +19,7 @@ import { findPrintableBarcode } from '../../formats/printing';
 import { loadBatchesByItem } from '../batches';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getShopSettings, loadMasterRecords, type ServiceContext } from '../framework';
+import { sortBatchesByExpiry } from '../items';
 import { loadPrinterSettings } from './printerSettings';
 
 export const MAX_LABEL_COUNT = 999;
@@ -39,26 +41,26 @@ export interface LabelCandidate {
   currency: string;
   barcode: string | null;
   expiryDate: IsoDate | null;
-  /** The number of labels if each purchased unit gets one, and if each base unit inside it does. */
+  /** `purchasedUnit` counts one label per unit as it was bought, such as a carton. `baseUnit` counts one per piece. */
   suggestedCounts: Record<'purchasedUnit' | 'baseUnit', number>;
 }
 
 interface LabelledStock {
   itemId: string;
   expiryDate: IsoDate | null;
-  /** In base thousandths, with the unit in which each was bought. */
+  /** `unitId` is the unit in which the quantity was bought, or null for the base unit. */
   quantities: { unitId: string | null; quantityThousandths: number }[];
 }
 
-/** The unexpired dates in this device's warehouse. The earliest sells first, so it is the suggested one. */
+/**
+ * One entry for each unexpired `expiryDate` in this device's warehouse. The earliest sells first, so it gets a label.
+ */
 async function loadItemStock(context: ServiceContext, itemId: string): Promise<LabelledStock[]> {
   const { warehouseId } = await getCurrentDevice(context);
   const today = getToday(context.platform.clock);
   const batches = (await loadBatchesByItem(context.db, warehouseId, [itemId])).get(itemId) ?? [];
-  const sellableBatches = batches.filter(
-    (batch) => batch.quantityThousandths > 0 && (batch.expiryDate ?? today) >= today,
-  );
-  const expiryDates = uniq(sellableBatches.map((batch) => batch.expiryDate)).sort();
+  const sellableBatches = batches.filter((batch) => batch.quantityThousandths > 0 && !isBatchExpired(batch, today));
+  const expiryDates = uniq(sortBatchesByExpiry(sellableBatches).map((batch) => batch.expiryDate));
   return (expiryDates.length > 0 ? expiryDates : [null]).map((expiryDate, index) => ({
     itemId,
     expiryDate,
@@ -84,7 +86,7 @@ function countLabels(quantities: LabelledStock['quantities'], unit: ItemUnit): n
   return Number.isInteger(unitCount) ? Math.min(unitCount, MAX_LABEL_COUNT) : 1;
 }
 
-/** What the customer pays, so it includes VAT even where list prices do not. */
+/** The retail price with VAT, even if `pricesIncludeVat` is false: a label shows the amount that the customer pays. */
 function getShelfPrice(item: Item, unit: ItemUnit, settings: ShopSettings, currency: Currency): string {
   const listPrice = getListPrice(item, unit, 'retail');
   const vatRate = getVatRate(item.taxClass, settings.vatRate);

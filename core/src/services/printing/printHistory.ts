@@ -4,16 +4,17 @@ import type { Db } from '../../database';
 import { idSchema } from '../../domain';
 import { defineCommand, defineQuery, findLocalValue, getDocument, saveLocalValue } from '../framework';
 
-// The history is one bounded value, so printing adds no storage to a sale. An `hlc` is unique within its device.
+// The history is one local value of at most `MAX_HISTORY_LENGTH` entries, so printing adds no storage per sale.
+// It identifies a document by its `hlc`, which is unique among one device's documents.
 const HISTORY_ID = 'printHistory';
 export const MAX_HISTORY_LENGTH = 200;
 
-/** Of this device's latest printed documents, in ascending order. */
+/** The `hlc` of each of this device's latest printed documents, in ascending order. */
 async function loadPrintedHlcs(db: Db): Promise<number[]> {
   return (await findLocalValue(db, HISTORY_ID, z.array(z.int()))) ?? [];
 }
 
-/** Also true when it cannot be known: for another device's document, and for one that is older than the history. */
+/** True if the document was printed before, or may have been: it is another device's, or older than the history. */
 export const isReprint = defineQuery({
   permission: 'anyUser',
   async run({ db, deviceId }, documentId: string): Promise<boolean> {

@@ -74,7 +74,7 @@ const getDocumentContent = defineQuery({
   },
 });
 
-/** Refuses what the user may not see on screen. */
+/** Throws `permissionDenied` for a document or shift that the user may not view. */
 export async function loadPrintable(context: PrintContext, { kind, id }: PrintSource): Promise<PrintableDocument> {
   const { session, locale } = context;
   const setup = await loadPageSetup(context);

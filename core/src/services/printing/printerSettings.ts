@@ -66,7 +66,7 @@ export function savePrinterSettings(context: WriteContext, settings: PrinterSett
   return saveLocalValue(context, PRINTER_SETTINGS_ID, settings);
 }
 
-/** The settings belong to this device. */
+/** Printer settings are local to this device, and are not synced. */
 export const getPrinterSettings = defineQuery({ permission: 'anyUser', run: ({ db }) => loadPrinterSettings(db) });
 
 export const updatePrinterSettings = defineCommand({

@@ -3,7 +3,7 @@ import { createSkiaRasterizer, type Fonts, type Rasterizer, type SkiaApi } from 
 export interface DiscoveredDevice {
   id: string;
   name: string;
-  /** Many printers advertise no service, so false does not exclude one. */
+  /** True if the device advertises a printer's service. Many printers advertise none, so false is inconclusive. */
   isKnownPrinter: boolean;
 }
 

@@ -7,11 +7,11 @@ import { isReprint, recordPrint } from './printHistory';
 import { loadRasterizer } from './printingAdapters';
 
 export interface ReceiptRequest extends PrintSource {
-  /** Cash is changing hands now, so the drawer opens if the settings ask for that. */
+  /** True for a cash document that was just posted. The drawer then opens if `opensCashDrawer` is set. */
   movesCash?: boolean;
 }
 
-/** Only the first receipt of a document is unmarked. A failed job does not count as printed. */
+/** Every receipt of a document after the first has the `copy` mark. A failed job does not count as printed. */
 export async function printReceipt(context: PrintContext, request: ReceiptRequest): Promise<void> {
   const { session, adapters } = context;
   const { receipt: settings } = await getPrinterSettings(session);
@@ -33,7 +33,9 @@ export async function printReceipt(context: PrintContext, request: ReceiptReques
   if (isDocument && includesOriginal) await recordPrint(session, request.id);
 }
 
-/** For a cash document that is not printed. Does nothing unless the settings ask for it. */
+/**
+ * Opens the drawer without printing a receipt. Does nothing unless a printer is chosen and `opensCashDrawer` is set.
+ */
 export async function openCashDrawer({ session, adapters }: PrintContext): Promise<void> {
   const { printer, opensCashDrawer } = (await getPrinterSettings(session)).receipt;
   if (printer && opensCashDrawer) await adapters.transport.sendJob(printer.id, [ESC_POS_COMMANDS.openCashDrawer]);

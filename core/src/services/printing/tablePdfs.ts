@@ -33,7 +33,7 @@ export async function createTablePdf(context: PrintContext, table: PrintableTabl
   return createPdf(context, buildTablePage({ ...table, letterhead, language: format.language }));
 }
 
-/** A paged report has no rows of its own, and needs the `request` that loads them. */
+/** `report.rows` is empty for a paged report. Pass its `request`, with which this loads every page. */
 export async function createReportPdf(context: PrintContext, report: Report, request?: ReportRequest): Promise<string> {
   const { session, locale } = context;
   const pagedRows = request

@@ -11,7 +11,7 @@ import {
   type ServiceContext,
 } from '../framework';
 
-// Saved drafts belong to the device. The autosave is the one purchase that a user has open.
+// All users of a device share its saved drafts. Each user also has one autosave, of the purchase that they have open.
 
 const DRAFT_ID_PREFIX = 'purchaseDraft:';
 const AUTOSAVE_NAME = 'purchase';

@@ -27,7 +27,7 @@ import {
 import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
 import { loadLastPurchases } from './lastPurchases';
 
-/** Without any field, the user's unfinished purchase. */
+/** Selects the purchase to open. With no field set, it is the user's autosave, or else a new one. */
 export interface PurchaseSource {
   draftId?: string;
   /** A purchase to copy under a new ID. */
@@ -48,8 +48,10 @@ async function findStoredDraft(
   { draftId, partyId }: PurchaseSource,
 ): Promise<PurchaseDraft | null> {
   const autosave = await findAutosavedDraft(context);
-  if (draftId)
-    return autosave?.id === draftId ? autosave : ((await findSavedDraft(context.db, draftId))?.draft ?? null);
+  if (draftId) {
+    if (autosave?.id === draftId) return autosave;
+    return (await findSavedDraft(context.db, draftId))?.draft ?? null;
+  }
   if (!autosave || isDraftEmpty(autosave)) return null;
   return !partyId || autosave.partyId === partyId ? autosave : null;
 }
@@ -61,7 +63,7 @@ async function loadDraft(context: ServiceContext, source: PurchaseSource): Promi
     return copyPurchase(document, newDraft.id, await loadDraftPricing(context, newDraft));
   }
   const storedDraft = await findStoredDraft(context, source);
-  // Posting an ID again returns the first document, which would drop whatever the user enters next.
+  // Posting a used `id` returns the earlier document, so edits to a draft that is already posted would be lost.
   return storedDraft && !(await isPosted(context.db, storedDraft.id)) ? storedDraft : newDraft;
 }
 
@@ -98,15 +100,15 @@ export const openPurchase = defineQuery({
   },
 });
 
-/** Keeps the open purchase across process death. An unfinished purchase that it displaces becomes a saved draft. */
+/** Keeps the open purchase across process death. A previous autosave with another `id` becomes a saved draft. */
 export const autosavePurchase = defineCommand({
   permission: 'purchases.manage',
   inputSchema: purchaseDraftSchema,
   async run(context, draft): Promise<void> {
     if (await isPosted(context.db, draft.id)) return;
     const previous = await findAutosavedDraft(context);
-    const isDisplaced = previous !== null && previous.id !== draft.id && !isDraftEmpty(previous);
-    if (isDisplaced && !(await isPosted(context.db, previous.id))) await writeSavedDraft(context, previous);
+    const isOtherPurchase = previous !== null && previous.id !== draft.id && !isDraftEmpty(previous);
+    if (isOtherPurchase && !(await isPosted(context.db, previous.id))) await writeSavedDraft(context, previous);
     await writeAutosavedDraft(context, draft);
   },
 });

@@ -31,7 +31,7 @@ function resolveLine(line: ParsedPurchaseLine, index: number, item: Item, vatRat
   return { ...line, item, unit, vatRate, bonusQuantity, allocations: item.isService ? [] : [batch] };
 }
 
-/** A blank amount settles whatever the other parts leave, so only one part can have it. */
+/** A payment with a blank `amount` takes the total less the other payments, so at most one can be blank. */
 function requirePaymentAmounts({ payments }: ParsedPurchaseInput): void {
   const blankIndexes = payments.flatMap(({ amount }, index) => (amount === null ? [index] : []));
   if (blankIndexes.length > 1) throw new BusinessRuleError('required', {}, `payments.${blankIndexes[0]}.amount`);

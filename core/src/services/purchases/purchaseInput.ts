@@ -43,7 +43,7 @@ export const purchaseInputSchema = invoiceInputSchema.extend({
   chargesVat: z.boolean().default(true),
   pricesIncludeVat: z.boolean().default(false),
   freight: allowBlank(decimalField),
-  /** Stored with Western digits, so a repeat is found whichever keyboard typed it. */
+  /** Stored with Western digits, so a duplicate is found even if it is typed in Arabic-Indic digits. */
   externalNumber: optionalTextField.transform(normalizeDigits),
 });
 export type PurchaseInput = z.input<typeof purchaseInputSchema>;

@@ -1,16 +1,18 @@
-import { BusinessRuleError, getToday } from '../../domain';
+import type { Db } from '../../database';
+import { getToday } from '../../domain';
 import { buildReissue, copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
 import {
   createId,
   defineQuery,
   findDocument,
+  findShiftRefusal,
   getMasterRecord,
   getVisibleDocument,
-  requireCashierShift,
+  type StoredDocument,
 } from '../framework';
 import { isSaleHeld } from './heldSales';
 import { loadCart } from './loadCart';
-import { findConversionRefusal, restateForShop } from './quotes';
+import { findConversionRefusal, convertToShopVatBasis } from './quotes';
 
 /**
  * Returns the cart of an autosave, or null if it was posted or held just before the process ended. Posting a cart
@@ -26,37 +28,36 @@ export const restoreCart = defineQuery({
   },
 });
 
+/** The quote that a cart made from `document` converts. Throws for an effective quote that is already converted. */
+async function findCartQuote(db: Db, { document, status }: StoredDocument<'sale' | 'quote'>): Promise<Cart['quote']> {
+  // A sale's `source` is the quote that it converted, which can be converted again once the sale is voided.
+  const quote = document.type === 'quote' ? document : document.source;
+  if (!quote) return null;
+  const refusal = await findConversionRefusal(db, quote.id);
+  if (!refusal) return { id: quote.id, number: quote.number };
+  if (document.type === 'quote' && status === 'effective') throw refusal;
+  return null;
+}
+
 /** A new cart that converts a quote, or copies a sale or a voided quote. */
 export const getCartFromDocument = defineQuery({
   permission: 'sales.create',
   async run(context, documentId: string): Promise<Cart> {
     const { db, platform } = context;
-    const { document, status } = await getVisibleDocument(context, documentId, ['sale', 'quote']);
-    // The copy of a voided sale converts that sale's quote again.
-    const source = document.type === 'quote' ? document : document.source;
-    const refusal = source && (await findConversionRefusal(db, source.id));
-    if (refusal && document.type === 'quote' && status === 'effective') throw refusal;
-
-    const quote = source && !refusal ? { id: source.id, number: source.number } : null;
+    const stored = await getVisibleDocument(context, documentId, ['sale', 'quote']);
+    const { document, status } = stored;
+    const quote = await findCartQuote(db, stored);
     const currency = await getMasterRecord(db, 'currency', document.currency);
     const reissue = document.type === 'sale' && status === 'voided' ? buildReissue(document) : undefined;
     // A void cancels a sale on its own date, so its replacement belongs to that date too.
     const businessDate = reissue && document.businessDate < getToday(platform.clock) ? document.businessDate : null;
     const fields = { id: createId(platform), quote, businessDate, reissue };
-    return loadCart(context, copyInvoiceToCart(await restateForShop(db, document), currency, fields));
+    return loadCart(context, copyInvoiceToCart(await convertToShopVatBasis(db, document), currency, fields));
   },
 });
 
 /** True if the user must open a shift before taking cash. */
 export const checkShiftRequired = defineQuery({
   permission: 'sales.create',
-  async run(context): Promise<boolean> {
-    try {
-      await requireCashierShift(context);
-      return false;
-    } catch (error) {
-      if (error instanceof BusinessRuleError) return true;
-      throw error;
-    }
-  },
+  run: async (context) => (await findShiftRefusal(context)) !== null,
 });

@@ -20,8 +20,8 @@ export const postSale = definePostingCommand({
     await refuseDeletedRecords(context, invoiceContext, input.payments);
     const settlement = await settlePayments(context, invoiceContext, amounts.total, input.payments);
     const paymentAmounts = settlement.payments.map((payment) => payment.amount);
-    const { expectedPaymentAmounts = paymentAmounts } = input;
-    if (!isEqual(paymentAmounts, expectedPaymentAmounts)) throw new BusinessRuleError('saleAmountsChanged');
+    if (input.expectedPaymentAmounts && !isEqual(paymentAmounts, input.expectedPaymentAmounts))
+      throw new BusinessRuleError('saleAmountsChanged');
 
     const allocations = await allocateSaleLines(context, sale.lines, invoiceContext.fields);
     requirePricingApproval(context, sale, quote);

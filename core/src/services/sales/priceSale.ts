@@ -31,7 +31,7 @@ export interface PricedSale {
   invoiceContext: InvoiceContext;
   priceTier: PriceTier;
   lines: SaleLine[];
-  /** Its lines have no batch allocations. */
+  /** The `allocations` of its lines are empty until `allocateSaleLines` has run. */
   amounts: InvoiceAmounts;
 }
 
@@ -95,7 +95,7 @@ export async function priceSale(
     currency: invoiceContext.currency,
     baseCurrency,
   });
-  const { expectedTotal = amounts.total } = input;
-  if (amounts.total !== expectedTotal) throw new BusinessRuleError('saleAmountsChanged');
+  if (input.expectedTotal !== undefined && amounts.total !== input.expectedTotal)
+    throw new BusinessRuleError('saleAmountsChanged');
   return { invoiceContext, priceTier, lines, amounts };
 }

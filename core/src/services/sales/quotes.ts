@@ -27,21 +27,21 @@ export const postQuote = definePostingCommand({
 
 /** A quote cannot be converted once it is voided, or while an unvoided sale has converted it. */
 export async function findConversionRefusal(db: Db, quoteId: string): Promise<BusinessRuleError | null> {
-  const blocker = await db
+  const blockingDocument = await db
     .selectFrom('documents')
     .select(['type', 'number'])
     .where('referenceId', '=', quoteId)
     .where('type', 'in', ['sale', 'void'])
     .where('status', '=', 'effective')
     .executeTakeFirst();
-  if (!blocker) return null;
-  return blocker.type === 'void'
+  if (!blockingDocument) return null;
+  return blockingDocument.type === 'void'
     ? new BusinessRuleError('quoteVoided')
-    : new BusinessRuleError('quoteAlreadyConverted', { number: blocker.number ?? '' });
+    : new BusinessRuleError('quoteAlreadyConverted', { number: blockingDocument.number ?? '' });
 }
 
-/** `invoice` with prices that include VAT if the shop's prices do now. */
-export async function restateForShop<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
+/** Converts the prices of `invoice` to the shop's current `pricesIncludeVat` setting. */
+export async function convertToShopVatBasis<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
   const { pricesIncludeVat } = await getShopSettings(db);
   return convertVatBasis(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
 }
@@ -50,5 +50,5 @@ export async function getConvertibleQuote(db: Db, quoteId: string): Promise<Docu
   const { document: quote } = await getDocument(db, quoteId, ['quote']);
   const refusal = await findConversionRefusal(db, quoteId);
   if (refusal) throw refusal;
-  return restateForShop(db, quote);
+  return convertToShopVatBasis(db, quote);
 }

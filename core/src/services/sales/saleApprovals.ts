@@ -16,13 +16,13 @@ import type { InvoiceContext } from '../invoices';
 import { getSubledgerBalances } from '../ledger';
 import type { PricedSale, SaleLine } from './priceSale';
 
-/** Needs one approval that names the items of `lines`, unless there are none. */
+/** Requires one approval that names the items of `lines`. Does nothing if `lines` is empty. */
 export function requireLineApproval(context: CommandContext, code: ErrorCode, lines: readonly SaleLine[]): void {
   if (lines.length === 0) return;
   requireApproval(context, code, { itemNames: uniq(lines.map((line) => line.item.name)).join(' · ') });
 }
 
-/** A quoted price holds up to the quantity of the item in the quote. */
+/** The lines whose `unitPrice` is neither the list price nor, up to the item's quoted quantity, a quoted price. */
 function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null): SaleLine[] {
   return lines.filter(({ item, quantity, unitPrice, listPrice, quotedPrices }) => {
     const price = new Big(unitPrice);
@@ -34,7 +34,7 @@ function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null):
   });
 }
 
-/** Prices and discounts beyond the user's permissions need approval. Those of `quote` were checked when it was posted. */
+/** Prices and discounts beyond the user's permissions need approval. The ones in `quote` were approved with it. */
 export function requirePricingApproval(
   context: CommandContext,
   { invoiceContext, lines, amounts }: PricedSale,
@@ -48,7 +48,9 @@ export function requirePricingApproval(
     requireApproval(context, 'discountAboveLimit', { maxDiscountPercent: user.maxDiscountPercent });
 }
 
-/** Compares the limit with the customer's debt and uncleared cheques in every currency, converted at the current rates. */
+/**
+ * Compares the limit with the customer's debt and uncleared cheques in every currency, converted at the current rates.
+ */
 export async function requireCreditApproval(
   context: CommandContext,
   { party, currency, getCurrency }: InvoiceContext,

@@ -14,21 +14,21 @@ export const quoteInputSchema = invoiceInputSchema.omit({ payments: true }).exte
   priceTier: priceTierSchema.nullish(),
   /** The total that the user saw, in minor units. A document with another total is refused. */
   expectedTotal: z.int().optional(),
-  /** The voided sale whose exchange rate applies. */
+  /** The voided sale that this one replaces, and whose exchange rate it keeps. */
   reissuedSaleId: allowBlank(idSchema),
 });
 export type QuoteInput = z.input<typeof quoteInputSchema>;
 
 export const saleInputSchema = quoteInputSchema.extend({
   payments: invoiceInputSchema.shape.payments,
-  /** The `amount` of each stored payment as the user saw it, which also depends on rates and cash rounding. */
+  /** The `amount` of each payment as the user saw it. A sale is refused if a rate or cash rounding has changed one. */
   expectedPaymentAmounts: z.array(z.int()).optional(),
   /** The quote that this sale converts. */
   quoteId: allowBlank(idSchema),
 });
 export type SaleInput = z.input<typeof saleInputSchema>;
 
-/** The input that posts `cart` as a quote, or with payments as a sale, only at `expectedTotal`. */
+/** The input of `postQuote` for `cart`. With `payments` added, it is the input of `postSale`. */
 export function buildCartInput(cart: Cart, settings: CartSettings, expectedTotal: number): QuoteInput {
   const { id, priceTier, currency, warehouseId, businessDate, discount, note } = cart;
   const lines = cart.lines.map((line) => ({

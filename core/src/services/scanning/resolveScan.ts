@@ -25,11 +25,11 @@ export interface ItemSelection {
   unitId: string;
   /** The lot and expiry date of a GS1 barcode. */
   batch: BatchIdentity | null;
-  /** The number of that lot, if its sale is stopped. */
+  /** `batch.lotNumber`, if the sale of that lot is stopped. */
   stoppedLotNumber?: string;
   /** The quantity of `unitId` on a scale label. */
   quantity: string | null;
-  /** The amount on a price label, in major units of the base currency. `quantity` gives it only to the nearest thousandth. */
+  /** A price label's amount, in major units of the base currency. The rounded `quantity` × price can differ from it. */
   labelAmount?: string;
 }
 
@@ -47,7 +47,7 @@ async function loadSelections(context: ServiceContext, barcodes: string[]): Prom
   return matches.map(({ item, unitId }) => ({ item, unitId, batch: null, quantity: null }));
 }
 
-/** A lot that was typed from the pack can differ from its barcode in letter case and in the day of the month. */
+/** Ignores the case of `lotNumber` and the day of `expiryDate`, since users type a pack's lot and month by hand. */
 function isScannedBatch(stored: BatchIdentity, scanned: BatchIdentity): boolean {
   const expiryMonth = scanned.expiryDate?.slice(0, 7) ?? '';
   return (
@@ -62,8 +62,9 @@ async function findStoredBatch(
   possibleBatches: BatchIdentity[],
 ): Promise<BatchIdentity | null> {
   const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
-  const candidates = intersectionWith(rows.map(parseBatchRow), possibleBatches, isScannedBatch);
-  const batch = intersectionBy(candidates, possibleBatches, getBatchKey)[0] ?? candidates[0];
+  const looseMatches = intersectionWith(rows.map(parseBatchRow), possibleBatches, isScannedBatch);
+  const exactMatches = intersectionBy(looseMatches, possibleBatches, getBatchKey);
+  const batch = exactMatches[0] ?? looseMatches[0];
   return batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null;
 }
 
@@ -71,12 +72,12 @@ async function resolveGs1Barcode(context: ServiceContext, text: string): Promise
   const gs1Barcode = parseGs1Barcode(text);
   if (!gs1Barcode) return null;
   const { gtin, batch, possibleBatches } = gs1Barcode;
-  const selections = await loadSelections(context, [gtin]);
   const stoppedLotsByItem = await loadStoppedLots(context.db);
-  for (const selection of selections) {
-    selection.batch = (await findStoredBatch(context.db, selection.item.id, possibleBatches)) ?? batch;
-    if (selection.batch && isLotStopped(selection.batch, stoppedLotsByItem[selection.item.id]))
-      selection.stoppedLotNumber = selection.batch.lotNumber;
+  const selections: ItemSelection[] = [];
+  for (const match of await loadSelections(context, [gtin])) {
+    const itemBatch = (await findStoredBatch(context.db, match.item.id, possibleBatches)) ?? batch;
+    const isStopped = itemBatch !== null && isLotStopped(itemBatch, stoppedLotsByItem[match.item.id]);
+    selections.push({ ...match, batch: itemBatch, stoppedLotNumber: isStopped ? itemBatch.lotNumber : undefined });
   }
   return { barcode: gtin, batch, selections };
 }
@@ -91,17 +92,17 @@ async function calculateLabelQuantity(db: Db, { item, unitId }: ItemSelection, l
 
 async function resolveScaleLabel(context: ServiceContext, text: string): Promise<ScanResult | null> {
   const layout = await loadScaleLabelLayout(context.db);
-  const label = layout.isEnabled && parseScaleLabel(text, layout);
+  const label = layout.isEnabled ? parseScaleLabel(text, layout) : null;
   if (!label) return null;
   const { itemCode, value } = label;
-  // Shops record the code as the label prints it, as the scale displays it, or with the prefix.
-  const selections = await loadSelections(context, [itemCode, String(Number(itemCode)), layout.prefix + itemCode]);
-  for (const selection of selections) {
-    selection.quantity =
-      layout.valueType === 'weight' ? value : await calculateLabelQuantity(context.db, selection, value);
-    if (layout.valueType === 'price') selection.labelAmount = value;
-    if (selection.quantity === '0')
-      throw new BusinessRuleError('scaleLabelWithoutQuantity', { itemName: selection.item.name });
+  // An item's barcode can be `itemCode` as printed, without its leading zeros, or with the scale's prefix.
+  const barcodes = [itemCode, String(Number(itemCode)), layout.prefix + itemCode];
+  const isPriceLabel = layout.valueType === 'price';
+  const selections: ItemSelection[] = [];
+  for (const match of await loadSelections(context, barcodes)) {
+    const quantity = isPriceLabel ? await calculateLabelQuantity(context.db, match, value) : value;
+    if (quantity === '0') throw new BusinessRuleError('scaleLabelWithoutQuantity', { itemName: match.item.name });
+    selections.push({ ...match, quantity, labelAmount: isPriceLabel ? value : undefined });
   }
   return { barcode: itemCode, isScaleLabel: true, selections };
 }

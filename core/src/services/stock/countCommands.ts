@@ -52,7 +52,7 @@ export const startCount = defineCommand({
 
 export const discardCount = defineCommand({ permission: 'stock.manage', inputSchema: z.void(), run: removeCountDraft });
 
-/** Starts a draft with the lines of a voided count, each at its original time. */
+/** Starts a draft with the lines of a voided count, each with its original `countedAt`. */
 export const reissueCount = defineCommand({
   permission: 'stock.manage',
   inputSchema: idSchema,
@@ -82,6 +82,7 @@ export const removeCountLine = defineCommand({
   run: (context, itemId) => removeDraftLines(context, [itemId]),
 });
 
+/** The batch of a scan that has no lot. Throws `batchRequired` if several of `batches` have stock. */
 function getOnlyBatch(batches: BatchQuantity[]): BatchIdentity {
   const candidates = uniqBy(
     batches.filter((batch) => batch.quantityThousandths > 0),
@@ -134,7 +135,9 @@ export const zeroUncountedItems = defineCommand({
   },
 });
 
-/** Posts the draft `id` and removes it. A draft over the line limit becomes several documents; this returns the first. */
+/**
+ * Posts the draft `id` and removes it. A draft over the line limit becomes several documents; this returns the first.
+ */
 export const postCount = definePostingCommand({
   documentType: 'stockCount',
   permission: 'stock.manage',

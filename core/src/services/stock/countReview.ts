@@ -30,7 +30,7 @@ export interface CountReview extends CountDraft {
   /** The items of the count's group that have stock and were not counted. */
   uncountedItemCount: number;
   differingItemCount: number;
-  /** At the current average cost. Null for a user without `costs.view`. */
+  /** The differences valued at the current average cost. Null for a user without `costs.view`. */
   values: { shortage: number; surplus: number } | null;
 }
 

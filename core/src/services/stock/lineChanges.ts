@@ -19,7 +19,7 @@ export interface LineEffect {
   value: number;
 }
 
-/** A line of a stock document and what it changed. */
+/** A line of a stock document, with its changes to the batches and to the stock value. */
 export interface LineChange extends Omit<StockLine, 'unitCost'> {
   unitName: string;
   batchChanges: BatchQuantity[];

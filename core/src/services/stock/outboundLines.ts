@@ -19,7 +19,7 @@ import { itemBatchesInputSchema, loadWarehouseStock, type ItemBatchesInput, type
 export interface OutboundDefaults extends Partial<OutboundDraft> {
   warehouseId: string;
   lines: OutboundLine[];
-  /** Only a form without a source is autosaved, so a prefilled one never replaces the draft. */
+  /** True only if `OutboundSource` has no field set, so that a prefilled form never overwrites the user's draft. */
   isAutosaved?: boolean;
 }
 
@@ -42,7 +42,7 @@ export function requireBatchQuantity({ item, batches }: WarehouseStock, batch: B
   throw new BusinessRuleError('batchQuantityExceeded', parameters, field);
 }
 
-/** Validates the typed quantities of one item against its stock, and converts them to a line. */
+/** Validates the entered quantities of one item against its stock, and converts them to a line. */
 export const parseOutboundLine = defineQuery({
   permission: 'stock.manage',
   async run(context, input: ItemBatchesInput): Promise<OutboundLine> {

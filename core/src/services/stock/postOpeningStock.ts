@@ -42,10 +42,10 @@ import {
 
 const openingStockInputSchema = itemBatchesInputSchema.extend({
   id: idSchema,
-  /** Of one base unit, in the base currency. It values only the quantity that the document adds. */
+  /** The cost of one base unit, in the base currency. It values only the quantity that the document adds. */
   cost: decimalField,
   note: noteField,
-  /** A voided opening stock. The new one takes effect at the same time, so later sales are costed from it. */
+  /** A voided opening stock to reissue. The new line keeps its `countedAt`, so later sales are costed from it. */
   sourceDocumentId: idSchema.optional(),
 });
 export type OpeningStockInput = z.input<typeof openingStockInputSchema>;

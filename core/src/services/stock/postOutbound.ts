@@ -34,7 +34,7 @@ const outboundInputSchema = z.object({
 });
 export type OutboundInput = z.input<typeof outboundInputSchema>;
 
-/** One line for each item. Refuses a quantity that its batch does not have. */
+/** Merges the input into one line per item. Refuses a quantity above the stock of its batch. */
 async function resolveLines({ db }: ServiceContext, { warehouseId, lines }: OutboundInput): Promise<StockLine[]> {
   await getActiveWarehouse(db, warehouseId);
   const linesByItem = groupBy(lines, (line) => line.itemId);

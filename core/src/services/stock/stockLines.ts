@@ -16,7 +16,7 @@ import { loadBatchesByItem } from '../batches';
 import { defineQuery, getMasterRecord, getVisibleDocument, type ServiceContext } from '../framework';
 import { redactItemCost, sortBatchesByExpiry } from '../items';
 
-/** The typed quantities of one item's batches in one warehouse. */
+/** The entered quantities of one item's batches in one warehouse. */
 export const itemBatchesInputSchema = z.object({
   itemId: idSchema,
   warehouseId: idSchema,
@@ -40,7 +40,7 @@ export function buildStockLine(item: Item, batches: readonly BatchQuantity[], ba
   };
 }
 
-/** The source of a reissue that takes over its count times, which an effective document still occupies. */
+/** The source of a reissue must be voided: the reissue keeps its `countedAt`, so both would count the same instant. */
 export async function getVoidedDocument<Type extends StockDocumentType>(
   context: ServiceContext,
   id: string,
