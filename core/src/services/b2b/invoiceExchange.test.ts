@@ -53,8 +53,12 @@ it('receives each lot with its quantity and expiry date, in one item', async () 
   ]);
 });
 
-it("keeps users' text and the barcode", () => {
-  expect(readUblFile(file).lines[0]).toMatchObject({ name: 'حليب <1L> & "more"', barcode: '6281000000113' });
+it('keeps markup characters in an item name', () => {
+  expect(readUblFile(file).lines[0].name).toBe('حليب <1L> & "more"');
+});
+
+it("exports an item's barcode", () => {
+  expect(readUblFile(file).lines[0].barcode).toBe('6281000000113');
 });
 
 it('keeps the total in a shop that charges no VAT', async () => {

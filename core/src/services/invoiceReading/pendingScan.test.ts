@@ -33,7 +33,7 @@ it('uploads the pages in order', async () => {
   expect(pages.map((bytes) => bytes[0])).toEqual([1, 2]);
 });
 
-it('stores a page that the server drew with the review', async () => {
+it('stores a page that the server rendered with the review', async () => {
   const { session, readReview } = await createScan(() => ({ ...THREE_LINE_SCAN, pageImages: ['BwgJ'] }));
   const { files } = session.platform;
   const { settings } = await getSessionState(session);

@@ -42,7 +42,16 @@ describe('item matching', () => {
     expect(draft.lines).toMatchObject([{ itemId: item.id, unitId: 'carton' }]);
   });
 
-  it('links an equal name, and a unit by its synonym', async () => {
+  it('links another spelling of a name', async () => {
+    const session = await createTestSession();
+    const item = await addItem(session, { name: 'أرز بسمتي', otherUnits: [CARTON] });
+
+    const { draft } = await openReview(session, { lines: [{ ...RICE_LINE, name: 'ارز بسمتى' }] });
+
+    expect(draft.lines).toMatchObject([{ itemId: item.id }]);
+  });
+
+  it('links a unit by its synonym', async () => {
     const session = await createTestSession();
     const item = await addItem(session, { name: 'أرز بسمتي', otherUnits: [CARTON] });
 
@@ -69,10 +78,10 @@ describe('item matching', () => {
   });
 });
 
-describe('remembered links', () => {
+describe('saved links', () => {
   const supplier = { name: 'Tigris Foods' };
 
-  async function rememberCartonLink() {
+  async function saveCartonLink() {
     const session = await createTestSession();
     await addParty(session, supplier);
     const item = await addItem(session, { otherUnits: [CARTON] });
@@ -84,7 +93,7 @@ describe('remembered links', () => {
   }
 
   it("apply to the supplier's next invoice", async () => {
-    const { session, item } = await rememberCartonLink();
+    const { session, item } = await saveCartonLink();
 
     expect((await openReview(session, { supplier })).draft.lines).toMatchObject([
       { itemId: item.id, unitId: 'carton' },
@@ -92,7 +101,7 @@ describe('remembered links', () => {
   });
 
   it('do not apply to another supplier', async () => {
-    const { session } = await rememberCartonLink();
+    const { session } = await saveCartonLink();
     await addParty(session, { name: 'Basra Mills' });
 
     expect((await openReview(session, { supplier: { name: 'Basra Mills' } })).draft.lines).toMatchObject([
@@ -101,7 +110,7 @@ describe('remembered links', () => {
   });
 
   it('do not apply to a deleted item', async () => {
-    const { session, item } = await rememberCartonLink();
+    const { session, item } = await saveCartonLink();
     await runApproved(deleteItem, session, item.id);
 
     expect((await openReview(session, { supplier })).draft.lines).toMatchObject([{ itemId: '' }]);
@@ -128,7 +137,7 @@ describe('supplier matching', () => {
     expect(draft.partyId).toBe('');
   });
 
-  it('remembers the party chosen for a printed name', async () => {
+  it('matches the party that was last chosen for a printed name', async () => {
     const session = await createTestSession();
     const party = await addParty(session, { name: 'Abu Ali' });
     const review = await openLinkedReview(session, { supplier: { name: 'Tigris Foods' } });
@@ -329,7 +338,7 @@ describe('saving', () => {
   });
 });
 
-it("keeps withheld tax in the cost and on the supplier's account", async () => {
+it('books withheld tax as a payable, not as a discount', async () => {
   const session = await createTestSession(SAUDI_SHOP);
   await addParty(session, { name: 'Delta' });
   const lines = [{ name: 'Rice', quantity: '10', unitPrice: '10', vatRate: '15' }];

@@ -26,14 +26,24 @@ async function createShop() {
   return { session, itemId, buyOnCredit };
 }
 
-it('removes goods at their purchase cost and reduces the payable', async () => {
+it('removes goods at their purchase cost', async () => {
   const { session, buyOnCredit } = await createShop();
   await buyOnCredit({ unitPrice: '1000' });
   const purchase = await buyOnCredit({ unitPrice: '2000' });
 
   await addReturn(session, purchase, ['5']);
 
-  expect(await readAccountTotals(session)).toMatchObject({ payable: -20_000, inventory: 20_000, costOfGoodsSold: 0 });
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 20_000, costOfGoodsSold: 0 });
+});
+
+it('reduces the payable by the purchase price', async () => {
+  const { session, buyOnCredit } = await createShop();
+  await buyOnCredit({ unitPrice: '1000' });
+  const purchase = await buyOnCredit({ unitPrice: '2000' });
+
+  await addReturn(session, purchase, ['5']);
+
+  expect(await readAccountTotals(session)).toMatchObject({ payable: -20_000 });
 });
 
 it('spreads the refund over bonus goods', async () => {
@@ -152,14 +162,20 @@ it('starts a draft without an invoice from a batch', async () => {
   });
 });
 
-it("takes the VAT terms and the number of a supplier's credit note", async () => {
+it("applies the VAT rate and the VAT-inclusive prices of a supplier's credit note", async () => {
   const { session, itemId } = await createShop();
   const lines = [{ itemId, quantity: '1', unitPrice: '1050', vatRate: '5' }];
-  const input = buildUnlinkedReturnInput(session, lines, { pricesIncludeVat: true, externalNumber: 'CN-7' });
+  const input = buildUnlinkedReturnInput(session, lines, { pricesIncludeVat: true });
 
-  const purchaseReturn = await runApproved(postUnlinkedPurchaseReturn, session, input);
+  expect(await runApproved(postUnlinkedPurchaseReturn, session, input)).toMatchObject({ net: 1000, vat: 50 });
+});
 
-  expect(purchaseReturn).toMatchObject({ net: 1000, vat: 50, externalNumber: 'CN-7' });
+it("stores the number of a supplier's credit note", async () => {
+  const { session, itemId } = await createShop();
+  const lines = [{ itemId, quantity: '1', unitPrice: '1050' }];
+  const input = buildUnlinkedReturnInput(session, lines, { externalNumber: 'CN-7' });
+
+  expect(await runApproved(postUnlinkedPurchaseReturn, session, input)).toMatchObject({ externalNumber: 'CN-7' });
 });
 
 it('reissues a credit note with its discounts and freight', async () => {

@@ -37,7 +37,7 @@ it('omits the return of a voided invoice', async () => {
   expect(await listUnfinishedReturns(session)).toEqual([]);
 });
 
-it('restores a quantity to its own line after an earlier line was used up', () => {
+it('restores a quantity to its own line after an earlier line was fully returned', () => {
   const blank = { ...input, lines: [{ sourceLineIndex: 1, quantity: '' }] };
   const autosaved = { ...input, lines: [...input.lines, { sourceLineIndex: 1, quantity: '3' }] };
 

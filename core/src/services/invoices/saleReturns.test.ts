@@ -195,7 +195,7 @@ describe('stock', () => {
     ]);
   });
 
-  it('comes back at the cost at which it left', async () => {
+  it('is restored at the cost of its sale', async () => {
     const session = await createTestSession();
     const { itemId, sale } = await sellTwoBatches(session);
     await addPurchase(session, [{ itemId, quantity: '1', unitPrice: '900' }]);
@@ -310,7 +310,7 @@ describe('by a cashier', () => {
   });
 });
 
-it('takes goods back without an invoice at the entered price and the average cost', async () => {
+it('refunds a return without an invoice at the entered price', async () => {
   const session = await createTestSession();
   const { id: itemId } = await addItem(session);
   await addPurchase(session, [{ itemId, quantity: '2', unitPrice: '500' }]);
@@ -321,7 +321,21 @@ it('takes goods back without an invoice at the entered price and the average cos
     buildUnlinkedReturnInput(session, [{ itemId, quantity: '1', unitPrice: '900' }]),
   );
 
-  expect(await readAccountTotals(session)).toMatchObject({ salesReturns: 900, inventory: 1500 });
+  expect(await readAccountTotals(session)).toMatchObject({ salesReturns: 900 });
+});
+
+it('restocks a return without an invoice at the average cost', async () => {
+  const session = await createTestSession();
+  const { id: itemId } = await addItem(session);
+  await addPurchase(session, [{ itemId, quantity: '2', unitPrice: '500' }]);
+
+  await runApproved(
+    postUnlinkedSaleReturn,
+    session,
+    buildUnlinkedReturnInput(session, [{ itemId, quantity: '1', unitPrice: '900' }]),
+  );
+
+  expect(await readAccountTotals(session)).toMatchObject({ inventory: 1500 });
 });
 
 it('reissues a voided return from its draft', async () => {

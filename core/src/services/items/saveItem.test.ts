@@ -42,15 +42,21 @@ it('keeps every field of an item that is saved unchanged', async () => {
   expect(await saveItem(session, toItemInput(item))).toEqual({ ...item, hlc: expect.any(Number) });
 });
 
-it('keeps the cost when a user who cannot see it edits the item', async () => {
+async function saveItemWithoutCostsView() {
   const { id } = await addItem(session, { cost: '700' });
   const clerk = await addUser(session, 'cashier', { permissions: ['items.manage'] });
   const [redactedItem] = await getItems(clerk, [id]);
+  return saveItem(clerk, toItemInput(redactedItem));
+}
 
-  const savedItem = await saveItem(clerk, toItemInput(redactedItem));
+it('keeps the cost when a user without costs.view edits the item', async () => {
+  const { id } = await saveItemWithoutCostsView();
 
-  expect(savedItem.cost).toBeNull();
   expect(await getItems(session, [id])).toMatchObject([{ cost: '700' }]);
+});
+
+it('returns no cost to a user without costs.view', async () => {
+  expect((await saveItemWithoutCostsView()).cost).toBeNull();
 });
 
 it.each([
@@ -100,7 +106,7 @@ it.each([true, false])('refuses to change isService=%s of an item that was sold'
   });
 });
 
-it('asks before stock is counted in a renamed base unit beside a new unit', async () => {
+it('needs confirmation to rename the base unit of a stocked item while adding a unit', async () => {
   const item = await addItem(session, { baseUnitName: 'carton', cost: '700', openingQuantity: '5' });
 
   const saving = saveItem(session, { ...toItemInput(item), baseUnitName: 'piece', otherUnits: [CARTON] });
@@ -126,7 +132,7 @@ it('frees the barcode of a deleted item', async () => {
   expect((await searchItems(session, { includeInactive: true })).rows).toMatchObject([{ item: { name: 'Milk' } }]);
 });
 
-it('leaves a deactivated item out of a search', async () => {
+it('omits a deactivated item from a search', async () => {
   const item = await addItem(session);
 
   await setItemActive(session, { itemId: item.id, isActive: false });

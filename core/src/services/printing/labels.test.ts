@@ -34,7 +34,7 @@ async function assignBarcode(item, itemSession = session) {
 }
 
 describe.each(LABEL_COMMAND_SETS)('in %s', (commandSet) => {
-  it.each(LABEL_SIZES)('the barcode of a crowded %s label scans', async (size) => {
+  it.each(LABEL_SIZES)('the barcode of a %s label with a long name and price scans', async (size) => {
     const item = await addItem(session, {
       name: 'حليب كامل الدسم '.repeat(8),
       retailPrice: '123456789',
@@ -97,7 +97,7 @@ describe('label candidates', () => {
     ]);
   });
 
-  it('count the purchased cartons, bonus included, and the pieces in them', async () => {
+  it('suggest a count for each unit of a purchase, bonus goods included', async () => {
     const water = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
     const purchase = await addPurchase(session, [
       { itemId: water.id, unitId: 'carton', quantity: '2', bonusQuantity: '1', unitPrice: '6000' },
@@ -142,7 +142,7 @@ describe('an internal barcode', () => {
     expect([buildInternalBarcode('A', 1), buildInternalBarcode('ZZZ', 99_999)]).toEqual(['8000100001', '9827899999']);
   });
 
-  it('is no scale label, even under the same prefix', () => {
+  it('is not parsed as a scale label with the same prefix', () => {
     expect(parseScaleLabel(buildInternalBarcode('M', 1), scaleLabelLayoutSchema.parse({ prefix: '80' }))).toBeNull();
   });
 
@@ -150,6 +150,17 @@ describe('an internal barcode', () => {
     await addItem(session, { name: 'Tea', barcodes: ['8001300001'] });
 
     expect(await assignBarcode(await addItem(session))).toBe('8001300002');
+  });
+
+  it('differs between two units of one item', async () => {
+    const item = await addItem(session, { otherUnits: [{ id: 'carton', name: 'carton', factor: '12' }] });
+
+    await assignInternalBarcodes(session, [
+      { itemId: item.id, unitId: 'base' },
+      { itemId: item.id, unitId: 'carton' },
+    ]);
+
+    expect(await listCandidates(item)).toMatchObject([{ barcode: '8001300001' }, { barcode: '8001300002' }]);
   });
 
   it('is not reused after its item is deleted', async () => {

@@ -111,7 +111,7 @@ describe('an invoice', () => {
 });
 
 describe("the customer's balance", () => {
-  it('is as of the invoice, whatever was posted later', async () => {
+  it('ignores documents that were posted after the invoice', async () => {
     await sellOnCredit('2');
     const sale = await sellOnCredit('3');
     await sellOnCredit('7');
@@ -122,7 +122,7 @@ describe("the customer's balance", () => {
     ]);
   });
 
-  it('falls with a return', async () => {
+  it('decreases with a return', async () => {
     const saleReturn = await addReturn(session, await sellOnCredit('3'), ['1']);
 
     expect((await listRows(saleReturn)).slice(-2)).toEqual([
@@ -131,7 +131,7 @@ describe("the customer's balance", () => {
     ]);
   });
 
-  it('is left off a quote', async () => {
+  it('is omitted from a quote', async () => {
     await sellOnCredit('2');
     const quote = await postQuote(
       session,
@@ -141,7 +141,7 @@ describe("the customer's balance", () => {
     expect(await listRows(quote)).toEqual(['Total: 1,000 IQD']);
   });
 
-  it('turns in their favour on a voucher that overpays in another currency', async () => {
+  it('becomes a credit on a voucher that overpays in another currency', async () => {
     await addCurrency(session);
     await sellOnCredit('10');
     const voucher = await runApproved(postReceipt, session, {
@@ -182,7 +182,7 @@ describe('the Saudi QR code', () => {
   });
 });
 
-it("reports a closed shift's sales, cash flow and shortage", async () => {
+it("prints a closed shift's report", async () => {
   const shift = await openTestShift(session, '10000');
   await sellWater('3');
   await sellOnCredit('2');

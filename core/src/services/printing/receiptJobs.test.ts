@@ -107,7 +107,7 @@ describe('the logo', () => {
     expect(pixels.subarray(0, width).filter((level) => level === 0)).toHaveLength(160);
   });
 
-  it('is left out if it is damaged', async () => {
+  it('is omitted if its data is corrupt', async () => {
     await saveLetterhead(session, { logoUri: 'data:image/jpeg;base64,/9j/AAAA' });
 
     expect((await printSale()).printouts).toHaveLength(1);

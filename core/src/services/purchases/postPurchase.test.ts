@@ -37,7 +37,7 @@ function postUnconfirmed(input, userSession = session) {
 }
 
 describe('amounts', () => {
-  it('stocks 12 at 5,000 after buying 10 with 2 bonus for 60,000', async () => {
+  it('adds bonus goods to the quantity and not to the cost', async () => {
     await addPurchase(session, [{ ...line, bonusQuantity: '2' }]);
 
     expect(await readBatches(session, item.id)).toMatchObject([{ quantityThousandths: 12_000 }]);

@@ -109,7 +109,7 @@ describe('the autosave', () => {
     expect(await openPurchase(session, {})).toMatchObject({ lines: [] });
   });
 
-  it('becomes a saved draft when another purchase displaces it', async () => {
+  it('becomes a saved draft when another purchase is autosaved', async () => {
     await autosavePurchase(session, { id: 'other' });
 
     expect(await listPurchaseDrafts(session, {})).toMatchObject([{ draft }]);

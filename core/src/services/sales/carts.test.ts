@@ -3,7 +3,7 @@ import { buildCart } from '../../../test/cartFixtures';
 import { addItem, addSale, addUser } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { toStoredCart } from '../../domain/sales';
-import { restoreCart } from './cartQueries';
+import { checkShiftRequired, restoreCart } from './cartQueries';
 import { holdSale, listHeldSales, removeHeldSale } from './heldSales';
 
 let session;
@@ -54,4 +54,12 @@ it('gives a held sale no number', async () => {
   await holdSale(session, storedCart);
 
   expect((await addSale(session, storedCart.lines)).number).toBe('M-S-1');
+});
+
+it('requires a shift of a cashier who has none', async () => {
+  expect(await checkShiftRequired(await addUser(session, 'cashier'))).toBe(true);
+});
+
+it('requires no shift of the owner', async () => {
+  expect(await checkShiftRequired(session)).toBe(false);
 });

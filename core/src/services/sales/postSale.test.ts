@@ -54,14 +54,19 @@ describe('amounts', () => {
     expect(sale).toMatchObject({ total: 2000, net: 1739, vat: 261 });
   });
 
-  it('posts a fully discounted sale and reduces the stock', async () => {
-    expect(await sellIncludingVat(1, { kind: 'percent', value: '100' })).toMatchObject({
-      sale: { total: 0, net: 0, vat: 0, payments: [] },
-      batches: [{ quantityThousandths: 4000 }],
-    });
+  it('posts a fully discounted sale without a payment', async () => {
+    const { sale } = await sellIncludingVat(1, { kind: 'percent', value: '100' });
+
+    expect(sale).toMatchObject({ total: 0, net: 0, vat: 0, payments: [] });
   });
 
-  it('books cash rounding as a loss and leaves no debt', async () => {
+  it('reduces the stock for a fully discounted sale', async () => {
+    const { batches } = await sellIncludingVat(1, { kind: 'percent', value: '100' });
+
+    expect(batches).toMatchObject([{ quantityThousandths: 4000 }]);
+  });
+
+  it('books cash rounding as a loss, not as a debt', async () => {
     await addCurrency(session, { id: 'IQD', decimals: 0, exchangeRate: IDENTITY_RATE, cashIncrement: 250 });
 
     await sellLine(session, { unitPrice: '7350' }, { payments: [{ method: 'cash', amount: '10000' }] });

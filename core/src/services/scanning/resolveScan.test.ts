@@ -64,7 +64,7 @@ describe('GS1 barcode', () => {
     expect(await readSelections(TEXT)).toMatchObject([{ batch: { expiryDate: '2028-06-15' } }]);
   });
 
-  it('selects the stored lot when a dropped separator leaves several readings', async () => {
+  it('selects the stored lot when a dropped separator makes the lot ambiguous', async () => {
     await addItem(session, { ...STOCKED_ITEM, openingLotNumber: 'PB2117', openingExpiryDate: '6/2028' });
 
     expect(await readSelections('01095011015300031728063010PB211721SN98765432')).toMatchObject([
@@ -94,7 +94,7 @@ describe('scale label', () => {
     expect(await readSelections(TEXT)).toMatchObject([{ quantity: '1.25' }]);
   });
 
-  it("yields to an item's whole barcode", async () => {
+  it("has lower precedence than an item's whole barcode", async () => {
     await saveScaleLabelLayout(session, { isEnabled: true });
     await addItem(session, { name: 'Cheese', barcodes: ['123'] });
     await addItem(session, { name: 'Soap', barcodes: [TEXT] });

@@ -64,12 +64,20 @@ it('posts a shortage to stock losses', async () => {
   expect(await readAccountTotals(session)).toMatchObject({ stockLosses: 1000, inventory: 4000 });
 });
 
-it('sums the units of a batch, and counts an unlisted batch as zero', async () => {
+it('sums the units of a batch', async () => {
   const { session, itemId } = await createStockedShop();
 
   await addCount(session, itemId, [{ ...LOT_A, quantities: [{ quantity: '٥' }, { unitId: 'carton', quantity: '2' }] }]);
 
   expect(await readBatches(session, itemId)).toEqual([{ ...LOT_A, quantityThousandths: 29_000 }]);
+});
+
+it('counts an unlisted batch as zero', async () => {
+  const { session, itemId } = await createStockedShop();
+
+  await addCount(session, itemId, [buildEntry('5', LOT_A)]);
+
+  expect(await readBatches(session, itemId)).toEqual([{ ...LOT_A, quantityThousandths: 5000 }]);
 });
 
 it('clears a negative batch', async () => {
@@ -81,8 +89,8 @@ it('clears a negative batch', async () => {
   expect(await readBatches(session, itemId)).toEqual([]);
 });
 
-// The sale's ID would win a tie of hybrid logical clocks in the wrong direction.
-it('orders a sale after the line that precedes it while the clock stands still', async () => {
+// If the line and the sale had the same `hlc`, the ID '0' would order the sale first.
+it('orders a sale after the line that precedes it in the same millisecond', async () => {
   const { session, itemId, draft } = await createShopWithLine('10');
   await addSale(session, [{ itemId, quantity: '3' }], { id: '0' });
 
@@ -92,7 +100,7 @@ it('orders a sale after the line that precedes it while the clock stands still',
   expect(await verifyLedger(session.database)).toEqual([]);
 });
 
-it('orders a sale before the line that follows it while the clock stands still', async () => {
+it('orders a sale before the line that follows it in the same millisecond', async () => {
   const { session, itemId } = await createStockedShop();
   await addSale(session, [{ itemId, quantity: '3' }], { id: 'z' });
 
@@ -164,10 +172,17 @@ it('posts a draft once', async () => {
   const counts = await Promise.all([postCount(session, draft), postCount(session, draft)]);
 
   expect(counts.map(({ number }) => number)).toEqual(['M-C-1', 'M-C-1']);
+});
+
+it('removes a posted draft', async () => {
+  const { session, draft } = await createShopWithLine('8');
+
+  await postCount(session, draft);
+
   expect(await findCountProgress(session)).toBeNull();
 });
 
-it('keeps the draft and the stock when posting is cancelled', async () => {
+it('writes nothing when posting is cancelled', async () => {
   const { session, itemId, draft } = await createShopWithLine('8');
 
   const posting = postCount(session, {
@@ -228,26 +243,32 @@ it('omits a difference that does not match the search', async () => {
   expect((await listCountDifferences(session, { searchText: 'milk' })).rows).toEqual([]);
 });
 
-it('hides the values of a review without costs.view', async () => {
+it('hides the totals of a review without costs.view', async () => {
   const { session } = await createShopWithLine('8');
-  const keeper = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
+  const clerk = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
 
-  expect(await getCountReview(keeper)).toMatchObject({ values: null });
-  expect((await listCountDifferences(keeper, {})).rows).toMatchObject([{ value: null }]);
+  expect(await getCountReview(clerk)).toMatchObject({ values: null });
+});
+
+it('hides the value of a difference without costs.view', async () => {
+  const { session } = await createShopWithLine('8');
+  const clerk = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
+
+  expect((await listCountDifferences(clerk, {})).rows).toMatchObject([{ value: null }]);
 });
 
 it('hides the values of a posted count without costs.view', async () => {
   const { session, draft } = await createShopWithLine('8');
-  const keeper = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
-  await postCount(keeper, draft);
+  const clerk = await addUser(session, 'cashier', { permissions: ['stock.manage'] });
+  await postCount(clerk, draft);
 
-  expect(await getStockDocumentChanges(keeper, draft.id)).toMatchObject({
+  expect(await getStockDocumentChanges(clerk, draft.id)).toMatchObject({
     lines: [{ recordedThousandths: 10_000, value: null }],
     value: null,
   });
 });
 
-it('restates a counted line by later sales when it is edited', async () => {
+it('subtracts later sales from a counted line that is opened for editing', async () => {
   const { session, itemId, draft } = await createShopWithLine('8');
   await addSale(session, [{ itemId, quantity: '3' }]);
 
@@ -292,6 +313,13 @@ it('zeroes only the uncounted items of the group', async () => {
   await zeroUncountedItems(session);
 
   expect((await listCountDifferences(session, {})).rows).toMatchObject([{ itemName: 'Milk', value: -1400 }]);
+});
+
+it('leaves no item uncounted after zeroing', async () => {
+  const session = await createGroupCount();
+
+  await zeroUncountedItems(session);
+
   expect((await getCountReview(session)).uncountedItemCount).toBe(0);
 });
 

@@ -45,7 +45,7 @@ it('marks a scanned pack of the stopped lot', async () => {
   expect(selections).toMatchObject([{ stoppedLotNumber: 'ab1' }]);
 });
 
-it('leaves the stopped lot out of the sellable quantity', async () => {
+it('excludes the stopped lot from the sellable quantity', async () => {
   expect((await getItemDetails(session, itemId)).sellableThousandths).toBe(3000);
 });
 

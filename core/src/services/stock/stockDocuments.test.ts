@@ -64,13 +64,20 @@ describe('opening stock', () => {
 });
 
 describe('transfers', () => {
-  it('moves a batch and keeps the stock value', async () => {
+  it('moves a batch to the target warehouse', async () => {
     const { session, itemId, targetWarehouseId, input } = await createStockedShop();
 
     await postStockTransfer(session, { ...input, targetWarehouseId });
 
     expect(await readBatches(session, itemId)).toEqual([{ ...LOT_A, quantityThousandths: 6000 }]);
     expect(await readBatches(session, itemId, targetWarehouseId)).toEqual([{ ...LOT_A, quantityThousandths: 4000 }]);
+  });
+
+  it('keeps the stock value', async () => {
+    const { session, targetWarehouseId, input } = await createStockedShop();
+
+    await postStockTransfer(session, { ...input, targetWarehouseId });
+
     expect(await readAccountTotals(session)).toMatchObject({ inventory: 5000 });
   });
 

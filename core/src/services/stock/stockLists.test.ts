@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
-import { addReturn } from '../../../test/returnFixtures';
+import { addItem, addParty, addPurchase, addSale, addUser, addVoid, runApproved } from '../../../test/fixtures';
+import { addReturn, buildUnlinkedReturnInput } from '../../../test/returnFixtures';
 import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { postUnlinkedSaleReturn } from '../invoices';
 import { openPurchase } from '../purchases';
 import { runWrite, saveMasterRecords } from '../framework';
 import {
@@ -217,7 +218,8 @@ describe('recall', () => {
     expect((await searchLots(session, { searchText: 'l', cursor: nextCursor })).rows).toHaveLength(10);
   });
 
-  it('traces a lot to its supplier, its customers and its remaining stock', async () => {
+  /** Lot A: 10 bought from Baghdad Foods, then 2 and 3 sold to Huda, and 1 sold without a customer. */
+  async function traceSoldLot() {
     const { session, itemId } = await createShopWithBatches([{ lotNumber: 'OTHER' }]);
     const supplier = await addParty(session, { name: 'Baghdad Foods' });
     const customer = await addParty(session, { name: 'Huda', phone: '07701234567' });
@@ -226,18 +228,44 @@ describe('recall', () => {
     await addSale(session, [{ itemId, quantity: '2' }], { partyId: customer.id });
     await addSale(session, [{ itemId, quantity: '3' }], { partyId: customer.id });
     await addSale(session, [{ itemId, quantity: '1' }]);
+    return traceLot(session, { itemId, lotNumber: 'A' });
+  }
 
-    expect(await traceLot(session, { itemId, lotNumber: 'A' })).toMatchObject({
-      suppliers: [{ name: 'Baghdad Foods', quantityThousandths: 10_000 }],
-      customers: [
-        { name: 'Huda', phone: '07701234567', quantityThousandths: 5000 },
-        { partyId: null, quantityThousandths: 1000 },
-      ],
-      remainingBatches: [{ quantityThousandths: 4000 }],
-    });
+  it('traces a lot to its supplier', async () => {
+    expect((await traceSoldLot()).suppliers).toMatchObject([{ name: 'Baghdad Foods', quantityThousandths: 10_000 }]);
   });
 
-  it('shows what a customer returned beside what they bought', async () => {
+  it('traces a lot to its customers', async () => {
+    expect((await traceSoldLot()).customers).toMatchObject([
+      { name: 'Huda', phone: '07701234567', quantityThousandths: 5000 },
+      { partyId: null, quantityThousandths: 1000 },
+    ]);
+  });
+
+  it('traces a lot to its remaining stock', async () => {
+    expect((await traceSoldLot()).remainingBatches).toMatchObject([{ quantityThousandths: 4000 }]);
+  });
+
+  it('links a customer to their latest invoice, not to a later return', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    const firstSale = await addSale(session, [{ itemId, quantity: '3' }]);
+    await addSale(session, [{ itemId, quantity: '2' }], { id: 'latest' });
+    await addReturn(session, firstSale, ['1']);
+
+    expect((await traceLot(session, { itemId, lotNumber: 'A' })).customers).toMatchObject([{ documentId: 'latest' }]);
+  });
+
+  it('lists a customer who has only a return of the lot', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    const input = buildUnlinkedReturnInput(session, [{ itemId, quantity: '2', unitPrice: '900', lotNumber: 'A' }]);
+    await runApproved(postUnlinkedSaleReturn, session, { ...input, id: 'return' });
+
+    expect((await traceLot(session, { itemId, lotNumber: 'A' })).customers).toMatchObject([
+      { documentId: 'return', quantityThousandths: 0, returnedThousandths: 2000 },
+    ]);
+  });
+
+  it('sums the returns of a customer separately from their sales', async () => {
     const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
     await addReturn(session, await addSale(session, [{ itemId, quantity: '3' }]), ['1']);
 
@@ -267,7 +295,7 @@ describe('recall', () => {
     expect(customers).toMatchObject([{ quantityThousandths: 3000 }]);
   });
 
-  it('reads only the days around a lot that was sold and counted', async () => {
+  it('limits the period of a lot to the first range that contains its sale and its count', async () => {
     const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
     await addSale(session, [{ itemId, quantity: '3' }]);
     session.platform.clock.setLocalTime('2027-04-21T09:00');
