@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { toSqlList, type Db, type Tables } from '../../database';
 import {
   ALL_DATES,
@@ -97,7 +97,7 @@ export const searchItems = defineQuery({
   async run({ db, user, platform }, search: ItemSearch): Promise<Page<ListedItem>> {
     const expiredQuantity = selectBatchQuantity()
       .where('quantityThousandths', '>', 0)
-      .where('expiryDate', '<>', '')
+      .where('expiryDate', '<>', sql.lit(''))
       .where('expiryDate', '<', getToday(platform.clock));
     let query = selectStockedItems(db)
       .select(expiredQuantity.$asScalar().as('expiredThousandths'))
