@@ -1,9 +1,11 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { partition, sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { loadDocuments, type Db } from '../../database';
 import {
   getDocumentEffects,
+  getInvoiceTraits,
   reverseJournalLine,
+  SALE_TYPES,
   type DocumentOf,
   type DocumentType,
   type JournalLine,
@@ -97,21 +99,26 @@ async function buildCashFlows(
   });
 }
 
+function filterByType<Total extends { documentType: DocumentType }>(totals: Total[], types: DocumentType[]): Total[] {
+  return totals.filter(({ documentType }) => types.includes(documentType));
+}
+
 function buildSales(documentTotals: DocumentTotal[], journalTotals: JournalTotal[]): ShiftSales {
-  const sales = documentTotals.find(({ documentType }) => documentType === 'sale');
+  const [returnTypes, saleTypes] = partition(SALE_TYPES, (type) => getInvoiceTraits(type).isReturn);
+  const sales = filterByType(documentTotals, saleTypes);
   const sumAccount = (account: LedgerAccount): number =>
     sumBy(
-      journalTotals.filter((total) => total.documentType === 'sale' && total.account === account),
+      filterByType(journalTotals, saleTypes).filter((total) => total.account === account),
       ({ baseAmount }) => baseAmount,
     );
   return {
-    count: sales?.documentCount ?? 0,
-    total: sales?.baseTotal ?? 0,
+    count: sumBy(sales, ({ documentCount }) => documentCount),
+    total: sumBy(sales, ({ baseTotal }) => baseTotal),
     cash: sumAccount('cashRegister'),
     card: sumAccount('bank'),
     credit: sumAccount('receivable'),
     rounding: sumAccount('rounding'),
-    returnTotal: documentTotals.find(({ documentType }) => documentType === 'saleReturn')?.baseTotal ?? 0,
+    returnTotal: sumBy(filterByType(documentTotals, returnTypes), ({ baseTotal }) => baseTotal),
   };
 }
 

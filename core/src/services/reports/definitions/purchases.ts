@@ -1,11 +1,12 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../../database';
-import { PURCHASE_TYPES, type DateRange } from '../../../domain';
+import { PURCHASE_TYPES, RETURN_TYPES, type DateRange } from '../../../domain';
 import type { ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDateFilter, buildDocumentsTarget, selectRecordName } from '../reportRows';
 
 const SUMMED_COLUMNS = ['invoiceCount', 'purchases', 'returns', 'vat', 'total'] as const;
-const NET_TOTAL = sql<number>`coalesce(sum(iif(type = 'purchase', baseTotal, -baseTotal)), 0)`;
+const IS_RETURN = sql<SqlBool>`type IN (${sql.join(RETURN_TYPES.map((type) => sql.lit(type)))})`;
+const NET_TOTAL = sql<number>`coalesce(sum(iif(${IS_RETURN}, -baseTotal, baseTotal)), 0)`;
 
 function listSupplierTotals(db: Db, range: DateRange) {
   // `vat` is the debit on input VAT, so it is negative on a return.
@@ -30,9 +31,9 @@ function listSupplierTotals(db: Db, range: DateRange) {
     .select(({ fn }) => [
       'partyId',
       selectRecordName('partyId').as('name'),
-      fn.countAll<number>().filterWhere('type', '=', 'purchase').as('invoiceCount'),
-      sql<number>`sum(iif(type = 'purchase', baseTotal - vat, 0))`.as('purchases'),
-      sql<number>`sum(iif(type = 'purchase', 0, baseTotal + vat))`.as('returns'),
+      fn.countAll<number>().filterWhere('type', 'not in', RETURN_TYPES).as('invoiceCount'),
+      sql<number>`sum(iif(${IS_RETURN}, 0, baseTotal - vat))`.as('purchases'),
+      sql<number>`sum(iif(${IS_RETURN}, baseTotal + vat, 0))`.as('returns'),
       fn.sum<number>('vat').as('vat'),
       NET_TOTAL.as('total'),
     ])

@@ -26,7 +26,7 @@ export async function selectReportLines(
 }
 
 export function getEntryTypeName({ t }: ReportContext, { type }: ReportLine): string {
-  return t([`documentTypes.${type}`, 'columns.document']);
+  return t(`documentTypes.${type}`);
 }
 
 export const ENTRY_COLUMNS = ['date', 'document', 'documentNumber', 'description'] as const;

@@ -1,5 +1,6 @@
+import { difference } from 'es-toolkit';
 import type { Expression } from 'kysely';
-import { hasPermission, SALE_TYPES } from '../../../domain';
+import { BUSINESS_DOCUMENT_TYPES, hasPermission, SALE_TYPES } from '../../../domain';
 import {
   calculatePercentTenths,
   getCellNumber,
@@ -54,7 +55,7 @@ async function loadCostAdjustmentRows(
   const target = buildDocumentsTarget({
     range,
     account: 'costOfGoodsSold',
-    types: ['purchase', 'purchaseReturn', 'openingStock', 'stockCount'],
+    types: difference(BUSINESS_DOCUMENT_TYPES, SALE_TYPES),
   });
   return cost === 0
     ? []
