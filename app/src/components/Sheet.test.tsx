@@ -32,6 +32,6 @@ it("closes on Android's back button", async () => {
   expect(await pressBackWithSheet({ isScreenVisible: true })).toEqual({ isHandled: true, dismissCount: 1 });
 });
 
-it('leaves the back button to the screen that covers it', async () => {
+it('ignores the back button while its screen is covered', async () => {
   expect(await pressBackWithSheet({ isScreenVisible: false })).toEqual({ isHandled: false, dismissCount: 0 });
 });

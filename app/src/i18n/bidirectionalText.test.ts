@@ -8,7 +8,7 @@ it('marks an English paragraph that starts with an Arabic name', () => {
   expect(applyParagraphDirection('أحمد · Owner', 'ltr')).toBe('\u200Eأحمد · Owner');
 });
 
-it('marks figures around an isolated name', () => {
+it('marks numbers around an isolated name', () => {
   expect(applyParagraphDirection('2 \u2066box\u2069 × 1,500', 'rtl')).toBe('\u200F2 \u2066box\u2069 × 1,500');
 });
 

@@ -30,12 +30,20 @@ beforeEach(() => {
 
 afterEach(() => void jest.restoreAllMocks());
 
-it('publishes the host under its ID, and withdraws the name that the system assigned', async () => {
-  mockZeroconf.publishService.mockResolvedValue({ name: 'host-id (2)' });
+it('publishes the host under its ID', () => {
+  mockZeroconf.publishService.mockResolvedValue({ name: 'host-id' });
 
-  await discovery.publishHost('host-id', 41000)();
+  discovery.publishHost('host-id', 41000);
 
   expect(mockZeroconf.publishService).toHaveBeenCalledWith({ ...SERVICE, name: 'host-id', port: 41000 });
+});
+
+it('unpublishes the name that the system assigned', async () => {
+  mockZeroconf.publishService.mockResolvedValue({ name: 'host-id (2)' });
+  const unpublishHost = discovery.publishHost('host-id', 41000);
+
+  await unpublishHost();
+
   expect(mockZeroconf.unpublishService).toHaveBeenCalledWith('host-id (2)');
 });
 

@@ -33,7 +33,7 @@ it('does not open the shop while the UI is opening it', async () => {
   expect(openConnection).not.toHaveBeenCalled();
 });
 
-it('leaves the rebuild after an update to the UI', async () => {
+it('runs no job while the projections need a rebuild', async () => {
   const { platform, database } = await createShopWithDueCheque();
   await database.runTransaction(({ db }) => sql`UPDATE projection_version SET version = 1`.execute(db));
 

@@ -19,7 +19,7 @@ function hasName(button, name: TextMatch) {
   return hasLabel || within(button).queryAllByText(name, TEXT_OPTIONS).length > 0;
 }
 
-/** Presses the enabled button that has this label or contains this text. Of several, the last is in the top sheet. */
+/** Presses the enabled button that has this label or contains this text. The last match wins, since a sheet renders last. */
 export async function pressButton(name: TextMatch) {
   const button = await waitFor(() => {
     const match = screen.getAllByRole('button', { disabled: false }).findLast((element) => hasName(element, name));
@@ -52,13 +52,13 @@ export async function openDrawerEntry(name: TextMatch) {
   await fireEvent.press(await screen.findByRole('menuitem', { name, includeHiddenElements: true }));
 }
 
-/** Shows a barcode to the open camera. */
+/** Emits `text` as a scan of the open camera. */
 export async function scanBarcode(text: string) {
   await fireEvent(await screen.findByTestId('camera'), 'scan', text);
 }
 
-/** The texts of every row or figure that contains `label`. */
-function getTextsBeside(label: TextMatch) {
+/** The texts of every accessible group, such as a `ListRow`, that contains `label`. */
+function listGroupTexts(label: TextMatch) {
   return screen.getAllByText(label, TEXT_OPTIONS).flatMap((element) => {
     let group = element.parent;
     while (group && !(group.type === 'View' && group.props.accessible)) group = group.parent;
@@ -66,7 +66,7 @@ function getTextsBeside(label: TextMatch) {
   });
 }
 
-/** Waits until the row or figure with this label shows `expectedText`. Negative numbers start with `−` (U+2212). */
+/** Waits until the group with this label shows `expectedText`. Negative numbers start with `−` (U+2212). */
 export async function expectValue(label: TextMatch, expectedText: string) {
-  await waitFor(() => expect(getTextsBeside(label)).toContain(expectedText));
+  await waitFor(() => expect(listGroupTexts(label)).toContain(expectedText));
 }

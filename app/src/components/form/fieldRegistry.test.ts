@@ -12,7 +12,7 @@ function createInputRef(position: number) {
 
 const [amountRef, chequeNumberRef, noteRef] = [0, 1, 2].map(createInputRef);
 
-/** The field in the middle of the screen registers last, as one does that a choice reveals. */
+/** `chequeNumber` is second on the screen but registers last, as a conditionally rendered field does. */
 async function renderForm() {
   const { result } = await renderHook(() => {
     const { control } = useForm();

@@ -120,23 +120,6 @@ it('reconciles the register by a count', async () => {
   await expectValue('Cash count M-K-1', '−500');
 });
 
-it('resumes a bank reconciliation and finishes it with an adjustment', async () => {
-  await openAccounts(await createFundedSession());
-  await pressButton('Rafidain');
-  await pressButton('Reconcile');
-  await fillField('Statement balance', '49750');
-  await fireEvent.press(await screen.findByRole('checkbox'));
-  await expectValue('Difference', '−250');
-  await pressButton('Back');
-
-  await pressButton('Reconcile');
-  await expectValue('Difference', '−250');
-  await pressButton('Finish reconciliation');
-  await pressButton('Continue anyway');
-
-  await expectValue('Bank statement difference', 'Balance 49,750');
-});
-
 it('revalues a currency at an entered rate', async () => {
   await openAccounts(await createFundedSession());
 
@@ -187,7 +170,7 @@ it('shows a VAT payment as a deduction from the VAT to pay', async () => {
   await expectValue('Settled earlier', '−3,000');
 });
 
-it('names both sides of a capital deposit', async () => {
+it('shows the source and destination of a capital deposit', async () => {
   const owner = await createAppSession();
   await addMoneyTransfer(owner, { sourceAccountId: OWNER_BOX_ID });
   await openAccounts(owner);

@@ -30,7 +30,7 @@ it('shows the answer with a link to the article that it used', async () => {
   expect(screen.getByRole('button', { name: ARTICLE.en.title })).toBeOnTheScreen();
 });
 
-it('repeats a question after the server was busy', async () => {
+it('retries a question after a busy error', async () => {
   await openAssistant(jest.fn().mockRejectedValueOnce(new ApiError('busy')).mockResolvedValue(RESPONSE));
   await askQuestion();
   await screen.findByText('The service is busy. Try again in a moment.');

@@ -25,7 +25,7 @@ it("opens a supplier's file for review", async () => {
   expect(await screen.findByText(/شاش طبي/)).toBeOnTheScreen();
 });
 
-it('explains an incomplete file', async () => {
+it('shows an error for a truncated file', async () => {
   await pickInvoiceFile(SAMPLE_UBL_INVOICE.slice(0, 500));
 
   expect(await screen.findByText(/it is incomplete/)).toBeOnTheScreen();

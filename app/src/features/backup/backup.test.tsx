@@ -37,7 +37,7 @@ describe('with a backup password', () => {
     expect(await screen.findByText(/Today's backup failed/)).toBeVisible();
   });
 
-  it('leads from the weekly warning to sending a copy', async () => {
+  it('shares a backup from the weekly reminder on Home', async () => {
     session.platform.clock.setLocalTime('2027-04-22T09:00');
     await launchUnlockedApp(session);
 
@@ -97,7 +97,7 @@ describe('checking data', () => {
     expect(await screen.findByText('Everything adds up')).toBeVisible();
   });
 
-  it('explains a full disk', async () => {
+  it('shows an error for a full disk', async () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     await launchUnlockedApp({ ...session, platform: limitDatabaseSize(session.platform) });
     await openSettingsEntry('Check data');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, openDrawerEntry, pressButton, pressKeys } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
-it('calculates from the drawer', async () => {
+it('multiplies on the calculator screen', async () => {
   await launchUnlockedApp(await createAppSession());
   await openDrawerEntry('Calculator');
 

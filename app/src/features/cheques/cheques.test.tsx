@@ -1,8 +1,8 @@
-import { clearCheque } from '@retail/core/services/cheques';
+import { clearCheque, depositCheque } from '@retail/core/services/cheques';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '@retail/core/test/debtFixtures';
 import { addBankAccount } from '@retail/core/test/fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp } from '../../../test/support/launchApp';
 
 async function createShop() {
@@ -16,7 +16,7 @@ async function openCheques({ session }) {
   await openDrawerEntry('Cheques');
 }
 
-it('receives, deposits and clears a cheque', async () => {
+it('receives a cheque', async () => {
   await openCheques(await createShop());
 
   await pressButton('Receive a cheque');
@@ -26,29 +26,58 @@ it('receives, deposits and clears a cheque', async () => {
   await fillField('Issuing bank', 'Rasheed');
   await fillField('Due date', '15/4/2027');
   await pressButton('Save');
-  await pressButton('Cheque 4471');
+
+  await expectValue('Cheque 4471', 'In hand');
+});
+
+it('deposits a received cheque', async () => {
+  const shop = await createShop();
+  await shop.addReceipt('5000', CHEQUE_INPUT);
+  await openCheques(shop);
+  await pressButton('Ali');
+
   await pressButton('Deposit in the bank');
   await pressButton('Save');
-  await screen.findByText('Deposited');
+
+  expect(await screen.findByText('Deposited')).toBeVisible();
+});
+
+it('clears a deposited cheque', async () => {
+  const shop = await createShop();
+  const cheque = await shop.addReceipt('5000', CHEQUE_INPUT);
+  await addChequeEvent(shop.session, depositCheque, cheque.id, { accountId: shop.bank.id });
+  await openCheques(shop);
+  await pressButton('Ali');
+
   await pressButton('Mark as cleared');
   await pressButton('Save');
 
+  await expectValue('Cleared cheque M-CH-2', '2027-04-15');
   expect(await screen.findByText('Cleared')).toBeVisible();
 });
 
-it('bounces a cheque opened from Home, and restores the age of its debt', async () => {
-  const shop = await createShop();
-  await shop.addReceipt('5000', CHEQUE_INPUT);
-  await launchUnlockedApp(shop.session);
+describe('a due cheque that is opened from Home and marked as bounced', () => {
+  beforeEach(async () => {
+    const shop = await createShop();
+    await shop.addReceipt('5000', CHEQUE_INPUT);
+    await launchUnlockedApp(shop.session);
+    await pressButton('Cheques to collect this week');
+    await pressButton('Ali');
+    await pressButton('Mark as bounced');
+    await pressButton('Save');
+  });
 
-  await pressButton('Cheques to collect this week');
-  await pressButton('Ali');
-  await pressButton('Mark as bounced');
-  await pressButton('Save');
-  await expectValue('Bounced cheque M-CH-1', '2027-04-15');
-  await openDrawerEntry('Debts');
+  it('lists the bounce in its history', async () => {
+    await expectValue('Bounced cheque M-CH-1', '2027-04-15');
+  });
 
-  await expectValue('Over 90 days', '5,000 IQD');
+  it('reopens its debt with the original age', async () => {
+    await screen.findByText('Bounced cheque M-CH-1', TEXT_OPTIONS);
+
+    await openDrawerEntry('Debts');
+
+    await expectValue('Over 90 days', '5,000 IQD');
+  });
 });
 
 async function createShopWithSupplier() {
@@ -121,7 +150,7 @@ it('voids and reissues a clearance', async () => {
   await expectValue('Cleared cheque M-CH-2', '2027-04-15');
 });
 
-it('notifies of a due cheque without a name or a figure', async () => {
+it('shows a notification of a due cheque without a name or an amount', async () => {
   const { session, addReceipt } = await createShop();
   await addReceipt('5000', CHEQUE_INPUT);
 

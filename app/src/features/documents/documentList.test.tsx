@@ -2,7 +2,7 @@ import { addItem, addParty, addSale } from '@retail/core/test/fixtures';
 import { expectValue, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
-it("shows a document's amount on the account behind a figure, not its total", async () => {
+it('lists a document with its amount on the selected account, not its total', async () => {
   const session = await createAppSession();
   const item = await addItem(session, { retailPrice: '1000' });
   const payments = [{ method: 'cash', amount: '600' }, { method: 'credit' }];

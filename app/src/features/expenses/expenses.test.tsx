@@ -32,23 +32,32 @@ async function startOwnerBoxExpense(amount) {
   await pressButton('Owner box');
 }
 
-it('records an expense with VAT in a category created in place', async () => {
-  const owner = await createAppSession({ vatRate: '15' });
-  await addAccountOpening(owner, { amount: '20000' });
-  await openExpenses(owner);
+describe('a new expense', () => {
+  beforeEach(async () => {
+    const owner = await createAppSession({ vatRate: '15' });
+    await addAccountOpening(owner, { amount: '20000' });
+    await openExpenses(owner);
+    await pressButton('New expense');
+    await fillField('Amount', '11500');
+  });
 
-  await pressButton('New expense');
-  await fillField('Amount', '11500');
-  await pressButton('Category');
-  await pressButton('New category');
-  await fillField('Category name', 'Electricity');
-  await pressButton('Save');
-  await screen.findByText('Electricity');
-  await toggleSwitch('The amount includes VAT');
-  await pressButton('Save');
+  it('is saved in a category that is created from the picker', async () => {
+    await pressButton('Category');
+    await pressButton('New category');
+    await fillField('Category name', 'Electricity');
+    await pressButton('Save');
+    await screen.findByText('Electricity');
+    await pressButton('Save');
 
-  expect(await screen.findByText('11,500 · Electricity', TEXT_OPTIONS)).toBeVisible();
-  expect(screen.getByText('10,000 plus 1,500 VAT')).toBeVisible();
+    expect(await screen.findByText('11,500 · Electricity', TEXT_OPTIONS)).toBeVisible();
+  });
+
+  it('is split into net amount and VAT', async () => {
+    await toggleSwitch('The amount includes VAT');
+    await pressButton('Save');
+
+    expect(await screen.findByText('10,000 plus 1,500 VAT')).toBeVisible();
+  });
 });
 
 it('records other income', async () => {
@@ -106,7 +115,7 @@ it('pays a shop expense with money transferred from the owner box first', async 
   expect(await readAccountTotals(owner)).toMatchObject({ capital: -4_000, cashRegister: 0, ownerBox: 5_000 });
 });
 
-it('creates a weekly expense and shows its next date', async () => {
+it('lists a new weekly expense with its next date', async () => {
   await openExpenses(await createAppSession());
 
   await pressButton('More actions');
@@ -129,7 +138,7 @@ it('posts a due recurring expense at launch', async () => {
   await expectValue('Total spent', '1,000');
 });
 
-it('lets a user post a recurring expense that waits for the open shift', async () => {
+it('posts a recurring expense manually while a shift is open', async () => {
   const owner = await createAppSession();
   await openTestShift(owner, '5000');
   await addRecurringExpense(owner, { nextDate: '2027-04-15' });

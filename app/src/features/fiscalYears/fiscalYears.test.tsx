@@ -17,7 +17,7 @@ async function openFiscalYears() {
   await openSettingsEntry('Fiscal years');
 }
 
-/** Returns the function that lets the archive be written. */
+/** Blocks `createDirectory`, and with it the archive. Returns the function that unblocks it. */
 function pauseArchiving() {
   const { files } = session.platform;
   const { createDirectory } = files;
@@ -27,7 +27,7 @@ function pauseArchiving() {
   return resumeArchiving;
 }
 
-it('closes an ended year and offers its archive', async () => {
+it('offers the archive after closing an ended year', async () => {
   await addAuditEvent(session, { businessDate: '2026-06-01' });
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await openFiscalYears();
@@ -117,7 +117,7 @@ describe('an open archive', () => {
     expect(await screen.findByText(/An archive is for viewing only/)).toBeVisible();
   });
 
-  it('leads back to the current data', async () => {
+  it('returns to the active database when it is left', async () => {
     await pressButton('Leave archive');
 
     await openDrawerEntry('Items');

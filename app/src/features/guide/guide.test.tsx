@@ -40,7 +40,7 @@ describe('guide', () => {
     expect(await screen.findByText('No expenses in this period')).toBeOnTheScreen();
   });
 
-  it('offers no button for what the user may not open', async () => {
+  it('hides the buttons of screens that the user may not open', async () => {
     const cashier = await addUser(await createAppSession(), 'cashier', { pin: '5678', permissions: [] });
     await launchUnlockedApp(cashier, '5678');
     await openDrawerEntry('Guide');
@@ -81,7 +81,7 @@ describe('help action', () => {
     expect(JSON.parse(assist.mock.lastCall[0].body)).toEqual({ question: 'ما هذا؟', screen: 'Calculator' });
   });
 
-  it('becomes a link below the title in a crowded header', async () => {
+  it('becomes a link below the title in a narrow header', async () => {
     await launchApp(createTestPlatform());
     const title = await screen.findByRole('heading', { name: 'Retail Accounting' });
     const titleRow = title.parent.parent;
@@ -91,7 +91,7 @@ describe('help action', () => {
     expect(screen.getByText('Help')).toBeOnTheScreen();
   });
 
-  it('explains the first run', async () => {
+  it('opens the setup article on the setup screen', async () => {
     await launchApp(createTestPlatform());
 
     await pressButton('Help');
@@ -99,7 +99,7 @@ describe('help action', () => {
     expect(await screen.findByRole('heading', { name: 'Setting up your shop' })).toBeOnTheScreen();
   });
 
-  it('explains a database that does not open', async () => {
+  it('opens the recovery article on the crash screen', async () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     const { platform, database } = await createAppSession();
     await database.close();
@@ -111,7 +111,7 @@ describe('help action', () => {
     expect(await screen.findByRole('heading', { name: 'The app does not open' })).toBeOnTheScreen();
   });
 
-  it('explains a forgotten PIN on the lock screen', async () => {
+  it('opens the forgotten PIN article on the lock screen', async () => {
     await launchApp((await createAppSession()).platform);
 
     await pressButton('Help');

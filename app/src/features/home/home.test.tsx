@@ -14,7 +14,7 @@ async function launchAfterSale() {
   await launchUnlockedApp(session);
 }
 
-it("shows the day's figures", async () => {
+it("shows today's sales, the cash balance and the shortage count", async () => {
   await launchAfterSale();
 
   await expectValue("Today's sales", '5,000');
@@ -23,7 +23,7 @@ it("shows the day's figures", async () => {
   await expectValue('Low stock', '1');
 });
 
-it("opens the invoices behind today's sales", async () => {
+it("opens the list of today's sales", async () => {
   await launchAfterSale();
 
   await pressButton("Today's sales");
@@ -31,7 +31,7 @@ it("opens the invoices behind today's sales", async () => {
   expect(await screen.findByText(/M-S-1/, TEXT_OPTIONS)).toBeVisible();
 });
 
-it('leads to the closing of a year that has ended', async () => {
+it('opens an ended fiscal year from its reminder', async () => {
   const session = await createAppSession();
   await addItem(session, { cost: '2000', openingQuantity: '3' });
   session.platform.clock.setLocalTime('2028-01-05T09:00');

@@ -31,7 +31,7 @@ it('asks for manual entry when no line is read', async () => {
   expect(await screen.findByText('Could not read invoice; enter manually')).toBeOnTheScreen();
 });
 
-it('uploads again after the server was busy', async () => {
+it('retries an upload after a busy error', async () => {
   await uploadInvoice(jest.fn().mockRejectedValueOnce(new ApiError('busy')).mockResolvedValue(THREE_LINE_SCAN));
 
   await pressButton('Try again');
@@ -52,7 +52,7 @@ it('keeps the file of an upload that is cancelled in progress', async () => {
   expect(screen.getByText('invoice.pdf')).toBeOnTheScreen();
 });
 
-it('flags arithmetic that does not add up until it is corrected', async () => {
+it('removes the amount warnings when the misread quantity is corrected', async () => {
   await uploadInvoice(() => MISREAD_SCAN);
   await screen.findByText('The invoice’s total is 4,000, but the lines come to 1,500.');
 

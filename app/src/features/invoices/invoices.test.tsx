@@ -129,7 +129,7 @@ it("opens an invoice from its party's screen", async () => {
   await expectValue('Still owed', '7,200');
 });
 
-it('says how to correct a sale of a locked period, without asking for a reason', async () => {
+it('shows the period lock instead of the void form for a sale in a locked period', async () => {
   const { session, lines } = await createShop();
   await addSale(session, lines, { businessDate: '2027-04-10' });
   await saveLockDate(session, { lockDate: '2027-04-12' });

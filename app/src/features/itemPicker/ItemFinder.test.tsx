@@ -80,7 +80,7 @@ describe("keys in a line's quantity", () => {
   });
 });
 
-it('links an unknown barcode to a unit of an existing item and adds that unit', async () => {
+it('adds the unit to which an unknown barcode is linked', async () => {
   await openSaleScreen();
   await submitSearch('33333');
 
@@ -177,7 +177,7 @@ it('tells a cashier that a barcode is unknown', async () => {
   await expectVisibleText('No item has the barcode 99999. Search by name, or ask a manager to add it.');
 });
 
-it('holds later scans while it asks about an ambiguous barcode', async () => {
+it('queues later scans while an ambiguous barcode is unresolved', async () => {
   const units = [{ ...water.units[0], name: 'bottle' }];
   await runWrite(session, (context) =>
     saveMasterRecord(context, 'item', { ...water, id: 'juice', name: 'Juice', units }),

@@ -1,4 +1,4 @@
-import { saveItemGroup } from '@retail/core/services/items';
+import { saveItemGroup, setItemActive } from '@retail/core/services/items';
 import { resolveScan } from '@retail/core/services/scanning';
 import { addCurrency, addItem, addPurchase, addSale } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -130,7 +130,7 @@ describe('an item with moves', () => {
     await expectValue('Available to sell', 'piece (3 carton and 5 piece)');
   });
 
-  it('opens a document from the history of balances', async () => {
+  it('opens a document from the list of movements', async () => {
     await pressButton('All movements');
 
     await pressButton('Balance 43');
@@ -138,20 +138,28 @@ describe('an item with moves', () => {
     await expectValue('Total', '3,000 IQD');
   });
 
-  it('is deactivated and reactivated', async () => {
+  it('leaves the item list when it is deactivated', async () => {
     await chooseAction('Deactivate');
     await pressButton('Deactivate');
     await screen.findByText('Inactive');
+
     await pressButton('Back');
-    await screen.findByText('No items yet');
-    await chooseAction('Inactive items');
-    await pressButton('Water');
-    await screen.findByText('Available to sell');
 
-    await chooseAction('Reactivate');
-
-    await waitFor(() => expect(screen.queryByText('Inactive')).toBeNull());
+    expect(await screen.findByText('No items yet')).toBeVisible();
   });
+});
+
+it('reactivates an item from the list of inactive items', async () => {
+  await setItemActive(session, { itemId: (await addItem(session)).id, isActive: false });
+  await openItems();
+  await chooseAction('Inactive items');
+  await pressButton('Water');
+  await screen.findByText('Available to sell');
+  await screen.findByText('Inactive');
+
+  await chooseAction('Reactivate');
+
+  await waitFor(() => expect(screen.queryByText('Inactive')).toBeNull());
 });
 
 it('deletes an item without moves', async () => {

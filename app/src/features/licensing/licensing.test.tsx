@@ -44,33 +44,50 @@ it('shows a wrong code at its field', async () => {
   expect(await screen.findByText('The code is wrong. Attempts left: 4.')).toBeOnTheScreen();
 });
 
-it("shows a refused payment's reason and continues the trial", async () => {
-  const session = await createAppSession();
-  await signInToFakeServer(session, { getLicense: () => buildUnpaidLicense('refused', 'Insufficient funds') });
+describe('after a refused payment', () => {
+  beforeEach(async () => {
+    const session = await createAppSession();
+    await signInToFakeServer(session, { getLicense: () => buildUnpaidLicense('refused', 'Insufficient funds') });
+    await openActivation(session);
+  });
 
-  await openActivation(session);
+  it('shows the reason', async () => {
+    expect(await screen.findByText('The payment was refused: Insufficient funds')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('The payment was refused: Insufficient funds')).toBeOnTheScreen();
-  expect(await screen.findByText('Time left: 30 days')).toBeOnTheScreen();
+  it('continues the trial', async () => {
+    await screen.findByText(/The payment was refused/);
+
+    expect(await screen.findByText('Time left: 30 days')).toBeOnTheScreen();
+  });
 });
 
-it("activates after a payment in a web view that is limited to the provider's origin", async () => {
-  const session = await createAppSession();
-  const server = await signInToFakeServer(session, {
-    getLicense: () => buildUnpaidLicense('pending'),
-    createPayment: () => ({ reference: 'K7', paymentUrl: 'https://pay.test/K7', allowedOrigin: 'https://pay.test' }),
+describe('the payment page', () => {
+  let server;
+  beforeEach(async () => {
+    const session = await createAppSession();
+    server = await signInToFakeServer(session, {
+      getLicense: () => buildUnpaidLicense('pending'),
+      createPayment: () => ({ reference: 'K7', paymentUrl: 'https://pay.test/K7', allowedOrigin: 'https://pay.test' }),
+    });
+    await openActivation(session);
+    await pressButton('Open the payment page');
   });
-  await openActivation(session);
 
-  await pressButton('Open the payment page');
-  expect(await screen.findByTestId('web-view')).toHaveProp('allowedOrigins', ['https://pay.test']);
-  await pressButton('Done');
-  await screen.findByRole('button', { name: 'Check now', busy: false });
-  server.handlers.getLicense = () => ACTIVE_LICENSE;
-  await pressButton('Refresh');
+  it("is limited to the provider's origin", async () => {
+    expect(await screen.findByTestId('web-view')).toHaveProp('allowedOrigins', ['https://pay.test']);
+  });
 
-  expect(await screen.findByText('Activated')).toBeOnTheScreen();
-  await expectValue('Invoices read', '3 of 200');
+  it('is followed by activation once the server reports the payment', async () => {
+    await pressButton('Done');
+    await screen.findByRole('button', { name: 'Check now', busy: false });
+    server.handlers.getLicense = () => ACTIVE_LICENSE;
+
+    await pressButton('Refresh');
+
+    expect(await screen.findByText('Activated')).toBeOnTheScreen();
+    await expectValue('Invoices read', '3 of 200');
+  });
 });
 
 it('returns to the sign-in form after signing out', async () => {
@@ -85,7 +102,7 @@ it('returns to the sign-in form after signing out', async () => {
   expect(await screen.findByText('Owner sign-in')).toBeOnTheScreen();
 });
 
-it('leads from a locked feature to activation', async () => {
+it('opens activation from a feature that requires it', async () => {
   await launchUnlockedApp(await createAppSession());
   await openDrawerEntry('Read an invoice');
 
@@ -94,7 +111,7 @@ it('leads from a locked feature to activation', async () => {
   expect(await screen.findByText('Trial version')).toBeOnTheScreen();
 });
 
-it('asks a paid shop that was offline too long for a check, not for activation', async () => {
+it('asks for a licence check, not for activation, after the offline grace period', async () => {
   const session = await createAppSession();
   await activateTestShop(session, { verifiedAt: Date.parse('2027-03-01') });
   await launchUnlockedApp(session);

@@ -60,7 +60,7 @@ it('prints a test page on a discovered printer with the chosen options', async (
 });
 
 describe('a sale', () => {
-  it('is printed, and opens the cash drawer', async () => {
+  it('sends its receipt and the cash drawer pulse in one job', async () => {
     await choosePrinters({ opensCashDrawer: true });
     await openPayment();
 
@@ -143,22 +143,30 @@ it('prints the report of a closed shift automatically', async () => {
   await expectJobs([{ printouts: [{ width: 384 }] }]);
 });
 
-it("prints an item's labels with a new internal barcode", async () => {
-  await choosePrinters();
-  await launchUnlockedApp(session);
-  await openDrawerEntry('Items');
-  await pressButton('Water');
-  await pressButton('Print labels');
-  await screen.findByLabelText('Label of Water');
+describe("an item's labels", () => {
+  beforeEach(async () => {
+    await choosePrinters();
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Items');
+    await pressButton('Water');
+    await pressButton('Print labels');
+    await screen.findByLabelText('Label of Water');
+    await pressButton('Create internal barcodes');
+    await waitFor(() => expect(screen.queryByText('No barcode')).toBeNull());
+  });
 
-  await pressButton('Create internal barcodes');
-  await waitFor(() => expect(screen.queryByText('No barcode')).toBeNull());
-  await fillField('Labels of Water', '٥');
-  await pressButton('Print labels (5)');
-  await pressButton('Back');
+  it('give the item an internal barcode', async () => {
+    await pressButton('Back');
 
-  await expectJobs([{ printouts: [{ width: 320, height: 240, copyCount: 5 }] }]);
-  expect(await screen.findByText(/8001300001/)).toBeVisible();
+    expect(await screen.findByText(/8001300001/)).toBeVisible();
+  });
+
+  it('are printed in the entered count', async () => {
+    await fillField('Labels of Water', '٥');
+    await pressButton('Print labels (5)');
+
+    await expectJobs([{ printouts: [{ width: 320, height: 240, copyCount: 5 }] }]);
+  });
 });
 
 it('prints a label for each piece of a purchase', async () => {

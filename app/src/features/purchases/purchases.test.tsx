@@ -158,7 +158,7 @@ it('restores a half-typed line after a restart', async () => {
   await expectValue('Water', '3,500');
 });
 
-it('posts a saved draft from the list and removes it', async () => {
+it('replaces a saved draft with its posted purchase', async () => {
   const { session } = await createShop();
   await openPurchaseScreen(session);
   await enterLine('7', '500');
@@ -188,14 +188,23 @@ it('prefills the last price in the chosen unit', async () => {
   expect(screen.getByLabelText('Purchase price')).toHaveDisplayValue('5000');
 });
 
-it('shows the margin of a new selling price and saves it with the purchase', async () => {
-  const { session, item } = await createShop();
+async function enterWholesalePrice(session, price) {
   await openPurchaseScreen(session);
   await enterLine('10', '900');
   await pressButton('Selling prices and margin');
+  await fillField('Wholesale', price);
+}
 
-  await fillField('Wholesale', '13500');
-  await screen.findByText('Margin 20%', TEXT_OPTIONS);
+it('shows the margin of a new selling price', async () => {
+  await enterWholesalePrice((await createShop()).session, '13500');
+
+  expect(await screen.findByText('Margin 20%', TEXT_OPTIONS)).toBeOnTheScreen();
+});
+
+it('saves a new selling price with the purchase', async () => {
+  const { session, item } = await createShop();
+  await enterWholesalePrice(session, '13500');
+
   await payInCash();
 
   expect(await getItems(session, [item.id])).toMatchObject([

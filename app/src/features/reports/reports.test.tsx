@@ -20,15 +20,26 @@ async function openReport(session, title: string, pin?: string) {
   await pressButton(title);
 }
 
-it('shows profit and loss, compares it, and opens the documents behind a line', async () => {
-  await openReport(await createOwnerSession(), 'Profit and loss');
+describe('profit and loss', () => {
+  beforeEach(async () => openReport(await createOwnerSession(), 'Profit and loss'));
 
-  await expectValue('Net profit', '▲ 200% on same days of March');
-  await expectValue('Cost of goods sold', '−18,000');
-  await toggleSwitch('Compare with the previous period');
-  await expectValue('Cost of goods sold', '−6,000');
-  await pressButton('Returns');
-  await expectValue('Sale return M-R-1', '−5,000');
+  it('shows the change in net profit from the previous period', async () => {
+    await expectValue('Net profit', '▲ 200% on same days of March');
+  });
+
+  it('adds the amounts of the previous period on request', async () => {
+    await expectValue('Cost of goods sold', '−18,000');
+
+    await toggleSwitch('Compare with the previous period');
+
+    await expectValue('Cost of goods sold', '−6,000');
+  });
+
+  it('opens the documents of a line', async () => {
+    await pressButton('Returns');
+
+    await expectValue('Sale return M-R-1', '−5,000');
+  });
 });
 
 it('shows a loss in the error colour', async () => {
@@ -89,24 +100,42 @@ it('searches a long report', async () => {
   expect(screen.queryByText('Tea 0')).toBeNull();
 });
 
-it('hides profit and data files from a user who may only view reports', async () => {
-  const cashier = await addUser(await createOwnerSession(), 'cashier', { pin: '5678', permissions: ['reports.view'] });
-  await openReport(cashier, 'Sales by item', '5678');
+describe('a user with only reports.view', () => {
+  beforeEach(async () => {
+    const cashier = await addUser(await createOwnerSession(), 'cashier', {
+      pin: '5678',
+      permissions: ['reports.view'],
+    });
+    await openReport(cashier, 'Sales by item', '5678');
+  });
 
-  await expectValue('Water', '20,000');
-  expect(screen.queryByText('Profit')).toBeNull();
-  await pressButton('Export');
-  await screen.findByText('Share as PDF');
-  expect(screen.queryByLabelText('Loading')).toBeNull();
-  expect(screen.queryByText('Excel')).toBeNull();
+  it('sees no profit column', async () => {
+    await expectValue('Water', '20,000');
+    expect(screen.queryByText('Profit')).toBeNull();
+  });
+
+  it('can export only a PDF', async () => {
+    await pressButton('Export');
+
+    await screen.findByText('Share as PDF');
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+    expect(screen.queryByText('Excel')).toBeNull();
+  });
 });
 
-it('shares a PDF during the trial, and offers activation instead of data files', async () => {
+it('offers activation instead of data files during the trial', async () => {
+  await openReport(await createAppSession(), 'Profit and loss');
+
+  await pressButton('Export');
+
+  expect(await screen.findByRole('button', { name: /Activate/ })).toBeOnTheScreen();
+});
+
+it('shares a PDF during the trial', async () => {
   const owner = await createAppSession();
   await openReport(owner, 'Profit and loss');
 
   await pressButton('Export');
-  await screen.findByRole('button', { name: /Activate/ });
   await pressButton('Share as PDF');
 
   await waitFor(() => expect(owner.platform.sharing.sentFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
@@ -124,7 +153,7 @@ it('shares a report as an Excel file', async () => {
   );
 });
 
-it('shows a failed save of the journal, and saves it on the next attempt', async () => {
+it('saves the journal on a retry after a failed save', async () => {
   const owner = await createOwnerSession();
   owner.platform.sharing.saveFile.mockRejectedValueOnce(new Error('ENOSPC'));
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
@@ -141,32 +170,65 @@ it('shows a failed save of the journal, and saves it on the next attempt', async
   expect(String(Buffer.from(owner.platform.sharing.sentFiles[0].bytes))).toContain('2027-04-15 (M-S-3) Sale - Ali');
 });
 
-it('schedules a report, once one is chosen', async () => {
-  const owner = await createAppSession();
-  await openReport(owner, 'Scheduled reports');
+describe('the schedule form', () => {
+  let owner;
+  beforeEach(async () => {
+    owner = await createAppSession();
+    await openReport(owner, 'Scheduled reports');
+    await pressButton('Schedule a report');
+    await pressButton('Weekly');
+  });
 
-  await pressButton('Schedule a report');
-  await pressButton('Weekly');
-  await pressButton('Save schedule');
-  await screen.findByText('Fill in this field.');
-  await pressButton('Report');
-  await pressButton('Sales by day');
-  await pressButton('Save schedule');
+  async function saveSchedule(reportTitle: string) {
+    await pressButton('Report');
+    await pressButton(reportTitle);
+    await pressButton('Save schedule');
+  }
 
-  await expectValue('Sales by day', 'Weekly · Next on 2027-04-17');
-  expect(owner.platform.notifications.requestPermission).toHaveBeenCalled();
+  it('requires a report', async () => {
+    await pressButton('Save schedule');
+
+    expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+  });
+
+  it('lists a saved schedule with its next date', async () => {
+    await saveSchedule('Sales by day');
+
+    await expectValue('Sales by day', 'Weekly · Next on 2027-04-17');
+  });
+
+  it('requests the notification permission after saving', async () => {
+    await saveSchedule('Sales by day');
+
+    await waitFor(() => expect(owner.platform.notifications.requestPermission).toHaveBeenCalled());
+  });
 });
 
-it('saves a due report at launch, and notifies without figures', async () => {
-  const owner = await createOwnerSession();
-  await createReportSchedule(owner, { name: 'profit-and-loss', frequency: 'daily' });
-  owner.platform.clock.setLocalTime('2027-04-16T08:00');
+describe('a schedule that is due at launch', () => {
+  let owner;
+  beforeEach(async () => {
+    owner = await createOwnerSession();
+    await createReportSchedule(owner, { name: 'profit-and-loss', frequency: 'daily' });
+    owner.platform.clock.setLocalTime('2027-04-16T08:00');
+  });
 
-  await openReport(owner, '1 new');
-  await pressButton('2027-04-15');
+  it('saves its report', async () => {
+    await openReport(owner, '1 new');
+    await pressButton('2027-04-15');
 
-  await expectValue('Gross profit', '12,000');
-  expect(owner.platform.notifications.showNotification).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'A scheduled report is ready', body: 'Open Reports, then Scheduled reports.' }),
-  );
+    await expectValue('Gross profit', '12,000');
+  });
+
+  it('shows a notification without amounts', async () => {
+    await launchUnlockedApp(owner);
+
+    await waitFor(() =>
+      expect(owner.platform.notifications.showNotification).toHaveBeenCalledWith(
+        expect.objectContaining({
+          title: 'A scheduled report is ready',
+          body: 'Open Reports, then Scheduled reports.',
+        }),
+      ),
+    );
+  });
 });

@@ -31,7 +31,7 @@ it('adds a scan on Home to the sale in progress', async () => {
   await expectCartTotal('2,000');
 });
 
-it('takes no scan on Home from a user who may not sell', async () => {
+it('accepts no scan on Home from a user who may not sell', async () => {
   const accountant = await addUser(await createAppSession(), 'accountant', { pin: '5678' });
 
   await launchUnlockedApp(accountant, '5678');

@@ -83,7 +83,7 @@ describe('cart', () => {
     expect(await screen.findByText('Only 2 piece left')).toBeVisible();
   });
 
-  it('selects a scanned lot and warns of its expiry', async () => {
+  it('shows the expiry of a scanned lot on its line', async () => {
     const opening = { cost: '1', openingQuantity: '5', openingLotNumber: 'AB1', openingExpiryDate: '2027-04-24' };
     await addItem(session, { name: 'Aspirin', barcodes: ['9501101530003'], ...opening });
     await startSale();
@@ -227,7 +227,7 @@ describe('payment', () => {
     expect(await readSaleRow()).toMatchObject({ title: 'Ali', businessDate: '2027-04-10', dueDate: '2027-04-17' });
   });
 
-  it('takes dollars for a back-dated sale at the rate of its date', async () => {
+  it('accepts dollars for a back-dated sale at the rate of its date', async () => {
     await createCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });
     session.platform.clock.setLocalTime('2027-04-17T10:00');
     await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1450' } });
@@ -263,7 +263,7 @@ describe('a keyboard scan', () => {
     await startSale();
   });
 
-  it('behind a sheet is added when the sheet closes', async () => {
+  it('while a sheet is open is added when the sheet closes', async () => {
     const input = screen.getByLabelText('Item name or barcode');
     await pressButton('Cash customer');
 
@@ -275,7 +275,7 @@ describe('a keyboard scan', () => {
     await expectCartTotal('7,750');
   });
 
-  it('during payment joins the sale after going back', async () => {
+  it('during payment is added to the cart after going back', async () => {
     await pressButton('Pay');
 
     await scanWithKeyboard('55555');

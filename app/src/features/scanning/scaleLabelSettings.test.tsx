@@ -14,7 +14,7 @@ it("reads a price with the base currency's decimals", async () => {
   await expectValue('Price', '1,250');
 });
 
-it('tries a label from a keyboard scanner', async () => {
+it('previews a label from a keyboard scanner', async () => {
   await pressButton('Try a label from your scale');
 
   await scanWithKeyboard('2100123012503');

@@ -4,37 +4,51 @@ import { screen } from '@testing-library/react-native';
 import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
-it('corrects a register that a purchase made negative before the first float', async () => {
-  const session = await createAppSession();
-  await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '24', unitPrice: '500' }]);
-  await launchUnlockedApp(session);
+describe('the first float of a register that a purchase made negative', () => {
+  beforeEach(async () => {
+    const session = await createAppSession();
+    await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '24', unitPrice: '500' }]);
+    await launchUnlockedApp(session);
+    await pressButton('Enter starting cash');
+    await fillField('Opening float', '50000');
+  });
 
-  await pressButton('Enter starting cash');
-  await fillField('Opening float', '50000');
+  it('previews the starting cash including the earlier payment', async () => {
+    expect(screen.getByText(/You paid 12,000 IQD from the register/)).toBeVisible();
+    await expectValue('Recorded as starting cash', '62,000');
+  });
 
-  expect(screen.getByText(/You paid 12,000 IQD from the register/)).toBeVisible();
-  await expectValue('Recorded as starting cash', '62,000');
-  await pressButton('Open shift');
-  await expectValue('Cash in register', '50,000');
+  it("sets the register's balance to the float", async () => {
+    await pressButton('Open shift');
+
+    await expectValue('Cash in register', '50,000');
+  });
 });
 
-it('records the reason for a later float that differs', async () => {
-  const session = await createAppSession();
-  await closeTestShift(session, (await openTestShift(session, '50000')).id, '50000');
-  await launchUnlockedApp(session);
-  await openDrawerEntry('Shift');
-  expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('50000');
+describe('the float of a later shift', () => {
+  beforeEach(async () => {
+    const session = await createAppSession();
+    await closeTestShift(session, (await openTestShift(session, '50000')).id, '50000');
+    await launchUnlockedApp(session);
+    await openDrawerEntry('Shift');
+  });
 
-  await fillField('Opening float', '20000');
-  await pressButton('Withdrawal');
-  await pressButton('Open shift');
-  await pressButton('Continue anyway');
-  await pressButton('Since 9:00 AM');
+  it('defaults to the previous closing count', async () => {
+    expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('50000');
+  });
 
-  await expectValue('Opening float', 'After a withdrawal of 30,000');
+  it('records the reason for a difference', async () => {
+    await fillField('Opening float', '20000');
+    await pressButton('Withdrawal');
+    await pressButton('Open shift');
+    await pressButton('Continue anyway');
+    await pressButton('Since 9:00 AM');
+
+    await expectValue('Opening float', 'After a withdrawal of 30,000');
+  });
 });
 
-it('has a cashier close the shift that another user left open before opening their own', async () => {
+it("requires a cashier to close another user's open shift before opening one", async () => {
   const owner = await createAppSession();
   await openTestShift(owner, '50000');
   await launchUnlockedApp(await addUser(owner, 'cashier', { pin: '5678' }), '5678');

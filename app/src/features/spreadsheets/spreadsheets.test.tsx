@@ -20,10 +20,15 @@ async function pickFile(buttonName: string, ...lines: string[]) {
   await pressButton(buttonName);
 }
 
-it('lists the errors of a file and imports its valid rows', async () => {
+it('lists an invalid row with its error', async () => {
   await pickFile('Import items', 'Name,Price', 'Tea,2500', 'Rice,free');
 
   await expectValue('Row 3 · Price', '“free” is not a number. Write the number alone.');
+});
+
+it('imports the valid rows of a file that has errors', async () => {
+  await pickFile('Import items', 'Name,Price', 'Tea,2500', 'Rice,free');
+
   await pressButton('Import the valid ones (1)');
   await pressButton('Done');
   await openDrawerEntry('Items');
@@ -50,7 +55,7 @@ it('imports a column that the user assigns', async () => {
   await expectValue('Row 2 · Retail price', '1,250');
 });
 
-it('asks for the type of parties and previews their balances', async () => {
+it('previews balances for the party type that the user selects', async () => {
   await pickFile('Import customers and suppliers', 'Name,Balance', 'Ali,50000');
 
   await pressButton('Customer');
@@ -58,7 +63,7 @@ it('asks for the type of parties and previews their balances', async () => {
   await expectValue('Ali', 'Owes us 50,000 IQD');
 });
 
-it('explains a file that is not a spreadsheet', async () => {
+it('shows an error for a file that is not a spreadsheet', async () => {
   await pickFile('Import items', '%PDF-1.7');
 
   expect(await screen.findByText(/not a spreadsheet/)).toBeOnTheScreen();

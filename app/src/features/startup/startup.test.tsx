@@ -113,7 +113,7 @@ describe('auto-lock', () => {
   });
 });
 
-it("replaces yesterday's figures after midnight", async () => {
+it("refreshes today's sales after midnight", async () => {
   const session = await createAppSession();
   session.platform.clock.setLocalTime('2027-04-15T23:59');
   await addSale(session, [{ itemId: (await addItem(session, { isService: true })).id, quantity: '1' }]);
@@ -125,7 +125,7 @@ it("replaces yesterday's figures after midnight", async () => {
   await expectValue("Today's sales", '0 invoices');
 });
 
-it('explains a lost database key instead of starting empty', async () => {
+it('shows an error for a lost database key instead of creating an empty database', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   const { platform, database } = await createAppSession();
   await database.close();
@@ -140,7 +140,7 @@ it('shows its progress while it rebuilds the data of an earlier version', async 
   const { platform, database } = await createAppSession();
   await database.runTransaction(({ db }) => db.updateTable('projection_version').set({ version: 1 }).execute());
   await database.close();
-  // Without its marker, opening the shop ends with a file write, which the test holds.
+  // Without its marker, `openShop` ends with a file write, which the mock leaves pending.
   await platform.files.remove(`${platform.files.persistentDirectory}/shop.db.marker`);
   jest.spyOn(platform.files, 'writeFile').mockReturnValueOnce(new Promise(() => {}));
 

@@ -78,7 +78,7 @@ it('adds a batch as opening stock and keeps the current one', async () => {
   expect(await readAccountTotals(session)).toMatchObject({ openingEquity: -3200 });
 });
 
-it('counts an item and posts its difference', async () => {
+it('posts the difference of a counted item', async () => {
   const { session } = await createStockedShop();
   await openOperation(session, 'Stock count');
   await pressButton('Start counting');
@@ -104,7 +104,7 @@ it("shows the difference while an item is counted from the item's page", async (
   expect(await screen.findByText('Over by 8 piece')).toBeOnTheScreen();
 });
 
-it('resumes a count and adds a scan to its line', async () => {
+it('adds a scan to the line of a resumed count', async () => {
   const { session, itemId } = await createStockedShop();
   await addCountDraft(session);
   await saveCountLine(session, { itemId, batches: [buildEntry('7', LOT)] });
@@ -204,7 +204,7 @@ it('transfers a batch to a second warehouse', async () => {
   await expectValue('Water', '4');
 });
 
-it('creates a warehouse and uses it on this device', async () => {
+it('makes a new warehouse the default of this device', async () => {
   await launchUnlockedApp(await createAppSession());
   await openDrawerEntry('Settings');
   await pressButton('Warehouses');

@@ -16,7 +16,7 @@ async function startRunner(shop, network, expectedState) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('does not touch the network while sync is off', async () => {
+it('does not use the network adapter while sync is off', async () => {
   const readAdapter = jest.fn();
 
   await startRunner(await createTestSession(), new Proxy({}, { get: readAdapter }), { role: { type: 'off' } });

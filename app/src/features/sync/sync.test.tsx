@@ -30,18 +30,28 @@ async function openSyncScreen(session) {
 }
 
 describe('the main device', () => {
-  it('adds a device that the owner allows, and removes it again', async () => {
+  async function pairAndSyncDevice() {
     const newDevice = await openTestShop(createTestCorePlatform());
     await openSyncScreen(await createAppSession());
     await pressButton('Make this the main device');
-
     await Promise.all([
       joinShop(newDevice, loopbackNetwork, { pairingCode: await showPairingCode() }),
       pressButton('Allow'),
     ]);
     await syncDevices(newDevice);
     await pressButton('Done');
+    return newDevice;
+  }
+
+  it('lists a device that the owner allows', async () => {
+    await pairAndSyncDevice();
+
     await expectValue('Device A', 'Last sync: Today 9:00 AM');
+  });
+
+  it('revokes a device', async () => {
+    const newDevice = await pairAndSyncDevice();
+
     await pressButton(/^Remove device/);
     await pressButton('Remove');
 
@@ -49,7 +59,7 @@ describe('the main device', () => {
     await expect(syncDevices(newDevice)).rejects.toMatchObject({ code: 'deviceUnpaired' });
   });
 
-  it('explains a denied permission', async () => {
+  it('shows an error when the local network permission is denied', async () => {
     const session = await createAppSession();
     session.platform.localNetwork.checkPermission = async () => false;
     await openSyncScreen(session);
@@ -101,7 +111,7 @@ describe('a new phone', () => {
     expect(await screen.findByText('Enter your PIN')).toBeVisible();
   });
 
-  it('returns to the first screen when joining is cancelled', async () => {
+  it('returns to the setup screen when joining is cancelled', async () => {
     await launchInterruptedJoin();
 
     await pressButton('Cancel joining');
@@ -119,16 +129,24 @@ describe('a paired phone', () => {
     ({ host, client, item, sellItem } = await createSyncedShop(createTestPlatform()));
   });
 
-  it('shows a cashier the unsent changes and no management', async () => {
-    await host.server.stop();
-    await sellItem(client);
-    await launchUnlockedApp(await addUser(client, 'cashier', { pin: OWNER_PIN }));
+  describe('that a cashier uses while the host is unreachable', () => {
+    beforeEach(async () => {
+      await host.server.stop();
+      await sellItem(client);
+      await launchUnlockedApp(await addUser(client, 'cashier', { pin: OWNER_PIN }));
+      await pressButton('Not synced');
+    });
 
-    await pressButton('Not synced');
+    it('shows the count of unsent changes', async () => {
+      // The sale, the cashier and the cashier's PIN.
+      await expectValue('Changes not sent yet', '3');
+    });
 
-    // The sale, the cashier and the cashier's PIN.
-    await expectValue('Changes not sent yet', '3');
-    expect(screen.queryByText('Manage')).toBeNull();
+    it('hides the management actions', async () => {
+      await screen.findByText('Changes not sent yet');
+
+      expect(screen.queryByText('Manage')).toBeNull();
+    });
   });
 
   it('warns of a wrong clock', async () => {
@@ -165,23 +183,32 @@ describe('a paired phone', () => {
     await expectValue('Shop computer', 'Last sync: Today 9:00 AM');
   });
 
-  it('shows both versions of a conflict and restores the losing one', async () => {
-    await editRecord(client, item, { units: [{ ...item.units[0], retailPrice: '1250' }] });
-    host.platform.clock.advanceBy(60_000);
-    await editRecord(host, item, { units: [{ ...item.units[0], retailPrice: '1500' }] });
-    await openSyncScreen(client);
-    await pressButton('Conflicting edits');
-    await pressButton('Water');
-    await expectValue('Retail price', '1,500');
-    await expectValue('Retail price', '1,250');
+  describe('with a conflicting edit', () => {
+    beforeEach(async () => {
+      await editRecord(client, item, { units: [{ ...item.units[0], retailPrice: '1250' }] });
+      host.platform.clock.advanceBy(60_000);
+      await editRecord(host, item, { units: [{ ...item.units[0], retailPrice: '1500' }] });
+      await openSyncScreen(client);
+      await pressButton('Conflicting edits');
+      await pressButton('Water');
+    });
 
-    await pressButton('Restore the other edit');
+    it('shows both versions', async () => {
+      await expectValue('Retail price', '1,500');
+      await expectValue('Retail price', '1,250');
+    });
 
-    await screen.findByText('No conflicting edits');
-    await waitFor(async () => expect(await readRecord(host, item)).toMatchObject({ units: [{ retailPrice: '1250' }] }));
+    it('restores the losing version', async () => {
+      await pressButton('Restore the other edit');
+
+      await screen.findByText('No conflicting edits');
+      await waitFor(async () =>
+        expect(await readRecord(host, item)).toMatchObject({ units: [{ retailPrice: '1250' }] }),
+      );
+    });
   });
 
-  it('leads from a duplicate barcode to the item that needs another', async () => {
+  it('opens the item form from a duplicate barcode exception', async () => {
     await addItem(host, { name: 'Tea', barcodes: ['6281234567895'] });
     client.platform.clock.advanceBy(1000);
     await addItem(client, { name: 'Black tea', barcodes: ['6281234567895'] });

@@ -40,18 +40,27 @@ it('creates a user who unlocks the app in their role', async () => {
   expect(queryDrawerEntry('Users')).toBeNull();
 });
 
-it('shows a cashier the module that the owner granted', async () => {
-  await openUsers();
-  await pressButton('Huda');
-  await pressButton('Permissions');
+describe("a cashier's edited permissions", () => {
+  beforeEach(async () => {
+    await openUsers();
+    await pressButton('Huda');
+    await pressButton('Permissions');
+    await toggleSwitch('Edit customers and suppliers');
+    await fillField('Maximum discount', '5');
+    await pressButton('Save');
+  });
 
-  await toggleSwitch('Edit customers and suppliers');
-  await fillField('Maximum discount', '5');
-  await pressButton('Save');
-  await expectValue('Permissions', '5 of 25 · discounts up to 5%');
-  await switchUser('Huda', '5678');
+  it("are summarized on the user's screen", async () => {
+    await expectValue('Permissions', '5 of 25 · discounts up to 5%');
+  });
 
-  expect(queryDrawerEntry('Customers and suppliers')).not.toBeNull();
+  it("add the granted module to the cashier's drawer", async () => {
+    await screen.findByText(/5 of 25/);
+
+    await switchUser('Huda', '5678');
+
+    expect(queryDrawerEntry('Customers and suppliers')).not.toBeNull();
+  });
 });
 
 it('resets a forgotten PIN', async () => {

@@ -43,7 +43,7 @@ describe('on a new phone', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('The password is wrong, or this file is not a backup.');
   });
 
-  it('restores from the first screen', async () => {
+  it('restores from the setup screen', async () => {
     await openBackupFile();
 
     await pressButton('Restore');
@@ -91,7 +91,7 @@ describe('a backup on the phone is restored', () => {
     await expectItemAfterUnlock('Water');
   });
 
-  it('when the database has vanished', async () => {
+  it('when the database file is missing', async () => {
     await session.platform.sql.deleteDatabase('shop.db');
 
     await restoreAfterMessage(/The data file on this phone is damaged/);

@@ -30,7 +30,7 @@ async function openSaleReturn(session) {
   await screen.findByText('Return everything');
 }
 
-it("lets a cashier scan yesterday's receipt and take back a part of a carton", async () => {
+it("lets a cashier return part of a carton from yesterday's scanned receipt", async () => {
   const { session, lines } = await createShop();
   await addSale(session, lines, { businessDate: '2027-04-14' });
   const cashier = await addUser(session, 'cashier', { pin: '5678' });
@@ -113,14 +113,14 @@ describe('the quantity of a returned line', () => {
     await openSaleReturn(session);
   });
 
-  it('rises by one unit with its button', async () => {
+  it('increases by one unit with its button', async () => {
     await pressButton('One more Water');
 
     await expectValue('Return total', '9,000 IQD');
     expect(screen.getByLabelText('Returned quantity of Water')).toHaveDisplayValue('1');
   });
 
-  it('rises by the scanned unit', async () => {
+  it('increases by the scanned unit', async () => {
     await scanWithKeyboard('55555');
 
     await expectValue('Return total', '750 IQD');
@@ -151,7 +151,7 @@ describe('a return that a restart interrupted', () => {
     await expectValue('Return total', '9,000 IQD');
   });
 
-  it('is gone once it is discarded', async () => {
+  it('is deleted when it is discarded', async () => {
     await interruptInvoiceReturn();
     await pressButton('Unfinished return');
     await screen.findByText('Return total');
