@@ -93,7 +93,7 @@ describe('transfers', () => {
     { code: 'unusualExchange', changes: { receivedAmount: '14500' } },
     { code: 'insufficientCash', changes: { amount: '100.01' } },
     { code: 'ownerTransferCurrency', changes: { destinationAccountId: OWNER_BOX_ID } },
-  ])('stops an exchange with $code', async ({ code, changes }) => {
+  ])('refuses an exchange with $code', async ({ code, changes }) => {
     const owner = await createShopWithDollars();
     const accountId = await getCashRegisterId(owner);
     const input = {
@@ -179,7 +179,7 @@ describe('the account book', () => {
     expect(rows).toMatchObject([{ number: 'M-E-1', balance: 8_000 }]);
   });
 
-  it('leaves later entries out of the balances of an earlier period', async () => {
+  it('excludes later entries from the balances of an earlier period', async () => {
     const owner = await createTestSession();
     await addExpense(owner);
     await addAccountOpening(owner, { amount: '9000', businessDate: '2027-03-01' });
@@ -209,7 +209,7 @@ describe('cash', () => {
     ]);
   });
 
-  it('asks before it adds an opening balance to a first float', async () => {
+  it('asks for confirmation of an opening balance after the first float', async () => {
     const owner = await createTestSession();
     const { cashRegisterId: accountId } = await openTestShift(owner, '5000');
 
@@ -218,7 +218,7 @@ describe('cash', () => {
     ).rejects.toMatchObject({ code: 'openingAfterFloat' });
   });
 
-  it('books missing foreign cash as short at its carrying value', async () => {
+  it('posts a foreign cash shortage at its carrying value', async () => {
     const owner = await createShopWithDollars();
 
     await runWithNewId(postCashReconciliation, owner, {

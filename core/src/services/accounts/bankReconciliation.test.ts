@@ -31,16 +31,23 @@ async function listUnclearedAmounts(session, book) {
   return (await listUnclearedEntries(session, book)).rows.map(({ amount }) => amount);
 }
 
-it('starts the next reconciliation from the statement balance and the remaining entries', async () => {
+it('starts the next reconciliation from the statement balance', async () => {
   const { owner, book } = await createBankShop();
 
   await reconcileStatement(owner, book, '42000');
 
   expect(await getReconciliationState(owner, book)).toMatchObject({ openingBalance: 42_000, selectedIds: [] });
+});
+
+it('leaves the entries after the statement date uncleared', async () => {
+  const { owner, book } = await createBankShop();
+
+  await reconcileStatement(owner, book, '42000');
+
   expect(await listUnclearedAmounts(owner, book)).toEqual([-1_000]);
 });
 
-it('asks before it adjusts a difference', async () => {
+it('asks for confirmation of a difference', async () => {
   const { owner, book } = await createBankShop();
   const input = { ...book, id: 'reconciliation', statementDate: '2027-03-31', statementBalance: '41750' };
   await selectBankEntries(owner, input);
@@ -60,10 +67,17 @@ it.each([
   await reconcileStatement(owner, book, statementBalance);
 
   expect(await readAccountTotals(owner, { from: '2027-03-01', to: '2027-03-31' })).toMatchObject(expected);
+});
+
+it.each(['41750', '42300'])('clears the adjustment to a statement of %s', async (statementBalance) => {
+  const { owner, book } = await createBankShop();
+
+  await reconcileStatement(owner, book, statementBalance);
+
   expect(await listUnclearedAmounts(owner, book)).toEqual([-1_000]);
 });
 
-it('offers an entry that is back-dated into a reconciled period', async () => {
+it('lists an entry that is back-dated into a reconciled period as uncleared', async () => {
   const { owner, book } = await createBankShop();
   await reconcileStatement(owner, book, '42000');
 
@@ -72,17 +86,25 @@ it('offers an entry that is back-dated into a reconciled period', async () => {
   expect(await listUnclearedAmounts(owner, book)).toEqual([-70, -1_000]);
 });
 
-it('offers the reversal of an entry that is voided after it was cleared', async () => {
+it('lists as uncleared the reversal of an entry that is voided after it was cleared', async () => {
+  const { owner, book, expense } = await createBankShop();
+  await reconcileStatement(owner, book, '42000');
+
+  await addVoid(owner, expense.id);
+
+  expect(await listUnclearedAmounts(owner, book)).toEqual([8_000, -1_000]);
+});
+
+it('keeps the opening balance when a cleared entry is voided', async () => {
   const { owner, book, expense } = await createBankShop();
   await reconcileStatement(owner, book, '42000');
 
   await addVoid(owner, expense.id);
 
   expect(await getReconciliationState(owner, book)).toMatchObject({ openingBalance: 42_000 });
-  expect(await listUnclearedAmounts(owner, book)).toEqual([8_000, -1_000]);
 });
 
-it('drops a selected entry that is voided before the reconciliation ends', async () => {
+it('deselects an entry that is voided before the reconciliation is posted', async () => {
   const { owner, book, expense } = await createBankShop();
   await toggleBankEntry(owner, { ...book, documentId: expense.id });
 
@@ -91,7 +113,7 @@ it('drops a selected entry that is voided before the reconciliation ends', async
   expect(await getReconciliationState(owner, book)).toMatchObject({ selectedIds: [], clearedBalance: 0 });
 });
 
-it('reopens the entries of a voided reconciliation', async () => {
+it('lists the entries of a voided reconciliation as uncleared', async () => {
   const { owner, book } = await createBankShop();
 
   await addVoid(owner, (await reconcileStatement(owner, book, '42000')).id);

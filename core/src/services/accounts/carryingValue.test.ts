@@ -18,7 +18,7 @@ async function createShop() {
   return { ...shop, accountId, lines: [{ itemId: shop.itemId, quantity: '1', unitPrice: '100' }] };
 }
 
-describe('an emptied foreign balance keeps no base value', () => {
+describe('a foreign balance of zero has no base value', () => {
   it('after a cash purchase', async () => {
     const { session, lines } = await createShop();
 

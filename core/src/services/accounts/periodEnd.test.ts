@@ -10,7 +10,7 @@ import { getVatPosition, postOpeningVat, postRevaluation, postVatSettlement, pre
 
 describe('revaluation', () => {
   const fields = { currency: 'USD', businessDate: '2027-04-15', exchangeRate: { foreign: '1', base: '1450' } };
-  const throughRevaluation = { from: '2027-01-01', to: '2027-04-15' };
+  const rangeThroughRevaluation = { from: '2027-01-01', to: '2027-04-15' };
 
   /** A credit sale of 1,000 USD at 1,500 on 15 April. */
   async function createShopWithDollarDebt() {
@@ -37,14 +37,14 @@ describe('revaluation', () => {
 
     await runWithNewId(postRevaluation, owner, fields);
 
-    expect(await readAccountTotals(owner, throughRevaluation)).toMatchObject({
+    expect(await readAccountTotals(owner, rangeThroughRevaluation)).toMatchObject({
       receivable: 1_500_000,
       revaluationAdjustment: -50_000,
       exchangeDifferences: 50_000,
     });
   });
 
-  it('leaves nothing owed and a total loss of 50,000 after the debt is received at the same rate', async () => {
+  it('counts the loss once when the debt is later received at the same rate', async () => {
     const { owner, partyId } = await createShopWithDollarDebt();
     await runWithNewId(postRevaluation, owner, fields);
 
@@ -74,7 +74,7 @@ describe('revaluation', () => {
 
     await copyMissingData(second, owner);
 
-    expect(await readAccountTotals(owner, throughRevaluation)).toMatchObject({ exchangeDifferences: 50_000 });
+    expect(await readAccountTotals(owner, rangeThroughRevaluation)).toMatchObject({ exchangeDifferences: 50_000 });
   });
 
   it('refuses a second revaluation of a date', async () => {
@@ -99,13 +99,22 @@ describe('VAT settlement', () => {
     return runWithNewId(postVatSettlement, owner, { periodEnd, amount, accountId: (await addBankAccount(owner)).id });
   }
 
-  it('pays the opening VAT and the period, and leaves later VAT', async () => {
+  async function createSettledShopWithOpeningVat() {
     const owner = await createShopWithVat();
     await runWithNewId(postOpeningVat, owner, { direction: 'payable', amount: '500' });
-
     await settleVat(owner, '5000');
+    return owner;
+  }
+
+  it('settles the opening VAT and the VAT through periodEnd only', async () => {
+    const owner = await createSettledShopWithOpeningVat();
 
     expect(await readAccountTotals(owner)).toMatchObject({ outputVat: 0, inputVat: 150, bank: -5_000 });
+  });
+
+  it("keeps the ledger's invariants", async () => {
+    const owner = await createSettledShopWithOpeningVat();
+
     expect(await verifyLedger(owner.database)).toEqual([]);
   });
 
@@ -135,7 +144,7 @@ describe('VAT settlement', () => {
     });
   });
 
-  it('shows no refund for a date inside the settled period', async () => {
+  it('refuses the VAT position of a date inside the settled period', async () => {
     const owner = await createShopWithVat();
     await settleVat(owner, '4500');
 

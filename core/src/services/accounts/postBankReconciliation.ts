@@ -38,17 +38,20 @@ const reconciliationInputSchema = bookKeySchema.extend({
   adjustmentNote: noteField,
 });
 
-/** Equal on two devices that reconcile the same statement, and new after that reconciliation is voided. */
+/**
+ * The adjustment's `deduplicationKey`. Two devices that reconcile the same statement build the same key. It includes the
+ * number of earlier reconciliations with `reconciliationKey`, so a repeat after a void gets a new one.
+ */
 async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: string): Promise<string> {
-  const attempts = await db
+  const earlierReconciliations = await db
     .selectFrom('documents')
     .select('id')
     .where('deduplicationKey', '=', reconciliationKey)
     .execute();
-  return `adjustment:${reconciliationKey}:${attempts.length}`;
+  return `adjustment:${reconciliationKey}:${earlierReconciliations.length}`;
 }
 
-/** Posts what the bank took as an expense, and what it added as other income. */
+/** Posts a negative `difference` as an expense, and a positive one as other income. */
 async function postAdjustment(
   context: CommandContext,
   input: z.output<typeof reconciliationInputSchema>,

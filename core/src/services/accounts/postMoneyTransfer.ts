@@ -54,8 +54,11 @@ function resolveAccount(
   });
 }
 
-/** What an exchange yields. Double or half the value given usually means a missing digit, and needs confirmation. */
-async function parseExchangeProceeds(
+/**
+ * Parses `receivedAmount`. Asks for confirmation if its market value is at least double or at most half that of `sent`,
+ * which is usually a typing error.
+ */
+async function parseReceivedAmount(
   context: CommandContext,
   sent: CurrencyAmount,
   currency: string,
@@ -69,15 +72,20 @@ async function parseExchangeProceeds(
   return received;
 }
 
-/** Money that is only moved, or bought with the base currency, arrives at its cost. Selling a currency realizes its gain. */
-async function getArrivalValue(
+/**
+ * The destination's `baseAmount`. It equals the source's if the currency is unchanged or `source` is in the base
+ * currency. Otherwise it is the market value of `received`, which realizes an exchange difference.
+ */
+async function getDestinationValue(
   context: CommandContext,
   source: MoneyMovement,
   received: CurrencyAmount,
   businessDate: IsoDate | null,
 ): Promise<number> {
-  const keepsCost = [received.currency, (await getShopSettings(context.db)).baseCurrency].includes(source.currency);
-  return keepsCost ? negate(source.baseAmount) : getValueOnDate(context, received, businessDate);
+  const isValuedAtCost = [received.currency, (await getShopSettings(context.db)).baseCurrency].includes(
+    source.currency,
+  );
+  return isValuedAtCost ? negate(source.baseAmount) : getValueOnDate(context, received, businessDate);
 }
 
 /** Moves or exchanges money. A transfer to the owner box is a drawing, and one from it is capital. */
@@ -91,38 +99,38 @@ export const postMoneyTransfer = defineCommand({
 
     const sourceAccount = await resolveAccount(context, input, 'sourceAccountId');
     const destinationAccount = await resolveAccount(context, input, 'destinationAccountId');
-    const isFromBox = sourceAccount.type === 'ownerBox';
-    const isToBox = destinationAccount.type === 'ownerBox';
+    const isFromOwnerBox = sourceAccount.type === 'ownerBox';
+    const isToOwnerBox = destinationAccount.type === 'ownerBox';
     const receivedCurrency = input.receivedCurrency ?? currency;
     const isExchange = receivedCurrency !== currency;
     if (!isExchange && sourceAccount.id === destinationAccount.id)
       throw new BusinessRuleError('transferToSameAccount', {}, 'destinationAccountId');
-    // Other users see a drawing or a deposit, which must not show what the box holds.
-    if (isExchange && isFromBox !== isToBox)
+    // Other users can open a drawing or a deposit, so it must not record the currency that the owner box holds.
+    if (isExchange && isFromOwnerBox !== isToOwnerBox)
       throw new BusinessRuleError('ownerTransferCurrency', {}, 'receivedCurrency');
 
     const amount = await parseCurrencyAmount(db, input.amount, currency);
     const sent = { currency, amount: negate(amount) };
     const received = isExchange
-      ? await parseExchangeProceeds(context, sent, receivedCurrency, input)
+      ? await parseReceivedAmount(context, sent, receivedCurrency, input)
       : { currency, amount };
     if (sourceAccount.type !== 'cashRegister') await confirmFunds(context, sourceAccount, sent);
 
     const fields = { id, businessDate, note };
-    if (isFromBox && isToBox)
+    if (isFromOwnerBox && isToOwnerBox)
       return postDocument(context, 'ownerBoxEntry', { ...fields, kind: 'exchange', movements: [sent, received] });
-    if (isFromBox || isToBox) {
-      const money = isToBox ? sent : received;
+    if (isFromOwnerBox || isToOwnerBox) {
+      const money = isToOwnerBox ? sent : received;
       const marketValue = await getValueOnDate(context, money, businessDate);
-      const movement = await buildMovement(db, isToBox ? sourceAccount : destinationAccount, money, marketValue);
-      return postDocument(context, isToBox ? 'drawing' : 'capitalDeposit', { ...fields, movement, marketValue });
+      const movement = await buildMovement(db, isToOwnerBox ? sourceAccount : destinationAccount, money, marketValue);
+      return postDocument(context, isToOwnerBox ? 'drawing' : 'capitalDeposit', { ...fields, movement, marketValue });
     }
     const source = await buildMovement(db, sourceAccount, sent, await getValueOnDate(context, sent, businessDate));
     const destination = await buildMovement(
       db,
       destinationAccount,
       received,
-      await getArrivalValue(context, source, received, businessDate),
+      await getDestinationValue(context, source, received, businessDate),
     );
     return postDocument(context, 'moneyTransfer', { ...fields, source, destination });
   },

@@ -49,7 +49,7 @@ export async function loadReconciliationStart(db: Db, book: BookKey): Promise<Re
   return { previous, openingBalance: balance.amount - (uncleared.amount ?? 0) };
 }
 
-/** The reconciliation in progress on this device. */
+/** This device's draft of the book's next reconciliation. */
 export const getReconciliationState = defineQuery({
   permission: 'accounts.manage',
   async run({ db }, book: BookKey): Promise<ReconciliationState> {

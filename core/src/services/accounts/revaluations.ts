@@ -73,7 +73,7 @@ export const previewRevaluation = defineQuery({
     buildRevaluationLines(db, parseInput(revaluationFieldsSchema, fields)),
 });
 
-/** Restates one currency's balances at the end of a date. The entry reverses itself on the next day. */
+/** Revalues one currency's balances at the end of a date. The entry reverses itself on the next day. */
 export const postRevaluation = definePostingCommand({
   documentType: 'revaluation',
   permission: 'accounts.manage',

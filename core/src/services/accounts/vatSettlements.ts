@@ -27,7 +27,7 @@ export interface VatPosition extends VatAmounts {
   openingVat: number;
   settledVat: number;
   vatDue: number;
-  /** What remains on each VAT account. */
+  /** The balance of each VAT account through `periodEnd`, after all settlements. */
   unsettled: VatAmounts;
 }
 
@@ -66,16 +66,16 @@ async function loadPostedVat(db: Db): Promise<Record<'opening' | 'settlement', V
 /** The sums have no start date, so the next settlement includes a back-dated or late-synced document. */
 async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition> {
   const reported = await loadReportedVat(db, periodEnd);
-  const { opening, settlement: settled } = await loadPostedVat(db);
+  const { opening, settlement } = await loadPostedVat(db);
   const unsettled = {
-    outputVat: reported.outputVat + opening.outputVat + settled.outputVat,
-    inputVat: reported.inputVat + opening.inputVat + settled.inputVat,
+    outputVat: reported.outputVat + opening.outputVat + settlement.outputVat,
+    inputVat: reported.inputVat + opening.inputVat + settlement.inputVat,
   };
   return {
     outputVat: reported.outputVat,
     inputVat: reported.inputVat,
     openingVat: opening.outputVat - opening.inputVat,
-    settledVat: settled.inputVat - settled.outputVat,
+    settledVat: settlement.inputVat - settlement.outputVat,
     vatDue: unsettled.outputVat - unsettled.inputVat,
     unsettled,
   };

@@ -49,6 +49,7 @@ async function postChequeEvent(
   const businessDate = input.businessDate ?? getToday(context.platform.clock);
   checkEventDate(state, businessDate);
 
+  // A cheque has one outcome. An endorsement is that outcome, so its bounce takes the key of the endorsement's outcome.
   const deduplicationKey =
     type === 'chequeDeposit' ? `${type}:${cheque.id}` : getChequeOutcomeKey((endorsement ?? cheque).id);
   const fields = { id: input.id, note: input.note, businessDate, deduplicationKey, cheque };

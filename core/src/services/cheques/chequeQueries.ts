@@ -135,7 +135,7 @@ export const getChequeTotals = defineQuery({
   },
 });
 
-/** For users who manage cheques, and for those who may see the document that recorded this one. */
+/** Needs `cheques.manage`, or access to the document `chequeId`, which recorded the cheque. */
 export const getChequeState = defineQuery({
   permission: 'anyUser',
   async run(context, chequeId: string): Promise<ChequeState> {

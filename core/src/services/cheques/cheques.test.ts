@@ -32,11 +32,21 @@ async function createShop() {
 }
 
 describe('a received cheque', () => {
-  it('moves the debt to cheques receivable, where a deposit leaves it', async () => {
+  it('moves the debt to cheques receivable', async () => {
     const shop = await createShop();
     await shop.addCreditSale('500');
 
-    await shop.addEvent(depositCheque, await shop.receiveCheque('500'));
+    await shop.receiveCheque('500');
+
+    expect(await shop.readTotals()).toMatchObject({ receivable: 0, chequesReceivable: 500, bank: 0 });
+  });
+
+  it('stays in cheques receivable when it is deposited', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('500');
+    const cheque = await shop.receiveCheque('500');
+
+    await shop.addEvent(depositCheque, cheque);
 
     expect(await shop.readTotals()).toMatchObject({ receivable: 0, chequesReceivable: 500, bank: 0 });
   });
@@ -68,7 +78,7 @@ describe('a received cheque', () => {
     });
   });
 
-  it('asks before recording its number again', async () => {
+  it('asks for confirmation of a repeated number', async () => {
     const shop = await createShop();
     await shop.receiveCheque('500');
 
@@ -88,7 +98,7 @@ describe('an issued cheque', () => {
     expect(await shop.readTotals()).toMatchObject({ payable: 0, chequesPayable: -500, bank: 0 });
   });
 
-  it('leaves the account on which it is drawn when it clears', async () => {
+  it('credits the account on which it is drawn when it clears', async () => {
     const shop = await createShop();
 
     await shop.addEvent(clearCheque, await shop.issueCheque('500'), { accountId: null });
@@ -96,7 +106,7 @@ describe('an issued cheque', () => {
     expect(await shop.readTotals()).toMatchObject({ chequesPayable: 0, bank: -500 });
   });
 
-  it('keeps its account from being deleted', async () => {
+  it('blocks the deletion of its bank account', async () => {
     const shop = await createShop();
     await shop.issueCheque('500');
 
@@ -123,7 +133,7 @@ describe('a bounce', () => {
     expect(await shop.readAging()).toMatchObject([{ balance: 500, buckets: { over90Days: 500 } }]);
   });
 
-  it('cancels the discount and the exchange difference', async () => {
+  it('reverses the discount and the exchange difference', async () => {
     const shop = await createShop();
     await addCurrency(shop.session);
     await shop.addCreditSale('100', { currency: 'USD' });
@@ -263,14 +273,22 @@ describe('queries', () => {
     expect(await countChequesDueSoon(shop.session)).toEqual({ in: 2, out: 1 });
   });
 
-  it('reminds once a day', async () => {
+  it('has no reminder due after one was recorded today', async () => {
     const { session, receiveCheque } = await createShop();
     await receiveCheque('1', { dueDate: '2027-04-16' });
 
     await recordChequeReminder(session);
+
     expect(await isChequeReminderDue(session)).toBe(false);
+  });
+
+  it('has a reminder due again on the next day', async () => {
+    const { session, receiveCheque } = await createShop();
+    await receiveCheque('1', { dueDate: '2027-04-16' });
+    await recordChequeReminder(session);
 
     session.platform.clock.setLocalTime('2027-04-16T08:00');
+
     expect(await isChequeReminderDue(session)).toBe(true);
   });
 

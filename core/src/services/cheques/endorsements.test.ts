@@ -44,7 +44,7 @@ describe('an endorsement', () => {
     });
   });
 
-  it('gives a foreign cheque up at the value at which it was received', async () => {
+  it('credits a foreign cheque at the value at which it was received', async () => {
     const shop = await createShop('USD');
     await setUsdRate(shop.session, '1450');
 
@@ -79,7 +79,7 @@ describe('an endorsement', () => {
     await expect(shop.endorseCheque()).rejects.toMatchObject({ code: 'chequeNotInHand' });
   });
 
-  it('is not offered a deposited cheque', async () => {
+  it('omits a deposited cheque from the list of held cheques', async () => {
     const shop = await createShop();
     await shop.customer.addReceipt('70', { ...CHEQUE_INPUT, chequeNumber: '9' });
     await shop.addEvent(depositCheque);
@@ -115,14 +115,14 @@ describe('an endorsement', () => {
     );
   });
 
-  it("keeps the cheque's receipt from being voided", async () => {
+  it("blocks the void of the cheque's receipt", async () => {
     const shop = await createShop();
     await shop.endorseCheque();
 
     await expect(addVoid(shop.session, shop.chequeId)).rejects.toMatchObject({ code: 'voidBlockedByDocument' });
   });
 
-  it('does not count after another device has cleared the cheque', async () => {
+  it('has no effect if another device cleared the cheque earlier', async () => {
     const shop = await createShop();
     const otherDevice = await addDevice(shop.session);
     await shop.addEvent(clearCheque, otherDevice);
@@ -154,20 +154,33 @@ describe('the bounce of an endorsed cheque', () => {
     expect(await shop.supplier.readOpenAmounts()).toEqual({ 'M-P-1': -800 });
   });
 
-  it('reopens a purchase that the advance of the endorsement settled, and cancels its exchange difference', async () => {
+  /** The cheque is endorsed as an advance at a rate of 1,450, and that advance then settles a purchase of 100 USD. */
+  async function createEndorsedAdvance() {
     const shop = await createShop('USD');
     const newSupplier = await addDebtParty(shop.session, { type: 'supplier', currency: 'USD' });
     await setUsdRate(shop.session, '1450');
     await newSupplier.addPayment('500', shop.endorsementInput);
     await newSupplier.addCreditPurchase('100');
+    return { shop, newSupplier };
+  }
+
+  it('reopens a purchase that the advance of the endorsement settled', async () => {
+    const { shop, newSupplier } = await createEndorsedAdvance();
 
     await shop.addEvent(bounceCheque);
 
     expect(await newSupplier.readOpenAmounts()).toEqual({ 'M-P-2': -10_000 });
+  });
+
+  it('reverses the exchange difference of the endorsement', async () => {
+    const { shop } = await createEndorsedAdvance();
+
+    await shop.addEvent(bounceCheque);
+
     expect(await readAccountTotals(shop.session)).toMatchObject({ exchangeDifferences: 0, chequesReceivable: 0 });
   });
 
-  it('keeps the endorsement from being voided', async () => {
+  it('blocks the void of the endorsement', async () => {
     const shop = await createShop();
     const endorsement = await shop.endorseCheque();
     await shop.addEvent(bounceCheque);

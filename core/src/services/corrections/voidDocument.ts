@@ -85,7 +85,7 @@ async function requireVoidApproval(context: CommandContext, target: PostedDocume
   await auditApprovals(context, target);
 }
 
-/** Refuses as `voidDocument` would, so that the user learns of it before typing a reason. */
+/** Throws the refusal that `voidDocument` would, so that the screen can show it before asking for a reason. */
 export const checkVoidable = defineQuery({
   permission: REQUEST_VOID,
   async run(context, documentId: string): Promise<true> {

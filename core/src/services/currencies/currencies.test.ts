@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { addRecurringExpense } from '../../../test/accountFixtures';
-import { addItem, addParty, addPurchase, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
+import {
+  addBankAccount,
+  addItem,
+  addParty,
+  addPurchase,
+  addUser,
+  addVoid,
+  readAccountTotals,
+} from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getDocument } from '../framework';
 import { createCurrency, deleteCurrency, getCurrencyDetail, listRateChanges, updateCurrency } from '.';
@@ -33,7 +41,7 @@ describe('exchange rates', () => {
     expect(purchase).toMatchObject({ baseTotal: 100_000, exchangeRate: { foreign: '1500', base: '1' } });
   });
 
-  it('leaves a posted invoice at its own rate', async () => {
+  it('does not revalue a posted invoice', async () => {
     const session = await createDollarShop();
     await buyOneItem(session, '10', { currency: 'USD' });
 
@@ -85,7 +93,7 @@ describe('exchange rates', () => {
     });
   });
 
-  it.each(['150', '15000'])('asks before changing 1500 to %s', async (base) => {
+  it.each(['150', '15000'])('asks for confirmation of a change from 1500 to %s', async (base) => {
     await expect(setDollarRate(await createDollarShop(), base)).rejects.toMatchObject({
       name: 'ConfirmationRequiredError',
       code: 'rateChangeLarge',
@@ -147,6 +155,7 @@ describe('removal', () => {
     ['an invoice', (session) => buyOneItem(session, '10', { currency: 'USD' })],
     ['an item', (session) => addItem(session, { priceCurrency: 'USD' })],
     ['a party', (session) => addParty(session, { currency: 'USD' })],
+    ['a bank account', (session) => addBankAccount(session, { defaultCurrency: 'USD' })],
     ['a recurring expense', (session) => addRecurringExpense(session, { currency: 'USD' })],
   ])('is refused while %s uses the currency', async (_name, addReference) => {
     const session = await createDollarShop();
@@ -159,7 +168,7 @@ describe('removal', () => {
     await expect(deleteCurrency(await createTestSession(), IQD)).rejects.toMatchObject({ code: 'currencyInUse' });
   });
 
-  it('stops purchases in the currency', async () => {
+  it('refuses later purchases in the currency', async () => {
     const session = await createDollarShop();
     await deleteCurrency(session, USD);
 

@@ -18,7 +18,7 @@ async function createShop() {
 
 const DOLLARS = { currency: 'USD', amount: '100' };
 
-describe('a back-dated document takes the rate of its date', () => {
+describe('a back-dated document uses the rate of its date', () => {
   it('for an opening balance', async () => {
     const opening = await addAccountOpening(await createShop(), { ...DOLLARS, businessDate: '2027-04-16' });
 
@@ -65,7 +65,7 @@ describe('a back-dated document takes the rate of its date', () => {
   });
 });
 
-it('takes the earliest rate for a date before the history', async () => {
+it('uses the earliest rate for a date before the history', async () => {
   const opening = await addAccountOpening(await createShop(), { ...DOLLARS, businessDate: '2027-01-01' });
 
   expect(opening.movement.baseAmount).toBe(150_000);

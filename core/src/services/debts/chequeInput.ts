@@ -5,7 +5,7 @@ import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../do
 import { parseInput, requireConfirmation, type CommandContext } from '../framework';
 import { resolveMoneyAccount } from '../money';
 
-/** `bankName` is that of a received cheque. An issued one is drawn on `accountId`. */
+/** A received cheque needs `bankName`. An issued one needs `accountId`, the shop's bank account on which it is drawn. */
 export const chequeInputSchema = z.object({
   chequeNumber: optionalTextField.transform(normalizeDigits),
   bankName: optionalTextField,

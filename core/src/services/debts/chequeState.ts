@@ -19,7 +19,7 @@ export interface ChequeState {
   source: ChequeSource;
   /** The effective events and endorsement, oldest first. */
   events: (ChequeEvent | Voucher)[];
-  /** The payment voucher that passed the cheque on. */
+  /** The payment voucher that endorsed the cheque. */
   endorsement?: Voucher;
   /**
    * True when offline devices disagreed: the voided `source` still has an effective event, or the bounce was recorded for

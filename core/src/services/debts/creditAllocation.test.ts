@@ -70,7 +70,7 @@ it('restores an advance when the invoice that it settled is voided', async () =>
   expect(await shop.readOpenAmounts()).toEqual({ 'M-RV-1': -250 });
 });
 
-it('books the difference between the rates of an advance and its invoice', async () => {
+it('posts the difference between the rates of an advance and its invoice', async () => {
   const shop = await createShop();
   await addCurrency(shop.session);
   await shop.addReceipt('100', { currency: 'USD', exchangeRate: { foreign: '1', base: '1450' } });
@@ -94,7 +94,7 @@ it('clears the base-currency residue that two offline receipts leave', async () 
   expect(await shop.readOpenAmounts()).toEqual({ 'M-S-2': 100 });
 });
 
-it('does not offset a sale against a purchase by itself', async () => {
+it('does not offset a sale against a purchase automatically', async () => {
   const shop = await createShop();
 
   await shop.addCreditSale('100');
@@ -113,7 +113,7 @@ it('offsets a sale against a purchase on request', async () => {
   expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 40, payable: 0 });
 });
 
-it('refuses an offset when the debts are all on one side', async () => {
+it('refuses an offset when the party has only receivables', async () => {
   const shop = await createShop();
   await shop.addCreditSale('100');
 

@@ -2,7 +2,6 @@ import { expressionBuilder, sql, type Expression, type RawBuilder } from 'kysely
 import type { Tables } from '../../database';
 import { getToday, PARTY_ACCOUNTS, type IsoDate } from '../../domain';
 import type { MoneyDirection } from '../../domain/debts';
-import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import {
   buildCursorFilter,
   buildPage,
@@ -14,6 +13,7 @@ import {
   type PageRequest,
   type ServiceContext,
 } from '../framework';
+import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
@@ -73,7 +73,7 @@ function selectDebts({ db, user, platform }: ServiceContext, direction: MoneyDir
     .where(amount, '>', 0);
 }
 
-/** Who owes the shop (`in`), or whom the shop owes (`out`), oldest debt first. */
+/** The receivables (`in`) or the payables (`out`) by party and currency, oldest due date first. */
 export const listDebts = defineQuery({
   permission: VIEW_DEBTS,
   async run(context, { direction, searchText, cursor }: DebtSearch): Promise<Page<DebtRow>> {

@@ -11,7 +11,7 @@ async function createShop() {
 }
 
 describe('aging at the end of March', () => {
-  it('ages a debt that was paid in April up to that day', async () => {
+  it('includes a debt that was paid in April', async () => {
     const shop = await createShop();
     await shop.addCreditSale('500', { businessDate: '2027-03-05' });
     await shop.addReceipt('200', { businessDate: '2027-03-31' });
@@ -28,7 +28,7 @@ describe('aging at the end of March', () => {
     expect(await shop.readMarchAging()).toEqual([]);
   });
 
-  it("omits April's invoice that was paid on its own day", async () => {
+  it("omits April's invoice that was paid in April", async () => {
     const shop = await createShop();
     await shop.addCreditSale('500', { businessDate: '2027-03-05' });
     const sale = await shop.addCreditSale('200');

@@ -30,7 +30,7 @@ export const partyAmountInputSchema = z.object({
 });
 export type PartyAmountInput = z.input<typeof partyAmountInputSchema>;
 
-/** The input that posts the amount of `document` again. */
+/** The form input that reproduces a posted document's party, amount, rate and date. */
 export function toPartyAmountInput(
   { party, amount, exchangeRate, businessDate }: PartyAmount & { businessDate: string },
   currency: Currency,
@@ -46,7 +46,7 @@ export function toPartyAmountInput(
 
 interface ResolvedPartyAmount {
   party: Party;
-  /** At the shop's rate on the document's date, which `fields.exchangeRate` can differ from. */
+  /** Its `exchangeRate` is the shop's on the document's date. `fields.exchangeRate` is the entered one, if any. */
   currency: Currency;
   baseCurrency: Currency;
   fields: PartyAmount;
@@ -61,7 +61,8 @@ export async function resolvePartyAmount(
   const baseCurrency = await getBaseCurrency(db);
   const currency = await getCurrencyOnDate(context, input.currency ?? party.currency, input.businessDate);
   if (currency.isDeleted) throw new BusinessRuleError('recordNotFound', { id: currency.id }, 'currency');
-  const exchangeRate = (currency.id !== baseCurrency.id && input.exchangeRate) || currency.exchangeRate;
+  const enteredRate = currency.id === baseCurrency.id ? null : input.exchangeRate;
+  const exchangeRate = enteredRate ?? currency.exchangeRate;
   const amount = parseAmount(input.amount, currency, 'amount');
   const baseAmount = checkAmountLimit(convertAmount(amount, { ...currency, exchangeRate }, baseCurrency), 'amount');
   const fields = { party: { id: party.id, name: party.name }, currency: currency.id, exchangeRate, amount, baseAmount };

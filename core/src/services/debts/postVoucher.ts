@@ -68,7 +68,10 @@ async function resolveTender(
   return { method, account, carryingValue: await findCarryingValue(context.db, account, direction, money) };
 }
 
-/** An entered rate can forgive a debt as a discount does, and one far from the shop's is usually a typing error. */
+/**
+ * An entered rate can reduce a debt as a discount does, so a user without `currencies.manage` needs approval for any
+ * difference from `expectedAmount`. Other users confirm a large one, which is usually a typing error.
+ */
 function checkValuation(context: CommandContext, { currency, amount, expectedAmount }: Valuation): void {
   if (amount === expectedAmount) return;
   const parameters = {

@@ -23,14 +23,14 @@ export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true }).ex
   amount: decimalField,
   /** The currency of the balance to settle. Defaults to `currency`. */
   debtCurrency: allowBlank(currencyCodeSchema),
-  /** What `amount` counts as in another `debtCurrency`. Defaults to its conversion. */
+  /** The value of `amount` in `debtCurrency`, if that differs from `currency`. Defaults to the converted amount. */
   settledAmount: allowBlank(positiveDecimalField),
   /** In `debtCurrency`. */
   discount: allowBlank(decimalField),
   chosenItemIds: z.array(idSchema).default([]),
 });
 
-/** A value that the voucher uses, and the same value at the shop's exchange rates on its date. */
+/** The voucher's value in `currency`: `amount` as entered, and `expectedAmount` at the shop's rates on its date. */
 export interface Valuation {
   currency: Currency;
   amount: number;
@@ -47,10 +47,10 @@ function resolveSettledAmount(
   amount: number,
   currency: Currency,
   debtCurrency: Currency,
-  entered: string | null,
+  enteredAmount: string | null,
 ): number {
   if (debtCurrency.id === currency.id) return amount;
-  if (entered !== null) return parseAmount(entered, debtCurrency, 'settledAmount');
+  if (enteredAmount !== null) return parseAmount(enteredAmount, debtCurrency, 'settledAmount');
   return checkAmountLimit(convertAmount(amount, currency, debtCurrency), 'amount');
 }
 

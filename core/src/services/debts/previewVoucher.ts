@@ -23,9 +23,12 @@ export interface VoucherPreview {
   currency: string;
   balance: number;
   balanceAfter: number;
-  /** What settles the whole balance after the discount, in the payment's currency. Negative for the other side. */
+  /**
+   * The amount that settles `balance` after the discount, in the payment's currency. Negative if the balance is owed in
+   * the opposite direction.
+   */
   amountDue: number;
-  /** What settles `chosenItems` after the discount, in the payment's currency. */
+  /** The amount that settles `chosenItems` after the discount, in the payment's currency. */
   chosenAmount: number;
   hasSeveralOpenItems: boolean;
   chosenItems: OpenItem[];
@@ -68,10 +71,11 @@ export const previewVoucher = defineQuery({
     const balances = await getSubledgerBalances(context.db, PARTY_ACCOUNTS, partyId);
     const balance = balances.find((row) => row.currency === currency)?.amount ?? 0;
     const balanceAfter = balance - applyDirection(direction, settlement ? settlement.amount + settlement.discount : 0);
-    const discountOnly = await findDraftSettlement(context, { ...draft, amount: '0', settledAmount: null });
+    // `settlement` is null while `amount` is blank, so the discount is read from the same draft with a zero amount.
+    const discountSettlement = await findDraftSettlement(context, { ...draft, amount: '0', settledAmount: null });
     const chosenItems = await loadChosenItems(context.db, filter, draft.chosenItemIds ?? []);
     const toAmountDue = (debt: number): Promise<number> =>
-      convertToPaymentCurrency(context, debt - (discountOnly?.discount ?? 0), draft);
+      convertToPaymentCurrency(context, debt - (discountSettlement?.discount ?? 0), draft);
     return {
       currency,
       balance,
@@ -85,7 +89,7 @@ export const previewVoucher = defineQuery({
   },
 });
 
-/** What a voucher can settle, oldest first. */
+/** The open items that a voucher can settle, oldest first. */
 export const listSettleableItems = defineQuery({
   permission: Object.values(VOUCHER_PERMISSIONS),
   async run(context, request: SettleableItemFilter & PageRequest) {

@@ -1,10 +1,10 @@
 import { BusinessRuleError, getToday, type IsoDate } from '../../domain';
 import { isChequeInHand } from '../../domain/cheques';
 import type { PartyAmount, Voucher } from '../../domain/debts';
-import { checkEventDate, loadChequeState } from './chequeState';
 import { requirePermission, type ServiceContext } from '../framework';
+import { checkEventDate, loadChequeState } from './chequeState';
 
-/** The tender of a payment voucher that passes the received cheque `endorsedChequeId` on, for its whole amount. */
+/** The tender of a payment voucher that endorses the received cheque `endorsedChequeId`, for its whole amount. */
 export async function resolveEndorsement(
   { db, user, platform }: ServiceContext,
   { endorsedChequeId, businessDate }: { endorsedChequeId: string | null; businessDate: IsoDate | null },

@@ -2,8 +2,8 @@ import { sql, type AliasedExpression } from 'kysely';
 import type { Db, DocumentRow } from '../../database';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
-import { VIEW_PARTIES } from '../parties';
 import { defineQuery, type ServiceContext } from '../framework';
+import { VIEW_PARTIES } from '../parties';
 
 /**
  * The effective payments that endorse a cheque, which is their `referenceId`, and that no bounce refers to. The conditions
@@ -28,7 +28,7 @@ export function selectUnbouncedEndorsements(db: Db): AliasedExpression<DocumentR
 }
 
 /**
- * What a party paid with cheques that can still bounce, in each currency. The shop does not learn when an endorsed
+ * The total of a party's cheques that can still bounce, in each currency. The shop does not learn when an endorsed
  * cheque clears, so that one counts through its due date.
  */
 export function sumUnclearedCheques({ db, platform }: ServiceContext, partyId: string): Promise<CurrencyAmount[]> {

@@ -46,7 +46,8 @@ async function buildNewVoucher(db: Db, request: VoucherDraftRequest): Promise<Vo
   const { direction, partyId = '', invoiceId = '' } = request;
   const party = await getMasterRecord(db, 'party', partyId);
   const item = await db.selectFrom('open_items').selectAll().where('documentId', '=', invoiceId).executeTakeFirst();
-  const invoice = item?.partyId === partyId && applyDirection(direction, item.amount) > 0 ? item : undefined;
+  const isSettleable = item?.partyId === partyId && applyDirection(direction, item.amount) > 0;
+  const invoice = isSettleable ? item : undefined;
   const balances = await getSubledgerBalances(db, PARTY_ACCOUNTS, partyId);
   const debts = balances.filter(({ amount }) => applyDirection(direction, amount) > 0);
   const debt = invoice ?? debts.find(({ currency }) => currency === party.currency) ?? debts[0];

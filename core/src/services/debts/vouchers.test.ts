@@ -86,7 +86,17 @@ describe('allocation', () => {
 });
 
 describe('foreign currencies', () => {
-  it('books an exchange loss when the rate fell', async () => {
+  it('posts an exchange loss when the rate fell', async () => {
+    const shop = await createShop();
+    await shop.addCreditSale('1000', { currency: 'USD' });
+    await setUsdRate(shop.session, '1450');
+
+    await shop.addReceipt('400', { currency: 'USD' });
+
+    expect(await readAccountTotals(shop.session)).toMatchObject({ exchangeDifferences: 20_000, receivable: 900_000 });
+  });
+
+  it('reduces the open amount by the foreign amount when the rate fell', async () => {
     const shop = await createShop();
     await shop.addCreditSale('1000', { currency: 'USD' });
     await setUsdRate(shop.session, '1450');
@@ -94,7 +104,6 @@ describe('foreign currencies', () => {
     await shop.addReceipt('400', { currency: 'USD' });
 
     expect(await shop.readOpenAmounts()).toEqual({ 'M-S-1': 60_000 });
-    expect(await readAccountTotals(shop.session)).toMatchObject({ exchangeDifferences: 20_000, receivable: 900_000 });
   });
 
   it('counts the loss once when a revalued sale is received later', async () => {
@@ -108,7 +117,7 @@ describe('foreign currencies', () => {
     expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 0, exchangeDifferences: 50_000 });
   });
 
-  it('books an exchange gain on a payment at an entered lower rate', async () => {
+  it('posts an exchange gain on a payment at an entered lower rate', async () => {
     const shop = await createShop();
     await shop.addCreditPurchase('100', { currency: 'USD' });
 
@@ -142,7 +151,7 @@ describe('foreign currencies', () => {
     expect(await shop.readOpenAmounts()).toEqual({});
   });
 
-  it('asks before counting money at a rate far from the current one', async () => {
+  it('asks for confirmation of a rate far from the current one', async () => {
     const shop = await createShop();
     const input = shop.buildInput('15000', { debtCurrency: 'USD', settledAmount: '100' });
 
@@ -180,7 +189,7 @@ describe('settlement discounts', () => {
     });
   });
 
-  it('writes off a remainder without money', async () => {
+  it('writes off a remainder with a zero amount', async () => {
     const shop = await createShop();
     await shop.addCreditSale('100');
 
@@ -261,7 +270,7 @@ describe('the form', () => {
     expect(preview).toMatchObject({ balance: 1000, amountDue: 950, settlement: null });
   });
 
-  it("gives the whole balance in the payment's currency", async () => {
+  it("converts the whole balance to the payment's currency", async () => {
     const { session, partyId, addCreditSale } = await createShop();
     await addCurrency(session);
     await addCreditSale('100', { currency: 'USD' });

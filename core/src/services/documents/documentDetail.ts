@@ -9,7 +9,7 @@ export const getDocumentDetail = defineQuery({
   run: (context, documentId: string): Promise<StoredDocument> => getReadableDocument(context, documentId),
 });
 
-/** The earliest void of a document that the user may read, whoever posted that void. */
+/** The earliest void of `documentId`. The user needs access to that document, but not to the void. */
 export const findVoidDetails = defineQuery({
   permission: 'anyUser',
   async run(context, documentId: string): Promise<VoidDetails | null> {

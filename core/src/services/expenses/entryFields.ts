@@ -1,4 +1,5 @@
 import { distributeAmount, type ExchangeRate, type IsoDate, type MoneyAccount } from '../../domain';
+import { applyDirection } from '../../domain/debts';
 import { calculateIncludedVat, type ExpenseEntryType } from '../../domain/expenses';
 import { getRateOnDate } from '../currencies';
 import { getMasterRecord, getShopSettings, type DocumentFields, type ServiceContext } from '../framework';
@@ -6,7 +7,7 @@ import { buildMovement, getMarketValue } from '../money';
 
 interface EntryInput {
   account: MoneyAccount;
-  /** Other income has none. */
+  /** Ignored for other income. */
   categoryId: string | null;
   currency: string;
   /** Includes VAT. */
@@ -34,12 +35,17 @@ export async function buildEntryFields(
   const enteredRate = currency === (await getShopSettings(db)).baseCurrency ? null : fields.exchangeRate;
   const exchangeRate = enteredRate ?? (await getRateOnDate(context, currency, businessDate));
   const baseTotal = await getMarketValue(db, { currency, amount: total }, exchangeRate);
-  const sign = isExpense ? -1 : 1;
+  const direction = isExpense ? 'out' : 'in';
   const [baseNet = 0, baseVat = 0] = distributeAmount(baseTotal, [net, vat]);
   return {
     businessDate,
     category: category && { id: category.id, name: category.name },
-    movement: await buildMovement(db, account, { currency, amount: sign * total }, sign * baseTotal),
+    movement: await buildMovement(
+      db,
+      account,
+      { currency, amount: applyDirection(direction, total) },
+      applyDirection(direction, baseTotal),
+    ),
     exchangeRate,
     vatRate,
     net,

@@ -32,7 +32,7 @@ export interface CategoryTotal {
   total: number;
 }
 
-/** In the base currency. `net` is the figure in the profit and loss report. */
+/** In the base currency. `net` is the amount in the profit and loss report. */
 export interface ExpenseTotals {
   total: number;
   net: number;

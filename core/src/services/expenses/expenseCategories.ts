@@ -22,7 +22,7 @@ export const saveExpenseCategory = defineCommand({
   },
 });
 
-/** Its expenses keep it, in the book and in reports. */
+/** Posted expenses keep the category, so it still appears in the expense book and in reports. */
 export const deleteExpenseCategory = defineCommand({
   permission: 'expenses.manage',
   inputSchema: idSchema,

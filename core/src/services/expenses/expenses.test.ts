@@ -14,16 +14,19 @@ import { PAGE_SIZE } from '../framework';
 import { deleteExpenseCategory, getExpenseCopy, getExpenseTotals, listExpenseEntries, postOtherIncome } from '.';
 
 describe('posting', () => {
+  it('numbers an expense with the letter E', async () => {
+    expect((await addExpense(await createTestSession())).number).toBe('M-E-1');
+  });
+
   it('splits the VAT out of an expense', async () => {
     const owner = await createTestSession();
 
-    const expense = await addExpense(owner, { amount: '١١٥٠٠', vatRate: '15' });
+    await addExpense(owner, { amount: '١١٥٠٠', vatRate: '15' });
 
-    expect(expense.number).toBe('M-E-1');
     expect(await readAccountTotals(owner)).toMatchObject({ expenses: 10_000, inputVat: 1_500, cashRegister: -11_500 });
   });
 
-  it('puts the VAT of expenses and other income in the tax report', async () => {
+  it('includes the VAT of expenses and other income in the tax report', async () => {
     const owner = await createTestSession();
 
     await addExpense(owner, { amount: '11500', vatRate: '15' });
@@ -100,7 +103,7 @@ describe('the expense book', () => {
     });
   });
 
-  it("leaves other users' expenses out of the totals of a user who may not see them", async () => {
+  it("excludes other users' expenses from the totals of a user who may not see them", async () => {
     const owner = await createTestSession();
     await addExpense(owner);
     const cashier = await addUser(owner, 'cashier', { permissions: ['expenses.manage'] });
@@ -136,7 +139,7 @@ describe('categories', () => {
     await expect(addExpenseCategory(owner, 'ايجار')).rejects.toMatchObject({ code: 'categoryNameTaken' });
   });
 
-  it('leaves a deleted category out of the copy of an expense', async () => {
+  it('omits a deleted category from the copy of an expense', async () => {
     const owner = await createTestSession();
     const { id: categoryId } = await addExpenseCategory(owner, 'Rent');
     const expense = await addExpense(owner, { categoryId });

@@ -15,8 +15,9 @@ import { resolveMoneyAccount } from '../money';
 import { buildEntryFields } from './entryFields';
 
 /**
- * Only a `due` template posts by itself. Cash is never taken from an open shift unattended, because its cashier answers
- * for the expected cash, and only a register's own device knows whether a shift is open.
+ * The background job posts only a `due` template. A cash expense waits for a user while a shift is open, because it
+ * changes the cash that the cashier must account for. It posts only on the register's own device, the one that knows
+ * whether a shift is open.
  */
 export type RecurrenceStatus = 'scheduled' | 'due' | 'dueInOpenShift' | 'dueOnOtherDevice' | 'ended';
 
@@ -29,17 +30,19 @@ export interface RecurringExpenseState {
   status: RecurrenceStatus;
 }
 
-function getKeyPrefix(templateId: string): string {
+function getOccurrenceKeyPrefix(templateId: string): string {
   return `recurringExpense:${templateId}:`;
 }
 
-/** A voided occurrence counts, so it is never posted again. */
+/** Includes voided occurrences, so that none is posted again. */
 export async function findLastOccurrenceDate(db: Db, templateId: string): Promise<IsoDate | null> {
-  const expense = await findLastKeyedDocument(db, 'expense', getKeyPrefix(templateId), { includesVoided: true });
+  const expense = await findLastKeyedDocument(db, 'expense', getOccurrenceKeyPrefix(templateId), {
+    includesVoided: true,
+  });
   return expense?.occurrenceDate ?? null;
 }
 
-async function getStatus(
+async function getRecurrenceStatus(
   context: ServiceContext,
   accountId: string,
   nextDate: IsoDate | null,
@@ -57,7 +60,7 @@ export async function loadRecurrenceState(
   template: RecurringExpense,
 ): Promise<RecurringExpenseState> {
   const nextDate = findNextOccurrence(template, await findLastOccurrenceDate(context.db, template.id));
-  return { template, nextDate, status: await getStatus(context, template.accountId, nextDate) };
+  return { template, nextDate, status: await getRecurrenceStatus(context, template.accountId, nextDate) };
 }
 
 /** An occurrence in a locked period posts on the first open date. */
@@ -72,7 +75,7 @@ async function postOccurrence(
   const businessDate = await getFirstOpenDate(db, occurrenceDate);
   await postDocument(context, 'expense', {
     ...(await buildEntryFields(context, 'expense', { ...template, account, total, businessDate })),
-    deduplicationKey: getKeyPrefix(template.id) + occurrenceDate,
+    deduplicationKey: getOccurrenceKeyPrefix(template.id) + occurrenceDate,
     occurrenceDate,
   });
 }

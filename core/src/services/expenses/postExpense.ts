@@ -61,7 +61,7 @@ function defineEntryCommand(documentType: ExpenseEntryType): Command<ExpenseInpu
 export const postExpense = defineEntryCommand('expense');
 export const postOtherIncome = defineEntryCommand('otherIncome');
 
-/** The input that posts an entry again, without its category if that was deleted. */
+/** The form input that reproduces a posted entry. `categoryId` is undefined if the category was deleted. */
 export const getExpenseCopy = defineQuery({
   permission: 'expenses.manage',
   async run(context, documentId: string): Promise<{ type: ExpenseEntryType; values: Omit<ExpenseInput, 'id'> }> {

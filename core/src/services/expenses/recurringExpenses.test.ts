@@ -39,7 +39,7 @@ async function createTwoDevicesWithBankTemplate() {
   return [first, await addDevice(first)];
 }
 
-it('catches up on missed months, counted from the anchor', async () => {
+it('posts each missed month on the day of anchorDate', async () => {
   const owner = await createTestSession();
   await addRecurringExpense(owner, { nextDate: '2028-01-31' });
 
@@ -48,7 +48,7 @@ it('catches up on missed months, counted from the anchor', async () => {
   expect(await listExpenseDates(owner)).toEqual(['2028-01-31', '2028-02-29', '2028-03-31']);
 });
 
-it('posts what is already due when the template is saved', async () => {
+it('posts the due occurrences when the template is saved', async () => {
   const owner = await createTestSession();
 
   await addRecurringExpense(owner, { period: 'weekly', nextDate: '2027-04-08' });
@@ -56,7 +56,7 @@ it('posts what is already due when the template is saved', async () => {
   expect(await listExpenseDates(owner)).toEqual(['2027-04-08', '2027-04-15']);
 });
 
-it('keeps the anchor through an edit in a short month', async () => {
+it('keeps anchorDate after an edit in a shorter month', async () => {
   const owner = await createTestSession();
   const { id } = await addRecurringExpense(owner, { nextDate: '2027-03-31' });
 
@@ -121,15 +121,20 @@ it('posts nothing while a jump of the device date is unconfirmed', async () => {
   expect(await listExpenseDates(owner)).toEqual(['2027-04-15']);
 });
 
-it('takes no cash from an open shift unattended', async () => {
+async function runJobDuringShift() {
   const owner = await createTestSession();
   await addRecurringExpense(owner, { nextDate: '2027-04-16' });
   await openTestShift(owner, '5000');
-
   await runJobOn(owner, '2027-04-16');
+  return owner;
+}
 
-  expect(await readMoneyBalance(owner)).toBe(5_000);
-  expect(await listRecurringExpenses(owner)).toMatchObject([{ status: 'dueInOpenShift' }]);
+it('takes no cash from an open shift in the background job', async () => {
+  expect(await readMoneyBalance(await runJobDuringShift())).toBe(5_000);
+});
+
+it('lists an occurrence that the job skipped as dueInOpenShift', async () => {
+  expect(await listRecurringExpenses(await runJobDuringShift())).toMatchObject([{ status: 'dueInOpenShift' }]);
 });
 
 it("lowers a shift's expected cash when a user posts the occurrence", async () => {
@@ -142,7 +147,7 @@ it("lowers a shift's expected cash when a user posts the occurrence", async () =
   expect((await getExpectedCash(owner, shift.id)).balances).toMatchObject([{ amount: 4_000 }]);
 });
 
-it("leaves a cash occurrence to the register's own device", async () => {
+it("does not post a cash occurrence on another device than the register's", async () => {
   const owner = await createTestSession();
   await addRecurringExpense(owner);
   const second = await addDevice(owner);

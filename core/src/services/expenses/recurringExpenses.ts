@@ -44,7 +44,10 @@ const templateInputSchema = expenseFieldsSchema
   });
 export type RecurringExpenseInput = z.input<typeof templateInputSchema>;
 
-/** Occurrences post in the owner's name, so a template must not start earlier than its author could date an expense. */
+/**
+ * Refuses an `anchorDate` on which the user could not date an expense, or that repeats a posted occurrence. The
+ * background job posts as the owner, so `postDocument` would not apply this user's back-dating limit.
+ */
 async function checkAnchorDate(
   { db, platform, user }: ServiceContext,
   templateId: string,
@@ -53,11 +56,14 @@ async function checkAnchorDate(
   const monthCount = hasPermission(user, 'documents.backdate') ? MAX_CATCH_UP_MONTHS : 0;
   const firstOpenDate = await getFirstOpenDate(db, addCalendarMonths(getToday(platform.clock), -monthCount));
   const lastDate = await findLastOccurrenceDate(db, templateId);
-  const date = lastDate !== null && lastDate >= firstOpenDate ? addCalendarDays(lastDate, 1) : firstOpenDate;
-  if (anchorDate < date) throw new BusinessRuleError('recurrenceTooEarly', { date }, 'nextDate');
+  const earliestDate = lastDate !== null && lastDate >= firstOpenDate ? addCalendarDays(lastDate, 1) : firstOpenDate;
+  if (anchorDate < earliestDate) throw new BusinessRuleError('recurrenceTooEarly', { date: earliestDate }, 'nextDate');
 }
 
-/** Saves a template and posts what is already due. An edit that keeps the next date and the period keeps the anchor. */
+/**
+ * Saves a template and posts its due occurrences. `anchorDate` changes only with `nextDate` or `period`, so a template
+ * for the 31st stays on the 31st when it is edited in a shorter month.
+ */
 export const saveRecurringExpense = defineCommand({
   permission: 'expenses.manage',
   inputSchema: templateInputSchema,
@@ -65,21 +71,22 @@ export const saveRecurringExpense = defineCommand({
     const { db } = context;
     const { id, accountId, categoryId, currency, period } = fields;
     const existing = await findMasterRecord(db, 'recurringExpense', id);
+    // These three calls only validate: each refuses a value with which no occurrence could be posted.
     await resolveMoneyAccount(context, accountId, { includesOtherDevices: true });
     await getMarketValue(db, { currency, amount: await parseCurrencyAmount(db, fields.amount, currency) });
     if (categoryId !== null) await getMasterRecord(db, 'expenseCategory', categoryId);
 
-    const keepsAnchor =
+    const isScheduleUnchanged =
       existing?.period === period && (await loadRecurrenceState(context, existing)).nextDate === nextDate;
-    if (!keepsAnchor) await checkAnchorDate(context, id, nextDate);
-    const anchorDate = keepsAnchor ? existing.anchorDate : nextDate;
+    if (!isScheduleUnchanged) await checkAnchorDate(context, id, nextDate);
+    const anchorDate = isScheduleUnchanged ? existing.anchorDate : nextDate;
     const template = await saveMasterRecord(context, 'recurringExpense', { ...fields, anchorDate });
     await postOccurrences(context, template, ['due']);
     return template;
   },
 });
 
-/** Stops a template. What it has posted stays. */
+/** Ends a template's schedule. Its posted expenses stay effective. */
 export const deleteRecurringExpense = defineCommand({
   permission: 'expenses.manage',
   inputSchema: idSchema,
@@ -89,7 +96,7 @@ export const deleteRecurringExpense = defineCommand({
   },
 });
 
-/** Soonest first. */
+/** By `nextDate`, with ended templates last. */
 export const listRecurringExpenses = defineQuery({
   permission: 'expenses.manage',
   async run(context): Promise<RecurringExpenseState[]> {
@@ -99,7 +106,7 @@ export const listRecurringExpenses = defineQuery({
   },
 });
 
-/** Posts a template's due occurrences. `isUnattended` leaves those that would take cash from an open shift. */
+/** Posts a template's due occurrences. `isUnattended` skips those that would take cash from an open shift. */
 export const postRecurringExpense = defineCommand({
   permission: 'expenses.manage',
   inputSchema: z.object({ id: idSchema, isUnattended: z.boolean().default(false) }),
@@ -110,7 +117,7 @@ export const postRecurringExpense = defineCommand({
   },
 });
 
-/** Catches up on every template. A refused one, as after a jump of the device date, stays due for a user to post. */
+/** Posts every `due` template. One that is refused, as after a jump of the device date, stays due for a user to post. */
 export async function postDueRecurringExpenses(session: Session): Promise<void> {
   for (const { template, status } of await listRecurringExpenses(session)) {
     if (status !== 'due') continue;

@@ -1,13 +1,13 @@
 import { addCalendarDays, fromIsoDate, getLocalDateTime, type IsoDate } from '../../domain';
 import { listRecurringExpenses } from '../expenses';
+import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../framework';
 import { listInvoiceReviews } from '../invoiceReading';
 import { listPurchaseDrafts } from '../purchases';
 import { listHeldSales } from '../sales';
-import { defineQuery, findOpenShift, listMasterRecords, type Session } from '../framework';
 import { findCountProgress } from '../stock';
 import { listUnsyncedDevices } from '../sync';
 
-/** What is unfinished. Held sales, drafts, reviews and stocktakes are those on this device. */
+/** Counts of unfinished work. Held sales, drafts, reviews and stocktakes are counted on this device only. */
 export interface ClosingChecklist {
   openShiftCount: number;
   heldSaleCount: number;

@@ -34,7 +34,7 @@ export const lockFiscalYear = defineCommand({
 });
 
 /**
- * Locks the year that ends on `endDate`, then archives it, so that the archive has its final figures. If the second
+ * Locks the year that ends on `endDate`, then archives it, so that the archive has its final balances. If the second
  * step fails, the year stays closed and `writeYearArchive` repeats that step.
  */
 export async function closeFiscalYear(
@@ -43,7 +43,7 @@ export async function closeFiscalYear(
   onProgress?: ProgressListener,
 ): Promise<void> {
   await requireBackupPermission(session);
-  // Refuses a missing password before anything is locked.
+  // Refuses a missing backup password before the year is locked.
   await getBackupPassword(session);
   await writeYearArchive(session, await lockFiscalYear(session, endDate), onProgress);
 }

@@ -29,17 +29,23 @@ export async function loadFiscalYears({ db, platform: { clock } }: ServiceContex
   const { fiscalYearStartMonth, createdAt } = await getShopSettings(db);
   const { closedThrough } = await getPeriodLock(db);
   const today = getToday(clock);
-  const first = await db
+  const firstDocument = await db
     .selectFrom('documents')
     .select('businessDate')
     .orderBy('businessDate')
     .limit(1)
     .executeTakeFirst();
-  const dates = compact([first?.businessDate, getLocalDateTime(clock, createdAt).date, closedThrough, today]).sort();
+  const knownDates = compact([
+    firstDocument?.businessDate,
+    getLocalDateTime(clock, createdAt).date,
+    closedThrough,
+    today,
+  ]).sort();
 
   const ranges: DateRange[] = [];
-  let date = dates[0] ?? today;
-  while (date <= (dates.at(-1) ?? today)) {
+  const lastDate = knownDates.at(-1) ?? today;
+  let date = knownDates[0] ?? today;
+  while (date <= lastDate) {
     const range = getFiscalYearRange(date, fiscalYearStartMonth);
     ranges.push(range);
     date = addCalendarDays(range.to, 1);

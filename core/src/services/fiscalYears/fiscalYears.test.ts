@@ -76,7 +76,7 @@ describe('closing is refused', () => {
     await expect(lockFiscalYear(session, '2026-12-31')).rejects.toMatchObject({ code: 'yearNotClosable' });
   });
 
-  it('without a backup password, before anything is locked', async () => {
+  it('without a backup password, before the year is locked', async () => {
     await addSaleOn('2026-06-01');
 
     await expect(closeFiscalYear(session, '2026-12-31')).rejects.toMatchObject({ code: 'backupPasswordRequired' });
@@ -118,11 +118,11 @@ describe('a closed year', () => {
     expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 2000 });
   });
 
-  it('fixes the start month', async () => {
+  it('refuses a change of the start month', async () => {
     await expect(saveFiscalYearStart(session, 7)).rejects.toMatchObject({ code: 'yearStartFixed' });
   });
 
-  it('has an archive with the figures at closing', async () => {
+  it('has an archive with the balances at closing', async () => {
     await addSaleOn('2027-01-01');
 
     expect(await readAccountTotals(await openYearArchive())).toMatchObject({ cashRegister: 1000 });
@@ -138,7 +138,7 @@ describe('a closed year', () => {
     expect(await addSaleOn('2026-12-31')).toMatchObject({ number: 'M-S-2' });
   });
 
-  it('does not offer the archive of an earlier closing', async () => {
+  it('does not return the archive of an earlier closing', async () => {
     await reopenFiscalYear(session, '2026-12-31');
 
     const year = await lockFiscalYear(session, '2026-12-31');

@@ -19,7 +19,7 @@ async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
   return closing.hlc;
 }
 
-/** Each closing has its own file, so closing a year again neither overwrites nor shows the earlier archive. */
+/** The path includes `closingHlc`, so a year that is reopened and closed again gets a new archive. */
 async function getArchivePath(session: Session, { to }: DateRange): Promise<string> {
   await requireBackupPermission(session);
   const closingHlc = await getClosingHlc(session.database.reader, to);

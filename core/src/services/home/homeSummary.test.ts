@@ -28,13 +28,24 @@ it('omits a voided sale', async () => {
   expect((await getHomeSummary(session)).today).toEqual({ date: '2027-04-15', invoiceCount: 1, baseTotal: 1000 });
 });
 
-it('gives a cashier only their own sales', async () => {
-  const { session, lines } = await createShopWithService();
-  const cashier = await addUser(session, 'cashier');
-  await addSale(session, lines);
+/** The owner and a cashier have each made one sale of 1,000. */
+async function createShopWithTwoSellers() {
+  const { session: owner, lines } = await createShopWithService();
+  const cashier = await addUser(owner, 'cashier');
+  await addSale(owner, lines);
   await openTestShift(cashier, '1000');
   await addSale(cashier, lines);
+  return { owner, cashier };
+}
+
+it('gives a cashier only their own sales', async () => {
+  const { cashier } = await createShopWithTwoSellers();
 
   expect((await getHomeSummary(cashier)).today.baseTotal).toBe(1000);
-  expect((await getHomeSummary(session)).today.baseTotal).toBe(2000);
+});
+
+it("gives the owner every user's sales", async () => {
+  const { owner } = await createShopWithTwoSellers();
+
+  expect((await getHomeSummary(owner)).today.baseTotal).toBe(2000);
 });

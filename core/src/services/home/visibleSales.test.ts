@@ -4,7 +4,7 @@ import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getOwnVisibleSales } from './visibleSales';
 
-it("leaves out a cashier's closed shift", async () => {
+it("excludes a cashier's closed shift", async () => {
   const owner = await createTestSession();
   const { id: itemId } = await addItem(owner, { cost: '600', openingQuantity: '10' });
   const cashier = await addUser(owner, 'cashier');

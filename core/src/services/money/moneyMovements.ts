@@ -71,7 +71,10 @@ export async function buildMovement(
   return { ...money, account: shopAccountSchema.parse(account), baseAmount };
 }
 
-/** The `carryingValue` that a document stores for `money`, which it moves in `direction` at its own `baseAmount`. */
+/**
+ * The base value at which `account` books `money` when it moves in `direction`. Undefined if that equals
+ * `money.baseAmount`, because a document stores `carryingValue` only where it causes an exchange difference.
+ */
 export async function findCarryingValue(
   db: Db,
   account: AccountKey,
@@ -84,7 +87,10 @@ export async function findCarryingValue(
   return debit === marketDebit ? undefined : applyDirection(direction, debit);
 }
 
-/** Asks before an outgoing, negative `amount` takes a bank or the owner box below zero. `postDocument` checks registers. */
+/**
+ * Asks for confirmation if the negative `amount` would overdraw a bank account or the owner box. `postDocument` does so
+ * for cash registers.
+ */
 export async function confirmFunds(
   context: CommandContext,
   account: AccountKey,

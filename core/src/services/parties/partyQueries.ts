@@ -15,7 +15,7 @@ import {
   defineQuery,
   getMasterRecord,
   loadMasterRecords,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   type Page,
   type PageRequest,
   type ServiceContext,
@@ -30,7 +30,7 @@ const VIEW_SUPPLIER_BALANCES: readonly Permission[] = [
   'documents.viewAll',
 ];
 
-/** Whoever posts a document for a party can see parties. */
+/** Includes every permission to post a document that has a party. */
 export const VIEW_PARTIES: AccessRule = [...VIEW_SUPPLIER_BALANCES, 'sales.create', 'sales.return', 'debts.collect'];
 
 /** A user who only sells or collects debts may not see what the shop owes a supplier. */
@@ -49,30 +49,34 @@ export interface PartyWithBalances {
   balances: { currency: string; amount: number }[];
 }
 
+interface PartyBalance {
+  partyId: string;
+  currency: string;
+  amount: number;
+}
+
 export interface PartySearch extends PageRequest {
   searchText?: string;
   /** A party of type `both` matches either role. */
   role?: 'customer' | 'supplier' | null;
 }
 
-async function loadParties(
-  { db, user }: ServiceContext,
-  partyIds: string[],
-): Promise<(partyId: string) => PartyWithBalances> {
-  const getPartyRecord = await loadMasterRecords(db, 'party', partyIds);
+/** The non-zero balances of those of `parties` whose balances the user may see. */
+async function loadVisibleBalances({ db, user }: ServiceContext, parties: readonly Party[]): Promise<PartyBalance[]> {
+  const visibleIds = parties.filter((party) => canViewPartyBalances(user, party)).map(({ id }) => id);
   const rows = await db
     .selectFrom('account_balances')
-    .select(({ fn }) => ['subledgerId', 'currency', fn.sum<number>('amount').as('amount')])
+    .select(({ fn }) => ['subledgerId as partyId', 'currency', fn.sum<number>('amount').as('amount')])
     .where('account', 'in', PARTY_ACCOUNTS)
-    .where('subledgerId', 'in', toSqlList(partyIds.filter((id) => canViewPartyBalances(user, getPartyRecord(id)))))
+    .where('subledgerId', 'in', toSqlList(visibleIds))
     .groupBy(['subledgerId', 'currency'])
     .execute();
-  return (partyId) => ({
-    party: getPartyRecord(partyId),
-    balances: rows
-      .filter((row) => row.subledgerId === partyId && row.amount !== 0)
-      .map(({ currency, amount }) => ({ currency, amount })),
-  });
+  return rows.filter(({ amount }) => amount !== 0);
+}
+
+function attachBalances(party: Party, balances: readonly PartyBalance[]): PartyWithBalances {
+  const ownBalances = balances.filter(({ partyId }) => partyId === party.id);
+  return { party, balances: ownBalances.map(({ currency, amount }) => ({ currency, amount })) };
 }
 
 export const searchParties = defineQuery({
@@ -85,17 +89,20 @@ export const searchParties = defineQuery({
       .where(buildCursorFilter(['searchText', 'id'], '>', search.cursor))
       .where('isDeleted', '=', 0);
     if (search.role) query = query.where('type', 'in', [search.role, 'both']);
-    const rows = await query.orderBy('searchText').orderBy('id').limit(PAGE_SIZE).execute();
+    const rows = await query.orderBy('searchText').orderBy('id').limit(PAGE_LIMIT).execute();
     const partyIds = rows.map((row) => row.id);
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
-    return { rows: partyIds.map(await loadParties(context, partyIds)), nextCursor };
+    const getPartyRecord = await loadMasterRecords(context.db, 'party', partyIds);
+    const parties = partyIds.map(getPartyRecord);
+    const balances = await loadVisibleBalances(context, parties);
+    return { rows: parties.map((party) => attachBalances(party, balances)), nextCursor };
   },
 });
 
 export const getParty = defineQuery({
   permission: VIEW_PARTIES,
   async run(context, partyId: string): Promise<PartyWithBalances> {
-    const getLoadedParty = await loadParties(context, [partyId]);
-    return getLoadedParty(partyId);
+    const party = await getMasterRecord(context.db, 'party', partyId);
+    return attachBalances(party, await loadVisibleBalances(context, [party]));
   },
 });

@@ -1,7 +1,10 @@
 import { compareRow, type ColumnKey, type ReportRow } from '../../domain/reports';
 import { visitInSlices } from '../../platform';
 
-/** Adds the previous period's value to each row. A row of that period alone comes before the total, with zero. */
+/**
+ * Adds to each of `rows` the `valueColumn` of the row in `previousRows` with the same `id`. A row that exists only in
+ * `previousRows` is added before the totals, with a value of zero.
+ */
 export async function addComparison(
   rows: readonly ReportRow[],
   previousRows: readonly ReportRow[],
@@ -13,9 +16,8 @@ export async function addComparison(
   const totalRows: ReportRow[] = [];
 
   function addRow(row: ReportRow): void {
-    (row.emphasis === 'total' ? totalRows : detailRows).push(
-      compareRow(row, unmatchedRowById.get(row.id), valueColumn),
-    );
+    const targetRows = row.emphasis === 'total' ? totalRows : detailRows;
+    targetRows.push(compareRow(row, unmatchedRowById.get(row.id), valueColumn));
     unmatchedRowById.delete(row.id);
   }
 

@@ -41,25 +41,38 @@ it('refuses to export during the trial', async () => {
   await expect(exportReport(await createTestSession(), input)).rejects.toMatchObject({ code: 'activationRequired' });
 });
 
-it("shows a drawing, and nothing of the owner box, even in the owner's exports", async () => {
-  const { owner } = await createTradingShop();
-  await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID });
-  await addOwnerBoxEntry(owner, { note: 'School fees' });
+describe("the owner's exports", () => {
+  /** The journal and every report of a shop with a drawing and private spending. */
+  async function readAllExports() {
+    const { owner } = await createTradingShop();
+    await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID });
+    await addOwnerBoxEntry(owner, { note: 'School fees' });
+    let text = await readLedger(owner);
+    for (const name of REPORT_NAMES) text += await readReportFile(owner, name, 'json');
+    return text;
+  }
 
-  let text = await readLedger(owner);
-  for (const name of REPORT_NAMES) text += await readReportFile(owner, name, 'json');
+  it('show a drawing', async () => {
+    expect(await readAllExports()).toContain('equity:3300 Drawings  1000 IQD');
+  });
 
-  expect(text).toContain('equity:3300 Drawings  1000 IQD');
-  expect(text).not.toMatch(/owner ?(box|funds)|School fees/i);
+  it('show no private account or entry', async () => {
+    expect(await readAllExports()).not.toMatch(/owner ?(box|funds)|School fees/i);
+  });
 });
 
 describe('CSV', () => {
-  it('is UTF-8 with a byte order mark, and keeps negative amounts as numbers', async () => {
+  async function readArabicLines() {
     const { owner } = await createTradingShop();
+    return String(await readReportFile(owner, 'profit-and-loss', 'csv', { language: 'ar' })).split('\r\n');
+  }
 
-    const file = await readReportFile(owner, 'profit-and-loss', 'csv', { language: 'ar' });
+  it('is UTF-8 with a byte order mark', async () => {
+    expect((await readArabicLines())[0]).toBe('\uFEFFالبند,المبلغ');
+  });
 
-    expect(String(file).split('\r\n', 3)).toEqual(['\uFEFFالبند,المبلغ', 'المبيعات,35000', 'المرتجعات,-5000']);
+  it('writes positive and negative amounts as numbers', async () => {
+    expect((await readArabicLines()).slice(1, 3)).toEqual(['المبيعات,35000', 'المرتجعات,-5000']);
   });
 
   it.each([
@@ -151,7 +164,8 @@ describe('journal', () => {
     ]);
   });
 
-  it('streams in chunks, and omits sales that are posted meanwhile', async () => {
+  /** Exports the journal of 110 sales, and posts another sale whenever a chunk is written. */
+  async function exportWhileSelling() {
     const { owner, repeatSale } = await createShopWithCustomer('A'.repeat(200));
     await activateTestShop(owner);
     await Promise.all(range(109).map(repeatSale));
@@ -165,13 +179,17 @@ describe('journal', () => {
         await repeatSale();
       },
     });
+    return chunks;
+  }
 
-    expect(chunks).toHaveLength(2);
-    expect(
-      String(Buffer.concat(chunks))
-        .match(/M-S-\d+/g)
-        .at(-1),
-    ).toBe('M-S-110');
+  it('streams in chunks', async () => {
+    expect(await exportWhileSelling()).toHaveLength(2);
+  });
+
+  it('omits sales that are posted during the export', async () => {
+    const text = String(Buffer.concat(await exportWhileSelling()));
+
+    expect(text.match(/M-S-\d+/g).at(-1)).toBe('M-S-110');
   });
 
   it('is refused to a user who may export files but not see costs', async () => {

@@ -42,7 +42,7 @@ it('stores at most 100,000 rows of a schedule', async () => {
   expect(await countStoredRows()).toBe(80_002);
 });
 
-it('keeps the totals of an unread report that loses its rows', async () => {
+it('keeps the totals of an unread report whose pages are removed', async () => {
   const entryId = await addReport('2027-04-01', 60_000);
 
   await addReport('2027-04-02', 60_000);

@@ -21,8 +21,10 @@ import {
 } from '../framework';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
 
-// An entry is stored apart from its report, so listing the inbox reads no report. The report holds its total rows, and
-// all rows are stored in pages, since serializing them at once would freeze the screen. Every key contains the user's ID.
+// A saved report is three kinds of local value, each with the user's ID in its key:
+// - the `InboxEntry`, so that listing the inbox reads no report;
+// - the `StoredReport`, with only its total rows;
+// - all of its rows, in pages, since serializing them at once would block the UI thread.
 
 const PAGE_ROW_COUNT = 1000;
 
@@ -32,7 +34,7 @@ const inboxEntrySchema = z.object({
   name: z.enum(REPORT_NAMES),
   range: z.object({ from: dateSchema, to: dateSchema }),
   isRead: z.boolean(),
-  /** The rows in the report's pages. An entry of an earlier version has none, and its report holds all rows. */
+  /** The number of rows in the pages. It is 0 in an entry saved before pages existed, whose `StoredReport` has all rows. */
   rowCount: z.int().default(0),
   /** True once the pages were removed to save space. */
   hasOnlyTotals: z.boolean().default(false),
@@ -88,7 +90,10 @@ async function removeEntry(context: InboxContext, entryId: string): Promise<void
   await removeLocalValue(context, getReportKey(context, entryId));
 }
 
-/** Applies a schedule's limits to its other reports. Read reports lose their rows first, and then the oldest. */
+/**
+ * Removes a schedule's oldest reports beyond `MAX_SAVED_REPORT_COUNT`, and then pages beyond `MAX_SAVED_ROW_COUNT`,
+ * counting `newEntry` in both. The pages of read reports are removed before those of unread ones, oldest first.
+ */
 async function pruneReports(context: InboxContext, newEntry: InboxEntry): Promise<void> {
   const entries = (await loadEntries(context)).filter(({ scheduleId }) => scheduleId === newEntry.scheduleId);
   const keptEntries = entries.slice(0, MAX_SAVED_REPORT_COUNT - 1);
@@ -103,7 +108,7 @@ async function pruneReports(context: InboxContext, newEntry: InboxEntry): Promis
   }
 }
 
-/** Saves a report whole, in place of the schedule's report for the same period. */
+/** Saves `report`, replacing the schedule's report for the same period. */
 export async function addToInbox(context: InboxContext, scheduleId: string, report: Report): Promise<void> {
   const entry: InboxEntry = {
     id: `${report.range.to}:${scheduleId}`,
@@ -135,7 +140,10 @@ async function loadPagedRows(context: ServiceContext, entry: InboxEntry): Promis
   return rows;
 }
 
-/** Applies the user's present permissions, which may be fewer than when the report was saved. Needs a snapshot. */
+/**
+ * Applies the user's current permissions, which may be fewer than when the report was saved. `context.db` must be a
+ * snapshot, because a concurrent `pruneReports` could remove pages between the reads.
+ */
 export async function loadSavedReport(context: ServiceContext, entryId: string): Promise<SavedReport> {
   const entry = await findEntry(context, entryId);
   const report = await findLocalValue(context.db, getReportKey(context, entryId), z.custom<StoredReport>());

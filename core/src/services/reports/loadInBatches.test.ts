@@ -16,7 +16,7 @@ it("keeps the query's order across batches", async () => {
   expect(await database.readSnapshot((db) => loadDescendingNumbers(db, 2000))).toEqual(range(2000).reverse());
 });
 
-it('works on a snapshot that a later commit has outdated', async () => {
+it('creates its temporary table in a snapshot that is older than the last commit', async () => {
   const owner = await createTestSession();
 
   const numbers = await owner.database.readSnapshot(async (db) => {

@@ -4,8 +4,8 @@ import type { Db } from '../../database';
 const BATCH_ROW_COUNT = 1000;
 
 /**
- * Runs `query` once and converts its rows a batch at a time, since receiving a row for every item at once would freeze
- * the screen. `db` must be a snapshot, whose connection no other caller shares.
+ * Runs `query` once and converts its rows a batch at a time, since receiving a row for every item at once would block
+ * the UI thread. `db` must be a snapshot, whose connection no other caller shares.
  */
 export async function loadInBatches<Row, Result>(
   db: Db,
@@ -16,10 +16,12 @@ export async function loadInBatches<Row, Result>(
   const results: Result[] = [];
   let rows: Row[];
   do {
-    const batchQuery = sql<Row>`SELECT * FROM report_rows WHERE rowid > ${results.length} ORDER BY rowid LIMIT ${sql.lit(BATCH_ROW_COUNT)}`;
-    ({ rows } = await batchQuery.execute(db));
+    // The columns of `report_rows` are those of `query`, so the schema has no type for it.
+    ({ rows } = await sql<Row>`
+      SELECT * FROM report_rows WHERE rowid > ${results.length}
+      ORDER BY rowid LIMIT ${sql.lit(BATCH_ROW_COUNT)}`.execute(db));
     results.push(...rows.map(convertRow));
   } while (rows.length === BATCH_ROW_COUNT);
-  await sql`DROP TABLE temp.report_rows`.execute(db);
+  await db.schema.dropTable('temp.report_rows').execute();
   return results;
 }

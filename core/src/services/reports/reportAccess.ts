@@ -7,7 +7,7 @@ export function requireReportAccess(user: User, name: ReportName): void {
   if (!canViewReport(user, name)) throw new BusinessRuleError('permissionDenied');
 }
 
-/** Removes the cost columns, and a headline that totals one, for a user without `costs.view`. */
+/** Removes the cost columns, and a headline and total rows that sum one of them, for a user without `costs.view`. */
 export async function redactReportCosts(user: User, report: Report): Promise<Report> {
   if (hasPermission(user, 'costs.view')) return report;
   const isCostHeadline = !!report.valueColumn && COST_COLUMNS.includes(report.valueColumn);

@@ -35,7 +35,7 @@ it('refuses a period that ends before it starts', async () => {
   });
 });
 
-it('reads by page exactly the reports that the catalog marks as paged', () => {
+it('defines loadPage for exactly the reports that the catalog marks as paged', () => {
   expect(REPORT_NAMES.filter((name) => REPORT_DEFINITIONS[name].loadPage)).toEqual(
     REPORT_NAMES.filter((name) => REPORT_CATALOG[name].isPaged),
   );

@@ -49,7 +49,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
   const { isComparable = false, trend, loadContent, ...layout } = REPORT_DEFINITIONS[name];
   const { columns, titleColumn = columns[0], valueColumn, rowCurrencyColumns = [] } = layout;
   const content = await loadContent?.(context);
-  // A trend covers the whole shop, so it would contradict the rows of one group.
+  // A trend's amounts are for the whole shop, so they would disagree with rows that are filtered by `groupId`.
   const summary = trend && context.groupId === undefined ? await loadTrendSummary(context, trend) : content;
   const currencies = await listMasterRecords(context.db, 'currency', { includeDeleted: true });
 

@@ -20,14 +20,21 @@ async function readLatestReport(session) {
   return getSavedReport(session, (await listInbox(session))[0].id);
 }
 
-it('saves a report for each missed day, once', async () => {
+it('saves a report for each missed day', async () => {
   const { owner } = await createScheduledShop();
 
-  expect([await runSchedulesOn(owner, '2027-04-18'), await runSchedulesOn(owner, '2027-04-18')]).toEqual([3, 0]);
+  await runSchedulesOn(owner, '2027-04-18');
+
   expect((await listInbox(owner)).map(({ range }) => range.to)).toEqual(['2027-04-17', '2027-04-16', '2027-04-15']);
 });
 
-it('keeps the saved figures after a later void', async () => {
+it('saves nothing in a second run on the same day', async () => {
+  const { owner } = await createScheduledShop();
+
+  expect([await runSchedulesOn(owner, '2027-04-18'), await runSchedulesOn(owner, '2027-04-18')]).toEqual([3, 0]);
+});
+
+it('keeps the saved amounts after a later void', async () => {
   const { owner, water } = await createScheduledShop();
   const sale = await addSale(owner, [{ itemId: water.id, quantity: '1' }]);
   await runSchedulesOn(owner, '2027-04-16');

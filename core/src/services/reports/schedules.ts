@@ -53,7 +53,7 @@ export const createReportSchedule = defineCommand({
   },
 });
 
-/** Its reports stay in the inbox. */
+/** The schedule's saved reports stay in the inbox. */
 export const deleteReportSchedule = defineCommand({
   permission: 'reports.view',
   inputSchema: idSchema,
@@ -62,8 +62,8 @@ export const deleteReportSchedule = defineCommand({
 
 const getReportSnapshot = defineQuery({ permission: 'reports.view', usesSnapshot: true, run: loadReport });
 
-/** Stores the schedule's progress together with the report that completes it, unless the schedule was just deleted. */
-function saveProgress(shop: Shop, user: User, schedule: ReportSchedule, report?: Report): Promise<void> {
+/** Saves `schedule.nextRunDate` and `report` in one transaction. Does nothing if the schedule was deleted meanwhile. */
+function saveScheduleRun(shop: Shop, user: User, schedule: ReportSchedule, report?: Report): Promise<void> {
   const key = getScheduleKey(user.id, schedule.id);
   return runWrite(shop, async (context) => {
     if (!(await findLocalValue(context.db, key, reportScheduleSchema))) return;
@@ -80,13 +80,13 @@ async function runSchedule(shop: Shop, schedule: ReportSchedule, language: Repor
   const upcomingRunDate = getNextRunDate(schedule, today);
   // A device date that was too far ahead would otherwise suspend the schedule until that date.
   if (schedule.nextRunDate > upcomingRunDate)
-    await saveProgress(shop, user, { ...schedule, nextRunDate: upcomingRunDate });
+    await saveScheduleRun(shop, user, { ...schedule, nextRunDate: upcomingRunDate });
 
   const periods = listDuePeriods(schedule, today);
   for (const range of periods) {
     const report = await getReportSnapshot({ ...shop, userId: user.id }, { name: schedule.name, range, language });
     const nextRunDate = getNextRunDate(schedule, addCalendarDays(range.to, 1));
-    await saveProgress(shop, user, { ...schedule, nextRunDate }, report);
+    await saveScheduleRun(shop, user, { ...schedule, nextRunDate }, report);
   }
   return periods.length;
 }

@@ -167,7 +167,7 @@ it('gives the share of each expense category', async () => {
 describe('VAT', () => {
   const range = { from: '2027-03-01', to: '2027-04-30' };
 
-  it('is collected less paid, by rate', async () => {
+  it('is output VAT less input VAT, by rate', async () => {
     const { owner } = await createTradingShop();
 
     expect(await readCells(owner, 'tax', ['line', 'taxableAmount', 'vat'], { range })).toEqual([

@@ -27,7 +27,7 @@ describe('sales', () => {
     ]);
   });
 
-  it('collects sales without a customer in one row', async () => {
+  it('sums the sales without a customer in one row', async () => {
     const { owner } = await createTradingShop();
 
     expect(
@@ -39,7 +39,7 @@ describe('sales', () => {
     ]);
   });
 
-  it('drills down from that row to its documents alone', async () => {
+  it('drills down from the walk-in row to the sales without a customer', async () => {
     const { owner } = await createTradingShop();
     const [{ target }] = (await readReport(owner, 'sales-by-customer')).rows;
 
@@ -48,7 +48,7 @@ describe('sales', () => {
     expect(rows.map((row) => row.number)).toEqual(['M-S-4', 'M-S-2']);
   });
 
-  it("drills down from an item to that period's invoices which have it", async () => {
+  it("drills down from an item to the period's invoices that contain it", async () => {
     const { owner, rice } = await createTradingShop();
     const { target } = (await readReport(owner, 'sales-by-item')).rows.find(({ id }) => id === rice.id);
 
@@ -66,11 +66,17 @@ describe('sales', () => {
     ]);
   });
 
-  it('counts the items of a deleted group as ungrouped', async () => {
+  it("adds a deleted group's sales to the row without a group", async () => {
     const { owner, drinks } = await createTradingShop();
     await deleteItemGroup(owner, drinks.id);
 
     expect(await readCells(owner, 'sales-by-group', ['netSales'])).toEqual([[30_000], [30_000]]);
+  });
+
+  it("lists a deleted group's items as ungrouped", async () => {
+    const { owner, drinks } = await createTradingShop();
+    await deleteItemGroup(owner, drinks.id);
+
     expect(await readCells(owner, 'sales-by-item', ['item'], { groupId: '' })).toEqual([
       ['Water'],
       ['Rice'],
@@ -93,7 +99,7 @@ describe('sales', () => {
     );
   });
 
-  it.each(SALES_REPORTS)('totals %s to the gross profit, even with a cost that no sale has', async (name) => {
+  it.each(SALES_REPORTS)('totals %s to the gross profit, including a cost that belongs to no sale', async (name) => {
     const { owner } = await createTradingShop();
     const oil = await addItem(owner, { name: 'Oil' });
     await addPurchase(owner, [{ itemId: oil.id, quantity: '1', unitPrice: '100' }]);
@@ -133,7 +139,7 @@ it.each([
   ]);
 });
 
-it('ages debts as they stood at the end of an earlier date', async () => {
+it('ages debts as of the end of an earlier date', async () => {
   const { owner } = await createTradingShop();
   const range = { from: '2027-03-31', to: '2027-03-31' };
 
@@ -152,7 +158,7 @@ it('ages debts no further than today', async () => {
 it.each([
   ['sales-by-item', { types: ['sale', 'saleReturn'] }],
   ['stock-valuation', { account: 'inventory' }],
-] as const)('opens the documents behind the total of %s', async (name, filter) => {
+] as const)('drills down from the total of %s to its documents', async (name, filter) => {
   const { owner } = await createTradingShop();
 
   expect((await readReport(owner, name)).rows.at(-1).target).toMatchObject({ kind: 'documents', filter });

@@ -7,7 +7,7 @@ import { getAccountTotals, type AccountTotals } from '../ledger';
 import type { ReportContext, ReportSummary, Trend } from './reportDefinition';
 
 const CHART_PERIOD_COUNT = 6;
-/** The periods before a range that starts earlier, such as `ALL_DATES`, could precede year 1. */
+/** The chart adds no period before this date. Six periods as long as `ALL_DATES` would start before year 1. */
 const EARLIEST_CHARTED_DATE = '2000-01-01';
 
 export function listAccounts(...categories: AccountCategory[]): LedgerAccount[] {
@@ -32,15 +32,15 @@ export function buildCreditTrend(accounts: readonly LedgerAccount[], getLabel: T
 
 async function loadChange(context: ReportContext, trend: Trend, amount: number): Promise<ReportHeadline['change']> {
   const { range, t } = context;
-  const comparedPeriod = getComparisonPeriod(range, context.today);
-  const previousAmount = await trend.loadAmount(context, comparedPeriod);
+  const comparisonPeriod = getComparisonPeriod(range, context.today);
+  const previousAmount = await trend.loadAmount(context, comparisonPeriod);
   const percentTenths = calculatePercentTenths(amount - previousAmount, previousAmount);
   if (percentTenths === undefined) return undefined;
   const previousPeriod = getPreviousPeriod(range);
   const periodName = formatPreviousPeriod(t, previousPeriod);
   return {
     percentTenths,
-    previousPeriodName: comparedPeriod.to === previousPeriod.to ? periodName : t('sameDays', { periodName }),
+    previousPeriodName: comparisonPeriod.to === previousPeriod.to ? periodName : t('sameDays', { periodName }),
     isFavorable: trend.isRiseFavorable ? percentTenths >= 0 : percentTenths <= 0,
   };
 }

@@ -43,7 +43,7 @@ it('shows the expected cash to the cashier after the count', async () => {
   expect((await getExpectedCash(cashier, shiftId)).balances).toMatchObject([{ amount: 50_000 }]);
 });
 
-it('reports the first count when the shift closes with another', async () => {
+it('reports the first count when the shift closes with a different count', async () => {
   await countCash('55000');
   await countCash('50000');
 
@@ -54,7 +54,7 @@ it('reports the first count when the shift closes with another', async () => {
   ]);
 });
 
-it('omits the first count when the shift closes with it', async () => {
+it('omits the first count when the shift closes with the same count', async () => {
   await countCash('49000');
 
   await closeTestShift(cashier, shiftId, '49000');

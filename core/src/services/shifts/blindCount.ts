@@ -12,7 +12,10 @@ import {
 import { buildCashCounts, countInputSchema } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
 
-/** Other users count blind: one who knew the expected cash could keep a surplus, or type it without counting. */
+/**
+ * A user with none of these must count the cash before seeing the expected amount. Otherwise they could keep a surplus,
+ * or enter that amount without counting.
+ */
 export const VIEW_EXPECTED_CASH = ['documents.viewAll', 'accounts.manage', 'overrides.approve'] as const;
 
 const BLIND_COUNT_ID_PREFIX = 'blindCount:';
@@ -23,19 +26,19 @@ function findBlindCount(db: Db, shiftId: string): Promise<BlindCount | null> {
   return findLocalValue(db, BLIND_COUNT_ID_PREFIX + shiftId, blindCountSchema);
 }
 
-/** True if the user must count the cash of the open shift `shiftId` before seeing its figures. */
+/** True if the user must count the cash of the open shift `shiftId` before seeing its amounts. */
 export async function needsBlindCount({ db, user }: ServiceContext, shiftId: string): Promise<boolean> {
   return !hasPermission(user, VIEW_EXPECTED_CASH) && !(await findBlindCount(db, shiftId));
 }
 
 /** Returns the shift's blind count and removes it from the device. */
-export async function takeBlindCount(context: CommandContext, shiftId: string): Promise<BlindCount | null> {
+export async function consumeBlindCount(context: CommandContext, shiftId: string): Promise<BlindCount | null> {
   const blindCount = await findBlindCount(context.db, shiftId);
   if (blindCount) await removeLocalValue(context, BLIND_COUNT_ID_PREFIX + shiftId);
   return blindCount;
 }
 
-/** Keeps the first count of a shift, after which its figures are visible. Repeating it returns that count unchanged. */
+/** Stores the first count of a shift, after which its amounts are visible. Repeating it returns that count unchanged. */
 export const recordBlindCount = defineCommand({
   permission: 'shifts.operate',
   inputSchema: shiftCountInputSchema,

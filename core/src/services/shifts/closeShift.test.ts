@@ -68,7 +68,7 @@ describe('with 75,000 IQD and 20 USD at 1,500', () => {
     expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 75_000, cashOverAndShort: 30_000 });
   });
 
-  it('posts the base value that spent dollars left behind as an exchange difference', async () => {
+  it('posts an exchange difference, and no shortage, for dollars spent at another rate', async () => {
     const { session, shiftId } = await openTwoCurrencyShift();
     await addCurrency(session, { exchangeRate: { foreign: '1', base: '1450' } });
     await addPurchase(session, [{ itemId: (await addItem(session)).id, quantity: '1', unitPrice: '20' }], {
@@ -154,7 +154,7 @@ describe("another device's shift", () => {
   it.each([
     { isRevoked: true, expected: [{ deviceCode: 'B', amount: 9000 }] },
     { isRevoked: false, expected: [] },
-  ])('leaves cash to transfer only if the device is revoked: $isRevoked', async ({ isRevoked, expected }) => {
+  ])('has its cash listed only if the device is revoked: $isRevoked', async ({ isRevoked, expected }) => {
     const { session } = await openShiftOnSecondDevice({ isRevoked });
 
     expect(await listRevokedDeviceCash(session)).toMatchObject(expected);

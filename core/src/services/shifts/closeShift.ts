@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import { idSchema, noteField } from '../../domain';
 import { defineCommand, findDocument, postDocument } from '../framework';
-import { shiftCountInputSchema, takeBlindCount } from './blindCount';
+import { shiftCountInputSchema, consumeBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { buildCashCounts } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
@@ -23,7 +23,7 @@ export const closeShift = defineCommand({
     if (stored) return stored.document.counts;
     const opening = await getClosableOpening(context, shiftId);
     const counts = await buildCashCounts(db, opening.cashRegisterId, countInputs);
-    const blindCount = await takeBlindCount(context, shiftId);
+    const blindCount = await consumeBlindCount(context, shiftId);
     const closing = await postDocument(context, 'shiftClose', {
       id,
       // Two offline managers can both close a revoked device's shift.

@@ -35,7 +35,7 @@ const FLOAT_REASON_RULES = {
   short: { account: 'cashOverAndShort', approvalCode: 'floatShort' },
 } as const;
 
-/** Requires a reason and a manager's approval for a float's difference, and returns the account that takes it. */
+/** Requires a reason and a manager's approval for a float's difference, and returns the account to which it is posted. */
 async function approveFloatDifference(
   context: CommandContext,
   count: CashCount,
@@ -58,7 +58,7 @@ async function approveFloatDifference(
   return account;
 }
 
-/** Opens a shift on this device, and makes the counted float the cash register's balance. */
+/** Opens a shift on this device, and sets the cash register's balance to the counted float. */
 export const openShift = definePostingCommand({
   documentType: 'shiftOpen',
   permission: 'shifts.operate',

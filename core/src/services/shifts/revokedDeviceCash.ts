@@ -7,7 +7,7 @@ export interface RevokedDeviceCash extends CurrencyBalance {
   cashRegisterId: string;
 }
 
-/** The cash that remains in the registers of revoked devices, unless a restored device took the register over. */
+/** The cash that remains in the registers of revoked devices, unless an active device has the same `cashRegisterId`. */
 export const listRevokedDeviceCash = defineQuery({
   permission: 'accounts.manage',
   async run({ db }): Promise<RevokedDeviceCash[]> {

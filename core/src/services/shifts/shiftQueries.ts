@@ -27,7 +27,7 @@ export interface Shift {
 }
 
 export interface ShiftDetail extends Shift {
-  /** Stored once the shift is closed, and live until then. */
+  /** The stored report of a closed shift, or the current one of an open shift. */
   report: ShiftReport;
   canClose: boolean;
 }
@@ -93,7 +93,7 @@ export const getShift = defineQuery({
   },
 });
 
-/** The cash that closing the shift expects, and whether the user may read its report afterwards. */
+/** The expected cash of an open shift, and whether the user may read its report after closing it. */
 export const getExpectedCash = defineQuery({
   permission: 'shifts.operate',
   async run(context, shiftId: string): Promise<ExpectedCash> {

@@ -31,7 +31,7 @@ export async function findCurrentOpening(db: Db, deviceId: string): Promise<Docu
   return shift && getShiftOpening(db, shift.id);
 }
 
-/** Includes the shifts of a device whose cash register this one took over in a restore. */
+/** True if any device with the same `cashRegisterId` has opened a shift. A restore can give a new device an old register. */
 export async function hasOpenedShift(db: Db, deviceId: string): Promise<boolean> {
   const { cashRegisterId } = await getMasterRecord(db, 'device', deviceId);
   const devices = await listMasterRecords(db, 'device');

@@ -34,11 +34,17 @@ it('filters by period', async () => {
   expect(await listSubjects(session, { range: { from: '2027-03-01', to: '2027-03-31' } })).toEqual(['A']);
 });
 
-it('shows a private event to the owner only', async () => {
+it('shows a private event to the owner', async () => {
   const session = await createTestSession();
   await addAuditEvent(session, { subject: 'A', isPrivate: true });
 
   expect(await listSubjects(session, {})).toEqual(['A']);
+});
+
+it('hides a private event from a manager', async () => {
+  const session = await createTestSession();
+  await addAuditEvent(session, { subject: 'A', isPrivate: true });
+
   expect(await listSubjects(await addUser(session, 'manager'), {})).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ export interface AuditSearch extends PeriodPageRequest {
   userId?: string;
 }
 
-/** Newest first. Events about private documents are the owner's. */
+/** Newest first. Events about private documents need `ownerBox.access`. */
 export const listAuditEvents = defineQuery({
   permission: 'audit.view',
   run({ db, user }, { event, userId, ...request }: AuditSearch): Promise<Page<DocumentOf<'audit'>>> {
@@ -25,7 +25,7 @@ export const listAuditEvents = defineQuery({
   },
 });
 
-/** Everyone who can appear in the log, disabled users included. */
+/** The choices of the log's user filter. Disabled users are included, since their events stay in the log. */
 export const listAuditedUsers = defineQuery({
   permission: 'audit.view',
   run: async ({ db }): Promise<Pick<User, 'id' | 'name'>[]> =>

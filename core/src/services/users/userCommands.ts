@@ -36,6 +36,7 @@ async function requireUniqueName(db: Db, { id, name }: UserInput): Promise<void>
     throw new BusinessRuleError('userNameTaken', {}, 'name');
 }
 
+/** Refuses if no active owner would remain without the user `userId`. */
 async function requireAnotherOwner(db: Db, userId: string): Promise<void> {
   const otherUsers = await listOtherUsers(db, userId);
   if (!otherUsers.some(({ role, isActive }) => role === 'owner' && isActive))

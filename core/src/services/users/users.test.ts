@@ -6,6 +6,7 @@ import { listAuditEvents } from './auditLog';
 import { changeOwnPin, resetUserPin } from './pinCommands';
 import { saveUserPermissions } from './saveUserPermissions';
 import { createUser, setUserActive, updateUser } from './userCommands';
+import { getUser } from './userQueries';
 
 const NEW_PIN = { newPin: '5678', pinConfirmation: '5678' };
 const NEW_CASHIER = { id: 'huda', name: 'Huda', role: 'cashier', ...NEW_PIN };
@@ -15,12 +16,20 @@ async function readLastEvent(session) {
 }
 
 describe('createUser', () => {
-  it("creates a user who unlocks with their PIN and has their role's defaults", async () => {
+  it('lets the user unlock with their PIN', async () => {
     const session = await createTestSession();
 
     await createUser(session, NEW_CASHIER);
 
-    expect(await verifyPin(session, { userId: 'huda', pin: '5678' })).toMatchObject({
+    expect(await verifyPin(session, { userId: 'huda', pin: '5678' })).toMatchObject({ id: 'huda' });
+  });
+
+  it("stores the defaults of the user's role", async () => {
+    const session = await createTestSession();
+
+    await createUser(session, NEW_CASHIER);
+
+    expect(await getUser(session, 'huda')).toMatchObject({
       permissions: ['sales.create', 'sales.return', 'shifts.operate', 'ai.assist'],
       maxDiscountPercent: '10',
     });
@@ -43,7 +52,7 @@ describe('createUser', () => {
     });
   });
 
-  it('refuses a PIN that was repeated differently', async () => {
+  it('refuses a pinConfirmation that differs from the PIN', async () => {
     await expect(
       createUser(await createTestSession(), { ...NEW_CASHIER, pinConfirmation: '5679' }),
     ).rejects.toMatchObject({

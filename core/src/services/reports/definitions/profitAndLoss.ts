@@ -7,7 +7,7 @@ import { buildDocumentsTarget } from '../reportRows';
 import { buildCreditTrend, PROFIT_ACCOUNTS, sumCredits } from '../trends';
 
 const GROSS_PROFIT_ACCOUNTS: readonly LedgerAccount[] = ['sales', 'salesReturns', 'costOfGoodsSold'];
-const OCCASIONAL_ACCOUNTS = difference<LedgerAccount>(PROFIT_ACCOUNTS, [...GROSS_PROFIT_ACCOUNTS, 'expenses']);
+const OPTIONAL_ACCOUNTS = difference<LedgerAccount>(PROFIT_ACCOUNTS, [...GROSS_PROFIT_ACCOUNTS, 'expenses']);
 
 export const profitAndLoss: ReportDefinition = {
   columns: ['line', 'amount'],
@@ -30,7 +30,7 @@ export const profitAndLoss: ReportDefinition = {
           cells: { line: t('lines.grossProfit'), amount: sumCredits(totals, GROSS_PROFIT_ACCOUNTS) },
         },
         buildAccountRow('expenses'),
-        ...OCCASIONAL_ACCOUNTS.map((account) => ({ ...buildAccountRow(account), isOptional: true })),
+        ...OPTIONAL_ACCOUNTS.map((account) => ({ ...buildAccountRow(account), isOptional: true })),
         {
           id: 'netProfit',
           emphasis: 'total',

@@ -1,0 +1,164 @@
+import { DOCUMENT_TYPES, getToday, LEDGER_ACCOUNTS, MAIN_WAREHOUSE_ID } from '../src/domain';
+import { REPORT_NAMES } from '../src/domain/reports';
+import { readSheets } from '../src/formats/spreadsheets';
+import type { Session } from '../src/services/framework';
+import { createReportSchedule, listInbox, runReportSchedules } from '../src/services/reports';
+import { getCartFromDocument } from '../src/services/sales';
+import { addExpense } from './accountFixtures';
+import { addDebtParty, CHEQUE_INPUT } from './debtFixtures';
+import { addItem, addPurchase, addSale } from './fixtures';
+import { APRIL, buildReportRequest } from './reportFixtures';
+import { buildReturnInput } from './returnFixtures';
+import { openReview } from './reviewFixtures';
+import { encodeLines } from './spreadsheetFixtures';
+import { addCount, addCountDraft, buildEntry } from './stockFixtures';
+
+/** What the inputs select, besides the records that `prepareQueryInputs` adds. */
+interface QueryTargets {
+  /** For each query that takes a document's, an account's or a shift's ID. */
+  ids: string[];
+  searchTexts: string[];
+}
+
+/** Saves today's cash report in the user's inbox, which moves the clock to the next day. */
+async function addSavedReport(session: Session) {
+  await createReportSchedule(session, { name: 'cash-and-bank', frequency: 'daily' });
+  session.platform.clock.advanceBy(24 * 3_600_000);
+  await runReportSchedules(session, 'en');
+  return (await listInbox(session))[0].id;
+}
+
+async function addQueriedRecords(session: Session) {
+  const { partyId, addReceipt } = await addDebtParty(session);
+  const { id: itemId } = await addItem(session);
+  const lines = [{ itemId, quantity: '1', unitPrice: '1000' }];
+  const purchase = await addPurchase(session, [{ ...lines[0], quantity: '5' }], { partyId });
+  const sale = await addSale(session, lines, { partyId });
+  const cheque = await addReceipt('500', CHEQUE_INPUT);
+  const expense = await addExpense(session);
+  const review = await openReview(session);
+  const count = await addCount(session, itemId, [buildEntry('3')]);
+  await addCountDraft(session);
+  const documentIds = [purchase, sale, cheque, expense, count].map(({ id }) => id);
+  return { partyId, itemId, sale, documentIds, review, entryId: await addSavedReport(session) };
+}
+
+/**
+ * Adds one record of each kind that queries read, and returns valid inputs by query name. A query that is not listed
+ * takes no input. An input with `format` is an export's, to which the caller adds `sink`.
+ */
+export async function prepareQueryInputs(session: Session, targets: QueryTargets): Promise<Record<string, unknown[]>> {
+  const { partyId, itemId, sale, documentIds, review, entryId } = await addQueriedRecords(session);
+  const today = getToday(session.platform.clock);
+  const ids = [...targets.ids, ...documentIds];
+  const searches = ['', ...targets.searchTexts].map((searchText) => ({ searchText }));
+  const buildSearches = (input: object) => searches.map((search) => ({ ...input, ...search }));
+  const books = ids.map((accountId) => ({ accountId, currency: 'IQD' }));
+  const balance = { partyId, currency: 'IQD', direction: 'in' };
+  const reports = REPORT_NAMES.map((name) => buildReportRequest(name));
+  const stock = { itemId, warehouseId: MAIN_WAREHOUSE_ID };
+  const priceChange = { id: 'change', direction: 'increase', percent: '10' };
+  const reorder = { coverageDays: 30, supplierId: null };
+  const sheets = await readSheets(encodeLines('Name,Price', 'Tea,500'));
+
+  return {
+    checkVoidable: ids,
+    countRepricedItems: [priceChange],
+    exportJournal: ['csv', 'ledger'].map((format) => ({ format, language: 'en' })),
+    exportReport: reports.map((report) => ({ ...report, format: 'csv' })),
+    exportSavedReport: [{ entryId, format: 'csv' }],
+    exportTable: ['items', 'parties'].map((kind) => ({ kind, format: 'csv', language: 'en' })),
+    exportUblInvoice: ids,
+    findAutosave: ['cart'],
+    findBatchPurchaseId: [{ ...stock, lotNumber: '', expiryDate: null, quantityThousandths: 1000 }],
+    findCreditedPurchase: [review],
+    findInvoicesToReturn: ['1', ...targets.searchTexts],
+    findItemLinks: [{ partyId, sourceLines: review.sourceLines }],
+    findLastPurchase: [itemId],
+    findPurchaseNumber: ids,
+    findVoidDetails: ids,
+    getAccountBalances: ids,
+    getCartFromDocument: ids,
+    getChequeState: ids,
+    getChequeTotals: ['in', 'out'],
+    getCountEntry: [stock],
+    getCurrencyDetail: ['IQD'],
+    getDebtTotals: ['in', 'out'],
+    getDocumentDetail: ids,
+    getExpectedCash: ids,
+    getExpenseCopy: ids,
+    getExpenseTotals: ['expense', 'otherIncome'].map((type) => ({ type, range: APRIL })),
+    getHistoricalRate: [{ currency: 'IQD', date: today }],
+    getInvoiceActivity: ids,
+    getItemDetails: [itemId],
+    getItems: [[itemId]],
+    getOpeningDefaults: [stock],
+    getOutboundDefaults: [{ type: 'writeOff', itemId }],
+    getParty: [partyId],
+    getPartyDebts: [partyId],
+    getReconciliationState: books,
+    getReorderLines: [reorder],
+    getReport: reports,
+    getReturnDraft: ids.map((invoiceId) => ({ invoiceId })),
+    getReviewProgress: ids,
+    getSavedReport: [entryId],
+    getShift: ids,
+    getStatementSummary: [{ ...balance, range: APRIL }],
+    getStockDocumentChanges: ids,
+    getUnclearedCheques: [partyId],
+    getUnlinkedReturnDraft: [{}],
+    getUser: [session.userId],
+    getVatPosition: [today],
+    getVoucherDraft: [balance, ...ids.map((sourceDocumentId) => ({ direction: 'in', sourceDocumentId }))],
+    getWarehouseStock: [stock],
+    identifyScan: targets.searchTexts,
+    listAuditEvents: [{}],
+    listBookEntries: books.flatMap(buildSearches),
+    listCheques: buildSearches({ direction: 'in', list: 'outstanding' }),
+    listCountDifferences: searches,
+    listCountedItems: [{}],
+    listCurrenciesOnDate: [today],
+    listDebts: buildSearches({ direction: 'in' }),
+    listDocuments: [
+      {},
+      { types: DOCUMENT_TYPES },
+      ...ids.map((shiftId) => ({ shiftId })),
+      ...LEDGER_ACCOUNTS.map((account) => ({ account })),
+    ],
+    listExpenseEntries: ['expense', 'otherIncome'].flatMap((type) => buildSearches({ type, range: APRIL })),
+    listExpiringBatches: [{ status: 'expired' }],
+    listInvoices: searches,
+    listItemBatches: [stock],
+    listItemMovements: buildSearches({ itemId }),
+    listLabelCandidates: ids.map((id) => ({ kind: 'purchase', id })),
+    listPerishableItemIds: [[itemId]],
+    listPurchaseDrafts: searches,
+    listRateChanges: [{ currency: 'IQD' }],
+    listRemainingItems: searches,
+    listReorderLines: [reorder],
+    listReorderSuggestions: [reorder],
+    listReportRows: reports.flatMap(buildSearches),
+    listSettleableItems: [balance],
+    listShifts: [{}],
+    listShortages: searches,
+    listSlowMovingItems: searches,
+    listStatementRows: [{ ...balance, range: APRIL }],
+    listSyncConflicts: [{}],
+    listUnclearedEntries: books.flatMap(buildSearches),
+    listUnsyncedDevices: [{ since: 0 }],
+    openPurchase: ids.map((sourceDocumentId) => ({ sourceDocumentId })),
+    parseOutboundLine: [{ ...stock, batches: [buildEntry('1')] }],
+    previewBulkPriceChange: [priceChange],
+    previewImport: [{ kind: 'items', sheets, language: 'en' }],
+    previewReturn: [{ type: 'saleReturn', input: buildReturnInput(session, sale, ['1']) }],
+    previewRevaluation: [{ currency: 'IQD', businessDate: today, exchangeRate: { foreign: '1', base: '1' } }],
+    previewVoucher: [{ ...balance, debtCurrency: 'IQD', amount: '100' }],
+    resolveScan: targets.searchTexts,
+    restoreCart: [await getCartFromDocument(session, sale.id)],
+    searchItems: searches,
+    searchLots: searches,
+    searchParties: searches,
+    suggestItems: targets.searchTexts,
+    traceLot: [{ itemId, lotNumber: 'A' }],
+  };
+}
