@@ -49,7 +49,7 @@ it('keeps every invariant after random documents of every type', { timeout: TIME
 
   await fc.assert(property.afterEach(runCleanups), { seed: 20270108, numRuns: MAX_RUN_COUNT, endOnFailure: true });
 
-  expect(difference(DOCUMENT_TYPES, postedTypes)).toEqual([]);
+  expect(difference(DOCUMENT_TYPES, postedTypes), 'the types that no action of this directory posted').toEqual([]);
 });
 
 it('projects the same rows whatever the order in which documents arrive', { timeout: TIMEOUT_MS }, async () => {

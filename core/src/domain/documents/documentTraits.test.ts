@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { groupBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { z } from 'zod';
 import { DEBT_INVOICE_TYPES, PURCHASE_TYPES, RETURN_TYPES, SALE_TYPES } from '../invoices';
 import { documentHeaderSchema } from '../ledger';
 import { hasPermission, ROLE_DEFAULTS } from '../masterData';
+import { listSchemaFields } from '../values';
 import { getDocumentTraits, listDocumentTypes } from './documentTraits';
-import { DOCUMENT_TYPES, getDocumentEffects } from './postedDocument';
+import { DOCUMENT_TYPES, getDocumentEffects, postedDocumentSchema } from './postedDocument';
 
 const NUMBERED_TYPES = listDocumentTypes(({ numberLetter }) => numberLetter !== null);
 
@@ -16,6 +18,18 @@ describe('hasLedgerEffects', () => {
     );
 
     expect(listDocumentTypes(({ hasLedgerEffects }) => hasLedgerEffects)).toEqual(typesWithBuilders);
+  });
+});
+
+describe('partyRole', () => {
+  it('is set for exactly the types whose schema has a party', () => {
+    const typesWithParty = DOCUMENT_TYPES.filter((type) =>
+      listSchemaFields(z.getDiscriminatedOption(postedDocumentSchema, type)).some(
+        ({ path }) => path.includes('party') || path.includes('partyId'),
+      ),
+    );
+
+    expect(listDocumentTypes(({ partyRole }) => partyRole !== null)).toEqual(typesWithParty);
   });
 });
 

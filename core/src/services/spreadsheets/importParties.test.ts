@@ -1,7 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
-import { addParty, addUser, readAccountTotals } from '../../../test/fixtures';
+import { addItem, addParty, addSale, addUser, buildSaleInput, readAccountTotals } from '../../../test/fixtures';
 import { createActivatedSession, encodeLines, importFile, previewFile } from '../../../test/spreadsheetFixtures';
 import { listMasterRecords } from '../framework';
+import { postQuote } from '../sales';
 
 const BALANCE_FILE = encodeLines('الاسم,النوع,مدين,دائن', 'علي,زبون,50000,', 'مذخر النور,مورد,,80000');
 const SUPPLIER_FILE = encodeLines('Supplier,Balance', 'Baghdad Foods,80000');
@@ -97,4 +98,22 @@ it.each(['1.5', '366', '-1', '2 months'])('rejects a row with payment terms of %
   const { errors } = await previewFile(session, 'parties', file);
 
   expect(errors).toMatchObject([{ row: 2, field: 'paymentTermDays', code: 'invalidPaymentTerm' }]);
+});
+
+it('posts no opening balance for a party that has a sale', async () => {
+  const [item, party] = [await addItem(session), await addParty(session)];
+  await addSale(session, [{ itemId: item.id, quantity: '1' }], { partyId: party.id });
+
+  const { changes } = await importFile(session, 'parties', encodeLines('Name,Address,Owes us', 'Ali,Karrada,5000'));
+
+  expect(changes).toMatchObject([{ notice: 'balanceHasHistory', openingBalances: [] }]);
+});
+
+it('posts the opening balance of a party whose only document has no ledger effects', async () => {
+  const [item, party] = [await addItem(session), await addParty(session)];
+  await postQuote(session, buildSaleInput(session, [{ itemId: item.id, quantity: '1' }], { partyId: party.id }));
+
+  await importFile(session, 'parties', encodeLines('Name,Owes us', 'Ali,5000'));
+
+  expect((await readAccountTotals(session)).receivable).toBe(5000);
 });

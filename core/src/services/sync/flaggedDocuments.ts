@@ -1,7 +1,14 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { toSqlList, type Db } from '../../database';
-import { getDocumentEffects, idSchema, type IsoDate, type PostedDocument } from '../../domain';
+import {
+  getDocumentEffects,
+  hasDocumentType,
+  idSchema,
+  RETURN_TYPES,
+  type IsoDate,
+  type PostedDocument,
+} from '../../domain';
 import { defineCommand, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
 
 // Documents are flagged when they arrive, so that listing the sync exceptions does not scan all documents.
@@ -23,12 +30,12 @@ function changesBooks(document: PostedDocument): boolean {
 
 async function listInvoicesReturnedOnSeveralDevices(db: Db, documents: readonly PostedDocument[]): Promise<string[]> {
   const invoiceIds = documents.flatMap((document) =>
-    document.type === 'saleReturn' || document.type === 'purchaseReturn' ? (document.source?.id ?? []) : [],
+    hasDocumentType(document, RETURN_TYPES) ? (document.source?.id ?? []) : [],
   );
   if (invoiceIds.length === 0) return [];
   const { rows } = await sql<{ referenceId: string }>`
     SELECT referenceId FROM documents
-    WHERE referenceId IN ${toSqlList(invoiceIds)} AND +type IN ('saleReturn', 'purchaseReturn')
+    WHERE referenceId IN ${toSqlList(invoiceIds)} AND +type IN (${sql.join(RETURN_TYPES)})
     GROUP BY referenceId HAVING count(DISTINCT deviceId) > 1`.execute(db);
   return rows.map(({ referenceId }) => referenceId);
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
-import { getLineThousandths, type IsoDate } from '../../domain';
+import { DEBT_INVOICE_TYPES, getLineThousandths, type IsoDate } from '../../domain';
 import { getChequeOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices';
 import { defineQuery, findDocument, listMasterRecords } from '../framework';
@@ -56,7 +56,7 @@ async function listDuplicateBarcodes(db: Db): Promise<SyncException[]> {
 async function listExcessReturns(db: Db): Promise<SyncException[]> {
   const exceptions: SyncException[] = [];
   for (const documentId of await listFlaggedDocumentIds(db, 'returnedOnSeveralDevices')) {
-    const invoice = (await findDocument(db, documentId, ['sale', 'purchase']))?.document;
+    const invoice = (await findDocument(db, documentId, DEBT_INVOICE_TYPES))?.document;
     if (!invoice) continue;
     const returns = (await listEffectiveReturns(db, invoice)).sort((a, b) => b.hlc - a.hlc);
     const returnLines = returns.flatMap(({ lines }) => lines);
@@ -74,7 +74,8 @@ async function listExcessPayments(db: Db): Promise<SyncException[]> {
   const { rows } = await sql<ExceptionOf<'excessPayment'>>`
     SELECT 'excessPayment' AS type, documentId, number, open_items.partyId, open_items.currency, abs(amount) AS amount
     FROM open_items CROSS JOIN documents ON documents.id = documentId
-    WHERE iif(account = 'receivable', amount < 0, amount > 0) AND documents.type IN ('sale', 'purchase')
+    WHERE iif(account = 'receivable', amount < 0, amount > 0)
+      AND documents.type IN (${sql.join(DEBT_INVOICE_TYPES)})
     LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
   return rows;
 }
