@@ -23,13 +23,12 @@ function getClosingBalance({ rows, openingBalance }: PrintableStatement): number
 
 function* generateRows(statement: PrintableStatement, format: PrintFormat): Generator<TableRow> {
   const { t } = format;
-  const typeNames = getTranslator(format.language, 'reportText')('documentTypes', { returnObjects: true });
-  const [debitMark, creditMark] = [t('statement.debitMark'), t('statement.creditMark')];
+  const translateReportText = getTranslator(format.language, 'reportText');
   const formatAmount = (amount: number) => format.formatAmount(Math.abs(amount), statement.currency);
 
   function formatBalance(balance: number): string {
     if (balance === 0) return formatAmount(0);
-    return `${formatAmount(balance)} ${balance > 0 ? debitMark : creditMark}`;
+    return `${formatAmount(balance)} ${t(balance > 0 ? 'statement.debitMark' : 'statement.creditMark')}`;
   }
 
   const { openingBalance, rows } = statement;
@@ -44,7 +43,7 @@ function* generateRows(statement: PrintableStatement, format: PrintFormat): Gene
     yield {
       cells: [
         isolateLeftToRight(businessDate),
-        typeNames[type],
+        translateReportText(`documentTypes.${type}`),
         number,
         amount > 0 && formatAmount(amount),
         amount < 0 && formatAmount(amount),

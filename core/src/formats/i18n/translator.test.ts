@@ -16,6 +16,13 @@ it('keeps the language of each translator', () => {
   expect(translators.map((t) => t('total'))).toEqual(['الإجمالي', 'Total']);
 });
 
+it('interpolates new values into a key that it has translated before', () => {
+  const t = getTranslator('en', 'reportText');
+  t('cashRegister', { deviceCode: 'A' });
+
+  expect(t('cashRegister', { deviceCode: 'B' })).toBe('Cash register B');
+});
+
 it('isolates a value that has the ltr format', () => {
   expect(getTranslator('ar', 'reportText')('asOf', { date: '2027-01-08' })).toBe('حتى \u20662027-01-08\u2069');
 });

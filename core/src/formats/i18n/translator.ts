@@ -1,5 +1,5 @@
 import type { Language } from '@retail/common/api';
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import * as ar from './ar';
 import { createI18nInstance } from './createI18nInstance';
@@ -21,11 +21,29 @@ export const FORMAT_RESOURCES: Record<Language, FormatResources> = { ar, en };
 // Core has its own instance because sync-host and background jobs print and export without the app's.
 const getInstance = once(() => createI18nInstance({ resources: FORMAT_RESOURCES }));
 
+interface TranslationRequest {
+  language: Language;
+  namespace: keyof FormatResources;
+  /** The key and options that were passed to `t`. */
+  parameters: unknown[];
+}
+
+/** `TFunction` without its typed keys. */
+type Translate = (...parameters: unknown[]) => unknown;
+
+// A journal export translates the same few keys for every row. Without this cache, i18next doubles its duration.
+const translateCached = memoize(
+  ({ language, namespace, parameters }: TranslationRequest) =>
+    (getInstance().getFixedT(language, namespace) as unknown as Translate)(...parameters),
+  { getCacheKey: (request) => JSON.stringify(request) },
+);
+
 export function getTranslator<Namespace extends keyof FormatResources>(
   language: Language,
   namespace: Namespace,
 ): TFunction<Namespace> {
-  return getInstance().getFixedT(language, namespace);
+  const translate: Translate = (...parameters) => translateCached({ language, namespace, parameters });
+  return translate as unknown as TFunction<Namespace>;
 }
 
 /** One translator for each language, for recognizing text in a file whose language is unknown. */

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { CHART_OF_ACCOUNTS, type AccountCategory, type IsoDate, type LedgerAccount } from '../../domain';
 import type { Report } from '../../domain/reports';
-import { FORMAT_RESOURCES } from '../i18n';
+import { getTranslator } from '../i18n';
 import { createTextWriter, toFixedDecimal, type ByteSink, type RowWriter } from '../reports';
 
 export interface LedgerPosting {
@@ -30,7 +30,8 @@ const ROOT_ACCOUNTS: Record<AccountCategory, string> = {
 /** Returns a name such as `assets:1100 Cash registers`. It is English whatever the language of the export. */
 export function getLedgerAccountName(account: LedgerAccount): string {
   const { category, number } = CHART_OF_ACCOUNTS[account];
-  return `${ROOT_ACCOUNTS[category]}:${number} ${FORMAT_RESOURCES.en.reportText.accounts[account]}`;
+  const t = getTranslator('en', 'reportText');
+  return `${ROOT_ACCOUNTS[category]}:${number} ${t(`accounts.${account}`)}`;
 }
 
 /** Replaces the characters that start a line, comment, tag, posting date or note, since the format has no escapes. */
