@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -7,6 +8,17 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '*/test/**', 'e2e/**'];
+
+/** Each subdirectory of these is an area. Other code imports an area only through its `index.ts`. */
+const AREA_ROOTS = ['app/src/features', 'core/src/services', 'core/src/domain'];
+const AREA_DIRECTORIES = AREA_ROOTS.flatMap((root) =>
+  readdirSync(new URL(root, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => `${root}/${entry.name}`),
+);
+
+/** The directories of `app/src`, lowest first. Each imports only those before it. */
+const APP_LAYERS = ['theme', 'i18n', 'platform', 'navigation', 'hooks', 'components', 'features', 'shell'];
 
 const TOOLING = { regex: '(^|/)(dev|test)/', message: 'Product code gets stand-ins from its entry point.' };
 const NODE = {
@@ -26,7 +38,7 @@ const NATIVE_ADAPTERS = { regex: '\\./native/', message: 'Use the adapter from u
 function forbidLayers(...layers) {
   return {
     regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
-    message: 'Imports point one way: features → services → database → domain.',
+    message: `Imports point to lower layers, and these are higher: ${layers.join(', ')}.`,
   };
 }
 
@@ -35,6 +47,21 @@ function restrictImports(files, ...patterns) {
     files: [files],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }] },
+  };
+}
+
+/** Lets `files` import only the `index.ts` of each area, and `allowedPaths`. */
+function forbidAreaInternals(files, ...allowedPaths) {
+  const zone = {
+    target: '.',
+    from: AREA_ROOTS.map((root) => `${root}/*/**/*`),
+    except: [...AREA_ROOTS.map((root) => `${root}/*/index.ts`), ...allowedPaths],
+    message: 'Import another area through its index.ts.',
+  };
+  return {
+    files: [files],
+    ignores: TEST_FILES,
+    rules: { 'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: [zone] }] },
   };
 }
 
@@ -60,7 +87,8 @@ export default defineConfig(
     plugins: { 'import-x': importX },
     settings: { 'import-x/extensions': ['.ts', '.tsx'], 'import-x/resolver-next': [createTypeScriptImportResolver()] },
     rules: {
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      // Every file of an area is reachable from its `index.ts`, so a cycle between areas is also one between files.
+      'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       // Adapters declare `async` to turn a synchronous library's exceptions into rejections.
@@ -83,11 +111,16 @@ export default defineConfig(
     forbidLayers('services', 'sync', 'database', 'formats'),
   ),
   restrictImports('app/src/**', NODE, SQL, NATIVE_ADAPTERS),
-  restrictImports(
-    'app/src/{components,hooks,i18n,platform,theme}/**',
-    NODE,
-    SQL,
-    NATIVE_ADAPTERS,
-    forbidLayers('features'),
+  APP_LAYERS.slice(0, -1).map((layer, index) =>
+    restrictImports(`app/src/${layer}/**`, NODE, SQL, NATIVE_ADAPTERS, forbidLayers(...APP_LAYERS.slice(index + 1))),
   ),
+
+  forbidAreaInternals('{app,core}/src/**'),
+  AREA_DIRECTORIES.map((directory) => forbidAreaInternals(`${directory}/**`, `${directory}/**`)),
+
+  {
+    // React Navigation's route types are declared by merging into its global interface.
+    files: ['app/src/shell/routes.ts'],
+    rules: { '@typescript-eslint/no-namespace': 'off', '@typescript-eslint/no-empty-object-type': 'off' },
+  },
 );

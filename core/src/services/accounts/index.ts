@@ -1,10 +1,17 @@
 export { listBookEntries, type AccountEntry, type BookEntry, type BookKey } from './accountBook';
 export { getAccountBalances, listAccountBalances, type AccountBalances } from './accountQueries';
-export * from './balanceCommands';
-export * from './bankAccounts';
-export * from './exchangeResidues';
-export * from './postBankReconciliation';
-export * from './postMoneyTransfer';
+export {
+  postAccountOpening,
+  postCashReconciliation,
+  postOwnerBoxEntry,
+  type AccountOpeningInput,
+  type CashReconciliationInput,
+  type OwnerBoxEntryInput,
+} from './balanceCommands';
+export { createBankAccount, deleteBankAccount, renameBankAccount, restoreBankAccount } from './bankAccounts';
+export { postExchangeAdjustments, writeOffExchangeResidues } from './exchangeResidues';
+export { postBankReconciliation } from './postBankReconciliation';
+export { postMoneyTransfer, type MoneyTransferInput } from './postMoneyTransfer';
 export {
   copyReconciliationToDraft,
   deselectBankEntries,
@@ -13,5 +20,12 @@ export {
   toggleBankEntry,
 } from './reconciliationDraft';
 export { getReconciliationState, listUnclearedEntries, type ReconciliationState } from './reconciliationQueries';
-export * from './revaluations';
-export * from './vatSettlements';
+export { postRevaluation, previewRevaluation, revaluationFieldsSchema, type RevaluationInput } from './revaluations';
+export {
+  getVatPosition,
+  postOpeningVat,
+  postVatSettlement,
+  type OpeningVatInput,
+  type VatPosition,
+  type VatSettlementInput,
+} from './vatSettlements';

@@ -1,3 +1,17 @@
-export * from './chequeCommands';
-export * from './chequeQueries';
-export * from './dueCheques';
+export {
+  bounceCheque,
+  clearCheque,
+  depositCheque,
+  postOpeningCheque,
+  type ChequeEventInput,
+  type OpeningChequeInput,
+} from './chequeCommands';
+export {
+  CHEQUE_LISTS,
+  getChequeState,
+  getChequeTotals,
+  listCheques,
+  type ChequeRow,
+  type ChequeSearch,
+} from './chequeQueries';
+export { countChequesDueSoon, isChequeReminderDue, recordChequeReminder } from './dueCheques';

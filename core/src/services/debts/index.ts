@@ -1,14 +1,31 @@
-export * from './chequeInput';
-export * from './chequeState';
-export * from './creditAllocation';
-export * from './debtAccess';
-export * from './debtQueries';
-export * from './loadAging';
+export { chequeInputSchema, resolveChequeDetails, toChequeInput, type ChequeInput } from './chequeInput';
+export { checkEventDate, loadChequeState, type ChequeState } from './chequeState';
+export {
+  buildCreditAllocation,
+  listOffsetCurrencies,
+  offsetPartyDebts,
+  postPartyDocument,
+  reallocatePartyCredit,
+} from './creditAllocation';
+export { getStatementAccessRule, VIEW_DEBTS, VIEW_PAYABLES, VOUCHER_PERMISSIONS } from './debtAccess';
+export { getDebtTotals, getPartyDebts, listDebts, type DebtRow, type DebtTotal, type PartyDebts } from './debtQueries';
+export { loadAging, loadPastAging, type PartyAging } from './loadAging';
 export { listDatedBalances, type DatedBalance, type SettleableItemFilter } from './loadOpenItems';
-export * from './partyAmountInput';
-export * from './partyStatement';
-export * from './postOpeningBalance';
-export * from './postVoucher';
-export * from './previewVoucher';
-export * from './unclearedCheques';
-export * from './voucherDraft';
+export {
+  partyAmountInputSchema,
+  resolvePartyAmount,
+  toPartyAmountInput,
+  type PartyAmountInput,
+} from './partyAmountInput';
+export {
+  getStatementSummary,
+  listStatementRows,
+  type StatementRequest,
+  type StatementRow,
+  type StatementSummary,
+} from './partyStatement';
+export { postOpeningBalance, writeOpeningBalance, type OpeningBalanceInput } from './postOpeningBalance';
+export { postPayment, postReceipt, VOUCHER_METHODS, type VoucherInput } from './postVoucher';
+export { listSettleableItems, previewVoucher, type VoucherPreview } from './previewVoucher';
+export { getUnclearedCheques, selectUnbouncedEndorsements, sumUnclearedCheques } from './unclearedCheques';
+export { getVoucherDraft, type VoucherDraft, type VoucherDraftRequest } from './voucherDraft';

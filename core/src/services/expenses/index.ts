@@ -1,6 +1,19 @@
-export * from './entryFields';
-export * from './expenseBook';
-export * from './expenseCategories';
+export { buildEntryFields } from './entryFields';
+export {
+  getExpenseTotals,
+  listExpenseEntries,
+  type CategoryTotal,
+  type ExpenseBookFilter,
+  type ExpenseTotals,
+} from './expenseBook';
+export { deleteExpenseCategory, listExpenseCategories, saveExpenseCategory } from './expenseCategories';
 export { POSTABLE_STATUSES, type RecurringExpenseState } from './occurrences';
-export * from './postExpense';
-export * from './recurringExpenses';
+export { expenseFieldsSchema, getExpenseCopy, postExpense, postOtherIncome, type ExpenseInput } from './postExpense';
+export {
+  deleteRecurringExpense,
+  listRecurringExpenses,
+  postDueRecurringExpenses,
+  postRecurringExpense,
+  saveRecurringExpense,
+  type RecurringExpenseInput,
+} from './recurringExpenses';

@@ -1,2 +1,10 @@
-export * from './partyQueries';
-export * from './saveParty';
+export {
+  canViewPartyBalances,
+  getParty,
+  requireBalanceAccess,
+  searchParties,
+  VIEW_PARTIES,
+  type PartySearch,
+  type PartyWithBalances,
+} from './partyQueries';
+export { deleteParty, partyInputSchema, saveParty, writeParty, type PartyInput } from './saveParty';

@@ -1,4 +1,11 @@
-export * from './exportReport';
+export {
+  exportJournal,
+  exportReport,
+  exportSavedReport,
+  JOURNAL_FORMATS,
+  type JournalExport,
+  type JournalFormat,
+} from './exportReport';
 export {
   countUnreadReports,
   deleteSavedReport,
@@ -10,4 +17,4 @@ export {
 export type { ReportCursor } from './reportDefinition';
 export { getReport, listReportRows } from './reportQueries';
 export { visitPages } from './reportRows';
-export * from './schedules';
+export { createReportSchedule, deleteReportSchedule, listReportSchedules, runReportSchedules } from './schedules';

@@ -1,11 +1,31 @@
-export * from './autosave';
-export * from './databaseCatalog';
+export { findAutosave, saveAutosave } from './autosave';
+export {
+  CATALOG_KEY,
+  createDatabaseFileName,
+  deleteDatabaseFile,
+  deleteDisposableDatabases,
+  getActiveDatabaseFileName,
+  getDatabaseKeyName,
+  loadCatalog,
+  markDatabaseDisposable,
+  setActiveDatabaseFileName,
+  updateCatalog,
+  type DatabaseCatalog,
+} from './databaseCatalog';
 export { hasMarker } from './markerFiles';
-export * from './generateDeviceCodes';
-export * from './openShop';
-export * from './ownerSession';
-export * from './pin';
-export * from './sessionState';
-export * from './setUpShop';
-export * from './storageErrors';
-export * from './unlock';
+export { createRandomDeviceCode, generateDeviceCodes, markOriginalDatabase } from './generateDeviceCodes';
+export {
+  createDatabaseKey,
+  findDeviceId,
+  findReadableEntry,
+  getDatabaseKey,
+  getDeviceId,
+  openShop,
+  removeUnreadableEntries,
+} from './openShop';
+export { findOwnerSession } from './ownerSession';
+export { hashPin, PIN_LENGTH, pinField, savePin } from './pin';
+export { getSessionState, type SessionState } from './sessionState';
+export { deviceCodeField, findShopSettings, registerDevice, setUpShop, type SetupInput } from './setUpShop';
+export { findStorageErrorCode, isDatabaseUnreadable, isDecryptionError } from './storageErrors';
+export { enforceAttemptLimit, getLockoutSeconds, listUserChoices, verifyPin, type UserChoice } from './unlock';

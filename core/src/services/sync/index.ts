@@ -1,10 +1,59 @@
-export * from './cancelJoin';
-export * from './checkpoints';
-export * from './conflictLog';
-export * from './deadLetters';
-export * from './devices';
-export * from './flaggedDocuments';
-export * from './peers';
+export { cancelJoin } from './cancelJoin';
+export {
+  countUnsentChanges,
+  createInitialCheckpoints,
+  getCheckpoints,
+  getLastSequences,
+  saveCheckpoints,
+  sequencesSchema,
+  sumSequences,
+  SYNCED_COLLECTIONS,
+  syncedCollectionSchema,
+  type Checkpoints,
+  type Sequences,
+  type SyncedCollection,
+} from './checkpoints';
+export {
+  countUnreviewedConflicts,
+  keepLastOwner,
+  listSyncConflicts,
+  logConflict,
+  resolveSyncConflict,
+  type ConflictVersions,
+  type SyncConflict,
+} from './conflictLog';
+export { listDeadLetters, removeDeadLetter, saveDeadLetter, type DeadLetter } from './deadLetters';
+export {
+  disableSync,
+  enableHosting,
+  getSyncOverview,
+  listSyncDevices,
+  listUnsyncedDevices,
+  revokeDevice,
+  takeHostRole,
+  type SyncDevice,
+  type SyncOverview,
+} from './devices';
+export { acceptLateDocument, flagReceivedDocuments, listFlaggedDocumentIds } from './flaggedDocuments';
+export {
+  addPeer,
+  findPeer,
+  findPeerKey,
+  isPaired,
+  listPeers,
+  recordCompletedSync,
+  removeRevokedPeers,
+  switchSyncRole,
+  type Peer,
+} from './peers';
 export type { FieldDifference } from './recordDifferences';
-export * from './syncExceptions';
-export * from './syncState';
+export { countSyncReviews, listSyncExceptions, type SyncException } from './syncExceptions';
+export {
+  getEpoch,
+  getSyncRole,
+  isJoiningRole,
+  requireSyncRole,
+  saveSyncRole,
+  SYNC_ID_PREFIX,
+  type SyncRole,
+} from './syncState';
