@@ -1,5 +1,5 @@
-export * from './addUnitBarcode';
 export * from './adjustPrices';
 export * from './isLikelyBarcode';
 export * from './listPriceDifferences';
 export * from './splitQuantity';
+export * from './updateUnits';

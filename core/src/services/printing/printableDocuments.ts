@@ -43,8 +43,12 @@ async function loadInvoiceContent(context: ContentContext, invoice: Invoice): Pr
 
   const isTaxDocument = isInLedger && hasTaxNumber && hasDocumentType(invoice, SALE_TYPES);
   if (!isTaxDocument || !(await loadSaudiQrSetting(db))) return content;
-  const figures = getSaudiQrInvoiceFields(invoice, format.getCurrency(invoice.baseCurrency), context.platform.clock);
-  return { ...content, qrText: encodeSaudiQr({ ...letterhead, ...figures }) };
+  const invoiceFields = getSaudiQrInvoiceFields(
+    invoice,
+    format.getCurrency(invoice.baseCurrency),
+    context.platform.clock,
+  );
+  return { ...content, qrText: encodeSaudiQr({ ...letterhead, ...invoiceFields }) };
 }
 
 async function loadVoucherContent(

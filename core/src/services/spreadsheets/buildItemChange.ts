@@ -35,12 +35,12 @@ import { mergeText } from './records';
 
 type ItemFields = MasterFields<'item'>;
 
-/** What a batch of items is built from. */
+/** The stored data that `buildItemChange` needs, loaded once for a batch of items. */
 export interface ItemImportContext extends StockImportContext, Omit<UnitImportContext, 'currency'> {
   user: User;
   itemById: Map<string, Item>;
   groupIdByName: Map<string, string>;
-  barcodeOwners: { barcodeKey: string; itemId: string; name: string }[];
+  storedBarcodes: { barcodeKey: string; itemId: string; name: string }[];
   itemIdsWithAverageCost: Set<string>;
   itemIdsWithLockedType: Set<string>;
 }
@@ -74,7 +74,9 @@ export function listBarcodeKeys({ units }: Pick<Item, 'units'>): string[] {
   return units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey));
 }
 
-/** The prices that the file leaves blank keep their value when it changes the item's currency. */
+/**
+ * Converts the stored prices when the file changes `priceCurrency`, so that a price it leaves blank keeps its value.
+ */
 function convertUnitPrices({ units }: Item, source: Currency, target: Currency): Item['units'] {
   const convertUnit = (unit: ItemUnit): ItemUnit => ({
     ...unit,
@@ -84,6 +86,7 @@ function convertUnitPrices({ units }: Item, source: Currency, target: Currency):
   return units.map(convertUnit) as Item['units'];
 }
 
+/** An existing item's `cost` changes only if the user has `costs.view` and the item has no average cost yet. */
 function mergeCost(
   units: Item['units'],
   { id, rows }: ImportEntry<ItemRow>,
@@ -126,12 +129,12 @@ function mergeItem(
   });
   if (units[0].retailPrice === null) throw new RowRefusal(rows[0], 'retailPrice', 'cellRequired');
   const groupName = findFirstValue(rows, 'group');
+  const groupId = groupName ? importContext.groupIdByName.get(normalizeSearchText(groupName)) : undefined;
   return {
     id,
     units,
     name: mergeText(previous?.name, rows[0].name),
-    groupId:
-      (groupName && importContext.groupIdByName.get(normalizeSearchText(groupName))) ?? previous?.groupId ?? null,
+    groupId: groupId ?? previous?.groupId ?? null,
     priceCurrency: currency.id,
     cost: mergeCost(units, entry, importContext),
     minimumStockThousandths: parseMinimumStock(units, rows) ?? previous?.minimumStockThousandths ?? 0,
@@ -145,14 +148,16 @@ function checkBarcodes(
   item: ItemFields,
   previous: Item | undefined,
   row: ItemRow,
-  { barcodeOwners }: ItemImportContext,
+  { storedBarcodes }: ItemImportContext,
 ): void {
   const keys = listBarcodeKeys(item);
   if (new Set(keys).size < keys.length) throw new RowRefusal(row, 'barcode', 'barcodeRepeated');
   const previousKeys = previous ? listBarcodeKeys(previous) : [];
   const addedKeys = keys.filter((key) => !previousKeys.includes(key));
-  const owner = barcodeOwners.find(({ barcodeKey, itemId }) => itemId !== item.id && addedKeys.includes(barcodeKey));
-  if (owner) throw new RowRefusal(row, 'barcode', 'barcodeInUse', { itemName: owner.name });
+  const conflict = storedBarcodes.find(
+    ({ barcodeKey, itemId }) => itemId !== item.id && addedKeys.includes(barcodeKey),
+  );
+  if (conflict) throw new RowRefusal(row, 'barcode', 'barcodeInUse', { itemName: conflict.name });
 }
 
 function listChangedFields(previous: Item, item: ItemFields): Field[] {
@@ -175,14 +180,14 @@ export function buildItemChange(entry: ImportEntry<ItemRow>, importContext: Item
 
   const stockRows = item.isService ? [] : rows.filter(({ quantity }) => (quantity ?? '0') !== '0');
   const opening = buildOpeningLines(item, stockRows, importContext);
-  const isRefused = opening.lines.length > 0 && !hasPermission(importContext.user, 'stock.manage');
-  const openingLines = isRefused ? [] : opening.lines;
+  const isOpeningDenied = opening.lines.length > 0 && !hasPermission(importContext.user, 'stock.manage');
+  const openingLines = isOpeningDenied ? [] : opening.lines;
   const quantityThousandths = sumBy(openingLines, ({ batches }) => sumQuantities(batches));
 
   const changedFields = previous ? listChangedFields(previous, item) : [];
   const summary: ChangeSummary = {
     ...summarizeChange(entry, previous, quantityThousandths > 0 ? [...changedFields, 'quantity'] : changedFields),
-    notice: isRefused ? 'openingNotPermitted' : opening.notice,
+    notice: isOpeningDenied ? 'openingNotPermitted' : opening.notice,
     price: { value: item.units[0].retailPrice ?? '0', currency: item.priceCurrency },
     openingStock: quantityThousandths > 0 ? { quantityThousandths, unitName: item.units[0].name } : undefined,
   };

@@ -1,7 +1,5 @@
 import type { Language } from '@retail/common/api';
 import Big from 'big.js';
-import { compact } from 'es-toolkit';
-import { parseItemBalanceRow, toSqlList, type Db } from '../../database';
 import {
   allocateBatches,
   getToday,
@@ -12,6 +10,7 @@ import {
   type Currency,
   type Item,
   type ItemUnit,
+  type UnitCost,
   type Warehouse,
 } from '../../domain';
 import { getTranslator } from '../../formats/i18n';
@@ -24,23 +23,33 @@ import {
 } from '../../formats/spreadsheets';
 import { loadBatchesByItem } from '../batches';
 import { getBaseCurrency, listMasterRecords, type ServiceContext } from '../framework';
+import { loadAverageCosts } from '../items';
 import { visitRecordPages } from './records';
 
-async function loadAverageCosts(
-  db: Db,
-  itemIds: readonly string[],
-  baseCurrency: Currency,
-): Promise<Map<string, string | null>> {
-  const rows = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-  return new Map(
-    rows.map((row) => {
-      const cost = parseItemBalanceRow(row).averageCost;
-      return [
-        row.itemId,
-        cost && toMajorUnits(new Big(cost.value).times(1000).div(cost.quantityThousandths).round(3), baseCurrency),
-      ];
-    }),
-  );
+const ITEM_FIELDS: Field[] = [
+  'name',
+  'barcode',
+  'group',
+  'unit',
+  'unitFactor',
+  'retailPrice',
+  'wholesalePrice',
+  'currency',
+  'cost',
+  'quantity',
+  'lotNumber',
+  'expiryDate',
+  'warehouse',
+  'minimumStock',
+  'taxClass',
+  'isService',
+  'isActive',
+  'id',
+];
+
+/** The cost of one base unit in major units, with three more decimals than `baseCurrency` has. */
+function formatUnitCost({ value, quantityThousandths }: UnitCost, baseCurrency: Currency): string {
+  return toMajorUnits(new Big(value).times(1000).div(quantityThousandths).round(3), baseCurrency);
 }
 
 /** One row for each batch. A negative batch is netted against the others, since opening stock cannot be negative. */
@@ -51,13 +60,14 @@ async function loadStockRows(
   language: Language,
 ): Promise<Map<string, ExportRow[]>> {
   const saleDate = getToday(context.platform.clock);
-  const rowsByItem = new Map(itemIds.map((itemId) => [itemId, [] as ExportRow[]]));
+  const rowsByItem = new Map<string, ExportRow[]>(itemIds.map((itemId) => [itemId, []]));
   for (const { id, name } of warehouses) {
+    const warehouseName = name || getTranslator(language, 'spreadsheetText')('mainWarehouse');
     for (const [itemId, batches] of await loadBatchesByItem(context.db, id, itemIds)) {
       const quantityThousandths = Math.max(sumQuantities(batches), 0);
       for (const batch of allocateBatches(batches, { quantityThousandths, saleDate }).allocations) {
         rowsByItem.get(itemId)?.push({
-          warehouse: name || getTranslator(language, 'spreadsheetText')('mainWarehouse'),
+          warehouse: warehouseName,
           quantity: { decimal: toBaseUnits(batch.quantityThousandths) },
           lotNumber: batch.lotNumber,
           expiryDate: { date: batch.expiryDate },
@@ -112,23 +122,22 @@ export async function writeItemTable(context: ServiceContext, destination: Table
   const baseCurrency = await getBaseCurrency(db);
   const warehouses = await listMasterRecords(db, 'warehouse');
   const groupNameById = new Map((await listMasterRecords(db, 'itemGroup')).map(({ id, name }) => [id, name]));
-  const fields = compact<Field | false>([
-    ...(['name', 'barcode', 'group', 'unit', 'unitFactor', 'retailPrice', 'wholesalePrice', 'currency'] as const),
-    hasPermission(user, 'costs.view') && 'cost',
-    ...(['quantity', 'lotNumber', 'expiryDate'] as const),
-    warehouses.length > 1 && 'warehouse',
-    ...(['minimumStock', 'taxClass', 'isService', 'isActive', 'id'] as const),
-  ]);
+  const fields = ITEM_FIELDS.filter((field) => {
+    if (field === 'cost') return hasPermission(user, 'costs.view');
+    if (field === 'warehouse') return warehouses.length > 1;
+    return true;
+  });
 
   const writer = createTableWriter({ kind: 'items', fields, currencyByField: { cost: baseCurrency.id } }, destination);
   await visitRecordPages(db, 'item', async (items) => {
     const itemIds = items.map(({ id }) => id);
-    const averageCosts = await loadAverageCosts(db, itemIds, baseCurrency);
+    const averageCosts = await loadAverageCosts(db, itemIds);
     const stockRows = await loadStockRows(context, itemIds, warehouses, language);
     const rows = items.flatMap((item) => {
+      const averageCost = averageCosts.get(item.id);
       const details = {
         group: groupNameById.get(item.groupId ?? ''),
-        cost: { decimal: averageCosts.get(item.id) ?? item.cost },
+        cost: { decimal: averageCost ? formatUnitCost(averageCost, baseCurrency) : item.cost },
       };
       return buildItemRows(item, details, stockRows.get(item.id) ?? [], language);
     });

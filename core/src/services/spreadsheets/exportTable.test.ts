@@ -1,6 +1,6 @@
 import { omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { exportTable } from '.';
 import { addCurrency, addItem, addParty, addPurchase, addUser, readBatches } from '../../../test/fixtures';
 import { collectBytes, createActivatedSession, importFile, previewFile } from '../../../test/spreadsheetFixtures';
@@ -84,7 +84,7 @@ async function addParties(session, parties) {
   }
 }
 
-async function describeRecords(session) {
+async function readRecords(session) {
   const db = session.database.reader;
   const records = [...(await listMasterRecords(db, 'item')), ...(await listMasterRecords(db, 'party'))];
   return Promise.all(
@@ -103,35 +103,45 @@ async function createShop() {
   return session;
 }
 
-it.each([
+describe.each([
   { kind: 'items', record: item, addRecords: addItems },
   { kind: 'parties', record: party, addRecords: addParties },
-])(
-  'exports $kind that import back unchanged, here and in a new shop',
-  async ({ kind, record, addRecords }) => {
+])('an export of $kind', ({ kind, record, addRecords }) => {
+  /** Calls `checkExport` with generated shops and their exported files. */
+  function assertForExports(checkExport: (source, file) => Promise<void>) {
     const property = fc.asyncProperty(
       fc.array(record, { minLength: 4 }),
       fc.constantFrom('csv', 'xlsx'),
       fc.constantFrom('ar', 'en'),
       async (records, format, language) => {
-        const [source, target] = [await createShop(), await createShop()];
+        const source = await createShop();
         await addRecords(source, records);
-
-        const file = await collectBytes((sink) => exportTable(source, { kind, format, language, sink }));
-
-        expect(await previewFile(source, kind, file)).toMatchObject({ errors: [], plan: { entries: [] } });
-        await importFile(target, kind, file);
-        expect(await describeRecords(target)).toEqual(await describeRecords(source));
-        await Promise.all([source.database.close(), target.database.close()]);
+        await checkExport(source, await collectBytes((sink) => exportTable(source, { kind, format, language, sink })));
+        await source.database.close();
       },
     );
+    return fc.assert(property, { seed: 1, numRuns: 6, endOnFailure: true });
+  }
 
-    await fc.assert(property, { seed: 1, numRuns: 6, endOnFailure: true });
-  },
-  60_000,
-);
+  it('changes nothing in its own shop', async () => {
+    await assertForExports(async (source, file) => {
+      expect(await previewFile(source, kind, file)).toMatchObject({ errors: [], plan: { entries: [] } });
+    });
+  });
 
-it('leaves the costs out for a user who cannot see them', async () => {
+  it('recreates the records in a new shop', async () => {
+    await assertForExports(async (source, file) => {
+      const target = await createShop();
+
+      await importFile(target, kind, file);
+
+      expect(await readRecords(target)).toEqual(await readRecords(source));
+      await target.database.close();
+    });
+  });
+});
+
+it('omits the costs for a user who cannot see them', async () => {
   const owner = await createShop();
   await addItem(owner, { cost: '777.5' });
   const clerk = await addUser(owner, 'cashier', { permissions: ['files.exchange'] });

@@ -15,6 +15,7 @@ export const exportTable = defineQuery({
   async run(context, { kind, ...destination }: { kind: TableKind } & TableDestination): Promise<void> {
     requirePermission(context.user, EXPORT_PERMISSIONS[kind]);
     await requireActivation(context);
-    await (kind === 'items' ? writeItemTable : writePartyTable)(context, destination);
+    if (kind === 'items') await writeItemTable(context, destination);
+    else await writePartyTable(context, destination);
   },
 });

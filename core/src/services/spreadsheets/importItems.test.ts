@@ -21,13 +21,20 @@ function listItems() {
   return listMasterRecords(session.database.reader, 'item');
 }
 
-it('creates an item with its group and a pack in the same row', async () => {
-  await importLines('الصنف,المجموعة,سعر المفرد,التعبئة,سعر الكرتون', 'ماء,مشروبات,500,12,5000');
+const PACK_LINES = ['الصنف,المجموعة,سعر المفرد,التعبئة,سعر الكرتون', 'ماء,مشروبات,500,12,5000'];
+
+it('creates the group of an item', async () => {
+  await importLines(...PACK_LINES);
 
   const [group] = await listMasterRecords(session.database.reader, 'itemGroup');
+  expect(await listItems()).toMatchObject([{ groupId: group.id }]);
+});
+
+it('creates a base unit and a pack from one row', async () => {
+  await importLines(...PACK_LINES);
+
   expect(await listItems()).toMatchObject([
     {
-      groupId: group.id,
       units: [
         { name: 'piece', retailPrice: '500' },
         { name: 'carton', factor: '12', retailPrice: '5000' },
@@ -36,18 +43,25 @@ it('creates an item with its group and a pack in the same row', async () => {
   ]);
 });
 
-it('posts the lots of several rows and units at their costs', async () => {
-  await importLines(
-    'Name,Unit,Factor,Price,Cost,Qty,Lot,Expiry',
-    'Water,piece,,500,300,12,A,05/2028',
-    'Water,carton,12,5000,2400,1,B,06/2028',
-  );
+const LOT_LINES = [
+  'Name,Unit,Factor,Price,Cost,Qty,Lot,Expiry',
+  'Water,piece,,500,300,12,A,05/2028',
+  'Water,carton,12,5000,2400,1,B,06/2028',
+];
+
+it('posts the lots of several rows in base units', async () => {
+  await importLines(...LOT_LINES);
 
   const [item] = await listItems();
   expect(await readBatches(session, item.id)).toEqual([
     { lotNumber: 'A', expiryDate: '2028-05-31', quantityThousandths: 12_000 },
     { lotNumber: 'B', expiryDate: '2028-06-30', quantityThousandths: 12_000 },
   ]);
+});
+
+it('values each lot at the cost of its row', async () => {
+  await importLines(...LOT_LINES);
+
   expect((await readAccountTotals(session)).inventory).toBe(6000);
 });
 
@@ -67,7 +81,7 @@ it('refuses a cost without a currency beside a price in another currency', async
   ]);
 });
 
-it('keeps the sales made since when the file is imported again', async () => {
+it('skips the opening stock of an item that has sold since the first import', async () => {
   await importFile(session, 'items', STOCK_FILE);
   const [item] = await listItems();
   await addSale(session, [{ itemId: item.id, quantity: '10' }]);
@@ -78,11 +92,17 @@ it('keeps the sales made since when the file is imported again', async () => {
   expect(await readBatches(session, item.id)).toEqual([]);
 });
 
-it('adds the quantity once a later file has its cost', async () => {
+it('reports a quantity that has no cost', async () => {
   const { changes } = await importLines('Name,Price,Quantity', 'Water,500,10');
-  await importFile(session, 'items', STOCK_FILE);
 
   expect(changes).toMatchObject([{ action: 'create', notice: 'costMissing' }]);
+});
+
+it('adds the quantity once a later file has its cost', async () => {
+  await importLines('Name,Price,Quantity', 'Water,500,10');
+
+  await importFile(session, 'items', STOCK_FILE);
+
   expect((await readAccountTotals(session)).inventory).toBe(3000);
 });
 
@@ -124,7 +144,7 @@ it.each([
   expect(await listItems()).toMatchObject([item]);
 });
 
-it('holds back an item while one of its rows is invalid', async () => {
+it('rejects every row of an item that has an invalid row', async () => {
   const { errors } = await importLines('Name,Price,Cost,Qty,Lot', 'Water,500,300,4,A', 'Water,,300,many,B');
 
   expect(errors).toMatchObject([
@@ -133,15 +153,24 @@ it('holds back an item while one of its rows is invalid', async () => {
   ]);
 });
 
-it('completes a cancelled import without repeating anything', async () => {
+/** Imports 150 items, and cancels after the first batch. */
+async function runCancelledImport() {
   const file = encodeLines('Name,Price,Cost,Qty', ...range(150).map((index) => `Item ${index},500,100,1`));
   const controller = new AbortController();
   const { plan } = await previewFile(session, 'items', file);
-
   const result = await runImport(session, { plan, signal: controller.signal, onProgress: () => controller.abort() });
+  return { file, result };
+}
+
+it('stops a cancelled import after the current batch', async () => {
+  expect((await runCancelledImport()).result).toMatchObject({ savedCount: 100, isComplete: false });
+});
+
+it('completes a cancelled import without duplicating anything', async () => {
+  const { file } = await runCancelledImport();
+
   await importFile(session, 'items', file);
 
-  expect(result).toMatchObject({ savedCount: 100, isComplete: false });
   expect(await listItems()).toHaveLength(150);
   expect((await readAccountTotals(session)).inventory).toBe(15_000);
 });

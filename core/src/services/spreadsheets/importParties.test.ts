@@ -45,7 +45,7 @@ it('takes the side of an unsigned balance from the debit and credit beside it', 
   expect((await readAccountTotals(session)).payable).toBe(-5000);
 });
 
-it('keeps namesakes with different phones apart', async () => {
+it('creates two parties for one name with different phones', async () => {
   await importFile(session, 'parties', encodeLines('Customer,Phone', 'Ali,07701111111', 'Ali,07702222222'));
 
   expect(await listParties()).toHaveLength(2);
@@ -59,7 +59,7 @@ it('keeps a stored phone whose leading zero the spreadsheet dropped', async () =
   expect(await listParties()).toMatchObject([{ phone: '07701111111' }]);
 });
 
-it('keeps a supplier who appears in a list of customers as both', async () => {
+it('gives the type both to a supplier who appears in a list of customers', async () => {
   await addParty(session, { type: 'supplier', address: 'Basra' });
 
   await importFile(session, 'parties', encodeLines('Customer,Address', 'Ali,'));
@@ -67,7 +67,7 @@ it('keeps a supplier who appears in a list of customers as both', async () => {
   expect(await listParties()).toMatchObject([{ type: 'both', address: 'Basra' }]);
 });
 
-it('leaves out the balances of a user who cannot post them', async () => {
+it('omits the balances of a user who cannot post them', async () => {
   const clerk = await addUser(session, 'cashier', { permissions: ['files.exchange', 'parties.manage'] });
 
   const { changes } = await importFile(clerk, 'parties', BALANCE_FILE);

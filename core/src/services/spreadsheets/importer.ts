@@ -23,7 +23,7 @@ export interface ImportEntry<Row> {
 export const IMPORT_NOTICES = ['costMissing', 'stockHasHistory', 'balanceHasHistory', 'openingNotPermitted'] as const;
 export type ImportNotice = (typeof IMPORT_NOTICES)[number];
 
-/** What the preview shows of one record. */
+/** One record's entry in the import preview. */
 export interface ChangeSummary {
   row: number;
   name: string;
@@ -43,12 +43,13 @@ export interface PreparedBatch<Row, Change> {
   writeChanges: (context: CommandContext, changes: Change[]) => Promise<void>;
 }
 
-/** What differs between importing items and importing parties. */
+/** The steps of an import that are specific to items or to parties. */
 export interface Importer<Row, Kind extends ImportedKind, Change extends { summary: ChangeSummary }> {
   recordKind: Kind;
+  /** The values that identify a record besides its ID and name: an item's barcodes, or a party's phone. */
   listKeys: (record: ImportedRecord<Kind>) => string[];
-  /** True if the rows give a record of their name other keys than it has, so they may describe another record. */
-  hasOtherKeys: (record: ImportedRecord<Kind>, rows: readonly Row[]) => boolean;
+  /** For a `record` that matches `rows` only by name: true if both have keys, so they may be different records. */
+  hasConflictingKeys: (record: ImportedRecord<Kind>, rows: readonly Row[]) => boolean;
   prepareBatch: (
     context: ServiceContext,
     entries: readonly ImportEntry<Row>[],
@@ -66,7 +67,7 @@ export class RowRefusal extends Error {
   }
 }
 
-/** Reports a business rule's refusal at a cell. */
+/** Runs `applyRule`, and converts its `BusinessRuleError` to a `RowRefusal` at the cell `field` of `row`. */
 export function checkCell<Result>(row: RecordRow, field: Field, applyRule: () => Result): Result {
   try {
     return applyRule();
@@ -75,7 +76,7 @@ export function checkCell<Result>(row: RecordRow, field: Field, applyRule: () =>
   }
 }
 
-/** Maps the values whose rows are accepted, and collects the errors of the others. */
+/** Maps `values` with `convert`. A value for which it throws `RowRefusal` adds to `errors` instead of `results`. */
 export function mapAcceptedRows<Value, Result>(
   values: readonly Value[],
   convert: (value: Value) => Result,

@@ -5,7 +5,7 @@ import { toSqlList, type Db } from '../../database';
 import { getBarcodeKey, type Item } from '../../domain';
 import { getTranslator } from '../../formats/i18n';
 import type { ItemRow } from '../../formats/spreadsheets';
-import { auditPriceChanges, hasItemHistory } from '../items';
+import { auditPriceChanges, hasItemHistory, loadAverageCosts } from '../items';
 import {
   createId,
   listMasterRecords,
@@ -22,7 +22,7 @@ import { findRecords } from './records';
 
 type Entries = readonly ImportEntry<ItemRow>[];
 
-function loadBarcodeOwners(db: Db, rows: readonly ItemRow[]): Promise<ItemImportContext['barcodeOwners']> {
+function loadStoredBarcodes(db: Db, rows: readonly ItemRow[]): Promise<ItemImportContext['storedBarcodes']> {
   const barcodes = rows.flatMap(({ unit, pack }) => [...unit.barcodes, ...(pack?.barcodes ?? [])]);
   return db
     .selectFrom('item_barcodes')
@@ -32,23 +32,14 @@ function loadBarcodeOwners(db: Db, rows: readonly ItemRow[]): Promise<ItemImport
     .execute();
 }
 
-async function loadIdsWithAverageCost(db: Db, itemIds: readonly string[]): Promise<Set<string>> {
-  const rows = await db
-    .selectFrom('item_balances')
-    .select('itemId')
-    .where('itemId', 'in', toSqlList(itemIds))
-    .where('averageThousandths', '<>', 0)
-    .execute();
-  return new Set(rows.map(({ itemId }) => itemId));
-}
-
-/** The items with a history that the file would turn from goods into a service, or back. */
+/** The IDs of the items whose `isService` the file would change although they have a history. */
 async function loadIdsWithLockedType(db: Db, entries: Entries, itemById: Map<string, Item>): Promise<Set<string>> {
   const itemIds = new Set<string>();
   for (const { id, rows } of entries) {
     const isService = findFirstValue(rows, 'isService');
-    const changesType = isService !== undefined && itemById.get(id)?.isService === !isService;
-    if (changesType && (await hasItemHistory(db, id))) itemIds.add(id);
+    const item = itemById.get(id);
+    const isTypeChanged = item !== undefined && isService !== undefined && item.isService !== isService;
+    if (isTypeChanged && (await hasItemHistory(db, id))) itemIds.add(id);
   }
   return itemIds;
 }
@@ -101,8 +92,8 @@ async function prepareBatch(
     defaultUnitName: t('defaultUnitName'),
     defaultPackName: t('defaultPackName'),
     createUnitId: () => createId(platform),
-    barcodeOwners: await loadBarcodeOwners(db, rows),
-    itemIdsWithAverageCost: await loadIdsWithAverageCost(db, itemIds),
+    storedBarcodes: await loadStoredBarcodes(db, rows),
+    itemIdsWithAverageCost: new Set((await loadAverageCosts(db, itemIds)).keys()),
     itemIdsWithLockedType: await loadIdsWithLockedType(db, entries, itemById),
   };
   return {
@@ -114,7 +105,7 @@ async function prepareBatch(
 export const itemImporter: Importer<ItemRow, 'item', ItemChange> = {
   recordKind: 'item',
   listKeys: listBarcodeKeys,
-  hasOtherKeys: (item, rows) =>
+  hasConflictingKeys: (item, rows) =>
     rows.some(({ unit }) => unit.barcodes.length > 0 && !!findUnit(item.units, unit)?.barcodes.length),
   prepareBatch,
 };

@@ -16,13 +16,13 @@ import { visitRecordPages } from './records';
 
 type MatchingRules<Row, Kind extends ImportedKind> = Pick<
   Importer<Row, Kind, never>,
-  'recordKind' | 'listKeys' | 'hasOtherKeys'
+  'recordKind' | 'listKeys' | 'hasConflictingKeys'
 >;
 
-interface RecordIndex<Record> {
-  byId: Map<string, Record>;
-  byKey: Map<string, Record[]>;
-  byName: Map<string, Record[]>;
+interface RecordIndex<StoredRecord> {
+  byId: Map<string, StoredRecord>;
+  byKey: Map<string, StoredRecord[]>;
+  byName: Map<string, StoredRecord[]>;
 }
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
@@ -46,6 +46,17 @@ async function indexRecords<Row, Kind extends ImportedKind>(
   return index;
 }
 
+/** Those of `ids` that belong to a master record of another kind than `kind`. */
+async function loadOtherKindIds({ db }: ServiceContext, kind: ImportedKind, ids: string[]): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('master_data')
+    .select('id')
+    .where('id', 'in', toSqlList(ids))
+    .where('kind', '<>', kind)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Finds the record that each group of rows describes: by ID, then by barcode or phone, then by name. */
 export async function matchRecords<Row extends RecordRow, Kind extends ImportedKind>(
   context: ServiceContext,
@@ -53,48 +64,44 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
   { groups, invalidRowByName }: TableContent<Row>,
 ): Promise<{ results: ImportEntry<Row>[]; errors: RowError[] }> {
   const { byId, byKey, byName } = await indexRecords(context, rules);
-  const foreignRows = await context.db
-    .selectFrom('master_data')
-    .select('id')
-    .where('id', 'in', toSqlList(compact(groups.map(({ id }) => id))))
-    .where('kind', '<>', rules.recordKind)
-    .execute();
-  const foreignIds = new Set(foreignRows.map(({ id }) => id));
+  const otherKindIds = await loadOtherKindIds(context, rules.recordKind, compact(groups.map(({ id }) => id)));
 
   function listExactMatches({ id, keys }: RowGroup<Row>): ImportedRecord<Kind>[] {
     const record = byId.get(id ?? '');
     return record ? [record] : uniq(keys.flatMap(({ value }) => byKey.get(value) ?? []));
   }
 
-  // Exact matches claim their records first, so that a namesake in an earlier row cannot take one.
-  const ownerById = new Map<string, RowGroup<Row>>();
+  // Matches by ID or key are assigned first, so that an earlier group with the same name cannot take their records.
+  const groupByRecordId = new Map<string, RowGroup<Row>>();
   await visitInSlices(groups, (group) => {
-    for (const { id } of listExactMatches(group)) if (!ownerById.has(id)) ownerById.set(id, group);
+    for (const { id } of listExactMatches(group)) if (!groupByRecordId.has(id)) groupByRecordId.set(id, group);
   });
 
   function findByName(group: RowGroup<Row>): ImportedRecord<Kind> | undefined {
-    const namesakes = (byName.get(group.nameKey) ?? []).filter(({ id }) => !ownerById.has(id));
-    const [record, otherRecord] = namesakes.filter((namesake) => !rules.hasOtherKeys(namesake, group.rows));
+    const sameNameRecords = (byName.get(group.nameKey) ?? []).filter(({ id }) => !groupByRecordId.has(id));
+    const [record, otherRecord] = sameNameRecords.filter(
+      (candidate) => !rules.hasConflictingKeys(candidate, group.rows),
+    );
     if (otherRecord) throw new RowRefusal(group.rows[0], 'name', 'rowNameAmbiguous');
-    if (!record && namesakes.length > 0) throw new RowRefusal(group.rows[0], 'name', 'rowNameInUse');
-    if (record) ownerById.set(record.id, group);
+    if (!record && sameNameRecords.length > 0) throw new RowRefusal(group.rows[0], 'name', 'rowNameInUse');
+    if (record) groupByRecordId.set(record.id, group);
     return record;
   }
 
   function findRecord(group: RowGroup<Row>): ImportedRecord<Kind> | undefined {
     const [record, otherRecord] = listExactMatches(group);
     if (!record) return findByName(group);
-    if (otherRecord || ownerById.get(record.id) !== group)
+    if (otherRecord || groupByRecordId.get(record.id) !== group)
       throw new RowRefusal(group.rows[0], 'name', 'rowMatchesSeveral', { name: (otherRecord ?? record).name });
     return record;
   }
 
   function buildEntry(group: RowGroup<Row>): ImportEntry<Row> {
-    // Opening stock and balances are posted once, so a record waits until all of its rows are valid.
+    // Opening stock and balances are posted only once, so a record is rejected if any of its rows is invalid.
     const otherRow = invalidRowByName.get(group.nameKey);
     if (otherRow) throw new RowRefusal(group.rows[0], 'name', 'rowSiblingInvalid', { otherRow });
-    // A new record keeps the file's ID, which tells namesakes apart when the file is imported again.
-    const fileId = group.id !== null && !foreignIds.has(group.id) ? group.id : null;
+    // A new record keeps the file's ID, which distinguishes records of one name when the file is imported again.
+    const fileId = group.id !== null && !otherKindIds.has(group.id) ? group.id : null;
     return { id: findRecord(group)?.id ?? fileId ?? createId(context.platform), rows: group.rows };
   }
 

@@ -1,7 +1,8 @@
 import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
-import { cloneDeep, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { BASE_UNIT_ID, getBarcodeKey, parseQuantity, type Currency, type Item, type ItemUnit } from '../../domain';
+import { upsertUnit } from '../../domain/items';
 import { getUnitKey } from '../../domain/units';
 import type { Field, ItemRow, UnitValues } from '../../formats/spreadsheets';
 import { checkPriceLimit } from '../items';
@@ -14,13 +15,14 @@ export interface UnitImportContext {
   createUnitId: () => string;
 }
 
+/** Prefers an equal name to a synonym, such as "CTN" for "carton". */
 function findUnitByName(units: readonly ItemUnit[], name: string): ItemUnit | undefined {
   const findByKey = (getKey: (text: string) => string): ItemUnit | undefined =>
     units.find((unit) => unit.name === name || getKey(unit.name) === getKey(name));
   return findByKey(normalizeSearchText) ?? findByKey(getUnitKey);
 }
 
-/** A row without a unit name means the unit of its factor, which is the base unit by default. */
+/** Finds a unit by `name`, or without one by `factor`. With neither, it returns the base unit. */
 export function findUnit(
   units: readonly ItemUnit[],
   { name, factor }: Pick<UnitValues, 'name' | 'factor'>,
@@ -32,7 +34,8 @@ function createUnit(id: string, name: string, factor: string): ItemUnit {
   return { id, name, factor, retailPrice: null, wholesalePrice: null, barcodes: [] };
 }
 
-function addUnit(
+/** The unit that `values` describes, or a new one, which needs a factor. */
+function findOrCreateUnit(
   units: Item['units'],
   values: UnitValues,
   row: ItemRow,
@@ -40,15 +43,13 @@ function addUnit(
   importContext: UnitImportContext,
 ): ItemUnit {
   const unitName = values.name ?? importContext.defaultPackName;
-  const namesake = findUnitByName(units, unitName);
-  if (namesake) return namesake;
+  const existingUnit = findUnit(units, values) ?? findUnitByName(units, unitName);
+  if (existingUnit) return existingUnit;
   if (values.factor === null || values.factor === '1') {
     const code = factorField === 'packFactor' ? 'cellRequired' : 'rowFactorRequired';
     throw new RowRefusal(row, factorField, code, { unitName, baseUnitName: units[0].name });
   }
-  const unit = createUnit(importContext.createUnitId(), unitName, values.factor);
-  units.push(unit);
-  return unit;
+  return createUnit(importContext.createUnitId(), unitName, values.factor);
 }
 
 function checkFactor(unit: ItemUnit, factor: string, row: ItemRow, field: Field): void {
@@ -58,6 +59,7 @@ function checkFactor(unit: ItemUnit, factor: string, row: ItemRow, field: Field)
   if (unit.id !== BASE_UNIT_ID && factor === '1') throw new RowRefusal(row, field, 'unitFactorIsOne');
 }
 
+/** A copy of the unit that `values` describes, with its non-blank values applied. */
 function mergeUnit(
   units: Item['units'],
   values: UnitValues,
@@ -65,34 +67,43 @@ function mergeUnit(
   factorField: Field,
   importContext: UnitImportContext,
 ): ItemUnit {
-  const unit = findUnit(units, values) ?? addUnit(units, values, row, factorField, importContext);
+  const unit = findOrCreateUnit(units, values, row, factorField, importContext);
   if (values.factor !== null) checkFactor(unit, values.factor, row, factorField);
-  unit.factor = values.factor ?? unit.factor;
-  unit.barcodes = uniqBy([...unit.barcodes, ...values.barcodes], getBarcodeKey);
   for (const field of ['retailPrice', 'wholesalePrice'] as const) {
-    if (values[field] === null) continue;
-    checkCell(row, field, () => checkPriceLimit(values[field], importContext.currency, field));
-    unit[field] = values[field];
+    if (values[field] !== null)
+      checkCell(row, field, () => checkPriceLimit(values[field], importContext.currency, field));
   }
-  return unit;
+  return {
+    ...unit,
+    factor: values.factor ?? unit.factor,
+    barcodes: uniqBy([...unit.barcodes, ...values.barcodes], getBarcodeKey),
+    retailPrice: values.retailPrice ?? unit.retailPrice,
+    wholesalePrice: values.wholesalePrice ?? unit.wholesalePrice,
+  };
 }
 
-/** Applies the units, prices and barcodes of `rows` to a copy of `previousUnits`. Nothing is removed. */
+/** A file gives a pack's factor in the unit of its row, whereas an item stores it in base units. */
+function resolvePackValues(pack: UnitValues, rowUnit: ItemUnit, defaultPackName: string): UnitValues {
+  if (pack.factor === null) return { ...pack, name: pack.name ?? defaultPackName };
+  return { ...pack, factor: new Big(pack.factor).times(rowUnit.factor).toFixed() };
+}
+
+/** `previousUnits` with the units, prices and barcodes of `rows` applied. No unit or barcode is removed. */
 export function mergeItemUnits(
   previousUnits: Item['units'] | undefined,
   rows: readonly ItemRow[],
   importContext: UnitImportContext,
 ): Item['units'] {
   const baseUnitName = rows.find(({ unit }) => unit.name !== null && (unit.factor ?? '1') === '1')?.unit.name;
-  const units: Item['units'] = cloneDeep(previousUnits) ?? [
+  let units: Item['units'] = previousUnits ?? [
     createUnit(BASE_UNIT_ID, baseUnitName ?? importContext.defaultUnitName, '1'),
   ];
   for (const row of rows) {
-    const unit = mergeUnit(units, row.unit, row, 'unitFactor', importContext);
+    const rowUnit = mergeUnit(units, row.unit, row, 'unitFactor', importContext);
+    units = upsertUnit(units, rowUnit);
     if (!row.pack) continue;
-    const factor = row.pack.factor && new Big(row.pack.factor).times(unit.factor).toFixed();
-    const name = row.pack.name ?? (factor === null ? importContext.defaultPackName : null);
-    mergeUnit(units, { ...row.pack, name, factor }, row, 'packFactor', importContext);
+    const packValues = resolvePackValues(row.pack, rowUnit, importContext.defaultPackName);
+    units = upsertUnit(units, mergeUnit(units, packValues, row, 'packFactor', importContext));
   }
   return units;
 }

@@ -12,6 +12,7 @@ import {
   sumQuantities,
   toMinorUnits,
   toStoredCost,
+  type BatchQuantity,
   type Currency,
   type Item,
   type StockLine,
@@ -115,7 +116,10 @@ function getWarehouseId(row: ItemRow, { warehouses, defaultWarehouseId }: StockI
   return warehouse?.id ?? MAIN_WAREHOUSE_ID;
 }
 
-/** Lots of different costs are valued at their weighted average. Returns null if a row has no cost. */
+/**
+ * One line at the weighted average cost of `rows`. A row without a cost takes the first row's that has one, or else
+ * `item.cost`. Returns null if there is no cost at all.
+ */
 function buildStockLine(
   item: StockedItem,
   rows: readonly ItemRow[],
@@ -124,20 +128,22 @@ function buildStockLine(
   const costs = rows.map((row) => calculateBaseCost(item.units, row, importContext));
   const defaultCost = costs.find((cost) => cost !== null) ?? item.cost;
   if (defaultCost === null) return null;
-  let value = new Big(0);
-  const batches = rows.map((row, index) => {
-    const [quantity, factor] = [row.quantity ?? '0', getRowFactor(item.units, row)];
+  let totalValue = new Big(0);
+  const batches: BatchQuantity[] = [];
+  for (const [index, row] of rows.entries()) {
+    const quantity = row.quantity ?? '0';
+    const factor = getRowFactor(item.units, row);
     const quantityThousandths = checkCell(row, 'quantity', () => parseQuantity(quantity, factor));
-    value = value.plus(new Big(costs[index] ?? defaultCost).times(quantity).times(factor));
-    checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(value, importContext.baseCurrency)));
-    return { lotNumber: row.lotNumber ?? '', expiryDate: row.expiryDate, quantityThousandths };
-  });
-  const averageCost = rows.length === 1 ? defaultCost : value.times(1000).div(sumQuantities(batches)).toFixed();
+    totalValue = totalValue.plus(new Big(costs[index] ?? defaultCost).times(quantity).times(factor));
+    checkCell(row, 'cost', () => checkAmountLimit(toMinorUnits(totalValue, importContext.baseCurrency)));
+    batches.push({ lotNumber: row.lotNumber ?? '', expiryDate: row.expiryDate, quantityThousandths });
+  }
+  const averageCost = rows.length === 1 ? defaultCost : totalValue.times(1000).div(sumQuantities(batches)).toFixed();
   const unitCost = toStoredCost(averageCost, importContext.baseCurrency);
   return { itemId: item.id, itemName: item.name, batches: mergeBatches(batches), unitCost };
 }
 
-/** Opening stock sets the quantity, so it applies only where the item has no moves. Otherwise it would undo sales. */
+/** Skips a warehouse in which the item has moves: opening stock replaces the quantity, and would undo its sales. */
 export function buildOpeningLines(
   item: StockedItem,
   rows: readonly ItemRow[],
@@ -145,9 +151,8 @@ export function buildOpeningLines(
 ): { lines: OpeningLine[]; notice: ImportNotice | null } {
   const lines: OpeningLine[] = [];
   let notice: ImportNotice | null = null;
-  for (const [warehouseId, warehouseRows] of Object.entries(
-    groupBy(rows, (row) => getWarehouseId(row, importContext)),
-  )) {
+  const rowsByWarehouse = groupBy(rows, (row) => getWarehouseId(row, importContext));
+  for (const [warehouseId, warehouseRows] of Object.entries(rowsByWarehouse)) {
     const hasHistory = importContext.historyKeys.has(getHistoryKey(item.id, warehouseId));
     const line = hasHistory ? null : buildStockLine(item, warehouseRows, importContext);
     if (line) lines.push({ ...line, warehouseId });

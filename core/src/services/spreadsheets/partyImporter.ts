@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { pickBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import {
   checkAmountLimit,
   convertAmount,
@@ -103,7 +104,7 @@ function mergeParty(
     paymentTermDays: findFirstValue(rows, 'paymentTermDays') ?? previous?.paymentTermDays,
     priceTier: findFirstValue(rows, 'priceTier') ?? previous?.priceTier ?? 'retail',
     name: mergeField('name'),
-    // Spreadsheets drop the leading zero or plus sign of a number.
+    // Spreadsheet programs drop a number's leading zero or plus sign, so a suffix of the stored `phone` is no change.
     phone: previous?.phone.endsWith(mergeField('phone')) ? previous.phone : mergeField('phone'),
     address: mergeField('address'),
     taxNumber: mergeField('taxNumber'),
@@ -120,7 +121,7 @@ function parseBalance(row: PartyRow, defaultCurrency: string, importContext: Par
   });
 }
 
-/** An account with documents may already hold the file's balance, which must not count twice. */
+/** A party with documents gets no opening balance, because those documents may already include the file's balance. */
 function findBalanceNotice(partyId: string, importContext: PartyImportContext): ImportNotice | null {
   if (importContext.partyIdsWithHistory.has(partyId)) return 'balanceHasHistory';
   return importContext.canPostBalances ? null : 'openingNotPermitted';
@@ -178,7 +179,7 @@ async function loadIdsWithHistory(db: Db, partyIds: readonly string[]): Promise<
           .selectFrom('documents')
           .select('documents.id')
           .whereRef('partyId', '=', 'parties.id')
-          .where('status', '=', 'effective')
+          .where('status', '=', sql.lit('effective'))
           .where('documents.type', 'in', PARTY_LEDGER_TYPES),
       ),
     )
@@ -189,7 +190,7 @@ async function loadIdsWithHistory(db: Db, partyIds: readonly string[]): Promise<
 export const partyImporter: Importer<PartyRow, 'party', PartyChange> = {
   recordKind: 'party',
   listKeys: (party) => listPartyKeys(party).map(({ value }) => value),
-  hasOtherKeys: (party, rows) => listPartyKeys(party).length > 0 && rows.flatMap(listPartyKeys).length > 0,
+  hasConflictingKeys: (party, rows) => listPartyKeys(party).length > 0 && rows.flatMap(listPartyKeys).length > 0,
   async prepareBatch({ db, user }, entries) {
     const partyIds = entries.map(({ id }) => id);
     const importContext = {

@@ -28,17 +28,17 @@ export const IMPORT_PERMISSIONS = { items: 'items.manage', parties: 'parties.man
   Permission
 >;
 
-/** The records of one transaction. A sale waits for one batch at most. */
+/** The number of records per transaction, which bounds how long a concurrent sale waits for the write lock. */
 export const IMPORT_BATCH_SIZE = 100;
 
-/** The part of a preview's time that reading the rows takes. */
-const READING_FRACTION = 0.5;
+/** The fraction of the preview's progress that is assigned to parsing the rows. */
+const PARSING_FRACTION = 0.5;
 
 export interface ImportRequest extends JobControl {
   kind: TableKind;
   sheets: readonly Sheet[];
   options?: PartyReadOptions;
-  /** Names the units that the file leaves unnamed. */
+  /** The language of the default names of units that the file leaves unnamed. */
   language: Language;
 }
 
@@ -78,7 +78,7 @@ async function previewContent<
   const entries: ImportEntry<Row>[] = [];
   const batches = chunk(matches.results, IMPORT_BATCH_SIZE);
   for (const [index, batch] of batches.entries()) {
-    reportProgress(createStageControl(request, READING_FRACTION, 1), index / batches.length);
+    reportProgress(createStageControl(request, PARSING_FRACTION, 1), index / batches.length);
     const { buildChange } = await importer.prepareBatch(context, batch, request.language);
     const built = mapAcceptedRows(batch, (entry) => ({ entry, summary: buildChange(entry).summary }));
     errors.push(...built.errors);
@@ -104,13 +104,13 @@ export const previewImport = defineQuery({
   async run(context, request: ImportRequest): Promise<ImportPreview> {
     const { kind, sheets, options, language } = request;
     await authorizeImport(context, kind);
-    const readingControl = createStageControl(request, 0, READING_FRACTION);
+    const parsingControl = createStageControl(request, 0, PARSING_FRACTION);
     if (kind === 'items') {
-      const content = await readItemTable(sheets, options, readingControl);
+      const content = await readItemTable(sheets, options, parsingControl);
       const { entries, ...preview } = await previewContent(context, itemImporter, content, request);
       return { ...preview, plan: { kind, entries, language } };
     }
-    const content = await readPartyTable(sheets, options, readingControl);
+    const content = await readPartyTable(sheets, options, parsingControl);
     const { entries, ...preview } = await previewContent(context, partyImporter, content, request);
     return { ...preview, plan: { kind, entries, language } };
   },

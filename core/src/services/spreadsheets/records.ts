@@ -43,8 +43,9 @@ export async function findRecords<Kind extends ImportedKind>(
 ): Promise<Map<string, ImportedRecord<Kind>>> {
   const rows = await db.selectFrom('master_data').select('data').where('id', 'in', toSqlList(ids)).execute();
   const records = rows.map((row) => JSON.parse(row.data) as ImportedRecord<Kind>);
-  const foreignRecord = records.find((record) => record.kind !== kind);
-  if (foreignRecord) throw new Error(`Import targets a record of another kind: id=${foreignRecord.id}, kind=${kind}`);
+  const otherKindRecord = records.find((record) => record.kind !== kind);
+  if (otherKindRecord)
+    throw new Error(`Import targets a record of another kind: id=${otherKindRecord.id}, kind=${kind}`);
   return new Map(records.filter(({ isDeleted }) => !isDeleted).map((record) => [record.id, record]));
 }
 

@@ -9,7 +9,7 @@ import { authorizeImport, IMPORT_BATCH_SIZE, type ImportPlan } from './previewIm
 
 export interface ImportRun {
   plan: ImportPlan;
-  /** Stops the import after the current batch. What is written stays. */
+  /** Stops the import after the current batch. Committed batches are kept. */
   signal?: Pick<AbortSignal, 'aborted'>;
   onProgress?: (processedCount: number) => void;
 }
@@ -36,7 +36,7 @@ async function writeEntries<Row, Kind extends ImportedKind, Change extends { sum
 
 const importBatch = defineCommand({
   permission: 'files.exchange',
-  // The readers have validated every cell of a plan.
+  // `readItemTable` and `readPartyTable` have already validated every cell of the plan.
   inputSchema: z.custom<ImportPlan>(),
   async run(context, batch): Promise<RowError[]> {
     await authorizeImport(context, batch.kind);
@@ -46,7 +46,10 @@ const importBatch = defineCommand({
   },
 });
 
-/** Writes the plan of `previewImport`, one transaction per batch. A record and its opening figures are in one batch. */
+/**
+ * Writes the plan of `previewImport`, one transaction per batch. A record and its opening stock or balance are in the
+ * same batch.
+ */
 export async function runImport(
   session: Session,
   { plan, signal, onProgress }: ImportRun,
