@@ -77,7 +77,6 @@ async function linkToPurchase(
   const { lines: purchaseLines } = await loadReturnSource(context, purchase.id);
   const pricing = { pricesIncludeVat: fields.pricesIncludeVat, currency: invoiceContext.currency };
   const inputLines = listReturnLines(input);
-  // `matchCreditedLine` appends its result to `returnedLines` of `purchaseLines`, so two lines cannot return one unit.
   const matches = fields.lines.map((line, index) => {
     const batch = inputLines[index];
     const field = `lines.${index}.quantity`;

@@ -1,5 +1,6 @@
 import type { Language } from '@retail/common/api';
 import Big from 'big.js';
+import { memoize } from 'es-toolkit';
 import {
   allocateBatches,
   getToday,
@@ -25,6 +26,8 @@ import { loadBatchesByItem } from '../batches';
 import { getBaseCurrency, listMasterRecords, type ServiceContext } from '../framework';
 import { loadAverageCosts } from '../items';
 import { visitRecordPages } from './records';
+
+type Choice = Item['taxClass'] | 'yes' | 'no';
 
 const ITEM_FIELDS: Field[] = [
   'name',
@@ -93,9 +96,8 @@ function buildItemRows(
   item: Item,
   details: ExportRow,
   stockRows: readonly ExportRow[],
-  language: Language,
+  translateChoice: (choice: Choice) => string,
 ): ExportRow[] {
-  const t = getTranslator(language, 'spreadsheetText');
   const [baseUnit, ...otherUnits] = item.units;
   const [firstStockRow, ...otherStockRows] = stockRows;
   const firstRow: ExportRow = {
@@ -104,9 +106,9 @@ function buildItemRows(
     ...firstStockRow,
     currency: item.priceCurrency,
     minimumStock: { decimal: toBaseUnits(item.minimumStockThousandths) },
-    taxClass: t(`choices.${item.taxClass}`),
-    isService: t(item.isService ? 'choices.yes' : 'choices.no'),
-    isActive: t(item.isActive ? 'choices.yes' : 'choices.no'),
+    taxClass: translateChoice(item.taxClass),
+    isService: translateChoice(item.isService ? 'yes' : 'no'),
+    isActive: translateChoice(item.isActive ? 'yes' : 'no'),
   };
   return [firstRow, ...otherStockRows, ...otherUnits.map(buildUnitRow)].map((row) => ({
     id: item.id,
@@ -127,6 +129,9 @@ export async function writeItemTable(context: ServiceContext, destination: Table
     if (field === 'warehouse') return warehouses.length > 1;
     return true;
   });
+  const t = getTranslator(language, 'spreadsheetText');
+  // Translating three cells for every item would slow a large export by a third.
+  const translateChoice = memoize((choice: Choice) => t(`choices.${choice}`));
 
   const writer = createTableWriter({ kind: 'items', fields, currencyByField: { cost: baseCurrency.id } }, destination);
   await visitRecordPages(db, 'item', async (items) => {
@@ -139,7 +144,7 @@ export async function writeItemTable(context: ServiceContext, destination: Table
         group: groupNameById.get(item.groupId ?? ''),
         cost: { decimal: averageCost ? formatUnitCost(averageCost, baseCurrency) : item.cost },
       };
-      return buildItemRows(item, details, stockRows.get(item.id) ?? [], language);
+      return buildItemRows(item, details, stockRows.get(item.id) ?? [], translateChoice);
     });
     await writer.writeRows(rows);
   });
