@@ -1,4 +1,4 @@
-import type { SpreadsheetsErrorCode } from '../../../domain/errors/codes/spreadsheets';
+import type { SpreadsheetsErrorCode } from '../../../domain';
 
 export const spreadsheetText = {
   kinds: { items: 'Items', parties: 'Customers and suppliers' },

@@ -1,4 +1,4 @@
-import type { B2bErrorCode } from '../../../domain/errors/codes/b2b';
+import type { B2bErrorCode } from '../../../domain';
 
 export const ublText = {
   errors: {
