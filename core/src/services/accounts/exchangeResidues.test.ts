@@ -17,7 +17,9 @@ async function createShop() {
 }
 
 describe('a void that brings a foreign balance to zero', () => {
-  /** In March: receipts of 100 USD at 1,500 and at 1,400, and a payment of 100 USD. The second receipt is then voided. */
+  /**
+   * In March: receipts of 100 USD at 1,500 and at 1,400, and a payment of 100 USD. The second receipt is then voided.
+   */
   async function createResidue() {
     const shop = await createShop();
     await openTestShift(shop.session, [

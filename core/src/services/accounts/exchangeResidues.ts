@@ -67,7 +67,9 @@ export async function writeOffExchangeResidues(context: CommandContext): Promise
   }
 }
 
-/** Writes off the residues that a sync caused. If two devices do so, `deduplicationKey` leaves one document effective. */
+/**
+ * Writes off the residues that a sync caused. If two devices do so, `deduplicationKey` leaves one document effective.
+ */
 export const postExchangeAdjustments = defineCommand({
   permission: 'accounts.manage',
   inputSchema: z.void(),

@@ -39,8 +39,8 @@ const reconciliationInputSchema = bookKeySchema.extend({
 });
 
 /**
- * The adjustment's `deduplicationKey`. Two devices that reconcile the same statement build the same key. It includes the
- * number of earlier reconciliations with `reconciliationKey`, so a repeat after a void gets a new one.
+ * The adjustment's `deduplicationKey`. Two devices that reconcile the same statement build the same key. It includes
+ * the number of earlier reconciliations with `reconciliationKey`, so a repeat after a void gets a new one.
  */
 async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: string): Promise<string> {
   const earlierReconciliations = await db

@@ -81,7 +81,9 @@ async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition>
   };
 }
 
-/** The latest settlement. Refuses a `periodEnd` before that settlement's, for which `vatDue` would show an overpayment. */
+/**
+ * The latest settlement. Refuses a `periodEnd` before that settlement's, for which `vatDue` would show an overpayment.
+ */
 async function findPrecedingSettlement(db: Db, periodEnd: IsoDate): Promise<DocumentOf<'vatSettlement'> | null> {
   const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
   if (previous && periodEnd < previous.periodEnd)

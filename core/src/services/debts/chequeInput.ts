@@ -5,7 +5,9 @@ import { VOUCHER_TYPES, type ChequeDetails, type MoneyDirection } from '../../do
 import { parseInput, requireConfirmation, type CommandContext } from '../framework';
 import { resolveMoneyAccount } from '../money';
 
-/** A received cheque needs `bankName`. An issued one needs `accountId`, the shop's bank account on which it is drawn. */
+/**
+ * A received cheque needs `bankName`. An issued one needs `accountId`, the shop's bank account on which it is drawn.
+ */
 export const chequeInputSchema = z.object({
   chequeNumber: optionalTextField.transform(normalizeDigits),
   bankName: optionalTextField,

@@ -22,8 +22,8 @@ export interface ChequeState {
   /** The payment voucher that endorsed the cheque. */
   endorsement?: Voucher;
   /**
-   * True when offline devices disagreed: the voided `source` still has an effective event, or the bounce was recorded for
-   * another endorsement than the effective one.
+   * True when offline devices disagreed: the voided `source` still has an effective event, or the bounce was recorded
+   * for another endorsement than the effective one.
    */
   hasConflict: boolean;
   /** The shop's account in which the cheque was deposited, or on which it is drawn. */

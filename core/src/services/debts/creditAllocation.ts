@@ -88,8 +88,8 @@ async function postCreditAllocations(context: CommandContext, scopes: readonly O
 }
 
 /**
- * The credit allocations in open periods that settled more of an item than it is now worth, as after a void or a bounce.
- * Such an item is left with the sign of its settlement.
+ * The credit allocations in open periods that settled more of an item than it is now worth, as after a void or a
+ * bounce. Such an item is left with the sign of its settlement.
  */
 async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
   const rows = await selectItemsExceptUnpaidInvoices(db, partyId)

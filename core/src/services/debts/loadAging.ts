@@ -76,9 +76,9 @@ export function loadAging(db: Db, today: IsoDate, partyId?: string): Promise<Par
 }
 
 /**
- * Rows that sum, for each `documentId`, to its open amount at the end of `date`: the current open items, and the reversal
- * of every later document. Such a document added its settlements to the items that it settled, and its journal line
- * less those settlements to its own item.
+ * Rows that sum, for each `documentId`, to its open amount at the end of `date`: the current open items, and the
+ * reversal of every later document. Such a document added its settlements to the items that it settled, and its journal
+ * line less those settlements to its own item.
  */
 function selectPastItemParts(db: Db, date: IsoDate) {
   return db

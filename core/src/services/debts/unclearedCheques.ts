@@ -6,8 +6,8 @@ import { defineQuery, type ServiceContext } from '../framework';
 import { VIEW_PARTIES } from '../parties';
 
 /**
- * The effective payments that endorse a cheque, which is their `referenceId`, and that no bounce refers to. The conditions
- * are literals, which lets SQLite use the partial index `endorsements_by_due_date`.
+ * The effective payments that endorse a cheque, which is their `referenceId`, and that no bounce refers to. The
+ * conditions are literals, which lets SQLite use the partial index `endorsements_by_due_date`.
  */
 export function selectUnbouncedEndorsements(db: Db): AliasedExpression<DocumentRow, 'endorsement'> {
   return db

@@ -35,8 +35,8 @@ interface AccountEntry extends EntryKey {
 }
 
 /**
- * The distinct subledger IDs of `account` in `journal_lines`, with one index seek for each. `SELECT DISTINCT` would read
- * every line of the account, and `account_balances` lacks the subledgers whose balance is zero.
+ * The distinct subledger IDs of `account` in `journal_lines`, with one index seek for each. `SELECT DISTINCT` would
+ * read every line of the account, and `account_balances` lacks the subledgers whose balance is zero.
  */
 function selectSubledgerIds(account: LedgerAccount): RawBuilder<string> {
   return sql`(

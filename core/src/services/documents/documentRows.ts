@@ -91,8 +91,8 @@ export async function buildDocumentCondition(
 }
 
 /**
- * Reads one page, newest first. Ties sort by `rowid` and not by `id`, because `rowid` is the last column of every index:
- * SQLite can then stop after one page of each document type.
+ * Reads one page, newest first. Ties sort by `rowid` and not by `id`, because `rowid` is the last column of every
+ * index: SQLite can then stop after one page of each document type.
  */
 export async function readDocumentPage<Row extends DocumentListRow>(
   query: DocumentRowQuery<Row>,

@@ -22,7 +22,7 @@ export function selectEntryLines(alias: string): SelectQueryBuilder<Tables, 'jou
 
 /** The cursor of a list of journal entries that shows a running balance. */
 export interface BalanceCursor {
-  /** Of the page's last entry. */
+  /** The sort key of the page's last entry. */
   sortKey: Cursor;
   /** The balance between the page's last entry and the next page's first. */
   runningBalance: number;

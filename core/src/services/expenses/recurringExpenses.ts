@@ -117,7 +117,9 @@ export const postRecurringExpense = defineCommand({
   },
 });
 
-/** Posts every `due` template. One that is refused, as after a jump of the device date, stays due for a user to post. */
+/**
+ * Posts every `due` template. One that is refused, as after a jump of the device date, stays due for a user to post.
+ */
 export async function postDueRecurringExpenses(session: Session): Promise<void> {
   for (const { template, status } of await listRecurringExpenses(session)) {
     if (status !== 'due') continue;

@@ -34,7 +34,9 @@ const inboxEntrySchema = z.object({
   name: z.enum(REPORT_NAMES),
   range: z.object({ from: dateSchema, to: dateSchema }),
   isRead: z.boolean(),
-  /** The number of rows in the pages. It is 0 in an entry saved before pages existed, whose `StoredReport` has all rows. */
+  /**
+   * The number of rows in the pages. It is 0 in an entry saved before pages existed, whose `StoredReport` has all rows.
+   */
   rowCount: z.int().default(0),
   /** True once the pages were removed to save space. */
   hasOnlyTotals: z.boolean().default(false),

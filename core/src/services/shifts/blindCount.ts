@@ -38,7 +38,9 @@ export async function consumeBlindCount(context: CommandContext, shiftId: string
   return blindCount;
 }
 
-/** Stores the first count of a shift, after which its amounts are visible. Repeating it returns that count unchanged. */
+/**
+ * Stores the first count of a shift, after which its amounts are visible. Repeating it returns that count unchanged.
+ */
 export const recordBlindCount = defineCommand({
   permission: 'shifts.operate',
   inputSchema: shiftCountInputSchema,

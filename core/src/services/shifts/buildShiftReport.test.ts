@@ -5,7 +5,9 @@ import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { getShift } from './shiftQueries';
 
-/** An open shift with a float of 50,000, after an earlier sale of 3,000. Each unit that `sellUnits` sells costs 1,000. */
+/**
+ * An open shift with a float of 50,000, after an earlier sale of 3,000. Each unit that `sellUnits` sells costs 1,000.
+ */
 async function createOpenShift() {
   const session = await createTestSession();
   const { id: itemId } = await addItem(session);

@@ -15,7 +15,9 @@ import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 export const countInputSchema = z.object({ currency: currencyCodeSchema, counted: decimalField });
 
-/** A cash register's balance in every currency that the shop uses or the register still holds, the base currency first. */
+/**
+ * A cash register's balance in every currency that the shop uses or the register still holds, the base currency first.
+ */
 export async function getCashBalances(db: Db, cashRegisterId: string): Promise<CurrencyBalance[]> {
   const { baseCurrency } = await getShopSettings(db);
   const balances = await getSubledgerBalances(db, ['cashRegister'], cashRegisterId);

@@ -35,7 +35,9 @@ const FLOAT_REASON_RULES = {
   short: { account: 'cashOverAndShort', approvalCode: 'floatShort' },
 } as const;
 
-/** Requires a reason and a manager's approval for a float's difference, and returns the account to which it is posted. */
+/**
+ * Requires a reason and a manager's approval for a float's difference, and returns the account to which it is posted.
+ */
 async function approveFloatDifference(
   context: CommandContext,
   count: CashCount,

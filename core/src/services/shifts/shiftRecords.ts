@@ -31,7 +31,10 @@ export async function findCurrentOpening(db: Db, deviceId: string): Promise<Docu
   return shift && getShiftOpening(db, shift.id);
 }
 
-/** True if any device with the same `cashRegisterId` has opened a shift. A restore can give a new device an old register. */
+/**
+ * True if any device with the same `cashRegisterId` has opened a shift. A restore can give a new device an old
+ * register.
+ */
 export async function hasOpenedShift(db: Db, deviceId: string): Promise<boolean> {
   const { cashRegisterId } = await getMasterRecord(db, 'device', deviceId);
   const devices = await listMasterRecords(db, 'device');

@@ -17,7 +17,9 @@ export interface MoneyBook {
 
 export type BookTotals = Record<'openingBalance' | 'received' | 'paid' | 'balance', number>;
 
-/** Every pair of a shop account and a currency, even without entries, or only `context.book`. Excludes the owner box. */
+/**
+ * Every pair of a shop account and a currency, even without entries, or only `context.book`. Excludes the owner box.
+ */
 export async function listBooks({ db, t, settings, book }: ReportContext): Promise<MoneyBook[]> {
   const accounts = await listMasterRecords(db, 'moneyAccount', { includeDeleted: true });
   const currencies = await listMasterRecords(db, 'currency', { includeDeleted: true });
