@@ -1,7 +1,7 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import { createI18nInstance, FORMAT_RESOURCES } from '@retail/core/formats/i18n';
+import { createI18nInstance } from '@retail/core/formats/i18n';
 import type { i18n, ResourceLanguage } from 'i18next';
 import * as ar from './ar';
 import * as en from './en';
@@ -32,6 +32,6 @@ function buildResources(areas: Record<string, Area>): ResourceLanguage {
 }
 
 export function createI18n(language: Language): i18n {
-  const resources = { ...FORMAT_RESOURCES[language], ...buildResources(language === 'ar' ? ar : en) };
+  const resources = buildResources(language === 'ar' ? ar : en);
   return createI18nInstance({ lng: language, defaultNS: 'common', resources: { [language]: resources } });
 }

@@ -1,5 +1,5 @@
 import { formatGuideBody, GUIDE_ARTICLES, splitQuotedLabels } from '@retail/common/guide';
-import { FORMAT_RESOURCES } from '@retail/core/formats/i18n';
+import { getTranslator } from '@retail/core/formats/i18n';
 import { difference, flattenObject } from 'es-toolkit';
 import { SIGNED_OUT_SCREEN_NAMES } from '../components/SignedOutScreen';
 import * as ar from '../i18n/ar';
@@ -14,7 +14,7 @@ const COVERED_SCREENS = GUIDE_ARTICLES.flatMap(({ screens }) => screens);
 function listAppLabels(language) {
   const texts = flattenObject({
     ...TRANSLATIONS[language],
-    reportTitles: FORMAT_RESOURCES[language].reportText.titles,
+    reportTitles: getTranslator(language, 'reportText')('titles', { returnObjects: true }),
   });
   return Object.values(texts).map((text) => text.replace(COUNT_SUFFIX, ''));
 }

@@ -1,5 +1,6 @@
 import { fromIsoDate, type DateRange } from '@retail/core/domain';
 import type { ReportDateMode } from '@retail/core/domain/reports';
+import { getTranslator } from '@retail/core/formats/i18n';
 import { uniqBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { DatePicker } from '../../components/DatePicker';
 import { Column } from '../../components/Layout';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { Text } from '../../components/Text';
+import { usePreferences } from '../../hooks/usePreferences';
 import { usePresetRanges } from '../../hooks/usePresetRanges';
 
 const BALANCE_PRESETS = ['today', 'lastMonth', 'lastYear'] as const;
@@ -59,7 +61,7 @@ export function ReportDatePicker({
   dateMode,
   ...props
 }: RangeProps & { dateMode: ReportDateMode }): ReactElement | null {
-  const { t } = useTranslation('reportText');
+  const t = getTranslator(usePreferences().language, 'reportText');
   const months = t('months', { returnObjects: true });
   const { thisMonth } = usePresetRanges();
   if (dateMode === 'current') return null;

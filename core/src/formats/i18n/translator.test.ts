@@ -1,13 +1,15 @@
 import { flattenObject, mapValues } from 'es-toolkit';
 import { expect, it } from 'vitest';
-import { FORMAT_RESOURCES, getTranslator } from '.';
+import { getTranslator } from '.';
+import * as ar from './ar';
+import * as en from './en';
 
-function listPlaceholdersByKey(language) {
-  return mapValues(flattenObject({ ...FORMAT_RESOURCES[language] }), (text) => text.match(/{{.+?}}/g)?.sort());
+function listPlaceholdersByKey(resources) {
+  return mapValues(flattenObject({ ...resources }), (text) => text.match(/{{.+?}}/g)?.sort());
 }
 
 it('has the same keys and placeholders in both languages', () => {
-  expect(listPlaceholdersByKey('ar')).toEqual(listPlaceholdersByKey('en'));
+  expect(listPlaceholdersByKey(ar)).toEqual(listPlaceholdersByKey(en));
 });
 
 it('keeps the language of each translator', () => {

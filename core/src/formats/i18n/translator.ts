@@ -15,11 +15,8 @@ declare module 'i18next' {
 export type PrintTranslator = TFunction<'printText'>;
 export type ReportTranslator = TFunction<'reportText'>;
 
-/** The text of printouts and exchanged files, by language and i18next namespace. */
-export const FORMAT_RESOURCES: Record<Language, FormatResources> = { ar, en };
-
 // Core has its own instance because sync-host and background jobs print and export without the app's.
-const getInstance = once(() => createI18nInstance({ resources: FORMAT_RESOURCES }));
+const getInstance = once(() => createI18nInstance({ resources: { ar, en } }));
 
 interface TranslationRequest {
   language: Language;
@@ -38,6 +35,7 @@ const translateCached = memoize(
   { getCacheKey: (request) => JSON.stringify(request) },
 );
 
+/** Returns the `t` function of one of core's namespaces. The app's own i18next instance does not load them. */
 export function getTranslator<Namespace extends keyof FormatResources>(
   language: Language,
   namespace: Namespace,
