@@ -12,4 +12,5 @@ export * from './sqlFragments';
 export * from './tables';
 export * from './verifyLedger';
 export { parseBatchRow, parseItemBalanceRow, parseStockMoveRow } from './projections/stockRows';
-export { PROJECTION_TABLE_NAMES } from './projections/projectionSchema';
+export { HLC_MARK_NAME } from './schema/documentTables';
+export { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';

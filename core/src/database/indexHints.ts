@@ -1,5 +1,5 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { IndexName } from './projections/projectionSchema';
+import type { IndexName } from './schema/projectionSchema';
 import type { Tables } from './tables';
 
 export type { IndexName };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { SqlRow } from '../platform';
 import type { Database } from './openDatabase';
-import { PROJECTION_TABLE_NAMES } from './projections/projectionSchema';
+import { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';
 import { buildProjections, type ProgressListener } from './projections/rebuildProjections';
 import type { Db } from './queryBuilder';
 

@@ -1,8 +1,9 @@
-import { buildDocumentSummary, type DocumentSummary, type PostedDocument } from '../../domain';
-import { insertRows } from '../insertRows';
+import type { DocumentSummary, PostedDocument } from '../../domain';
 import type { Db } from '../queryBuilder';
+import { replaceRows } from '../rowBatches';
 import type { DocumentRow, Tables } from '../tables';
 
+/** The row as it is inserted. Later steps of the projection update `status` and `openAmount`. */
 function buildDocumentRow(document: PostedDocument, summary: DocumentSummary): DocumentRow {
   const { id, type, number, businessDate, hlc, postedAt, userId, deviceId, shiftId } = document;
   return {
@@ -26,25 +27,29 @@ function buildDocumentRow(document: PostedDocument, summary: DocumentSummary): D
     total: summary.total ?? 0,
     baseTotal: summary.baseTotal ?? 0,
     isPrivate: Number(summary.isPrivate ?? false),
+    openAmount: 0,
   };
 }
 
-/** Inserts each document's summary, as effective. These rows stay when the document is voided. */
-export async function insertDocumentRows(db: Db, documents: readonly PostedDocument[]): Promise<void> {
+/** Inserts the summary of each document, and returns the rows of `documents`. A void removes none of these rows. */
+export async function insertDocumentRows(
+  db: Db,
+  entries: readonly { document: PostedDocument; summary: DocumentSummary }[],
+): Promise<DocumentRow[]> {
   const documentRows: DocumentRow[] = [];
   const chequeRows: Tables['document_cheques'][] = [];
   const expenseRows: Tables['expense_entries'][] = [];
   const auditRows: Tables['audit_events'][] = [];
-  for (const document of documents) {
+  for (const { document, summary } of entries) {
     const documentId = document.id;
-    const summary = buildDocumentSummary(document);
     documentRows.push(buildDocumentRow(document, summary));
     if (summary.cheque) chequeRows.push({ documentId, ...summary.cheque });
     if (summary.expense) expenseRows.push({ documentId, ...summary.expense });
     if (summary.auditEvent) auditRows.push({ documentId, event: summary.auditEvent });
   }
-  await insertRows(db, 'documents', documentRows);
-  await insertRows(db, 'document_cheques', chequeRows);
-  await insertRows(db, 'expense_entries', expenseRows);
-  await insertRows(db, 'audit_events', auditRows);
+  await replaceRows(db, 'documents', documentRows);
+  await replaceRows(db, 'document_cheques', chequeRows);
+  await replaceRows(db, 'expense_entries', expenseRows);
+  await replaceRows(db, 'audit_events', auditRows);
+  return documentRows;
 }

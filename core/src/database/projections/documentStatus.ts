@@ -1,66 +1,52 @@
 import { sql } from 'kysely';
-import { listDocumentTypes, type DocumentStatus, type PostedDocument } from '../../domain';
-import { loadDocumentsByIds } from '../postedDocuments';
+import { getDocumentTraits, type DocumentStatus } from '../../domain';
 import { toSqlList, type Db } from '../queryBuilder';
+import type { DocumentRow } from '../tables';
 
-const FINAL_VOID_TYPES = listDocumentTypes(({ voidRule }) => voidRule?.cancelsDuplicates ?? false);
+type StatusRow = Pick<DocumentRow, 'id' | 'type' | 'status' | 'hlc' | 'deduplicationKey'> & { hasVoid: number };
 
-interface StatusChange {
+export interface StatusChange {
   id: string;
   oldStatus: DocumentStatus;
   newStatus: DocumentStatus;
 }
 
-/** Recomputes the status of `ids` and of the documents that share a deduplication key with them. */
-async function findStatusChanges(db: Db, ids: string[]): Promise<StatusChange[]> {
-  const { rows } = await sql<StatusChange>`
-    WITH touched AS (SELECT id, deduplicationKey FROM documents WHERE id IN ${toSqlList(ids)}),
-    candidates AS (
-      SELECT id FROM touched
-      UNION SELECT documents.id FROM touched CROSS JOIN documents USING (deduplicationKey)
-    ),
-    statuses AS (
-      SELECT id, status AS oldStatus, CASE
-        WHEN EXISTS (SELECT 1 FROM documents WHERE referenceId = candidate.id AND type = 'void') THEN 'voided'
-        WHEN EXISTS (
-          SELECT 1 FROM documents AS earlier
-          WHERE earlier.deduplicationKey = candidate.deduplicationKey
-            AND (earlier.hlc, earlier.id) < (candidate.hlc, candidate.id)
-            AND NOT EXISTS (SELECT 1 FROM documents WHERE referenceId = earlier.id AND type = 'void')
-        ) THEN 'duplicate'
-        WHEN candidate.type IN ${toSqlList(FINAL_VOID_TYPES)} AND EXISTS (
-          SELECT 1 FROM documents AS copy
-          WHERE copy.deduplicationKey = candidate.deduplicationKey
-            AND EXISTS (SELECT 1 FROM documents WHERE referenceId = copy.id AND type = 'void')
-        ) THEN 'duplicate'
-        ELSE 'effective' END AS newStatus
-      FROM candidates CROSS JOIN documents AS candidate USING (id)
-    )
-    SELECT id, oldStatus, newStatus FROM statuses WHERE newStatus <> oldStatus`.execute(db);
+/** The documents with `ids`, and all that share a deduplication key with one of them. */
+async function loadStatusRows(db: Db, ids: readonly string[]): Promise<StatusRow[]> {
+  // Every sale runs this statement, and the builder would take longer than SQLite does.
+  const { rows } = await sql<StatusRow>`
+    SELECT id, type, status, hlc, deduplicationKey,
+      EXISTS (SELECT 1 FROM documents WHERE referenceId = document.id AND type = 'void') AS hasVoid
+    FROM documents AS document
+    WHERE id IN ${toSqlList(ids)}
+      OR deduplicationKey IN (SELECT deduplicationKey FROM documents WHERE id IN ${toSqlList(ids)})`.execute(db);
   return rows;
 }
 
-/**
- * Updates statuses after `newDocuments` were inserted as effective. Returns the documents whose effects must be
- * applied, and the older ones whose effects must be removed.
- */
-export async function updateDocumentStatuses(
-  db: Db,
-  newDocuments: readonly PostedDocument[],
-): Promise<{ applied: PostedDocument[]; removed: PostedDocument[] }> {
-  const applied = new Map(newDocuments.map((document) => [document.id, document]));
-  const restoredIds: string[] = [];
-  const removedIds: string[] = [];
-  const voidedIds = newDocuments.flatMap((document) => (document.type === 'void' ? [document.target.id] : []));
+function isEarlier(a: StatusRow, b: StatusRow): boolean {
+  return a.hlc === b.hlc ? a.id < b.id : a.hlc < b.hlc;
+}
 
-  for (const { id, oldStatus, newStatus } of await findStatusChanges(db, [...applied.keys(), ...voidedIds])) {
+/** `copies` are the documents that have the `deduplicationKey` of `row`. */
+function resolveStatus(row: StatusRow, copies: readonly StatusRow[]): DocumentStatus {
+  if (row.hasVoid) return 'voided';
+  if (copies.some((copy) => !copy.hasVoid && isEarlier(copy, row))) return 'duplicate';
+  const isCancelled = getDocumentTraits(row.type).voidRule?.cancelsDuplicates && copies.some((copy) => copy.hasVoid);
+  return isCancelled ? 'duplicate' : 'effective';
+}
+
+/** Updates the status of the documents with `ids` and of their copies, and returns the changes. */
+export async function updateDocumentStatuses(db: Db, ids: readonly string[]): Promise<StatusChange[]> {
+  const rows = await loadStatusRows(db, ids);
+  const changes = rows
+    .map((row) => {
+      const { id, deduplicationKey } = row;
+      const copies =
+        deduplicationKey === null ? [] : rows.filter((other) => other.deduplicationKey === deduplicationKey);
+      return { id, oldStatus: row.status, newStatus: resolveStatus(row, copies) };
+    })
+    .filter(({ oldStatus, newStatus }) => newStatus !== oldStatus);
+  for (const { id, newStatus } of changes)
     await db.updateTable('documents').set({ status: newStatus }).where('id', '=', id).execute();
-    if (applied.has(id)) applied.delete(id);
-    else if (newStatus === 'effective') restoredIds.push(id);
-    else if (oldStatus === 'effective') removedIds.push(id);
-  }
-  return {
-    applied: [...applied.values(), ...(await loadDocumentsByIds(db, restoredIds))],
-    removed: await loadDocumentsByIds(db, removedIds),
-  };
+  return changes;
 }

@@ -1,6 +1,6 @@
-import { insertRows } from '../insertRows';
 import type { Db } from '../queryBuilder';
-import { HLC_MARK_NAME } from '../tables';
+import { upsertRows } from '../rowBatches';
+import { HLC_MARK_NAME } from '../schema/documentTables';
 
 /** Records the highest hybrid logical clock and the highest sequence of each document number prefix. */
 export async function raiseHighWaterMarks(
@@ -19,5 +19,5 @@ export async function raiseHighWaterMarks(
     raiseMark(number.slice(0, separatorIndex), Number(number.slice(separatorIndex + 1)));
   }
   const rows = [...marks].map(([name, value]) => ({ name, value }));
-  await insertRows(db, 'high_water_marks', rows, 'ON CONFLICT DO UPDATE SET value = max(value, excluded.value)');
+  await upsertRows(db, 'high_water_marks', rows, 'value = max(value, excluded.value)');
 }

@@ -1,51 +1,89 @@
 import { sumBy } from 'es-toolkit';
-import { buildDocumentSummary, getDocumentEffects, type OrderedStockMove, type PostedDocument } from '../../domain';
+import {
+  buildDocumentSummary,
+  getDocumentEffects,
+  type DocumentSummary,
+  type JournalLine,
+  type OrderedStockMove,
+  type PostedDocument,
+} from '../../domain';
+import { loadDocumentsByIds } from '../postedDocuments';
 import type { Db } from '../queryBuilder';
 import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
 import { raiseHighWaterMarks } from './highWaterMarks';
+import { addJournalLine, addSaleTotals, flushTotals } from './ledgerTotals';
+import { ProjectionBatch } from './ProjectionBatch';
+import { buildOpenItemChanges, projectOpenItems } from './projectOpenItems';
 import { projectStockMoves } from './projectStockMoves';
-import { TotalsBuffer, type Sign } from './TotalsBuffer';
+import type { Sign, TotalsBuffer } from './TotalsBuffer';
 
-function addDocumentTotals(totals: TotalsBuffer, document: PostedDocument, sign: Sign): void {
+/** A document with the effects that several steps need, so that each is built once. */
+interface DocumentEntry {
+  document: PostedDocument;
+  summary: DocumentSummary;
+  lines: JournalLine[];
+}
+
+function buildEntry(document: PostedDocument): DocumentEntry {
+  const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
+  return { document, summary: buildDocumentSummary(document), lines };
+}
+
+/** The documents that became effective, and the older ones that stopped being so. */
+async function resolveEffectiveEntries(
+  db: Db,
+  newEntries: readonly DocumentEntry[],
+): Promise<{ added: DocumentEntry[]; removed: DocumentEntry[] }> {
+  const newIds = newEntries.map(({ document }) => document.id);
+  const voidedIds = newEntries.flatMap(({ document }) => (document.type === 'void' ? [document.target.id] : []));
+  const effectiveNewEntries = new Map(newEntries.map((entry) => [entry.document.id, entry]));
+  const restoredIds: string[] = [];
+  const removedIds: string[] = [];
+  for (const { id, oldStatus, newStatus } of await updateDocumentStatuses(db, [...newIds, ...voidedIds])) {
+    // A new document was inserted as effective, so any change means that it is not.
+    if (effectiveNewEntries.has(id)) effectiveNewEntries.delete(id);
+    else if (newStatus === 'effective') restoredIds.push(id);
+    else if (oldStatus === 'effective') removedIds.push(id);
+  }
+  return {
+    added: [...effectiveNewEntries.values(), ...(await loadDocumentsByIds(db, restoredIds)).map(buildEntry)],
+    removed: (await loadDocumentsByIds(db, removedIds)).map(buildEntry),
+  };
+}
+
+function addDocumentTotals(totals: TotalsBuffer, { document, summary, lines }: DocumentEntry, sign: Sign): void {
   const { id: documentId, type, businessDate, hlc, userId } = document;
-  const effects = getDocumentEffects(type);
-
-  const journalLines = effects.buildJournalLines?.(document) ?? [];
-  const imbalance = sumBy(journalLines, (line) => line.baseAmount);
+  const imbalance = sumBy(lines, (line) => line.baseAmount);
   if (imbalance !== 0)
     throw new Error(`Unbalanced journal entry: documentId=${documentId}, type=${type}, imbalance=${imbalance}`);
 
-  for (const line of journalLines) totals.addJournalLine({ businessDate, hlc, documentId }, sign, line);
+  const effects = getDocumentEffects(type);
+  for (const line of lines) addJournalLine(totals, { businessDate, hlc, documentId }, sign, line);
   for (const taxLine of effects.buildTaxLines?.(document) ?? [])
     totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
   for (const sale of effects.buildItemSales?.(document) ?? [])
     totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
   for (const entry of effects.buildClearedBankEntries?.(document) ?? [])
     totals.addRow('uncleared_bank_entries', sign, { ...entry, amount: -entry.amount });
-  const { baseTotal = 0, partyId } = buildDocumentSummary(document);
+  const { baseTotal = 0, partyId = null } = summary;
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
-  if (type !== 'sale' && type !== 'saleReturn') return;
-  totals.addRow('daily_sale_totals', sign, {
-    businessDate,
-    partyId: partyId ?? '',
-    userId,
+  addSaleTotals(totals, { type, businessDate, partyId, userId }, sign, {
     invoiceCount: Number(type === 'sale'),
-    sales: sumBy(journalLines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
-    returns: sumBy(journalLines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),
+    sales: sumBy(lines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
+    returns: sumBy(lines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),
     cost: 0,
   });
 }
 
-function addUsedCurrencies(totals: TotalsBuffer, document: PostedDocument): void {
-  const journalLines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
-  for (const currency of new Set([buildDocumentSummary(document), ...journalLines].map((entry) => entry.currency))) {
+function addUsedCurrencies(totals: TotalsBuffer, { document, summary, lines }: DocumentEntry): void {
+  for (const currency of new Set([summary.currency, ...lines.map((line) => line.currency)])) {
     if (currency && currency !== document.baseCurrency)
       totals.addRow('used_currencies', 1, { currency, documentCount: 1 });
   }
 }
 
-function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
+function buildOrderedMoves({ document }: DocumentEntry): OrderedStockMove[] {
   const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
   return moves.map((move, moveIndex) => {
     const { businessDate, hlc } = move.countedAt ?? document;
@@ -56,18 +94,21 @@ function buildOrderedMoves(document: PostedDocument): OrderedStockMove[] {
 /** Updates every projection for newly stored documents. The result does not depend on their arrival order. */
 export async function projectDocuments(db: Db, documents: PostedDocument[]): Promise<void> {
   if (!documents[0]) return;
-  await insertDocumentRows(db, documents);
+  const newEntries = documents.map(buildEntry);
+  const batch = new ProjectionBatch(db, documents[0].baseCurrency, await insertDocumentRows(db, newEntries));
   await raiseHighWaterMarks(db, documents);
 
-  const { applied, removed } = await updateDocumentStatuses(db, documents);
-  const totals = new TotalsBuffer();
-  for (const document of documents) addUsedCurrencies(totals, document);
-  for (const document of applied) addDocumentTotals(totals, document, 1);
-  for (const document of removed) addDocumentTotals(totals, document, -1);
-  await projectStockMoves(db, totals, {
-    added: applied.flatMap(buildOrderedMoves),
+  const { added, removed } = await resolveEffectiveEntries(db, newEntries);
+  for (const entry of newEntries) addUsedCurrencies(batch.totals, entry);
+  for (const entry of added) addDocumentTotals(batch.totals, entry, 1);
+  for (const entry of removed) addDocumentTotals(batch.totals, entry, -1);
+  await projectOpenItems(batch, [
+    ...added.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, 1)),
+    ...removed.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, -1)),
+  ]);
+  await projectStockMoves(batch, {
+    added: added.flatMap(buildOrderedMoves),
     removed: removed.flatMap(buildOrderedMoves),
-    baseCurrency: documents[0].baseCurrency,
   });
-  await totals.writeChanges(db);
+  await flushTotals(batch);
 }

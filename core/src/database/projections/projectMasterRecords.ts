@@ -1,10 +1,11 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { getBarcodeKey, type Item, type MasterRecord, type Party } from '../../domain';
-import { insertRows } from '../insertRows';
 import { clearMasterDataCache } from '../masterDataCache';
 import { toSqlList, type Db } from '../queryBuilder';
+import { replaceRows } from '../rowBatches';
 import type { Tables } from '../tables';
 import { raiseHighWaterMarks } from './highWaterMarks';
+import { updateItemShortages } from './itemShortages';
 
 function buildItemRow(item: Item): Tables['items'] {
   return {
@@ -31,17 +32,24 @@ function buildPartyRow({ id, name, phone, type, isDeleted }: Party): Tables['par
   return { id, name, searchText: normalizeSearchText(`${name} ${phone}`), type, isDeleted: Number(isDeleted) };
 }
 
+async function projectItems(db: Db, items: readonly Item[]): Promise<void> {
+  if (items.length === 0) return;
+  const itemIds = items.map((item) => item.id);
+  await replaceRows(db, 'items', items.map(buildItemRow));
+  await db.deleteFrom('item_barcodes').where('itemId', 'in', toSqlList(itemIds)).execute();
+  await replaceRows(db, 'item_barcodes', items.flatMap(buildBarcodeRows));
+  await updateItemShortages(db, itemIds);
+}
+
 /** Updates the search tables for newly stored versions of master records. */
 export async function projectMasterRecords(db: Db, records: MasterRecord[]): Promise<void> {
   clearMasterDataCache(db);
-  const items = records.filter((record) => record.kind === 'item');
-  await db
-    .deleteFrom('item_barcodes')
-    .where('itemId', 'in', toSqlList(items.map((item) => item.id)))
-    .execute();
-  await insertRows(db, 'items', items.map(buildItemRow));
-  await insertRows(db, 'item_barcodes', items.flatMap(buildBarcodeRows));
-  await insertRows(db, 'parties', records.filter((record) => record.kind === 'party').map(buildPartyRow));
+  await projectItems(
+    db,
+    records.filter((record) => record.kind === 'item'),
+  );
+  await replaceRows(db, 'parties', records.filter((record) => record.kind === 'party').map(buildPartyRow));
+  // A master record's own `number` field, if it has one, is not a document number.
   await raiseHighWaterMarks(
     db,
     records.map(({ hlc }) => ({ hlc })),

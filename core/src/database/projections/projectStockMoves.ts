@@ -6,10 +6,14 @@ import {
   valueStockMoves,
   type MoveTime,
   type OrderedStockMove,
+  type ValuedStockMove,
 } from '../../domain';
-import { insertRows } from '../insertRows';
 import { toSqlList, type Db } from '../queryBuilder';
-import type { ItemBalanceRow, StockMoveRow } from '../tables';
+import { replaceRows } from '../rowBatches';
+import type { StockMoveRow, Tables } from '../tables';
+import { mayChangeShortage, updateItemShortages, type StoredStock } from './itemShortages';
+import { flushTotals } from './ledgerTotals';
+import type { ProjectionBatch } from './ProjectionBatch';
 import {
   buildMovePageFilter,
   createBatchRowLookup,
@@ -19,7 +23,6 @@ import {
 } from './stockHistory';
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
 import { replaceMoveTotals } from './stockTotals';
-import type { TotalsBuffer } from './TotalsBuffer';
 
 /** Revaluing many more items between two statements would freeze the screen. */
 const ITEM_BATCH_SIZE = 250;
@@ -27,7 +30,6 @@ const ITEM_BATCH_SIZE = 250;
 interface StockChanges {
   added: OrderedStockMove[];
   removed: OrderedStockMove[];
-  baseCurrency: string;
 }
 
 /** The work that remains for one item. */
@@ -38,24 +40,50 @@ interface Revaluation {
   changedMoves: OrderedStockMove[];
 }
 
+type BalanceRow = Tables['item_balances'];
+
+/** By item ID, for the items that have moves. */
+async function loadStoredStock(db: Db, itemIds: readonly string[]): Promise<Map<string, StoredStock>> {
+  const rows = await db
+    .selectFrom('item_balances')
+    .leftJoin('items', 'id', 'itemId')
+    .selectAll('item_balances')
+    .select('minimumStockThousandths')
+    .where('itemId', 'in', toSqlList(itemIds))
+    .execute();
+  return new Map(
+    rows.map(({ minimumStockThousandths, ...balance }) => [balance.itemId, { balance, minimumStockThousandths }]),
+  );
+}
+
+/** The item's balance after `moves`, which follow `startBalance`. Undefined if the item has no move at all. */
+function buildEndBalance(startBalance: BalanceRow | undefined, moves: ValuedStockMove[]): BalanceRow | undefined {
+  const lastMove = moves.at(-1);
+  if (!lastMove) return startBalance;
+  const lastSale = moves.filter((move) => move.kind === 'sale').at(-1);
+  return {
+    ...buildItemBalanceRow(lastMove),
+    lastSaleDate: lastSale?.businessDate ?? startBalance?.lastSaleDate ?? null,
+  };
+}
+
 /** Revalues one page of each item's moves, and returns the work that remains. */
 async function revalueNextPages(
-  db: Db,
-  totals: TotalsBuffer,
-  { removed, baseCurrency }: StockChanges,
+  { db, totals, baseCurrency }: ProjectionBatch,
+  removedDocumentIds: ReadonlySet<string>,
   revaluations: readonly Revaluation[],
 ): Promise<Revaluation[]> {
   const itemIds = revaluations.map(({ itemId }) => itemId);
-  const removedDocumentIds = new Set(removed.map((move) => move.documentId));
-  const balances = await db.selectFrom('item_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-  const balanceByItem = new Map(balances.map((row) => [row.itemId, row]));
+  const stockByItem = await loadStoredStock(db, itemIds);
   const getBatchRows = createBatchRowLookup(db, itemIds);
   const moveRows: StockMoveRow[] = [];
-  const balanceRows: ItemBalanceRow[] = [];
+  const balanceRows: BalanceRow[] = [];
+  const shortageItemIds: string[] = [];
   const remaining: Revaluation[] = [];
 
   for (const { itemId, startTime, changedMoves } of revaluations) {
-    const history = await loadStockHistory(db, itemId, startTime, balanceByItem.get(itemId));
+    const stock = stockByItem.get(itemId);
+    const history = await loadStockHistory(db, itemId, startTime, stock?.balance);
     const { laterMoves, startBalance, endTime } = history;
     const [pageChanges, nextChanges] = partition(
       changedMoves,
@@ -76,30 +104,35 @@ async function revalueNextPages(
     replaceMoveTotals(totals, laterMoves, valuedMoves, baseCurrency);
     for (const move of valuedMoves) moveRows.push(buildStockMoveRow(move));
 
-    const lastMove = valuedMoves.at(-1);
-    const balanceRow = lastMove ? buildItemBalanceRow(lastMove) : startBalance;
-    if (endTime) remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges });
-    else if (balanceRow) balanceRows.push(balanceRow);
+    if (endTime) {
+      remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges });
+      continue;
+    }
+    const endBalance = buildEndBalance(startBalance, valuedMoves);
+    if (endBalance) balanceRows.push(endBalance);
     else await db.deleteFrom('item_balances').where('itemId', '=', itemId).execute();
+    if (mayChangeShortage(stock, endBalance?.balanceThousandths ?? 0)) shortageItemIds.push(itemId);
   }
 
-  // The trigger that sets `lastSaleDate` of a balance reads the stored moves.
-  await insertRows(db, 'stock_moves', moveRows);
-  await insertRows(db, 'item_balances', balanceRows);
+  await replaceRows(db, 'stock_moves', moveRows);
+  await replaceRows(db, 'item_balances', balanceRows);
+  await updateItemShortages(db, shortageItemIds);
   return remaining;
 }
 
 /** Adds and removes stock moves. Each affected item is revalued from its earliest changed move onwards. */
-export async function projectStockMoves(db: Db, totals: TotalsBuffer, changes: StockChanges): Promise<void> {
-  const changedMovesByItem = groupBy([...changes.added, ...changes.removed], (move) => move.itemId);
-  const revaluations = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
+export async function projectStockMoves(batch: ProjectionBatch, { added, removed }: StockChanges): Promise<void> {
+  const removedDocumentIds = new Set(removed.map((move) => move.documentId));
+  const changedMovesByItem = groupBy([...added, ...removed], (move) => move.itemId);
+  const queue = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
     itemId,
     startTime: changedMoves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest)),
     changedMoves,
   }));
-  while (revaluations.length > 0) {
-    revaluations.push(...(await revalueNextPages(db, totals, changes, revaluations.splice(0, ITEM_BATCH_SIZE))));
+  while (queue.length > 0) {
+    const revaluations = queue.splice(0, ITEM_BATCH_SIZE);
+    queue.push(...(await revalueNextPages(batch, removedDocumentIds, revaluations)));
     // A count on the next page needs `batch_balances` to agree with the stored moves.
-    if (revaluations.length > 0) await totals.writeChanges(db);
+    if (queue.length > 0) await flushTotals(batch);
   }
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../queryBuilder';
+import { buildProjectionSchemaStatements, PROJECTION_TABLE_NAMES } from '../schema/projectionSchema';
 import { projectDocuments } from './projectDocuments';
-import { PROJECTION_SCHEMA_STATEMENTS, PROJECTION_TABLE_NAMES } from './projectionSchema';
 import { projectMasterRecords } from './projectMasterRecords';
 
 const PAGE_SIZE = 200;
@@ -51,7 +51,7 @@ export async function dropProjections(db: Db): Promise<void> {
 
 /** Creates the projection tables in the main schema, with the master records and without the documents. */
 export async function createProjections(db: Db, onProgress?: ProgressListener): Promise<void> {
-  for (const statement of PROJECTION_SCHEMA_STATEMENTS) await sql.raw(statement).execute(db);
+  for (const statement of buildProjectionSchemaStatements()) await sql.raw(statement).execute(db);
   for await (const fraction of projectPages(db, 'master_data')) onProgress?.(fraction);
 }
 

@@ -11,7 +11,7 @@ import {
   type ValuedStockMove,
 } from '../../domain';
 import { toSqlList, type Db } from '../queryBuilder';
-import type { ItemBalanceRow, StockMoveRow, Tables } from '../tables';
+import type { Tables } from '../tables';
 import { buildItemBalanceRow, parseBatchRow, parseStockMoveRow } from './stockRows';
 
 /** Bounds the memory that revaluing an item takes. */
@@ -29,7 +29,7 @@ export interface StockHistory extends MovePage {
   itemId: string;
   startTime: MoveTime;
   /** The balance after the last move before `startTime`. */
-  startBalance: ItemBalanceRow | undefined;
+  startBalance: Tables['item_balances'] | undefined;
 }
 
 function compareToMoveTime(operator: '<' | '=' | '>' | '>=', time: MoveTime): RawBuilder<SqlBool> {
@@ -43,29 +43,46 @@ export function buildMovePageFilter(itemId: string, startTime: MoveTime, endTime
 
 /** Moves with the same time stay on one page. */
 async function loadMovePage(db: Db, itemId: string, startTime: MoveTime): Promise<MovePage> {
-  const {
-    rows: [endTime],
-  } = await sql<MoveTime>`
-    SELECT businessDate, hlc FROM stock_moves WHERE itemId = ${itemId} AND ${compareToMoveTime('>', startTime)}
-    ORDER BY businessDate, hlc LIMIT 1 OFFSET ${sql.lit(MOVE_PAGE_SIZE)}`.execute(db);
+  const endTime = await db
+    .selectFrom('stock_moves')
+    .select(['businessDate', 'hlc'])
+    .where('itemId', '=', itemId)
+    .where(compareToMoveTime('>', startTime))
+    .orderBy('businessDate')
+    .orderBy('hlc')
+    .limit(sql.lit(1))
+    .offset(sql.lit(MOVE_PAGE_SIZE))
+    .executeTakeFirst();
   const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
   const rows = await db.selectFrom('stock_moves').selectAll().where(pageFilter).execute();
   return { laterMoves: rows.map(parseStockMoveRow), endTime };
+}
+
+async function findBalanceBefore(db: Db, itemId: string, time: MoveTime): Promise<Tables['item_balances'] | undefined> {
+  const lastMove = db
+    .selectFrom('stock_moves')
+    .where('itemId', '=', itemId)
+    .where(compareToMoveTime('<', time))
+    .orderBy('businessDate', 'desc')
+    .orderBy('hlc', 'desc')
+    .orderBy('documentId', 'desc')
+    .orderBy('moveIndex', 'desc')
+    .limit(sql.lit(1));
+  const lastSaleDate = lastMove.select('businessDate').where('kind', '=', sql.lit('sale'));
+  const row = await lastMove.selectAll().select(lastSaleDate.as('lastSaleDate')).executeTakeFirst();
+  return row && { ...buildItemBalanceRow(parseStockMoveRow(row)), lastSaleDate: row.lastSaleDate };
 }
 
 export async function loadStockHistory(
   db: Db,
   itemId: string,
   startTime: MoveTime,
-  currentBalance: ItemBalanceRow | undefined,
+  currentBalance: Tables['item_balances'] | undefined,
 ): Promise<StockHistory> {
-  if (!currentBalance || compareMoveTimes(currentBalance, startTime) < 0) {
+  // The usual case: the change comes after the item's last move.
+  if (!currentBalance || compareMoveTimes(currentBalance, startTime) < 0)
     return { itemId, startTime, startBalance: currentBalance, laterMoves: [], endTime: undefined };
-  }
-  const { rows } = await sql<StockMoveRow>`
-    SELECT * FROM stock_moves WHERE itemId = ${itemId} AND ${compareToMoveTime('<', startTime)}
-    ORDER BY businessDate DESC, hlc DESC, documentId DESC, moveIndex DESC LIMIT 1`.execute(db);
-  const startBalance = rows[0] && buildItemBalanceRow(parseStockMoveRow(rows[0]));
+  const startBalance = await findBalanceBefore(db, itemId, startTime);
   return { itemId, startTime, startBalance, ...(await loadMovePage(db, itemId, startTime)) };
 }
 

@@ -1,4 +1,5 @@
 import { buildBaseCurrencyLine, STOCK_OFFSET_ACCOUNTS, type ValuedStockMove } from '../../domain';
+import { addJournalLine } from './ledgerTotals';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
 
 function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
@@ -9,7 +10,7 @@ function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, 
     buildBaseCurrencyLine({ baseCurrency }, 'costOfGoodsSold', -costAdjustment),
   ];
   for (const line of journalLines) {
-    if (line.baseAmount !== 0) totals.addJournalLine(move, sign, line);
+    if (line.baseAmount !== 0) addJournalLine(totals, move, sign, line);
   }
 
   const cost = kind === 'sale' || kind === 'saleReturn' ? -value : -costAdjustment;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../queryBuilder';
+import { PROJECTION_VERSION } from '../schema/projectionSchema';
 import type { Writer } from '../storage/Writer';
-import { PROJECTION_VERSION } from './projectionSchema';
 import { createProjections, dropProjections, projectPages, type ProgressListener } from './rebuildProjections';
 
 /** The stored version while the tables have the current schema and lack the newest documents. */
@@ -9,21 +9,22 @@ const INCOMPLETE_VERSION = -PROJECTION_VERSION;
 const PAGES_PER_TRANSACTION = 25;
 
 async function readVersion(db: Db): Promise<number> {
-  const { rows } = await sql<{ version: number }>`SELECT version FROM projection_version`.execute(db);
-  return rows[0]?.version ?? 0;
+  return (await db.selectFrom('projection_version').select('version').executeTakeFirstOrThrow()).version;
 }
 
 async function writeVersion(db: Db, version: number): Promise<void> {
-  await sql`UPDATE projection_version SET version = ${version}`.execute(db);
+  await db.updateTable('projection_version').set({ version }).execute();
 }
 
-/** Documents are projected in the order of their sequence. */
+/** Documents are projected in the order of their `sequence`, so the last row of `documents` has the highest. */
 async function readLastProjectedSequence(db: Db): Promise<number> {
-  const { rows } = await sql<{ sequence: number }>`
-    SELECT sequence FROM posted_documents WHERE id = (SELECT id FROM documents ORDER BY rowid DESC LIMIT 1)`.execute(
-    db,
-  );
-  return rows[0]?.sequence ?? 0;
+  const lastId = db
+    .selectFrom('documents')
+    .select('id')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(1);
+  const row = await db.selectFrom('posted_documents').select('sequence').where('id', '=', lastId).executeTakeFirst();
+  return row?.sequence ?? 0;
 }
 
 async function projectNextDocuments(db: Db, onProgress?: ProgressListener): Promise<void> {

@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import {
   categorizeBulkWriteRows,
   getPrimaryFieldOfPrimaryKey,
@@ -18,8 +18,8 @@ import {
   type StringKeys,
 } from 'rxdb/plugins/core';
 import { Subject, type Observable } from 'rxjs';
-import { insertRows } from '../insertRows';
 import { toSqlList, type Db } from '../queryBuilder';
+import { replaceCollectionRows } from '../rowBatches';
 import type { CollectionRow } from '../tables';
 import type { Writer } from './Writer';
 
@@ -126,14 +126,8 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       return isLocalEdit ? { ...document, ...this.rules.buildInheritedFields?.(document, previous) } : document;
     });
     if (documents.length > 0) {
-      // REPLACE gives an updated row a new `sequence`, which puts it after every checkpoint.
-      await insertRows(
-        writer.db,
-        this.tableName,
-        documents.map((document) => this.buildRow(document)),
-      );
-      const { rows } = await sql<Checkpoint>`SELECT last_insert_rowid() AS sequence`.execute(writer.db);
-      eventBulk.checkpoint = rows[0];
+      const rows = documents.map((document) => this.buildRow(document));
+      eventBulk.checkpoint = { sequence: await replaceCollectionRows(writer.db, this.collectionName, rows) };
       await this.rules.project?.(writer.db, documents);
       writer.runAfterCommit(() => this.changes.next(eventBulk));
     }

@@ -1,17 +1,26 @@
 import { v7 as createUuidV7 } from 'uuid';
 import { HLC_MARK_NAME, type Db } from '../../database';
-import type { CorePlatform } from '../../platform';
+import type { Clock, CorePlatform } from '../../platform';
 
 export function createId({ crypto, clock }: Pick<CorePlatform, 'crypto' | 'clock'>): string {
   return createUuidV7({ msecs: clock.now(), random: crypto.getRandomValues(new Uint8Array(16)) });
 }
 
-export async function getHighWaterMark(db: Db, name: string): Promise<number> {
-  const row = await db.selectFrom('high_water_marks').select('value').where('name', '=', name).executeTakeFirst();
-  return row?.value ?? 0;
+/** By name. A mark that nothing has raised yet is absent. */
+export type HighWaterMarks = ReadonlyMap<string, number>;
+
+/** The mark of the hybrid logical clock and those of `numberPrefixes`, in one statement. */
+export async function loadHighWaterMarks(db: Db, numberPrefixes: readonly string[] = []): Promise<HighWaterMarks> {
+  const names = [HLC_MARK_NAME, ...numberPrefixes];
+  const rows = await db.selectFrom('high_water_marks').selectAll().where('name', 'in', names).execute();
+  return new Map(rows.map(({ name, value }) => [name, value]));
 }
 
 /** The hybrid logical clock: later than everything that this database has stored, whatever the device clock says. */
+export function calculateNextHlc(clock: Clock, marks: HighWaterMarks): number {
+  return Math.max(clock.now(), (marks.get(HLC_MARK_NAME) ?? 0) + 1);
+}
+
 export async function getNextHlc({ db, platform }: { db: Db; platform: CorePlatform }): Promise<number> {
-  return Math.max(platform.clock.now(), (await getHighWaterMark(db, HLC_MARK_NAME)) + 1);
+  return calculateNextHlc(platform.clock, await loadHighWaterMarks(db));
 }

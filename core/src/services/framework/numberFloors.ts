@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import type { WriteContext } from './context';
-import { getHighWaterMark } from './ids';
+import type { HighWaterMarks } from './ids';
 import { findLocalValue, saveLocalValue } from './localData';
 import { getShopSettings } from './masterData';
 
@@ -19,9 +19,9 @@ export function saveNumberFloors(context: WriteContext, floors: NumberFloors): P
   return saveLocalValue(context, NUMBER_FLOORS_ID, floors);
 }
 
-/** The highest sequence issued with `prefix`, even if a restore has since removed its document. */
-export async function getLastSequence(db: Db, prefix: string): Promise<number> {
+/** The next document number with `prefix`. It repeats none, even if a restore has since removed its document. */
+export async function getNextNumber(db: Db, prefix: string, marks: HighWaterMarks): Promise<string> {
   const { businessId } = await getShopSettings(db);
   const floor = (await getNumberFloors(db))[businessId]?.[prefix] ?? 0;
-  return Math.max(floor, await getHighWaterMark(db, prefix));
+  return `${prefix}-${Math.max(floor, marks.get(prefix) ?? 0) + 1}`;
 }

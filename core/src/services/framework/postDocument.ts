@@ -14,9 +14,9 @@ import {
 import { requireApproval } from './authorization';
 import { confirmCashFunds } from './confirmCashFunds';
 import type { CommandContext, ServiceContext, WriteContext } from './context';
-import { createId, getNextHlc } from './ids';
+import { calculateNextHlc, createId, loadHighWaterMarks } from './ids';
 import { getCurrentDevice, getShopSettings } from './masterData';
-import { getLastSequence } from './numberFloors';
+import { getNextNumber } from './numberFloors';
 import { findOpenShift } from './openShift';
 import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
 
@@ -32,11 +32,10 @@ export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Ty
 
 type UserWriteContext = ServiceContext & WriteContext;
 
-async function getNextNumber(context: ServiceContext, type: DocumentType): Promise<string | null> {
+/** Such as `M-S`. Null for a type that has no numbers. */
+async function findNumberPrefix(context: ServiceContext, type: DocumentType): Promise<string | null> {
   const { numberLetter } = getDocumentTraits(type);
-  if (numberLetter === null) return null;
-  const prefix = `${(await getCurrentDevice(context)).code}-${numberLetter}`;
-  return `${prefix}-${(await getLastSequence(context.db, prefix)) + 1}`;
+  return numberLetter === null ? null : `${(await getCurrentDevice(context)).code}-${numberLetter}`;
 }
 
 /** Writes a document without the checks of `postDocument`. For audit events and entries that no user makes. */
@@ -46,13 +45,15 @@ export async function writeDocument<Type extends DocumentType>(
   fields: DocumentFields<Type>,
 ): Promise<DocumentOf<Type>> {
   const { db, platform, deviceId, user } = context;
+  const prefix = await findNumberPrefix(context, type);
+  const marks = await loadHighWaterMarks(db, prefix === null ? [] : [prefix]);
   const header: DocumentHeader = {
     id: fields.id ?? createId(platform),
     schemaVersion: SCHEMA_VERSION,
-    number: await getNextNumber(context, type),
+    number: prefix === null ? null : await getNextNumber(db, prefix, marks),
     businessDate: fields.businessDate ?? getToday(platform.clock),
     postedAt: platform.clock.now(),
-    hlc: await getNextHlc(context),
+    hlc: calculateNextHlc(platform.clock, marks),
     deviceId,
     userId: user.id,
     userName: user.name,

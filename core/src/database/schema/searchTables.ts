@@ -1,0 +1,31 @@
+import type { PartyType } from '../../domain';
+import { integer, nullable, text, type TableDefinition } from './tableDefinition';
+
+/** The fields of master records by which lists search and sort. `searchText` is normalized. */
+export const SEARCH_TABLES = {
+  items: {
+    key: { id: text() },
+    values: {
+      name: text(),
+      searchText: text(),
+      groupId: nullable(text()),
+      baseUnitName: text(),
+      minimumStockThousandths: integer(),
+      isService: integer(),
+      isActive: integer(),
+      isDeleted: integer(),
+    },
+    indexes: { items_by_search_text: '(searchText, id, isDeleted, isActive)', items_by_group: '(groupId, searchText)' },
+  },
+  /** Only of the items that are not deleted. */
+  item_barcodes: {
+    key: { barcodeKey: text(), itemId: text() },
+    values: { unitId: text() },
+    indexes: { item_barcodes_by_item: '(itemId)' },
+  },
+  parties: {
+    key: { id: text() },
+    values: { name: text(), searchText: text(), type: text<PartyType>(), isDeleted: integer() },
+    indexes: { parties_by_search_text: '(searchText)' },
+  },
+} satisfies Record<string, TableDefinition>;
