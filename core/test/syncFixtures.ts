@@ -1,7 +1,7 @@
 import { createNodeLocalNetwork } from '../src/node';
 import type { CorePlatform, LocalNetwork, Socket } from '../src/platform';
 import { runWrite, type Session, type Shop } from '../src/services/framework';
-import { takeHostRole } from '../src/services/sync';
+import { switchToHostRole } from '../src/services/sync';
 import { joinShop, SyncHost, syncOnce, type HostOptions, type PairingOptions } from '../src/sync';
 import { registerCleanup } from './cleanup';
 import { createTestCorePlatform, openTestShop } from './testShop';
@@ -16,7 +16,7 @@ export async function startTestHost<HostShop extends Shop & { userId?: string }>
   shop: HostShop,
   options: Partial<HostOptions> = {},
 ) {
-  await runWrite(shop, takeHostRole);
+  await runWrite(shop, switchToHostRole);
   const errors: unknown[] = [];
   const server = await SyncHost.start(shop, loopbackNetwork, { onError: (error) => errors.push(error), ...options });
   registerCleanup(() => server.stop());

@@ -10,7 +10,7 @@ import {
 } from '@retail/core/services/backup';
 import { parseInput, type Shop } from '@retail/core/services/framework';
 import { findShopSettings, isDatabaseUnreadable, openShop } from '@retail/core/services/startup';
-import { withExclusiveDirectory, withOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
+import { runWithDirectoryLock, runWithOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
 import { printLine, type Terminal } from './terminal';
 
 export interface PasswordOptions {
@@ -27,7 +27,7 @@ export async function readPassword(
 }
 
 export function runBackup(terminal: Terminal, options: OutputOptions & PasswordOptions): Promise<void> {
-  return withOwnerSession(options, async (session) => {
+  return runWithOwnerSession(options, async (session) => {
     const password = (await readPassword(terminal, options)) ?? (await getBackupPassword(session));
     const { path } = await createLocalBackup(session, password);
     if (options.output) await copyFile(path, options.output);
@@ -52,7 +52,7 @@ export async function runRestore(
   const password = await readPassword(terminal, options);
   if (password === undefined) throw new BusinessRuleError('backupPasswordRequired');
 
-  await withExclusiveDirectory(options, async (platform) => {
+  await runWithDirectoryLock(options, async (platform) => {
     const shop = await openReadableShop(platform);
     const path = await createTemporaryFilePath(platform, 'backup');
     try {

@@ -15,7 +15,7 @@ export interface OutputOptions extends DataOptions {
   output?: string;
 }
 
-/** An empty database that exists to be locked: the system releases SQLite's lock even when the process is killed. */
+/** An empty database that serves as a lock between processes. The system releases it even if its process is killed. */
 const LOCK_FILE = { fileName: 'host.lock', key: `x'${'0'.repeat(64)}'` };
 
 function isDataDirectory(dataDirectory: string): boolean {
@@ -27,26 +27,26 @@ function restrictToCurrentUser(directory: string): void {
   execFileSync('icacls', [directory, '/inheritance:r', '/grant:r', `${userInfo().username}:(OI)(CI)F`]);
 }
 
-export async function withShop(platform: CorePlatform, run: (shop: Shop) => Promise<void>): Promise<void> {
+export async function runWithShop(platform: CorePlatform, run: (shop: Shop) => Promise<void>): Promise<void> {
   const shop = await openShop(platform);
   await run(shop).finally(() => shop.database.close());
 }
 
 /** Runs a command as the owner of an existing business. It works while another process hosts the directory. */
-export async function withOwnerSession(
+export async function runWithOwnerSession(
   { dataDir }: DataOptions,
   run: (session: Session) => Promise<void>,
 ): Promise<void> {
   if (!isDataDirectory(dataDir)) throw new Error(`Not a data directory: --data-dir=${dataDir}`);
-  await withShop(createNodePlatform(dataDir), async (shop) => {
+  await runWithShop(createNodePlatform(dataDir), async (shop) => {
     const session = await findOwnerSession(shop);
     if (!session) throw new Error(`No business yet. Pair the owner's phone or restore a backup: --data-dir=${dataDir}`);
     await run(session);
   });
 }
 
-/** Creates the directory if needed, and keeps any other `start` or `restore` out of it while `run` lasts. */
-export async function withExclusiveDirectory(
+/** Creates the directory if needed, and locks it against another `start` or `restore` during `run`. */
+export async function runWithDirectoryLock(
   { dataDir }: DataOptions,
   run: (platform: CorePlatform) => Promise<void>,
 ): Promise<void> {

@@ -1,10 +1,10 @@
 import { getLocalDateTime } from '@retail/core/domain';
 import { systemClock } from '@retail/core/platform';
 import { getSyncOverview, revokeDevice, type SyncDevice } from '@retail/core/services/sync';
-import { withOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
+import { runWithOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
 import { printLine, writeLines, type Terminal } from './terminal';
 
-function getState({ isCurrent, isRevoked }: SyncDevice): string {
+function getDeviceState({ isCurrent, isRevoked }: SyncDevice): string {
   if (isRevoked) return 'revoked';
   return isCurrent ? 'host' : 'active';
 }
@@ -16,15 +16,15 @@ function formatLastSync({ lastSyncAt }: SyncDevice): string {
 }
 
 export function runListDevices(terminal: Terminal, options: OutputOptions): Promise<void> {
-  return withOwnerSession(options, async (session) => {
+  return runWithOwnerSession(options, async (session) => {
     const { devices } = await getSyncOverview(session);
-    const rows = devices.map((device) => [device.code, getState(device), formatLastSync(device)].join('\t'));
+    const rows = devices.map((device) => [device.code, getDeviceState(device), formatLastSync(device)].join('\t'));
     await writeLines(terminal, options.output, ['CODE\tSTATE\tLAST SYNC', ...rows.sort()]);
   });
 }
 
 export function runRevokeDevice(terminal: Terminal, code: string, options: DataOptions): Promise<void> {
-  return withOwnerSession(options, async (session) => {
+  return runWithOwnerSession(options, async (session) => {
     const { devices } = await getSyncOverview(session);
     const device = devices.find((candidate) => candidate.code === code.toUpperCase());
     if (!device) throw new Error(`No such device: code=${code}`);

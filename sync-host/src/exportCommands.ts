@@ -1,6 +1,6 @@
 import type { DateRange } from '@retail/core/domain';
 import { exportJournal, exportReport } from '@retail/core/services/reports';
-import { withOwnerSession, type OutputOptions } from './dataDirectory';
+import { runWithOwnerSession, type OutputOptions } from './dataDirectory';
 import { writeOutput, type Terminal } from './terminal';
 
 type ReportExport = Parameters<typeof exportReport>[1];
@@ -11,7 +11,7 @@ export type JournalOptions = OutputOptions & Partial<DateRange> & Pick<JournalEx
 
 export function runExportReport(terminal: Terminal, name: ReportExport['name'], options: ReportOptions): Promise<void> {
   const { from, to, format, language } = options;
-  return withOwnerSession(options, (session) =>
+  return runWithOwnerSession(options, (session) =>
     writeOutput(terminal, options.output, (sink) =>
       exportReport(session, { name, range: { from, to }, format, language, sink }),
     ),
@@ -22,7 +22,7 @@ export function runExportJournal(terminal: Terminal, options: JournalOptions): P
   const { from, to, format, language } = options;
   if ((from === undefined) !== (to === undefined)) throw new Error('Pass both --from and --to, or neither');
   const range = from !== undefined && to !== undefined ? { from, to } : undefined;
-  return withOwnerSession(options, (session) =>
+  return runWithOwnerSession(options, (session) =>
     writeOutput(terminal, options.output, (sink) => exportJournal(session, { range, format, language, sink })),
   );
 }

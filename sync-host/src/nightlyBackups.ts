@@ -2,6 +2,7 @@ import { createDailyBackup, getBackupPassword, storeBackupPassword } from '@reta
 import type { Shop } from '@retail/core/services/framework';
 import { findOwnerSession } from '@retail/core/services/startup';
 import { requireSyncRole } from '@retail/core/services/sync';
+import { Mutex } from 'async-mutex';
 import { describeError } from './describeError';
 import { printLine, type Terminal } from './terminal';
 
@@ -9,14 +10,14 @@ const CHECK_INTERVAL_MS = 60 * 60_000;
 
 /**
  * Makes one backup per calendar day: in the hour after midnight, or at the start if the computer was off then.
- * `newPassword` replaces the stored one. Returns the function that ends the schedule.
+ * `newPassword` replaces the stored one. Returns the function that ends the schedule and awaits a running backup.
  */
 export function scheduleNightlyBackups(
   { stdout, stderr }: Terminal,
   shop: Shop,
   newPassword: string | undefined,
 ): () => Promise<void> {
-  async function backUpIfDue(): Promise<void> {
+  async function createBackupIfDue(): Promise<void> {
     try {
       const { adoptedBusinessId } = await requireSyncRole(shop.database.reader, 'host');
       if (adoptedBusinessId !== null || !(await findOwnerSession(shop))) return;
@@ -28,10 +29,12 @@ export function scheduleNightlyBackups(
     }
   }
 
-  let lastRun = backUpIfDue();
-  const timer = setInterval(() => void (lastRun = lastRun.then(backUpIfDue)), CHECK_INTERVAL_MS);
+  const mutex = new Mutex();
+  const startCheck = (): void => void mutex.runExclusive(createBackupIfDue);
+  startCheck();
+  const timer = setInterval(startCheck, CHECK_INTERVAL_MS);
   return () => {
     clearInterval(timer);
-    return lastRun;
+    return mutex.waitForUnlock();
   };
 }

@@ -12,21 +12,21 @@ interface PairingConsoleOptions {
   onError: (error: unknown) => void;
 }
 
-/** Prints a pairing code now and at each Enter, and asks before it admits a device. Returns the function that ends it. */
+/** Prints a pairing code now and at each Enter, and asks before it pairs a device. Returns the function that ends it. */
 export async function startPairingConsole(
   { stdin, stdout }: Terminal,
   { shop, host, skipsConfirmation, onError }: PairingConsoleOptions,
 ): Promise<() => void> {
-  let answerCandidate: ((isAllowed: boolean) => void) | undefined;
+  let resolveConfirmation: ((isAllowed: boolean) => void) | undefined;
 
   async function confirmDevice({ deviceCode }: PairingCandidate): Promise<boolean> {
     if (skipsConfirmation) return true;
     printLine(stdout, `Device ${deviceCode} asks to join. It gets all of the shop's data. Allow it? [y/N]`);
-    return new Promise((resolve) => (answerCandidate = resolve));
+    return new Promise((resolve) => (resolveConfirmation = resolve));
   }
 
   function reportOutcome(deviceCode: string | null): void {
-    answerCandidate = undefined;
+    resolveConfirmation = undefined;
     printLine(
       stdout,
       `${deviceCode ? `Paired device ${deviceCode}` : 'No device was paired'}. Press Enter for a new code.`,
@@ -45,7 +45,7 @@ export async function startPairingConsole(
 
   await printNewCode();
   const lines = createInterface({ input: stdin }).on('line', (line) => {
-    if (answerCandidate) answerCandidate(/^y(es)?$/i.test(line.trim()));
+    if (resolveConfirmation) resolveConfirmation(/^y(es)?$/i.test(line.trim()));
     else printNewCode().catch(onError);
   });
   return () => lines.close();

@@ -120,7 +120,7 @@ describe('while start is running', () => {
     ['export-journal --format ledger', '2027-04-15 (M-S-1) Sale'],
     ['verify-ledger', 'The ledger is consistent.'],
     ['list-devices', 'M\tactive\t2'],
-  ])('%s reads the adopted business', async (command, expectedText) => {
+  ])('%s reads the business of the paired phone', async (command, expectedText) => {
     const { dataDirectory } = await startAndPair();
 
     expect(await runCommand(command, dataDirectory)).toEqual({
@@ -163,7 +163,7 @@ describe('restore', () => {
     expect((await runCommand(EXPORT_PROFIT, dataDirectory)).stdout).toContain('Net profit,1000');
   });
 
-  it('names a wrong password', async () => {
+  it('reports a wrong password', async () => {
     const result = await runCommand(['restore', await createBackupFile()], createPath(), {
       BACKUP_PASSWORD: 'wrong password',
     });
@@ -180,7 +180,7 @@ describe('errors', () => {
     ['backup', 'A backup password is needed'],
     ['revoke-device Z', 'No such device: code=Z'],
     [`${START} --port 70000`, 'Expected 0 to 65535'],
-  ])('names the cause for %s', async (command, expectedText) => {
+  ])('reports the cause for %s', async (command, expectedText) => {
     const { dataDirectory } = (await createPhone()).platform;
 
     expect(await runCommand(command, dataDirectory)).toEqual({

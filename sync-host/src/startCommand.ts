@@ -1,9 +1,9 @@
 import { createNodeLocalNetwork, LOOPBACK_ADDRESS } from '@retail/core/node';
 import { runWrite, type Shop } from '@retail/core/services/framework';
-import { takeHostRole } from '@retail/core/services/sync';
+import { switchToHostRole } from '@retail/core/services/sync';
 import { SyncHost } from '@retail/core/sync';
 import { readPassword, type PasswordOptions } from './backupCommands';
-import { withExclusiveDirectory, withShop, type DataOptions } from './dataDirectory';
+import { runWithDirectoryLock, runWithShop, type DataOptions } from './dataDirectory';
 import { describeError } from './describeError';
 import { createBonjourDiscovery, getDefaultAddress } from './hostNetwork';
 import { scheduleNightlyBackups } from './nightlyBackups';
@@ -25,7 +25,7 @@ export async function runStart(terminal: Terminal, options: StartOptions): Promi
   const network = createNodeLocalNetwork(address, isDiscoverable ? createBonjourDiscovery(onError) : undefined);
 
   async function hostShop(shop: Shop): Promise<void> {
-    await runWrite(shop, takeHostRole);
+    await runWrite(shop, switchToHostRole);
     const host = await SyncHost.start(shop, network, { port: options.port, onError });
     const shutdown = terminal.waitForShutdown();
     printLine(terminal.stdout, `Listening on ${address}:${host.port}`);
@@ -44,5 +44,5 @@ export async function runStart(terminal: Terminal, options: StartOptions): Promi
     }
   }
 
-  await withExclusiveDirectory(options, (platform) => withShop(platform, hostShop));
+  await runWithDirectoryLock(options, (platform) => runWithShop(platform, hostShop));
 }

@@ -1,10 +1,10 @@
 import { verifyLedger } from '@retail/core/database';
 import { listDeadLetters } from '@retail/core/services/sync';
-import { withOwnerSession, type OutputOptions } from './dataDirectory';
+import { runWithOwnerSession, type OutputOptions } from './dataDirectory';
 import { writeLines, type Terminal } from './terminal';
 
 export function runVerifyLedger(terminal: Terminal, options: OutputOptions): Promise<void> {
-  return withOwnerSession(options, async (session) => {
+  return runWithOwnerSession(options, async (session) => {
     const violations = await verifyLedger(session.database);
     const deadLetters = await listDeadLetters(session.database.reader);
     const problems = [

@@ -46,7 +46,7 @@ const RULES_BY_COLLECTION: Record<string, CollectionRules<never>> = {
   master_data: { buildInheritedFields: inheritVersionVector, project: projectMasterRecords },
 };
 
-/** A known ID is the same document, so the stored copy stays. */
+/** Posted documents are immutable, so two with one ID are equal and the stored one is kept. */
 const postedDocumentConflictHandler: RxConflictHandler<PostedDocument> = {
   isEqual: (a, b) => a.id === b.id,
   resolve: ({ realMasterState }) => Promise.resolve(realMasterState),

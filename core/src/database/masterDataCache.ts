@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { toSqlList, type Db } from './queryBuilder';
 
 // JSON text is cached instead of records, so each caller gets objects of its own.
@@ -23,9 +22,8 @@ export async function loadMasterData(db: Db, ids: readonly string[]): Promise<Ma
   const cache = cacheByDb.get(db) ?? new Map<string, string>();
   const missingIds = ids.filter((id) => !cache.has(id));
   if (missingIds.length > 0) {
-    const { rows } = await sql<{ id: string; data: string }>`
-      SELECT id, data FROM master_data WHERE id IN ${toSqlList(missingIds)}`.execute(db);
-    for (const { id, data } of rows) cache.set(id, data);
+    const query = db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', toSqlList(missingIds));
+    for (const { id, data } of await query.execute()) cache.set(id, data);
   }
   return new Map(ids.map((id) => [id, cache.get(id)]));
 }

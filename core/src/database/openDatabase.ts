@@ -1,22 +1,14 @@
-import type { RxDatabase, RxDocumentData, RxStorageInstance } from 'rxdb/plugins/core';
+import type { RxDatabase } from 'rxdb/plugins/core';
 import type { CorePlatform, SqlConnection } from '../platform';
-import { openCollections, type CollectionDocuments, type CollectionName, type Collections } from './collections';
+import { openCollections, type CollectionName, type Collections } from './collections';
 import { runWithMasterDataCache } from './masterDataCache';
 import { migrateDatabase } from './migrations';
 import type { ProgressListener } from './projections/rebuildProjections';
 import { upgradeProjections } from './projections/upgradeProjections';
-import { createQueryBuilder, toSqlList, type Db } from './queryBuilder';
+import { createQueryBuilder, type Db } from './queryBuilder';
 import { runInScratchDatabase } from './scratchDatabase';
-import { OPEN_TRANSACTION_CONTEXT } from './storage/SqliteStorageInstance';
 import { Writer } from './storage/Writer';
-
-export interface Transaction {
-  /** Sees the transaction's own writes. */
-  db: Db;
-  /** Inserts or replaces documents and updates their projections. A posted document cannot be replaced. */
-  write<Name extends CollectionName>(collectionName: Name, documents: CollectionDocuments[Name][]): Promise<void>;
-  removeLocalRecords(ids: string[]): Promise<void>;
-}
+import { createTransaction, type Transaction } from './transaction';
 
 export interface DatabaseChange {
   collectionName: CollectionName;
@@ -25,6 +17,8 @@ export interface DatabaseChange {
 
 export interface Database {
   fileName: string;
+  /** True for an opened archive, whose `runTransaction` refuses. */
+  isReadOnly: boolean;
   rxDatabase: RxDatabase<Collections>;
   /** A second connection that sees committed data and never delays a write. */
   reader: Db;
@@ -57,53 +51,6 @@ async function configureConnection(connection: SqlConnection): Promise<void> {
   for (const pragma of CONNECTION_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`);
 }
 
-function createTransaction(db: Db, collections: Collections): Transaction {
-  async function writeDocuments(
-    collectionName: CollectionName,
-    documents: { id: string }[],
-    isRemoval: boolean,
-  ): Promise<void> {
-    if (documents.length === 0) return;
-    const ids = documents.map((document) => document.id);
-    const storedRows =
-      collectionName === 'posted_documents'
-        ? []
-        : await db
-            .selectFrom(collectionName)
-            .select(['id', 'revision', 'isRemoved'])
-            .where('id', 'in', toSqlList(ids))
-            .execute();
-    const storedById = new Map(storedRows.map((row) => [row.id, row]));
-    const writes = documents.map((fields) => {
-      // RxDB assigns `_rev` and `_meta`.
-      const document: RxDocumentData<{ id: string }> = {
-        ...fields,
-        _deleted: isRemoval,
-        _attachments: {},
-        _rev: '',
-        _meta: { lwt: 1 },
-      };
-      const stored = storedById.get(fields.id);
-      return { document, previous: stored && { ...document, _rev: stored.revision, _deleted: stored.isRemoved === 1 } };
-    });
-    const storage = collections[collectionName].storageInstance as RxStorageInstance<{ id: string }, unknown, unknown>;
-    const [error] = (await storage.bulkWrite(writes, OPEN_TRANSACTION_CONTEXT)).error;
-    if (error)
-      throw new Error(`Write refused: collection=${collectionName}, id=${error.documentId}, status=${error.status}`);
-  }
-
-  return {
-    db,
-    write: (collectionName, documents) => writeDocuments(collectionName, documents, false),
-    removeLocalRecords: (ids) =>
-      writeDocuments(
-        'local_data',
-        ids.map((id) => ({ id })),
-        true,
-      ),
-  };
-}
-
 /** Opens or creates an encrypted database file, migrates it, and rebuilds outdated projections. */
 export async function openDatabase(
   platform: Pick<CorePlatform, 'sql' | 'crypto'>,
@@ -129,6 +76,7 @@ export async function openDatabase(
 
     return {
       fileName: file.fileName,
+      isReadOnly: false,
       rxDatabase,
       reader,
       async readSnapshot(callback) {

@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DocumentOf, DocumentType, PostedDocument } from '../domain';
 import { toSqlList, type Db } from './queryBuilder';
+import { parseRecord } from './storage/recordData';
 
 // Services read whole posted documents only through this module, so they do not depend on how a document is stored.
 // None of these functions checks that the user may see a document.
@@ -8,7 +9,7 @@ import { toSqlList, type Db } from './queryBuilder';
 const DOCUMENT_DATA = sql<string>`(SELECT data FROM posted_documents WHERE posted_documents.id = documents.id)`;
 
 function parseDocument<Type extends DocumentType>(data: string, types?: readonly Type[]): DocumentOf<Type> {
-  const document = JSON.parse(data) as PostedDocument;
+  const document = parseRecord<PostedDocument>(data);
   if (types && !types.includes(document.type as Type))
     throw new Error(`Unexpected document type: id=${document.id}, type=${document.type}, expected=${types.join()}`);
   return document as DocumentOf<Type>;

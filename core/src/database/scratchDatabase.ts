@@ -11,7 +11,7 @@ const PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-// The file name is fixed, so that the next call deletes what a killed process left.
+// The file name is fixed, so that the next call deletes the file of a killed process.
 const SCRATCH_FILE_NAME = 'scratch.db';
 const scratchFileMutex = new Mutex();
 

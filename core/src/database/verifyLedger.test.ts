@@ -23,7 +23,17 @@ it.each([
   expect(await verifyLedger(session.database)).toMatchObject([{ invariant: 'rebuiltProjections' }]);
 });
 
-it('commits a sale while a scratch database is in use, outside its snapshot', async () => {
+it('finds a stock value that differs from the inventory account', async () => {
+  const session = await createTestSession();
+  await addItem(session, { cost: '500', openingQuantity: '10' });
+  await session.database.runTransaction(({ db }) => db.updateTable('item_balances').set({ balanceValue: 1 }).execute());
+
+  const violations = await verifyLedger(session.database);
+
+  expect(violations.map(({ invariant }) => invariant)).toEqual(['inventoryValue', 'rebuiltProjections']);
+});
+
+it('does not show a scratch database a sale that commits while it is open', async () => {
   const { session, lines } = await createShopWithSale();
 
   const sales = await session.database.runInScratchDatabase(async (db) => {

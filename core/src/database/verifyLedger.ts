@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import type { SqlRow } from '../platform';
 import type { Database } from './openDatabase';
-import { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';
 import { buildProjections, type ProgressListener } from './projections/rebuildProjections';
 import type { Db } from './queryBuilder';
+import { PROJECTION_TABLES } from './schema/projectionSchema';
+import type { TableDefinition } from './schema/tableDefinition';
 
-/** Each query returns the rows that violate its invariant. */
+/** Each query returns the rows that violate its invariant. They are only displayed, so they need no type. */
 const INVARIANT_QUERIES = {
   balancedEntries: `
     SELECT documentId, sum(baseAmount) AS difference FROM journal_lines
@@ -48,21 +49,23 @@ async function findViolations(db: Db, invariant: LedgerInvariant, query: string)
 }
 
 /** Selects the rows that only one of the stored and rebuilt tables has. EXCEPT would hold a whole table in memory. */
-async function buildDifferenceQuery(db: Db, tableName: string): Promise<string> {
-  const { rows: columns } = await sql<{ name: string; pk: number }>`
-    SELECT name, pk FROM pragma_table_info(${tableName}, 'main')`.execute(db);
-  const isSameRow = columns.map(({ name, pk }) => `other.${name} ${pk ? '=' : 'IS'} own.${name}`).join(' AND ');
+function buildDifferenceQuery(tableName: string, { key, values }: TableDefinition): string {
+  const isSameRow = [
+    ...Object.keys(key).map((column) => `other.${column} = own.${column}`),
+    ...Object.keys(values).map((column) => `other.${column} IS own.${column}`),
+  ].join(' AND ');
   const selectUnmatchedRows = (label: string, ownSchema: string, otherSchema: string): string => `
     SELECT '${label}_${tableName}' AS onlyIn, * FROM ${ownSchema}.${tableName} AS own
     WHERE NOT EXISTS (SELECT 1 FROM ${otherSchema}.${tableName} AS other WHERE ${isSameRow})`;
   return `${selectUnmatchedRows('stored', 'stored', 'main')} UNION ALL ${selectUnmatchedRows('rebuilt', 'main', 'stored')}`;
 }
 
+/** Rebuilds the projections in the scratch database `db`, and compares them with those in its schema `stored`. */
 async function compareWithRebuild(db: Db, onProgress?: ProgressListener): Promise<LedgerViolation[]> {
   const violations: LedgerViolation[] = [];
   await buildProjections(db, onProgress);
-  for (const tableName of PROJECTION_TABLE_NAMES)
-    violations.push(...(await findViolations(db, 'rebuiltProjections', await buildDifferenceQuery(db, tableName))));
+  for (const [tableName, table] of Object.entries(PROJECTION_TABLES))
+    violations.push(...(await findViolations(db, 'rebuiltProjections', buildDifferenceQuery(tableName, table))));
   return violations;
 }
 

@@ -17,7 +17,7 @@ export interface SocketEvents {
 
 /** A TCP connection. Writing to a closed socket does nothing. */
 export interface Socket {
-  /** Call it once, as soon as the socket is handed over. */
+  /** Call it once, as soon as `connect` or `listen` delivers the socket. */
   subscribe(events: SocketEvents): void;
   write(bytes: Uint8Array): void;
   /** Sends `finalBytes` first, if given. */
@@ -38,7 +38,7 @@ export interface Sockets {
 }
 
 export interface ServiceDiscovery {
-  /** Returns the function that withdraws the service. Hosting works without it, so a failure is not reported. */
+  /** Returns the function that unpublishes the service. Hosting works without it, so a failure is not reported. */
   publishHost(hostId: string, port: number): () => Promise<void>;
   /** The host's likely address, or null if none is found within `DISCOVERY_TIMEOUT_MS`. */
   findHost(hostId: string, lastPort: number): Promise<SocketAddress | null>;

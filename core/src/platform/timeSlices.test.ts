@@ -13,7 +13,7 @@ it('runs a waiting timer when a slice has used its time', async () => {
   expect(events).toEqual(['first', 'second', 'timer', 'third']);
 });
 
-it("converts a stage's progress to its job's", () => {
+it("scales a stage's progress to its share of the job", () => {
   const onProgress = vi.fn();
 
   reportProgress(createStageControl({ onProgress }, 0.5, 1), 0.5);

@@ -25,7 +25,7 @@ export function scaleProgress(
   return (fraction) => onProgress?.(start + fraction * (end - start));
 }
 
-/** The control of a stage that takes its job from `startFraction` to `endFraction`. */
+/** The `JobControl` of a stage that covers the job's progress from `startFraction` to `endFraction`. */
 export function createStageControl(control: JobControl, startFraction: number, endFraction: number): JobControl {
   return { signal: control.signal, onProgress: scaleProgress(control.onProgress, startFraction, endFraction) };
 }

@@ -50,7 +50,7 @@ async function syncAlteredSale(alterRequest: (request: Buffer) => Buffer) {
   return syncOnce(client, interceptTraffic({ onRequest }));
 }
 
-it('sends no business text and no pairing code', async () => {
+it('sends neither business data nor the pairing code in plaintext', async () => {
   await sellItem(host, '1', { note: 'فاتورة سرية' });
   const { network, requests, responses } = recordTraffic();
   const device = { ...(await openTestShop(createTestCorePlatform())), userId: host.userId };
@@ -64,6 +64,17 @@ it('sends no business text and no pairing code', async () => {
   const traffic = Buffer.concat([...requests, ...responses]);
   const texts = ['/v1/masterWrite', 'Al Noor', 'Water', 'فاتورة سرية', 'M-S-1', 'B-S-1', 'businessId', pairingCode];
   expect(texts.filter((text) => traffic.includes(text))).toEqual(['/v1/masterWrite']);
+});
+
+it('deletes the key of a device that was revoked on another client', async () => {
+  const otherDevice = await joinTestDevice(host);
+  await revokeDevice(otherDevice, { deviceId: client.deviceId });
+
+  await syncDevices(otherDevice);
+
+  const entryNames = readdirSync(`${host.platform.dataDirectory}/secure-storage`);
+  const keyNames = entryNames.filter((name) => name.startsWith('syncKey'));
+  expect(keyNames).toEqual([expect.stringContaining(otherDevice.deviceId)]);
 });
 
 describe("refuses, while another device's connection keeps working,", () => {
@@ -104,16 +115,11 @@ describe("refuses, while another device's connection keeps working,", () => {
     await expect(connection.call('status', null)).rejects.toMatchObject({ status: 401 });
   });
 
-  it('a device that was revoked on another client, and deletes its key', async () => {
+  it('a device that was revoked on another client', async () => {
     await revokeDevice(otherDevice, { deviceId: client.deviceId });
-
     await syncDevices(otherDevice);
 
     await expect(syncDevices(client)).rejects.toMatchObject({ code: 'deviceUnpaired' });
-    const keyFiles = readdirSync(`${host.platform.dataDirectory}/secure-storage`).filter((name) =>
-      name.startsWith('syncKey'),
-    );
-    expect(keyFiles).toEqual([expect.stringContaining(otherDevice.deviceId)]);
   });
 
   it('a request that is replayed on its connection', async () => {

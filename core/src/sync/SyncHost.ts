@@ -20,12 +20,12 @@ export interface HostOptions {
 
 /** Serves pairing and replication for a shop that has the host role. */
 export class SyncHost {
-  /** Each open connection, with the task that serves it. */
-  private readonly tasks = new Map<HttpConnection, Promise<void>>();
+  /** The promise that serves each open connection. */
+  private readonly taskByConnection = new Map<HttpConnection, Promise<void>>();
   /** Oldest first. */
-  private readonly unauthenticated = new Set<HttpConnection>();
+  private readonly unauthenticatedConnections = new Set<HttpConnection>();
   private listener: SocketListener | undefined;
-  private withdrawService: (() => Promise<void>) | undefined;
+  private unpublishService: (() => Promise<void>) | undefined;
   private offer: PairingOffer | undefined;
 
   private constructor(
@@ -62,15 +62,15 @@ export class SyncHost {
   /** Resolves when the host no longer uses the database. */
   async stop(): Promise<void> {
     this.listener?.close();
-    for (const connection of this.tasks.keys()) connection.close();
-    await Promise.all([...this.tasks.values(), this.withdrawService?.()]);
+    for (const connection of this.taskByConnection.keys()) connection.close();
+    await Promise.all([...this.taskByConnection.values(), this.unpublishService?.()]);
   }
 
   /** Replaces the listening socket, which iOS closes while the app is suspended. Connections and the offer stay. */
   async listen(): Promise<void> {
     const { shop, network, options } = this;
     this.listener?.close();
-    await this.withdrawService?.();
+    await this.unpublishService?.();
     const role = await requireSyncRole(shop.database.reader, 'host');
     const listenOn = (port: number): Promise<SocketListener> =>
       network.sockets.listen(port, (socket) => this.acceptSocket(socket));
@@ -78,22 +78,22 @@ export class SyncHost {
       ? listenOn(role.port).catch(() => listenOn(0))
       : listenOn(options.port));
     const { port } = this.listener;
-    this.withdrawService = network.discovery.publishHost(shop.deviceId, port);
+    this.unpublishService = network.discovery.publishHost(shop.deviceId, port);
     if (port !== role.port) await runWrite(shop, (context) => saveSyncRole(context, { ...role, port }));
   }
 
   private acceptSocket(socket: Socket): void {
     const connection = new HttpConnection(socket, 'host');
-    if (this.tasks.size >= MAX_CONNECTION_COUNT) {
-      // Idle connections of strangers must not keep paired devices out.
-      const [evicted] = this.unauthenticated;
+    if (this.taskByConnection.size >= MAX_CONNECTION_COUNT) {
+      // Evicts the oldest unauthenticated connection, so that such connections cannot block a paired device.
+      const [evicted] = this.unauthenticatedConnections;
       if (!evicted) return connection.close(HTTP_STATUS.unavailable);
-      this.unauthenticated.delete(evicted);
+      this.unauthenticatedConnections.delete(evicted);
       evicted.close(HTTP_STATUS.unavailable);
     }
     connection.setLimits(UNAUTHENTICATED_LIMITS);
-    this.unauthenticated.add(connection);
-    this.tasks.set(connection, this.serveConnection(connection));
+    this.unauthenticatedConnections.add(connection);
+    this.taskByConnection.set(connection, this.serveConnection(connection));
   }
 
   private async serveConnection(connection: HttpConnection): Promise<void> {
@@ -105,17 +105,17 @@ export class SyncHost {
       connection.close(error instanceof TransportError ? error.status : HTTP_STATUS.unavailable);
       if (!(error instanceof TransportError)) this.options.onError(error);
     } finally {
-      this.unauthenticated.delete(connection);
-      this.tasks.delete(connection);
+      this.unauthenticatedConnections.delete(connection);
+      this.taskByConnection.delete(connection);
     }
   }
 
   private async servePairing(connection: HttpConnection, request: HttpMessage): Promise<void> {
     if (!this.offer) throw new TransportError('No pairing code was created', HTTP_STATUS.unauthorized);
-    await this.offer.answerRequest(connection, request, () => this.unauthenticated.delete(connection));
-    // The device closes the connection when it has read the answer. The sender of a replayed request might not.
+    await this.offer.answerRequest(connection, request, () => this.unauthenticatedConnections.delete(connection));
+    // A device closes the connection after reading the response. For a replayed request, the limits close it.
     connection.setLimits(UNAUTHENTICATED_LIMITS);
-    this.unauthenticated.add(connection);
+    this.unauthenticatedConnections.add(connection);
     await connection.closed;
   }
 
@@ -126,7 +126,7 @@ export class SyncHost {
     for (;;) {
       const request = await connection.readMessage();
       await channel.answerRequest(request, (input) => {
-        this.unauthenticated.delete(connection);
+        this.unauthenticatedConnections.delete(connection);
         connection.setLimits(AUTHENTICATED_LIMITS);
         return handleRequest(context, request.path, input);
       });

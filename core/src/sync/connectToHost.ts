@@ -47,15 +47,15 @@ export async function connectToHost(shop: Shop, network: LocalNetwork, signal?: 
     if (!(error instanceof TransportError) || signal?.aborted) throw error;
     const hostAddress = await network.discovery.findHost(role.hostId, role.hostAddress.port);
     if (!hostAddress || isEqual(hostAddress, role.hostAddress)) throw error;
-    // Anyone can answer a discovery query, so the address is stored only after the host has proved its key.
+    // Anyone can answer a discovery query, so the address is stored only after a successful handshake.
     (await connectToAddress(hostAddress)).close();
     await runWrite(shop, (context) => saveSyncRole(context, { ...role, hostAddress }));
     return connectToAddress(hostAddress);
   }
 }
 
-/** Turns a transport failure into the refusal that tells the user what to do. Other errors are returned unchanged. */
-export async function explainFailure(shop: Shop, network: LocalNetwork, error: unknown): Promise<unknown> {
+/** Maps a `TransportError` to the `BusinessRuleError` of its likely cause. Other errors are returned unchanged. */
+export async function mapTransportError(shop: Shop, network: LocalNetwork, error: unknown): Promise<unknown> {
   if (!(error instanceof TransportError)) return error;
   if (error.status === HTTP_STATUS.unauthorized) return new BusinessRuleError('deviceUnpaired');
   if (error.status === HTTP_STATUS.unavailable) return new BusinessRuleError('hostFailed');

@@ -5,7 +5,7 @@ import type { ConnectionLimits } from './transport/HttpConnection';
 export const MAX_CONNECTION_COUNT = 64;
 export const MAX_PAGE_DOCUMENT_COUNT = 200;
 export const PAIRING_TIMEOUT_MS = 5 * 60_000;
-/** The host answers `wait` after this time even without a change, which shows both sides that the other is alive. */
+/** The host answers `wait` after this time even without a change, so that both sides detect a lost connection. */
 export const HEARTBEAT_INTERVAL_MS = 20_000;
 
 export const UNAUTHENTICATED_LIMITS: ConnectionLimits = { maxBytes: 4096, timeoutMs: 5000 };

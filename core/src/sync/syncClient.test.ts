@@ -39,7 +39,7 @@ it("delivers one client's sale to another without a timer", async () => {
   expect(await change).toEqual({ collectionName: 'posted_documents', ids: [sale.id] });
 });
 
-it('reconnects when the host returns', async () => {
+it('reconnects when the host restarts', async () => {
   const { host, client, sellItem } = await createSyncedShop();
   const waitForPhase = startClient(client);
   await waitForPhase('synced');
@@ -53,21 +53,32 @@ it('reconnects when the host returns', async () => {
   expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
 });
 
-it('finds a host that changed its address by its ID, and remembers the address', async () => {
-  const { host, client, sellItem } = await createSyncedShop();
-  const movedHost = await startTestHost(host, { port: 0 });
-  await host.server.stop();
+/** Moves the host to another port, and syncs the client once with service discovery. */
+async function syncWithMovedHost() {
+  const shop = await createSyncedShop();
+  const movedHost = await startTestHost(shop.host, { port: 0 });
+  await shop.host.server.stop();
   const findHost = vi.fn(async () => ({ host: '127.0.0.1', port: movedHost.server.port }));
+  await syncOnce(shop.client, { ...loopbackNetwork, discovery: { findHost } });
+  return { ...shop, findHost };
+}
 
-  await syncOnce(client, { ...loopbackNetwork, discovery: { findHost } });
-  await sellItem(client);
-  await syncDevices(client);
+it('discovers a host that changed its address by its ID', async () => {
+  const { host, findHost } = await syncWithMovedHost();
 
   expect(findHost.mock.calls).toEqual([[host.deviceId, host.server.port]]);
+});
+
+it('stores the discovered address for the next sync', async () => {
+  const { host, client, sellItem } = await syncWithMovedHost();
+  await sellItem(client);
+
+  await syncDevices(client);
+
   expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
 });
 
-it('keeps sending its sales while it is too old to receive', async () => {
+it('keeps pushing its sales while it cannot pull a newer schema version', async () => {
   const { host, client, item, sellItem } = await createSyncedShop();
   await host.database.runTransaction(({ write }) => write('master_data', [{ ...item, schemaVersion: 999 }]));
   expect(await startClient(client)('failed')).toMatchObject({ error: { code: 'syncAppOutdated' } });
@@ -78,7 +89,7 @@ it('keeps sending its sales while it is too old to receive', async () => {
   expect(await change).toEqual({ collectionName: 'posted_documents', ids: [sale.id] });
 });
 
-it('syncs with a wrong clock and reports it', async () => {
+it('reports clock skew in the synced status', async () => {
   const { client } = await createSyncedShop();
   client.platform.clock.setLocalTime('2027-04-16T09:00');
 
@@ -90,7 +101,7 @@ it.each([
   ['noWifi', { getAddress: async () => null }],
   ['otherWifi', { getAddress: async () => '192.0.2.7' }],
   ['localNetworkDenied', { checkPermission: async () => false }],
-])('explains a failed connection as %s', async (code, networkState) => {
+])('maps a failed connection to %s', async (code, networkState) => {
   const { host, client } = await createSyncedShop();
   await host.server.stop();
 

@@ -2,7 +2,7 @@ import type { LocalNetwork } from '../platform';
 import type { Shop } from '../services/framework';
 import type { Sequences } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
-import { connectToHost, explainFailure, type HostConnection } from './connectToHost';
+import { connectToHost, mapTransportError, type HostConnection } from './connectToHost';
 import type { EndpointOutput } from './protocol';
 import { prepareReplication, replicateChanges } from './replication/replicate';
 
@@ -29,7 +29,7 @@ export async function syncOnce(shop: Shop, network: LocalNetwork): Promise<void>
     await prepareReplication(shop, host);
     await replicateChanges(shop, host);
   } catch (error) {
-    throw await explainFailure(shop, network, error);
+    throw await mapTransportError(shop, network, error);
   } finally {
     host?.close();
   }
@@ -92,7 +92,7 @@ export function startSyncClient(
         await replicateUntilFailure();
       } catch (error) {
         if (signal.aborted) return;
-        onStatus({ phase: 'failed', error: await explainFailure(shop, network, error).catch(() => error) });
+        onStatus({ phase: 'failed', error: await mapTransportError(shop, network, error).catch(() => error) });
         await stopEvent.wait(retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       }

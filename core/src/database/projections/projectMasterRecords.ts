@@ -49,7 +49,7 @@ export async function projectMasterRecords(db: Db, records: MasterRecord[]): Pro
     records.filter((record) => record.kind === 'item'),
   );
   await replaceRows(db, 'parties', records.filter((record) => record.kind === 'party').map(buildPartyRow));
-  // A master record's own `number` field, if it has one, is not a document number.
+  // Passes only `hlc`: a `number` field of a master record would be taken for a document number.
   await raiseHighWaterMarks(
     db,
     records.map(({ hlc }) => ({ hlc })),

@@ -24,7 +24,7 @@ import {
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
 import { replaceMoveTotals } from './stockTotals';
 
-/** Revaluing many more items between two statements would freeze the screen. */
+/** The items that are revalued without awaiting a statement. Many more would freeze the screen. */
 const ITEM_BATCH_SIZE = 250;
 
 interface StockChanges {

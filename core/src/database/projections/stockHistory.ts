@@ -41,7 +41,7 @@ export function buildMovePageFilter(itemId: string, startTime: MoveTime, endTime
   return sql`itemId = ${itemId} AND ${compareToMoveTime('>=', startTime)} AND ${isBeforeEnd}`;
 }
 
-/** Moves with the same time stay on one page. */
+/** Loads about `MOVE_PAGE_SIZE` moves from `startTime`. Moves with the same time are never split between pages. */
 async function loadMovePage(db: Db, itemId: string, startTime: MoveTime): Promise<MovePage> {
   const endTime = await db
     .selectFrom('stock_moves')
@@ -120,7 +120,7 @@ export async function loadStartBatches(
   return batchesByWarehouse;
 }
 
-/** The cost of each sale before `history.startTime` that `moves` return. */
+/** By sale ID, the unit cost of each sale before `history.startTime` that a return among `moves` refers to. */
 export async function loadSaleCosts(
   db: Db,
   history: StockHistory,

@@ -38,7 +38,7 @@ export function replaceMoveTotals(
   const unmatchedMoves = new Map(storedMoves.map((move) => [getMoveKey(move), move]));
   for (const move of valuedMoves) {
     const stored = unmatchedMoves.get(getMoveKey(move));
-    // Revaluing changes the quantities of a count only. For any other move, the change of value is enough.
+    // Revaluing can change the quantities of a count. For any other move, only `value` and `costAdjustment` change.
     if (stored && !move.countedBatches) {
       unmatchedMoves.delete(getMoveKey(move));
       const value = move.value - stored.value;

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { Db } from '../queryBuilder';
 import { PROJECTION_VERSION } from '../schema/projectionSchema';
 import type { Writer } from '../storage/Writer';
-import { createProjections, dropProjections, projectPages, type ProgressListener } from './rebuildProjections';
+import { createProjections, dropProjections, projectDocumentPages, type ProgressListener } from './rebuildProjections';
 
-/** The stored version while the tables have the current schema and lack the newest documents. */
+/** Stored during an upgrade: the tables have the current schema, but not every document is projected yet. */
 const INCOMPLETE_VERSION = -PROJECTION_VERSION;
 const PAGES_PER_TRANSACTION = 25;
 
@@ -29,7 +29,7 @@ async function readLastProjectedSequence(db: Db): Promise<number> {
 
 async function projectNextDocuments(db: Db, onProgress?: ProgressListener): Promise<void> {
   let pageCount = 0;
-  for await (const fraction of projectPages(db, 'posted_documents', await readLastProjectedSequence(db))) {
+  for await (const fraction of projectDocumentPages(db, await readLastProjectedSequence(db))) {
     onProgress?.(fraction);
     if (++pageCount === PAGES_PER_TRANSACTION) return;
   }

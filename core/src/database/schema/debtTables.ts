@@ -1,6 +1,9 @@
 import type { IsoDate, PartyAccount } from '../../domain';
 import { integer, nullable, text, type TableDefinition } from './tableDefinition';
 
+/** An overpayment or an advance. SQLite uses `credit_open_items` only for a query that has this exact condition. */
+export const CREDIT_OPEN_ITEM_CONDITION = `iif(account = 'receivable', amount < 0, amount > 0)`;
+
 export const DEBT_TABLES = {
   /** The unsettled part of each document on a party account. A settled item has no row. */
   open_items: {
@@ -18,7 +21,7 @@ export const DEBT_TABLES = {
       open_items_by_due_date: '(partyId, currency, sign(amount), dueDate)',
       open_items_except_unpaid_invoices: '(partyId) WHERE sign(amount) IS NOT invoiceSign',
       open_items_by_document: '(documentId)',
-      credit_open_items: `(documentId) WHERE iif(account = 'receivable', amount < 0, amount > 0)`,
+      credit_open_items: `(documentId) WHERE ${CREDIT_OPEN_ITEM_CONDITION}`,
     },
   },
   /** The earliest due date among a party's open items whose amounts have `sign`. */

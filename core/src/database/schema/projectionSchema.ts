@@ -8,7 +8,13 @@ import { TOTALS_TABLES } from './totalsTables';
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
 export const PROJECTION_VERSION = 8;
 
-const PROJECTION_TABLES = { ...DOCUMENT_TABLES, ...TOTALS_TABLES, ...STOCK_TABLES, ...DEBT_TABLES, ...SEARCH_TABLES };
+export const PROJECTION_TABLES = {
+  ...DOCUMENT_TABLES,
+  ...TOTALS_TABLES,
+  ...STOCK_TABLES,
+  ...DEBT_TABLES,
+  ...SEARCH_TABLES,
+};
 
 type Definitions = typeof PROJECTION_TABLES;
 

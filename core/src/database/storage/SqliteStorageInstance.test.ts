@@ -45,18 +45,29 @@ it('lists an updated record after an earlier checkpoint', async () => {
   expect((await storage.getChangedDocumentsSince(100, checkpoint)).documents).toMatchObject([{ name: 'Renamed' }]);
 });
 
-it('neither stores nor announces the writes of a failed transaction', async () => {
-  const { database } = await createTestSession();
-  const listener = vi.fn();
-  database.subscribeToChanges(listener);
-
+function writeAndFail(database) {
   const result = database.runTransaction(async (transaction) => {
     await transaction.write('local_data', [{ id: 'note', value: 1 }]);
     throw new Error('Simulated failure');
   });
+  return expect(result).rejects.toThrow('Simulated failure');
+}
 
-  await expect(result).rejects.toThrow('Simulated failure');
+it('does not store the writes of a failed transaction', async () => {
+  const { database } = await createTestSession();
+
+  await writeAndFail(database);
+
   expect(await database.rxDatabase.local_data.findOne('note').exec()).toBeNull();
+});
+
+it('emits no change for a failed transaction', async () => {
+  const { database } = await createTestSession();
+  const listener = vi.fn();
+  database.subscribeToChanges(listener);
+
+  await writeAndFail(database);
+
   expect(listener).not.toHaveBeenCalled();
 });
 

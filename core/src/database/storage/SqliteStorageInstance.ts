@@ -21,9 +21,10 @@ import { Subject, type Observable } from 'rxjs';
 import { toSqlList, type Db } from '../queryBuilder';
 import { replaceCollectionRows } from '../rowBatches';
 import type { CollectionRow } from '../tables';
+import { parseRecord, serializeRecord } from './recordData';
 import type { Writer } from './Writer';
 
-/** A write with this RxDB context joins the caller's open transaction. Any other write has its own. */
+/** A write with this RxDB context joins the caller's open transaction. Any other write opens its own. */
 export const OPEN_TRANSACTION_CONTEXT = 'open-transaction';
 
 /** Checkpoint on `sequence`, not `_meta.lwt`: the device clock can move backwards. */
@@ -50,7 +51,7 @@ type CreationParameters<Document> = RxStorageInstanceCreationParams<Document, un
 
 function parseRow<Document>(row: Selectable<CollectionRow>): RxDocumentData<Document> {
   return {
-    ...(JSON.parse(row.data) as Document),
+    ...parseRecord<Document>(row.data),
     _rev: row.revision,
     _meta: { lwt: row.lastWriteTime },
     _deleted: row.isRemoved === 1,
@@ -120,10 +121,12 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       this.rules.isImmutable ? writes.map(({ document }) => ({ document: { ...document, _deleted: false } })) : writes,
       context,
     );
+    // Commands write with `OPEN_TRANSACTION_CONTEXT`, and replication with a context of RxDB's.
+    const isLocalWrite = context === OPEN_TRANSACTION_CONTEXT;
     const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => {
       const previous = storedById.get(this.getId(document));
-      const isLocalEdit = previous && context === OPEN_TRANSACTION_CONTEXT;
-      return isLocalEdit ? { ...document, ...this.rules.buildInheritedFields?.(document, previous) } : document;
+      if (!previous || !isLocalWrite) return document;
+      return { ...document, ...this.rules.buildInheritedFields?.(document, previous) };
     });
     if (documents.length > 0) {
       const rows = documents.map((document) => this.buildRow(document));
@@ -145,7 +148,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       revision: _rev,
       lastWriteTime: _meta.lwt,
       isRemoved: Number(_deleted),
-      data: JSON.stringify(data),
+      data: serializeRecord(data),
     };
   }
 

@@ -1,15 +1,15 @@
 import type { MasterRecord } from '../../domain';
 
-/** `versionVector` holds, for each other device, the `hlc` of its last version that this version is based on. */
+/** `versionVector[deviceId]` is the `hlc` of the last edit on that other device from which this version descends. */
 export type VersionedRecord = MasterRecord & { versionVector?: Record<string, number> };
 
-/** Records that a local edit is based on the stored version. A record that only one device edits has no vector. */
+/** The `versionVector` of `edited`, a local edit of `stored`. A record that only one device has edited has none. */
 export function inheritVersionVector(edited: VersionedRecord, stored: VersionedRecord): Partial<VersionedRecord> {
   if (edited.deviceId === stored.deviceId) return { versionVector: stored.versionVector };
   return { versionVector: { ...stored.versionVector, [stored.deviceId]: stored.hlc } };
 }
 
-/** Whether `winner` was written without knowledge of `loser`. */
+/** True if `winner` does not descend from `loser`: its device had not received `loser` at the time of the edit. */
 export function areConcurrentVersions(winner: VersionedRecord, loser: VersionedRecord): boolean {
   return winner.deviceId !== loser.deviceId && (winner.versionVector?.[loser.deviceId] ?? 0) < loser.hlc;
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import {
+  authorizeUser,
   getMasterRecord,
   getShopSettings,
   parseInput,
-  requirePermission,
   runWrite,
   writeAuditEvent,
   type Session,
@@ -25,7 +25,7 @@ export type BackupPasswordInput = z.input<typeof passwordInputSchema>;
 const pinResetInputSchema = z.object({ password: backupPasswordField }).and(newPinSchema);
 export type OwnerPinResetInput = z.input<typeof pinResetInputSchema>;
 
-/** Includes the business ID, because the iOS keychain outlives an installation whose file had the same name. */
+/** Includes the business ID: the iOS keychain can still hold the entry of an earlier installation's `shop.db`. */
 async function getStorageKey({ database }: Shop): Promise<string> {
   return `backupPassword.${database.fileName}.${(await getShopSettings(database.reader)).businessId}`;
 }
@@ -45,8 +45,8 @@ export async function storeBackupPassword(shop: Shop, password: string): Promise
 }
 
 /** For services that work on files, and so run outside the transaction of `defineCommand`. */
-export async function requireBackupPermission({ database, userId }: Session): Promise<void> {
-  requirePermission(await getMasterRecord(database.reader, 'user', userId), 'backup.manage');
+export async function requireBackupPermission(session: Session): Promise<void> {
+  await authorizeUser(session, 'backup.manage');
 }
 
 export async function confirmOwnerPin(session: Session, pin: string): Promise<void> {
@@ -54,7 +54,7 @@ export async function confirmOwnerPin(session: Session, pin: string): Promise<vo
   await verifyPin(session, { userId: session.userId, pin });
 }
 
-/** Needs the PIN, because the password can reset it. Existing files keep the password that they were written with. */
+/** Needs the owner's PIN, because the password can reset that PIN. Existing backups keep their old password. */
 export async function setBackupPassword(session: Session, input: BackupPasswordInput): Promise<void> {
   const { password, pin } = parseInput(passwordInputSchema, input);
   await confirmOwnerPin(session, pin);

@@ -10,7 +10,7 @@ const MAX_EXPORT_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 export interface BackupStatus {
   hasPassword: boolean;
   lastBackupAt: number | null;
-  /** When the newest copy that has left this device was written. */
+  /** The `createdAt` of the last backup that was saved or shared outside the app. */
   lastExportAt: number | null;
   isExportOverdue: boolean;
 }
@@ -19,13 +19,13 @@ export async function getBackupStatus(session: Session): Promise<BackupStatus> {
   await requireBackupPermission(session);
   const db = session.database.reader;
   const lastExportAt = await findLocalValue(db, LAST_EXPORT_ID, z.int());
-  const unprotectedSince = lastExportAt ?? (await getShopSettings(db)).createdAt;
+  const exportAgeStart = lastExportAt ?? (await getShopSettings(db)).createdAt;
   return {
     hasPassword: (await findBackupPassword(session)) !== null,
     lastBackupAt: (await listLocalBackups(session))[0]?.createdAt ?? null,
     lastExportAt,
-    // The absolute difference also warns after an export under a clock that was far ahead.
-    isExportOverdue: Math.abs(session.platform.clock.now() - unprotectedSince) >= MAX_EXPORT_AGE_MS,
+    // `Math.abs`, so that a `lastExportAt` from a clock that was far ahead does not suppress the warning.
+    isExportOverdue: Math.abs(session.platform.clock.now() - exportAgeStart) >= MAX_EXPORT_AGE_MS,
   };
 }
 

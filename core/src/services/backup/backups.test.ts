@@ -30,7 +30,7 @@ function setPassword(password = BACKUP_PASSWORD, pin = OWNER_PIN) {
 }
 
 describe('a backup', () => {
-  it('describes its contents', async () => {
+  it('has the counts of its contents in the manifest', async () => {
     const item = await addItem(session, { isService: true });
     await addSale(session, [{ itemId: item.id, quantity: '1' }]);
     await addParty(session);
@@ -56,7 +56,7 @@ describe('a backup', () => {
     expect(await inspectBackup(session.platform, backup)).toMatchObject({ businessName: 'Al Noor' });
   });
 
-  it('opens with its password typed in other digits', async () => {
+  it('opens with its password typed in Latin instead of Arabic digits', async () => {
     const { path } = await createLocalBackup(session, 'أسواق النور ٢٠٢٧');
 
     expect(await inspectBackup(session.platform, { path, password: 'أسواق النور 2027' })).toMatchObject({
@@ -143,7 +143,7 @@ describe('the export warning', () => {
     expect(await getBackupStatus(session)).toMatchObject({ isExportOverdue: true });
   });
 
-  it('ends when a copy leaves the device', async () => {
+  it('is cleared by an export', async () => {
     await recordBackupExport(session, { createdAt: session.platform.clock.now() });
 
     expect(await getBackupStatus(session)).toMatchObject({ isExportOverdue: false });
@@ -187,7 +187,7 @@ describe("resetting the owner's PIN", () => {
   });
 });
 
-describe('a wrong projection', () => {
+describe('a corrupted projection', () => {
   beforeEach(async () => {
     await addItem(session);
     await session.database.runTransaction(({ db }) => db.deleteFrom('items').execute());

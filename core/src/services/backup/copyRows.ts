@@ -4,7 +4,7 @@ import { BACKUP_TABLE_NAMES } from './backupFormat';
 const COLUMNS = 'sequence, id, revision, lastWriteTime, isRemoved, data';
 const BATCH_ROW_COUNT = 2000;
 
-/** Copies both collections into the empty tables of another schema. Reports and returns the number of rows so far. */
+/** Copies both collections into the empty tables of `target`. `onBatch` gets the running row count. Returns the total. */
 export async function copyRows(
   connection: Pick<SqlConnection, 'execute'>,
   { source, target }: Record<'source' | 'target', 'main' | 'backup'>,

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { createQueryBuilder, type Db, type ProgressListener } from '../../database';
-import { SCHEMA_VERSION, type DateRange } from '../../domain';
+import { SCHEMA_VERSION, type DateRange, type DocumentType } from '../../domain';
 import { findOpenShift, getShopSettings, parseInput, type Shop } from '../framework';
 import { getDatabaseKey } from '../startup';
 import {
@@ -17,22 +16,31 @@ import { newBackupPasswordField } from './passwordFields';
 export const PARTIAL_FILE_SUFFIX = '.partial';
 
 interface BackupRequest extends BackupFile {
-  /** Marks the file as this year's archive. */
+  /** Marks the file as the archive of that year. */
   fiscalYear?: DateRange;
   /** Throwing from it cancels the backup. */
   onProgress?: ProgressListener;
 }
 
+async function countRows(db: Db, tableName: (typeof BACKUP_TABLE_NAMES)[number]): Promise<number> {
+  const query = db.selectFrom(tableName).select(db.fn.countAll<number>().as('rowCount'));
+  return (await query.executeTakeFirstOrThrow()).rowCount;
+}
+
+async function countEffectiveDocuments(db: Db, type: DocumentType): Promise<number> {
+  const query = db.selectFrom('daily_document_totals').where('type', '=', type);
+  const sum = db.fn.sum<number | null>('documentCount').as('documentCount');
+  return (await query.select(sum).executeTakeFirstOrThrow()).documentCount ?? 0;
+}
+
+async function countUndeletedRecords(db: Db, tableName: 'items' | 'parties'): Promise<number> {
+  const query = db.selectFrom(tableName).select(db.fn.countAll<number>().as('recordCount')).where('isDeleted', '=', 0);
+  return (await query.executeTakeFirstOrThrow()).recordCount;
+}
+
 async function buildManifest({ platform, deviceId }: Shop, db: Db, fiscalYear?: DateRange): Promise<BackupManifest> {
   const { businessId, businessName } = await getShopSettings(db);
-  const { rows } = await sql<Partial<BackupManifest>>`SELECT
-    (SELECT count(*) FROM main.master_data) + (SELECT count(*) FROM main.posted_documents) AS rowCount,
-    (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals WHERE type = 'sale') AS saleCount,
-    (SELECT coalesce(sum(documentCount), 0) FROM daily_document_totals WHERE type = 'purchase') AS purchaseCount,
-    (SELECT count(*) FROM items WHERE isDeleted = 0) AS itemCount,
-    (SELECT count(*) FROM parties WHERE isDeleted = 0) AS partyCount`.execute(db);
   return manifestSchema.parse({
-    ...rows[0],
     formatVersion: BACKUP_FORMAT_VERSION,
     schemaVersion: SCHEMA_VERSION,
     createdAt: platform.clock.now(),
@@ -41,6 +49,11 @@ async function buildManifest({ platform, deviceId }: Shop, db: Db, fiscalYear?: 
     deviceId,
     hasOpenShift: (await findOpenShift(db, deviceId)) !== null,
     fiscalYear: fiscalYear ?? null,
+    rowCount: (await countRows(db, 'master_data')) + (await countRows(db, 'posted_documents')),
+    saleCount: await countEffectiveDocuments(db, 'sale'),
+    purchaseCount: await countEffectiveDocuments(db, 'purchase'),
+    itemCount: await countUndeletedRecords(db, 'items'),
+    partyCount: await countUndeletedRecords(db, 'parties'),
   });
 }
 

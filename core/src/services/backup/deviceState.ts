@@ -28,7 +28,7 @@ export interface DeviceRecords {
   warehouse: Warehouse;
 }
 
-/** What a database passes on to the one that replaces it, in a restore or an undo. */
+/** The local state that a restore or an undo copies from the replaced database to the new active one. */
 export interface DeviceState {
   businessId: string;
   records: DeviceRecords | null;

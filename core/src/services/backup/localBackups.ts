@@ -15,7 +15,7 @@ export interface LocalBackup extends DatedBackup {
 /** `backup-<date>-<createdAt>`, then the extension. */
 const FILE_NAME_PATTERN = new RegExp(`^backup-(\\d{4}-\\d\\d-\\d\\d)-(\\d+)\\${BACKUP_EXTENSION}$`);
 
-// The daily job can start during a manual backup, whose partial file it would delete.
+// Without it, a daily backup that starts during a manual one would delete that one's partial file.
 const rotationMutex = new Mutex();
 
 function getRootDirectory({ files }: CorePlatform): string {
@@ -71,6 +71,6 @@ export function createLocalBackup(shop: Shop, password: string, onProgress?: Pro
 /** Returns null if today already has a backup. */
 export async function createDailyBackup(shop: Shop, password: string): Promise<LocalBackup | null> {
   const today = getToday(shop.platform.clock);
-  const isDone = (await listLocalBackups(shop)).some(({ date }) => date === today);
-  return isDone ? null : createLocalBackup(shop, password);
+  const hasTodaysBackup = (await listLocalBackups(shop)).some(({ date }) => date === today);
+  return hasTodaysBackup ? null : createLocalBackup(shop, password);
 }

@@ -26,8 +26,9 @@ export async function openArchive(
   await requireBackupPermission(currentSession);
   const { platform } = currentSession;
   const file = { fileName: createDatabaseFileName(platform), key: createDatabaseKey(platform) };
-  // The transaction is refused inside another archive, whose working copy would otherwise be deleted while open.
-  await currentSession.database.runTransaction(() => deleteDisposableDatabases(platform));
+  // The working copy of an open archive is disposable, so the next line would delete it.
+  if (currentSession.database.isReadOnly) throw new BusinessRuleError('archiveReadOnly');
+  await deleteDisposableDatabases(platform);
   await markDatabaseDisposable(platform, file.fileName);
 
   const imported = await importBackup(platform, request, file, request.onProgress).catch(async (error: unknown) => {
@@ -37,6 +38,7 @@ export async function openArchive(
   const { manifest } = imported;
   const database: Database = {
     ...imported.database,
+    isReadOnly: true,
     runTransaction: () => Promise.reject(new BusinessRuleError('archiveReadOnly')),
     close: () => imported.database.close().then(() => platform.sql.deleteDatabase(file.fileName)),
   };

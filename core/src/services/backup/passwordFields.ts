@@ -5,7 +5,7 @@ const MIN_PASSWORD_LENGTH = 10;
 // SQLCipher reads `x'…'` as a raw key and skips key derivation. The Node driver also does so after `raw:`.
 const RAW_KEY_PREFIX = /^(x'|raw:)/i;
 
-/** Yields the same text whichever keyboard typed it. It is never empty, since an empty key writes plaintext. */
+/** Normalizes digits and Unicode, so any keyboard gives the same key. An empty key would write plaintext. */
 export const backupPasswordField = z
   .string('required')
   .transform((text) => normalizeDigits(removeDirectionMarks(text)).normalize('NFC').trim())

@@ -55,9 +55,11 @@ function readDevice({ database, deviceId }) {
 }
 
 describe('on the same device', () => {
-  beforeEach(async () => void (await sellItem(session)));
+  beforeEach(async () => {
+    await sellItem(session);
+  });
 
-  it('returns to the figures of the backup', async () => {
+  it('restores the account totals of the backup', async () => {
     expect(await readAccountTotals(await restoreOver(session))).toMatchObject({ cashRegister: 1000, inventory: 5400 });
   });
 
@@ -93,7 +95,7 @@ describe('on the same device', () => {
     expect(documents.at(-1)).toMatchObject({ event: 'restore', subject: '2027-04-15 09:00' });
   });
 
-  it('returns to the replaced figures after an undo', async () => {
+  it('has the account totals of the replaced database after an undo', async () => {
     const undone = await undoLastRestore(await restoreOver(session));
 
     expect(await readAccountTotals(undone)).toMatchObject({ cashRegister: 2000 });
@@ -173,7 +175,7 @@ describe('on a new phone', () => {
     expect(cashRegisterId).toBe((await readDevice(session)).cashRegisterId);
   });
 
-  it('has a register of its own beside a phone that still sells', async () => {
+  it('gets a new cash register when it does not replace the source device', async () => {
     const { cashRegisterId } = await readDevice(await restoreOnNewPhone(false));
 
     expect(cashRegisterId).not.toBe((await readDevice(session)).cashRegisterId);
@@ -214,7 +216,7 @@ describe('over an unreadable database', () => {
     expect(await sellItem(await openOwnerSession(session.platform))).toMatch(/^[A-Z]{3}-S-1$/);
   });
 
-  it('leaves that file as it is', async () => {
+  it('does not modify the unreadable file', async () => {
     const bytes = readFileSync(databasePath);
 
     await restoreBackup(session.platform, backup);
@@ -284,7 +286,7 @@ describe('leaves the data untouched after', () => {
   it('a full disk', () =>
     expectRefusal('SQLITE_FULL', {}, { ...session, platform: limitDatabaseSize(session.platform, 20) }));
 
-  it('a cancellation at the last moment', () =>
+  it('a cancellation at 100% progress', () =>
     expectRefusal('cancelled', {
       onProgress(fraction) {
         if (fraction === 1) throw Object.assign(new Error(), { code: 'cancelled' });

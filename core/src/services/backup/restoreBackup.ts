@@ -17,7 +17,7 @@ import type { BackupFile, BackupManifest } from './backupFormat';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import { inheritDeviceState, readDeviceState, type DeviceState } from './deviceState';
 import { importBackup } from './readBackup';
-import { assignNewDeviceCode, keepDevice } from './restoreDevice';
+import { assignNewDeviceCode, preserveDeviceRecords } from './restoreDevice';
 
 export interface RestoreRequest extends BackupFile {
   /** On a device that is new to the business: take over the register of the device that wrote the backup. */
@@ -45,7 +45,8 @@ async function findReadableState(shop: Shop | undefined): Promise<DeviceState | 
   }
 }
 
-async function adoptRestoredShop(
+/** Gives the restored database this device's record, local state and backup password, and audits the restore. */
+async function initializeRestoredDatabase(
   shop: Shop,
   manifest: BackupManifest,
   request: RestoreRequest,
@@ -54,7 +55,7 @@ async function adoptRestoredShop(
   const sameBusinessState = state?.businessId === manifest.businessId ? state : null;
   await runWrite(shop, async (context) => {
     if (state) await inheritDeviceState(context, shop.database.fileName, state);
-    if (sameBusinessState?.records) await keepDevice(context, sameBusinessState.records);
+    if (sameBusinessState?.records) await preserveDeviceRecords(context, sameBusinessState.records);
     else if (!request.isHostOnly)
       await assignNewDeviceCode(context, request.replacesSourceDevice ? manifest.deviceId : null);
     await auditRestore(context, manifest.createdAt);
@@ -87,7 +88,7 @@ export async function restoreBackup(
       onProgress?.(1);
       // Read last, so that it covers any number issued while the restore ran.
       const state = await findReadableState(currentShop);
-      await adoptRestoredShop({ platform, database, deviceId }, manifest, request, state);
+      await initializeRestoredDatabase({ platform, database, deviceId }, manifest, request, state);
     } finally {
       await database.close();
     }
@@ -98,7 +99,7 @@ export async function restoreBackup(
   await setActiveDatabaseFileName(platform, fileName);
 }
 
-/** The owner's restore over the open business. */
+/** Restores over the open business, after checking the owner's PIN. */
 export async function restoreBackupWithPin(session: Session, request: RestoreRequest & { pin: string }): Promise<void> {
   await confirmOwnerPin(session, request.pin);
   await restoreBackup(session.platform, request, session);

@@ -11,8 +11,8 @@ async function createUnusedCode({ db, platform }: WriteContext): Promise<string>
   }
 }
 
-/** Keeps the device's code, register and warehouse, which can be newer than the backup. */
-export async function keepDevice(
+/** Writes the device's code, cash register and warehouse to the restored database: the backup can predate them. */
+export async function preserveDeviceRecords(
   context: WriteContext,
   { device, cashRegister, warehouse }: DeviceRecords,
 ): Promise<void> {

@@ -16,7 +16,7 @@ export interface DatedBackup {
 export function selectExpiredBackups<Backup extends DatedBackup>(backups: Backup[], now: number): Backup[] {
   const pastBackups = backups.filter(({ createdAt }) => createdAt <= now);
   const newestFirst = orderBy(pastBackups, ['createdAt'], ['desc']);
-  // The first of a day, so that a manual backup after a mistake does not replace the one from before it.
+  // Keeps each day's first backup, so a manual backup after a mistake does not expire the one from before the mistake.
   const daily = uniqBy(orderBy(pastBackups, ['date', 'createdAt'], ['desc', 'asc']), ({ date }) => date);
   const monthly = uniqBy(newestFirst, ({ date }) => date.slice(0, 7));
   return difference(newestFirst, [...daily.slice(0, KEPT_DAY_COUNT), ...monthly.slice(0, KEPT_MONTH_COUNT)]);

@@ -19,14 +19,14 @@ function findApprovals(context: CommandContext, code: ErrorCode, parameters: Err
   return context.approvals.filter((approval) => approval.code === code && isEqual(approval.parameters, parameters));
 }
 
-/** Continues only if the user has confirmed this warning. The UI asks and repeats the command. */
+/** Throws unless `context.approvals` confirms this warning. The UI then asks the user and repeats the command. */
 export function requireConfirmation(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
   if (findApprovals(context, code, parameters).length === 0) throw new ConfirmationRequiredError(code, parameters);
 }
 
 /**
- * Continues only if a manager has approved this override, which is then audited. The UI shows a manager a warning,
- * asks anyone else for a manager's PIN, and repeats the command.
+ * Throws unless a manager has approved this override, which is then audited. The UI shows a manager a warning, asks
+ * anyone else for a manager's PIN, and repeats the command.
  */
 export function requireApproval(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
   const approval = findApprovals(context, code, parameters).find(({ user }) =>

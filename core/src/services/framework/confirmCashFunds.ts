@@ -4,15 +4,15 @@ import { requireConfirmation } from './authorization';
 import type { CommandContext } from './context';
 
 function listCashOutflows(document: PostedDocument): JournalLine[] {
-  // A sale gives out only change, and no user is present when a recurring expense posts.
+  // The only cash that a sale pays out is change. A recurring expense posts without a user who could confirm.
   if (document.type === 'sale' || (document.type === 'expense' && document.occurrenceDate)) return [];
   const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
   return lines.filter(({ account, amount }) => account === 'cashRegister' && amount < 0);
 }
 
 /**
- * Asks if `document`, which the transaction has already stored, paid out more than a cash register held. The question
- * has no amount, since a cashier must not learn the expected cash before counting it.
+ * Requires a confirmation if `document`, which the transaction has already stored, left a cash register below zero.
+ * The error has no amount, since a cashier must not learn the expected cash before counting it.
  */
 export async function confirmCashFunds(context: CommandContext, document: PostedDocument): Promise<void> {
   for (const { account, subledgerId, currency } of listCashOutflows(document)) {

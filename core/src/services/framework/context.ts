@@ -14,7 +14,7 @@ export interface Session extends Shop {
   userId: string;
 }
 
-/** A user's consent to the refusal with this `code` and these `parameters`. */
+/** A user's confirmation or approval of the refusal that has this `code` and these `parameters`. */
 export interface Approval {
   code: ErrorCode;
   parameters: ErrorParameters;

@@ -38,7 +38,7 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   );
 }
 
-/** Runs a transaction that no signed-in user performs, such as first-run setup. */
+/** Runs a transaction without the checks of `defineCommand`: for setup, sync, restores and background jobs. */
 export function runWrite<Result>(shop: Shop, callback: (context: WriteContext) => Promise<Result>): Promise<Result> {
   const { platform, deviceId } = shop;
   return shop.database.runTransaction((transaction) =>
@@ -46,23 +46,27 @@ export function runWrite<Result>(shop: Shop, callback: (context: WriteContext) =
   );
 }
 
-/** Reads the user on every call, so a changed permission or a deactivation applies at once. */
-async function authorizeUser(session: Session, db: Db, permission: AccessRule): Promise<ServiceContext> {
+/** Refuses a user without `permission`. It reads the user on every call, so a change applies at once. */
+export async function authorizeUser(
+  session: Session,
+  permission: AccessRule,
+  db: Db = session.database.reader,
+): Promise<ServiceContext> {
   const user = await getMasterRecord(db, 'user', session.userId);
   requirePermission(user, permission);
   return { platform: session.platform, deviceId: session.deviceId, db, user };
 }
 
-/** The one path of every write: check permission, validate, then run in one serialized transaction. */
+/** A user's write. In one serialized transaction, it checks `permission`, validates the input, and calls `run`. */
 export function defineCommand<Schema extends z.ZodType, Result>(
   definition: CommandDefinition<Schema, Result>,
 ): Command<z.input<Schema>, Result> {
   const { permission, inputSchema, run } = definition;
   function runCommand(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
     return session.database.runTransaction(async (transaction) => {
-      // Most commands read these three, which one statement puts in the transaction's cache.
+      // Most commands read these three records. Loading them together fills the transaction's cache in one statement.
       await loadMasterData(transaction.db, [session.userId, session.deviceId, SHOP_SETTINGS_ID]);
-      const serviceContext = await authorizeUser(session, transaction.db, permission);
+      const serviceContext = await authorizeUser(session, permission, transaction.db);
       const context = { ...serviceContext, transaction, approvals, unauditedApprovals: new Set<Approval>() };
       const result = await run(context, parseInput(inputSchema, input));
       await auditApprovals(context);
@@ -94,7 +98,7 @@ export function defineQuery<Result, Input = void>(definition: {
 }): Query<Input, Result> {
   const { permission, usesSnapshot, run } = definition;
   async function runQuery(session: Session, input: Input): Promise<Result> {
-    const context = await authorizeUser(session, session.database.reader, permission);
+    const context = await authorizeUser(session, permission);
     const isSnapshot = typeof usesSnapshot === 'function' ? usesSnapshot(input) : usesSnapshot;
     return isSnapshot ? session.database.readSnapshot((db) => run({ ...context, db }, input)) : run(context, input);
   }

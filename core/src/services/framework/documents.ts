@@ -1,5 +1,5 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { loadRowsWithDocuments, type Db } from '../../database';
+import { expressionBuilder, type AliasableExpression, type SqlBool } from 'kysely';
+import { loadRowsWithDocuments, type Db, type Tables } from '../../database';
 import {
   BusinessRuleError,
   hasPermission,
@@ -41,11 +41,21 @@ export async function getDocument<Type extends DocumentType = DocumentType>(
  * The condition on the `documents` table that selects what the user may see. Private documents are the owner's, and a
  * user without `documents.viewAll` sees only what they posted in the open shift.
  */
-export async function buildVisibilityFilter(context: ServiceContext): Promise<RawBuilder<SqlBool>> {
-  if (hasPermission(context.user, 'ownerBox.access')) return sql`true`;
-  if (hasPermission(context.user, 'documents.viewAll')) return sql`documents.isPrivate = 0`;
-  const shift = await findOpenShift(context.db, context.deviceId);
-  return sql`(documents.isPrivate = 0 AND documents.userId = ${context.user.id} AND documents.shiftId IS ${shift?.id ?? null})`;
+export async function buildVisibilityFilter({
+  db,
+  user,
+  deviceId,
+}: ServiceContext): Promise<AliasableExpression<SqlBool>> {
+  const builder = expressionBuilder<Tables, 'documents'>();
+  if (hasPermission(user, 'ownerBox.access')) return builder.lit(true);
+  const isShared = builder('documents.isPrivate', '=', builder.lit(0));
+  if (hasPermission(user, 'documents.viewAll')) return isShared;
+  const shiftId = (await findOpenShift(db, deviceId))?.id ?? null;
+  return builder.and([
+    isShared,
+    builder('documents.userId', '=', user.id),
+    builder('documents.shiftId', 'is', shiftId),
+  ]);
 }
 
 /** Like `getDocument`, and refuses a document that the user may not see. */

@@ -19,7 +19,7 @@ export function saveNumberFloors(context: WriteContext, floors: NumberFloors): P
   return saveLocalValue(context, NUMBER_FLOORS_ID, floors);
 }
 
-/** The next document number with `prefix`. It repeats none, even if a restore has since removed its document. */
+/** The next document number with `prefix`. It is above the numbers of documents that a restore removed. */
 export async function getNextNumber(db: Db, prefix: string, marks: HighWaterMarks): Promise<string> {
   const { businessId } = await getShopSettings(db);
   const floor = (await getNumberFloors(db))[businessId]?.[prefix] ?? 0;

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db, DocumentRow } from '../../database';
 import { BusinessRuleError, type ErrorCode } from '../../domain';
@@ -6,13 +7,21 @@ import type { ServiceContext } from './context';
 export type OpenShift = Pick<DocumentRow, 'id' | 'userId' | 'postedAt'>;
 
 export async function findOpenShift(db: Db, deviceId: string): Promise<OpenShift | null> {
-  const { rows } = await sql<OpenShift>`
-    SELECT * FROM (
-      SELECT id, userId, postedAt FROM documents WHERE type = 'shiftOpen' AND deviceId = ${deviceId}
-      ORDER BY hlc DESC LIMIT 1
-    ) AS shift
-    WHERE NOT EXISTS (SELECT 1 FROM documents WHERE referenceId = shift.id AND type = 'shiftClose')`.execute(db);
-  return rows[0] ?? null;
+  // The types are literals: SQLite uses the partial index `shifts_by_device` for a bound value only after planning twice.
+  const closing = db
+    .selectFrom('documents as closing')
+    .select('closing.id')
+    .where('closing.referenceId', '=', sql.ref<string>('documents.id'))
+    .where('closing.type', '=', sql.lit('shiftClose'));
+  const lastShift = await db
+    .selectFrom('documents')
+    .select(['id', 'userId', 'postedAt', closing.as('closingId')])
+    .where('type', '=', sql.lit('shiftOpen'))
+    .where('deviceId', '=', deviceId)
+    .orderBy('hlc', 'desc')
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return lastShift?.closingId === null ? omit(lastShift, ['closingId']) : null;
 }
 
 /** The reason why the user may not move cash, or null. A cashier needs an open shift of their own. */

@@ -38,7 +38,7 @@ async function findNumberPrefix(context: ServiceContext, type: DocumentType): Pr
   return numberLetter === null ? null : `${(await getCurrentDevice(context)).code}-${numberLetter}`;
 }
 
-/** Writes a document without the checks of `postDocument`. For audit events and entries that no user makes. */
+/** Writes a document without the checks of `postDocument`. For audit events and automatic entries. */
 export async function writeDocument<Type extends DocumentType>(
   context: UserWriteContext,
   type: Type,
@@ -92,7 +92,7 @@ export async function auditApprovals(context: CommandContext, document?: PostedD
   context.unauditedApprovals.clear();
 }
 
-/** Numbers, stores and projects a document. Checks the device date, back-dating, the period lock and the cash it pays. */
+/** Numbers, stores and projects a document. Checks the device date, back-dating, the period lock and the cash balance. */
 export async function postDocument<Type extends DocumentType>(
   context: CommandContext,
   type: Type,

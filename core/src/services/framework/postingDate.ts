@@ -33,7 +33,7 @@ export async function getLockedThrough(db: Db): Promise<IsoDate | null> {
   return (closedThrough ?? '') > (lockDate ?? '') ? closedThrough : lockDate;
 }
 
-/** `date`, or the day after the period lock if that covers it. */
+/** `date`, or the day after the period lock if `date` is locked. */
 export async function getFirstOpenDate(db: Db, date: IsoDate): Promise<IsoDate> {
   const lockedThrough = await getLockedThrough(db);
   return lockedThrough !== null && date <= lockedThrough ? addCalendarDays(lockedThrough, 1) : date;

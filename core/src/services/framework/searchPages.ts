@@ -5,7 +5,10 @@ export interface SearchRequest<PageCursor = Cursor> extends PageRequest<PageCurs
   searchText?: string;
 }
 
-/** Filters pages until one is full. For text that has no normalized column, since SQLite cannot normalize Arabic. */
+/**
+ * Loads pages until `PAGE_SIZE` rows match `request.searchText`. For text that has no normalized column, since SQLite
+ * cannot normalize Arabic.
+ */
 export async function searchPages<Row, PageCursor>(
   request: SearchRequest<PageCursor>,
   loadPage: (cursor: PageCursor | null) => Promise<Page<Row, PageCursor>>,

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { LEDGER_ACCOUNTS, type DateRange, type LedgerAccount } from '../../domain';
 
@@ -13,16 +12,23 @@ export interface CurrencyBalance {
 
 /** Sums the months that `range` touches, and subtracts their days that lie outside it. */
 export async function getAccountTotals(db: Db, { from, to }: DateRange): Promise<AccountTotals> {
-  const [firstMonth, lastMonth] = [from.slice(0, 7), to.slice(0, 7)];
-  const { rows } = await sql<{ account: LedgerAccount; total: number }>`
-    SELECT account, sum(baseAmount) AS total FROM (
-      SELECT account, baseAmount FROM monthly_account_totals WHERE month BETWEEN ${firstMonth} AND ${lastMonth}
-      UNION ALL SELECT account, -baseAmount FROM daily_account_totals
-        WHERE businessDate >= ${`${firstMonth}-01`} AND businessDate < ${from}
-      UNION ALL SELECT account, -baseAmount FROM daily_account_totals
-        WHERE businessDate > ${to} AND businessDate <= ${`${lastMonth}-31`}
-    ) WHERE ${from} <= ${to} GROUP BY account`.execute(db);
   const totals = Object.fromEntries(LEDGER_ACCOUNTS.map((account) => [account, 0])) as AccountTotals;
+  if (from > to) return totals;
+  const [firstMonth, lastMonth] = [from.slice(0, 7), to.slice(0, 7)];
+  const months = db
+    .selectFrom('monthly_account_totals')
+    .select(['account', 'baseAmount'])
+    .where((builder) => builder.between('month', firstMonth, lastMonth));
+  const negatedDays = db
+    .selectFrom('daily_account_totals')
+    .select((builder) => ['account', builder.neg('baseAmount').as('baseAmount')]);
+  const daysBefore = negatedDays.where('businessDate', '>=', `${firstMonth}-01`).where('businessDate', '<', from);
+  const daysAfter = negatedDays.where('businessDate', '>', to).where('businessDate', '<=', `${lastMonth}-31`);
+  const rows = await db
+    .selectFrom(months.unionAll(daysBefore).unionAll(daysAfter).as('amounts'))
+    .select(({ fn }) => ['account', fn.sum<number>('baseAmount').as('total')])
+    .groupBy('account')
+    .execute();
   for (const { account, total } of rows) totals[account] = total;
   return totals;
 }

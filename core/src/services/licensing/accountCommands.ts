@@ -52,7 +52,7 @@ export const startPayment = defineServerCommand({
   inputSchema: z.object({ language: languageSchema }),
   async run(context, input) {
     const payment = await callServerWithToken(context, 'createPayment', input);
-    // The stored pending payment makes the background job follow it, even if the app is closed now.
+    // Stores the pending payment, so `refreshAccountIfDue` polls its status even if the app is closed now.
     await refreshAccount(context.session, undefined, context);
     return payment;
   },

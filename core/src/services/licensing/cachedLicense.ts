@@ -34,7 +34,7 @@ async function readLicenseStatus({ db, platform }: LicenseContext): Promise<Lice
     await findSecureValue(platform, LICENSE_KEY, cachedLicenseSchema),
   ]);
   const now = platform.clock.now();
-  // Not the latest copy: a device whose clock is ahead would end the grace period of every other device.
+  // The `verifiedAt` closest to now, not the latest: one from a clock that is ahead would end the grace period here.
   const license = minBy(copies, ({ verifiedAt }) => Math.abs(now - verifiedAt)) ?? null;
   return calculateLicenseStatus(license, { trialStartedAt: (await getShopSettings(db)).createdAt, now });
 }

@@ -67,7 +67,7 @@ describe('requests', () => {
     await expect(request).rejects.toMatchObject({ code: 'serverUnavailable' });
   });
 
-  it('refuses an invalid address at its field', async () => {
+  it('refuses an invalid email address at its field', async () => {
     const request = requestLoginCode(
       await createTestSession(),
       { ...CODE_REQUEST, email: 'owner@' },
@@ -77,7 +77,7 @@ describe('requests', () => {
     await expect(request).rejects.toMatchObject({ issues: [{ field: 'email', code: 'invalidEmail' }] });
   });
 
-  it('locks the assistant during the trial', async () => {
+  it('refuses the assistant during the trial', async () => {
     const request = askAssistant(await createTestSession(), { question: 'How?' }, { server: createFakeServer() });
 
     await expect(request).rejects.toMatchObject({ code: 'activationRequired' });
@@ -105,7 +105,7 @@ describe('refreshAccountIfDue', () => {
     expect(await getLicenseStatus(session)).toMatchObject({ state: 'active', remainingOfflineDays: 30 });
   });
 
-  it('follows a pending payment', async () => {
+  it('polls a pending payment', async () => {
     const session = await createTestSession();
     const payment = { reference: 'K7', status: 'pending', refusalReason: null };
     await signInToFakeServer(session, { getLicense: () => ({ ...ACTIVE_LICENSE, state: 'trial', payment }) });

@@ -8,12 +8,12 @@ import { callServerWithToken, findDeviceToken, saveDeviceToken } from './tokens'
 
 type Account = DevicesResponse & { accountId: string };
 
-/** Marks a device that the owner removed from the account, which is not registered again automatically. */
+/** The setting is true for a device that was removed from the account. It is then not registered again automatically. */
 function getRemovalSettingName(deviceId: string): string {
   return `deviceToken:${deviceId}:isRemoved`;
 }
 
-function saveRemoval({ session }: ServerContext, deviceId: string, isRemoved: boolean): Promise<void> {
+function saveRemovalFlag({ session }: ServerContext, deviceId: string, isRemoved: boolean): Promise<void> {
   return runWrite(session, (context) => saveFeatureSetting(context, getRemovalSettingName(deviceId), isRemoved));
 }
 
@@ -25,12 +25,12 @@ export function toDeviceRequest({ id, code }: Device): DeviceRequest {
 export async function registerWithAccount(context: ServerContext, device: Device, accountId: string): Promise<void> {
   const token = await callServerWithToken(context, 'registerDevice', toDeviceRequest(device));
   await saveDeviceToken(context.session, device.id, { ...token, accountId });
-  await saveRemoval(context, device.id, false);
+  await saveRemovalFlag(context, device.id, false);
 }
 
 export async function removeFromAccount(context: ServerContext, deviceId: string): Promise<void> {
   await callServerWithToken(context, 'removeDevice', { deviceId });
-  await saveRemoval(context, deviceId, true);
+  await saveRemovalFlag(context, deviceId, true);
   await saveDeviceToken(context.session, deviceId, null);
 }
 
@@ -46,10 +46,10 @@ export async function listDeviceChanges(
     const token = await findDeviceToken(db, device.id);
     const hasValidToken = token?.accountId === accountId && Date.parse(token.expiresAt) > platform.clock.now();
     const isRemoved = await getFeatureSetting(db, getRemovalSettingName(device.id), z.boolean().default(false));
-    // A lost phone on which the owner signed in has no device token, and an owner token that only removal revokes.
-    // It is removed only once, since the owner can later sign in on it for another shop.
-    const awaitsRemoval = !isRemoved && devices.some(({ deviceId: id }) => id === device.id);
-    if (device.isRevoked && (token || awaitsRemoval)) removals.push(device);
+    // A device on which the owner signed in has no device token. Removing it from the account revokes its owner token.
+    // `isRemoved` limits that to once, since the owner can later sign in on the device for another shop.
+    const needsRemoval = !isRemoved && devices.some(({ deviceId: id }) => id === device.id);
+    if (device.isRevoked && (token || needsRemoval)) removals.push(device);
     if (!device.isRevoked && !hasValidToken && !isRemoved) additions.push(device);
   }
   return { additions, removals };

@@ -7,9 +7,10 @@ import { storeLicense } from './cachedLicense';
 import { listDeviceChanges, updateDeviceTokens } from './pairedDevices';
 import { defineServerCommand, type ServerContext } from './serverCommand';
 import { ignoreRefusal } from './serverRequests';
-import { callServerWithToken, findOwnerToken, findOwnToken, refreshOwnToken } from './tokens';
+import { callServerWithToken, findOwnerToken, findCurrentToken, refreshCurrentToken } from './tokens';
 
-async function loadDevices(
+/** Registers newly paired devices with the account, removes revoked ones, and returns the resulting list. */
+async function syncAccountDevices(
   context: ServerContext,
   { accountId, isDeviceRegistered }: LicenseResponse,
 ): Promise<DevicesResponse['devices']> {
@@ -18,7 +19,7 @@ async function loadDevices(
   return hasChanged ? (await callServerWithToken(context, 'listDevices', {})).devices : devices;
 }
 
-async function loadAccount(context: ServerContext): Promise<LicenseResponse> {
+async function fetchAndStoreAccount(context: ServerContext): Promise<LicenseResponse> {
   const { session, platform } = context;
   const license = await callServerWithToken(context, 'getLicense', {});
   const refreshedAt = platform.clock.now();
@@ -26,13 +27,13 @@ async function loadAccount(context: ServerContext): Promise<LicenseResponse> {
     await storeLicense(session, cachedLicenseSchema.parse({ ...license, verifiedAt: refreshedAt }));
 
   const isOwner = (await findOwnerToken(platform)) !== null;
-  const devices = isOwner ? await loadDevices(context, license) : [];
+  const devices = isOwner ? await syncAccountDevices(context, license) : [];
   await saveAccountState(session, { license, devices, refreshedAt });
   return license;
 }
 
 async function isRefreshDue(context: ServerContext): Promise<boolean> {
-  if (!(await findOwnToken(context))) return false;
+  if (!(await findCurrentToken(context))) return false;
   const state = await findAccountState(context.db);
   if (!state || state.license.payment?.status === 'pending') return true;
   if (Math.abs(context.platform.clock.now() - state.refreshedAt) >= millisecondsInDay) return true;
@@ -45,7 +46,7 @@ async function isRefreshDue(context: ServerContext): Promise<boolean> {
 export const refreshAccount = defineServerCommand({
   permission: 'license.manage',
   inputSchema: z.void(),
-  run: loadAccount,
+  run: fetchAndStoreAccount,
 });
 
 /** Due daily, while a payment is pending, and after pairing changes. A failed refresh stays due. */
@@ -54,8 +55,8 @@ export const refreshAccountIfDue = defineServerCommand({
   inputSchema: z.void(),
   async run(context): Promise<void> {
     if (!(await isRefreshDue(context))) return;
-    await refreshOwnToken(context)
-      .then(() => loadAccount(context))
+    await refreshCurrentToken(context)
+      .then(() => fetchAndStoreAccount(context))
       .catch(ignoreRefusal);
   },
 });

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { AccessRule } from '../../domain';
-import { defineQuery, parseInput, type ServiceContext, type Session } from '../framework';
+import { authorizeUser, parseInput, type ServiceContext, type Session } from '../framework';
 import type { RequestOptions, Server } from './serverRequests';
 
 export interface ServerCall extends Pick<RequestOptions, 'signal' | 'onUploadProgress'> {
@@ -23,9 +23,8 @@ export function defineServerCommand<Schema extends z.ZodType, Result>(definition
   run: (context: ServerContext, input: z.output<Schema>) => Promise<Result>;
 }): ServerCommand<z.input<Schema>, Result> {
   const { permission, inputSchema, run } = definition;
-  const authorizeUser = defineQuery({ permission, run: async (context) => context });
   async function runCommand(session: Session, input: z.input<Schema>, call: ServerCall): Promise<Result> {
-    const context = await authorizeUser(session);
+    const context = await authorizeUser(session, permission);
     return run({ ...context, ...call, session }, parseInput(inputSchema, input));
   }
   return Object.assign(runCommand, { permission });

@@ -127,7 +127,7 @@ it('revokes the token of an unpaired device', async () => {
   await expect(askAssistant(device, QUESTION, call)).rejects.toMatchObject({ code: 'ownerSignInRequired' });
 });
 
-it('has no AI after the owner signs out', async () => {
+it('refuses the assistant after the owner signs out', async () => {
   const { owner, call } = await createPaidShop();
 
   await signOut(owner, undefined, call);

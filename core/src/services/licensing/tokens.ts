@@ -22,6 +22,10 @@ const deviceTokenSchema = tokenResponseSchema.extend({ accountId: z.string() });
 type OwnerToken = z.infer<typeof ownerTokenSchema>;
 type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
+function isOwnerToken(token: OwnerToken | DeviceToken): token is OwnerToken {
+  return 'email' in token;
+}
+
 export function findOwnerToken(platform: CorePlatform): Promise<OwnerToken | null> {
   return findSecureValue(platform, OWNER_TOKEN_KEY, ownerTokenSchema);
 }
@@ -38,7 +42,8 @@ export function saveDeviceToken(shop: Shop, deviceId: string, token: DeviceToken
   return runWrite(shop, (context) => saveFeatureSetting(context, `deviceToken:${deviceId}`, token));
 }
 
-export async function findOwnToken({
+/** The token with which this device calls the server. */
+export async function findCurrentToken({
   platform,
   db,
   deviceId,
@@ -54,24 +59,24 @@ export async function callServerWithToken<Name extends EndpointName>(
   options: Pick<RequestOptions, 'files' | 'queryString' | 'serverTimeoutMs'> = {},
 ): Promise<EndpointResponse<Name>> {
   const { server, session, platform, deviceId, signal, onUploadProgress } = context;
-  const ownToken = await findOwnToken(context);
-  if (!ownToken) throw new BusinessRuleError('ownerSignInRequired');
+  const currentToken = await findCurrentToken(context);
+  if (!currentToken) throw new BusinessRuleError('ownerSignInRequired');
   try {
-    return await callServer(server, name, request, { ...options, signal, onUploadProgress, token: ownToken.token });
+    return await callServer(server, name, request, { ...options, signal, onUploadProgress, token: currentToken.token });
   } catch (error) {
     const isRefused = error instanceof BusinessRuleError && error.code === 'ownerSignInRequired';
     // A sign-in or a sync can replace the token during the request.
-    if (isRefused && (await findOwnToken(context))?.token === ownToken.token)
-      await ('email' in ownToken ? saveOwnerToken(platform, null) : saveDeviceToken(session, deviceId, null));
+    if (isRefused && (await findCurrentToken(context))?.token === currentToken.token)
+      await (isOwnerToken(currentToken) ? saveOwnerToken(platform, null) : saveDeviceToken(session, deviceId, null));
     throw error;
   }
 }
 
-export async function refreshOwnToken(context: ServerContext): Promise<void> {
-  const ownToken = await findOwnToken(context);
+export async function refreshCurrentToken(context: ServerContext): Promise<void> {
+  const currentToken = await findCurrentToken(context);
   const refreshedToken = await callServerWithToken(context, 'refreshToken', {});
   // The owner can sign out, or in to another account, during the request.
-  if (!ownToken || (await findOwnToken(context))?.token !== ownToken.token) return;
-  if ('email' in ownToken) await saveOwnerToken(context.platform, { ...ownToken, ...refreshedToken });
-  else await saveDeviceToken(context.session, context.deviceId, { ...ownToken, ...refreshedToken });
+  if (!currentToken || (await findCurrentToken(context))?.token !== currentToken.token) return;
+  if (isOwnerToken(currentToken)) await saveOwnerToken(context.platform, { ...currentToken, ...refreshedToken });
+  else await saveDeviceToken(context.session, context.deviceId, { ...currentToken, ...refreshedToken });
 }

@@ -25,7 +25,7 @@ export async function listOtherBusinesses(platform: CorePlatform): Promise<Busin
   const { businesses, activeFileName } = await loadCatalog(platform);
   const existingBusinesses: Business[] = [];
   for (const business of omitBusiness(businesses, activeFileName)) {
-    // The iOS keychain outlives the files of an earlier installation.
+    // The iOS keychain can list businesses of an earlier installation, whose files are gone.
     if (await hasMarker(platform, business.fileName)) existingBusinesses.push(business);
   }
   return existingBusinesses;
@@ -51,7 +51,7 @@ export const addBusiness = defineCommand({
   },
 });
 
-/** Selects the business that `openShop` opens. A `currentShop` that was never set up is abandoned. */
+/** Selects the business that `openShop` opens. A `currentShop` that was never set up becomes disposable. */
 export async function switchBusiness(platform: CorePlatform, fileName: string, currentShop?: Shop): Promise<void> {
   const isListed = (await listOtherBusinesses(platform)).some((business) => business.fileName === fileName);
   if (!isListed) throw new BusinessRuleError('recordNotFound', { id: fileName });
@@ -61,15 +61,11 @@ export async function switchBusiness(platform: CorePlatform, fileName: string, c
   const settings = await findShopSettings(currentShop);
   await updateCatalog(platform, (catalog) => {
     const businesses = omitBusiness(catalog.businesses, currentFileName);
-    return settings
-      ? {
-          activeFileName: fileName,
-          businesses: [...businesses, { fileName: currentFileName, name: settings.businessName }],
-        }
-      : {
-          activeFileName: fileName,
-          businesses,
-          disposableFileNames: [...catalog.disposableFileNames, currentFileName],
-        };
+    if (!settings) {
+      const disposableFileNames = [...catalog.disposableFileNames, currentFileName];
+      return { activeFileName: fileName, businesses, disposableFileNames };
+    }
+    const currentBusiness = { fileName: currentFileName, name: settings.businessName };
+    return { activeFileName: fileName, businesses: [...businesses, currentBusiness] };
   });
 }

@@ -36,7 +36,7 @@ describe('the letterhead', () => {
     expect(await getLetterhead(session)).toEqual(letterhead);
   });
 
-  it('is empty after the activation lapses', async () => {
+  it('is empty after the activation expires', async () => {
     await saveLetterhead(session, { address: 'Karrada' });
 
     session.platform.clock.setLocalTime('2027-09-01T09:00');
@@ -69,7 +69,7 @@ describe('a second business', () => {
     expect(await listOtherBusinesses(session.platform)).toMatchObject([{ name: 'Pharmacy' }]);
   });
 
-  it('keeps the first one listed after its file vanishes, so that it can be restored', async () => {
+  it('keeps the first one listed after its file is deleted, so that it can be restored', async () => {
     await session.database.close();
 
     await session.platform.sql.deleteDatabase('shop.db');
@@ -77,7 +77,7 @@ describe('a second business', () => {
     expect(await listOtherBusinesses(session.platform)).toMatchObject([{ name: 'Al Noor' }]);
   });
 
-  it('is abandoned by switching back before its setup', async () => {
+  it('is no longer listed after switching back before its setup', async () => {
     await switchBusiness(session.platform, 'shop.db', await openTestShop(session.platform));
 
     expect(await listOtherBusinesses(session.platform)).toEqual([]);

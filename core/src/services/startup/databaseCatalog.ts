@@ -32,7 +32,7 @@ export async function updateCatalog(
 ): Promise<void> {
   const { secureStorage } = platform;
   const catalog = await loadCatalog(platform);
-  // The marker never exists without a stored catalog, and the change is the last step that can fail.
+  // In this order, a failure leaves neither a marker without a catalog nor a half-applied change.
   if (!(await hasMarker(platform, CATALOG_MARKER_NAME))) {
     await secureStorage.setItem(CATALOG_KEY, JSON.stringify(catalog));
     await writeMarker(platform, CATALOG_MARKER_NAME);

@@ -11,7 +11,7 @@ it('offers letters in sequence on the device that created the business', async (
   expect(await generateFirstCode(await createTestSession())).toBe('A');
 });
 
-it('offers a random code on a device that may not know every other one', async () => {
+it('offers a random code on any other device', async () => {
   const otherDevice = await addDevice(await createTestSession());
 
   expect(await generateFirstCode(otherDevice)).toMatch(/^[A-Z]{3}$/);

@@ -5,7 +5,7 @@ import { findLocalValue, saveLocalValue, type ServiceContext, type WriteContext 
 const ORIGINAL_DATABASE_ID = 'isOriginalDatabase';
 /** Without I and O, which read as digits in an invoice number. */
 const SINGLE_LETTER_CODES = [...'ABCDEFGHJKLMNPQRSTUVWXYZ'];
-/** Without vowels, a code spells no word. */
+/** No vowels, so that a random code cannot be a word. */
 const RANDOM_CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
 const RANDOM_CODE_LENGTH = 3;
 const RANDOM_CANDIDATE_COUNT = 20;
@@ -22,7 +22,7 @@ export function markOriginalDatabase(context: WriteContext): Promise<void> {
 
 /**
  * Candidates for a new device's code, in order of preference. Only the original database assigns letters in sequence:
- * any other may not have heard of a device that already has the next one.
+ * any other may not yet have synced the record of a device that has the next letter.
  */
 export async function generateDeviceCodes(context: Pick<ServiceContext, 'db' | 'platform'>): Promise<string[]> {
   const randomCodes = range(RANDOM_CANDIDATE_COUNT).map(() => createRandomDeviceCode(context));

@@ -1,7 +1,7 @@
 import type { CorePlatform } from '../../platform';
 
 // A marker file records that this installation has created the catalog or a database, which distinguishes their loss
-// from a first run. Secure storage cannot: Android can lose it, and on iOS it outlives the installation.
+// from a first run. Secure storage cannot: Android can lose it, and iOS keeps it after an uninstall.
 
 function getMarkerPath({ files }: CorePlatform, name: string): string {
   return `${files.persistentDirectory}/${name}.marker`;

@@ -16,22 +16,36 @@ beforeEach(async () => {
   databasePath = platform.sql.getDatabasePath('shop.db');
 });
 
-it('refuses a database that has vanished, and does not recreate it', async () => {
+it('refuses to open when the database file is missing', async () => {
   rmSync(databasePath);
 
   await expect(openShop(platform)).rejects.toMatchObject({ code: 'databaseDamaged' });
+});
+
+it('does not recreate a missing database file', async () => {
+  rmSync(databasePath);
+
+  await expect(openShop(platform)).rejects.toThrow();
+
   expect(existsSync(databasePath)).toBe(false);
 });
 
-it('refuses a database of zero bytes, and keeps its write-ahead log', async () => {
+it('refuses a database of zero bytes', async () => {
+  truncateSync(databasePath);
+
+  await expect(openShop(platform)).rejects.toMatchObject({ code: 'databaseDamaged' });
+});
+
+it('keeps the write-ahead log of a database of zero bytes', async () => {
   truncateSync(databasePath);
   writeFileSync(`${databasePath}-wal`, 'frames');
 
   await expect(openShop(platform)).rejects.toMatchObject({ code: 'databaseDamaged' });
+
   expect(readFileSync(`${databasePath}-wal`, 'utf8')).toBe('frames');
 });
 
-it('refuses a database without tables, which the loss of its first write-ahead log leaves', async () => {
+it('refuses a database without tables, as after the loss of its first write-ahead log', async () => {
   rmSync(databasePath);
   const key = await getDatabaseKey(platform, 'shop.db');
   openSqliteFile(databasePath, key).exec('PRAGMA journal_mode = WAL').close();
@@ -45,7 +59,7 @@ it.each(['databaseKey.shop.db', 'deviceId'])('refuses to open without the entry 
   await expect(openShop(platform)).rejects.toMatchObject({ code: 'databaseKeyMissing' });
 });
 
-it('opens a backup that was restored over a vanished database', async () => {
+it('opens a backup that was restored over a missing database', async () => {
   const shop = await openShop(platform);
   const backup = await createTestBackup(shop).finally(() => shop.database.close());
   rmSync(databasePath);

@@ -38,7 +38,7 @@ export async function getDatabaseKey(platform: CorePlatform, fileName: string): 
   return key;
 }
 
-/** Treats an entry that secure storage cannot decrypt as missing. For values that can be entered or fetched again. */
+/** Returns null for an entry that secure storage cannot decrypt. For values that can be entered or fetched again. */
 export function findReadableEntry({ secureStorage }: CorePlatform, key: string): Promise<string | null> {
   return secureStorage.getItem(key).catch((error: unknown) => {
     if (!isDatabaseUnreadable(error)) throw error;

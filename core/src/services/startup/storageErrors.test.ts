@@ -28,11 +28,11 @@ describe('a sale on a full disk', () => {
     await session.database.runTransaction(({ db }) => sql`PRAGMA max_page_count = 10000`.execute(db));
   });
 
-  it('is explained', () => {
+  it('fails with storageFull', () => {
     expect(findStorageErrorCode(failure)).toBe('storageFull');
   });
 
-  it('leaves its number to the next sale', async () => {
+  it('does not consume a document number', async () => {
     expect(await addSale(session, [line])).toMatchObject({ number: 'M-S-1' });
   });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError, getPinCredentialId, hasPermission, type AccessRule, type User } from '../../domain';
+import type { Clock } from '../../platform';
 import {
   findLocalValue,
   getMasterRecord,
@@ -31,18 +32,24 @@ async function getLockoutState(db: Db): Promise<LockoutState> {
   return (await findLocalValue(db, LOCKOUT_STATE_ID, lockoutStateSchema)) ?? { failureCounts: {}, lockedAt: null };
 }
 
-/** A lockout that starts in the future restarts now, so a clock set back neither skips it nor makes it permanent. */
-async function updateRemainingSeconds(context: WriteContext): Promise<number> {
+/** Moves a `lockedAt` that is in the future to now, so a clock set back neither skips a lockout nor extends it. */
+async function clampLockoutStart(context: WriteContext): Promise<LockoutState> {
   const state = await getLockoutState(context.db);
-  if (state.lockedAt === null) return 0;
   const now = context.platform.clock.now();
-  if (now < state.lockedAt) await saveLocalValue(context, LOCKOUT_STATE_ID, { ...state, lockedAt: now });
-  return Math.max(0, Math.ceil((Math.min(state.lockedAt, now) + LOCKOUT_DURATION_MS - now) / 1000));
+  if (state.lockedAt === null || state.lockedAt <= now) return state;
+  const clampedState = { ...state, lockedAt: now };
+  await saveLocalValue(context, LOCKOUT_STATE_ID, clampedState);
+  return clampedState;
+}
+
+function calculateRemainingSeconds({ lockedAt }: LockoutState, clock: Clock): number {
+  if (lockedAt === null) return 0;
+  return Math.max(0, Math.ceil((lockedAt + LOCKOUT_DURATION_MS - clock.now()) / 1000));
 }
 
 /** Seconds until a PIN can be tried again, or 0. */
-export function getLockoutSeconds(shop: Shop): Promise<number> {
-  return runWrite(shop, updateRemainingSeconds);
+export async function getLockoutSeconds(shop: Shop): Promise<number> {
+  return calculateRemainingSeconds(await runWrite(shop, clampLockoutStart), shop.platform.clock);
 }
 
 /** The active users who satisfy `rule`, for the lock screen and the approval dialog. */
@@ -55,10 +62,11 @@ export async function listUserChoices(shop: Shop, rule: AccessRule = 'anyUser'):
 
 /** Returns the lockout instead of throwing it, so that the failure count commits. */
 async function recordAttempt(context: WriteContext, user: User, isCorrect: boolean): Promise<BusinessRuleError | null> {
-  const seconds = await updateRemainingSeconds(context);
+  const state = await clampLockoutStart(context);
+  const seconds = calculateRemainingSeconds(state, context.platform.clock);
   if (seconds > 0) return new BusinessRuleError('pinLockedOut', { seconds });
 
-  const { failureCounts } = await getLockoutState(context.db);
+  const { failureCounts } = state;
   const failureCount = isCorrect ? 0 : (failureCounts[user.id] ?? 0) + 1;
   const isLockedOut = failureCount >= MAX_FAILURE_COUNT;
   await saveLocalValue(context, LOCKOUT_STATE_ID, {

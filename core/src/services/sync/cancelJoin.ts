@@ -6,7 +6,7 @@ import { listDeadLetters, removeDeadLetter } from './deadLetters';
 import { switchSyncRole } from './peers';
 import { getSyncRole, isJoiningRole } from './syncState';
 
-/** Empties the database of a device whose initial sync is incomplete. It holds only copies, since it cannot yet post. */
+/** Empties the database of a device whose initial sync is incomplete. Nothing is lost: it cannot post yet. */
 export function cancelJoin(shop: Shop): Promise<void> {
   return runWrite(shop, async (context) => {
     if (!isJoiningRole(await getSyncRole(context.db))) throw new BusinessRuleError('shopAlreadySetUp');

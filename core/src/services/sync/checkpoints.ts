@@ -16,7 +16,7 @@ export const sequencesSchema = z.record(syncedCollectionSchema, z.int());
 export type Sequences = z.infer<typeof sequencesSchema>;
 
 const checkpointsSchema = z.object({
-  /** The checkpoints are valid for this database of the host only. */
+  /** The epoch of the host's database. The sequences below mean nothing in another one. */
   hostEpoch: z.string().nullable(),
   /** This device has stored the host's rows up to these sequences of the host. */
   pulled: sequencesSchema,
@@ -45,13 +45,11 @@ export function saveCheckpoints(context: WriteContext, checkpoints: Checkpoints)
 }
 
 export function getLastSequences(db: Db): Promise<Sequences> {
-  return db
-    .selectNoFrom(
-      SYNCED_COLLECTIONS.map((name) =>
-        sql<number>`(SELECT coalesce(max(sequence), 0) FROM ${sql.table(name)})`.as(name),
-      ),
-    )
-    .executeTakeFirstOrThrow();
+  const columns = SYNCED_COLLECTIONS.map((name) => {
+    const lastSequence = db.selectFrom(name).select(db.fn.max('sequence').as('sequence'));
+    return db.fn.coalesce(lastSequence, sql.lit(0)).as(name);
+  });
+  return db.selectNoFrom(columns).executeTakeFirstOrThrow();
 }
 
 export function sumSequences(sequences: Sequences): number {

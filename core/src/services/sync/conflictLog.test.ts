@@ -21,8 +21,8 @@ async function createNameConflict() {
   return { ...shop, conflictId: (await readConflicts(shop.host))[0].id };
 }
 
-it('lists a conflict once, with both versions, on every device', async () => {
-  const { host, client } = await createNameConflict();
+it('lists a conflict once, with both versions', async () => {
+  const { host } = await createNameConflict();
 
   expect(await readConflicts(host)).toMatchObject([
     {
@@ -31,10 +31,15 @@ it('lists a conflict once, with both versions, on every device', async () => {
       differences: [{ field: 'name', current: 'Spring water', loser: 'Still water' }],
     },
   ]);
+});
+
+it('lists the same conflicts on every device', async () => {
+  const { host, client } = await createNameConflict();
+
   expect(await readConflicts(client)).toEqual(await readConflicts(host));
 });
 
-it('logs nothing for edits that follow each other across three devices', async () => {
+it('logs nothing for sequential edits on three devices', async () => {
   const { host, client, item } = await createSyncedShop();
   const thirdDevice = await joinTestDevice(host);
 
@@ -58,6 +63,14 @@ it.each([
   await syncDevices(client);
 
   expect(await readRecord(client, item)).toMatchObject({ name });
+});
+
+it.each(['loser', 'current'])('removes the conflict everywhere when the owner keeps the %s version', async (keep) => {
+  const { host, client, conflictId } = await createNameConflict();
+
+  await resolveSyncConflict(host, { conflictId, keep });
+  await syncDevices(client);
+
   expect(await readConflicts(client)).toEqual([]);
 });
 
@@ -73,17 +86,27 @@ it('does not show the hashes of a conflicting PIN', async () => {
   ]);
 });
 
-it('keeps one owner when two offline devices each disable another', async () => {
+/** Two offline devices each deactivate a different one of the two owners, and then sync. Returns the client. */
+async function deactivateBothOwners() {
   const { host, client } = await createSyncedShop();
   const { userId: partnerId } = await addUser(host, 'owner', { name: 'Huda' });
   await syncDevices(client);
   await setUserActive(host, { userId: partnerId, isActive: false });
   await setUserActive({ ...client, userId: partnerId }, { userId: host.userId, isActive: false });
-
   await syncDevices(client);
+  return client;
+}
+
+it('keeps one owner active when two offline devices each deactivate a different one', async () => {
+  const client = await deactivateBothOwners();
 
   expect(await listUserChoices(client)).toMatchObject([{ name: 'Omar', role: 'owner' }]);
+});
+
+it('refuses to restore a version that leaves no active owner', async () => {
+  const client = await deactivateBothOwners();
   const [{ id: conflictId }] = await readConflicts(client);
+
   await expect(resolveSyncConflict(client, { conflictId, keep: 'loser' })).rejects.toMatchObject({ code: 'lastOwner' });
 });
 

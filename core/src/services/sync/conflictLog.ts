@@ -1,8 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
-import { sql } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { createJsonFieldSelector, getPrefixEnd, type Db } from '../../database';
 import {
   BusinessRuleError,
   getPinCredentialId,
@@ -21,7 +20,7 @@ import {
   findMasterRecord,
   getMasterRecord,
   listMasterRecords,
-  PAGE_SIZE,
+  PAGE_LIMIT,
   saveMasterRecord,
   type Page,
   type PageRequest,
@@ -42,13 +41,13 @@ export interface SyncConflict {
   kind: MasterKind;
   /** Empty for a setting. */
   recordName: string;
-  /** The devices that wrote the record as it is now, and the losing version. A computer has no code. */
+  /** The codes of the devices that wrote the current and the losing version. Null for a computer. */
   deviceCodes: Record<'current' | 'loser', string | null>;
-  /** What a restore would change. */
+  /** The fields that restoring the losing version would change. */
   differences: FieldDifference[];
 }
 
-function getContent(record: MasterRecord): object {
+function omitVersionFields(record: MasterRecord): object {
   return omit(masterRecordSchema.parse(record), VERSION_FIELDS);
 }
 
@@ -63,14 +62,20 @@ async function hasActiveOwner(db: Db): Promise<boolean> {
 /** Every device derives the same ID from the losing version, so a conflict is listed once. IDs sort by `hlc`. */
 export async function logConflict(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
   if (UNLOGGED_ID_PREFIXES.some((prefix) => loser.id.startsWith(prefix))) return;
-  if (isEqual(getContent(winner), getContent(loser))) return;
+  if (isEqual(omitVersionFields(winner), omitVersionFields(loser))) return;
   const id = `${CONFLICT_ID_PREFIX}${loser.hlc}:${createUuidV5(`${loser.deviceId}/${loser.id}`, createUuidV5.URL)}`;
   if (await findMasterRecord(context.db, 'featureSetting', id)) return;
   await saveMasterRecord(context, 'featureSetting', { id, value: { winner, loser } });
 }
 
-/** Two offline devices can each disable a different owner. The change that leaves none is undone and logged. */
-export async function keepLastOwner(context: WriteContext, replacements: readonly ConflictVersions[]): Promise<void> {
+/**
+ * Two offline devices can each deactivate a different owner. If `replacements` leave no active owner, this restores the
+ * replaced version of one, and logs the deactivation as a conflict.
+ */
+export async function restoreLastActiveOwner(
+  context: WriteContext,
+  replacements: readonly ConflictVersions[],
+): Promise<void> {
   const lastOwner = replacements.map(({ loser }) => loser).find(isActiveOwner);
   if (!lastOwner || (await hasActiveOwner(context.db))) return;
   const loser = await getMasterRecord(context.db, 'user', lastOwner.id);
@@ -98,12 +103,14 @@ async function buildConflict(db: Db, id: string, loser: MasterRecord): Promise<S
   };
 }
 
+const selectRecordField = createJsonFieldSelector<MasterRecord>('master_data.data');
+
 function selectUnreviewedConflicts(db: Db) {
   return db
     .selectFrom('master_data')
     .where('id', '>', CONFLICT_ID_PREFIX)
-    .where('id', '<', `${CONFLICT_ID_PREFIX}\u{10FFFF}`)
-    .where(sql<number>`data ->> 'isDeleted'`, '=', 0);
+    .where('id', '<', getPrefixEnd(CONFLICT_ID_PREFIX))
+    .where(selectRecordField('isDeleted'), '=', 0);
 }
 
 export async function countUnreviewedConflicts(db: Db): Promise<number> {
@@ -119,7 +126,7 @@ export const listSyncConflicts = defineQuery({
       .select(['id', 'data'])
       .where(buildCursorFilter(['id'], '<', cursor))
       .orderBy('id', 'desc')
-      .limit(PAGE_SIZE)
+      .limit(PAGE_LIMIT)
       .execute();
     const conflicts = rows.map(({ id, data }) => {
       const { loser } = versionsSchema.parse((JSON.parse(data) as MasterRecordOf<'featureSetting'>).value);

@@ -21,7 +21,7 @@ export interface SyncDevice {
   isHost: boolean;
   isCurrent: boolean;
   isRevoked: boolean;
-  /** When it last completed a sync, as far as the current device knows. */
+  /** The time of its last completed sync that has been reported to the current device. */
   lastSyncAt: number | null;
 }
 
@@ -75,13 +75,13 @@ export const listUnsyncedDevices = defineQuery({
   },
 });
 
-/** On a client this moves the host: the other devices then pair with this one. */
-export async function takeHostRole(context: WriteContext): Promise<void> {
+/** A client that becomes the host loses its pairing. The other devices must then pair with it. */
+export async function switchToHostRole(context: WriteContext): Promise<void> {
   if ((await getSyncRole(context.db)).type === 'host') return;
   await switchSyncRole(context, { type: 'host', port: 0, adoptedBusinessId: null });
 }
 
-export const enableHosting = defineCommand({ permission: 'sync.manage', inputSchema: z.void(), run: takeHostRole });
+export const enableHosting = defineCommand({ permission: 'sync.manage', inputSchema: z.void(), run: switchToHostRole });
 
 export const disableSync = defineCommand({
   permission: 'sync.manage',

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import type { NotNull } from 'kysely';
 import { z } from 'zod';
-import { toSqlList, type Db } from '../../database';
+import { toSqlList, withIndex, type Db } from '../../database';
 import {
   getDocumentEffects,
   hasDocumentType,
@@ -19,7 +19,7 @@ function getFlagId(flag: Flag, documentId: string): string {
   return `documentFlag:${flag}:${documentId}`;
 }
 
-function changesBooks(document: PostedDocument): boolean {
+function affectsLedger(document: PostedDocument): boolean {
   const effects = getDocumentEffects(document.type);
   return (
     document.type === 'void' ||
@@ -30,13 +30,19 @@ function changesBooks(document: PostedDocument): boolean {
 
 async function listInvoicesReturnedOnSeveralDevices(db: Db, documents: readonly PostedDocument[]): Promise<string[]> {
   const invoiceIds = documents.flatMap((document) =>
-    hasDocumentType(document, RETURN_TYPES) ? (document.source?.id ?? []) : [],
+    hasDocumentType(document, RETURN_TYPES) && document.source ? [document.source.id] : [],
   );
   if (invoiceIds.length === 0) return [];
-  const { rows } = await sql<{ referenceId: string }>`
-    SELECT referenceId FROM documents
-    WHERE referenceId IN ${toSqlList(invoiceIds)} AND +type IN (${sql.join(RETURN_TYPES)})
-    GROUP BY referenceId HAVING count(DISTINCT deviceId) > 1`.execute(db);
+  const rows = await db
+    // SQLite would otherwise read every return through `documents_by_type`.
+    .selectFrom(withIndex('documents', 'documents_by_reference'))
+    .select('referenceId')
+    .$narrowType<{ referenceId: NotNull }>()
+    .where('referenceId', 'in', toSqlList(invoiceIds))
+    .where('type', 'in', RETURN_TYPES)
+    .groupBy('referenceId')
+    .having(({ fn }) => fn.count('deviceId').distinct(), '>', 1)
+    .execute();
   return rows.map(({ referenceId }) => referenceId);
 }
 
@@ -48,7 +54,7 @@ export async function flagReceivedDocuments(
 ): Promise<void> {
   const lateDocuments = documents
     .filter(({ businessDate }) => businessDate <= (lockedThrough ?? ''))
-    .filter(changesBooks);
+    .filter(affectsLedger);
   for (const { id } of lateDocuments) await saveLocalValue(context, getFlagId('closedPeriod', id), id);
   for (const id of await listInvoicesReturnedOnSeveralDevices(context.db, documents))
     await saveLocalValue(context, getFlagId('returnedOnSeveralDevices', id), id);

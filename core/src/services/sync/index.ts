@@ -15,7 +15,7 @@ export {
 } from './checkpoints';
 export {
   countUnreviewedConflicts,
-  keepLastOwner,
+  restoreLastActiveOwner,
   listSyncConflicts,
   logConflict,
   resolveSyncConflict,
@@ -30,7 +30,7 @@ export {
   listSyncDevices,
   listUnsyncedDevices,
   revokeDevice,
-  takeHostRole,
+  switchToHostRole,
   type SyncDevice,
   type SyncOverview,
 } from './devices';

@@ -26,7 +26,7 @@ const peerSchema = z.object({
 });
 export type Peer = z.infer<typeof peerSchema>;
 
-/** The epoch separates the businesses on one phone, and keeps the keys from a restored database. */
+/** Includes the epoch, so neither another business on this phone nor a restored database finds the key. */
 async function getKeyName(db: Db, deviceId: string): Promise<string> {
   return `syncKey.${await getEpoch(db)}.${deviceId}`;
 }

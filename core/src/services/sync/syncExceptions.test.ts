@@ -10,7 +10,7 @@ import { saveLockDate } from '../fiscalYears';
 import { acceptLateDocument } from './flaggedDocuments';
 import { countSyncReviews, listSyncExceptions } from './syncExceptions';
 
-/** Both devices return `quantity` of a sale of four while they are apart. */
+/** Both devices return `quantity` of a sale of four while they are offline. */
 async function returnOnBothDevices({ host, client, sellItem }, quantity: string) {
   const sale = await sellItem(host, '4');
   await syncDevices(client);
@@ -44,13 +44,20 @@ it('lists a barcode that two devices created', async () => {
   ]);
 });
 
-it('lists an invoice that was returned twice until one return is voided', async () => {
+it('lists an invoice whose returns on two devices exceed it', async () => {
+  const shop = await createSyncedShop();
+
+  await returnOnBothDevices(shop, '3');
+
+  expect(await listSyncExceptions(shop.client)).toMatchObject([{ type: 'excessReturn', number: 'M-S-1' }]);
+});
+
+it('no longer lists an excess return after its lastReturnId is voided', async () => {
   const shop = await createSyncedShop();
   await returnOnBothDevices(shop, '3');
-  const exceptions = await listSyncExceptions(shop.client);
-  expect(exceptions).toMatchObject([{ type: 'excessReturn', number: 'M-S-1' }]);
+  const [{ lastReturnId }] = await listSyncExceptions(shop.client);
 
-  await addVoid(shop.client, exceptions[0].lastReturnId);
+  await addVoid(shop.client, lastReturnId);
 
   expect(await listSyncExceptions(shop.client)).toEqual([]);
 });
@@ -63,32 +70,56 @@ it('does not list returns on two devices that stay within the invoice', async ()
   expect(await listSyncExceptions(shop.host)).toEqual([]);
 });
 
-it('lists an invoice that was paid twice until the excess is refunded', async () => {
-  const { host, client, sellItem } = await createSyncedShop();
-  const { id: partyId } = await addParty(host, { type: 'customer' });
-  await sellItem(host, '4', { partyId, payments: [{ method: 'credit' }] });
-  await syncDevices(client);
-  await createDebtFixtures(host, partyId).addReceipt('4000');
-  await createDebtFixtures(client, partyId).addReceipt('4000');
-  await syncDevices(client);
-  expect(await listSyncExceptions(host)).toMatchObject([{ type: 'excessPayment', number: 'M-S-1', amount: 4000 }]);
+describe('an invoice that was paid on two devices', () => {
+  async function payOnBothDevices() {
+    const { host, client, sellItem } = await createSyncedShop();
+    const { id: partyId } = await addParty(host, { type: 'customer' });
+    await sellItem(host, '4', { partyId, payments: [{ method: 'credit' }] });
+    await syncDevices(client);
+    await createDebtFixtures(host, partyId).addReceipt('4000');
+    await createDebtFixtures(client, partyId).addReceipt('4000');
+    await syncDevices(client);
+    return { host, partyId };
+  }
 
-  await createDebtFixtures(host, partyId).addPayment('4000');
+  it('is listed with the excess', async () => {
+    const { host } = await payOnBothDevices();
 
-  expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listSyncExceptions(host)).toMatchObject([{ type: 'excessPayment', number: 'M-S-1', amount: 4000 }]);
+  });
+
+  it('is no longer listed after the excess is refunded', async () => {
+    const { host, partyId } = await payOnBothDevices();
+
+    await createDebtFixtures(host, partyId).addPayment('4000');
+
+    expect(await listSyncExceptions(host)).toEqual([]);
+  });
 });
 
-it('lists a sale that arrives for a closed period until the owner accepts it', async () => {
-  const { host, client, sellItem } = await createSyncedShop();
-  const sale = await sellItem(client);
-  host.platform.clock.setLocalTime('2027-05-02T09:00');
-  await saveLockDate(host, { lockDate: '2027-04-30' });
-  await syncDevices(client);
-  expect(await listSyncExceptions(host)).toMatchObject([{ type: 'closedPeriod', number: 'A-S-1' }]);
+describe('a sale that arrives for a closed period', () => {
+  async function syncLateSale() {
+    const { host, client, sellItem } = await createSyncedShop();
+    const sale = await sellItem(client);
+    host.platform.clock.setLocalTime('2027-05-02T09:00');
+    await saveLockDate(host, { lockDate: '2027-04-30' });
+    await syncDevices(client);
+    return { host, sale };
+  }
 
-  await acceptLateDocument(host, { documentId: sale.id });
+  it('is listed', async () => {
+    const { host } = await syncLateSale();
 
-  expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listSyncExceptions(host)).toMatchObject([{ type: 'closedPeriod', number: 'A-S-1' }]);
+  });
+
+  it('is no longer listed after the owner accepts it', async () => {
+    const { host, sale } = await syncLateSale();
+
+    await acceptLateDocument(host, { documentId: sale.id });
+
+    expect(await listSyncExceptions(host)).toEqual([]);
+  });
 });
 
 it('counts the exceptions and the conflicting edits', async () => {
@@ -134,7 +165,7 @@ describe('a cheque with an outcome on each device', () => {
     ]);
   });
 
-  it('leaves the list when the losing outcome is voided', async () => {
+  it('is no longer listed when the losing outcome is voided', async () => {
     const { host, client, bounce, endorseCheque } = await createShopWithCheque();
     await endorseCheque();
     await syncDevices(client);

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
-import { toSqlList, type Db } from '../../database';
+import { sql, type SqlBool } from 'kysely';
+import { CREDIT_OPEN_ITEM_CONDITION, getPrefixEnd, toSqlList, type Db } from '../../database';
 import { DEBT_INVOICE_TYPES, getLineThousandths, type IsoDate } from '../../domain';
 import { getChequeOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices';
@@ -9,8 +9,8 @@ import { countUnreviewedConflicts } from './conflictLog';
 import { listDeadLetters } from './deadLetters';
 import { listFlaggedDocumentIds } from './flaggedDocuments';
 
-/** Further exceptions of a type appear as the listed ones are fixed. */
-const MAX_COUNT_PER_TYPE = 100;
+/** For each type of exception. Further ones appear as the listed ones are fixed. */
+const EXCEPTION_LIMIT = sql.lit(100);
 
 interface ItemSubject {
   itemId: string;
@@ -35,22 +35,39 @@ interface ExceptionFields {
 type ExceptionOf<Type extends keyof ExceptionFields> = { type: Type } & ExceptionFields[Type];
 export type SyncException = { [Type in keyof ExceptionFields]: ExceptionOf<Type> }[keyof ExceptionFields];
 
+// Each `crossJoin` below fixes the join order: SQLite would otherwise start from the larger table on its right.
+
 async function listNegativeBatches(db: Db): Promise<SyncException[]> {
-  const { rows } = await sql<ExceptionOf<'negativeBatch'>>`
-    SELECT 'negativeBatch' AS type, itemId, name AS itemName, warehouseId, lotNumber, quantityThousandths
-    FROM batch_balances CROSS JOIN items ON items.id = itemId
-    WHERE quantityThousandths < 0 LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
-  return rows;
+  const rows = await db
+    .selectFrom('batch_balances')
+    .crossJoin('items')
+    .select(['itemId', 'name as itemName', 'warehouseId', 'lotNumber', 'quantityThousandths'])
+    .whereRef('items.id', '=', 'itemId')
+    // A literal, as in the partial index `negative_batches`.
+    .where('quantityThousandths', '<', sql.lit(0))
+    .limit(EXCEPTION_LIMIT)
+    .execute();
+  return rows.map((row) => ({ type: 'negativeBatch', ...row }));
 }
 
-/** The subject is the newer item, since IDs sort by creation time. */
+/** `itemId` is the newer item, since IDs sort by creation time. */
 async function listDuplicateBarcodes(db: Db): Promise<SyncException[]> {
-  const { rows } = await sql<ExceptionOf<'duplicateBarcode'>>`
-    SELECT DISTINCT 'duplicateBarcode' AS type, newer.id AS itemId, newer.name AS itemName, older.name AS otherItemName
-    FROM (SELECT min(itemId) AS olderId, max(itemId) AS newerId FROM item_barcodes GROUP BY barcodeKey HAVING count(*) > 1)
-    CROSS JOIN items AS older ON older.id = olderId CROSS JOIN items AS newer ON newer.id = newerId
-    LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
-  return rows;
+  const sharedBarcodes = db
+    .selectFrom('item_barcodes')
+    .select(({ fn }) => [fn.min('itemId').as('olderId'), fn.max('itemId').as('newerId')])
+    .groupBy('barcodeKey')
+    .having(db.fn.countAll(), '>', 1);
+  const rows = await db
+    .selectFrom(sharedBarcodes.as('shared'))
+    .crossJoin('items as older')
+    .crossJoin('items as newer')
+    .select(['newer.id as itemId', 'newer.name as itemName', 'older.name as otherItemName'])
+    .distinct()
+    .whereRef('older.id', '=', 'olderId')
+    .whereRef('newer.id', '=', 'newerId')
+    .limit(EXCEPTION_LIMIT)
+    .execute();
+  return rows.map((row) => ({ type: 'duplicateBarcode', ...row }));
 }
 
 async function listExcessReturns(db: Db): Promise<SyncException[]> {
@@ -71,40 +88,65 @@ async function listExcessReturns(db: Db): Promise<SyncException[]> {
 }
 
 async function listExcessPayments(db: Db): Promise<SyncException[]> {
-  const { rows } = await sql<ExceptionOf<'excessPayment'>>`
-    SELECT 'excessPayment' AS type, documentId, number, open_items.partyId, open_items.currency, abs(amount) AS amount
-    FROM open_items CROSS JOIN documents ON documents.id = documentId
-    WHERE iif(account = 'receivable', amount < 0, amount > 0)
-      AND documents.type IN (${sql.join(DEBT_INVOICE_TYPES)})
-    LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
-  return rows;
+  const rows = await db
+    .selectFrom('open_items')
+    .crossJoin('documents')
+    .select(['documentId', 'number', 'open_items.partyId', 'open_items.currency', 'amount'])
+    .whereRef('documents.id', '=', 'documentId')
+    .where(sql.raw<SqlBool>(CREDIT_OPEN_ITEM_CONDITION))
+    .where('type', 'in', DEBT_INVOICE_TYPES)
+    .limit(EXCEPTION_LIMIT)
+    .execute();
+  return rows.map((row) => ({ type: 'excessPayment', ...row, amount: Math.abs(row.amount) }));
 }
 
-/** The subject is a clearance, bounce or endorsement that has no effect because a different outcome was earlier. */
+/** `documentId` is a clearance, bounce or endorsement that has no effect because a different outcome was earlier. */
 async function listConflictingChequeOutcomes(db: Db): Promise<SyncException[]> {
-  const { rows } = await sql<ExceptionOf<'chequeOutcome'>>`
-    SELECT 'chequeOutcome' AS type, later.id AS documentId, later.number,
-      earlier.id AS effectiveId, earlier.number AS effectiveNumber
-    FROM (
-      SELECT deduplicationKey FROM documents INDEXED BY documents_by_deduplication_key
-      WHERE deduplicationKey BETWEEN ${getChequeOutcomeKey('')} AND ${getChequeOutcomeKey('\u{10FFFF}')}
-      GROUP BY deduplicationKey HAVING count(*) > 1
-    ) CROSS JOIN documents AS later USING (deduplicationKey) CROSS JOIN documents AS earlier USING (deduplicationKey)
-    WHERE later.status = 'duplicate' AND earlier.status = 'effective'
-      AND (later.type, later.partyId) <> (earlier.type, earlier.partyId)
-    LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
-  return rows;
+  const keyPrefix = getChequeOutcomeKey('');
+  const repeatedKeys = db
+    .selectFrom('documents')
+    .select('deduplicationKey')
+    .where((builder) => builder.between('deduplicationKey', keyPrefix, getPrefixEnd(keyPrefix)))
+    .groupBy('deduplicationKey')
+    .having(db.fn.countAll(), '>', 1);
+  const rows = await db
+    .selectFrom(repeatedKeys.as('repeated'))
+    .crossJoin('documents as later')
+    .crossJoin('documents as earlier')
+    .select([
+      'later.id as documentId',
+      'later.number',
+      'earlier.id as effectiveId',
+      'earlier.number as effectiveNumber',
+    ])
+    .whereRef('later.deduplicationKey', '=', 'repeated.deduplicationKey')
+    .whereRef('earlier.deduplicationKey', '=', 'repeated.deduplicationKey')
+    .where('later.status', '=', 'duplicate')
+    .where('earlier.status', '=', 'effective')
+    .where((builder) =>
+      builder(
+        builder.refTuple('later.type', 'later.partyId'),
+        '<>',
+        builder.refTuple('earlier.type', 'earlier.partyId'),
+      ),
+    )
+    .limit(EXCEPTION_LIMIT)
+    .execute();
+  return rows.map((row) => ({ type: 'chequeOutcome', ...row }));
 }
 
 async function listClosedPeriodDocuments(db: Db): Promise<SyncException[]> {
-  const { rows } = await sql<ExceptionOf<'closedPeriod'>>`
-    SELECT 'closedPeriod' AS type, id AS documentId, number, businessDate FROM documents
-    WHERE id IN ${toSqlList(await listFlaggedDocumentIds(db, 'closedPeriod'))} AND status = 'effective'
-    LIMIT ${sql.lit(MAX_COUNT_PER_TYPE)}`.execute(db);
-  return rows;
+  const rows = await db
+    .selectFrom('documents')
+    .select(['id as documentId', 'number', 'businessDate'])
+    .where('id', 'in', toSqlList(await listFlaggedDocumentIds(db, 'closedPeriod')))
+    .where('status', '=', 'effective')
+    .limit(EXCEPTION_LIMIT)
+    .execute();
+  return rows.map((row) => ({ type: 'closedPeriod', ...row }));
 }
 
-async function listUnreadableDocuments(db: Db): Promise<SyncException[]> {
+async function listDeadLetterExceptions(db: Db): Promise<SyncException[]> {
   return (await listDeadLetters(db)).map(({ document: { number }, receivedAt }) => ({
     type: 'deadLetter',
     number: typeof number === 'string' ? number : null,
@@ -113,7 +155,7 @@ async function listUnreadableDocuments(db: Db): Promise<SyncException[]> {
 }
 
 const EXCEPTION_SOURCES = [
-  listUnreadableDocuments,
+  listDeadLetterExceptions,
   listExcessReturns,
   listExcessPayments,
   listConflictingChequeOutcomes,
@@ -126,10 +168,10 @@ async function loadExceptions(db: Db): Promise<SyncException[]> {
   return (await Promise.all(EXCEPTION_SOURCES.map((listExceptions) => listExceptions(db)))).flat();
 }
 
-/** What offline devices could not prevent. An exception leaves the list when its cause is fixed. */
+/** Inconsistencies that arose because devices worked offline. Each is listed until its cause is fixed. */
 export const listSyncExceptions = defineQuery({ permission: 'sync.manage', run: ({ db }) => loadExceptions(db) });
 
-/** What awaits the owner's review. A shop with one device has nothing, since a manager approved any overselling. */
+/** Both counts are 0 in a shop with one device, where a manager approved any overselling. */
 export const countSyncReviews = defineQuery({
   permission: 'sync.manage',
   async run({ db }): Promise<{ exceptionCount: number; conflictCount: number }> {

@@ -13,7 +13,7 @@ const hostRoleSchema = z.object({
   type: z.literal('host'),
   /** The port of the last run, which clients try first. 0 before the first run. */
   port: z.int(),
-  /** Set while a host that started empty receives its business from the first paired device. */
+  /** The ID of the business that an empty host is receiving from its first device. Null once that sync completes. */
   adoptedBusinessId: z.string().nullable(),
 });
 
@@ -56,7 +56,7 @@ export async function saveSyncRole(context: WriteContext, role: SyncRole): Promi
   await saveLocalValue(context, ROLE_ID, role);
 }
 
-/** Identifies this database's numbering of `sequence`. It exists once the device has had a role. */
+/** A random ID of this database file, to which its `sequence` values belong. The first `saveSyncRole` creates it. */
 export async function getEpoch(db: Db): Promise<string> {
   const epoch = await findLocalValue(db, EPOCH_ID, z.string());
   if (!epoch) throw new Error(`Missing local value: id=${EPOCH_ID}`);

@@ -5,7 +5,7 @@ import { CONFIRMATION_LIMITS, PAIRING_TIMEOUT_MS } from '../protocol';
 import { createCipher, createRandomBytes } from '../transport/cipher';
 import type { HttpConnection, HttpMessage } from '../transport/HttpConnection';
 import { SecureChannel } from '../transport/SecureChannel';
-import { admitDevice, checkAdmission } from './admitDevice';
+import { acceptPairingRequest, validatePairingRequest } from './acceptPairingRequest';
 import { pairingRequestSchema, startKeyExchange, type PairingRequest, type PairingResponse } from './keyExchange';
 import { formatPairingCode, PAIRING_SECRET_LENGTH } from './pairingCode';
 
@@ -20,11 +20,11 @@ export interface PairingOptions {
   ownerId: string | null;
   /** Asks the owner whether to accept the device that has presented the code. */
   confirmDevice: (candidate: PairingCandidate) => Promise<boolean>;
-  /** Follows every `confirmDevice`. `deviceCode` is null if the device was declined, left, or could not be stored. */
+  /** Follows every `confirmDevice`. `deviceCode` is null if the device was declined, disconnected, or could not be stored. */
   onFinish?: (deviceCode: string | null) => void;
 }
 
-/** The host's side of one pairing code, which admits one device within five minutes. */
+/** The host's side of one pairing code, which pairs one device within five minutes. */
 export class PairingOffer {
   readonly code: string;
   private readonly secret: Uint8Array;
@@ -63,14 +63,15 @@ export class PairingOffer {
   private async pairDevice(request: PairingRequest, connection: HttpConnection): Promise<PairingResponse> {
     const { shop, options } = this;
     // A refusal here leaves the code valid, so the user can correct the device code.
-    const { deviceCode } = await checkAdmission({ ...shop, db: shop.database.reader }, request);
+    const { deviceCode } = await validatePairingRequest({ ...shop, db: shop.database.reader }, request);
     this.requireOpen();
     this.close();
 
     let response: PairingResponse | undefined;
     try {
       const confirmation = options.confirmDevice({ deviceCode, isJoining: request.isJoining });
-      if (!(await Promise.race([confirmation, connection.closed]))) throw new BusinessRuleError('pairingDeclined');
+      const isConfirmed = await Promise.race([confirmation, connection.closed.then(() => false)]);
+      if (!isConfirmed) throw new BusinessRuleError('pairingDeclined');
       response = await this.exchangeKeys({ ...request, deviceCode });
       return response;
     } finally {
@@ -82,9 +83,9 @@ export class PairingOffer {
     const { shop, options } = this;
     const keyExchange = await startKeyExchange(shop.platform.crypto, this.secret);
     const deviceKey = await keyExchange.deriveDeviceKey(request.publicKey);
-    const admission = await runWrite(shop, (context) =>
-      admitDevice(context, { request, deviceKey, ownerId: options.ownerId }),
+    const result = await runWrite(shop, (context) =>
+      acceptPairingRequest(context, { request, deviceKey, ownerId: options.ownerId }),
     );
-    return { ...admission, hostId: shop.deviceId, publicKey: keyExchange.publicKey };
+    return { ...result, hostId: shop.deviceId, publicKey: keyExchange.publicKey };
   }
 }

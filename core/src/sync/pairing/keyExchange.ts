@@ -33,7 +33,7 @@ export interface KeyExchange {
   deriveDeviceKey(peerPublicKey: string): Promise<Uint8Array>;
 }
 
-/** Ephemeral ECDH, so that recorded traffic and a later sight of the pairing code do not reveal the device key. */
+/** Ephemeral ECDH, so that the pairing code and recorded traffic together do not reveal the device key. */
 export async function startKeyExchange(crypto: WebCrypto, pairingSecret: Uint8Array): Promise<KeyExchange> {
   const { subtle } = crypto;
   const { publicKey, privateKey } = await subtle.generateKey(ECDH, true, ['deriveBits']);

@@ -2,12 +2,11 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { LocalNetwork } from '../../platform';
 import {
+  authorizeUser,
   findMasterRecord,
   getCurrentDevice,
-  getMasterRecord,
   getShopSettings,
   parseInput,
-  requirePermission,
   runWrite,
   type Session,
   type Shop,
@@ -19,7 +18,7 @@ import { createCipher } from '../transport/cipher';
 import { HTTP_STATUS, TransportError, type HttpConnection } from '../transport/HttpConnection';
 import { diagnoseUnreachableHost, openConnection, requireNetworkPermission } from '../transport/openConnection';
 import { SecureChannel } from '../transport/SecureChannel';
-import { reinstateDevice } from './deviceCodes';
+import { reactivateDevice } from './deviceCodes';
 import { pairingResponseSchema, startKeyExchange, type PairingRequest, type PairingResponse } from './keyExchange';
 import { parsePairingCode, type PairingCode } from './pairingCode';
 
@@ -82,9 +81,9 @@ async function pairDevice(
       isJoining,
     });
     await addPeer(context, { deviceId: hostId, deviceCode: null }, deviceKey);
-    if (!isJoining) await reinstateDevice(context, await getCurrentDevice(context), response.deviceCode);
+    if (!isJoining) await reactivateDevice(context, await getCurrentDevice(context), response.deviceCode);
     const hostDevice = await findMasterRecord(context.db, 'device', hostId);
-    if (hostDevice) await reinstateDevice(context, hostDevice, hostDevice.code);
+    if (hostDevice) await reactivateDevice(context, hostDevice, hostDevice.code);
   });
 }
 
@@ -98,8 +97,7 @@ export async function joinShop(shop: Shop, network: LocalNetwork, input: Pairing
 
 /** Pairs a device that has the shop's data, which is then merged with the host's. Stop its client or host first. */
 export async function pairWithHost(session: Session, network: LocalNetwork, input: PairingInput): Promise<void> {
-  const db = session.database.reader;
-  requirePermission(await getMasterRecord(db, 'user', session.userId), 'sync.manage');
+  const { db } = await authorizeUser(session, 'sync.manage');
   const { businessId } = await getShopSettings(db);
   const { code } = await getCurrentDevice({ db, deviceId: session.deviceId });
   await pairDevice(session, network, input, { businessId, isJoining: false, deviceCode: code });

@@ -28,7 +28,7 @@ async function pairAndSync(session, host, deviceCode = '') {
   await syncDevices(session);
 }
 
-describe('the code', () => {
+describe('the pairing code', () => {
   const content = { address: { host: '127.0.0.1', port: 47800 }, secret: Uint8Array.of(1, 2, 3, 4, 5, 6, 7, 8, 9, 10) };
   const code = formatPairingCode(content);
 
@@ -73,10 +73,15 @@ describe('the code', () => {
 });
 
 describe('a new device', () => {
-  it('gets an unused device code and its own cash register', async () => {
-    const { device, moneyAccounts } = await getSessionState(await joinTestDevice(await createHost()));
+  it('gets an unused device code', async () => {
+    const { device } = await getSessionState(await joinTestDevice(await createHost()));
 
     expect(device.code).toBe('A');
+  });
+
+  it('gets its own cash register', async () => {
+    const { device, moneyAccounts } = await getSessionState(await joinTestDevice(await createHost()));
+
     expect(moneyAccounts.find(({ id }) => id === device.cashRegisterId)).toMatchObject({ name: 'A' });
   });
 
@@ -86,7 +91,7 @@ describe('a new device', () => {
     await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingDeclined' });
   });
 
-  it('is not admitted when it leaves before the owner answers', async () => {
+  it('is not paired when it disconnects before the owner answers', async () => {
     const abortController = new AbortController();
     const onFinish = vi.fn();
     const confirmDevice = () => new Promise(() => abortController.abort());
@@ -97,13 +102,19 @@ describe('a new device', () => {
     await expect.poll(() => onFinish.mock.calls).toEqual([[null]]);
   });
 
-  it('can correct a taken device code with the same pairing code', async () => {
+  it('is refused a device code that is taken', async () => {
     const pairingCode = await (await createHost()).createCode();
 
     await expect(joinWith({ pairingCode, deviceCode: 'm' })).rejects.toMatchObject({
       code: 'pairingDeviceCodeTaken',
       field: 'deviceCode',
     });
+  });
+
+  it('can reuse the pairing code after its device code was refused', async () => {
+    const pairingCode = await (await createHost()).createCode();
+    await expect(joinWith({ pairingCode, deviceCode: 'm' })).rejects.toThrow('pairingDeviceCodeTaken');
+
     await expect(joinWith({ pairingCode, deviceCode: 'K' })).resolves.toBeUndefined();
   });
 
@@ -170,7 +181,7 @@ describe('a device that has a shop', () => {
     expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
   });
 
-  it('keeps its unsent sales when the host moves to a device that has never heard of it', async () => {
+  it('keeps its unsent sales when the host moves to a device that has no record of it', async () => {
     const { host, client, sellItem } = await createSyncedShop();
     const lateDevice = await joinTestDevice(host);
     await sellItem(lateDevice);
@@ -182,12 +193,23 @@ describe('a device that has a shop', () => {
     expect(await listDocumentNumbers(lateDevice)).toEqual(['A-S-1', 'B-S-1', 'M-O-1']);
   });
 
-  it('takes another code when the new host has given its own away', async () => {
+  /** The new host has no record of `lateDevice`, and has assigned its code B to another device. */
+  async function createCodeCollision() {
     const { host, client, sellItem } = await createSyncedShop();
     const lateDevice = await joinTestDevice(host);
     const newHost = await startTestHost(client);
     await joinWith({ pairingCode: await newHost.createCode(), deviceCode: 'B' });
+    return { lateDevice, newHost, sellItem };
+  }
+
+  it('is refused when the new host has assigned its code to another device', async () => {
+    const { lateDevice, newHost } = await createCodeCollision();
+
     await expect(pairAndSync(lateDevice, newHost)).rejects.toMatchObject({ code: 'pairingDeviceCodeTaken' });
+  });
+
+  it('numbers its sales with the new code that it pairs with', async () => {
+    const { lateDevice, newHost, sellItem } = await createCodeCollision();
 
     await pairAndSync(lateDevice, newHost, 'K');
 
@@ -200,7 +222,7 @@ describe('an empty host', () => {
     return startTestHost(await openTestShop(createTestCorePlatform()));
   }
 
-  it("adopts the first owner's business and serves it to new devices", async () => {
+  it('serves the business of its first device to new devices', async () => {
     const host = await createEmptyHost();
     const owner = await createTestSession();
 

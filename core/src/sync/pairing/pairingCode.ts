@@ -30,13 +30,18 @@ export function formatPairingCode({ address: { host, port }, secret }: PairingCo
     .join('-');
 }
 
+function createInvalidCodeError(): BusinessRuleError {
+  return new BusinessRuleError('invalidPairingCode', {}, 'pairingCode');
+}
+
 export function parsePairingCode(text: string): PairingCode {
   const characters = normalizeDigits(text)
     .toUpperCase()
     .replace(/[\s\p{Cf}-]/gu, '');
-  const bytes = CODE_PATTERN.test(characters) ? base32crockford.decode(characters) : new Uint8Array();
+  if (!CODE_PATTERN.test(characters)) throw createInvalidCodeError();
+  const bytes = base32crockford.decode(characters);
   const payload = bytes.slice(0, -1);
-  if (calculateChecksum(payload) !== bytes.at(-1)) throw new BusinessRuleError('invalidPairingCode', {}, 'pairingCode');
+  if (calculateChecksum(payload) !== bytes.at(-1)) throw createInvalidCodeError();
   return {
     address: { host: payload.subarray(0, 4).join('.'), port: new DataView(payload.buffer).getUint16(4) },
     secret: payload.slice(SECRET_OFFSET),

@@ -6,7 +6,7 @@ import { getLockedThrough, type Shop, type WriteContext } from '../../services/f
 import {
   flagReceivedDocuments,
   getLastSequences,
-  keepLastOwner,
+  restoreLastActiveOwner,
   logConflict,
   removeRevokedPeers,
   saveDeadLetter,
@@ -15,7 +15,7 @@ import {
 import type { EndpointOutput, ReplicatedDocument, WriteRow } from '../protocol';
 import { findValidationFailure, hasNewerSchema } from './validateDocument';
 
-/** Validating much more at once would freeze the screen. A larger document travels alone. */
+/** Validating much more at once would freeze the screen. A larger document gets a page of its own. */
 const MAX_PAGE_BYTES = 128 * 1024;
 
 export type ReplicaSide = 'host' | 'client';
@@ -48,14 +48,14 @@ export class Replica {
   async masterWrite(context: WriteContext, rows: WriteRow[]): Promise<ReplicatedDocument[]> {
     if (rows.some((row) => hasNewerSchema(row.newDocumentState)))
       throw new BusinessRuleError(this.side === 'host' ? 'hostOutdated' : 'syncAppOutdated');
-    const validRows = await this.divertInvalidRows(context, rows);
+    const validRows = await this.moveInvalidRowsToDeadLetters(context, rows);
     const lockedThrough = await getLockedThrough(context.db);
 
     const conflicts = await this.handler.masterWrite(validRows);
     const conflictIds = new Set(conflicts.map(({ id }) => id));
     const writtenRows = validRows.filter((row) => !conflictIds.has(row.newDocumentState.id));
     if (this.collection === 'master_data') {
-      await this.reviewWrittenRecords(context, writtenRows);
+      await this.handleWrittenMasterRecords(context, writtenRows);
     } else {
       const documents = writtenRows.map((row) => row.newDocumentState as unknown as PostedDocument);
       await flagReceivedDocuments(context, documents, lockedThrough);
@@ -63,6 +63,7 @@ export class Replica {
     return conflicts;
   }
 
+  /** The number of rows after `sequence` that fit in `MAX_PAGE_BYTES`, from 1 to `batchSize`. */
   private async limitBatchSize({ sequence }: Checkpoint, batchSize: number): Promise<number> {
     const rows = await this.shop.database.reader
       .selectFrom(this.collection)
@@ -80,7 +81,7 @@ export class Replica {
   }
 
   /** Stores the invalid rows as dead letters and returns the others. */
-  private async divertInvalidRows(context: WriteContext, rows: WriteRow[]): Promise<WriteRow[]> {
+  private async moveInvalidRowsToDeadLetters(context: WriteContext, rows: WriteRow[]): Promise<WriteRow[]> {
     const { collection } = this;
     const validRows: WriteRow[] = [];
     for (const row of rows) {
@@ -92,7 +93,8 @@ export class Replica {
     return validRows;
   }
 
-  private async reviewWrittenRecords(context: WriteContext, rows: WriteRow[]): Promise<void> {
+  /** Logs conflicts. The host also keeps an active owner, and deletes the keys of revoked devices. */
+  private async handleWrittenMasterRecords(context: WriteContext, rows: WriteRow[]): Promise<void> {
     const replacements = rows
       .filter((row) => row.assumedMasterState)
       .map((row) => ({
@@ -103,7 +105,7 @@ export class Replica {
       if (areConcurrentVersions(versions.winner, versions.loser)) await logConflict(context, versions);
     }
     if (this.side === 'client') return;
-    await keepLastOwner(context, replacements);
+    await restoreLastActiveOwner(context, replacements);
     if (rows.some((row) => row.newDocumentState.kind === 'device')) await removeRevokedPeers(context);
   }
 }

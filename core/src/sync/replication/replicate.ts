@@ -20,7 +20,7 @@ import { Replica } from './Replica';
 import { retryDeadLetters } from './retryDeadLetters';
 import { writePage } from './writePage';
 
-/** A new device gets its users and its own record last, so it cannot post before it has every document. */
+/** A joining device pulls `master_data`, and so its users, last. It then cannot post before it has every document. */
 const JOINING_ORDER = ['posted_documents', 'master_data'] as const;
 
 /**
@@ -34,11 +34,11 @@ type PulledPage = EndpointOutput<'masterChangesSince'>;
 interface PullOptions {
   collection: SyncedCollection;
   maxPageCount: number;
-  /** Receives the checkpoint after each page but the host's last. */
+  /** Receives the checkpoint after each page, except the last one that the host has. */
   onPage: (pulled: Sequences) => void;
 }
 
-/** A data directory that was replaced by an older copy of itself keeps its epoch, but not its last documents. */
+/** False if the host's data directory was replaced by an older copy, which has the same epoch but fewer documents. */
 async function hasLastPulledDocument(host: HostConnection, checkpoints: Checkpoints): Promise<boolean> {
   if (checkpoints.lastPulledDocumentId === null) return true;
   const checkpoint = { sequence: checkpoints.pulled.posted_documents - 1 };
@@ -46,7 +46,7 @@ async function hasLastPulledDocument(host: HostConnection, checkpoints: Checkpoi
   return page.documents[0]?.id === checkpoints.lastPulledDocumentId;
 }
 
-/** Call once for each connection. If the host's database is not the one of the checkpoints, everything is exchanged again. */
+/** Call once for each connection. Resets the checkpoints if they belong to another database than the host's current one. */
 export async function prepareReplication(shop: Shop, host: HostConnection): Promise<void> {
   await retryDeadLetters(shop, 'client');
   const checkpoints = await getCheckpoints(shop.database.reader);
@@ -73,8 +73,11 @@ async function pushChanges(shop: Shop, host: HostConnection): Promise<void> {
   }
 }
 
-/** The push checkpoint past the rows of a page that was just pulled. A conflict log entry among them must still be sent. */
-async function skipPulledRows(
+/**
+ * Advances the push checkpoint past the rows of the pulled `page`, so they are not sent back. It stays if storing the
+ * page also wrote another row, such as a conflict log entry, which must be pushed.
+ */
+async function getPushCheckpointAfterPull(
   db: Db,
   collection: SyncedCollection,
   { pushed }: Checkpoints,
@@ -101,7 +104,12 @@ function storePages(shop: Shop, pages: PulledPage[], { collection, onPage }: Pul
       checkpoints.pulled[collection] = checkpoint.sequence;
       if (collection === 'posted_documents') checkpoints.lastPulledDocumentId = documents.at(-1)?.id ?? null;
       if (!hasUnsentRows)
-        checkpoints.pushed[collection] = await skipPulledRows(context.db, collection, checkpoints, documents);
+        checkpoints.pushed[collection] = await getPushCheckpointAfterPull(
+          context.db,
+          collection,
+          checkpoints,
+          documents,
+        );
       if (hasMore) onPage(checkpoints.pulled);
     }
     await saveCheckpoints(context, checkpoints);
@@ -148,7 +156,7 @@ export async function replicateChanges(
   for (const collection of role.isJoining ? JOINING_ORDER : SYNCED_COLLECTIONS) {
     if (pulled[collection] === sequences[collection]) continue;
     while (await pullPages(shop, host, { collection, maxPageCount, onPage })) {
-      // A sale does not wait for the end of a long download.
+      // Pushes between pages, so that a local sale reaches the host during a long download.
       await pushChanges(shop, host);
     }
   }

@@ -24,6 +24,7 @@ function checkEffects(document: PostedDocument): void {
   effects.buildStockMoves?.(document);
   effects.buildTaxLines?.(document);
   effects.buildItemSales?.(document);
+  effects.buildClearedBankEntries?.(document);
 }
 
 /** The reason why a received document cannot be stored, or null if it is valid. */

@@ -4,7 +4,7 @@ import { HTTP_STATUS, TransportError } from './HttpConnection';
 const IV_LENGTH = 12;
 const KEY_BIT_COUNT = 256;
 
-/** What a message is bound to. It is authenticated but not sent: each side counts the requests itself. */
+/** The additional authenticated data of a message. It is not sent: each side counts the requests itself. */
 export interface MessageContext {
   direction: 'request' | 'response';
   path: string;

@@ -22,7 +22,7 @@ export async function openConnection(
   return connection;
 }
 
-/** Shop routers hand out a /24 network. */
+/** Assumes a /24 network, the default of shop routers. */
 function getSubnet(address: string): string {
   return address.slice(0, address.lastIndexOf('.'));
 }

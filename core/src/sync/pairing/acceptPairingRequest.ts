@@ -8,16 +8,16 @@ import {
 } from '../../services/framework';
 import { registerDevice } from '../../services/startup';
 import { addPeer, requireSyncRole, saveSyncRole } from '../../services/sync';
-import { chooseDeviceCode, reinstateDevice } from './deviceCodes';
+import { chooseDeviceCode, reactivateDevice } from './deviceCodes';
 import type { PairingRequest, PairingResponse } from './keyExchange';
 
-type Admission = Pick<PairingResponse, 'businessId' | 'businessName' | 'deviceCode'>;
+type PairingResult = Pick<PairingResponse, 'businessId' | 'businessName' | 'deviceCode'>;
 
-/** Throws the reason why the host refuses `request`, or returns the terms on which it would accept it. */
-export async function checkAdmission(
+/** Throws if the host refuses `request`. Otherwise returns the business and the device code that it would get. */
+export async function validatePairingRequest(
   { db, deviceId, platform }: Omit<WriteContext, 'transaction'>,
   request: PairingRequest,
-): Promise<Admission> {
+): Promise<PairingResult> {
   if (request.deviceId === deviceId) throw new BusinessRuleError('pairingSameDevice');
   const { adoptedBusinessId } = await requireSyncRole(db, 'host');
   const settings = await findMasterRecord(db, 'shopSettings', SHOP_SETTINGS_ID);
@@ -33,18 +33,18 @@ export async function checkAdmission(
   };
 }
 
-/** Stores a confirmed device. `ownerId` is null on a host without users, which adopts the device's business. */
-export async function admitDevice(
+/** Stores a confirmed device. `ownerId` is null on an empty host, which then receives the device's business. */
+export async function acceptPairingRequest(
   context: WriteContext,
   { request, deviceKey, ownerId }: { request: PairingRequest; deviceKey: Uint8Array; ownerId: string | null },
-): Promise<Admission> {
+): Promise<PairingResult> {
   const { db } = context;
-  const admission = await checkAdmission(context, request);
-  const { deviceCode, businessId } = admission;
+  const result = await validatePairingRequest(context, request);
+  const { deviceCode, businessId } = result;
 
-  // A device that has data brings its own record, which may not have reached this host yet.
+  // A device that is not joining already has a record, which it pushes later if this host lacks it.
   const device = await findMasterRecord(db, 'device', request.deviceId);
-  if (device) await reinstateDevice(context, device, deviceCode);
+  if (device) await reactivateDevice(context, device, deviceCode);
   else if (request.isJoining) await registerDevice(context, { id: request.deviceId, code: deviceCode });
 
   if (ownerId === null) {
@@ -55,5 +55,5 @@ export async function admitDevice(
     await writeAuditEvent({ ...context, user }, { event: 'devicePairing', subject: deviceCode, details: {} });
   }
   await addPeer(context, { deviceId: request.deviceId, deviceCode }, deviceKey);
-  return admission;
+  return result;
 }
