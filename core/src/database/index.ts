@@ -5,6 +5,7 @@ export { loadMasterData } from './masterDataCache';
 export * from './openDatabase';
 export * from './postedDocuments';
 export { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
+export * from './precompileQuery';
 export * from './queryBuilder';
 export * from './sqlFragments';
 export type { Checkpoint } from './storage/SqliteStorageInstance';

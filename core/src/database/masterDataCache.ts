@@ -1,4 +1,5 @@
-import { toSqlList, type Db } from './queryBuilder';
+import { precompileQuery, type ParameterBinder } from './precompileQuery';
+import type { Db } from './queryBuilder';
 
 // JSON text is cached instead of records, so each caller gets objects of its own.
 const cacheByDb = new WeakMap<Db, Map<string, string>>();
@@ -17,13 +18,16 @@ export function clearMasterDataCache(db: Db): void {
   cacheByDb.get(db)?.clear();
 }
 
+const selectMasterData = precompileQuery((db, bind: ParameterBinder<{ ids: string[] }>) =>
+  db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', bind.list('ids')),
+);
+
 /** The stored JSON of each of `ids`, read with one statement at most. */
 export async function loadMasterData(db: Db, ids: readonly string[]): Promise<Map<string, string | undefined>> {
   const cache = cacheByDb.get(db) ?? new Map<string, string>();
   const missingIds = ids.filter((id) => !cache.has(id));
   if (missingIds.length > 0) {
-    const query = db.selectFrom('master_data').select(['id', 'data']).where('id', 'in', toSqlList(missingIds));
-    for (const { id, data } of await query.execute()) cache.set(id, data);
+    for (const { id, data } of await selectMasterData(db, { ids: missingIds })) cache.set(id, data);
   }
   return new Map(ids.map((id) => [id, cache.get(id)]));
 }

@@ -56,6 +56,20 @@ export async function upsertRows<Name extends keyof Tables>(
   await writeRows(db, `INSERT INTO ${tableName}`, rows, `ON CONFLICT DO UPDATE SET ${assignments}`);
 }
 
+/** In one statement, sets the other columns of each of `rows` on the stored row that has its `id`. */
+export async function updateRowsById<Name extends keyof Tables>(
+  db: Db,
+  tableName: Name,
+  rows: readonly (Partial<Tables[Name]> & { id: string })[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { columns, selectList, json } = serializeRows(rows);
+  const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = change.${column}`);
+  const statement = `UPDATE ${tableName} SET ${assignments.join(', ')}
+    FROM (SELECT ${selectList} FROM jsonb_each(?)) AS change WHERE ${tableName}.id = change.id`;
+  await db.executeQuery(CompiledQuery.raw(statement, [json]));
+}
+
 /** Like `replaceRows`. Every row gets a new `sequence`, which puts it after every checkpoint. Returns the highest. */
 export async function replaceCollectionRows(
   db: Db,

@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { getDocumentTraits, type DocumentStatus } from '../../domain';
-import { toSqlList, type Db } from '../queryBuilder';
+import { precompileQuery, type ParameterBinder } from '../precompileQuery';
+import type { Db } from '../queryBuilder';
 import type { DocumentRow } from '../tables';
 
-type StatusRow = Pick<DocumentRow, 'id' | 'type' | 'status' | 'hlc' | 'deduplicationKey'> & { hasVoid: number };
+type StatusRow = Pick<DocumentRow, 'id' | 'type' | 'status' | 'hlc' | 'deduplicationKey'> & { hasVoid: SqlBool };
 
 export interface StatusChange {
   id: string;
@@ -12,16 +13,20 @@ export interface StatusChange {
 }
 
 /** The documents with `ids`, and all that share a deduplication key with one of them. */
-async function loadStatusRows(db: Db, ids: readonly string[]): Promise<StatusRow[]> {
-  // Every sale runs this statement, and the builder would take longer than SQLite does.
-  const { rows } = await sql<StatusRow>`
-    SELECT id, type, status, hlc, deduplicationKey,
-      EXISTS (SELECT 1 FROM documents WHERE referenceId = document.id AND type = 'void') AS hasVoid
-    FROM documents AS document
-    WHERE id IN ${toSqlList(ids)}
-      OR deduplicationKey IN (SELECT deduplicationKey FROM documents WHERE id IN ${toSqlList(ids)})`.execute(db);
-  return rows;
-}
+const selectStatusRows = precompileQuery((db, bind: ParameterBinder<{ ids: readonly string[] }>) => {
+  const keys = db.selectFrom('documents').select('deduplicationKey').where('id', 'in', bind.list('ids'));
+  return db
+    .selectFrom('documents as document')
+    .select(['id', 'type', 'status', 'hlc', 'deduplicationKey'])
+    .select((builder) => {
+      const voids = builder
+        .selectFrom('documents')
+        .select('documents.id')
+        .where('documents.type', '=', sql.lit('void'));
+      return builder.exists(voids.whereRef('documents.referenceId', '=', 'document.id')).as('hasVoid');
+    })
+    .where((builder) => builder('id', 'in', bind.list('ids')).or('deduplicationKey', 'in', keys));
+});
 
 function isEarlier(a: StatusRow, b: StatusRow): boolean {
   return a.hlc === b.hlc ? a.id < b.id : a.hlc < b.hlc;
@@ -37,7 +42,7 @@ function resolveStatus(row: StatusRow, copies: readonly StatusRow[]): DocumentSt
 
 /** Updates the status of the documents with `ids` and of their copies, and returns the changes. */
 export async function updateDocumentStatuses(db: Db, ids: readonly string[]): Promise<StatusChange[]> {
-  const rows = await loadStatusRows(db, ids);
+  const rows = await selectStatusRows(db, { ids });
   const changes = rows
     .map((row) => {
       const { id, deduplicationKey } = row;

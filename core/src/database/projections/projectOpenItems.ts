@@ -1,7 +1,8 @@
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 import { ALL_DATES, DEBT_INVOICE_TYPES, getInvoiceTraits, isPartyAccount, type JournalLine } from '../../domain';
+import { precompileQuery, type ParameterBinder } from '../precompileQuery';
 import { toSqlList, type Db } from '../queryBuilder';
-import { replaceRows, selectRows } from '../rowBatches';
+import { replaceRows, updateRowsById } from '../rowBatches';
 import type { DocumentRow, Tables } from '../tables';
 import { updateOldestDebts } from './oldestDebts';
 import type { ProjectionBatch } from './ProjectionBatch';
@@ -50,25 +51,19 @@ async function updateOpenAmounts(db: Db, documents: readonly DocumentRow[], item
     const openAmount = Math.max(0, owedAmount);
     return openAmount === storedAmount ? [] : [{ id, openAmount }];
   });
-  if (changes.length === 0) return;
-  await db
-    .updateTable('documents')
-    .from(selectRows(changes).as('change'))
-    .set((builder) => ({ openAmount: builder.ref('change.openAmount') }))
-    .whereRef('documents.id', '=', 'change.id')
-    .execute();
+  await updateRowsById(db, 'documents', changes);
 }
+
+const selectOpenItems = precompileQuery((db, bind: ParameterBinder<{ documentIds: string[] }>) =>
+  db.selectFrom('open_items').selectAll().where('documentId', 'in', bind.list('documentIds')),
+);
 
 /** Applies `changes` to `open_items`, and updates what derives from it: `documents.openAmount` and `oldest_debts`. */
 export async function projectOpenItems(batch: ProjectionBatch, changes: readonly OpenItemAmounts[]): Promise<void> {
   const { db } = batch;
   const changedIds = changes.map((change) => change.documentId);
   // The stored items of a new document are those of payments that arrived before it.
-  const storedItems = await db
-    .selectFrom('open_items')
-    .selectAll()
-    .where('documentId', 'in', toSqlList([...changedIds, ...batch.newDocumentIds]))
-    .execute();
+  const storedItems = await selectOpenItems(db, { documentIds: [...changedIds, ...batch.newDocumentIds] });
   const documentIds = uniq([...changedIds, ...storedItems.map((item) => item.documentId)]);
   if (documentIds.length === 0) return;
 

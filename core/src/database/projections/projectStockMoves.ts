@@ -8,7 +8,8 @@ import {
   type OrderedStockMove,
   type ValuedStockMove,
 } from '../../domain';
-import { toSqlList, type Db } from '../queryBuilder';
+import { precompileQuery, type ParameterBinder } from '../precompileQuery';
+import type { Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
 import type { StockMoveRow, Tables } from '../tables';
 import { mayChangeShortage, updateItemShortages, type StoredStock } from './itemShortages';
@@ -42,15 +43,18 @@ interface Revaluation {
 
 type BalanceRow = Tables['item_balances'];
 
-/** By item ID, for the items that have moves. */
-async function loadStoredStock(db: Db, itemIds: readonly string[]): Promise<Map<string, StoredStock>> {
-  const rows = await db
+const selectBalances = precompileQuery((db, bind: ParameterBinder<{ itemIds: readonly string[] }>) =>
+  db
     .selectFrom('item_balances')
     .leftJoin('items', 'id', 'itemId')
     .selectAll('item_balances')
     .select('minimumStockThousandths')
-    .where('itemId', 'in', toSqlList(itemIds))
-    .execute();
+    .where('itemId', 'in', bind.list('itemIds')),
+);
+
+/** By item ID, for the items that have moves. */
+async function loadStoredStock(db: Db, itemIds: readonly string[]): Promise<Map<string, StoredStock>> {
+  const rows = await selectBalances(db, { itemIds });
   return new Map(
     rows.map(({ minimumStockThousandths, ...balance }) => [balance.itemId, { balance, minimumStockThousandths }]),
   );

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
-import { withIndex, type Db } from '../../database';
+import { precompileQuery, withIndex, type Db, type ParameterBinder } from '../../database';
 import {
   BusinessRuleError,
   getDocumentEffects,
@@ -28,14 +28,16 @@ interface OffsetScope extends PartyBalanceKey {
   account?: PartyAccount;
 }
 
+type PartyBinder = ParameterBinder<{ partyId: string }>;
+
 /**
  * A party's advances, return credit, opening balances and overpaid invoices, which are few. Without the index hint,
  * SQLite takes the primary key and also reads all of the party's unpaid invoices.
  */
-function selectItemsExceptUnpaidInvoices(db: Db, partyId: string) {
+function selectItemsExceptUnpaidInvoices(db: Db, bind: PartyBinder) {
   return db
     .selectFrom(withIndex('open_items', 'open_items_except_unpaid_invoices', 'item'))
-    .where('item.partyId', '=', partyId)
+    .where('item.partyId', '=', bind.value('partyId'))
     .where(sql<SqlBool>`sign(item.amount) IS NOT item.invoiceSign`);
 }
 
@@ -43,8 +45,8 @@ function selectItemsExceptUnpaidInvoices(db: Db, partyId: string) {
  * The party's accounts in which `offsetOpenItems` has something to settle: two items of opposite signs, or an item with
  * only a `baseAmount`.
  */
-function listOffsetAccounts(db: Db, partyId: string): Promise<OffsetScope[]> {
-  return selectItemsExceptUnpaidInvoices(db, partyId)
+const listOffsetAccounts = precompileQuery((db, bind: PartyBinder) =>
+  selectItemsExceptUnpaidInvoices(db, bind)
     .select(['partyId', 'currency', 'account'])
     .distinct()
     .where((builder) => {
@@ -56,9 +58,8 @@ function listOffsetAccounts(db: Db, partyId: string): Promise<OffsetScope[]> {
         .whereRef('other.account', '=', 'item.account')
         .where(sql<SqlBool>`sign(other.amount) = -sign(item.amount)`);
       return builder('item.amount', '=', 0).or(builder.exists(oppositeItems));
-    })
-    .execute();
-}
+    }),
+);
 
 /** The currencies in which a party both owes and is owed, for which `oldest_debts` has a row of each `sign`. */
 export function listOffsetCurrencies(db: Db, partyId: string): Promise<OffsetScope[]> {
@@ -87,19 +88,22 @@ async function postCreditAllocations(context: CommandContext, scopes: readonly O
     await postDocument(context, 'creditAllocation', await buildCreditAllocation(context.db, scope));
 }
 
-/**
- * The credit allocations in open periods that settled more of an item than it is now worth, as after a void or a
- * bounce. Such an item is left with the sign of its settlement.
- */
-async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
-  const rows = await selectItemsExceptUnpaidInvoices(db, partyId)
+const selectStaleAllocations = precompileQuery((db, bind: PartyBinder) =>
+  selectItemsExceptUnpaidInvoices(db, bind)
     .innerJoin('open_item_settlements as settlement', 'settlement.openItemId', 'item.documentId')
     .innerJoin('documents', 'documents.id', 'settlement.documentId')
     .select(['id', 'number', 'documents.businessDate', 'hlc'])
     .distinct()
     .where('type', '=', sql.lit('creditAllocation'))
-    .where(sql<SqlBool>`sign(settlement.amount) = sign(item.amount)`)
-    .execute();
+    .where(sql<SqlBool>`sign(settlement.amount) = sign(item.amount)`),
+);
+
+/**
+ * The credit allocations in open periods that settled more of an item than it is now worth, as after a void or a
+ * bounce. Such an item is left with the sign of its settlement.
+ */
+async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentReference[]> {
+  const rows = await selectStaleAllocations(db, { partyId });
   if (rows.length === 0) return [];
   const lockedThrough = (await getLockedThrough(db)) ?? '';
   return rows.filter(({ businessDate }) => businessDate > lockedThrough);
@@ -116,7 +120,7 @@ export async function reallocatePartyCredit(context: CommandContext, document: P
   for (const partyId of uniq(partyLines.map(({ subledgerId }) => subledgerId))) {
     for (const target of await listStaleAllocations(context.db, partyId))
       await postDocument(context, 'void', { target, reason: document.number ?? '', isPrivate: false });
-    await postCreditAllocations(context, await listOffsetAccounts(context.db, partyId));
+    await postCreditAllocations(context, await listOffsetAccounts(context.db, { partyId }));
   }
 }
 

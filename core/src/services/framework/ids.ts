@@ -1,5 +1,5 @@
 import { v7 as createUuidV7 } from 'uuid';
-import { HLC_MARK_NAME, type Db } from '../../database';
+import { HLC_MARK_NAME, precompileQuery, type Db, type ParameterBinder } from '../../database';
 import type { Clock, CorePlatform } from '../../platform';
 
 export function createId({ crypto, clock }: Pick<CorePlatform, 'crypto' | 'clock'>): string {
@@ -9,10 +9,13 @@ export function createId({ crypto, clock }: Pick<CorePlatform, 'crypto' | 'clock
 /** By name. A mark that nothing has raised yet is absent. */
 export type HighWaterMarks = ReadonlyMap<string, number>;
 
+const selectMarks = precompileQuery((db, bind: ParameterBinder<{ names: string[] }>) =>
+  db.selectFrom('high_water_marks').selectAll().where('name', 'in', bind.list('names')),
+);
+
 /** The mark of the hybrid logical clock and those of `numberPrefixes`, in one statement. */
 export async function loadHighWaterMarks(db: Db, numberPrefixes: readonly string[] = []): Promise<HighWaterMarks> {
-  const names = [HLC_MARK_NAME, ...numberPrefixes];
-  const rows = await db.selectFrom('high_water_marks').selectAll().where('name', 'in', names).execute();
+  const rows = await selectMarks(db, { names: [HLC_MARK_NAME, ...numberPrefixes] });
   return new Map(rows.map(({ name, value }) => [name, value]));
 }
 

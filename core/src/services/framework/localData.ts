@@ -1,5 +1,12 @@
 import type { z } from 'zod';
-import { getPrefixEnd, toSqlList, type Db, type LocalRecord } from '../../database';
+import {
+  getPrefixEnd,
+  precompileQuery,
+  toSqlList,
+  type Db,
+  type LocalRecord,
+  type ParameterBinder,
+} from '../../database';
 import type { ServiceContext, WriteContext } from './context';
 
 // Local values stay on this device: they are neither synced nor backed up.
@@ -19,8 +26,12 @@ function parseLocalRow<Value>(row: { data: string }, schema: z.ZodType<Value>): 
   return schema.parse((JSON.parse(row.data) as LocalRecord).value);
 }
 
+const selectLocalRow = precompileQuery((db, bind: ParameterBinder<{ id: string }>) =>
+  selectLocalRows(db).where('id', '=', bind.value('id')),
+);
+
 export async function findLocalValue<Value>(db: Db, id: string, schema: z.ZodType<Value>): Promise<Value | null> {
-  const row = await selectLocalRows(db).where('id', '=', id).executeTakeFirst();
+  const [row] = await selectLocalRow(db, { id });
   return row ? parseLocalRow(row, schema) : null;
 }
 

@@ -1,27 +1,36 @@
 import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Db, DocumentRow } from '../../database';
+import { precompileQuery, type Db, type DocumentRow, type ParameterBinder } from '../../database';
 import { BusinessRuleError, type ErrorCode } from '../../domain';
 import type { ServiceContext } from './context';
 
 export type OpenShift = Pick<DocumentRow, 'id' | 'userId' | 'postedAt'>;
 
-export async function findOpenShift(db: Db, deviceId: string): Promise<OpenShift | null> {
-  // The types are literals: SQLite uses the partial index `shifts_by_device` for a bound value only after planning twice.
-  const closing = db
-    .selectFrom('documents as closing')
-    .select('closing.id')
-    .where('closing.referenceId', '=', sql.ref<string>('documents.id'))
-    .where('closing.type', '=', sql.lit('shiftClose'));
-  const lastShift = await db
-    .selectFrom('documents')
-    .select(['id', 'userId', 'postedAt', closing.as('closingId')])
+// The types are literals: SQLite uses the partial index `shifts_by_device` for a bound value only after planning twice.
+const selectLastShift = precompileQuery((db, bind: ParameterBinder<{ deviceId: string }>) =>
+  db
+    .selectFrom('documents as opening')
+    .select((builder) => [
+      'id',
+      'userId',
+      'postedAt',
+      builder
+        .selectFrom('documents as closing')
+        .select('closing.id')
+        .whereRef('closing.referenceId', '=', 'opening.id')
+        .where('closing.type', '=', sql.lit('shiftClose'))
+        .as('closingId'),
+    ])
     .where('type', '=', sql.lit('shiftOpen'))
-    .where('deviceId', '=', deviceId)
+    .where('deviceId', '=', bind.value('deviceId'))
     .orderBy('hlc', 'desc')
-    .limit(sql.lit(1))
-    .executeTakeFirst();
-  return lastShift?.closingId === null ? omit(lastShift, ['closingId']) : null;
+    .limit(sql.lit(1)),
+);
+
+export async function findOpenShift(db: Db, deviceId: string): Promise<OpenShift | null> {
+  const [lastShift] = await selectLastShift(db, { deviceId });
+  if (!lastShift || lastShift.closingId !== null) return null;
+  return omit(lastShift, ['closingId']);
 }
 
 /** The reason why the user may not move cash, or null. A cashier needs an open shift of their own. */
