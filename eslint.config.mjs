@@ -119,6 +119,19 @@ export default defineConfig(
   AREA_DIRECTORIES.map((directory) => forbidAreaInternals(`${directory}/**`, `${directory}/**`)),
 
   {
+    files: ['app/src/**/*.tsx'],
+    ignores: ['app/src/components/GuardedPressable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXOpeningElement[name.name='Pressable']",
+          message: 'Use Touchable or GuardedPressable, which ignore the second half of a double tap.',
+        },
+      ],
+    },
+  },
+  {
     // React Navigation's route types are declared by merging into its global interface.
     files: ['app/src/shell/routes.ts'],
     rules: { '@typescript-eslint/no-namespace': 'off', '@typescript-eslint/no-empty-object-type': 'off' },

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { removeDirectionMarks } from '@retail/common/text';
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../../app/src/components/doubleTap';
 
 const OWNER_PIN = '1234';
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
@@ -10,8 +12,24 @@ export function findText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
+let lastTap = { timestampMs: -Infinity, x: 0, y: 0 };
+
+/** Clicks `target`, after the delay that keeps the app from taking the click for the second half of a double tap. */
+export async function tapElement(target: Locator) {
+  await target.click({ trial: true });
+  const { x, y } = await target.evaluate((element) => {
+    const { left, top, width, height } = element.getBoundingClientRect();
+    return { x: left + width / 2, y: top + height / 2 };
+  });
+  if (Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP_RADIUS) {
+    await setTimeout(Math.max(0, lastTap.timestampMs + DOUBLE_TAP_INTERVAL_MS - performance.now()));
+  }
+  await target.click();
+  lastTap = { timestampMs: performance.now(), x, y };
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return tapElement(page.getByRole('button', { name, exact: true }).last());
 }
 
 export function fillField(page: Page, label: string, text: string) {
@@ -20,7 +38,7 @@ export function fillField(page: Page, label: string, text: string) {
 
 export async function openDrawerEntry(page: Page, name: string) {
   await pressButton(page, 'القائمة');
-  await page.getByRole('menuitem', { name, exact: true }).click();
+  await tapElement(page.getByRole('menuitem', { name, exact: true }));
 }
 
 /** Checks the smallest row or card around `label` that contains a number. */

@@ -7,7 +7,14 @@ import { createNodePlatform } from '@retail/core/node';
 import { createManualBackup, recordBackupExport, setBackupPassword } from '@retail/core/services/backup';
 import { findOwnerSession, openShop } from '@retail/core/services/startup';
 import which from 'which';
-import { fillField, findText, openDrawerEntry, pressButton, unlockApp } from '../../e2e/support/interactions';
+import {
+  fillField,
+  findText,
+  openDrawerEntry,
+  pressButton,
+  tapElement,
+  unlockApp,
+} from '../../e2e/support/interactions';
 import { SEED_PIN, seedShop } from '../seed/seedShop';
 
 // The first page load makes Vite bundle the dependencies.
@@ -46,7 +53,7 @@ async function saveScreenshot(page: Page, name: string, expectedText: string): P
 
 async function selectItem(page: Page, itemName: string): Promise<void> {
   await fillField(page, 'اسم الصنف أو الباركود', itemName);
-  await page.getByRole('button', { name: itemName }).first().click();
+  await tapElement(page.getByRole('button', { name: itemName }).first());
 }
 
 async function captureArabicScreens(page: Page): Promise<void> {
@@ -68,7 +75,7 @@ async function captureArabicScreens(page: Page): Promise<void> {
 
 async function captureEnglishScreens(page: Page): Promise<void> {
   for (const buttonName of [OWNER_NAME, ...SEED_PIN, 'Unlock', 'Menu']) await pressButton(page, buttonName);
-  await page.getByRole('menuitem', { name: 'Reports' }).click();
+  await tapElement(page.getByRole('menuitem', { name: 'Reports' }));
   await pressButton(page, /Profit and loss/);
   await saveScreenshot(page, 'profit-and-loss', 'Net profit');
 }

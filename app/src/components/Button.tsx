@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING, type ColorName, type IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -35,9 +35,12 @@ export function Button({
   grow,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const instanceId = useId();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
+      // React reuses the instance for a button that replaces this one, so only `label` tells them apart.
+      actionId={instanceId + label}
       aria-label={label}
       aria-busy={isPending}
       disabled={disabled}

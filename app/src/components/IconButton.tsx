@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, type ColorName, type IconName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -18,8 +18,10 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, color, tonal, disabled }: IconButtonProps): ReactElement {
   const colors = useColors();
+  const instanceId = useId();
   return (
     <Touchable
+      actionId={instanceId + label}
       aria-label={label}
       onPress={onPress}
       disabled={disabled}

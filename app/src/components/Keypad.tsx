@@ -29,6 +29,8 @@ export function KeypadKey({
   const minHeight = useIsShortScreen() ? MIN_TOUCH_SIZE : 56;
   return (
     <Touchable
+      // Fast typing can hit the adjacent edges of two keys.
+      actionId="keypad"
       aria-label={label}
       onPress={onPress}
       style={[styles.key, { minHeight, backgroundColor: colors.surface, borderColor: colors.outline }]}

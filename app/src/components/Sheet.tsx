@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useHardwareBack } from '../hooks/useHardwareBack';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { ErrorScrollContext, useErrorScroll, type ScrollViewHandle } from './form/useErrorScroll';
+import { GuardedPressable } from './GuardedPressable';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -67,9 +68,9 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
         onAccessibilityEscape={onDismiss}
         style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Pressable
+        <GuardedPressable
           accessible={false}
-          onPress={() => onDismiss()}
+          onPress={onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
         <Animated.View

@@ -1,19 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { GuardedPressable, type GuardedPressableProps } from './GuardedPressable';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress: () => void;
+export interface TouchableProps extends Omit<GuardedPressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** An unstyled button that dims while it is pressed or disabled. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       {...props}
-      onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }, props.disabled && { opacity: 0.45 }]}
     />
   );

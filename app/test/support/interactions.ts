@@ -19,14 +19,28 @@ function hasName(button, name: TextMatch) {
   return hasLabel || within(button).queryAllByText(name, TEXT_OPTIONS).length > 0;
 }
 
-/** Presses the enabled button that has this label or contains this text. The last match wins, since a sheet renders last. */
-export async function pressButton(name: TextMatch) {
-  const button = await waitFor(() => {
+/** The enabled button that has this label or contains this text. The last match wins, since a sheet renders last. */
+function findButton(name: TextMatch) {
+  return waitFor(() => {
     const match = screen.getAllByRole('button', { disabled: false }).findLast((element) => hasName(element, name));
     if (!match)
       throw new Error(`No enabled button: name=${name}, visibleTexts=${listVisibleTexts(screen).join(' | ')}`);
     return match;
   });
+}
+
+/** Activates a button without a touch, so it never counts as part of a double tap. */
+export async function pressButton(name: TextMatch) {
+  await fireEvent.press(await findButton(name));
+}
+
+let touchTimestampMs = 0;
+
+/** Touches a button at (`x`, 0), `delayMs` of simulated time after the previous touch. */
+export async function tapButton(name: TextMatch, { delayMs = 1000, x = 0 } = {}) {
+  const button = await findButton(name);
+  touchTimestampMs += delayMs;
+  await fireEvent(button, 'pressIn', { nativeEvent: { timestamp: touchTimestampMs, pageX: x, pageY: 0 } });
   await fireEvent.press(button);
 }
 

@@ -1,7 +1,7 @@
 import { addItem, addPurchase, addUser } from '@retail/core/test/fixtures';
 import { closeTestShift, openTestShift } from '@retail/core/test/shiftFixtures';
 import { screen } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, tapButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 describe('the first float of a register that a purchase made negative', () => {
@@ -90,4 +90,20 @@ it("reports a cashier's first count after they change it to the expected cash", 
   await pressButton('Close shift');
 
   await expectValue('First count', '53,000');
+});
+
+it('keeps the shift open after a double tap on "Confirm the count"', async () => {
+  const cashier = await addUser(await createAppSession(), 'cashier', { pin: '5678' });
+  await openTestShift(cashier, '50000');
+  await launchUnlockedApp(cashier, '5678');
+  await openDrawerEntry('Shift');
+  await pressButton('Count cash and close');
+  await fillField('Counted cash', '5000');
+
+  await tapButton('Confirm the count');
+  await tapButton('Close shift', { delayMs: 150 });
+  await fillField('Counted cash', '50000');
+  await tapButton('Close shift');
+
+  expect(await screen.findByText('Shift closed: Matches')).toBeVisible();
 });

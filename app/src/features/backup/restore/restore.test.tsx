@@ -6,7 +6,7 @@ import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen } from '@testing-library/react-native';
 import { enterBackupPassword, openBackupFile, openSettingsEntry } from '../../../../test/support/backupInteractions';
 import { createTestPlatform } from '../../../../test/support/createTestPlatform';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, tapButton } from '../../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../../test/support/launchApp';
 
 let session, backup;
@@ -51,13 +51,29 @@ describe('on a new phone', () => {
     await expectItemAfterUnlock('Water');
   });
 
-  it('changes nothing when the restore is cancelled', async () => {
+  /** Opens the backup, and returns the function that lets a restore proceed beyond its start. */
+  async function openBackupWithPausedRestore() {
     await openBackupFile();
     await screen.findByText('Backup date');
     let resumeRestore;
     const resumption = new Promise((resolve) => (resumeRestore = resolve));
     const { openConnection } = platform.sql;
     platform.sql.openConnection = (file) => resumption.then(() => openConnection(file));
+    return resumeRestore;
+  }
+
+  it('restores after a double tap on Restore', async () => {
+    const resumeRestore = await openBackupWithPausedRestore();
+
+    await tapButton('Restore');
+    await tapButton('Cancel', { delayMs: 150 });
+    resumeRestore();
+
+    await expectItemAfterUnlock('Water');
+  });
+
+  it('changes nothing when the restore is cancelled', async () => {
+    const resumeRestore = await openBackupWithPausedRestore();
     await pressButton('Restore');
 
     await pressButton('Cancel');

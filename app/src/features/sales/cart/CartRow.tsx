@@ -3,8 +3,9 @@ import { isolateUserText } from '@retail/core/formats/userText';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { GuardedPressable } from '../../../components/GuardedPressable';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -53,7 +54,7 @@ function CartRowContent({ unitPrice, amount, currency, onEdit, ...stockProps }: 
         {!item.isService && <StockBadges {...stockProps} />}
       </Touchable>
       {/* Extends the row's touch target to the quantity and the amount. Screen readers already have the one above. */}
-      <Pressable
+      <GuardedPressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onEdit(line.key)}
@@ -63,7 +64,7 @@ function CartRowContent({ unitPrice, amount, currency, onEdit, ...stockProps }: 
         <Text bold align="end" style={styles.amount}>
           {amountText}
         </Text>
-      </Pressable>
+      </GuardedPressable>
     </Row>
   );
 }
