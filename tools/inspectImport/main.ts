@@ -1,5 +1,5 @@
-import { partyTypeSchema } from '@retail/core/domain';
-import { BALANCE_SIDES, DATE_ORDERS, DECIMAL_SEPARATORS, TABLE_KINDS } from '@retail/core/formats/spreadsheets';
+import { DATE_ORDERS, partyTypeSchema } from '@retail/core/domain';
+import { BALANCE_SIDES, DECIMAL_SEPARATORS, TABLE_KINDS } from '@retail/core/formats/spreadsheets';
 import { Option, program } from 'commander';
 import { parseCountOption } from '../parseCountOption';
 import { inspectFile, type InspectOptions } from './inspectFile';

@@ -1,4 +1,4 @@
-import { getToday, parseDateText } from '@retail/core/domain';
+import { getToday, parseDateText, parseExpiryText, type IsoDate } from '@retail/core/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,19 +12,26 @@ import { TextField } from './TextField';
 /** On each platform, the keypad that has digits, a slash and a hyphen. */
 const DATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
-/** A date that is typed or picked. On blur, the text is replaced by the parsed date as `YYYY-MM-DD`. */
-export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+interface ParsedDateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  placeholder: string;
+  parseText: (text: string) => IsoDate | null;
+}
+
+/** On blur, the text is replaced by the parsed date as `YYYY-MM-DD`. */
+function ParsedDateField<Values extends FieldValues>({
+  parseText,
+  ...props
+}: ParsedDateFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const { field } = useController({ control: props.control, name: props.name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const date = typeof field.value === 'string' ? parseDateText(field.value) : null;
+  const date = typeof field.value === 'string' ? parseText(field.value) : null;
 
   return (
     <>
       <TextField
         {...props}
-        placeholder={t('datePlaceholder')}
         keyboardType={DATE_KEYBOARD_TYPE}
         onBlur={() => date && field.onChange(date)}
         trailing={
@@ -48,5 +55,24 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
         />
       )}
     </>
+  );
+}
+
+/** A date that is typed or picked. */
+export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  return <ParsedDateField {...props} placeholder={t('datePlaceholder')} parseText={parseDateText} />;
+}
+
+/** An expiry date that is picked, or typed as the pack prints it. */
+export function ExpiryDateField<Values extends FieldValues>(props: Omit<FieldProps<Values>, 'label'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ParsedDateField
+      {...props}
+      label={t('expiryDate')}
+      placeholder={t('expiryPlaceholder')}
+      parseText={parseExpiryText}
+    />
   );
 }

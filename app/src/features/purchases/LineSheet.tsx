@@ -14,7 +14,7 @@ import { Banner } from '../../components/Badge';
 import { ChipGroup } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
-import { DateField } from '../../components/form/DateField';
+import { ExpiryDateField } from '../../components/form/DateField';
 import { DiscountFields } from '../../components/form/DiscountFields';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, TextField } from '../../components/form/TextField';
@@ -123,7 +123,7 @@ function LineForm({
               autoCorrect={false}
             />
           </FieldRow>
-          <DateField control={control} name="expiryDate" label={t('common:expiryDate')} hint={t('line.expiryHint')} />
+          <ExpiryDateField control={control} name="expiryDate" />
         </>
       )}
       <CollapsibleFields

@@ -1,4 +1,4 @@
-import { formatDecimal, parseDateText } from '@retail/core/domain';
+import { formatDecimal, parseExpiryText } from '@retail/core/domain';
 import { hasNewSellingPrice, parseDecimalOrZero, type DraftLine } from '@retail/core/domain/purchases';
 import { isolateUserText } from '@retail/core/formats/userText';
 import { listPerishableItemIds } from '@retail/core/services/purchases';
@@ -37,7 +37,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   const { line, lineIndex, itemName = '', unitName = '', currency, amount, discount, error, onPress } = props;
   const { t } = useTranslation('purchases');
   const { formatAmount, formatPrice } = useFormat();
-  const expiryDate = parseDateText(line.expiryDate);
+  const expiryDate = parseExpiryText(line.expiryDate);
   const bonusQuantity = parseDecimalOrZero(line.bonusQuantity);
   const batchText = compact([
     line.lotNumber && t('line.lot', { lotNumber: line.lotNumber }),

@@ -1,12 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { partyTypeSchema, type ErrorCode } from '@retail/core/domain';
-import {
-  BALANCE_SIDES,
-  DATE_ORDERS,
-  DECIMAL_SEPARATORS,
-  type Convention,
-  type RowError,
-} from '@retail/core/formats/spreadsheets';
+import { DATE_ORDERS, partyTypeSchema, type ErrorCode } from '@retail/core/domain';
+import { BALANCE_SIDES, DECIMAL_SEPARATORS, type Convention, type RowError } from '@retail/core/formats/spreadsheets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';

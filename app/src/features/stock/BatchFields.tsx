@@ -17,7 +17,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
-import { DateField } from '../../components/form/DateField';
+import { ExpiryDateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
@@ -151,7 +151,7 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
                 autoCapitalize="characters"
                 autoCorrect={false}
               />
-              <DateField control={control} name={`batches.${batchIndex}.expiryDate`} label={t('common:expiryDate')} />
+              <ExpiryDateField control={control} name={`batches.${batchIndex}.expiryDate`} />
             </>
           )}
         </Card>

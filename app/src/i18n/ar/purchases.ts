@@ -23,7 +23,6 @@ export const purchases = {
     price: 'سعر الشراء',
     lastPrice: 'آخر سعر: {{price}} لكل {{unitName}}',
     bonusQuantity: 'كمية مجانية (بونص)',
-    expiryHint: 'يكفي الشهر والسنة، مثل 6.2028',
     discountOnly: 'خصم الصنف',
     discountAndVat: 'خصم الصنف وضريبته',
     vatRate: 'نسبة الضريبة',

@@ -22,7 +22,6 @@ export const purchases = {
     price: 'Purchase price',
     lastPrice: 'Last price: {{price}} per {{unitName}}',
     bonusQuantity: 'Bonus quantity',
-    expiryHint: 'Month and year are enough, such as 6.2028.',
     discountOnly: 'Item discount',
     discountAndVat: 'Item discount and VAT',
     vatRate: 'VAT rate',

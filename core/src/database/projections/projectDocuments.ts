@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit';
 import {
   buildDocumentSummary,
   getDocumentEffects,
+  mergeBatches,
+  normalizeLotNumber,
   type DocumentSummary,
   type JournalLine,
   type OrderedStockMove,
@@ -87,7 +89,10 @@ function buildOrderedMoves({ document }: DocumentEntry): OrderedStockMove[] {
   const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
   return moves.map((move, moveIndex) => {
     const { businessDate, hlc } = move.countedAt ?? document;
-    return { businessDate, hlc, documentId: document.id, moveIndex, ...move };
+    // Documents of schema version 2 hold lot numbers as they were typed.
+    const lotNumber = normalizeLotNumber(move.lotNumber);
+    const countedBatches = move.countedBatches && mergeBatches(move.countedBatches);
+    return { businessDate, hlc, documentId: document.id, moveIndex, ...move, lotNumber, countedBatches };
   });
 }
 

@@ -67,7 +67,6 @@ export const TOTALS_TABLES = {
   lot_receipts: {
     key: { lotNumber: text(), itemId: text(), expiryDate: BATCH_COLUMNS.expiryDate, businessDate, hlc: integer() },
     values: { quantityThousandths: integer() },
-    indexes: { lot_receipts_by_lot: '(lotNumber COLLATE NOCASE, itemId)' },
   },
 } satisfies Record<string, TableDefinition & { values: Record<string, Column<number>> }>;
 

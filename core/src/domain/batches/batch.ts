@@ -1,3 +1,4 @@
+import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { z } from 'zod';
 import { dateSchema, thousandthsSchema, type IsoDate } from '../values';
 
@@ -18,8 +19,13 @@ export interface StockedBatch extends BatchQuantity {
 
 export const UNTRACKED_BATCH: BatchIdentity = { lotNumber: '', expiryDate: null };
 
+/** The form in which projections store and compare lot numbers, so that `v٣١` and `V31` are one lot. */
+export function normalizeLotNumber(lotNumber: string): string {
+  return normalizeDigits(removeDirectionMarks(lotNumber)).trim().toUpperCase();
+}
+
 export function getBatchKey(batch: BatchIdentity): string {
-  return `${batch.expiryDate ?? ''}|${batch.lotNumber}`;
+  return `${batch.expiryDate ?? ''}|${normalizeLotNumber(batch.lotNumber)}`;
 }
 
 /** Zero for a batch that is not among `batches`. */
@@ -36,18 +42,22 @@ export function isBatchExpired(batch: BatchIdentity, date: IsoDate): boolean {
   return batch.expiryDate !== null && batch.expiryDate < date;
 }
 
-/** `stoppedLots` holds the upper-case numbers of the item's lots whose sale is stopped. */
+/** `stoppedLots` holds the normalized numbers of the item's lots whose sale is stopped. */
 export function isLotStopped({ lotNumber }: { lotNumber: string }, stoppedLots: readonly string[] = []): boolean {
-  return stoppedLots.includes(lotNumber.toUpperCase());
+  return stoppedLots.includes(normalizeLotNumber(lotNumber));
 }
 
-/** Sums the quantities of equal batches in order of first appearance, and drops batches at zero. */
+/** Normalizes lot numbers, sums equal batches in order of first appearance, and drops batches at zero. */
 export function mergeBatches(batches: readonly BatchQuantity[]): BatchQuantity[] {
   const merged = new Map<string, BatchQuantity>();
-  for (const { lotNumber, expiryDate, quantityThousandths } of batches) {
-    const key = getBatchKey({ lotNumber, expiryDate });
-    const previousQuantity = merged.get(key)?.quantityThousandths ?? 0;
-    merged.set(key, { lotNumber, expiryDate, quantityThousandths: previousQuantity + quantityThousandths });
+  for (const batch of batches) {
+    const key = getBatchKey(batch);
+    const quantityThousandths = (merged.get(key)?.quantityThousandths ?? 0) + batch.quantityThousandths;
+    merged.set(key, {
+      lotNumber: normalizeLotNumber(batch.lotNumber),
+      expiryDate: batch.expiryDate,
+      quantityThousandths,
+    });
   }
   return [...merged.values()].filter((batch) => batch.quantityThousandths !== 0);
 }

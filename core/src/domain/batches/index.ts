@@ -1,2 +1,3 @@
 export * from './allocateBatches';
 export * from './batch';
+export * from './batchFields';

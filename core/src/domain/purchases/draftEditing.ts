@@ -1,7 +1,7 @@
 import Big from 'big.js';
+import { normalizeLotNumber, parseExpiryText } from '../batches';
 import { convertPrice, type Discount } from '../invoices';
 import type { Currency } from '../masterData';
-import { parseDateText } from '../values';
 import { parseDecimalOrZero, parseDecimalOrNull } from './draftTotals';
 import type { DraftLine, PurchaseDraft } from './purchaseDraft';
 import { convertPriceBasis } from './unitPrices';
@@ -10,8 +10,8 @@ function hasSameGoods(a: DraftLine, b: DraftLine): boolean {
   return (
     a.itemId === b.itemId &&
     a.unitId === b.unitId &&
-    a.lotNumber === b.lotNumber &&
-    parseDateText(a.expiryDate) === parseDateText(b.expiryDate)
+    normalizeLotNumber(a.lotNumber) === normalizeLotNumber(b.lotNumber) &&
+    parseExpiryText(a.expiryDate) === parseExpiryText(b.expiryDate)
   );
 }
 

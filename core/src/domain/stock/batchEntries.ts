@@ -1,29 +1,23 @@
-import { normalizeDigits } from '@retail/common/text';
 import Big from 'big.js';
 import { sum, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { BatchQuantity } from '../batches';
+import { expiryDateField, lotNumberField, type BatchQuantity } from '../batches';
 import { splitQuantity } from '../items';
 import { BASE_UNIT_ID, getItemUnit, type Item } from '../masterData';
 import {
   allowBlank,
-  dateField,
   decimalField,
   idSchema,
-  optionalTextField,
   parseDecimalText,
   parseQuantity,
   roundToInteger,
   toBaseUnits,
 } from '../values';
 
-/** Digits are normalized, so a typed lot number equals the scanned one. */
-export const lotNumberField = optionalTextField.transform(normalizeDigits);
-
 /** One batch as typed, in any mix of the item's units. A blank quantity is zero. */
 export const batchEntryField = z.object({
   lotNumber: lotNumberField,
-  expiryDate: allowBlank(dateField),
+  expiryDate: expiryDateField,
   quantities: z.array(z.object({ unitId: idSchema.default(BASE_UNIT_ID), quantity: allowBlank(decimalField) })),
 });
 export type BatchEntry = z.input<typeof batchEntryField>;

@@ -8,3 +8,4 @@ export * from './quantity';
 export * from './schemaFields';
 export * from './storedNumbers';
 export * from './unitCost';
+export * from './writtenDates';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { compact, memoize, uniq } from 'es-toolkit';
-import { BusinessRuleError, type IsoDate } from '../../domain';
+import { BusinessRuleError, parseExpiryText, type IsoDate } from '../../domain';
 import { parseDateByOrder } from './dates';
 import { findHeaderCurrency } from './headers';
 import type { Field } from './fields';
@@ -81,6 +81,13 @@ export class ColumnReader {
     const candidates = this.parseDateByOrder(cell.text);
     if (listValidConventions(candidates).length === 0) throw new BusinessRuleError('cellNotDate');
     return this.selectCandidate(candidates, 'cellDateAmbiguous');
+  }
+
+  /** Also accepts what only an expiry can mean, such as `JUN 28` for June 2028. */
+  parseExpiryDate(cell: Cell): IsoDate {
+    const isDate = listValidConventions(this.parseDateByOrder(cell.text)).length > 0;
+    const packDate = isDate || cell.type === 'number' ? null : parseExpiryText(cell.text);
+    return packDate ?? this.parseDate(cell);
   }
 
   private recordConvention(candidates: Candidates): void {

@@ -56,6 +56,10 @@ export class RowReader {
     return this.readValue(field, (cell) => this.getColumnReader(field).parseDate(cell));
   }
 
+  readExpiryDate(): IsoDate | null {
+    return this.readValue('expiryDate', (cell) => this.getColumnReader('expiryDate').parseExpiryDate(cell));
+  }
+
   readChoice<Value extends Choice>(field: Field, choices: readonly Value[]): Value | null {
     return this.readValue(field, (cell) => parseChoice(cell, choices));
   }

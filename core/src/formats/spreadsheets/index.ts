@@ -1,5 +1,4 @@
 export { BARCODE_SEPARATOR, cleanText } from './cellValues';
-export { DATE_ORDERS } from './dates';
 export type { RecordRow, RowGroup } from './groupRows';
 export { findFieldElement, listFields, TABLE_KINDS } from './headers';
 export * from './fields';

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { compact, mapValues } from 'es-toolkit';
-import { getBarcodeKey, taxClassSchema, type IsoDate, type TaxClass } from '../../domain';
+import { getBarcodeKey, normalizeLotNumber, taxClassSchema, type IsoDate, type TaxClass } from '../../domain';
 import { getUnitKey } from '../../domain/units';
 import type { JobControl } from '../../platform';
 import { parseBarcodes, parseCode, parseCurrency, parseText } from './cellValues';
@@ -85,8 +85,8 @@ function readItemValues(reader: RowReader): ItemValues {
     cost: cost?.value ?? null,
     costCurrency: cost?.currency ?? rowCurrency,
     quantity: quantity?.value ?? null,
-    lotNumber: reader.readValue('lotNumber', parseCode),
-    expiryDate: reader.readDate('expiryDate'),
+    lotNumber: reader.readValue('lotNumber', (cell) => normalizeLotNumber(parseCode(cell))),
+    expiryDate: reader.readExpiryDate(),
     warehouse: reader.readValue('warehouse', parseText),
     minimumStock: minimumStock?.value ?? null,
     taxClass: reader.readChoice('taxClass', taxClassSchema.options),

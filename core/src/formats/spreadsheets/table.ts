@@ -1,10 +1,9 @@
 import { compact, maxBy, pickBy, range } from 'es-toolkit';
-import { BusinessRuleError, type ErrorCode, type ErrorParameters } from '../../domain';
+import { BusinessRuleError, type DateOrder, type ErrorCode, type ErrorParameters } from '../../domain';
 import { visitInSlices } from '../../platform';
 import { getColumnLetter } from '../reports';
-import type { DateOrder } from './dates';
-import { countKnownHeaders, recognizeHeaders, TABLE_KINDS, type ColumnMapping } from './headers';
 import type { Field, TableKind } from './fields';
+import { countKnownHeaders, recognizeHeaders, TABLE_KINDS, type ColumnMapping } from './headers';
 import type { DecimalSeparator } from './numbers';
 import { checkRowCount, HEADER_SEARCH_ROW_COUNT, isBlankRow, type Sheet, type SheetRow } from './sheet';
 

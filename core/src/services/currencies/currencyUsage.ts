@@ -1,6 +1,12 @@
-import { BUSINESS_DOCUMENT_TYPES } from '../../domain';
 import { createJsonFieldSelector, type Db } from '../../database';
-import type { Item, MasterRecord, MoneyAccount, Party, RecurringExpense } from '../../domain';
+import {
+  BUSINESS_DOCUMENT_TYPES,
+  type Item,
+  type MasterRecord,
+  type MoneyAccount,
+  type Party,
+  type RecurringExpense,
+} from '../../domain';
 import { getShopSettings } from '../framework';
 
 const selectPartyField = createJsonFieldSelector<Party>('data');

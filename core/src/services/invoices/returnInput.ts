@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import {
   allowBlank,
-  dateField,
   decimalField,
+  expiryDateField,
   idSchema,
   lotNumberField,
   optionalTextField,
@@ -53,7 +53,7 @@ export const unlinkedReturnInputSchema = returnHeaderSchema.extend({
       unitPrice: decimalField,
       vatRate: allowBlank(percentageField),
       lotNumber: lotNumberField,
-      expiryDate: allowBlank(dateField),
+      expiryDate: expiryDateField,
     }),
   ),
 });

@@ -5,8 +5,8 @@ import {
   BASE_UNIT_ID,
   BusinessRuleError,
   currencyCodeSchema,
-  dateField,
   decimalField,
+  expiryDateField,
   getBarcodeKey,
   getToday,
   hasPermission,
@@ -74,7 +74,7 @@ export const itemInputSchema = z.object({
   /** The opening fields apply to a new item only. */
   openingQuantity: allowBlank(decimalField),
   openingLotNumber: lotNumberField,
-  openingExpiryDate: allowBlank(dateField),
+  openingExpiryDate: expiryDateField,
 });
 export type ItemInput = z.input<typeof itemInputSchema>;
 type ParsedItemInput = z.output<typeof itemInputSchema>;

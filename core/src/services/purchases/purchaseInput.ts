@@ -2,8 +2,8 @@ import { normalizeDigits } from '@retail/common/text';
 import { z } from 'zod';
 import {
   allowBlank,
-  dateField,
   decimalField,
+  expiryDateField,
   idSchema,
   lotNumberField,
   optionalTextField,
@@ -29,7 +29,7 @@ export const purchaseLineInputSchema = invoiceLineInputSchema.extend({
   /** The rate that the supplier charged. Defaults to the rate of the item's tax class. */
   vatRate: allowBlank(percentageField),
   lotNumber: lotNumberField,
-  expiryDate: allowBlank(dateField),
+  expiryDate: expiryDateField,
   sellingPrices: z.array(sellingPriceInputSchema).default([]),
 });
 export type ParsedPurchaseLine = z.output<typeof purchaseLineInputSchema>;

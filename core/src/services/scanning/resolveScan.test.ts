@@ -55,7 +55,7 @@ describe('GS1 barcode', () => {
   it('selects a batch that was typed in lower case with its month alone', async () => {
     await addItem(session, { ...STOCKED_ITEM, openingLotNumber: 'ab1', openingExpiryDate: '6/2028' });
 
-    expect(await readSelections(TEXT)).toMatchObject([{ batch: { lotNumber: 'ab1', expiryDate: '2028-06-30' } }]);
+    expect(await readSelections(TEXT)).toMatchObject([{ batch: { lotNumber: 'AB1', expiryDate: '2028-06-30' } }]);
   });
 
   it('keeps the scanned date when the stored lot expires in another month', async () => {

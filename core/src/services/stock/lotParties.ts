@@ -1,6 +1,6 @@
 import { pick, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { createJsonFieldSelector, ignoreCase, type Db } from '../../database';
+import { createJsonFieldSelector, type Db } from '../../database';
 import type { DateRange, IsoDate, Party, StockMoveKind } from '../../domain';
 import type { ItemLot } from './lotPeriod';
 
@@ -41,7 +41,7 @@ function loadPartyMoves(db: Db, { itemId, lotNumber }: ItemLot, period: DateRang
       'move.documentId',
     ])
     .where('move.itemId', '=', itemId)
-    .where('move.lotNumber', '=', ignoreCase(lotNumber))
+    .where('move.lotNumber', '=', lotNumber)
     .where((builder) => builder.between('move.businessDate', period.from, period.to))
     .where('move.kind', 'in', ['purchase', 'purchaseReturn', 'sale', 'saleReturn'])
     .groupBy(['partyId', 'move.kind'])

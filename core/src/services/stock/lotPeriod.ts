@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createJsonFieldSelector, ignoreCase, type Db } from '../../database';
+import { createJsonFieldSelector, type Db } from '../../database';
 import { addCalendarDays, ALL_DATES, type BatchQuantity, type DateRange, type IsoDate } from '../../domain';
 
 export interface ItemLot {
@@ -26,7 +26,7 @@ function findLotReceipts(db: Db, { itemId, lotNumber }: ItemLot): Promise<LotRec
       fn.max('businessDate').as('lastDate'),
       fn.sum<number>('quantityThousandths').as('receivedThousandths'),
     ])
-    .where('lotNumber', '=', ignoreCase(lotNumber))
+    .where('lotNumber', '=', lotNumber)
     .where('itemId', '=', itemId)
     .groupBy('itemId')
     .executeTakeFirst();
@@ -53,11 +53,11 @@ async function sumOutboundQuantity(db: Db, { itemId, lotNumber }: ItemLot, range
     ])
     .where('itemId', '=', itemId)
     .where((builder) => builder.between('businessDate', range.from, range.to))
-    .where((builder) => builder(ignoreCase(builder.ref('lotNumber')), 'in', [lotNumber, '']));
+    .where('lotNumber', 'in', [lotNumber, '']);
   const { changeThousandths } = await db
     .selectFrom(changes.as('change'))
     .select(({ fn }) => fn.sum<number | null>('quantityThousandths').as('changeThousandths'))
-    .where('lotNumber', '=', ignoreCase(lotNumber))
+    .where('lotNumber', '=', lotNumber)
     .where('quantityThousandths', '<', 0)
     .executeTakeFirstOrThrow();
   return Math.abs(changeThousandths ?? 0);

@@ -7,9 +7,9 @@ import { getItemDetails } from '../items';
 import { resolveScan } from '../scanning';
 import { setLotStopped } from './recall';
 
-const RECALLED = { lotNumber: 'ab1', expiryDate: '2027-06-15' };
+const RECALLED = { lotNumber: 'AB1', expiryDate: '2027-06-15' };
 const LATER = { lotNumber: 'CD2', expiryDate: '2028-01-31' };
-const REFUSAL = { code: 'lotStopped', parameters: { itemName: 'Syrup', lotNumber: 'ab1' } };
+const REFUSAL = { code: 'lotStopped', parameters: { itemName: 'Syrup', lotNumber: 'AB1' } };
 
 let session;
 let itemId;
@@ -42,7 +42,7 @@ it('refuses a line that chooses the stopped lot', async () => {
 it('marks a scanned pack of the stopped lot', async () => {
   const { selections } = await resolveScan(session, '01095011015300031727061510AB1');
 
-  expect(selections).toMatchObject([{ stoppedLotNumber: 'ab1' }]);
+  expect(selections).toMatchObject([{ stoppedLotNumber: 'AB1' }]);
 });
 
 it('excludes the stopped lot from the sellable quantity', async () => {
@@ -50,11 +50,11 @@ it('excludes the stopped lot from the sellable quantity', async () => {
 });
 
 it("sells another item's lot of the same number", async () => {
-  const water = await addItem(session, { cost: '100', openingQuantity: '1', openingLotNumber: 'ab1' });
+  const water = await addItem(session, { cost: '100', openingQuantity: '1', openingLotNumber: 'AB1' });
 
   const sale = await addSale(session, [{ itemId: water.id, quantity: '1' }]);
 
-  expect(sale.lines[0].allocations).toMatchObject([{ lotNumber: 'ab1' }]);
+  expect(sale.lines[0].allocations).toMatchObject([{ lotNumber: 'AB1' }]);
 });
 
 it('returns the stopped lot to its supplier', async () => {
@@ -64,7 +64,7 @@ it('returns the stopped lot to its supplier', async () => {
 });
 
 it('sells the lot again once it is resumed', async () => {
-  await setLotStopped(session, { itemId, lotNumber: 'ab1', isStopped: false });
+  await setLotStopped(session, { itemId, lotNumber: 'AB1', isStopped: false });
 
   const sale = await addSale(session, [{ itemId, quantity: '1' }]);
 

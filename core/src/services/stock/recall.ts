@@ -1,10 +1,17 @@
-import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import { getPrefixEnd, ignoreCase, parseBatchRow } from '../../database';
-import { idSchema, isLotStopped, nameField, sumQuantities, type StockedBatch } from '../../domain';
+import { getPrefixEnd, parseBatchRow } from '../../database';
+import { idSchema, isLotStopped, nameField, normalizeLotNumber, sumQuantities, type StockedBatch } from '../../domain';
 import { loadStoppedLots, saveLotStop, selectBatchQuantity } from '../batches';
-import { buildPage, defineCommand, defineQuery, getMasterRecord, PAGE_LIMIT, type Page } from '../framework';
+import {
+  buildCursorFilter,
+  buildPage,
+  defineCommand,
+  defineQuery,
+  getMasterRecord,
+  PAGE_LIMIT,
+  type Page,
+} from '../framework';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { loadLotParties, type LotParty } from './lotParties';
 import { findLotPeriod, type ItemLot } from './lotPeriod';
@@ -18,13 +25,12 @@ export interface LotTrace {
   customers: LotParty[];
 }
 
-/** The lots ever received whose number starts with `searchText`, in any letter case, with their remaining quantity. */
+/** The lots ever received whose number starts with `searchText`, with their remaining quantity. */
 export const searchLots = defineQuery({
   permission: 'stock.manage',
   async run({ db }, { searchText = '', cursor }: StockSearch): Promise<Page<ItemLot & ItemQuantityRow>> {
-    const prefix = normalizeDigits(removeDirectionMarks(searchText)).trim();
-    const [lastLotNumber = '', lastItemId = ''] = cursor ?? [];
-    const lotNumber = ignoreCase(sql.ref('receipt.lotNumber'));
+    const prefix = normalizeLotNumber(searchText);
+    const lotNumber = sql.ref<string>('receipt.lotNumber');
     const remainingQuantity = selectBatchQuantity().where('batch_balances.lotNumber', '=', lotNumber);
     const rows = await db
       .selectFrom('lot_receipts as receipt')
@@ -32,7 +38,7 @@ export const searchLots = defineQuery({
       .select([...ITEM_COLUMNS, 'receipt.lotNumber', remainingQuantity.$asScalar().as('quantityThousandths')])
       .where(lotNumber, '>=', prefix)
       .where(lotNumber, '<', getPrefixEnd(prefix))
-      .where(sql<SqlBool>`(${lotNumber}, receipt.itemId) > (${lastLotNumber}, ${lastItemId})`)
+      .where(buildCursorFilter(['receipt.lotNumber', 'receipt.itemId'], '>', cursor))
       .groupBy([lotNumber, 'receipt.itemId'])
       .orderBy(lotNumber)
       .orderBy('receipt.itemId')
@@ -44,13 +50,14 @@ export const searchLots = defineQuery({
 
 export const traceLot = defineQuery({
   permission: 'stock.manage',
-  async run({ db }, lot: ItemLot): Promise<LotTrace> {
+  async run({ db }, { itemId, lotNumber }: ItemLot): Promise<LotTrace> {
+    const lot = { itemId, lotNumber: normalizeLotNumber(lotNumber) };
     const item = await getMasterRecord(db, 'item', lot.itemId);
     const batchRows = await db
       .selectFrom('batch_balances')
       .selectAll()
       .where('itemId', '=', lot.itemId)
-      .where('lotNumber', '=', ignoreCase(lot.lotNumber))
+      .where('lotNumber', '=', lot.lotNumber)
       .execute();
     const period = await findLotPeriod(db, lot, sumQuantities(batchRows));
     return {

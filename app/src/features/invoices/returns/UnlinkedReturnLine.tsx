@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { AmountField } from '../../../components/form/AmountField';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
-import { DateField } from '../../../components/form/DateField';
+import { ExpiryDateField } from '../../../components/form/DateField';
 import { NumberField, TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -73,7 +73,7 @@ export function UnlinkedReturnLine({
       ) : (
         <CollapsibleFields title={t('invoices:returns.batch')} isInitiallyExpanded={!!lotNumber}>
           <TextField control={control} name={`lines.${index}.lotNumber`} label={t('lotNumber')} autoCorrect={false} />
-          <DateField control={control} name={`lines.${index}.expiryDate`} label={t('expiryDate')} />
+          <ExpiryDateField control={control} name={`lines.${index}.expiryDate`} />
         </CollapsibleFields>
       )}
     </Card>

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { AmountField, CurrencyField } from '../../../components/form/AmountField';
 import { SwitchField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
-import { DateField } from '../../../components/form/DateField';
+import { ExpiryDateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { TaxClassField } from '../../../components/form/TaxClassField';
 import { NumberField, TextField } from '../../../components/form/TextField';
@@ -70,7 +70,7 @@ export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValu
               hint={t('form.openingBatchHint')}
               autoCorrect={false}
             />
-            <DateField control={control} name="openingExpiryDate" label={t('common:expiryDate')} />
+            <ExpiryDateField control={control} name="openingExpiryDate" />
           </>
         )}
         {!isNew && !isService && canViewCosts && (

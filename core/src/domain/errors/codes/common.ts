@@ -6,6 +6,7 @@ export type CommonErrorCode =
   | 'mustBePositive'
   | 'invalidPercentage'
   | 'invalidDate'
+  | 'invalidExpiryDate'
   | 'tooManyDecimals'
   | 'wholeAmountRequired'
   | 'amountTooLarge'
