@@ -16,6 +16,7 @@ import { UnclearedChequesCard } from '../../debts';
 import { HiddenScannerInput } from '../../scanning';
 import { useCartStore } from '../cart/useCart';
 import { AmountDueFigure } from './AmountDueFigure';
+import { AmountKeypad } from './AmountKeypad';
 import { BankPanel } from './BankPanel';
 import { CashPanel } from './CashPanel';
 import { ChangeCurrencyChoice } from './ChangeRow';
@@ -33,15 +34,12 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
   const { showToast } = useDialogs();
   const store = useCartStore();
   const checkout = useCheckout(currencies);
-  const hasCustomer = checkout.cart.party !== null;
   const draft = usePaymentDraft(checkout.payable, checkout.currencies, checkout.cart);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const isCompact = useIsCompactPayment();
   const { mode } = draft;
   const hasKeypad = mode === 'cash' || mode === 'split';
   const hasCredit = draft.tenders.some((tender) => tender.method === 'credit');
-  // Rendered in the footer until a customer is chosen, and below the keypad afterwards.
-  const splitCreditFields = mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />;
 
   function deferScan(text: string): void {
     store.deferScan(text);
@@ -62,7 +60,8 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
       }
       footer={
         <>
-          {!hasCustomer && splitCreditFields}
+          {/* The split's rows grow during typing, so they scroll above a keypad that stays in place. */}
+          {mode === 'split' && <AmountKeypad draft={draft} />}
           <SaveButtons checkout={checkout} draft={draft} />
         </>
       }
@@ -80,7 +79,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
         {mode === 'split' && <SplitPanel draft={draft} />}
         {/* Below the keypad: it appears during typing, and must not move the keys. */}
         <ChangeCurrencyChoice draft={draft} />
-        {hasCustomer && splitCreditFields}
+        {mode === 'split' && hasCredit && <CreditFields checkout={checkout} isCompact />}
         {hasCredit && checkout.cart.party && (
           <>
             <CustomerBalance partyId={checkout.cart.party.id} />

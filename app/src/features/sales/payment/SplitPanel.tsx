@@ -6,7 +6,6 @@ import { CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/format/useFormat';
-import { AmountKeypad } from './AmountKeypad';
 import { ChangeRow } from './ChangeRow';
 import { getTenderKey } from './paymentChoices';
 import type { PaymentDraft } from './usePaymentDraft';
@@ -49,14 +48,11 @@ export function SplitPanel({ draft }: { draft: PaymentDraft }): ReactElement {
   const hasDifference = settlement instanceof BusinessRuleError || settlement.payments.some(({ change }) => change > 0);
 
   return (
-    <>
-      <CardList>
-        {draft.splitTenders.map((tender) => (
-          <TenderRow key={getTenderKey(tender)} draft={draft} tender={tender} />
-        ))}
-        {hasDifference && <ChangeRow draft={draft} />}
-      </CardList>
-      <AmountKeypad draft={draft} />
-    </>
+    <CardList>
+      {draft.splitTenders.map((tender) => (
+        <TenderRow key={getTenderKey(tender)} draft={draft} tender={tender} />
+      ))}
+      {hasDifference && <ChangeRow draft={draft} />}
+    </CardList>
   );
 }
