@@ -1,4 +1,4 @@
-import { fromIsoDate } from '@retail/core/domain';
+import { fromIsoDate, SALE_INVOICE_TYPES } from '@retail/core/domain';
 import { getOwnVisibleSales, type DailySales, type HomeSummary } from '@retail/core/services/home';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,9 @@ function DailySalesTotal({ title, date, invoiceCount, baseTotal }: DailySales & 
   const navigation = useAppNavigation();
   return (
     <Touchable
-      onPress={() => navigation.navigate('DocumentList', { title, types: ['sale'], range: { from: date, to: date } })}
+      onPress={() =>
+        navigation.navigate('DocumentList', { title, types: SALE_INVOICE_TYPES, range: { from: date, to: date } })
+      }
     >
       <Row justify="space-between">
         <Text variant="caption" color="secondaryText">
@@ -69,7 +71,9 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
       <DailySalesTotal title={t('todaySales')} {...today} />
       {bars.some(({ value }) => value !== 0) && (
         <Touchable
-          onPress={() => navigation.navigate('DocumentList', { title: t('weekSales'), types: ['sale'], range })}
+          onPress={() =>
+            navigation.navigate('DocumentList', { title: t('weekSales'), types: SALE_INVOICE_TYPES, range })
+          }
         >
           <BarChart bars={bars} height={isTablet ? 200 : undefined} />
         </Touchable>

@@ -15,10 +15,10 @@ import { useDocumentName } from '../documents';
 import { ShiftReportRow } from './ShiftReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-/** Builds the props that make a row open the shift's documents of `type`, or of every type. */
+/** Builds the props that make a row open the shift's documents of `types`, or of every type. */
 export type DocumentLinkBuilder = (
   title: string,
-  type?: DocumentType,
+  types?: DocumentType[],
 ) => Pick<ListRowProps, 'showsChevron' | 'onPress'>;
 
 interface CashFlowSectionProps {
@@ -61,7 +61,7 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
               title={title}
               subtitle={t('documentCount', { documentCount })}
               value={formatAmount(amount, currency)}
-              {...buildLink(title, type)}
+              {...buildLink(title, [type])}
             />
           );
         })}
@@ -69,7 +69,7 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
           <ShiftReportRow
             title={t('earlierVoids')}
             value={formatAmount(earlierVoids, currency)}
-            {...buildLink(t('voidCount'), 'void')}
+            {...buildLink(t('voidCount'), ['void'])}
           />
         )}
         {otherDevices !== 0 && (

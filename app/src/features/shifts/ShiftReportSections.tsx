@@ -1,5 +1,7 @@
 import {
   getCashDifference,
+  SALE_INVOICE_TYPES,
+  SALE_RETURN_TYPES,
   type BlindCount,
   type CashCount,
   type DocumentType,
@@ -55,7 +57,11 @@ function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: D
   return (
     <Section title={t('sales.title')}>
       <CardList>
-        <ShiftReportRow title={t('sales.count')} value={String(sales.count)} {...buildLink(t('sales.title'), 'sale')} />
+        <ShiftReportRow
+          title={t('sales.count')}
+          value={String(sales.count)}
+          {...buildLink(t('sales.title'), SALE_INVOICE_TYPES)}
+        />
         <ShiftReportRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
         <ShiftReportRow title={t('sales.card')} value={formatAmount(sales.card)} />
         <ShiftReportRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
@@ -65,11 +71,11 @@ function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: D
           <ShiftReportRow
             title={t('sales.returnTotal')}
             value={formatAmount(sales.returnTotal)}
-            {...buildLink(t('sales.returnTotal'), 'saleReturn')}
+            {...buildLink(t('sales.returnTotal'), SALE_RETURN_TYPES)}
           />
         )}
         {voidCount > 0 && (
-          <ShiftReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), 'void')} />
+          <ShiftReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), ['void'])} />
         )}
       </CardList>
     </Section>
@@ -83,11 +89,11 @@ export function ShiftReportSections({ opening, closing, report }: ShiftDetail): 
   // A cashier can open a shift's documents only while it is open.
   const canViewDocuments = usePermission('documents.viewAll') || !closing;
 
-  function buildLink(title: string, type?: DocumentType): ReturnType<DocumentLinkBuilder> {
+  function buildLink(title: string, types?: DocumentType[]): ReturnType<DocumentLinkBuilder> {
     if (!canViewDocuments) return {};
     return {
       showsChevron: true,
-      onPress: () => navigation.push('DocumentList', { title, shiftId: opening.id, types: type && [type] }),
+      onPress: () => navigation.push('DocumentList', { title, shiftId: opening.id, types }),
     };
   }
 

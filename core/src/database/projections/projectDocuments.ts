@@ -2,8 +2,10 @@ import { sumBy } from 'es-toolkit';
 import {
   buildDocumentSummary,
   getDocumentEffects,
+  hasDocumentType,
   mergeBatches,
   normalizeLotNumber,
+  SALE_INVOICE_TYPES,
   type DocumentSummary,
   type JournalLine,
   type OrderedStockMove,
@@ -71,7 +73,7 @@ function addDocumentTotals(totals: TotalsBuffer, { document, summary, lines }: D
   const { baseTotal = 0, partyId = null } = summary;
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
   addSaleTotals(totals, { type, businessDate, partyId, userId }, sign, {
-    invoiceCount: Number(type === 'sale'),
+    invoiceCount: Number(hasDocumentType(document, SALE_INVOICE_TYPES)),
     sales: sumBy(lines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
     returns: sumBy(lines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),
     cost: 0,

@@ -1,6 +1,18 @@
-import { buildBaseCurrencyLine, STOCK_OFFSET_ACCOUNTS, type ValuedStockMove } from '../../domain';
+import { buildBaseCurrencyLine, STOCK_OFFSET_ACCOUNTS, type StockMoveKind, type ValuedStockMove } from '../../domain';
 import { addJournalLine } from './ledgerTotals';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
+
+/** True if the move's whole value is its item's cost of sales. For the other kinds, only `costAdjustment` is. */
+const IS_COST_OF_SALES: Record<StockMoveKind, boolean> = {
+  sale: true,
+  saleReturn: true,
+  purchase: false,
+  purchaseReturn: false,
+  transfer: false,
+  writeOff: false,
+  count: false,
+  opening: false,
+};
 
 function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
   const { kind, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
@@ -13,7 +25,7 @@ function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, 
     if (line.baseAmount !== 0) addJournalLine(totals, move, sign, line);
   }
 
-  const cost = kind === 'sale' || kind === 'saleReturn' ? -value : -costAdjustment;
+  const cost = IS_COST_OF_SALES[kind] ? -value : -costAdjustment;
   totals.addRow('daily_item_sales', sign, { businessDate, itemId, quantityThousandths: 0, revenue: 0, cost });
 
   for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {

@@ -92,6 +92,11 @@ function listInvoiceTypes<const Traits extends Partial<InvoiceTraits>>(traits: T
 export const SALE_TYPES = listInvoiceTypes({ partyRole: 'customer', hasLedgerEffects: true });
 export type SaleType = (typeof SALE_TYPES)[number];
 
+/** The part of `SALE_TYPES` that invoice counts and sales totals include. */
+export const SALE_INVOICE_TYPES = listInvoiceTypes({ partyRole: 'customer', hasLedgerEffects: true, isReturn: false });
+
+export const SALE_RETURN_TYPES = listInvoiceTypes({ partyRole: 'customer', hasLedgerEffects: true, isReturn: true });
+
 /** Purchases and their returns. */
 export const PURCHASE_TYPES = listInvoiceTypes({ partyRole: 'supplier', hasLedgerEffects: true });
 

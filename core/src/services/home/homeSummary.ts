@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { addCalendarDays, getToday, hasPermission, type IsoDate } from '../../domain';
+import { addCalendarDays, getToday, hasPermission, SALE_INVOICE_TYPES, type IsoDate } from '../../domain';
 import { defineQuery, type ServiceContext } from '../framework';
 
 const PREVIOUS_DAY_COUNT = 6;
@@ -34,7 +34,7 @@ async function getRecentSales({
     ])
     .where('businessDate', '>=', addCalendarDays(today, -PREVIOUS_DAY_COUNT))
     .where('businessDate', '<=', today)
-    .where('type', '=', 'sale')
+    .where('type', 'in', SALE_INVOICE_TYPES)
     .$if(!hasPermission(user, 'documents.viewAll'), (query) => query.where('userId', '=', user.id))
     .groupBy('businessDate')
     .execute();
@@ -52,7 +52,12 @@ export const getHomeSummary = defineQuery({
   async run(context): Promise<HomeSummary> {
     const { db } = context;
     const item = await db.selectFrom('items').select('id').where('isDeleted', '=', 0).limit(1).executeTakeFirst();
-    const sale = await db.selectFrom('documents').select('type').where('type', '=', 'sale').limit(1).executeTakeFirst();
+    const sale = await db
+      .selectFrom('documents')
+      .select('type')
+      .where('type', 'in', SALE_INVOICE_TYPES)
+      .limit(1)
+      .executeTakeFirst();
     return { ...(await getRecentSales(context)), hasItems: !!item, hasSales: !!sale };
   },
 });

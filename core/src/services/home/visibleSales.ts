@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { getToday } from '../../domain';
+import { getToday, SALE_INVOICE_TYPES } from '../../domain';
 import { buildVisibilityFilter, defineQuery } from '../framework';
 import type { DailySales } from './homeSummary';
 
@@ -15,7 +15,7 @@ export const getOwnVisibleSales = defineQuery({
         builder.fn.coalesce(builder.fn.sum<number>('baseTotal'), builder.lit(0)).as('baseTotal'),
       ])
       .where('userId', '=', context.user.id)
-      .where('type', '=', sql.lit('sale'))
+      .where('type', 'in', SALE_INVOICE_TYPES)
       .where('businessDate', '=', date)
       .where('status', '=', sql.lit('effective'))
       .where(await buildVisibilityFilter(context))

@@ -1,11 +1,11 @@
-import { partition, sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { loadDocuments, type Db } from '../../database';
 import {
   getDocumentEffects,
-  getInvoiceTraits,
   reverseJournalLine,
-  SALE_TYPES,
+  SALE_INVOICE_TYPES,
+  SALE_RETURN_TYPES,
   type DocumentOf,
   type DocumentType,
   type JournalLine,
@@ -104,11 +104,10 @@ function filterByType<Total extends { documentType: DocumentType }>(totals: Tota
 }
 
 function buildSales(documentTotals: DocumentTotal[], journalTotals: JournalTotal[]): ShiftSales {
-  const [returnTypes, saleTypes] = partition(SALE_TYPES, (type) => getInvoiceTraits(type).isReturn);
-  const sales = filterByType(documentTotals, saleTypes);
+  const sales = filterByType(documentTotals, SALE_INVOICE_TYPES);
   const sumAccount = (account: LedgerAccount): number =>
     sumBy(
-      filterByType(journalTotals, saleTypes).filter((total) => total.account === account),
+      filterByType(journalTotals, SALE_INVOICE_TYPES).filter((total) => total.account === account),
       ({ baseAmount }) => baseAmount,
     );
   return {
@@ -118,7 +117,7 @@ function buildSales(documentTotals: DocumentTotal[], journalTotals: JournalTotal
     card: sumAccount('bank'),
     credit: sumAccount('receivable'),
     rounding: sumAccount('rounding'),
-    returnTotal: sumBy(filterByType(documentTotals, returnTypes), ({ baseTotal }) => baseTotal),
+    returnTotal: sumBy(filterByType(documentTotals, SALE_RETURN_TYPES), ({ baseTotal }) => baseTotal),
   };
 }
 

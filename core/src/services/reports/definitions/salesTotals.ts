@@ -1,6 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import { createJsonFieldSelector, type Db } from '../../../database';
-import type { DateRange, ItemGroup } from '../../../domain';
+import { SALE_INVOICE_TYPES, type DateRange, type ItemGroup } from '../../../domain';
 import { buildDateFilter, selectRecordName } from '../reportRows';
 
 const selectGroupField = createJsonFieldSelector<ItemGroup>('master_data.data');
@@ -31,7 +31,7 @@ export function selectDailySales(db: Db, range: DateRange): Expression<SalesTota
         .selectFrom('daily_document_totals')
         .select(({ fn }) => fn.coalesce(fn.sum<number | null>('documentCount'), sql.lit(0)).as('invoiceCount'))
         .whereRef('businessDate', '=', 'totals.businessDate')
-        .where('type', '=', 'sale')
+        .where('type', 'in', SALE_INVOICE_TYPES)
         .$asScalar()
         .as('invoiceCount'),
     ])
