@@ -39,10 +39,18 @@ function findBatchKey(source: SourceLine, { lotNumber, expiryDate }: BatchIdenti
   return batch ? getBatchKey(batch) : null;
 }
 
-/**
- * Builds the return lines for a credited line, at the purchase's amounts. The result is empty if the purchase lacks the
- * item. Appends each result to the `returnedLines` of `purchaseLines`, so that the next call sees the reduced quantity.
- */
+/** Copies `purchaseLines`, with each of `returnLines` added to the `returnedLines` of its source. */
+export function addReturnedLines(
+  purchaseLines: readonly PurchaseLine[],
+  returnLines: readonly InvoiceLine[],
+): PurchaseLine[] {
+  return purchaseLines.map((source, index) => {
+    const addedLines = returnLines.filter(({ sourceLineIndex }) => sourceLineIndex === index);
+    return addedLines.length === 0 ? source : { ...source, returnedLines: [...source.returnedLines, ...addedLines] };
+  });
+}
+
+/** Builds the return lines for a credited line, at the purchase's amounts. Empty if the purchase lacks the item. */
 export function matchCreditedLine(
   purchaseLines: readonly PurchaseLine[],
   { line, batch, field }: CreditedLine,
@@ -70,7 +78,6 @@ export function matchCreditedLine(
       { ...request, quantity, unit, baseUnitName: baseUnit.unitName, field },
       pricing,
     );
-    source.returnedLines.push(returnLine);
     returnLines.push(returnLine);
     remainingThousandths -= quantityThousandths;
   }

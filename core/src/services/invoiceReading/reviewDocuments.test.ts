@@ -207,6 +207,12 @@ describe('a credit note', () => {
     expect(await readAccountTotals(session)).toMatchObject({ inventory: 30_000, costOfGoodsSold: -1000 });
   });
 
+  it('matches a repeated item to the lots that the earlier lines left', async () => {
+    const { lines } = await postCreditNote([SOAP_LINE, SOAP_LINE]);
+
+    expect(lines).toMatchObject([{ allocations: [{ lotNumber: 'A' }] }, { allocations: [{ lotNumber: 'B' }] }]);
+  });
+
   it('refuses goods that were already returned', async () => {
     await addReturn(session, purchase, ['5', '2']);
 

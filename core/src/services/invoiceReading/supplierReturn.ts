@@ -7,7 +7,7 @@ import {
   type InvoiceLine,
   type Settlement,
 } from '../../domain';
-import { applyCreditedAmounts, matchCreditedLine } from '../../domain/invoiceReading';
+import { addReturnedLines, applyCreditedAmounts, matchCreditedLine } from '../../domain/invoiceReading';
 import {
   getOpenItem,
   loadReturnSource,
@@ -74,17 +74,18 @@ async function linkToPurchase(
 ): Promise<Pick<PreparedReturn['fields'], 'lines' | 'source'>> {
   if (invoiceContext.fields.businessDate < purchase.businessDate)
     throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: purchase.businessDate }, 'businessDate');
-  const { lines: purchaseLines } = await loadReturnSource(context, purchase.id);
+  let purchaseLines = (await loadReturnSource(context, purchase.id)).lines;
   const pricing = { pricesIncludeVat: fields.pricesIncludeVat, currency: invoiceContext.currency };
   const inputLines = listReturnLines(input);
-  const matches = fields.lines.map((line, index) => {
+  const matches: { line: InvoiceLine; returnLines: InvoiceLine[] }[] = [];
+  for (const [index, line] of fields.lines.entries()) {
     const batch = inputLines[index];
     const field = `lines.${index}.quantity`;
-    return {
-      line,
-      returnLines: batch && !batch.isRebate ? matchCreditedLine(purchaseLines, { line, batch, field }, pricing) : [],
-    };
-  });
+    const returnLines =
+      batch && !batch.isRebate ? matchCreditedLine(purchaseLines, { line, batch, field }, pricing) : [];
+    purchaseLines = addReturnedLines(purchaseLines, returnLines);
+    matches.push({ line, returnLines });
+  }
 
   const sumGross = (lines: InvoiceLine[]): number => sumBy(lines, ({ net, vat }) => net + vat);
   const describeMatches = (selection: typeof matches): Record<string, string> => ({
