@@ -16,9 +16,7 @@ const MAX_BARCODE_LENGTH = 100;
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 /** Saving in a code page without Arabic turns each letter into `?`, and a failed decoding into U+FFFD. */
 const REPLACED_LETTERS = /\uFFFD|(^|\s)\?{3,}/;
-/**
- * One invalid byte makes a UTF-8 file decode as Windows-1256, in which each Arabic letter becomes ط or ظ and a symbol.
- */
+/** Arabic in UTF-8, decoded as Windows-1256: each letter becomes ط or ظ and a symbol. */
 const MISDECODED_LETTERS = /([طظ][^ -~ء-٩]){2}/;
 const EXPONENT_NOTATION = /^\d([.,٫]\d+e\+?|e\+)\d+$/i;
 
@@ -41,9 +39,15 @@ const KEYS_BY_CHOICE = mapValues(CHOICE_SYNONYMS, (synonyms, choice) =>
   ),
 );
 
+/** Refuses text that is misdecoded, as all Arabic text is in a UTF-8 file that has one invalid byte. */
+export function checkDecoding(text: string): void {
+  if (MISDECODED_LETTERS.test(text)) throw new BusinessRuleError('spreadsheetMisdecoded');
+}
+
 function checkText(text: string, limit: number): string {
   if (text.length > limit) throw new BusinessRuleError('cellTooLong', { limit });
-  if (REPLACED_LETTERS.test(text) || MISDECODED_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
+  if (REPLACED_LETTERS.test(text)) throw new BusinessRuleError('cellTextDamaged');
+  checkDecoding(text);
   return text;
 }
 

@@ -68,7 +68,13 @@ describe('files', () => {
   it('refuses the Arabic names of a UTF-8 file that has an invalid byte', async () => {
     const bytes = Buffer.concat([Buffer.from(TEXT), Buffer.of(0xd8)]);
 
-    expect((await readItems(bytes)).errors).toMatchObject([{ row: 2, code: 'cellTextDamaged' }]);
+    expect((await readItems(bytes)).errors).toMatchObject([{ row: 2, code: 'spreadsheetMisdecoded' }]);
+  });
+
+  it('refuses a UTF-8 file that has Arabic headers and an invalid byte', async () => {
+    const bytes = Buffer.concat([encodeLines('المادة,سعر البيع', 'شاي,1.25'), Buffer.of(0xd8)]);
+
+    await expect(readItems(bytes)).rejects.toMatchObject({ code: 'spreadsheetMisdecoded' });
   });
 
   it('reads an Excel 95 workbook in Windows-1256', async () => {

@@ -2,6 +2,7 @@ import { compact, maxBy, pickBy, range } from 'es-toolkit';
 import { BusinessRuleError, type DateOrder, type ErrorCode, type ErrorParameters } from '../../domain';
 import { visitInSlices } from '../../platform';
 import { getColumnLetter } from '../reports';
+import { checkDecoding } from './cellValues';
 import type { Field, TableKind } from './fields';
 import { countKnownHeaders, recognizeHeaders, TABLE_KINDS, type ColumnMapping } from './headers';
 import type { DecimalSeparator } from './numbers';
@@ -115,6 +116,7 @@ export async function locateTable(sheets: readonly Sheet[], kind: TableKind, opt
   checkRowCount(lastRow.row - headerRow);
 
   const headers = listCellTexts(sheet.rows[headerRow - 1]);
+  for (const header of headers) checkDecoding(header);
   const mapping = applyMapping(recognizeHeaders(kind, headers), options.mapping);
   const dataSheetNames = candidates
     .filter(({ headerCount }) => headerCount > 1)

@@ -1,6 +1,7 @@
 type FileErrorCode =
   | 'spreadsheetEmpty'
   | 'spreadsheetUnreadable'
+  | 'spreadsheetMisdecoded'
   | 'spreadsheetTooLarge'
   | 'spreadsheetContentTooLarge'
   | 'spreadsheetTooManyRows'

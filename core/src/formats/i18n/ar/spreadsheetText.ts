@@ -78,6 +78,8 @@ export const spreadsheetText: typeof en.spreadsheetText = {
   errors: {
     spreadsheetEmpty: 'ليس في الملف صفوف للاستيراد.',
     spreadsheetUnreadable: 'هذا الملف ليس جدولاً، أو هو تالف أو محمي بكلمة مرور. احفظه من جديد بصيغة XLSX أو CSV.',
+    spreadsheetMisdecoded:
+      'النص العربي يظهر رموزاً لأن في الملف حرفاً تالفاً أو لأنه حُفظ بترميز خاطئ. صدّره من برنامجه من جديد، بصيغة XLSX إن أمكن.',
     spreadsheetTooLarge: 'حجم الملف يتجاوز الحد وهو {{limit}} ميغابايت. قسّمه إلى ملفات أصغر.',
     spreadsheetContentTooLarge: 'محتوى الملف بعد فك ضغطه يتجاوز الحد وهو {{limit}} ميغابايت. قسّمه إلى ملفات أصغر.',
     spreadsheetTooManyRows: 'الورقة تتجاوز الحد وهو {{limit}} صف. قسّمها إلى ملفات أصغر.',

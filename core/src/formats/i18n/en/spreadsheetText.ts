@@ -79,6 +79,8 @@ export const spreadsheetText = {
     spreadsheetEmpty: 'The file has no rows to import.',
     spreadsheetUnreadable:
       'This file is not a spreadsheet, or it is damaged or has a password. Save it again as XLSX or CSV.',
+    spreadsheetMisdecoded:
+      'The Arabic text shows as symbols, because the file has a damaged character or was saved in the wrong encoding. Export it again from its program, as XLSX if possible.',
     spreadsheetTooLarge: 'The file is over the limit of {{limit}} MB. Split it into smaller files.',
     spreadsheetContentTooLarge:
       'The content of the file is over the limit of {{limit}} MB uncompressed. Split it into smaller files.',
