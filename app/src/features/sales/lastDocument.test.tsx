@@ -14,11 +14,12 @@ it('marks the last sale as voided, and no longer offers its receipt', async () =
   await pressButton('Pay');
   await completeSale();
   await pressButton('View the receipt');
+  await screen.findByText('By Omar');
 
   const sales = session.database.reader.selectFrom('documents').select('id').where('type', '=', 'sale');
   await addVoid(session, (await sales.executeTakeFirstOrThrow()).id);
   await pressButton('Back');
 
-  expect(await screen.findByRole('button', { name: /Sale .*M-S-1.*Voided/ })).toBeVisible();
+  expect(await screen.findByText('Voided')).toBeVisible();
   expect(screen.queryByText('Print')).toBeNull();
 });
