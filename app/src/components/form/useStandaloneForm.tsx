@@ -16,7 +16,7 @@ export function useStandaloneForm<Values extends FieldValues>({
   defaultValues,
   submitLabel,
   onSubmit,
-}: StandaloneFormOptions<Values>): { control: Control<Values>; footer: ReactElement } {
+}: StandaloneFormOptions<Values>): { control: Control<Values>; footer: ReactElement; getValues: () => Values } {
   const getErrorMessages = useErrorMessages();
   const form = useForm<Values>({ defaultValues });
   const { errors, isSubmitting } = form.formState;
@@ -41,5 +41,5 @@ export function useStandaloneForm<Values extends FieldValues>({
       <Button label={submitLabel} onPress={() => void submitForm()} isPending={isSubmitting} />
     </>
   );
-  return { control: form.control, footer };
+  return { control: form.control, footer, getValues: form.getValues };
 }

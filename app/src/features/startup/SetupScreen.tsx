@@ -1,5 +1,12 @@
 import { KNOWN_CURRENCY_CODES, type User } from '@retail/core/domain';
-import { setUpShop, type SetupInput } from '@retail/core/services/startup';
+import {
+  findSetupDraft,
+  saveSetupDraft,
+  setUpShop,
+  type SetupDraft,
+  type SetupInput,
+} from '@retail/core/services/startup';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,6 +15,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField, PinField, TextField } from '../../components/form/TextField';
 import { useStandaloneForm } from '../../components/form/useStandaloneForm';
 import { Column, Row } from '../../components/Layout';
+import { QueryView } from '../../components/QueryView';
 import { SignedOutScreen } from '../../components/SignedOutScreen';
 import { Text } from '../../components/Text';
 import { useCurrencyNames } from '../../hooks/format/useCurrencyNames';
@@ -29,18 +37,27 @@ const DEFAULT_VALUES: SetupInput = {
   pinConfirmation: '',
 };
 
-export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void }): ReactElement {
+interface SetupScreenProps {
+  onComplete: (owner: User) => void;
+}
+
+function SetupForm({ draft, onComplete }: SetupScreenProps & { draft: SetupDraft | null }): ReactElement {
   const { t } = useTranslation(['startup', 'common', 'backup', 'profiles']);
   const { shop, reopenShop } = useShop();
   const { language, updatePreferences } = usePreferences();
   const { getCurrencyName } = useCurrencyNames();
   const [isRestoring, setIsRestoring] = useState(false);
-  const { control, footer } = useStandaloneForm<SetupInput>({
-    defaultValues: DEFAULT_VALUES,
+  const { control, footer, getValues } = useStandaloneForm<SetupInput>({
+    defaultValues: { ...DEFAULT_VALUES, ...draft },
     submitLabel: t('start'),
     onSubmit: async (input) => onComplete(await setUpShop(shop, input)),
   });
   const otherLanguage = language === 'ar' ? 'en' : 'ar';
+
+  async function switchLanguage(): Promise<void> {
+    await saveSetupDraft(shop, getValues());
+    await updatePreferences({ language: otherLanguage });
+  }
 
   if (isRestoring) return <RestoreFlow onRestore={reopenShop} onBack={() => setIsRestoring(false)} />;
   return (
@@ -52,7 +69,7 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
           variant="text"
           icon="translate"
           label={LANGUAGE_NAMES[otherLanguage]}
-          onPress={() => void updatePreferences({ language: otherLanguage })}
+          onPress={() => void switchLanguage()}
         />
       }
       footer={footer}
@@ -106,4 +123,10 @@ export function SetupScreen({ onComplete }: { onComplete: (owner: User) => void 
       </FieldRow>
     </SignedOutScreen>
   );
+}
+
+export function SetupScreen({ onComplete }: SetupScreenProps): ReactElement {
+  const { shop } = useShop();
+  const draftQuery = useQuery({ queryKey: ['setupDraft'], queryFn: () => findSetupDraft(shop) });
+  return <QueryView query={draftQuery}>{(draft) => <SetupForm draft={draft} onComplete={onComplete} />}</QueryView>;
 }

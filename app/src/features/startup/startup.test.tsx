@@ -37,6 +37,21 @@ describe('first run', () => {
     expect(platform.applyLayoutDirection).toHaveBeenLastCalledWith('ltr');
   });
 
+  it('keeps the form, except its PIN, across the restart after a change of language', async () => {
+    const platform = createTestPlatform();
+    await render(<App platform={platform} />);
+    await fillField('اسم المتجر', 'Al Noor');
+    await fillField('الرمز السري', '1234');
+    await pressButton('English');
+    await screen.findByLabelText('Shop name');
+
+    await screen.unmount();
+    await render(<App platform={platform} />);
+
+    expect(await screen.findByLabelText('Shop name')).toHaveDisplayValue('Al Noor');
+    expect(screen.getByLabelText('PIN')).toHaveDisplayValue('');
+  });
+
   it('shows an error at a PIN that was repeated differently', async () => {
     await launchApp(createTestPlatform());
     await fillField('Shop name', 'Al Noor');

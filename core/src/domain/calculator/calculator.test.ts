@@ -25,6 +25,10 @@ describe('evaluateExpression', () => {
     { keys: '−5+2', expected: '-3' },
     { keys: '5−5', expected: '0' },
     { keys: '2+3=×4', expected: '20' },
+    { keys: '10÷3=×3', expected: '10' },
+    { keys: '10÷3==÷7=×21=', expected: '10' },
+    { keys: '2÷3=%×300', expected: '2' },
+    { keys: '10÷3=<<<<<<<<<×3', expected: '9.9' },
     { keys: '2+3=7', expected: '7' },
   ])('evaluates $keys to $expected', ({ keys, expected }) => {
     expect(evaluateExpression(pressKeys(keys))).toEqual({ value: expected });

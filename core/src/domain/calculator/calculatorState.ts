@@ -1,5 +1,5 @@
 import { formatDecimal, parseDecimalText } from '../values';
-import { evaluateExpression, type Operand, type Operator } from './evaluateExpression';
+import { calculateExactValue, evaluateExpression, type Operand, type Operator } from './evaluateExpression';
 
 type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '000' | '.';
 export type CalculatorKey = DigitKey | Operator | '%' | '=' | 'backspace' | 'clear';
@@ -15,8 +15,8 @@ const MAX_OPERAND_LENGTH = 15;
 const EMPTY_OPERAND: Operand = { operator: '+', digits: '', isPercent: false };
 const EMPTY_STATE: CalculatorState = { operands: [EMPTY_OPERAND], isResult: false };
 
-function createResultState(digits: string): CalculatorState {
-  return { operands: [{ ...EMPTY_OPERAND, digits }], isResult: true };
+function createResultState(digits: string, exactValue?: Operand['exactValue']): CalculatorState {
+  return { operands: [{ ...EMPTY_OPERAND, digits, exactValue }], isResult: true };
 }
 
 /** Starts from `initialText` if it is a number. */
@@ -29,6 +29,11 @@ function appendDigit(digits: string, key: DigitKey): string {
   if (key === '.') return digits.includes('.') ? digits : `${digits || '0'}.`;
   const appended = (digits + key).replace(/^0+(?=\d)/, '');
   return appended.length > MAX_OPERAND_LENGTH ? digits : appended;
+}
+
+/** Editing a result's digits makes them its value. */
+function replaceDigits(operand: Operand, digits: string): Operand {
+  return { ...operand, digits, exactValue: undefined };
 }
 
 /** The operands that replace `last` when `key` is pressed. */
@@ -48,9 +53,9 @@ function editLastOperand(last: Operand, key: Exclude<CalculatorKey, '=' | 'clear
     case 'backspace':
       if (last.isPercent) return [{ ...last, isPercent: false }];
       if (last.digits === '' && !isFirst) return [];
-      return [{ ...last, digits: last.digits.replace(/-?.$/, '') }];
+      return [replaceDigits(last, last.digits.replace(/-?.$/, ''))];
     default:
-      return [last.isPercent ? last : { ...last, digits: appendDigit(last.digits, key) }];
+      return [last.isPercent ? last : replaceDigits(last, appendDigit(last.digits, key))];
   }
 }
 
@@ -58,7 +63,7 @@ export function applyCalculatorKey(state: CalculatorState, key: CalculatorKey): 
   if (key === 'clear') return EMPTY_STATE;
   if (key === '=') {
     const evaluation = evaluateExpression(state.operands);
-    return 'value' in evaluation ? createResultState(evaluation.value) : state;
+    return 'value' in evaluation ? createResultState(evaluation.value, calculateExactValue(state.operands)) : state;
   }
   const { operands } = state.isResult && /^[\d.]/.test(key) ? EMPTY_STATE : state;
   const edited = editLastOperand(operands.at(-1) ?? EMPTY_OPERAND, key, operands.length === 1);

@@ -9,6 +9,8 @@ export interface Operand {
   /** The number as typed: empty after an operator, and possibly ending in a decimal point. */
   digits: string;
   isPercent: boolean;
+  /** The unrounded value of an earlier result, of which `digits` has only the displayed decimals. */
+  exactValue?: Fraction;
 }
 
 export type Evaluation = { value: string } | { error: 'divisionByZero' | 'resultTooLarge' };
@@ -34,9 +36,9 @@ function multiplyFractions(left: Fraction, right: Fraction): Fraction {
 }
 
 /** The operand as a factor of its term: negated after `−`, and inverted after `÷`. */
-function toFactor({ operator, digits, isPercent }: Operand): Fraction {
-  const value = new Big(digits).times(operator === '−' ? -1 : 1);
-  const scale = new Big(isPercent ? 100 : 1);
+function toFactor({ operator, digits, isPercent, exactValue }: Operand): Fraction {
+  const value = new Big(exactValue?.numerator ?? digits).times(operator === '−' ? -1 : 1);
+  const scale = new Big(exactValue?.denominator ?? 1).times(isPercent ? 100 : 1);
   return operator === '÷' ? { numerator: scale, denominator: value } : { numerator: value, denominator: scale };
 }
 
@@ -53,13 +55,19 @@ function splitIntoTerms(operands: readonly Operand[]): Operand[][] {
  * Multiplies and divides before it adds and subtracts, and ignores a trailing operator. A percentage that is added or
  * subtracted on its own applies to the preceding total, so `200 + 15%` is 230.
  */
-export function evaluateExpression(operands: readonly Operand[], decimals = DEFAULT_DECIMALS): Evaluation {
+export function calculateExactValue(operands: readonly Operand[]): Fraction {
   let total = ZERO;
   for (const [index, term] of splitIntoTerms(operands.filter(({ digits }) => digits !== '')).entries()) {
     const product = term.map(toFactor).reduce(multiplyFractions);
     const isPercentOfTotal = index > 0 && term.length === 1 && term[0]?.isPercent;
     total = addFractions(total, isPercentOfTotal ? multiplyFractions(total, product) : product);
   }
+  return total;
+}
+
+/** The value of `operands`, rounded to `decimals`. */
+export function evaluateExpression(operands: readonly Operand[], decimals = DEFAULT_DECIMALS): Evaluation {
+  const total = calculateExactValue(operands);
   if (total.denominator.eq(0)) return { error: 'divisionByZero' };
 
   const RoundingBig = Big();

@@ -26,6 +26,7 @@ export {
 export { findOwnerSession } from './ownerSession';
 export { hashPin, PIN_LENGTH, pinField, savePin } from './pin';
 export { getSessionState, type SessionState } from './sessionState';
+export { findSetupDraft, saveSetupDraft, type SetupDraft } from './setupDraft';
 export { deviceCodeField, findShopSettings, registerDevice, setUpShop, type SetupInput } from './setUpShop';
 export { findStorageErrorCode, isDatabaseUnreadable, isDecryptionError } from './storageErrors';
 export { enforceAttemptLimit, getLockoutSeconds, listUserChoices, verifyPin, type UserChoice } from './unlock';

@@ -26,6 +26,7 @@ import {
 } from '../framework';
 import { markOriginalDatabase } from './generateDeviceCodes';
 import { pinField, savePin } from './pin';
+import { removeSetupDraft } from './setupDraft';
 
 export const deviceCodeField = z
   .string()
@@ -119,6 +120,7 @@ export function setUpShop(shop: Shop, setupInput: SetupInput): Promise<User> {
       isActive: true,
     });
     await savePin(context, owner.id, pin);
+    await removeSetupDraft(context);
     return owner;
   });
 }
