@@ -2,7 +2,7 @@ import { difference, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { verifyLedger } from '../../src/database';
-import { DOCUMENT_TYPES } from '../../src/domain';
+import { buildDocumentSummary, DOCUMENT_TYPES } from '../../src/domain';
 import { runCleanups } from '../cleanup';
 import { addDevice, copyMissingData, readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
@@ -35,6 +35,13 @@ async function runSteps(steps) {
   return sessions[0];
 }
 
+/** A party's document list, and the checks for its history, find a document only by its summary's `partyId`. */
+function listTypesOmittingParty(documents) {
+  return documents
+    .filter((document) => document.party && buildDocumentSummary(document).partyId !== document.party.id)
+    .map(({ type }) => type);
+}
+
 it('keeps every invariant after random documents of every type', { timeout: TIMEOUT_MS }, async () => {
   const postedTypes: string[] = [];
   let runCount = 0;
@@ -42,9 +49,11 @@ it('keeps every invariant after random documents of every type', { timeout: TIME
     runCount += 1;
     if (runCount > MIN_RUN_COUNT && difference(DOCUMENT_TYPES, postedTypes).length === 0) return;
     const session = await runSteps(steps);
-    postedTypes.push(...(await readCollection(session, 'posted_documents')).map(({ type }) => type));
+    const documents = await readCollection(session, 'posted_documents');
+    postedTypes.push(...documents.map(({ type }) => type));
 
     expect(await verifyLedger(session.database)).toEqual([]);
+    expect(listTypesOmittingParty(documents), 'the types whose summary lacks partyId').toEqual([]);
   });
 
   await fc.assert(property.afterEach(runCleanups), { seed: 20270108, numRuns: MAX_RUN_COUNT, endOnFailure: true });

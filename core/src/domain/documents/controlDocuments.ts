@@ -28,5 +28,5 @@ export const controlDocumentEffects: EffectsByType<z.infer<(typeof controlDocume
   audit: {
     buildSummary: ({ subject, isPrivate, event }) => ({ title: subject, isPrivate, auditEvent: event }),
   },
-  periodLock: {},
+  periodLock: { buildSummary: () => ({}) },
 };

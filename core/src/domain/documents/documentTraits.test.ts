@@ -66,7 +66,6 @@ describe('viewPermission', () => {
   );
 });
 
-// Home and the invoice counts of the sales reports select `sale` alone. Review them when one of these lists changes.
 describe('the lists of invoice types', () => {
   it.each([
     { name: 'SALE_TYPES', types: SALE_TYPES, expected: ['sale', 'saleReturn'] },

@@ -50,5 +50,5 @@ export function getDocumentEffects(type: DocumentType): DocumentEffects<PostedDo
 }
 
 export function buildDocumentSummary(document: PostedDocument): DocumentSummary {
-  return getDocumentEffects(document.type).buildSummary?.(document) ?? {};
+  return getDocumentEffects(document.type).buildSummary(document);
 }

@@ -71,7 +71,7 @@ export interface BankEntry {
  * then transfers its derived value between inventory and the offset account of its kind.
  */
 export interface DocumentEffects<Document> {
-  buildSummary?: (document: Document) => DocumentSummary;
+  buildSummary: (document: Document) => DocumentSummary;
   buildJournalLines?: (document: Document) => JournalLine[];
   buildStockMoves?: (document: Document) => StockMove[];
   buildTaxLines?: (document: Document) => TaxLine[];
