@@ -15,7 +15,7 @@ export interface Conversation {
   turns: ConversationTurn[];
   isPending: boolean;
   askQuestion: (question: string) => void;
-  /** Asks a failedTurn question again, at the end of the conversation. */
+  /** Asks a failed question again, at the end of the conversation. */
   retryTurn: (turn: ConversationTurn) => void;
   clearConversation: () => void;
 }

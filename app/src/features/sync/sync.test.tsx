@@ -157,7 +157,7 @@ describe('a paired phone', () => {
     expect(await screen.findByText(/date or time differs/)).toBeVisible();
   });
 
-  it('becomes the main device and accepts the previous one', async () => {
+  it('accepts the previous main device after replacing it', async () => {
     await host.server.stop();
     await openSyncScreen(client);
 
