@@ -36,7 +36,7 @@ export async function runApproved<Input, Result>(command: Command<Input, Result>
     } catch (error) {
       const isApprovable = error instanceof ApprovalRequiredError || error instanceof ConfirmationRequiredError;
       if (!isApprovable || approvals.length > 10) throw error;
-      approvals.push({ code: error.code, parameters: error.parameters, user });
+      approvals.push({ code: error.code, parameters: error.parameters, figures: error.figures, user });
     }
   }
 }

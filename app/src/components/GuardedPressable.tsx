@@ -1,5 +1,6 @@
-import { useId, useRef, type ReactElement } from 'react';
+import { use, useId, useRef, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { LockContext } from '../hooks/useSession';
 import { isDoubleTapOnOtherAction, type Tap } from './doubleTap';
 
 // Shared by all buttons, because the button of the first tap has often unmounted before the second.
@@ -17,6 +18,8 @@ export interface GuardedPressableProps extends Omit<PressableProps, 'onPress' | 
  */
 export function GuardedPressable({ onPress, actionId, ...props }: GuardedPressableProps): ReactElement {
   const instanceId = useId();
+  // A hardware keyboard can move the focus to a button behind the lock screen.
+  const isBehindLock = use(LockContext)?.isLocked;
   const currentTap = useRef<Tap | null>(null);
 
   // The touch's own `timestamp`, not the clock: the first tap can keep the JavaScript thread busy.
@@ -33,5 +36,7 @@ export function GuardedPressable({ onPress, actionId, ...props }: GuardedPressab
     onPress();
   }
 
-  return <Pressable {...props} onPressIn={recordTouch} onPress={handlePress} />;
+  return (
+    <Pressable {...props} disabled={props.disabled || isBehindLock} onPressIn={recordTouch} onPress={handlePress} />
+  );
 }

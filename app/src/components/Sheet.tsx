@@ -12,6 +12,7 @@ import { ErrorScrollContext, useErrorScroll, type ScrollViewHandle } from './for
 import { GuardedPressable } from './GuardedPressable';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { useOpenSheet } from './SheetHost';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 160;
@@ -58,13 +59,15 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }: Sh
     paddingBottom: Math.max(keyboardHeight, insets.bottom),
   };
   const contentStyle = [styles.content, !!footer && styles.contentAboveFooter];
+  const { isCovered } = useOpenSheet();
   useHardwareBack(onDismiss);
 
   // Not Paper's `Modal`: on iOS it splits the style between two views, so `flex` and `maxWidth` miss the content.
   return (
     <Portal>
       <View
-        accessibilityViewIsModal
+        collapsable={false}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onDismiss}
         style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
       >

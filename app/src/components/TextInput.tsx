@@ -49,6 +49,8 @@ export function TextInput({
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
         {...props}
+        // A hardware keyboard can move the focus to an input behind the lock screen.
+        editable={!lockControls?.isLocked && props.editable}
         // Unlike in `Text`, `left` and `right` are not mirrored in a text input.
         style={[styles.input, { color: colors.text, textAlign: direction === 'rtl' ? 'right' : 'left' }]}
         onChangeText={(text) => {

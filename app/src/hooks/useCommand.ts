@@ -1,4 +1,4 @@
-import { ApprovalRequiredError, ConfirmationRequiredError } from '@retail/core/domain';
+import { OverridableError } from '@retail/core/domain';
 import type { Approval, Session } from '@retail/core/services/framework';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function useCommand<Input, Result>(
     try {
       completeCommand(await command(session, input, approvals));
     } catch (error) {
-      if (!(error instanceof ApprovalRequiredError || error instanceof ConfirmationRequiredError)) throw error;
+      if (!(error instanceof OverridableError)) throw error;
       const approval = await requestApproval(error);
       if (approval) await attemptCommand(input, [...approvals, approval]);
     }

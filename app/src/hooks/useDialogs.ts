@@ -1,4 +1,4 @@
-import type { BusinessRuleError } from '@retail/core/domain';
+import type { OverridableError, RefusalFigure } from '@retail/core/domain';
 import type { Approval } from '@retail/core/services/framework';
 import { createContext } from 'react';
 import { useRequiredContext } from './useRequiredContext';
@@ -6,6 +6,8 @@ import { useRequiredContext } from './useRequiredContext';
 export interface ConfirmationOptions {
   title: string;
   message?: string;
+  /** What confirming changes. */
+  figures?: readonly RefusalFigure[];
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -19,7 +21,7 @@ export interface Notice {
 export interface Dialogs {
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   /** Asks the user, or a manager by PIN, to override `refusal`. Resolves to null when they cancel. */
-  requestApproval: (refusal: BusinessRuleError) => Promise<Approval | null>;
+  requestApproval: (refusal: OverridableError) => Promise<Approval | null>;
   /** A message that stays until the user dismisses it. */
   showNotice: (notice: Notice) => void;
   showError: (error: unknown) => void;

@@ -2,8 +2,8 @@ import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/na
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { Screen, TopLevelScreenContext } from '../components/Screen';
+import { SheetHost } from '../components/SheetHost';
 import { EmptyState, ErrorState } from '../components/States';
 import { ScreenVisibilityContext } from '../hooks/useServiceQuery';
 import { useLock, usePermission } from '../hooks/useSession';
@@ -46,7 +46,7 @@ export function ScreenFrame({
     <ScreenVisibilityContext value={isFocused && !isLocked}>
       <TopLevelScreenContext value={isInDrawer && stackIndex <= 1}>
         <ErrorBoundary FallbackComponent={FailedScreen}>
-          <Portal.Host>{isPermitted ? children : <ForbiddenScreen />}</Portal.Host>
+          <SheetHost>{isPermitted ? children : <ForbiddenScreen />}</SheetHost>
         </ErrorBoundary>
       </TopLevelScreenContext>
     </ScreenVisibilityContext>

@@ -1,5 +1,6 @@
 import { removeDirectionMarks } from '@retail/common/text';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 type TextMatch = string | RegExp;
 
@@ -69,6 +70,11 @@ export async function openDrawerEntry(name: TextMatch) {
 /** Emits `text` as a scan of the open camera. */
 export async function scanBarcode(text: string) {
   await fireEvent(await screen.findByTestId('camera'), 'scan', text);
+}
+
+export async function returnFromBackground(session, minuteCount: number) {
+  session.platform.clock.advanceBy(minuteCount * 60_000);
+  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
 }
 
 /** The texts of every accessible group, such as a `ListRow`, that contains `label`. */

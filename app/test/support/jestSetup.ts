@@ -1,6 +1,7 @@
 import { runCleanups } from '@retail/core/test/cleanup';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -19,6 +20,9 @@ timeoutManager.setTimeoutProvider({
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// `returnFromBackground` calls the recorded listeners, which must be those of the current test.
+beforeEach(() => void jest.mocked(AppState.addEventListener).mockClear());
 
 afterEach(async () => {
   await cleanup();

@@ -1,9 +1,12 @@
 import { use, useEffect, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { TextInputHandle, TextInputProps } from '../../components/TextInput';
 import { ScreenVisibilityContext } from '../../hooks/useServiceQuery';
 
 const FOCUS_CHECK_INTERVAL_MS = 150;
+/** Android applies a changed prop in the next frame. */
+const PROP_UPDATE_DELAY_MS = 100;
 
 interface ScannerInput {
   inputProps: TextInputProps & { value: string; onChangeText: (text: string) => void };
@@ -35,6 +38,15 @@ export function useScannerInput(isActive: boolean): ScannerInput {
   useEffect(() => {
     if (isTouched && !isActive) inputRef.current?.blur();
   }, [isTouched, isActive]);
+
+  useEffect(() => {
+    if (!isTouched || Platform.OS !== 'android') return;
+    // The touch can end before `showSoftInputOnFocus` reaches the native view, and `focus()` ignores a focused input.
+    const timer = setTimeout(() => {
+      if (inputRef.current?.isFocused()) KeyboardController.setFocusTo('current');
+    }, PROP_UPDATE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isTouched]);
 
   useEffect(() => {
     if (!isScreenVisible) return;

@@ -3,43 +3,22 @@ import {
   BusinessRuleError,
   hasPermission,
   InputValidationError,
+  type OverridableError,
   type User,
 } from '@retail/core/domain';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { cloneElement, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { SheetHost } from '../../components/SheetHost';
 import { Text } from '../../components/Text';
 import { Toast, type ToastMessage } from '../../components/Toast';
 import { DialogsContext, type ConfirmationOptions, type Dialogs, type Notice } from '../../hooks/useDialogs';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSessionState } from '../../hooks/useSession';
-import { PinEntry } from './PinEntry';
-
-function ConfirmationSheet({
-  onAnswer,
-  ...options
-}: ConfirmationOptions & { onAnswer: (isConfirmed: boolean) => void }): ReactElement {
-  const { t } = useTranslation();
-  const buttons = (
-    <>
-      <Button
-        variant={options.isDestructive ? 'destructive' : 'primary'}
-        label={options.confirmLabel}
-        onPress={() => onAnswer(true)}
-      />
-      <Button variant="text" label={options.cancelLabel ?? t('cancel')} onPress={() => onAnswer(false)} />
-    </>
-  );
-  return (
-    <Sheet title={options.title} onDismiss={() => onAnswer(false)} footer={buttons}>
-      {!!options.message && <Text>{options.message}</Text>}
-    </Sheet>
-  );
-}
+import { ApprovalSheet } from './ApprovalSheet';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 /** Shows confirmations, approvals and errors one at a time, and toasts, above every screen. */
 export function DialogsProvider({ children }: { children: ReactNode }): ReactElement {
@@ -48,6 +27,8 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
   const getErrorMessage = useErrorMessage();
   const [dialogQueue, setDialogQueue] = useState<ReactElement[]>([]);
   const [toast, setToast] = useState<ToastMessage | null>(null);
+  const dialogCount = useRef(0);
+  const lastApproverId = useRef<string | null>(null);
 
   const dialogs = useMemo((): Dialogs => {
     function openDialog<Answer>(
@@ -55,10 +36,12 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
     ): Promise<Answer> {
       Keyboard.dismiss();
       return new Promise((resolve) => {
-        const dialog = renderDialog((answer) => {
+        const element = renderDialog((answer) => {
           setDialogQueue((queue) => queue.filter((queued) => queued !== dialog));
           resolve(answer);
         });
+        // The key keeps a dialog from inheriting the state of the one before it.
+        const dialog = cloneElement(element, { key: dialogCount.current++ });
         setDialogQueue((queue) => [...queue, dialog]);
       });
     }
@@ -75,26 +58,30 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
       ));
     }
 
-    async function requestApprover(refusal: BusinessRuleError): Promise<User | null> {
-      const message = getErrorMessage(refusal);
+    async function requestApprover(refusal: OverridableError): Promise<User | null> {
       if (refusal instanceof ApprovalRequiredError && !hasPermission(user, 'overrides.approve')) {
-        return openDialog((closeDialog) => (
-          <Sheet title={t('managerApproval')} onDismiss={() => closeDialog(null)}>
-            <Banner tone="warning" message={message} />
-            <PinEntry userRule="overrides.approve" onVerify={closeDialog} />
-          </Sheet>
+        const approver = await openDialog<User | null>((closeDialog) => (
+          <ApprovalSheet refusal={refusal} initialApproverId={lastApproverId.current} onAnswer={closeDialog} />
         ));
+        if (approver) lastApproverId.current = approver.id;
+        return approver;
       }
-      return (await requestConfirmation({ title: t('warning'), message, confirmLabel: t('continueAnyway') }))
-        ? user
-        : null;
+      const isConfirmed = await requestConfirmation({
+        title: t('warning'),
+        message: getErrorMessage(refusal),
+        figures: refusal.figures,
+        confirmLabel: t('continueAnyway'),
+      });
+      return isConfirmed ? user : null;
     }
 
     return {
       requestConfirmation,
       async requestApproval(refusal) {
         const approver = await requestApprover(refusal);
-        return approver && { code: refusal.code, parameters: refusal.parameters, user: approver };
+        return (
+          approver && { code: refusal.code, parameters: refusal.parameters, figures: refusal.figures, user: approver }
+        );
       },
       showNotice,
       showError(error) {
@@ -107,10 +94,10 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <DialogsContext value={dialogs}>
-      <Portal.Host>
+      <SheetHost>
         {children}
         {dialogQueue[0]}
-      </Portal.Host>
+      </SheetHost>
       <Toast message={toast} />
     </DialogsContext>
   );

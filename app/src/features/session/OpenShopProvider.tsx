@@ -4,7 +4,7 @@ import { SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '../../components/SheetHost';
 import { ShopContext, type ShopControls } from '../../hooks/useSession';
 import { createQueryClient } from './createQueryClient';
 import { subscribeToClock } from './subscribeToClock';
@@ -39,7 +39,7 @@ export function OpenShopProvider({ shop, reopenShop, children }: ShopControls & 
   return (
     <ShopContext value={controls}>
       <QueryClientProvider client={queryClient}>
-        <Portal.Host>{children}</Portal.Host>
+        <SheetHost>{children}</SheetHost>
       </QueryClientProvider>
     </ShopContext>
   );

@@ -30,7 +30,10 @@ export function SessionProvider({
   if (error && isDatabaseUnreadable(error)) throw error;
   return (
     <View
-      style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}
+      // Not `display: 'none'`: on iOS that unmounts the navigator's native views. The lock screen covers them.
+      collapsable={false}
+      aria-hidden={isLocked}
+      style={{ flex: 1, pointerEvents: isLocked ? 'none' : 'auto' }}
       onStartShouldSetResponderCapture={() => {
         reportActivity();
         return false;

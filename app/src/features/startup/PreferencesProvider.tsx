@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Column } from '../../components/Layout';
 import { usePlatform } from '../../hooks/usePlatform';
@@ -43,6 +43,12 @@ function LoadedPreferencesProvider({
   );
 
   useEffect(() => platform.applyLayoutDirection(controls.direction), [platform, controls.direction]);
+
+  // Native dialogs and the keyboard follow this setting.
+  useEffect(
+    () => Appearance.setColorScheme(preferences.theme === 'system' ? 'auto' : preferences.theme),
+    [preferences.theme],
+  );
 
   return (
     <PreferencesContext value={controls}>

@@ -1,20 +1,22 @@
 import { findShopSettings, isDatabaseUnreadable } from '@retail/core/services/startup';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { SessionContext, useShop } from '../../hooks/useSession';
+import { useColors } from '../../theme/useColors';
 import { ArchiveProvider } from '../backup';
 import { SessionProvider } from '../session';
 import { LockScreen } from './LockScreen';
 import { SetupScreen } from './SetupScreen';
 
 /**
- * Shows the first run, the lock screen or `children`. Locking hides `children` without unmounting them, so the same
+ * Shows the first run, the lock screen or `children`. Locking covers `children` without unmounting them, so the same
  * user returns to their unfinished work. Another user starts at Home.
  */
 export function SessionGate({ children }: { children: ReactNode }): ReactElement {
   const { shop } = useShop();
+  const colors = useColors();
   const settingsQuery = useQuery({
     queryKey: ['shopSettings'],
     queryFn: () => findShopSettings(shop),
@@ -44,15 +46,17 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
         </SessionContext>
       )}
       {isLocked && (
-        <QueryView query={settingsQuery}>
-          {(settings) =>
-            settings ? (
-              <LockScreen businessName={settings.businessName} lastUserId={userId} onUnlock={unlockApp} />
-            ) : (
-              <SetupScreen onComplete={unlockApp} />
-            )
-          }
-        </QueryView>
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          <QueryView query={settingsQuery}>
+            {(settings) =>
+              settings ? (
+                <LockScreen businessName={settings.businessName} lastUserId={userId} onUnlock={unlockApp} />
+              ) : (
+                <SetupScreen onComplete={unlockApp} />
+              )
+            }
+          </QueryView>
+        </View>
       )}
     </>
   );

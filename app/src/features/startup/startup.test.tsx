@@ -1,18 +1,18 @@
 import { addItem, addSale, addUser } from '@retail/core/test/fixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';
-import { act, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { createTestPlatform } from '../../../test/support/createTestPlatform';
-import { expectValue, fillField, openDrawerEntry, pressButton, pressKeys } from '../../../test/support/interactions';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  pressKeys,
+  returnFromBackground,
+} from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
 import { App } from '../../App';
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
-async function returnFromBackground(session, minuteCount: number) {
-  session.platform.clock.advanceBy(minuteCount * 60_000);
-  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
-}
 
 async function enterWrongPin() {
   await pressKeys('0000');
@@ -119,6 +119,13 @@ describe('auto-lock', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ali');
   });
 
+  it('ignores a hardware keyboard that presses a button behind the lock screen', async () => {
+    await returnFromBackground(await startPartyForm(), 5);
+    await screen.findByText('Enter your PIN');
+
+    expect(screen.getByRole('button', { name: 'Save', includeHiddenElements: true })).toBeDisabled();
+  });
+
   it('starts another user at Home', async () => {
     await returnFromBackground(await startPartyForm(), 5);
 
@@ -162,4 +169,15 @@ it('shows its progress while it rebuilds the data of an earlier version', async 
   await launchApp(platform);
 
   expect(await screen.findByText('Preparing your data for the new version')).toBeVisible();
+});
+
+it('applies night mode to native dialogs', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const platform = createTestPlatform();
+  await platform.secureStorage.setItem('preferences', JSON.stringify({ language: 'en', theme: 'dark' }));
+
+  await render(<App platform={platform} />);
+  await screen.findByLabelText('Shop name');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -6,6 +6,7 @@ import { OptionFilter } from '../../components/FilterChip';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PeriodPicker } from '../../components/PeriodPicker';
+import { RefusalFigureList } from '../../components/RefusalFigureList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -30,6 +31,7 @@ function AuditRow({ entry }: { entry: DocumentOf<'audit'> }): ReactElement {
       onPress={documentId ? () => navigation.navigate('DocumentDetail', { documentId }) : undefined}
     >
       <Text variant="label">{getSentence(entry)}</Text>
+      {entry.event === 'approval' && <RefusalFigureList figures={entry.figures} />}
       <Text variant="caption" color="secondaryText">{`${entry.userName} · ${formatInstant(entry.postedAt)}`}</Text>
     </ListRow>
   );

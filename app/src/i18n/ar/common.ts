@@ -65,6 +65,7 @@ export const common = {
   },
   invalidValue: 'راجع هذه القيمة.',
   warning: 'تنبيه قبل المتابعة',
+  valueChange: 'من {{before}} إلى {{after}}',
   managerApproval: 'موافقة المدير',
   discard: {
     title: 'الخروج بدون حفظ؟',

@@ -10,6 +10,7 @@ export { currencyNames } from './currencyNames';
 export { debts } from './debts';
 export { documents } from './documents';
 export { expenses } from './expenses';
+export { figureLabels } from './figureLabels';
 export { fiscalYears } from './fiscalYears';
 export { guide } from './guide';
 export { home } from './home';

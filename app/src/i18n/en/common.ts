@@ -70,6 +70,7 @@ export const common = {
   },
   invalidValue: 'Check this value.',
   warning: 'Check before you continue',
+  valueChange: 'from {{before}} to {{after}}',
   managerApproval: 'Manager approval',
   discard: {
     title: 'Leave without saving?',

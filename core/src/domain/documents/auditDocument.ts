@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refusalFigureSchema } from '../errors';
 import { documentHeaderSchema } from '../ledger';
 import { priceTierSchema, ROLES } from '../masterData';
 import { counterSchema, dateSchema, numberRegistry, rateSchema } from '../values';
@@ -77,7 +78,11 @@ const eventSchema = documentHeaderSchema.extend({
 
 export const auditSchema = z.discriminatedUnion('event', [
   eventSchema.extend({ event: z.literal('void'), details: z.object({ reason: z.string() }) }),
-  eventSchema.extend({ event: z.literal('approval'), details: approvalSchema }),
+  eventSchema.extend({
+    event: z.literal('approval'),
+    details: approvalSchema,
+    figures: z.array(refusalFigureSchema).optional(),
+  }),
   eventSchema.extend({ event: z.literal('backdating'), details: z.object({ businessDate: dateSchema }) }),
   eventSchema.extend({ event: z.literal('lockout'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('priceChange'), details: priceChangeSchema }),

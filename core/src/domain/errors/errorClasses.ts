@@ -1,4 +1,5 @@
 import type { ErrorCode } from './errorCode';
+import type { RefusalFigure } from './refusalFigure';
 
 /** Values for the translated message. Amounts and quantities are already formatted. */
 export type ErrorParameters = Record<string, string | number>;
@@ -16,13 +17,24 @@ export class BusinessRuleError extends Error {
   }
 }
 
+/** A refusal that someone can override. `figures` show them what that would change. */
+export abstract class OverridableError extends BusinessRuleError {
+  constructor(
+    code: ErrorCode,
+    parameters: ErrorParameters = {},
+    readonly figures: RefusalFigure[] = [],
+  ) {
+    super(code, parameters);
+  }
+}
+
 /** The command succeeds when it is repeated with the user's own confirmation of `code`. */
-export class ConfirmationRequiredError extends BusinessRuleError {
+export class ConfirmationRequiredError extends OverridableError {
   override name = 'ConfirmationRequiredError';
 }
 
 /** The command succeeds when it is repeated with a manager's approval of `code`. */
-export class ApprovalRequiredError extends BusinessRuleError {
+export class ApprovalRequiredError extends OverridableError {
   override name = 'ApprovalRequiredError';
 }
 

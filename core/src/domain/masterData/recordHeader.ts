@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { counterSchema, idSchema } from '../values';
 
 /** The format version of new documents and master records. Each version only adds types and optional fields. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 export const schemaVersionSchema = counterSchema.min(1).max(SCHEMA_VERSION);
 

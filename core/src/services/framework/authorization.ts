@@ -7,6 +7,7 @@ import {
   type AccessRule,
   type ErrorCode,
   type ErrorParameters,
+  type RefusalFigure,
   type User,
 } from '../../domain';
 import type { Approval, CommandContext } from './context';
@@ -20,18 +21,30 @@ function findApprovals(context: CommandContext, code: ErrorCode, parameters: Err
 }
 
 /** Throws unless `context.approvals` confirms this warning. The UI then asks the user and repeats the command. */
-export function requireConfirmation(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
-  if (findApprovals(context, code, parameters).length === 0) throw new ConfirmationRequiredError(code, parameters);
+export function requireConfirmation(
+  context: CommandContext,
+  code: ErrorCode,
+  parameters: ErrorParameters = {},
+  figures: RefusalFigure[] = [],
+): void {
+  if (findApprovals(context, code, parameters).length === 0)
+    throw new ConfirmationRequiredError(code, parameters, figures);
 }
 
 /**
- * Throws unless a manager has approved this override, which is then audited. The UI shows a manager a warning, asks
- * anyone else for a manager's PIN, and repeats the command.
+ * Throws unless a manager has approved this override, which is then audited, and returns that manager. The UI shows a
+ * manager a warning, asks anyone else for a manager's PIN, and repeats the command.
  */
-export function requireApproval(context: CommandContext, code: ErrorCode, parameters: ErrorParameters = {}): void {
+export function requireApproval(
+  context: CommandContext,
+  code: ErrorCode,
+  parameters: ErrorParameters = {},
+  figures: RefusalFigure[] = [],
+): User {
   const approval = findApprovals(context, code, parameters).find(({ user }) =>
     hasPermission(user, 'overrides.approve'),
   );
-  if (!approval) throw new ApprovalRequiredError(code, parameters);
+  if (!approval) throw new ApprovalRequiredError(code, parameters, figures);
   context.unauditedApprovals.add(approval);
+  return approval.user;
 }

@@ -1,5 +1,5 @@
 import type { Database, Db, Transaction } from '../../database';
-import type { ErrorCode, ErrorParameters, User } from '../../domain';
+import type { ErrorCode, ErrorParameters, RefusalFigure, User } from '../../domain';
 import type { CorePlatform } from '../../platform';
 
 /** A business's open database on this device. */
@@ -18,6 +18,8 @@ export interface Session extends Shop {
 export interface Approval {
   code: ErrorCode;
   parameters: ErrorParameters;
+  /** What `user` was shown. */
+  figures?: RefusalFigure[];
   user: User;
 }
 

@@ -10,4 +10,5 @@ export * from './openShift';
 export * from './pagination';
 export * from './postDocument';
 export * from './postingDate';
+export * from './refusalFigures';
 export * from './searchPages';

@@ -82,11 +82,12 @@ export function buildAuditSubject(
 }
 
 export async function auditApprovals(context: CommandContext, document?: PostedDocument): Promise<void> {
-  for (const { code, parameters, user } of context.unauditedApprovals) {
+  for (const { code, parameters, figures, user } of context.unauditedApprovals) {
     await writeAuditEvent(context, {
       ...(document ? buildAuditSubject(document) : { subject: '' }),
       event: 'approval',
       details: { ...parameters, code, approverName: user.name },
+      figures,
     });
   }
   context.unauditedApprovals.clear();

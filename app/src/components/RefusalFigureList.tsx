@@ -1,0 +1,41 @@
+import { isolateLeftToRight } from '@retail/common/text';
+import type { RefusalFigure } from '@retail/core/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrencyNames } from '../hooks/format/useCurrencyNames';
+import { CardList } from './Card';
+import { ListRow } from './ListRow';
+import { ValueChange } from './ValueChange';
+
+function formatNumber(text: string): string {
+  return isolateLeftToRight(text.replace(/^-/, '−'));
+}
+
+function RefusalFigureRow({ label, name, before, value, unitName, currency }: RefusalFigure): ReactElement {
+  const { t } = useTranslation('figureLabels');
+  const { getCurrencySymbol } = useCurrencyNames();
+  const color = value.startsWith('-') ? 'error' : 'text';
+  const after = formatNumber(value);
+  return (
+    <ListRow
+      title={name ?? t(label)}
+      boldTitle={name !== undefined}
+      subtitle={name === undefined ? undefined : t(label)}
+      value={before === undefined ? after : <ValueChange before={formatNumber(before)} after={after} color={color} />}
+      valueColor={color}
+      valueCaption={currency ? getCurrencySymbol(currency) : unitName}
+    />
+  );
+}
+
+/** What a confirmation or an approval changes. */
+export function RefusalFigureList({ figures }: { figures?: readonly RefusalFigure[] }): ReactElement | null {
+  if (!figures?.length) return null;
+  return (
+    <CardList>
+      {figures.map((figure, index) => (
+        <RefusalFigureRow key={index} {...figure} />
+      ))}
+    </CardList>
+  );
+}

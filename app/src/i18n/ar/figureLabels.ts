@@ -1,0 +1,17 @@
+export const figureLabels = {
+  amount: 'المبلغ',
+  balance: 'الرصيد',
+  cashRefund: 'يُردّ نقداً',
+  countedCash: 'النقد المعدود',
+  credit: 'ما احتسبه المورّد',
+  creditLimit: 'سقف الدين',
+  debt: 'الدين',
+  difference: 'الفرق',
+  discount: 'الخصم',
+  expiryDate: 'تاريخ الانتهاء',
+  paidByCard: 'دُفع بالبطاقة',
+  price: 'السعر',
+  quantity: 'الكمية',
+  stock: 'المخزون',
+  total: 'الإجمالي',
+};

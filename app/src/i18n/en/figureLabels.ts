@@ -1,0 +1,17 @@
+export const figureLabels = {
+  amount: 'Amount',
+  balance: 'Balance',
+  cashRefund: 'Refund in cash',
+  countedCash: 'Counted cash',
+  credit: 'Credited by the supplier',
+  creditLimit: 'Credit limit',
+  debt: 'Debt',
+  difference: 'Difference',
+  discount: 'Discount',
+  expiryDate: 'Expiry date',
+  paidByCard: 'Paid by card',
+  price: 'Price',
+  quantity: 'Quantity',
+  stock: 'Stock',
+  total: 'Total',
+};

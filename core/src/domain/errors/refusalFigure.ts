@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+/** Each has a translation in `figureLabels`. */
+const FIGURE_LABELS = [
+  'amount',
+  'balance',
+  'cashRefund',
+  'countedCash',
+  'credit',
+  'creditLimit',
+  'debt',
+  'difference',
+  'discount',
+  'expiryDate',
+  'paidByCard',
+  'price',
+  'quantity',
+  'stock',
+  'total',
+] as const;
+
+/** One row of what the user confirms or a manager approves. Its numbers are already formatted. */
+export const refusalFigureSchema = z.object({
+  label: z.enum(FIGURE_LABELS),
+  /** The record that it belongs to, such as an item or a customer. */
+  name: z.string().optional(),
+  /** What `value` replaces. */
+  before: z.string().optional(),
+  value: z.string(),
+  unitName: z.string().optional(),
+  currency: z.string().optional(),
+});
+export type RefusalFigure = z.infer<typeof refusalFigureSchema>;
