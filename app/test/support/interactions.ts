@@ -64,7 +64,7 @@ export function queryDrawerEntry(name: TextMatch) {
 }
 
 export async function openDrawerEntry(name: TextMatch) {
-  await fireEvent.press(await screen.findByRole('menuitem', { name, includeHiddenElements: true }));
+  await fireEvent.press(await screen.findByRole('menuitem', { name, disabled: false, includeHiddenElements: true }));
 }
 
 /** Emits `text` as a scan of the open camera. */
