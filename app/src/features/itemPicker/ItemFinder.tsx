@@ -24,7 +24,7 @@ export interface ItemFinderHandle {
   enqueueScan: (text: string) => void;
 }
 
-export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'renderTileBadge'> {
+export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'renderTileBadge' | 'includesInactive'> {
   ref?: Ref<ItemFinderHandle>;
   onSelect: (selection: FoundItem) => void;
   /** The cart or line list. It stays mounted while search results or the grid replace it. */
@@ -39,6 +39,7 @@ export interface ItemFinderProps extends Pick<ItemGridProps, 'priceTier' | 'rend
 /** Selects items by name, keyboard scanner, camera or group. Its `Screen` needs `scrolls={false}`. */
 export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
   const { onSelect, children, priceTier = 'retail', showsGridButton = true, asksOpeningQuantity = true } = props;
+  const { includesInactive, renderTileBadge } = props;
   const { t } = useTranslation(['items', 'scanning', 'common']);
   const { showToast } = useDialogs();
   const canCreate = usePermission('items.manage');
@@ -46,7 +47,10 @@ export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
   const [panel, setPanel] = useState<'grid' | 'camera' | null>(null);
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const hasSheet = !!props.isPaused || newItemName !== null;
-  const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect, hasSheet);
+  const { enqueueScan, prompt, unknownBarcodes, clearUnknownBarcodes } = useScanQueue(onSelect, {
+    isPaused: hasSheet,
+    includesInactive,
+  });
   useImperativeHandle(ref, () => ({ enqueueScan }));
   const isPaused = hasSheet || prompt !== null;
   const { inputProps, takeText, restoreText, clearText } = useScannerInput(!isPaused);
@@ -107,7 +111,7 @@ export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
       )}
       {searchText !== '' && (
         <ItemList
-          search={{ searchText }}
+          search={{ searchText, includeInactive: includesInactive }}
           priceTier={priceTier}
           onSelect={selectResult}
           onCreate={canCreate ? startNewItem : undefined}
@@ -115,7 +119,12 @@ export function ItemFinder({ ref, ...props }: ItemFinderProps): ReactElement {
       )}
       {panel === 'grid' && (
         <Column grow style={searchText !== '' && styles.hidden}>
-          <ItemGrid priceTier={priceTier} onSelect={onSelect} renderTileBadge={props.renderTileBadge} />
+          <ItemGrid
+            priceTier={priceTier}
+            onSelect={onSelect}
+            includesInactive={includesInactive}
+            renderTileBadge={renderTileBadge}
+          />
         </Column>
       )}
       <Column grow gap="sm" style={(searchText !== '' || panel === 'grid') && styles.hidden}>

@@ -23,17 +23,24 @@ const MIN_COLUMN_COUNT = 2;
 export interface ItemGridProps {
   onSelect: (selection: ItemSelection) => void;
   priceTier?: PriceTier;
+  /** For a task that removes or counts stock, which an inactive item can still have. */
+  includesInactive?: boolean;
   renderTileBadge?: (item: Item) => ReactNode;
 }
 
 /** Group chips above item tiles. It fills its parent. */
-export function ItemGrid({ onSelect, priceTier = 'retail', renderTileBadge }: ItemGridProps): ReactElement {
+export function ItemGrid({
+  onSelect,
+  priceTier = 'retail',
+  includesInactive,
+  renderTileBadge,
+}: ItemGridProps): ReactElement {
   const { t } = useTranslation('items');
   const { formatListPrice, formatBaseQuantity } = useItemFormat();
   const [groupId, setGroupId] = useState<string | null>(null);
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
-  const query = usePagedQuery(searchItems, { groupId });
+  const query = usePagedQuery(searchItems, { groupId, includeInactive: includesInactive });
   const emptyMessage = usePermission('items.manage') && groupId === null ? t('emptyGridMessage') : undefined;
 
   return (

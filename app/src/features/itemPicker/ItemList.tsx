@@ -11,6 +11,7 @@ import { PagedList } from '../../components/VirtualList';
 import { useItemFormat } from '../../hooks/format/useItemFormat';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 
+/** `quantityThousandths` excludes expired stock. */
 export function ItemStatusBadge({ item, quantityThousandths }: StockedItem): ReactElement | null {
   const { t } = useTranslation('items');
   if (!item.isActive) return <Badge tone="warning" label={t('inactive')} />;
@@ -55,7 +56,7 @@ export function ItemList({
           value={formatListPrice(item, priceTier)}
           onPress={() => onSelect(item)}
         >
-          <ItemStatusBadge item={item} quantityThousandths={quantityThousandths} />
+          <ItemStatusBadge item={item} quantityThousandths={quantityThousandths - expiredThousandths} />
           {expiredThousandths > 0 && (
             <Badge
               tone="error"

@@ -6,7 +6,7 @@ import { ItemFinder, type ItemFinderProps } from './ItemFinder';
 import { ItemList } from './ItemList';
 import { buildItemSelection } from './itemSelection';
 
-interface ItemPickerSheetProps extends Pick<ItemFinderProps, 'priceTier' | 'asksOpeningQuantity'> {
+interface ItemPickerSheetProps extends Pick<ItemFinderProps, 'priceTier' | 'asksOpeningQuantity' | 'includesInactive'> {
   title?: string;
   /** Called after `onDismiss`. */
   onSelect: (selection: ItemSelection) => void;
@@ -26,7 +26,7 @@ export function ItemPickerSheet({ title, onSelect, onDismiss, ...props }: ItemPi
     <Sheet title={title ?? t('chooseItem')} onDismiss={onDismiss} scrolls={false}>
       <ItemFinder {...props} showsGridButton={false} onSelect={completeSelection}>
         <ItemList
-          search={{}}
+          search={{ includeInactive: props.includesInactive }}
           priceTier={props.priceTier}
           onSelect={(item) => completeSelection(buildItemSelection(item))}
         />

@@ -1,4 +1,4 @@
-import { resolveScan, type ItemSelection, type ScanResult } from '@retail/core/services/scanning';
+import { identifyScan, resolveScan, type ItemSelection, type ScanResult } from '@retail/core/services/scanning';
 import { Mutex } from 'async-mutex';
 import { union } from 'es-toolkit';
 import { useLayoutEffect, useRef, useState } from 'react';
@@ -24,7 +24,10 @@ interface ScanQueue {
  * Looks up scans one at a time, so that `onSelect` receives them in order even when one needs an answer.
  * While `isPaused`, they wait.
  */
-export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPaused: boolean): ScanQueue {
+export function useScanQueue(
+  onSelect: (selection: ItemSelection) => void,
+  { isPaused, includesInactive }: { isPaused: boolean; includesInactive?: boolean },
+): ScanQueue {
   const session = useSession();
   const { showError } = useDialogs();
   const canCreate = usePermission('items.manage');
@@ -44,7 +47,7 @@ export function useScanQueue(onSelect: (selection: ItemSelection) => void, isPau
   }
 
   async function processScan(text: string, onUnknown?: () => void): Promise<void> {
-    const result = await resolveScan(session, text);
+    const result = await (includesInactive ? identifyScan : resolveScan)(session, text);
     await waitUntilResumed();
     if (result.selections.length > 0) {
       const selection = result.selections.length === 1 ? result.selections[0] : await requestSelection(result);

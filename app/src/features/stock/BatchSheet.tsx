@@ -1,4 +1,4 @@
-import type { BatchIdentity, BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, type BatchIdentity, type BatchQuantity } from '@retail/core/domain';
 import type { ItemBatchesInput, WarehouseStock } from '@retail/core/services/stock';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -13,7 +13,7 @@ interface BatchSheetProps<Result> {
   warehouseId: string;
   initialBatches: BatchQuantity[];
   /** Takes the focus instead of the first batch. */
-  scannedBatch?: BatchIdentity | null;
+  focusedBatch?: BatchIdentity | null;
   isCount?: boolean;
   command: CommandFunction<ItemBatchesInput, Result>;
   submitLabel: string;
@@ -26,9 +26,12 @@ interface BatchSheetProps<Result> {
 
 /** Asks for the quantity of each batch of one item, and submits them to `command`. */
 export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement {
-  const { stock, warehouseId, scannedBatch, onDismiss } = props;
+  const { stock, warehouseId, focusedBatch, onDismiss } = props;
   const entries = buildBatchEntries(stock, props.initialBatches);
-  const scannedIndex = entries.findIndex(({ lotNumber }) => lotNumber === scannedBatch?.lotNumber);
+  const focusedIndex = entries.findIndex(
+    ({ lotNumber = '', expiryDate = null }) =>
+      !!focusedBatch && getBatchKey({ lotNumber, expiryDate }) === getBatchKey(focusedBatch),
+  );
   const { form, submitForm, isPending, confirmDiscard } = useCommandForm(props.command, {
     defaultValues: { itemId: stock.item.id, warehouseId, batches: entries },
     onSuccess(result) {
@@ -44,7 +47,7 @@ export function BatchSheet<Result>(props: BatchSheetProps<Result>): ReactElement
     >
       {props.children}
       <FormProvider {...form}>
-        <BatchFields stock={stock} isCount={props.isCount} focusedBatchIndex={Math.max(scannedIndex, 0)} />
+        <BatchFields stock={stock} isCount={props.isCount} focusedBatchIndex={Math.max(focusedIndex, 0)} />
       </FormProvider>
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../hooks/useDialogs';
 import { ItemFinder, type ItemFinderProps } from '../itemPicker';
 
-/** An `ItemFinder` that refuses service items. */
+/** An `ItemFinder` that also finds inactive items, and refuses services. */
 export function StockItemFinder({ onSelect, ...props }: ItemFinderProps): ReactElement {
   const { t } = useTranslation('stock');
   const { showToast } = useDialogs();
@@ -14,5 +14,5 @@ export function StockItemFinder({ onSelect, ...props }: ItemFinderProps): ReactE
     else onSelect(selection);
   }
 
-  return <ItemFinder {...props} onSelect={selectItem} asksOpeningQuantity={false} />;
+  return <ItemFinder {...props} onSelect={selectItem} asksOpeningQuantity={false} includesInactive />;
 }

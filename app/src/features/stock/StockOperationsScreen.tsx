@@ -15,7 +15,7 @@ export function StockOperationsScreen({ navigation }: ScreenProps<'StockOperatio
   const hasSeveralWarehouses = useSessionState().warehouses.length > 1;
   const { data: countProgress } = useServiceQuery(findCountProgress, undefined);
 
-  function getRowProps(name: 'count' | 'writeOff' | 'transfer' | 'reorder' | 'recall'): ListRowProps {
+  function getRowProps(name: 'count' | 'writeOff' | 'transfer' | 'stock' | 'reorder' | 'recall'): ListRowProps {
     return {
       title: t(`operations.${name}`),
       subtitle: t(`operations.${name}Hint`),
@@ -48,6 +48,11 @@ export function StockOperationsScreen({ navigation }: ScreenProps<'StockOperatio
         )}
       </CardList>
       <CardList>
+        <ListRow
+          {...getRowProps('stock')}
+          icon="format-list-bulleted"
+          onPress={() => navigation.navigate('WarehouseStock')}
+        />
         <ListRow {...getRowProps('reorder')} icon="truck-outline" onPress={() => navigation.navigate('Reorder')} />
         <ListRow {...getRowProps('recall')} icon="text-search" onPress={() => navigation.navigate('LotSearch')} />
       </CardList>

@@ -12,6 +12,7 @@ import { LotTraceScreen } from './recall/LotTraceScreen';
 import { ReorderScreen } from './reorder/ReorderScreen';
 import { StockOperationsScreen } from './StockOperationsScreen';
 import { WarehousesScreen } from './warehouses/WarehousesScreen';
+import { WarehouseStockScreen } from './warehouses/WarehouseStockScreen';
 
 export type StockRoutes = {
   StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
@@ -27,6 +28,8 @@ export type StockRoutes = {
   LotSearch: undefined;
   LotTrace: ItemLot;
   Warehouses: undefined;
+  /** `warehouseId` defaults to the device's. */
+  WarehouseStock: { warehouseId: string } | undefined;
 };
 
 export const stockScreens: ScreenDefinitions<StockRoutes> = {
@@ -48,6 +51,7 @@ export const stockScreens: ScreenDefinitions<StockRoutes> = {
   Reorder: { getComponent: () => ReorderScreen, permission: VIEW_REORDER },
   LotSearch: { getComponent: () => LotSearchScreen, permission: 'stock.manage' },
   LotTrace: { getComponent: () => LotTraceScreen, permission: 'stock.manage' },
+  WarehouseStock: { getComponent: () => WarehouseStockScreen, permission: 'stock.manage' },
   Warehouses: {
     getComponent: () => WarehousesScreen,
     permission: 'stock.manage',

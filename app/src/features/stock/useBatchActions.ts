@@ -26,7 +26,7 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
 
   function openWriteOff(): void {
     const reason = isBatchExpired(batch, getToday(clock)) ? 'expired' : 'damaged';
-    navigation.navigate('WriteOff', { itemId, warehouseId, batches: [batchQuantity], reason });
+    navigation.navigate('WriteOff', { itemId, warehouseId, batch: batchQuantity, reason });
   }
 
   return compact<MenuAction | false>([

@@ -37,6 +37,8 @@ export const stock = {
   },
   operations: {
     title: 'الجرد والمخزون',
+    stock: 'رصيد المخزن',
+    stockHint: 'ما في المخزن الآن من كل صنف',
     count: 'جرد المخزون',
     countHint: 'بالمجموعة أو بالباركود، دون إيقاف البيع',
     countInProgress: 'جرد غير مكتمل',
@@ -61,13 +63,14 @@ export const stock = {
       slowMoving: 'لا توجد بضاعة راكدة',
     },
     emptyMessages: {
-      shortages: 'يظهر الصنف هنا عندما ينزل رصيده إلى الحد الأدنى.',
+      shortages: 'يظهر الصنف هنا عندما ينزل رصيده الصالح للبيع إلى الحد الأدنى.',
       nearExpiry: 'أدخل تواريخ الانتهاء في فواتير الشراء لننبّهك قبل فوات الأوان.',
       expired: 'تظهر الدفعة هنا في اليوم التالي لتاريخ انتهائها.',
       slowMoving: 'يظهر الصنف المتوفر هنا بعد {{period}} بلا بيع.',
     },
     minimum: 'الحد الأدنى {{quantity}}',
     outOfStock: 'نفد',
+    unsellable: 'منتهٍ أو موقوف: {{quantity}}',
     lastSale: 'آخر بيع {{date, ltr}}',
     stockValue: 'قيمة الرصيد {{amount}}',
     neverSold: 'لم يُبع بعد',
@@ -89,7 +92,14 @@ export const stock = {
     singleHint: 'بضاعتك في أكثر من مكان؟ أضف مخزناً لتعرف رصيد كل مكان وتنقل بينها.',
     deleteMessage: 'تبقى فواتيره وسنداته في السجلات.',
   },
+  warehouseStock: {
+    items: 'في هذا المخزن',
+    value: 'قيمة البضاعة بالكلفة',
+    emptyTitle: 'لا بضاعة في هذا المخزن',
+    emptyMessage: 'تدخله البضاعة بفاتورة شراء أو بنقل من مخزن آخر.',
+  },
   outbound: {
+    batchNotInStock: 'لا رصيد في هذا المخزن لما مسحته: {{batch}}.',
     changeWarehouseTitle: 'تغيير المخزن؟',
     changeWarehouseMessage: 'ستُزال الأصناف التي أضفتها إلى هذا السند.',
     emptyTitle: 'لم تُضف أصنافاً بعد',
@@ -123,6 +133,7 @@ export const stock = {
     nothingCounted: 'لم تجرد شيئاً بعد',
     nothingCountedMessage: 'امسح باركود الصنف أو اختره من المتبقي.',
     movedSinceCount: 'تحرّك هذا الصنف بعد جرده، والكميات أدناه تشمل تلك الحركة.',
+    movedBetweenScans: 'تحرّك أثناء المسح، تحقق من الرف',
     saveLine: 'حفظ الكمية',
     removeLine: 'التراجع عن جرد {{itemName}}',
     confirmRemoveLine: 'تراجع',
@@ -197,6 +208,8 @@ export const stock = {
     warehouseIsDefault: 'الجهاز {{deviceCode, ltr}} يعتمد هذا المخزن. اختر مخزناً آخر على ذلك الجهاز أولاً.',
     mainWarehouseRequired: 'لا يمكن حذف المخزن الرئيسي، ويمكنك تغيير اسمه.',
     countInProgress: 'يوجد جرد غير مكتمل على هذا الجهاز. اعتمده أو احذفه أولاً.',
+    countedItemDeleted:
+      'حُذف الصنف {{itemName}} بعد أن عددت منه {{quantity}} {{unitName}}. اعتماد الجرد يعيده إلى الأصناف بهذه الكمية. إن لم ترده فارجع وأزله من «تم جرده».',
     invalidDayCount: 'أدخل عدد أيام صحيحاً من 1 إلى 730.',
   },
 };

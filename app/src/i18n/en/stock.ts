@@ -29,6 +29,8 @@ export const stock = {
   },
   operations: {
     title: 'Stock control',
+    stock: 'Warehouse stock',
+    stockHint: 'How much of each item is there now',
     count: 'Stock count',
     countHint: 'By group or by scanning, while you keep selling',
     countInProgress: 'In progress',
@@ -53,13 +55,14 @@ export const stock = {
       slowMoving: 'Everything is selling',
     },
     emptyMessages: {
-      shortages: 'An item appears here when its stock falls to its minimum.',
+      shortages: 'An item appears here when its sellable stock falls to its minimum.',
       nearExpiry: 'Enter expiry dates in your purchases to be warned in time.',
       expired: 'A lot appears here the day after its expiry date.',
       slowMoving: 'An item in stock appears here after {{period}} without a sale.',
     },
     minimum: 'Minimum {{quantity}}',
     outOfStock: 'Out of stock',
+    unsellable: 'Expired or stopped: {{quantity}}',
     lastSale: 'Last sold {{date, ltr}}',
     stockValue: 'Stock value {{amount}}',
     neverSold: 'Never sold',
@@ -81,7 +84,14 @@ export const stock = {
     singleHint: 'Keep goods in more than one place? Add a warehouse to track each place and transfer between them.',
     deleteMessage: 'Its documents stay in the books.',
   },
+  warehouseStock: {
+    items: 'In this warehouse',
+    value: 'Stock value at cost',
+    emptyTitle: 'This warehouse is empty',
+    emptyMessage: 'Goods come in with a purchase, or a transfer from another warehouse.',
+  },
   outbound: {
+    batchNotInStock: 'This warehouse has no stock of what you scanned: {{batch}}.',
     changeWarehouseTitle: 'Change the warehouse?',
     changeWarehouseMessage: 'The items that you added will be removed from this form.',
     emptyTitle: 'Nothing added yet',
@@ -109,6 +119,7 @@ export const stock = {
     nothingCounted: 'Nothing is counted yet',
     nothingCountedMessage: 'Scan an item, or choose it from the remaining ones.',
     movedSinceCount: 'This item has moved since you counted it. The quantities below already include that.',
+    movedBetweenScans: 'Moved while you scanned: check the shelf',
     saveLine: 'Save quantity',
     removeLine: 'Undo the count of {{itemName}}',
     confirmRemoveLine: 'Undo the count',
@@ -183,6 +194,8 @@ export const stock = {
     warehouseIsDefault: 'Device {{deviceCode, ltr}} uses this warehouse. Choose another one on that device first.',
     mainWarehouseRequired: 'The main warehouse cannot be deleted. You can rename it.',
     countInProgress: 'A count is in progress on this device. Post it or discard it first.',
+    countedItemDeleted:
+      '{{itemName}} was deleted after you counted {{quantity}} {{unitName}} of it. Posting restores the item with that quantity. If you do not want it, go back and remove it from “Counted”.',
     invalidDayCount: 'Enter a whole number of days from 1 to 730.',
   },
 };

@@ -29,7 +29,7 @@ export const expiry: GuideArticle = {
       'تلفت',
     ],
     body: [
-      'اكتب «تاريخ الانتهاء» عند الشراء، فيبيع التطبيق من الدفعة الأقرب انتهاءً أولاً ويتخطى المنتهية. ولبيع دفعة بعينها اضغط سطر الصنف في البيع واختر «الدفعة».',
+      'اكتب «تاريخ الانتهاء» عند الشراء كما على العبوة، مثل 06/28، فيبيع التطبيق من الدفعة الأقرب انتهاءً أولاً ويتخطى المنتهية. ولبيع دفعة بعينها اضغط سطر الصنف في البيع واختر «الدفعة».',
       'تعرض «قريبة الانتهاء» في «تنبيهات المخزون» ما ينتهي خلال 30 يوماً، ويمكن تغيير المدة من أعلى القائمة. بِعه قبل فوات وقته، أو اضغط سطره واختر «إرجاع إلى المورد». وفي «المنتهية» زر «إتلاف كل المنتهي». ولإخراج التالف أو المفقود:',
       {
         steps: [
@@ -58,7 +58,7 @@ export const expiry: GuideArticle = {
       'expiring products',
     ],
     body: [
-      'Type the “Expiry date” when you buy, and the app sells the lot that expires first and skips expired ones. To sell a particular batch, tap the item’s line in the sale and choose its “Lot”.',
+      'Type the “Expiry date” when you buy, as the pack prints it (06/28), and the app sells the lot that expires first and skips expired ones. To sell a particular batch, tap the item’s line in the sale and choose its “Lot”.',
       '“Near expiry” in “Stock alerts” lists what expires within 30 days; the period can be changed at the top of the list. Sell it in time, or tap its row and choose “Return to supplier”. The “Expired” list has “Write off all expired stock”. For damaged or lost goods:',
       {
         steps: [

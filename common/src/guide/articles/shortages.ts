@@ -26,11 +26,11 @@ export const shortages: GuideArticle = {
     ],
     body: [
       'في «تنبيهات المخزون» أربع قوائم: «النواقص» و«قريبة الانتهاء» و«المنتهية» و«الراكدة».',
-      'يظهر الصنف في «النواقص» حين ينزل رصيده إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن كان له رصيد ولم يُبع منه 60 يوماً، والأطول ركوداً أولاً. لتجهيز طلبية:',
+      'يظهر الصنف في «النواقص» حين ينزل رصيده الصالح للبيع، بلا المنتهي والموقوف، إلى «الحد الأدنى للمخزون»، وتكتبه في «تفاصيل إضافية» عند تعديل الصنف. ويظهر في «الراكدة» إن بقي في المخزن 60 يوماً ولم يُبع منه، والأطول ركوداً أولاً. لتجهيز طلبية:',
       {
         steps: [
           'اضغط «طلبيات مقترحة» تحت قائمة النواقص.',
-          'اختر المدة في «كمية تكفي لمدة». يُحسب المقترح من مبيعاتك الأخيرة والحد الأدنى.',
+          'اختر المدة في «كمية تكفي لمدة». يُحسب المقترح من مبيعاتك الأخيرة والحد الأدنى، ويشمل ما نفد.',
           'اختر المورد وأرسل له الطلبية من «مشاركة PDF»، ثم اضغط «فتح مسودة شراء»، وأكملها حين تصل البضاعة.',
         ],
       },
@@ -42,11 +42,11 @@ export const shortages: GuideArticle = {
     keywords: ['low stock', 'running out', 'out of stock', 'order', 'restock', 'dead stock', 'not selling'],
     body: [
       '“Stock alerts” has four lists: “Shortages”, “Near expiry”, “Expired” and “Slow-moving”.',
-      'An item is in “Shortages” once its stock falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” when it has stock and no sale for 60 days; the longest idle comes first. To prepare an order:',
+      'An item is in “Shortages” once its stock, without expired and stopped lots, falls to its “Minimum stock”, which you set under “More details” when you edit it. It is “Slow-moving” after 60 days in stock without a sale; the longest idle comes first. To prepare an order:',
       {
         steps: [
           'Tap “Reorder suggestions” under the shortage list.',
-          'Choose a period under “Buy enough for”. Suggestions come from recent sales and minimum stock.',
+          'Choose a period under “Buy enough for”. Suggestions come from recent sales and minimum stock, and include what has run out.',
           'Choose the supplier, send the order with “Share as PDF”, and tap “Open as a purchase draft”. Finish it when the goods arrive.',
         ],
       },

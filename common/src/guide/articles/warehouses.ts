@@ -2,7 +2,7 @@ import type { GuideArticle } from '../article';
 
 export const warehouses: GuideArticle = {
   id: 'warehouses',
-  screens: ['Warehouses', 'StockTransfer'],
+  screens: ['Warehouses', 'WarehouseStock', 'StockTransfer'],
   ar: {
     title: 'المخازن ونقل البضاعة بينها',
     keywords: ['مستودع', 'مخزن ثاني', 'أنقل', 'أحول بضاعة', 'مناقلة', 'سيارة التوزيع', 'ستور'],
@@ -15,7 +15,7 @@ export const warehouses: GuideArticle = {
           'أضف الأصناف وكمياتها، ثم اضغط «حفظ سند النقل».',
         ],
       },
-      'تنتقل الدفعات بتواريخ انتهائها، ولا تتغيّر الكلفة ولا الربح. ويظهر رصيد الصنف في صفحته «حسب المخزن».',
+      'تنتقل الدفعات بتواريخ انتهائها، ولا تتغيّر الكلفة ولا الربح. ويظهر رصيد الصنف في صفحته «حسب المخزن». ولكل ما في مخزن واحد افتح «الجرد والمخزون» ثم «رصيد المخزن»، وفيه قيمة البضاعة لمن يرى الكلفة.',
       { access: 'للمالك والمدير، أو بصلاحية «تسوية المخزون».' },
     ],
   },
@@ -31,7 +31,7 @@ export const warehouses: GuideArticle = {
           'Add the items and quantities, then tap “Save transfer”.',
         ],
       },
-      'Lots move with their expiry dates, and neither cost nor profit changes. An item’s page shows its stock “By warehouse”.',
+      'Lots move with their expiry dates, and neither cost nor profit changes. An item’s page shows its stock “By warehouse”. For everything in one warehouse, open “Stock control”, then “Warehouse stock”. It includes the value if you may see costs.',
       { access: 'For the owner and managers, or with the permission “Adjust stock”.' },
     ],
   },

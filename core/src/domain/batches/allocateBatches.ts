@@ -1,7 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 import { ALL_DATES, type IsoDate } from '../values';
 import {
-  getBatchKey,
   isBatchExpired,
   isLotStopped,
   mergeBatches,
@@ -11,6 +10,7 @@ import {
   type BatchIdentity,
   type BatchQuantity,
 } from './batch';
+import { listMatchingBatches } from './matchBatches';
 
 /** The inputs that determine which of an item's batches are sellable. */
 export interface SaleConditions {
@@ -20,7 +20,7 @@ export interface SaleConditions {
 
 export interface AllocationRequest extends SaleConditions {
   quantityThousandths: number;
-  /** A scanned or chosen batch, which supplies the whole quantity. */
+  /** A scanned or chosen batch. Only the batches that `listMatchingBatches` gives for it supply the quantity. */
   chosenBatch?: BatchIdentity | null;
 }
 
@@ -78,13 +78,15 @@ export function getSellableQuantity(
  * batches supply only what valid ones cannot, and a shortfall makes the untracked batch negative.
  */
 export function allocateBatches(batches: readonly BatchQuantity[], request: AllocationRequest): AllocationResult {
-  const { quantityThousandths, saleDate, chosenBatch } = request;
+  const { quantityThousandths, saleDate, stoppedLots, chosenBatch } = request;
+  const stockedBatches = batches.filter((batch) => batch.quantityThousandths > 0);
   const candidates = chosenBatch
-    ? batches.filter((batch) => batch.quantityThousandths > 0 && getBatchKey(batch) === getBatchKey(chosenBatch))
+    ? sortBy(listMatchingBatches(stockedBatches, chosenBatch), [(batch) => Number(isLotStopped(batch, stoppedLots))])
     : listAvailableBatches(batches, request);
   const taken = takeQuantity(candidates, Math.min(quantityThousandths, sumQuantities(batches)));
   const shortfallThousandths = quantityThousandths - sumQuantities(taken);
-  const shortfall = { ...(chosenBatch ?? UNTRACKED_BATCH), quantityThousandths: shortfallThousandths };
+  const shortBatch = chosenBatch ? (candidates[0] ?? chosenBatch) : UNTRACKED_BATCH;
+  const shortfall = { ...shortBatch, quantityThousandths: shortfallThousandths };
   const allocations = mergeBatches([...taken, shortfall]);
   return {
     allocations,

@@ -1,3 +1,4 @@
 export * from './allocateBatches';
 export * from './batch';
 export * from './batchFields';
+export * from './matchBatches';

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { getBatchKey, type BatchIdentity } from '../batches';
+import { getBatchKey, isTrackedBatch, listMatchingBatches, type BatchIdentity } from '../batches';
 import {
   buildReturnLine,
   checkReturnLimit,
@@ -30,12 +30,9 @@ interface Pricing {
   currency: CurrencyScale;
 }
 
-function findBatchKey(source: SourceLine, { lotNumber, expiryDate }: BatchIdentity): string | null {
-  const batch = listReturnableBatches(source).find(
-    (candidate) =>
-      (lotNumber === '' || candidate.lotNumber === lotNumber) &&
-      (expiryDate === null || candidate.expiryDate === expiryDate),
-  );
+function findBatchKey(source: SourceLine, creditedBatch: BatchIdentity): string | null {
+  const batches = listReturnableBatches(source);
+  const [batch] = isTrackedBatch(creditedBatch) ? listMatchingBatches(batches, creditedBatch) : batches;
   return batch ? getBatchKey(batch) : null;
 }
 

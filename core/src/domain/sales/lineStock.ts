@@ -2,26 +2,16 @@ import Big from 'big.js';
 import { compact, sortBy } from 'es-toolkit';
 import {
   allocateBatches,
-  getBatchKey,
   isBatchExpired,
   isLotStopped,
   subtractBatches,
-  UNTRACKED_BATCH,
   type AllocationRequest,
   type AllocationResult,
-  type BatchIdentity,
   type BatchQuantity,
   type SaleConditions,
 } from '../batches';
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
-
-/** Returns `UNTRACKED_BATCH` if `chosenBatch` is not in stock and untracked stock exists, else `chosenBatch`. */
-function findRecordedBatch(batches: readonly BatchQuantity[], chosenBatch: BatchIdentity): BatchIdentity {
-  const keys = batches.filter((batch) => batch.quantityThousandths > 0).map(getBatchKey);
-  const isUntracked = !keys.includes(getBatchKey(chosenBatch)) && keys.includes(getBatchKey(UNTRACKED_BATCH));
-  return isUntracked ? UNTRACKED_BATCH : chosenBatch;
-}
 
 interface LineAllocation<Line> extends AllocationResult {
   line: Line;
@@ -37,8 +27,7 @@ export function allocateItemLines<Line extends Omit<AllocationRequest, keyof Sal
 ): LineAllocation<Line>[] {
   let remainingBatches = batches;
   return sortBy(lines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)]).map((line) => {
-    const chosenBatch = line.chosenBatch && findRecordedBatch(batches, line.chosenBatch);
-    const result = allocateBatches(remainingBatches, { ...line, ...conditions, chosenBatch });
+    const result = allocateBatches(remainingBatches, { ...line, ...conditions });
     remainingBatches = subtractBatches(remainingBatches, result.allocations);
     const isPackExpired = !!line.chosenBatch && isBatchExpired(line.chosenBatch, conditions.saleDate);
     const stoppedBatch = compact([line.chosenBatch, ...result.allocations]).find((batch) =>

@@ -2,7 +2,14 @@
 /// <reference path="./gs1BarcodeParser.d.ts" />
 import { attempt, compact, trimStart, uniqBy } from 'es-toolkit';
 import { parseBarcode } from 'gs1-barcode-parser-mod';
-import { getBatchKey, normalizeBarcode, parseDateText, type BatchIdentity, type IsoDate } from '../../domain';
+import {
+  getBatchKey,
+  normalizeBarcode,
+  normalizeLotNumber,
+  parseDateText,
+  type BatchIdentity,
+  type IsoDate,
+} from '../../domain';
 import { hasValidCheckDigit } from './checkDigit';
 import { splitGs1Elements, type Gs1Elements } from './splitGs1Elements';
 
@@ -32,7 +39,7 @@ function parseGs1Date(digits: string): IsoDate | null {
 }
 
 function readBatch(elements: Gs1Elements): BatchIdentity | null {
-  const lotNumber = elements[APPLICATION_IDENTIFIERS.lotNumber] ?? '';
+  const lotNumber = normalizeLotNumber(elements[APPLICATION_IDENTIFIERS.lotNumber] ?? '');
   const dateDigits = elements[APPLICATION_IDENTIFIERS.expiryDate] ?? elements[APPLICATION_IDENTIFIERS.bestBeforeDate];
   const expiryDate = dateDigits ? parseGs1Date(dateDigits) : null;
   return lotNumber || expiryDate ? { lotNumber, expiryDate } : null;

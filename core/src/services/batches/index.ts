@@ -1,2 +1,3 @@
 export * from './batchQueries';
+export * from './sellableStock';
 export * from './stoppedLots';

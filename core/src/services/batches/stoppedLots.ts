@@ -1,6 +1,7 @@
 import { groupBy, mapValues } from 'es-toolkit';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
-import { createJsonFieldSelector, getPrefixEnd, type Db } from '../../database';
+import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
 import { normalizeLotNumber, type MasterRecordOf } from '../../domain';
 import { saveMasterRecord, type WriteContext } from '../framework';
 
@@ -17,16 +18,25 @@ interface StoppedLot {
 const selectSettingField = createJsonFieldSelector<MasterRecordOf<'featureSetting'>>('data');
 const selectLotField = createJsonFieldSelector<StoppedLot>('data', '$.value');
 
+const LOT_COLUMNS = [selectLotField('itemId').as('itemId'), selectLotField('lotNumber').as('lotNumber')] as const;
+
+const IS_STOP_RECORD = expressionBuilder<Tables, 'master_data'>()('master_data.id', '>', ID_PREFIX)
+  .and('master_data.id', '<', getPrefixEnd(ID_PREFIX))
+  .and(selectSettingField('isDeleted'), '=', 0);
+
 /** The normalized numbers of the lots whose sale is stopped, by item ID. */
 export type StoppedLotsByItem = Partial<Record<string, string[]>>;
+
+/** A subquery of the stopped lots. */
+export function selectStoppedLots(): SelectQueryBuilder<Tables, 'master_data', StoppedLot> {
+  return expressionBuilder<Tables, never>().selectFrom('master_data').select(LOT_COLUMNS).where(IS_STOP_RECORD);
+}
 
 function loadStopRecords(db: Db): Promise<(StoppedLot & { id: string })[]> {
   return db
     .selectFrom('master_data')
-    .select(['id', selectLotField('itemId').as('itemId'), selectLotField('lotNumber').as('lotNumber')])
-    .where('id', '>', ID_PREFIX)
-    .where('id', '<', getPrefixEnd(ID_PREFIX))
-    .where(selectSettingField('isDeleted'), '=', 0)
+    .select(['id', ...LOT_COLUMNS])
+    .where(IS_STOP_RECORD)
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { toSqlList, type Db, type Tables } from '../../database';
 import {
   ALL_DATES,
@@ -12,7 +12,7 @@ import {
   type Item,
   type User,
 } from '../../domain';
-import { loadBatchesByItem, selectBatchQuantity } from '../batches';
+import { buildExpiredFilter, loadBatchesByItem, selectBatchQuantity } from '../batches';
 import {
   buildCursorFilter,
   buildPage,
@@ -95,17 +95,16 @@ async function buildItemSearchFilter(db: Db, searchText = ''): Promise<Expressio
 export const searchItems = defineQuery({
   permission: 'anyUser',
   async run({ db, user, platform }, search: ItemSearch): Promise<Page<ListedItem>> {
-    const expiredQuantity = selectBatchQuantity()
-      .where('quantityThousandths', '>', 0)
-      .where('expiryDate', '<>', sql.lit(''))
-      .where('expiryDate', '<', getToday(platform.clock));
+    const expiredQuantity = selectBatchQuantity().where(buildExpiredFilter(getToday(platform.clock)));
     let query = selectStockedItems(db)
       .select(expiredQuantity.$asScalar().as('expiredThousandths'))
       .where(await buildItemSearchFilter(db, search.searchText))
-      .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor))
-      .where('isDeleted', '=', 0);
+      .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor));
     if (search.groupId) query = query.where('groupId', '=', search.groupId);
-    if (!search.includeInactive) query = query.where('isActive', '=', 1);
+    // A deleted item has stock if another device received or counted it before the deletion synced.
+    query = search.includeInactive
+      ? query.where((builder) => builder('isDeleted', '=', 0).or('balanceThousandths', '<>', 0))
+      : query.where('isDeleted', '=', 0).where('isActive', '=', 1);
     if (search.excludeActive) query = query.where('isActive', '=', 0);
     const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_LIMIT).execute();
     const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);

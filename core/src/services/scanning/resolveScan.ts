@@ -1,15 +1,17 @@
 import Big from 'big.js';
-import { intersectionBy, intersectionWith, partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { parseBatchRow, type Db } from '../../database';
 import {
   BusinessRuleError,
   convertPrice,
   divideToInteger,
-  getBatchKey,
   getItemUnit,
   getListPrice,
   isLotStopped,
+  isTrackedBatch,
+  listMatchingBatches,
   normalizeBarcode,
+  rankBatchMatch,
   toBaseUnits,
   type BatchIdentity,
   type Item,
@@ -47,25 +49,26 @@ async function loadSelections(context: ServiceContext, barcodes: string[]): Prom
   return matches.map(({ item, unitId }) => ({ item, unitId, batch: null, quantity: null }));
 }
 
-/** Ignores the case of `lotNumber` and the day of `expiryDate`, since users type a pack's lot and month by hand. */
-function isScannedBatch(stored: BatchIdentity, scanned: BatchIdentity): boolean {
-  const expiryMonth = scanned.expiryDate?.slice(0, 7) ?? '';
-  return (
-    stored.lotNumber.toUpperCase() === scanned.lotNumber.toUpperCase() &&
-    (stored.expiryDate ?? '').startsWith(expiryMonth)
-  );
-}
-
-async function findStoredBatch(
+/**
+ * The batch of a pack whose lot is in stock, with the recorded expiry date if there is one. The stock decides between
+ * `possibleBatches`. A lot that is recorded without an expiry date takes the pack's, so an expired pack is noticed.
+ */
+async function findStockedBatch(
   db: Db,
   itemId: string,
   possibleBatches: BatchIdentity[],
 ): Promise<BatchIdentity | null> {
   const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
-  const looseMatches = intersectionWith(rows.map(parseBatchRow), possibleBatches, isScannedBatch);
-  const exactMatches = intersectionBy(looseMatches, possibleBatches, getBatchKey);
-  const batch = exactMatches[0] ?? looseMatches[0];
-  return batch ? { lotNumber: batch.lotNumber, expiryDate: batch.expiryDate } : null;
+  const matches = possibleBatches.flatMap((pack) =>
+    listMatchingBatches(rows.map(parseBatchRow).filter(isTrackedBatch), pack)
+      .filter(({ lotNumber }) => lotNumber === pack.lotNumber)
+      .map((recorded) => ({ recorded, pack })),
+  );
+  const [match] = sortBy(matches, [
+    ({ pack }) => Number(pack.expiryDate === null),
+    ({ recorded, pack }) => rankBatchMatch(recorded, pack),
+  ]);
+  return match ? { ...match.pack, expiryDate: match.recorded.expiryDate ?? match.pack.expiryDate } : null;
 }
 
 async function resolveGs1Barcode(context: ServiceContext, text: string): Promise<ScanResult | null> {
@@ -75,7 +78,7 @@ async function resolveGs1Barcode(context: ServiceContext, text: string): Promise
   const stoppedLotsByItem = await loadStoppedLots(context.db);
   const selections: ItemSelection[] = [];
   for (const match of await loadSelections(context, [gtin])) {
-    const itemBatch = (await findStoredBatch(context.db, match.item.id, possibleBatches)) ?? batch;
+    const itemBatch = (await findStockedBatch(context.db, match.item.id, possibleBatches)) ?? batch;
     const isStopped = itemBatch !== null && isLotStopped(itemBatch, stoppedLotsByItem[match.item.id]);
     selections.push({ ...match, batch: itemBatch, stoppedLotNumber: isStopped ? itemBatch.lotNumber : undefined });
   }

@@ -1,21 +1,13 @@
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 import type { ProgressListener } from '../../database';
 import {
-  BASE_UNIT_ID,
-  batchQuantitySchema,
   BusinessRuleError,
-  getBatchKey,
-  getItemUnit,
+  formatQuantity,
   idSchema,
   MAX_STOCK_LINE_COUNT,
   parseBatchEntries,
-  parseQuantity,
-  positiveDecimalField,
   sumQuantities,
-  UNTRACKED_BATCH,
-  type BatchIdentity,
-  type BatchQuantity,
   type DocumentOf,
 } from '../../domain';
 import {
@@ -26,12 +18,15 @@ import {
   getMasterRecord,
   loadMasterRecords,
   postDocument,
+  requireConfirmation,
+  saveMasterRecord,
+  type CommandContext,
 } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
 import {
   countDraftSchema,
   createCountDraft,
-  findDraftLine,
+  HAS_DRAFT_LINE,
   LINE_CHUNK_SIZE,
   listCountedItemIds,
   listUncountedStockedItemIds,
@@ -42,7 +37,7 @@ import {
   saveDraftLines,
 } from './countDraft';
 import { moveLinesToOpenPeriod, reserveCountTime } from './countTime';
-import { buildStockLine, getVoidedDocument, itemBatchesInputSchema, loadWarehouseBatches } from './stockLines';
+import { buildStockLine, getVoidedDocument, itemBatchesInputSchema } from './stockLines';
 
 export const startCount = defineCommand({
   permission: 'stock.manage',
@@ -82,43 +77,6 @@ export const removeCountLine = defineCommand({
   run: (context, itemId) => removeDraftLines(context, [itemId]),
 });
 
-/** The batch of a scan that has no lot. Throws `batchRequired` if several of `batches` have stock. */
-function getOnlyBatch(batches: BatchQuantity[]): BatchIdentity {
-  const candidates = uniqBy(
-    batches.filter((batch) => batch.quantityThousandths > 0),
-    getBatchKey,
-  );
-  if (candidates.length > 1) throw new BusinessRuleError('batchRequired');
-  return candidates[0] ?? UNTRACKED_BATCH;
-}
-
-/** Adds one scanned pack to an item's line, which keeps the time of its first scan. Returns the line's quantity. */
-export const addCountScan = defineCommand({
-  permission: 'stock.manage',
-  inputSchema: z.object({
-    itemId: idSchema,
-    unitId: idSchema.default(BASE_UNIT_ID),
-    quantity: positiveDecimalField.default('1'),
-    batch: batchQuantitySchema.omit({ quantityThousandths: true }).nullish(),
-  }),
-  async run(context, { itemId, unitId, quantity, batch }) {
-    const { db } = context;
-    const { warehouseId } = await requireCountDraft(db);
-    const item = await getMasterRecord(db, 'item', itemId);
-    const previousLine = await findDraftLine(db, itemId);
-    const countedBatches = previousLine?.batches ?? [];
-    const recordedBatches = await loadWarehouseBatches(context, { itemId, warehouseId });
-    const scannedBatch = {
-      ...(batch ?? getOnlyBatch([...countedBatches, ...recordedBatches])),
-      quantityThousandths: parseQuantity(quantity, getItemUnit(item, unitId).factor),
-    };
-    const line = buildStockLine(item, [...countedBatches, scannedBatch], await getBaseCurrency(db));
-    const countedAt = previousLine?.countedAt ?? (await reserveCountTime(context));
-    await saveDraftLines(context, [{ ...line, countedAt }]);
-    return sumQuantities(line.batches);
-  },
-});
-
 export const zeroUncountedItems = defineCommand({
   permission: 'stock.manage',
   inputSchema: z.void(),
@@ -135,6 +93,27 @@ export const zeroUncountedItems = defineCommand({
   },
 });
 
+/** Restores each item that was deleted after some of it was counted, since no list would show its stock. */
+async function restoreDeletedItems(context: CommandContext): Promise<void> {
+  const { db } = context;
+  const deletedRows = await db
+    .selectFrom('items')
+    .select('id')
+    .where('isDeleted', '=', 1)
+    .where(HAS_DRAFT_LINE)
+    .execute();
+  const lines = await loadDraftLines(
+    db,
+    deletedRows.map((row) => row.id),
+  );
+  for (const line of lines.filter(({ batches }) => batches.length > 0)) {
+    const item = await getMasterRecord(db, 'item', line.itemId);
+    const quantity = formatQuantity(sumQuantities(line.batches));
+    requireConfirmation(context, 'countedItemDeleted', { itemName: item.name, quantity, unitName: item.units[0].name });
+    await saveMasterRecord(context, 'item', { ...item, isActive: true, isDeleted: false });
+  }
+}
+
 /**
  * Posts the draft `id` and removes it. A draft over the line limit becomes several documents; this returns the first.
  */
@@ -146,6 +125,7 @@ export const postCount = definePostingCommand({
     const { db } = context;
     const { warehouseId } = await requireCountDraft(db);
     await getActiveWarehouse(db, warehouseId);
+    await restoreDeletedItems(context);
     const itemIdChunks = chunk(await listCountedItemIds(db), MAX_STOCK_LINE_COUNT);
     const documents: DocumentOf<'stockCount'>[] = [];
     for (const itemIds of itemIdChunks) {

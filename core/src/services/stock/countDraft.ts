@@ -13,6 +13,19 @@ const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
 /** The number of lines per statement. JavaScript blocks the screen while it processes one statement's rows. */
 export const LINE_CHUNK_SIZE = 500;
 
+/** The scans from which a line's `batches` derive. `hasMoves` is true if the item's stock moved between them. */
+const draftScansSchema = z.object({
+  startedAt: countLineSchema.shape.countedAt,
+  batches: countLineSchema.shape.batches,
+  hasMoves: z.boolean(),
+});
+export type DraftScans = z.infer<typeof draftScansSchema>;
+
+/** A typed line has no `scans`. */
+const draftLineSchema = countLineSchema.extend({ scans: draftScansSchema.optional() });
+type DraftLine = z.infer<typeof draftLineSchema>;
+
+export const selectScansField = createJsonFieldSelector<DraftScans>('data', '$.value.scans');
 export const selectLineField = createJsonFieldSelector<CountLine>('data', '$.value');
 
 const itemsBuilder = expressionBuilder<Tables, 'items'>();
@@ -50,8 +63,8 @@ function getLineId(itemId: string): string {
   return COUNT_LINE_ID_PREFIX + itemId;
 }
 
-export function findDraftLine(db: Db, itemId: string): Promise<CountLine | null> {
-  return findLocalValue(db, getLineId(itemId), countLineSchema);
+export function findDraftLine(db: Db, itemId: string): Promise<DraftLine | null> {
+  return findLocalValue(db, getLineId(itemId), draftLineSchema);
 }
 
 export function selectDraftLines(db: Db): SelectQueryBuilder<Tables, 'local_data', object> {
@@ -80,7 +93,7 @@ export async function loadDraftLines(db: Db, itemIds: readonly string[]): Promis
   return lines;
 }
 
-export async function saveDraftLines({ transaction }: CommandContext, lines: readonly CountLine[]): Promise<void> {
+export async function saveDraftLines({ transaction }: CommandContext, lines: readonly DraftLine[]): Promise<void> {
   const records = lines.map((line) => ({ id: getLineId(line.itemId), value: line }));
   for (const recordChunk of chunk(records, LINE_CHUNK_SIZE)) await transaction.write('local_data', recordChunk);
 }

@@ -16,6 +16,7 @@ import {
   loadCountDraft,
   selectDraftLines,
   selectLineField,
+  selectScansField,
   selectUncountedItems,
   type CountDraft,
 } from './countDraft';
@@ -26,6 +27,11 @@ import { loadWarehouseStock, type ItemLocation, type WarehouseStock } from './st
 export interface CountProgress extends CountDraft {
   countedItemCount: number;
   remainingItemCount: number;
+}
+
+export interface CountedItem extends ItemQuantityRow {
+  /** True if the item's stock moved between its scans, so that its quantity is partly inferred. */
+  hasMovesBetweenScans: boolean;
 }
 
 export interface CountEntry extends WarehouseStock {
@@ -80,7 +86,7 @@ export const listRemainingItems = defineQuery({
 /** The draft's items with their counted quantity, the most recently saved first. */
 export const listCountedItems = defineQuery({
   permission: 'stock.manage',
-  async run({ db }, { cursor }: PageRequest): Promise<Page<ItemQuantityRow>> {
+  async run({ db }, { cursor }: PageRequest): Promise<Page<CountedItem>> {
     const lines = selectDraftLines(db)
       .select(['sequence', 'data'])
       .where(buildCursorFilter(['sequence'], '<', cursor))
@@ -90,10 +96,12 @@ export const listCountedItems = defineQuery({
       .selectFrom(lines.as('line'))
       .innerJoin('items', (join) => join.on('items.id', '=', selectLineField('itemId')))
       .select([...ITEM_COLUMNS, 'sequence', selectLineField('batches').as('batches')])
+      .select(selectScansField('hasMoves').as('hasMoves'))
       .orderBy('sequence', 'desc')
       .execute();
-    const countedRows = rows.map(({ batches, ...row }) => ({
+    const countedRows = rows.map(({ batches, hasMoves, ...row }) => ({
       ...row,
+      hasMovesBetweenScans: hasMoves === 1,
       quantityThousandths: sumQuantities(JSON.parse(batches) as CountLine['batches']),
     }));
     return buildPage(countedRows, (row) => [row.sequence]);

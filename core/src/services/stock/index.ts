@@ -1,6 +1,7 @@
 export * from './countCommands';
 export * from './countQueries';
 export * from './countReview';
+export * from './countScans';
 export * from './itemRows';
 export * from './lineChanges';
 export type { LotParty } from './lotParties';
@@ -11,5 +12,7 @@ export * from './postOpeningStock';
 export * from './postOutbound';
 export * from './recall';
 export * from './reorderSuggestions';
+export * from './shortages';
 export * from './stockAlerts';
 export * from './stockLines';
+export * from './warehouseStock';

@@ -12,7 +12,7 @@ import {
   type AccessRule,
 } from '../../domain';
 import { purchaseDraftSchema } from '../../domain/purchases';
-import { selectBatchQuantity } from '../batches';
+import { selectSellableQuantity } from '../batches';
 import { loadLastPurchases, selectLastPurchaseMove, writeSavedDraft } from '../purchases';
 import {
   buildCursorFilter,
@@ -25,6 +25,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import { buildItemPage, ITEM_COLUMNS, type ItemQuantityRow } from './itemRows';
+import { selectShortItems } from './shortages';
 
 export const VIEW_REORDER: AccessRule = ['stock.manage', 'purchases.manage'];
 
@@ -43,7 +44,7 @@ export interface ReorderSuggestion extends Pick<SupplierOrder, 'supplierId'> {
   searchText: string;
 }
 
-/** `quantityThousandths` is the stock over all warehouses, expired batches excluded. */
+/** `quantityThousandths` is the stock over all warehouses, without expired batches and stopped lots. */
 interface ItemDemand extends ItemQuantityRow {
   /** Net of returns, in the last `REORDER_SALES_DAYS` days. */
   soldThousandths: number;
@@ -56,8 +57,12 @@ export interface ReorderLine extends ItemDemand {
   order: { unitId: string; unitName: string; quantity: string };
 }
 
-/** The active stocked items that have recent sales or a minimum, with their stock and the quantity sold. */
-function selectItemStock({ db, platform }: ServiceContext) {
+/**
+ * The active stocked items that have recent sales or a minimum, or have run out, with their stock and the quantity
+ * sold. An item that never had stock has not run out: an imported catalog can hold thousands of those.
+ */
+function selectItemStock(context: ServiceContext) {
+  const { db, platform } = context;
   const today = getToday(platform.clock);
   const sales = db
     .selectFrom('daily_item_sales')
@@ -65,19 +70,24 @@ function selectItemStock({ db, platform }: ServiceContext) {
     .where('businessDate', '>', addCalendarDays(today, -REORDER_SALES_DAYS))
     .groupBy('itemId')
     .having(({ fn }) => fn.sum<number>('quantityThousandths'), '>', 0);
-  // A negative batch reduces the stock even after its expiry date.
-  const unexpiredQuantity = selectBatchQuantity().where((builder) =>
-    builder('expiryDate', '=', '').or('expiryDate', '>=', today).or('quantityThousandths', '<', 0),
-  );
+  const sellableQuantity = selectSellableQuantity(today).$asScalar();
+  const shortItemIds = db.selectFrom(selectShortItems(context).as('shortage')).select('id');
+  const wasStocked = db.selectFrom('item_balances').select('itemId').where('itemId', '=', sql.ref<string>('items.id'));
   return (
     db
       .selectFrom('items')
       .leftJoin(sales.as('sales'), 'sales.itemId', 'items.id')
-      .select([...ITEM_COLUMNS, 'minimumStockThousandths', unexpiredQuantity.$asScalar().as('quantityThousandths')])
+      .select([...ITEM_COLUMNS, 'minimumStockThousandths', sellableQuantity.as('quantityThousandths')])
       .select((builder) => builder.fn.coalesce('sales.soldThousandths', builder.lit(0)).as('soldThousandths'))
       // With `isActive = 1`, SQLite would scan `items_by_search_text` and look up every row in the table.
       .where(sql<SqlBool>`isActive AND NOT isDeleted AND NOT isService`)
-      .where((builder) => builder('sales.soldThousandths', '>', 0).or('minimumStockThousandths', '>', 0))
+      .where((builder) =>
+        builder.or([
+          builder('sales.soldThousandths', '>', 0),
+          builder('minimumStockThousandths', '>', 0),
+          builder('items.id', 'in', shortItemIds).and(builder.exists(wasStocked)),
+        ]),
+      )
   );
 }
 
@@ -91,7 +101,7 @@ function selectLastSupplierId(db: Db, itemId: Expression<string>) {
     .where('parties.isDeleted', '=', 0);
 }
 
-/** The items that have a deficit or are exactly at their minimum, each with its last `supplierId`. */
+/** The items that have a deficit or are at or below their minimum, each with its last `supplierId`. */
 function selectDemand(context: ServiceContext, coverageDays: number) {
   const { db } = context;
   const expectedSales = sql`round(soldThousandths * CAST(${coverageDays} AS REAL) / ${sql.lit(REORDER_SALES_DAYS)})`;
@@ -109,14 +119,9 @@ function selectDemand(context: ServiceContext, coverageDays: number) {
         deficit.as('deficitThousandths'),
         selectLastSupplierId(db, builder.ref('stock.itemId')).as('supplierId'),
       ])
-      .where((builder) => {
-        const isAtMinimum = builder('minimumStockThousandths', '>', 0).and(
-          'quantityThousandths',
-          '=',
-          builder.ref('minimumStockThousandths'),
-        );
-        return builder(deficit, '>', 0).or(isAtMinimum);
-      })
+      .where((builder) =>
+        builder(deficit, '>', 0).or('quantityThousandths', '<=', builder.ref('minimumStockThousandths')),
+      )
   );
 }
 

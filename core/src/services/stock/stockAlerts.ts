@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import type { Db, Tables } from '../../database';
 import { addCalendarDays, decimalField, getToday, hasPermission, type IsoDate } from '../../domain';
+import { buildExpiredFilter } from '../batches';
 import {
   buildCursorFilter,
   buildPage,
@@ -21,7 +22,8 @@ import {
   type Page,
   type ServiceContext,
 } from '../framework';
-import { buildItemPage, ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
+import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
+import { selectShortItems } from './shortages';
 
 export const SLOW_MOVING_DAYS = 60;
 const MAX_NEAR_EXPIRY_DAYS = 730;
@@ -31,10 +33,6 @@ export interface StockAlertCounts {
   shortages: number;
   nearExpiry: number;
   expired: number;
-}
-
-export interface Shortage extends ItemQuantityRow {
-  minimumStockThousandths: number;
 }
 
 export interface ExpiringBatch extends ItemQuantityRow {
@@ -57,9 +55,9 @@ export type ExpiryStatus = 'nearExpiry' | 'expired';
 export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<Expression<SqlBool>> {
   const builder = expressionBuilder<Tables, 'batch_balances'>();
   const today = getToday(context.platform.clock);
+  if (status === 'expired') return buildExpiredFilter(today);
   // SQLite uses the partial index `batch_balances_by_expiry` only if its condition appears with a literal.
   const hasDatedStock = builder('expiryDate', '<>', sql.lit('')).and('quantityThousandths', '>', 0);
-  if (status === 'expired') return hasDatedStock.and('expiryDate', '<', today);
   const { nearExpiryDays } = await getShopSettings(context.db);
   return hasDatedStock.and(builder.between('expiryDate', today, addCalendarDays(today, nearExpiryDays)));
 }
@@ -74,42 +72,13 @@ export const getStockAlertCounts = defineQuery({
     const isExpired = await buildExpiryFilter(context, 'expired');
     return db
       .selectNoFrom([
-        db.selectFrom('item_shortages').select(rowCount).$asScalar().as('shortages'),
+        db.selectFrom(selectShortItems(context).as('shortage')).select(rowCount).$asScalar().as('shortages'),
         batchCount.where(isNearExpiry).$asScalar().as('nearExpiry'),
         batchCount.where(isExpired).$asScalar().as('expired'),
       ])
       .executeTakeFirstOrThrow();
   },
 });
-
-/** Active items whose stock over all warehouses is at or below their minimum, in order of name. */
-export function selectShortages(db: Db): SelectQueryBuilder<Tables, 'item_shortages' | 'items', Shortage> {
-  return db
-    .selectFrom('item_shortages')
-    .innerJoin('items', 'items.id', 'item_shortages.id')
-    .select((builder) => {
-      const balance = builder
-        .selectFrom('item_balances')
-        .select('balanceThousandths')
-        .whereRef('itemId', '=', 'items.id');
-      return [
-        ...ITEM_COLUMNS,
-        'minimumStockThousandths',
-        builder.fn.coalesce(balance, builder.lit(0)).as('quantityThousandths'),
-      ];
-    })
-    .orderBy('item_shortages.searchText')
-    .orderBy('item_shortages.id');
-}
-
-async function loadShortages({ db }: ServiceContext, { searchText, cursor }: StockSearch): Promise<Page<Shortage>> {
-  const rows = await selectShortages(db)
-    .where(buildSearchFilter('item_shortages.searchText', searchText))
-    .where(buildCursorFilter(['item_shortages.searchText', 'item_shortages.id'], '>', cursor))
-    .limit(PAGE_LIMIT)
-    .execute();
-  return buildItemPage(rows);
-}
 
 export function selectExpiringBatches(
   db: Db,
@@ -135,14 +104,25 @@ async function loadExpiringBatches(
   return buildPage(await query.limit(PAGE_LIMIT).execute(), (row) => sortColumns.map((column) => row[column]));
 }
 
-/** The balances of the items in stock that have no sale in the last `SLOW_MOVING_DAYS` days. */
+/** The balances of the items that were in stock throughout the last `SLOW_MOVING_DAYS` days, and had no sale. */
 function selectSlowMovingBalances({ db, platform }: ServiceContext) {
   const cutoffDate = addCalendarDays(getToday(platform.clock), -SLOW_MOVING_DAYS);
   return db
     .selectFrom('item_balances')
     .select(({ fn }) => ['item_balances.itemId', fn.coalesce('lastSaleDate', 'businessDate').as('idleSinceDate')])
     .where('balanceThousandths', '>', 0)
-    .where((builder) => builder('lastSaleDate', 'is', null).or('lastSaleDate', '<=', cutoffDate));
+    .where((builder) => builder('lastSaleDate', 'is', null).or('lastSaleDate', '<=', cutoffDate))
+    .where((builder) => {
+      // A move that starts from no stock. A transfer's quantity does not change the balance.
+      const restocks = builder
+        .selectFrom('stock_moves as move')
+        .select('move.itemId')
+        .whereRef('move.itemId', '=', 'item_balances.itemId')
+        .where('move.businessDate', '>', cutoffDate)
+        .where('move.kind', '<>', 'transfer')
+        .whereRef('move.balanceThousandths', '<=', 'move.quantityThousandths');
+      return builder('businessDate', '<=', cutoffDate).or(builder.not(builder.exists(restocks)));
+    });
 }
 
 export function selectSlowMovingItems(
@@ -180,7 +160,6 @@ async function loadSlowMovingItems(
   return buildPage(rows, (row) => [row.idleSinceDate, row.itemId]);
 }
 
-export const listShortages = defineQuery({ permission: 'anyUser', run: loadShortages });
 export const listExpiringBatches = defineQuery({ permission: 'anyUser', run: loadExpiringBatches });
 export const listSlowMovingItems = defineQuery({ permission: 'anyUser', run: loadSlowMovingItems });
 

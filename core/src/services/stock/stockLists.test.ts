@@ -16,6 +16,7 @@ import {
   listSlowMovingItems,
   saveNearExpiryDays,
   searchLots,
+  setLotStopped,
   traceLot,
 } from '.';
 import { findLotPeriod } from './lotPeriod';
@@ -44,6 +45,30 @@ describe('alerts', () => {
     const { rows } = await listShortages(session, {});
 
     expect(rows.map((row) => row.itemName)).toEqual(['At minimum', 'Never stocked']);
+  });
+
+  it('lists an item whose whole stock has expired as short', async () => {
+    const { session } = await createShopWithBatches([{ expiryDate: '2027-04-15' }]);
+    session.platform.clock.setLocalTime('2027-04-16T09:00');
+
+    expect((await listShortages(session, {})).rows).toMatchObject([
+      { quantityThousandths: 0, unsellableThousandths: 10_000 },
+    ]);
+    expect(await getStockAlertCounts(session)).toMatchObject({ shortages: 1 });
+  });
+
+  it('lists an item whose only lot is stopped as short', async () => {
+    const { session, itemId } = await createShopWithBatches([{ lotNumber: 'A' }]);
+    await setLotStopped(session, { itemId, lotNumber: 'A', isStopped: true });
+
+    expect((await listShortages(session, {})).rows).toMatchObject([{ quantityThousandths: 0 }]);
+  });
+
+  it('lists an item once if its expired stock is below its minimum', async () => {
+    const session = await createTestSession();
+    await addItem(session, { minimumStock: '5', cost: '1', openingQuantity: '3', openingExpiryDate: '2027-04-14' });
+
+    expect((await listShortages(session, {})).rows).toMatchObject([{ quantityThousandths: 0 }]);
   });
 
   it('counts a batch as near expiry from 30 days before its date through that date', async () => {
@@ -91,12 +116,40 @@ describe('alerts', () => {
     expect((await listSlowMovingItems(session, {})).rows).toMatchObject(expected);
   });
 
-  it('lists the longest idle item first', async () => {
+  /** Water is bought on 2027-04-15, Aspirin on 2027-05-01, and neither is sold until 2027-08-01. */
+  async function createIdleShop() {
     const { session, itemId } = await createShopWithBatches([{}]);
-    await addSale(session, [{ itemId, quantity: '1' }]);
-    session.platform.clock.setLocalTime('2027-08-01T09:00');
+    session.platform.clock.setLocalTime('2027-05-01T09:00');
     const aspirin = await addItem(session, { name: 'Aspirin' });
     await addPurchase(session, [{ itemId: aspirin.id, quantity: '1', unitPrice: '500' }]);
+    session.platform.clock.setLocalTime('2027-08-01T09:00');
+    return { session, itemId };
+  }
+
+  it('does not list goods that were bought today as slow-moving', async () => {
+    const { session } = await createShopWithBatches([{}]);
+
+    expect((await listSlowMovingItems(session, {})).rows).toEqual([]);
+  });
+
+  it('does not list an item as slow-moving that was sold out until today', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '10' }]);
+    session.platform.clock.setLocalTime('2027-08-01T09:00');
+    await addPurchase(session, [{ itemId, quantity: '10', unitPrice: '500' }]);
+
+    expect((await listSlowMovingItems(session, {})).rows).toEqual([]);
+  });
+
+  it('keeps an item slow-moving after more of it is bought', async () => {
+    const { session, itemId } = await createIdleShop();
+    await addPurchase(session, [{ itemId, quantity: '10', unitPrice: '500' }]);
+
+    expect((await listSlowMovingItems(session, { searchText: 'water' })).rows).toHaveLength(1);
+  });
+
+  it('lists the longest idle item first', async () => {
+    const { session } = await createIdleShop();
 
     expect((await listSlowMovingItems(session, {})).rows).toMatchObject([
       { itemName: 'Water' },
@@ -105,15 +158,13 @@ describe('alerts', () => {
   });
 
   it('searches slow-moving items by name', async () => {
-    const { session } = await createShopWithBatches([{}]);
-    await addItem(session, { name: 'Aspirin', cost: '1', openingQuantity: '1' });
+    const { session } = await createIdleShop();
 
     expect((await listSlowMovingItems(session, { searchText: 'asp' })).rows).toMatchObject([{ itemName: 'Aspirin' }]);
   });
 
   it('continues slow-moving items after a cursor', async () => {
-    const { session, itemId } = await createShopWithBatches([{}]);
-    await addItem(session, { id: 'z', name: 'Aspirin', cost: '1', openingQuantity: '1' });
+    const { session, itemId } = await createIdleShop();
 
     const { rows } = await listSlowMovingItems(session, { cursor: ['2027-04-15', itemId] });
 
@@ -121,9 +172,9 @@ describe('alerts', () => {
   });
 
   it('hides the value of slow-moving stock without costs.view', async () => {
-    const { session } = await createShopWithBatches([{}]);
+    const cashier = await addUser((await createIdleShop()).session, 'cashier');
 
-    expect((await listSlowMovingItems(await addUser(session, 'cashier'), {})).rows).toMatchObject([{ value: null }]);
+    expect((await listSlowMovingItems(cashier, {})).rows).toMatchObject([{ value: null }, { value: null }]);
   });
 });
 
@@ -189,6 +240,21 @@ describe('reorder suggestions', () => {
   it('suggests nothing while the stock covers the period', async () => {
     const { session, itemId } = await createShopWithBatches([{}]);
     await addSale(session, [{ itemId, quantity: '6' }]);
+
+    expect(await listReorderSuggestions(session, { coverageDays: 14 })).toEqual([]);
+  });
+
+  it('suggests an item that sold out before the sales period and has no minimum', async () => {
+    const { session, itemId } = await createShopWithBatches([{}]);
+    await addSale(session, [{ itemId, quantity: '10' }]);
+    session.platform.clock.setLocalTime('2027-08-01T09:00');
+
+    expect((await listReorderLines(session, UNASSIGNED_ORDER)).rows).toMatchObject([{ order: { quantity: '1' } }]);
+  });
+
+  it('does not suggest an item that never had stock or a minimum', async () => {
+    const session = await createTestSession();
+    await addItem(session);
 
     expect(await listReorderSuggestions(session, { coverageDays: 14 })).toEqual([]);
   });

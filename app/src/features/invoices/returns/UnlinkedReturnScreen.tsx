@@ -118,7 +118,12 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
       <Button variant="tonal" icon="plus" label={t('returns.addItem')} onPress={() => setIsPickerOpen(true)} />
       {lines.length > 0 && <RefundFields hasParty={!!partyId} />}
       {isPickerOpen ? (
-        <ItemPickerSheet priceTier={priceTier} onSelect={addLine} onDismiss={() => setIsPickerOpen(false)} />
+        <ItemPickerSheet
+          includesInactive
+          priceTier={priceTier}
+          onSelect={addLine}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
       ) : (
         <HiddenItemScanner onScan={addScannedLine} />
       )}

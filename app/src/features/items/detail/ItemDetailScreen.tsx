@@ -28,7 +28,7 @@ const HEADER_CONTROLS_WIDTH = 200;
 const MAX_TITLE_WIDTH = 190;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 11;
 
-function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCost }: ItemDetails): ReactElement {
+function SummaryCard({ item, sellableThousandths, averageCost }: ItemDetails): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const { formatQuantity, formatPrice } = useFormat();
   const { formatUnitBreakdown, formatListPrice } = useItemFormat();
@@ -43,7 +43,7 @@ function SummaryCard({ item, quantityThousandths, sellableThousandths, averageCo
           unit={formatUnitBreakdown(item, sellableThousandths)}
         />
       )}
-      <ItemStatusBadge item={item} quantityThousandths={quantityThousandths} />
+      <ItemStatusBadge item={item} quantityThousandths={sellableThousandths} />
       <Row wrap align="flex-start">
         {priceTierSchema.options.map((priceTier) => (
           <Column key={priceTier} style={styles.price}>

@@ -62,6 +62,12 @@ export function ShortageList({ searchText }: AlertListProps): ReactElement {
           valueColor={row.quantityThousandths > 0 ? 'warning' : 'error'}
         >
           {row.quantityThousandths <= 0 && <Badge tone="error" label={t('alerts.outOfStock')} />}
+          {row.unsellableThousandths > 0 && (
+            <Badge
+              tone="warning"
+              label={t('alerts.unsellable', { quantity: formatQuantity(row.unsellableThousandths) })}
+            />
+          )}
         </ItemQuantityListRow>
       )}
       emptyState={<EmptyAlertList list="shortages" searchText={searchText} />}

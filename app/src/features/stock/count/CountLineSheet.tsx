@@ -1,5 +1,5 @@
-import { getBatchKey, type BatchIdentity } from '@retail/core/domain';
-import { getCountEntry, saveCountLine, type ItemLocation } from '@retail/core/services/stock';
+import { findCountedBatch, getBatchKey, type BatchIdentity } from '@retail/core/domain';
+import { getCountEntry, saveCountLine, type CountEntry, type ItemLocation } from '@retail/core/services/stock';
 import { unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,23 +16,30 @@ interface CountLineSheetProps extends ItemLocation {
 
 export function CountLineSheet({ scannedBatch, onDismiss, ...location }: CountLineSheetProps): ReactElement {
   const { t } = useTranslation('stock');
-  const scannedBatches = scannedBatch ? [{ ...scannedBatch, quantityThousandths: 0 }] : [];
+
+  function renderSheet(entry: CountEntry): ReactElement {
+    const batches = entry.countedBatches ?? entry.batches;
+    const focusedBatch = scannedBatch && findCountedBatch([...entry.batches, ...batches], scannedBatch);
+    const addedBatches = focusedBatch ? [{ ...focusedBatch, quantityThousandths: 0 }] : [];
+    return (
+      <BatchSheet
+        stock={entry}
+        warehouseId={location.warehouseId}
+        initialBatches={unionBy(batches, addedBatches, getBatchKey)}
+        focusedBatch={focusedBatch}
+        isCount
+        command={saveCountLine}
+        submitLabel={t('count.saveLine')}
+        onDismiss={onDismiss}
+      >
+        {entry.hasLaterMoves && <Banner message={t('count.movedSinceCount')} />}
+      </BatchSheet>
+    );
+  }
+
   return (
     <StockSheetLoader query={useServiceQuery(getCountEntry, location)} onDismiss={onDismiss}>
-      {(entry) => (
-        <BatchSheet
-          stock={entry}
-          warehouseId={location.warehouseId}
-          initialBatches={unionBy(entry.countedBatches ?? entry.batches, scannedBatches, getBatchKey)}
-          scannedBatch={scannedBatch}
-          isCount
-          command={saveCountLine}
-          submitLabel={t('count.saveLine')}
-          onDismiss={onDismiss}
-        >
-          {entry.hasLaterMoves && <Banner message={t('count.movedSinceCount')} />}
-        </BatchSheet>
-      )}
+      {renderSheet}
     </StockSheetLoader>
   );
 }

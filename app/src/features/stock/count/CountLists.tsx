@@ -6,6 +6,7 @@ import {
 } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { EmptyState } from '../../../components/States';
 import { PagedList } from '../../../components/VirtualList';
@@ -65,7 +66,9 @@ export function CountedItemList({ onSelect }: CountListProps): ReactElement {
               onPress={() => void confirmRemoval(row)}
             />
           }
-        />
+        >
+          {row.hasMovesBetweenScans && <Badge tone="warning" label={t('movedBetweenScans')} />}
+        </ItemQuantityListRow>
       )}
       emptyState={<EmptyState icon="barcode-scan" title={t('nothingCounted')} message={t('nothingCountedMessage')} />}
     />

@@ -1,4 +1,4 @@
-import { getBatchKey, type BatchIdentity, type BatchQuantity } from '@retail/core/domain';
+import { getBatchKey, listMatchingBatches, mergeBatches, type BatchQuantity } from '@retail/core/domain';
 import {
   getWarehouseStock,
   parseOutboundLine,
@@ -9,27 +9,31 @@ import {
 import { intersectionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { Sheet } from '../../../components/Sheet';
 import { EmptyState } from '../../../components/States';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { BatchSheet } from '../BatchSheet';
 import { StockSheetLoader } from '../StockSheetLoader';
 
 interface OutboundLineSheetProps extends ItemLocation {
   initialBatches: BatchQuantity[];
-  scannedBatch?: BatchIdentity | null;
+  /** Added to the batch in stock that it matches, which takes the focus. */
+  scannedPack?: BatchQuantity;
   onSave: (line: OutboundLine) => void;
   onDismiss: () => void;
 }
 
 export function OutboundLineSheet({
   initialBatches,
-  scannedBatch,
+  scannedPack,
   onSave,
   onDismiss,
   ...location
 }: OutboundLineSheetProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
+  const { formatBatch } = useStockFormat();
 
   function renderSheet({ item, batches }: WarehouseStock): ReactElement {
     const availableBatches = batches.filter((batch) => batch.quantityThousandths > 0);
@@ -40,17 +44,28 @@ export function OutboundLineSheet({
         </Sheet>
       );
     }
+    const [scannedBatch] = scannedPack ? listMatchingBatches(availableBatches, scannedPack) : [];
+    const addedBatches =
+      scannedPack && scannedBatch ? [{ ...scannedBatch, quantityThousandths: scannedPack.quantityThousandths }] : [];
     return (
       <BatchSheet
         stock={{ item, batches: availableBatches }}
         warehouseId={location.warehouseId}
-        initialBatches={intersectionBy(initialBatches, availableBatches, getBatchKey)}
-        scannedBatch={scannedBatch}
+        initialBatches={intersectionBy(
+          mergeBatches([...initialBatches, ...addedBatches]),
+          availableBatches,
+          getBatchKey,
+        )}
+        focusedBatch={scannedBatch}
         command={parseOutboundLine}
         submitLabel={t('common:done')}
         onSuccess={onSave}
         onDismiss={onDismiss}
-      />
+      >
+        {scannedPack && !scannedBatch && (
+          <Banner tone="warning" message={t('outbound.batchNotInStock', { batch: formatBatch(scannedPack) })} />
+        )}
+      </BatchSheet>
     );
   }
 

@@ -1,4 +1,4 @@
-import { getItemUnit, mergeBatches, parseQuantity, type BatchQuantity } from '@retail/core/domain';
+import { getItemUnit, parseQuantity, type BatchQuantity } from '@retail/core/domain';
 import type { ItemSelection } from '@retail/core/services/scanning';
 import {
   getOutboundDefaults,
@@ -31,9 +31,9 @@ import { OutboundLineSheet } from './OutboundLineSheet';
 import { useOutboundForm } from './useOutboundForm';
 
 export interface OutboundParameters extends OutboundSource {
-  /** The warehouse and the quantities with which the sheet of `itemId` opens. */
+  /** The warehouse and the quantity with which the sheet of `itemId` opens. */
   warehouseId?: string;
-  batches?: BatchQuantity[];
+  batch?: BatchQuantity;
   reason?: OutboundDraft['reason'];
 }
 
@@ -47,7 +47,7 @@ interface OutboundScreenProps {
 }
 
 interface EditedLine extends Pick<OutboundLine, 'itemId' | 'batches'> {
-  scannedBatch?: ItemSelection['batch'];
+  scannedPack?: BatchQuantity;
 }
 
 function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: OutboundDefaults }): ReactElement {
@@ -58,17 +58,14 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
   );
   const { warehouses } = useSessionState();
   const initialItemId = defaults.lines.length === 0 ? props.source.itemId : undefined;
-  const initialBatches = props.source.batches ?? [];
   const [editedLine, setEditedLine] = useState<EditedLine | null>(
-    initialItemId ? { itemId: initialItemId, batches: initialBatches, scannedBatch: initialBatches[0] } : null,
+    initialItemId ? { itemId: initialItemId, batches: [], scannedPack: props.source.batch } : null,
   );
 
   function selectItem({ item, unitId, batch, quantity }: ItemSelection): void {
     const batches = lines.find(({ itemId }) => itemId === item.id)?.batches ?? [];
-    const scannedBatches = batch
-      ? [{ ...batch, quantityThousandths: parseQuantity(quantity ?? '1', getItemUnit(item, unitId).factor) }]
-      : [];
-    setEditedLine({ itemId: item.id, batches: mergeBatches([...batches, ...scannedBatches]), scannedBatch: batch });
+    const quantityThousandths = parseQuantity(quantity ?? '1', getItemUnit(item, unitId).factor);
+    setEditedLine({ itemId: item.id, batches, scannedPack: batch ? { ...batch, quantityThousandths } : undefined });
   }
 
   return (
@@ -125,7 +122,7 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
           itemId={editedLine.itemId}
           warehouseId={warehouseId}
           initialBatches={editedLine.batches}
-          scannedBatch={editedLine.scannedBatch}
+          scannedPack={editedLine.scannedPack}
           onSave={(line) => setLines(unionBy([line], lines, ({ itemId }) => itemId))}
           onDismiss={() => setEditedLine(null)}
         />

@@ -21,6 +21,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/screenDefinition';
 
 function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
@@ -39,6 +40,7 @@ function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; o
 function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { device } = useSessionState();
+  const navigation = useAppNavigation();
   const name = useFormat().getWarehouseName(warehouse);
   const [isRenaming, setIsRenaming] = useState(false);
   const selectCommand = useCommand(setDefaultWarehouse, { onSuccess: onDismiss });
@@ -46,10 +48,16 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
   const confirmDeletion = useConfirmedDeletion(deleteWarehouse, t('warehouses.deleteMessage'), onDismiss);
   const { id, isDeleted } = warehouse;
 
+  function openStock(): void {
+    onDismiss();
+    navigation.navigate('WarehouseStock', { warehouseId: id });
+  }
+
   if (isRenaming) return <WarehouseNameSheet warehouse={warehouse} onDismiss={onDismiss} />;
   return (
     <Sheet title={name} onDismiss={onDismiss}>
       <CardList>
+        <ListRow title={t('operations.stock')} icon="format-list-bulleted" showsChevron onPress={openStock} />
         {isDeleted && (
           <ListRow
             title={t('warehouses.restore')}

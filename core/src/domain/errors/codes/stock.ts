@@ -11,4 +11,5 @@ export type StockErrorCode =
   | 'warehouseIsDefault'
   | 'mainWarehouseRequired'
   | 'countInProgress'
+  | 'countedItemDeleted'
   | 'invalidDayCount';

@@ -94,7 +94,7 @@ export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
   usesSnapshot: true,
   async loadContent(context) {
-    const query = selectShortages(context.db);
+    const query = selectShortages(context);
     return {
       rows: await loadInBatches(context.db, query, (item) =>
         buildItemRow(item, {
