@@ -3,7 +3,7 @@ import { createTemporaryFilePath, type CorePlatform } from '../src/platform';
 import { createLocalBackup, storeBackupPassword } from '../src/services/backup';
 import { closeFiscalYear } from '../src/services/fiscalYears';
 import type { Session } from '../src/services/framework';
-import { addAuditEvent } from './auditFixtures';
+import { addOwnerBoxEntry } from './accountFixtures';
 
 export const BACKUP_PASSWORD = 'dates and tea 2027';
 
@@ -27,7 +27,7 @@ export function invertByte(path: string, offset: number) {
  * exists.
  */
 export async function closeTestFiscalYear(session: Session, endDate = '2026-12-31') {
-  await addAuditEvent(session, { businessDate: endDate });
+  await addOwnerBoxEntry(session, { kind: 'income', businessDate: endDate });
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await closeFiscalYear(session, endDate);
 }

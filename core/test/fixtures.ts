@@ -84,7 +84,7 @@ export function addItem(session: Session, input: Partial<ItemInput> = {}) {
 }
 
 export function addParty(session: Session, input: Partial<PartyInput> = {}) {
-  return saveParty(session, { id: createId(session.platform), name: 'Ali', type: 'both', ...input });
+  return runApproved(saveParty, session, { id: createId(session.platform), name: 'Ali', type: 'both', ...input });
 }
 
 /** Posts a cash purchase. */

@@ -48,7 +48,7 @@ describe('after random debt, cheque and invoice documents', { timeout: 120_000 }
 
   it('keeps the aging at a past date equal to the receivable and payable accounts', () =>
     checkRandomScenarios(async ({ session }) => {
-      const { receivable, payable } = await readAccountTotals(session, { from: '2027-01-01', to: '2027-04-10' });
+      const { receivable, payable } = await readAccountTotals(session, { from: '2026-01-01', to: '2027-04-10' });
       const pastAgings = await loadPastAging(session.database.reader, '2027-04-10');
 
       expect(sumBy(pastAgings, ({ baseBalance }) => baseBalance)).toBe(receivable + payable);

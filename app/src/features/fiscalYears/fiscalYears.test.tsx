@@ -1,5 +1,5 @@
 import { storeBackupPassword } from '@retail/core/services/backup';
-import { addAuditEvent } from '@retail/core/test/auditFixtures';
+import { addExpense } from '@retail/core/test/accountFixtures';
 import { BACKUP_PASSWORD, closeTestFiscalYear } from '@retail/core/test/backupFixtures';
 import { addItem } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
@@ -28,7 +28,7 @@ function pauseArchiving() {
 }
 
 it('offers the archive after closing an ended year', async () => {
-  await addAuditEvent(session, { businessDate: '2026-06-01' });
+  await addExpense(session, { businessDate: '2026-06-01' });
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await openFiscalYears();
   await pressButton('Fiscal year 2026');
@@ -40,7 +40,7 @@ it('offers the archive after closing an ended year', async () => {
 });
 
 it('leaves the year open when its closing is cancelled', async () => {
-  await addAuditEvent(session, { businessDate: '2026-06-01' });
+  await addExpense(session, { businessDate: '2026-06-01' });
   await storeBackupPassword(session, BACKUP_PASSWORD);
   await openFiscalYears();
   await pressButton('Fiscal year 2026');
@@ -56,7 +56,7 @@ it('leaves the year open when its closing is cancelled', async () => {
 });
 
 it('asks for the backup password before a year can be closed', async () => {
-  await addAuditEvent(session, { businessDate: '2026-06-01' });
+  await addExpense(session, { businessDate: '2026-06-01' });
   await openFiscalYears();
 
   await pressButton('Fiscal year 2026');

@@ -33,7 +33,7 @@ it("opens the list of today's sales", async () => {
 
 it('opens an ended fiscal year from its reminder', async () => {
   const session = await createAppSession();
-  await addItem(session, { cost: '2000', openingQuantity: '3' });
+  await addSale(session, [{ itemId: (await addItem(session)).id, quantity: '1' }]);
   session.platform.clock.setLocalTime('2028-01-05T09:00');
   await launchUnlockedApp(session);
 

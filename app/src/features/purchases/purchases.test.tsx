@@ -314,7 +314,9 @@ it('creates the first bank account while paying', async () => {
   await fillField('Account name', 'Rafidain');
   await pressButton('Add the account');
   await screen.findByText('Rafidain');
-  await savePurchase();
+  await pressButton('Save purchase');
+  await pressButton('Continue anyway');
+  await screen.findByText('View invoice');
 
   expect(await readAccountTotals(session)).toMatchObject({ bank: -1000 });
 });

@@ -1,4 +1,5 @@
 import {
+  AnswerRequiredError,
   ApprovalRequiredError,
   BusinessRuleError,
   hasPermission,
@@ -19,6 +20,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSessionState } from '../../hooks/useSession';
 import { ApprovalSheet } from './ApprovalSheet';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { QuestionSheet } from './QuestionSheet';
 
 /** Shows confirmations, approvals and errors one at a time, and toasts, above every screen. */
 export function DialogsProvider({ children }: { children: ReactNode }): ReactElement {
@@ -78,6 +80,12 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
     return {
       requestConfirmation,
       async requestApproval(refusal) {
+        if (refusal instanceof AnswerRequiredError) {
+          const answer = await openDialog<boolean | null>((closeDialog) => (
+            <QuestionSheet question={refusal} onAnswer={closeDialog} />
+          ));
+          return answer === null ? null : { code: refusal.code, parameters: refusal.parameters, user, answer };
+        }
         const approver = await requestApprover(refusal);
         return (
           approver && { code: refusal.code, parameters: refusal.parameters, figures: refusal.figures, user: approver }

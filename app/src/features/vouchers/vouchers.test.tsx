@@ -119,6 +119,8 @@ it('pays a supplier from a bank account that is created in the voucher', async (
   await pressButton('Add the account');
   await screen.findByText('Rasheed');
   await pressButton('Save');
+  await screen.findByText(/This overdraws Rasheed/);
+  await pressButton('Continue anyway');
 
   await expectValue('Bank', 'Rasheed');
 });

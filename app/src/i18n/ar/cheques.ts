@@ -59,7 +59,7 @@ export const cheques = {
     chequeBounce: 'شيك مرتجع',
   },
   errors: {
-    chequeNumberRepeated: 'الشيك {{chequeNumber, ltr}} مسجّل على هذا الحساب في {{number, ltr}}.',
+    chequeNumberRepeated: 'الشيك {{chequeNumber, ltr}} مسجّل باسم {{partyName}} في {{number, ltr}}.',
     chequeStatusChanged: 'تغيّرت حالة الشيك. راجعها قبل المتابعة.',
     chequeEventTooEarly: 'اختر {{earliestDate, ltr}} أو تاريخاً بعده.',
     chequeNotInHand: 'لم يعد هذا الشيك في الحافظة. اختر غيره.',

@@ -93,6 +93,9 @@ export const common = {
     ownerBox: 'صندوق المالك',
   },
   documentTypes: { void: 'إلغاء', audit: 'قيد مراقبة', periodLock: 'إقفال فترة' },
+  questions: {
+    cashCountedSince: { title: 'هل تحرّك النقد قبل عدّ الصندوق؟', yes: 'نعم، قبل العدّ', no: 'لا، بعد العدّ' },
+  },
   errors: {
     required: 'املأ هذا الحقل.',
     textTooLong: 'النص طويل جداً. اختصره.',
@@ -112,6 +115,10 @@ export const common = {
     periodLocked: 'الحسابات مقفلة حتى {{lockedThrough, ltr}}. اختر تاريخاً بعده.',
     futureDate: 'اختر تاريخ اليوم أو تاريخاً قبله.',
     backdating: 'هذا المستند بتاريخ سابق: {{businessDate, ltr}}.',
+    dateImplausible: 'تاريخ هذا المستند {{date, ltr}}، واليوم هو {{today, ltr}}. تأكد من السنة.',
+    dueDateImplausible: 'موعد الاستحقاق {{dueDate, ltr}}، وتاريخ المستند {{businessDate, ltr}}. تأكد من السنة.',
+    cashCountedSince:
+      'عُدّ الصندوق بتاريخ {{date, ltr}} الساعة {{time, ltr}}. إن تحرّك هذا النقد قبل ذلك صُحّح به عجز ذلك العدّ أو زيادته، وبقي رصيد الصندوق كما هو الآن.',
     deviceDateChanged:
       'تاريخ الهاتف {{today, ltr}}، وآخر عملية كانت في {{lastDate, ltr}}. تابع فقط إذا كان تاريخ الهاتف صحيحاً.',
     shiftRequired: 'افتح وردية قبل قبض النقد أو دفعه.',

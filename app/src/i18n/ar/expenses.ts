@@ -63,5 +63,7 @@ export const expenses = {
     categoryInUse: 'هذا الباب مستعمل في مصروف دوري. عدّل المصروف أو احذفه أولاً.',
     recurrenceTooEarly: 'اختر {{date, ltr}} أو تاريخاً بعده.',
     recurrenceEndTooEarly: 'اختر تاريخاً لا يسبق الدفعة القادمة.',
+    recurrenceResumed:
+      'ستُستحق الدفعات منذ {{date, ltr}}، وعددها {{paymentCount}}. إن لم تدفعها فغيّر تاريخ الدفعة القادمة.',
   },
 };

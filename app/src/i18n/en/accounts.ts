@@ -134,14 +134,19 @@ export const accounts = {
   },
   errors: {
     accountHasBalance: 'This account still has a balance. Transfer it to another account first.',
-    accountHasCheques: 'Cheques drawn on this account are still outstanding. Clear or void them first.',
+    accountHasCheques: 'Cheques drawn on this account or deposited in it have not cleared. Record their outcome first.',
     accountInUse: 'A recurring expense is paid from this account. Change or delete it first.',
     accountOpeningExists: 'The opening balance is recorded in {{number, ltr}}. Void it to enter another.',
     openingAfterFloat:
       "The first shift's float is already this register's opening balance. This amount is added to it.",
     insufficientCash:
       'The cash register holds less than this amount, and its balance will be negative. If the money came from you or the bank, record a transfer to the register.',
-    insufficientFunds: 'The amount is more than the balance, which will become negative.',
+    bankOverdrawn:
+      'This overdraws {{accountName}}. If the account holds more, record its opening balance or the missing deposit.',
+    ownerBoxOverdrawn: 'Your box holds less than this amount, and its balance will be negative.',
+    accountCurrencyDiffers:
+      '{{accountName}} is a {{accountCurrency}} account, and this amount is in {{currency}}. If you continue, the account keeps a separate {{currency}} balance.',
+    accountNameRepeated: 'There is already a bank account named {{accountName}}.',
     transferToSameAccount: 'Choose another account, or a currency to exchange into.',
     ownerTransferCurrency: 'A transfer with the owner box keeps its currency. Exchange the money before or after it.',
     unusualExchange: "The two amounts are far from the shop's exchange rate. Check that no digit is missing.",

@@ -63,7 +63,7 @@ export const cheques = {
     chequeBounce: 'Bounced cheque',
   },
   errors: {
-    chequeNumberRepeated: 'Cheque {{chequeNumber, ltr}} is already recorded for this account in {{number, ltr}}.',
+    chequeNumberRepeated: 'Cheque {{chequeNumber, ltr}} is already recorded for {{partyName}} in {{number, ltr}}.',
     chequeStatusChanged: "The cheque's status has changed. Check it before you continue.",
     chequeEventTooEarly: 'Choose {{earliestDate, ltr}} or a later date.',
     chequeNotInHand: 'This cheque is no longer in hand. Choose another.',

@@ -98,6 +98,13 @@ export const common = {
     ownerBox: 'Owner box',
   },
   documentTypes: { void: 'Void', audit: 'Audit entry', periodLock: 'Period lock' },
+  questions: {
+    cashCountedSince: {
+      title: 'Did the cash move before the count?',
+      yes: 'Yes, before the count',
+      no: 'No, after the count',
+    },
+  },
   errors: {
     required: 'Fill in this field.',
     textTooLong: 'This text is too long. Shorten it.',
@@ -117,6 +124,10 @@ export const common = {
     periodLocked: 'The books are closed through {{lockedThrough, ltr}}. Choose a later date.',
     futureDate: 'Choose today or an earlier date.',
     backdating: 'This document has an earlier date: {{businessDate, ltr}}.',
+    dateImplausible: 'This document is dated {{date, ltr}}, and today is {{today, ltr}}. Check the year.',
+    dueDateImplausible: 'The due date is {{dueDate, ltr}}, on a document dated {{businessDate, ltr}}. Check the year.',
+    cashCountedSince:
+      'The drawer was counted on {{date, ltr}} at {{time, ltr}}. If this cash moved before then, it corrects the shortage or surplus of that count, and the drawer stays as it is now.',
     deviceDateChanged:
       "The phone's date is {{today, ltr}}, and the last entry was on {{lastDate, ltr}}. Continue only if the phone's date is right.",
     shiftRequired: 'Open a shift before you take or pay cash.',

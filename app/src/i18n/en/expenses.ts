@@ -63,5 +63,7 @@ export const expenses = {
     categoryInUse: 'A recurring expense uses this category. Change or delete it first.',
     recurrenceTooEarly: 'Choose {{date, ltr}} or a later date.',
     recurrenceEndTooEarly: 'Choose a date on or after the next payment.',
+    recurrenceResumed:
+      'The payments since {{date, ltr}} become due, {{paymentCount}} in all. If you did not pay them, change the next payment date.',
   },
 };

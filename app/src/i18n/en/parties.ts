@@ -42,5 +42,9 @@ export const parties = {
     invalidPaymentTerm: 'Enter a whole number of days, up to 365.',
     partyDeleted: '{{partyName}} was deleted. Choose someone else.',
     partyHasBalance: 'There is still a balance on this account. Settle it before deleting.',
+    partyHasCheques:
+      'A cheque on this account has not cleared, and can still bounce. Delete the account after it clears, or after its due date if it was endorsed.',
+    partyNameRepeated:
+      'There is already an account named {{partyName}}. If it is the same person, use that account. If not, add something that tells them apart.',
   },
 };

@@ -58,6 +58,7 @@ export const DOCUMENT_TABLES = {
       dueDate: text<IsoDate>(),
       bankAccountId: nullable(text()),
     },
+    indexes: { issued_cheques_by_number: `(bankAccountId, ltrim(number, '0')) WHERE bankAccountId IS NOT NULL` },
   },
   expense_entries: { key: { documentId: text() }, values: { categoryId: text(), baseVat: integer() } },
   audit_events: { key: { documentId: text() }, values: { event: text() } },

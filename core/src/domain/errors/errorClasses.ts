@@ -1,4 +1,4 @@
-import type { ErrorCode } from './errorCode';
+import type { ErrorCode, QuestionCode } from './errorCode';
 import type { RefusalFigure } from './refusalFigure';
 
 /** Values for the translated message. Amounts and quantities are already formatted. */
@@ -31,6 +31,19 @@ export abstract class OverridableError extends BusinessRuleError {
 /** The command succeeds when it is repeated with the user's own confirmation of `code`. */
 export class ConfirmationRequiredError extends OverridableError {
   override name = 'ConfirmationRequiredError';
+}
+
+/** The command succeeds when it is repeated with the user's `answer`, yes or no, on which its result depends. */
+export class AnswerRequiredError extends ConfirmationRequiredError {
+  override name = 'AnswerRequiredError';
+
+  constructor(
+    override readonly code: QuestionCode,
+    parameters: ErrorParameters,
+    readonly usualAnswer: boolean,
+  ) {
+    super(code, parameters);
+  }
 }
 
 /** The command succeeds when it is repeated with a manager's approval of `code`. */

@@ -27,6 +27,9 @@ import type { StockErrorCode } from './codes/stock';
 import type { SyncErrorCode } from './codes/sync';
 import type { UsersErrorCode } from './codes/users';
 
+/** The code of a yes-or-no question. Its title and its two answers are in `questions` of the common texts. */
+export type QuestionCode = 'cashCountedSince';
+
 /** Each code has a translation in the `errors` section of its area. */
 export type ErrorCode =
   | AccountsErrorCode
@@ -47,6 +50,7 @@ export type ErrorCode =
   | PrintingErrorCode
   | ProfilesErrorCode
   | PurchasesErrorCode
+  | QuestionCode
   | ReportsErrorCode
   | SalesErrorCode
   | ScanningErrorCode

@@ -10,14 +10,30 @@ function getOccurrence({ period, anchorDate }: Recurrence, index: number): IsoDa
   return period === 'weekly' ? addCalendarDays(anchorDate, 7 * index) : addCalendarMonths(anchorDate, index);
 }
 
-/** The first occurrence after `lastDate`, or null if the recurrence ends before it. */
-export function findNextOccurrence(recurrence: Recurrence, lastDate: IsoDate | null): IsoDate | null {
-  const { period, anchorDate, endDate } = recurrence;
+/** The first date of the cycle after `lastDate`, whether or not the recurrence has ended. */
+export function getNextCycleDate(recurrence: Recurrence, lastDate: IsoDate | null): IsoDate {
+  const { period, anchorDate } = recurrence;
   let index = 0;
   if (lastDate !== null && lastDate >= anchorDate) {
     index = Math.floor(countDaysBetween(anchorDate, lastDate) / MAX_PERIOD_DAYS[period]);
     while (getOccurrence(recurrence, index) <= lastDate) index += 1;
   }
-  const date = getOccurrence(recurrence, index);
-  return endDate !== null && date > endDate ? null : date;
+  return getOccurrence(recurrence, index);
+}
+
+/** The first occurrence after `lastDate`, or null if the recurrence ends before it. */
+export function findNextOccurrence(recurrence: Recurrence, lastDate: IsoDate | null): IsoDate | null {
+  const date = getNextCycleDate(recurrence, lastDate);
+  return recurrence.endDate !== null && date > recurrence.endDate ? null : date;
+}
+
+/** The number of occurrences after `lastDate`, through `today`. */
+export function countDueOccurrences(recurrence: Recurrence, lastDate: IsoDate | null, today: IsoDate): number {
+  let count = 0;
+  let date = findNextOccurrence(recurrence, lastDate);
+  while (date !== null && date <= today) {
+    count += 1;
+    date = findNextOccurrence(recurrence, date);
+  }
+  return count;
 }

@@ -25,6 +25,8 @@ export interface DocumentTraits {
   partyRole: 'customer' | 'supplier' | 'either' | null;
   /** True if the type's `DocumentEffects` build journal lines or stock moves. */
   hasLedgerEffects: boolean;
+  /** True if it records what the shop had before it used the app. A year with nothing else needs no closing. */
+  isOpeningEntry: boolean;
   /** True for a record about other documents or the app, which stores no amounts and is not in document lists. */
   isControlRecord: boolean;
   /** Null for a type that cannot be voided. */

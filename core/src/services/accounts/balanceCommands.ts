@@ -14,7 +14,6 @@ import { findLastKeyedDocument } from '../documents';
 import { definePostingCommand, postDocument, requireConfirmation } from '../framework';
 import {
   buildMovement,
-  confirmFunds,
   getAccountBalance,
   getValueOnDate,
   OWNER_BOX,
@@ -103,10 +102,7 @@ export const postOwnerBoxEntry = definePostingCommand({
   async run(context, { id, kind, currency, businessDate, note, ...input }) {
     const movement = { currency, amount: await parseCurrencyAmount(context.db, input.amount, currency) };
     if (kind === 'count') movement.amount -= (await getAccountBalance(context.db, OWNER_BOX, currency)).amount;
-    if (kind === 'spending') {
-      movement.amount = negate(movement.amount);
-      await confirmFunds(context, OWNER_BOX, movement);
-    }
+    if (kind === 'spending') movement.amount = negate(movement.amount);
     return postDocument(context, 'ownerBoxEntry', { id, businessDate, kind, movements: [movement], note });
   },
 });

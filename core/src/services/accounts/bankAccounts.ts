@@ -1,9 +1,27 @@
+import { normalizeSearchText } from '@retail/common/text';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
-import { defineCommand, findMasterRecord, getMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
+import {
+  defineCommand,
+  findMasterRecord,
+  getMasterRecord,
+  listMasterRecords,
+  requireConfirmation,
+  saveMasterRecord,
+  type CommandContext,
+} from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import { resolveMoneyAccount } from '../money';
+
+async function confirmRepeatedName(context: CommandContext, id: string, name: string): Promise<void> {
+  const accounts = await listMasterRecords(context.db, 'moneyAccount');
+  const namesake = accounts.find(
+    (other) => other.id !== id && normalizeSearchText(other.name) === normalizeSearchText(name),
+  );
+  if (namesake) requireConfirmation(context, 'accountNameRepeated', { accountName: namesake.name });
+}
 
 /** Repeating the command returns the account unchanged. */
 export const createBankAccount = defineCommand({
@@ -12,7 +30,9 @@ export const createBankAccount = defineCommand({
   async run(context, { id, name, currency }) {
     const { id: defaultCurrency } = await getMasterRecord(context.db, 'currency', currency);
     const account = await findMasterRecord(context.db, 'moneyAccount', id);
-    return account ?? saveMasterRecord(context, 'moneyAccount', { id, type: 'bank', name, defaultCurrency });
+    if (account) return account;
+    await confirmRepeatedName(context, id, name);
+    return saveMasterRecord(context, 'moneyAccount', { id, type: 'bank', name, defaultCurrency });
   },
 });
 
@@ -21,11 +41,12 @@ export const renameBankAccount = defineCommand({
   inputSchema: z.object({ id: idSchema, name: nameField }),
   async run(context, { id, name }) {
     const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
+    if (name !== account.name) await confirmRepeatedName(context, id, name);
     return saveMasterRecord(context, 'moneyAccount', { ...account, name });
   },
 });
 
-async function hasOutstandingCheque(db: Db, accountId: string): Promise<boolean> {
+async function hasIssuedCheque(db: Db, accountId: string): Promise<boolean> {
   const cheque = await db
     .selectFrom('account_balances')
     .innerJoin('document_cheques', 'documentId', 'subledgerId')
@@ -36,6 +57,20 @@ async function hasOutstandingCheque(db: Db, accountId: string): Promise<boolean>
   return cheque !== undefined;
 }
 
+async function hasDepositedCheque(db: Db, accountId: string): Promise<boolean> {
+  const outstandingIds = db
+    .selectFrom('account_balances')
+    .select('subledgerId')
+    .where('account', '=', 'chequesReceivable');
+  const query = db
+    .selectFrom('documents')
+    .where('referenceId', 'in', outstandingIds)
+    .where('type', '=', sql.lit('chequeDeposit'))
+    .where('status', '=', sql.lit('effective'));
+  const deposits = await loadDocuments(query, ['chequeDeposit']);
+  return deposits.some(({ account }) => account.id === accountId);
+}
+
 export const deleteBankAccount = defineCommand({
   permission: 'accounts.manage',
   inputSchema: idSchema,
@@ -43,7 +78,8 @@ export const deleteBankAccount = defineCommand({
     const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
     const balances = await getSubledgerBalances(context.db, ['bank'], id);
     if (balances.some(({ amount }) => amount !== 0)) throw new BusinessRuleError('accountHasBalance');
-    if (await hasOutstandingCheque(context.db, id)) throw new BusinessRuleError('accountHasCheques');
+    if ((await hasIssuedCheque(context.db, id)) || (await hasDepositedCheque(context.db, id)))
+      throw new BusinessRuleError('accountHasCheques');
     const templates = await listMasterRecords(context.db, 'recurringExpense');
     if (templates.some(({ accountId }) => accountId === id)) throw new BusinessRuleError('accountInUse');
     await saveMasterRecord(context, 'moneyAccount', { ...account, isDeleted: true });

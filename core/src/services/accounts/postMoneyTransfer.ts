@@ -23,7 +23,7 @@ import {
   requireConfirmation,
   type CommandContext,
 } from '../framework';
-import { buildMovement, confirmFunds, getValueOnDate, parseCurrencyAmount, resolveMoneyAccount } from '../money';
+import { buildMovement, getValueOnDate, parseCurrencyAmount, resolveMoneyAccount } from '../money';
 
 const transferInputSchema = z.object({
   id: idSchema,
@@ -114,7 +114,6 @@ export const postMoneyTransfer = defineCommand({
     const received = isExchange
       ? await parseReceivedAmount(context, sent, receivedCurrency, input)
       : { currency, amount };
-    if (sourceAccount.type !== 'cashRegister') await confirmFunds(context, sourceAccount, sent);
 
     const fields = { id, businessDate, note };
     if (isFromOwnerBox && isToOwnerBox)

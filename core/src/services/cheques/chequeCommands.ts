@@ -19,6 +19,7 @@ import {
   resolvePartyAmount,
 } from '../debts';
 import {
+  confirmAccountCurrency,
   definePostingCommand,
   getMasterRecord,
   postDocument,
@@ -64,7 +65,10 @@ async function postChequeEvent(
   const account = await resolveMoneyAccount(context, input.accountId ?? bankAccountId, {
     types: listEventAccountTypes(cheque, type),
   });
-  if (type === 'chequeDeposit') return postDocument(context, type, { ...fields, account });
+  if (type === 'chequeDeposit') {
+    await confirmAccountCurrency(context, account, cheque.currency);
+    return postDocument(context, type, { ...fields, account });
+  }
 
   if (businessDate < cheque.dueDate) requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });
   const carryingValue = await findCarryingValue(context.db, account, cheque.direction, cheque);
@@ -97,7 +101,7 @@ export const postOpeningCheque = definePostingCommand({
   async run(context, input) {
     const { id, direction, businessDate } = input;
     const { fields } = await resolvePartyAmount(context, input);
-    const cheque = await resolveChequeDetails(context, direction, input);
+    const cheque = await resolveChequeDetails(context, direction, input, fields);
     return postDocument(context, 'openingCheque', { ...fields, id, businessDate, direction, cheque });
   },
 });

@@ -3,7 +3,7 @@ import { loadDocuments, loadRowsWithDocuments, type Db, type Tables } from '../.
 import { hasPermission } from '../../domain';
 import { CHEQUE_SOURCE_TYPES, getChequeStatus, toCheque } from '../../domain/cheques';
 import { applyDirection, CHEQUE_ACCOUNTS, type MoneyDirection } from '../../domain/debts';
-import { loadChequeState, selectUnbouncedEndorsements, type ChequeState } from '../debts';
+import { loadChequeState, type ChequeState } from '../debts';
 import {
   buildCursorFilter,
   buildPage,
@@ -14,6 +14,7 @@ import {
   type Page,
   type PageRequest,
 } from '../framework';
+import { selectUnbouncedEndorsements } from '../money';
 
 export const CHEQUE_LISTS = {
   in: ['outstanding', 'endorsed', 'cleared', 'bounced'],

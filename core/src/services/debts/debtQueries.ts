@@ -13,6 +13,7 @@ import {
   type PageRequest,
   type ServiceContext,
 } from '../framework';
+import { sumUnclearedCheques } from '../money';
 import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import { listOffsetCurrencies } from './creditAllocation';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
@@ -121,3 +122,5 @@ export const getPartyDebts = defineQuery({
     };
   },
 });
+
+export const getUnclearedCheques = defineQuery({ permission: VIEW_PARTIES, run: sumUnclearedCheques });

@@ -8,7 +8,15 @@ export {
   reallocatePartyCredit,
 } from './creditAllocation';
 export { getStatementAccessRule, VIEW_DEBTS, VIEW_PAYABLES, VOUCHER_PERMISSIONS } from './debtAccess';
-export { getDebtTotals, getPartyDebts, listDebts, type DebtRow, type DebtTotal, type PartyDebts } from './debtQueries';
+export {
+  getDebtTotals,
+  getPartyDebts,
+  getUnclearedCheques,
+  listDebts,
+  type DebtRow,
+  type DebtTotal,
+  type PartyDebts,
+} from './debtQueries';
 export { loadAging, loadPastAging, type PartyAging } from './loadAging';
 export { listDatedBalances, type DatedBalance, type SettleableItemFilter } from './loadOpenItems';
 export {
@@ -24,8 +32,12 @@ export {
   type StatementRow,
   type StatementSummary,
 } from './partyStatement';
-export { postOpeningBalance, writeOpeningBalance, type OpeningBalanceInput } from './postOpeningBalance';
+export {
+  buildOpeningBalanceFields,
+  getOpeningDebtDate,
+  postOpeningBalance,
+  type OpeningBalanceInput,
+} from './postOpeningBalance';
 export { postPayment, postReceipt, VOUCHER_METHODS, type VoucherInput } from './postVoucher';
 export { listSettleableItems, previewVoucher, type VoucherPreview } from './previewVoucher';
-export { getUnclearedCheques, selectUnbouncedEndorsements, sumUnclearedCheques } from './unclearedCheques';
 export { getVoucherDraft, type VoucherDraft, type VoucherDraftRequest } from './voucherDraft';

@@ -59,7 +59,7 @@ async function resolveTender(
   if (method === 'endorsement') return resolveEndorsement(context, input, money);
   if (method === 'cheque') {
     if (money.amount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
-    return { method, cheque: await resolveChequeDetails(context, direction, input) };
+    return { method, cheque: await resolveChequeDetails(context, direction, input, money) };
   }
   const account =
     method === 'cash'

@@ -1,6 +1,6 @@
 import type { Db } from '../../database';
 import { getToday, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
-import { findNextOccurrence } from '../../domain/expenses';
+import { findNextOccurrence, getNextCycleDate } from '../../domain/expenses';
 import { findLastKeyedDocument } from '../documents';
 import {
   findOpenShift,
@@ -26,7 +26,10 @@ export const POSTABLE_STATUSES: readonly RecurrenceStatus[] = ['due', 'dueInOpen
 
 export interface RecurringExpenseState {
   template: RecurringExpense;
+  /** Null once the template has ended. */
   nextDate: IsoDate | null;
+  /** `nextDate`, or the date on which an ended template would continue. An edit starts with it as its `nextDate`. */
+  nextCycleDate: IsoDate;
   status: RecurrenceStatus;
 }
 
@@ -59,8 +62,10 @@ export async function loadRecurrenceState(
   context: ServiceContext,
   template: RecurringExpense,
 ): Promise<RecurringExpenseState> {
-  const nextDate = findNextOccurrence(template, await findLastOccurrenceDate(context.db, template.id));
-  return { template, nextDate, status: await getRecurrenceStatus(context, template.accountId, nextDate) };
+  const lastDate = await findLastOccurrenceDate(context.db, template.id);
+  const nextDate = findNextOccurrence(template, lastDate);
+  const status = await getRecurrenceStatus(context, template.accountId, nextDate);
+  return { template, nextDate, nextCycleDate: getNextCycleDate(template, lastDate), status };
 }
 
 /** An occurrence in a locked period posts on the first open date. */

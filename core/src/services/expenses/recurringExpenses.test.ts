@@ -1,6 +1,6 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addRecurringExpense, readMoneyBalance } from '../../../test/accountFixtures';
-import { addBankAccount, addUser, addVoid, readAccountTotals } from '../../../test/fixtures';
+import { addBankAccount, addUser, addVoid, readAccountTotals, runApproved } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -13,6 +13,7 @@ import {
   listRecurringExpenses,
   postDueRecurringExpenses,
   postRecurringExpense,
+  saveRecurringExpense,
 } from '.';
 
 async function listExpenseDates(session) {
@@ -172,5 +173,51 @@ it('refuses a past start from a user who may not back-date', async () => {
   await expect(addRecurringExpense(user, { nextDate: '2027-04-14' })).rejects.toMatchObject({
     code: 'recurrenceTooEarly',
     parameters: { date: '2027-04-15' },
+  });
+});
+
+describe('an ended template for the 31st', () => {
+  /** Today is 15 April 2027. Returns the values with which the form opens. */
+  async function createEndedTemplate(endDate: string) {
+    const owner = await createTestSession();
+    await addRecurringExpense(owner, { nextDate: '2027-01-31', endDate });
+    const [{ template, nextCycleDate }] = await listRecurringExpenses(owner);
+    return { owner, input: { ...template, nextDate: nextCycleDate } };
+  }
+
+  it('continues its cycle when only endDate is extended', async () => {
+    const { owner, input } = await createEndedTemplate('2027-03-31');
+
+    await saveRecurringExpense(owner, { ...input, endDate: '2027-12-31' });
+
+    expect(await listExpenseDates(owner)).toEqual(['2027-01-31', '2027-02-28', '2027-03-31']);
+    expect(await listRecurringExpenses(owner)).toMatchObject([
+      { nextDate: '2027-04-30', template: { anchorDate: '2027-01-31' } },
+    ]);
+  });
+
+  it('stays ended when only its note is edited', async () => {
+    const { owner, input } = await createEndedTemplate('2027-03-31');
+
+    await saveRecurringExpense(owner, { ...input, note: 'Old shop' });
+
+    expect(await listRecurringExpenses(owner)).toMatchObject([{ status: 'ended', template: { note: 'Old shop' } }]);
+  });
+
+  it('requires a confirmation of the payments since it ended', async () => {
+    const { owner, input } = await createEndedTemplate('2027-01-31');
+
+    await expect(saveRecurringExpense(owner, { ...input, endDate: null })).rejects.toMatchObject({
+      code: 'recurrenceResumed',
+      parameters: { paymentCount: 2, date: '2027-02-28' },
+    });
+  });
+
+  it('posts the confirmed payments on their own dates', async () => {
+    const { owner, input } = await createEndedTemplate('2027-01-31');
+
+    await runApproved(saveRecurringExpense, owner, { ...input, endDate: null });
+
+    expect(await listExpenseDates(owner)).toEqual(['2027-01-31', '2027-02-28', '2027-03-31']);
   });
 });

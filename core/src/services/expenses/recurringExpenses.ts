@@ -12,15 +12,20 @@ import {
   idSchema,
   recurrencePeriodSchema,
   type IsoDate,
+  type RecurringExpense,
 } from '../../domain';
+import { countDueOccurrences } from '../../domain/expenses';
 import {
+  confirmAccountCurrency,
   defineCommand,
   defineQuery,
   findMasterRecord,
   getFirstOpenDate,
   getMasterRecord,
   listMasterRecords,
+  requireConfirmation,
   saveMasterRecord,
+  type CommandContext,
   type ServiceContext,
   type Session,
 } from '../framework';
@@ -36,12 +41,11 @@ import { expenseFieldsSchema } from './postExpense';
 
 const MAX_CATCH_UP_MONTHS = 12;
 
-const templateInputSchema = expenseFieldsSchema
-  .extend({ period: recurrencePeriodSchema, nextDate: dateField, endDate: allowBlank(dateField) })
-  .refine(({ nextDate, endDate }) => endDate === null || endDate >= nextDate, {
-    path: ['endDate'],
-    error: 'recurrenceEndTooEarly',
-  });
+const templateInputSchema = expenseFieldsSchema.extend({
+  period: recurrencePeriodSchema,
+  nextDate: dateField,
+  endDate: allowBlank(dateField),
+});
 export type RecurringExpenseInput = z.input<typeof templateInputSchema>;
 
 /**
@@ -60,27 +64,47 @@ async function checkAnchorDate(
   if (anchorDate < earliestDate) throw new BusinessRuleError('recurrenceTooEarly', { date: earliestDate }, 'nextDate');
 }
 
+/** Extending an ended template also posts the occurrences since it ended, which the user may not expect. */
+async function confirmResumption(
+  context: CommandContext,
+  template: RecurringExpense,
+  nextDate: IsoDate,
+): Promise<void> {
+  const today = getToday(context.platform.clock);
+  if (nextDate > today) return;
+  await checkAnchorDate(context, template.id, nextDate);
+  const paymentCount = countDueOccurrences(template, await findLastOccurrenceDate(context.db, template.id), today);
+  requireConfirmation(context, 'recurrenceResumed', { paymentCount, date: nextDate });
+}
+
 /**
  * Saves a template and posts its due occurrences. `anchorDate` changes only with `nextDate` or `period`, so a template
- * for the 31st stays on the 31st when it is edited in a shorter month.
+ * for the 31st stays on the 31st when it is edited in a shorter month or after it ended.
  */
 export const saveRecurringExpense = defineCommand({
   permission: 'expenses.manage',
   inputSchema: templateInputSchema,
   async run(context, { nextDate, ...fields }) {
     const { db } = context;
-    const { id, accountId, categoryId, currency, period } = fields;
+    const { id, accountId, categoryId, currency, period, endDate } = fields;
     const existing = await findMasterRecord(db, 'recurringExpense', id);
+    const previous = existing && (await loadRecurrenceState(context, existing));
     // These three calls only validate: each refuses a value with which no occurrence could be posted.
-    await resolveMoneyAccount(context, accountId, { includesOtherDevices: true });
+    const account = await resolveMoneyAccount(context, accountId, { includesOtherDevices: true });
     await getMarketValue(db, { currency, amount: await parseCurrencyAmount(db, fields.amount, currency) });
     if (categoryId !== null) await getMasterRecord(db, 'expenseCategory', categoryId);
 
-    const isScheduleUnchanged =
-      existing?.period === period && (await loadRecurrenceState(context, existing)).nextDate === nextDate;
-    if (!isScheduleUnchanged) await checkAnchorDate(context, id, nextDate);
-    const anchorDate = isScheduleUnchanged ? existing.anchorDate : nextDate;
+    const isCycleUnchanged = existing?.period === period && previous?.nextCycleDate === nextDate;
+    const isEnded = endDate !== null && endDate < nextDate;
+    if (isEnded && !isCycleUnchanged) throw new BusinessRuleError('recurrenceEndTooEarly', {}, 'endDate');
+    if (!isCycleUnchanged) await checkAnchorDate(context, id, nextDate);
+    if (existing?.accountId !== accountId || existing.currency !== currency)
+      await confirmAccountCurrency(context, account, currency);
+
+    const anchorDate = isCycleUnchanged ? existing.anchorDate : nextDate;
     const template = await saveMasterRecord(context, 'recurringExpense', { ...fields, anchorDate });
+    if (isCycleUnchanged && previous.status === 'ended' && !isEnded)
+      await confirmResumption(context, template, nextDate);
     await postOccurrences(context, template, ['due']);
     return template;
   },

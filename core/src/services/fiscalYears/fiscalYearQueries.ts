@@ -1,5 +1,7 @@
-import { compact } from 'es-toolkit';
-import { addCalendarDays, getLocalDateTime, getToday, type DateRange, type IsoDate } from '../../domain';
+import { compact, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { loadDocuments, withIndex, type Db } from '../../database';
+import { getToday, listDocumentTypes, type DateRange, type IsoDate } from '../../domain';
 import { getFiscalYearRange } from '../../domain/periods';
 import { defineQuery, getPeriodLock, getShopSettings, type ServiceContext } from '../framework';
 
@@ -24,32 +26,56 @@ export function getFiscalYearName({ from, to }: DateRange): string {
   return [...new Set([from.slice(0, 4), to.slice(0, 4)])].join('/');
 }
 
-/** Every year from the shop's first one until today's, newest first. */
+const ACTIVITY_TYPES = listDocumentTypes(({ hasLedgerEffects, isOpeningEntry }) => hasLedgerEffects && !isOpeningEntry);
+
+async function findNextActivityDate(db: Db, previousDate: IsoDate): Promise<IsoDate | undefined> {
+  // Through `documents_by_type`, SQLite would read and sort all later documents.
+  const document = await db
+    .selectFrom(withIndex('documents', 'documents_by_date'))
+    .select('businessDate')
+    .where('businessDate', '>', previousDate)
+    .where('type', 'in', ACTIVITY_TYPES)
+    .where('status', '=', sql.lit('effective'))
+    .orderBy('businessDate')
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return document?.businessDate;
+}
+
+/** The first date in each fiscal year that has an effective document other than an opening entry. */
+async function listActivityDates(db: Db, startMonth: number): Promise<IsoDate[]> {
+  const dates: IsoDate[] = [];
+  let date = await findNextActivityDate(db, '');
+  while (date !== undefined) {
+    dates.push(date);
+    date = await findNextActivityDate(db, getFiscalYearRange(date, startMonth).to);
+  }
+  return dates;
+}
+
+/** The last day of each year that was closed itself, and so has an archive. */
+async function listClosingDates(db: Db, closedThrough: IsoDate | null): Promise<IsoDate[]> {
+  if (closedThrough === null) return [];
+  const locks = await loadDocuments(db.selectFrom('documents').where('type', '=', sql.lit('periodLock')), [
+    'periodLock',
+  ]);
+  return compact(locks.map((lock) => lock.closedThrough)).filter((date) => date <= closedThrough);
+}
+
+/** Today's year, and each year that has activity or was closed, newest first. An empty year closes with a later one. */
 export async function loadFiscalYears({ db, platform: { clock } }: ServiceContext): Promise<FiscalYear[]> {
-  const { fiscalYearStartMonth, createdAt } = await getShopSettings(db);
+  const { fiscalYearStartMonth } = await getShopSettings(db);
   const { closedThrough } = await getPeriodLock(db);
   const today = getToday(clock);
-  const firstDocument = await db
-    .selectFrom('documents')
-    .select('businessDate')
-    .orderBy('businessDate')
-    .limit(1)
-    .executeTakeFirst();
-  const knownDates = compact([
-    firstDocument?.businessDate,
-    getLocalDateTime(clock, createdAt).date,
-    closedThrough,
+  const dates = [
+    ...(await listActivityDates(db, fiscalYearStartMonth)),
+    ...(await listClosingDates(db, closedThrough)),
     today,
-  ]).sort();
-
-  const ranges: DateRange[] = [];
-  const lastDate = knownDates.at(-1) ?? today;
-  let date = knownDates[0] ?? today;
-  while (date <= lastDate) {
-    const range = getFiscalYearRange(date, fiscalYearStartMonth);
-    ranges.push(range);
-    date = addCalendarDays(range.to, 1);
-  }
+  ];
+  const ranges = uniqBy(
+    dates.sort().map((date) => getFiscalYearRange(date, fiscalYearStartMonth)),
+    ({ to }) => to,
+  );
 
   const closedCount = ranges.filter(({ to }) => closedThrough !== null && to <= closedThrough).length;
   const years = ranges.map((range, index): FiscalYear => {

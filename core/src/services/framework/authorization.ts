@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import {
+  AnswerRequiredError,
   ApprovalRequiredError,
   BusinessRuleError,
   ConfirmationRequiredError,
@@ -7,6 +8,7 @@ import {
   type AccessRule,
   type ErrorCode,
   type ErrorParameters,
+  type QuestionCode,
   type RefusalFigure,
   type User,
 } from '../../domain';
@@ -29,6 +31,18 @@ export function requireConfirmation(
 ): void {
   if (findApprovals(context, code, parameters).length === 0)
     throw new ConfirmationRequiredError(code, parameters, figures);
+}
+
+/** Returns the user's answer to a yes-or-no question. Without one it throws, and the UI asks and repeats the command. */
+export function requireAnswer(
+  context: CommandContext,
+  code: QuestionCode,
+  parameters: ErrorParameters,
+  usualAnswer: boolean,
+): boolean {
+  const [approval] = findApprovals(context, code, parameters);
+  if (!approval) throw new AnswerRequiredError(code, parameters, usualAnswer);
+  return approval.answer ?? usualAnswer;
 }
 
 /**

@@ -21,6 +21,8 @@ export interface Approval {
   /** What `user` was shown. */
   figures?: RefusalFigure[];
   user: User;
+  /** Only for an `AnswerRequiredError`. It defaults to the error's `usualAnswer`. */
+  answer?: boolean;
 }
 
 export interface ServiceContext {

@@ -1,4 +1,5 @@
 export * from './authorization';
+export * from './confirmMoneyMovements';
 export * from './context';
 export * from './defineService';
 export * from './documents';

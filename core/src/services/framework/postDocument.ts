@@ -12,7 +12,8 @@ import {
   type PostedDocument,
 } from '../../domain';
 import { requireApproval } from './authorization';
-import { confirmCashFunds } from './confirmCashFunds';
+import { confirmMoneyMovements } from './confirmMoneyMovements';
+import { confirmPlausibleDates } from './confirmPlausibleDates';
 import type { CommandContext, ServiceContext, WriteContext } from './context';
 import { calculateNextHlc, createId, loadHighWaterMarks } from './ids';
 import { getCurrentDevice, getShopSettings } from './masterData';
@@ -93,7 +94,7 @@ export async function auditApprovals(context: CommandContext, document?: PostedD
   context.unauditedApprovals.clear();
 }
 
-/** Numbers, stores and projects a document. Checks the device date, back-dating, the period lock and the cash balance. */
+/** Numbers, stores and projects a document. Checks its dates, the period lock and the money accounts that it uses. */
 export async function postDocument<Type extends DocumentType>(
   context: CommandContext,
   type: Type,
@@ -108,7 +109,8 @@ export async function postDocument<Type extends DocumentType>(
     requireApproval(context, 'backdating', { businessDate });
 
   const document = await writeDocument(context, type, { ...fields, businessDate });
-  await confirmCashFunds(context, document);
+  confirmPlausibleDates(context, document, today);
+  await confirmMoneyMovements(context, document);
   if (isBackdated)
     await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'backdating', details: { businessDate } });
   await auditApprovals(context, document);

@@ -1,2 +1,3 @@
 export * from './moneyAccounts';
 export * from './moneyMovements';
+export * from './unclearedCheques';

@@ -16,13 +16,7 @@ import {
 } from '../../domain/accounts';
 import { applyDirection, type MoneyDirection } from '../../domain/debts';
 import { getRateOnDate } from '../currencies';
-import {
-  getBaseCurrency,
-  getMasterRecord,
-  requireConfirmation,
-  type CommandContext,
-  type ServiceContext,
-} from '../framework';
+import { getBaseCurrency, getMasterRecord, type ServiceContext } from '../framework';
 import { getSubledgerBalances, type CurrencyBalance } from '../ledger';
 
 type AccountKey = Pick<MoneyAccount, 'id' | 'type'>;
@@ -85,17 +79,4 @@ export async function findCarryingValue(
   const marketDebit = applyDirection(direction, money.baseAmount);
   const debit = calculateCarryingValue(balance, applyDirection(direction, money.amount), marketDebit);
   return debit === marketDebit ? undefined : applyDirection(direction, debit);
-}
-
-/**
- * Asks for confirmation if the negative `amount` would overdraw a bank account or the owner box. `postDocument` does so
- * for cash registers.
- */
-export async function confirmFunds(
-  context: CommandContext,
-  account: AccountKey,
-  { currency, amount }: CurrencyAmount,
-): Promise<void> {
-  const balance = await getAccountBalance(context.db, account, currency);
-  if (balance.amount + amount < 0) requireConfirmation(context, 'insufficientFunds');
 }

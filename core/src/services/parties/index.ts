@@ -7,4 +7,11 @@ export {
   type PartySearch,
   type PartyWithBalances,
 } from './partyQueries';
-export { deleteParty, partyInputSchema, saveParty, writeParty, type PartyInput } from './saveParty';
+export {
+  confirmRepeatedPartyName,
+  deleteParty,
+  partyInputSchema,
+  saveParty,
+  writeParty,
+  type PartyInput,
+} from './saveParty';

@@ -1,5 +1,6 @@
-import { normalizeDigits } from '@retail/common/text';
+import { normalizeDigits, normalizeSearchText } from '@retail/common/text';
 import { z } from 'zod';
+import { getPrefixEnd } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -16,8 +17,17 @@ import {
   priceTierSchema,
   type Party,
 } from '../../domain';
-import { defineCommand, getBaseCurrency, getMasterRecord, saveMasterRecord, type CommandContext } from '../framework';
+import {
+  defineCommand,
+  findMasterRecord,
+  getBaseCurrency,
+  getMasterRecord,
+  requireConfirmation,
+  saveMasterRecord,
+  type CommandContext,
+} from '../framework';
 import { getSubledgerBalances } from '../ledger';
+import { hasUnclearedCheque } from '../money';
 
 export const partyInputSchema = z.object({
   id: idSchema,
@@ -42,10 +52,33 @@ export async function writeParty(context: CommandContext, input: z.output<typeof
   return saveMasterRecord(context, 'party', { ...input, currency: currency.id, creditLimit });
 }
 
+/** Requires a confirmation to give a party the name of another, since their debts would end up on two accounts. */
+export async function confirmRepeatedPartyName(
+  context: CommandContext,
+  { id, name }: Pick<Party, 'id' | 'name'>,
+): Promise<void> {
+  const normalizedName = normalizeSearchText(name);
+  const isSameName = (other: { name: string }): boolean => normalizeSearchText(other.name) === normalizedName;
+  const previous = await findMasterRecord(context.db, 'party', id);
+  if (previous && isSameName(previous)) return;
+  const candidates = await context.db
+    .selectFrom('parties')
+    .select('name')
+    .where('searchText', '>=', normalizedName)
+    .where('searchText', '<', getPrefixEnd(normalizedName))
+    .where('isDeleted', '=', 0)
+    .execute();
+  const namesake = candidates.find(isSameName);
+  if (namesake) requireConfirmation(context, 'partyNameRepeated', { partyName: namesake.name });
+}
+
 export const saveParty = defineCommand({
   permission: 'parties.manage',
   inputSchema: partyInputSchema,
-  run: writeParty,
+  async run(context, input) {
+    await confirmRepeatedPartyName(context, input);
+    return writeParty(context, input);
+  },
 });
 
 export const deleteParty = defineCommand({
@@ -54,6 +87,7 @@ export const deleteParty = defineCommand({
   async run(context, partyId) {
     const balances = await getSubledgerBalances(context.db, PARTY_ACCOUNTS, partyId);
     if (balances.some(({ amount }) => amount !== 0)) throw new BusinessRuleError('partyHasBalance');
+    if (await hasUnclearedCheque(context, partyId)) throw new BusinessRuleError('partyHasCheques');
     const party = await getMasterRecord(context.db, 'party', partyId);
     await saveMasterRecord(context, 'party', { ...party, isDeleted: true });
   },

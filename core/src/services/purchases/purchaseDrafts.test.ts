@@ -1,7 +1,16 @@
 import { omit } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addAccountOpening } from '../../../test/accountFixtures';
-import { addBankAccount, addCurrency, addItem, addParty, addPurchase, addUser, addVoid } from '../../../test/fixtures';
+import {
+  addBankAccount,
+  addCurrency,
+  addItem,
+  addParty,
+  addPurchase,
+  addUser,
+  addVoid,
+  runApproved,
+} from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
 import {
   autosavePurchase,
@@ -121,7 +130,7 @@ describe('a reissued copy', () => {
 
   async function reissuePurchase({ id }) {
     await addVoid(session, id);
-    return postPurchase(session, await openPurchase(session, { sourceDocumentId: id }));
+    return runApproved(postPurchase, session, await openPurchase(session, { sourceDocumentId: id }));
   }
 
   it('equals the original after the exchange rate changed', async () => {

@@ -1,5 +1,5 @@
 import { hasPermission } from '../../domain';
-import { partyInputSchema, writeParty } from '../parties';
+import { confirmRepeatedPartyName, partyInputSchema, writeParty } from '../parties';
 import { defineCommand, findMasterRecord, requireApproval } from '../framework';
 
 /**
@@ -12,6 +12,7 @@ export const createCustomer = defineCommand({
   async run(context, input) {
     const customer = await findMasterRecord(context.db, 'party', input.id);
     if (customer) return customer;
+    await confirmRepeatedPartyName(context, input);
     if (!hasPermission(context.user, 'parties.manage'))
       requireApproval(context, 'newCustomer', { partyName: input.name });
     return writeParty(context, partyInputSchema.parse({ ...input, type: 'customer' }));

@@ -10,10 +10,10 @@ import {
   type Invoice,
 } from '../../domain';
 import { exceedsDiscountLimit, isDiscountQuoted, isWeightRoundingDifference } from '../../domain/sales';
-import { sumUnclearedCheques } from '../debts';
 import { requireApproval, type CommandContext } from '../framework';
 import type { InvoiceContext } from '../invoices';
 import { getSubledgerBalances } from '../ledger';
+import { sumUnclearedCheques } from '../money';
 import type { PricedSale, SaleLine } from './priceSale';
 
 /** Requires one approval that names the items of `lines`. Does nothing if `lines` is empty. */

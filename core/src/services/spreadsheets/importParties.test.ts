@@ -117,3 +117,11 @@ it('posts the opening balance of a party whose only document has no ledger effec
 
   expect((await readAccountTotals(session)).receivable).toBe(5000);
 });
+
+it("books a balance on the file's date, without a question for each row", async () => {
+  await importFile(session, 'parties', encodeLines('Customer,Debit,Date', 'Ali,50000,2019-09-01'));
+
+  expect(await readAccountTotals(session, { from: '2019-09-01', to: '2019-09-01' })).toMatchObject({
+    receivable: 50_000,
+  });
+});

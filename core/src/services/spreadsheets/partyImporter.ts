@@ -14,12 +14,14 @@ import {
 } from '../../domain';
 import { toSqlList, type Db } from '../../database';
 import { listPartyKeys, type Field, type PartyRow } from '../../formats/spreadsheets';
-import { writeOpeningBalance } from '../debts';
+import { buildOpeningBalanceFields, getOpeningDebtDate, reallocatePartyCredit } from '../debts';
 import {
+  confirmDeviceDate,
   createId,
   getBaseCurrency,
   listMasterRecords,
   saveMasterRecords,
+  writeDocument,
   type CommandContext,
   type MasterFields,
 } from '../framework';
@@ -48,7 +50,10 @@ interface OpeningBalance {
   /** Positive when the party owes the shop. */
   amount: number;
   currency: Currency;
+  /** The date from which the debt ages. */
   originalDate: IsoDate | null;
+  /** The date from which the debt is in the books. */
+  debtDate: IsoDate | null;
 }
 
 interface PartyChange {
@@ -117,7 +122,7 @@ function parseBalance(row: PartyRow, defaultCurrency: string, importContext: Par
   return checkCell(row, row.balanceField, () => {
     const amount = parseAmount(row.balance, currency);
     checkAmountLimit(convertAmount(amount, currency, importContext.baseCurrency));
-    return { amount, currency, originalDate: row.dueDate ?? row.balanceDate };
+    return { amount, currency, originalDate: row.dueDate ?? row.balanceDate, debtDate: row.balanceDate ?? row.dueDate };
   });
 }
 
@@ -145,26 +150,35 @@ function buildPartyChange(entry: ImportEntry<PartyRow>, importContext: PartyImpo
   return { party, balances, summary };
 }
 
+/** Does not use `postDocument`, which would ask about the date of each row. */
+async function writeOpeningBalance(
+  context: CommandContext,
+  partyId: string,
+  { amount, currency, originalDate, debtDate }: OpeningBalance,
+): Promise<void> {
+  const fields = await buildOpeningBalanceFields(context, {
+    id: createId(context.platform),
+    partyId,
+    direction: amount > 0 ? 'in' : 'out',
+    amount: toMajorUnits(Math.abs(amount), currency),
+    currency: currency.id,
+    originalDate,
+    exchangeRate: null,
+    businessDate: await getOpeningDebtDate(context, debtDate),
+    note: '',
+  });
+  await reallocatePartyCredit(context, await writeDocument(context, 'openingBalance', fields));
+}
+
 async function writePartyChanges(context: CommandContext, changes: PartyChange[]): Promise<void> {
   await saveMasterRecords(
     context,
     'party',
     changes.map(({ party }) => party),
   );
+  if (changes.some(({ balances }) => balances.length > 0)) await confirmDeviceDate(context);
   for (const { party, balances } of changes) {
-    for (const { amount, currency, originalDate } of balances) {
-      await writeOpeningBalance(context, {
-        id: createId(context.platform),
-        partyId: party.id,
-        direction: amount > 0 ? 'in' : 'out',
-        amount: toMajorUnits(Math.abs(amount), currency),
-        currency: currency.id,
-        originalDate,
-        exchangeRate: null,
-        businessDate: null,
-        note: '',
-      });
-    }
+    for (const balance of balances) await writeOpeningBalance(context, party.id, balance);
   }
 }
 

@@ -1,4 +1,4 @@
-import { getToday, type RecurringExpense } from '@retail/core/domain';
+import { type RecurringExpense } from '@retail/core/domain';
 import {
   listExpenseCategories,
   listRecurringExpenses,
@@ -17,15 +17,19 @@ import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
-import { usePlatform } from '../../../hooks/usePlatform';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 
-function TemplateRow({ title, template, nextDate, status }: RecurringExpenseState & { title: string }): ReactElement {
+function TemplateRow({
+  title,
+  template,
+  nextDate,
+  nextCycleDate,
+  status,
+}: RecurringExpenseState & { title: string }): ReactElement {
   const { t } = useTranslation('expenses', { keyPrefix: 'recurring' });
   const navigation = useAppNavigation();
-  const { clock } = usePlatform();
   const { formatPrice, getAccountName, getCurrencySymbol } = useFormat();
   const account = useSessionState().moneyAccounts.find(({ id }) => id === template.accountId);
   const { runCommand, isPending } = useCommand(postRecurringExpense);
@@ -38,9 +42,7 @@ function TemplateRow({ title, template, nextDate, status }: RecurringExpenseStat
         subtitle={account && getAccountName(account)}
         value={`${formatPrice(template.amount, template.currency)} ${getCurrencySymbol(template.currency)}`}
         valueCaption={t(`periods.${template.period}`)}
-        onPress={() =>
-          navigation.navigate('RecurringExpenseForm', { ...template, nextDate: nextDate ?? getToday(clock) })
-        }
+        onPress={() => navigation.navigate('RecurringExpenseForm', { ...template, nextDate: nextCycleDate })}
       >
         <Text variant="caption" color={isPostable ? 'warning' : 'secondaryText'}>
           {t(`statuses.${status}`, { date: nextDate })}

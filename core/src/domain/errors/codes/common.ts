@@ -17,6 +17,8 @@ export type CommonErrorCode =
   | 'periodLocked'
   | 'futureDate'
   | 'backdating'
+  | 'dateImplausible'
+  | 'dueDateImplausible'
   | 'deviceDateChanged'
   | 'shiftRequired'
   | 'shiftOfAnotherUser';

@@ -1,1 +1,2 @@
-export type ExpensesErrorCode = 'categoryNameTaken' | 'categoryInUse' | 'recurrenceTooEarly' | 'recurrenceEndTooEarly';
+export type ExpensesErrorCode =
+  'categoryNameTaken' | 'categoryInUse' | 'recurrenceTooEarly' | 'recurrenceEndTooEarly' | 'recurrenceResumed';

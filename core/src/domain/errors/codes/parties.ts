@@ -1,1 +1,2 @@
-export type PartiesErrorCode = 'partyDeleted' | 'partyHasBalance' | 'invalidPaymentTerm';
+export type PartiesErrorCode =
+  'partyDeleted' | 'partyHasBalance' | 'partyHasCheques' | 'partyNameRepeated' | 'invalidPaymentTerm';

@@ -2,8 +2,7 @@ import { sql, type AliasedExpression } from 'kysely';
 import type { Db, DocumentRow } from '../../database';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
-import { defineQuery, type ServiceContext } from '../framework';
-import { VIEW_PARTIES } from '../parties';
+import type { ServiceContext } from '../framework';
 
 /**
  * The effective payments that endorse a cheque, which is their `referenceId`, and that no bounce refers to. The
@@ -50,4 +49,19 @@ export function sumUnclearedCheques({ db, platform }: ServiceContext, partyId: s
     .execute();
 }
 
-export const getUnclearedCheques = defineQuery({ permission: VIEW_PARTIES, run: sumUnclearedCheques });
+/** True if a cheque that the party gave or was given can still bounce, which would change their balance. */
+export async function hasUnclearedCheque(context: ServiceContext, partyId: string): Promise<boolean> {
+  const { db, platform } = context;
+  if ((await sumUnclearedCheques(context, partyId)).length > 0) return true;
+  const issuedCheques = db
+    .selectFrom('account_balances')
+    .innerJoin('documents', 'documents.id', 'subledgerId')
+    .select('partyId')
+    .where('account', '=', 'chequesPayable');
+  const endorsedCheques = db
+    .selectFrom(selectUnbouncedEndorsements(db))
+    .select('partyId')
+    .where('dueDate', '>=', getToday(platform.clock));
+  const payees = await issuedCheques.unionAll(endorsedCheques).execute();
+  return payees.some((payee) => payee.partyId === partyId);
+}
