@@ -33,6 +33,10 @@ const SQL = {
   allowTypeImports: true,
   message: 'Screens use services and domain functions.',
 };
+const OUTSIDE_MODEL = {
+  regex: '^(?!\\./\\w+$|es-toolkit$)',
+  message: 'The model checks the product, so it imports only its own files and es-toolkit.',
+};
 const NATIVE_ADAPTERS = { regex: '\\./native/', message: 'Use the adapter from usePlatform().' };
 
 function forbidLayers(...layers) {
@@ -110,6 +114,7 @@ export default defineConfig(
     REACT,
     forbidLayers('services', 'sync', 'database', 'formats'),
   ),
+  restrictImports('tools/simulateShop/model/**', OUTSIDE_MODEL),
   restrictImports('app/src/**', NODE, SQL, NATIVE_ADAPTERS),
   APP_LAYERS.slice(0, -1).map((layer, index) =>
     restrictImports(`app/src/${layer}/**`, NODE, SQL, NATIVE_ADAPTERS, forbidLayers(...APP_LAYERS.slice(index + 1))),

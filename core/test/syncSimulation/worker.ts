@@ -1,11 +1,14 @@
 import { inspect } from 'node:util';
+import { countBy } from 'es-toolkit';
+import { serveSeeds } from '../../../tools/seededRuns';
 import { runSimulation } from './runSimulation';
 
-// A child process of `npm run simulate-sync`. It replies to each seed with that run's result.
-process.on('message', (seed: number) => {
+const MAX_FAILURE_LENGTH = 4000;
+
+// A child process of `npm run simulate-sync`.
+serveSeeds((seed) =>
   runSimulation(seed).then(
-    (documentTypes) => process.send({ documentTypes }),
-    (error) => process.send({ documentTypes: [], failure: error.stack ?? inspect(error) }),
-  );
-});
-process.send('ready');
+    (documentTypes) => ({ counts: countBy(documentTypes, (type) => type) }),
+    (error) => ({ counts: {}, failure: (error.stack ?? inspect(error)).slice(0, MAX_FAILURE_LENGTH) }),
+  ),
+);

@@ -1,0 +1,26 @@
+import type { Clerk } from '../staff/simulation';
+import type { Figure } from './comparison';
+import { compareDebts } from './debts';
+import { compareInvariants } from './invariants';
+import { compareMoney } from './money';
+import { compareProfit } from './profit';
+import { compareShelves } from './shelves';
+import { compareStockValue } from './stockValue';
+import { compareVat } from './vat';
+
+const COMPARISONS = [
+  compareShelves,
+  compareStockValue,
+  compareMoney,
+  compareDebts,
+  compareVat,
+  compareProfit,
+  compareInvariants,
+];
+
+/** The figures in which the books differ from the model at the end of `date`. */
+export async function listDifferences(clerk: Clerk, date: string): Promise<Figure[]> {
+  const figures: Figure[] = [];
+  for (const compare of COMPARISONS) figures.push(...(await compare(clerk, date)));
+  return figures.filter(({ model, books }) => model !== books);
+}

@@ -1,0 +1,71 @@
+import { paymentForm, receiptForm, type VoucherEntry } from '../forms/voucherForms';
+import { roundToMultiple, scaleAmount } from '../model/arithmetic';
+import { DOLLAR, PARTIES, type Party } from '../model/catalog';
+import { getPartyBalance, listOpenDebts } from '../model/debts';
+import { getBankId } from '../model/invoices';
+import { getOfficeClerk } from '../staff/clerks';
+import { completePaperwork, submitPaper } from '../staff/paperwork';
+import type { Device, Simulation } from '../staff/simulation';
+import type { ShopEvent, ShopEvents } from './shopEvent';
+
+/** Adds the amount to a voucher in the party's currency. `debt` is positive. */
+type PickTerms = (simulation: Simulation, voucher: VoucherEntry, debt: number) => Promise<VoucherEntry | null>;
+
+function getMoneySign({ role }: Party): number {
+  return role === 'customer' ? 1 : -1;
+}
+
+async function payDebt(simulation: Simulation, device: Device, pickTerms: PickTerms): Promise<boolean> {
+  const { random, shop } = simulation;
+  const getDebt = (party: Party): number =>
+    getMoneySign(party) * getPartyBalance(shop, party.id, shop.getPartyCurrency(party.id));
+  const debtors = PARTIES.filter((party) => getDebt(party) > 0);
+  if (debtors.length === 0) return false;
+  const party = random.pickElement(debtors);
+  const debtCurrency = shop.getPartyCurrency(party.id);
+  const method = random.pickElement(['cash', 'cash', 'bank'] as const);
+  const blankVoucher = { date: shop.today, partyId: party.id, method, currency: debtCurrency, amount: 0, discount: 0 };
+  const voucher = await pickTerms(simulation, blankVoucher, getDebt(party));
+  if (!voucher || voucher.amount <= 0) return false;
+
+  const { currency, amount, discount, invoice } = voucher;
+  const sign = getMoneySign(party);
+  const accountId = method === 'cash' ? device.drawerId : getBankId(currency);
+  const moneyMoves = [{ accountId, currency, amount: sign * amount }];
+  if (!shop.hasFunds(moneyMoves)) return false;
+  const settledAmount = shop.convertAmount(amount, currency, debtCurrency) + discount;
+  const transaction = shop.recordTransaction({
+    moneyMoves,
+    debtChanges: [
+      { partyId: party.id, currency: debtCurrency, amount: -sign * settledAmount, invoice: invoice?.transaction },
+    ],
+    amounts: { discountsGiven: sign * discount },
+  });
+  const form = party.role === 'customer' ? receiptForm : paymentForm;
+  await submitPaper(getOfficeClerk(simulation, device), form, voucher, transaction);
+  return true;
+}
+
+function defineDebtEvent(weight: number, pickTerms: PickTerms): ShopEvent {
+  return { weight, run: (simulation, device) => payDebt(simulation, device, pickTerms) };
+}
+
+export const DEBT_EVENTS: ShopEvents = {
+  // More than the debt leaves an advance.
+  'payment on account': defineDebtEvent(6, async ({ random }, voucher, debt) => ({
+    ...voucher,
+    amount: roundToMultiple(scaleAmount(debt, random.nextInteger(20, 115), 100), 250),
+  })),
+  'payment in the other currency': defineDebtEvent(2, async ({ shop }, voucher, debt) => {
+    const currency = voucher.currency === DOLLAR ? shop.settings.currency : DOLLAR;
+    const halfDebt = shop.convertAmount(Math.floor(debt / 2), voucher.currency, currency);
+    return { ...voucher, currency, amount: roundToMultiple(halfDebt, 25) };
+  }),
+  'payment of one invoice': defineDebtEvent(3, async (simulation, voucher) => {
+    const debt = simulation.random.pickElement(listOpenDebts(simulation.shop, voucher.partyId, voucher.currency));
+    const invoice = simulation.papers.find(({ transaction }) => transaction === debt.transaction);
+    if (!invoice) return null;
+    if (invoice.documentId === '') await completePaperwork(simulation, [invoice]);
+    return { ...voucher, amount: Math.abs(debt.amount), invoice };
+  }),
+};

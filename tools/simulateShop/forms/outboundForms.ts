@@ -1,0 +1,56 @@
+import {
+  getOutboundDefaults,
+  parseOutboundLine,
+  postStockTransfer,
+  postWriteOff,
+  type OutboundLine,
+} from '@retail/core/services/stock';
+import { isEqual } from 'es-toolkit';
+import type { LotQuantity } from '../model/RealShop';
+import { createDocumentId, runCommand, typeQuantity } from '../staff/clerks';
+import type { Form, PostedDocument } from '../staff/paperwork';
+import type { Clerk } from '../staff/simulation';
+import { voidOriginal } from './legacy';
+
+export interface OutboundEntry extends LotQuantity {
+  itemId: string;
+  warehouseId: string;
+  /** Null for a write-off. */
+  targetWarehouseId: string | null;
+}
+
+function typeLine({ session }: Clerk, entry: OutboundEntry): Promise<OutboundLine> {
+  const { itemId, warehouseId, lot, quantityThousandths } = entry;
+  const batches = [{ ...lot, quantities: [{ quantity: typeQuantity(quantityThousandths) }] }];
+  return parseOutboundLine(session, { itemId, warehouseId, batches });
+}
+
+function postLines(clerk: Clerk, entry: OutboundEntry, lines: OutboundLine[]): Promise<PostedDocument> {
+  const { warehouseId, targetWarehouseId } = entry;
+  const input = { id: createDocumentId(clerk), warehouseId, lines };
+  return targetWarehouseId === null
+    ? runCommand(clerk, postWriteOff, { ...input, reason: 'damaged' })
+    : runCommand(clerk, postStockTransfer, { ...input, targetWarehouseId });
+}
+
+function defineOutboundForm(name: string, type: 'stockTransfer' | 'writeOff'): Form<OutboundEntry> {
+  return {
+    name,
+    isAtCounter: false,
+    hasDate: false,
+    // The form refuses more than the stock.
+    canBeRepeated: false,
+    typos: {
+      quantity: (entry) => (entry.quantityThousandths > 1000 ? { ...entry, quantityThousandths: 1000 } : null),
+    },
+    post: async (clerk, entry) => postLines(clerk, entry, [await typeLine(clerk, entry)]),
+    async correct(clerk, documentId, posted, actual) {
+      await voidOriginal(clerk, documentId);
+      const { lines } = await getOutboundDefaults(clerk.session, { type, sourceDocumentId: documentId });
+      return postLines(clerk, actual, isEqual(posted, actual) ? lines : [await typeLine(clerk, actual)]);
+    },
+  };
+}
+
+export const stockTransferForm = defineOutboundForm('stock transfer', 'stockTransfer');
+export const writeOffForm = defineOutboundForm('write-off', 'writeOff');

@@ -1,0 +1,86 @@
+import { draftLineSchema, draftPaymentSchema, type DraftLine, type PurchaseDraft } from '@retail/core/domain/purchases';
+import { openPurchase, postPurchase } from '@retail/core/services/purchases';
+import { addDays } from '../model/arithmetic';
+import { DOLLAR } from '../model/catalog';
+import { getBankId, type Invoice, type InvoiceLine } from '../model/invoices';
+import { runCommand, typeAmount, typeDollarRate, typeQuantity } from '../staff/clerks';
+import type { Form, PostedDocument } from '../staff/paperwork';
+import type { Clerk, Simulation } from '../staff/simulation';
+import { editChangedFields } from './editChangedFields';
+import { checkInvoiceTotal, typeDiscount } from './invoiceFields';
+import { voidOriginal } from './legacy';
+import { defineLineTypo, INVOICE_TYPOS } from './typos';
+
+function typeLine(simulation: Simulation, line: InvoiceLine, currency: string): DraftLine {
+  return draftLineSchema.parse({
+    ...line.lot,
+    itemId: line.itemId,
+    unitId: line.unitId,
+    quantity: typeQuantity(line.quantityThousandths),
+    bonusQuantity: line.bonusThousandths === 0 ? '' : typeQuantity(line.bonusThousandths),
+    unitPrice: typeAmount(simulation, line.unitPrice, currency),
+    discount: typeDiscount(simulation, line.discount, currency),
+  });
+}
+
+function typeHeader(simulation: Simulation, entry: Invoice): Partial<PurchaseDraft> {
+  const { partyId, date, currency, warehouseId, pricesIncludeVat, payment } = entry;
+  const deposit = { method: 'cash', amount: typeAmount(simulation, payment.deposit, currency) };
+  const remainder = {
+    method: payment.method,
+    accountId: payment.method === 'bank' ? getBankId(currency) : '',
+    currency: payment.currency === currency ? '' : payment.currency,
+  };
+  return {
+    partyId: partyId ?? '',
+    businessDate: date,
+    currency,
+    exchangeRate: currency === DOLLAR ? typeDollarRate(simulation, date) : null,
+    warehouseId,
+    pricesIncludeVat,
+    discount: typeDiscount(simulation, entry.discount, currency),
+    freight: entry.freight === 0 ? '' : typeAmount(simulation, entry.freight, currency),
+    payments: (payment.deposit > 0 ? [deposit, remainder] : [remainder]).map((part) => draftPaymentSchema.parse(part)),
+  };
+}
+
+function typeLines(simulation: Simulation, { lines, currency }: Invoice): DraftLine[] {
+  return lines.map((line) => typeLine(simulation, line, currency));
+}
+
+async function postDraft(clerk: Clerk, draft: PurchaseDraft, entry: Invoice): Promise<PostedDocument> {
+  const purchase = await runCommand(clerk, postPurchase, draft);
+  checkInvoiceTotal(clerk.simulation, entry, purchase.total);
+  return purchase;
+}
+
+export const purchaseForm: Form<Invoice> = {
+  name: 'purchase',
+  isAtCounter: false,
+  hasDate: true,
+  canBeRepeated: true,
+  getPartyId: ({ partyId }) => partyId,
+  typos: {
+    ...INVOICE_TYPOS,
+    lot: defineLineTypo(({ lot }) => ({ lot: { ...lot, lotNumber: lot.lotNumber && `${lot.lotNumber}0` } })),
+    expiry: defineLineTypo(({ lot }) => ({
+      lot: { ...lot, expiryDate: lot.expiryDate && addDays(lot.expiryDate, 365) },
+    })),
+  },
+  async post(clerk, entry) {
+    const { simulation, session } = clerk;
+    const draft = await openPurchase(session, { partyId: entry.partyId ?? undefined });
+    return postDraft(clerk, { ...draft, ...typeHeader(simulation, entry), lines: typeLines(simulation, entry) }, entry);
+  },
+  async correct(clerk, documentId, posted, actual) {
+    const { simulation, session } = clerk;
+    await voidOriginal(clerk, documentId);
+    const draft = await openPurchase(session, { sourceDocumentId: documentId });
+    const [postedLines, actualLines] = [typeLines(simulation, posted), typeLines(simulation, actual)];
+    const lines = draft.lines.map((line, index) =>
+      editChangedFields(line, postedLines[index] ?? {}, actualLines[index] ?? {}),
+    );
+    const header = editChangedFields(draft, typeHeader(simulation, posted), typeHeader(simulation, actual));
+    return postDraft(clerk, { ...header, lines }, actual);
+  },
+};

@@ -1,0 +1,71 @@
+import { getVoucherDraft, postPayment, postReceipt, type VoucherDraft } from '@retail/core/services/debts';
+import { getBankId } from '../model/invoices';
+import { createDocumentId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
+import type { Form } from '../staff/paperwork';
+import type { Paper, Simulation } from '../staff/simulation';
+import { editChangedFields } from './editChangedFields';
+import { voidOriginal } from './legacy';
+import { mistypeDate, mistypeNumber, mistypeParty } from './typos';
+
+export interface VoucherEntry {
+  date: string;
+  partyId: string;
+  method: 'cash' | 'bank';
+  currency: string;
+  amount: number;
+  /** The part of the debt that is forgiven. */
+  discount: number;
+  /** The invoice that the payer names. */
+  invoice?: Paper;
+}
+
+function typeVoucher(simulation: Simulation, entry: VoucherEntry): Partial<VoucherDraft> {
+  const { date, partyId, method, currency, amount, discount, invoice } = entry;
+  const debtCurrency = simulation.shop.getPartyCurrency(partyId);
+  const settledAmount = simulation.shop.convertAmount(amount, currency, debtCurrency, date);
+  return {
+    businessDate: date,
+    partyId,
+    method,
+    accountId: method === 'bank' ? getBankId(currency) : null,
+    currency,
+    debtCurrency,
+    exchangeRate: typeDollarRate(simulation, date),
+    amount: typeAmount(simulation, amount, currency),
+    settledAmount: currency === debtCurrency ? '' : typeAmount(simulation, settledAmount, debtCurrency),
+    discount: discount === 0 ? '' : typeAmount(simulation, discount, debtCurrency),
+    chosenItemIds: invoice ? [invoice.documentId] : [],
+  };
+}
+
+function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherEntry> {
+  const command = direction === 'in' ? postReceipt : postPayment;
+  return {
+    name,
+    isAtCounter: false,
+    hasDate: true,
+    canBeRepeated: true,
+    getPartyId: ({ partyId }) => partyId,
+    typos: {
+      amount: (entry, simulation) => ({ ...entry, amount: mistypeNumber(simulation, entry.amount, 25) }),
+      party: (entry, simulation) => (entry.invoice ? null : mistypeParty(entry, simulation)),
+      tender: (entry) => ({ ...entry, method: entry.method === 'cash' ? 'bank' : 'cash' }),
+      date: mistypeDate,
+    },
+    async post(clerk, entry) {
+      const draft = await getVoucherDraft(clerk.session, { direction, partyId: entry.partyId });
+      const values = { ...draft, ...typeVoucher(clerk.simulation, entry) };
+      return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+    },
+    async correct(clerk, documentId, posted, actual) {
+      const { simulation, session } = clerk;
+      await voidOriginal(clerk, documentId);
+      const draft = await getVoucherDraft(session, { direction, sourceDocumentId: documentId });
+      const values = editChangedFields(draft, typeVoucher(simulation, posted), typeVoucher(simulation, actual));
+      return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+    },
+  };
+}
+
+export const receiptForm = defineVoucherForm('receipt', 'in');
+export const paymentForm = defineVoucherForm('payment', 'out');

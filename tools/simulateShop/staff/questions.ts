@@ -1,0 +1,32 @@
+import type { ErrorCode } from '@retail/core/domain';
+import type { Clerk } from './simulation';
+
+function isPaperworkOutstanding({ simulation }: Clerk): boolean {
+  return simulation.papers.some((paper) => paper.isOutstanding && (paper.documentId !== '' || !paper.isInProgress));
+}
+
+function isCashier({ simulation, user }: Clerk): boolean {
+  return simulation.cashiers.includes(user);
+}
+
+/** When the app has a reason to ask for each confirmation or approval. The staff then give it. */
+const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = {
+  deviceDateChanged: () => true,
+  backdating: isCashier,
+  priceOverridden: isCashier,
+  discountAboveLimit: isCashier,
+  voidingOwnSale: isCashier,
+  // The real shop never runs short, so only paperwork that is missing or wrong explains these.
+  insufficientStock: isPaperworkOutstanding,
+  expiredStock: isPaperworkOutstanding,
+  returnExceedsStock: isPaperworkOutstanding,
+  insufficientCash: isPaperworkOutstanding,
+  bankOverdrawn: isPaperworkOutstanding,
+  floatOver: isPaperworkOutstanding,
+  floatShort: isPaperworkOutstanding,
+  unusualExchange: isPaperworkOutstanding,
+};
+
+export function isQuestionExpected(clerk: Clerk, code: ErrorCode): boolean {
+  return QUESTION_REASONS[code]?.(clerk) ?? false;
+}

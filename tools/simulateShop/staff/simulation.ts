@@ -1,0 +1,73 @@
+import type { Session } from '@retail/core/services/framework';
+import type { createFakeClock } from '@retail/core/test/fakeClock';
+import type { Random } from '../../seed/random';
+import type { EventLog } from '../EventLog';
+import type { RealShop } from '../model/RealShop';
+import type { Transaction } from '../model/transaction';
+
+export interface Device {
+  code: string;
+  /** The owner's. */
+  session: Session;
+  clock: ReturnType<typeof createFakeClock>;
+  /** The model's name for this device's cash register. */
+  drawerId: string;
+  cashRegisterId: string;
+  shift: { id: string; cashier: User } | null;
+}
+
+export interface User {
+  id: string;
+  name: string;
+}
+
+/** A user at a device. */
+export interface Clerk {
+  simulation: Simulation;
+  device: Device;
+  user: User;
+  session: Session;
+  /** The paper that the clerk is working on. Questions about "this document" are answered from it. */
+  paper?: Paper;
+}
+
+/** The paperwork of one transaction. */
+export interface Paper<Entry = unknown> {
+  label: string;
+  formName: string;
+  /** What should be typed. */
+  entry: Entry;
+  transaction: Transaction;
+  /** The effective document. Empty until the paper is entered. */
+  documentId: string;
+  /** What remains to be done, in order. */
+  steps: PaperStep[];
+  /** True while the books differ from `entry`. */
+  isOutstanding: boolean;
+  isInProgress: boolean;
+  /** The real party, and any that was typed by mistake. */
+  partyIds: string[];
+}
+
+export interface PaperStep {
+  /** The `eventCount` at which the staff get to it. */
+  dueEventCount: number;
+  run: () => Promise<void>;
+}
+
+/** The state of one run. */
+export interface Simulation {
+  random: Random;
+  log: EventLog;
+  shop: RealShop;
+  devices: Device[];
+  owner: User;
+  manager: User;
+  cashiers: User[];
+  papers: Paper[];
+  eventCount: number;
+  /** The probability that a paper is entered late or wrongly. */
+  mistakeRate: number;
+  /** The parties that paid or were paid while their paperwork was outstanding. See `comparisons/debts.ts`. */
+  ambiguousPartyIds: Set<string>;
+}

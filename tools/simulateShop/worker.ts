@@ -1,0 +1,4 @@
+import { serveSeeds } from '../seededRuns';
+import { runSimulation } from './runSimulation';
+
+serveSeeds(runSimulation);
