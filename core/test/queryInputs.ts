@@ -3,10 +3,10 @@ import { REPORT_NAMES } from '../src/domain/reports';
 import { readSheets } from '../src/formats/spreadsheets';
 import type { Session } from '../src/services/framework';
 import { createReportSchedule, listInbox, runReportSchedules } from '../src/services/reports';
-import { getCartFromDocument } from '../src/services/sales';
+import { getCorrectionCart, postQuote } from '../src/services/sales';
 import { addExpense } from './accountFixtures';
 import { addDebtParty, CHEQUE_INPUT } from './debtFixtures';
-import { addItem, addPurchase, addSale } from './fixtures';
+import { addItem, addPurchase, addSale, buildSaleInput } from './fixtures';
 import { APRIL, buildReportRequest } from './reportFixtures';
 import { buildReturnInput } from './returnFixtures';
 import { openReview } from './reviewFixtures';
@@ -34,12 +34,13 @@ async function addQueriedRecords(session: Session) {
   const lines = [{ itemId, quantity: '1', unitPrice: '1000' }];
   const purchase = await addPurchase(session, [{ ...lines[0], quantity: '5' }], { partyId });
   const sale = await addSale(session, lines, { partyId });
+  const quote = await postQuote(session, buildSaleInput(session, lines));
   const cheque = await addReceipt('500', CHEQUE_INPUT);
   const expense = await addExpense(session);
   const review = await openReview(session);
   const count = await addCount(session, itemId, [buildEntry('3')]);
   await addCountDraft(session);
-  const documentIds = [purchase, sale, cheque, expense, count].map(({ id }) => id);
+  const documentIds = [purchase, sale, quote, cheque, expense, count].map(({ id }) => id);
   return { partyId, itemId, sale, documentIds, review, entryId: await addSavedReport(session) };
 }
 
@@ -62,7 +63,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
   const sheets = await readSheets(encodeLines('Name,Price', 'Tea,500'));
 
   return {
-    checkVoidable: ids,
+    checkCorrectable: ids,
     countRepricedItems: [priceChange],
     exportJournal: ['csv', 'ledger'].map((format) => ({ format, language: 'en' })),
     exportReport: reports.map((report) => ({ ...report, format: 'csv' })),
@@ -78,9 +79,9 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     findPurchaseNumber: ids,
     findVoidDetails: ids,
     getAccountBalances: ids,
-    getCartFromDocument: ids,
     getChequeState: ids,
     getChequeTotals: ['in', 'out'],
+    getCorrectionCart: ids,
     getCountEntry: [stock],
     getCurrencyDetail: ['IQD'],
     getDebtTotals: ['in', 'out'],
@@ -99,6 +100,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     getReconciliationState: books,
     getReorderLines: [reorder],
     getReport: reports,
+    getQuoteCart: ids,
     getReturnDraft: ids.map((invoiceId) => ({ invoiceId })),
     getReviewProgress: ids,
     getSavedReport: [entryId],
@@ -157,7 +159,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     previewRevaluation: [{ currency: 'IQD', businessDate: today, exchangeRate: { foreign: '1', base: '1' } }],
     previewVoucher: [{ ...balance, debtCurrency: 'IQD', amount: '100' }],
     resolveScan: targets.searchTexts,
-    restoreCart: [await getCartFromDocument(session, sale.id)],
+    restoreCart: [await getCorrectionCart(session, sale.id)],
     searchItems: searches,
     searchLots: searches,
     searchParties: searches,

@@ -2,7 +2,7 @@ import { accountDocumentViews } from '../features/accounts';
 import { bankReconciliationDocumentViews } from '../features/bankReconciliation';
 import { chequeDocumentViews } from '../features/cheques';
 import { debtDocumentViews } from '../features/debts';
-import { DocumentSummaryView, type DocumentViews } from '../features/documents';
+import { CorrectionEntryView, DocumentSummaryView, type DocumentViews } from '../features/documents';
 import { expenseDocumentViews } from '../features/expenses';
 import { invoiceDocumentViews } from '../features/invoices';
 import { shiftDocumentViews } from '../features/shifts';
@@ -21,6 +21,8 @@ export const DOCUMENT_VIEWS: Required<DocumentViews> = {
   ...stockDocumentViews,
   ...voucherDocumentViews,
   audit: DocumentSummaryView,
+  cashCountAdjustment: CorrectionEntryView,
+  correctionPayment: CorrectionEntryView,
   periodLock: DocumentSummaryView,
   void: DocumentSummaryView,
 };

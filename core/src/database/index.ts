@@ -1,4 +1,5 @@
 export * from './collections';
+export * from './documentVersions';
 export * from './indexHints';
 export * from './jsonFields';
 export { loadMasterData } from './masterDataCache';

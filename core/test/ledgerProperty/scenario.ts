@@ -4,6 +4,7 @@ import { PROJECTION_TABLE_NAMES, type Database } from '../../src/database';
 import { BusinessRuleError } from '../../src/domain';
 import { addBankAccount, addCurrency, addItem, addParty } from '../fixtures';
 import { createTestCorePlatform, setUpTestShop } from '../testShop';
+import { correctionActions } from './correctionActions';
 import { debtActions } from './debtActions';
 import { chequeActions } from './chequeActions';
 import { accountActions } from './accountActions';
@@ -18,6 +19,7 @@ import { stockActions } from './stockActions';
 export const actionArbitrary = fc.oneof(
   ...debtActions,
   ...chequeActions,
+  ...correctionActions,
   ...accountActions,
   ...expenseActions,
   ...periodActions,

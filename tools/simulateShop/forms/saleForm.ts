@@ -1,8 +1,8 @@
-import { BusinessRuleError, type Currency } from '@retail/core/domain';
+import { type Currency } from '@retail/core/domain';
 import {
   addCartLine,
   allocateItemLines,
-  applyOriginalRate,
+  buildCheckoutTerms,
   calculateCartTotals,
   createCart,
   detailsEditSchema,
@@ -12,7 +12,6 @@ import {
   editCartLine,
   getCartUnitPrice,
   lineEditSchema,
-  previewSettlement,
   removeCartLine,
   setCartCustomer,
   setCartPriceTier,
@@ -20,14 +19,15 @@ import {
   type CartSettings,
   type Tender,
 } from '@retail/core/domain/sales';
+import { correctDocument } from '@retail/core/services/corrections';
 import { getShopSettings } from '@retail/core/services/framework';
 import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { getItems, listItemBatches } from '@retail/core/services/items';
 import { getParty } from '@retail/core/services/parties';
 import {
   buildCartInput,
-  buildPaymentInput,
-  getCartFromDocument,
+  buildCheckoutInput,
+  getCorrectionCart,
   postQuote,
   postSale,
 } from '@retail/core/services/sales';
@@ -164,24 +164,12 @@ function buildTenders({ simulation }: Clerk, { payment, currency }: SaleEntry, c
 async function checkOut(clerk: Clerk, cart: Cart, entry: SaleEntry): Promise<PostedDocument> {
   const settings = await loadCartSettings(clerk);
   const datedCurrencies = await listCurrenciesOnDate(clerk.session, cart.businessDate);
-  const currencies = datedCurrencies.map((currency) => applyOriginalRate(currency, cart.reissue));
-  const payable = {
-    total: calculateCartTotals(cart, settings).total,
-    currency: findCurrency(currencies, cart.currency),
-    baseCurrency: settings.getCurrency(settings.baseCurrency),
-  };
+  const { payable, currencies } = buildCheckoutTerms(cart, settings, datedCurrencies);
   checkInvoiceTotal(clerk.simulation, entry, payable.total);
   const tenders = buildTenders(clerk, entry, currencies);
-  const settlement = previewSettlement(payable, tenders);
-  if (settlement instanceof BusinessRuleError) throw settlement;
-  return runCommand(clerk, postSale, {
-    ...buildCartInput(cart, settings, payable.total),
-    quoteId: cart.quote?.id,
-    reissuedSaleId: cart.reissue?.saleId,
-    dueDate: settlement.credits.length > 0 ? cart.reissue?.dueDate : null,
-    payments: tenders.map(buildPaymentInput),
-    expectedPaymentAmounts: settlement.payments.map(({ amount }) => amount),
-  });
+  const input = buildCheckoutInput(cart, settings, { payable, tenders });
+  if (!cart.original) return runCommand(clerk, postSale, input);
+  return runCommand(clerk, correctDocument, { documentId: cart.original.id, command: postSale, input });
 }
 
 function createEmptyCart(clerk: Clerk): Cart {
@@ -211,7 +199,7 @@ export const saleForm: Form<SaleEntry> = {
   },
   async correct(clerk, documentId, posted, actual) {
     await voidOriginal(clerk, documentId);
-    const cart = await getCartFromDocument(clerk.session, documentId);
+    const cart = await getCorrectionCart(clerk.session, documentId);
     return checkOut(clerk, await fillCart(clerk, cart, posted, actual), actual);
   },
 };

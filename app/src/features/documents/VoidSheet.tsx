@@ -1,5 +1,5 @@
 import { BusinessRuleError, type PostedDocument } from '@retail/core/domain';
-import { checkVoidable, voidDocument } from '@retail/core/services/corrections';
+import { previewVoid, voidDocument } from '@retail/core/services/corrections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
@@ -51,7 +51,7 @@ export function VoidSheet(props: VoidSheetProps): ReactElement | null {
   const { t } = useTranslation(['documents', 'common']);
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const { data: isVoidable, error } = useServiceQuery(checkVoidable, props.document.id);
+  const { data: isVoidable, error } = useServiceQuery(previewVoid, { documentId: props.document.id });
   if (isVoidable) return <VoidForm {...props} />;
   if (!error) return null;
   // The default message of `periodLocked` asks for another date, but a void always has the date of its document.

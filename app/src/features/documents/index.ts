@@ -1,3 +1,4 @@
+export { CorrectionEntryView } from './CorrectionEntryView';
 export { DocumentLines } from './DocumentLines';
 export { DocumentRow } from './DocumentRow';
 export { DocumentScreen } from './DocumentScreen';

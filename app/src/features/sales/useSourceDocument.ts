@@ -1,5 +1,6 @@
 import type { Session } from '@retail/core/services/framework';
-import { getCartFromDocument } from '@retail/core/services/sales';
+import { getDocumentDetail } from '@retail/core/services/documents';
+import { getCorrectionCart, getQuoteCart } from '@retail/core/services/sales';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
@@ -15,7 +16,8 @@ export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): v
   const sourceDocumentId = route.params?.sourceDocumentId;
 
   const { runCommand: fillCart } = useCommand(async (session: Session, documentId: string) => {
-    const cart = await getCartFromDocument(session, documentId);
+    const { status } = await getDocumentDetail(session, documentId);
+    const cart = await (status === 'voided' ? getCorrectionCart : getQuoteCart)(session, documentId);
     const isAllowed =
       store.getCart().lines.length === 0 ||
       (await requestConfirmation({

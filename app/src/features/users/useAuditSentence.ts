@@ -97,6 +97,8 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
     switch (event) {
       case 'void':
         return t('audit.sentences.void', { subject, reason: details.reason });
+      case 'correction':
+        return t('audit.sentences.correction', { subject, ...details }).trim();
       case 'approval': {
         const reason = getErrorMessage(new BusinessRuleError(details.code as ErrorCode, details));
         return t('audit.sentences.approval', { approverName: details.approverName, reason });

@@ -129,6 +129,8 @@ export const accounts = {
     bankReconciliation: 'مطابقة كشف',
     revaluation: 'إعادة تقييم',
     exchangeAdjustment: 'تسوية فرق عملة',
+    correctionPayment: 'فرق تصحيح',
+    cashCountAdjustment: 'تصحيح فرق جرد الصندوق',
     openingVat: 'ضريبة افتتاحية',
     vatSettlement: 'تسوية ضريبة',
   },

@@ -5,6 +5,7 @@ export { backup } from './backup';
 export { calculator } from './calculator';
 export { cheques } from './cheques';
 export { common } from './common';
+export { corrections } from './corrections';
 export { currencies } from './currencies';
 export { currencyNames } from './currencyNames';
 export { debts } from './debts';

@@ -107,6 +107,13 @@ export const invoices = {
     alreadyVoided: 'هذا المستند ملغى من قبل.',
     notVoidable: 'لا يمكن إلغاء هذا النوع من المستندات.',
     voidingOwnSale: `ستُلغى فاتورة البيع {{number, ltr}} بمبلغ {{total}} ${CURRENCY_SYMBOL}.`,
+    correctingOwnSale: 'ستُصحَّح فاتورة البيع {{number, ltr}}. كان إجماليها {{oldTotal}} ويصبح {{newTotal}}.',
+    alreadyCorrected: 'صُحّح هذا المستند من قبل. افتح نسخته الأخيرة.',
+    notCorrectable: 'لا يمكن تصحيح هذا المستند بهذه الطريقة. ألغِه ثم أدخل الصحيح.',
+    correctionChangesReturnedInvoice:
+      'على هذه الفاتورة مرتجع ({{numbers, ltr}}). لتغيير تاريخها أو صاحب حسابها أو عملتها ألغِ المرتجع أولاً.',
+    correctionChangesReturnedLine:
+      'أُرجع من «{{itemName}}» في {{numbers, ltr}}. أبقِ سعره ودفعته وكمية لا تقل عن المرتجع، أو ألغِ المرتجع أولاً.',
     voidBlockedByDocument: 'ألغِ المستند {{number, ltr}} أولاً، فهو مرتبط بهذا المستند.',
   },
 };

@@ -79,6 +79,7 @@ export const users = {
     listSeparator: '، ',
     events: {
       void: 'إلغاء مستند',
+      correction: 'تصحيح مستند',
       approval: 'موافقة مدير',
       backdating: 'تاريخ سابق',
       lockout: 'رمز سري خاطئ',
@@ -97,6 +98,7 @@ export const users = {
       deviceRevocation: 'إزالة جهاز',
     },
     sentences: {
+      correction: 'صُحّح المستند {{subject, ltr}} وحلّ محله {{replacementNumber, ltr}}. {{reason}}',
       void: 'أُلغي المستند {{subject, ltr}}. السبب: {{reason}}',
       approval: 'تمت المتابعة بموافقة {{approverName}} بعد التنبيه: {{reason}}',
       backdating: 'سُجّل المستند {{subject, ltr}} بتاريخ سابق هو {{businessDate, ltr}}.',

@@ -129,6 +129,8 @@ export const accounts = {
     bankReconciliation: 'Reconciliation',
     revaluation: 'Revaluation',
     exchangeAdjustment: 'Exchange adjustment',
+    correctionPayment: 'Correction difference',
+    cashCountAdjustment: 'Cash count correction',
     openingVat: 'Opening VAT',
     vatSettlement: 'VAT settlement',
   },

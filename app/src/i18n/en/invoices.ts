@@ -110,6 +110,13 @@ export const invoices = {
     alreadyVoided: 'This document is already voided.',
     notVoidable: 'This kind of document cannot be voided.',
     voidingOwnSale: `Sale {{number, ltr}} for {{total}} ${CURRENCY_SYMBOL} will be voided.`,
+    correctingOwnSale: 'Sale {{number, ltr}} will be corrected. Its total was {{oldTotal}}, and becomes {{newTotal}}.',
+    alreadyCorrected: 'This document is already corrected. Open its latest version.',
+    notCorrectable: 'This document cannot be corrected in this way. Void it, and enter the right one.',
+    correctionChangesReturnedInvoice:
+      'This invoice has a return ({{numbers, ltr}}). To change its date, account holder or currency, void the return first.',
+    correctionChangesReturnedLine:
+      '{{itemName}} has been returned ({{numbers, ltr}}). Keep its price, its lot and at least the returned quantity, or void the return first.',
     voidBlockedByDocument: 'Void {{number, ltr}} first, because it depends on this document.',
   },
 };

@@ -86,6 +86,7 @@ export const users = {
     listSeparator: ', ',
     events: {
       void: 'Void',
+      correction: 'Correction',
       approval: 'Manager approval',
       backdating: 'Earlier date',
       lockout: 'Wrong PINs',
@@ -104,6 +105,7 @@ export const users = {
       deviceRevocation: 'Device removed',
     },
     sentences: {
+      correction: 'Document {{subject, ltr}} was corrected, and {{replacementNumber, ltr}} replaces it. {{reason}}',
       void: 'Document {{subject, ltr}} was voided. Reason: {{reason}}',
       approval: '{{approverName}} approved this warning: {{reason}}',
       backdating: 'Document {{subject, ltr}} was entered with the earlier date {{businessDate, ltr}}.',

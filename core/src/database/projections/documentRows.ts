@@ -40,16 +40,19 @@ export async function insertDocumentRows(
   const chequeRows: Tables['document_cheques'][] = [];
   const expenseRows: Tables['expense_entries'][] = [];
   const auditRows: Tables['audit_events'][] = [];
+  const companionRows: Tables['document_companions'][] = [];
   for (const { document, summary } of entries) {
     const documentId = document.id;
     documentRows.push(buildDocumentRow(document, summary));
     if (summary.cheque) chequeRows.push({ documentId, ...summary.cheque });
     if (summary.expense) expenseRows.push({ documentId, ...summary.expense });
     if (summary.auditEvent) auditRows.push({ documentId, event: summary.auditEvent });
+    for (const companionId of summary.companionIds ?? []) companionRows.push({ documentId, companionId });
   }
   await replaceRows(db, 'documents', documentRows);
   await replaceRows(db, 'document_cheques', chequeRows);
   await replaceRows(db, 'expense_entries', expenseRows);
   await replaceRows(db, 'audit_events', auditRows);
+  await replaceRows(db, 'document_companions', companionRows);
   return documentRows;
 }

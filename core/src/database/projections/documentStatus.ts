@@ -4,7 +4,11 @@ import { precompileQuery, type ParameterBinder } from '../precompileQuery';
 import type { Db } from '../queryBuilder';
 import type { DocumentRow } from '../tables';
 
-type StatusRow = Pick<DocumentRow, 'id' | 'type' | 'status' | 'hlc' | 'deduplicationKey'> & { hasVoid: SqlBool };
+interface StatusRow extends Pick<DocumentRow, 'id' | 'type' | 'status' | 'hlc' | 'deduplicationKey'> {
+  hasVoid: SqlBool;
+  /** Null for a document that no correction posted. */
+  isOverruled: number | null;
+}
 
 export interface StatusChange {
   id: string;
@@ -17,13 +21,20 @@ const selectStatusRows = precompileQuery((db, bind: ParameterBinder<{ ids: reado
   const keys = db.selectFrom('documents').select('deduplicationKey').where('id', 'in', bind.list('ids'));
   return db
     .selectFrom('documents as document')
-    .select(['id', 'type', 'status', 'hlc', 'deduplicationKey'])
+    .leftJoin('correction_documents as mark', 'mark.documentId', 'document.id')
+    .select(['id', 'type', 'status', 'hlc', 'deduplicationKey', 'isOverruled'])
     .select((builder) => {
       const voids = builder
         .selectFrom('documents')
         .select('documents.id')
         .where('documents.type', '=', sql.lit('void'));
-      return builder.exists(voids.whereRef('documents.referenceId', '=', 'document.id')).as('hasVoid');
+      // Any document of a correction implies the void of the first version, which can arrive later.
+      const corrections = builder
+        .selectFrom('correction_documents as correction')
+        .select('correction.documentId')
+        .whereRef('correction.firstVersionId', '=', 'document.id');
+      const hasVoid = builder.exists(voids.whereRef('documents.referenceId', '=', 'document.id'));
+      return hasVoid.or(builder.exists(corrections)).as('hasVoid');
     })
     .where((builder) => builder('id', 'in', bind.list('ids')).or('deduplicationKey', 'in', keys));
 });
@@ -35,7 +46,8 @@ function isEarlier(a: StatusRow, b: StatusRow): boolean {
 /** `copies` are the documents that have the `deduplicationKey` of `row`. */
 function resolveStatus(row: StatusRow, copies: readonly StatusRow[]): DocumentStatus {
   if (row.hasVoid) return 'voided';
-  if (copies.some((copy) => !copy.hasVoid && isEarlier(copy, row))) return 'duplicate';
+  if (row.isOverruled) return 'duplicate';
+  if (copies.some((copy) => !copy.hasVoid && !copy.isOverruled && isEarlier(copy, row))) return 'duplicate';
   const isCancelled = getDocumentTraits(row.type).voidRule?.cancelsDuplicates && copies.some((copy) => copy.hasVoid);
   return isCancelled ? 'duplicate' : 'effective';
 }

@@ -6,28 +6,21 @@ import {
   mergeBatches,
   normalizeLotNumber,
   SALE_INVOICE_TYPES,
-  type DocumentSummary,
-  type JournalLine,
   type OrderedStockMove,
   type PostedDocument,
 } from '../../domain';
 import { loadDocumentsByIds } from '../postedDocuments';
 import type { Db } from '../queryBuilder';
+import { insertCorrectionRows, type DocumentEntry } from './correctionRows';
 import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
+import { loadAffectedVersions, moveTotalsToReplacements, redirectOpenItemChanges } from './followReplacements';
 import { raiseHighWaterMarks } from './highWaterMarks';
 import { addJournalLine, addSaleTotals, flushTotals } from './ledgerTotals';
 import { ProjectionBatch } from './ProjectionBatch';
 import { buildOpenItemChanges, projectOpenItems } from './projectOpenItems';
 import { projectStockMoves } from './projectStockMoves';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
-
-/** A document with the effects that several steps need, so that each is built once. */
-interface DocumentEntry {
-  document: PostedDocument;
-  summary: DocumentSummary;
-  lines: JournalLine[];
-}
 
 function buildEntry(document: PostedDocument): DocumentEntry {
   const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
@@ -38,13 +31,18 @@ function buildEntry(document: PostedDocument): DocumentEntry {
 async function resolveEffectiveEntries(
   db: Db,
   newEntries: readonly DocumentEntry[],
+  correctedIds: readonly string[],
 ): Promise<{ added: DocumentEntry[]; removed: DocumentEntry[] }> {
   const newIds = newEntries.map(({ document }) => document.id);
   const voidedIds = newEntries.flatMap(({ document }) => (document.type === 'void' ? [document.target.id] : []));
   const effectiveNewEntries = new Map(newEntries.map((entry) => [entry.document.id, entry]));
   const restoredIds: string[] = [];
   const removedIds: string[] = [];
-  for (const { id, oldStatus, newStatus } of await updateDocumentStatuses(db, [...newIds, ...voidedIds])) {
+  for (const { id, oldStatus, newStatus } of await updateDocumentStatuses(db, [
+    ...newIds,
+    ...voidedIds,
+    ...correctedIds,
+  ])) {
     // A new document was inserted as effective, so any change means that it is not.
     if (effectiveNewEntries.has(id)) effectiveNewEntries.delete(id);
     else if (newStatus === 'effective') restoredIds.push(id);
@@ -68,8 +66,10 @@ function addDocumentTotals(totals: TotalsBuffer, { document, summary, lines }: D
     totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
   for (const sale of effects.buildItemSales?.(document) ?? [])
     totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
-  for (const entry of effects.buildClearedBankEntries?.(document) ?? [])
+  for (const entry of effects.buildClearedBankEntries?.(document) ?? []) {
     totals.addRow('uncleared_bank_entries', sign, { ...entry, amount: -entry.amount });
+    totals.addRow('cleared_bank_entries', sign, entry);
+  }
   const { baseTotal = 0, partyId = null } = summary;
   totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
   addSaleTotals(totals, { type, businessDate, partyId, userId }, sign, {
@@ -104,18 +104,22 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   const newEntries = documents.map(buildEntry);
   const batch = new ProjectionBatch(db, documents[0].baseCurrency, await insertDocumentRows(db, newEntries));
   await raiseHighWaterMarks(db, documents);
+  const correctedIds = await insertCorrectionRows(db, newEntries);
 
-  const { added, removed } = await resolveEffectiveEntries(db, newEntries);
+  const { added, removed } = await resolveEffectiveEntries(db, newEntries, correctedIds);
+  const versionsById = await loadAffectedVersions(db, correctedIds, [...added, ...removed]);
   for (const entry of newEntries) addUsedCurrencies(batch.totals, entry);
   for (const entry of added) addDocumentTotals(batch.totals, entry, 1);
   for (const entry of removed) addDocumentTotals(batch.totals, entry, -1);
-  await projectOpenItems(batch, [
+  const openItemChanges = [
     ...added.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, 1)),
     ...removed.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, -1)),
-  ]);
+  ];
+  await projectOpenItems(batch, await redirectOpenItemChanges(db, versionsById, openItemChanges));
   await projectStockMoves(batch, {
     added: added.flatMap(buildOrderedMoves),
     removed: removed.flatMap(buildOrderedMoves),
   });
   await flushTotals(batch);
+  await moveTotalsToReplacements(batch, versionsById);
 }

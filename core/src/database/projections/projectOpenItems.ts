@@ -9,7 +9,7 @@ import type { ProjectionBatch } from './ProjectionBatch';
 import type { Sign } from './TotalsBuffer';
 
 type OpenItemRow = Tables['open_items'];
-type OpenItemAmounts = Omit<OpenItemRow, 'dueDate' | 'invoiceSign'>;
+export type OpenItemAmounts = Omit<OpenItemRow, 'dueDate' | 'invoiceSign'>;
 
 /** What the journal lines of the document `documentId` add to open items: its own, and those that it settles. */
 export function buildOpenItemChanges(documentId: string, lines: readonly JournalLine[], sign: Sign): OpenItemAmounts[] {

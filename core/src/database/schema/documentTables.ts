@@ -62,6 +62,29 @@ export const DOCUMENT_TABLES = {
   },
   expense_entries: { key: { documentId: text() }, values: { categoryId: text(), baseVat: integer() } },
   audit_events: { key: { documentId: text() }, values: { event: text() } },
+  /** Each pair of `DocumentSummary.companionIds`. */
+  document_companions: {
+    key: { documentId: text(), companionId: text() },
+    values: {},
+    indexes: { documents_by_companion: '(companionId)' },
+  },
+  /** The documents that have a `CorrectionMark`. */
+  correction_documents: {
+    key: { documentId: text() },
+    values: {
+      firstVersionId: text(),
+      /** The IDs of the mark's `path`, each followed by a slash. */
+      path: text(),
+      /** Null unless the document is a replacement. */
+      replacedId: nullable(text()),
+      /** The party and the currency of the debt that the document could have. */
+      partyId: nullable(text()),
+      currency: text(),
+      /** 1 if another device's correction of the same version is earlier. */
+      isOverruled: integer(),
+    },
+    indexes: { corrections_by_first_version: '(firstVersionId, path)' },
+  },
 
   /** The highest `hlc` of any record, and the highest sequence of each number prefix such as `M-S`. */
   high_water_marks: { key: { name: text() }, values: { value: integer() } },

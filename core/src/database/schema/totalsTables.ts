@@ -31,6 +31,11 @@ export const TOTALS_TABLES = {
     key: { accountId: text(), currency: text(), businessDate, documentId: text() },
     values: { amount: integer() },
   },
+  /** What reconciliations have cleared. Its key finds the entries of a corrected document. */
+  cleared_bank_entries: {
+    key: { documentId: text(), accountId: text(), currency: text(), businessDate },
+    values: { amount: integer() },
+  },
   daily_document_totals: {
     key: { businessDate, type: text<DocumentType>(), userId: text() },
     values: { documentCount: integer(), baseTotal: integer() },

@@ -1,10 +1,12 @@
 import { balanceDocumentEffects, balanceDocumentSchemas } from './balanceDocuments';
+import { correctionDocumentEffects, correctionDocumentSchemas } from './correctionDocuments';
 import { revaluationEffects, revaluationSchema } from './revaluation';
 import { transferDocumentEffects, transferDocumentSchemas } from './transferDocuments';
 import { vatDocumentEffects, vatDocumentSchemas } from './vatDocuments';
 
 export const accountDocumentSchemas = [
   ...balanceDocumentSchemas,
+  ...correctionDocumentSchemas,
   revaluationSchema,
   ...transferDocumentSchemas,
   ...vatDocumentSchemas,
@@ -12,6 +14,7 @@ export const accountDocumentSchemas = [
 
 export const accountDocumentEffects = {
   ...balanceDocumentEffects,
+  ...correctionDocumentEffects,
   revaluation: revaluationEffects,
   ...transferDocumentEffects,
   ...vatDocumentEffects,

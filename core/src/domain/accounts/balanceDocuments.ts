@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import {
   buildBaseCurrencyLine,
@@ -66,9 +67,10 @@ export const balanceDocumentEffects: EffectsByType<z.infer<(typeof balanceDocume
     buildJournalLines: (count) => buildAdjustmentLines(count, 'cashOverAndShort'),
   },
   bankReconciliation: {
-    buildSummary: ({ account, currency, statementBalance, previousId }) => ({
+    buildSummary: ({ account, currency, statementBalance, previousId, adjustmentId }) => ({
       title: account.name,
       referenceId: previousId,
+      companionIds: compact([adjustmentId]),
       currency,
       total: statementBalance,
     }),

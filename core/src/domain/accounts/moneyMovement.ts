@@ -42,6 +42,10 @@ export function buildMovementLine({ account, currency, amount, baseAmount }: Mon
   return { account: account.type, subledgerId: account.id, currency, amount, baseAmount };
 }
 
+export function reverseMovement(movement: MoneyMovement): MoneyMovement {
+  return { ...movement, amount: negate(movement.amount), baseAmount: negate(movement.baseAmount) };
+}
+
 export function summarizeMovement({ currency, amount, baseAmount }: MoneyMovement): DocumentSummary {
   return { currency, total: Math.abs(amount), baseTotal: Math.abs(baseAmount) };
 }

@@ -83,6 +83,10 @@ export const auditSchema = z.discriminatedUnion('event', [
     details: approvalSchema,
     figures: z.array(refusalFigureSchema).optional(),
   }),
+  eventSchema.extend({
+    event: z.literal('correction'),
+    details: z.object({ replacementNumber: z.string(), reason: z.string() }),
+  }),
   eventSchema.extend({ event: z.literal('backdating'), details: z.object({ businessDate: dateSchema }) }),
   eventSchema.extend({ event: z.literal('lockout'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('priceChange'), details: priceChangeSchema }),

@@ -3,6 +3,13 @@ import { documentHeaderSchema, documentReferenceSchema, type EffectsByType } fro
 import { dateSchema } from '../values';
 import { auditSchema } from './auditDocument';
 
+/**
+ * What happened to the money by which a void or a correction differs from its original. With `settledNow` the original's
+ * money did move, and the difference changes hands today. With `recordedWrongly` the difference never existed.
+ */
+export const moneyAnswerSchema = z.enum(['settledNow', 'recordedWrongly']);
+export type MoneyAnswer = z.infer<typeof moneyAnswerSchema>;
+
 const voidSchema = documentHeaderSchema.extend({
   type: z.literal('void'),
   target: documentReferenceSchema,

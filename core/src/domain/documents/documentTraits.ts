@@ -1,5 +1,5 @@
 import { INVOICE_TRAITS } from '../invoices';
-import { STANDARD_VOID_RULE, type DocumentTraits, type VoidRule } from '../ledger';
+import { COUNTERPARTY_VOID_RULE, STANDARD_VOID_RULE, type DocumentTraits, type VoidRule } from '../ledger';
 import { DOCUMENT_TYPES, type DocumentType } from './postedDocument';
 
 const OWNER_VOID_RULE: VoidRule = { ...STANDARD_VOID_RULE, extraPermission: 'ownerBox.access' };
@@ -51,7 +51,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
   },
   payment: {
     numberLetter: 'PV',
@@ -60,7 +60,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
   },
   openingBalance: {
     numberLetter: 'OB',
@@ -126,7 +126,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     isOpeningEntry: false,
     isControlRecord: false,
     // Each offline device posts its own copy of a recurring expense.
-    voidRule: { ...STANDARD_VOID_RULE, cancelsDuplicates: true },
+    voidRule: { ...COUNTERPARTY_VOID_RULE, cancelsDuplicates: true },
   },
   otherIncome: {
     numberLetter: 'I',
@@ -135,7 +135,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
   },
 
   moneyTransfer: {
@@ -236,7 +236,26 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: false,
     isOpeningEntry: false,
     isControlRecord: false,
+    voidRule: { ...STANDARD_VOID_RULE, repostsCompanions: true },
+  },
+
+  correctionPayment: {
+    numberLetter: 'CP',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isControlRecord: false,
+    isOpeningEntry: false,
     voidRule: STANDARD_VOID_RULE,
+  },
+  cashCountAdjustment: {
+    numberLetter: 'KA',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isControlRecord: false,
+    isOpeningEntry: false,
+    voidRule: null,
   },
 
   shiftOpen: {
@@ -302,3 +321,10 @@ export const BUSINESS_DOCUMENT_TYPES = listDocumentTypes(({ isControlRecord }) =
 export const PARTY_LEDGER_TYPES = listDocumentTypes(
   ({ partyRole, hasLedgerEffects }) => partyRole !== null && hasLedgerEffects,
 );
+
+/** One command posts all of these, and its accounts decide the type. */
+const MONEY_TRANSFER_TYPES: readonly DocumentType[] = ['moneyTransfer', 'drawing', 'capitalDeposit', 'ownerBoxEntry'];
+
+export function canReplaceType(originalType: DocumentType, type: DocumentType): boolean {
+  return type === originalType || [originalType, type].every((member) => MONEY_TRANSFER_TYPES.includes(member));
+}

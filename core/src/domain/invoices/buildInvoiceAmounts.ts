@@ -28,12 +28,17 @@ export type InvoiceAmounts = Pick<
   | 'pricesIncludeVat'
   | 'lines'
   | 'discount'
+  | 'discountPercent'
   | 'freight'
   | 'net'
   | 'vat'
   | 'total'
   | 'baseTotal'
 >;
+
+function findDiscountPercent(discount: PricedLine['discount']): string | undefined {
+  return discount?.kind === 'percent' && discount.value !== '0' ? discount.value : undefined;
+}
 
 /** Builds an invoice's stored lines and totals. The total is converted once and distributed over its parts. */
 export function buildInvoiceAmounts(input: InvoiceAmountsInput): InvoiceAmounts {
@@ -66,6 +71,7 @@ export function buildInvoiceAmounts(input: InvoiceAmountsInput): InvoiceAmounts 
       bonusQuantity: line.bonusQuantity,
       unitPrice: line.unitPrice,
       discount,
+      discountPercent: findDiscountPercent(line.discount),
       taxClass: line.item.taxClass,
       vatRate: line.vatRate,
       net,
@@ -85,6 +91,7 @@ export function buildInvoiceAmounts(input: InvoiceAmountsInput): InvoiceAmounts 
     pricesIncludeVat,
     lines,
     discount,
+    discountPercent: findDiscountPercent(input.discount),
     freight,
     net,
     vat,

@@ -3,6 +3,8 @@ export * from './calculateInvoiceTotals';
 export * from './invoice';
 export * from './invoiceEffects';
 export * from './invoiceTraits';
+export * from './originalInvoice';
+export * from './originalPayments';
 export * from './pricing';
 export * from './returnLines';
 export * from './settleInvoice';

@@ -34,6 +34,8 @@ const invoiceLineSchema = z.object({
   unitPrice: priceSchema,
   /** The line's own discount. Its share of the invoice discount is already deducted from `net`. */
   discount: amountSchema,
+  /** Set if `discount` was entered as a percentage. */
+  discountPercent: rateSchema.optional(),
   taxClass: taxClassSchema,
   vatRate: rateSchema,
   net: amountSchema,
@@ -87,6 +89,8 @@ const invoiceBodySchema = documentHeaderSchema.extend({
   pricesIncludeVat: z.boolean(),
   lines: z.array(invoiceLineSchema).max(MAX_INVOICE_LINE_COUNT),
   discount: amountSchema,
+  /** Set if `discount` was entered as a percentage. */
+  discountPercent: rateSchema.optional(),
   /** Purchases: part of `total`, and distributed into the lines' `baseCost`. */
   freight: amountSchema.optional(),
   net: amountSchema,

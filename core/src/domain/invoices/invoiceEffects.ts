@@ -26,12 +26,22 @@ const POSTING_RULES = {
 
 type TradeInvoice = Extract<Invoice, { type: keyof typeof POSTING_RULES }>;
 
+/**
+ * A supplier's invoice with both purchased and returned lines posts a purchase, and a return that offsets it. Any other
+ * return reduces only the debt of its `source`.
+ */
+function listOffsetPurchaseIds({ type, credits, source }: Invoice): string[] {
+  if (type !== 'purchaseReturn') return [];
+  return credits.flatMap(({ openItemId }) => (openItemId && openItemId !== source?.id ? [openItemId] : []));
+}
+
 function buildSummary(invoice: Invoice): DocumentSummary {
   const { party, source, externalNumber, dueDate, currency, total, baseTotal } = invoice;
   return {
     title: party?.name,
     partyId: party?.id,
     referenceId: source?.id,
+    companionIds: listOffsetPurchaseIds(invoice),
     externalNumber,
     dueDate,
     currency,

@@ -1,6 +1,6 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { MoneyDirection } from '../debts';
-import { STANDARD_VOID_RULE, type DocumentTraits } from '../ledger';
+import { COUNTERPARTY_VOID_RULE, STANDARD_VOID_RULE, type DocumentTraits } from '../ledger';
 import type { AccessRule } from '../masterData';
 import { INVOICE_TYPES, type InvoiceType } from './invoice';
 
@@ -26,7 +26,7 @@ export const INVOICE_TRAITS = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: { ...STANDARD_VOID_RULE, allowsSellerRequest: true },
+    voidRule: { ...COUNTERPARTY_VOID_RULE, allowsSellerRequest: true },
     paymentDirection: 'in',
     isReturn: false,
     sourceKind: 'quote',
@@ -38,7 +38,7 @@ export const INVOICE_TRAITS = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
     paymentDirection: 'out',
     isReturn: false,
     sourceKind: null,
@@ -50,7 +50,7 @@ export const INVOICE_TRAITS = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
     paymentDirection: 'out',
     isReturn: true,
     sourceKind: 'invoice',
@@ -62,7 +62,7 @@ export const INVOICE_TRAITS = {
     hasLedgerEffects: true,
     isOpeningEntry: false,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: COUNTERPARTY_VOID_RULE,
     paymentDirection: 'in',
     isReturn: true,
     sourceKind: 'invoice',

@@ -1,10 +1,9 @@
-import { sumBy } from 'es-toolkit';
+import { isEqual, pick, sumBy } from 'es-toolkit';
 import { BusinessRuleError } from '../errors';
 import type { Currency } from '../masterData';
 import { convertAmount, formatAmount, negate, roundToIncrement } from '../values';
 import type { Invoice, InvoicePayment } from './invoice';
-
-export type PaymentMethod = 'cash' | 'bank' | 'credit';
+import { listEnteredPayments, type EnteredPayment, type PaymentMethod } from './originalPayments';
 
 export interface PaymentPart {
   method: PaymentMethod;
@@ -23,6 +22,8 @@ export interface SettlementInput {
   currency: Currency;
   baseCurrency: Currency;
   parts: readonly PaymentPart[];
+  /** The invoice that is being corrected. */
+  original?: Invoice | null;
 }
 
 export type Settlement = Pick<Invoice, 'payments' | 'credits' | 'baseRounding'>;
@@ -101,9 +102,30 @@ function settleParts({ total, currency, parts }: SettlementInput): SettledPart[]
   return finalPart ? [...fixedParts, ...settleFinalPart(finalPart, remainder, currency)] : [];
 }
 
+function repeatsPayment(part: PaymentPart, entered: EnteredPayment): boolean {
+  const { method, accountId, currency, amount, changeCurrency = currency } = part;
+  const isSameAccount = method === entered.method && (method !== 'bank' || accountId === entered.accountId);
+  if (!isSameAccount || currency.id !== entered.currency) return false;
+  if (amount === null) return (entered.changeCurrency ?? currency.id) === currency.id;
+  return amount === entered.amount && (entered.changeCurrency ?? changeCurrency.id) === changeCurrency.id;
+}
+
+/** True if the same total is paid in the same way as in `original`. Its rounding then holds, whatever has changed since. */
+function repeatsSettlement({ total, currency, parts }: SettlementInput, original: Invoice): boolean {
+  const enteredPayments = listEnteredPayments(original);
+  return (
+    total === original.total &&
+    currency.id === original.currency &&
+    isEqual(currency.exchangeRate, original.exchangeRate) &&
+    parts.length === enteredPayments.length &&
+    enteredPayments.every((entered) => parts.some((part) => repeatsPayment(part, entered)))
+  );
+}
+
 /** Converts the entered payment parts to the payments and credit that an invoice stores. */
 export function settleInvoice(input: SettlementInput): Settlement {
-  const { currency, baseCurrency } = input;
+  const { currency, baseCurrency, original } = input;
+  if (original && repeatsSettlement(input, original)) return pick(original, ['payments', 'credits', 'baseRounding']);
   const settlement: Settlement = { payments: [], credits: [], baseRounding: 0 };
   let settledTotal = 0;
   let baseSettledTotal = 0;

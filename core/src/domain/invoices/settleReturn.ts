@@ -2,7 +2,8 @@ import { clamp, sumBy } from 'es-toolkit';
 import type { Currency } from '../masterData';
 import { convertAmount, MAX_AMOUNT, roundToIncrement } from '../values';
 import type { Invoice, InvoiceCredit, InvoicePayment } from './invoice';
-import type { PaymentMethod, Settlement } from './settleInvoice';
+import type { PaymentMethod } from './originalPayments';
+import type { Settlement } from './settleInvoice';
 
 export interface ReturnSettlementInput {
   total: number;

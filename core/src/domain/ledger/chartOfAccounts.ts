@@ -12,6 +12,7 @@ export const CHART_OF_ACCOUNTS = {
   payable: { number: 2100, category: 'liability' },
   chequesPayable: { number: 2200, category: 'liability' },
   outputVat: { number: 2300, category: 'liability' },
+  correctionDifferences: { number: 2900, category: 'liability' },
   openingEquity: { number: 3100, category: 'equity' },
   capital: { number: 3200, category: 'equity' },
   drawings: { number: 3300, category: 'equity' },

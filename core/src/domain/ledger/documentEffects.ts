@@ -27,6 +27,8 @@ export interface DocumentSummary {
   partyId?: string | null;
   /** The document that this one voids, returns, converts or continues. */
   referenceId?: string | null;
+  /** The documents that the same action posted. Voiding one of them voids all. */
+  companionIds?: string[];
   externalNumber?: string | null;
   dueDate?: IsoDate | null;
   currency?: string;

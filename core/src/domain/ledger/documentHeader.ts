@@ -2,6 +2,22 @@ import { z } from 'zod';
 import { schemaVersionSchema } from '../masterData';
 import { counterSchema, currencyCodeSchema, dateSchema, idSchema, timestampSchema } from '../values';
 
+/** Marks a document that a void or a correction posted. */
+const correctionMarkSchema = z.object({
+  /** The first version of the document that was voided or corrected. */
+  firstVersionId: idSchema,
+  /**
+   * The IDs of the corrections from that version up to and including this one. Two offline devices continue the same
+   * path with different IDs, and only the documents of the lower ID are effective.
+   */
+  path: z.array(idSchema).min(1),
+});
+export type CorrectionMark = z.infer<typeof correctionMarkSchema>;
+
+/** Names another document. */
+export const documentLinkSchema = z.object({ id: idSchema, number: z.string().nullable() });
+export type DocumentLink = z.infer<typeof documentLinkSchema>;
+
 export const documentHeaderSchema = z.object({
   id: idSchema,
   schemaVersion: schemaVersionSchema,
@@ -21,8 +37,18 @@ export const documentHeaderSchema = z.object({
   baseCurrency: currencyCodeSchema,
   /** Of the unvoided documents that share a key, only the earliest is effective. */
   deduplicationKey: z.string().optional(),
+  /** The voided document whose next version this is, and whose `DocumentPosition` it has. */
+  replaces: documentLinkSchema.optional(),
+  correction: correctionMarkSchema.optional(),
 });
 export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
+
+/** The order of a document among stock moves and counts, and the shift and user whose totals include it. */
+export type DocumentPosition = Pick<DocumentHeader, 'hlc' | 'shiftId' | 'userId' | 'userName'>;
+
+export function getFirstVersionId({ id, replaces, correction }: DocumentHeader): string {
+  return replaces && correction ? correction.firstVersionId : id;
+}
 
 /** Identifies another document and its position in the order of stock moves. */
 export const documentReferenceSchema = documentHeaderSchema.pick({

@@ -7,13 +7,21 @@ export interface VoidRule {
   allowsSellerRequest: boolean;
   /** True if a void cancels every copy with the same `deduplicationKey`. Otherwise the next copy becomes effective. */
   cancelsDuplicates: boolean;
+  /** True if its money passes to or from another person, with whom a correction's difference can be settled later. */
+  hasCounterparty: boolean;
+  /** True if its command posts its companions too. Otherwise a correction leaves them as they are. */
+  repostsCompanions: boolean;
 }
 
 export const STANDARD_VOID_RULE: VoidRule = {
   extraPermission: 'anyUser',
   allowsSellerRequest: false,
   cancelsDuplicates: false,
+  hasCounterparty: false,
+  repostsCompanions: false,
 };
+
+export const COUNTERPARTY_VOID_RULE: VoidRule = { ...STANDARD_VOID_RULE, hasCounterparty: true };
 
 /** The rules that depend only on a document's type. No field is optional, so that a new type has to decide each one. */
 export interface DocumentTraits {

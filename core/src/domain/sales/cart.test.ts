@@ -50,10 +50,16 @@ describe('lines', () => {
     expect(stepCartLine(buildCart({ quantity: '0.75' }), 0, -1).lines).toEqual([]);
   });
 
-  it('resets the header when the only line is removed', () => {
+  it('resets the discount and date when the only line is removed', () => {
+    const cart = { ...buildCart({}), discount: { kind: 'percent', value: '5' }, businessDate: '2027-01-02' };
+
+    expect(removeCartLine(cart, 0)).toMatchObject({ discount: null, businessDate: null });
+  });
+
+  it("keeps the link and the discount when a quote's only line is removed", () => {
     const cart = { ...buildCart({}), discount: { kind: 'percent', value: '5' }, quote: { id: 'q', number: 'M-Q-1' } };
 
-    expect(removeCartLine(cart, 0)).toMatchObject({ discount: null, quote: null });
+    expect(removeCartLine(cart, 0)).toMatchObject({ discount: { value: '5' }, quote: { id: 'q' } });
   });
 
   it('uses the new list price after an item changes', () => {

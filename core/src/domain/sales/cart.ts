@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import type { BatchIdentity } from '../batches';
 import { BusinessRuleError } from '../errors';
-import { MAX_INVOICE_LINE_COUNT, type Invoice, type SellingPriceContext } from '../invoices';
+import { applyOriginalItem, MAX_INVOICE_LINE_COUNT, type Invoice, type SellingPriceContext } from '../invoices';
 import { getItemUnit, type Item, type ItemUnit } from '../masterData';
 import type { StoredCart, StoredCartLine } from './storedCart';
 
@@ -15,13 +15,15 @@ export interface CartLine extends Omit<StoredCartLine, 'itemId' | 'unitId' | 'un
   unit: ItemUnit;
 }
 
-export interface Cart extends Omit<StoredCart, 'lines'> {
-  /** The most recently added line is last. */
-  lines: CartLine[];
-}
-
 /** A document that a cart posts. */
 export type CartDocument = Extract<Invoice, { type: 'sale' | 'quote' }>;
+
+export interface Cart extends Omit<StoredCart, 'lines' | 'reissue'> {
+  /** The most recently added line is last. */
+  lines: CartLine[];
+  /** The document that the cart corrects. */
+  original?: CartDocument;
+}
 
 export interface CartAddition {
   item: Item;
@@ -54,7 +56,8 @@ export function createCart(id: string, currency: string): Cart {
 }
 
 /** Creates a line with a `quantity` of 0 and a key that is unique in `cart`. It does not add the line. */
-export function createCartLine(cart: Cart, { item, unitId, batch }: CartAddition): CartLine {
+export function createCartLine(cart: Cart, { unitId, batch, ...addition }: CartAddition): CartLine {
+  const item = applyOriginalItem(addition.item, cart.original);
   return {
     key: Math.max(-1, ...cart.lines.map(({ key }) => key)) + 1,
     item,
@@ -88,12 +91,14 @@ export function replaceCartLine(cart: Cart, newLine: CartLine): Cart {
   return { ...cart, lines: cart.lines.map((line) => (line.key === newLine.key ? newLine : line)) };
 }
 
-/** Removing the only line also clears the discount, date and source, so that the next sale does not inherit them. */
+/**
+ * Removing the only line also clears the discount and date, so that the next sale does not inherit them. A cart that
+ * converts or corrects a document keeps them, since the user is replacing that line.
+ */
 export function removeCartLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);
-  return lines.length > 0
-    ? { ...cart, lines }
-    : { ...cart, lines, discount: null, businessDate: null, quote: null, reissue: undefined };
+  const isAbandoned = lines.length === 0 && !cart.quote && !cart.original;
+  return isAbandoned ? { ...cart, lines, discount: null, businessDate: null } : { ...cart, lines };
 }
 
 /** Removes the line when its quantity would not stay above zero. */
@@ -129,17 +134,21 @@ function fromStoredLine(stored: StoredCartLine, item: Item, key: number): CartLi
   return { ...line, unit: item.units[0], quantity: new Big(quantity).times(unitFactor).toFixed(), customPrice: null };
 }
 
-export function toStoredCart(cart: Cart): StoredCart {
-  return { ...cart, lines: cart.lines.map(toStoredLine) };
+export function toStoredCart({ original, ...cart }: Cart): StoredCart {
+  return { ...cart, lines: cart.lines.map(toStoredLine), reissue: original && { saleId: original.id } };
 }
 
-export function fromStoredCart(stored: StoredCart, getItem: (itemId: string) => Item): Cart {
-  return { ...stored, lines: stored.lines.map((line, index) => fromStoredLine(line, getItem(line.itemId), index)) };
+/** `original` is the document of `stored.reissue`. */
+export function fromStoredCart(stored: StoredCart, getItem: (itemId: string) => Item, original?: CartDocument): Cart {
+  const lines = stored.lines.map((line, index) =>
+    fromStoredLine(line, applyOriginalItem(getItem(line.itemId), original), index),
+  );
+  return { ...omit(stored, ['reissue']), lines, original };
 }
 
 /** Replaces the items that have changed since they were added. Returns `cart` itself when none has. */
 export function refreshCartItems(cart: Cart, items: readonly Item[]): Cart {
-  const itemById = new Map(items.map((item) => [item.id, item]));
+  const itemById = new Map(items.map((item) => [item.id, applyOriginalItem(item, cart.original)]));
   const lines = cart.lines.map((line) => {
     const item = itemById.get(line.item.id) ?? line.item;
     return isEqual(item, line.item) ? line : fromStoredLine(toStoredLine(line), item, line.key);

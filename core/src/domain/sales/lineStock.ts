@@ -2,14 +2,19 @@ import Big from 'big.js';
 import { compact, sortBy } from 'es-toolkit';
 import {
   allocateBatches,
+  getBatchKey,
   isBatchExpired,
   isLotStopped,
+  mergeBatches,
   subtractBatches,
+  sumQuantities,
+  takeQuantity,
   type AllocationRequest,
   type AllocationResult,
   type BatchQuantity,
   type SaleConditions,
 } from '../batches';
+import type { Invoice } from '../invoices';
 import { roundToInteger, type IsoDate } from '../values';
 import type { CartLine } from './cart';
 
@@ -17,6 +22,43 @@ interface LineAllocation<Line> extends AllocationResult {
   line: Line;
   /** A stopped lot among the line's `chosenBatch` and `allocations`. */
   stoppedLotNumber: string | null;
+}
+
+/** The batches that the corrected sale `original` took of an item in `warehouseId`. */
+export function listOriginalBatches(
+  original: Invoice | null | undefined,
+  { itemId, warehouseId }: { itemId: string; warehouseId: string | null },
+): BatchQuantity[] {
+  if (original?.warehouseId !== warehouseId) return [];
+  return mergeBatches(original.lines.flatMap((line) => (line.itemId === itemId ? line.allocations : [])));
+}
+
+/**
+ * Gives `lines` the `originalBatches` that a corrected sale took, whatever is in stock now: the customer has those goods.
+ * Each entry's `line` has only the quantity that is left to allocate.
+ */
+export function keepOriginalBatches<Line extends Omit<AllocationRequest, keyof SaleConditions>>(
+  originalBatches: readonly BatchQuantity[],
+  lines: readonly Line[],
+): { line: Line; keptBatches: BatchQuantity[] }[] {
+  let remainingBatches = originalBatches;
+  const keptByLine = new Map<Line, BatchQuantity[]>();
+  for (const line of sortBy(lines, [({ chosenBatch }) => (chosenBatch ? 0 : 1)])) {
+    const { chosenBatch } = line;
+    const candidates = remainingBatches.filter(
+      (batch) => !chosenBatch || getBatchKey(batch) === getBatchKey(chosenBatch),
+    );
+    const keptBatches = takeQuantity(candidates, Math.min(line.quantityThousandths, sumQuantities(candidates)));
+    remainingBatches = subtractBatches(remainingBatches, keptBatches);
+    keptByLine.set(line, keptBatches);
+  }
+  return lines.map((line) => {
+    const keptBatches = keptByLine.get(line) ?? [];
+    return {
+      line: { ...line, quantityThousandths: line.quantityThousandths - sumQuantities(keptBatches) },
+      keptBatches,
+    };
+  });
 }
 
 /** Allocates the lines of one item. Lines with a `chosenBatch` go first, so the others cannot exhaust it. */

@@ -1,5 +1,6 @@
 import { BusinessRuleError, catchBusinessRuleError } from '../errors';
 import {
+  applyOriginalVat,
   calculateInvoiceTotals,
   convertPrice,
   getSellingPrice,
@@ -37,15 +38,16 @@ export function getCartUnitPrice(cart: Cart, line: CartLine, settings: CartSetti
 }
 
 export function calculateCartTotals(cart: Cart, settings: CartSettings): InvoiceTotals<PricedLine> {
+  const { vatRate, pricesIncludeVat } = applyOriginalVat(settings, cart.original);
   return calculateInvoiceTotals({
     lines: cart.lines.map((line) => ({
       quantity: line.quantity,
       unitPrice: getCartUnitPrice(cart, line, settings),
-      vatRate: getVatRate(line.item.taxClass, settings.vatRate),
+      vatRate: getVatRate(line.item.taxClass, vatRate),
       discount: line.discount,
     })),
     discount: cart.discount,
-    pricesIncludeVat: settings.pricesIncludeVat,
+    pricesIncludeVat,
     currency: settings.getCurrency(cart.currency),
   });
 }

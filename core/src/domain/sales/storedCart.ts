@@ -1,9 +1,9 @@
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { batchQuantitySchema } from '../batches';
-import { MAX_INVOICE_LINE_COUNT, type Discount, type Invoice, type InvoiceLine } from '../invoices';
+import { getEnteredDiscount, MAX_INVOICE_LINE_COUNT, type Invoice, type InvoiceLine } from '../invoices';
 import { priceTierSchema } from '../masterData';
-import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, toMajorUnits, type CurrencyScale } from '../values';
-import { reissueSchema } from './reissue';
+import { currencyCodeSchema, dateSchema, decimalSchema, idSchema, type CurrencyScale } from '../values';
 
 export const chosenBatchSchema = batchQuantitySchema.omit({ quantityThousandths: true });
 const discountSchema = z.object({ kind: z.enum(['amount', 'percent']), value: decimalSchema });
@@ -35,13 +35,14 @@ export const storedCartSchema = z.object({
   discount: discountSchema.nullable(),
   note: z.string(),
   quote: z.object({ id: idSchema, number: z.string().nullable() }).nullable(),
-  reissue: reissueSchema.optional(),
+  /** True if the user or a copied document chose `priceTier`. Otherwise it follows the customer. */
+  isTierChosen: z.boolean().optional(),
+  /** Like `isTierChosen`, for `currency`. */
+  isCurrencyChosen: z.boolean().optional(),
+  /** The document that the cart corrects. */
+  reissue: z.object({ saleId: idSchema }).optional(),
 });
 export type StoredCart = z.infer<typeof storedCartSchema>;
-
-function toAmountDiscount(amount: number, currency: CurrencyScale): Discount | null {
-  return amount === 0 ? null : { kind: 'amount', value: toMajorUnits(amount, currency) };
-}
 
 /** Returns the line's lot if it has exactly one. The customer already has those goods, so a copy uses the same lot. */
 function findSoldLot([batch, ...otherBatches]: InvoiceLine['allocations']): StoredCartLine['chosenBatch'] {
@@ -56,20 +57,19 @@ export function copyInvoiceToCart(
 ): StoredCart {
   return {
     ...fields,
-    lines: invoice.lines.map(({ itemId, unitId, unitFactor, quantity, unitPrice, discount, allocations }) => ({
-      itemId,
-      unitId,
-      unitFactor,
-      quantity,
-      customPrice: { value: unitPrice, currency: invoice.currency },
-      discount: toAmountDiscount(discount, currency),
-      chosenBatch: findSoldLot(allocations),
+    lines: invoice.lines.map((line) => ({
+      ...pick(line, ['itemId', 'unitId', 'unitFactor', 'quantity']),
+      customPrice: { value: line.unitPrice, currency: invoice.currency },
+      discount: getEnteredDiscount(line, currency),
+      chosenBatch: findSoldLot(line.allocations),
     })),
     party: invoice.party,
     priceTier: invoice.priceTier ?? 'retail',
+    isTierChosen: true,
     currency: invoice.currency,
+    isCurrencyChosen: true,
     warehouseId: invoice.warehouseId,
-    discount: toAmountDiscount(invoice.discount, currency),
+    discount: getEnteredDiscount(invoice, currency),
     note: invoice.note,
   };
 }

@@ -1,1 +1,12 @@
-export * from './voidDocument';
+export {
+  buildCorrectionInput,
+  checkCorrectable,
+  correctDocument,
+  previewCorrection,
+  queryDuringCorrection,
+  type CorrectionInput,
+  type CorrectionPreview,
+} from './correctDocument';
+export type { CorrectionEffects, DebtEffect, MoneyEffect, StockEffect } from './describeEffects';
+export type { MoneyDifference } from './moneyDifference';
+export { previewVoid, voidDocument, voidInputSchema } from './voidDocument';

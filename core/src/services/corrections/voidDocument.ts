@@ -1,81 +1,37 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db, DocumentRow } from '../../database';
 import {
   buildDocumentSummary,
-  BusinessRuleError,
-  canRequestVoid,
   formatAmount,
-  getDocumentEffects,
-  getDocumentTraits,
   hasPermission,
   idSchema,
+  moneyAnswerSchema,
   nameField,
-  toDocumentReference,
-  type AccessRule,
+  type MoneyAnswer,
   type PostedDocument,
 } from '../../domain';
-import { writeOffExchangeResidues } from '../accounts';
-import { reallocatePartyCredit } from '../debts';
 import {
   auditApprovals,
   buildAuditSubject,
+  createId,
+  defineDryRun,
   definePostingCommand,
-  defineQuery,
+  getDocument,
   getMasterRecord,
-  getVisibleDocument,
-  postDocument,
   requireApproval,
-  requireCashierShift,
-  requireOpenPeriod,
   writeAuditEvent,
   type CommandContext,
-  type ServiceContext,
 } from '../framework';
+import { describeEffects, type CorrectionEffects } from './describeEffects';
+import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
+import { getVoidableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
+import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
 
-const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
-
-export const voidInputSchema = z.object({ id: idSchema, documentId: idSchema, reason: nameField });
-
-/**
- * An effective document that refers to `documentId`, or a purchase return that settled it. A supplier's invoice with
- * both purchased and returned lines posts such a return, whose `referenceId` is not that purchase.
- */
-function findDependentDocument(db: Db, documentId: string): Promise<Pick<DocumentRow, 'id' | 'number'> | undefined> {
-  const settlingReturns = db
-    .selectFrom('open_item_settlements')
-    .innerJoin('documents', 'documents.id', 'documentId')
-    .select(['id', 'number'])
-    .where('openItemId', '=', documentId)
-    .where('type', '=', sql.lit('purchaseReturn'));
-  return db
-    .selectFrom('documents')
-    .select(['id', 'number'])
-    .where('referenceId', '=', documentId)
-    .where('status', '=', sql.lit('effective'))
-    .unionAll(settlingReturns)
-    .limit(sql.lit(1))
-    .executeTakeFirst();
-}
-
-async function getVoidableDocument(context: ServiceContext, documentId: string): Promise<PostedDocument> {
-  const { document: target, status } = await getVisibleDocument(context, documentId);
-  const { voidRule } = getDocumentTraits(target.type);
-  const effects = getDocumentEffects(target.type);
-  if (status === 'voided') throw new BusinessRuleError('alreadyVoided');
-  if (!voidRule || (voidRule.cancelsDuplicates && status === 'duplicate')) throw new BusinessRuleError('notVoidable');
-  if (!canRequestVoid(context.user, target)) throw new BusinessRuleError('permissionDenied');
-  // A count's lines take effect on the dates on which they were counted, which can precede the document's date.
-  const countDates = effects.buildStockMoves?.(target).flatMap((move) => move.countedAt?.businessDate ?? []) ?? [];
-  for (const date of new Set([target.businessDate, ...countDates])) await requireOpenPeriod(context.db, date);
-
-  const dependent = await findDependentDocument(context.db, documentId);
-  if (dependent)
-    throw new BusinessRuleError('voidBlockedByDocument', { documentId: dependent.id, number: dependent.number ?? '' });
-  if (effects.buildJournalLines?.(target).some((line) => line.account === 'cashRegister'))
-    await requireCashierShift(context);
-  return target;
-}
+export const voidInputSchema = z.object({
+  id: idSchema,
+  documentId: idSchema,
+  reason: nameField,
+  moneyAnswer: moneyAnswerSchema.default('recordedWrongly'),
+});
 
 async function requireVoidApproval(context: CommandContext, target: PostedDocument): Promise<void> {
   if (hasPermission(context.user, 'documents.void')) return;
@@ -85,33 +41,53 @@ async function requireVoidApproval(context: CommandContext, target: PostedDocume
   await auditApprovals(context, target);
 }
 
-/** Throws the refusal that `voidDocument` would, so that the screen can show it before asking for a reason. */
-export const checkVoidable = defineQuery({
-  permission: REQUEST_VOID,
-  async run(context, documentId: string): Promise<true> {
-    await getVoidableDocument(context, documentId);
-    return true;
-  },
-});
+/** `id` is that of the void of `target.document`. */
+async function writeVoids(
+  context: CommandContext,
+  target: VoidTarget,
+  { id, reason, moneyAnswer }: { id?: string; reason: string; moneyAnswer: MoneyAnswer },
+): Promise<MoneyDifference> {
+  const documents = [target.document, ...target.companions];
+  const correctionId = createId(context.platform);
+  const differences: MoneyDifference[] = [];
+  for (const document of documents) {
+    // The void of a duplicate changes nothing, so it must not overrule another device's correction.
+    const voidContext =
+      target.status === 'duplicate'
+        ? context
+        : await startCorrection(context, document, { correctionId, replacementId: null });
+    const listMoneyChanges = await trackMoneyChanges(context.db);
+    await writeVoid(voidContext, document, { id: document === target.document ? id : undefined, reason });
+    await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'void', details: { reason } });
+    differences.push(await bookMoneyDifference(voidContext, document, await listMoneyChanges(), moneyAnswer));
+  }
+  await settleAfterVoids(context, documents);
+  return {
+    changes: differences.flatMap(({ changes }) => changes),
+    needsAnswer: differences.some(({ needsAnswer }) => needsAnswer),
+  };
+}
 
-/** Cancels the effects of any voidable document on its original date. */
+/** Cancels the effects of any voidable document, and of those that were posted with it, on their original dates. */
 export const voidDocument = definePostingCommand({
   documentType: 'void',
   permission: REQUEST_VOID,
   inputSchema: voidInputSchema,
-  async run(context, { id, documentId, reason }) {
+  async run(context, input) {
+    const target = await getVoidableDocument(context, input.documentId);
+    await requireVoidApproval(context, target.document);
+    await writeVoids(context, target, input);
+    return (await getDocument(context.db, input.id, ['void'])).document;
+  },
+});
+
+/** What `voidDocument` would change. Throws the refusal that it would, but asks for no manager. */
+export const previewVoid = defineDryRun({
+  permission: REQUEST_VOID,
+  inputSchema: voidInputSchema.pick({ documentId: true, moneyAnswer: true }),
+  async run(context, { documentId, moneyAnswer }, committedDb): Promise<CorrectionEffects> {
     const target = await getVoidableDocument(context, documentId);
-    await requireVoidApproval(context, target);
-    const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
-    const document = await postDocument(context, 'void', {
-      id,
-      target: toDocumentReference(target),
-      reason,
-      isPrivate,
-    });
-    await writeAuditEvent(context, { ...buildAuditSubject(target), event: 'void', details: { reason } });
-    await reallocatePartyCredit(context, target);
-    await writeOffExchangeResidues(context);
-    return document;
+    const moneyDifference = await writeVoids(context, target, { reason: '', moneyAnswer });
+    return describeEffects(context, committedDb, { ...target, replacement: null, moneyDifference });
   },
 });

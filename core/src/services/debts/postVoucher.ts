@@ -18,7 +18,7 @@ import {
 } from '../../domain/debts';
 import {
   definePostingCommand,
-  getCurrentDevice,
+  getCashRegisterId,
   requireApproval,
   requireConfirmation,
   type Command,
@@ -63,7 +63,7 @@ async function resolveTender(
   }
   const account =
     method === 'cash'
-      ? await resolveMoneyAccount(context, (await getCurrentDevice(context)).cashRegisterId)
+      ? await resolveMoneyAccount(context, await getCashRegisterId(context))
       : await resolveMoneyAccount(context, input.accountId, { types: ['bank'] });
   return { method, account, carryingValue: await findCarryingValue(context.db, account, direction, money) };
 }

@@ -1,5 +1,5 @@
 import type { Database, Db, Transaction } from '../../database';
-import type { ErrorCode, ErrorParameters, RefusalFigure, User } from '../../domain';
+import type { CorrectionMark, ErrorCode, ErrorParameters, PostedDocument, RefusalFigure, User } from '../../domain';
 import type { CorePlatform } from '../../platform';
 
 /** A business's open database on this device. */
@@ -25,11 +25,23 @@ export interface Approval {
   answer?: boolean;
 }
 
+/** The void or correction that a command is part of. */
+export interface Correction {
+  original: PostedDocument;
+  /** The ID of the document that replaces `original`. Null in a plain void. */
+  replacementId: string | null;
+  /** Every document that is written with this context gets it. */
+  mark: CorrectionMark;
+  /** The register that the cash of `original` belongs to, which can be another device's. */
+  cashRegisterId: string;
+}
+
 export interface ServiceContext {
   platform: CorePlatform;
   db: Db;
   deviceId: string;
   user: User;
+  correction?: Correction;
 }
 
 /** What a write needs when no user is signed in. */

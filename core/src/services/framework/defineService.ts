@@ -14,14 +14,21 @@ import { findDocument } from './documents';
 import { getMasterRecord } from './masterData';
 import { auditApprovals } from './postDocument';
 
-export interface Command<Input, Result> {
+export interface DryRun<Input, Result> {
   (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;
   permission: AccessRule;
+}
+
+export interface Command<Input, Result> extends DryRun<Input, Result> {
+  /** Runs it, with its checks, as a step of another command. */
+  runInContext: (context: CommandContext, input: Input) => Promise<Result>;
 }
 
 export interface Query<Input, Result> {
   (session: Session, input: Input): Promise<Result>;
   permission: AccessRule;
+  /** Runs it, with its permission check, on the connection of `context`. */
+  runInContext: (context: ServiceContext, input: Input) => Promise<Result>;
 }
 
 interface CommandDefinition<Schema extends z.ZodType, Result> {
@@ -57,23 +64,59 @@ export async function authorizeUser(
   return { platform: session.platform, deviceId: session.deviceId, db, user };
 }
 
+function runUserTransaction<Result>(
+  session: Session,
+  permission: AccessRule,
+  approvals: readonly Approval[],
+  callback: (context: CommandContext) => Promise<Result>,
+): Promise<Result> {
+  return session.database.runTransaction(async (transaction) => {
+    // Most commands read these three records. Loading them together fills the transaction's cache in one statement.
+    await loadMasterData(transaction.db, [session.userId, session.deviceId, SHOP_SETTINGS_ID]);
+    const serviceContext = await authorizeUser(session, permission, transaction.db);
+    return callback({ ...serviceContext, transaction, approvals, unauditedApprovals: new Set<Approval>() });
+  });
+}
+
 /** A user's write. In one serialized transaction, it checks `permission`, validates the input, and calls `run`. */
 export function defineCommand<Schema extends z.ZodType, Result>(
   definition: CommandDefinition<Schema, Result>,
 ): Command<z.input<Schema>, Result> {
   const { permission, inputSchema, run } = definition;
+  async function runInContext(context: CommandContext, input: z.input<Schema>): Promise<Result> {
+    requirePermission(context.user, permission);
+    const result = await run(context, parseInput(inputSchema, input));
+    await auditApprovals(context);
+    return result;
+  }
   function runCommand(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
-    return session.database.runTransaction(async (transaction) => {
-      // Most commands read these three records. Loading them together fills the transaction's cache in one statement.
-      await loadMasterData(transaction.db, [session.userId, session.deviceId, SHOP_SETTINGS_ID]);
-      const serviceContext = await authorizeUser(session, permission, transaction.db);
-      const context = { ...serviceContext, transaction, approvals, unauditedApprovals: new Set<Approval>() };
-      const result = await run(context, parseInput(inputSchema, input));
-      await auditApprovals(context);
-      return result;
+    return runUserTransaction(session, permission, approvals, (context) => runInContext(context, input));
+  }
+  return Object.assign(runCommand, { permission, runInContext });
+}
+
+class RollbackError<Result> extends Error {
+  constructor(readonly result: Result) {
+    super('The transaction of a dry run is rolled back');
+  }
+}
+
+/** Like `defineCommand`, but the transaction is always rolled back. `committedDb` does not see its writes. */
+export function defineDryRun<Schema extends z.ZodType, Result>(definition: {
+  permission: AccessRule;
+  inputSchema: Schema;
+  run: (context: CommandContext, input: z.output<Schema>, committedDb: Db) => Promise<Result>;
+}): DryRun<z.input<Schema>, Result> {
+  const { permission, inputSchema, run } = definition;
+  function runDryRun(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
+    return runUserTransaction<Result>(session, permission, approvals, async (context) => {
+      throw new RollbackError(await run(context, parseInput(inputSchema, input), session.database.reader));
+    }).catch((error: unknown) => {
+      if (error instanceof RollbackError) return error.result as Result;
+      throw error;
     });
   }
-  return Object.assign(runCommand, { permission });
+  return Object.assign(runDryRun, { permission });
 }
 
 /** A command that posts the document `input.id`. Repeating it returns that document, so a double tap posts once. */
@@ -102,5 +145,9 @@ export function defineQuery<Result, Input = void>(definition: {
     const isSnapshot = typeof usesSnapshot === 'function' ? usesSnapshot(input) : usesSnapshot;
     return isSnapshot ? session.database.readSnapshot((db) => run({ ...context, db }, input)) : run(context, input);
   }
-  return Object.assign(runQuery, { permission });
+  function runInContext(context: ServiceContext, input: Input): Promise<Result> {
+    requirePermission(context.user, permission);
+    return run(context, input);
+  }
+  return Object.assign(runQuery, { permission, runInContext });
 }

@@ -1,13 +1,16 @@
+import { pick } from 'es-toolkit';
 import {
   buildDocumentSummary,
   BusinessRuleError,
   getDocumentTraits,
   getToday,
   hasPermission,
+  keepOriginalValues,
   postedDocumentSchema,
   SCHEMA_VERSION,
   type DocumentHeader,
   type DocumentOf,
+  type DocumentPosition,
   type DocumentType,
   type PostedDocument,
 } from '../../domain';
@@ -27,8 +30,11 @@ type OmitHeader<Document> = Document extends unknown ? Omit<Document, keyof Docu
 /** A document's own fields. `id` defaults to a new one, and `businessDate` to today. */
 export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Type>> & {
   id?: string;
+  /** If it is undefined, a replacement has its original's date. */
   businessDate?: string | null;
   deduplicationKey?: string;
+  /** Defaults to the present one, or for a replacement to its original's. */
+  position?: DocumentPosition;
 };
 
 type UserWriteContext = ServiceContext & WriteContext;
@@ -37,6 +43,11 @@ type UserWriteContext = ServiceContext & WriteContext;
 async function findNumberPrefix(context: ServiceContext, type: DocumentType): Promise<string | null> {
   const { numberLetter } = getDocumentTraits(type);
   return numberLetter === null ? null : `${(await getCurrentDevice(context)).code}-${numberLetter}`;
+}
+
+/** The document that the one with this `id` replaces. */
+function findReplacedDocument({ correction }: ServiceContext, id: string | undefined): PostedDocument | undefined {
+  return correction && correction.replacementId === id ? correction.original : undefined;
 }
 
 /** Writes a document without the checks of `postDocument`. For audit events and automatic entries. */
@@ -48,6 +59,8 @@ export async function writeDocument<Type extends DocumentType>(
   const { db, platform, deviceId, user } = context;
   const prefix = await findNumberPrefix(context, type);
   const marks = await loadHighWaterMarks(db, prefix === null ? [] : [prefix]);
+  const original = findReplacedDocument(context, fields.id);
+  const position = fields.position ?? original;
   const header: DocumentHeader = {
     id: fields.id ?? createId(platform),
     schemaVersion: SCHEMA_VERSION,
@@ -60,9 +73,13 @@ export async function writeDocument<Type extends DocumentType>(
     userName: user.name,
     shiftId: (await findOpenShift(db, deviceId))?.id ?? null,
     baseCurrency: (await getShopSettings(db)).baseCurrency,
+    ...(position && pick(position, ['hlc', 'shiftId', 'userId', 'userName'])),
+    ...(original && { replaces: pick(original, ['id', 'number']) }),
+    ...(context.correction && type !== 'audit' && { correction: context.correction.mark }),
   };
   // Other devices validate what they receive, so a document that they would refuse must not be stored.
-  const document = postedDocumentSchema.parse({ ...fields, ...header, type });
+  const parsed = postedDocumentSchema.parse({ ...fields, ...header, type });
+  const document = original ? keepOriginalValues(original, parsed) : parsed;
   await context.transaction.write('posted_documents', [document]);
   return document as DocumentOf<Type>;
 }
@@ -101,16 +118,18 @@ export async function postDocument<Type extends DocumentType>(
   fields: DocumentFields<Type>,
 ): Promise<DocumentOf<Type>> {
   const today = await confirmDeviceDate(context);
-  const businessDate = fields.businessDate ?? today;
+  const original = findReplacedDocument(context, fields.id);
+  const businessDate = (fields.businessDate === undefined ? original?.businessDate : fields.businessDate) ?? today;
   if (businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');
   await requireOpenPeriod(context.db, businessDate);
-  const isBackdated = businessDate < today;
+  const isBackdated = businessDate < today && businessDate !== original?.businessDate;
   if (isBackdated && !hasPermission(context.user, 'documents.backdate'))
     requireApproval(context, 'backdating', { businessDate });
 
   const document = await writeDocument(context, type, { ...fields, businessDate });
-  confirmPlausibleDates(context, document, today);
-  await confirmMoneyMovements(context, document);
+  if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
+  // A correction has yet to book its money, and its preview shows an overdrawn account.
+  if (!context.correction) await confirmMoneyMovements(context, document);
   if (isBackdated)
     await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'backdating', details: { businessDate } });
   await auditApprovals(context, document);

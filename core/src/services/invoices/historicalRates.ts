@@ -1,4 +1,4 @@
-import { getToday, type Currency, type IsoDate } from '../../domain';
+import { applyOriginalRate, getToday, type Currency, type IsoDate } from '../../domain';
 import { getCurrencyOnDate } from '../currencies';
 import { defineQuery, listMasterRecords, type ServiceContext } from '../framework';
 import type { InvoiceContext } from './invoiceContext';
@@ -11,15 +11,17 @@ async function loadCurrenciesOnDate(context: ServiceContext, date: IsoDate | nul
 /** Every currency with its exchange rate on a date, or today for null. */
 export const listCurrenciesOnDate = defineQuery({ permission: 'anyUser', run: loadCurrenciesOnDate });
 
-/** `invoiceContext` at the exchange rates of its business date. */
+/** `invoiceContext` at the exchange rates of its business date, or in a correction at those of the original. */
 export async function applyHistoricalRates(
   context: ServiceContext,
   invoiceContext: InvoiceContext,
 ): Promise<InvoiceContext> {
-  const { businessDate } = invoiceContext.fields;
-  if (businessDate >= getToday(context.platform.clock)) return invoiceContext;
-  const currencies = await loadCurrenciesOnDate(context, businessDate);
-  const getCurrency = (code: string): Currency =>
-    currencies.find(({ id }) => id === code) ?? invoiceContext.getCurrency(code);
+  const { fields, original, baseCurrency } = invoiceContext;
+  if (!original && fields.businessDate >= getToday(context.platform.clock)) return invoiceContext;
+  const currencies = await loadCurrenciesOnDate(context, fields.businessDate);
+  function getCurrency(code: string): Currency {
+    const currency = currencies.find(({ id }) => id === code) ?? invoiceContext.getCurrency(code);
+    return applyOriginalRate(currency, original, baseCurrency);
+  }
   return { ...invoiceContext, getCurrency, currency: getCurrency(invoiceContext.currency.id) };
 }

@@ -7,6 +7,7 @@ export * from './listInvoices';
 export * from './postInvoice';
 export * from './postReturn';
 export * from './prepareUnlinkedReturn';
+export * from './requireCompatibleReturns';
 export * from './returnAutosave';
 export * from './returnDrafts';
 export * from './returnInput';

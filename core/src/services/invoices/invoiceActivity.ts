@@ -1,3 +1,4 @@
+import { listVersionIds, toSqlList } from '../../database';
 import {
   DEBT_INVOICE_TYPES,
   getReturnableThousandths,
@@ -23,13 +24,17 @@ export interface InvoiceActivity {
   isConverted: boolean;
 }
 
-async function listSettlements(context: ServiceContext, invoice: Invoice): Promise<InvoiceActivity['settlements']> {
+async function listSettlements(
+  context: ServiceContext,
+  invoice: Invoice,
+  versionIds: readonly string[],
+): Promise<InvoiceActivity['settlements']> {
   const rows = await context.db
     .selectFrom('open_item_settlements')
     .innerJoin('documents', 'documents.id', 'documentId')
     .select([...DOCUMENT_LIST_COLUMNS, 'amount'])
     .where('openItemId', '=', invoice.id)
-    .where('referenceId', 'is distinct from', invoice.id)
+    .where((builder) => builder('referenceId', 'is', null).or('referenceId', 'not in', toSqlList(versionIds)))
     .where(await buildDocumentCondition(context))
     .orderBy('hlc')
     .execute();
@@ -46,10 +51,11 @@ export const getInvoiceActivity = defineQuery({
   permission: 'anyUser',
   async run(context, invoiceId: string): Promise<InvoiceActivity> {
     const { document: invoice, status } = await getReadableDocument(context, invoiceId, INVOICE_TYPES);
+    const versionIds = await listVersionIds(context.db, invoiceId);
     const dependents = context.db
       .selectFrom('documents')
       .select(DOCUMENT_LIST_COLUMNS)
-      .where('referenceId', '=', invoiceId);
+      .where('referenceId', 'in', toSqlList(versionIds));
     const conversion = await dependents
       .where('type', 'in', DEBT_INVOICE_TYPES)
       .where('status', '=', 'effective')
@@ -60,7 +66,7 @@ export const getInvoiceActivity = defineQuery({
         .where(await buildDocumentCondition(context, { types: INVOICE_TYPES }))
         .orderBy('hlc')
         .execute(),
-      settlements: await listSettlements(context, invoice),
+      settlements: await listSettlements(context, invoice, versionIds),
       isReturnable: status === 'effective' && (await hasReturnableLines(context, invoice)),
       isConverted: conversion !== undefined,
     };

@@ -1,23 +1,31 @@
 import type { z } from 'zod';
 import {
+  applyOriginalItem,
+  applyOriginalVat,
   BusinessRuleError,
   getDefaultDueDate,
+  getInvoiceTraits,
   getToday,
+  INVOICE_TYPES,
   parseAmount,
   settleInvoice,
   type Currency,
   type Invoice,
   type IsoDate,
+  type Item,
   type Party,
   type PaymentPart,
   type Settlement,
   type ShopSettings,
 } from '../../domain';
 import {
+  findOriginal,
+  getCashRegisterId,
   getCurrentDevice,
   getMasterRecord,
   getShopSettings,
   listMasterRecords,
+  loadMasterRecords,
   requireCashierShift,
   type RecordLookup,
   type ServiceContext,
@@ -35,13 +43,17 @@ export interface InvoiceContext {
   baseCurrency: Currency;
   getCurrency: RecordLookup<'currency'>;
   cashRegisterId: string;
+  /** The invoice that is being corrected. */
+  original: Invoice | null;
   /** The invoice's stored fields that do not depend on its lines. */
   fields: Pick<Invoice, 'id' | 'party' | 'warehouseId' | 'dueDate' | 'note'> & { businessDate: IsoDate };
 }
 
 export async function loadInvoiceContext(context: ServiceContext, input: InvoiceHeaderInput): Promise<InvoiceContext> {
   const { db } = context;
-  const settings = await getShopSettings(db);
+  const original = findOriginal(context, INVOICE_TYPES);
+  const issuedOriginal = original && getInvoiceTraits(original.type).partyRole === 'customer' ? original : null;
+  const settings = applyOriginalVat(await getShopSettings(db), issuedOriginal);
   const device = await getCurrentDevice(context);
   const party = input.partyId === null ? null : await getMasterRecord(db, 'party', input.partyId);
   const warehouse = input.warehouseId === null ? null : await getMasterRecord(db, 'warehouse', input.warehouseId);
@@ -62,7 +74,8 @@ export async function loadInvoiceContext(context: ServiceContext, input: Invoice
     currency: getCurrency(input.currency ?? party?.currency ?? settings.baseCurrency),
     baseCurrency: getCurrency(settings.baseCurrency),
     getCurrency,
-    cashRegisterId: device.cashRegisterId,
+    cashRegisterId: await getCashRegisterId(context),
+    original,
     fields: {
       id: input.id,
       party: party && { id: party.id, name: party.name, taxNumber: party.taxNumber },
@@ -74,8 +87,24 @@ export async function loadInvoiceContext(context: ServiceContext, input: Invoice
   };
 }
 
+/** The items of `lines`. In a correction, they have the units and tax class that the original has. */
+export async function loadInvoiceItems(
+  { db }: ServiceContext,
+  { original }: InvoiceContext,
+  lines: readonly { itemId: string }[],
+): Promise<(itemId: string) => Item> {
+  const itemIds = lines.map((line) => line.itemId);
+  const getItem = await loadMasterRecords(db, 'item', itemIds);
+  return (itemId) => applyOriginalItem(getItem(itemId), original);
+}
+
 /** The entered `dueDate`. Without one, an invoice with a credit part is due after its party's `paymentTermDays`. */
-export function resolveDueDate({ party, fields }: InvoiceContext, { credits }: Settlement): IsoDate | undefined {
+export function resolveDueDate(
+  { party, fields, original }: InvoiceContext,
+  { credits }: Settlement,
+): IsoDate | undefined {
+  // The party's terms can be newer than a corrected credit invoice that has no due date.
+  if (original?.credits.length && original.party?.id === party?.id && !original.dueDate) return fields.dueDate;
   return fields.dueDate ?? (party && credits.length > 0 ? getDefaultDueDate(party, fields.businessDate) : undefined);
 }
 
@@ -126,5 +155,6 @@ export async function settlePayments(
       changeCurrency: payment.changeCurrency ? invoiceContext.getCurrency(payment.changeCurrency) : undefined,
     });
   }
-  return settleInvoice({ total, currency: invoiceContext.currency, baseCurrency: invoiceContext.baseCurrency, parts });
+  const { currency, baseCurrency, original } = invoiceContext;
+  return settleInvoice({ total, currency, baseCurrency, parts, original });
 }

@@ -1,6 +1,7 @@
-import { loadDocuments, type Db } from '../../database';
+import { listVersionIds, loadDocuments, loadDocumentsByIds, toSqlList, type Db } from '../../database';
 import {
   getInvoiceTraits,
+  matchInvoiceLines,
   RETURN_TYPE_BY_SOURCE,
   type DocumentOf,
   type Invoice,
@@ -31,12 +32,28 @@ export async function getOpenItem(db: Db, invoice: Pick<Invoice, 'id' | 'type'>)
   };
 }
 
-export function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
+/** `document` with the `sourceLineIndex` that each line has in `source`, which replaced its own source. */
+function followReplacedSource(document: Invoice, replaced: Invoice, source: Invoice): Invoice {
+  const newIndexes = matchInvoiceLines(replaced.lines, source.lines);
+  const lines = document.lines.map((line) => ({ ...line, sourceLineIndex: newIndexes[line.sourceLineIndex ?? -1] }));
+  return { ...document, lines };
+}
+
+/** The returns against any version of `source`. Their `sourceLineIndex` refers to the lines of `source` itself. */
+export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
   const returnType = RETURN_TYPE_BY_SOURCE[source.type];
   const query = db
     .selectFrom('documents')
-    .where('referenceId', '=', source.id)
+    .where('referenceId', 'in', toSqlList(await listVersionIds(db, source.id)))
     .where('type', '=', returnType)
     .where('status', '=', 'effective');
-  return loadDocuments(query, [returnType]);
+  const returns = await loadDocuments(query, [returnType]);
+  const otherIds = returns.flatMap((document) =>
+    document.source && document.source.id !== source.id ? [document.source.id] : [],
+  );
+  const otherVersions = await loadDocumentsByIds(db, otherIds, [source.type]);
+  return returns.map((document) => {
+    const replaced = otherVersions.find(({ id }) => id === document.source?.id);
+    return replaced ? followReplacedSource(document, replaced, source) : document;
+  });
 }

@@ -28,7 +28,7 @@ export async function resolveMoneyAccount(
   if (account.type === 'ownerBox') requirePermission(context.user, 'ownerBox.access');
   if (account.type === 'cashRegister') {
     const { cashRegisterId } = await getCurrentDevice(context);
-    if (account.id !== cashRegisterId && !includesOtherDevices)
+    if (![cashRegisterId, context.correction?.cashRegisterId].includes(account.id) && !includesOtherDevices)
       throw new BusinessRuleError('cashRegisterOfAnotherDevice', {}, field);
     await requireCashierShift(context);
   }

@@ -10,8 +10,8 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
-import { postInvoice, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand, loadMasterRecords, requireConfirmation, type CommandContext } from '../framework';
+import { loadInvoiceItems, postInvoice, resolveDueDate, settlePayments } from '../invoices';
+import { definePostingCommand, requireConfirmation, type CommandContext } from '../framework';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseContext } from './purchaseContext';
@@ -53,11 +53,7 @@ export async function writePurchase(
   input: ParsedPurchaseInput,
 ): Promise<DocumentOf<'purchase'>> {
   const invoiceContext = await loadPurchaseContext(context, input);
-  const getItem = await loadMasterRecords(
-    context.db,
-    'item',
-    input.lines.map((line) => line.itemId),
-  );
+  const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
   const vatSettings = { chargesVat: input.chargesVat, standardVatRate: invoiceContext.settings.vatRate };
   const lines = input.lines.map((line, index) => {
     const item = getItem(line.itemId);
@@ -77,7 +73,7 @@ export async function writePurchase(
   confirmExpiredGoods(context, lines, invoiceContext.fields.businessDate);
   await confirmRepeatedNumber(context, 'purchase', input);
 
-  await updateSellingPrices(context, input.lines, getItem);
+  await updateSellingPrices(context, input.lines);
   await removeDraft(context, input.id);
   return postInvoice(context, 'purchase', {
     ...invoiceContext.fields,

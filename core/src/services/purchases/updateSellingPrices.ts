@@ -5,10 +5,10 @@ import { applySellingPrices } from '../../domain/purchases';
 import { auditPriceChanges, checkPriceLimit } from '../items';
 import {
   getMasterRecord,
+  loadMasterRecords,
   requirePermission,
   saveMasterRecord,
   type CommandContext,
-  type RecordLookup,
 } from '../framework';
 import type { ParsedPurchaseLine } from './purchaseInput';
 
@@ -24,8 +24,9 @@ async function checkSellingPriceLimits(db: Db, item: Item, line: ParsedPurchaseL
 export async function updateSellingPrices(
   context: CommandContext,
   lines: readonly ParsedPurchaseLine[],
-  getItem: RecordLookup<'item'>,
 ): Promise<void> {
+  const itemIds = lines.map((line) => line.itemId);
+  const getItem = await loadMasterRecords(context.db, 'item', itemIds);
   for (const [index, line] of lines.entries())
     await checkSellingPriceLimits(context.db, getItem(line.itemId), line, index);
   for (const [itemId, itemLines] of Object.entries(groupBy(lines, (line) => line.itemId))) {

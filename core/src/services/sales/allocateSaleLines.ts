@@ -1,27 +1,36 @@
 import { groupBy } from 'es-toolkit';
-import { BusinessRuleError, type BatchQuantity, type IsoDate } from '../../domain';
-import { allocateItemLines } from '../../domain/sales';
+import { BusinessRuleError, mergeBatches, subtractBatches, type BatchQuantity } from '../../domain';
+import { allocateItemLines, keepOriginalBatches, listOriginalBatches } from '../../domain/sales';
 import { loadBatchesByItem, loadStoppedLots } from '../batches';
 import type { CommandContext } from '../framework';
+import type { InvoiceContext } from '../invoices';
 import type { SaleLine } from './priceSale';
 import { requireLineApproval } from './saleApprovals';
 
-/** Returns each line's batch allocations. Refuses a stopped lot. Expired stock or more than the stock needs approval. */
+/**
+ * Returns each line's batch allocations. Refuses a stopped lot. Expired stock or more than the stock needs approval. In a
+ * correction, this applies only to what a line takes beyond the original's batches.
+ */
 export async function allocateSaleLines(
   context: CommandContext,
   lines: readonly SaleLine[],
-  { warehouseId, businessDate }: { warehouseId: string; businessDate: IsoDate },
+  { fields: { warehouseId, businessDate }, original }: InvoiceContext,
 ): Promise<BatchQuantity[][]> {
-  const stockedLines = lines.filter((line) => !line.item.isService);
+  const stockedLines = lines.map((line, index) => ({ ...line, index })).filter((line) => !line.item.isService);
   const linesByItem = groupBy(stockedLines, (line) => line.item.id);
   const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
   const stoppedLotsByItem = await loadStoppedLots(context.db);
-  const results = Object.entries(linesByItem).flatMap(([itemId, itemLines]) =>
-    allocateItemLines(batchesByItem.get(itemId) ?? [], itemLines, {
-      saleDate: businessDate,
-      stoppedLots: stoppedLotsByItem[itemId],
-    }),
-  );
+  const allocations = lines.map((): BatchQuantity[] => []);
+  const results = Object.entries(linesByItem).flatMap(([itemId, itemLines]) => {
+    const entries = keepOriginalBatches(listOriginalBatches(original, { itemId, warehouseId }), itemLines);
+    for (const { line, keptBatches } of entries) allocations[line.index] = keptBatches;
+    const keptBatches = entries.flatMap((entry) => entry.keptBatches);
+    return allocateItemLines(
+      subtractBatches(batchesByItem.get(itemId) ?? [], keptBatches),
+      entries.map(({ line }) => line).filter((line) => line.quantityThousandths > 0),
+      { saleDate: businessDate, stoppedLots: stoppedLotsByItem[itemId] },
+    );
+  });
   for (const { line, stoppedLotNumber } of results) {
     if (stoppedLotNumber)
       throw new BusinessRuleError('lotStopped', { itemName: line.item.name, lotNumber: stoppedLotNumber });
@@ -32,6 +41,7 @@ export async function allocateSaleLines(
   requireLineApproval(context, 'insufficientStock', shortLines);
   requireLineApproval(context, 'expiredStock', expiredLines);
 
-  const allocationsByLine = new Map(results.map(({ line, allocations }) => [line, allocations]));
-  return lines.map((line) => allocationsByLine.get(line) ?? []);
+  for (const { line, allocations: newBatches } of results)
+    allocations[line.index] = mergeBatches([...(allocations[line.index] ?? []), ...newBatches]);
+  return allocations;
 }

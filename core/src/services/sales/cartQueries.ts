@@ -1,6 +1,5 @@
 import type { Db } from '../../database';
-import { getToday } from '../../domain';
-import { buildReissue, copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
+import { copyInvoiceToCart, storedCartSchema, type Cart } from '../../domain/sales';
 import {
   createId,
   defineQuery,
@@ -12,7 +11,7 @@ import {
 } from '../framework';
 import { isSaleHeld } from './heldSales';
 import { loadCart } from './loadCart';
-import { findConversionRefusal, convertToShopVatBasis } from './quotes';
+import { findConversionRefusal, getConvertibleQuote } from './quotes';
 
 /**
  * Returns the cart of an autosave, or null if it was posted or held just before the process ended. Posting a cart
@@ -28,31 +27,42 @@ export const restoreCart = defineQuery({
   },
 });
 
-/** The quote that a cart made from `document` converts. Throws for an effective quote that is already converted. */
-async function findCartQuote(db: Db, { document, status }: StoredDocument<'sale' | 'quote'>): Promise<Cart['quote']> {
-  // A sale's `source` is the quote that it converted, which can be converted again once the sale is voided.
-  const quote = document.type === 'quote' ? document : document.source;
-  if (!quote) return null;
-  const refusal = await findConversionRefusal(db, quote.id);
-  if (!refusal) return { id: quote.id, number: quote.number };
-  if (document.type === 'quote' && status === 'effective') throw refusal;
-  return null;
+/** A new cart that converts a quote. */
+export const getQuoteCart = defineQuery({
+  permission: 'sales.create',
+  async run(context, quoteId: string): Promise<Cart> {
+    const { db, platform } = context;
+    await getVisibleDocument(context, quoteId, ['quote']);
+    const quote = await getConvertibleQuote(db, quoteId);
+    const fields = { id: createId(platform), quote: { id: quote.id, number: quote.number }, businessDate: null };
+    return loadCart(context, copyInvoiceToCart(quote, await getMasterRecord(db, 'currency', quote.currency), fields));
+  },
+});
+
+/** The quote that `sale` converted. Null if another sale has converted it since the void of `sale`. */
+async function findConvertedQuote(
+  db: Db,
+  { document, status }: StoredDocument<'sale' | 'quote'>,
+): Promise<Cart['quote']> {
+  const { source } = document;
+  if (!source || (status === 'voided' && (await findConversionRefusal(db, source.id)))) return null;
+  return { id: source.id, number: source.number };
 }
 
-/** A new cart that converts a quote, or copies a sale or a voided quote. */
-export const getCartFromDocument = defineQuery({
+/** A cart that would post a sale or a quote again as it is. `correctDocument` posts it. */
+export const getCorrectionCart = defineQuery({
   permission: 'sales.create',
   async run(context, documentId: string): Promise<Cart> {
     const { db, platform } = context;
     const stored = await getVisibleDocument(context, documentId, ['sale', 'quote']);
-    const { document, status } = stored;
-    const quote = await findCartQuote(db, stored);
-    const currency = await getMasterRecord(db, 'currency', document.currency);
-    const reissue = document.type === 'sale' && status === 'voided' ? buildReissue(document) : undefined;
-    // A void cancels a sale on its own date, so its replacement belongs to that date too.
-    const businessDate = reissue && document.businessDate < getToday(platform.clock) ? document.businessDate : null;
-    const fields = { id: createId(platform), quote, businessDate, reissue };
-    return loadCart(context, copyInvoiceToCart(await convertToShopVatBasis(db, document), currency, fields));
+    const { document } = stored;
+    const cart = copyInvoiceToCart(document, await getMasterRecord(db, 'currency', document.currency), {
+      id: createId(platform),
+      quote: await findConvertedQuote(db, stored),
+      businessDate: document.businessDate,
+      reissue: { saleId: document.id },
+    });
+    return loadCart(context, cart);
   },
 });
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
 import { postInvoice, refuseDeletedRecords, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand } from '../framework';
+import { definePostingCommand, findOriginal } from '../framework';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
 import { getConvertibleQuote } from './quotes';
@@ -13,8 +13,9 @@ export const postSale = definePostingCommand({
   permission: 'sales.create',
   inputSchema: saleInputSchema,
   async run(context, input) {
+    const original = findOriginal(context, ['sale']);
     const quote = input.quoteId === null ? null : await getConvertibleQuote(context.db, input.quoteId);
-    const sale = await priceSale(context, input, quote);
+    const sale = await priceSale(context, input, original ?? quote);
     const { invoiceContext, amounts } = sale;
 
     await refuseDeletedRecords(context, invoiceContext, input.payments);
@@ -23,8 +24,8 @@ export const postSale = definePostingCommand({
     if (input.expectedPaymentAmounts && !isEqual(paymentAmounts, input.expectedPaymentAmounts))
       throw new BusinessRuleError('saleAmountsChanged');
 
-    const allocations = await allocateSaleLines(context, sale.lines, invoiceContext.fields);
-    requirePricingApproval(context, sale, quote);
+    const allocations = await allocateSaleLines(context, sale.lines, invoiceContext);
+    requirePricingApproval(context, sale, original ?? quote);
     await requireCreditApproval(context, invoiceContext, settlement.credits);
 
     return postInvoice(context, 'sale', {

@@ -14,9 +14,8 @@ import {
   type PriceTier,
   type ResolvedLine,
 } from '../../domain';
-import { applyOriginalRate } from '../../domain/sales';
-import { applyHistoricalRates, loadInvoiceContext, type InvoiceContext } from '../invoices';
-import { getDocument, loadMasterRecords, type ServiceContext } from '../framework';
+import { applyHistoricalRates, loadInvoiceContext, loadInvoiceItems, type InvoiceContext } from '../invoices';
+import { type ServiceContext } from '../framework';
 import type { quoteInputSchema } from './saleInput';
 
 export interface SaleLine extends ResolvedLine {
@@ -35,34 +34,21 @@ export interface PricedSale {
   amounts: InvoiceAmounts;
 }
 
-async function applyReissueRate(
-  context: ServiceContext,
-  invoiceContext: InvoiceContext,
-  saleId: string,
-): Promise<InvoiceContext> {
-  const { document, status } = await getDocument(context.db, saleId, ['sale']);
-  if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id: saleId });
-  const getCurrency: InvoiceContext['getCurrency'] = (code) =>
-    applyOriginalRate(invoiceContext.getCurrency(code), document);
-  return { ...invoiceContext, getCurrency, currency: getCurrency(invoiceContext.currency.id) };
-}
-
-/** Prices a sale or a quote. A line without a price takes its price in `quote`, or else the list price. */
+/**
+ * Prices a sale or a quote. A line without a price takes its price in `quote`, or else the list price. In a correction,
+ * `quote` is the original, whose prices were approved as a quote's were.
+ */
 export async function priceSale(
   context: ServiceContext,
   input: z.output<typeof quoteInputSchema>,
   quote: Invoice | null,
 ): Promise<PricedSale> {
   const currentInvoiceContext = await loadInvoiceContext(context, input);
-  const historicalInvoiceContext = await applyHistoricalRates(context, currentInvoiceContext);
-  const invoiceContext = input.reissuedSaleId
-    ? await applyReissueRate(context, historicalInvoiceContext, input.reissuedSaleId)
-    : historicalInvoiceContext;
+  const invoiceContext = await applyHistoricalRates(context, currentInvoiceContext);
   // List prices use the current rates, as the cart does.
   const { settings, currency, baseCurrency, getCurrency } = currentInvoiceContext;
   const priceTier = input.priceTier ?? invoiceContext.party?.priceTier ?? 'retail';
-  const itemIds = input.lines.map((line) => line.itemId);
-  const getItem = await loadMasterRecords(context.db, 'item', itemIds);
+  const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
   const quoteCurrency = quote ? getCurrency(quote.currency) : currency;
 
   const lines = input.lines.map((line, index): SaleLine => {

@@ -5,7 +5,7 @@ import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { saveShopSettings } from '../settings';
 import { createId, getShopSettings } from '../framework';
-import { getCartFromDocument } from './cartQueries';
+import { getCorrectionCart, getQuoteCart } from './cartQueries';
 import { postSale } from './postSale';
 import { postQuote } from './quotes';
 import { buildCartInput } from './saleInput';
@@ -57,7 +57,7 @@ it('refuses a second conversion', async () => {
 it('refuses to open a converted quote in a cart', async () => {
   await convertQuote(session);
 
-  await expect(getCartFromDocument(session, quote.id)).rejects.toThrow(/quoteAlreadyConverted/);
+  await expect(getQuoteCart(session, quote.id)).rejects.toThrow(/quoteAlreadyConverted/);
 });
 
 it('refuses to convert a voided quote', async () => {
@@ -69,7 +69,7 @@ it('refuses to convert a voided quote', async () => {
 it('copies a voided quote without linking to it', async () => {
   await addVoid(session, quote.id);
 
-  expect(await getCartFromDocument(session, quote.id)).toMatchObject({
+  expect(await getCorrectionCart(session, quote.id)).toMatchObject({
     quote: null,
     discount: DISCOUNT,
     lines: [{ quantity: '2', customPrice: { value: '800' } }],
@@ -80,7 +80,7 @@ it("links the copy of a voided sale to that sale's quote", async () => {
   const sale = await convertQuote(session);
   await addVoid(session, sale.id);
 
-  expect((await getCartFromDocument(session, sale.id)).quote).toEqual({ id: quote.id, number: 'M-Q-1' });
+  expect((await getCorrectionCart(session, sale.id)).quote).toEqual({ id: quote.id, number: 'M-Q-1' });
 });
 
 describe.each([
@@ -100,7 +100,7 @@ describe.each([
   it('lets a seller who may not change prices convert a quote at its total', async () => {
     const permissions = ['sales.create', 'documents.viewAll'];
     const seller = await addUser(session, 'manager', { permissions, maxDiscountPercent: '0' });
-    const cart = await getCartFromDocument(seller, quote.id);
+    const cart = await getQuoteCart(seller, quote.id);
     const cartSettings = { ...(await getShopSettings(session.database.reader)), getCurrency: () => IQD };
     const input = { ...buildCartInput(cart, cartSettings, quote.total), quoteId: quote.id };
 

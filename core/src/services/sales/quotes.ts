@@ -1,7 +1,14 @@
 import type { Db } from '../../database';
 import { BusinessRuleError, type DocumentOf, type Invoice } from '../../domain';
 import { convertVatBasis } from '../../domain/sales';
-import { definePostingCommand, getDocument, getMasterRecord, getShopSettings, postDocument } from '../framework';
+import {
+  definePostingCommand,
+  findOriginal,
+  getDocument,
+  getMasterRecord,
+  getShopSettings,
+  postDocument,
+} from '../framework';
 import { priceSale } from './priceSale';
 import { requirePricingApproval } from './saleApprovals';
 import { quoteInputSchema } from './saleInput';
@@ -12,8 +19,9 @@ export const postQuote = definePostingCommand({
   permission: 'sales.create',
   inputSchema: quoteInputSchema,
   async run(context, input) {
-    const sale = await priceSale(context, input, null);
-    requirePricingApproval(context, sale, null);
+    const original = findOriginal(context, ['quote']);
+    const sale = await priceSale(context, input, original);
+    requirePricingApproval(context, sale, original);
     return postDocument(context, 'quote', {
       ...sale.invoiceContext.fields,
       ...sale.amounts,
@@ -41,7 +49,7 @@ export async function findConversionRefusal(db: Db, quoteId: string): Promise<Bu
 }
 
 /** Converts the prices of `invoice` to the shop's current `pricesIncludeVat` setting. */
-export async function convertToShopVatBasis<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
+async function convertToShopVatBasis<Source extends Invoice>(db: Db, invoice: Source): Promise<Source> {
   const { pricesIncludeVat } = await getShopSettings(db);
   return convertVatBasis(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
 }

@@ -53,10 +53,12 @@ export function requirePricingApproval(
  */
 export async function requireCreditApproval(
   context: CommandContext,
-  { party, currency, getCurrency }: InvoiceContext,
+  { party, currency, getCurrency, original }: InvoiceContext,
   credits: Invoice['credits'],
 ): Promise<void> {
   if (credits.length === 0 || !party || party.creditLimit === null) return;
+  const sumCredits = (entries: Invoice['credits']): number => sumBy(entries, ({ baseAmount }) => baseAmount);
+  if (original?.party?.id === party.id && sumCredits(credits) <= sumCredits(original.credits)) return;
   const limitCurrency = getCurrency(party.currency);
   const debts = [
     ...(await getSubledgerBalances(context.db, ['receivable'], party.id)),

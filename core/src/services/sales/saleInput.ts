@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { allowBlank, decimalField, idSchema, priceTierSchema } from '../../domain';
-import { chosenBatchSchema, getCartUnitPrice, type Cart, type CartSettings, type Tender } from '../../domain/sales';
+import { allowBlank, BusinessRuleError, decimalField, idSchema, priceTierSchema, type IsoDate } from '../../domain';
+import {
+  chosenBatchSchema,
+  getCartUnitPrice,
+  previewSettlement,
+  type AmountPayable,
+  type Cart,
+  type CartSettings,
+  type Tender,
+} from '../../domain/sales';
 import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, type PaymentInput } from '../invoices';
 
 const saleLineInputSchema = invoiceLineInputSchema.extend({
@@ -14,8 +22,6 @@ export const quoteInputSchema = invoiceInputSchema.omit({ payments: true }).exte
   priceTier: priceTierSchema.nullish(),
   /** The total that the user saw, in minor units. A document with another total is refused. */
   expectedTotal: z.int().optional(),
-  /** The voided sale that this one replaces, and whose exchange rate it keeps. */
-  reissuedSaleId: allowBlank(idSchema),
 });
 export type QuoteInput = z.input<typeof quoteInputSchema>;
 
@@ -28,7 +34,7 @@ export const saleInputSchema = quoteInputSchema.extend({
 });
 export type SaleInput = z.input<typeof saleInputSchema>;
 
-/** The input of `postQuote` for `cart`. With `payments` added, it is the input of `postSale`. */
+/** The input of `postQuote` for `cart`. */
 export function buildCartInput(cart: Cart, settings: CartSettings, expectedTotal: number): QuoteInput {
   const { id, priceTier, currency, warehouseId, businessDate, discount, note } = cart;
   const lines = cart.lines.map((line) => ({
@@ -43,6 +49,24 @@ export function buildCartInput(cart: Cart, settings: CartSettings, expectedTotal
   return { id, partyId, priceTier, currency, warehouseId, businessDate, discount, note, lines, expectedTotal };
 }
 
-export function buildPaymentInput({ method, accountId, currency, amountText, changeCurrency }: Tender): PaymentInput {
+function buildPaymentInput({ method, accountId, currency, amountText, changeCurrency }: Tender): PaymentInput {
   return { method, accountId, currency: currency.id, amount: amountText, changeCurrency: changeCurrency?.id };
+}
+
+/** The input of `postSale` for `cart`, paid with `tenders`. Throws if they do not settle `payable`. */
+export function buildCheckoutInput(
+  cart: Cart,
+  settings: CartSettings,
+  checkout: { payable: AmountPayable; tenders: readonly Tender[]; dueDate?: IsoDate | null },
+): SaleInput {
+  const { payable, tenders, dueDate = cart.original?.dueDate } = checkout;
+  const settlement = previewSettlement(payable, tenders);
+  if (settlement instanceof BusinessRuleError) throw settlement;
+  return {
+    ...buildCartInput(cart, settings, payable.total),
+    quoteId: cart.quote?.id,
+    dueDate: settlement.credits.length > 0 ? dueDate : null,
+    payments: tenders.map(buildPaymentInput),
+    expectedPaymentAmounts: settlement.payments.map((payment) => payment.amount),
+  };
 }

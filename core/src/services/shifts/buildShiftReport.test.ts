@@ -3,6 +3,7 @@ import { addBankAccount, addItem, addParty, addPurchase, addSale, addVoid } from
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { getMasterRecord, runWrite, writeDocument } from '../framework';
 import { getShift } from './shiftQueries';
 
 /**
@@ -56,12 +57,28 @@ it('includes a back-dated document', async () => {
   expect((await readReport()).cashFlows).toMatchObject([{ movements: [{ amount: -500 }], expected: 49_500 }]);
 });
 
+/** Posts a void as schema version 2 stored it: without a `CorrectionMark`, so that its cash leaves the register at once. */
+function addUnmarkedVoid(session, target) {
+  return runWrite(session, async (context) => {
+    const user = await getMasterRecord(context.db, 'user', session.userId);
+    await writeDocument({ ...context, user }, 'void', { target, reason: 'Entered twice', isPrivate: false });
+  });
+}
+
 it('shows the void of an earlier document as a movement', async () => {
+  const { session, earlierSale, readReport } = await createOpenShift();
+
+  await addUnmarkedVoid(session, earlierSale);
+
+  expect((await readReport()).cashFlows).toMatchObject([{ earlierVoids: -3000, otherDevices: 0, expected: 47_000 }]);
+});
+
+it('leaves the shift as it is when a sale that its float has counted is voided', async () => {
   const { session, earlierSale, readReport } = await createOpenShift();
 
   await addVoid(session, earlierSale.id);
 
-  expect((await readReport()).cashFlows).toMatchObject([{ earlierVoids: -3000, otherDevices: 0, expected: 47_000 }]);
+  expect((await readReport()).cashFlows).toMatchObject([{ earlierVoids: 0, otherDevices: 0, expected: 50_000 }]);
 });
 
 it('omits a sale that was voided in the same shift', async () => {
@@ -80,7 +97,7 @@ it('shows a void from another device on its own line', async () => {
   const { session, earlierSale, readReport } = await createOpenShift();
   const secondSession = await addDevice(session);
 
-  await addVoid(secondSession, earlierSale.id);
+  await addUnmarkedVoid(secondSession, earlierSale);
   await copyMissingData(secondSession, session);
 
   expect((await readReport()).cashFlows).toMatchObject([{ earlierVoids: 0, otherDevices: -3000, expected: 47_000 }]);

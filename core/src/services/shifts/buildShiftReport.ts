@@ -57,14 +57,19 @@ function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[]> {
 
 /**
  * The reversed journal lines of the documents that were voided in this shift but posted outside it. A document that was
- * posted and voided in this shift needs no reversal, because the totals include only effective documents.
+ * posted and voided in this shift needs no reversal, because the totals include only effective documents. Nor
+ * does a void with a `CorrectionMark`, whose cash is a `correctionPayment` or belongs to an earlier count.
  */
 async function listEarlierVoidLines(db: Db, shiftId: string): Promise<JournalLine[]> {
   const voidedIds = db
     .selectFrom('documents')
     .select('referenceId')
     .where('shiftId', '=', shiftId)
-    .where('type', '=', sql.lit('void'));
+    .where('type', '=', sql.lit('void'))
+    .where((builder) => {
+      const marks = builder.selectFrom('correction_documents').select('documentId');
+      return builder.not(builder.exists(marks.whereRef('documentId', '=', 'documents.id')));
+    });
   const targets = await loadDocuments(
     db.selectFrom('documents').where('id', 'in', voidedIds).where('shiftId', 'is not', shiftId),
   );

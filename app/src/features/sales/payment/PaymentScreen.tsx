@@ -34,7 +34,7 @@ function PaymentForm({ currencies }: { currencies: readonly Currency[] }): React
   const { showToast } = useDialogs();
   const store = useCartStore();
   const checkout = useCheckout(currencies);
-  const draft = usePaymentDraft(checkout.payable, checkout.currencies, checkout.cart);
+  const draft = usePaymentDraft(checkout, checkout.cart.party !== null);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const isCompact = useIsCompactPayment();
   const { mode } = draft;

@@ -25,25 +25,25 @@ export function getAmountKey(mode: PaymentChoices['mode'], tender: Tender): stri
   return `${mode}:${getTenderKey(tender)}`;
 }
 
-/** `originalTenders` are those of the voided sale being reissued. Without any, the choice is exact cash. */
+/** `originalTenders` are those of the sale being corrected. Without any, the choice is exact cash. */
 export function buildInitialChoices(payable: AmountPayable, originalTenders: readonly Tender[]): PaymentChoices {
   const lastTender = originalTenders.at(-1) ?? createTender('cash', payable.currency);
   return {
     mode: originalTenders.length > 1 ? 'split' : lastTender.method,
     currency: lastTender.currency.id,
-    changeCurrency: payable.currency.id,
+    changeCurrency: (lastTender.changeCurrency ?? payable.currency).id,
     bankAccountId: lastTender.accountId || null,
     selectedKey: getTenderKey(lastTender),
   };
 }
 
-/** The last of `originalTenders` gets no amount, so it pays the remainder if the total has changed. */
 export function buildInitialAmounts(
   originalTenders: readonly Tender[],
 ): Record<string, { text: string; isPreset: boolean }> {
   return Object.fromEntries(
-    originalTenders
-      .slice(0, -1)
-      .map((tender) => [getAmountKey('split', tender), { text: tender.amountText, isPreset: true }]),
+    originalTenders.map((tender) => [
+      getAmountKey(originalTenders.length > 1 ? 'split' : tender.method, tender),
+      { text: tender.amountText, isPreset: true },
+    ]),
   );
 }

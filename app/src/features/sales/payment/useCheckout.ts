@@ -1,16 +1,16 @@
 import { BusinessRuleError, type Currency, type IsoDate, type Party } from '@retail/core/domain';
 import {
-  applyOriginalRate,
-  calculateCartTotals,
+  buildCheckoutTerms,
   setCartParty,
-  type AmountPayable,
   type Cart,
   type CartDocument,
+  type CheckoutTerms,
 } from '@retail/core/domain/sales';
-import { buildCartInput, buildPaymentInput, postSale } from '@retail/core/services/sales';
+import { correctDocument } from '@retail/core/services/corrections';
+import { buildCheckoutInput, postSale, type SaleInput } from '@retail/core/services/sales';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../../hooks/useCommand';
+import { useCommand, type CommandFunction } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePermission } from '../../../hooks/useSession';
@@ -19,11 +19,8 @@ import { usePostingPrint } from '../../printing';
 import { useCartSettings, useCartStore } from '../cart/useCart';
 import type { PaymentDraft } from './usePaymentDraft';
 
-export interface Checkout {
+export interface Checkout extends CheckoutTerms {
   cart: Cart;
-  payable: AmountPayable;
-  /** The currencies in which the customer can pay. */
-  currencies: Currency[];
   dueDate: IsoDate | null;
   setDueDate: (dueDate: IsoDate | null) => void;
   /** Does not reprice the cart, since the customer has already been told the total. */
@@ -44,15 +41,8 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   const store = useCartStore();
   const [settings] = useState(useCartSettings());
   const [cart, setCart] = useState(store.getCart());
-  const [currencies] = useState(() =>
-    datedCurrencies.filter(({ isDeleted }) => !isDeleted).map((currency) => applyOriginalRate(currency, cart.reissue)),
-  );
-  const [payable] = useState(() => ({
-    total: calculateCartTotals(cart, settings).total,
-    currency: currencies.find(({ id }) => id === cart.currency) ?? settings.getCurrency(cart.currency),
-    baseCurrency: settings.getCurrency(settings.baseCurrency),
-  }));
-  const [dueDate, setDueDate] = useState<IsoDate | null>(cart.reissue?.dueDate ?? null);
+  const [terms] = useState(() => buildCheckoutTerms(cart, settings, datedCurrencies));
+  const [dueDate, setDueDate] = useState<IsoDate | null>(cart.original?.dueDate ?? null);
   const [isCustomerMissing, setIsCustomerMissing] = useState(false);
   const printPostedDocument = usePostingPrint();
   const isPrintRequested = useRef(false);
@@ -77,19 +67,17 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
     showError(error);
   }
 
-  const { runCommand, isPending } = useCommand(postSale, { onSuccess: handlePostedSale, onError: handleError });
+  const postCart: CommandFunction<SaleInput, CartDocument> = async (session, input, approvals) => {
+    if (!cart.original) return postSale(session, input, approvals);
+    const correction = { documentId: cart.original.id, command: postSale, input };
+    return (await correctDocument(session, correction, approvals)) as CartDocument;
+  };
+  const { runCommand, isPending } = useCommand(postCart, { onSuccess: handlePostedSale, onError: handleError });
 
   function submitSale({ tenders, settlement }: PaymentDraft, { printsReceipt }: { printsReceipt: boolean }): void {
     if (settlement instanceof BusinessRuleError) return showError(settlement);
     isPrintRequested.current = printsReceipt;
-    runCommand({
-      ...buildCartInput(cart, settings, payable.total),
-      quoteId: cart.quote?.id,
-      reissuedSaleId: cart.reissue?.saleId,
-      dueDate: settlement.credits.length > 0 ? dueDate : null,
-      payments: tenders.map(buildPaymentInput),
-      expectedPaymentAmounts: settlement.payments.map((payment) => payment.amount),
-    });
+    runCommand(buildCheckoutInput(cart, settings, { payable: terms.payable, tenders, dueDate }));
   }
 
   function setCustomer(party: Party | null): void {
@@ -98,5 +86,5 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
     setIsCustomerMissing(false);
   }
 
-  return { cart, payable, currencies, dueDate, setDueDate, setCustomer, isCustomerMissing, submitSale, isPending };
+  return { ...terms, cart, dueDate, setDueDate, setCustomer, isCustomerMissing, submitSale, isPending };
 }

@@ -1,19 +1,13 @@
-import {
-  toMajorUnits,
-  type BusinessRuleError,
-  type Currency,
-  type MoneyAccount,
-  type Settlement,
-} from '@retail/core/domain';
+import { type BusinessRuleError, type Currency, type MoneyAccount, type Settlement } from '@retail/core/domain';
 import {
   findRemainderTender,
   previewSettlement,
   selectSplitTenders,
   type AmountPayable,
-  type Cart,
+  type CheckoutTerms,
   type Tender,
 } from '@retail/core/domain/sales';
-import { uniq } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useBankAccounts } from '../../../hooks/useBankAccounts';
 import {
@@ -46,9 +40,8 @@ export interface PaymentDraft extends PaymentChoices {
 
 /** The state of the payment screen. */
 export function usePaymentDraft(
-  payable: AmountPayable,
-  currencies: Currency[],
-  { party, reissue }: Cart,
+  { payable, currencies, originalTenders }: CheckoutTerms,
+  hasCustomer: boolean,
 ): PaymentDraft {
   const bankAccounts = useBankAccounts();
   const getCurrency = (code: string): Currency => currencies.find(({ id }) => id === code) ?? payable.currency;
@@ -60,10 +53,6 @@ export function usePaymentDraft(
   );
   const creditTender = createTender('credit', payable.currency);
 
-  const originalTenders = (reissue?.tenders ?? []).map(({ method, accountId, amount, currency: code }) => {
-    const currency = getCurrency(code);
-    return { method, accountId, currency, amountText: toMajorUnits(amount, currency) };
-  });
   const [choices, setChoices] = useState(() => buildInitialChoices(payable, originalTenders));
   const { mode } = choices;
   const bankAccountId = choices.bankAccountId ?? bankAccounts[0]?.id ?? null;
@@ -76,7 +65,9 @@ export function usePaymentDraft(
     changeCurrency: getCurrency(choices.changeCurrency),
   });
 
-  const splitTenders = [...cashTenders, ...bankTenders, creditTender].map(fillTender);
+  const splitTenders = uniqBy([...cashTenders, ...bankTenders, creditTender, ...originalTenders], getTenderKey).map(
+    fillTender,
+  );
   const findSplitTender = (key: string): Tender | undefined =>
     splitTenders.find((tender) => getTenderKey(tender) === key);
   const tenderByMode = {
@@ -86,7 +77,7 @@ export function usePaymentDraft(
     split: findSplitTender(choices.selectedKey) ?? creditTender,
   };
   const activeTender = fillTender(tenderByMode[mode]);
-  const remainderTender = findRemainderTender(splitTenders, findSplitTender(choices.selectedKey), party !== null);
+  const remainderTender = findRemainderTender(splitTenders, findSplitTender(choices.selectedKey), hasCustomer);
   const tenders = mode === 'split' ? selectSplitTenders(payable, splitTenders, remainderTender) : [activeTender];
 
   function updateAmountText(update: (text: string) => string, isPreset: boolean): void {

@@ -17,4 +17,9 @@ export type InvoicesErrorCode =
   | 'alreadyVoided'
   | 'notVoidable'
   | 'voidingOwnSale'
+  | 'correctingOwnSale'
+  | 'alreadyCorrected'
+  | 'notCorrectable'
+  | 'correctionChangesReturnedInvoice'
+  | 'correctionChangesReturnedLine'
   | 'voidBlockedByDocument';

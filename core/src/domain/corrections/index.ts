@@ -1,0 +1,2 @@
+export * from './documentChanges';
+export * from './suggestMoneyAnswer';
