@@ -1,7 +1,8 @@
 import type { DateRange, InvoiceReturnType, InvoiceType, StockedBatch } from '@retail/core/domain';
-import { POST_ANY_RETURN, VIEW_INVOICES, type InvoiceStatus } from '@retail/core/services/invoices';
+import { POST_ANY_RETURN, RETURN_PERMISSIONS, VIEW_INVOICES, type InvoiceStatus } from '@retail/core/services/invoices';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { InvoicesScreen } from './list/InvoicesScreen';
+import { BatchReturnScreen } from './returns/BatchReturnScreen';
 import { InvoiceReturnScreen } from './returns/InvoiceReturnScreen';
 import { ReturnsScreen } from './returns/ReturnsScreen';
 import { UnlinkedReturnScreen } from './returns/UnlinkedReturnScreen';
@@ -10,7 +11,9 @@ export type InvoicesRoutes = {
   Invoices: { type?: InvoiceType; status?: InvoiceStatus; range?: DateRange; partyId?: string } | undefined;
   Returns: undefined;
   /** `invoiceId` is a sale or purchase, and `sourceDocumentId` a voided return of it to reissue. */
-  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string; batch?: StockedBatch };
+  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string };
+  /** Returns `batch` against the purchases that brought it. */
+  BatchReturn: { batch: StockedBatch };
   /** A return without an invoice. `sourceDocumentId` is a voided one to reissue. */
   UnlinkedReturn: { type: InvoiceReturnType; sourceDocumentId?: string; batch?: StockedBatch };
 };
@@ -27,5 +30,6 @@ export const invoicesScreens: ScreenDefinitions<InvoicesRoutes> = {
     menuEntry: { section: 'selling', order: 25, icon: 'undo', getLabel: (t) => t('invoices:returns.title') },
   },
   InvoiceReturn: { getComponent: () => InvoiceReturnScreen, permission: POST_ANY_RETURN },
+  BatchReturn: { getComponent: () => BatchReturnScreen, permission: RETURN_PERMISSIONS.purchaseReturn },
   UnlinkedReturn: { getComponent: () => UnlinkedReturnScreen, permission: POST_ANY_RETURN },
 };

@@ -1,5 +1,5 @@
-export { HiddenItemScanner } from './HiddenItemScanner';
 export { HiddenScannerInput } from './HiddenScannerInput';
+export { HiddenItemScanner, ItemScanButton } from './ItemScanner';
 export { scanningScreens, type ScanningRoutes } from './routes';
 export { ScannerPanel } from './ScannerPanel';
 export { ScannerSheet } from './ScannerSheet';

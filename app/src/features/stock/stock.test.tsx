@@ -1,3 +1,4 @@
+import { setItemActive } from '@retail/core/services/items';
 import { postWriteOff, saveCountLine } from '@retail/core/services/stock';
 import { addItem, addParty, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
 import { addCount, addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
@@ -148,6 +149,40 @@ it('returns what remains of an expiring batch against its purchase', async () =>
   await pressButton('Return to supplier');
 
   await expectValue('Return total', '3,500 IQD');
+});
+
+it('returns an expiring batch against both of its purchases', async () => {
+  const batch = { ...LOT, expiryDate: '2027-04-30' };
+  const { session, itemId } = await createStockedShop(batch);
+  await addPurchase(session, [{ itemId, quantity: '4', unitPrice: '600', ...batch }]);
+  await openAlertList(session, 'Near expiry');
+
+  await pressButton('Water');
+  await pressButton('Return to supplier');
+  await pressButton('Save return');
+
+  await screen.findByText('Returns saved: M-D-1, M-D-2', TEXT_OPTIONS);
+  expect(await readBatches(session, itemId)).toEqual([]);
+});
+
+it('writes off a scanned pack of a deactivated item whose batch has only a lot', async () => {
+  const { session, itemId } = await createStockedShop({ ...LOT, expiryDate: '' });
+  await setItemActive(session, { itemId, isActive: false });
+  await openOperation(session, 'Write off stock');
+
+  await pressButton('Scan barcode');
+  await scanBarcode(GS1_CODE);
+  await pressButton('Done');
+  await pressButton('Save write-off');
+
+  await expectValue('Change in stock value', '−500 IQD');
+});
+
+it("lists a warehouse's stock with its value", async () => {
+  await openOperation((await createStockedShop()).session, 'Warehouse stock');
+
+  await screen.findByText('Water');
+  await expectValue('Stock value at cost', '5,000 IQD');
 });
 
 it('shows an error at a quantity that exceeds its batch', async () => {

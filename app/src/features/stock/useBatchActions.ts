@@ -1,5 +1,5 @@
 import { getToday, isBatchExpired, type StockedBatch } from '@retail/core/domain';
-import { findBatchPurchaseId } from '@retail/core/services/purchases';
+import { getBatchReturnDraft } from '@retail/core/services/invoices';
 import { compact, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionMenu';
@@ -17,9 +17,9 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
   const canWriteOff = usePermission('stock.manage');
   const batchQuantity = pick(row, ['lotNumber', 'expiryDate', 'quantityThousandths']);
   const batch = { ...batchQuantity, itemId, warehouseId };
-  const findPurchaseCommand = useCommand(findBatchPurchaseId, {
-    onSuccess(invoiceId) {
-      if (invoiceId) navigation.navigate('InvoiceReturn', { invoiceId, batch });
+  const openReturnCommand = useCommand(getBatchReturnDraft, {
+    onSuccess({ purchases }) {
+      if (purchases.length > 0) navigation.navigate('BatchReturn', { batch });
       else navigation.navigate('UnlinkedReturn', { type: 'purchaseReturn', batch });
     },
   });
@@ -33,7 +33,7 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
     canReturn && {
       label: t('returnToSupplier'),
       icon: 'undo',
-      onPress: () => findPurchaseCommand.runCommand(batch),
+      onPress: () => openReturnCommand.runCommand(batch),
     },
     canWriteOff && {
       label: t('writeOff'),

@@ -7,6 +7,7 @@ export * from './originalInvoice';
 export * from './originalPayments';
 export * from './pricing';
 export * from './returnLines';
+export * from './returnRows';
 export * from './settleInvoice';
 export * from './settleReturn';
 export * from './summarizeInvoice';

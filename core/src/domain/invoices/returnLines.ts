@@ -7,6 +7,7 @@ import {
   parseDecimalText,
   parseQuantity,
   prorate,
+  roundToInteger,
   toBaseUnits,
   toMajorUnits,
   type CurrencyScale,
@@ -68,17 +69,25 @@ export function toReturnQuantity(quantityThousandths: number, unitFactor: string
   return { quantity: baseQuantity.div(usesBaseUnit ? 1 : unitFactor).toFixed(), usesBaseUnit };
 }
 
-/** Adds `addition`, which can be negative, and clamps to `returnableThousandths`. An invalid `quantity` counts as 0. */
+/** In thousandths of the base unit, for a line of `unitFactor`. An invalid `quantity` counts as 0. */
+export function parseReturnQuantity({ quantity, usesBaseUnit }: ReturnQuantity, unitFactor: string): number {
+  const parsed = parseDecimalText(quantity);
+  return 'value' in parsed ? roundToInteger(new Big(parsed.value).times(usesBaseUnit ? 1 : unitFactor).times(1000)) : 0;
+}
+
+/** Adds `addition`, which can be negative, and clamps to `returnableThousandths`. */
 export function addReturnQuantity(
-  { quantity, usesBaseUnit }: ReturnQuantity,
+  value: ReturnQuantity,
   addition: Pick<InvoiceLine, 'quantity' | 'unitFactor'>,
   line: { unitFactor: string; returnableThousandths: number },
 ): ReturnQuantity {
-  const parsed = parseDecimalText(quantity);
-  const baseQuantity = new Big('value' in parsed ? parsed.value : 0)
-    .times(usesBaseUnit ? 1 : line.unitFactor)
-    .plus(new Big(addition.quantity).times(addition.unitFactor));
-  const thousandths = clamp(baseQuantity.times(1000).round().toNumber(), 0, line.returnableThousandths);
+  const { usesBaseUnit } = value;
+  const addedThousandths = roundToInteger(new Big(addition.quantity).times(addition.unitFactor).times(1000));
+  const thousandths = clamp(
+    parseReturnQuantity(value, line.unitFactor) + addedThousandths,
+    0,
+    line.returnableThousandths,
+  );
   if (thousandths === 0) return { quantity: '', usesBaseUnit };
   return usesBaseUnit
     ? { quantity: toBaseUnits(thousandths), usesBaseUnit }

@@ -1,3 +1,4 @@
+export * from './batchReturns';
 export * from './historicalRates';
 export * from './invoiceActivity';
 export { getOpenItem, listEffectiveReturns } from './invoiceHistory';

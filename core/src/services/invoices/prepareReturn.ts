@@ -1,15 +1,20 @@
+import { partition } from 'es-toolkit';
 import type { z } from 'zod';
 import {
   buildReturnLine,
   BusinessRuleError,
   calculateRefundLimit,
+  formatQuantity,
+  getBatchKey,
   RETURN_TYPE_BY_SOURCE,
   settleReturn,
+  sumQuantities,
   sumReturnLines,
   toDocumentReference,
   type Currency,
   type InvoiceLine,
   type InvoiceReturnType,
+  type ReturnLineRequest,
 } from '../../domain';
 import type { ServiceContext } from '../framework';
 import { applyHistoricalRates } from './historicalRates';
@@ -18,6 +23,15 @@ import type { PreparedReturn, returnInputSchema } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
 
 type ParsedReturn = z.output<typeof returnInputSchema>;
+
+/** Refuses a return line that needed more than the batch `request.batchKey` has left on its source line. */
+function checkReturnedBatch({ itemName, allocations }: InvoiceLine, request: ReturnLineRequest): void {
+  const [chosen, others] = partition(allocations, (batch) => getBatchKey(batch) === request.batchKey);
+  if (request.batchKey === null || others.length === 0) return;
+  const returnableQuantity = formatQuantity(sumQuantities(chosen));
+  const parameters = { itemName, returnableQuantity, unitName: request.baseUnitName };
+  throw new BusinessRuleError('returnBatchExceeded', parameters, request.field);
+}
 
 function buildLines(
   { source, lines: sourceLines }: ReturnSource,
@@ -43,6 +57,7 @@ function buildLines(
     const returnedLines = returnedLinesByIndex[sourceLineIndex] ?? [];
     const pricing = { pricesIncludeVat: source.pricesIncludeVat, currency };
     const line = buildReturnLine({ ...sourceLine, returnedLines }, request, pricing);
+    checkReturnedBatch(line, request);
     returnedLinesByIndex[sourceLineIndex] = [...returnedLines, line];
     lines.push(line);
   }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, RETURN_TYPE_BY_SOURCE } from '../../domain';
+import { idSchema, normalizeLotNumber, RETURN_TYPE_BY_SOURCE } from '../../domain';
 import {
   defineCommand,
   defineQuery,
@@ -57,11 +57,21 @@ export const listUnfinishedReturns = defineQuery({
   },
 });
 
+/** An autosave of schema version 2 has the lot number in its `batchKey` as it was typed. */
+function getLineKey({ sourceLineIndex, batchKey }: ReturnInput['lines'][number]): string {
+  return `${sourceLineIndex}|${normalizeLotNumber(batchKey ?? '')}`;
+}
+
 /**
  * `autosaved` with only the lines that `blank` has. `blank` omits a line that was fully returned after the autosave.
  */
 export function restoreReturnInput(blank: AnyReturnInput, autosaved: AnyReturnInput): AnyReturnInput {
   if (!('sourceId' in blank && 'sourceId' in autosaved)) return autosaved;
-  const autosavedLines = new Map(autosaved.lines.map((line) => [line.sourceLineIndex, line]));
-  return { ...autosaved, lines: blank.lines.map((line) => autosavedLines.get(line.sourceLineIndex) ?? line) };
+  const autosavedLines = new Map(autosaved.lines.map((line) => [getLineKey(line), line]));
+  const lines = blank.lines.map((line) => ({
+    ...line,
+    ...autosavedLines.get(getLineKey(line)),
+    batchKey: line.batchKey,
+  }));
+  return { ...autosaved, lines };
 }

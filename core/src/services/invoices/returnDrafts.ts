@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { maxBy, partition, pick, sumBy } from 'es-toolkit';
+import { maxBy, pick, sumBy } from 'es-toolkit';
 import {
   BASE_UNIT_ID,
   deriveUnitPrice,
@@ -13,42 +13,46 @@ import {
   toMajorUnits,
   toReturnQuantity,
   UNTRACKED_BATCH,
-  type BatchQuantity,
   type Currency,
   type DocumentOf,
   type Invoice,
   type InvoiceLine,
+  type ReturnQuantity,
+  type ReturnRow,
   type ReturnSourceType,
   type StockedBatch,
 } from '../../domain';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../framework';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnHeaderInput, type UnlinkedReturnInput } from './returnInput';
-import { loadReturnSource } from './returnSource';
+import { loadReturnSource, type ReturnSource } from './returnSource';
 
 const LINE_FIELDS = ['itemId', 'itemName', 'unitName', 'unitFactor'] as const;
-const INVOICE_FIELDS = ['type', 'number', 'party', 'currency', 'freight'] as const;
+const INVOICE_FIELDS = ['type', 'number', 'businessDate', 'party', 'currency', 'freight'] as const;
 
-export interface ReturnableLine extends Pick<InvoiceLine, (typeof LINE_FIELDS)[number]> {
+export interface ReturnableLine extends ReturnRow, Pick<InvoiceLine, (typeof LINE_FIELDS)[number]> {
   sourceLineIndex: number;
   /** The refund for one unit, after every discount and spread over bonus goods. */
   unitPrice: string;
   baseUnitName: string;
-  returnableThousandths: number;
-  batches: BatchQuantity[];
 }
 
 /** Only the fields that the return form needs, because its user may lack permission to view the whole invoice. */
 export interface ReturnableInvoice extends Pick<DocumentOf<ReturnSourceType>, (typeof INVOICE_FIELDS)[number]> {
   openAmount: number;
-  /** The lines whose `returnableThousandths` is above zero. */
+  /** One for each batch of each line whose `returnableThousandths` is above zero. */
   lines: ReturnableLine[];
+}
+
+export interface ReturnLineValues extends ReturnQuantity {
+  sourceLineIndex: number;
+  batchKey: string;
 }
 
 export interface ReturnDraft {
   invoice: ReturnableInvoice;
   /** The form's initial values, with one line for each of `invoice.lines`. */
-  input: Omit<ReturnInput, 'id'>;
+  input: Omit<ReturnInput, 'id' | 'lines'> & { lines: ReturnLineValues[] };
 }
 
 /** The source of a return form's initial values. Without either field, the form is blank. */
@@ -76,34 +80,21 @@ async function findReissuedReturn(context: ServiceContext, id: string | undefine
   return id ? (await getReadableDocument(context, id, Object.values(RETURN_TYPE_BY_SOURCE))).document : null;
 }
 
-function buildLineInput(line: ReturnableLine, reissued: Invoice | null): ReturnInput['lines'][number] {
-  const { sourceLineIndex } = line;
-  const copiedLines = reissued?.lines.filter((copied) => copied.sourceLineIndex === sourceLineIndex) ?? [];
-  const batch = copiedLines[0]?.allocations[0] ?? line.batches[0];
-  const blankLine = { sourceLineIndex, quantity: '', usesBaseUnit: false, batchKey: batch ? getBatchKey(batch) : '' };
-  if (copiedLines.length === 0) return blankLine;
-  return { ...blankLine, ...toReturnQuantity(sumBy(copiedLines, getLineThousandths), line.unitFactor) };
+export function buildBlankLine({ sourceLineIndex, batch }: ReturnableLine): ReturnLineValues {
+  return { sourceLineIndex, quantity: '', usesBaseUnit: false, batchKey: batch ? getBatchKey(batch) : '' };
 }
 
-/**
- * Distributes the quantity of `batch` over the lines that contain it, in order, up to each one's returnable quantity.
- */
-function buildBatchLineInputs(lines: readonly ReturnableLine[], batch: StockedBatch): ReturnInput['lines'] {
-  const batchKey = getBatchKey(batch);
-  let remainingThousandths = batch.quantityThousandths;
-  const lineInputs: ReturnInput['lines'] = [];
-  for (const line of lines) {
-    const blankLine = buildLineInput(line, null);
-    const returnableThousandths = line.itemId === batch.itemId ? getBatchQuantity(line.batches, batch) : 0;
-    const quantityThousandths = Math.min(remainingThousandths, returnableThousandths);
-    remainingThousandths -= quantityThousandths;
-    lineInputs.push(
-      quantityThousandths === 0
-        ? blankLine
-        : { ...blankLine, batchKey, ...toReturnQuantity(quantityThousandths, line.unitFactor) },
-    );
-  }
-  return lineInputs;
+/** The values of `line`, with the quantity that `reissued` returned of it. */
+function buildLineValues(line: ReturnableLine, reissued: Invoice | null): ReturnLineValues {
+  const { sourceLineIndex, batch } = line;
+  const copiedLines = reissued?.lines.filter((copied) => copied.sourceLineIndex === sourceLineIndex) ?? [];
+  const copiedThousandths = sumBy(copiedLines, (copied) =>
+    batch ? getBatchQuantity(copied.allocations, batch) : getLineThousandths(copied),
+  );
+  const blankLine = buildBlankLine(line);
+  return copiedThousandths === 0
+    ? blankLine
+    : { ...blankLine, ...toReturnQuantity(copiedThousandths, line.unitFactor) };
 }
 
 function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, currency: Currency): string {
@@ -111,37 +102,45 @@ function getRefundUnitPrice(line: InvoiceLine, { pricesIncludeVat }: Invoice, cu
   return deriveUnitPrice(line.net + (pricesIncludeVat ? line.vat : 0), quantity, currency);
 }
 
-/** The initial values of the form that returns goods against `invoiceId`. */
-export const getReturnDraft = defineQuery({
-  permission: POST_ANY_RETURN,
-  async run(context, { invoiceId, reissuedId, batch }: ReturnPrefill & { invoiceId: string }): Promise<ReturnDraft> {
-    const { source, lines: sourceLines, debt, warehouseId } = await loadReturnSource(context, invoiceId);
-    const reissued = await findReissuedReturn(context, reissuedId);
-    const currency = await getMasterRecord(context.db, 'currency', source.currency);
-    const returnableLines = sourceLines
-      .map((sourceLine, sourceLineIndex) => ({
-        ...pick(sourceLine.line, LINE_FIELDS),
-        sourceLineIndex,
-        unitPrice: getRefundUnitPrice(sourceLine.line, source, currency),
-        baseUnitName: sourceLine.baseUnit.unitName,
-        returnableThousandths: getReturnableThousandths(sourceLine),
-        batches: listReturnableBatches(sourceLine),
-      }))
-      .filter((line) => line.returnableThousandths > 0);
-    const [batchItemLines, otherLines] = partition(returnableLines, (line) => line.itemId === batch?.itemId);
-    const lines = [...batchItemLines, ...otherLines];
-    return {
-      invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
-      input: {
-        ...(reissued
-          ? copyHeader(reissued)
-          : { warehouseId: batch?.warehouseId ?? warehouseId, refund: suggestRefund(source) }),
-        sourceId: source.id,
-        lines: batch ? buildBatchLineInputs(lines, batch) : lines.map((line) => buildLineInput(line, reissued)),
-      },
+function listReturnableLines({ source, lines }: ReturnSource, currency: Currency): ReturnableLine[] {
+  return lines.flatMap((sourceLine, sourceLineIndex): ReturnableLine[] => {
+    const returnableThousandths = getReturnableThousandths(sourceLine);
+    if (returnableThousandths === 0) return [];
+    const fields = {
+      ...pick(sourceLine.line, LINE_FIELDS),
+      sourceLineIndex,
+      unitPrice: getRefundUnitPrice(sourceLine.line, source, currency),
+      baseUnitName: sourceLine.baseUnit.unitName,
     };
-  },
-});
+    if (sourceLine.line.allocations.length === 0) return [{ ...fields, batch: null, returnableThousandths }];
+    return listReturnableBatches(sourceLine).map(({ quantityThousandths, ...batch }) => ({
+      ...fields,
+      batch,
+      returnableThousandths: Math.min(quantityThousandths, returnableThousandths),
+    }));
+  });
+}
+
+export async function loadReturnDraft(
+  context: ServiceContext,
+  { invoiceId, reissuedId }: Pick<ReturnPrefill, 'reissuedId'> & { invoiceId: string },
+): Promise<ReturnDraft> {
+  const returnSource = await loadReturnSource(context, invoiceId);
+  const { source, debt, warehouseId } = returnSource;
+  const reissued = await findReissuedReturn(context, reissuedId);
+  const lines = listReturnableLines(returnSource, await getMasterRecord(context.db, 'currency', source.currency));
+  return {
+    invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
+    input: {
+      ...(reissued ? copyHeader(reissued) : { warehouseId, refund: suggestRefund(source) }),
+      sourceId: source.id,
+      lines: lines.map((line) => buildLineValues(line, reissued)),
+    },
+  };
+}
+
+/** The initial values of the form that returns goods against `invoiceId`. */
+export const getReturnDraft = defineQuery({ permission: POST_ANY_RETURN, run: loadReturnDraft });
 
 function buildUnlinkedLine({ quantityThousandths, ...batch }: StockedBatch): UnlinkedReturnInput['lines'][number] {
   const quantity = toBaseUnits(quantityThousandths);

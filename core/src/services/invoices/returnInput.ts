@@ -35,7 +35,7 @@ export const returnInputSchema = returnHeaderSchema.extend({
       quantity: allowBlank(decimalField),
       /** By default `quantity` is in the unit of the invoice's line. */
       usesBaseUnit: z.boolean().default(false),
-      /** The `getBatchKey` of the batch that is returned first. */
+      /** The `getBatchKey` of the batch that is returned. Without one, the line's batches return in their order. */
       batchKey: allowBlank(z.string()),
     }),
   ),

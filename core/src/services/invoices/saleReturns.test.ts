@@ -183,16 +183,29 @@ describe('limit', () => {
 });
 
 describe('stock', () => {
-  it('recreates the original batches, the chosen one first', async () => {
+  it('recreates the original batches in their order', async () => {
     const session = await createTestSession();
     const { itemId, sale } = await sellTwoBatches(session);
 
-    await addReturn(session, sale, [], { lines: [{ sourceLineIndex: 0, quantity: '3', batchKey: '2027-06-30|B' }] });
+    await addReturn(session, sale, ['3']);
 
     expect(await readBatches(session, itemId)).toMatchObject([
-      { lotNumber: 'A', quantityThousandths: 1000 },
-      { lotNumber: 'B', quantityThousandths: 2000 },
+      { lotNumber: 'A', quantityThousandths: 2000 },
+      { lotNumber: 'B', quantityThousandths: 1000 },
     ]);
+  });
+
+  it('refuses more of a chosen batch than was sold of it', async () => {
+    const session = await createTestSession();
+    const { sale } = await sellTwoBatches(session);
+
+    const lines = [{ sourceLineIndex: 0, quantity: '3', batchKey: '2027-06-30|B' }];
+
+    await expect(addReturn(session, sale, [], { lines })).rejects.toMatchObject({
+      code: 'returnBatchExceeded',
+      parameters: { returnableQuantity: '2' },
+      field: 'lines.0.quantity',
+    });
   });
 
   it('is restored at the cost of its sale', async () => {

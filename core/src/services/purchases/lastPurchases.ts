@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { loadDocumentsByIds, toSqlList, toSqlTable, type Db, type Tables } from '../../database';
-import { hasPermission, type DocumentOf, type InvoiceLine, type StockedBatch } from '../../domain';
+import { hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../framework';
 
@@ -63,36 +63,6 @@ export const findLastPurchase = defineQuery({
   async run({ db, user }, itemId: string): Promise<LastPurchase | null> {
     if (!hasPermission(user, 'costs.view')) return null;
     return (await loadLastPurchases(db, [itemId])).get(itemId) ?? null;
-  },
-});
-
-/** The latest purchase from which some of a batch can be returned. Null if it came with opening stock or a count. */
-export const findBatchPurchaseId = defineQuery({
-  permission: 'purchases.manage',
-  async run({ db }, { itemId, lotNumber, expiryDate }: StockedBatch): Promise<string | null> {
-    const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '' };
-    const returnedQuantity = db
-      .selectFrom('documents')
-      // CROSS JOIN starts from the purchase's few returns, so SQLite does not read every move of the item.
-      .crossJoin('stock_moves as move')
-      .select(sql<number>`-total(move.quantityThousandths)`.as('returnedThousandths'))
-      .where('documents.referenceId', '=', sql.ref<string>('purchase.documentId'))
-      .whereRef('move.businessDate', '=', 'documents.businessDate')
-      .whereRef('move.hlc', '=', 'documents.hlc')
-      .whereRef('move.documentId', '=', 'documents.id')
-      .where((builder) => builder.and(batch));
-    const row = await db
-      .selectFrom('stock_moves as purchase')
-      .select('documentId')
-      .where(IS_PURCHASE_MOVE)
-      .where((builder) => builder.and(batch))
-      .groupBy('documentId')
-      .having(({ fn }) => fn.sum<number>('quantityThousandths'), '>', returnedQuantity)
-      .orderBy('businessDate', 'desc')
-      .orderBy('hlc', 'desc')
-      .limit(sql.lit(1))
-      .executeTakeFirst();
-    return row?.documentId ?? null;
   },
 });
 

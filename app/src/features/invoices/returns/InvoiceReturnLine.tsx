@@ -1,15 +1,16 @@
 import {
   addReturnQuantity,
   formatDecimal,
-  getBatchKey,
+  isTrackedBatch,
   toReturnQuantity,
   type ReturnQuantity,
 } from '@retail/core/domain';
 import type { ReturnableLine } from '@retail/core/services/invoices';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipField, SelectField } from '../../../components/form/ChoiceFields';
+import { ChipField } from '../../../components/form/ChoiceFields';
 import { NumberField } from '../../../components/form/TextField';
 import { Column } from '../../../components/Layout';
 import { Stepper } from '../../../components/Stepper';
@@ -18,9 +19,68 @@ import { useFormat } from '../../../hooks/format/useFormat';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { SPACING } from '../../../theme/tokens';
 
-/** The part of the return form that the lines edit. */
+/** The part of a return form that the lines edit. The return of a batch has `returns`, and any other has `lines`. */
 export interface ReturnLinesValues {
-  lines: (ReturnQuantity & { batchKey: string })[];
+  lines: ReturnQuantity[];
+  returns: { lines: ReturnQuantity[] }[];
+}
+
+interface ReturnQuantityFieldsProps {
+  name: `lines.${number}` | `returns.${number}.lines.${number}`;
+  line: ReturnableLine;
+  /** Tells this row from the others for a screen reader. */
+  rowName: string;
+  currency: string;
+}
+
+export function ReturnQuantityFields({ name, line, rowName, currency }: ReturnQuantityFieldsProps): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const { formatPrice } = useFormat();
+  const { control, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
+  const values = useWatch({ control, name });
+  const { unitName, baseUnitName } = line;
+  const getUnitName = ({ usesBaseUnit }: ReturnQuantity): string => (usesBaseUnit ? baseUnitName : unitName);
+  const limit = toReturnQuantity(line.returnableThousandths, line.unitFactor);
+  const limitText = `${formatDecimal(limit.quantity)} ${getUnitName(limit)}`;
+
+  function stepQuantity(step: 1 | -1): void {
+    const addition = { quantity: String(step), unitFactor: values.usesBaseUnit ? '1' : line.unitFactor };
+    setValue(name, { ...values, ...addReturnQuantity(values, addition, line) }, { shouldDirty: true });
+    clearErrors();
+  }
+
+  return (
+    <Column gap="sm">
+      <Text variant="caption" color="secondaryText">
+        {t('returns.lineHint', { quantity: limitText, price: formatPrice(line.unitPrice, currency), unitName })}
+      </Text>
+      <NumberField
+        control={control}
+        name={`${name}.quantity`}
+        label={t('returns.quantity', { unitName: getUnitName(values) })}
+        aria-label={t('returns.quantityOf', { itemName: rowName })}
+        placeholder="0"
+        trailing={<Stepper itemName={rowName} onStep={stepQuantity} />}
+      />
+      {line.unitFactor !== '1' && (
+        <ChipField
+          control={control}
+          name={`${name}.usesBaseUnit`}
+          label={t('common:unit')}
+          options={[
+            { value: false, label: unitName },
+            { value: true, label: baseUnitName },
+          ]}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** Returns a function that names a line by its item, and by its lot and expiry if it has either. */
+export function useReturnLineName(): (line: ReturnableLine) => string {
+  const { formatBatch } = useStockFormat();
+  return ({ itemName, batch }) => compact([itemName, batch && isTrackedBatch(batch) && formatBatch(batch)]).join(' · ');
 }
 
 interface InvoiceReturnLineProps {
@@ -30,61 +90,13 @@ interface InvoiceReturnLineProps {
 }
 
 export function InvoiceReturnLine({ line, index, currency }: InvoiceReturnLineProps): ReactElement {
-  const { t } = useTranslation(['invoices', 'common']);
-  const { formatPrice, formatQuantity } = useFormat();
   const { formatBatch } = useStockFormat();
-  const { control, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
-  const values = useWatch({ control, name: `lines.${index}` });
-  const { itemName, unitName, baseUnitName, batches } = line;
-  const getUnitName = ({ usesBaseUnit }: ReturnQuantity): string => (usesBaseUnit ? baseUnitName : unitName);
-  const limit = toReturnQuantity(line.returnableThousandths, line.unitFactor);
-  const limitText = `${formatDecimal(limit.quantity)} ${getUnitName(limit)}`;
-
-  function stepQuantity(step: 1 | -1): void {
-    const addition = { quantity: String(step), unitFactor: values.usesBaseUnit ? '1' : line.unitFactor };
-    setValue(`lines.${index}`, { ...values, ...addReturnQuantity(values, addition, line) }, { shouldDirty: true });
-    clearErrors();
-  }
-
+  const rowName = useReturnLineName()(line);
   return (
-    <Column gap="sm" style={{ paddingVertical: SPACING.md }}>
-      <Column>
-        <Text bold>{itemName}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t('returns.lineHint', { quantity: limitText, price: formatPrice(line.unitPrice, currency), unitName })}
-        </Text>
-      </Column>
-      <NumberField
-        control={control}
-        name={`lines.${index}.quantity`}
-        label={t('returns.quantity', { unitName: getUnitName(values) })}
-        aria-label={t('returns.quantityOf', { itemName })}
-        placeholder="0"
-        trailing={<Stepper itemName={itemName} onStep={stepQuantity} />}
-      />
-      {line.unitFactor !== '1' && (
-        <ChipField
-          control={control}
-          name={`lines.${index}.usesBaseUnit`}
-          label={t('common:unit')}
-          options={[
-            { value: false, label: unitName },
-            { value: true, label: baseUnitName },
-          ]}
-        />
-      )}
-      {batches.length > 1 && !!values.quantity && (
-        <SelectField
-          control={control}
-          name={`lines.${index}.batchKey`}
-          label={t('returns.batch')}
-          options={batches.map((batch) => ({
-            value: getBatchKey(batch),
-            label: formatBatch(batch),
-            description: `${formatQuantity(batch.quantityThousandths)} ${baseUnitName}`,
-          }))}
-        />
-      )}
+    <Column style={{ paddingVertical: SPACING.md }}>
+      <Text bold>{line.itemName}</Text>
+      {line.batch && isTrackedBatch(line.batch) && <Text color="primary">{formatBatch(line.batch)}</Text>}
+      <ReturnQuantityFields name={`lines.${index}`} line={line} rowName={rowName} currency={currency} />
     </Column>
   );
 }

@@ -1,20 +1,20 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { addReturnQuantity, getBatchKey, getItemUnit, toReturnQuantity } from '@retail/core/domain';
+import { addReturnScan, toReturnQuantity } from '@retail/core/domain';
 import type { ReturnableInvoice } from '@retail/core/services/invoices';
 import type { ItemSelection } from '@retail/core/services/scanning';
-import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
 import { SearchInput } from '../../../components/SearchInput';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { DocumentLines, useDocumentName } from '../../documents';
-import { HiddenItemScanner } from '../../scanning';
-import { InvoiceReturnLine, type ReturnLinesValues } from './InvoiceReturnLine';
+import { ItemScanButton } from '../../scanning';
+import { InvoiceReturnLine, useReturnLineName, type ReturnLinesValues } from './InvoiceReturnLine';
 
 const MAX_LINE_COUNT_WITHOUT_SEARCH = 6;
 
@@ -23,10 +23,11 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
   const { t } = useTranslation(['invoices', 'common']);
   const { showToast } = useDialogs();
   const getDocumentName = useDocumentName();
+  const getLineName = useReturnLineName();
   const { getValues, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
   const [searchText, setSearchText] = useState('');
-  const matches = [...invoice.lines.entries()].filter(([, { itemName }]) =>
-    normalizeSearchText(itemName).includes(normalizeSearchText(searchText)),
+  const matches = [...invoice.lines.entries()].filter(([, { itemName, batch }]) =>
+    normalizeSearchText(`${itemName} ${batch?.lotNumber ?? ''}`).includes(normalizeSearchText(searchText)),
   );
 
   function fillAllQuantities(): void {
@@ -38,30 +39,22 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
     clearErrors();
   }
 
-  /** Adds the scanned quantity to the first line of that item that is below its returnable quantity. */
   function addScannedItem(selections: ItemSelection[]): void {
-    for (const [index, line] of invoice.lines.entries()) {
-      const selection = selections.find(({ item }) => item.id === line.itemId);
-      if (!selection) continue;
-      const { item, unitId, quantity, batch } = selection;
-      const values = getValues(`lines.${index}`);
-      const addition = { quantity: quantity ?? '1', unitFactor: getItemUnit(item, unitId).factor };
-      const sum = addReturnQuantity(values, addition, line);
-      if (isEqual({ ...values, ...sum }, values)) continue;
-      const batchKey =
-        line.batches.map(getBatchKey).find((key) => batch && key === getBatchKey(batch)) ?? values.batchKey;
-      setValue(`lines.${index}`, { ...values, ...sum, batchKey }, { shouldDirty: true });
-      return showToast(t('returns.scanAdded', { itemName: line.itemName }));
-    }
-    showToast(t('returns.scanNotReturnable'));
+    const result = addReturnScan(invoice.lines, getValues('lines'), selections);
+    if ('refusal' in result) return showToast(t(`returns.scanRefusals.${result.refusal}`));
+    setValue('lines', result.values, { shouldDirty: true });
+    clearErrors();
+    showToast(t('returns.scanAdded', { itemName: getLineName(result.row) }));
   }
 
   return (
-    <Section
-      title={getDocumentName(invoice)}
-      action={<Button variant="text" label={t('returns.returnAll')} onPress={fillAllQuantities} />}
-    >
-      {invoice.party && <Text color="secondaryText">{invoice.party.name}</Text>}
+    <Section title={getDocumentName(invoice)} action={<ItemScanButton onScan={addScannedItem} />}>
+      <Row>
+        <Text color="secondaryText" grow>
+          {invoice.party?.name}
+        </Text>
+        <Button variant="text" label={t('returns.returnAll')} onPress={fillAllQuantities} />
+      </Row>
       {invoice.lines.length > MAX_LINE_COUNT_WITHOUT_SEARCH && (
         <SearchInput placeholder={t('returns.searchLines')} value={searchText} onChangeText={setSearchText} />
       )}
@@ -75,7 +68,6 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
           )}
         />
       )}
-      <HiddenItemScanner onScan={addScannedItem} />
     </Section>
   );
 }

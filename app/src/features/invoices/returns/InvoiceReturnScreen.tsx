@@ -6,7 +6,6 @@ import { Banner } from '../../../components/Badge';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
-import { useFormat } from '../../../hooks/format/useFormat';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
@@ -18,12 +17,10 @@ const RETURN_COMMANDS = { saleReturn: postSaleReturn, purchaseReturn: postPurcha
 
 function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): ReactElement {
   const { t } = useTranslation('invoices');
-  const { formatMoney } = useFormat();
   const id = useNewId();
   // Keeps the first `initialDraft`: fields are bound by line index, and a refetch omits lines that were returned
   // meanwhile.
   const [{ invoice, input }] = useState(initialDraft);
-  const { openAmount, currency } = invoice;
   const type = RETURN_TYPE_BY_SOURCE[invoice.type];
 
   if (invoice.lines.length === 0) {
@@ -37,21 +34,18 @@ function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): Rea
     <ReturnForm type={type} command={RETURN_COMMANDS[type]} defaultValues={{ ...input, id }}>
       <InvoiceReturnLines invoice={invoice} />
       {!!invoice.freight && <Banner message={t('returns.freightMessage')} />}
-      <RefundFields
-        hasParty={invoice.party !== null}
-        hint={openAmount > 0 ? t('returns.refundHint', { amount: formatMoney(openAmount, currency) }) : undefined}
-      />
+      <RefundFields hasParty={invoice.party !== null} invoice={invoice} />
     </ReturnForm>
   );
 }
 
 export function InvoiceReturnScreen({ route }: ScreenProps<'InvoiceReturn'>): ReactElement {
   const { t } = useTranslation('invoices');
-  const { invoiceId, sourceDocumentId, batch } = route.params;
+  const { invoiceId, sourceDocumentId } = route.params;
   return (
     <QueryScreen
       title={t('returns.title')}
-      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId, batch })}
+      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId })}
     >
       {(draft) => <InvoiceReturnForm initialDraft={draft} />}
     </QueryScreen>

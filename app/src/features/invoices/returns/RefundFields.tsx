@@ -1,4 +1,4 @@
-import type { ReturnHeaderInput } from '@retail/core/services/invoices';
+import type { ReturnableInvoice, ReturnHeaderInput } from '@retail/core/services/invoices';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -9,14 +9,30 @@ import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
 import { useWarehouseOptions } from '../../../components/useOptions';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useBankAccounts } from '../../../hooks/useBankAccounts';
 
-/** The `refund` fields of a return, and its optional warehouse, date and note. */
-export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: string }): ReactElement {
-  const { t } = useTranslation(['invoices', 'common']);
-  const warehouseOptions = useWarehouseOptions();
-  const { control } = useFormContext<ReturnHeaderInput>();
-  const method = useWatch({ control, name: 'refund.method' });
+/** The return of a batch has `returns`, and any other has `refund`. */
+interface RefundValues extends ReturnHeaderInput {
+  returns: Pick<ReturnHeaderInput, 'refund'>[];
+}
+
+interface RefundFieldsProps {
+  hasParty: boolean;
+  /** The invoice whose debt the return reduces first. */
+  invoice?: Pick<ReturnableInvoice, 'openAmount' | 'currency'>;
+}
+
+export function RefundMethodFields({
+  name,
+  hasParty,
+  invoice,
+}: RefundFieldsProps & { name: 'refund' | `returns.${number}.refund` }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { formatMoney } = useFormat();
+  const { control } = useFormContext<RefundValues>();
+  const method = useWatch({ control, name: `${name}.method` });
+  const debt = invoice && invoice.openAmount > 0 ? formatMoney(invoice.openAmount, invoice.currency) : undefined;
   const banks = useBankAccounts();
   const methods = compact(['cash', banks.length > 0 && 'bank', hasParty && 'credit'] as const);
 
@@ -24,29 +40,47 @@ export function RefundFields({ hasParty, hint }: { hasParty: boolean; hint?: str
     <>
       <ChipField
         control={control}
-        name="refund.method"
+        name={`${name}.method`}
         label={t('returns.refundMethod')}
-        hint={hint}
+        hint={debt && t('returns.refundHint', { amount: debt })}
         options={methods.map((value) => ({ value, label: t(`returns.refundMethods.${value}`) }))}
       />
       {method === 'bank' && (
         <SelectField
           control={control}
-          name="refund.accountId"
+          name={`${name}.accountId`}
           label={t('returns.bankAccount')}
           options={banks.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
       {method !== 'credit' && (
-        <CurrencyField control={control} name="refund.currency" label={t('returns.refundCurrency')} />
+        <CurrencyField control={control} name={`${name}.currency`} label={t('returns.refundCurrency')} />
       )}
-      <CollapsibleFields>
-        {warehouseOptions.length > 1 && (
-          <SelectField control={control} name="warehouseId" label={t('common:warehouse')} options={warehouseOptions} />
-        )}
-        <DateField control={control} name="businessDate" label={t('common:date')} />
-        <TextField control={control} name="note" label={t('common:note')} />
-      </CollapsibleFields>
+    </>
+  );
+}
+
+/** The optional warehouse, date and note of a return. */
+export function ReturnDetailFields(): ReactElement {
+  const { t } = useTranslation();
+  const warehouseOptions = useWarehouseOptions();
+  const { control } = useFormContext<ReturnHeaderInput>();
+  return (
+    <CollapsibleFields>
+      {warehouseOptions.length > 1 && (
+        <SelectField control={control} name="warehouseId" label={t('warehouse')} options={warehouseOptions} />
+      )}
+      <DateField control={control} name="businessDate" label={t('date')} />
+      <TextField control={control} name="note" label={t('note')} />
+    </CollapsibleFields>
+  );
+}
+
+export function RefundFields(props: RefundFieldsProps): ReactElement {
+  return (
+    <>
+      <RefundMethodFields {...props} name="refund" />
+      <ReturnDetailFields />
     </>
   );
 }

@@ -26,7 +26,13 @@ interface ReturnFormProps<Input extends AnyReturnInput> extends ReturnFormOption
 }
 
 /** Renders nothing while the form is invalid. Saving then shows the error at its field. */
-function RefundPreview({ type, input }: { type: InvoiceReturnType; input: AnyReturnInput }): ReactElement | null {
+export function RefundPreview({
+  type,
+  input,
+}: {
+  type: InvoiceReturnType;
+  input: AnyReturnInput;
+}): ReactElement | null {
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
   const { data: preview } = useServiceQuery(previewReturn, { type, input }, { keepsPreviousData: true });

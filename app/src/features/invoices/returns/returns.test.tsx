@@ -9,6 +9,7 @@ import {
   openDrawerEntry,
   pressButton,
   scanBarcode,
+  TEXT_OPTIONS,
 } from '../../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
 import { scanWithKeyboard } from '../../../../test/support/saleInteractions';
@@ -62,6 +63,25 @@ it("deducts a whole returned purchase from the supplier's debt", async () => {
 
   await expectValue('Original invoice', 'M-P-1');
   await expectValue("Deducted from the invoice's debt", '18,000');
+});
+
+it('returns the lot that the camera scans', async () => {
+  const session = await createAppSession();
+  const { id: itemId } = await addItem(session, { barcodes: ['9501101530003'] });
+  await addPurchase(session, [
+    { itemId, quantity: '5', unitPrice: '500', lotNumber: 'AAA' },
+    { itemId, quantity: '5', unitPrice: '700', lotNumber: 'BBB' },
+  ]);
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Returns');
+  await fillField('Invoice number', 'p1');
+  await pressButton('Purchase M-P-1');
+  await screen.findByText('Lot BBB', TEXT_OPTIONS);
+
+  await pressButton('Scan barcode');
+  await scanBarcode('01095011015300031728063010BBB');
+
+  await expectValue('Return total', '700 IQD');
 });
 
 it('opens a prefilled copy after "Void and reissue"', async () => {

@@ -10,6 +10,7 @@ export type InvoicesErrorCode =
   | 'periodEndTooEarly'
   | 'returnQuantityRequired'
   | 'returnQuantityExceeded'
+  | 'returnBatchExceeded'
   | 'returnOfVoidedInvoice'
   | 'returnDateTooEarly'
   | 'returnWithoutInvoice'
