@@ -1,5 +1,5 @@
 import { roundToIncrement, type Item, type Party } from '@retail/core/domain';
-import { appendCheckDigit } from '@retail/core/formats/barcodes';
+import { appendCheckDigit } from '@retail/core/domain';
 import { itemInputSchema, writeItem, type ItemInput } from '@retail/core/services/items';
 import { partyInputSchema, writeParty, type PartyInput } from '@retail/core/services/parties';
 import {

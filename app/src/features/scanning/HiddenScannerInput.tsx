@@ -1,3 +1,4 @@
+import { convertArabicKeys } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -12,7 +13,7 @@ function TransparentInput({ onScan }: HiddenScannerInputProps): ReactElement {
   const { inputProps, takeText } = useScannerInput(true);
 
   function submitText(): void {
-    const text = takeText().trim();
+    const text = convertArabicKeys(takeText()).trim();
     if (text !== '') onScan(text);
   }
 
@@ -30,7 +31,7 @@ function TransparentInput({ onScan }: HiddenScannerInputProps): ReactElement {
   );
 }
 
-/** Receives what a keyboard scanner types while no other input of the screen has the focus. */
+/** Receives what a keyboard scanner types, as Latin letters, while no other input of the screen has the focus. */
 export function HiddenScannerInput(props: HiddenScannerInputProps): ReactElement {
   // Inside a scroll view, Android would scroll to the input whenever it takes the focus.
   return (

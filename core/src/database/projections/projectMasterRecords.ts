@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { getBarcodeKey, type Item, type MasterRecord, type Party } from '../../domain';
+import { expandUpcE, getBarcodeKey, type Item, type MasterRecord, type Party } from '../../domain';
 import { clearMasterDataCache } from '../masterDataCache';
 import { toSqlList, type Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
@@ -21,10 +21,15 @@ function buildItemRow(item: Item): Tables['items'] {
   };
 }
 
+/** A UPC-E also gets the key of its own digits, so that a search by its last printed digits finds it. */
+function listBarcodeKeys(barcode: string): string[] {
+  return expandUpcE(barcode) ? [getBarcodeKey(barcode), barcode.padStart(14, '0')] : [getBarcodeKey(barcode)];
+}
+
 function buildBarcodeRows(item: Item): Tables['item_barcodes'][] {
   if (item.isDeleted) return [];
   return item.units.flatMap((unit) =>
-    unit.barcodes.map((barcode) => ({ barcodeKey: getBarcodeKey(barcode), itemId: item.id, unitId: unit.id })),
+    unit.barcodes.flatMap(listBarcodeKeys).map((barcodeKey) => ({ barcodeKey, itemId: item.id, unitId: unit.id })),
   );
 }
 

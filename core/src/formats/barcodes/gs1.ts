@@ -3,19 +3,21 @@
 import { attempt, compact, trimStart, uniqBy } from 'es-toolkit';
 import { parseBarcode } from 'gs1-barcode-parser-mod';
 import {
+  convertArabicKeys,
   getBatchKey,
+  hasValidCheckDigit,
+  isGtin,
   normalizeBarcode,
   normalizeLotNumber,
   parseDateText,
   type BatchIdentity,
   type IsoDate,
 } from '../../domain';
-import { hasValidCheckDigit } from './checkDigit';
+import { parseDigitalLink } from './digitalLink';
 import { splitGs1Elements, type Gs1Elements } from './splitGs1Elements';
 
 const GROUP_SEPARATOR = '\x1d';
-/** An optional symbology identifier, and the GTIN element. */
-const GTIN_PREFIX = /^(\]\w\d)?01\d{14}/;
+const SYMBOLOGY_IDENTIFIER = /^\]\w\d/;
 const APPLICATION_IDENTIFIERS = {
   gtin: '01',
   lotNumber: '10',
@@ -34,6 +36,7 @@ export interface Gs1Barcode {
 
 /** Parses `YYMMDD`, where day 00 means the month's last day. The library would read month 13 as next January. */
 function parseGs1Date(digits: string): IsoDate | null {
+  if (!/^\d{6}$/.test(digits)) return null;
   const month = `20${digits.slice(0, 2)}-${digits.slice(2, 4)}`;
   return parseDateText(digits.endsWith('00') ? month : `${month}-${digits.slice(4)}`);
 }
@@ -68,23 +71,37 @@ function findCommonBatch([batch, ...otherBatches]: BatchIdentity[]): BatchIdenti
   return otherBatches.length === 0 ? batch : { lotNumber: '', expiryDate: batch.expiryDate };
 }
 
-/** Reads GS1 DataMatrix or GS1-128, as scanned or as printed in parentheses. Returns null without a valid GTIN. */
-export function parseGs1Barcode(text: string): Gs1Barcode | null {
-  // The library throws on the leading group separator that cameras report.
-  const barcode = trimStart(normalizeBarcode(text), GROUP_SEPARATOR);
+function findGtin(elements: Gs1Elements): string | null {
+  const gtin = elements[APPLICATION_IDENTIFIERS.gtin] ?? '';
+  return isGtin(gtin) && hasValidCheckDigit(gtin) ? gtin.padStart(14, '0') : null;
+}
+
+/** The valid parses of an element string: that of its separators, and those that assume dropped separators. */
+function listElementParses(barcode: string): Gs1Elements[] {
   const [, parsed] = attempt(() => parseBarcode(barcode));
   const elements: Gs1Elements = Object.fromEntries(parsed?.parsedCodeItems.map(({ ai, raw }) => [ai, raw]) ?? []);
-  const gtin = elements[APPLICATION_IDENTIFIERS.gtin];
-  if (!gtin || !hasValidCheckDigit(gtin)) return null;
-
+  const unseparatedParses = splitGs1Elements(barcode.replace(SYMBOLOGY_IDENTIFIER, '')).filter(findGtin);
+  // Without a separator, a lot or serial number that precedes the GTIN takes the GTIN as its own characters.
+  if (!findGtin(elements)) return unseparatedParses;
   // Any serial number can contain `10`, so a parse that assumes a dropped separator must also have an expiry date.
-  const unseparatedParses = splitGs1Elements(barcode.replace(GTIN_PREFIX, '')).filter(
-    (parse) => APPLICATION_IDENTIFIERS.expiryDate in parse,
-  );
-  const parses = [elements, ...unseparatedParses];
+  return [elements, ...unseparatedParses.filter((parse) => APPLICATION_IDENTIFIERS.expiryDate in parse)];
+}
+
+/**
+ * Reads GS1 DataMatrix or GS1-128, as scanned or as printed in parentheses, and a GS1 Digital Link. Returns null
+ * without a valid GTIN.
+ */
+export function parseGs1Barcode(text: string): Gs1Barcode | null {
+  // The library throws on the leading group separator that cameras report.
+  const barcode = trimStart(normalizeBarcode(convertArabicKeys(text)), GROUP_SEPARATOR);
+  const linkElements = parseDigitalLink(barcode);
+  const parses = linkElements ? [linkElements] : listElementParses(barcode);
+  const completeParses = selectMostCompleteParses(parses);
+  const [gtin] = compact(completeParses.map(findGtin));
+  if (!gtin) return null;
   return {
     gtin: gtin.replace(/^0/, ''),
-    batch: findCommonBatch(listBatches(selectMostCompleteParses(parses))),
+    batch: findCommonBatch(listBatches(completeParses)),
     possibleBatches: listBatches(parses),
   };
 }

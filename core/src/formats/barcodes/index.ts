@@ -1,4 +1,3 @@
-export * from './checkDigit';
 export * from './gs1';
 export * from './keyboardScan';
 export * from './scaleLabel';

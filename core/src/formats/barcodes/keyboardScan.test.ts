@@ -32,6 +32,10 @@ it('keeps a zero that was typed after a prefilled digit', () => {
   expect(findTextBeforeScan(changes, 1030)).toBe('10');
 });
 
+it('recognizes a UPC-E', () => {
+  expect(findTextBeforeScan(buildChanges('06543217'), 80)).toBe('');
+});
+
 it('recognizes a GS1 barcode', () => {
   expect(findTextBeforeScan(buildChanges(`010${GTIN}10AB1`), 210)).toBe('');
 });

@@ -1,6 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { isGtin } from '../../domain';
-import { hasValidCheckDigit } from './checkDigit';
+import { getBarcodeKey, hasValidCheckDigit, isGtin } from '../../domain';
 import { extractItemBarcode } from './gs1';
 
 /** Longer than the interval between two keys of a scanner, and shorter than a person's. */
@@ -20,7 +19,7 @@ export interface TextChange {
 
 function isScannedBarcode(text: string, isFast: boolean): boolean {
   const barcode = extractItemBarcode(text);
-  return (isFast || text.length > MAX_TYPED_LENGTH) && isGtin(barcode) && hasValidCheckDigit(barcode);
+  return (isFast || text.length > MAX_TYPED_LENGTH) && isGtin(barcode) && hasValidCheckDigit(getBarcodeKey(barcode));
 }
 
 /** The text that an input had before a keyboard scanner typed a product's barcode into it, or null if none did. */

@@ -1,8 +1,7 @@
 import { normalizeDigits } from '@retail/common/text';
 import Big from 'big.js';
 import { z } from 'zod';
-import { normalizeBarcode } from '../../domain';
-import { appendCheckDigit, hasValidCheckDigit } from './checkDigit';
+import { appendCheckDigit, hasValidCheckDigit, normalizeBarcode } from '../../domain';
 
 /** The number of digits of an EAN-13 before its check digit. */
 const DATA_LENGTH = 12;

@@ -1,6 +1,6 @@
 import JsBarcode from 'jsbarcode';
 import { encode } from 'uqr';
-import { hasValidCheckDigit } from '../barcodes';
+import { hasValidCheckDigit } from '../../domain';
 import type { Shape, Size } from './drawing';
 import type { Rectangle } from './skiaApi';
 

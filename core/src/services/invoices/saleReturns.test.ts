@@ -298,6 +298,13 @@ describe('by a cashier', () => {
     expect(await findInvoicesToReturn(await addUser(session, 'cashier'), '١')).toMatchObject([{ number: 'M-S-1' }]);
   });
 
+  it('finds an invoice whose number a scanner typed under an Arabic layout', async () => {
+    const session = await createTestSession();
+    await sellTwoBatches(session);
+
+    expect(await findInvoicesToReturn(session, '’-\u064D-١')).toMatchObject([{ number: 'M-S-1' }]);
+  });
+
   it('needs an open shift to refund cash', async () => {
     const session = await createTestSession();
     const sale = await sellItem(session, [{}]);

@@ -8,14 +8,17 @@ let session;
 let itemId;
 beforeEach(async () => {
   session = await createTestSession();
-  itemId = (await addItem(session, { name: 'أرز بسمتي', barcodes: ['9501101530003', 'rice-1'] })).id;
+  itemId = (await addItem(session, { name: 'أرز بسمتي', barcodes: ['9501101530003', 'rice-1', '06543217'] })).id;
 });
 
-it.each(['بسمتى ارز', '9501101530003', '٠٠٠٣', 'RICE-1'])('finds an item by %s', async (searchText) => {
-  await addItem(session, { name: 'Milk' });
+it.each(['بسمتى ارز', '9501101530003', '٠٠٠٣', 'RICE-1', 'قهؤث-١', '3217', '06543217', '065100004327'])(
+  'finds an item by %s',
+  async (searchText) => {
+    await addItem(session, { name: 'Milk' });
 
-  expect((await searchItems(session, { searchText })).rows).toMatchObject([{ item: { id: itemId } }]);
-});
+    expect((await searchItems(session, { searchText })).rows).toMatchObject([{ item: { id: itemId } }]);
+  },
+);
 
 describe('an item with a valid and an expired batch', () => {
   beforeEach(async () => {

@@ -82,10 +82,13 @@ function parseStockedItem(user: User, row: { data: string; balanceThousandths: n
 async function buildItemSearchFilter(db: Db, searchText = ''): Promise<Expression<SqlBool>> {
   const nameFilter = buildSearchFilter('searchText', searchText);
   const barcode = normalizeBarcode(searchText);
-  const barcodes = db.selectFrom('item_barcodes').select('itemId');
-  const matchingBarcodes = BARCODE_SUFFIX.test(barcode)
-    ? barcodes.where('barcodeKey', 'like', `%${barcode}`)
-    : barcodes.where('barcodeKey', '=', getBarcodeKey(barcode));
+  const matchingBarcodes = db
+    .selectFrom('item_barcodes')
+    .select('itemId')
+    .where((builder) => {
+      const isWhole = builder('barcodeKey', '=', getBarcodeKey(searchText));
+      return BARCODE_SUFFIX.test(barcode) ? isWhole.or('barcodeKey', 'like', `%${barcode}`) : isWhole;
+    });
   const itemIds = (await matchingBarcodes.execute()).map((row) => row.itemId);
   if (itemIds.length === 0) return nameFilter;
   const builder = expressionBuilder<Tables, 'items'>();

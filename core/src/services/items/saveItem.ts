@@ -41,7 +41,7 @@ import { redactItemCost } from './itemQueries';
 import { checkPriceLimit, confirmBaseUnitChange, requireUniqueBarcodes, requireValidUnits } from './itemRules';
 
 const barcodesField = z
-  .array(z.string().max(100, 'textTooLong').transform(extractItemBarcode))
+  .array(z.string().transform(extractItemBarcode).pipe(z.string().max(100, 'textTooLong')))
   .default([])
   .transform((barcodes) => uniqBy(compact(barcodes), getBarcodeKey));
 

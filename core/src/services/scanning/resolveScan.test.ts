@@ -34,6 +34,26 @@ it('names the inactive item of a barcode', async () => {
   });
 });
 
+it.each([
+  { stored: '06543217', scanned: '065100004327' },
+  { stored: '065100004327', scanned: '06543217' },
+  { stored: '06543217', scanned: '0100065100004327' },
+  { stored: 'as12', scanned: 'شس12' },
+  { stored: 'شس12', scanned: 'as12' },
+  { stored: 'L12', scanned: '/١٢' },
+  { stored: '12/3', scanned: '١٢/٣' },
+  { stored: '9501101530003', scanned: '10AB10109501101530003' },
+  { stored: '9501101530003', scanned: 'https://id.gs1.org/01/09501101530003' },
+])('matches $scanned to the barcode $stored', async ({ stored, scanned }) => {
+  await addItem(session, { barcodes: [stored] });
+
+  expect(await readSelections(scanned)).toMatchObject([{ item: { name: 'Water' } }]);
+});
+
+it('gives an unknown barcode in Latin letters', async () => {
+  expect(await resolveScan(session, 'شس١٢٣٤٥')).toMatchObject({ barcode: 'as12345', selections: [] });
+});
+
 it('hides the cost from a cashier', async () => {
   await addItem(session, { barcodes: ['555'], cost: '700' });
 

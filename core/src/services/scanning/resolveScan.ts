@@ -3,6 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { parseBatchRow, type Db } from '../../database';
 import {
   BusinessRuleError,
+  convertArabicKeys,
   convertPrice,
   divideToInteger,
   getItemUnit,
@@ -112,7 +113,9 @@ async function resolveScaleLabel(context: ServiceContext, text: string): Promise
 
 /** An item's own barcode takes precedence, since a GTIN can start with the scale's prefix. */
 async function loadScanResult(context: ServiceContext, text: string): Promise<ScanResult> {
-  const plainResult = { barcode: normalizeBarcode(text), selections: await loadSelections(context, [text]) };
+  // With Arabic digits, a slash is either a scanner's `L` or a slash that a user typed. The two have different keys.
+  const selections = await loadSelections(context, [text, normalizeBarcode(text)]);
+  const plainResult = { barcode: normalizeBarcode(convertArabicKeys(text)), selections };
   if (plainResult.selections.length > 0) return plainResult;
   return (await resolveScaleLabel(context, text)) ?? (await resolveGs1Barcode(context, text)) ?? plainResult;
 }

@@ -1,3 +1,4 @@
+import { convertArabicKeys } from '@retail/core/domain';
 import { extractItemBarcode } from '@retail/core/formats/barcodes';
 import type { ItemInput } from '@retail/core/services/items';
 import { compact, union } from 'es-toolkit';
@@ -23,6 +24,10 @@ export function BarcodesField(props: BarcodesFieldProps): ReactElement {
   const barcodes = (value as ItemInput['barcodes']) ?? [];
   const texts = barcodes.at(-1) === '' ? barcodes : [...barcodes, ''];
 
+  function replaceText(index: number, newText: string): void {
+    setValue(texts.map((oldText, textIndex) => (textIndex === index ? newText : oldText)));
+  }
+
   return (
     <FieldFrame label={t('barcode')} error={error}>
       {texts.map((text, index) => (
@@ -31,11 +36,12 @@ export function BarcodesField(props: BarcodesFieldProps): ReactElement {
           aria-label={t(index === 0 ? 'barcode' : 'form.anotherBarcode')}
           placeholder={index === 0 ? undefined : t('form.anotherBarcode')}
           value={text}
-          onChangeText={(newText) =>
-            setValue(texts.map((oldText, textIndex) => (textIndex === index ? newText : oldText)))
+          onChangeText={(newText) => replaceText(index, newText)}
+          // A keyboard scanner ends with Enter.
+          onSubmitEditing={({ nativeEvent }) =>
+            replaceText(index, extractItemBarcode(convertArabicKeys(nativeEvent.text)))
           }
           hasError={!!error && text !== ''}
-          maxLength={100}
           autoCapitalize="none"
           autoCorrect={false}
           trailing={

@@ -1,3 +1,4 @@
+import { convertArabicKeys } from '@retail/core/domain';
 import { isLikelyBarcode } from '@retail/core/domain/items';
 import { extractItemBarcode } from '@retail/core/formats/barcodes';
 import { getItemDetails, toItemInput, type ItemInput } from '@retail/core/services/items';
@@ -28,7 +29,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement
 
   const defaultValues: ItemInput = {
     ...(isLikelyBarcode(searchText)
-      ? { name: '', barcodes: [extractItemBarcode(searchText)] }
+      ? { name: '', barcodes: [extractItemBarcode(convertArabicKeys(searchText))] }
       : { name: searchText, barcodes: [] }),
     id,
     groupId,
