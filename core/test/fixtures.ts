@@ -26,9 +26,14 @@ import { postPurchase, type PurchaseInput } from '../src/services/purchases';
 import { postSale, type SaleInput } from '../src/services/sales';
 import { savePin } from '../src/services/startup';
 
-/** Runs a command, and grants every confirmation and approval that it requires as the session's user. */
-export async function runApproved<Input, Result>(command: Command<Input, Result>, session: Session, input: Input) {
-  const user = await getMasterRecord(session.database.reader, 'user', session.userId);
+/** Runs a command, and grants every confirmation and approval that it requires as the user of `approver`. */
+export async function runApproved<Input, Result>(
+  command: Command<Input, Result>,
+  session: Session,
+  input: Input,
+  approver = session,
+) {
+  const user = await getMasterRecord(session.database.reader, 'user', approver.userId);
   const approvals: Approval[] = [];
   for (;;) {
     try {

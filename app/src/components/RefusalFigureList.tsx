@@ -1,5 +1,6 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import type { RefusalFigure } from '@retail/core/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrencyNames } from '../hooks/format/useCurrencyNames';
@@ -23,7 +24,7 @@ function RefusalFigureRow({ label, name, before, value, unitName, currency }: Re
       subtitle={name === undefined ? undefined : t(label)}
       value={before === undefined ? after : <ValueChange before={formatNumber(before)} after={after} color={color} />}
       valueColor={color}
-      valueCaption={currency ? getCurrencySymbol(currency) : unitName}
+      valueCaption={compact([currency && getCurrencySymbol(currency), unitName]).join(' / ')}
     />
   );
 }

@@ -21,6 +21,13 @@ interface DocumentRowProps {
   children?: ReactNode;
 }
 
+function QuoteBadge({ convertedNumber }: Pick<ListedDocument, 'convertedNumber'>): ReactElement | null {
+  const { t } = useTranslation('documents');
+  if (convertedNumber === undefined) return null;
+  if (convertedNumber === null) return <Badge tone="warning" label={t('openQuote')} />;
+  return <Badge label={t('convertedQuote', { number: convertedNumber })} />;
+}
+
 export function DocumentRow({ row, hidesTitle, value, onPress, children }: DocumentRowProps): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
@@ -51,6 +58,7 @@ export function DocumentRow({ row, hidesTitle, value, onPress, children }: Docum
         {formatPostingTime(row)}
       </Text>
       {row.status !== 'effective' && <Badge tone="error" label={t(`statuses.${row.status}`)} />}
+      {row.type === 'quote' && row.status === 'effective' && <QuoteBadge convertedNumber={row.convertedNumber} />}
       {children}
     </ListRow>
   );

@@ -54,3 +54,8 @@ it("discards a manager's typed PIN when the app locks", async () => {
   await screen.findByText('Manager approval');
   expect(screen.getByLabelText('Digits entered: 0')).toBeVisible();
 });
+
+it('names the item, and its stock before and after', () => {
+  expect(screen.getByLabelText(/from .0. to .−1./)).toBeVisible();
+  expect(screen.getByText('Water')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import { ALL_DATES } from '@retail/core/domain';
+import { ALL_DATES, listBlindCounts, listChangedCounts } from '@retail/core/domain';
 import { listShifts, VIEW_EXPECTED_CASH, type Shift } from '@retail/core/services/shifts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +22,13 @@ function ShiftBadges({ closing }: Pick<Shift, 'closing'>): ReactElement {
   const { t } = useTranslation('shifts');
   const listResults = useCountResults();
   if (!closing) return <Badge tone="warning" label={t('stillOpen')} />;
+  const isRecounted = closing.counts.some((count) => listChangedCounts(listBlindCounts(closing), count).length > 0);
   return (
     <Row gap="xs" wrap>
       {listResults(closing.counts).map((result) => (
         <Badge key={result.label} {...result} />
       ))}
-      {closing.blindCount && <Badge tone="warning" label={t('blindCount.changed')} />}
+      {isRecounted && <Badge tone="warning" label={t('blindCount.changed')} />}
     </Row>
   );
 }

@@ -2,13 +2,14 @@ import {
   getCashDifference,
   SALE_INVOICE_TYPES,
   SALE_RETURN_TYPES,
+  listChangedCounts,
   type BlindCount,
   type CashCount,
   type DocumentType,
   type ShiftReport,
 } from '@retail/core/domain';
 import type { ShiftDetail } from '@retail/core/services/shifts';
-import { isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -22,30 +23,28 @@ import { CashFlowSection, type DocumentLinkBuilder } from './CashFlowSection';
 import { ShiftReportRow } from './ShiftReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-function CountCard({ count, blindCount }: { count: CashCount; blindCount?: BlindCount }): ReactElement {
+function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: BlindCount[] }): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatAmount, formatInstant } = useFormat();
   const getLabel = useCurrencyLabel();
   const { currency } = count;
-  const firstCount = blindCount?.counts.find(
-    (candidate) => candidate.currency === currency && !isEqual(candidate, count),
-  );
   return (
     <CardList>
       <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(count.expected, currency)} />
       <ListRow title={getLabel(t('counted'), currency)} value={formatAmount(count.counted, currency)} />
       <CashDifferenceRow difference={getCashDifference(count)} currency={currency} />
-      {blindCount && firstCount && (
+      {listChangedCounts(blindCounts, count).map(({ countedAt, countedBy, expected, counted }, index) => (
         <ListRow
-          title={t('blindCount.title')}
+          key={index}
+          title={compact([t('blindCount.title'), countedBy?.name]).join(' · ')}
           subtitle={t('blindCount.details', {
-            time: formatInstant(blindCount.countedAt),
-            expected: formatAmount(firstCount.expected, currency),
+            time: formatInstant(countedAt),
+            expected: formatAmount(expected, currency),
           })}
-          value={formatAmount(firstCount.counted, currency)}
+          value={formatAmount(counted, currency)}
           valueColor="warning"
         />
-      )}
+      ))}
     </CardList>
   );
 }
@@ -82,12 +81,16 @@ function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: D
   );
 }
 
-export function ShiftReportSections({ opening, closing, report }: ShiftDetail): ReactElement {
+export function ShiftReportSections({ opening, closing, report, blindCounts }: ShiftDetail): ReactElement {
   const { t } = useTranslation(['shifts', 'common']);
   const { formatInstant } = useFormat();
   const navigation = useAppNavigation();
   // A cashier can open a shift's documents only while it is open.
   const canViewDocuments = usePermission('documents.viewAll') || !closing;
+
+  function describeAction(instant: number, approverName: string | undefined): string {
+    return compact([formatInstant(instant), approverName && t('approvedBy', { name: approverName })]).join(' · ');
+  }
 
   function buildLink(title: string, types?: DocumentType[]): ReturnType<DocumentLinkBuilder> {
     if (!canViewDocuments) return {};
@@ -104,7 +107,7 @@ export function ShiftReportSections({ opening, closing, report }: ShiftDetail): 
           ({ currency, expected, counted }) => currency === opening.baseCurrency || expected !== 0 || counted !== 0,
         )
         .map((count) => (
-          <CountCard key={count.currency} count={count} blindCount={closing.blindCount} />
+          <CountCard key={count.currency} count={count} blindCounts={blindCounts} />
         ))}
       {report.cashFlows.map((cashFlow) => (
         <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} buildLink={buildLink} />
@@ -117,11 +120,22 @@ export function ShiftReportSections({ opening, closing, report }: ShiftDetail): 
             title={t('openedBy', { name: opening.userName })}
             subtitle={formatInstant(opening.postedAt)}
           />
+          {blindCounts.map(
+            ({ countedBy, countedAt, approverName }) =>
+              countedBy && (
+                <ListRow
+                  key={countedBy.id}
+                  icon="cash-multiple"
+                  title={t('countedBy', { name: countedBy.name })}
+                  subtitle={describeAction(countedAt, approverName)}
+                />
+              ),
+          )}
           {closing && (
             <ListRow
               icon="lock-outline"
               title={t('closedBy', { name: closing.userName })}
-              subtitle={formatInstant(closing.postedAt)}
+              subtitle={describeAction(closing.postedAt, closing.approverName)}
             />
           )}
           {!!closing?.note && <ListRow icon="note-text-outline" title={t('common:note')} subtitle={closing.note} />}

@@ -1,7 +1,15 @@
 import { addItem, addPurchase, addUser } from '@retail/core/test/fixtures';
 import { closeTestShift, openTestShift } from '@retail/core/test/shiftFixtures';
+import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton, tapButton } from '../../../test/support/interactions';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  pressKeys,
+  tapButton,
+} from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 describe('the first float of a register that a purchase made negative', () => {
@@ -48,7 +56,12 @@ describe('the float of a later shift', () => {
   });
 });
 
-it("requires a cashier to close another user's open shift before opening one", async () => {
+async function approveAsOwner() {
+  await pressKeys(OWNER_PIN);
+  await pressButton('Confirm');
+}
+
+it("lets a cashier close another user's open shift with a manager, and then open one", async () => {
   const owner = await createAppSession();
   await openTestShift(owner, '50000');
   await launchUnlockedApp(await addUser(owner, 'cashier', { pin: '5678' }), '5678');
@@ -58,7 +71,12 @@ it("requires a cashier to close another user's open shift before opening one", a
   await pressButton('Count cash and close');
   await fillField('Counted cash', '49000');
   await pressButton('Confirm the count');
+  await screen.findByText(/counts the cash of Omar's shift/);
+  await approveAsOwner();
   await pressButton('Close shift');
+  await screen.findByText(/closes Omar's shift/);
+  await expectValue('Difference', '−1,000');
+  await approveAsOwner();
 
   expect(await screen.findByText('Shift closed: Cash short 1,000 IQD')).toBeVisible();
   expect(await screen.findByLabelText('Opening float')).toHaveDisplayValue('49000');
@@ -89,7 +107,7 @@ it("reports a cashier's first count after they change it to the expected cash", 
   await fillField('Counted cash', '50000');
   await pressButton('Close shift');
 
-  await expectValue('First count', '53,000');
+  await expectValue('First count · Test cashier', '53,000');
 });
 
 it('keeps the shift open after a double tap on "Confirm the count"', async () => {

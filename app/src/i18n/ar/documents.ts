@@ -5,6 +5,8 @@ export const documents = {
   emptyMessage: 'ارجع واختر فترة أخرى أو بنداً آخر.',
   showMoreLines: 'عرض المزيد (بقي {{hiddenCount}})',
   statuses: { voided: 'ملغى', duplicate: 'مكرر' },
+  openQuote: 'لم يُبَع بعد',
+  convertedQuote: 'بِيع في {{number, ltr}}',
   voidedBanner: 'أُلغي بواسطة {{userName}}، {{time}}.\nالسبب: {{reason}}',
   duplicateBanner: 'سجّله جهاز آخر أولاً، فلا تدخل هذه النسخة في الحسابات.',
   void: {

@@ -4,7 +4,6 @@ export const figureLabels = {
   cashRefund: 'يُردّ نقداً',
   countedCash: 'النقد المعدود',
   credit: 'ما احتسبه المورّد',
-  creditLimit: 'سقف الدين',
   debt: 'الدين',
   difference: 'الفرق',
   discount: 'الخصم',
@@ -12,6 +11,8 @@ export const figureLabels = {
   paidByCard: 'دُفع بالبطاقة',
   price: 'السعر',
   quantity: 'الكمية',
+  registerCash: 'النقد في الصندوق',
   stock: 'المخزون',
+  subtotal: 'مجموع الأصناف',
   total: 'الإجمالي',
 };

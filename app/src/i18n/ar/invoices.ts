@@ -9,7 +9,7 @@ export const invoices = {
   purchaseDrafts: 'مسودات الشراء',
   emptyTitle: 'لا توجد فواتير بعد',
   emptyMessage: 'تظهر هنا فواتير البيع والشراء والمرتجعات وعروض الأسعار بعد حفظها.',
-  ownShiftMessage: 'تظهر لك فواتير ورديتك المفتوحة. لإرجاع بيع سابق افتح المرتجعات.',
+  ownShiftMessage: 'تظهر لك عروض أسعارك وفواتير ورديتك المفتوحة. لإرجاع بيع سابق افتح المرتجعات.',
   filters: {
     type: 'النوع',
     status: 'الحالة',
@@ -110,6 +110,7 @@ export const invoices = {
     returnBatchExceeded: 'أقصى ما يُرجع من هذه الدفعة من {{itemName}} هو {{returnableQuantity}} {{unitName}}.',
     returnOfVoidedInvoice: 'هذه الفاتورة ملغاة، فلا يمكن الإرجاع منها.',
     returnDateTooEarly: 'اختر تاريخاً لا يسبق تاريخ الفاتورة {{invoiceDate, ltr}}.',
+    cardSaleRefundedInCash: 'الفاتورة {{number, ltr}} دُفعت بالبطاقة، وسيُردّ مبلغها نقداً.',
     returnWithoutInvoice: 'هذا مرتجع بدون فاتورة بقيمة {{total, ltr}}.',
     returnExceedsStock: 'الكمية المرتجعة أكبر من المتبقي في دفعة: {{itemNames}}',
     alreadyVoided: 'هذا المستند ملغى من قبل.',

@@ -130,7 +130,7 @@ export const common = {
       'The drawer was counted on {{date, ltr}} at {{time, ltr}}. If this cash moved before then, it corrects the shortage or surplus of that count, and the drawer stays as it is now.',
     deviceDateChanged:
       "The phone's date is {{today, ltr}}, and the last entry was on {{lastDate, ltr}}. Continue only if the phone's date is right.",
-    shiftRequired: 'Open a shift before you take or pay cash.',
-    shiftOfAnotherUser: "Another user's shift is still open. Count the cash and close it, then open yours.",
+    shiftRequired: 'Open a shift before you sell, refund, or take or pay cash.',
+    shiftOfAnotherUser: "Another user's shift is still open. Close it with a manager, then open yours.",
   },
 };

@@ -5,6 +5,8 @@ export const documents = {
   emptyMessage: 'Go back and choose another period or figure.',
   showMoreLines: 'Show more ({{hiddenCount}} left)',
   statuses: { voided: 'Voided', duplicate: 'Duplicate' },
+  openQuote: 'Not sold yet',
+  convertedQuote: 'Sold in {{number, ltr}}',
   voidedBanner: 'Voided by {{userName}}, {{time}}.\nReason: {{reason}}',
   duplicateBanner: 'Another device recorded this first, so this copy does not count in the books.',
   void: {

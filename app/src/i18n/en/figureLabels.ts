@@ -4,7 +4,6 @@ export const figureLabels = {
   cashRefund: 'Refund in cash',
   countedCash: 'Counted cash',
   credit: 'Credited by the supplier',
-  creditLimit: 'Credit limit',
   debt: 'Debt',
   difference: 'Difference',
   discount: 'Discount',
@@ -12,6 +11,8 @@ export const figureLabels = {
   paidByCard: 'Paid by card',
   price: 'Price',
   quantity: 'Quantity',
+  registerCash: 'Cash in register',
   stock: 'Stock',
+  subtotal: 'All items',
   total: 'Total',
 };

@@ -9,7 +9,8 @@ export const invoices = {
   purchaseDrafts: 'Purchase drafts',
   emptyTitle: 'No invoices yet',
   emptyMessage: 'Sales, purchases, returns and quotes appear here once they are saved.',
-  ownShiftMessage: 'You see the invoices of your open shift. To take back an earlier sale, open Returns.',
+  ownShiftMessage:
+    'You see your quotes, and the invoices of your open shift. To take back an earlier sale, open Returns.',
   filters: {
     type: 'Type',
     status: 'Status',
@@ -113,6 +114,7 @@ export const invoices = {
     returnBatchExceeded: 'At most {{returnableQuantity}} {{unitName}} of this lot of {{itemName}} can be returned.',
     returnOfVoidedInvoice: 'This invoice is voided, so nothing can be returned against it.',
     returnDateTooEarly: "Choose a date on or after the invoice's date, {{invoiceDate, ltr}}.",
+    cardSaleRefundedInCash: 'Sale {{number, ltr}} was paid by card, and is being refunded in cash.',
     returnWithoutInvoice: 'This return of {{total, ltr}} has no invoice.',
     returnExceedsStock: 'The return is more than the stock left in the lot of: {{itemNames}}',
     alreadyVoided: 'This document is already voided.',

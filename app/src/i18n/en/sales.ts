@@ -10,7 +10,7 @@ export const sales = {
   empty: { title: 'Ready to sell', message: 'Scan a barcode, search by name or pick from the groups.' },
   autosaveFailed: 'This sale could not be kept on the phone. Check that it has free space.',
   shift: {
-    notPermitted: 'Taking cash needs a shift. Ask the owner for permission to open one.',
+    notPermitted: 'Selling needs a shift. Ask the owner for permission to open one.',
     title: 'Open your shift first',
     open: 'Go to the shift',
   },

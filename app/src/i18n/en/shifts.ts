@@ -55,6 +55,8 @@ export const shifts = {
   difference: 'Difference',
   balanced: 'Matches',
   openedBy: 'Opened by {{name}}',
+  countedBy: 'Counted by {{name}}',
+  approvedBy: 'approved by {{name}}',
   closedBy: 'Closed by {{name}}',
   cashFlow: 'Cash movements',
   earlierVoids: 'Voids of earlier documents',
@@ -75,7 +77,7 @@ export const shifts = {
   ownShiftTitle: 'Your shift is open',
   ownShiftMessage: 'Opened: {{time}}. Its report appears after you count the cash at the end.',
   otherUserTitle: "{{name}}'s shift is still open",
-  otherUserMessage: 'Opened: {{time}}. Count the cash and close it, then open yours.',
+  otherUserMessage: 'Opened: {{time}}. Ask them to close it, or count the cash with a manager. Then open yours.',
   revokedDevice: {
     shift: "{{name}}'s shift is open on a removed device",
     shiftHint: 'Count the cash of that register and close it',
@@ -91,6 +93,8 @@ export const shifts = {
     shiftOnAnotherDevice:
       'Close this shift on its own device. If that device was removed, a manager can close it from here.',
     shiftNotCounted: 'The shift report appears after you count the cash.',
+    countingOtherShift: "{{userName}} counts the cash of {{holderName}}'s shift {{number, ltr}}.",
+    closingOtherShift: "{{userName}} closes {{holderName}}'s shift {{number, ltr}}.",
     cashCountMissing: 'The register also holds {{currency, ltr}}. Open this screen again and count it.',
     floatReasonRequired: 'Choose why the cash differs from the recorded balance.',
     floatDeposit: `The shift opens with a deposit of ${MONEY} from the owner.`,

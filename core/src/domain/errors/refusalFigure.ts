@@ -7,7 +7,6 @@ const FIGURE_LABELS = [
   'cashRefund',
   'countedCash',
   'credit',
-  'creditLimit',
   'debt',
   'difference',
   'discount',
@@ -15,7 +14,9 @@ const FIGURE_LABELS = [
   'paidByCard',
   'price',
   'quantity',
+  'registerCash',
   'stock',
+  'subtotal',
   'total',
 ] as const;
 

@@ -102,6 +102,9 @@ export const SALE_INVOICE_TYPES = listInvoiceTypes({ partyRole: 'customer', hasL
 
 export const SALE_RETURN_TYPES = listInvoiceTypes({ partyRole: 'customer', hasLedgerEffects: true, isReturn: true });
 
+/** What the shop offers a customer. A sale can convert it later. */
+export const OFFER_TYPES = listInvoiceTypes({ partyRole: 'customer', hasLedgerEffects: false });
+
 /** Purchases and their returns. */
 export const PURCHASE_TYPES = listInvoiceTypes({ partyRole: 'supplier', hasLedgerEffects: true });
 

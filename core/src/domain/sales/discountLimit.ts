@@ -9,13 +9,18 @@ function sumDiscounts(invoice: DiscountedInvoice): number {
   return invoice.discount + sumBy(invoice.lines, (line) => line.discount);
 }
 
+/** The line's quantity times its price. */
+export function calculateGrossAmount({ quantity, unitPrice }: InvoiceLine, currency: CurrencyScale): number {
+  return toMinorUnits(new Big(quantity).times(unitPrice), currency);
+}
+
 /** True if a line's discount, or all discounts together, are more than `maxPercent` of the amount before discounts. */
 export function exceedsDiscountLimit(invoice: DiscountedInvoice, currency: CurrencyScale, maxPercent: string): boolean {
   const totalDiscount = sumDiscounts(invoice);
   if (totalDiscount === 0) return false;
-  const lines = invoice.lines.map(({ quantity, unitPrice, discount }) => {
-    const gross = toMinorUnits(new Big(quantity).times(unitPrice), currency);
-    return { gross, discount, limit: calculatePercentage(gross, maxPercent) };
+  const lines = invoice.lines.map((line) => {
+    const gross = calculateGrossAmount(line, currency);
+    return { gross, discount: line.discount, limit: calculatePercentage(gross, maxPercent) };
   });
   // Line discounts and an invoice discount of `maxPercent` round differently, so the larger total is the limit.
   const totalGross = sumBy(lines, (line) => line.gross);

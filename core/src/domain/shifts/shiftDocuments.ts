@@ -1,3 +1,4 @@
+import { compact, isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import {
   buildBaseCurrencyLine,
@@ -22,21 +23,48 @@ const shiftEventSchema = documentHeaderSchema.extend({ cashRegisterId: idSchema 
 const shiftOpenSchema = shiftEventSchema.extend({ type: z.literal('shiftOpen'), counts: z.array(floatCountSchema) });
 
 /** The count that a cashier confirmed before the expected cash was shown. */
-export const blindCountSchema = z.object({ countedAt: timestampSchema, counts: z.array(cashCountSchema) });
+export const blindCountSchema = z.object({
+  countedAt: timestampSchema,
+  counts: z.array(cashCountSchema),
+  /** Absent in schema version 2. */
+  countedBy: z.object({ id: idSchema, name: z.string() }).optional(),
+  /** The manager who approved counting another user's shift. */
+  approverName: z.string().optional(),
+});
 export type BlindCount = z.infer<typeof blindCountSchema>;
 
 const shiftCloseSchema = shiftEventSchema.extend({
   type: z.literal('shiftClose'),
   closedShiftId: idSchema,
   counts: z.array(cashCountSchema),
-  /** Stored only if it differs from `counts`. */
+  /** Those that differ from `counts`, and those of users other than the one who opened the shift. */
+  blindCounts: z.array(blindCountSchema).optional(),
+  /** Schema version 2 has this one instead of `blindCounts`. */
   blindCount: blindCountSchema.optional(),
+  /** The manager who approved closing another user's shift. */
+  approverName: z.string().optional(),
   report: shiftReportSchema,
   note: z.string(),
 });
 
 export const shiftDocumentSchemas = [shiftOpenSchema, shiftCloseSchema] as const;
 type ShiftEvent = z.infer<(typeof shiftDocumentSchemas)[number]>;
+
+export function listBlindCounts({ blindCounts, blindCount }: z.infer<typeof shiftCloseSchema>): BlindCount[] {
+  return blindCounts ?? compact([blindCount]);
+}
+
+/** The blind counts of `finalCount`'s currency that have other figures than it. */
+export function listChangedCounts(
+  blindCounts: readonly BlindCount[],
+  finalCount: CashCount,
+): (CashCount & Omit<BlindCount, 'counts'>)[] {
+  return blindCounts.flatMap(({ counts, ...blindCount }) =>
+    counts
+      .filter((count) => count.currency === finalCount.currency && !isEqual(count, finalCount))
+      .map((count) => ({ ...count, ...blindCount })),
+  );
+}
 
 function buildDifferenceLines(event: ShiftEvent, count: CashCount, differenceAccount: LedgerAccount): JournalLine[] {
   const { currency, baseDifference } = count;

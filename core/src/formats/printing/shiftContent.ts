@@ -1,7 +1,8 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import {
   getCashDifference,
-  type CashCount,
+  listBlindCounts,
+  listChangedCounts,
   type DocumentOf,
   type DocumentType,
   type ShiftCashFlow,
@@ -41,13 +42,15 @@ function buildSalesSection({ opening, report }: PrintedShift, format: PrintForma
 
 function buildCashSection(
   cashFlow: ShiftCashFlow,
-  { count, firstCount }: Partial<Record<'count' | 'firstCount', CashCount>>,
+  closing: PrintedShift['closing'],
   format: PrintFormat,
 ): PrintSection {
   const { t } = format;
   const typeNames = getTranslator(format.language, 'reportText')('documentTypes', { returnObjects: true });
   const { currency, earlierVoids, otherDevices } = cashFlow;
   const buildRow = (label: string, amount: number) => ({ label, value: format.formatAmount(amount, currency) });
+  const count = closing?.counts.find((candidate) => candidate.currency === currency);
+  const firstCounts = closing && count ? listChangedCounts(listBlindCounts(closing), count) : [];
   const difference = count ? getCashDifference(count) : 0;
   const imbalanceLabel = difference > 0 ? t('shift.over') : t('shift.short');
   return {
@@ -60,7 +63,9 @@ function buildCashSection(
       earlierVoids !== 0 && buildRow(t('shift.earlierVoids'), earlierVoids),
       otherDevices !== 0 && buildRow(t('shift.otherDevices'), otherDevices),
       { ...buildRow(t('shift.expected'), cashFlow.expected), emphasis: 'bold' },
-      firstCount && !isEqual(firstCount, count) && buildRow(t('shift.firstCount'), firstCount.counted),
+      ...firstCounts.map(({ countedBy, counted }) =>
+        buildRow(compact([t('shift.firstCount'), countedBy?.name]).join(' · '), counted),
+      ),
       count && buildRow(t('shift.counted'), count.counted),
       count && {
         ...buildRow(difference === 0 ? t('shift.difference') : imbalanceLabel, difference),
@@ -75,11 +80,8 @@ function buildCashSections({ opening, closing, report }: PrintedShift, format: P
   return report.cashFlows.flatMap((cashFlow) => {
     const { currency, float, expected, movements } = cashFlow;
     const count = closing?.counts.find((candidate) => candidate.currency === currency);
-    const firstCount = closing?.blindCount?.counts.find((candidate) => candidate.currency === currency);
     const isUsed = float !== 0 || expected !== 0 || movements.length > 0 || !!count?.counted;
-    return isUsed || currency === opening.baseCurrency
-      ? [buildCashSection(cashFlow, { count, firstCount }, format)]
-      : [];
+    return isUsed || currency === opening.baseCurrency ? [buildCashSection(cashFlow, closing, format)] : [];
   });
 }
 
@@ -94,6 +96,7 @@ export function buildShiftContent(shift: PrintedShift, printedAt: number, format
       { label: t('shift.openedBy'), value: opening.userName },
       { label: t('shift.openedAt'), value: formatInstant(opening.postedAt) },
       closing && { label: t('shift.closedBy'), value: closing.userName },
+      closing?.approverName && { label: t('shift.approvedBy'), value: closing.approverName },
       closing
         ? { label: t('shift.closedAt'), value: formatInstant(closing.postedAt) }
         : { label: t('shift.printedAt'), value: formatInstant(printedAt) },

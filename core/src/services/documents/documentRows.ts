@@ -1,11 +1,29 @@
-import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { orderBy, partition } from 'es-toolkit';
+import {
+  expressionBuilder,
+  sql,
+  type AliasedExpression,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { withIndex, type Db, type DocumentRow, type IndexName, type Tables } from '../../database';
-import { BUSINESS_DOCUMENT_TYPES, hasPermission, type DateRange, type DocumentType, type User } from '../../domain';
+import {
+  BUSINESS_DOCUMENT_TYPES,
+  hasPermission,
+  OFFER_TYPES,
+  type DateRange,
+  type DocumentType,
+  type User,
+} from '../../domain';
 import {
   buildCursorFilter,
   buildPage,
   buildVisibilityFilter,
+  isVisibleAfterShift,
   PAGE_LIMIT,
+  PAGE_SIZE,
+  type Cursor,
   type Page,
   type PageRequest,
   type ServiceContext,
@@ -48,7 +66,9 @@ type FilterIndexName = `documents_by_${'shift' | 'party' | 'user' | 'type'}`;
 
 /** The index that reads the fewest rows for `filter`. SQLite has no statistics from which to choose it. */
 export function chooseDocumentIndex(user: User, filter: DocumentFilter): FilterIndexName {
-  if (filter.shiftId || !hasPermission(user, 'documents.viewAll')) return 'documents_by_shift';
+  if (filter.shiftId) return 'documents_by_shift';
+  if (!hasPermission(user, 'documents.viewAll'))
+    return filter.types?.every(isVisibleAfterShift) ? 'documents_by_user' : 'documents_by_shift';
   if (filter.partyId) return 'documents_by_party';
   return filter.userId ? 'documents_by_user' : 'documents_by_type';
 }
@@ -65,7 +85,7 @@ export async function buildDocumentCondition(
   const builder = expressionBuilder<Tables, 'documents'>();
   const types = filter.types ?? BUSINESS_DOCUMENT_TYPES;
   const viewableTypes = types.filter((type) => canViewDocumentType(context.user, type));
-  const conditions = [await buildVisibilityFilter(context), builder('documents.type', 'in', viewableTypes)];
+  const conditions = [await buildVisibilityFilter(context, types), builder('documents.type', 'in', viewableTypes)];
   if (filter.range) {
     // Given both `range.to` and the cursor as upper bounds, SQLite would seek to `range.to` and reread earlier pages.
     const [cursorDate] = filter.cursor ?? [];
@@ -90,6 +110,10 @@ export async function buildDocumentCondition(
   return builder.and(conditions);
 }
 
+function getRowCursor({ businessDate, hlc, rowid }: DocumentListRow & { rowid: number }): Cursor {
+  return [businessDate, hlc, rowid];
+}
+
 /**
  * Reads one page, newest first. Ties sort by `rowid` and not by `id`, because `rowid` is the last column of every
  * index: SQLite can then stop after one page of each document type.
@@ -97,12 +121,50 @@ export async function buildDocumentCondition(
 export async function readDocumentPage<Row extends DocumentListRow>(
   query: DocumentRowQuery<Row>,
   cursor: PageRequest['cursor'],
-): Promise<Page<Row>> {
+): Promise<Page<Row & { rowid: number }>> {
   const rows = await query
     .select(sql<number>`rowid`.as('rowid'))
     .where(buildCursorFilter(['businessDate', 'hlc', 'rowid'], '<', cursor))
     .orderBy(sql`businessDate DESC, hlc DESC, rowid DESC`)
     .limit(PAGE_LIMIT)
     .execute();
-  return buildPage(rows as (Row & { rowid: number })[], (row) => [row.businessDate, row.hlc, row.rowid]);
+  return buildPage(rows as (Row & { rowid: number })[], getRowCursor);
+}
+
+export interface ConversionColumn {
+  /** The number of the effective sale that converted this quote. Null for an open quote and for other types. */
+  convertedNumber: string | null;
+}
+
+function selectConvertedNumber(): AliasedExpression<string | null, 'convertedNumber'> {
+  const builder = expressionBuilder<Tables, 'documents'>();
+  const sale = builder
+    .selectFrom('documents as sale')
+    .select('sale.number')
+    .whereRef('sale.referenceId', '=', 'documents.id')
+    .where('sale.type', '=', sql.lit('sale'))
+    .where('sale.status', '=', sql.lit('effective'));
+  return builder.case().when('documents.type', 'in', OFFER_TYPES).then(sale).end().as('convertedNumber');
+}
+
+/**
+ * One page of the documents that match `filter` and that the user may see. `selectRows` chooses the index for a filter.
+ * A cashier's quotes and their shift's documents have no index in common, so each is read separately.
+ */
+export async function readVisiblePage<Filter extends DocumentFilter, Row extends DocumentListRow>(
+  context: ServiceContext,
+  filter: Filter,
+  selectRows: (filter: Filter) => DocumentRowQuery<Row> | Promise<DocumentRowQuery<Row>>,
+): Promise<Page<Row & ConversionColumn>> {
+  const types = filter.types ?? BUSINESS_DOCUMENT_TYPES;
+  const typeGroups = hasPermission(context.user, 'documents.viewAll') ? [types] : partition(types, isVisibleAfterShift);
+  const rows: (Row & ConversionColumn & { rowid: number })[] = [];
+  for (const groupTypes of typeGroups.filter((group) => group.length > 0)) {
+    const groupFilter = { ...filter, types: groupTypes };
+    const query = (await selectRows(groupFilter))
+      .select(selectConvertedNumber())
+      .where(await buildDocumentCondition(context, groupFilter));
+    rows.push(...(await readDocumentPage(query as DocumentRowQuery<Row & ConversionColumn>, filter.cursor)).rows);
+  }
+  return buildPage(orderBy(rows, ['businessDate', 'hlc', 'rowid'], ['desc']).slice(0, PAGE_SIZE), getRowCursor);
 }

@@ -1,22 +1,23 @@
 import { defineQuery, type Page } from '../framework';
 import { readAccountPage, type AccountDocumentRow, type AccountSearch } from './accountDocuments';
 import {
-  buildDocumentCondition,
   chooseDocumentIndex,
-  readDocumentPage,
+  readVisiblePage,
   selectDocumentRows,
+  type ConversionColumn,
   type DocumentListRow,
 } from './documentRows';
 
 export type DocumentSearch = Partial<AccountSearch>;
-export type ListedDocument = DocumentListRow & Partial<AccountDocumentRow>;
+export type ListedDocument = DocumentListRow & Partial<AccountDocumentRow & ConversionColumn>;
 
 /** The documents that the user may see, newest first. With `account`, those that posted to it, with `accountAmount`. */
 export const listDocuments = defineQuery({
   permission: 'anyUser',
   async run(context, search: DocumentSearch): Promise<Page<ListedDocument>> {
     if (search.account) return readAccountPage(context, { ...search, account: search.account });
-    const query = selectDocumentRows(context.db, chooseDocumentIndex(context.user, search));
-    return readDocumentPage(query.where(await buildDocumentCondition(context, search)), search.cursor);
+    return readVisiblePage(context, search, (filter) =>
+      selectDocumentRows(context.db, chooseDocumentIndex(context.user, filter)),
+    );
   },
 });

@@ -3,6 +3,7 @@ import { loadRowsWithDocuments, type Db, type Tables } from '../../database';
 import {
   BusinessRuleError,
   hasPermission,
+  OFFER_TYPES,
   type DocumentOf,
   type DocumentStatus,
   type DocumentType,
@@ -37,25 +38,29 @@ export async function getDocument<Type extends DocumentType = DocumentType>(
   return stored;
 }
 
+/** True if a cashier still sees their document of this type after its shift has closed. */
+export function isVisibleAfterShift(type: DocumentType): boolean {
+  return OFFER_TYPES.some((offerType) => offerType === type);
+}
+
 /**
  * The condition on the `documents` table that selects what the user may see. Private documents are the owner's, and a
- * user without `documents.viewAll` sees only what they posted in the open shift.
+ * user without `documents.viewAll` sees only their own quotes and what they posted in the open shift. If the query
+ * selects only `types`, passing them lets the condition use an index.
  */
-export async function buildVisibilityFilter({
-  db,
-  user,
-  deviceId,
-}: ServiceContext): Promise<AliasableExpression<SqlBool>> {
+export async function buildVisibilityFilter(
+  { db, user, deviceId }: ServiceContext,
+  types?: readonly DocumentType[],
+): Promise<AliasableExpression<SqlBool>> {
   const builder = expressionBuilder<Tables, 'documents'>();
   if (hasPermission(user, 'ownerBox.access')) return builder.lit(true);
   const isShared = builder('documents.isPrivate', '=', builder.lit(0));
   if (hasPermission(user, 'documents.viewAll')) return isShared;
-  const shiftId = (await findOpenShift(db, deviceId))?.id ?? null;
-  return builder.and([
-    isShared,
-    builder('documents.userId', '=', user.id),
-    builder('documents.shiftId', 'is', shiftId),
-  ]);
+  const isOwn = builder.and([isShared, builder('documents.userId', '=', user.id)]);
+  if (types?.every(isVisibleAfterShift)) return isOwn;
+  const isInShift = builder('documents.shiftId', 'is', (await findOpenShift(db, deviceId))?.id ?? null);
+  if (types && !types.some(isVisibleAfterShift)) return builder.and([isOwn, isInShift]);
+  return builder.and([isOwn, isInShift.or('documents.type', 'in', OFFER_TYPES)]);
 }
 
 /** Like `getDocument`, and refuses a document that the user may not see. */

@@ -33,7 +33,7 @@ export async function findOpenShift(db: Db, deviceId: string): Promise<OpenShift
   return omit(lastShift, ['closingId']);
 }
 
-/** The reason why the user may not move cash, or null. A cashier needs an open shift of their own. */
+/** The reason why the user may not sell or move cash, or null. A cashier needs an open shift of their own. */
 export async function findShiftRefusal({ db, deviceId, user }: ServiceContext): Promise<ErrorCode | null> {
   if (user.role !== 'cashier') return null;
   const shift = await findOpenShift(db, deviceId);
@@ -41,7 +41,7 @@ export async function findShiftRefusal({ db, deviceId, user }: ServiceContext): 
   return shift.userId === user.id ? null : 'shiftOfAnotherUser';
 }
 
-/** Call before moving money in the cash register. */
+/** Call before a sale, its return, or moving money in the cash register. */
 export async function requireCashierShift(context: ServiceContext): Promise<void> {
   const errorCode = await findShiftRefusal(context);
   if (errorCode) throw new BusinessRuleError(errorCode);

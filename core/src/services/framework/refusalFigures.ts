@@ -1,4 +1,13 @@
-import { formatAmount, formatQuantity, type Currency, type RefusalFigure } from '../../domain';
+import { compact, uniq } from 'es-toolkit';
+import {
+  formatAmount,
+  formatQuantity,
+  isBatchExpired,
+  type BatchIdentity,
+  type Currency,
+  type IsoDate,
+  type RefusalFigure,
+} from '../../domain';
 
 interface FigureNumbers {
   name?: string;
@@ -34,4 +43,10 @@ export function buildQuantityFigure(
     value: formatQuantity(value),
     unitName,
   };
+}
+
+/** The distinct expiry dates of those of an item's `batches` that are expired on `date`. */
+export function listExpiryFigures(itemName: string, batches: readonly BatchIdentity[], date: IsoDate): RefusalFigure[] {
+  const expiryDates = batches.filter((batch) => isBatchExpired(batch, date)).map((batch) => batch.expiryDate);
+  return uniq(compact(expiryDates)).map((value) => ({ label: 'expiryDate', name: itemName, value }));
 }

@@ -18,7 +18,7 @@ export const getOwnVisibleSales = defineQuery({
       .where('type', 'in', SALE_INVOICE_TYPES)
       .where('businessDate', '=', date)
       .where('status', '=', sql.lit('effective'))
-      .where(await buildVisibilityFilter(context))
+      .where(await buildVisibilityFilter(context, SALE_INVOICE_TYPES))
       .executeTakeFirstOrThrow();
     return { date, ...totals };
   },

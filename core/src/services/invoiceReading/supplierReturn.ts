@@ -1,10 +1,12 @@
 import { sumBy, uniq } from 'es-toolkit';
 import {
   BusinessRuleError,
+  formatDecimal,
   settleReturn,
   toDocumentReference,
   type DocumentOf,
   type InvoiceLine,
+  type RefusalFigure,
   type Settlement,
 } from '../../domain';
 import { addReturnedLines, applyCreditedAmounts, matchCreditedLine } from '../../domain/invoiceReading';
@@ -17,7 +19,7 @@ import {
   type PreparedReturn,
 } from '../invoices';
 import type { ParsedPurchaseInput, ParsedPurchaseLine } from '../purchases';
-import { parseInput, requireApproval, requireConfirmation, type CommandContext } from '../framework';
+import { buildAmountFigure, parseInput, requireApproval, requireConfirmation, type CommandContext } from '../framework';
 
 /**
  * A credit below this fraction of the purchase price needs confirmation: it may be a rebate, which returns no goods.
@@ -95,13 +97,28 @@ async function linkToPurchase(
   const underpricedMatches = matches.filter(
     ({ line, returnLines }) => sumGross([line]) < sumGross(returnLines) * MIN_CREDIT_RATIO,
   );
-  if (underpricedMatches.length > 0)
-    requireConfirmation(context, 'creditBelowPurchasePrice', describeMatches(underpricedMatches));
+  if (underpricedMatches.length > 0) {
+    const figures = underpricedMatches.map(({ line, returnLines }) =>
+      buildAmountFigure('credit', pricing.currency, {
+        name: line.itemName,
+        before: sumGross(returnLines),
+        value: sumGross([line]),
+      }),
+    );
+    requireConfirmation(context, 'creditBelowPurchasePrice', describeMatches(underpricedMatches), figures);
+  }
   const unmatchedLines = matches.filter(
     ({ line, returnLines }) => returnLines.length === 0 && line.allocations.length > 0,
   );
-  if (unmatchedLines.length > 0)
-    requireApproval(context, 'creditedItemsNotOnPurchase', describeMatches(unmatchedLines));
+  if (unmatchedLines.length > 0) {
+    const figures = unmatchedLines.map(({ line: { itemName: name, quantity, unitName } }): RefusalFigure => ({
+      label: 'quantity',
+      name,
+      value: formatDecimal(quantity),
+      unitName,
+    }));
+    requireApproval(context, 'creditedItemsNotOnPurchase', describeMatches(unmatchedLines), figures);
+  }
 
   return {
     source: toDocumentReference(purchase),

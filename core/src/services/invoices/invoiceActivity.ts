@@ -21,7 +21,8 @@ export interface InvoiceActivity {
   /** The later documents, other than its own returns, that settled a part of the invoice. */
   settlements: (DocumentListRow & { settledAmount: number })[];
   isReturnable: boolean;
-  isConverted: boolean;
+  /** The number of the effective sale that converted a quote, even if the user may not open that sale. */
+  convertedNumber: string | null;
 }
 
 async function listSettlements(
@@ -68,7 +69,7 @@ export const getInvoiceActivity = defineQuery({
         .execute(),
       settlements: await listSettlements(context, invoice, versionIds),
       isReturnable: status === 'effective' && (await hasReturnableLines(context, invoice)),
-      isConverted: conversion !== undefined,
+      convertedNumber: conversion?.number ?? null,
     };
   },
 });

@@ -12,11 +12,11 @@ import {
   type User,
 } from '../../domain';
 import {
-  buildDocumentCondition,
   chooseDocumentIndex,
   expandDocumentNumber,
-  readDocumentPage,
+  readVisiblePage,
   selectDocumentRows,
+  type ConversionColumn,
   type DocumentFilter,
   type DocumentListRow,
   type DocumentRowQuery,
@@ -36,7 +36,7 @@ export interface InvoiceSearch extends Omit<DocumentFilter, 'types'> {
   searchText?: string;
 }
 
-export interface InvoiceListRow extends DocumentListRow {
+export interface InvoiceListRow extends DocumentListRow, ConversionColumn {
   /** What is still owed on a sale or purchase, in its currency. */
   openAmount: number;
   isOverdue: SqlBool;
@@ -91,11 +91,11 @@ export const listInvoices = defineQuery({
     const search = { ...input, searchText: input.searchText?.trim() };
     const today = getToday(context.platform.clock);
     const types = search.type ? [search.type] : INVOICE_TYPES;
-    const query = (await selectCandidates(context, search))
-      .select(['openAmount', buildStatusFilter('overdue', today).as('isOverdue')])
-      .where(await buildDocumentCondition(context, { ...search, types }))
-      .where(buildStatusFilter(search.status, today));
-    return readDocumentPage(query, search.cursor);
+    return readVisiblePage(context, { ...search, types }, async (filter) =>
+      (await selectCandidates(context, filter))
+        .select(['openAmount', buildStatusFilter('overdue', today).as('isOverdue')])
+        .where(buildStatusFilter(search.status, today)),
+    );
   },
 });
 

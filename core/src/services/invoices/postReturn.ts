@@ -1,20 +1,28 @@
 import { groupBy, intersectionBy, sumBy } from 'es-toolkit';
 import {
   formatAmount,
+  formatDecimal,
   getBatchKey,
   subtractBatches,
   sumQuantities,
   type BatchQuantity,
+  type Currency,
   type DocumentOf,
   type Invoice,
+  type InvoiceLine,
   type InvoiceReturnType,
+  type RefusalFigure,
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
 import {
+  buildAmountFigure,
+  buildQuantityFigure,
   definePostingCommand,
   defineQuery,
+  getMasterRecord,
   parseInput,
   requireApproval,
+  requireCashierShift,
   requirePermission,
   type Command,
   type CommandContext,
@@ -23,6 +31,7 @@ import { resolveAccountId } from './invoiceContext';
 import { postInvoice } from './postInvoice';
 import { prepareReturn } from './prepareReturn';
 import { prepareUnlinkedReturn } from './prepareUnlinkedReturn';
+import { requireRefundApproval } from './requireRefundApproval';
 import {
   POST_ANY_RETURN,
   RETURN_PERMISSIONS,
@@ -51,12 +60,23 @@ async function requireShortfallApproval(
 ): Promise<void> {
   const linesByItem = groupBy(lines, (line) => line.itemId);
   const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
-  const shortItemNames = Object.entries(linesByItem).flatMap(([itemId, itemLines]) => {
+  const figures: RefusalFigure[] = [];
+  for (const [itemId, itemLines] of Object.entries(linesByItem)) {
+    const batches = batchesByItem.get(itemId) ?? [];
     const allocations = itemLines.flatMap((line) => line.allocations);
-    return exceedsStock(batchesByItem.get(itemId) ?? [], allocations) ? [itemLines[0]?.itemName] : [];
-  });
-  if (shortItemNames.length > 0)
-    requireApproval(context, 'returnExceedsStock', { itemNames: shortItemNames.join(' · ') });
+    if (!exceedsStock(batches, allocations)) continue;
+    const { name, units } = await getMasterRecord(context.db, 'item', itemId);
+    const before = sumQuantities(intersectionBy(batches, allocations, getBatchKey));
+    const value = before - sumQuantities(allocations);
+    figures.push(buildQuantityFigure('stock', units[0].name, { name, before, value }));
+  }
+  if (figures.length > 0)
+    requireApproval(context, 'returnExceedsStock', { itemNames: figures.map(({ name }) => name).join(' · ') }, figures);
+}
+
+function buildReturnedLineFigure(line: InvoiceLine, currency: Currency): RefusalFigure {
+  const name = `${line.itemName} · ${formatDecimal(line.quantity)} ${line.unitName}`;
+  return buildAmountFigure('amount', currency, { name, value: line.net + line.vat });
 }
 
 /** The body of the return commands, for commands that post a return in their own transaction. */
@@ -66,16 +86,19 @@ export async function writeReturn(
   prepared: PreparedReturn,
 ): Promise<PostedReturn> {
   const { invoiceContext, refund, fields } = prepared;
+  if (type === 'saleReturn') await requireCashierShift(context);
   const debtReduction = sumBy(fields.credits, (credit) => (credit.openItemId ? credit.amount : 0));
   const hasRefund = fields.total > debtReduction;
   const accountId = hasRefund
     ? await resolveAccountId(context, invoiceContext, { ...refund, amount: null }, 'refund.accountId')
     : '';
   if (type === 'purchaseReturn') await requireShortfallApproval(context, fields);
+  else await requireRefundApproval(context, prepared);
   if (!fields.source) {
     const amount = formatAmount(fields.total, invoiceContext.currency);
     const total = fields.currency === invoiceContext.baseCurrency.id ? amount : `${amount} ${fields.currency}`;
-    requireApproval(context, 'returnWithoutInvoice', { total });
+    const figures = fields.lines.map((line) => buildReturnedLineFigure(line, invoiceContext.currency));
+    requireApproval(context, 'returnWithoutInvoice', { total }, figures);
   }
   return postInvoice(context, type, {
     ...fields,

@@ -208,7 +208,9 @@ it("reports a cashier's first count when the shift closed with another", async (
   await recordBlindCount(cashier, { shiftId: id, counts: [{ currency: 'IQD', counted: '15000' }] });
   await closeTestShift(cashier, id, '10000');
 
-  expect(listSectionRows(await loadPrintable(context, { kind: 'shift', id }))).toContain('First count: 15,000');
+  expect(listSectionRows(await loadPrintable(context, { kind: 'shift', id }))).toContain(
+    'First count · Test cashier: 15,000',
+  );
 });
 
 it("omits a supplier's balance from the voucher of a user who only collects debts", async () => {

@@ -11,7 +11,7 @@ import {
 } from '../../domain';
 import { getPurchaseVatRate } from '../../domain/purchases';
 import { loadInvoiceItems, postInvoice, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand, requireConfirmation, type CommandContext } from '../framework';
+import { definePostingCommand, listExpiryFigures, requireConfirmation, type CommandContext } from '../framework';
 import { removeDraft } from './draftStorage';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseContext } from './purchaseContext';
@@ -41,10 +41,9 @@ function confirmExpiredGoods(context: CommandContext, lines: readonly ResolvedLi
   const expiredLines = lines.filter((line) => line.allocations.some((batch) => isBatchExpired(batch, businessDate)));
   const [firstLine] = expiredLines;
   if (!firstLine) return;
-  requireConfirmation(context, 'receivingExpiredGoods', {
-    itemName: firstLine.item.name,
-    lineCount: expiredLines.length,
-  });
+  const parameters = { itemName: firstLine.item.name, lineCount: expiredLines.length };
+  const figures = expiredLines.flatMap((line) => listExpiryFigures(line.item.name, line.allocations, businessDate));
+  requireConfirmation(context, 'receivingExpiredGoods', parameters, figures);
 }
 
 /** The body of `postPurchase`, for commands that post a purchase in their own transaction. */

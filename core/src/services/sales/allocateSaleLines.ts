@@ -1,11 +1,27 @@
-import { groupBy } from 'es-toolkit';
-import { BusinessRuleError, mergeBatches, subtractBatches, type BatchQuantity } from '../../domain';
+import { compact, groupBy, sumBy, uniqBy } from 'es-toolkit';
+import { BusinessRuleError, mergeBatches, subtractBatches, type BatchQuantity, type RefusalFigure } from '../../domain';
 import { allocateItemLines, keepOriginalBatches, listOriginalBatches } from '../../domain/sales';
 import { loadBatchesByItem, loadStoppedLots } from '../batches';
-import type { CommandContext } from '../framework';
+import { buildQuantityFigure, listExpiryFigures, type CommandContext } from '../framework';
 import type { InvoiceContext } from '../invoices';
 import type { SaleLine } from './priceSale';
 import { requireLineApproval } from './saleApprovals';
+
+interface LineShortfall {
+  line: SaleLine;
+  shortfallThousandths: number;
+}
+
+/** For each item that is short, the stock that its lines could take, and what the sale leaves of that. */
+function listShortfallFigures(results: readonly LineShortfall[]): RefusalFigure[] {
+  const shortResults = results.filter((result) => result.shortfallThousandths > 0);
+  return uniqBy(shortResults, ({ line }) => line.item.id).map(({ line: { item } }) => {
+    const itemResults = results.filter(({ line }) => line.item.id === item.id);
+    const shortfall = sumBy(itemResults, (result) => result.shortfallThousandths);
+    const before = sumBy(itemResults, ({ line }) => line.quantityThousandths) - shortfall;
+    return buildQuantityFigure('stock', item.units[0].name, { name: item.name, before, value: -shortfall });
+  });
+}
 
 /**
  * Returns each line's batch allocations. Refuses a stopped lot. Expired stock or more than the stock needs approval. In a
@@ -36,10 +52,14 @@ export async function allocateSaleLines(
       throw new BusinessRuleError('lotStopped', { itemName: line.item.name, lotNumber: stoppedLotNumber });
   }
 
+  const expiredResults = results.filter((result) => result.includesExpired);
   const shortLines = results.filter((result) => result.shortfallThousandths > 0).map((result) => result.line);
-  const expiredLines = results.filter((result) => result.includesExpired).map((result) => result.line);
-  requireLineApproval(context, 'insufficientStock', shortLines);
-  requireLineApproval(context, 'expiredStock', expiredLines);
+  const expiredLines = expiredResults.map((result) => result.line);
+  const expiryFigures = expiredResults.flatMap(({ line, allocations }) =>
+    listExpiryFigures(line.item.name, compact([line.chosenBatch, ...allocations]), businessDate),
+  );
+  requireLineApproval(context, 'insufficientStock', shortLines, listShortfallFigures(results));
+  requireLineApproval(context, 'expiredStock', expiredLines, expiryFigures);
 
   for (const { line, allocations: newBatches } of results)
     allocations[line.index] = mergeBatches([...(allocations[line.index] ?? []), ...newBatches]);

@@ -66,7 +66,7 @@ export const getCorrectionCart = defineQuery({
   },
 });
 
-/** True if the user must open a shift before taking cash. */
+/** True if the user must open a shift before selling. */
 export const checkShiftRequired = defineQuery({
   permission: 'sales.create',
   run: async (context) => (await findShiftRefusal(context)) !== null,

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { BusinessRuleError, toDocumentReference } from '../../domain';
 import { postInvoice, refuseDeletedRecords, resolveDueDate, settlePayments } from '../invoices';
-import { definePostingCommand, findOriginal } from '../framework';
+import { definePostingCommand, findOriginal, requireCashierShift } from '../framework';
 import { allocateSaleLines } from './allocateSaleLines';
 import { priceSale } from './priceSale';
 import { getConvertibleQuote } from './quotes';
@@ -20,6 +20,8 @@ export const postSale = definePostingCommand({
 
     await refuseDeletedRecords(context, invoiceContext, input.payments);
     const settlement = await settlePayments(context, invoiceContext, amounts.total, input.payments);
+    // Every sale of a cashier belongs in their shift's report. `settlePayments` has checked that for cash.
+    if (!input.payments.some(({ method }) => method === 'cash')) await requireCashierShift(context);
     const paymentAmounts = settlement.payments.map((payment) => payment.amount);
     if (input.expectedPaymentAmounts && !isEqual(paymentAmounts, input.expectedPaymentAmounts))
       throw new BusinessRuleError('saleAmountsChanged');

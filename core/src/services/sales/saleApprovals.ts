@@ -3,23 +3,36 @@ import { sumBy, uniq } from 'es-toolkit';
 import {
   convertAmount,
   formatAmount,
+  formatPrice,
   hasPermission,
   parseQuantity,
   sumQuantities,
+  type Currency,
   type ErrorCode,
   type Invoice,
+  type RefusalFigure,
 } from '../../domain';
-import { exceedsDiscountLimit, isDiscountQuoted, isWeightRoundingDifference } from '../../domain/sales';
-import { requireApproval, type CommandContext } from '../framework';
+import {
+  calculateGrossAmount,
+  exceedsDiscountLimit,
+  isDiscountQuoted,
+  isWeightRoundingDifference,
+} from '../../domain/sales';
+import { buildAmountFigure, requireApproval, type CommandContext } from '../framework';
 import type { InvoiceContext } from '../invoices';
 import { getSubledgerBalances } from '../ledger';
 import { sumUnclearedCheques } from '../money';
 import type { PricedSale, SaleLine } from './priceSale';
 
 /** Requires one approval that names the items of `lines`. Does nothing if `lines` is empty. */
-export function requireLineApproval(context: CommandContext, code: ErrorCode, lines: readonly SaleLine[]): void {
+export function requireLineApproval(
+  context: CommandContext,
+  code: ErrorCode,
+  lines: readonly SaleLine[],
+  figures: RefusalFigure[],
+): void {
   if (lines.length === 0) return;
-  requireApproval(context, code, { itemNames: uniq(lines.map((line) => line.item.name)).join(' · ') });
+  requireApproval(context, code, { itemNames: uniq(lines.map((line) => line.item.name)).join(' · ') }, figures);
 }
 
 /** The lines whose `unitPrice` is neither the list price nor, up to the item's quoted quantity, a quoted price. */
@@ -34,6 +47,30 @@ function listOverriddenLines(lines: readonly SaleLine[], quote: Invoice | null):
   });
 }
 
+function buildPriceFigure({ item, unit, listPrice, unitPrice }: SaleLine, currency: Currency): RefusalFigure {
+  return {
+    label: 'price',
+    name: item.name,
+    before: formatPrice(listPrice, currency),
+    value: formatPrice(unitPrice, currency),
+    unitName: unit.name,
+    currency: currency.id,
+  };
+}
+
+/** Each discounted line's amount, and the sum of all lines, before and after the discounts. */
+function listDiscountFigures({ lines, discount }: PricedSale['amounts'], currency: Currency): RefusalFigure[] {
+  const grossAmount = sumBy(lines, (line) => calculateGrossAmount(line, currency));
+  const lineFigures = lines
+    .filter((line) => line.discount > 0)
+    .map((line) => {
+      const before = calculateGrossAmount(line, currency);
+      return buildAmountFigure('amount', currency, { name: line.itemName, before, value: before - line.discount });
+    });
+  const value = grossAmount - discount - sumBy(lines, (line) => line.discount);
+  return [...lineFigures, buildAmountFigure('subtotal', currency, { before: grossAmount, value })];
+}
+
 /** Prices and discounts beyond the user's permissions need approval. The ones in `quote` were approved with it. */
 export function requirePricingApproval(
   context: CommandContext,
@@ -41,11 +78,16 @@ export function requirePricingApproval(
   quote: Invoice | null,
 ): void {
   const { user } = context;
-  if (!hasPermission(user, 'sales.changePrice'))
-    requireLineApproval(context, 'priceOverridden', listOverriddenLines(lines, quote));
+  const { currency } = invoiceContext;
+  if (!hasPermission(user, 'sales.changePrice')) {
+    const overriddenLines = listOverriddenLines(lines, quote);
+    const figures = overriddenLines.map((line) => buildPriceFigure(line, currency));
+    requireLineApproval(context, 'priceOverridden', overriddenLines, figures);
+  }
   if (quote && isDiscountQuoted(amounts, quote)) return;
-  if (exceedsDiscountLimit(amounts, invoiceContext.currency, user.maxDiscountPercent))
-    requireApproval(context, 'discountAboveLimit', { maxDiscountPercent: user.maxDiscountPercent });
+  const { maxDiscountPercent } = user;
+  if (exceedsDiscountLimit(amounts, currency, maxDiscountPercent))
+    requireApproval(context, 'discountAboveLimit', { maxDiscountPercent }, listDiscountFigures(amounts, currency));
 }
 
 /**
@@ -63,14 +105,17 @@ export async function requireCreditApproval(
   const debts = [
     ...(await getSubledgerBalances(context.db, ['receivable'], party.id)),
     ...(await sumUnclearedCheques(context, party.id)),
-    ...credits.map(({ amount }) => ({ amount, currency: currency.id })),
   ];
-  const debt = sumBy(debts, (entry) => convertAmount(entry.amount, getCurrency(entry.currency), limitCurrency));
+  const before = sumBy(debts, (entry) => convertAmount(entry.amount, getCurrency(entry.currency), limitCurrency));
+  const debt = before + sumBy(credits, ({ amount }) => convertAmount(amount, getCurrency(currency.id), limitCurrency));
   if (debt <= party.creditLimit) return;
-  requireApproval(context, 'creditLimitExceeded', {
+  const parameters = {
     partyName: party.name,
     currency: limitCurrency.id,
     debt: formatAmount(debt, limitCurrency),
     creditLimit: formatAmount(party.creditLimit, limitCurrency),
-  });
+  };
+  requireApproval(context, 'creditLimitExceeded', parameters, [
+    buildAmountFigure('debt', limitCurrency, { name: party.name, before, value: debt }),
+  ]);
 }

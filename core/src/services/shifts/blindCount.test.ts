@@ -49,9 +49,7 @@ it('reports the first count when the shift closes with a different count', async
 
   await closeTestShift(cashier, shiftId, '50000');
 
-  expect((await getShift(owner, shiftId)).closing.blindCount.counts).toMatchObject([
-    { expected: 50_000, counted: 55_000 },
-  ]);
+  expect((await getShift(owner, shiftId)).blindCounts[0].counts).toMatchObject([{ expected: 50_000, counted: 55_000 }]);
 });
 
 it('omits the first count when the shift closes with the same count', async () => {
@@ -59,5 +57,5 @@ it('omits the first count when the shift closes with the same count', async () =
 
   await closeTestShift(cashier, shiftId, '49000');
 
-  expect((await getShift(owner, shiftId)).closing.blindCount).toBeUndefined();
+  expect((await getShift(owner, shiftId)).blindCounts).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addCurrency, addItem, addPurchase, addUser, readAccountTotals } from '../../../test/fixtures';
+import { addCurrency, addItem, addPurchase, addUser, readAccountTotals, runApproved } from '../../../test/fixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -96,11 +96,11 @@ describe("another user's shift", () => {
     const owner = await createTestSession();
     const cashier = await addUser(owner, 'cashier');
     const shift = await openTestShift(owner);
-    await closeTestShift(cashier, shift.id, '0');
+    await runApproved(closeShift, cashier, { id: createId(owner.platform), shiftId: shift.id, counts: [] }, owner);
     return { cashier, shiftId: shift.id };
   }
 
-  it('can be closed by a cashier on the same device', async () => {
+  it('can be closed by a cashier on the same device, with approval', async () => {
     const { cashier } = await closeOwnerShiftAsCashier();
 
     expect((await getCashRegisterState(cashier)).openShift).toBeNull();

@@ -2,7 +2,8 @@ import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import { idSchema, noteField } from '../../domain';
 import { defineCommand, findDocument, postDocument } from '../framework';
-import { shiftCountInputSchema, consumeBlindCount } from './blindCount';
+import { approveOtherShift } from './approveOtherShift';
+import { consumeBlindCounts, needsBlindCount, shiftCountInputSchema } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { buildCashCounts } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
@@ -23,7 +24,11 @@ export const closeShift = defineCommand({
     if (stored) return stored.document.counts;
     const opening = await getClosableOpening(context, shiftId);
     const counts = await buildCashCounts(db, opening.cashRegisterId, countInputs);
-    const blindCount = await consumeBlindCount(context, shiftId);
+    const showsExpected = !(await needsBlindCount(context, shiftId));
+    const approverName = await approveOtherShift(context, 'closingOtherShift', { opening, counts, showsExpected });
+    const blindCounts = (await consumeBlindCounts(context, shiftId)).filter(
+      (blindCount) => !isEqual(blindCount.counts, counts) || blindCount.countedBy?.id !== opening.userId,
+    );
     const closing = await postDocument(context, 'shiftClose', {
       id,
       // Two offline managers can both close a revoked device's shift.
@@ -31,7 +36,8 @@ export const closeShift = defineCommand({
       closedShiftId: shiftId,
       cashRegisterId: opening.cashRegisterId,
       counts,
-      blindCount: blindCount && !isEqual(blindCount.counts, counts) ? blindCount : undefined,
+      blindCounts,
+      approverName,
       report: await buildShiftReport(db, opening),
       note,
     });

@@ -11,6 +11,7 @@ import {
   type FloatCount,
 } from '../../domain';
 import {
+  buildAmountFigure,
   definePostingCommand,
   findOpenShift,
   getCurrentDevice,
@@ -53,10 +54,10 @@ async function approveFloatDifference(
 
   const currency = await getMasterRecord(context.db, 'currency', count.currency);
   const { account, approvalCode } = FLOAT_REASON_RULES[reason];
-  requireApproval(context, approvalCode, {
-    amount: formatAmount(Math.abs(difference), currency),
-    currency: currency.id,
-  });
+  const parameters = { amount: formatAmount(Math.abs(difference), currency), currency: currency.id };
+  requireApproval(context, approvalCode, parameters, [
+    buildAmountFigure('registerCash', currency, { before: count.expected, value: count.counted }),
+  ]);
   return account;
 }
 

@@ -1,11 +1,18 @@
 import { compact, pick } from 'es-toolkit';
 import { expressionBuilder } from 'kysely';
 import type { Tables } from '../../database';
-import { BusinessRuleError, hasPermission, type DocumentOf, type ShiftReport } from '../../domain';
+import {
+  BusinessRuleError,
+  hasPermission,
+  listBlindCounts,
+  type BlindCount,
+  type DocumentOf,
+  type ShiftReport,
+} from '../../domain';
 import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
 import { defineQuery, getCurrentDevice, listMasterRecords, type Page, type ServiceContext } from '../framework';
 import type { CurrencyBalance } from '../ledger';
-import { needsBlindCount } from './blindCount';
+import { loadBlindCounts, needsBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { getCashBalances } from './cashCounts';
 import {
@@ -29,6 +36,7 @@ export interface Shift {
 export interface ShiftDetail extends Shift {
   /** The stored report of a closed shift, or the current one of an open shift. */
   report: ShiftReport;
+  blindCounts: BlindCount[];
   canClose: boolean;
 }
 
@@ -82,12 +90,14 @@ export const getShift = defineQuery({
     const opening = await getShiftOpening(db, shiftId);
     if (!canViewShift(user, opening)) throw new BusinessRuleError('permissionDenied');
     const closing = await findShiftClosing(db, shiftId);
-    if (closing) return { opening, closing, report: closing.report, canClose: false };
+    if (closing)
+      return { opening, closing, report: closing.report, blindCounts: listBlindCounts(closing), canClose: false };
     if (await needsBlindCount(context, shiftId)) throw new BusinessRuleError('shiftNotCounted');
     return {
       opening,
       closing,
       report: await buildShiftReport(db, opening),
+      blindCounts: await loadBlindCounts(db, shiftId),
       canClose: await canCloseShift(context, opening),
     };
   },

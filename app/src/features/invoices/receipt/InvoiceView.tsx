@@ -9,6 +9,7 @@ import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { getInvoiceActivity, RETURN_PERMISSIONS, type InvoiceActivity } from '@retail/core/services/invoices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
@@ -82,7 +83,7 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
   const nextStep = NEXT_STEPS[type];
   const isPermitted = usePermission(nextStep?.permission ?? 'anyUser');
   if (!nextStep || !isPermitted || !activity) return null;
-  if (nextStep.action === 'convertToSale' && !activity.isConverted) {
+  if (nextStep.action === 'convertToSale' && activity.convertedNumber === null) {
     return (
       <Button
         grow
@@ -135,11 +136,12 @@ export function InvoiceView({
   document: Invoice;
   status: DocumentStatus;
 }): ReactElement {
-  const { t } = useTranslation('printing');
+  const { t } = useTranslation(['printing', 'documents']);
   const navigation = useAppNavigation();
   const activityQuery = useServiceQuery(getInvoiceActivity, invoice.id);
   const nextStepButton = useNextStepButton(invoice, activityQuery.data);
   const openAmount = activityQuery.data?.openAmount ?? 0;
+  const convertedNumber = activityQuery.data?.convertedNumber;
   const settleButton = useSettleButton(invoice, openAmount);
   const ublExportAction = useUblExportAction(invoice, status);
   const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
@@ -168,6 +170,7 @@ export function InvoiceView({
       }
       onReissue={canReissue ? getCopyAction(navigation, invoice) : undefined}
     >
+      {!!convertedNumber && <Banner message={t('documents:convertedQuote', { number: convertedNumber })} />}
       <InvoiceHeader invoice={invoice} />
       <DocumentLines
         lines={invoice.lines}

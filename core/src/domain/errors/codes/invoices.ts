@@ -14,6 +14,7 @@ export type InvoicesErrorCode =
   | 'returnOfVoidedInvoice'
   | 'returnDateTooEarly'
   | 'returnWithoutInvoice'
+  | 'cardSaleRefundedInCash'
   | 'returnExceedsStock'
   | 'alreadyVoided'
   | 'notVoidable'

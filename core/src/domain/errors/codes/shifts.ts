@@ -3,6 +3,8 @@ export type ShiftsErrorCode =
   | 'shiftAlreadyClosed'
   | 'shiftOnAnotherDevice'
   | 'shiftNotCounted'
+  | 'countingOtherShift'
+  | 'closingOtherShift'
   | 'cashCountMissing'
   | 'floatReasonRequired'
   | 'floatDeposit'

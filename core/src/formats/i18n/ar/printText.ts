@@ -78,6 +78,7 @@ export const printText: typeof en.printText = {
     openedBy: 'فتحها',
     openedAt: 'وقت الفتح',
     closedBy: 'أغلقها',
+    approvedBy: 'بموافقة',
     closedAt: 'وقت الإغلاق',
     printedAt: 'وقت الطباعة',
     sales: 'المبيعات',

@@ -76,6 +76,7 @@ export const printText = {
     openedBy: 'Opened by',
     openedAt: 'Opened',
     closedBy: 'Closed by',
+    approvedBy: 'Approved by',
     closedAt: 'Closed',
     printedAt: 'Printed',
     sales: 'Sales',
