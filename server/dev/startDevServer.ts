@@ -1,11 +1,13 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
+import { createModelClient } from '../src/ai/ModelClient';
 import { GuideAssistant } from '../src/assistant/GuideAssistant';
-import { settingsSchema, type Settings } from '../src/configuration';
+import { modelConfigurationSchema, parseConfiguration, settingsSchema, type Settings } from '../src/configuration';
 import { createApp } from '../src/createApp';
 import { DatabaseConnectionError, openDatabase } from '../src/database/openDatabase';
 import type { Dependencies } from '../src/dependencies';
 import { HttpServer } from '../src/http/HttpServer';
 import { createLogger } from '../src/logger';
+import { createInvoiceReader } from '../src/scan/createInvoiceReader';
 import { createFakePaymentProvider } from './createFakePaymentProvider';
 import { DEV_DATABASE_URL } from './databaseUrl';
 import { consoleMailer, fakeInvoiceReader } from './fakes';
@@ -64,10 +66,14 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   };
 }
 
-/** Prints one line: the server's URL, or that PostgreSQL is unreachable, in which case it returns null. */
+/**
+ * Starts the server with the real invoice reader. Prints one line: the server's URL, or that PostgreSQL is unreachable,
+ * in which case it returns null.
+ */
 export async function tryStartDevServer(options?: DevServerOptions): Promise<DevServer | null> {
+  const modelClient = createModelClient(parseConfiguration(modelConfigurationSchema, process.env));
   try {
-    const server = await startDevServer(options);
+    const server = await startDevServer({ invoiceReader: createInvoiceReader(modelClient), ...options });
     console.log(`Server: ${server.url}`);
     return server;
   } catch (error) {

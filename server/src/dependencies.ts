@@ -32,7 +32,13 @@ export interface PdfSource {
   shopCurrency?: string;
 }
 
-export type InvoiceSource = PdfSource | { type: 'images'; pages: Uint8Array[] };
+export interface ImageSource {
+  type: 'images';
+  pages: Uint8Array[];
+  shopCurrency?: string;
+}
+
+export type InvoiceSource = PdfSource | ImageSource;
 
 export interface InvoiceReader {
   readInvoice(source: InvoiceSource, signal: AbortSignal): Promise<ScanResponse>;

@@ -13,7 +13,13 @@ async function printScan(paths: string[]): Promise<void> {
   const signal = AbortSignal.timeout(SCAN_TIMEOUT_MS);
   try {
     const scan = await reader.readInvoice(await createInvoiceSource(files, signal), signal);
-    console.log(JSON.stringify(scanResponseSchema.parse(scan), null, 2));
+    console.log(
+      JSON.stringify(
+        scanResponseSchema.parse(scan),
+        (key, value: unknown) => (key === 'cropImage' ? undefined : value),
+        2,
+      ),
+    );
   } catch (error) {
     const apiError = error instanceof ApiError ? error : new ApiError('busy');
     console.log(JSON.stringify(apiError.toResponse()));
@@ -23,7 +29,9 @@ async function printScan(paths: string[]): Promise<void> {
 
 await runProgram(() =>
   new Command('scan-invoice')
-    .description('Read a supplier invoice with the configured readers, and print the JSON that /scan returns.')
+    .description(
+      'Read a supplier invoice with the configured readers, and print the JSON that /scan returns, without its images.',
+    )
     .argument('<files...>', 'one PDF, or JPEG or PNG pages')
     .action(printScan)
     .parseAsync(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const SCAN_LIMITS = { uploadMegabytes: 15, pageCount: 10, imageMegapixels: 50, lineCount: 2000 } as const;
 export const MAX_SCAN_UPLOAD_BYTES = SCAN_LIMITS.uploadMegabytes * 1024 * 1024;
+export const MAX_CROPPED_LINE_COUNT = 300;
 /** Counted from the end of the upload. */
 export const SCAN_TIMEOUT_MS = 60_000;
 /** The `multipart/form-data` field that holds one PDF, or is repeated for each JPEG or PNG page in order. */
@@ -37,6 +38,14 @@ const scanLineSchema = z.object({
   barcode: z.string().nullable(),
   lotNo: z.string().nullable(),
   expiry: z.iso.date().nullable(),
+  /** The pieces in one `unit`, from a column such as «التعبئة». `qty` and `unitPrice` are for whole packs. */
+  packSize: z.int().positive().optional(),
+  /** The values that the image reader read with low confidence, or changed so that the line adds up. */
+  doubtfulFields: z.array(z.enum(['name', 'qty', 'unitPrice', 'lineTotal', 'barcode', 'lotNo', 'expiry'])).optional(),
+  /** The page that shows the line, from 0. A model and an embedded UBL file give none. */
+  pageIndex: z.int().nonnegative().optional(),
+  /** The printed line, upright and straightened, as base64 JPEG. Only the first `MAX_CROPPED_LINE_COUNT` have one. */
+  cropImage: z.string().optional(),
 });
 
 /** A value that the invoice does not show is null. */
@@ -58,6 +67,14 @@ export const scanResponseSchema = z.object({
   withheldTax: amountSchema.nullable().default(null),
   /** The printed total, including VAT and before `withheldTax` is deducted. */
   total: amountSchema.nullable(),
+  /** True if the lines add up to `total`. Consistent lines alone prove nothing: 6.95 and 13.90 can both lose a point. */
+  isVerified: z.boolean().optional(),
+  /** The values that the image reader read with low confidence. */
+  doubtfulFields: z.array(z.enum(['invoiceNo', 'date', 'supplierName'])).optional(),
+  /** The other reading of an ambiguous `date`, such as 4 March for 03/04/2026. */
+  alternativeDate: z.iso.date().optional(),
+  /** True if the invoice says that it is unpaid or on credit («آجل»). */
+  isUnpaid: z.boolean().optional(),
 });
 
 export const scanWithPagesSchema = scanResponseSchema.extend({

@@ -6,6 +6,7 @@ import { listModelFailures, replyWithJson, startMockModel } from '../../test/moc
 import { createImage, createPdf, uploadFiles } from '../../test/testFiles';
 import { signInAndActivate, startTestServer } from '../../test/testServer';
 import { createInvoiceReader } from './createInvoiceReader';
+import { ModelInvoiceReader } from './ModelInvoiceReader';
 
 const JPEG = await createImage().toBuffer();
 const PHOTO = { type: 'images', pages: [JPEG] };
@@ -13,6 +14,7 @@ const TABLE_ROWS = [
   ['Invoice No: T-1', 'Date: 2026-05-02'],
   ['Item', 'Qty', 'Price', 'Amount'],
   ['Rice 5kg', '10', '7.50', '75.00'],
+  ['Total: 75.00'],
 ];
 const REPLY_LINE = {
   name: ' بنادول ',
@@ -47,6 +49,14 @@ function readInvoice(source, modelClient = null) {
 }
 
 async function readWithModel(source, reply = REPLY) {
+  const { modelClient, requests } = await startMockModel(replyWithJson(reply));
+  return {
+    scan: await new ModelInvoiceReader(modelClient).readInvoice(source, new AbortController().signal),
+    requests,
+  };
+}
+
+async function readWithBothReaders(source, reply = REPLY) {
   const { modelClient, requests } = await startMockModel(replyWithJson(reply));
   return { scan: await readInvoice(source, modelClient), requests };
 }
@@ -97,8 +107,8 @@ describe('without a model', () => {
   });
 
   it.each([
-    { input: 'a photo', source: PHOTO },
-    { input: 'a PDF without text', source: createPdfSource() },
+    { input: 'a blank photo', source: PHOTO },
+    { input: 'a blank PDF', source: createPdfSource() },
   ])('reads no lines from $input', async ({ source }) => {
     expect((await readInvoice(source)).lines).toEqual([]);
   });
@@ -185,16 +195,20 @@ describe('with a model', () => {
     expect(await listSentImages(requests)[0].metadata()).toMatchObject({ format: 'jpeg', width: 1000, height: 2000 });
   });
 
+  it('uses the model for a photo that the built-in reader cannot read', async () => {
+    const { scan } = await readWithBothReaders(PHOTO);
+
+    expect(scan).toMatchObject({ invoiceNo: 'M-1', isVerified: true });
+  });
+
   it('does not call the model for a PDF whose lines add up', async () => {
-    const { requests } = await readWithModel(createPdfSource({ rows: [...TABLE_ROWS, ['Total: 75.00']] }));
+    const { requests } = await readWithBothReaders(createPdfSource({ rows: TABLE_ROWS }));
 
     expect(requests).toEqual([]);
   });
 
   it('sends the rendered pages of a PDF whose lines do not add up', async () => {
-    const { requests } = await readWithModel(
-      createPdfSource({ rows: [...TABLE_ROWS, ['Total: 99.00']], pageCount: 2 }),
-    );
+    const { requests } = await readWithBothReaders(createPdfSource({ rows: TABLE_ROWS, pageCount: 2 }));
 
     const statistics = await Promise.all(listSentImages(requests).map((image) => image.stats()));
     expect(statistics.map(({ channels }) => channels[0])).toMatchObject([
@@ -206,7 +220,7 @@ describe('with a model', () => {
   it.each(listModelFailures(REPLY))('responds with busy after $failure', async ({ sendReply }) => {
     const { modelClient } = await startMockModel(sendReply);
     const server = await startTestServer({
-      invoiceReader: createInvoiceReader(modelClient),
+      invoiceReader: new ModelInvoiceReader(modelClient),
       settings: { SCAN_TIMEOUT_MS: 500 },
     });
 

@@ -2,7 +2,7 @@ import { ApiError, MAX_SCAN_UPLOAD_BYTES, SCAN_FILE_FIELD, SCAN_LIMITS } from '@
 import { sumBy } from 'es-toolkit';
 import type { InvoiceSource, PdfSource } from '../dependencies';
 import { validateImage } from './images';
-import { runPdfJob } from './pdf/runPdfJob';
+import { runScanJob } from './runScanJob';
 
 /** PDF readers accept this many bytes before the signature. */
 const MAX_PDF_SIGNATURE_OFFSET = 1024;
@@ -23,10 +23,10 @@ export async function createInvoiceSource(
 
   const isPdf = files.length === 1 && firstFile.subarray(0, MAX_PDF_SIGNATURE_OFFSET).includes('%PDF-');
   const pdf: PdfSource = { type: 'pdf', content: firstFile, shopCurrency };
-  const pageCount = isPdf ? await runPdfJob('countPages', pdf, signal) : files.length;
+  const pageCount = isPdf ? await runScanJob('countPages', pdf, signal) : files.length;
   if (pageCount > SCAN_LIMITS.pageCount) throw new ApiError('tooManyPages', { limit: SCAN_LIMITS.pageCount });
   if (isPdf) return pdf;
 
   for (const file of files) await validateImage(file);
-  return { type: 'images', pages: files };
+  return { type: 'images', pages: files, shopCurrency };
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { range } from 'es-toolkit';
+import { inRange, range, uniq } from 'es-toolkit';
 
 /** The order of day and month in a date such as 03/04/2026. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -22,12 +22,15 @@ const UNAMBIGUOUS_PATTERNS = [
   createPattern([MONTH_NAME, DAY, FULL_YEAR], '[-/., ]+'),
   createPattern([DAY, MONTH_NAME, YEAR], GAP),
 ];
-const DAY_FIRST_PATTERN = createPattern([DAY, MONTH, YEAR], SEPARATOR);
-const MONTH_FIRST_PATTERN = createPattern([MONTH, DAY, YEAR], SEPARATOR);
 const NUMERIC_PATTERNS = {
-  dayFirst: [DAY_FIRST_PATTERN, MONTH_FIRST_PATTERN],
-  monthFirst: [MONTH_FIRST_PATTERN, DAY_FIRST_PATTERN],
+  dayFirst: createPattern([DAY, MONTH, YEAR], SEPARATOR),
+  monthFirst: createPattern([MONTH, DAY, YEAR], SEPARATOR),
 };
+/** After Arabic text, 05-01-27 is displayed as 27-01-05. Periods do not reverse a date. */
+const SHORT_YEAR_FIRST_PATTERN = createPattern(['(?<year>\\d\\d)', MONTH, DAY], ' ?[-/] ?');
+// Relative to the current year.
+const ISSUE_YEARS = { first: -2, last: 1 };
+const EXPIRY_YEARS = { first: -1, last: 6 };
 const MONTH_PATTERNS = [
   createPattern([FULL_YEAR, MONTH], SEPARATOR),
   createPattern([MONTH, YEAR], SEPARATOR),
@@ -36,19 +39,36 @@ const MONTH_PATTERNS = [
 
 /** Returns a date in `text` as `YYYY-MM-DD`. */
 export function findDate(text: string, dateOrder: DateOrder): string | null {
-  return matchDate(text, [...UNAMBIGUOUS_PATTERNS, ...NUMERIC_PATTERNS[dateOrder]]);
+  return listDateReadings(text, [dateOrder, getOtherOrder(dateOrder)])[0] ?? null;
+}
+
+/** Returns every date that `text` can mean in `dateOrders`, the most likely first. */
+export function listDateReadings(text: string, dateOrders: DateOrder[], plausibleYears = ISSUE_YEARS): string[] {
+  const unambiguousDate = matchDate(text, UNAMBIGUOUS_PATTERNS);
+  if (unambiguousDate) return [unambiguousDate];
+  const isPlausible = (date: string): boolean =>
+    inRange(Number.parseInt(date) - new Date().getFullYear(), plausibleYears.first, plausibleYears.last + 1);
+  const dates = dateOrders.flatMap((dateOrder) => matchDate(text, [NUMERIC_PATTERNS[dateOrder]]) ?? []);
+  const yearFirstDate = matchDate(text, [SHORT_YEAR_FIRST_PATTERN]);
+  if (!yearFirstDate || !isPlausible(yearFirstDate)) return uniq(dates);
+  return uniq([...dates.filter(isPlausible), yearFirstDate]);
 }
 
 /** An expiry without a day means the last day of the month. */
 export function findExpiryDate(text: string, dateOrder: DateOrder): string | null {
-  return findDate(text, dateOrder) ?? matchDate(text, MONTH_PATTERNS);
+  const [date] = listDateReadings(text, [dateOrder, getOtherOrder(dateOrder)], EXPIRY_YEARS);
+  return date ?? matchDate(text, MONTH_PATTERNS);
+}
+
+export function getOtherOrder(dateOrder: DateOrder): DateOrder {
+  return dateOrder === 'dayFirst' ? 'monthFirst' : 'dayFirst';
 }
 
 /** Returns the order of the first date in `texts` that is valid in only one order. */
 export function detectDateOrder(texts: string[]): DateOrder | null {
   for (const text of texts) {
-    const isDayFirst = matchDate(text, [DAY_FIRST_PATTERN]) !== null;
-    const isMonthFirst = matchDate(text, [MONTH_FIRST_PATTERN]) !== null;
+    const isDayFirst = matchDate(text, [NUMERIC_PATTERNS.dayFirst]) !== null;
+    const isMonthFirst = matchDate(text, [NUMERIC_PATTERNS.monthFirst]) !== null;
     if (isDayFirst !== isMonthFirst) return isDayFirst ? 'dayFirst' : 'monthFirst';
   }
   return null;

@@ -1,13 +1,13 @@
 import type { InvoiceSource } from '../dependencies';
 import { encodePageImage } from './images';
-import { runPdfJob } from './pdf/runPdfJob';
+import { runScanJob } from './runScanJob';
 
 // One request can need a PDF's pages twice: for the model, and for `pageImages` in the response.
 const cache = new WeakMap<InvoiceSource, string[]>();
 
 /** Decodes one photo at a time, which bounds memory. */
 async function createJpegs(source: InvoiceSource, signal: AbortSignal): Promise<Buffer[]> {
-  if (source.type === 'pdf') return runPdfJob('renderPages', source, signal);
+  if (source.type === 'pdf') return runScanJob('renderPages', source, signal);
   const jpegs: Buffer[] = [];
   for (const page of source.pages) {
     signal.throwIfAborted();

@@ -14,7 +14,10 @@ const semaphore = new Semaphore(MAX_CONCURRENT_ENCODINGS);
 /** Reads only the header, so an oversized image is never decoded. */
 export async function validateImage(file: Buffer): Promise<void> {
   if (!JPEG_OR_PNG_SIGNATURE.test(file.toString('hex', 0, 4))) throw new ApiError('unsupportedFile');
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(throwUnreadableFile);
+  validateImageSize(await sharp(file, { limitInputPixels: false }).metadata().catch(throwUnreadableFile));
+}
+
+export function validateImageSize({ width, height }: { width: number; height: number }): void {
   if (width * height > SCAN_LIMITS.imageMegapixels * 1_000_000) {
     throw new ApiError('imageTooLarge', { limit: SCAN_LIMITS.imageMegapixels });
   }

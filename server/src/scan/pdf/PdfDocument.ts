@@ -1,4 +1,4 @@
-import { init, type Methods } from '@embedpdf/pdfium';
+import { init, type Methods, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { MAX_UBL_BYTES } from '@retail/common/ubl';
 import { range } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
@@ -7,13 +7,7 @@ const OUTPUT_BUFFER_BYTES = 64;
 const BYTES_BY_TYPE = { i32: 4, float: 4, double: 8 };
 
 type NumberType = keyof typeof BYTES_BY_TYPE;
-
-/** The members of the Emscripten runtime that we use. The package's declarations of them need `@types/emscripten`. */
-interface Runtime {
-  HEAPU8: Uint8Array;
-  wasmExports: { malloc(byteCount: number): number; free(pointer: number): void };
-  getValue(pointer: number, type: NumberType): number;
-}
+type Runtime = WrappedPdfiumModule['pdfium'];
 
 /** A PDF opened with PDFium. It is never closed, because its process ends after one job. */
 export class PdfDocument {
@@ -33,25 +27,27 @@ export class PdfDocument {
   }
 
   static async open(content: Uint8Array): Promise<PdfDocument> {
-    const wasmBinary = await readFile(new URL(import.meta.resolve('@embedpdf/pdfium/pdfium.wasm')));
-    const library = await init({ wasmBinary });
+    const wasmFile = await readFile(new URL(import.meta.resolve('@embedpdf/pdfium/pdfium.wasm')));
+    const library = await init({ wasmBinary: new Uint8Array(wasmFile).buffer });
     library.PDFiumExt_Init();
-    return new PdfDocument(library, library.pdfium as unknown as Runtime, content);
+    return new PdfDocument(library, library.pdfium, content);
   }
 
   countPages(): number {
     return this.pdfium.FPDF_GetPageCount(this.handle);
   }
 
-  /** Calls `readPage` with the handle of each page. */
-  mapPages<Result>(readPage: (page: number) => Result): Result[] {
-    return range(this.countPages()).map((pageIndex) => {
-      const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
-      if (!page) throw new Error(`FPDF_LoadPage failed: pageIndex=${pageIndex}`);
-      const result = readPage(page);
-      this.pdfium.FPDF_ClosePage(page);
-      return result;
-    });
+  /** Calls `read` with the handle of a page. */
+  readPage<Result>(pageIndex: number, read: (page: number) => Result): Result {
+    const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
+    if (!page) throw new Error(`FPDF_LoadPage failed: pageIndex=${pageIndex}`);
+    const result = read(page);
+    this.pdfium.FPDF_ClosePage(page);
+    return result;
+  }
+
+  mapPages<Result>(read: (page: number) => Result): Result[] {
+    return range(this.countPages()).map((pageIndex) => this.readPage(pageIndex, read));
   }
 
   /** Yields the embedded files of at most `MAX_UBL_BYTES`. */

@@ -12,6 +12,14 @@ export function extractPageContent(document: PdfDocument, page: number): PageCon
   return { glyphs: extractGlyphs(document, page, quarterTurns), shapes: extractShapes(document, page, quarterTurns) };
 }
 
+/** Returns the visible area of `page` in the coordinates of its content. */
+export function getPageBox(document: PdfDocument, page: number): Box {
+  const corners = document.readOutputs('float', 4, (getPointer) =>
+    document.pdfium.FPDF_GetPageBoundingBox(page, getPointer(0)),
+  );
+  return rotateBox(corners, document.pdfium.FPDFPage_GetRotation(page));
+}
+
 function extractGlyphs(document: PdfDocument, page: number, quarterTurns: number): Glyph[] {
   const { pdfium } = document;
   const textPage = pdfium.FPDFText_LoadPage(page);

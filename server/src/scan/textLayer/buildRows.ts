@@ -2,6 +2,7 @@ import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { median, sortBy } from 'es-toolkit';
 import { mergeSpans, splitBetween, type Box, type Cell, type Glyph, type PageContent, type Row } from './geometry';
 import { convertToReadingOrder } from './readingOrder';
+import { combineRecognitions } from './recognition';
 
 // In multiples of the font size.
 const BASELINE_TOLERANCE = 0.3;
@@ -92,11 +93,15 @@ function splitMultiplication(glyphs: Glyph[]): Glyph[][] {
 }
 
 function buildCell(glyphs: Glyph[], wordGap: number, isRightToLeft: boolean): Cell {
-  const words = splitBetween(glyphs, (previous, next) => measureGlyphGap(previous, next) > wordGap);
-  const glyphTexts = words.flatMap((word) => [...word.map(normalizeGlyphText), ' ']);
+  const buildText = (cellGlyphs: Glyph[]): string => {
+    const words = splitBetween(cellGlyphs, (previous, next) => measureGlyphGap(previous, next) > wordGap);
+    const glyphTexts = words.flatMap((word) => [...word.map(normalizeGlyphText), ' ']);
+    return convertToReadingOrder(glyphTexts, isRightToLeft).replace(/\s+/g, ' ').trim();
+  };
   return {
     ...mergeSpans(glyphs.filter((glyph) => !isSpace(glyph))),
-    text: convertToReadingOrder(glyphTexts, isRightToLeft).replace(/\s+/g, ' ').trim(),
+    text: buildText(glyphs),
+    ...combineRecognitions(glyphs, buildText),
   };
 }
 

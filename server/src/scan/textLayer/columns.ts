@@ -10,6 +10,7 @@ export type ColumnRole =
   | 'discount'
   | 'vat'
   | 'unit'
+  | 'packSize'
   | 'bonus'
   | 'barcode'
   | 'lot'
@@ -59,6 +60,13 @@ const KEYWORDS_BY_ROLE: [ColumnRole, KeywordMatcher][] = [
   ['lot', LOT_KEYWORDS],
   ['barcode', new KeywordMatcher('bar code|ean|gtin|upc|بار كود')],
   ['bonus', BONUS_KEYWORDS],
+  [
+    'packSize',
+    new KeywordMatcher(
+      '^(?:ال)?(?:pack|تعبئة|شد|عبوة)(?: [/|]? ?pack)?$|pack size|packing|(?:pcs|units|qty) (?:per|/) (?:carton|ctn|case|box|pack)',
+      '(?:عدد|قطع|حبات) (?:في |بال|داخل |لكل |/ )(?:كرتون|كارتون|صندوق|علبة|عبوة)',
+    ),
+  ],
   ['discount', DISCOUNT_KEYWORDS],
   ['vat', VAT_KEYWORDS],
   [

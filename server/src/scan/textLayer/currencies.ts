@@ -10,7 +10,7 @@ const KEYWORDS_BY_CURRENCY = {
   OMR: 'omr|ر ع|ريال عماني',
   YER: 'yer|ر\\.ي|ريال يمني',
   IQD: 'iqd|د ع|دينار عراقي',
-  JOD: 'jod|j d|دينار أردني',
+  JOD: 'jod|j d|د\\.أ|دينار أردني',
   SYP: 'syp|ل س|ليرة سورية',
   LBP: 'lbp|ل ل|ليرة لبنانية',
   ILS: 'ils|₪|شيكل',

@@ -10,11 +10,25 @@ export interface Box extends Span {
   bottom: number;
 }
 
+export interface Alternative {
+  text: string;
+  probability: number;
+}
+
+/** How certain the image reader is of a text. */
+export interface Recognition {
+  confidence: number;
+  /** What else the text could be. */
+  alternatives: Alternative[];
+}
+
 export interface Glyph extends Span {
   /** Several characters for a ligature. */
   text: string;
   baseline: number;
   fontSize: number;
+  /** Absent in the text layer of a PDF. */
+  recognition?: Recognition;
 }
 
 export interface PageContent {
@@ -27,6 +41,7 @@ export interface PageContent {
 export interface Cell extends Span {
   /** In reading order, with Western digits. */
   text: string;
+  recognition?: Recognition;
 }
 
 export interface Row {

@@ -76,7 +76,7 @@ function findHeadedRole(headedColumns: Column[], cells: Cell[]): ColumnRole | un
 function findProducts({ numbersByCell }: TextDocument, row: Row): Product[] {
   const numbers = row.cells.flatMap((cell) => {
     const number = numbersByCell.get(cell);
-    return number && number.value > 0 ? { ...number, cell } : [];
+    return number?.value ? { ...number, value: Math.abs(number.value), cell } : [];
   });
   if (numbers.length > MAX_NUMBERS_IN_ROW) return [];
   const [percentages, values] = partition(numbers, (number) => number.isPercent);

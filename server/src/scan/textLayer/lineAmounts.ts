@@ -37,8 +37,12 @@ export function equalsWhenRounded(value: number, printed: PrintedNumber): boolea
  * from an amount or a net price from a gross one, nor show whether the amount includes the discount and the tax.
  */
 export function findConsistentAmounts(numbers: LineNumbers): LineAmounts | null {
-  const combinations = listCombinations(numbers);
-  for (const combination of combinations) {
+  return findExactAmounts(numbers) ?? findAmountsWithRoundedPrice(numbers);
+}
+
+/** Like `findConsistentAmounts`, but does not allow for a rounded unit price. */
+export function findExactAmounts(numbers: LineNumbers): LineAmounts | null {
+  for (const combination of listCombinations(numbers)) {
     const netAmount = getNetAmount(combination);
     const printedNetAmount = numbers.amounts.find((amount) => equalsWhenRounded(netAmount, amount));
     if (printedNetAmount) return buildAmounts(combination, printedNetAmount.value, numbers.taxes);
@@ -49,7 +53,11 @@ export function findConsistentAmounts(numbers: LineNumbers): LineAmounts | null 
     );
     if (hasGrossAmount) return buildAmounts(combination, roundAmount(netAmount), numbers.taxes);
   }
-  for (const combination of combinations) {
+  return null;
+}
+
+function findAmountsWithRoundedPrice(numbers: LineNumbers): LineAmounts | null {
+  for (const combination of listCombinations(numbers)) {
     const amount = numbers.amounts.find((candidate) => differsByPriceRounding(combination, candidate));
     if (amount) return buildAmounts(combination, amount.value, numbers.taxes);
   }

@@ -13,12 +13,14 @@ export interface PrintedNumber {
   bonus?: number;
 }
 
+export type NumberParser = (text: string) => PrintedNumber | null;
+
 const UNIT_KEYWORDS = new KeywordMatcher(
   'pcs?|pieces?|each|ea|units?|box(?:es)?|cartons?|ctn|cases?|packs?|pkt|bags?|bottles?|cans?|rolls?|dozen|kg|ltr',
   'حبة|قطعة|عدد|علبة|كرتون|كرتونة|كارتون|صندوق|باكيت|كيس|شوال|ربطة|شدة|شريط|عبوة|زجاجة|درزن|دستة|كيلو|كجم|كغم|لتر|متر|طن',
 );
 
-const CURRENCIES_PRICED_IN_THOUSANDS = ['IQD', 'SYP', 'LBP', 'YER', 'SDG'];
+export const CURRENCIES_PRICED_IN_THOUSANDS = ['IQD', 'SYP', 'LBP', 'YER', 'SDG'];
 
 const DIGITS = /\d{1,3}(?:[ '’]\d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,٫٬]\d+)*/g;
 const NUMBER_CELL = new RegExp(`^(?<prefix>\\D*)(?<digits>${DIGITS.source})(?<suffix>\\D*)$`);

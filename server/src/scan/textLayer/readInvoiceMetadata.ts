@@ -1,6 +1,6 @@
 import type { ScanResponse } from '@retail/common/api';
-import { maxBy, takeWhile } from 'es-toolkit';
-import { findDate } from '../dates';
+import { takeWhile, uniq } from 'es-toolkit';
+import { findDate, getOtherOrder, listDateReadings } from '../dates';
 import type { Cell } from './geometry';
 import { findAdjacentValues, findCode, findLabels, type Label } from './labelledValues';
 import { KeywordMatcher } from './KeywordMatcher';
@@ -10,7 +10,7 @@ const ARABIC_INVOICE = 'فاتورة|قائمة|وصل|إيصال|مستند|إ�
 const INVOICE = `invoice|inv|credit (?:note|memo)|bill|receipt|document|doc|facture|factura|factuur|fatura|[a-z]*rechnungs?|beleg|${ARABIC_INVOICE}`;
 const NUMBER = '#|number|num|no|nr|n°|id|ref|nummer|numéro|رقم|عدد';
 
-const INVOICE_KEYWORDS = new KeywordMatcher(INVOICE);
+export const INVOICE_KEYWORDS = new KeywordMatcher(INVOICE);
 const INVOICE_NUMBER_KEYWORDS = new KeywordMatcher(
   `(?:${INVOICE})(?: (?:reference|serial|\\(\\d+\\)|ضريبية|مبسطة|مبيعات|بيع|نقد|نقدي|نقدية|آجل|آجلة|جملة))* (?:${NUMBER})`,
   `(?:رقم|عدد) (?:${ARABIC_INVOICE}|تسلسلي)|(?:n°|numéro)(?: de)? facture`,
@@ -31,19 +31,14 @@ const OTHER_DATE_KEYWORDS = new KeywordMatcher(
   'due|delivery|supply|order|po|ship|shipping|print|printed|expiry|payment|échéance|استحقاق|توريد|تسليم|طلب|طباعة|انتهاء|سداد',
 );
 
-const SUPPLIER_KEYWORDS = new KeywordMatcher(
-  '(?:seller|supplier|vendor)(?: name)?|(?:bill )?from|sold by|(?:اسم )?(?:مورد|بائع)',
+const UNPAID_KEYWORDS = new KeywordMatcher(
+  '(?<!من )(?:آجل|آجلة|بالآجل)|غير (?:مدفوعة?|مسددة?)|على حساب$|بالدين|ذمم',
+  'unpaid|not paid|on (?:credit|account)|credit (?:sales?|invoice)|(?<=^|: ?)credit$|(?<=^|: ?)net (?:15|30|45|60|90)(?: days)?$',
 );
-const CUSTOMER_KEYWORDS = new KeywordMatcher(
-  '(?:(?:bill|billed|sold|ship|invoice) )?to|customer|buyer|client|m/s|(?:اسم )?(?:عميل|زبون|مشتري)|سادة|سيد|حضرة|مطلوب من',
-);
-const COMPANY_KEYWORDS = new KeywordMatcher(
-  'l l c|w l l|ltd|limited|inc|co|company|corp|est|trading|fze|gmbh|b v|sarl|شركة|مؤسسة|مذخر|مستودع|مخازن|مصنع|محلات|مجموعة|مكتب',
-);
+const CASH_KEYWORDS = new KeywordMatcher('cash|نقد|نقدا|نقدي|نقدية|كاش');
 
 /** A quantity, a price and an amount. */
 const LINE_NUMBER_COUNT = 3;
-const LETTERHEAD_CELL_COUNT = 3;
 
 /** Reads only the rows above the first amounts, since the conditions below an invoice can mention credit notes. */
 export function isCreditNote({ rows, numbersByCell }: TextDocument): boolean {
@@ -58,9 +53,22 @@ function findCurrentInvoiceLabels({ rows }: TextDocument, keywords: KeywordMatch
 }
 
 /** `document` excludes the table's lines, whose dates and codes are not the invoice's. */
-export function readInvoiceMetadata(document: TextDocument): Pick<ScanResponse, 'invoiceNo' | 'date' | 'supplierName'> {
+export function readInvoiceMetadata(
+  document: TextDocument,
+): Pick<ScanResponse, 'invoiceNo' | 'date' | 'alternativeDate' | 'isUnpaid'> {
   const invoiceNo = readInvoiceNumber(document);
-  return { invoiceNo, date: readIssueDate(document, invoiceNo), supplierName: readSupplierName(document) };
+  const [date = null, alternativeDate] = readIssueDates(document, invoiceNo);
+  return {
+    invoiceNo,
+    date,
+    ...(alternativeDate && { alternativeDate }),
+    ...(isUnpaid(document) && { isUnpaid: true }),
+  };
+}
+
+/** A row that also has the word for cash is a printed choice between the two. */
+function isUnpaid({ rows }: TextDocument): boolean {
+  return findLabels(rows, UNPAID_KEYWORDS).some(({ row }) => findLabels([row], CASH_KEYWORDS).length === 0);
 }
 
 function readInvoiceNumber(document: TextDocument): string | null {
@@ -79,8 +87,14 @@ function readInvoiceNumber(document: TextDocument): string | null {
   return codes[0] ?? null;
 }
 
-function readIssueDate(document: TextDocument, invoiceNo: string | null): string | null {
-  const parseDate = ({ text }: Pick<Cell, 'text'>): string | null => findDate(text, document.dateOrder);
+/** Returns the readings of the issue date, the most likely first. */
+function readIssueDates(document: TextDocument, invoiceNo: string | null): string[] {
+  const { dateOrder, isDateOrderProven } = document;
+  const dateOrders = isDateOrderProven ? [dateOrder] : [dateOrder, getOtherOrder(dateOrder)];
+  const parseDate = ({ text }: Pick<Cell, 'text'>): { readings: string[] } | null => {
+    const date = findDate(text, dateOrder);
+    return date ? { readings: uniq([date, ...listDateReadings(text, dateOrders)]) } : null;
+  };
   const isOtherDate = ({ before, after }: Label): boolean =>
     OTHER_DATE_KEYWORDS.matchesAnywhere(before) || OTHER_DATE_KEYWORDS.matchesAnywhere(after.replace(/\d.*/, ''));
   // A date beside the invoice number is preferred to any other plain date.
@@ -95,39 +109,6 @@ function readIssueDate(document: TextDocument, invoiceNo: string | null): string
     (label) =>
       parseDate({ text: label.after }) ?? parseDate(label.cell) ?? findAdjacentValues(document, label, parseDate),
   );
-  return (
-    labelledDates[0] ?? document.rows.flatMap((row) => row.cells).flatMap((cell) => parseDate(cell) ?? [])[0] ?? null
-  );
-}
-
-/**
- * Returns a labelled name, or else the first company that is not the customer, or else the largest text of the
- * letterhead.
- */
-function readSupplierName(document: TextDocument): string | null {
-  const isName = (text: string): boolean =>
-    /\p{L}{2}/u.test(text) &&
-    !/[:@#]|\d{3}/.test(text) &&
-    !INVOICE_KEYWORDS.matchesAnywhere(text) &&
-    !SUPPLIER_KEYWORDS.matchesAnywhere(text) &&
-    !CUSTOMER_KEYWORDS.matchesAnywhere(text);
-  const listLabelledNames = (keywords: KeywordMatcher): string[] =>
-    findLabels(document.rows, keywords)
-      .filter(({ before, after }) => before === '' && /^ ?([:/]|$)/.test(after))
-      .flatMap(
-        (label) =>
-          label.cell.text.split(':')[1]?.trim() ||
-          findAdjacentValues(document, label, ({ text }) => (isName(text) ? text : null)).slice(0, 1),
-      );
-
-  const customerNames = listLabelledNames(CUSTOMER_KEYWORDS);
-  const candidates = document.rows
-    .flatMap(({ cells, fontSize }) =>
-      (document.isRightToLeft ? [...cells].reverse() : cells).map(({ text }) => ({ text, fontSize })),
-    )
-    .filter(({ text }) => isName(text) && !customerNames.includes(text));
-  const letterhead =
-    candidates.find(({ text }) => COMPANY_KEYWORDS.matchesAnywhere(text)) ??
-    maxBy(candidates.slice(0, LETTERHEAD_CELL_COUNT), ({ fontSize }) => fontSize);
-  return listLabelledNames(SUPPLIER_KEYWORDS).find(isName) ?? letterhead?.text ?? null;
+  const otherDates = document.rows.flatMap((row) => row.cells).flatMap((cell) => parseDate(cell) ?? []);
+  return (labelledDates[0] ?? otherDates[0])?.readings ?? [];
 }

@@ -1,16 +1,16 @@
-import { matchPrintedTotal, type ScanResponse } from '@retail/common/api';
+import { calculateScanSubtotal, matchPrintedTotal, type ScanResponse } from '@retail/common/api';
 import { sum, sumBy, uniq } from 'es-toolkit';
 import { roundAmount } from '../linePrices';
 import { DISCOUNT_KEYWORDS, removeQualifier, VAT_KEYWORDS, WITHHELD_TAX_KEYWORDS } from './columns';
 import { findAdjacentValues, findLabels, type Label } from './labelledValues';
 import { MAX_VAT_RATE } from './lineAmounts';
-import { parseNumber } from './numbers';
 import { KeywordMatcher } from './KeywordMatcher';
 import type { TextDocument } from './textDocument';
 
 export const TOTAL_KEYWORDS = new KeywordMatcher(
   '(?:(?:sub|grand|net|page|invoice) )?totals?|(?:amount|balance) due|net amount|payable|(?:carried|brought) forward',
   'net à payer|[a-z]*summe|(?:gesamt|zahl|rechnungs)betrag|(?:sub)?totaal|إجمالي|مجموع|صافي|مستحق|مطلوب|منقول|مبلغ (?:نهائي|كلي)',
+  '(?:(?:amount|value|مبلغ|قيمة) )?(?:after|بعد) (?:discount|vat|tax|خصم|حسم|ضريبة)|(?:مبلغ|قيمة) (?:شامل|شاملة|شاملا|مع) ضريبة',
 );
 const NON_INVOICE_TOTAL_KEYWORDS = new KeywordMatcher(
   'previous|qty|quantity|pcs|items|weight|رصيد|سابق|حساب|كمية|كميات|عدد|وزن',
@@ -36,11 +36,10 @@ type Lines = Pick<ScanResponse, 'lines' | 'returnedLines'>;
 export function readTotals(document: TextDocument, scanLines: Lines): Totals {
   const { lines } = scanLines;
   const listAmounts = (keywords: KeywordMatcher, excludedKeywords: KeywordMatcher[]): number[] => {
-    const labels = findLabels(document.rows, keywords).filter(({ cell }) => {
+    const labels = findLabels(document.rows, keywords).filter(({ cell, before }) => {
       const subject = removeQualifier(cell.text);
-      return (
-        keywords.matchesAnywhere(subject) && !excludedKeywords.some((excluded) => excluded.matchesAnywhere(subject))
-      );
+      const isSubject = before === '' || keywords.matchesAnywhere(subject);
+      return isSubject && !excludedKeywords.some((excluded) => excluded.matchesAnywhere(subject));
     });
     return uniq(labels.flatMap((label) => readAmounts(document, label)))
       .slice(-MAX_CANDIDATE_COUNT)
@@ -72,7 +71,9 @@ export function readTotals(document: TextDocument, scanLines: Lines): Totals {
   const undiscountedTotals = [...grossTotals, ...(scanLines.returnedLines.length > 0 ? totals : [largestTotal])];
   const candidates = [
     ...[...grossTotals, ...totals].flatMap((total) =>
-      discounts.flatMap((discount) => vats.map((vat) => ({ discount, vat, total }))),
+      [...discounts, ...listRateDiscounts(document, scanLines)].flatMap((discount) =>
+        vats.map((vat) => ({ discount, vat, total })),
+      ),
     ),
     ...undiscountedTotals.flatMap((total) => vats.map((vat) => ({ discount: null, vat, total }))),
   ].flatMap((candidate) => freights.map((freight): Totals => ({ ...candidate, freight, withheldTax })));
@@ -87,6 +88,17 @@ export function readTotals(document: TextDocument, scanLines: Lines): Totals {
   );
 }
 
+/** Returns the amounts of the discounts that are printed as a rate, such as "خصم 12%". */
+function listRateDiscounts(document: TextDocument, scanLines: Lines): number[] {
+  const subtotal = calculateScanSubtotal(scanLines).abs().toNumber();
+  return findLabels(document.rows, DISCOUNT_KEYWORDS)
+    .filter(({ cell }) => !WITHHELD_TAX_KEYWORDS.matchesAnywhere(cell.text))
+    .flatMap(({ row }) => row.cells.flatMap(({ text }) => text.match(RATE) ?? []))
+    .map((rate) => roundAmount((subtotal * Math.abs(document.parseNumber(rate)?.value ?? 0)) / 100))
+    .filter((amount) => amount > 0)
+    .slice(-MAX_CANDIDATE_COUNT);
+}
+
 function isSumBeforeDiscounts(total: number, { lines, returnedLines }: Lines): boolean {
   const undiscountedLines = lines.map((line) => ({ ...line, unitPrice: line.listPrice ?? line.unitPrice }));
   return (
@@ -98,7 +110,7 @@ function isSumBeforeDiscounts(total: number, { lines, returnedLines }: Lines): b
 
 function readAmounts(document: TextDocument, label: Label): number[] {
   const inlineText = label.cell.text.replace(RATE, '').match(/\d(.*\d)?/)?.[0] ?? '';
-  const inlineNumber = parseNumber(inlineText, document.decimalSeparator);
+  const inlineNumber = document.parseNumber(inlineText);
   const numbers = inlineNumber
     ? [inlineNumber]
     : findAdjacentValues(document, label, (cell) => document.numbersByCell.get(cell) ?? null);

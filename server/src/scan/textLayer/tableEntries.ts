@@ -60,6 +60,10 @@ export function listColumnCells(rows: Row[], columns: Column[], column: Column):
   return rows.flatMap((row) => row.cells).filter((cell) => findColumn(columns, cell) === column);
 }
 
+export function listRoleCells(rows: Row[], columns: Column[], role: ColumnRole): Cell[] {
+  return columns.filter((column) => column.role === role).flatMap((column) => listColumnCells(rows, columns, column));
+}
+
 /**
  * Returns the index of the widest gap, which cell padding puts between entries. `tieBreak` chooses among equal gaps.
  */
@@ -70,6 +74,6 @@ function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number, ti
   return firstIndex + (tieBreak === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true));
 }
 
-function isTotalRow(row: Row): boolean {
+export function isTotalRow(row: Row): boolean {
   return row.cells.some((cell) => TOTAL_KEYWORDS.matchesStart(cell.text));
 }
