@@ -33,6 +33,10 @@ export async function convertToGray(image: Sharp): Promise<GrayImage> {
   return { pixels: data, width: info.width, height: info.height };
 }
 
+export function resizeImage(image: GrayImage, scale: number): Promise<GrayImage> {
+  return convertToGray(openImage(image).resize(Math.ceil(image.width * scale)));
+}
+
 /** Decodes a JPEG or PNG file as it is displayed, with at most `MAX_PIXEL_COUNT` pixels. */
 export async function decodeImage(file: Uint8Array): Promise<GrayImage> {
   const image = sharp(file, { failOn: 'error' });

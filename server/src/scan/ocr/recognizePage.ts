@@ -4,7 +4,7 @@ import type { PageContent } from '../textLayer/geometry';
 import { buildPageContent, getPointsPerPixel } from './buildPageContent';
 import { detectStrips, type Strip } from './detectStrips';
 import { fitPageWarp, type PageWarp } from './fitPageWarp';
-import { convertToGray, getScaleForPixelCount, openImage, type GrayImage } from './grayImage';
+import { convertToGray, getScaleForPixelCount, openImage, resizeImage, type GrayImage } from './grayImage';
 import { recognizeLine, type RecognizedLine } from './recognizeLine';
 import { findTextRows, type TextLine } from './textLines';
 
@@ -18,6 +18,8 @@ const UPRIGHT_SCORE = 60;
 
 /** The detector is most accurate at this letter height, in pixels. */
 const DETECTOR_LETTER_HEIGHT = 11.5;
+/** Larger text is reduced first, since sampling its crops would skip thin strokes and dots. */
+const MAX_LETTER_HEIGHT = 20;
 // These bound the time and the memory of a page.
 const MAX_DETECTOR_PIXEL_COUNT = 2_800_000;
 const MAX_STRIP_COUNT = 800;
@@ -45,8 +47,13 @@ export async function recognizePage(sourceImage: GrayImage): Promise<RecognizedP
   const probe = await findUprightLayout(sourceImage);
   if (!probe) return BLANK_PAGE;
 
-  const maxScale = getScaleForPixelCount(probe.image, MAX_DETECTOR_PIXEL_COUNT);
-  const layout = await findLayout(probe.image, Math.min(maxScale, DETECTOR_LETTER_HEIGHT / probe.letterHeight));
+  const scale = Math.min(1, MAX_LETTER_HEIGHT / probe.letterHeight);
+  const image = await resizeImage(probe.image, scale);
+  const detectorScale = DETECTOR_LETTER_HEIGHT / (probe.letterHeight * scale);
+  const layout = await findLayout(
+    image,
+    Math.min(detectorScale, getScaleForPixelCount(image, MAX_DETECTOR_PIXEL_COUNT)),
+  );
   if (!layout) return BLANK_PAGE;
   const rows: RecognizedLine[][] = [];
   for (const row of layout.rows) rows.push(await recognizeLines(layout, row));
@@ -62,7 +69,7 @@ async function reduceImage({ image, warp, letterHeight }: Layout): Promise<PageI
     getScaleForPixelCount(image, MAX_DETECTOR_PIXEL_COUNT),
   );
   return {
-    image: await convertToGray(openImage(image).resize(Math.ceil(image.width * scale))),
+    image: await resizeImage(image, scale),
     toImage(point) {
       const { x, y } = warp.toImage({ x: point.x / pointsPerPixel, y: point.y / pointsPerPixel });
       return { x: x * scale, y: y * scale };

@@ -49,8 +49,14 @@ function findAddends(document: TextDocument, totalRow: Row, totalCell: Cell): Ta
   const quantityCells = cellGroups.find(
     (cells) => cells !== amountCells && cells.length === itemRows.length && areQuantities(cells),
   );
-  const rolesByGroup = new Map<Cell[] | undefined, ColumnRole>([[quantityCells, 'quantity'], [amountCells, 'amount']]);
-  const columns = cellGroups.map((cells): Column => ({ ...mergeSpans(cells), role: rolesByGroup.get(cells) ?? 'unknown' }));
+  const rolesByGroup = new Map<Cell[] | undefined, ColumnRole>([
+    [quantityCells, 'quantity'],
+    [amountCells, 'amount'],
+  ]);
+  const columns = cellGroups.map((cells): Column => ({
+    ...mergeSpans(cells),
+    role: rolesByGroup.get(cells) ?? 'unknown',
+  }));
   return [{ columns, rows: rows.slice(Math.max(0, start - 1), end) }];
 }
 
