@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { offsetPartyDebts } from '../../src/services/debts';
+import { getPartyDebts, offsetPartyDebts, postCurrencyOffset } from '../../src/services/debts';
+import { runWithNewId } from '../accountFixtures';
 import { CHEQUE_INPUT, createDebtFixtures } from '../debtFixtures';
 import { runApproved } from '../fixtures';
 import {
@@ -50,4 +51,10 @@ export const debtActions = [
   defineAction('offsetPartyDebts', { partyIndex: indexArbitrary }, ({ session, parties }, { partyIndex }) =>
     runApproved(offsetPartyDebts, session, pickElement(parties, partyIndex).id),
   ),
+  defineAction('postCurrencyOffset', { partyIndex: indexArbitrary }, async ({ session, parties }, { partyIndex }) => {
+    const { currencyOffset } = await getPartyDebts(session, pickElement(parties, partyIndex).id);
+    // The smaller balance can be worth less than the other currency's minor unit.
+    if (!currencyOffset || [currencyOffset.debtAmount, currencyOffset.creditAmount].includes('0')) return;
+    await runWithNewId(postCurrencyOffset, session, currencyOffset);
+  }),
 ];

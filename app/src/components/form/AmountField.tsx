@@ -68,7 +68,7 @@ export function AmountField<Values extends FieldValues>({
   );
 }
 
-/** Renders nothing in a shop with one currency. */
+/** For the amount beside it. See also `SharedCurrencyField`. Renders nothing in a shop with one currency. */
 export function CurrencyField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement | null {
   const options = useCurrencyOptions();
   return options.length > 1 ? <ChipField {...props} options={options} /> : null;

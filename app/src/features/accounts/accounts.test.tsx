@@ -7,7 +7,7 @@ import {
   runWithNewId,
   setUsdRate,
 } from '@retail/core/test/accountFixtures';
-import { addBankAccount } from '@retail/core/test/fixtures';
+import { addBankAccount, addUser } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { voidAndReissue } from '../../../test/support/documentInteractions';
 import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
@@ -180,4 +180,28 @@ it('shows the source and destination of a capital deposit', async () => {
 
   await expectValue('From', 'Owner box');
   await expectValue('To', 'Cash register M');
+});
+
+it('asks for the dollars received when typed dinars go to a dollar account', async () => {
+  const owner = await createFundedSession();
+  await addBankAccount(owner, { name: 'Dollar savings', defaultCurrency: 'USD' });
+  await openAccounts(owner);
+  await pressButton('Transfer');
+  await fillField('Amount', '75000');
+
+  await pressButton('To');
+  await pressButton('Dollar savings');
+
+  expect(await screen.findByText("At the shop's rate: 50.00 USD")).toBeVisible();
+});
+
+it('does not name the owner box to a manager who opens a drawing', async () => {
+  const owner = await createFundedSession();
+  await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID });
+  await openAccounts(await addUser(owner, 'manager', { pin: '1234' }));
+  await pressButton('Cash register M');
+
+  await pressButton(/M-X-1/);
+
+  await expectValue('To', 'The owner');
 });

@@ -40,6 +40,7 @@ export function EndorsedChequeField({ form }: { form: UseFormReturn<VoucherInput
     setIsOpen(false);
     form.setValue('amount', amount, { shouldValidate: true });
     form.setValue('currency', currency);
+    form.setValue('settledAmount', '');
     setValue(selected.id);
   }
 

@@ -7,6 +7,7 @@ import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { suggestCurrency } from '../../components/form/suggestCurrency';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
@@ -39,7 +40,7 @@ export function OpeningChequeScreen({ route }: ScreenProps<'OpeningCheque'>): Re
       <PartyField
         control={control}
         name="partyId"
-        onSelect={(party) => party && form.setValue('currency', party.currency)}
+        onSelect={(party) => party && suggestCurrency(form, party.currency)}
         label={t(`debts:voucher.party.${direction}`)}
       />
       <AmountField control={control} name="amount" label={t('common:amount')} currency={currency} />

@@ -8,6 +8,8 @@ import { useValueChange } from '../../hooks/useValueChange';
 interface RatedValues {
   currency: string;
   businessDate?: string | null;
+  /** The date of an opening debt, to which its `businessDate` defaults. */
+  originalDate?: string | null;
   exchangeRate: ExchangeRate | null;
 }
 
@@ -15,8 +17,8 @@ interface RatedValues {
 export function useHistoricalRate<Values extends RatedValues>(form: UseFormReturn<Values>): void {
   const session = useSession();
   const { showError } = useDialogs();
-  const getDate = ({ businessDate }: Values): string =>
-    parseDateText(businessDate ?? '') ?? getToday(session.platform.clock);
+  const getDate = ({ businessDate, originalDate }: Values): string =>
+    parseDateText(businessDate ?? '') ?? parseDateText(originalDate ?? '') ?? getToday(session.platform.clock);
 
   // Compares the parsed date: `DateField` reformats its text on blur, which must not overwrite a typed `exchangeRate`.
   useValueChange(

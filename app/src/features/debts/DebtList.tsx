@@ -54,7 +54,7 @@ function DebtListRow({ debt, onPress }: { debt: DebtRow; onPress: () => void }):
   const { t } = useTranslation('debts');
   const { formatAmount, formatMoney } = useFormat();
   const calendar = buildAgingCalendar(getToday(usePlatform().clock));
-  const { amount, overdue, currency, dueDate } = debt;
+  const { amount, overdue, undatedAmount, currency, dueDate } = debt;
   const bucket = getAgingBucket(dueDate, calendar);
   const isPartlyOverdue = overdue !== 0 && overdue !== amount;
   return (
@@ -65,8 +65,8 @@ function DebtListRow({ debt, onPress }: { debt: DebtRow; onPress: () => void }):
       valueCaption={isPartlyOverdue ? t('overdue', { amount: formatAmount(overdue, currency) }) : undefined}
       onPress={onPress}
     >
-      {(overdue !== 0 || bucket === 'notDue') && (
-        <Badge label={t(`aging.buckets.${bucket}`)} tone={BUCKET_TONES[bucket]} />
+      {(overdue !== 0 || undatedAmount !== 0 || bucket === 'notDue') && (
+        <Badge label={t(`aging.buckets.${bucket}`)} tone={overdue === 0 ? 'primary' : BUCKET_TONES[bucket]} />
       )}
     </ListRow>
   );

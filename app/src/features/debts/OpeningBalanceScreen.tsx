@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField, CurrencyField } from '../../components/form/AmountField';
-import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { suggestCurrency } from '../../components/form/suggestCurrency';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
@@ -32,7 +32,7 @@ export function OpeningBalanceScreen({ route }: ScreenProps<'PartyOpeningBalance
       <PartyField
         control={control}
         name="partyId"
-        onSelect={(party) => party && form.setValue('currency', party.currency)}
+        onSelect={(party) => party && suggestCurrency(form, party.currency)}
         label={t('opening.party')}
       />
       <ChipField
@@ -50,7 +50,12 @@ export function OpeningBalanceScreen({ route }: ScreenProps<'PartyOpeningBalance
         hint={t('opening.originalDateHint')}
       />
       <CollapsibleFields isInitiallyExpanded={!!route.params.businessDate}>
-        <BusinessDateField control={control} label={t('opening.businessDate')} />
+        <DateField
+          control={control}
+          name="businessDate"
+          label={t('opening.businessDate')}
+          hint={t('opening.businessDateHint')}
+        />
         <DocumentRateFields form={form} />
         <TextField control={control} name="note" label={t('common:note')} />
       </CollapsibleFields>

@@ -18,13 +18,15 @@ export function OpeningBalanceView({ document, status }: StoredDocument<'opening
 
   function openCopy(): void {
     const amountInput = toPartyAmountInput(document, getCurrency(document.currency));
-    navigation.navigate('PartyOpeningBalance', { ...amountInput, direction, originalDate, note });
+    // A blank `businessDate` follows `originalDate` if the user corrects that.
+    const businessDate = document.businessDate === originalDate ? null : document.businessDate;
+    navigation.navigate('PartyOpeningBalance', { ...amountInput, direction, originalDate, businessDate, note });
   }
 
   return (
     <DocumentScreen document={document} status={status} onReissue={canReissue ? openCopy : undefined}>
       <PartyAmountCard value={document} label={t(`sides.${direction}`)} note={note}>
-        <AmountRow label={t('originalDate')} value={formatDate(originalDate)} />
+        {originalDate && <AmountRow label={t('originalDate')} value={formatDate(originalDate)} />}
       </PartyAmountCard>
     </DocumentScreen>
   );

@@ -46,7 +46,7 @@ function AgingSection({ aging: { currency, buckets } }: { aging: PartyAging }): 
   );
 }
 
-function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }): ReactElement | null {
+function DebtActions({ party, agings, canOffset, currencyOffset }: PartyDebts & { party: Party }): ReactElement | null {
   const { t } = useTranslation('debts');
   const navigation = useAppNavigation();
   const { sharing, clock } = usePlatform();
@@ -77,6 +77,12 @@ function DebtActions({ party, agings, canOffset }: PartyDebts & { party: Party }
     canCollect &&
       debts.length > 0 && { label: t('reminder.action'), icon: 'message-text-outline', onPress: shareReminder },
     canPostOffset && canOffset && { label: t('offset.action'), icon: 'swap-horizontal', onPress: confirmOffset },
+    canPostOffset &&
+      !!currencyOffset && {
+        label: t('currencyOffset.title'),
+        icon: 'cash-sync',
+        onPress: () => navigation.navigate('CurrencyOffset', currencyOffset),
+      },
     canPostOpeningBalance && {
       label: t('opening.action'),
       icon: 'notebook-plus-outline',

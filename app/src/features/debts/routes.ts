@@ -1,5 +1,12 @@
-import { postOpeningBalance, VIEW_DEBTS, type OpeningBalanceInput } from '@retail/core/services/debts';
+import {
+  postCurrencyOffset,
+  postOpeningBalance,
+  VIEW_DEBTS,
+  type CurrencyOffsetDraft,
+  type OpeningBalanceInput,
+} from '@retail/core/services/debts';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { CurrencyOffsetScreen } from './CurrencyOffsetScreen';
 import { DebtsScreen } from './DebtsScreen';
 import { OpeningBalanceScreen } from './OpeningBalanceScreen';
 import { PartyStatementScreen } from './PartyStatementScreen';
@@ -10,6 +17,7 @@ export type DebtsRoutes = {
   PartyStatement: { partyId: string; currency?: string };
   /** The form's initial values. */
   PartyOpeningBalance: Partial<OpeningBalanceInput> & Pick<OpeningBalanceInput, 'direction'>;
+  CurrencyOffset: CurrencyOffsetDraft;
 };
 
 export const debtsScreens: ScreenDefinitions<DebtsRoutes> = {
@@ -20,4 +28,5 @@ export const debtsScreens: ScreenDefinitions<DebtsRoutes> = {
   },
   PartyStatement: { getComponent: () => PartyStatementScreen, permission: VIEW_DEBTS },
   PartyOpeningBalance: { getComponent: () => OpeningBalanceScreen, permission: postOpeningBalance.permission },
+  CurrencyOffset: { getComponent: () => CurrencyOffsetScreen, permission: postCurrencyOffset.permission },
 };

@@ -10,6 +10,7 @@ import { AmountField, CurrencyField } from '../../components/form/AmountField';
 import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
 import { MoneyAccountField } from '../../components/form/MoneyAccountField';
+import { suggestCurrency } from '../../components/form/suggestCurrency';
 import { TextField } from '../../components/form/TextField';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -65,6 +66,7 @@ function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partia
         name="accountId"
         label={t(`account.${type}`)}
         types={['cashRegister', 'bank', 'ownerBox']}
+        onSelect={(account) => account.type === 'bank' && suggestCurrency(form, account.defaultCurrency)}
       />
       {isPrivate && type === 'expense' && (
         <PrivateSpendingNotice

@@ -56,6 +56,7 @@ describe('item form', () => {
 
     await pressButton('More details');
     await pressButton(/dollar/i);
+    await pressButton('Keep the numbers');
     await toggleSwitch('Service');
     await pressButton('Save');
 

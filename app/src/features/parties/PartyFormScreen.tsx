@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { AmountField } from '../../components/form/AmountField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
+import { SharedCurrencyField } from '../../components/form/SharedCurrencyField';
 import { TextField } from '../../components/form/TextField';
 import { useCommandForm } from '../../components/form/useCommandForm';
 import { QueryScreen } from '../../components/QueryView';
@@ -20,7 +21,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefin
 function PartyForm({ title, defaultValues }: { title: string; defaultValues: PartyInput }): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
   const navigation = useAppNavigation();
-  const { control, submitForm, isPending } = useCommandForm(saveParty, {
+  const { form, control, submitForm, isPending } = useCommandForm(saveParty, {
     defaultValues,
     onSuccess: () => navigation.goBack(),
   });
@@ -36,7 +37,12 @@ function PartyForm({ title, defaultValues }: { title: string; defaultValues: Par
         options={partyTypeSchema.options.map((value) => ({ value, label: t(`types.${value}`) }))}
       />
       <TextField control={control} name="phone" label={t('phone')} inputMode="tel" />
-      <CurrencyField control={control} name="currency" label={t('defaultCurrency')} />
+      <SharedCurrencyField
+        form={form}
+        name="currency"
+        label={t('defaultCurrency')}
+        listAmountNames={() => ['creditLimit']}
+      />
       {/* The credit limit is in the party's currency, so it must be in view when that changes. */}
       <CollapsibleFields isInitiallyExpanded={!!defaultValues.creditLimit}>
         {type !== 'supplier' && (

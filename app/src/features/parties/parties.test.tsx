@@ -1,4 +1,4 @@
-import { addItem, addParty, addSale, addUser } from '@retail/core/test/fixtures';
+import { addCurrency, addItem, addParty, addSale, addUser } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
 import {
   expectValue,
@@ -85,4 +85,19 @@ it('hides the drawer entry from a cashier', async () => {
 
   expect(queryDrawerEntry('Home')).not.toBeNull();
   expect(queryDrawerEntry('Customers and suppliers')).toBeNull();
+});
+
+it('converts a typed credit limit when the currency changes', async () => {
+  const session = await createAppSession();
+  await addCurrency(session);
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Customers and suppliers');
+  await pressButton('New customer or supplier');
+  await pressButton('More details');
+  await fillField('Credit limit', '300000');
+
+  await pressButton('US dollar');
+  await pressButton('Convert the amounts');
+
+  expect(await screen.findByDisplayValue('200')).toBeOnTheScreen();
 });

@@ -1,44 +1,20 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { parseDateText, type Party } from '@retail/core/domain';
-import { convertDraftAmounts } from '@retail/core/domain/purchases';
+import { convertDraftAmounts, hasDraftAmounts } from '@retail/core/domain/purchases';
 import { getParty } from '@retail/core/services/parties';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
+import { ConversionSheet } from '../../components/ConversionSheet';
 import { Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { PartyPickerSheet } from '../partyPicker';
 import type { PurchaseEditor } from './usePurchaseEditor';
-
-interface ConversionSheetProps {
-  currencyName: string;
-  onAnswer: (convertsAmounts: boolean) => void;
-  onDismiss: () => void;
-}
-
-/** Not a confirmation dialog: both answers change the currency, and dismissing it must not. */
-function ConversionSheet({ currencyName, onAnswer, onDismiss }: ConversionSheetProps): ReactElement {
-  const { t } = useTranslation('purchases', { keyPrefix: 'conversion' });
-  const buttons = (
-    <>
-      <Button label={t('confirm')} onPress={() => onAnswer(true)} />
-      <Button variant="text" label={t('cancel')} onPress={() => onAnswer(false)} />
-    </>
-  );
-  return (
-    <Sheet title={t('title', { currencyName })} onDismiss={onDismiss} footer={buttons}>
-      <Text>{t('message')}</Text>
-    </Sheet>
-  );
-}
 
 function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | null {
   const { t } = useTranslation(['purchases', 'common']);
@@ -61,7 +37,7 @@ function CurrencyChip({ editor }: { editor: PurchaseEditor }): ReactElement | nu
 
   function selectCurrency(currency: string): void {
     if (currency === draft.currency) return;
-    if (draft.lines.length > 0) setRequestedCurrency(currency);
+    if (hasDraftAmounts(draft)) setRequestedCurrency(currency);
     else changeCurrency(currency);
   }
 
@@ -104,8 +80,8 @@ export function PurchaseHeaderChips({ editor }: { editor: PurchaseEditor }): Rea
   const warehouse = warehouses.find(({ id }) => id === draft.warehouseId);
 
   function selectSupplier(party: Party | null): void {
-    // Only a draft without lines takes the supplier's currency, since existing prices would need converting.
-    const usesSupplierCurrency = party !== null && draft.lines.length === 0 && party.currency !== draft.currency;
+    // Only a draft without amounts takes the supplier's currency, since they would need converting.
+    const usesSupplierCurrency = party !== null && !hasDraftAmounts(draft) && party.currency !== draft.currency;
     const currencyFields = usesSupplierCurrency ? { currency: party.currency, exchangeRate: null } : {};
     dispatch({ type: 'updateFields', fields: { ...currencyFields, partyId: party?.id ?? '' } });
   }

@@ -236,7 +236,7 @@ it("posts a dollar invoice at the invoice's own rate", async () => {
 
   await fireEvent.press(screen.getByLabelText('IQD'));
   await pressButton('US dollar');
-  await pressButton('Convert prices');
+  await pressButton('Convert the amounts');
   await expectValue('Water', '10.00');
   await pressButton('Number and date');
   await toggleSwitch('Another exchange rate for this invoice');

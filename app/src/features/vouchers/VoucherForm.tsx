@@ -12,8 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Button } from '../../components/Button';
-import { Figure } from '../../components/Figure';
-import { AmountField, CurrencyField } from '../../components/form/AmountField';
+import { AmountField } from '../../components/form/AmountField';
 import { BusinessDateField } from '../../components/form/BusinessDateField';
 import { ChipField } from '../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../components/form/CollapsibleFields';
@@ -26,16 +25,18 @@ import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
-import { useValueChange } from '../../hooks/useValueChange';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { ChequeFields, EndorsedChequeField } from '../cheques';
 import { DocumentRateFields } from '../currencies';
 import { useBalanceFormat } from '../debts';
 import { PartyField } from '../partyPicker';
 import { usePostingPrint } from '../printing';
+import { DebtCurrencyField } from './DebtCurrencyField';
 import { OpenItemsField } from './OpenItemsField';
 import { SettlementAmounts } from './SettlementAmounts';
+import { useVoucherCurrencies } from './useVoucherCurrencies';
 import { VoucherAmountFields } from './VoucherAmountFields';
+import { VoucherBalance } from './VoucherBalance';
 
 interface VoucherFormProps {
   title: string;
@@ -64,18 +65,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const hasEndorsedCheque = method === 'endorsement' && !!values.endorsedChequeId;
   const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
   const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
-  useValueChange(
-    form,
-    (next) => next.debtCurrency,
-    (next) => {
-      if (!hasEndorsedCheque) form.setValue('currency', next.debtCurrency);
-    },
-  );
-  useValueChange(
-    form,
-    (next) => next.currency,
-    () => form.setValue('settledAmount', ''),
-  );
+  const { selectParty, selectDebtCurrency, selectPaymentCurrency } = useVoucherCurrencies(form, direction, preview);
 
   const footer = (
     <>
@@ -88,16 +78,8 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
 
   return (
     <Screen title={title} footer={footer}>
-      <PartyField
-        control={control}
-        name="partyId"
-        label={t(`voucher.party.${direction}`)}
-        onSelect={(party) => party && form.setValue('debtCurrency', party.currency)}
-      />
-      <CurrencyField control={control} name="debtCurrency" label={t('voucher.debtCurrency')} />
-      {preview && (
-        <Figure variant="title" label={t('voucher.balance')} value={formatBalance(preview.balance, preview.currency)} />
-      )}
+      <PartyField control={control} name="partyId" label={t(`voucher.party.${direction}`)} onSelect={selectParty} />
+      {preview && <VoucherBalance preview={preview} onSelect={selectDebtCurrency} />}
       <ChipField
         control={control}
         name="method"
@@ -105,7 +87,14 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
         options={methods.map((value) => ({ value, label: t(`voucher.methods.${value}`) }))}
       />
       {method === 'endorsement' && <EndorsedChequeField form={form} />}
-      {!hasEndorsedCheque && <VoucherAmountFields form={form} preview={preview} autoFocus={draft.amount === ''} />}
+      {!hasEndorsedCheque && (
+        <VoucherAmountFields
+          form={form}
+          preview={preview}
+          autoFocus={draft.amount === ''}
+          onCurrencyChange={selectPaymentCurrency}
+        />
+      )}
       {currency !== debtCurrency && (
         <AmountField
           control={control}
@@ -139,6 +128,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
           hint={t('voucher.discountHint')}
           currency={debtCurrency}
         />
+        <DebtCurrencyField value={debtCurrency ?? ''} onSelect={selectDebtCurrency} />
         <BusinessDateField control={control} />
         <DocumentRateFields form={form} />
         <TextField control={control} name="note" label={t('common:note')} />

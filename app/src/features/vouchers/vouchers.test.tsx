@@ -76,6 +76,62 @@ it('settles a dollar debt in dinars', async () => {
   await expectValue('Exchange loss', '2,000 IQD');
 });
 
+it('keeps a typed amount in dinars when a dollar customer is chosen', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session);
+  await shop.addCreditSale('80000');
+  await (await addDebtParty(shop.session, { name: 'John', currency: 'USD' })).addCreditSale('100', { currency: 'USD' });
+  await openReceiptForm(shop);
+  await fillField('Amount', '50000');
+
+  await pressButton('Received from');
+  await pressButton('John');
+
+  await expectValue('Balance afterwards', 'Owes us 66.67 USD');
+});
+
+it('settles the whole balance after the payment changes to dollars', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session, { exchangeRate: { foreign: '1', base: '1520' } });
+  await shop.addCreditSale('10000');
+  await openReceiptForm(shop);
+  await pressButton('Whole balance');
+
+  await pressButton('US dollar');
+
+  await screen.findByDisplayValue('6.58');
+  await expectValue('Balance afterwards', 'Settled');
+});
+
+it('settles the balance that the user chooses among two currencies', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session);
+  await shop.addCreditSale('100', { currency: 'USD' });
+  await shop.addCreditSale('5000');
+  await openParty(shop);
+  await pressButton('Receive');
+
+  await pressButton('Owes us 100.00 USD');
+  await fillField('Amount', '40');
+
+  await expectValue('Balance afterwards', 'Owes us 60.00 USD');
+});
+
+it('offsets a dollar advance against a dinar debt', async () => {
+  const shop = await createShop();
+  await addCurrency(shop.session);
+  await shop.addCreditSale('200000');
+  await shop.addReceipt('100', { currency: 'USD' });
+  await openParty(shop);
+
+  await pressButton('Offset two currencies');
+  await screen.findByDisplayValue('150000');
+  await pressButton('Save');
+  await pressButton('Currency offset M-CA-1');
+
+  await expectValue('Taken off what we owe', '100.00 USD');
+});
+
 it('fills in the rate of the date of a back-dated voucher', async () => {
   const shop = await createShop();
   await createCurrency(shop.session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1500' } });

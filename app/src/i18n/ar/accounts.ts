@@ -35,6 +35,7 @@ export const accounts = {
     title: 'تحويل',
     source: 'من',
     destination: 'إلى',
+    owner: 'المالك',
     receivedCurrency: 'العملة المستلمة (للتصريف)',
     receivedAmount: 'المبلغ المستلم',
     atCurrentRate: 'بسعر صرف المتجر: {{amount}}',

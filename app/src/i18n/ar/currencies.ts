@@ -20,6 +20,12 @@ export const currencies = {
     noHistory: 'لم يتغيّر السعر بعد',
     history: 'سجل أسعار الصرف',
   },
+  conversion: {
+    title: 'تحويل المبالغ إلى {{currencyName}}؟',
+    message: 'أبقِ الأرقام إن كنت قد كتبتها بهذه العملة.',
+    confirm: 'حوّل المبالغ',
+    cancel: 'أبقِ الأرقام كما هي',
+  },
   errors: {
     invalidCurrencyCode: 'اكتب ثلاثة أحرف إنجليزية، مثل IRR.',
     currencyRemoved: 'العملة {{code, ltr}} محذوفة. اختر غيرها أو أضفها مجدداً من الإعدادات.',

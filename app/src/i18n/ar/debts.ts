@@ -30,7 +30,8 @@ export const debts = {
     methods: { cash: 'نقد', bank: 'مصرف', cheque: 'شيك', endorsement: 'تظهير شيك' },
     bankAccount: 'الحساب المصرفي',
     currency: 'عملة الدفع',
-    debtCurrency: 'عملة الدين',
+    debtCurrency: 'يُقيَّد في حسابه بعملة',
+    settledBalance: 'أيّ رصيد يسدّده السند؟',
     settledAmount: 'ما يعادله من الدين',
     settledAmountHint: 'اتركه فارغاً ليُحسب بسعر الصرف.',
     convertedAmount: 'إن تركته فارغاً: {{amount}} بسعر الصرف.',
@@ -63,6 +64,11 @@ export const debts = {
     confirm: 'إجراء المقاصّة',
     sides: { in: 'المسدَّد مما عليه', out: 'المسدَّد مما له' },
   },
+  currencyOffset: {
+    title: 'مقاصّة بين عملتين',
+    hint: 'يُسدَّد ما عليه بإحدى العملتين مما له بالعملة الأخرى. لا يتحرك أي نقد.',
+    sides: { debt: 'يُنزَّل مما عليه', credit: 'يُنزَّل مما له' },
+  },
   opening: {
     title: 'رصيد افتتاحي',
     action: 'إضافة رصيد افتتاحي',
@@ -71,8 +77,9 @@ export const debts = {
     side: 'نوع الرصيد',
     sides: { in: 'عليه لنا', out: 'له علينا' },
     originalDate: 'تاريخ الدين الأصلي',
-    originalDateHint: 'يُحسب عمر الدين من هذا التاريخ. اتركه فارغاً لتاريخ اليوم.',
+    originalDateHint: 'يظهر الدين في كشف الحساب ويُحسب عمره من هذا التاريخ. اتركه فارغاً لتاريخ اليوم.',
     businessDate: 'تاريخ القيد',
+    businessDateHint: 'اتركه فارغاً ليكون تاريخ الدين نفسه.',
   },
   moneyAccount: {
     newBank: 'حساب مصرفي جديد',
@@ -83,6 +90,7 @@ export const debts = {
     payment: 'سند صرف',
     openingBalance: 'رصيد افتتاحي',
     creditAllocation: 'مقاصّة',
+    currencyOffset: 'مقاصّة بين عملتين',
   },
   errors: {
     moneyAccountRequired: 'اختر حساباً من القائمة.',
@@ -90,6 +98,9 @@ export const debts = {
     settlementDiscountTooLarge: 'المبلغ مع الخصم أكبر من الدين. قلّل أحدهما.',
     settlementDiscountAboveLimit: 'خصم التسديد يتجاوز الحد المسموح ({{maxDiscountPercent}}%).',
     voucherRateChanged: 'حُسب المبلغ بما يعادل {{amount}}، وهو بسعر صرف المتجر {{expectedAmount}}.',
+    debtInOtherCurrency:
+      'سيُسجَّل المبلغ دفعة مقدّمة بعملة {{currency}}، ويبقى في حساب {{partyName}} دين بعملة {{debtCurrency}}. لتسديد ذلك الدين اختره في السند.',
+    offsetAboveBalance: 'الرصيد {{amount}}. أدخل مبلغاً لا يزيد عليه.',
     nothingToOffset: 'لم يبقَ في هذا الحساب ما تُجرى عليه المقاصّة.',
   },
 };

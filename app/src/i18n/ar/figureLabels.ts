@@ -1,4 +1,5 @@
 export const figureLabels = {
+  advance: 'دفعة مقدّمة على الحساب',
   amount: 'المبلغ',
   balance: 'الرصيد',
   cashRefund: 'يُردّ نقداً',

@@ -45,12 +45,6 @@ export const purchases = {
     ownRate: 'سعر صرف خاص بهذه الفاتورة',
     defaultRate: 'السعر في تاريخ الفاتورة: {{rate}}',
   },
-  conversion: {
-    title: 'تحويل الأسعار إلى {{currencyName}}؟',
-    message: 'أبقِ الأرقام إن كنت قد كتبتها بهذه العملة.',
-    confirm: 'حوّل الأسعار',
-    cancel: 'أبقِ الأرقام كما هي',
-  },
   totals: {
     title: 'الخصم والإضافات',
     subtotal: 'مجموع الأصناف',

@@ -35,6 +35,7 @@ export const accounts = {
     title: 'Transfer',
     source: 'From',
     destination: 'To',
+    owner: 'The owner',
     receivedCurrency: 'Currency received',
     receivedAmount: 'Amount received',
     atCurrentRate: "At the shop's rate: {{amount}}",

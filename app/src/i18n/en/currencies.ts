@@ -20,6 +20,12 @@ export const currencies = {
     noHistory: 'The rate has not changed yet',
     history: 'Rate history',
   },
+  conversion: {
+    title: 'Convert the amounts to {{currencyName}}?',
+    message: 'Keep the numbers if you already typed them in this currency.',
+    confirm: 'Convert the amounts',
+    cancel: 'Keep the numbers',
+  },
   errors: {
     invalidCurrencyCode: 'Enter three English letters, such as IRR.',
     currencyRemoved: '{{code, ltr}} was removed from the currencies. Choose another, or add it again in Settings.',

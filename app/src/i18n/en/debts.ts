@@ -30,7 +30,8 @@ export const debts = {
     methods: { cash: 'Cash', bank: 'Bank', cheque: 'Cheque', endorsement: 'Endorse a cheque' },
     bankAccount: 'Bank account',
     currency: 'Paid in',
-    debtCurrency: 'Debt currency',
+    debtCurrency: 'Counts against the balance in',
+    settledBalance: 'Which balance does it settle?',
     settledAmount: 'Counts against the debt as',
     settledAmountHint: 'Leave it empty to use the exchange rate.',
     convertedAmount: 'If left empty: {{amount}} at the exchange rate.',
@@ -64,6 +65,11 @@ export const debts = {
     confirm: 'Offset',
     sides: { in: 'Their debts settled', out: 'Our debts settled' },
   },
+  currencyOffset: {
+    title: 'Offset two currencies',
+    hint: 'What they owe in one currency is settled with what you owe them in the other. No money moves.',
+    sides: { debt: 'Taken off what they owe', credit: 'Taken off what we owe' },
+  },
   opening: {
     title: 'Opening balance',
     action: 'Add an opening balance',
@@ -72,8 +78,9 @@ export const debts = {
     side: 'Who owes',
     sides: { in: 'They owe us', out: 'We owe them' },
     originalDate: 'Original date of the debt',
-    originalDateHint: 'Its age counts from this date. Leave it empty for today.',
+    originalDateHint: 'It is in the statement, and ages, from this date. Leave it empty for today.',
     businessDate: 'Date in the books',
+    businessDateHint: 'Leave it empty for the date of the debt.',
   },
   moneyAccount: {
     newBank: 'New bank account',
@@ -84,6 +91,7 @@ export const debts = {
     payment: 'Payment voucher',
     openingBalance: 'Opening balance',
     creditAllocation: 'Credit offset',
+    currencyOffset: 'Currency offset',
   },
   errors: {
     moneyAccountRequired: 'Choose an account from the list.',
@@ -91,6 +99,9 @@ export const debts = {
     settlementDiscountTooLarge: 'The amount and the discount together are more than the debt. Lower one of them.',
     settlementDiscountAboveLimit: 'The settlement discount is over the limit of {{maxDiscountPercent}}%.',
     voucherRateChanged: "The money is counted as {{amount}}. At the shop's exchange rate it is {{expectedAmount}}.",
+    debtInOtherCurrency:
+      'This becomes an advance in {{currency}}, while the {{debtCurrency}} debt on the account of {{partyName}} stays open. To settle that debt, choose it on the voucher.',
+    offsetAboveBalance: 'The balance is {{amount}}. Enter no more than that.',
     nothingToOffset: 'There is nothing left to offset on this account.',
   },
 };

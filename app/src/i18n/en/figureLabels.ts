@@ -1,4 +1,5 @@
 export const figureLabels = {
+  advance: 'Advance on account',
   amount: 'Amount',
   balance: 'Balance',
   cashRefund: 'Refund in cash',

@@ -44,12 +44,6 @@ export const purchases = {
     ownRate: 'Another exchange rate for this invoice',
     defaultRate: 'Rate on the invoice date: {{rate}}',
   },
-  conversion: {
-    title: 'Convert the prices to {{currencyName}}?',
-    message: 'Keep the numbers if you already typed them in this currency.',
-    confirm: 'Convert prices',
-    cancel: 'Keep the numbers',
-  },
   totals: {
     title: 'Discount and charges',
     subtotal: 'Subtotal',

@@ -9,7 +9,7 @@ import type { ProjectionBatch } from './ProjectionBatch';
 import type { Sign } from './TotalsBuffer';
 
 type OpenItemRow = Tables['open_items'];
-export type OpenItemAmounts = Omit<OpenItemRow, 'dueDate' | 'invoiceSign'>;
+export type OpenItemAmounts = Omit<OpenItemRow, 'dueDate' | 'hasDueDate' | 'invoiceSign'>;
 
 /** What the journal lines of the document `documentId` add to open items: its own, and those that it settles. */
 export function buildOpenItemChanges(documentId: string, lines: readonly JournalLine[], sign: Sign): OpenItemAmounts[] {
@@ -39,8 +39,20 @@ function getInvoiceSign({ type }: DocumentRow): OpenItemRow['invoiceSign'] {
 
 /** A payment can sync before the document that it settles. The item is not due until that document arrives. */
 function buildOpenItemRow(item: OpenItemAmounts, document: DocumentRow | undefined): OpenItemRow {
-  if (!document) return { ...item, dueDate: ALL_DATES.to, invoiceSign: null };
-  return { ...item, dueDate: document.dueDate ?? document.businessDate, invoiceSign: getInvoiceSign(document) };
+  if (!document) return { ...item, dueDate: ALL_DATES.to, hasDueDate: 1, invoiceSign: null };
+  const { dueDate, businessDate } = document;
+  return {
+    ...item,
+    dueDate: dueDate ?? businessDate,
+    hasDueDate: Number(dueDate !== null),
+    invoiceSign: getInvoiceSign(document),
+  };
+}
+
+function addUndatedDebts({ totals }: ProjectionBatch, items: readonly OpenItemRow[], sign: Sign): void {
+  for (const { partyId, currency, amount, hasDueDate } of items) {
+    if (!hasDueDate) totals.addRow('undated_debts', sign, { partyId, currency, sign: amount > 0 ? 1 : -1, amount });
+  }
 }
 
 /** `items` are all open items of `documents`. */
@@ -58,7 +70,7 @@ const selectOpenItems = precompileQuery((db, bind: ParameterBinder<{ documentIds
   db.selectFrom('open_items').selectAll().where('documentId', 'in', bind.list('documentIds')),
 );
 
-/** Applies `changes` to `open_items`, and updates what derives from it: `documents.openAmount` and `oldest_debts`. */
+/** Applies `changes` to `open_items`, and updates what derives from it: `openAmount`, `oldest_debts`, `undated_debts`. */
 export async function projectOpenItems(batch: ProjectionBatch, changes: readonly OpenItemAmounts[]): Promise<void> {
   const { db } = batch;
   const changedIds = changes.map((change) => change.documentId);
@@ -76,4 +88,6 @@ export async function projectOpenItems(batch: ProjectionBatch, changes: readonly
   await replaceRows(db, 'open_items', items);
   await updateOpenAmounts(db, [...documentById.values()], items);
   await updateOldestDebts(db, [...storedItems, ...items]);
+  addUndatedDebts(batch, storedItems, -1);
+  addUndatedDebts(batch, items, 1);
 }

@@ -14,6 +14,8 @@ export const DEBT_TABLES = {
       baseAmount: integer(),
       /** The date from which the item ages. */
       dueDate: text<IsoDate>(),
+      /** 0 if `dueDate` is only the document's date. Such an item ages, but is never overdue. */
+      hasDueDate: integer(),
       /** The sign that `amount` has while its sale or purchase is unpaid. Null for other document types. */
       invoiceSign: nullable(integer<1 | -1>()),
     },

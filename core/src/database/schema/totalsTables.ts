@@ -21,6 +21,8 @@ export const TOTALS_TABLES = {
   daily_money_totals: { key: { ...SUBLEDGER_COLUMNS, businessDate }, values: { amount: integer() } },
   /** The net change of what each party owes. */
   daily_party_totals: { key: { partyId: text(), currency: text(), businessDate }, values: { amount: integer() } },
+  /** The open items without a due date, by the sign of their amounts. */
+  undated_debts: { key: { partyId: text(), currency: text(), sign: integer<1 | -1>() }, values: { amount: integer() } },
   /** What each later document settled of an open item. */
   open_item_settlements: {
     key: { openItemId: text(), documentId: text(), businessDate, partyId: text(), currency: text() },

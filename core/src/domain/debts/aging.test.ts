@@ -13,13 +13,13 @@ it.each([
   ['2027-01-15', 'days61To90'],
   ['2027-01-14', 'over90Days'],
 ])('assigns a debt due on %s to %s', (dueDate, bucket) => {
-  expect(calculateAging([{ dueDate, amount: 100 }], calendar).buckets[bucket]).toBe(100);
+  expect(calculateAging([{ dueDate, hasDueDate: true, amount: 100 }], calendar).buckets[bucket]).toBe(100);
 });
 
 it('does not count a debt due today as overdue', () => {
   const items = [
-    { dueDate: '2027-04-15', amount: 100 },
-    { dueDate: '2027-04-14', amount: 30 },
+    { dueDate: '2027-04-15', hasDueDate: true, amount: 100 },
+    { dueDate: '2027-04-14', hasDueDate: true, amount: 30 },
   ];
 
   expect(calculateAging(items, calendar).overdue).toBe(30);
@@ -27,9 +27,9 @@ it('does not count a debt due today as overdue', () => {
 
 it('offsets the oldest debt with unallocated credit', () => {
   const items = [
-    { dueDate: '2027-04-01', amount: 200 },
-    { dueDate: '2026-12-01', amount: 100 },
-    { dueDate: '2027-04-10', amount: -130 },
+    { dueDate: '2027-04-01', hasDueDate: true, amount: 200 },
+    { dueDate: '2026-12-01', hasDueDate: true, amount: 100 },
+    { dueDate: '2027-04-10', hasDueDate: true, amount: -130 },
   ];
 
   expect(calculateAging(items, calendar).buckets).toEqual({
@@ -43,9 +43,9 @@ it('offsets the oldest debt with unallocated credit', () => {
 
 it('ages the purchases when they exceed the sales to the same party', () => {
   const items = [
-    { dueDate: '2026-12-01', amount: 100 },
-    { dueDate: '2027-03-01', amount: -150 },
-    { dueDate: '2027-05-01', amount: -70 },
+    { dueDate: '2026-12-01', hasDueDate: true, amount: 100 },
+    { dueDate: '2027-03-01', hasDueDate: true, amount: -150 },
+    { dueDate: '2027-05-01', hasDueDate: true, amount: -70 },
   ];
 
   expect(calculateAging(items, calendar)).toEqual({

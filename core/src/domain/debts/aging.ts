@@ -14,10 +14,17 @@ export interface AgingCalendar {
   cutoffDates: IsoDate[];
 }
 
+export interface AgingItem {
+  /** The document's date, if it has no due date. */
+  dueDate: IsoDate;
+  hasDueDate: boolean;
+  amount: number;
+}
+
 /** Every amount has the sign of `balance`, which is positive when the party owes the shop. */
 export interface Aging {
   balance: number;
-  /** The part of `balance` that was due before today. */
+  /** The part of `balance` that has a due date before today. */
   overdue: number;
   buckets: Record<AgingBucket, number>;
 }
@@ -35,17 +42,18 @@ export function getAgingBucket(dueDate: IsoDate, { cutoffDates }: AgingCalendar)
  * Ages one party's open items in one currency. Items whose sign is opposite to the balance's (advances, return credit,
  * or purchases from a customer) offset the oldest debts, so the buckets sum to the balance.
  */
-export function calculateAging(items: readonly { dueDate: IsoDate; amount: number }[], calendar: AgingCalendar): Aging {
+export function calculateAging(items: readonly AgingItem[], calendar: AgingCalendar): Aging {
   const balance = sumBy(items, ({ amount }) => amount);
   const debts = items.filter(({ amount }) => Math.sign(amount) === Math.sign(balance));
   const buckets = { notDue: 0, days0To30: 0, days31To60: 0, days61To90: 0, over90Days: 0 };
-  let overdue = 0;
   let remainder = balance;
   for (const { dueDate, amount } of sortBy(debts, ['dueDate']).reverse()) {
     const openAmount = Math.abs(amount) < Math.abs(remainder) ? amount : remainder;
     buckets[getAgingBucket(dueDate, calendar)] += openAmount;
-    if (dueDate < calendar.today) overdue += openAmount;
     remainder -= openAmount;
   }
+  const currentDebts = debts.filter(({ dueDate, hasDueDate }) => !hasDueDate || dueDate >= calendar.today);
+  const currentAmount = sumBy(currentDebts, ({ amount }) => amount);
+  const overdue = Math.abs(currentAmount) < Math.abs(balance) ? balance - currentAmount : 0;
   return { balance, overdue, buckets };
 }

@@ -12,7 +12,7 @@ import {
 import { moneyAccountSchema } from '../masterData';
 import { amountSchema, currencyCodeSchema, dateSchema, exchangeRateSchema, idSchema, negate } from '../values';
 import { buildAllocationLines, buildDirectedLine, buildSettlementLines, CHEQUE_ACCOUNTS } from './debtJournalLines';
-import { openItemSchema, summarizeOffset } from './openItems';
+import { openItemSchema, summarizeOffset, sumOpenItems } from './openItems';
 import { debtSettlementSchema, moneyDirectionSchema, type MoneyDirection } from './settlement';
 
 /** `amount` and `baseAmount` are positive. The document's type or `direction` says who pays. */
@@ -65,8 +65,8 @@ const openingBalanceSchema = documentHeaderSchema.extend({
   /** `in` when the party owes the shop. */
   direction: moneyDirectionSchema,
   account: z.enum(PARTY_ACCOUNTS),
-  /** The date from which the debt ages. */
-  originalDate: dateSchema,
+  /** The date from which the debt ages and is overdue. Absent if the user entered none. */
+  originalDate: dateSchema.optional(),
   note: z.string(),
 });
 
@@ -77,11 +77,23 @@ const creditAllocationSchema = documentHeaderSchema.extend({
   allocations: z.array(openItemSchema),
 });
 
+const offsetSideSchema = z.object({ currency: currencyCodeSchema, allocations: z.array(openItemSchema) });
+
+/** Settles what a party owes in one currency (`debt`) with what the shop owes them in another (`credit`). */
+const currencyOffsetSchema = documentHeaderSchema.extend({
+  type: z.literal('currencyOffset'),
+  party: partyAmountSchema.shape.party,
+  debt: offsetSideSchema,
+  credit: offsetSideSchema,
+  note: z.string(),
+});
+
 export const debtDocumentSchemas = [
   receiptSchema,
   paymentSchema,
   openingBalanceSchema,
   creditAllocationSchema,
+  currencyOffsetSchema,
 ] as const;
 
 export function buildPartySummary(document: Omit<PartyAmount, 'exchangeRate'>): DocumentSummary {
@@ -150,5 +162,16 @@ export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSche
         buildBaseCurrencyLine(document, 'exchangeDifferences', baseExchangeLoss),
       ];
     },
+  },
+  currencyOffset: {
+    buildSummary: ({ party, debt }) =>
+      buildPartySummary({ party, currency: debt.currency, ...sumOpenItems(debt.allocations) }),
+    buildJournalLines: (offset) =>
+      appendExchangeDifference(
+        offset,
+        [offset.debt, offset.credit].flatMap((side) =>
+          buildAllocationLines(offset.party.id, side.currency, side.allocations),
+        ),
+      ),
   },
 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
 import { PARTY_ACCOUNTS, type PartyAccount } from '../ledger';
 import type { PartyType } from '../masterData';
-import { amountSchema, currencyCodeSchema, negate, prorate } from '../values';
+import { amountSchema, convertAmount, currencyCodeSchema, negate, prorate, type RatedCurrency } from '../values';
 import { allocateToItems, openItemSchema, sumOpenItems, type OpenItem } from './openItems';
 
 /** Whether the shop receives the money or pays it. */
@@ -51,6 +51,20 @@ export function getPartyAccount(partyType: PartyType, direction: MoneyDirection)
 /** A receipt (`in`) settles the items with a positive amount, and a payment (`out`) those with a negative one. */
 export function filterSettleableItems(items: readonly OpenItem[], direction: MoneyDirection): OpenItem[] {
   return items.filter(({ amount }) => applyDirection(direction, amount) > 0);
+}
+
+/**
+ * Converts a payment to the currency of its debt. If `amount` is one of `wholeDebts` rounded to the payment's minor
+ * unit, it counts as exactly that debt: 6.58 USD at 1,520 settles 10,000 IQD, and not 10,002.
+ */
+export function convertPayment(
+  amount: number,
+  currency: RatedCurrency,
+  debtCurrency: RatedCurrency,
+  wholeDebts: readonly number[],
+): number {
+  const wholeDebt = wholeDebts.find((debt) => amount > 0 && convertAmount(debt, debtCurrency, currency) === amount);
+  return wholeDebt ?? convertAmount(amount, currency, debtCurrency);
 }
 
 export function settleDebts(input: DebtSettlementInput): DebtSettlement {

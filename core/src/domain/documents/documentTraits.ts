@@ -80,6 +80,15 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     isControlRecord: false,
     voidRule: STANDARD_VOID_RULE,
   },
+  currencyOffset: {
+    numberLetter: 'CA',
+    viewPermission: 'anyUser',
+    partyRole: 'either',
+    hasLedgerEffects: true,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    voidRule: STANDARD_VOID_RULE,
+  },
 
   openingCheque: {
     numberLetter: 'OC',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 /** Each has a translation in `figureLabels`. */
 const FIGURE_LABELS = [
+  'advance',
   'amount',
   'balance',
   'cashRefund',

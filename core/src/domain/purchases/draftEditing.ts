@@ -34,6 +34,12 @@ function mapDecimalText(text: string, convert: (decimal: string) => string): str
   return decimal === null ? text : convert(decimal);
 }
 
+/** True if anything is entered in the draft's currency. */
+export function hasDraftAmounts({ lines, discount, freight, payments }: PurchaseDraft): boolean {
+  const discountAmount = discount.kind === 'amount' ? discount.value : '';
+  return lines.length > 0 || [discountAmount, freight, ...payments.map(({ amount }) => amount)].some(Boolean);
+}
+
 /** Converts a draft's prices, discounts and freight to another currency. Invalid numbers are unchanged. */
 export function convertDraftAmounts(
   draft: PurchaseDraft,

@@ -95,8 +95,10 @@ describe('the list of debts', () => {
   it('totals the debts and their overdue parts', async () => {
     const ali = await createShop();
     await ali.addCreditPurchase('900', { dueDate: '2027-05-01' });
-    await ali.addCreditPurchase('50', { businessDate: '2027-04-01' });
-    await (await addDebtParty(ali.session)).addCreditPurchase('100', { businessDate: '2027-04-01' });
+    await ali.addCreditPurchase('50', { businessDate: '2027-04-01', dueDate: '2027-04-10' });
+    await (
+      await addDebtParty(ali.session)
+    ).addCreditPurchase('100', { businessDate: '2027-04-01', dueDate: '2027-04-01' });
 
     expect(await getDebtTotals(ali.session, 'out')).toEqual([{ currency: 'IQD', amount: 1050, overdue: 150 }]);
   });

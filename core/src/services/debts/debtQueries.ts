@@ -16,6 +16,7 @@ import {
 import { sumUnclearedCheques } from '../money';
 import { requireBalanceAccess, VIEW_PARTIES } from '../parties';
 import { listOffsetCurrencies } from './creditAllocation';
+import { findCurrencyOffsetDraft, type CurrencyOffsetDraft } from './currencyOffset';
 import { VIEW_DEBTS, VIEW_PAYABLES } from './debtAccess';
 import { loadAging, type PartyAging } from './loadAging';
 import { buildSettleableFilter, SETTLEABLE_AMOUNT_SIGNS } from './loadOpenItems';
@@ -26,7 +27,7 @@ interface DebtSearch extends PageRequest {
   searchText?: string;
 }
 
-/** Both amounts are positive. `overdue` is the part of `amount` that was due before today. */
+/** Both amounts are positive. `overdue` is the part of `amount` that has a due date before today. */
 export interface DebtTotal {
   currency: string;
   amount: number;
@@ -36,8 +37,10 @@ export interface DebtTotal {
 export interface DebtRow extends DebtTotal {
   partyId: string;
   partyName: string;
-  /** The due date of the oldest open item. */
+  /** The date from which the oldest open item ages. */
   dueDate: IsoDate;
+  /** The sum of the debts that have no due date. */
+  undatedAmount: number;
 }
 
 /** Converts a ledger amount, which is positive when the party owes the shop, to what is owed in `direction`. */
@@ -47,7 +50,7 @@ function toOwedAmount(direction: MoneyDirection, ledgerAmount: Expression<unknow
 
 /**
  * One row for each party and currency whose net balance is owed in `direction`. Credit offsets the oldest debts, as in
- * `calculateAging`, so `overdue` is what remains of `amount` after the items that are not due yet.
+ * `calculateAging`, so `overdue` is what remains of `amount` after the items that are not due yet or have no due date.
  */
 function selectDebts({ db, user, platform }: ServiceContext, direction: MoneyDirection) {
   if (direction === 'out') requirePermission(user, VIEW_PAYABLES);
@@ -64,12 +67,21 @@ function selectDebts({ db, user, platform }: ServiceContext, direction: MoneyDir
     .whereRef('partyId', '=', 'oldest_debts.partyId')
     .whereRef('currency', '=', 'oldest_debts.currency')
     .where(buildSettleableFilter(direction))
-    .where('dueDate', '>=', getToday(platform.clock));
+    .where('dueDate', '>=', getToday(platform.clock))
+    .where('hasDueDate', '=', sql.lit(1));
+  const undatedBalance = builder
+    .selectFrom('undated_debts')
+    .select('amount')
+    .whereRef('partyId', '=', 'oldest_debts.partyId')
+    .whereRef('currency', '=', 'oldest_debts.currency')
+    .whereRef('sign', '=', 'oldest_debts.sign');
+  const undatedAmount = toOwedAmount(direction, undatedBalance);
   const amount = toOwedAmount(direction, balance);
-  const overdue = sql<number>`max(0, ${amount} - ${toOwedAmount(direction, notDueBalance)})`;
+  const overdue = sql<number>`max(0, ${amount} - ${toOwedAmount(direction, notDueBalance)} - ${undatedAmount})`;
   return db
     .selectFrom('oldest_debts')
     .select(['partyId', 'currency', 'dueDate', amount.as('amount'), overdue.as('overdue')])
+    .select(undatedAmount.as('undatedAmount'))
     .where('oldest_debts.sign', '=', SETTLEABLE_AMOUNT_SIGNS[direction])
     .where(amount, '>', 0);
 }
@@ -109,6 +121,8 @@ export interface PartyDebts {
   agings: PartyAging[];
   /** True when `offsetPartyDebts` has something to settle. */
   canOffset: boolean;
+  /** The input of `postCurrencyOffset`, if the party has opposite balances in two currencies. */
+  currencyOffset: CurrencyOffsetDraft | null;
 }
 
 export const getPartyDebts = defineQuery({
@@ -119,6 +133,7 @@ export const getPartyDebts = defineQuery({
     return {
       agings: await loadAging(db, getToday(platform.clock), partyId),
       canOffset: (await listOffsetCurrencies(db, partyId)).length > 0,
+      currencyOffset: await findCurrencyOffsetDraft(db, partyId),
     };
   },
 });

@@ -7,6 +7,7 @@ export {
   postPartyDocument,
   reallocatePartyCredit,
 } from './creditAllocation';
+export { postCurrencyOffset, type CurrencyOffsetDraft } from './currencyOffset';
 export { getStatementAccessRule, VIEW_DEBTS, VIEW_PAYABLES, VOUCHER_PERMISSIONS } from './debtAccess';
 export {
   getDebtTotals,
@@ -40,4 +41,4 @@ export {
 } from './postOpeningBalance';
 export { postPayment, postReceipt, VOUCHER_METHODS, type VoucherInput } from './postVoucher';
 export { listSettleableItems, previewVoucher, type VoucherPreview } from './previewVoucher';
-export { getVoucherDraft, type VoucherDraft, type VoucherDraftRequest } from './voucherDraft';
+export { changeDebtCurrency, getVoucherDraft, type VoucherDraft, type VoucherDraftRequest } from './voucherDraft';

@@ -13,14 +13,14 @@ export interface PartyAging extends Aging {
   baseBalance: number;
 }
 
-type AgingItem = Pick<Tables['open_items'], 'partyId' | 'currency' | 'dueDate' | 'amount' | 'baseAmount'>;
+type AgingRow = Pick<Tables['open_items'], 'partyId' | 'currency' | 'dueDate' | 'hasDueDate' | 'amount' | 'baseAmount'>;
 
 const REVERSED_AMOUNTS = [sql<number>`-amount`.as('amount'), sql<number>`-baseAmount`.as('baseAmount')] as const;
 
 async function ageOpenItems(
   db: Db,
   date: IsoDate,
-  openItems: AliasedExpression<AgingItem, 'item'>,
+  openItems: AliasedExpression<AgingRow, 'item'>,
 ): Promise<PartyAging[]> {
   const calendar = buildAgingCalendar(date);
   // Items with the same sign, overdue state and aging bucket are summed in SQL, so a party has only a few rows.
@@ -29,6 +29,7 @@ async function ageOpenItems(
     .select(({ fn }) => [
       'partyId',
       'currency',
+      'hasDueDate',
       fn.min('dueDate').as('dueDate'),
       fn.sum<number>('amount').as('amount'),
       fn.sum<number>('baseAmount').as('baseAmount'),
@@ -36,6 +37,7 @@ async function ageOpenItems(
     .groupBy((builder) => [
       'partyId',
       'currency',
+      'hasDueDate',
       builder('amount', '>', 0),
       builder('dueDate', '<', date),
       ...calendar.cutoffDates.map((cutoffDate) => builder('dueDate', '>', cutoffDate)),
@@ -58,7 +60,10 @@ async function ageOpenItems(
       partyId: firstGroup.partyId,
       partyName: firstGroup.partyName ?? '',
       currency: firstGroup.currency,
-      ...calculateAging(groups, calendar),
+      ...calculateAging(
+        groups.map((group) => ({ ...group, hasDueDate: group.hasDueDate === 1 })),
+        calendar,
+      ),
       baseBalance: sumBy(groups, ({ baseAmount }) => baseAmount),
     });
   });
@@ -121,6 +126,7 @@ export function loadPastAging(db: Db, date: IsoDate): Promise<PartyAging[]> {
     .selectFrom(pastItems.as('pastItem'))
     .leftJoin('documents', 'documents.id', 'documentId')
     .selectAll('pastItem')
-    .select(({ fn }) => fn.coalesce('dueDate', 'businessDate', sql.val(ALL_DATES.to)).as('dueDate'));
+    .select(({ fn }) => fn.coalesce('dueDate', 'businessDate', sql.val(ALL_DATES.to)).as('dueDate'))
+    .select(sql<number>`dueDate IS NOT NULL`.as('hasDueDate'));
   return ageOpenItems(db, date, datedItems.as('item'));
 }

@@ -28,7 +28,7 @@ export async function buildOpeningBalanceFields(
   const businessDate = input.businessDate ?? (await getOpeningDebtDate(context, originalDate));
   const { party, fields } = await resolvePartyAmount(context, { ...input, businessDate });
   const account = getPartyAccount(party.type, direction);
-  return { ...fields, id, businessDate, direction, account, originalDate: originalDate ?? businessDate, note };
+  return { ...fields, id, businessDate, direction, account, originalDate: originalDate ?? undefined, note };
 }
 
 export const postOpeningBalance = definePostingCommand({

@@ -1,15 +1,8 @@
 import { z } from 'zod';
-import {
-  allowBlank,
-  BusinessRuleError,
-  calculatePercentage,
-  formatAmount,
-  hasPermission,
-  idSchema,
-  noteField,
-} from '../../domain';
+import { allowBlank, BusinessRuleError, calculatePercentage, idSchema, noteField, PARTY_ACCOUNTS } from '../../domain';
 import { getChequeOutcomeKey } from '../../domain/cheques';
 import {
+  applyDirection,
   VOUCHER_TYPES,
   type DebtSettlement,
   type MoneyDirection,
@@ -17,22 +10,24 @@ import {
   type Voucher,
 } from '../../domain/debts';
 import {
+  buildAmountFigure,
   definePostingCommand,
   getCashRegisterId,
+  getMasterRecord,
   requireApproval,
   requireConfirmation,
   type Command,
   type CommandContext,
 } from '../framework';
+import { getSubledgerBalances } from '../ledger';
 import { findCarryingValue, resolveMoneyAccount } from '../money';
+import { checkValuation } from './checkValuation';
 import { chequeInputSchema, resolveChequeDetails } from './chequeInput';
 import { postPartyDocument } from './creditAllocation';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
 import { partyAmountInputSchema } from './partyAmountInput';
-import { prepareVoucher, voucherAmountsSchema, type Valuation } from './prepareVoucher';
+import { prepareVoucher, voucherAmountsSchema } from './prepareVoucher';
 import { resolveEndorsement } from './resolveEndorsement';
-
-const MAX_USUAL_RATE_DEVIATION_PERCENT = '10';
 
 /** `endorsement` pays with a cheque that the shop received. */
 export const VOUCHER_METHODS = {
@@ -68,19 +63,27 @@ async function resolveTender(
   return { method, account, carryingValue: await findCarryingValue(context.db, account, direction, money) };
 }
 
-/**
- * An entered rate can reduce a debt as a discount does, so a user without `currencies.manage` needs approval for any
- * difference from `expectedAmount`. Other users confirm a large one, which is usually a typing error.
- */
-function checkValuation(context: CommandContext, { currency, amount, expectedAmount }: Valuation): void {
-  if (amount === expectedAmount) return;
-  const parameters = {
-    amount: formatAmount(amount, currency),
-    expectedAmount: formatAmount(expectedAmount, currency),
-  };
-  if (!hasPermission(context.user, 'currencies.manage')) requireApproval(context, 'voucherRateChanged', parameters);
-  else if (Math.abs(amount - expectedAmount) > calculatePercentage(expectedAmount, MAX_USUAL_RATE_DEVIATION_PERCENT))
-    requireConfirmation(context, 'voucherRateChanged', parameters);
+/** Requires a confirmation of an advance in one currency while the party has a debt in another, which it could settle. */
+async function confirmAdvanceCurrency(
+  context: CommandContext,
+  direction: MoneyDirection,
+  party: PartyAmount['party'],
+  { currency, advance }: DebtSettlement,
+): Promise<void> {
+  if (advance.amount === 0) return;
+  const { db } = context;
+  const balances = await getSubledgerBalances(db, PARTY_ACCOUNTS, party.id);
+  const debt = balances.find((row) => row.currency !== currency && applyDirection(direction, row.amount) > 0);
+  if (!debt) return;
+  requireConfirmation(
+    context,
+    'debtInOtherCurrency',
+    { partyName: party.name, currency, debtCurrency: debt.currency },
+    [
+      buildAmountFigure('debt', await getMasterRecord(db, 'currency', debt.currency), { value: Math.abs(debt.amount) }),
+      buildAmountFigure('advance', await getMasterRecord(db, 'currency', currency), { value: advance.amount }),
+    ],
+  );
 }
 
 function checkDiscountLimit(context: CommandContext, { amount, discount }: DebtSettlement): void {
@@ -100,6 +103,7 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
       const tender = await resolveTender(context, direction, input, fields);
       for (const valuation of valuations) checkValuation(context, valuation);
       if (direction === 'in') checkDiscountLimit(context, settlement);
+      await confirmAdvanceCurrency(context, direction, fields.party, settlement);
       const endorsedCheque = tender.method === 'cheque' ? tender.endorsedCheque : undefined;
       return postPartyDocument(context, VOUCHER_TYPES[direction], {
         ...fields,

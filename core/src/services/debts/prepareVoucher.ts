@@ -1,5 +1,6 @@
 import { unionBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { Db } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -9,13 +10,25 @@ import {
   decimalField,
   idSchema,
   parseAmount,
+  PARTY_ACCOUNTS,
   positiveDecimalField,
   type Currency,
 } from '../../domain';
-import { settleDebts, type DebtSettlement, type MoneyDirection, type PartyAmount } from '../../domain/debts';
+import {
+  applyDirection,
+  convertPayment,
+  settleDebts,
+  sumOpenItems,
+  type DebtSettlement,
+  type MoneyDirection,
+  type OpenItem,
+  type PartyAmount,
+} from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
 import type { ServiceContext } from '../framework';
-import { loadChosenItems, loadOldestItems } from './loadOpenItems';
+import { getSubledgerBalances } from '../ledger';
+import type { Valuation } from './checkValuation';
+import { loadChosenItems, loadOldestItems, type SettleableItemFilter } from './loadOpenItems';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 
 export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true }).extend({
@@ -30,28 +43,22 @@ export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true }).ex
   chosenItemIds: z.array(idSchema).default([]),
 });
 
-/** The voucher's value in `currency`: `amount` as entered, and `expectedAmount` at the shop's rates on its date. */
-export interface Valuation {
-  currency: Currency;
-  amount: number;
-  expectedAmount: number;
-}
-
 interface PreparedVoucher {
   fields: PartyAmount;
   settlement: DebtSettlement;
   valuations: Valuation[];
 }
 
-function resolveSettledAmount(
-  amount: number,
-  currency: Currency,
-  debtCurrency: Currency,
-  enteredAmount: string | null,
-): number {
-  if (debtCurrency.id === currency.id) return amount;
-  if (enteredAmount !== null) return parseAmount(enteredAmount, debtCurrency, 'settledAmount');
-  return checkAmountLimit(convertAmount(amount, currency, debtCurrency), 'amount');
+/** The debts that a voucher can be meant to clear exactly, less `discount`: the whole balance, and `chosenItems`. */
+async function listWholeDebts(
+  db: Db,
+  { partyId, currency, direction }: SettleableItemFilter,
+  chosenItems: readonly OpenItem[],
+  discount: number,
+): Promise<number[]> {
+  const balances = await getSubledgerBalances(db, PARTY_ACCOUNTS, partyId);
+  const balance = applyDirection(direction, balances.find((row) => row.currency === currency)?.amount ?? 0);
+  return [balance, sumOpenItems(chosenItems).amount].map((debt) => debt - discount);
 }
 
 export async function prepareVoucher(
@@ -63,11 +70,19 @@ export async function prepareVoucher(
   const { amount, baseAmount, exchangeRate } = fields;
   const debtCurrency = await getCurrencyOnDate(context, input.debtCurrency ?? currency.id, input.businessDate);
   const discount = parseAmount(input.discount ?? '0', debtCurrency, 'discount');
-  const settledAmount = resolveSettledAmount(amount, { ...currency, exchangeRate }, debtCurrency, input.settledAmount);
-  if (settledAmount + discount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
-
   const filter = { partyId: party.id, currency: debtCurrency.id, direction };
   const chosenItems = await loadChosenItems(context.db, filter, input.chosenItemIds);
+
+  const isConverted = debtCurrency.id !== currency.id;
+  const wholeDebts = isConverted ? await listWholeDebts(context.db, filter, chosenItems, discount) : [];
+  const convertToDebt = (source: Currency): number =>
+    isConverted ? checkAmountLimit(convertPayment(amount, source, debtCurrency, wholeDebts), 'amount') : amount;
+  const settledAmount =
+    isConverted && input.settledAmount !== null
+      ? parseAmount(input.settledAmount, debtCurrency, 'settledAmount')
+      : convertToDebt({ ...currency, exchangeRate });
+  if (settledAmount + discount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
+
   const oldestItems = await loadOldestItems(context.db, filter, settledAmount + discount);
   const settlement = settleDebts({
     direction,
@@ -81,7 +96,7 @@ export async function prepareVoucher(
     chosenItemIds: input.chosenItemIds,
   });
   const valuations = [
-    { currency: debtCurrency, amount: settledAmount, expectedAmount: convertAmount(amount, currency, debtCurrency) },
+    { currency: debtCurrency, amount: settledAmount, expectedAmount: convertToDebt(currency) },
     { currency: baseCurrency, amount: baseAmount, expectedAmount: convertAmount(amount, currency, baseCurrency) },
   ];
   return { fields, settlement, valuations };

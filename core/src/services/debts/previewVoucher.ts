@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { BusinessRuleError, convertAmount, parseDateText, PARTY_ACCOUNTS } from '../../domain';
+import type { CurrencyAmount } from '../../domain/accounts';
 import { exchangeRateField } from '../../domain/currencies';
 import {
   applyDirection,
@@ -23,6 +24,8 @@ export interface VoucherPreview {
   currency: string;
   balance: number;
   balanceAfter: number;
+  /** The party's non-zero balances in every currency. */
+  balances: CurrencyAmount[];
   /**
    * The amount that settles `balance` after the discount, in the payment's currency. Negative if the balance is owed in
    * the opposite direction.
@@ -80,6 +83,7 @@ export const previewVoucher = defineQuery({
       currency,
       balance,
       balanceAfter,
+      balances: balances.filter(({ amount }) => amount !== 0),
       amountDue: await toAmountDue(applyDirection(direction, balance)),
       chosenAmount: await toAmountDue(sumOpenItems(chosenItems).amount),
       hasSeveralOpenItems: (await loadSettleablePage(context.db, filter)).rows.length > 1,

@@ -63,6 +63,16 @@ async function buildNewVoucher(db: Db, request: VoucherDraftRequest): Promise<Vo
   };
 }
 
+/**
+ * The changes to a voucher form that now settles the balance in `debtCurrency`. An entered `amount` keeps its currency,
+ * and what was entered in the previous `debtCurrency` is cleared.
+ */
+export function changeDebtCurrency(values: VoucherDraft, debtCurrency: string): Partial<VoucherDraft> {
+  if (debtCurrency === values.debtCurrency) return {};
+  const currency = values.amount === '' ? debtCurrency : values.currency;
+  return { debtCurrency, currency, settledAmount: '', discount: '', chosenItemIds: [] };
+}
+
 /** The initial values of the voucher form. */
 export const getVoucherDraft = defineQuery({
   permission: Object.values(VOUCHER_PERMISSIONS),

@@ -52,8 +52,7 @@ function buildStatusFilter(status: InvoiceStatus | undefined, today: IsoDate): A
     case 'unpaid':
       return isUnpaid;
     case 'overdue':
-      // As in aging, an invoice without a due date is due on its own date.
-      return builder(builder.fn.coalesce('dueDate', 'businessDate'), '<', today).and(isUnpaid);
+      return builder('dueDate', 'is not', null).and('dueDate', '<', today).and(isUnpaid);
     case 'voided':
       return builder('status', '=', sql.lit('voided'));
     case undefined:

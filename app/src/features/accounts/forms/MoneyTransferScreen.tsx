@@ -1,4 +1,4 @@
-import { moneyAccountTypeSchema, OWNER_BOX_ID } from '@retail/core/domain';
+import { moneyAccountTypeSchema, OWNER_BOX_ID, type MoneyAccount } from '@retail/core/domain';
 import { previewExchange } from '@retail/core/domain/accounts';
 import { postMoneyTransfer, type MoneyTransferInput } from '@retail/core/services/accounts';
 import type { ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { AmountField, CurrencyField } from '../../../components/form/AmountField
 import { BusinessDateField } from '../../../components/form/BusinessDateField';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { MoneyAccountField } from '../../../components/form/MoneyAccountField';
+import { suggestCurrency } from '../../../components/form/suggestCurrency';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/format/useFormat';
@@ -21,9 +22,11 @@ import { useAccountBalance } from './useAccountBalance';
 function TransferAccountField({
   control,
   side,
+  onSelect,
 }: {
   control: Control<MoneyTransferInput>;
   side: 'source' | 'destination';
+  onSelect: (account: MoneyAccount) => void;
 }): ReactElement {
   const { t } = useTranslation('accounts');
   const { formatMoney } = useFormat();
@@ -41,6 +44,7 @@ function TransferAccountField({
       hint={balance === undefined ? undefined : t('balanceAmount', { amount: formatMoney(balance, currency) })}
       types={moneyAccountTypeSchema.options}
       includesOtherDevices
+      onSelect={onSelect}
     />
   );
 }
@@ -69,7 +73,7 @@ function ExchangeFields({ control }: { control: Control<MoneyTransferInput> }): 
 
 export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
-  const { device, baseCurrency } = useSessionState();
+  const { device, baseCurrency, moneyAccounts } = useSessionState();
   const initialCurrency = route.params?.currency ?? baseCurrency.id;
   const { form, control, saveButton } = usePostingForm(postMoneyTransfer, {
     sourceAccountId: device.cashRegisterId,
@@ -83,6 +87,7 @@ export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): Re
     control,
     name: ['sourceAccountId', 'destinationAccountId', 'currency'],
   });
+  const isFromBank = moneyAccounts.some(({ id, type }) => id === sourceId && type === 'bank');
   const isFromOwnerBox = sourceId === OWNER_BOX_ID;
   const isToOwnerBox = destinationId === OWNER_BOX_ID;
 
@@ -92,11 +97,27 @@ export function MoneyTransferScreen({ route }: ScreenProps<'MoneyTransfer'>): Re
     (values) => values.currency,
     (values) => form.setValue('receivedCurrency', values.currency),
   );
+  useValueChange(
+    form,
+    (values) => values.receivedCurrency,
+    () => form.setValue('receivedAmount', ''),
+  );
+
+  function selectSource({ type, defaultCurrency }: MoneyAccount): void {
+    if (type === 'bank') suggestCurrency(form, defaultCurrency);
+  }
+
+  /** An amount that is already entered in another currency is exchanged into the bank account's. */
+  function selectDestination({ type, defaultCurrency }: MoneyAccount): void {
+    if (type !== 'bank') return;
+    if (!isFromBank) suggestCurrency(form, defaultCurrency);
+    if (!isFromOwnerBox) form.setValue('receivedCurrency', defaultCurrency);
+  }
 
   return (
     <Screen title={t('transfer.title')} footer={saveButton}>
-      <TransferAccountField control={control} side="source" />
-      <TransferAccountField control={control} side="destination" />
+      <TransferAccountField control={control} side="source" onSelect={selectSource} />
+      <TransferAccountField control={control} side="destination" onSelect={selectDestination} />
       {destinationId !== '' && isFromOwnerBox !== isToOwnerBox && (
         <Banner message={t(isToOwnerBox ? 'transfer.drawingNotice' : 'transfer.capitalNotice')} />
       )}

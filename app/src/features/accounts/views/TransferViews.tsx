@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useAmountInput } from '../../../hooks/useAmountInput';
+import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MoneyDocumentScreen } from '../../documents';
 
@@ -67,7 +68,7 @@ export function OwnerTransferView(props: StoredDocument<'drawing'> | StoredDocum
   const ownerBoxSide = { currency: movement.currency, amount: movement.amount };
   const isDrawing = type === 'drawing';
   const accountName = getAccountName(movement.account);
-  const ownerBoxName = t('common:accountNames.ownerBox');
+  const ownerBoxName = t(usePermission('ownerBox.access') ? 'common:accountNames.ownerBox' : 'transfer.owner');
   return (
     <MoneyDocumentScreen
       {...props}

@@ -1,13 +1,14 @@
 import { saveItem, type ItemInput } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { AmountField, CurrencyField } from '../../../components/form/AmountField';
+import { AmountField } from '../../../components/form/AmountField';
 import { SwitchField } from '../../../components/form/ChoiceFields';
 import { CollapsibleFields } from '../../../components/form/CollapsibleFields';
 import { ExpiryDateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
+import { SharedCurrencyField } from '../../../components/form/SharedCurrencyField';
 import { TaxClassField } from '../../../components/form/TaxClassField';
 import { NumberField, TextField } from '../../../components/form/TextField';
 import { useCommandForm } from '../../../components/form/useCommandForm';
@@ -19,12 +20,17 @@ import { GroupField } from '../groups/GroupField';
 import { BarcodesField } from './BarcodesField';
 import { UnitFields } from './UnitFields';
 
+function listPriceNames({ otherUnits = [] }: ItemInput): FieldPath<ItemInput>[] {
+  const paths = ['', ...otherUnits.map((_, index) => `otherUnits.${index}.` as const)] as const;
+  return paths.flatMap((path) => [`${path}retailPrice`, `${path}wholesalePrice`] as const);
+}
+
 export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValues: ItemInput }): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useAppNavigation();
   const { showToast } = useDialogs();
   const canViewCosts = usePermission('costs.view');
-  const { control, submitForm, isPending } = useCommandForm(saveItem, {
+  const { form, control, submitForm, isPending } = useCommandForm(saveItem, {
     defaultValues,
     onSuccess() {
       showToast(t('common:saved'));
@@ -85,8 +91,9 @@ export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValu
             unit={baseUnitName}
           />
         )}
-        <CurrencyField
-          control={control}
+        <SharedCurrencyField
+          form={form}
+          listAmountNames={listPriceNames}
           name="priceCurrency"
           label={t('form.priceCurrency')}
           hint={t('form.priceCurrencyHint')}

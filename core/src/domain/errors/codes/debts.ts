@@ -4,4 +4,6 @@ export type DebtsErrorCode =
   | 'settlementDiscountTooLarge'
   | 'settlementDiscountAboveLimit'
   | 'voucherRateChanged'
+  | 'debtInOtherCurrency'
+  | 'offsetAboveBalance'
   | 'nothingToOffset';

@@ -131,6 +131,7 @@ export const reportText: typeof en.reportText = {
     payment: 'سند صرف',
     openingBalance: 'رصيد افتتاحي',
     creditAllocation: 'مقاصّة',
+    currencyOffset: 'مقاصّة بين عملتين',
     openingCheque: 'شيك افتتاحي',
     chequeClearance: 'صرف شيك',
     chequeBounce: 'شيك مرتجع',

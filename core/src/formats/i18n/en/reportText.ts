@@ -132,6 +132,7 @@ const documentTypes: Record<DocumentType, string> = {
   payment: 'Payment voucher',
   openingBalance: 'Opening balance',
   creditAllocation: 'Credit offset',
+  currencyOffset: 'Currency offset',
   openingCheque: 'Opening cheque',
   chequeClearance: 'Cleared cheque',
   chequeBounce: 'Bounced cheque',
