@@ -79,7 +79,7 @@ export function addBankAccount(session: Session, fields: Partial<MasterFields<'m
 }
 
 export function addItem(session: Session, input: Partial<ItemInput> = {}) {
-  return saveItem(session, {
+  return runApproved(saveItem, session, {
     id: createId(session.platform),
     name: 'Water',
     baseUnitName: 'piece',

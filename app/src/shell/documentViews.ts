@@ -5,6 +5,7 @@ import { debtDocumentViews } from '../features/debts';
 import { CorrectionEntryView, DocumentSummaryView, type DocumentViews } from '../features/documents';
 import { expenseDocumentViews } from '../features/expenses';
 import { invoiceDocumentViews } from '../features/invoices';
+import { itemDocumentViews } from '../features/items';
 import { shiftDocumentViews } from '../features/shifts';
 import { stockDocumentViews } from '../features/stock';
 import { voucherDocumentViews } from '../features/vouchers';
@@ -17,6 +18,7 @@ export const DOCUMENT_VIEWS: Required<DocumentViews> = {
   ...debtDocumentViews,
   ...expenseDocumentViews,
   ...invoiceDocumentViews,
+  ...itemDocumentViews,
   ...shiftDocumentViews,
   ...stockDocumentViews,
   ...voucherDocumentViews,

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
-import { MAIN_WAREHOUSE_ID } from '../../src/domain';
+import { MAIN_WAREHOUSE_ID, UNTRACKED_BATCH } from '../../src/domain';
+import { correctBatch } from '../../src/services/batches';
 import { createId } from '../../src/services/framework';
+import { addSmallerUnit, correctItemCost, undoSmallerUnit } from '../../src/services/items';
 import {
   findCountProgress,
   postCount,
@@ -75,4 +77,33 @@ export const stockActions = [
     const input = await buildHalfBatchInput(scenario, MAIN_WAREHOUSE_ID, parameters);
     return runApproved(postWriteOff, scenario.session, { ...input, reason: 'damaged' });
   }),
+  defineAction(
+    'batchCorrection',
+    { itemIndex: indexArbitrary, batchIndex: indexArbitrary, newBatch: batchArbitrary },
+    async ({ session, items }, { itemIndex, batchIndex, newBatch }) => {
+      const itemId = pickElement(items, itemIndex).id;
+      const batch = pickElement(await readBatches(session, itemId), batchIndex) ?? UNTRACKED_BATCH;
+      return runApproved(correctBatch, session, { id: createId(session.platform), itemId, batch, ...newBatch });
+    },
+  ),
+  defineAction(
+    'costCorrection',
+    { itemIndex: indexArbitrary, cost: amountArbitrary, replacesEnteredCost: fc.boolean() },
+    ({ session, items }, { itemIndex, ...input }) =>
+      runApproved(correctItemCost, session, {
+        ...input,
+        id: createId(session.platform),
+        itemId: pickElement(items, itemIndex).id,
+      }),
+  ),
+  defineAction(
+    'unitConversion',
+    { itemIndex: indexArbitrary, factor: fc.constantFrom('2', '3', null) },
+    ({ session, items }, { itemIndex, factor }) => {
+      const input = { id: createId(session.platform), itemId: pickElement(items, itemIndex).id };
+      return factor === null
+        ? runApproved(undoSmallerUnit, session, input)
+        : runApproved(addSmallerUnit, session, { ...input, name: `1/${factor}`, factor, retailPrice: '400' });
+    },
+  ),
 ];

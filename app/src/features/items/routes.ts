@@ -1,5 +1,9 @@
-import { VIEW_ITEMS, type BulkPriceChangeInput } from '@retail/core/services/items';
+import type { BatchIdentity } from '@retail/core/domain';
+import { VIEW_ITEMS, type BulkPriceChangeInput, type MissingCostFilter } from '@retail/core/services/items';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
+import { BatchCorrectionScreen } from './corrections/BatchCorrectionScreen';
+import { MissingCostsScreen } from './corrections/MissingCostsScreen';
+import { SmallerUnitScreen } from './corrections/SmallerUnitScreen';
 import { ItemDetailScreen } from './detail/ItemDetailScreen';
 import { ItemMovementsScreen } from './detail/ItemMovementsScreen';
 import { ItemFormScreen } from './form/ItemFormScreen';
@@ -15,6 +19,9 @@ export type ItemsRoutes = {
   ItemForm: { itemId?: string; groupId?: string | null; searchText?: string };
   ItemGroups: undefined;
   ItemMovements: { itemId: string };
+  BatchCorrection: BatchIdentity & { itemId: string };
+  SmallerUnit: { itemId: string };
+  MissingCosts: MissingCostFilter;
   BulkPriceChange: { groupId: string | null };
   BulkPricePreview: { change: BulkPriceChangeInput; itemCount: number };
 };
@@ -29,6 +36,9 @@ export const itemsScreens: ScreenDefinitions<ItemsRoutes> = {
   ItemForm: { getComponent: () => ItemFormScreen, permission: 'items.manage' },
   ItemGroups: { getComponent: () => ItemGroupsScreen, permission: 'items.manage' },
   ItemMovements: { getComponent: () => ItemMovementsScreen, permission: VIEW_ITEMS },
+  BatchCorrection: { getComponent: () => BatchCorrectionScreen, permission: 'stock.manage' },
+  SmallerUnit: { getComponent: () => SmallerUnitScreen, permission: 'items.manage' },
+  MissingCosts: { getComponent: () => MissingCostsScreen, permission: 'costs.view' },
   BulkPriceChange: { getComponent: () => BulkPriceChangeScreen, permission: 'items.manage' },
   BulkPricePreview: { getComponent: () => BulkPricePreviewScreen, permission: 'items.manage' },
 };

@@ -9,11 +9,14 @@ import { listReportRows } from '@retail/core/services/reports';
 import { isString, partition } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { PagedList, VirtualList } from '../../components/VirtualList';
 import { useRowSearch } from '../../hooks/useRowSearch';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
+import { useAppNavigation } from '../../navigation/screenDefinition';
 import { HeadlineCard } from './HeadlineCard';
 import { ReportRowView } from './ReportRowView';
 
@@ -24,6 +27,22 @@ function EmptyReportState({ report, searchText }: { report: Report; searchText: 
   if (searchText !== '') return <EmptyState icon="magnify" title={t('common:noResults')} />;
   const { dateMode } = REPORT_CATALOG[report.name];
   return <EmptyState icon="chart-box-outline" title={t('emptyTitle')} message={t(`emptyMessages.${dateMode}`)} />;
+}
+
+function MissingCostsBanner({ report: { missingCosts } }: { report: Report }): ReactElement | null {
+  const { t } = useTranslation('itemCorrections');
+  const navigation = useAppNavigation();
+  if (!missingCosts) return null;
+  const { warning, salesRange } = missingCosts;
+  return (
+    <Banner tone="warning" message={warning}>
+      <Button
+        variant="text"
+        label={t('missing.action')}
+        onPress={() => navigation.navigate('MissingCosts', { salesRange })}
+      />
+    </Banner>
+  );
 }
 
 function isLongReport({ titleColumn, rows }: Report): boolean {
@@ -55,9 +74,10 @@ export function ReportTable({ report, options }: { report: Report; options?: Rea
       getKey={(row) => `row:${row.id}`}
       renderRow={(row) => <ReportRowView report={report} row={row} />}
       header={
-        (!!report.headline || isLong) && (
+        (!!report.headline || !!report.missingCosts || isLong) && (
           <>
             {searchText === '' && <HeadlineCard report={report} />}
+            {searchText === '' && <MissingCostsBanner report={report} />}
             {isLong && options}
             {isLong && <SearchInput placeholder={t('search')} value={searchText} onChangeText={setSearchText} />}
           </>

@@ -2,6 +2,7 @@ import type { AnswerRequiredError } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { RefusalFigureList } from '../../components/RefusalFigureList';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -27,6 +28,7 @@ export function QuestionSheet({ question, onAnswer }: QuestionSheetProps): React
   return (
     <Sheet title={t(`${code}.title`)} onDismiss={() => onAnswer(null)} footer={<>{buttons}</>}>
       <Text>{getErrorMessage(question)}</Text>
+      <RefusalFigureList figures={question.figures} />
     </Sheet>
   );
 }

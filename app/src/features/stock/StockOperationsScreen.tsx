@@ -1,4 +1,4 @@
-import { STOCK_DOCUMENT_TYPES } from '@retail/core/domain';
+import { AMENDMENT_DOCUMENT_TYPES, STOCK_DOCUMENT_TYPES } from '@retail/core/domain';
 import { findCountProgress } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,10 @@ export function StockOperationsScreen({ navigation }: ScreenProps<'StockOperatio
           icon="history"
           showsChevron
           onPress={() =>
-            navigation.navigate('DocumentList', { title: t('operations.history'), types: STOCK_DOCUMENT_TYPES })
+            navigation.navigate('DocumentList', {
+              title: t('operations.history'),
+              types: [...STOCK_DOCUMENT_TYPES, ...AMENDMENT_DOCUMENT_TYPES],
+            })
           }
         />
         {hasSeveralWarehouses && (

@@ -8,9 +8,10 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 
-/** The permitted actions that remove a batch from stock. Each opens its form with the batch filled in. */
+/** The permitted actions that correct a batch or remove it from stock. Each opens its form with the batch filled in. */
 export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): MenuAction[] {
   const { t } = useTranslation('stock', { keyPrefix: 'batches' });
+  const { t: tCorrections } = useTranslation('itemCorrections');
   const navigation = useAppNavigation();
   const { clock } = usePlatform();
   const canReturn = usePermission('purchases.manage');
@@ -34,6 +35,11 @@ export function useBatchActions({ itemId, warehouseId, ...row }: StockedBatch): 
       label: t('returnToSupplier'),
       icon: 'undo',
       onPress: () => openReturnCommand.runCommand(batch),
+    },
+    canWriteOff && {
+      label: tCorrections('batch.action'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('BatchCorrection', { itemId, ...pick(row, ['lotNumber', 'expiryDate']) }),
     },
     canWriteOff && {
       label: t('writeOff'),

@@ -94,6 +94,7 @@ export const common = {
   },
   documentTypes: { void: 'إلغاء', audit: 'قيد مراقبة', periodLock: 'إقفال فترة' },
   questions: {
+    enteredCostWrong: { title: 'هل كانت الكلفة السابقة خطأ؟', yes: 'نعم، صحّحها', no: 'لا، تغيّرت الكلفة الآن' },
     cashCountedSince: { title: 'هل تحرّك النقد قبل عدّ الصندوق؟', yes: 'نعم، قبل العدّ', no: 'لا، بعد العدّ' },
   },
   errors: {

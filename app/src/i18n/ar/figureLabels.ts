@@ -3,6 +3,7 @@ export const figureLabels = {
   amount: 'المبلغ',
   balance: 'الرصيد',
   cashRefund: 'يُردّ نقداً',
+  costOfSales: 'كلفة المبيعات',
   countedCash: 'النقد المعدود',
   credit: 'ما احتسبه المورّد',
   debt: 'الدين',
@@ -15,5 +16,6 @@ export const figureLabels = {
   registerCash: 'النقد في الصندوق',
   stock: 'المخزون',
   subtotal: 'مجموع الأصناف',
+  stockValue: 'قيمة المخزون',
   total: 'الإجمالي',
 };

@@ -17,6 +17,7 @@ export { guide } from './guide';
 export { home } from './home';
 export { invoiceReading } from './invoiceReading';
 export { invoices } from './invoices';
+export { itemCorrections } from './itemCorrections';
 export { items } from './items';
 export { licensing } from './licensing';
 export { parties } from './parties';

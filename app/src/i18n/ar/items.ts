@@ -70,7 +70,7 @@ export const items = {
     anotherBarcode: 'باركود آخر',
     removeBarcode: 'حذف الباركود {{barcode}}',
     openingBatchHint: 'رقم الدفعة وتاريخ الانتهاء يخصّان الكمية الموجودة.',
-    costHint: 'تُعتمد حتى يُحسب متوسط الكلفة من المشتريات.',
+    costHint: 'للبضاعة التي ليس لها فاتورة شراء، كبضاعة أول المدة.',
     minimumStockHint: 'عند هذه الكمية يظهر الصنف في قائمة النواقص.',
     priceCurrency: 'عملة أسعار البيع',
     priceCurrencyHint: 'تُحوَّل الأسعار بسعر الصرف يوم البيع.',
@@ -110,6 +110,8 @@ export const items = {
     writeOff: 'إتلاف',
     count: 'جرد',
     opening: 'بضاعة أول المدة',
+    batchCorrection: 'تصحيح دفعة',
+    costCorrection: 'تصحيح كلفة',
   },
   prices: {
     title: 'تعديل الأسعار',
@@ -135,7 +137,7 @@ export const items = {
     decreaseTooLarge: 'أدخل نسبة تخفيض أقل من 100.',
     noPricesChanged: 'لن يتغير أي سعر. تأكد من المجموعة، أو زد النسبة أو قلّل التقريب.',
     baseUnitChanged:
-      'الرصيد {{quantity}} {{oldUnitName}} سيُعدّ {{quantity}} {{newUnitName}} بالكلفة نفسها. إن كانت الوحدة الجديدة أصغر فأضف لها صنفاً جديداً.',
+      'الرصيد {{quantity}} {{oldUnitName}} سيُعدّ {{quantity}} {{newUnitName}} بالكلفة نفسها. إن كانت الوحدة الجديدة أصغر فتراجع واستعمل «إضافة وحدة أصغر».',
     unitNameRepeated: 'لهذا الصنف وحدة أخرى بالاسم نفسه.',
     unitFactorIsOne: 'أدخل عدد ما تحتويه من أصغر وحدة، مثل 12.',
     serviceTypeLocked: 'على هذا الصنف حركات فلا يمكن تغيير نوعه. أضف صنفاً جديداً.',

@@ -99,6 +99,11 @@ export const common = {
   },
   documentTypes: { void: 'Void', audit: 'Audit entry', periodLock: 'Period lock' },
   questions: {
+    enteredCostWrong: {
+      title: 'Was the earlier cost a mistake?',
+      yes: 'Yes, correct it',
+      no: 'No, the cost has changed since',
+    },
     cashCountedSince: {
       title: 'Did the cash move before the count?',
       yes: 'Yes, before the count',

@@ -3,6 +3,7 @@ export const figureLabels = {
   amount: 'Amount',
   balance: 'Balance',
   cashRefund: 'Refund in cash',
+  costOfSales: 'Cost of goods sold',
   countedCash: 'Counted cash',
   credit: 'Credited by the supplier',
   debt: 'Debt',
@@ -15,5 +16,6 @@ export const figureLabels = {
   registerCash: 'Cash in register',
   stock: 'Stock',
   subtotal: 'All items',
+  stockValue: 'Stock value',
   total: 'Total',
 };

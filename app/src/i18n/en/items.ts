@@ -62,7 +62,7 @@ export const items = {
     anotherBarcode: 'Another barcode',
     removeBarcode: 'Remove barcode {{barcode}}',
     openingBatchHint: 'The lot number and expiry date of the quantity on hand.',
-    costHint: 'Used only until purchases give the item an average cost.',
+    costHint: 'For goods that no purchase priced, such as opening stock.',
     minimumStockHint: 'At this quantity the item appears in the shortage list.',
     priceCurrency: 'Currency of the selling prices',
     priceCurrencyHint: 'Prices are converted at the rate on the day of the sale.',
@@ -103,6 +103,8 @@ export const items = {
     writeOff: 'Write-off',
     count: 'Stock count',
     opening: 'Opening stock',
+    batchCorrection: 'Lot correction',
+    costCorrection: 'Cost correction',
   },
   prices: {
     title: 'Change prices',
@@ -128,7 +130,7 @@ export const items = {
     decreaseTooLarge: 'Enter a decrease below 100%.',
     noPricesChanged: 'No price would change. Check the group, or use a larger percentage or finer rounding.',
     baseUnitChanged:
-      'The stock of {{quantity}} {{oldUnitName}} will count as {{quantity}} {{newUnitName}} at the same cost. If the new unit is smaller, add a new item for it instead.',
+      'The stock of {{quantity}} {{oldUnitName}} will count as {{quantity}} {{newUnitName}} at the same cost. If the new unit is smaller, cancel and use “Add a smaller unit”.',
     unitNameRepeated: 'This item already has a unit with this name.',
     unitFactorIsOne: 'Enter how many of the smallest unit it contains, such as 12.',
     serviceTypeLocked: 'This item has movements, so its type cannot change. Create a new item instead.',

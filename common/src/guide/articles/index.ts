@@ -18,6 +18,7 @@ import { importExport } from './importExport';
 import { invoiceMistake } from './invoiceMistake';
 import { invoiceReading } from './invoiceReading';
 import { invoices } from './invoices';
+import { batchCorrection, costCorrection, smallerUnit } from './itemCorrections';
 import { items } from './items';
 import { labels } from './labels';
 import { lostPhone } from './lostPhone';
@@ -56,7 +57,21 @@ export const GUIDE_SECTIONS = [
   },
   {
     name: 'stock',
-    articles: [items, prices, labels, purchase, invoiceReading, shortages, expiry, lotRecall, stockCount, warehouses],
+    articles: [
+      items,
+      smallerUnit,
+      costCorrection,
+      prices,
+      labels,
+      purchase,
+      invoiceReading,
+      shortages,
+      expiry,
+      batchCorrection,
+      lotRecall,
+      stockCount,
+      warehouses,
+    ],
   },
   { name: 'money', articles: [parties, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
   { name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },

@@ -1,11 +1,5 @@
 import { toSqlList, type Db } from '../queryBuilder';
-import type { Tables } from '../tables';
-
-export interface StoredStock {
-  balance: Tables['item_balances'];
-  /** Null while the item's master record has not arrived. */
-  minimumStockThousandths: number | null;
-}
+import type { StoredStock } from './storedStock';
 
 /** Decides again for each of `itemIds` whether it is in `item_shortages`. */
 export async function updateItemShortages(db: Db, itemIds: readonly string[]): Promise<void> {
@@ -22,8 +16,8 @@ export async function updateItemShortages(db: Db, itemIds: readonly string[]): P
 }
 
 /** False if the change of an item's balance to `newThousandths` cannot start or end a shortage. */
-export function mayChangeShortage(stored: StoredStock | undefined, newThousandths: number): boolean {
-  if (!stored) return true;
+export function mayChangeShortage(stored: StoredStock, newThousandths: number): boolean {
+  if (!stored.balance) return true;
   const minimum = stored.minimumStockThousandths ?? 0;
   const wasShort = stored.balance.balanceThousandths <= minimum;
   const isShort = newThousandths <= minimum;

@@ -3,10 +3,7 @@ import {
   buildDocumentSummary,
   getDocumentEffects,
   hasDocumentType,
-  mergeBatches,
-  normalizeLotNumber,
   SALE_INVOICE_TYPES,
-  type OrderedStockMove,
   type PostedDocument,
 } from '../../domain';
 import { loadDocumentsByIds } from '../postedDocuments';
@@ -87,17 +84,6 @@ function addUsedCurrencies(totals: TotalsBuffer, { document, summary, lines }: D
   }
 }
 
-function buildOrderedMoves({ document }: DocumentEntry): OrderedStockMove[] {
-  const moves = getDocumentEffects(document.type).buildStockMoves?.(document) ?? [];
-  return moves.map((move, moveIndex) => {
-    const { businessDate, hlc } = move.countedAt ?? document;
-    // Documents of schema version 2 hold lot numbers as they were typed.
-    const lotNumber = normalizeLotNumber(move.lotNumber);
-    const countedBatches = move.countedBatches && mergeBatches(move.countedBatches);
-    return { businessDate, hlc, documentId: document.id, moveIndex, ...move, lotNumber, countedBatches };
-  });
-}
-
 /** Updates every projection for newly stored documents. The result does not depend on their arrival order. */
 export async function projectDocuments(db: Db, documents: PostedDocument[]): Promise<void> {
   if (!documents[0]) return;
@@ -117,8 +103,8 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   ];
   await projectOpenItems(batch, await redirectOpenItemChanges(db, versionsById, openItemChanges));
   await projectStockMoves(batch, {
-    added: added.flatMap(buildOrderedMoves),
-    removed: removed.flatMap(buildOrderedMoves),
+    added: added.map(({ document }) => document),
+    removed: removed.map(({ document }) => document),
   });
   await flushTotals(batch);
   await moveTotalsToReplacements(batch, versionsById);

@@ -1,37 +1,37 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, partition, uniq } from 'es-toolkit';
 import {
   compareMoveTimes,
   compareStockMoves,
+  EARLIEST_MOVE_TIME,
   EMPTY_ITEM_BALANCE,
+  listStockMoves,
+  listUnstockedLots,
   valueStockMoves,
   type MoveTime,
   type OrderedStockMove,
+  type PostedDocument,
+  type StockState,
   type ValuedStockMove,
 } from '../../domain';
-import { precompileQuery, type ParameterBinder } from '../precompileQuery';
-import type { Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
 import type { StockMoveRow, Tables } from '../tables';
-import { mayChangeShortage, updateItemShortages, type StoredStock } from './itemShortages';
+import { mayChangeShortage, updateItemShortages } from './itemShortages';
 import { flushTotals } from './ledgerTotals';
 import type { ProjectionBatch } from './ProjectionBatch';
+import { projectStockAmendments } from './stockAmendments';
 import {
   buildMovePageFilter,
-  createBatchRowLookup,
-  loadSaleCosts,
+  loadReceivedLots,
+  loadSourceMoves,
   loadStartBatches,
   loadStockHistory,
 } from './stockHistory';
 import { buildItemBalanceRow, buildStockMoveRow, parseItemBalanceRow } from './stockRows';
 import { replaceMoveTotals } from './stockTotals';
+import { loadStoredStock } from './storedStock';
 
 /** The items that are revalued without awaiting a statement. Many more would freeze the screen. */
 const ITEM_BATCH_SIZE = 250;
-
-interface StockChanges {
-  added: OrderedStockMove[];
-  removed: OrderedStockMove[];
-}
 
 /** The work that remains for one item. */
 interface Revaluation {
@@ -39,26 +39,11 @@ interface Revaluation {
   startTime: MoveTime;
   /** The added and removed moves at or after `startTime`. */
   changedMoves: OrderedStockMove[];
+  /** The batches at `startTime`, if an earlier page has derived them. */
+  startBatches?: StockState['batchesByWarehouse'];
 }
 
 type BalanceRow = Tables['item_balances'];
-
-const selectBalances = precompileQuery((db, bind: ParameterBinder<{ itemIds: readonly string[] }>) =>
-  db
-    .selectFrom('item_balances')
-    .leftJoin('items', 'id', 'itemId')
-    .selectAll('item_balances')
-    .select('minimumStockThousandths')
-    .where('itemId', 'in', bind.list('itemIds')),
-);
-
-/** By item ID, for the items that have moves. */
-async function loadStoredStock(db: Db, itemIds: readonly string[]): Promise<Map<string, StoredStock>> {
-  const rows = await selectBalances(db, { itemIds });
-  return new Map(
-    rows.map(({ minimumStockThousandths, ...balance }) => [balance.itemId, { balance, minimumStockThousandths }]),
-  );
-}
 
 /** The item's balance after `moves`, which follow `startBalance`. Undefined if the item has no move at all. */
 function buildEndBalance(startBalance: BalanceRow | undefined, moves: ValuedStockMove[]): BalanceRow | undefined {
@@ -78,28 +63,31 @@ async function revalueNextPages(
   revaluations: readonly Revaluation[],
 ): Promise<Revaluation[]> {
   const itemIds = revaluations.map(({ itemId }) => itemId);
-  const stockByItem = await loadStoredStock(db, itemIds);
-  const getBatchRows = createBatchRowLookup(db, itemIds);
+  const getStock = await loadStoredStock(db, itemIds);
   const moveRows: StockMoveRow[] = [];
   const balanceRows: BalanceRow[] = [];
   const shortageItemIds: string[] = [];
   const remaining: Revaluation[] = [];
 
-  for (const { itemId, startTime, changedMoves } of revaluations) {
-    const stock = stockByItem.get(itemId);
-    const history = await loadStockHistory(db, itemId, startTime, stock?.balance);
+  for (const { itemId, startTime, changedMoves, startBatches } of revaluations) {
+    const stock = getStock(itemId);
+    const history = await loadStockHistory(db, itemId, startTime, stock.balance);
     const { laterMoves, startBalance, endTime } = history;
     const [pageChanges, nextChanges] = partition(
       changedMoves,
       (move) => !endTime || compareMoveTimes(move, endTime) < 0,
     );
-    const moves = [...laterMoves, ...pageChanges].filter((move) => !removedDocumentIds.has(move.documentId));
+    const moves = [...laterMoves.map((move) => move.stated), ...pageChanges].filter(
+      (move) => !removedDocumentIds.has(move.documentId),
+    );
     const start = {
       balance: startBalance ? parseItemBalanceRow(startBalance) : EMPTY_ITEM_BALANCE,
-      batchesByWarehouse: await loadStartBatches(db, history, moves, getBatchRows),
-      saleCosts: await loadSaleCosts(db, history, moves),
+      batchesByWarehouse: startBatches ?? (await loadStartBatches(db, history, stock.batchesByWarehouse)),
+      amendments: stock.amendments,
+      sourceMoves: await loadSourceMoves(db, history, moves),
     };
-    const valuedMoves = valueStockMoves(start, moves.sort(compareStockMoves));
+    const receivedLots = await loadReceivedLots(db, history, listUnstockedLots(start, moves));
+    const { valuedMoves, end } = valueStockMoves({ ...start, receivedLots }, moves.sort(compareStockMoves));
 
     if (laterMoves.length > 0) {
       const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
@@ -109,7 +97,7 @@ async function revalueNextPages(
     for (const move of valuedMoves) moveRows.push(buildStockMoveRow(move));
 
     if (endTime) {
-      remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges });
+      remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges, startBatches: end.batchesByWarehouse });
       continue;
     }
     const endBalance = buildEndBalance(startBalance, valuedMoves);
@@ -124,19 +112,31 @@ async function revalueNextPages(
   return remaining;
 }
 
-/** Adds and removes stock moves. Each affected item is revalued from its earliest changed move onwards. */
-export async function projectStockMoves(batch: ProjectionBatch, { added, removed }: StockChanges): Promise<void> {
-  const removedDocumentIds = new Set(removed.map((move) => move.documentId));
-  const changedMovesByItem = groupBy([...added, ...removed], (move) => move.itemId);
-  const queue = Object.entries(changedMovesByItem).map(([itemId, changedMoves]): Revaluation => ({
-    itemId,
-    startTime: changedMoves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest)),
-    changedMoves,
-  }));
+function findEarliestTime(moves: readonly MoveTime[]): MoveTime {
+  return moves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest));
+}
+
+/**
+ * Adds and removes the stock moves and amendments of documents. Each affected item is revalued from its earliest changed
+ * move onwards, or from its first move if its amendments changed.
+ */
+export async function projectStockMoves(
+  batch: ProjectionBatch,
+  documents: Record<'added' | 'removed', PostedDocument[]>,
+): Promise<void> {
+  const { added, removed } = documents;
+  const removedDocumentIds = new Set(removed.map(({ id }) => id));
+  const amendedItemIds = new Set(await projectStockAmendments(batch.db, documents));
+  const changedMovesByItem = groupBy([...added, ...removed].flatMap(listStockMoves), (move) => move.itemId);
+  const queue = uniq([...Object.keys(changedMovesByItem), ...amendedItemIds]).map((itemId): Revaluation => {
+    const changedMoves = changedMovesByItem[itemId] ?? [];
+    const startTime = amendedItemIds.has(itemId) ? EARLIEST_MOVE_TIME : findEarliestTime(changedMoves);
+    return { itemId, startTime, changedMoves };
+  });
   while (queue.length > 0) {
     const revaluations = queue.splice(0, ITEM_BATCH_SIZE);
     queue.push(...(await revalueNextPages(batch, removedDocumentIds, revaluations)));
-    // A count on the next page needs `batch_balances` to agree with the stored moves.
+    // The next page reads `lot_receipts`.
     if (queue.length > 0) await flushTotals(batch);
   }
 }

@@ -1,18 +1,18 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import {
   compareMoveTimes,
+  compareStockMoves,
+  EARLIEST_MOVE_TIME,
   subtractBatches,
-  sumQuantities,
-  type BatchQuantity,
   type MoveTime,
   type OrderedStockMove,
-  type UnitCost,
+  type StockState,
   type ValuedStockMove,
 } from '../../domain';
 import { toSqlList, type Db } from '../queryBuilder';
 import type { Tables } from '../tables';
-import { buildItemBalanceRow, parseBatchRow, parseStockMoveRow } from './stockRows';
+import { buildItemBalanceRow, parseStockMoveRow } from './stockRows';
 
 /** Bounds the memory that revaluing an item takes. */
 export const MOVE_PAGE_SIZE = 500;
@@ -55,7 +55,21 @@ async function loadMovePage(db: Db, itemId: string, startTime: MoveTime): Promis
     .executeTakeFirst();
   const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
   const rows = await db.selectFrom('stock_moves').selectAll().where(pageFilter).execute();
-  return { laterMoves: rows.map(parseStockMoveRow), endTime };
+  return { laterMoves: rows.map(parseStockMoveRow).sort(compareStockMoves), endTime };
+}
+
+/** Yields an item's stored moves from `startTime`, in move order, a page at a time. */
+export async function* loadMovePages(
+  db: Db,
+  itemId: string,
+  startTime = EARLIEST_MOVE_TIME,
+): AsyncGenerator<ValuedStockMove[]> {
+  let pageTime: MoveTime | undefined = startTime;
+  while (pageTime) {
+    const page: MovePage = await loadMovePage(db, itemId, pageTime);
+    yield page.laterMoves;
+    pageTime = page.endTime;
+  }
 }
 
 async function findBalanceBefore(db: Db, itemId: string, time: MoveTime): Promise<Tables['item_balances'] | undefined> {
@@ -86,59 +100,55 @@ export async function loadStockHistory(
   return { itemId, startTime, startBalance, ...(await loadMovePage(db, itemId, startTime)) };
 }
 
-export type BatchRowLookup = (itemId: string) => Promise<Tables['batch_balances'][]>;
-
-/** Reads the current batches of `itemIds` in one statement, at the first call. Only a count needs them. */
-export function createBatchRowLookup(db: Db, itemIds: readonly string[]): BatchRowLookup {
-  const loadRowsByItem = once(async () => {
-    const rows = await db.selectFrom('batch_balances').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-    return groupBy(rows, (row) => row.itemId);
-  });
-  return async (itemId) => (await loadRowsByItem())[itemId] ?? [];
-}
-
-/** The batches at `history.startTime` in each warehouse that `moves` count: current batches less later changes. */
+/** The batches at `history.startTime`: the current ones less every later change. */
 export async function loadStartBatches(
   db: Db,
-  history: StockHistory,
-  moves: readonly OrderedStockMove[],
-  getBatchRows: BatchRowLookup,
-): Promise<Map<string, BatchQuantity[]>> {
-  const batchesByWarehouse = new Map<string, BatchQuantity[]>();
-  for (const { warehouseId, countedBatches } of moves) {
-    if (!countedBatches || batchesByWarehouse.has(warehouseId)) continue;
-    const isInWarehouse = (row: { warehouseId: string }): boolean => row.warehouseId === warehouseId;
-    let batches = (await getBatchRows(history.itemId)).filter(isInWarehouse).map(parseBatchRow);
-    let page: MovePage | undefined = history;
-    while (page) {
-      const laterChanges = page.laterMoves.filter(isInWarehouse).flatMap((move) => move.batchChanges);
-      batches = subtractBatches(batches, laterChanges);
-      page = page.endTime && (await loadMovePage(db, history.itemId, page.endTime));
+  { itemId, startBalance, laterMoves, endTime }: StockHistory,
+  currentBatches: StockState['batchesByWarehouse'],
+): Promise<StockState['batchesByWarehouse']> {
+  if (!startBalance) return new Map();
+  const batchesByWarehouse = new Map(currentBatches);
+  function revertMoves(moves: readonly ValuedStockMove[]): void {
+    for (const [warehouseId, warehouseMoves] of Object.entries(groupBy(moves, (move) => move.warehouseId))) {
+      const changes = warehouseMoves.flatMap((move) => move.batchChanges);
+      batchesByWarehouse.set(warehouseId, subtractBatches(batchesByWarehouse.get(warehouseId) ?? [], changes));
     }
-    batchesByWarehouse.set(warehouseId, batches);
   }
+  revertMoves(laterMoves);
+  if (endTime) for await (const moves of loadMovePages(db, itemId, endTime)) revertMoves(moves);
   return batchesByWarehouse;
 }
 
-/** By sale ID, the unit cost of each sale before `history.startTime` that a return among `moves` refers to. */
-export async function loadSaleCosts(
+/** The moves at the time of each sale before `history.startTime` that a return among `moves` refers to. */
+export async function loadSourceMoves(
   db: Db,
-  history: StockHistory,
+  { itemId, startTime }: StockHistory,
   moves: readonly OrderedStockMove[],
-): Promise<Map<string, UnitCost>> {
-  const saleCosts = new Map<string, UnitCost>();
-  for (const { source } of moves) {
-    if (!source || saleCosts.has(source.id) || compareMoveTimes(source, history.startTime) >= 0) continue;
-    const rows = await db
-      .selectFrom('stock_moves')
-      .select(['value', 'quantityThousandths'])
-      .where('itemId', '=', history.itemId)
-      .where(compareToMoveTime('=', source))
-      .where('documentId', '=', source.id)
-      .execute();
-    if (rows.length === 0) continue;
-    const value = rows.reduce((total, row) => total - row.value, 0);
-    saleCosts.set(source.id, { value, quantityThousandths: -sumQuantities(rows) });
+): Promise<ValuedStockMove[]> {
+  const sources = moves.flatMap(({ source }) => (source && compareMoveTimes(source, startTime) < 0 ? [source] : []));
+  const sourceMoves: ValuedStockMove[] = [];
+  for (const source of uniqBy(sources, ({ businessDate, hlc }) => `${businessDate} ${hlc}`)) {
+    const query = db.selectFrom('stock_moves').selectAll().where('itemId', '=', itemId);
+    const rows = await query.where(compareToMoveTime('=', source)).execute();
+    sourceMoves.push(...rows.map(parseStockMoveRow).sort(compareStockMoves));
   }
-  return saleCosts;
+  return sourceMoves;
+}
+
+/** Those of `lotNumbers` that the item received before `history.startTime`. */
+export async function loadReceivedLots(
+  db: Db,
+  { itemId, startTime }: StockHistory,
+  lotNumbers: readonly string[],
+): Promise<string[]> {
+  if (lotNumbers.length === 0) return [];
+  const rows = await db
+    .selectFrom('lot_receipts')
+    .select('lotNumber')
+    .distinct()
+    .where('lotNumber', 'in', toSqlList(lotNumbers))
+    .where('itemId', '=', itemId)
+    .where(compareToMoveTime('<', startTime))
+    .execute();
+  return rows.map(({ lotNumber }) => lotNumber);
 }

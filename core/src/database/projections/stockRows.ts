@@ -1,7 +1,22 @@
-import type { BatchQuantity, ItemBalance, ValuedStockMove } from '../../domain';
+import { isEqual, pick } from 'es-toolkit';
+import {
+  isSameBatch,
+  type BatchQuantity,
+  type ItemBalance,
+  type OrderedStockMove,
+  type ValuedStockMove,
+} from '../../domain';
 import type { ItemBalanceRow, StockMoveRow } from '../tables';
 
-type MoveDetails = Partial<Pick<ValuedStockMove, 'source' | 'countedBatches' | 'batchChanges'>>;
+const STATED_KEYS = ['lotNumber', 'expiryDate', 'quantityThousandths', 'unitCost', 'countedBatches'] as const;
+
+/** The `details` of a row of `stock_moves`. A plain sale or purchase has none. */
+interface MoveDetails extends Pick<OrderedStockMove, 'source' | 'repricesOversold' | 'unitScale' | 'countedBatches'> {
+  /** Absent if the move changed only the batch in its columns. */
+  batchChanges?: BatchQuantity[];
+  /** Absent if the columns hold what the document states. */
+  stated?: Pick<OrderedStockMove, (typeof STATED_KEYS)[number]>;
+}
 
 export function parseBatchRow(row: {
   lotNumber: string;
@@ -35,28 +50,40 @@ export function buildItemBalanceRow({ itemId, businessDate, hlc, balance }: Valu
 export function parseStockMoveRow(row: StockMoveRow): ValuedStockMove {
   const { itemId, businessDate, hlc, documentId, moveIndex, kind, warehouseId, value, costAdjustment } = row;
   const batch = parseBatchRow(row);
-  return {
-    itemId,
-    businessDate,
-    hlc,
-    documentId,
-    moveIndex,
-    kind,
-    warehouseId,
-    value,
-    costAdjustment,
-    unitCost: { value: row.costValue, quantityThousandths: row.costThousandths },
-    balance: parseItemBalanceRow(row),
-    batchChanges: [batch],
-    ...batch,
-    ...(row.details === null ? {} : (JSON.parse(row.details) as MoveDetails)),
+  const unitCost = { value: row.costValue, quantityThousandths: row.costThousandths };
+  const move = { itemId, businessDate, hlc, documentId, moveIndex, kind, warehouseId, unitCost, ...batch };
+  const balance = parseItemBalanceRow(row);
+  if (row.details === null) return { ...move, stated: move, batchChanges: [batch], value, costAdjustment, balance };
+
+  const { batchChanges = [batch], stated, ...details } = JSON.parse(row.details) as MoveDetails;
+  const statedMove = { ...move, ...details, ...stated };
+  if (statedMove.countedBatches) statedMove.quantityThousandths = 0;
+  return { ...move, ...details, stated: statedMove, batchChanges, value, costAdjustment, balance };
+}
+
+function differsFromStated(move: ValuedStockMove): boolean {
+  const { stated } = move;
+  const hasStatedQuantity = stated.countedBatches
+    ? isEqual(move.countedBatches, stated.countedBatches)
+    : move.quantityThousandths === stated.quantityThousandths;
+  return !hasStatedQuantity || !isSameBatch(move, stated) || !isEqual(move.unitCost, stated.unitCost);
+}
+
+function buildDetails(move: ValuedStockMove): string | null {
+  const { source, repricesOversold, unitScale, countedBatches, batchChanges } = move;
+  const details: MoveDetails = {
+    source,
+    repricesOversold,
+    unitScale,
+    countedBatches,
+    batchChanges: countedBatches || batchChanges.length !== 1 ? batchChanges : undefined,
+    stated: differsFromStated(move) ? pick(move.stated, STATED_KEYS) : undefined,
   };
+  return Object.values(details).some(Boolean) ? JSON.stringify(details, DETAIL_KEYS) : null;
 }
 
 export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
   const { documentId, moveIndex, kind, warehouseId, lotNumber, quantityThousandths, value, costAdjustment } = move;
-  const { source, countedBatches, batchChanges } = move;
-  const details: MoveDetails | undefined = countedBatches ? { countedBatches, batchChanges } : source && { source };
   return {
     documentId,
     moveIndex,
@@ -69,21 +96,13 @@ export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
     expiryDate: move.expiryDate ?? '',
     costValue: move.unitCost.value,
     costThousandths: move.unitCost.quantityThousandths,
-    details: details ? JSON.stringify(details, DETAIL_KEYS) : null,
+    details: buildDetails(move),
     ...buildItemBalanceRow(move),
   };
 }
 
 // A fixed key order makes the JSON equal on every device, however the document was parsed.
 const DETAIL_KEYS = [
-  'source',
-  'id',
-  'number',
-  'businessDate',
-  'hlc',
-  'countedBatches',
-  'batchChanges',
-  'lotNumber',
-  'expiryDate',
-  'quantityThousandths',
+  ...['source', 'id', 'number', 'businessDate', 'hlc', 'repricesOversold', 'unitScale'],
+  ...['batchChanges', 'stated', 'value', ...STATED_KEYS],
 ];

@@ -1,18 +1,13 @@
-import { buildBaseCurrencyLine, STOCK_OFFSET_ACCOUNTS, type StockMoveKind, type ValuedStockMove } from '../../domain';
+import {
+  buildBaseCurrencyLine,
+  getCostOfSales,
+  isSameBatch,
+  MOVE_RULES,
+  STOCK_OFFSET_ACCOUNTS,
+  type ValuedStockMove,
+} from '../../domain';
 import { addJournalLine } from './ledgerTotals';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
-
-/** True if the move's whole value is its item's cost of sales. For the other kinds, only `costAdjustment` is. */
-const IS_COST_OF_SALES: Record<StockMoveKind, boolean> = {
-  sale: true,
-  saleReturn: true,
-  purchase: false,
-  purchaseReturn: false,
-  transfer: false,
-  writeOff: false,
-  count: false,
-  opening: false,
-};
 
 function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
   const { kind, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
@@ -25,8 +20,9 @@ function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, 
     if (line.baseAmount !== 0) addJournalLine(totals, move, sign, line);
   }
 
-  const cost = IS_COST_OF_SALES[kind] ? -value : -costAdjustment;
-  totals.addRow('daily_item_sales', sign, { businessDate, itemId, quantityThousandths: 0, revenue: 0, cost });
+  const soldThousandths = MOVE_RULES[kind].isSale ? -move.quantityThousandths : 0;
+  const itemSale = { quantityThousandths: soldThousandths, revenue: 0, cost: getCostOfSales(move) };
+  totals.addRow('daily_item_sales', sign, { businessDate, itemId, ...itemSale });
 
   for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
     const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
@@ -40,6 +36,11 @@ function getMoveKey({ documentId, moveIndex }: ValuedStockMove): string {
   return `${documentId} ${moveIndex}`;
 }
 
+function hasSameBatchChanges(a: ValuedStockMove, b: ValuedStockMove): boolean {
+  const changesOneBatch = a.batchChanges.length === 1 && b.batchChanges.length === 1 && !a.countedBatches;
+  return changesOneBatch && isSameBatch(a, b) && a.quantityThousandths === b.quantityThousandths;
+}
+
 /** Changes the totals from those of `storedMoves` to those of `valuedMoves`. */
 export function replaceMoveTotals(
   totals: TotalsBuffer,
@@ -50,12 +51,17 @@ export function replaceMoveTotals(
   const unmatchedMoves = new Map(storedMoves.map((move) => [getMoveKey(move), move]));
   for (const move of valuedMoves) {
     const stored = unmatchedMoves.get(getMoveKey(move));
-    // Revaluing can change the quantities of a count. For any other move, only `value` and `costAdjustment` change.
-    if (stored && !move.countedBatches) {
+    // Most revalued moves change only in `value` and `costAdjustment`. Adding the difference is less work.
+    if (stored && hasSameBatchChanges(move, stored)) {
       unmatchedMoves.delete(getMoveKey(move));
       const value = move.value - stored.value;
       const costAdjustment = move.costAdjustment - stored.costAdjustment;
-      addMoveTotals(totals, { ...move, value, costAdjustment, batchChanges: [] }, 1, baseCurrency);
+      addMoveTotals(
+        totals,
+        { ...move, value, costAdjustment, quantityThousandths: 0, batchChanges: [] },
+        1,
+        baseCurrency,
+      );
     } else addMoveTotals(totals, move, 1, baseCurrency);
   }
   for (const move of unmatchedMoves.values()) addMoveTotals(totals, move, -1, baseCurrency);

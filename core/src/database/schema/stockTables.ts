@@ -1,4 +1,4 @@
-import type { IsoDate, StockMoveKind } from '../../domain';
+import type { IsoDate, StockAmendment, StockMoveKind } from '../../domain';
 import { integer, nullable, text, type TableDefinition } from './tableDefinition';
 
 /** `expiryDate` is an empty string where the domain has null, because it is part of primary keys. */
@@ -15,8 +15,15 @@ const BALANCE_COLUMNS = {
   averageThousandths: integer(),
 };
 
+/** The moves of a count or of opening stock. A query must repeat this text to use `count_moves_by_item`. */
+export const COUNT_MOVE_CONDITION = `kind IN ('count', 'opening')`;
+
+/** The moves that added stock without a purchase and without a cost. Repeat this text to use `uncosted_receipts`. */
+export const UNCOSTED_RECEIPT_CONDITION = `averageValue = 0 AND quantityThousandths > 0
+  AND (${COUNT_MOVE_CONDITION} OR (kind = 'saleReturn' AND balanceThousandths > 0))`;
+
 export const STOCK_TABLES = {
-  /** The moves of the effective documents, each with the item's balance after it. */
+  /** The moves of the effective documents after the item's amendments, each with the item's balance after it. */
   stock_moves: {
     key: { itemId: text(), ...MOVE_TIME_COLUMNS, documentId: text(), moveIndex: integer() },
     values: {
@@ -30,10 +37,19 @@ export const STOCK_TABLES = {
       costThousandths: integer(),
       value: integer(),
       costAdjustment: integer(),
-      /** JSON: `source` of a sale return, or `countedBatches` and `batchChanges` of a count. */
+      /** JSON of the fields that most moves lack. See `MoveDetails`. */
       details: nullable(text()),
     },
-    indexes: { purchase_moves_by_item: `(itemId, kind, businessDate, hlc) WHERE kind = 'purchase'` },
+    indexes: {
+      purchase_moves_by_item: `(itemId, kind, businessDate, hlc) WHERE kind = 'purchase'`,
+      count_moves_by_item: `(itemId, businessDate, hlc) WHERE ${COUNT_MOVE_CONDITION}`,
+      uncosted_receipts: `(itemId, businessDate) WHERE ${UNCOSTED_RECEIPT_CONDITION}`,
+    },
+  },
+  /** The amendments of the effective documents. `data` is the JSON of a `StockAmendment`. */
+  stock_amendments: {
+    key: { itemId: text(), hlc: integer(), documentId: text() },
+    values: { kind: text<StockAmendment['kind']>(), data: text() },
   },
   /** One row for each item that has moves: the time of the last one, and the balance after it. */
   item_balances: {

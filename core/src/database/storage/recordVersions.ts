@@ -14,7 +14,13 @@ export function areConcurrentVersions(winner: VersionedRecord, loser: VersionedR
   return winner.deviceId !== loser.deviceId && (winner.versionVector?.[loser.deviceId] ?? 0) < loser.hlc;
 }
 
+function getUnitConversionHlc(record: MasterRecord): number {
+  return (record.kind === 'item' && record.unitConversionHlc) || 0;
+}
+
 export function isNewerVersion(a: MasterRecord, b: MasterRecord): boolean {
+  // The stock is kept in the units of the latest conversion, so a later edit in the old units must not replace them.
+  if (getUnitConversionHlc(a) !== getUnitConversionHlc(b)) return getUnitConversionHlc(a) > getUnitConversionHlc(b);
   if (a.hlc !== b.hlc) return a.hlc > b.hlc;
   if (a.deviceId !== b.deviceId) return a.deviceId > b.deviceId;
   // A restored device can assign an `hlc` for the second time.

@@ -1,6 +1,6 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
 import { z } from 'zod';
-import { dateSchema, thousandthsSchema, type IsoDate } from '../values';
+import { dateSchema, rescaleQuantity, thousandthsSchema, type IsoDate } from '../values';
 
 /** A quantity of one batch of an item. Stock without a lot has an empty `lotNumber`. */
 export const batchQuantitySchema = z.object({
@@ -9,7 +9,9 @@ export const batchQuantitySchema = z.object({
   quantityThousandths: thousandthsSchema,
 });
 export type BatchQuantity = z.infer<typeof batchQuantitySchema>;
-export type BatchIdentity = Pick<BatchQuantity, 'lotNumber' | 'expiryDate'>;
+
+export const batchIdentitySchema = batchQuantitySchema.omit({ quantityThousandths: true });
+export type BatchIdentity = z.infer<typeof batchIdentitySchema>;
 
 /** A quantity of one batch of one item in one warehouse. */
 export interface StockedBatch extends BatchQuantity {
@@ -26,6 +28,11 @@ export function normalizeLotNumber(lotNumber: string): string {
 
 export function getBatchKey(batch: BatchIdentity): string {
   return `${batch.expiryDate ?? ''}|${normalizeLotNumber(batch.lotNumber)}`;
+}
+
+/** Both lot numbers must be normalized. */
+export function isSameBatch(a: BatchIdentity, b: BatchIdentity): boolean {
+  return a.lotNumber === b.lotNumber && a.expiryDate === b.expiryDate;
 }
 
 /** Zero for a batch that is not among `batches`. */
@@ -65,6 +72,17 @@ export function mergeBatches(batches: readonly BatchQuantity[]): BatchQuantity[]
 export function subtractBatches(batches: readonly BatchQuantity[], removed: readonly BatchQuantity[]): BatchQuantity[] {
   const negated = removed.map((batch) => ({ ...batch, quantityThousandths: -batch.quantityThousandths }));
   return mergeBatches([...batches, ...negated]);
+}
+
+export function rescaleBatches(
+  batches: readonly BatchQuantity[],
+  sourceScale: number | undefined,
+  targetScale: number | undefined,
+): BatchQuantity[] {
+  return batches.map((batch) => ({
+    ...batch,
+    quantityThousandths: rescaleQuantity(batch.quantityThousandths, sourceScale, targetScale),
+  }));
 }
 
 export function sumQuantities(entries: readonly { quantityThousandths: number }[]): number {

@@ -46,6 +46,7 @@ describe('numberLetter', () => {
     const sharedEntries = Object.entries(typesByLetter).filter(([, types]) => types.length > 1);
 
     expect(Object.fromEntries(sharedEntries)).toEqual({
+      A: ['batchCorrection', 'costCorrection', 'unitConversion'],
       AO: ['accountOpening', 'openingVat'],
       CH: ['chequeDeposit', 'chequeClearance', 'chequeBounce'],
       FX: ['exchangeAdjustment', 'revaluation'],

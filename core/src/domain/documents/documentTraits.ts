@@ -43,6 +43,35 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     isControlRecord: false,
     voidRule: STANDARD_VOID_RULE,
   },
+  batchCorrection: {
+    numberLetter: 'A',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    voidRule: STANDARD_VOID_RULE,
+  },
+  costCorrection: {
+    numberLetter: 'A',
+    viewPermission: 'costs.view',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    // It can have changed any earlier period. Another correction replaces it.
+    voidRule: null,
+  },
+  unitConversion: {
+    numberLetter: 'A',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: false,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    // The item's units change with it, so only `undoSmallerUnit` reverses it.
+    voidRule: null,
+  },
 
   receipt: {
     numberLetter: 'RV',

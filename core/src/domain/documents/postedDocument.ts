@@ -6,7 +6,12 @@ import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses';
 import { invoiceEffects, invoiceSchemas } from '../invoices';
 import type { DocumentEffects, DocumentSummary, EffectsByType } from '../ledger';
 import { shiftDocumentEffects, shiftDocumentSchemas } from '../shifts';
-import { stockDocumentEffects, stockDocumentSchemas } from '../stock';
+import {
+  amendmentDocumentEffects,
+  amendmentDocumentSchemas,
+  stockDocumentEffects,
+  stockDocumentSchemas,
+} from '../stock';
 import { controlDocumentEffects, controlDocumentSchemas } from './controlDocuments';
 
 export const postedDocumentSchema = z.discriminatedUnion('type', [
@@ -18,6 +23,7 @@ export const postedDocumentSchema = z.discriminatedUnion('type', [
   ...invoiceSchemas,
   ...shiftDocumentSchemas,
   ...stockDocumentSchemas,
+  ...amendmentDocumentSchemas,
 ]);
 
 export type PostedDocument = z.infer<typeof postedDocumentSchema>;
@@ -33,6 +39,7 @@ const EFFECTS_BY_TYPE: EffectsByType<PostedDocument> = {
   ...invoiceEffects,
   ...shiftDocumentEffects,
   ...stockDocumentEffects,
+  ...amendmentDocumentEffects,
 };
 
 export const DOCUMENT_TYPES = Object.keys(EFFECTS_BY_TYPE) as DocumentType[];

@@ -41,8 +41,9 @@ export class AnswerRequiredError extends ConfirmationRequiredError {
     override readonly code: QuestionCode,
     parameters: ErrorParameters,
     readonly usualAnswer: boolean,
+    figures: RefusalFigure[] = [],
   ) {
-    super(code, parameters);
+    super(code, parameters, figures);
   }
 }
 

@@ -6,6 +6,7 @@ const FIGURE_LABELS = [
   'amount',
   'balance',
   'cashRefund',
+  'costOfSales',
   'countedCash',
   'credit',
   'debt',
@@ -18,6 +19,7 @@ const FIGURE_LABELS = [
   'registerCash',
   'stock',
   'subtotal',
+  'stockValue',
   'total',
 ] as const;
 

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { BASE_UNIT_ID, type Item, type ItemUnit } from '../masterData';
+import type { Item, ItemUnit } from '../masterData';
 import { getUnitKey } from '../units';
 import { getBarcodeKey } from '../values';
 import type { ItemLink } from './invoiceReview';
@@ -20,7 +20,7 @@ export function findLineUnit({ units }: Item, line: SupplierLine): ItemUnit | un
 }
 
 export function buildItemLink(item: Item, line: SupplierLine): ItemLink {
-  return { itemId: item.id, unitId: findLineUnit(item, line)?.id ?? BASE_UNIT_ID };
+  return { itemId: item.id, unitId: findLineUnit(item, line)?.id ?? item.units[0].id };
 }
 
 /** True if the line names a unit whose factor or name does not match `unitId`. A wrong unit multiplies the stock. */

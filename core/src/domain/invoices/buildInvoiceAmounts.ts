@@ -67,6 +67,7 @@ export function buildInvoiceAmounts(input: InvoiceAmountsInput): InvoiceAmounts 
       unitId: line.unit.id,
       unitName: line.unit.name,
       unitFactor: line.unit.factor,
+      unitScale: line.item.unitScale,
       quantity: line.quantity,
       bonusQuantity: line.bonusQuantity,
       unitPrice: line.unitPrice,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { carryingValueSchema } from '../accounts';
 import { batchQuantitySchema } from '../batches';
 import { documentHeaderSchema, documentReferenceSchema } from '../ledger';
-import { priceTierSchema, taxClassSchema } from '../masterData';
+import { priceTierSchema, taxClassSchema, unitScaleSchema } from '../masterData';
 import {
   amountSchema,
   costAmountSchema,
@@ -29,6 +29,8 @@ const invoiceLineSchema = z.object({
   unitId: idSchema,
   unitName: z.string(),
   unitFactor: rateSchema,
+  /** Defines the base unit of `unitFactor`, `allocations` and `fallbackCost`. */
+  unitScale: unitScaleSchema,
   quantity: quantitySchema,
   bonusQuantity: quantitySchema.optional(),
   unitPrice: priceSchema,

@@ -87,6 +87,9 @@ function getLineUnitCost(line: InvoiceLine): UnitCost {
 }
 
 function buildStockMoves(invoice: TradeInvoice): StockMove[] {
+  const source = invoice.type === 'saleReturn' ? invoice.source : undefined;
+  // Returns of schema version 2 keep the values with which they were released.
+  const repricesOversold = source && invoice.schemaVersion > 2;
   return invoice.lines.flatMap((line) =>
     line.allocations.map(({ lotNumber, expiryDate, quantityThousandths }) => ({
       kind: invoice.type,
@@ -96,7 +99,9 @@ function buildStockMoves(invoice: TradeInvoice): StockMove[] {
       expiryDate,
       quantityThousandths: POSTING_RULES[invoice.type].stockSign * quantityThousandths,
       unitCost: getLineUnitCost(line),
-      source: invoice.type === 'saleReturn' ? invoice.source : undefined,
+      unitScale: line.unitScale,
+      source,
+      repricesOversold,
     })),
   );
 }
@@ -116,7 +121,7 @@ function buildItemSales(invoice: TradeInvoice): ItemSale[] {
   const { reportSign } = POSTING_RULES[invoice.type];
   return invoice.lines.map((line) => ({
     itemId: line.itemId,
-    quantityThousandths: reportSign * parseQuantity(line.quantity, line.unitFactor),
+    quantityThousandths: line.allocations.length > 0 ? 0 : reportSign * parseQuantity(line.quantity, line.unitFactor),
     revenue: reportSign * line.baseNet,
   }));
 }

@@ -160,7 +160,7 @@ export function buildReturnLine(
   { pricesIncludeVat, currency }: { pricesIncludeVat: boolean; currency: CurrencyScale },
 ): InvoiceLine {
   const { sourceLineIndex, quantity, unit, field } = request;
-  const { itemId, itemName, taxClass, vatRate, fallbackCost } = source.line;
+  const { itemId, itemName, taxClass, vatRate, fallbackCost, unitScale } = source.line;
   const quantityThousandths = parseQuantity(quantity, unit.unitFactor, field);
   checkReturnLimit([source], quantityThousandths, { itemName, unitName: request.baseUnitName, field });
 
@@ -174,6 +174,7 @@ export function buildReturnLine(
     taxClass,
     vatRate,
     fallbackCost,
+    unitScale,
     sourceLineIndex,
     quantity,
     unitPrice: deriveUnitPrice(amounts.net + (pricesIncludeVat ? amounts.vat : 0), quantity, currency),

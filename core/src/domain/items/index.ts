@@ -1,4 +1,5 @@
 export * from './adjustPrices';
+export * from './convertUnits';
 export * from './isLikelyBarcode';
 export * from './listPriceDifferences';
 export * from './splitQuantity';

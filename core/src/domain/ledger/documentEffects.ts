@@ -1,6 +1,7 @@
 import type { TaxClass } from '../masterData';
 import type { IsoDate } from '../values';
 import type { JournalLine } from './journalLine';
+import type { StockAmendment } from './stockAmendment';
 import type { StockMove } from './stockMove';
 
 /** The cheque that a document records, endorses or continues. */
@@ -53,6 +54,7 @@ export interface TaxLine {
 /** Quantity and net base-currency revenue of an item. Returns are negative. */
 export interface ItemSale {
   itemId: string;
+  /** Only what moved no stock, such as a service. The stock moves give the rest, in the item's current unit. */
   quantityThousandths: number;
   revenue: number;
 }
@@ -76,6 +78,7 @@ export interface DocumentEffects<Document> {
   buildSummary: (document: Document) => DocumentSummary;
   buildJournalLines?: (document: Document) => JournalLine[];
   buildStockMoves?: (document: Document) => StockMove[];
+  buildStockAmendments?: (document: Document) => StockAmendment[];
   buildTaxLines?: (document: Document) => TaxLine[];
   buildItemSales?: (document: Document) => ItemSale[];
   buildClearedBankEntries?: (document: Document) => BankEntry[];

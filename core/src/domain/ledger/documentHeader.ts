@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { schemaVersionSchema } from '../masterData';
+import { batchQuantitySchema } from '../batches';
+import { schemaVersionSchema, unitScaleSchema } from '../masterData';
 import { counterSchema, currencyCodeSchema, dateSchema, idSchema, timestampSchema } from '../values';
 
 /** Marks a document that a void or a correction posted. */
@@ -17,6 +18,21 @@ export type CorrectionMark = z.infer<typeof correctionMarkSchema>;
 /** Names another document. */
 export const documentLinkSchema = z.object({ id: idSchema, number: z.string().nullable() });
 export type DocumentLink = z.infer<typeof documentLinkSchema>;
+
+export const moveTimeSchema = z.object({ businessDate: dateSchema, hlc: counterSchema });
+
+/**
+ * Corrects a count for goods that moved on the other side of it than their document's date says. `batches` are added to
+ * what was counted: the document's moves if the count precedes the goods, and their negation if it follows them.
+ */
+const stockCountAdjustmentSchema = z.object({
+  itemId: idSchema,
+  warehouseId: idSchema,
+  countedAt: moveTimeSchema,
+  batches: z.array(batchQuantitySchema),
+  unitScale: unitScaleSchema,
+});
+export type StockCountAdjustment = z.infer<typeof stockCountAdjustmentSchema>;
 
 export const documentHeaderSchema = z.object({
   id: idSchema,
@@ -40,6 +56,7 @@ export const documentHeaderSchema = z.object({
   /** The voided document whose next version this is, and whose `DocumentPosition` it has. */
   replaces: documentLinkSchema.optional(),
   correction: correctionMarkSchema.optional(),
+  stockCountAdjustments: z.array(stockCountAdjustmentSchema).optional(),
 });
 export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
 

@@ -3,4 +3,5 @@ export * from './documentEffects';
 export * from './documentHeader';
 export * from './documentTraits';
 export * from './journalLine';
+export * from './stockAmendment';
 export * from './stockMove';

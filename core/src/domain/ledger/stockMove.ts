@@ -3,7 +3,7 @@ import type { IsoDate, UnitCost } from '../values';
 import type { LedgerAccount } from './chartOfAccounts';
 import type { DocumentReference } from './documentHeader';
 
-/** The account that each kind of move offsets against inventory. A transfer has no value. */
+/** The account that each kind of move offsets against inventory. The kinds with `inventory` have no value. */
 export const STOCK_OFFSET_ACCOUNTS = {
   sale: 'costOfGoodsSold',
   saleReturn: 'costOfGoodsSold',
@@ -13,6 +13,10 @@ export const STOCK_OFFSET_ACCOUNTS = {
   writeOff: 'stockLosses',
   count: 'stockLosses',
   opening: 'openingEquity',
+  batchCorrection: 'inventory',
+  // The cost of goods that came in a locked period is an error of that period, not a result of this one.
+  costCorrection: 'openingEquity',
+  countAdjustment: 'inventory',
 } as const satisfies Record<string, LedgerAccount>;
 export type StockMoveKind = keyof typeof STOCK_OFFSET_ACCOUNTS;
 
@@ -21,19 +25,29 @@ export interface MoveTime {
   hlc: number;
 }
 
-/** A change of one batch, negative when outbound. A count has `countedBatches`, and its quantity is derived. */
+/**
+ * A change of one batch, negative when outbound. A count has `countedBatches`, and its quantity is derived. A
+ * `countAdjustment` changes no stock itself: its quantity is added to the count that has the same time.
+ */
 export interface StockMove extends BatchQuantity {
   kind: StockMoveKind;
   itemId: string;
   warehouseId: string;
   /** The move's own cost for a purchase, purchase return or opening stock, and the fallback cost otherwise. */
   unitCost: UnitCost;
+  /** The `unitScale` of the item when the move was entered. */
+  unitScale?: number;
   /** The sale that a sale return reverses. */
   source?: DocumentReference;
+  /** What `source` sold beyond the stock returns at the average cost, and not at the estimate with which it left. */
+  repricesOversold?: boolean;
   countedBatches?: BatchQuantity[];
   /** Overrides the document's `businessDate` and `hlc` when moves are ordered. */
   countedAt?: MoveTime;
 }
+
+/** Precedes every move. */
+export const EARLIEST_MOVE_TIME: MoveTime = { businessDate: '', hlc: 0 };
 
 export interface OrderedStockMove extends StockMove, MoveTime {
   documentId: string;

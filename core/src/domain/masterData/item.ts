@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { BusinessRuleError } from '../errors';
-import { currencyCodeSchema, enteredCostSchema, idSchema, priceSchema, rateSchema, thousandthsSchema } from '../values';
+import {
+  counterSchema,
+  currencyCodeSchema,
+  enteredCostSchema,
+  idSchema,
+  priceSchema,
+  rateSchema,
+  thousandthsSchema,
+} from '../values';
 import { recordHeaderSchema } from './recordHeader';
 
 export const taxClassSchema = z.enum(['standard', 'zeroRated', 'exempt']);
@@ -10,6 +18,12 @@ export const priceTierSchema = z.enum(['retail', 'wholesale']);
 export type PriceTier = z.infer<typeof priceTierSchema>;
 
 export const BASE_UNIT_ID = 'base';
+
+/**
+ * How many base units the unit with which an item was created holds. It is absent, which means 1, until the item gains a
+ * smaller unit. A stored quantity has the scale that the item had then.
+ */
+export const unitScaleSchema = counterSchema.min(1).optional();
 
 const itemUnitSchema = z.object({
   id: idSchema,
@@ -29,6 +43,9 @@ export const itemSchema = recordHeaderSchema.extend({
   groupId: idSchema.nullable(),
   /** The first unit is the base unit. */
   units: z.tuple([itemUnitSchema], itemUnitSchema),
+  unitScale: unitScaleSchema,
+  /** The `hlc` of the `unitConversion` that set `unitScale`. */
+  unitConversionHlc: counterSchema.optional(),
   priceCurrency: currencyCodeSchema,
   taxClass: taxClassSchema,
   /** Entered cost of one base unit in the base currency. It applies until the item has an average cost. */

@@ -93,5 +93,7 @@ export interface Report {
   rows: ReportRow[];
   isComparable: boolean;
   headline?: ReportHeadline;
+  /** Set if the figures include goods without a cost. `salesRange` selects their items in `listMissingCosts`. */
+  missingCosts?: { warning: string; salesRange?: DateRange };
   chart?: ReportChartBar[];
 }

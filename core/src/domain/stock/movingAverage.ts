@@ -45,3 +45,8 @@ export function returnStockToSupplier(
     ? createBalance(newQuantity, newValue, balance.averageCost)
     : issueStock(balance, quantityThousandths, purchaseCost);
 }
+
+/** Values the whole stock at `unitCost`. */
+export function revalueStock({ quantityThousandths }: ItemBalance, unitCost: UnitCost): ItemBalance {
+  return createBalance(quantityThousandths, calculateCost(unitCost, quantityThousandths), unitCost);
+}

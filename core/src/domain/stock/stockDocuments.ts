@@ -2,18 +2,23 @@ import { z } from 'zod';
 import { batchQuantitySchema, UNTRACKED_BATCH } from '../batches';
 import {
   documentHeaderSchema,
+  moveTimeSchema,
   type DocumentSummary,
   type EffectsByType,
   type StockMove,
   type StockMoveKind,
 } from '../ledger';
-import { counterSchema, dateSchema, idSchema, parseStoredCost, unitCostSchema } from '../values';
+import { unitScaleSchema } from '../masterData';
+import { idSchema, parseStoredCost, unitCostSchema } from '../values';
 
 export const MAX_STOCK_LINE_COUNT = 2000;
 
 const stockLineSchema = z.object({
   itemId: idSchema,
   itemName: z.string(),
+  /** The base unit. Lines of schema version 2 have none. */
+  unitName: z.string().optional(),
+  unitScale: unitScaleSchema,
   batches: z.array(batchQuantitySchema),
   /** The cost of opening stock. In other documents, the cost that applies if the item has no average cost. */
   unitCost: unitCostSchema,
@@ -21,9 +26,7 @@ const stockLineSchema = z.object({
 export type StockLine = z.infer<typeof stockLineSchema>;
 
 /** Unlisted batches are counted as zero. */
-export const countLineSchema = stockLineSchema.extend({
-  countedAt: z.object({ businessDate: dateSchema, hlc: counterSchema }),
-});
+export const countLineSchema = stockLineSchema.extend({ countedAt: moveTimeSchema });
 export type CountLine = z.infer<typeof countLineSchema>;
 
 export const writeOffReasonSchema = z.enum(['expired', 'damaged', 'lost', 'shopUse', 'other'], 'required');
@@ -48,7 +51,7 @@ export const STOCK_DOCUMENT_TYPES: StockDocumentType[] = stockDocumentSchemas.ma
 
 const TITLE_ITEM_COUNT = 2;
 
-function buildSummary({ lines }: StockDocument): DocumentSummary {
+export function buildItemsSummary({ lines }: { lines: { itemName: string }[] }): DocumentSummary {
   const itemNames = lines.slice(0, TITLE_ITEM_COUNT).map((line) => line.itemName);
   return { title: itemNames.join(' · ') + (lines.length > TITLE_ITEM_COUNT ? ' …' : '') };
 }
@@ -61,18 +64,20 @@ function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'op
     warehouseId: count.warehouseId,
     quantityThousandths: 0,
     unitCost: parseStoredCost(line.unitCost),
+    unitScale: line.unitScale,
     countedBatches: line.batches,
     countedAt: line.countedAt,
   }));
 }
 
 function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: string, sign: 1 | -1): StockMove[] {
-  return lines.flatMap(({ itemId, batches, unitCost }) =>
+  return lines.flatMap(({ itemId, batches, unitCost, unitScale }) =>
     batches.map((batch) => ({
       ...batch,
       kind,
       itemId,
       warehouseId,
+      unitScale,
       quantityThousandths: sign * batch.quantityThousandths,
       unitCost: parseStoredCost(unitCost),
     })),
@@ -80,17 +85,17 @@ function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: s
 }
 
 export const stockDocumentEffects: EffectsByType<StockDocument> = {
-  openingStock: { buildSummary, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
-  stockCount: { buildSummary, buildStockMoves: (count) => buildCountMoves(count, 'count') },
+  openingStock: { buildSummary: buildItemsSummary, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
+  stockCount: { buildSummary: buildItemsSummary, buildStockMoves: (count) => buildCountMoves(count, 'count') },
   stockTransfer: {
-    buildSummary,
+    buildSummary: buildItemsSummary,
     buildStockMoves: ({ lines, warehouseId, targetWarehouseId }) => [
       ...buildBatchMoves(lines, 'transfer', warehouseId, -1),
       ...buildBatchMoves(lines, 'transfer', targetWarehouseId, 1),
     ],
   },
   writeOff: {
-    buildSummary,
+    buildSummary: buildItemsSummary,
     buildStockMoves: ({ lines, warehouseId }) => buildBatchMoves(lines, 'writeOff', warehouseId, -1),
   },
 };

@@ -1,10 +1,16 @@
-import { sortBy } from 'es-toolkit';
-import { getBatchKey, mergeBatches, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
-import type { OrderedStockMove, StockMoveKind } from '../ledger';
-import { calculateCost, type UnitCost } from '../values';
-import { issueStock, receiveStock, returnStockToSupplier, type ItemBalance } from './movingAverage';
+import { clamp, difference, sortBy, sumBy, uniq } from 'es-toolkit';
+import { getBatchKey, isSameBatch, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
+import { compareMoveTimes, type DocumentReference, type OrderedStockMove, type StockAmendment } from '../ledger';
+import { calculateCost, prorate, type UnitCost } from '../values';
+import { amendMove, getCorrectedBatch } from './amendMoves';
+import { applyBatchChanges, deriveBatchChanges } from './batchChanges';
+import { MOVE_RULES } from './moveRules';
+import { issueStock, receiveStock, returnStockToSupplier, revalueStock, type ItemBalance } from './movingAverage';
 
+/** A move as it took effect: amended, in the batches that it really changed, and with its value. */
 export interface ValuedStockMove extends OrderedStockMove {
+  /** The move as its document states it. */
+  stated: OrderedStockMove;
   batchChanges: BatchQuantity[];
   /** The change of the item's value. */
   value: number;
@@ -14,91 +20,160 @@ export interface ValuedStockMove extends OrderedStockMove {
   balance: ItemBalance;
 }
 
-/** One item's state before the first of the moves to value. */
-export interface ValuationStart {
+/** One item's stock between two moves. */
+export interface StockState {
   balance: ItemBalance;
-  /** Batches by warehouse ID. Required only for the warehouses of count moves. */
   batchesByWarehouse: ReadonlyMap<string, BatchQuantity[]>;
-  /** The item's cost of goods sold, by sale ID. Required only for the `source` of each sale return move. */
-  saleCosts: ReadonlyMap<string, UnitCost>;
 }
 
-interface ValuationRule {
-  /** True if an inbound move is valued at its `unitCost`. Otherwise `getDerivedCost` applies. */
-  receivesAtOwnCost: boolean;
-  /** True if an outbound move is valued at its `unitCost`. Otherwise it takes the average cost. */
-  issuesAtOwnCost: boolean;
+export interface ValuationStart extends StockState {
+  /** All amendments of the item, in order of `hlc`. */
+  amendments: readonly StockAmendment[];
+  /** The earlier moves at the time of each sale that one of the moves returns. */
+  sourceMoves: readonly ValuedStockMove[];
+  /** The lots that the item has received. Only those that `listUnstockedLots` returns are required. */
+  receivedLots: readonly string[];
 }
 
-/** Null for a kind that does not change the item's value. */
-const VALUATION_RULES: Record<StockMoveKind, ValuationRule | null> = {
-  sale: { receivesAtOwnCost: false, issuesAtOwnCost: false },
-  saleReturn: { receivesAtOwnCost: false, issuesAtOwnCost: false },
-  purchase: { receivesAtOwnCost: true, issuesAtOwnCost: false },
-  purchaseReturn: { receivesAtOwnCost: false, issuesAtOwnCost: true },
-  transfer: null,
-  writeOff: { receivesAtOwnCost: false, issuesAtOwnCost: false },
-  count: { receivesAtOwnCost: false, issuesAtOwnCost: false },
-  opening: { receivesAtOwnCost: true, issuesAtOwnCost: false },
-};
-
-function deriveBatchChanges(move: OrderedStockMove, batches: readonly BatchQuantity[]): BatchQuantity[] {
-  const { lotNumber, expiryDate, quantityThousandths, countedBatches } = move;
-  return countedBatches
-    ? sortBy(subtractBatches(countedBatches, batches), [getBatchKey])
-    : [{ lotNumber, expiryDate, quantityThousandths }];
+/** What `move` adds to its item's cost of goods sold. */
+export function getCostOfSales({ kind, value, costAdjustment }: ValuedStockMove): number {
+  return MOVE_RULES[kind].isSale ? -value : -costAdjustment;
 }
 
-function getDerivedCost(
+/** The moves of a sale. A correction replaces the sale with another document at the same time. */
+function listSaleMoves(sale: DocumentReference, moves: readonly ValuedStockMove[]): ValuedStockMove[] {
+  const candidates = moves.filter((move) => move.kind === 'sale' && compareMoveTimes(move, sale) === 0);
+  const ownMoves = candidates.filter((move) => move.documentId === sale.id);
+  return ownMoves.length > 0 ? ownMoves : candidates;
+}
+
+/** The outbound moves whose goods `move` brings back, or brings to another warehouse. */
+function listOriginMoves(move: OrderedStockMove, earlierMoves: readonly ValuedStockMove[]): ValuedStockMove[] {
+  if (move.source) return listSaleMoves(move.source, earlierMoves);
+  const isTransferReceipt = move.kind === 'transfer' && move.quantityThousandths > 0;
+  return isTransferReceipt ? earlierMoves.filter(({ documentId }) => documentId === move.documentId) : [];
+}
+
+/** If the goods left another batch than their document states, they enter that one. */
+function followOrigin(
   move: OrderedStockMove,
-  balance: ItemBalance,
-  saleCosts: ValuationStart['saleCosts'],
-): UnitCost {
-  return (move.source && saleCosts.get(move.source.id)) ?? balance.averageCost ?? move.unitCost;
+  stated: OrderedStockMove,
+  originMoves: readonly ValuedStockMove[],
+): OrderedStockMove {
+  const origin = originMoves.find((candidate) => isSameBatch(candidate.stated, stated));
+  if (!origin || origin.batchChanges.some((change) => isSameBatch(change, move))) return move;
+  return { ...move, lotNumber: origin.lotNumber, expiryDate: origin.expiryDate };
 }
 
-function applyMove(
+/** The cost at which a sale's goods left. What it sold beyond the stock was revalued by the next receipt. */
+function getReturnCost(saleMoves: readonly ValuedStockMove[], oversoldCost: UnitCost | null): UnitCost {
+  const value = sumBy(saleMoves, (move) => {
+    const soldThousandths = -move.quantityThousandths;
+    const oversoldThousandths = clamp(-move.balance.quantityThousandths, 0, soldThousandths);
+    if (!oversoldCost || oversoldThousandths === 0) return -move.value;
+    const stockedValue = prorate(-move.value, soldThousandths - oversoldThousandths, soldThousandths);
+    return stockedValue + calculateCost(oversoldCost, oversoldThousandths);
+  });
+  return { value, quantityThousandths: Math.max(-sumQuantities(saleMoves), 1) };
+}
+
+function getReceiptCost(move: OrderedStockMove, balance: ItemBalance, saleMoves: readonly ValuedStockMove[]): UnitCost {
+  if (MOVE_RULES[move.kind].valuation === 'receipt') return move.unitCost;
+  if (saleMoves.length > 0) return getReturnCost(saleMoves, move.repricesOversold ? balance.averageCost : null);
+  return balance.averageCost ?? move.unitCost;
+}
+
+function applyValue(
   balance: ItemBalance,
   move: OrderedStockMove,
   quantityThousandths: number,
-  saleCosts: ValuationStart['saleCosts'],
+  originMoves: readonly ValuedStockMove[],
 ): Pick<ValuedStockMove, 'balance' | 'costAdjustment'> {
-  const rule = VALUATION_RULES[move.kind];
-  if (!rule || quantityThousandths === 0) return { balance, costAdjustment: 0 };
+  const { valuation } = MOVE_RULES[move.kind];
+  if (valuation === 'revaluation') return { balance: revalueStock(balance, move.unitCost), costAdjustment: 0 };
+  if (valuation === 'none' || quantityThousandths === 0) return { balance, costAdjustment: 0 };
   if (quantityThousandths < 0) {
-    const removeStock = rule.issuesAtOwnCost ? returnStockToSupplier : issueStock;
+    const removeStock = valuation === 'issue' ? returnStockToSupplier : issueStock;
     return { balance: removeStock(balance, -quantityThousandths, move.unitCost), costAdjustment: 0 };
   }
-  const unitCost = rule.receivesAtOwnCost ? move.unitCost : getDerivedCost(move, balance, saleCosts);
+  const unitCost = getReceiptCost(move, balance, originMoves);
   const newBalance = receiveStock(balance, quantityThousandths, unitCost);
   const costAdjustment = newBalance.value - balance.value - calculateCost(unitCost, quantityThousandths);
   return { balance: newBalance, costAdjustment };
 }
 
-/** Derives count differences and moving-average values for the moves of one item, given in move order. */
-export function valueStockMoves(start: ValuationStart, moves: readonly OrderedStockMove[]): ValuedStockMove[] {
+/** What a count found, plus the `countAdjustment` moves among `moves` that have its time. All are amended. */
+export function adjustCountedBatches(
+  count: Pick<OrderedStockMove, 'businessDate' | 'hlc' | 'warehouseId'>,
+  countedBatches: BatchQuantity[],
+  moves: readonly OrderedStockMove[],
+): BatchQuantity[] {
+  const adjustments = moves.filter(
+    (move) =>
+      move.kind === 'countAdjustment' && move.warehouseId === count.warehouseId && compareMoveTimes(move, count) === 0,
+  );
+  const receivedLots = new Set(adjustments.map(({ lotNumber }) => lotNumber));
+  const context = { amendments: [], otherMoves: adjustments, receivedLots };
+  return adjustments.reduce(
+    (batches, move) => applyBatchChanges(batches, deriveBatchChanges(batches, move, context)),
+    countedBatches,
+  );
+}
+
+function listPositiveLots(batches: readonly BatchQuantity[]): string[] {
+  return batches.filter((batch) => batch.quantityThousandths > 0).map((batch) => batch.lotNumber);
+}
+
+function listStockedLots({ batchesByWarehouse }: Pick<StockState, 'batchesByWarehouse'>): string[] {
+  return [...batchesByWarehouse.values()].flatMap(listPositiveLots);
+}
+
+/** The lots that `statedMoves` can take from and that are not in stock at `start`. A plain sale has none. */
+export function listUnstockedLots(
+  start: Pick<ValuationStart, 'batchesByWarehouse' | 'amendments'>,
+  statedMoves: readonly OrderedStockMove[],
+): string[] {
+  const issuedLots = statedMoves
+    .filter((move) => move.quantityThousandths < 0)
+    .map((move) => getCorrectedBatch(amendMove(move, start.amendments), start.amendments).lotNumber);
+  return difference(uniq(issuedLots), ['', ...listStockedLots(start)]);
+}
+
+/**
+ * Derives the batches and moving-average values of one item's moves. `statedMoves` are in move order, and include every
+ * move that has the time of one of them.
+ */
+export function valueStockMoves(
+  start: ValuationStart,
+  statedMoves: readonly OrderedStockMove[],
+): { valuedMoves: ValuedStockMove[]; end: StockState } {
+  const { amendments } = start;
+  const amendedMoves = statedMoves.map((move) => amendMove(move, amendments));
   const batchesByWarehouse = new Map(start.batchesByWarehouse);
-  const saleCosts = new Map(start.saleCosts);
-  const valuedMoves: ValuedStockMove[] = [];
+  const knownMoves = [...start.sourceMoves];
+  const receivedLots = new Set([...start.receivedLots, ...listStockedLots(start)]);
+  const batchContext = { amendments, otherMoves: amendedMoves, receivedLots };
   let previousBalance = start.balance;
 
-  for (const move of moves) {
-    const batches = batchesByWarehouse.get(move.warehouseId);
-    const batchChanges = deriveBatchChanges(move, batches ?? []);
-    if (batches) batchesByWarehouse.set(move.warehouseId, mergeBatches([...batches, ...batchChanges]));
+  for (const [index, stated] of statedMoves.entries()) {
+    const originMoves = listOriginMoves(stated, knownMoves);
+    const move = followOrigin(amendedMoves[index] ?? stated, stated, originMoves);
+    const batches = batchesByWarehouse.get(move.warehouseId) ?? [];
+    const countedBatches = move.countedBatches && adjustCountedBatches(move, move.countedBatches, amendedMoves);
+    let batchChanges: BatchQuantity[] = [];
+    if (countedBatches) batchChanges = sortBy(subtractBatches(countedBatches, batches), [getBatchKey]);
+    else if (move.kind !== 'countAdjustment') batchChanges = deriveBatchChanges(batches, move, batchContext);
+    batchesByWarehouse.set(move.warehouseId, applyBatchChanges(batches, batchChanges));
+    for (const lotNumber of listPositiveLots(batchChanges)) receivedLots.add(lotNumber);
 
     const quantityThousandths = sumQuantities(batchChanges);
-    const { balance, costAdjustment } = applyMove(previousBalance, move, quantityThousandths, saleCosts);
+    const { balance, costAdjustment } = applyValue(previousBalance, move, quantityThousandths, originMoves);
+    const { lotNumber, expiryDate } = countedBatches ? move : (batchChanges[0] ?? move);
     const value = balance.value - previousBalance.value;
-    if (move.kind === 'sale') {
-      const saleCost = saleCosts.get(move.documentId) ?? { value: 0, quantityThousandths: 0 };
-      saleCosts.set(move.documentId, {
-        value: saleCost.value - value,
-        quantityThousandths: saleCost.quantityThousandths - quantityThousandths,
-      });
-    }
-    valuedMoves.push({ ...move, quantityThousandths, batchChanges, value, costAdjustment, balance });
+    const derivedFields = { lotNumber, expiryDate, quantityThousandths, countedBatches, batchChanges };
+    knownMoves.push({ ...move, ...derivedFields, stated, value, costAdjustment, balance });
     previousBalance = balance;
   }
-  return valuedMoves;
+  const valuedMoves = knownMoves.slice(start.sourceMoves.length);
+  return { valuedMoves, end: { balance: previousBalance, batchesByWarehouse } };
 }

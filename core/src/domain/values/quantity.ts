@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { BusinessRuleError } from '../errors';
+import { prorate } from './arithmetic';
 import { formatDecimal } from './decimalText';
 
 const MAX_QUANTITY_THOUSANDTHS = 10 ** 12;
@@ -10,6 +11,11 @@ export function parseQuantity(quantity: string, unitFactor = '1', field?: string
   if (thousandths.gt(MAX_QUANTITY_THOUSANDTHS)) throw new BusinessRuleError('quantityTooLarge', {}, field);
   if (!thousandths.round().eq(thousandths)) throw new BusinessRuleError('quantityTooPrecise', {}, field);
   return thousandths.toNumber();
+}
+
+/** Converts a quantity between two values of an item's `unitScale`. */
+export function rescaleQuantity(quantityThousandths: number, sourceScale = 1, targetScale = 1): number {
+  return sourceScale === targetScale ? quantityThousandths : prorate(quantityThousandths, targetScale, sourceScale);
 }
 
 /** The plain decimal string of a quantity in base units, as a form field holds it. */

@@ -8,6 +8,9 @@ export interface UnitCost {
   quantityThousandths: number;
 }
 
+/** For a move that has no cost of its own. */
+export const ZERO_COST: UnitCost = { value: 0, quantityThousandths: 1000 };
+
 export function calculateCost(unitCost: UnitCost, quantityThousandths: number): number {
   return prorate(unitCost.value, quantityThousandths, unitCost.quantityThousandths);
 }
@@ -27,4 +30,9 @@ export function fromStoredCost(storedCost: string, baseCurrency: CurrencyScale):
 /** A stored cost has three decimals, so the cost of 1,000 base units (1,000,000 thousandths) is an exact integer. */
 export function parseStoredCost(storedCost: string): UnitCost {
   return { value: roundToInteger(new Big(storedCost).times(1000)), quantityThousandths: 1_000_000 };
+}
+
+/** The inverse of `parseStoredCost`. */
+export function formatStoredCost(unitCost: UnitCost): string {
+  return new Big(calculateCost(unitCost, 1_000_000)).div(1000).toFixed();
 }

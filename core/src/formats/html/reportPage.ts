@@ -47,9 +47,10 @@ export async function buildReportPage(
   ]);
   const columns = listUsedColumns(report);
   const table = await renderLongTable(`${title} · ${dates}`, columns.map(toTableColumn), generateRows(report, columns));
+  const warning = report.missingCosts ? markup`<p>${report.missingCosts.warning}</p>` : '';
   return {
     title: `${title} ${range.to}`,
     language,
-    body: markup`${renderHeading({ language, letterhead, title, fields })}${table}`,
+    body: markup`${renderHeading({ language, letterhead, title, fields })}${warning}${table}`,
   };
 }

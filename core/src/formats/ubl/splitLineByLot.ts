@@ -8,6 +8,7 @@ import {
   type InvoiceLine,
   type Item,
 } from '../../domain';
+import { rescaleFactor } from '../../domain/items';
 
 /** The names of the `AdditionalItemProperty` elements that carry a unit which has no standard code. */
 export const UNIT_PROPERTIES = {
@@ -30,8 +31,10 @@ export interface LotLine
  * Returns one line for each allocation, since UBL has no quantity per lot. If an allocation is not a whole number of
  * the line's unit, all the lines are in the base unit.
  */
-export function splitLineByLot(line: InvoiceLine, { units }: Pick<Item, 'units'>): LotLine[] {
-  const [baseUnit] = units;
+export function splitLineByLot(line: InvoiceLine, { units, unitScale }: Pick<Item, 'units' | 'unitScale'>): LotLine[] {
+  // The item can have gained a smaller base unit since the invoice.
+  const baseFactor = rescaleFactor('1', line.unitScale, unitScale);
+  const baseUnit = units.find(({ factor }) => factor === baseFactor) ?? units[0];
   const barcode = units.find(({ id }) => id === line.unitId)?.barcodes[0];
   const wholeLine = { ...line, ...(line.allocations[0] ?? UNTRACKED_BATCH), baseUnitName: baseUnit.name, barcode };
   if (line.allocations.length <= 1) return [wholeLine];

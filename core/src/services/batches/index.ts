@@ -1,3 +1,4 @@
+export * from './batchCorrections';
 export * from './batchQueries';
 export * from './sellableStock';
 export * from './stoppedLots';

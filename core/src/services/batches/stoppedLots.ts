@@ -1,8 +1,16 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { compact, groupBy, mapValues, uniq } from 'es-toolkit';
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { v5 as createUuidV5 } from 'uuid';
-import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
-import { normalizeLotNumber, type MasterRecordOf } from '../../domain';
+import {
+  createJsonFieldSelector,
+  getPrefixEnd,
+  parseAmendmentJson,
+  precompileQuery,
+  type Db,
+  type Tables,
+} from '../../database';
+import { normalizeLotNumber, type MasterRecordOf, type StockAmendment } from '../../domain';
 import { saveMasterRecord, type WriteContext } from '../framework';
 
 // Each lot has its own record, so that two offline devices can stop different lots of one item.
@@ -16,7 +24,7 @@ interface StoppedLot {
 }
 
 const selectSettingField = createJsonFieldSelector<MasterRecordOf<'featureSetting'>>('data');
-const selectLotField = createJsonFieldSelector<StoppedLot>('data', '$.value');
+const selectLotField = createJsonFieldSelector<StoppedLot>('master_data.data', '$.value');
 
 const LOT_COLUMNS = [selectLotField('itemId').as('itemId'), selectLotField('lotNumber').as('lotNumber')] as const;
 
@@ -32,18 +40,55 @@ export function selectStoppedLots(): SelectQueryBuilder<Tables, 'master_data', S
   return expressionBuilder<Tables, never>().selectFrom('master_data').select(LOT_COLUMNS).where(IS_STOP_RECORD);
 }
 
-function loadStopRecords(db: Db): Promise<(StoppedLot & { id: string })[]> {
-  return db
+interface StopRecord {
+  id: string;
+  itemId: string;
+  /** The record's own lot, and those to which it was corrected. */
+  lotNumbers: string[];
+}
+
+/** The lot that an offline device stopped can have been corrected to another number. Then no receipt has the old one. */
+const selectStops = precompileQuery((db) =>
+  db
     .selectFrom('master_data')
     .select(['id', ...LOT_COLUMNS])
-    .where(IS_STOP_RECORD)
-    .execute();
+    .select((builder) => {
+      const receipts = builder
+        .selectFrom('lot_receipts')
+        .select('hlc')
+        .where('lot_receipts.lotNumber', '=', selectLotField('lotNumber'))
+        .where('lot_receipts.itemId', '=', selectLotField('itemId'));
+      const corrections = builder
+        .selectFrom('stock_amendments')
+        .select(['hlc', 'documentId', 'stock_amendments.data'])
+        .where('stock_amendments.itemId', '=', selectLotField('itemId'))
+        .where(builder.not(builder.exists(receipts)));
+      return jsonArrayFrom(corrections).$castTo<string>().as('amendments');
+    })
+    .where(IS_STOP_RECORD),
+);
+
+function listCorrectedLots(lotNumber: string, amendments: readonly StockAmendment[]): string[] {
+  const lotNumbers = [lotNumber];
+  for (const amendment of amendments) {
+    if (amendment.kind === 'batch' && lotNumbers.includes(amendment.oldBatch.lotNumber))
+      lotNumbers.push(amendment.newBatch.lotNumber);
+  }
+  return compact(lotNumbers);
+}
+
+async function loadStopRecords(db: Db): Promise<StopRecord[]> {
+  return (await selectStops(db, {})).map(({ id, itemId, lotNumber, amendments }) => ({
+    id,
+    itemId,
+    lotNumbers: listCorrectedLots(normalizeLotNumber(lotNumber), parseAmendmentJson(amendments)),
+  }));
 }
 
 export async function loadStoppedLots(db: Db): Promise<StoppedLotsByItem> {
   return mapValues(
     groupBy(await loadStopRecords(db), ({ itemId }) => itemId),
-    (lots) => lots.map(({ lotNumber }) => normalizeLotNumber(lotNumber)),
+    (records) => uniq(records.flatMap(({ lotNumbers }) => lotNumbers)),
   );
 }
 
@@ -53,7 +98,7 @@ export async function saveLotStop(
 ): Promise<void> {
   const value: StoppedLot = { itemId, lotNumber: normalizeLotNumber(lotNumber) };
   const storedIds = (await loadStopRecords(context.db))
-    .filter((record) => record.itemId === itemId && normalizeLotNumber(record.lotNumber) === value.lotNumber)
+    .filter((record) => record.itemId === itemId && record.lotNumbers.includes(value.lotNumber))
     .map((record) => record.id);
   const lotId = ID_PREFIX + createUuidV5(`${itemId}/${value.lotNumber}`, createUuidV5.URL);
   for (const id of new Set([lotId, ...storedIds]))

@@ -13,6 +13,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import { listDocumentChanges, type DocumentChange } from '../../domain/corrections';
+import { followCorrectedBatches } from '../batches';
 import {
   auditApprovals,
   buildAuditSubject,
@@ -91,6 +92,7 @@ async function writeCorrection(
   const { document: replacement } = await getDocument(db, input.id);
   if (replacement.replaces?.id !== original.id || !canReplaceType(original.type, replacement.type))
     throw new BusinessRuleError('notCorrectable');
+  await followCorrectedBatches(correctionContext, original, replacement);
   await requireCompatibleReturns(db, original, replacement);
 
   const moneyDifference = await bookMoneyDifference(

@@ -17,6 +17,7 @@ import {
   type ServiceContext,
   type StoredDocument,
 } from '../framework';
+import { restateDocument } from '../items';
 import { loadCompanions, loadDependents, loadPostingGroup } from './relatedDocuments';
 
 export const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
@@ -45,7 +46,7 @@ async function getRequestedDocument(context: ServiceContext, documentId: string)
   const stored = await getVisibleDocument(context, documentId);
   if (!getDocumentTraits(stored.document.type).voidRule) throw new BusinessRuleError('notVoidable');
   if (!canRequestVoid(context.user, stored.document)) throw new BusinessRuleError('permissionDenied');
-  return stored;
+  return { ...stored, document: await restateDocument(context.db, stored.document) };
 }
 
 /** Throws unless the user can void `documentId`, together with everything that the same action posted. */

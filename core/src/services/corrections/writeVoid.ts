@@ -12,6 +12,7 @@ import {
 import { writeOffExchangeResidues } from '../accounts';
 import { reallocatePartyCredit } from '../debts';
 import { findDocument, getMasterRecord, postDocument, type CommandContext, type Correction } from '../framework';
+import { keepCostOfVoidedReceipts } from '../items';
 
 export interface CorrectionContext extends CommandContext {
   correction: Correction;
@@ -62,6 +63,9 @@ export async function settleAfterVoids(
   context: CommandContext,
   voidedDocuments: readonly PostedDocument[],
 ): Promise<void> {
-  for (const document of voidedDocuments) await reallocatePartyCredit(context, document);
+  for (const document of voidedDocuments) {
+    await reallocatePartyCredit(context, document);
+    await keepCostOfVoidedReceipts(context, document);
+  }
   await writeOffExchangeResidues(context);
 }

@@ -39,9 +39,10 @@ export function requireAnswer(
   code: QuestionCode,
   parameters: ErrorParameters,
   usualAnswer: boolean,
+  figures: RefusalFigure[] = [],
 ): boolean {
   const [approval] = findApprovals(context, code, parameters);
-  if (!approval) throw new AnswerRequiredError(code, parameters, usualAnswer);
+  if (!approval) throw new AnswerRequiredError(code, parameters, usualAnswer, figures);
   return approval.answer ?? usualAnswer;
 }
 

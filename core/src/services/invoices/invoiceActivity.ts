@@ -10,6 +10,7 @@ import {
 } from '../../domain';
 import { buildDocumentCondition, DOCUMENT_LIST_COLUMNS, getReadableDocument, type DocumentListRow } from '../documents';
 import { defineQuery, type ServiceContext } from '../framework';
+import { restateDocument } from '../items';
 import { getOpenItem, listEffectiveReturns, toOwedAmount } from './invoiceHistory';
 
 /** An invoice's open amount and related documents. The lists hold only the documents that the user may see. */
@@ -44,7 +45,7 @@ async function listSettlements(
 
 async function hasReturnableLines({ db }: ServiceContext, invoice: Invoice): Promise<boolean> {
   if (!hasDocumentType(invoice, DEBT_INVOICE_TYPES)) return false;
-  const sourceLines = listSourceLines(invoice, await listEffectiveReturns(db, invoice));
+  const sourceLines = listSourceLines(await restateDocument(db, invoice), await listEffectiveReturns(db, invoice));
   return sourceLines.some((line) => getReturnableThousandths(line) > 0);
 }
 

@@ -9,6 +9,7 @@ import {
   type ReturnSourceType,
 } from '../../domain';
 import { applyDirection } from '../../domain/debts';
+import { restateDocuments } from '../items';
 
 /**
  * Converts `debit`, an amount on the party's account, so that it is positive while an invoice of `type` is unsettled.
@@ -39,7 +40,7 @@ function followReplacedSource(document: Invoice, replaced: Invoice, source: Invo
   return { ...document, lines };
 }
 
-/** The returns against any version of `source`. Their `sourceLineIndex` refers to the lines of `source` itself. */
+/** The restated returns against any version of the restated `source`. Their `sourceLineIndex` refers to its lines. */
 export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSourceType>): Promise<Invoice[]> {
   const returnType = RETURN_TYPE_BY_SOURCE[source.type];
   const query = db
@@ -47,11 +48,11 @@ export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSour
     .where('referenceId', 'in', toSqlList(await listVersionIds(db, source.id)))
     .where('type', '=', returnType)
     .where('status', '=', 'effective');
-  const returns = await loadDocuments(query, [returnType]);
+  const returns = await restateDocuments(db, await loadDocuments(query, [returnType]));
   const otherIds = returns.flatMap((document) =>
     document.source && document.source.id !== source.id ? [document.source.id] : [],
   );
-  const otherVersions = await loadDocumentsByIds(db, otherIds, [source.type]);
+  const otherVersions = await restateDocuments(db, await loadDocumentsByIds(db, otherIds, [source.type]));
   return returns.map((document) => {
     const replaced = otherVersions.find(({ id }) => id === document.source?.id);
     return replaced ? followReplacedSource(document, replaced, source) : document;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, normalizeLotNumber, RETURN_TYPE_BY_SOURCE } from '../../domain';
+import { idSchema, normalizeLotNumber, parseDecimalText, RETURN_TYPE_BY_SOURCE } from '../../domain';
+import { rescaleFactor } from '../../domain/items';
 import {
   defineCommand,
   defineQuery,
@@ -13,6 +14,8 @@ import {
 import { POST_ANY_RETURN, type ReturnInput, type UnlinkedReturnInput } from './returnInput';
 
 export type AnyReturnInput = ReturnInput | UnlinkedReturnInput;
+
+type LineInput = ReturnInput['lines'][number];
 
 const returnAutosaveSchema = z.object({
   type: z.enum(RETURN_TYPE_BY_SOURCE),
@@ -58,8 +61,17 @@ export const listUnfinishedReturns = defineQuery({
 });
 
 /** An autosave of schema version 2 has the lot number in its `batchKey` as it was typed. */
-function getLineKey({ sourceLineIndex, batchKey }: ReturnInput['lines'][number]): string {
+function getLineKey({ sourceLineIndex, batchKey }: LineInput): string {
   return `${sourceLineIndex}|${normalizeLotNumber(batchKey ?? '')}`;
+}
+
+function restoreLine(blank: LineInput, autosaved: LineInput | undefined): LineInput {
+  if (!autosaved) return blank;
+  const { batchKey, unitScale } = blank;
+  const parsed = parseDecimalText(autosaved.quantity ?? '');
+  const isConverted = autosaved.usesBaseUnit && autosaved.unitScale !== unitScale && 'value' in parsed;
+  const quantity = isConverted ? rescaleFactor(parsed.value, autosaved.unitScale, unitScale) : autosaved.quantity;
+  return { ...autosaved, batchKey, unitScale, quantity };
 }
 
 /**
@@ -68,10 +80,6 @@ function getLineKey({ sourceLineIndex, batchKey }: ReturnInput['lines'][number])
 export function restoreReturnInput(blank: AnyReturnInput, autosaved: AnyReturnInput): AnyReturnInput {
   if (!('sourceId' in blank && 'sourceId' in autosaved)) return autosaved;
   const autosavedLines = new Map(autosaved.lines.map((line) => [getLineKey(line), line]));
-  const lines = blank.lines.map((line) => ({
-    ...line,
-    ...autosavedLines.get(getLineKey(line)),
-    batchKey: line.batchKey,
-  }));
+  const lines = blank.lines.map((line) => restoreLine(line, autosavedLines.get(getLineKey(line))));
   return { ...autosaved, lines };
 }

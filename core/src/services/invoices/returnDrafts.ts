@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import { maxBy, pick, sumBy } from 'es-toolkit';
 import {
-  BASE_UNIT_ID,
   deriveUnitPrice,
   getBatchKey,
   getBatchQuantity,
@@ -16,6 +15,7 @@ import {
   type Currency,
   type DocumentOf,
   type Invoice,
+  type Item,
   type InvoiceLine,
   type ReturnQuantity,
   type ReturnRow,
@@ -24,10 +24,11 @@ import {
 } from '../../domain';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../framework';
+import { restateDocument } from '../items';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnHeaderInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
 
-const LINE_FIELDS = ['itemId', 'itemName', 'unitName', 'unitFactor'] as const;
+const LINE_FIELDS = ['itemId', 'itemName', 'unitName', 'unitFactor', 'unitScale'] as const;
 const INVOICE_FIELDS = ['type', 'number', 'businessDate', 'party', 'currency', 'freight'] as const;
 
 export interface ReturnableLine extends ReturnRow, Pick<InvoiceLine, (typeof LINE_FIELDS)[number]> {
@@ -47,6 +48,7 @@ export interface ReturnableInvoice extends Pick<DocumentOf<ReturnSourceType>, (t
 export interface ReturnLineValues extends ReturnQuantity {
   sourceLineIndex: number;
   batchKey: string;
+  unitScale?: number;
 }
 
 export interface ReturnDraft {
@@ -77,11 +79,13 @@ function copyHeader(reissued: Invoice): Omit<ReturnHeaderInput, 'id'> {
 }
 
 async function findReissuedReturn(context: ServiceContext, id: string | undefined): Promise<Invoice | null> {
-  return id ? (await getReadableDocument(context, id, Object.values(RETURN_TYPE_BY_SOURCE))).document : null;
+  if (!id) return null;
+  const { document } = await getReadableDocument(context, id, Object.values(RETURN_TYPE_BY_SOURCE));
+  return restateDocument(context.db, document);
 }
 
-export function buildBlankLine({ sourceLineIndex, batch }: ReturnableLine): ReturnLineValues {
-  return { sourceLineIndex, quantity: '', usesBaseUnit: false, batchKey: batch ? getBatchKey(batch) : '' };
+export function buildBlankLine({ sourceLineIndex, batch, unitScale }: ReturnableLine): ReturnLineValues {
+  return { sourceLineIndex, unitScale, quantity: '', usesBaseUnit: false, batchKey: batch ? getBatchKey(batch) : '' };
 }
 
 /** The values of `line`, with the quantity that `reissued` returned of it. */
@@ -142,9 +146,12 @@ export async function loadReturnDraft(
 /** The initial values of the form that returns goods against `invoiceId`. */
 export const getReturnDraft = defineQuery({ permission: POST_ANY_RETURN, run: loadReturnDraft });
 
-function buildUnlinkedLine({ quantityThousandths, ...batch }: StockedBatch): UnlinkedReturnInput['lines'][number] {
+function buildUnlinkedLine(
+  { quantityThousandths, ...batch }: StockedBatch,
+  { units }: Item,
+): UnlinkedReturnInput['lines'][number] {
   const quantity = toBaseUnits(quantityThousandths);
-  return { ...pick(batch, ['itemId', 'lotNumber', 'expiryDate']), unitId: BASE_UNIT_ID, quantity, unitPrice: '' };
+  return { ...pick(batch, ['itemId', 'lotNumber', 'expiryDate']), unitId: units[0].id, quantity, unitPrice: '' };
 }
 
 /** The initial values of the form that returns goods without an invoice. */
@@ -158,7 +165,7 @@ export const getUnlinkedReturnDraft = defineQuery({
       return {
         currency,
         warehouseId,
-        lines: batch ? [buildUnlinkedLine(batch)] : [],
+        lines: batch ? [buildUnlinkedLine(batch, await getMasterRecord(context.db, 'item', batch.itemId))] : [],
         refund: { method: 'cash', currency },
       };
     }

@@ -9,6 +9,7 @@ import {
   percentageField,
   type InvoiceReturnType,
   type Permission,
+  unitScaleSchema,
 } from '../../domain';
 import type { DocumentFields } from '../framework';
 import { createLinesField, invoiceInputSchema, invoiceLineInputSchema, paymentInputSchema } from './invoiceInput';
@@ -35,6 +36,8 @@ export const returnInputSchema = returnHeaderSchema.extend({
       quantity: allowBlank(decimalField),
       /** By default `quantity` is in the unit of the invoice's line. */
       usesBaseUnit: z.boolean().default(false),
+      /** The item's when the form was filled, by which an autosaved quantity of base units is converted. */
+      unitScale: unitScaleSchema,
       /** The `getBatchKey` of the batch that is returned. Without one, the line's batches return in their order. */
       batchKey: allowBlank(z.string()),
     }),

@@ -1,6 +1,5 @@
 import { toSqlList } from '../../database';
 import {
-  BASE_UNIT_ID,
   BusinessRuleError,
   hasPermission,
   listSourceLines,
@@ -22,6 +21,7 @@ import {
   requirePermission,
   type ServiceContext,
 } from '../framework';
+import { restateDocument } from '../items';
 import { getOpenItem, listEffectiveReturns } from './invoiceHistory';
 import { POST_ANY_RETURN, RETURN_PERMISSIONS } from './returnInput';
 
@@ -41,7 +41,8 @@ export interface ReturnSource {
  */
 export async function loadReturnSource(context: ServiceContext, sourceId: string): Promise<ReturnSource> {
   const { db, user } = context;
-  const { document: source, status } = await getDocument(db, sourceId, SOURCE_TYPES);
+  const { document, status } = await getDocument(db, sourceId, SOURCE_TYPES);
+  const source = await restateDocument(db, document);
   requirePermission(user, RETURN_PERMISSIONS[RETURN_TYPE_BY_SOURCE[source.type]]);
   if (status !== 'effective') throw new BusinessRuleError('returnOfVoidedInvoice');
 
@@ -51,10 +52,10 @@ export async function loadReturnSource(context: ServiceContext, sourceId: string
     'item',
     source.lines.map((line) => line.itemId),
   );
-  const lines = listSourceLines(source, returns).map((sourceLine) => ({
-    ...sourceLine,
-    baseUnit: { unitId: BASE_UNIT_ID, unitName: getItem(sourceLine.line.itemId).units[0].name, unitFactor: '1' },
-  }));
+  const lines = listSourceLines(source, returns).map((sourceLine) => {
+    const { id: unitId, name: unitName } = getItem(sourceLine.line.itemId).units[0];
+    return { ...sourceLine, baseUnit: { unitId, unitName, unitFactor: '1' } };
+  });
   const warehouse = await getMasterRecord(db, 'warehouse', source.warehouseId);
   const { warehouseId } = warehouse.isDeleted ? await getCurrentDevice(context) : source;
   return { source, returns, lines, warehouseId, debt: await getOpenItem(db, source) };

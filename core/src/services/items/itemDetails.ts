@@ -16,6 +16,8 @@ import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from 
 import { loadAverageCosts } from './averageCosts';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
+import { listUncostedItemIds } from './missingCosts';
+import { findUndoableConversion } from './smallerUnit';
 
 export interface ItemDetails extends StockedItem {
   groupName: string | null;
@@ -27,6 +29,9 @@ export interface ItemDetails extends StockedItem {
   batches: BatchQuantity[];
   warehouseQuantities: { warehouseId: string; quantityThousandths: number }[];
   hasHistory: boolean;
+  /** Some of its goods were counted or sold without a cost. False for a user without `costs.view`. */
+  isCostMissing: boolean;
+  canUndoSmallerUnit: boolean;
 }
 
 async function findAverageCost(db: Db, item: Item): Promise<string | null> {
@@ -54,6 +59,8 @@ export const getItemDetails = defineQuery({
         quantityThousandths: sumQuantities(rows),
       })),
       hasHistory: await hasItemHistory(db, itemId),
+      isCostMissing: hasPermission(user, 'costs.view') && (await listUncostedItemIds(db, [itemId])).length > 0,
+      canUndoSmallerUnit: (await findUndoableConversion(db, item)) !== null,
     };
   },
 });

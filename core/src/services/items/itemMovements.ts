@@ -17,9 +17,12 @@ import {
 /** Any one of these permissions allows browsing items and their movements. */
 export const VIEW_ITEMS: AccessRule = ['items.manage', 'stock.manage', 'purchases.manage', 'reports.view'];
 
+/** A `countAdjustment` moves nothing itself: its count's quantity includes it. */
+type ListedMoveKind = Exclude<StockMoveKind, 'countAdjustment'>;
+
 export interface ItemMovement {
   key: string;
-  kind: StockMoveKind;
+  kind: ListedMoveKind;
   businessDate: IsoDate;
   postedAt: number;
   warehouseId: string;
@@ -84,6 +87,8 @@ export const listItemMovements = defineQuery({
       ])
       .select(visibilityFilter.as('isVisible'))
       .where('itemId', '=', itemId)
+      .where('kind', '<>', sql.lit('countAdjustment'))
+      .$narrowType<{ kind: ListedMoveKind }>()
       .where(await buildMovementFilter(context.db, searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))
       .orderBy('move.businessDate', 'desc')

@@ -17,14 +17,22 @@ function getUnitFieldPath(unitIndex: number, fieldName: string): string {
   return unitIndex === 0 ? fieldName : `otherUnits.${unitIndex - 1}.${fieldName}`;
 }
 
+export function isSameName(a: string, b: string): boolean {
+  return normalizeSearchText(a) === normalizeSearchText(b);
+}
+
 export function checkPriceLimit(price: string | null, currency: CurrencyScale, field: string): void {
   checkAmountLimit(toMinorUnits(price ?? 0, currency), field);
 }
 
-export function requireValidUnits(units: Item['units'], priceCurrency: CurrencyScale): void {
+export function requireValidUnits(
+  units: Item['units'],
+  priceCurrency: CurrencyScale,
+  getFieldPath = getUnitFieldPath,
+): void {
   const names = units.map((unit) => normalizeSearchText(unit.name));
   for (const [unitIndex, unit] of units.entries()) {
-    const getPath = (fieldName: string): string => getUnitFieldPath(unitIndex, fieldName);
+    const getPath = (fieldName: string): string => getFieldPath(unitIndex, fieldName);
     if (names.indexOf(normalizeSearchText(unit.name)) < unitIndex) {
       throw new BusinessRuleError('unitNameRepeated', {}, getPath('name'));
     }
@@ -55,23 +63,38 @@ export async function requireUniqueBarcodes(db: Db, itemId: string, units: Item[
 }
 
 /**
- * Asks when the base unit of a stocked item is renamed and a unit is added. The user probably means a smaller base unit
- * ("carton" becomes "piece"), but the stock keeps its number: 5 cartons become 5 pieces.
+ * The stock is a number of base units, so another name for that unit changes what the stock is: 4 boxes would become 4
+ * strips. Refuses to swap it with another unit, and asks before any other change of its name.
  */
-export async function confirmBaseUnitChange(
-  context: CommandContext,
-  previous: Item,
-  units: Item['units'],
-): Promise<void> {
+export async function checkBaseUnitName(context: CommandContext, previous: Item, units: Item['units']): Promise<void> {
   const oldUnitName = previous.units[0].name;
   const newUnitName = units[0].name;
-  if (oldUnitName === newUnitName || units.length <= previous.units.length) return;
+  if (isSameName(oldUnitName, newUnitName)) return;
   const balance = await context.db
     .selectFrom('item_balances')
     .select('balanceThousandths')
     .where('itemId', '=', previous.id)
     .executeTakeFirst();
-  if (!balance?.balanceThousandths) return;
-  const quantity = formatQuantity(balance.balanceThousandths);
-  requireConfirmation(context, 'baseUnitChanged', { quantity, oldUnitName, newUnitName });
+  if (!balance) return;
+  const parameters = { quantity: formatQuantity(balance.balanceThousandths), oldUnitName, newUnitName };
+  const isSwap =
+    units.some(({ name }) => isSameName(name, oldUnitName)) ||
+    previous.units.some(({ name }) => isSameName(name, newUnitName));
+  if (isSwap) throw new BusinessRuleError('baseUnitSwapped', parameters, 'baseUnitName');
+  requireConfirmation(context, 'baseUnitChanged', parameters);
+}
+
+/** Asks before `item` takes a name that another item has. */
+export async function confirmRepeatedName(context: CommandContext, id: string, name: string): Promise<void> {
+  const otherItem = await context.db
+    .selectFrom('items')
+    .select(['name', 'isActive'])
+    .where('searchText', '=', normalizeSearchText(name))
+    .where('isDeleted', '=', 0)
+    .where('id', '<>', id)
+    .executeTakeFirst();
+  if (!otherItem) return;
+  requireConfirmation(context, otherItem.isActive ? 'itemNameRepeated' : 'inactiveItemNameRepeated', {
+    itemName: otherItem.name,
+  });
 }

@@ -106,15 +106,39 @@ it.each([true, false])('refuses to change isService=%s of an item that was sold'
   });
 });
 
-it('needs confirmation to rename the base unit of a stocked item while adding a unit', async () => {
-  const item = await addItem(session, { baseUnitName: 'carton', cost: '700', openingQuantity: '5' });
+it('refuses to swap the base unit of a stocked item with another unit', async () => {
+  const item = await addItem(session, { baseUnitName: 'carton', cost: '700', openingQuantity: '4' });
 
   const saving = saveItem(session, { ...toItemInput(item), baseUnitName: 'piece', otherUnits: [CARTON] });
 
-  await expect(saving).rejects.toMatchObject({
+  await expect(saving).rejects.toMatchObject({ code: 'baseUnitSwapped', field: 'baseUnitName' });
+});
+
+it('needs confirmation to rename the base unit of a stocked item', async () => {
+  const item = await addItem(session, { baseUnitName: 'carton', cost: '700', openingQuantity: '5' });
+
+  await expect(saveItem(session, { ...toItemInput(item), baseUnitName: 'piece' })).rejects.toMatchObject({
     code: 'baseUnitChanged',
     parameters: { quantity: '5', oldUnitName: 'carton', newUnitName: 'piece' },
   });
+});
+
+it.each([
+  { isActive: true, code: 'itemNameRepeated' },
+  { isActive: false, code: 'inactiveItemNameRepeated' },
+])('asks $code before a second item takes the same name in another spelling', async ({ isActive, code }) => {
+  const item = await addItem(session, { name: 'أرز بسمتي', isActive });
+
+  const saving = saveItem(session, { ...toItemInput(item), id: 'second', name: 'ارز  بسمتي' });
+
+  await expect(saving).rejects.toMatchObject({ name: 'ConfirmationRequiredError', code });
+});
+
+it('does not ask again when an item with a repeated name is edited', async () => {
+  await addItem(session, { name: 'Rice' });
+  const item = await addItem(session, { name: 'Rice' });
+
+  expect(await saveItem(session, { ...toItemInput(item), minimumStock: '2' })).toMatchObject({ name: 'Rice' });
 });
 
 it('refuses to delete an item with moves', async () => {

@@ -36,9 +36,17 @@ import {
   type CommandContext,
   type MasterFields,
 } from '../framework';
+import { applyEditedCost } from './costCorrections';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost } from './itemQueries';
-import { checkPriceLimit, confirmBaseUnitChange, requireUniqueBarcodes, requireValidUnits } from './itemRules';
+import {
+  checkBaseUnitName,
+  checkPriceLimit,
+  confirmRepeatedName,
+  isSameName,
+  requireUniqueBarcodes,
+  requireValidUnits,
+} from './itemRules';
 
 const barcodesField = z
   .array(z.string().transform(extractItemBarcode).pipe(z.string().max(100, 'textTooLong')))
@@ -49,6 +57,8 @@ export const itemInputSchema = z.object({
   id: idSchema,
   name: nameField,
   groupId: allowBlank(idSchema),
+  /** The base unit that the form showed. Its quantities and factors are wrong for another one. */
+  baseUnitId: idSchema.optional(),
   baseUnitName: nameField,
   retailPrice: decimalField,
   wholesalePrice: allowBlank(decimalField),
@@ -84,6 +94,7 @@ export function toItemInput(item: Item): ItemInput {
   const [baseUnit, ...otherUnits] = item.units;
   return {
     ...pick(item, ['id', 'name', 'groupId', 'priceCurrency', 'taxClass', 'cost', 'isService', 'isActive']),
+    baseUnitId: baseUnit.id,
     baseUnitName: baseUnit.name,
     retailPrice: baseUnit.retailPrice ?? '',
     wholesalePrice: baseUnit.wholesalePrice,
@@ -100,6 +111,7 @@ async function postOpeningQuantity(context: CommandContext, item: Item, input: P
   const line = {
     itemId: item.id,
     itemName: item.name,
+    unitName: item.units[0].name,
     batches: [{ lotNumber: input.openingLotNumber, expiryDate: input.openingExpiryDate, quantityThousandths }],
     countedAt: { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) },
     unitCost: toStoredCost(item.cost, await getBaseCurrency(context.db)),
@@ -122,7 +134,9 @@ export async function buildItemFields(
   previous: Item | null,
 ): Promise<MasterFields<'item'>> {
   const { id, name, groupId, retailPrice, wholesalePrice, barcodes, taxClass, isService, isActive } = input;
-  const baseUnit = { id: BASE_UNIT_ID, name: input.baseUnitName, factor: '1', retailPrice, wholesalePrice, barcodes };
+  const baseUnitId = previous?.units[0].id ?? BASE_UNIT_ID;
+  if (previous && baseUnitId !== (input.baseUnitId ?? BASE_UNIT_ID)) throw new BusinessRuleError('itemUnitsConverted');
+  const baseUnit = { id: baseUnitId, name: input.baseUnitName, factor: '1', retailPrice, wholesalePrice, barcodes };
   const units: Item['units'] = [baseUnit, ...input.otherUnits];
   const baseCurrency = await getBaseCurrency(context.db);
   const priceCurrency = input.priceCurrency
@@ -140,6 +154,7 @@ export async function buildItemFields(
     name,
     groupId,
     units,
+    ...(previous && pick(previous, ['unitScale', 'unitConversionHlc'])),
     taxClass,
     isService,
     isActive,
@@ -154,7 +169,7 @@ export async function buildItemFields(
 export async function writeItem(context: CommandContext, input: ParsedItemInput): Promise<Item> {
   const previous = await findMasterRecord(context.db, 'item', input.id);
   const fields = await buildItemFields(context, input, previous);
-  if (previous) await confirmBaseUnitChange(context, previous, fields.units);
+  if (previous) await checkBaseUnitName(context, previous, fields.units);
   const item = await saveMasterRecord(context, 'item', fields);
   if (previous) await auditPriceChanges(context, previous, item);
   else await postOpeningQuantity(context, item, input);
@@ -164,7 +179,13 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
 export const saveItem = defineCommand({
   permission: 'items.manage',
   inputSchema: itemInputSchema,
-  run: async (context, input) => redactItemCost(context.user, await writeItem(context, input)),
+  async run(context, input) {
+    const previous = await findMasterRecord(context.db, 'item', input.id);
+    const item = await writeItem(context, input);
+    if (!previous || !isSameName(previous.name, item.name)) await confirmRepeatedName(context, item.id, item.name);
+    if (previous && previous.cost !== item.cost) await applyEditedCost(context, item);
+    return redactItemCost(context.user, item);
+  },
 });
 
 /** Adds `barcode` to one unit of an existing item, with the validation of `saveItem`. */

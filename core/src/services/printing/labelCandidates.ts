@@ -19,7 +19,7 @@ import { findPrintableBarcode } from '../../formats/printing';
 import { loadBatchesByItem } from '../batches';
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getShopSettings, loadMasterRecords, type ServiceContext } from '../framework';
-import { sortBatchesByExpiry } from '../items';
+import { sortBatchesByExpiry, restateDocument } from '../items';
 import { loadPrinterSettings } from './printerSettings';
 
 export const MAX_LABEL_COUNT = 999;
@@ -70,7 +70,8 @@ async function loadItemStock(context: ServiceContext, itemId: string): Promise<L
 
 async function loadPurchasedStock(context: ServiceContext, purchaseId: string): Promise<LabelledStock[]> {
   const { document } = await getReadableDocument(context, purchaseId, ['purchase']);
-  return Object.entries(groupBy(document.lines, (line) => line.itemId)).flatMap(([itemId, lines]) => {
+  const purchase = await restateDocument(context.db, document);
+  return Object.entries(groupBy(purchase.lines, (line) => line.itemId)).flatMap(([itemId, lines]) => {
     const batches = lines.flatMap(({ unitId, allocations }) => allocations.map((batch) => ({ ...batch, unitId })));
     return uniq(batches.map((batch) => batch.expiryDate)).map((expiryDate) => ({
       itemId,

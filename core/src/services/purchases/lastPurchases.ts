@@ -1,7 +1,8 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import { loadDocumentsByIds, toSqlList, toSqlTable, type Db, type Tables } from '../../database';
-import { hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
+import { loadDocumentsByIds, loadStockAmendments, toSqlList, toSqlTable, type Db, type Tables } from '../../database';
+import { getUnitScale, hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
+import { rescaleFactor } from '../../domain/items';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../framework';
 
@@ -10,12 +11,18 @@ const DOCUMENT_BATCH_SIZE = 25;
 // `kind` is compared with a literal so that SQLite can use the partial index `purchase_moves_by_item`.
 const IS_PURCHASE_MOVE = expressionBuilder<Tables, 'stock_moves'>()('kind', '=', sql.lit('purchase'));
 
-function buildLastPurchase(purchase: DocumentOf<'purchase'>, itemId: string, lines: InvoiceLine[]): LastPurchase {
+function buildLastPurchase(
+  purchase: DocumentOf<'purchase'>,
+  itemId: string,
+  lines: InvoiceLine[],
+  unitScale?: number,
+): LastPurchase {
   const { id: documentId, businessDate, party, currency, pricesIncludeVat } = purchase;
   // Prefer a priced line, since a line of free goods has a `unitPrice` of zero.
   const line = lines.find(({ unitPrice }) => unitPrice !== '0') ?? lines[0];
   if (!line) throw new Error(`Purchase move without a line: documentId=${documentId}, itemId=${itemId}`);
-  const { unitId, unitName, unitFactor, unitPrice, vatRate } = line;
+  const { unitId, unitName, unitPrice, vatRate } = line;
+  const unitFactor = rescaleFactor(line.unitFactor, line.unitScale, unitScale);
   const lineFields = { itemId, unitId, unitName, unitFactor, unitPrice, vatRate };
   return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
 }
@@ -44,6 +51,7 @@ export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Pro
     ])
     .execute();
 
+  const getAmendments = await loadStockAmendments(db, itemIds);
   const lastPurchases = new Map<string, LastPurchase>();
   const purchasedRows = rows.flatMap(({ itemId, documentId }) => (documentId === null ? [] : { itemId, documentId }));
   const rowsByDocument = groupBy(purchasedRows, (row) => row.documentId);
@@ -51,7 +59,10 @@ export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Pro
     for (const purchase of await loadDocumentsByIds(db, ids, ['purchase'])) {
       const linesByItem = groupBy(purchase.lines, (line) => line.itemId);
       for (const { itemId } of rowsByDocument[purchase.id] ?? [])
-        lastPurchases.set(itemId, buildLastPurchase(purchase, itemId, linesByItem[itemId] ?? []));
+        lastPurchases.set(
+          itemId,
+          buildLastPurchase(purchase, itemId, linesByItem[itemId] ?? [], getUnitScale(getAmendments(itemId))),
+        );
     }
   }
   return lastPurchases;

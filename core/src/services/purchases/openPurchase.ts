@@ -24,6 +24,7 @@ import {
   loadMasterRecords,
   type ServiceContext,
 } from '../framework';
+import { restateDocument } from '../items';
 import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
 import { loadLastPurchases } from './lastPurchases';
 
@@ -60,7 +61,11 @@ async function loadDraft(context: ServiceContext, source: PurchaseSource): Promi
   const newDraft = purchaseDraftSchema.parse({ id: createId(context.platform), partyId: source.partyId });
   if (source.sourceDocumentId) {
     const { document } = await getVisibleDocument(context, source.sourceDocumentId, ['purchase']);
-    return copyPurchase(document, newDraft.id, await loadDraftPricing(context, newDraft));
+    return copyPurchase(
+      await restateDocument(context.db, document),
+      newDraft.id,
+      await loadDraftPricing(context, newDraft),
+    );
   }
   const storedDraft = await findStoredDraft(context, source);
   // Posting a used `id` returns the earlier document, so edits to a draft that is already posted would be lost.

@@ -42,6 +42,8 @@ export interface ReportDefinition {
   usesSnapshot?: boolean;
   /** True if a `range` that ends after today is replaced with today. */
   excludesFuture?: boolean;
+  /** Set if its figures are wrong while an item lacks a cost: one sold in the period, or any. */
+  costSource?: 'sales' | 'stock';
   trend?: Trend;
   /** A report has `loadPage` if the catalog marks it as paged, and `loadContent` otherwise. */
   loadContent?: (context: ReportContext) => Promise<ReportSummary & { rows: ReportRow[] }>;

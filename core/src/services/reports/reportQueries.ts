@@ -1,4 +1,4 @@
-import { getToday, type DateRange, type IsoDate } from '../../domain';
+import { getToday, hasPermission, type DateRange, type IsoDate } from '../../domain';
 import { dateRangeField } from '../../domain/periods';
 import {
   COLUMN_TYPES,
@@ -18,6 +18,7 @@ import {
   type Page,
   type ServiceContext,
 } from '../framework';
+import { countUncostedItems } from '../items';
 import { addComparison } from './addComparison';
 import { REPORT_DEFINITIONS } from './definitions';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
@@ -41,6 +42,14 @@ export async function createReportContext(context: ServiceContext, request: Repo
   const range = resolveRange(request, today);
   const settings = await getShopSettings(context.db);
   return { ...context, name, range, groupId, book, today, settings, t: getTranslator(language, 'reportText') };
+}
+
+async function findMissingCosts({ db, user, name, range, t }: ReportContext): Promise<Report['missingCosts']> {
+  const { costSource } = REPORT_DEFINITIONS[name];
+  if (!costSource || !hasPermission(user, 'costs.view')) return undefined;
+  const salesRange = costSource === 'sales' ? range : undefined;
+  const itemCount = await countUncostedItems(db, { salesRange });
+  return itemCount === 0 ? undefined : { warning: t(`missingCosts.${costSource}`, { itemCount }), salesRange };
 }
 
 export async function loadReport(serviceContext: ServiceContext, request: ReportRequest): Promise<Report> {
@@ -81,6 +90,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
     isComparable,
     headline: summary?.headline,
     chart: summary?.chart,
+    missingCosts: await findMissingCosts(context),
   });
 }
 

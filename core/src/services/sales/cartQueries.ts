@@ -9,6 +9,7 @@ import {
   getVisibleDocument,
   type StoredDocument,
 } from '../framework';
+import { restateDocument } from '../items';
 import { isSaleHeld } from './heldSales';
 import { loadCart } from './loadCart';
 import { findConversionRefusal, getConvertibleQuote } from './quotes';
@@ -55,7 +56,7 @@ export const getCorrectionCart = defineQuery({
   async run(context, documentId: string): Promise<Cart> {
     const { db, platform } = context;
     const stored = await getVisibleDocument(context, documentId, ['sale', 'quote']);
-    const { document } = stored;
+    const document = await restateDocument(db, stored.document);
     const cart = copyInvoiceToCart(document, await getMasterRecord(db, 'currency', document.currency), {
       id: createId(platform),
       quote: await findConvertedQuote(db, stored),

@@ -9,6 +9,7 @@ import {
   getShopSettings,
   postDocument,
 } from '../framework';
+import { restateDocument } from '../items';
 import { priceSale } from './priceSale';
 import { requirePricingApproval } from './saleApprovals';
 import { quoteInputSchema } from './saleInput';
@@ -58,5 +59,5 @@ export async function getConvertibleQuote(db: Db, quoteId: string): Promise<Docu
   const { document: quote } = await getDocument(db, quoteId, ['quote']);
   const refusal = await findConversionRefusal(db, quoteId);
   if (refusal) throw refusal;
-  return convertToShopVatBasis(db, quote);
+  return convertToShopVatBasis(db, await restateDocument(db, quote));
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { isEqual, pickBy, sumBy } from 'es-toolkit';
+import { isEqual, pick, pickBy, sumBy } from 'es-toolkit';
 import {
   convertPrice,
   getBarcodeKey,
@@ -53,7 +53,10 @@ export interface ItemChange {
 }
 
 /** The column under which the preview reports a change of each key. An import skips an item with no such change. */
-const FIELD_BY_ITEM_KEY: Record<Exclude<keyof ItemFields, 'id' | 'isDeleted' | 'units'>, Field> = {
+const FIELD_BY_ITEM_KEY: Record<
+  Exclude<keyof ItemFields, 'id' | 'isDeleted' | 'units' | 'unitScale' | 'unitConversionHlc'>,
+  Field
+> = {
   name: 'name',
   groupId: 'group',
   priceCurrency: 'currency',
@@ -133,6 +136,7 @@ function mergeItem(
   return {
     id,
     units,
+    ...(previous && pick(previous, ['unitScale', 'unitConversionHlc'])),
     name: mergeText(previous?.name, rows[0].name),
     groupId: groupId ?? previous?.groupId ?? null,
     priceCurrency: currency.id,

@@ -9,7 +9,8 @@ import { ANY_KEY, itemSchema, listSchemaFields, partySchema } from '../../domain
 import { createId, findMasterRecord, listMasterRecords } from '../framework';
 import { saveItemGroup } from '../items';
 
-const UNEXPORTED_KEYS = ['kind', 'schemaVersion', 'hlc', 'deviceId', 'isDeleted'];
+// The last two relate an item to the documents of its own shop.
+const UNEXPORTED_KEYS = ['kind', 'schemaVersion', 'hlc', 'deviceId', 'isDeleted', 'unitScale', 'unitConversionHlc'];
 
 async function addSampleItems(session) {
   const groupId = createId(session.platform);

@@ -54,9 +54,9 @@ function findOrCreateUnit(
 
 function checkFactor(unit: ItemUnit, factor: string, row: ItemRow, field: Field): void {
   if (checkCell(row, field, () => parseQuantity('1', factor)) === 0) throw new RowRefusal(row, field, 'mustBePositive');
-  if (unit.id === BASE_UNIT_ID && factor !== '1')
-    throw new RowRefusal(row, field, 'rowBaseUnitFactor', { unitName: unit.name });
-  if (unit.id !== BASE_UNIT_ID && factor === '1') throw new RowRefusal(row, field, 'unitFactorIsOne');
+  const isBaseUnit = unit.factor === '1';
+  if (isBaseUnit && factor !== '1') throw new RowRefusal(row, field, 'rowBaseUnitFactor', { unitName: unit.name });
+  if (!isBaseUnit && factor === '1') throw new RowRefusal(row, field, 'unitFactorIsOne');
 }
 
 /** A copy of the unit that `values` describes, with its non-blank values applied. */

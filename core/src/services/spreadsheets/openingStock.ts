@@ -35,7 +35,7 @@ import { findUnit } from './mergeItemUnits';
 const COST_DECIMAL_COUNT = 6;
 const MAIN_WAREHOUSE_KEYS = listTranslators('spreadsheetText').map((t) => normalizeSearchText(t('mainWarehouse')));
 
-type StockedItem = Pick<Item, 'id' | 'name' | 'units' | 'cost'>;
+type StockedItem = Pick<Item, 'id' | 'name' | 'units' | 'unitScale' | 'cost'>;
 export type OpeningLine = StockLine & { warehouseId: string };
 
 export interface StockImportContext {
@@ -140,7 +140,14 @@ function buildStockLine(
   }
   const averageCost = rows.length === 1 ? defaultCost : totalValue.times(1000).div(sumQuantities(batches)).toFixed();
   const unitCost = toStoredCost(averageCost, importContext.baseCurrency);
-  return { itemId: item.id, itemName: item.name, batches: mergeBatches(batches), unitCost };
+  return {
+    itemId: item.id,
+    itemName: item.name,
+    unitName: item.units[0].name,
+    unitScale: item.unitScale,
+    batches: mergeBatches(batches),
+    unitCost,
+  };
 }
 
 /** Skips a warehouse in which the item has moves: opening stock replaces the quantity, and would undo its sales. */

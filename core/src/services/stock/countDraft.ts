@@ -5,6 +5,7 @@ import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../
 import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
 import { findLocalValue, loadLocalValues, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
+import { restateCountLines } from '../items';
 
 // A device has at most one unposted count. Each line is its own local record, so saving one does not rewrite the rest.
 
@@ -63,8 +64,16 @@ function getLineId(itemId: string): string {
   return COUNT_LINE_ID_PREFIX + itemId;
 }
 
-export function findDraftLine(db: Db, itemId: string): Promise<DraftLine | null> {
-  return findLocalValue(db, getLineId(itemId), draftLineSchema);
+/** Restated, like the lines of `loadDraftLines`. */
+export async function findDraftLine(db: Db, itemId: string): Promise<DraftLine | null> {
+  const stored = await findLocalValue(db, getLineId(itemId), draftLineSchema);
+  if (!stored) return null;
+  const { scans } = stored;
+  const [line = stored, scannedLine] = await restateCountLines(db, [
+    stored,
+    { ...stored, batches: scans?.batches ?? [] },
+  ]);
+  return { ...line, scans: scans && { ...scans, batches: scannedLine?.batches ?? [] } };
 }
 
 export function selectDraftLines(db: Db): SelectQueryBuilder<Tables, 'local_data', object> {
@@ -85,11 +94,11 @@ export async function listCountedItemIds(db: Db): Promise<string[]> {
   return rows.map((row) => row.itemId);
 }
 
-/** The lines of counted items, in the order of `itemIds`. */
+/** The lines of counted items, in the order of `itemIds`, with the items' present units, batch names and costs. */
 export async function loadDraftLines(db: Db, itemIds: readonly string[]): Promise<CountLine[]> {
   const lines: CountLine[] = [];
   for (const ids of chunk(itemIds.map(getLineId), LINE_CHUNK_SIZE))
-    lines.push(...(await loadLocalValues(db, ids, countLineSchema)));
+    lines.push(...(await restateCountLines(db, await loadLocalValues(db, ids, countLineSchema))));
   return lines;
 }
 

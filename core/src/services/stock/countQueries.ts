@@ -1,5 +1,5 @@
 import type { Db } from '../../database';
-import { applyLaterMoves, sumQuantities, type BatchQuantity, type CountLine } from '../../domain';
+import { applyLaterMoves, sumQuantities, type BatchQuantity } from '../../domain';
 import { selectBatchQuantity } from '../batches';
 import {
   buildCursorFilter,
@@ -14,6 +14,7 @@ import {
   buildStockedFilter,
   findDraftLine,
   loadCountDraft,
+  loadDraftLines,
   selectDraftLines,
   selectLineField,
   selectScansField,
@@ -95,14 +96,17 @@ export const listCountedItems = defineQuery({
     const rows = await db
       .selectFrom(lines.as('line'))
       .innerJoin('items', (join) => join.on('items.id', '=', selectLineField('itemId')))
-      .select([...ITEM_COLUMNS, 'sequence', selectLineField('batches').as('batches')])
-      .select(selectScansField('hasMoves').as('hasMoves'))
+      .select([...ITEM_COLUMNS, 'sequence', selectScansField('hasMoves').as('hasMoves')])
       .orderBy('sequence', 'desc')
       .execute();
-    const countedRows = rows.map(({ batches, hasMoves, ...row }) => ({
+    const countLines = await loadDraftLines(
+      db,
+      rows.map((row) => row.itemId),
+    );
+    const countedRows = rows.map(({ hasMoves, ...row }, index) => ({
       ...row,
       hasMovesBetweenScans: hasMoves === 1,
-      quantityThousandths: sumQuantities(JSON.parse(batches) as CountLine['batches']),
+      quantityThousandths: sumQuantities(countLines[index]?.batches ?? []),
     }));
     return buildPage(countedRows, (row) => [row.sequence]);
   },

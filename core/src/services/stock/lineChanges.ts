@@ -1,16 +1,19 @@
-import { groupBy, sumBy } from 'es-toolkit';
-import { parseStockMoveRow, type Db } from '../../database';
+import { groupBy, pick, sumBy } from 'es-toolkit';
+import { loadMasterData, loadStockAmendments, parseStockMoveRow, type Db } from '../../database';
 import {
+  BASE_UNIT_ID,
+  getUnitScale,
   hasPermission,
+  rescaleBatches,
   STOCK_DOCUMENT_TYPES,
   sumQuantities,
   type BatchQuantity,
+  type Item,
   type StockDocument,
   type StockLine,
   type Warehouse,
 } from '../../domain';
 import { defineQuery, getVisibleDocument, listMasterRecords, type ServiceContext } from '../framework';
-import { loadBaseUnitNames } from './itemRows';
 import { selectMovesByTime } from './moveQueries';
 
 export interface LineEffect {
@@ -23,7 +26,7 @@ export interface LineEffect {
 export interface LineChange extends Omit<StockLine, 'unitCost'> {
   unitName: string;
   batchChanges: BatchQuantity[];
-  /** For a count: the quantity that the line replaces. */
+  /** For a count: the quantity that the line replaces, without goods that had not reached the shelf or had not left it. */
   recordedThousandths: number;
   /** The change of the stock value. Null for a user without `costs.view`. */
   value: number | null;
@@ -36,19 +39,30 @@ export interface StockDocumentChanges {
   warehouses: Warehouse[];
 }
 
-export async function buildLineChanges({ db, user }: ServiceContext, effects: LineEffect[]): Promise<LineChange[]> {
-  const getUnitName = await loadBaseUnitNames(
+/** A line of schema version 2 has no `unitName`, and is in the unit with which its item was created. */
+async function loadLineUnitNames(db: Db, lines: readonly StockLine[]): Promise<(line: StockLine) => string> {
+  const dataById = await loadMasterData(
     db,
-    effects.map(({ line }) => line.itemId),
+    lines.flatMap(({ itemId, unitName }) => (unitName === undefined ? [itemId] : [])),
+  );
+  return ({ itemId, unitName }) => {
+    const data = dataById.get(itemId);
+    const units = data ? (JSON.parse(data) as Item).units : [];
+    return unitName ?? units.find(({ id }) => id === BASE_UNIT_ID)?.name ?? '';
+  };
+}
+
+export async function buildLineChanges({ db, user }: ServiceContext, effects: LineEffect[]): Promise<LineChange[]> {
+  const getUnitName = await loadLineUnitNames(
+    db,
+    effects.map(({ line }) => line),
   );
   const canViewCosts = hasPermission(user, 'costs.view');
-  return effects.map(({ line: { itemId, itemName, batches }, batchChanges, value }) => ({
-    itemId,
-    itemName,
-    batches,
+  return effects.map(({ line, batchChanges, value }) => ({
+    ...pick(line, ['itemId', 'itemName', 'batches']),
     batchChanges,
-    unitName: getUnitName(itemId),
-    recordedThousandths: sumQuantities(batches) - sumQuantities(batchChanges),
+    unitName: getUnitName(line),
+    recordedThousandths: sumQuantities(line.batches) - sumQuantities(batchChanges),
     value: canViewCosts ? value : null,
   }));
 }
@@ -60,11 +74,13 @@ async function loadLineEffects(db: Db, document: StockDocument): Promise<LineEff
   });
   const rows = await selectMovesByTime(db, '=', itemTimes).where('documentId', '=', document.id).execute();
   const movesByItem = groupBy(rows.map(parseStockMoveRow), (move) => move.itemId);
+  const getAmendments = await loadStockAmendments(db, Object.keys(movesByItem));
   return document.lines.map((line) => {
     const moves = movesByItem[line.itemId] ?? [];
+    const batchChanges = moves.flatMap((move) => move.batchChanges);
     return {
       line,
-      batchChanges: moves.flatMap((move) => move.batchChanges),
+      batchChanges: rescaleBatches(batchChanges, getUnitScale(getAmendments(line.itemId)), line.unitScale),
       value: sumBy(moves, (move) => move.value),
     };
   });

@@ -1,8 +1,9 @@
 import { pick, uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { createJsonFieldSelector, type Db } from '../../database';
 import type { DateRange, IsoDate, Party, StockMoveKind } from '../../domain';
 import type { ItemLot } from './lotPeriod';
+import { selectLotChanges } from './moveQueries';
 
 /** The quantity of a lot that one party supplied or bought. Invoices without a party share one row, whose `partyId` is null. */
 export interface LotParty {
@@ -24,30 +25,30 @@ interface PartyMoves extends Omit<LotParty, 'returnedThousandths'> {
 const selectPartyField = createJsonFieldSelector<Party>('party.data');
 
 /** In order of party name, with the invoices without a party last. */
-function loadPartyMoves(db: Db, { itemId, lotNumber }: ItemLot, period: DateRange): Promise<PartyMoves[]> {
-  return db
-    .selectFrom('stock_moves as move')
-    .innerJoin('documents', 'documents.id', 'move.documentId')
-    .leftJoin('master_data as party', 'party.id', 'documents.partyId')
-    .select(({ fn }) => [
-      'partyId',
-      'move.kind',
-      fn.coalesce(selectPartyField('name'), 'documents.title').as('name'),
-      selectPartyField('phone').as('phone'),
-      fn.sum<number>('quantityThousandths').as('quantityThousandths'),
-      // In a query with one max(), SQLite takes the ungrouped columns from the row that has the maximum.
-      fn.max(sql<string>`move.businessDate || move.hlc`).as('latestMoveTime'),
-      'move.businessDate',
-      'move.documentId',
-    ])
-    .where('move.itemId', '=', itemId)
-    .where('move.lotNumber', '=', lotNumber)
-    .where((builder) => builder.between('move.businessDate', period.from, period.to))
-    .where('move.kind', 'in', ['purchase', 'purchaseReturn', 'sale', 'saleReturn'])
-    .groupBy(['partyId', 'move.kind'])
-    .orderBy((builder) => builder('partyId', 'is', null))
-    .orderBy('name')
-    .execute();
+function loadPartyMoves(db: Db, lot: ItemLot, period: DateRange): Promise<PartyMoves[]> {
+  return (
+    selectLotChanges(db, lot, period)
+      .innerJoin('documents', 'documents.id', 'move.documentId')
+      .leftJoin('master_data as party', 'party.id', 'documents.partyId')
+      .select(({ fn }) => [
+        'partyId',
+        'move.kind',
+        fn.coalesce(selectPartyField('name'), 'documents.title').as('name'),
+        selectPartyField('phone').as('phone'),
+        fn.sum<number>('quantityThousandths').as('quantityThousandths'),
+        // In a query with one max(), SQLite takes the ungrouped columns from the row that has the maximum.
+        fn.max(sql<string>`move.businessDate || move.hlc`).as('latestMoveTime'),
+        'move.businessDate',
+        'move.documentId',
+      ])
+      // Omits what a receipt used to settle negative batches.
+      .where(sql<SqlBool>`(move.quantityThousandths > 0) = (move.moveThousandths > 0)`)
+      .where('move.kind', 'in', ['purchase', 'purchaseReturn', 'sale', 'saleReturn'])
+      .groupBy(['partyId', 'move.kind'])
+      .orderBy((builder) => builder('partyId', 'is', null))
+      .orderBy('name')
+      .execute()
+  );
 }
 
 function indexByParty(rows: PartyMoves[], kind: StockMoveKind): Map<string | null, PartyMoves> {

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
-import { createJsonFieldSelector, type Db } from '../../database';
-import { addCalendarDays, ALL_DATES, type BatchQuantity, type DateRange, type IsoDate } from '../../domain';
+import type { Db } from '../../database';
+import { addCalendarDays, ALL_DATES, type DateRange, type IsoDate } from '../../domain';
+import { selectLotChanges } from './moveQueries';
 
 export interface ItemLot {
   itemId: string;
@@ -9,8 +9,6 @@ export interface ItemLot {
 
 /** The days that each candidate range adds before a lot's first receipt and after its last. */
 const CANDIDATE_MARGINS_DAYS = [4, 16, 64, 256];
-
-const selectCountedField = createJsonFieldSelector<BatchQuantity>('countedChange.value');
 
 interface LotReceipts {
   firstDate: IsoDate;
@@ -41,23 +39,9 @@ function listCandidateRanges({ firstDate, lastDate }: LotReceipts): DateRange[] 
 }
 
 /** The quantity of a lot that left any warehouse within `range`, as a positive number. */
-async function sumOutboundQuantity(db: Db, { itemId, lotNumber }: ItemLot, range: DateRange): Promise<number> {
-  // A count's move has an empty `lotNumber`, and one entry in `details.batchChanges` for each batch that it changed.
-  const countedChanges = sql<{ value: string }>`json_each(details, '$.batchChanges')`;
-  const changes = db
-    .selectFrom('stock_moves')
-    .leftJoin(countedChanges.as('countedChange'), (join) => join.onTrue())
-    .select(({ fn }) => [
-      fn.coalesce(selectCountedField('lotNumber'), 'lotNumber').as('lotNumber'),
-      fn.coalesce(selectCountedField('quantityThousandths'), 'quantityThousandths').as('quantityThousandths'),
-    ])
-    .where('itemId', '=', itemId)
-    .where((builder) => builder.between('businessDate', range.from, range.to))
-    .where('lotNumber', 'in', [lotNumber, '']);
-  const { changeThousandths } = await db
-    .selectFrom(changes.as('change'))
+async function sumOutboundQuantity(db: Db, lot: ItemLot, range: DateRange): Promise<number> {
+  const { changeThousandths } = await selectLotChanges(db, lot, range)
     .select(({ fn }) => fn.sum<number | null>('quantityThousandths').as('changeThousandths'))
-    .where('lotNumber', '=', lotNumber)
     .where('quantityThousandths', '<', 0)
     .executeTakeFirstOrThrow();
   return Math.abs(changeThousandths ?? 0);

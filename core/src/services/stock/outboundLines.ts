@@ -8,9 +8,20 @@ import {
   MAX_STOCK_LINE_COUNT,
   mergeBatches,
   parseBatchEntries,
+  parseQuantity,
+  toBaseUnits,
   type BatchQuantity,
+  type Item,
 } from '../../domain';
-import { defineQuery, getCurrentDevice, getVisibleDocument, parseInput, type ServiceContext } from '../framework';
+import {
+  defineQuery,
+  getCurrentDevice,
+  getVisibleDocument,
+  loadMasterRecords,
+  parseInput,
+  type ServiceContext,
+} from '../framework';
+import { restateDocument } from '../items';
 import { loadBaseUnitNames } from './itemRows';
 import { findOutboundDraft, type OutboundDraft, type OutboundLine, type OutboundType } from './outboundDraft';
 import { buildExpiryFilter, selectExpiringBatches } from './stockAlerts';
@@ -78,7 +89,7 @@ async function loadExpiredLines(
 
 async function copyDocument(context: ServiceContext, documentId: string): Promise<OutboundDefaults> {
   const { document } = await getVisibleDocument(context, documentId, ['stockTransfer', 'writeOff']);
-  const { warehouseId, lines, note } = document;
+  const { warehouseId, lines, note } = await restateDocument(context.db, document);
   const getUnitName = await loadBaseUnitNames(
     context.db,
     lines.map((line) => line.itemId),
@@ -89,6 +100,31 @@ async function copyDocument(context: ServiceContext, documentId: string): Promis
     note,
     lines: lines.map(({ itemId, itemName, batches }) => ({ itemId, itemName, batches, unitName: getUnitName(itemId) })),
   };
+}
+
+/** The batches of a form's line in base units. The item can have gained a smaller one since `unitName` was its base unit. */
+export function convertLineBatches(
+  item: Item,
+  { unitName, batches }: { unitName?: string; batches: BatchQuantity[] },
+): BatchQuantity[] {
+  const factor = item.units.find(({ name }) => name === unitName)?.factor ?? '1';
+  return batches.map((batch) => ({
+    ...batch,
+    quantityThousandths: parseQuantity(toBaseUnits(batch.quantityThousandths), factor),
+  }));
+}
+
+async function convertDraft({ db }: ServiceContext, draft: OutboundDraft): Promise<OutboundDraft> {
+  const getItem = await loadMasterRecords(
+    db,
+    'item',
+    draft.lines.map((line) => line.itemId),
+  );
+  const lines = draft.lines.map((line) => {
+    const item = getItem(line.itemId);
+    return { ...line, unitName: item.units[0].name, batches: convertLineBatches(item, line) };
+  });
+  return { ...draft, lines };
 }
 
 /** The initial content of a transfer or write-off form. */
@@ -103,6 +139,7 @@ export const getOutboundDefaults = defineQuery({
     }
     const emptyDefaults = { warehouseId: (await getCurrentDevice(context)).warehouseId, lines: [] };
     if (itemId) return emptyDefaults;
-    return { ...((await findOutboundDraft(context.db, type)) ?? emptyDefaults), isAutosaved: true };
+    const draft = await findOutboundDraft(context.db, type);
+    return { ...(draft ? await convertDraft(context, draft) : emptyDefaults), isAutosaved: true };
   },
 });

@@ -18,11 +18,13 @@ import {
   type ServiceContext,
 } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
-import { requireBatchQuantity } from './outboundLines';
+import { convertLineBatches, requireBatchQuantity } from './outboundLines';
 import { buildStockLine } from './stockLines';
 
 const outboundLineSchema = z.object({
   itemId: idSchema,
+  /** The unit of `batches`. Defaults to the base unit. */
+  unitName: z.string().optional(),
   batches: z.array(batchQuantitySchema.extend({ quantityThousandths: z.int().positive('mustBePositive') })).min(1),
 });
 
@@ -45,7 +47,7 @@ async function resolveLines({ db }: ServiceContext, { warehouseId, lines }: Outb
     const stock = { item: getItem(itemId), batches: batchesByItem.get(itemId) ?? [] };
     const line = buildStockLine(
       stock.item,
-      itemLines.flatMap(({ batches }) => batches),
+      itemLines.flatMap((itemLine) => convertLineBatches(stock.item, itemLine)),
       baseCurrency,
     );
     for (const batch of line.batches) requireBatchQuantity(stock, batch);

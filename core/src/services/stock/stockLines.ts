@@ -14,7 +14,7 @@ import {
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
 import { defineQuery, getMasterRecord, getVisibleDocument, type ServiceContext } from '../framework';
-import { redactItemCost, sortBatchesByExpiry } from '../items';
+import { redactItemCost, sortBatchesByExpiry, restateDocument } from '../items';
 
 /** The entered quantities of one item's batches in one warehouse. */
 export const itemBatchesInputSchema = z.object({
@@ -35,6 +35,8 @@ export function buildStockLine(item: Item, batches: readonly BatchQuantity[], ba
   return {
     itemId: item.id,
     itemName: item.name,
+    unitName: item.units[0].name,
+    unitScale: item.unitScale,
     batches: mergeBatches(batches),
     unitCost: toStoredCost(item.cost, baseCurrency),
   };
@@ -48,7 +50,7 @@ export async function getVoidedDocument<Type extends StockDocumentType>(
 ): Promise<DocumentOf<Type>> {
   const { document, status } = await getVisibleDocument(context, id, [type]);
   if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id });
-  return document;
+  return restateDocument(context.db, document);
 }
 
 export async function loadWarehouseBatches(

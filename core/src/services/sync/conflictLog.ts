@@ -12,6 +12,7 @@ import {
   type MasterRecordOf,
   type User,
 } from '../../domain';
+import { keepConvertedUnits } from '../../domain/items';
 import {
   buildCursorFilter,
   buildPage,
@@ -147,7 +148,9 @@ export const resolveSyncConflict = defineCommand({
     if (keep === 'current') return;
 
     const { loser } = versionsSchema.parse(entry.value);
-    await saveMasterRecord(context, loser.kind, loser);
+    const restored =
+      loser.kind === 'item' ? keepConvertedUnits(loser, await getMasterRecord(context.db, 'item', loser.id)) : loser;
+    await saveMasterRecord(context, restored.kind, restored);
     if (!(await hasActiveOwner(context.db))) throw new BusinessRuleError('lastOwner');
   },
 });

@@ -5,6 +5,7 @@ import { DEBT_INVOICE_TYPES, getLineThousandths, type IsoDate } from '../../doma
 import { getChequeOutcomeKey } from '../../domain/cheques';
 import { listEffectiveReturns } from '../invoices';
 import { defineQuery, findDocument, listMasterRecords } from '../framework';
+import { restateDocument } from '../items';
 import { countUnreviewedConflicts } from './conflictLog';
 import { listDeadLetters } from './deadLetters';
 import { listFlaggedDocumentIds } from './flaggedDocuments';
@@ -77,7 +78,7 @@ async function listExcessReturns(db: Db): Promise<SyncException[]> {
     if (!invoice) continue;
     const returns = (await listEffectiveReturns(db, invoice)).sort((a, b) => b.hlc - a.hlc);
     const returnLines = returns.flatMap(({ lines }) => lines);
-    const isExceeded = invoice.lines.some((line, index) => {
+    const isExceeded = (await restateDocument(db, invoice)).lines.some((line, index) => {
       const matchingLines = returnLines.filter(({ sourceLineIndex }) => sourceLineIndex === index);
       return sumBy(matchingLines, getLineThousandths) > getLineThousandths(line);
     });

@@ -22,6 +22,7 @@ function checkEffects(document: PostedDocument): void {
   if (imbalance !== 0) throw new Error(`Unbalanced journal entry: imbalance=${imbalance}`);
   buildDocumentSummary(document);
   effects.buildStockMoves?.(document);
+  effects.buildStockAmendments?.(document);
   effects.buildTaxLines?.(document);
   effects.buildItemSales?.(document);
   effects.buildClearedBankEntries?.(document);

@@ -1,4 +1,4 @@
-import { BASE_UNIT_ID, type Item } from '@retail/core/domain';
+import type { Item } from '@retail/core/domain';
 import { calculateReviewTotals, findLineUnit, type InvoiceReview } from '@retail/core/domain/invoiceReading';
 import { findItemLinks } from '@retail/core/services/invoiceReading';
 import { useEffect, useEffectEvent, useMemo, useReducer, useState, type Dispatch } from 'react';
@@ -55,7 +55,7 @@ export function useReviewEditor(initialReview: InvoiceReview): ReviewEditor {
   function linkLine(lineIndex: number, item: Item): void {
     const sourceLine = sourceLines[lineIndex];
     const unit = sourceLine && findLineUnit(item, sourceLine);
-    dispatch({ type: 'linkLine', lineIndex, link: { itemId: item.id, unitId: unit?.id ?? BASE_UNIT_ID } });
+    dispatch({ type: 'linkLine', lineIndex, link: { itemId: item.id, unitId: unit?.id ?? item.units[0].id } });
     setItemSheet(null);
     if (!unit && item.units.length > 1) editor.openLine(lineIndex);
   }

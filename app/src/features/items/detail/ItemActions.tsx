@@ -1,3 +1,4 @@
+import { getBatchQuantity, UNTRACKED_BATCH } from '@retail/core/domain';
 import { deleteItem, setItemActive, type ItemDetails } from '@retail/core/services/items';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,14 @@ import { useDialogs } from '../../../hooks/useDialogs';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
-export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetails): ReactElement {
-  const { t } = useTranslation(['items', 'printing', 'common']);
+interface ItemActionsProps extends ItemDetails {
+  /** Undefined for a user who may not correct costs. */
+  onCorrectCost?: () => void;
+}
+
+export function ItemActions(props: ItemActionsProps): ReactElement {
+  const { item, hasHistory, batches, warehouseQuantities, onCorrectCost } = props;
+  const { t } = useTranslation(['items', 'itemCorrections', 'printing', 'common']);
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const canManage = usePermission('items.manage');
@@ -65,6 +72,13 @@ export function ItemActions({ item, hasHistory, warehouseQuantities }: ItemDetai
               icon: 'package-variant-remove',
               onPress: () => navigation.navigate('WriteOff', { itemId, warehouseId }),
             },
+          canAdjustStock &&
+            getBatchQuantity(batches, UNTRACKED_BATCH) > 0 && {
+              label: t('itemCorrections:batch.addAction'),
+              icon: 'calendar-edit',
+              onPress: () => navigation.navigate('BatchCorrection', { itemId, ...UNTRACKED_BATCH }),
+            },
+          !!onCorrectCost && { label: t('itemCorrections:cost.action'), icon: 'cash-edit', onPress: onCorrectCost },
           canManage &&
             isActive && {
               label: t('detail.deactivate'),

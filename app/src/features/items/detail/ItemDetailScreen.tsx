@@ -1,10 +1,11 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { formatDecimal, priceTierSchema } from '@retail/core/domain';
-import { getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/services/items';
-import type { ReactElement } from 'react';
+import { CORRECT_COSTS, getItemDetails, VIEW_ITEMS, type ItemDetails } from '@retail/core/services/items';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge, Banner } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Card, CardList } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Layout';
@@ -19,6 +20,8 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { ItemStatusBadge } from '../../itemPicker';
+import { CostSheet } from '../corrections/CostSheet';
+import { SmallerUnitButtons } from '../corrections/SmallerUnitButtons';
 import { ItemActions } from './ItemActions';
 import { BatchesSection, RecentMovementsSection, WarehousesSection } from './StockSections';
 
@@ -64,7 +67,8 @@ function SummaryCard({ item, sellableThousandths, averageCost }: ItemDetails): R
   );
 }
 
-function UnitsSection({ item }: ItemDetails): ReactElement {
+function UnitsSection(details: ItemDetails): ReactElement {
+  const { item } = details;
   const { t } = useTranslation(['items', 'common']);
   const { formatListPrice } = useItemFormat();
   const [baseUnit] = item.units;
@@ -81,20 +85,27 @@ function UnitsSection({ item }: ItemDetails): ReactElement {
           />
         ))}
       </CardList>
+      <SmallerUnitButtons {...details} />
     </Section>
   );
 }
 
 function ItemDetail(details: ItemDetails): ReactElement {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation(['items', 'itemCorrections', 'common']);
   const { formatBaseQuantity } = useItemFormat();
   const canViewMovements = usePermission(VIEW_ITEMS);
   const { width, fontScale } = useWindowDimensions();
-  const { item, groupName, quantityThousandths } = details;
+  const [costMode, setCostMode] = useState<'missing' | 'entered' | null>(null);
+  const canViewCosts = usePermission('costs.view');
+  const { item, groupName, quantityThousandths, hasHistory, isCostMissing } = details;
+  const canCorrectCost = usePermission(CORRECT_COSTS) && canViewCosts && hasHistory && !item.isService;
   const titleWidth = Math.min(width - HEADER_CONTROLS_WIDTH, MAX_TITLE_WIDTH);
   const fitsHeader = item.name.length * AVERAGE_TITLE_CHARACTER_WIDTH * fontScale <= titleWidth;
   return (
-    <Screen title={fitsHeader ? item.name : t('detail.title')} actions={<ItemActions {...details} />}>
+    <Screen
+      title={fitsHeader ? item.name : t('detail.title')}
+      actions={<ItemActions {...details} onCorrectCost={canCorrectCost ? () => setCostMode('entered') : undefined} />}
+    >
       {!fitsHeader && (
         <Text variant="subtitle" bold>
           {item.name}
@@ -107,6 +118,17 @@ function ItemDetail(details: ItemDetails): ReactElement {
           message={t('detail.negativeStock', { quantity: formatBaseQuantity(item, quantityThousandths) })}
         />
       )}
+      {isCostMissing && (
+        <Banner tone="warning" message={t('itemCorrections:cost.itemWarning')}>
+          {canCorrectCost && (
+            <Button
+              variant="text"
+              label={t('itemCorrections:cost.enterAction')}
+              onPress={() => setCostMode('missing')}
+            />
+          )}
+        </Banner>
+      )}
       <BatchesSection {...details} />
       {!item.isService && <WarehousesSection {...details} />}
       {!item.isService && canViewMovements && <RecentMovementsSection itemId={item.id} />}
@@ -118,6 +140,13 @@ function ItemDetail(details: ItemDetails): ReactElement {
           <ListRow title={t('minimumStock')} value={formatBaseQuantity(item, item.minimumStockThousandths)} />
         )}
       </CardList>
+      {costMode && (
+        <CostSheet
+          item={{ itemId: item.id, itemName: item.name, unitName: item.units[0].name }}
+          isMissing={costMode === 'missing'}
+          onDismiss={() => setCostMode(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
@@ -17,6 +18,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormat } from '../../../hooks/format/useFormat';
+import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
@@ -30,10 +32,12 @@ function BatchRow({
   expiryDate,
   quantityThousandths,
 }: BatchQuantity & { itemId: string }): ReactElement {
-  const { t } = useTranslation('items');
+  const { t } = useTranslation(['items', 'itemCorrections']);
   const { formatDate, formatQuantity } = useFormat();
+  const { formatBatch } = useStockFormat();
   const navigation = useAppNavigation();
-  const canTrace = usePermission('stock.manage') && lotNumber !== '';
+  const canManage = usePermission('stock.manage');
+  const canTrace = canManage && lotNumber !== '';
   const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[itemId];
   const content = (
     <Row accessible={!canTrace} style={styles.batchRow}>
@@ -57,8 +61,23 @@ function BatchRow({
       {canTrace && <Icon name="chevron-right" size={22} />}
     </Row>
   );
-  if (!canTrace) return content;
-  return <Touchable onPress={() => navigation.navigate('LotTrace', { itemId, lotNumber })}>{content}</Touchable>;
+  const summary = canTrace ? (
+    <Touchable onPress={() => navigation.navigate('LotTrace', { itemId, lotNumber })}>{content}</Touchable>
+  ) : (
+    content
+  );
+  if (!canManage || quantityThousandths < 0) return summary;
+  return (
+    <Row gap="xs">
+      <Column grow>{summary}</Column>
+      <IconButton
+        icon="pencil-outline"
+        color="primary"
+        label={t('itemCorrections:batch.editLabel', { batch: formatBatch({ lotNumber, expiryDate }) })}
+        onPress={() => navigation.navigate('BatchCorrection', { itemId, lotNumber, expiryDate })}
+      />
+    </Row>
+  );
 }
 
 /** Renders nothing for an item whose stock has neither lots nor expiry dates. */

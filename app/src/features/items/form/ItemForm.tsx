@@ -26,7 +26,7 @@ function listPriceNames({ otherUnits = [] }: ItemInput): FieldPath<ItemInput>[] 
 }
 
 export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValues: ItemInput }): ReactElement {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation(['items', 'itemCorrections', 'common']);
   const navigation = useAppNavigation();
   const { showToast } = useDialogs();
   const canViewCosts = usePermission('costs.view');
@@ -66,6 +66,13 @@ export function ItemForm({ isNew, defaultValues }: { isNew: boolean; defaultValu
       <BarcodesField control={control} name="barcodes" />
       <TaxClassField control={control} />
       <UnitFields control={control} />
+      {!isNew && !isService && (
+        <Button
+          variant="text"
+          label={t('itemCorrections:unit.action')}
+          onPress={() => navigation.replace('SmallerUnit', { itemId: defaultValues.id })}
+        />
+      )}
       <CollapsibleFields>
         {asksOpeningStock && (
           <>

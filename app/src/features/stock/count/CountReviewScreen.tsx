@@ -6,6 +6,7 @@ import {
   zeroUncountedItems,
   type CountReview,
 } from '@retail/core/services/stock';
+import { noop } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -24,6 +25,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { CostSheet } from '../../items';
 import { CountDifferenceRow } from '../StockLineRows';
 import { CountLineSheet } from './CountLineSheet';
 
@@ -70,9 +72,33 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
   );
 }
 
+/** Asks for the cost of one item after the other, until none is left or the user closes the sheet. */
+function MissingCostsBanner({ uncostedItems }: Pick<CountReview, 'uncostedItems'>): ReactElement | null {
+  const { t } = useTranslation('itemCorrections', { keyPrefix: 'missing' });
+  const [isEntering, setIsEntering] = useState(false);
+  const [nextItem] = uncostedItems;
+  if (!nextItem) return null;
+  return (
+    <Banner tone="warning" message={t('countWarning', { itemCount: uncostedItems.length })}>
+      <Button variant="text" label={t('action')} onPress={() => setIsEntering(true)} />
+      {isEntering && (
+        <CostSheet
+          key={nextItem.itemId}
+          item={nextItem}
+          isMissing
+          onSave={noop}
+          onDismiss={() => setIsEntering(false)}
+        />
+      )}
+    </Banner>
+  );
+}
+
 function CountReviewContent({ review }: { review: CountReview }): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
+  const { t: tMissing } = useTranslation('itemCorrections', { keyPrefix: 'missing' });
   const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
   const [searchText, setSearchText] = useState('');
   const [editedItemId, setEditedItemId] = useState<string | null>(null);
   const { runCommand, task } = useCancellableCommand(postCount, ({ id }) => {
@@ -81,20 +107,37 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
     else navigation.push('DocumentList', { title: t('documents'), types: ['stockCount'] });
   });
 
+  async function confirmPosting(): Promise<void> {
+    const itemCount = review.uncostedItems.length;
+    const options = {
+      title: tMissing('countTitle'),
+      message: tMissing('countWarning', { itemCount }),
+      confirmLabel: tMissing('countConfirm'),
+    };
+    if (itemCount === 0 || (await requestConfirmation(options))) runCommand({ id: review.id });
+  }
+
   return (
     <Screen
       title={t('review')}
       scrolls={false}
       footer={
         <TaskFooter task={task} label={t('posting')} hint={t('cancelHint')}>
-          <Button label={t('post')} onPress={() => runCommand({ id: review.id })} />
+          <Button label={t('post')} onPress={() => void confirmPosting()} />
         </TaskFooter>
       }
     >
       <SearchInput placeholder={t('searchDifferences')} value={searchText} onChangeText={setSearchText} />
       <PagedList
         query={usePagedQuery(listCountDifferences, { searchText })}
-        header={searchText === '' && <ReviewSummary review={review} />}
+        header={
+          searchText === '' && (
+            <>
+              <MissingCostsBanner uncostedItems={review.uncostedItems} />
+              <ReviewSummary review={review} />
+            </>
+          )
+        }
         getKey={(line) => line.itemId}
         renderRow={(line) => <CountDifferenceRow line={line} onPress={() => setEditedItemId(line.itemId)} />}
         emptyState={

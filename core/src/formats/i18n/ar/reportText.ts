@@ -127,6 +127,9 @@ export const reportText: typeof en.reportText = {
     stockCount: 'جرد',
     stockTransfer: 'نقل مخزني',
     writeOff: 'سند إتلاف',
+    batchCorrection: 'تصحيح دفعة',
+    costCorrection: 'تصحيح كلفة',
+    unitConversion: 'تحويل وحدة',
     receipt: 'سند قبض',
     payment: 'سند صرف',
     openingBalance: 'رصيد افتتاحي',
@@ -155,6 +158,10 @@ export const reportText: typeof en.reportText = {
     void: 'إلغاء',
     audit: 'قيد مراقبة',
     periodLock: 'إقفال فترة',
+  },
+  missingCosts: {
+    sales: 'أصناف بيعت بلا كلفة: {{itemCount}}. قد يكون الربح أكبر من الحقيقي.',
+    stock: 'أصناف بلا كلفة: {{itemCount}}. قد تكون قيمة المخزون أقل من الحقيقية.',
   },
   lines: {
     total: 'الإجمالي',

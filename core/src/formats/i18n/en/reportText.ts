@@ -128,6 +128,9 @@ const documentTypes: Record<DocumentType, string> = {
   stockCount: 'Stock count',
   stockTransfer: 'Stock transfer',
   writeOff: 'Write-off',
+  batchCorrection: 'Lot correction',
+  costCorrection: 'Cost correction',
+  unitConversion: 'Unit conversion',
   receipt: 'Receipt voucher',
   payment: 'Payment voucher',
   openingBalance: 'Opening balance',
@@ -163,6 +166,10 @@ export const reportText = {
   columns,
   accounts,
   documentTypes,
+  missingCosts: {
+    sales: 'Items sold without a cost: {{itemCount}}. The profit can be too high.',
+    stock: 'Items without a cost: {{itemCount}}. The stock value can be too low.',
+  },
   lines: {
     total: 'Total',
     grossProfit: 'Gross profit',

@@ -34,6 +34,7 @@ async function loadProfitRows({ db, range, t, settings }: ReportContext, profitT
 }
 
 export const balanceSheet: ReportDefinition = {
+  costSource: 'stock',
   columns: ['line', 'amount'],
   valueColumn: 'amount',
   async loadContent(context) {

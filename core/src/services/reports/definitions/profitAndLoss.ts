@@ -13,6 +13,7 @@ export const profitAndLoss: ReportDefinition = {
   columns: ['line', 'amount'],
   valueColumn: 'amount',
   isComparable: true,
+  costSource: 'sales',
   trend: buildCreditTrend(PROFIT_ACCOUNTS, (t) => t('lines.netProfit')),
   async loadContent({ db, range, t }) {
     const totals = await getAccountTotals(db, range);

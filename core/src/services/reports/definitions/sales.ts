@@ -70,6 +70,7 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
     valueColumn: 'netSales',
     isComparable: titleColumn !== 'date',
     usesSnapshot: true,
+    costSource: 'sales',
     trend: buildCreditTrend(['sales', 'salesReturns'], (t) => t('columns.netSales')),
     async loadContent(context) {
       const { db, range, groupId, t } = context;

@@ -76,6 +76,7 @@ function selectItemValues({ db, range, t }: ReportContext) {
 export const stockValuation: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'averageCost', 'stockValue'],
   valueColumn: 'stockValue',
+  costSource: 'stock',
   usesSnapshot: true,
   async loadContent(context) {
     const { db, range } = context;

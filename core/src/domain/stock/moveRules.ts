@@ -1,0 +1,81 @@
+import type { StockMoveKind } from '../ledger';
+
+interface MoveRule {
+  /**
+   * How the move changes the item's value. `average` is the moving average, or the cost of the returned sale.
+   * `receipt` and `issue` use the move's `unitCost` in that direction, and the average in the other. `revaluation` values
+   * the whole stock at `unitCost`.
+   */
+  valuation: 'average' | 'receipt' | 'issue' | 'revaluation' | 'none';
+  /** True if the move's quantity and value are part of the item's sales. */
+  isSale: boolean;
+  /** True if `unitCost` is a cost that a user entered for the item, and not an invoice's price. */
+  hasEnteredCost: boolean;
+  /** True if an outbound move takes from any other lot what its own lacks. */
+  substitutesLots: boolean;
+  /** True if an inbound move settles a negative batch of any other lot. */
+  settlesOtherLots: boolean;
+}
+
+export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
+  sale: { valuation: 'average', isSale: true, hasEnteredCost: true, substitutesLots: true, settlesOtherLots: false },
+  saleReturn: {
+    valuation: 'average',
+    isSale: true,
+    hasEnteredCost: true,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
+  purchase: {
+    valuation: 'receipt',
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: false,
+    settlesOtherLots: true,
+  },
+  purchaseReturn: {
+    valuation: 'issue',
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: true,
+    settlesOtherLots: false,
+  },
+  transfer: { valuation: 'none', isSale: false, hasEnteredCost: false, substitutesLots: true, settlesOtherLots: true },
+  // A lot that two offline devices both wrote off must go negative, so that it is listed for review.
+  writeOff: {
+    valuation: 'average',
+    isSale: false,
+    hasEnteredCost: true,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
+  count: { valuation: 'average', isSale: false, hasEnteredCost: true, substitutesLots: false, settlesOtherLots: false },
+  opening: {
+    valuation: 'receipt',
+    isSale: false,
+    hasEnteredCost: true,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
+  batchCorrection: {
+    valuation: 'none',
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
+  costCorrection: {
+    valuation: 'revaluation',
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
+  countAdjustment: {
+    valuation: 'none',
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: true,
+    settlesOtherLots: true,
+  },
+};
