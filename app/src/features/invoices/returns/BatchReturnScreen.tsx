@@ -101,7 +101,7 @@ function BatchReturnForm({
 
   function openUnlinkedReturn(): void {
     const unlinkedBatch = { ...batch, quantityThousandths: unlinkedThousandths };
-    navigation.navigate('UnlinkedReturn', { type: 'purchaseReturn', batch: unlinkedBatch });
+    navigation.replace('UnlinkedReturn', { type: 'purchaseReturn', batch: unlinkedBatch });
   }
 
   return (

@@ -61,7 +61,9 @@ export function ShortageList({ searchText }: AlertListProps): ReactElement {
           }
           valueColor={row.quantityThousandths > 0 ? 'warning' : 'error'}
         >
-          {row.quantityThousandths <= 0 && <Badge tone="error" label={t('alerts.outOfStock')} />}
+          {row.quantityThousandths <= 0 && row.unsellableThousandths === 0 && (
+            <Badge tone="error" label={t('alerts.outOfStock')} />
+          )}
           {row.unsellableThousandths > 0 && (
             <Badge
               tone="warning"
