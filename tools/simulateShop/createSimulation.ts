@@ -7,8 +7,6 @@ import { SHOP_SETTINGS } from './model/catalog';
 import { RealShop } from './model/RealShop';
 import type { Device, Simulation, User } from './staff/simulation';
 
-/** Near the end of a year, so that most runs cross into the next. */
-const FIRST_DATE = '2027-11-20';
 const MISTAKE_RATES = [0];
 
 async function setUpFirstDevice({ settings, today }: RealShop): Promise<Device> {
@@ -26,7 +24,7 @@ async function hireUser({ session }: Device, role: 'manager' | 'cashier', name: 
 /** A new shop with one device, its users, and empty books. */
 export async function createSimulation(seed: number, log: EventLog): Promise<Simulation> {
   const random = createRandom(seed);
-  const shop = new RealShop(random.pickElement(SHOP_SETTINGS), FIRST_DATE);
+  const shop = new RealShop(random.pickElement(SHOP_SETTINGS));
   const device = await setUpFirstDevice(shop);
   return {
     random,
@@ -39,6 +37,8 @@ export async function createSimulation(seed: number, log: EventLog): Promise<Sim
     papers: [],
     eventCount: 0,
     mistakeRate: random.pickElement(MISTAKE_RATES),
+    closedShifts: [],
+    revaluationDates: [],
     ambiguousPartyIds: new Set(),
   };
 }

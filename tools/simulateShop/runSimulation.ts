@@ -10,7 +10,7 @@ import { endDay, startNextDay } from './events/days';
 import { openShopBooks } from './events/opening';
 import { MISTAKE_NAMES } from './forms';
 import { createClerk } from './staff/clerks';
-import { completePaperwork, runDuePaperwork } from './staff/paperwork';
+import { completePaperwork, runDueSteps } from './staff/paperwork';
 import type { Simulation } from './staff/simulation';
 
 const DAY_COUNT = 9;
@@ -35,7 +35,7 @@ async function runDay(simulation: Simulation): Promise<void> {
   for (let index = 0; index < DAILY_EVENT_COUNT; index++) {
     await runEvent(simulation);
     simulation.eventCount++;
-    await runDuePaperwork(simulation);
+    for (const paper of simulation.papers) await runDueSteps(simulation, paper);
   }
   await endDay(simulation);
 }

@@ -1,10 +1,12 @@
 import type { Clerk } from '../staff/simulation';
+import { compareCheques } from './cheques';
 import type { Figure } from './comparison';
 import { compareDebts } from './debts';
 import { compareInvariants } from './invariants';
 import { compareMoney } from './money';
 import { compareProfit } from './profit';
 import { compareShelves } from './shelves';
+import { compareShifts } from './shifts';
 import { compareStockValue } from './stockValue';
 import { compareVat } from './vat';
 
@@ -12,6 +14,8 @@ const COMPARISONS = [
   compareShelves,
   compareStockValue,
   compareMoney,
+  compareShifts,
+  compareCheques,
   compareDebts,
   compareVat,
   compareProfit,

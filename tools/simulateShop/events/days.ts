@@ -3,6 +3,7 @@ import { addDays } from '../model/arithmetic';
 import { DOLLAR } from '../model/catalog';
 import { getOfficeClerk, runCommand, typeDollarRate } from '../staff/clerks';
 import type { Simulation } from '../staff/simulation';
+import { payDueRent } from './rent';
 import { endShift } from './shifts';
 
 /** Mostly the next day. The long breaks let debts age and lots expire. */
@@ -22,6 +23,7 @@ export async function startNextDay(simulation: Simulation): Promise<void> {
   for (const { clock } of devices) clock.setLocalTime(`${shop.today}T08:00`);
   log.addLine(shop.today);
   if (random.nextBoolean(0.4)) await changeDollarRate(simulation);
+  await payDueRent(getOfficeClerk(simulation, random.pickElement(devices)));
 }
 
 export async function endDay(simulation: Simulation): Promise<void> {

@@ -1,11 +1,11 @@
 import { paymentForm, receiptForm, type VoucherEntry } from '../forms/voucherForms';
 import { roundToMultiple, scaleAmount } from '../model/arithmetic';
-import { DOLLAR, PARTIES, type Party } from '../model/catalog';
+import { DOLLAR, ISSUED_CHEQUES, PARTIES, RECEIVED_CHEQUES, type Party } from '../model/catalog';
 import { getPartyBalance, listOpenDebts } from '../model/debts';
 import { getBankId } from '../model/invoices';
-import { getOfficeClerk } from '../staff/clerks';
-import { completePaperwork, submitPaper } from '../staff/paperwork';
+import { completeOutstandingPaperwork, completePaperwork } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
+import { submitPaper } from '../staff/submitPaper';
 import type { ShopEvent, ShopEvents } from './shopEvent';
 
 /** Adds the amount to a voucher in the party's currency. `debt` is positive. */
@@ -30,7 +30,8 @@ async function payDebt(simulation: Simulation, device: Device, pickTerms: PickTe
 
   const { currency, amount, discount, invoice } = voucher;
   const sign = getMoneySign(party);
-  const accountId = method === 'cash' ? device.drawerId : getBankId(currency);
+  const chequeAccountId = party.role === 'customer' ? RECEIVED_CHEQUES : ISSUED_CHEQUES;
+  const accountId = { cash: device.drawerId, bank: getBankId(currency), cheque: chequeAccountId }[voucher.method];
   const moneyMoves = [{ accountId, currency, amount: sign * amount }];
   if (!shop.hasFunds(moneyMoves)) return false;
   const settledAmount = shop.convertAmount(amount, currency, debtCurrency) + discount;
@@ -42,7 +43,7 @@ async function payDebt(simulation: Simulation, device: Device, pickTerms: PickTe
     amounts: { discountsGiven: sign * discount },
   });
   const form = party.role === 'customer' ? receiptForm : paymentForm;
-  await submitPaper(getOfficeClerk(simulation, device), form, voucher, transaction);
+  await submitPaper(simulation, device, form, voucher, transaction);
   return true;
 }
 
@@ -60,6 +61,21 @@ export const DEBT_EVENTS: ShopEvents = {
     const currency = voucher.currency === DOLLAR ? shop.settings.currency : DOLLAR;
     const halfDebt = shop.convertAmount(Math.floor(debt / 2), voucher.currency, currency);
     return { ...voucher, currency, amount: roundToMultiple(halfDebt, 25) };
+  }),
+  'payment by cheque': defineDebtEvent(3, async ({ shop }, voucher, debt) => {
+    if (voucher.currency === DOLLAR) return null;
+    return {
+      ...voucher,
+      method: 'cheque',
+      chequeNumber: String(shop.transactions.length),
+      amount: Math.ceil(debt / 2),
+    };
+  }),
+  'payment with a discount': defineDebtEvent(1, async (simulation, voucher, debt) => {
+    if (voucher.currency === DOLLAR) return null;
+    // The app forgives no more than the debt that it knows.
+    await completeOutstandingPaperwork(simulation);
+    return { ...voucher, amount: debt - (debt % 1000), discount: debt % 1000 };
   }),
   'payment of one invoice': defineDebtEvent(3, async (simulation, voucher) => {
     const debt = simulation.random.pickElement(listOpenDebts(simulation.shop, voucher.partyId, voucher.currency));

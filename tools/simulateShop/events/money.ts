@@ -4,9 +4,8 @@ import { calculateVat, roundToMultiple, scaleAmount, splitAmount } from '../mode
 import { DOLLAR } from '../model/catalog';
 import { getBankId } from '../model/invoices';
 import type { MoneyMove } from '../model/transaction';
-import { createClerk, getOfficeClerk } from '../staff/clerks';
-import { submitPaper } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
+import { submitPaper } from '../staff/submitPaper';
 import type { ShopEvents } from './shopEvent';
 
 function pickCash({ random, shop }: Simulation, { drawerId }: Device): MoneyMove {
@@ -27,7 +26,7 @@ async function payOrEarn(simulation: Simulation, device: Device, sign: 1 | -1): 
     sign < 0 ? { expenses: netValue, inputVat: vatValue } : { otherIncome: netValue, outputVat: vatValue };
   const entry = { date: shop.today, ...money, vatPercent };
   const form = sign < 0 ? expenseForm : otherIncomeForm;
-  await submitPaper(getOfficeClerk(simulation, device), form, entry, shop.recordTransaction({ moneyMoves, amounts }));
+  await submitPaper(simulation, device, form, entry, shop.recordTransaction({ moneyMoves, amounts }));
   return true;
 }
 
@@ -38,16 +37,15 @@ async function moveMoney(
   first: MoneyMove,
   second: MoneyMove,
 ): Promise<boolean> {
-  const { random, shop, owner } = simulation;
+  const { random, shop } = simulation;
   const [source, destination] = random.nextBoolean(0.5) ? [first, second] : [second, first];
   const moves = [{ ...source, amount: -source.amount }, destination];
   const moneyMoves = moves.filter(({ accountId }) => accountId !== OWNER_BOX_ID);
   if (!shop.hasFunds(moneyMoves)) return false;
   const ownerMove = moves.find(({ accountId }) => accountId === OWNER_BOX_ID);
   const ownerFunding = ownerMove ? -shop.getValue(ownerMove.amount, ownerMove.currency) : 0;
-  const clerk = ownerMove ? createClerk(simulation, device, owner) : getOfficeClerk(simulation, device);
   const transaction = shop.recordTransaction({ moneyMoves, amounts: { ownerFunding } });
-  await submitPaper(clerk, moneyTransferForm, { date: shop.today, source, destination }, transaction);
+  await submitPaper(simulation, device, moneyTransferForm, { date: shop.today, source, destination }, transaction);
   return true;
 }
 

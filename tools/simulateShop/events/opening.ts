@@ -13,6 +13,7 @@ import type { MoneyMove } from '../model/transaction';
 import { createDocumentId, getAccountId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
 import type { Clerk, Simulation } from '../staff/simulation';
 import { createLot, pickUnitCost } from './purchases';
+import { enterLease } from './rent';
 import { recordEnteredTransaction } from './shopEvent';
 
 async function enterSettings(clerk: Clerk): Promise<void> {
@@ -53,7 +54,7 @@ async function enterAccounts(clerk: Clerk, currency: string, amount: number): Pr
   await runCommand(clerk, postOwnerBoxEntry, { ...savings, kind: 'opening' });
 }
 
-export function typeItem(simulation: Simulation, item: Item): ItemInput {
+function typeItem(simulation: Simulation, item: Item): ItemInput {
   return {
     id: item.id,
     name: item.id,
@@ -105,7 +106,7 @@ async function enterParty(clerk: Clerk, { id: partyId, role, paysWholesale, paym
   const debt = { partyId, currency, amount: role === 'customer' ? amount : -amount };
   const dueDate = addDays(shop.today, -random.nextInteger(0, 100));
   const amounts = { ownerFunding: shop.getValue(debt.amount, currency) };
-  recordEnteredTransaction(simulation, 'opening debt', { debtChanges: [{ ...debt, dueDate }], amounts });
+  recordEnteredTransaction(simulation, 'opening debt', { debtChanges: [{ ...debt, dueDate }], amounts }, dueDate);
   await runCommand(clerk, postOpeningBalance, {
     id: createDocumentId(clerk),
     partyId,
@@ -123,4 +124,5 @@ export async function openShopBooks(clerk: Clerk): Promise<void> {
   await enterAccounts(clerk, DOLLAR, 15_000);
   for (const item of shop.items) await enterItem(clerk, item);
   for (const party of PARTIES) await enterParty(clerk, party);
+  await enterLease(clerk);
 }

@@ -1,11 +1,10 @@
 import { range, sortBy, uniqBy } from 'es-toolkit';
 import { purchaseForm } from '../forms/purchaseForm';
 import { addDays, scaleAmount } from '../model/arithmetic';
-import { getUnitSize, MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot } from '../model/catalog';
-import { buildInvoiceEffects, isInvoiceValid, type Invoice, type InvoiceLine } from '../model/invoices';
-import { getOfficeClerk } from '../staff/clerks';
-import { submitPaper } from '../staff/paperwork';
+import { MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot } from '../model/catalog';
+import { buildInvoiceEffects, isInvoiceValid, selectUnit, type Invoice, type InvoiceLine } from '../model/invoices';
 import type { Device, Simulation } from '../staff/simulation';
+import { submitPaper } from '../staff/submitPaper';
 import { pickDiscount, pickPayment } from './invoiceTerms';
 import type { ShopEvents } from './shopEvent';
 
@@ -28,12 +27,11 @@ function pickLine(simulation: Simulation, currency: string): InvoiceLine {
   const { random, shop } = simulation;
   // The items with the fewest lots left are ordered most often.
   const item = random.pickElement(sortBy(shop.listGoods(), [({ id }) => shop.listLots(id, MAIN_WAREHOUSE).length]), 2);
-  const unitId = random.nextBoolean(0.4) ? 'pack' : 'base';
-  const cost = pickUnitCost(simulation, item) * getUnitSize(item, unitId);
+  const unit = selectUnit(item, random.nextBoolean(0.4) ? 'pack' : 'base');
+  const cost = pickUnitCost(simulation, item) * unit.unitSize;
   return {
-    itemId: item.id,
-    unitId,
-    quantityThousandths: (unitId === 'pack' ? random.nextInteger(1, 2) : random.nextInteger(3, 12)) * 1000,
+    ...unit,
+    quantityThousandths: (unit.unitId === 'pack' ? random.nextInteger(1, 2) : random.nextInteger(3, 12)) * 1000,
     bonusThousandths: random.nextBoolean(0.15) ? 1000 : 0,
     unitPrice: shop.convertAmount(cost, shop.settings.currency, currency),
     discount: pickDiscount(random, 0.15),
@@ -63,7 +61,7 @@ async function receiveDelivery(simulation: Simulation, device: Device): Promise<
   purchase.payment = pickPayment(simulation, purchase);
   const effects = buildInvoiceEffects(shop, purchase);
   if (!shop.hasFunds(effects.moneyMoves)) return false;
-  await submitPaper(getOfficeClerk(simulation, device), purchaseForm, purchase, shop.recordTransaction(effects));
+  await submitPaper(simulation, device, purchaseForm, purchase, shop.recordTransaction(effects));
   return true;
 }
 

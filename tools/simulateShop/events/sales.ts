@@ -1,12 +1,13 @@
 import { compact, range, uniqBy } from 'es-toolkit';
 import { purchaseForm } from '../forms/purchaseForm';
-import { saleForm, type SaleEntry } from '../forms/saleForm';
-import { getUnitSize, MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item } from '../model/catalog';
-import { buildInvoiceEffects, getListPrice, isInvoiceValid, type InvoiceLine } from '../model/invoices';
+import type { SaleEntry } from '../forms/saleCart';
+import { saleForm } from '../forms/saleForms';
+import { MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot } from '../model/catalog';
+import { buildInvoiceEffects, getListPrice, isInvoiceValid, selectUnit, type InvoiceLine } from '../model/invoices';
 import type { LotQuantity } from '../model/RealShop';
-import { getSalesClerk } from '../staff/clerks';
-import { listPapers, submitPaper } from '../staff/paperwork';
+import { listPapers } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
+import { submitPaper } from '../staff/submitPaper';
 import { pickDiscount, pickPayment } from './invoiceTerms';
 import type { ShopEvents } from './shopEvent';
 
@@ -15,7 +16,7 @@ const CUSTOMERS = PARTIES.filter(({ role }) => role === 'customer');
 /** Usually the lot that expires first. An expired lot is not sold. */
 function pickLot({ random, shop }: Simulation, itemId: string, warehouseId: string): LotQuantity | null {
   if (shop.getItem(itemId).tracking === 'service') return { lot: NO_LOT, quantityThousandths: 2000 };
-  const lots = shop.listLots(itemId, warehouseId).filter(({ lot }) => (lot.expiryDate ?? shop.today) >= shop.today);
+  const lots = shop.listLots(itemId, warehouseId).filter(({ lot }) => !shop.isExpired(lot));
   return lots.length > 0 ? random.pickElement(lots, 3) : null;
 }
 
@@ -34,12 +35,12 @@ function pickLine(simulation: Simulation, sale: SaleEntry): InvoiceLine | null {
   const stock = pickLot(simulation, item.id, sale.warehouseId);
   if (!stock) return null;
   const unitId = stock.quantityThousandths >= item.packSize * 1000 && random.nextBoolean(0.25) ? 'pack' : 'base';
-  const maxThousandths = Math.min(stock.quantityThousandths / getUnitSize(item, unitId), 8000);
+  const unit = selectUnit(item, unitId);
+  const maxThousandths = Math.min(stock.quantityThousandths / unit.unitSize, 8000);
   const step = item.isWeighed && unitId === 'base' ? 1 : 1000;
-  const listPrice = getListPrice(shop, { itemId: item.id, unitId }, sale);
+  const listPrice = getListPrice(shop, unit, sale);
   return {
-    itemId: item.id,
-    unitId,
+    ...unit,
     quantityThousandths: random.nextInteger(1, Math.floor(maxThousandths / step)) * step,
     bonusThousandths: 0,
     unitPrice: random.nextBoolean(0.1) ? listPrice - random.nextInteger(1, 9) : listPrice,
@@ -48,48 +49,70 @@ function pickLine(simulation: Simulation, sale: SaleEntry): InvoiceLine | null {
   };
 }
 
-function pickSale(simulation: Simulation, { drawerId }: Device, partyId: string | null): SaleEntry | null {
-  const { random, shop } = simulation;
+function createSale({ shop }: Simulation, { drawerId }: Device, partyId: string | null): SaleEntry {
   const currency = shop.getPartyCurrency(partyId);
-  const sale: SaleEntry = {
+  return {
     type: 'sale',
     date: shop.today,
     partyId,
-    warehouseId: random.nextBoolean(0.1) ? STOREROOM : MAIN_WAREHOUSE,
+    warehouseId: MAIN_WAREHOUSE,
     drawerId,
     currency,
     pricesIncludeVat: shop.settings.pricesIncludeVat,
-    isWholesale: (partyId !== null && shop.getParty(partyId).paysWholesale) || random.nextBoolean(0.1),
+    isWholesale: partyId !== null && shop.getParty(partyId).paysWholesale,
     lines: [],
-    discount: pickDiscount(random, 0.25),
+    discount: null,
     freight: 0,
     payment: { deposit: 0, method: 'cash', currency, dollarNotes: 0 },
     singleLotItemIds: [],
   };
+}
+
+/** One piece at its list price, to a walk-in customer. */
+export function buildPlainSale(simulation: Simulation, device: Device, itemId: string, lot: Lot): SaleEntry {
+  const sale = createSale(simulation, device, null);
+  const unit = selectUnit(simulation.shop.getItem(itemId), 'base');
+  const unitPrice = getListPrice(simulation.shop, unit, sale);
+  return {
+    ...sale,
+    lines: [{ ...unit, quantityThousandths: 1000, bonusThousandths: 0, unitPrice, discount: null, lot }],
+  };
+}
+
+export function pickSale(simulation: Simulation, device: Device, partyId: string | null): SaleEntry | null {
+  const { random, shop } = simulation;
+  const sale = createSale(simulation, device, partyId);
+  if (random.nextBoolean(0.1)) sale.warehouseId = STOREROOM;
+  if (random.nextBoolean(0.1)) sale.isWholesale = true;
+  sale.discount = pickDiscount(random, 0.25);
   const lines = range(random.nextInteger(1, 3)).map(() => pickLine(simulation, sale));
   sale.lines = uniqBy(compact(lines), ({ itemId }) => itemId);
-  if (!isInvoiceValid(shop, sale)) return null;
-  sale.payment = pickPayment(simulation, sale);
-  sale.singleLotItemIds = sale.lines
-    .filter(({ itemId, lot }) => lot !== NO_LOT && shop.listLots(itemId, sale.warehouseId).length === 1)
-    .map(({ itemId }) => itemId);
   return isInvoiceValid(shop, sale) ? sale : null;
 }
 
-async function sellGoods(simulation: Simulation, device: Device, partyId: string | null): Promise<boolean> {
+/** Lets the customer choose how to pay for `order`, and sells it if the goods and the change are there. */
+export async function sellGoods(simulation: Simulation, device: Device, order: SaleEntry | null): Promise<boolean> {
   const { shop } = simulation;
-  const sale = pickSale(simulation, device, partyId);
-  if (!sale) return false;
+  if (!order || !isInvoiceValid(shop, order) || order.lines.some(({ lot }) => shop.isExpired(lot))) return false;
+  const singleLotItemIds = order.lines
+    .filter(({ itemId, lot }) => lot !== NO_LOT && shop.listLots(itemId, order.warehouseId).length === 1)
+    .map(({ itemId }) => itemId);
+  const sale = { ...order, singleLotItemIds, payment: pickPayment(simulation, order) };
   const effects = buildInvoiceEffects(shop, sale);
-  if (!shop.hasFunds(effects.moneyMoves)) return false;
-  await submitPaper(getSalesClerk(simulation, device), saleForm, sale, shop.recordTransaction(effects));
+  if (!isInvoiceValid(shop, sale) || !shop.hasStock(effects.stockMoves) || !shop.hasFunds(effects.moneyMoves))
+    return false;
+  await submitPaper(simulation, device, saleForm, sale, shop.recordTransaction(effects));
   return true;
 }
 
 export const SALE_EVENTS: ShopEvents = {
-  'sale to a walk-in customer': { weight: 14, run: (simulation, device) => sellGoods(simulation, device, null) },
+  'sale to a walk-in customer': {
+    weight: 14,
+    run: (simulation, device) => sellGoods(simulation, device, pickSale(simulation, device, null)),
+  },
   'sale to a known customer': {
-    weight: 18,
-    run: (simulation, device) => sellGoods(simulation, device, simulation.random.pickElement(CUSTOMERS).id),
+    weight: 20,
+    run: (simulation, device) =>
+      sellGoods(simulation, device, pickSale(simulation, device, simulation.random.pickElement(CUSTOMERS).id)),
   },
 };

@@ -1,29 +1,24 @@
 import { postCashReconciliation } from '@retail/core/services/accounts';
 import { closeShift, getCashRegisterState, openShift, recordBlindCount } from '@retail/core/services/shifts';
 import { DOLLAR } from '../model/catalog';
+import type { Effects } from '../model/transaction';
 import { createClerk, createDocumentId, getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
 import type { Device, Simulation } from '../staff/simulation';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
 
-interface CountedCash {
-  currency: string;
-  amount: number;
-  /** `amount` as typed. */
-  counted: string;
+/** Sometimes money has really gone missing. */
+function pickShortage({ random, shop }: Simulation, { drawerId }: Device): Effects {
+  const cashShortage = 250 * random.nextInteger(1, 8);
+  const moneyMoves = [{ accountId: drawerId, currency: shop.settings.currency, amount: -cashShortage }];
+  return random.nextBoolean(0.2) && shop.hasFunds(moneyMoves) ? { moneyMoves, amounts: { cashShortage } } : {};
 }
 
-/** Counts the drawer in every currency. With `shortageProbability`, money has really gone missing. */
+/** What is in the drawer in each currency, also as it is typed. */
 function countDrawer(
   simulation: Simulation,
   { drawerId }: Device,
-  name: string,
-  shortageProbability: number,
-): CountedCash[] {
-  const { random, shop } = simulation;
-  const shortage = { accountId: drawerId, currency: shop.settings.currency, amount: -250 * random.nextInteger(1, 8) };
-  const isShort = random.nextBoolean(shortageProbability) && shop.hasFunds([shortage]);
-  const effects = isShort ? { moneyMoves: [shortage], amounts: { cashShortage: -shortage.amount } } : {};
-  recordEnteredTransaction(simulation, name, effects);
+): { currency: string; amount: number; counted: string }[] {
+  const { shop } = simulation;
   return [shop.settings.currency, DOLLAR].map((currency) => {
     const amount = shop.getBalance(drawerId, currency);
     return { currency, amount, counted: typeAmount(simulation, amount, currency) };
@@ -35,7 +30,8 @@ async function startShift(simulation: Simulation, device: Device): Promise<boole
   const cashier = simulation.random.pickElement(simulation.cashiers);
   const clerk = createClerk(simulation, device, cashier);
   const { balances } = await getCashRegisterState(clerk.session);
-  const counts = countDrawer(simulation, device, `${cashier.name} opens a shift`, 0).map((count) => {
+  recordEnteredTransaction(simulation, `${cashier.name} opens a shift`, {});
+  const counts = countDrawer(simulation, device).map((count) => {
     const expected = balances.find(({ currency }) => currency === count.currency)?.amount ?? 0;
     return { ...count, reason: count.amount > expected ? ('over' as const) : ('short' as const) };
   });
@@ -44,20 +40,28 @@ async function startShift(simulation: Simulation, device: Device): Promise<boole
   return true;
 }
 
-export async function endShift(simulation: Simulation, device: Device): Promise<boolean> {
-  if (!device.shift) return false;
-  const { id: shiftId, cashier } = device.shift;
-  const clerk = createClerk(simulation, device, cashier);
-  const counts = countDrawer(simulation, device, `${cashier.name} closes the shift`, 0.2);
+/** Closes the open shift, by default as its own cashier. */
+export async function endShift(simulation: Simulation, device: Device, user = device.shift?.cashier): Promise<boolean> {
+  if (!device.shift || !user) return false;
+  const { id: shiftId } = device.shift;
+  const clerk = createClerk(simulation, device, user);
+  const closing = recordEnteredTransaction(
+    simulation,
+    `${user.name} closes the shift`,
+    pickShortage(simulation, device),
+  );
+  const counts = countDrawer(simulation, device);
   await runCommand(clerk, recordBlindCount, { shiftId, counts });
   await runCommand(clerk, closeShift, { id: createDocumentId(clerk), shiftId, counts });
+  simulation.closedShifts.push({ id: shiftId, closing });
   device.shift = null;
   return true;
 }
 
 async function reconcileCash(simulation: Simulation, device: Device): Promise<boolean> {
   const clerk = getOfficeClerk(simulation, device);
-  for (const { currency, counted } of countDrawer(simulation, device, `${clerk.user.name} counts the cash`, 0.2)) {
+  recordEnteredTransaction(simulation, `${clerk.user.name} counts the cash`, pickShortage(simulation, device));
+  for (const { currency, counted } of countDrawer(simulation, device)) {
     const input = { id: createDocumentId(clerk), accountId: device.cashRegisterId, currency, counted };
     await runCommand(clerk, postCashReconciliation, input);
   }
@@ -66,6 +70,9 @@ async function reconcileCash(simulation: Simulation, device: Device): Promise<bo
 
 export const SHIFT_EVENTS: ShopEvents = {
   'shift opening': { weight: 14, run: startShift },
-  'shift handover': { weight: 2, run: endShift },
+  'shift closing by any cashier': {
+    weight: 2,
+    run: (simulation, device) => endShift(simulation, device, simulation.random.pickElement(simulation.cashiers)),
+  },
   'cash count': { weight: 2, run: reconcileCash },
 };

@@ -12,8 +12,13 @@ export interface ShopEvent {
 export type ShopEvents = Record<string, ShopEvent>;
 
 /** Records a transaction that the staff enter at once and correctly, such as the difference that a count finds. */
-export function recordEnteredTransaction({ shop, log }: Simulation, name: string, effects: Effects): Transaction {
-  const transaction = shop.recordTransaction(effects);
+export function recordEnteredTransaction(
+  { shop, log }: Simulation,
+  name: string,
+  effects: Effects,
+  date = shop.today,
+): Transaction {
+  const transaction = shop.recordTransaction(effects, date);
   transaction.entryOrder = shop.getNextEntryOrder();
   log.addLine(`  #${transaction.sequence} ${name} ${formatValue(effects)}`);
   return transaction;

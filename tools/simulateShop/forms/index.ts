@@ -1,9 +1,11 @@
-import { listMistakeNames } from '../staff/paperwork';
+import { listMistakeNames } from '../staff/mistakes';
+import { chequeBounceForm, chequeClearanceForm } from './chequeForms';
 import { expenseForm, moneyTransferForm, otherIncomeForm } from './moneyForms';
 import { stockTransferForm, writeOffForm } from './outboundForms';
 import { purchaseForm } from './purchaseForm';
+import { reconciliationForm } from './reconciliationForm';
 import { purchaseReturnForm, saleReturnForm } from './returnForms';
-import { saleForm } from './saleForm';
+import { quoteForm, saleForm } from './saleForms';
 import { paymentForm, receiptForm } from './voucherForms';
 
 export const MISTAKE_NAMES = [
@@ -18,4 +20,8 @@ export const MISTAKE_NAMES = [
   moneyTransferForm,
   stockTransferForm,
   writeOffForm,
+  quoteForm,
+  chequeClearanceForm,
+  chequeBounceForm,
+  reconciliationForm,
 ].flatMap(listMistakeNames);

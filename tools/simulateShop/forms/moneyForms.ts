@@ -2,11 +2,10 @@ import { postMoneyTransfer, type MoneyTransferInput } from '@retail/core/service
 import { getExpenseCopy, postExpense, postOtherIncome, type ExpenseInput } from '@retail/core/services/expenses';
 import { getBankId } from '../model/invoices';
 import type { MoneyMove } from '../model/transaction';
-import { createDocumentId, getAccountId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
-import type { Form } from '../staff/paperwork';
+import { createClerk, createDocumentId, getAccountId, typeAmount, typeDollarRate } from '../staff/clerks';
+import type { Form } from '../staff/form';
 import type { Simulation } from '../staff/simulation';
-import { editChangedFields } from './editChangedFields';
-import { voidOriginal } from './legacy';
+import { editChangedFields, submitForm } from './corrections';
 import { mistypeDate, mistypeNumber } from './typos';
 
 /** `amount` is positive, and includes VAT. */
@@ -30,8 +29,7 @@ function typeExpense(simulation: Simulation, entry: ExpenseEntry): Omit<ExpenseI
 function defineExpenseForm(name: string, command: typeof postExpense): Form<ExpenseEntry> {
   return {
     name,
-    isAtCounter: false,
-    hasDate: true,
+    canBeLate: true,
     canBeRepeated: true,
     typos: {
       amount: (entry, simulation) => ({ ...entry, amount: mistypeNumber(simulation, entry.amount, 25) }),
@@ -39,13 +37,12 @@ function defineExpenseForm(name: string, command: typeof postExpense): Form<Expe
       date: mistypeDate,
     },
     post: (clerk, entry) =>
-      runCommand(clerk, command, { ...typeExpense(clerk.simulation, entry), id: createDocumentId(clerk) }),
+      submitForm(clerk, command, { ...typeExpense(clerk.simulation, entry), id: createDocumentId(clerk) }),
     async correct(clerk, documentId, posted, actual) {
       const { simulation, session } = clerk;
-      await voidOriginal(clerk, documentId);
       const copy = await getExpenseCopy(session, documentId);
       const values = editChangedFields(copy.values, typeExpense(simulation, posted), typeExpense(simulation, actual));
-      return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+      return submitForm(clerk, command, { ...values, id: createDocumentId(clerk) });
     },
   };
 }
@@ -76,8 +73,9 @@ function typeTransfer(simulation: Simulation, entry: TransferEntry): Omit<MoneyT
 
 export const moneyTransferForm: Form<TransferEntry> = {
   name: 'money transfer',
-  isAtCounter: false,
-  hasDate: true,
+  // Only the owner has access to the owner's box.
+  getClerk: (simulation, device) => createClerk(simulation, device, simulation.owner),
+  canBeLate: true,
   canBeRepeated: true,
   typos: {
     amount: (entry, simulation) => {
@@ -88,9 +86,6 @@ export const moneyTransferForm: Form<TransferEntry> = {
     date: mistypeDate,
   },
   post: (clerk, entry) =>
-    runCommand(clerk, postMoneyTransfer, { ...typeTransfer(clerk.simulation, entry), id: createDocumentId(clerk) }),
-  async correct(clerk, documentId, _posted, actual) {
-    await voidOriginal(clerk, documentId);
-    return moneyTransferForm.post(clerk, actual);
-  },
+    submitForm(clerk, postMoneyTransfer, { ...typeTransfer(clerk.simulation, entry), id: createDocumentId(clerk) }),
+  correct: (clerk, _documentId, _posted, actual) => moneyTransferForm.post(clerk, actual),
 };

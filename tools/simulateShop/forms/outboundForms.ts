@@ -1,3 +1,4 @@
+import type { PostedDocument } from '@retail/core/domain';
 import {
   getOutboundDefaults,
   parseOutboundLine,
@@ -7,10 +8,10 @@ import {
 } from '@retail/core/services/stock';
 import { isEqual } from 'es-toolkit';
 import type { LotQuantity } from '../model/RealShop';
-import { createDocumentId, runCommand, typeQuantity } from '../staff/clerks';
-import type { Form, PostedDocument } from '../staff/paperwork';
+import { createDocumentId, typeQuantity } from '../staff/clerks';
+import type { Form } from '../staff/form';
 import type { Clerk } from '../staff/simulation';
-import { voidOriginal } from './legacy';
+import { queryForm, submitForm } from './corrections';
 
 export interface OutboundEntry extends LotQuantity {
   itemId: string;
@@ -19,25 +20,24 @@ export interface OutboundEntry extends LotQuantity {
   targetWarehouseId: string | null;
 }
 
-function typeLine({ session }: Clerk, entry: OutboundEntry): Promise<OutboundLine> {
+function typeLine(clerk: Clerk, entry: OutboundEntry): Promise<OutboundLine> {
   const { itemId, warehouseId, lot, quantityThousandths } = entry;
   const batches = [{ ...lot, quantities: [{ quantity: typeQuantity(quantityThousandths) }] }];
-  return parseOutboundLine(session, { itemId, warehouseId, batches });
+  return queryForm(clerk, parseOutboundLine, { itemId, warehouseId, batches });
 }
 
 function postLines(clerk: Clerk, entry: OutboundEntry, lines: OutboundLine[]): Promise<PostedDocument> {
   const { warehouseId, targetWarehouseId } = entry;
   const input = { id: createDocumentId(clerk), warehouseId, lines };
   return targetWarehouseId === null
-    ? runCommand(clerk, postWriteOff, { ...input, reason: 'damaged' })
-    : runCommand(clerk, postStockTransfer, { ...input, targetWarehouseId });
+    ? submitForm(clerk, postWriteOff, { ...input, reason: 'damaged' })
+    : submitForm(clerk, postStockTransfer, { ...input, targetWarehouseId });
 }
 
 function defineOutboundForm(name: string, type: 'stockTransfer' | 'writeOff'): Form<OutboundEntry> {
   return {
     name,
-    isAtCounter: false,
-    hasDate: false,
+    canBeLate: false,
     // The form refuses more than the stock.
     canBeRepeated: false,
     typos: {
@@ -45,7 +45,6 @@ function defineOutboundForm(name: string, type: 'stockTransfer' | 'writeOff'): F
     },
     post: async (clerk, entry) => postLines(clerk, entry, [await typeLine(clerk, entry)]),
     async correct(clerk, documentId, posted, actual) {
-      await voidOriginal(clerk, documentId);
       const { lines } = await getOutboundDefaults(clerk.session, { type, sourceDocumentId: documentId });
       return postLines(clerk, actual, isEqual(posted, actual) ? lines : [await typeLine(clerk, actual)]);
     },

@@ -1,14 +1,14 @@
+import { buildDocumentSummary, type PostedDocument } from '@retail/core/domain';
 import { draftLineSchema, draftPaymentSchema, type DraftLine, type PurchaseDraft } from '@retail/core/domain/purchases';
 import { openPurchase, postPurchase } from '@retail/core/services/purchases';
 import { addDays } from '../model/arithmetic';
 import { DOLLAR } from '../model/catalog';
 import { getBankId, type Invoice, type InvoiceLine } from '../model/invoices';
-import { runCommand, typeAmount, typeDollarRate, typeQuantity } from '../staff/clerks';
-import type { Form, PostedDocument } from '../staff/paperwork';
+import { typeAmount, typeDollarRate, typeQuantity } from '../staff/clerks';
+import type { Form } from '../staff/form';
 import type { Clerk, Simulation } from '../staff/simulation';
-import { editChangedFields } from './editChangedFields';
-import { checkInvoiceTotal, typeDiscount } from './invoiceFields';
-import { voidOriginal } from './legacy';
+import { checkInvoiceTotal, formatInvoice, typeDiscount } from './invoiceFields';
+import { editChangedFields, submitForm } from './corrections';
 import { defineLineTypo, INVOICE_TYPOS } from './typos';
 
 function typeLine(simulation: Simulation, line: InvoiceLine, currency: string): DraftLine {
@@ -49,16 +49,16 @@ function typeLines(simulation: Simulation, { lines, currency }: Invoice): DraftL
 }
 
 async function postDraft(clerk: Clerk, draft: PurchaseDraft, entry: Invoice): Promise<PostedDocument> {
-  const purchase = await runCommand(clerk, postPurchase, draft);
-  checkInvoiceTotal(clerk.simulation, entry, purchase.total);
+  const purchase = await submitForm(clerk, postPurchase, draft);
+  checkInvoiceTotal(clerk.simulation, entry, buildDocumentSummary(purchase).total);
   return purchase;
 }
 
 export const purchaseForm: Form<Invoice> = {
   name: 'purchase',
-  isAtCounter: false,
-  hasDate: true,
+  canBeLate: true,
   canBeRepeated: true,
+  formatEntry: formatInvoice,
   getPartyId: ({ partyId }) => partyId,
   typos: {
     ...INVOICE_TYPOS,
@@ -74,7 +74,6 @@ export const purchaseForm: Form<Invoice> = {
   },
   async correct(clerk, documentId, posted, actual) {
     const { simulation, session } = clerk;
-    await voidOriginal(clerk, documentId);
     const draft = await openPurchase(session, { sourceDocumentId: documentId });
     const [postedLines, actualLines] = [typeLines(simulation, posted), typeLines(simulation, actual)];
     const lines = draft.lines.map((line, index) =>

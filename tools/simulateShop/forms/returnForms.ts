@@ -1,11 +1,19 @@
-import { getReturnDraft, postPurchaseReturn, postSaleReturn, type ReturnInput } from '@retail/core/services/invoices';
+import { addReturnScan, type PostedDocument } from '@retail/core/domain';
+import {
+  getReturnDraft,
+  postPurchaseReturn,
+  postSaleReturn,
+  type ReturnDraft,
+  type ReturnInput,
+} from '@retail/core/services/invoices';
+import { getItems } from '@retail/core/services/items';
+import { NO_LOT } from '../model/catalog';
 import { getBankId, type Invoice } from '../model/invoices';
 import type { GoodsReturn } from '../model/returns';
-import { createDocumentId, runCommand, typeQuantity } from '../staff/clerks';
-import type { Form, PostedDocument } from '../staff/paperwork';
+import { createDocumentId, getSalesClerk, typeQuantity } from '../staff/clerks';
+import type { Form } from '../staff/form';
 import type { Clerk, Paper } from '../staff/simulation';
-import { editChangedFields } from './editChangedFields';
-import { voidOriginal } from './legacy';
+import { editChangedFields, queryForm, submitForm } from './corrections';
 
 export interface ReturnEntry extends GoodsReturn {
   invoice: Paper<Invoice>;
@@ -13,29 +21,36 @@ export interface ReturnEntry extends GoodsReturn {
 
 type ReturnValues = Omit<ReturnInput, 'id'>;
 
-function typeReturn(draft: ReturnValues, entry: ReturnEntry): Partial<ReturnValues> {
-  const { date, lineIndex, quantityThousandths, refundMethod: method } = entry;
-  const { currency, warehouseId } = entry.invoice.entry;
-  const quantity = typeQuantity(quantityThousandths);
+function typeHeader({ date, refundMethod: method, invoice }: ReturnEntry): Partial<ReturnValues> {
+  const { currency, warehouseId } = invoice.entry;
   return {
     businessDate: date,
     warehouseId,
-    lines: draft.lines.map((line) =>
-      line.sourceLineIndex === lineIndex ? { ...line, quantity, usesBaseUnit: true } : line,
-    ),
     refund: { method, currency, accountId: method === 'bank' ? getBankId(currency) : null },
   };
 }
 
+/** Clears the form's rows, and scans the returned packs. */
+async function scanGoods({ session }: Clerk, draft: ReturnDraft, entry: ReturnEntry): Promise<ReturnValues['lines']> {
+  const line = entry.invoice.entry.lines[entry.lineIndex];
+  if (!line) throw new Error(`Unknown invoice line: lineIndex=${entry.lineIndex}`);
+  const quantity = typeQuantity(entry.quantityThousandths);
+  const batch = line.lot === NO_LOT ? null : line.lot;
+  const scans = (await getItems(session, [line.itemId])).map((item) => ({ item, unitId: 'base', batch, quantity }));
+  const blankRows = draft.input.lines.map((row) => ({ ...row, quantity: '', usesBaseUnit: false }));
+  const result = addReturnScan(draft.invoice.lines, blankRows, scans);
+  if ('refusal' in result) throw new Error(`The return form refuses a scan: refusal=${result.refusal}`);
+  return result.values;
+}
+
 function defineReturnForm(name: string, command: typeof postSaleReturn): Form<ReturnEntry> {
   function postReturn(clerk: Clerk, values: ReturnValues): Promise<PostedDocument> {
-    return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+    return submitForm(clerk, command, { ...values, id: createDocumentId(clerk) });
   }
 
   return {
     name,
-    isAtCounter: command === postSaleReturn,
-    hasDate: true,
+    canBeLate: true,
     // The form offers only what has not been returned yet.
     canBeRepeated: false,
     getPartyId: ({ invoice }) => invoice.entry.partyId,
@@ -47,17 +62,18 @@ function defineReturnForm(name: string, command: typeof postSaleReturn): Form<Re
       },
     },
     async post(clerk, entry) {
-      const { input } = await getReturnDraft(clerk.session, { invoiceId: entry.invoice.documentId });
-      return postReturn(clerk, { ...input, ...typeReturn(input, entry) });
+      const draft = await getReturnDraft(clerk.session, { invoiceId: entry.invoice.documentId });
+      return postReturn(clerk, { ...draft.input, ...typeHeader(entry), lines: await scanGoods(clerk, draft, entry) });
     },
     async correct(clerk, documentId, posted, actual) {
-      await voidOriginal(clerk, documentId);
       const source = { invoiceId: actual.invoice.documentId, reissuedId: documentId };
-      const { input } = await getReturnDraft(clerk.session, source);
-      return postReturn(clerk, editChangedFields(input, typeReturn(input, posted), typeReturn(input, actual)));
+      const draft = await queryForm(clerk, getReturnDraft, source);
+      const values = editChangedFields(draft.input, typeHeader(posted), typeHeader(actual));
+      if (posted.quantityThousandths === actual.quantityThousandths) return postReturn(clerk, values);
+      return postReturn(clerk, { ...values, lines: await scanGoods(clerk, draft, actual) });
     },
   };
 }
 
-export const saleReturnForm = defineReturnForm('sale return', postSaleReturn);
+export const saleReturnForm = { ...defineReturnForm('sale return', postSaleReturn), getClerk: getSalesClerk };
 export const purchaseReturnForm = defineReturnForm('purchase return', postPurchaseReturn);

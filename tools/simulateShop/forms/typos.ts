@@ -1,6 +1,6 @@
 import { addDays } from '../model/arithmetic';
 import { NO_LOT, PARTIES } from '../model/catalog';
-import { isInvoiceValid, type Invoice, type InvoiceLine } from '../model/invoices';
+import { isInvoiceValid, selectUnit, type Invoice, type InvoiceLine } from '../model/invoices';
 import type { Simulation } from '../staff/simulation';
 
 /** A digit too many, a digit too few, or a near miss. */
@@ -11,7 +11,8 @@ export function mistypeNumber({ random }: Simulation, value: number, step = 1): 
 
 export function mistypeDate<Entry extends { date: string }>(entry: Entry, { random, shop }: Simulation): Entry {
   const date = addDays(entry.date, random.pickElement([-30, -3, -1, 1, 2]));
-  return { ...entry, date: date <= shop.today ? date : addDays(entry.date, -1) };
+  // The app refuses a future date, and one in a closed year.
+  return date <= shop.today && date > shop.lockedThrough ? { ...entry, date } : entry;
 }
 
 /** Another party with the same role and currency, if there is one. */
@@ -52,11 +53,13 @@ export const INVOICE_TYPOS = {
   quantity: defineLineTypo((line, simulation) => ({
     quantityThousandths: mistypeNumber(simulation, line.quantityThousandths, 1000),
   })),
-  unit: defineLineTypo(({ unitId }) => ({ unitId: unitId === 'base' ? 'pack' : 'base' })),
+  unit: defineLineTypo(({ itemId, unitId }, { shop }) =>
+    selectUnit(shop.getItem(itemId), unitId === 'base' ? 'pack' : 'base'),
+  ),
   price: defineLineTypo((line, simulation) => ({ unitPrice: mistypeNumber(simulation, line.unitPrice) })),
-  item: defineLineTypo((_line, { random, shop }, invoice) => {
+  item: defineLineTypo(({ unitId }, { random, shop }, invoice) => {
     const otherItems = shop.listGoods().filter(({ id }) => !invoice.lines.some(({ itemId }) => itemId === id));
-    return { itemId: random.pickElement(otherItems).id, lot: NO_LOT };
+    return { ...selectUnit(random.pickElement(otherItems), unitId), lot: NO_LOT };
   }),
   party: mistypeParty,
   tender: mistypeTender,

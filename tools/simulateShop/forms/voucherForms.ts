@@ -1,16 +1,16 @@
 import { getVoucherDraft, postPayment, postReceipt, type VoucherDraft } from '@retail/core/services/debts';
 import { getBankId } from '../model/invoices';
-import { createDocumentId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
-import type { Form } from '../staff/paperwork';
+import { createDocumentId, typeAmount, typeDollarRate } from '../staff/clerks';
+import type { Form } from '../staff/form';
 import type { Paper, Simulation } from '../staff/simulation';
-import { editChangedFields } from './editChangedFields';
-import { voidOriginal } from './legacy';
+import { editChangedFields, submitForm } from './corrections';
 import { mistypeDate, mistypeNumber, mistypeParty } from './typos';
 
 export interface VoucherEntry {
   date: string;
   partyId: string;
-  method: 'cash' | 'bank';
+  method: 'cash' | 'bank' | 'cheque';
+  chequeNumber?: string;
   currency: string;
   amount: number;
   /** The part of the debt that is forgiven. */
@@ -27,7 +27,8 @@ function typeVoucher(simulation: Simulation, entry: VoucherEntry): Partial<Vouch
     businessDate: date,
     partyId,
     method,
-    accountId: method === 'bank' ? getBankId(currency) : null,
+    accountId: method === 'cash' ? null : getBankId(currency),
+    ...(method === 'cheque' && { chequeNumber: entry.chequeNumber, bankName: 'Rasheed', dueDate: date }),
     currency,
     debtCurrency,
     exchangeRate: typeDollarRate(simulation, date),
@@ -42,8 +43,7 @@ function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherE
   const command = direction === 'in' ? postReceipt : postPayment;
   return {
     name,
-    isAtCounter: false,
-    hasDate: true,
+    canBeLate: true,
     canBeRepeated: true,
     getPartyId: ({ partyId }) => partyId,
     typos: {
@@ -55,14 +55,13 @@ function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherE
     async post(clerk, entry) {
       const draft = await getVoucherDraft(clerk.session, { direction, partyId: entry.partyId });
       const values = { ...draft, ...typeVoucher(clerk.simulation, entry) };
-      return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+      return submitForm(clerk, command, { ...values, id: createDocumentId(clerk) });
     },
     async correct(clerk, documentId, posted, actual) {
       const { simulation, session } = clerk;
-      await voidOriginal(clerk, documentId);
       const draft = await getVoucherDraft(session, { direction, sourceDocumentId: documentId });
       const values = editChangedFields(draft, typeVoucher(simulation, posted), typeVoucher(simulation, actual));
-      return runCommand(clerk, command, { ...values, id: createDocumentId(clerk) });
+      return submitForm(clerk, command, { ...values, id: createDocumentId(clerk) });
     },
   };
 }

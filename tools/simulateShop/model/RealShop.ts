@@ -1,6 +1,17 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { scaleAmount } from './arithmetic';
-import { createItems, DOLLAR, formatLot, PARTIES, type Item, type Lot, type Party, type Settings } from './catalog';
+import {
+  createItems,
+  DOLLAR,
+  FIRST_DATE,
+  formatLot,
+  ISSUED_CHEQUES,
+  PARTIES,
+  type Item,
+  type Lot,
+  type Party,
+  type Settings,
+} from './catalog';
 import type { Effects, MoneyMove, StockMove, Transaction } from './transaction';
 
 export interface LotQuantity {
@@ -12,13 +23,14 @@ export interface LotQuantity {
 export class RealShop {
   readonly items = createItems();
   readonly transactions: Transaction[] = [];
+  readonly lease = { nextRentDate: '2027-10-31', endDate: '2027-10-31' };
+  today = FIRST_DATE;
+  /** The last date of the closed year. Empty while none is closed. */
+  lockedThrough = '';
   private readonly dollarRates: { date: string; rate: number }[];
   private entryCount = 0;
 
-  constructor(
-    readonly settings: Settings,
-    public today: string,
-  ) {
+  constructor(readonly settings: Settings) {
     this.dollarRates = [{ date: '', rate: settings.dollarRate }];
   }
 
@@ -83,6 +95,10 @@ export class RealShop {
     return currency === DOLLAR ? 1 : this.settings.cashIncrement;
   }
 
+  isExpired({ expiryDate }: Lot): boolean {
+    return expiryDate !== null && expiryDate < this.today;
+  }
+
   listStockMoves(itemId: string): StockMove[] {
     return this.transactions.flatMap(({ stockMoves }) => stockMoves).filter((move) => move.itemId === itemId);
   }
@@ -112,6 +128,7 @@ export class RealShop {
 
   /** True if every account holds the money that `moves` take from it. */
   hasFunds(moves: readonly MoneyMove[] = []): boolean {
-    return moves.every(({ accountId, currency, amount }) => this.getBalance(accountId, currency) + amount >= 0);
+    const outflows = moves.filter(({ accountId, amount }) => amount < 0 && accountId !== ISSUED_CHEQUES);
+    return outflows.every(({ accountId, currency, amount }) => this.getBalance(accountId, currency) + amount >= 0);
   }
 }

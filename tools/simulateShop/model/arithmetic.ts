@@ -36,6 +36,12 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The last day of the month after that of `date`. */
+export function getNextMonthEnd(date: string): string {
+  const day = new Date(date);
+  return new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 2, 0)).toISOString().slice(0, 10);
+}
+
 export function countDays(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }

@@ -1,11 +1,19 @@
 // Amounts are minor units of their currency, and quantities are thousandths of a unit.
 
+/** About half of the runs cross into the next year. */
+export const FIRST_DATE = '2027-10-28';
+export const LAST_DATE_OF_FIRST_YEAR = '2027-12-31';
 export const DOLLAR = 'USD';
 export const MAIN_WAREHOUSE = 'main';
 export const STOREROOM = 'storeroom';
 export const WAREHOUSE_IDS = [MAIN_WAREHOUSE, STOREROOM];
 export const LOCAL_BANK = 'localBank';
 export const DOLLAR_BANK = 'dollarBank';
+/** The model keeps uncleared cheques as two accounts. That of issued cheques is negative. */
+export const RECEIVED_CHEQUES = 'receivedCheques';
+export const ISSUED_CHEQUES = 'issuedCheques';
+/** Negative while the shop holds money that it will hand back. */
+export const OWED_REFUNDS = 'owedRefunds';
 
 export interface Settings {
   currency: 'IQD' | 'SAR';
@@ -51,10 +59,6 @@ export function createItems(): Item[] {
     { ...item, id: 'syrup', retailPrice: 4333, wholesalePrice: 4000, packSize: 3, tracking: 'lot' },
     { ...item, id: 'delivery', retailPrice: 2000, wholesalePrice: 2000, packSize: 2, tracking: 'service' },
   ];
-}
-
-export function getUnitSize(item: Item, unitId: UnitId): number {
-  return unitId === 'pack' ? item.packSize : 1;
 }
 
 export interface Party {

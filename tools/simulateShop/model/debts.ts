@@ -10,20 +10,31 @@ export interface OpenDebt {
   amount: number;
 }
 
-/** A party's debts in one currency. Each change settles the invoice that it names, and then the oldest. */
+/** Settles `invoice` and then the oldest of `debts` with `newDebt`, and adds what remains. Returns the settled parts. */
+function addDebt(debts: OpenDebt[], newDebt: OpenDebt, invoice?: Transaction): OpenDebt[] {
+  const settledParts: OpenDebt[] = [];
+  let remainder = newDebt.amount;
+  for (const debt of sortBy(debts, [({ transaction }) => transaction !== invoice, 'dueDate'])) {
+    if (debt.amount * remainder >= 0) continue;
+    const amount = Math.sign(debt.amount) * Math.min(Math.abs(remainder), Math.abs(debt.amount));
+    settledParts.push({ ...debt, amount });
+    debt.amount -= amount;
+    remainder += amount;
+  }
+  debts.push({ ...newDebt, amount: remainder });
+  return settledParts;
+}
+
+/** A party's debts in one currency at the end of `date`. */
 export function listOpenDebts(shop: RealShop, partyId: string, currency: string, date = shop.today): OpenDebt[] {
   const debts: OpenDebt[] = [];
+  const settledPartsByPayment = new Map<Transaction, OpenDebt[]>();
   for (const transaction of shop.listTransactions(date)) {
     for (const change of transaction.debtChanges) {
       if (change.partyId !== partyId || change.currency !== currency) continue;
-      let remainder = change.amount;
-      for (const debt of sortBy(debts, [(open) => open.transaction !== change.invoice, 'dueDate'])) {
-        if (debt.amount * remainder >= 0) continue;
-        const settledAmount = Math.sign(remainder) * Math.min(Math.abs(remainder), Math.abs(debt.amount));
-        debt.amount += settledAmount;
-        remainder -= settledAmount;
-      }
-      debts.push({ transaction, dueDate: change.dueDate ?? transaction.date, amount: remainder });
+      const { amount, dueDate = transaction.date, invoice, undoes } = change;
+      if (undoes) for (const part of settledPartsByPayment.get(undoes) ?? []) addDebt(debts, part);
+      else settledPartsByPayment.set(transaction, addDebt(debts, { transaction, dueDate, amount }, invoice));
     }
   }
   return debts.filter(({ amount }) => amount !== 0);

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { addDays, calculateVat, roundToMultiple, scaleAmount, splitAmount } from './arithmetic';
-import { DOLLAR, DOLLAR_BANK, getUnitSize, LOCAL_BANK, type Lot, type UnitId } from './catalog';
+import { DOLLAR, DOLLAR_BANK, LOCAL_BANK, type Item, type Lot, type UnitId } from './catalog';
 import type { RealShop } from './RealShop';
 import type { Effects, MoneyMove, StockMove } from './transaction';
 
@@ -9,6 +9,8 @@ export type Discount = { kind: 'percent' | 'amount'; value: number } | null;
 export interface InvoiceLine {
   itemId: string;
   unitId: UnitId;
+  /** The base units that `unitId` held at the time. */
+  unitSize: number;
   /** In thousandths of `unitId`, as is `bonusThousandths`. */
   quantityThousandths: number;
   bonusThousandths: number;
@@ -55,9 +57,13 @@ export function getBankId(currency: string): string {
   return currency === DOLLAR ? DOLLAR_BANK : LOCAL_BANK;
 }
 
+export function selectUnit(item: Item, unitId: UnitId): Pick<InvoiceLine, 'itemId' | 'unitId' | 'unitSize'> {
+  return { itemId: item.id, unitId, unitSize: unitId === 'pack' ? item.packSize : 1 };
+}
+
 /** The line's paid and bonus quantity, in thousandths of the base unit. */
-export function getBaseThousandths(shop: RealShop, line: InvoiceLine): number {
-  return (line.quantityThousandths + line.bonusThousandths) * getUnitSize(shop.getItem(line.itemId), line.unitId);
+export function getBaseThousandths(line: InvoiceLine): number {
+  return (line.quantityThousandths + line.bonusThousandths) * line.unitSize;
 }
 
 function subtractDiscount(amount: number, discount: Discount): number {
@@ -142,7 +148,7 @@ export function buildInvoiceEffects(shop: RealShop, invoice: Invoice): Effects {
       itemId: line.itemId,
       warehouseId,
       lot: line.lot,
-      quantityThousandths: -moneySign * getBaseThousandths(shop, line),
+      quantityThousandths: -moneySign * getBaseThousandths(line),
       cause: type === 'sale' ? { kind: type } : { kind: type, cost },
     }));
   const moneyMoves = listPaidAmounts(shop, invoice).map((move) => ({ ...move, amount: moneySign * move.amount }));
@@ -159,10 +165,10 @@ export function buildInvoiceEffects(shop: RealShop, invoice: Invoice): Effects {
 /** Today's selling price of a line's unit, in `currency`. */
 export function getListPrice(
   shop: RealShop,
-  { itemId, unitId }: Pick<InvoiceLine, 'itemId' | 'unitId'>,
+  { itemId, unitSize }: Pick<InvoiceLine, 'itemId' | 'unitSize'>,
   { isWholesale, currency }: { isWholesale: boolean; currency: string },
 ): number {
   const item = shop.getItem(itemId);
-  const price = (isWholesale ? item.wholesalePrice : item.retailPrice) * getUnitSize(item, unitId);
+  const price = (isWholesale ? item.wholesalePrice : item.retailPrice) * unitSize;
   return shop.convertAmount(price, shop.settings.currency, currency);
 }

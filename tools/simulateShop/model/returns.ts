@@ -33,7 +33,7 @@ export function buildReturnEffects(
   const lineAmounts = calculateInvoice(shop, invoice).lines[lineIndex];
   if (!lineAmounts) throw new Error(`Unknown invoice line: lineIndex=${lineIndex}`);
   const { line, net, vat, netValue, vatValue, cost } = lineAmounts;
-  const getShare = (amount: number): number => scaleAmount(amount, quantityThousandths, getBaseThousandths(shop, line));
+  const getShare = (amount: number): number => scaleAmount(amount, quantityThousandths, getBaseThousandths(line));
   const moneySign = type === 'sale' ? -1 : 1;
   const move: StockMove = {
     itemId: line.itemId,

@@ -12,6 +12,10 @@ export function sumItemCosts(shop: RealShop, name: keyof ItemCosts, date: string
   return sumBy(shop.listGoods(), ({ id }) => calculateItemCosts(shop, id, date)[name]);
 }
 
+export function calculateVatDue(shop: RealShop, date: string): number {
+  return sumAmounts(shop, 'outputVat', date) - sumAmounts(shop, 'inputVat', date) - sumAmounts(shop, 'vatPaid', date);
+}
+
 /** Money and debts at the rate of `date`. Cash, banks, customers and suppliers are each converted as one sum. */
 function sumMoneyAndDebts(shop: RealShop, date: string): number {
   const changes = shop.listTransactions(date).flatMap(({ moneyMoves, debtChanges }) => [
@@ -30,8 +34,7 @@ function sumMoneyAndDebts(shop: RealShop, date: string): number {
 
 /** What the shop has, less what it owes. */
 export function calculateNetAssets(shop: RealShop, date: string): number {
-  const vatDue = sumAmounts(shop, 'outputVat', date) - sumAmounts(shop, 'inputVat', date);
-  return sumMoneyAndDebts(shop, date) + sumItemCosts(shop, 'value', date) - vatDue;
+  return sumMoneyAndDebts(shop, date) + sumItemCosts(shop, 'value', date) - calculateVatDue(shop, date);
 }
 
 /** What the shop has beyond the owner's own money and goods. It needs no rule for exchange differences or rounding. */

@@ -24,6 +24,7 @@ export type AmountName =
   | 'salesReturns'
   | 'outputVat'
   | 'inputVat'
+  | 'vatPaid'
   | 'unrefundedFreight'
   | 'expenses'
   | 'otherIncome'
@@ -63,4 +64,6 @@ export interface DebtChange {
   dueDate?: string;
   /** The invoice that this change settles before any other. */
   invoice?: Transaction;
+  /** A payment whose cheque bounced. The debts that it settled reopen with their own dates. */
+  undoes?: Transaction;
 }

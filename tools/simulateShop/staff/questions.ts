@@ -9,13 +9,23 @@ function isCashier({ simulation, user }: Clerk): boolean {
   return simulation.cashiers.includes(user);
 }
 
+function isInOthersShift({ device, user }: Clerk): boolean {
+  return device.shift?.cashier !== user;
+}
+
 /** When the app has a reason to ask for each confirmation or approval. The staff then give it. */
 const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = {
   deviceDateChanged: () => true,
+  statementShortfall: () => true,
+  recurrenceResumed: () => true,
   backdating: isCashier,
   priceOverridden: isCashier,
   discountAboveLimit: isCashier,
+  correctingOwnSale: isCashier,
   voidingOwnSale: isCashier,
+  cardSaleRefundedInCash: () => true,
+  countingOtherShift: isInOthersShift,
+  closingOtherShift: isInOthersShift,
   // The real shop never runs short, so only paperwork that is missing or wrong explains these.
   insufficientStock: isPaperworkOutstanding,
   expiredStock: isPaperworkOutstanding,

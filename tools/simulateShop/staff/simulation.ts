@@ -1,3 +1,4 @@
+import type { MoneyAnswer } from '@retail/core/domain';
 import type { Session } from '@retail/core/services/framework';
 import type { createFakeClock } from '@retail/core/test/fakeClock';
 import type { Random } from '../../seed/random';
@@ -29,6 +30,10 @@ export interface Clerk {
   session: Session;
   /** The paper that the clerk is working on. Questions about "this document" are answered from it. */
   paper?: Paper;
+  /** The document that the clerk is correcting. */
+  correctedId?: string;
+  /** By default a correction only repairs the record, and no money moves. */
+  moneyAnswer?: MoneyAnswer;
 }
 
 /** The paperwork of one transaction. */
@@ -40,6 +45,8 @@ export interface Paper<Entry = unknown> {
   transaction: Transaction;
   /** The effective document. Empty until the paper is entered. */
   documentId: string;
+  /** Who entered it. */
+  userId: string;
   /** What remains to be done, in order. */
   steps: PaperStep[];
   /** True while the books differ from `entry`. */
@@ -68,6 +75,8 @@ export interface Simulation {
   eventCount: number;
   /** The probability that a paper is entered late or wrongly. */
   mistakeRate: number;
+  closedShifts: { id: string; closing: Transaction }[];
+  revaluationDates: string[];
   /** The parties that paid or were paid while their paperwork was outstanding. See `comparisons/debts.ts`. */
   ambiguousPartyIds: Set<string>;
 }

@@ -1,10 +1,7 @@
-import { type Currency } from '@retail/core/domain';
+import type { Currency } from '@retail/core/domain';
 import {
   addCartLine,
   allocateItemLines,
-  buildCheckoutTerms,
-  calculateCartTotals,
-  createCart,
   detailsEditSchema,
   discountEditSchema,
   editCartDetails,
@@ -17,45 +14,34 @@ import {
   setCartPriceTier,
   type Cart,
   type CartSettings,
-  type Tender,
 } from '@retail/core/domain/sales';
-import { correctDocument } from '@retail/core/services/corrections';
 import { getShopSettings } from '@retail/core/services/framework';
 import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { getItems, listItemBatches } from '@retail/core/services/items';
 import { getParty } from '@retail/core/services/parties';
-import {
-  buildCartInput,
-  buildCheckoutInput,
-  getCorrectionCart,
-  postQuote,
-  postSale,
-} from '@retail/core/services/sales';
 import { isEqual } from 'es-toolkit';
-import { DOLLAR, formatLot, MAIN_WAREHOUSE, NO_LOT } from '../model/catalog';
-import { getBankId, getBaseThousandths, getListPrice, type Invoice, type InvoiceLine } from '../model/invoices';
-import { createDocumentId, runCommand, typeAmount, typeQuantity } from '../staff/clerks';
-import type { Form, PostedDocument } from '../staff/paperwork';
-import type { Clerk } from '../staff/simulation';
-import { checkInvoiceTotal, typeDiscount } from './invoiceFields';
-import { voidOriginal } from './legacy';
-import { defineLineTypo, INVOICE_TYPOS } from './typos';
+import { formatLot, MAIN_WAREHOUSE, NO_LOT } from '../model/catalog';
+import { getBaseThousandths, getListPrice, type Invoice, type InvoiceLine } from '../model/invoices';
+import { typeAmount, typeQuantity } from '../staff/clerks';
+import type { Clerk, Paper } from '../staff/simulation';
+import { queryForm } from './corrections';
+import { typeDiscount } from './invoiceFields';
 
 export interface SaleEntry extends Invoice {
   isWholesale: boolean;
   /** The items of which the warehouse held only one lot, so that nobody had a reason to look at the pack. */
   singleLotItemIds: string[];
   /** The quote that the customer accepted. */
-  quote?: { documentId: string; entry: SaleEntry };
+  quote?: Paper<SaleEntry>;
 }
 
-function findCurrency(currencies: readonly Currency[], code: string): Currency {
+export function findCurrency(currencies: readonly Currency[], code: string): Currency {
   const currency = currencies.find(({ id }) => id === code);
   if (!currency) throw new Error(`Unknown currency: code=${code}`);
   return currency;
 }
 
-async function loadCartSettings({ session }: Clerk): Promise<CartSettings> {
+export async function loadCartSettings({ session }: Clerk): Promise<CartSettings> {
   const currencies = await listCurrenciesOnDate(session, null);
   return { ...(await getShopSettings(session.database.reader)), getCurrency: (code) => findCurrency(currencies, code) };
 }
@@ -67,8 +53,8 @@ async function loadCartSettings({ session }: Clerk): Promise<CartSettings> {
 async function needsChosenLot(clerk: Clerk, entry: SaleEntry, line: InvoiceLine): Promise<boolean> {
   if (line.lot === NO_LOT) return false;
   const { shop } = clerk.simulation;
-  const batches = await listItemBatches(clerk.session, { itemId: line.itemId, warehouseId: entry.warehouseId });
-  const request = { quantityThousandths: getBaseThousandths(shop, line) };
+  const batches = await queryForm(clerk, listItemBatches, { itemId: line.itemId, warehouseId: entry.warehouseId });
+  const request = { quantityThousandths: getBaseThousandths(line) };
   const allocations = allocateItemLines(batches, [request], { saleDate: entry.date })[0]?.allocations ?? [];
   const otherLots = allocations.map(formatLot).filter((lot) => lot !== formatLot(line.lot));
   if (!entry.singleLotItemIds.includes(line.itemId)) return otherLots.length > 0;
@@ -87,6 +73,7 @@ async function editLine(
   if (!line || !cartLine) throw new Error(`The cart lacks a line: index=${index}`);
   const { simulation } = clerk;
   const keepsPrice = line.unitPrice === previous.unitPrice && line.unitId === previous.unitId;
+  const isLotMistyped = previous.lot !== line.lot && clerk.correctedId !== undefined;
   const values = lineEditSchema.parse({
     quantity: typeQuantity(line.quantityThousandths),
     unitId: line.unitId,
@@ -96,7 +83,7 @@ async function editLine(
     discount: isEqual(line.discount, previous.discount)
       ? (cartLine.discount ?? typeDiscount(simulation, null, entry.currency))
       : typeDiscount(simulation, line.discount, entry.currency),
-    chosenBatch: (await needsChosenLot(clerk, entry, line)) ? line.lot : null,
+    chosenBatch: isLotMistyped || (await needsChosenLot(clerk, entry, line)) ? line.lot : cartLine.chosenBatch,
   });
   return editCartLine(cart, cartLine, values, settings);
 }
@@ -124,16 +111,22 @@ async function fillLines(
 }
 
 /** Edits what differs between `previous`, which `initialCart` holds, and `entry`. */
-async function fillCart(clerk: Clerk, initialCart: Cart, previous: SaleEntry | null, entry: SaleEntry): Promise<Cart> {
+export async function fillCart(
+  clerk: Clerk,
+  initialCart: Cart,
+  previous: SaleEntry | null,
+  entry: SaleEntry,
+): Promise<Cart> {
   const { simulation, session } = clerk;
   const { today } = simulation.shop;
   const settings = await loadCartSettings(clerk);
   let cart = initialCart;
+  const isWholesaleCustomer = entry.partyId !== null && simulation.shop.getParty(entry.partyId).paysWholesale;
+  if (!previous && entry.isWholesale && !isWholesaleCustomer) cart = setCartPriceTier(cart, 'wholesale', settings);
   if (entry.partyId !== (previous?.partyId ?? null)) {
     const party = entry.partyId === null ? null : (await getParty(session, entry.partyId)).party;
     cart = setCartCustomer(cart, party, settings);
   }
-  if (!previous && entry.isWholesale) cart = setCartPriceTier(cart, 'wholesale', settings);
   if (entry.warehouseId !== (previous?.warehouseId ?? MAIN_WAREHOUSE))
     cart = { ...cart, warehouseId: entry.warehouseId };
   cart = await fillLines(clerk, cart, { entry, previousLines: previous?.lines ?? [] }, settings);
@@ -145,61 +138,3 @@ async function fillCart(clerk: Clerk, initialCart: Cart, previous: SaleEntry | n
     cart = editCartDetails(cart, detailsEditSchema.parse({ businessDate: entry.date, note: cart.note }), today);
   return cart;
 }
-
-function buildTenders({ simulation }: Clerk, { payment, currency }: SaleEntry, currencies: Currency[]): Tender[] {
-  const invoiceCurrency = findCurrency(currencies, currency);
-  const cash = { method: 'cash', accountId: '', currency: invoiceCurrency, changeCurrency: invoiceCurrency } as const;
-  const deposit = { ...cash, amountText: typeAmount(simulation, payment.deposit, currency) };
-  const remainder: Tender = {
-    ...cash,
-    method: payment.method,
-    accountId: payment.method === 'bank' ? getBankId(currency) : '',
-    currency: findCurrency(currencies, payment.currency),
-    amountText: payment.dollarNotes > 0 ? typeAmount(simulation, payment.dollarNotes, DOLLAR) : '',
-  };
-  return payment.deposit > 0 ? [deposit, remainder] : [remainder];
-}
-
-/** Takes the payment as `useCheckout` does. */
-async function checkOut(clerk: Clerk, cart: Cart, entry: SaleEntry): Promise<PostedDocument> {
-  const settings = await loadCartSettings(clerk);
-  const datedCurrencies = await listCurrenciesOnDate(clerk.session, cart.businessDate);
-  const { payable, currencies } = buildCheckoutTerms(cart, settings, datedCurrencies);
-  checkInvoiceTotal(clerk.simulation, entry, payable.total);
-  const tenders = buildTenders(clerk, entry, currencies);
-  const input = buildCheckoutInput(cart, settings, { payable, tenders });
-  if (!cart.original) return runCommand(clerk, postSale, input);
-  return runCommand(clerk, correctDocument, { documentId: cart.original.id, command: postSale, input });
-}
-
-function createEmptyCart(clerk: Clerk): Cart {
-  return createCart(createDocumentId(clerk), clerk.simulation.shop.settings.currency);
-}
-
-export async function enterQuote(clerk: Clerk, entry: SaleEntry): Promise<PostedDocument> {
-  const cart = await fillCart(clerk, createEmptyCart(clerk), null, entry);
-  const settings = await loadCartSettings(clerk);
-  return runCommand(clerk, postQuote, buildCartInput(cart, settings, calculateCartTotals(cart, settings).total));
-}
-
-export const saleForm: Form<SaleEntry> = {
-  name: 'sale',
-  isAtCounter: true,
-  hasDate: true,
-  canBeRepeated: true,
-  getPartyId: ({ partyId }) => partyId,
-  typos: {
-    ...INVOICE_TYPOS,
-    lot: defineLineTypo(({ itemId, lot }, { shop }, { warehouseId }) => ({
-      lot: shop.listLots(itemId, warehouseId).find((other) => other.lot !== lot)?.lot ?? lot,
-    })),
-  },
-  async post(clerk, entry) {
-    return checkOut(clerk, await fillCart(clerk, createEmptyCart(clerk), null, entry), entry);
-  },
-  async correct(clerk, documentId, posted, actual) {
-    await voidOriginal(clerk, documentId);
-    const cart = await getCorrectionCart(clerk.session, documentId);
-    return checkOut(clerk, await fillCart(clerk, cart, posted, actual), actual);
-  },
-};

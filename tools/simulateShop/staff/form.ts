@@ -1,0 +1,21 @@
+import type { PostedDocument } from '@retail/core/domain';
+import type { Clerk, Device, Simulation } from './simulation';
+
+/** How the staff enter one kind of paper, through the functions that its screen uses. */
+export interface Form<Entry> {
+  name: string;
+  /** Who enters it. Defaults to the owner or the manager. */
+  getClerk?: (simulation: Simulation, device: Device, entry: Entry) => Clerk;
+  /** False if the screen has no date. */
+  canBeLate: boolean;
+  /** False if the app refuses a second copy. */
+  canBeRepeated: boolean;
+  /** Each returns `entry` as it is mistyped, or null if the mistake does not apply. */
+  typos: Record<string, (entry: Entry, simulation: Simulation) => Entry | null>;
+  post: (clerk: Clerk, entry: Entry) => Promise<PostedDocument>;
+  /** Opens the correction of a document that was typed as `posted`, and edits only what differs from `actual`. */
+  correct: (clerk: Clerk, documentId: string, posted: Entry, actual: Entry) => Promise<PostedDocument>;
+  getPartyId?: (entry: Entry) => string | null;
+  /** The entry's text in the log. By default it lists the fields. */
+  formatEntry?: (entry: Entry) => string;
+}
