@@ -13,6 +13,8 @@ import { openReview } from './reviewFixtures';
 import { encodeLines } from './spreadsheetFixtures';
 import { addCount, addCountDraft, buildEntry } from './stockFixtures';
 
+const SHIFT_FIGURES = [{ kind: 'expected', currency: 'IQD' }, { kind: 'voids' }] as const;
+
 /** What the inputs select, besides the records that `prepareQueryInputs` adds. */
 interface QueryTargets {
   /** For each query that takes a document's, an account's or a shift's ID. */
@@ -144,6 +146,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     listReorderSuggestions: [reorder],
     listReportRows: reports.flatMap(buildSearches),
     listSettleableItems: [balance],
+    listShiftEntries: ids.flatMap((shiftId) => SHIFT_FIGURES.map((figure) => ({ shiftId, figure }))),
     listShifts: [{}],
     listShortages: searches,
     listSlowMovingItems: searches,

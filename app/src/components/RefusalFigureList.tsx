@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrencyNames } from '../hooks/format/useCurrencyNames';
+import { useSessionState } from '../hooks/useSession';
 import { CardList } from './Card';
 import { ListRow } from './ListRow';
 import { ValueChange } from './ValueChange';
@@ -15,6 +16,8 @@ function formatNumber(text: string): string {
 function RefusalFigureRow({ label, name, before, value, unitName, currency }: RefusalFigure): ReactElement {
   const { t } = useTranslation('figureLabels');
   const { getCurrencySymbol } = useCurrencyNames();
+  const { baseCurrency } = useSessionState();
+  const currencySymbol = !!currency && currency !== baseCurrency.id && getCurrencySymbol(currency);
   const color = value.startsWith('-') ? 'error' : 'text';
   const after = formatNumber(value);
   return (
@@ -24,7 +27,7 @@ function RefusalFigureRow({ label, name, before, value, unitName, currency }: Re
       subtitle={name === undefined ? undefined : t(label)}
       value={before === undefined ? after : <ValueChange before={formatNumber(before)} after={after} color={color} />}
       valueColor={color}
-      valueCaption={compact([currency && getCurrencySymbol(currency), unitName]).join(' / ')}
+      valueCaption={compact([currencySymbol, unitName]).join(' / ')}
     />
   );
 }

@@ -1,10 +1,11 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { verifyLedger } from '../../src/database';
 import { listAllLocalBackups, restoreBackup } from '../../src/services/backup';
-import { listUserChoices, verifyPin } from '../../src/services/startup';
+import { listShiftEntries, listShifts } from '../../src/services/shifts';
+import { findOwnerSession, listUserChoices, verifyPin } from '../../src/services/startup';
 import { findValidationFailure } from '../../src/sync/replication/validateDocument';
 import { readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
@@ -112,6 +113,25 @@ describe.each(FORMATS)('the format $directoryName', ({ directoryName, expectedSu
     const failures = compact(documents.map((document) => findValidationFailure('posted_documents', document)));
 
     expect(failures).toEqual([]);
+  });
+
+  it("lists the documents that add up to each shift's expected cash", async () => {
+    const owner = await findOwnerSession(await openTestShop(platform));
+    const closings = compact((await listShifts(owner, {})).rows.map(({ closing }) => closing));
+    const cashFlows = closings.flatMap(({ closedShiftId, report }) =>
+      report.cashFlows.map((cashFlow) => ({ ...cashFlow, shiftId: closedShiftId })),
+    );
+
+    const pages = await Promise.all(
+      cashFlows.map(({ shiftId, currency }) =>
+        listShiftEntries(owner, { shiftId, figure: { kind: 'expected', currency } }),
+      ),
+    );
+
+    expect(pages).not.toEqual([]);
+    expect(pages.map(({ rows }) => sumBy(rows, ({ value }) => value))).toEqual(
+      cashFlows.map(({ expected }) => expected),
+    );
   });
 
   it("accepts the owner's PIN", async () => {

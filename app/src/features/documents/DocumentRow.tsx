@@ -17,6 +17,8 @@ interface DocumentRowProps {
   value?: string;
   /** Replaces the default, which opens the document. */
   onPress?: () => void;
+  /** False for a document that the user may not read. */
+  canOpen?: boolean;
   /** Badges. */
   children?: ReactNode;
 }
@@ -28,12 +30,21 @@ function QuoteBadge({ convertedNumber }: Pick<ListedDocument, 'convertedNumber'>
   return <Badge label={t('convertedQuote', { number: convertedNumber })} />;
 }
 
-export function DocumentRow({ row, hidesTitle, value, onPress, children }: DocumentRowProps): ReactElement {
+export function DocumentRow({
+  row,
+  hidesTitle,
+  value,
+  onPress,
+  canOpen = true,
+  children,
+}: DocumentRowProps): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
   const { baseCurrency } = useSessionState();
   const { formatAmount, formatMoney, formatPostingTime } = useFormat();
   const getDocumentName = useDocumentName();
+
+  const openDocument = (): void => navigation.push('DocumentDetail', { documentId: row.id });
 
   function formatTotal(): string | undefined {
     if (row.accountAmount !== undefined) return formatAmount(row.accountAmount);
@@ -47,7 +58,7 @@ export function DocumentRow({ row, hidesTitle, value, onPress, children }: Docum
       boldTitle
       value={value ?? formatTotal()}
       valueColor={row.status === 'effective' ? 'text' : 'secondaryText'}
-      onPress={onPress ?? (() => navigation.push('DocumentDetail', { documentId: row.id }))}
+      onPress={canOpen ? (onPress ?? openDocument) : undefined}
     >
       {!hidesTitle && !!row.title && (
         <Text variant="label" numberOfLines={1}>

@@ -8,27 +8,19 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
-import type { ListRowProps } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useDocumentName } from '../documents';
 import { ShiftReportRow } from './ShiftReportRow';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-/** Builds the props that make a row open the shift's documents of `types`, or of every type. */
-export type DocumentLinkBuilder = (
-  title: string,
-  types?: DocumentType[],
-) => Pick<ListRowProps, 'showsChevron' | 'onPress'>;
-
 interface CashFlowSectionProps {
   opening: DocumentOf<'shiftOpen'>;
   cashFlow: ShiftCashFlow;
-  buildLink: DocumentLinkBuilder;
 }
 
 /** Renders nothing for a foreign currency that the shift never held. */
-export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectionProps): ReactElement | null {
+export function CashFlowSection({ opening, cashFlow }: CashFlowSectionProps): ReactElement | null {
   const { t } = useTranslation('shifts');
   const { formatAmount } = useFormat();
   const getLabel = useCurrencyLabel();
@@ -48,38 +40,44 @@ export function CashFlowSection({ opening, cashFlow, buildLink }: CashFlowSectio
     <Section title={getLabel(t('cashFlow'), currency)}>
       <CardList>
         <ShiftReportRow
+          shiftId={opening.id}
           title={t('float')}
           subtitle={adjustedFloat && describeFloatDifference(adjustedFloat)}
           value={formatAmount(float, currency)}
         />
-        {movements.map(({ documentType, documentCount, amount }) => {
-          const type = documentType as DocumentType;
-          const title = getDocumentName({ type, number: null });
-          return (
-            <ShiftReportRow
-              key={type}
-              title={title}
-              subtitle={t('documentCount', { documentCount })}
-              value={formatAmount(amount, currency)}
-              {...buildLink(title, [type])}
-            />
-          );
-        })}
+        {movements.map(({ documentType, documentCount, amount }) => (
+          <ShiftReportRow
+            shiftId={opening.id}
+            key={documentType}
+            title={getDocumentName({ type: documentType as DocumentType, number: null })}
+            subtitle={t('documentCount', { documentCount })}
+            value={formatAmount(amount, currency)}
+            figure={{ kind: 'movement', currency, documentType }}
+          />
+        ))}
         {earlierVoids !== 0 && (
           <ShiftReportRow
+            shiftId={opening.id}
             title={t('earlierVoids')}
             value={formatAmount(earlierVoids, currency)}
-            {...buildLink(t('voidCount'), ['void'])}
+            figure={{ kind: 'earlierVoids', currency }}
           />
         )}
         {otherDevices !== 0 && (
-          <ShiftReportRow title={t('otherDevices')} value={formatAmount(otherDevices, currency)} />
+          <ShiftReportRow
+            shiftId={opening.id}
+            title={t('otherDevices')}
+            value={formatAmount(otherDevices, currency)}
+            figure={{ kind: 'otherDevices', currency }}
+          />
         )}
         <ShiftReportRow
+          shiftId={opening.id}
           title={t('expected')}
           boldTitle
           value={formatAmount(expected, currency)}
           valueColor={expected < 0 ? 'error' : 'primary'}
+          figure={{ kind: 'expected', currency }}
         />
       </CardList>
     </Section>

@@ -1,13 +1,4 @@
-import {
-  getCashDifference,
-  SALE_INVOICE_TYPES,
-  SALE_RETURN_TYPES,
-  listChangedCounts,
-  type BlindCount,
-  type CashCount,
-  type DocumentType,
-  type ShiftReport,
-} from '@retail/core/domain';
+import { getCashDifference, listChangedCounts, type BlindCount, type CashCount } from '@retail/core/domain';
 import type { ShiftDetail } from '@retail/core/services/shifts';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -19,8 +10,8 @@ import { useFormat } from '../../hooks/format/useFormat';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CashDifferenceRow } from './CashDifferenceRow';
-import { CashFlowSection, type DocumentLinkBuilder } from './CashFlowSection';
-import { ShiftReportRow } from './ShiftReportRow';
+import { CashFlowSection } from './CashFlowSection';
+import { SalesSection } from './SalesSection';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
 function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: BlindCount[] }): ReactElement {
@@ -49,38 +40,6 @@ function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: Blin
   );
 }
 
-function SalesSection({ report, buildLink }: { report: ShiftReport; buildLink: DocumentLinkBuilder }): ReactElement {
-  const { t } = useTranslation('shifts');
-  const { formatAmount } = useFormat();
-  const { sales, voidCount } = report;
-  return (
-    <Section title={t('sales.title')}>
-      <CardList>
-        <ShiftReportRow
-          title={t('sales.count')}
-          value={String(sales.count)}
-          {...buildLink(t('sales.title'), SALE_INVOICE_TYPES)}
-        />
-        <ShiftReportRow title={t('sales.cash')} value={formatAmount(sales.cash)} />
-        <ShiftReportRow title={t('sales.card')} value={formatAmount(sales.card)} />
-        <ShiftReportRow title={t('sales.credit')} value={formatAmount(sales.credit)} />
-        {sales.rounding !== 0 && <ShiftReportRow title={t('sales.rounding')} value={formatAmount(sales.rounding)} />}
-        <ShiftReportRow title={t('sales.total')} boldTitle value={formatAmount(sales.total)} />
-        {sales.returnTotal !== 0 && (
-          <ShiftReportRow
-            title={t('sales.returnTotal')}
-            value={formatAmount(sales.returnTotal)}
-            {...buildLink(t('sales.returnTotal'), SALE_RETURN_TYPES)}
-          />
-        )}
-        {voidCount > 0 && (
-          <ShiftReportRow title={t('voidCount')} value={String(voidCount)} {...buildLink(t('voidCount'), ['void'])} />
-        )}
-      </CardList>
-    </Section>
-  );
-}
-
 export function ShiftReportSections({ opening, closing, report, blindCounts }: ShiftDetail): ReactElement {
   const { t } = useTranslation(['shifts', 'common']);
   const { formatInstant } = useFormat();
@@ -90,14 +49,6 @@ export function ShiftReportSections({ opening, closing, report, blindCounts }: S
 
   function describeAction(instant: number, approverName: string | undefined): string {
     return compact([formatInstant(instant), approverName && t('approvedBy', { name: approverName })]).join(' · ');
-  }
-
-  function buildLink(title: string, types?: DocumentType[]): ReturnType<DocumentLinkBuilder> {
-    if (!canViewDocuments) return {};
-    return {
-      showsChevron: true,
-      onPress: () => navigation.push('DocumentList', { title, shiftId: opening.id, types }),
-    };
   }
 
   return (
@@ -110,9 +61,9 @@ export function ShiftReportSections({ opening, closing, report, blindCounts }: S
           <CountCard key={count.currency} count={count} blindCounts={blindCounts} />
         ))}
       {report.cashFlows.map((cashFlow) => (
-        <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} buildLink={buildLink} />
+        <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} />
       ))}
-      <SalesSection report={report} buildLink={buildLink} />
+      <SalesSection shiftId={opening.id} report={report} />
       <Section title={t('shiftName', { number: opening.number })}>
         <CardList>
           <ListRow
@@ -143,7 +94,8 @@ export function ShiftReportSections({ opening, closing, report, blindCounts }: S
             <ListRow
               icon="file-document-multiple-outline"
               title={t('allDocuments')}
-              {...buildLink(t('allDocuments'))}
+              showsChevron
+              onPress={() => navigation.push('DocumentList', { title: t('allDocuments'), shiftId: opening.id })}
             />
           )}
         </CardList>

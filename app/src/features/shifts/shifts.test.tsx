@@ -1,4 +1,4 @@
-import { addItem, addPurchase, addUser } from '@retail/core/test/fixtures';
+import { addBankAccount, addItem, addPurchase, addSale, addUser } from '@retail/core/test/fixtures';
 import { closeTestShift, openTestShift } from '@retail/core/test/shiftFixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen } from '@testing-library/react-native';
@@ -9,6 +9,7 @@ import {
   pressButton,
   pressKeys,
   tapButton,
+  TEXT_OPTIONS,
 } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -124,4 +125,20 @@ it('keeps the shift open after a double tap on "Confirm the count"', async () =>
   await tapButton('Close shift');
 
   expect(await screen.findByText('Shift closed: Matches')).toBeVisible();
+});
+
+it('opens the card part of each sale from the card row of the report', async () => {
+  const session = await createAppSession();
+  const lines = [{ itemId: (await addItem(session)).id, quantity: '5' }];
+  const card = { method: 'bank', accountId: (await addBankAccount(session)).id, amount: '3000' };
+  await openTestShift(session);
+  await addSale(session, lines);
+  await addSale(session, lines, { payments: [card, { method: 'cash' }] });
+  await launchUnlockedApp(session);
+  await openDrawerEntry('Shift');
+
+  await pressButton('Card');
+
+  await expectValue(/M-S-2/, '3,000');
+  expect(screen.queryByText(/M-S-1/, TEXT_OPTIONS)).toBeNull();
 });

@@ -2,7 +2,7 @@ import type { GuideArticle } from '../article';
 
 export const shift: GuideArticle = {
   id: 'shift',
-  screens: ['Shift', 'CloseShift', 'ShiftReport', 'ShiftHistory'],
+  screens: ['Shift', 'CloseShift', 'ShiftReport', 'ShiftFigure', 'ShiftHistory'],
   ar: {
     title: 'فتح الوردية وإغلاقها',
     keywords: [

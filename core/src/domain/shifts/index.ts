@@ -1,3 +1,4 @@
 export * from './cashCount';
 export * from './shiftDocuments';
 export * from './shiftReport';
+export * from './shiftFigure';

@@ -10,7 +10,7 @@ import {
 } from '../ledger';
 import { idSchema, negate, timestampSchema } from '../values';
 import { cashCountSchema, getCashDifference, type CashCount } from './cashCount';
-import { shiftReportSchema } from './shiftReport';
+import { shiftReportSchema, shiftScopeSchema } from './shiftReport';
 
 const floatCountSchema = cashCountSchema.extend({
   differenceAccount: z.enum(['openingEquity', 'capital', 'drawings', 'cashOverAndShort']),
@@ -44,6 +44,8 @@ const shiftCloseSchema = shiftEventSchema.extend({
   /** The manager who approved closing another user's shift. */
   approverName: z.string().optional(),
   report: shiftReportSchema,
+  /** Absent in schema version 2. */
+  scope: shiftScopeSchema.optional(),
   note: z.string(),
 });
 

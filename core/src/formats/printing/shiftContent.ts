@@ -34,6 +34,9 @@ function buildSalesSection({ opening, report }: PrintedShift, format: PrintForma
       buildRow(t('credit'), sales.credit),
       sales.rounding !== 0 && buildRow(t('rounding'), sales.rounding),
       { ...buildRow(t('shift.salesTotal'), sales.total), emphasis: 'bold' },
+      ...(sales.otherSellers ?? []).map(({ userName, total }) =>
+        buildRow(`${t('shift.otherSeller')} ${userName}`, total),
+      ),
       sales.returnTotal !== 0 && buildRow(t('shift.returnTotal'), sales.returnTotal),
       voidCount > 0 && { label: t('shift.voidCount'), value: String(voidCount) },
     ]),

@@ -65,7 +65,7 @@ it("needs a manager to close another user's shift, and shows the shortage", asyn
   await expect(closeShift(zahra, buildCount('49000'))).rejects.toMatchObject({
     code: 'closingOtherShift',
     figures: [
-      { label: 'countedCash', before: '50,000', value: '49,000' },
+      { label: 'registerCash', before: '50,000', value: '49,000' },
       { label: 'difference', value: '-1,000' },
     ],
   });

@@ -21,7 +21,8 @@ export async function approveOtherShift(
     const before = showsExpected && getCashDifference(count) !== 0 ? count.expected : undefined;
     if (count.currency !== opening.baseCurrency && count.counted === 0 && before === undefined) continue;
     const currency = await getMasterRecord(db, 'currency', count.currency);
-    figures.push(buildAmountFigure('countedCash', currency, { before, value: count.counted }));
+    const label = before === undefined ? 'countedCash' : 'registerCash';
+    figures.push(buildAmountFigure(label, currency, { before, value: count.counted }));
     if (showsExpected) figures.push(buildAmountFigure('difference', currency, { value: getCashDifference(count) }));
   }
   const parameters = { number: opening.number ?? '', holderName: opening.userName, userName: user.name };

@@ -1,28 +1,32 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { loadDocuments, type Db } from '../../database';
+import type { Db } from '../../database';
 import {
-  getDocumentEffects,
-  reverseJournalLine,
+  listRegisterLines,
   SALE_INVOICE_TYPES,
   SALE_RETURN_TYPES,
+  SALES_PART_ACCOUNTS,
+  sumCurrencyLines,
+  sumSalesPart,
   type DocumentOf,
   type DocumentType,
   type JournalLine,
-  type LedgerAccount,
   type ShiftCashFlow,
   type ShiftReport,
   type ShiftSales,
 } from '../../domain';
+import { findMasterRecord } from '../framework';
 import { getCashBalances } from './cashCounts';
+import { listExternalChanges } from './shiftScope';
 
 interface DocumentTotal {
   documentType: DocumentType;
+  userId: string;
   documentCount: number;
   baseTotal: number;
 }
 
-type JournalTotal = JournalLine & Omit<DocumentTotal, 'baseTotal'>;
+type JournalTotal = JournalLine & Omit<DocumentTotal, 'userId' | 'baseTotal'>;
 
 function selectShiftDocuments(db: Db, shiftId: string) {
   return db
@@ -35,8 +39,9 @@ function selectShiftDocuments(db: Db, shiftId: string) {
 
 function listDocumentTotals(db: Db, shiftId: string): Promise<DocumentTotal[]> {
   return selectShiftDocuments(db, shiftId)
-    .select(({ fn }) => fn.sum<number>('baseTotal').as('baseTotal'))
+    .select(({ fn }) => ['userId', fn.sum<number>('baseTotal').as('baseTotal')])
     .where('isPrivate', '=', 0)
+    .groupBy('userId')
     .execute();
 }
 
@@ -55,38 +60,16 @@ function listJournalTotals(db: Db, shiftId: string): Promise<JournalTotal[]> {
     .execute();
 }
 
-/**
- * The reversed journal lines of the documents that were voided in this shift but posted outside it. A document that was
- * posted and voided in this shift needs no reversal, because the totals include only effective documents. Nor
- * does a void with a `CorrectionMark`, whose cash is a `correctionPayment` or belongs to an earlier count.
- */
-async function listEarlierVoidLines(db: Db, shiftId: string): Promise<JournalLine[]> {
-  const voidedIds = db
-    .selectFrom('documents')
-    .select('referenceId')
-    .where('shiftId', '=', shiftId)
-    .where('type', '=', sql.lit('void'))
-    .where((builder) => {
-      const marks = builder.selectFrom('correction_documents').select('documentId');
-      return builder.not(builder.exists(marks.whereRef('documentId', '=', 'documents.id')));
-    });
-  const targets = await loadDocuments(
-    db.selectFrom('documents').where('id', 'in', voidedIds).where('shiftId', 'is not', shiftId),
-  );
-  return targets
-    .flatMap((target) => getDocumentEffects(target.type).buildJournalLines?.(target) ?? [])
-    .map(reverseJournalLine);
-}
-
 async function buildCashFlows(
   db: Db,
   opening: DocumentOf<'shiftOpen'>,
   journalTotals: JournalTotal[],
 ): Promise<ShiftCashFlow[]> {
-  const isCashLine = (line: JournalLine): boolean =>
-    line.account === 'cashRegister' && line.subledgerId === opening.cashRegisterId;
-  const cashTotals = journalTotals.filter((total) => isCashLine(total) && total.documentType !== 'exchangeAdjustment');
-  const voidLines = (await listEarlierVoidLines(db, opening.id)).filter(isCashLine);
+  const cashTotals = listRegisterLines(journalTotals, opening.cashRegisterId).filter(
+    ({ documentType }) => documentType !== 'exchangeAdjustment',
+  );
+  const externalChanges = await listExternalChanges(db, opening);
+  const earlierLines = externalChanges.flatMap(({ isFromOtherDevice, lines }) => (isFromOtherDevice ? [] : lines));
   const balances = await getCashBalances(db, opening.cashRegisterId);
   const currencies = uniq([...balances, ...opening.counts, ...cashTotals].map(({ currency }) => currency));
 
@@ -97,8 +80,8 @@ async function buildCashFlows(
     const movements = cashTotals
       .filter(hasCurrency)
       .map(({ documentType, documentCount, amount }) => ({ documentType, documentCount, amount }));
-    const earlierVoids = sumBy(voidLines.filter(hasCurrency), ({ amount }) => amount);
-    // Everything that this device posts belongs to its open shift, so the remainder came from other devices.
+    const earlierVoids = sumCurrencyLines(earlierLines, currency);
+    // The remainder, since another device's document can also turn one of this device's into a duplicate.
     const otherDevices = expected - float - earlierVoids - sumBy(movements, ({ amount }) => amount);
     return { currency, float, movements, earlierVoids, otherDevices, expected };
   });
@@ -108,21 +91,29 @@ function filterByType<Total extends { documentType: DocumentType }>(totals: Tota
   return totals.filter(({ documentType }) => types.includes(documentType));
 }
 
-function buildSales(documentTotals: DocumentTotal[], journalTotals: JournalTotal[]): ShiftSales {
+function sumTotals(totals: readonly DocumentTotal[]): { count: number; total: number } {
+  return { count: sumBy(totals, (total) => total.documentCount), total: sumBy(totals, (total) => total.baseTotal) };
+}
+
+async function buildSales(
+  db: Db,
+  opening: DocumentOf<'shiftOpen'>,
+  documentTotals: DocumentTotal[],
+  journalTotals: JournalTotal[],
+): Promise<ShiftSales> {
   const sales = filterByType(documentTotals, SALE_INVOICE_TYPES);
-  const sumAccount = (account: LedgerAccount): number =>
-    sumBy(
-      filterByType(journalTotals, SALE_INVOICE_TYPES).filter((total) => total.account === account),
-      ({ baseAmount }) => baseAmount,
-    );
+  const saleLines = filterByType(journalTotals, SALE_INVOICE_TYPES);
+  const otherSellers: ShiftSales['otherSellers'] = [];
+  for (const [userId, totals] of Object.entries(groupBy(sales, (total) => total.userId))) {
+    if (userId === opening.userId) continue;
+    const userName = (await findMasterRecord(db, 'user', userId))?.name ?? '';
+    otherSellers.push({ userId, userName, ...sumTotals(totals) });
+  }
   return {
-    count: sumBy(sales, ({ documentCount }) => documentCount),
-    total: sumBy(sales, ({ baseTotal }) => baseTotal),
-    cash: sumAccount('cashRegister'),
-    card: sumAccount('bank'),
-    credit: sumAccount('receivable'),
-    rounding: sumAccount('rounding'),
-    returnTotal: sumBy(filterByType(documentTotals, SALE_RETURN_TYPES), ({ baseTotal }) => baseTotal),
+    ...sumTotals(sales),
+    ...mapValues(SALES_PART_ACCOUNTS, (_, part) => sumSalesPart(saleLines, part)),
+    returnTotal: sumTotals(filterByType(documentTotals, SALE_RETURN_TYPES)).total,
+    otherSellers,
   };
 }
 
@@ -132,7 +123,7 @@ export async function buildShiftReport(db: Db, opening: DocumentOf<'shiftOpen'>)
   const journalTotals = await listJournalTotals(db, opening.id);
   return {
     cashFlows: await buildCashFlows(db, opening, journalTotals),
-    sales: buildSales(documentTotals, journalTotals),
-    voidCount: documentTotals.find(({ documentType }) => documentType === 'void')?.documentCount ?? 0,
+    sales: await buildSales(db, opening, documentTotals, journalTotals),
+    voidCount: sumTotals(filterByType(documentTotals, ['void'])).count,
   };
 }

@@ -7,6 +7,7 @@ import { consumeBlindCounts, needsBlindCount, shiftCountInputSchema } from './bl
 import { buildShiftReport } from './buildShiftReport';
 import { buildCashCounts } from './cashCounts';
 import { getClosableOpening } from './shiftRecords';
+import { buildShiftScope } from './shiftScope';
 
 const closeShiftInputSchema = shiftCountInputSchema.extend({ id: idSchema, note: noteField });
 export type CloseShiftInput = z.input<typeof closeShiftInputSchema>;
@@ -39,6 +40,7 @@ export const closeShift = defineCommand({
       blindCounts,
       approverName,
       report: await buildShiftReport(db, opening),
+      scope: await buildShiftScope(db, opening),
       note,
     });
     return closing.counts;

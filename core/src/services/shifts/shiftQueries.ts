@@ -83,25 +83,25 @@ export const getCashRegisterState = defineQuery({
   },
 });
 
-export const getShift = defineQuery({
-  permission: VIEW_SHIFTS,
-  async run(context, shiftId: string): Promise<ShiftDetail> {
-    const { db, user } = context;
-    const opening = await getShiftOpening(db, shiftId);
-    if (!canViewShift(user, opening)) throw new BusinessRuleError('permissionDenied');
-    const closing = await findShiftClosing(db, shiftId);
-    if (closing)
-      return { opening, closing, report: closing.report, blindCounts: listBlindCounts(closing), canClose: false };
-    if (await needsBlindCount(context, shiftId)) throw new BusinessRuleError('shiftNotCounted');
-    return {
-      opening,
-      closing,
-      report: await buildShiftReport(db, opening),
-      blindCounts: await loadBlindCounts(db, shiftId),
-      canClose: await canCloseShift(context, opening),
-    };
-  },
-});
+/** Refuses another user's shift without `documents.viewAll`, and an open shift before the user's blind count. */
+export async function loadShiftDetail(context: ServiceContext, shiftId: string): Promise<ShiftDetail> {
+  const { db, user } = context;
+  const opening = await getShiftOpening(db, shiftId);
+  if (!canViewShift(user, opening)) throw new BusinessRuleError('permissionDenied');
+  const closing = await findShiftClosing(db, shiftId);
+  if (closing)
+    return { opening, closing, report: closing.report, blindCounts: listBlindCounts(closing), canClose: false };
+  if (await needsBlindCount(context, shiftId)) throw new BusinessRuleError('shiftNotCounted');
+  return {
+    opening,
+    closing,
+    report: await buildShiftReport(db, opening),
+    blindCounts: await loadBlindCounts(db, shiftId),
+    canClose: await canCloseShift(context, opening),
+  };
+}
+
+export const getShift = defineQuery({ permission: VIEW_SHIFTS, run: loadShiftDetail });
 
 /** The expected cash of an open shift, and whether the user may read its report after closing it. */
 export const getExpectedCash = defineQuery({
