@@ -3,9 +3,11 @@ import {
   postAccountOpening,
   postMoneyTransfer,
   postOwnerBoxEntry,
+  previewRevaluation,
   type AccountOpeningInput,
   type MoneyTransferInput,
   type OwnerBoxEntryInput,
+  type RevaluationInput,
 } from '../src/services/accounts';
 import {
   postExpense,
@@ -14,7 +16,15 @@ import {
   type ExpenseInput,
   type RecurringExpenseInput,
 } from '../src/services/expenses';
-import { createId, getCurrentDevice, type Command, type Session } from '../src/services/framework';
+import {
+  authorizeUser,
+  createId,
+  getCurrentDevice,
+  runWrite,
+  writeDocument,
+  type Command,
+  type Session,
+} from '../src/services/framework';
 import { addCurrency, runApproved } from './fixtures';
 
 /** Runs a command with a new ID, and grants every confirmation and approval that it requires. */
@@ -74,6 +84,13 @@ export async function addMoneyTransfer(session: Session, input: Partial<MoneyTra
 
 export function addOwnerBoxEntry(session: Session, input: Partial<OwnerBoxEntryInput> = {}) {
   return runWithNewId(postOwnerBoxEntry, session, { kind: 'spending', currency: 'IQD', amount: '1000', ...input });
+}
+
+/** A revaluation as schema version 2 stored it: without `decimals`, so that its gain is fixed. */
+export async function addFixedRevaluation(session: Session, fields: Omit<RevaluationInput, 'id'>) {
+  const lines = await previewRevaluation(session, fields);
+  const { user } = await authorizeUser(session, 'anyUser');
+  return runWrite(session, (context) => writeDocument({ ...context, user }, 'revaluation', { ...fields, lines }));
 }
 
 /** `accountId` defaults to the device's cash register. */

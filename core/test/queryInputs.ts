@@ -1,12 +1,13 @@
 import { DOCUMENT_TYPES, getToday, LEDGER_ACCOUNTS, MAIN_WAREHOUSE_ID } from '../src/domain';
 import { REPORT_NAMES } from '../src/domain/reports';
 import { readSheets } from '../src/formats/spreadsheets';
+import { postRevaluation } from '../src/services/accounts';
 import type { Session } from '../src/services/framework';
 import { createReportSchedule, listInbox, runReportSchedules } from '../src/services/reports';
 import { getCorrectionCart, postQuote } from '../src/services/sales';
-import { addExpense } from './accountFixtures';
+import { addAccountOpening, addExpense, runWithNewId } from './accountFixtures';
 import { addDebtParty, CHEQUE_INPUT } from './debtFixtures';
-import { addItem, addPurchase, addSale, buildSaleInput } from './fixtures';
+import { addCurrency, addItem, addPurchase, addSale, buildSaleInput } from './fixtures';
 import { APRIL, buildReportRequest } from './reportFixtures';
 import { buildReturnInput } from './returnFixtures';
 import { openReview } from './reviewFixtures';
@@ -42,7 +43,15 @@ async function addQueriedRecords(session: Session) {
   const review = await openReview(session);
   const count = await addCount(session, itemId, [buildEntry('3')]);
   await addCountDraft(session);
-  const documentIds = [purchase, sale, quote, cheque, expense, count].map(({ id }) => id);
+  await addCurrency(session);
+  await addAccountOpening(session, { currency: 'USD' });
+  const exchangeRate = { foreign: '1', base: '1520' };
+  const revaluation = await runWithNewId(postRevaluation, session, {
+    currency: 'USD',
+    businessDate: sale.businessDate,
+    exchangeRate,
+  });
+  const documentIds = [purchase, sale, quote, cheque, expense, count, revaluation].map(({ id }) => id);
   return { partyId, itemId, sale, documentIds, review, entryId: await addSavedReport(session) };
 }
 
@@ -102,6 +111,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     getReconciliationState: books,
     getReorderLines: [reorder],
     getReport: reports,
+    getRevaluationLines: ids,
     getQuoteCart: ids,
     getReturnDraft: ids.map((invoiceId) => ({ invoiceId })),
     getReviewProgress: ids,

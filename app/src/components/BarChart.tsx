@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
@@ -7,10 +8,14 @@ import { Text } from './Text';
 
 export interface Bar {
   label: string;
+  /** A second line under `label`. */
+  caption?: string;
   value: number;
   /** The formatted value, for screen readers. */
   valueText: string;
   isHighlighted?: boolean;
+  /** Keeps the primary colour for a negative `value`. */
+  isNeverLoss?: boolean;
 }
 
 const MIN_BAR_HEIGHT = 3;
@@ -26,28 +31,34 @@ export function BarChart({ bars, height = 64 }: { bars: readonly Bar[]; height?:
 
   return (
     <Row align="flex-start">
-      {bars.map(({ label, value, valueText, isHighlighted }, index) => {
-        const tone = value < 0 ? 'error' : 'primary';
+      {bars.map(({ label, caption, value, valueText, isHighlighted, isNeverLoss }, index) => {
+        const labelLines = compact([label, caption]);
+        const tone = value < 0 && !isNeverLoss ? 'error' : 'primary';
         const barStyle = {
           height: MIN_BAR_HEIGHT + Math.abs(value) * scale,
           marginBottom: (Math.min(value, 0) - minValue) * scale,
           backgroundColor: isHighlighted ? colors[tone] : colors[`${tone}Container`],
         };
         return (
-          <Column key={index} accessible aria-label={`${label} ${valueText}`} gap="xs" grow>
+          <Column key={index} accessible aria-label={[...labelLines, valueText].join(' ')} gap="xs" grow>
             <Column justify="flex-end" style={{ height }}>
               <View style={[styles.bar, barStyle]} />
             </Column>
-            <Text
-              variant="footnote"
-              color="secondaryText"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={styles.label}
-            >
-              {label}
-            </Text>
+            <Column>
+              {labelLines.map((line) => (
+                <Text
+                  key={line}
+                  variant="footnote"
+                  color="secondaryText"
+                  align="center"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  style={styles.label}
+                >
+                  {line}
+                </Text>
+              ))}
+            </Column>
           </Column>
         );
       })}

@@ -13,7 +13,7 @@ const CHIP_PRESETS: readonly PeriodPreset[] = ['all', 'today', 'thisMonth', 'thi
 const SHEET_PRESETS = difference(PERIOD_PRESETS, CHIP_PRESETS);
 
 interface PeriodPickerProps {
-  /** `usePresetRanges` supplies an initial value. */
+  /** `useInitialRange` supplies an initial value. */
   value: DateRange;
   onChange: (range: DateRange) => void;
   /** Adds a chip for `ALL_DATES`. */

@@ -8,6 +8,7 @@ export * from './postedDocuments';
 export { rebuildProjections, type ProgressListener } from './projections/rebuildProjections';
 export * from './precompileQuery';
 export * from './queryBuilder';
+export * from './revaluedBalances';
 export * from './sqlFragments';
 export type { Checkpoint } from './storage/SqliteStorageInstance';
 export * from './sqlFragments';

@@ -18,6 +18,7 @@ import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import type { IconName } from '../../theme/tokens';
 import { useForeignCurrencies } from '../currencies';
+import { OutdatedRevaluations } from './OutdatedRevaluations';
 
 const ACCOUNT_ICONS: Record<MoneyAccountType, IconName> = {
   cashRegister: 'cash-register',
@@ -138,6 +139,7 @@ export function AccountsScreen(): ReactElement {
       <QueryView query={useServiceQuery(listAccountBalances, undefined)}>
         {(rows) => (
           <>
+            <OutdatedRevaluations />
             {moneyAccountTypeSchema.options.map((type) => renderSection(type, rows))}
             <ExchangeRateSection />
             <PeriodEndSection />

@@ -2,6 +2,7 @@ import { OWNER_BOX_ID } from '@retail/core/domain';
 import { postOpeningVat, postVatSettlement } from '@retail/core/services/accounts';
 import {
   addAccountOpening,
+  addFixedRevaluation,
   addMoneyTransfer,
   getCashRegisterId,
   runWithNewId,
@@ -204,4 +205,17 @@ it('does not name the owner box to a manager who opens a drawing', async () => {
   await pressButton(/M-X-1/);
 
   await expectValue('To', 'The owner');
+});
+
+it('updates a fixed revaluation whose dollars were sold', async () => {
+  const owner = await createFundedSession();
+  const exchangeRate = { foreign: '1', base: '1520' };
+  await addFixedRevaluation(owner, { currency: 'USD', businessDate: '2027-04-15', exchangeRate });
+  await addMoneyTransfer(owner, { currency: 'USD', amount: '100', receivedCurrency: 'IQD', receivedAmount: '152000' });
+  await openAccounts(owner);
+  await screen.findByText(/booked as 2,000 IQD, and is now 0 IQD/);
+
+  await pressButton('Update the revaluation');
+
+  await waitFor(() => expect(screen.queryByText('Update the revaluation')).toBeNull());
 });

@@ -1,4 +1,4 @@
-import type { DateRange, DocumentType, LedgerAccount } from '@retail/core/domain';
+import type { DateRange, DocumentType, LedgerAccount, TaxCategory } from '@retail/core/domain';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { DocumentListScreen } from './DocumentListScreen';
 
@@ -15,6 +15,7 @@ export type DocumentsRoutes = {
     itemId?: string;
     account?: LedgerAccount;
     subledgerId?: string;
+    taxCategory?: TaxCategory;
   };
 };
 

@@ -14,7 +14,7 @@ import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
-import { usePresetRanges } from '../../hooks/usePresetRanges';
+import { useInitialRange } from '../../hooks/useInitialRange';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
@@ -27,7 +27,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
   const [{ type, categoryId }, setFilter] = useState<{ type: ExpenseEntryType; categoryId?: string }>({
     type: 'expense',
   });
-  const [range, setRange] = useState(usePresetRanges().thisMonth);
+  const [range, setRange] = useState(useInitialRange('thisMonth'));
   const [searchText, setSearchText] = useState('');
   const totalsQuery = useServiceQuery(getExpenseTotals, { type, range }, { keepsPreviousData: true });
   const canViewReports = usePermission('reports.view');

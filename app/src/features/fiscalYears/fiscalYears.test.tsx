@@ -4,7 +4,7 @@ import { BACKUP_PASSWORD, closeTestFiscalYear } from '@retail/core/test/backupFi
 import { addItem } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
 import { enterBackupPassword, openSettingsEntry } from '../../../test/support/backupInteractions';
-import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
+import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
 let session;
@@ -115,6 +115,12 @@ describe('an open archive', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText(/An archive is for viewing only/)).toBeVisible();
+  });
+
+  it('opens a report on its year', async () => {
+    await pressButton('Profit and loss');
+
+    expect(await screen.findByText(/2026-01-01.*2026-12-31/, TEXT_OPTIONS)).toBeVisible();
   });
 
   it('returns to the active database when it is left', async () => {

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getHomeSummary, type HomeSummary } from '@retail/core/services/home';
 import { VIEW_SHIFTS } from '@retail/core/services/shifts';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ArchivedYearContext } from '../../hooks/useInitialRange';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
@@ -16,6 +17,7 @@ import { BackupReminder, useArchive } from '../backup';
 import { HiddenScannerInput } from '../scanning';
 import { RevokedDeviceTasks } from '../shifts';
 import { SyncIndicator } from '../sync';
+import { ArchivedYearCard } from './ArchivedYearCard';
 import { AttentionList } from './AttentionList';
 import { CashRegisterCards } from './CashRegisterCards';
 import { FirstSteps } from './FirstSteps';
@@ -29,6 +31,8 @@ function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
   const canSell = usePermission('sales.create');
   const canViewAll = usePermission('documents.viewAll');
   const canViewCash = usePermission(VIEW_SHIFTS);
+  const archivedYear = use(ArchivedYearContext);
+  if (archivedYear) return <ArchivedYearCard year={archivedYear} />;
   return (
     <>
       {!summary.hasSales && !isArchiveOpen && <FirstSteps hasItems={summary.hasItems} />}

@@ -50,10 +50,10 @@ function LabeledValues({
 }
 
 export function ReportRowView({ report, row }: { report: Report; row: ReportRow }): ReactElement {
-  const { title, value, isNegative, valueLabel, subtitle, labeledValues } = useRowLayout(report, row);
+  const { title, value, isLoss, valueLabel, subtitle, labeledValues } = useRowLayout(report, row);
   const openTarget = useDrillDown();
   const { emphasis, target } = row;
-  const color = emphasis === 'total' && isNegative ? 'error' : emphasis && EMPHASIS_COLORS[emphasis];
+  const color = emphasis === 'total' && isLoss ? 'error' : emphasis && EMPHASIS_COLORS[emphasis];
   const isBold = !!emphasis || report.titleColumn !== 'line';
 
   const valueContent = value !== '' && (

@@ -9,7 +9,7 @@ import { useSessionState } from '../../hooks/useSession';
 export interface RowLayout {
   title: string;
   value: string;
-  isNegative: boolean;
+  isLoss: boolean;
   valueLabel?: string;
   subtitle: string;
   labeledValues: { label: string; text: string }[];
@@ -66,7 +66,8 @@ export function useRowLayout(report: Report, row: ReportRow): RowLayout {
   return {
     title: compact([accountNumber, formatColumn(titleColumn)]).join(' '),
     value: formatColumn(valueColumn),
-    isNegative: !!valueColumn && Number(row.cells[valueColumn.key]) < 0,
+    // Negative net VAT is a claim of the shop, not a loss.
+    isLoss: !!valueColumn && valueColumn.key !== 'vatDue' && Number(row.cells[valueColumn.key]) < 0,
     valueLabel: needsValueLabel ? valueColumn?.label : undefined,
     subtitle: joinParts(textColumns.map(formatColumn), direction),
     labeledValues: numericColumns.map((column) => ({ label: column.label, text: formatColumn(column) })),

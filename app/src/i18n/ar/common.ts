@@ -116,6 +116,8 @@ export const common = {
     periodLocked: 'الحسابات مقفلة حتى {{lockedThrough, ltr}}. اختر تاريخاً بعده.',
     futureDate: 'اختر تاريخ اليوم أو تاريخاً قبله.',
     backdating: 'هذا المستند بتاريخ سابق: {{businessDate, ltr}}.',
+    dateBeforeOpening:
+      'هذا المستند أقدم من الرصيد الافتتاحي {{number, ltr}} المؤرخ {{date, ltr}}. إن كان ذلك الرصيد يشمله فسيُحسب مرتين، وإن كان الرصيد أقدم في الحقيقة فصحّح تاريخه.',
     dateImplausible: 'تاريخ هذا المستند {{date, ltr}}، واليوم هو {{today, ltr}}. تأكد من السنة.',
     dueDateImplausible: 'موعد الاستحقاق {{dueDate, ltr}}، وتاريخ المستند {{businessDate, ltr}}. تأكد من السنة.',
     cashCountedSince:

@@ -90,9 +90,12 @@ export const accounts = {
   revaluation: {
     title: 'Currency revaluation',
     subtitle: 'Restate foreign balances at a rate',
-    hint: "It shows in that day's reports and reverses on the next day. No debt or balance changes.",
+    hint: "It shows in that day's reports and reverses on the next day. No debt or balance changes. It follows entries that you add or correct later.",
     carryingValue: 'was {{amount}}',
     reversalDate: 'Reverses on',
+    outdated:
+      'The balances of {{date, ltr}} changed after revaluation {{number, ltr}}. Its gain is booked as {{bookedGain}}, and is now {{presentGain}}.',
+    update: 'Update the revaluation',
     noBalances: 'There is no balance in this currency on this date.',
     accounts: {
       cashRegister: 'Cash registers',

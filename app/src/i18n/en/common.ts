@@ -129,6 +129,8 @@ export const common = {
     periodLocked: 'The books are closed through {{lockedThrough, ltr}}. Choose a later date.',
     futureDate: 'Choose today or an earlier date.',
     backdating: 'This document has an earlier date: {{businessDate, ltr}}.',
+    dateBeforeOpening:
+      'This document is older than opening balance {{number, ltr}}, of {{date, ltr}}. If that balance already includes it, saving counts it twice. If that balance is really older, correct its date.',
     dateImplausible: 'This document is dated {{date, ltr}}, and today is {{today, ltr}}. Check the year.',
     dueDateImplausible: 'The due date is {{dueDate, ltr}}, on a document dated {{businessDate, ltr}}. Check the year.',
     cashCountedSince:

@@ -24,7 +24,7 @@ export const accounts: GuideArticle = {
     body: [
       'تعرض «الصناديق والمصارف» رصيد صندوق كل جهاز وكل حساب مصرفي. اضغط الحساب لترى حركته، أو «حساب مصرفي جديد» لتضيف حساباً. للإيداع في المصرف أو السحب منه:',
       { steps: ['اضغط «تحويل».', 'اختر «من» و«إلى»، واكتب «المبلغ»، ثم «حفظ».'] },
-      'إن دفعت نقداً أكثر من رصيد الصندوق نبّهك التطبيق. السبب غالباً «رصيد افتتاحي» أو تحويل لم يُسجَّل.',
+      'إن دفعت أكثر من رصيد الصندوق أو المصرف نبّهك التطبيق. السبب غالباً «رصيد افتتاحي» أو تحويل لم يُسجَّل.',
       'وحين يصلك كشف المصرف:',
       {
         steps: [
@@ -43,7 +43,7 @@ export const accounts: GuideArticle = {
     body: [
       '“Cash and banks” shows the balance of each device’s register and each bank account. Tap one to see its entries, or “New bank account” to add one. To deposit in the bank or withdraw from it:',
       { steps: ['Tap “Transfer”.', 'Choose “From” and “To”, type the “Amount” and tap “Save”.'] },
-      'The app warns you when you pay out more cash than the register holds. The usual cause is an “Opening balance” or a transfer that was not recorded.',
+      'The app warns you when you pay out more than the register or the bank account holds. The usual cause is an “Opening balance” or a transfer that was not recorded.',
       'When the bank’s statement arrives:',
       {
         steps: [

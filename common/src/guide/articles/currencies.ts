@@ -32,7 +32,7 @@ export const currencies: GuideArticle = {
       },
       'لا يتحدّث السعر وحده، فافتح العملة وعدّله كلما تغيّر، من هنا أو من «الصناديق والمصارف». يسري الجديد على المستندات الجديدة فقط، وتجد السابق في «سجل أسعار الصرف». والمستند المؤرَّخ بيوم سابق يأخذ سعر ذلك اليوم.',
       'يبقى الدين بعملته، وإن سُدّد بسعر آخر ظهر الفرق ربحاً أو خسارة. وللتصريف استعمل «تحويل» في «الصناديق والمصارف».',
-      'في نهاية الفترة تُظهر «إعادة تقييم العملات» في «الصناديق والمصارف» قيمة أرصدتك الأجنبية بسعر ذلك اليوم. تُعكس في اليوم التالي ولا تغيّر أي دين.',
+      'في نهاية الفترة تُظهر «إعادة تقييم العملات» في «الصناديق والمصارف» قيمة أرصدتك الأجنبية بسعر ذلك اليوم. تُعكس في اليوم التالي ولا تغيّر أي دين، وتتحدّث وحدها مع ما تضيفه أو تصحّحه بعدها.',
       { access: 'للمالك والمدير والمحاسب، أو بصلاحية «تغيير أسعار الصرف». إعادة التقييم بصلاحية «الصناديق والمصارف».' },
     ],
   },
@@ -49,7 +49,7 @@ export const currencies: GuideArticle = {
       },
       'Rates do not update themselves, so open the currency and edit its rate when it moves, here or in “Cash and banks”. The new rate applies to new documents only, and earlier ones are in “Rate history”. A back-dated document takes the rate of its date.',
       'A debt stays in its currency. If it is paid at another rate, the difference is a gain or loss. To exchange money, use “Transfer” in “Cash and banks”.',
-      'At the end of a period, “Currency revaluation” in “Cash and banks” values your foreign balances at that day’s rate. It reverses on the next day and changes no debt.',
+      'At the end of a period, “Currency revaluation” in “Cash and banks” values your foreign balances at that day’s rate. It reverses on the next day and changes no debt. It follows entries that you add or correct later.',
       {
         access:
           'For the owner, managers and accountants, or with the permission “Change exchange rates”. Revaluation needs “Manage cash and banks”.',

@@ -19,7 +19,7 @@ export const fiscalYears: GuideArticle = {
       'العام الماضي',
     ],
     body: [
-      'يستمر البيع في السنة الجديدة وإن لم تُقفل السابقة. أقفلها حين تكتمل حساباتها:',
+      'يستمر البيع في السنة الجديدة وإن لم تُقفل السابقة. السنة التي لا مستندات فيها لا تحتاج إقفالاً، وغيرها تقفله حين تكتمل حساباته:',
       {
         steps: [
           'افتح «الإعدادات» ثم «السنوات المالية»، واختر أقدم سنة انتهت.',
@@ -37,7 +37,7 @@ export const fiscalYears: GuideArticle = {
     title: 'Closing the fiscal year, and archives',
     keywords: ['year end', 'new year', 'carry forward', 'roll over', 'locked period', 'books are closed', 'last year'],
     body: [
-      'Selling continues in the new year even if the last one is still open. Close it once its books are complete:',
+      'Selling continues in the new year even if the last one is still open. A year without documents needs no closing. Close any other once its books are complete:',
       {
         steps: [
           'Open “Settings”, then “Fiscal years”, and choose the oldest year that has ended.',

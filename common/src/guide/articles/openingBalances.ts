@@ -18,7 +18,7 @@ export const openingBalances: GuideArticle = {
       'كشكول',
     ],
     body: [
-      'ما كان عندك قبل استعمال التطبيق يُسجَّل رصيداً افتتاحياً، فلا يُحسب بيعاً ولا شراء ولا يغيّر الربح.',
+      'ما كان عندك قبل استعمال التطبيق يُسجَّل رصيداً افتتاحياً، فلا يُحسب بيعاً ولا شراء ولا يغيّر الربح. اكتب تاريخ كل دين قديم ليظهر في كشف الحساب منذ ذلك اليوم.',
       {
         steps: [
           'البضاعة: اكتب «الكمية الموجودة» و«الكلفة» عند إضافة الصنف، أو افتح الصنف واختر «بضاعة أول المدة» من «خيارات أخرى».',
@@ -37,7 +37,7 @@ export const openingBalances: GuideArticle = {
     title: 'Entering existing stock and old debts',
     keywords: ['opening balance', 'starting stock', 'paper notebook', 'migrate', 'previous debts', 'before the app'],
     body: [
-      'What you had before using the app is entered as an opening balance. It counts as neither a sale nor a purchase, and does not change profit.',
+      'What you had before using the app is entered as an opening balance. It counts as neither a sale nor a purchase, and does not change profit. Give each old debt its date, so that it is in the statement from that day.',
       {
         steps: [
           'Stock: type the “Quantity on hand” and “Cost” when you add the item, or open the item and choose “Opening stock” under “More actions”.',

@@ -32,7 +32,7 @@ export const vouchers: GuideArticle = {
         ],
       },
       'يُسدَّد الدين الأقدم أولاً، إلا إن حدّدت «الفواتير التي تُسدَّد أولاً». وما زاد على الدين يبقى دفعة مقدّمة في الحساب.',
-      'إن سامحته بجزء فاكتبه في «خصم التسديد» تحت «تفاصيل إضافية». وإن دفع بعملة غير عملة الدين فاختر «عملة الدفع».',
+      'إن سامحته بجزء فاكتبه في «خصم التسديد» تحت «تفاصيل إضافية». وإن دفع بعملة غير عملة الدين فاختر «عملة الدفع»، ويصفّر زر «كامل الرصيد» حسابه بأي عملة دفع. وإن كان له رصيدان بعملتين فاختر الذي يسدّده السند.',
       { access: 'للمالك والمدير والمحاسب. لا يقبض الكاشير ديناً حتى يمنحه المالك صلاحية «قبض الديون».' },
     ],
   },
@@ -58,7 +58,7 @@ export const vouchers: GuideArticle = {
         ],
       },
       'The oldest debt is settled first, unless you choose the “Invoices to settle first”. Anything above the debt stays on the account as an advance.',
-      'If you let them off part of it, type that as a “Settlement discount” under “More details”. If they pay in another currency than the debt’s, choose it under “Paid in”.',
+      'If you let them off part of it, type that as a “Settlement discount” under “More details”. If they pay in another currency than the debt’s, choose it under “Paid in”; “Whole balance” clears the debt in any currency. If they have balances in two currencies, choose the one that the voucher settles.',
       {
         access:
           'For the owner, managers and accountants. A cashier cannot collect until the owner grants the permission “Collect debts”.',

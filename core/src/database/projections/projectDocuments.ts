@@ -16,6 +16,7 @@ import { raiseHighWaterMarks } from './highWaterMarks';
 import { addJournalLine, addSaleTotals, flushTotals } from './ledgerTotals';
 import { ProjectionBatch } from './ProjectionBatch';
 import { buildOpenItemChanges, projectOpenItems } from './projectOpenItems';
+import { projectRevaluations } from './projectRevaluations';
 import { projectStockMoves } from './projectStockMoves';
 import type { Sign, TotalsBuffer } from './TotalsBuffer';
 
@@ -97,6 +98,7 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   for (const entry of newEntries) addUsedCurrencies(batch.totals, entry);
   for (const entry of added) addDocumentTotals(batch.totals, entry, 1);
   for (const entry of removed) addDocumentTotals(batch.totals, entry, -1);
+  await projectRevaluations(batch, { added, removed });
   const openItemChanges = [
     ...added.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, 1)),
     ...removed.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, -1)),

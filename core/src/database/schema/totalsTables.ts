@@ -1,4 +1,5 @@
 import type { DocumentType, IsoDate, LedgerAccount, TaxLine } from '../../domain';
+import type { RevaluedBalance } from '../../domain/accounts';
 import { BATCH_COLUMNS } from './stockTables';
 import { integer, text, type Column, type TableDefinition } from './tableDefinition';
 
@@ -37,6 +38,11 @@ export const TOTALS_TABLES = {
   cleared_bank_entries: {
     key: { documentId: text(), accountId: text(), currency: text(), businessDate },
     values: { amount: integer() },
+  },
+  /** The balances of each effective revaluation's currency at the end of its date. */
+  revalued_balances: {
+    key: { documentId: text(), account: text<RevaluedBalance['account']>() },
+    values: AMOUNT_COLUMNS,
   },
   daily_document_totals: {
     key: { businessDate, type: text<DocumentType>(), userId: text() },

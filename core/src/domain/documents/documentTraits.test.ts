@@ -48,6 +48,7 @@ describe('numberLetter', () => {
     expect(Object.fromEntries(sharedEntries)).toEqual({
       A: ['batchCorrection', 'costCorrection', 'unitConversion'],
       AO: ['accountOpening', 'openingVat'],
+      CA: ['creditAllocation', 'currencyOffset'],
       CH: ['chequeDeposit', 'chequeClearance', 'chequeBounce'],
       FX: ['exchangeAdjustment', 'revaluation'],
       K: ['cashReconciliation', 'bankReconciliation'],

@@ -51,6 +51,11 @@ export function hasDocumentType<Type extends DocumentType>(
   return types.some((type) => type === document.type);
 }
 
+/** A recurring expense can post without a user, so nothing about it is confirmed. */
+export function isRecurringExpense(document: PostedDocument): boolean {
+  return document.type === 'expense' && document.occurrenceDate !== undefined;
+}
+
 /** Call the returned functions only with documents of `type`: TypeScript cannot check that. */
 export function getDocumentEffects(type: DocumentType): DocumentEffects<PostedDocument> {
   return EFFECTS_BY_TYPE[type] as DocumentEffects<PostedDocument>;

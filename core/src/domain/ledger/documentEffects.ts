@@ -51,6 +51,9 @@ export interface TaxLine {
   vat: number;
 }
 
+/** One row of the tax report. */
+export type TaxCategory = Pick<TaxLine, 'direction' | 'taxClass' | 'vatRate'>;
+
 /** Quantity and net base-currency revenue of an item. Returns are negative. */
 export interface ItemSale {
   itemId: string;

@@ -44,6 +44,10 @@ export function getMonthRange(date: IsoDate): DateRange {
   return getContainingMonths(date, 1);
 }
 
+export function getQuarterRange(date: IsoDate): DateRange {
+  return getContainingMonths(date, 3);
+}
+
 export function getFiscalYearRange(date: IsoDate, fiscalYearStartMonth: number): DateRange {
   return getContainingMonths(date, 12, fiscalYearStartMonth);
 }
@@ -63,7 +67,7 @@ export function getPreviousPeriod({ from, to }: DateRange): DateRange {
 export function getPresetRanges(today: IsoDate, fiscalYearStartMonth: number): Record<PeriodPreset, DateRange> {
   const getLastDays = (dayCount: number): DateRange => ({ from: addCalendarDays(today, 1 - dayCount), to: today });
   const thisMonth = getMonthRange(today);
-  const thisQuarter = getContainingMonths(today, 3);
+  const thisQuarter = getQuarterRange(today);
   const thisYear = getFiscalYearRange(today, fiscalYearStartMonth);
   return {
     all: ALL_DATES,

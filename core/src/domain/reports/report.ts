@@ -1,5 +1,5 @@
 import type { DocumentType } from '../documents';
-import type { LedgerAccount } from '../ledger';
+import type { LedgerAccount, TaxCategory } from '../ledger';
 import type { DateRange } from '../values';
 import type { ReportName } from './catalog';
 import type { ColumnKey, ColumnType } from './columns';
@@ -28,6 +28,7 @@ export interface DrillDownFilter {
   types?: DocumentType[];
   account?: LedgerAccount;
   subledgerId?: string;
+  taxCategory?: TaxCategory;
   /** Null selects the documents without a party. */
   partyId?: string | null;
   userId?: string;
@@ -71,8 +72,12 @@ export interface ReportHeadline {
 
 export interface ReportChartBar {
   label: string;
+  /** The period's year, where `label` alone would be ambiguous. */
+  caption?: string;
   amount: number;
   isHighlighted: boolean;
+  /** A negative `amount` is drawn as a loss, unless this is true. */
+  isNeverLoss?: boolean;
 }
 
 /** The complete input of a renderer. Every label is already in `language`. */

@@ -1,7 +1,7 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { isEqual } from 'es-toolkit';
 import type { DateRange, IsoDate } from '../../domain';
-import { getFiscalYearRange, getMonthRange } from '../../domain/periods';
+import { getFiscalYearRange, getMonthRange, getQuarterRange } from '../../domain/periods';
 import { REPORT_CATALOG, type Report } from '../../domain/reports';
 import { getTranslator, type ReportTranslator } from '../i18n';
 
@@ -9,24 +9,48 @@ function getMonthNumber(date: IsoDate): number {
   return Number(date.slice(5, 7));
 }
 
-/** Returns the month's name or the year's number if `range` is exactly one month or fiscal year. */
-function findPeriodName(range: DateRange, monthNames: readonly string[]): string | undefined {
-  const monthNumber = getMonthNumber(range.from);
-  if (isEqual(range, getMonthRange(range.from))) return monthNames[monthNumber - 1];
-  return isEqual(range, getFiscalYearRange(range.from, monthNumber)) ? range.from.slice(0, 4) : undefined;
+/** Returns the number of the calendar quarter that `range` is exactly, if any. */
+function findQuarterNumber(range: DateRange): number | undefined {
+  return isEqual(range, getQuarterRange(range.from)) ? (getMonthNumber(range.from) + 2) / 3 : undefined;
 }
 
-/** Returns `Dec` for a month, `2027` for a year, and otherwise the day and month of `range.from`, as in `8/1`. */
-export function formatChartLabel(t: ReportTranslator, range: DateRange): string {
-  return (
-    findPeriodName(range, t('shortMonths', { returnObjects: true })) ??
-    `${Number(range.from.slice(8))}/${getMonthNumber(range.from)}`
-  );
+function findMonthName(range: DateRange, monthNames: readonly string[]): string | undefined {
+  return isEqual(range, getMonthRange(range.from)) ? monthNames[getMonthNumber(range.from) - 1] : undefined;
+}
+
+function getYear({ from }: DateRange): string {
+  return from.slice(0, 4);
+}
+
+function isWholeYear(range: DateRange): boolean {
+  return isEqual(range, getFiscalYearRange(range.from, getMonthNumber(range.from)));
+}
+
+/**
+ * The `label` is `2027` for a year, `Q1` for a quarter, `Dec` for a month, and otherwise the first day, as in `8/1`. A
+ * quarter has its year as `caption`, and so has a shorter period if `chartRanges` span more than one year.
+ */
+export function formatChartLabel(
+  t: ReportTranslator,
+  range: DateRange,
+  chartRanges: readonly DateRange[],
+): { label: string; caption?: string } {
+  const year = getYear(range);
+  if (isWholeYear(range)) return { label: year };
+  const quarterNumber = findQuarterNumber(range);
+  if (quarterNumber) return { label: t('quarter', { quarterNumber }), caption: year };
+  const label =
+    findMonthName(range, t('shortMonths', { returnObjects: true })) ??
+    `${Number(range.from.slice(8))}/${getMonthNumber(range.from)}`;
+  return chartRanges.every((chartRange) => getYear(chartRange) === year) ? { label } : { label, caption: year };
 }
 
 export function formatPreviousPeriod(t: ReportTranslator, range: DateRange): string {
+  if (isWholeYear(range)) return getYear(range);
+  const quarterNumber = findQuarterNumber(range);
+  if (quarterNumber) return t('quarterOfYear', { quarterNumber, year: getYear(range) });
   return (
-    findPeriodName(range, t('months', { returnObjects: true })) ??
+    findMonthName(range, t('months', { returnObjects: true })) ??
     t(range.from === range.to ? 'previousPeriods.day' : 'previousPeriods.other')
   );
 }

@@ -11,7 +11,7 @@ import {
   positiveDecimalField,
 } from '../../domain';
 import { findLastKeyedDocument } from '../documents';
-import { definePostingCommand, postDocument, requireConfirmation } from '../framework';
+import { definePostingCommand, getAccountOpeningKey, postDocument, requireConfirmation } from '../framework';
 import {
   buildMovement,
   getAccountBalance,
@@ -40,7 +40,7 @@ export const postAccountOpening = definePostingCommand({
   async run(context, { id, accountId, currency, isOverdrawn, businessDate, ...input }) {
     const { db } = context;
     const account = await resolveMoneyAccount(context, accountId);
-    const deduplicationKey = `accountOpening:${accountId}:${currency}`;
+    const deduplicationKey = getAccountOpeningKey(accountId, currency);
     const existing = await findLastKeyedDocument(db, 'accountOpening', deduplicationKey);
     if (existing) throw new BusinessRuleError('accountOpeningExists', { number: existing.number ?? '' }, 'amount');
 

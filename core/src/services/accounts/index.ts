@@ -20,7 +20,15 @@ export {
   toggleBankEntry,
 } from './reconciliationDraft';
 export { getReconciliationState, listUnclearedEntries, type ReconciliationState } from './reconciliationQueries';
-export { postRevaluation, previewRevaluation, revaluationFieldsSchema, type RevaluationInput } from './revaluations';
+export {
+  getRevaluationLines,
+  listOutdatedRevaluations,
+  postRevaluation,
+  previewRevaluation,
+  revaluationFieldsSchema,
+  type OutdatedRevaluation,
+  type RevaluationInput,
+} from './revaluations';
 export {
   getVatPosition,
   postOpeningVat,

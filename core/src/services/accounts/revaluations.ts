@@ -1,23 +1,24 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { loadBalancesOnDate, loadDocuments, loadRevaluedBalances, type Db } from '../../database';
+import { BusinessRuleError, checkAmountLimit, currencyCodeSchema, dateField, idSchema } from '../../domain';
 import {
-  BusinessRuleError,
-  checkAmountLimit,
-  convertAmount,
-  currencyCodeSchema,
-  dateField,
-  idSchema,
-  type LedgerAccount,
-} from '../../domain';
-import { calculateRevaluationGain, REVALUED_ACCOUNTS, type RevaluationLine } from '../../domain/accounts';
+  buildRevaluationLines,
+  calculateRevaluationGain,
+  type Revaluation,
+  type RevaluationDecimals,
+  type RevaluationLine,
+} from '../../domain/accounts';
 import { exchangeRateField } from '../../domain/currencies';
 import { findLastKeyedDocument } from '../documents';
 import {
   definePostingCommand,
   defineQuery,
+  findOriginal,
   getBaseCurrency,
+  getLockedThrough,
   getMasterRecord,
+  getVisibleDocument,
   parseInput,
   postDocument,
 } from '../framework';
@@ -30,47 +31,31 @@ export const revaluationFieldsSchema = z.object({
 const revaluationInputSchema = revaluationFieldsSchema.extend({ id: idSchema });
 export type RevaluationInput = z.input<typeof revaluationInputSchema>;
 
-/** Each balance is the current one less the lines dated after `businessDate`, so no older journal line is read. */
-async function buildRevaluationLines(
+async function loadDecimals(db: Db, currency: string): Promise<RevaluationDecimals> {
+  const foreignCurrency = await getMasterRecord(db, 'currency', currency);
+  return { foreign: foreignCurrency.decimals, base: (await getBaseCurrency(db)).decimals };
+}
+
+async function loadNewLines(
   db: Db,
-  fields: z.output<typeof revaluationFieldsSchema>,
+  { currency, businessDate, exchangeRate }: z.output<typeof revaluationFieldsSchema>,
 ): Promise<RevaluationLine[]> {
-  const currency = { ...(await getMasterRecord(db, 'currency', fields.currency)), exchangeRate: fields.exchangeRate };
-  const baseCurrency = await getBaseCurrency(db);
-  if (currency.id === baseCurrency.id) return [];
-  const currentBalances = db
-    .selectFrom('account_balances')
-    .select(['account', 'amount', 'baseAmount'])
-    .where('currency', '=', currency.id)
-    .where('account', 'in', REVALUED_ACCOUNTS);
-  const laterReversals = db
-    .selectFrom('journal_lines')
-    .select((builder) => ['account', builder.neg('amount').as('amount'), builder.neg('baseAmount').as('baseAmount')])
-    .where('currency', '=', currency.id)
-    // The unary plus rules out `journal_lines_by_account`, through which SQLite would read the lines of all dates.
-    .where(sql<LedgerAccount>`+account`, 'in', REVALUED_ACCOUNTS)
-    .where('businessDate', '>', fields.businessDate);
-  const totals = await db
-    .selectFrom(currentBalances.unionAll(laterReversals).as('change'))
-    .select(({ fn }) => [
-      'account',
-      fn.sum<number>('amount').as('amount'),
-      fn.sum<number>('baseAmount').as('carryingValue'),
-    ])
-    .groupBy('account')
-    .execute();
-  return REVALUED_ACCOUNTS.flatMap((account) => {
-    const { amount = 0, carryingValue = 0 } = totals.find((total) => total.account === account) ?? {};
-    if (amount === 0 && carryingValue === 0) return [];
-    const marketValue = checkAmountLimit(convertAmount(amount, currency, baseCurrency), 'exchangeRate.base');
-    return { account, amount, carryingValue, marketValue };
-  });
+  if (currency === (await getBaseCurrency(db)).id) return [];
+  const balances = await loadBalancesOnDate(db, currency, businessDate);
+  const lines = buildRevaluationLines(balances, exchangeRate, await loadDecimals(db, currency));
+  for (const { marketValue } of lines) checkAmountLimit(marketValue, 'exchangeRate.base');
+  return lines;
+}
+
+/** The lines of an effective revaluation, from the present balances of its date. */
+async function loadPresentLines(db: Db, { id, currency, exchangeRate }: Revaluation): Promise<RevaluationLine[]> {
+  return buildRevaluationLines(await loadRevaluedBalances(db, id), exchangeRate, await loadDecimals(db, currency));
 }
 
 export const previewRevaluation = defineQuery({
   permission: 'accounts.manage',
   run: ({ db }, fields: z.input<typeof revaluationFieldsSchema>) =>
-    buildRevaluationLines(db, parseInput(revaluationFieldsSchema, fields)),
+    loadNewLines(db, parseInput(revaluationFieldsSchema, fields)),
 });
 
 /** Revalues one currency's balances at the end of a date. The entry reverses itself on the next day. */
@@ -82,8 +67,50 @@ export const postRevaluation = definePostingCommand({
     const deduplicationKey = `revaluation:${input.currency}:${input.businessDate}`;
     const existing = await findLastKeyedDocument(context.db, 'revaluation', deduplicationKey);
     if (existing) throw new BusinessRuleError('revaluationExists', { number: existing.number ?? '' }, 'businessDate');
-    const lines = await buildRevaluationLines(context.db, input);
-    if (calculateRevaluationGain(lines) === 0) throw new BusinessRuleError('nothingToRevalue');
-    return postDocument(context, 'revaluation', { ...input, deduplicationKey, lines });
+    const lines = await loadNewLines(context.db, input);
+    // The update of an outdated revaluation can find that no gain is left.
+    if (calculateRevaluationGain(lines) === 0 && !findOriginal(context, ['revaluation']))
+      throw new BusinessRuleError('nothingToRevalue');
+    const decimals = await loadDecimals(context.db, input.currency);
+    return postDocument(context, 'revaluation', { ...input, deduplicationKey, lines, decimals });
+  },
+});
+
+/** The lines whose gain is in the books, or was until the void. */
+export const getRevaluationLines = defineQuery({
+  permission: 'anyUser',
+  async run(context, documentId: string): Promise<RevaluationLine[]> {
+    const { document, status } = await getVisibleDocument(context, documentId, ['revaluation']);
+    return status === 'effective' && document.decimals ? loadPresentLines(context.db, document) : document.lines;
+  },
+});
+
+export interface OutdatedRevaluation {
+  revaluation: Revaluation;
+  bookedGain: number;
+  presentGain: number;
+}
+
+/**
+ * The revaluations of schema version 2 in open periods whose balances have changed since. Their gain is fixed, so the
+ * repair is to correct them without a change.
+ */
+export const listOutdatedRevaluations = defineQuery({
+  permission: 'accounts.manage',
+  async run({ db }): Promise<OutdatedRevaluation[]> {
+    const query = db
+      .selectFrom('documents')
+      .where('type', '=', sql.lit('revaluation'))
+      .where('businessDate', '>', (await getLockedThrough(db)) ?? '')
+      .where('status', '=', sql.lit('effective'))
+      .orderBy('businessDate');
+    const outdated: OutdatedRevaluation[] = [];
+    for (const revaluation of await loadDocuments(query, ['revaluation'])) {
+      if (revaluation.decimals) continue;
+      const bookedGain = calculateRevaluationGain(revaluation.lines);
+      const presentGain = calculateRevaluationGain(await loadPresentLines(db, revaluation));
+      if (presentGain !== bookedGain) outdated.push({ revaluation, bookedGain, presentGain });
+    }
+    return outdated;
   },
 });

@@ -1,6 +1,7 @@
 import {
   getDocumentEffects,
   hasPermission,
+  isRecurringExpense,
   moneyAccountTypeSchema,
   type JournalLine,
   type MoneyAccount,
@@ -74,8 +75,7 @@ export async function confirmAccountCurrency(
  * bank account in another currency.
  */
 export async function confirmMoneyMovements(context: CommandContext, document: PostedDocument): Promise<void> {
-  // A recurring expense posts without a user who could confirm.
-  if (document.type === 'expense' && document.occurrenceDate) return;
+  if (isRecurringExpense(document)) return;
   // The only money that a sale pays out is change, and a negative opening balance is entered as an overdraft.
   const canOverdraw = document.type === 'sale' || document.type === 'accountOpening';
   for (const change of listMoneyChanges(document)) {

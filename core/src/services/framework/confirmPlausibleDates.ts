@@ -2,6 +2,7 @@ import {
   addCalendarMonths,
   buildDocumentSummary,
   getDocumentTraits,
+  isRecurringExpense,
   type IsoDate,
   type PostedDocument,
 } from '../../domain';
@@ -23,8 +24,7 @@ function findEnteredDueDate(document: PostedDocument): IsoDate | null {
 
 /** Requires a confirmation of a business date or a due date whose year is probably mistyped. */
 export function confirmPlausibleDates(context: CommandContext, document: PostedDocument, today: IsoDate): void {
-  // A recurring expense posts without a user who could confirm.
-  if (document.type === 'expense' && document.occurrenceDate) return;
+  if (isRecurringExpense(document)) return;
   const { businessDate } = document;
   const dueDate = findEnteredDueDate(document);
   if (businessDate === today && dueDate === null) return;

@@ -1,4 +1,5 @@
 export * from './authorization';
+export { getAccountOpeningKey } from './confirmDateAfterOpenings';
 export * from './confirmMoneyMovements';
 export * from './context';
 export * from './defineService';

@@ -15,6 +15,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import { requireApproval } from './authorization';
+import { confirmDateAfterOpenings } from './confirmDateAfterOpenings';
 import { confirmMoneyMovements } from './confirmMoneyMovements';
 import { confirmPlausibleDates } from './confirmPlausibleDates';
 import type { CommandContext, ServiceContext, WriteContext } from './context';
@@ -128,6 +129,7 @@ export async function postDocument<Type extends DocumentType>(
 
   const document = await writeDocument(context, type, { ...fields, businessDate });
   if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
+  if (isBackdated) await confirmDateAfterOpenings(context, document);
   // A correction has yet to book its money, and its preview shows an overdrawn account.
   if (!context.correction) await confirmMoneyMovements(context, document);
   if (isBackdated)

@@ -14,6 +14,8 @@ export type ReportSummary = Pick<Report, 'headline' | 'chart'>;
 /** An amount that is cheap to read for any period. It supplies the headline, its change and the chart. */
 export interface Trend {
   getLabel: (t: ReportTranslator) => string;
+  /** Names a negative amount that is not a loss, such as reclaimable VAT. The headline then shows its magnitude. */
+  getOppositeLabel?: (t: ReportTranslator) => string;
   loadAmount: (context: ReportContext, range: DateRange) => Promise<number>;
   isRiseFavorable: boolean;
 }

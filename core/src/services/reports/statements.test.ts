@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addExpense, addExpenseCategory } from '../../../test/accountFixtures';
-import { addSale } from '../../../test/fixtures';
+import { addItem, addSale } from '../../../test/fixtures';
 import { createTradingShop, readCells, readReport } from '../../../test/reportFixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -177,17 +177,59 @@ describe('VAT', () => {
       ['Purchases and expenses', undefined, undefined],
       ['Standard rate 10%', 90_000, 9_000],
       ['VAT paid', 90_000, 9_000],
-      ['VAT due', undefined, -5_000],
+      ['VAT to reclaim', undefined, 5_000],
     ]);
   });
 
   it('is split by month', async () => {
     const { owner } = await createTradingShop();
 
-    expect(await readCells(owner, 'tax-by-month', ['month', 'outputVat', 'inputVat', 'vatDue'], { range })).toEqual([
-      ['March 2027', 1_000, 9_000, -8_000],
-      ['April 2027', 3_000, 0, 3_000],
-      ['Total', 4_000, 9_000, -5_000],
+    expect(
+      await readCells(owner, 'tax-by-month', ['month', 'outputVat', 'inputVat', 'vatDue', 'status'], { range }),
+    ).toEqual([
+      ['March 2027', 1_000, 9_000, -8_000, 'VAT to reclaim'],
+      ['April 2027', 3_000, 0, 3_000, 'VAT due'],
+      ['Total', 4_000, 9_000, -5_000, 'VAT to reclaim'],
     ]);
   });
+});
+
+it('heads reclaimable VAT with its own name and a positive amount', async () => {
+  const { owner } = await createTradingShop();
+
+  const { headline } = await readReport(owner, 'tax', { range: { from: '2027-03-01', to: '2027-03-31' } });
+
+  expect(headline).toEqual({ label: 'VAT to reclaim', amount: 8_000 });
+});
+
+it('labels each quarter of a chart with its year', async () => {
+  const { chart } = await readReport(await createTestSession(), 'tax', {
+    range: { from: '2027-04-01', to: '2027-06-30' },
+  });
+
+  expect(chart.map(({ label, caption }) => `${label} ${caption}`)).toEqual([
+    'Q1 2026',
+    'Q2 2026',
+    'Q3 2026',
+    'Q4 2026',
+    'Q1 2027',
+    'Q2 2027',
+  ]);
+});
+
+it("starts January's trial balance with last year's profit as retained earnings", async () => {
+  const owner = await createTestSession();
+  const { id: itemId } = await addItem(owner, { isService: true });
+  await addSale(owner, [{ itemId, quantity: '9' }], { businessDate: '2026-12-20' });
+  await addExpense(owner, { amount: '2000', businessDate: '2026-12-21' });
+  await addSale(owner, [{ itemId, quantity: '1' }], { businessDate: '2027-01-05' });
+
+  const range = { from: '2027-01-01', to: '2027-01-31' };
+
+  expect(await readCells(owner, 'trial-balance', ['account', 'openingBalance', 'debit', 'credit'], { range })).toEqual([
+    ['Cash registers', 7_000, 8_000, 0],
+    ['Retained earnings', -7_000, 0, 7_000],
+    ['Sales', 0, 0, 1_000],
+    ['Total', 0, 8_000, 8_000],
+  ]);
 });

@@ -1,7 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { CHART_OF_ACCOUNTS, LEDGER_ACCOUNTS, negate, type AccountCategory, type LedgerAccount } from '../../domain';
 import { getPreviousPeriod } from '../../domain/periods';
-import { calculatePercentTenths, getComparisonPeriod, type ReportHeadline } from '../../domain/reports';
+import {
+  calculatePercentTenths,
+  getComparisonPeriod,
+  type ReportChartBar,
+  type ReportHeadline,
+} from '../../domain/reports';
 import { formatChartLabel, formatPreviousPeriod } from '../../formats/reports';
 import { getAccountTotals, type AccountTotals } from '../ledger';
 import type { ReportContext, ReportSummary, Trend } from './reportDefinition';
@@ -15,7 +20,6 @@ export function listAccounts(...categories: AccountCategory[]): LedgerAccount[] 
 }
 
 export const PROFIT_ACCOUNTS = listAccounts('income', 'expense');
-export const SHOP_ACCOUNTS = listAccounts('asset', 'liability', 'equity', 'income', 'expense');
 
 /** Credits less debits. */
 export function sumCredits(totals: AccountTotals, accounts: readonly LedgerAccount[]): number {
@@ -35,7 +39,7 @@ async function loadChange(context: ReportContext, trend: Trend, amount: number):
   const comparisonPeriod = getComparisonPeriod(range, context.today);
   const previousAmount = await trend.loadAmount(context, comparisonPeriod);
   const percentTenths = calculatePercentTenths(amount - previousAmount, previousAmount);
-  if (percentTenths === undefined) return undefined;
+  if (percentTenths === undefined || (previousAmount < 0 && trend.getOppositeLabel)) return undefined;
   const previousPeriod = getPreviousPeriod(range);
   const periodName = formatPreviousPeriod(t, previousPeriod);
   return {
@@ -45,21 +49,30 @@ async function loadChange(context: ReportContext, trend: Trend, amount: number):
   };
 }
 
-export async function loadTrendSummary(context: ReportContext, trend: Trend): Promise<ReportSummary> {
-  const { t } = context;
-  let range = context.range;
-  const amount = await trend.loadAmount(context, range);
-  const chart = [{ label: formatChartLabel(t, range), amount, isHighlighted: true }];
-  while (chart.length < CHART_PERIOD_COUNT && range.from > EARLIEST_CHARTED_DATE) {
-    range = getPreviousPeriod(range);
-    chart.unshift({
-      label: formatChartLabel(t, range),
+async function loadChart(context: ReportContext, trend: Trend): Promise<ReportChartBar[]> {
+  let earliestRange = context.range;
+  const ranges = [earliestRange];
+  while (ranges.length < CHART_PERIOD_COUNT && earliestRange.from > EARLIEST_CHARTED_DATE) {
+    earliestRange = getPreviousPeriod(earliestRange);
+    ranges.unshift(earliestRange);
+  }
+  const bars: ReportChartBar[] = [];
+  for (const range of ranges) {
+    bars.push({
+      ...formatChartLabel(context.t, range, ranges),
       amount: await trend.loadAmount(context, range),
-      isHighlighted: false,
+      isHighlighted: range === context.range,
+      isNeverLoss: !!trend.getOppositeLabel,
     });
   }
-  return {
-    headline: { label: trend.getLabel(t), amount, change: await loadChange(context, trend, amount) },
-    chart,
-  };
+  return bars;
+}
+
+export async function loadTrendSummary(context: ReportContext, trend: Trend): Promise<ReportSummary> {
+  const { t } = context;
+  const chart = await loadChart(context, trend);
+  const amount = chart.at(-1)?.amount ?? 0;
+  if (amount < 0 && trend.getOppositeLabel)
+    return { headline: { label: trend.getOppositeLabel(t), amount: -amount }, chart };
+  return { headline: { label: trend.getLabel(t), amount, change: await loadChange(context, trend, amount) }, chart };
 }

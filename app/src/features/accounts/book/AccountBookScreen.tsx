@@ -14,7 +14,7 @@ import { EmptyState } from '../../../components/States';
 import { useCurrencyOptions } from '../../../components/useOptions';
 import { PagedList } from '../../../components/VirtualList';
 import { useFormat } from '../../../hooks/format/useFormat';
-import { usePresetRanges } from '../../../hooks/usePresetRanges';
+import { useInitialRange } from '../../../hooks/useInitialRange';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
@@ -27,7 +27,7 @@ function AccountBook({ account, balances }: AccountBalances): ReactElement {
   const { device } = useSessionState();
   const { formatAmount, getAccountName, getCurrencySymbol } = useFormat();
   const [currency, setCurrency] = useState(account.defaultCurrency);
-  const [range, setRange] = useState(usePresetRanges().thisMonth);
+  const [range, setRange] = useState(useInitialRange('thisMonth'));
   const [searchText, setSearchText] = useState('');
   const book = { accountId: account.id, currency };
   const amount = balances.find((balance) => balance.currency === currency)?.amount ?? 0;

@@ -1,12 +1,15 @@
 import { addCalendarDays } from '@retail/core/domain';
+import { getRevaluationLines } from '@retail/core/services/accounts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useRateFormat } from '../../../hooks/format/useRateFormat';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAmountInput } from '../../../hooks/useAmountInput';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
@@ -19,7 +22,8 @@ export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElem
   const { formatDate } = useFormat();
   const formatRate = useRateFormat();
   const canReissue = usePermission('accounts.manage');
-  const { currency, exchangeRate, businessDate, lines } = props.document;
+  const { id, currency, exchangeRate, businessDate } = props.document;
+  const linesQuery = useServiceQuery(getRevaluationLines, id);
   return (
     <DocumentScreen
       {...props}
@@ -31,7 +35,7 @@ export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElem
         <ListRow title={t('currencies:rate.title')} value={formatRate(currency, exchangeRate)} />
         <ListRow title={t('revaluation.reversalDate')} value={formatDate(addCalendarDays(businessDate, 1))} />
       </CardList>
-      <RevaluationLines lines={lines} currency={currency} />
+      <QueryView query={linesQuery}>{(lines) => <RevaluationLines lines={lines} currency={currency} />}</QueryView>
     </DocumentScreen>
   );
 }

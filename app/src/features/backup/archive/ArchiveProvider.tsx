@@ -1,5 +1,6 @@
 import type { Archive } from '@retail/core/services/backup';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ArchivedYearContext } from '../../../hooks/useInitialRange';
 import { SessionContext, useLock, useShop } from '../../../hooks/useSession';
 import { OpenShopProvider, SessionProvider } from '../../session';
 import { ArchiveFrame } from './ArchiveFrame';
@@ -20,7 +21,7 @@ export function ArchiveProvider({ children }: { children: ReactNode }): ReactEle
           <OpenShopProvider shop={archive.session} reopenShop={reopenShop}>
             <SessionContext value={archive.session}>
               <SessionProvider isLocked={isLocked} lockApp={lockApp}>
-                {children}
+                <ArchivedYearContext value={archive.manifest.fiscalYear ?? null}>{children}</ArchivedYearContext>
               </SessionProvider>
             </SessionContext>
           </OpenShopProvider>

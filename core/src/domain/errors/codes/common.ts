@@ -17,6 +17,7 @@ export type CommonErrorCode =
   | 'periodLocked'
   | 'futureDate'
   | 'backdating'
+  | 'dateBeforeOpening'
   | 'dateImplausible'
   | 'dueDateImplausible'
   | 'deviceDateChanged'

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { PURCHASE_TYPES, SALE_TYPES, type TaxLine } from '../../../domain';
+import type { TaxLine } from '../../../domain';
 import { getMonthRange } from '../../../domain/periods';
-import { getCellNumber, sumColumns, type ReportRow } from '../../../domain/reports';
+import { getCellNumber, sumColumns, type DrillDownTarget, type ReportRow } from '../../../domain/reports';
 import { formatMonth } from '../../../formats/reports';
 import type { ReportContext, ReportDefinition, Trend } from '../reportDefinition';
 import { appendTotal, buildDateFilter, buildDocumentsTarget } from '../reportRows';
@@ -10,7 +10,8 @@ const VAT_DUE = sql<number>`coalesce(sum(iif(direction = 'output', vat, -vat)), 
 const MONTH_COLUMNS = ['outputVat', 'inputVat', 'vatDue'] as const;
 
 const vatDueTrend: Trend = {
-  getLabel: (t) => t('columns.vatDue'),
+  getLabel: (t) => t('lines.vatPayable'),
+  getOppositeLabel: (t) => t('lines.vatReclaimable'),
   isRiseFavorable: false,
   async loadAmount({ db }, range) {
     const query = db.selectFrom('daily_tax_totals').select(VAT_DUE.as('vatDue')).where(buildDateFilter(range));
@@ -18,13 +19,12 @@ const vatDueTrend: Trend = {
   },
 };
 
+function getNetVatLabel({ t }: ReportContext, vatDue: number): string {
+  return t(vatDue < 0 ? 'lines.vatReclaimable' : 'lines.vatPayable');
+}
+
 function buildSection({ t, range }: ReportContext, direction: TaxLine['direction'], taxLines: TaxLine[]): ReportRow[] {
   const vatTarget = buildDocumentsTarget({ account: `${direction}Vat`, subledgerId: '', range });
-  // An invoice without VAT has no line on the VAT account.
-  const invoicesTarget = buildDocumentsTarget({
-    types: direction === 'output' ? SALE_TYPES : PURCHASE_TYPES,
-    range,
-  });
   const rows = taxLines
     .filter((taxLine) => taxLine.direction === direction)
     .map(({ taxClass, vatRate, net, vat }) => ({
@@ -34,7 +34,7 @@ function buildSection({ t, range }: ReportContext, direction: TaxLine['direction
         taxableAmount: net,
         vat,
       },
-      target: vat === 0 ? invoicesTarget : vatTarget,
+      target: buildDocumentsTarget({ taxCategory: { direction, taxClass, vatRate }, range }),
     }));
   const totalCells = { line: t(`lines.${direction}Total`), ...sumColumns(rows, ['taxableAmount', 'vat']) };
   return [
@@ -64,14 +64,14 @@ export const taxByRate: ReportDefinition = {
     const totalRow: ReportRow = {
       id: 'vatDue',
       emphasis: 'total',
-      cells: { line: context.t('columns.vatDue'), vat },
+      cells: { line: getNetVatLabel(context, vat), vat: Math.abs(vat) },
     };
     return { rows: [...outputRows, ...inputRows, totalRow] };
   },
 };
 
 export const taxByMonth: ReportDefinition = {
-  columns: ['month', ...MONTH_COLUMNS],
+  columns: ['month', ...MONTH_COLUMNS, 'status'],
   valueColumn: 'vatDue',
   trend: vatDueTrend,
   async loadContent(context) {
@@ -97,8 +97,12 @@ export const taxByMonth: ReportDefinition = {
         target: { kind: 'report', selection: { name: 'tax', range: coveredRange } },
       };
     });
+    const target: DrillDownTarget = { kind: 'report', selection: { name: 'tax', range } };
     return {
-      rows: appendTotal(context, rows, 'month', MONTH_COLUMNS, { kind: 'report', selection: { name: 'tax', range } }),
+      rows: appendTotal(context, rows, 'month', MONTH_COLUMNS, target).map((row) => ({
+        ...row,
+        cells: { ...row.cells, status: getNetVatLabel(context, getCellNumber(row, 'vatDue')) },
+      })),
     };
   },
 };
