@@ -13,6 +13,7 @@ import { addReturn } from '../../../test/returnFixtures';
 import { addCount, buildEntry } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { addReturnScan, MAIN_WAREHOUSE_ID } from '../../domain';
+import { correctBatch } from '../batches';
 import { identifyScan } from '../scanning';
 import { getBatchReturnDraft, getReturnDraft, postBatchReturn, restoreReturnInput } from '.';
 
@@ -212,6 +213,13 @@ describe('the return of a batch', () => {
     await buyBatches([BBB]);
 
     expect((await getDraft(2000)).purchases).toMatchObject([{ invoice: { number: 'M-P-1' } }]);
+  });
+
+  it('includes a purchase whose lot was corrected to this one', async () => {
+    await buyBatches([BBB]);
+    await correctBatch(session, { ...AAA, id: 'correction', itemId, batch: BBB });
+
+    expect((await getDraft(2000)).purchases).toMatchObject([{ input: { lines: [{ quantity: '2' }] } }]);
   });
 
   it('reports the part that no purchase covers', async () => {
