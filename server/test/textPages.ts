@@ -29,3 +29,22 @@ export function createArabicPage(rows) {
     isRightToLeft: true,
   });
 }
+
+/** Returns `page` as if the image reader had read it with certainty. */
+export function markAsRecognized(page) {
+  return {
+    ...page,
+    glyphs: page.glyphs.map((glyph) => ({ ...glyph, recognition: { confidence: 1, alternatives: [] } })),
+  };
+}
+
+/** Like `createPage`, for the text of an image. {8|3} is an uncertain 8 whose alternative is 3. */
+export function createRecognizedPage(text) {
+  const characters = [...text.matchAll(/\{(.)\|(.)\}|./g)];
+  const page = markAsRecognized(createPage(text.replace(/\{(.)\|.\}/g, '$1')));
+  for (const [index, [, , alternative]] of characters.entries()) {
+    if (alternative)
+      page.glyphs[index].recognition = { confidence: 0.6, alternatives: [{ text: alternative, probability: 0.4 }] };
+  }
+  return page;
+}

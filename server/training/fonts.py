@@ -106,7 +106,7 @@ def choose_font(script: str, letter_height=LETTER_HEIGHT) -> Font:
 def render_text(visual_text: str) -> np.ndarray | None:
     """Returns the ink of `visual_text`, cropped at both ends, in random fonts, or None if one of them lacks a character."""
     fonts_by_run = {"letters": choose_font("arabic"), "digits": choose_font("arabic", random.choice(DIGIT_HEIGHTS)), None: choose_font("latin")}
-    letter_spacing = random.choice([0, 0, 0, random.uniform(-1, 4)])
+    letter_spacing = random.choice([0, 0, random.uniform(-2, 4)])
     space_width = LETTER_HEIGHT * random.choice([random.uniform(0.27, 0.5)] * 4 + [random.uniform(0.5, 0.9)])
     # Arial and Times New Roman join Arabic letters with shorter strokes than any of these fonts.
     join_overlap = random.choice([0, random.uniform(0, 2), random.uniform(1, 3.5)])

@@ -1,4 +1,4 @@
-"""Trains the network that finds lines of text on a page. src/scan/ocr/findTextLines.ts reads its output."""
+"""Trains the network that finds lines of text on a page. src/scan/ocr/detectStrips.ts reads its output."""
 
 import math
 import random

@@ -1,4 +1,4 @@
-"""Trains the network that reads one line of text. The layout of its input is repeated in src/scan/ocr/cropLine.ts."""
+"""Trains the network that reads one line of text. The layout of its input is repeated in src/scan/ocr/recognizeLine.ts."""
 
 import json
 import random
@@ -20,7 +20,12 @@ CROP_BASELINE = 21
 CROP_LETTER_HEIGHT = 14
 # Narrow letters need a frame each, so crops are widened.
 HORIZONTAL_STRETCH = 1.25
-FRAME_WIDTH = 4
+# The network has a column of features for every four pixels, and reads two frames from each. A repeated character needs
+# a blank frame in between, and Arabic-Indic zeros can be four pixels apart.
+COLUMN_WIDTH = 4
+FRAMES_PER_COLUMN = 2
+FRAME_WIDTH = COLUMN_WIDTH // FRAMES_PER_COLUMN
+CLASS_COUNT = len(ALPHABET) + 1
 MAX_CROP_WIDTH = 448
 # A batch is one image of this width with crops side by side, so it has no padding and a constant shape.
 BATCH_WIDTH = 8192
@@ -42,14 +47,14 @@ class Recognizer(nn.Module):
             build_convolution(CHANNEL_COUNT, CHANNEL_COUNT, kernel_size=(1, 3), padding=(0, dilation), dilation=(1, dilation))
             for dilation in (1, 2, 4, 1)
         )
-        self.classifier = nn.Conv2d(CHANNEL_COUNT, len(ALPHABET) + 1, 1)
+        self.classifier = nn.Conv2d(CHANNEL_COUNT, FRAMES_PER_COLUMN * CLASS_COUNT, 1)
 
     def forward(self, pixels: torch.Tensor) -> torch.Tensor:
-        """Returns a tensor of samples, frames and classes: logits in training, and otherwise probabilities."""
+        """Returns the classes of each frame of one image: logits in training, and otherwise probabilities."""
         features = self.features(pixels)
         for layer in self.context:
             features = features + layer(features)
-        logits = self.classifier(features).squeeze(2).transpose(1, 2)
+        logits = self.classifier(features).squeeze(2).transpose(1, 2).reshape(1, -1, CLASS_COUNT)
         return logits if self.training else logits.softmax(2)
 
 
@@ -142,7 +147,7 @@ def generate_losses(network: Recognizer) -> Iterator[torch.Tensor]:
         pixels[0, 0, :, left : left + width] = torch.from_numpy(crop)
         frame_ranges.append(torch.arange(left // FRAME_WIDTH, (left + width) // FRAME_WIDTH))
         labels.append(label)
-        left += (width + CROP_SPACING) // FRAME_WIDTH * FRAME_WIDTH
+        left += (width + CROP_SPACING) // COLUMN_WIDTH * COLUMN_WIDTH
 
 
 def compute_loss(logits: torch.Tensor, frame_ranges: list[torch.Tensor], labels: list[str]) -> torch.Tensor:
@@ -154,7 +159,7 @@ def compute_loss(logits: torch.Tensor, frame_ranges: list[torch.Tensor], labels:
 
 
 if __name__ == "__main__":
-    arguments = parse_arguments(default_step_count=12_000)
+    arguments = parse_arguments(default_step_count=16_000)
     network = Recognizer()
     (MODEL_DIRECTORY / "alphabet.json").write_text(json.dumps(ALPHABET, ensure_ascii=False) + "\n")
     train_network("recognizer", network, generate_losses(network), lambda: export_network("recognizer", network, {3: "width"}), arguments)

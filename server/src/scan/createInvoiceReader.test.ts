@@ -81,6 +81,16 @@ describe('without a model', () => {
     },
   );
 
+  it.each([{ isRotated: false }, { isRotated: true }])(
+    'crops the ink of a line of a PDF with isRotated=$isRotated',
+    async ({ isRotated }) => {
+      const { lines } = await readInvoice(createPdfSource({ rows: TABLE_ROWS, isRotated }));
+
+      const { channels } = await sharp(Buffer.from(lines[0].cropImage, 'base64')).stats();
+      expect(channels[0]).toMatchObject({ min: 0, max: 255 });
+    },
+  );
+
   it('prefers embedded UBL to the text', async () => {
     expect(await readInvoice(createPdfSource({ rows: TABLE_ROWS, attachment: SAMPLE_UBL_INVOICE }))).toMatchObject({
       invoiceNo: 'A-S-17',

@@ -10,7 +10,7 @@ const CROP_HEIGHT = 32;
 const CROP_BASELINE = 21;
 const CROP_LETTER_HEIGHT = 14;
 const HORIZONTAL_STRETCH = 1.25;
-const FRAME_WIDTH = 4;
+const WIDTH_MULTIPLE = 4;
 const MIN_DEVIATION = 0.01 * 255;
 
 const CLASS_TEXTS = ['', ...(JSON.parse(readFileSync(new URL('alphabet.json', MODEL_DIRECTORY), 'utf8')) as string)];
@@ -23,7 +23,7 @@ export interface RecognizedLine extends TextLine {
 export async function recognizeLine(image: GrayImage, warp: PageWarp, line: TextLine): Promise<RecognizedLine> {
   const { left, right } = line.cropSpan;
   const pixelHeight = line.letterHeight / CROP_LETTER_HEIGHT;
-  const width = Math.ceil(((right - left) * HORIZONTAL_STRETCH) / pixelHeight / FRAME_WIDTH) * FRAME_WIDTH;
+  const width = Math.ceil(((right - left) * HORIZONTAL_STRETCH) / pixelHeight / WIDTH_MULTIPLE) * WIDTH_MULTIPLE;
   const getPageX = (cropX: number): number => left + (cropX * (right - left)) / width;
   const crop = sampleStrip(image, { width, height: CROP_HEIGHT }, (cropX) => {
     const x = getPageX(cropX);
@@ -31,9 +31,10 @@ export async function recognizeLine(image: GrayImage, warp: PageWarp, line: Text
     return [warp.toImage({ x, y: top }), warp.toImage({ x, y: top + CROP_HEIGHT * pixelHeight })];
   });
   const probabilities = await runNetwork('recognizer', normalizePixels(crop, line.isInverted), crop);
+  const frameWidth = (width * CLASS_TEXTS.length) / probabilities.length;
   const characters = decodeCharacters(probabilities, CLASS_TEXTS).map((character) => ({
     ...character,
-    x: getPageX(character.frameIndex * FRAME_WIDTH),
+    x: getPageX(character.frameIndex * frameWidth),
   }));
   return { ...line, characters };
 }

@@ -14,7 +14,8 @@ const POSITION_TOLERANCE = 0.1;
 
 /** A receipt row has two cells: `quantity × price`, and the amount. In a longer row, `12 × 400` is a pack size. */
 const RECEIPT_CELL_COUNT = 2;
-const MULTIPLICATION = /^[\d.,٫٬]+ ([×xX*@]) [\d.,٫٬]+$/;
+const MULTIPLICATION = /^(?=.* )[\d.,٫٬]+ ?([×xX*@]) ?[\d.,٫٬]+$/;
+const ENDS_WITH_PRICE = /[.,٫]\d\d$/;
 
 /** Rebuilds text by position, because the order of glyphs in a PDF is arbitrary. */
 export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
@@ -26,9 +27,7 @@ export function buildRows(pages: PageContent[], isRightToLeft: boolean): Row[] {
       const fontSize = median(rowGlyphs.map((glyph) => glyph.fontSize));
       const cells = splitIntoCells(rowGlyphs, minimumGaps.cell, findBorders(shapes, baseline, fontSize))
         .filter((cellGlyphs) => !cellGlyphs.every(isSpace))
-        .flatMap((cellGlyphs, _index, { length }) =>
-          length > RECEIPT_CELL_COUNT ? [cellGlyphs] : splitMultiplication(cellGlyphs),
-        )
+        .flatMap((cellGlyphs, _index, { length }) => splitMultiplication(cellGlyphs, length))
         .map((cellGlyphs) => buildCell(cellGlyphs, minimumGaps.word, isRightToLeft))
         .filter((cell) => cell.text !== '');
       return cells.length > 0 ? { cells, pageIndex, baseline, fontSize } : [];
@@ -86,9 +85,11 @@ function splitIntoCells(rowGlyphs: Glyph[], cellGap: number, borders: number[]):
 }
 
 /** Splits a receipt's cell such as "2 × 34.50" into a quantity cell and a price cell. */
-function splitMultiplication(glyphs: Glyph[]): Glyph[][] {
+function splitMultiplication(glyphs: Glyph[], cellCount: number): Glyph[][] {
   const texts = glyphs.map(normalizeGlyphText);
-  const sign = MULTIPLICATION.exec(texts.join('').trim())?.[1];
+  const text = texts.join('').trim();
+  const sign =
+    cellCount <= RECEIPT_CELL_COUNT || ENDS_WITH_PRICE.test(text) ? MULTIPLICATION.exec(text)?.[1] : undefined;
   return sign ? [glyphs.slice(0, texts.indexOf(sign)), glyphs.slice(texts.indexOf(sign) + 1)] : [glyphs];
 }
 

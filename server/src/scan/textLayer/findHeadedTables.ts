@@ -19,7 +19,7 @@ interface Header {
 export function findHeadedTables(document: TextDocument): Table[] {
   const headers: Header[] = [];
   for (const [index, row] of document.rows.entries()) {
-    if (index <= (headers.at(-1)?.lastIndex ?? -1) || hasValue(row) || countHeadings(row) < MIN_HEADING_COUNT) continue;
+    if (index <= (headers.at(-1)?.lastIndex ?? -1) || !startsHeader(row)) continue;
     const header = readHeader(document.rows, index);
     if (isItemTable(header.columns)) headers.push(header);
   }
@@ -27,6 +27,16 @@ export function findHeadedTables(document: TextDocument): Table[] {
     const rows = document.rows.slice(lastIndex, headers[index + 1]?.firstIndex);
     return { columns: widenColumns(document, columns, rows), rows };
   });
+}
+
+/** In an image, a heading of one letter, such as «م», can be misread as a digit. */
+function startsHeader(row: Row): boolean {
+  const headingCount = countHeadings(row);
+  const isStrayDigit = ({ text, recognition }: Cell): boolean =>
+    recognition !== undefined && headingCount > MIN_HEADING_COUNT && /^\D*\d\D*$/.test(text);
+  return (
+    headingCount >= MIN_HEADING_COUNT && !hasValue({ ...row, cells: row.cells.filter((cell) => !isStrayDigit(cell)) })
+  );
 }
 
 function countHeadings({ cells }: Row): number {

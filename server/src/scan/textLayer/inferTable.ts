@@ -5,11 +5,13 @@ import { groupCellsByColumn, measureOverlap, mergeSpans, type Cell, type Row } f
 import { equalsWhenRounded } from './lineAmounts';
 import { BARCODE_PATTERN } from './lineDetails';
 import { isUnit } from './numbers';
+import { isTotalLabel } from './readTotals';
 import type { TextDocument } from './textDocument';
 
 /** Bounds the cubic search in `findProducts`. */
 const MAX_NUMBERS_IN_ROW = 12;
 const MAX_LEADING_ROW_COUNT = 2;
+const MAX_TAX_CODE_LENGTH = 3;
 
 interface Product {
   factors: [Cell, Cell];
@@ -21,7 +23,9 @@ interface Product {
  * price and amount columns. The other columns take their roles from `headedColumns`, or else from their values.
  */
 export function inferTable(document: TextDocument, headedColumns: Column[]): Table | null {
-  const productRows = document.rows.filter((row) => findProducts(document, row).length > 0);
+  const productRows = document.rows.filter(
+    (row) => findProducts(document, row).length > 0 && !row.cells.some(isTotalLabel),
+  );
   const products = productRows.flatMap((row) => findProducts(document, row));
   const cellGroups = groupCellsByColumn(productRows);
   const findGroupIndex = (cell: Cell): number => cellGroups.findIndex((cells) => cells.includes(cell));
@@ -37,7 +41,8 @@ export function inferTable(document: TextDocument, headedColumns: Column[]): Tab
     ([indexes = []]) => Math.max(...indexes) - Math.min(...indexes),
   ]);
   const [amountCells, ...factorGroups] = rankedTriples[0]?.[0]?.map((index) => cellGroups[index] ?? []) ?? [];
-  if (!amountCells || !productRows[0]) return null;
+  const firstRow = productRows.find(({ cells }) => cells.some((cell) => amountCells?.includes(cell)));
+  if (!firstRow) return null;
 
   // The quantity is the factor with fewer decimals or, on a tie, the smaller one.
   const [quantityCells, priceCells] = sortBy(factorGroups, [
@@ -55,15 +60,19 @@ export function inferTable(document: TextDocument, headedColumns: Column[]): Tab
   }));
   // A receipt prints each name on a separate row, so its name column spans all the others.
   if (!hasRole(columns, 'name') && !hasRole(columns, 'unknown')) columns.push({ ...mergeSpans(columns), role: 'name' });
-  return { columns, rows: document.rows.slice(findTableStart(document.rows, productRows[0])) };
+  return { columns, rows: document.rows.slice(findTableStart(document, firstRow)) };
 }
 
-/** Returns the index of the row above the first line, whose wrapped name can start above its numbers. */
-function findTableStart(rows: Row[], firstProductRow: Row): number {
+/** Returns the index of the row above the first line, whose name can start above its numbers. */
+function findTableStart({ rows, numbersByCell }: TextDocument, firstProductRow: Row): number {
   const index = rows.indexOf(firstProductRow);
+  // A receipt can print a tax code beside each name.
+  const isNameRow = ({ cells }: Row): boolean =>
+    cells.filter((cell) => cell.text.length > MAX_TAX_CODE_LENGTH && !numbersByCell.has(cell)).length === 1 &&
+    cells.length <= 2;
   const nameRows = takeRightWhile(
     rows.slice(0, index).slice(-MAX_LEADING_ROW_COUNT),
-    ({ cells }) => cells.length === 1,
+    (row) => row.cells.length === 1 || isNameRow(row),
   );
   return Math.max(0, index - nameRows.length - 1);
 }

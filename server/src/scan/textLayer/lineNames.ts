@@ -7,6 +7,8 @@ import type { TextDocument } from './textDocument';
 
 const WORD = /(?<![\p{L}\d-])\p{L}{2,}(?![\p{L}\d-])/gu;
 const ROW_NUMBER = /^(\d+)[-.) ]* /;
+/** Capitals and at least six digits, as in "EC21-41-71". A size such as "20W50" has fewer. */
+const ITEM_CODE = /^[A-Z]{0,3}(?:\d[-/ ]*){6,}$/;
 /** In points. */
 const FONT_SIZE_TOLERANCE = 0.3;
 /** A word's width is estimated from its length, so this fraction of the column's width counts as full. */
@@ -74,7 +76,12 @@ function listNameLines(
 
 /** True if `next` continues the name: its first word would not have fitted after `previous`. Otherwise it is a note. */
 function isWrapped(previous: NameLine, next: NameLine, columnWidth: number): boolean {
-  if (isDetailText(next.text) || Math.abs(next.fontSize - previous.fontSize) > FONT_SIZE_TOLERANCE) return false;
+  if (
+    isDetailText(next.text) ||
+    ITEM_CODE.test(next.text) ||
+    Math.abs(next.fontSize - previous.fontSize) > FONT_SIZE_TOLERANCE
+  )
+    return false;
   const [firstWord = ''] = next.text.split(' ');
   const firstWordWidth = (getWidth(next) * (firstWord.length + 1)) / next.text.length;
   return getWidth(previous) + firstWordWidth > columnWidth * FULL_LINE_RATIO;

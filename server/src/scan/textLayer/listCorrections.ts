@@ -6,6 +6,8 @@ import type { NumberParser, PrintedNumber } from './numbers';
 const EDIT_PROBABILITY = 0.005;
 /** Even a confident cell can be wrong in an unknown font. */
 const MIN_DOUBT = 0.01;
+/** What is lost most easily is a decimal point, or one of a run of Arabic-Indic zeros. */
+const EDIT_FACTORS = { lostDot: 4, wrongCharacter: 1, lostDigit: 0.5, spuriousCharacter: 0.3 };
 const MIN_PAIR_PROBABILITY = 0.0005;
 const MAX_EDITED_LENGTH = 14;
 
@@ -46,10 +48,21 @@ export function listCorrections(cells: Cell[], parseNumber: NumberParser): Corre
 function listEdits({ text, recognition }: Cell): Alternative[] {
   if (!recognition || text.length > MAX_EDITED_LENGTH) return [];
   const probability = EDIT_PROBABILITY * Math.max(MIN_DOUBT, 1 - recognition.confidence);
-  return range(text.length + 1).flatMap((index) =>
-    ['', ...'0123456789.'].flatMap((character) => [
-      { text: text.slice(0, index) + character + text.slice(index + 1), probability },
-      { text: text.slice(0, index) + character + text.slice(index), probability: probability / 2 },
-    ]),
-  );
+  return range(text.length + 1).flatMap((index) => {
+    const edit = (insertion: string, deletedCount: number, factor: number): Alternative => ({
+      text: text.slice(0, index) + insertion + text.slice(index + deletedCount),
+      probability: probability * factor,
+    });
+    return [
+      edit('', 1, EDIT_FACTORS.spuriousCharacter),
+      ...[...'0123456789.'].flatMap((character) => [
+        edit(character, 1, EDIT_FACTORS.wrongCharacter),
+        edit(
+          character,
+          0,
+          character === '.' || character === text[index] ? EDIT_FACTORS.lostDot : EDIT_FACTORS.lostDigit,
+        ),
+      ]),
+    ];
+  });
 }

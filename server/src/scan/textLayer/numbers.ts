@@ -24,7 +24,7 @@ export const CURRENCIES_PRICED_IN_THOUSANDS = ['IQD', 'SYP', 'LBP', 'YER', 'SDG'
 
 const DIGITS = /\d{1,3}(?:[ '’]\d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,٫٬]\d+)*/g;
 const NUMBER_CELL = new RegExp(`^(?<prefix>\\D*)(?<digits>${DIGITS.source})(?<suffix>\\D*)$`);
-const SIGNS = /[-−+%٪():*×=]/g;
+const SIGNS = /[-−+%٪():*×=@]|\bx\b/gi;
 const QUANTITY_WITH_BONUS = /^\d+ ?\+ ?\d+$/;
 const INTEGER_PART = /^(\d+|\d{1,3}(\D\d{2,3})*\D\d{3})$/;
 

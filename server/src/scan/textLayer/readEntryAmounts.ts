@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { compact, range, uniqBy } from 'es-toolkit';
 import { BONUS_KEYWORDS, hasRole, type Column, type ColumnRole } from './columns';
 import type { Cell } from './geometry';
 import {
@@ -23,6 +23,8 @@ export interface EntryAmounts {
   isVerified: boolean;
   /** The columns in which the image reader's number was replaced or missing. */
   correctedRoles?: ColumnRole[];
+  /** The less probable corrections, among which the printed total can choose. */
+  otherAmounts?: LineAmounts[];
 }
 
 type NumberGetter = (cell: Cell) => PrintedNumber | undefined;
@@ -43,12 +45,14 @@ export function readEntryAmounts(document: TextDocument, columns: Column[], entr
   const getNumber: NumberGetter = (cell) => document.numbersByCell.get(cell);
   const numbers = collectNumbers(cells, getNumber);
   const verifiedAmounts = verifyNumbers(cells, getNumber, findConsistentAmounts);
-  if (verifiedAmounts) return { amounts: verifiedAmounts, isVerified: true };
+  if (verifiedAmounts)
+    return { amounts: verifiedAmounts, isVerified: true, otherAmounts: restoreDecimalPoints(document, cells) };
 
   const freeAmounts = isFree(cells, numbers) && buildUnverifiedAmounts({ ...numbers, prices: [ZERO], amounts: [ZERO] });
   if (freeAmounts) return { amounts: freeAmounts, isVerified: false };
 
-  const correctedAmounts = hasRole(columns, 'quantity') && correctMisreadNumbers(document, cells, numbers);
+  const correctedAmounts =
+    document.isRecognized && hasRole(columns, 'quantity') && correctMisreadNumbers(document, cells, numbers);
   if (correctedAmounts) return correctedAmounts;
 
   const isIncomplete =
@@ -101,18 +105,32 @@ function verifyNumbers(
 function correctMisreadNumbers(document: TextDocument, cells: CellsByRole, numbers: LineNumbers): EntryAmounts | null {
   const roles = ['quantity', 'price', 'amount', 'discount', 'vat'] as const;
   const numberCells = roles.flatMap((role) => cells[role]);
-  if (!numberCells.some((cell) => cell.recognition)) return null;
-  for (const { numbersByCell } of listCorrections(numberCells, document.parseNumber)) {
+  const corrections = listCorrections(numberCells, document.parseNumber).flatMap(({ numbersByCell }) => {
     const getNumber: NumberGetter = (cell) => numbersByCell.get(cell) ?? document.numbersByCell.get(cell);
     const amounts = verifyNumbers(cells, getNumber, findExactAmounts);
-    const correctedRoles = roles.filter((role) => cells[role].some((cell) => numbersByCell.has(cell)));
-    if (amounts) return { amounts, isVerified: true, correctedRoles };
-  }
+    if (!amounts?.unitPrice) return [];
+    return { amounts, correctedRoles: roles.filter((role) => cells[role].some((cell) => numbersByCell.has(cell))) };
+  });
+  const [best, ...others] = uniqBy(corrections, ({ amounts }) => amounts.qty * amounts.unitPrice);
+  if (best) return { ...best, isVerified: true, otherAmounts: others.map(({ amounts }) => amounts) };
   // A lone digit is what the detector misses most often.
   if (numbers.quantities.length > 0 || numbers.prices.every(({ value }) => value === 0)) return null;
   const quantities = range(1, MAX_INFERRED_QUANTITY + 1).map((value) => ({ ...DEFAULT_QUANTITY, value }));
   const amounts = findExactAmounts({ ...numbers, quantities });
   return amounts && { amounts, isVerified: false, correctedRoles: ['quantity'] };
+}
+
+/** 2 × 6.95 = 13.90 still adds up without both points. This lists that reading if other numbers have two decimals. */
+function restoreDecimalPoints({ isRecognized, numbersByCell }: TextDocument, cells: CellsByRole): LineAmounts[] {
+  const moneyCells = [...cells.price, ...cells.amount];
+  const hasDecimals = (number?: PrintedNumber): boolean => number?.decimalCount === 2;
+  if (!isRecognized || moneyCells.some((cell) => hasDecimals(numbersByCell.get(cell)))) return [];
+  if (![...numbersByCell.values()].some(hasDecimals)) return [];
+  const getNumber: NumberGetter = (cell) => {
+    const number = numbersByCell.get(cell);
+    return number && moneyCells.includes(cell) ? { ...number, value: number.value / 100, decimalCount: 2 } : number;
+  };
+  return compact([verifyNumbers(cells, getNumber, findExactAmounts)]);
 }
 
 /** Free goods have an amount of zero, or a word in place of the price or the amount. */

@@ -1,5 +1,5 @@
 import type { ScanResponse } from '@retail/common/api';
-import { takeWhile, uniq } from 'es-toolkit';
+import { compact, takeWhile, uniq } from 'es-toolkit';
 import { findDate, getOtherOrder, listDateReadings } from '../dates';
 import type { Cell } from './geometry';
 import { findAdjacentValues, findCode, findLabels, type Label } from './labelledValues';
@@ -14,6 +14,7 @@ export const INVOICE_KEYWORDS = new KeywordMatcher(INVOICE);
 const INVOICE_NUMBER_KEYWORDS = new KeywordMatcher(
   `(?:${INVOICE})(?: (?:reference|serial|\\(\\d+\\)|ضريبية|مبسطة|مبيعات|بيع|نقد|نقدي|نقدية|آجل|آجلة|جملة))* (?:${NUMBER})`,
   `(?:رقم|عدد) (?:${ARABIC_INVOICE}|تسلسلي)|(?:n°|numéro)(?: de)? facture`,
+  `(?:cash sales?|transaction) (?:${NUMBER})`,
 );
 const SHORT_NUMBER_KEYWORDS = new KeywordMatcher(`(?:(?:tax|sales) )?(?:${INVOICE})(?: (?:ضريبية|مبيعات))?`, NUMBER);
 
@@ -72,8 +73,10 @@ function isUnpaid({ rows }: TextDocument): boolean {
 }
 
 function readInvoiceNumber(document: TextDocument): string | null {
-  const parseCode = ({ text }: Cell): string | null =>
-    /^[:# ]*[\w./-]+[:# ]*$/.test(text) ? findCode(text, text.toLowerCase()) : null;
+  const parseCode = (cell: Cell): string | null => {
+    const text = cell.text.replace(/ ?([-/]) ?/g, '$1');
+    return /^[:# ]*[\w./#-]+[:# ]*$/.test(text) ? findCode(text, text.toLowerCase()) : null;
+  };
   // "No." or "Invoice" alone is a label only if no other word shares its cell, unlike in "Tax No." or "رقم الهاتف".
   const shortLabels = findLabels(document.rows, SHORT_NUMBER_KEYWORDS).filter(
     ({ before, after }) => before === '' && /^[.:# ]*([\w./-]*\d[\w./-]*)?$/.test(after),
@@ -91,9 +94,15 @@ function readInvoiceNumber(document: TextDocument): string | null {
 function readIssueDates(document: TextDocument, invoiceNo: string | null): string[] {
   const { dateOrder, isDateOrderProven } = document;
   const dateOrders = isDateOrderProven ? [dateOrder] : [dateOrder, getOtherOrder(dateOrder)];
-  const parseDate = ({ text }: Pick<Cell, 'text'>): { readings: string[] } | null => {
-    const date = findDate(text, dateOrder);
-    return date ? { readings: uniq([date, ...listDateReadings(text, dateOrders)]) } : null;
+  const listReadings = (text: string): string[] =>
+    uniq(compact([findDate(text, dateOrder), ...listDateReadings(text, dateOrders)]));
+  const parseDate = ({ text, recognition }: Pick<Cell, 'text' | 'recognition'>): { readings: string[] } | null => {
+    const texts = [text, ...(recognition?.alternatives ?? []).map((alternative) => alternative.text)];
+    const candidates = texts.map(listReadings).filter((readings) => readings.length > 0);
+    // A year such as 2036 is a misread 2026.
+    const readings =
+      candidates.find(([date = '']) => Number.parseInt(date) <= new Date().getFullYear() + 1) ?? candidates[0];
+    return readings ? { readings } : null;
   };
   const isOtherDate = ({ before, after }: Label): boolean =>
     OTHER_DATE_KEYWORDS.matchesAnywhere(before) || OTHER_DATE_KEYWORDS.matchesAnywhere(after.replace(/\d.*/, ''));
@@ -107,8 +116,10 @@ function readIssueDates(document: TextDocument, invoiceNo: string | null): strin
   ];
   const labelledDates = labels.flatMap(
     (label) =>
-      parseDate({ text: label.after }) ?? parseDate(label.cell) ?? findAdjacentValues(document, label, parseDate),
+      parseDate({ text: label.after, recognition: label.cell.recognition }) ??
+      parseDate(label.cell) ??
+      findAdjacentValues(document, label, parseDate),
   );
-  const otherDates = document.rows.flatMap((row) => row.cells).flatMap((cell) => parseDate(cell) ?? []);
+  const otherDates = document.rows.flatMap((row) => row.cells).flatMap(({ text }) => parseDate({ text }) ?? []);
   return (labelledDates[0] ?? otherDates[0])?.readings ?? [];
 }

@@ -1,5 +1,5 @@
 import { createScanLine, type ScanLine } from '@retail/common/api';
-import { dropWhile } from 'es-toolkit';
+import { dropWhile, omit, uniq } from 'es-toolkit';
 import { DISCOUNT_KEYWORDS, type Column, type ColumnRole, type Table } from './columns';
 import type { Row } from './geometry';
 import { KeywordMatcher } from './KeywordMatcher';
@@ -7,6 +7,7 @@ import { readLineDetails } from './lineDetails';
 import { readLineNames } from './lineNames';
 import type { PrintedNumber } from './numbers';
 import { readEntryAmounts, type EntryAmounts } from './readEntryAmounts';
+import { isTotalLabel } from './readTotals';
 import { isDoubtful } from './recognition';
 import { groupTableEntries, listRoleCells, VALUE_ROLES, type TableEntry } from './tableEntries';
 import type { TextDocument } from './textDocument';
@@ -14,6 +15,8 @@ import type { TextDocument } from './textDocument';
 const RETURNS_HEADING_KEYWORDS = new KeywordMatcher(
   'returns|returned (?:items|goods)|مرتجع|مرتجعات|مردودات|(?:أصناف|مواد|بضاعة) مرتجعة',
 );
+
+const UNREAD_NAME = '?';
 
 type DoubtfulField = NonNullable<ScanLine['doubtfulFields']>[number];
 
@@ -28,7 +31,7 @@ const ROLES_BY_FIELD: Record<DoubtfulField, ColumnRole[]> = {
 };
 const AMOUNT_FIELDS: DoubtfulField[] = ['qty', 'unitPrice', 'lineTotal'];
 
-export interface TableLine extends Pick<TableEntry, 'rows' | 'valueRows'>, Pick<EntryAmounts, 'isVerified'> {
+export interface TableLine extends Pick<TableEntry, 'rows' | 'valueRows'>, Omit<EntryAmounts, 'amounts'> {
   line: ScanLine;
   /** True for a negative line, and for one under a heading such as "Returns". */
   isReturned: boolean;
@@ -49,15 +52,19 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
   const hasPurchases = !entries.every(isNegative);
 
   return entries.flatMap((entry, index) => {
-    const { rows, valueRows, amounts, isVerified } = entry;
-    const name = names[index];
+    const { rows, valueRows, amounts, isVerified, correctedRoles } = entry;
+    // The crop of a line that adds up shows the user the name that the image reader missed.
+    const isCertainLine = document.isRecognized && isVerified && !correctedRoles && amounts.unitPrice > 0;
+    const name = names[index] || (isCertainLine ? UNREAD_NAME : '');
     // `readTotals` reads a discount that is printed as a line below the purchases.
-    const isDiscount =
-      hasPurchases && isNegative(entry) && (!isVerified || DISCOUNT_KEYWORDS.matchesAnywhere(name ?? ''));
-    if (!name || isDiscount) return [];
+    const isDiscount = hasPurchases && isNegative(entry) && (!isVerified || DISCOUNT_KEYWORDS.matchesAnywhere(name));
+    if (!name || isDiscount || isTotalLabel({ text: name })) return [];
     const { unit, ...details } = readLineDetails(document, columns, entry);
     const bonus = listNumbers(entry, 'bonus')[0]?.value ?? listNumbers(entry, 'quantity')[0]?.bonus ?? 0;
-    const doubtfulFields = listDoubtfulFields(columns, entry);
+    const doubtfulFields = uniq([
+      ...(name === UNREAD_NAME ? ['name' as const] : []),
+      ...listDoubtfulFields(columns, entry),
+    ]);
     const line = createScanLine({
       name,
       ...amounts,
@@ -68,7 +75,7 @@ export function readTableLines(document: TextDocument, table: Table): TableLine[
       ...(doubtfulFields.length > 0 && { doubtfulFields }),
     });
     const isReturned = isNegative(entry) || valueRows.some((row) => returnRows.has(row));
-    return { line, rows, valueRows, isVerified, isReturned };
+    return { ...omit(entry, ['amounts', 'followsTotal']), line, isReturned };
   });
 }
 

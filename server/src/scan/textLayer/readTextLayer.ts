@@ -1,10 +1,11 @@
 import { hasScanLines, matchPrintedTotal, type ScanLine, type ScanResponse } from '@retail/common/api';
-import { compact, difference, groupBy, orderBy, partition, takeWhile } from 'es-toolkit';
+import { compact, difference, groupBy, orderBy, partition, sumBy, takeWhile } from 'es-toolkit';
 import type { Table } from './columns';
 import { findHeadedTables } from './findHeadedTables';
 import { mergeSpans, type Box, type PageContent, type Row } from './geometry';
 import { inferAmountList } from './inferAmountList';
 import { inferTable } from './inferTable';
+import { listLineVariants } from './listLineVariants';
 import { isCreditNote, readInvoiceMetadata } from './readInvoiceMetadata';
 import { readSupplierName } from './readSupplierName';
 import { readTableLines, type TableLine } from './readTableLines';
@@ -57,6 +58,11 @@ export function readTextLayer(pages: PageContent[], shopCurrency?: string): Loca
 
 function readTables(document: TextDocument, tables: Table[]): TableResult {
   const tableLines = tables.flatMap((table) => readTableLines(document, table));
+  const addsUp = (variant: TableLine[]): boolean => matchPrintedTotal(addTotals(document, variant).amounts) !== null;
+  return addTotals(document, listLineVariants(tableLines).find(addsUp) ?? tableLines);
+}
+
+function addTotals(document: TextDocument, tableLines: TableLine[]): TableResult {
   const isAllReturned = isCreditNote(document);
   const [returned, purchased] = partition(tableLines, ({ isReturned }) => isReturned || isAllReturned);
   const lines = { lines: purchased.map(({ line }) => line), returnedLines: returned.map(({ line }) => line) };
@@ -68,7 +74,11 @@ function readTables(document: TextDocument, tables: Table[]): TableResult {
     // Only `otherRows` are searched, or the column heading "Total" would be read as a label of the first line's amount.
     amounts: { ...lines, ...readTotals({ ...document, rows: otherRows }, lines) },
     tableLines,
-    verifiedLineCount: tableLines.filter(({ isVerified }) => isVerified).length,
+    // Corrections can make the numbers of a wrong table add up by chance, so they count less.
+    verifiedLineCount: sumBy(
+      tableLines,
+      ({ isVerified, correctedRoles }) => Number(isVerified) / (correctedRoles ? 2 : 1),
+    ),
     otherRows,
   };
 }

@@ -25,6 +25,11 @@ const RATE = /\(?(?:[\d.,٫]+ ?[%٪]|[%٪][\d.,٫]+)\)?/g;
 /** Bounds the combinations that are tried. */
 const MAX_CANDIDATE_COUNT = 8;
 
+/** True for "Grand total:", and false for the item "Total 5W-40". */
+export function isTotalLabel({ text }: { text: string }): boolean {
+  return TOTAL_KEYWORDS.matchesWhole(text.replace(/ ?:$/, ''));
+}
+
 export type Totals = Pick<ScanResponse, 'discount' | 'freight' | 'vat' | 'withheldTax' | 'total'>;
 type Lines = Pick<ScanResponse, 'lines' | 'returnedLines'>;
 

@@ -17,7 +17,10 @@ export function createRecognizedNumberParser(texts: string[], currency: string |
   const hasThreeDecimals = detectThreeDecimals(texts, currency);
   const unifySeparators = (digits: string): string => {
     const groups = digits.split(/[.,]/);
-    const isFraction = hasThreeDecimals || groups.at(-1)?.length !== 3 || groups[0] === '0';
+    const lastLength = groups.at(-1)?.length;
+    // Six digits are two groups that have lost their separator.
+    if (lastLength === 6 && groups[0] !== '0' && !hasThreeDecimals) return groups.join('');
+    const isFraction = hasThreeDecimals || lastLength !== 3 || groups[0] === '0';
     return isFraction ? `${groups.slice(0, -1).join('٬')}٫${groups.at(-1)}` : groups.join('٬');
   };
   return (text) => parseNumber(text.replace(SPACE_AS_SEPARATOR, '.').replace(SEPARATED_DIGITS, unifySeparators), '.');

@@ -7,7 +7,8 @@ import type { TextDocument } from './textDocument';
 // In multiples of the font size.
 const MAX_HALF_LINE_GAP = 1.05;
 const MAX_LINE_GAP = 2.1;
-const GAP_TOLERANCE = 0.08;
+// The baselines of an image are estimates.
+const GAP_TOLERANCES = { pdf: 0.08, image: 0.2 };
 
 export const VALUE_ROLES: ColumnRole[] = ['quantity', 'price', 'amount'];
 
@@ -20,7 +21,10 @@ export interface TableEntry {
   followsTotal: boolean;
 }
 
-export function groupTableEntries({ numbersByCell }: TextDocument, { columns, rows }: Table): TableEntry[] {
+export function groupTableEntries(
+  { numbersByCell, isRecognized }: TextDocument,
+  { columns, rows }: Table,
+): TableEntry[] {
   const listValueColumns = ({ cells }: Row): Column[] =>
     cells
       .filter((cell) => numbersByCell.has(cell))
@@ -43,9 +47,13 @@ export function groupTableEntries({ numbersByCell }: TextDocument, { columns, ro
   const areNamesAbove =
     (ranges[0]?.start ?? 0) > 1 &&
     !!valueGroups[0]?.every(({ cells }) => cells.every((cell) => numbersByCell.has(cell)));
-  const boundaries = ranges.map(({ start }, index) =>
-    findWidestGap(gapsAbove, ranges[index - 1]?.end ?? Math.min(1, start), start, areNamesAbove ? 'first' : 'last'),
-  );
+  const boundaries = ranges.map(({ start }, index) => {
+    const firstIndex = ranges[index - 1]?.end ?? Math.min(1, start);
+    const gaps = gapsAbove.slice(firstIndex, start + 1);
+    return (
+      firstIndex + findWidestGap(gaps, GAP_TOLERANCES[isRecognized ? 'image' : 'pdf'], areNamesAbove ? 'first' : 'last')
+    );
+  });
 
   return ranges.map(({ valueRows, start, end }, index) => {
     const followsTotal = rows.slice(ranges[index - 1]?.end ?? start, end).some(isTotalRow);
@@ -67,11 +75,10 @@ export function listRoleCells(rows: Row[], columns: Column[], role: ColumnRole):
 /**
  * Returns the index of the widest gap, which cell padding puts between entries. `tieBreak` chooses among equal gaps.
  */
-function findWidestGap(gaps: number[], firstIndex: number, lastIndex: number, tieBreak: 'first' | 'last'): number {
-  const candidates = gaps.slice(firstIndex, lastIndex + 1);
-  const widestGap = Math.max(...candidates);
-  const isWidest = candidates.map((gap) => gap >= widestGap - GAP_TOLERANCE);
-  return firstIndex + (tieBreak === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true));
+function findWidestGap(gaps: number[], tolerance: number, tieBreak: 'first' | 'last'): number {
+  const widestGap = Math.max(...gaps);
+  const isWidest = gaps.map((gap) => gap >= widestGap - tolerance);
+  return tieBreak === 'first' ? isWidest.indexOf(true) : isWidest.lastIndexOf(true);
 }
 
 export function isTotalRow(row: Row): boolean {

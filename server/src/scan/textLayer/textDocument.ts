@@ -10,6 +10,8 @@ import { createRecognizedNumberParser } from './recognizedNumbers';
 /** The text of a PDF or an image, and the conventions in which it is written. */
 export interface TextDocument {
   rows: Row[];
+  /** True for the text of an image, which can be misread. */
+  isRecognized: boolean;
   isRightToLeft: boolean;
   currency: string | null;
   parseNumber: NumberParser;
@@ -31,7 +33,8 @@ export function buildTextDocument(pages: PageContent[], shopCurrency?: string): 
   const currency = detectCurrency(texts);
   const isUsFormat = currency === 'USD' && arabicLetterCount === 0;
   const provenDateOrder = detectDateOrder(texts);
-  const createParser = cells.some((cell) => cell.recognition) ? createRecognizedNumberParser : createNumberParser;
+  const isRecognized = cells.some((cell) => cell.recognition);
+  const createParser = isRecognized ? createRecognizedNumberParser : createNumberParser;
   const parseCellNumber = createParser(texts, currency ?? shopCurrency ?? null);
   const numbersByCell = new Map<Cell, PrintedNumber>();
   for (const cell of cells) {
@@ -40,6 +43,7 @@ export function buildTextDocument(pages: PageContent[], shopCurrency?: string): 
   }
   return {
     rows,
+    isRecognized,
     isRightToLeft,
     currency,
     parseNumber: parseCellNumber,
