@@ -112,6 +112,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     getReorderLines: [reorder],
     getReport: reports,
     getRevaluationLines: ids,
+    getPurchaseCorrection: ids,
     getQuoteCart: ids,
     getReturnDraft: ids.map((invoiceId) => ({ invoiceId })),
     getReviewProgress: ids,

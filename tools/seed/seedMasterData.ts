@@ -1,7 +1,4 @@
-import { roundToIncrement, type Item, type Party } from '@retail/core/domain';
-import { appendCheckDigit } from '@retail/core/domain';
-import { itemInputSchema, writeItem, type ItemInput } from '@retail/core/services/items';
-import { partyInputSchema, writeParty, type PartyInput } from '@retail/core/services/parties';
+import { appendCheckDigit, roundToIncrement, type Item, type Party } from '@retail/core/domain';
 import {
   createId,
   defineCommand,
@@ -9,6 +6,8 @@ import {
   type CommandContext,
   type Session,
 } from '@retail/core/services/framework';
+import { itemInputSchema, writeItem, type ItemInput } from '@retail/core/services/items';
+import { partyInputSchema, writeParty, type PartyInput } from '@retail/core/services/parties';
 import { range } from 'es-toolkit';
 import type { z } from 'zod';
 import { BRANDS, FAMILY_NAMES, FATHER_NAMES, GIVEN_NAMES, PRODUCTS, type Product } from './groceryCatalog';

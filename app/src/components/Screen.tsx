@@ -1,6 +1,7 @@
 import { DrawerActions, useRoute } from '@react-navigation/native';
 import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findCorrectedDocument } from '../navigation/correctionRoute';
 import { useAppNavigation } from '../navigation/screenDefinition';
 import { IconButton } from './IconButton';
 import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
@@ -14,7 +15,7 @@ interface NavigatorScreenProps extends Omit<ScreenLayoutProps, 'navigationButton
 }
 
 export function Screen({ hasHelp = true, ...props }: NavigatorScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'corrections']);
   const navigation = useAppNavigation();
   const route = useRoute();
   const openHelp = (): void => navigation.navigate('GuideArticle', { sourceScreen: route.name });
@@ -23,5 +24,14 @@ export function Screen({ hasHelp = true, ...props }: NavigatorScreenProps): Reac
   ) : (
     <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
   );
-  return <ScreenLayout {...props} navigationButton={navigationButton} onHelp={hasHelp ? openHelp : undefined} />;
+  const corrected = findCorrectedDocument(route);
+  const title = corrected ? t('corrections:title', { number: corrected.number }) : props.title;
+  return (
+    <ScreenLayout
+      {...props}
+      title={title}
+      navigationButton={navigationButton}
+      onHelp={hasHelp ? openHelp : undefined}
+    />
+  );
 }

@@ -11,6 +11,11 @@ export type CommandFunction<Input, Result> = (
   approvals?: readonly Approval[],
 ) => Promise<Result>;
 
+/** A `CommandFunction` throws it when the user has gone back from one of its steps. Nothing is shown. */
+export class CommandCancelledError extends Error {
+  override name = 'CommandCancelledError';
+}
+
 export interface CommandOptions<Result> {
   onSuccess?: (result: Result) => void;
   /** Replaces the default, which shows the error in a dialog. */
@@ -49,6 +54,7 @@ export function useCommand<Input, Result>(
     try {
       completeCommand(await command(session, input, approvals));
     } catch (error) {
+      if (error instanceof CommandCancelledError) return;
       if (!(error instanceof OverridableError)) throw error;
       const approval = await requestApproval(error);
       if (approval) await attemptCommand(input, [...approvals, approval]);

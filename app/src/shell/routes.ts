@@ -4,6 +4,7 @@ import { backupScreens, type BackupRoutes } from '../features/backup';
 import { bankReconciliationScreens, type BankReconciliationRoutes } from '../features/bankReconciliation';
 import { calculatorScreens, type CalculatorRoutes } from '../features/calculator';
 import { chequesScreens, type ChequesRoutes } from '../features/cheques';
+import { correctionsScreens, type CorrectionsRoutes } from '../features/corrections';
 import { currenciesScreens, type CurrenciesRoutes } from '../features/currencies';
 import { debtsScreens, type DebtsRoutes } from '../features/debts';
 import { documentsScreens, type DocumentsRoutes } from '../features/documents';
@@ -41,6 +42,7 @@ type AllRoutes = ShellRoutes &
   BankReconciliationRoutes &
   CalculatorRoutes &
   ChequesRoutes &
+  CorrectionsRoutes &
   CurrenciesRoutes &
   DebtsRoutes &
   DocumentsRoutes &
@@ -82,6 +84,7 @@ export const SCREEN_DEFINITIONS: ScreenDefinitions<AllRoutes> = {
   ...bankReconciliationScreens,
   ...calculatorScreens,
   ...chequesScreens,
+  ...correctionsScreens,
   ...currenciesScreens,
   ...debtsScreens,
   ...documentsScreens,

@@ -46,15 +46,11 @@ export async function listVersionIds(db: Db, id: string): Promise<string[]> {
   return (await loadDocumentVersions(db, [id])).get(id)?.ids ?? [id];
 }
 
-export function getLatestVersionId({ replacements, firstVersionId }: DocumentVersions): string {
-  return replacements[0]?.documentId ?? firstVersionId;
-}
-
 /** The ID of the latest version of each of the documents `ids`, in their order. */
 export async function listLatestVersionIds(db: Db, ids: readonly string[]): Promise<string[]> {
   const versionsById = await loadDocumentVersions(db, ids);
   return ids.map((id) => {
     const versions = versionsById.get(id);
-    return versions ? getLatestVersionId(versions) : id;
+    return versions?.replacements[0]?.documentId ?? versions?.firstVersionId ?? id;
   });
 }

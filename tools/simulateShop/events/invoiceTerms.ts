@@ -1,7 +1,6 @@
 import type { Random } from '../../seed/random';
 import { DOLLAR } from '../model/catalog';
-import type { Discount, Invoice, Payment } from '../model/invoices';
-import { calculateInvoice } from '../model/invoices';
+import { calculateInvoice, type Discount, type Invoice, type Payment } from '../model/invoices';
 import type { Simulation } from '../staff/simulation';
 
 export function pickDiscount(random: Random, probability: number): Discount {

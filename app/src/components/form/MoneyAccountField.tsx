@@ -63,9 +63,14 @@ export function MoneyAccountField<Values extends FieldValues>({
   const canCreateBank = usePermission(createBankAccount.permission) && types.includes('bank');
   const [openSheet, setOpenSheet] = useState<'options' | 'newBank' | null>(null);
 
+  // A corrected document can be in another device's register.
+  const [initialId] = useState(value);
   const accounts = types
     .flatMap((type) => moneyAccounts.filter((account) => account.type === type))
-    .filter(({ id, type }) => type !== 'cashRegister' || includesOtherDevices || id === device.cashRegisterId);
+    .filter(
+      ({ id, type }) =>
+        type !== 'cashRegister' || includesOtherDevices || [device.cashRegisterId, initialId].includes(id),
+    );
   const options = accounts.map((account) => ({ value: account.id, label: getAccountName(account) }));
 
   function selectAccount(account: MoneyAccount | undefined): void {

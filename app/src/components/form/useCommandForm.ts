@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useCommand, type CommandFunction } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useErrorMessages } from '../../hooks/useErrorMessage';
 import { showFieldErrors } from './fieldRegistry';
 
@@ -31,9 +30,7 @@ export function useCommandForm<Input extends FieldValues, Result>(
   command: CommandFunction<Input, Result>,
   options: CommandFormOptions<Input, Result>,
 ): CommandForm<Input> {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { requestConfirmation, showError } = useDialogs();
+  const { showError } = useDialogs();
   const getErrorMessages = useErrorMessages();
   const form = useForm<Input>({ defaultValues: options.defaultValues, mode: 'onChange' });
   const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
@@ -55,22 +52,8 @@ export function useCommandForm<Input extends FieldValues, Result>(
     },
   });
 
-  function confirmDiscard(discard: () => void): void {
-    if (!isDirty || isCompleting.current) return discard();
-    void requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    }).then((isConfirmed) => {
-      if (!isConfirmed) return;
-      options.onDiscard?.();
-      discard();
-    });
-  }
-
-  usePreventRemove(isDirty, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
+  const { onDiscard } = options;
+  const confirmDiscard = useDiscardConfirmation({ isDirty, isSaved: () => isCompleting.current, onDiscard });
 
   function submitForm(): void {
     form.clearErrors();

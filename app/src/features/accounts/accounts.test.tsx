@@ -10,7 +10,7 @@ import {
 } from '@retail/core/test/accountFixtures';
 import { addBankAccount, addUser } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { voidAndReissue } from '../../../test/support/documentInteractions';
+import { approveCorrection, openCorrection } from '../../../test/support/documentInteractions';
 import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -96,16 +96,17 @@ it('exchanges currency in the register', async () => {
   await expectValue('Cash register M', '16,000 IQD');
 });
 
-it('voids a transfer and reissues it with another amount', async () => {
+it('corrects the amount of a transfer', async () => {
   const owner = await createFundedSession();
   await addMoneyTransfer(owner, { destinationAccountId: OWNER_BOX_ID, amount: '7000' });
   await openAccounts(owner);
 
   await pressButton('Cash register M');
-  await voidAndReissue("Owner's drawing M-X-1");
+  await openCorrection("Owner's drawing M-X-1");
   await screen.findByDisplayValue('7000');
   await fillField('Amount', '700');
-  await pressButton('Save');
+  await approveCorrection();
+  await pressButton('Back');
 
   await expectValue("Owner's drawing M-X-2", 'Balance 89,300');
 });

@@ -8,6 +8,7 @@ import type {
   RevaluationInput,
   VatSettlementInput,
 } from '@retail/core/services/accounts';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { AccountsScreen } from './AccountsScreen';
 import { AccountBookScreen } from './book/AccountBookScreen';
@@ -23,13 +24,14 @@ import { VatSettlementScreen } from './forms/VatSettlementScreen';
 export type AccountsRoutes = {
   Accounts: undefined;
   AccountBook: { accountId: string };
-  AccountOpening: BookKey & Partial<AccountOpeningInput>;
-  CashReconciliation: BookKey & Partial<CashReconciliationInput>;
-  MoneyTransfer: Partial<MoneyTransferInput> | undefined;
-  OpeningVat: Partial<OpeningVatInput> | undefined;
-  OwnerBoxEntry: Pick<OwnerBoxEntryInput, 'kind' | 'currency'> & Partial<OwnerBoxEntryInput>;
-  Revaluation: Pick<RevaluationInput, 'currency'> & Partial<RevaluationInput>;
-  VatSettlement: Partial<VatSettlementInput> | undefined;
+  AccountOpening: BookKey & Partial<AccountOpeningInput> & CorrectionParameters;
+  /** `originalExpected` is the register's balance at the corrected count. */
+  CashReconciliation: BookKey & Partial<CashReconciliationInput> & { originalExpected?: number } & CorrectionParameters;
+  MoneyTransfer: (Partial<MoneyTransferInput> & CorrectionParameters) | undefined;
+  OpeningVat: (Partial<OpeningVatInput> & CorrectionParameters) | undefined;
+  OwnerBoxEntry: Pick<OwnerBoxEntryInput, 'kind' | 'currency'> & Partial<OwnerBoxEntryInput> & CorrectionParameters;
+  Revaluation: Pick<RevaluationInput, 'currency'> & Partial<RevaluationInput> & CorrectionParameters;
+  VatSettlement: (Partial<VatSettlementInput> & CorrectionParameters) | undefined;
 };
 
 export const accountsScreens: ScreenDefinitions<AccountsRoutes> = {

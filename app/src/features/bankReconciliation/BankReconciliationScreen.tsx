@@ -8,7 +8,7 @@ import {
   saveStatementDraft,
   selectBankEntries,
   toggleBankEntry,
-  type BookKey,
+  type DraftKey,
   type ReconciliationState,
 } from '@retail/core/services/accounts';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -31,6 +31,7 @@ import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
+import { useCorrectionQuery } from '../../hooks/useCorrectionQuery';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePlatform } from '../../hooks/usePlatform';
 import { usePagedQuery, useServiceQuery } from '../../hooks/useServiceQuery';
@@ -40,8 +41,8 @@ import { usePostingForm } from '../documents';
 import { CategoryField } from '../expenses';
 import { UnclearedEntryRow } from './UnclearedEntryRow';
 
-function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationState }): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+function Reconciliation({ book, state }: { book: DraftKey; state: ReconciliationState }): ReactElement {
+  const { t } = useTranslation(['accounts', 'common', 'corrections']);
   const [searchText, setSearchText] = useState('');
   const session = useSession();
   const { showError } = useDialogs();
@@ -59,6 +60,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
     control,
     name: ['statementDate', 'statementBalance', 'isOverdrawn'],
   });
+  const listEntries = useCorrectionQuery(listUnclearedEntries);
   const selectCommand = useCommand(selectBankEntries);
   const deselectCommand = useCommand(deselectBankEntries);
   const { currency } = book;
@@ -141,7 +143,11 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
           />
         )}
       </Row>
-      <Button label={t('reconciliation.finish')} onPress={submitForm} isPending={isPending} />
+      <Button
+        label={t(book.correctedId ? 'corrections:preview' : 'reconciliation.finish')}
+        onPress={submitForm}
+        isPending={isPending}
+      />
     </>
   );
 
@@ -163,7 +169,7 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
       }
     >
       <PagedList
-        query={usePagedQuery(listUnclearedEntries, { ...book, searchText })}
+        query={usePagedQuery(listEntries, { ...book, searchText })}
         header={header}
         getKey={(entry) => entry.documentId}
         renderRow={(entry) => (
@@ -189,9 +195,14 @@ function Reconciliation({ book, state }: { book: BookKey; state: ReconciliationS
 
 export function BankReconciliationScreen({ route }: ScreenProps<'BankReconciliation'>): ReactElement {
   const { t } = useTranslation('accounts');
+  const { accountId, currency, corrects } = route.params;
+  const book = { accountId, currency, correctedId: corrects?.id };
   return (
-    <QueryScreen title={t('reconciliation.title')} query={useServiceQuery(getReconciliationState, route.params)}>
-      {(state) => <Reconciliation book={route.params} state={state} />}
+    <QueryScreen
+      title={t('reconciliation.title')}
+      query={useServiceQuery(useCorrectionQuery(getReconciliationState), book)}
+    >
+      {(state) => <Reconciliation book={book} state={state} />}
     </QueryScreen>
   );
 }

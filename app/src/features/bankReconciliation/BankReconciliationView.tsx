@@ -1,23 +1,25 @@
 import { isolateLeftToRight } from '@retail/common/text';
 import { copyReconciliationToDraft } from '@retail/core/services/accounts';
 import type { StoredDocument } from '@retail/core/services/framework';
+import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
+import { DocumentLines } from '../../components/DocumentLines';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { DocumentLines, MoneyDocumentScreen } from '../documents';
+import { MoneyDocumentScreen } from '../documents';
 
 export function BankReconciliationView(props: StoredDocument<'bankReconciliation'>): ReactElement {
   const { t } = useTranslation('accounts', { keyPrefix: 'reconciliation' });
   const navigation = useAppNavigation();
   const { formatAmount, formatDate } = useFormat();
   const copyToDraftCommand = useCommand(copyReconciliationToDraft, {
-    // Not `replace`: the void sheet's form can still be mounted, and would ask to discard its changes.
-    onSuccess: (book) => navigation.push('BankReconciliation', book),
+    onSuccess: ({ accountId, currency }) =>
+      navigation.push('BankReconciliation', { accountId, currency, corrects: pick(props.document, ['id', 'number']) }),
   });
   const { id, account, currency, statementDate, statementBalance, openingBalance, entries, adjustmentId } =
     props.document;
@@ -50,7 +52,7 @@ export function BankReconciliationView(props: StoredDocument<'bankReconciliation
       showsSign
       note={account.name}
       additionalContent={entryList}
-      onReissue={() => copyToDraftCommand.runCommand(id)}
+      onCorrect={() => copyToDraftCommand.runCommand(id)}
     >
       <ListRow title={t('statementDate')} value={formatDate(statementDate)} />
       <ListRow title={t('openingBalance')} value={formatAmount(openingBalance, currency)} />

@@ -11,10 +11,12 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
 import { useNewId } from '../../hooks/useNewId';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
+import { usePostingCommand } from '../corrections';
 
 const EVENT_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
 
-interface ChequeEventSheetProps {
+interface ChequeEventSheetProps extends CorrectionParameters {
   type: ChequeEventType;
   cheque: Cheque;
   initialValues: Omit<ChequeEventInput, 'id' | 'chequeId'>;
@@ -27,24 +29,26 @@ export function ChequeEventSheet({
   cheque,
   initialValues,
   isEndorsed,
+  corrects,
   onDismiss,
 }: ChequeEventSheetProps): ReactElement {
   const { t } = useTranslation(['cheques', 'accounts', 'common']);
   const onlyBankAccountId = useOnlyBankAccountId();
-  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(EVENT_COMMANDS[type], {
+  const { command, showReplacement, previewLabel } = usePostingCommand(EVENT_COMMANDS[type], corrects);
+  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(command, {
     defaultValues: {
       ...initialValues,
       id: useNewId(),
       chequeId: cheque.id,
       accountId: initialValues.accountId ?? onlyBankAccountId,
     },
-    onSuccess: onDismiss,
+    onSuccess: showReplacement ?? onDismiss,
   });
   return (
     <Sheet
       title={t(`actions.${type}`)}
       onDismiss={() => confirmDiscard(onDismiss)}
-      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+      footer={<Button label={previewLabel ?? t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
       <Text color="secondaryText">{t(`eventMessages.${type}`)}</Text>
       {isEndorsed && <Text color="secondaryText">{t('endorsement.bounceMessage')}</Text>}

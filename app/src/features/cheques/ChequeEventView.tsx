@@ -1,4 +1,4 @@
-import type { DocumentStatus } from '@retail/core/domain';
+import type { DocumentLink, DocumentStatus } from '@retail/core/domain';
 import type { ChequeEvent } from '@retail/core/domain/cheques';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,14 +13,14 @@ import { ChequeLink } from './ChequeLink';
 
 export function ChequeEventView({ document, status }: { document: ChequeEvent; status: DocumentStatus }): ReactElement {
   const { t } = useTranslation(['cheques', 'accounts']);
-  const [isReissuing, setIsReissuing] = useState(false);
+  const [corrects, setCorrects] = useState<DocumentLink | null>(null);
   const { getAccountName } = useFormat();
-  const canReissue = usePermission('cheques.manage');
+  const canPost = usePermission('cheques.manage');
   const { cheque, businessDate, note } = document;
   const account = document.type === 'chequeBounce' ? undefined : document.account;
   const endorsement = document.type === 'chequeBounce' ? document.endorsement : undefined;
   return (
-    <DocumentScreen document={document} status={status} onReissue={canReissue ? () => setIsReissuing(true) : undefined}>
+    <DocumentScreen document={document} status={status} onCorrect={canPost ? setCorrects : undefined}>
       <PartyAmountCard value={cheque} label={t(`kinds.${cheque.direction}`)} note={note}>
         <ExchangeDifferenceRow document={document} />
       </PartyAmountCard>
@@ -37,13 +37,14 @@ export function ChequeEventView({ document, status }: { document: ChequeEvent; s
           {...endorsement.settlement}
         />
       )}
-      {isReissuing && (
+      {corrects && (
         <ChequeEventSheet
           type={document.type}
           isEndorsed={!!endorsement}
           cheque={cheque}
           initialValues={{ accountId: account?.id, businessDate, note }}
-          onDismiss={() => setIsReissuing(false)}
+          corrects={corrects}
+          onDismiss={() => setCorrects(null)}
         />
       )}
     </DocumentScreen>

@@ -1,3 +1,4 @@
+import type { DocumentLink } from '@retail/core/domain';
 import { postOpeningCheque } from '@retail/core/services/cheques';
 import { toChequeInput, toPartyAmountInput } from '@retail/core/services/debts';
 import type { StoredDocument } from '@retail/core/services/framework';
@@ -14,19 +15,20 @@ export function OpeningChequeView({ document, status }: StoredDocument<'openingC
   const { t } = useTranslation('cheques');
   const navigation = useAppNavigation();
   const { getCurrency } = useFormat();
-  const canReissue = usePermission(postOpeningCheque.permission);
+  const canPost = usePermission(postOpeningCheque.permission);
   const { id, direction, cheque, currency } = document;
 
-  function openCopy(): void {
-    navigation.navigate('OpeningCheque', {
+  function openForm(corrects: DocumentLink): void {
+    navigation.push('OpeningCheque', {
       ...toPartyAmountInput(document, getCurrency(currency)),
       ...toChequeInput(cheque),
       direction,
+      corrects,
     });
   }
 
   return (
-    <DocumentScreen document={document} status={status} onReissue={canReissue ? openCopy : undefined}>
+    <DocumentScreen document={document} status={status} onCorrect={canPost ? openForm : undefined}>
       <PartyAmountCard value={document} label={t(`kinds.${direction}`)} />
       <ChequeLink chequeId={id} />
     </DocumentScreen>

@@ -2,6 +2,7 @@ import { clearCheque, depositCheque } from '@retail/core/services/cheques';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '@retail/core/test/debtFixtures';
 import { addBankAccount } from '@retail/core/test/fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
+import { approveCorrection } from '../../../test/support/documentInteractions';
 import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -131,7 +132,7 @@ it('records an issued opening cheque', async () => {
   await expectValue('Not yet cleared', '8,000 IQD');
 });
 
-it('voids and reissues a clearance', async () => {
+it('corrects a clearance', async () => {
   const shop = await createShop();
   const cheque = await shop.addReceipt('5000', CHEQUE_INPUT);
   await addChequeEvent(shop.session, clearCheque, cheque.id, { accountId: shop.bank.id });
@@ -141,10 +142,8 @@ it('voids and reissues a clearance', async () => {
   await pressButton('Cleared cheque M-CH-1');
 
   await pressButton('More actions');
-  await pressButton('Void and reissue');
-  await fillField('Reason', 'Wrong account');
-  await pressButton('Void document');
-  await pressButton('Save');
+  await pressButton('Correct');
+  await approveCorrection();
   await pressButton('Cheque 4471');
 
   await expectValue('Cleared cheque M-CH-2', '2027-04-15');

@@ -1,5 +1,6 @@
 import type { MoneyDirection } from '@retail/core/domain/debts';
 import type { OpeningChequeInput } from '@retail/core/services/cheques';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { ChequeScreen } from './ChequeScreen';
 import { ChequesScreen } from './ChequesScreen';
@@ -9,7 +10,7 @@ export type ChequesRoutes = {
   Cheques: { direction: MoneyDirection } | undefined;
   Cheque: { chequeId: string };
   /** The form's initial values. */
-  OpeningCheque: Partial<OpeningChequeInput> & { direction: MoneyDirection };
+  OpeningCheque: Partial<OpeningChequeInput> & { direction: MoneyDirection } & CorrectionParameters;
 };
 
 export const chequesScreens: ScreenDefinitions<ChequesRoutes> = {

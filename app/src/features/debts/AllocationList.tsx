@@ -1,8 +1,8 @@
 import type { OpenItem } from '@retail/core/domain/debts';
 import type { ReactElement } from 'react';
+import { DocumentLines } from '../../components/DocumentLines';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { DocumentLines } from '../documents';
 import { OpenItemRow } from './OpenItemRow';
 
 interface AllocationListProps {

@@ -1,23 +1,18 @@
 import { filterSettleableItems, moneyDirectionSchema, summarizeOffset } from '@retail/core/domain/debts';
-import { offsetPartyDebts } from '@retail/core/services/debts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../hooks/useSession';
 import { DocumentScreen } from '../documents';
 import { AllocationList } from './AllocationList';
 import { ExchangeDifferenceRow } from './ExchangeDifferenceRow';
 import { PartyAmountCard } from './PartyAmountCard';
-import { useDebtOffset } from './useDebtOffset';
 
 export function CreditAllocationView({ document, status }: StoredDocument<'creditAllocation'>): ReactElement {
   const { t } = useTranslation('debts');
   const { party, currency, allocations } = document;
   const { amount } = summarizeOffset(allocations);
-  const confirmOffset = useDebtOffset(party.id);
-  const canReissue = usePermission(offsetPartyDebts.permission);
   return (
-    <DocumentScreen document={document} status={status} onReissue={canReissue ? confirmOffset : undefined}>
+    <DocumentScreen document={document} status={status}>
       <PartyAmountCard value={{ party, currency, amount }}>
         <ExchangeDifferenceRow document={document} />
       </PartyAmountCard>

@@ -1,3 +1,4 @@
+import type { DocumentLink } from '@retail/core/domain';
 import { postOpeningBalance, toPartyAmountInput } from '@retail/core/services/debts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
@@ -13,18 +14,18 @@ export function OpeningBalanceView({ document, status }: StoredDocument<'opening
   const { t } = useTranslation('debts', { keyPrefix: 'opening' });
   const navigation = useAppNavigation();
   const { formatDate, getCurrency } = useFormat();
-  const canReissue = usePermission(postOpeningBalance.permission);
+  const canPost = usePermission(postOpeningBalance.permission);
   const { direction, originalDate, note } = document;
 
-  function openCopy(): void {
+  function openForm(corrects: DocumentLink): void {
     const amountInput = toPartyAmountInput(document, getCurrency(document.currency));
     // A blank `businessDate` follows `originalDate` if the user corrects that.
     const businessDate = document.businessDate === originalDate ? null : document.businessDate;
-    navigation.navigate('PartyOpeningBalance', { ...amountInput, direction, originalDate, businessDate, note });
+    navigation.push('PartyOpeningBalance', { ...amountInput, direction, originalDate, businessDate, note, corrects });
   }
 
   return (
-    <DocumentScreen document={document} status={status} onReissue={canReissue ? openCopy : undefined}>
+    <DocumentScreen document={document} status={status} onCorrect={canPost ? openForm : undefined}>
       <PartyAmountCard value={document} label={t(`sides.${direction}`)} note={note}>
         {originalDate && <AmountRow label={t('originalDate')} value={formatDate(originalDate)} />}
       </PartyAmountCard>

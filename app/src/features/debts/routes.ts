@@ -5,6 +5,7 @@ import {
   type CurrencyOffsetDraft,
   type OpeningBalanceInput,
 } from '@retail/core/services/debts';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { CurrencyOffsetScreen } from './CurrencyOffsetScreen';
 import { DebtsScreen } from './DebtsScreen';
@@ -16,8 +17,8 @@ export type DebtsRoutes = {
   /** `currency` defaults to one in which the party has a balance. */
   PartyStatement: { partyId: string; currency?: string };
   /** The form's initial values. */
-  PartyOpeningBalance: Partial<OpeningBalanceInput> & Pick<OpeningBalanceInput, 'direction'>;
-  CurrencyOffset: CurrencyOffsetDraft;
+  PartyOpeningBalance: Partial<OpeningBalanceInput> & Pick<OpeningBalanceInput, 'direction'> & CorrectionParameters;
+  CurrencyOffset: CurrencyOffsetDraft & CorrectionParameters;
 };
 
 export const debtsScreens: ScreenDefinitions<DebtsRoutes> = {

@@ -1,7 +1,7 @@
-import { canRequestVoid, getLocalDateTime, type PostedDocument } from '@retail/core/domain';
+import { getLocalDateTime, type DocumentLink, type PostedDocument } from '@retail/core/domain';
 import { findVoidDetails } from '@retail/core/services/documents';
 import type { StoredDocument } from '@retail/core/services/framework';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { Banner } from '../../components/Badge';
@@ -11,9 +11,9 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useSessionState } from '../../hooks/useSession';
 import { useDocumentName } from './useDocumentName';
-import { VoidSheet } from './VoidSheet';
+import { useVoidActions } from './useVoidActions';
+import { ReplacementBanner, VoidedBanner } from './VersionBanners';
 
 interface DocumentScreenProps extends StoredDocument {
   children: ReactNode;
@@ -22,18 +22,8 @@ interface DocumentScreenProps extends StoredDocument {
   actions?: ReactNode;
   /** Listed before the void actions. */
   menuActions?: readonly (MenuAction | false)[];
-  /** Opens a prefilled copy of the document, which is already voided when this is called. */
-  onReissue?: () => void;
-}
-
-function VoidedBanner({ documentId }: { documentId: string }): ReactElement {
-  const { t } = useTranslation('documents');
-  const { formatInstant } = useFormat();
-  const { data: details } = useServiceQuery(findVoidDetails, documentId);
-  const message = details
-    ? t('voidedBanner', { ...details, time: formatInstant(details.postedAt) })
-    : t('statuses.voided');
-  return <Banner tone="error" message={message} />;
+  /** Opens the document's form with its values, and with `corrects` as a route parameter. */
+  onCorrect?: (corrects: DocumentLink) => void;
 }
 
 function PostingDetails({ document }: { document: PostedDocument }): ReactElement {
@@ -57,47 +47,29 @@ function PostingDetails({ document }: { document: PostedDocument }): ReactElemen
   );
 }
 
-/** The frame of every document's view: its name, date, user and status, and the actions that void it. */
+/** The frame of every document's view: its name, date, user and status, and the actions that correct and void it. */
 export function DocumentScreen(props: DocumentScreenProps): ReactElement {
-  const { document, status, menuActions = [], onReissue } = props;
+  const { document, status, menuActions = [], onCorrect } = props;
   const { t } = useTranslation('documents');
   const getDocumentName = useDocumentName();
-  const [voidMode, setVoidMode] = useState<'void' | 'voidAndReissue' | null>(null);
-  const { user } = useSessionState();
-  const canVoid = status !== 'voided' && canRequestVoid(user, document);
-
-  const voidActions: (MenuAction | false)[] = [
-    !!onReissue &&
-      status === 'voided' && { label: t('void.reissue'), icon: 'file-replace-outline', onPress: onReissue },
-    !!onReissue &&
-      canVoid && {
-        label: t('void.reissueAction'),
-        icon: 'file-replace-outline',
-        onPress: () => setVoidMode('voidAndReissue'),
-      },
-    canVoid && { label: t('void.action'), icon: 'cancel', isDestructive: true, onPress: () => setVoidMode('void') },
-  ];
+  const { data: voidDetails } = useServiceQuery(findVoidDetails, document.id, { enabled: status === 'voided' });
+  const voidActions = useVoidActions({ document, status, isReplaced: !!voidDetails?.replacement, onCorrect });
 
   return (
     <Screen
       title={getDocumentName(document)}
       footer={props.footer}
-      actions={<ActionMenu actions={[...menuActions, ...voidActions]} />}
+      actions={<ActionMenu actions={[...menuActions, ...voidActions.actions]} />}
     >
-      {status === 'voided' && <VoidedBanner documentId={document.id} />}
+      {status === 'voided' && <VoidedBanner details={voidDetails} />}
       {status === 'duplicate' && <Banner tone="warning" message={t('duplicateBanner')} />}
+      {document.replaces && <ReplacementBanner original={document.replaces} />}
       <Row gap="xs">
         <PostingDetails document={document} />
         {props.actions}
       </Row>
       {props.children}
-      {voidMode && (
-        <VoidSheet
-          document={document}
-          onReissue={voidMode === 'voidAndReissue' ? onReissue : undefined}
-          onDismiss={() => setVoidMode(null)}
-        />
-      )}
+      {voidActions.sheet}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { AccessRule } from '@retail/core/domain';
+import type { AccessRule, DocumentLink } from '@retail/core/domain';
 import type { CurrencyAmount } from '@retail/core/domain/accounts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement, ReactNode } from 'react';
@@ -21,19 +21,19 @@ interface MoneyDocumentScreenProps extends StoredDocument {
   children?: ReactNode;
   /** Shown below the card of `children`. */
   additionalContent?: ReactNode;
-  reissuePermission?: AccessRule;
-  onReissue: () => void;
+  postingPermission?: AccessRule;
+  onCorrect?: (corrects: DocumentLink) => void;
 }
 
 /** The view of a document that has one main amount. It adds the document's exchange gain or loss, if any. */
 export function MoneyDocumentScreen(props: MoneyDocumentScreenProps): ReactElement {
-  const { document, status, label, note, children, reissuePermission = 'accounts.manage' } = props;
+  const { document, status, label, note, children, postingPermission = 'accounts.manage' } = props;
   const { amount, currency } = props.money;
   const { formatAmount, getCurrencySymbol } = useFormat();
-  const canReissue = usePermission(reissuePermission);
+  const canPost = usePermission(postingPermission);
   const exchangeGain = getDocumentExchangeGain(document);
   return (
-    <DocumentScreen document={document} status={status} onReissue={canReissue ? props.onReissue : undefined}>
+    <DocumentScreen document={document} status={status} onCorrect={canPost ? props.onCorrect : undefined}>
       <Card>
         <Figure
           label={label}

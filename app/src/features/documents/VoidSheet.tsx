@@ -1,6 +1,8 @@
-import { BusinessRuleError, type PostedDocument } from '@retail/core/domain';
-import { previewVoid, voidDocument } from '@retail/core/services/corrections';
+import type { MoneyAnswer, PostedDocument } from '@retail/core/domain';
+import { voidDocument, type CorrectionEffects, type VoidInput } from '@retail/core/services/corrections';
+import type { Approval } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -8,29 +10,32 @@ import { TextField } from '../../components/form/TextField';
 import { useCommandForm } from '../../components/form/useCommandForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import type { CommandFunction } from '../../hooks/useCommand';
 import { useNewId } from '../../hooks/useNewId';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useAppNavigation } from '../../navigation/screenDefinition';
+import { EffectList, MoneyQuestionSection } from '../corrections';
 import { useDocumentName } from './useDocumentName';
 
 interface VoidSheetProps {
   document: PostedDocument;
-  /** Called after the void is posted. */
-  onReissue?: () => void;
+  previews: Record<MoneyAnswer, CorrectionEffects>;
+  /** The confirmations that the previews needed. */
+  approvals: readonly Approval[];
   onDismiss: () => void;
 }
 
-function VoidForm({ document, onReissue, onDismiss }: VoidSheetProps): ReactElement {
+/** Shows the effect of a void, and asks for its reason. */
+export function VoidSheet({ document, previews, approvals, onDismiss }: VoidSheetProps): ReactElement {
   const { t } = useTranslation('documents', { keyPrefix: 'void' });
   const getDocumentName = useDocumentName();
-  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(voidDocument, {
-    defaultValues: { id: useNewId(), documentId: document.id, reason: '' },
-    onSuccess() {
-      onDismiss();
-      onReissue?.();
-    },
+  const { companions, moneyQuestion } = previews.settledNow;
+  const postVoid: CommandFunction<VoidInput, unknown> = (session, input, newApprovals = []) =>
+    voidDocument(session, input, [...approvals, ...newApprovals]);
+  const { control, submitForm, isPending, confirmDiscard } = useCommandForm(postVoid, {
+    defaultValues: { id: useNewId(), documentId: document.id, reason: '', moneyAnswer: moneyQuestion?.usualAnswer },
+    onSuccess: onDismiss,
   });
+  const { field } = useController({ control, name: 'moneyAnswer' });
+  const answer = field.value ?? 'recordedWrongly';
 
   return (
     <Sheet
@@ -38,54 +43,13 @@ function VoidForm({ document, onReissue, onDismiss }: VoidSheetProps): ReactElem
       onDismiss={() => confirmDiscard(onDismiss)}
       footer={<Button variant="destructive" label={t('confirm')} onPress={submitForm} isPending={isPending} />}
     >
-      <Text color="secondaryText">
-        {t('message')} {onReissue && t('reissueMessage')}
-      </Text>
-      <TextField control={control} name="reason" label={t('reason')} autoFocus returnKeyType="done" />
-    </Sheet>
-  );
-}
-
-/** Asks for the reason of a void, or says why the document cannot be voided. */
-export function VoidSheet(props: VoidSheetProps): ReactElement | null {
-  const { t } = useTranslation(['documents', 'common']);
-  const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
-  const { data: isVoidable, error } = useServiceQuery(previewVoid, { documentId: props.document.id });
-  if (isVoidable) return <VoidForm {...props} />;
-  if (!error) return null;
-  // The default message of `periodLocked` asks for another date, but a void always has the date of its document.
-  const isPeriodLocked = error instanceof BusinessRuleError && error.code === 'periodLocked';
-  const blockingDocument =
-    error instanceof BusinessRuleError && error.code === 'voidBlockedByDocument' && error.parameters;
-
-  function openDocument(documentId: string): void {
-    props.onDismiss();
-    navigation.push('DocumentDetail', { documentId });
-  }
-
-  return (
-    <Sheet
-      title={t('void.refused')}
-      onDismiss={props.onDismiss}
-      footer={<Button label={t('common:ok')} onPress={props.onDismiss} />}
-    >
-      <Banner
-        tone="warning"
-        message={
-          isPeriodLocked
-            ? t('void.periodLocked', { lockedThrough: error.parameters.lockedThrough })
-            : getErrorMessage(error)
-        }
-      >
-        {blockingDocument && (
-          <Button
-            variant="text"
-            label={t('void.openDependent', { number: blockingDocument.number })}
-            onPress={() => openDocument(String(blockingDocument.documentId))}
-          />
-        )}
-      </Banner>
+      <Text color="secondaryText">{t('message')}</Text>
+      {companions.length > 0 && (
+        <Banner tone="warning" message={t('companions', { names: companions.map(getDocumentName).join(' · ') })} />
+      )}
+      <EffectList title={t('effects')} effects={previews[answer]} />
+      <MoneyQuestionSection effects={previews[answer]} answer={answer} onAnswer={field.onChange} />
+      <TextField control={control} name="reason" label={t('reason')} returnKeyType="done" />
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 export { CorrectionEntryView } from './CorrectionEntryView';
-export { DocumentLines } from './DocumentLines';
 export { DocumentRow } from './DocumentRow';
 export { DocumentScreen } from './DocumentScreen';
 export { DocumentSummaryView } from './DocumentSummaryView';

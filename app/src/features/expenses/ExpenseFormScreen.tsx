@@ -2,6 +2,8 @@ import { OWNER_BOX_ID, type ExchangeRate, type PostedDocument } from '@retail/co
 import type { ExpenseEntryType } from '@retail/core/domain/expenses';
 import { postOwnerBoxEntry } from '@retail/core/services/accounts';
 import { getExpenseCopy, postExpense, postOtherIncome, type ExpenseInput } from '@retail/core/services/expenses';
+import type { Command } from '@retail/core/services/framework';
+import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,12 +34,14 @@ const ENTRY_COMMANDS = {
 } as const;
 
 /** With the owner box as `accountId`, the command posts a private `ownerBoxEntry` instead of an expense or income. */
-function createEntryCommand(type: ExpenseEntryType): CommandFunction<ExpenseValues, PostedDocument> {
+function createEntryCommand(type: ExpenseEntryType): Command<ExpenseValues, PostedDocument> {
   const { postShopEntry, ownerBoxKind } = ENTRY_COMMANDS[type];
-  return (session, input, approvals) =>
+  const postEntry: CommandFunction<ExpenseValues, PostedDocument> = (session, input, approvals) =>
     input.accountId === OWNER_BOX_ID
       ? postOwnerBoxEntry(session, { ...input, kind: ownerBoxKind }, approvals)
       : postShopEntry(session, input, approvals);
+  // A correction runs `postShopEntry`: other users must not see a link to a private entry.
+  return Object.assign(postEntry, pick(postShopEntry, ['permission', 'runInContext']));
 }
 
 function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partial<ExpenseInput> }): ReactElement {
@@ -65,7 +69,7 @@ function ExpenseForm({ type, values }: { type: ExpenseEntryType; values?: Partia
         control={control}
         name="accountId"
         label={t(`account.${type}`)}
-        types={['cashRegister', 'bank', 'ownerBox']}
+        types={values ? ['cashRegister', 'bank'] : ['cashRegister', 'bank', 'ownerBox']}
         onSelect={(account) => account.type === 'bank' && suggestCurrency(form, account.defaultCurrency)}
       />
       {isPrivate && type === 'expense' && (
@@ -98,6 +102,6 @@ function ExpenseCopyForm({ documentId }: { documentId: string }): ReactElement {
 }
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactElement {
-  const { sourceDocumentId, type = 'expense' } = route.params ?? {};
-  return sourceDocumentId ? <ExpenseCopyForm documentId={sourceDocumentId} /> : <ExpenseForm type={type} />;
+  const { corrects, type = 'expense' } = route.params ?? {};
+  return corrects ? <ExpenseCopyForm documentId={corrects.id} /> : <ExpenseForm type={type} />;
 }

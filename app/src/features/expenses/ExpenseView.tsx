@@ -23,8 +23,8 @@ export function ExpenseView(props: StoredDocument<'expense'> | StoredDocument<'o
       label={t('common:total')}
       money={entry.movement}
       note={entry.note}
-      reissuePermission="expenses.manage"
-      onReissue={() => navigation.replace('ExpenseForm', { sourceDocumentId: entry.id })}
+      postingPermission="expenses.manage"
+      onCorrect={(corrects) => navigation.push('ExpenseForm', { corrects })}
     >
       {entry.category && <ListRow title={t('categories.label')} value={entry.category.name} />}
       <ListRow title={t(`account.${entry.type}`)} value={getAccountName(account)} />

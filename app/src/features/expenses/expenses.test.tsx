@@ -9,7 +9,7 @@ import {
 import { readAccountTotals } from '@retail/core/test/fixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
 import { screen } from '@testing-library/react-native';
-import { voidAndReissue } from '../../../test/support/documentInteractions';
+import { approveCorrection, openCorrection } from '../../../test/support/documentInteractions';
 import {
   expectValue,
   fillField,
@@ -71,16 +71,17 @@ it('records other income', async () => {
   await expectValue('Total received', '4,000');
 });
 
-it('voids an expense and reissues it with another amount', async () => {
+it('corrects the amount of an expense', async () => {
   const owner = await createAppSession();
   await addAccountOpening(owner, { amount: '20000' });
   await addExpense(owner, { amount: '9000', note: 'Generator' });
   await openExpenses(owner);
 
-  await voidAndReissue('Expense M-E-1');
+  await openCorrection('Expense M-E-1');
   await screen.findByDisplayValue('9000');
   await fillField('Amount', '900');
-  await pressButton('Save');
+  await approveCorrection();
+  await pressButton('Back');
 
   await expectValue('Expense M-E-2', 'Generator');
   await expectValue('Total spent', '900');

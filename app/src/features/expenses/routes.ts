@@ -1,5 +1,6 @@
 import type { ExpenseEntryType } from '@retail/core/domain/expenses';
 import type { RecurringExpenseInput } from '@retail/core/services/expenses';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { ExpenseCategoriesScreen } from './categories/ExpenseCategoriesScreen';
 import { ExpenseFormScreen } from './ExpenseFormScreen';
@@ -9,8 +10,8 @@ import { RecurringExpensesScreen } from './recurring/RecurringExpensesScreen';
 
 export type ExpensesRoutes = {
   Expenses: undefined;
-  /** `sourceDocumentId` is the entry to copy. `type` defaults to an expense. */
-  ExpenseForm: { sourceDocumentId?: string; type?: ExpenseEntryType } | undefined;
+  /** `type` defaults to an expense. */
+  ExpenseForm: ({ type?: ExpenseEntryType } & CorrectionParameters) | undefined;
   ExpenseCategories: undefined;
   RecurringExpenses: undefined;
   /** The values of the template to edit. */

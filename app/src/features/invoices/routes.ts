@@ -1,5 +1,6 @@
 import type { DateRange, InvoiceReturnType, InvoiceType, StockedBatch } from '@retail/core/domain';
 import { POST_ANY_RETURN, RETURN_PERMISSIONS, VIEW_INVOICES, type InvoiceStatus } from '@retail/core/services/invoices';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { InvoicesScreen } from './list/InvoicesScreen';
 import { BatchReturnScreen } from './returns/BatchReturnScreen';
@@ -10,12 +11,12 @@ import { UnlinkedReturnScreen } from './returns/UnlinkedReturnScreen';
 export type InvoicesRoutes = {
   Invoices: { type?: InvoiceType; status?: InvoiceStatus; range?: DateRange; partyId?: string } | undefined;
   Returns: undefined;
-  /** `invoiceId` is a sale or purchase, and `sourceDocumentId` a voided return of it to reissue. */
-  InvoiceReturn: { invoiceId: string; sourceDocumentId?: string };
+  /** `invoiceId` is a sale or purchase. */
+  InvoiceReturn: { invoiceId: string } & CorrectionParameters;
   /** Returns `batch` against the purchases that brought it. */
   BatchReturn: { batch: StockedBatch };
-  /** A return without an invoice. `sourceDocumentId` is a voided one to reissue. */
-  UnlinkedReturn: { type: InvoiceReturnType; sourceDocumentId?: string; batch?: StockedBatch };
+  /** A return without an invoice. */
+  UnlinkedReturn: { type: InvoiceReturnType; batch?: StockedBatch } & CorrectionParameters;
 };
 
 export const invoicesScreens: ScreenDefinitions<InvoicesRoutes> = {

@@ -19,11 +19,13 @@ const PAYMENT_MODES = ['cash', 'bank', 'credit', 'split'] as const;
 
 export interface PaymentSheetProps {
   editor: PurchaseEditor;
+  /** Replaces the label of the button. */
+  submitLabel?: string;
   onSubmit: () => void;
   isPending: boolean;
 }
 
-export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ editor, submitLabel, onSubmit, isPending }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const { formatAmount, getCurrencySymbol } = useFormat();
   const [firstBank] = useBankAccounts();
@@ -49,7 +51,7 @@ export function PaymentSheet({ editor, onSubmit, isPending }: PaymentSheetProps)
       title={t('payment.title')}
       editor={editor}
       form={form}
-      footer={<Button label={t('payment.save')} onPress={onSubmit} isPending={isPending} />}
+      footer={<Button label={submitLabel ?? t('payment.save')} onPress={onSubmit} isPending={isPending} />}
     >
       <Figure
         label={t('payment.total')}

@@ -24,7 +24,7 @@ interface PurchaseEditorScreenProps {
 export function PurchaseEditorScreen({ initialDraft, onOpen, onPosted }: PurchaseEditorScreenProps): ReactElement {
   const { t } = useTranslation('purchases');
   const editor = usePurchaseEditor(initialDraft);
-  const actions = usePurchaseActions(editor, postPurchase, onPosted);
+  const actions = usePurchaseActions(editor, postPurchase, () => void onPosted());
   const { flushAutosave, hasAutosaveFailed } = useAutosave(autosavePurchase, editor.draft);
 
   return (

@@ -1,5 +1,10 @@
 import type { PurchaseDraft } from '@retail/core/domain/purchases';
-import { findPurchaseNumber, openPurchase, type PurchaseSource } from '@retail/core/services/purchases';
+import {
+  findPurchaseNumber,
+  getPurchaseCorrection,
+  openPurchase,
+  type PurchaseSource,
+} from '@retail/core/services/purchases';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,6 +14,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PostedState } from './PostedState';
+import { PurchaseCorrectionScreen } from './PurchaseCorrectionScreen';
 import { PurchaseEditorScreen } from './PurchaseEditorScreen';
 
 /**
@@ -37,12 +43,24 @@ function PurchaseFlow({ initialDraft }: { initialDraft: PurchaseDraft }): ReactE
   );
 }
 
-export function PurchaseScreen({ route }: ScreenProps<'Purchase'>): ReactElement {
+function NewPurchase({ source }: { source: PurchaseSource }): ReactElement {
   const { t } = useTranslation('purchases');
-  const source: PurchaseSource = route.params ?? {};
   return (
     <QueryScreen title={t('title')} query={useServiceQuery(openPurchase, source)}>
       {(draft) => <PurchaseFlow key={JSON.stringify(source)} initialDraft={draft} />}
     </QueryScreen>
   );
+}
+
+function PurchaseCorrection({ documentId }: { documentId: string }): ReactElement {
+  return (
+    <QueryScreen title="" query={useServiceQuery(getPurchaseCorrection, documentId)}>
+      {(correction) => <PurchaseCorrectionScreen {...correction} />}
+    </QueryScreen>
+  );
+}
+
+export function PurchaseScreen({ route }: ScreenProps<'Purchase'>): ReactElement {
+  const { corrects, ...source } = route.params ?? {};
+  return corrects ? <PurchaseCorrection documentId={corrects.id} /> : <NewPurchase source={source} />;
 }

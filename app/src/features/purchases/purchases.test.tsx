@@ -11,6 +11,7 @@ import {
   readBatches,
 } from '@retail/core/test/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { approveCorrection } from '../../../test/support/documentInteractions';
 import {
   expectValue,
   fillField,
@@ -285,7 +286,7 @@ it('posts the next purchase as a second invoice', async () => {
   expect(await readAccountTotals(session)).toMatchObject({ inventory: 2500 });
 });
 
-it('corrects a quantity by voiding and reissuing', async () => {
+it('corrects a quantity', async () => {
   const { session } = await createShop();
   await openPurchaseScreen(session);
   await enterLine('20', '500');
@@ -293,12 +294,12 @@ it('corrects a quantity by voiding and reissuing', async () => {
   await pressButton('View invoice');
 
   await pressButton('More actions');
-  await pressButton('Void and reissue');
-  await fillField('Reason', 'Wrong quantity');
-  await pressButton('Void document');
+  await pressButton('Correct');
   await pressButton('20 piece × 500');
   await fillField('Quantity', '2');
-  await payInCash();
+  await pressButton('Done');
+  await pressButton('Payment');
+  await approveCorrection();
 
   expect(await readAccountTotals(session)).toMatchObject({ inventory: 1000, cashRegister: 999_000 });
 });

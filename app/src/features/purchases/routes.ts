@@ -1,10 +1,10 @@
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { PurchaseDraftsScreen } from './PurchaseDraftsScreen';
 import { PurchaseScreen } from './PurchaseScreen';
 
 export type PurchasesRoutes = {
-  /** `sourceDocumentId` is a voided purchase to reissue. */
-  Purchase: { draftId?: string; sourceDocumentId?: string; partyId?: string } | undefined;
+  Purchase: ({ draftId?: string; partyId?: string } & CorrectionParameters) | undefined;
   PurchaseDrafts: undefined;
 };
 

@@ -18,10 +18,10 @@ export interface PurchaseActions {
   isPosting: boolean;
 }
 
-export function usePurchaseActions(
+export function usePurchaseActions<Result>(
   editor: PurchaseEditor,
-  postCommand: CommandFunction<PurchaseDraft, unknown>,
-  onPosted: () => unknown,
+  postCommand: CommandFunction<PurchaseDraft, Result>,
+  onPosted: (result: Result) => void,
 ): PurchaseActions {
   const { draft, pricing, totalsError, dispatch } = editor;
   const session = useSession();
@@ -34,7 +34,7 @@ export function usePurchaseActions(
     else showError(error);
   }
 
-  const postDraftCommand = useCommand(postCommand, { onSuccess: () => onPosted(), onError: reportError });
+  const postDraftCommand = useCommand(postCommand, { onSuccess: onPosted, onError: reportError });
 
   async function addLine({ item, unitId, hasDefaultUnit, batch, quantity }: FoundItem): Promise<void> {
     if (draft.lines.length >= MAX_INVOICE_LINE_COUNT) throw new BusinessRuleError('tooManyLines');

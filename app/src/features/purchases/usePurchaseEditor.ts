@@ -1,4 +1,4 @@
-import { parseDateText, type ExchangeRate, type Item } from '@retail/core/domain';
+import { applyOriginalItem, parseDateText, type ExchangeRate, type Invoice, type Item } from '@retail/core/domain';
 import {
   buildDraftPricing,
   calculateDraftTotals,
@@ -45,6 +45,7 @@ export function useDerivedEditor(
   state: EditorState,
   dispatch: Dispatch<EditorAction>,
   unsavedItems: Item[],
+  original?: Invoice,
 ): PurchaseEditor {
   const sessionState = useSessionState();
   const getErrorMessages = useErrorMessages();
@@ -56,8 +57,8 @@ export function useDerivedEditor(
   );
   const { data: items, error: itemsError } = useServiceQuery(getItems, itemIds, { keepsPreviousData: true });
   const itemById = useMemo(
-    () => new Map([...(items ?? []), ...unsavedItems].map((item) => [item.id, item])),
-    [items, unsavedItems],
+    () => new Map([...(items ?? []), ...unsavedItems].map((item) => [item.id, applyOriginalItem(item, original)])),
+    [items, unsavedItems, original],
   );
   const date = parseDateText(draft.businessDate);
   const { data: currencies = sessionState.currencies } = useServiceQuery(listCurrenciesOnDate, date, {
@@ -86,7 +87,8 @@ export function useDerivedEditor(
   };
 }
 
-export function usePurchaseEditor(initialDraft: PurchaseDraft): PurchaseEditor {
+/** `original` is the purchase that is being corrected. */
+export function usePurchaseEditor(initialDraft: PurchaseDraft, original?: Invoice): PurchaseEditor {
   const [state, dispatch] = useReducer(reduceEditorState, initialDraft, createEditorState);
-  return useDerivedEditor(state, dispatch, NO_UNSAVED_ITEMS);
+  return useDerivedEditor(state, dispatch, NO_UNSAVED_ITEMS, original);
 }

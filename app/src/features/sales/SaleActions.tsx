@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useCorrectedDocument } from '../../navigation/correctionRoute';
 import { useCartStore } from './cart/useCart';
 import type { CartCommands } from './useCartCommands';
 
@@ -21,6 +22,7 @@ export function SaleActions({ cart, totals, commands, onOpenSheet }: SaleActions
   const { requestConfirmation } = useDialogs();
   const store = useCartStore();
   const hasLines = cart.lines.length > 0;
+  const isCorrection = !!useCorrectedDocument();
 
   async function confirmClear(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -32,6 +34,8 @@ export function SaleActions({ cart, totals, commands, onOpenSheet }: SaleActions
     if (isConfirmed) store.clearCart();
   }
 
+  if (isCorrection)
+    return <IconButton icon="calendar-edit" label={t('details.title')} onPress={() => onOpenSheet('details')} />;
   return (
     <>
       <IconButton icon="pause-circle-outline" label={t('held.hold')} disabled={!hasLines} onPress={commands.holdCart} />
@@ -39,13 +43,14 @@ export function SaleActions({ cart, totals, commands, onOpenSheet }: SaleActions
         actions={[
           { label: t('held.title'), icon: 'pause-circle-outline', onPress: () => onOpenSheet('heldSales') },
           hasLines &&
+            !cart.original &&
             !(totals instanceof BusinessRuleError) && {
               label: t('quote.save'),
               icon: 'file-document-outline',
               onPress: () => commands.saveQuote(totals.total),
             },
           { label: t('details.title'), icon: 'calendar-edit', onPress: () => onOpenSheet('details') },
-          hasLines && {
+          (hasLines || !!cart.quote || !!cart.original) && {
             label: t('clear.action'),
             icon: 'trash-can-outline',
             isDestructive: true,

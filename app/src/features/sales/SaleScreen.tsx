@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Item } from '@retail/core/domain';
+import type { Item, Party } from '@retail/core/domain';
 import { addScannedLine, priceCart, setCartCustomer, type ScannedAddition } from '@retail/core/domain/sales';
 import { listHeldSales } from '@retail/core/services/sales';
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -22,13 +22,13 @@ import { CartQuantityBadge } from './cart/CartQuantityBadge';
 import { DetailsSheet } from './cart/DetailsSheet';
 import { DiscountSheet } from './cart/DiscountSheet';
 import { LineSheet } from './cart/LineSheet';
-import { useCartLoader, useCartSettings, useCartState, useCartStore } from './cart/useCart';
+import { useCartLoader, useCartSettings, useCartState, useCartStore, useCorrectionCartDisposal } from './cart/useCart';
 import { HeldSalesSheet } from './HeldSalesSheet';
 import { LastDocumentCard } from './LastDocumentCard';
 import { SaleActions } from './SaleActions';
 import { ShiftBanner } from './ShiftBanner';
 import { useCartCommands } from './useCartCommands';
-import { useSourceDocument } from './useSourceDocument';
+import { useQuoteConversion } from './useQuoteConversion';
 
 type SheetName = 'customer' | 'details' | 'discount' | 'heldSales';
 
@@ -40,7 +40,7 @@ function renderTileBadge(item: Item): ReactElement {
 
 function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const { t } = useTranslation('sales');
-  const { showError } = useDialogs();
+  const { showError, showToast } = useDialogs();
   const isTablet = useIsTablet();
   const store = useCartStore();
   const settings = useCartSettings();
@@ -52,10 +52,11 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
   const [editedLineKey, setEditedLineKey] = useState<number | null>(null);
   const editedLine = cart.lines.find(({ key }) => key === editedLineKey);
   const { priceTier } = cart;
+  const isCorrection = !!props.route.params?.corrects;
   const isFocused = useIsFocused();
   const commands = useCartCommands();
   const finderRef = useRef<ItemFinderHandle>(null);
-  useSourceDocument(props);
+  useQuoteConversion(props);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -81,13 +82,21 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
     [store, settings, showError],
   );
 
+  function selectCustomer(party: Party | null): void {
+    store.updateCart((current) => setCartCustomer(current, party, settings));
+    const newTier = store.getCart().priceTier;
+    if (newTier !== priceTier && lines.length > 0) showToast(t(`customerTier.${newTier}`));
+  }
+
   return (
     <Screen
       title={t('title')}
       scrolls={false}
       isWide={isTablet}
       actions={<SaleActions cart={cart} totals={totals} commands={commands} onOpenSheet={setSheet} />}
-      footer={<CartFooter cart={cart} totals={totals} onEditDiscount={() => setSheet('discount')} />}
+      footer={
+        <CartFooter cart={cart} totals={totals} commands={commands} onEditDiscount={() => setSheet('discount')} />
+      }
     >
       <Row grow gap="lg" align="stretch">
         <ItemFinder
@@ -104,7 +113,11 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
             onEditLine={setEditedLineKey}
             header={
               <>
-                <CartChips cart={cart} heldCount={heldSalesQuery.data?.length ?? 0} onOpenSheet={setSheet} />
+                <CartChips
+                  cart={cart}
+                  heldCount={isCorrection ? 0 : (heldSalesQuery.data?.length ?? 0)}
+                  onOpenSheet={setSheet}
+                />
                 <ShiftBanner />
                 <PrintFailureBanner />
                 {hasAutosaveFailed && <Banner tone="error" message={t('autosaveFailed')} />}
@@ -120,7 +133,7 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
         <PartyPickerSheet
           role="customer"
           noPartyLabel={t('walkInCustomer')}
-          onSelect={(party) => store.updateCart((current) => setCartCustomer(current, party, settings))}
+          onSelect={selectCustomer}
           onDismiss={closeSheet}
         />
       )}
@@ -133,6 +146,7 @@ function SaleEditor(props: ScreenProps<'Sale'>): ReactElement {
 
 export function SaleScreen(props: ScreenProps<'Sale'>): ReactNode {
   const { t } = useTranslation('sales');
+  useCorrectionCartDisposal();
   return (
     <QueryScreen title={t('title')} query={useCartLoader()}>
       {() => <SaleEditor {...props} />}

@@ -1,12 +1,13 @@
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { PaymentScreen } from './payment/PaymentScreen';
 import { SaleScreen } from './SaleScreen';
 
 export type SalesRoutes = {
-  /** `sourceDocumentId` is a quote to convert, or a voided sale or quote to reissue. `scannedText` adds its item. */
-  Sale: { sourceDocumentId?: string; scannedText?: string; showsHeldSales?: boolean } | undefined;
-  /** Pays for the cart of the `Sale` screen. */
-  SalePayment: undefined;
+  /** `quoteId` is a quote to convert. `scannedText` adds its item. */
+  Sale: ({ quoteId?: string; scannedText?: string; showsHeldSales?: boolean } & CorrectionParameters) | undefined;
+  /** Pays for the cart of the `Sale` screen that has the same `corrects`. */
+  SalePayment: CorrectionParameters;
 };
 
 export const salesScreens: ScreenDefinitions<SalesRoutes> = {

@@ -2,6 +2,7 @@ import { buildCartInput, postQuote } from '@retail/core/services/sales';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePostingCommand } from '../corrections';
 import { usePostingPrint } from '../printing';
 import { useCartSettings, useCartStore } from './cart/useCart';
 
@@ -19,9 +20,11 @@ export function useCartCommands(): CartCommands {
   const settings = useCartSettings();
   const printPostedDocument = usePostingPrint();
   const holdCommand = useCommand<void, void>(() => store.holdCart(), { onSuccess: () => showToast(t('held.done')) });
-  const quoteCommand = useCommand(postQuote, {
+  const { command, showReplacement } = usePostingCommand(postQuote);
+  const quoteCommand = useCommand(command, {
     onSuccess(quote) {
       store.completeCart(quote);
+      showReplacement?.(quote);
       printPostedDocument(quote);
     },
   });

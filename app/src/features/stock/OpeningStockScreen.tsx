@@ -19,6 +19,7 @@ import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSessionState } from '../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
+import { usePostingCommand } from '../corrections';
 import { BatchFields, buildBatchEntries } from './BatchFields';
 import { WarehousePicker } from './warehouses/WarehousePicker';
 
@@ -34,14 +35,16 @@ function OpeningStockForm({ source, defaults, onWarehouseChange }: OpeningStockF
   const { showToast } = useDialogs();
   const { stock, batches, cost } = defaults;
   const { item } = stock;
-  const { form, control, submitForm, isPending, confirmDiscard } = useCommandForm(postOpeningStock, {
+  const { command, showReplacement, previewLabel } = usePostingCommand(postOpeningStock);
+  const { form, control, submitForm, isPending, confirmDiscard } = useCommandForm(command, {
     defaultValues: {
       id: useNewId(),
       ...source,
       batches: buildBatchEntries(stock, batches),
       cost,
     },
-    onSuccess() {
+    onSuccess(document) {
+      if (showReplacement) return showReplacement(document);
       showToast(t('common:saved'));
       navigation.goBack();
     },
@@ -50,14 +53,14 @@ function OpeningStockForm({ source, defaults, onWarehouseChange }: OpeningStockF
   return (
     <Screen
       title={t('documentTypes.openingStock')}
-      footer={<Button label={t('common:save')} onPress={submitForm} isPending={isPending} />}
+      footer={<Button label={previewLabel ?? t('common:save')} onPress={submitForm} isPending={isPending} />}
     >
       <Column>
         <Text variant="subtitle" bold>
           {item.name}
         </Text>
         <Text variant="label" color="secondaryText">
-          {t(source.sourceDocumentId ? 'opening.reissueHint' : 'opening.hint')}
+          {t(source.sourceDocumentId ? 'opening.correctionHint' : 'opening.hint')}
         </Text>
       </Column>
       <WarehousePicker value={source.warehouseId} onChange={(id) => confirmDiscard(() => onWarehouseChange(id))} />
@@ -78,7 +81,7 @@ export function OpeningStockScreen({ route }: ScreenProps<'OpeningStock'>): Reac
   const { t } = useTranslation('stock');
   const { device } = useSessionState();
   const [warehouseId, setWarehouseId] = useState(route.params.warehouseId ?? device.warehouseId);
-  const source = { ...route.params, warehouseId };
+  const source = { itemId: route.params.itemId, warehouseId, sourceDocumentId: route.params.corrects?.id };
   return (
     <QueryScreen title={t('documentTypes.openingStock')} query={useServiceQuery(getOpeningDefaults, source)}>
       {(defaults) => (

@@ -1,4 +1,5 @@
 import { VIEW_REORDER, type ItemLot } from '@retail/core/services/stock';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { StockAlertsScreen } from './alerts/StockAlertsScreen';
 import { CountReviewScreen } from './count/CountReviewScreen';
@@ -17,10 +18,10 @@ import { WarehouseStockScreen } from './warehouses/WarehouseStockScreen';
 export type StockRoutes = {
   StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
   StockOperations: undefined;
-  /** `sourceDocumentId` is a voided opening stock to reissue. `warehouseId` defaults to the device's. */
-  OpeningStock: { itemId: string; warehouseId?: string; sourceDocumentId?: string };
+  /** `warehouseId` defaults to the device's. */
+  OpeningStock: { itemId: string; warehouseId?: string } & CorrectionParameters;
   /** The count opens with the sheet of `itemId`. */
-  StockCount: { itemId: string } | undefined;
+  StockCount: ({ itemId?: string } & CorrectionParameters) | undefined;
   CountReview: undefined;
   StockTransfer: OutboundParameters;
   WriteOff: OutboundParameters;

@@ -3,6 +3,7 @@ import { postWriteOff, saveCountLine } from '@retail/core/services/stock';
 import { addItem, addParty, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
 import { addCount, addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
+import { approveCorrection } from '../../../test/support/documentInteractions';
 import {
   expectValue,
   fillField,
@@ -206,22 +207,20 @@ it('keeps an unfinished write-off', async () => {
   await expectValue('Water', '3');
 });
 
-it('voids and reissues a write-off', async () => {
+it('corrects a write-off', async () => {
   const { session, itemId } = await createStockedShop();
   await postWriteOff(session, { ...buildOutboundInput(session, itemId, 3000, LOT), reason: 'lost' });
   await openOperation(session, 'Stock documents');
   await pressButton(/M-W-1/);
 
   await pressButton('More actions');
-  await pressButton('Void and reissue');
-  await fillField(/Reason/, 'Wrong quantity');
-  await pressButton(/^Void/);
-  await screen.findByLabelText('Save write-off');
+  await pressButton('Correct');
+  await screen.findByLabelText('Preview the correction');
   await pressButton('Water');
   await fillField('Quantity (piece)', '2');
   await pressButton('Done');
   await expectValue('Water', '2');
-  await pressButton('Save write-off');
+  await approveCorrection();
 
   await expectValue('Change in stock value', '−1,000 IQD');
 });

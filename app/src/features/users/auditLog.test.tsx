@@ -15,6 +15,12 @@ import { createAppSession, launchUnlockedApp } from '../../../test/support/launc
 const SENTENCE_CASES = [
   { event: 'void', subject: 'M-S-1', details: { reason: 'Typo' }, expected: 'Document M-S-1 was voided. Reason: Typo' },
   {
+    event: 'correction',
+    subject: 'M-S-1',
+    details: { replacementNumber: 'M-S-2', reason: 'Typo' },
+    expected: 'Document M-S-1 was corrected, and M-S-2 replaces it. Typo',
+  },
+  {
     event: 'approval',
     details: { code: 'floatShort', amount: '5,000', currency: 'IQD', approverName: 'Omar' },
     expected: 'Omar approved this warning: The shift opens with the cash short by 5,000 IQD.',

@@ -9,6 +9,7 @@ import { PickerInput } from '../../components/form/PickerInput';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
+import { useCorrectionQuery } from '../../hooks/useCorrectionQuery';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { OpenItemRow } from '../debts';
 
@@ -23,7 +24,8 @@ export function OpenItemsField({ control, filter, chosenItems }: OpenItemsFieldP
   const { t } = useTranslation(['debts', 'common']);
   const { field } = useController({ control, name: 'chosenItemIds' });
   const [isOpen, setIsOpen] = useState(false);
-  const query = usePagedQuery(listSettleableItems, filter, { enabled: isOpen });
+  const listItems = useCorrectionQuery(listSettleableItems);
+  const query = usePagedQuery(listItems, filter, { enabled: isOpen });
   const chosenIds = field.value ?? [];
   const chosenNumbers = chosenIds.flatMap(
     (id) => chosenItems.find((item) => item.documentId === id)?.documentNumber ?? [],

@@ -22,11 +22,13 @@ import { useCommandForm } from '../../components/form/useCommandForm';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useOnlyBankAccountId } from '../../hooks/useBankAccounts';
+import { useCorrectionQuery } from '../../hooks/useCorrectionQuery';
 import { useNewId } from '../../hooks/useNewId';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { usePermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { ChequeFields, EndorsedChequeField } from '../cheques';
+import { usePostingCommand } from '../corrections';
 import { DocumentRateFields } from '../currencies';
 import { useBalanceFormat } from '../debts';
 import { PartyField } from '../partyPicker';
@@ -52,10 +54,12 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const formatBalance = useBalanceFormat();
   const canEndorse = usePermission('cheques.manage');
   const methods = VOUCHER_METHODS[direction].filter((method) => canEndorse || method !== 'endorsement');
-  const { form, control, submitForm, isPending } = useCommandForm(direction === 'in' ? postReceipt : postPayment, {
+  const { command, showReplacement, previewLabel } = usePostingCommand(direction === 'in' ? postReceipt : postPayment);
+  const { form, control, submitForm, isPending } = useCommandForm(command, {
     defaultValues: { id: useNewId(), accountId: useOnlyBankAccountId(), ...draft },
     onSuccess(voucher) {
-      navigation.replace('DocumentDetail', { documentId: voucher.id });
+      if (showReplacement) showReplacement(voucher);
+      else navigation.replace('DocumentDetail', { documentId: voucher.id });
       printPostedDocument(voucher);
     },
   });
@@ -64,7 +68,9 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
   const { partyId, method, currency, debtCurrency, settledAmount } = values;
   const hasEndorsedCheque = method === 'endorsement' && !!values.endorsedChequeId;
   const previewRequest = { ...values, direction, debtCurrency: debtCurrency ?? '' };
-  const { data: preview } = useServiceQuery(previewVoucher, previewRequest, { keepsPreviousData: true });
+  const { data: preview } = useServiceQuery(useCorrectionQuery(previewVoucher), previewRequest, {
+    keepsPreviousData: true,
+  });
   const { selectParty, selectDebtCurrency, selectPaymentCurrency } = useVoucherCurrencies(form, direction, preview);
 
   const footer = (
@@ -72,7 +78,7 @@ export function VoucherForm({ title, direction, draft }: VoucherFormProps): Reac
       {preview?.settlement && (
         <AmountRow label={t('voucher.balanceAfter')} value={formatBalance(preview.balanceAfter, preview.currency)} />
       )}
-      <Button label={t('common:save')} onPress={submitForm} isPending={isPending} />
+      <Button label={previewLabel ?? t('common:save')} onPress={submitForm} isPending={isPending} />
     </>
   );
 

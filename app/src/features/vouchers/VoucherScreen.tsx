@@ -43,7 +43,8 @@ function PartyChoice({ title, direction, onSelect }: PartyChoiceProps): ReactEle
 
 export function VoucherScreen({ route, navigation }: ScreenProps<'Voucher'>): ReactElement {
   const { t } = useTranslation('documentTypes');
-  const { initialValues, ...request } = route.params;
+  const { initialValues, corrects, ...parameters } = route.params;
+  const request = { ...parameters, sourceDocumentId: corrects?.id };
   const { direction } = request;
   const title = t(VOUCHER_TYPES[direction]);
   const hasParty = !!(request.partyId ?? request.sourceDocumentId);

@@ -26,13 +26,13 @@ export function VoucherView({
   const { getAccountName } = useFormat();
   const { id, tender, settlement } = voucher;
   const direction = VOUCHER_DIRECTIONS[voucher.type];
-  const canReissue = usePermission(VOUCHER_PERMISSIONS[direction]);
+  const canPost = usePermission(VOUCHER_PERMISSIONS[direction]);
   return (
     <DocumentScreen
       document={voucher}
       status={status}
       actions={<PrintActions document={voucher} />}
-      onReissue={canReissue ? () => navigation.navigate('Voucher', { direction, sourceDocumentId: id }) : undefined}
+      onCorrect={canPost ? (corrects) => navigation.push('Voucher', { direction, corrects }) : undefined}
     >
       <PartyAmountCard value={voucher} note={voucher.note}>
         <SettlementAmounts settlement={settlement} isConverted={settlement.currency !== voucher.currency} />

@@ -1,9 +1,11 @@
 import { VOUCHER_PERMISSIONS, type VoucherDraft, type VoucherDraftRequest } from '@retail/core/services/debts';
+import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { VoucherScreen } from './VoucherScreen';
 
 export type VouchersRoutes = {
-  Voucher: VoucherDraftRequest & { initialValues?: Partial<VoucherDraft> };
+  Voucher: Omit<VoucherDraftRequest, 'sourceDocumentId'> &
+    CorrectionParameters & { initialValues?: Partial<VoucherDraft> };
 };
 
 export const vouchersScreens: ScreenDefinitions<VouchersRoutes> = {

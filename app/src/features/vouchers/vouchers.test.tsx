@@ -2,6 +2,7 @@ import { createCurrency, updateCurrency } from '@retail/core/services/currencies
 import { addDebtParty } from '@retail/core/test/debtFixtures';
 import { addCurrency } from '@retail/core/test/fixtures';
 import { screen } from '@testing-library/react-native';
+import { approveCorrection } from '../../../test/support/documentInteractions';
 import { expectValue, fillField, openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -181,7 +182,7 @@ it('pays a supplier from a bank account that is created in the voucher', async (
   await expectValue('Bank', 'Rasheed');
 });
 
-it('voids a receipt and reissues it with another amount', async () => {
+it('corrects the amount of a receipt', async () => {
   const shop = await createShop();
   await shop.addCreditSale('5000');
   await shop.addReceipt('2000');
@@ -190,12 +191,10 @@ it('voids a receipt and reissues it with another amount', async () => {
   await screen.findByText('What it settles');
 
   await pressButton('More actions');
-  await pressButton('Void and reissue');
-  await fillField('Reason', 'Wrong amount');
-  await pressButton('Void document');
+  await pressButton('Correct');
   await screen.findByDisplayValue('2000');
   await fillField('Amount', '2500');
-  await pressButton('Save');
+  await approveCorrection();
 
   await expectValue('M-S-1', '2,500 IQD');
 });

@@ -3,6 +3,7 @@ import { CURRENCY_SYMBOL } from '../currencySymbol';
 export const sales = {
   title: 'بيع',
   pay: 'الدفع',
+  customerTier: { retail: 'صارت أسعار القائمة بسعر المفرد.', wholesale: 'صارت أسعار القائمة بسعر الجملة.' },
   walkInCustomer: 'زبون نقدي',
   customer: 'الزبون',
   lineCount_zero: 'لا أصناف',

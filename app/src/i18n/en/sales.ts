@@ -3,6 +3,7 @@ import { CURRENCY_SYMBOL } from '../currencySymbol';
 export const sales = {
   title: 'Sale',
   pay: 'Pay',
+  customerTier: { retail: 'List prices are now retail prices.', wholesale: 'List prices are now wholesale prices.' },
   walkInCustomer: 'Cash customer',
   customer: 'Customer',
   lineCount_one: '{{count}} item',

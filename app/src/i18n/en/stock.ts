@@ -23,7 +23,7 @@ export const stock = {
   },
   opening: {
     hint: 'Enter all that you have of this item. The difference is recorded as opening capital, not as a purchase or a loss.',
-    reissueHint: 'Enter what you had on the date of the voided document. Later sales and purchases still apply.',
+    correctionHint: 'Enter what you had on the date of this document. Later sales and purchases still apply.',
     cost: 'Cost of one {{unitName}}',
     costHint: 'Applies to the quantity that you add.',
   },

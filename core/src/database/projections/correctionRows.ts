@@ -19,6 +19,7 @@ function buildCorrectionRows({ document, summary, lines }: DocumentEntry): Corre
     firstVersionId: document.correction.firstVersionId,
     path: document.correction.path.map((id) => `${id}/`).join(''),
     replacedId: document.replaces?.id ?? null,
+    businessDate: document.businessDate,
     partyId: summary.partyId ?? null,
     currency: debtLine?.currency ?? summary.currency ?? document.baseCurrency,
     isOverruled: 0,

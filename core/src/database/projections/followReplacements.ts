@@ -1,5 +1,5 @@
 import { getDocumentEffects, negate } from '../../domain';
-import { getLatestVersionId, loadDocumentVersions, type DocumentVersions } from '../documentVersions';
+import { loadDocumentVersions, type DocumentVersions } from '../documentVersions';
 import { toSqlList, type Db } from '../queryBuilder';
 import type { DocumentEntry } from './correctionRows';
 import type { ProjectionBatch } from './ProjectionBatch';
@@ -71,11 +71,10 @@ export async function moveTotalsToReplacements(
     totals.addRow('open_item_settlements', -1, row);
   }
   for (const row of await db.selectFrom('cleared_bank_entries').selectAll().where('documentId', 'in', ids).execute()) {
-    const versions = versionsById.get(row.documentId);
-    const documentId = versions ? getLatestVersionId(versions) : row.documentId;
-    totals.addRow('cleared_bank_entries', 1, { ...row, documentId });
+    const { documentId, businessDate } = versionsById.get(row.documentId)?.replacements[0] ?? row;
+    totals.addRow('cleared_bank_entries', 1, { ...row, documentId, businessDate });
     totals.addRow('cleared_bank_entries', -1, { ...row });
-    totals.addRow('uncleared_bank_entries', -1, { ...row, documentId });
+    totals.addRow('uncleared_bank_entries', -1, { ...row, documentId, businessDate });
     totals.addRow('uncleared_bank_entries', 1, row);
   }
   await totals.flush(db);

@@ -77,6 +77,7 @@ export const DOCUMENT_TABLES = {
       path: text(),
       /** Null unless the document is a replacement. */
       replacedId: nullable(text()),
+      businessDate: text<IsoDate>(),
       /** The party and the currency of the debt that the document could have. */
       partyId: nullable(text()),
       currency: text(),

@@ -1,2 +1,2 @@
 export * from './documentChanges';
-export * from './suggestMoneyAnswer';
+export * from './moneyQuestion';

@@ -361,7 +361,7 @@ export const PARTY_LEDGER_TYPES = listDocumentTypes(
 );
 
 /** One command posts all of these, and its accounts decide the type. */
-const MONEY_TRANSFER_TYPES: readonly DocumentType[] = ['moneyTransfer', 'drawing', 'capitalDeposit', 'ownerBoxEntry'];
+const MONEY_TRANSFER_TYPES: readonly DocumentType[] = ['moneyTransfer', 'drawing', 'capitalDeposit'];
 
 export function canReplaceType(originalType: DocumentType, type: DocumentType): boolean {
   return type === originalType || [originalType, type].every((member) => MONEY_TRANSFER_TYPES.includes(member));

@@ -5,6 +5,7 @@ export * from './invoiceEffects';
 export * from './invoiceTraits';
 export * from './originalInvoice';
 export * from './originalPayments';
+export * from './originalReturn';
 export * from './pricing';
 export * from './returnLines';
 export * from './returnRows';

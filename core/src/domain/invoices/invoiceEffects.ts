@@ -1,15 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { sumQuantities } from '../batches';
-import {
-  buildBaseCurrencyLine,
-  reverseJournalLine,
-  type DocumentSummary,
-  type EffectsByType,
-  type ItemSale,
-  type JournalLine,
-  type StockMove,
-  type TaxLine,
-} from '../ledger';
+import { buildBaseCurrencyLine, getRulesVersion, reverseJournalLine, type DocumentSummary, type EffectsByType, type ItemSale, type JournalLine, type StockMove, type TaxLine } from '../ledger';
 import { negate, parseQuantity, parseStoredCost, type UnitCost } from '../values';
 import type { Invoice, InvoiceLine } from './invoice';
 
@@ -89,7 +80,7 @@ function getLineUnitCost(line: InvoiceLine): UnitCost {
 function buildStockMoves(invoice: TradeInvoice): StockMove[] {
   const source = invoice.type === 'saleReturn' ? invoice.source : undefined;
   // Returns of schema version 2 keep the values with which they were released.
-  const repricesOversold = source && invoice.schemaVersion > 2;
+  const repricesOversold = source && getRulesVersion(invoice) > 2;
   return invoice.lines.flatMap((line) =>
     line.allocations.map(({ lotNumber, expiryDate, quantityThousandths }) => ({
       kind: invoice.type,

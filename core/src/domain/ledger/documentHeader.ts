@@ -54,7 +54,7 @@ export const documentHeaderSchema = z.object({
   /** Of the unvoided documents that share a key, only the earliest is effective. */
   deduplicationKey: z.string().optional(),
   /** The voided document whose next version this is, and whose `DocumentPosition` it has. */
-  replaces: documentLinkSchema.optional(),
+  replaces: documentLinkSchema.extend({ rulesVersion: schemaVersionSchema }).optional(),
   correction: correctionMarkSchema.optional(),
   stockCountAdjustments: z.array(stockCountAdjustmentSchema).optional(),
 });
@@ -62,6 +62,11 @@ export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
 
 /** The order of a document among stock moves and counts, and the shift and user whose totals include it. */
 export type DocumentPosition = Pick<DocumentHeader, 'hlc' | 'shiftId' | 'userId' | 'userName'>;
+
+/** The schema version whose rules give a document its meaning. A replacement keeps its original's. */
+export function getRulesVersion({ schemaVersion, replaces }: DocumentHeader): number {
+  return replaces?.rulesVersion ?? schemaVersion;
+}
 
 export function getFirstVersionId({ id, replaces, correction }: DocumentHeader): string {
   return replaces && correction ? correction.firstVersionId : id;

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { batchQuantitySchema, UNTRACKED_BATCH } from '../batches';
 import {
@@ -40,7 +41,11 @@ const countSchema = stockBodySchema.extend({ lines: z.array(countLineSchema) });
 
 export const stockDocumentSchemas = [
   countSchema.extend({ type: z.literal('openingStock') }),
-  countSchema.extend({ type: z.literal('stockCount') }),
+  countSchema.extend({
+    type: z.literal('stockCount'),
+    /** In the later documents of a count that exceeds `MAX_STOCK_LINE_COUNT`. */
+    firstPartId: idSchema.optional(),
+  }),
   stockBodySchema.extend({ type: z.literal('stockTransfer'), targetWarehouseId: idSchema }),
   stockBodySchema.extend({ type: z.literal('writeOff'), reason: writeOffReasonSchema }),
 ] as const;
@@ -86,7 +91,10 @@ function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: s
 
 export const stockDocumentEffects: EffectsByType<StockDocument> = {
   openingStock: { buildSummary: buildItemsSummary, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
-  stockCount: { buildSummary: buildItemsSummary, buildStockMoves: (count) => buildCountMoves(count, 'count') },
+  stockCount: {
+    buildSummary: (count) => ({ ...buildItemsSummary(count), companionIds: compact([count.firstPartId]) }),
+    buildStockMoves: (count) => buildCountMoves(count, 'count'),
+  },
   stockTransfer: {
     buildSummary: buildItemsSummary,
     buildStockMoves: ({ lines, warehouseId, targetWarehouseId }) => [

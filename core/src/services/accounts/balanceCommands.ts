@@ -11,7 +11,7 @@ import {
   positiveDecimalField,
 } from '../../domain';
 import { findLastKeyedDocument } from '../documents';
-import { definePostingCommand, getAccountOpeningKey, postDocument, requireConfirmation } from '../framework';
+import { definePostingCommand, findOriginal, getAccountOpeningKey, postDocument, requireConfirmation } from '../framework';
 import {
   buildMovement,
   getAccountBalance,
@@ -75,7 +75,10 @@ export const postCashReconciliation = definePostingCommand({
     const { db } = context;
     const account = await resolveMoneyAccount(context, accountId, { types: ['cashRegister'] });
     const counted = await parseCurrencyAmount(db, input.counted, currency, 'counted');
-    const { amount: expected } = await getAccountBalance(db, account, currency);
+    const original = findOriginal(context, ['cashReconciliation']);
+    if (original && (original.movement.account.id !== account.id || original.movement.currency !== currency))
+      throw new BusinessRuleError('notCorrectable');
+    const expected = original?.expected ?? (await getAccountBalance(db, account, currency)).amount;
     const movement = await buildMovement(db, account, { currency, amount: counted - expected });
     return postDocument(context, 'cashReconciliation', { id, movement, expected, counted, note });
   },

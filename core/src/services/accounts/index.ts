@@ -1,3 +1,4 @@
+export * from './documentInputs';
 export { listBookEntries, type AccountEntry, type BookEntry, type BookKey } from './accountBook';
 export { getAccountBalances, listAccountBalances, type AccountBalances } from './accountQueries';
 export {
@@ -18,6 +19,7 @@ export {
   saveStatementDraft,
   selectBankEntries,
   toggleBankEntry,
+  type DraftKey,
 } from './reconciliationDraft';
 export { getReconciliationState, listUnclearedEntries, type ReconciliationState } from './reconciliationQueries';
 export {

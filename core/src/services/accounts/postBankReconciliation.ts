@@ -1,5 +1,6 @@
-import { sumBy } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { listLatestVersionIds } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -14,10 +15,13 @@ import {
   type MoneyAccount,
 } from '../../domain';
 import { shopAccountSchema } from '../../domain/accounts';
+import type { ExpenseEntry } from '../../domain/expenses';
 import { buildNextSeriesKey } from '../documents';
 import { buildEntryFields } from '../expenses';
 import {
   definePostingCommand,
+  findDocument,
+  findOriginal,
   getFirstOpenDate,
   getMasterRecord,
   postDocument,
@@ -26,10 +30,10 @@ import {
   type CommandContext,
 } from '../framework';
 import { resolveMoneyAccount } from '../money';
-import { bookKeySchema, getDraftId, listSelectedEntries, type SelectedEntry } from './reconciliationDraft';
+import { draftKeySchema, getDraftId, listSelectedEntries, type SelectedEntry } from './reconciliationDraft';
 import { getReconciliationKeyPrefix, loadReconciliationStart } from './reconciliationQueries';
 
-const reconciliationInputSchema = bookKeySchema.extend({
+const reconciliationInputSchema = draftKeySchema.extend({
   id: idSchema,
   statementDate: dateField,
   statementBalance: decimalField,
@@ -51,6 +55,14 @@ async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: str
   return `adjustment:${reconciliationKey}:${earlierReconciliations.length}`;
 }
 
+/** The adjustment of the reconciliation that is being corrected, which the correction has voided. */
+async function findOriginalAdjustment(context: CommandContext): Promise<ExpenseEntry | null> {
+  const adjustmentId = findOriginal(context, ['bankReconciliation'])?.adjustmentId;
+  if (!adjustmentId) return null;
+  const [latestId = adjustmentId] = await listLatestVersionIds(context.db, [adjustmentId]);
+  return (await findDocument(context.db, latestId, ['expense', 'otherIncome']))?.document ?? null;
+}
+
 /** Posts a negative `difference` as an expense, and a positive one as other income. */
 async function postAdjustment(
   context: CommandContext,
@@ -58,18 +70,30 @@ async function postAdjustment(
   { account, difference, reconciliationKey }: { account: MoneyAccount; difference: number; reconciliationKey: string },
 ): Promise<SelectedEntry> {
   const type = difference < 0 ? 'expense' : 'otherIncome';
-  const businessDate = await getFirstOpenDate(context.db, input.statementDate);
+  const original = await findOriginalAdjustment(context);
+  const kept = original?.type === type ? original : null;
+  const isSameStatement = findOriginal(context, ['bankReconciliation'])?.statementDate === input.statementDate;
+  const businessDate = await getFirstOpenDate(
+    context.db,
+    kept && isSameStatement ? kept.businessDate : input.statementDate,
+  );
   const fields = await buildEntryFields(context, type, {
     account,
     businessDate,
-    categoryId: input.adjustmentCategoryId,
+    categoryId: input.adjustmentCategoryId ?? kept?.category?.id ?? null,
     currency: input.currency,
     total: Math.abs(difference),
     vatRate: '0',
     note: input.adjustmentNote,
+    ...(kept && pick(kept, ['vatRate', 'note', 'exchangeRate', 'externalNumber'])),
   });
-  const deduplicationKey = await buildAdjustmentKey(context, reconciliationKey);
-  const { id, number } = await postDocument(context, type, { ...fields, businessDate, deduplicationKey });
+  const { id, number } = await postDocument(context, type, {
+    ...fields,
+    movement: kept?.movement.amount === difference ? kept.movement : fields.movement,
+    businessDate,
+    deduplicationKey: await buildAdjustmentKey(context, reconciliationKey),
+    position: original ?? undefined,
+  });
   return { businessDate, documentId: id, number, amount: difference };
 }
 
@@ -95,9 +119,11 @@ export const postBankReconciliation = definePostingCommand({
     const reconciliationKey = buildNextSeriesKey(getReconciliationKeyPrefix(input), previous);
     let adjustment: SelectedEntry | undefined;
     if (difference !== 0) {
+      if ((await findOriginalAdjustment(context))?.movement.amount !== difference) {
       requireConfirmation(context, difference < 0 ? 'statementShortfall' : 'statementSurplus', {
         amount: formatAmount(Math.abs(difference), currency),
       });
+      }
       adjustment = await postAdjustment(context, input, { account, difference, reconciliationKey });
       entries.push(adjustment);
     }

@@ -15,7 +15,7 @@ import {
 } from '../framework';
 import { getAccountBalance } from '../money';
 import { getEntrySearchText, type AccountEntry, type BookKey } from './accountBook';
-import { listSelectedEntries, loadDraft, type StatementText } from './reconciliationDraft';
+import { listSelectedEntries, loadDraft, type DraftKey, type StatementText } from './reconciliationDraft';
 
 export interface ReconciliationStart {
   previous: DocumentOf<'bankReconciliation'> | null;
@@ -52,7 +52,7 @@ export async function loadReconciliationStart(db: Db, book: BookKey): Promise<Re
 /** This device's draft of the book's next reconciliation. */
 export const getReconciliationState = defineQuery({
   permission: 'accounts.manage',
-  async run({ db }, book: BookKey): Promise<ReconciliationState> {
+  async run({ db }, book: DraftKey): Promise<ReconciliationState> {
     const { previous, openingBalance } = await loadReconciliationStart(db, book);
     const entries = await listSelectedEntries(db, book);
     return {

@@ -16,7 +16,14 @@ import {
 } from '../../domain';
 import { calculateSettledVat, type VatAmounts } from '../../domain/accounts';
 import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
-import { definePostingCommand, defineQuery, getBaseCurrency, postDocument } from '../framework';
+import {
+  definePostingCommand,
+  defineQuery,
+  findOriginal,
+  getBaseCurrency,
+  postDocument,
+  type CommandContext,
+} from '../framework';
 import { buildMovement, resolveMoneyAccount } from '../money';
 
 const OPENING_KEY = 'openingVat';
@@ -129,6 +136,24 @@ const settlementInputSchema = z.object({
 });
 export type VatSettlementInput = z.input<typeof settlementInputSchema>;
 
+/** `change` is the money account's. A correction of neither period nor amount keeps the original's, which were filed. */
+async function settleVatPosition(
+  context: CommandContext,
+  periodEnd: IsoDate,
+  amount: number,
+): Promise<VatAmounts & { change: number }> {
+  const original = findOriginal(context, ['vatSettlement']);
+  if (original?.periodEnd === periodEnd && Math.abs(original.movement.amount) === amount)
+    return { outputVat: original.outputVat, inputVat: original.inputVat, change: original.movement.amount };
+
+  const { vatDue, unsettled } = await loadVatPosition(context.db, periodEnd);
+  if (amount > Math.abs(vatDue)) {
+    const parameters = { amount: formatAmount(Math.abs(vatDue), await getBaseCurrency(context.db)) };
+    throw new BusinessRuleError('vatSettlementTooLarge', parameters, 'amount');
+  }
+  return { ...calculateSettledVat(unsettled, amount), change: vatDue > 0 ? negate(amount) : amount };
+}
+
 /** Pays all or part of the VAT that is due through `periodEnd`, or records its refund. */
 export const postVatSettlement = definePostingCommand({
   documentType: 'vatSettlement',
@@ -142,13 +167,7 @@ export const postVatSettlement = definePostingCommand({
 
     const baseCurrency = await getBaseCurrency(db);
     const amount = parseAmount(input.amount, baseCurrency, 'amount');
-    const { vatDue, unsettled } = await loadVatPosition(db, periodEnd);
-    if (amount > Math.abs(vatDue))
-      throw new BusinessRuleError(
-        'vatSettlementTooLarge',
-        { amount: formatAmount(Math.abs(vatDue), baseCurrency) },
-        'amount',
-      );
+    const { change, ...settledVat } = await settleVatPosition(context, periodEnd, amount);
 
     return postDocument(context, 'vatSettlement', {
       id,
@@ -156,11 +175,8 @@ export const postVatSettlement = definePostingCommand({
       deduplicationKey: buildNextSeriesKey(SETTLEMENT_KEY_PREFIX, previous),
       previousId: previous?.id ?? null,
       periodEnd,
-      ...calculateSettledVat(unsettled, amount),
-      movement: await buildMovement(db, account, {
-        currency: baseCurrency.id,
-        amount: vatDue > 0 ? negate(amount) : amount,
-      }),
+      ...settledVat,
+      movement: await buildMovement(db, account, { currency: baseCurrency.id, amount: change }),
     });
   },
 });

@@ -17,7 +17,6 @@ import { followCorrectedBatches } from '../batches';
 import {
   auditApprovals,
   buildAuditSubject,
-  createId,
   defineCommand,
   defineDryRun,
   defineQuery,
@@ -26,6 +25,7 @@ import {
   getMasterRecord,
   requireApproval,
   writeAuditEvent,
+  writeDocument,
   type Command,
   type CommandContext,
   type Query,
@@ -35,7 +35,7 @@ import { requireCompatibleReturns } from '../invoices';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
 import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
 import { getCorrectableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
-import { settleAfterVoids, startCorrection, writeVoid, type CorrectionContext } from './writeVoid';
+import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
 
 /** The command that posts a document of the original's type, such as `postSale`, and its input. */
 export interface ReplacementRequest<Input extends { id: string } = { id: string }> {
@@ -65,17 +65,8 @@ interface WrittenCorrection extends VoidTarget {
   moneyDifference: MoneyDifference;
 }
 
-/** Returns the context in which the replacement is posted. */
-async function voidOriginal(
-  context: CommandContext,
-  { document, status, companions }: VoidTarget,
-  { replacementId, reason }: { replacementId: string | null; reason: string },
-): Promise<CorrectionContext> {
-  const correctionId = createId(context.platform);
-  const correctionContext = await startCorrection(context, document, { correctionId, replacementId });
-  const voidedDocuments = status === 'voided' ? [] : [document, ...companions];
-  for (const target of voidedDocuments) await writeVoid(correctionContext, target, { reason });
-  return correctionContext;
+function listVoidedDocuments({ document, status, companions }: VoidTarget): PostedDocument[] {
+  return status === 'voided' ? [] : [document, ...companions];
 }
 
 async function writeCorrection(
@@ -86,7 +77,8 @@ async function writeCorrection(
   const target = await getCorrectableDocument(context, documentId);
   const { document: original } = target;
   const listMoneyChanges = await trackMoneyChanges(db);
-  const correctionContext = await voidOriginal(context, target, { replacementId: input.id, reason });
+  const correctionContext = await startCorrection(context, original, { replacementId: input.id });
+  for (const document of listVoidedDocuments(target)) await writeVoid(correctionContext, document, { reason });
 
   await command.runInContext(correctionContext, input as never);
   const { document: replacement } = await getDocument(db, input.id);
@@ -175,7 +167,11 @@ const runWithoutOriginal = defineDryRun({
   inputSchema: z.object({ documentId: idSchema, read: z.custom<(context: CommandContext) => Promise<unknown>>() }),
   async run(context, { documentId, read }) {
     const target = await getCorrectableDocument(context, documentId);
-    return read(await voidOriginal(context, target, { replacementId: null, reason: '' }));
+    const correctionContext = await startCorrection(context, target.document);
+    // Not `writeVoid`, since a query cannot answer the questions of `postDocument`.
+    for (const document of listVoidedDocuments(target))
+      await writeDocument(correctionContext, 'void', { target: document, reason: '', isPrivate: false });
+    return read(correctionContext);
   },
 });
 

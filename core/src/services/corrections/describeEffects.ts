@@ -17,6 +17,7 @@ import {
   type StockedBatch,
 } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
+import { buildMoneyQuestion, type MoneyQuestion } from '../../domain/corrections';
 import { getMasterRecord, loadMasterRecords, type ServiceContext } from '../framework';
 import { getAccountTotals } from '../ledger';
 import { listBalanceChanges, loadBalances } from './balanceChanges';
@@ -57,6 +58,7 @@ export interface CorrectionEffects {
   /** In the base currency. Null for a user without `costs.view`. */
   profit: number | null;
   moneyDifference: MoneyDifference;
+  moneyQuestion: MoneyQuestion | null;
 }
 
 const PROFIT_ACCOUNTS = LEDGER_ACCOUNTS.filter((account) =>
@@ -135,5 +137,6 @@ export async function describeEffects(
     cashShortage: newTotals.cashOverAndShort - oldTotals.cashOverAndShort,
     profit: hasPermission(user, 'costs.view') ? profit : null,
     moneyDifference,
+    moneyQuestion: buildMoneyQuestion(document, replacement, moneyDifference.changes),
   };
 }

@@ -9,4 +9,4 @@ export {
 } from './correctDocument';
 export type { CorrectionEffects, DebtEffect, MoneyEffect, StockEffect } from './describeEffects';
 export type { MoneyDifference } from './moneyDifference';
-export { previewVoid, voidDocument, voidInputSchema } from './voidDocument';
+export { previewVoid, voidDocument, voidInputSchema, type VoidInput } from './voidDocument';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { listLatestVersionIds, listVersionIds, loadDocuments, toSqlList, type Db } from '../../database';
-import type { PostedDocument } from '../../domain';
+import { getFirstVersionId, type PostedDocument } from '../../domain';
 
 /** The effective documents that were posted together with any version of `document`. */
 export async function loadCompanions(db: Db, document: PostedDocument): Promise<PostedDocument[]> {
@@ -38,4 +38,12 @@ export async function loadDependents(db: Db, document: PostedDocument): Promise<
     .where('type', '<>', sql.lit('void'))
     .where('status', '=', sql.lit('effective'));
   return loadDocuments(query.orderBy('hlc'));
+}
+
+/** True if the voided `document` has a later version, or if the correction of a companion has posted it again. */
+export async function isReplaced(db: Db, document: PostedDocument): Promise<boolean> {
+  const [latestId] = await listLatestVersionIds(db, [document.id]);
+  const query = db.selectFrom('documents').where('referenceId', '=', document.id).where('type', '=', sql.lit('void'));
+  const marks = (await loadDocuments(query)).flatMap(({ correction }) => correction ?? []);
+  return latestId !== document.id || marks.some(({ firstVersionId }) => firstVersionId !== getFirstVersionId(document));
 }

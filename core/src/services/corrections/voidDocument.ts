@@ -32,6 +32,7 @@ export const voidInputSchema = z.object({
   reason: nameField,
   moneyAnswer: moneyAnswerSchema.default('recordedWrongly'),
 });
+export type VoidInput = z.input<typeof voidInputSchema>;
 
 async function requireVoidApproval(context: CommandContext, target: PostedDocument): Promise<void> {
   if (hasPermission(context.user, 'documents.void')) return;
@@ -53,9 +54,7 @@ async function writeVoids(
   for (const document of documents) {
     // The void of a duplicate changes nothing, so it must not overrule another device's correction.
     const voidContext =
-      target.status === 'duplicate'
-        ? context
-        : await startCorrection(context, document, { correctionId, replacementId: null });
+      target.status === 'duplicate' ? context : await startCorrection(context, document, { correctionId });
     const listMoneyChanges = await trackMoneyChanges(context.db);
     await writeVoid(voidContext, document, { id: document === target.document ? id : undefined, reason });
     await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'void', details: { reason } });

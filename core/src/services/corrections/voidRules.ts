@@ -9,7 +9,6 @@ import {
   type AccessRule,
   type PostedDocument,
 } from '../../domain';
-import { listLatestVersionIds } from '../../database';
 import {
   getVisibleDocument,
   requireCashierShift,
@@ -18,7 +17,7 @@ import {
   type StoredDocument,
 } from '../framework';
 import { restateDocument } from '../items';
-import { loadCompanions, loadDependents, loadPostingGroup } from './relatedDocuments';
+import { isReplaced, loadCompanions, loadDependents, loadPostingGroup } from './relatedDocuments';
 
 export const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 
@@ -74,8 +73,7 @@ export async function getCorrectableDocument(context: ServiceContext, documentId
   const { document, status } = await getRequestedDocument(context, documentId);
   if (status === 'duplicate') throw new BusinessRuleError('notCorrectable');
   if (status === 'voided') {
-    const [latestId] = await listLatestVersionIds(db, [documentId]);
-    if (latestId !== documentId) throw new BusinessRuleError('alreadyCorrected');
+    if (await isReplaced(db, document)) throw new BusinessRuleError('alreadyCorrected');
     return { document, status, companions: [] };
   }
 

@@ -11,12 +11,8 @@ import {
 } from '../../domain';
 import { writeOffExchangeResidues } from '../accounts';
 import { reallocatePartyCredit } from '../debts';
-import { findDocument, getMasterRecord, postDocument, type CommandContext, type Correction } from '../framework';
+import { createId, findDocument, getMasterRecord, postDocument, type CommandContext } from '../framework';
 import { keepCostOfVoidedReceipts } from '../items';
-
-export interface CorrectionContext extends CommandContext {
-  correction: Correction;
-}
 
 async function buildMark(db: Db, original: PostedDocument, correctionId: string): Promise<CorrectionMark> {
   const firstVersionId = getFirstVersionId(original);
@@ -42,8 +38,11 @@ async function findCashRegisterId(db: Db, original: PostedDocument): Promise<str
 export async function startCorrection(
   context: CommandContext,
   original: PostedDocument,
-  { correctionId, replacementId }: { correctionId: string; replacementId: string | null },
-): Promise<CorrectionContext> {
+  {
+    correctionId = createId(context.platform),
+    replacementId = null,
+  }: { correctionId?: string; replacementId?: string | null } = {},
+): Promise<CommandContext> {
   const mark = await buildMark(context.db, original, correctionId);
   const cashRegisterId = await findCashRegisterId(context.db, original);
   return { ...context, correction: { original, replacementId, mark, cashRegisterId } };

@@ -18,7 +18,7 @@ import {
 import { allocateToItems, applyDirection, convertPayment, sumOpenItems } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
 import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
-import { definePostingCommand, getMasterRecord } from '../framework';
+import { definePostingCommand, findOriginal, getMasterRecord, type ServiceContext } from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import { checkValuation } from './checkValuation';
 import { postPartyDocument } from './creditAllocation';
@@ -64,17 +64,44 @@ export async function findCurrencyOffsetDraft(db: Db, partyId: string): Promise<
   };
 }
 
-/** Allocates the entered amount to the side's oldest open items. It must not exceed the side's balance. */
+/** The form values that post `offset` again as it is. */
+export function toCurrencyOffsetDraft(
+  { party, debt, credit, businessDate, note }: DocumentOf<'currencyOffset'>,
+  getCurrency: (code: string) => Currency,
+): CurrencyOffsetDraft {
+  const toAmountText = ({ allocations, currency }: typeof debt): string =>
+    toMajorUnits(sumOpenItems(allocations).amount, getCurrency(currency));
+  return {
+    partyId: party.id,
+    debtCurrency: debt.currency,
+    debtAmount: toAmountText(debt),
+    creditCurrency: credit.currency,
+    creditAmount: toAmountText(credit),
+    businessDate,
+    note,
+  };
+}
+
+/**
+ * Allocates the entered amount to the side's oldest open items. It must not exceed the side's balance. A correction keeps
+ * a side that it does not change.
+ */
 async function allocateSide(
-  db: Db,
+  context: ServiceContext,
   input: z.output<typeof offsetInputSchema>,
   side: OffsetSideName,
   currency: Currency,
 ): Promise<DocumentOf<'currencyOffset'>[OffsetSideName]> {
+  const { db } = context;
   const { partyId } = input;
   const direction = SIDE_DIRECTIONS[side];
   const field = `${side}Amount` as const;
   const amount = parseAmount(input[field], currency, field);
+  const original = findOriginal(context, ['currencyOffset']);
+  const originalSide = original?.party.id === partyId ? original[side] : null;
+  if (originalSide?.currency === currency.id && sumOpenItems(originalSide.allocations).amount === amount)
+    return originalSide;
+
   const balances = await getSubledgerBalances(db, PARTY_ACCOUNTS, partyId);
   const balance = applyDirection(direction, balances.find((row) => row.currency === currency.id)?.amount ?? 0);
   if (balance <= 0) throw new BusinessRuleError('nothingToOffset');
@@ -95,8 +122,8 @@ export const postCurrencyOffset = definePostingCommand({
     const party = await getMasterRecord(db, 'party', partyId);
     const debtCurrency = await getCurrencyOnDate(context, input.debtCurrency, businessDate);
     const creditCurrency = await getCurrencyOnDate(context, input.creditCurrency, businessDate);
-    const debt = await allocateSide(db, input, 'debt', debtCurrency);
-    const credit = await allocateSide(db, input, 'credit', creditCurrency);
+    const debt = await allocateSide(context, input, 'debt', debtCurrency);
+    const credit = await allocateSide(context, input, 'credit', creditCurrency);
 
     const { amount } = sumOpenItems(debt.allocations);
     const creditAmount = sumOpenItems(credit.allocations).amount;

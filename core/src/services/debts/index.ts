@@ -7,7 +7,7 @@ export {
   postPartyDocument,
   reallocatePartyCredit,
 } from './creditAllocation';
-export { postCurrencyOffset, type CurrencyOffsetDraft } from './currencyOffset';
+export { postCurrencyOffset, toCurrencyOffsetDraft, type CurrencyOffsetDraft } from './currencyOffset';
 export { getStatementAccessRule, VIEW_DEBTS, VIEW_PAYABLES, VOUCHER_PERMISSIONS } from './debtAccess';
 export {
   getDebtTotals,

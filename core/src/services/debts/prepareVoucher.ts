@@ -19,16 +19,18 @@ import {
   convertPayment,
   settleDebts,
   sumOpenItems,
+  VOUCHER_TYPES,
   type DebtSettlement,
   type MoneyDirection,
   type OpenItem,
   type PartyAmount,
 } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
-import type { ServiceContext } from '../framework';
+import { findOriginal, type ServiceContext } from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import type { Valuation } from './checkValuation';
 import { loadChosenItems, loadOldestItems, type SettleableItemFilter } from './loadOpenItems';
+import { repeatsVoucher } from './originalVoucher';
 import { partyAmountInputSchema, resolvePartyAmount } from './partyAmountInput';
 
 export const voucherAmountsSchema = partyAmountInputSchema.omit({ id: true }).extend({
@@ -83,7 +85,13 @@ export async function prepareVoucher(
       : convertToDebt({ ...currency, exchangeRate });
   if (settledAmount + discount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
 
+  const original = findOriginal(context, [VOUCHER_TYPES[direction]]);
+  const terms = { currency: debtCurrency.id, amount: settledAmount, discount };
+  if (original && (await repeatsVoucher(context.db, original, { fields, terms, chosenItemIds: input.chosenItemIds })))
+    return { fields, settlement: original.settlement, valuations: [] };
+
   const oldestItems = await loadOldestItems(context.db, filter, settledAmount + discount);
+  const openItems = unionBy(oldestItems, chosenItems, ({ documentId, account }) => `${documentId} ${account}`);
   const settlement = settleDebts({
     direction,
     partyType: party.type,
@@ -92,7 +100,8 @@ export async function prepareVoucher(
     amount: settledAmount,
     baseAmount,
     discount,
-    openItems: unionBy(oldestItems, chosenItems, ({ documentId, account }) => `${documentId} ${account}`),
+    // What was settled from the original's advance is an open item of the original, and passes to its replacement.
+    openItems: openItems.filter(({ documentId }) => documentId !== original?.id),
     chosenItemIds: input.chosenItemIds,
   });
   const valuations = [

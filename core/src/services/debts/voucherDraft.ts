@@ -5,6 +5,7 @@ import { defineQuery, getMasterRecord, getVisibleDocument, requirePermission } f
 import { getSubledgerBalances } from '../ledger';
 import { toChequeInput } from './chequeInput';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
+import { listSettledItemIds } from './originalVoucher';
 import { toPartyAmountInput } from './partyAmountInput';
 import type { VoucherInput } from './postVoucher';
 
@@ -17,7 +18,7 @@ export interface VoucherDraftRequest {
   currency?: string;
   /** An open item of the party, which the draft settles in full. */
   invoiceId?: string;
-  /** A voucher to copy. It replaces `partyId`. */
+  /** A voucher to correct. It replaces `partyId`. */
   sourceDocumentId?: string;
 }
 
@@ -37,7 +38,7 @@ async function copyVoucher(db: Db, voucher: Voucher): Promise<VoucherDraft> {
     debtCurrency: debtCurrency.id,
     settledAmount: debtCurrency.id === voucher.currency ? '' : toMajorUnits(settlement.amount, debtCurrency),
     discount: settlement.discount === 0 ? '' : toMajorUnits(settlement.discount, debtCurrency),
-    chosenItemIds: settlement.allocations.map(({ documentId }) => documentId),
+    chosenItemIds: await listSettledItemIds(db, voucher),
     note: voucher.note,
   };
 }

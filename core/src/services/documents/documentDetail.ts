@@ -1,8 +1,18 @@
-import type { DocumentOf } from '../../domain';
+import { listLatestVersionIds, type Db } from '../../database';
+import type { DocumentLink, DocumentOf } from '../../domain';
 import { defineQuery, getDocument, type StoredDocument } from '../framework';
 import { getReadableDocument } from './documentAccess';
 
-export type VoidDetails = Pick<DocumentOf<'void'>, 'reason' | 'userName' | 'postedAt'>;
+export interface VoidDetails extends Pick<DocumentOf<'void'>, 'reason' | 'userName' | 'postedAt'> {
+  /** The latest version, if the document was corrected. */
+  replacement: DocumentLink | null;
+}
+
+async function findLatestReplacement(db: Db, documentId: string): Promise<DocumentLink | null> {
+  const [latestId = documentId] = await listLatestVersionIds(db, [documentId]);
+  if (latestId === documentId) return null;
+  return db.selectFrom('documents').select(['id', 'number']).where('id', '=', latestId).executeTakeFirstOrThrow();
+}
 
 export const getDocumentDetail = defineQuery({
   permission: 'anyUser',
@@ -19,10 +29,12 @@ export const findVoidDetails = defineQuery({
       .select('id')
       .where('referenceId', '=', documentId)
       .where('type', '=', 'void')
+      // The void of an overruled correction is a duplicate.
+      .orderBy('status', 'desc')
       .orderBy('hlc')
       .executeTakeFirst();
     if (!row) return null;
     const { reason, userName, postedAt } = (await getDocument(context.db, row.id, ['void'])).document;
-    return { reason, userName, postedAt };
+    return { reason, userName, postedAt, replacement: await findLatestReplacement(context.db, documentId) };
   },
 });

@@ -18,7 +18,6 @@ import {
   defineQuery,
   getMasterRecord,
   getVisibleDocument,
-  listMasterRecords,
   postDocument,
   type Command,
 } from '../framework';
@@ -61,14 +60,13 @@ function defineEntryCommand(documentType: ExpenseEntryType): Command<ExpenseInpu
 export const postExpense = defineEntryCommand('expense');
 export const postOtherIncome = defineEntryCommand('otherIncome');
 
-/** The form input that reproduces a posted entry. `categoryId` is undefined if the category was deleted. */
+/** The form input that reproduces a posted entry. */
 export const getExpenseCopy = defineQuery({
   permission: 'expenses.manage',
   async run(context, documentId: string): Promise<{ type: ExpenseEntryType; values: Omit<ExpenseInput, 'id'> }> {
     const { document } = await getVisibleDocument(context, documentId, ['expense', 'otherIncome']);
     const { type, category, movement, exchangeRate, vatRate, note, businessDate, externalNumber } = document;
     const { account, currency } = movement;
-    const categories = await listMasterRecords(context.db, 'expenseCategory');
     const amount = toMajorUnits(Math.abs(movement.amount), await getMasterRecord(context.db, 'currency', currency));
     return {
       type,
@@ -76,7 +74,7 @@ export const getExpenseCopy = defineQuery({
         amount,
         currency,
         exchangeRate,
-        categoryId: categories.find(({ id }) => id === category?.id)?.id,
+        categoryId: category?.id,
         accountId: account.id,
         vatRate,
         note,

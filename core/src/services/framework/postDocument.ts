@@ -1,19 +1,5 @@
 import { pick } from 'es-toolkit';
-import {
-  buildDocumentSummary,
-  BusinessRuleError,
-  getDocumentTraits,
-  getToday,
-  hasPermission,
-  keepOriginalValues,
-  postedDocumentSchema,
-  SCHEMA_VERSION,
-  type DocumentHeader,
-  type DocumentOf,
-  type DocumentPosition,
-  type DocumentType,
-  type PostedDocument,
-} from '../../domain';
+import { buildDocumentSummary, BusinessRuleError, getDocumentTraits, getRulesVersion, getToday, hasPermission, keepOriginalValues, postedDocumentSchema, SCHEMA_VERSION, type DocumentHeader, type DocumentOf, type DocumentPosition, type DocumentType, type PostedDocument } from '../../domain';
 import { requireApproval } from './authorization';
 import { confirmDateAfterOpenings } from './confirmDateAfterOpenings';
 import { confirmMoneyMovements } from './confirmMoneyMovements';
@@ -75,7 +61,7 @@ export async function writeDocument<Type extends DocumentType>(
     shiftId: (await findOpenShift(db, deviceId))?.id ?? null,
     baseCurrency: (await getShopSettings(db)).baseCurrency,
     ...(position && pick(position, ['hlc', 'shiftId', 'userId', 'userName'])),
-    ...(original && { replaces: pick(original, ['id', 'number']) }),
+    ...(original && { replaces: { ...pick(original, ['id', 'number']), rulesVersion: getRulesVersion(original) } }),
     ...(context.correction && type !== 'audit' && { correction: context.correction.mark }),
   };
   // Other devices validate what they receive, so a document that they would refuse must not be stored.

@@ -3,6 +3,7 @@ import {
   getInvoiceTraits,
   matchInvoiceLines,
   RETURN_TYPE_BY_SOURCE,
+  toDocumentReference,
   type DocumentOf,
   type Invoice,
   type InvoiceCredit,
@@ -33,11 +34,21 @@ export async function getOpenItem(db: Db, invoice: Pick<Invoice, 'id' | 'type'>)
   };
 }
 
-/** `document` with the `sourceLineIndex` that each line has in `source`, which replaced its own source. */
-function followReplacedSource(document: Invoice, replaced: Invoice, source: Invoice): Invoice {
+/** `document`, a return, with the `sourceLineIndex` that each line has in `source`, the latest version of its invoice. */
+export async function followLatestSource(
+  db: Db,
+  document: Invoice,
+  source: DocumentOf<ReturnSourceType>,
+): Promise<Invoice> {
+  if (!document.source || document.source.id === source.id) return document;
+  const [replaced] = await restateDocuments(db, await loadDocumentsByIds(db, [document.source.id], [source.type]));
+  if (!replaced) return document;
   const newIndexes = matchInvoiceLines(replaced.lines, source.lines);
   const lines = document.lines.map((line) => ({ ...line, sourceLineIndex: newIndexes[line.sourceLineIndex ?? -1] }));
-  return { ...document, lines };
+  const credits = document.credits.map((credit) =>
+    credit.openItemId === replaced.id ? { ...credit, openItemId: source.id } : credit,
+  );
+  return { ...document, lines, credits, source: toDocumentReference(source) };
 }
 
 /** The restated returns against any version of the restated `source`. Their `sourceLineIndex` refers to its lines. */
@@ -49,12 +60,5 @@ export async function listEffectiveReturns(db: Db, source: DocumentOf<ReturnSour
     .where('type', '=', returnType)
     .where('status', '=', 'effective');
   const returns = await restateDocuments(db, await loadDocuments(query, [returnType]));
-  const otherIds = returns.flatMap((document) =>
-    document.source && document.source.id !== source.id ? [document.source.id] : [],
-  );
-  const otherVersions = await restateDocuments(db, await loadDocumentsByIds(db, otherIds, [source.type]));
-  return returns.map((document) => {
-    const replaced = otherVersions.find(({ id }) => id === document.source?.id);
-    return replaced ? followReplacedSource(document, replaced, source) : document;
-  });
+  return Promise.all(returns.map((document) => followLatestSource(db, document, source)));
 }

@@ -6,8 +6,9 @@ import {
   calculateRefundLimit,
   formatQuantity,
   getBatchKey,
+  keepReturnAmounts,
   RETURN_TYPE_BY_SOURCE,
-  settleReturn,
+  settleCorrectedReturn,
   sumQuantities,
   sumReturnLines,
   toDocumentReference,
@@ -19,6 +20,7 @@ import {
 import type { ServiceContext } from '../framework';
 import { applyHistoricalRates } from './historicalRates';
 import { loadInvoiceContext } from './invoiceContext';
+import { followLatestSource } from './invoiceHistory';
 import type { PreparedReturn, returnInputSchema } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
 
@@ -61,7 +63,6 @@ function buildLines(
     returnedLinesByIndex[sourceLineIndex] = [...returnedLines, line];
     lines.push(line);
   }
-  if (lines.length === 0) throw new BusinessRuleError('returnQuantityRequired', {}, 'lines.0.quantity');
   return lines;
 }
 
@@ -87,20 +88,26 @@ export async function prepareReturn(
     throw new BusinessRuleError('returnDateTooEarly', { invoiceDate: source.businessDate }, 'businessDate');
   }
 
-  const { exchangeRate, pricesIncludeVat } = source;
+  const original = invoiceContext.original && (await followLatestSource(context.db, invoiceContext.original, source));
+  const { exchangeRate, pricesIncludeVat } = original ?? source;
   const currency = { ...invoiceContext.currency, exchangeRate };
   const getCurrency = (code: string): Currency => (code === currency.id ? currency : invoiceContext.getCurrency(code));
   const refundCurrency = getCurrency(input.refund.currency ?? currency.id);
-  const amounts = sumReturnLines(buildLines(returnSource, input, currency));
-  const settlement = settleReturn({
-    ...amounts,
-    currency,
-    baseCurrency: invoiceContext.baseCurrency,
-    debt,
-    method: input.refund.method,
-    refundCurrency,
-    cashLimit: calculateRefundLimit({ source, returns, openAmount: debt.amount }, refundCurrency, getCurrency),
-  });
+  const lines = buildLines(returnSource, input, currency);
+  const amounts = original ? keepReturnAmounts(original, lines, currency) : sumReturnLines(lines);
+  if (amounts.lines.length === 0) throw new BusinessRuleError('returnQuantityRequired', {}, 'lines.0.quantity');
+  const settlement = settleCorrectedReturn(
+    {
+      ...amounts,
+      currency,
+      baseCurrency: invoiceContext.baseCurrency,
+      debt,
+      method: input.refund.method,
+      refundCurrency,
+      cashLimit: calculateRefundLimit({ source, returns, openAmount: debt.amount }, refundCurrency, getCurrency),
+    },
+    original,
+  );
   return {
     invoiceContext,
     refund: input.refund,
@@ -111,6 +118,7 @@ export async function prepareReturn(
       currency: currency.id,
       exchangeRate,
       pricesIncludeVat,
+      externalNumber: original?.externalNumber,
       source: toDocumentReference(source),
     },
   };

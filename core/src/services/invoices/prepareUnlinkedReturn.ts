@@ -5,13 +5,16 @@ import {
   allocateBatches,
   buildInvoiceAmounts,
   calculateCost,
+  getBatchKey,
   getItemUnit,
+  getLineThousandths,
   getVatRate,
   isTrackedBatch,
+  matchInvoiceLines,
   parseAmount,
   parseQuantity,
   parseStoredCost,
-  settleReturn,
+  settleCorrectedReturn,
   subtractBatches,
   sumQuantities,
   toStoredCost,
@@ -21,23 +24,44 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
-import { loadMasterRecords, type ServiceContext } from '../framework';
+import { type ServiceContext } from '../framework';
 import { loadAverageCosts } from '../items';
 import { applyHistoricalRates } from './historicalRates';
-import { loadInvoiceContext } from './invoiceContext';
+import { loadInvoiceContext, loadInvoiceItems, type InvoiceContext } from './invoiceContext';
 import type { PreparedReturn, unlinkedReturnInputSchema } from './returnInput';
+
+/** True if a correction's `line` returns what `originalLine` did. A rebate has no `allocations`, and stays one. */
+function keepsGoods(originalLine: InvoiceLine, line: InvoiceLine): boolean {
+  if (originalLine.allocations.length === 0) return true;
+  const chosenBatch = line.allocations.find(isTrackedBatch);
+  const isSameBatch =
+    !chosenBatch || originalLine.allocations.every((batch) => getBatchKey(batch) === getBatchKey(chosenBatch));
+  return isSameBatch && getLineThousandths(originalLine) === getLineThousandths(line);
+}
 
 /**
  * Sets the `allocations` of a supplier return's lines, nearest expiry first, and their `baseCost` at the average cost.
  */
-async function allocateReturnLines(db: Db, lines: InvoiceLine[], warehouseId: string): Promise<InvoiceLine[]> {
+async function allocateReturnLines(
+  db: Db,
+  lines: InvoiceLine[],
+  { fields: { warehouseId }, original }: InvoiceContext,
+): Promise<InvoiceLine[]> {
+  const originalLines = original?.warehouseId === warehouseId ? original.lines : [];
+  const originalIndexes = matchInvoiceLines(lines, originalLines);
   const itemIds = lines.map((line) => line.itemId);
   const remainingBatchesByItem = await loadBatchesByItem(db, warehouseId, itemIds);
   const averageCostByItem = await loadAverageCosts(db, itemIds);
 
   const allocatedLines: InvoiceLine[] = [];
-  for (const { fallbackCost = '0', ...line } of lines) {
+  for (const [index, { fallbackCost = '0', ...line }] of lines.entries()) {
     const batches = remainingBatchesByItem.get(line.itemId) ?? [];
+    const originalLine = originalLines[originalIndexes[index] ?? -1];
+    if (originalLine && keepsGoods(originalLine, line)) {
+      remainingBatchesByItem.set(line.itemId, subtractBatches(batches, originalLine.allocations));
+      allocatedLines.push({ ...line, allocations: originalLine.allocations, baseCost: originalLine.baseCost });
+      continue;
+    }
     const quantityThousandths = sumQuantities(line.allocations);
     const chosenBatch = line.allocations.find(isTrackedBatch);
     // No batch is expired on `ALL_DATES.from`, so expired batches are taken first instead of skipped.
@@ -62,11 +86,7 @@ export async function prepareUnlinkedReturn(
   const { settings, baseCurrency } = invoiceContext;
   const exchangeRate = invoiceContext.currency.id === baseCurrency.id ? null : input.exchangeRate;
   const currency = exchangeRate ? { ...invoiceContext.currency, exchangeRate } : invoiceContext.currency;
-  const getItem = await loadMasterRecords(
-    context.db,
-    'item',
-    input.lines.map((line) => line.itemId),
-  );
+  const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
   const isSaleReturn = type === 'saleReturn';
   const resolvedLines = input.lines.map((line, index): ResolvedLine => {
     const { itemId, unitId, quantity, unitPrice, discount, vatRate, ...batch } = line;
@@ -96,13 +116,15 @@ export async function prepareUnlinkedReturn(
     currency,
     baseCurrency,
   });
-  const lines = isSaleReturn
-    ? amounts.lines
-    : await allocateReturnLines(context.db, amounts.lines, invoiceContext.fields.warehouseId);
+  const lines = isSaleReturn ? amounts.lines : await allocateReturnLines(context.db, amounts.lines, invoiceContext);
   const { refund } = input;
   const refundCurrency =
     refund.currency && refund.currency !== currency.id ? invoiceContext.getCurrency(refund.currency) : currency;
-  const settlement = settleReturn({ ...amounts, currency, baseCurrency, method: refund.method, refundCurrency });
+  const original = invoiceContext.original?.party?.id === invoiceContext.party?.id ? invoiceContext.original : null;
+  const settlement = settleCorrectedReturn(
+    { ...amounts, currency, baseCurrency, method: refund.method, refundCurrency },
+    original,
+  );
   return {
     invoiceContext,
     refund,

@@ -4,6 +4,7 @@ import {
   deriveUnitPrice,
   getBatchKey,
   getBatchQuantity,
+  getEnteredDiscount,
   getLineThousandths,
   getReturnableThousandths,
   listReturnableBatches,
@@ -13,10 +14,11 @@ import {
   toReturnQuantity,
   UNTRACKED_BATCH,
   type Currency,
+  type Discount,
   type DocumentOf,
   type Invoice,
-  type Item,
   type InvoiceLine,
+  type Item,
   type ReturnQuantity,
   type ReturnRow,
   type ReturnSourceType,
@@ -25,6 +27,7 @@ import {
 import { getReadableDocument } from '../documents';
 import { defineQuery, getCurrentDevice, getMasterRecord, getShopSettings, type ServiceContext } from '../framework';
 import { restateDocument } from '../items';
+import { followLatestSource } from './invoiceHistory';
 import { POST_ANY_RETURN, type ReturnInput, type ReturnHeaderInput, type UnlinkedReturnInput } from './returnInput';
 import { loadReturnSource, type ReturnSource } from './returnSource';
 
@@ -59,7 +62,7 @@ export interface ReturnDraft {
 
 /** The source of a return form's initial values. Without either field, the form is blank. */
 interface ReturnPrefill {
-  /** A voided return to copy. */
+  /** A return to correct. */
   reissuedId?: string;
   /** A batch to return to its supplier. */
   batch?: StockedBatch;
@@ -131,7 +134,8 @@ export async function loadReturnDraft(
 ): Promise<ReturnDraft> {
   const returnSource = await loadReturnSource(context, invoiceId);
   const { source, debt, warehouseId } = returnSource;
-  const reissued = await findReissuedReturn(context, reissuedId);
+  const stored = await findReissuedReturn(context, reissuedId);
+  const reissued = stored && (await followLatestSource(context.db, stored, source));
   const lines = listReturnableLines(returnSource, await getMasterRecord(context.db, 'currency', source.currency));
   return {
     invoice: { ...pick(source, INVOICE_FIELDS), openAmount: debt.amount, lines },
@@ -170,21 +174,20 @@ export const getUnlinkedReturnDraft = defineQuery({
       };
     }
     const currency = await getMasterRecord(context.db, 'currency', reissued.currency);
-    const toDiscount = (amount: number): UnlinkedReturnInput['discount'] => ({
-      kind: 'amount',
-      value: toMajorUnits(amount, currency),
-    });
-    const lines = reissued.lines.map(({ itemId, unitId, quantity, unitPrice, discount, vatRate, allocations }) => {
-      // A line with several `allocations` named no batch, so its copy names none either and is allocated again.
+    const toDiscount = (source: Invoice | InvoiceLine): Discount =>
+      getEnteredDiscount(source, currency) ?? { kind: 'amount', value: '0' };
+    const lines = reissued.lines.map((line) => {
+      const { itemId, unitId, quantity, unitPrice, vatRate, allocations } = line;
+      // A line with several `allocations` named no batch, so its copy names none either.
       const chosenBatch = allocations.length === 1 ? allocations[0] : undefined;
       const { lotNumber, expiryDate } = chosenBatch ?? UNTRACKED_BATCH;
-      return { itemId, unitId, quantity, unitPrice, discount: toDiscount(discount), vatRate, lotNumber, expiryDate };
+      return { itemId, unitId, quantity, unitPrice, discount: toDiscount(line), vatRate, lotNumber, expiryDate };
     });
     return {
       ...copyHeader(reissued),
       partyId: reissued.party?.id,
       ...pick(reissued, ['currency', 'pricesIncludeVat', 'externalNumber']),
-      discount: toDiscount(reissued.discount),
+      discount: toDiscount(reissued),
       freight: reissued.freight ? toMajorUnits(reissued.freight, currency) : null,
       lines,
     };

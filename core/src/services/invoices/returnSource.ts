@@ -1,4 +1,4 @@
-import { toSqlList } from '../../database';
+import { listLatestVersionIds, toSqlList } from '../../database';
 import {
   BusinessRuleError,
   hasPermission,
@@ -41,7 +41,9 @@ export interface ReturnSource {
  */
 export async function loadReturnSource(context: ServiceContext, sourceId: string): Promise<ReturnSource> {
   const { db, user } = context;
-  const { document, status } = await getDocument(db, sourceId, SOURCE_TYPES);
+  // The customer's receipt can have the number of a version that has been corrected since.
+  const [latestId = sourceId] = await listLatestVersionIds(db, [sourceId]);
+  const { document, status } = await getDocument(db, latestId, SOURCE_TYPES);
   const source = await restateDocument(db, document);
   requirePermission(user, RETURN_PERMISSIONS[RETURN_TYPE_BY_SOURCE[source.type]]);
   if (status !== 'effective') throw new BusinessRuleError('returnOfVoidedInvoice');

@@ -1,4 +1,4 @@
-import { hasPermission } from '../../domain';
+import { hasPermission, type DocumentOf } from '../../domain';
 import {
   buildDraftPricing,
   copyPurchase,
@@ -10,6 +10,7 @@ import {
   type DraftPricing,
   type PurchaseDraft,
 } from '../../domain/purchases';
+import { getReadableDocument } from '../documents';
 import {
   createId,
   defineCommand,
@@ -102,6 +103,16 @@ export const openPurchase = defineQuery({
       payments: draft.payments.length > 0 ? draft.payments : [draftPaymentSchema.parse({ method: 'cash' })],
       lines: await prefillPrices(context, { ...draft, currency }),
     };
+  },
+});
+
+/** The draft that would post a purchase again as it is, and that purchase, whose units the editor shows. */
+export const getPurchaseCorrection = defineQuery({
+  permission: 'purchases.manage',
+  async run(context, documentId: string): Promise<{ draft: PurchaseDraft; original: DocumentOf<'purchase'> }> {
+    const { document } = await getReadableDocument(context, documentId, ['purchase']);
+    const original = await restateDocument(context.db, document);
+    return { draft: await openPurchase.runInContext(context, { sourceDocumentId: documentId }), original };
   },
 });
 

@@ -26,18 +26,21 @@ import { getActiveWarehouse } from '../warehouses';
 import {
   countDraftSchema,
   createCountDraft,
+  findDraftLine,
   HAS_DRAFT_LINE,
   LINE_CHUNK_SIZE,
   listCountedItemIds,
   listUncountedStockedItemIds,
+  loadCountDraft,
   loadDraftLines,
   removeCountDraft,
   removeDraftLines,
   requireCountDraft,
   saveDraftLines,
+  type CountDraft,
 } from './countDraft';
 import { moveLinesToOpenPeriod, reserveCountTime } from './countTime';
-import { buildStockLine, getVoidedDocument, itemBatchesInputSchema } from './stockLines';
+import { buildStockLine, getStockDocument, itemBatchesInputSchema } from './stockLines';
 
 export const startCount = defineCommand({
   permission: 'stock.manage',
@@ -47,27 +50,34 @@ export const startCount = defineCommand({
 
 export const discardCount = defineCommand({ permission: 'stock.manage', inputSchema: z.void(), run: removeCountDraft });
 
-/** Starts a draft with the lines of a voided count, each with its original `countedAt`. */
-export const reissueCount = defineCommand({
+/** Starts a draft with the lines of a count, each with its original `countedAt`, or continues that draft. */
+export const startCountCorrection = defineCommand({
   permission: 'stock.manage',
   inputSchema: idSchema,
-  async run(context, documentId) {
-    const { warehouseId, lines } = await getVoidedDocument(context, documentId, 'stockCount');
-    await createCountDraft(context, { id: createId(context.platform), warehouseId, groupId: null });
+  async run(context, documentId): Promise<CountDraft> {
+    const current = await loadCountDraft(context.db);
+    if (current?.corrects?.id === documentId) return current;
+    const { id, number, warehouseId, lines } = await getStockDocument(context, documentId, 'stockCount');
+    const draft = { id: createId(context.platform), warehouseId, groupId: null, corrects: { id, number } };
+    await createCountDraft(context, draft);
     await saveDraftLines(context, lines);
+    return draft;
   },
 });
 
-/** Records an item's batches as counted now, replacing its previous line. */
+/** Records an item's batches as counted now, replacing its previous line. A correction keeps that line's time. */
 export const saveCountLine = defineCommand({
   permission: 'stock.manage',
   inputSchema: itemBatchesInputSchema.omit({ warehouseId: true }),
   async run(context, { itemId, batches }) {
     const { db } = context;
-    await requireCountDraft(db);
+    const { corrects } = await requireCountDraft(db);
     const item = await getMasterRecord(db, 'item', itemId);
     const line = buildStockLine(item, parseBatchEntries(item, batches), await getBaseCurrency(db));
-    await saveDraftLines(context, [{ ...line, countedAt: await reserveCountTime(context) }]);
+    const correctedLine = corrects && (await findDraftLine(db, itemId));
+    await saveDraftLines(context, [
+      { ...line, countedAt: correctedLine?.countedAt ?? (await reserveCountTime(context)) },
+    ]);
   },
 });
 
@@ -123,7 +133,8 @@ export const postCount = definePostingCommand({
   inputSchema: z.object({ id: idSchema, onProgress: z.custom<ProgressListener>().optional() }),
   async run(context, { id: draftId, onProgress }) {
     const { db } = context;
-    const { warehouseId } = await requireCountDraft(db);
+    const { warehouseId, corrects } = await requireCountDraft(db);
+    if (corrects?.id !== context.correction?.original.id) throw new BusinessRuleError('notCorrectable');
     await getActiveWarehouse(db, warehouseId);
     await restoreDeletedItems(context);
     const itemIdChunks = chunk(await listCountedItemIds(db), MAX_STOCK_LINE_COUNT);
@@ -131,7 +142,9 @@ export const postCount = definePostingCommand({
     for (const itemIds of itemIdChunks) {
       const id = documents.length === 0 ? draftId : createId(context.platform);
       const lines = await moveLinesToOpenPeriod(context, warehouseId, await loadDraftLines(db, itemIds));
-      documents.push(await postDocument(context, 'stockCount', { id, warehouseId, lines, note: '' }));
+      documents.push(
+        await postDocument(context, 'stockCount', { id, warehouseId, lines, note: '', firstPartId: documents[0]?.id }),
+      );
       await removeDraftLines(context, itemIds);
       onProgress?.(documents.length / itemIdChunks.length);
     }

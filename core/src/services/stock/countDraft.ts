@@ -2,7 +2,14 @@ import { chunk } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
-import { allowBlank, BusinessRuleError, countLineSchema, idSchema, type CountLine } from '../../domain';
+import {
+  allowBlank,
+  BusinessRuleError,
+  countLineSchema,
+  documentLinkSchema,
+  idSchema,
+  type CountLine,
+} from '../../domain';
 import { findLocalValue, loadLocalValues, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
 import { restateCountLines } from '../items';
@@ -41,7 +48,13 @@ export const HAS_DRAFT_LINE: Expression<SqlBool> = itemsBuilder.exists(
 );
 
 /** `groupId` selects the items to count, and null means all. Other items can still be added. */
-export const countDraftSchema = z.object({ id: idSchema, warehouseId: idSchema, groupId: allowBlank(idSchema) });
+export const countDraftSchema = z.object({
+  id: idSchema,
+  warehouseId: idSchema,
+  groupId: allowBlank(idSchema),
+  /** The count that the draft corrects. */
+  corrects: documentLinkSchema.optional(),
+});
 export type CountDraft = z.output<typeof countDraftSchema>;
 
 export function loadCountDraft(db: Db): Promise<CountDraft | null> {

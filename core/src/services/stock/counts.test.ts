@@ -25,7 +25,7 @@ import {
   listCountedItems,
   listRemainingItems,
   postCount,
-  reissueCount,
+  startCountCorrection,
   removeCountLine,
   saveCountLine,
   zeroUncountedItems,
@@ -329,7 +329,7 @@ it('reissues a voided count at its original time', async () => {
   await addSale(session, [{ itemId, quantity: '3' }]);
   await addVoid(session, draft.id);
 
-  await reissueCount(session, draft.id);
+  await startCountCorrection(session, draft.id);
   await postCount(session, await findCountProgress(session));
 
   expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 5000 }]);

@@ -35,7 +35,7 @@ export interface OutboundDefaults extends Partial<OutboundDraft> {
 }
 
 export interface OutboundSource {
-  /** A document to copy. */
+  /** A document to correct. */
   sourceDocumentId?: string;
   /** Selects the expired batches in this warehouse: those of `itemId`, or all. */
   expiredWarehouseId?: string;

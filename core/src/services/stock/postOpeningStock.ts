@@ -22,6 +22,7 @@ import {
 import {
   definePostingCommand,
   defineQuery,
+  findOriginal,
   getBaseCurrency,
   getMasterRecord,
   getNextHlc,
@@ -33,7 +34,7 @@ import { getActiveWarehouse } from '../warehouses';
 import { moveLinesToOpenPeriod } from './countTime';
 import {
   buildStockLine,
-  getVoidedDocument,
+  getStockDocument,
   itemBatchesInputSchema,
   loadWarehouseBatches,
   loadWarehouseStock,
@@ -45,16 +46,17 @@ const openingStockInputSchema = itemBatchesInputSchema.extend({
   /** The cost of one base unit, in the base currency. It values only the quantity that the document adds. */
   cost: decimalField,
   note: noteField,
-  /** A voided opening stock to reissue. The new line keeps its `countedAt`, so later sales are costed from it. */
-  sourceDocumentId: idSchema.optional(),
 });
 export type OpeningStockInput = z.input<typeof openingStockInputSchema>;
 
-export type OpeningSource = Pick<OpeningStockInput, 'itemId' | 'warehouseId' | 'sourceDocumentId'>;
+export interface OpeningSource extends Pick<OpeningStockInput, 'itemId' | 'warehouseId'> {
+  /** An opening stock to correct. */
+  sourceDocumentId?: string;
+}
 
 async function findSourceLine(context: ServiceContext, source: OpeningSource): Promise<CountLine | undefined> {
   if (!source.sourceDocumentId) return undefined;
-  const { lines } = await getVoidedDocument(context, source.sourceDocumentId, 'openingStock');
+  const { lines } = await getStockDocument(context, source.sourceDocumentId, 'openingStock');
   return lines.find(({ itemId }) => itemId === source.itemId);
 }
 
@@ -64,9 +66,11 @@ function checkOpeningValue(line: StockLine): void {
   checkAmountLimit(calculateCost(unitCost, sumQuantities(line.batches)), 'cost');
 }
 
+/** A correction keeps the original's time, so that later sales are costed from it. */
 async function resolveOpeningTime(context: CommandContext, input: OpeningSource, line: StockLine): Promise<MoveTime> {
-  const sourceLine = await findSourceLine(context, input);
-  if (sourceLine) return sourceLine.countedAt;
+  const original = findOriginal(context, ['openingStock']);
+  if (original?.lines[1]) throw new BusinessRuleError('notCorrectable');
+  if (original?.lines[0]) return original.lines[0].countedAt;
   if (subtractBatches(line.batches, await loadWarehouseBatches(context, input)).length === 0)
     throw new BusinessRuleError('openingStockUnchanged', {}, getBatchQuantityPath(0));
   return { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) };
@@ -97,7 +101,7 @@ export interface OpeningDefaults {
   cost: string;
 }
 
-/** The initial content of the form: the item's current batches and cost, or those of the document to reissue. */
+/** The initial content of the form: the item's current batches and cost, or those of the document to correct. */
 export const getOpeningDefaults = defineQuery({
   permission: 'stock.manage',
   async run(context, source: OpeningSource): Promise<OpeningDefaults> {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   batchQuantitySchema,
   BusinessRuleError,
+  getBatchQuantity,
   idSchema,
   MAX_STOCK_LINE_COUNT,
   noteField,
@@ -12,6 +13,7 @@ import {
 import { loadBatchesByItem } from '../batches';
 import {
   definePostingCommand,
+  findOriginal,
   getBaseCurrency,
   loadMasterRecords,
   postDocument,
@@ -36,8 +38,11 @@ const outboundInputSchema = z.object({
 });
 export type OutboundInput = z.input<typeof outboundInputSchema>;
 
-/** Merges the input into one line per item. Refuses a quantity above the stock of its batch. */
-async function resolveLines({ db }: ServiceContext, { warehouseId, lines }: OutboundInput): Promise<StockLine[]> {
+/** Merges the input into one line per item. Refuses a quantity above the stock of its batch, and above the original's. */
+async function resolveLines(context: ServiceContext, { warehouseId, lines }: OutboundInput): Promise<StockLine[]> {
+  const { db } = context;
+  const original = findOriginal(context, ['stockTransfer', 'writeOff']);
+  const originalLines = original?.warehouseId === warehouseId ? original.lines : [];
   await getActiveWarehouse(db, warehouseId);
   const linesByItem = groupBy(lines, (line) => line.itemId);
   const getItem = await loadMasterRecords(db, 'item', Object.keys(linesByItem));
@@ -50,7 +55,10 @@ async function resolveLines({ db }: ServiceContext, { warehouseId, lines }: Outb
       itemLines.flatMap((itemLine) => convertLineBatches(stock.item, itemLine)),
       baseCurrency,
     );
-    for (const batch of line.batches) requireBatchQuantity(stock, batch);
+    const originalBatches = originalLines.find((other) => other.itemId === itemId)?.batches ?? [];
+    for (const batch of line.batches) {
+      if (batch.quantityThousandths > getBatchQuantity(originalBatches, batch)) requireBatchQuantity(stock, batch);
+    }
     return line;
   });
 }

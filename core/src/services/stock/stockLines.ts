@@ -42,14 +42,12 @@ export function buildStockLine(item: Item, batches: readonly BatchQuantity[], ba
   };
 }
 
-/** The source of a reissue must be voided: the reissue keeps its `countedAt`, so both would count the same instant. */
-export async function getVoidedDocument<Type extends StockDocumentType>(
+export async function getStockDocument<Type extends StockDocumentType>(
   context: ServiceContext,
   id: string,
   type: Type,
 ): Promise<DocumentOf<Type>> {
-  const { document, status } = await getVisibleDocument(context, id, [type]);
-  if (status !== 'voided') throw new BusinessRuleError('recordNotFound', { id });
+  const { document } = await getVisibleDocument(context, id, [type]);
   return restateDocument(context.db, document);
 }
 

@@ -19,11 +19,13 @@ export function CashReconciliationScreen({ route }: ScreenProps<'CashReconciliat
   const { formatAmount, getCurrency } = useFormat();
   const { control, saveButton } = usePostingForm(postCashReconciliation, { counted: '', ...route.params });
   const [accountId, currency, counted] = useWatch({ control, name: ['accountId', 'currency', 'counted'] });
-  const expected = useAccountBalance(accountId, currency);
+  const balance = useAccountBalance(accountId, currency);
+  const { corrects, originalExpected } = route.params;
+  const expected = originalExpected ?? balance;
   const difference = previewCashDifference(counted, expected ?? 0, getCurrency(currency));
   return (
     <Screen title={t('count.title')} footer={saveButton}>
-      <CurrencyField control={control} name="currency" label={t('common:currency')} />
+      {!corrects && <CurrencyField control={control} name="currency" label={t('common:currency')} />}
       <AmountField
         control={control}
         name="counted"

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/format/useFormat';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
@@ -30,7 +31,7 @@ export function RevaluationScreen({ route, navigation }: ScreenProps<'Revaluatio
   });
   const previewInput = { currency, businessDate, exchangeRate: { foreign, base } };
   const isPreviewInputValid = revaluationFieldsSchema.safeParse(previewInput).success;
-  const preview = useServiceQuery(previewRevaluation, previewInput, {
+  const preview = useServiceQuery(useCorrectionQuery(previewRevaluation), previewInput, {
     enabled: isPreviewInputValid,
     keepsPreviousData: true,
   });

@@ -14,6 +14,7 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useBankAccounts } from '../../../hooks/useBankAccounts';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { usePresetRanges } from '../../../hooks/usePresetRanges';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
@@ -73,15 +74,15 @@ export function VatSettlementScreen({ route }: ScreenProps<'VatSettlement'>): Re
     ...route.params,
   });
   const periodEnd = parseDateText(useWatch({ control, name: 'periodEnd' }));
-  const query = useServiceQuery(getVatPosition, periodEnd ?? '', { enabled: periodEnd !== null });
+  const query = useServiceQuery(useCorrectionQuery(getVatPosition), periodEnd ?? '', { enabled: periodEnd !== null });
   const vatDue = query.data?.vatDue;
   const isRefund = vatDue !== undefined && vatDue < 0;
-  const isReissue = route.params?.amount !== undefined;
+  const isCorrection = !!route.params?.corrects;
 
   useEffect(() => {
-    if (vatDue !== undefined && !isReissue)
+    if (vatDue !== undefined && !isCorrection)
       form.resetField('amount', { defaultValue: toMajorUnits(Math.abs(vatDue), baseCurrency) });
-  }, [form, vatDue, isReissue, baseCurrency]);
+  }, [form, vatDue, isCorrection, baseCurrency]);
 
   return (
     <Screen title={t('vat.title')} footer={saveButton}>

@@ -1,9 +1,9 @@
+import { toAccountOpeningInput, toCashReconciliationInput } from '@retail/core/services/accounts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/format/useFormat';
-import { useAmountInput } from '../../../hooks/useAmountInput';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MoneyDocumentScreen } from '../../documents';
 import { CashDifferenceRow } from '../../shifts';
@@ -11,22 +11,16 @@ import { CashDifferenceRow } from '../../shifts';
 export function AccountOpeningView(props: StoredDocument<'accountOpening'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const navigation = useAppNavigation();
-  const { getAccountName } = useFormat();
-  const toAmountInput = useAmountInput();
-  const { movement, businessDate } = props.document;
-  const values = {
-    ...toAmountInput(movement),
-    accountId: movement.account.id,
-    isOverdrawn: movement.amount < 0,
-    businessDate,
-  };
+  const { getAccountName, getCurrency } = useFormat();
+  const { movement } = props.document;
+  const values = toAccountOpeningInput(props.document, getCurrency);
   return (
     <MoneyDocumentScreen
       {...props}
       label={t('common:amount')}
       money={movement}
       showsSign
-      onReissue={() => navigation.replace('AccountOpening', values)}
+      onCorrect={(corrects) => navigation.push('AccountOpening', { ...values, corrects })}
     >
       <ListRow title={t('account')} value={getAccountName(movement.account)} />
     </MoneyDocumentScreen>
@@ -36,19 +30,20 @@ export function AccountOpeningView(props: StoredDocument<'accountOpening'>): Rea
 export function CashReconciliationView(props: StoredDocument<'cashReconciliation'>): ReactElement {
   const { t } = useTranslation('accounts');
   const navigation = useAppNavigation();
-  const { formatAmount, getAccountName } = useFormat();
-  const toAmountInput = useAmountInput();
+  const { formatAmount, getAccountName, getCurrency } = useFormat();
   const { movement, expected, counted, note } = props.document;
   const { account, currency } = movement;
   const money = { currency, amount: counted };
-  const values = { accountId: account.id, currency, counted: toAmountInput(money).amount, note };
+  const values = toCashReconciliationInput(props.document, getCurrency);
   return (
     <MoneyDocumentScreen
       {...props}
       label={t('count.counted')}
       money={money}
       note={note}
-      onReissue={() => navigation.replace('CashReconciliation', values)}
+      onCorrect={(corrects) =>
+        navigation.push('CashReconciliation', { ...values, originalExpected: expected, corrects })
+      }
     >
       <ListRow title={t('account')} value={getAccountName(account)} />
       <ListRow title={t('count.expected')} value={formatAmount(expected, currency)} />

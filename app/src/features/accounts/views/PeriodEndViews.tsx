@@ -1,5 +1,5 @@
 import { addCalendarDays } from '@retail/core/domain';
-import { getRevaluationLines } from '@retail/core/services/accounts';
+import { getRevaluationLines, toOpeningVatInput, toVatSettlementInput } from '@retail/core/services/accounts';
 import type { StoredDocument } from '@retail/core/services/framework';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { QueryView } from '../../../components/QueryView';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useRateFormat } from '../../../hooks/format/useRateFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
-import { useAmountInput } from '../../../hooks/useAmountInput';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { DocumentScreen, ExchangeGainRow, MoneyDocumentScreen } from '../../documents';
@@ -21,14 +20,16 @@ export function RevaluationView(props: StoredDocument<'revaluation'>): ReactElem
   const navigation = useAppNavigation();
   const { formatDate } = useFormat();
   const formatRate = useRateFormat();
-  const canReissue = usePermission('accounts.manage');
+  const canPost = usePermission('accounts.manage');
   const { id, currency, exchangeRate, businessDate } = props.document;
   const linesQuery = useServiceQuery(getRevaluationLines, id);
   return (
     <DocumentScreen
       {...props}
-      onReissue={
-        canReissue ? () => navigation.replace('Revaluation', { currency, exchangeRate, businessDate }) : undefined
+      onCorrect={
+        canPost
+          ? (corrects) => navigation.push('Revaluation', { currency, exchangeRate, businessDate, corrects })
+          : undefined
       }
     >
       <CardList>
@@ -59,18 +60,15 @@ export function ExchangeAdjustmentView(props: StoredDocument<'exchangeAdjustment
 export function OpeningVatView(props: StoredDocument<'openingVat'>): ReactElement {
   const { t } = useTranslation('accounts');
   const navigation = useAppNavigation();
-  const toAmountInput = useAmountInput();
-  const { vatDue, baseCurrency, businessDate } = props.document;
+  const values = toOpeningVatInput(props.document, useFormat().getCurrency);
+  const { vatDue, baseCurrency } = props.document;
   const money = { currency: baseCurrency, amount: vatDue };
-  const direction = vatDue > 0 ? 'payable' : 'reclaimable';
   return (
     <MoneyDocumentScreen
       {...props}
-      label={t(`vat.directions.${direction}`)}
+      label={t(`vat.directions.${values.direction}`)}
       money={money}
-      onReissue={() =>
-        navigation.replace('OpeningVat', { direction, amount: toAmountInput(money).amount, businessDate })
-      }
+      onCorrect={(corrects) => navigation.push('OpeningVat', { ...values, corrects })}
     />
   );
 }
@@ -78,16 +76,15 @@ export function OpeningVatView(props: StoredDocument<'openingVat'>): ReactElemen
 export function VatSettlementView(props: StoredDocument<'vatSettlement'>): ReactElement {
   const { t } = useTranslation('accounts');
   const navigation = useAppNavigation();
-  const { formatAmount, formatDate, getAccountName } = useFormat();
-  const toAmountInput = useAmountInput();
-  const { movement, periodEnd, outputVat, inputVat, businessDate } = props.document;
-  const values = { periodEnd, accountId: movement.account.id, amount: toAmountInput(movement).amount, businessDate };
+  const { formatAmount, formatDate, getAccountName, getCurrency } = useFormat();
+  const { movement, periodEnd, outputVat, inputVat } = props.document;
+  const values = toVatSettlementInput(props.document, getCurrency);
   return (
     <MoneyDocumentScreen
       {...props}
       label={t(movement.amount < 0 ? 'vat.amounts.payable' : 'vat.amounts.reclaimable')}
       money={movement}
-      onReissue={() => navigation.replace('VatSettlement', values)}
+      onCorrect={(corrects) => navigation.push('VatSettlement', { ...values, corrects })}
     >
       <ListRow title={t('account')} value={getAccountName(movement.account)} />
       <ListRow title={t('vat.periodEnd')} value={formatDate(periodEnd)} />

@@ -22,7 +22,7 @@ export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown):
   const { requestConfirmation, showToast } = useDialogs();
   const { review } = editor;
   const postReview = review.source.isCreditNote ? postReviewedCreditNote : postReviewedPurchase;
-  const purchaseActions = usePurchaseActions(
+  const purchaseActions = usePurchaseActions<unknown>(
     editor,
     (session, draft, approvals) => postReview(session, { ...review, draft }, approvals),
     onPosted,

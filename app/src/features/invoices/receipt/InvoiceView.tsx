@@ -1,5 +1,6 @@
 import {
   getInvoiceTraits,
+  type DocumentLink,
   type DocumentStatus,
   type Invoice,
   type InvoiceType,
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { DocumentLines } from '../../../components/DocumentLines';
 import { Row } from '../../../components/Layout';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
@@ -20,7 +22,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { VoucherButton } from '../../debts';
-import { DocumentLines, DocumentRow, DocumentScreen } from '../../documents';
+import { DocumentRow, DocumentScreen } from '../../documents';
 import { PrintActions } from '../../printing';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceLineRow } from './InvoiceLineRow';
@@ -89,7 +91,7 @@ function useNextStepButton({ id, type }: Invoice, activity: InvoiceActivity | un
         grow
         icon="cart-outline"
         label={t('convert')}
-        onPress={() => navigation.navigate('Sale', { sourceDocumentId: id })}
+        onPress={() => navigation.navigate('Sale', { quoteId: id })}
       />
     );
   }
@@ -112,20 +114,22 @@ function useSettleButton({ id: invoiceId, type, party }: Invoice, openAmount: nu
   return <VoucherButton grow icon={undefined} request={{ direction, partyId: party.id, invoiceId }} />;
 }
 
-/** Returns the function that opens the form of the invoice's type, prefilled with a copy of it. */
-function getCopyAction(navigation: ReturnType<typeof useAppNavigation>, invoice: Invoice): () => void {
-  const { id: sourceDocumentId, type, source } = invoice;
+function openCorrectionForm(
+  navigation: ReturnType<typeof useAppNavigation>,
+  { type, source }: Invoice,
+  corrects: DocumentLink,
+): void {
   switch (type) {
     case 'sale':
     case 'quote':
-      return () => navigation.navigate('Sale', { sourceDocumentId });
+      return navigation.push('Sale', { corrects });
     case 'purchase':
-      return () => navigation.navigate('Purchase', { sourceDocumentId });
+      return navigation.push('Purchase', { corrects });
     case 'saleReturn':
     case 'purchaseReturn':
       return source
-        ? () => navigation.navigate('InvoiceReturn', { invoiceId: source.id, sourceDocumentId })
-        : () => navigation.navigate('UnlinkedReturn', { type, sourceDocumentId });
+        ? navigation.push('InvoiceReturn', { invoiceId: source.id, corrects })
+        : navigation.push('UnlinkedReturn', { type, corrects });
   }
 }
 
@@ -144,7 +148,7 @@ export function InvoiceView({
   const convertedNumber = activityQuery.data?.convertedNumber;
   const settleButton = useSettleButton(invoice, openAmount);
   const ublExportAction = useUblExportAction(invoice, status);
-  const canReissue = usePermission(POSTING_PERMISSIONS[invoice.type]);
+  const canPost = usePermission(POSTING_PERMISSIONS[invoice.type]);
 
   return (
     <DocumentScreen
@@ -168,7 +172,7 @@ export function InvoiceView({
           </Row>
         )
       }
-      onReissue={canReissue ? getCopyAction(navigation, invoice) : undefined}
+      onCorrect={canPost ? (corrects) => openCorrectionForm(navigation, invoice, corrects) : undefined}
     >
       {!!convertedNumber && <Banner message={t('documents:convertedQuote', { number: convertedNumber })} />}
       <InvoiceHeader invoice={invoice} />

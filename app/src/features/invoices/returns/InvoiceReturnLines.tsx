@@ -6,13 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { DocumentLines } from '../../../components/DocumentLines';
 import { Row } from '../../../components/Layout';
 import { SearchInput } from '../../../components/SearchInput';
 import { Section } from '../../../components/Section';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { DocumentLines, useDocumentName } from '../../documents';
+import { useDocumentName } from '../../documents';
 import { ItemScanButton } from '../../scanning';
 import { InvoiceReturnLine, useReturnLineName, type ReturnLinesValues } from './InvoiceReturnLine';
 

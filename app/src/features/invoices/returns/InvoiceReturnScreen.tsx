@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Badge';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { useNewId } from '../../../hooks/useNewId';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
@@ -41,11 +42,11 @@ function InvoiceReturnForm({ initialDraft }: { initialDraft: ReturnDraft }): Rea
 
 export function InvoiceReturnScreen({ route }: ScreenProps<'InvoiceReturn'>): ReactElement {
   const { t } = useTranslation('invoices');
-  const { invoiceId, sourceDocumentId } = route.params;
+  const { invoiceId, corrects } = route.params;
   return (
     <QueryScreen
       title={t('returns.title')}
-      query={useServiceQuery(getReturnDraft, { invoiceId, reissuedId: sourceDocumentId })}
+      query={useServiceQuery(useCorrectionQuery(getReturnDraft), { invoiceId, reissuedId: corrects?.id })}
     >
       {(draft) => <InvoiceReturnForm initialDraft={draft} />}
     </QueryScreen>

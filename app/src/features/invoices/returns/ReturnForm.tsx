@@ -16,6 +16,7 @@ import { Column } from '../../../components/Layout';
 import { QueryScreen } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useFormat } from '../../../hooks/format/useFormat';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { SettlementRows } from '../SettlementRows';
 import { useReturnForm, type ReturnFormOptions } from './useReturnForm';
@@ -35,7 +36,11 @@ export function RefundPreview({
 }): ReactElement | null {
   const { t } = useTranslation('invoices');
   const { formatMoney } = useFormat();
-  const { data: preview } = useServiceQuery(previewReturn, { type, input }, { keepsPreviousData: true });
+  const { data: preview } = useServiceQuery(
+    useCorrectionQuery(previewReturn),
+    { type, input },
+    { keepsPreviousData: true },
+  );
   // Above the keyboard, the refund's rows would cover the field on a small phone.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (!preview) return null;
@@ -53,7 +58,10 @@ function ReturnEditor<Input extends AnyReturnInput>({
   ...options
 }: ReturnFormProps<Input> & { unfinishedReturns: UnfinishedReturn[] }): ReactElement {
   const { t } = useTranslation('invoices');
-  const { form, input, submitForm, isPending, hasAutosaveFailed } = useReturnForm(options, unfinishedReturns);
+  const { form, input, submitForm, isPending, hasAutosaveFailed, previewLabel } = useReturnForm(
+    options,
+    unfinishedReturns,
+  );
   return (
     <FormProvider {...form}>
       <Screen
@@ -61,7 +69,7 @@ function ReturnEditor<Input extends AnyReturnInput>({
         footer={
           <>
             <RefundPreview type={options.type} input={input} />
-            <Button label={t('returns.save')} onPress={submitForm} isPending={isPending} />
+            <Button label={previewLabel ?? t('returns.save')} onPress={submitForm} isPending={isPending} />
           </>
         }
       >

@@ -134,11 +134,11 @@ function UnlinkedReturnFields({ type }: { type: InvoiceReturnType }): ReactEleme
 export function UnlinkedReturnScreen({ route }: ScreenProps<'UnlinkedReturn'>): ReactElement {
   const { t } = useTranslation('invoices');
   const id = useNewId();
-  const { type, sourceDocumentId, batch } = route.params;
+  const { type, corrects, batch } = route.params;
   return (
     <QueryScreen
       title={t(`documentTypes.${type}`)}
-      query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: sourceDocumentId, batch })}
+      query={useServiceQuery(getUnlinkedReturnDraft, { reissuedId: corrects?.id, batch })}
     >
       {(input) => (
         <ReturnForm type={type} command={RETURN_COMMANDS[type]} defaultValues={{ ...input, id }}>

@@ -3,6 +3,7 @@ import { addItem, addParty, addPurchase, addSale, addUser } from '@retail/core/t
 import { addReturn } from '@retail/core/test/returnFixtures';
 import { openTestShift } from '@retail/core/test/shiftFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
+import { approveCorrection } from '../../../../test/support/documentInteractions';
 import {
   expectValue,
   fillField,
@@ -84,19 +85,20 @@ it('returns the lot that the camera scans', async () => {
   await expectValue('Return total', '700 IQD');
 });
 
-it('opens a prefilled copy after "Void and reissue"', async () => {
+it('corrects a return of the whole invoice', async () => {
   const { session, lines } = await createShop();
-  await addReturn(session, await addSale(session, lines), ['1']);
+  await addReturn(session, await addSale(session, lines), ['2']);
   await launchUnlockedApp(session);
   await openDrawerEntry('Returns');
   await pressButton('Sale return M-R-1');
 
   await pressButton('More actions');
-  await pressButton('Void and reissue');
-  await fillField('Reason', 'Wrong quantity');
-  await pressButton('Void document');
+  await pressButton('Correct');
+  await screen.findByDisplayValue('2');
+  await fillField('Returned quantity of Water', '1');
+  await approveCorrection();
 
-  expect(await screen.findByLabelText('Returned quantity of Water')).toHaveDisplayValue('1');
+  await expectValue('Total', '9,000 IQD');
 });
 
 it('posts a return without an invoice once it is approved', async () => {

@@ -4,13 +4,14 @@ import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
+import { DocumentLines } from '../../../components/DocumentLines';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { ValueChange } from '../../../components/ValueChange';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { DocumentLines, DocumentScreen } from '../../documents';
+import { DocumentScreen } from '../../documents';
 
 type ItemRowProps = Pick<DocumentOf<'batchCorrection'>, 'itemId' | 'itemName'> &
   Pick<ListRowProps, 'value' | 'valueCaption'>;

@@ -1,4 +1,4 @@
-import { BusinessRuleError } from '@retail/core/domain';
+import { applyOriginalVat, BusinessRuleError } from '@retail/core/domain';
 import type { Cart, PricedCart } from '@retail/core/domain/sales';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -14,19 +14,23 @@ import { Touchable } from '../../../components/Touchable';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useSessionState } from '../../../hooks/useSession';
+import { useCorrectedDocument } from '../../../navigation/correctionRoute';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import type { CartCommands } from '../useCartCommands';
 
 interface CartFooterProps {
   cart: Cart;
   totals: PricedCart['totals'];
+  commands: CartCommands;
   onEditDiscount: () => void;
 }
 
-export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): ReactElement {
-  const { t } = useTranslation(['sales', 'common']);
+export function CartFooter({ cart, totals, commands, onEditDiscount }: CartFooterProps): ReactElement {
+  const { t } = useTranslation(['sales', 'common', 'corrections']);
   const navigation = useAppNavigation();
-  const { settings } = useSessionState();
+  const settings = applyOriginalVat(useSessionState().settings, cart.original);
+  const corrects = useCorrectedDocument();
   const { formatAmount, getCurrencySymbol } = useFormat();
   const getErrorMessage = useErrorMessage();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -37,11 +41,16 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
   const vatText =
     amounts?.vat && t(settings.pricesIncludeVat ? 'vatIncluded' : 'vatAdded', { amount: formatTotal(amounts.vat) });
 
-  const payProps = { disabled: isEmpty || !amounts, onPress: () => navigation.navigate('SalePayment') };
+  const isQuote = cart.original?.type === 'quote';
+  const label = t(isQuote ? 'corrections:preview' : 'pay');
+  const payProps = {
+    disabled: isEmpty || !amounts,
+    onPress: () =>
+      isQuote && amounts ? commands.saveQuote(amounts.total) : navigation.navigate('SalePayment', { corrects }),
+  };
 
   // With the keyboard open, the full footer would leave room for one search result on a small phone.
-  if (isKeyboardVisible && amounts)
-    return <Button {...payProps} label={`${t('pay')} · ${formatTotal(amounts.total)}`} />;
+  if (isKeyboardVisible && amounts) return <Button {...payProps} label={`${label} · ${formatTotal(amounts.total)}`} />;
   return (
     <>
       {!amounts && <Banner tone="error" message={getErrorMessage(totals)} />}
@@ -58,7 +67,7 @@ export function CartFooter({ cart, totals, onEditDiscount }: CartFooterProps): R
           <Figure value={formatTotal(amounts?.total)} unit={getCurrencySymbol(cart.currency)} />
         </Column>
       </Row>
-      <Button {...payProps} label={t('pay')} />
+      <Button {...payProps} label={label} />
     </>
   );
 }

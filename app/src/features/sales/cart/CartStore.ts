@@ -1,7 +1,7 @@
 import { createCart, refreshCartItems, toStoredCart, type Cart, type CartDocument } from '@retail/core/domain/sales';
 import { createId, type Session } from '@retail/core/services/framework';
 import { getItems } from '@retail/core/services/items';
-import { holdSale, removeHeldSale, restoreCart } from '@retail/core/services/sales';
+import { getCorrectionCart, holdSale, removeHeldSale, restoreCart } from '@retail/core/services/sales';
 import { findAutosave, saveAutosave } from '@retail/core/services/startup';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -12,9 +12,14 @@ export interface CartState {
   /** The sale or quote that was posted last. */
   lastDocument: CartDocument | null;
   hasAutosaveFailed: boolean;
+  /** True once the user has changed the cart of a correction. */
+  isCorrectionEdited: boolean;
 }
 
-/** One user's cart. It outlives the screens that show it, and autosaves every change. */
+/**
+ * One user's cart. It outlives the screens that show it, and autosaves every change. With `correctedId` it is instead the
+ * cart of one correction, which leaves the sale in progress alone and is not autosaved.
+ */
 export class CartStore {
   readonly state: StoreApi<CartState>;
   private isRestored = false;
@@ -23,11 +28,13 @@ export class CartStore {
   constructor(
     private readonly session: Session,
     private readonly baseCurrency: string,
+    private readonly correctedId?: string,
   ) {
     this.state = createStore<CartState>(() => ({
       cart: this.createEmptyCart(),
       lastDocument: null,
       hasAutosaveFailed: false,
+      isCorrectionEdited: false,
     }));
   }
 
@@ -35,9 +42,9 @@ export class CartStore {
     return this.state.getState().cart;
   }
 
-  /** The first call restores the autosave. Later calls read the cart's items again. */
+  /** The first call loads the autosave or the corrected document. Later calls read the cart's items again. */
   async loadCart(): Promise<void> {
-    if (!this.isRestored) return this.restoreAutosave();
+    if (!this.isRestored) return this.loadInitialCart();
     const itemIds = this.getCart().lines.map((line) => line.item.id);
     const items = await getItems(this.session, itemIds);
     this.updateCart((cart) => refreshCartItems(cart, items));
@@ -46,8 +53,8 @@ export class CartStore {
   updateCart(update: (cart: Cart) => Cart): void {
     const cart = update(this.getCart());
     if (cart === this.getCart()) return;
-    this.state.setState({ cart });
-    void this.autosaveCart(cart);
+    this.state.setState({ cart, isCorrectionEdited: !!this.correctedId });
+    if (!this.correctedId) void this.autosaveCart(cart);
   }
 
   clearCart(): void {
@@ -87,8 +94,10 @@ export class CartStore {
     return createCart(createId(this.session.platform), this.baseCurrency);
   }
 
-  private async restoreAutosave(): Promise<void> {
-    const cart = await restoreCart(this.session, await findAutosave(this.session, CART_AUTOSAVE_NAME));
+  private async loadInitialCart(): Promise<void> {
+    const cart = this.correctedId
+      ? await getCorrectionCart(this.session, this.correctedId)
+      : await restoreCart(this.session, await findAutosave(this.session, CART_AUTOSAVE_NAME));
     if (cart && !this.isRestored) this.state.setState({ cart });
     this.isRestored = true;
   }

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@retail/core/domain';
-import { previewLineStock, type CartLine } from '@retail/core/domain/sales';
+import { mergeBatches, type IsoDate } from '@retail/core/domain';
+import { listOriginalBatches, previewLineStock, type CartLine } from '@retail/core/domain/sales';
 import { listItemBatches } from '@retail/core/services/items';
 import { listStoppedLots } from '@retail/core/services/stock';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useCartStore } from './useCart';
 
 export interface StockBadgesProps {
   line: CartLine;
@@ -23,9 +24,15 @@ export function StockBadges({ line, itemLines, warehouseId, saleDate }: StockBad
   const { formatQuantity } = useFormat();
   const { data: batches } = useServiceQuery(listItemBatches, { itemId: line.item.id, warehouseId });
   const stoppedLots = useServiceQuery(listStoppedLots, undefined).data?.[line.item.id];
+  const { original } = useCartStore().getCart();
   if (!batches) return null;
 
-  const { availableThousandths, expiryDate, includesStoppedLot } = previewLineStock(line, itemLines, batches, {
+  // The sale that is being corrected gives its goods back.
+  const availableBatches = mergeBatches([
+    ...batches,
+    ...listOriginalBatches(original, { itemId: line.item.id, warehouseId }),
+  ]);
+  const { availableThousandths, expiryDate, includesStoppedLot } = previewLineStock(line, itemLines, availableBatches, {
     saleDate,
     stoppedLots,
   });

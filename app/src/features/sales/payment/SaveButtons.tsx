@@ -9,7 +9,7 @@ import type { PaymentDraft } from './usePaymentDraft';
 
 /** Save and Save and print. With a printer, the second is primary, and with `isAutomatic` it is the only button. */
 export function SaveButtons({ checkout, draft }: { checkout: Checkout; draft: PaymentDraft }): ReactElement {
-  const { t } = useTranslation(['printing', 'common']);
+  const { t } = useTranslation(['printing', 'common', 'corrections']);
   const { data, isLoading } = useServiceQuery(getPrinterSettings, undefined);
   const settings = data?.receipt;
   const isDisabled = isLoading || (draft.mode === 'bank' && draft.bankAccountId === null);
@@ -20,6 +20,8 @@ export function SaveButtons({ checkout, draft }: { checkout: Checkout; draft: Pa
     onPress: () => checkout.submitSale(draft, { printsReceipt }),
   });
 
+  if (checkout.cart.original)
+    return <Button {...buildProps(false)} label={t('corrections:preview')} isPending={checkout.isPending} />;
   return (
     <Row align="stretch">
       <Button

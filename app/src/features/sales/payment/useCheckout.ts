@@ -6,15 +6,15 @@ import {
   type CartDocument,
   type CheckoutTerms,
 } from '@retail/core/domain/sales';
-import { correctDocument } from '@retail/core/services/corrections';
-import { buildCheckoutInput, postSale, type SaleInput } from '@retail/core/services/sales';
+import { buildCheckoutInput, postSale } from '@retail/core/services/sales';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand, type CommandFunction } from '../../../hooks/useCommand';
+import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingCommand } from '../../corrections';
 import { usePostingPrint } from '../../printing';
 import { useCartSettings, useCartStore } from '../cart/useCart';
 import type { PaymentDraft } from './usePaymentDraft';
@@ -46,10 +46,12 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
   const [isCustomerMissing, setIsCustomerMissing] = useState(false);
   const printPostedDocument = usePostingPrint();
   const isPrintRequested = useRef(false);
+  const { command, showReplacement } = usePostingCommand(postSale, cart.original);
 
   function handlePostedSale(sale: CartDocument): void {
     store.completeCart(sale);
-    navigation.popTo('Sale');
+    if (showReplacement) showReplacement(sale);
+    else navigation.popTo('Sale');
     printPostedDocument(sale, { isRequested: isPrintRequested.current });
   }
 
@@ -63,16 +65,11 @@ export function useCheckout(datedCurrencies: readonly Currency[]): Checkout {
     if (canOperateShift && (code === 'shiftRequired' || code === 'shiftOfAnotherUser'))
       return void promptToOpenShift(error);
     if (code === 'creditNeedsParty') return setIsCustomerMissing(true);
-    if (code === 'saleAmountsChanged') navigation.popTo('Sale');
+    if (code === 'saleAmountsChanged') navigation.goBack();
     showError(error);
   }
 
-  const postCart: CommandFunction<SaleInput, CartDocument> = async (session, input, approvals) => {
-    if (!cart.original) return postSale(session, input, approvals);
-    const correction = { documentId: cart.original.id, command: postSale, input };
-    return (await correctDocument(session, correction, approvals)) as CartDocument;
-  };
-  const { runCommand, isPending } = useCommand(postCart, { onSuccess: handlePostedSale, onError: handleError });
+  const { runCommand, isPending } = useCommand(command, { onSuccess: handlePostedSale, onError: handleError });
 
   function submitSale({ tenders, settlement }: PaymentDraft, { printsReceipt }: { printsReceipt: boolean }): void {
     if (settlement instanceof BusinessRuleError) return showError(settlement);

@@ -55,7 +55,7 @@ export function CountEditor({
   const session = useSession();
   const { showError, showToast } = useDialogs();
   const { formatStock, findWarehouseName } = useStockFormat();
-  const [list, setList] = useState<'remaining' | 'counted'>('remaining');
+  const [list, setList] = useState<'remaining' | 'counted'>(progress.corrects ? 'counted' : 'remaining');
   const [isCountingByScan, setIsCountingByScan] = useState(false);
   const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(
     initialItemId ? { itemId: initialItemId } : null,

@@ -25,6 +25,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingCommand } from '../../corrections';
 import { CostSheet } from '../../items';
 import { CountDifferenceRow } from '../StockLineRows';
 import { CountLineSheet } from './CountLineSheet';
@@ -58,7 +59,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
           <ListRow title={t('surplusValue')} value={formatMoney(values.surplus)} valueColor="primary" />
         )}
       </CardList>
-      {uncountedItemCount > 0 && (
+      {uncountedItemCount > 0 && !review.corrects && (
         <Banner tone="warning" message={t('uncounted', { itemCount: uncountedItemCount })}>
           <Button
             variant="text"
@@ -106,6 +107,8 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
     if (review.countedItemCount <= MAX_STOCK_LINE_COUNT) navigation.push('DocumentDetail', { documentId: id });
     else navigation.push('DocumentList', { title: t('documents'), types: ['stockCount'] });
   });
+  const { command, showReplacement, previewLabel } = usePostingCommand(postCount, review.corrects);
+  const correctCommand = useCommand(command, { onSuccess: showReplacement });
 
   async function confirmPosting(): Promise<void> {
     const itemCount = review.uncostedItems.length;
@@ -114,7 +117,9 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
       message: tMissing('countWarning', { itemCount }),
       confirmLabel: tMissing('countConfirm'),
     };
-    if (itemCount === 0 || (await requestConfirmation(options))) runCommand({ id: review.id });
+    if (itemCount > 0 && !(await requestConfirmation(options))) return;
+    if (review.corrects) correctCommand.runCommand({ id: review.id });
+    else runCommand({ id: review.id });
   }
 
   return (
@@ -123,7 +128,11 @@ function CountReviewContent({ review }: { review: CountReview }): ReactElement {
       scrolls={false}
       footer={
         <TaskFooter task={task} label={t('posting')} hint={t('cancelHint')}>
-          <Button label={t('post')} onPress={() => void confirmPosting()} />
+          <Button
+            label={previewLabel ?? t('post')}
+            isPending={correctCommand.isPending}
+            onPress={() => void confirmPosting()}
+          />
         </TaskFooter>
       }
     >

@@ -3,16 +3,17 @@ import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
+import { DocumentLines } from '../../../components/DocumentLines';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { DocumentLines, DocumentScreen } from '../../documents';
+import { DocumentScreen } from '../../documents';
 import { CountDifferenceRow, StockLineRow } from '../StockLineRows';
 import { StockDocumentPdfButton, type StockDocumentProps } from './StockDocumentPdfButton';
 import { useDocumentFields } from './useDocumentFields';
-import { useStockReissue } from './useStockReissue';
+import { useStockCorrection } from './useStockCorrection';
 
 function StockDocumentContent({ document, status, changes }: StockDocumentProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
@@ -48,7 +49,7 @@ export function StockDocumentView({ document, status }: Omit<StockDocumentProps,
       document={document}
       status={status}
       actions={query.data && <StockDocumentPdfButton document={document} status={status} changes={query.data} />}
-      onReissue={useStockReissue(document)}
+      onCorrect={useStockCorrection(document)}
     >
       <QueryView query={query}>
         {(changes) => <StockDocumentContent document={document} status={status} changes={changes} />}

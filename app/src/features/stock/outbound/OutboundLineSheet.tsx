@@ -13,6 +13,7 @@ import { Banner } from '../../../components/Badge';
 import { Sheet } from '../../../components/Sheet';
 import { EmptyState } from '../../../components/States';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { BatchSheet } from '../BatchSheet';
 import { StockSheetLoader } from '../StockSheetLoader';
@@ -34,6 +35,7 @@ export function OutboundLineSheet({
 }: OutboundLineSheetProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatBatch } = useStockFormat();
+  const parseLine = useCorrectionQuery(parseOutboundLine);
 
   function renderSheet({ item, batches }: WarehouseStock): ReactElement {
     const availableBatches = batches.filter((batch) => batch.quantityThousandths > 0);
@@ -57,7 +59,7 @@ export function OutboundLineSheet({
           getBatchKey,
         )}
         focusedBatch={scannedBatch}
-        command={parseOutboundLine}
+        command={parseLine}
         submitLabel={t('common:done')}
         onSuccess={onSave}
         onDismiss={onDismiss}
@@ -70,7 +72,7 @@ export function OutboundLineSheet({
   }
 
   return (
-    <StockSheetLoader query={useServiceQuery(getWarehouseStock, location)} onDismiss={onDismiss}>
+    <StockSheetLoader query={useServiceQuery(useCorrectionQuery(getWarehouseStock), location)} onDismiss={onDismiss}>
       {renderSheet}
     </StockSheetLoader>
   );

@@ -24,13 +24,14 @@ import { EmptyState } from '../../../components/States';
 import { VirtualList } from '../../../components/VirtualList';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
+import type { CorrectionParameters } from '../../../navigation/correctionRoute';
 import { StockItemFinder } from '../StockItemFinder';
 import { StockLineRow } from '../StockLineRows';
 import { WarehousePicker } from '../warehouses/WarehousePicker';
 import { OutboundLineSheet } from './OutboundLineSheet';
 import { useOutboundForm } from './useOutboundForm';
 
-export interface OutboundParameters extends OutboundSource {
+export interface OutboundParameters extends Omit<OutboundSource, 'sourceDocumentId'>, CorrectionParameters {
   /** The warehouse and the quantity with which the sheet of `itemId` opens. */
   warehouseId?: string;
   batch?: BatchQuantity;
@@ -52,10 +53,8 @@ interface EditedLine extends Pick<OutboundLine, 'itemId' | 'batches'> {
 
 function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: OutboundDefaults }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
-  const { control, submitForm, isPending, warehouseId, lines, setLines, changeWarehouse } = useOutboundForm(
-    props.type,
-    defaults,
-  );
+  const { control, submitForm, isPending, previewLabel, warehouseId, lines, setLines, changeWarehouse } =
+    useOutboundForm(props.type, defaults);
   const { warehouses } = useSessionState();
   const initialItemId = defaults.lines.length === 0 ? props.source.itemId : undefined;
   const [editedLine, setEditedLine] = useState<EditedLine | null>(
@@ -73,7 +72,12 @@ function OutboundForm({ defaults, ...props }: OutboundScreenProps & { defaults: 
       title={props.title}
       scrolls={false}
       footer={
-        <Button label={props.submitLabel} disabled={lines.length === 0} onPress={submitForm} isPending={isPending} />
+        <Button
+          label={previewLabel ?? props.submitLabel}
+          disabled={lines.length === 0}
+          onPress={submitForm}
+          isPending={isPending}
+        />
       }
     >
       <StockItemFinder onSelect={selectItem} isPaused={editedLine !== null}>
@@ -136,7 +140,11 @@ export function OutboundScreen(props: OutboundScreenProps): ReactElement {
   return (
     <QueryScreen
       title={props.title}
-      query={useServiceQuery(getOutboundDefaults, { ...props.source, type: props.type })}
+      query={useServiceQuery(getOutboundDefaults, {
+        ...props.source,
+        sourceDocumentId: props.source.corrects?.id,
+        type: props.type,
+      })}
     >
       {(defaults) => (
         <OutboundForm {...props} defaults={{ ...defaults, ...pick(props.source, ['warehouseId', 'reason']) }} />

@@ -1,3 +1,5 @@
+import type { PostedDocument } from '@retail/core/domain';
+import type { Command } from '@retail/core/services/framework';
 import {
   postStockTransfer,
   postWriteOff,
@@ -11,18 +13,19 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommandForm, type CommandForm } from '../../../components/form/useCommandForm';
-import type { CommandFunction } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { usePostingCommand } from '../../corrections';
 
-const POSTING_COMMANDS: Record<OutboundType, CommandFunction<OutboundDraft, { id: string }>> = {
+const POSTING_COMMANDS: Record<OutboundType, Command<OutboundDraft, PostedDocument>> = {
   stockTransfer: postStockTransfer,
   writeOff: postWriteOff,
 };
 
 interface OutboundFormControls extends CommandForm<OutboundDraft>, Pick<OutboundDraft, 'warehouseId' | 'lines'> {
+  previewLabel: string | undefined;
   setLines: (lines: OutboundLine[]) => void;
   /** Removes the lines, whose batches belong to the previous warehouse, after asking the user. */
   changeWarehouse: (warehouseId: string) => Promise<void>;
@@ -38,9 +41,10 @@ export function useOutboundForm(
   const { warehouses } = useSessionState();
   const { requestConfirmation, showError } = useDialogs();
   const otherWarehouseId = warehouses.find(({ id }) => id !== defaults.warehouseId)?.id ?? '';
-  const commandForm = useCommandForm(POSTING_COMMANDS[type], {
+  const { command, showReplacement, previewLabel } = usePostingCommand(POSTING_COMMANDS[type]);
+  const commandForm = useCommandForm(command, {
     defaultValues: { id: useNewId(), note: '', reason: 'damaged', targetWarehouseId: otherWarehouseId, ...defaults },
-    onSuccess: ({ id }) => navigation.replace('DocumentDetail', { documentId: id }),
+    onSuccess: showReplacement ?? (({ id }) => navigation.replace('DocumentDetail', { documentId: id })),
   });
   const { form, control } = commandForm;
   const [warehouseId, lines] = useWatch({ control, name: ['warehouseId', 'lines'] });
@@ -70,5 +74,5 @@ export function useOutboundForm(
     setLines([]);
   }
 
-  return { ...commandForm, warehouseId, lines, setLines, changeWarehouse };
+  return { ...commandForm, previewLabel, warehouseId, lines, setLines, changeWarehouse };
 }

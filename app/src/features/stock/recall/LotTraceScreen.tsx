@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DocumentLines } from '../../../components/DocumentLines';
 import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
@@ -23,7 +24,6 @@ import { usePhoneCall } from '../../../hooks/usePhoneCall';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
-import { DocumentLines } from '../../documents';
 import { useBatchActions } from '../useBatchActions';
 
 interface LotPartySectionProps {

@@ -1,6 +1,5 @@
 import type { Session } from '@retail/core/services/framework';
-import { getDocumentDetail } from '@retail/core/services/documents';
-import { getCorrectionCart, getQuoteCart } from '@retail/core/services/sales';
+import { getQuoteCart } from '@retail/core/services/sales';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
@@ -8,16 +7,15 @@ import { useDialogs } from '../../hooks/useDialogs';
 import type { ScreenProps } from '../../navigation/screenDefinition';
 import { useCartStore } from './cart/useCart';
 
-/** Fills the cart from the route's `sourceDocumentId`, once. A sale in progress is held first, if the user agrees. */
-export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): void {
+/** Fills the cart from the route's `quoteId`, once. A sale in progress is held first, if the user agrees. */
+export function useQuoteConversion({ route, navigation }: ScreenProps<'Sale'>): void {
   const { t } = useTranslation('sales');
   const { requestConfirmation } = useDialogs();
   const store = useCartStore();
-  const sourceDocumentId = route.params?.sourceDocumentId;
+  const quoteId = route.params?.quoteId;
 
   const { runCommand: fillCart } = useCommand(async (session: Session, documentId: string) => {
-    const { status } = await getDocumentDetail(session, documentId);
-    const cart = await (status === 'voided' ? getCorrectionCart : getQuoteCart)(session, documentId);
+    const cart = await getQuoteCart(session, documentId);
     const isAllowed =
       store.getCart().lines.length === 0 ||
       (await requestConfirmation({
@@ -29,11 +27,11 @@ export function useSourceDocument({ route, navigation }: ScreenProps<'Sale'>): v
   });
 
   const openDocument = useEffectEvent((documentId: string) => {
-    navigation.setParams({ sourceDocumentId: undefined });
+    navigation.setParams({ quoteId: undefined });
     if (store.getCart().quote?.id !== documentId) fillCart(documentId);
   });
 
   useEffect(() => {
-    if (sourceDocumentId) openDocument(sourceDocumentId);
-  }, [sourceDocumentId]);
+    if (quoteId) openDocument(quoteId);
+  }, [quoteId]);
 }

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { CardList } from '../../components/Card';
+import { Button } from './Button';
+import { CardList } from './Card';
 
 const LINES_PER_PAGE = 100;
 

@@ -14,8 +14,7 @@ import {
   setUsdRate,
 } from '@retail/core/test/accountFixtures';
 import { addBankAccount, readAccountTotals } from '@retail/core/test/fixtures';
-import { screen } from '@testing-library/react-native';
-import { voidAndReissue } from '../../../test/support/documentInteractions';
+import { approveCorrection, openCorrection } from '../../../test/support/documentInteractions';
 import { openDrawerEntry, pressButton } from '../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../test/support/launchApp';
 
@@ -51,7 +50,7 @@ it.each([
   { name: 'Revaluation M-FX-1', path: ['Currency revaluation', 'History'] },
   { name: 'Opening VAT M-AO-2', path: ['VAT settlement', 'Opening VAT'] },
   { name: 'VAT settlement M-V-1', path: ['Rafidain'] },
-])('restores every balance when $name is voided and reissued unchanged', async ({ name, path }) => {
+])('keeps every balance when $name is corrected without a change', async ({ name, path }) => {
   const owner = await createSessionWithDocuments();
   const range = { from: '2027-01-01', to: '2027-04-15' };
   const originalTotals = await readAccountTotals(owner, range);
@@ -59,9 +58,8 @@ it.each([
   await openDrawerEntry('Cash and banks');
   for (const buttonName of path) await pressButton(buttonName);
 
-  await voidAndReissue(name);
-  await pressButton(/^(Save|Finish reconciliation)$/);
+  await openCorrection(name);
+  await approveCorrection();
 
-  await screen.findByText(/Saved: /);
   expect(await readAccountTotals(owner, range)).toEqual(originalTotals);
 });
