@@ -120,6 +120,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     getShift: ids,
     getStatementSummary: [{ ...balance, range: APRIL }],
     getStockDocumentChanges: ids,
+    getStockOutcome: ids,
     getUnclearedCheques: [partyId],
     getUnlinkedReturnDraft: [{}],
     getUser: [session.userId],

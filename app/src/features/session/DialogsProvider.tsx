@@ -2,6 +2,7 @@ import {
   AnswerRequiredError,
   ApprovalRequiredError,
   BusinessRuleError,
+  CountQuestionError,
   hasPermission,
   InputValidationError,
   type OverridableError,
@@ -20,6 +21,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSessionState } from '../../hooks/useSession';
 import { ApprovalSheet } from './ApprovalSheet';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { CountQuestionSheet } from './CountQuestionSheet';
 import { QuestionSheet } from './QuestionSheet';
 
 /** Shows confirmations, approvals and errors one at a time, and toasts, above every screen. */
@@ -80,6 +82,12 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
     return {
       requestConfirmation,
       async requestApproval(refusal) {
+        if (refusal instanceof CountQuestionError) {
+          const uncountedKeys = await openDialog<string[] | null>((closeDialog) => (
+            <CountQuestionSheet questions={refusal.questions} onAnswer={closeDialog} />
+          ));
+          return uncountedKeys && { code: refusal.code, parameters: refusal.parameters, user, uncountedKeys };
+        }
         if (refusal instanceof AnswerRequiredError) {
           const answer = await openDialog<boolean | null>((closeDialog) => (
             <QuestionSheet question={refusal} onAnswer={closeDialog} />

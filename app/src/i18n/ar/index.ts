@@ -6,6 +6,7 @@ export { calculator } from './calculator';
 export { cheques } from './cheques';
 export { common } from './common';
 export { corrections } from './corrections';
+export { countQuestion } from './countQuestion';
 export { currencies } from './currencies';
 export { currencyNames } from './currencyNames';
 export { debts } from './debts';

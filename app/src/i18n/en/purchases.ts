@@ -73,7 +73,12 @@ export const purchases = {
   },
   posted: {
     title: 'Purchase {{number, ltr}} saved',
-    message: 'Stock and balances are up to date.',
+    messages: {
+      stockChanged: 'Stock and balances are up to date.',
+      counted: 'Balances are up to date. The stock did not change, because the count included these goods.',
+      partlyCounted: 'Balances and stock are up to date, apart from the items that the count included.',
+      noStock: 'Balances are up to date.',
+    },
     view: 'View invoice',
     new: 'New purchase',
   },

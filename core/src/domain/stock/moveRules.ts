@@ -7,6 +7,8 @@ interface MoveRule {
    * the whole stock at `unitCost`.
    */
   valuation: 'average' | 'receipt' | 'issue' | 'revaluation' | 'none';
+  /** True if goods enter or leave the shelf, which a count can have seen or missed. */
+  movesGoods: boolean;
   /** True if the move's quantity and value are part of the item's sales. */
   isSale: boolean;
   /** True if `unitCost` is a cost that a user entered for the item, and not an invoice's price. */
@@ -18,9 +20,17 @@ interface MoveRule {
 }
 
 export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
-  sale: { valuation: 'average', isSale: true, hasEnteredCost: true, substitutesLots: true, settlesOtherLots: false },
+  sale: {
+    valuation: 'average',
+    movesGoods: true,
+    isSale: true,
+    hasEnteredCost: true,
+    substitutesLots: true,
+    settlesOtherLots: false,
+  },
   saleReturn: {
     valuation: 'average',
+    movesGoods: true,
     isSale: true,
     hasEnteredCost: true,
     substitutesLots: false,
@@ -28,6 +38,7 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
   },
   purchase: {
     valuation: 'receipt',
+    movesGoods: true,
     isSale: false,
     hasEnteredCost: false,
     substitutesLots: false,
@@ -35,23 +46,40 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
   },
   purchaseReturn: {
     valuation: 'issue',
+    movesGoods: true,
     isSale: false,
     hasEnteredCost: false,
     substitutesLots: true,
     settlesOtherLots: false,
   },
-  transfer: { valuation: 'none', isSale: false, hasEnteredCost: false, substitutesLots: true, settlesOtherLots: true },
+  transfer: {
+    valuation: 'none',
+    movesGoods: true,
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: true,
+    settlesOtherLots: true,
+  },
   // A lot that two offline devices both wrote off must go negative, so that it is listed for review.
   writeOff: {
     valuation: 'average',
+    movesGoods: true,
     isSale: false,
     hasEnteredCost: true,
     substitutesLots: false,
     settlesOtherLots: false,
   },
-  count: { valuation: 'average', isSale: false, hasEnteredCost: true, substitutesLots: false, settlesOtherLots: false },
+  count: {
+    valuation: 'average',
+    movesGoods: false,
+    isSale: false,
+    hasEnteredCost: true,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
   opening: {
     valuation: 'receipt',
+    movesGoods: false,
     isSale: false,
     hasEnteredCost: true,
     substitutesLots: false,
@@ -59,6 +87,7 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
   },
   batchCorrection: {
     valuation: 'none',
+    movesGoods: false,
     isSale: false,
     hasEnteredCost: false,
     substitutesLots: false,
@@ -66,6 +95,7 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
   },
   costCorrection: {
     valuation: 'revaluation',
+    movesGoods: false,
     isSale: false,
     hasEnteredCost: false,
     substitutesLots: false,
@@ -73,6 +103,7 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
   },
   countAdjustment: {
     valuation: 'none',
+    movesGoods: false,
     isSale: false,
     hasEnteredCost: false,
     substitutesLots: true,

@@ -14,6 +14,15 @@ export interface ItemState {
   amendments: readonly StockAmendment[];
 }
 
+export function restateBatches<Line extends Pick<StockLine, 'batches' | 'unitScale'>>(
+  line: Line,
+  hlc: number,
+  { item, amendments }: ItemState,
+): Line {
+  const batches = rescaleBatches(renameBatches(line.batches, hlc, amendments), line.unitScale, item.unitScale);
+  return { ...line, batches, unitScale: item.unitScale };
+}
+
 export function restateInvoiceLine(line: InvoiceLine, hlc: number, { item, amendments }: ItemState): InvoiceLine {
   if (amendments.length === 0 && line.unitScale === item.unitScale) return line;
   const scales = [line.unitScale, item.unitScale] as const;
@@ -26,18 +35,9 @@ export function restateInvoiceLine(line: InvoiceLine, hlc: number, { item, amend
   };
 }
 
-export function restateStockLine<Line extends StockLine>(
-  line: Line,
-  hlc: number,
-  { item, amendments }: ItemState,
-): Line {
+export function restateStockLine<Line extends StockLine>(line: Line, hlc: number, state: ItemState): Line {
+  const { item, amendments } = state;
   if (amendments.length === 0 && line.unitScale === item.unitScale) return line;
-  const scales = [line.unitScale, item.unitScale] as const;
-  return {
-    ...line,
-    unitName: item.units[0].name,
-    unitScale: item.unitScale,
-    batches: rescaleBatches(renameBatches(line.batches, hlc, amendments), ...scales),
-    unitCost: rescaleUnitCost(line.unitCost, ...scales),
-  };
+  const unitCost = rescaleUnitCost(line.unitCost, line.unitScale, item.unitScale);
+  return { ...restateBatches(line, hlc, state), unitName: item.units[0].name, unitCost };
 }

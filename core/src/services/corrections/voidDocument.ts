@@ -10,6 +10,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import {
+  askAboutCounts,
   auditApprovals,
   buildAuditSubject,
   createId,
@@ -20,6 +21,7 @@ import {
   requireApproval,
   writeAuditEvent,
   type CommandContext,
+  type CountAnswers,
 } from '../framework';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
 import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
@@ -47,6 +49,7 @@ async function writeVoids(
   context: CommandContext,
   target: VoidTarget,
   { id, reason, moneyAnswer }: { id?: string; reason: string; moneyAnswer: MoneyAnswer },
+  countAnswers: CountAnswers,
 ): Promise<MoneyDifference> {
   const documents = [target.document, ...target.companions];
   const correctionId = createId(context.platform);
@@ -56,7 +59,13 @@ async function writeVoids(
     const voidContext =
       target.status === 'duplicate' ? context : await startCorrection(context, document, { correctionId });
     const listMoneyChanges = await trackMoneyChanges(context.db);
-    await writeVoid(voidContext, document, { id: document === target.document ? id : undefined, reason });
+    const original = target.status === 'duplicate' ? null : document;
+    const stockCountAdjustments = await askAboutCounts(context, { original, document: null }, countAnswers);
+    await writeVoid(voidContext, document, {
+      id: document === target.document ? id : undefined,
+      reason,
+      stockCountAdjustments,
+    });
     await writeAuditEvent(context, { ...buildAuditSubject(document), event: 'void', details: { reason } });
     differences.push(await bookMoneyDifference(voidContext, document, await listMoneyChanges(), moneyAnswer));
   }
@@ -75,7 +84,7 @@ export const voidDocument = definePostingCommand({
   async run(context, input) {
     const target = await getVoidableDocument(context, input.documentId);
     await requireVoidApproval(context, target.document);
-    await writeVoids(context, target, input);
+    await writeVoids(context, target, input, context.approvals);
     return (await getDocument(context.db, input.id, ['void'])).document;
   },
 });
@@ -86,7 +95,7 @@ export const previewVoid = defineDryRun({
   inputSchema: voidInputSchema.pick({ documentId: true, moneyAnswer: true }),
   async run(context, { documentId, moneyAnswer }, committedDb): Promise<CorrectionEffects> {
     const target = await getVoidableDocument(context, documentId);
-    const moneyDifference = await writeVoids(context, target, { reason: '', moneyAnswer });
+    const moneyDifference = await writeVoids(context, target, { reason: '', moneyAnswer }, 'usualAnswers');
     return describeEffects(context, committedDb, { ...target, replacement: null, moneyDifference });
   },
 });

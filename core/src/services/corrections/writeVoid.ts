@@ -11,7 +11,14 @@ import {
 } from '../../domain';
 import { writeOffExchangeResidues } from '../accounts';
 import { reallocatePartyCredit } from '../debts';
-import { createId, findDocument, getMasterRecord, postDocument, type CommandContext } from '../framework';
+import {
+  findDocument,
+  getMasterRecord,
+  postDocument,
+  type CommandContext,
+  createId,
+  type DocumentFields,
+} from '../framework';
 import { keepCostOfVoidedReceipts } from '../items';
 
 async function buildMark(db: Db, original: PostedDocument, correctionId: string): Promise<CorrectionMark> {
@@ -51,7 +58,7 @@ export async function startCorrection(
 export function writeVoid(
   context: CommandContext,
   target: PostedDocument,
-  fields: { id?: string; reason: string },
+  fields: Pick<DocumentFields<'void'>, 'id' | 'reason' | 'stockCountAdjustments'>,
 ): Promise<DocumentOf<'void'>> {
   const isPrivate = buildDocumentSummary(target).isPrivate ?? false;
   return postDocument(context, 'void', { ...fields, target: toDocumentReference(target), isPrivate });

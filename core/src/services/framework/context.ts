@@ -23,6 +23,8 @@ export interface Approval {
   user: User;
   /** Only for an `AnswerRequiredError`. It defaults to the error's `usualAnswer`. */
   answer?: boolean;
+  /** Only for a `CountQuestionError`: the questions whose goods the count did not see. Defaults to the usual answers. */
+  uncountedKeys?: readonly string[];
 }
 
 /** The void or correction that a command is part of. */

@@ -1,3 +1,4 @@
+export * from './askAboutCounts';
 export * from './authorization';
 export { getAccountOpeningKey } from './confirmDateAfterOpenings';
 export * from './confirmMoneyMovements';
@@ -16,3 +17,4 @@ export * from './postingDate';
 export * from './refusalFigures';
 export * from './restateCashCounts';
 export * from './searchPages';
+export * from './shelfCounts';

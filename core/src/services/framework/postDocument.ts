@@ -1,5 +1,21 @@
 import { pick } from 'es-toolkit';
-import { buildDocumentSummary, BusinessRuleError, getDocumentTraits, getRulesVersion, getToday, hasPermission, keepOriginalValues, postedDocumentSchema, SCHEMA_VERSION, type DocumentHeader, type DocumentOf, type DocumentPosition, type DocumentType, type PostedDocument } from '../../domain';
+import {
+  buildDocumentSummary,
+  BusinessRuleError,
+  getDocumentTraits,
+  getRulesVersion,
+  getToday,
+  hasPermission,
+  keepOriginalValues,
+  postedDocumentSchema,
+  SCHEMA_VERSION,
+  type DocumentHeader,
+  type DocumentOf,
+  type DocumentPosition,
+  type DocumentType,
+  type PostedDocument,
+} from '../../domain';
+import { askAboutCounts } from './askAboutCounts';
 import { requireApproval } from './authorization';
 import { confirmDateAfterOpenings } from './confirmDateAfterOpenings';
 import { confirmMoneyMovements } from './confirmMoneyMovements';
@@ -20,6 +36,8 @@ export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Ty
   /** If it is undefined, a replacement has its original's date. */
   businessDate?: string | null;
   deduplicationKey?: string;
+  /** For a void. Those of any other document follow from its own moves. */
+  stockCountAdjustments?: DocumentHeader['stockCountAdjustments'];
   /** Defaults to the present one, or for a replacement to its original's. */
   position?: DocumentPosition;
 };
@@ -37,8 +55,7 @@ function findReplacedDocument({ correction }: ServiceContext, id: string | undef
   return correction && correction.replacementId === id ? correction.original : undefined;
 }
 
-/** Writes a document without the checks of `postDocument`. For audit events and automatic entries. */
-export async function writeDocument<Type extends DocumentType>(
+async function buildDocument<Type extends DocumentType>(
   context: UserWriteContext,
   type: Type,
   fields: DocumentFields<Type>,
@@ -66,9 +83,18 @@ export async function writeDocument<Type extends DocumentType>(
   };
   // Other devices validate what they receive, so a document that they would refuse must not be stored.
   const parsed = postedDocumentSchema.parse({ ...fields, ...header, type });
-  const document = original ? keepOriginalValues(original, parsed) : parsed;
+  return (original ? keepOriginalValues(original, parsed) : parsed) as DocumentOf<Type>;
+}
+
+/** Writes a document without the checks of `postDocument`. For audit events and automatic entries. */
+export async function writeDocument<Type extends DocumentType>(
+  context: UserWriteContext,
+  type: Type,
+  fields: DocumentFields<Type>,
+): Promise<DocumentOf<Type>> {
+  const document = await buildDocument(context, type, fields);
   await context.transaction.write('posted_documents', [document]);
-  return document as DocumentOf<Type>;
+  return document;
 }
 
 export async function writeAuditEvent(context: UserWriteContext, fields: DocumentFields<'audit'>): Promise<void> {
@@ -98,7 +124,7 @@ export async function auditApprovals(context: CommandContext, document?: PostedD
   context.unauditedApprovals.clear();
 }
 
-/** Numbers, stores and projects a document. Checks its dates, the period lock and the money accounts that it uses. */
+/** Numbers, stores and projects a document. Checks its dates, the period lock, later stock counts and the money accounts that it uses. */
 export async function postDocument<Type extends DocumentType>(
   context: CommandContext,
   type: Type,
@@ -113,7 +139,10 @@ export async function postDocument<Type extends DocumentType>(
   if (isBackdated && !hasPermission(context.user, 'documents.backdate'))
     requireApproval(context, 'backdating', { businessDate });
 
-  const document = await writeDocument(context, type, { ...fields, businessDate });
+  const document = await buildDocument(context, type, { ...fields, businessDate });
+  const stockCountAdjustments = await askAboutCounts(context, { original: original ?? null, document });
+  if (stockCountAdjustments) document.stockCountAdjustments = stockCountAdjustments;
+  await context.transaction.write('posted_documents', [document]);
   if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   if (isBackdated) await confirmDateAfterOpenings(context, document);
   // A correction has yet to book its money, and its preview shows an overdrawn account.

@@ -2,11 +2,13 @@ import { loadMasterData, loadStockAmendments, type Db } from '../../database';
 import {
   hasDocumentType,
   INVOICE_TYPES,
+  restateBatches,
   restateInvoiceLine,
   restateStockLine,
   STOCK_DOCUMENT_TYPES,
   toStoredCost,
   type CountLine,
+  type InvoiceLine,
   type Item,
   type ItemState,
   type PostedDocument,
@@ -33,16 +35,18 @@ async function loadLineRestater(db: Db, lines: readonly { itemId: string }[]) {
 
 /** `document` in the base units and batch names that its items have now. Its amounts are the same. */
 export async function restateDocument<Document extends PostedDocument>(db: Db, document: Document): Promise<Document> {
-  if (hasDocumentType(document, INVOICE_TYPES)) {
-    const restate = await loadLineRestater(db, document.lines);
-    return { ...document, lines: document.lines.map((line) => restate(line, document.hlc, restateInvoiceLine)) };
-  }
-  if (!hasDocumentType(document, STOCK_DOCUMENT_TYPES)) return document;
-  const restate = await loadLineRestater(db, document.lines);
-  const lines = document.lines.map((line: StockLine | CountLine) =>
-    restate(line, 'countedAt' in line ? line.countedAt.hlc : document.hlc, restateStockLine),
+  if (!hasDocumentType(document, [...INVOICE_TYPES, ...STOCK_DOCUMENT_TYPES])) return document;
+  const { hlc } = document;
+  const restate = await loadLineRestater(db, [...document.lines, ...(document.stockCountAdjustments ?? [])]);
+  const lines = document.lines.map((line: InvoiceLine | StockLine | CountLine) =>
+    'allocations' in line
+      ? restate(line, hlc, restateInvoiceLine)
+      : restate(line, 'countedAt' in line ? line.countedAt.hlc : hlc, restateStockLine),
   );
-  return { ...document, lines };
+  const stockCountAdjustments = document.stockCountAdjustments?.map((adjustment) =>
+    restate(adjustment, hlc, restateBatches),
+  );
+  return { ...document, lines, ...(stockCountAdjustments && { stockCountAdjustments }) };
 }
 
 export function restateDocuments<Document extends PostedDocument>(

@@ -2,22 +2,19 @@ import { chunk } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
+import { allowBlank, BusinessRuleError, countLineSchema, documentLinkSchema, idSchema, type CountLine } from '../../domain';
 import {
-  allowBlank,
-  BusinessRuleError,
-  countLineSchema,
-  documentLinkSchema,
-  idSchema,
-  type CountLine,
-} from '../../domain';
-import { findLocalValue, loadLocalValues, removeLocalValue, saveLocalValue, type CommandContext } from '../framework';
+  COUNT_DRAFT_ID,
+  COUNT_LINE_ID_PREFIX,
+  findLocalValue,
+  loadLocalValues,
+  removeLocalValue,
+  saveLocalValue,
+  type CommandContext,
+} from '../framework';
 import { getActiveWarehouse } from '../warehouses';
 import { restateCountLines } from '../items';
 
-// A device has at most one unposted count. Each line is its own local record, so saving one does not rewrite the rest.
-
-const DRAFT_ID = 'stockCountDraft';
-const COUNT_LINE_ID_PREFIX = 'stockCountLine:';
 /** The number of lines per statement. JavaScript blocks the screen while it processes one statement's rows. */
 export const LINE_CHUNK_SIZE = 500;
 
@@ -58,19 +55,19 @@ export const countDraftSchema = z.object({
 export type CountDraft = z.output<typeof countDraftSchema>;
 
 export function loadCountDraft(db: Db): Promise<CountDraft | null> {
-  return findLocalValue(db, DRAFT_ID, countDraftSchema);
+  return findLocalValue(db, COUNT_DRAFT_ID, countDraftSchema);
 }
 
 export async function requireCountDraft(db: Db): Promise<CountDraft> {
   const draft = await loadCountDraft(db);
-  if (!draft) throw new BusinessRuleError('recordNotFound', { id: DRAFT_ID });
+  if (!draft) throw new BusinessRuleError('recordNotFound', { id: COUNT_DRAFT_ID });
   return draft;
 }
 
 export async function createCountDraft(context: CommandContext, draft: CountDraft): Promise<void> {
   if (await loadCountDraft(context.db)) throw new BusinessRuleError('countInProgress');
   await getActiveWarehouse(context.db, draft.warehouseId);
-  await saveLocalValue(context, DRAFT_ID, draft);
+  await saveLocalValue(context, COUNT_DRAFT_ID, draft);
 }
 
 function getLineId(itemId: string): string {
@@ -126,7 +123,7 @@ export async function removeDraftLines({ transaction }: CommandContext, itemIds:
 
 export async function removeCountDraft(context: CommandContext): Promise<void> {
   await removeDraftLines(context, await listCountedItemIds(context.db));
-  await removeLocalValue(context, DRAFT_ID);
+  await removeLocalValue(context, COUNT_DRAFT_ID);
 }
 
 /** A condition on the `items` table: the item has a batch in the warehouse. */

@@ -16,3 +16,4 @@ export * from './shortages';
 export * from './stockAlerts';
 export * from './stockLines';
 export * from './warehouseStock';
+export * from './stockOutcome';

@@ -11,5 +11,6 @@ export type StockErrorCode =
   | 'warehouseIsDefault'
   | 'mainWarehouseRequired'
   | 'countInProgress'
+  | 'countMayIncludeGoods'
   | 'countedItemDeleted'
   | 'invalidDayCount';

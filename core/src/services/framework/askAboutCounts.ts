@@ -1,0 +1,161 @@
+import { groupBy, isEqual, uniq } from 'es-toolkit';
+import {
+  CountQuestionError,
+  getToday,
+  hasDocumentType,
+  listCountedBatches,
+  listStockMoves,
+  mergeBatches,
+  MOVE_RULES,
+  planCountAdjustments,
+  SALE_TYPES,
+  sumQuantities,
+  type CountQuestion,
+  type PostedDocument,
+  type ShelfChange,
+  type ShelfCount,
+  type ShelfDocument,
+  type ShelfQuestion,
+  type StockCountAdjustment,
+} from '../../domain';
+import type { Approval, CommandContext } from './context';
+import { getMasterRecord } from './masterData';
+import { getLocationKey, getStockedQuantity, loadShelfCounts, type StockLocation } from './shelfCounts';
+
+type LocatedChange = ShelfChange & StockLocation;
+
+/** The user's answers so far. A preview takes the usual ones instead of asking. */
+export type CountAnswers = readonly Approval[] | 'usualAnswers';
+
+interface Versions {
+  /** The restated document that is voided or replaced. */
+  original: PostedDocument | null;
+  /** Null for a void. */
+  document: PostedDocument | null;
+}
+
+interface ShelfDocumentIndex {
+  itemIds: string[];
+  /** The `getLocationKey` of each item and warehouse in which goods move. */
+  locationKeys: string[];
+  getAt: (locationKey: string) => ShelfDocument;
+}
+
+export function indexShelfDocument(document: PostedDocument): ShelfDocumentIndex {
+  const { businessDate, hlc, stockCountAdjustments = [] } = document;
+  const moves = listStockMoves(document).filter(({ kind }) => MOVE_RULES[kind].movesGoods);
+  const movesByLocation = groupBy(moves, getLocationKey);
+  const adjustmentsByLocation = groupBy(stockCountAdjustments, getLocationKey);
+  return {
+    itemIds: moves.map(({ itemId }) => itemId),
+    locationKeys: Object.keys(movesByLocation),
+    getAt: (key) => ({
+      businessDate,
+      hlc,
+      batches: mergeBatches(movesByLocation[key] ?? []),
+      adjustments: adjustmentsByLocation[key] ?? [],
+    }),
+  };
+}
+
+/** A sale or a sale return is entered as the goods move, unless the user gave it another date. */
+function isEnteredOnTime({ platform }: CommandContext, { original, document }: Versions): boolean {
+  if (!document || !hasDocumentType(document, SALE_TYPES)) return false;
+  return document.businessDate === (original?.businessDate ?? getToday(platform.clock));
+}
+
+/** One for each item and warehouse that was counted on or after a date of `versions`. */
+async function loadChanges(context: CommandContext, versions: Versions): Promise<LocatedChange[]> {
+  const { original, document } = versions;
+  const latest = document ?? original;
+  // No count can follow a new document of today, so a sale at the till reads nothing.
+  if (!latest || (!original && isEnteredOnTime(context, versions))) return [];
+  const [oldGoods, newGoods] = [original && indexShelfDocument(original), document && indexShelfDocument(document)];
+  const itemIds = uniq([...(oldGoods?.itemIds ?? []), ...(newGoods?.itemIds ?? [])]);
+  if (itemIds.length === 0) return [];
+  const from = original && original.businessDate < latest.businessDate ? original.businessDate : latest.businessDate;
+  const countsByLocation = await loadShelfCounts(context.db, itemIds, from);
+  return Object.entries(countsByLocation).flatMap(([key, counts]) => {
+    if (!counts[0]) return [];
+    return {
+      itemId: counts[0].itemId,
+      warehouseId: counts[0].warehouseId,
+      counts,
+      original: oldGoods?.getAt(key) ?? null,
+      isOriginalVoided: document !== null,
+      document: newGoods?.getAt(key) ?? { businessDate: latest.businessDate, hlc: latest.hlc, batches: [] },
+      isEnteredOnTime: isEnteredOnTime(context, versions),
+    };
+  });
+}
+
+function getQuestionKey(location: StockLocation, { hlc }: ShelfCount): string {
+  return `${getLocationKey(location)}/${hlc}`;
+}
+
+async function describeQuestion(
+  { db }: CommandContext,
+  change: LocatedChange,
+  question: ShelfQuestion,
+): Promise<CountQuestion> {
+  const { itemId, warehouseId, original, isOriginalVoided } = change;
+  const { count, isLastCount, ...fields } = question;
+  const { name: itemName, units } = await getMasterRecord(db, 'item', itemId);
+  const uncountedThousandths = isOriginalVoided
+    ? 0
+    : sumQuantities(original?.batches ?? []) - sumQuantities(listCountedBatches(original, count));
+  const stockThousandths =
+    (await getStockedQuantity(db, change)) - uncountedThousandths + (count.isPosted ? 0 : count.differenceThousandths);
+  return {
+    ...fields,
+    key: getQuestionKey(change, count),
+    itemId,
+    itemName,
+    unitName: units[0].name,
+    warehouseId,
+    countedAt: { businessDate: count.businessDate, hlc: count.hlc },
+    countKind: count.kind === 'opening' ? 'opening' : 'count',
+    stockThousandths: isLastCount ? stockThousandths : null,
+  };
+}
+
+/** The keys of the `questions` whose goods the count did not see. */
+function requireUncountedKeys(approvals: CountAnswers, questions: CountQuestion[]): readonly string[] {
+  const usualKeys = questions.filter(({ isUsuallyCounted }) => !isUsuallyCounted).map(({ key }) => key);
+  if (approvals === 'usualAnswers') return usualKeys;
+  const error = new CountQuestionError(questions);
+  const approval = approvals.find(
+    ({ code, parameters }) => code === error.code && isEqual(parameters, error.parameters),
+  );
+  if (!approval) throw error;
+  return approval.uncountedKeys ?? usualKeys;
+}
+
+/**
+ * Asks whether the counts of a document's items saw its goods move, and returns the `stockCountAdjustments` that the
+ * answers call for. Call it before the document is stored. It asks about all items at once, one count at a time.
+ */
+export async function askAboutCounts(
+  context: CommandContext,
+  versions: Versions,
+  approvals: CountAnswers = context.approvals,
+): Promise<StockCountAdjustment[] | undefined> {
+  const changes = await loadChanges(context, versions);
+  const isCountedByKey = new Map<string, boolean>();
+  for (;;) {
+    const questions: CountQuestion[] = [];
+    const adjustments: StockCountAdjustment[] = [];
+    for (const change of changes) {
+      const { itemId, warehouseId } = change;
+      const plan = planCountAdjustments(change, (count) => isCountedByKey.get(getQuestionKey(change, count)));
+      if ('question' in plan) questions.push(await describeQuestion(context, change, plan.question));
+      else {
+        const { unitScale } = await getMasterRecord(context.db, 'item', itemId);
+        adjustments.push(...plan.adjustments.map((adjustment) => ({ ...adjustment, itemId, warehouseId, unitScale })));
+      }
+    }
+    if (questions.length === 0) return adjustments.length > 0 ? adjustments : undefined;
+    const uncountedKeys = requireUncountedKeys(approvals, questions);
+    for (const { key } of questions) isCountedByKey.set(key, !uncountedKeys.includes(key));
+  }
+}
