@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import type { RefusalFigure } from '@retail/core/domain';
+import { formatDecimal, type RefusalFigure } from '@retail/core/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,11 @@ import { useSessionState } from '../hooks/useSession';
 import { CardList } from './Card';
 import { ListRow } from './ListRow';
 import { ValueChange } from './ValueChange';
+
+/** The size of a cart, a draft or a count. `name` is its party's or its warehouse's. */
+export function buildItemCountFigure(itemCount: number, name?: string | null): RefusalFigure {
+  return { label: 'itemCount', name: name || undefined, value: formatDecimal(String(itemCount)) };
+}
 
 function formatNumber(text: string): string {
   return isolateLeftToRight(text.replace(/^-/, '−'));

@@ -23,9 +23,7 @@ const BUSINESS_TYPES: readonly string[] = BUSINESS_DOCUMENT_TYPES;
 export async function readFigures(db: Db) {
   const documents = await db.selectFrom('documents').selectAll().execute();
   const nameById = new Map(documents.map(({ id, type, hlc }) => [id, `${type}@${hlc}`]));
-  const toText = (row: object) =>
-    JSON.stringify(row)
-      .replace(/[\da-f-]{36}/g, (id) => nameById.get(id) ?? id);
+  const toText = (row: object) => JSON.stringify(row).replace(/[\da-f-]{36}/g, (id) => nameById.get(id) ?? id);
 
   const effectiveDocuments = documents
     .filter(({ type, status }) => status === 'effective' && BUSINESS_TYPES.includes(type))
@@ -35,7 +33,10 @@ export async function readFigures(db: Db) {
     const { rows } = await sql<TableRow>`SELECT * FROM ${sql.table(tableName)}`.execute(db);
     const isCounted = (row: TableRow) =>
       tableName !== 'daily_document_totals' || BUSINESS_TYPES.includes(String(row['type']));
-    figures[tableName] = rows.filter(isCounted).map((row) => toText(omit(row, STATED_COLUMNS))).sort();
+    figures[tableName] = rows
+      .filter(isCounted)
+      .map((row) => toText(omit(row, STATED_COLUMNS)))
+      .sort();
   }
   return figures;
 }

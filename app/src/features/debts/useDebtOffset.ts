@@ -1,4 +1,4 @@
-import { offsetPartyDebts } from '@retail/core/services/debts';
+import { listOffsetFigures, offsetPartyDebts } from '@retail/core/services/debts';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -7,7 +7,13 @@ import { useDialogs } from '../../hooks/useDialogs';
 export function useDebtOffset(partyId: string): () => void {
   const { t } = useTranslation(['debts', 'common']);
   const { requestConfirmation, showToast } = useDialogs();
-  const { runCommand } = useCommand(offsetPartyDebts, { onSuccess: () => showToast(t('common:saved')) });
+  const offsetCommand = useCommand(offsetPartyDebts, { onSuccess: () => showToast(t('common:saved')) });
   const options = { title: t('offset.action'), message: t('offset.message'), confirmLabel: t('offset.confirm') };
-  return () => void requestConfirmation(options).then((isConfirmed) => isConfirmed && runCommand(partyId));
+  const figuresCommand = useCommand((session) => listOffsetFigures(session, partyId), {
+    onSuccess: (figures) =>
+      void requestConfirmation({ ...options, figures }).then(
+        (isConfirmed) => isConfirmed && offsetCommand.runCommand(partyId),
+      ),
+  });
+  return () => figuresCommand.runCommand(undefined);
 }

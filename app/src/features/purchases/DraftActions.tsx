@@ -41,9 +41,9 @@ export function DraftActions({ editor, flushAutosave, onOpen }: DraftActionsProp
     if (draftId !== draft.id) onOpen({ draftId });
   }
 
-  function deleteDraft(id: string): void {
+  function deleteDraft(deletedDraft: PurchaseEditor['draft'], supplierName?: string | null): void {
     flushAutosave();
-    confirmDeletion(id);
+    confirmDeletion(deletedDraft, supplierName);
   }
 
   return (
@@ -61,7 +61,7 @@ export function DraftActions({ editor, flushAutosave, onOpen }: DraftActionsProp
               label: t('drafts.discard'),
               icon: 'trash-can-outline',
               isDestructive: true,
-              onPress: () => deleteDraft(draft.id),
+              onPress: () => deleteDraft(draft),
             },
           ]}
         />

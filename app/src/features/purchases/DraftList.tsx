@@ -15,7 +15,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 
 interface DraftListProps {
   onSelect: (draftId: string) => void;
-  onDelete: (draftId: string) => void;
+  onDelete: (draft: ListedPurchaseDraft['draft'], supplierName: string | null) => void;
 }
 
 export function DraftList({ onSelect, onDelete }: DraftListProps): ReactElement {
@@ -37,7 +37,7 @@ export function DraftList({ onSelect, onDelete }: DraftListProps): ReactElement 
             icon="trash-can-outline"
             color="secondaryText"
             label={t('drafts.delete')}
-            onPress={() => onDelete(draft.id)}
+            onPress={() => onDelete(draft, supplierName)}
           />
         }
       >

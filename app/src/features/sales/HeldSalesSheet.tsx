@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/format/useFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useCartSettings, useCartState, useCartStore } from './cart/useCart';
+import { listCartFigures } from './listCartFigures';
 
 const PREVIEW_LINE_COUNT = 4;
 
@@ -26,12 +27,13 @@ function HeldSaleRow({ heldSale, onResume }: { heldSale: HeldSale; onResume: (ca
   const { requestConfirmation } = useDialogs();
   const { runCommand: removeSale } = useCommand(removeHeldSale);
   const { cart, heldAt, userName } = heldSale;
-  const { totals } = priceCart(cart, useCartSettings());
+  const settings = useCartSettings();
+  const { totals } = priceCart(cart, settings);
   const itemNames = cart.lines.slice(0, PREVIEW_LINE_COUNT).map((line) => isolateUserText(line.item.name));
 
   async function confirmRemoval(): Promise<void> {
     const options = { title: t('held.discardTitle'), confirmLabel: t('common:delete'), isDestructive: true };
-    if (await requestConfirmation(options)) removeSale(cart.id);
+    if (await requestConfirmation({ ...options, figures: listCartFigures(cart, settings) })) removeSale(cart.id);
   }
 
   return (

@@ -6,7 +6,8 @@ import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useCorrectedDocument } from '../../navigation/correctionRoute';
-import { useCartStore } from './cart/useCart';
+import { useCartSettings, useCartStore } from './cart/useCart';
+import { listCartFigures } from './listCartFigures';
 import type { CartCommands } from './useCartCommands';
 
 interface SaleActionsProps {
@@ -21,6 +22,7 @@ export function SaleActions({ cart, totals, commands, onOpenSheet }: SaleActions
   const { t } = useTranslation('sales');
   const { requestConfirmation } = useDialogs();
   const store = useCartStore();
+  const settings = useCartSettings();
   const hasLines = cart.lines.length > 0;
   const isCorrection = !!useCorrectedDocument();
 
@@ -28,6 +30,7 @@ export function SaleActions({ cart, totals, commands, onOpenSheet }: SaleActions
     const isConfirmed = await requestConfirmation({
       title: t('clear.title'),
       message: t('clear.message'),
+      figures: listCartFigures(cart, settings),
       confirmLabel: t('clear.action'),
       isDestructive: true,
     });

@@ -1,6 +1,16 @@
 import { sumBy } from 'es-toolkit';
 import { sumQuantities } from '../batches';
-import { buildBaseCurrencyLine, getRulesVersion, reverseJournalLine, type DocumentSummary, type EffectsByType, type ItemSale, type JournalLine, type StockMove, type TaxLine } from '../ledger';
+import {
+  buildBaseCurrencyLine,
+  getRulesVersion,
+  reverseJournalLine,
+  type DocumentSummary,
+  type EffectsByType,
+  type ItemSale,
+  type JournalLine,
+  type StockMove,
+  type TaxLine,
+} from '../ledger';
 import { negate, parseQuantity, parseStoredCost, type UnitCost } from '../values';
 import type { Invoice, InvoiceLine } from './invoice';
 

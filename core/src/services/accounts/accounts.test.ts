@@ -215,7 +215,7 @@ describe('cash', () => {
 
     await expect(
       postAccountOpening(owner, { id: 'opening', accountId, currency: 'IQD', amount: '5000' }),
-    ).rejects.toMatchObject({ code: 'openingAfterFloat' });
+    ).rejects.toMatchObject({ code: 'openingAfterFloat', figures: [{ before: '5,000', value: '10,000' }] });
   });
 
   it('posts a foreign cash shortage at its carrying value', async () => {

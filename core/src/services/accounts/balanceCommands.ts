@@ -11,7 +11,15 @@ import {
   positiveDecimalField,
 } from '../../domain';
 import { findLastKeyedDocument } from '../documents';
-import { definePostingCommand, findOriginal, getAccountOpeningKey, postDocument, requireConfirmation } from '../framework';
+import {
+  buildAmountFigure,
+  definePostingCommand,
+  findOriginal,
+  getAccountOpeningKey,
+  getMasterRecord,
+  postDocument,
+  requireConfirmation,
+} from '../framework';
 import {
   buildMovement,
   getAccountBalance,
@@ -45,9 +53,16 @@ export const postAccountOpening = definePostingCommand({
     if (existing) throw new BusinessRuleError('accountOpeningExists', { number: existing.number ?? '' }, 'amount');
 
     const amount = await parseCurrencyAmount(db, input.amount, currency);
-    if (account.type === 'cashRegister' && (await hasOpenedShift(db, context.deviceId)))
-      requireConfirmation(context, 'openingAfterFloat');
     const money = { currency, amount: isOverdrawn ? negate(amount) : amount };
+    if (account.type === 'cashRegister' && (await hasOpenedShift(db, context.deviceId))) {
+      const { amount: before } = await getAccountBalance(db, account, currency);
+      requireConfirmation(context, 'openingAfterFloat', {}, [
+        buildAmountFigure('registerCash', await getMasterRecord(db, 'currency', currency), {
+          before,
+          value: before + money.amount,
+        }),
+      ]);
+    }
     const marketValue = await getValueOnDate(context, money, businessDate);
     const movement = await buildMovement(db, account, money, marketValue);
     return postDocument(context, 'accountOpening', { id, businessDate, deduplicationKey, movement });

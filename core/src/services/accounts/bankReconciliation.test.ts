@@ -54,6 +54,7 @@ it('asks for confirmation of a difference', async () => {
 
   await expect(postBankReconciliation(owner, input)).rejects.toMatchObject({
     code: 'statementShortfall',
+    figures: [{ label: 'balance', before: '42,000', value: '41,750' }],
     parameters: { amount: '250' },
   });
 });

@@ -19,6 +19,7 @@ import type { ExpenseEntry } from '../../domain/expenses';
 import { buildNextSeriesKey } from '../documents';
 import { buildEntryFields } from '../expenses';
 import {
+  buildAmountFigure,
   definePostingCommand,
   findDocument,
   findOriginal,
@@ -120,9 +121,10 @@ export const postBankReconciliation = definePostingCommand({
     let adjustment: SelectedEntry | undefined;
     if (difference !== 0) {
       if ((await findOriginalAdjustment(context))?.movement.amount !== difference) {
-      requireConfirmation(context, difference < 0 ? 'statementShortfall' : 'statementSurplus', {
-        amount: formatAmount(Math.abs(difference), currency),
-      });
+        const parameters = { amount: formatAmount(Math.abs(difference), currency) };
+        const balances = { name: account.name, before: statementBalance - difference, value: statementBalance };
+        const figures = [buildAmountFigure('balance', currency, balances)];
+        requireConfirmation(context, difference < 0 ? 'statementShortfall' : 'statementSurplus', parameters, figures);
       }
       adjustment = await postAdjustment(context, input, { account, difference, reconciliationKey });
       entries.push(adjustment);

@@ -9,16 +9,19 @@ import {
   negate,
   noteField,
   positiveDecimalField,
+  prorate,
   type DocumentOf,
   type IsoDate,
   type MoneyAccount,
 } from '../../domain';
 import type { CurrencyAmount, MoneyMovement } from '../../domain/accounts';
 import {
+  buildAmountFigure,
   defineCommand,
   findDocument,
   getShopSettings,
   getVisibleDocument,
+  loadMasterRecords,
   postDocument,
   requireConfirmation,
   type CommandContext,
@@ -68,7 +71,14 @@ async function parseReceivedAmount(
   const received = { currency, amount: await parseCurrencyAmount(context.db, decimal, currency, 'receivedAmount') };
   const sentValue = negate(await getValueOnDate(context, sent, businessDate));
   const receivedValue = await getValueOnDate(context, received, businessDate);
-  if (receivedValue >= 2 * sentValue || sentValue >= 2 * receivedValue) requireConfirmation(context, 'unusualExchange');
+  if (receivedValue >= 2 * sentValue || sentValue >= 2 * receivedValue) {
+    const getCurrency = await loadMasterRecords(context.db, 'currency', [sent.currency, currency]);
+    const before = receivedValue === 0 ? undefined : prorate(received.amount, sentValue, receivedValue);
+    requireConfirmation(context, 'unusualExchange', {}, [
+      buildAmountFigure('sentAmount', getCurrency(sent.currency), { value: negate(sent.amount) }),
+      buildAmountFigure('receivedAmount', getCurrency(currency), { before, value: received.amount }),
+    ]);
+  }
   return received;
 }
 

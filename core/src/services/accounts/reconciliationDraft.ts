@@ -2,7 +2,16 @@ import { pick, sortBy, unionBy, uniq, xor } from 'es-toolkit';
 import { z } from 'zod';
 import { listLatestVersionIds, toSqlList, type Db } from '../../database';
 import { BusinessRuleError, currencyCodeSchema, dateField, idSchema, toMajorUnits, type BankEntry } from '../../domain';
-import { defineCommand, findDocument, findLocalValue, getDocument, getMasterRecord, getVisibleDocument, saveLocalValue, type CommandContext } from '../framework';
+import {
+  defineCommand,
+  findDocument,
+  findLocalValue,
+  getDocument,
+  getMasterRecord,
+  getVisibleDocument,
+  saveLocalValue,
+  type CommandContext,
+} from '../framework';
 import type { BookKey } from './accountBook';
 
 /** A reconciliation stores its entries, and the document must stay well below the size limit of a sync request. */
@@ -48,10 +57,16 @@ async function updateDraft(
 export type SelectedEntry = Omit<BankEntry, keyof BookKey> & { number: string | null };
 
 /** What the corrected reconciliation cleared, under the IDs of the documents' latest versions. */
-async function listCorrectedEntries(db: Db, { correctedId }: DraftKey): Promise<(SelectedEntry & { isAdjustment: boolean })[]> {
+async function listCorrectedEntries(
+  db: Db,
+  { correctedId }: DraftKey,
+): Promise<(SelectedEntry & { isAdjustment: boolean })[]> {
   if (!correctedId) return [];
   const { entries, adjustmentId } = (await getDocument(db, correctedId, ['bankReconciliation'])).document;
-  const latestIds = await listLatestVersionIds(db, entries.map(({ documentId }) => documentId));
+  const latestIds = await listLatestVersionIds(
+    db,
+    entries.map(({ documentId }) => documentId),
+  );
   return entries.map((entry, index) => ({
     ...entry,
     documentId: latestIds[index] ?? entry.documentId,

@@ -19,6 +19,7 @@ import {
   resolvePartyAmount,
 } from '../debts';
 import {
+  buildAmountFigure,
   confirmAccountCurrency,
   definePostingCommand,
   getMasterRecord,
@@ -70,7 +71,12 @@ async function postChequeEvent(
     return postDocument(context, type, { ...fields, account });
   }
 
-  if (businessDate < cheque.dueDate) requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate });
+  if (businessDate < cheque.dueDate) {
+    const currency = await getMasterRecord(context.db, 'currency', cheque.currency);
+    requireConfirmation(context, 'chequeNotDue', { dueDate: cheque.dueDate }, [
+      buildAmountFigure('amount', currency, { name: `${cheque.party.name} · ${cheque.number}`, value: cheque.amount }),
+    ]);
+  }
   const carryingValue = await findCarryingValue(context.db, account, cheque.direction, cheque);
   return postDocument(context, type, { ...fields, account, carryingValue });
 }

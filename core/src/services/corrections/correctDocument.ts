@@ -33,6 +33,7 @@ import {
 } from '../framework';
 import { requireCompatibleReturns } from '../invoices';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
+import { listApprovalFigures } from './listApprovalFigures';
 import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
 import { getCorrectableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
 import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
@@ -110,11 +111,17 @@ async function requireCorrectionApproval(
   { document: original, replacement }: WrittenCorrection,
 ): Promise<void> {
   if (hasPermission(context.user, 'documents.void')) return;
-  requireApproval(context, 'correctingOwnSale', {
+  const parameters = {
     number: original.number ?? '',
     oldTotal: await formatTotal(context, original),
     newTotal: await formatTotal(context, replacement),
-  });
+  };
+  requireApproval(
+    context,
+    'correctingOwnSale',
+    parameters,
+    await listApprovalFigures(context.db, original, replacement),
+  );
   await auditApprovals(context, original);
 }
 

@@ -24,6 +24,7 @@ import {
   type CountAnswers,
 } from '../framework';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
+import { listApprovalFigures } from './listApprovalFigures';
 import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
 import { getVoidableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
 import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
@@ -40,7 +41,8 @@ async function requireVoidApproval(context: CommandContext, target: PostedDocume
   if (hasPermission(context.user, 'documents.void')) return;
   const { total: amount = 0, currency = target.baseCurrency } = buildDocumentSummary(target);
   const total = formatAmount(amount, await getMasterRecord(context.db, 'currency', currency));
-  requireApproval(context, 'voidingOwnSale', { number: target.number ?? '', total, currency });
+  const figures = await listApprovalFigures(context.db, target, null);
+  requireApproval(context, 'voidingOwnSale', { number: target.number ?? '', total, currency }, figures);
   await auditApprovals(context, target);
 }
 

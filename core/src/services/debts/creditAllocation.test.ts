@@ -113,6 +113,17 @@ it('offsets a sale against a purchase on request', async () => {
   expect(await readAccountTotals(shop.session)).toMatchObject({ receivable: 40, payable: 0 });
 });
 
+it('lists both sides of an offset before and after it', async () => {
+  const shop = await createShop();
+  await shop.addCreditSale('100');
+  await shop.addCreditPurchase('60');
+
+  expect(await listOffsetFigures(shop.session, shop.partyId)).toMatchObject([
+    { label: 'debt', before: '100', value: '40' },
+    { label: 'owedByShop', before: '60', value: '0' },
+  ]);
+});
+
 it('refuses an offset when the party has only receivables', async () => {
   const shop = await createShop();
   await shop.addCreditSale('100');

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { precompileQuery, withIndex, type Db, type ParameterBinder } from '../../database';
 import {
@@ -11,10 +11,13 @@ import {
   type DocumentType,
   type PartyAccount,
   type PostedDocument,
+  type RefusalFigure,
 } from '../../domain';
 import { offsetOpenItems } from '../../domain/debts';
 import {
+  buildAmountFigure,
   defineCommand,
+  defineQuery,
   getLockedThrough,
   getMasterRecord,
   postDocument,
@@ -134,6 +137,26 @@ export async function postPartyDocument<Type extends DocumentType>(
   await reallocatePartyCredit(context, document);
   return document;
 }
+
+/** What the party owes and what the shop owes them in each currency, before and after `offsetPartyDebts`. */
+export const listOffsetFigures = defineQuery({
+  permission: 'debts.pay',
+  async run({ db }, partyId: string): Promise<RefusalFigure[]> {
+    const { name } = await getMasterRecord(db, 'party', partyId);
+    const figures: RefusalFigure[] = [];
+    for (const scope of await listOffsetCurrencies(db, partyId)) {
+      const currency = await getMasterRecord(db, 'currency', scope.currency);
+      const items = await loadOpenItems(db, scope);
+      const debt = sumBy(items, ({ amount }) => Math.max(0, amount));
+      const credit = sumBy(items, ({ amount }) => Math.max(0, -amount));
+      figures.push(
+        buildAmountFigure('debt', currency, { name, before: debt, value: Math.max(0, debt - credit) }),
+        buildAmountFigure('owedByShop', currency, { name, before: credit, value: Math.max(0, credit - debt) }),
+      );
+    }
+    return figures;
+  },
+});
 
 /** Settles what a party owes with what the shop owes them, in each currency. */
 export const offsetPartyDebts = defineCommand({

@@ -128,7 +128,7 @@ export const postCurrencyOffset = definePostingCommand({
     const { amount } = sumOpenItems(debt.allocations);
     const creditAmount = sumOpenItems(credit.allocations).amount;
     const expectedAmount = convertPayment(creditAmount, creditCurrency, debtCurrency, [amount]);
-    checkValuation(context, { currency: debtCurrency, amount, expectedAmount });
+    checkValuation(context, { currency: debtCurrency, amount, expectedAmount }, party.name);
 
     const keyPrefix = `currencyOffset:${partyId}:`;
     const previous = await findLastKeyedDocument(db, 'currencyOffset', keyPrefix, { includesVoided: true });

@@ -3,6 +3,7 @@ export { checkEventDate, loadChequeState, type ChequeState } from './chequeState
 export {
   buildCreditAllocation,
   listOffsetCurrencies,
+  listOffsetFigures,
   offsetPartyDebts,
   postPartyDocument,
   reallocatePartyCredit,

@@ -86,10 +86,19 @@ async function confirmAdvanceCurrency(
   );
 }
 
-function checkDiscountLimit(context: CommandContext, { amount, discount }: DebtSettlement): void {
+async function checkDiscountLimit(
+  context: CommandContext,
+  settlement: DebtSettlement,
+  partyName: string,
+): Promise<void> {
+  const { amount, discount } = settlement;
   const { maxDiscountPercent } = context.user;
-  if (discount > calculatePercentage(amount + discount, maxDiscountPercent))
-    requireApproval(context, 'settlementDiscountAboveLimit', { maxDiscountPercent });
+  if (discount <= calculatePercentage(amount + discount, maxDiscountPercent)) return;
+  const currency = await getMasterRecord(context.db, 'currency', settlement.currency);
+  requireApproval(context, 'settlementDiscountAboveLimit', { maxDiscountPercent }, [
+    buildAmountFigure('amount', currency, { name: partyName, before: amount + discount, value: amount }),
+    buildAmountFigure('discount', currency, { value: discount }),
+  ]);
 }
 
 function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, Voucher> {
@@ -101,8 +110,8 @@ function defineVoucherCommand(direction: MoneyDirection): Command<VoucherInput, 
       const { id, businessDate, note } = input;
       const { fields, settlement, valuations } = await prepareVoucher(context, direction, input);
       const tender = await resolveTender(context, direction, input, fields);
-      for (const valuation of valuations) checkValuation(context, valuation);
-      if (direction === 'in') checkDiscountLimit(context, settlement);
+      for (const valuation of valuations) checkValuation(context, valuation, fields.party.name);
+      if (direction === 'in') await checkDiscountLimit(context, settlement, fields.party.name);
       await confirmAdvanceCurrency(context, direction, fields.party, settlement);
       const endorsedCheque = tender.method === 'cheque' ? tender.endorsedCheque : undefined;
       return postPartyDocument(context, VOUCHER_TYPES[direction], {

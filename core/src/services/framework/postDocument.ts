@@ -26,6 +26,7 @@ import { getCurrentDevice, getShopSettings } from './masterData';
 import { getNextNumber } from './numberFloors';
 import { findOpenShift } from './openShift';
 import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
+import { listTotalFigures } from './refusalFigures';
 
 /** Unlike `Omit`, keeps the members of a union apart, such as the events of an audit document. */
 type OmitHeader<Document> = Document extends unknown ? Omit<Document, keyof DocumentHeader | 'type'> : never;
@@ -136,10 +137,15 @@ export async function postDocument<Type extends DocumentType>(
   if (businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');
   await requireOpenPeriod(context.db, businessDate);
   const isBackdated = businessDate < today && businessDate !== original?.businessDate;
-  if (isBackdated && !hasPermission(context.user, 'documents.backdate'))
-    requireApproval(context, 'backdating', { businessDate });
 
   const document = await buildDocument(context, type, { ...fields, businessDate });
+  if (isBackdated && !hasPermission(context.user, 'documents.backdate')) {
+    const dateFigure = { label: 'date', before: original?.businessDate ?? today, value: businessDate } as const;
+    requireApproval(context, 'backdating', { businessDate }, [
+      ...(await listTotalFigures(context, document)),
+      dateFigure,
+    ]);
+  }
   const stockCountAdjustments = await askAboutCounts(context, { original: original ?? null, document });
   if (stockCountAdjustments) document.stockCountAdjustments = stockCountAdjustments;
   await context.transaction.write('posted_documents', [document]);

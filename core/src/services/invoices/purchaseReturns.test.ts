@@ -85,6 +85,7 @@ it('needs approval to return more than is left of the batch', async () => {
   await expect(postPurchaseReturn(session, buildReturnInput(session, purchase, ['3']))).rejects.toMatchObject({
     name: 'ApprovalRequiredError',
     code: 'returnExceedsStock',
+    figures: [{ label: 'stock', name: 'Water', before: '2', value: '-1' }],
   });
 });
 

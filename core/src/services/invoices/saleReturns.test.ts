@@ -326,7 +326,11 @@ describe('by a cashier', () => {
       buildUnlinkedReturnInput(cashier, [{ itemId, quantity: '1', unitPrice: '900' }]),
     );
 
-    await expect(result).rejects.toMatchObject({ code: 'returnWithoutInvoice', parameters: { total: '900' } });
+    await expect(result).rejects.toMatchObject({
+      code: 'returnWithoutInvoice',
+      parameters: { total: '900' },
+      figures: [{ name: expect.stringContaining('Water'), value: '900' }],
+    });
   });
 });
 

@@ -106,6 +106,7 @@ describe('warnings', () => {
     await expect(postUnconfirmed({ lines: [{ ...line, expiryDate: '2027-04-14' }] })).rejects.toMatchObject({
       name: 'ConfirmationRequiredError',
       code: 'receivingExpiredGoods',
+      figures: [{ label: 'expiryDate', name: 'Water', value: '2027-04-14' }],
     });
   });
 

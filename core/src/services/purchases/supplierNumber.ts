@@ -1,7 +1,7 @@
 import { normalizeDigits } from '@retail/common/text';
 import type { SelectQueryBuilder } from 'kysely';
 import { ignoreCase, withIndex, type Db, type DocumentRow, type Tables } from '../../database';
-import { requireConfirmation, type CommandContext } from '../framework';
+import { getDocument, listTotalFigures, requireConfirmation, type CommandContext } from '../framework';
 
 type SupplierDocumentType = 'purchase' | 'purchaseReturn';
 
@@ -47,6 +47,10 @@ export async function confirmRepeatedNumber(
   const { externalNumber } = reference;
   if (externalNumber === '') return;
   const previous = await findSupplierDocument(context.db, type, reference);
-  if (previous)
-    requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' });
+  if (!previous) return;
+  const { document } = await getDocument(context.db, previous.id);
+  requireConfirmation(context, 'supplierNumberRepeated', { externalNumber, number: previous.number ?? '' }, [
+    ...(await listTotalFigures(context, document)),
+    { label: 'date', value: document.businessDate },
+  ]);
 }

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { addItem, addParty, addPurchase, addSale, addUser, buildSaleInput } from '../../../test/fixtures';
+import { correctSale, editFirstLine } from '../../../test/correctionFixtures';
+import { addItem, addParty, addPurchase, addSale, addUser, addVoid, buildSaleInput } from '../../../test/fixtures';
 import { openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { postSale } from './postSale';
@@ -61,4 +62,33 @@ it("shows a customer's debt before and after a sale over the credit limit", asyn
   expect(await readFigures([{ itemId, quantity: '2' }], credit)).toMatchObject([
     { label: 'debt', name: 'Ali', before: '3,000', value: '5,000' },
   ]);
+});
+
+it("shows a back-dated sale's customer, total and date", async () => {
+  const party = await addParty(owner, { name: 'Ali' });
+
+  expect(await readFigures([{ itemId, quantity: '2' }], { partyId: party.id, businessDate: '2027-04-12' })).toEqual([
+    { label: 'total', name: 'Ali', value: '2,000', currency: 'IQD' },
+    { label: 'date', before: '2027-04-15', value: '2027-04-12' },
+  ]);
+});
+
+it('shows the items of a sale that its cashier voids', async () => {
+  const sale = await addSale(cashier, [{ itemId, quantity: '2' }]);
+
+  await expect(addVoid(cashier, sale.id)).rejects.toMatchObject({
+    figures: [{ label: 'quantity', name: 'Water', before: '2', value: '0' }],
+  });
+});
+
+it("shows only what a cashier's correction changes", async () => {
+  const milk = await addItem(owner, { name: 'Milk', cost: '600', openingQuantity: '10' });
+  const sale = await addSale(cashier, [
+    { itemId, quantity: '5' },
+    { itemId: milk.id, quantity: '1' },
+  ]);
+
+  await expect(correctSale(cashier, sale.id, { editCart: editFirstLine({ quantity: '3' }) })).rejects.toMatchObject({
+    figures: [{ label: 'quantity', name: 'Water', before: '5', value: '3' }],
+  });
 });

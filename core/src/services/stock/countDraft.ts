@@ -2,7 +2,14 @@ import { chunk } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db, type Tables } from '../../database';
-import { allowBlank, BusinessRuleError, countLineSchema, documentLinkSchema, idSchema, type CountLine } from '../../domain';
+import {
+  allowBlank,
+  BusinessRuleError,
+  countLineSchema,
+  documentLinkSchema,
+  idSchema,
+  type CountLine,
+} from '../../domain';
 import {
   COUNT_DRAFT_ID,
   COUNT_LINE_ID_PREFIX,

@@ -13,7 +13,7 @@ export interface AuditSearch extends PeriodPageRequest {
 /** Newest first. Events about private documents need `ownerBox.access`. */
 export const listAuditEvents = defineQuery({
   permission: 'audit.view',
-  run({ db, user }, { event, userId, ...request }: AuditSearch): Promise<Page<DocumentOf<'audit'>>> {
+  async run({ db, user }, { event, userId, ...request }: AuditSearch): Promise<Page<DocumentOf<'audit'>>> {
     const builder = expressionBuilder<Tables, 'documents'>();
     const eventRow = builder.selectFrom('audit_events').select('event').whereRef('documentId', '=', 'documents.id');
     const conditions = compact([
@@ -21,7 +21,10 @@ export const listAuditEvents = defineQuery({
       userId && builder('userId', '=', userId),
       event && builder(eventRow, '=', event),
     ]);
-    return loadDocumentsByType(db, 'audit', request, conditions);
+    const page = await loadDocumentsByType(db, 'audit', request, conditions);
+    if (hasPermission(user, 'costs.view')) return page;
+    // An approval's `figures` can be those of a purchase.
+    return { ...page, rows: page.rows.map((row) => (row.event === 'approval' ? { ...row, figures: undefined } : row)) };
   },
 });
 

@@ -5,6 +5,7 @@ import {
   saveReviewAsDraft,
 } from '@retail/core/services/invoiceReading';
 import { useTranslation } from 'react-i18next';
+import { buildItemCountFigure } from '../../../components/RefusalFigureList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
@@ -45,6 +46,7 @@ export function useReviewActions(editor: ReviewEditor, onPosted: () => unknown):
   function confirmDeletion(): void {
     void requestConfirmation({
       title: t('review.deleteTitle'),
+      figures: [buildItemCountFigure(review.draft.lines.length, review.source.supplier.name)],
       confirmLabel: t('common:delete'),
       isDestructive: true,
     }).then((isConfirmed) => isConfirmed && deleteCommand.runCommand(review.draft.id));

@@ -1,7 +1,13 @@
 import { addItem, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
 import { addCount, buildEntry } from '@retail/core/test/stockFixtures';
 import { screen } from '@testing-library/react-native';
-import { expectValue, fillField, openDrawerEntry, pressButton, TEXT_OPTIONS } from '../../../../test/support/interactions';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  TEXT_OPTIONS,
+} from '../../../../test/support/interactions';
 import { createAppSession, launchUnlockedApp } from '../../../../test/support/launchApp';
 
 let session;
@@ -26,7 +32,9 @@ it("corrects a lot's expiry from the item's page", async () => {
   await pressButton('Save');
   await screen.findByText('Lot corrected');
 
-  expect(await readBatches(session, itemId)).toEqual([{ lotNumber: 'A', expiryDate: '2028-06-30', quantityThousandths: 6000 }]);
+  expect(await readBatches(session, itemId)).toEqual([
+    { lotNumber: 'A', expiryDate: '2028-06-30', quantityThousandths: 6000 },
+  ]);
 });
 
 it('asks whether an edited cost corrects the opening stock', async () => {

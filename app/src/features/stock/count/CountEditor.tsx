@@ -11,6 +11,7 @@ import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
+import { buildItemCountFigure } from '../../../components/RefusalFigureList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSession } from '../../../hooks/useSession';
@@ -19,7 +20,7 @@ import { StockItemFinder } from '../StockItemFinder';
 import { CountLineSheet } from './CountLineSheet';
 import { CountedItemList, RemainingItemList } from './CountLists';
 
-function CountMenu(): ReactElement {
+function CountMenu({ countedItemCount }: Pick<CountProgress, 'countedItemCount'>): ReactElement {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const { requestConfirmation } = useDialogs();
   const discardCommand = useCommand(discardCount);
@@ -28,6 +29,7 @@ function CountMenu(): ReactElement {
     const options = {
       title: t('discardTitle'),
       message: t('discardMessage'),
+      figures: [buildItemCountFigure(countedItemCount)],
       confirmLabel: t('discard'),
       isDestructive: true,
     };
@@ -85,7 +87,7 @@ export function CountEditor({
     <Screen
       title={compact([t('documentTypes.stockCount'), findWarehouseName(warehouseId)]).join(' · ')}
       scrolls={false}
-      actions={<CountMenu />}
+      actions={<CountMenu countedItemCount={countedItemCount} />}
       footer={
         <Button
           label={t('count.review')}

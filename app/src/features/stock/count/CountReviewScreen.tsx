@@ -21,6 +21,7 @@ import { TaskFooter } from '../../../components/TaskFooter';
 import { PagedList } from '../../../components/VirtualList';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useCancellableCommand } from '../../../hooks/useCancellableCommand';
+import { buildItemCountFigure } from '../../../components/RefusalFigureList';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePagedQuery, useServiceQuery } from '../../../hooks/useServiceQuery';
@@ -41,6 +42,7 @@ function ReviewSummary({ review }: { review: CountReview }): ReactElement {
     const options = {
       title: t('zeroUncountedTitle'),
       message: t('zeroUncountedMessage'),
+      figures: [buildItemCountFigure(uncountedItemCount)],
       confirmLabel: t('zeroUncounted'),
       isDestructive: true,
     };
