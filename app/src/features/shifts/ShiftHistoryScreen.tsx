@@ -18,14 +18,14 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 import { RevokedDeviceTasks } from './RevokedDeviceTasks';
 import { useCountResults } from './useCountResults';
 
-function ShiftBadges({ closing }: Pick<Shift, 'closing'>): ReactElement {
+function ShiftBadges({ closing, restatedCounts }: Omit<Shift, 'opening'>): ReactElement {
   const { t } = useTranslation('shifts');
   const listResults = useCountResults();
   if (!closing) return <Badge tone="warning" label={t('stillOpen')} />;
   const isRecounted = closing.counts.some((count) => listChangedCounts(listBlindCounts(closing), count).length > 0);
   return (
     <Row gap="xs" wrap>
-      {listResults(closing.counts).map((result) => (
+      {listResults(restatedCounts).map((result) => (
         <Badge key={result.label} {...result} />
       ))}
       {isRecounted && <Badge tone="warning" label={t('blindCount.changed')} />}
@@ -33,7 +33,7 @@ function ShiftBadges({ closing }: Pick<Shift, 'closing'>): ReactElement {
   );
 }
 
-function ShiftRow({ opening, closing }: Shift): ReactElement {
+function ShiftRow({ opening, closing, restatedCounts }: Shift): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatAmount, formatInstant } = useFormat();
   const navigation = useAppNavigation();
@@ -47,7 +47,7 @@ function ShiftRow({ opening, closing }: Shift): ReactElement {
       valueCaption={t('sales.title')}
       onPress={canViewReport ? () => navigation.navigate('ShiftReport', { shiftId: opening.id }) : undefined}
     >
-      <ShiftBadges closing={closing} />
+      <ShiftBadges closing={closing} restatedCounts={restatedCounts} />
     </ListRow>
   );
 }

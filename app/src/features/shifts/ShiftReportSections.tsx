@@ -14,7 +14,13 @@ import { CashFlowSection } from './CashFlowSection';
 import { SalesSection } from './SalesSection';
 import { useCurrencyLabel } from './useCurrencyLabel';
 
-function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: BlindCount[] }): ReactElement {
+interface CountCardProps {
+  count: CashCount;
+  restatedCount: CashCount;
+  blindCounts: BlindCount[];
+}
+
+function CountCard({ count, restatedCount, blindCounts }: CountCardProps): ReactElement {
   const { t } = useTranslation('shifts');
   const { formatAmount, formatInstant } = useFormat();
   const getLabel = useCurrencyLabel();
@@ -22,8 +28,15 @@ function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: Blin
   return (
     <CardList>
       <ListRow title={getLabel(t('expected'), currency)} value={formatAmount(count.expected, currency)} />
+      {restatedCount.expected !== count.expected && (
+        <ListRow
+          title={getLabel(t('laterCorrections.title'), currency)}
+          subtitle={t('laterCorrections.details', { difference: formatAmount(getCashDifference(count), currency) })}
+          value={formatAmount(restatedCount.expected - count.expected, currency)}
+        />
+      )}
       <ListRow title={getLabel(t('counted'), currency)} value={formatAmount(count.counted, currency)} />
-      <CashDifferenceRow difference={getCashDifference(count)} currency={currency} />
+      <CashDifferenceRow difference={getCashDifference(restatedCount)} currency={currency} />
       {listChangedCounts(blindCounts, count).map(({ countedAt, countedBy, expected, counted }, index) => (
         <ListRow
           key={index}
@@ -40,7 +53,13 @@ function CountCard({ count, blindCounts }: { count: CashCount; blindCounts: Blin
   );
 }
 
-export function ShiftReportSections({ opening, closing, report, blindCounts }: ShiftDetail): ReactElement {
+export function ShiftReportSections({
+  opening,
+  closing,
+  restatedCounts,
+  report,
+  blindCounts,
+}: ShiftDetail): ReactElement {
   const { t } = useTranslation(['shifts', 'common']);
   const { formatInstant } = useFormat();
   const navigation = useAppNavigation();
@@ -53,13 +72,12 @@ export function ShiftReportSections({ opening, closing, report, blindCounts }: S
 
   return (
     <>
-      {closing?.counts
-        .filter(
-          ({ currency, expected, counted }) => currency === opening.baseCurrency || expected !== 0 || counted !== 0,
-        )
-        .map((count) => (
-          <CountCard key={count.currency} count={count} blindCounts={blindCounts} />
-        ))}
+      {closing?.counts.map((count, index) => {
+        const restatedCount = restatedCounts[index] ?? count;
+        const isHeld = count.expected !== 0 || count.counted !== 0 || restatedCount.expected !== 0;
+        if (count.currency !== opening.baseCurrency && !isHeld) return null;
+        return <CountCard key={count.currency} count={count} restatedCount={restatedCount} blindCounts={blindCounts} />;
+      })}
       {report.cashFlows.map((cashFlow) => (
         <CashFlowSection key={cashFlow.currency} opening={opening} cashFlow={cashFlow} />
       ))}

@@ -50,6 +50,7 @@ export const shifts = {
   },
   expected: 'النقد المتوقع',
   counted: 'النقد المعدود',
+  laterCorrections: { title: 'تصحيحات ومستندات متأخرة', details: 'كان الفرق عند الإغلاق {{difference, ltr}}' },
   difference: 'الفرق',
   balanced: 'مطابق',
   openedBy: 'فتحها {{name}}',

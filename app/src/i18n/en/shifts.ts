@@ -52,6 +52,10 @@ export const shifts = {
   },
   expected: 'Expected cash',
   counted: 'Counted cash',
+  laterCorrections: {
+    title: 'Corrections and late documents',
+    details: 'The difference at closing was {{difference, ltr}}',
+  },
   difference: 'Difference',
   balanced: 'Matches',
   openedBy: 'Opened by {{name}}',

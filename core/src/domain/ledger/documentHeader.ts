@@ -57,6 +57,8 @@ export const documentHeaderSchema = z.object({
   replaces: documentLinkSchema.extend({ rulesVersion: schemaVersionSchema }).optional(),
   correction: correctionMarkSchema.optional(),
   stockCountAdjustments: z.array(stockCountAdjustmentSchema).optional(),
+  /** The `hlc` of the cash count that found this document's cash before the document was entered. */
+  cashCountedAt: counterSchema.optional(),
 });
 export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
 

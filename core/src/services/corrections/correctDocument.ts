@@ -34,7 +34,7 @@ import {
 import { requireCompatibleReturns } from '../invoices';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
 import { listApprovalFigures } from './listApprovalFigures';
-import { bookMoneyDifference, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
+import { bookMoneyDifference, listCashTimeChanges, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
 import { getCorrectableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
 import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
 
@@ -93,6 +93,7 @@ async function writeCorrection(
     replacement,
     await listMoneyChanges(),
     moneyAnswer,
+    target.status === 'voided' ? [] : await listCashTimeChanges(db, original, replacement),
   );
   await settleAfterVoids(context, [original]);
   const details = { replacementNumber: replacement.number ?? '', reason };

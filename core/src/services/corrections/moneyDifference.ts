@@ -1,14 +1,18 @@
+import { isEqual } from 'es-toolkit';
 import type { Db } from '../../database';
 import { getDocumentTraits, getToday, type MoneyAnswer, type PostedDocument } from '../../domain';
 import { reverseMovement, shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
 import {
   findNextCashCount,
   findOpenShift,
+  getCashTime,
   getCurrentDevice,
   getMasterRecord,
+  listCashChanges,
   restateCashCounts,
   writeDocument,
   type CommandContext,
+  type PastChange,
 } from '../framework';
 import { listBalanceChanges, loadBalances } from './balanceChanges';
 
@@ -47,7 +51,7 @@ async function isInPresent(context: CommandContext, document: PostedDocument, ch
   return (
     change.account.id === (await getCurrentDevice(context)).cashRegisterId &&
     document.shiftId === ((await findOpenShift(db, deviceId))?.id ?? null) &&
-    (await findNextCashCount(db, change, document)) === null
+    (await findNextCashCount(db, change, getCashTime(document))) === null
   );
 }
 
@@ -84,15 +88,32 @@ async function postponeChanges(
   });
 }
 
+/** The changes that move the cash of `original` to the time of `replacement`, if the correction has changed that time. */
+export async function listCashTimeChanges(
+  db: Db,
+  original: PostedDocument,
+  replacement: PostedDocument,
+): Promise<PastChange[]> {
+  const newTime = getCashTime(replacement);
+  if (isEqual(getCashTime(original), newTime)) return [];
+  return (await listCashChanges(db, original)).flatMap(({ movement, time }) => [
+    { movement: reverseMovement(movement), time },
+    { movement, time: newTime },
+  ]);
+}
+
 /** Books `changes`, which voiding or posting `cause` has made at its position, where the money really moved. */
 export async function bookMoneyDifference(
   context: CommandContext,
   cause: PostedDocument,
   changes: MoneyMovement[],
   answer: MoneyAnswer,
+  timeChanges: readonly PastChange[] = [],
 ): Promise<MoneyDifference> {
   const needsAnswer = await needsMoneyAnswer(context, cause, changes);
-  if (needsAnswer && answer === 'settledNow') await postponeChanges(context, cause, changes);
-  else await restateCashCounts(context, { cause, changes, time: cause });
+  const isPostponed = needsAnswer && answer === 'settledNow';
+  if (isPostponed) await postponeChanges(context, cause, changes);
+  const pastChanges = isPostponed ? [] : changes.map((movement) => ({ movement, time: getCashTime(cause) }));
+  await restateCashCounts(context, cause, [...timeChanges, ...pastChanges]);
   return { changes, needsAnswer };
 }

@@ -14,7 +14,7 @@ import { getMasterRecord } from './masterData';
 import { buildAmountFigure } from './refusalFigures';
 
 /** What one document adds to one currency of a cash register, a bank account or the owner box. */
-type MoneyChange = Pick<JournalLine, 'account' | 'subledgerId' | 'currency' | 'amount'>;
+type MoneyChange = Pick<JournalLine, 'account' | 'subledgerId' | 'currency' | 'amount' | 'baseAmount'>;
 
 const OVERDRAFT_CODES = {
   cashRegister: 'insufficientCash',
@@ -25,15 +25,19 @@ const OVERDRAFT_CODES = {
 export function listMoneyChanges(document: PostedDocument): MoneyChange[] {
   const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
   const changeByKey = new Map<string, MoneyChange>();
-  for (const { account, subledgerId, currency, amount } of lines) {
+  for (const { account, subledgerId, currency, amount, baseAmount } of lines) {
     if (!moneyAccountTypeSchema.options.some((type) => type === account)) continue;
     const key = `${subledgerId} ${currency}`;
-    changeByKey.set(key, { account, subledgerId, currency, amount: amount + (changeByKey.get(key)?.amount ?? 0) });
+    const change = changeByKey.get(key) ?? { account, subledgerId, currency, amount: 0, baseAmount: 0 };
+    changeByKey.set(key, { ...change, amount: change.amount + amount, baseAmount: change.baseAmount + baseAmount });
   }
   return [...changeByKey.values()].filter(({ amount }) => amount !== 0);
 }
 
-async function getBalance({ db }: CommandContext, { account, subledgerId, currency }: MoneyChange): Promise<number> {
+async function getBalance(
+  { db }: CommandContext,
+  { account, subledgerId, currency }: Pick<MoneyChange, 'account' | 'subledgerId' | 'currency'>,
+): Promise<number> {
   const balances = await getSubledgerBalances(db, [account], subledgerId);
   return balances.find((balance) => balance.currency === currency)?.amount ?? 0;
 }
@@ -61,7 +65,7 @@ export async function confirmAccountCurrency(
   storedChange = 0,
 ): Promise<void> {
   if (type !== 'bank' || currency === defaultCurrency) return;
-  const balance = await getBalance(context, { account: type, subledgerId: id, currency, amount: storedChange });
+  const balance = await getBalance(context, { account: type, subledgerId: id, currency });
   if (balance !== storedChange) return;
   requireConfirmation(context, 'accountCurrencyDiffers', {
     accountName: name,

@@ -56,3 +56,5 @@ export interface CommandContext extends ServiceContext, WriteContext {
   /** The manager approvals that the command has relied on and that are not yet in the audit log. */
   unauditedApprovals: Set<Approval>;
 }
+
+export type UserWriteContext = ServiceContext & WriteContext;

@@ -12,7 +12,7 @@ import { requirePermission } from './authorization';
 import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteContext } from './context';
 import { findDocument } from './documents';
 import { getMasterRecord } from './masterData';
-import { auditApprovals } from './postDocument';
+import { auditApprovals } from './writeDocument';
 
 export interface DryRun<Input, Result> {
   (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;

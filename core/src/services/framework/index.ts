@@ -1,3 +1,4 @@
+export * from './askAboutCashCounts';
 export * from './askAboutCounts';
 export * from './authorization';
 export { getAccountOpeningKey } from './confirmDateAfterOpenings';
@@ -15,6 +16,8 @@ export * from './pagination';
 export * from './postDocument';
 export * from './postingDate';
 export * from './refusalFigures';
+export * from './registerCounts';
 export * from './restateCashCounts';
 export * from './searchPages';
 export * from './shelfCounts';
+export * from './writeDocument';

@@ -6,11 +6,20 @@ import {
   hasPermission,
   listBlindCounts,
   type BlindCount,
+  type CashCount,
   type DocumentOf,
   type ShiftReport,
 } from '../../domain';
 import { loadDocumentsByType, type PeriodPageRequest } from '../documents';
-import { defineQuery, getCurrentDevice, listMasterRecords, type Page, type ServiceContext } from '../framework';
+import {
+  applyCashAdjustments,
+  defineQuery,
+  getCurrentDevice,
+  listMasterRecords,
+  loadCashAdjustments,
+  type Page,
+  type ServiceContext,
+} from '../framework';
 import type { CurrencyBalance } from '../ledger';
 import { loadBlindCounts, needsBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
@@ -31,6 +40,8 @@ export const VIEW_SHIFTS = ['shifts.operate', 'documents.viewAll'] as const;
 export interface Shift {
   opening: DocumentOf<'shiftOpen'>;
   closing: DocumentOf<'shiftClose'> | null;
+  /** The closing's counts, after the corrections and late documents that explain their differences. */
+  restatedCounts: CashCount[];
 }
 
 export interface ShiftDetail extends Shift {
@@ -89,12 +100,17 @@ export async function loadShiftDetail(context: ServiceContext, shiftId: string):
   const opening = await getShiftOpening(db, shiftId);
   if (!canViewShift(user, opening)) throw new BusinessRuleError('permissionDenied');
   const closing = await findShiftClosing(db, shiftId);
-  if (closing)
-    return { opening, closing, report: closing.report, blindCounts: listBlindCounts(closing), canClose: false };
+  if (closing) {
+    const adjustments = await loadCashAdjustments(db, [closing.id]);
+    const restatedCounts = closing.counts.map((count) => applyCashAdjustments(count, adjustments[closing.id]));
+    const blindCounts = listBlindCounts(closing);
+    return { opening, closing, restatedCounts, report: closing.report, blindCounts, canClose: false };
+  }
   if (await needsBlindCount(context, shiftId)) throw new BusinessRuleError('shiftNotCounted');
   return {
     opening,
     closing,
+    restatedCounts: [],
     report: await buildShiftReport(db, opening),
     blindCounts: await loadBlindCounts(db, shiftId),
     canClose: await canCloseShift(context, opening),
@@ -127,7 +143,15 @@ export async function loadShifts({ db, user }: ServiceContext, request: PeriodPa
     db,
     openings.map(({ id }) => id),
   );
-  const rows = openings.map((opening) => ({ opening, closing: closings.get(opening.id) ?? null }));
+  const adjustments = await loadCashAdjustments(
+    db,
+    [...closings.values()].map(({ id }) => id),
+  );
+  const rows = openings.map((opening) => {
+    const closing = closings.get(opening.id) ?? null;
+    const restatedCounts = closing?.counts.map((count) => applyCashAdjustments(count, adjustments[closing.id])) ?? [];
+    return { opening, closing, restatedCounts };
+  });
   return { rows, nextCursor };
 }
 

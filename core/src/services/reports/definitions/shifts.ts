@@ -6,12 +6,12 @@ import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals, collectPages } from '../reportRows';
 
 /** One row for each currency that the register held. Sales appear only on the base currency's row. */
-function buildShiftRows({ t, settings }: ReportContext, { opening, closing }: Shift): ReportRow[] {
-  const cashCounts = [...opening.counts, ...(closing?.counts ?? [])].filter(
+function buildShiftRows({ t, settings }: ReportContext, { opening, closing, restatedCounts }: Shift): ReportRow[] {
+  const cashCounts = [...opening.counts, ...restatedCounts].filter(
     ({ expected, counted }) => expected !== 0 || counted !== 0,
   );
   const heldCurrencies = new Set([settings.baseCurrency, ...cashCounts.map(({ currency }) => currency)]);
-  const counts = (closing ?? opening).counts.filter(({ currency }) => heldCurrencies.has(currency));
+  const counts = (closing ? restatedCounts : opening.counts).filter(({ currency }) => heldCurrencies.has(currency));
   return counts.map((count) => {
     const { currency, expected, counted } = count;
     const closingCells: ReportCells | null = closing && {
@@ -48,7 +48,7 @@ export const shifts: ReportDefinition = {
   rowCurrencyColumns: CASH_COLUMNS,
   async loadContent(context) {
     const periodShifts = await collectPages((cursor) => loadShifts(context, { cursor, range: context.range }));
-    const closingCounts = periodShifts.flatMap(({ closing }) => closing?.counts ?? []);
+    const closingCounts = periodShifts.flatMap(({ restatedCounts }) => restatedCounts);
     const rows = periodShifts.flatMap((shift) => buildShiftRows(context, shift));
     return {
       headline: {

@@ -1,0 +1,100 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { loadDocuments, toSqlList, type Db } from '../../database';
+import type { CashCount, DocumentOf, MoveTime } from '../../domain';
+import type { MoneyMovement } from '../../domain/accounts';
+import { buildCursorFilter, PAGE_LIMIT, PAGE_SIZE, type Cursor } from './pagination';
+
+export const CASH_COUNT_TYPES = ['shiftOpen', 'shiftClose', 'cashReconciliation'] as const;
+
+type CountDocument = DocumentOf<(typeof CASH_COUNT_TYPES)[number]>;
+type CashAdjustment = DocumentOf<'cashCountAdjustment'>;
+
+/** What one document found in one currency of a cash register. */
+export interface RegisterCount extends CashCount {
+  document: CountDocument;
+  cashRegisterId: string;
+  differenceAccount: CashAdjustment['differenceAccount'];
+}
+
+function listRegisterCounts(document: CountDocument): RegisterCount[] {
+  const differenceAccount = 'cashOverAndShort';
+  if (document.type === 'cashReconciliation') {
+    const { expected, counted, movement } = document;
+    const { account, currency, baseAmount: baseDifference } = movement;
+    return [{ document, cashRegisterId: account.id, differenceAccount, currency, expected, counted, baseDifference }];
+  }
+  const { cashRegisterId, counts } = document;
+  return counts.map((count) => ({ document, cashRegisterId, differenceAccount, ...count }));
+}
+
+/** The first count that `isMatch` accepts, of those with a later `hlc` than `time` and no earlier date. */
+export async function findRegisterCount(
+  db: Db,
+  time: MoveTime,
+  isMatch: (count: RegisterCount) => boolean | Promise<boolean>,
+): Promise<RegisterCount | null> {
+  let cursor: Cursor | null = null;
+  do {
+    const query = db
+      .selectFrom('documents')
+      .where('type', 'in', CASH_COUNT_TYPES)
+      .where('status', '=', sql.lit('effective'))
+      .where('businessDate', '>=', time.businessDate)
+      .where('hlc', '>', time.hlc)
+      .where(buildCursorFilter(['businessDate', 'hlc', 'id'], '>', cursor))
+      .orderBy(sql`businessDate, hlc, id`)
+      .limit(PAGE_LIMIT);
+    const documents: CountDocument[] = await loadDocuments(query, CASH_COUNT_TYPES);
+    for (const count of documents.slice(0, PAGE_SIZE).flatMap(listRegisterCounts)) {
+      if (await isMatch(count)) return count;
+    }
+    const lastDocument = documents[PAGE_SIZE - 1];
+    cursor = lastDocument ? [lastDocument.businessDate, lastDocument.hlc, lastDocument.id] : null;
+  } while (cursor);
+  return null;
+}
+
+export function isCountOf(count: RegisterCount, { account, currency }: MoneyMovement): boolean {
+  return count.cashRegisterId === account.id && count.currency === currency;
+}
+
+/** The first count of the register and currency of `movement` after `time`. */
+export async function findNextCashCount(
+  db: Db,
+  movement: MoneyMovement,
+  time: MoveTime,
+): Promise<RegisterCount | null> {
+  if (movement.account.type !== 'cashRegister') return null;
+  return findRegisterCount(db, time, (count) => isCountOf(count, movement));
+}
+
+/** The effective adjustments of the count documents with these IDs, by that ID. */
+export async function loadCashAdjustments(
+  db: Db,
+  countIds: readonly string[],
+): Promise<Partial<Record<string, CashAdjustment[]>>> {
+  const companions = db.selectFrom('document_companions').where('companionId', 'in', toSqlList(countIds));
+  const query = db
+    .selectFrom('documents')
+    .where('id', 'in', companions.select('documentId'))
+    .where(sql`+status`, '=', sql.lit('effective'));
+  return groupBy(await loadDocuments(query, ['cashCountAdjustment']), ({ countId }) => countId);
+}
+
+/** `count`, with the cash that it would have expected if the causes of its `adjustments` had been entered on time. */
+export function applyCashAdjustments(count: CashCount, adjustments: readonly CashAdjustment[] = []): CashCount {
+  const { currency, expected, counted, baseDifference } = count;
+  const movements = adjustments.flatMap(({ movements }) => movements).filter((other) => other.currency === currency);
+  return {
+    currency,
+    expected: expected - sumBy(movements, ({ amount }) => amount),
+    counted,
+    baseDifference: baseDifference + sumBy(movements, ({ baseAmount }) => baseAmount),
+  };
+}
+
+export async function getRestatedCount(db: Db, count: RegisterCount): Promise<CashCount> {
+  const { id } = count.document;
+  return applyCashAdjustments(count, (await loadCashAdjustments(db, [id]))[id]);
+}
