@@ -4,6 +4,7 @@ import { parseServerUrl } from '../src/platform/serverUrl';
 import { callDevServer } from './rpc/callDevServer';
 import { previewBackgroundTasks } from './standIns/backgroundTasks';
 import { previewCamera } from './standIns/camera';
+import { createPreviewExternalDirectories } from './standIns/externalDirectories';
 import { createPreviewFilePicker } from './standIns/filePicker';
 import { createRemoteFiles } from './standIns/files';
 import { createPreviewHttpClient } from './standIns/httpClient';
@@ -34,6 +35,7 @@ export async function createPreviewPlatform(): Promise<AppPlatform> {
     camera: previewCamera,
     sharing: createPreviewSharing(corePlatform.files),
     filePicker: createPreviewFilePicker(corePlatform),
+    externalDirectories: createPreviewExternalDirectories(corePlatform.files),
     printing: createPreviewPrinting((html, path) => callDevServer('convertHtmlToPdf', html, path)),
     network,
     localNetwork: createPreviewLocalNetwork(network),

@@ -1,9 +1,18 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createTemporaryFilePath, type CorePlatform } from '../src/platform';
-import { createLocalBackup, storeBackupPassword } from '../src/services/backup';
+import {
+  createLocalBackup,
+  listReplacedDatabases,
+  restoreBackupWithPin,
+  storeBackupPassword,
+  undoRestore,
+  type BackupFile,
+} from '../src/services/backup';
 import { closeFiscalYear } from '../src/services/fiscalYears';
 import type { Session } from '../src/services/framework';
+import { findOwnerSession } from '../src/services/startup';
 import { addOwnerBoxEntry } from './accountFixtures';
+import { openTestShop, OWNER_PIN } from './testShop';
 
 export const BACKUP_PASSWORD = 'dates and tea 2027';
 
@@ -13,6 +22,24 @@ export async function createTestBackup(session: Session, platform: CorePlatform 
   const path = await createTemporaryFilePath(platform, 'copy.retailbackup');
   writeFileSync(path, readFileSync(backup.path));
   return { path, password: BACKUP_PASSWORD };
+}
+
+export async function openOwnerSession<Platform extends CorePlatform>(platform: Platform) {
+  return { ...(await findOwnerSession(await openTestShop(platform))), platform };
+}
+
+/** Restores `backup` over the shop of `session`, closes that shop, and returns the owner's session in the new one. */
+export async function restoreOver(session: Session, backup: BackupFile) {
+  await restoreBackupWithPin(session, { ...backup, pin: OWNER_PIN });
+  await session.database.close();
+  return openOwnerSession(session.platform);
+}
+
+export async function undoLastRestore(session: Session) {
+  const [{ fileName }] = await listReplacedDatabases(session);
+  await undoRestore(session, { fileName, pin: OWNER_PIN });
+  await session.database.close();
+  return openOwnerSession(session.platform);
 }
 
 /** A negative `offset` counts from the end of the file. */

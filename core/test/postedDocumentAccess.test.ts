@@ -15,7 +15,9 @@ function listServiceFilesContaining(text: string): string[] {
 it('mentions posted_documents only in the services that write, copy or replicate its rows', () => {
   expect(listServiceFilesContaining('posted_documents')).toEqual([
     'backup/backupFormat.ts',
-    'backup/createBackup.ts',
+    'backup/firstFormat.ts',
+    'backup/reuseDocumentBlocks.ts',
+    'backup/rowBlocks.ts',
     'framework/postDocument.ts',
     'sync/checkpoints.ts',
   ]);

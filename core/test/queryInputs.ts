@@ -164,6 +164,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     listSlowMovingItems: searches,
     listStatementRows: [{ ...balance, range: APRIL }],
     listSyncConflicts: [{}],
+    listReappliedChanges: [{}],
     listUnclearedEntries: books.flatMap(buildSearches),
     listWarehouseItems: buildSearches({ warehouseId: MAIN_WAREHOUSE_ID }),
     listUnsyncedDevices: [{ since: 0 }],

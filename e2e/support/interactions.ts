@@ -56,6 +56,7 @@ export async function setUpShop(page: Page) {
   await fillField(page, 'الرمز السري', OWNER_PIN);
   await fillField(page, 'أعد الرمز السري', OWNER_PIN);
   await pressButton(page, 'ابدأ');
+  await pressButton(page, 'كتبته على ورقة');
 }
 
 export async function unlockApp(page: Page) {

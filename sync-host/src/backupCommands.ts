@@ -1,37 +1,21 @@
-import { copyFile, readFile } from 'node:fs/promises';
+import { copyFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { BusinessRuleError } from '@retail/core/domain';
 import { createTemporaryFilePath, type CorePlatform } from '@retail/core/platform';
-import {
-  createLocalBackup,
-  getBackupPassword,
-  newBackupPasswordField,
-  restoreBackup,
-} from '@retail/core/services/backup';
-import { parseInput, type Shop } from '@retail/core/services/framework';
+import { createLocalBackup, restoreBackup } from '@retail/core/services/backup';
+import type { Shop } from '@retail/core/services/framework';
 import { findShopSettings, isDatabaseUnreadable, openShop } from '@retail/core/services/startup';
+import { getHostPassword, readPassword, type PasswordOptions } from './backupPassword';
 import { runWithDirectoryLock, runWithOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
+import { throwOptionError } from './describeError';
 import { printLine, type Terminal } from './terminal';
 
-export interface PasswordOptions {
-  passwordFile?: string;
-}
-
-/** The password is never an argument, since other users can list a process's arguments. */
-export async function readPassword(
-  { environment }: Terminal,
-  { passwordFile }: PasswordOptions,
-): Promise<string | undefined> {
-  const text = passwordFile === undefined ? environment.BACKUP_PASSWORD : await readFile(passwordFile, 'utf8');
-  return text === undefined ? undefined : parseInput(newBackupPasswordField, text);
-}
-
 export function runBackup(terminal: Terminal, options: OutputOptions & PasswordOptions): Promise<void> {
+  const { output } = options;
   return runWithOwnerSession(options, async (session) => {
-    const password = (await readPassword(terminal, options)) ?? (await getBackupPassword(session));
+    const password = (await readPassword(terminal, options)) ?? (await getHostPassword(session));
     const { path } = await createLocalBackup(session, password);
-    if (options.output) await copyFile(path, options.output);
-    printLine(terminal.stdout, options.output ?? path);
+    if (output) await copyFile(path, output).catch(throwOptionError('--output', output));
+    printLine(terminal.stdout, output ?? path);
   });
 }
 
@@ -50,15 +34,18 @@ export async function runRestore(
   options: DataOptions & PasswordOptions,
 ): Promise<void> {
   const password = await readPassword(terminal, options);
-  if (password === undefined) throw new BusinessRuleError('backupPasswordRequired');
+  if (password === undefined)
+    throw new Error('The recovery code or backup password is needed. Pass --password-file or set BACKUP_PASSWORD');
 
   await runWithDirectoryLock(options, async (platform) => {
     const shop = await openReadableShop(platform);
     const path = await createTemporaryFilePath(platform, 'backup');
     try {
-      await copyFile(backupPath, path);
+      await copyFile(backupPath, path).catch(throwOptionError('file', backupPath));
       const hasBusiness = shop && (await findShopSettings(shop));
-      await restoreBackup(platform, { path, password, isHostOnly: true }, hasBusiness ? shop : undefined);
+      const request = { path, password, isHostOnly: true };
+      for (const name of await restoreBackup(platform, request, hasBusiness ? shop : undefined))
+        printLine(terminal.stderr, `The restored data violates an invariant. Run verify-ledger: name=${name}`);
     } finally {
       await shop?.database.close();
       await platform.files.remove(dirname(path));

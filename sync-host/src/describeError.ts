@@ -5,9 +5,9 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   backupDamaged: 'The backup file is damaged',
   backupIncomplete: 'The backup file is truncated',
   backupTooNew: 'A newer version of the app wrote the backup. Update this program',
-  backupInconsistent: 'The backup failed the ledger checks',
-  backupNotDecrypted: 'The password is wrong, or the file is not a backup',
-  backupPasswordRequired: 'A backup password is needed. Pass --password-file or set BACKUP_PASSWORD',
+  backupDirectoryUnavailable: 'The backup was not copied to --backup-dir',
+  backupInconsistent: 'The backup has no owner',
+  backupNotDecrypted: 'The recovery code or password is wrong, or the file is not a backup',
   backupPasswordTooShort: 'The backup password needs at least ten characters',
   databaseDamaged: 'The database file is missing or damaged. Restore a backup',
   databaseKeyMissing: "The database's key is missing from the data directory. Restore a backup",
@@ -15,16 +15,47 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   deviceNotRevocable: 'The host cannot revoke itself',
   invalidDate: 'Expected a date such as 2027-01-31',
   periodEndTooEarly: '--to is earlier than --from',
+  recoveryCodeMistyped: 'The recovery code has a wrong or missing digit',
   storageFull: 'The disk is full. Free some space and repeat the command',
+};
+
+const MESSAGE_BY_SYSTEM_CODE: Record<string, string | undefined> = {
+  EACCES: 'This user has no permission to use it',
+  EADDRINUSE: 'Another program is using the port',
+  EADDRNOTAVAIL: 'This computer does not have that address',
+  EEXIST: 'Expected a directory, but found a file',
+  EISDIR: 'Expected a file, but found a directory',
+  ENOENT: 'No such file or directory',
+  ENOSPC: 'The disk is full',
+  ENOTDIR: 'Expected a directory, but found a file',
+  EPERM: 'This user has no permission to use it',
+  EROFS: 'The disk is read-only',
 };
 
 function describeCode(code: string): string {
   return `${MESSAGE_BY_CODE[code as ErrorCode] ?? 'The command was refused'}: code=${code}`;
 }
 
+/** Null unless `error` is a known error of the operating system. */
+function describeSystemError(error: unknown): string | null {
+  return MESSAGE_BY_SYSTEM_CODE[(error as NodeJS.ErrnoException | null)?.code ?? ''] ?? null;
+}
+
+/** Returns the handler that names the option whose path or address caused a system error. */
+export function throwOptionError(optionName: string, value: string): (error: unknown) => never {
+  return (cause) => {
+    const message = describeSystemError(cause);
+    throw message ? new Error(`${message}: ${optionName}=${value}`, { cause }) : cause;
+  };
+}
+
 export function describeError(error: unknown): string {
-  if (error instanceof BusinessRuleError) return describeCode(error.code);
+  if (error instanceof BusinessRuleError)
+    return describeCode(error.code) + (error.cause ? `. ${describeError(error.cause)}` : '');
   if (error instanceof InputValidationError)
     return error.issues.map(({ code, field }) => `${describeCode(code)}, field=${field}`).join('\n');
+  const systemMessage = describeSystemError(error);
+  const { path } = error as NodeJS.ErrnoException;
+  if (systemMessage) return path ? `${systemMessage}: path=${path}` : systemMessage;
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,9 +1,11 @@
 import { networkInterfaces } from 'node:os';
-import { disabledDiscovery, SYNC_SERVICE, type ServiceDiscovery } from '@retail/core/platform';
+import {
+  disabledDiscovery,
+  PRIVATE_ADDRESS_PATTERNS,
+  SYNC_SERVICE,
+  type ServiceDiscovery,
+} from '@retail/core/platform';
 import { Bonjour } from 'bonjour-service';
-
-/** The private ranges of RFC 1918, the most usual one on a shop router first. */
-const PRIVATE_ADDRESS_PATTERNS = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
 
 /** Never a public address, which would expose the host to the internet. */
 export function getDefaultAddress(interfaces = networkInterfaces()): string {

@@ -19,9 +19,10 @@ export async function startPairingConsole(
 ): Promise<() => void> {
   let resolveConfirmation: ((isAllowed: boolean) => void) | undefined;
 
-  async function confirmDevice({ deviceCode }: PairingCandidate): Promise<boolean> {
+  async function confirmDevice({ deviceCode, confirmationDigits }: PairingCandidate): Promise<boolean> {
+    printLine(stdout, `Device ${deviceCode} asks to join. Its screen must show the number ${confirmationDigits}.`);
     if (skipsConfirmation) return true;
-    printLine(stdout, `Device ${deviceCode} asks to join. It gets all of the shop's data. Allow it? [y/N]`);
+    printLine(stdout, "It gets all of the shop's data. Allow it? [y/N]");
     return new Promise((resolve) => (resolveConfirmation = resolve));
   }
 

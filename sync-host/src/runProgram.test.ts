@@ -1,7 +1,7 @@
-import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { listLocalBackups } from '@retail/core/services/backup';
+import { ensureRecoveryCode, inspectBackup, listLocalBackups } from '@retail/core/services/backup';
 import { pairWithHost } from '@retail/core/sync';
 import { createTemporaryDirectory, registerCleanup } from '@retail/core/test/cleanup';
 import { addItem, addSale } from '@retail/core/test/fixtures';
@@ -57,17 +57,20 @@ async function createPhone() {
 }
 
 /** Starts an empty host, and answers its question about a phone with `answer`. */
-async function startAndPair(answer = 'y') {
-  const dataDirectory = createPath();
+async function startAndPair(answer = 'y', dataDirectory = createPath()) {
+  let confirmationDigits;
   const phone = await createPhone();
   const host = launchCommand(START, dataDirectory);
   const pairingCode = await host.waitForOutput(/Pairing code: (\S+)/);
   await Promise.all([
-    pairWithHost(phone, loopbackNetwork, { pairingCode }),
+    pairWithHost(phone, loopbackNetwork, {
+      pairingCode,
+      onConfirmationDigits: (digits) => (confirmationDigits = digits),
+    }),
     host.waitForOutput(/Device M asks to join/).then(() => host.stdin.write(`${answer}\n`)),
   ]);
   await syncDevices(phone);
-  return { dataDirectory, phone };
+  return { dataDirectory, phone, host, confirmationDigits };
 }
 
 describe('start', () => {
@@ -83,15 +86,50 @@ describe('start', () => {
     expect(statSync(dataDirectory).mode & 0o777).toBe(0o700);
   });
 
-  it('warns that it makes no backup without a password', async () => {
-    const host = launchCommand(START, (await createPhone()).platform.dataDirectory);
+  it("encrypts its backups with the shop's recovery code when it has no password", async () => {
+    const phone = await createPhone();
+    const { code } = await ensureRecoveryCode(phone);
+
+    const path = await launchCommand(START, phone.platform.dataDirectory).waitForOutput(/Backup written: (.+)/);
+
+    expect(await inspectBackup(phone.platform, { path, password: code })).toMatchObject({ saleCount: 1 });
+  });
+
+  it('makes its first backup as soon as it has received the business', async () => {
+    const { host } = await startAndPair();
+
+    expect(await host.waitForOutput(/Backup written: .+\/(Al Noor)-/)).toBe('Al Noor');
+  });
+
+  it('keeps the password of a run that had no business yet', async () => {
+    const dataDirectory = createPath();
+    const firstRun = launchCommand(START, dataDirectory, PASSWORD_ENVIRONMENT);
+    firstRun.stdin.destroy();
+    await firstRun.result;
+    const { host } = await startAndPair('y', dataDirectory);
+
+    const path = await host.waitForOutput(/Backup written: (.+)/);
+
+    expect(await runCommand(['restore', path], createPath(), PASSWORD_ENVIRONMENT)).toMatchObject({ exitCode: 0 });
+  });
+
+  it('copies each backup to --backup-dir', async () => {
+    const backupDirectory = createTemporaryDirectory();
+    const host = launchCommand(
+      `${START} --backup-dir ${backupDirectory}`,
+      (await createPhone()).platform.dataDirectory,
+    );
 
     host.stdin.destroy();
+    await host.result;
 
-    expect(await host.result).toMatchObject({
-      exitCode: 0,
-      stderr: expect.stringContaining('No nightly backup was made'),
-    });
+    expect(readdirSync(backupDirectory)).toEqual([expect.stringMatching(/^Al Noor-.+\.retailbackup$/)]);
+  });
+
+  it('prints the number that the phone shows', async () => {
+    const { host, confirmationDigits } = await startAndPair();
+
+    expect(await host.waitForOutput(/must show the number (\d{6})/)).toBe(confirmationDigits);
   });
 
   it('makes one backup per day', async () => {
@@ -99,7 +137,7 @@ describe('start', () => {
     const terminal = { stdout: new PassThrough(), stderr: process.stderr };
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     registerCleanup(() => vi.useRealTimers());
-    const stopBackups = scheduleNightlyBackups(terminal, shop, 'correct horse');
+    const stopBackups = scheduleNightlyBackups(terminal, shop);
     await new Promise((resolve) => terminal.stdout.once('data', resolve));
 
     shop.platform.clock.setLocalTime('2027-04-16T00:30');
@@ -135,7 +173,7 @@ describe('while start is running', () => {
 
     await runCommand('revoke-device m', dataDirectory);
 
-    await expect(syncDevices(phone)).rejects.toMatchObject({ code: 'deviceUnpaired' });
+    await expect(syncDevices(phone)).rejects.toMatchObject({ code: 'deviceRevoked' });
   });
 
   it.each([START, 'restore missing.backup'])('refuses %s', async (command) => {
@@ -163,12 +201,18 @@ describe('restore', () => {
     expect((await runCommand(EXPORT_PROFIT, dataDirectory)).stdout).toContain('Net profit,1000');
   });
 
+  it('names a backup file that does not exist', async () => {
+    expect((await runCommand('restore missing.backup', createPath(), PASSWORD_ENVIRONMENT)).stderr).toBe(
+      'error: No such file or directory: file=missing.backup\n',
+    );
+  });
+
   it('reports a wrong password', async () => {
     const result = await runCommand(['restore', await createBackupFile()], createPath(), {
       BACKUP_PASSWORD: 'wrong password',
     });
 
-    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('The password is wrong') });
+    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('password is wrong') });
   });
 });
 
@@ -177,7 +221,12 @@ describe('errors', () => {
     ['export-report profit --from 2027-04-01 --to 2027-04-30', 'Allowed choices are'],
     ['export-report tax --from 2027-02-30 --to 2027-04-30', 'Expected a date'],
     ['export-report tax --from 2027-04-30 --to 2027-04-01', '--to is earlier than --from'],
-    ['backup', 'A backup password is needed'],
+    ['restore shop.backup', 'The recovery code or backup password is needed'],
+    ['backup --password-file missing.txt', 'error: No such file or directory: --password-file=missing.txt'],
+    ['backup --password-file .', 'error: Expected a file, but found a directory: --password-file=.'],
+    ['backup --output .', 'error: Expected a file, but found a directory: --output=.'],
+    ['list-devices --output missing/list.txt', 'error: No such file or directory: --output=missing/list.txt'],
+    [`${START} --backup-dir missing`, 'error: No such file or directory: --backup-dir='],
     ['revoke-device Z', 'No such device: code=Z'],
     [`${START} --port 70000`, 'Expected 0 to 65535'],
   ])('reports the cause for %s', async (command, expectedText) => {

@@ -3,7 +3,8 @@ import { REPORT_LANGUAGES, REPORT_NAMES, type ReportName } from '@retail/core/do
 import { REPORT_FORMATS } from '@retail/core/formats/reports';
 import { JOURNAL_FORMATS } from '@retail/core/services/reports';
 import { Argument, Command, CommanderError, InvalidArgumentError, Option } from 'commander';
-import { runBackup, runRestore, type PasswordOptions } from './backupCommands';
+import { runBackup, runRestore } from './backupCommands';
+import type { PasswordOptions } from './backupPassword';
 import type { DataOptions, OutputOptions } from './dataDirectory';
 import { describeError } from './describeError';
 import { runListDevices, runRevokeDevice } from './deviceCommands';
@@ -16,7 +17,10 @@ const DEFAULT_PORT = 27480;
 const MAX_PORT = 65535;
 
 const outputOption = new Option('--output <file>', 'write the result to this file');
-const passwordOption = new Option('--password-file <file>', 'holds the backup password (default: $BACKUP_PASSWORD)');
+const passwordOption = new Option(
+  '--password-file <file>',
+  "holds a backup password or the shop's recovery code (default: $BACKUP_PASSWORD)",
+);
 const languageOption = new Option('--language <language>', 'of headings and names')
   .choices(REPORT_LANGUAGES)
   .default('en');
@@ -54,6 +58,7 @@ function createProgram(terminal: Terminal): Command {
     .option('--address <address>', "this computer's address on the shop's network (default: detected)", parseAddress)
     .option('--port <port>', '0 selects a free one', parsePort, DEFAULT_PORT)
     .option('--no-discovery', 'do not announce the host over mDNS')
+    .option('--backup-dir <directory>', 'also copy each nightly backup there, such as to another disk')
     .option('--yes', 'admit a device that has the pairing code without asking')
     .addOption(passwordOption)
     .action((options: StartOptions) => runStart(terminal, options));

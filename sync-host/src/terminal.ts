@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { appendFile, rename, rm, writeFile } from 'node:fs/promises';
 import type { Readable, Writable } from 'node:stream';
+import { throwOptionError } from './describeError';
 
 /** What a command uses of its process. */
 export interface Terminal {
@@ -31,10 +32,11 @@ export async function writeOutput(
     return;
   }
   const partialPath = `${outputPath}.partial`;
+  const throwOutputError = throwOptionError('--output', outputPath);
+  await writeFile(partialPath, '', { mode: 0o600 }).catch(throwOutputError);
   try {
-    await writeFile(partialPath, '', { mode: 0o600 });
     await produce((bytes) => appendFile(partialPath, bytes));
-    await rename(partialPath, outputPath);
+    await rename(partialPath, outputPath).catch(throwOutputError);
   } finally {
     await rm(partialPath, { force: true });
   }

@@ -1,5 +1,6 @@
 import { createTemporaryFilePath, type TemporaryFilePlatform } from '@retail/core/platform';
 import type { FilePicker, PickedFile } from '../../src/platform/filePicker';
+import { getPreviewDirectory } from './externalDirectories';
 
 function chooseFiles(accept: string, maxCount: number): Promise<File[]> {
   return new Promise((resolve) => {
@@ -40,6 +41,7 @@ export function createPreviewFilePicker(platform: TemporaryFilePlatform): FilePi
       const [file] = await chooseFiles(type === 'pdf' ? 'application/pdf' : '', 1);
       return file ? storeBlob(file, file.name) : null;
     },
+    pickDirectory: async () => getPreviewDirectory(platform.files),
     pickImages,
     takePhoto: async (options) => (await pickImages({ ...options, maxCount: 1 }))[0] ?? null,
   };

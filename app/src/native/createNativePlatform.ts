@@ -4,6 +4,7 @@ import type { AppPlatform } from '../platform/appPlatform';
 import { parseServerUrl } from '../platform/serverUrl';
 import { nativeBackgroundTasks } from './backgroundTasks';
 import { nativeCamera } from './camera';
+import { nativeExternalDirectories } from './externalDirectories';
 import { createNativeFilePicker } from './filePicker';
 import { nativeFiles } from './files';
 import { toFileUri } from './fileUri';
@@ -35,6 +36,7 @@ export function createNativePlatform({ serverUrl }: { serverUrl: string | null }
     camera: nativeCamera,
     sharing: createNativeSharing(corePlatform),
     filePicker: createNativeFilePicker(corePlatform),
+    externalDirectories: nativeExternalDirectories,
     printing: createNativePrinting(nativeFiles),
     network: createNativeNetwork(),
     localNetwork: createNativeLocalNetwork(),

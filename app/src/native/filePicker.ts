@@ -9,6 +9,7 @@ import {
 import { Images } from 'react-native-nitro-image';
 import type { FilePicker, ImageOptions, PickedFile } from '../platform/filePicker';
 import { ignoreCancellation } from './documentPickerErrors';
+import { pickExternalDirectory } from './externalDirectories';
 import { fromFileUri } from './fileUri';
 
 const JPEG_QUALITY = 0.8;
@@ -58,6 +59,7 @@ export function createNativeFilePicker(platform: TemporaryFilePlatform): FilePic
       if (copy.status === 'error') throw new Error(`Copying failed: uri=${uri}, copyError=${copy.copyError}`);
       return moveToTemporaryFile(fromFileUri(copy.localUri), name ?? 'document');
     },
+    pickDirectory: pickExternalDirectory,
     async pickImages({ maxCount, ...options }) {
       const response = await launchImageLibrary({ ...buildImageOptions(options), selectionLimit: maxCount });
       return storeImages(response, maxCount);

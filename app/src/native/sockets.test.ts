@@ -11,8 +11,13 @@ beforeEach(() => {
   NativeModules.LocalNetwork = { bindProcessToWifi: jest.fn(), unbindProcess: jest.fn() };
 });
 
-function createStream() {
-  return Object.assign(new EventEmitter(), { write: jest.fn(), destroy: jest.fn(), setNoDelay: jest.fn() });
+function createStream(remoteAddress = '192.168.1.20') {
+  return Object.assign(new EventEmitter(), {
+    remoteAddress,
+    write: jest.fn(),
+    destroy: jest.fn(),
+    setNoDelay: jest.fn(),
+  });
 }
 
 /** The next connection attempt ends with `event`. */
@@ -153,4 +158,22 @@ it("delivers an accepted socket's data", () => {
   stream.emit('data', Uint8Array.of(7));
 
   expect(onData).toHaveBeenCalledWith(Uint8Array.of(7));
+});
+
+it.each([
+  { remoteAddress: '10.0.0.7', acceptedCount: 1 },
+  { remoteAddress: '172.20.10.2', acceptedCount: 1 },
+  { remoteAddress: '::ffff:192.168.43.9', acceptedCount: 1 },
+  { remoteAddress: '172.32.0.1', acceptedCount: 0 },
+  { remoteAddress: '100.64.3.2', acceptedCount: 0 },
+  { remoteAddress: '203.0.113.5', acceptedCount: 0 },
+  { remoteAddress: '2001:db8::1', acceptedCount: 0 },
+])('accepts only private addresses: $remoteAddress', ({ remoteAddress, acceptedCount }) => {
+  const onConnection = jest.fn();
+  const stream = createStream(remoteAddress);
+
+  startListening(onConnection).server.emit('connection', stream);
+
+  expect(onConnection).toHaveBeenCalledTimes(acceptedCount);
+  expect(stream.destroy).toHaveBeenCalledTimes(1 - acceptedCount);
 });

@@ -1,6 +1,7 @@
 import {
   adaptStreamSocket,
   CONNECT_TIMEOUT_MS,
+  isPrivateAddress,
   type Socket,
   type SocketAddress,
   type SocketListener,
@@ -46,7 +47,12 @@ export function listenOnAddress(
   onConnection: (socket: Socket) => void,
 ): Promise<SocketListener> {
   return new Promise((resolve, reject) => {
-    const server = TcpSocket.createServer((stream) => onConnection(adaptTcpSocket(stream)));
+    const server = TcpSocket.createServer((stream) => {
+      const socket = adaptTcpSocket(stream);
+      // A phone listens on every interface, and its mobile data can have a public address.
+      if (isPrivateAddress(stream.remoteAddress ?? '')) onConnection(socket);
+      else socket.close();
+    });
     server.on('error', reject);
     server.listen({ ...address, reuseAddress: true }, () =>
       // Closing a server twice crashes Android.

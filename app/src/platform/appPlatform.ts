@@ -1,4 +1,4 @@
-import type { CorePlatform, HttpClient, LocalNetwork } from '@retail/core/platform';
+import type { CorePlatform, ExternalDirectories, HttpClient, LocalNetwork } from '@retail/core/platform';
 import type { PrintingAdapters } from '@retail/core/services/printing';
 import type { ComponentType } from 'react';
 import type { BackgroundTasks } from './backgroundTasks';
@@ -18,6 +18,7 @@ export interface AppPlatform extends CorePlatform {
   camera: Camera;
   sharing: Sharing;
   filePicker: FilePicker;
+  externalDirectories: ExternalDirectories;
   printing: PrintingAdapters;
   network: NetworkStore;
   localNetwork: LocalNetwork;

@@ -1,3 +1,5 @@
+import type { ExternalDirectory } from '@retail/core/platform';
+
 export interface PickedFile {
   /** A copy in `files.temporaryDirectory`. */
   path: string;
@@ -17,6 +19,8 @@ export interface FilePicker {
    * `'any'` and check their content.
    */
   pickDocument(type: 'pdf' | 'any'): Promise<PickedFile | null>;
+  /** Requests lasting write access, for `externalDirectories`. Resolves to null if the user cancels. */
+  pickDirectory(): Promise<ExternalDirectory | null>;
   /** Resolves to an empty list if the user cancels. Needs no permission. */
   pickImages(options: ImageOptions & { maxCount: number }): Promise<PickedFile[]>;
   /** Resolves to null if the user cancels. Rejects unless `camera.requestPermission()` has succeeded. */

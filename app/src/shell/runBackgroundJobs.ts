@@ -1,5 +1,6 @@
 import type { Shop } from '@retail/core/services/framework';
 import { findDeviceId, findOwnerSession, openShop } from '@retail/core/services/startup';
+import { getSyncRole, isRemovedRole } from '@retail/core/services/sync';
 import { Mutex } from 'async-mutex';
 import { AbortError } from 'es-toolkit';
 import { AppState } from 'react-native';
@@ -19,7 +20,7 @@ let foregroundShop: Shop | null = null;
 function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
   return jobMutex.runExclusive(async () => {
     const session = await findOwnerSession(shop);
-    if (!session) return;
+    if (!session || isRemovedRole(await getSyncRole(shop.database.reader))) return;
     const i18n = createI18n((await loadPreferences(platform.secureStorage)).language);
     // Documents post before the reports that include them. The licence check is last because it waits for the network.
     for (const runJob of [

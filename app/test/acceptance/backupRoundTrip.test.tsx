@@ -12,7 +12,7 @@ it('check 12: an item deleted after a backup returns when the backup is restored
   await launchUnlockedApp(session);
 
   await openSettingsEntry('Backup and restore');
-  await pressButton('Set a backup password');
+  await pressButton('Use a password instead of the code');
   await fillField('Backup password', BACKUP_PASSWORD);
   await fillField('Repeat the password', BACKUP_PASSWORD);
   await fillField('Your PIN', OWNER_PIN);

@@ -12,6 +12,7 @@ it('check 1: the first run with device code M leads to a Home with zeros and no 
   await fillField('PIN', '1234');
   await fillField('Repeat the PIN', '1234');
   await pressButton('Start');
+  await pressButton('I wrote it down');
 
   await expectValue("Today's sales", '0');
   await expectValue("Today's sales", '0 invoices');

@@ -7,7 +7,7 @@ export async function openSettingsEntry(name: string) {
 }
 
 export async function enterBackupPassword(password = BACKUP_PASSWORD) {
-  await fillField('Backup password', password);
+  await fillField('Recovery code or backup password', password);
   await pressButton('Open');
 }
 

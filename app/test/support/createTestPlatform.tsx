@@ -1,4 +1,4 @@
-import { createNodeLocalNetwork } from '@retail/core/node';
+import { createNodeLocalNetwork, nodeExternalDirectories } from '@retail/core/node';
 import { createTestCorePlatform } from '@retail/core/test/testShop';
 import { TextInput, View } from 'react-native';
 import type { BarcodeScannerProps } from '../../src/platform/camera';
@@ -27,6 +27,7 @@ export function createTestPlatform() {
     },
     sharing: createFakeSharing(corePlatform.files),
     filePicker: createFakeFilePicker(corePlatform),
+    externalDirectories: nodeExternalDirectories,
     printing: createTestPrinting(corePlatform.files),
     network: createNetworkStore(),
     localNetwork: createNodeLocalNetwork(),

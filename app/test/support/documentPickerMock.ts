@@ -1,5 +1,6 @@
 /** The API of `@react-native-documents/picker`, for `jest.mock`. */
 export const pick = jest.fn();
+export const pickDirectory = jest.fn();
 export const keepLocalCopy = jest.fn();
 export const saveDocuments = jest.fn();
 export const types = { pdf: 'application/pdf', allFiles: '*/*' };

@@ -1,4 +1,5 @@
 import { createTemporaryFilePath, type TemporaryFilePlatform } from '@retail/core/platform';
+import { createTemporaryDirectory } from '@retail/core/test/cleanup';
 
 interface SelectedFile {
   name: string;
@@ -23,6 +24,8 @@ export function createFakeFilePicker(platform: TemporaryFilePlatform) {
   return {
     queueFiles: (...files: SelectedFile[]) => queue.push(...files),
     pickDocument: jest.fn(dequeueFile),
+    /** Each call picks a new, empty directory. */
+    pickDirectory: jest.fn(async () => ({ bookmark: createTemporaryDirectory(), name: 'Backups', isRemote: false })),
     pickImages: jest.fn(({ maxCount }) => dequeueFiles(maxCount)),
     takePhoto: jest.fn(dequeueFile),
   };

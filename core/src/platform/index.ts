@@ -1,5 +1,6 @@
 export * from './clock';
 export * from './corePlatform';
+export * from './externalDirectories';
 export * from './files';
 export * from './httpClient';
 export * from './localNetwork';

@@ -57,3 +57,13 @@ export const disabledDiscovery: ServiceDiscovery = {
   publishHost: () => () => Promise.resolve(),
   findHost: () => Promise.resolve(null),
 };
+
+/** The private ranges of RFC 1918, the most usual one on a shop router first. */
+export const PRIVATE_ADDRESS_PATTERNS = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
+const LINK_LOCAL_OR_LOOPBACK_PATTERN = /^(169\.254|127)\./;
+
+/** True for an IPv4 address that the internet does not route. A dual-stack socket reports it after `::ffff:`. */
+export function isPrivateAddress(address: string): boolean {
+  const ipv4Address = address.replace(/^::ffff:/i, '');
+  return [...PRIVATE_ADDRESS_PATTERNS, LINK_LOCAL_OR_LOOPBACK_PATTERN].some((pattern) => pattern.test(ipv4Address));
+}

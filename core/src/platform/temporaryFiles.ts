@@ -6,10 +6,10 @@ export type TemporaryFilePlatform = Pick<CorePlatform, 'files' | 'crypto' | 'clo
 // The app that receives a shared file may read it long after the share sheet has closed.
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 // File systems allow 255 bytes, and a code point takes up to four.
-const MAX_FILE_NAME_LENGTH = 63;
+export const MAX_FILE_NAME_LENGTH = 63;
 
 /** Keeps the end of a long name, which has the extension. */
-function sanitizeFileName(fileName: string): string {
+export function sanitizeFileName(fileName: string): string {
   const shortName = [...fileName.replace(/\p{Cf}/gu, '')].slice(-MAX_FILE_NAME_LENGTH).join('');
   return shortName.replace(/[\p{Cc}/\\:*?"<>|]|^\.+|^$/gu, '_');
 }

@@ -112,18 +112,18 @@ describe("refuses, while another device's connection keeps working,", () => {
 
     await revokeDevice(host, { deviceId: client.deviceId });
 
-    await expect(connection.call('status', null)).rejects.toMatchObject({ status: 401 });
+    await expect(connection.call('status', null)).rejects.toMatchObject({ code: 'deviceRevoked' });
   });
 
   it('a device that was revoked on another client', async () => {
     await revokeDevice(otherDevice, { deviceId: client.deviceId });
     await syncDevices(otherDevice);
 
-    await expect(syncDevices(client)).rejects.toMatchObject({ code: 'deviceUnpaired' });
+    await expect(syncDevices(client)).rejects.toMatchObject({ code: 'deviceRevoked' });
   });
 
   it('a request that is replayed on its connection', async () => {
-    await expect(syncAlteredSale((request) => Buffer.concat([request, request]))).rejects.toThrow('deviceUnpaired');
+    await expect(syncAlteredSale((request) => Buffer.concat([request, request]))).rejects.toThrow('hostRefused');
 
     expect(await listDocumentNumbers(host)).toEqual(['A-S-1', 'M-O-1']);
   });
@@ -139,7 +139,7 @@ describe("refuses, while another device's connection keeps working,", () => {
     ['body', (request) => request.fill(request.at(-20) ^ 1, request.length - 20, request.length - 19)],
     ['path', (request) => Buffer.from(request.toString('latin1').replace('masterWrite', 'complete'), 'latin1')],
   ])('an altered %s', async (_, alterRequest) => {
-    await expect(syncAlteredSale(alterRequest)).rejects.toThrow('deviceUnpaired');
+    await expect(syncAlteredSale(alterRequest)).rejects.toThrow('hostRefused');
 
     expect(await listDocumentNumbers(host)).toEqual(['M-O-1']);
   });

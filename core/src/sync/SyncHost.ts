@@ -1,7 +1,7 @@
 import { BusinessRuleError } from '../domain';
 import type { LocalNetwork, Socket, SocketListener } from '../platform';
 import { runWrite, type Shop } from '../services/framework';
-import { requireSyncRole, saveSyncRole } from '../services/sync';
+import { requireSyncRole, saveSyncRole, separateCashRegisters } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
 import { handleRequest } from './hostEndpoints';
 import { PairingOffer, type PairingOptions } from './pairing/PairingOffer';
@@ -39,6 +39,7 @@ export class SyncHost {
     const host = new SyncHost(shop, network, options);
     try {
       await retryDeadLetters(shop, 'host');
+      await runWrite(shop, (context) => separateCashRegisters(context, shop.deviceId));
       await host.listen();
       return host;
     } catch (error) {
@@ -102,8 +103,9 @@ export class SyncHost {
       if (request.path === PAIRING_PATH) await this.servePairing(connection, request);
       else await this.serveDevice(connection, request);
     } catch (error) {
-      connection.close(error instanceof TransportError ? error.status : HTTP_STATUS.unavailable);
-      if (!(error instanceof TransportError)) this.options.onError(error);
+      if (error instanceof TransportError) return connection.close(error.status, error.body);
+      connection.close(HTTP_STATUS.unavailable);
+      this.options.onError(error);
     } finally {
       this.unauthenticatedConnections.delete(connection);
       this.taskByConnection.delete(connection);
@@ -112,7 +114,7 @@ export class SyncHost {
 
   private async servePairing(connection: HttpConnection, request: HttpMessage): Promise<void> {
     if (!this.offer) throw new TransportError('No pairing code was created', HTTP_STATUS.unauthorized);
-    await this.offer.answerRequest(connection, request, () => this.unauthenticatedConnections.delete(connection));
+    await this.offer.serveDevice(connection, request, () => this.unauthenticatedConnections.delete(connection));
     // A device closes the connection after reading the response. For a replayed request, the limits close it.
     connection.setLimits(UNAUTHENTICATED_LIMITS);
     this.unauthenticatedConnections.add(connection);

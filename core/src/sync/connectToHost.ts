@@ -57,7 +57,8 @@ export async function connectToHost(shop: Shop, network: LocalNetwork, signal?: 
 /** Maps a `TransportError` to the `BusinessRuleError` of its likely cause. Other errors are returned unchanged. */
 export async function mapTransportError(shop: Shop, network: LocalNetwork, error: unknown): Promise<unknown> {
   if (!(error instanceof TransportError)) return error;
-  if (error.status === HTTP_STATUS.unauthorized) return new BusinessRuleError('deviceUnpaired');
+  // Anyone on the network can send this status, so it does not show that the device was unpaired.
+  if (error.status === HTTP_STATUS.unauthorized) return new BusinessRuleError('hostRefused');
   if (error.status === HTTP_STATUS.unavailable) return new BusinessRuleError('hostFailed');
   return diagnoseUnreachableHost(network, (await requireSyncRole(shop.database.reader, 'client')).hostAddress);
 }

@@ -1,13 +1,16 @@
+import { BusinessRuleError } from '../domain';
 import { runWrite, type Shop } from '../services/framework';
 import {
+  findPeer,
   getEpoch,
   getLastSequences,
-  isPaired,
+  isRevoked,
   listDeadLetters,
   listPeers,
   recordCompletedSync,
   requireSyncRole,
   saveSyncRole,
+  separateCashRegisters,
   sumSequences,
 } from '../services/sync';
 import type { AutoResetEvent } from './AutoResetEvent';
@@ -51,7 +54,9 @@ const HANDLERS: Handlers = {
     const role = await requireSyncRole(db, 'host');
     if (role.adoptedBusinessId !== null)
       await runWrite(shop, (context) => saveSyncRole(context, { ...role, adoptedBusinessId: null }));
+    const isFirstSync = (await findPeer(db, deviceId))?.lastSyncAt === null;
     await recordCompletedSync(shop, deviceId);
+    if (isFirstSync) await runWrite(shop, (context) => separateCashRegisters(context, shop.deviceId));
     return {
       hostTime: shop.platform.clock.now(),
       lastSyncAtByDevice: Object.fromEntries((await listPeers(db)).map((peer) => [peer.deviceId, peer.lastSyncAt])),
@@ -79,11 +84,10 @@ function callHandler<Name extends EndpointName>(context: RequestContext, name: N
   return HANDLERS[name](context, parsed.data as EndpointInput<Name>);
 }
 
-/** Checks the pairing at every request, so a revocation applies to open connections too. */
+/** Checks for a revocation at every request, so that it applies to open connections too. */
 export async function handleRequest(context: RequestContext, path: string, input: unknown): Promise<unknown> {
   const { shop, deviceId } = context;
-  if (!(await isPaired(shop.database.reader, deviceId)))
-    throw new TransportError(`Device was revoked: deviceId=${deviceId}`, HTTP_STATUS.unauthorized);
+  if (await isRevoked(shop.database.reader, deviceId)) throw new BusinessRuleError('deviceRevoked');
   const name = (Object.keys(ENDPOINTS) as EndpointName[]).find((candidate) => PATH_PREFIX + candidate === path);
   if (!name) throw new TransportError(`Unknown endpoint: path=${path}`, HTTP_STATUS.notFound);
   return callHandler(context, name, input);

@@ -15,6 +15,7 @@ export const CONFIRMATION_LIMITS: ConnectionLimits = { maxBytes: 4096, timeoutMs
 
 export const PATH_PREFIX = '/v1/';
 export const PAIRING_PATH = `${PATH_PREFIX}pair`;
+export const CONFIRMATION_PATH = `${PATH_PREFIX}confirm`;
 
 export function getSessionPath(hostId: string, deviceId: string): string {
   return `${PATH_PREFIX}session/${hostId}/${deviceId}`;

@@ -1,13 +1,16 @@
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { registerCleanup } from '../../test/cleanup';
-import { createSyncedShop } from '../../test/syncedShop';
+import { createSyncedShop, editRecord } from '../../test/syncedShop';
 import {
+  interceptTraffic,
   joinTestDevice,
   listDocumentNumbers,
   loopbackNetwork,
   startTestHost,
   syncDevices,
 } from '../../test/syncFixtures';
+import { createDailyBackup, findKnownRecoveryCode } from '../services/backup';
+import { getSyncRole, getUnsentChanges, revokeDevice } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
 import { startSyncClient, syncOnce } from './syncClient';
 
@@ -106,4 +109,47 @@ it.each([
   await host.server.stop();
 
   await expect(syncOnce(client, { ...loopbackNetwork, ...networkState })).rejects.toMatchObject({ code });
+});
+
+it.each(['', 'f'.repeat(64)])('does not take a 401 with the body %j for a revocation', async (body) => {
+  const { client } = await createSyncedShop();
+  const refusal = Buffer.from(`HTTP/1.1 401 Refused\r\nContent-Length: ${body.length}\r\n\r\n${body}`);
+  const network = interceptTraffic({ onResponse: (_, forward) => forward(refusal) });
+
+  await expect(syncOnce(client, network)).rejects.toMatchObject({ code: 'hostRefused' });
+  expect(await getSyncRole(client.database.reader)).not.toHaveProperty('isRemoved');
+});
+
+describe('a revoked device', () => {
+  it('learns of it while it is connected', async () => {
+    const { host, client } = await createSyncedShop();
+    const waitForPhase = startClient(client);
+    await waitForPhase('synced');
+
+    await revokeDevice(host, { deviceId: client.deviceId });
+
+    expect(await waitForPhase('failed')).toMatchObject({ error: { code: 'deviceRevoked' } });
+    expect(await getSyncRole(client.database.reader)).toMatchObject({ isRemoved: true });
+  });
+
+  it('forgets the recovery code of its backups', async () => {
+    const { host, client } = await createSyncedShop();
+    const { path } = await createDailyBackup(client);
+    await revokeDevice(host, { deviceId: client.deviceId });
+
+    await expect(syncDevices(client)).rejects.toMatchObject({ code: 'deviceRevoked' });
+
+    expect(await findKnownRecoveryCode(client.platform, path)).toBeNull();
+  });
+});
+
+it('counts the unsent changes by type', async () => {
+  const { client, item, sellItem } = await createSyncedShop();
+  await sellItem(client);
+  await syncDevices(client);
+  await sellItem(client);
+  await sellItem(client);
+  await editRecord(client, item, { name: 'Spring water' });
+
+  expect(await getUnsentChanges(client)).toEqual({ documentCounts: [{ type: 'sale', count: 2 }], recordCount: 1 });
 });

@@ -1,6 +1,8 @@
+import { BusinessRuleError } from '../domain';
 import type { LocalNetwork } from '../platform';
-import type { Shop } from '../services/framework';
-import type { Sequences } from '../services/sync';
+import { removeStoredRecoveryCode } from '../services/backup';
+import { runWrite, type Shop } from '../services/framework';
+import { requireSyncRole, saveSyncRole, type Sequences } from '../services/sync';
 import { AutoResetEvent } from './AutoResetEvent';
 import { connectToHost, mapTransportError, type HostConnection } from './connectToHost';
 import type { EndpointOutput } from './protocol';
@@ -21,6 +23,20 @@ export interface SyncClient {
   stop(): Promise<void>;
 }
 
+function isRevocation(error: unknown): boolean {
+  return error instanceof BusinessRuleError && error.code === 'deviceRevoked';
+}
+
+/** Maps `error` to its cause. A revocation is stored, so that the app hides the shop also when the host is away. */
+async function handleFailure(shop: Shop, network: LocalNetwork, error: unknown): Promise<unknown> {
+  if (isRevocation(error)) {
+    const role = await requireSyncRole(shop.database.reader, 'client');
+    await runWrite(shop, (context) => saveSyncRole(context, { ...role, isRemoved: true }));
+    await removeStoredRecoveryCode(shop.platform, role.businessId);
+  }
+  return mapTransportError(shop, network, error);
+}
+
 /** Connects, exchanges all changes and disconnects. */
 export async function syncOnce(shop: Shop, network: LocalNetwork): Promise<void> {
   let host: HostConnection | undefined;
@@ -29,7 +45,7 @@ export async function syncOnce(shop: Shop, network: LocalNetwork): Promise<void>
     await prepareReplication(shop, host);
     await replicateChanges(shop, host);
   } catch (error) {
-    throw await mapTransportError(shop, network, error);
+    throw await handleFailure(shop, network, error);
   } finally {
     host?.close();
   }
@@ -48,7 +64,7 @@ async function watchHost(
   }
 }
 
-/** Replicates whenever either side changes, and reconnects until it is stopped. */
+/** Replicates whenever either side changes, and reconnects until it is stopped or revoked. */
 export function startSyncClient(
   shop: Shop,
   network: LocalNetwork,
@@ -92,7 +108,8 @@ export function startSyncClient(
         await replicateUntilFailure();
       } catch (error) {
         if (signal.aborted) return;
-        onStatus({ phase: 'failed', error: await mapTransportError(shop, network, error).catch(() => error) });
+        onStatus({ phase: 'failed', error: await handleFailure(shop, network, error).catch(() => error) });
+        if (isRevocation(error)) return;
         await stopEvent.wait(retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       }

@@ -3,15 +3,15 @@ import { LOOPBACK_ADDRESS } from '../../src/node';
 import { createLocalBackup, restoreBackup } from '../../src/services/backup';
 import { findShopSettings } from '../../src/services/startup';
 import { getLastSequences, getSyncRole, isJoiningRole } from '../../src/services/sync';
-import { joinShop, pairWithHost, syncOnce } from '../../src/sync';
+import { joinShop, pairWithHost, resolveRestoreReview, syncOnce } from '../../src/sync';
 import type { LedgerAction, Scenario } from '../ledgerProperty/ledgerAction';
 import { runAction } from '../ledgerProperty/scenario';
 import { InjectedFailure } from '../syncFixtures';
 import type { SimulatedDevice } from './SimulatedDevice';
 
 const BACKUP_PASSWORD = 'simulation password';
-/** A client's error codes after an injected fault. The host rejects a replayed request with `deviceUnpaired`. */
-const FAULT_CODES = ['hostUnreachable', 'hostFailed', 'deviceUnpaired'];
+/** A client's error codes after an injected fault. The host rejects a replayed request with `hostRefused`. */
+const FAULT_CODES = ['hostUnreachable', 'hostFailed', 'hostRefused', 'deviceUnpaired'];
 
 async function hasCompleteShop({ session }: SimulatedDevice) {
   return (await findShopSettings(session)) !== null && !isJoiningRole(await getSyncRole(session.database.reader));
@@ -22,6 +22,7 @@ export class SimulatedShop {
   /** The stored JSON of every document that a command committed, by ID. */
   readonly acknowledgedDocuments = new Map<string, string>();
   hostDevice: SimulatedDevice;
+  private reviewCount = 0;
 
   constructor(
     readonly scenario: Scenario,
@@ -75,11 +76,11 @@ export class SimulatedShop {
     const role = await getSyncRole(device.session.database.reader);
     if (role.type !== 'client' || role.hostId !== this.hostDevice.session.deviceId) await this.pairDevice(device);
     try {
-      await syncOnce(device.session, this.getNetwork(device));
+      await this.syncAfterReview(device);
     } catch (error) {
-      if (error.code !== 'deviceUnpaired') throw error;
+      if (error.code !== 'hostRefused' && error.code !== 'deviceUnpaired') throw error;
       await this.pairDevice(device);
-      await syncOnce(device.session, this.getNetwork(device));
+      await this.syncAfterReview(device);
     }
   }
 
@@ -109,6 +110,17 @@ export class SimulatedShop {
     );
     await this.restartDevice(device);
     if (device === this.hostDevice) await device.startHosting();
+  }
+
+  /** The owner keeps the restored versions at every other review. */
+  private async syncAfterReview(device: SimulatedDevice) {
+    try {
+      await syncOnce(device.session, this.getNetwork(device));
+    } catch (error) {
+      if (error.code !== 'restoreReviewRequired') throw error;
+      await resolveRestoreReview(device.session, { keepsRestored: this.reviewCount++ % 2 === 0 });
+      await syncOnce(device.session, this.getNetwork(device));
+    }
   }
 
   private async pairDevice(device: SimulatedDevice) {

@@ -40,7 +40,7 @@ export function BackupPasswordScreen({ navigation }: ScreenProps<'BackupPassword
       <PasswordField control={control} name="password" label={t('password.label')} hint={t('password.hint')} />
       <PasswordField control={control} name="passwordConfirmation" label={t('password.confirmation')} />
       <PinField control={control} name="pin" label={t('yourPin')} />
-      {status?.hasPassword && <Banner message={t('password.changeAdvice')} />}
+      {status && <Banner message={t(status.hasPassword ? 'password.changeAdvice' : 'password.setAdvice')} />}
     </Screen>
   );
 }

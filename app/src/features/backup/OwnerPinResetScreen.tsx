@@ -26,7 +26,7 @@ export function OwnerPinResetScreen({
   return (
     <StandaloneScreen name="ResetPin" title={t('pinReset.title')} footer={footer} onBack={onBack}>
       <Banner message={t('pinReset.message')} />
-      <PasswordField control={control} name="password" label={t('password.label')} />
+      <PasswordField control={control} name="password" label={t('file.password')} />
       <NewPinFields control={control} label={t('pinReset.newPin')} />
     </StandaloneScreen>
   );

@@ -1,9 +1,25 @@
-import { listLocalBackups, storeBackupPassword } from '@retail/core/services/backup';
+import { readdirSync } from 'node:fs';
+import {
+  ensureRecoveryCode,
+  inspectBackup,
+  listAllLocalBackups,
+  listLocalBackups,
+  setExternalDirectory,
+  storeBackupPassword,
+} from '@retail/core/services/backup';
 import { BACKUP_PASSWORD, limitDatabaseSize } from '@retail/core/test/backupFixtures';
 import { addItem } from '@retail/core/test/fixtures';
+import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openSettingsEntry } from '../../../test/support/backupInteractions';
-import { expectValue, fillField, pressButton } from '../../../test/support/interactions';
+import { createTestPlatform } from '../../../test/support/createTestPlatform';
+import {
+  expectValue,
+  fillField,
+  listVisibleTexts,
+  pressButton,
+  TEXT_OPTIONS,
+} from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp } from '../../../test/support/launchApp';
 
 let session;
@@ -11,22 +27,88 @@ beforeEach(async () => {
   session = await createAppSession();
 });
 
-it('asks for a backup password on Home', async () => {
-  await launchUnlockedApp(session);
+const RECOVERY_CODE = /^\d{4}(-\d{4}){4}$/;
 
-  await pressButton('Set a backup password');
+async function readRecoveryCode() {
+  await screen.findByText(RECOVERY_CODE, TEXT_OPTIONS);
+  return listVisibleTexts().find((text) => RECOVERY_CODE.test(text));
+}
 
-  expect(await screen.findByLabelText('Repeat the password')).toBeVisible();
+describe('the first run', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = createTestPlatform();
+    await launchApp(platform);
+    await fillField('Shop name', 'Al Noor');
+    await fillField('Your name', 'Omar');
+    await fillField('PIN', '1234');
+    await fillField('Repeat the PIN', '1234');
+    await pressButton('Start');
+  });
+
+  it('shows the code that opens its first backup, one tap before Home', async () => {
+    const password = await readRecoveryCode();
+
+    await pressButton('I wrote it down');
+
+    await screen.findByText('New sale');
+    const [{ path }] = await listAllLocalBackups(platform);
+    expect(await inspectBackup(platform, { path, password })).toMatchObject({ businessName: 'Al Noor' });
+  });
+
+  it('reminds on Home of a code that was not written down', async () => {
+    await pressButton('Remind me later');
+
+    expect(await screen.findByText('Show the recovery code')).toBeVisible();
+  });
+
+  it('copies the first backup to the chosen directory', async () => {
+    await pressButton('Copy each backup to a folder');
+
+    await screen.findByText('Backups');
+    const { bookmark } = await platform.filePicker.pickDirectory.mock.results[0].value;
+    await waitFor(() => expect(readdirSync(bookmark)).toEqual(['Al Noor-2027-04-15-1807768800000.retailbackup']));
+  });
 });
 
-describe('with a backup password', () => {
-  beforeEach(() => storeBackupPassword(session, BACKUP_PASSWORD));
-
+describe('an existing shop without a password', () => {
   it("writes the day's backup at launch", async () => {
     await launchApp(session.platform);
 
     await waitFor(async () => expect(await listLocalBackups(session)).toMatchObject([{ date: '2027-04-15' }]));
   });
+
+  it('shows its code from Home after the PIN, and then stops reminding', async () => {
+    await launchUnlockedApp(session);
+    await pressButton('Show the recovery code');
+    await fillField('Your PIN', OWNER_PIN);
+    await pressButton('Show the code');
+    expect(await readRecoveryCode()).toBe((await ensureRecoveryCode(session)).code);
+
+    await pressButton('I wrote it down');
+
+    await screen.findByText('New sale');
+    await waitFor(() => expect(screen.queryByText('Show the recovery code')).toBeNull());
+  });
+
+  it('reports a directory that it can no longer write to, until one is chosen again', async () => {
+    await setExternalDirectory(session, {
+      bookmark: `${session.platform.dataDirectory}/gone`,
+      name: 'Old',
+      isRemote: true,
+    });
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    await launchUnlockedApp(session);
+
+    await pressButton('Check the folder');
+    await pressButton(/The last backup did not reach it/);
+
+    expect(await screen.findByText(/Receives each backup automatically/)).toBeVisible();
+  });
+});
+
+describe('with a backup password', () => {
+  beforeEach(() => storeBackupPassword(session, BACKUP_PASSWORD));
 
   it('reports a failed daily backup on Home', async () => {
     session.platform.files.moveFile = () => Promise.reject(Object.assign(new Error(), { code: 'ENOSPC' }));
@@ -74,7 +156,7 @@ describe('with a backup password', () => {
   it("resets the owner's PIN from the lock screen", async () => {
     await launchApp(session.platform);
     await pressButton('Forgot PIN?');
-    await fillField('Backup password', BACKUP_PASSWORD);
+    await fillField('Recovery code or backup password', BACKUP_PASSWORD);
     await fillField('New PIN', '9876');
     await fillField('Repeat the PIN', '9876');
 

@@ -4,5 +4,8 @@ export { useArchive } from './archive/useArchive';
 export { BackupReminder } from './BackupReminder';
 export { backupJobs } from './jobs';
 export { OwnerPinResetScreen } from './OwnerPinResetScreen';
+export { BackupSetupScreen } from './recovery/BackupSetupScreen';
 export { RestoreFlow } from './restore/RestoreFlow';
+export { RestoreTasks } from './restore/RestoreTasks';
+export { useRestoredPinNotice } from './restore/useRestoredPinNotice';
 export { backupScreens, type BackupRoutes } from './routes';

@@ -4,12 +4,14 @@ import { OpenArchiveScreen } from './archive/OpenArchiveScreen';
 import { BackupPasswordScreen } from './BackupPasswordScreen';
 import { BackupScreen } from './BackupScreen';
 import { CheckDataScreen } from './CheckDataScreen';
+import { RecoveryCodeScreen } from './recovery/RecoveryCodeScreen';
 import { RestoreScreen } from './restore/RestoreScreen';
 import { UndoRestoreScreen } from './restore/UndoRestoreScreen';
 
 export type BackupRoutes = {
   Backup: undefined;
   BackupPassword: undefined;
+  RecoveryCode: undefined;
   Restore: undefined;
   UndoRestore: ReplacedDatabase;
   /** Without `path`, the user picks a file. */
@@ -26,6 +28,7 @@ export const backupScreens: ScreenDefinitions<BackupRoutes> = {
     menuEntry: { section: 'dataSettings', order: 50, icon: 'backup-restore', getLabel: (t) => t('backup:title') },
   },
   BackupPassword: { getComponent: () => BackupPasswordScreen, permission },
+  RecoveryCode: { getComponent: () => RecoveryCodeScreen, permission },
   Restore: { getComponent: () => RestoreScreen, permission },
   UndoRestore: { getComponent: () => UndoRestoreScreen, permission },
   OpenArchive: { getComponent: () => OpenArchiveScreen, permission },

@@ -16,7 +16,6 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { ArchiveActions } from './ArchiveActions';
-import { CloseYearButton } from './CloseYearButton';
 import { ClosingChecklistSection } from './ClosingChecklistSection';
 import { FiscalYearRow } from './FiscalYearRow';
 import { useYearClosing } from './useYearClosing';
@@ -65,7 +64,9 @@ function FiscalYearContent({
   return (
     <Screen
       title={t('year', { name })}
-      footer={year.isClosable && <CloseYearButton onPress={() => void confirmClosing()} />}
+      footer={
+        year.isClosable && <Button icon="lock-outline" label={t('close')} onPress={() => void confirmClosing()} />
+      }
     >
       <CardList>
         <FiscalYearRow year={year} />

@@ -13,10 +13,10 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useLock, usePermission, useSessionState } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/screenDefinition';
-import { BackupReminder, useArchive } from '../backup';
+import { BackupReminder, RestoreTasks, useArchive } from '../backup';
 import { HiddenScannerInput } from '../scanning';
 import { RevokedDeviceTasks } from '../shifts';
-import { SyncIndicator } from '../sync';
+import { RestoreReviewNotice, SyncIndicator } from '../sync';
 import { ArchivedYearCard } from './ArchivedYearCard';
 import { AttentionList } from './AttentionList';
 import { CashRegisterCards } from './CashRegisterCards';
@@ -35,6 +35,8 @@ function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
   if (archivedYear) return <ArchivedYearCard year={archivedYear} />;
   return (
     <>
+      {!isArchiveOpen && <RestoreTasks />}
+      {!isArchiveOpen && <RestoreReviewNotice />}
       {!summary.hasSales && !isArchiveOpen && <FirstSteps hasItems={summary.hasItems} />}
       <Column gap="md" style={isTablet && { flexDirection: 'row' }}>
         {(canViewAll || canSell || canViewCash) && (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { SignedOutScreen } from '../../components/SignedOutScreen';
@@ -8,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShop } from '../../hooks/useSession';
-import { OwnerPinResetScreen } from '../backup';
+import { OwnerPinResetScreen, useRestoredPinNotice } from '../backup';
 import { BusinessSwitcher } from '../profiles';
 import { PinEntry } from '../session';
 import { AppLogo } from './AppLogo';
@@ -24,11 +25,17 @@ export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenPro
   const { shop, reopenShop } = useShop();
   const isShortScreen = useIsShortScreen();
   const [isResettingPin, setIsResettingPin] = useState(false);
+  const restoreNotice = useRestoredPinNotice();
   // Without this handler, Android's back button would pop the hidden screens behind the lock.
   useHardwareBack(() => BackHandler.exitApp());
 
+  function unlockApp(user: { id: string }): void {
+    restoreNotice?.dismiss();
+    onUnlock(user);
+  }
+
   if (isResettingPin)
-    return <OwnerPinResetScreen onReset={(id) => onUnlock({ id })} onBack={() => setIsResettingPin(false)} />;
+    return <OwnerPinResetScreen onReset={(id) => unlockApp({ id })} onBack={() => setIsResettingPin(false)} />;
   return (
     <SignedOutScreen
       name="Lock"
@@ -41,12 +48,13 @@ export function LockScreen({ businessName, lastUserId, onUnlock }: LockScreenPro
       actions={<Button variant="text" label={t('backup:pinReset.link')} onPress={() => setIsResettingPin(true)} />}
     >
       <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
-        {!isShortScreen && <AppLogo />}
+        {!isShortScreen && !restoreNotice && <AppLogo />}
         <Text role="heading" variant={isShortScreen ? 'title' : 'headline'} align="center" bold numberOfLines={2}>
           {businessName}
         </Text>
       </Column>
-      <PinEntry userRule="anyUser" initialUserId={lastUserId} submitLabel={t('unlock')} onVerify={onUnlock} />
+      {restoreNotice && <Banner message={restoreNotice.message} />}
+      <PinEntry userRule="anyUser" initialUserId={lastUserId} submitLabel={t('unlock')} onVerify={unlockApp} />
     </SignedOutScreen>
   );
 }

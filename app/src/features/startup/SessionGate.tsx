@@ -1,3 +1,4 @@
+import type { ShopSettings } from '@retail/core/domain';
 import { findShopSettings, isDatabaseUnreadable } from '@retail/core/services/startup';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { SessionContext, useShop } from '../../hooks/useSession';
 import { useColors } from '../../theme/useColors';
-import { ArchiveProvider } from '../backup';
+import { ArchiveProvider, BackupSetupScreen } from '../backup';
 import { SessionProvider } from '../session';
 import { LockScreen } from './LockScreen';
 import { SetupScreen } from './SetupScreen';
@@ -24,6 +25,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   });
   const [userId, setUserId] = useState<string | null>(null);
   const [isLocked, setIsLocked] = useState(true);
+  /** The owner, between the setup form and Home. */
+  const [newOwner, setNewOwner] = useState<{ id: string } | null>(null);
   const session = useMemo(() => (userId === null ? null : { ...shop, userId }), [shop, userId]);
 
   const lockApp = useCallback(() => {
@@ -34,6 +37,14 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   function unlockApp(user: { id: string }): void {
     setUserId(user.id);
     setIsLocked(false);
+    setNewOwner(null);
+  }
+
+  function renderCover(settings: ShopSettings | null): ReactElement {
+    if (newOwner)
+      return <BackupSetupScreen session={{ ...shop, userId: newOwner.id }} onFinish={() => unlockApp(newOwner)} />;
+    if (!settings) return <SetupScreen onComplete={setNewOwner} />;
+    return <LockScreen businessName={settings.businessName} lastUserId={userId} onUnlock={unlockApp} />;
   }
 
   return (
@@ -47,15 +58,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
       )}
       {isLocked && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-          <QueryView query={settingsQuery}>
-            {(settings) =>
-              settings ? (
-                <LockScreen businessName={settings.businessName} lastUserId={userId} onUnlock={unlockApp} />
-              ) : (
-                <SetupScreen onComplete={unlockApp} />
-              )
-            }
-          </QueryView>
+          <QueryView query={settingsQuery}>{renderCover}</QueryView>
         </View>
       )}
     </>

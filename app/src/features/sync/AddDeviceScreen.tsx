@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/screenDefinition';
+import { ConfirmationDigits } from './ConfirmationDigits';
 import { QrCode } from './QrCode';
 import { SyncActivity } from './SyncActivity';
 import { usePairingOffer, type OfferState } from './usePairingOffer';
@@ -34,7 +35,9 @@ function OfferContent({ state, onRenew }: OfferProps): ReactElement {
           icon="cellphone-link"
           title={t('confirmTitle')}
           message={t('confirmMessage', { code: state.deviceCode })}
-        />
+        >
+          <ConfirmationDigits digits={state.confirmationDigits} />
+        </EmptyState>
       );
     case 'paired':
       return <EmptyState icon="check" title={t('paired', { code: state.deviceCode })} message={t('pairedMessage')} />;
@@ -86,7 +89,7 @@ export function AddDeviceScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { status } = useSyncState();
   const [offerCount, setOfferCount] = useState(0);
-  if (status.phase === 'hosting')
+  if (status.phase === 'hosting' && !status.networkError)
     return <OfferScreen key={offerCount} host={status.host} onRenew={() => setOfferCount(offerCount + 1)} />;
   return (
     <Screen title={t('actions.addDevice')}>

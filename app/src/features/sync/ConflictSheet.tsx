@@ -1,5 +1,4 @@
-import { resolveSyncConflict, type FieldDifference, type SyncConflict } from '@retail/core/services/sync';
-import { partition } from 'es-toolkit';
+import { resolveSyncConflict, type SyncConflict } from '@retail/core/services/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,11 +8,9 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
+import { useRecordLabels } from './useRecordLabels';
 
 const VERSIONS = ['current', 'loser'] as const;
-const UNLABELED_DIFFERENCE: FieldDifference = { field: 'other', current: null, loser: null };
-
-type Labels = Record<string, string | undefined>;
 
 function VersionSection({
   conflict,
@@ -22,29 +19,14 @@ function VersionSection({
   conflict: SyncConflict;
   version: (typeof VERSIONS)[number];
 }): ReactElement {
-  const { t } = useTranslation(['sync', 'common']);
-  const fieldLabels: Labels = t('conflicts.fields', { returnObjects: true });
-  const valueLabelsByField: Record<string, Labels> = {
-    role: t('common:roles', { returnObjects: true }),
-    taxClass: t('common:taxClasses', { returnObjects: true }),
-    priceTier: t('common:priceTiers', { returnObjects: true }),
-  };
-  const [labeled, unlabeled] = partition(conflict.differences, ({ field }) => field in fieldLabels);
-  const differences = unlabeled.length > 0 ? [...labeled, UNLABELED_DIFFERENCE] : labeled;
+  const { t } = useTranslation('sync');
+  const { formatDifferences } = useRecordLabels();
   const code = conflict.deviceCodes[version];
-
-  function formatValue(difference: FieldDifference): string {
-    const value = difference[version];
-    if (value === null) return t('conflicts.hiddenValue');
-    if (typeof value === 'boolean') return t(value ? 'conflicts.yes' : 'conflicts.no');
-    return valueLabelsByField[difference.field]?.[value] ?? (value || '—');
-  }
-
   return (
     <Section title={`${t(`conflicts.${version}`)} · ${code ? t('devices.name', { code }) : t('devices.computer')}`}>
       <CardList>
-        {differences.map((difference) => (
-          <ListRow key={difference.field} title={fieldLabels[difference.field] ?? ''} value={formatValue(difference)} />
+        {formatDifferences(conflict.differences).map((difference) => (
+          <ListRow key={difference.label} title={difference.label} value={difference[version]} />
         ))}
       </CardList>
     </Section>

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
+import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { ScannerSheet } from '../scanning';
+import { ConfirmationDigits } from './ConfirmationDigits';
 import type { PairingForm } from './usePairingForm';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;
 
-export function PairingFields({ form, submitForm, isPending }: PairingForm): ReactElement {
+export function PairingFields({ form, submitForm, isPending, confirmationDigits }: PairingForm): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'join' });
   const [isScanning, setIsScanning] = useState(false);
 
@@ -18,6 +20,13 @@ export function PairingFields({ form, submitForm, isPending }: PairingForm): Rea
     submitForm();
   }
 
+  if (confirmationDigits) {
+    return (
+      <EmptyState icon="cellphone-link" title={t('waiting')} message={t('waitingMessage')}>
+        <ConfirmationDigits digits={confirmationDigits} />
+      </EmptyState>
+    );
+  }
   return (
     <>
       <Text color="secondaryText">{t('instructions')}</Text>
@@ -48,7 +57,6 @@ export function PairingFooter({ submitForm, isPending, errorMessage }: PairingFo
   const { t } = useTranslation('sync', { keyPrefix: 'join' });
   return (
     <>
-      {isPending && <Banner message={t('waiting')} />}
       {!isPending && !!errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button label={t('submit')} onPress={submitForm} isPending={isPending} />
     </>

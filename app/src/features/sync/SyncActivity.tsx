@@ -1,4 +1,3 @@
-import { BusinessRuleError } from '@retail/core/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -8,6 +7,8 @@ import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { RestoreReviewNotice } from './RestoreReviewNotice';
+import { findSyncError, hasSyncError } from './SyncRunner';
 import { useSyncControls, useSyncState } from './useSync';
 
 /** The progress of a long download, or the reason why sync has failed. */
@@ -17,11 +18,13 @@ export function SyncActivity(): ReactElement | null {
   const { runner } = useSyncControls();
   const { status } = useSyncState();
 
-  if (status.phase === 'failed') {
-    const isDenied = status.error instanceof BusinessRuleError && status.error.code === 'localNetworkDenied';
+  if (hasSyncError(status, 'restoreReviewRequired')) return <RestoreReviewNotice />;
+  const error = findSyncError(status);
+  if (error) {
+    const isDenied = hasSyncError(status, 'localNetworkDenied');
     return (
       <Column gap="sm">
-        <Banner tone="warning" message={getErrorMessage(status.error)} />
+        <Banner tone="warning" message={getErrorMessage(error)} />
         {isDenied ? (
           <Button variant="tonal" label={t('status.openSettings')} onPress={() => void Linking.openSettings()} />
         ) : (

@@ -7,15 +7,15 @@ import { EmptyState } from '../../components/States';
 import { PagedList } from '../../components/VirtualList';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
 import { ConflictSheet } from './ConflictSheet';
+import { useRecordLabels } from './useRecordLabels';
 
 export function SyncConflictsScreen(): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'conflicts' });
   const query = usePagedQuery(listSyncConflicts, {});
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = query.data?.find(({ id }) => id === selectedId);
-  const kindLabels: Record<string, string | undefined> = t('kinds', { returnObjects: true });
-  const getKindLabel = ({ kind }: SyncConflict): string => kindLabels[kind] ?? t('kinds.other');
-  const getTitle = (conflict: SyncConflict): string => conflict.recordName || getKindLabel(conflict);
+  const { getKindLabel } = useRecordLabels();
+  const getTitle = (conflict: SyncConflict): string => conflict.recordName || getKindLabel(conflict.kind);
 
   return (
     <Screen title={t('title')} scrolls={false}>
@@ -26,7 +26,7 @@ export function SyncConflictsScreen(): ReactElement {
           <ListRow
             title={getTitle(conflict)}
             boldTitle
-            subtitle={conflict.recordName && getKindLabel(conflict)}
+            subtitle={conflict.recordName && getKindLabel(conflict.kind)}
             showsChevron
             onPress={() => setSelectedId(conflict.id)}
           />

@@ -5,18 +5,20 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/screenDefinition';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { findSyncError } from './SyncRunner';
 import { useSyncState } from './useSync';
 
 /** The status in a header. It opens the Sync screen, and is absent while sync is off. */
 export function SyncIndicator(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
-  const { phase } = useSyncState().status;
-  if (phase === 'off') return null;
+  const { status } = useSyncState();
+  if (status.phase === 'off') return null;
+  const isHostOffline = status.phase === 'hosting' && status.networkError !== null;
   return (
     <Touchable style={styles.indicator} onPress={() => navigation.navigate('Sync')}>
-      <Text variant="caption" color={phase === 'failed' ? 'warning' : 'secondaryText'} numberOfLines={1}>
-        {t(`short.${phase}`)}
+      <Text variant="caption" color={findSyncError(status) ? 'warning' : 'secondaryText'} numberOfLines={1}>
+        {t(`short.${isHostOffline ? 'noNetwork' : status.phase}`)}
       </Text>
     </Touchable>
   );

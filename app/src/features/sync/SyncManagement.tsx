@@ -1,4 +1,4 @@
-import { countSyncReviews, disableSync } from '@retail/core/services/sync';
+import { countSyncReviews } from '@retail/core/services/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -6,7 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/screenDefinition';
-import { useEnableHosting, useRoleCommand } from './useRoleCommand';
+import { useDisableSync } from './useDisableSync';
+import { useEnableHosting } from './useEnableHosting';
 import { useSyncState } from './useSync';
 
 export function SyncManagement(): ReactElement {
@@ -19,12 +20,7 @@ export function SyncManagement(): ReactElement {
     message: t('actions.moveHostMessage'),
     confirmLabel: t('common:confirm'),
   });
-  const turnOffSync = useRoleCommand(disableSync, {
-    title: t('actions.disableTitle'),
-    message: t('actions.disableMessage'),
-    confirmLabel: t('actions.disable'),
-    isDestructive: true,
-  });
+  const turnOffSync = useDisableSync();
 
   return (
     <Section title={t('actions.title')}>

@@ -1,4 +1,4 @@
-import { isJoiningRole } from '@retail/core/services/sync';
+import { isJoiningRole, isRemovedRole } from '@retail/core/services/sync';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { useShop } from '../../hooks/useSession';
 import { JoinFormScreen } from './JoinFormScreen';
 import { JoinProgressScreen } from './JoinProgressScreen';
+import { RemovedDeviceScreen } from './RemovedDeviceScreen';
 import { SyncRunner } from './SyncRunner';
 import { SyncContext } from './useSync';
 
@@ -22,9 +23,7 @@ function useSyncRunner(): SyncRunner {
       if (state === 'active' && wasInBackground) runner.resume();
       if (state !== 'inactive') wasInBackground = state === 'background';
     });
-    const unsubscribeFromNetwork = network.subscribe(() => {
-      if (runner.state.getState().status.phase === 'failed') runner.restart();
-    });
+    const unsubscribeFromNetwork = network.subscribe(() => runner.handleNetworkChange());
     return () => {
       appStateSubscription.remove();
       unsubscribeFromNetwork();
@@ -35,7 +34,7 @@ function useSyncRunner(): SyncRunner {
   return runner;
 }
 
-/** Syncs while the shop is open, locked or not. A joining device shows `children` only after its initial sync. */
+/** Syncs while the shop is open, locked or not. A device that is joining or was removed shows no `children`. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
   const runner = useSyncRunner();
   const { role, status } = useStore(runner.state);
@@ -47,6 +46,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   function renderContent(): ReactNode {
     if (!role) return <LoadingState />;
     if (isJoinFormOpen) return <JoinFormScreen onClose={() => setIsJoinFormOpen(false)} />;
+    if (isRemovedRole(role)) return <RemovedDeviceScreen />;
     return isJoiningRole(role) ? <JoinProgressScreen businessName={role.businessName} /> : children;
   }
 

@@ -13,7 +13,7 @@ import { RevokedDeviceTasks } from '../shifts';
 import { DeviceList } from './DeviceList';
 import { SyncManagement } from './SyncManagement';
 import { SyncStatusCard } from './SyncStatusCard';
-import { useEnableHosting } from './useRoleCommand';
+import { useEnableHosting } from './useEnableHosting';
 import { useSyncState } from './useSync';
 
 export function SyncScreen(): ReactElement {

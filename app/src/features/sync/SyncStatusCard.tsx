@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../hooks/format/useFormat';
 import type { IconName } from '../../theme/tokens';
 import { SyncActivity } from './SyncActivity';
-import type { SyncStatus } from './SyncRunner';
+import { findSyncError, type SyncStatus } from './SyncRunner';
 import { useSyncState } from './useSync';
 
 const ICON_BY_PHASE: Record<SyncStatus['phase'], IconName> = {
@@ -34,7 +34,7 @@ export function SyncStatusCard({ devices, unsentChangeCount }: SyncOverview): Re
           boldTitle
           subtitle={t(MESSAGE_BY_ROLE[role?.type ?? 'off'])}
           icon={ICON_BY_PHASE[status.phase]}
-          iconColor={status.phase === 'failed' ? 'warning' : 'primary'}
+          iconColor={findSyncError(status) ? 'warning' : 'primary'}
         />
         {isClient && <ListRow title={t('lastSync')} value={lastSyncAt ? formatInstant(lastSyncAt) : t('never')} />}
         {isClient && (

@@ -1,4 +1,5 @@
 export { JoinShopButton } from './JoinShopButton';
+export { RestoreReviewNotice } from './RestoreReviewNotice';
 export { syncScreens, type SyncRoutes } from './routes';
 export { SyncIndicator } from './SyncIndicator';
 export { SyncProvider } from './SyncProvider';

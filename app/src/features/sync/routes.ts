@@ -1,6 +1,7 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { AddDeviceScreen } from './AddDeviceScreen';
 import { ConnectToHostScreen } from './ConnectToHostScreen';
+import { RestoreReviewScreen } from './RestoreReviewScreen';
 import { SyncConflictsScreen } from './SyncConflictsScreen';
 import { SyncExceptionsScreen } from './SyncExceptionsScreen';
 import { SyncScreen } from './SyncScreen';
@@ -9,6 +10,7 @@ export type SyncRoutes = {
   Sync: undefined;
   AddDevice: undefined;
   ConnectToHost: undefined;
+  RestoreReview: undefined;
   SyncConflicts: undefined;
   SyncExceptions: undefined;
 };
@@ -21,6 +23,7 @@ export const syncScreens: ScreenDefinitions<SyncRoutes> = {
   },
   AddDevice: { getComponent: () => AddDeviceScreen, permission: 'sync.manage' },
   ConnectToHost: { getComponent: () => ConnectToHostScreen, permission: 'sync.manage' },
+  RestoreReview: { getComponent: () => RestoreReviewScreen, permission: 'sync.manage' },
   SyncConflicts: { getComponent: () => SyncConflictsScreen, permission: 'sync.manage' },
   SyncExceptions: { getComponent: () => SyncExceptionsScreen, permission: 'sync.manage' },
 };

@@ -1,4 +1,8 @@
+import { storeBackupPassword } from '@retail/core/services/backup';
+import { deleteItem } from '@retail/core/services/items';
+import { enableHosting, revokeDevice } from '@retail/core/services/sync';
 import { joinShop, pairWithHost } from '@retail/core/sync';
+import { BACKUP_PASSWORD, createTestBackup, restoreOver } from '@retail/core/test/backupFixtures';
 import { addItem, addUser } from '@retail/core/test/fixtures';
 import { loopbackNetwork, pairNewDevice, startTestHost, syncDevices } from '@retail/core/test/syncFixtures';
 import { createSyncedShop, editRecord, readRecord } from '@retail/core/test/syncedShop';
@@ -12,6 +16,8 @@ import {
   openDrawerEntry,
   pressButton,
   scanBarcode,
+  TEXT_OPTIONS,
+  toggleSwitch,
 } from '../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../test/support/launchApp';
 
@@ -49,6 +55,37 @@ describe('the main device', () => {
     await expectValue('Device A', 'Last sync: Today 9:00 AM');
   });
 
+  it("shows the asking phone's digits", async () => {
+    const newDevice = await openTestShop(createTestCorePlatform());
+    await openSyncScreen(await createAppSession());
+    await pressButton('Make this the main device');
+    const onConfirmationDigits = jest.fn();
+    const pairing = joinShop(newDevice, loopbackNetwork, {
+      pairingCode: await showPairingCode(),
+      onConfirmationDigits,
+    });
+
+    await screen.findByText('A device asks to join');
+
+    expect(listVisibleTexts()).toContain(onConfirmationDigits.mock.lastCall[0]);
+    await Promise.all([pairing, pressButton('Allow')]);
+  });
+
+  it('says that it has no Wi-Fi until it has', async () => {
+    const session = await createAppSession();
+    const { localNetwork, network } = session.platform;
+    const getAddress = jest.spyOn(localNetwork, 'getAddress').mockResolvedValue(null);
+    await enableHosting(session);
+    await launchUnlockedApp(session);
+    await pressButton('No Wi-Fi');
+    await screen.findByText(/This phone is not on Wi-Fi/);
+
+    getAddress.mockRestore();
+    network.setState({ isOnline: true });
+
+    await waitFor(() => expect(screen.queryByText(/This phone is not on Wi-Fi/)).toBeNull());
+  });
+
   it('revokes a device', async () => {
     const newDevice = await pairAndSyncDevice();
 
@@ -56,7 +93,7 @@ describe('the main device', () => {
     await pressButton('Remove');
 
     await expectValue('Device A', 'Removed');
-    await expect(syncDevices(newDevice)).rejects.toMatchObject({ code: 'deviceUnpaired' });
+    await expect(syncDevices(newDevice)).rejects.toMatchObject({ code: 'deviceRevoked' });
   });
 
   it('shows an error when the local network permission is denied', async () => {
@@ -96,6 +133,17 @@ describe('a new phone', () => {
     expect(await screen.findByText('Synced')).toBeVisible();
   });
 
+  it("shows the main device's digits while it waits", async () => {
+    const host = await startTestHost(await createTestSession());
+    const confirmDevice = jest.fn(() => new Promise(() => undefined));
+    await openJoinForm();
+
+    await fillField('Pairing code', await host.createCode({ confirmDevice }));
+    await pressButton('Connect');
+
+    await waitFor(() => expect(listVisibleTexts()).toContain(confirmDevice.mock.lastCall[0].confirmationDigits));
+  });
+
   it('refuses a mistyped code', async () => {
     await openJoinForm();
 
@@ -132,6 +180,8 @@ describe('a paired phone', () => {
   describe('that a cashier uses while the host is unreachable', () => {
     beforeEach(async () => {
       await host.server.stop();
+      // Without a password, the daily backup would create a recovery code, which is one more change.
+      await storeBackupPassword(client, BACKUP_PASSWORD);
       await sellItem(client);
       await launchUnlockedApp(await addUser(client, 'cashier', { pin: OWNER_PIN }));
       await pressButton('Not synced');
@@ -147,6 +197,64 @@ describe('a paired phone', () => {
 
       expect(screen.queryByText('Manage')).toBeNull();
     });
+  });
+
+  it('names the unsent changes before it turns sync off', async () => {
+    await host.server.stop();
+    await sellItem(client);
+    await sellItem(client);
+    await openSyncScreen(client);
+
+    await pressButton('Turn off sync');
+
+    expect(await screen.findByText(/will stay on this phone only:\s+• Sale: 2/, TEXT_OPTIONS)).toBeVisible();
+  });
+
+  describe('that the owner removes', () => {
+    beforeEach(async () => {
+      await launchUnlockedApp(client);
+      await revokeDevice(host, { deviceId: client.deviceId });
+      await screen.findByText('This phone was removed from the shop');
+    });
+
+    it('hides the shop after a restart without the main device', async () => {
+      await host.server.stop();
+      await screen.unmount();
+
+      await launchApp(client.platform);
+
+      await screen.findByText('This phone was removed from the shop');
+      expect(screen.queryByText('Al Noor')).toBeNull();
+    });
+
+    it('shows the shop after it is connected again', async () => {
+      await pressButton('Connect it again');
+      await fillField('Pairing code', await host.createCode());
+      await pressButton('Connect');
+
+      await unlockApp('Omar', OWNER_PIN);
+
+      expect(await screen.findByText('Synced')).toBeVisible();
+    });
+  });
+
+  it('keeps a restored item that pairing would delete again', async () => {
+    const tea = await addItem(client, { name: 'Tea' });
+    const backup = await createTestBackup(client);
+    await deleteItem(client, tea.id);
+    await syncDevices(client);
+    await openSyncScreen(await restoreOver(client, backup));
+    await pressButton('Connect to a main device');
+    await fillField('Pairing code', await host.createCode());
+    await pressButton('Connect');
+    await pressButton('Review the changes');
+    await screen.findByText('Will be deleted again');
+
+    await toggleSwitch('Keep as restored');
+    await pressButton('Continue syncing');
+
+    await screen.findByText('Everything is synced');
+    expect(await readRecord(host, tea)).toMatchObject({ isDeleted: false });
   });
 
   it('warns of a wrong clock', async () => {

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 export type OfferState =
   | { step: 'creating' | 'closed' }
   | { step: 'offering'; code: string }
-  | { step: 'confirming'; deviceCode: string; answer: (isAllowed: boolean) => void }
+  | { step: 'confirming'; deviceCode: string; confirmationDigits: string; answer: (isAllowed: boolean) => void }
   | { step: 'paired'; deviceCode: string }
   | { step: 'failed'; error: unknown };
 
@@ -19,10 +19,10 @@ export function usePairingOffer(host: SyncHost): OfferState {
     const creation = host
       .offerPairing({
         ownerId: userId,
-        confirmDevice: ({ deviceCode }) =>
+        confirmDevice: ({ deviceCode, confirmationDigits }) =>
           new Promise((answer) => {
             answerPendingDevice = answer;
-            setState({ step: 'confirming', deviceCode, answer });
+            setState({ step: 'confirming', deviceCode, confirmationDigits, answer });
           }),
         onFinish: (deviceCode) => setState(deviceCode ? { step: 'paired', deviceCode } : { step: 'closed' }),
       })

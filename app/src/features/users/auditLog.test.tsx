@@ -61,7 +61,7 @@ const SENTENCE_CASES = [
     event: 'pinReset',
     subject: 'Omar',
     details: { method: 'backupPassword' },
-    expected: 'The PIN of the owner Omar was reset with the backup password.',
+    expected: 'The PIN of the owner Omar was reset with the recovery code or the backup password.',
   },
   {
     event: 'settingsChange',
@@ -78,6 +78,7 @@ const SENTENCE_CASES = [
   { event: 'yearReopen', subject: '2026', expected: 'Fiscal year 2026 was reopened.' },
   { event: 'lockDateChange', subject: '2027-03-31', expected: 'The books were locked through 2027-03-31.' },
   { event: 'restore', subject: '2027-04-14', expected: 'All data was replaced with the backup of 2027-04-14.' },
+  { event: 'recoveryCodeChange', subject: '', expected: 'The recovery code was replaced with a new one.' },
   { event: 'devicePairing', subject: 'B', expected: 'Device B was paired with the shop.' },
   { event: 'deviceRevocation', subject: 'B', expected: 'Device B was removed from the shop.' },
 ];

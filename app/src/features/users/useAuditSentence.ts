@@ -138,6 +138,7 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
       case 'yearClose':
       case 'yearReopen':
       case 'restore':
+      case 'recoveryCodeChange':
       case 'devicePairing':
       case 'deviceRevocation':
         return t(`audit.sentences.${event}`, { subject });

@@ -39,7 +39,6 @@ export const fiscalYears = {
     unsyncedDeviceCount: 'Devices not synced since the year ended',
     incomplete: 'Some points are not finished. Whatever is posted later must be dated in an open year.',
   },
-  passwordHint: 'Before you close the year, set the password that protects its archive.',
   close: 'Close the year',
   closeTitle: 'Close {{name, ltr}}?',
   closeMessage: 'Nothing dated in this year can be added or voided until you reopen it.',

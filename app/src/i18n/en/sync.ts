@@ -7,6 +7,7 @@ export const sync = {
     synced: 'Synced',
     failed: 'Not synced',
     hosting: 'Main device',
+    noNetwork: 'No Wi-Fi',
   },
   status: {
     off: 'Sell on more than one device',
@@ -39,7 +40,7 @@ export const sync = {
     revoke: 'Remove device {{code}}',
     revokeTitle: 'Remove device {{code, ltr}}?',
     revokeMessage:
-      'It stops syncing, but keeps the data that is already on it. Sales that it has not sent will arrive only if you add it again.',
+      'It stops syncing, and hides the shop as soon as it reaches the main device. Sales that it has not sent will arrive only if you add it again.',
   },
   actions: {
     title: 'Manage',
@@ -54,6 +55,10 @@ export const sync = {
     disable: 'Turn off sync',
     disableTitle: 'Turn off sync?',
     disableMessage: 'The data stays on this phone. To sync again you will need a new pairing code.',
+    disableHostMessage:
+      'The other devices stop syncing, and what they have not sent stays on them. To sync again, each needs a new pairing code.',
+    disableUnsent: 'These have not reached the main device, and will stay on this phone only:',
+    unsentRecords: 'Edits of items, customers and settings',
   },
   offer: {
     instructions:
@@ -62,7 +67,7 @@ export const sync = {
     validity: 'The code works once, for five minutes. Keep it from customers.',
     confirmTitle: 'A device asks to join',
     confirmMessage:
-      "It will be device {{code, ltr}} and get all of the shop's data. Allow it only if you have just entered the code on it.",
+      "It will be device {{code, ltr}} and get all of the shop's data. Allow it only if the phone in your hand shows this number:",
     allow: 'Allow',
     decline: 'Decline',
     paired: 'Device {{code, ltr}} was added',
@@ -79,13 +84,32 @@ export const sync = {
     deviceCode: 'Device code (optional)',
     deviceCodeHint: "The letters that start this phone's invoice numbers.",
     submit: 'Connect',
-    waiting: 'Now allow this phone on the main device.',
+    waiting: 'Now allow this phone on the main device',
+    waitingMessage: 'The main device must show this number:',
     connected: 'Connected to the main device',
     progressTitle: 'Copying the data of\n{{businessName}}',
     progressMessage: 'Keep the app open on both devices. After an interruption it continues where it stopped.',
     newCode: 'Enter a new code',
     cancel: 'Cancel joining',
     cancelMessage: "What was copied to this phone will be deleted. The shop's data on the main device stays as it is.",
+  },
+  removed: {
+    title: 'This phone was removed from the shop',
+    message:
+      'If it should sell again, the owner can connect it from the main device. Sales that it had not sent arrive then.',
+    reconnect: 'Connect it again',
+  },
+  review: {
+    title: 'Changes after the backup',
+    open: 'Review the changes',
+    message:
+      'These were changed after the backup, and syncing will change them again. Choose what should stay as restored, on every device. Invoices and payments always return.',
+    keepAll: 'Keep everything as restored',
+    keep: 'Keep as restored',
+    keepUnavailable: 'Later documents may depend on this change.',
+    deletion: 'Will be deleted again',
+    submit: 'Continue syncing',
+    emptyTitle: 'Nothing to review',
   },
   conflicts: {
     title: 'Conflicting edits',
@@ -199,6 +223,15 @@ export const sync = {
     otherWifi:
       'This phone seems to be on a different Wi-Fi network from the main device. Connect both to the same network.',
     localNetworkDenied: "The app may not reach nearby devices. Allow local network access in the phone's settings.",
+    publicNetwork:
+      "This network is open to the internet, so the main device accepts no phones on it. Use the shop's router or this phone's hotspot.",
+    hostRefused:
+      "The device at the main device's address did not accept this phone. If the main device was restored or reset, ask the owner to connect this phone again. Your sales are safe here.",
+    deviceRevoked: 'The owner removed this phone from the shop.',
+    restoreReviewRequired:
+      'Sync is waiting. It would undo part of a restore, so the owner must review the changes first.',
+    sharedRegisterShiftOpen:
+      'This phone took over the cash register of device {{deviceCode, ltr}}, which is still in use. Close the shift here and connect again: this phone then gets its own register.',
     deviceUnpaired:
       'The main device no longer knows this phone. Its sales are safe here. Ask the owner to connect it again.',
     deviceNotRevocable: 'This phone and the main device cannot be removed. Make another device the main one first.',

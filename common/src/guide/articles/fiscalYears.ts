@@ -23,7 +23,7 @@ export const fiscalYears: GuideArticle = {
       {
         steps: [
           'افتح «الإعدادات» ثم «السنوات المالية»، واختر أقدم سنة انتهت.',
-          'راجع «قبل الإقفال»: أغلق الورديات، وأكمل المسودات، وزامن الأجهزة. يلزم أن تكون «كلمة مرور النسخ» معيّنة.',
+          'راجع «قبل الإقفال»: أغلق الورديات، وأكمل المسودات، وزامن الأجهزة.',
           'اضغط «إقفال السنة» وانتظر حتى يُحفظ الأرشيف. إن ضغطت «إلغاء» بقيت السنة مفتوحة.',
           'اضغط «إرسال الأرشيف» لتحفظه خارج الهاتف.',
         ],
@@ -41,7 +41,7 @@ export const fiscalYears: GuideArticle = {
       {
         steps: [
           'Open “Settings”, then “Fiscal years”, and choose the oldest year that has ended.',
-          'Go through “Before you close”: close shifts, finish drafts and sync the devices. A “Backup password” must be set.',
+          'Go through “Before you close”: close shifts, finish drafts and sync the devices.',
           'Tap “Close the year” and wait until the archive is saved. “Cancel” leaves the year open.',
           'Tap “Send the archive” to keep it outside the phone.',
         ],

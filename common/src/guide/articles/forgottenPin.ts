@@ -21,11 +21,11 @@ export const forgottenPin: GuideArticle = {
       {
         steps: [
           'اضغط «نسيت الرمز؟» في أعلى شاشة الدخول.',
-          'اكتب «كلمة مرور النسخ» التي عيّنتها على هذا الهاتف.',
+          'اكتب «رمز الاسترجاع»، أو «كلمة مرور النسخ» إن عيّنتها على هذا الهاتف.',
           'اكتب «الرمز الجديد» مرتين، ثم اضغط «حفظ ودخول».',
         ],
       },
-      'إن لم تُعيَّن كلمة مرور النسخ على هذا الهاتف فلا يمكن تغيير رمز المالك من شاشة الدخول، ولذلك عيّنها من أول يوم. لا تحذف التطبيق، فحذفه يمسح بياناته من الهاتف.',
+      'بدونهما لا يمكن تغيير رمز المالك من شاشة الدخول، ولذلك اكتب رمز الاسترجاع على ورقة من أول يوم. لا تحذف التطبيق، فحذفه يمسح بياناته من الهاتف.',
       { access: 'المالك وحده يعيّن رمزاً جديداً بدل المنسي.' },
     ],
   },
@@ -37,11 +37,11 @@ export const forgottenPin: GuideArticle = {
       {
         steps: [
           'Tap “Forgot PIN?” at the top of the lock screen.',
-          'Type the “Backup password” that you set on this phone.',
+          'Type the “Recovery code”, or the “Backup password” if you set one on this phone.',
           'Type the “New PIN” twice, then tap “Save and unlock”.',
         ],
       },
-      'If no backup password was set on this phone, the owner’s PIN cannot be reset from the lock screen, so set one on your first day. Do not uninstall the app: that erases its data from the phone.',
+      'Without either, the owner’s PIN cannot be reset from the lock screen, so write the code down on your first day. Do not uninstall the app: that erases its data from the phone.',
       { access: 'Only an owner can reset a PIN.' },
     ],
   },

@@ -17,7 +17,7 @@ export const startupProblems: GuideArticle = {
         ],
       },
       'بعد تحديث التطبيق قد تظهر شاشة «جارٍ تجهيز بياناتك للإصدار الجديد». هذا ليس عطلاً، فانتظر حتى تكتمل.',
-      { access: 'متاح للجميع، لكن الاسترجاع يحتاج إلى كلمة مرور النسخ التي عيّنها المالك.' },
+      { access: 'متاح للجميع، لكن الاسترجاع قد يحتاج إلى رمز الاسترجاع أو كلمة مرور النسخ من المالك.' },
     ],
   },
   en: {
@@ -43,7 +43,7 @@ export const startupProblems: GuideArticle = {
         ],
       },
       'After an update, the app can show “Preparing your data for the new version”. That is not a fault: wait until it finishes.',
-      { access: 'Open to everyone, but a restore needs the backup password that the owner set.' },
+      { access: 'Open to everyone, but a restore may need the owner’s recovery code or backup password.' },
     ],
   },
 };

@@ -2,7 +2,7 @@ import type { GuideArticle } from '../article';
 
 export const sync: GuideArticle = {
   id: 'sync',
-  screens: ['Sync', 'AddDevice', 'ConnectToHost'],
+  screens: ['Sync', 'AddDevice', 'ConnectToHost', 'RestoreReview'],
   ar: {
     title: 'ربط أكثر من جهاز بالمزامنة',
     keywords: [
@@ -30,12 +30,13 @@ export const sync: GuideArticle = {
           'على هاتف المالك افتح «الإعدادات» ثم «المزامنة»، واضغط «اجعل هذا الجهاز رئيسياً».',
           'اضغط «إضافة جهاز». يظهر رمز يصلح مرة واحدة لخمس دقائق.',
           'على الهاتف الجديد اختر «الانضمام إلى متجر موجود» في أول شاشة، وامسح الرمز أو اكتبه واضغط «ربط».',
-          'اضغط «سماح» على الرئيسي، وانتظر حتى تُنقل البيانات.',
+          'تأكد من أن الشاشتين تعرضان الرقم نفسه، ثم اضغط «سماح» على الرئيسي، وانتظر حتى تُنقل البيانات.',
         ],
       },
       'إن لم يكن في المتجر راوتر فشغّل نقطة الاتصال في الهاتف الرئيسي وصِل بها بقية الأجهزة قبل أن تضيفها. المزامنة لا تستهلك رصيد الإنترنت.',
       'يواصل كل جهاز البيع إن انقطعت الشبكة، ويرسل ما عنده حين تعود. لكل جهاز صندوقه وأرقام فواتيره.',
       'إن كان برنامج المزامنة يعمل على حاسوب المتجر فاختر «الربط بجهاز رئيسي» وامسح الرمز الذي يعرضه.',
+      'بعد استرجاع نسخة أعد ربط الأجهزة. يعرض الهاتف الذي تربطه «تغييرات بعد النسخة»، فاختر ما يبقى كما استرجعته ثم اضغط «متابعة المزامنة».',
       { access: 'الربط والإزالة للمالك وحده. يرى الجميع حالة المزامنة.' },
     ],
   },
@@ -63,12 +64,13 @@ export const sync: GuideArticle = {
           'On the owner’s phone, open “Settings”, then “Sync”, and tap “Make this the main device”.',
           'Tap “Add a device”. It shows a code that works once, for five minutes.',
           'On the new phone’s first screen, choose “Join an existing shop”, then scan the code, or type it and tap “Connect”.',
-          'Tap “Allow” on the main device, and wait for the data to be copied.',
+          'Check that both screens show the same number, tap “Allow” on the main device, and wait for the data to be copied.',
         ],
       },
       'Without a router, turn on the main phone’s hotspot and connect the other devices to it before you add them. Sync uses no mobile data.',
       'Each device keeps selling when the network is down, and sends its work when it returns. Each has its own register and invoice numbers.',
       'If the sync program runs on the shop’s computer, choose “Connect to a main device” and scan the code that it shows.',
+      'After a restore, pair the devices again. The phone that you connect shows “Changes after the backup”: choose what stays as restored, then tap “Continue syncing”.',
       { access: 'Only the owner adds and removes devices. Everyone sees the sync status.' },
     ],
   },

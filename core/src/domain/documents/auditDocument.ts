@@ -103,6 +103,7 @@ export const auditSchema = z.discriminatedUnion('event', [
   eventSchema.extend({ event: z.literal('yearReopen'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('lockDateChange'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('restore'), details: noDetailsSchema }),
+  eventSchema.extend({ event: z.literal('recoveryCodeChange'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('devicePairing'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('deviceRevocation'), details: noDetailsSchema }),
 ]);

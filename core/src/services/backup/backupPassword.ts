@@ -1,5 +1,7 @@
+import { compact, intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
+import type { CorePlatform } from '../../platform';
 import {
   authorizeUser,
   getMasterRecord,
@@ -12,7 +14,9 @@ import {
 } from '../framework';
 import { enforceAttemptLimit, findOwnerSession, findReadableEntry, pinField, savePin, verifyPin } from '../startup';
 import { newPinSchema } from '../users';
-import { backupPasswordField, newBackupPasswordField } from './passwordFields';
+import { backupPasswordField, listPasswordCandidates, newBackupPasswordField } from './passwordFields';
+import { ensureRecoveryCode, listRecoveryCodes } from './recoveryCodes';
+import { isMistypedRecoveryCode } from './recoveryCodeText';
 
 const passwordInputSchema = z
   .object({ password: newBackupPasswordField, passwordConfirmation: backupPasswordField, pin: pinField })
@@ -30,14 +34,32 @@ async function getStorageKey({ database }: Shop): Promise<string> {
   return `backupPassword.${database.fileName}.${(await getShopSettings(database.reader)).businessId}`;
 }
 
+/** The password that the owner chose on this device instead of the recovery code. */
 export async function findBackupPassword(shop: Shop): Promise<string | null> {
   return findReadableEntry(shop.platform, await getStorageKey(shop));
 }
 
+function getCodeStorageKey(businessId: string): string {
+  return `recoveryCode.${businessId}`;
+}
+
+/** The copy of the recovery code that opens this device's backups when its database is damaged. */
+export function findStoredRecoveryCode(platform: CorePlatform, businessId: string): Promise<string | null> {
+  return findReadableEntry(platform, getCodeStorageKey(businessId));
+}
+
+export function removeStoredRecoveryCode(platform: CorePlatform, businessId: string): Promise<void> {
+  return platform.secureStorage.removeItem(getCodeStorageKey(businessId));
+}
+
+/** What encrypts this device's next backup: its own password, or else the shop's recovery code. */
 export async function getBackupPassword(shop: Shop): Promise<string> {
   const password = await findBackupPassword(shop);
-  if (password === null) throw new BusinessRuleError('backupPasswordRequired');
-  return password;
+  if (password !== null) return password;
+  const { code } = await ensureRecoveryCode(shop);
+  const { businessId } = await getShopSettings(shop.database.reader);
+  await shop.platform.secureStorage.setItem(getCodeStorageKey(businessId), code);
+  return code;
 }
 
 export async function storeBackupPassword(shop: Shop, password: string): Promise<void> {
@@ -61,17 +83,21 @@ export async function setBackupPassword(session: Session, input: BackupPasswordI
   await storeBackupPassword(session, password);
 }
 
-/** Wrong passwords count towards the same lockout as the owner's wrong PINs. Returns the owner's ID. */
+/** Takes a recovery code or this device's password. Wrong ones count towards the PIN lockout. Returns the owner's ID. */
 export async function resetOwnerPin(shop: Shop, input: OwnerPinResetInput): Promise<string> {
   const { password, newPin } = parseInput(pinResetInputSchema, input);
   const session = await findOwnerSession(shop);
-  const storedPassword = await findBackupPassword(shop);
-  if (!session || storedPassword === null) throw new BusinessRuleError('pinResetUnavailable');
+  const codes = (await listRecoveryCodes(shop.database.reader)).filter(({ isDeleted }) => !isDeleted);
+  const validPasswords = compact([await findBackupPassword(shop), ...codes.map(({ code }) => code)]);
+  if (!session || validPasswords.length === 0) throw new BusinessRuleError('pinResetUnavailable');
 
   const user = await getMasterRecord(shop.database.reader, 'user', session.userId);
-  const isCorrect = password === storedPassword;
+  const isCorrect = intersection(listPasswordCandidates(password), validPasswords).length > 0;
   await enforceAttemptLimit(shop, user, isCorrect);
-  if (!isCorrect) throw new BusinessRuleError('wrongBackupPassword', {}, 'password');
+  if (!isCorrect) {
+    const code = isMistypedRecoveryCode(password) ? 'recoveryCodeMistyped' : 'wrongBackupPassword';
+    throw new BusinessRuleError(code, {}, 'password');
+  }
 
   await runWrite(shop, async (context) => {
     await savePin(context, user.id, newPin);

@@ -4,6 +4,7 @@ import { BACKUP_PASSWORD, createTestBackup } from '../../../test/backupFixtures'
 import { addItem, addParty, addSale } from '../../../test/fixtures';
 import { readCollection } from '../../../test/secondDevice';
 import { createTestSession, OWNER_PIN } from '../../../test/testShop';
+import { getFileName } from '../../platform';
 import { verifyPin } from '../startup';
 import {
   checkData,
@@ -44,6 +45,16 @@ describe('a backup', () => {
       itemCount: 1,
       partyCount: 1,
     });
+  });
+
+  it.each([
+    ['أسواق النور', 'أسواق النور-2027-04-15-1807768800000.retailbackup'],
+    ['../A/B: "C"?', '__A_B_ _C__-2027-04-15-1807768800000.retailbackup'],
+    ['Al Noor General Trading and Contracting', 'Al Noor General Trading a-2027-04-15-1807768800000.retailbackup'],
+  ])('of the business %s is named %s', async (businessName, expectedName) => {
+    const { path } = await createLocalBackup(await createTestSession({ businessName }), BACKUP_PASSWORD);
+
+    expect(getFileName(path)).toBe(expectedName);
   });
 
   it('contains no plaintext', async () => {
@@ -117,10 +128,28 @@ describe('rotation', () => {
   });
 
   it('writes one automatic backup a day', async () => {
-    await createDailyBackup(session, BACKUP_PASSWORD);
-    session.platform.clock.setLocalTime('2027-04-15T23:59');
+    session.platform.clock.setLocalTime('2027-04-16T00:01');
+    await createDailyBackup(session);
+    session.platform.clock.setLocalTime('2027-04-16T23:59');
 
-    expect(await createDailyBackup(session, BACKUP_PASSWORD)).toBeNull();
+    expect(await createDailyBackup(session)).toBeNull();
+  });
+
+  it('writes another after an hour on the day of setup', async () => {
+    await createDailyBackup(session);
+    session.platform.clock.setLocalTime('2027-04-15T10:00');
+
+    expect(await createDailyBackup(session)).toMatchObject({ date: '2027-04-15' });
+  });
+
+  it('keeps the backups of a business whose name looks like a partial file', async () => {
+    const shop = await createTestSession({ businessName: 'shop.partial' });
+    const first = await createLocalBackup(shop, BACKUP_PASSWORD);
+    shop.platform.clock.advanceBy(1000);
+
+    const second = await createLocalBackup(shop, BACKUP_PASSWORD);
+
+    expect(await listLocalBackups(shop)).toEqual([second, first]);
   });
 
   it("keeps a day's first and last backups", async () => {
@@ -153,7 +182,7 @@ describe('the export warning', () => {
 describe("resetting the owner's PIN", () => {
   const resetPin = (password: string) => resetOwnerPin(session, { password, newPin: '9876', pinConfirmation: '9876' });
 
-  it('is unavailable without a backup password', async () => {
+  it('is unavailable without a recovery code or a backup password', async () => {
     await expect(resetPin(BACKUP_PASSWORD)).rejects.toMatchObject({ code: 'pinResetUnavailable' });
   });
 

@@ -1,6 +1,6 @@
 import { mergeWith } from 'es-toolkit';
 import { z } from 'zod';
-import { HLC_MARK_NAME, type Db } from '../../database';
+import { HLC_MARK_NAME, type Db, type LocalRecord } from '../../database';
 import type { Device, MoneyAccount, Warehouse } from '../../domain';
 import {
   findLocalValue,
@@ -8,14 +8,20 @@ import {
   getMasterRecord,
   getNumberFloors,
   getShopSettings,
+  listLocalRecords,
+  listMasterRecords,
   saveLocalValue,
+  saveMasterRecord,
   saveNumberFloors,
   type NumberFloors,
   type Shop,
   type WriteContext,
 } from '../framework';
 import { loadPrinterSettings, savePrinterSettings, type PrinterSettings } from '../printing';
+import { listPeers, removeRevokedPeers, REVOCATION_PROOF_ID_PREFIX } from '../sync';
 import { findBackupPassword } from './backupPassword';
+import { EXTERNAL_DIRECTORY_ID } from './externalCopies';
+import { listRecoveryCodes, mergeRecoveryCodes, type RecoveryCode } from './recoveryCodes';
 
 const REPLACED_DATABASES_ID = 'replacedDatabases';
 
@@ -33,6 +39,11 @@ export interface DeviceState {
   businessId: string;
   records: DeviceRecords | null;
   backupPassword: string | null;
+  recoveryCodes: RecoveryCode[];
+  revokedDevices: Device[];
+  /** The backup directory and the revocation proofs. */
+  localRecords: LocalRecord[];
+  isPaired: boolean;
   numberFloors: NumberFloors;
   printerSettings: PrinterSettings;
   /** Starts with the database that the state was read from. */
@@ -77,6 +88,13 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
     businessId,
     records: await findDeviceRecords(db, shop.deviceId),
     backupPassword: await findBackupPassword(shop),
+    recoveryCodes: await listRecoveryCodes(db),
+    revokedDevices: (await listMasterRecords(db, 'device')).filter(({ isRevoked }) => isRevoked),
+    localRecords: [
+      ...(await listLocalRecords(db, EXTERNAL_DIRECTORY_ID)),
+      ...(await listLocalRecords(db, REVOCATION_PROOF_ID_PREFIX)),
+    ],
+    isPaired: (await listPeers(db)).length > 0,
     numberFloors: mergeNumberFloors(await getNumberFloors(db), { [businessId]: issuedSequences }),
     printerSettings: await loadPrinterSettings(db),
     replacedDatabases: [
@@ -86,8 +104,20 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
   };
 }
 
-/** Stores the number floors, the printers and the undo list in the database `fileName`, which `context` writes to. */
+/** What must not go back in time with the data: revocations, replaced recovery codes and the backup directory. */
+async function inheritBusinessState(context: WriteContext, state: DeviceState): Promise<void> {
+  await context.transaction.write('local_data', state.localRecords);
+  await mergeRecoveryCodes(context, state.recoveryCodes);
+  for (const revoked of state.revokedDevices) {
+    const stored = await findMasterRecord(context.db, 'device', revoked.id);
+    if (!stored?.isRevoked) await saveMasterRecord(context, 'device', { ...(stored ?? revoked), isRevoked: true });
+  }
+  await removeRevokedPeers(context);
+}
+
+/** Stores `state` in the database `fileName`, which `context` writes to. */
 export async function inheritDeviceState(context: WriteContext, fileName: string, state: DeviceState): Promise<void> {
+  if ((await getShopSettings(context.db)).businessId === state.businessId) await inheritBusinessState(context, state);
   await saveNumberFloors(context, mergeNumberFloors(await getNumberFloors(context.db), state.numberFloors));
   await savePrinterSettings(context, state.printerSettings);
   await saveReplacedDatabases(

@@ -1,8 +1,16 @@
-export { BACKUP_EXTENSION, BACKUP_MIME_TYPE, type BackupFile, type BackupManifest } from './backupFormat';
+export {
+  BACKUP_EXTENSION,
+  BACKUP_MIME_TYPE,
+  buildBackupFileName,
+  type BackupDevice,
+  type BackupFile,
+  type BackupManifest,
+} from './backupFormat';
 export {
   confirmOwnerPin,
   findBackupPassword,
   getBackupPassword,
+  removeStoredRecoveryCode,
   requireBackupPermission,
   resetOwnerPin,
   setBackupPassword,
@@ -14,6 +22,8 @@ export { createManualBackup, getBackupStatus, recordBackupExport, type BackupSta
 export { checkData, repairData } from './checkData';
 export { createBackup } from './createBackup';
 export type { ReplacedDatabase } from './deviceState';
+export { copyNewestBackup, setExternalDirectory } from './externalCopies';
+export { findKnownRecoveryCode } from './findKnownRecoveryCode';
 export {
   createDailyBackup,
   createLocalBackup,
@@ -25,5 +35,8 @@ export {
 export { openArchive, type Archive } from './openArchive';
 export { backupPasswordField, newBackupPasswordField } from './passwordFields';
 export { inspectBackup } from './readBackup';
+export { markRecoveryCodeWritten, replaceRecoveryCode, revealRecoveryCode } from './recoveryCodeCommands';
+export { ensureRecoveryCode } from './recoveryCodes';
 export { restoreBackup, restoreBackupWithPin, type RestoreRequest } from './restoreBackup';
+export { clearRestoredPinTime, dismissRestoreTask, findRestoredPinTime, findRestoreTasks } from './restoreNotice';
 export { deleteReplacedDatabase, listReplacedDatabases, undoRestore } from './undoRestore';

@@ -4,16 +4,21 @@ import type { ProgressListener } from '../../database';
 import { getLocalDateTime, getToday } from '../../domain';
 import type { CorePlatform } from '../../platform';
 import { getShopSettings, type Shop } from '../framework';
-import { BACKUP_EXTENSION } from './backupFormat';
-import { createBackup, PARTIAL_FILE_SUFFIX } from './createBackup';
+import { getSyncRole, isReceivingShop } from '../sync';
+import { BACKUP_EXTENSION, buildBackupFileName } from './backupFormat';
+import { getBackupPassword } from './backupPassword';
+import { createBackup, isPartialFileName } from './createBackup';
 import { selectExpiredBackups, type DatedBackup } from './selectExpiredBackups';
 
 export interface LocalBackup extends DatedBackup {
   path: string;
+  businessId: string;
 }
 
-/** `backup-<date>-<createdAt>`, then the extension. */
-const FILE_NAME_PATTERN = new RegExp(`^backup-(\\d{4}-\\d\\d-\\d\\d)-(\\d+)\\${BACKUP_EXTENSION}$`);
+const FIRST_DAY_INTERVAL_MS = 60 * 60_000;
+const DIRECTORY_NAME_PREFIX = 'business-';
+/** `<business name>-<date>-<createdAt>`, then the extension. */
+const FILE_NAME_PATTERN = new RegExp(`-(\\d{4}-\\d\\d-\\d\\d)-(\\d+)\\${BACKUP_EXTENSION}$`);
 
 // Without it, a daily backup that starts during a manual one would delete that one's partial file.
 const rotationMutex = new Mutex();
@@ -22,55 +27,72 @@ function getRootDirectory({ files }: CorePlatform): string {
   return `${files.persistentDirectory}/backups`;
 }
 
-export async function getBackupDirectory({ platform, database }: Shop): Promise<string> {
-  const { businessId } = await getShopSettings(database.reader);
-  return `${getRootDirectory(platform)}/business-${encodeURIComponent(businessId)}`;
+function buildBusinessDirectory(platform: CorePlatform, businessId: string): string {
+  return `${getRootDirectory(platform)}/${DIRECTORY_NAME_PREFIX}${encodeURIComponent(businessId)}`;
 }
 
-async function listDirectoryBackups({ files }: CorePlatform, directories: string[]): Promise<LocalBackup[]> {
+export async function getBackupDirectory({ platform, database }: Shop): Promise<string> {
+  return buildBusinessDirectory(platform, (await getShopSettings(database.reader)).businessId);
+}
+
+async function listBusinessBackups(platform: CorePlatform, businessIds: string[]): Promise<LocalBackup[]> {
   const backups: LocalBackup[] = [];
-  for (const directory of directories) {
-    for (const name of await files.listDirectory(directory)) {
+  for (const businessId of businessIds) {
+    const directory = buildBusinessDirectory(platform, businessId);
+    for (const name of await platform.files.listDirectory(directory)) {
       const [, date, createdAt] = FILE_NAME_PATTERN.exec(name) ?? [];
-      if (date) backups.push({ path: `${directory}/${name}`, date, createdAt: Number(createdAt) });
+      if (date) backups.push({ path: `${directory}/${name}`, businessId, date, createdAt: Number(createdAt) });
     }
   }
   return orderBy(backups, ['createdAt'], ['desc']);
 }
 
 /** This business's backups on the device, newest first. */
-export async function listLocalBackups(shop: Shop): Promise<LocalBackup[]> {
-  return listDirectoryBackups(shop.platform, [await getBackupDirectory(shop)]);
+export async function listLocalBackups({ platform, database }: Shop): Promise<LocalBackup[]> {
+  return listBusinessBackups(platform, [(await getShopSettings(database.reader)).businessId]);
 }
 
 /** The backups of every business, newest first. Needs neither a database nor secure storage. */
 export async function listAllLocalBackups(platform: CorePlatform): Promise<LocalBackup[]> {
-  const rootDirectory = getRootDirectory(platform);
-  const directories = (await platform.files.listDirectory(rootDirectory)).map((name) => `${rootDirectory}/${name}`);
-  return listDirectoryBackups(platform, directories);
+  const names = await platform.files.listDirectory(getRootDirectory(platform));
+  return listBusinessBackups(
+    platform,
+    names.map((name) => decodeURIComponent(name.slice(DIRECTORY_NAME_PREFIX.length))),
+  );
 }
 
 /** Writes a backup in the business's directory, and only then deletes the expired ones. */
 export function createLocalBackup(shop: Shop, password: string, onProgress?: ProgressListener): Promise<LocalBackup> {
   const { files, clock } = shop.platform;
   return rotationMutex.runExclusive(async () => {
-    const directory = await getBackupDirectory(shop);
+    const { businessId, businessName } = await getShopSettings(shop.database.reader);
+    const directory = buildBusinessDirectory(shop.platform, businessId);
     for (const name of await files.listDirectory(directory)) {
-      if (name.includes(PARTIAL_FILE_SUFFIX)) await files.remove(`${directory}/${name}`);
+      if (isPartialFileName(name)) await files.remove(`${directory}/${name}`);
     }
     const createdAt = clock.now();
     const { date } = getLocalDateTime(clock, createdAt);
-    const path = `${directory}/backup-${date}-${createdAt}${BACKUP_EXTENSION}`;
-    await createBackup(shop, { path, password, onProgress });
+    const path = `${directory}/${buildBackupFileName(businessName, `${date}-${createdAt}`)}`;
+    const [previous] = await listLocalBackups(shop);
+    await createBackup(shop, { path, password, previousPath: previous?.path, onProgress });
     for (const expired of selectExpiredBackups(await listLocalBackups(shop), createdAt))
       await files.remove(expired.path);
-    return { path, date, createdAt };
+    return { path, businessId, date, createdAt };
   });
 }
 
-/** Returns null if today already has a backup. */
-export async function createDailyBackup(shop: Shop, password: string): Promise<LocalBackup | null> {
-  const today = getToday(shop.platform.clock);
-  const hasTodaysBackup = (await listLocalBackups(shop)).some(({ date }) => date === today);
-  return hasTodaysBackup ? null : createLocalBackup(shop, password);
+/** Once a day. On the day of setup every hour, because the day's first backup is of an empty shop. */
+async function isBackupDue(shop: Shop): Promise<boolean> {
+  const { clock } = shop.platform;
+  const today = getToday(clock);
+  const newestOfToday = (await listLocalBackups(shop)).find(({ date }) => date === today);
+  if (!newestOfToday) return true;
+  const setupDate = getLocalDateTime(clock, (await getShopSettings(shop.database.reader)).createdAt).date;
+  return setupDate === today && clock.now() - newestOfToday.createdAt >= FIRST_DAY_INTERVAL_MS;
+}
+
+/** Returns null if no backup is due, or the device is still receiving the shop's data. */
+export async function createDailyBackup(shop: Shop, password?: string): Promise<LocalBackup | null> {
+  if (isReceivingShop(await getSyncRole(shop.database.reader)) || !(await isBackupDue(shop))) return null;
+  return createLocalBackup(shop, password ?? (await getBackupPassword(shop)));
 }

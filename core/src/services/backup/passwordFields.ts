@@ -1,5 +1,7 @@
 import { normalizeDigits, removeDirectionMarks } from '@retail/common/text';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+import { parseRecoveryCodes } from './recoveryCodeText';
 
 const MIN_PASSWORD_LENGTH = 10;
 // SQLCipher reads `x'…'` as a raw key and skips key derivation. The Node driver also does so after `raw:`.
@@ -17,3 +19,8 @@ export const newBackupPasswordField = backupPasswordField.pipe(
     .min(MIN_PASSWORD_LENGTH, 'backupPasswordTooShort')
     .refine((password) => !RAW_KEY_PREFIX.test(password), 'backupPasswordReserved'),
 );
+
+/** What the user can have meant by `text`, which `backupPasswordField` has parsed. */
+export function listPasswordCandidates(text: string): string[] {
+  return uniq([...parseRecoveryCodes(text), text]);
+}

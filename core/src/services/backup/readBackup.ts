@@ -6,13 +6,16 @@ import { createId, parseInput } from '../framework';
 import { createDatabaseKey, findStorageErrorCode, isDecryptionError } from '../startup';
 import {
   BACKUP_FORMAT_VERSION,
+  BACKUP_TABLE_NAMES,
   manifestSchema,
   manifestVersionsSchema,
   type BackupFile,
   type BackupManifest,
 } from './backupFormat';
-import { copyRows } from './copyRows';
-import { backupPasswordField } from './passwordFields';
+import { readMissingManifestFields, readUncompressedRows } from './firstFormat';
+import { backupPasswordField, listPasswordCandidates } from './passwordFields';
+import { isMistypedRecoveryCode } from './recoveryCodeText';
+import { readBlocks } from './rowBlocks';
 
 const PAGE_SIZE_BYTES = 4096;
 
@@ -33,7 +36,22 @@ async function readManifest(connection: SqlConnection): Promise<BackupManifest> 
     .catch(throwReadRefusal);
   if (content.formatVersion > BACKUP_FORMAT_VERSION || content.schemaVersion > SCHEMA_VERSION)
     throw new BusinessRuleError('backupTooNew');
-  return manifestSchema.parseAsync(content).catch(throwReadRefusal);
+  const missingFields =
+    content.formatVersion === 1 ? await readMissingManifestFields(connection, content).catch(throwReadRefusal) : {};
+  return manifestSchema.parseAsync({ ...content, ...missingFields }).catch(throwReadRefusal);
+}
+
+async function attachBackup(connection: SqlConnection, { path, password }: BackupFile): Promise<void> {
+  for (const candidate of listPasswordCandidates(password)) {
+    try {
+      await connection.execute('ATTACH ? AS backup KEY ?', [path, candidate]);
+      return;
+    } catch (error) {
+      if (!isDecryptionError(error)) throwReadRefusal(error);
+    }
+  }
+  const code = isMistypedRecoveryCode(password) ? 'recoveryCodeMistyped' : 'backupNotDecrypted';
+  throw new BusinessRuleError(code, {}, 'password');
 }
 
 /** Runs `callback` on a new connection to `mainFile`, with the backup attached as the schema `backup`. */
@@ -49,10 +67,7 @@ async function runWithBackup<Result>(
 
   const connection = await platform.sql.openConnection(mainFile);
   try {
-    await connection.execute('ATTACH ? AS backup KEY ?', [backup.path, password]).catch((error: unknown) => {
-      if (isDecryptionError(error)) throw new BusinessRuleError('backupNotDecrypted', {}, 'password');
-      throwReadRefusal(error);
-    });
+    await attachBackup(connection, { path: backup.path, password });
     return await callback(connection);
   } finally {
     await connection.close();
@@ -72,11 +87,21 @@ export async function inspectBackup(platform: CorePlatform, backup: BackupFile):
 
 async function importRows(connection: SqlConnection, onProgress: ProgressListener): Promise<BackupManifest> {
   const manifest = await readManifest(connection);
-  const execute = (statement: string) => connection.execute(statement).catch(throwReadRefusal);
-  const copiedCount = await copyRows({ execute }, { source: 'backup', target: 'main' }, (count) =>
-    onProgress(count / manifest.rowCount),
-  );
-  if (copiedCount !== manifest.rowCount) throw new BusinessRuleError('backupDamaged');
+  const readRows = manifest.formatVersion === 1 ? readUncompressedRows : readBlocks;
+  let importedCount = 0;
+  await connection.execute('BEGIN DEFERRED');
+  for (const tableName of BACKUP_TABLE_NAMES) {
+    const batches = readRows(connection, tableName);
+    for (;;) {
+      // Not `for await`: an error of `onProgress` is a cancellation, not damage.
+      const batch = await batches.next().catch(throwReadRefusal);
+      if (batch.done) break;
+      importedCount += batch.value;
+      onProgress(importedCount / manifest.rowCount);
+    }
+  }
+  if (importedCount !== manifest.rowCount) throw new BusinessRuleError('backupDamaged');
+  await connection.execute('COMMIT');
   return manifest;
 }
 

@@ -1,6 +1,14 @@
 import { readdirSync, readFileSync, statSync, truncateSync } from 'node:fs';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { BACKUP_PASSWORD, createTestBackup, invertByte, limitDatabaseSize } from '../../../test/backupFixtures';
+import {
+  BACKUP_PASSWORD,
+  createTestBackup,
+  invertByte,
+  limitDatabaseSize,
+  openOwnerSession,
+  restoreOver,
+  undoLastRestore,
+} from '../../../test/backupFixtures';
 import { addItem, addSale, addUser, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, readCollection } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
@@ -9,16 +17,8 @@ import { verifyLedger } from '../../database';
 import { openSqliteFile } from '../../node';
 import { getPrinterSettings, updatePrinterSettings } from '../printing';
 import { findOpenShift, getCurrentDevice, runWrite, saveMasterRecords } from '../framework';
-import { findOwnerSession, getActiveDatabaseFileName, openShop } from '../startup';
-import {
-  deleteReplacedDatabase,
-  findBackupPassword,
-  listReplacedDatabases,
-  repairData,
-  restoreBackup,
-  restoreBackupWithPin,
-  undoRestore,
-} from '.';
+import { getActiveDatabaseFileName, openShop } from '../startup';
+import { deleteReplacedDatabase, findBackupPassword, repairData, restoreBackup, restoreBackupWithPin } from '.';
 
 let session, item, backup;
 
@@ -33,23 +33,6 @@ async function sellItem(seller) {
   return (await addSale(seller, [{ itemId: item.id, quantity: '1' }])).number;
 }
 
-async function openOwnerSession(platform) {
-  return findOwnerSession(await openTestShop(platform));
-}
-
-async function restoreOver(current, request = backup) {
-  await restoreBackupWithPin(current, { ...request, pin: OWNER_PIN });
-  await current.database.close();
-  return openOwnerSession(current.platform);
-}
-
-async function undoLastRestore(current) {
-  const [{ fileName }] = await listReplacedDatabases(current);
-  await undoRestore(current, { fileName, pin: OWNER_PIN });
-  await current.database.close();
-  return openOwnerSession(current.platform);
-}
-
 function readDevice({ database, deviceId }) {
   return getCurrentDevice({ db: database.reader, deviceId });
 }
@@ -60,21 +43,26 @@ describe('on the same device', () => {
   });
 
   it('restores the account totals of the backup', async () => {
-    expect(await readAccountTotals(await restoreOver(session))).toMatchObject({ cashRegister: 1000, inventory: 5400 });
+    expect(await readAccountTotals(await restoreOver(session, backup))).toMatchObject({
+      cashRegister: 1000,
+      inventory: 5400,
+    });
   });
 
   it('keeps the printer settings', async () => {
     await updatePrinterSettings(session, { receipt: { paperWidthMm: 80 } });
 
-    expect(await getPrinterSettings(await restoreOver(session))).toMatchObject({ receipt: { paperWidthMm: 80 } });
+    expect(await getPrinterSettings(await restoreOver(session, backup))).toMatchObject({
+      receipt: { paperWidthMm: 80 },
+    });
   });
 
   it('does not reuse a number issued after the backup', async () => {
-    expect(await sellItem(await restoreOver(session))).toBe('M-S-3');
+    expect(await sellItem(await restoreOver(session, backup))).toBe('M-S-3');
   });
 
   it('does not reuse that number after a rebuild', async () => {
-    const restored = await restoreOver(session);
+    const restored = await restoreOver(session, backup);
 
     await repairData(restored);
 
@@ -82,40 +70,40 @@ describe('on the same device', () => {
   });
 
   it('does not reuse that number after a second restore', async () => {
-    expect(await sellItem(await restoreOver(await restoreOver(session)))).toBe('M-S-3');
+    expect(await sellItem(await restoreOver(await restoreOver(session, backup), backup))).toBe('M-S-3');
   });
 
   it('keeps every ledger invariant', async () => {
-    expect(await verifyLedger((await restoreOver(session)).database)).toEqual([]);
+    expect(await verifyLedger((await restoreOver(session, backup)).database)).toEqual([]);
   });
 
   it('is audited', async () => {
-    const documents = await readCollection(await restoreOver(session), 'posted_documents');
+    const documents = await readCollection(await restoreOver(session, backup), 'posted_documents');
 
     expect(documents.at(-1)).toMatchObject({ event: 'restore', subject: '2027-04-15 09:00' });
   });
 
   it('has the account totals of the replaced database after an undo', async () => {
-    const undone = await undoLastRestore(await restoreOver(session));
+    const undone = await undoLastRestore(await restoreOver(session, backup));
 
     expect(await readAccountTotals(undone)).toMatchObject({ cashRegister: 2000 });
   });
 
   it('does not reuse, after an undo, a number issued since the restore', async () => {
-    const restored = await restoreOver(session);
+    const restored = await restoreOver(session, backup);
     await sellItem(restored);
 
     expect(await sellItem(await undoLastRestore(restored))).toBe('M-S-4');
   });
 
   it('can undo an undo', async () => {
-    const redone = await undoLastRestore(await undoLastRestore(await restoreOver(session)));
+    const redone = await undoLastRestore(await undoLastRestore(await restoreOver(session, backup)));
 
     expect(await readAccountTotals(redone)).toMatchObject({ cashRegister: 1000 });
   });
 
   it('deletes the replaced database on request', async () => {
-    await deleteReplacedDatabase(await restoreOver(session), 'shop.db');
+    await deleteReplacedDatabase(await restoreOver(session, backup), 'shop.db');
 
     expect(readdirSync(session.platform.dataDirectory)).not.toContain('shop.db');
   });
@@ -159,9 +147,10 @@ it('registers no device for a computer that only hosts sync', async () => {
 });
 
 describe('on a new phone', () => {
-  async function restoreOnNewPhone(replacesSourceDevice: boolean) {
+  async function restoreOnNewPhone(replacesOldPhone: boolean) {
     const platform = createTestCorePlatform();
-    await restoreBackup(platform, { ...(await createTestBackup(session, platform)), replacesSourceDevice });
+    const replacedDeviceId = replacesOldPhone ? session.deviceId : null;
+    await restoreBackup(platform, { ...(await createTestBackup(session, platform)), replacedDeviceId });
     return openOwnerSession(platform);
   }
 
@@ -226,7 +215,7 @@ describe('over an unreadable database', () => {
 });
 
 it('does not open the replaced database after secure storage loses the catalog', async () => {
-  await restoreOver(session);
+  await restoreOver(session, backup);
 
   await session.platform.secureStorage.removeItem('databaseCatalog');
 
@@ -271,8 +260,14 @@ describe('leaves the data untouched after', () => {
     await expectRefusal('backupDamaged');
   });
 
-  it('a missing row', async () => {
-    alterBackup('DELETE FROM posted_documents WHERE sequence = 1');
+  it('a missing block', async () => {
+    alterBackup(`DELETE FROM blocks WHERE tableName = 'posted_documents'`);
+
+    await expectRefusal('backupDamaged');
+  });
+
+  it('a block that does not decompress', async () => {
+    alterBackup(`UPDATE blocks SET data = x'789c0102'`);
 
     await expectRefusal('backupDamaged');
   });

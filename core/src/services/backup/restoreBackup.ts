@@ -1,4 +1,5 @@
-import { verifyLedger, type ProgressListener } from '../../database';
+import { uniq } from 'es-toolkit';
+import { verifyLedger, type LedgerInvariant, type ProgressListener } from '../../database';
 import { BusinessRuleError, getLocalDateTime } from '../../domain';
 import { scaleProgress, type CorePlatform } from '../../platform';
 import { listMasterRecords, runWrite, writeAuditEvent, type Session, type Shop, type WriteContext } from '../framework';
@@ -13,15 +14,20 @@ import {
   removeUnreadableEntries,
   setActiveDatabaseFileName,
 } from '../startup';
+import { saveIsRestored, separateCashRegisters } from '../sync';
 import type { BackupFile, BackupManifest } from './backupFormat';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import { inheritDeviceState, readDeviceState, type DeviceState } from './deviceState';
+import { backupPasswordField, listPasswordCandidates } from './passwordFields';
 import { importBackup } from './readBackup';
+import { listRecoveryCodes } from './recoveryCodes';
+import { renewDraftIds } from './renewDraftIds';
 import { assignNewDeviceCode, preserveDeviceRecords } from './restoreDevice';
+import { saveRestoreNotice } from './restoreNotice';
 
 export interface RestoreRequest extends BackupFile {
-  /** On a device that is new to the business: take over the register of the device that wrote the backup. */
-  replacesSourceDevice?: boolean;
+  /** On a device that is new to the business: the device of `manifest.devices` whose register it takes over. */
+  replacedDeviceId?: string | null;
   /** A computer that only hosts sync needs no device code and no register. */
   isHostOnly?: boolean;
   /** Throwing from it cancels the restore. */
@@ -45,10 +51,26 @@ async function findReadableState(shop: Shop | undefined): Promise<DeviceState | 
   }
 }
 
+async function isRecoveryCode({ database }: Shop, password: string): Promise<boolean> {
+  const candidates = listPasswordCandidates(backupPasswordField.parse(password));
+  return (await listRecoveryCodes(database.reader)).some(({ code }) => candidates.includes(code));
+}
+
+/** Keeps this device's password. A device that is new to the business continues with the backup's own. */
+async function inheritBackupPassword(shop: Shop, request: BackupFile, state: DeviceState | null): Promise<void> {
+  if (state?.backupPassword) await storeBackupPassword(shop, state.backupPassword);
+  else if (!state && !(await isRecoveryCode(shop, request.password))) await storeBackupPassword(shop, request.password);
+}
+
+interface ImportedBackup {
+  manifest: BackupManifest;
+  violatedInvariants: LedgerInvariant[];
+}
+
 /** Gives the restored database this device's record, local state and backup password, and audits the restore. */
 async function initializeRestoredDatabase(
   shop: Shop,
-  manifest: BackupManifest,
+  { manifest, violatedInvariants }: ImportedBackup,
   request: RestoreRequest,
   state: DeviceState | null,
 ): Promise<void> {
@@ -56,47 +78,63 @@ async function initializeRestoredDatabase(
   await runWrite(shop, async (context) => {
     if (state) await inheritDeviceState(context, shop.database.fileName, state);
     if (sameBusinessState?.records) await preserveDeviceRecords(context, sameBusinessState.records);
-    else if (!request.isHostOnly)
-      await assignNewDeviceCode(context, request.replacesSourceDevice ? manifest.deviceId : null);
+    else if (!request.isHostOnly) await assignNewDeviceCode(context, request.replacedDeviceId ?? null);
+    await separateCashRegisters(context, null);
+    await renewDraftIds(context);
+    await saveIsRestored(context, true);
+    const needsPairing = manifest.isSynced || (sameBusinessState?.isPaired ?? false);
+    await saveRestoreNotice(context, { pinTime: manifest.createdAt, violatedInvariants, needsPairing });
     await auditRestore(context, manifest.createdAt);
   });
-  await storeBackupPassword(shop, sameBusinessState?.backupPassword ?? request.password);
+  await inheritBackupPassword(shop, request, sameBusinessState);
+}
+
+async function buildRestoredDatabase(
+  platform: CorePlatform,
+  fileName: string,
+  request: RestoreRequest,
+  currentShop?: Shop,
+): Promise<LedgerInvariant[]> {
+  const { onProgress } = request;
+  const deviceId = await getDeviceId(platform);
+  const file = { fileName, key: await getDatabaseKey(platform, fileName) };
+  const { database, manifest } = await importBackup(platform, request, file, scaleProgress(onProgress, 0, 0.55));
+  try {
+    const violations = await verifyLedger(database, scaleProgress(onProgress, 0.55, 0.95));
+    const violatedInvariants = uniq(violations.map(({ invariant }) => invariant));
+    onProgress?.(1);
+    // Read last, so that it covers any number issued while the restore ran.
+    const state = await findReadableState(currentShop);
+    const shop = { platform, database, deviceId };
+    await initializeRestoredDatabase(shop, { manifest, violatedInvariants }, request, state);
+    return violatedInvariants;
+  } finally {
+    await database.close();
+  }
 }
 
 /**
  * Builds and verifies a new database from a backup, then makes it the active one. No existing file is changed. Pass
- * `currentShop` if the active database opens and is set up; afterwards, close it and call `openShop`. Checks no
- * permission.
+ * `currentShop` if the active database opens and is set up; afterwards, close it and call `openShop`. Returns the
+ * invariants that the restored data violates, which do not stop the restore. Checks no permission.
  */
 export async function restoreBackup(
   platform: CorePlatform,
   request: RestoreRequest,
   currentShop?: Shop,
-): Promise<void> {
-  const { onProgress } = request;
+): Promise<LedgerInvariant[]> {
   if (!currentShop) await removeUnreadableEntries(platform);
   const fileName = createDatabaseFileName(platform);
-  const deviceId = await getDeviceId(platform);
   await deleteDisposableDatabases(platform);
   await markDatabaseDisposable(platform, fileName);
-  try {
-    const file = { fileName, key: await getDatabaseKey(platform, fileName) };
-    const { database, manifest } = await importBackup(platform, request, file, scaleProgress(onProgress, 0, 0.55));
-    try {
-      const violations = await verifyLedger(database, scaleProgress(onProgress, 0.55, 0.95));
-      if (violations.length > 0) throw new BusinessRuleError('backupInconsistent');
-      onProgress?.(1);
-      // Read last, so that it covers any number issued while the restore ran.
-      const state = await findReadableState(currentShop);
-      await initializeRestoredDatabase({ platform, database, deviceId }, manifest, request, state);
-    } finally {
-      await database.close();
-    }
-  } catch (error) {
-    await deleteDatabaseFile(platform, fileName);
-    throw error;
-  }
+  const violatedInvariants = await buildRestoredDatabase(platform, fileName, request, currentShop).catch(
+    async (error: unknown) => {
+      await deleteDatabaseFile(platform, fileName);
+      throw error;
+    },
+  );
   await setActiveDatabaseFileName(platform, fileName);
+  return violatedInvariants;
 }
 
 /** Restores over the open business, after checking the owner's PIN. */

@@ -20,18 +20,17 @@ export async function preserveDeviceRecords(
     if (!(await findMasterRecord(context.db, record.kind, record.id)))
       await context.transaction.write('master_data', [record]);
   }
-  await saveMasterRecord(context, 'device', { ...device, isRevoked: false });
+  await saveMasterRecord(context, 'device', device);
 }
 
 /**
- * Gives a new code to a device whose issued numbers are unknown. It keeps its register if the backup has one, or takes
- * over that of `replacedDeviceId`. That device is revoked, which lets a manager close its open shift from here.
+ * Gives a new code to a device whose issued numbers are unknown. It takes over the register of `replacedDeviceId`, or
+ * keeps its own if the backup has one. The replaced device is revoked, which lets a manager close its shift from here.
  */
 export async function assignNewDeviceCode(context: WriteContext, replacedDeviceId: string | null): Promise<void> {
   const { db, deviceId: id } = context;
   const code = await createUnusedCode(context);
-  const replacedRecords = replacedDeviceId === null ? null : await findDeviceRecords(db, replacedDeviceId);
-  const records = (await findDeviceRecords(db, id)) ?? replacedRecords;
+  const records = await findDeviceRecords(db, replacedDeviceId ?? id);
   if (!records) {
     await registerDevice(context, { id, code });
     return;

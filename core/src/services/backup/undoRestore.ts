@@ -3,6 +3,7 @@ import type { Db } from '../../database';
 import { BusinessRuleError } from '../../domain';
 import { defineCommand, defineQuery, getShopSettings, runWrite, type Session } from '../framework';
 import { deleteDatabaseFile, openShop, setActiveDatabaseFileName } from '../startup';
+import { saveIsRestored, switchSyncRole } from '../sync';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import {
   inheritDeviceState,
@@ -12,6 +13,7 @@ import {
   type ReplacedDatabase,
 } from './deviceState';
 import { auditRestore } from './restoreBackup';
+import { saveRestoreNotice } from './restoreNotice';
 
 async function getReplacedDatabase(db: Db, fileName: string): Promise<ReplacedDatabase> {
   const replaced = (await loadReplacedDatabases(db)).find((entry) => entry.fileName === fileName);
@@ -40,6 +42,13 @@ export async function undoRestore(
     const state = await readDeviceState(session);
     await runWrite(shop, async (context) => {
       await inheritDeviceState(context, fileName, state);
+      // The devices that were paired since the restore have replaced the keys that this database knows.
+      const needsPairing = state.businessId === businessId && state.isPaired;
+      if (needsPairing) {
+        await switchSyncRole(context, { type: 'off' });
+        await saveIsRestored(context, true);
+      }
+      await saveRestoreNotice(context, { pinTime: replacedAt, violatedInvariants: [], needsPairing });
       await auditRestore(context, replacedAt);
     });
     if (state.businessId === businessId && state.backupPassword) await storeBackupPassword(shop, state.backupPassword);

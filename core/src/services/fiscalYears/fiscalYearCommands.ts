@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ProgressListener } from '../../database';
 import { allowBlank, BusinessRuleError, dateField, dateSchema, getToday, type IsoDate } from '../../domain';
-import { getBackupPassword, requireBackupPermission } from '../backup';
+import { requireBackupPermission } from '../backup';
 import {
   defineCommand,
   getPeriodLock,
@@ -43,8 +43,6 @@ export async function closeFiscalYear(
   onProgress?: ProgressListener,
 ): Promise<void> {
   await requireBackupPermission(session);
-  // Refuses a missing backup password before the year is locked.
-  await getBackupPassword(session);
   await writeYearArchive(session, await lockFiscalYear(session, endDate), onProgress);
 }
 

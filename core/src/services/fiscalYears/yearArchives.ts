@@ -2,12 +2,14 @@ import { loadDocuments, type Db, type ProgressListener } from '../../database';
 import { BusinessRuleError, type DateRange, type IsoDate } from '../../domain';
 import {
   BACKUP_EXTENSION,
+  buildBackupFileName,
   createBackup,
   getBackupDirectory,
   getBackupPassword,
+  listLocalBackups,
   requireBackupPermission,
 } from '../backup';
-import type { Session } from '../framework';
+import { getShopSettings, type Session } from '../framework';
 
 /** The `hlc` of the last document that moved `closedThrough` up to or past `endDate`. */
 async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
@@ -19,17 +21,22 @@ async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
   return closing.hlc;
 }
 
-/** The path includes `closingHlc`, so a year that is reopened and closed again gets a new archive. */
-async function getArchivePath(session: Session, { to }: DateRange): Promise<string> {
+/** The end of the file name. It includes `closingHlc`, so a year that is reopened and closed again gets a new archive. */
+async function getArchiveSuffix(session: Session, { to }: DateRange): Promise<string> {
   await requireBackupPermission(session);
-  const closingHlc = await getClosingHlc(session.database.reader, to);
-  return `${await getBackupDirectory(session)}/archives/archive-${to}-${closingHlc}${BACKUP_EXTENSION}`;
+  return `${to}-${await getClosingHlc(session.database.reader, to)}`;
+}
+
+async function getArchiveDirectory(session: Session): Promise<string> {
+  return `${await getBackupDirectory(session)}/archives`;
 }
 
 /** Null if this device has no archive of the closed year, as when another device closed it. */
 export async function findYearArchivePath(session: Session, year: DateRange): Promise<string | null> {
-  const path = await getArchivePath(session, year);
-  return (await session.platform.files.exists(path)) ? path : null;
+  const ending = `-${await getArchiveSuffix(session, year)}${BACKUP_EXTENSION}`;
+  const directory = await getArchiveDirectory(session);
+  const name = (await session.platform.files.listDirectory(directory)).find((candidate) => candidate.endsWith(ending));
+  return name ? `${directory}/${name}` : null;
 }
 
 /** Copies all current data, because a document dated after the year can void or revalue one inside it. */
@@ -38,6 +45,13 @@ export async function writeYearArchive(
   year: DateRange,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const path = await getArchivePath(session, year);
-  await createBackup(session, { path, password: await getBackupPassword(session), fiscalYear: year, onProgress });
+  const { businessName } = await getShopSettings(session.database.reader);
+  const fileName = buildBackupFileName(businessName, await getArchiveSuffix(session, year));
+  await createBackup(session, {
+    path: `${await getArchiveDirectory(session)}/${fileName}`,
+    password: await getBackupPassword(session),
+    previousPath: (await listLocalBackups(session))[0]?.path,
+    fiscalYear: year,
+    onProgress,
+  });
 }

@@ -9,7 +9,15 @@ import {
 } from '../../database';
 import type { ServiceContext, WriteContext } from './context';
 
-// Local values stay on this device: they are neither synced nor backed up.
+// Local values are never synced. A backup holds only those of `BACKED_UP_ID_PREFIXES`.
+
+export const HELD_SALE_ID_PREFIX = 'heldSale:';
+export const PURCHASE_DRAFT_ID_PREFIX = 'purchaseDraft:';
+export const REPORT_SCHEDULE_ID_PREFIX = 'reportSchedule:';
+
+/** Each is followed by the ID that the document will have when it is posted. */
+export const DRAFT_ID_PREFIXES = [HELD_SALE_ID_PREFIX, PURCHASE_DRAFT_ID_PREFIX];
+export const BACKED_UP_ID_PREFIXES = [...DRAFT_ID_PREFIXES, REPORT_SCHEDULE_ID_PREFIX];
 
 /** An autosave is the unfinished state of one user's form or cart, kept across process death. */
 export const AUTOSAVE_ID_PREFIX = 'autosave:';
@@ -46,14 +54,18 @@ export async function loadLocalValues<Value>(
   return ids.flatMap((id) => rowById.get(id) ?? []).map((row) => parseLocalRow(row, schema));
 }
 
-/** The values whose ID starts with `idPrefix`, in order of ID. */
-export async function listLocalValues<Value>(db: Db, idPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+/** The records whose ID starts with `idPrefix`, in order of ID. */
+export async function listLocalRecords(db: Db, idPrefix: string): Promise<LocalRecord[]> {
   const rows = await selectLocalRows(db)
     .where('id', '>=', idPrefix)
     .where('id', '<', getPrefixEnd(idPrefix))
     .orderBy('id')
     .execute();
-  return rows.map((row) => parseLocalRow(row, schema));
+  return rows.map((row) => JSON.parse(row.data) as LocalRecord);
+}
+
+export async function listLocalValues<Value>(db: Db, idPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+  return (await listLocalRecords(db, idPrefix)).map(({ value }) => schema.parse(value));
 }
 
 export function saveLocalValue(context: WriteContext, id: string, value: unknown): Promise<void> {

@@ -5,6 +5,7 @@ import {
   findLocalValue,
   getAutosaveId,
   listLocalValues,
+  PURCHASE_DRAFT_ID_PREFIX,
   removeLocalValue,
   saveLocalValue,
   type CommandContext,
@@ -13,7 +14,6 @@ import {
 
 // All users of a device share its saved drafts. Each user also has one autosave, of the purchase that they have open.
 
-const DRAFT_ID_PREFIX = 'purchaseDraft:';
 const AUTOSAVE_NAME = 'purchase';
 
 const savedDraftSchema = z.object({ draft: purchaseDraftSchema, savedAt: z.int(), userName: z.string() });
@@ -28,11 +28,11 @@ export function writeAutosavedDraft(context: CommandContext, draft: PurchaseDraf
 }
 
 export function findSavedDraft(db: Db, id: string): Promise<SavedDraft | null> {
-  return findLocalValue(db, DRAFT_ID_PREFIX + id, savedDraftSchema);
+  return findLocalValue(db, PURCHASE_DRAFT_ID_PREFIX + id, savedDraftSchema);
 }
 
 export function listSavedDrafts(db: Db): Promise<SavedDraft[]> {
-  return listLocalValues(db, DRAFT_ID_PREFIX, savedDraftSchema);
+  return listLocalValues(db, PURCHASE_DRAFT_ID_PREFIX, savedDraftSchema);
 }
 
 async function removeAutosavedDraft(context: CommandContext, id: string): Promise<void> {
@@ -43,13 +43,13 @@ async function removeAutosavedDraft(context: CommandContext, id: string): Promis
 /** Stores `draft` in the list of drafts, in place of its autosave. */
 export async function writeSavedDraft(context: CommandContext, draft: PurchaseDraft): Promise<void> {
   const savedDraft: SavedDraft = { draft, savedAt: context.platform.clock.now(), userName: context.user.name };
-  await saveLocalValue(context, DRAFT_ID_PREFIX + draft.id, savedDraft);
+  await saveLocalValue(context, PURCHASE_DRAFT_ID_PREFIX + draft.id, savedDraft);
   await removeAutosavedDraft(context, draft.id);
 }
 
 /** Removes the saved draft and the autosave that have this ID. */
 export async function removeDraft(context: CommandContext, id: string): Promise<void> {
-  await removeLocalValue(context, DRAFT_ID_PREFIX + id);
+  await removeLocalValue(context, PURCHASE_DRAFT_ID_PREFIX + id);
   await removeAutosavedDraft(context, id);
 }
 

@@ -16,6 +16,7 @@ import {
   findMasterRecord,
   listLocalValues,
   removeLocalValue,
+  REPORT_SCHEDULE_ID_PREFIX,
   runWrite,
   saveLocalValue,
   type Shop,
@@ -24,10 +25,8 @@ import { addToInbox } from './inbox';
 import { requireReportAccess } from './reportAccess';
 import { loadReport } from './reportQueries';
 
-const KEY_PREFIX = 'reportSchedule:';
-
 function getScheduleKey(userId: string, scheduleId: string): string {
-  return `${KEY_PREFIX}${userId}:${scheduleId}`;
+  return `${REPORT_SCHEDULE_ID_PREFIX}${userId}:${scheduleId}`;
 }
 
 /** The user's schedules on this device. */
@@ -94,7 +93,7 @@ async function runSchedule(shop: Shop, schedule: ReportSchedule, language: Repor
 /** Saves every due report, built with the permissions of the user who scheduled it. Returns how many it saved. */
 export async function runReportSchedules(shop: Shop, language: ReportLanguage): Promise<number> {
   let savedCount = 0;
-  for (const schedule of await listLocalValues(shop.database.reader, KEY_PREFIX, reportScheduleSchema)) {
+  for (const schedule of await listLocalValues(shop.database.reader, REPORT_SCHEDULE_ID_PREFIX, reportScheduleSchema)) {
     savedCount += await runSchedule(shop, schedule, language);
   }
   return savedCount;

@@ -8,13 +8,12 @@ import {
   defineQuery,
   findDocument,
   findLocalValue,
+  HELD_SALE_ID_PREFIX,
   listLocalValues,
   removeLocalValue,
   saveLocalValue,
 } from '../framework';
 import { loadCart } from './loadCart';
-
-const HELD_SALE_ID_PREFIX = 'heldSale:';
 
 const storedHeldSaleSchema = z.object({ cart: storedCartSchema, heldAt: z.int(), userName: z.string() });
 

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database';
+import type { DocumentType } from '../../domain';
 import { findLocalValue, saveLocalValue, type WriteContext } from '../framework';
 import { SYNC_ID_PREFIX } from './syncState';
 
@@ -60,4 +61,28 @@ export async function countUnsentChanges(db: Db): Promise<number> {
   const lastSequences = await getLastSequences(db);
   // A page that is pulled between the two reads moves the checkpoint past `lastSequences`.
   return Math.max(0, sumSequences(lastSequences) - sumSequences((await getCheckpoints(db)).pushed));
+}
+
+export interface UnsentChanges {
+  /** The most frequent type first. Audit events are left out. */
+  documentCounts: { type: DocumentType; count: number }[];
+  recordCount: number;
+}
+
+export async function summarizeUnsentChanges(db: Db): Promise<UnsentChanges> {
+  const { pushed } = await getCheckpoints(db);
+  const countRows = db.fn.countAll<number>().as('count');
+  const unsentIds = db.selectFrom('posted_documents').select('id').where('sequence', '>', pushed.posted_documents);
+  const documentCounts = await db
+    .selectFrom('documents')
+    .select(['type', countRows])
+    .where('id', 'in', unsentIds)
+    .groupBy('type')
+    .orderBy('count', 'desc')
+    .execute();
+  const records = db.selectFrom('master_data').select(countRows).where('sequence', '>', pushed.master_data);
+  return {
+    documentCounts: documentCounts.filter(({ type }) => type !== 'audit'),
+    recordCount: (await records.executeTakeFirstOrThrow()).count,
+  };
 }

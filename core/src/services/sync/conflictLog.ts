@@ -32,7 +32,13 @@ import { listFieldDifferences, VERSION_FIELDS, type FieldDifference } from './re
 // The log is master data, so the owner sees it on any device and a backup includes it.
 const CONFLICT_ID_PREFIX = 'syncConflict:';
 /** The app writes these records by itself, so the owner has no edit to review. */
-const UNLOGGED_ID_PREFIXES = [CONFLICT_ID_PREFIX, 'setting:license', 'setting:deviceToken:', 'setting:supplierLink:'];
+const AUTOMATIC_ID_PREFIXES = [
+  CONFLICT_ID_PREFIX,
+  'setting:license',
+  'setting:deviceToken:',
+  'setting:supplierLink:',
+  'setting:recoveryCode:',
+];
 
 const versionsSchema = z.object({ winner: masterRecordSchema, loser: masterRecordSchema });
 export type ConflictVersions = z.infer<typeof versionsSchema>;
@@ -52,18 +58,23 @@ function omitVersionFields(record: MasterRecord): object {
   return omit(masterRecordSchema.parse(record), VERSION_FIELDS);
 }
 
+/** True if the two versions of a record differ in something that a user has edited. */
+export function hasReviewableDifference(first: MasterRecord, second: MasterRecord): boolean {
+  if (AUTOMATIC_ID_PREFIXES.some((prefix) => first.id.startsWith(prefix))) return false;
+  return !isEqual(omitVersionFields(first), omitVersionFields(second));
+}
+
 function isActiveOwner(record: MasterRecord): record is User {
   return record.kind === 'user' && record.role === 'owner' && record.isActive;
 }
 
-async function hasActiveOwner(db: Db): Promise<boolean> {
+export async function hasActiveOwner(db: Db): Promise<boolean> {
   return (await listMasterRecords(db, 'user')).some(isActiveOwner);
 }
 
 /** Every device derives the same ID from the losing version, so a conflict is listed once. IDs sort by `hlc`. */
 export async function logConflict(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
-  if (UNLOGGED_ID_PREFIXES.some((prefix) => loser.id.startsWith(prefix))) return;
-  if (isEqual(omitVersionFields(winner), omitVersionFields(loser))) return;
+  if (!hasReviewableDifference(winner, loser)) return;
   const id = `${CONFLICT_ID_PREFIX}${loser.hlc}:${createUuidV5(`${loser.deviceId}/${loser.id}`, createUuidV5.URL)}`;
   if (await findMasterRecord(context.db, 'featureSetting', id)) return;
   await saveMasterRecord(context, 'featureSetting', { id, value: { winner, loser } });
@@ -83,7 +94,7 @@ export async function restoreLastActiveOwner(
   await logConflict(context, { winner: await saveMasterRecord(context, 'user', lastOwner), loser });
 }
 
-async function getRecordName(db: Db, record: MasterRecord): Promise<string> {
+export async function getRecordName(db: Db, record: MasterRecord): Promise<string> {
   if (record.kind === 'currency') return record.id;
   if (record.kind === 'device') return record.code;
   if (record.kind !== 'pinCredential') return 'name' in record ? record.name : '';

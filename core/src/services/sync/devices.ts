@@ -10,7 +10,7 @@ import {
   writeAuditEvent,
   type WriteContext,
 } from '../framework';
-import { countUnsentChanges } from './checkpoints';
+import { countUnsentChanges, summarizeUnsentChanges } from './checkpoints';
 import { listPeers, removeRevokedPeers, switchSyncRole, type Peer } from './peers';
 import { getSyncRole, type SyncRole } from './syncState';
 
@@ -62,6 +62,12 @@ export const getSyncOverview = defineQuery({
       unsentChangeCount: isClient ? await countUnsentChanges(db) : 0,
     };
   },
+});
+
+/** What the host has not received from this client. */
+export const getUnsentChanges = defineQuery({
+  permission: 'sync.manage',
+  run: ({ db }) => summarizeUnsentChanges(db),
 });
 
 /** The other selling devices that are not known to have synced after the instant `since`. */

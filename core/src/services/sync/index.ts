@@ -12,9 +12,12 @@ export {
   type Checkpoints,
   type Sequences,
   type SyncedCollection,
+  type UnsentChanges,
 } from './checkpoints';
 export {
   countUnreviewedConflicts,
+  hasActiveOwner,
+  hasReviewableDifference,
   restoreLastActiveOwner,
   listSyncConflicts,
   logConflict,
@@ -27,6 +30,7 @@ export {
   disableSync,
   enableHosting,
   getSyncOverview,
+  getUnsentChanges,
   listSyncDevices,
   listUnsyncedDevices,
   revokeDevice,
@@ -37,23 +41,39 @@ export {
 export { acceptLateDocument, flagReceivedDocuments, listFlaggedDocumentIds } from './flaggedDocuments';
 export {
   addPeer,
+  calculateRevocationProof,
   findPeer,
   findPeerKey,
-  isPaired,
+  findRevocationProof,
+  isRevoked,
   listPeers,
   recordCompletedSync,
   removeRevokedPeers,
+  REVOCATION_PROOF_ID_PREFIX,
   switchSyncRole,
   type Peer,
 } from './peers';
+export { canKeepRestored, listReappliedChanges, type ReappliedChange } from './reappliedChanges';
+export {
+  readReappliedChanges,
+  removeReappliedChanges,
+  saveReappliedChanges,
+  type ReappliedVersions,
+} from './reappliedChangeStorage';
 export type { FieldDifference } from './recordDifferences';
+export { separateCashRegisters } from './sharedRegisters';
 export { countSyncReviews, listSyncExceptions, type SyncException } from './syncExceptions';
 export {
   getEpoch,
   getSyncRole,
   isJoiningRole,
+  isReceivingShop,
+  isRemovedRole,
+  isRestoredDatabase,
   requireSyncRole,
+  saveIsRestored,
   saveSyncRole,
   SYNC_ID_PREFIX,
+  SYNC_ROLE_ID,
   type SyncRole,
 } from './syncState';

@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 import { z } from 'zod';
 import type { Db } from '../../database';
+import type { WebCrypto } from '../../platform';
 import {
   findLocalValue,
   findMasterRecord,
@@ -11,9 +12,11 @@ import {
   type Shop,
   type WriteContext,
 } from '../framework';
+import { removeReappliedChanges } from './reappliedChangeStorage';
 import { getEpoch, saveSyncRole, SYNC_ID_PREFIX, type SyncRole } from './syncState';
 
 const PEER_ID_PREFIX = `${SYNC_ID_PREFIX}peer:`;
+export const REVOCATION_PROOF_ID_PREFIX = `${SYNC_ID_PREFIX}revocationProof:`;
 const LAST_SYNC_RESOLUTION_MS = 60_000;
 
 /** A device that this one shares a key with: each client of a host, or the host of a client. */
@@ -31,7 +34,7 @@ async function getKeyName(db: Db, deviceId: string): Promise<string> {
   return `syncKey.${await getEpoch(db)}.${deviceId}`;
 }
 
-async function isRevoked(db: Db, deviceId: string): Promise<boolean> {
+export async function isRevoked(db: Db, deviceId: string): Promise<boolean> {
   return (await findMasterRecord(db, 'device', deviceId))?.isRevoked ?? false;
 }
 
@@ -43,7 +46,7 @@ export function findPeer(db: Db, deviceId: string): Promise<Peer | null> {
   return findLocalValue(db, PEER_ID_PREFIX + deviceId, peerSchema);
 }
 
-export async function isPaired(db: Db, deviceId: string): Promise<boolean> {
+async function isPaired(db: Db, deviceId: string): Promise<boolean> {
   return (await findPeer(db, deviceId)) !== null && !(await isRevoked(db, deviceId));
 }
 
@@ -63,15 +66,35 @@ async function removePeer(context: WriteContext, deviceId: string): Promise<void
   await context.platform.secureStorage.removeItem(await getKeyName(context.db, deviceId));
 }
 
+/** Only a holder of `deviceKey` can compute it, and it reveals nothing of the key. */
+export async function calculateRevocationProof({ subtle }: WebCrypto, deviceKey: Uint8Array): Promise<string> {
+  const message = new TextEncoder().encode(`retail-sync v1 revocation ${hex.encode(deviceKey)}`);
+  return hex.encode(new Uint8Array(await subtle.digest('SHA-256', message)));
+}
+
+/** What the host sends to a revoked device, whose key it has deleted. */
+export function findRevocationProof(db: Db, deviceId: string): Promise<string | null> {
+  return findLocalValue(db, REVOCATION_PROOF_ID_PREFIX + deviceId, z.string());
+}
+
+/** Replaces the key of each revoked device with its revocation proof. */
 export async function removeRevokedPeers(context: WriteContext): Promise<void> {
-  for (const { deviceId } of await listPeers(context.db)) {
-    if (await isRevoked(context.db, deviceId)) await removePeer(context, deviceId);
+  const { db, platform } = context;
+  for (const { deviceId } of await listPeers(db)) {
+    if (!(await isRevoked(db, deviceId))) continue;
+    const key = await platform.secureStorage.getItem(await getKeyName(db, deviceId));
+    if (key) {
+      const proof = await calculateRevocationProof(platform.crypto, hex.decode(key));
+      await saveLocalValue(context, REVOCATION_PROOF_ID_PREFIX + deviceId, proof);
+    }
+    await removePeer(context, deviceId);
   }
 }
 
 /** Deletes the keys of the previous role. Business data stays, unsent documents included. */
 export async function switchSyncRole(context: WriteContext, role: SyncRole): Promise<void> {
   await saveSyncRole(context, role);
+  await removeReappliedChanges(context);
   for (const { deviceId } of await listPeers(context.db)) await removePeer(context, deviceId);
 }
 

@@ -5,10 +5,11 @@ import {
   formatPrice,
   formatQuantity,
   masterRecordSchema,
+  type CurrencyScale,
   type Item,
   type MasterRecord,
 } from '../../domain';
-import { findMasterRecord, getBaseCurrency, getMasterRecord } from '../framework';
+import { findMasterRecord, getBaseCurrency } from '../framework';
 
 /** The fields that describe a write, not the record's content. */
 export const VERSION_FIELDS = ['hlc', 'deviceId', 'schemaVersion'] as const;
@@ -22,8 +23,13 @@ export interface FieldDifference {
   loser: FieldValue;
 }
 
+/** A version that has not been stored yet can name a currency that this device lacks. */
+async function getCurrencyScale(db: Db, currencyCode: string): Promise<CurrencyScale> {
+  return (await findMasterRecord(db, 'currency', currencyCode)) ?? getBaseCurrency(db);
+}
+
 async function describeItem(db: Db, { units, groupId, ...item }: Item): Promise<Record<string, unknown>> {
-  const currency = await getMasterRecord(db, 'currency', item.priceCurrency);
+  const currency = await getCurrencyScale(db, item.priceCurrency);
   const listPrices = (prices: (string | null)[]): string =>
     prices.map((price) => (price ? formatPrice(price, currency) : '—')).join(' / ');
   return {
@@ -44,7 +50,7 @@ async function describeRecord(db: Db, record: MasterRecord): Promise<Record<stri
     case 'item':
       return describeItem(db, record);
     case 'party': {
-      const currency = await getMasterRecord(db, 'currency', record.currency);
+      const currency = await getCurrencyScale(db, record.currency);
       return { ...record, creditLimit: record.creditLimit === null ? '' : formatAmount(record.creditLimit, currency) };
     }
     case 'currency': {

@@ -3,14 +3,24 @@ import type { SocketAddress } from '../../platform';
 import { runWrite, type Shop } from '../../services/framework';
 import { CONFIRMATION_LIMITS, PAIRING_TIMEOUT_MS } from '../protocol';
 import { createCipher, createRandomBytes } from '../transport/cipher';
-import type { HttpConnection, HttpMessage } from '../transport/HttpConnection';
+import { TransportError, type HttpConnection, type HttpMessage } from '../transport/HttpConnection';
 import { SecureChannel } from '../transport/SecureChannel';
 import { acceptPairingRequest, validatePairingRequest } from './acceptPairingRequest';
-import { pairingRequestSchema, startKeyExchange, type PairingRequest, type PairingResponse } from './keyExchange';
+import {
+  calculateCommitment,
+  deviceKeySchema,
+  pairingRequestSchema,
+  startKeyExchange,
+  type KeyExchange,
+  type PairingRequest,
+  type PairingResponse,
+} from './keyExchange';
 import { formatPairingCode, PAIRING_SECRET_LENGTH } from './pairingCode';
 
 export interface PairingCandidate {
   deviceCode: string;
+  /** The device shows the same six digits. */
+  confirmationDigits: string;
   /** False for a device that already has the shop's data. */
   isJoining: boolean;
 }
@@ -22,6 +32,12 @@ export interface PairingOptions {
   confirmDevice: (candidate: PairingCandidate) => Promise<boolean>;
   /** Follows every `confirmDevice`. `deviceCode` is null if the device was declined, disconnected, or could not be stored. */
   onFinish?: (deviceCode: string | null) => void;
+}
+
+/** A valid first request, with the device code that the host would assign. */
+interface PendingDevice {
+  request: PairingRequest & { deviceCode: string };
+  keyExchange: KeyExchange;
 }
 
 /** The host's side of one pairing code, which pairs one device within five minutes. */
@@ -45,12 +61,23 @@ export class PairingOffer {
     this.isOpen = false;
   }
 
-  async answerRequest(connection: HttpConnection, request: HttpMessage, onAuthenticated: () => void): Promise<void> {
-    const cipher = await createCipher(this.shop.platform.crypto, { secret: this.secret, purpose: 'pairing' });
-    await new SecureChannel(connection, cipher).answerRequest(request, (input) => {
+  /** Answers the two requests of a pairing. The first has already been read from `connection`. */
+  async serveDevice(connection: HttpConnection, firstRequest: HttpMessage, onAuthenticated: () => void): Promise<void> {
+    const { shop } = this;
+    const cipher = await createCipher(shop.platform.crypto, { secret: this.secret, purpose: 'pairing' });
+    const channel = new SecureChannel(connection, cipher);
+    let device: PendingDevice | undefined;
+    await channel.answerRequest(firstRequest, async (input) => {
+      device = await this.admitRequest(input);
+      return { hostId: shop.deviceId, publicKey: device.keyExchange.publicKey };
+    });
+    if (!device) return;
+
+    const pendingDevice = device;
+    await channel.answerRequest(await connection.readMessage(), (input) => {
       onAuthenticated();
       connection.setLimits(CONFIRMATION_LIMITS);
-      return this.pairDevice(pairingRequestSchema.parse(input), connection);
+      return this.pairDevice(pendingDevice, deviceKeySchema.parse(input).publicKey, connection);
     });
   }
 
@@ -60,32 +87,43 @@ export class PairingOffer {
       throw new BusinessRuleError('pairingCodeExpired', {}, 'pairingCode');
   }
 
-  private async pairDevice(request: PairingRequest, connection: HttpConnection): Promise<PairingResponse> {
-    const { shop, options } = this;
-    // A refusal here leaves the code valid, so the user can correct the device code.
+  /** A refusal here leaves the code valid, so the user can correct the device code. */
+  private async admitRequest(input: unknown): Promise<PendingDevice> {
+    const { shop } = this;
+    const request = pairingRequestSchema.safeParse(input).data;
+    if (!request) throw new BusinessRuleError('syncAppOutdated');
     const { deviceCode } = await validatePairingRequest({ ...shop, db: shop.database.reader }, request);
+    this.requireOpen();
+    return {
+      request: { ...request, deviceCode },
+      keyExchange: await startKeyExchange(shop.platform.crypto, this.secret),
+    };
+  }
+
+  private async pairDevice(
+    { request, keyExchange }: PendingDevice,
+    publicKey: string,
+    connection: HttpConnection,
+  ): Promise<PairingResponse> {
+    const { shop, options } = this;
+    if ((await calculateCommitment(shop.platform.crypto, publicKey)) !== request.commitment)
+      throw new TransportError(`Public key differs from its commitment: deviceId=${request.deviceId}`);
+    const { deviceKey, confirmationDigits } = await keyExchange.deriveSharedKeys(publicKey);
     this.requireOpen();
     this.close();
 
     let response: PairingResponse | undefined;
     try {
-      const confirmation = options.confirmDevice({ deviceCode, isJoining: request.isJoining });
+      const { deviceCode, isJoining } = request;
+      const confirmation = options.confirmDevice({ deviceCode, confirmationDigits, isJoining });
       const isConfirmed = await Promise.race([confirmation, connection.closed.then(() => false)]);
       if (!isConfirmed) throw new BusinessRuleError('pairingDeclined');
-      response = await this.exchangeKeys({ ...request, deviceCode });
+      response = await runWrite(shop, (context) =>
+        acceptPairingRequest(context, { request, deviceKey, ownerId: options.ownerId }),
+      );
       return response;
     } finally {
       options.onFinish?.(response?.deviceCode ?? null);
     }
-  }
-
-  private async exchangeKeys(request: PairingRequest): Promise<PairingResponse> {
-    const { shop, options } = this;
-    const keyExchange = await startKeyExchange(shop.platform.crypto, this.secret);
-    const deviceKey = await keyExchange.deriveDeviceKey(request.publicKey);
-    const result = await runWrite(shop, (context) =>
-      acceptPairingRequest(context, { request, deviceKey, ownerId: options.ownerId }),
-    );
-    return { ...result, hostId: shop.deviceId, publicKey: keyExchange.publicKey };
   }
 }

@@ -7,7 +7,14 @@ import {
   type WriteContext,
 } from '../../services/framework';
 import { registerDevice } from '../../services/startup';
-import { addPeer, requireSyncRole, saveSyncRole } from '../../services/sync';
+import {
+  addPeer,
+  findPeer,
+  isRestoredDatabase,
+  requireSyncRole,
+  saveSyncRole,
+  separateCashRegisters,
+} from '../../services/sync';
 import { chooseDeviceCode, reactivateDevice } from './deviceCodes';
 import type { PairingRequest, PairingResponse } from './keyExchange';
 
@@ -37,7 +44,7 @@ export async function validatePairingRequest(
 export async function acceptPairingRequest(
   context: WriteContext,
   { request, deviceKey, ownerId }: { request: PairingRequest; deviceKey: Uint8Array; ownerId: string | null },
-): Promise<PairingResult> {
+): Promise<PairingResponse> {
   const { db } = context;
   const result = await validatePairingRequest(context, request);
   const { deviceCode, businessId } = result;
@@ -46,6 +53,7 @@ export async function acceptPairingRequest(
   const device = await findMasterRecord(db, 'device', request.deviceId);
   if (device) await reactivateDevice(context, device, deviceCode);
   else if (request.isJoining) await registerDevice(context, { id: request.deviceId, code: deviceCode });
+  await separateCashRegisters(context, context.deviceId);
 
   if (ownerId === null) {
     await saveSyncRole(context, { ...(await requireSyncRole(db, 'host')), adoptedBusinessId: businessId });
@@ -54,6 +62,7 @@ export async function acceptPairingRequest(
     requirePermission(user, 'sync.manage');
     await writeAuditEvent({ ...context, user }, { event: 'devicePairing', subject: deviceCode, details: {} });
   }
+  const hasSynced = ((await findPeer(db, request.deviceId))?.lastSyncAt ?? null) !== null;
   await addPeer(context, { deviceId: request.deviceId, deviceCode }, deviceKey);
-  return result;
+  return { ...result, isHostRestored: !hasSynced && (await isRestoredDatabase(db)) };
 }

@@ -12,6 +12,11 @@ import {
 import { createTestCorePlatform, createTestSession, openTestShop } from '../../../test/testShop';
 import { getSessionState } from '../../services/startup';
 import { revokeDevice } from '../../services/sync';
+import { UNAUTHENTICATED_LIMITS } from '../protocol';
+import { createCipher } from '../transport/cipher';
+import { openConnection } from '../transport/openConnection';
+import { SecureChannel } from '../transport/SecureChannel';
+import { startKeyExchange } from './keyExchange';
 import { formatPairingCode, parsePairingCode } from './pairingCode';
 import { joinShop, pairWithHost } from './pairWithHost';
 
@@ -69,6 +74,49 @@ describe('the pairing code', () => {
     await host.createCode();
 
     await expect(joinWith({ pairingCode })).rejects.toMatchObject({ code: 'pairingCodeExpired' });
+  });
+});
+
+describe('the confirmation digits', () => {
+  async function pairAndReadDigits(host) {
+    const digits = { host: '', device: '' };
+    const pairingCode = await host.createCode({
+      confirmDevice: async ({ confirmationDigits }) => Boolean((digits.host = confirmationDigits)),
+    });
+    await joinWith({ pairingCode, onConfirmationDigits: (shown) => (digits.device = shown) });
+    return digits;
+  }
+
+  it('are the same six on both devices', async () => {
+    const digits = await pairAndReadDigits(await createHost());
+
+    expect(digits.host).toMatch(/^\d{6}$/);
+    expect(digits.device).toBe(digits.host);
+  });
+
+  it('differ between two devices that have the same pairing code', async () => {
+    const secret = new Uint8Array(10);
+    const [host, first, second] = await Promise.all([1, 2, 3].map(() => startKeyExchange(crypto, secret)));
+
+    const firstKeys = await first.deriveSharedKeys(host.publicKey);
+    const secondKeys = await second.deriveSharedKeys(host.publicKey);
+
+    expect(secondKeys.confirmationDigits).not.toBe(firstKeys.confirmationDigits);
+  });
+
+  it('are not shown for a key other than the one that the device committed to', async () => {
+    const confirmDevice = vi.fn();
+    const { address, secret } = parsePairingCode(await (await createHost()).createCode({ confirmDevice }));
+    const cipher = await createCipher(crypto, { secret, purpose: 'pairing' });
+    const channel = new SecureChannel(await openConnection(loopbackNetwork, address), cipher);
+    const identity = { deviceId: crypto.randomUUID(), businessId: null, isJoining: true, deviceCode: null };
+    await channel.sendRequest('/v1/pair', { ...identity, commitment: '00' }, UNAUTHENTICATED_LIMITS);
+    const { publicKey } = await startKeyExchange(crypto, secret);
+
+    await expect(channel.sendRequest('/v1/confirm', { publicKey }, UNAUTHENTICATED_LIMITS)).rejects.toMatchObject({
+      status: 400,
+    });
+    expect(confirmDevice).not.toHaveBeenCalled();
   });
 });
 

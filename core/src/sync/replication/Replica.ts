@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { RxCollection, RxConflictHandler } from 'rxdb/plugins/core';
+import { writeDocToDocState, type RxCollection, type RxConflictHandler } from 'rxdb/plugins/core';
 import { areConcurrentVersions, createReplicationHandler, type Checkpoint } from '../../database';
 import { BusinessRuleError, type MasterRecord, type PostedDocument } from '../../domain';
 import { getLockedThrough, type Shop, type WriteContext } from '../../services/framework';
@@ -10,6 +10,7 @@ import {
   logConflict,
   removeRevokedPeers,
   saveDeadLetter,
+  separateCashRegisters,
   type SyncedCollection,
 } from '../../services/sync';
 import type { EndpointOutput, ReplicatedDocument, WriteRow } from '../protocol';
@@ -23,6 +24,7 @@ export type ReplicaSide = 'host' | 'client';
 /** This device's copy of one collection: RxDB's replication handler, with validation and logging around its writes. */
 export class Replica {
   readonly conflictHandler: RxConflictHandler<ReplicatedDocument>;
+  private readonly rxCollection: RxCollection<ReplicatedDocument>;
   private readonly handler: ReturnType<typeof createReplicationHandler<ReplicatedDocument>>;
 
   constructor(
@@ -30,11 +32,15 @@ export class Replica {
     private readonly collection: SyncedCollection,
     private readonly side: ReplicaSide,
   ) {
-    const rxCollection = shop.database.rxDatabase.collections[
-      collection
-    ] as unknown as RxCollection<ReplicatedDocument>;
-    this.conflictHandler = rxCollection.conflictHandler;
-    this.handler = createReplicationHandler(rxCollection);
+    this.rxCollection = shop.database.rxDatabase.collections[collection] as unknown as RxCollection<ReplicatedDocument>;
+    this.conflictHandler = this.rxCollection.conflictHandler;
+    this.handler = createReplicationHandler(this.rxCollection);
+  }
+
+  /** The committed versions of those of `ids` that exist, in the form in which they replicate. */
+  async findDocuments(ids: string[]): Promise<ReplicatedDocument[]> {
+    const documents = await this.rxCollection.storageInstance.findDocumentsById(ids, true);
+    return documents.map((document) => writeDocToDocState(document, false, false));
   }
 
   async masterChangesSince(checkpoint: Checkpoint, batchSize: number): Promise<EndpointOutput<'masterChangesSince'>> {
@@ -93,7 +99,7 @@ export class Replica {
     return validRows;
   }
 
-  /** Logs conflicts. The host also keeps an active owner, and deletes the keys of revoked devices. */
+  /** Logs conflicts. The host also keeps an active owner, deletes revoked devices' keys and separates shared registers. */
   private async handleWrittenMasterRecords(context: WriteContext, rows: WriteRow[]): Promise<void> {
     const replacements = rows
       .filter((row) => row.assumedMasterState)
@@ -106,6 +112,8 @@ export class Replica {
     }
     if (this.side === 'client') return;
     await restoreLastActiveOwner(context, replacements);
-    if (rows.some((row) => row.newDocumentState.kind === 'device')) await removeRevokedPeers(context);
+    if (!rows.some(({ newDocumentState: { kind } }) => kind === 'device' || kind === 'moneyAccount')) return;
+    await removeRevokedPeers(context);
+    await separateCashRegisters(context, context.deviceId);
   }
 }

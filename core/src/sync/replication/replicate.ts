@@ -17,6 +17,7 @@ import {
 import type { HostConnection } from '../connectToHost';
 import { MAX_PAGE_DOCUMENT_COUNT, type EndpointOutput, type ReplicatedDocument } from '../protocol';
 import { Replica } from './Replica';
+import { requireRestoreReview } from './restoreReview';
 import { retryDeadLetters } from './retryDeadLetters';
 import { writePage } from './writePage';
 
@@ -48,6 +49,7 @@ async function hasLastPulledDocument(host: HostConnection, checkpoints: Checkpoi
 
 /** Call once for each connection. Resets the checkpoints if they belong to another database than the host's current one. */
 export async function prepareReplication(shop: Shop, host: HostConnection): Promise<void> {
+  await requireRestoreReview(shop, host);
   await retryDeadLetters(shop, 'client');
   const checkpoints = await getCheckpoints(shop.database.reader);
   if (checkpoints.hostEpoch === host.epoch && (await hasLastPulledDocument(host, checkpoints))) return;

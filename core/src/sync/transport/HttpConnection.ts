@@ -33,6 +33,8 @@ export class TransportError extends Error {
   constructor(
     message: string,
     readonly status: number = HTTP_STATUS.badRequest,
+    /** The body of the refusal. It is not encrypted. */
+    readonly body = '',
   ) {
     super(message);
   }
@@ -96,13 +98,13 @@ export class HttpConnection {
   }
 
   /** The host first answers with `refusalStatus`, if given. */
-  close(refusalStatus?: number): void {
+  close(refusalStatus?: number, refusalBody = ''): void {
     if (this.isClosed) return;
     this.isClosed = true;
     clearTimeout(this.timer);
     const headLines = [`HTTP/1.1 ${refusalStatus} Refused`, 'Connection: close'];
     const sendsRefusal = this.side === 'host' && refusalStatus !== undefined;
-    this.socket.close(sendsRefusal ? encodeMessage(headLines, new Uint8Array()) : undefined);
+    this.socket.close(sendsRefusal ? encodeMessage(headLines, Buffer.from(refusalBody)) : undefined);
     this.stateChange.set();
     this.resolveClosed?.();
   }

@@ -29,7 +29,8 @@ export class SecureChannel {
     this.connection.setLimits(responseLimits);
     this.connection.writeRequest(path, await this.cipher.encrypt({ direction: 'request', path, counter }, input));
     const { status, body } = await this.connection.readMessage();
-    if (status !== HTTP_STATUS.ok) throw new TransportError(`Request refused: path=${path}, status=${status}`, status);
+    if (status !== HTTP_STATUS.ok)
+      throw new TransportError(`Request refused: path=${path}, status=${status}`, status, Buffer.from(body).toString());
 
     const { result, refusal } = responseSchema.parse(
       await this.cipher.decrypt({ direction: 'response', path, counter }, body),

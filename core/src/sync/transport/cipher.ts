@@ -21,7 +21,7 @@ export interface Cipher {
 export interface KeyDerivation {
   secret: Uint8Array;
   /** Keys for different purposes are independent. */
-  purpose: 'pairing' | 'device' | 'handshake' | 'connection';
+  purpose: 'pairing' | 'confirmation' | 'device' | 'handshake' | 'connection';
   salt?: Uint8Array;
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { BusinessRuleError } from '../../domain';
 import type { WebCrypto } from '../../platform';
 import type { Shop } from '../../services/framework';
-import { findPeerKey } from '../../services/sync';
+import { calculateRevocationProof, findPeerKey, findRevocationProof } from '../../services/sync';
 import { getSessionPath, UNAUTHENTICATED_LIMITS } from '../protocol';
 import { createCipher, createRandomBytes, type Cipher } from './cipher';
 import { HTTP_STATUS, TransportError, type HttpConnection, type HttpMessage } from './HttpConnection';
@@ -37,7 +37,14 @@ export async function initiateHandshake(
   );
   const clientNonce = createNonce(crypto);
   const path = getSessionPath(hostId, shop.deviceId);
-  const hostNonce = nonceSchema.parse(await handshake.sendRequest(path, clientNonce, UNAUTHENTICATED_LIMITS));
+  const response = await handshake
+    .sendRequest(path, clientNonce, UNAUTHENTICATED_LIMITS)
+    .catch(async (error: unknown) => {
+      const isProof =
+        error instanceof TransportError && error.body === (await calculateRevocationProof(crypto, deviceKey));
+      throw isProof ? new BusinessRuleError('deviceRevoked') : error;
+    });
+  const hostNonce = nonceSchema.parse(response);
   return new SecureChannel(connection, await createConnectionCipher(crypto, deviceKey, clientNonce + hostNonce));
 }
 
@@ -53,7 +60,10 @@ export async function acceptHandshake(
     throw new TransportError(`Unknown path: path=${request.path}`, HTTP_STATUS.notFound);
   const deviceId = request.path.slice(pathPrefix.length);
   const deviceKey = await findPeerKey(shop, deviceId);
-  if (!deviceKey) throw new TransportError(`Device is not paired: deviceId=${deviceId}`, HTTP_STATUS.unauthorized);
+  if (!deviceKey) {
+    const proof = await findRevocationProof(shop.database.reader, deviceId);
+    throw new TransportError(`Device is not paired: deviceId=${deviceId}`, HTTP_STATUS.unauthorized, proof ?? '');
+  }
 
   const handshake = new SecureChannel(
     connection,

@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
 import { Screen } from '../../../components/Screen';
+import { EmptyState, LoadingState } from '../../../components/States';
 import { TaskFooter } from '../../../components/TaskFooter';
 import { useCancellableTask } from '../../../hooks/useCancellableTask';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { BackupFileStep } from '../BackupFileStep';
 import { PasswordField } from '../PasswordField';
+import { useKnownRecoveryCode } from '../recovery/useKnownRecoveryCode';
 import { useArchive } from './useArchive';
 
 function ArchivePasswordStep({ path }: { path: string }): ReactElement {
@@ -16,11 +18,15 @@ function ArchivePasswordStep({ path }: { path: string }): ReactElement {
   const session = useSession();
   const { showArchive } = useArchive();
   const task = useCancellableTask();
+  const knownCode = useKnownRecoveryCode(path, session);
   const { control, footer } = useStandaloneForm<{ password: string }>({
     defaultValues: { password: '' },
     submitLabel: t('file.open'),
-    onSubmit: ({ password }) =>
-      task.runTask(async (onProgress) => showArchive(await openArchive(session, { path, password, onProgress }))),
+    onSubmit: (values) =>
+      task.runTask(async (onProgress) => {
+        const password = knownCode ?? values.password;
+        showArchive(await openArchive(session, { path, password, onProgress }));
+      }),
   });
 
   return (
@@ -28,17 +34,21 @@ function ArchivePasswordStep({ path }: { path: string }): ReactElement {
       title={t('archive.open')}
       footer={
         <TaskFooter task={task} label={t('archive.progress')}>
-          {footer}
+          {knownCode !== undefined && footer}
         </TaskFooter>
       }
     >
-      <PasswordField
-        control={control}
-        name="password"
-        label={t('password.label')}
-        hint={t('file.passwordHint')}
-        autoFocus
-      />
+      {knownCode === undefined && <LoadingState />}
+      {knownCode === null && (
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('file.password')}
+          hint={t('file.passwordHint')}
+          autoFocus
+        />
+      )}
+      {!!knownCode && <EmptyState icon="archive-eye-outline" title={t('archive.readOnly')} />}
     </Screen>
   );
 }

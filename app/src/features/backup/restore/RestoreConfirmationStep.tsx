@@ -2,17 +2,16 @@ import { formatDecimal } from '@retail/core/domain';
 import {
   restoreBackup,
   restoreBackupWithPin,
+  type BackupDevice,
   type BackupFile,
   type BackupManifest,
 } from '@retail/core/services/backup';
 import type { Session } from '@retail/core/services/framework';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
-import { SwitchField } from '../../../components/form/ChoiceFields';
 import { PinField } from '../../../components/form/TextField';
 import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
 import { ListRow } from '../../../components/ListRow';
@@ -22,12 +21,13 @@ import { Text } from '../../../components/Text';
 import { useTimestampFormat } from '../../../hooks/format/useTimestampFormat';
 import { useCancellableTask } from '../../../hooks/useCancellableTask';
 import { usePlatform } from '../../../hooks/usePlatform';
+import { ReplacedDeviceStep } from './ReplacedDeviceStep';
 
 const COUNT_NAMES = ['saleCount', 'purchaseCount', 'itemCount', 'partyCount'] as const;
 
 export interface InspectedBackup extends BackupFile {
   manifest: BackupManifest;
-  isFromThisDevice: boolean;
+  hasThisDevice: boolean;
 }
 
 export interface RestoreProps {
@@ -62,26 +62,30 @@ export function RestoreConfirmationStep({
   const task = useCancellableTask();
   const { manifest } = backup;
   const isSameBusiness = currentBusiness?.businessId === manifest.businessId;
-  const isNewPhone = !isSameBusiness && !backup.isFromThisDevice;
+  const isNewPhone = !isSameBusiness && !backup.hasThisDevice && manifest.devices.length > 0;
+  /** Undefined until the owner has answered. */
+  const [replacedDevice, setReplacedDevice] = useState<BackupDevice | null>();
 
-  const { control, footer } = useStandaloneForm<{ pin: string; replacesSourceDevice: boolean }>({
-    defaultValues: { pin: '', replacesSourceDevice: isNewPhone },
+  const { control, footer } = useStandaloneForm<{ pin: string }>({
+    defaultValues: { pin: '' },
     submitLabel: t('restore.submit'),
     onSubmit: (values) =>
       task.runTask(async (onProgress) => {
-        const request = { ...backup, ...values, onProgress };
+        const request = { ...backup, ...values, replacedDeviceId: replacedDevice?.id, onProgress };
         if (currentBusiness) await restoreBackupWithPin(currentBusiness.session, request);
         else await restoreBackup(platform, request);
         onRestore();
       }),
   });
-  const replacesSourceDevice = useWatch({ control, name: 'replacesSourceDevice' });
 
+  if (isNewPhone && replacedDevice === undefined)
+    return <ReplacedDeviceStep manifest={manifest} onSelect={setReplacedDevice} onBack={onBack} />;
+  const goBack = isNewPhone ? () => setReplacedDevice(undefined) : onBack;
   return (
     <StandaloneScreen
       name="Restore"
       title={t('restore.title')}
-      onBack={task.percent === null ? onBack : task.cancelTask}
+      onBack={task.percent === null ? goBack : task.cancelTask}
       footer={
         <TaskFooter task={task} label={t('restore.progress')} hint={t('restore.progressHint')}>
           {footer}
@@ -90,15 +94,8 @@ export function RestoreConfirmationStep({
     >
       {currentBusiness && !isSameBusiness && <Banner tone="error" message={t('restore.otherBusiness')} />}
       <ManifestSummary manifest={manifest} />
-      {isNewPhone && (
-        <SwitchField
-          control={control}
-          name="replacesSourceDevice"
-          label={t('restore.replacesPhone')}
-          hint={t('restore.replacesPhoneHint')}
-        />
-      )}
-      {replacesSourceDevice && manifest.hasOpenShift && <Banner tone="warning" message={t('restore.openShift')} />}
+      {replacedDevice && <Banner message={t('restore.replaced.summary', { code: replacedDevice.code })} />}
+      {replacedDevice?.hasOpenShift && <Banner tone="warning" message={t('restore.openShift')} />}
       {currentBusiness && (
         <>
           <Banner tone="warning" message={t('restore.replacesData')} />
@@ -106,7 +103,7 @@ export function RestoreConfirmationStep({
         </>
       )}
       <Text variant="label" color="secondaryText">
-        {compact([!isSameBusiness && t('restore.newCode'), t('restore.unpairs')]).join(' ')}
+        {compact([!isSameBusiness && t('restore.newCode'), t('restore.pinAdvice'), t('restore.unpairs')]).join(' ')}
       </Text>
     </StandaloneScreen>
   );

@@ -1,42 +1,62 @@
 import { inspectBackup, listAllLocalBackups, listLocalBackups } from '@retail/core/services/backup';
+import type { Session } from '@retail/core/services/framework';
 import { findDeviceId } from '@retail/core/services/startup';
-import { useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStandaloneForm } from '../../../components/form/useStandaloneForm';
 import { StandaloneScreen } from '../../../components/StandaloneScreen';
+import { LoadingState } from '../../../components/States';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { BackupFileStep } from '../BackupFileStep';
 import { PasswordField } from '../PasswordField';
+import { useKnownRecoveryCode } from '../recovery/useKnownRecoveryCode';
 import { RestoreConfirmationStep, type InspectedBackup, type RestoreProps } from './RestoreConfirmationStep';
 
 interface PasswordStepProps {
   path: string;
+  session?: Session;
   onInspect: (backup: InspectedBackup) => void;
   onBack: () => void;
 }
 
-function PasswordStep({ path, onInspect, onBack }: PasswordStepProps): ReactElement {
+/** Asks for the recovery code or password, unless this phone has the code. */
+function PasswordStep({ path, session, onInspect, onBack }: PasswordStepProps): ReactElement {
   const { t } = useTranslation('backup');
   const platform = usePlatform();
+  const knownCode = useKnownRecoveryCode(path, session);
+
+  async function inspectFile(password: string): Promise<InspectedBackup> {
+    const manifest = await inspectBackup(platform, { path, password });
+    // An unreadable device ID counts as none: the restore creates a new one.
+    const deviceId = await findDeviceId(platform).catch(() => null);
+    return { path, password, manifest, hasThisDevice: manifest.devices.some(({ id }) => id === deviceId) };
+  }
+
   const { control, footer } = useStandaloneForm<{ password: string }>({
     defaultValues: { password: '' },
     submitLabel: t('file.open'),
-    async onSubmit({ password }) {
-      const manifest = await inspectBackup(platform, { path, password });
-      // An unreadable device ID counts as none: the restore creates a new one.
-      const deviceId = await findDeviceId(platform).catch(() => null);
-      onInspect({ path, password, manifest, isFromThisDevice: manifest.deviceId === deviceId });
-    },
+    onSubmit: async ({ password }) => onInspect(await inspectFile(password)),
   });
+  const { mutate: openWithCode, isError } = useMutation({ mutationFn: inspectFile, onSuccess: onInspect, gcTime: 0 });
+  useEffect(() => {
+    if (knownCode) openWithCode(knownCode);
+  }, [knownCode, openWithCode]);
+
+  const needsPassword = knownCode === null || isError;
   return (
-    <StandaloneScreen name="Restore" title={t('restore.title')} footer={footer} onBack={onBack}>
-      <PasswordField
-        control={control}
-        name="password"
-        label={t('password.label')}
-        hint={t('file.passwordHint')}
-        autoFocus
-      />
+    <StandaloneScreen name="Restore" title={t('restore.title')} footer={needsPassword && footer} onBack={onBack}>
+      {needsPassword ? (
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('file.password')}
+          hint={t('file.passwordHint')}
+          autoFocus
+        />
+      ) : (
+        <LoadingState />
+      )}
     </StandaloneScreen>
   );
 }
@@ -67,6 +87,9 @@ export function RestoreFlow(props: RestoreProps): ReactElement {
       />
     );
   }
-  if (backup?.path !== path) return <PasswordStep path={path} onInspect={setBackup} onBack={clearSelection} />;
+  if (backup?.path !== path)
+    return (
+      <PasswordStep path={path} session={currentBusiness?.session} onInspect={setBackup} onBack={clearSelection} />
+    );
   return <RestoreConfirmationStep {...props} backup={backup} onBack={clearSelection} />;
 }

@@ -1,12 +1,21 @@
-import { restoreBackup } from '@retail/core/services/backup';
+import { createManualBackup, restoreBackup } from '@retail/core/services/backup';
 import { getActiveDatabaseFileName } from '@retail/core/services/startup';
+import { enableHosting } from '@retail/core/services/sync';
 import { createTestBackup, invalidateEntries, invertByte } from '@retail/core/test/backupFixtures';
 import { addItem } from '@retail/core/test/fixtures';
+import { addDevice } from '@retail/core/test/secondDevice';
 import { OWNER_PIN } from '@retail/core/test/testShop';
 import { screen } from '@testing-library/react-native';
 import { enterBackupPassword, openBackupFile, openSettingsEntry } from '../../../../test/support/backupInteractions';
 import { createTestPlatform } from '../../../../test/support/createTestPlatform';
-import { expectValue, fillField, openDrawerEntry, pressButton, tapButton } from '../../../../test/support/interactions';
+import {
+  expectValue,
+  fillField,
+  openDrawerEntry,
+  pressButton,
+  tapButton,
+  TEXT_OPTIONS,
+} from '../../../../test/support/interactions';
 import { createAppSession, launchApp, launchUnlockedApp, unlockApp } from '../../../../test/support/launchApp';
 
 let session, backup;
@@ -30,8 +39,13 @@ describe('on a new phone', () => {
     await launchApp(platform);
   });
 
-  it("shows the backup's date and contents first", async () => {
+  async function openBackupAsReplacement() {
     await openBackupFile();
+    await pressButton('Device M');
+  }
+
+  it("shows the backup's date and contents first", async () => {
+    await openBackupAsReplacement();
 
     await expectValue('Backup date', '2027-04-15 09:00');
     await expectValue('Items', '1');
@@ -40,11 +54,30 @@ describe('on a new phone', () => {
   it('shows a wrong password at its field', async () => {
     await openBackupFile('another password');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('The password is wrong, or this file is not a backup.');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'The code or password is wrong, or this file is not a backup.',
+    );
+  });
+
+  it('asks which phone it replaces before it offers to restore', async () => {
+    await openBackupFile();
+
+    await screen.findByText('Which phone does this one replace?');
+    expect(screen.queryByText('Restore')).toBeNull();
+  });
+
+  it('says on the lock screen which PIN applies', async () => {
+    await openBackupAsReplacement();
+
+    await pressButton('Restore');
+
+    expect(
+      await screen.findByText('The data was restored. Enter the PIN that you had on 2027-04-15 09:00.', TEXT_OPTIONS),
+    ).toBeVisible();
   });
 
   it('restores from the setup screen', async () => {
-    await openBackupFile();
+    await openBackupAsReplacement();
 
     await pressButton('Restore');
 
@@ -53,7 +86,7 @@ describe('on a new phone', () => {
 
   /** Opens the backup, and returns the function that lets a restore proceed beyond its start. */
   async function openBackupWithPausedRestore() {
-    await openBackupFile();
+    await openBackupAsReplacement();
     await screen.findByText('Backup date');
     let resumeRestore;
     const resumption = new Promise((resolve) => (resumeRestore = resolve));
@@ -90,12 +123,16 @@ describe('a backup on the phone is restored', () => {
     await session.database.close();
   });
 
-  async function restoreAfterMessage(message: RegExp) {
+  async function openBackupAfterMessage(message: RegExp) {
     await launchApp(session.platform);
     await screen.findByText(message);
     await pressButton('Restore a backup');
     await pressButton('2027-04-15 09:00');
     await enterBackupPassword();
+  }
+
+  async function restoreAfterMessage(message: RegExp) {
+    await openBackupAfterMessage(message);
     await pressButton('Restore');
   }
 
@@ -118,7 +155,9 @@ describe('a backup on the phone is restored', () => {
   it('when the keychain cannot decrypt its entries', async () => {
     invalidateEntries(session.platform.secureStorage, ['databaseKey.shop.db', 'databaseCatalog', 'deviceId']);
 
-    await restoreAfterMessage(/cannot read the key to your data/);
+    await openBackupAfterMessage(/cannot read the key to your data/);
+    await pressButton('Device M');
+    await pressButton('Restore');
 
     await expectItemAfterUnlock('Water');
   });
@@ -135,4 +174,31 @@ it('undoes a restore', async () => {
   await pressButton('Return to this data');
 
   await expectItemAfterUnlock('Tea');
+});
+
+it('restores its own backup over a damaged database without the recovery code', async () => {
+  session.platform.clock.advanceBy(60_000);
+  await createManualBackup(session);
+  await session.database.close();
+  invertByte(session.platform.sql.getDatabasePath('shop.db'), 100);
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  await launchApp(session.platform);
+
+  await pressButton('Restore a backup');
+  await pressButton('2027-04-15 09:01');
+  await pressButton('Restore');
+
+  await expectItemAfterUnlock('Water');
+});
+
+it('asks on Home to pair the other phones', async () => {
+  await (await addDevice(session, 'B')).database.close();
+  await enableHosting(session);
+  await restoreBackup(session.platform, await createTestBackup(session), session);
+  await launchUnlockedApp(session);
+  await screen.findByText(/Not paired yet: B$/, TEXT_OPTIONS);
+
+  await pressButton('Pair the other phones');
+
+  expect(await screen.findByText('Make this the main device')).toBeVisible();
 });

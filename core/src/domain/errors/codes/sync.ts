@@ -12,6 +12,11 @@ export type SyncErrorCode =
   | 'noWifi'
   | 'otherWifi'
   | 'localNetworkDenied'
+  | 'publicNetwork'
+  | 'hostRefused'
   | 'deviceUnpaired'
+  | 'deviceRevoked'
+  | 'restoreReviewRequired'
+  | 'sharedRegisterShiftOpen'
   | 'deviceNotRevocable'
   | 'syncAppOutdated';
