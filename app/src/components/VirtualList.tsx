@@ -16,6 +16,8 @@ interface VirtualListProps<Row> {
   footer?: ReactNode;
   emptyState: ReactNode;
   onEndReached?: () => void;
+  /** True if each row draws a `Card` of its own. */
+  hasSeparateCards?: boolean;
 }
 
 /** Draws one row's part of the card border, since a virtualized list cannot be wrapped in a `Card`. */
@@ -53,16 +55,21 @@ export function VirtualList<Row>({
   footer,
   emptyState,
   onEndReached,
+  hasSeparateCards,
 }: VirtualListProps<Row>): ReactElement {
   return (
     <FlashList
       data={rows}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-          {renderRow(item, index)}
-        </CardSegment>
-      )}
+      renderItem={({ item, index }) =>
+        hasSeparateCards ? (
+          <View style={styles.separateCard}>{renderRow(item, index)}</View>
+        ) : (
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+            {renderRow(item, index)}
+          </CardSegment>
+        )
+      }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={<View style={!header && styles.emptyState}>{emptyState}</View>}
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
   segment: { paddingHorizontal: CARD_PADDING, borderLeftWidth: 1, borderRightWidth: 1 },
   firstSegment: { borderTopWidth: 1, borderTopLeftRadius: CORNER_RADIUS, borderTopRightRadius: CORNER_RADIUS },
   lastSegment: { borderBottomWidth: 1, borderBottomLeftRadius: CORNER_RADIUS, borderBottomRightRadius: CORNER_RADIUS },
+  separateCard: { paddingBottom: SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   footer: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   emptyState: { paddingTop: 64 },

@@ -21,6 +21,7 @@ import { printingScreens, type PrintingRoutes } from '../features/printing';
 import { profilesScreens, type ProfilesRoutes } from '../features/profiles';
 import { purchasesScreens, type PurchasesRoutes } from '../features/purchases';
 import { reportsScreens, type ReportsRoutes } from '../features/reports';
+import { reviewScreens, type ReviewRoutes } from '../features/review';
 import { salesScreens, type SalesRoutes } from '../features/sales';
 import { scanningScreens, type ScanningRoutes } from '../features/scanning';
 import { settingsScreens, type SettingsRoutes } from '../features/settings';
@@ -59,6 +60,7 @@ type AllRoutes = ShellRoutes &
   ProfilesRoutes &
   PurchasesRoutes &
   ReportsRoutes &
+  ReviewRoutes &
   SalesRoutes &
   ScanningRoutes &
   SettingsRoutes &
@@ -101,6 +103,7 @@ export const SCREEN_DEFINITIONS: ScreenDefinitions<AllRoutes> = {
   ...profilesScreens,
   ...purchasesScreens,
   ...reportsScreens,
+  ...reviewScreens,
   ...salesScreens,
   ...scanningScreens,
   ...settingsScreens,

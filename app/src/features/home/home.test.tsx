@@ -49,7 +49,7 @@ it('counts oversold stock for review in a shop with two devices', async () => {
 
   await launchUnlockedApp(session);
 
-  await expectValue('To review after sync', '1');
+  await expectValue('Needs review', '1');
 });
 
 it('offers reports instead of a sale in an archive', async () => {

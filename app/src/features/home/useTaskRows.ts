@@ -1,5 +1,5 @@
 import { findClosableFiscalYear } from '@retail/core/services/fiscalYears';
-import { countSyncReviews } from '@retail/core/services/sync';
+import { countReviews } from '@retail/core/services/review';
 import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -10,11 +10,10 @@ import { useDueChequeRows } from '../cheques';
 import { useDueRecurringCount } from '../expenses';
 
 function usePendingCountRows(): ListRowProps[] {
-  const { t } = useTranslation(['home', 'expenses', 'sync']);
+  const { t } = useTranslation(['home', 'expenses', 'review', 'sync']);
   const navigation = useAppNavigation();
-  const enabled = usePermission(countSyncReviews.permission);
-  const { exceptionCount = 0, conflictCount = 0 } =
-    useServiceQuery(countSyncReviews, undefined, { enabled }).data ?? {};
+  const enabled = usePermission(countReviews.permission);
+  const { entryCount = 0, conflictCount = 0 } = useServiceQuery(countReviews, undefined, { enabled }).data ?? {};
   const tasks = [
     {
       title: t('expenses:recurring.dueTitle'),
@@ -22,7 +21,7 @@ function usePendingCountRows(): ListRowProps[] {
       count: useDueRecurringCount(),
       routeName: 'RecurringExpenses',
     },
-    { title: t('attention.syncExceptions'), icon: 'sync-alert', count: exceptionCount, routeName: 'SyncExceptions' },
+    { title: t('review:title'), icon: 'alert-circle-outline', count: entryCount, routeName: 'NeedsReview' },
     { title: t('sync:conflicts.title'), icon: 'file-compare', count: conflictCount, routeName: 'SyncConflicts' },
   ] as const;
   return tasks

@@ -1,4 +1,4 @@
-import { countSyncReviews } from '@retail/core/services/sync';
+import { countReviews } from '@retail/core/services/review';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
@@ -11,10 +11,10 @@ import { useEnableHosting } from './useEnableHosting';
 import { useSyncState } from './useSync';
 
 export function SyncManagement(): ReactElement {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation(['sync', 'common', 'review']);
   const navigation = useAppNavigation();
   const roleType = useSyncState().role?.type;
-  const counts = useServiceQuery(countSyncReviews, undefined).data;
+  const counts = useServiceQuery(countReviews, undefined).data;
   const moveHost = useEnableHosting({
     title: t('actions.moveHostTitle'),
     message: t('actions.moveHostMessage'),
@@ -26,13 +26,13 @@ export function SyncManagement(): ReactElement {
     <Section title={t('actions.title')}>
       <CardList>
         <ListRow
-          title={t('exceptions.title')}
-          subtitle={t('exceptions.hint')}
+          title={t('review:title')}
+          subtitle={t('review:hint')}
           icon="alert-circle-outline"
-          value={counts?.exceptionCount ? String(counts.exceptionCount) : undefined}
+          value={counts?.entryCount ? String(counts.entryCount) : undefined}
           valueColor="warning"
           showsChevron
-          onPress={() => navigation.navigate('SyncExceptions')}
+          onPress={() => navigation.navigate('NeedsReview')}
         />
         <ListRow
           title={t('conflicts.title')}

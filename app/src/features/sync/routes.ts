@@ -3,7 +3,6 @@ import { AddDeviceScreen } from './AddDeviceScreen';
 import { ConnectToHostScreen } from './ConnectToHostScreen';
 import { RestoreReviewScreen } from './RestoreReviewScreen';
 import { SyncConflictsScreen } from './SyncConflictsScreen';
-import { SyncExceptionsScreen } from './SyncExceptionsScreen';
 import { SyncScreen } from './SyncScreen';
 
 export type SyncRoutes = {
@@ -12,7 +11,6 @@ export type SyncRoutes = {
   ConnectToHost: undefined;
   RestoreReview: undefined;
   SyncConflicts: undefined;
-  SyncExceptions: undefined;
 };
 
 export const syncScreens: ScreenDefinitions<SyncRoutes> = {
@@ -25,5 +23,4 @@ export const syncScreens: ScreenDefinitions<SyncRoutes> = {
   ConnectToHost: { getComponent: () => ConnectToHostScreen, permission: 'sync.manage' },
   RestoreReview: { getComponent: () => RestoreReviewScreen, permission: 'sync.manage' },
   SyncConflicts: { getComponent: () => SyncConflictsScreen, permission: 'sync.manage' },
-  SyncExceptions: { getComponent: () => SyncExceptionsScreen, permission: 'sync.manage' },
 };

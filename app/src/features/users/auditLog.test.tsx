@@ -80,6 +80,7 @@ const SENTENCE_CASES = [
   { event: 'restore', subject: '2027-04-14', expected: 'All data was replaced with the backup of 2027-04-14.' },
   { event: 'recoveryCodeChange', subject: '', expected: 'The recovery code was replaced with a new one.' },
   { event: 'devicePairing', subject: 'B', expected: 'Device B was paired with the shop.' },
+  { event: 'reviewDismissal', subject: 'Overpaid.', expected: 'Reviewed and left as it is: Overpaid.' },
   { event: 'deviceRevocation', subject: 'B', expected: 'Device B was removed from the shop.' },
 ];
 

@@ -135,6 +135,7 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
       case 'lockDateChange':
         return subject ? t('audit.sentences.lockDateChange', { subject }) : t('audit.sentences.lockDateRemoval');
       case 'lockout':
+      case 'reviewDismissal':
       case 'yearClose':
       case 'yearReopen':
       case 'restore':

@@ -42,7 +42,6 @@ export const home = {
     shortages: 'أصناف ناقصة',
     nearExpiry: 'قريبة الانتهاء',
     expired: 'منتهية الصلاحية',
-    syncExceptions: 'للمراجعة بعد المزامنة',
     closeYear: 'أقفل السنة المالية {{name, ltr}}',
   },
   firstSteps: {

@@ -26,6 +26,7 @@ export { printing } from './printing';
 export { profiles } from './profiles';
 export { purchases } from './purchases';
 export { reports } from './reports';
+export { review } from './review';
 export { sales } from './sales';
 export { scanning } from './scanning';
 export { settings } from './settings';

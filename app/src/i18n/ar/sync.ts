@@ -169,33 +169,6 @@ export const sync = {
       other: 'تفاصيل أخرى',
     },
   },
-  exceptions: {
-    title: 'يحتاج مراجعة',
-    hint: 'ما حدث أثناء انقطاع الاتصال بين الأجهزة',
-    emptyTitle: 'لا شيء يحتاج مراجعة',
-    emptyMessage: 'كل بيع يُحفظ حتى لو باع جهازان آخر قطعة، وما يحتاج تصحيحاً بعدها يظهر هنا.',
-    negativeBatch: {
-      message: 'خرج أكثر من الموجود. الرصيد في {{warehouse}} الآن {{quantity}}.',
-      lot: 'دفعة {{lotNumber, ltr}}',
-      action: 'جرد المخزون',
-    },
-    duplicateBarcode: { message: 'له الباركود نفسه مع {{otherItemName}}.', action: 'تغيير الباركود' },
-    excessReturn: { message: 'أُرجع من هذه الفاتورة أكثر مما فيها.', action: 'فتح آخر مرتجع لإلغائه' },
-    excessPayment: { message: 'سُدّدت هذه الفاتورة بزيادة {{amount}}', action: 'ردّ الزيادة أو إلغاء سند' },
-    chequeOutcome: {
-      message: 'لم يُحتسب، لأن جهازاً آخر سجّل قبله {{effectiveNumber, ltr}} للشيك نفسه. ألغِ الخاطئ منهما.',
-      action: 'فتح {{number, ltr}}',
-    },
-    closedPeriod: {
-      message: 'تاريخه {{date}} ووصل بعد إقفال تلك الفترة. حُسب ضمنها، فراجع التقارير التي قدّمتها.',
-      action: 'فتح المستند',
-      accept: 'راجعته',
-    },
-    deadLetter: {
-      title: 'سجل تعذّرت قراءته',
-      message: 'وصل {{time}} وهو محفوظ، لكنه غير محسوب على هذا الجهاز. حدّث التطبيق لتُعاد قراءته.',
-    },
-  },
   errors: {
     invalidPairingCode: 'الرمز ناقص أو فيه خطأ. طابقه مع الجهاز الرئيسي.',
     pairingCodeExpired: 'هذا الرمز استُعمل أو انتهت مدته. اعرض رمزاً جديداً من الجهاز الرئيسي.',

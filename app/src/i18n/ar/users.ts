@@ -97,6 +97,7 @@ export const users = {
       recoveryCodeChange: 'رمز استرجاع جديد',
       devicePairing: 'ربط جهاز',
       deviceRevocation: 'إزالة جهاز',
+      reviewDismissal: 'مراجعة بلا تصحيح',
     },
     sentences: {
       correction: 'صُحّح المستند {{subject, ltr}} وحلّ محله {{replacementNumber, ltr}}. {{reason}}',
@@ -122,6 +123,7 @@ export const users = {
       recoveryCodeChange: 'استُبدل رمز الاسترجاع برمز جديد.',
       devicePairing: 'رُبط الجهاز {{subject, ltr}} بالمتجر.',
       deviceRevocation: 'أُزيل الجهاز {{subject, ltr}} من المتجر.',
+      reviewDismissal: 'رُوجع وتُرك كما هو: {{subject}}',
     },
     userChanges: {
       created: 'أُضيف المستخدم {{subject}} بدور {{role}}.',

@@ -38,7 +38,6 @@ export const home = {
     shortages: 'Low stock',
     nearExpiry: 'Near expiry',
     expired: 'Expired',
-    syncExceptions: 'To review after sync',
     closeYear: 'Close the year {{name, ltr}}',
   },
   firstSteps: {

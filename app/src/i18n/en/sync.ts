@@ -172,40 +172,6 @@ export const sync = {
       other: 'Other details',
     },
   },
-  exceptions: {
-    title: 'Needs review',
-    hint: 'What happened while devices were apart',
-    emptyTitle: 'Nothing needs review',
-    emptyMessage:
-      'Every sale is kept, even when two devices sell the last piece. What then needs correcting appears here.',
-    negativeBatch: {
-      message: 'More went out than was in stock. {{warehouse}} now has {{quantity}}.',
-      lot: 'Lot {{lotNumber, ltr}}',
-      action: 'Count the stock',
-    },
-    duplicateBarcode: { message: 'It has the same barcode as {{otherItemName}}.', action: 'Change the barcode' },
-    excessReturn: {
-      message: 'More was returned than this invoice contains.',
-      action: 'Open the last return to void it',
-    },
-    excessPayment: { message: 'This invoice was overpaid by {{amount}}.', action: 'Refund it or void a payment' },
-    chequeOutcome: {
-      message:
-        'It is not counted, because another device recorded {{effectiveNumber, ltr}} for the same cheque first. Void the wrong one.',
-      action: 'Open {{number, ltr}}',
-    },
-    closedPeriod: {
-      message:
-        'It is dated {{date}} and arrived after that period was closed. It is counted there, so check the reports that you filed.',
-      action: 'Open the document',
-      accept: 'I have reviewed it',
-    },
-    deadLetter: {
-      title: 'A record that could not be read',
-      message:
-        'Received: {{time}}. It is kept, but is not in the books on this device. Update the app, and it is read again.',
-    },
-  },
   errors: {
     invalidPairingCode: 'This code is incomplete or mistyped. Check it against the main device.',
     pairingCodeExpired: 'This code was used or has expired. Show a new one on the main device.',

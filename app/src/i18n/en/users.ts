@@ -104,6 +104,7 @@ export const users = {
       recoveryCodeChange: 'New recovery code',
       devicePairing: 'Device paired',
       deviceRevocation: 'Device removed',
+      reviewDismissal: 'Reviewed and left',
     },
     sentences: {
       correction: 'Document {{subject, ltr}} was corrected, and {{replacementNumber, ltr}} replaces it. {{reason}}',
@@ -129,6 +130,7 @@ export const users = {
       recoveryCodeChange: 'The recovery code was replaced with a new one.',
       devicePairing: 'Device {{subject, ltr}} was paired with the shop.',
       deviceRevocation: 'Device {{subject, ltr}} was removed from the shop.',
+      reviewDismissal: 'Reviewed and left as it is: {{subject}}',
     },
     userChanges: {
       created: '{{subject}} was added with the role {{role}}.',

@@ -2,7 +2,7 @@ import type { GuideArticle } from '../article';
 
 export const syncProblems: GuideArticle = {
   id: 'syncProblems',
-  screens: ['SyncExceptions', 'SyncConflicts', 'Sync'],
+  screens: ['NeedsReview', 'SyncConflicts', 'Sync'],
   ar: {
     title: 'توقف المزامنة واختلاف البيانات بين الأجهزة',
     keywords: [

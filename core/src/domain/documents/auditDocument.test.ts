@@ -51,6 +51,7 @@ const RELEASED_EVENTS = [
   { event: 'lockDateChange', details: {} },
   { event: 'restore', details: {} },
   { event: 'devicePairing', details: {} },
+  { event: 'reviewDismissal', details: {} },
   { event: 'deviceRevocation', details: {} },
 ];
 

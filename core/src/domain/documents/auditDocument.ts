@@ -99,6 +99,7 @@ export const auditSchema = z.discriminatedUnion('event', [
   }),
   eventSchema.extend({ event: z.literal('settingsChange'), details: settingsChangeSchema }),
   eventSchema.extend({ event: z.literal('rateChange'), details: rateChangeSchema }),
+  eventSchema.extend({ event: z.literal('reviewDismissal'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('yearClose'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('yearReopen'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('lockDateChange'), details: noDetailsSchema }),

@@ -1,17 +1,10 @@
 import type { NotNull } from 'kysely';
 import { z } from 'zod';
 import { toSqlList, withIndex, type Db } from '../../database';
-import {
-  getDocumentEffects,
-  hasDocumentType,
-  idSchema,
-  RETURN_TYPES,
-  type IsoDate,
-  type PostedDocument,
-} from '../../domain';
-import { defineCommand, listLocalValues, removeLocalValue, saveLocalValue, type WriteContext } from '../framework';
+import { getDocumentEffects, hasDocumentType, RETURN_TYPES, type IsoDate, type PostedDocument } from '../../domain';
+import { listLocalValues, saveLocalValue, type WriteContext } from '../framework';
 
-// Documents are flagged when they arrive, so that listing the sync exceptions does not scan all documents.
+// Documents are flagged when they arrive, so that listing the review entries does not scan all documents.
 
 type Flag = 'closedPeriod' | 'returnedOnSeveralDevices';
 
@@ -63,10 +56,3 @@ export async function flagReceivedDocuments(
 export function listFlaggedDocumentIds(db: Db, flag: Flag): Promise<string[]> {
   return listLocalValues(db, getFlagId(flag, ''), z.string());
 }
-
-/** Takes a document that arrived for a closed period off the list of exceptions. It stays in the books. */
-export const acceptLateDocument = defineCommand({
-  permission: 'sync.manage',
-  inputSchema: z.object({ documentId: idSchema }),
-  run: (context, { documentId }) => removeLocalValue(context, getFlagId('closedPeriod', documentId)),
-});

@@ -38,7 +38,7 @@ export {
   type SyncDevice,
   type SyncOverview,
 } from './devices';
-export { acceptLateDocument, flagReceivedDocuments, listFlaggedDocumentIds } from './flaggedDocuments';
+export { flagReceivedDocuments, listFlaggedDocumentIds } from './flaggedDocuments';
 export {
   addPeer,
   calculateRevocationProof,
@@ -62,7 +62,6 @@ export {
 } from './reappliedChangeStorage';
 export type { FieldDifference } from './recordDifferences';
 export { separateCashRegisters } from './sharedRegisters';
-export { countSyncReviews, listSyncExceptions, type SyncException } from './syncExceptions';
 export {
   getEpoch,
   getSyncRole,

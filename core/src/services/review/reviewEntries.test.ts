@@ -7,8 +7,7 @@ import { syncDevices } from '../../../test/syncFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { bounceCheque } from '../cheques';
 import { saveLockDate } from '../fiscalYears';
-import { acceptLateDocument } from './flaggedDocuments';
-import { countSyncReviews, listSyncExceptions } from './syncExceptions';
+import { countReviews, dismissReviewEntry, listReviewEntries } from './reviewEntries';
 
 /** Both devices return `quantity` of a sale of four while they are offline. */
 async function returnOnBothDevices({ host, client, sellItem }, quantity: string) {
@@ -26,8 +25,8 @@ it('lists a batch that two devices oversold', async () => {
 
   await syncDevices(client);
 
-  expect(await listSyncExceptions(host)).toMatchObject([
-    { type: 'negativeBatch', itemName: 'Water', quantityThousandths: -3000 },
+  expect(await listReviewEntries(host)).toMatchObject([
+    { kind: 'negativeBatch', itemName: 'Water', quantityThousandths: -3000 },
   ]);
 });
 
@@ -39,8 +38,8 @@ it('lists a barcode that two devices created', async () => {
 
   await syncDevices(client);
 
-  expect(await listSyncExceptions(host)).toMatchObject([
-    { type: 'duplicateBarcode', itemName: 'Black tea', otherItemName: 'Tea' },
+  expect(await listReviewEntries(host)).toMatchObject([
+    { kind: 'duplicateBarcode', itemName: 'Black tea', otherItemName: 'Tea' },
   ]);
 });
 
@@ -49,17 +48,17 @@ it('lists an invoice whose returns on two devices exceed it', async () => {
 
   await returnOnBothDevices(shop, '3');
 
-  expect(await listSyncExceptions(shop.client)).toMatchObject([{ type: 'excessReturn', number: 'M-S-1' }]);
+  expect(await listReviewEntries(shop.client)).toMatchObject([{ kind: 'excessReturn', number: 'M-S-1' }]);
 });
 
 it('no longer lists an excess return after its lastReturnId is voided', async () => {
   const shop = await createSyncedShop();
   await returnOnBothDevices(shop, '3');
-  const [{ lastReturnId }] = await listSyncExceptions(shop.client);
+  const [{ lastReturnId }] = await listReviewEntries(shop.client);
 
   await addVoid(shop.client, lastReturnId);
 
-  expect(await listSyncExceptions(shop.client)).toEqual([]);
+  expect(await listReviewEntries(shop.client)).toEqual([]);
 });
 
 it('does not list returns on two devices that stay within the invoice', async () => {
@@ -67,7 +66,7 @@ it('does not list returns on two devices that stay within the invoice', async ()
 
   await returnOnBothDevices(shop, '2');
 
-  expect(await listSyncExceptions(shop.host)).toEqual([]);
+  expect(await listReviewEntries(shop.host)).toEqual([]);
 });
 
 describe('an invoice that was paid on two devices', () => {
@@ -85,7 +84,7 @@ describe('an invoice that was paid on two devices', () => {
   it('is listed with the excess', async () => {
     const { host } = await payOnBothDevices();
 
-    expect(await listSyncExceptions(host)).toMatchObject([{ type: 'excessPayment', number: 'M-S-1', amount: 4000 }]);
+    expect(await listReviewEntries(host)).toMatchObject([{ kind: 'excessPayment', number: 'M-S-1', amount: 4000 }]);
   });
 
   it('is no longer listed after the excess is refunded', async () => {
@@ -93,7 +92,7 @@ describe('an invoice that was paid on two devices', () => {
 
     await createDebtFixtures(host, partyId).addPayment('4000');
 
-    expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listReviewEntries(host)).toEqual([]);
   });
 });
 
@@ -110,19 +109,44 @@ describe('a sale that arrives for a closed period', () => {
   it('is listed', async () => {
     const { host } = await syncLateSale();
 
-    expect(await listSyncExceptions(host)).toMatchObject([{ type: 'closedPeriod', number: 'A-S-1' }]);
+    expect(await listReviewEntries(host)).toMatchObject([{ kind: 'closedPeriod', number: 'A-S-1' }]);
   });
 
-  it('is no longer listed after the owner accepts it', async () => {
+  it('is no longer listed after the owner dismisses it', async () => {
     const { host, sale } = await syncLateSale();
 
-    await acceptLateDocument(host, { documentId: sale.id });
+    await dismissReviewEntry(host, { kind: 'closedPeriod', key: sale.id, subject: '' });
 
-    expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listReviewEntries(host)).toEqual([]);
   });
 });
 
-it('counts the exceptions and the conflicting edits', async () => {
+describe('a dismissed entry', () => {
+  async function dismissOversoldBatch() {
+    const shop = await createSyncedShop();
+    await shop.sellItem(shop.host, '13');
+    const [entry] = await listReviewEntries(shop.host);
+    await dismissReviewEntry(shop.host, { ...entry, subject: 'Water' });
+    await syncDevices(shop.client);
+    return shop;
+  }
+
+  it('is not listed on another device', async () => {
+    const { client } = await dismissOversoldBatch();
+
+    expect(await listReviewEntries(client)).toEqual([]);
+  });
+
+  it('is listed again when its figure changes', async () => {
+    const { client, sellItem } = await dismissOversoldBatch();
+
+    await sellItem(client, '1');
+
+    expect(await listReviewEntries(client)).toMatchObject([{ kind: 'negativeBatch', quantityThousandths: -4000 }]);
+  });
+});
+
+it('counts the entries and the conflicting edits', async () => {
   const { host, client, item, sellItem } = await createSyncedShop();
   await sellItem(host, '7');
   await sellItem(client, '6');
@@ -131,7 +155,7 @@ it('counts the exceptions and the conflicting edits', async () => {
 
   await syncDevices(client);
 
-  expect(await countSyncReviews(host)).toEqual({ exceptionCount: 1, conflictCount: 1 });
+  expect(await countReviews(host)).toEqual({ entryCount: 1, conflictCount: 1 });
 });
 
 it('counts no overselling in a shop with one device', async () => {
@@ -139,7 +163,7 @@ it('counts no overselling in a shop with one device', async () => {
 
   await addSale(session, [{ itemId: (await addItem(session)).id, quantity: '1' }]);
 
-  expect(await countSyncReviews(session)).toEqual({ exceptionCount: 0, conflictCount: 0 });
+  expect(await countReviews(session)).toEqual({ entryCount: 0, conflictCount: 0 });
 });
 
 describe('a cheque with an outcome on each device', () => {
@@ -160,8 +184,8 @@ describe('a cheque with an outcome on each device', () => {
 
     await syncDevices(client);
 
-    expect(await listSyncExceptions(host)).toMatchObject([
-      { type: 'chequeOutcome', number: 'A-CH-1', effectiveNumber: 'M-PV-1' },
+    expect(await listReviewEntries(host)).toMatchObject([
+      { kind: 'chequeOutcome', number: 'A-CH-1', effectiveNumber: 'M-PV-1' },
     ]);
   });
 
@@ -172,7 +196,7 @@ describe('a cheque with an outcome on each device', () => {
 
     await addVoid(host, bounce.id);
 
-    expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listReviewEntries(host)).toEqual([]);
   });
 
   it('is not listed when both devices recorded a bounce', async () => {
@@ -181,6 +205,6 @@ describe('a cheque with an outcome on each device', () => {
 
     await syncDevices(client);
 
-    expect(await listSyncExceptions(host)).toEqual([]);
+    expect(await listReviewEntries(host)).toEqual([]);
   });
 });

@@ -1,0 +1,1 @@
+export { reviewScreens, type ReviewRoutes } from './routes';

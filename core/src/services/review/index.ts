@@ -1,0 +1,2 @@
+export { countReviews, dismissReviewEntry, listReviewEntries, repairReviewEntry } from './reviewEntries';
+export type { ReviewEntry, ReviewKindName } from './reviewKinds';

@@ -1,0 +1,33 @@
+import { chequeOutcome } from './kinds/chequeOutcome';
+import { closedPeriod } from './kinds/closedPeriod';
+import { deadLetter } from './kinds/deadLetter';
+import { duplicateBarcode } from './kinds/duplicateBarcode';
+import { excessPayment } from './kinds/excessPayment';
+import { excessReturn } from './kinds/excessReturn';
+import { negativeBatch } from './kinds/negativeBatch';
+import type { KeyedEntry, ReviewKind } from './reviewKind';
+
+/** In the order of the list, which puts a cause before what it can cause. */
+const REVIEW_KINDS = {
+  deadLetter,
+  excessReturn,
+  chequeOutcome,
+  excessPayment,
+  closedPeriod,
+  duplicateBarcode,
+  negativeBatch,
+};
+
+export type ReviewKindName = keyof typeof REVIEW_KINDS;
+
+export const REVIEW_KIND_NAMES = Object.keys(REVIEW_KINDS) as ReviewKindName[];
+
+type EntryFields<Name extends ReviewKindName> = Awaited<ReturnType<(typeof REVIEW_KINDS)[Name]['listEntries']>>[number];
+
+export type ReviewEntry<Name extends ReviewKindName = ReviewKindName> = {
+  [Kind in Name]: EntryFields<Kind> & { kind: Kind };
+}[Name];
+
+export function getReviewKind(name: ReviewKindName): ReviewKind<KeyedEntry> {
+  return REVIEW_KINDS[name];
+}
