@@ -19,6 +19,12 @@ const STATED_COLUMNS = ['details', 'costValue', 'costThousandths'];
 type TableRow = Record<string, unknown>;
 const BUSINESS_TYPES: readonly string[] = BUSINESS_DOCUMENT_TYPES;
 
+function isFigure(tableName: string, row: TableRow): boolean {
+  // A `countAdjustment` changes no stock itself, and its ID sorts it before or after its count.
+  if (tableName === 'stock_moves') return row['kind'] !== 'countAdjustment';
+  return tableName !== 'daily_document_totals' || BUSINESS_TYPES.includes(String(row['type']));
+}
+
 /** Every figure of the books, as text. A document's ID is replaced by its type and position, which its versions share. */
 export async function readFigures(db: Db) {
   const documents = await db.selectFrom('documents').selectAll().execute();
@@ -31,10 +37,8 @@ export async function readFigures(db: Db) {
   const figures: Record<string, string[]> = { documents: effectiveDocuments.sort() };
   for (const tableName of PROJECTION_TABLE_NAMES.filter((name) => !DOCUMENT_LOG_TABLES.includes(name))) {
     const { rows } = await sql<TableRow>`SELECT * FROM ${sql.table(tableName)}`.execute(db);
-    const isCounted = (row: TableRow) =>
-      tableName !== 'daily_document_totals' || BUSINESS_TYPES.includes(String(row['type']));
     figures[tableName] = rows
-      .filter(isCounted)
+      .filter((row) => isFigure(tableName, row))
       .map((row) => toText(omit(row, STATED_COLUMNS)))
       .sort();
   }

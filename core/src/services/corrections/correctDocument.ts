@@ -95,7 +95,7 @@ async function writeCorrection(
     moneyAnswer,
     target.status === 'voided' ? [] : await listCashTimeChanges(db, original, replacement),
   );
-  await settleAfterVoids(context, [original]);
+  await settleAfterVoids(context, [original], replacement);
   const details = { replacementNumber: replacement.number ?? '', reason };
   await writeAuditEvent(context, { ...buildAuditSubject(original), event: 'correction', details });
   return { ...target, replacement, moneyDifference };

@@ -68,10 +68,11 @@ export function writeVoid(
 export async function settleAfterVoids(
   context: CommandContext,
   voidedDocuments: readonly PostedDocument[],
+  replacement?: PostedDocument,
 ): Promise<void> {
   for (const document of voidedDocuments) {
     await reallocatePartyCredit(context, document);
-    await keepCostOfVoidedReceipts(context, document);
+    await keepCostOfVoidedReceipts(context, document, replacement);
   }
   await writeOffExchangeResidues(context);
 }

@@ -11,9 +11,9 @@ import {
   SALE_TYPES,
   sumQuantities,
   type CountQuestion,
+  type MoveTime,
   type PostedDocument,
   type ShelfChange,
-  type ShelfCount,
   type ShelfDocument,
   type ShelfQuestion,
   type StockCountAdjustment,
@@ -89,7 +89,7 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
   });
 }
 
-function getQuestionKey(location: StockLocation, { hlc }: ShelfCount): string {
+function getQuestionKey(location: StockLocation, { hlc }: MoveTime): string {
   return `${getLocationKey(location)}/${hlc}`;
 }
 
@@ -119,6 +119,24 @@ async function describeQuestion(
   };
 }
 
+/**
+ * The original's adjustments of counts that this device does not have, such as a voided one or another device's draft.
+ * They still hold where the replacement moves the same goods on the same date.
+ */
+function listKeptAdjustments(
+  { original, document }: Versions,
+  changes: readonly LocatedChange[],
+): StockCountAdjustment[] {
+  if (!original?.stockCountAdjustments || original.businessDate !== document?.businessDate) return [];
+  const [oldGoods, newGoods] = [indexShelfDocument(original), indexShelfDocument(document)];
+  const knownKeys = new Set(changes.flatMap((change) => change.counts.map((count) => getQuestionKey(change, count))));
+  return original.stockCountAdjustments.filter((adjustment) => {
+    const key = getLocationKey(adjustment);
+    const isKnown = knownKeys.has(getQuestionKey(adjustment, adjustment.countedAt));
+    return !isKnown && isEqual(oldGoods.getAt(key).batches, newGoods.getAt(key).batches);
+  });
+}
+
 /** The keys of the `questions` whose goods the count did not see. */
 function requireUncountedKeys(approvals: CountAnswers, questions: CountQuestion[]): readonly string[] {
   const usualKeys = questions.filter(({ isUsuallyCounted }) => !isUsuallyCounted).map(({ key }) => key);
@@ -144,7 +162,7 @@ export async function askAboutCounts(
   const isCountedByKey = new Map<string, boolean>();
   for (;;) {
     const questions: CountQuestion[] = [];
-    const adjustments: StockCountAdjustment[] = [];
+    const adjustments = listKeptAdjustments(versions, changes);
     for (const change of changes) {
       const { itemId, warehouseId } = change;
       const plan = planCountAdjustments(change, (count) => isCountedByKey.get(getQuestionKey(change, count)));

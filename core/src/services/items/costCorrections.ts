@@ -170,10 +170,19 @@ export async function applyEditedCost(context: CommandContext, item: Item): Prom
   if (plan) await postDocument(context, 'costCorrection', plan.fields);
 }
 
-/** Call after `voided` stopped counting. Goods that it supplied and that were sold keep its cost, if they have no other. */
-export async function keepCostOfVoidedReceipts(context: CommandContext, voided: PostedDocument): Promise<void> {
+/**
+ * Call after `voided` stopped counting. Goods that it supplied and that were sold keep its cost, if they have no other
+ * and `replacement` does not supply them.
+ */
+export async function keepCostOfVoidedReceipts(
+  context: CommandContext,
+  voided: PostedDocument,
+  replacement?: PostedDocument,
+): Promise<void> {
+  const suppliedItemIds = new Set(replacement && listStockMoves(replacement).map(({ itemId }) => itemId));
   const receipts = listStockMoves(voided).filter(
-    ({ kind, unitCost }) => (kind === 'purchase' || kind === 'opening') && unitCost.value > 0,
+    ({ itemId, kind, unitCost }) =>
+      (kind === 'purchase' || kind === 'opening') && unitCost.value > 0 && !suppliedItemIds.has(itemId),
   );
   if (receipts.length === 0) return;
   const receiptByItem = new Map(receipts.map((move) => [move.itemId, move]));
