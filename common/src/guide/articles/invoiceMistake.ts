@@ -23,20 +23,21 @@ export const invoiceMistake: GuideArticle = {
       'قائمة غلط',
     ],
     body: [
-      'الفاتورة المحفوظة لا تُعدَّل ولا تُحذف، بل تُلغى وتصدر بدلها فاتورة صحيحة. وكذلك السندات والمصاريف.',
+      'التصحيح يغيّر ما تغيّره أنت فقط، ويبقي التاريخ والخصم والدفعات كما هي. ويصلح للسندات والمصاريف أيضاً.',
       {
         steps: [
-          'افتح الفاتورة من «الفواتير» واضغط «خيارات أخرى».',
-          'اختر «إلغاء وإعادة إصدار» لتصححها، أو «إلغاء المستند» إن لم ترد بديلاً عنها.',
-          'اكتب «سبب الإلغاء» واضغط «تأكيد الإلغاء».',
-          'صحّح النسخة التي تُفتح لك واحفظها، فتأخذ رقماً جديداً.',
+          'افتح الفاتورة من «الفواتير» واضغط «خيارات أخرى» ثم «تصحيح».',
+          'غيّر الخطأ، وتابع إلى «معاينة التصحيح».',
+          'راجع «ما الذي سيتغير» و«أثر التصحيح» في المخزون والنقد والديون.',
+          'إن تغيّر المبلغ المدفوع فاختر: هل يُسوّى الفرق الآن، أم سُجّل خطأً من البداية.',
+          'اضغط «اعتماد التصحيح»، فتأخذ الفاتورة رقماً جديداً.',
         ],
       },
-      'يزول أثر الفاتورة من المخزون والصندوق والديون بتاريخها الأصلي، ولا رجوع عن الإلغاء. تبقى ظاهرة بعلامة «ملغى» مع اسم من ألغاها.',
-      'إن كان عليها مرتجع فألغِ المرتجع أولاً. ولا يُلغى مستند في فترة مقفلة. أما إن أعاد الزبون البضاعة فعلاً فسجّل مرتجعاً.',
+      'للفاتورة المكررة أو التي لم تحدث اختر «إلغاء المستند»، واكتب «سبب الإلغاء» واضغط «تأكيد الإلغاء». يزول أثرها بتاريخها الأصلي، وتبقى ظاهرة بعلامة «ملغى».',
+      'إن كان عليها مرتجع فألغِه قبل إلغائها أو تغيير الصنف المُرجَع. ولا يُصحَّح مستند في فترة مقفلة. أما إن أعاد الزبون البضاعة فعلاً فسجّل مرتجعاً.',
       {
         access:
-          'للمالك والمدير، أو بصلاحية «إلغاء المستندات». ويلغي الكاشير فاتورة باعها في ورديته المفتوحة بعد «موافقة المدير».',
+          'للمالك والمدير، أو بصلاحية «إلغاء المستندات». ويصحّح الكاشير أو يلغي فاتورة باعها في ورديته المفتوحة بعد «موافقة المدير».',
       },
     ],
   },
@@ -57,20 +58,21 @@ export const invoiceMistake: GuideArticle = {
       'saved sale',
     ],
     body: [
-      'A saved invoice is never edited or deleted. You void it and issue a correct one. The same goes for vouchers and expenses.',
+      'A correction changes only what you change. The date, the discount and the payments stay. Vouchers and expenses are corrected in the same way.',
       {
         steps: [
-          'Open the invoice from “Invoices” and tap “More actions”.',
-          'Choose “Void and reissue” to correct it, or “Void” if it needs no replacement.',
-          'Type the “Reason” and tap “Void document”.',
-          'Correct the copy that opens and save it. It gets a new number.',
+          'Open the invoice from “Invoices”, tap “More actions” and choose “Correct”.',
+          'Change what is wrong, and go on to “Preview the correction”.',
+          'Read “What will change” and the “Effect of the correction” on stock, cash and debts.',
+          'If the amount paid changes, say whether the difference changes hands now or was only recorded wrongly.',
+          'Tap “Approve the correction”. The invoice gets a new number.',
         ],
       },
-      'The invoice’s effect on stock, cash and debts is cancelled on its original date, and this cannot be undone. It stays visible, marked “Voided”, with the name of who voided it.',
-      'If it has a return, void the return first. A document in a closed period cannot be voided. If the customer really brought goods back, record a return instead.',
+      'For an invoice that was entered twice or never happened, choose “Void”, type the “Reason” and tap “Void document”. Its effect is cancelled on its original date, and it stays visible, marked “Voided”.',
+      'If it has a return, void that before you void the invoice or change the returned item. A document in a closed period cannot be corrected. If the customer really brought goods back, record a return instead.',
       {
         access:
-          'For the owner and managers, or with the permission “Void documents”. A cashier can void a sale of their own open shift with “Manager approval”.',
+          'For the owner and managers, or with the permission “Void documents”. A cashier can correct or void a sale of their own open shift with “Manager approval”.',
       },
     ],
   },
