@@ -135,6 +135,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     listCheques: buildSearches({ direction: 'in', list: 'outstanding' }),
     listCountDifferences: searches,
     listCountedItems: [{}],
+    listOffsetFigures: [partyId],
     listCurrenciesOnDate: [today],
     listDebts: buildSearches({ direction: 'in' }),
     listDocuments: [

@@ -90,10 +90,13 @@ it('revalues more later sales than one page holds', async () => {
 it('recalculates the differences of counts that are on different pages', async () => {
   const { session, itemId } = await createShopWithItem();
   await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '100' }]);
+  const otherDevice = await addDevice(session);
   await addCount(session, itemId, [buildEntry('900')]);
   await addPageOfSales(session, itemId);
   await addCount(session, itemId, [buildEntry('250')]);
-  await addPurchase(session, [{ itemId, quantity: '1000', unitPrice: '100' }], { businessDate: '2027-03-15' });
+  await addPurchase(otherDevice, [{ itemId, quantity: '1000', unitPrice: '100' }], { businessDate: '2027-03-15' });
+
+  await copyMissingData(otherDevice, session);
 
   expect(await readAccountTotals(session)).toMatchObject({ stockLosses: 115_000, inventory: 25_000 });
 });

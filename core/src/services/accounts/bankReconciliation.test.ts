@@ -127,9 +127,9 @@ it('copies a voided reconciliation into the draft', async () => {
   const { id } = await reconcileStatement(owner, book, '42000');
   await addVoid(owner, id);
 
-  await copyReconciliationToDraft(owner, id);
+  const draftKey = await copyReconciliationToDraft(owner, id);
 
-  expect(await getReconciliationState(owner, book)).toMatchObject({
+  expect(await getReconciliationState(owner, draftKey)).toMatchObject({
     statementBalance: '42000',
     clearedBalance: 42_000,
   });

@@ -51,6 +51,7 @@ it('records the reason, the user and the time', async () => {
 
   expect(await findVoidDetails(session, sale.id)).toEqual({
     reason: 'Entered twice',
+    replacement: null,
     userName: 'Huda',
     postedAt: Date.parse('2027-04-16T07:00Z'),
   });

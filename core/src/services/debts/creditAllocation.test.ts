@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { offsetPartyDebts } from '.';
+import { listOffsetFigures, offsetPartyDebts } from '.';
 import { addDebtParty, createDebtFixtures } from '../../../test/debtFixtures';
 import { addCurrency, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';

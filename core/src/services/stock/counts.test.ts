@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { addCorrection } from '../../../test/correctionFixtures';
 import {
   addItem,
   addPurchase,
@@ -329,8 +330,8 @@ it('reissues a voided count at its original time', async () => {
   await addSale(session, [{ itemId, quantity: '3' }]);
   await addVoid(session, draft.id);
 
-  await startCountCorrection(session, draft.id);
-  await postCount(session, await findCountProgress(session));
+  const input = await startCountCorrection(session, draft.id);
+  await addCorrection(session, { documentId: draft.id, command: postCount, input });
 
   expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 5000 }]);
 });

@@ -7,6 +7,7 @@ import {
   postWriteOff,
   saveOutboundDraft,
 } from '.';
+import { correctWith } from '../../../test/correctionFixtures';
 import { addItem, addPurchase, addSale, addVoid, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { addWarehouse, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
@@ -57,7 +58,7 @@ describe('opening stock', () => {
     await addSale(session, [{ itemId: input.itemId, quantity: '3' }]);
     await addVoid(session, 'opening');
 
-    await postOpeningStock(session, { ...input, id: 'reissue', cost: '600', sourceDocumentId: 'opening' });
+    await correctWith(session, 'opening', postOpeningStock, { ...input, cost: '600' });
 
     expect(await readAccountTotals(session)).toMatchObject({ costOfGoodsSold: 1800, inventory: 4200 });
   });
