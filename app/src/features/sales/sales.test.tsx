@@ -221,7 +221,9 @@ describe('payment', () => {
     await pressButton('Ali');
     await pressButton('Due date');
     await pressButton('In a week');
-    await completeSale();
+    await pressButton('Save');
+    await pressButton('Continue');
+    await screen.findByText('Ready to sell');
 
     expect(await readSaleRow()).toMatchObject({ title: 'Ali', businessDate: '2027-04-10', dueDate: '2027-04-17' });
   });
