@@ -27,7 +27,7 @@ async function openYesterdaysSale(input = {}) {
 
 async function previewEightPieces() {
   await openCorrection('Sale M-S-1');
-  await pressButton('Water');
+  await pressButton(/^Discount 10%/);
   await fillField('Quantity', '8');
   await pressButton('Done');
   await pressButton('Pay');
@@ -74,7 +74,7 @@ it('voids nothing if the user goes back and discards the correction', async () =
   await pressButton('Back');
   await pressButton('Back');
   await pressButton('Back');
-  await pressButton('Discard');
+  await pressButton('Discard changes');
 
   await screen.findByText('By Omar');
   expect(await readAccountTotals(session)).toMatchObject({ sales: -90_000 });
@@ -156,7 +156,7 @@ it('corrects a counted quantity at the time of the count', async () => {
 
   await pressButton('Water');
   await fillField('Quantity (piece)', '20');
-  await pressButton('Save');
+  await pressButton('Save quantity');
   await pressButton(/^Review/);
   await approveCorrection();
 

@@ -2,7 +2,7 @@ import type { GuideArticle } from '../article';
 
 export const invoiceMistake: GuideArticle = {
   id: 'invoiceMistake',
-  screens: ['DocumentDetail', 'Invoices'],
+  screens: ['DocumentDetail', 'Invoices', 'CorrectionPreview'],
   ar: {
     title: 'تصحيح خطأ في فاتورة أو سند',
     keywords: [

@@ -73,6 +73,7 @@ it('asks for a missing cost in the review of a count', async () => {
   await openWater();
   await pressButton('More actions');
   await pressButton('Count this item');
+  await pressButton('Start counting');
   await fillField('Quantity (piece)', '10');
   await pressButton('Save quantity');
   await pressButton('Review differences');
