@@ -27,6 +27,7 @@ it('check 8: a scanned invoice with two linked lines and a new item becomes a po
   await pressButton('Save purchase');
   await screen.findByText('Invoice total');
   await pressButton('Save purchase');
+  await pressButton('Yes, keep the balance');
   await pressButton('View invoice');
 
   await expectValue('Basmati rice 5 kg', '75,000');

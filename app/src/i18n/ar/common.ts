@@ -95,6 +95,11 @@ export const common = {
   documentTypes: { void: 'إلغاء', audit: 'قيد مراقبة', periodLock: 'إقفال فترة' },
   questions: {
     enteredCostWrong: { title: 'هل كانت الكلفة السابقة خطأ؟', yes: 'نعم، صحّحها', no: 'لا، تغيّرت الكلفة الآن' },
+    openingIncludesMoney: {
+      title: 'هل الرصيد الافتتاحي يشمل هذا المبلغ؟',
+      yes: 'نعم، أبقِ الرصيد كما هو',
+      no: 'لا، غيّر الرصيد',
+    },
     cashCountedSince: { title: 'هل تحرّك النقد قبل عدّ الصندوق؟', yes: 'نعم، قبل العدّ', no: 'لا، بعد العدّ' },
   },
   errors: {
@@ -120,6 +125,8 @@ export const common = {
       'هذا المستند أقدم من الرصيد الافتتاحي {{number, ltr}} المؤرخ {{date, ltr}}. إن كان ذلك الرصيد يشمله فسيُحسب مرتين، وإن كان الرصيد أقدم في الحقيقة فصحّح تاريخه.',
     dateImplausible: 'تاريخ هذا المستند {{date, ltr}}، واليوم هو {{today, ltr}}. تأكد من السنة.',
     dueDateImplausible: 'موعد الاستحقاق {{dueDate, ltr}}، وتاريخ المستند {{businessDate, ltr}}. تأكد من السنة.',
+    openingIncludesMoney:
+      'هذا المستند أقدم من الرصيد الافتتاحي {{number, ltr}} المؤرخ {{date, ltr}}. إن كتبت فيه ما كان عندك في ذلك اليوم فهو يشمله.',
     cashCountedSince:
       'عُدّ الصندوق بتاريخ {{date, ltr}} الساعة {{time, ltr}}. إن تحرّك هذا النقد قبل ذلك صُحّح به عجز ذلك العدّ أو زيادته، وبقي رصيد الصندوق كما هو الآن.',
     deviceDateChanged:

@@ -104,6 +104,11 @@ export const common = {
       yes: 'Yes, correct it',
       no: 'No, the cost has changed since',
     },
+    openingIncludesMoney: {
+      title: 'Does the opening balance already include this money?',
+      yes: 'Yes, keep the balance',
+      no: 'No, change the balance',
+    },
     cashCountedSince: {
       title: 'Did the cash move before the count?',
       yes: 'Yes, before the count',
@@ -133,6 +138,8 @@ export const common = {
       'This document is older than opening balance {{number, ltr}}, of {{date, ltr}}. If that balance already includes it, saving counts it twice. If that balance is really older, correct its date.',
     dateImplausible: 'This document is dated {{date, ltr}}, and today is {{today, ltr}}. Check the year.',
     dueDateImplausible: 'The due date is {{dueDate, ltr}}, on a document dated {{businessDate, ltr}}. Check the year.',
+    openingIncludesMoney:
+      'This document is older than opening balance {{number, ltr}}, of {{date, ltr}}. If that is what you had on that day, it includes this money.',
     cashCountedSince:
       'The drawer was counted on {{date, ltr}} at {{time, ltr}}. If this cash moved before then, it corrects the shortage or surplus of that count, and the drawer stays as it is now.',
     deviceDateChanged:

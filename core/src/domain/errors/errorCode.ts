@@ -28,7 +28,7 @@ import type { SyncErrorCode } from './codes/sync';
 import type { UsersErrorCode } from './codes/users';
 
 /** The code of a yes-or-no question. Its title and its two answers are in `questions` of the common texts. */
-export type QuestionCode = 'cashCountedSince' | 'enteredCostWrong';
+export type QuestionCode = 'cashCountedSince' | 'enteredCostWrong' | 'openingIncludesMoney';
 
 /** Each code has a translation in the `errors` section of its area. */
 export type ErrorCode =

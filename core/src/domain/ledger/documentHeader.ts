@@ -59,6 +59,8 @@ export const documentHeaderSchema = z.object({
   stockCountAdjustments: z.array(stockCountAdjustmentSchema).optional(),
   /** The `hlc` of the cash count that found this document's cash before the document was entered. */
   cashCountedAt: counterSchema.optional(),
+  /** Set if the opening balances of a later date already include this document's money. */
+  isInOpeningBalance: z.literal(true).optional(),
 });
 export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
 

@@ -34,8 +34,8 @@ import {
 import { requireCompatibleReturns } from '../invoices';
 import { describeEffects, type CorrectionEffects } from './describeEffects';
 import { listApprovalFigures } from './listApprovalFigures';
-import { bookMoneyDifference, listCashTimeChanges, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
-import { getCorrectableDocument, REQUEST_VOID, type VoidTarget } from './voidRules';
+import { bookMoneyDifference, listMoneyTimeChanges, trackMoneyChanges, type MoneyDifference } from './moneyDifference';
+import { getCorrectableDocument, REQUEST_VOID, requireSameDateAsAdjustments, type VoidTarget } from './voidRules';
 import { settleAfterVoids, startCorrection, writeVoid } from './writeVoid';
 
 /** The command that posts a document of the original's type, such as `postSale`, and its input. */
@@ -86,6 +86,7 @@ async function writeCorrection(
   if (replacement.replaces?.id !== original.id || !canReplaceType(original.type, replacement.type))
     throw new BusinessRuleError('notCorrectable');
   await followCorrectedBatches(correctionContext, original, replacement);
+  await requireSameDateAsAdjustments(db, original, replacement);
   await requireCompatibleReturns(db, original, replacement);
 
   const moneyDifference = await bookMoneyDifference(
@@ -93,7 +94,7 @@ async function writeCorrection(
     replacement,
     await listMoneyChanges(),
     moneyAnswer,
-    target.status === 'voided' ? [] : await listCashTimeChanges(db, original, replacement),
+    target.status === 'voided' ? [] : await listMoneyTimeChanges(db, original, replacement),
   );
   await settleAfterVoids(context, [original], replacement);
   const details = { replacementNumber: replacement.number ?? '', reason };

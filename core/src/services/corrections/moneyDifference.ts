@@ -5,10 +5,10 @@ import { reverseMovement, shopAccountSchema, type MoneyMovement } from '../../do
 import {
   findNextCashCount,
   findOpenShift,
-  getCashTime,
+  getMoneyTime,
   getCurrentDevice,
   getMasterRecord,
-  listCashChanges,
+  listPastChanges,
   restateCashCounts,
   writeDocument,
   type CommandContext,
@@ -51,7 +51,7 @@ async function isInPresent(context: CommandContext, document: PostedDocument, ch
   return (
     change.account.id === (await getCurrentDevice(context)).cashRegisterId &&
     document.shiftId === ((await findOpenShift(db, deviceId))?.id ?? null) &&
-    (await findNextCashCount(db, change, getCashTime(document))) === null
+    (await findNextCashCount(db, change, getMoneyTime(document))) === null
   );
 }
 
@@ -89,14 +89,14 @@ async function postponeChanges(
 }
 
 /** The changes that move the cash of `original` to the time of `replacement`, if the correction has changed that time. */
-export async function listCashTimeChanges(
+export async function listMoneyTimeChanges(
   db: Db,
   original: PostedDocument,
   replacement: PostedDocument,
 ): Promise<PastChange[]> {
-  const newTime = getCashTime(replacement);
-  if (isEqual(getCashTime(original), newTime)) return [];
-  return (await listCashChanges(db, original)).flatMap(({ movement, time }) => [
+  const newTime = getMoneyTime(replacement);
+  if (isEqual(getMoneyTime(original), newTime)) return [];
+  return (await listPastChanges(db, original)).flatMap(({ movement, time }) => [
     { movement: reverseMovement(movement), time },
     { movement, time: newTime },
   ]);
@@ -113,7 +113,7 @@ export async function bookMoneyDifference(
   const needsAnswer = await needsMoneyAnswer(context, cause, changes);
   const isPostponed = needsAnswer && answer === 'settledNow';
   if (isPostponed) await postponeChanges(context, cause, changes);
-  const pastChanges = isPostponed ? [] : changes.map((movement) => ({ movement, time: getCashTime(cause) }));
+  const pastChanges = isPostponed ? [] : changes.map((movement) => ({ movement, time: getMoneyTime(cause) }));
   await restateCashCounts(context, cause, [...timeChanges, ...pastChanges]);
   return { changes, needsAnswer };
 }

@@ -1,4 +1,5 @@
 import { differenceBy } from 'es-toolkit';
+import type { Db } from '../../database';
 import {
   BusinessRuleError,
   canRequestVoid,
@@ -84,4 +85,14 @@ export async function getCorrectableDocument(context: ServiceContext, documentId
     : [];
   for (const companion of companions) await requireRemovableEffects(context, companion);
   return { document, status, companions };
+}
+
+/** A `cashCountAdjustment` is right only on the date of the count or opening balance that it restates. */
+export async function requireSameDateAsAdjustments(
+  db: Db,
+  original: PostedDocument,
+  replacement: PostedDocument,
+): Promise<void> {
+  if (original.businessDate === replacement.businessDate) return;
+  refuseDependents((await loadCompanions(db, original)).filter(({ type }) => type === 'cashCountAdjustment'));
 }

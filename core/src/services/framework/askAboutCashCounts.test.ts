@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addExpense } from '../../../test/accountFixtures';
+import { addAccountOpening, addExpense } from '../../../test/accountFixtures';
 import { correctWith } from '../../../test/correctionFixtures';
-import { addItem, addSale, addVoid, readAccountTotals } from '../../../test/fixtures';
+import { addBankAccount, addItem, addSale, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
+import { postAccountOpening } from '../accounts';
 import { postExpense } from '../expenses';
 import { getShift } from '../shifts';
 import { createId, getCurrentDevice, getMasterRecord } from '.';
@@ -135,4 +136,44 @@ it('keeps the first float when an expense of the day before is entered', async (
   await addExpense(session, { amount: '5000', businessDate: '2027-04-14' });
 
   expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 20000, openingEquity: -25000 });
+});
+
+describe("an expense of 5,000 that precedes a bank's opening balance of 50,000", () => {
+  let opening;
+  let fields;
+
+  beforeEach(async () => {
+    const bank = await addBankAccount(session);
+    opening = await addAccountOpening(session, { accountId: bank.id, amount: '50000' });
+    fields = { accountId: bank.id, businessDate: '2027-04-12' };
+  });
+
+  it('leaves the balance if that includes it', async () => {
+    await addAnsweredExpense(fields, true);
+
+    expect(await readAccountTotals(session)).toMatchObject({ bank: 50000, expenses: 5000 });
+  });
+
+  it('lowers the balance if that does not include it', async () => {
+    await addAnsweredExpense(fields, false);
+
+    expect(await readAccountTotals(session)).toMatchObject({ bank: 45000, expenses: 5000 });
+  });
+
+  it('leaves the balance when it is voided', async () => {
+    const expense = await addAnsweredExpense(fields, true);
+
+    await addVoid(session, expense.id);
+
+    expect(await readAccountTotals(session)).toMatchObject({ bank: 50000, expenses: 0 });
+  });
+
+  it('blocks moving that balance to another date', async () => {
+    await addAnsweredExpense(fields, true);
+    const values = { accountId: fields.accountId, currency: 'IQD', amount: '55000', businessDate: '2027-04-01' };
+
+    await expect(correctWith(session, opening.id, postAccountOpening, values)).rejects.toMatchObject({
+      code: 'voidBlockedByDocument',
+    });
+  });
 });

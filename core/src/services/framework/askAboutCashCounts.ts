@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick, without } from 'es-toolkit';
 import type { Db } from '../../database';
 import {
   getCashDifference,
@@ -9,7 +9,6 @@ import {
   isRecurringExpense,
   SALE_TYPES,
   type DocumentHeader,
-  type MoveTime,
   type PostedDocument,
 } from '../../domain';
 import { shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
@@ -19,21 +18,30 @@ import type { CommandContext } from './context';
 import { getDocument } from './documents';
 import { getMasterRecord } from './masterData';
 import { buildAmountFigure } from './refusalFigures';
-import { CASH_COUNT_TYPES, findRegisterCount, getRestatedCount, isCountOf, type RegisterCount } from './registerCounts';
+import {
+  CASH_COUNT_TYPES,
+  findLaterOpening,
+  findRegisterCount,
+  getRestatedCount,
+  isCountOf,
+  type MoneyTime,
+  type MoneyCount,
+} from './moneyCounts';
 import type { PastChange } from './restateCashCounts';
 
-/** When the cash of `document` moved, in the order of cash counts. */
-export function getCashTime({ businessDate, hlc, cashCountedAt }: DocumentHeader): MoveTime {
-  return { businessDate, hlc: cashCountedAt === undefined ? hlc : cashCountedAt - 1 };
+type MoneyAnswers = Pick<DocumentHeader, 'cashCountedAt' | 'isInOpeningBalance'>;
+
+export function getMoneyTime({ businessDate, hlc, cashCountedAt, isInOpeningBalance }: DocumentHeader): MoneyTime {
+  return { businessDate, hlc: cashCountedAt === undefined ? hlc : cashCountedAt - 1, isInOpeningBalance };
 }
 
-/** What `document` adds to cash registers, and when. */
-export async function listCashChanges(db: Db, document: PostedDocument): Promise<PastChange[]> {
+/** What `document` adds to cash registers and bank accounts, and when. */
+export async function listPastChanges(db: Db, document: PostedDocument): Promise<PastChange[]> {
   const changes: PastChange[] = [];
   for (const { account: type, subledgerId, currency, amount, baseAmount } of listMoneyChanges(document)) {
-    if (type !== 'cashRegister') continue;
+    if (type === 'ownerBox') continue;
     const account = shopAccountSchema.parse(await getMasterRecord(db, 'moneyAccount', subledgerId));
-    changes.push({ movement: { account, currency, amount, baseAmount }, time: getCashTime(document) });
+    changes.push({ movement: { account, currency, amount, baseAmount }, time: getMoneyTime(document) });
   }
   return changes;
 }
@@ -49,7 +57,7 @@ async function isBackdated(context: CommandContext, document: PostedDocument): P
  */
 function findUsualAnswer(
   document: PostedDocument,
-  { count, movement, difference }: { count: RegisterCount; movement: MoneyMovement; difference: number },
+  { count, movement, difference }: { count: MoneyCount; movement: MoneyMovement; difference: number },
   isLikely: boolean,
 ): boolean | null {
   if (isLikely && count.document.businessDate > document.businessDate) return true;
@@ -59,27 +67,15 @@ function findUsualAnswer(
   return isSameDirection && Math.abs(difference) >= Math.abs(movement.amount) ? difference === movement.amount : null;
 }
 
-/**
- * Asks whether the cash of a late document moved before a count that preceded its entry, and returns the document's
- * `cashCountedAt`. A count that matched the books cannot have seen that cash, so it is not asked about.
- */
-export async function askAboutCashCounts(
+/** The `hlc` of the count that saw `movements`. A count that matched the books cannot have, so it is not asked about. */
+async function askWhichCount(
   context: CommandContext,
-  original: PostedDocument | undefined,
   document: PostedDocument,
+  { movements, isLate }: { movements: readonly MoneyMovement[]; isLate: boolean },
 ): Promise<number | undefined> {
   const { db, platform } = context;
-  if (hasDocumentType(document, CASH_COUNT_TYPES) || isRecurringExpense(document)) return undefined;
-  if (original?.businessDate === document.businessDate) {
-    const isSameMoney = isEqual(listMoneyChanges(original), listMoneyChanges(document));
-    if (isSameMoney || original.cashCountedAt !== undefined) return original.cashCountedAt;
-  }
-  let isLikely = await isBackdated(context, document);
-  // A sale of today is entered as its cash moves, so the till reads nothing.
-  if (!isLikely && hasDocumentType(document, SALE_TYPES)) return undefined;
-  const movements = (await listCashChanges(db, document)).map(({ movement }) => movement);
-  if (movements.length === 0) return undefined;
-
+  if (!movements.some(({ account }) => account.type === 'cashRegister')) return undefined;
+  let isLikely = isLate;
   const match = await findRegisterCount(db, { businessDate: document.businessDate, hlc: 0 }, async (count) => {
     const movement = movements.find((other) => isCountOf(count, other));
     if (!movement || count.document.hlc >= document.hlc) return false;
@@ -99,4 +95,50 @@ export async function askAboutCashCounts(
     return requireAnswer(context, 'cashCountedSince', parameters, usualAnswer, figures);
   });
   return match?.document.hlc;
+}
+
+/** The `movements` that the user says an opening balance of a later date already includes. */
+async function askAboutOpenings(
+  context: CommandContext,
+  { businessDate }: PostedDocument,
+  movements: readonly MoneyMovement[],
+): Promise<MoneyMovement[]> {
+  const openings = await Promise.all(movements.map((movement) => findLaterOpening(context.db, movement, businessDate)));
+  const { document } = openings.find((opening) => opening !== null) ?? {};
+  if (!document) return [];
+  const parameters = { number: document.number ?? '', date: document.businessDate };
+  const isIncluded = requireAnswer(context, 'openingIncludesMoney', parameters, true);
+  return isIncluded ? movements.filter((_, index) => openings[index]) : [];
+}
+
+/**
+ * Asks whether the money of a late document moved before an opening balance or a cash count that preceded its entry.
+ * Returns the header fields that hold the answers, or null if it did not.
+ */
+export async function askAboutCashCounts(
+  context: CommandContext,
+  original: PostedDocument | undefined,
+  document: PostedDocument,
+): Promise<MoneyAnswers | null> {
+  if (hasDocumentType(document, [...CASH_COUNT_TYPES, 'accountOpening']) || isRecurringExpense(document)) return null;
+  if (original?.businessDate === document.businessDate) {
+    if (original.cashCountedAt !== undefined || original.isInOpeningBalance)
+      return pick(original, ['cashCountedAt', 'isInOpeningBalance']);
+    if (isEqual(listMoneyChanges(original), listMoneyChanges(document))) return null;
+  }
+  const isLate = await isBackdated(context, document);
+  // A sale of today is entered as its cash moves, so the till reads nothing.
+  if (!isLate && hasDocumentType(document, SALE_TYPES)) return null;
+
+  const movements = (await listPastChanges(context.db, document)).map(({ movement }) => movement);
+  const openingMovements = isLate ? await askAboutOpenings(context, document, movements) : [];
+  const cashCountedAt = await askWhichCount(context, document, {
+    movements: without(movements, ...openingMovements),
+    isLate,
+  });
+  if (openingMovements.length === 0 && cashCountedAt === undefined) return null;
+  return {
+    ...(cashCountedAt !== undefined && { cashCountedAt }),
+    ...(openingMovements.length > 0 && { isInOpeningBalance: true }),
+  };
 }

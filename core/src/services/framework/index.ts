@@ -1,7 +1,6 @@
 export * from './askAboutCashCounts';
 export * from './askAboutCounts';
 export * from './authorization';
-export { getAccountOpeningKey } from './confirmDateAfterOpenings';
 export * from './confirmMoneyMovements';
 export * from './context';
 export * from './defineService';
@@ -16,7 +15,7 @@ export * from './pagination';
 export * from './postDocument';
 export * from './postingDate';
 export * from './refusalFigures';
-export * from './registerCounts';
+export * from './moneyCounts';
 export * from './restateCashCounts';
 export * from './searchPages';
 export * from './shelfCounts';

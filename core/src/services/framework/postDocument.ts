@@ -1,5 +1,5 @@
 import { BusinessRuleError, hasPermission, type DocumentOf, type DocumentType } from '../../domain';
-import { askAboutCashCounts, listCashChanges } from './askAboutCashCounts';
+import { askAboutCashCounts, listPastChanges } from './askAboutCashCounts';
 import { askAboutCounts } from './askAboutCounts';
 import { requireApproval } from './authorization';
 import { confirmDateAfterOpenings } from './confirmDateAfterOpenings';
@@ -41,15 +41,14 @@ export async function postDocument<Type extends DocumentType>(
   }
   const stockCountAdjustments = await askAboutCounts(context, { original: original ?? null, document });
   if (stockCountAdjustments) document.stockCountAdjustments = stockCountAdjustments;
-  const cashCountedAt = await askAboutCashCounts(context, original, document);
-  if (cashCountedAt !== undefined) document.cashCountedAt = cashCountedAt;
+  const moneyAnswers = await askAboutCashCounts(context, original, document);
+  Object.assign(document, moneyAnswers);
   await context.transaction.write('posted_documents', [document]);
   if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   if (isBackdated) await confirmDateAfterOpenings(context, document);
   // A correction has yet to book its money, and its preview shows an overdrawn account.
   if (!context.correction) {
-    if (cashCountedAt !== undefined)
-      await restateCashCounts(context, document, await listCashChanges(context.db, document));
+    if (moneyAnswers) await restateCashCounts(context, document, await listPastChanges(context.db, document));
     await confirmMoneyMovements(context, document);
   }
   if (isBackdated)

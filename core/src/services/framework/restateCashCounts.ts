@@ -1,19 +1,19 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import type { Db } from '../../database';
-import { getCashDifference, type DocumentLink, type MoveTime } from '../../domain';
+import { getCashDifference, type DocumentLink } from '../../domain';
 import { calculateCarryingValue, reverseMovement, type MoneyMovement } from '../../domain/accounts';
 import type { UserWriteContext } from './context';
-import { findNextCashCount, getRestatedCount, type RegisterCount } from './registerCounts';
+import { findNextCashCount, getRestatedCount, type MoneyTime, type MoneyCount } from './moneyCounts';
 import { writeDocument } from './writeDocument';
 
 /** A change of a money account's books at an earlier `time`. */
 export interface PastChange {
   movement: MoneyMovement;
-  time: MoveTime;
+  time: MoneyTime;
 }
 
 interface Adjustment {
-  count: RegisterCount;
+  count: MoneyCount;
   movement: MoneyMovement;
 }
 

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { loadDocuments, toSqlList, type Db } from '../../database';
-import type { CashCount, DocumentOf, MoveTime } from '../../domain';
+import type { CashCount, DocumentHeader, DocumentOf, IsoDate, MoveTime } from '../../domain';
 import type { MoneyMovement } from '../../domain/accounts';
 import { buildCursorFilter, PAGE_LIMIT, PAGE_SIZE, type Cursor } from './pagination';
 
@@ -10,30 +10,33 @@ export const CASH_COUNT_TYPES = ['shiftOpen', 'shiftClose', 'cashReconciliation'
 type CountDocument = DocumentOf<(typeof CASH_COUNT_TYPES)[number]>;
 type CashAdjustment = DocumentOf<'cashCountAdjustment'>;
 
-/** What one document found in one currency of a cash register. */
-export interface RegisterCount extends CashCount {
-  document: CountDocument;
-  cashRegisterId: string;
+/** When a document's money moved, in the order of cash counts. */
+export type MoneyTime = MoveTime & Pick<DocumentHeader, 'isInOpeningBalance'>;
+
+/** What one document found in one currency of a cash register, or what an opening balance says that an account held. */
+export interface MoneyCount extends CashCount {
+  document: CountDocument | DocumentOf<'accountOpening'>;
+  accountId: string;
   differenceAccount: CashAdjustment['differenceAccount'];
 }
 
-function listRegisterCounts(document: CountDocument): RegisterCount[] {
+function listRegisterCounts(document: CountDocument): MoneyCount[] {
   const differenceAccount = 'cashOverAndShort';
   if (document.type === 'cashReconciliation') {
     const { expected, counted, movement } = document;
     const { account, currency, baseAmount: baseDifference } = movement;
-    return [{ document, cashRegisterId: account.id, differenceAccount, currency, expected, counted, baseDifference }];
+    return [{ document, accountId: account.id, differenceAccount, currency, expected, counted, baseDifference }];
   }
   const { cashRegisterId, counts } = document;
-  return counts.map((count) => ({ document, cashRegisterId, differenceAccount, ...count }));
+  return counts.map((count) => ({ document, accountId: cashRegisterId, differenceAccount, ...count }));
 }
 
 /** The first count that `isMatch` accepts, of those with a later `hlc` than `time` and no earlier date. */
 export async function findRegisterCount(
   db: Db,
   time: MoveTime,
-  isMatch: (count: RegisterCount) => boolean | Promise<boolean>,
-): Promise<RegisterCount | null> {
+  isMatch: (count: MoneyCount) => boolean | Promise<boolean>,
+): Promise<MoneyCount | null> {
   let cursor: Cursor | null = null;
   do {
     const query = db
@@ -55,17 +58,43 @@ export async function findRegisterCount(
   return null;
 }
 
-export function isCountOf(count: RegisterCount, { account, currency }: MoneyMovement): boolean {
-  return count.cashRegisterId === account.id && count.currency === currency;
+export function isCountOf(count: MoneyCount, { account, currency }: MoneyMovement): boolean {
+  return count.accountId === account.id && count.currency === currency;
 }
 
-/** The first count of the register and currency of `movement` after `time`. */
-export async function findNextCashCount(
+/** The `deduplicationKey` of an `accountOpening`. */
+export function getAccountOpeningKey(accountId: string, currency: string): string {
+  return `accountOpening:${accountId}:${currency}`;
+}
+
+/** The opening balance of the account and currency of `movement`, if it is dated after `date`. */
+export async function findLaterOpening(
   db: Db,
-  movement: MoneyMovement,
-  time: MoveTime,
-): Promise<RegisterCount | null> {
-  if (movement.account.type !== 'cashRegister') return null;
+  { account, currency }: MoneyMovement,
+  date: IsoDate,
+): Promise<MoneyCount | null> {
+  const query = db
+    .selectFrom('documents')
+    .where('deduplicationKey', '=', getAccountOpeningKey(account.id, currency))
+    .where(sql`+status`, '=', sql.lit('effective'));
+  const [document] = await loadDocuments(query, ['accountOpening']);
+  if (!document || document.businessDate <= date) return null;
+  const { amount: counted, baseAmount: baseDifference } = document.movement;
+  return {
+    document,
+    accountId: account.id,
+    differenceAccount: 'openingEquity',
+    currency,
+    expected: 0,
+    counted,
+    baseDifference,
+  };
+}
+
+/** The first count of the account and currency of `movement` after `time`. */
+export async function findNextCashCount(db: Db, movement: MoneyMovement, time: MoneyTime): Promise<MoneyCount | null> {
+  const opening = time.isInOpeningBalance ? await findLaterOpening(db, movement, time.businessDate) : null;
+  if (opening || movement.account.type !== 'cashRegister') return opening;
   return findRegisterCount(db, time, (count) => isCountOf(count, movement));
 }
 
@@ -94,7 +123,7 @@ export function applyCashAdjustments(count: CashCount, adjustments: readonly Cas
   };
 }
 
-export async function getRestatedCount(db: Db, count: RegisterCount): Promise<CashCount> {
+export async function getRestatedCount(db: Db, count: MoneyCount): Promise<CashCount> {
   const { id } = count.document;
   return applyCashAdjustments(count, (await loadCashAdjustments(db, [id]))[id]);
 }
