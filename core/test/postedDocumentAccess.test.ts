@@ -19,6 +19,7 @@ it('mentions posted_documents only in the services that write, copy or replicate
     'backup/reuseDocumentBlocks.ts',
     'backup/rowBlocks.ts',
     'framework/postDocument.ts',
+    'framework/writeDocument.ts',
     'sync/checkpoints.ts',
   ]);
 });

@@ -7,6 +7,7 @@ import {
   setExternalDirectory,
   storeBackupPassword,
 } from '@retail/core/services/backup';
+import { deleteItem } from '@retail/core/services/items';
 import { BACKUP_PASSWORD, limitDatabaseSize } from '@retail/core/test/backupFixtures';
 import { addItem } from '@retail/core/test/fixtures';
 import { OWNER_PIN } from '@retail/core/test/testShop';
@@ -188,4 +189,14 @@ describe('checking data', () => {
 
     expect(await screen.findByText(/The phone is out of storage/)).toBeVisible();
   });
+});
+
+it('undeletes an item from the list of deleted records', async () => {
+  await deleteItem(session, (await addItem(session, { name: 'Tea' })).id);
+  await launchUnlockedApp(session);
+  await openSettingsEntry('Deleted records');
+
+  await pressButton('Bring back');
+
+  expect(await screen.findByText('Nothing was deleted')).toBeVisible();
 });

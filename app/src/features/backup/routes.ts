@@ -1,9 +1,11 @@
 import type { ReplacedDatabase } from '@retail/core/services/backup';
+import { MANAGE_DELETED_RECORDS } from '@retail/core/services/deletedRecords';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { OpenArchiveScreen } from './archive/OpenArchiveScreen';
 import { BackupPasswordScreen } from './BackupPasswordScreen';
 import { BackupScreen } from './BackupScreen';
 import { CheckDataScreen } from './CheckDataScreen';
+import { DeletedRecordsScreen } from './DeletedRecordsScreen';
 import { RecoveryCodeScreen } from './recovery/RecoveryCodeScreen';
 import { RestoreScreen } from './restore/RestoreScreen';
 import { UndoRestoreScreen } from './restore/UndoRestoreScreen';
@@ -17,6 +19,7 @@ export type BackupRoutes = {
   /** Without `path`, the user picks a file. */
   OpenArchive: { path?: string };
   CheckData: undefined;
+  DeletedRecords: undefined;
 };
 
 const permission = 'backup.manage';
@@ -32,6 +35,16 @@ export const backupScreens: ScreenDefinitions<BackupRoutes> = {
   Restore: { getComponent: () => RestoreScreen, permission },
   UndoRestore: { getComponent: () => UndoRestoreScreen, permission },
   OpenArchive: { getComponent: () => OpenArchiveScreen, permission },
+  DeletedRecords: {
+    getComponent: () => DeletedRecordsScreen,
+    permission: MANAGE_DELETED_RECORDS,
+    menuEntry: {
+      section: 'dataSettings',
+      order: 53,
+      icon: 'delete-restore',
+      getLabel: (t) => t('backup:deleted.title'),
+    },
+  },
   CheckData: {
     getComponent: () => CheckDataScreen,
     permission,

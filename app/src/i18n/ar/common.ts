@@ -114,6 +114,8 @@ export const common = {
     tooManyDecimals: 'عدد الخانات العشرية في هذه العملة لا يزيد على {{decimals}}.',
     wholeAmountRequired: 'أدخل مبلغاً صحيحاً، فهذه العملة بلا كسور.',
     amountTooLarge: 'المبلغ يتجاوز الحد الأقصى، وهو 14 رقماً مع الكسور.',
+    stockValueTooLarge: 'ستتجاوز قيمة مخزون {{itemName}} الحد الأقصى، وهو 14 رقماً. تأكد من الكمية والكلفة.',
+    quantityImplausible: 'كمية {{itemName}} هي {{quantity, ltr}} {{unitName}}. تأكد أنها ليست رقم باركود.',
     quantityTooLarge: 'الكمية تتجاوز الحد الأقصى، وهو مليار.',
     quantityTooPrecise: 'استعمل ثلاث خانات عشرية على الأكثر من أصغر وحدة.',
     permissionDenied: 'ليست لديك صلاحية لهذا. راجع المالك.',

@@ -127,6 +127,10 @@ export const common = {
     tooManyDecimals: 'Use at most {{decimals}} decimal places in this currency.',
     wholeAmountRequired: 'Enter a whole amount. This currency has no decimals.',
     amountTooLarge: 'The amount is over the limit of 14 digits, decimals included.',
+    stockValueTooLarge:
+      'The stock of {{itemName}} would be worth more than the limit of 14 digits. Check its quantity and cost.',
+    quantityImplausible:
+      'The quantity of {{itemName}} is {{quantity, ltr}} {{unitName}}. Check that it is not a barcode.',
     quantityTooLarge: 'The quantity is over the limit of one billion.',
     quantityTooPrecise: 'Use at most three decimal places of the smallest unit.',
     permissionDenied: 'You do not have permission for this. Ask the owner.',

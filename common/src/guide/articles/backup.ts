@@ -2,7 +2,16 @@ import type { GuideArticle } from '../article';
 
 export const backup: GuideArticle = {
   id: 'backup',
-  screens: ['Backup', 'BackupSetup', 'RecoveryCode', 'BackupPassword', 'Restore', 'UndoRestore', 'CheckData'],
+  screens: [
+    'Backup',
+    'BackupSetup',
+    'RecoveryCode',
+    'BackupPassword',
+    'Restore',
+    'UndoRestore',
+    'CheckData',
+    'DeletedRecords',
+  ],
   ar: {
     title: 'النسخ الاحتياطي والاسترجاع وفحص البيانات',
     keywords: ['باك اب', 'باكاب', 'نسخة احتياطية', 'أحفظ البيانات', 'الداتا', 'درايف', 'فلاشة', 'استعادة', 'أسترجع'],
@@ -18,12 +27,13 @@ export const backup: GuideArticle = {
       },
       'للاسترجاع اضغط «استرجاع نسخة احتياطية»، واختر النسخة، واكتب رمز الاسترجاع إن طُلب ثم رمزك السري. تحل النسخة محل كل البيانات الحالية، ويمكنك التراجع من «بيانات محفوظة من قبل الاسترجاع». تشمل النسخة الفواتير المعلّقة ومسودات الشراء والتقارير المجدولة.',
       'إن شككت في رصيد فافتح «فحص البيانات» في «الإعدادات» واضغط «ابدأ الفحص». وإن وُجد خلل فاضغط «إعادة حساب الأرصدة».',
-      { access: 'للمالك وحده.' },
+      'لإعادة صنف أو زبون أو مخزن حُذف خطأً لا تحتاج إلى نسخة: افتح «المحذوفات» في «الإعدادات» واضغط «إعادة».',
+      { access: 'للمالك وحده. ويعيد السجلَّ المحذوف من يملك صلاحية حذفه.' },
     ],
   },
   en: {
     title: 'Backup, restore and checking data',
-    keywords: ['back up', 'save my data', 'copy', 'Google Drive', 'cloud', 'verify'],
+    keywords: ['back up', 'save my data', 'copy', 'Google Drive', 'cloud', 'verify', 'undelete'],
     body: [
       'Your data is only on your devices; we hold no copy. A backup is saved on the phone every day. Sync does not replace backups.',
       {
@@ -36,7 +46,8 @@ export const backup: GuideArticle = {
       },
       'To restore, tap “Restore a backup”, choose the backup, and type the recovery code if asked and then your PIN. It replaces all current data, and you can undo that from “Data kept from before a restore”. A backup includes held sales, purchase drafts and scheduled reports.',
       'If you doubt a balance, open “Check data” in “Settings” and tap “Start the check”. If it finds a fault, tap “Recalculate balances”.',
-      { access: 'For the owner only.' },
+      'An item, a customer or a warehouse that was deleted by mistake needs no backup: open “Deleted records” in “Settings” and tap “Bring back”.',
+      { access: 'For the owner only. Whoever may delete a record can bring it back.' },
     ],
   },
 };

@@ -27,8 +27,11 @@ export class TotalsBuffer {
     const change: TotalsRow = row;
     const key = keyColumns.map((column) => change[column]).join('\0');
     const previous = changes.get(key);
-    for (const column of sumColumns) change[column] = Number(previous?.[column] ?? 0) + sign * Number(change[column]);
-    changes.set(key, change);
+    const getSum = (column: string): number => Number(previous?.[column] ?? 0) + sign * Number(change[column]);
+    // A sum past 2^53 would be rounded, and a void would leave that error behind. SQLite adds a separate row exactly.
+    const canMerge = sumColumns.every((column) => Number.isSafeInteger(getSum(column)));
+    for (const column of sumColumns) change[column] = canMerge ? getSum(column) : sign * Number(change[column]);
+    changes.set(canMerge ? key : `${key}\0${changes.size}`, change);
   }
 
   /** The merged changes that are not zero. */

@@ -2,6 +2,7 @@ export * from './askAboutCashCounts';
 export * from './askAboutCounts';
 export * from './authorization';
 export * from './confirmMoneyMovements';
+export { confirmPlausibleQuantity } from './confirmPlausibleQuantities';
 export * from './context';
 export * from './defineService';
 export * from './documents';

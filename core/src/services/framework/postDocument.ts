@@ -1,10 +1,12 @@
-import { BusinessRuleError, hasPermission, type DocumentOf, type DocumentType } from '../../domain';
+import { BusinessRuleError, hasPermission, listStockMoves, type DocumentOf, type DocumentType } from '../../domain';
 import { askAboutCashCounts, listPastChanges } from './askAboutCashCounts';
 import { askAboutCounts } from './askAboutCounts';
 import { requireApproval } from './authorization';
+import { checkJournalAmounts, checkStockValues } from './checkAmountLimits';
 import { confirmDateAfterOpenings } from './confirmDateAfterOpenings';
 import { confirmMoneyMovements } from './confirmMoneyMovements';
 import { confirmPlausibleDates } from './confirmPlausibleDates';
+import { confirmPlausibleQuantities } from './confirmPlausibleQuantities';
 import type { CommandContext } from './context';
 import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
 import { listTotalFigures } from './refusalFigures';
@@ -18,7 +20,7 @@ import {
   type DocumentFields,
 } from './writeDocument';
 
-/** Numbers, stores and projects a document. Checks its dates, the period lock, later counts and the money accounts that it uses. */
+/** Numbers, stores and projects a document. Checks its amounts and dates, the period lock, later counts and the money accounts that it uses. */
 export async function postDocument<Type extends DocumentType>(
   context: CommandContext,
   type: Type,
@@ -32,6 +34,9 @@ export async function postDocument<Type extends DocumentType>(
   const isBackdated = businessDate < today && businessDate !== original?.businessDate;
 
   const document = await buildDocument(context, type, { ...fields, businessDate });
+  checkJournalAmounts(document);
+  const stockMoves = listStockMoves(document);
+  await confirmPlausibleQuantities(context, stockMoves);
   if (isBackdated && !hasPermission(context.user, 'documents.backdate')) {
     const dateFigure = { label: 'date', before: original?.businessDate ?? today, value: businessDate } as const;
     requireApproval(context, 'backdating', { businessDate }, [
@@ -44,6 +49,7 @@ export async function postDocument<Type extends DocumentType>(
   const moneyAnswers = await askAboutCashCounts(context, original, document);
   Object.assign(document, moneyAnswers);
   await context.transaction.write('posted_documents', [document]);
+  await checkStockValues(context.db, stockMoves);
   if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   if (isBackdated) await confirmDateAfterOpenings(context, document);
   // A correction has yet to book its money, and its preview shows an overdrawn account.

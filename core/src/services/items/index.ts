@@ -12,7 +12,7 @@ export * from './itemGroups';
 export * from './itemLifecycle';
 export * from './itemMovements';
 export * from './itemQueries';
-export { checkPriceLimit } from './itemRules';
+export { checkPriceLimit, confirmRepeatedItemName } from './itemRules';
 export * from './missingCosts';
 export * from './restateDocuments';
 export * from './saveItem';

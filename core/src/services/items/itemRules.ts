@@ -85,7 +85,7 @@ export async function checkBaseUnitName(context: CommandContext, previous: Item,
 }
 
 /** Asks before `item` takes a name that another item has. */
-export async function confirmRepeatedName(context: CommandContext, id: string, name: string): Promise<void> {
+export async function confirmRepeatedItemName(context: CommandContext, id: string, name: string): Promise<void> {
   const otherItem = await context.db
     .selectFrom('items')
     .select(['name', 'isActive'])

@@ -42,7 +42,7 @@ import { redactItemCost } from './itemQueries';
 import {
   checkBaseUnitName,
   checkPriceLimit,
-  confirmRepeatedName,
+  confirmRepeatedItemName,
   isSameName,
   requireUniqueBarcodes,
   requireValidUnits,
@@ -182,7 +182,7 @@ export const saveItem = defineCommand({
   async run(context, input) {
     const previous = await findMasterRecord(context.db, 'item', input.id);
     const item = await writeItem(context, input);
-    if (!previous || !isSameName(previous.name, item.name)) await confirmRepeatedName(context, item.id, item.name);
+    if (!previous || !isSameName(previous.name, item.name)) await confirmRepeatedItemName(context, item.id, item.name);
     if (previous && previous.cost !== item.cost) await applyEditedCost(context, item);
     return redactItemCost(context.user, item);
   },

@@ -60,7 +60,7 @@ export async function confirmRepeatedPartyName(
   const normalizedName = normalizeSearchText(name);
   const isSameName = (other: { name: string }): boolean => normalizeSearchText(other.name) === normalizedName;
   const previous = await findMasterRecord(context.db, 'party', id);
-  if (previous && isSameName(previous)) return;
+  if (previous && !previous.isDeleted && isSameName(previous)) return;
   const candidates = await context.db
     .selectFrom('parties')
     .select('name')

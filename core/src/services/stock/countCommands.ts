@@ -11,6 +11,7 @@ import {
   type DocumentOf,
 } from '../../domain';
 import {
+  confirmPlausibleQuantity,
   createId,
   defineCommand,
   definePostingCommand,
@@ -74,6 +75,7 @@ export const saveCountLine = defineCommand({
     const { corrects } = await requireCountDraft(db);
     const item = await getMasterRecord(db, 'item', itemId);
     const line = buildStockLine(item, parseBatchEntries(item, batches), await getBaseCurrency(db));
+    await confirmPlausibleQuantity(context, itemId, sumQuantities(line.batches));
     const correctedLine = corrects && (await findDraftLine(db, itemId));
     await saveDraftLines(context, [
       { ...line, countedAt: correctedLine?.countedAt ?? (await reserveCountTime(context)) },

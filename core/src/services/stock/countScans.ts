@@ -19,7 +19,7 @@ import {
   type BatchQuantity,
   type MoveTime,
 } from '../../domain';
-import { defineCommand, getBaseCurrency, getMasterRecord } from '../framework';
+import { confirmPlausibleQuantity, defineCommand, getBaseCurrency, getMasterRecord } from '../framework';
 import { findDraftLine, requireCountDraft, saveDraftLines, type DraftScans } from './countDraft';
 import { loadLaterMoves, reserveCountTime } from './countTime';
 import { buildStockLine, loadWarehouseBatches, type ItemLocation } from './stockLines';
@@ -68,6 +68,7 @@ export const addCountScan = defineCommand({
     const knownBatches = [...previousBatches, ...recordedBatches].filter((known) => known.quantityThousandths > 0);
     const scannedBatch = batch ? findCountedBatch(knownBatches, batch) : getOnlyBatch(knownBatches);
     const scan = { ...scannedBatch, quantityThousandths: parseQuantity(quantity, unit.factor) };
+    await confirmPlausibleQuantity(context, itemId, scan.quantityThousandths);
     const scannedBatches = mergeBatches([...previousBatches, scan]);
 
     const shelfBatches = resolveScannedCount({ scannedBatches, recordedBatches, changes });

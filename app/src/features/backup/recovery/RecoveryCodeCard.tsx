@@ -13,7 +13,7 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
         <Text variant="label" color="secondaryText" align="center">
           {t('title')}
         </Text>
-        <Text variant="title" color="primary" align="center" bold selectable numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="subtitle" color="primary" align="center" bold selectable numberOfLines={1} adjustsFontSizeToFit>
           {isolateLeftToRight(code)}
         </Text>
       </Card>

@@ -11,4 +11,6 @@ export type BackupErrorCode =
   | 'backupTooNew'
   | 'backupInconsistent'
   | 'pinResetUnavailable'
+  | 'undeletedBarcodeInUse'
+  | 'undeletedCurrencyMissing'
   | 'archiveReadOnly';
