@@ -12,6 +12,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   databaseDamaged: 'The database file is missing or damaged. Restore a backup',
   databaseKeyMissing: "The database's key is missing from the data directory. Restore a backup",
   databaseTooNew: 'A newer version of this program wrote the data. Update it',
+  deviceDateImplausible: "The computer's date is far from its last use. Correct it, or run confirm-date if it is right",
   deviceNotRevocable: 'The host cannot revoke itself',
   invalidDate: 'Expected a date such as 2027-01-31',
   periodEndTooEarly: '--to is earlier than --from',

@@ -8,7 +8,7 @@ import { addItem, addSale } from '@retail/core/test/fixtures';
 import { activateTestShop } from '@retail/core/test/licenseFixtures';
 import { loopbackNetwork, startTestHost, syncDevices } from '@retail/core/test/syncFixtures';
 import { createTestSession } from '@retail/core/test/testShop';
-import { describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { getDefaultAddress } from './hostNetwork';
 import { scheduleNightlyBackups } from './nightlyBackups';
 import { runProgram } from './runProgram';
@@ -16,6 +16,12 @@ import { runProgram } from './runProgram';
 const START = 'start --address 127.0.0.1 --port 0 --no-discovery';
 const EXPORT_PROFIT = 'export-report profit-and-loss --from 2027-04-01 --to 2027-04-30';
 const PASSWORD_ENVIRONMENT = { BACKUP_PASSWORD: 'correct horse' };
+
+// The program reads the system's clock, which must agree with those of the test phones.
+beforeEach(() => {
+  vi.setSystemTime('2027-04-15T12:00+03:00');
+  return () => vi.useRealTimers();
+});
 
 function createPath(name = 'data') {
   return path.join(createTemporaryDirectory(), name);
@@ -149,6 +155,28 @@ describe('start', () => {
 
   it('never chooses a public address', () => {
     expect(() => getDefaultAddress({ eth0: [{ address: '203.0.113.5' }] })).toThrow('pass --address');
+  });
+});
+
+describe('after a month without use', () => {
+  async function createIdleDirectory() {
+    const { platform } = await createPhone();
+    vi.setSystemTime('2027-05-15T12:00');
+    return platform.dataDirectory;
+  }
+
+  it('refuses a backup, and names confirm-date', async () => {
+    const result = await runCommand('backup', await createIdleDirectory());
+
+    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('confirm-date') });
+  });
+
+  it('makes a backup after confirm-date', async () => {
+    const dataDirectory = await createIdleDirectory();
+
+    await runCommand('confirm-date 2027-05-15', dataDirectory);
+
+    expect(await runCommand('backup', dataDirectory)).toMatchObject({ exitCode: 0 });
   });
 });
 

@@ -5,6 +5,7 @@ import { JOURNAL_FORMATS } from '@retail/core/services/reports';
 import { Argument, Command, CommanderError, InvalidArgumentError, Option } from 'commander';
 import { runBackup, runRestore } from './backupCommands';
 import type { PasswordOptions } from './backupPassword';
+import { runConfirmDate } from './confirmDateCommand';
 import type { DataOptions, OutputOptions } from './dataDirectory';
 import { describeError } from './describeError';
 import { runListDevices, runRevokeDevice } from './deviceCommands';
@@ -101,6 +102,10 @@ function createProgram(terminal: Terminal): Command {
   addCommand('revoke-device', 'stop a device from syncing')
     .argument('<code>', 'its device code')
     .action((code: string, options: DataOptions) => runRevokeDevice(terminal, code, options));
+
+  addCommand('confirm-date', "confirm the computer's date after it was off for days")
+    .argument('<date>', 'today, as YYYY-MM-DD')
+    .action((date: string, options: DataOptions) => runConfirmDate(terminal, date, options));
 
   return program;
 }

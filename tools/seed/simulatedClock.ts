@@ -11,6 +11,7 @@ export function createSimulatedClock(): SimulatedClock {
   return {
     ...systemClock,
     now: () => instant,
+    getUptimeMs: () => instant,
     moveTo(date, hour) {
       instant = Math.min(fromIsoDate(date).getTime() + Math.round(hour * 3_600_000), Date.now());
     },

@@ -7,7 +7,14 @@ import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
 import { Sheet } from './Sheet';
 
 /** The values of `GuideArticle.screens` that are not route names. */
-export const SIGNED_OUT_SCREEN_NAMES = ['Setup', 'BackupSetup', 'Lock', 'Crash', 'RemovedDevice'] as const;
+export const SIGNED_OUT_SCREEN_NAMES = [
+  'Setup',
+  'BackupSetup',
+  'Lock',
+  'DeviceDate',
+  'Crash',
+  'RemovedDevice',
+] as const;
 
 export interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {
   /** Selects the articles of the help action. */

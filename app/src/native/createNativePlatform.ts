@@ -3,6 +3,7 @@ import QuickCrypto from 'react-native-quick-crypto';
 import type { AppPlatform } from '../platform/appPlatform';
 import { parseServerUrl } from '../platform/serverUrl';
 import { nativeBackgroundTasks } from './backgroundTasks';
+import { BUILD_DATE } from './buildDate';
 import { nativeCamera } from './camera';
 import { nativeExternalDirectories } from './externalDirectories';
 import { createNativeFilePicker } from './filePicker';
@@ -28,6 +29,7 @@ export function createNativePlatform({ serverUrl }: { serverUrl: string | null }
     // quick-crypto implements Web Crypto but declares its own key and algorithm types.
     crypto: QuickCrypto as unknown as WebCrypto,
     clock: systemClock,
+    buildDate: BUILD_DATE,
   };
   return {
     ...corePlatform,

@@ -1,3 +1,4 @@
+import { checkDeviceDate } from '@retail/core/services/deviceDate';
 import type { Shop } from '@retail/core/services/framework';
 import { findDeviceId, findOwnerSession, openShop } from '@retail/core/services/startup';
 import { getSyncRole, isRemovedRole } from '@retail/core/services/sync';
@@ -21,6 +22,7 @@ function runJobs(platform: AppPlatform, shop: Shop): Promise<void> {
   return jobMutex.runExclusive(async () => {
     const session = await findOwnerSession(shop);
     if (!session || isRemovedRole(await getSyncRole(shop.database.reader))) return;
+    if (await checkDeviceDate(shop)) return;
     const i18n = createI18n((await loadPreferences(platform.secureStorage)).language);
     // Documents post before the reports that include them. The licence check is last because it waits for the network.
     for (const runJob of [

@@ -51,6 +51,8 @@ export const licenseResponseSchema = z.object({
   deviceLimit: z.int(),
   /** False if the owner signed in beyond `deviceLimit`. The licence then does not cover the calling device. */
   isDeviceRegistered: z.boolean(),
+  /** The device checks its own date against it. */
+  serverTime: instantSchema.optional(),
   /** `month` is `YYYY-MM` in UTC. */
   usage: z.object({ month: z.string(), scans: quotaSchema, chats: quotaSchema }),
   /** The latest payment. Always null for a device token. */

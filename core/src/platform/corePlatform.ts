@@ -25,4 +25,6 @@ export interface CorePlatform {
   secureStorage: SecureStorage;
   crypto: WebCrypto;
   clock: Clock;
+  /** `YYYY-MM-DD`, in a phone's release. A first run on a date that is far from it needs confirmation. */
+  buildDate?: string;
 }

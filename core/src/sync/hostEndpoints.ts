@@ -1,4 +1,5 @@
 import { BusinessRuleError } from '../domain';
+import { checkDeviceDate, compareClock } from '../services/deviceDate';
 import { runWrite, type Shop } from '../services/framework';
 import {
   findPeer,
@@ -41,6 +42,11 @@ const HANDLERS: Handlers = {
   async status({ shop }) {
     const db = shop.database.reader;
     return { epoch: await getEpoch(db), sequences: await getLastSequences(db) };
+  },
+
+  async clock({ shop }, { time }) {
+    await compareClock(shop, time);
+    return { time: shop.platform.clock.now(), isPlausible: (await checkDeviceDate(shop)) === null };
   },
 
   masterChangesSince: ({ shop }, { collection, checkpoint, batchSize }) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from '../domain';
 import { sequencesSchema, syncedCollectionSchema } from '../services/sync';
 import type { ConnectionLimits } from './transport/HttpConnection';
 
@@ -35,6 +36,8 @@ export type WriteRow = z.infer<typeof writeRowSchema>;
 /** The requests of a paired device. Each is a POST to `PATH_PREFIX` plus its name. */
 export const ENDPOINTS = {
   status: { input: z.null(), output: z.object({ epoch: z.string(), sequences: sequencesSchema }) },
+  /** Exchanges the two devices' times. `isPlausible` is false if the host distrusts its own. */
+  clock: { input: z.object({ time: z.int() }), output: z.object({ time: timestampSchema, isPlausible: z.boolean() }) },
   masterChangesSince: {
     input: z.object({
       collection: syncedCollectionSchema,

@@ -94,7 +94,7 @@ it('keeps pushing its sales while it cannot pull a newer schema version', async 
 
 it('reports clock skew in the synced status', async () => {
   const { client } = await createSyncedShop();
-  client.platform.clock.setLocalTime('2027-04-16T09:00');
+  client.platform.clock.setLocalTime('2027-04-15T10:00');
 
   expect(await startClient(client)('synced')).toMatchObject({ hasClockSkew: true });
 });

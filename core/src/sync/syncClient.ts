@@ -10,7 +10,7 @@ import { prepareReplication, replicateChanges } from './replication/replicate';
 
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 15_000;
-const MAX_CLOCK_SKEW_MS = 10 * 60_000;
+const CLOCK_SKEW_WARNING_MS = 10 * 60_000;
 
 export type ClientStatus =
   | { phase: 'connecting' }
@@ -82,15 +82,16 @@ export function startSyncClient(
     try {
       // The long poll has a connection of its own, so a local change never waits for it.
       watcher = await connectToHost(shop, network, signal);
-      watchHost(watcher, host.sequences, wakeEvent).catch(() => {
-        host.close();
+      watchHost(watcher, host.sequences, wakeEvent).catch((error: unknown) => {
+        // The next request on `host` gets the same refusal. Closing it would report a lost connection instead.
+        if (!isRevocation(error)) host.close();
         wakeEvent.set();
       });
       await prepareReplication(shop, host);
       onStatus({ phase: 'syncing', progress: null });
       while (!signal.aborted) {
         const hostReport = await replicateChanges(shop, host, (progress) => onStatus({ phase: 'syncing', progress }));
-        const hasClockSkew = Math.abs(hostReport.hostTime - shop.platform.clock.now()) > MAX_CLOCK_SKEW_MS;
+        const hasClockSkew = Math.abs(hostReport.hostTime - shop.platform.clock.now()) > CLOCK_SKEW_WARNING_MS;
         onStatus({ phase: 'synced', hasClockSkew, hostReport });
         retryDelayMs = FIRST_RETRY_DELAY_MS;
         await wakeEvent.wait();

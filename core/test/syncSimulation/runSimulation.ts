@@ -1,6 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { MAX_CLOCK_SKEW_MS } from '../../src/domain/clock';
 import { runCleanups } from '../cleanup';
 import { actionArbitrary, createScenario } from '../ledgerProperty/scenario';
 import { editRecord } from '../syncedShop';
@@ -83,7 +84,7 @@ const STEPS: Record<string, { weight: number; run(context: StepContext): unknown
   setClock: {
     weight: 4,
     run: ({ device: { platform }, random, now }) =>
-      platform.clock.advanceBy(now + random.nextInt(-1, 1) * 24 * HOUR_MS - platform.clock.now()),
+      platform.clock.advanceBy(now + random.nextInt(-1, 1) * (MAX_CLOCK_SKEW_MS / 2) - platform.clock.now()),
   },
   restart: { weight: 3, run: ({ shop, device }) => shop.restartDevice(device) },
   moveHost: { weight: 1, run: ({ shop, device }) => shop.moveHost(device) },

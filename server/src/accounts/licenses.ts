@@ -45,6 +45,7 @@ export async function getLicense(database: Database, { accountId, deviceId }: Se
     deviceCount: license.deviceCount,
     deviceLimit: license.deviceLimit,
     isDeviceRegistered: license.deviceId !== null,
+    serverTime: new Date().toISOString(),
   };
 }
 

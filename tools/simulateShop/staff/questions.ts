@@ -15,7 +15,6 @@ function isInOthersShift({ device, user }: Clerk): boolean {
 
 /** When the app has a reason to ask for each confirmation or approval. The staff then give it. */
 const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = {
-  deviceDateChanged: () => true,
   statementShortfall: () => true,
   recurrenceResumed: () => true,
   backdating: isCashier,

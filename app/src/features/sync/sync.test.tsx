@@ -258,7 +258,7 @@ describe('a paired phone', () => {
   });
 
   it('warns of a wrong clock', async () => {
-    client.platform.clock.setLocalTime('2027-04-16T09:00');
+    client.platform.clock.setLocalTime('2027-04-15T10:00');
 
     await openSyncScreen(client);
 

@@ -31,6 +31,12 @@ const SENTENCE_CASES = [
     details: { businessDate: '2027-04-01' },
     expected: 'Document M-P-1 was entered with the earlier date 2027-04-01.',
   },
+  {
+    event: 'dateConfirmation',
+    subject: '2027-04-29',
+    details: { previousDate: '2027-04-15' },
+    expected: 'The phone’s date was confirmed as 2027-04-29. Before that it was 2027-04-15.',
+  },
   { event: 'lockout', subject: 'Huda', expected: 'The app locked for a minute after five wrong PINs for Huda.' },
   {
     event: 'priceChange',

@@ -105,6 +105,8 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
       }
       case 'backdating':
         return t('audit.sentences.backdating', { subject, businessDate: details.businessDate });
+      case 'dateConfirmation':
+        return t('audit.sentences.dateConfirmation', { subject, previousDate: details.previousDate });
       case 'priceChange':
         return t('audit.sentences.priceChange', {
           subject,

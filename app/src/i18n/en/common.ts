@@ -146,8 +146,7 @@ export const common = {
       'This document is older than opening balance {{number, ltr}}, of {{date, ltr}}. If that is what you had on that day, it includes this money.',
     cashCountedSince:
       'The drawer was counted on {{date, ltr}} at {{time, ltr}}. If this cash moved before then, it corrects the shortage or surplus of that count, and the drawer stays as it is now.',
-    deviceDateChanged:
-      "The phone's date is {{today, ltr}}, and the last entry was on {{lastDate, ltr}}. Continue only if the phone's date is right.",
+    deviceDateImplausible: "This device's date, {{today, ltr}}, looks wrong. Correct it, then try again.",
     shiftRequired: 'Open a shift before you sell, refund, or take or pay cash.',
     shiftOfAnotherUser: "Another user's shift is still open. Close it with a manager, then open yours.",
   },

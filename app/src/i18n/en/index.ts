@@ -10,6 +10,7 @@ export { countQuestion } from './countQuestion';
 export { currencies } from './currencies';
 export { currencyNames } from './currencyNames';
 export { debts } from './debts';
+export { deviceDate } from './deviceDate';
 export { documents } from './documents';
 export { expenses } from './expenses';
 export { figureLabels } from './figureLabels';

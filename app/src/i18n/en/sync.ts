@@ -183,6 +183,8 @@ export const sync = {
     hostUnreachable:
       'The main device does not answer. Check that the app is open on it, and that both devices are on the same Wi-Fi.',
     hostOutdated: 'The app on the main device is outdated. Update it to continue syncing. Your sales are safe here.',
+    syncClockMismatch:
+      "This phone's date or time is far from the main device's. Correct the wrong one, and sync continues.",
     hostFailed: 'The main device could not save the changes. Check that it has free space.',
     noWifi:
       "This phone is not on Wi-Fi. Connect it to the shop's network, or turn on its hotspot and connect the other device to that.",

@@ -8,6 +8,7 @@ import { cashDifference } from './cashDifference';
 import { cheques } from './cheques';
 import { currencies } from './currencies';
 import { debts } from './debts';
+import { deviceDate } from './deviceDate';
 import { expenses } from './expenses';
 import { expiry } from './expiry';
 import { firstRun } from './firstRun';
@@ -83,6 +84,7 @@ export const GUIDE_SECTIONS = [
       backup,
       lostPhone,
       startupProblems,
+      deviceDate,
       sync,
       syncProblems,
       importExport,

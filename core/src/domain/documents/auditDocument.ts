@@ -88,6 +88,7 @@ export const auditSchema = z.discriminatedUnion('event', [
     details: z.object({ replacementNumber: z.string(), reason: z.string() }),
   }),
   eventSchema.extend({ event: z.literal('backdating'), details: z.object({ businessDate: dateSchema }) }),
+  eventSchema.extend({ event: z.literal('dateConfirmation'), details: z.object({ previousDate: dateSchema }) }),
   eventSchema.extend({ event: z.literal('lockout'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('priceChange'), details: priceChangeSchema }),
   eventSchema.extend({ event: z.literal('bulkPriceChange'), details: bulkPriceChangeSchema }),

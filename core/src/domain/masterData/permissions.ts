@@ -29,7 +29,13 @@ export const GRANTABLE_PERMISSIONS = [
 export type GrantablePermission = (typeof GRANTABLE_PERMISSIONS)[number];
 
 type OwnerPermission =
-  'users.manage' | 'ownerBox.access' | 'fiscalYears.manage' | 'backup.manage' | 'sync.manage' | 'license.manage';
+  | 'users.manage'
+  | 'ownerBox.access'
+  | 'fiscalYears.manage'
+  | 'backup.manage'
+  | 'sync.manage'
+  | 'license.manage'
+  | 'deviceDate.confirm';
 
 export type Permission = GrantablePermission | OwnerPermission;
 

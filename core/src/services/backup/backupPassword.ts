@@ -1,6 +1,7 @@
 import { compact, intersection } from 'es-toolkit';
 import { z } from 'zod';
-import { BusinessRuleError } from '../../domain';
+import { BusinessRuleError, getToday } from '../../domain';
+import { acceptDeviceDate } from '../deviceDate';
 import type { CorePlatform } from '../../platform';
 import {
   authorizeUser,
@@ -100,6 +101,8 @@ export async function resetOwnerPin(shop: Shop, input: OwnerPinResetInput): Prom
   }
 
   await runWrite(shop, async (context) => {
+    // Confirming the date needs the forgotten PIN. The date screen offers this reset as its alternative.
+    await acceptDeviceDate(context, getToday(shop.platform.clock), user);
     await savePin(context, user.id, newPin);
     const details = { method: 'backupPassword' } as const;
     await writeAuditEvent({ ...context, user }, { event: 'pinReset', subject: user.name, details });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Db, ProgressListener } from '../../database';
+import { isFutureTime } from '../../domain/clock';
 import { defineCommand, findLocalValue, getShopSettings, saveLocalValue, type Session } from '../framework';
 import { findBackupPassword, getBackupPassword, requireBackupPermission } from './backupPassword';
 import { findExternalDirectory, LAST_EXPORT_ID } from './externalCopies';
@@ -36,7 +37,9 @@ export async function getBackupStatus(session: Session): Promise<BackupStatus> {
     hasPassword,
     recoveryCodeState: await getRecoveryCodeState(db, hasPassword),
     externalDirectory: await findExternalDirectory(db),
-    lastBackupAt: (await listLocalBackups(session))[0]?.createdAt ?? null,
+    lastBackupAt:
+      (await listLocalBackups(session)).find(({ createdAt }) => !isFutureTime(session.platform.clock, createdAt))
+        ?.createdAt ?? null,
     lastExportAt,
     // `Math.abs`, so that a `lastExportAt` from a clock that was far ahead does not suppress the warning.
     isExportOverdue: Math.abs(session.platform.clock.now() - exportAgeStart) >= MAX_EXPORT_AGE_MS,

@@ -152,6 +152,22 @@ describe('rotation', () => {
     expect(await listLocalBackups(shop)).toEqual([second, first]);
   });
 
+  it('does not take a backup that was made in 2037 for the latest', async () => {
+    session.platform.clock.setLocalTime('2037-04-15T09:00');
+    await createDailyBackup(session);
+    session.platform.clock.setLocalTime('2027-04-16T09:00');
+
+    await createDailyBackup(session);
+
+    expect(await listLocalBackups(session)).toMatchObject([{ date: '2027-04-16' }, { date: '2037-04-15' }]);
+  });
+
+  it('writes no backup while the date is implausible', async () => {
+    session.platform.clock.jumpTo('2037-04-15T09:00');
+
+    await expect(createDailyBackup(session)).rejects.toMatchObject({ code: 'deviceDateImplausible' });
+  });
+
   it("keeps a day's first and last backups", async () => {
     const first = await createLocalBackup(session, BACKUP_PASSWORD);
     session.platform.clock.advanceBy(1000);
@@ -181,6 +197,13 @@ describe('the export warning', () => {
 
 describe("resetting the owner's PIN", () => {
   const resetPin = (password: string) => resetOwnerPin(session, { password, newPin: '9876', pinConfirmation: '9876' });
+
+  it('works after an absence that only the owner can confirm', async () => {
+    await setPassword();
+    session.platform.clock.jumpTo('2028-04-15T09:00');
+
+    expect(await resetPin(BACKUP_PASSWORD)).toBe(session.userId);
+  });
 
   it('is unavailable without a recovery code or a backup password', async () => {
     await expect(resetPin(BACKUP_PASSWORD)).rejects.toMatchObject({ code: 'pinResetUnavailable' });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ProgressListener } from '../../database';
 import type { DateRange } from '../../domain';
+import { requirePlausibleDeviceDate } from '../deviceDate';
 import { parseInput, type Shop } from '../framework';
 import { getDatabaseKey } from '../startup';
 import { BACKUP_TABLE_NAMES, type BackupFile, type BackupManifest } from './backupFormat';
@@ -69,6 +70,7 @@ export async function createBackup(shop: Shop, request: BackupRequest): Promise<
   const { path } = request;
   const typedPassword = parseInput(z.object({ password: newBackupPasswordField }), request).password;
   const password = parseRecoveryCodes(typedPassword)[0] ?? typedPassword;
+  await requirePlausibleDeviceDate(shop);
   const partialPath = path + PARTIAL_FILE_SUFFIX;
   await files.createDirectory(path.slice(0, path.lastIndexOf('/')));
   await files.remove(partialPath);

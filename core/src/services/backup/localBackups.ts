@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { orderBy } from 'es-toolkit';
 import type { ProgressListener } from '../../database';
 import { getLocalDateTime, getToday } from '../../domain';
+import { isFutureTime } from '../../domain/clock';
 import type { CorePlatform } from '../../platform';
 import { getShopSettings, type Shop } from '../framework';
 import { getSyncRole, isReceivingShop } from '../sync';
@@ -44,7 +45,8 @@ async function listBusinessBackups(platform: CorePlatform, businessIds: string[]
       if (date) backups.push({ path: `${directory}/${name}`, businessId, date, createdAt: Number(createdAt) });
     }
   }
-  return orderBy(backups, ['createdAt'], ['desc']);
+  // A backup from a clock that was ahead would otherwise stay the newest until that date.
+  return orderBy(backups, [({ createdAt }) => isFutureTime(platform.clock, createdAt), 'createdAt'], ['asc', 'desc']);
 }
 
 /** This business's backups on the device, newest first. */

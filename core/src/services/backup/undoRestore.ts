@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Db } from '../../database';
 import { BusinessRuleError } from '../../domain';
-import { defineCommand, defineQuery, getShopSettings, runWrite, type Session } from '../framework';
+import { requirePlausibleDeviceDate } from '../deviceDate';
+import { defineCommand, defineQuery, getShopSettings, runWrite, type Session, trustToday } from '../framework';
 import { deleteDatabaseFile, openShop, setActiveDatabaseFileName } from '../startup';
 import { saveIsRestored, switchSyncRole } from '../sync';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
@@ -35,12 +36,15 @@ export async function undoRestore(
   { fileName, pin }: { fileName: string; pin: string },
 ): Promise<void> {
   await confirmOwnerPin(session, pin);
+  await requirePlausibleDeviceDate(session);
   const { replacedAt } = await getReplacedDatabase(session.database.reader, fileName);
   const shop = await openShop(session.platform, fileName);
   try {
     const { businessId } = await getShopSettings(shop.database.reader);
     const state = await readDeviceState(session);
     await runWrite(shop, async (context) => {
+      // This database was last used before the restore, but the device has been in use since.
+      await trustToday(context, null);
       await inheritDeviceState(context, fileName, state);
       // The devices that were paired since the restore have replaced the keys that this database knows.
       const needsPairing = state.businessId === businessId && state.isPaired;

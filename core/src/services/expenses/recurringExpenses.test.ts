@@ -117,7 +117,8 @@ it('posts nothing while a jump of the device date is unconfirmed', async () => {
   const owner = await createTestSession();
   await addRecurringExpense(owner, { nextDate: '2027-04-15' });
 
-  await runJobOn(owner, '2037-04-15');
+  owner.platform.clock.jumpTo('2037-04-15T09:00');
+  await postDueRecurringExpenses(owner);
 
   expect(await listExpenseDates(owner)).toEqual(['2027-04-15']);
 });

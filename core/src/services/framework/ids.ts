@@ -1,6 +1,9 @@
 import { v7 as createUuidV7 } from 'uuid';
 import { HLC_MARK_NAME, precompileQuery, type Db, type ParameterBinder } from '../../database';
-import type { Clock, CorePlatform } from '../../platform';
+import { calculateNextHlc } from '../../domain/clock';
+import type { CorePlatform } from '../../platform';
+import type { WriteContext } from './context';
+import { requirePlausibleDate } from './dateGuard';
 
 export function createId({ crypto, clock }: Pick<CorePlatform, 'crypto' | 'clock'>): string {
   return createUuidV7({ msecs: clock.now(), random: crypto.getRandomValues(new Uint8Array(16)) });
@@ -19,11 +22,14 @@ export async function loadHighWaterMarks(db: Db, numberPrefixes: readonly string
   return new Map(rows.map(({ name, value }) => [name, value]));
 }
 
-/** The hybrid logical clock: later than everything that this database has stored, whatever the device clock says. */
-export function calculateNextHlc(clock: Clock, marks: HighWaterMarks): number {
-  return Math.max(clock.now(), (marks.get(HLC_MARK_NAME) ?? 0) + 1);
+/** The `hlc` that a write would get now. For a preview, which stores nothing. */
+export async function peekNextHlc({ db, platform }: Pick<WriteContext, 'db' | 'platform'>): Promise<number> {
+  return calculateNextHlc((await loadHighWaterMarks(db)).get(HLC_MARK_NAME) ?? 0, platform.clock.now());
 }
 
-export async function getNextHlc({ db, platform }: { db: Db; platform: CorePlatform }): Promise<number> {
-  return calculateNextHlc(platform.clock, await loadHighWaterMarks(db));
+/** Every document and master record gets its `hlc` here, so this is where an implausible date stops them. */
+export async function getNextHlc(context: WriteContext, loadedMarks?: HighWaterMarks): Promise<number> {
+  await requirePlausibleDate(context);
+  const marks = loadedMarks ?? (await loadHighWaterMarks(context.db));
+  return calculateNextHlc(marks.get(HLC_MARK_NAME) ?? 0, context.platform.clock.now());
 }

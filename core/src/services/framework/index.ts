@@ -4,6 +4,7 @@ export * from './authorization';
 export * from './confirmMoneyMovements';
 export { confirmPlausibleQuantity } from './confirmPlausibleQuantities';
 export * from './context';
+export * from './dateGuard';
 export * from './defineService';
 export * from './documents';
 export * from './ids';

@@ -1,4 +1,11 @@
-import { BusinessRuleError, hasPermission, listStockMoves, type DocumentOf, type DocumentType } from '../../domain';
+import {
+  BusinessRuleError,
+  getToday,
+  hasPermission,
+  listStockMoves,
+  type DocumentOf,
+  type DocumentType,
+} from '../../domain';
 import { askAboutCashCounts, listPastChanges } from './askAboutCashCounts';
 import { askAboutCounts } from './askAboutCounts';
 import { requireApproval } from './authorization';
@@ -8,7 +15,7 @@ import { confirmMoneyMovements } from './confirmMoneyMovements';
 import { confirmPlausibleDates } from './confirmPlausibleDates';
 import { confirmPlausibleQuantities } from './confirmPlausibleQuantities';
 import type { CommandContext } from './context';
-import { confirmDeviceDate, requireOpenPeriod } from './postingDate';
+import { requireOpenPeriod } from './postingDate';
 import { listTotalFigures } from './refusalFigures';
 import { restateCashCounts } from './restateCashCounts';
 import {
@@ -26,7 +33,7 @@ export async function postDocument<Type extends DocumentType>(
   type: Type,
   fields: DocumentFields<Type>,
 ): Promise<DocumentOf<Type>> {
-  const today = await confirmDeviceDate(context);
+  const today = getToday(context.platform.clock);
   const original = findReplacedDocument(context, fields.id);
   const businessDate = (fields.businessDate === undefined ? original?.businessDate : fields.businessDate) ?? today;
   if (businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');

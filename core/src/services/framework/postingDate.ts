@@ -1,20 +1,6 @@
 import { sql } from 'kysely';
 import { loadDocuments, type Db } from '../../database';
-import {
-  addCalendarDays,
-  BusinessRuleError,
-  countDaysBetween,
-  dateSchema,
-  getToday,
-  type DocumentOf,
-  type IsoDate,
-} from '../../domain';
-import { requireConfirmation } from './authorization';
-import type { CommandContext } from './context';
-import { findLocalValue, saveLocalValue } from './localData';
-
-const LAST_POSTING_DATE_ID = 'lastPostingDate';
-const MAX_UNCONFIRMED_GAP_DAYS = 7;
+import { addCalendarDays, BusinessRuleError, type DocumentOf, type IsoDate } from '../../domain';
 
 export type PeriodLock = Pick<DocumentOf<'periodLock'>, 'closedThrough' | 'lockDate'>;
 
@@ -43,16 +29,4 @@ export async function requireOpenPeriod(db: Db, date: IsoDate): Promise<void> {
   const lockedThrough = await getLockedThrough(db);
   if (lockedThrough !== null && date <= lockedThrough)
     throw new BusinessRuleError('periodLocked', { lockedThrough }, 'businessDate');
-}
-
-/** Returns today's date, after asking for confirmation if the device date moved back or jumped ahead. */
-export async function confirmDeviceDate(context: CommandContext): Promise<IsoDate> {
-  const today = getToday(context.platform.clock);
-  const lastDate = await findLocalValue(context.db, LAST_POSTING_DATE_ID, dateSchema);
-  if (lastDate === today) return today;
-  if (lastDate !== null && (today < lastDate || countDaysBetween(lastDate, today) > MAX_UNCONFIRMED_GAP_DAYS)) {
-    requireConfirmation(context, 'deviceDateChanged', { today, lastDate });
-  }
-  await saveLocalValue(context, LAST_POSTING_DATE_ID, today);
-  return today;
 }

@@ -14,7 +14,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import type { CommandContext, ServiceContext, UserWriteContext } from './context';
-import { calculateNextHlc, createId, loadHighWaterMarks } from './ids';
+import { createId, getNextHlc, loadHighWaterMarks } from './ids';
 import { getCurrentDevice, getShopSettings } from './masterData';
 import { getNextNumber } from './numberFloors';
 import { findOpenShift } from './openShift';
@@ -64,7 +64,7 @@ export async function buildDocument<Type extends DocumentType>(
     number: prefix === null ? null : await getNextNumber(db, prefix, marks),
     businessDate: fields.businessDate ?? getToday(platform.clock),
     postedAt: platform.clock.now(),
-    hlc: calculateNextHlc(platform.clock, marks),
+    hlc: await getNextHlc(context, marks),
     deviceId,
     userId: user.id,
     userName: user.name,

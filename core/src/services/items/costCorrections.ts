@@ -31,7 +31,7 @@ import {
   getBaseCurrency,
   getLockedThrough,
   getMasterRecord,
-  getNextHlc,
+  peekNextHlc,
   loadMasterRecords,
   parseInput,
   postDocument,
@@ -75,7 +75,7 @@ async function planCostCorrection(
   const line: CostCorrectionLine = { itemId, itemName, unitName: item.units[0].name, unitScale, unitCost };
   const fields = { lines: [line], replacesEnteredCost, lockedThrough };
   const storedAmendments = (await loadStockAmendments(db, [itemId]))(itemId);
-  const amendments = [...storedAmendments, ...buildCostAmendments({ ...fields, hlc: await getNextHlc(context) })];
+  const amendments = [...storedAmendments, ...buildCostAmendments({ ...fields, hlc: await peekNextHlc(context) })];
   const { before, after, lockedBalance } = await replayCosts(db, itemId, amendments, lockedThrough);
   checkAmountLimit(after.stockValue, 'cost');
   checkAmountLimit(after.costOfSales, 'cost');

@@ -2,6 +2,8 @@ import type { DevicesResponse, LicenseResponse } from '@retail/common/api';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { cachedLicenseSchema } from '../../domain/licensing';
+import { compareClock, disputeDeviceDate } from '../deviceDate';
+import type { Shop } from '../framework';
 import { findAccountState, saveAccountState } from './accountState';
 import { storeLicense } from './cachedLicense';
 import { listDeviceChanges, updateDeviceTokens } from './pairedDevices';
@@ -19,9 +21,14 @@ async function syncAccountDevices(
   return hasChanged ? (await callServerWithToken(context, 'listDevices', {})).devices : devices;
 }
 
+async function compareServerClock(shop: Shop, time: number): Promise<void> {
+  if (!(await compareClock(shop, time))) await disputeDeviceDate(shop, 'server', time);
+}
+
 async function fetchAndStoreAccount(context: ServerContext): Promise<LicenseResponse> {
   const { session, platform } = context;
   const license = await callServerWithToken(context, 'getLicense', {});
+  if (license.serverTime) await compareServerClock(session, Date.parse(license.serverTime));
   const refreshedAt = platform.clock.now();
   if (license.isDeviceRegistered)
     await storeLicense(session, cachedLicenseSchema.parse({ ...license, verifiedAt: refreshedAt }));

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { sendWebhook } from '../../../../server/dev/createFakePaymentProvider';
 import { startDevServer } from '../../../../server/dev/startDevServer';
 import { createTestSchema } from '../../../../server/test/testDatabase';
@@ -7,6 +7,7 @@ import { markRevoked } from '../../../test/licenseFixtures';
 import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { askAssistant } from '../assistant';
+import { checkDeviceDate } from '../deviceDate';
 import {
   addAccountDevice,
   getAccountOverview,
@@ -90,10 +91,21 @@ it('lets a paired device renew the grace period with its own token', async () =>
   const { call, pairDevice } = await createPaidShop();
   const device = await pairDevice('B');
   device.platform.clock.advanceBy(40 * 24 * 3_600_000);
+  vi.setSystemTime(device.platform.clock.now());
+  onTestFinished(() => void vi.useRealTimers());
 
   await refreshAccountIfDue(device, undefined, call);
 
   expect(await getLicenseStatus(device)).toMatchObject({ state: 'active', remainingOfflineDays: 30 });
+});
+
+it("stops a phone whose date differs from the server's", async () => {
+  const { owner, call } = await createPaidShop();
+  owner.platform.clock.advanceBy(2 * 24 * 3_600_000);
+
+  await refreshAccountIfDue(owner, undefined, call);
+
+  expect(await checkDeviceDate(owner)).toMatchObject({ reference: { source: 'server' } });
 });
 
 it('refuses a device beyond the limit', async () => {

@@ -16,7 +16,6 @@ import { toSqlList, type Db } from '../../database';
 import { listPartyKeys, type Field, type PartyRow } from '../../formats/spreadsheets';
 import { buildOpeningBalanceFields, getOpeningDebtDate, reallocatePartyCredit } from '../debts';
 import {
-  confirmDeviceDate,
   createId,
   getBaseCurrency,
   listMasterRecords,
@@ -176,7 +175,6 @@ async function writePartyChanges(context: CommandContext, changes: PartyChange[]
     'party',
     changes.map(({ party }) => party),
   );
-  if (changes.some(({ balances }) => balances.length > 0)) await confirmDeviceDate(context);
   for (const { party, balances } of changes) {
     for (const balance of balances) await writeOpeningBalance(context, party.id, balance);
   }

@@ -3,6 +3,7 @@ import type { Db } from '../../database';
 import { BusinessRuleError, getPinCredentialId, hasPermission, type AccessRule, type User } from '../../domain';
 import type { Clock } from '../../platform';
 import {
+  assessDeviceDate,
   findLocalValue,
   getMasterRecord,
   listMasterRecords,
@@ -74,7 +75,9 @@ async function recordAttempt(context: WriteContext, user: User, isCorrect: boole
     lockedAt: isLockedOut ? context.platform.clock.now() : null,
   });
   if (!isLockedOut) return null;
-  await writeAuditEvent({ ...context, user }, { event: 'lockout', subject: user.name, details: {} });
+  // On an implausible date the audit event would be refused, and roll the lockout back with it.
+  if (!(await assessDeviceDate(context)).problem)
+    await writeAuditEvent({ ...context, user }, { event: 'lockout', subject: user.name, details: {} });
   return new BusinessRuleError('pinLockedOut', { seconds: LOCKOUT_DURATION_MS / 1000 });
 }
 

@@ -9,7 +9,6 @@ import {
   type ValuedStockMove,
 } from '../../domain';
 import {
-  confirmDeviceDate,
   getLockedThrough,
   getNextHlc,
   saveFeatureSetting,
@@ -20,7 +19,7 @@ import { selectMovesByTime } from './moveQueries';
 
 /** A time after every stored document and before every later one, even if the device clock does not advance. */
 export async function reserveCountTime(context: CommandContext): Promise<MoveTime> {
-  const countedAt = { businessDate: await confirmDeviceDate(context), hlc: await getNextHlc(context) };
+  const countedAt = { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) };
   // A draft line is local data, which does not advance the stored `hlc`. This setting does, on every synced device.
   await saveFeatureSetting(context, `lastCountTime:${context.deviceId}`, countedAt);
   return countedAt;

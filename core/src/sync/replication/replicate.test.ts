@@ -175,7 +175,7 @@ describe('failed writes', () => {
 describe('posted documents', () => {
   it('pulls a document that was written after the clock moved back', async () => {
     const { host, client, sellItem } = await createSyncedShop();
-    host.platform.clock.setLocalTime('2027-04-14T09:00');
+    host.platform.clock.setLocalTime('2027-04-15T05:00');
     const { id } = await sellItem(host);
     await host.database.runTransaction(({ db }) =>
       db.updateTable('posted_documents').set({ lastWriteTime: 1 }).where('id', '=', id).execute(),
@@ -281,7 +281,9 @@ describe('a host that lost documents', () => {
     await sellItem(client);
     await syncDevices(client);
     await host.server.stop();
-    const olderHost = await startTestHost(await openTestShop(createNodePlatform(copyDirectory)));
+    const olderHost = await startTestHost(
+      await openTestShop({ ...createNodePlatform(copyDirectory), clock: host.platform.clock }),
+    );
 
     await syncDevices(client);
 

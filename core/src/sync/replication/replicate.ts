@@ -14,6 +14,7 @@ import {
   type Sequences,
   type SyncedCollection,
 } from '../../services/sync';
+import { compareHostClock } from '../compareHostClock';
 import type { HostConnection } from '../connectToHost';
 import { MAX_PAGE_DOCUMENT_COUNT, type EndpointOutput, type ReplicatedDocument } from '../protocol';
 import { Replica } from './Replica';
@@ -148,6 +149,7 @@ export async function replicateChanges(
 ): Promise<EndpointOutput<'complete'>> {
   const db = shop.database.reader;
   const role = await requireSyncRole(db, 'client');
+  await compareHostClock(shop, host);
   await pushChanges(shop, host);
 
   const { sequences } = await host.call('status', null);

@@ -22,6 +22,6 @@ export type CommonErrorCode =
   | 'dateBeforeOpening'
   | 'dateImplausible'
   | 'dueDateImplausible'
-  | 'deviceDateChanged'
+  | 'deviceDateImplausible'
   | 'shiftRequired'
   | 'shiftOfAnotherUser';

@@ -9,6 +9,7 @@ export type SyncErrorCode =
   | 'hostUnreachable'
   | 'hostOutdated'
   | 'hostFailed'
+  | 'syncClockMismatch'
   | 'noWifi'
   | 'otherWifi'
   | 'localNetworkDenied'

@@ -1,0 +1,17 @@
+import { BusinessRuleError, getToday } from '../../domain';
+import type { DateProblem } from '../../domain/clock';
+import { assessDeviceDate, requirePlausibleDate, runWrite, type Shop } from '../framework';
+
+/** Null if the date is plausible. It then becomes the trusted one, so days without a write are not taken for a jump. */
+export async function checkDeviceDate(shop: Shop): Promise<DateProblem | null> {
+  const { platform, database } = shop;
+  const { trusted, problem } = await assessDeviceDate({ platform, db: database.reader });
+  if (!problem && trusted?.date !== getToday(platform.clock)) await runWrite(shop, requirePlausibleDate);
+  return problem;
+}
+
+/** The guard of a write that is not a record, such as a backup file. */
+export async function requirePlausibleDeviceDate(shop: Shop): Promise<void> {
+  const problem = await checkDeviceDate(shop);
+  if (problem) throw new BusinessRuleError('deviceDateImplausible', { today: problem.today });
+}

@@ -1,0 +1,3 @@
+export { checkDeviceDate, requirePlausibleDeviceDate } from './checkDeviceDate';
+export { compareClock, disputeDeviceDate } from './compareClock';
+export { acceptDeviceDate, confirmDeviceDate, confirmFirstRunDate } from './confirmDeviceDate';
