@@ -20,5 +20,5 @@ export { loadStockAmendments, parseAmendmentJson } from './projections/stockAmen
 export { loadMovePages } from './projections/stockHistory';
 export { COUNT_MOVE_CONDITION, UNCOSTED_RECEIPT_CONDITION } from './schema/stockTables';
 export { CREDIT_OPEN_ITEM_CONDITION } from './schema/debtTables';
-export { HLC_MARK_NAME } from './schema/documentTables';
+export { HLC_MARK_NAME, SUBJECT_PREFIXES } from './schema/documentTables';
 export { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';

@@ -1,5 +1,5 @@
 import { isTrackedBatch, negate } from '@retail/core/domain';
-import type { CorrectionEffects, MoneyEffect, StockEffect } from '@retail/core/services/corrections';
+import type { BookChanges, MoneyEffect, StockEffect } from '@retail/core/services/corrections';
 import { compact, sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ function MoneyRow({ effect }: { effect: MoneyEffect }): ReactElement {
 }
 
 /** What a void or a correction does to stock, money, debts and profit. */
-export function EffectList({ title, effects }: { title: string; effects: CorrectionEffects }): ReactElement {
+export function EffectList({ title, effects }: { title: string; effects: BookChanges }): ReactElement {
   const { t } = useTranslation('corrections', { keyPrefix: 'effects' });
   const { formatMoneyChange } = useMoneyText();
   const { baseCurrency } = useSessionState();

@@ -6,6 +6,7 @@ export type { DocumentViews } from './documentView';
 export { ExchangeGainRow } from './ExchangeGainRow';
 export { getDocumentExchangeGain } from './getDocumentExchangeGain';
 export { MoneyDocumentScreen } from './MoneyDocumentScreen';
+export { RefusalSheet } from './RefusalSheet';
 export { documentsScreens, type DocumentsRoutes } from './routes';
 export { useDocumentName } from './useDocumentName';
 export { usePostingForm } from './usePostingForm';

@@ -1,22 +1,32 @@
 import type { ReviewEntry, ReviewKindName } from '@retail/core/services/review';
 import type { ComponentType, ReactElement } from 'react';
-import { ChequeOutcomeCard } from './cards/ChequeOutcomeCard';
 import { ClosedPeriodCard } from './cards/ClosedPeriodCard';
+import { ConflictingCopyCard } from './cards/ConflictingCopyCard';
+import { CreditLimitCard } from './cards/CreditLimitCard';
 import { DeadLetterCard } from './cards/DeadLetterCard';
+import { DroppedPaymentCard } from './cards/DroppedPaymentCard';
 import { DuplicateBarcodeCard } from './cards/DuplicateBarcodeCard';
 import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
+import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
+import { OverruledCorrectionCard } from './cards/OverruledCorrectionCard';
+import { RepeatedEntryCard } from './cards/RepeatedEntryCard';
 import type { EntryCardProps } from './ReviewCard';
 
 const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } = {
-  chequeOutcome: ChequeOutcomeCard,
   closedPeriod: ClosedPeriodCard,
+  conflictingCopy: ConflictingCopyCard,
+  creditLimit: CreditLimitCard,
   deadLetter: DeadLetterCard,
+  droppedPayment: DroppedPaymentCard,
   duplicateBarcode: DuplicateBarcodeCard,
   excessPayment: ExcessPaymentCard,
   excessReturn: ExcessReturnCard,
   negativeBatch: NegativeBatchCard,
+  outdatedSource: OutdatedSourceCard,
+  overruledCorrection: OverruledCorrectionCard,
+  repeatedEntry: RepeatedEntryCard,
 };
 
 export function EntryCard({ entry }: { entry: ReviewEntry }): ReactElement {

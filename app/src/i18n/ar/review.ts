@@ -6,14 +6,11 @@ export const review = {
   details: 'التفاصيل',
   openNumber: 'فتح {{number, ltr}}',
   openDocument: 'فتح المستند',
+  documentWithTotal: '{{name}} بمبلغ {{total}}',
   dismissal: {
     action: 'راجعته',
     message: 'يختفي من هذه القائمة على كل الأجهزة، وتبقى الأرقام كما هي.',
     confirm: 'اتركه كما هو',
-  },
-  chequeOutcome: {
-    title: 'شيك له نتيجتان',
-    message: 'لم يُحتسب {{number, ltr}}، لأن جهازاً آخر سجّل قبله {{effectiveNumber, ltr}} للشيك نفسه. ألغِ الخاطئ منهما.',
   },
   closedPeriod: {
     title: 'مستند لفترة مقفلة',
@@ -29,20 +26,112 @@ export const review = {
     message: '«{{itemName}}» له الباركود نفسه مع «{{otherItemName}}».',
     action: 'تغيير الباركود',
   },
-  excessPayment: {
-    title: 'فاتورة سُدّدت بزيادة',
-    message: 'سُدّدت {{number, ltr}} بزيادة {{amount}}',
-    action: 'ردّ الزيادة أو إلغاء سند',
-  },
-  excessReturn: {
-    title: 'فاتورة أُرجعت مرتين',
-    message: 'أُرجع من {{number, ltr}} أكثر مما فيها.',
-    action: 'فتح آخر مرتجع لإلغائه',
-  },
   negativeBatch: {
     title: 'خرج أكثر من الموجود',
     message: 'رصيد «{{itemName}}» في {{warehouse}} الآن {{quantity}}.',
     lotMessage: 'رصيد «{{itemName}}»، دفعة {{lotNumber, ltr}}، في {{warehouse}} الآن {{quantity}}.',
     action: 'جرد المخزون',
+  },
+  repair: {
+    reason: 'تصحيح من «يحتاج مراجعة»',
+    effects: 'أثر التصحيح',
+    voidedNames: 'سيُلغى: {{names}}',
+    voidedCount: 'عدد المستندات التي ستُلغى: {{total}}',
+    confirm: 'اعتماد التصحيح',
+    done: 'تم التصحيح',
+    alreadyDone: 'سبق تصحيحه',
+    refused: 'لا يمكن تصحيحه الآن',
+  },
+  conflictingCopy: {
+    title: 'سُجّل مختلفاً على جهازين',
+    chequeTitle: 'شيك له نتيجتان',
+    message: 'المحسوب هو {{counted}}. لم يُحتسب {{dropped}} الذي سجّله {{userName}} على جهاز آخر.',
+    action: 'اعتمد {{number, ltr}} بدله',
+    hint: 'إن كان المحسوب الآن هو الصحيح فاختر «التفاصيل» ثم «راجعته».',
+  },
+  creditLimit: {
+    title: 'زبون تجاوز سقف الدين',
+    message: '«{{partyName}}» عليه {{debt}} وسقفه {{creditLimit}}، إذ لم يرَ كل جهاز إلا مبيعاته.',
+    action: 'افتح حسابه',
+    editLimit: 'تغيير السقف',
+  },
+  droppedPayment: {
+    title: 'دفعة لم تُحتسب',
+    message: '{{payment}} سجّله {{userName}} ولم يدخل الدفاتر، لأن جهازاً آخر سبقه بعمل مماثل.',
+    action: 'احتسب الدفعة',
+    hint: 'احتسبها إن كان المبلغ دُفع فعلاً. وإن كانت الدفعة نفسها سُجّلت مرتين فاختر «التفاصيل» ثم «راجعته».',
+  },
+  excessPayment: {
+    title: 'فاتورة سُدّدت بزيادة',
+    voidedTitle: 'فاتورة أُلغيت وسُدّدت معاً',
+    message: 'سُدّدت {{number, ltr}} بزيادة {{amount}}، وتبقى الزيادة رصيداً حتى تُردّ.',
+    voidedMessage: 'أُلغيت {{number, ltr}} وقد دُفع عنها {{amount}}، ويبقى المبلغ رصيداً حتى يُردّ.',
+    action: 'ردّ الزيادة أو إلغاء سند',
+  },
+  excessReturn: {
+    title: 'فاتورة أُرجعت مرتين',
+    message: 'أُرجع من {{number, ltr}} أكثر مما فيها. آخر مرتجع هو {{lastReturn}} وسجّله {{userName}}.',
+    action: 'ألغِ آخر مرتجع',
+    hint: 'إن رجع بعض بضاعته فعلاً فسجّل له مرتجعاً جديداً بعد الإلغاء.',
+  },
+  outdatedSource: {
+    voidedMessage: 'ألغى {{voidUserName}} {{source}}، وعلى جهاز آخر سجّل {{userName}} {{dependents}}.',
+    correctedMessage:
+      'صحّح {{voidUserName}} {{source}}، وعلى جهاز آخر سجّل {{userName}} {{dependents}} على ما قبل التصحيح.',
+    droppedMessage: 'لم يُحتسب {{source}}، وقد بنى عليه {{userName}} {{dependents}}.',
+    return: {
+      voided: {
+        title: 'فاتورة أُلغيت وأُرجعت معاً',
+        action: 'ألغِ المرتجع',
+        hint: 'البضاعة والمبلغ محسوب رجوعهما مرتين. إن كان الإلغاء هو الخطأ فافتح الفاتورة من «التفاصيل» وأعد إصدارها بدل ذلك.',
+      },
+      corrected: {
+        title: 'فاتورة صُحّحت وأُرجعت معاً',
+        action: 'ألغِ المرتجع',
+        hint: 'لم يعد المرتجع يطابق الفاتورة. إن رجعت البضاعة فعلاً فأرجعها بعد ذلك من الفاتورة المصحّحة.',
+      },
+    },
+    other: {
+      voided: {
+        title: 'حركة على مستند غير محسوب',
+        action: 'ألغِ الحركة',
+        hint: 'إن وقعت الحركة فعلاً، كشيك حُصّل، فافتح المستند الملغى من «التفاصيل» وأعد إصداره أولاً.',
+      },
+      corrected: {
+        title: 'حركة على مستند صُحّح',
+        action: 'انقلها إلى التصحيح',
+        hint: 'إيداع الشيك أو تحصيله أو ارتجاعه يُسجَّل من جديد على الشيك المصحّح. وما سوى ذلك أعد تسجيله بنفسك.',
+      },
+    },
+  },
+  overruledCorrection: {
+    title: 'تصحيحان مختلفان لمستند واحد',
+    message: 'جرى تغيير {{document}} على جهازين. المحسوب: {{counted}}. غير المحسوب: {{overruled}}.',
+    void: 'الإلغاء',
+    action: 'اعتمد التصحيح الآخر',
+    voidAction: 'اعتمد الإلغاء',
+    hint: 'إن كان المحسوب الآن هو الصحيح فاختر «التفاصيل» ثم «راجعته».',
+  },
+  repeatedEntry: {
+    one: {
+      title: 'سُجّل على جهازين',
+      message: 'سجّل {{originalUserName}} {{original}}، وعلى جهاز آخر سجّل {{userName}} {{repeat}}، وكلاهما محسوب.',
+      action: 'ألغِ الأحدث',
+      hint: 'إن كانا اثنين فعلاً فاختر «التفاصيل» ثم «راجعته».',
+    },
+    quote: {
+      title: 'عرض سعر بِيع مرتين',
+      message:
+        'حوّله {{originalUserName}} إلى {{original}}، وعلى جهاز آخر حوّله {{userName}} إلى {{repeat}}، وكلاهما محسوب.',
+      action: 'ألغِ البيع الأحدث',
+      hint: 'إن دفع الزبون مرتين فافتح البيع الأحدث من «التفاصيل» وألغِه هناك لتسجّل ردّ المبلغ.',
+    },
+    many: {
+      title: 'أرصدة افتتاحية سُجّلت مرتين',
+      message:
+        'أعاد {{userName}} تسجيل ما سجّله جهاز آخر، كما يحدث عند استيراد ملف واحد على الجهازين. عدد المستندات المكررة {{total}}، منها {{repeat}}.',
+      action: 'ألغِ المكرر',
+      hint: 'يبقى ما سُجّل أولاً، ويبقى ما انفرد به الجهاز الثاني.',
+    },
   },
 };

@@ -7,15 +7,11 @@ export const review = {
   details: 'Details',
   openNumber: 'Open {{number, ltr}}',
   openDocument: 'Open the document',
+  documentWithTotal: '{{name}} ({{total}})',
   dismissal: {
     action: 'I have reviewed it',
     message: 'It leaves this list on every device, and the figures stay as they are.',
     confirm: 'Leave it as it is',
-  },
-  chequeOutcome: {
-    title: 'A cheque with two outcomes',
-    message:
-      '{{number, ltr}} is not counted, because another device recorded {{effectiveNumber, ltr}} for the same cheque first. Void the wrong one.',
   },
   closedPeriod: {
     title: 'A document for a closed period',
@@ -33,20 +29,115 @@ export const review = {
     message: '{{itemName}} has the same barcode as {{otherItemName}}.',
     action: 'Change the barcode',
   },
-  excessPayment: {
-    title: 'An overpaid invoice',
-    message: '{{number, ltr}} was overpaid by {{amount}}.',
-    action: 'Refund it or void a payment',
-  },
-  excessReturn: {
-    title: 'An invoice returned twice',
-    message: 'More was returned than {{number, ltr}} contains.',
-    action: 'Open the last return to void it',
-  },
   negativeBatch: {
     title: 'More went out than was in stock',
     message: '{{itemName}}: {{warehouse}} now has {{quantity}}.',
     lotMessage: '{{itemName}}, lot {{lotNumber, ltr}}: {{warehouse}} now has {{quantity}}.',
     action: 'Count the stock',
+  },
+  repair: {
+    reason: 'Repaired from Needs review',
+    effects: 'What changes',
+    voidedNames: 'It voids: {{names}}',
+    voidedCount: 'Documents that it voids: {{total}}',
+    confirm: 'Apply the repair',
+    done: 'Repaired',
+    alreadyDone: 'It was already repaired',
+    refused: 'It cannot be repaired yet',
+  },
+  conflictingCopy: {
+    title: 'Recorded differently on two devices',
+    chequeTitle: 'A cheque with two outcomes',
+    message: '{{counted}} counts. {{dropped}}, which {{userName}} recorded on another device, does not.',
+    action: 'Count {{number, ltr}} instead',
+    hint: 'If the one that counts now is right, choose “Details”, then “I have reviewed it”.',
+  },
+  creditLimit: {
+    title: 'A customer is over their credit limit',
+    message: '{{partyName}} owes {{debt}} and the limit is {{creditLimit}}. Each device saw only its own sales.',
+    action: 'Open their account',
+    editLimit: 'Change the limit',
+  },
+  droppedPayment: {
+    title: 'A payment that is not counted',
+    message: '{{payment}}, by {{userName}}, is not in the books, because another device recorded similar work first.',
+    action: 'Count the payment',
+    hint: 'Count it if the money really moved. If it is the same payment entered twice, choose “Details”, then “I have reviewed it”.',
+  },
+  excessPayment: {
+    title: 'An overpaid invoice',
+    voidedTitle: 'An invoice both voided and paid',
+    message: '{{number, ltr}} was overpaid by {{amount}}. That stays as credit until it is refunded.',
+    voidedMessage:
+      '{{number, ltr}} is voided, and {{amount}} was paid for it. That stays as credit until it is refunded.',
+    action: 'Refund it or void a payment',
+  },
+  excessReturn: {
+    title: 'An invoice returned twice',
+    message: 'More was returned than {{number, ltr}} contains. The last return is {{lastReturn}}, by {{userName}}.',
+    action: 'Void the last return',
+    hint: 'If some of its goods did come back, make a new return for those afterwards.',
+  },
+  outdatedSource: {
+    voidedMessage:
+      '{{voidUserName}} voided {{source}}, while on another device {{userName}} recorded {{dependents}} for it.',
+    correctedMessage:
+      '{{voidUserName}} corrected {{source}}, while on another device {{userName}} recorded {{dependents}} for it as it was.',
+    droppedMessage: '{{source}} does not count, but {{userName}} recorded {{dependents}} for it.',
+    return: {
+      voided: {
+        title: 'An invoice both voided and returned',
+        action: 'Void the return',
+        hint: 'The goods and the money are now taken back twice. If the void was the mistake, open the invoice from “Details” and issue it again instead.',
+      },
+      corrected: {
+        title: 'An invoice both corrected and returned',
+        action: 'Void the return',
+        hint: 'The return no longer fits the invoice. If the goods did come back, return them again from the corrected invoice afterwards.',
+      },
+    },
+    other: {
+      voided: {
+        title: 'A step of a document that no longer counts',
+        action: 'Void the step',
+        hint: 'If the step really happened, such as a cheque that cleared, first open the voided document from “Details” and issue it again.',
+      },
+      corrected: {
+        title: 'A step of a document that was corrected',
+        action: 'Follow the correction',
+        hint: 'A cheque’s deposit, clearance or bounce is recorded again for the corrected cheque. Enter any other step again yourself.',
+      },
+    },
+  },
+  overruledCorrection: {
+    title: 'Corrected differently on two devices',
+    message: '{{document}} was changed on two devices. What counts: {{counted}}. What does not: {{overruled}}.',
+    void: 'its void',
+    action: 'Use the other correction',
+    voidAction: 'Use the void',
+    hint: 'If what counts now is right, choose “Details”, then “I have reviewed it”.',
+  },
+  repeatedEntry: {
+    one: {
+      title: 'Entered on two devices',
+      message:
+        '{{originalUserName}} entered {{original}}, and on another device {{userName}} entered {{repeat}}. Both count.',
+      action: 'Void the later one',
+      hint: 'If they really are two, choose “Details”, then “I have reviewed it”.',
+    },
+    quote: {
+      title: 'One quote sold twice',
+      message:
+        '{{originalUserName}} made {{original}} from it, and on another device {{userName}} made {{repeat}}. Both count.',
+      action: 'Void the later sale',
+      hint: 'If the customer paid twice, open the later sale from “Details” and void it there, to record the refund.',
+    },
+    many: {
+      title: 'Opening figures entered twice',
+      message:
+        '{{userName}} entered again what another device had, as when one file is imported on both. Repeated documents: {{total}}, such as {{repeat}}.',
+      action: 'Void the repeats',
+      hint: 'What was entered first stays, and so does anything that only the second device entered.',
+    },
   },
 };

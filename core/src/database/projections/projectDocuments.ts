@@ -11,6 +11,7 @@ import type { Db } from '../queryBuilder';
 import { insertCorrectionRows, type DocumentEntry } from './correctionRows';
 import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
+import { insertDocumentSubjects } from './documentSubjects';
 import { loadAffectedVersions, moveTotalsToReplacements, redirectOpenItemChanges } from './followReplacements';
 import { raiseHighWaterMarks } from './highWaterMarks';
 import { addJournalLine, addSaleTotals, flushTotals } from './ledgerTotals';
@@ -91,6 +92,7 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   const newEntries = documents.map(buildEntry);
   const batch = new ProjectionBatch(db, documents[0].baseCurrency, await insertDocumentRows(db, newEntries));
   await raiseHighWaterMarks(db, documents);
+  await insertDocumentSubjects(db, newEntries);
   const correctedIds = await insertCorrectionRows(db, newEntries);
 
   const { added, removed } = await resolveEffectiveEntries(db, newEntries, correctedIds);

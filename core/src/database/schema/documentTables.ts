@@ -84,11 +84,21 @@ export const DOCUMENT_TABLES = {
       /** 1 if another device's correction of the same version is earlier. */
       isOverruled: integer(),
     },
-    indexes: { corrections_by_first_version: '(firstVersionId, path)' },
+    indexes: {
+      corrections_by_first_version: '(firstVersionId, path)',
+      overruled_corrections: '(firstVersionId) WHERE isOverruled = 1',
+    },
   },
+  /** What a document concerns: one of `SUBJECT_PREFIXES`, followed by an ID or a key. A plain sale has no row. */
+  document_subjects: { key: { subject: text(), documentId: text() }, values: { deviceId: text() } },
+  /** The subjects that have documents of several devices, whatever their status. */
+  shared_subjects: { key: { subject: text() }, values: {} },
 
   /** The highest `hlc` of any record, and the highest sequence of each number prefix such as `M-S`. */
   high_water_marks: { key: { name: text() }, values: { value: integer() } },
 } satisfies Record<string, TableDefinition>;
 
 export const HLC_MARK_NAME = 'hlc';
+
+/** For a document's `referenceId`, its `deduplicationKey`, and each key of its `buildEventKeys`. */
+export const SUBJECT_PREFIXES = { reference: 'reference:', deduplication: 'deduplication:', event: 'event:' } as const;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildBaseCurrencyLine, documentHeaderSchema, type EffectsByType } from '../ledger';
+import { buildEventKey, buildBaseCurrencyLine, documentHeaderSchema, type EffectsByType } from '../ledger';
 import { amountSchema, dateSchema, idSchema, negate } from '../values';
 import { buildMovementLine, moneyMovementSchema, summarizeMovement } from './moneyMovement';
 
@@ -46,5 +46,8 @@ export const vatDocumentEffects: EffectsByType<z.infer<(typeof vatDocumentSchema
       buildBaseCurrencyLine(settlement, 'inputVat', negate(settlement.inputVat), 'settlement'),
       buildMovementLine(settlement.movement),
     ],
+    // A replacement can be a dropped payment, which the owner has already declared to be a second one.
+    buildEventKeys: ({ type, periodEnd, movement, replaces }) =>
+      replaces ? [] : [buildEventKey(type, periodEnd, movement.amount)],
   },
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { appendExchangeDifference, carryingValueSchema } from '../accounts';
 import {
   balanceWithOpeningEquity,
+  buildChequeKey,
   buildChequeSummary,
   buildDirectedLine,
   buildPartySummary,
@@ -89,6 +90,7 @@ export const chequeDocumentEffects: EffectsByType<OpeningCheque | ChequeEvent> =
       cheque: buildChequeSummary(opening.direction, opening.cheque),
     }),
     buildJournalLines: (opening) => balanceWithOpeningEquity(opening, buildChequeLine(opening)),
+    buildEventKeys: ({ party, cheque }) => [buildChequeKey(party.name, cheque)],
   },
   chequeDeposit: { buildSummary: buildEventSummary },
   chequeClearance: {

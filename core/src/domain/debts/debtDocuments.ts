@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { appendExchangeDifference, carryingValueSchema } from '../accounts';
 import {
+  buildEventKey,
   buildBaseCurrencyLine,
   documentHeaderSchema,
   PARTY_ACCOUNTS,
@@ -105,6 +106,11 @@ export function buildChequeSummary(direction: MoneyDirection, cheque: ChequeDeta
   return { direction, number: cheque.number, dueDate: cheque.dueDate, bankAccountId: cheque.bankAccountId };
 }
 
+/** A number is unique in its drawer's cheque book: the party's if received, and the shop's bank account's if issued. */
+export function buildChequeKey(partyName: string, { bankAccountId, number }: ChequeDetails): string {
+  return buildEventKey('cheque', bankAccountId ?? partyName, number.replace(/^0+/, ''));
+}
+
 export function balanceWithOpeningEquity(document: { baseCurrency: string }, line: JournalLine): JournalLine[] {
   return [line, buildBaseCurrencyLine(document, 'openingEquity', negate(line.baseAmount))];
 }
@@ -140,13 +146,22 @@ function buildVoucherSummary(voucher: Voucher): DocumentSummary {
   };
 }
 
-const voucherEffects = { buildSummary: buildVoucherSummary, buildJournalLines: buildVoucherLines };
+function buildVoucherKeys({ party, tender }: Voucher): string[] {
+  return tender.method === 'cheque' && !tender.endorsedCheque ? [buildChequeKey(party.name, tender.cheque)] : [];
+}
+
+const voucherEffects = {
+  buildSummary: buildVoucherSummary,
+  buildJournalLines: buildVoucherLines,
+  buildEventKeys: buildVoucherKeys,
+};
 
 export const debtDocumentEffects: EffectsByType<z.infer<(typeof debtDocumentSchemas)[number]>> = {
   receipt: voucherEffects,
   payment: voucherEffects,
   openingBalance: {
     buildSummary: (opening) => ({ ...buildPartySummary(opening), dueDate: opening.originalDate }),
+    buildEventKeys: ({ type, party, currency, direction }) => [buildEventKey(type, party.name, currency, direction)],
     buildJournalLines: (opening) =>
       balanceWithOpeningEquity(
         opening,

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { appendExchangeDifference, buildMovementLine, moneyMovementSchema, summarizeMovement } from '../accounts';
 import {
+  buildEventKey,
   buildBaseCurrencyLine,
   documentHeaderSchema,
   type DocumentSummary,
@@ -72,7 +73,11 @@ function buildTaxLines({ type, vatRate, baseNet, baseVat }: ExpenseEntry): TaxLi
   return [{ direction: POSTING_RULES[type].taxDirection, taxClass: 'standard', vatRate, net: baseNet, vat: baseVat }];
 }
 
-const entryEffects = { buildSummary, buildJournalLines, buildTaxLines };
+function buildEventKeys({ type, externalNumber, movement }: ExpenseEntry): string[] {
+  return externalNumber ? [buildEventKey(type, externalNumber, movement.currency, movement.amount)] : [];
+}
+
+const entryEffects = { buildSummary, buildJournalLines, buildTaxLines, buildEventKeys };
 
 export const expenseDocumentEffects: EffectsByType<ExpenseEntry> = {
   expense: entryEffects,

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { sumQuantities } from '../batches';
 import {
+  buildEventKey,
   buildBaseCurrencyLine,
   getRulesVersion,
   reverseJournalLine,
@@ -127,12 +128,25 @@ function buildItemSales(invoice: TradeInvoice): ItemSale[] {
   }));
 }
 
+function buildQuoteKeys({ source }: Invoice): string[] {
+  return source ? [buildEventKey('quote', source.id)] : [];
+}
+
+/** A supplier's invoice is known by its number or, since entering that is optional, by its day and total. */
+function buildSupplierInvoiceKeys(invoice: Invoice): string[] {
+  const { type, party, externalNumber, warehouseId, businessDate, currency, total } = invoice;
+  if (!party) return [];
+  const numberKeys = externalNumber ? [buildEventKey(type, party.name, externalNumber)] : [];
+  if (type !== 'purchase') return numberKeys;
+  return [...numberKeys, buildEventKey('purchaseTotal', party.name, warehouseId, businessDate, currency, total)];
+}
+
 const tradeEffects = { buildSummary, buildJournalLines, buildStockMoves, buildTaxLines };
 
 export const invoiceEffects: EffectsByType<Invoice> = {
-  sale: { ...tradeEffects, buildItemSales },
+  sale: { ...tradeEffects, buildItemSales, buildEventKeys: buildQuoteKeys },
   saleReturn: { ...tradeEffects, buildItemSales },
-  purchase: tradeEffects,
-  purchaseReturn: tradeEffects,
+  purchase: { ...tradeEffects, buildEventKeys: buildSupplierInvoiceKeys },
+  purchaseReturn: { ...tradeEffects, buildEventKeys: buildSupplierInvoiceKeys },
   quote: { buildSummary },
 };

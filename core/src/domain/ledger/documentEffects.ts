@@ -85,6 +85,8 @@ export interface DocumentEffects<Document> {
   buildTaxLines?: (document: Document) => TaxLine[];
   buildItemSales?: (document: Document) => ItemSale[];
   buildClearedBankEntries?: (document: Document) => BankEntry[];
+  /** See `buildEventKey`. Effective documents of two devices with one key are listed for review. */
+  buildEventKeys?: (document: Document) => string[];
 }
 
 export type EffectsByType<Document extends { type: string }> = {

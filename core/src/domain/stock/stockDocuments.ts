@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { batchQuantitySchema, UNTRACKED_BATCH } from '../batches';
+import { batchQuantitySchema, UNTRACKED_BATCH, sumQuantities } from '../batches';
 import {
+  buildEventKey,
   documentHeaderSchema,
   moveTimeSchema,
   type DocumentSummary,
@@ -61,6 +62,10 @@ export function buildItemsSummary({ lines }: { lines: { itemName: string }[] }):
   return { title: itemNames.join(' · ') + (lines.length > TITLE_ITEM_COUNT ? ' …' : '') };
 }
 
+export function buildOpeningLineKey(warehouseId: string, { itemName, batches }: StockLine): string {
+  return buildEventKey('openingStock', warehouseId, itemName, sumQuantities(batches));
+}
+
 function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'opening'): StockMove[] {
   return count.lines.map((line) => ({
     ...UNTRACKED_BATCH,
@@ -90,7 +95,11 @@ function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: s
 }
 
 export const stockDocumentEffects: EffectsByType<StockDocument> = {
-  openingStock: { buildSummary: buildItemsSummary, buildStockMoves: (count) => buildCountMoves(count, 'opening') },
+  openingStock: {
+    buildSummary: buildItemsSummary,
+    buildStockMoves: (count) => buildCountMoves(count, 'opening'),
+    buildEventKeys: ({ warehouseId, lines }) => lines.map((line) => buildOpeningLineKey(warehouseId, line)),
+  },
   stockCount: {
     buildSummary: (count) => ({ ...buildItemsSummary(count), companionIds: compact([count.firstPartId]) }),
     buildStockMoves: (count) => buildCountMoves(count, 'count'),

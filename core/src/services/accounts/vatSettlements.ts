@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { loadDocuments, type Db } from '../../database';
 import {
   allowBlank,
   BusinessRuleError,
@@ -15,7 +16,7 @@ import {
   type IsoDate,
 } from '../../domain';
 import { calculateSettledVat, type VatAmounts } from '../../domain/accounts';
-import { buildNextSeriesKey, findLastKeyedDocument } from '../documents';
+import { findLastKeyedDocument } from '../documents';
 import {
   definePostingCommand,
   defineQuery,
@@ -27,7 +28,6 @@ import {
 import { buildMovement, resolveMoneyAccount } from '../money';
 
 const OPENING_KEY = 'openingVat';
-const SETTLEMENT_KEY_PREFIX = 'vatSettlement:';
 
 /** `vatDue` is `outputVat` − `inputVat` + `openingVat` − `settledVat`, and is negative when it can be reclaimed. */
 export interface VatPosition extends VatAmounts {
@@ -92,7 +92,13 @@ async function loadVatPosition(db: Db, periodEnd: IsoDate): Promise<VatPosition>
  * The latest settlement. Refuses a `periodEnd` before that settlement's, for which `vatDue` would show an overpayment.
  */
 async function findPrecedingSettlement(db: Db, periodEnd: IsoDate): Promise<DocumentOf<'vatSettlement'> | null> {
-  const previous = await findLastKeyedDocument(db, 'vatSettlement', SETTLEMENT_KEY_PREFIX);
+  const query = db
+    .selectFrom('documents')
+    .where('type', '=', sql.lit('vatSettlement'))
+    .where('status', '=', sql.lit('effective'))
+    .orderBy('hlc', 'desc')
+    .limit(sql.lit(1));
+  const [previous = null] = await loadDocuments(query, ['vatSettlement']);
   if (previous && periodEnd < previous.periodEnd)
     throw new BusinessRuleError('vatPeriodTooEarly', { date: previous.periodEnd }, 'periodEnd');
   return previous;
@@ -154,7 +160,7 @@ async function settleVatPosition(
   return { ...calculateSettledVat(unsettled, amount), change: vatDue > 0 ? negate(amount) : amount };
 }
 
-/** Pays all or part of the VAT that is due through `periodEnd`, or records its refund. */
+/** Pays all or part of the VAT that is due through `periodEnd`, or records its refund. It has no `deduplicationKey`, since each device's money has moved. */
 export const postVatSettlement = definePostingCommand({
   documentType: 'vatSettlement',
   permission: 'accounts.manage',
@@ -172,7 +178,6 @@ export const postVatSettlement = definePostingCommand({
     return postDocument(context, 'vatSettlement', {
       id,
       businessDate,
-      deduplicationKey: buildNextSeriesKey(SETTLEMENT_KEY_PREFIX, previous),
       previousId: previous?.id ?? null,
       periodEnd,
       ...settledVat,

@@ -46,10 +46,8 @@ export interface DebtEffect extends CurrencyAmount {
   isPayable: boolean;
 }
 
-/** The difference between the books before and after a void or a correction. */
-export interface CorrectionEffects {
-  /** The other documents that are voided. */
-  companions: Pick<PostedDocument, 'id' | 'type' | 'number'>[];
+/** The difference between the books before and after a transaction. */
+export interface BookChanges {
   stock: StockEffect[];
   money: MoneyEffect[];
   debts: DebtEffect[];
@@ -57,6 +55,12 @@ export interface CorrectionEffects {
   cashShortage: number;
   /** In the base currency. Null for a user without `costs.view`. */
   profit: number | null;
+}
+
+/** What a void or a correction changes. */
+export interface CorrectionEffects extends BookChanges {
+  /** The other documents that are voided. */
+  companions: Pick<PostedDocument, 'id' | 'type' | 'number'>[];
   moneyDifference: MoneyDifference;
   moneyQuestion: MoneyQuestion | null;
 }
@@ -118,24 +122,33 @@ async function listDebtEffects(before: Db, after: Db, documents: readonly Posted
   });
 }
 
-/** Compares the transaction of `context`, in which `correction` has been written, with `committedDb`. */
-export async function describeEffects(
+/** Compares the transaction of `context`, which has posted or voided `documents`, with `committedDb`. */
+export async function describeBookChanges(
   { db, user }: ServiceContext,
   committedDb: Db,
-  correction: VoidTarget & { replacement: PostedDocument | null; moneyDifference: MoneyDifference },
-): Promise<CorrectionEffects> {
-  const { document, companions, replacement, moneyDifference } = correction;
-  const documents = compact([document, ...companions, replacement]);
+  documents: readonly PostedDocument[],
+): Promise<BookChanges> {
   const oldTotals = await getAccountTotals(committedDb, ALL_DATES);
   const newTotals = await getAccountTotals(db, ALL_DATES);
   const profit = negate(sumBy(PROFIT_ACCOUNTS, (account) => newTotals[account] - oldTotals[account]));
   return {
-    companions: companions.map(({ id, type, number }) => ({ id, type, number })),
     stock: await listStockEffects(committedDb, db, documents),
     money: await listMoneyEffects(committedDb, db),
     debts: await listDebtEffects(committedDb, db, documents),
     cashShortage: newTotals.cashOverAndShort - oldTotals.cashOverAndShort,
     profit: hasPermission(user, 'costs.view') ? profit : null,
+  };
+}
+
+export async function describeEffects(
+  context: ServiceContext,
+  committedDb: Db,
+  correction: VoidTarget & { replacement: PostedDocument | null; moneyDifference: MoneyDifference },
+): Promise<CorrectionEffects> {
+  const { document, companions, replacement, moneyDifference } = correction;
+  return {
+    ...(await describeBookChanges(context, committedDb, compact([document, ...companions, replacement]))),
+    companions: companions.map(({ id, type, number }) => ({ id, type, number })),
     moneyDifference,
     moneyQuestion: buildMoneyQuestion(document, replacement, moneyDifference.changes),
   };

@@ -7,6 +7,14 @@ export {
   type CorrectionInput,
   type CorrectionPreview,
 } from './correctDocument';
-export type { CorrectionEffects, DebtEffect, MoneyEffect, StockEffect } from './describeEffects';
+export {
+  describeBookChanges,
+  type BookChanges,
+  type CorrectionEffects,
+  type DebtEffect,
+  type MoneyEffect,
+  type StockEffect,
+} from './describeEffects';
 export type { MoneyDifference } from './moneyDifference';
+export { findVoidOf, loadDependents } from './relatedDocuments';
 export { previewVoid, voidDocument, voidInputSchema, type VoidInput } from './voidDocument';

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { listLatestVersionIds, listVersionIds, loadDocuments, toSqlList, type Db } from '../../database';
 import { getFirstVersionId, type PostedDocument } from '../../domain';
@@ -38,6 +39,12 @@ export async function loadDependents(db: Db, document: PostedDocument): Promise<
     .where('type', '<>', sql.lit('void'))
     .where('status', '=', sql.lit('effective'));
   return loadDocuments(query.orderBy('hlc'));
+}
+
+/** The earliest void of the document `id`. */
+export async function findVoidOf(db: Db, id: string): Promise<PostedDocument | null> {
+  const query = db.selectFrom('documents').where('referenceId', '=', id).where('type', '=', sql.lit('void'));
+  return sortBy(await loadDocuments(query), ['hlc', 'id'])[0] ?? null;
 }
 
 /** True if the voided `document` has a later version, or if the correction of a companion has posted it again. */

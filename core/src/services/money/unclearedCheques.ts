@@ -1,4 +1,4 @@
-import { sql, type AliasedExpression } from 'kysely';
+import { sql, type AliasedExpression, type NotNull } from 'kysely';
 import type { Db, DocumentRow } from '../../database';
 import { getToday } from '../../domain';
 import type { CurrencyAmount } from '../../domain/accounts';
@@ -27,10 +27,10 @@ export function selectUnbouncedEndorsements(db: Db): AliasedExpression<DocumentR
 }
 
 /**
- * The total of a party's cheques that can still bounce, in each currency. The shop does not learn when an endorsed
+ * The total of each party's cheques that can still bounce, in each currency. The shop does not learn when an endorsed
  * cheque clears, so that one counts through its due date.
  */
-export function sumUnclearedCheques({ db, platform }: ServiceContext, partyId: string): Promise<CurrencyAmount[]> {
+function selectUnclearedTotals({ db, platform }: ServiceContext) {
   const endorsedCheques = db
     .selectFrom(selectUnbouncedEndorsements(db))
     .select('referenceId as chequeId')
@@ -44,9 +44,15 @@ export function sumUnclearedCheques({ db, platform }: ServiceContext, partyId: s
     .selectFrom(endorsedCheques.unionAll(outstandingCheques).as('cheque'))
     .innerJoin('documents', 'documents.id', 'chequeId')
     .select(({ fn }) => ['currency', fn.sum<number>('total').as('amount')])
-    .where('partyId', '=', partyId)
-    .groupBy('currency')
-    .execute();
+    .groupBy(['partyId', 'currency']);
+}
+
+export function sumUnclearedCheques(context: ServiceContext, partyId: string): Promise<CurrencyAmount[]> {
+  return selectUnclearedTotals(context).where('partyId', '=', partyId).execute();
+}
+
+export function listUnclearedChequeTotals(context: ServiceContext): Promise<(CurrencyAmount & { partyId: string })[]> {
+  return selectUnclearedTotals(context).select('partyId').$narrowType<{ partyId: NotNull }>().execute();
 }
 
 /** True if a cheque that the party gave or was given can still bounce, which would change their balance. */

@@ -1,2 +1,10 @@
-export { countReviews, dismissReviewEntry, listReviewEntries, repairReviewEntry } from './reviewEntries';
+export type { RepairPreview } from './describeRepair';
+export type { ReviewDocument } from './reviewDocument';
+export {
+  countReviews,
+  dismissReviewEntry,
+  listReviewEntries,
+  previewReviewRepair,
+  repairReviewEntry,
+} from './reviewEntries';
 export type { ReviewEntry, ReviewKindName } from './reviewKinds';

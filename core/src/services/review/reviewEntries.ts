@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { defineCommand, defineQuery, listMasterRecords, type ServiceContext } from '../framework';
+import { nameField } from '../../domain';
+import {
+  defineCommand,
+  defineDryRun,
+  defineQuery,
+  listMasterRecords,
+  type CommandContext,
+  type ServiceContext,
+} from '../framework';
 import { countUnreviewedConflicts } from '../sync';
+import { describeRepair } from './describeRepair';
 import { loadDismissedKeys, writeDismissal } from './dismissals';
 import { getReviewKind, REVIEW_KIND_NAMES, type ReviewEntry, type ReviewKindName } from './reviewKinds';
 
@@ -42,17 +51,28 @@ export const countReviews = defineQuery({
   }),
 });
 
+const repairInputSchema = entryIdSchema.extend({ reason: nameField.optional() });
+
+async function repairEntry(context: CommandContext, input: z.output<typeof repairInputSchema>): Promise<boolean> {
+  const kind = getReviewKind(input.kind);
+  const entry = await findEntry(context, input);
+  if (!entry || !kind.repairEntry) return false;
+  await kind.repairEntry({ ...context, reason: input.reason ?? input.kind }, entry);
+  return true;
+}
+
 /** Returns false, and writes nothing, if the entry is no longer listed or its kind has no `repairEntry`. */
 export const repairReviewEntry = defineCommand({
   permission: 'sync.manage',
-  inputSchema: entryIdSchema,
-  async run(context, input): Promise<boolean> {
-    const kind = getReviewKind(input.kind);
-    const entry = await findEntry(context, input);
-    if (!entry || !kind.repairEntry) return false;
-    await kind.repairEntry(context, entry);
-    return true;
-  },
+  inputSchema: repairInputSchema,
+  run: repairEntry,
+});
+
+/** What `repairReviewEntry` would change. It needs the same confirmations. */
+export const previewReviewRepair = defineDryRun({
+  permission: 'sync.manage',
+  inputSchema: repairInputSchema,
+  run: (context, input, committedDb) => describeRepair(context, committedDb, () => repairEntry(context, input)),
 });
 
 /** Takes an entry off the list of every device. The books stay as they are. */

@@ -1,4 +1,5 @@
-import type { CommandContext, ServiceContext } from '../framework';
+import type { ServiceContext } from '../framework';
+import type { RepairContext } from './repairs';
 
 export interface KeyedEntry {
   /**
@@ -17,5 +18,5 @@ export interface ReviewKind<Entry extends KeyedEntry> {
   /**
    * Absent if the repair needs a form. Two offline devices can both run it, and their results must then count once.
    */
-  repairEntry?(context: CommandContext, entry: Entry): Promise<void>;
+  repairEntry?(context: RepairContext, entry: Entry): Promise<void>;
 }

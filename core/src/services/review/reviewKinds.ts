@@ -1,18 +1,28 @@
-import { chequeOutcome } from './kinds/chequeOutcome';
 import { closedPeriod } from './kinds/closedPeriod';
+import { conflictingCopy } from './kinds/conflictingCopy';
+import { creditLimit } from './kinds/creditLimit';
 import { deadLetter } from './kinds/deadLetter';
+import { droppedPayment } from './kinds/droppedPayment';
 import { duplicateBarcode } from './kinds/duplicateBarcode';
 import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
 import { negativeBatch } from './kinds/negativeBatch';
+import { outdatedSource } from './kinds/outdatedSource';
+import { overruledCorrection } from './kinds/overruledCorrection';
+import { repeatedEntry } from './kinds/repeatedEntry';
 import type { KeyedEntry, ReviewKind } from './reviewKind';
 
 /** In the order of the list, which puts a cause before what it can cause. */
 const REVIEW_KINDS = {
   deadLetter,
+  overruledCorrection,
+  conflictingCopy,
+  outdatedSource,
   excessReturn,
-  chequeOutcome,
+  repeatedEntry,
+  droppedPayment,
   excessPayment,
+  creditLimit,
   closedPeriod,
   duplicateBarcode,
   negativeBatch,

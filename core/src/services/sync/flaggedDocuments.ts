@@ -1,12 +1,11 @@
-import type { NotNull } from 'kysely';
 import { z } from 'zod';
-import { toSqlList, withIndex, type Db } from '../../database';
-import { getDocumentEffects, hasDocumentType, RETURN_TYPES, type IsoDate, type PostedDocument } from '../../domain';
+import type { Db } from '../../database';
+import { getDocumentEffects, type IsoDate, type PostedDocument } from '../../domain';
 import { listLocalValues, saveLocalValue, type WriteContext } from '../framework';
 
 // Documents are flagged when they arrive, so that listing the review entries does not scan all documents.
 
-type Flag = 'closedPeriod' | 'returnedOnSeveralDevices';
+type Flag = 'closedPeriod';
 
 function getFlagId(flag: Flag, documentId: string): string {
   return `documentFlag:${flag}:${documentId}`;
@@ -21,24 +20,6 @@ function affectsLedger(document: PostedDocument): boolean {
   );
 }
 
-async function listInvoicesReturnedOnSeveralDevices(db: Db, documents: readonly PostedDocument[]): Promise<string[]> {
-  const invoiceIds = documents.flatMap((document) =>
-    hasDocumentType(document, RETURN_TYPES) && document.source ? [document.source.id] : [],
-  );
-  if (invoiceIds.length === 0) return [];
-  const rows = await db
-    // SQLite would otherwise read every return through `documents_by_type`.
-    .selectFrom(withIndex('documents', 'documents_by_reference'))
-    .select('referenceId')
-    .$narrowType<{ referenceId: NotNull }>()
-    .where('referenceId', 'in', toSqlList(invoiceIds))
-    .where('type', 'in', RETURN_TYPES)
-    .groupBy('referenceId')
-    .having(({ fn }) => fn.count('deviceId').distinct(), '>', 1)
-    .execute();
-  return rows.map(({ referenceId }) => referenceId);
-}
-
 /** `lockedThrough` is the period lock that applied before `documents` were stored. */
 export async function flagReceivedDocuments(
   context: WriteContext,
@@ -49,8 +30,6 @@ export async function flagReceivedDocuments(
     .filter(({ businessDate }) => businessDate <= (lockedThrough ?? ''))
     .filter(affectsLedger);
   for (const { id } of lateDocuments) await saveLocalValue(context, getFlagId('closedPeriod', id), id);
-  for (const id of await listInvoicesReturnedOnSeveralDevices(context.db, documents))
-    await saveLocalValue(context, getFlagId('returnedOnSeveralDevices', id), id);
 }
 
 export function listFlaggedDocumentIds(db: Db, flag: Flag): Promise<string[]> {

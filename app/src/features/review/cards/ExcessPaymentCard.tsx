@@ -16,8 +16,11 @@ export function ExcessPaymentCard({ entry }: EntryCardProps<'excessPayment'>): R
     <ReviewCard
       entry={entry}
       icon="cash-multiple"
-      title={t('title')}
-      message={t('message', { number, amount: formatMoney(entry.amount, entry.currency) })}
+      title={t(entry.isVoided ? 'voidedTitle' : 'title')}
+      message={t(entry.isVoided ? 'voidedMessage' : 'message', {
+        number,
+        amount: formatMoney(entry.amount, entry.currency),
+      })}
       links={[buildLink({ id: documentId, number })]}
     >
       <Button

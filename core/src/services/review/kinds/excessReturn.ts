@@ -1,34 +1,65 @@
-import { sumBy } from 'es-toolkit';
-import { DEBT_INVOICE_TYPES, getLineThousandths } from '../../../domain';
-import { findDocument } from '../../framework';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import { listLatestVersionIds, loadDocumentVersions, toSqlList, withIndex, type Db } from '../../../database';
+import { DEBT_INVOICE_TYPES, getLineThousandths, listSourceLines, RETURN_TYPES, type Invoice } from '../../../domain';
+import { getDocument } from '../../framework';
 import { listEffectiveReturns } from '../../invoices';
 import { restateDocument } from '../../items';
-import { listFlaggedDocumentIds } from '../../sync';
+import { voidForRepair } from '../repairs';
+import { toReviewDocument, type ReviewDocument } from '../reviewDocument';
 import type { KeyedEntry, ReviewKind } from '../reviewKind';
+import { listSharedReferenceIds } from '../sharedSubjects';
 
 interface ExcessReturn extends KeyedEntry {
-  documentId: string;
-  number: string | null;
-  lastReturnId: string;
+  invoice: ReviewDocument;
+  /** The last return of a line that is exceeded. */
+  lastReturn: ReviewDocument;
 }
 
-/** The returns of an invoice exceed one of its lines. */
+/** The latest versions of the invoices that have a return, and that several devices have returned or corrected. */
+async function listReturnedInvoiceIds(db: Db): Promise<string[]> {
+  const sharedIds = await listSharedReferenceIds(db);
+  const versionIds = [...(await loadDocumentVersions(db, sharedIds)).keys()];
+  const rows = await db
+    // SQLite would otherwise read every return through `documents_by_type`.
+    .selectFrom(withIndex('documents', 'documents_by_reference'))
+    .select('referenceId')
+    .where('referenceId', 'in', toSqlList([...sharedIds, ...versionIds]))
+    .where('type', 'in', RETURN_TYPES)
+    .where('status', '=', sql.lit('effective'))
+    .execute();
+  const invoiceIds = rows.flatMap(({ referenceId }) => referenceId ?? []);
+  return uniq(await listLatestVersionIds(db, invoiceIds));
+}
+
+function findLastExcessReturn(invoice: Invoice, returns: readonly Invoice[]): Invoice | undefined {
+  const exceededLines = listSourceLines(invoice, returns)
+    .filter(({ line, returnedLines }) => sumBy(returnedLines, getLineThousandths) > getLineThousandths(line))
+    .flatMap(({ returnedLines }) => returnedLines);
+  const excessReturns = returns.filter(({ lines }) => lines.some((line) => exceededLines.includes(line)));
+  return sortBy(excessReturns, ['hlc', 'id']).at(-1);
+}
+
+/** The returns of several devices together exceed a line of their invoice. */
 export const excessReturn: ReviewKind<ExcessReturn> = {
   needsSeveralDevices: true,
   async listEntries({ db }) {
     const entries: ExcessReturn[] = [];
-    for (const documentId of await listFlaggedDocumentIds(db, 'returnedOnSeveralDevices')) {
-      const invoice = (await findDocument(db, documentId, DEBT_INVOICE_TYPES))?.document;
-      if (!invoice) continue;
-      const returns = (await listEffectiveReturns(db, invoice)).sort((a, b) => b.hlc - a.hlc);
-      const returnLines = returns.flatMap(({ lines }) => lines);
-      const isExceeded = (await restateDocument(db, invoice)).lines.some((line, index) => {
-        const matchingLines = returnLines.filter(({ sourceLineIndex }) => sourceLineIndex === index);
-        return sumBy(matchingLines, getLineThousandths) > getLineThousandths(line);
-      });
-      if (isExceeded && returns[0])
-        entries.push({ key: returns[0].id, documentId, number: invoice.number, lastReturnId: returns[0].id });
+    for (const invoiceId of await listReturnedInvoiceIds(db)) {
+      const { document, status } = await getDocument(db, invoiceId, DEBT_INVOICE_TYPES);
+      if (status !== 'effective') continue;
+      const invoice = await restateDocument(db, document);
+      const returns = await listEffectiveReturns(db, invoice);
+      // A single return exceeds only a corrected invoice, which `outdatedSource` lists.
+      const lastReturn = returns.length > 1 && findLastExcessReturn(invoice, returns);
+      if (lastReturn)
+        entries.push({
+          key: lastReturn.id,
+          invoice: toReviewDocument(invoice),
+          lastReturn: toReviewDocument(lastReturn),
+        });
     }
     return entries;
   },
+  repairEntry: (context, { lastReturn }) => voidForRepair(context, lastReturn.id),
 };
