@@ -18,7 +18,6 @@ it('mentions posted_documents only in the services that write, copy or replicate
     'backup/firstFormat.ts',
     'backup/reuseDocumentBlocks.ts',
     'backup/rowBlocks.ts',
-    'framework/postDocument.ts',
     'framework/writeDocument.ts',
     'sync/checkpoints.ts',
   ]);

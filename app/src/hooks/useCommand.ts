@@ -9,6 +9,7 @@ export type CommandFunction<Input, Result> = (
   session: Session,
   input: Input,
   approvals?: readonly Approval[],
+  openedInput?: Input,
 ) => Promise<Result>;
 
 /** A `CommandFunction` throws it when the user has gone back from one of its steps. Nothing is shown. */

@@ -14,18 +14,16 @@ import {
   type RxStorageInstanceCreationParams,
 } from 'rxdb/plugins/core';
 import type { MasterRecord, PostedDocument } from '../domain';
+import { mergeRecords } from '../domain/recordMerge';
 import type { WebCrypto } from '../platform';
 import { projectDocuments } from './projections/projectDocuments';
 import { projectMasterRecords } from './projections/projectMasterRecords';
-import { inheritVersionVector, isNewerVersion } from './storage/recordVersions';
 import {
   SqliteStorageInstance,
   type Checkpoint,
   type CollectionRules,
   type StorageConnections,
 } from './storage/SqliteStorageInstance';
-
-export { areConcurrentVersions } from './storage/recordVersions';
 
 export interface LocalRecord {
   id: string;
@@ -43,7 +41,7 @@ export type Collections = { [Name in CollectionName]: RxCollection<CollectionDoc
 
 const RULES_BY_COLLECTION: Record<string, CollectionRules<never>> = {
   posted_documents: { isImmutable: true, project: projectDocuments },
-  master_data: { buildInheritedFields: inheritVersionVector, project: projectMasterRecords },
+  master_data: { project: projectMasterRecords },
 };
 
 /** Posted documents are immutable, so two with one ID are equal and the stored one is kept. */
@@ -52,10 +50,10 @@ const postedDocumentConflictHandler: RxConflictHandler<PostedDocument> = {
   resolve: ({ realMasterState }) => Promise.resolve(realMasterState),
 };
 
-const lastWriteWinsConflictHandler: RxConflictHandler<MasterRecord> = {
+const masterRecordConflictHandler: RxConflictHandler<MasterRecord> = {
   isEqual,
   resolve: ({ newDocumentState: incoming, realMasterState: stored }) =>
-    Promise.resolve(isNewerVersion(incoming, stored) ? incoming : stored),
+    Promise.resolve({ ...mergeRecords(stored, incoming), _deleted: false }),
 };
 
 /** RxDB needs only the primary key. The zod schemas in `domain` define and validate the other fields. */
@@ -94,7 +92,7 @@ export async function openCollections(
   });
   await rxDatabase.addCollections({
     posted_documents: { schema: COLLECTION_SCHEMA, conflictHandler: postedDocumentConflictHandler },
-    master_data: { schema: COLLECTION_SCHEMA, conflictHandler: lastWriteWinsConflictHandler },
+    master_data: { schema: COLLECTION_SCHEMA, conflictHandler: masterRecordConflictHandler },
     local_data: { schema: COLLECTION_SCHEMA },
   });
   return rxDatabase;

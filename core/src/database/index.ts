@@ -19,6 +19,7 @@ export { parseBatchRow, parseItemBalanceRow, parseStockMoveRow } from './project
 export { loadStockAmendments, parseAmendmentJson } from './projections/stockAmendments';
 export { loadMovePages } from './projections/stockHistory';
 export { COUNT_MOVE_CONDITION, UNCOSTED_RECEIPT_CONDITION } from './schema/stockTables';
+export { STOCKLESS_ITEM_CONDITION } from './schema/searchTables';
 export { CREDIT_OPEN_ITEM_CONDITION } from './schema/debtTables';
 export { HLC_MARK_NAME, SUBJECT_PREFIXES } from './schema/documentTables';
 export { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';

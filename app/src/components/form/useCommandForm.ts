@@ -1,3 +1,4 @@
+import { cloneDeep } from 'es-toolkit';
 import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useCommand, type CommandFunction } from '../../hooks/useCommand';
@@ -24,6 +25,7 @@ interface CommandFormOptions<Input, Result> {
 
 /**
  * A form whose values are the input of `command`. The command validates them, and each error appears at its field.
+ * The command also gets the values with which the form opened, so that it can save only what the user changed.
  * Leaving the screen with unsaved changes asks first.
  */
 export function useCommandForm<Input extends FieldValues, Result>(
@@ -37,8 +39,14 @@ export function useCommandForm<Input extends FieldValues, Result>(
   // `onSuccess` navigates before React renders the reset form, when `isDirty` is still true.
   const isCompleting = useRef(false);
 
-  const { runCommand, isPending } = useCommand(command, {
+  // `options.defaultValues` follows the stored record, but the fields keep the values with which the form opened.
+  const openedValues = useRef(options.defaultValues as Input);
+  const submitCommand: CommandFunction<Input, Result> = (session, input, approvals) =>
+    command(session, input, approvals, openedValues.current);
+
+  const { runCommand, isPending } = useCommand(submitCommand, {
     onSuccess(result) {
+      openedValues.current = cloneDeep(form.getValues());
       form.reset(form.getValues(), { keepValues: true });
       isCompleting.current = true;
       try {

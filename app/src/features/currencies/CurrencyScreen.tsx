@@ -1,7 +1,7 @@
-import { toMajorUnits } from '@retail/core/domain';
 import {
   deleteCurrency,
   getCurrencyDetail,
+  toCurrencyInput,
   updateCurrency,
   type CurrencyDetail,
 } from '@retail/core/services/currencies';
@@ -29,10 +29,7 @@ function CurrencyForm({ name, currency, hasFixedDecimals }: CurrencyDetail & { n
   const { requestConfirmation } = useDialogs();
   const isForeign = useSessionState().baseCurrency.id !== currency.id;
   const { form, submitForm, isPending } = useCommandForm(updateCurrency, {
-    defaultValues: {
-      ...currency,
-      cashIncrement: currency.cashIncrement === 1 ? '' : toMajorUnits(currency.cashIncrement, currency),
-    },
+    defaultValues: toCurrencyInput(currency),
     onSuccess: () => navigation.goBack(),
   });
   const deleteCommand = useCommand(deleteCurrency, { onSuccess: () => form.reset() });

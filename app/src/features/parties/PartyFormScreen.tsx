@@ -1,5 +1,5 @@
-import { partyTypeSchema, priceTierSchema, toMajorUnits } from '@retail/core/domain';
-import { getParty, saveParty, type PartyInput } from '@retail/core/services/parties';
+import { partyTypeSchema, priceTierSchema } from '@retail/core/domain';
+import { getParty, saveParty, toPartyInput, type PartyInput } from '@retail/core/services/parties';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -82,12 +82,7 @@ function EditPartyForm({ partyId }: { partyId: string }): ReactElement {
   const { getCurrency } = useFormat();
   return (
     <QueryScreen title={t('edit')} query={useServiceQuery(getParty, partyId)}>
-      {({ party }) => {
-        const creditLimit =
-          party.creditLimit === null ? '' : toMajorUnits(party.creditLimit, getCurrency(party.currency));
-        const paymentTermDays = String(party.paymentTermDays ?? '');
-        return <PartyForm title={t('edit')} defaultValues={{ ...party, creditLimit, paymentTermDays }} />;
-      }}
+      {({ party }) => <PartyForm title={t('edit')} defaultValues={toPartyInput(party, getCurrency(party.currency))} />}
     </QueryScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { resolveSyncConflict, type SyncConflict } from '@retail/core/services/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +13,11 @@ import { useRecordLabels } from './useRecordLabels';
 
 const VERSIONS = ['current', 'loser'] as const;
 
+function useDeviceName(code: string | null): string {
+  const { t } = useTranslation('sync');
+  return code ? t('devices.name', { code }) : t('devices.computer');
+}
+
 function VersionSection({
   conflict,
   version,
@@ -21,9 +27,9 @@ function VersionSection({
 }): ReactElement {
   const { t } = useTranslation('sync');
   const { formatDifferences } = useRecordLabels();
-  const code = conflict.deviceCodes[version];
+  const deviceName = useDeviceName(conflict.deviceCodes[version]);
   return (
-    <Section title={`${t(`conflicts.${version}`)} · ${code ? t('devices.name', { code }) : t('devices.computer')}`}>
+    <Section title={`${t(`conflicts.${version}`)} · ${deviceName}`}>
       <CardList>
         {formatDifferences(conflict.differences).map((difference) => (
           <ListRow key={difference.label} title={difference.label} value={difference[version]} />
@@ -44,6 +50,8 @@ export function ConflictSheet({
 }): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'conflicts' });
   const { runCommand, isPending } = useCommand(resolveSyncConflict, { onSuccess: onDismiss });
+  const loserDeviceName = useDeviceName(conflict.deviceCodes.loser);
+  const { fixedDecimals } = conflict;
   const hasDifferences = conflict.differences.length > 0;
   return (
     <Sheet
@@ -56,7 +64,7 @@ export function ConflictSheet({
             disabled={isPending}
             onPress={() => runCommand({ conflictId: conflict.id, keep: 'current' })}
           />
-          {hasDifferences && (
+          {hasDifferences && !fixedDecimals && (
             <Button
               variant="tonal"
               icon="restore"
@@ -68,6 +76,9 @@ export function ConflictSheet({
         </>
       }
     >
+      {fixedDecimals && (
+        <Banner tone="warning" message={t(`fixedDecimals.${fixedDecimals}`, { device: loserDeviceName })} />
+      )}
       {hasDifferences ? (
         VERSIONS.map((version) => <VersionSection key={version} conflict={conflict} version={version} />)
       ) : (

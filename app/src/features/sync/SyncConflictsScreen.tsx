@@ -14,8 +14,13 @@ export function SyncConflictsScreen(): ReactElement {
   const query = usePagedQuery(listSyncConflicts, {});
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = query.data?.find(({ id }) => id === selectedId);
-  const { getKindLabel } = useRecordLabels();
+  const { getKindLabel, formatDifferences } = useRecordLabels();
   const getTitle = (conflict: SyncConflict): string => conflict.recordName || getKindLabel(conflict.kind);
+
+  function getSubtitle({ recordName, kind, differences }: SyncConflict): string {
+    const fieldLabels = formatDifferences(differences).map(({ label }) => label);
+    return [...(recordName ? [getKindLabel(kind)] : []), ...fieldLabels].join(' · ');
+  }
 
   return (
     <Screen title={t('title')} scrolls={false}>
@@ -26,7 +31,7 @@ export function SyncConflictsScreen(): ReactElement {
           <ListRow
             title={getTitle(conflict)}
             boldTitle
-            subtitle={conflict.recordName && getKindLabel(conflict.kind)}
+            subtitle={getSubtitle(conflict)}
             showsChevron
             onPress={() => setSelectedId(conflict.id)}
           />

@@ -24,6 +24,10 @@ export function useRecordLabels(): RecordLabels {
     priceTier: t('common:priceTiers', { returnObjects: true }),
   };
 
+  function formatLabel(field: string, unitName: string | undefined): string {
+    return unitName ? t('conflicts.unitField', { field, unitName }) : field;
+  }
+
   function formatValue(field: string, value: FieldDifference['current']): string {
     if (value === null) return t('conflicts.hiddenValue');
     if (typeof value === 'boolean') return t(value ? 'conflicts.yes' : 'conflicts.no');
@@ -34,11 +38,13 @@ export function useRecordLabels(): RecordLabels {
     getKindLabel: (kind) => kindLabels[kind] ?? t('conflicts.kinds.other'),
     formatDifferences(differences) {
       const [labeled, unlabeled] = partition(differences, ({ field }) => field in fieldLabels);
-      return (unlabeled.length > 0 ? [...labeled, UNLABELED_DIFFERENCE] : labeled).map(({ field, current, loser }) => ({
-        label: fieldLabels[field] ?? '',
-        current: formatValue(field, current),
-        loser: formatValue(field, loser),
-      }));
+      return (unlabeled.length > 0 ? [...labeled, UNLABELED_DIFFERENCE] : labeled).map(
+        ({ field, unitName, current, loser }) => ({
+          label: formatLabel(fieldLabels[field] ?? '', unitName),
+          current: formatValue(field, current),
+          loser: formatValue(field, loser),
+        }),
+      );
     },
   };
 }

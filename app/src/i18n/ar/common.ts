@@ -120,6 +120,7 @@ export const common = {
     quantityTooPrecise: 'استعمل ثلاث خانات عشرية على الأكثر من أصغر وحدة.',
     permissionDenied: 'ليست لديك صلاحية لهذا. راجع المالك.',
     recordNotFound: 'هذا السجل لم يعد متاحاً. اختره من جديد.',
+    changedMeanwhile: 'بينما كانت هذه الشاشة مفتوحة، عدّل جهاز آخر معلومة عدّلتها أنت أيضاً. هل تعتمد تعديلك بدلاً منه؟',
     periodLocked: 'الحسابات مقفلة حتى {{lockedThrough, ltr}}. اختر تاريخاً بعده.',
     futureDate: 'اختر تاريخ اليوم أو تاريخاً قبله.',
     backdating: 'هذا المستند بتاريخ سابق: {{businessDate, ltr}}.',

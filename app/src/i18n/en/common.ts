@@ -135,6 +135,8 @@ export const common = {
     quantityTooPrecise: 'Use at most three decimal places of the smallest unit.',
     permissionDenied: 'You do not have permission for this. Ask the owner.',
     recordNotFound: 'This record is no longer available. Choose it again.',
+    changedMeanwhile:
+      'While this form was open, another device changed a detail that you changed too. Replace it with yours?',
     periodLocked: 'The books are closed through {{lockedThrough, ltr}}. Choose a later date.',
     futureDate: 'Choose today or an earlier date.',
     backdating: 'This document has an earlier date: {{businessDate, ltr}}.',

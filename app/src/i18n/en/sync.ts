@@ -113,15 +113,20 @@ export const sync = {
   },
   conflicts: {
     title: 'Conflicting edits',
-    hint: 'The same record was edited on two devices',
+    hint: 'The same detail was edited on two devices',
     emptyTitle: 'No conflicting edits',
     emptyMessage:
-      'When two devices edit the same record before they sync, the later edit applies and the other one is kept here.',
+      'Edits of different details are all kept. When two devices edit the same detail before they sync, the later edit applies and the other one is kept here.',
     current: 'In use now',
     loser: 'Not applied',
     keep: 'Keep what is in use',
     restore: 'Restore the other edit',
     noDifference: 'Both versions are now the same.',
+    fixedDecimals: {
+      current: 'Amounts were entered in this currency meanwhile, so its decimal places stay as they are.',
+      both: 'Both devices entered amounts in this currency, each with its own decimal places. The amounts from {{device}} before the sync are now wrong: void those documents and enter them again, and check credit limits.',
+    },
+    unitField: '{{field}} ({{unitName}})',
     hiddenValue: 'Differs',
     yes: 'Yes',
     no: 'No',
@@ -163,6 +168,11 @@ export const sync = {
       lockTimeoutMinutes: 'Minutes before auto-lock',
       nearExpiryDays: 'Days of expiry warning',
       exchangeRate: 'Exchange rate',
+      decimals: 'Decimal places',
+      cashIncrement: 'Cash rounding',
+      amount: 'Amount',
+      footer: 'Footer',
+      isService: 'Service',
       role: 'Role',
       permissionCount: 'Number of permissions',
       maxDiscountPercent: 'Maximum discount',
@@ -202,6 +212,7 @@ export const sync = {
       'This phone took over the cash register of device {{deviceCode, ltr}}, which is still in use. Close the shift here and connect again: this phone then gets its own register.',
     deviceUnpaired:
       'The main device no longer knows this phone. Its sales are safe here. Ask the owner to connect it again.',
+    conflictRecordInUse: 'This edit cannot be restored, because the record has been used since.',
     deviceNotRevocable: 'This phone and the main device cannot be removed. Make another device the main one first.',
     syncAppOutdated:
       'Another device uses a newer version of the app. Update this one to continue syncing. Your sales are safe.',

@@ -1,6 +1,9 @@
 import type { PartyType } from '../../domain';
 import { integer, nullable, text, type TableDefinition } from './tableDefinition';
 
+/** The items that must have no stock. A query must repeat this text to use `stockless_items`. */
+export const STOCKLESS_ITEM_CONDITION = '(isDeleted = 1 OR isService = 1)';
+
 /** The fields of master records by which lists search and sort. `searchText` is normalized. */
 export const SEARCH_TABLES = {
   items: {
@@ -15,7 +18,11 @@ export const SEARCH_TABLES = {
       isActive: integer(),
       isDeleted: integer(),
     },
-    indexes: { items_by_search_text: '(searchText, id, isDeleted, isActive)', items_by_group: '(groupId, searchText)' },
+    indexes: {
+      items_by_search_text: '(searchText, id, isDeleted, isActive)',
+      items_by_group: '(groupId, searchText)',
+      stockless_items: `(id) WHERE ${STOCKLESS_ITEM_CONDITION}`,
+    },
   },
   /** Only of the items that are not deleted. */
   item_barcodes: {
@@ -26,6 +33,6 @@ export const SEARCH_TABLES = {
   parties: {
     key: { id: text() },
     values: { name: text(), searchText: text(), type: text<PartyType>(), isDeleted: integer() },
-    indexes: { parties_by_search_text: '(searchText)' },
+    indexes: { parties_by_search_text: '(searchText)', deleted_parties: '(id) WHERE isDeleted = 1' },
   },
 } satisfies Record<string, TableDefinition>;

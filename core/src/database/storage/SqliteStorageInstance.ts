@@ -40,8 +40,6 @@ export interface StorageConnections {
 export interface CollectionRules<Document> {
   /** An update or deletion is answered with a conflict. */
   isImmutable?: boolean;
-  /** The fields to add when this device edits a stored document. A replicated version is stored unchanged. */
-  buildInheritedFields?: (edited: Document, stored: Document) => object;
   /** Runs in the transaction that stores `documents`. */
   project?: (db: Db, documents: Document[]) => Promise<void>;
 }
@@ -121,13 +119,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       this.rules.isImmutable ? writes.map(({ document }) => ({ document: { ...document, _deleted: false } })) : writes,
       context,
     );
-    // Commands write with `OPEN_TRANSACTION_CONTEXT`, and replication with a context of RxDB's.
-    const isLocalWrite = context === OPEN_TRANSACTION_CONTEXT;
-    const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => {
-      const previous = storedById.get(this.getId(document));
-      if (!previous || !isLocalWrite) return document;
-      return { ...document, ...this.rules.buildInheritedFields?.(document, previous) };
-    });
+    const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => document);
     if (documents.length > 0) {
       const rows = documents.map((document) => this.buildRow(document));
       eventBulk.checkpoint = { sequence: await replaceCollectionRows(writer.db, this.collectionName, rows) };

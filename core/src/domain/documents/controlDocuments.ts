@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { documentHeaderSchema, documentReferenceSchema, type EffectsByType } from '../ledger';
+import { PERIOD_LOCK_CHANGES } from '../periods';
 import { dateSchema } from '../values';
 import { auditSchema } from './auditDocument';
 
@@ -17,13 +18,14 @@ const voidSchema = documentHeaderSchema.extend({
   isPrivate: z.boolean(),
 });
 
-/** The state of both period locks. The document with the highest `hlc` applies. */
+/** Both period locks after a change of one. `applyPeriodLock` applies these documents in the order of `hlc`. */
 const periodLockSchema = documentHeaderSchema.extend({
   type: z.literal('periodLock'),
   /** The last day of the last closed fiscal year. */
   closedThrough: dateSchema.nullable(),
   /** The last day of the last filed tax period. */
   lockDate: dateSchema.nullable(),
+  change: z.enum(PERIOD_LOCK_CHANGES).optional(),
 });
 
 export const controlDocumentSchemas = [voidSchema, auditSchema, periodLockSchema] as const;

@@ -68,21 +68,3 @@ export function restoreBaseUnit(item: Item, oldUnit: { id: string; unitScale: nu
   const otherUnits = item.units.slice(1).filter(({ id }) => id !== oldUnit.id);
   return convertUnits(item, baseUnit, otherUnits, oldUnit.unitScale);
 }
-
-/** `version` of an item, with the units of `current` if one of them was converted. The stock is kept in those. */
-export function keepConvertedUnits(version: Item, current: Item): Item {
-  if (version.unitConversionHlc === current.unitConversionHlc) return version;
-  const { units, unitScale, unitConversionHlc, cost, minimumStockThousandths } = current;
-  const restoredUnits = units.map((unit) => ({
-    ...(version.units.find(({ id }) => id === unit.id) ?? unit),
-    factor: unit.factor,
-  }));
-  return {
-    ...version,
-    units: restoredUnits as Item['units'],
-    unitScale,
-    unitConversionHlc,
-    cost,
-    minimumStockThousandths,
-  };
-}

@@ -7,6 +7,8 @@ export const currencySchema = recordHeaderSchema.extend({
   kind: z.literal('currency'),
   id: currencyCodeSchema,
   decimals: z.int().min(0).max(3),
+  /** Set by the first document or credit limit in the currency. `decimals` then wins over any device's change. */
+  hasStoredAmounts: z.literal(true).optional(),
   exchangeRate: exchangeRateSchema,
   /** In minor units. 1 means no cash rounding. */
   cashIncrement: z.int().positive(),

@@ -9,7 +9,7 @@ export const schemaVersionSchema = counterSchema.min(1).max(SCHEMA_VERSION);
 export const recordHeaderSchema = z.object({
   id: idSchema,
   schemaVersion: schemaVersionSchema,
-  /** Hybrid logical clock of the last write. The highest `hlc`, then `deviceId`, wins a conflict. */
+  /** Hybrid logical clock of the last write. `domain/recordMerge` keeps one for each field as well. */
   hlc: counterSchema,
   deviceId: idSchema,
   isDeleted: z.boolean(),

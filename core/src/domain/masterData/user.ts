@@ -13,7 +13,7 @@ export const userSchema = recordHeaderSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
-/** Separate from the user record, so a PIN change on one device cannot overwrite a deactivation on another. */
+/** Separate from the user record, which screens receive. */
 export const pinCredentialSchema = recordHeaderSchema.extend({
   kind: z.literal('pinCredential'),
   salt: z.hex(),

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@retail/common/text';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadDocuments, type Db } from '../../database';
-import { BusinessRuleError, currencyCodeSchema, idSchema, nameField } from '../../domain';
+import { BusinessRuleError, currencyCodeSchema, idSchema, nameField, type ErrorCode } from '../../domain';
 import {
   defineCommand,
   findMasterRecord,
@@ -71,17 +71,22 @@ async function hasDepositedCheque(db: Db, accountId: string): Promise<boolean> {
   return deposits.some(({ account }) => account.id === accountId);
 }
 
+/** The reason why the account cannot be deleted, or null if it can. */
+export async function findBankAccountUse(db: Db, id: string): Promise<ErrorCode | null> {
+  const balances = await getSubledgerBalances(db, ['bank'], id);
+  if (balances.some(({ amount }) => amount !== 0)) return 'accountHasBalance';
+  if ((await hasIssuedCheque(db, id)) || (await hasDepositedCheque(db, id))) return 'accountHasCheques';
+  const templates = await listMasterRecords(db, 'recurringExpense');
+  return templates.some(({ accountId }) => accountId === id) ? 'accountInUse' : null;
+}
+
 export const deleteBankAccount = defineCommand({
   permission: 'accounts.manage',
   inputSchema: idSchema,
   async run(context, id) {
     const account = await resolveMoneyAccount(context, id, { types: ['bank'] });
-    const balances = await getSubledgerBalances(context.db, ['bank'], id);
-    if (balances.some(({ amount }) => amount !== 0)) throw new BusinessRuleError('accountHasBalance');
-    if ((await hasIssuedCheque(context.db, id)) || (await hasDepositedCheque(context.db, id)))
-      throw new BusinessRuleError('accountHasCheques');
-    const templates = await listMasterRecords(context.db, 'recurringExpense');
-    if (templates.some(({ accountId }) => accountId === id)) throw new BusinessRuleError('accountInUse');
+    const use = await findBankAccountUse(context.db, id);
+    if (use) throw new BusinessRuleError(use);
     await saveMasterRecord(context, 'moneyAccount', { ...account, isDeleted: true });
   },
 });

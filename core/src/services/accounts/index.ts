@@ -9,7 +9,13 @@ export {
   type CashReconciliationInput,
   type OwnerBoxEntryInput,
 } from './balanceCommands';
-export { createBankAccount, deleteBankAccount, renameBankAccount, restoreBankAccount } from './bankAccounts';
+export {
+  createBankAccount,
+  deleteBankAccount,
+  findBankAccountUse,
+  renameBankAccount,
+  restoreBankAccount,
+} from './bankAccounts';
 export { postExchangeAdjustments, writeOffExchangeResidues } from './exchangeResidues';
 export { postBankReconciliation } from './postBankReconciliation';
 export { postMoneyTransfer, type MoneyTransferInput } from './postMoneyTransfer';

@@ -7,7 +7,7 @@ import {
   type Party,
   type RecurringExpense,
 } from '../../domain';
-import { getShopSettings } from '../framework';
+import { findMasterRecord, getShopSettings } from '../framework';
 
 const selectPartyField = createJsonFieldSelector<Party>('data');
 const IS_DELETED = createJsonFieldSelector<MasterRecord>('data')('isDeleted');
@@ -20,7 +20,7 @@ const CURRENCY_REFERENCES = [
   { kind: 'recurringExpense', field: createJsonFieldSelector<RecurringExpense>('data')('currency') },
 ] as const;
 
-async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
+export async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
   const { baseCurrency } = await getShopSettings(db);
   const query =
     code === baseCurrency
@@ -31,6 +31,8 @@ async function isUsedInDocuments(db: Db, code: string): Promise<boolean> {
 
 /** True when a document of any status or a credit limit stores minor units of the currency. */
 export async function hasStoredAmounts(db: Db, code: string): Promise<boolean> {
+  if ((await findMasterRecord(db, 'currency', code))?.hasStoredAmounts) return true;
+  // Amounts of schema version 1 or 2 did not mark their currency.
   if (await isUsedInDocuments(db, code)) return true;
   const partyWithLimit = await db
     .selectFrom('master_data')

@@ -8,6 +8,7 @@ import {
   IDENTITY_RATE,
   parseAmount,
   positiveDecimalField,
+  toMajorUnits,
   type Currency,
   type ExchangeRate,
 } from '../../domain';
@@ -38,6 +39,14 @@ const currencyInputSchema = z.object({
   cashIncrement: allowBlank(positiveDecimalField),
 });
 export type CurrencyInput = z.input<typeof currencyInputSchema>;
+
+/** The input that saves `currency` unchanged. */
+export function toCurrencyInput(currency: Currency): CurrencyInput {
+  return {
+    ...currency,
+    cashIncrement: currency.cashIncrement === 1 ? '' : toMajorUnits(currency.cashIncrement, currency),
+  };
+}
 
 /** Adds a rate to the history and the audit log, after a confirmation if it is far from `previousRate`. */
 async function recordRateChange(
@@ -78,6 +87,7 @@ async function writeCurrency(
   const currency = await saveMasterRecord(context, 'currency', {
     id,
     decimals,
+    hasStoredAmounts: previous?.hasStoredAmounts,
     exchangeRate: isBaseCurrency ? IDENTITY_RATE : input.exchangeRate,
     cashIncrement: cashIncrement === null ? 1 : parseAmount(cashIncrement, { decimals }, 'cashIncrement'),
   });
@@ -100,6 +110,8 @@ export const createCurrency = defineCommand({
 export const updateCurrency = defineCommand({
   permission: 'currencies.manage',
   inputSchema: currencyInputSchema,
+  loadCurrentInput: async ({ db }, { id }) => toCurrencyInput(await getMasterRecord(db, 'currency', id)),
+  dependentFields: { decimals: ['cashIncrement'] },
   run: async (context, input) => writeCurrency(context, input, await getMasterRecord(context.db, 'currency', input.id)),
 });
 

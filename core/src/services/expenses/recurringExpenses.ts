@@ -84,6 +84,11 @@ async function confirmResumption(
 export const saveRecurringExpense = defineCommand({
   permission: 'expenses.manage',
   inputSchema: templateInputSchema,
+  async loadCurrentInput(context, { id }) {
+    const template = await findMasterRecord(context.db, 'recurringExpense', id);
+    return template && { ...template, nextDate: (await loadRecurrenceState(context, template)).nextCycleDate };
+  },
+  dependentFields: { currency: ['amount'], period: ['nextDate'] },
   async run(context, { nextDate, ...fields }) {
     const { db } = context;
     const { id, accountId, categoryId, currency, period, endDate } = fields;

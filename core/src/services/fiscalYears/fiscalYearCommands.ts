@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ProgressListener } from '../../database';
 import { allowBlank, BusinessRuleError, dateField, dateSchema, getToday, type IsoDate } from '../../domain';
+import type { PeriodLock, PeriodLockChange } from '../../domain/periods';
 import { requireBackupPermission } from '../backup';
 import {
   defineCommand,
@@ -10,14 +11,17 @@ import {
   writeAuditEvent,
   writeDocument,
   type CommandContext,
-  type PeriodLock,
   type Session,
 } from '../framework';
 import { loadFiscalYears } from './fiscalYearQueries';
 import { writeYearArchive } from './yearArchives';
 
-async function updatePeriodLock(context: CommandContext, changes: Partial<PeriodLock>): Promise<void> {
-  await writeDocument(context, 'periodLock', { ...(await getPeriodLock(context.db)), ...changes });
+async function updatePeriodLock(
+  context: CommandContext,
+  change: PeriodLockChange,
+  dates: Partial<PeriodLock>,
+): Promise<void> {
+  await writeDocument(context, 'periodLock', { ...(await getPeriodLock(context.db)), ...dates, change });
 }
 
 /** The first step of `closeFiscalYear`. It posts no journal lines: balances are sums over all years. */
@@ -27,7 +31,7 @@ export const lockFiscalYear = defineCommand({
   async run(context, endDate) {
     const year = (await loadFiscalYears(context)).find(({ to }) => to === endDate);
     if (!year?.isClosable) throw new BusinessRuleError('yearNotClosable');
-    await updatePeriodLock(context, { closedThrough: endDate });
+    await updatePeriodLock(context, 'closeYear', { closedThrough: endDate });
     await writeAuditEvent(context, { event: 'yearClose', subject: year.name, details: {} });
     return year;
   },
@@ -52,7 +56,7 @@ export const reopenFiscalYear = defineCommand({
   async run(context, endDate) {
     const [year, previousYear] = (await loadFiscalYears(context)).filter(({ status }) => status === 'closed');
     if (year?.to !== endDate) throw new BusinessRuleError('yearNotReopenable');
-    await updatePeriodLock(context, { closedThrough: previousYear?.to ?? null });
+    await updatePeriodLock(context, 'reopenYear', { closedThrough: previousYear?.to ?? null });
     await writeAuditEvent(context, { event: 'yearReopen', subject: year.name, details: {} });
   },
 });
@@ -61,11 +65,12 @@ export const reopenFiscalYear = defineCommand({
 export const saveLockDate = defineCommand({
   permission: 'fiscalYears.manage',
   inputSchema: z.object({ lockDate: allowBlank(dateField) }),
+  loadCurrentInput: ({ db }) => getPeriodLock(db),
   async run(context, { lockDate }) {
     if (lockDate === (await getPeriodLock(context.db)).lockDate) return;
     if (lockDate !== null && lockDate >= getToday(context.platform.clock))
       throw new BusinessRuleError('lockDateNotPast', {}, 'lockDate');
-    await updatePeriodLock(context, { lockDate });
+    await updatePeriodLock(context, 'setLockDate', { lockDate });
     await writeAuditEvent(context, { event: 'lockDateChange', subject: lockDate ?? '', details: {} });
   },
 });

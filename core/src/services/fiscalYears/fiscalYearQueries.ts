@@ -1,9 +1,15 @@
 import { compact, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { loadDocuments, withIndex, type Db } from '../../database';
+import { withIndex, type Db } from '../../database';
 import { getToday, listDocumentTypes, type DateRange, type IsoDate } from '../../domain';
 import { getFiscalYearRange } from '../../domain/periods';
-import { defineQuery, getPeriodLock, getShopSettings, type ServiceContext } from '../framework';
+import {
+  defineQuery,
+  getPeriodLock,
+  getShopSettings,
+  loadPeriodLockDocuments,
+  type ServiceContext,
+} from '../framework';
 
 export interface FiscalYear extends DateRange {
   name: string;
@@ -56,9 +62,7 @@ async function listActivityDates(db: Db, startMonth: number): Promise<IsoDate[]>
 /** The last day of each year that was closed itself, and so has an archive. */
 async function listClosingDates(db: Db, closedThrough: IsoDate | null): Promise<IsoDate[]> {
   if (closedThrough === null) return [];
-  const locks = await loadDocuments(db.selectFrom('documents').where('type', '=', sql.lit('periodLock')), [
-    'periodLock',
-  ]);
+  const locks = await loadPeriodLockDocuments(db);
   return compact(locks.map((lock) => lock.closedThrough)).filter((date) => date <= closedThrough);
 }
 

@@ -1,5 +1,6 @@
-import { loadDocuments, type Db, type ProgressListener } from '../../database';
+import { type Db, type ProgressListener } from '../../database';
 import { BusinessRuleError, type DateRange, type IsoDate } from '../../domain';
+import { applyPeriodLock, NO_PERIOD_LOCK, type PeriodLock } from '../../domain/periods';
 import {
   BACKUP_EXTENSION,
   buildBackupFileName,
@@ -9,16 +10,20 @@ import {
   listLocalBackups,
   requireBackupPermission,
 } from '../backup';
-import { getShopSettings, type Session } from '../framework';
+import { getShopSettings, loadPeriodLockDocuments, type Session } from '../framework';
 
 /** The `hlc` of the last document that moved `closedThrough` up to or past `endDate`. */
 async function getClosingHlc(db: Db, endDate: IsoDate): Promise<number> {
-  const query = db.selectFrom('documents').where('type', '=', 'periodLock').orderBy('hlc');
-  const locks = await loadDocuments(query, ['periodLock']);
-  const isClosedAt = (index: number): boolean => (locks[index]?.closedThrough ?? '') >= endDate;
-  const closing = locks.filter((_, index) => isClosedAt(index) && !isClosedAt(index - 1)).at(-1);
-  if (!closing) throw new BusinessRuleError('recordNotFound', { id: endDate });
-  return closing.hlc;
+  let lock = NO_PERIOD_LOCK;
+  let closingHlc: number | undefined;
+  const isClosed = ({ closedThrough }: PeriodLock): boolean => (closedThrough ?? '') >= endDate;
+  for (const document of await loadPeriodLockDocuments(db)) {
+    const nextLock = applyPeriodLock(lock, document);
+    if (isClosed(nextLock) && !isClosed(lock)) closingHlc = document.hlc;
+    lock = nextLock;
+  }
+  if (closingHlc === undefined) throw new BusinessRuleError('recordNotFound', { id: endDate });
+  return closingHlc;
 }
 
 /** The end of the file name. It includes `closingHlc`, so a year that is reopened and closed again gets a new archive. */

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit';
 import type { z } from 'zod';
 import { loadMasterData, type Db } from '../../database';
 import {
@@ -8,14 +9,16 @@ import {
   type DocumentOf,
   type DocumentType,
 } from '../../domain';
-import { requirePermission } from './authorization';
+import { requireConfirmation, requirePermission } from './authorization';
 import type { Approval, CommandContext, ServiceContext, Session, Shop, WriteContext } from './context';
 import { findDocument } from './documents';
 import { getMasterRecord } from './masterData';
+import { rebaseInput } from './rebaseInput';
 import { auditApprovals } from './writeDocument';
 
 export interface DryRun<Input, Result> {
-  (session: Session, input: Input, approvals?: readonly Approval[]): Promise<Result>;
+  /** A form also passes `openedInput`, the values with which it opened. */
+  (session: Session, input: Input, approvals?: readonly Approval[], openedInput?: Input): Promise<Result>;
   permission: AccessRule;
 }
 
@@ -31,9 +34,18 @@ export interface Query<Input, Result> {
   runInContext: (context: ServiceContext, input: Input) => Promise<Result>;
 }
 
+type FieldName<Schema extends z.ZodType> = Extract<keyof z.output<Schema>, string>;
+
 interface CommandDefinition<Schema extends z.ZodType, Result> {
   permission: AccessRule;
   inputSchema: Schema;
+  /**
+   * For a command that edits several fields of a stored record: the input that would save that record unchanged, or
+   * null if it is new. `run` then gets the stored value of each field that the user did not change in the form.
+   */
+  loadCurrentInput?: (context: CommandContext, input: z.output<Schema>) => Promise<z.input<Schema> | null>;
+  /** For each field, the others whose meaning depends on it. See `rebaseInput`. */
+  dependentFields?: Partial<Record<FieldName<Schema>, readonly FieldName<Schema>[]>>;
   run: (context: CommandContext, input: z.output<Schema>) => Promise<Result>;
 }
 
@@ -78,19 +90,46 @@ function runUserTransaction<Result>(
   });
 }
 
+/** A sync can change a record while its form is open. Saving the form must not undo that unasked. */
+async function keepStoredChanges<Schema extends z.ZodType>(
+  context: CommandContext,
+  { inputSchema, loadCurrentInput, dependentFields }: CommandDefinition<Schema, unknown>,
+  edited: z.output<Schema>,
+  openedInput: z.input<Schema> | undefined,
+): Promise<z.output<Schema>> {
+  if (!loadCurrentInput || openedInput === undefined) return edited;
+  // The blank form of a new record is invalid, as is null.
+  const opened: unknown = inputSchema.safeParse(openedInput).data;
+  const current: unknown = inputSchema.safeParse(await loadCurrentInput(context, edited)).data;
+  if (!isPlainObject(opened) || !isPlainObject(edited) || !isPlainObject(current)) return edited;
+  const { value, overwritesChange } = rebaseInput({ opened, edited, current }, dependentFields);
+  if (overwritesChange) requireConfirmation(context, 'changedMeanwhile', {});
+  return value as z.output<Schema>;
+}
+
 /** A user's write. In one serialized transaction, it checks `permission`, validates the input, and calls `run`. */
 export function defineCommand<Schema extends z.ZodType, Result>(
   definition: CommandDefinition<Schema, Result>,
 ): Command<z.input<Schema>, Result> {
   const { permission, inputSchema, run } = definition;
-  async function runInContext(context: CommandContext, input: z.input<Schema>): Promise<Result> {
+  async function runInContext(
+    context: CommandContext,
+    input: z.input<Schema>,
+    openedInput?: z.input<Schema>,
+  ): Promise<Result> {
     requirePermission(context.user, permission);
-    const result = await run(context, parseInput(inputSchema, input));
+    const edited = parseInput(inputSchema, input);
+    const result = await run(context, await keepStoredChanges(context, definition, edited, openedInput));
     await auditApprovals(context);
     return result;
   }
-  function runCommand(session: Session, input: z.input<Schema>, approvals: readonly Approval[] = []): Promise<Result> {
-    return runUserTransaction(session, permission, approvals, (context) => runInContext(context, input));
+  function runCommand(
+    session: Session,
+    input: z.input<Schema>,
+    approvals: readonly Approval[] = [],
+    openedInput?: z.input<Schema>,
+  ): Promise<Result> {
+    return runUserTransaction(session, permission, approvals, (context) => runInContext(context, input, openedInput));
   }
   return Object.assign(runCommand, { permission, runInContext });
 }

@@ -10,6 +10,7 @@ import {
   type MasterRecordOf,
   type ShopSettings,
 } from '../../domain';
+import { applyRecordEdit, omitVersions } from '../../domain/recordMerge';
 import type { WriteContext } from './context';
 import { getNextHlc } from './ids';
 
@@ -77,17 +78,25 @@ export async function listMasterRecords<Kind extends MasterKind>(
     .filter((record) => includeDeleted || !record.isDeleted);
 }
 
+/** Takes whole records, and writes the fields that differ from the stored ones. Only those can conflict in a sync. */
 export async function saveMasterRecords<Kind extends MasterKind>(
   context: WriteContext,
   kind: Kind,
   fieldsList: readonly MasterFields<Kind>[],
 ): Promise<MasterRecordOf<Kind>[]> {
   const header = { kind, schemaVersion: SCHEMA_VERSION, hlc: await getNextHlc(context), deviceId: context.deviceId };
-  const records = fieldsList.map(
-    (fields) => ({ isDeleted: false, ...fields, ...header }) as unknown as MasterRecordOf<Kind>,
+  const dataById = await loadMasterData(
+    context.db,
+    fieldsList.map((fields) => (fields as { id: string }).id),
   );
-  await context.transaction.write('master_data', records);
-  return records;
+  const versions = fieldsList.map((fields) => {
+    const edited = { isDeleted: false, ...omitVersions(fields), ...header } as unknown as MasterRecordOf<Kind>;
+    const stored = parseRecord(kind, dataById.get(edited.id));
+    return { stored, record: stored ? (applyRecordEdit(stored, edited) as MasterRecordOf<Kind>) : edited };
+  });
+  const changedRecords = versions.filter(({ stored, record }) => record !== stored).map(({ record }) => record);
+  await context.transaction.write('master_data', changedRecords);
+  return versions.map(({ record }) => record);
 }
 
 export async function saveMasterRecord<Kind extends MasterKind>(
@@ -106,6 +115,16 @@ export function getShopSettings(db: Db): Promise<ShopSettings> {
 
 export async function getBaseCurrency(db: Db): Promise<Currency> {
   return getMasterRecord(db, 'currency', (await getShopSettings(db)).baseCurrency);
+}
+
+/** Call when minor units of the currencies are stored. A change of their decimals on another device then loses. */
+export async function fixCurrencyDecimals(context: WriteContext, currencyCodes: readonly string[]): Promise<void> {
+  const dataByCode = await loadMasterData(context.db, currencyCodes);
+  for (const data of dataByCode.values()) {
+    const currency = parseRecord('currency', data);
+    if (currency && !currency.hasStoredAmounts)
+      await saveMasterRecord(context, 'currency', { ...currency, hasStoredAmounts: true });
+  }
 }
 
 export function getCurrentDevice({ db, deviceId }: { db: Db; deviceId: string }): Promise<Device> {

@@ -23,6 +23,7 @@ import {
   buildAuditSubject,
   buildDocument,
   findReplacedDocument,
+  storeDocument,
   writeAuditEvent,
   type DocumentFields,
 } from './writeDocument';
@@ -55,7 +56,7 @@ export async function postDocument<Type extends DocumentType>(
   if (stockCountAdjustments) document.stockCountAdjustments = stockCountAdjustments;
   const moneyAnswers = await askAboutCashCounts(context, original, document);
   Object.assign(document, moneyAnswers);
-  await context.transaction.write('posted_documents', [document]);
+  await storeDocument(context, document);
   await checkStockValues(context.db, stockMoves);
   if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   if (isBackdated) await confirmDateAfterOpenings(context, document);

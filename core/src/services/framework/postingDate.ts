@@ -1,22 +1,23 @@
 import { sql } from 'kysely';
 import { loadDocuments, type Db } from '../../database';
 import { addCalendarDays, BusinessRuleError, type DocumentOf, type IsoDate } from '../../domain';
+import { applyPeriodLock, NO_PERIOD_LOCK, selectLaterDate, type PeriodLock } from '../../domain/periods';
 
-export type PeriodLock = Pick<DocumentOf<'periodLock'>, 'closedThrough' | 'lockDate'>;
-
-export async function getPeriodLock(db: Db): Promise<PeriodLock> {
+/** In the order in which they apply. A shop has about one for each tax period. */
+export function loadPeriodLockDocuments(db: Db): Promise<DocumentOf<'periodLock'>[]> {
   // `type` is a literal: a parameter that could select a partial index makes SQLite plan the statement twice.
   const query = db.selectFrom('documents').where('type', '=', sql.lit('periodLock'));
-  const [lock] = await loadDocuments(query.orderBy('hlc', 'desc').orderBy('id', 'desc').limit(sql.lit(1)), [
-    'periodLock',
-  ]);
-  return { closedThrough: lock?.closedThrough ?? null, lockDate: lock?.lockDate ?? null };
+  return loadDocuments(query.orderBy('hlc').orderBy('id'), ['periodLock']);
+}
+
+export async function getPeriodLock(db: Db): Promise<PeriodLock> {
+  return (await loadPeriodLockDocuments(db)).reduce(applyPeriodLock, NO_PERIOD_LOCK);
 }
 
 /** The last date on which nothing can be posted or voided. */
 export async function getLockedThrough(db: Db): Promise<IsoDate | null> {
   const { closedThrough, lockDate } = await getPeriodLock(db);
-  return (closedThrough ?? '') > (lockDate ?? '') ? closedThrough : lockDate;
+  return selectLaterDate(closedThrough, lockDate);
 }
 
 /** `date`, or the day after the period lock if `date` is locked. */

@@ -1,6 +1,7 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import {
   buildDocumentSummary,
+  getDocumentEffects,
   getDocumentTraits,
   getRulesVersion,
   getToday,
@@ -15,7 +16,7 @@ import {
 } from '../../domain';
 import type { CommandContext, ServiceContext, UserWriteContext } from './context';
 import { createId, getNextHlc, loadHighWaterMarks } from './ids';
-import { getCurrentDevice, getShopSettings } from './masterData';
+import { fixCurrencyDecimals, getCurrentDevice, getShopSettings } from './masterData';
 import { getNextNumber } from './numberFloors';
 import { findOpenShift } from './openShift';
 
@@ -79,6 +80,22 @@ export async function buildDocument<Type extends DocumentType>(
   return (original ? keepOriginalValues(original, parsed) : parsed) as DocumentOf<Type>;
 }
 
+/** The currencies whose minor units `document` holds. */
+function listDocumentCurrencies(document: PostedDocument): string[] {
+  if (getDocumentTraits(document.type).isControlRecord) return [];
+  const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
+  return compact([
+    document.baseCurrency,
+    buildDocumentSummary(document).currency,
+    ...lines.map((line) => line.currency),
+  ]);
+}
+
+export async function storeDocument(context: UserWriteContext, document: PostedDocument): Promise<void> {
+  await context.transaction.write('posted_documents', [document]);
+  await fixCurrencyDecimals(context, listDocumentCurrencies(document));
+}
+
 /** Writes a document without the checks of `postDocument`. For audit events and automatic entries. */
 export async function writeDocument<Type extends DocumentType>(
   context: UserWriteContext,
@@ -86,7 +103,7 @@ export async function writeDocument<Type extends DocumentType>(
   fields: DocumentFields<Type>,
 ): Promise<DocumentOf<Type>> {
   const document = await buildDocument(context, type, fields);
-  await context.transaction.write('posted_documents', [document]);
+  await storeDocument(context, document);
   return document;
 }
 

@@ -12,6 +12,7 @@ import {
   type Item,
   type User,
 } from '../../domain';
+import { omitVersions } from '../../domain/recordMerge';
 import { buildExpiredFilter, loadBatchesByItem, selectBatchQuantity } from '../batches';
 import {
   buildCursorFilter,
@@ -52,7 +53,8 @@ export interface ItemSearch extends PageRequest {
 
 /** Removes the cost from an item that is returned to a user without `costs.view`. */
 export function redactItemCost(user: User, item: Item): Item {
-  return redactCosts(user, itemSchema, item);
+  // `fieldVersions` can hold a cost too.
+  return redactCosts(user, itemSchema, omitVersions(item));
 }
 
 function selectStockedItems(db: Db) {

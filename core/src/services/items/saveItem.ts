@@ -179,6 +179,14 @@ export async function writeItem(context: CommandContext, input: ParsedItemInput)
 export const saveItem = defineCommand({
   permission: 'items.manage',
   inputSchema: itemInputSchema,
+  async loadCurrentInput({ db, user }, { id }) {
+    const item = await findMasterRecord(db, 'item', id);
+    return item && toItemInput(redactItemCost(user, item));
+  },
+  dependentFields: {
+    priceCurrency: ['retailPrice', 'wholesalePrice', 'otherUnits'],
+    baseUnitId: ['baseUnitName', 'retailPrice', 'wholesalePrice', 'barcodes', 'otherUnits', 'cost', 'minimumStock'],
+  },
   async run(context, input) {
     const previous = await findMasterRecord(context.db, 'item', input.id);
     const item = await writeItem(context, input);

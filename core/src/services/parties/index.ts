@@ -12,6 +12,7 @@ export {
   deleteParty,
   partyInputSchema,
   saveParty,
+  toPartyInput,
   writeParty,
   type PartyInput,
 } from './saveParty';

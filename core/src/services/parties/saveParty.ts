@@ -15,11 +15,14 @@ import {
   partyTypeSchema,
   paymentTermField,
   priceTierSchema,
+  toMajorUnits,
+  type CurrencyScale,
   type Party,
 } from '../../domain';
 import {
   defineCommand,
   findMasterRecord,
+  fixCurrencyDecimals,
   getBaseCurrency,
   getMasterRecord,
   requireConfirmation,
@@ -44,11 +47,18 @@ export const partyInputSchema = z.object({
 });
 export type PartyInput = z.input<typeof partyInputSchema>;
 
+/** The input that saves `party` unchanged. `currency` is the party's. */
+export function toPartyInput(party: Party, currency: CurrencyScale): PartyInput {
+  const creditLimit = party.creditLimit === null ? '' : toMajorUnits(party.creditLimit, currency);
+  return { ...party, creditLimit, paymentTermDays: String(party.paymentTermDays ?? '') };
+}
+
 /** The body of `saveParty`, for commands that create parties in their own transaction. */
 export async function writeParty(context: CommandContext, input: z.output<typeof partyInputSchema>): Promise<Party> {
   const { db } = context;
   const currency = input.currency ? await getMasterRecord(db, 'currency', input.currency) : await getBaseCurrency(db);
   const creditLimit = input.creditLimit === null ? null : parseAmount(input.creditLimit, currency, 'creditLimit');
+  if (creditLimit) await fixCurrencyDecimals(context, [currency.id]);
   return saveMasterRecord(context, 'party', { ...input, currency: currency.id, creditLimit });
 }
 
@@ -75,6 +85,11 @@ export async function confirmRepeatedPartyName(
 export const saveParty = defineCommand({
   permission: 'parties.manage',
   inputSchema: partyInputSchema,
+  async loadCurrentInput({ db }, { id }) {
+    const party = await findMasterRecord(db, 'party', id);
+    return party && toPartyInput(party, await getMasterRecord(db, 'currency', party.currency));
+  },
+  dependentFields: { currency: ['creditLimit'] },
   async run(context, input) {
     await confirmRepeatedPartyName(context, input);
     return writeParty(context, input);

@@ -44,6 +44,7 @@ export const getLetterhead = defineQuery({
 export const saveLetterhead = defineCommand({
   permission: 'settings.manage',
   inputSchema: letterheadSchema,
+  loadCurrentInput: ({ db }) => loadLetterhead(db),
   async run(context, letterhead) {
     await requireActivation(context);
     await saveFeatureSetting(context, LETTERHEAD_SETTING, letterhead);

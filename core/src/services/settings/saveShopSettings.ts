@@ -23,6 +23,10 @@ export type ShopSettingsInput = z.input<typeof shopSettingsInputSchema>;
 export const saveShopSettings = defineCommand({
   permission: 'settings.manage',
   inputSchema: shopSettingsInputSchema,
+  async loadCurrentInput({ db }) {
+    const settings = await getShopSettings(db);
+    return { ...settings, lockTimeoutMinutes: String(settings.lockTimeoutMinutes) };
+  },
   async run(context, input) {
     const settings = await getShopSettings(context.db);
     const changedFields = shopSettingsInputSchema.keyof().options.filter((field) => input[field] !== settings[field]);

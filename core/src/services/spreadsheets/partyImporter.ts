@@ -19,6 +19,7 @@ import {
   createId,
   getBaseCurrency,
   listMasterRecords,
+  fixCurrencyDecimals,
   saveMasterRecords,
   writeDocument,
   type CommandContext,
@@ -174,6 +175,10 @@ async function writePartyChanges(context: CommandContext, changes: PartyChange[]
     context,
     'party',
     changes.map(({ party }) => party),
+  );
+  await fixCurrencyDecimals(
+    context,
+    changes.flatMap(({ party }) => (party.creditLimit ? [party.currency] : [])),
   );
   for (const { party, balances } of changes) {
     for (const balance of balances) await writeOpeningBalance(context, party.id, balance);

@@ -1,4 +1,4 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db } from '../../database';
@@ -7,12 +7,20 @@ import {
   getPinCredentialId,
   idSchema,
   masterRecordSchema,
+  SCHEMA_VERSION,
   type MasterKind,
   type MasterRecord,
   type MasterRecordOf,
   type User,
 } from '../../domain';
-import { keepConvertedUnits } from '../../domain/items';
+import {
+  copyFields,
+  DECIMALS_FIELD,
+  getFieldWrite,
+  listChangedFields,
+  listLostEdits,
+  type LostEdit,
+} from '../../domain/recordMerge';
 import {
   buildCursorFilter,
   buildPage,
@@ -27,10 +35,12 @@ import {
   type PageRequest,
   type WriteContext,
 } from '../framework';
-import { listFieldDifferences, VERSION_FIELDS, type FieldDifference } from './recordDifferences';
+import { getRecordContent, listFieldDifferences, type FieldDifference } from './recordDifferences';
+import { restoreRecordsInUse } from './recordsInUse';
 
 // The log is master data, so the owner sees it on any device and a backup includes it.
 const CONFLICT_ID_PREFIX = 'syncConflict:';
+const HLC_DIGIT_COUNT = 16;
 /** The app writes these records by itself, so the owner has no edit to review. */
 const AUTOMATIC_ID_PREFIXES = [
   CONFLICT_ID_PREFIX,
@@ -40,8 +50,17 @@ const AUTOMATIC_ID_PREFIXES = [
   'setting:recoveryCode:',
 ];
 
-const versionsSchema = z.object({ winner: masterRecordSchema, loser: masterRecordSchema });
-export type ConflictVersions = z.infer<typeof versionsSchema>;
+/** An entry of schema version 2 has both whole records, and concerns every field in which they differ. */
+const entrySchema = z.union([
+  z.object({ loser: masterRecordSchema, field: z.string() }),
+  z.object({ loser: masterRecordSchema, winner: masterRecordSchema }),
+]);
+
+/** A stored record, and the version that replaced it. */
+export interface ConflictVersions {
+  winner: MasterRecord;
+  loser: MasterRecord;
+}
 
 export interface SyncConflict {
   id: string;
@@ -50,18 +69,19 @@ export interface SyncConflict {
   recordName: string;
   /** The codes of the devices that wrote the current and the losing version. Null for a computer. */
   deviceCodes: Record<'current' | 'loser', string | null>;
-  /** The fields that restoring the losing version would change. */
+  /** What restoring the losing edit would change. For an edit that cannot be restored, what it was. */
   differences: FieldDifference[];
+  /** Set if the losing edit is of the decimals of a currency that has amounts. `both` if its device stored some too. */
+  fixedDecimals: 'current' | 'both' | null;
 }
 
-function omitVersionFields(record: MasterRecord): object {
-  return omit(masterRecordSchema.parse(record), VERSION_FIELDS);
+function isAutomaticRecord({ id }: MasterRecord): boolean {
+  return AUTOMATIC_ID_PREFIXES.some((prefix) => id.startsWith(prefix));
 }
 
 /** True if the two versions of a record differ in something that a user has edited. */
 export function hasReviewableDifference(first: MasterRecord, second: MasterRecord): boolean {
-  if (AUTOMATIC_ID_PREFIXES.some((prefix) => first.id.startsWith(prefix))) return false;
-  return !isEqual(omitVersionFields(first), omitVersionFields(second));
+  return !isAutomaticRecord(first) && !isEqual(getRecordContent(first), getRecordContent(second));
 }
 
 function isActiveOwner(record: MasterRecord): record is User {
@@ -72,17 +92,35 @@ export async function hasActiveOwner(db: Db): Promise<boolean> {
   return (await listMasterRecords(db, 'user')).some(isActiveOwner);
 }
 
-/** Every device derives the same ID from the losing version, so a conflict is listed once. IDs sort by `hlc`. */
-export async function logConflict(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
-  if (!hasReviewableDifference(winner, loser)) return;
-  const id = `${CONFLICT_ID_PREFIX}${loser.hlc}:${createUuidV5(`${loser.deviceId}/${loser.id}`, createUuidV5.URL)}`;
+/**
+ * Every device derives the same ID and clock from the lost edit, so a conflict is listed once, and does not return
+ * after its review. IDs sort by `hlc`.
+ */
+async function logLostEdit(context: WriteContext, loser: MasterRecord, { field, ...write }: LostEdit): Promise<void> {
+  const editId = createUuidV5(`${write.deviceId}/${loser.id}/${field}`, createUuidV5.URL);
+  const id = `${CONFLICT_ID_PREFIX}${String(write.hlc).padStart(HLC_DIGIT_COUNT, '0')}:${editId}`;
   if (await findMasterRecord(context.db, 'featureSetting', id)) return;
-  await saveMasterRecord(context, 'featureSetting', { id, value: { winner, loser } });
+  const value = { loser: masterRecordSchema.parse({ ...loser, ...write }), field };
+  await context.transaction.write('master_data', [
+    { id, kind: 'featureSetting', schemaVersion: SCHEMA_VERSION, ...write, isDeleted: false, value },
+  ]);
+}
+
+function haveEqualDecimals({ winner, loser }: ConflictVersions): boolean {
+  return winner.kind === 'currency' && loser.kind === 'currency' && winner.decimals === loser.decimals;
+}
+
+/** Logs each field of `loser` that the merged `winner` took from a concurrent edit. */
+export async function logConflicts(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
+  if (isAutomaticRecord(loser) || winner.kind !== loser.kind) return;
+  for (const edit of listLostEdits(loser, winner)) {
+    if (edit.field !== DECIMALS_FIELD || !haveEqualDecimals({ winner, loser })) await logLostEdit(context, loser, edit);
+  }
 }
 
 /**
- * Two offline devices can each deactivate a different owner. If `replacements` leave no active owner, this restores the
- * replaced version of one, and logs the deactivation as a conflict.
+ * Two offline devices can each deactivate a different owner. If `replacements` leave no active owner, this makes one an
+ * active owner again, and logs the undone change as a conflict.
  */
 export async function restoreLastActiveOwner(
   context: WriteContext,
@@ -91,7 +129,10 @@ export async function restoreLastActiveOwner(
   const lastOwner = replacements.map(({ loser }) => loser).find(isActiveOwner);
   if (!lastOwner || (await hasActiveOwner(context.db))) return;
   const loser = await getMasterRecord(context.db, 'user', lastOwner.id);
-  await logConflict(context, { winner: await saveMasterRecord(context, 'user', lastOwner), loser });
+  const ownerFields = pick(lastOwner, ['role', 'permissions', 'isActive']);
+  const winner = await saveMasterRecord(context, 'user', { ...loser, ...ownerFields });
+  for (const field of listChangedFields(loser, winner))
+    await logLostEdit(context, loser, { field, ...getFieldWrite(loser, field) });
 }
 
 export async function getRecordName(db: Db, record: MasterRecord): Promise<string> {
@@ -102,16 +143,44 @@ export async function getRecordName(db: Db, record: MasterRecord): Promise<strin
   return users.find(({ id }) => getPinCredentialId(id) === record.id)?.name ?? '';
 }
 
-async function buildConflict(db: Db, id: string, loser: MasterRecord): Promise<SyncConflict> {
-  const current = await getMasterRecord(db, loser.kind, loser.id);
-  const findDeviceCode = async ({ deviceId }: MasterRecord): Promise<string | null> =>
+interface LoadedConflict {
+  loser: MasterRecord;
+  current: MasterRecord;
+  fields: string[];
+}
+
+async function loadConflict(db: Db, { value }: MasterRecordOf<'featureSetting'>): Promise<LoadedConflict> {
+  const entry = entrySchema.parse(value);
+  const { loser } = entry;
+  const fields = 'field' in entry ? [entry.field] : listChangedFields(entry.winner, loser);
+  return { loser, current: await getMasterRecord(db, loser.kind, loser.id), fields };
+}
+
+function getFixedDecimals({ loser, current, fields }: LoadedConflict): SyncConflict['fixedDecimals'] {
+  if (loser.kind !== 'currency' || current.kind !== 'currency' || !fields.includes(DECIMALS_FIELD)) return null;
+  if (!current.hasStoredAmounts || current.decimals === loser.decimals) return null;
+  return loser.hasStoredAmounts ? 'both' : 'current';
+}
+
+async function describeConflict(db: Db, entry: MasterRecordOf<'featureSetting'>): Promise<SyncConflict> {
+  const conflict = await loadConflict(db, entry);
+  const { loser, current, fields } = conflict;
+  const findDeviceCode = async ({ deviceId }: { deviceId: string }): Promise<string | null> =>
     (await findMasterRecord(db, 'device', deviceId))?.code ?? null;
+  const currentWrite = fields[0] === undefined ? current : getFieldWrite(current, fields[0]);
+  const fixedDecimals = getFixedDecimals(conflict);
+  const differences = await listFieldDifferences(
+    db,
+    current,
+    fixedDecimals ? loser : copyFields(current, loser, fields),
+  );
   return {
-    id,
+    id: entry.id,
     kind: current.kind,
     recordName: await getRecordName(db, current),
-    deviceCodes: { current: await findDeviceCode(current), loser: await findDeviceCode(loser) },
-    differences: await listFieldDifferences(db, current, loser),
+    deviceCodes: { current: await findDeviceCode(currentWrite), loser: await findDeviceCode(loser) },
+    differences: differences.filter(({ field }) => !fixedDecimals || field === 'decimals'),
+    fixedDecimals,
   };
 }
 
@@ -135,20 +204,19 @@ export const listSyncConflicts = defineQuery({
   permission: 'sync.manage',
   async run({ db }, { cursor }: PageRequest): Promise<Page<SyncConflict>> {
     const rows = await selectUnreviewedConflicts(db)
-      .select(['id', 'data'])
+      .select('data')
       .where(buildCursorFilter(['id'], '<', cursor))
       .orderBy('id', 'desc')
       .limit(PAGE_LIMIT)
       .execute();
-    const conflicts = rows.map(({ id, data }) => {
-      const { loser } = versionsSchema.parse((JSON.parse(data) as MasterRecordOf<'featureSetting'>).value);
-      return buildConflict(db, id, loser);
-    });
+    const conflicts = rows.map(({ data }) =>
+      describeConflict(db, JSON.parse(data) as MasterRecordOf<'featureSetting'>),
+    );
     return buildPage(await Promise.all(conflicts), ({ id }) => [id]);
   },
 });
 
-/** Keeps the current version or restores the losing one, and takes the conflict off the list. */
+/** Keeps the field's current value or restores the losing one, and takes the conflict off the list. */
 export const resolveSyncConflict = defineCommand({
   permission: 'sync.manage',
   inputSchema: z.object({ conflictId: idSchema.startsWith(CONFLICT_ID_PREFIX), keep: z.enum(['current', 'loser']) }),
@@ -158,10 +226,11 @@ export const resolveSyncConflict = defineCommand({
     await saveMasterRecord(context, 'featureSetting', { ...entry, isDeleted: true });
     if (keep === 'current') return;
 
-    const { loser } = versionsSchema.parse(entry.value);
-    const restored =
-      loser.kind === 'item' ? keepConvertedUnits(loser, await getMasterRecord(context.db, 'item', loser.id)) : loser;
-    await saveMasterRecord(context, restored.kind, restored);
+    const conflict = await loadConflict(context.db, entry);
+    const { loser, current, fields } = conflict;
+    if (getFixedDecimals(conflict)) throw new BusinessRuleError('conflictRecordInUse');
+    await saveMasterRecord(context, current.kind, copyFields(current, loser, fields));
+    if ((await restoreRecordsInUse(context)).includes(current.id)) throw new BusinessRuleError('conflictRecordInUse');
     if (!(await hasActiveOwner(context.db))) throw new BusinessRuleError('lastOwner');
   },
 });

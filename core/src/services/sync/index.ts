@@ -20,7 +20,7 @@ export {
   hasReviewableDifference,
   restoreLastActiveOwner,
   listSyncConflicts,
-  logConflict,
+  logConflicts,
   resolveSyncConflict,
   type ConflictVersions,
   type SyncConflict,
@@ -61,6 +61,7 @@ export {
   type ReappliedVersions,
 } from './reappliedChangeStorage';
 export type { FieldDifference } from './recordDifferences';
+export { restoreRecordsInUse } from './recordsInUse';
 export { separateCashRegisters } from './sharedRegisters';
 export {
   getEpoch,

@@ -10,6 +10,7 @@ export const saveUserPermissions = defineCommand({
     permissions: z.array(z.enum(GRANTABLE_PERMISSIONS)),
     maxDiscountPercent: percentageField,
   }),
+  loadCurrentInput: async ({ db }, { userId }) => ({ ...(await getMasterRecord(db, 'user', userId)), userId }),
   async run(context, input) {
     const user = await getMasterRecord(context.db, 'user', input.userId);
     if (user.role === 'owner') throw new BusinessRuleError('ownerPermissionsFixed');

@@ -72,6 +72,7 @@ export const createUser = defineCommand({
 export const updateUser = defineCommand({
   permission: 'users.manage',
   inputSchema: userInputSchema,
+  loadCurrentInput: ({ db }, { id }) => getMasterRecord(db, 'user', id),
   async run(context, input): Promise<User> {
     const { id, name, role } = input;
     const user = await getMasterRecord(context.db, 'user', id);

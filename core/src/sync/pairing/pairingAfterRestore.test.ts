@@ -98,8 +98,10 @@ it('syncs without a review when only documents were added after the backup', asy
 });
 
 it('applies a later change of the item to a service even when the owner keeps everything', async () => {
+  const repair = await addItem(host, { name: 'Repair' });
+  await syncDevices(client);
   const backup = await createTestBackup(client);
-  await editRecord(host, item, { isService: true });
+  await editRecord(host, repair, { isService: true });
   client = await restoreOver(client, backup);
   await pairDevice(client);
   await expect(syncDevices(client)).rejects.toMatchObject({ code: 'restoreReviewRequired' });
@@ -107,7 +109,7 @@ it('applies a later change of the item to a service even when the owner keeps ev
   await resolveRestoreReview(client, { keepsRestored: true });
   await syncDevices(client);
 
-  expect(await readRecord(client, item)).toMatchObject({ isService: true });
+  expect(await readRecord(client, repair)).toMatchObject({ isService: true });
 });
 
 describe('the task of pairing', () => {

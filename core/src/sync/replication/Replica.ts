@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { writeDocToDocState, type RxCollection, type RxConflictHandler } from 'rxdb/plugins/core';
-import { areConcurrentVersions, createReplicationHandler, type Checkpoint } from '../../database';
+import { createReplicationHandler, type Checkpoint } from '../../database';
 import { BusinessRuleError, type MasterRecord, type PostedDocument } from '../../domain';
 import { getLockedThrough, type Shop, type WriteContext } from '../../services/framework';
 import {
   flagReceivedDocuments,
   getLastSequences,
   restoreLastActiveOwner,
-  logConflict,
+  logConflicts,
   removeRevokedPeers,
   saveDeadLetter,
   separateCashRegisters,
@@ -55,11 +55,12 @@ export class Replica {
     if (rows.some((row) => hasNewerSchema(row.newDocumentState)))
       throw new BusinessRuleError(this.side === 'host' ? 'hostOutdated' : 'syncAppOutdated');
     const validRows = await this.moveInvalidRowsToDeadLetters(context, rows);
+    const mergedRows = await Promise.all(validRows.map((row) => this.mergeWithAssumedState(row)));
     const lockedThrough = await getLockedThrough(context.db);
 
-    const conflicts = await this.handler.masterWrite(validRows);
+    const conflicts = await this.handler.masterWrite(mergedRows);
     const conflictIds = new Set(conflicts.map(({ id }) => id));
-    const writtenRows = validRows.filter((row) => !conflictIds.has(row.newDocumentState.id));
+    const writtenRows = mergedRows.filter((row) => !conflictIds.has(row.newDocumentState.id));
     if (this.collection === 'master_data') {
       await this.handleWrittenMasterRecords(context, writtenRows);
     } else {
@@ -67,6 +68,14 @@ export class Replica {
       await flagReceivedDocuments(context, documents, lockedThrough);
     }
     return conflicts;
+  }
+
+  /** A client of schema version 2 sends its whole record to replace the host's, which would drop the host's edits. */
+  private async mergeWithAssumedState(row: WriteRow): Promise<WriteRow> {
+    const { newDocumentState, assumedMasterState: realMasterState } = row;
+    if (!realMasterState || findValidationFailure(this.collection, realMasterState) !== null) return row;
+    const merged = await this.conflictHandler.resolve({ newDocumentState, realMasterState }, 'master-write');
+    return { ...row, newDocumentState: merged };
   }
 
   /** The number of rows after `sequence` that fit in `MAX_PAGE_BYTES`, from 1 to `batchSize`. */
@@ -107,9 +116,7 @@ export class Replica {
         winner: row.newDocumentState as unknown as MasterRecord,
         loser: row.assumedMasterState as unknown as MasterRecord,
       }));
-    for (const versions of replacements) {
-      if (areConcurrentVersions(versions.winner, versions.loser)) await logConflict(context, versions);
-    }
+    for (const versions of replacements) await logConflicts(context, versions);
     if (this.side === 'client') return;
     await restoreLastActiveOwner(context, replacements);
     if (!rows.some(({ newDocumentState: { kind } }) => kind === 'device' || kind === 'moneyAccount')) return;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Db } from '../../database';
 import { runWrite, type Shop } from '../../services/framework';
 import {
@@ -6,6 +7,7 @@ import {
   getLastSequences,
   recordCompletedSync,
   requireSyncRole,
+  restoreRecordsInUse,
   saveCheckpoints,
   saveSyncRole,
   sumSequences,
@@ -78,7 +80,7 @@ async function pushChanges(shop: Shop, host: HostConnection): Promise<void> {
 
 /**
  * Advances the push checkpoint past the rows of the pulled `page`, so they are not sent back. It stays if storing the
- * page also wrote another row, such as a conflict log entry, which must be pushed.
+ * page also wrote another row, such as a merged record or a conflict log entry, which must be pushed.
  */
 async function getPushCheckpointAfterPull(
   db: Db,
@@ -89,10 +91,13 @@ async function getPushCheckpointAfterPull(
   const rows = await db
     .selectFrom(collection)
     .select(['id', 'sequence'])
+    .$if(collection === 'master_data', (query) => query.select('data'))
     .where('sequence', '>', pushed[collection])
     .execute();
-  const pulledIds = new Set(page.map(({ id }) => id));
-  if (rows.some(({ id }) => !pulledIds.has(id))) return pushed[collection];
+  const pulledById = new Map(page.map((document) => [document.id, document]));
+  const isPulled = ({ id, data }: { id: string; data?: string }): boolean =>
+    data ? isEqual({ ...(JSON.parse(data) as object), _deleted: false }, pulledById.get(id)) : pulledById.has(id);
+  if (!rows.every(isPulled)) return pushed[collection];
   return Math.max(pushed[collection], ...rows.map(({ sequence }) => sequence));
 }
 
@@ -164,6 +169,7 @@ export async function replicateChanges(
       await pushChanges(shop, host);
     }
   }
+  await runWrite(shop, restoreRecordsInUse);
   await pushChanges(shop, host);
 
   const report = await host.call('complete', null);

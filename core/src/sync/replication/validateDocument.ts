@@ -8,6 +8,7 @@ import {
   SCHEMA_VERSION,
   type PostedDocument,
 } from '../../domain';
+import { recordVersionsSchema } from '../../domain/recordMerge';
 import type { SyncedCollection } from '../../services/sync';
 import type { ReplicatedDocument } from '../protocol';
 
@@ -28,11 +29,16 @@ function checkEffects(document: PostedDocument): void {
   effects.buildClearedBankEntries?.(document);
 }
 
+function checkRecord(record: ReplicatedDocument): void {
+  masterRecordSchema.parse(record);
+  recordVersionsSchema.parse(record);
+}
+
 /** The reason why a received document cannot be stored, or null if it is valid. */
 export function findValidationFailure(collection: SyncedCollection, document: ReplicatedDocument): string | null {
   if (document._deleted) return 'Synced documents are never removed: _deleted=true';
   try {
-    if (collection === 'master_data') masterRecordSchema.parse(document);
+    if (collection === 'master_data') checkRecord(document);
     else checkEffects(postedDocumentSchema.parse(document));
     return null;
   } catch (error) {

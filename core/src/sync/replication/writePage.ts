@@ -3,7 +3,7 @@ import type { ReplicatedDocument, WriteRow } from '../protocol';
 
 const CONFLICT_CONTEXT = 'lan-sync';
 
-/** Writes `documents` to either side. A version that wins its conflict is written again, over the stored one. */
+/** Writes `documents` to either side. A conflict's resolution is written over the stored version, if it differs. */
 export async function writePage(
   documents: readonly ReplicatedDocument[],
   conflictHandler: RxConflictHandler<ReplicatedDocument>,

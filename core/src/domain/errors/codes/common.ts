@@ -16,6 +16,7 @@ export type CommonErrorCode =
   | 'quantityTooPrecise'
   | 'permissionDenied'
   | 'recordNotFound'
+  | 'changedMeanwhile'
   | 'periodLocked'
   | 'futureDate'
   | 'backdating'

@@ -20,4 +20,5 @@ export type SyncErrorCode =
   | 'restoreReviewRequired'
   | 'sharedRegisterShiftOpen'
   | 'deviceNotRevocable'
+  | 'conflictRecordInUse'
   | 'syncAppOutdated';

@@ -1,0 +1,11 @@
+export {
+  applyRecordEdit,
+  copyFields,
+  getFieldWrite,
+  listChangedFields,
+  listLostEdits,
+  mergeRecords,
+  type LostEdit,
+} from './mergeRecords';
+export { DECIMALS_FIELD } from './recordFields';
+export { omitVersions, recordVersionsSchema } from './recordState';
