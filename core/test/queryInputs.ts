@@ -7,7 +7,7 @@ import { createReportSchedule, listInbox, runReportSchedules } from '../src/serv
 import { getCorrectionCart, postQuote } from '../src/services/sales';
 import { addAccountOpening, addExpense, runWithNewId } from './accountFixtures';
 import { addDebtParty, CHEQUE_INPUT } from './debtFixtures';
-import { addCurrency, addItem, addPurchase, addSale, buildSaleInput } from './fixtures';
+import { addCurrency, addItem, addParty, addPurchase, addSale, buildSaleInput } from './fixtures';
 import { APRIL, buildReportRequest } from './reportFixtures';
 import { buildReturnInput } from './returnFixtures';
 import { openReview } from './reviewFixtures';
@@ -52,7 +52,11 @@ async function addQueriedRecords(session: Session) {
     exchangeRate,
   });
   const documentIds = [purchase, sale, quote, cheque, expense, count, revaluation].map(({ id }) => id);
-  return { partyId, itemId, sale, documentIds, review, entryId: await addSavedReport(session) };
+  const duplicates = {
+    party: await addParty(session, { name: 'Huda' }),
+    item: await addItem(session, { name: 'Aqua' }),
+  };
+  return { partyId, itemId, duplicates, sale, documentIds, review, entryId: await addSavedReport(session) };
 }
 
 /**
@@ -60,7 +64,7 @@ async function addQueriedRecords(session: Session) {
  * takes no input. An input with `format` is an export's, to which the caller adds `sink`.
  */
 export async function prepareQueryInputs(session: Session, targets: QueryTargets): Promise<Record<string, unknown[]>> {
-  const { partyId, itemId, sale, documentIds, review, entryId } = await addQueriedRecords(session);
+  const { partyId, itemId, duplicates, sale, documentIds, review, entryId } = await addQueriedRecords(session);
   const today = getToday(session.platform.clock);
   const ids = [...targets.ids, ...documentIds];
   const searches = ['', ...targets.searchTexts].map((searchText) => ({ searchText }));
@@ -135,6 +139,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     listCheques: buildSearches({ direction: 'in', list: 'outstanding' }),
     listCountDifferences: searches,
     listCountedItems: [{}],
+    listMergedRecords: [partyId, itemId],
     listOffsetFigures: [partyId],
     listCurrenciesOnDate: [today],
     listDebts: buildSearches({ direction: 'in' }),
@@ -174,6 +179,8 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     previewBulkPriceChange: [priceChange],
     previewCostCorrection: [{ itemId, cost: '600' }],
     previewImport: [{ kind: 'items', sheets, language: 'en' }],
+    previewItemMerge: [{ sourceId: duplicates.item.id, targetId: itemId }],
+    previewPartyMerge: [{ sourceId: duplicates.party.id, targetId: partyId }],
     previewReturn: [{ type: 'saleReturn', input: buildReturnInput(session, sale, ['1']) }],
     previewRevaluation: [{ currency: 'IQD', businessDate: today, exchangeRate: { foreign: '1', base: '1' } }],
     previewVoucher: [{ ...balance, debtCurrency: 'IQD', amount: '100' }],

@@ -6,6 +6,7 @@ import { CorrectionEntryView, DocumentSummaryView, type DocumentViews } from '..
 import { expenseDocumentViews } from '../features/expenses';
 import { invoiceDocumentViews } from '../features/invoices';
 import { itemDocumentViews } from '../features/items';
+import { mergeDocumentViews } from '../features/merges';
 import { shiftDocumentViews } from '../features/shifts';
 import { stockDocumentViews } from '../features/stock';
 import { voucherDocumentViews } from '../features/vouchers';
@@ -19,6 +20,7 @@ export const DOCUMENT_VIEWS: Required<DocumentViews> = {
   ...expenseDocumentViews,
   ...invoiceDocumentViews,
   ...itemDocumentViews,
+  ...mergeDocumentViews,
   ...shiftDocumentViews,
   ...stockDocumentViews,
   ...voucherDocumentViews,

@@ -16,6 +16,7 @@ import { invoiceReadingScreens, type InvoiceReadingRoutes } from '../features/in
 import { invoicesScreens, type InvoicesRoutes } from '../features/invoices';
 import { itemsScreens, type ItemsRoutes } from '../features/items';
 import { licensingScreens, type LicensingRoutes } from '../features/licensing';
+import { mergesScreens, type MergesRoutes } from '../features/merges';
 import { partiesScreens, type PartiesRoutes } from '../features/parties';
 import { printingScreens, type PrintingRoutes } from '../features/printing';
 import { profilesScreens, type ProfilesRoutes } from '../features/profiles';
@@ -55,6 +56,7 @@ type AllRoutes = ShellRoutes &
   InvoicesRoutes &
   ItemsRoutes &
   LicensingRoutes &
+  MergesRoutes &
   PartiesRoutes &
   PrintingRoutes &
   ProfilesRoutes &
@@ -98,6 +100,7 @@ export const SCREEN_DEFINITIONS: ScreenDefinitions<AllRoutes> = {
   ...invoicesScreens,
   ...itemsScreens,
   ...licensingScreens,
+  ...mergesScreens,
   ...partiesScreens,
   ...printingScreens,
   ...profilesScreens,

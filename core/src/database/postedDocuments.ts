@@ -1,10 +1,11 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { DocumentOf, DocumentType, PostedDocument } from '../domain';
+import { listPartyIds, mapPartyIds, type DocumentOf, type DocumentType, type PostedDocument } from '../domain';
 import { toSqlList, type Db } from './queryBuilder';
 import { parseRecord } from './storage/recordData';
 
 // Services read whole posted documents only through this module, so they do not depend on how a document is stored.
-// None of these functions checks that the user may see a document.
+// None of these functions checks that the user may see a document. All but `loadStatedDocuments` give a document of a
+// merged party the ID of the party that was kept.
 
 const DOCUMENT_DATA = sql<string>`(SELECT data FROM posted_documents WHERE posted_documents.id = documents.id)`;
 
@@ -15,13 +16,25 @@ function parseDocument<Type extends DocumentType>(data: string, types?: readonly
   return document as DocumentOf<Type>;
 }
 
+function setKeptPartyId<Document extends PostedDocument>(document: Document, keptId: string | null): Document {
+  const [statedId] = listPartyIds(document);
+  if (keptId === null || keptId === statedId) return document;
+  return mapPartyIds(document, (partyId) => (partyId === statedId ? keptId : partyId));
+}
+
 /** Runs `query`, whose tables include `documents`, and adds its document to each row. Throws if one is not of `types`. */
 export async function loadRowsWithDocuments<Schema, TableName extends keyof Schema, Row, Type extends DocumentType>(
   query: SelectQueryBuilder<Schema, TableName, Row>,
   types?: readonly Type[],
 ): Promise<(Row & { document: DocumentOf<Type> })[]> {
-  const rows = await query.select(DOCUMENT_DATA.as('documentData')).$castTo<{ documentData: string }>().execute();
-  return rows.map(({ documentData, ...row }) => ({ ...(row as Row), document: parseDocument(documentData, types) }));
+  const rows = await query
+    .select([DOCUMENT_DATA.as('documentData'), sql`documents.partyId`.as('keptPartyId')])
+    .$castTo<{ documentData: string; keptPartyId: string | null }>()
+    .execute();
+  return rows.map(({ documentData, keptPartyId, ...row }) => ({
+    ...(row as Row),
+    document: setKeptPartyId(parseDocument(documentData, types), keptPartyId),
+  }));
 }
 
 /** The documents that `query` selects, in its order. Throws if one is not of `types`. */
@@ -40,4 +53,11 @@ export async function loadDocumentsByIds<Type extends DocumentType>(
 ): Promise<DocumentOf<Type>[]> {
   if (ids.length === 0) return [];
   return loadDocuments(db.selectFrom('documents').where('id', 'in', toSqlList(ids)), types);
+}
+
+/** The stored documents among `ids`, exactly as they were posted. */
+export async function loadStatedDocuments(db: Db, ids: readonly string[]): Promise<PostedDocument[]> {
+  if (ids.length === 0) return [];
+  const rows = await db.selectFrom('posted_documents').select('data').where('id', 'in', toSqlList(ids)).execute();
+  return rows.map(({ data }) => parseDocument(data));
 }

@@ -4,6 +4,7 @@ export * from './errors';
 export * from './invoices';
 export * from './ledger';
 export * from './masterData';
+export * from './merges';
 export * from './shifts';
 export * from './stock';
 export * from './values';

@@ -6,6 +6,7 @@ import { buildDocumentSummary, DOCUMENT_TYPES } from '../../src/domain';
 import { runCleanups } from '../cleanup';
 import { addDevice, copyMissingData, readCollection } from '../secondDevice';
 import { createTestCorePlatform, openTestShop } from '../testShop';
+import { mergeActionArbitrary } from './mergeActions';
 import { actionArbitrary, createScenario, readProjections, runAction } from './scenario';
 
 const TIMEOUT_MS = 300_000;
@@ -14,7 +15,7 @@ const MIN_RUN_COUNT = 10;
 const MAX_RUN_COUNT = 60;
 
 const stepArbitrary = fc.record({
-  action: actionArbitrary,
+  action: fc.oneof({ arbitrary: actionArbitrary, weight: 19 }, { arbitrary: mergeActionArbitrary, weight: 1 }),
   deviceIndex: fc.nat(1),
   elapsedHours: fc.constantFrom(0, 0, 1, 9),
   syncsFirst: fc.nat(7).map((value) => value === 3),

@@ -2,7 +2,7 @@ import { isolateLeftToRight } from '@retail/common/text';
 import { VOUCHER_PERMISSIONS } from '@retail/core/services/debts';
 import { listDocuments } from '@retail/core/services/documents';
 import { canViewPartyBalances, deleteParty, getParty, type PartyWithBalances } from '@retail/core/services/parties';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
 import { Banner } from '../../components/Badge';
@@ -24,13 +24,16 @@ import { usePermission, useSessionState } from '../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenDefinition';
 import { PartyDebtPanel, PartyVoucherButtons } from '../debts';
 import { DocumentRow } from '../documents';
+import { MergedRecordsSection } from '../merges';
+import { PartyPickerSheet } from '../partyPicker';
 
 /** A longer name can be cut off in the header of a narrow phone. */
 const MAX_HEADER_NAME_LENGTH = 28;
 
 function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement {
-  const { t } = useTranslation(['parties', 'common']);
+  const { t } = useTranslation(['parties', 'merges', 'common']);
   const navigation = useAppNavigation();
+  const [isChoosingDuplicate, setIsChoosingDuplicate] = useState(false);
   const confirmDeletion = useConfirmedDeletion(deleteParty, t('deleteMessage'), () => navigation.goBack());
   return (
     <>
@@ -41,6 +44,7 @@ function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement
       />
       <ActionMenu
         actions={[
+          { label: t('merges:menuAction'), icon: 'call-merge', onPress: () => setIsChoosingDuplicate(true) },
           {
             label: t('common:delete'),
             icon: 'trash-can-outline',
@@ -49,6 +53,12 @@ function PartyActions({ party }: Pick<PartyWithBalances, 'party'>): ReactElement
           },
         ]}
       />
+      {isChoosingDuplicate && (
+        <PartyPickerSheet
+          onSelect={(other) => other && navigation.navigate('PartyMerge', { sourceId: other.id, targetId: party.id })}
+          onDismiss={() => setIsChoosingDuplicate(false)}
+        />
+      )}
     </>
   );
 }
@@ -133,6 +143,7 @@ function PartyDetail({ party, balances }: PartyWithBalances): ReactElement {
             <Section title={t('details')}>
               <PartyProperties party={party} />
             </Section>
+            <MergedRecordsSection recordId={party.id} />
             <Section title={t('documents')} />
           </>
         }

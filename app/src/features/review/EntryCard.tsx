@@ -6,6 +6,9 @@ import { CreditLimitCard } from './cards/CreditLimitCard';
 import { DeadLetterCard } from './cards/DeadLetterCard';
 import { DroppedPaymentCard } from './cards/DroppedPaymentCard';
 import { DuplicateBarcodeCard } from './cards/DuplicateBarcodeCard';
+import { DuplicateItemCard } from './cards/DuplicateItemCard';
+import { DuplicatePartyCard } from './cards/DuplicatePartyCard';
+import { DuplicateUserCard } from './cards/DuplicateUserCard';
 import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
@@ -21,6 +24,9 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   deadLetter: DeadLetterCard,
   droppedPayment: DroppedPaymentCard,
   duplicateBarcode: DuplicateBarcodeCard,
+  duplicateItem: DuplicateItemCard,
+  duplicateParty: DuplicatePartyCard,
+  duplicateUser: DuplicateUserCard,
   excessPayment: ExcessPaymentCard,
   excessReturn: ExcessReturnCard,
   negativeBatch: NegativeBatchCard,

@@ -24,12 +24,22 @@ interface ReviewCardProps {
   message: string;
   /** What "Details" offers above the dismissal, such as the documents concerned. */
   links?: readonly MenuAction[];
+  /** Replaces the usual label of the dismissal. */
+  dismissalLabel?: string;
   /** The button that repairs the problem. */
   children?: ReactNode;
 }
 
 /** The layout of every entry of "Needs review". */
-export function ReviewCard({ entry, icon, title, message, links = [], children }: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  entry,
+  icon,
+  title,
+  message,
+  links = [],
+  dismissalLabel,
+  children,
+}: ReviewCardProps): ReactElement {
   const { t } = useTranslation('review');
   const { requestConfirmation } = useDialogs();
   const [showsDetails, setShowsDetails] = useState(false);
@@ -60,7 +70,10 @@ export function ReviewCard({ entry, icon, title, message, links = [], children }
       {showsDetails && (
         <ActionSheet
           title={title}
-          actions={[...links, { label: t('dismissal.action'), icon: 'check', onPress: () => void confirmDismissal() }]}
+          actions={[
+            ...links,
+            { label: dismissalLabel ?? t('dismissal.action'), icon: 'check', onPress: () => void confirmDismissal() },
+          ]}
           onDismiss={() => setShowsDetails(false)}
         />
       )}

@@ -22,6 +22,7 @@ export { invoices } from './invoices';
 export { itemCorrections } from './itemCorrections';
 export { items } from './items';
 export { licensing } from './licensing';
+export { merges } from './merges';
 export { parties } from './parties';
 export { printing } from './printing';
 export { profiles } from './profiles';

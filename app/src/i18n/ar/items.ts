@@ -112,6 +112,7 @@ export const items = {
     opening: 'بضاعة أول المدة',
     batchCorrection: 'تصحيح دفعة',
     costCorrection: 'تصحيح كلفة',
+    merge: 'دمج',
   },
   prices: {
     title: 'تعديل الأسعار',

@@ -105,6 +105,7 @@ export const items = {
     opening: 'Opening stock',
     batchCorrection: 'Lot correction',
     costCorrection: 'Cost correction',
+    merge: 'Merge',
   },
   prices: {
     title: 'Change prices',

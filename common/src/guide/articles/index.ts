@@ -26,6 +26,7 @@ import { lostPhone } from './lostPhone';
 import { lotRecall } from './lotRecall';
 import { openingBalances } from './openingBalances';
 import { ownerBox } from './ownerBox';
+import { merging } from './merging';
 import { parties } from './parties';
 import { pinLock } from './pinLock';
 import { prices } from './prices';
@@ -74,7 +75,7 @@ export const GUIDE_SECTIONS = [
       warehouses,
     ],
   },
-  { name: 'money', articles: [parties, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
+  { name: 'money', articles: [parties, merging, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },
   { name: 'reports', articles: [reports, profitAndCash, vat, fiscalYears] },
   {
     name: 'administration',

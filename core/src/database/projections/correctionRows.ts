@@ -1,5 +1,11 @@
 import { groupBy } from 'es-toolkit';
-import { isPartyAccount, type DocumentSummary, type JournalLine, type PostedDocument } from '../../domain';
+import {
+  isPartyAccount,
+  type DocumentSummary,
+  type ItemSale,
+  type JournalLine,
+  type PostedDocument,
+} from '../../domain';
 import { loadCorrectionRows, type CorrectionRow } from '../documentVersions';
 import type { Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
@@ -9,6 +15,7 @@ export interface DocumentEntry {
   document: PostedDocument;
   summary: DocumentSummary;
   lines: JournalLine[];
+  itemSales: ItemSale[];
 }
 
 function buildCorrectionRows({ document, summary, lines }: DocumentEntry): CorrectionRow[] {

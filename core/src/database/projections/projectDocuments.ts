@@ -1,29 +1,26 @@
-import { sumBy } from 'es-toolkit';
-import {
-  buildDocumentSummary,
-  getDocumentEffects,
-  hasDocumentType,
-  SALE_INVOICE_TYPES,
-  type PostedDocument,
-} from '../../domain';
+import { hasDocumentType, listItemIds, listPartyIds, MERGE_TYPES, type PostedDocument } from '../../domain';
+import { loadKeptIds } from '../masterDataCache';
 import { loadDocumentsByIds } from '../postedDocuments';
 import type { Db } from '../queryBuilder';
 import { insertCorrectionRows, type DocumentEntry } from './correctionRows';
 import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
 import { insertDocumentSubjects } from './documentSubjects';
+import { addDocumentTotals, buildEntry, listOpenItemChanges } from './documentTotals';
 import { loadAffectedVersions, moveTotalsToReplacements, redirectOpenItemChanges } from './followReplacements';
 import { raiseHighWaterMarks } from './highWaterMarks';
-import { addJournalLine, addSaleTotals, flushTotals } from './ledgerTotals';
+import { flushTotals } from './ledgerTotals';
 import { ProjectionBatch } from './ProjectionBatch';
-import { buildOpenItemChanges, projectOpenItems } from './projectOpenItems';
+import { projectMerges } from './projectMerges';
+import { projectOpenItems } from './projectOpenItems';
 import { projectRevaluations } from './projectRevaluations';
 import { projectStockMoves } from './projectStockMoves';
-import type { Sign, TotalsBuffer } from './TotalsBuffer';
+import type { TotalsBuffer } from './TotalsBuffer';
 
-function buildEntry(document: PostedDocument): DocumentEntry {
-  const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
-  return { document, summary: buildDocumentSummary(document), lines };
+async function buildEntries(db: Db, documents: readonly PostedDocument[]): Promise<DocumentEntry[]> {
+  const recordIds = documents.flatMap((document) => [...listPartyIds(document), ...listItemIds(document)]);
+  const getKeptId = await loadKeptIds(db, recordIds);
+  return documents.map((document) => buildEntry(document, getKeptId));
 }
 
 /** The documents that became effective, and the older ones that stopped being so. */
@@ -48,35 +45,9 @@ async function resolveEffectiveEntries(
     else if (oldStatus === 'effective') removedIds.push(id);
   }
   return {
-    added: [...effectiveNewEntries.values(), ...(await loadDocumentsByIds(db, restoredIds)).map(buildEntry)],
-    removed: (await loadDocumentsByIds(db, removedIds)).map(buildEntry),
+    added: [...effectiveNewEntries.values(), ...(await buildEntries(db, await loadDocumentsByIds(db, restoredIds)))],
+    removed: await buildEntries(db, await loadDocumentsByIds(db, removedIds)),
   };
-}
-
-function addDocumentTotals(totals: TotalsBuffer, { document, summary, lines }: DocumentEntry, sign: Sign): void {
-  const { id: documentId, type, businessDate, hlc, userId } = document;
-  const imbalance = sumBy(lines, (line) => line.baseAmount);
-  if (imbalance !== 0)
-    throw new Error(`Unbalanced journal entry: documentId=${documentId}, type=${type}, imbalance=${imbalance}`);
-
-  const effects = getDocumentEffects(type);
-  for (const line of lines) addJournalLine(totals, { businessDate, hlc, documentId }, sign, line);
-  for (const taxLine of effects.buildTaxLines?.(document) ?? [])
-    totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
-  for (const sale of effects.buildItemSales?.(document) ?? [])
-    totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
-  for (const entry of effects.buildClearedBankEntries?.(document) ?? []) {
-    totals.addRow('uncleared_bank_entries', sign, { ...entry, amount: -entry.amount });
-    totals.addRow('cleared_bank_entries', sign, entry);
-  }
-  const { baseTotal = 0, partyId = null } = summary;
-  totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
-  addSaleTotals(totals, { type, businessDate, partyId, userId }, sign, {
-    invoiceCount: Number(hasDocumentType(document, SALE_INVOICE_TYPES)),
-    sales: sumBy(lines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
-    returns: sumBy(lines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),
-    cost: 0,
-  });
 }
 
 function addUsedCurrencies(totals: TotalsBuffer, { document, summary, lines }: DocumentEntry): void {
@@ -89,7 +60,7 @@ function addUsedCurrencies(totals: TotalsBuffer, { document, summary, lines }: D
 /** Updates every projection for newly stored documents. The result does not depend on their arrival order. */
 export async function projectDocuments(db: Db, documents: PostedDocument[]): Promise<void> {
   if (!documents[0]) return;
-  const newEntries = documents.map(buildEntry);
+  const newEntries = await buildEntries(db, documents);
   const batch = new ProjectionBatch(db, documents[0].baseCurrency, await insertDocumentRows(db, newEntries));
   await raiseHighWaterMarks(db, documents);
   await insertDocumentSubjects(db, newEntries);
@@ -101,10 +72,7 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   for (const entry of added) addDocumentTotals(batch.totals, entry, 1);
   for (const entry of removed) addDocumentTotals(batch.totals, entry, -1);
   await projectRevaluations(batch, { added, removed });
-  const openItemChanges = [
-    ...added.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, 1)),
-    ...removed.flatMap(({ document, lines }) => buildOpenItemChanges(document.id, lines, -1)),
-  ];
+  const openItemChanges = listOpenItemChanges({ added, removed });
   await projectOpenItems(batch, await redirectOpenItemChanges(db, versionsById, openItemChanges));
   await projectStockMoves(batch, {
     added: added.map(({ document }) => document),
@@ -112,4 +80,6 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   });
   await flushTotals(batch);
   await moveTotalsToReplacements(batch, versionsById);
+  if ([...added, ...removed].some(({ document }) => hasDocumentType(document, MERGE_TYPES)))
+    await projectMerges(db, batch.baseCurrency);
 }

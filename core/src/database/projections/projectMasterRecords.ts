@@ -1,6 +1,17 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { expandUpcE, getBarcodeKey, type Item, type MasterRecord, type Party } from '../../domain';
-import { clearMasterDataCache } from '../masterDataCache';
+import { compact, unionBy } from 'es-toolkit';
+import {
+  expandUpcE,
+  findKeptUnit,
+  getBarcodeKey,
+  getPhoneKey,
+  type Item,
+  type MasterRecord,
+  type Party,
+  type RecordMerge,
+} from '../../domain';
+import { clearMasterDataCache, loadMasterData } from '../masterDataCache';
+import { loadRecordMerges } from '../mergedRecords';
 import { toSqlList, type Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
 import type { Tables } from '../tables';
@@ -33,27 +44,72 @@ function buildBarcodeRows(item: Item): Tables['item_barcodes'][] {
   );
 }
 
-function buildPartyRow({ id, name, phone, type, isDeleted }: Party): Tables['parties'] {
-  return { id, name, searchText: normalizeSearchText(`${name} ${phone}`), type, isDeleted: Number(isDeleted) };
+/** A merge moves the barcodes that its device knew. These are the others, such as one that an offline device added. */
+function buildMergedBarcodeRows(items: readonly Item[], merge: RecordMerge): Tables['item_barcodes'][] {
+  const [source, kept] = [merge.sourceId, merge.keptId].map((itemId) => items.find(({ id }) => id === itemId));
+  if (!source || !kept) return [];
+  return source.units.flatMap((unit) => {
+    const keptUnit = findKeptUnit(source, unit, kept, merge);
+    return keptUnit ? buildBarcodeRows({ ...kept, units: [{ ...keptUnit, barcodes: unit.barcodes }] }) : [];
+  });
 }
 
-async function projectItems(db: Db, items: readonly Item[]): Promise<void> {
+function buildPartyRow({ id, name, phone, type, isDeleted }: Party): Tables['parties'] {
+  return {
+    id,
+    name,
+    searchText: normalizeSearchText(`${name} ${phone}`),
+    type,
+    isDeleted: Number(isDeleted),
+    nameKey: isDeleted ? null : normalizeSearchText(name),
+    phoneKey: isDeleted ? null : getPhoneKey(phone),
+  };
+}
+
+async function projectItems(db: Db, items: readonly Item[], merges: readonly RecordMerge[]): Promise<void> {
   if (items.length === 0) return;
   const itemIds = items.map((item) => item.id);
   await replaceRows(db, 'items', items.map(buildItemRow));
   await db.deleteFrom('item_barcodes').where('itemId', 'in', toSqlList(itemIds)).execute();
-  await replaceRows(db, 'item_barcodes', items.flatMap(buildBarcodeRows));
+  // A later row replaces an earlier one, so a kept item's own barcode decides its unit.
+  await replaceRows(db, 'item_barcodes', [
+    ...merges.flatMap((merge) => buildMergedBarcodeRows(items, merge)),
+    ...items.flatMap(buildBarcodeRows),
+  ]);
   await updateItemShortages(db, itemIds);
+}
+
+async function loadRecords(db: Db, ids: readonly string[]): Promise<MasterRecord[]> {
+  return compact([...(await loadMasterData(db, ids)).values()]).map((data) => JSON.parse(data) as MasterRecord);
+}
+
+/** Projects the items and parties among `records`, together with those that are merged with them. */
+async function projectSearchRows(db: Db, records: readonly MasterRecord[]): Promise<void> {
+  const ids = records.filter(({ kind }) => kind === 'item' || kind === 'party').map(({ id }) => id);
+  if (ids.length === 0) return;
+  const merges = await loadRecordMerges(db, ids);
+  const sourceIds = merges.map(({ sourceId }) => sourceId);
+  const mergedRecords = await loadRecords(db, [...sourceIds, ...merges.map(({ keptId }) => keptId)]);
+  const listedRecords = unionBy(records, mergedRecords, ({ id }) => id).map((record) =>
+    sourceIds.includes(record.id) ? { ...record, isDeleted: true } : record,
+  );
+  await projectItems(
+    db,
+    listedRecords.filter((record) => record.kind === 'item'),
+    merges,
+  );
+  await replaceRows(db, 'parties', listedRecords.filter((record) => record.kind === 'party').map(buildPartyRow));
+}
+
+/** Updates the search tables after the merges of the records `ids` changed. */
+export async function reprojectMasterRecords(db: Db, ids: readonly string[]): Promise<void> {
+  await projectSearchRows(db, await loadRecords(db, ids));
 }
 
 /** Updates the search tables for newly stored versions of master records. */
 export async function projectMasterRecords(db: Db, records: MasterRecord[]): Promise<void> {
   clearMasterDataCache(db);
-  await projectItems(
-    db,
-    records.filter((record) => record.kind === 'item'),
-  );
-  await replaceRows(db, 'parties', records.filter((record) => record.kind === 'party').map(buildPartyRow));
+  await projectSearchRows(db, records);
   // Passes only `hlc`: a `number` field of a master record would be taken for a document number.
   await raiseHighWaterMarks(
     db,

@@ -58,8 +58,10 @@ function addUndatedDebts({ totals }: ProjectionBatch, items: readonly OpenItemRo
 /** `items` are all open items of `documents`. */
 async function updateOpenAmounts(db: Db, documents: readonly DocumentRow[], items: OpenItemRow[]): Promise<void> {
   const itemsByDocument = groupBy(items, (item) => item.documentId);
-  const changes = documents.flatMap(({ id, openAmount: storedAmount }) => {
-    const owedAmount = sumBy(itemsByDocument[id] ?? [], ({ amount, invoiceSign }) => amount * (invoiceSign ?? 0));
+  const changes = documents.flatMap(({ id, partyId, openAmount: storedAmount }) => {
+    // After an undone merge, another party's payment can name the invoice. It is that party's credit.
+    const ownItems = (itemsByDocument[id] ?? []).filter((item) => item.partyId === partyId);
+    const owedAmount = sumBy(ownItems, ({ amount, invoiceSign }) => amount * (invoiceSign ?? 0));
     const openAmount = Math.max(0, owedAmount);
     return openAmount === storedAmount ? [] : [{ id, openAmount }];
   });

@@ -4,8 +4,12 @@ import {
   compareStockMoves,
   EARLIEST_MOVE_TIME,
   EMPTY_ITEM_BALANCE,
+  getStatedItemId,
+  listItemIds,
   listStockMoves,
   listUnstockedLots,
+  needsMergedStock,
+  type KeptIdLookup,
   valueStockMoves,
   type MoveTime,
   type OrderedStockMove,
@@ -13,6 +17,7 @@ import {
   type StockState,
   type ValuedStockMove,
 } from '../../domain';
+import { loadKeptIds } from '../masterDataCache';
 import { replaceRows } from '../rowBatches';
 import type { StockMoveRow, Tables } from '../tables';
 import { mayChangeShortage, updateItemShortages } from './itemShortages';
@@ -21,6 +26,7 @@ import type { ProjectionBatch } from './ProjectionBatch';
 import { projectStockAmendments } from './stockAmendments';
 import {
   buildMovePageFilter,
+  loadMergedStock,
   loadReceivedLots,
   loadSourceMoves,
   loadStartBatches,
@@ -39,8 +45,8 @@ interface Revaluation {
   startTime: MoveTime;
   /** The added and removed moves at or after `startTime`. */
   changedMoves: OrderedStockMove[];
-  /** The batches at `startTime`, if an earlier page has derived them. */
-  startBatches?: StockState['batchesByWarehouse'];
+  /** The stock at `startTime`, if an earlier page has derived it. */
+  startState?: StockState;
 }
 
 type BalanceRow = Tables['item_balances'];
@@ -69,7 +75,7 @@ async function revalueNextPages(
   const shortageItemIds: string[] = [];
   const remaining: Revaluation[] = [];
 
-  for (const { itemId, startTime, changedMoves, startBatches } of revaluations) {
+  for (const { itemId, startTime, changedMoves, startState } of revaluations) {
     const stock = getStock(itemId);
     const history = await loadStockHistory(db, itemId, startTime, stock.balance);
     const { laterMoves, startBalance, endTime } = history;
@@ -80,9 +86,13 @@ async function revalueNextPages(
     const moves = [...laterMoves.map((move) => move.stated), ...pageChanges].filter(
       (move) => !removedDocumentIds.has(move.documentId),
     );
+    const isMerged = moves.some((move) => needsMergedStock(move, stock.amendments));
     const start = {
       balance: startBalance ? parseItemBalanceRow(startBalance) : EMPTY_ITEM_BALANCE,
-      batchesByWarehouse: startBatches ?? (await loadStartBatches(db, history, stock.batchesByWarehouse)),
+      batchesByWarehouse:
+        startState?.batchesByWarehouse ?? (await loadStartBatches(db, history, stock.batchesByWarehouse)),
+      mergedStock:
+        startState?.mergedStock ?? (isMerged ? await loadMergedStock(db, history, stock.amendments) : undefined),
       amendments: stock.amendments,
       sourceMoves: await loadSourceMoves(db, history, moves),
     };
@@ -97,7 +107,7 @@ async function revalueNextPages(
     for (const move of valuedMoves) moveRows.push(buildStockMoveRow(move));
 
     if (endTime) {
-      remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges, startBatches: end.batchesByWarehouse });
+      remaining.push({ itemId, startTime: endTime, changedMoves: nextChanges, startState: end });
       continue;
     }
     const endBalance = buildEndBalance(startBalance, valuedMoves);
@@ -116,18 +126,24 @@ function findEarliestTime(moves: readonly MoveTime[]): MoveTime {
   return moves.reduce((earliest, move) => (compareMoveTimes(move, earliest) < 0 ? move : earliest));
 }
 
-/**
- * Adds and removes the stock moves and amendments of documents. Each affected item is revalued from its earliest changed
- * move onwards, or from its first move if its amendments changed.
- */
-export async function projectStockMoves(
-  batch: ProjectionBatch,
-  documents: Record<'added' | 'removed', PostedDocument[]>,
-): Promise<void> {
-  const { added, removed } = documents;
-  const removedDocumentIds = new Set(removed.map(({ id }) => id));
-  const amendedItemIds = new Set(await projectStockAmendments(batch.db, documents));
-  const changedMovesByItem = groupBy([...added, ...removed].flatMap(listStockMoves), (move) => move.itemId);
+/** `move` under the item that its own is part of. */
+export function assignToKeptItem(move: OrderedStockMove, getKeptId: KeptIdLookup): OrderedStockMove {
+  const statedItemId = getStatedItemId(move);
+  const itemId = getKeptId(statedItemId);
+  return { ...move, itemId, statedItemId: itemId === statedItemId ? undefined : statedItemId };
+}
+
+interface StockChanges {
+  /** The moves to add, and those of `removedDocumentIds`. */
+  changedMoves: OrderedStockMove[];
+  removedDocumentIds: ReadonlySet<string>;
+  amendedItemIds: ReadonlySet<string>;
+}
+
+/** Revalues each affected item from its earliest changed move onwards, or from its first move if it was amended. */
+export async function revalueItems(batch: ProjectionBatch, changes: StockChanges): Promise<void> {
+  const { removedDocumentIds, amendedItemIds } = changes;
+  const changedMovesByItem = groupBy(changes.changedMoves, (move) => move.itemId);
   const queue = uniq([...Object.keys(changedMovesByItem), ...amendedItemIds]).map((itemId): Revaluation => {
     const changedMoves = changedMovesByItem[itemId] ?? [];
     const startTime = amendedItemIds.has(itemId) ? EARLIEST_MOVE_TIME : findEarliestTime(changedMoves);
@@ -139,4 +155,18 @@ export async function projectStockMoves(
     // The next page reads `lot_receipts`.
     if (queue.length > 0) await flushTotals(batch);
   }
+}
+
+/** Adds and removes the stock moves and amendments of documents. */
+export async function projectStockMoves(
+  batch: ProjectionBatch,
+  documents: Record<'added' | 'removed', PostedDocument[]>,
+): Promise<void> {
+  const { added, removed } = documents;
+  const getKeptId = await loadKeptIds(batch.db, [...added, ...removed].flatMap(listItemIds));
+  await revalueItems(batch, {
+    changedMoves: [...added, ...removed].flatMap(listStockMoves).map((move) => assignToKeptItem(move, getKeptId)),
+    removedDocumentIds: new Set(removed.map(({ id }) => id)),
+    amendedItemIds: new Set((await projectStockAmendments(batch.db, documents)).map(getKeptId)),
+  });
 }

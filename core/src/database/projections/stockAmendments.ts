@@ -1,7 +1,11 @@
-import { groupBy, mapValues, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
+import { expressionBuilder, type Expression, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { getDocumentEffects, type PostedDocument, type StockAmendment } from '../../domain';
-import { toSqlList, type Db } from '../queryBuilder';
+import { selectMergedIds } from '../mergedRecords';
+import type { Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
+import { toSqlTable } from '../sqlFragments';
 import type { Tables } from '../tables';
 
 type AmendmentRow = Tables['stock_amendments'];
@@ -33,7 +37,7 @@ export async function projectStockAmendments(
 
 /** In the order in which they apply. */
 function parseAmendmentRows(rows: readonly Pick<AmendmentRow, 'hlc' | 'documentId' | 'data'>[]): StockAmendment[] {
-  return sortBy(rows, ['hlc', 'documentId']).map(({ data }) => JSON.parse(data) as StockAmendment);
+  return sortBy(rows, ['hlc', 'documentId', 'data']).map(({ data }) => JSON.parse(data) as StockAmendment);
 }
 
 /** Parses a JSON array of rows of `stock_amendments`, as a subquery returns them. */
@@ -41,15 +45,31 @@ export function parseAmendmentJson(json: string): StockAmendment[] {
   return parseAmendmentRows(JSON.parse(json) as AmendmentRow[]);
 }
 
+/** A subquery of an item's amendments, and those of the items that were merged into it. Their units do not apply. */
+export function selectAmendments(
+  itemId: Expression<string>,
+): SelectQueryBuilder<Tables, 'stock_amendments', Pick<AmendmentRow, 'hlc' | 'documentId' | 'data'>> {
+  return expressionBuilder<Tables, never>()
+    .selectFrom('stock_amendments')
+    .select(['stock_amendments.hlc', 'stock_amendments.documentId', 'stock_amendments.data'])
+    .where('stock_amendments.itemId', 'in', selectMergedIds(itemId))
+    .where((builder) => builder('stock_amendments.kind', '<>', 'unit').or('stock_amendments.itemId', '=', itemId));
+}
+
 /** Returns a lookup of the amendments of each of `itemIds`, in the order in which they apply. */
 export async function loadStockAmendments(
   db: Db,
   itemIds: readonly string[],
 ): Promise<(itemId: string) => StockAmendment[]> {
-  const rows = await db.selectFrom('stock_amendments').selectAll().where('itemId', 'in', toSqlList(itemIds)).execute();
-  const amendmentsByItem = mapValues(
-    groupBy(rows, (row) => row.itemId),
-    parseAmendmentRows,
-  );
-  return (itemId) => amendmentsByItem[itemId] ?? [];
+  const rows = await db
+    .selectFrom(toSqlTable(itemIds).as('requested'))
+    .select((builder) => [
+      'value as itemId',
+      jsonArrayFrom(selectAmendments(builder.ref('requested.value')))
+        .$castTo<string>()
+        .as('json'),
+    ])
+    .execute();
+  const amendmentsByItem = new Map(rows.map(({ itemId, json }) => [itemId, parseAmendmentJson(json)]));
+  return (itemId) => amendmentsByItem.get(itemId) ?? [];
 }

@@ -4,9 +4,11 @@ import {
   compareMoveTimes,
   compareStockMoves,
   EARLIEST_MOVE_TIME,
+  MergedStock,
   subtractBatches,
   type MoveTime,
   type OrderedStockMove,
+  type StockAmendment,
   type StockState,
   type ValuedStockMove,
 } from '../../domain';
@@ -117,6 +119,22 @@ export async function loadStartBatches(
   revertMoves(laterMoves);
   if (endTime) for await (const moves of loadMovePages(db, itemId, endTime)) revertMoves(moves);
   return batchesByWarehouse;
+}
+
+/** The part that each merged item has in the stock at `history.startTime`. */
+export async function loadMergedStock(
+  db: Db,
+  { itemId, startTime }: StockHistory,
+  amendments: readonly StockAmendment[],
+): Promise<MergedStock> {
+  const mergedStock = new MergedStock(amendments);
+  for await (const moves of loadMovePages(db, itemId)) {
+    for (const move of moves) {
+      if (compareMoveTimes(move, startTime) >= 0) return mergedStock;
+      mergedStock.addMove(move);
+    }
+  }
+  return mergedStock;
 }
 
 /** The moves at the time of each sale before `history.startTime` that a return among `moves` refers to. */

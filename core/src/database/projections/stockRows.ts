@@ -11,7 +11,11 @@ import type { ItemBalanceRow, StockMoveRow } from '../tables';
 const STATED_KEYS = ['lotNumber', 'expiryDate', 'quantityThousandths', 'unitCost', 'countedBatches'] as const;
 
 /** The `details` of a row of `stock_moves`. A plain sale or purchase has none. */
-interface MoveDetails extends Pick<OrderedStockMove, 'source' | 'repricesOversold' | 'unitScale' | 'countedBatches'> {
+interface MoveDetails extends Pick<
+  OrderedStockMove,
+  'source' | 'repricesOversold' | 'unitScale' | 'countedBatches' | 'statedItemId' | 'mergedItemIds'
+> {
+  ownBalance?: ItemBalance;
   /** Absent if the move changed only the batch in its columns. */
   batchChanges?: BatchQuantity[];
   /** Absent if the columns hold what the document states. */
@@ -55,10 +59,10 @@ export function parseStockMoveRow(row: StockMoveRow): ValuedStockMove {
   const balance = parseItemBalanceRow(row);
   if (row.details === null) return { ...move, stated: move, batchChanges: [batch], value, costAdjustment, balance };
 
-  const { batchChanges = [batch], stated, ...details } = JSON.parse(row.details) as MoveDetails;
+  const { batchChanges = [batch], stated, ownBalance, ...details } = JSON.parse(row.details) as MoveDetails;
   const statedMove = { ...move, ...details, ...stated };
   if (statedMove.countedBatches) statedMove.quantityThousandths = 0;
-  return { ...move, ...details, stated: statedMove, batchChanges, value, costAdjustment, balance };
+  return { ...move, ...details, stated: statedMove, batchChanges, value, costAdjustment, balance, ownBalance };
 }
 
 function differsFromStated(move: ValuedStockMove): boolean {
@@ -70,12 +74,16 @@ function differsFromStated(move: ValuedStockMove): boolean {
 }
 
 function buildDetails(move: ValuedStockMove): string | null {
-  const { source, repricesOversold, unitScale, countedBatches, batchChanges } = move;
+  const { source, repricesOversold, unitScale, countedBatches, batchChanges, statedItemId, mergedItemIds, ownBalance } =
+    move;
   const details: MoveDetails = {
     source,
     repricesOversold,
     unitScale,
     countedBatches,
+    statedItemId,
+    mergedItemIds,
+    ownBalance,
     batchChanges: countedBatches || batchChanges.length !== 1 ? batchChanges : undefined,
     stated: differsFromStated(move) ? pick(move.stated, STATED_KEYS) : undefined,
   };
@@ -105,4 +113,5 @@ export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
 const DETAIL_KEYS = [
   ...['source', 'id', 'number', 'businessDate', 'hlc', 'repricesOversold', 'unitScale'],
   ...['batchChanges', 'stated', 'value', ...STATED_KEYS],
+  ...['statedItemId', 'mergedItemIds', 'ownBalance', 'averageCost'],
 ];

@@ -5,7 +5,7 @@ import type { BatchQuantity, StockAmendment } from '../../domain';
 import { precompileQuery, type ParameterBinder } from '../precompileQuery';
 import type { Db } from '../queryBuilder';
 import type { Tables } from '../tables';
-import { parseAmendmentJson } from './stockAmendments';
+import { parseAmendmentJson, selectAmendments } from './stockAmendments';
 import { parseBatchRow } from './stockRows';
 
 /** What the projections hold about an item, apart from its moves. */
@@ -30,10 +30,7 @@ const selectStock = precompileQuery((db, bind: ParameterBinder<{ itemIds: readon
         .selectFrom('batch_balances')
         .select(['warehouseId', 'lotNumber', 'expiryDate', 'quantityThousandths'])
         .whereRef('batch_balances.itemId', '=', 'requested.value');
-      const amendments = builder
-        .selectFrom('stock_amendments')
-        .select(['stock_amendments.hlc', 'documentId', 'data'])
-        .whereRef('stock_amendments.itemId', '=', 'requested.value');
+      const amendments = selectAmendments(builder.ref('requested.value'));
       return [
         'requested.value as requestedId',
         'minimumStockThousandths',

@@ -1,5 +1,6 @@
 import { DEBT_TABLES } from './debtTables';
 import { DOCUMENT_TABLES } from './documentTables';
+import { MERGE_TABLES } from './mergeTables';
 import { SEARCH_TABLES } from './searchTables';
 import { STOCK_TABLES } from './stockTables';
 import { buildTableStatements, type RowOf, type TableDefinition } from './tableDefinition';
@@ -13,6 +14,7 @@ export const PROJECTION_TABLES = {
   ...TOTALS_TABLES,
   ...STOCK_TABLES,
   ...DEBT_TABLES,
+  ...MERGE_TABLES,
   ...SEARCH_TABLES,
 };
 

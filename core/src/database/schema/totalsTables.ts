@@ -61,6 +61,8 @@ export const TOTALS_TABLES = {
     key: { businessDate, itemId: text() },
     values: { quantityThousandths: integer(), revenue: integer(), cost: integer() },
   },
+  /** The lines that moved no stock, such as a service's. A merge finds an item's other sales in `stock_moves`. */
+  unstocked_sales: { key: { itemId: text(), documentId: text() }, values: { lineCount: integer() } },
   /** Sales and sale returns without VAT. `partyId` is an empty string for walk-in customers. */
   daily_sale_totals: {
     key: { businessDate, partyId: text(), userId: text() },

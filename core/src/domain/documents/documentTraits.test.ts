@@ -46,7 +46,7 @@ describe('numberLetter', () => {
     const sharedEntries = Object.entries(typesByLetter).filter(([, types]) => types.length > 1);
 
     expect(Object.fromEntries(sharedEntries)).toEqual({
-      A: ['batchCorrection', 'costCorrection', 'unitConversion'],
+      A: ['batchCorrection', 'costCorrection', 'unitConversion', 'partyMerge', 'itemMerge'],
       AO: ['accountOpening', 'openingVat'],
       CA: ['creditAllocation', 'currencyOffset'],
       CH: ['chequeDeposit', 'chequeClearance', 'chequeBounce'],

@@ -72,6 +72,25 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     // The item's units change with it, so only `undoSmallerUnit` reverses it.
     voidRule: null,
   },
+  itemMerge: {
+    numberLetter: 'A',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    // Both records change with a merge, so only `undoMerge` reverses it.
+    voidRule: null,
+  },
+  partyMerge: {
+    numberLetter: 'A',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: false,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    voidRule: null,
+  },
 
   receipt: {
     numberLetter: 'RV',

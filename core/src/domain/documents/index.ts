@@ -3,6 +3,8 @@ export * from './canRequestVoid';
 export * from './controlDocuments';
 export * from './documentTraits';
 export * from './keepOriginalValues';
+export * from './keepStatedRecords';
 export * from './listStockMoves';
 export * from './postedDocument';
 export * from './redactCosts';
+export * from './namedRecords';

@@ -5,6 +5,7 @@ import { debtDocumentEffects, debtDocumentSchemas } from '../debts';
 import { expenseDocumentEffects, expenseDocumentSchemas } from '../expenses';
 import { invoiceEffects, invoiceSchemas } from '../invoices';
 import type { DocumentEffects, DocumentSummary, EffectsByType } from '../ledger';
+import { mergeDocumentEffects, mergeDocumentSchemas } from '../merges';
 import { shiftDocumentEffects, shiftDocumentSchemas } from '../shifts';
 import {
   amendmentDocumentEffects,
@@ -24,6 +25,7 @@ export const postedDocumentSchema = z.discriminatedUnion('type', [
   ...shiftDocumentSchemas,
   ...stockDocumentSchemas,
   ...amendmentDocumentSchemas,
+  ...mergeDocumentSchemas,
 ]);
 
 export type PostedDocument = z.infer<typeof postedDocumentSchema>;
@@ -40,6 +42,7 @@ const EFFECTS_BY_TYPE: EffectsByType<PostedDocument> = {
   ...shiftDocumentEffects,
   ...stockDocumentEffects,
   ...amendmentDocumentEffects,
+  ...mergeDocumentEffects,
 };
 
 export const DOCUMENT_TYPES = Object.keys(EFFECTS_BY_TYPE) as DocumentType[];

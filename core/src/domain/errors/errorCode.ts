@@ -12,6 +12,7 @@ import type { InvoiceReadingErrorCode } from './codes/invoiceReading';
 import type { InvoicesErrorCode } from './codes/invoices';
 import type { ItemsErrorCode } from './codes/items';
 import type { LicensingErrorCode } from './codes/licensing';
+import type { MergesErrorCode } from './codes/merges';
 import type { PartiesErrorCode } from './codes/parties';
 import type { PrintingErrorCode } from './codes/printing';
 import type { ProfilesErrorCode } from './codes/profiles';
@@ -46,6 +47,7 @@ export type ErrorCode =
   | InvoicesErrorCode
   | ItemsErrorCode
   | LicensingErrorCode
+  | MergesErrorCode
   | PartiesErrorCode
   | PrintingErrorCode
   | ProfilesErrorCode

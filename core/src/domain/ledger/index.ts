@@ -6,3 +6,4 @@ export * from './eventKey';
 export * from './journalLine';
 export * from './stockAmendment';
 export * from './stockMove';
+export * from './recordMerge';

@@ -1,5 +1,6 @@
 import type { BatchIdentity } from '../batches';
 import type { IsoDate, UnitCost } from '../values';
+import type { RecordMerge } from './recordMerge';
 
 interface AmendmentHeader {
   itemId: string;
@@ -31,5 +32,10 @@ export interface UnitAmendment extends AmendmentHeader {
   unitScale: number;
 }
 
+/** The item `sourceId` is part of the item `itemId`. Its moves, and its batch and cost amendments, are among those. */
+export interface MergeAmendment extends AmendmentHeader, RecordMerge {
+  kind: 'merge';
+}
+
 /** Changes how an item's moves are read, whenever they arrive. The documents of those moves stay as they are. */
-export type StockAmendment = BatchAmendment | CostAmendment | UnitAmendment;
+export type StockAmendment = BatchAmendment | CostAmendment | UnitAmendment | MergeAmendment;

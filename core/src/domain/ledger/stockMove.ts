@@ -17,6 +17,7 @@ export const STOCK_OFFSET_ACCOUNTS = {
   // The cost of goods that came in a locked period is an error of that period, not a result of this one.
   costCorrection: 'openingEquity',
   countAdjustment: 'inventory',
+  merge: 'costOfGoodsSold',
 } as const satisfies Record<string, LedgerAccount>;
 export type StockMoveKind = keyof typeof STOCK_OFFSET_ACCOUNTS;
 
@@ -32,6 +33,8 @@ export interface MoveTime {
 export interface StockMove extends BatchQuantity {
   kind: StockMoveKind;
   itemId: string;
+  /** The item that the document names, if it was merged into `itemId`. */
+  statedItemId?: string;
   warehouseId: string;
   /** The move's own cost for a purchase, purchase return or opening stock, and the fallback cost otherwise. */
   unitCost: UnitCost;
@@ -42,6 +45,8 @@ export interface StockMove extends BatchQuantity {
   /** What `source` sold beyond the stock returns at the average cost, and not at the estimate with which it left. */
   repricesOversold?: boolean;
   countedBatches?: BatchQuantity[];
+  /** The merged items whose stock `countedBatches` include. */
+  mergedItemIds?: string[];
   /** Overrides the document's `businessDate` and `hlc` when moves are ordered. */
   countedAt?: MoveTime;
 }

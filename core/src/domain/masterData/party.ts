@@ -23,6 +23,15 @@ export const partySchema = recordHeaderSchema.extend({
 });
 export type Party = z.infer<typeof partySchema>;
 
+/** The shortest national numbers of the region have eight digits. A country code or a leading zero precedes them. */
+const PHONE_KEY_LENGTH = 8;
+
+/** Equal for two spellings of one phone number. Null for text that is too short to be one. */
+export function getPhoneKey(phone: string): string | null {
+  const digits = phone.replace(/\D/g, '');
+  return digits.length < PHONE_KEY_LENGTH ? null : digits.slice(-PHONE_KEY_LENGTH);
+}
+
 const MAX_PAYMENT_TERM_DAYS = 365;
 
 export const paymentTermField = decimalField

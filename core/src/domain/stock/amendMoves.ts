@@ -1,5 +1,12 @@
 import { isSameBatch, mergeBatches, rescaleBatches, type BatchIdentity, type BatchQuantity } from '../batches';
-import type { CostAmendment, OrderedStockMove, StockAmendment } from '../ledger';
+import {
+  getMergedScales,
+  type CostAmendment,
+  type MergeAmendment,
+  type OrderedStockMove,
+  type StockAmendment,
+  type StockMove,
+} from '../ledger';
 import { rescaleQuantity, type UnitCost } from '../values';
 import { MOVE_RULES } from './moveRules';
 
@@ -8,6 +15,30 @@ import { MOVE_RULES } from './moveRules';
 /** The `unitScale` of the item's stock. */
 export function getUnitScale(amendments: readonly StockAmendment[]): number | undefined {
   return amendments.filter((amendment) => amendment.kind === 'unit').at(-1)?.unitScale;
+}
+
+export function listMerges(amendments: readonly StockAmendment[]): MergeAmendment[] {
+  return amendments.filter((amendment) => amendment.kind === 'merge');
+}
+
+export function getStatedItemId({ itemId, statedItemId }: StockMove): string {
+  return statedItemId ?? itemId;
+}
+
+/** The item that `itemId` is part of after `merges`. */
+export function followMerges(itemId: string, merges: readonly MergeAmendment[]): string {
+  const merge = merges.find(({ sourceId }) => sourceId === itemId);
+  return merge ? followMerges(merge.targetId, merges) : itemId;
+}
+
+/** The source and target scale that convert a quantity of `stated`, which can be a merged item, to the stock's unit. */
+export function getStockScales(
+  stated: { itemId: string; unitScale?: number },
+  amendments: readonly StockAmendment[],
+  stockScale = getUnitScale(amendments),
+): [sourceScale: number, targetScale: number] {
+  const merge = listMerges(amendments).find(({ sourceId }) => sourceId === stated.itemId);
+  return getMergedScales(stated.unitScale, stockScale, merge);
 }
 
 /** What `batch` is called after the batch corrections among `amendments`. Its lot number must be normalized. */
@@ -37,11 +68,7 @@ export function renameBatches(
   return mergeBatches(mergeBatches(batches).map((batch) => ({ ...batch, ...resolveBatch(batch, laterAmendments) })));
 }
 
-function rescaleCost(
-  { value, quantityThousandths }: UnitCost,
-  sourceScale: number | undefined,
-  targetScale: number | undefined,
-): UnitCost {
+function rescaleCost({ value, quantityThousandths }: UnitCost, sourceScale: number, targetScale: number): UnitCost {
   return { value, quantityThousandths: Math.max(rescaleQuantity(quantityThousandths, sourceScale, targetScale), 1) };
 }
 
@@ -54,18 +81,30 @@ function findCostAmendment(move: OrderedStockMove, amendments: readonly StockAme
     .at(-1);
 }
 
+/** Leaves out the corrections that another item had before it was merged with that of `move`. */
+function listOwnAmendments(move: OrderedStockMove, amendments: readonly StockAmendment[]): readonly StockAmendment[] {
+  const merges = listMerges(amendments);
+  if (merges.length === 0) return amendments;
+  return amendments.filter((amendment) => {
+    const earlierMerges = merges.filter(({ hlc }) => hlc < Math.max(amendment.hlc, move.hlc));
+    return followMerges(amendment.itemId, earlierMerges) === followMerges(getStatedItemId(move), earlierMerges);
+  });
+}
+
 /** `move` with its corrected batch and cost, in the item's current base unit. */
 export function amendMove(move: OrderedStockMove, amendments: readonly StockAmendment[]): OrderedStockMove {
   if (amendments.length === 0 && move.unitScale === undefined) return move;
-  const unitScale = getUnitScale(amendments);
-  const cost = findCostAmendment(move, amendments) ?? move;
-  const laterAmendments = amendments.filter(({ hlc }) => hlc > move.hlc);
-  const countedBatches = move.countedBatches && renameBatches(move.countedBatches, move.hlc, amendments);
+  const ownAmendments = listOwnAmendments(move, amendments);
+  const stated = { ...move, itemId: getStatedItemId(move) };
+  const scales = getStockScales(stated, amendments);
+  const cost = findCostAmendment(move, ownAmendments) ?? stated;
+  const laterAmendments = ownAmendments.filter(({ hlc }) => hlc > move.hlc);
+  const countedBatches = move.countedBatches && renameBatches(move.countedBatches, move.hlc, ownAmendments);
   return {
     ...move,
     ...resolveBatch(move, laterAmendments),
-    quantityThousandths: rescaleQuantity(move.quantityThousandths, move.unitScale, unitScale),
-    unitCost: rescaleCost(cost.unitCost, cost.unitScale, unitScale),
-    countedBatches: countedBatches && rescaleBatches(countedBatches, move.unitScale, unitScale),
+    quantityThousandths: rescaleQuantity(move.quantityThousandths, ...scales),
+    unitCost: rescaleCost(cost.unitCost, ...getStockScales(cost, amendments)),
+    countedBatches: countedBatches && rescaleBatches(countedBatches, ...scales),
   };
 }

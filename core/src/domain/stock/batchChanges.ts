@@ -1,8 +1,9 @@
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import {
   getBatchKey,
   isBatchExpired,
   isSameBatch,
+  subtractBatches,
   sumQuantities,
   takeQuantity,
   type BatchIdentity,
@@ -89,12 +90,28 @@ function deriveReceiptChanges(
   return [receipt, ...settled.flatMap((batch) => [buildChange(move, negate(batch.quantityThousandths)), batch])];
 }
 
+/** Takes what each negative batch lacks from the other batches, as a sale would. */
+function deriveMergeChanges(
+  batches: readonly BatchQuantity[],
+  move: OrderedStockMove,
+  context: BatchContext,
+): BatchQuantity[] {
+  const [deficits, stocked] = partition(sortBy(batches, [getBatchKey]), (batch) => batch.quantityThousandths < 0);
+  const settled = deficits.reduce(
+    (remaining, deficit) =>
+      applyBatchChanges(remaining, deriveIssueChanges(remaining, { ...move, ...deficit }, context)),
+    stocked,
+  );
+  return sortBy(subtractBatches(settled, batches), [getBatchKey]);
+}
+
 /** The changes that a move other than a count makes to `batches`. */
 export function deriveBatchChanges(
   batches: readonly BatchQuantity[],
   move: OrderedStockMove,
   context: BatchContext,
 ): BatchQuantity[] {
+  if (move.kind === 'merge') return deriveMergeChanges(batches, move, context);
   if (move.quantityThousandths === 0) return [];
   return move.quantityThousandths < 0
     ? deriveIssueChanges(batches, move, context)

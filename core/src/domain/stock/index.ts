@@ -11,3 +11,4 @@ export * from './restateLines';
 export * from './scannedCount';
 export * from './stockDocuments';
 export * from './valueStockMoves';
+export * from './MergedStock';

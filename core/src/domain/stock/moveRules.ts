@@ -101,6 +101,14 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
     substitutesLots: false,
     settlesOtherLots: false,
   },
+  merge: {
+    valuation: 'none',
+    movesGoods: false,
+    isSale: false,
+    hasEnteredCost: false,
+    substitutesLots: true,
+    settlesOtherLots: false,
+  },
   countAdjustment: {
     valuation: 'none',
     movesGoods: false,

@@ -50,3 +50,20 @@ export function returnStockToSupplier(
 export function revalueStock({ quantityThousandths }: ItemBalance, unitCost: UnitCost): ItemBalance {
   return createBalance(quantityThousandths, calculateCost(unitCost, quantityThousandths), unitCost);
 }
+
+/** The average cost is that of `b` if nothing of value is left. */
+export function addBalances(a: ItemBalance, b: ItemBalance): ItemBalance {
+  const [quantityThousandths, value] = [a.quantityThousandths + b.quantityThousandths, a.value + b.value];
+  const lastAverage = b.averageCost ?? a.averageCost;
+  return value < 0
+    ? { quantityThousandths, value, averageCost: lastAverage }
+    : createBalance(quantityThousandths, value, lastAverage);
+}
+
+/** The balance of two items as one. What one of them sold beyond its stock is taken from the other, at its cost. */
+export function mergeBalances(a: ItemBalance, b: ItemBalance): ItemBalance {
+  const [lower, higher] = a.quantityThousandths < b.quantityThousandths ? [a, b] : [b, a];
+  if (lower.quantityThousandths >= 0 || higher.quantityThousandths <= 0) return addBalances(a, b);
+  const { quantityThousandths, value } = higher;
+  return receiveStock(lower, quantityThousandths, { value, quantityThousandths });
+}

@@ -28,7 +28,11 @@ const stockLineSchema = z.object({
 export type StockLine = z.infer<typeof stockLineSchema>;
 
 /** Unlisted batches are counted as zero. */
-export const countLineSchema = stockLineSchema.extend({ countedAt: moveTimeSchema });
+export const countLineSchema = stockLineSchema.extend({
+  countedAt: moveTimeSchema,
+  /** The items that the device knew to be merged into this one. The count leaves the stock of any other as it is. */
+  mergedItemIds: z.array(idSchema).optional(),
+});
 export type CountLine = z.infer<typeof countLineSchema>;
 
 export const writeOffReasonSchema = z.enum(['expired', 'damaged', 'lost', 'shopUse', 'other'], 'required');
@@ -77,6 +81,7 @@ function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'op
     unitScale: line.unitScale,
     countedBatches: line.batches,
     countedAt: line.countedAt,
+    mergedItemIds: line.mergedItemIds,
   }));
 }
 

@@ -4,8 +4,16 @@ import { compareMoveTimes, type DocumentReference, type OrderedStockMove, type S
 import { calculateCost, prorate, type UnitCost } from '../values';
 import { amendMove, getCorrectedBatch } from './amendMoves';
 import { applyBatchChanges, deriveBatchChanges } from './batchChanges';
+import type { MergedStock } from './MergedStock';
 import { MOVE_RULES } from './moveRules';
-import { issueStock, receiveStock, returnStockToSupplier, revalueStock, type ItemBalance } from './movingAverage';
+import {
+  addBalances,
+  issueStock,
+  receiveStock,
+  returnStockToSupplier,
+  revalueStock,
+  type ItemBalance,
+} from './movingAverage';
 
 /** A move as it took effect: amended, in the batches that it really changed, and with its value. */
 export interface ValuedStockMove extends OrderedStockMove {
@@ -18,12 +26,16 @@ export interface ValuedStockMove extends OrderedStockMove {
   costAdjustment: number;
   /** The item's balance after this move. */
   balance: ItemBalance;
+  /** Before a merge: the part of `balance` that belongs to the move's own item. */
+  ownBalance?: ItemBalance;
 }
 
 /** One item's stock between two moves. */
 export interface StockState {
   balance: ItemBalance;
   batchesByWarehouse: ReadonlyMap<string, BatchQuantity[]>;
+  /** Required if `needsMergedStock` is true of a move. Valuing the moves adds them to it. */
+  mergedStock?: MergedStock;
 }
 
 export interface ValuationStart extends StockState {
@@ -49,7 +61,11 @@ function listSaleMoves(sale: DocumentReference, moves: readonly ValuedStockMove[
 
 /** The outbound moves whose goods `move` brings back, or brings to another warehouse. */
 function listOriginMoves(move: OrderedStockMove, earlierMoves: readonly ValuedStockMove[]): ValuedStockMove[] {
-  if (move.source) return listSaleMoves(move.source, earlierMoves);
+  if (move.source) {
+    const saleMoves = listSaleMoves(move.source, earlierMoves);
+    const ownMoves = saleMoves.filter(({ statedItemId }) => statedItemId === move.statedItemId);
+    return ownMoves.length > 0 ? ownMoves : saleMoves;
+  }
   const isTransferReceipt = move.kind === 'transfer' && move.quantityThousandths > 0;
   return isTransferReceipt ? earlierMoves.filter(({ documentId }) => documentId === move.documentId) : [];
 }
@@ -69,7 +85,7 @@ function followOrigin(
 function getReturnCost(saleMoves: readonly ValuedStockMove[], oversoldCost: UnitCost | null): UnitCost {
   const value = sumBy(saleMoves, (move) => {
     const soldThousandths = -move.quantityThousandths;
-    const oversoldThousandths = clamp(-move.balance.quantityThousandths, 0, soldThousandths);
+    const oversoldThousandths = clamp(-(move.ownBalance ?? move.balance).quantityThousandths, 0, soldThousandths);
     if (!oversoldCost || oversoldThousandths === 0) return -move.value;
     const stockedValue = prorate(-move.value, soldThousandths - oversoldThousandths, soldThousandths);
     return stockedValue + calculateCost(oversoldCost, oversoldThousandths);
@@ -100,6 +116,39 @@ function applyValue(
   const newBalance = receiveStock(balance, quantityThousandths, unitCost);
   const costAdjustment = newBalance.value - balance.value - calculateCost(unitCost, quantityThousandths);
   return { balance: newBalance, costAdjustment };
+}
+
+/** Like `applyValue`, for a move that can precede a merge or be one. `balance` is that of all merged items. */
+function applyMergedValue(
+  balance: ItemBalance,
+  mergedStock: MergedStock | undefined,
+  move: OrderedStockMove,
+  applyTo: (balance: ItemBalance) => ReturnType<typeof applyValue>,
+): Pick<ValuedStockMove, 'balance' | 'costAdjustment' | 'ownBalance'> {
+  const merged = mergedStock?.findMergedBalances(move);
+  const before = merged?.before ?? mergedStock?.findBalance(move);
+  if (!before) return applyTo(balance);
+  const { balance: ownBalance, costAdjustment } = merged
+    ? { balance: merged.after, costAdjustment: merged.after.value - before.value }
+    : applyTo(before);
+  const otherBalance = {
+    ...balance,
+    quantityThousandths: balance.quantityThousandths - before.quantityThousandths,
+    value: balance.value - before.value,
+  };
+  return { balance: addBalances(otherBalance, ownBalance), ownBalance, costAdjustment };
+}
+
+/** One count of two merged items has a move for each at the same time, and an adjustment applies to only one. */
+function listCountAdjustments(count: OrderedStockMove, moves: readonly OrderedStockMove[]): OrderedStockMove[] {
+  const sameTimeMoves = moves.filter(
+    (move) => move.warehouseId === count.warehouseId && compareMoveTimes(move, count) === 0,
+  );
+  const countedItemIds = sameTimeMoves.filter((move) => move.countedBatches).map((move) => move.statedItemId);
+  return sameTimeMoves.filter(
+    ({ statedItemId }) =>
+      count.statedItemId === (countedItemIds.includes(statedItemId) ? statedItemId : countedItemIds[0]),
+  );
 }
 
 /** What a count found, plus the `countAdjustment` moves among `moves` that have its time. All are amended. */
@@ -147,7 +196,7 @@ export function valueStockMoves(
   start: ValuationStart,
   statedMoves: readonly OrderedStockMove[],
 ): { valuedMoves: ValuedStockMove[]; end: StockState } {
-  const { amendments } = start;
+  const { amendments, mergedStock } = start;
   const amendedMoves = statedMoves.map((move) => amendMove(move, amendments));
   const batchesByWarehouse = new Map(start.batchesByWarehouse);
   const knownMoves = [...start.sourceMoves];
@@ -158,22 +207,28 @@ export function valueStockMoves(
   for (const [index, stated] of statedMoves.entries()) {
     const originMoves = listOriginMoves(stated, knownMoves);
     const move = followOrigin(amendedMoves[index] ?? stated, stated, originMoves);
-    const batches = batchesByWarehouse.get(move.warehouseId) ?? [];
-    const countedBatches = move.countedBatches && adjustCountedBatches(move, move.countedBatches, amendedMoves);
+    const warehouseBatches = batchesByWarehouse.get(move.warehouseId) ?? [];
+    const batches = mergedStock?.getBatches(move) ?? warehouseBatches;
+    const countedBatches =
+      move.countedBatches && adjustCountedBatches(move, move.countedBatches, listCountAdjustments(move, amendedMoves));
     let batchChanges: BatchQuantity[] = [];
     if (countedBatches) batchChanges = sortBy(subtractBatches(countedBatches, batches), [getBatchKey]);
     else if (move.kind !== 'countAdjustment') batchChanges = deriveBatchChanges(batches, move, batchContext);
-    batchesByWarehouse.set(move.warehouseId, applyBatchChanges(batches, batchChanges));
+    batchesByWarehouse.set(move.warehouseId, applyBatchChanges(warehouseBatches, batchChanges));
     for (const lotNumber of listPositiveLots(batchChanges)) receivedLots.add(lotNumber);
 
     const quantityThousandths = sumQuantities(batchChanges);
-    const { balance, costAdjustment } = applyValue(previousBalance, move, quantityThousandths, originMoves);
-    const { lotNumber, expiryDate } = countedBatches ? move : (batchChanges[0] ?? move);
-    const value = balance.value - previousBalance.value;
+    const valuation = applyMergedValue(previousBalance, mergedStock, move, (balance) =>
+      applyValue(balance, move, quantityThousandths, originMoves),
+    );
+    const { lotNumber, expiryDate } = countedBatches || move.kind === 'merge' ? move : (batchChanges[0] ?? move);
+    const value = valuation.balance.value - previousBalance.value;
     const derivedFields = { lotNumber, expiryDate, quantityThousandths, countedBatches, batchChanges };
-    knownMoves.push({ ...move, ...derivedFields, stated, value, costAdjustment, balance });
-    previousBalance = balance;
+    const valuedMove = { ...move, ...derivedFields, ...valuation, stated, value };
+    knownMoves.push(valuedMove);
+    mergedStock?.addMove(valuedMove);
+    previousBalance = valuation.balance;
   }
   const valuedMoves = knownMoves.slice(start.sourceMoves.length);
-  return { valuedMoves, end: { balance: previousBalance, batchesByWarehouse } };
+  return { valuedMoves, end: { balance: previousBalance, batchesByWarehouse, mergedStock } };
 }

@@ -1,5 +1,5 @@
 import { compact, groupBy, mapValues, uniq } from 'es-toolkit';
-import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { v5 as createUuidV5 } from 'uuid';
 import {
@@ -7,6 +7,7 @@ import {
   getPrefixEnd,
   parseAmendmentJson,
   precompileQuery,
+  selectAmendments,
   type Db,
   type Tables,
 } from '../../database';
@@ -26,7 +27,11 @@ interface StoppedLot {
 const selectSettingField = createJsonFieldSelector<MasterRecordOf<'featureSetting'>>('data');
 const selectLotField = createJsonFieldSelector<StoppedLot>('master_data.data', '$.value');
 
-const LOT_COLUMNS = [selectLotField('itemId').as('itemId'), selectLotField('lotNumber').as('lotNumber')] as const;
+/** A stop of an item that was merged away applies to the kept one. */
+const KEPT_ITEM_ID = sql<string>`coalesce(
+  (SELECT keptId FROM merged_records WHERE sourceId = ${selectLotField('itemId')}), ${selectLotField('itemId')})`;
+
+const LOT_COLUMNS = [KEPT_ITEM_ID.as('itemId'), selectLotField('lotNumber').as('lotNumber')] as const;
 
 const IS_STOP_RECORD = expressionBuilder<Tables, 'master_data'>()('master_data.id', '>', ID_PREFIX)
   .and('master_data.id', '<', getPrefixEnd(ID_PREFIX))
@@ -57,12 +62,8 @@ const selectStops = precompileQuery((db) =>
         .selectFrom('lot_receipts')
         .select('hlc')
         .where('lot_receipts.lotNumber', '=', selectLotField('lotNumber'))
-        .where('lot_receipts.itemId', '=', selectLotField('itemId'));
-      const corrections = builder
-        .selectFrom('stock_amendments')
-        .select(['hlc', 'documentId', 'stock_amendments.data'])
-        .where('stock_amendments.itemId', '=', selectLotField('itemId'))
-        .where(builder.not(builder.exists(receipts)));
+        .where('lot_receipts.itemId', '=', KEPT_ITEM_ID);
+      const corrections = selectAmendments(KEPT_ITEM_ID).where(builder.not(builder.exists(receipts)));
       return jsonArrayFrom(corrections).$castTo<string>().as('amendments');
     })
     .where(IS_STOP_RECORD),

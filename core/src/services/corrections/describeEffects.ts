@@ -1,5 +1,5 @@
 import { compact, groupBy, sumBy, uniq } from 'es-toolkit';
-import { parseBatchRow, toSqlList, type Db } from '../../database';
+import { loadKeptIds, parseBatchRow, toSqlList, type Db } from '../../database';
 import {
   ALL_DATES,
   CHART_OF_ACCOUNTS,
@@ -78,7 +78,8 @@ async function loadStockedBatches(db: Db, itemIds: readonly string[]): Promise<R
 
 async function listStockEffects(before: Db, after: Db, documents: readonly PostedDocument[]): Promise<StockEffect[]> {
   const moves = documents.flatMap((document) => getDocumentEffects(document.type).buildStockMoves?.(document) ?? []);
-  const itemIds = uniq(moves.map((move) => move.itemId));
+  const statedIds = moves.map((move) => move.itemId);
+  const itemIds = uniq(statedIds.map(await loadKeptIds(after, statedIds)));
   const getItem = await loadMasterRecords(after, 'item', itemIds);
   const oldBatches = await loadStockedBatches(before, itemIds);
   const newBatches = await loadStockedBatches(after, itemIds);

@@ -18,6 +18,7 @@ import {
   buildAmountFigure,
   defineCommand,
   defineQuery,
+  getKeptId,
   getLockedThrough,
   getMasterRecord,
   postDocument,
@@ -112,6 +113,13 @@ async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentRe
   return rows.filter(({ businessDate }) => businessDate > lockedThrough);
 }
 
+/** Voids the party's allocations that `cause` has made stale, and lets their credit settle their open invoices. */
+export async function reallocateCredit(context: CommandContext, partyId: string, cause: PostedDocument): Promise<void> {
+  for (const target of await listStaleAllocations(context.db, partyId))
+    await postDocument(context, 'void', { target, reason: cause.number ?? '', isPrivate: false });
+  await postCreditAllocations(context, await listOffsetAccounts(context.db, { partyId }));
+}
+
 /**
  * Call after posting or voiding `document`, so that its parties' advances and return credit settle their open invoices.
  * Only `offsetPartyDebts` offsets sales against purchases.
@@ -120,11 +128,8 @@ export async function reallocatePartyCredit(context: CommandContext, document: P
   if (document.type === 'creditAllocation') return;
   const lines = getDocumentEffects(document.type).buildJournalLines?.(document) ?? [];
   const partyLines = lines.filter(({ account }) => isPartyAccount(account));
-  for (const partyId of uniq(partyLines.map(({ subledgerId }) => subledgerId))) {
-    for (const target of await listStaleAllocations(context.db, partyId))
-      await postDocument(context, 'void', { target, reason: document.number ?? '', isPrivate: false });
-    await postCreditAllocations(context, await listOffsetAccounts(context.db, { partyId }));
-  }
+  for (const partyId of uniq(partyLines.map(({ subledgerId }) => subledgerId)))
+    await reallocateCredit(context, await getKeptId(context.db, partyId), document);
 }
 
 /** `postDocument` for a type that can change a party's balance. */

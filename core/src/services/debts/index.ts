@@ -6,6 +6,7 @@ export {
   listOffsetFigures,
   offsetPartyDebts,
   postPartyDocument,
+  reallocateCredit,
   reallocatePartyCredit,
 } from './creditAllocation';
 export { postCurrencyOffset, toCurrencyOffsetDraft, type CurrencyOffsetDraft } from './currencyOffset';

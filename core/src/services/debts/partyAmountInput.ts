@@ -16,7 +16,7 @@ import {
 import { exchangeRateField } from '../../domain/currencies';
 import type { PartyAmount } from '../../domain/debts';
 import { getCurrencyOnDate } from '../currencies';
-import { getBaseCurrency, getMasterRecord, type ServiceContext } from '../framework';
+import { getBaseCurrency, getKeptRecord, type ServiceContext } from '../framework';
 
 export const partyAmountInputSchema = z.object({
   id: idSchema,
@@ -57,7 +57,7 @@ export async function resolvePartyAmount(
   input: Omit<z.output<typeof partyAmountInputSchema>, 'id'>,
 ): Promise<ResolvedPartyAmount> {
   const { db } = context;
-  const party = await getMasterRecord(db, 'party', input.partyId);
+  const party = await getKeptRecord(db, 'party', input.partyId);
   const baseCurrency = await getBaseCurrency(db);
   const currency = await getCurrencyOnDate(context, input.currency ?? party.currency, input.businessDate);
   if (currency.isDeleted) throw new BusinessRuleError('recordNotFound', { id: currency.id }, 'currency');

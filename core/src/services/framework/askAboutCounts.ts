@@ -1,9 +1,11 @@
 import { groupBy, isEqual, uniq } from 'es-toolkit';
+import { loadStatedDocuments } from '../../database';
 import {
   CountQuestionError,
   getToday,
   hasDocumentType,
   listCountedBatches,
+  listItemIds,
   listStockMoves,
   mergeBatches,
   MOVE_RULES,
@@ -21,6 +23,7 @@ import {
 import type { Approval, CommandContext } from './context';
 import { getMasterRecord } from './masterData';
 import { getLocationKey, getStockedQuantity, loadShelfCounts, type StockLocation } from './shelfCounts';
+import { buildStatedDocument } from './mergedRecords';
 
 type LocatedChange = ShelfChange & StockLocation;
 
@@ -74,7 +77,11 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
   const itemIds = uniq([...(oldGoods?.itemIds ?? []), ...(newGoods?.itemIds ?? [])]);
   if (itemIds.length === 0) return [];
   const from = original && original.businessDate < latest.businessDate ? original.businessDate : latest.businessDate;
-  const countsByLocation = await loadShelfCounts(context.db, itemIds, from);
+  const statedVersions = [
+    ...(await loadStatedDocuments(context.db, original ? [original.id] : [])),
+    ...(document ? [await buildStatedDocument(context.db, document)] : []),
+  ];
+  const countsByLocation = await loadShelfCounts(context.db, itemIds, from, statedVersions.flatMap(listItemIds));
   return Object.entries(countsByLocation).flatMap(([key, counts]) => {
     if (!counts[0]) return [];
     return {

@@ -10,6 +10,7 @@ export * from './documents';
 export * from './ids';
 export * from './localData';
 export * from './masterData';
+export * from './mergedRecords';
 export * from './numberFloors';
 export * from './openShift';
 export * from './originalDocument';

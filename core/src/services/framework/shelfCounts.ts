@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import { COUNT_MOVE_CONDITION, toSqlList, withIndex, type Db } from '../../database';
+import { COUNT_MOVE_CONDITION, createJsonFieldSelector, toSqlList, withIndex, type Db } from '../../database';
 import {
   countLineSchema,
   rescaleQuantity,
@@ -9,6 +9,7 @@ import {
   type IsoDate,
   type ShelfCount,
   type StockedBatch,
+  type StockMove,
 } from '../../domain';
 import { findLocalValue, loadLocalValues } from './localData';
 import { getMasterRecord } from './masterData';
@@ -28,7 +29,14 @@ export async function getStockedQuantity(db: Db, { itemId, warehouseId }: StockL
   return sumQuantities(await query.where((builder) => builder.and({ itemId, warehouseId })).execute());
 }
 
-async function loadPostedCounts(db: Db, itemIds: string[], from: IsoDate): Promise<(ShelfCount & StockLocation)[]> {
+const selectMoveField = createJsonFieldSelector<StockMove>('details');
+
+async function loadPostedCounts(
+  db: Db,
+  itemIds: string[],
+  statedItemIds: string[],
+  from: IsoDate,
+): Promise<(ShelfCount & StockLocation)[]> {
   const rows = await db
     // The primary key would also read every sale since `from`.
     .selectFrom(withIndex('stock_moves', 'count_moves_by_item', 'count'))
@@ -45,6 +53,16 @@ async function loadPostedCounts(db: Db, itemIds: string[], from: IsoDate): Promi
     .where(sql.raw<SqlBool>(COUNT_MOVE_CONDITION))
     .where('itemId', 'in', toSqlList(itemIds))
     .where('businessDate', '>=', from)
+    .where((builder) => {
+      const countedItemId = builder.fn.coalesce(selectMoveField('statedItemId'), 'itemId');
+      const mergedItemIds = sql<{ value: string }>`json_each(details, '$.mergedItemIds')`.as('merged');
+      const statedIds = toSqlList(statedItemIds);
+      const statedMergedIds = builder
+        .selectFrom(mergedItemIds)
+        .select('merged.value')
+        .where('merged.value', 'in', statedIds);
+      return builder(countedItemId, 'in', statedIds).or(builder.exists(statedMergedIds));
+    })
     .execute();
   return rows.map(({ kind, hasEarlierMoves, ...count }) => {
     const countKind = hasEarlierMoves ? 'count' : 'first';
@@ -84,12 +102,19 @@ async function loadDraftCounts(db: Db, itemIds: string[], from: IsoDate): Promis
   return counts;
 }
 
-/** The counts and opening stocks of `itemIds` from the date `from` on, in move order, by `getLocationKey`. */
+/**
+ * The counts and opening stocks of `itemIds` from the date `from` on, in move order, by `getLocationKey`. Of merged items,
+ * only those that included one of `statedItemIds`.
+ */
 export async function loadShelfCounts(
   db: Db,
   itemIds: string[],
   from: IsoDate,
+  statedItemIds = itemIds,
 ): Promise<Record<string, (ShelfCount & StockLocation)[]>> {
-  const counts = [...(await loadPostedCounts(db, itemIds, from)), ...(await loadDraftCounts(db, itemIds, from))];
+  const counts = [
+    ...(await loadPostedCounts(db, itemIds, statedItemIds, from)),
+    ...(await loadDraftCounts(db, itemIds, from)),
+  ];
   return groupBy(sortBy(counts, ['businessDate', 'hlc']), getLocationKey);
 }

@@ -17,6 +17,7 @@ import {
 import type { CommandContext, ServiceContext, UserWriteContext } from './context';
 import { createId, getNextHlc, loadHighWaterMarks } from './ids';
 import { fixCurrencyDecimals, getCurrentDevice, getShopSettings } from './masterData';
+import { buildStatedDocument } from './mergedRecords';
 import { getNextNumber } from './numberFloors';
 import { findOpenShift } from './openShift';
 
@@ -92,7 +93,7 @@ function listDocumentCurrencies(document: PostedDocument): string[] {
 }
 
 export async function storeDocument(context: UserWriteContext, document: PostedDocument): Promise<void> {
-  await context.transaction.write('posted_documents', [document]);
+  await context.transaction.write('posted_documents', [await buildStatedDocument(context.db, document)]);
   await fixCurrencyDecimals(context, listDocumentCurrencies(document));
 }
 

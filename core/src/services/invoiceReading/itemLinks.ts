@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { compact } from 'es-toolkit';
-import { toSqlList, type Db } from '../../database';
+import { compact, uniq } from 'es-toolkit';
+import { loadRecordMerges, toSqlList, type Db } from '../../database';
 import { getBarcodeKey } from '../../domain';
 import {
   buildItemLink,
@@ -10,7 +10,7 @@ import {
   type ItemLink,
   type SupplierLine,
 } from '../../domain/invoiceReading';
-import { defineQuery, loadMasterRecords, type WriteContext } from '../framework';
+import { defineQuery, followItemMerges, loadMasterRecords, type WriteContext } from '../framework';
 import { loadSupplierMappings, saveSupplierMappings } from './supplierMappings';
 
 interface SupplierLines extends Pick<InvoiceReview, 'sourceLines'> {
@@ -34,12 +34,24 @@ function indexUniqueItemIds(rows: { key: string; itemId: string }[]): Map<string
   return itemIdByKey;
 }
 
+/** For each line: the link that was saved for the supplier, or else for one that is merged with it, to the kept item. */
+async function loadSavedLinks(db: Db, { partyId, sourceLines }: SupplierLines): Promise<(ItemLink | null)[]> {
+  const merges = await loadRecordMerges(db, [partyId]);
+  const links: (ItemLink | null)[] = sourceLines.map(() => null);
+  for (const supplierId of uniq([partyId, ...merges.flatMap(({ keptId, sourceId }) => [keptId, sourceId])])) {
+    const linkKeys = sourceLines.map((line) => (line ? getLinkKey(supplierId, line) : ''));
+    for (const [index, link] of (await loadSupplierMappings(db, linkKeys, itemLinkSchema)).entries())
+      links[index] ??= link;
+  }
+  const keptLinks = await followItemMerges(db, compact(links));
+  return links.map((link) => link && (keptLinks.shift() ?? null));
+}
+
 /** For each line: the link that the user chose before, or else the only item with its barcode or its exact name. */
 export async function matchItems(db: Db, { partyId, sourceLines }: SupplierLines): Promise<ItemMatches> {
   const barcodeKeys = sourceLines.map((line) => getBarcodeKey(line?.barcode ?? ''));
   const nameKeys = sourceLines.map((line) => normalizeSearchText(line?.name ?? ''));
-  const linkKeys = sourceLines.map((line) => (line ? getLinkKey(partyId, line) : ''));
-  const savedLinks = await loadSupplierMappings(db, linkKeys, itemLinkSchema);
+  const savedLinks = await loadSavedLinks(db, { partyId, sourceLines });
   const barcodeRows = await db
     .selectFrom('item_barcodes')
     .select(['barcodeKey as key', 'itemId'])

@@ -2,7 +2,7 @@ import { normalizeDigits, normalizeSearchText } from '@retail/common/text';
 import { createJsonFieldSelector, type Db } from '../../database';
 import { idSchema, type Party } from '../../domain';
 import type { SupplierInvoice } from '../../domain/invoiceReading';
-import { findMasterRecord, type WriteContext } from '../framework';
+import { findMasterRecord, getKeptId, type WriteContext } from '../framework';
 import { listSimilarNames } from './nameMatching';
 import { loadSupplierMappings, saveSupplierMappings } from './supplierMappings';
 
@@ -16,7 +16,7 @@ function getAliasKey(name: string): string {
 }
 
 async function findParty(db: Db, id: string | null | undefined): Promise<Party | null> {
-  const party = id ? await findMasterRecord(db, 'party', id) : null;
+  const party = id ? await findMasterRecord(db, 'party', await getKeptId(db, id)) : null;
   return party?.isDeleted ? null : party;
 }
 

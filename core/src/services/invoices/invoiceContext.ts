@@ -22,6 +22,7 @@ import {
   findOriginal,
   getCashRegisterId,
   getCurrentDevice,
+  getKeptRecord,
   getMasterRecord,
   getShopSettings,
   listMasterRecords,
@@ -55,7 +56,7 @@ export async function loadInvoiceContext(context: ServiceContext, input: Invoice
   const issuedOriginal = original && getInvoiceTraits(original.type).partyRole === 'customer' ? original : null;
   const settings = applyOriginalVat(await getShopSettings(db), issuedOriginal);
   const device = await getCurrentDevice(context);
-  const party = input.partyId === null ? null : await getMasterRecord(db, 'party', input.partyId);
+  const party = input.partyId === null ? null : await getKeptRecord(db, 'party', input.partyId);
   const warehouse = input.warehouseId === null ? null : await getMasterRecord(db, 'warehouse', input.warehouseId);
   const businessDate = input.businessDate ?? getToday(context.platform.clock);
   if (input.dueDate !== null && input.dueDate < businessDate)

@@ -24,7 +24,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { loadBatchesByItem } from '../batches';
-import { type ServiceContext } from '../framework';
+import { followItemMerges, type ServiceContext } from '../framework';
 import { loadAverageCosts } from '../items';
 import { applyHistoricalRates } from './historicalRates';
 import { loadInvoiceContext, loadInvoiceItems, type InvoiceContext } from './invoiceContext';
@@ -86,9 +86,10 @@ export async function prepareUnlinkedReturn(
   const { settings, baseCurrency } = invoiceContext;
   const exchangeRate = invoiceContext.currency.id === baseCurrency.id ? null : input.exchangeRate;
   const currency = exchangeRate ? { ...invoiceContext.currency, exchangeRate } : invoiceContext.currency;
-  const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
+  const keptLines = await followItemMerges(context.db, input.lines);
+  const getItem = await loadInvoiceItems(context, invoiceContext, keptLines);
   const isSaleReturn = type === 'saleReturn';
-  const resolvedLines = input.lines.map((line, index): ResolvedLine => {
+  const resolvedLines = keptLines.map((line, index): ResolvedLine => {
     const { itemId, unitId, quantity, unitPrice, discount, vatRate, ...batch } = line;
     const item = getItem(itemId);
     const unit = getItemUnit(item, unitId);

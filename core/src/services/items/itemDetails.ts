@@ -12,7 +12,7 @@ import {
   type Item,
 } from '../../domain';
 import { loadStoppedLots } from '../batches';
-import { defineQuery, findMasterRecord, getBaseCurrency, getMasterRecord } from '../framework';
+import { defineQuery, findMasterRecord, getBaseCurrency, getKeptRecord } from '../framework';
 import { loadAverageCosts } from './averageCosts';
 import { hasItemHistory } from './itemLifecycle';
 import { redactItemCost, sortBatchesByExpiry, type StockedItem } from './itemQueries';
@@ -41,8 +41,9 @@ async function findAverageCost(db: Db, item: Item): Promise<string | null> {
 
 export const getItemDetails = defineQuery({
   permission: 'anyUser',
-  async run({ db, user, platform }, itemId: string): Promise<ItemDetails> {
-    const item = await getMasterRecord(db, 'item', itemId);
+  async run({ db, user, platform }, requestedId: string): Promise<ItemDetails> {
+    const item = await getKeptRecord(db, 'item', requestedId);
+    const itemId = item.id;
     const group = item.groupId === null ? null : await findMasterRecord(db, 'itemGroup', item.groupId);
     const batchRows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
     const rowsByWarehouse = Object.entries(groupBy(batchRows, (row) => row.warehouseId));

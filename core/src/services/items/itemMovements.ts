@@ -88,6 +88,8 @@ export const listItemMovements = defineQuery({
       .select(visibilityFilter.as('isVisible'))
       .where('itemId', '=', itemId)
       .where('kind', '<>', sql.lit('countAdjustment'))
+      // A merge's other moves only settle batches.
+      .where((builder) => builder('kind', '<>', sql.lit('merge')).or('moveIndex', '=', 0))
       .$narrowType<{ kind: ListedMoveKind }>()
       .where(await buildMovementFilter(context.db, searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))

@@ -17,7 +17,7 @@ import { buildExpiredFilter, loadBatchesByItem, selectBatchQuantity } from '../b
 import {
   buildCursorFilter,
   buildPage,
-  buildSearchFilter,
+  buildRecordSearchFilter,
   defineQuery,
   getCurrentDevice,
   loadMasterRecords,
@@ -82,7 +82,7 @@ function parseStockedItem(user: User, row: { data: string; balanceThousandths: n
 
 /** Matches a name, a whole barcode, or the last digits of a barcode that is too damaged to scan. */
 async function buildItemSearchFilter(db: Db, searchText = ''): Promise<Expression<SqlBool>> {
-  const nameFilter = buildSearchFilter('searchText', searchText);
+  const nameFilter = buildRecordSearchFilter('items', searchText);
   const barcode = normalizeBarcode(searchText);
   const matchingBarcodes = db
     .selectFrom('item_barcodes')

@@ -3,6 +3,7 @@ import { createJsonFieldSelector, loadMovePages, type Db } from '../../database'
 import {
   EMPTY_ITEM_BALANCE,
   getCostOfSales,
+  MergedStock,
   valueStockMoves,
   type DocumentReference,
   type IsoDate,
@@ -51,7 +52,11 @@ export async function replayCosts(
   const zero = { stockValue: 0, costOfSales: 0 };
   const replay: CostReplay = { before: zero, after: zero, lockedBalance: null };
   const sourceMoves: ValuedStockMove[] = [];
-  let state: StockState = { balance: EMPTY_ITEM_BALANCE, batchesByWarehouse: new Map() };
+  let state: StockState = {
+    balance: EMPTY_ITEM_BALANCE,
+    batchesByWarehouse: new Map(),
+    mergedStock: new MergedStock(amendments),
+  };
   for await (const storedMoves of loadMovePages(db, itemId)) {
     // A `costCorrection` move stands in for the locked moves, which are valued again here.
     const moves = storedMoves.filter(({ kind }) => kind !== 'costCorrection').map(({ stated }) => stated);

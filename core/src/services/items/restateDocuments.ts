@@ -1,4 +1,5 @@
-import { loadMasterData, loadStockAmendments, type Db } from '../../database';
+import { uniq } from 'es-toolkit';
+import { loadKeptIds, loadMasterData, loadStockAmendments, type Db } from '../../database';
 import {
   hasDocumentType,
   INVOICE_TYPES,
@@ -18,7 +19,9 @@ import { getBaseCurrency } from '../framework';
 
 /** Returns a function that restates a line with `restateLine`. It keeps a line whose item has not synced yet. */
 async function loadLineRestater(db: Db, lines: readonly { itemId: string }[]) {
-  const itemIds = lines.map(({ itemId }) => itemId);
+  const statedIds = lines.map(({ itemId }) => itemId);
+  const getKeptId = await loadKeptIds(db, statedIds);
+  const itemIds = uniq([...statedIds, ...statedIds.map(getKeptId)]);
   const dataById = await loadMasterData(db, itemIds);
   const getAmendments = await loadStockAmendments(db, itemIds);
   return <Line extends { itemId: string }>(
@@ -26,14 +29,14 @@ async function loadLineRestater(db: Db, lines: readonly { itemId: string }[]) {
     hlc: number,
     restateLine: (line: Line, hlc: number, state: ItemState) => Line,
   ): Line => {
-    const data = dataById.get(line.itemId);
-    return data
-      ? restateLine(line, hlc, { item: JSON.parse(data) as Item, amendments: getAmendments(line.itemId) })
-      : line;
+    // A count of a merged item sets only that item's part of the stock, so its line stays with it.
+    const itemId = 'countedAt' in line && 'itemName' in line ? line.itemId : getKeptId(line.itemId);
+    const data = dataById.get(itemId);
+    return data ? restateLine(line, hlc, { item: JSON.parse(data) as Item, amendments: getAmendments(itemId) }) : line;
   };
 }
 
-/** `document` in the base units and batch names that its items have now. Its amounts are the same. */
+/** `document` with the items that merges have kept, in their present base units and batch names. Its amounts are the same. */
 export async function restateDocument<Document extends PostedDocument>(db: Db, document: Document): Promise<Document> {
   if (!hasDocumentType(document, [...INVOICE_TYPES, ...STOCK_DOCUMENT_TYPES])) return document;
   const { hlc } = document;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { createJsonFieldSelector, loadDocumentsByIds, type Db } from '../../database';
+import { createJsonFieldSelector, loadDocumentsByIds, loadRecordMerges, type Db } from '../../database';
 import {
   BusinessRuleError,
   decimalField,
@@ -26,7 +26,7 @@ import {
 import { requireValidUnits } from './itemRules';
 
 /** Keeps the converted quantities of old documents within the safe integers. */
-const MAX_UNIT_SCALE = 5000;
+export const MAX_UNIT_SCALE = 5000;
 
 const selectMoveField = createJsonFieldSelector<StockMove>('details');
 
@@ -115,6 +115,7 @@ export async function findUndoableConversion(db: Db, item: Item): Promise<Docume
   const documentIds = amendments.map(({ documentId }) => documentId);
   const [conversion] = await loadDocumentsByIds(db, documentIds, ['unitConversion']);
   if (!conversion || conversion.unitScale < conversion.oldUnit.unitScale) return null;
+  if ((await loadRecordMerges(db, [item.id])).some(({ hlc }) => hlc > conversion.hlc)) return null;
   const laterMove = await db
     .selectFrom('stock_moves')
     .select('documentId')

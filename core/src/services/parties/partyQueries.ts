@@ -11,8 +11,9 @@ import {
 import {
   buildCursorFilter,
   buildPage,
-  buildSearchFilter,
+  buildRecordSearchFilter,
   defineQuery,
+  getKeptRecord,
   getMasterRecord,
   loadMasterRecords,
   PAGE_LIMIT,
@@ -85,7 +86,7 @@ export const searchParties = defineQuery({
     let query = context.db
       .selectFrom('parties')
       .select(['id', 'searchText'])
-      .where(buildSearchFilter('searchText', search.searchText))
+      .where(buildRecordSearchFilter('parties', search.searchText))
       .where(buildCursorFilter(['searchText', 'id'], '>', search.cursor))
       .where('isDeleted', '=', 0);
     if (search.role) query = query.where('type', 'in', [search.role, 'both']);
@@ -102,7 +103,7 @@ export const searchParties = defineQuery({
 export const getParty = defineQuery({
   permission: VIEW_PARTIES,
   async run(context, partyId: string): Promise<PartyWithBalances> {
-    const party = await getMasterRecord(context.db, 'party', partyId);
+    const party = await getKeptRecord(context.db, 'party', partyId);
     return attachBalances(party, await loadVisibleBalances(context, [party]));
   },
 });

@@ -1,7 +1,14 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { loadDocumentsByIds, loadStockAmendments, toSqlList, toSqlTable, type Db, type Tables } from '../../database';
-import { getUnitScale, hasPermission, type DocumentOf, type InvoiceLine } from '../../domain';
+import {
+  followMerges,
+  getStockScales,
+  hasPermission,
+  listMerges,
+  type DocumentOf,
+  type StockAmendment,
+} from '../../domain';
 import { rescaleFactor } from '../../domain/items';
 import type { LastPurchase } from '../../domain/purchases';
 import { defineQuery } from '../framework';
@@ -14,15 +21,15 @@ const IS_PURCHASE_MOVE = expressionBuilder<Tables, 'stock_moves'>()('kind', '=',
 function buildLastPurchase(
   purchase: DocumentOf<'purchase'>,
   itemId: string,
-  lines: InvoiceLine[],
-  unitScale?: number,
+  amendments: readonly StockAmendment[],
 ): LastPurchase {
   const { id: documentId, businessDate, party, currency, pricesIncludeVat } = purchase;
+  const lines = purchase.lines.filter((line) => followMerges(line.itemId, listMerges(amendments)) === itemId);
   // Prefer a priced line, since a line of free goods has a `unitPrice` of zero.
   const line = lines.find(({ unitPrice }) => unitPrice !== '0') ?? lines[0];
   if (!line) throw new Error(`Purchase move without a line: documentId=${documentId}, itemId=${itemId}`);
   const { unitId, unitName, unitPrice, vatRate } = line;
-  const unitFactor = rescaleFactor(line.unitFactor, line.unitScale, unitScale);
+  const unitFactor = rescaleFactor(line.unitFactor, ...getStockScales(line, amendments));
   const lineFields = { itemId, unitId, unitName, unitFactor, unitPrice, vatRate };
   return { documentId, businessDate, party, currency, pricesIncludeVat, ...lineFields };
 }
@@ -57,12 +64,8 @@ export async function loadLastPurchases(db: Db, itemIds: readonly string[]): Pro
   const rowsByDocument = groupBy(purchasedRows, (row) => row.documentId);
   for (const ids of chunk(Object.keys(rowsByDocument), DOCUMENT_BATCH_SIZE)) {
     for (const purchase of await loadDocumentsByIds(db, ids, ['purchase'])) {
-      const linesByItem = groupBy(purchase.lines, (line) => line.itemId);
       for (const { itemId } of rowsByDocument[purchase.id] ?? [])
-        lastPurchases.set(
-          itemId,
-          buildLastPurchase(purchase, itemId, linesByItem[itemId] ?? [], getUnitScale(getAmendments(itemId))),
-        );
+        lastPurchases.set(itemId, buildLastPurchase(purchase, itemId, getAmendments(itemId)));
     }
   }
   return lastPurchases;

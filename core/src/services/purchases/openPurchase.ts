@@ -27,6 +27,7 @@ import {
 } from '../framework';
 import { restateDocument } from '../items';
 import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
+import { followPurchaseMerges } from './followMerges';
 import { loadLastPurchases } from './lastPurchases';
 
 /** Selects the purchase to open. With no field set, it is the user's autosave, or else a new one. */
@@ -93,7 +94,7 @@ async function prefillPrices(context: ServiceContext, draft: PurchaseDraft): Pro
 export const openPurchase = defineQuery({
   permission: 'purchases.manage',
   async run(context, source: PurchaseSource): Promise<PurchaseDraft> {
-    const draft = await loadDraft(context, source);
+    const draft = await followPurchaseMerges(context.db, await loadDraft(context, source));
     const supplier = await findMasterRecord(context.db, 'party', draft.partyId);
     const currency = draft.currency || (supplier?.currency ?? (await getShopSettings(context.db)).baseCurrency);
     return {

@@ -13,6 +13,7 @@ import { getPurchaseVatRate } from '../../domain/purchases';
 import { loadInvoiceItems, postInvoice, resolveDueDate, settlePayments } from '../invoices';
 import { definePostingCommand, listExpiryFigures, requireConfirmation, type CommandContext } from '../framework';
 import { removeDraft } from './draftStorage';
+import { followPurchaseMerges } from './followMerges';
 import { purchaseInputSchema, type ParsedPurchaseInput, type ParsedPurchaseLine } from './purchaseInput';
 import { loadPurchaseContext } from './purchaseContext';
 import { confirmRepeatedNumber } from './supplierNumber';
@@ -49,8 +50,9 @@ function confirmExpiredGoods(context: CommandContext, lines: readonly ResolvedLi
 /** The body of `postPurchase`, for commands that post a purchase in their own transaction. */
 export async function writePurchase(
   context: CommandContext,
-  input: ParsedPurchaseInput,
+  enteredInput: ParsedPurchaseInput,
 ): Promise<DocumentOf<'purchase'>> {
+  const input = await followPurchaseMerges(context.db, enteredInput);
   const invoiceContext = await loadPurchaseContext(context, input);
   const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
   const vatSettings = { chargesVat: input.chargesVat, standardVatRate: invoiceContext.settings.vatRate };

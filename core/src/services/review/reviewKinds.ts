@@ -4,6 +4,9 @@ import { creditLimit } from './kinds/creditLimit';
 import { deadLetter } from './kinds/deadLetter';
 import { droppedPayment } from './kinds/droppedPayment';
 import { duplicateBarcode } from './kinds/duplicateBarcode';
+import { duplicateItem } from './kinds/duplicateItem';
+import { duplicateParty } from './kinds/duplicateParty';
+import { duplicateUser } from './kinds/duplicateUser';
 import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
 import { negativeBatch } from './kinds/negativeBatch';
@@ -24,7 +27,10 @@ const REVIEW_KINDS = {
   excessPayment,
   creditLimit,
   closedPeriod,
+  duplicateParty,
   duplicateBarcode,
+  duplicateItem,
+  duplicateUser,
   negativeBatch,
 };
 

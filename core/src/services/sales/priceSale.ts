@@ -15,7 +15,7 @@ import {
   type ResolvedLine,
 } from '../../domain';
 import { applyHistoricalRates, loadInvoiceContext, loadInvoiceItems, type InvoiceContext } from '../invoices';
-import { type ServiceContext } from '../framework';
+import { followItemMerges, type ServiceContext } from '../framework';
 import type { quoteInputSchema } from './saleInput';
 
 export interface SaleLine extends ResolvedLine {
@@ -48,14 +48,22 @@ export async function priceSale(
   // List prices use the current rates, as the cart does.
   const { settings, currency, baseCurrency, getCurrency } = currentInvoiceContext;
   const priceTier = input.priceTier ?? invoiceContext.party?.priceTier ?? 'retail';
-  const getItem = await loadInvoiceItems(context, invoiceContext, input.lines);
+  const keptLines = await followItemMerges(context.db, input.lines);
+  const getItem = await loadInvoiceItems(context, invoiceContext, [...input.lines, ...keptLines]);
   const quoteCurrency = quote ? getCurrency(quote.currency) : currency;
 
-  const lines = input.lines.map((line, index): SaleLine => {
+  const lines = keptLines.map((line, index): SaleLine => {
     const item = getItem(line.itemId);
     if (item.isDeleted || !item.isActive) throw new BusinessRuleError('itemNotForSale', { itemName: item.name });
     const unit = getItemUnit(item, line.unitId);
-    const listPrice = getSellingPrice(item, unit, { priceTier, currency, getCurrency });
+    // The cart of an item that was merged away while it was open shows that item's price.
+    const { itemId: pricedItemId, unitId: pricedUnitId } = input.lines[index] ?? line;
+    const pricedItem = getItem(pricedItemId);
+    const listPrice = getSellingPrice(pricedItem, getItemUnit(pricedItem, pricedUnitId), {
+      priceTier,
+      currency,
+      getCurrency,
+    });
     const quotedPrices = (quote?.lines ?? [])
       .filter((quoted) => quoted.itemId === item.id && quoted.unitFactor === unit.factor)
       .map((quoted) => convertPrice(quoted.unitPrice, quoteCurrency, currency));

@@ -120,6 +120,8 @@ async function restoreDeletedItems(context: CommandContext): Promise<void> {
   );
   for (const line of lines.filter(({ batches }) => batches.length > 0)) {
     const item = await getMasterRecord(db, 'item', line.itemId);
+    // An item that was merged away is not listed either, and the kept one shows its stock.
+    if (!item.isDeleted) continue;
     const quantity = formatQuantity(sumQuantities(line.batches));
     requireConfirmation(context, 'countedItemDeleted', { itemName: item.name, quantity, unitName: item.units[0].name });
     await saveMasterRecord(context, 'item', { ...item, isActive: true, isDeleted: false });

@@ -1,9 +1,11 @@
-import { groupBy, pick, sumBy } from 'es-toolkit';
-import { loadMasterData, loadStockAmendments, parseStockMoveRow, type Db } from '../../database';
+import { groupBy, pick, sumBy, uniqBy } from 'es-toolkit';
+import { loadKeptIds, loadMasterData, loadStockAmendments, parseStockMoveRow, type Db } from '../../database';
 import {
   BASE_UNIT_ID,
-  getUnitScale,
+  getStatedItemId,
+  getStockScales,
   hasPermission,
+  listItemIds,
   rescaleBatches,
   STOCK_DOCUMENT_TYPES,
   sumQuantities,
@@ -68,19 +70,30 @@ export async function buildLineChanges({ db, user }: ServiceContext, effects: Li
 }
 
 async function loadLineEffects(db: Db, document: StockDocument): Promise<LineEffect[]> {
+  const getKeptId = await loadKeptIds(db, listItemIds(document));
   const itemTimes = document.lines.map((line) => {
     const { businessDate, hlc } = 'countedAt' in line ? line.countedAt : document;
-    return { itemId: line.itemId, businessDate, hlc };
+    return { itemId: getKeptId(line.itemId), businessDate, hlc };
   });
-  const rows = await selectMovesByTime(db, '=', itemTimes).where('documentId', '=', document.id).execute();
-  const movesByItem = groupBy(rows.map(parseStockMoveRow), (move) => move.itemId);
-  const getAmendments = await loadStockAmendments(db, Object.keys(movesByItem));
+  const rows = await selectMovesByTime(
+    db,
+    '=',
+    uniqBy(itemTimes, (time) => `${time.itemId} ${time.hlc}`),
+  )
+    .where('documentId', '=', document.id)
+    .execute();
+  const movesByItem = groupBy(rows.map(parseStockMoveRow), getStatedItemId);
+  const getAmendments = await loadStockAmendments(
+    db,
+    itemTimes.map(({ itemId }) => itemId),
+  );
   return document.lines.map((line) => {
     const moves = movesByItem[line.itemId] ?? [];
     const batchChanges = moves.flatMap((move) => move.batchChanges);
+    const [lineScale, stockScale] = getStockScales(line, getAmendments(getKeptId(line.itemId)));
     return {
       line,
-      batchChanges: rescaleBatches(batchChanges, getUnitScale(getAmendments(line.itemId)), line.unitScale),
+      batchChanges: rescaleBatches(batchChanges, stockScale, lineScale),
       value: sumBy(moves, (move) => move.value),
     };
   });

@@ -1,14 +1,16 @@
 import { groupBy, uniqBy } from 'es-toolkit';
-import { parseBatchRow } from '../../database';
+import { loadRecordMerges, parseBatchRow, type Db } from '../../database';
 import {
   BusinessRuleError,
   formatQuantity,
   getBatchQuantity,
   getBatchQuantityPath,
+  getMergedScales,
   MAX_STOCK_LINE_COUNT,
   mergeBatches,
   parseBatchEntries,
   parseQuantity,
+  rescaleBatches,
   toBaseUnits,
   type BatchQuantity,
   type Item,
@@ -114,13 +116,40 @@ export function convertLineBatches(
   }));
 }
 
-async function convertDraft({ db }: ServiceContext, draft: OutboundDraft): Promise<OutboundDraft> {
+/** Turns each line of an item that was merged away into one of the kept item, in its base unit. */
+export async function followLineMerges<Line extends { itemId: string; unitName?: string; batches: BatchQuantity[] }>(
+  db: Db,
+  lines: readonly Line[],
+): Promise<Line[]> {
+  const merges = await loadRecordMerges(
+    db,
+    lines.map(({ itemId }) => itemId),
+  );
   const getItem = await loadMasterRecords(
     db,
     'item',
-    draft.lines.map((line) => line.itemId),
+    merges.flatMap(({ sourceId, keptId }) => [sourceId, keptId]),
   );
-  const lines = draft.lines.map((line) => {
+  return lines.map((line) => {
+    const merge = merges.find(({ sourceId }) => sourceId === line.itemId);
+    if (!merge) return line;
+    const [source, kept] = [getItem(merge.sourceId), getItem(merge.keptId)];
+    const batches = rescaleBatches(
+      convertLineBatches(source, line),
+      ...getMergedScales(source.unitScale, kept.unitScale, merge),
+    );
+    return { ...line, itemId: kept.id, itemName: kept.name, unitName: kept.units[0].name, batches };
+  });
+}
+
+async function convertDraft({ db }: ServiceContext, draft: OutboundDraft): Promise<OutboundDraft> {
+  const keptLines = await followLineMerges(db, draft.lines);
+  const getItem = await loadMasterRecords(
+    db,
+    'item',
+    keptLines.map((line) => line.itemId),
+  );
+  const lines = keptLines.map((line) => {
     const item = getItem(line.itemId);
     return { ...line, unitName: item.units[0].name, batches: convertLineBatches(item, line) };
   });

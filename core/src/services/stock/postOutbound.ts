@@ -20,7 +20,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
-import { convertLineBatches, requireBatchQuantity } from './outboundLines';
+import { convertLineBatches, followLineMerges, requireBatchQuantity } from './outboundLines';
 import { buildStockLine } from './stockLines';
 
 const outboundLineSchema = z.object({
@@ -44,7 +44,7 @@ async function resolveLines(context: ServiceContext, { warehouseId, lines }: Out
   const original = findOriginal(context, ['stockTransfer', 'writeOff']);
   const originalLines = original?.warehouseId === warehouseId ? original.lines : [];
   await getActiveWarehouse(db, warehouseId);
-  const linesByItem = groupBy(lines, (line) => line.itemId);
+  const linesByItem = groupBy(await followLineMerges(db, lines), (line) => line.itemId);
   const getItem = await loadMasterRecords(db, 'item', Object.keys(linesByItem));
   const batchesByItem = await loadBatchesByItem(db, warehouseId, Object.keys(linesByItem));
   const baseCurrency = await getBaseCurrency(db);

@@ -1,6 +1,6 @@
 import { getBatchQuantity, UNTRACKED_BATCH } from '@retail/core/domain';
 import { deleteItem, setItemActive, type ItemDetails } from '@retail/core/services/items';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
@@ -9,6 +9,7 @@ import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePermission, useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { ItemPickerSheet } from '../../itemPicker';
 
 interface ItemActionsProps extends ItemDetails {
   /** Undefined for a user who may not correct costs. */
@@ -17,13 +18,14 @@ interface ItemActionsProps extends ItemDetails {
 
 export function ItemActions(props: ItemActionsProps): ReactElement {
   const { item, hasHistory, batches, warehouseQuantities, onCorrectCost } = props;
-  const { t } = useTranslation(['items', 'itemCorrections', 'printing', 'common']);
+  const { t } = useTranslation(['items', 'itemCorrections', 'merges', 'printing', 'common']);
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const canManage = usePermission('items.manage');
   const canAdjustStock = usePermission('stock.manage') && !item.isService;
   const confirmDeletion = useConfirmedDeletion(deleteItem, t('detail.deleteMessage'), () => navigation.goBack());
   const setActiveCommand = useCommand(setItemActive);
+  const [isChoosingDuplicate, setIsChoosingDuplicate] = useState(false);
   const { device } = useSessionState();
   const { id: itemId, name, isActive } = item;
   const stockedWarehouseIds = warehouseQuantities
@@ -79,6 +81,11 @@ export function ItemActions(props: ItemActionsProps): ReactElement {
               onPress: () => navigation.navigate('BatchCorrection', { itemId, ...UNTRACKED_BATCH }),
             },
           !!onCorrectCost && { label: t('itemCorrections:cost.action'), icon: 'cash-edit', onPress: onCorrectCost },
+          canManage && {
+            label: t('merges:menuAction'),
+            icon: 'call-merge',
+            onPress: () => setIsChoosingDuplicate(true),
+          },
           canManage &&
             isActive && {
               label: t('detail.deactivate'),
@@ -100,6 +107,13 @@ export function ItemActions(props: ItemActionsProps): ReactElement {
             },
         ]}
       />
+      {isChoosingDuplicate && (
+        <ItemPickerSheet
+          includesInactive
+          onSelect={(other) => navigation.navigate('ItemMerge', { sourceId: other.item.id, targetId: itemId })}
+          onDismiss={() => setIsChoosingDuplicate(false)}
+        />
+      )}
     </>
   );
 }

@@ -20,6 +20,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
 import { ItemStatusBadge } from '../../itemPicker';
+import { MergedRecordsSection } from '../../merges';
 import { CostSheet } from '../corrections/CostSheet';
 import { SmallerUnitButtons } from '../corrections/SmallerUnitButtons';
 import { ItemActions } from './ItemActions';
@@ -140,6 +141,7 @@ function ItemDetail(details: ItemDetails): ReactElement {
           <ListRow title={t('minimumStock')} value={formatBaseQuantity(item, item.minimumStockThousandths)} />
         )}
       </CardList>
+      <MergedRecordsSection recordId={item.id} />
       {costMode && (
         <CostSheet
           item={{ itemId: item.id, itemName: item.name, unitName: item.units[0].name }}

@@ -130,6 +130,8 @@ export const reportText: typeof en.reportText = {
     batchCorrection: 'تصحيح دفعة',
     costCorrection: 'تصحيح كلفة',
     unitConversion: 'تحويل وحدة',
+    itemMerge: 'دمج صنفين',
+    partyMerge: 'دمج حسابين',
     receipt: 'سند قبض',
     payment: 'سند صرف',
     openingBalance: 'رصيد افتتاحي',

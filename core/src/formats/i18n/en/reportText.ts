@@ -131,6 +131,8 @@ const documentTypes: Record<DocumentType, string> = {
   batchCorrection: 'Lot correction',
   costCorrection: 'Cost correction',
   unitConversion: 'Unit conversion',
+  itemMerge: 'Item merge',
+  partyMerge: 'Account merge',
   receipt: 'Receipt voucher',
   payment: 'Payment voucher',
   openingBalance: 'Opening balance',

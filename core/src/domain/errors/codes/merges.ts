@@ -1,0 +1,8 @@
+export type MergesErrorCode =
+  | 'alreadyMerged'
+  | 'mergeAlreadyUndone'
+  | 'mergeFactorInvalid'
+  | 'mergeFactorRequired'
+  | 'mergeServiceWithGoods'
+  | 'mergeTargetDeleted'
+  | 'mergeWithItself';

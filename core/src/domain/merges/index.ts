@@ -1,0 +1,3 @@
+export * from './mergeDocuments';
+export * from './mergeUnits';
+export * from './resolveMerges';
