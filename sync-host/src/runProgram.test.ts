@@ -3,6 +3,7 @@ import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import { ensureRecoveryCode, inspectBackup, listLocalBackups } from '@retail/core/services/backup';
 import { pairWithHost } from '@retail/core/sync';
+import { createBranchShop } from '@retail/core/test/branchFixtures';
 import { createTemporaryDirectory, registerCleanup } from '@retail/core/test/cleanup';
 import { addItem, addSale } from '@retail/core/test/fixtures';
 import { activateTestShop } from '@retail/core/test/licenseFixtures';
@@ -244,6 +245,18 @@ describe('restore', () => {
   });
 });
 
+it('exports the report of one branch', async () => {
+  const { owner, vanId, itemId } = await createBranchShop();
+  await addSale(owner, [{ itemId, quantity: '1' }]);
+  await addSale(owner, [{ itemId, quantity: '2' }], { warehouseId: vanId });
+  await activateTestShop(owner, { verifiedAt: Date.now(), expiresAt: '2999-01-01T00:00:00.000Z' });
+
+  const { stdout } = await runCommand(`${EXPORT_PROFIT} --branch van --format json`, owner.platform.dataDirectory);
+
+  const { report, rows } = JSON.parse(stdout);
+  expect([report.branchName, rows[0].amount]).toEqual(['Van', '2000']);
+});
+
 describe('errors', () => {
   it.each([
     ['export-report profit --from 2027-04-01 --to 2027-04-30', 'Allowed choices are'],
@@ -255,6 +268,8 @@ describe('errors', () => {
     ['backup --output .', 'error: Expected a file, but found a directory: --output=.'],
     ['list-devices --output missing/list.txt', 'error: No such file or directory: --output=missing/list.txt'],
     [`${START} --backup-dir missing`, 'error: No such file or directory: --backup-dir='],
+    [`${EXPORT_PROFIT} --branch Van`, 'The shop has one branch'],
+    ['export-report tax --from 2027-04-01 --to 2027-04-30 --branch Van', 'The report covers the whole shop'],
     ['revoke-device Z', 'No such device: code=Z'],
     [`${START} --port 70000`, 'Expected 0 to 65535'],
   ])('reports the cause for %s', async (command, expectedText) => {

@@ -68,6 +68,7 @@ function createProgram(terminal: Terminal): Command {
     .addArgument(new Argument('<name>', 'the report').choices(REPORT_NAMES))
     .requiredOption('--from <date>', 'first day, as YYYY-MM-DD')
     .requiredOption('--to <date>', 'last day')
+    .option('--branch <name>', 'only this branch: its name, or "main" (default: the whole shop)')
     .addOption(createFormatOption(REPORT_FORMATS))
     .addOption(languageOption)
     .addOption(outputOption)

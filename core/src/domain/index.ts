@@ -1,4 +1,5 @@
 export * from './batches';
+export * from './branches';
 export * from './documents';
 export * from './errors';
 export * from './invoices';

@@ -13,6 +13,7 @@ export type DocumentsRoutes = {
     userId?: string;
     shiftId?: string;
     itemId?: string;
+    branchId?: string;
     account?: LedgerAccount;
     subledgerId?: string;
     taxCategory?: TaxCategory;

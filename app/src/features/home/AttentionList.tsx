@@ -1,3 +1,4 @@
+import type { BranchSelection } from '@retail/core/domain';
 import { getStockAlertCounts } from '@retail/core/services/stock';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -16,10 +17,10 @@ const STOCK_ALERTS = [
   { list: 'expired', icon: 'calendar-remove-outline', color: 'error' },
 ] as const;
 
-export function AttentionList(): ReactElement {
+export function AttentionList({ branchId }: BranchSelection): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
-  const stockAlertQuery = useServiceQuery(getStockAlertCounts, undefined);
+  const stockAlertQuery = useServiceQuery(getStockAlertCounts, { branchId }, { keepsPreviousData: true });
   const taskRows = useTaskRows();
 
   /** Rows with a count of 0 come last. */
@@ -29,7 +30,7 @@ export function AttentionList(): ReactElement {
       icon,
       iconColor: counts[list] > 0 ? color : 'secondaryText',
       value: String(counts[list]),
-      onPress: () => navigation.navigate('StockAlerts', { list }),
+      onPress: () => navigation.navigate('StockAlerts', { list, branchId }),
     }));
     return sortBy([...stockRows, ...taskRows], [({ value }) => value === '0']);
   }

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getHomeSummary, type HomeSummary } from '@retail/core/services/home';
 import { VIEW_SHIFTS } from '@retail/core/services/shifts';
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BranchFilter } from '../../components/BranchFilter';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -19,38 +20,49 @@ import { RevokedDeviceTasks } from '../shifts';
 import { RestoreReviewNotice, SyncIndicator } from '../sync';
 import { ArchivedYearCard } from './ArchivedYearCard';
 import { AttentionList } from './AttentionList';
+import { BranchCashCard } from './BranchCashCard';
 import { CashRegisterCards } from './CashRegisterCards';
 import { FirstSteps } from './FirstSteps';
 import { QuickActions } from './QuickActions';
 import { OwnSalesCard, SalesCard } from './SalesCard';
 
+interface HomeContentProps {
+  summary: HomeSummary;
+  branchId: string | undefined;
+  onChangeBranch: (branchId: string | undefined) => void;
+}
+
 /** Sales and cash, then actions and alerts. A tablet shows them in two columns. */
-function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
+function HomeContent({ summary, branchId, onChangeBranch }: HomeContentProps): ReactElement {
   const isTablet = useIsTablet();
   const { isArchiveOpen } = useArchive();
   const canSell = usePermission('sales.create');
   const canViewAll = usePermission('documents.viewAll');
   const canViewCash = usePermission(VIEW_SHIFTS);
+  const { warehouseId } = useSessionState().device;
+  const isOwnBranch = branchId === undefined || branchId === warehouseId;
   const archivedYear = use(ArchivedYearContext);
   if (archivedYear) return <ArchivedYearCard year={archivedYear} />;
   return (
     <>
       {!isArchiveOpen && <RestoreTasks />}
       {!isArchiveOpen && <RestoreReviewNotice />}
+      {canViewAll && <BranchFilter value={branchId} onChange={onChangeBranch} />}
       {!summary.hasSales && !isArchiveOpen && <FirstSteps hasItems={summary.hasItems} />}
       <Column gap="md" style={isTablet && { flexDirection: 'row' }}>
         {(canViewAll || canSell || canViewCash) && (
           <Column gap="md" grow={isTablet}>
-            {canViewAll && <SalesCard {...summary} />}
+            {canViewAll && <SalesCard {...summary} branchId={branchId} />}
+            {canViewAll && <BranchCashCard branchId={branchId} />}
             {!canViewAll && canSell && <OwnSalesCard />}
-            {canViewCash && <CashRegisterCards />}
+            {canViewCash && isOwnBranch && <CashRegisterCards />}
           </Column>
         )}
         <Column gap="md" grow={isTablet}>
           {!isArchiveOpen && <QuickActions />}
           {!isArchiveOpen && <RevokedDeviceTasks />}
           <BackupReminder />
-          <AttentionList />
+          <AttentionList branchId={branchId} />
         </Column>
       </Column>
     </>
@@ -63,6 +75,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { lockApp } = useLock();
   const { isArchiveOpen } = useArchive();
   const canSell = usePermission('sales.create');
+  const [branchId, setBranchId] = useState<string>();
+  const summaryQuery = useServiceQuery(getHomeSummary, { branchId }, { keepsPreviousData: true });
   const acceptsScans = useIsFocused() && canSell && !isArchiveOpen;
   const saleButton = canSell && (
     <Button icon="cart-outline" label={t('newSale')} onPress={() => navigation.navigate('Sale')} />
@@ -82,8 +96,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }
       footer={isArchiveOpen ? reportsButton : saleButton}
     >
-      <QueryView query={useServiceQuery(getHomeSummary, undefined)}>
-        {(summary) => <HomeContent summary={summary} />}
+      <QueryView query={summaryQuery}>
+        {(summary) => <HomeContent summary={summary} branchId={branchId} onChangeBranch={setBranchId} />}
       </QueryView>
       {acceptsScans && <HiddenScannerInput onScan={(scannedText) => navigation.navigate('Sale', { scannedText })} />}
     </Screen>

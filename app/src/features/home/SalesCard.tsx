@@ -1,4 +1,4 @@
-import { fromIsoDate, SALE_INVOICE_TYPES } from '@retail/core/domain';
+import { fromIsoDate, SALE_INVOICE_TYPES, type BranchSelection } from '@retail/core/domain';
 import { getOwnVisibleSales, type DailySales, type HomeSummary } from '@retail/core/services/home';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +16,25 @@ import { useAppNavigation } from '../../navigation/screenDefinition';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
-function DailySalesTotal({ title, date, invoiceCount, baseTotal }: DailySales & { title: string }): ReactElement {
+function DailySalesTotal({
+  title,
+  date,
+  invoiceCount,
+  baseTotal,
+  branchId,
+}: DailySales & BranchSelection & { title: string }): ReactElement {
   const { t } = useTranslation('home');
   const { formatAmount, getCurrency, getCurrencySymbol } = useFormat();
   const navigation = useAppNavigation();
   return (
     <Touchable
       onPress={() =>
-        navigation.navigate('DocumentList', { title, types: SALE_INVOICE_TYPES, range: { from: date, to: date } })
+        navigation.navigate('DocumentList', {
+          title,
+          types: SALE_INVOICE_TYPES,
+          range: { from: date, to: date },
+          branchId,
+        })
       }
     >
       <Row justify="space-between">
@@ -53,7 +64,7 @@ export function OwnSalesCard(): ReactElement {
   );
 }
 
-export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
+export function SalesCard({ today, previousDays, branchId }: HomeSummary & BranchSelection): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatMoney } = useFormat();
   const navigation = useAppNavigation();
@@ -68,11 +79,11 @@ export function SalesCard({ today, previousDays }: HomeSummary): ReactElement {
 
   return (
     <Card>
-      <DailySalesTotal title={t('todaySales')} {...today} />
+      <DailySalesTotal title={t('todaySales')} {...today} branchId={branchId} />
       {bars.some(({ value }) => value !== 0) && (
         <Touchable
           onPress={() =>
-            navigation.navigate('DocumentList', { title: t('weekSales'), types: SALE_INVOICE_TYPES, range })
+            navigation.navigate('DocumentList', { title: t('weekSales'), types: SALE_INVOICE_TYPES, range, branchId })
           }
         >
           <BarChart bars={bars} height={isTablet ? 200 : undefined} />

@@ -1,6 +1,6 @@
 import { REPORT_CATALOG, type Report, type ReportRequest } from '@retail/core/domain/reports';
 import { createReportPdf } from '@retail/core/services/printing';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Card';
@@ -17,9 +17,9 @@ interface ExportButtonProps<Format extends ExportFormat> extends ExportProps<For
   request?: ReportRequest;
 }
 
-function buildBaseName({ name, title, range }: Report): string {
+function buildBaseName({ name, title, branchName, range }: Report): string {
   const dates = REPORT_CATALOG[name].dateMode === 'period' ? uniq([range.from, range.to]) : [range.to];
-  return `${title} ${dates.join(' ')}`;
+  return compact([title, branchName, ...dates]).join(' ');
 }
 
 /** The PDF needs only the report's permission. The other formats need `files.exchange` and activation. */

@@ -3,6 +3,7 @@ import { REPORT_CATALOG, type ReportName } from '@retail/core/domain/reports';
 import { exportJournal, exportReport, getReport } from '@retail/core/services/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BranchFilter } from '../../components/BranchFilter';
 import { Column } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -29,9 +30,10 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const initialRange = useInitialRange(getDefaultPreset(selection.name));
   const [range, setRange] = useState(selection.range ?? initialRange);
   const [includesComparison, setIncludesComparison] = useState(false);
-  const request = { ...selection, range, language, includesComparison };
+  const [branchId, setBranchId] = useState(selection.branchId);
+  const request = { ...selection, range, branchId, language, includesComparison };
   const query = useServiceQuery(getReport, request, { keepsPreviousData: true, isLarge: true });
-  const { dateMode, isPaged } = REPORT_CATALOG[selection.name];
+  const { dateMode, isPaged, hasBranches } = REPORT_CATALOG[selection.name];
   const comparisonSwitch = (
     <SwitchRow label={t('compare')} value={includesComparison} onChange={setIncludesComparison} />
   );
@@ -56,6 +58,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         )
       }
     >
+      {hasBranches && <BranchFilter value={branchId} onChange={setBranchId} />}
       <ReportDatePicker dateMode={dateMode} value={range} onChange={setRange} />
       <Column grow aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.45 }}>
         <QueryView query={query}>

@@ -16,7 +16,7 @@ import { WarehousesScreen } from './warehouses/WarehousesScreen';
 import { WarehouseStockScreen } from './warehouses/WarehouseStockScreen';
 
 export type StockRoutes = {
-  StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving' } | undefined;
+  StockAlerts: { list: 'shortages' | 'nearExpiry' | 'expired' | 'slowMoving'; branchId?: string } | undefined;
   StockOperations: undefined;
   /** `warehouseId` defaults to the device's. */
   OpeningStock: { itemId: string; warehouseId?: string } & CorrectionParameters;

@@ -46,6 +46,7 @@ export const common = {
   unit: 'الوحدة',
   vat: 'الضريبة',
   warehouse: 'المخزن',
+  allBranches: 'كل الفروع',
   mainWarehouse: 'المخزن الرئيسي',
   today: 'اليوم',
   yesterday: 'أمس',

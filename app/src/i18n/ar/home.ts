@@ -21,6 +21,8 @@ export const home = {
     saturday: 'سبت',
   },
   cash: 'النقد في الصندوق',
+  shopCash: 'النقد في كل الفروع',
+  branchCash: 'النقد في هذا الفرع',
   enterFirstFloat: 'سجّل نقد البداية',
   noShift: 'لا وردية مفتوحة',
   openShift: 'افتح وردية',

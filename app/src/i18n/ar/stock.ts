@@ -92,6 +92,16 @@ export const stock = {
     singleHint: 'بضاعتك في أكثر من مكان؟ أضف مخزناً لتعرف رصيد كل مكان وتنقل بينها.',
     deleteMessage: 'تبقى فواتيره وسنداته في السجلات.',
   },
+  branches: {
+    devices: 'الأجهزة: {{codes, ltr}}',
+    assign: 'نقل جهاز إلى هذا الفرع',
+    device: 'الجهاز {{code}}',
+    currentDevice: 'هذا الجهاز ({{code}})',
+    presentBranch: 'الآن في {{name}}',
+    moveTitle: 'نقل الجهاز {{code}} إلى {{name}}؟',
+    moveMessage: 'بعد مزامنته يبيع من {{name}}. ينتقل معه نقد صندوقه، وتبقى فواتيره السابقة محسوبة على {{oldName}}.',
+    move: 'انقل الجهاز',
+  },
   warehouseStock: {
     items: 'في هذا المخزن',
     value: 'قيمة البضاعة بالكلفة',

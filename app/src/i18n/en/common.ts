@@ -51,6 +51,7 @@ export const common = {
   unit: 'Unit',
   vat: 'VAT',
   warehouse: 'Warehouse',
+  allBranches: 'All branches',
   mainWarehouse: 'Main warehouse',
   today: 'Today',
   yesterday: 'Yesterday',

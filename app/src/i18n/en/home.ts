@@ -17,6 +17,8 @@ export const home = {
     saturday: 'Sat',
   },
   cash: 'Cash in register',
+  shopCash: 'Cash in all branches',
+  branchCash: 'Cash in this branch',
   enterFirstFloat: 'Enter starting cash',
   noShift: 'No open shift',
   openShift: 'Open a shift',

@@ -84,6 +84,17 @@ export const stock = {
     singleHint: 'Keep goods in more than one place? Add a warehouse to track each place and transfer between them.',
     deleteMessage: 'Its documents stay in the books.',
   },
+  branches: {
+    devices: 'Devices: {{codes, ltr}}',
+    assign: 'Move a device to this branch',
+    device: 'Device {{code}}',
+    currentDevice: 'This device ({{code}})',
+    presentBranch: 'Now in {{name}}',
+    moveTitle: 'Move device {{code}} to {{name}}?',
+    moveMessage:
+      'Once it syncs, it sells from {{name}}. The cash in its register moves with it, and its earlier invoices stay with {{oldName}}.',
+    move: 'Move the device',
+  },
   warehouseStock: {
     items: 'In this warehouse',
     value: 'Stock value at cost',

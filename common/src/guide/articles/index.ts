@@ -4,6 +4,7 @@ import { activation } from './activation';
 import { approvals } from './approvals';
 import { assistant } from './assistant';
 import { backup } from './backup';
+import { branches } from './branches';
 import { cashDifference } from './cashDifference';
 import { cheques } from './cheques';
 import { currencies } from './currencies';
@@ -73,6 +74,7 @@ export const GUIDE_SECTIONS = [
       lotRecall,
       stockCount,
       warehouses,
+      branches,
     ],
   },
   { name: 'money', articles: [parties, merging, debts, vouchers, cheques, expenses, accounts, ownerBox, currencies] },

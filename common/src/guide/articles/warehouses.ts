@@ -7,7 +7,7 @@ export const warehouses: GuideArticle = {
     title: 'المخازن ونقل البضاعة بينها',
     keywords: ['مستودع', 'مخزن ثاني', 'أنقل', 'أحول بضاعة', 'مناقلة', 'سيارة التوزيع', 'ستور'],
     body: [
-      'يبدأ المتجر بمخزن واحد. لإضافة مستودع أو سيارة توزيع افتح «الإعدادات» ثم «المخازن» واضغط «مخزن جديد». اضغط المخزن واختر «اعتماده لهذا الجهاز» ليبيع هذا الهاتف منه ويشتري إليه. ولنقل البضاعة:',
+      'يبدأ المتجر بمخزن واحد. لإضافة مستودع أو سيارة توزيع افتح «الإعدادات» ثم «المخازن» واضغط «مخزن جديد». وإن كان لك هاتف واحد فاضغط المخزن واختر «اعتماده لهذا الجهاز» ليبيع هذا الهاتف منه ويشتري إليه. ولنقل البضاعة:',
       {
         steps: [
           'افتح «الجرد والمخزون» ثم «نقل بين المخازن».',
@@ -23,7 +23,7 @@ export const warehouses: GuideArticle = {
     title: 'Warehouses and moving stock between them',
     keywords: ['storeroom', 'depot', 'location', 'van', 'move goods'],
     body: [
-      'A shop starts with one warehouse. To add a storeroom or a delivery van, open “Settings”, then “Warehouses”, and tap “New warehouse”. Tap a warehouse and choose “Use on this device” to make this phone sell from it and buy into it. To move goods:',
+      'A shop starts with one warehouse. To add a storeroom or a delivery van, open “Settings”, then “Warehouses”, and tap “New warehouse”. With one phone, tap a warehouse and choose “Use on this device” to make it sell from it and buy into it. To move goods:',
       {
         steps: [
           'Open “Stock control”, then “Transfer stock”.',

@@ -1,10 +1,14 @@
 import { toSqlList, type Db } from '../queryBuilder';
-import type { DocumentRow } from '../tables';
-import { TotalsBuffer } from './TotalsBuffer';
+import type { DocumentRow, Tables } from '../tables';
+import { TotalsBuffer, type Sign } from './TotalsBuffer';
+
+/** What a stock move adds to `daily_item_sales`, under the branch of its document. */
+type MoveSale = Omit<Tables['daily_item_sales'], 'branchKey' | 'revenue'> & { documentId: string; sign: Sign };
 
 /** The state that the steps of one `projectDocuments` call share. */
 export class ProjectionBatch {
   readonly totals = new TotalsBuffer();
+  readonly moveSales: MoveSale[] = [];
   readonly newDocumentIds: string[];
   private readonly newRowById: Map<string, DocumentRow>;
 

@@ -1,4 +1,4 @@
-import type { DocumentSummary, PostedDocument } from '../../domain';
+import { getBranchKey, type DocumentSummary, type PostedDocument } from '../../domain';
 import type { Db } from '../queryBuilder';
 import { replaceRows } from '../rowBatches';
 import type { DocumentRow, Tables } from '../tables';
@@ -16,6 +16,7 @@ function buildDocumentRow(document: PostedDocument, summary: DocumentSummary): D
     userId,
     deviceId,
     shiftId,
+    branchKey: getBranchKey(document),
     status: 'effective',
     deduplicationKey: document.deduplicationKey ?? null,
     title: summary.title ?? null,

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import {
   buildDocumentSummary,
+  getBranchKey,
   getDocumentEffects,
   hasDocumentType,
   mapPartyIds,
@@ -32,6 +33,7 @@ export function addDocumentTotals(
   sign: Sign,
 ): void {
   const { id: documentId, type, businessDate, hlc, userId } = document;
+  const branchKey = getBranchKey(document);
   const imbalance = sumBy(lines, (line) => line.baseAmount);
   if (imbalance !== 0)
     throw new Error(`Unbalanced journal entry: documentId=${documentId}, type=${type}, imbalance=${imbalance}`);
@@ -41,7 +43,7 @@ export function addDocumentTotals(
   for (const taxLine of effects.buildTaxLines?.(document) ?? [])
     totals.addRow('daily_tax_totals', sign, { businessDate, ...taxLine });
   for (const sale of itemSales) {
-    totals.addRow('daily_item_sales', sign, { businessDate, ...sale, cost: 0 });
+    totals.addRow('daily_item_sales', sign, { businessDate, branchKey, ...sale, cost: 0 });
     if (sale.quantityThousandths !== 0)
       totals.addRow('unstocked_sales', sign, { itemId: sale.itemId, documentId, lineCount: 1 });
   }
@@ -50,8 +52,8 @@ export function addDocumentTotals(
     totals.addRow('cleared_bank_entries', sign, entry);
   }
   const { baseTotal = 0, partyId = null } = summary;
-  totals.addRow('daily_document_totals', sign, { businessDate, type, userId, documentCount: 1, baseTotal });
-  addSaleTotals(totals, { type, businessDate, partyId, userId }, sign, {
+  totals.addRow('daily_document_totals', sign, { businessDate, type, userId, branchKey, documentCount: 1, baseTotal });
+  addSaleTotals(totals, { type, businessDate, partyId, userId, branchKey }, sign, {
     invoiceCount: Number(hasDocumentType(document, SALE_INVOICE_TYPES)),
     sales: sumBy(lines, (line) => (line.account === 'sales' ? -line.baseAmount : 0)),
     returns: sumBy(lines, (line) => (line.account === 'salesReturns' ? line.baseAmount : 0)),

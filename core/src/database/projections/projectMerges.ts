@@ -140,14 +140,15 @@ async function moveDocuments(batch: ProjectionBatch, ids: string[], keptIds: Kep
 
 /** Takes the moves that belong to another item now out of the stock of `itemId`, and returns them. */
 async function removeMoves(
-  { db, totals, baseCurrency }: ProjectionBatch,
+  batch: ProjectionBatch,
   itemId: string,
   getKeptId: KeptIdLookup,
 ): Promise<OrderedStockMove[]> {
+  const { db } = batch;
   const statedMoves: OrderedStockMove[] = [];
   for await (const moves of loadMovePages(db, itemId)) {
     const removedMoves = moves.filter((move) => getKeptId(getStatedItemId(move)) !== itemId);
-    replaceMoveTotals(totals, removedMoves, [], baseCurrency);
+    replaceMoveTotals(batch, removedMoves, []);
     statedMoves.push(...removedMoves.map(({ stated }) => stated));
   }
   const statedItemIds = toSqlList(uniq(statedMoves.map(getStatedItemId)));

@@ -64,10 +64,11 @@ function buildEndBalance(startBalance: BalanceRow | undefined, moves: ValuedStoc
 
 /** Revalues one page of each item's moves, and returns the work that remains. */
 async function revalueNextPages(
-  { db, totals, baseCurrency }: ProjectionBatch,
+  batch: ProjectionBatch,
   removedDocumentIds: ReadonlySet<string>,
   revaluations: readonly Revaluation[],
 ): Promise<Revaluation[]> {
+  const { db } = batch;
   const itemIds = revaluations.map(({ itemId }) => itemId);
   const getStock = await loadStoredStock(db, itemIds);
   const moveRows: StockMoveRow[] = [];
@@ -103,7 +104,7 @@ async function revalueNextPages(
       const pageFilter = buildMovePageFilter(itemId, startTime, endTime);
       await db.deleteFrom('stock_moves').where(pageFilter).execute();
     }
-    replaceMoveTotals(totals, laterMoves, valuedMoves, baseCurrency);
+    replaceMoveTotals(batch, laterMoves, valuedMoves);
     for (const move of valuedMoves) moveRows.push(buildStockMoveRow(move));
 
     if (endTime) {

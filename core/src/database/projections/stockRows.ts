@@ -56,13 +56,14 @@ export function parseStockMoveRow(row: StockMoveRow): ValuedStockMove {
   const batch = parseBatchRow(row);
   const unitCost = { value: row.costValue, quantityThousandths: row.costThousandths };
   const move = { itemId, businessDate, hlc, documentId, moveIndex, kind, warehouseId, unitCost, ...batch };
-  const balance = parseItemBalanceRow(row);
-  if (row.details === null) return { ...move, stated: move, batchChanges: [batch], value, costAdjustment, balance };
+  const { warehouseThousandths } = row;
+  const valuation = { value, costAdjustment, balance: parseItemBalanceRow(row), warehouseThousandths };
+  if (row.details === null) return { ...move, stated: move, batchChanges: [batch], ...valuation };
 
   const { batchChanges = [batch], stated, ownBalance, ...details } = JSON.parse(row.details) as MoveDetails;
   const statedMove = { ...move, ...details, ...stated };
   if (statedMove.countedBatches) statedMove.quantityThousandths = 0;
-  return { ...move, ...details, stated: statedMove, batchChanges, value, costAdjustment, balance, ownBalance };
+  return { ...move, ...details, stated: statedMove, batchChanges, ...valuation, ownBalance };
 }
 
 function differsFromStated(move: ValuedStockMove): boolean {
@@ -101,6 +102,7 @@ export function buildStockMoveRow(move: ValuedStockMove): StockMoveRow {
     quantityThousandths,
     value,
     costAdjustment,
+    warehouseThousandths: move.warehouseThousandths,
     expiryDate: move.expiryDate ?? '',
     costValue: move.unitCost.value,
     costThousandths: move.unitCost.quantityThousandths,

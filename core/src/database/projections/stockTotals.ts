@@ -7,10 +7,11 @@ import {
   type ValuedStockMove,
 } from '../../domain';
 import { addJournalLine } from './ledgerTotals';
-import type { Sign, TotalsBuffer } from './TotalsBuffer';
+import type { ProjectionBatch } from './ProjectionBatch';
+import type { Sign } from './TotalsBuffer';
 
-function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, baseCurrency: string): void {
-  const { kind, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
+function addMoveTotals({ totals, moveSales, baseCurrency }: ProjectionBatch, move: ValuedStockMove, sign: Sign): void {
+  const { kind, documentId, itemId, warehouseId, businessDate, hlc, value, costAdjustment } = move;
   const journalLines = [
     buildBaseCurrencyLine({ baseCurrency }, 'inventory', value),
     buildBaseCurrencyLine({ baseCurrency }, STOCK_OFFSET_ACCOUNTS[kind], costAdjustment - value),
@@ -21,8 +22,9 @@ function addMoveTotals(totals: TotalsBuffer, move: ValuedStockMove, sign: Sign, 
   }
 
   const soldThousandths = MOVE_RULES[kind].isSale ? -move.quantityThousandths : 0;
-  const itemSale = { quantityThousandths: soldThousandths, revenue: 0, cost: getCostOfSales(move) };
-  totals.addRow('daily_item_sales', sign, { businessDate, itemId, ...itemSale });
+  const cost = getCostOfSales(move);
+  if (soldThousandths !== 0 || cost !== 0)
+    moveSales.push({ documentId, sign, businessDate, itemId, quantityThousandths: soldThousandths, cost });
 
   for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
     const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
@@ -43,10 +45,9 @@ function hasSameBatchChanges(a: ValuedStockMove, b: ValuedStockMove): boolean {
 
 /** Changes the totals from those of `storedMoves` to those of `valuedMoves`. */
 export function replaceMoveTotals(
-  totals: TotalsBuffer,
+  batch: ProjectionBatch,
   storedMoves: readonly ValuedStockMove[],
   valuedMoves: readonly ValuedStockMove[],
-  baseCurrency: string,
 ): void {
   const unmatchedMoves = new Map(storedMoves.map((move) => [getMoveKey(move), move]));
   for (const move of valuedMoves) {
@@ -56,13 +57,8 @@ export function replaceMoveTotals(
       unmatchedMoves.delete(getMoveKey(move));
       const value = move.value - stored.value;
       const costAdjustment = move.costAdjustment - stored.costAdjustment;
-      addMoveTotals(
-        totals,
-        { ...move, value, costAdjustment, quantityThousandths: 0, batchChanges: [] },
-        1,
-        baseCurrency,
-      );
-    } else addMoveTotals(totals, move, 1, baseCurrency);
+      addMoveTotals(batch, { ...move, value, costAdjustment, quantityThousandths: 0, batchChanges: [] }, 1);
+    } else addMoveTotals(batch, move, 1);
   }
-  for (const move of unmatchedMoves.values()) addMoveTotals(totals, move, -1, baseCurrency);
+  for (const move of unmatchedMoves.values()) addMoveTotals(batch, move, -1);
 }

@@ -15,6 +15,8 @@ export const DOCUMENT_TABLES = {
       userId: text(),
       deviceId: text(),
       shiftId: nullable(text()),
+      /** See `getBranchKey`. */
+      branchKey: text(),
       deduplicationKey: nullable(text()),
       title: nullable(text()),
       partyId: nullable(text()),

@@ -1,4 +1,4 @@
-import type { IsoDate, StockAmendment, StockMoveKind } from '../../domain';
+import { MAIN_WAREHOUSE_ID, type IsoDate, type StockAmendment, type StockMoveKind } from '../../domain';
 import { integer, nullable, text, type TableDefinition } from './tableDefinition';
 
 /** `expiryDate` is an empty string where the domain has null, because it is part of primary keys. */
@@ -22,6 +22,9 @@ export const COUNT_MOVE_CONDITION = `kind IN ('count', 'opening')`;
 export const UNCOSTED_RECEIPT_CONDITION = `averageValue = 0 AND quantityThousandths > 0
   AND (${COUNT_MOVE_CONDITION} OR (kind = 'saleReturn' AND balanceThousandths > 0))`;
 
+/** The moves outside the main warehouse. A query must repeat this text to use `moves_by_warehouse`. */
+export const OTHER_WAREHOUSE_CONDITION = `warehouseId <> '${MAIN_WAREHOUSE_ID}'`;
+
 export const STOCK_TABLES = {
   /** The moves of the effective documents after the item's amendments, each with the item's balance after it. */
   stock_moves: {
@@ -30,6 +33,8 @@ export const STOCK_TABLES = {
       ...BALANCE_COLUMNS,
       kind: text<StockMoveKind>(),
       warehouseId: text(),
+      /** The item's quantity in the warehouse after the move. Null in the main warehouse, which has the rest. */
+      warehouseThousandths: nullable(integer()),
       ...BATCH_COLUMNS,
       quantityThousandths: integer(),
       /** The unit cost that the document states is the ratio of these two. */
@@ -43,6 +48,7 @@ export const STOCK_TABLES = {
     indexes: {
       purchase_moves_by_item: `(itemId, kind, businessDate, hlc) WHERE kind = 'purchase'`,
       count_moves_by_item: `(itemId, businessDate, hlc) WHERE ${COUNT_MOVE_CONDITION}`,
+      moves_by_warehouse: `(itemId, warehouseId, businessDate, hlc) WHERE ${OTHER_WAREHOUSE_CONDITION}`,
       uncosted_receipts: `(itemId, businessDate) WHERE ${UNCOSTED_RECEIPT_CONDITION}`,
     },
   },

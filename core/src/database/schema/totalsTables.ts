@@ -4,6 +4,8 @@ import { BATCH_COLUMNS } from './stockTables';
 import { integer, text, type Column, type TableDefinition } from './tableDefinition';
 
 const businessDate = text<IsoDate>();
+/** See `getBranchKey`. */
+const branchKey = text();
 const SUBLEDGER_COLUMNS = { account: text<LedgerAccount>(), subledgerId: text(), currency: text() };
 /** Debits are positive. `amount` is in the row's currency. */
 const AMOUNT_COLUMNS = { amount: integer(), baseAmount: integer() };
@@ -16,8 +18,14 @@ export const TOTALS_TABLES = {
     indexes: { journal_lines_by_account: '(account, subledgerId, businessDate, hlc)' },
   },
   account_balances: { key: SUBLEDGER_COLUMNS, values: AMOUNT_COLUMNS },
-  daily_account_totals: { key: { businessDate, account: text<LedgerAccount>() }, values: { baseAmount: integer() } },
-  monthly_account_totals: { key: { month: text(), account: text<LedgerAccount>() }, values: { baseAmount: integer() } },
+  daily_account_totals: {
+    key: { businessDate, account: text<LedgerAccount>(), branchKey },
+    values: { baseAmount: integer() },
+  },
+  monthly_account_totals: {
+    key: { month: text(), account: text<LedgerAccount>(), branchKey },
+    values: { baseAmount: integer() },
+  },
   /** The net change of each cash register and bank account. */
   daily_money_totals: { key: { ...SUBLEDGER_COLUMNS, businessDate }, values: { amount: integer() } },
   /** The net change of what each party owes. */
@@ -45,7 +53,7 @@ export const TOTALS_TABLES = {
     values: AMOUNT_COLUMNS,
   },
   daily_document_totals: {
-    key: { businessDate, type: text<DocumentType>(), userId: text() },
+    key: { businessDate, type: text<DocumentType>(), userId: text(), branchKey },
     values: { documentCount: integer(), baseTotal: integer() },
   },
   daily_tax_totals: {
@@ -58,14 +66,14 @@ export const TOTALS_TABLES = {
     values: { net: integer(), vat: integer() },
   },
   daily_item_sales: {
-    key: { businessDate, itemId: text() },
+    key: { businessDate, itemId: text(), branchKey },
     values: { quantityThousandths: integer(), revenue: integer(), cost: integer() },
   },
   /** The lines that moved no stock, such as a service's. A merge finds an item's other sales in `stock_moves`. */
   unstocked_sales: { key: { itemId: text(), documentId: text() }, values: { lineCount: integer() } },
   /** Sales and sale returns without VAT. `partyId` is an empty string for walk-in customers. */
   daily_sale_totals: {
-    key: { businessDate, partyId: text(), userId: text() },
+    key: { businessDate, partyId: text(), userId: text(), branchKey },
     values: { invoiceCount: integer(), sales: integer(), returns: integer(), cost: integer() },
   },
   /** Counts the documents that use each foreign currency. Unlike the other sums, it includes voided documents. */

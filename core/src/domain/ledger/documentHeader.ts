@@ -50,6 +50,8 @@ export const documentHeaderSchema = z.object({
   userId: idSchema,
   userName: z.string(),
   shiftId: idSchema.nullable(),
+  /** Absent for the main branch. Read it with `getBranchKey`. */
+  branchKey: idSchema.optional(),
   baseCurrency: currencyCodeSchema,
   /** Of the unvoided documents that share a key, only the earliest is effective. */
   deduplicationKey: z.string().optional(),
@@ -64,8 +66,11 @@ export const documentHeaderSchema = z.object({
 });
 export type DocumentHeader = z.infer<typeof documentHeaderSchema>;
 
-/** The order of a document among stock moves and counts, and the shift and user whose totals include it. */
-export type DocumentPosition = Pick<DocumentHeader, 'hlc' | 'shiftId' | 'userId' | 'userName'>;
+/** The order of a document among stock moves and counts, and the shift, user and branch whose totals include it. */
+export type DocumentPosition = Pick<
+  DocumentHeader,
+  'hlc' | 'shiftId' | 'userId' | 'userName' | 'schemaVersion' | 'deviceId' | 'branchKey'
+>;
 
 /** The schema version whose rules give a document its meaning. A replacement keeps its original's. */
 export function getRulesVersion({ schemaVersion, replaces }: DocumentHeader): number {

@@ -20,6 +20,8 @@ const recurringExpenseSchema = recordHeaderSchema.extend({
   period: recurrencePeriodSchema,
   anchorDate: dateSchema,
   endDate: dateSchema.nullable(),
+  /** The branch that bears it when it is paid from a bank. The default is the main branch. */
+  branchId: idSchema.optional(),
 });
 export type RecurringExpense = z.infer<typeof recurringExpenseSchema>;
 

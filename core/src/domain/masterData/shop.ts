@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencyCodeSchema, decimalSchema, idSchema } from '../values';
+import { counterSchema, currencyCodeSchema, dateSchema, decimalSchema, idSchema } from '../values';
 import { recordHeaderSchema } from './recordHeader';
 
 export const SHOP_SETTINGS_ID = 'shopSettings';
@@ -31,7 +31,10 @@ export const deviceSchema = recordHeaderSchema.extend({
   kind: z.literal('device'),
   code: z.string().regex(/^[A-Z]{1,3}$/),
   cashRegisterId: idSchema,
+  /** The device sells from this warehouse, and is part of its branch. */
   warehouseId: idSchema,
+  /** Oldest first, each with the business date and `hlc` at which the device left it. */
+  formerBranches: z.array(z.object({ warehouseId: idSchema, businessDate: dateSchema, hlc: counterSchema })).optional(),
   isRevoked: z.boolean(),
 });
 export type Device = z.infer<typeof deviceSchema>;

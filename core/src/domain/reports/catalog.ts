@@ -13,25 +13,37 @@ interface CatalogEntry {
   permission?: AccessRule;
   /** The row count grows with the number of documents, so rows are read page by page. */
   isPaged?: boolean;
+  /** It can be limited to one branch. */
+  hasBranches?: boolean;
 }
 
 const CATALOG = {
-  'profit-and-loss': { section: 'profit', dateMode: 'period', permission: 'costs.view' },
-  expenses: { section: 'profit', dateMode: 'period' },
-  'sales-by-day': { section: 'sales', dateMode: 'period' },
-  'sales-by-item': { section: 'sales', dateMode: 'period' },
-  'sales-by-group': { section: 'sales', dateMode: 'period' },
-  'sales-by-customer': { section: 'sales', dateMode: 'period' },
-  'sales-by-cashier': { section: 'sales', dateMode: 'period' },
-  purchases: { section: 'sales', dateMode: 'period', permission: ['purchases.manage', 'costs.view'] },
+  'profit-and-loss': { section: 'profit', dateMode: 'period', permission: 'costs.view', hasBranches: true },
+  expenses: { section: 'profit', dateMode: 'period', hasBranches: true },
+  'sales-by-day': { section: 'sales', dateMode: 'period', hasBranches: true },
+  'sales-by-item': { section: 'sales', dateMode: 'period', hasBranches: true },
+  'sales-by-group': { section: 'sales', dateMode: 'period', hasBranches: true },
+  'sales-by-customer': { section: 'sales', dateMode: 'period', hasBranches: true },
+  'sales-by-cashier': { section: 'sales', dateMode: 'period', hasBranches: true },
+  purchases: {
+    section: 'sales',
+    dateMode: 'period',
+    permission: ['purchases.manage', 'costs.view'],
+    hasBranches: true,
+  },
   'receivables-aging': { section: 'money', dateMode: 'asOf' },
   'payables-aging': { section: 'money', dateMode: 'asOf' },
-  'cash-and-bank': { section: 'money', dateMode: 'period' },
-  'cash-book': { section: 'money', dateMode: 'period', isPaged: true },
-  shifts: { section: 'money', dateMode: 'period', permission: ['shifts.operate', 'documents.viewAll'] },
-  'stock-valuation': { section: 'stock', dateMode: 'asOf', permission: 'costs.view' },
-  shortages: { section: 'stock', dateMode: 'current' },
-  'slow-moving-stock': { section: 'stock', dateMode: 'current' },
+  'cash-and-bank': { section: 'money', dateMode: 'period', hasBranches: true },
+  'cash-book': { section: 'money', dateMode: 'period', isPaged: true, hasBranches: true },
+  shifts: {
+    section: 'money',
+    dateMode: 'period',
+    permission: ['shifts.operate', 'documents.viewAll'],
+    hasBranches: true,
+  },
+  'stock-valuation': { section: 'stock', dateMode: 'asOf', permission: 'costs.view', hasBranches: true },
+  shortages: { section: 'stock', dateMode: 'current', hasBranches: true },
+  'slow-moving-stock': { section: 'stock', dateMode: 'current', hasBranches: true },
   tax: { section: 'accounting', dateMode: 'period' },
   'tax-by-month': { section: 'accounting', dateMode: 'period' },
   'trial-balance': { section: 'accounting', dateMode: 'period', permission: 'costs.view' },

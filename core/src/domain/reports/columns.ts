@@ -49,6 +49,7 @@ export const COLUMN_TYPES = {
   netChange: 'amount',
   received: 'amount',
   paid: 'amount',
+  movedWithDevice: 'amount',
   balance: 'amount',
   debit: 'amount',
   credit: 'amount',

@@ -15,6 +15,8 @@ export interface ReportSelection {
   groupId?: string;
   /** Limits `cash-book` to one currency of one cash register or bank account. */
   book?: { accountId: string; currency: string };
+  /** Limits a report that `hasBranches` to one branch. */
+  branchId?: string;
 }
 
 export interface ReportRequest extends ReportSelection {
@@ -33,6 +35,7 @@ export interface DrillDownFilter {
   partyId?: string | null;
   userId?: string;
   itemId?: string;
+  branchId?: string;
 }
 
 export type DrillDownTarget =
@@ -85,6 +88,8 @@ export interface Report {
   name: ReportName;
   title: string;
   businessName: string;
+  /** Set if the report is limited to one branch. */
+  branchName?: string;
   language: ReportLanguage;
   range: DateRange;
   baseCurrency: string;

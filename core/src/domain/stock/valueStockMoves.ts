@@ -1,6 +1,7 @@
 import { clamp, difference, sortBy, sumBy, uniq } from 'es-toolkit';
 import { getBatchKey, isSameBatch, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
 import { compareMoveTimes, type DocumentReference, type OrderedStockMove, type StockAmendment } from '../ledger';
+import { MAIN_WAREHOUSE_ID } from '../masterData';
 import { calculateCost, prorate, type UnitCost } from '../values';
 import { amendMove, getCorrectedBatch } from './amendMoves';
 import { applyBatchChanges, deriveBatchChanges } from './batchChanges';
@@ -28,6 +29,8 @@ export interface ValuedStockMove extends OrderedStockMove {
   balance: ItemBalance;
   /** Before a merge: the part of `balance` that belongs to the move's own item. */
   ownBalance?: ItemBalance;
+  /** The item's quantity in the move's warehouse after this move. Null in the main warehouse. */
+  warehouseThousandths: number | null;
 }
 
 /** One item's stock between two moves. */
@@ -224,7 +227,9 @@ export function valueStockMoves(
     const { lotNumber, expiryDate } = countedBatches || move.kind === 'merge' ? move : (batchChanges[0] ?? move);
     const value = valuation.balance.value - previousBalance.value;
     const derivedFields = { lotNumber, expiryDate, quantityThousandths, countedBatches, batchChanges };
-    const valuedMove = { ...move, ...derivedFields, ...valuation, stated, value };
+    const warehouseThousandths =
+      move.warehouseId === MAIN_WAREHOUSE_ID ? null : sumQuantities(warehouseBatches) + quantityThousandths;
+    const valuedMove = { ...move, ...derivedFields, ...valuation, stated, value, warehouseThousandths };
     knownMoves.push(valuedMove);
     mergedStock?.addMove(valuedMove);
     previousBalance = valuation.balance;

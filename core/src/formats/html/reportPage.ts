@@ -38,9 +38,10 @@ export async function buildReportPage(
   letterhead: PrintLetterhead,
   format: PrintFormat,
 ): Promise<HtmlPage> {
-  const { title, language, baseCurrency, headline, range } = report;
+  const { title, language, baseCurrency, headline, range, branchName } = report;
   const dates = formatReportDates(report);
   const fields = compact([
+    branchName && { label: format.t('branch'), value: branchName },
     { label: format.t('date'), value: dates },
     { label: format.t('currency'), value: format.getCurrencySymbol(baseCurrency) },
     headline && { label: headline.label, value: format.formatMoney(headline.amount, baseCurrency) },
@@ -49,7 +50,7 @@ export async function buildReportPage(
   const table = await renderLongTable(`${title} · ${dates}`, columns.map(toTableColumn), generateRows(report, columns));
   const warning = report.missingCosts ? markup`<p>${report.missingCosts.warning}</p>` : '';
   return {
-    title: `${title} ${range.to}`,
+    title: compact([title, branchName, range.to]).join(' '),
     language,
     body: markup`${renderHeading({ language, letterhead, title, fields })}${warning}${table}`,
   };

@@ -5,7 +5,7 @@ import { createTextWriter, type ByteSink, type RowWriter } from './reportWriter'
 
 /** Numbers are decimal strings in major units, so that no parser rounds them to floating point. */
 export function createJsonWriter(report: Report, sink: ByteSink): RowWriter {
-  const metadata = pick(report, ['name', 'title', 'businessName', 'range', 'baseCurrency', 'columns']);
+  const metadata = pick(report, ['name', 'title', 'businessName', 'branchName', 'range', 'baseCurrency', 'columns']);
 
   function formatRow(row: ReportRow): string {
     const cells = Object.fromEntries(report.columns.map((column) => [column.key, toPlainText(report, column, row)]));

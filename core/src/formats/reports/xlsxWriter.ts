@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { BusinessRuleError, dateSchema, formatDecimal } from '../../domain';
 import type { Report, ReportColumn, ReportRow } from '../../domain/reports';
 import { toPlainText } from './cellText';
@@ -30,7 +31,7 @@ export function createXlsxWriter(report: Report, sink: ByteSink): RowWriter {
     name: title,
     columns: columns.map(({ type }) => ({ width: type === 'text' ? 28 : 16 })),
     headerRows: [
-      [`${report.businessName} — ${title}`],
+      [compact([report.businessName, report.branchName, title]).join(' — ')],
       [`${formatReportDates(report)} — ${report.baseCurrency}`],
       [],
       columns.map((column) => column.label),

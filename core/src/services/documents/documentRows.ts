@@ -7,7 +7,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { withIndex, type Db, type DocumentRow, type IndexName, type Tables } from '../../database';
+import { buildBranchFilter, withIndex, type Db, type DocumentRow, type IndexName, type Tables } from '../../database';
 import {
   BUSINESS_DOCUMENT_TYPES,
   hasPermission,
@@ -28,6 +28,7 @@ import {
   type PageRequest,
   type ServiceContext,
 } from '../framework';
+import { loadBranch } from '../warehouses';
 import { canViewDocumentType } from './documentAccess';
 
 const LIST_COLUMNS = [
@@ -56,6 +57,7 @@ export interface DocumentFilter extends PageRequest {
   shiftId?: string;
   /** Selects the invoices that moved this item's stock. */
   itemId?: string;
+  branchId?: string;
 }
 
 export type DocumentRowQuery<Row = DocumentListRow> = SelectQueryBuilder<Tables, 'documents', Row>;
@@ -97,6 +99,7 @@ export async function buildDocumentCondition(
   for (const column of ['partyId', 'userId', 'shiftId'] as const) {
     if (filter[column]) conditions.push(builder(`documents.${column}`, '=', filter[column]));
   }
+  if (filter.branchId) conditions.push(buildBranchFilter(await loadBranch(context.db, filter.branchId)));
   if (filter.itemId) {
     const itemMoves = builder
       .selectFrom('stock_moves as move')

@@ -1,5 +1,5 @@
 import type { Db } from '../../database';
-import { getToday, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
+import { getToday, MAIN_WAREHOUSE_ID, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
 import { findNextOccurrence, getNextCycleDate } from '../../domain/expenses';
 import { findLastKeyedDocument } from '../documents';
 import {
@@ -82,6 +82,8 @@ async function postOccurrence(
     ...(await buildEntryFields(context, 'expense', { ...template, account, total, businessDate })),
     deduplicationKey: getOccurrenceKeyPrefix(template.id) + occurrenceDate,
     occurrenceDate,
+    // Any device can post from a bank account.
+    branchId: account.type === 'bank' ? (template.branchId ?? MAIN_WAREHOUSE_ID) : undefined,
   });
 }
 

@@ -20,6 +20,7 @@ import {
   defineCommand,
   defineQuery,
   findMasterRecord,
+  getCurrentDevice,
   getFirstOpenDate,
   getMasterRecord,
   listMasterRecords,
@@ -107,7 +108,8 @@ export const saveRecurringExpense = defineCommand({
       await confirmAccountCurrency(context, account, currency);
 
     const anchorDate = isCycleUnchanged ? existing.anchorDate : nextDate;
-    const template = await saveMasterRecord(context, 'recurringExpense', { ...fields, anchorDate });
+    const branchId = existing ? existing.branchId : (await getCurrentDevice(context)).warehouseId;
+    const template = await saveMasterRecord(context, 'recurringExpense', { ...fields, anchorDate, branchId });
     if (isCycleUnchanged && previous.status === 'ended' && !isEnded)
       await confirmResumption(context, template, nextDate);
     await postOccurrences(context, template, ['due']);

@@ -15,6 +15,7 @@ import {
   type PostedDocument,
 } from '../../domain';
 import type { CommandContext, ServiceContext, UserWriteContext } from './context';
+import { resolveBranchKey } from './documentBranch';
 import { createId, getNextHlc, loadHighWaterMarks } from './ids';
 import { fixCurrencyDecimals, getCurrentDevice, getShopSettings } from './masterData';
 import { buildStatedDocument } from './mergedRecords';
@@ -34,6 +35,8 @@ export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Ty
   stockCountAdjustments?: DocumentHeader['stockCountAdjustments'];
   /** Defaults to the present one, or for a replacement to its original's. */
   position?: DocumentPosition;
+  /** Defaults to the branch of the document's warehouse, or of this device. */
+  branchId?: string;
 };
 
 /** Such as `M-S`. Null for a type that has no numbers. */
@@ -60,6 +63,7 @@ export async function buildDocument<Type extends DocumentType>(
   const marks = await loadHighWaterMarks(db, prefix === null ? [] : [prefix]);
   const original = findReplacedDocument(context, fields.id);
   const position = fields.position ?? original;
+  const branchKey = await resolveBranchKey(context, fields, position);
   const header: DocumentHeader = {
     id: fields.id ?? createId(platform),
     schemaVersion: SCHEMA_VERSION,
@@ -72,6 +76,7 @@ export async function buildDocument<Type extends DocumentType>(
     userName: user.name,
     shiftId: (await findOpenShift(db, deviceId))?.id ?? null,
     baseCurrency: (await getShopSettings(db)).baseCurrency,
+    ...(branchKey && { branchKey }),
     ...(position && pick(position, ['hlc', 'shiftId', 'userId', 'userName'])),
     ...(original && { replaces: { ...pick(original, ['id', 'number']), rulesVersion: getRulesVersion(original) } }),
     ...(context.correction && type !== 'audit' && { correction: context.correction.mark }),

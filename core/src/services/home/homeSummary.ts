@@ -1,6 +1,16 @@
 import { range } from 'es-toolkit';
-import { addCalendarDays, getToday, hasPermission, SALE_INVOICE_TYPES, type IsoDate } from '../../domain';
+import { buildBranchFilter } from '../../database';
+import {
+  addCalendarDays,
+  getToday,
+  hasPermission,
+  SALE_INVOICE_TYPES,
+  type Branch,
+  type BranchSelection,
+  type IsoDate,
+} from '../../domain';
 import { defineQuery, type ServiceContext } from '../framework';
+import { loadBranch } from '../warehouses';
 
 const PREVIOUS_DAY_COUNT = 6;
 
@@ -19,11 +29,10 @@ export interface HomeSummary {
   hasSales: boolean;
 }
 
-async function getRecentSales({
-  db,
-  user,
-  platform,
-}: ServiceContext): Promise<Pick<HomeSummary, 'today' | 'previousDays'>> {
+async function getRecentSales(
+  { db, user, platform }: ServiceContext,
+  branch: Branch | null,
+): Promise<Pick<HomeSummary, 'today' | 'previousDays'>> {
   const today = getToday(platform.clock);
   const rows = await db
     .selectFrom('daily_document_totals')
@@ -35,6 +44,7 @@ async function getRecentSales({
     .where('businessDate', '>=', addCalendarDays(today, -PREVIOUS_DAY_COUNT))
     .where('businessDate', '<=', today)
     .where('type', 'in', SALE_INVOICE_TYPES)
+    .where(buildBranchFilter(branch))
     .$if(!hasPermission(user, 'documents.viewAll'), (query) => query.where('userId', '=', user.id))
     .groupBy('businessDate')
     .execute();
@@ -49,7 +59,7 @@ async function getRecentSales({
 /** A user without `documents.viewAll` gets the totals of their own sales. */
 export const getHomeSummary = defineQuery({
   permission: 'anyUser',
-  async run(context): Promise<HomeSummary> {
+  async run(context, selection: BranchSelection | void): Promise<HomeSummary> {
     const { db } = context;
     const item = await db.selectFrom('items').select('id').where('isDeleted', '=', 0).limit(1).executeTakeFirst();
     const sale = await db
@@ -58,6 +68,7 @@ export const getHomeSummary = defineQuery({
       .where('type', 'in', SALE_INVOICE_TYPES)
       .limit(1)
       .executeTakeFirst();
-    return { ...(await getRecentSales(context)), hasItems: !!item, hasSales: !!sale };
+    const branch = await loadBranch(db, selection?.branchId);
+    return { ...(await getRecentSales(context, branch)), hasItems: !!item, hasSales: !!sale };
   },
 });

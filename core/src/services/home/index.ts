@@ -1,2 +1,3 @@
+export * from './branchCash';
 export * from './homeSummary';
 export * from './visibleSales';

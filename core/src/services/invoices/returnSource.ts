@@ -22,6 +22,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import { restateDocument } from '../items';
+import { loadBranchWarehouses } from '../warehouses';
 import { getOpenItem, listEffectiveReturns } from './invoiceHistory';
 import { POST_ANY_RETURN, RETURN_PERMISSIONS } from './returnInput';
 
@@ -34,6 +35,14 @@ export interface ReturnSource {
   lines: (SourceLine & { baseUnit: LineUnit })[];
   /** The invoice's warehouse, or this device's if that one was deleted. */
   warehouseId: string;
+}
+
+/** The invoice's own warehouse, unless it is deleted, or a branch sold the goods, which any branch takes back. */
+async function getReturnWarehouseId(context: ServiceContext, source: ReturnSource['source']): Promise<string> {
+  const warehouse = await getMasterRecord(context.db, 'warehouse', source.warehouseId);
+  const isBranchSale =
+    source.type === 'sale' && (await loadBranchWarehouses(context.db)).some(({ id }) => id === warehouse.id);
+  return warehouse.isDeleted || isBranchSale ? (await getCurrentDevice(context)).warehouseId : warehouse.id;
 }
 
 /**
@@ -58,8 +67,7 @@ export async function loadReturnSource(context: ServiceContext, sourceId: string
     const { id: unitId, name: unitName } = getItem(sourceLine.line.itemId).units[0];
     return { ...sourceLine, baseUnit: { unitId, unitName, unitFactor: '1' } };
   });
-  const warehouse = await getMasterRecord(db, 'warehouse', source.warehouseId);
-  const { warehouseId } = warehouse.isDeleted ? await getCurrentDevice(context) : source;
+  const warehouseId = await getReturnWarehouseId(context, source);
   return { source, returns, lines, warehouseId, debt: await getOpenItem(db, source) };
 }
 

@@ -1,5 +1,5 @@
-import type { Db } from '../../database';
-import { LEDGER_ACCOUNTS, type DateRange, type LedgerAccount } from '../../domain';
+import { buildBranchFilter, type Db } from '../../database';
+import { LEDGER_ACCOUNTS, type Branch, type DateRange, type LedgerAccount } from '../../domain';
 
 /** Base-currency debits less credits of every account. */
 export type AccountTotals = Record<LedgerAccount, number>;
@@ -11,17 +11,23 @@ export interface CurrencyBalance {
 }
 
 /** Sums the months that `range` touches, and subtracts their days that lie outside it. */
-export async function getAccountTotals(db: Db, { from, to }: DateRange): Promise<AccountTotals> {
+export async function getAccountTotals(
+  db: Db,
+  { from, to }: DateRange,
+  branch: Branch | null = null,
+): Promise<AccountTotals> {
   const totals = Object.fromEntries(LEDGER_ACCOUNTS.map((account) => [account, 0])) as AccountTotals;
   if (from > to) return totals;
   const [firstMonth, lastMonth] = [from.slice(0, 7), to.slice(0, 7)];
   const months = db
     .selectFrom('monthly_account_totals')
     .select(['account', 'baseAmount'])
+    .where(buildBranchFilter(branch))
     .where((builder) => builder.between('month', firstMonth, lastMonth));
   const negatedDays = db
     .selectFrom('daily_account_totals')
-    .select((builder) => ['account', builder.neg('baseAmount').as('baseAmount')]);
+    .select((builder) => ['account', builder.neg('baseAmount').as('baseAmount')])
+    .where(buildBranchFilter(branch));
   const daysBefore = negatedDays.where('businessDate', '>=', `${firstMonth}-01`).where('businessDate', '<', from);
   const daysAfter = negatedDays.where('businessDate', '>', to).where('businessDate', '<=', `${lastMonth}-31`);
   const rows = await db

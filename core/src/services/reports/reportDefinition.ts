@@ -1,4 +1,4 @@
-import type { DateRange, IsoDate, ShopSettings } from '../../domain';
+import type { Branch, DateRange, IsoDate, ShopSettings } from '../../domain';
 import type { ColumnKey, Report, ReportRow, ReportSelection } from '../../domain/reports';
 import type { ReportTranslator } from '../../formats/i18n';
 import type { Cursor, Page, PageRequest, ServiceContext } from '../framework';
@@ -7,6 +7,8 @@ export interface ReportContext extends ServiceContext, ReportSelection {
   today: IsoDate;
   t: ReportTranslator;
   settings: ShopSettings;
+  /** Null for the whole shop. */
+  branch: Branch | null;
 }
 
 export type ReportSummary = Pick<Report, 'headline' | 'chart'>;
@@ -37,6 +39,8 @@ export interface ReportDefinition {
   /** Defaults to the first column. */
   titleColumn?: ColumnKey;
   valueColumn?: ColumnKey;
+  /** Those of `columns` that only the report of a branch has. */
+  branchColumns?: readonly ColumnKey[];
   rowCurrencyColumns?: readonly ColumnKey[];
   /** True if a row has the same `id` in every period, so that it can be compared with the previous period's. */
   isComparable?: boolean;

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { getToday, hasPermission, type DateRange, type IsoDate } from '../../domain';
 import { dateRangeField } from '../../domain/periods';
 import {
@@ -19,10 +20,12 @@ import {
   type ServiceContext,
 } from '../framework';
 import { countUncostedItems } from '../items';
+import { loadBranch } from '../warehouses';
 import { addComparison } from './addComparison';
 import { REPORT_DEFINITIONS } from './definitions';
 import { redactReportCosts, requireReportAccess } from './reportAccess';
 import type { ReportContext, ReportCursor, RowSearch } from './reportDefinition';
+import { limitTargetToBranch } from './reportRows';
 import { loadTrendSummary } from './trends';
 
 const COMPARISON_COLUMNS: readonly ColumnKey[] = ['previous', 'changePercent'];
@@ -41,7 +44,10 @@ export async function createReportContext(context: ServiceContext, request: Repo
   const today = getToday(context.platform.clock);
   const range = resolveRange(request, today);
   const settings = await getShopSettings(context.db);
-  return { ...context, name, range, groupId, book, today, settings, t: getTranslator(language, 'reportText') };
+  const branchId = REPORT_CATALOG[name].hasBranches ? request.branchId : undefined;
+  const branch = await loadBranch(context.db, branchId);
+  const t = getTranslator(language, 'reportText');
+  return { ...context, name, range, groupId, book, branchId, branch, today, settings, t };
 }
 
 async function findMissingCosts({ db, user, name, range, t }: ReportContext): Promise<Report['missingCosts']> {
@@ -54,15 +60,15 @@ async function findMissingCosts({ db, user, name, range, t }: ReportContext): Pr
 
 export async function loadReport(serviceContext: ServiceContext, request: ReportRequest): Promise<Report> {
   const context = await createReportContext(serviceContext, request);
-  const { name, range, t, settings } = context;
+  const { name, range, t, settings, branch } = context;
   const { isComparable = false, trend, loadContent, ...layout } = REPORT_DEFINITIONS[name];
-  const { columns, titleColumn = columns[0], valueColumn, rowCurrencyColumns = [] } = layout;
+  const { columns, titleColumn = columns[0], valueColumn, rowCurrencyColumns = [], branchColumns = [] } = layout;
   const content = await loadContent?.(context);
   // A trend's amounts are for the whole shop, so they would disagree with rows that are filtered by `groupId`.
   const summary = trend && context.groupId === undefined ? await loadTrendSummary(context, trend) : content;
   const currencies = await listMasterRecords(context.db, 'currency', { includeDeleted: true });
 
-  let columnKeys: readonly ColumnKey[] = columns;
+  let columnKeys: readonly ColumnKey[] = branch ? columns : difference(columns, branchColumns);
   let rows = content?.rows ?? [];
   if (request.includesComparison && isComparable && valueColumn) {
     const previous = await loadContent?.({ ...context, range: getComparisonPeriod(range, context.today) });
@@ -74,6 +80,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
     name,
     title: t(`titles.${name}`),
     businessName: settings.businessName,
+    branchName: branch ? branch.name || t('mainWarehouse') : undefined,
     language: request.language,
     range,
     baseCurrency: settings.baseCurrency,
@@ -86,7 +93,7 @@ export async function loadReport(serviceContext: ServiceContext, request: Report
     })),
     titleColumn,
     valueColumn,
-    rows,
+    rows: branch ? rows.map((row) => limitTargetToBranch(row, branch.id)) : rows,
     isComparable,
     headline: summary?.headline,
     chart: summary?.chart,

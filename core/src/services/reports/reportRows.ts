@@ -31,6 +31,13 @@ export function buildDocumentsTarget(filter: DrillDownFilter): DrillDownTarget {
   return { kind: 'documents', filter };
 }
 
+export function limitTargetToBranch(row: ReportRow, branchId: string): ReportRow {
+  const { target } = row;
+  if (target?.kind === 'documents') return { ...row, target: { ...target, filter: { ...target.filter, branchId } } };
+  if (target?.kind === 'report') return { ...row, target: { ...target, selection: { ...target.selection, branchId } } };
+  return row;
+}
+
 /** A report without rows gets no total. */
 export function appendTotal(
   { t }: ReportContext,

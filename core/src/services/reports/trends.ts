@@ -30,7 +30,7 @@ export function buildCreditTrend(accounts: readonly LedgerAccount[], getLabel: T
   return {
     getLabel,
     isRiseFavorable: true,
-    loadAmount: async ({ db }, range) => sumCredits(await getAccountTotals(db, range), accounts),
+    loadAmount: async ({ db, branch }, range) => sumCredits(await getAccountTotals(db, range, branch), accounts),
   };
 }
 

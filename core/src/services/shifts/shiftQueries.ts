@@ -1,11 +1,12 @@
 import { compact, pick } from 'es-toolkit';
 import { expressionBuilder } from 'kysely';
-import type { Tables } from '../../database';
+import { buildBranchFilter, type Tables } from '../../database';
 import {
   BusinessRuleError,
   hasPermission,
   listBlindCounts,
   type BlindCount,
+  type BranchSelection,
   type CashCount,
   type DocumentOf,
   type ShiftReport,
@@ -21,6 +22,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import type { CurrencyBalance } from '../ledger';
+import { loadBranch } from '../warehouses';
 import { loadBlindCounts, needsBlindCount } from './blindCount';
 import { buildShiftReport } from './buildShiftReport';
 import { getCashBalances } from './cashCounts';
@@ -135,10 +137,17 @@ export const getExpectedCash = defineQuery({
 });
 
 /** Newest first. A user without `documents.viewAll` gets only the shifts that they opened. */
-export async function loadShifts({ db, user }: ServiceContext, request: PeriodPageRequest): Promise<Page<Shift>> {
+export async function loadShifts(
+  { db, user }: ServiceContext,
+  request: PeriodPageRequest & BranchSelection,
+): Promise<Page<Shift>> {
   const builder = expressionBuilder<Tables, 'documents'>();
   const conditions = hasPermission(user, 'documents.viewAll') ? [] : [builder('userId', '=', user.id)];
-  const { rows: openings, nextCursor } = await loadDocumentsByType(db, 'shiftOpen', request, conditions);
+  const isInBranch = buildBranchFilter(await loadBranch(db, request.branchId));
+  const { rows: openings, nextCursor } = await loadDocumentsByType(db, 'shiftOpen', request, [
+    ...conditions,
+    isInBranch,
+  ]);
   const closings = await loadShiftClosings(
     db,
     openings.map(({ id }) => id),

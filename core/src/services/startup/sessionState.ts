@@ -8,6 +8,7 @@ import {
   type Warehouse,
 } from '../../domain';
 import { defineQuery, getBaseCurrency, getCurrentDevice, getShopSettings, listMasterRecords } from '../framework';
+import { loadBranchWarehouses } from '../warehouses';
 
 /** The small master data that most screens need. */
 export interface SessionState {
@@ -18,6 +19,8 @@ export interface SessionState {
   /** Includes deleted currencies, which old documents still use. */
   currencies: Currency[];
   warehouses: Warehouse[];
+  /** Empty in a shop with one branch. */
+  branches: Warehouse[];
   /** Includes the owner box for the owner only. */
   moneyAccounts: MoneyAccount[];
 }
@@ -34,6 +37,7 @@ export const getSessionState = defineQuery({
       baseCurrency: await getBaseCurrency(db),
       currencies: await listMasterRecords(db, 'currency', { includeDeleted: true }),
       warehouses: await listMasterRecords(db, 'warehouse'),
+      branches: await loadBranchWarehouses(db),
       moneyAccounts: moneyAccounts.filter(({ type }) => type !== 'ownerBox' || hasPermission(user, 'ownerBox.access')),
     };
   },

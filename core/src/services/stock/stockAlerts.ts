@@ -7,8 +7,15 @@ import {
   type SqlBool,
 } from 'kysely';
 import { z } from 'zod';
-import type { Db, Tables } from '../../database';
-import { addCalendarDays, decimalField, getToday, hasPermission, type IsoDate } from '../../domain';
+import { buildWarehouseFilter, type Db, type Tables } from '../../database';
+import {
+  addCalendarDays,
+  decimalField,
+  getToday,
+  hasPermission,
+  type BranchSelection,
+  type IsoDate,
+} from '../../domain';
 import { buildExpiredFilter } from '../batches';
 import {
   buildCursorFilter,
@@ -22,6 +29,7 @@ import {
   type Page,
   type ServiceContext,
 } from '../framework';
+import { loadBranch } from '../warehouses';
 import { ITEM_COLUMNS, type ItemQuantityRow, type StockSearch } from './itemRows';
 import { selectShortItems } from './shortages';
 
@@ -64,15 +72,16 @@ export async function buildExpiryFilter(context: ServiceContext, status: ExpiryS
 
 export const getStockAlertCounts = defineQuery({
   permission: 'anyUser',
-  async run(context): Promise<StockAlertCounts> {
+  async run(context, selection: BranchSelection | void): Promise<StockAlertCounts> {
     const { db } = context;
+    const branch = await loadBranch(db, selection?.branchId);
     const rowCount = db.fn.countAll<number>().as('rowCount');
-    const batchCount = db.selectFrom('batch_balances').select(rowCount);
+    const batchCount = db.selectFrom('batch_balances').select(rowCount).where(buildWarehouseFilter(branch));
     const isNearExpiry = await buildExpiryFilter(context, 'nearExpiry');
     const isExpired = await buildExpiryFilter(context, 'expired');
     return db
       .selectNoFrom([
-        db.selectFrom(selectShortItems(context).as('shortage')).select(rowCount).$asScalar().as('shortages'),
+        db.selectFrom(selectShortItems(context, branch).as('shortage')).select(rowCount).$asScalar().as('shortages'),
         batchCount.where(isNearExpiry).$asScalar().as('nearExpiry'),
         batchCount.where(isExpired).$asScalar().as('expired'),
       ])
@@ -94,10 +103,11 @@ export function selectExpiringBatches(
 /** Batches in stock, earliest expiry first. */
 async function loadExpiringBatches(
   context: ServiceContext,
-  { status, searchText, cursor }: StockSearch & { status: ExpiryStatus },
+  { status, branchId, searchText, cursor }: StockSearch & BranchSelection & { status: ExpiryStatus },
 ): Promise<Page<ExpiringBatch>> {
   const sortColumns = ['expiryDate', 'itemId', 'warehouseId', 'lotNumber'] as const;
   let query = selectExpiringBatches(context.db, await buildExpiryFilter(context, status))
+    .where(buildWarehouseFilter(await loadBranch(context.db, branchId)))
     .where(buildSearchFilter('searchText', searchText))
     .where(buildCursorFilter(sortColumns, '>', cursor));
   for (const column of sortColumns) query = query.orderBy(column);

@@ -1,1 +1,3 @@
 export * from './warehouses';
+export * from './branches';
+export * from './deviceBranches';

@@ -2,26 +2,25 @@ import { normalizeSearchText } from '@retail/common/text';
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../database';
-import { BusinessRuleError, idSchema, MAIN_WAREHOUSE_ID, nameField, type Warehouse } from '../../domain';
-import {
-  defineCommand,
-  defineQuery,
-  findMasterRecord,
-  getCurrentDevice,
-  listMasterRecords,
-  saveMasterRecord,
-} from '../framework';
+import { BusinessRuleError, idSchema, MAIN_WAREHOUSE_ID, nameField, type Device, type Warehouse } from '../../domain';
+import { defineCommand, defineQuery, findMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
 
 export interface WarehouseSummary {
   warehouse: Warehouse;
   /** The number of items with a non-zero batch in the warehouse. */
   itemCount: number;
+  /** The devices that sell from it. */
+  devices: Device[];
 }
 
 export async function getActiveWarehouse(db: Db, id: string, field = 'warehouseId'): Promise<Warehouse> {
   const warehouse = await findMasterRecord(db, 'warehouse', id);
   if (!warehouse || warehouse.isDeleted) throw new BusinessRuleError('recordNotFound', { id }, field);
   return warehouse;
+}
+
+export async function listActiveDevices(db: Db): Promise<Device[]> {
+  return (await listMasterRecords(db, 'device')).filter(({ isRevoked }) => !isRevoked);
 }
 
 async function countItemsByWarehouse(db: Db): Promise<Map<string, number>> {
@@ -39,8 +38,13 @@ export const listWarehouses = defineQuery({
   async run({ db }): Promise<WarehouseSummary[]> {
     const itemCounts = await countItemsByWarehouse(db);
     const warehouses = await listMasterRecords(db, 'warehouse', { includeDeleted: true });
+    const devices = await listActiveDevices(db);
     return sortBy(warehouses, [({ id }) => id !== MAIN_WAREHOUSE_ID])
-      .map((warehouse) => ({ warehouse, itemCount: itemCounts.get(warehouse.id) ?? 0 }))
+      .map((warehouse) => ({
+        warehouse,
+        itemCount: itemCounts.get(warehouse.id) ?? 0,
+        devices: devices.filter(({ warehouseId }) => warehouseId === warehouse.id),
+      }))
       .filter(({ warehouse, itemCount }) => !warehouse.isDeleted || itemCount > 0);
   },
 });
@@ -65,19 +69,8 @@ export const deleteWarehouse = defineCommand({
     if (warehouseId === MAIN_WAREHOUSE_ID) throw new BusinessRuleError('mainWarehouseRequired');
     const warehouse = await getActiveWarehouse(db, warehouseId);
     if ((await countItemsByWarehouse(db)).has(warehouseId)) throw new BusinessRuleError('warehouseNotEmpty');
-    const devices = await listMasterRecords(db, 'device');
-    const device = devices.find((candidate) => candidate.warehouseId === warehouseId && !candidate.isRevoked);
+    const device = (await listActiveDevices(db)).find((candidate) => candidate.warehouseId === warehouseId);
     if (device) throw new BusinessRuleError('warehouseIsDefault', { deviceCode: device.code });
     await saveMasterRecord(context, 'warehouse', { ...warehouse, isDeleted: true });
-  },
-});
-
-/** Sets the warehouse that this device sells from and buys into. */
-export const setDefaultWarehouse = defineCommand({
-  permission: 'stock.manage',
-  inputSchema: idSchema,
-  async run(context, warehouseId) {
-    await getActiveWarehouse(context.db, warehouseId);
-    await saveMasterRecord(context, 'device', { ...(await getCurrentDevice(context)), warehouseId });
   },
 });

@@ -27,6 +27,7 @@ import { NearExpiryPeriod } from './NearExpiryPeriod';
 
 interface AlertListProps {
   searchText: string;
+  branchId?: string;
 }
 
 function EmptyAlertList({
@@ -44,12 +45,12 @@ function EmptyAlertList({
   );
 }
 
-export function ShortageList({ searchText }: AlertListProps): ReactElement {
+export function ShortageList({ searchText, branchId }: AlertListProps): ReactElement {
   const { t } = useTranslation('stock');
   const { formatQuantity } = useFormat();
   return (
     <PagedList
-      query={usePagedQuery(listShortages, { searchText })}
+      query={usePagedQuery(listShortages, { searchText, branchId })}
       getKey={(row) => row.itemId}
       renderRow={(row) => (
         <ItemQuantityListRow
@@ -77,7 +78,7 @@ export function ShortageList({ searchText }: AlertListProps): ReactElement {
   );
 }
 
-export function ExpiryList({ status, searchText }: AlertListProps & { status: ExpiryStatus }): ReactElement {
+export function ExpiryList({ status, searchText, branchId }: AlertListProps & { status: ExpiryStatus }): ReactElement {
   const { t } = useTranslation('stock');
   const navigation = useAppNavigation();
   const { formatBatch, findWarehouseName } = useStockFormat();
@@ -87,7 +88,7 @@ export function ExpiryList({ status, searchText }: AlertListProps & { status: Ex
   return (
     <>
       <PagedList
-        query={usePagedQuery(listExpiringBatches, { status, searchText })}
+        query={usePagedQuery(listExpiringBatches, { status, searchText, branchId })}
         header={status === 'nearExpiry' && <NearExpiryPeriod />}
         getKey={(row) => `${row.itemId}|${row.warehouseId}|${getBatchKey(row)}`}
         renderRow={(row) => (

@@ -1,6 +1,7 @@
 import { getStockAlertCounts, VIEW_REORDER } from '@retail/core/services/stock';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BranchFilter } from '../../../components/BranchFilter';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/OptionSheet';
@@ -52,7 +53,8 @@ export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlert
   const isNarrow = useIsNarrowScreen();
   const [list, setList] = useState(route.params?.list ?? 'shortages');
   const [searchText, setSearchText] = useState('');
-  const { data: counts } = useServiceQuery(getStockAlertCounts, undefined);
+  const [branchId, setBranchId] = useState(route.params?.branchId);
+  const { data: counts } = useServiceQuery(getStockAlertCounts, { branchId });
 
   function renderFooter(): ReactNode {
     if (list === 'expired' && canManage && counts?.expired) return <ExpiredFooter />;
@@ -71,9 +73,10 @@ export function StockAlertsScreen({ navigation, route }: ScreenProps<'StockAlert
         value={list}
         onChange={setList}
       />
-      {list === 'shortages' && <ShortageList searchText={searchText} />}
-      {list === 'nearExpiry' && <ExpiryList status="nearExpiry" searchText={searchText} />}
-      {list === 'expired' && <ExpiryList status="expired" searchText={searchText} />}
+      {list !== 'slowMoving' && <BranchFilter value={branchId} onChange={setBranchId} />}
+      {list === 'shortages' && <ShortageList searchText={searchText} branchId={branchId} />}
+      {list === 'nearExpiry' && <ExpiryList status="nearExpiry" searchText={searchText} branchId={branchId} />}
+      {list === 'expired' && <ExpiryList status="expired" searchText={searchText} branchId={branchId} />}
       {list === 'slowMoving' && <SlowMovingList searchText={searchText} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { MAIN_WAREHOUSE_ID, type Warehouse } from '@retail/core/domain';
+import { MAIN_WAREHOUSE_ID, type Device, type Warehouse } from '@retail/core/domain';
 import {
   deleteWarehouse,
   listWarehouses,
@@ -6,6 +6,7 @@ import {
   setDefaultWarehouse,
   type WarehouseSummary,
 } from '@retail/core/services/warehouses';
+import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../../components/Badge';
@@ -22,6 +23,7 @@ import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { useSessionState } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
+import { DeviceAssignment } from './DeviceAssignment';
 
 function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
@@ -37,7 +39,14 @@ function WarehouseNameSheet({ warehouse, onDismiss }: { warehouse?: Warehouse; o
   );
 }
 
-function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; onDismiss: () => void }): ReactElement {
+interface WarehouseActionSheetProps {
+  warehouse: Warehouse;
+  /** Those of the whole shop. */
+  devices: Device[];
+  onDismiss: () => void;
+}
+
+function WarehouseActionSheet({ warehouse, devices, onDismiss }: WarehouseActionSheetProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { device } = useSessionState();
   const navigation = useAppNavigation();
@@ -65,7 +74,7 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
             onPress={() => restoreCommand.runCommand({ id, name })}
           />
         )}
-        {!isDeleted && id !== device.warehouseId && (
+        {!isDeleted && devices.length <= 1 && id !== device.warehouseId && (
           <ListRow
             title={t('warehouses.makeDefault')}
             subtitle={t('warehouses.makeDefaultHint')}
@@ -83,6 +92,9 @@ function WarehouseActionSheet({ warehouse, onDismiss }: { warehouse: Warehouse; 
           />
         )}
       </CardList>
+      {!isDeleted && devices.length > 1 && (
+        <DeviceAssignment warehouse={warehouse} devices={devices} onAssigned={onDismiss} />
+      )}
     </Sheet>
   );
 }
@@ -93,14 +105,21 @@ export function WarehousesScreen(): ReactElement {
   const { getWarehouseName } = useFormat();
   const [isAdding, setIsAdding] = useState(false);
   const [selectedWarehouse, setSelectedWarehouse] = useState<Warehouse | null>(null);
+  const query = useServiceQuery(listWarehouses, undefined);
+  const shopDevices = query.data?.flatMap((summary) => summary.devices) ?? [];
 
-  function renderRow({ warehouse, itemCount }: WarehouseSummary): ReactElement {
+  function renderRow({ warehouse, itemCount, devices }: WarehouseSummary): ReactElement {
     return (
       <ListRow
         key={warehouse.id}
         title={getWarehouseName(warehouse)}
         boldTitle
-        subtitle={t('itemCount', { count: itemCount })}
+        subtitle={compact([
+          t('itemCount', { count: itemCount }),
+          shopDevices.length > 1 &&
+            devices.length > 0 &&
+            t('branches.devices', { codes: devices.map(({ code }) => code).join(' · ') }),
+        ]).join('\n')}
         icon="warehouse"
         showsChevron
         onPress={() => setSelectedWarehouse(warehouse)}
@@ -117,12 +136,14 @@ export function WarehousesScreen(): ReactElement {
       footer={<Button icon="plus" label={t('warehouses.add')} onPress={() => setIsAdding(true)} />}
     >
       {warehouses.length === 1 && <Banner message={t('warehouses.singleHint')} />}
-      <QueryView query={useServiceQuery(listWarehouses, undefined)}>
-        {(summaries) => <CardList>{summaries.map(renderRow)}</CardList>}
-      </QueryView>
+      <QueryView query={query}>{(summaries) => <CardList>{summaries.map(renderRow)}</CardList>}</QueryView>
       {isAdding && <WarehouseNameSheet onDismiss={() => setIsAdding(false)} />}
       {selectedWarehouse && (
-        <WarehouseActionSheet warehouse={selectedWarehouse} onDismiss={() => setSelectedWarehouse(null)} />
+        <WarehouseActionSheet
+          warehouse={selectedWarehouse}
+          devices={shopDevices}
+          onDismiss={() => setSelectedWarehouse(null)}
+        />
       )}
     </Screen>
   );

@@ -18,6 +18,7 @@ export const printText: typeof en.printText = {
   },
   marks: { voided: 'مستند ملغى', duplicate: 'مكرر وغير محتسب', copy: 'نسخة', openShift: 'الوردية ما زالت مفتوحة' },
   number: 'الرقم',
+  branch: 'الفرع',
   date: 'التاريخ',
   beforeNoon: 'ص',
   afterNoon: 'م',

@@ -16,6 +16,7 @@ export const printText = {
   },
   marks: { voided: 'VOID', duplicate: 'DUPLICATE, NOT COUNTED', copy: 'COPY', openShift: 'SHIFT STILL OPEN' },
   number: 'Number',
+  branch: 'Branch',
   date: 'Date',
   beforeNoon: 'AM',
   afterNoon: 'PM',

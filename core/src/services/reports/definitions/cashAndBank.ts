@@ -3,12 +3,13 @@ import type { ReportDefinition } from '../reportDefinition';
 import { appendCurrencyTotals } from '../reportRows';
 import { findBookTotals, listBooks } from './moneyBooks';
 
-const AMOUNT_COLUMNS = ['openingBalance', 'received', 'paid', 'balance'] as const;
+const AMOUNT_COLUMNS = ['openingBalance', 'received', 'paid', 'movedWithDevice', 'balance'] as const;
 
 export const cashAndBank: ReportDefinition = {
   columns: ['account', 'currency', ...AMOUNT_COLUMNS],
   valueColumn: 'balance',
   rowCurrencyColumns: AMOUNT_COLUMNS,
+  branchColumns: ['movedWithDevice'],
   usesSnapshot: true,
   async loadContent(context) {
     const rows: ReportRow[] = [];

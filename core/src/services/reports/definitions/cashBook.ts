@@ -2,7 +2,7 @@ import type { ReportRow } from '../../../domain/reports';
 import { ENTRY_KEY_COLUMNS, getEntrySortKey } from '../../documents';
 import { buildPage, buildRangeCursorFilter, PAGE_LIMIT, type Page } from '../../framework';
 import type { ReportContext, ReportCursor, ReportDefinition, RowSearch } from '../reportDefinition';
-import { buildBookFilter, findOpeningBalance, listBooks, type MoneyBook } from './moneyBooks';
+import { buildBookFilter, findStartBalance, listBooks, type MoneyBook } from './moneyBooks';
 import { buildEntryRow, ENTRY_COLUMNS, selectReportLines, type ReportLine } from './reportLines';
 
 async function loadEntries(
@@ -29,13 +29,17 @@ async function loadBookPage(
   { cursor, searchText = '' }: RowSearch,
 ): Promise<Page<ReportRow, ReportCursor>> {
   const bookCells = { account: book.accountName, currency: book.currency };
+  const balanceLabels = {
+    openingBalance: context.t(book.arrivalTime ? 'lines.arrivedWithDevice' : 'lines.openingBalance'),
+    closingBalance: context.t(book.departureTime ? 'lines.leftWithDevice' : 'lines.closingBalance'),
+  };
   const buildBalanceRow = (id: 'openingBalance' | 'closingBalance', balance: number): ReportRow => ({
     id: `${book.id}:${id}`,
     emphasis: id === 'openingBalance' ? 'subtotal' : 'total',
-    cells: { ...bookCells, document: context.t(`lines.${id}`), balance },
+    cells: { ...bookCells, document: balanceLabels[id], balance },
   });
 
-  const startBalance = cursor?.runningBalance ?? (await findOpeningBalance(context, book));
+  const startBalance = cursor?.runningBalance ?? (await findStartBalance(context, book));
   if (startBalance === null) return { rows: [], nextCursor: null };
   const entries = await loadEntries(context, book, { cursor, searchText });
   // A search skips entries, so its rows have no running balance.

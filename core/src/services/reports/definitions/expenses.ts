@@ -1,4 +1,6 @@
 import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { buildBranchFilter } from '../../../database';
 import { calculatePercentTenths } from '../../../domain/reports';
 import { getAccountTotals } from '../../ledger';
 import type { ReportDefinition } from '../reportDefinition';
@@ -11,16 +13,22 @@ export const expenses: ReportDefinition = {
   trend: {
     getLabel: (t) => t('accounts.expenses'),
     isRiseFavorable: false,
-    loadAmount: async ({ db }, range) => (await getAccountTotals(db, range)).expenses,
+    loadAmount: async ({ db, branch }, range) => (await getAccountTotals(db, range, branch)).expenses,
   },
   async loadContent(context) {
-    const { db, range, t } = context;
+    const { db, range, branch, t } = context;
+    const branchDocument = db
+      .selectFrom('documents')
+      .select('id')
+      .where('id', '=', sql.ref<string>('journal_lines.documentId'))
+      .where(buildBranchFilter(branch));
     const categories = await db
       .selectFrom('journal_lines')
       .select(['subledgerId', selectRecordName('subledgerId').as('name')])
       .select(({ fn }) => fn.sum<number>('baseAmount').as('amount'))
       .where('account', '=', 'expenses')
       .where(buildDateFilter(range))
+      .$if(branch !== null, (query) => query.where((builder) => builder.exists(branchDocument)))
       .groupBy('subledgerId')
       .orderBy('amount', 'desc')
       .execute();

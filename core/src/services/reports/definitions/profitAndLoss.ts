@@ -15,8 +15,8 @@ export const profitAndLoss: ReportDefinition = {
   isComparable: true,
   costSource: 'sales',
   trend: buildCreditTrend(PROFIT_ACCOUNTS, (t) => t('lines.netProfit')),
-  async loadContent({ db, range, t }) {
-    const totals = await getAccountTotals(db, range);
+  async loadContent({ db, range, branch, t }) {
+    const totals = await getAccountTotals(db, range, branch);
     const buildAccountRow = (account: LedgerAccount): ReportRow => ({
       id: account,
       cells: { line: t(`accounts.${account}`), amount: negate(totals[account]) },

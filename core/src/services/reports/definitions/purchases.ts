@@ -1,14 +1,14 @@
 import { sql, type SqlBool } from 'kysely';
-import type { Db } from '../../../database';
-import { PURCHASE_TYPES, RETURN_TYPES, type DateRange } from '../../../domain';
-import type { ReportDefinition } from '../reportDefinition';
+import { buildBranchFilter } from '../../../database';
+import { PURCHASE_TYPES, RETURN_TYPES } from '../../../domain';
+import type { ReportContext, ReportDefinition } from '../reportDefinition';
 import { appendTotal, buildDateFilter, buildDocumentsTarget, selectRecordName } from '../reportRows';
 
 const SUMMED_COLUMNS = ['invoiceCount', 'purchases', 'returns', 'vat', 'total'] as const;
 const IS_RETURN = sql<SqlBool>`type IN (${sql.join(RETURN_TYPES.map((type) => sql.lit(type)))})`;
 const NET_TOTAL = sql<number>`coalesce(sum(iif(${IS_RETURN}, -baseTotal, baseTotal)), 0)`;
 
-function listSupplierTotals(db: Db, range: DateRange) {
+function listSupplierTotals({ db, range, branch }: ReportContext) {
   // `vat` is the debit on input VAT, so it is negative on a return.
   const invoices = db
     .selectFrom('documents')
@@ -25,6 +25,7 @@ function listSupplierTotals(db: Db, range: DateRange) {
     )
     .where('type', 'in', PURCHASE_TYPES)
     .where(buildDateFilter(range))
+    .where(buildBranchFilter(branch))
     .where('status', '=', sql.lit('effective'));
   return db
     .selectFrom(invoices.as('invoice'))
@@ -51,19 +52,20 @@ export const purchases: ReportDefinition = {
   trend: {
     getLabel: (t) => t('lines.netPurchases'),
     isRiseFavorable: false,
-    async loadAmount({ db }, range) {
+    async loadAmount({ db, branch }, range) {
       const { total } = await db
         .selectFrom('daily_document_totals')
         .select(NET_TOTAL.as('total'))
         .where(buildDateFilter(range))
+        .where(buildBranchFilter(branch))
         .where('type', 'in', PURCHASE_TYPES)
         .executeTakeFirstOrThrow();
       return total;
     },
   },
   async loadContent(context) {
-    const { db, range, t } = context;
-    const suppliers = await listSupplierTotals(db, range);
+    const { range, t } = context;
+    const suppliers = await listSupplierTotals(context);
     const rows = suppliers.map(({ partyId, name, ...totals }) => ({
       id: partyId ?? '',
       cells: { supplier: name ?? t(`lines.${partyId ? 'unknownRecord' : 'noSupplier'}`), ...totals },

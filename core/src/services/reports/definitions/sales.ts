@@ -49,9 +49,9 @@ async function loadCostAdjustmentRows(
   titleColumn: ColumnKey,
   salesRows: ReportRow[],
 ): Promise<ReportRow[]> {
-  const { db, range, t } = context;
+  const { db, range, branch, t } = context;
   if (context.groupId !== undefined || !hasPermission(context.user, 'costs.view')) return [];
-  const cost = (await getAccountTotals(db, range)).costOfGoodsSold - sumColumn(salesRows, 'cost');
+  const cost = (await getAccountTotals(db, range, branch)).costOfGoodsSold - sumColumn(salesRows, 'cost');
   const target = buildDocumentsTarget({
     range,
     account: 'costOfGoodsSold',
@@ -93,14 +93,14 @@ function defineSalesReport(dimension: SalesDimension): ReportDefinition {
 export const salesByDay = defineSalesReport({
   titleColumn: 'date',
   detailColumns: INVOICE_COLUMNS,
-  selectTotals: ({ db, range }) => selectDailySales(db, range),
+  selectTotals: selectDailySales,
   buildTarget: (_context, { id: date }) => buildDocumentsTarget({ types: SALE_TYPES, range: { from: date, to: date } }),
 });
 
 export const salesByItem = defineSalesReport({
   titleColumn: 'item',
   detailColumns: ['quantity', 'unit'],
-  selectTotals: ({ db, range, groupId }) => selectItemSales(db, range, groupId),
+  selectTotals: selectItemSales,
   // Invoices are found by their stock moves, and a service has none.
   buildTarget: ({ range }, { id: itemId, isService }) =>
     isService ? { kind: 'item', itemId } : buildDocumentsTarget({ types: SALE_TYPES, range, itemId }),
@@ -110,7 +110,7 @@ export const salesByGroup = defineSalesReport({
   titleColumn: 'group',
   detailColumns: [],
   defaultName: 'noGroup',
-  selectTotals: ({ db, range }) => selectGroupSales(db, range),
+  selectTotals: selectGroupSales,
   buildTarget: ({ range }, { id: groupId }) => ({
     kind: 'report',
     selection: { name: 'sales-by-item', range, groupId },
@@ -121,7 +121,7 @@ export const salesByCustomer = defineSalesReport({
   titleColumn: 'customer',
   detailColumns: INVOICE_COLUMNS,
   defaultName: 'walkInCustomers',
-  selectTotals: ({ db, range }) => selectInvoiceSales(db, range, 'partyId'),
+  selectTotals: (context) => selectInvoiceSales(context, 'partyId'),
   buildTarget: ({ range }, { id: partyId }) =>
     buildDocumentsTarget({ types: SALE_TYPES, range, partyId: partyId || null }),
 });
@@ -129,6 +129,6 @@ export const salesByCustomer = defineSalesReport({
 export const salesByCashier = defineSalesReport({
   titleColumn: 'cashier',
   detailColumns: INVOICE_COLUMNS,
-  selectTotals: ({ db, range }) => selectInvoiceSales(db, range, 'userId'),
+  selectTotals: (context) => selectInvoiceSales(context, 'userId'),
   buildTarget: ({ range }, { id: userId }) => buildDocumentsTarget({ types: SALE_TYPES, range, userId }),
 });

@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
-import { createJsonFieldSelector, type Db } from '../../../database';
-import { SALE_INVOICE_TYPES, type DateRange, type ItemGroup } from '../../../domain';
+import { buildBranchFilter, createJsonFieldSelector, type Db } from '../../../database';
+import { SALE_INVOICE_TYPES, type ItemGroup } from '../../../domain';
+import type { ReportContext } from '../reportDefinition';
 import { buildDateFilter, selectRecordName } from '../reportRows';
 
 const selectGroupField = createJsonFieldSelector<ItemGroup>('master_data.data');
@@ -19,7 +20,7 @@ export interface SalesTotals {
   isService?: number | null;
 }
 
-export function selectDailySales(db: Db, range: DateRange): Expression<SalesTotals> {
+export function selectDailySales({ db, range, branch }: ReportContext): Expression<SalesTotals> {
   return db
     .selectFrom('daily_account_totals as totals')
     .select(['businessDate as id', 'businessDate as name'])
@@ -32,10 +33,12 @@ export function selectDailySales(db: Db, range: DateRange): Expression<SalesTota
         .select(({ fn }) => fn.coalesce(fn.sum<number | null>('documentCount'), sql.lit(0)).as('invoiceCount'))
         .whereRef('businessDate', '=', 'totals.businessDate')
         .where('type', 'in', SALE_INVOICE_TYPES)
+        .where(buildBranchFilter(branch))
         .$asScalar()
         .as('invoiceCount'),
     ])
     .where(buildDateFilter(range))
+    .where(buildBranchFilter(branch))
     .where('account', 'in', ['sales', 'salesReturns', 'costOfGoodsSold'])
     .groupBy('businessDate')
     .orderBy('businessDate', 'desc');
@@ -52,7 +55,7 @@ function selectActiveGroupId(db: Db) {
 }
 
 /** One row for each item sold in `range`. Its columns from `items` are null until the item has synced. */
-function selectSoldItems(db: Db, range: DateRange) {
+function selectSoldItems({ db, range, branch }: ReportContext) {
   const itemSales = db
     .selectFrom('daily_item_sales')
     .select(({ fn }) => [
@@ -62,12 +65,14 @@ function selectSoldItems(db: Db, range: DateRange) {
       fn.sum<number>('cost').as('cost'),
     ])
     .where(buildDateFilter(range))
+    .where(buildBranchFilter(branch))
     .groupBy('itemId');
   return db.selectFrom(itemSales.as('sales')).leftJoin('items', 'items.id', 'itemId');
 }
 
-export function selectItemSales(db: Db, range: DateRange, groupId: string | undefined): Expression<SalesTotals> {
-  const query = selectSoldItems(db, range)
+export function selectItemSales(context: ReportContext): Expression<SalesTotals> {
+  const { db, groupId } = context;
+  const query = selectSoldItems(context)
     .select(['itemId as id', 'name', 'isService', 'quantity', 'netSales', 'cost'])
     .select(({ fn }) => fn.coalesce('baseUnitName', sql.val('')).as('unit'))
     .orderBy('netSales', 'desc')
@@ -75,8 +80,9 @@ export function selectItemSales(db: Db, range: DateRange, groupId: string | unde
   return groupId === undefined ? query : query.where(selectActiveGroupId(db), '=', groupId);
 }
 
-export function selectGroupSales(db: Db, range: DateRange): Expression<SalesTotals> {
-  const soldItems = selectSoldItems(db, range).select([selectActiveGroupId(db).as('groupId'), 'netSales', 'cost']);
+export function selectGroupSales(context: ReportContext): Expression<SalesTotals> {
+  const { db } = context;
+  const soldItems = selectSoldItems(context).select([selectActiveGroupId(db).as('groupId'), 'netSales', 'cost']);
   return db
     .selectFrom(soldItems.as('item'))
     .select(['groupId as id', selectRecordName('groupId').as('name')])
@@ -85,7 +91,10 @@ export function selectGroupSales(db: Db, range: DateRange): Expression<SalesTota
     .orderBy('netSales', 'desc');
 }
 
-export function selectInvoiceSales(db: Db, range: DateRange, idColumn: 'partyId' | 'userId'): Expression<SalesTotals> {
+export function selectInvoiceSales(
+  { db, range, branch }: ReportContext,
+  idColumn: 'partyId' | 'userId',
+): Expression<SalesTotals> {
   return db
     .selectFrom('daily_sale_totals')
     .select((builder) => [
@@ -97,6 +106,7 @@ export function selectInvoiceSales(db: Db, range: DateRange, idColumn: 'partyId'
       builder.fn.sum<number>('cost').as('cost'),
     ])
     .where(buildDateFilter(range))
+    .where(buildBranchFilter(branch))
     .groupBy(idColumn)
     .orderBy('netSales', 'desc');
 }

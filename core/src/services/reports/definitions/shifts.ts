@@ -47,7 +47,9 @@ export const shifts: ReportDefinition = {
   valueColumn: 'sales',
   rowCurrencyColumns: CASH_COLUMNS,
   async loadContent(context) {
-    const periodShifts = await collectPages((cursor) => loadShifts(context, { cursor, range: context.range }));
+    const periodShifts = await collectPages((cursor) =>
+      loadShifts(context, { cursor, range: context.range, branchId: context.branchId }),
+    );
     const closingCounts = periodShifts.flatMap(({ restatedCounts }) => restatedCounts);
     const rows = periodShifts.flatMap((shift) => buildShiftRows(context, shift));
     return {

@@ -1,11 +1,12 @@
 import { expressionBuilder, sql } from 'kysely';
 import type { Tables } from '../../../database';
-import { ALL_DATES, prorate, type IsoDate } from '../../../domain';
+import { ALL_DATES, prorate, type Branch, type IsoDate } from '../../../domain';
 import { getCellNumber, type DrillDownTarget, type ReportCells, type ReportRow } from '../../../domain/reports';
-import { selectShortages, selectSlowMovingItems, type ItemQuantityRow } from '../../stock';
+import { selectShortages, selectSlowMovingItems, type ItemQuantityRow, type SlowMovingItem } from '../../stock';
 import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
+import { getBranchShare, selectBranchQuantities, sortStockedShares, type StockShare } from './branchStock';
 
 type ItemStock = Omit<ItemQuantityRow, 'searchText'>;
 
@@ -30,7 +31,10 @@ function addTotalValue(
 }
 
 /** An item's `column` at the end of `date`, for a query on `item_balances`. It is null before the item's first move. */
-function selectBalanceOnDate(column: 'balanceThousandths' | 'balanceValue', date: IsoDate) {
+function selectBalanceOnDate(
+  column: 'balanceThousandths' | 'balanceValue' | 'averageValue' | 'averageThousandths',
+  date: IsoDate,
+) {
   const builder = expressionBuilder<Tables, 'item_balances'>();
   const pastBalance = builder
     .selectFrom('stock_moves')
@@ -62,15 +66,33 @@ function selectItemValues({ db, range, t }: ReportContext) {
             ]),
       )
       .selectFrom('balances')
-      .leftJoin('items', 'items.id', 'itemId')
+      .leftJoin('items', 'items.id', 'balances.itemId')
       .selectAll('balances')
       .select(({ fn }) => [
         fn.coalesce('name', sql.val(t('lines.unknownRecord'))).as('itemName'),
         fn.coalesce('baseUnitName', sql.val('')).as('unitName'),
       ])
-      .where('quantityThousandths', '<>', 0)
       .orderBy('stockValue', 'desc')
   );
+}
+
+function buildValuationRow(item: ItemStock & StockShare): ReportRow {
+  const { stockValue, quantityThousandths } = item;
+  return buildItemRow(item, { averageCost: prorate(stockValue, 1000, quantityThousandths), stockValue });
+}
+
+async function loadBranchValuationRows(context: ReportContext, branch: Branch): Promise<ReportRow[]> {
+  const { db, range } = context;
+  const query = selectItemValues(context)
+    .innerJoin('item_balances', 'item_balances.itemId', 'balances.itemId')
+    .where('quantityThousandths', 'is not', null)
+    .select([
+      selectBalanceOnDate('averageValue', range.to).as('averageValue'),
+      selectBalanceOnDate('averageThousandths', range.to).as('averageThousandths'),
+      selectBranchQuantities(branch, range.to).as('branchQuantities'),
+    ]);
+  const shares = await loadInBatches(db, query, (item) => ({ ...item, ...getBranchShare(item, branch) }));
+  return sortStockedShares(shares).map(buildValuationRow);
 }
 
 export const stockValuation: ReportDefinition = {
@@ -79,12 +101,13 @@ export const stockValuation: ReportDefinition = {
   costSource: 'stock',
   usesSnapshot: true,
   async loadContent(context) {
-    const { db, range } = context;
-    const rows = await loadInBatches(db, selectItemValues(context), (item) =>
-      buildItemRow(item, {
-        averageCost: prorate(item.stockValue, 1000, item.quantityThousandths),
-        stockValue: item.stockValue,
-      }),
+    const { db, range, branch } = context;
+    // A transfer posts nothing to the inventory account, so no list of documents adds up to the stock of a branch.
+    if (branch) return addTotalValue(context, await loadBranchValuationRows(context, branch));
+    const rows = await loadInBatches(
+      db,
+      selectItemValues(context).where('quantityThousandths', '<>', 0),
+      buildValuationRow,
     );
     const history = { from: ALL_DATES.from, to: range.to };
     return addTotalValue(context, rows, buildDocumentsTarget({ account: 'inventory', range: history }));
@@ -95,7 +118,7 @@ export const shortages: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'minimumQuantity', 'shortfall'],
   usesSnapshot: true,
   async loadContent(context) {
-    const query = selectShortages(context);
+    const query = selectShortages(context, { branch: context.branch });
     return {
       rows: await loadInBatches(context.db, query, (item) =>
         buildItemRow(item, {
@@ -107,15 +130,25 @@ export const shortages: ReportDefinition = {
   },
 };
 
+function buildSlowMovingRow(item: SlowMovingItem, stockValue: number): ReportRow {
+  return buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue });
+}
+
+/** A branch has its share of the items that no branch has sold. */
+async function loadSlowMovingRows(context: ReportContext): Promise<ReportRow[]> {
+  const { db, branch } = context;
+  const query = selectSlowMovingItems(context).orderBy('value', 'desc').orderBy('searchText').orderBy('items.id');
+  if (!branch) return loadInBatches(db, query, (item) => buildSlowMovingRow(item, item.value ?? 0));
+  const branchQuery = query
+    .select(['balanceValue as stockValue', 'averageValue', 'averageThousandths'])
+    .select(selectBranchQuantities(branch, ALL_DATES.to).as('branchQuantities'));
+  const shares = await loadInBatches(db, branchQuery, (item) => ({ ...item, ...getBranchShare(item, branch) }));
+  return sortStockedShares(shares).map((share) => buildSlowMovingRow(share, share.stockValue));
+}
+
 export const slowMovingStock: ReportDefinition = {
   columns: ['item', 'quantity', 'unit', 'lastSaleDate', 'stockValue'],
   valueColumn: 'stockValue',
   usesSnapshot: true,
-  async loadContent(context) {
-    const query = selectSlowMovingItems(context).orderBy('value', 'desc').orderBy('searchText').orderBy('items.id');
-    const rows = await loadInBatches(context.db, query, (item) =>
-      buildItemRow(item, { lastSaleDate: item.lastSaleDate ?? undefined, stockValue: item.value ?? 0 }),
-    );
-    return addTotalValue(context, rows);
-  },
+  loadContent: async (context) => addTotalValue(context, await loadSlowMovingRows(context)),
 };
