@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, uniqBy, intersection } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import {
   compareMoveTimes,
@@ -153,20 +153,23 @@ export async function loadSourceMoves(
   return sourceMoves;
 }
 
-/** Those of `lotNumbers` that the item received before `history.startTime`. */
+/** Those of `lotKeys` that the item received before `history.startTime`. A key is a lot number, or else an expiry date. */
 export async function loadReceivedLots(
   db: Db,
   { itemId, startTime }: StockHistory,
-  lotNumbers: readonly string[],
+  lotKeys: readonly string[],
 ): Promise<string[]> {
-  if (lotNumbers.length === 0) return [];
+  if (lotKeys.length === 0) return [];
   const rows = await db
     .selectFrom('lot_receipts')
-    .select('lotNumber')
+    .select(['lotNumber', 'expiryDate'])
     .distinct()
-    .where('lotNumber', 'in', toSqlList(lotNumbers))
+    .where('lotNumber', 'in', toSqlList(['', ...lotKeys]))
     .where('itemId', '=', itemId)
     .where(compareToMoveTime('<', startTime))
     .execute();
-  return rows.map(({ lotNumber }) => lotNumber);
+  return intersection(
+    lotKeys,
+    rows.map(({ lotNumber, expiryDate }) => lotNumber || expiryDate),
+  );
 }

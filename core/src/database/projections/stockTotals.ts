@@ -29,7 +29,7 @@ function addMoveTotals({ totals, moveSales, baseCurrency }: ProjectionBatch, mov
   for (const { lotNumber, expiryDate, quantityThousandths } of move.batchChanges) {
     const batch = { itemId, lotNumber, expiryDate: expiryDate ?? '', quantityThousandths };
     totals.addRow('batch_balances', sign, { warehouseId, ...batch });
-    if (lotNumber !== '' && quantityThousandths > 0)
+    if ((lotNumber !== '' || expiryDate !== null) && quantityThousandths > 0)
       totals.addRow('lot_receipts', sign, { businessDate, hlc, ...batch });
   }
 }

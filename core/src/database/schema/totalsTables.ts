@@ -86,7 +86,7 @@ export const TOTALS_TABLES = {
       batch_balances_by_expiry: `(expiryDate, quantityThousandths) WHERE expiryDate <> ''`,
     },
   },
-  /** The inbound quantities of batches that have a lot number. They stay after the batch is sold out. */
+  /** The inbound quantities of batches that have a lot number or an expiry. They stay after the batch is sold out. */
   lot_receipts: {
     key: { lotNumber: text(), itemId: text(), expiryDate: BATCH_COLUMNS.expiryDate, businessDate, hlc: integer() },
     values: { quantityThousandths: integer() },

@@ -1,7 +1,7 @@
 import { unionBy, uniqBy } from 'es-toolkit';
 import { getBatchKey } from '../batches';
 import type { Currency, Item, ItemUnit, ShopSettings } from '../masterData';
-import { toMajorUnits, type CurrencyScale } from '../values';
+import { toMajorUnits, type CurrencyScale, type IsoDate } from '../values';
 import type { Discount } from './calculateInvoiceTotals';
 import type { Invoice, InvoiceLine } from './invoice';
 
@@ -41,6 +41,11 @@ export function applyOriginalVat<Settings extends Pick<ShopSettings, 'vatRate' |
   if (!original) return settings;
   const { vatRate } = original.lines.find(({ taxClass }) => taxClass === 'standard') ?? settings;
   return { ...settings, vatRate, pricesIncludeVat: original.pricesIncludeVat };
+}
+
+/** `original`, if an invoice of `businessDate` keeps its exchange rates. On another date it takes that date's. */
+export function findRateSource(original: Invoice | null | undefined, businessDate: IsoDate | null): Invoice | null {
+  return original?.businessDate === businessDate ? original : null;
 }
 
 /** `currency` at the rate of `original`. For a currency that only a payment has, that payment's amounts give the rate. */

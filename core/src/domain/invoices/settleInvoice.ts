@@ -3,6 +3,7 @@ import { BusinessRuleError } from '../errors';
 import type { Currency } from '../masterData';
 import { convertAmount, formatAmount, negate, roundToIncrement } from '../values';
 import type { Invoice, InvoicePayment } from './invoice';
+import { applyOriginalRate } from './originalInvoice';
 import { listEnteredPayments, type EnteredPayment, type PaymentMethod } from './originalPayments';
 
 export interface PaymentPart {
@@ -110,13 +111,16 @@ function repeatsPayment(part: PaymentPart, entered: EnteredPayment): boolean {
   return amount === entered.amount && (entered.changeCurrency ?? changeCurrency.id) === changeCurrency.id;
 }
 
-/** True if the same total is paid in the same way as in `original`. Its rounding then holds, whatever has changed since. */
-function repeatsSettlement({ total, currency, parts }: SettlementInput, original: Invoice): boolean {
+/** True if the same total is paid in the same way and at the same rates as in `original`. Its rounding then holds. */
+function repeatsSettlement({ total, currency, baseCurrency, parts }: SettlementInput, original: Invoice): boolean {
+  const hasOriginalRate = (other: Currency): boolean =>
+    isEqual(other, applyOriginalRate(other, original, baseCurrency));
   const enteredPayments = listEnteredPayments(original);
   return (
     total === original.total &&
     currency.id === original.currency &&
     isEqual(currency.exchangeRate, original.exchangeRate) &&
+    parts.every((part) => hasOriginalRate(part.currency)) &&
     parts.length === enteredPayments.length &&
     enteredPayments.every((entered) => parts.some((part) => repeatsPayment(part, entered)))
   );

@@ -86,5 +86,7 @@ export function editCartDetails(
   today: IsoDate,
 ): Cart {
   if (businessDate !== null && businessDate > today) throw new BusinessRuleError('futureDate', {}, 'businessDate');
+  // A correction compares its date with its original's, so it needs one even today.
+  if (cart.original) return { ...cart, businessDate: businessDate ?? today, note };
   return { ...cart, businessDate: businessDate === today ? null : businessDate, note };
 }

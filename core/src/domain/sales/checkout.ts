@@ -1,5 +1,5 @@
 import { BusinessRuleError } from '../errors';
-import { applyOriginalRate, listEnteredPayments } from '../invoices';
+import { applyOriginalRate, findRateSource, listEnteredPayments } from '../invoices';
 import type { Currency } from '../masterData';
 import { toMajorUnits } from '../values';
 import type { Cart, CartSettings } from './cart';
@@ -39,7 +39,7 @@ export function buildCheckoutTerms(
   const baseCurrency = settings.getCurrency(settings.baseCurrency);
   const currencies = datedCurrencies
     .filter(({ isDeleted }) => !isDeleted)
-    .map((currency) => applyOriginalRate(currency, original, baseCurrency));
+    .map((currency) => applyOriginalRate(currency, findRateSource(original, cart.businessDate), baseCurrency));
   const currency = currencies.find(({ id }) => id === cart.currency) ?? settings.getCurrency(cart.currency);
   const payable = { total: calculateCartTotals(cart, settings).total, currency, baseCurrency, original };
   return { payable, currencies, originalTenders: listOriginalTenders(payable, currencies) };

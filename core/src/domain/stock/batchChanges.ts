@@ -21,8 +21,19 @@ export interface BatchContext {
   amendments: readonly StockAmendment[];
   /** Include the moves of the same document. */
   otherMoves: readonly OrderedStockMove[];
-  /** The lots that the item has received before the move. */
+  /** The `getLotKey` of the batches that the item has received before the move. */
   receivedLots: ReadonlySet<string>;
+}
+
+/** What tells one delivery of an item from another: its lot number, or else its expiry. Empty for untracked goods. */
+export function getLotKey({ lotNumber, expiryDate }: BatchIdentity): string {
+  return lotNumber || (expiryDate ?? '');
+}
+
+/** A scanned pack of a lot that was never received is from a purchase that has yet to be entered. */
+function awaitsReceipt(batch: BatchIdentity, receivedLots: BatchContext['receivedLots']): boolean {
+  const lotKey = getLotKey(batch);
+  return lotKey !== '' && !receivedLots.has(lotKey);
 }
 
 function buildChange({ lotNumber, expiryDate }: BatchIdentity, quantityThousandths: number): BatchQuantity {
@@ -49,9 +60,7 @@ function deriveIssueChanges(
   if (findQuantity(batches, move) >= quantityThousandths) return [buildChange(move, move.quantityThousandths)];
 
   const correctedBatch = getCorrectedBatch(move, amendments);
-  // A scanned pack of a lot that was never received is from a purchase that has yet to be entered.
-  const awaitsReceipt = correctedBatch.lotNumber !== '' && !receivedLots.has(correctedBatch.lotNumber);
-  const substitutesLots = MOVE_RULES[move.kind].substitutesLots && !awaitsReceipt;
+  const substitutesLots = MOVE_RULES[move.kind].substitutesLots && !awaitsReceipt(correctedBatch, receivedLots);
   const candidates = batches.filter(
     (batch) =>
       batch.quantityThousandths > 0 &&
@@ -74,16 +83,17 @@ function deriveIssueChanges(
 function deriveReceiptChanges(
   batches: readonly BatchQuantity[],
   move: OrderedStockMove,
-  otherMoves: readonly OrderedStockMove[],
+  { otherMoves, receivedLots }: BatchContext,
 ): BatchQuantity[] {
   const receipt = buildChange(move, move.quantityThousandths);
+  const { settlesOtherLots } = MOVE_RULES[move.kind];
   const isReceivedByDocument = (batch: BatchIdentity): boolean =>
     otherMoves.some(
       (other) => other.documentId === move.documentId && other.quantityThousandths > 0 && isSameBatch(other, batch),
     );
   const deficits = batches
     .filter((batch) => batch.quantityThousandths < 0 && !isSameBatch(batch, move) && !isReceivedByDocument(batch))
-    .filter((batch) => MOVE_RULES[move.kind].settlesOtherLots || canBeSameGoods(batch, move))
+    .filter((batch) => canBeSameGoods(batch, move) || (settlesOtherLots && !awaitsReceipt(batch, receivedLots)))
     .map((batch) => buildChange(batch, -batch.quantityThousandths));
   const orderedDeficits = sortBy(deficits, [(batch) => Number(!canBeSameGoods(batch, move)), getBatchKey]);
   const settled = takeQuantity(orderedDeficits, move.quantityThousandths + Math.min(findQuantity(batches, move), 0));
@@ -115,7 +125,7 @@ export function deriveBatchChanges(
   if (move.quantityThousandths === 0) return [];
   return move.quantityThousandths < 0
     ? deriveIssueChanges(batches, move, context)
-    : deriveReceiptChanges(batches, move, context.otherMoves);
+    : deriveReceiptChanges(batches, move, context);
 }
 
 /** Like `mergeBatches` of both lists, for normalized lot numbers. It runs for every move, so it builds no keys. */

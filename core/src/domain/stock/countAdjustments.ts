@@ -38,6 +38,8 @@ export interface ShelfChange {
   document: Omit<ShelfDocument, 'adjustments'>;
   /** True if the document was entered when its goods moved, as a sale at the till is. */
   isEnteredOnTime: boolean;
+  /** True if it is entered on a later day than its date. */
+  isBackdated: boolean;
 }
 
 export interface ShelfQuestion {
@@ -66,9 +68,10 @@ export function listCountedBatches(document: ShelfDocument | null, count: MoveTi
 }
 
 /** A count that precedes the document's entry on the same day can still have seen its goods. */
-function canHaveSeenLaterEntry({ document, isEnteredOnTime }: ShelfChange, count: ShelfCount): boolean {
+function canHaveSeenLaterEntry({ document, isEnteredOnTime, isBackdated }: ShelfChange, count: ShelfCount): boolean {
   if (isEnteredOnTime || count.businessDate !== document.businessDate) return false;
-  if (count.kind === 'count') return count.differenceThousandths !== 0;
+  // Two missing documents can cancel, so a count without a difference rules out only a document of today.
+  if (count.kind === 'count') return isBackdated || count.differenceThousandths !== 0;
   const quantityThousandths = sumQuantities(document.batches);
   return quantityThousandths > 0 && quantityThousandths <= count.differenceThousandths;
 }

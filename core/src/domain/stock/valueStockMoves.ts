@@ -1,10 +1,10 @@
-import { clamp, difference, sortBy, sumBy, uniq } from 'es-toolkit';
+import { clamp, difference, sortBy, sumBy, union } from 'es-toolkit';
 import { getBatchKey, isSameBatch, subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
 import { compareMoveTimes, type DocumentReference, type OrderedStockMove, type StockAmendment } from '../ledger';
 import { MAIN_WAREHOUSE_ID } from '../masterData';
 import { calculateCost, prorate, type UnitCost } from '../values';
 import { amendMove, getCorrectedBatch } from './amendMoves';
-import { applyBatchChanges, deriveBatchChanges } from './batchChanges';
+import { applyBatchChanges, deriveBatchChanges, getLotKey } from './batchChanges';
 import type { MergedStock } from './MergedStock';
 import { MOVE_RULES } from './moveRules';
 import {
@@ -46,7 +46,7 @@ export interface ValuationStart extends StockState {
   amendments: readonly StockAmendment[];
   /** The earlier moves at the time of each sale that one of the moves returns. */
   sourceMoves: readonly ValuedStockMove[];
-  /** The lots that the item has received. Only those that `listUnstockedLots` returns are required. */
+  /** The lots that the item has received, by `getLotKey`. Only those that `listUnstockedLots` returns are required. */
   receivedLots: readonly string[];
 }
 
@@ -164,7 +164,7 @@ export function adjustCountedBatches(
     (move) =>
       move.kind === 'countAdjustment' && move.warehouseId === count.warehouseId && compareMoveTimes(move, count) === 0,
   );
-  const receivedLots = new Set(adjustments.map(({ lotNumber }) => lotNumber));
+  const receivedLots = new Set(adjustments.map(getLotKey));
   const context = { amendments: [], otherMoves: adjustments, receivedLots };
   return adjustments.reduce(
     (batches, move) => applyBatchChanges(batches, deriveBatchChanges(batches, move, context)),
@@ -173,22 +173,23 @@ export function adjustCountedBatches(
 }
 
 function listPositiveLots(batches: readonly BatchQuantity[]): string[] {
-  return batches.filter((batch) => batch.quantityThousandths > 0).map((batch) => batch.lotNumber);
+  return batches.filter((batch) => batch.quantityThousandths > 0).map(getLotKey);
 }
 
 function listStockedLots({ batchesByWarehouse }: Pick<StockState, 'batchesByWarehouse'>): string[] {
   return [...batchesByWarehouse.values()].flatMap(listPositiveLots);
 }
 
-/** The lots that `statedMoves` can take from and that are not in stock at `start`. A plain sale has none. */
+/** The lots that `statedMoves` can take from or settle, and that are not in stock at `start`. A plain sale has none. */
 export function listUnstockedLots(
   start: Pick<ValuationStart, 'batchesByWarehouse' | 'amendments'>,
   statedMoves: readonly OrderedStockMove[],
 ): string[] {
   const issuedLots = statedMoves
     .filter((move) => move.quantityThousandths < 0)
-    .map((move) => getCorrectedBatch(amendMove(move, start.amendments), start.amendments).lotNumber);
-  return difference(uniq(issuedLots), ['', ...listStockedLots(start)]);
+    .map((move) => getLotKey(getCorrectedBatch(amendMove(move, start.amendments), start.amendments)));
+  const knownLots = [...start.batchesByWarehouse.values()].flatMap((batches) => batches.map(getLotKey));
+  return difference(union(issuedLots, knownLots), ['', ...listStockedLots(start)]);
 }
 
 /**
@@ -218,7 +219,7 @@ export function valueStockMoves(
     if (countedBatches) batchChanges = sortBy(subtractBatches(countedBatches, batches), [getBatchKey]);
     else if (move.kind !== 'countAdjustment') batchChanges = deriveBatchChanges(batches, move, batchContext);
     batchesByWarehouse.set(move.warehouseId, applyBatchChanges(warehouseBatches, batchChanges));
-    for (const lotNumber of listPositiveLots(batchChanges)) receivedLots.add(lotNumber);
+    for (const lotKey of listPositiveLots(batchChanges)) receivedLots.add(lotKey);
 
     const quantityThousandths = sumQuantities(batchChanges);
     const valuation = applyMergedValue(previousBalance, mergedStock, move, (balance) =>

@@ -73,15 +73,19 @@ export const correctBatch = definePostingCommand({
   },
 });
 
-function listPurchasedBatches(document: PostedDocument): Partial<Record<string, BatchIdentity[]>> {
-  const moves = listStockMoves(document).filter(({ kind }) => kind === 'purchase');
-  return groupBy(moves, ({ itemId }) => itemId);
+/** The batches that a purchase or an opening stock brought into the books, by item. */
+function listReceivedBatches(document: PostedDocument): Partial<Record<string, BatchIdentity[]>> {
+  const batches = listStockMoves(document).flatMap(({ kind, countedBatches = [], ...move }) => {
+    if (kind === 'opening') return countedBatches.map((batch) => ({ ...move, ...batch }));
+    return kind === 'purchase' ? move : [];
+  });
+  return groupBy(batches, ({ itemId }) => itemId);
 }
 
 /** Pairs the batches that only `original` has with those that only `replacement` has, if there are equally many. */
 function listChangedBatches(original: PostedDocument, replacement: PostedDocument): BatchChange[] {
-  const newBatchesByItem = listPurchasedBatches(replacement);
-  return Object.entries(listPurchasedBatches(original)).flatMap(([itemId, oldBatches = []]) => {
+  const newBatchesByItem = listReceivedBatches(replacement);
+  return Object.entries(listReceivedBatches(original)).flatMap(([itemId, oldBatches = []]) => {
     const newBatches = newBatchesByItem[itemId] ?? [];
     const removed = uniqBy(differenceBy(oldBatches, newBatches, getBatchKey), getBatchKey);
     const added = uniqBy(differenceBy(newBatches, oldBatches, getBatchKey), getBatchKey);

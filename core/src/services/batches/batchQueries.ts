@@ -2,7 +2,7 @@ import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
 import { parseBatchRow, toSqlList, type Db, type Tables } from '../../database';
 import type { BatchQuantity } from '../../domain';
 
-/** The business date and `hlc` of the first receipt of `batch`, as one sort key. NULL for a batch without a lot. */
+/** The business date and `hlc` of the first receipt of `batch`, as one sort key. NULL for untracked goods. */
 const FIRST_RECEIPT_TIME = expressionBuilder<Tables & { batch: Tables['batch_balances'] }, 'batch'>()
   .selectFrom('lot_receipts as receipt')
   .select((builder) => builder('businessDate', '||', builder.cast<string>('hlc', 'text')).as('receiptTime'))

@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addAccountOpening, addExpense } from '../../../test/accountFixtures';
 import { correctWith } from '../../../test/correctionFixtures';
-import { addBankAccount, addItem, addSale, addVoid, readAccountTotals } from '../../../test/fixtures';
+import { addBankAccount, addItem, addSale, addVoid, readAccountTotals, runApproved } from '../../../test/fixtures';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { postAccountOpening } from '../accounts';
-import { postExpense } from '../expenses';
+import { postExpense, postOtherIncome } from '../expenses';
 import { getShift } from '../shifts';
 import { createId, getCurrentDevice, getMasterRecord } from '.';
 
@@ -112,6 +112,31 @@ it('explains a shortage of the same day', async () => {
   await addExpense(session, { amount: '5000' });
 
   expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 15000, cashOverAndShort: 0 });
+});
+
+it('explains a shortage of the same day that is smaller than the expense', async () => {
+  await closeTestShift(session, shift.id, '15250');
+
+  await addAnsweredExpense({}, true);
+
+  expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 15250, cashOverAndShort: -250 });
+});
+
+it("keeps the answer when a mistyped date is corrected to the count's day", async () => {
+  await closeTestShift(session, shift.id, '20000');
+  session.platform.clock.advanceBy(DAY_MS);
+  await closeTestShift(session, (await openTestShift(session, '20000')).id, '15000');
+  const expense = await addAnsweredExpense({ businessDate: MONDAY }, true);
+
+  await correctWith(session, expense.id, postExpense, buildExpense({ businessDate: TUESDAY }));
+
+  expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 15000, cashOverAndShort: 0 });
+});
+
+it("takes income out of the float's opening equity if it equals that", async () => {
+  await runApproved(postOtherIncome, session, buildExpense({ amount: '20000' }));
+
+  expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 20000, openingEquity: 0 });
 });
 
 it('does not ask about a sale of today', async () => {

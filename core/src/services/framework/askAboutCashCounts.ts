@@ -9,6 +9,7 @@ import {
   isRecurringExpense,
   SALE_TYPES,
   type DocumentHeader,
+  type IsoDate,
   type PostedDocument,
 } from '../../domain';
 import { shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
@@ -53,7 +54,7 @@ async function isBackdated(context: CommandContext, document: PostedDocument): P
 
 /**
  * The answer to suggest, or null if `count` gives no reason to ask. `isLikely` marks a count that can well have followed
- * the cash. Any other must have an unexplained difference that is large enough to hold it.
+ * the cash.
  */
 function findUsualAnswer(
   document: PostedDocument,
@@ -61,24 +62,37 @@ function findUsualAnswer(
   isLikely: boolean,
 ): boolean | null {
   if (isLikely && count.document.businessDate > document.businessDate) return true;
+  if (difference === movement.amount) return true;
   if (count.differenceAccount !== 'cashOverAndShort') return null;
-  const isSameDirection = Math.sign(difference) === Math.sign(movement.amount);
-  if (isLikely) return isSameDirection;
-  return isSameDirection && Math.abs(difference) >= Math.abs(movement.amount) ? difference === movement.amount : null;
+  if (isLikely) return Math.sign(difference) === Math.sign(movement.amount);
+  // Other missing documents can have made the difference smaller than this cash, or reversed its sign.
+  return difference === 0 ? null : false;
+}
+
+/** The answer that `original` has, unless the corrected `businessDate` is later than that count. */
+async function findKeptAnswer(
+  db: Db,
+  original: PostedDocument | undefined,
+  businessDate: IsoDate,
+): Promise<number | undefined> {
+  const hlc = original?.cashCountedAt;
+  if (hlc === undefined) return undefined;
+  const count = await findRegisterCount(db, { businessDate, hlc: hlc - 1 }, async () => true);
+  return count?.document.hlc === hlc ? hlc : undefined;
 }
 
 /** The `hlc` of the count that saw `movements`. A count that matched the books cannot have, so it is not asked about. */
 async function askWhichCount(
   context: CommandContext,
   document: PostedDocument,
-  { movements, isLate }: { movements: readonly MoneyMovement[]; isLate: boolean },
+  { movements, isLate, keptAnswer }: { movements: readonly MoneyMovement[]; isLate: boolean; keptAnswer?: number },
 ): Promise<number | undefined> {
   const { db, platform } = context;
   if (!movements.some(({ account }) => account.type === 'cashRegister')) return undefined;
   let isLikely = isLate;
   const match = await findRegisterCount(db, { businessDate: document.businessDate, hlc: 0 }, async (count) => {
     const movement = movements.find((other) => isCountOf(count, other));
-    if (!movement || count.document.hlc >= document.hlc) return false;
+    if (!movement || count.document.hlc >= (keptAnswer ?? document.hlc)) return false;
     const difference = getCashDifference(await getRestatedCount(db, count));
     if (difference === 0 && getCashDifference(count) === 0) return false;
     const usualAnswer = findUsualAnswer(document, { count, movement, difference }, isLikely);
@@ -94,7 +108,7 @@ async function askWhichCount(
     const parameters = getLocalDateTime(platform.clock, count.document.postedAt);
     return requireAnswer(context, 'cashCountedSince', parameters, usualAnswer, figures);
   });
-  return match?.document.hlc;
+  return match?.document.hlc ?? keptAnswer;
 }
 
 /** The `movements` that the user says an opening balance of a later date already includes. */
@@ -126,15 +140,18 @@ export async function askAboutCashCounts(
       return pick(original, ['cashCountedAt', 'isInOpeningBalance']);
     if (isEqual(listMoneyChanges(original), listMoneyChanges(document))) return null;
   }
+  const keptAnswer = await findKeptAnswer(context.db, original, document.businessDate);
   const isLate = await isBackdated(context, document);
   // A sale of today is entered as its cash moves, so the till reads nothing.
-  if (!isLate && hasDocumentType(document, SALE_TYPES)) return null;
+  if (!isLate && hasDocumentType(document, SALE_TYPES))
+    return keptAnswer === undefined ? null : { cashCountedAt: keptAnswer };
 
   const movements = (await listPastChanges(context.db, document)).map(({ movement }) => movement);
   const openingMovements = isLate ? await askAboutOpenings(context, document, movements) : [];
   const cashCountedAt = await askWhichCount(context, document, {
     movements: without(movements, ...openingMovements),
     isLate,
+    keptAnswer,
   });
   if (openingMovements.length === 0 && cashCountedAt === undefined) return null;
   return {

@@ -14,7 +14,7 @@ import { addDevice, copyMissingData } from '../../../test/secondDevice';
 import { addCount, addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
-import { CountQuestionError, OverridableError, sumQuantities } from '../../domain';
+import { CountQuestionError, getToday, OverridableError, sumQuantities } from '../../domain';
 import { buildCorrectionInput, correctDocument, previewVoid, voidDocument } from '../corrections';
 import { postSaleReturn } from '../invoices';
 import { addSmallerUnit } from '../items';
@@ -243,6 +243,16 @@ describe('10 bought at 600 on 1 April', () => {
     await buy('10', null, []);
 
     expect(await readStock()).toEqual({ quantity: 20, loss: 0 });
+  });
+
+  it("ask about yesterday's purchase although yesterday's count found no difference", async () => {
+    await count('10');
+    const countDate = getToday(session.platform.clock);
+    session.platform.clock.advanceBy(86_400_000);
+
+    await buy('4', countDate, [COUNTED]);
+
+    expect(await readStock()).toEqual({ quantity: 10, loss: 2400 });
   });
 
   it('do not ask about a sale or a return at the till', async () => {

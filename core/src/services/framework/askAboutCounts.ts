@@ -92,6 +92,7 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
       isOriginalVoided: document !== null,
       document: newGoods?.getAt(key) ?? { businessDate: latest.businessDate, hlc: latest.hlc, batches: [] },
       isEnteredOnTime: isEnteredOnTime(context, versions),
+      isBackdated: latest.businessDate < getToday(context.platform.clock),
     };
   });
 }

@@ -1,4 +1,4 @@
-import { applyOriginalRate, getToday, type Currency, type IsoDate } from '../../domain';
+import { applyOriginalRate, findRateSource, getToday, type Currency, type IsoDate } from '../../domain';
 import { getCurrencyOnDate } from '../currencies';
 import { defineQuery, listMasterRecords, type ServiceContext } from '../framework';
 import type { InvoiceContext } from './invoiceContext';
@@ -11,7 +11,7 @@ async function loadCurrenciesOnDate(context: ServiceContext, date: IsoDate | nul
 /** Every currency with its exchange rate on a date, or today for null. */
 export const listCurrenciesOnDate = defineQuery({ permission: 'anyUser', run: loadCurrenciesOnDate });
 
-/** `invoiceContext` at the exchange rates of its business date, or in a correction at those of the original. */
+/** `invoiceContext` at the exchange rates of its business date, or at those of a corrected original of that date. */
 export async function applyHistoricalRates(
   context: ServiceContext,
   invoiceContext: InvoiceContext,
@@ -21,7 +21,7 @@ export async function applyHistoricalRates(
   const currencies = await loadCurrenciesOnDate(context, fields.businessDate);
   function getCurrency(code: string): Currency {
     const currency = currencies.find(({ id }) => id === code) ?? invoiceContext.getCurrency(code);
-    return applyOriginalRate(currency, original, baseCurrency);
+    return applyOriginalRate(currency, findRateSource(original, fields.businessDate), baseCurrency);
   }
   return { ...invoiceContext, getCurrency, currency: getCurrency(invoiceContext.currency.id) };
 }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Db } from '../../database';
 import {
   applyOriginalItem,
   applyOriginalVat,
@@ -19,6 +20,7 @@ import {
   type ShopSettings,
 } from '../../domain';
 import {
+  findMasterRecord,
   findOriginal,
   getCashRegisterId,
   getCurrentDevice,
@@ -97,6 +99,13 @@ export async function loadInvoiceItems(
   const itemIds = lines.map((line) => line.itemId);
   const getItem = await loadMasterRecords(db, 'item', itemIds);
   return (itemId) => applyOriginalItem(getItem(itemId), original);
+}
+
+/** `invoice` without a `dueDate` that its party's terms give, so that a corrected party or date moves the due date. */
+export async function omitDefaultDueDate<Document extends Invoice>(db: Db, invoice: Document): Promise<Document> {
+  const party = invoice.party && (await findMasterRecord(db, 'party', invoice.party.id));
+  const isDefault = party && invoice.dueDate === getDefaultDueDate(party, invoice.businessDate);
+  return isDefault ? { ...invoice, dueDate: undefined } : invoice;
 }
 
 /** The entered `dueDate`. Without one, an invoice with a credit part is due after its party's `paymentTermDays`. */

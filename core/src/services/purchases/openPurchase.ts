@@ -25,6 +25,7 @@ import {
   loadMasterRecords,
   type ServiceContext,
 } from '../framework';
+import { omitDefaultDueDate } from '../invoices';
 import { restateDocument } from '../items';
 import { findAutosavedDraft, findSavedDraft, isPosted, writeAutosavedDraft, writeSavedDraft } from './draftStorage';
 import { followPurchaseMerges } from './followMerges';
@@ -64,7 +65,7 @@ async function loadDraft(context: ServiceContext, source: PurchaseSource): Promi
   if (source.sourceDocumentId) {
     const { document } = await getVisibleDocument(context, source.sourceDocumentId, ['purchase']);
     return copyPurchase(
-      await restateDocument(context.db, document),
+      await omitDefaultDueDate(context.db, await restateDocument(context.db, document)),
       newDraft.id,
       await loadDraftPricing(context, newDraft),
     );

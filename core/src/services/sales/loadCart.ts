@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import type { Db } from '../../database';
 import { redactDocumentCosts } from '../../domain';
 import { fromStoredCart, type Cart, type StoredCart } from '../../domain/sales';
+import { omitDefaultDueDate } from '../invoices';
 import { redactItemCost, restateDocument } from '../items';
 import {
   findDocument,
@@ -25,6 +26,7 @@ export async function loadCart({ db, user }: ServiceContext, storedCart: StoredC
   const itemIds = stored.lines.map((line) => line.itemId);
   const getItem = await loadMasterRecords(db, 'item', itemIds);
   const corrected = stored.reissue && (await findDocument(db, stored.reissue.saleId, ['sale', 'quote']));
-  const original = corrected ? redactDocumentCosts(user, await restateDocument(db, corrected.document)) : undefined;
+  const restated = corrected && (await omitDefaultDueDate(db, await restateDocument(db, corrected.document)));
+  const original = restated ? redactDocumentCosts(user, restated) : undefined;
   return fromStoredCart(stored, (itemId) => redactItemCost(user, getItem(itemId)), original);
 }

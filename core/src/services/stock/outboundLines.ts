@@ -18,8 +18,11 @@ import {
 import {
   defineQuery,
   getCurrentDevice,
+  getLocationKey,
   getVisibleDocument,
   loadMasterRecords,
+  loadShelfCounts,
+  type StockLocation,
   parseInput,
   type ServiceContext,
 } from '../framework';
@@ -44,6 +47,20 @@ export interface OutboundSource {
   itemId?: string;
 }
 
+/**
+ * True if the item was counted after the document that is being corrected. The count has then booked whatever that
+ * document missed as a loss, so the present stock does not limit the correction.
+ */
+export async function isCountedSinceOriginal(
+  { db, correction }: ServiceContext,
+  location: StockLocation,
+): Promise<boolean> {
+  if (!correction) return false;
+  const { businessDate, hlc } = correction.original;
+  const counts = (await loadShelfCounts(db, [location.itemId], businessDate))[getLocationKey(location)] ?? [];
+  return counts.some((count) => count.hlc > hlc);
+}
+
 export function requireBatchQuantity({ item, batches }: WarehouseStock, batch: BatchQuantity, field?: string): void {
   const available = Math.max(getBatchQuantity(batches, batch), 0);
   if (batch.quantityThousandths <= available) return;
@@ -62,7 +79,8 @@ export const parseOutboundLine = defineQuery({
     const { batches: entries, ...location } = parseInput(itemBatchesInputSchema, input);
     const stock = await loadWarehouseStock(context, location);
     const enteredBatches = parseBatchEntries(stock.item, entries);
-    enteredBatches.forEach((batch, index) => requireBatchQuantity(stock, batch, getBatchQuantityPath(index)));
+    if (!(await isCountedSinceOriginal(context, location)))
+      enteredBatches.forEach((batch, index) => requireBatchQuantity(stock, batch, getBatchQuantityPath(index)));
     const batches = mergeBatches(enteredBatches);
     if (batches.length === 0) throw new BusinessRuleError('mustBePositive', {}, getBatchQuantityPath(0));
     return { itemId: stock.item.id, itemName: stock.item.name, unitName: stock.item.units[0].name, batches };

@@ -20,7 +20,7 @@ import {
   type ServiceContext,
 } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
-import { convertLineBatches, followLineMerges, requireBatchQuantity } from './outboundLines';
+import { convertLineBatches, followLineMerges, isCountedSinceOriginal, requireBatchQuantity } from './outboundLines';
 import { buildStockLine } from './stockLines';
 
 const outboundLineSchema = z.object({
@@ -48,19 +48,22 @@ async function resolveLines(context: ServiceContext, { warehouseId, lines }: Out
   const getItem = await loadMasterRecords(db, 'item', Object.keys(linesByItem));
   const batchesByItem = await loadBatchesByItem(db, warehouseId, Object.keys(linesByItem));
   const baseCurrency = await getBaseCurrency(db);
-  return Object.entries(linesByItem).map(([itemId, itemLines]) => {
+  const stockLines: StockLine[] = [];
+  for (const [itemId, itemLines] of Object.entries(linesByItem)) {
     const stock = { item: getItem(itemId), batches: batchesByItem.get(itemId) ?? [] };
     const line = buildStockLine(
       stock.item,
       itemLines.flatMap((itemLine) => convertLineBatches(stock.item, itemLine)),
       baseCurrency,
     );
+    stockLines.push(line);
+    if (await isCountedSinceOriginal(context, { itemId, warehouseId })) continue;
     const originalBatches = originalLines.find((other) => other.itemId === itemId)?.batches ?? [];
     for (const batch of line.batches) {
       if (batch.quantityThousandths > getBatchQuantity(originalBatches, batch)) requireBatchQuantity(stock, batch);
     }
-    return line;
-  });
+  }
+  return stockLines;
 }
 
 export const postStockTransfer = definePostingCommand({

@@ -36,7 +36,7 @@ export const searchLots = defineQuery({
       .selectFrom('lot_receipts as receipt')
       .innerJoin('items', 'items.id', 'receipt.itemId')
       .select([...ITEM_COLUMNS, 'receipt.lotNumber', remainingQuantity.$asScalar().as('quantityThousandths')])
-      .where(lotNumber, '>=', prefix)
+      .where(lotNumber, prefix === '' ? '>' : '>=', prefix)
       .where(lotNumber, '<', getPrefixEnd(prefix))
       .where(buildCursorFilter(['receipt.lotNumber', 'receipt.itemId'], '>', cursor))
       .groupBy([lotNumber, 'receipt.itemId'])

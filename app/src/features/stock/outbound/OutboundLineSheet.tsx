@@ -6,7 +6,7 @@ import {
   type OutboundLine,
   type WarehouseStock,
 } from '@retail/core/services/stock';
-import { intersectionBy } from 'es-toolkit';
+import { intersectionBy, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
@@ -15,6 +15,7 @@ import { EmptyState } from '../../../components/States';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { useCorrectedDocument } from '../../../navigation/correctionRoute';
 import { BatchSheet } from '../BatchSheet';
 import { StockSheetLoader } from '../StockSheetLoader';
 
@@ -36,9 +37,13 @@ export function OutboundLineSheet({
   const { t } = useTranslation(['stock', 'common']);
   const { formatBatch } = useStockFormat();
   const parseLine = useCorrectionQuery(parseOutboundLine);
+  const isCorrection = !!useCorrectedDocument();
 
   function renderSheet({ item, batches }: WarehouseStock): ReactElement {
-    const availableBatches = batches.filter((batch) => batch.quantityThousandths > 0);
+    // A count can have emptied a batch of the corrected document.
+    const emptiedBatches = isCorrection ? initialBatches.map((batch) => ({ ...batch, quantityThousandths: 0 })) : [];
+    const stockedBatches = batches.filter((batch) => batch.quantityThousandths > 0);
+    const availableBatches = unionBy(stockedBatches, emptiedBatches, getBatchKey);
     if (availableBatches.length === 0) {
       return (
         <Sheet title={item.name} onDismiss={onDismiss}>

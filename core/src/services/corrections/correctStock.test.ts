@@ -1,0 +1,59 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { correctWith } from '../../../test/correctionFixtures';
+import { addItem, addSale, readAccountTotals, readBatches } from '../../../test/fixtures';
+import { addCount, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
+import { createTestSession } from '../../../test/testShop';
+import { MAIN_WAREHOUSE_ID } from '../../domain';
+import { createId } from '../framework';
+import { getReturnDraft } from '../invoices';
+import { postOpeningStock, postWriteOff } from '../stock';
+
+let session, itemId;
+
+beforeEach(async () => {
+  session = await createTestSession();
+});
+
+describe('a write-off of 1 of 6 pieces', () => {
+  let writeOff;
+
+  function correctQuantity(quantityThousandths: number) {
+    const values = { ...buildOutboundInput(session, itemId, quantityThousandths), reason: 'damaged' as const };
+    return correctWith(session, writeOff.id, postWriteOff, values);
+  }
+
+  beforeEach(async () => {
+    itemId = (await addItem(session, { cost: '600', openingQuantity: '6' })).id;
+    writeOff = await postWriteOff(session, { ...buildOutboundInput(session, itemId, 1000), reason: 'damaged' });
+  });
+
+  it('can be corrected to 5 after a count found only 1 left', async () => {
+    await addCount(session, itemId, [buildEntry('1')]);
+
+    await correctQuantity(5000);
+
+    expect(await readAccountTotals(session)).toMatchObject({ inventory: 600, stockLosses: 3000 });
+  });
+
+  it('cannot be corrected to 7 without a count', async () => {
+    await expect(correctQuantity(7000)).rejects.toMatchObject({ code: 'batchQuantityExceeded' });
+  });
+});
+
+it('takes a sale along when the expiry of its opening stock is corrected', async () => {
+  itemId = (await addItem(session)).id;
+  const values = { itemId, warehouseId: MAIN_WAREHOUSE_ID, cost: '600' };
+  const typedBatches = [buildEntry('4', { expiryDate: '2029-03-09' })];
+  const opening = await postOpeningStock(session, { ...values, id: createId(session.platform), batches: typedBatches });
+  const sale = await addSale(session, [{ itemId, quantity: '4' }]);
+
+  await correctWith(session, opening.id, postOpeningStock, {
+    ...values,
+    batches: [buildEntry('4', { expiryDate: '2028-03-09' })],
+  });
+
+  expect((await getReturnDraft(session, { invoiceId: sale.id })).invoice.lines).toMatchObject([
+    { batch: { expiryDate: '2028-03-09' } },
+  ]);
+  expect(await readBatches(session, itemId)).toEqual([]);
+});
