@@ -7,14 +7,22 @@ import { SHOP_SETTINGS } from './model/catalog';
 import { RealShop } from './model/RealShop';
 import type { Device, Simulation, User } from './staff/simulation';
 
-const MISTAKE_RATES = [0];
+const MISTAKE_RATES = [0, 0.2, 0.4, 0.4, 0.6, 0.6];
 
 async function setUpFirstDevice({ settings, today }: RealShop): Promise<Device> {
   const platform = createTestCorePlatform();
   platform.clock.setLocalTime(`${today}T08:00`);
   const session = await setUpTestShop(platform, { baseCurrency: settings.currency });
   const { code, cashRegisterId } = await getMasterRecord(session.database.reader, 'device', session.deviceId);
-  return { code, session, clock: platform.clock, drawerId: `drawer${code}`, cashRegisterId, shift: null };
+  return {
+    code,
+    session,
+    clock: platform.clock,
+    drawerId: `drawer${code}`,
+    cashRegisterId,
+    shift: null,
+    cashCounts: [],
+  };
 }
 
 async function hireUser({ session }: Device, role: 'manager' | 'cashier', name: string): Promise<User> {
@@ -37,6 +45,7 @@ export async function createSimulation(seed: number, log: EventLog): Promise<Sim
     papers: [],
     eventCount: 0,
     mistakeRate: random.pickElement(MISTAKE_RATES),
+    stockCounts: [],
     closedShifts: [],
     revaluationDates: [],
     ambiguousPartyIds: new Set(),

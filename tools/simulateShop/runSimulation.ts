@@ -55,9 +55,8 @@ async function describeDifferences(simulation: Simulation, dates: readonly strin
 }
 
 /** Returns the differences between the books and the model. */
-async function runShop(seed: number, log: EventLog): Promise<string[]> {
-  const simulation = await createSimulation(seed, log);
-  const { random, shop, devices, owner, mistakeRate } = simulation;
+export async function runShop(simulation: Simulation): Promise<string[]> {
+  const { random, log, shop, devices, owner, mistakeRate } = simulation;
   log.addLine(`${shop.today} ${formatValue({ ...shop.settings, mistakeRate })}`);
   await openShopBooks(createClerk(simulation, random.pickElement(devices), owner));
   for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex++) {
@@ -67,7 +66,10 @@ async function runShop(seed: number, log: EventLog): Promise<string[]> {
   await completePaperwork(simulation);
 
   const dates = uniq(shop.listTransactions().map(({ date }) => date));
-  const differences = await describeDifferences(simulation, [random.pickElement(dates), shop.today]);
+  const differences = await describeDifferences(simulation, [
+    simulation.revaluationDates[0] ?? random.pickElement(dates),
+    shop.today,
+  ]);
   // The first date with a difference shows which part of the log to read.
   for (const date of differences.length > 0 ? dates : []) {
     const earliestDifferences = await describeDifferences(simulation, [date]);
@@ -79,7 +81,9 @@ async function runShop(seed: number, log: EventLog): Promise<string[]> {
 /** Runs one shop. A failure is the log of its events, followed by what went wrong. */
 export async function runSimulation(seed: number): Promise<SeedResult> {
   const log = new EventLog();
-  const problems = await runShop(seed, log).catch((error: unknown) => [inspect(error)]);
+  const problems = await createSimulation(seed, log)
+    .then(runShop)
+    .catch((error: unknown) => [inspect(error)]);
   await runCleanups();
   const failure = [...log.lines, '', ...problems.map((problem) => `Seed ${seed}: ${problem}`)].join('\n');
   return { counts: log.counts, failure: problems.length > 0 ? failure : undefined };

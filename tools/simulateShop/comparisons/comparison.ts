@@ -13,12 +13,13 @@ export interface Figure {
 /** Reads figures at the end of `date`, as the owner sees them on the clerk's device. */
 export type Comparison = (clerk: Clerk, date: string) => Promise<Figure[]>;
 
-/** Opens a report of everything through `date`. Returns a lookup of its cells, in which a missing cell is 0. */
+/** Opens a report through `date`. Returns a lookup of its cells, in which a missing cell is 0. */
 export async function readReport(
   { session }: Clerk,
   name: ReportName,
   date: string,
+  fromDate = ALL_DATES.from,
 ): Promise<(rowId: string, column: ColumnKey) => number> {
-  const { rows } = await getReport(session, { name, range: { from: ALL_DATES.from, to: date }, language: 'en' });
+  const { rows } = await getReport(session, { name, range: { from: fromDate, to: date }, language: 'en' });
   return (rowId, column) => Number(rows.find(({ id }) => id === rowId)?.cells[column] ?? 0);
 }

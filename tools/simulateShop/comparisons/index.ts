@@ -2,6 +2,7 @@ import type { Clerk } from '../staff/simulation';
 import { compareCheques } from './cheques';
 import type { Figure } from './comparison';
 import { compareDebts } from './debts';
+import { compareFiscalYears } from './fiscalYears';
 import { compareInvariants } from './invariants';
 import { compareMoney } from './money';
 import { compareProfit } from './profit';
@@ -19,6 +20,7 @@ const COMPARISONS = [
   compareDebts,
   compareVat,
   compareProfit,
+  compareFiscalYears,
   compareInvariants,
 ];
 

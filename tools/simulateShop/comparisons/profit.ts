@@ -1,14 +1,13 @@
 import { calculateNetAssets, calculateNetProfit, sumAmounts, sumItemCosts } from '../model/statements';
 import { readReport, type Comparison } from './comparison';
-import { previewExchangeGain } from './exchangeGain';
+import { getUnbookedExchangeGain } from './exchangeGain';
 
 /** The profit and loss report, in which a cost is negative, and the balance sheet's net assets. */
 export const compareProfit: Comparison = async (clerk, date) => {
-  const { shop, revaluationDates } = clerk.simulation;
+  const { shop } = clerk.simulation;
   const getCell = await readReport(clerk, 'profit-and-loss', date);
   const getBalanceCell = await readReport(clerk, 'balance-sheet', date);
-  // The model values dollars at the rate of `date`, which the books do only on the date of a revaluation.
-  const exchangeGain = revaluationDates.includes(date) ? 0 : await previewExchangeGain(clerk, date);
+  const exchangeGain = await getUnbookedExchangeGain(clerk, date);
   const modelLines = {
     sales: sumAmounts(shop, 'sales', date),
     salesReturns: -sumAmounts(shop, 'salesReturns', date),

@@ -12,13 +12,15 @@ function formatLots(lots: readonly LotQuantity[]): string {
 export const compareShelves: Comparison = async ({ simulation: { shop }, session }, date) => {
   if (date !== shop.today) return [];
   const figures: Figure[] = [];
-  for (const { id: itemId } of shop.listGoods()) {
+  for (const { id: itemId, unitScale } of shop.listGoods()) {
     for (const warehouseId of WAREHOUSE_IDS) {
       const batches = await listItemBatches(session, { itemId, warehouseId });
       figures.push({
         name: `${itemId} in ${warehouseId}`,
         model: formatLots(shop.listLots(itemId, warehouseId)),
-        books: formatLots(batches.map((batch) => ({ ...batch, lot: batch }))),
+        books: formatLots(
+          batches.map((batch) => ({ lot: batch, quantityThousandths: batch.quantityThousandths / unitScale })),
+        ),
       });
     }
   }

@@ -1,20 +1,28 @@
-import { getItems, saveItem, toItemInput, type ItemInput } from '@retail/core/services/items';
+import { addSmallerUnit } from '@retail/core/services/items';
+import { editItem } from '../forms/itemFields';
 import { scaleAmount } from '../model/arithmetic';
-import { getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
+import type { Item, UnitId } from '../model/catalog';
+import { getListPrice, selectUnit } from '../model/invoices';
+import { createDocumentId, getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
 import { completePaperwork } from '../staff/paperwork';
 import type { Clerk, Device, Simulation } from '../staff/simulation';
 import type { ShopEvents } from './shopEvent';
 
-/** Opens an item's form, and saves it with the fields that `edit` returns. */
-export async function editItem(
-  clerk: Clerk,
-  itemId: string,
-  edit: (values: ItemInput) => Partial<ItemInput>,
-): Promise<void> {
-  for (const item of await getItems(clerk.session, [itemId])) {
-    const values = toItemInput(item);
-    await runCommand(clerk, saveItem, { ...values, ...edit(values) });
+/** Retypes the size and the prices of each of the item's units. */
+function enterUnits(clerk: Clerk, item: Item): Promise<void> {
+  const { simulation } = clerk;
+  const { shop } = simulation;
+  function typeUnit(unitId: UnitId): { factor: string; retailPrice: string; wholesalePrice: string } {
+    const unit = selectUnit(item, unitId);
+    const typePrice = (isWholesale: boolean): string =>
+      typeAmount(simulation, getListPrice(shop, unit, { isWholesale, currency: shop.settings.currency }));
+    const factor = String(unit.unitSize * item.unitScale);
+    return { factor, retailPrice: typePrice(false), wholesalePrice: typePrice(true) };
   }
+  return editItem(clerk, item.id, ({ otherUnits }) => ({
+    ...typeUnit(item.unitScale === 1 ? 'base' : 'quarter'),
+    otherUnits: otherUnits?.map((unit) => ({ ...unit, ...typeUnit(unit.id === 'pack' ? 'pack' : 'base') })),
+  }));
 }
 
 async function changePrice(simulation: Simulation, device: Device): Promise<boolean> {
@@ -22,8 +30,7 @@ async function changePrice(simulation: Simulation, device: Device): Promise<bool
   const item = random.pickElement(shop.items);
   item.retailPrice = scaleAmount(item.retailPrice, random.nextInteger(101, 120), 100);
   log.addLine(`  ${item.id} now sells for ${item.retailPrice}`);
-  const retailPrice = typeAmount(simulation, item.retailPrice);
-  await editItem(getOfficeClerk(simulation, device), item.id, () => ({ retailPrice }));
+  await enterUnits(getOfficeClerk(simulation, device), item);
   return true;
 }
 
@@ -38,13 +45,25 @@ async function changePackSize(simulation: Simulation, device: Device): Promise<b
   await completePaperwork(simulation, itemPapers);
   item.packSize += 2;
   log.addLine(`  a pack of ${item.id} now holds ${item.packSize}`);
-  await editItem(getOfficeClerk(simulation, device), item.id, ({ otherUnits }) => ({
-    otherUnits: otherUnits?.map((unit) => (unit.id === 'pack' ? { ...unit, factor: String(item.packSize) } : unit)),
-  }));
+  await enterUnits(getOfficeClerk(simulation, device), item);
+  return true;
+}
+
+async function startSellingQuarters(simulation: Simulation, device: Device): Promise<boolean> {
+  const { random, shop, log } = simulation;
+  const item = random.pickElement(shop.listGoods());
+  if (item.isWeighed || item.unitScale !== 1) return false;
+  item.unitScale = 4;
+  log.addLine(`  ${item.id} is now also sold in quarters`);
+  const clerk = getOfficeClerk(simulation, device);
+  const unit = { name: 'quarter', factor: String(item.unitScale), retailPrice: '1' };
+  await runCommand(clerk, addSmallerUnit, { ...unit, id: createDocumentId(clerk), itemId: item.id });
+  await enterUnits(clerk, item);
   return true;
 }
 
 export const CATALOG_EVENTS: ShopEvents = {
   'price change': { weight: 2, run: changePrice },
   'pack size change': { weight: 1, run: changePackSize },
+  'new smaller unit': { weight: 1, run: startSellingQuarters },
 };

@@ -1,39 +1,50 @@
 import { addCountScan, postCount, saveCountLine, startCount } from '@retail/core/services/stock';
 import { range, uniq } from 'es-toolkit';
+import { typeBatch } from '../forms/itemFields';
 import { MAIN_WAREHOUSE, WAREHOUSE_IDS } from '../model/catalog';
+import type { Transaction } from '../model/transaction';
 import { createDocumentId, getOfficeClerk, runCommand, typeQuantity } from '../staff/clerks';
-import { completeOutstandingPaperwork } from '../staff/paperwork';
+import { completeOutstandingPaperwork, enterTodaysSales } from '../staff/paperwork';
 import type { Clerk, Device, Simulation } from '../staff/simulation';
 import { buildPlainSale, sellGoods } from './sales';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
 import { pickRemoval } from './stock';
 
-async function runCount(clerk: Clerk, warehouseId: string, countItems: () => Promise<void>): Promise<void> {
+/** `countItems` returns the transaction of each item's count. */
+async function runCount(
+  clerk: Clerk,
+  warehouseId: string,
+  countItems: () => Promise<Record<string, Transaction>>,
+): Promise<void> {
   const draft = { id: createDocumentId(clerk), warehouseId };
   await runCommand(clerk, startCount, draft);
-  await countItems();
-  await runCommand(clerk, postCount, draft);
+  const transactions = await countItems();
+  const { lines } = await runCommand(clerk, postCount, draft);
+  for (const { itemId, countedAt } of lines)
+    clerk.simulation.stockCounts.push({ itemId, hlc: countedAt.hlc, sequence: transactions[itemId]?.sequence ?? 0 });
 }
 
 /** Types what is on the shelf. Sometimes goods have really gone missing. */
-async function countItem(clerk: Clerk, itemId: string, warehouseId: string): Promise<void> {
+async function countItem(clerk: Clerk, itemId: string, warehouseId: string): Promise<Transaction> {
   const { simulation } = clerk;
   const loss = simulation.random.nextBoolean(0.25) && pickRemoval(simulation, itemId, warehouseId);
-  recordEnteredTransaction(simulation, `count of ${itemId} in ${warehouseId}`, { stockMoves: loss ? [loss] : [] });
-  const batches = simulation.shop.listLots(itemId, warehouseId).map(({ lot, quantityThousandths }) => ({
-    ...lot,
-    quantities: [{ quantity: typeQuantity(quantityThousandths) }],
-  }));
+  const count = recordEnteredTransaction(simulation, `count of ${itemId} in ${warehouseId}`, {
+    stockMoves: loss ? [loss] : [],
+  });
+  const batches = simulation.shop.listLots(itemId, warehouseId).map(typeBatch);
   await runCommand(clerk, saveCountLine, { itemId, batches });
+  return count;
 }
 
-async function countByTyping(simulation: Simulation, device: Device): Promise<boolean> {
+export async function countByTyping(simulation: Simulation, device: Device): Promise<boolean> {
   const { random, shop } = simulation;
   const clerk = getOfficeClerk(simulation, device);
   const warehouseId = random.pickElement(WAREHOUSE_IDS, 2);
   const items = uniq(range(3).map(() => random.pickElement(shop.listGoods())));
   await runCount(clerk, warehouseId, async () => {
-    for (const { id } of items) await countItem(clerk, id, warehouseId);
+    const transactions: Record<string, Transaction> = {};
+    for (const { id } of items) transactions[id] = await countItem(clerk, id, warehouseId);
+    return transactions;
   });
   return true;
 }
@@ -55,13 +66,20 @@ async function countByScanning(simulation: Simulation, device: Device): Promise<
     const isSold = await sellGoods(simulation, device, buildPlainSale(simulation, device, itemId, stock.lot));
     await completeOutstandingPaperwork(simulation);
     const remainingThousandths = stock.quantityThousandths - (isSold && random.nextBoolean(0.5) ? 3000 : 2000);
-    recordEnteredTransaction(simulation, `scan of the other ${typeQuantity(remainingThousandths)}`, {});
+    const count = recordEnteredTransaction(simulation, `scan of the other ${typeQuantity(remainingThousandths)}`, {});
     await scanPieces(remainingThousandths);
+    return { [itemId]: count };
   });
   return true;
 }
 
 export const COUNT_EVENTS: ShopEvents = {
-  'stock count': { weight: 5, run: countByTyping },
+  'stock count': {
+    weight: 4,
+    async run(simulation, device) {
+      await enterTodaysSales(simulation);
+      return countByTyping(simulation, device);
+    },
+  },
   'stock count by scan during a sale': { weight: 1, run: countByScanning },
 };

@@ -3,6 +3,7 @@ import { addDays } from '../model/arithmetic';
 import { DOLLAR } from '../model/catalog';
 import { getOfficeClerk, runCommand, typeDollarRate } from '../staff/clerks';
 import type { Simulation } from '../staff/simulation';
+import { countByTyping } from './counts';
 import { payDueRent } from './rent';
 import { endShift } from './shifts';
 
@@ -27,5 +28,7 @@ export async function startNextDay(simulation: Simulation): Promise<void> {
 }
 
 export async function endDay(simulation: Simulation): Promise<void> {
-  for (const device of simulation.devices) await endShift(simulation, device);
+  const { random, devices } = simulation;
+  if (random.nextBoolean(0.2)) await countByTyping(simulation, random.pickElement(devices));
+  for (const device of devices) await endShift(simulation, device);
 }

@@ -6,12 +6,14 @@ import { saveItem, type ItemInput } from '@retail/core/services/items';
 import { saveParty } from '@retail/core/services/parties';
 import { saveShopSettings } from '@retail/core/services/settings';
 import { saveWarehouse } from '@retail/core/services/warehouses';
+import { openingStockForm } from '../forms/openingStockForm';
 import { addDays } from '../model/arithmetic';
 import { DOLLAR, MAIN_WAREHOUSE, PARTIES, STOREROOM, type Item, type Party } from '../model/catalog';
 import { getBankId } from '../model/invoices';
 import type { MoneyMove } from '../model/transaction';
 import { createDocumentId, getAccountId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
 import type { Clerk, Simulation } from '../staff/simulation';
+import { submitPaper } from '../staff/submitPaper';
 import { createLot, pickUnitCost } from './purchases';
 import { enterLease } from './rent';
 import { recordEnteredTransaction } from './shopEvent';
@@ -68,24 +70,17 @@ function typeItem(simulation: Simulation, item: Item): ItemInput {
 }
 
 async function enterItem(clerk: Clerk, item: Item): Promise<void> {
-  const { simulation } = clerk;
-  const { random } = simulation;
-  const input = typeItem(simulation, item);
-  if (item.tracking === 'service' || random.nextBoolean(0.3)) return void (await runCommand(clerk, saveItem, input));
+  const { simulation, device } = clerk;
+  const { random, shop } = simulation;
+  await runCommand(clerk, saveItem, typeItem(simulation, item));
+  if (item.tracking === 'service' || random.nextBoolean(0.3)) return;
 
   const quantity = random.nextInteger(3, 15);
   const unitCost = pickUnitCost(simulation, item);
-  const lot = createLot(simulation, item);
-  const move = { itemId: item.id, warehouseId: MAIN_WAREHOUSE, lot, quantityThousandths: quantity * 1000 };
+  const stock = { itemId: item.id, lot: createLot(simulation, item), quantityThousandths: quantity * 1000 };
   const cause = { kind: 'opening', cost: quantity * unitCost } as const;
-  recordEnteredTransaction(simulation, 'opening stock', { stockMoves: [{ ...move, cause }] });
-  await runCommand(clerk, saveItem, {
-    ...input,
-    cost: typeAmount(simulation, unitCost),
-    openingQuantity: String(quantity),
-    openingLotNumber: lot.lotNumber,
-    openingExpiryDate: lot.expiryDate,
-  });
+  const transaction = shop.recordTransaction({ stockMoves: [{ ...stock, warehouseId: MAIN_WAREHOUSE, cause }] });
+  await submitPaper(simulation, device, openingStockForm, { ...stock, unitCost }, transaction);
 }
 
 async function enterParty(clerk: Clerk, { id: partyId, role, paysWholesale, paymentTermDays }: Party): Promise<void> {

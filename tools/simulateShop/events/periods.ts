@@ -1,6 +1,6 @@
 import { getVatPosition, postRevaluation, postVatSettlement } from '@retail/core/services/accounts';
 import { lockFiscalYear } from '@retail/core/services/fiscalYears';
-import { previewExchangeGain } from '../comparisons/exchangeGain';
+import { getUnbookedExchangeGain } from '../comparisons/exchangeGain';
 import { reconciliationForm } from '../forms/reconciliationForm';
 import { DOLLAR, LAST_DATE_OF_FIRST_YEAR, LOCAL_BANK } from '../model/catalog';
 import { calculateVatDue } from '../model/statements';
@@ -41,7 +41,7 @@ async function payVat(simulation: Simulation, device: Device): Promise<boolean> 
 async function revalueDollars(simulation: Simulation, device: Device): Promise<boolean> {
   const { shop, log, revaluationDates } = simulation;
   const clerk = getOfficeClerk(simulation, device);
-  if (revaluationDates.includes(shop.today) || (await previewExchangeGain(clerk, shop.today)) === 0) return false;
+  if ((await getUnbookedExchangeGain(clerk, shop.today)) === 0) return false;
   log.addLine(`  ${clerk.user.name} revalues the dollars`);
   const input = { currency: DOLLAR, businessDate: shop.today, exchangeRate: typeDollarRate(simulation, shop.today) };
   await runCommand(clerk, postRevaluation, { ...input, id: createDocumentId(clerk) });
@@ -62,6 +62,6 @@ async function closeYear(simulation: Simulation, device: Device): Promise<boolea
 export const PERIOD_EVENTS: ShopEvents = {
   'bank statement': { weight: 1, run: reconcileBank },
   'VAT payment': { weight: 2, run: payVat },
-  revaluation: { weight: 0, run: revalueDollars },
+  revaluation: { weight: 2, run: revalueDollars },
   'year closing': { weight: 3, run: closeYear },
 };

@@ -10,12 +10,21 @@ import type { ShopEvents } from './shopEvent';
 
 const SUPPLIERS = PARTIES.filter(({ role }) => role === 'supplier');
 
-export function createLot({ random, shop }: Simulation, { tracking }: Item): Lot {
+/** What tells a pack's lot from the others: its number, or else its month of expiry. */
+function getPackLabel({ lotNumber, expiryDate }: Lot): string {
+  return lotNumber || (expiryDate?.slice(0, 7) ?? '');
+}
+
+export function createLot({ random, shop }: Simulation, { id, tracking }: Item): Lot {
   if (tracking === 'none') return NO_LOT;
-  return {
-    lotNumber: tracking === 'lot' ? `L${random.nextInteger(100, 999)}` : '',
-    expiryDate: addDays(shop.today, random.nextInteger(3, 400)),
-  };
+  const earlierLots = shop.listStockMoves(id).map(({ lot }) => lot);
+  for (;;) {
+    const lot = {
+      lotNumber: tracking === 'lot' ? `L${random.nextInteger(100, 999)}` : '',
+      expiryDate: addDays(shop.today, random.nextInteger(3, random.pickElement([60, 900]))),
+    };
+    if (!earlierLots.some((other) => getPackLabel(other) === getPackLabel(lot))) return lot;
+  }
 }
 
 /** The cost of one base unit, in the shop's currency. */
@@ -52,7 +61,7 @@ async function receiveDelivery(simulation: Simulation, device: Device): Promise<
     drawerId: device.drawerId,
     currency,
     pricesIncludeVat: random.nextBoolean(0.3),
-    lines: uniqBy(lines, ({ itemId, lot }) => `${itemId} ${lot.expiryDate}`),
+    lines: uniqBy(lines, ({ itemId, lot }) => `${itemId} ${getPackLabel(lot)}`),
     discount: pickDiscount(random, 0.2),
     freight: random.nextBoolean(0.25) ? random.nextInteger(100, 900) : 0,
     payment: { deposit: 0, method: 'cash', currency, dollarNotes: 0 },

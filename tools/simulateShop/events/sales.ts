@@ -1,11 +1,13 @@
 import { compact, range, uniqBy } from 'es-toolkit';
 import { purchaseForm } from '../forms/purchaseForm';
+import { saleReturnForm } from '../forms/returnForms';
 import type { SaleEntry } from '../forms/saleCart';
 import { saleForm } from '../forms/saleForms';
-import { MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot } from '../model/catalog';
+import { MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot, type UnitId } from '../model/catalog';
 import { buildInvoiceEffects, getListPrice, isInvoiceValid, selectUnit, type InvoiceLine } from '../model/invoices';
 import type { LotQuantity } from '../model/RealShop';
-import { listPapers } from '../staff/paperwork';
+import type { StockMove } from '../model/transaction';
+import { completePaperwork, listPapers } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
 import { submitPaper } from '../staff/submitPaper';
 import { pickDiscount, pickPayment } from './invoiceTerms';
@@ -34,10 +36,11 @@ function pickLine(simulation: Simulation, sale: SaleEntry): InvoiceLine | null {
   const item = pickItem(simulation);
   const stock = pickLot(simulation, item.id, sale.warehouseId);
   if (!stock) return null;
-  const unitId = stock.quantityThousandths >= item.packSize * 1000 && random.nextBoolean(0.25) ? 'pack' : 'base';
-  const unit = selectUnit(item, unitId);
+  const unitIds: UnitId[] = item.unitScale === 1 ? ['base', 'base', 'pack'] : ['base', 'quarter', 'pack'];
+  const unit = selectUnit(item, random.pickElement(unitIds));
   const maxThousandths = Math.min(stock.quantityThousandths / unit.unitSize, 8000);
-  const step = item.isWeighed && unitId === 'base' ? 1 : 1000;
+  const step = item.isWeighed && unit.unitId === 'base' ? 1 : 1000;
+  if (maxThousandths < step) return null;
   const listPrice = getListPrice(shop, unit, sale);
   return {
     ...unit,
@@ -90,6 +93,19 @@ export function pickSale(simulation: Simulation, device: Device, partyId: string
   return isInvoiceValid(shop, sale) ? sale : null;
 }
 
+/**
+ * The app takes what a known lot lacks from the other lots, since an earlier unscanned sale is the usual cause. So the
+ * staff enter today's return of a lot before they sell that lot again.
+ */
+async function enterReturnedLots(simulation: Simulation, { date, lines }: SaleEntry): Promise<void> {
+  const isSoldLot = ({ lot }: StockMove): boolean => lot !== NO_LOT && lines.some((line) => line.lot === lot);
+  const returns = listPapers(simulation, saleReturnForm).filter(
+    ({ documentId, transaction }) =>
+      documentId === '' && transaction.date === date && transaction.stockMoves.some(isSoldLot),
+  );
+  await completePaperwork(simulation, returns);
+}
+
 /** Lets the customer choose how to pay for `order`, and sells it if the goods and the change are there. */
 export async function sellGoods(simulation: Simulation, device: Device, order: SaleEntry | null): Promise<boolean> {
   const { shop } = simulation;
@@ -101,6 +117,7 @@ export async function sellGoods(simulation: Simulation, device: Device, order: S
   const effects = buildInvoiceEffects(shop, sale);
   if (!isInvoiceValid(shop, sale) || !shop.hasStock(effects.stockMoves) || !shop.hasFunds(effects.moneyMoves))
     return false;
+  await enterReturnedLots(simulation, sale);
   await submitPaper(simulation, device, saleForm, sale, shop.recordTransaction(effects));
   return true;
 }

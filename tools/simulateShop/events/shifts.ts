@@ -1,8 +1,10 @@
+import { getLocalDateTime } from '@retail/core/domain';
 import { postCashReconciliation } from '@retail/core/services/accounts';
 import { closeShift, getCashRegisterState, openShift, recordBlindCount } from '@retail/core/services/shifts';
 import { DOLLAR } from '../model/catalog';
-import type { Effects } from '../model/transaction';
+import type { Effects, Transaction } from '../model/transaction';
 import { createClerk, createDocumentId, getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
+import { completeOutstandingPaperwork, enterTodaysSales } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
 
@@ -25,17 +27,26 @@ function countDrawer(
   });
 }
 
+/** Call after the command that posts `count`. */
+function recordCashCount({ clock, cashCounts }: Device, { sequence }: Transaction): void {
+  cashCounts.push({ ...getLocalDateTime(clock, clock.now()), sequence });
+}
+
 async function startShift(simulation: Simulation, device: Device): Promise<boolean> {
   if (device.shift) return false;
+  // What a register's first float adds is opening equity, which the app takes as explained.
+  if ((await getCashRegisterState(device.session)).isFirstFloat) await completeOutstandingPaperwork(simulation);
+  await enterTodaysSales(simulation);
   const cashier = simulation.random.pickElement(simulation.cashiers);
   const clerk = createClerk(simulation, device, cashier);
   const { balances } = await getCashRegisterState(clerk.session);
-  recordEnteredTransaction(simulation, `${cashier.name} opens a shift`, {});
+  const opening = recordEnteredTransaction(simulation, `${cashier.name} opens a shift`, {});
   const counts = countDrawer(simulation, device).map((count) => {
     const expected = balances.find(({ currency }) => currency === count.currency)?.amount ?? 0;
     return { ...count, reason: count.amount > expected ? ('over' as const) : ('short' as const) };
   });
   const { id } = await runCommand(clerk, openShift, { id: createDocumentId(clerk), counts });
+  recordCashCount(device, opening);
   device.shift = { id, cashier };
   return true;
 }
@@ -53,17 +64,24 @@ export async function endShift(simulation: Simulation, device: Device, user = de
   const counts = countDrawer(simulation, device);
   await runCommand(clerk, recordBlindCount, { shiftId, counts });
   await runCommand(clerk, closeShift, { id: createDocumentId(clerk), shiftId, counts });
+  recordCashCount(device, closing);
   simulation.closedShifts.push({ id: shiftId, closing });
   device.shift = null;
   return true;
 }
 
 async function reconcileCash(simulation: Simulation, device: Device): Promise<boolean> {
+  await enterTodaysSales(simulation);
   const clerk = getOfficeClerk(simulation, device);
-  recordEnteredTransaction(simulation, `${clerk.user.name} counts the cash`, pickShortage(simulation, device));
+  const count = recordEnteredTransaction(
+    simulation,
+    `${clerk.user.name} counts the cash`,
+    pickShortage(simulation, device),
+  );
   for (const { currency, counted } of countDrawer(simulation, device)) {
     const input = { id: createDocumentId(clerk), accountId: device.cashRegisterId, currency, counted };
     await runCommand(clerk, postCashReconciliation, input);
+    recordCashCount(device, count);
   }
   return true;
 }
@@ -72,7 +90,10 @@ export const SHIFT_EVENTS: ShopEvents = {
   'shift opening': { weight: 14, run: startShift },
   'shift closing by any cashier': {
     weight: 2,
-    run: (simulation, device) => endShift(simulation, device, simulation.random.pickElement(simulation.cashiers)),
+    async run(simulation, device) {
+      if (device.shift) await enterTodaysSales(simulation);
+      return endShift(simulation, device, simulation.random.pickElement(simulation.cashiers));
+    },
   },
   'cash count': { weight: 2, run: reconcileCash },
 };

@@ -1,6 +1,7 @@
 import { listMistakeNames } from '../staff/mistakes';
 import { chequeBounceForm, chequeClearanceForm } from './chequeForms';
 import { expenseForm, moneyTransferForm, otherIncomeForm } from './moneyForms';
+import { openingStockForm } from './openingStockForm';
 import { stockTransferForm, writeOffForm } from './outboundForms';
 import { purchaseForm } from './purchaseForm';
 import { reconciliationForm } from './reconciliationForm';
@@ -20,6 +21,7 @@ export const MISTAKE_NAMES = [
   moneyTransferForm,
   stockTransferForm,
   writeOffForm,
+  openingStockForm,
   quoteForm,
   chequeClearanceForm,
   chequeBounceForm,

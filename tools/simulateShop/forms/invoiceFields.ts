@@ -28,6 +28,7 @@ function formatLine(line: InvoiceLine): string {
     typeQuantity(quantityThousandths),
     bonusThousandths > 0 && `+ ${typeQuantity(bonusThousandths)} free`,
     unitId === 'pack' && `packs of ${unitSize}`,
+    unitId === 'quarter' && 'quarters',
     itemId,
     !isEqual(lot, NO_LOT) && `(${formatLot(lot)})`,
     `at ${unitPrice}`,

@@ -35,6 +35,8 @@ function defineExpenseForm(name: string, command: typeof postExpense): Form<Expe
       amount: (entry, simulation) => ({ ...entry, amount: mistypeNumber(simulation, entry.amount, 25) }),
       account: (entry) => ({ ...entry, accountId: getBankId(entry.currency) }),
       date: mistypeDate,
+      year: (entry, { shop }) =>
+        shop.lockedThrough === '' ? { ...entry, date: `2007${entry.date.slice(4, 8)}01` } : null,
     },
     post: (clerk, entry) =>
       submitForm(clerk, command, { ...typeExpense(clerk.simulation, entry), id: createDocumentId(clerk) }),

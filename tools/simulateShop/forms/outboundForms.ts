@@ -8,10 +8,11 @@ import {
 } from '@retail/core/services/stock';
 import { isEqual } from 'es-toolkit';
 import type { LotQuantity } from '../model/RealShop';
-import { createDocumentId, typeQuantity } from '../staff/clerks';
+import { createDocumentId } from '../staff/clerks';
 import type { Form } from '../staff/form';
 import type { Clerk } from '../staff/simulation';
 import { queryForm, submitForm } from './corrections';
+import { typeBatch } from './itemFields';
 
 export interface OutboundEntry extends LotQuantity {
   itemId: string;
@@ -21,9 +22,8 @@ export interface OutboundEntry extends LotQuantity {
 }
 
 function typeLine(clerk: Clerk, entry: OutboundEntry): Promise<OutboundLine> {
-  const { itemId, warehouseId, lot, quantityThousandths } = entry;
-  const batches = [{ ...lot, quantities: [{ quantity: typeQuantity(quantityThousandths) }] }];
-  return queryForm(clerk, parseOutboundLine, { itemId, warehouseId, batches });
+  const { itemId, warehouseId } = entry;
+  return queryForm(clerk, parseOutboundLine, { itemId, warehouseId, batches: [typeBatch(entry)] });
 }
 
 function postLines(clerk: Clerk, entry: OutboundEntry, lines: OutboundLine[]): Promise<PostedDocument> {

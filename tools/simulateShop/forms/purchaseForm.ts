@@ -1,7 +1,6 @@
 import { buildDocumentSummary, type PostedDocument } from '@retail/core/domain';
 import { draftLineSchema, draftPaymentSchema, type DraftLine, type PurchaseDraft } from '@retail/core/domain/purchases';
-import { openPurchase, postPurchase } from '@retail/core/services/purchases';
-import { addDays } from '../model/arithmetic';
+import { getPurchaseCorrection, openPurchase, postPurchase } from '@retail/core/services/purchases';
 import { DOLLAR } from '../model/catalog';
 import { getBankId, type Invoice, type InvoiceLine } from '../model/invoices';
 import { typeAmount, typeDollarRate, typeQuantity } from '../staff/clerks';
@@ -9,7 +8,8 @@ import type { Form } from '../staff/form';
 import type { Clerk, Simulation } from '../staff/simulation';
 import { checkInvoiceTotal, formatInvoice, typeDiscount } from './invoiceFields';
 import { editChangedFields, submitForm } from './corrections';
-import { defineLineTypo, INVOICE_TYPOS } from './typos';
+import { editLot } from './itemFields';
+import { defineLineTypo, INVOICE_TYPOS, mistypeExpiry, mistypeLotNumber } from './typos';
 
 function typeLine(simulation: Simulation, line: InvoiceLine, currency: string): DraftLine {
   return draftLineSchema.parse({
@@ -54,6 +54,13 @@ async function postDraft(clerk: Clerk, draft: PurchaseDraft, entry: Invoice): Pr
   return purchase;
 }
 
+/** A mistyped lot can also be repaired on the item, which leaves the purchase as it is. */
+async function editMistypedLot(clerk: Clerk, posted: Invoice, actual: Invoice): Promise<PostedDocument | null> {
+  const [typedLine, line] = [posted.lines.at(-1), actual.lines.at(-1)];
+  if (!typedLine || typedLine.itemId !== line?.itemId || typedLine.lot === line.lot) return null;
+  return editLot(clerk, line.itemId, typedLine.lot, line.lot);
+}
+
 export const purchaseForm: Form<Invoice> = {
   name: 'purchase',
   canBeLate: true,
@@ -62,10 +69,8 @@ export const purchaseForm: Form<Invoice> = {
   getPartyId: ({ partyId }) => partyId,
   typos: {
     ...INVOICE_TYPOS,
-    lot: defineLineTypo(({ lot }) => ({ lot: { ...lot, lotNumber: lot.lotNumber && `${lot.lotNumber}0` } })),
-    expiry: defineLineTypo(({ lot }) => ({
-      lot: { ...lot, expiryDate: lot.expiryDate && addDays(lot.expiryDate, 365) },
-    })),
+    lot: defineLineTypo(({ lot }) => ({ lot: mistypeLotNumber(lot) })),
+    expiry: defineLineTypo(({ lot }) => ({ lot: mistypeExpiry(lot) })),
   },
   async post(clerk, entry) {
     const { simulation, session } = clerk;
@@ -74,7 +79,9 @@ export const purchaseForm: Form<Invoice> = {
   },
   async correct(clerk, documentId, posted, actual) {
     const { simulation, session } = clerk;
-    const draft = await openPurchase(session, { sourceDocumentId: documentId });
+    const lotEdit = simulation.random.nextBoolean(0.5) && (await editMistypedLot(clerk, posted, actual));
+    if (lotEdit) return lotEdit;
+    const { draft } = await getPurchaseCorrection(session, documentId);
     const [postedLines, actualLines] = [typeLines(simulation, posted), typeLines(simulation, actual)];
     const lines = draft.lines.map((line, index) =>
       editChangedFields(line, postedLines[index] ?? {}, actualLines[index] ?? {}),

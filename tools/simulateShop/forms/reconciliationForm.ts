@@ -14,6 +14,7 @@ export interface StatementEntry {
 function postStatement(clerk: Clerk, { date, balance }: StatementEntry): Promise<PostedDocument> {
   return submitForm(clerk, postBankReconciliation, {
     id: createDocumentId(clerk),
+    correctedId: clerk.correctedId,
     accountId: LOCAL_BANK,
     currency: clerk.simulation.shop.settings.currency,
     statementDate: date,

@@ -12,6 +12,7 @@ import { getBankId, type Invoice } from '../model/invoices';
 import type { GoodsReturn } from '../model/returns';
 import { createDocumentId, getSalesClerk, typeQuantity } from '../staff/clerks';
 import type { Form } from '../staff/form';
+import { UnknownGoodsError } from '../staff/paperwork';
 import type { Clerk, Paper } from '../staff/simulation';
 import { editChangedFields, queryForm, submitForm } from './corrections';
 
@@ -39,7 +40,7 @@ async function scanGoods({ session }: Clerk, draft: ReturnDraft, entry: ReturnEn
   const scans = (await getItems(session, [line.itemId])).map((item) => ({ item, unitId: 'base', batch, quantity }));
   const blankRows = draft.input.lines.map((row) => ({ ...row, quantity: '', usesBaseUnit: false }));
   const result = addReturnScan(draft.invoice.lines, blankRows, scans);
-  if ('refusal' in result) throw new Error(`The return form refuses a scan: refusal=${result.refusal}`);
+  if ('refusal' in result) throw new UnknownGoodsError(`The return form refuses a scan: refusal=${result.refusal}`);
   return result.values;
 }
 

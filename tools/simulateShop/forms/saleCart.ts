@@ -1,4 +1,4 @@
-import type { Currency } from '@retail/core/domain';
+import type { Currency, Item } from '@retail/core/domain';
 import {
   addCartLine,
   allocateItemLines,
@@ -26,6 +26,7 @@ import { typeAmount, typeQuantity } from '../staff/clerks';
 import type { Clerk, Paper } from '../staff/simulation';
 import { queryForm } from './corrections';
 import { typeDiscount } from './invoiceFields';
+import { mistypeExpiry, mistypeLotNumber } from './typos';
 
 export interface SaleEntry extends Invoice {
   isWholesale: boolean;
@@ -46,20 +47,25 @@ export async function loadCartSettings({ session }: Clerk): Promise<CartSettings
   return { ...(await getShopSettings(session.database.reader)), getCurrency: (code) => findCurrency(currencies, code) };
 }
 
+/** The app generated the ID of the smaller unit. */
+function getUnitId(item: Item, { unitId }: InvoiceLine): string {
+  return unitId === 'quarter' ? item.units[0].id : unitId;
+}
+
 /**
  * With several lots on the shelf, the clerk chooses one unless the cart already shows it. With one lot, the clerk
- * ignores a missing or mistyped lot in the cart, and objects only to another real one.
+ * ignores a missing lot in the cart, or a mistyped version of that one.
  */
 async function needsChosenLot(clerk: Clerk, entry: SaleEntry, line: InvoiceLine): Promise<boolean> {
   if (line.lot === NO_LOT) return false;
   const { shop } = clerk.simulation;
   const batches = await queryForm(clerk, listItemBatches, { itemId: line.itemId, warehouseId: entry.warehouseId });
-  const request = { quantityThousandths: getBaseThousandths(line) };
+  const request = { quantityThousandths: getBaseThousandths(line) * shop.getItem(line.itemId).unitScale };
   const allocations = allocateItemLines(batches, [request], { saleDate: entry.date })[0]?.allocations ?? [];
   const otherLots = allocations.map(formatLot).filter((lot) => lot !== formatLot(line.lot));
   if (!entry.singleLotItemIds.includes(line.itemId)) return otherLots.length > 0;
-  const realLots = shop.listStockMoves(line.itemId).map(({ lot }) => formatLot(lot));
-  return otherLots.some((lot) => realLots.includes(lot));
+  const ignoredLots = [NO_LOT, mistypeLotNumber(line.lot), mistypeExpiry(line.lot)].map(formatLot);
+  return otherLots.some((lot) => !ignoredLots.includes(lot));
 }
 
 /** Edits a line in its sheet. A field that equals that of `previous` keeps the sheet's initial value. */
@@ -76,7 +82,7 @@ async function editLine(
   const isLotMistyped = previous.lot !== line.lot && clerk.correctedId !== undefined;
   const values = lineEditSchema.parse({
     quantity: typeQuantity(line.quantityThousandths),
-    unitId: line.unitId,
+    unitId: getUnitId(cartLine.item, line),
     unitPrice: keepsPrice
       ? getCartUnitPrice(cart, cartLine, settings)
       : typeAmount(simulation, line.unitPrice, entry.currency),
@@ -102,7 +108,7 @@ async function fillLines(
       const wrongLine = cart.lines[index];
       if (wrongLine) cart = removeCartLine(cart, wrongLine.key);
       const [item] = await getItems(clerk.session, [line.itemId]);
-      if (item) cart = addCartLine(cart, { item, unitId: line.unitId });
+      if (item) cart = addCartLine(cart, { item, unitId: getUnitId(item, line) });
       previous = { ...line, discount: null, unitPrice: getListPrice(clerk.simulation.shop, line, entry) };
     }
     cart = await editLine(clerk, cart, { entry, index, previous }, settings);

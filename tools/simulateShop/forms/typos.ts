@@ -1,5 +1,5 @@
 import { addDays } from '../model/arithmetic';
-import { NO_LOT, PARTIES } from '../model/catalog';
+import { NO_LOT, PARTIES, type Lot } from '../model/catalog';
 import { isInvoiceValid, selectUnit, type Invoice, type InvoiceLine } from '../model/invoices';
 import type { Simulation } from '../staff/simulation';
 
@@ -24,6 +24,14 @@ export function mistypeParty<Entry extends { partyId: string | null }>(
   const { id, role, usesDollars } = shop.getParty(entry.partyId);
   const others = PARTIES.filter((party) => party.id !== id && party.role === role && party.usesDollars === usesDollars);
   return others.length > 0 ? { ...entry, partyId: random.pickElement(others).id } : null;
+}
+
+export function mistypeLotNumber(lot: Lot): Lot {
+  return { ...lot, lotNumber: lot.lotNumber && `${lot.lotNumber}0` };
+}
+
+export function mistypeExpiry(lot: Lot): Lot {
+  return { ...lot, expiryDate: lot.expiryDate && addDays(lot.expiryDate, 3653) };
 }
 
 type InvoiceTypo = <Entry extends Invoice>(entry: Entry, simulation: Simulation) => Entry | null;
@@ -57,9 +65,9 @@ export const INVOICE_TYPOS = {
     selectUnit(shop.getItem(itemId), unitId === 'base' ? 'pack' : 'base'),
   ),
   price: defineLineTypo((line, simulation) => ({ unitPrice: mistypeNumber(simulation, line.unitPrice) })),
-  item: defineLineTypo(({ unitId }, { random, shop }, invoice) => {
+  item: defineLineTypo((_line, { random, shop }, invoice) => {
     const otherItems = shop.listGoods().filter(({ id }) => !invoice.lines.some(({ itemId }) => itemId === id));
-    return { ...selectUnit(random.pickElement(otherItems), unitId), lot: NO_LOT };
+    return { ...selectUnit(random.pickElement(otherItems), 'base'), lot: NO_LOT };
   }),
   party: mistypeParty,
   tender: mistypeTender,

@@ -1,4 +1,10 @@
-import { getVoucherDraft, postPayment, postReceipt, type VoucherDraft } from '@retail/core/services/debts';
+import {
+  getVoucherDraft,
+  postPayment,
+  postReceipt,
+  previewVoucher,
+  type VoucherDraft,
+} from '@retail/core/services/debts';
 import { getBankId } from '../model/invoices';
 import { createDocumentId, typeAmount, typeDollarRate } from '../staff/clerks';
 import type { Form } from '../staff/form';
@@ -13,6 +19,9 @@ export interface VoucherEntry {
   chequeNumber?: string;
   currency: string;
   amount: number;
+  debtCurrency: string;
+  /** The balance that `amount` clears, although it is in another currency and does not convert to it exactly. */
+  wholeDebt?: number;
   /** The part of the debt that is forgiven. */
   discount: number;
   /** The invoice that the payer names. */
@@ -20,9 +29,8 @@ export interface VoucherEntry {
 }
 
 function typeVoucher(simulation: Simulation, entry: VoucherEntry): Partial<VoucherDraft> {
-  const { date, partyId, method, currency, amount, discount, invoice } = entry;
-  const debtCurrency = simulation.shop.getPartyCurrency(partyId);
-  const settledAmount = simulation.shop.convertAmount(amount, currency, debtCurrency, date);
+  const { date, partyId, method, currency, amount, debtCurrency, wholeDebt, discount, invoice } = entry;
+  const settledAmount = wholeDebt ?? simulation.shop.convertAmount(amount, currency, debtCurrency, date);
   return {
     businessDate: date,
     partyId,
@@ -45,9 +53,15 @@ function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherE
     name,
     canBeLate: true,
     canBeRepeated: true,
+    // A discount must not exceed the debt.
+    isCheckedByApp: ({ discount }) => discount > 0,
     getPartyId: ({ partyId }) => partyId,
     typos: {
-      amount: (entry, simulation) => ({ ...entry, amount: mistypeNumber(simulation, entry.amount, 25) }),
+      amount: (entry, simulation) => ({
+        ...entry,
+        amount: mistypeNumber(simulation, entry.amount, 25),
+        wholeDebt: undefined,
+      }),
       party: (entry, simulation) => (entry.invoice ? null : mistypeParty(entry, simulation)),
       tender: (entry) => ({ ...entry, method: entry.method === 'cash' ? 'bank' : 'cash' }),
       date: mistypeDate,
@@ -55,6 +69,14 @@ function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherE
     async post(clerk, entry) {
       const draft = await getVoucherDraft(clerk.session, { direction, partyId: entry.partyId });
       const values = { ...draft, ...typeVoucher(clerk.simulation, entry) };
+      // "Whole balance" fills in only the amount.
+      const { balance } = await previewVoucher(clerk.session, {
+        ...values,
+        direction,
+        debtCurrency: entry.debtCurrency,
+      });
+      if (Math.abs(balance) === entry.wholeDebt && entry.date === clerk.simulation.shop.today)
+        values.settledAmount = '';
       return submitForm(clerk, command, { ...values, id: createDocumentId(clerk) });
     },
     async correct(clerk, documentId, posted, actual) {

@@ -72,6 +72,10 @@ export class RealShop {
     return partyId !== null && this.getParty(partyId).usesDollars ? DOLLAR : this.settings.currency;
   }
 
+  getOtherCurrency(currency: string): string {
+    return currency === DOLLAR ? this.settings.currency : DOLLAR;
+  }
+
   setDollarRate(rate: number): void {
     this.dollarRates.push({ date: this.today, rate });
   }

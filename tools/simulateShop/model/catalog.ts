@@ -44,12 +44,14 @@ export interface Item {
   wholesalePrice: number;
   /** The number of base units in the unit `pack`. */
   packSize: number;
+  /** 4 once the item is also sold in quarters. The app then counts quarters, and the model still base units. */
+  unitScale: 1 | 4;
 }
 
-export type UnitId = 'base' | 'pack';
+export type UnitId = 'base' | 'pack' | 'quarter';
 
 export function createItems(): Item[] {
-  const item = { tracking: 'none', isWeighed: false, isTaxed: true } as const;
+  const item = { tracking: 'none', isWeighed: false, isTaxed: true, unitScale: 1 } as const;
   return [
     { ...item, id: 'water', retailPrice: 500, wholesalePrice: 435, packSize: 12 },
     { ...item, id: 'soap', retailPrice: 1299, wholesalePrice: 1150, packSize: 6 },

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { scaleAmount } from './arithmetic';
 import type { RealShop } from './RealShop';
 import type { StockMove, Transaction } from './transaction';
@@ -15,6 +16,11 @@ export interface ItemCosts extends Cost {
   stockLosses: number;
 }
 
+/** `oversoldThousandths` of the goods were not in the books yet. */
+interface SoldCost extends Cost {
+  oversoldThousandths: number;
+}
+
 const NO_COST: Cost = { value: 0, quantityThousandths: 1 };
 
 function applyCost(cost: Cost, quantityThousandths: number): number {
@@ -25,7 +31,7 @@ function applyCost(cost: Cost, quantityThousandths: number): number {
 class MovingAverage {
   readonly costs: ItemCosts = { quantityThousandths: 0, value: 0, openingValue: 0, costOfGoodsSold: 0, stockLosses: 0 };
   private average = NO_COST;
-  private readonly costBySale = new Map<Transaction, Cost>();
+  private readonly costBySale = new Map<Transaction, SoldCost>();
 
   applyMove(transaction: Transaction, { cause, quantityThousandths }: StockMove): void {
     const { costs } = this;
@@ -40,7 +46,7 @@ class MovingAverage {
         this.sell(transaction, -quantityThousandths);
         break;
       case 'saleReturn': {
-        const value = this.receive(quantityThousandths, this.costBySale.get(cause.sale) ?? this.average);
+        const value = this.receive(quantityThousandths, this.getSoldCost(cause.sale));
         costs.costOfGoodsSold -= value;
         break;
       }
@@ -82,14 +88,22 @@ class MovingAverage {
     return value;
   }
 
+  /** A sale has one line for each item. */
   private sell(sale: Transaction, quantityThousandths: number): void {
     const value = this.issue(quantityThousandths);
-    const earlierLines = this.costBySale.get(sale) ?? { value: 0, quantityThousandths: 0 };
+    const oversoldThousandths = clamp(-this.costs.quantityThousandths, 0, quantityThousandths);
     this.costs.costOfGoodsSold += value;
-    this.costBySale.set(sale, {
-      value: earlierLines.value + value,
-      quantityThousandths: earlierLines.quantityThousandths + quantityThousandths,
-    });
+    this.costBySale.set(sale, { value, quantityThousandths, oversoldThousandths });
+  }
+
+  /** Goods that were sold before their entry left at a guess, which that entry has replaced. */
+  private getSoldCost(sale: Transaction): Cost {
+    const sold = this.costBySale.get(sale);
+    if (!sold) return this.average;
+    const { quantityThousandths, oversoldThousandths } = sold;
+    const value =
+      applyCost(sold, quantityThousandths - oversoldThousandths) + applyCost(this.average, oversoldThousandths);
+    return { value, quantityThousandths };
   }
 
   private returnToSupplier(quantityThousandths: number, purchaseCost: number): number {

@@ -58,7 +58,7 @@ export function getBankId(currency: string): string {
 }
 
 export function selectUnit(item: Item, unitId: UnitId): Pick<InvoiceLine, 'itemId' | 'unitId' | 'unitSize'> {
-  return { itemId: item.id, unitId, unitSize: unitId === 'pack' ? item.packSize : 1 };
+  return { itemId: item.id, unitId, unitSize: { base: 1, pack: item.packSize, quarter: 0.25 }[unitId] };
 }
 
 /** The line's paid and bonus quantity, in thousandths of the base unit. */
@@ -169,6 +169,6 @@ export function getListPrice(
   { isWholesale, currency }: { isWholesale: boolean; currency: string },
 ): number {
   const item = shop.getItem(itemId);
-  const price = (isWholesale ? item.wholesalePrice : item.retailPrice) * unitSize;
+  const price = Math.ceil((isWholesale ? item.wholesalePrice : item.retailPrice) * unitSize);
   return shop.convertAmount(price, shop.settings.currency, currency);
 }

@@ -2,6 +2,7 @@ import { ApprovalRequiredError, ConfirmationRequiredError, toMajorUnits } from '
 import { createId, getMasterRecord, type Approval, type Session } from '@retail/core/services/framework';
 import { formatValue } from '../EventLog';
 import { DOLLAR } from '../model/catalog';
+import { answerQuestion } from './answers';
 import { isQuestionExpected } from './questions';
 import type { Clerk, Device, Simulation, User } from './simulation';
 
@@ -42,9 +43,11 @@ export async function runCommand<Input, Result>(
         throw new Error(`The app repeated a question: ${question}`, { cause: error });
       if (!isQuestionExpected(clerk, code)) throw new Error(`Unexpected question: ${question}`, { cause: error });
       simulation.log.incrementCount(`question: ${code}`);
-      simulation.log.addLine(`      the app asks ${question}`);
+      const answer = answerQuestion(clerk, error);
+      simulation.log.addLine(`      the app asks ${question}: ${formatValue(answer)}`);
       const approver = error instanceof ApprovalRequiredError ? simulation.manager : clerk.user;
-      approvals.push({ code, parameters, user: await getMasterRecord(session.database.reader, 'user', approver.id) });
+      const user = await getMasterRecord(session.database.reader, 'user', approver.id);
+      approvals.push({ code, parameters, user, ...answer });
     }
   }
 }

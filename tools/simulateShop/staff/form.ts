@@ -10,11 +10,16 @@ export interface Form<Entry> {
   canBeLate: boolean;
   /** False if the app refuses a second copy. */
   canBeRepeated: boolean;
+  /** True for an entry whose mistakes the app would refuse, so that the clerk notices them at once. */
+  isCheckedByApp?: (entry: Entry) => boolean;
   /** Each returns `entry` as it is mistyped, or null if the mistake does not apply. */
   typos: Record<string, (entry: Entry, simulation: Simulation) => Entry | null>;
   post: (clerk: Clerk, entry: Entry) => Promise<PostedDocument>;
-  /** Opens the correction of a document that was typed as `posted`, and edits only what differs from `actual`. */
-  correct: (clerk: Clerk, documentId: string, posted: Entry, actual: Entry) => Promise<PostedDocument>;
+  /**
+   * Opens the correction of a document that was typed as `posted`, and edits only what differs from `actual`. Returns
+   * the document that it posts, if it knows one.
+   */
+  correct: (clerk: Clerk, documentId: string, posted: Entry, actual: Entry) => Promise<PostedDocument | null>;
   getPartyId?: (entry: Entry) => string | null;
   /** The entry's text in the log. By default it lists the fields. */
   formatEntry?: (entry: Entry) => string;

@@ -38,7 +38,7 @@ export function pickMistakes<Entry>(simulation: Simulation, form: Form<Entry>, e
     const typed = mistype(entry, simulation);
     if (typed && !isEqual(typed, entry)) choices.push({ names: [`mistyped ${field}`], typed, repair: 'correction' });
   }
-  const isWrong = random.nextBoolean(mistakeRate * (1 - LATE_SHARE));
+  const isWrong = !form.isCheckedByApp?.(entry) && random.nextBoolean(mistakeRate * (1 - LATE_SHARE));
   const choice = isWrong ? random.pickElement(choices) : { names: [], typed: entry };
   const isLate = form.canBeLate && random.nextBoolean(mistakeRate * LATE_SHARE);
   const names = isLate ? [LATE, ...choice.names] : choice.names;

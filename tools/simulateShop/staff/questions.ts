@@ -2,7 +2,7 @@ import type { ErrorCode } from '@retail/core/domain';
 import type { Clerk } from './simulation';
 
 function isPaperworkOutstanding({ simulation }: Clerk): boolean {
-  return simulation.papers.some((paper) => paper.isOutstanding && (paper.documentId !== '' || !paper.isInProgress));
+  return simulation.papers.some(({ isOutstanding }) => isOutstanding);
 }
 
 function isCashier({ simulation, user }: Clerk): boolean {
@@ -17,6 +17,10 @@ function isInOthersShift({ device, user }: Clerk): boolean {
 const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = {
   statementShortfall: () => true,
   recurrenceResumed: () => true,
+  debtInOtherCurrency: () => true,
+  enteredCostWrong: () => true,
+  cashCountedSince: () => true,
+  countMayIncludeGoods: () => true,
   backdating: isCashier,
   priceOverridden: isCashier,
   discountAboveLimit: isCashier,
@@ -31,6 +35,11 @@ const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = 
   returnExceedsStock: isPaperworkOutstanding,
   insufficientCash: isPaperworkOutstanding,
   bankOverdrawn: isPaperworkOutstanding,
+  chequeNumberRepeated: isPaperworkOutstanding,
+  voucherRateChanged: isPaperworkOutstanding,
+  dateImplausible: isPaperworkOutstanding,
+  openingIncludesMoney: isPaperworkOutstanding,
+  dateBeforeOpening: isPaperworkOutstanding,
   floatOver: isPaperworkOutstanding,
   floatShort: isPaperworkOutstanding,
   unusualExchange: isPaperworkOutstanding,

@@ -15,6 +15,8 @@ export interface Device {
   drawerId: string;
   cashRegisterId: string;
   shift: { id: string; cashier: User } | null;
+  /** The counts of its drawer, with the device's date and time, and their position in the model. */
+  cashCounts: { date: string; time: string; sequence: number }[];
 }
 
 export interface User {
@@ -40,6 +42,8 @@ export interface Clerk {
 export interface Paper<Entry = unknown> {
   label: string;
   formName: string;
+  /** The device at whose drawer the transaction happened. */
+  deviceCode: string;
   /** What should be typed. */
   entry: Entry;
   transaction: Transaction;
@@ -75,6 +79,8 @@ export interface Simulation {
   eventCount: number;
   /** The probability that a paper is entered late or wrongly. */
   mistakeRate: number;
+  /** The lines of posted counts, with their position in the app and in the model. */
+  stockCounts: { itemId: string; hlc: number; sequence: number }[];
   closedShifts: { id: string; closing: Transaction }[];
   revaluationDates: string[];
   /** The parties that paid or were paid while their paperwork was outstanding. See `comparisons/debts.ts`. */

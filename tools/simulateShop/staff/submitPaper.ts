@@ -74,8 +74,8 @@ async function correctPaper<Entry>(job: Job<Entry>, typed: Entry): Promise<void>
   const clerk = { ...getRepairClerk(job), correctedId: paper.documentId };
   simulation.log.addLine(`    ${clerk.user.name} corrects ${paper.label}`);
   const document = await form.correct(clerk, paper.documentId, typed, paper.entry);
-  simulation.log.addLine(`      posted ${document.number}`);
-  paper.documentId = document.id;
+  if (document) simulation.log.addLine(`      posted ${document.number}`);
+  if (document?.replaces) paper.documentId = document.id;
   paper.isOutstanding = false;
 }
 
@@ -101,12 +101,13 @@ export async function submitPaper<Entry>(
   const paper: Paper<Entry> = {
     label: `#${transaction.sequence}`,
     formName: form.name,
+    deviceCode: device.code,
     entry,
     transaction,
     documentId: '',
     userId: '',
     steps: [],
-    isOutstanding: true,
+    isOutstanding: isLate || typed !== entry,
     isInProgress: false,
     partyIds: compact([form.getPartyId?.(entry), form.getPartyId?.(typed)]),
   };
