@@ -4,7 +4,7 @@ import { createTemporaryFilePath, type CorePlatform } from '@retail/core/platfor
 import { createLocalBackup, restoreBackup } from '@retail/core/services/backup';
 import type { Shop } from '@retail/core/services/framework';
 import { findShopSettings, isDatabaseUnreadable, openShop } from '@retail/core/services/startup';
-import { getHostPassword, readPassword, type PasswordOptions } from './backupPassword';
+import { getHostPassword, readNewPassword, readPassword, type PasswordOptions } from './backupPassword';
 import { runWithDirectoryLock, runWithOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
 import { throwOptionError } from './describeError';
 import { printLine, type Terminal } from './terminal';
@@ -12,7 +12,7 @@ import { printLine, type Terminal } from './terminal';
 export function runBackup(terminal: Terminal, options: OutputOptions & PasswordOptions): Promise<void> {
   const { output } = options;
   return runWithOwnerSession(options, async (session) => {
-    const password = (await readPassword(terminal, options)) ?? (await getHostPassword(session));
+    const password = (await readNewPassword(terminal, options)) ?? (await getHostPassword(session));
     const { path } = await createLocalBackup(session, password);
     if (output) await copyFile(path, output).catch(throwOptionError('--output', output));
     printLine(terminal.stdout, output ?? path);

@@ -24,6 +24,14 @@ export async function readPassword(
   return text === undefined ? undefined : parseInput(newBackupPasswordField, text);
 }
 
+/** For new backups. Refuses a file that is not one line of UTF-8, whose password nobody could type on a phone. */
+export async function readNewPassword(terminal: Terminal, options: PasswordOptions): Promise<string | undefined> {
+  const password = await readPassword(terminal, options);
+  if (password && /[\p{Cc}\uFFFD]/u.test(password))
+    throw new Error('Expected a password on one line. Save --password-file as UTF-8');
+  return password;
+}
+
 export function storeHostPassword({ secureStorage }: CorePlatform, password: string): Promise<void> {
   return secureStorage.setItem(STORAGE_KEY, password);
 }

@@ -4,7 +4,7 @@ import { createNodeLocalNetwork, LOOPBACK_ADDRESS } from '@retail/core/node';
 import { runWrite, type Shop } from '@retail/core/services/framework';
 import { switchToHostRole } from '@retail/core/services/sync';
 import { SyncHost } from '@retail/core/sync';
-import { readPassword, storeHostPassword, type PasswordOptions } from './backupPassword';
+import { readNewPassword, storeHostPassword, type PasswordOptions } from './backupPassword';
 import { runWithDirectoryLock, runWithShop, type DataOptions } from './dataDirectory';
 import { describeError, throwOptionError } from './describeError';
 import { createBonjourDiscovery, getDefaultAddress } from './hostNetwork';
@@ -22,7 +22,7 @@ export interface StartOptions extends DataOptions, PasswordOptions {
 
 export async function runStart(terminal: Terminal, options: StartOptions): Promise<void> {
   const onError = (error: unknown): void => printLine(terminal.stderr, describeError(error));
-  const password = await readPassword(terminal, options);
+  const password = await readNewPassword(terminal, options);
   const backupDirectory = options.backupDir && resolve(options.backupDir);
   if (backupDirectory) await readdir(backupDirectory).catch(throwOptionError('--backup-dir', backupDirectory));
   const address = options.address ?? getDefaultAddress();
