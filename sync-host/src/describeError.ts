@@ -1,4 +1,5 @@
 import { BusinessRuleError, InputValidationError, type ErrorCode } from '@retail/core/domain';
+import { MAX_CHANGE_FILE_MEGABYTES } from '@retail/core/sync';
 
 const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   activationRequired: "Exports need an activated shop. Activate it on the owner's phone and let that phone sync",
@@ -9,6 +10,20 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   backupInconsistent: 'The backup has no owner',
   backupNotDecrypted: 'The recovery code or password is wrong, or the file is not a backup',
   backupPasswordTooShort: 'The backup password needs at least ten characters',
+  branchCodeMistyped: 'The branch code has a wrong or missing digit',
+  branchCodeWrong: 'The branch code does not open this file',
+  branchLinkRemoved: 'The owner has stopped exchanging files with this branch',
+  changeFileAddresseeRevoked:
+    "The branch's device was removed. Receive a file of another one first, or pass --complete",
+  changeFileDamaged: 'The change file is damaged. Ask for a new one, which repeats its content',
+  changeFileIncomplete: 'The file is truncated, or is not a change file',
+  changeFileNewSender: "The branch's device was removed, and this file is from an unknown one. Pass --yes to accept it",
+  changeFileOtherBranch: 'The file is for another branch, or was written on this side',
+  changeFileOtherBusiness: 'The file belongs to another business',
+  changeFileSenderRevoked: 'The file is from a removed device',
+  changeFileTooLarge: `The change file is larger than ${MAX_CHANGE_FILE_MEGABYTES} MB. Sync that device over Wi-Fi`,
+  changeFileTooNew: 'A newer version of the app wrote the change file. Update this program',
+  changeFileUnknown: 'The file is of another business or an unknown branch (see --code-file), or is damaged',
   databaseDamaged: 'The database file is missing or damaged. Restore a backup',
   databaseKeyMissing: "The database's key is missing from the data directory. Restore a backup",
   databaseTooNew: 'A newer version of this program wrote the data. Update it',

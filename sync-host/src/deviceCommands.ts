@@ -1,24 +1,18 @@
-import { getLocalDateTime } from '@retail/core/domain';
-import { systemClock } from '@retail/core/platform';
 import { getSyncOverview, revokeDevice, type SyncDevice } from '@retail/core/services/sync';
 import { runWithOwnerSession, type DataOptions, type OutputOptions } from './dataDirectory';
-import { printLine, writeLines, type Terminal } from './terminal';
+import { formatTime, printLine, writeLines, type Terminal } from './terminal';
 
 function getDeviceState({ isCurrent, isRevoked }: SyncDevice): string {
   if (isRevoked) return 'revoked';
   return isCurrent ? 'host' : 'active';
 }
 
-function formatLastSync({ lastSyncAt }: SyncDevice): string {
-  if (lastSyncAt === null) return '-';
-  const { date, time } = getLocalDateTime(systemClock, lastSyncAt);
-  return `${date} ${time}`;
-}
-
 export function runListDevices(terminal: Terminal, options: OutputOptions): Promise<void> {
   return runWithOwnerSession(options, async (session) => {
     const { devices } = await getSyncOverview(session);
-    const rows = devices.map((device) => [device.code, getDeviceState(device), formatLastSync(device)].join('\t'));
+    const rows = devices.map((device) =>
+      [device.code, getDeviceState(device), formatTime(device.lastSyncAt)].join('\t'),
+    );
     await writeLines(terminal, options.output, ['CODE\tSTATE\tLAST SYNC', ...rows.sort()]);
   });
 }

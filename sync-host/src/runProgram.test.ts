@@ -4,6 +4,7 @@ import { PassThrough } from 'node:stream';
 import { ensureRecoveryCode, inspectBackup, listLocalBackups } from '@retail/core/services/backup';
 import { pairWithHost } from '@retail/core/sync';
 import { createBranchShop } from '@retail/core/test/branchFixtures';
+import { createShopWithVan, receiveTestFile, writeTestFile } from '@retail/core/test/changeFileFixtures';
 import { createTemporaryDirectory, registerCleanup } from '@retail/core/test/cleanup';
 import { addItem, addSale } from '@retail/core/test/fixtures';
 import { activateTestShop } from '@retail/core/test/licenseFixtures';
@@ -311,6 +312,36 @@ describe('errors', () => {
     expect(await runCommand('verify-ledger', phone.platform.dataDirectory)).toMatchObject({
       exitCode: 1,
       stdout: expect.stringContaining('name=rebuiltProjections'),
+    });
+  });
+});
+
+describe('change files', () => {
+  it("receives a van's sale", async () => {
+    const { home, van, sellItem } = await createShopWithVan();
+    await sellItem(van);
+
+    const result = await runCommand(['receive-changes', await writeTestFile(van)], home.platform.dataDirectory);
+
+    expect(result).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('\nsale\t1\n') });
+  });
+
+  it('writes a file that the van receives', async () => {
+    const { home, van, sellItem } = await createShopWithVan();
+    await sellItem(home);
+    const outputPath = createPath('for-van');
+
+    await runCommand(['send-changes', 'van', '--output', outputPath], home.platform.dataDirectory);
+
+    expect(await receiveTestFile(van, outputPath)).toMatchObject({ documentCounts: [{ type: 'sale', count: 1 }] });
+  });
+
+  it('names the branches after an unknown name', async () => {
+    const { home } = await createShopWithVan();
+
+    expect(await runCommand('send-changes Basra', home.platform.dataDirectory)).toMatchObject({
+      exitCode: 1,
+      stderr: 'error: Expected the name of one branch: names=Van\n',
     });
   });
 });

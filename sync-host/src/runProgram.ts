@@ -5,6 +5,14 @@ import { JOURNAL_FORMATS } from '@retail/core/services/reports';
 import { Argument, Command, CommanderError, InvalidArgumentError, Option } from 'commander';
 import { runBackup, runRestore } from './backupCommands';
 import type { PasswordOptions } from './backupPassword';
+import {
+  RESTORE_CHOICES,
+  runListBranches,
+  runReceiveChanges,
+  runSendChanges,
+  type ReceiveOptions,
+  type SendOptions,
+} from './changeFileCommands';
 import { runConfirmDate } from './confirmDateCommand';
 import type { DataOptions, OutputOptions } from './dataDirectory';
 import { describeError } from './describeError';
@@ -107,6 +115,25 @@ function createProgram(terminal: Terminal): Command {
   addCommand('confirm-date', "confirm the computer's date after it was off for days")
     .argument('<date>', 'today, as YYYY-MM-DD')
     .action((date: string, options: DataOptions) => runConfirmDate(terminal, date, options));
+
+  addCommand('list-branches', 'list the branches and vans, and the last files exchanged with each')
+    .addOption(outputOption)
+    .action((options: OutputOptions) => runListBranches(terminal, options));
+
+  addCommand('send-changes', 'write a change file for a branch or van, and print its path')
+    .argument('[name]', 'as list-branches prints it; optional if there is one')
+    .option('--complete', 'include all data, so that a new phone can join from the file')
+    .addOption(outputOption)
+    .action((name: string | undefined, options: SendOptions) => runSendChanges(terminal, name, options));
+
+  addCommand('receive-changes', 'merge a change file, and print what it brought')
+    .argument('<file>', 'a change file of a branch or van')
+    .option('--code-file <file>', 'holds the code of a branch that this computer does not know')
+    .addOption(
+      new Option('--after-restore <choice>', 'for records that were edited after the backup').choices(RESTORE_CHOICES),
+    )
+    .option('--yes', 'accept a new device in place of a removed one')
+    .action((file: string, options: ReceiveOptions) => runReceiveChanges(terminal, file, options));
 
   return program;
 }

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { appendFile, rename, rm, writeFile } from 'node:fs/promises';
 import type { Readable, Writable } from 'node:stream';
+import { getLocalDateTime } from '@retail/core/domain';
+import { systemClock } from '@retail/core/platform';
 import { throwOptionError } from './describeError';
 
 /** What a command uses of its process. */
@@ -17,6 +19,12 @@ export type Sink = (bytes: Uint8Array) => Promise<void>;
 
 export function printLine(stream: Writable, text: string): void {
   stream.write(`${text}\n`);
+}
+
+export function formatTime(instant: number | null): string {
+  if (instant === null) return '-';
+  const { date, time } = getLocalDateTime(systemClock, instant);
+  return `${date} ${time}`;
 }
 
 /** Sends what `produce` writes to `outputPath`, or else to standard output. A failure leaves an existing file as it was. */

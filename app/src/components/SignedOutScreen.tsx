@@ -14,6 +14,7 @@ export const SIGNED_OUT_SCREEN_NAMES = [
   'DeviceDate',
   'Crash',
   'RemovedDevice',
+  'JoinFromFile',
 ] as const;
 
 export interface SignedOutScreenProps extends Omit<ScreenLayoutProps, 'onHelp'> {

@@ -1,3 +1,8 @@
+export { addBranch, getBranchCode, removeBranchLink } from './files/branchCommands';
+export { CHANGE_FILE_MIME_TYPE, MAX_CHANGE_FILE_MEGABYTES } from './files/changeFileFormat';
+export { joinShopFromFile } from './files/joinFromFile';
+export { receiveChangeFile, type ChangeFileReceipt, type ReceiveRequest } from './files/receiveChangeFile';
+export { writeChangeFile, type SendRequest } from './files/writeChangeFile';
 export type { PairingCandidate, PairingOffer, PairingOptions } from './pairing/PairingOffer';
 export * from './pairing/pairWithHost';
 export { PAIRING_TIMEOUT_MS } from './protocol';

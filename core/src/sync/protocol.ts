@@ -28,7 +28,7 @@ const documentEnvelopeSchema = z.object({ id: z.string(), _deleted: z.boolean() 
 export type ReplicatedDocument = z.infer<typeof documentEnvelopeSchema> & Record<string, unknown>;
 
 // An object schema would return a copy with reordered keys, and devices must store identical rows.
-const documentSchema = z.custom<ReplicatedDocument>((value) => documentEnvelopeSchema.safeParse(value).success);
+export const documentSchema = z.custom<ReplicatedDocument>((value) => documentEnvelopeSchema.safeParse(value).success);
 const checkpointSchema = z.object({ sequence: z.int().nonnegative() });
 const writeRowSchema = z.object({ newDocumentState: documentSchema, assumedMasterState: documentSchema.optional() });
 export type WriteRow = z.infer<typeof writeRowSchema>;

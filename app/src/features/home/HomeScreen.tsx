@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BackupReminder, RestoreTasks, useArchive } from '../backup';
 import { HiddenScannerInput } from '../scanning';
 import { RevokedDeviceTasks } from '../shifts';
-import { RestoreReviewNotice, SyncIndicator } from '../sync';
+import { BranchReminders, RestoreReviewNotice, SyncIndicator } from '../sync';
 import { ArchivedYearCard } from './ArchivedYearCard';
 import { AttentionList } from './AttentionList';
 import { BranchCashCard } from './BranchCashCard';
@@ -61,6 +61,7 @@ function HomeContent({ summary, branchId, onChangeBranch }: HomeContentProps): R
         <Column gap="md" grow={isTablet}>
           {!isArchiveOpen && <QuickActions />}
           {!isArchiveOpen && <RevokedDeviceTasks />}
+          {!isArchiveOpen && <BranchReminders />}
           <BackupReminder />
           <AttentionList branchId={branchId} />
         </Column>

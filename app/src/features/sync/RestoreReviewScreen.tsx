@@ -1,5 +1,5 @@
 import { listReappliedChanges, type ReappliedChange } from '@retail/core/services/sync';
-import { resolveRestoreReview } from '@retail/core/sync';
+import { resolveRestoreReview, type RestoreDecision } from '@retail/core/sync';
 import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,17 +57,17 @@ function ChangeRow({ change, isKept, onToggle }: ChangeRowProps): ReactElement {
   );
 }
 
+interface RestoreReviewProps {
+  isPending: boolean;
+  onSubmit: (decision: RestoreDecision) => void;
+}
+
 /** The edits from after a backup that the first sync will apply again, each with the choice to keep the restored record. */
-export function RestoreReviewScreen({ navigation }: ScreenProps<'RestoreReview'>): ReactElement {
+export function RestoreReview({ isPending, onSubmit }: RestoreReviewProps): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'review' });
-  const { runner } = useSyncControls();
   const query = usePagedQuery(listReappliedChanges, {});
   const [decision, setDecision] = useState({ keepsRestored: false, exceptionIds: [] as string[] });
   const { keepsRestored, exceptionIds } = decision;
-  const { runCommand, isPending } = useCommand<void, void>(
-    (session) => runner.changeRole(() => resolveRestoreReview(session, decision)),
-    { onSuccess: () => navigation.goBack() },
-  );
 
   const header = (
     <>
@@ -83,7 +83,7 @@ export function RestoreReviewScreen({ navigation }: ScreenProps<'RestoreReview'>
     <Screen
       title={t('title')}
       scrolls={false}
-      footer={<Button label={t('submit')} onPress={() => runCommand()} isPending={isPending} />}
+      footer={<Button label={t('submit')} onPress={() => onSubmit(decision)} isPending={isPending} />}
     >
       <PagedList
         query={query}
@@ -100,4 +100,13 @@ export function RestoreReviewScreen({ navigation }: ScreenProps<'RestoreReview'>
       />
     </Screen>
   );
+}
+
+export function RestoreReviewScreen({ navigation }: ScreenProps<'RestoreReview'>): ReactElement {
+  const { runner } = useSyncControls();
+  const { runCommand, isPending } = useCommand<RestoreDecision, void>(
+    (session, decision) => runner.changeRole(() => resolveRestoreReview(session, decision)),
+    { onSuccess: () => navigation.goBack() },
+  );
+  return <RestoreReview isPending={isPending} onSubmit={runCommand} />;
 }

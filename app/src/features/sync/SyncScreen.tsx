@@ -2,6 +2,8 @@ import { getSyncOverview, SYNC_ID_PREFIX } from '@retail/core/services/sync';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -17,7 +19,7 @@ import { useEnableHosting } from './useEnableHosting';
 import { useSyncState } from './useSync';
 
 export function SyncScreen(): ReactElement {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'changeFiles']);
   const navigation = useAppNavigation();
   const { database } = useSession();
   const canManage = usePermission('sync.manage');
@@ -54,6 +56,15 @@ export function SyncScreen(): ReactElement {
             <Text variant="label" color="secondaryText">
               {t('notABackup')}
             </Text>
+            <CardList>
+              <ListRow
+                title={t('changeFiles:title')}
+                subtitle={t('changeFiles:hint')}
+                icon="truck-outline"
+                showsChevron
+                onPress={() => navigation.navigate('BranchLinks')}
+              />
+            </CardList>
             <DeviceList devices={overview.devices} />
             <RevokedDeviceTasks />
             {canManage && <SyncManagement />}

@@ -1,3 +1,4 @@
+export { BranchReminders } from './files/BranchReminders';
 export { JoinShopButton } from './JoinShopButton';
 export { RestoreReviewNotice } from './RestoreReviewNotice';
 export { syncScreens, type SyncRoutes } from './routes';

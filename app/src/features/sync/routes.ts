@@ -1,6 +1,10 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { AddDeviceScreen } from './AddDeviceScreen';
 import { ConnectToHostScreen } from './ConnectToHostScreen';
+import { AddBranchScreen } from './files/AddBranchScreen';
+import { BranchLinkScreen } from './files/BranchLinkScreen';
+import { BranchLinksScreen } from './files/BranchLinksScreen';
+import { ReceiveChangesScreen } from './files/ReceiveChangesScreen';
 import { RestoreReviewScreen } from './RestoreReviewScreen';
 import { SyncConflictsScreen } from './SyncConflictsScreen';
 import { SyncScreen } from './SyncScreen';
@@ -11,6 +15,10 @@ export type SyncRoutes = {
   ConnectToHost: undefined;
   RestoreReview: undefined;
   SyncConflicts: undefined;
+  BranchLinks: undefined;
+  BranchLink: { linkId: string };
+  AddBranch: undefined;
+  ReceiveChanges: { path: string };
 };
 
 export const syncScreens: ScreenDefinitions<SyncRoutes> = {
@@ -21,6 +29,10 @@ export const syncScreens: ScreenDefinitions<SyncRoutes> = {
   },
   AddDevice: { getComponent: () => AddDeviceScreen, permission: 'sync.manage' },
   ConnectToHost: { getComponent: () => ConnectToHostScreen, permission: 'sync.manage' },
+  BranchLinks: { getComponent: () => BranchLinksScreen, permission: 'anyUser' },
+  BranchLink: { getComponent: () => BranchLinkScreen, permission: 'anyUser' },
+  AddBranch: { getComponent: () => AddBranchScreen, permission: 'sync.manage' },
+  ReceiveChanges: { getComponent: () => ReceiveChangesScreen, permission: 'anyUser' },
   RestoreReview: { getComponent: () => RestoreReviewScreen, permission: 'sync.manage' },
   SyncConflicts: { getComponent: () => SyncConflictsScreen, permission: 'sync.manage' },
 };

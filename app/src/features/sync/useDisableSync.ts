@@ -3,22 +3,19 @@ import { disableSync, getUnsentChanges, type UnsentChanges } from '@retail/core/
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useChangeCounts } from './useChangeCounts';
 import { useSyncControls, useSyncState } from './useSync';
 
 /** Returns the function that turns sync off, after a confirmation that names what has not been sent. */
 export function useDisableSync(): () => void {
-  const { t } = useTranslation(['sync', 'documentTypes']);
+  const { t } = useTranslation('sync');
+  const listChangeCounts = useChangeCounts();
   const { runner } = useSyncControls();
   const { requestConfirmation } = useDialogs();
   const isHost = useSyncState().role?.type === 'host';
 
-  function buildClientMessage({ documentCounts, recordCount }: UnsentChanges): string {
-    const lines = [
-      ...documentCounts.map(({ type, count }) => ({ name: t(`documentTypes:${type}`), count })),
-      { name: t('actions.unsentRecords'), count: recordCount },
-    ]
-      .filter(({ count }) => count > 0)
-      .map(({ name, count }) => `• ${name}: ${formatDecimal(String(count))}`);
+  function buildClientMessage(changes: UnsentChanges): string {
+    const lines = listChangeCounts(changes).map(({ name, count }) => `• ${name}: ${formatDecimal(String(count))}`);
     if (lines.length === 0) return t('actions.disableMessage');
     return [t('actions.disableUnsent'), ...lines, '', t('actions.disableMessage')].join('\n');
   }

@@ -87,6 +87,8 @@ const SENTENCE_CASES = [
   { event: 'recoveryCodeChange', subject: '', expected: 'The recovery code was replaced with a new one.' },
   { event: 'devicePairing', subject: 'B', expected: 'Device B was paired with the shop.' },
   { event: 'reviewDismissal', subject: 'Overpaid.', expected: 'Reviewed and left as it is: Overpaid.' },
+  { event: 'branchLinking', subject: 'Van', expected: 'The exchange of files with Van was started.' },
+  { event: 'branchUnlinking', subject: 'Van', expected: 'The exchange of files with Van was stopped.' },
   { event: 'deviceRevocation', subject: 'B', expected: 'Device B was removed from the shop.' },
 ];
 

@@ -144,6 +144,8 @@ export function useAuditSentence(): (entry: DocumentOf<'audit'>) => string {
       case 'recoveryCodeChange':
       case 'devicePairing':
       case 'deviceRevocation':
+      case 'branchLinking':
+      case 'branchUnlinking':
         return t(`audit.sentences.${event}`, { subject });
     }
   }

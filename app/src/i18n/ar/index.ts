@@ -3,6 +3,7 @@ export { assistant } from './assistant';
 export { b2b } from './b2b';
 export { backup } from './backup';
 export { calculator } from './calculator';
+export { changeFiles } from './changeFiles';
 export { cheques } from './cheques';
 export { common } from './common';
 export { corrections } from './corrections';

@@ -98,6 +98,8 @@ export const users = {
       recoveryCodeChange: 'رمز استرجاع جديد',
       devicePairing: 'ربط جهاز',
       deviceRevocation: 'إزالة جهاز',
+      branchLinking: 'إضافة فرع',
+      branchUnlinking: 'إيقاف التبادل مع فرع',
       reviewDismissal: 'مراجعة بلا تصحيح',
     },
     sentences: {
@@ -125,6 +127,8 @@ export const users = {
       recoveryCodeChange: 'استُبدل رمز الاسترجاع برمز جديد.',
       devicePairing: 'رُبط الجهاز {{subject, ltr}} بالمتجر.',
       deviceRevocation: 'أُزيل الجهاز {{subject, ltr}} من المتجر.',
+      branchLinking: 'بدأ تبادل الملفات مع {{subject}}.',
+      branchUnlinking: 'أُوقف تبادل الملفات مع {{subject}}.',
       reviewDismissal: 'رُوجع وتُرك كما هو: {{subject}}',
     },
     userChanges: {

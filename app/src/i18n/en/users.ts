@@ -105,6 +105,8 @@ export const users = {
       recoveryCodeChange: 'New recovery code',
       devicePairing: 'Device paired',
       deviceRevocation: 'Device removed',
+      branchLinking: 'Branch added',
+      branchUnlinking: 'Branch exchange stopped',
       reviewDismissal: 'Reviewed and left',
     },
     sentences: {
@@ -132,6 +134,8 @@ export const users = {
       recoveryCodeChange: 'The recovery code was replaced with a new one.',
       devicePairing: 'Device {{subject, ltr}} was paired with the shop.',
       deviceRevocation: 'Device {{subject, ltr}} was removed from the shop.',
+      branchLinking: 'The exchange of files with {{subject}} was started.',
+      branchUnlinking: 'The exchange of files with {{subject}} was stopped.',
       reviewDismissal: 'Reviewed and left as it is: {{subject}}',
     },
     userChanges: {

@@ -6,6 +6,7 @@ import { assistant } from './assistant';
 import { backup } from './backup';
 import { branches } from './branches';
 import { cashDifference } from './cashDifference';
+import { changeFiles } from './changeFiles';
 import { cheques } from './cheques';
 import { currencies } from './currencies';
 import { debts } from './debts';
@@ -89,6 +90,7 @@ export const GUIDE_SECTIONS = [
       startupProblems,
       deviceDate,
       sync,
+      changeFiles,
       syncProblems,
       importExport,
       profiles,

@@ -108,6 +108,8 @@ export const auditSchema = z.discriminatedUnion('event', [
   eventSchema.extend({ event: z.literal('recoveryCodeChange'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('devicePairing'), details: noDetailsSchema }),
   eventSchema.extend({ event: z.literal('deviceRevocation'), details: noDetailsSchema }),
+  eventSchema.extend({ event: z.literal('branchLinking'), details: noDetailsSchema }),
+  eventSchema.extend({ event: z.literal('branchUnlinking'), details: noDetailsSchema }),
 ]);
 type AuditDocument = z.infer<typeof auditSchema>;
 export type AuditEvent = AuditDocument['event'];

@@ -2,6 +2,7 @@ import type { AccountsErrorCode } from './codes/accounts';
 import type { AssistantErrorCode } from './codes/assistant';
 import type { B2bErrorCode } from './codes/b2b';
 import type { BackupErrorCode } from './codes/backup';
+import type { ChangeFilesErrorCode } from './codes/changeFiles';
 import type { ChequesErrorCode } from './codes/cheques';
 import type { CommonErrorCode } from './codes/common';
 import type { CurrenciesErrorCode } from './codes/currencies';
@@ -37,6 +38,7 @@ export type ErrorCode =
   | AssistantErrorCode
   | B2bErrorCode
   | BackupErrorCode
+  | ChangeFilesErrorCode
   | ChequesErrorCode
   | CommonErrorCode
   | CurrenciesErrorCode

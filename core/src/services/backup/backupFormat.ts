@@ -44,7 +44,7 @@ export const manifestSchema = manifestVersionsSchema.extend({
 export type BackupManifest = z.infer<typeof manifestSchema>;
 
 /** As much of `businessName` as fits, then `suffix`, which identifies the file. */
-export function buildBackupFileName(businessName: string, suffix: string): string {
-  const ending = `-${suffix}${BACKUP_EXTENSION}`;
+export function buildBackupFileName(businessName: string, suffix: string, extension = BACKUP_EXTENSION): string {
+  const ending = `-${suffix}${extension}`;
   return sanitizeFileName([...businessName].slice(0, MAX_FILE_NAME_LENGTH - ending.length).join('') + ending);
 }

@@ -5,11 +5,12 @@ import { requirePlausibleDeviceDate } from '../deviceDate';
 import { parseInput, type Shop } from '../framework';
 import { getDatabaseKey } from '../startup';
 import { BACKUP_TABLE_NAMES, type BackupFile, type BackupManifest } from './backupFormat';
+import { createBlockFile, insertManifest } from './blockFile';
 import { buildManifest } from './buildManifest';
 import { newBackupPasswordField } from './passwordFields';
 import { parseRecoveryCodes } from './recoveryCodeText';
 import { reuseDocumentBlocks } from './reuseDocumentBlocks';
-import { CREATE_BLOCKS_STATEMENT, writeBlocks } from './rowBlocks';
+import { writeBlocks } from './rowBlocks';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
@@ -36,16 +37,13 @@ async function writeBackupFile(
   const connection = await platform.sql.openConnection({ fileName, key: await getDatabaseKey(platform, fileName) });
   try {
     await connection.execute('PRAGMA busy_timeout = 10000');
-    await connection.execute('ATTACH ? AS backup KEY ?', [path, password]);
-    await connection.execute('PRAGMA backup.synchronous = FULL');
-    await connection.execute(CREATE_BLOCKS_STATEMENT);
+    await createBlockFile(connection, { path, password });
     let writtenCount = previousPath ? await reuseDocumentBlocks(shop, connection, { path: previousPath, password }) : 0;
 
     // A deferred transaction locks only the file that it writes, and reads one snapshot of the other.
     await connection.execute('BEGIN DEFERRED');
     const manifest = await buildManifest(shop, connection, fiscalYear);
-    await connection.execute('CREATE TABLE backup.manifest (data TEXT NOT NULL) STRICT');
-    await connection.execute('INSERT INTO backup.manifest VALUES (?)', [JSON.stringify(manifest)]);
+    await insertManifest(connection, manifest);
     for (const tableName of BACKUP_TABLE_NAMES) {
       for await (const rowCount of writeBlocks(connection, tableName)) {
         writtenCount += rowCount;

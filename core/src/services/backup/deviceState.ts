@@ -18,7 +18,14 @@ import {
   type WriteContext,
 } from '../framework';
 import { loadPrinterSettings, savePrinterSettings, type PrinterSettings } from '../printing';
-import { listPeers, removeRevokedPeers, REVOCATION_PROOF_ID_PREFIX } from '../sync';
+import {
+  loadBranchLinks,
+  mergeBranchLinks,
+  type BranchLink,
+  listPeers,
+  removeRevokedPeers,
+  REVOCATION_PROOF_ID_PREFIX,
+} from '../sync';
 import { findBackupPassword } from './backupPassword';
 import { EXTERNAL_DIRECTORY_ID } from './externalCopies';
 import { listRecoveryCodes, mergeRecoveryCodes, type RecoveryCode } from './recoveryCodes';
@@ -40,6 +47,7 @@ export interface DeviceState {
   records: DeviceRecords | null;
   backupPassword: string | null;
   recoveryCodes: RecoveryCode[];
+  branchLinks: BranchLink[];
   revokedDevices: Device[];
   /** The backup directory and the revocation proofs. */
   localRecords: LocalRecord[];
@@ -89,6 +97,7 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
     records: await findDeviceRecords(db, shop.deviceId),
     backupPassword: await findBackupPassword(shop),
     recoveryCodes: await listRecoveryCodes(db),
+    branchLinks: await loadBranchLinks(db),
     revokedDevices: (await listMasterRecords(db, 'device')).filter(({ isRevoked }) => isRevoked),
     localRecords: [
       ...(await listLocalRecords(db, EXTERNAL_DIRECTORY_ID)),
@@ -104,10 +113,11 @@ export async function readDeviceState(shop: Shop): Promise<DeviceState> {
   };
 }
 
-/** What must not go back in time with the data: revocations, replaced recovery codes and the backup directory. */
+/** What must not go back in time with the data: revocations, replaced recovery codes, branch links and the backup directory. */
 async function inheritBusinessState(context: WriteContext, state: DeviceState): Promise<void> {
   await context.transaction.write('local_data', state.localRecords);
   await mergeRecoveryCodes(context, state.recoveryCodes);
+  await mergeBranchLinks(context, state.branchLinks);
   for (const revoked of state.revokedDevices) {
     const stored = await findMasterRecord(context.db, 'device', revoked.id);
     if (!stored?.isRevoked) await saveMasterRecord(context, 'device', { ...(stored ?? revoked), isRevoked: true });

@@ -19,6 +19,17 @@ export {
   type OwnerPinResetInput,
 } from './backupPassword';
 export { createManualBackup, getBackupStatus, recordBackupExport, type BackupStatus } from './backupStatus';
+export {
+  countBlockRows,
+  createBlockFile,
+  insertBlock,
+  insertManifest,
+  readBlockTexts,
+  readVersionedManifest,
+  runWithBlockFile,
+  runWithEmptyDatabase,
+  throwReadRefusal,
+} from './blockFile';
 export { checkData, repairData } from './checkData';
 export { createBackup } from './createBackup';
 export type { ReplacedDatabase } from './deviceState';
@@ -37,6 +48,8 @@ export { backupPasswordField, newBackupPasswordField } from './passwordFields';
 export { inspectBackup } from './readBackup';
 export { markRecoveryCodeWritten, replaceRecoveryCode, revealRecoveryCode } from './recoveryCodeCommands';
 export { ensureRecoveryCode } from './recoveryCodes';
+export { generateRecoveryCode, parseRecoveryCodes } from './recoveryCodeText';
 export { restoreBackup, restoreBackupWithPin, type RestoreRequest } from './restoreBackup';
+export { assignNewDeviceCode } from './restoreDevice';
 export { clearRestoredPinTime, dismissRestoreTask, findRestoredPinTime, findRestoreTasks } from './restoreNotice';
 export { deleteReplacedDatabase, listReplacedDatabases, undoRestore } from './undoRestore';

@@ -4,17 +4,13 @@ import { BusinessRuleError, getLocalDateTime } from '../../domain';
 import { scaleProgress, type CorePlatform } from '../../platform';
 import { listMasterRecords, runWrite, writeAuditEvent, type Session, type Shop, type WriteContext } from '../framework';
 import {
-  createDatabaseFileName,
-  deleteDatabaseFile,
-  deleteDisposableDatabases,
   getDatabaseKey,
   getDeviceId,
   isDatabaseUnreadable,
-  markDatabaseDisposable,
   removeUnreadableEntries,
-  setActiveDatabaseFileName,
+  replaceActiveDatabase,
 } from '../startup';
-import { saveIsRestored, separateCashRegisters } from '../sync';
+import { getDeviceWarehouseId, saveIsRestored, separateCashRegisters } from '../sync';
 import type { BackupFile, BackupManifest } from './backupFormat';
 import { confirmOwnerPin, storeBackupPassword } from './backupPassword';
 import { inheritDeviceState, readDeviceState, type DeviceState } from './deviceState';
@@ -78,7 +74,12 @@ async function initializeRestoredDatabase(
   await runWrite(shop, async (context) => {
     if (state) await inheritDeviceState(context, shop.database.fileName, state);
     if (sameBusinessState?.records) await preserveDeviceRecords(context, sameBusinessState.records);
-    else if (!request.isHostOnly) await assignNewDeviceCode(context, request.replacedDeviceId ?? null);
+    else if (!request.isHostOnly)
+      await assignNewDeviceCode(
+        context,
+        request.replacedDeviceId ?? null,
+        await getDeviceWarehouseId(context.db, manifest.deviceId),
+      );
     await separateCashRegisters(context, null);
     await renewDraftIds(context);
     await saveIsRestored(context, true);
@@ -124,17 +125,7 @@ export async function restoreBackup(
   currentShop?: Shop,
 ): Promise<LedgerInvariant[]> {
   if (!currentShop) await removeUnreadableEntries(platform);
-  const fileName = createDatabaseFileName(platform);
-  await deleteDisposableDatabases(platform);
-  await markDatabaseDisposable(platform, fileName);
-  const violatedInvariants = await buildRestoredDatabase(platform, fileName, request, currentShop).catch(
-    async (error: unknown) => {
-      await deleteDatabaseFile(platform, fileName);
-      throw error;
-    },
-  );
-  await setActiveDatabaseFileName(platform, fileName);
-  return violatedInvariants;
+  return replaceActiveDatabase(platform, (fileName) => buildRestoredDatabase(platform, fileName, request, currentShop));
 }
 
 /** Restores over the open business, after checking the owner's PIN. */

@@ -26,13 +26,18 @@ export async function preserveDeviceRecords(
 /**
  * Gives a new code to a device whose issued numbers are unknown. It takes over the register of `replacedDeviceId`, or
  * keeps its own if the backup has one. The replaced device is revoked, which lets a manager close its shift from here.
+ * Any other device gets a new register, and sells from `warehouseId`.
  */
-export async function assignNewDeviceCode(context: WriteContext, replacedDeviceId: string | null): Promise<void> {
+export async function assignNewDeviceCode(
+  context: WriteContext,
+  replacedDeviceId: string | null,
+  warehouseId: string,
+): Promise<void> {
   const { db, deviceId: id } = context;
   const code = await createUnusedCode(context);
   const records = await findDeviceRecords(db, replacedDeviceId ?? id);
   if (!records) {
-    await registerDevice(context, { id, code });
+    await registerDevice(context, { id, code, warehouseId });
     return;
   }
   const { device, cashRegister } = records;

@@ -1,14 +1,8 @@
-import { hex } from '@scure/base';
-import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
 import { getPrefixEnd } from '../../database';
 import type { SqlConnection } from '../../platform';
 import { BACKED_UP_ID_PREFIXES } from '../framework';
 import type { BackupTableName } from './backupFormat';
-
-// A block is the zlib stream of a JSON array of consecutive rows. It crosses the SQL driver as hexadecimal text.
-
-export const CREATE_BLOCKS_STATEMENT = `CREATE TABLE backup.blocks (tableName TEXT NOT NULL,
-  lastSequence INTEGER NOT NULL, lastId TEXT NOT NULL, rowCount INTEGER NOT NULL, data BLOB NOT NULL) STRICT`;
+import { insertBlock, readBlockTexts } from './blockFile';
 
 /** Compressing much more at once would freeze the screen. A larger row ends its block. */
 const BLOCK_BYTE_COUNT = 128 * 1024;
@@ -62,13 +56,8 @@ export async function* writeBlocks(connection: Connection, tableName: BackupTabl
         FROM main.${tableName} WHERE sequence > ? AND sequence <= ? AND ${CONDITION_BY_TABLE[tableName]}`,
       [afterSequence, lastSequence],
     );
-    await connection.execute('INSERT INTO backup.blocks VALUES (?, ?, ?, ?, unhex(?))', [
-      tableName,
-      lastSequence,
-      String(lastRow.id),
-      rows.length,
-      hex.encode(zlibSync(strToU8(String(block?.json)))),
-    ]);
+    const json = String(block?.json);
+    await insertBlock(connection, { tableName, lastSequence, lastId: String(lastRow.id), rowCount: rows.length, json });
     afterSequence = lastSequence;
     yield rows.length;
   }
@@ -76,21 +65,13 @@ export async function* writeBlocks(connection: Connection, tableName: BackupTabl
 
 /** Inserts the rows of `backup.blocks` into the empty table of `main`. Yields the row count of each block. */
 export async function* readBlocks(connection: Connection, tableName: BackupTableName): AsyncGenerator<number> {
-  let afterRowId = 0;
-  for (;;) {
-    const [block] = await connection.execute(
-      `SELECT rowid AS rowId, hex(data) AS data FROM backup.blocks
-        WHERE rowid > ? AND tableName = ? ORDER BY rowid LIMIT 1`,
-      [afterRowId, tableName],
-    );
-    if (!block) return;
+  for await (const json of readBlockTexts(connection, tableName)) {
     const inserted = await connection.execute(
       `INSERT INTO main.${tableName} (sequence, id, revision, lastWriteTime, isRemoved, data)
         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5 FROM jsonb_each(?)
         RETURNING sequence`,
-      [strFromU8(unzlibSync(hex.decode(String(block.data))))],
+      [json],
     );
-    afterRowId = Number(block.rowId);
     yield inserted.length;
   }
 }

@@ -80,3 +80,19 @@ export async function deleteDisposableDatabases(platform: CorePlatform): Promise
     await deleteDatabaseFile(platform, fileName);
   await updateCatalog(platform, () => ({ disposableFileNames: [] }));
 }
+
+/** Runs `build` on a new file, and then makes that the active database. A failure or a kill leaves the previous one. */
+export async function replaceActiveDatabase<Result>(
+  platform: CorePlatform,
+  build: (fileName: string) => Promise<Result>,
+): Promise<Result> {
+  const fileName = createDatabaseFileName(platform);
+  await deleteDisposableDatabases(platform);
+  await markDatabaseDisposable(platform, fileName);
+  const result = await build(fileName).catch(async (error: unknown) => {
+    await deleteDatabaseFile(platform, fileName);
+    throw error;
+  });
+  await setActiveDatabaseFileName(platform, fileName);
+  return result;
+}

@@ -8,6 +8,7 @@ export {
   getDatabaseKeyName,
   loadCatalog,
   markDatabaseDisposable,
+  replaceActiveDatabase,
   setActiveDatabaseFileName,
   updateCatalog,
   type DatabaseCatalog,

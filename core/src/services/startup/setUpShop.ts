@@ -55,7 +55,7 @@ export function findShopSettings(shop: Shop): Promise<ShopSettings | null> {
 /** Adds a device to the business, with a cash register of its own. */
 export async function registerDevice(
   context: WriteContext,
-  { id, code }: Pick<Device, 'id' | 'code'>,
+  { id, code, warehouseId = MAIN_WAREHOUSE_ID }: Pick<Device, 'id' | 'code'> & { warehouseId?: string },
 ): Promise<Device> {
   const cashRegister = await saveMasterRecord(context, 'moneyAccount', {
     id: createId(context.platform),
@@ -67,7 +67,7 @@ export async function registerDevice(
     id,
     code,
     cashRegisterId: cashRegister.id,
-    warehouseId: MAIN_WAREHOUSE_ID,
+    warehouseId,
     isRevoked: false,
   });
 }

@@ -48,6 +48,7 @@ const AUTOMATIC_ID_PREFIXES = [
   'setting:deviceToken:',
   'setting:supplierLink:',
   'setting:recoveryCode:',
+  'setting:branchLink:',
 ];
 
 /** An entry of schema version 2 has both whole records, and concerns every field in which they differ. */

@@ -11,6 +11,7 @@ import {
   type WriteContext,
 } from '../framework';
 import { countUnsentChanges, summarizeUnsentChanges } from './checkpoints';
+import { loadLastFileTimes } from './fileExchanges';
 import { listPeers, removeRevokedPeers, switchSyncRole, type Peer } from './peers';
 import { getSyncRole, type SyncRole } from './syncState';
 
@@ -21,7 +22,7 @@ export interface SyncDevice {
   isHost: boolean;
   isCurrent: boolean;
   isRevoked: boolean;
-  /** The time of its last completed sync that has been reported to the current device. */
+  /** The time of its last completed sync that has been reported to the current device, or of its last file. */
   lastSyncAt: number | null;
 }
 
@@ -39,6 +40,7 @@ export async function listSyncDevices(db: Db, currentDeviceId: string): Promise<
   const hostId = getHostId(await getSyncRole(db), currentDeviceId);
   const records = await listMasterRecords(db, 'device');
   const peers = await listPeers(db);
+  const fileTimeByDevice = await loadLastFileTimes(db);
   const findPeer = (id: string | null): Peer | undefined => peers.find(({ deviceId }) => deviceId === id);
   const unregisteredPeers = peers
     .filter(({ deviceId }) => !records.some(({ id }) => id === deviceId))
@@ -49,7 +51,8 @@ export async function listSyncDevices(db: Db, currentDeviceId: string): Promise<
     isRevoked,
     isHost: id === hostId,
     isCurrent: id === currentDeviceId,
-    lastSyncAt: findPeer(id)?.lastSyncAt ?? findPeer(hostId)?.lastSyncAtByDevice?.[id] ?? null,
+    lastSyncAt:
+      findPeer(id)?.lastSyncAt ?? findPeer(hostId)?.lastSyncAtByDevice?.[id] ?? fileTimeByDevice.get(id) ?? null,
   }));
 }
 

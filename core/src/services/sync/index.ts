@@ -1,3 +1,16 @@
+export {
+  BRANCH_LINK_ID_PREFIX,
+  branchLinkSchema,
+  findOtherWarehouseId,
+  getBranchLink,
+  getDeviceWarehouseId,
+  getOwnWarehouseId,
+  getPairingWarehouseId,
+  loadBranchLinks,
+  mergeBranchLinks,
+  saveBranchLink,
+  type BranchLink,
+} from './branchLinks';
 export { cancelJoin } from './cancelJoin';
 export {
   countUnsentChanges,
@@ -62,6 +75,18 @@ export {
 } from './reappliedChangeStorage';
 export type { FieldDifference } from './recordDifferences';
 export { restoreRecordsInUse } from './recordsInUse';
+export {
+  countUnknownRows,
+  fileMarkSchema,
+  findAddressee,
+  findFileExchange,
+  listBranchStatuses,
+  updateFileExchange,
+  type BranchStatus,
+  type FileExchange,
+  type FilePeer,
+} from './fileExchanges';
+export { findRange, mergeRanges, type SequenceRange } from './sequenceRanges';
 export { separateCashRegisters } from './sharedRegisters';
 export {
   getEpoch,

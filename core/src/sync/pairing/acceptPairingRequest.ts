@@ -10,6 +10,7 @@ import { registerDevice } from '../../services/startup';
 import {
   addPeer,
   findPeer,
+  getPairingWarehouseId,
   isRestoredDatabase,
   requireSyncRole,
   saveSyncRole,
@@ -52,7 +53,12 @@ export async function acceptPairingRequest(
   // A device that is not joining already has a record, which it pushes later if this host lacks it.
   const device = await findMasterRecord(db, 'device', request.deviceId);
   if (device) await reactivateDevice(context, device, deviceCode);
-  else if (request.isJoining) await registerDevice(context, { id: request.deviceId, code: deviceCode });
+  else if (request.isJoining)
+    await registerDevice(context, {
+      id: request.deviceId,
+      code: deviceCode,
+      warehouseId: await getPairingWarehouseId(context),
+    });
   await separateCashRegisters(context, context.deviceId);
 
   if (ownerId === null) {

@@ -31,7 +31,7 @@ const JOINING_ORDER = ['posted_documents', 'master_data'] as const;
  * A commit encrypts and writes every index page that it touched, which costs more than the documents themselves. A
  * joining device commits rarely, since no sale can be waiting for its transaction.
  */
-const JOINING_PAGES_PER_TRANSACTION = 32;
+export const JOINING_PAGES_PER_TRANSACTION = 32;
 
 type PulledPage = EndpointOutput<'masterChangesSince'>;
 

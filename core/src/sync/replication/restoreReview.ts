@@ -63,24 +63,34 @@ async function findReappliedChanges(
   return changes;
 }
 
-/** Reads the host's master data without storing it. Returns the number of changes. */
-async function listChanges(shop: Shop, host: HostConnection, restoredSide: ReplicaSide): Promise<number> {
+/** Stores the changes that the other side's `pages` of master data would make, and returns their number. */
+export async function listRestoreChanges(
+  shop: Shop,
+  pages: AsyncIterable<ReplicatedDocument[]>,
+  restoredSide: ReplicaSide,
+): Promise<number> {
   const replica = new Replica(shop, 'master_data', 'client');
   let changeCount = 0;
+  for await (const page of pages) {
+    const changes = await findReappliedChanges(replica, page, restoredSide);
+    await runWrite(shop, (context) => saveReappliedChanges(context, changes));
+    changeCount += changes.length;
+  }
+  return changeCount;
+}
+
+async function* readHostRecords(host: HostConnection): AsyncGenerator<ReplicatedDocument[]> {
   let checkpoint = { sequence: 0 };
   for (;;) {
     const request = { collection: 'master_data', checkpoint, batchSize: MAX_PAGE_DOCUMENT_COUNT } as const;
     const page = await host.call('masterChangesSince', request);
-    const changes = await findReappliedChanges(replica, page.documents, restoredSide);
-    await runWrite(shop, (context) => saveReappliedChanges(context, changes));
-    changeCount += changes.length;
-    if (!page.hasMore) return changeCount;
+    yield page.documents;
+    if (!page.hasMore) return;
     checkpoint = page.checkpoint;
   }
 }
 
 async function finishReview(context: WriteContext): Promise<void> {
-  await removeReappliedChanges(context);
   await saveIsRestored(context, false);
   await saveSyncRole(context, { ...(await requireSyncRole(context.db, 'client')), restoreReview: undefined });
 }
@@ -91,7 +101,8 @@ export async function requireRestoreReview(shop: Shop, host: HostConnection): Pr
   if (!role.restoreReview) return;
   const { restoredSide, isListed } = role.restoreReview;
   if (!isListed) {
-    if ((await listChanges(shop, host, restoredSide)) === 0) return runWrite(shop, finishReview);
+    if ((await listRestoreChanges(shop, readHostRecords(host), restoredSide)) === 0)
+      return runWrite(shop, finishReview);
     const restoreReview = { restoredSide, isListed: true };
     await runWrite(shop, (context) => saveSyncRole(context, { ...role, restoreReview }));
   }
@@ -107,16 +118,26 @@ async function keepRestoredVersions(shop: Shop, context: WriteContext, changes: 
     await saveMasterRecord(context, restored.kind, masterRecordSchema.parse(restored));
 }
 
-/** Applies the owner's decision on `listReappliedChanges`, after which sync proceeds. Stop the client first. */
-export async function resolveRestoreReview(session: Session, decision: RestoreDecision): Promise<void> {
-  await authorizeUser(session, 'sync.manage');
+/** Applies the owner's decision on `listReappliedChanges`, and empties that list. */
+export async function applyRestoreDecision(
+  shop: Shop,
+  context: WriteContext,
+  decision: RestoreDecision,
+): Promise<void> {
   const { keepsRestored, exceptionIds } = parseInput(decisionSchema, decision);
   const isKept = (change: ReappliedVersions): boolean =>
     canKeepRestored(change) && keepsRestored !== exceptionIds.includes(change.restored.id);
+  for await (const changes of readReappliedChanges(context.db))
+    await keepRestoredVersions(shop, context, changes.filter(isKept));
+  if (!(await hasActiveOwner(context.db))) throw new BusinessRuleError('lastOwner');
+  await removeReappliedChanges(context);
+}
+
+/** Ends the review of a pairing, after which sync proceeds. Stop the client first. */
+export async function resolveRestoreReview(session: Session, decision: RestoreDecision): Promise<void> {
+  await authorizeUser(session, 'sync.manage');
   await runWrite(session, async (context) => {
-    for await (const changes of readReappliedChanges(context.db))
-      await keepRestoredVersions(session, context, changes.filter(isKept));
-    if (!(await hasActiveOwner(context.db))) throw new BusinessRuleError('lastOwner');
+    await applyRestoreDecision(session, context, decision);
     await finishReview(context);
   });
 }

@@ -1,0 +1,16 @@
+export type ChangeFilesErrorCode =
+  | 'branchCodeMistyped'
+  | 'branchCodeWrong'
+  | 'branchLinkRemoved'
+  | 'branchWarehouseInUse'
+  | 'changeFileAddresseeRevoked'
+  | 'changeFileDamaged'
+  | 'changeFileIncomplete'
+  | 'changeFileNewSender'
+  | 'changeFileOtherBranch'
+  | 'changeFileOtherBusiness'
+  | 'changeFilePartial'
+  | 'changeFileSenderRevoked'
+  | 'changeFileTooLarge'
+  | 'changeFileTooNew'
+  | 'changeFileUnknown';
