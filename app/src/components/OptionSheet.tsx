@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { createSearchMatcher } from '@retail/common/text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from './Card';
@@ -23,9 +23,8 @@ interface OptionSheetProps<Value> {
 function OptionList<Value>({ options, value, onSelect, onDismiss }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label, description = '' }) =>
-    normalizeSearchText(`${label} ${description}`).includes(normalizeSearchText(searchText)),
-  );
+  const isMatch = createSearchMatcher(searchText);
+  const matches = options.filter(({ label, description = '' }) => isMatch(`${label} ${description}`));
   return (
     <>
       {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { createSearchMatcher } from '@retail/common/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +24,8 @@ export function SearchableList<Entry>({
 }: SearchableListProps<Entry>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const isMatch = (entry: Entry): boolean =>
-    normalizeSearchText(getSearchText(entry)).includes(normalizeSearchText(searchText));
+  const isMatchingText = createSearchMatcher(searchText);
+  const isMatch = (entry: Entry): boolean => isMatchingText(getSearchText(entry));
   return (
     <>
       <SearchInput placeholder={t('search')} value={searchText} onChangeText={setSearchText} />

@@ -1,10 +1,10 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { foldSearchText, hasSearchTerms, listSearchTerms, normalizeSearchText } from '@retail/common/text';
 import { visitInSlices } from '@retail/core/platform';
 import { memoize } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 
 /**
- * The rows whose text has every word of `searchText`. The search runs in time slices, so typing never waits for it.
+ * The rows whose text has every term of `searchText`. The search runs in time slices, so typing never waits for it.
  * `rows` and `getRowText` must keep their identity between renders.
  */
 export function useRowSearch<Row>(
@@ -13,7 +13,7 @@ export function useRowSearch<Row>(
   getRowText: (row: Row) => string,
 ): readonly Row[] {
   const index = useMemo(
-    () => ({ rows, getText: memoize((row: Row) => normalizeSearchText(getRowText(row))) }),
+    () => ({ rows, getText: memoize((row: Row) => foldSearchText(getRowText(row))) }),
     [rows, getRowText],
   );
   const [matches, setMatches] = useState(rows);
@@ -23,10 +23,10 @@ export function useRowSearch<Row>(
   useEffect(() => {
     if (normalizedText === '') return undefined;
     let isCurrent = true;
-    const words = normalizedText.split(' ');
+    const terms = listSearchTerms(normalizedText);
     const foundRows: Row[] = [];
     void visitInSlices(index.rows, (row) => {
-      if (isCurrent && words.every((word) => index.getText(row).includes(word))) foundRows.push(row);
+      if (isCurrent && hasSearchTerms(index.getText(row), terms)) foundRows.push(row);
     }).then(() => isCurrent && setMatches(foundRows));
     return () => {
       isCurrent = false;

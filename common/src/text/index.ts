@@ -1,2 +1,3 @@
 export * from './isolateLeftToRight';
 export * from './normalization';
+export * from './search';

@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { PagedList } from '../../components/VirtualList';
 import { useItemFormat } from '../../hooks/format/useItemFormat';
 import { usePagedQuery } from '../../hooks/useServiceQuery';
@@ -47,6 +48,7 @@ export function ItemList({
   return (
     <PagedList
       query={query}
+      header={query.data?.[0]?.isNearMatch && <Text color="secondaryText">{t('common:nearMatches')}</Text>}
       getKey={({ item }) => item.id}
       renderRow={({ item, quantityThousandths, expiredThousandths }) => (
         <ListRow

@@ -36,9 +36,11 @@ export function PartyList({
   onSelect: (party: Party) => void;
 }): ReactElement {
   const { t } = useTranslation(['parties', 'common']);
+  const query = usePagedQuery(searchParties, search);
   return (
     <PagedList
-      query={usePagedQuery(searchParties, search)}
+      query={query}
+      header={query.data?.[0]?.isNearMatch && <Text color="secondaryText">{t('common:nearMatches')}</Text>}
       getKey={({ party }) => party.id}
       renderRow={({ party, balances }) => (
         <ListRow

@@ -56,6 +56,7 @@ export const common = {
   expiryPlaceholder: 'كما على العبوة، مثل 06/28',
   pickDate: 'فتح التقويم لاختيار {{label}}',
   loading: 'جارٍ التحميل',
+  nearMatches: 'لا توجد نتائج مطابقة. هل تقصد:',
   noResults: 'لا توجد نتائج مطابقة',
   loadFailed: 'تعذّر الفتح',
   actionFailed: 'لم تتم العملية',

@@ -61,6 +61,7 @@ export const common = {
   expiryPlaceholder: 'As on the pack, such as 06/28',
   pickDate: 'Open the calendar for {{label}}',
   loading: 'Loading',
+  nearMatches: 'Nothing matches exactly. Did you mean:',
   noResults: 'Nothing matches your search',
   loadFailed: 'This could not be opened',
   actionFailed: 'That did not go through',

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { foldSearchText } from '@retail/common/text';
 import { compact, unionBy } from 'es-toolkit';
 import {
   expandUpcE,
@@ -18,11 +18,13 @@ import type { Tables } from '../tables';
 import { raiseHighWaterMarks } from './highWaterMarks';
 import { updateItemShortages } from './itemShortages';
 
+const PHONE_SEPARATORS = /[\s()-]/g;
+
 function buildItemRow(item: Item): Tables['items'] {
   return {
     id: item.id,
     name: item.name,
-    searchText: normalizeSearchText(item.name),
+    searchText: foldSearchText(item.name),
     groupId: item.groupId,
     baseUnitName: item.units[0].name,
     minimumStockThousandths: item.minimumStockThousandths,
@@ -58,10 +60,10 @@ function buildPartyRow({ id, name, phone, type, isDeleted }: Party): Tables['par
   return {
     id,
     name,
-    searchText: normalizeSearchText(`${name} ${phone}`),
+    searchText: foldSearchText(`${name} ${phone.replace(PHONE_SEPARATORS, '')}`),
     type,
     isDeleted: Number(isDeleted),
-    nameKey: isDeleted ? null : normalizeSearchText(name),
+    nameKey: isDeleted ? null : foldSearchText(name),
     phoneKey: isDeleted ? null : getPhoneKey(phone),
   };
 }

@@ -1,9 +1,9 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { foldSearchText } from '@retail/common/text';
 import { intersection, range, uniq } from 'es-toolkit';
 
 /** A name's words and numbers, without the Arabic definite article. `5kg` and `5 kg` give the same tokens. */
 export function tokenizeName(name: string): string[] {
-  const words = normalizeSearchText(name).match(/\p{L}+|\d+(\.\d+)?/gu) ?? [];
+  const words = foldSearchText(name).match(/\p{L}+|\d+(\.\d+)?/gu) ?? [];
   return uniq(words.map((word) => word.replace(/^ال(?=.{2})/, '')));
 }
 

@@ -21,5 +21,6 @@ export * from './refusalFigures';
 export * from './moneyCounts';
 export * from './restateCashCounts';
 export * from './searchPages';
+export * from './searchRecords';
 export * from './shelfCounts';
 export * from './writeDocument';

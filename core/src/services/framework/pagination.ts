@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { listSearchTerms } from '@retail/common/text';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { DateRange } from '../../domain';
 
@@ -54,12 +54,9 @@ export function buildRangeCursorFilter(
   return sql`(${buildCursorFilter(columns, operator, cursor)} AND ${rangeEnd})`;
 }
 
-/** Selects the rows whose normalized `column`, a name or an expression, contains every word of `searchText`. */
+/** Selects the rows whose folded `column`, a name or an expression, contains every term of `searchText`. */
 export function buildSearchFilter(column: string | Expression<unknown>, searchText = ''): RawBuilder<SqlBool> {
   const text = typeof column === 'string' ? sql.ref(column) : column;
-  const words = normalizeSearchText(searchText).split(' ', 10);
-  return sql`(${sql.join(
-    words.map((word) => sql`instr(${text}, ${word}) > 0`),
-    sql` AND `,
-  )})`;
+  const filters = listSearchTerms(searchText).map((term) => sql`instr(${text}, ${term}) > 0`);
+  return filters.length > 0 ? sql`(${sql.join(filters, sql` AND `)})` : sql`true`;
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { createSearchMatcher } from '@retail/common/text';
 import { PAGE_SIZE, type Cursor, type Page, type PageRequest } from './pagination';
 
 export interface SearchRequest<PageCursor = Cursor> extends PageRequest<PageCursor> {
@@ -14,15 +14,12 @@ export async function searchPages<Row, PageCursor>(
   loadPage: (cursor: PageCursor | null) => Promise<Page<Row, PageCursor>>,
   getRowText: (row: Row) => string,
 ): Promise<Page<Row, PageCursor>> {
-  const words = normalizeSearchText(request.searchText ?? '').split(' ');
+  const isMatch = createSearchMatcher(request.searchText ?? '');
   const rows: Row[] = [];
   let cursor: PageCursor | null = request.cursor ?? null;
   do {
     const page = await loadPage(cursor);
-    for (const row of page.rows) {
-      const text = normalizeSearchText(getRowText(row));
-      if (words.every((word) => text.includes(word))) rows.push(row);
-    }
+    rows.push(...page.rows.filter((row) => isMatch(getRowText(row))));
     cursor = page.nextCursor;
   } while (cursor && rows.length < PAGE_SIZE);
   return { rows, nextCursor: cursor };

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { keyBy, sortBy } from 'es-toolkit';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { toSqlList, type Db, type Tables } from '../../database';
 import {
   ALL_DATES,
@@ -15,15 +15,14 @@ import {
 import { omitVersions } from '../../domain/recordMerge';
 import { buildExpiredFilter, loadBatchesByItem, selectBatchQuantity } from '../batches';
 import {
-  buildCursorFilter,
-  buildPage,
   buildRecordSearchFilter,
   defineQuery,
   getCurrentDevice,
   loadMasterRecords,
-  PAGE_LIMIT,
+  searchRecords,
   type Page,
   type PageRequest,
+  type RecordMatch,
   type ServiceContext,
 } from '../framework';
 
@@ -35,7 +34,7 @@ export interface StockedItem {
   quantityThousandths: number;
 }
 
-export interface ListedItem extends StockedItem {
+export interface ListedItem extends StockedItem, Pick<RecordMatch, 'isNearMatch'> {
   /** The part of `quantityThousandths` that is in expired batches. */
   expiredThousandths: number;
 }
@@ -63,7 +62,6 @@ function selectStockedItems(db: Db) {
     .leftJoin('item_balances', 'item_balances.itemId', 'items.id')
     .select((builder) => [
       'items.id',
-      'searchText',
       'balanceThousandths',
       // Unlike a join, a subquery reads the record only of a row that is returned.
       builder
@@ -97,23 +95,39 @@ async function buildItemSearchFilter(db: Db, searchText = ''): Promise<Expressio
   return builder.or([nameFilter, builder('items.id', 'in', toSqlList(itemIds))]);
 }
 
+function selectCandidates(db: Db, search: ItemSearch, filter: Expression<SqlBool>) {
+  // The most recent sale has the lowest priority value.
+  const priority = sql<number>`-coalesce(julianday(lastSaleDate), 0)`;
+  let query = db
+    .selectFrom('items')
+    .leftJoin('item_balances', 'item_balances.itemId', 'items.id')
+    .select(['items.id', 'searchText', priority.as('priority')])
+    .where(filter);
+  if (search.groupId) query = query.where('groupId', '=', search.groupId);
+  if (search.excludeActive) query = query.where('isActive', '=', 0);
+  // A deleted item has stock if another device received or counted it before the deletion synced.
+  return search.includeInactive
+    ? query.where((builder) => builder('isDeleted', '=', 0).or('balanceThousandths', '<>', 0))
+    : query.where('isDeleted', '=', 0).where('isActive', '=', 1);
+}
+
 export const searchItems = defineQuery({
   permission: 'anyUser',
   async run({ db, user, platform }, search: ItemSearch): Promise<Page<ListedItem>> {
+    const { rows: matches, nextCursor } = await searchRecords(db, search, {
+      selectCandidates: (filter) => selectCandidates(db, search, filter),
+      filter: await buildItemSearchFilter(db, search.searchText),
+    });
     const expiredQuantity = selectBatchQuantity().where(buildExpiredFilter(getToday(platform.clock)));
-    let query = selectStockedItems(db)
+    const rows = await selectStockedItems(db)
       .select(expiredQuantity.$asScalar().as('expiredThousandths'))
-      .where(await buildItemSearchFilter(db, search.searchText))
-      .where(buildCursorFilter(['searchText', 'items.id'], '>', search.cursor));
-    if (search.groupId) query = query.where('groupId', '=', search.groupId);
-    // A deleted item has stock if another device received or counted it before the deletion synced.
-    query = search.includeInactive
-      ? query.where((builder) => builder('isDeleted', '=', 0).or('balanceThousandths', '<>', 0))
-      : query.where('isDeleted', '=', 0).where('isActive', '=', 1);
-    if (search.excludeActive) query = query.where('isActive', '=', 0);
-    const rows = await query.orderBy('searchText').orderBy('items.id').limit(PAGE_LIMIT).execute();
-    const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
-    const items = rows.map((row) => ({ ...parseStockedItem(user, row), expiredThousandths: row.expiredThousandths }));
+      .where('items.id', 'in', toSqlList(matches.map(({ id }) => id)))
+      .execute();
+    const rowById = keyBy(rows, ({ id }) => id);
+    const items = matches.flatMap(({ id, isNearMatch }) => {
+      const row = rowById[id];
+      return row ? { ...parseStockedItem(user, row), expiredThousandths: row.expiredThousandths, isNearMatch } : [];
+    });
     return { rows: items, nextCursor };
   },
 });

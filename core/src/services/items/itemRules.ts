@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { foldSearchText, normalizeSearchText } from '@retail/common/text';
 import { toSqlList, type Db } from '../../database';
 import {
   BusinessRuleError,
@@ -89,7 +89,7 @@ export async function confirmRepeatedItemName(context: CommandContext, id: strin
   const otherItem = await context.db
     .selectFrom('items')
     .select(['name', 'isActive'])
-    .where('searchText', '=', normalizeSearchText(name))
+    .where('searchText', '=', foldSearchText(name))
     .where('isDeleted', '=', 0)
     .where('id', '<>', id)
     .executeTakeFirst();

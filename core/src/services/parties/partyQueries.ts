@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { toSqlList } from '../../database';
 import {
   BusinessRuleError,
@@ -9,16 +10,15 @@ import {
   type User,
 } from '../../domain';
 import {
-  buildCursorFilter,
-  buildPage,
   buildRecordSearchFilter,
   defineQuery,
   getKeptRecord,
   getMasterRecord,
   loadMasterRecords,
-  PAGE_LIMIT,
+  searchRecords,
   type Page,
   type PageRequest,
+  type RecordMatch,
   type ServiceContext,
 } from '../framework';
 
@@ -82,21 +82,25 @@ function attachBalances(party: Party, balances: readonly PartyBalance[]): PartyW
 
 export const searchParties = defineQuery({
   permission: VIEW_PARTIES,
-  async run(context, search: PartySearch): Promise<Page<PartyWithBalances>> {
-    let query = context.db
+  async run(context, search: PartySearch): Promise<Page<PartyWithBalances & Pick<RecordMatch, 'isNearMatch'>>> {
+    const { db } = context;
+    let query = db
       .selectFrom('parties')
-      .select(['id', 'searchText'])
-      .where(buildRecordSearchFilter('parties', search.searchText))
-      .where(buildCursorFilter(['searchText', 'id'], '>', search.cursor))
+      .select(['id', 'searchText', sql.lit(0).as('priority')])
       .where('isDeleted', '=', 0);
     if (search.role) query = query.where('type', 'in', [search.role, 'both']);
-    const rows = await query.orderBy('searchText').orderBy('id').limit(PAGE_LIMIT).execute();
-    const partyIds = rows.map((row) => row.id);
-    const { nextCursor } = buildPage(rows, (row) => [row.searchText, row.id]);
-    const getPartyRecord = await loadMasterRecords(context.db, 'party', partyIds);
-    const parties = partyIds.map(getPartyRecord);
-    const balances = await loadVisibleBalances(context, parties);
-    return { rows: parties.map((party) => attachBalances(party, balances)), nextCursor };
+    const { rows: matches, nextCursor } = await searchRecords(db, search, {
+      selectCandidates: (filter) => query.where(filter),
+      filter: buildRecordSearchFilter('parties', search.searchText),
+    });
+    const partyIds = matches.map(({ id }) => id);
+    const getPartyRecord = await loadMasterRecords(db, 'party', partyIds);
+    const balances = await loadVisibleBalances(context, partyIds.map(getPartyRecord));
+    const rows = matches.map(({ id, isNearMatch }) => ({
+      ...attachBalances(getPartyRecord(id), balances),
+      isNearMatch,
+    }));
+    return { rows, nextCursor };
   },
 });
 

@@ -1,4 +1,4 @@
-import { normalizeDigits, normalizeSearchText } from '@retail/common/text';
+import { foldSearchText, normalizeDigits } from '@retail/common/text';
 import { z } from 'zod';
 import { getPrefixEnd } from '../../database';
 import {
@@ -67,8 +67,8 @@ export async function confirmRepeatedPartyName(
   context: CommandContext,
   { id, name }: Pick<Party, 'id' | 'name'>,
 ): Promise<void> {
-  const normalizedName = normalizeSearchText(name);
-  const isSameName = (other: { name: string }): boolean => normalizeSearchText(other.name) === normalizedName;
+  const normalizedName = foldSearchText(name);
+  const isSameName = (other: { name: string }): boolean => foldSearchText(other.name) === normalizedName;
   const previous = await findMasterRecord(context.db, 'party', id);
   if (previous && !previous.isDeleted && isSameName(previous)) return;
   const candidates = await context.db

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { createSearchMatcher } from '@retail/common/text';
 import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import { BusinessRuleError, idSchema } from '../../domain';
@@ -35,11 +35,11 @@ export const deletePurchaseDraft = defineCommand({
 export const listPurchaseDrafts = defineQuery({
   permission: 'purchases.manage',
   async run({ db }, { searchText = '' }: { searchText?: string } = {}): Promise<ListedPurchaseDraft[]> {
+    const isMatch = createSearchMatcher(searchText);
     const drafts: ListedPurchaseDraft[] = [];
     for (const savedDraft of await listSavedDrafts(db)) {
       const supplier = await findMasterRecord(db, 'party', savedDraft.draft.partyId);
-      const draftText = normalizeSearchText(`${supplier?.name ?? ''} ${savedDraft.draft.externalNumber}`);
-      if (draftText.includes(normalizeSearchText(searchText)))
+      if (isMatch(`${supplier?.name ?? ''} ${savedDraft.draft.externalNumber}`))
         drafts.push({ ...savedDraft, supplierName: supplier?.name ?? null });
     }
     return orderBy(drafts, ['savedAt'], ['desc']);

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { createSearchMatcher } from '@retail/common/text';
 import { addReturnScan, toReturnQuantity } from '@retail/core/domain';
 import type { ReturnableInvoice } from '@retail/core/services/invoices';
 import type { ItemSelection } from '@retail/core/services/scanning';
@@ -27,8 +27,9 @@ export function InvoiceReturnLines({ invoice }: { invoice: ReturnableInvoice }):
   const getLineName = useReturnLineName();
   const { getValues, setValue, clearErrors } = useFormContext<ReturnLinesValues>();
   const [searchText, setSearchText] = useState('');
+  const isMatch = createSearchMatcher(searchText);
   const matches = [...invoice.lines.entries()].filter(([, { itemName, batch }]) =>
-    normalizeSearchText(`${itemName} ${batch?.lotNumber ?? ''}`).includes(normalizeSearchText(searchText)),
+    isMatch(`${itemName} ${batch?.lotNumber ?? ''}`),
   );
 
   function fillAllQuantities(): void {

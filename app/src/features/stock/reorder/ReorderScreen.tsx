@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@retail/common/text';
+import { hasSearchTerms, listSearchTerms } from '@retail/common/text';
 import { REORDER_SALES_DAYS } from '@retail/core/domain';
 import { listReorderSuggestions, type ReorderSuggestion } from '@retail/core/services/stock';
 import { useState, type ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function ReorderScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedSuggestion, setSelectedSuggestion] = useState<ReorderSuggestion | null>(null);
   const query = useServiceQuery(listReorderSuggestions, { coverageDays }, { keepsPreviousData: true });
-  const normalizedSearch = normalizeSearchText(searchText);
+  const terms = listSearchTerms(searchText);
 
   const emptyState =
     searchText === '' ? (
@@ -36,7 +36,7 @@ export function ReorderScreen(): ReactElement {
     <Screen title={t('operations.reorder')} scrolls={false}>
       <SearchInput placeholder={t('reorder.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       <VirtualList
-        rows={query.data?.filter((suggestion) => suggestion.searchText.includes(normalizedSearch)) ?? []}
+        rows={query.data?.filter((suggestion) => hasSearchTerms(suggestion.searchText, terms)) ?? []}
         header={
           <FieldFrame
             label={t('reorder.coverage')}
