@@ -5,7 +5,7 @@ import type { Db } from '../queryBuilder';
 import { insertCorrectionRows, type DocumentEntry } from './correctionRows';
 import { insertDocumentRows } from './documentRows';
 import { updateDocumentStatuses } from './documentStatus';
-import { insertDocumentSubjects } from './documentSubjects';
+import { projectDocumentSubjects } from './documentSubjects';
 import { addDocumentTotals, buildEntry, listOpenItemChanges } from './documentTotals';
 import { loadAffectedVersions, moveTotalsToReplacements, redirectOpenItemChanges } from './followReplacements';
 import { raiseHighWaterMarks } from './highWaterMarks';
@@ -63,10 +63,10 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   const newEntries = await buildEntries(db, documents);
   const batch = new ProjectionBatch(db, documents[0].baseCurrency, await insertDocumentRows(db, newEntries));
   await raiseHighWaterMarks(db, documents);
-  await insertDocumentSubjects(db, newEntries);
   const correctedIds = await insertCorrectionRows(db, newEntries);
 
   const { added, removed } = await resolveEffectiveEntries(db, newEntries, correctedIds);
+  await projectDocumentSubjects(db, { newEntries, added, removed });
   const versionsById = await loadAffectedVersions(db, correctedIds, [...added, ...removed]);
   for (const entry of newEntries) addUsedCurrencies(batch.totals, entry);
   for (const entry of added) addDocumentTotals(batch.totals, entry, 1);

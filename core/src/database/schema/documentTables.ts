@@ -93,7 +93,7 @@ export const DOCUMENT_TABLES = {
   },
   /** What a document concerns: one of `SUBJECT_PREFIXES`, followed by an ID or a key. A plain sale has no row. */
   document_subjects: { key: { subject: text(), documentId: text() }, values: { deviceId: text() } },
-  /** The subjects that have documents of several devices, whatever their status. */
+  /** The subjects that have rows of several devices. */
   shared_subjects: { key: { subject: text() }, values: {} },
 
   /** The highest `hlc` of any record, and the highest sequence of each number prefix such as `M-S`. */
@@ -102,5 +102,5 @@ export const DOCUMENT_TABLES = {
 
 export const HLC_MARK_NAME = 'hlc';
 
-/** For a document's `referenceId`, its `deduplicationKey`, and each key of its `buildEventKeys`. */
+/** For a document's `referenceId`, its `deduplicationKey`, and while it is effective its `buildEventKeys`. */
 export const SUBJECT_PREFIXES = { reference: 'reference:', deduplication: 'deduplication:', event: 'event:' } as const;

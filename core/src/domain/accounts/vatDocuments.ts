@@ -23,11 +23,13 @@ const vatSettlementSchema = documentHeaderSchema.extend({
 
 export const vatDocumentSchemas = [openingVatSchema, vatSettlementSchema] as const;
 
-/** Offsets output VAT against input VAT, and settles a further `amount` of whichever is larger. */
+/**
+ * Settles `amount` of whichever VAT account is larger. Only the settlement that leaves nothing due also offsets the two,
+ * so that the partial payments of two offline devices do not both do so.
+ */
 export function calculateSettledVat({ outputVat, inputVat }: VatAmounts, amount: number): VatAmounts {
-  return outputVat >= inputVat
-    ? { outputVat: inputVat + amount, inputVat }
-    : { outputVat, inputVat: outputVat + amount };
+  if (amount === Math.abs(outputVat - inputVat)) return { outputVat, inputVat };
+  return outputVat > inputVat ? { outputVat: amount, inputVat: 0 } : { outputVat: 0, inputVat: amount };
 }
 
 // These lines have a `subledgerId`, because `verifyLedger` compares only VAT lines without one to the tax report.

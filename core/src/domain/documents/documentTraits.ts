@@ -14,7 +14,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: true,
     isOpeningEntry: true,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: { ...STANDARD_VOID_RULE, cancelsDuplicates: true },
   },
   stockCount: {
     numberLetter: 'C',
@@ -117,7 +117,7 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     hasLedgerEffects: true,
     isOpeningEntry: true,
     isControlRecord: false,
-    voidRule: STANDARD_VOID_RULE,
+    voidRule: { ...STANDARD_VOID_RULE, cancelsDuplicates: true },
   },
   creditAllocation: {
     numberLetter: 'CA',

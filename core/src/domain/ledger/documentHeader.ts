@@ -34,6 +34,9 @@ const stockCountAdjustmentSchema = z.object({
 });
 export type StockCountAdjustment = z.infer<typeof stockCountAdjustmentSchema>;
 
+/** Starts a `deduplicationKey` that covers a document's figures, so that its copies never need a review. */
+export const IDENTICAL_COPY_PREFIX = 'identical:';
+
 export const documentHeaderSchema = z.object({
   id: idSchema,
   schemaVersion: schemaVersionSchema,

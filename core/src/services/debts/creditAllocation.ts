@@ -14,6 +14,7 @@ import {
   type RefusalFigure,
 } from '../../domain';
 import { offsetOpenItems } from '../../domain/debts';
+import { buildIdenticalCopyKey } from '../documents';
 import {
   buildAmountFigure,
   defineCommand,
@@ -88,8 +89,11 @@ export async function buildCreditAllocation(db: Db, scope: OffsetScope): Promise
 }
 
 async function postCreditAllocations(context: CommandContext, scopes: readonly OffsetScope[]): Promise<void> {
-  for (const scope of scopes)
-    await postDocument(context, 'creditAllocation', await buildCreditAllocation(context.db, scope));
+  for (const scope of scopes) {
+    const fields = await buildCreditAllocation(context.db, scope);
+    const deduplicationKey = await buildIdenticalCopyKey(context.db, 'creditAllocation', fields.allocations);
+    await postDocument(context, 'creditAllocation', { ...fields, deduplicationKey });
+  }
 }
 
 const selectStaleAllocations = precompileQuery((db, bind: PartyBinder) =>
@@ -113,10 +117,16 @@ async function listStaleAllocations(db: Db, partyId: string): Promise<DocumentRe
   return rows.filter(({ businessDate }) => businessDate > lockedThrough);
 }
 
+async function voidStaleAllocations(context: CommandContext, partyId: string, reason: string): Promise<void> {
+  const targets = await listStaleAllocations(context.db, partyId);
+  for (const target of targets) await postDocument(context, 'void', { target, reason, isPrivate: false });
+  // A void makes another device's copy of its target effective.
+  if (targets.length > 0) await voidStaleAllocations(context, partyId, reason);
+}
+
 /** Voids the party's allocations that `cause` has made stale, and lets their credit settle their open invoices. */
 export async function reallocateCredit(context: CommandContext, partyId: string, cause: PostedDocument): Promise<void> {
-  for (const target of await listStaleAllocations(context.db, partyId))
-    await postDocument(context, 'void', { target, reason: cause.number ?? '', isPrivate: false });
+  await voidStaleAllocations(context, partyId, cause.number ?? '');
   await postCreditAllocations(context, await listOffsetAccounts(context.db, { partyId }));
 }
 

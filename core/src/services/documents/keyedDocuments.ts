@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { getPrefixEnd, loadDocuments, type Db } from '../../database';
-import type { DocumentOf, DocumentType } from '../../domain';
+import { IDENTICAL_COPY_PREFIX, type DocumentOf, type DocumentType } from '../../domain';
+import { deriveId } from '../framework';
 
 /** Of the documents whose `deduplicationKey` starts with `keyPrefix`, the one whose key sorts last. */
 export async function findLastKeyedDocument<Type extends DocumentType>(
@@ -27,4 +28,13 @@ export async function findLastKeyedDocument<Type extends DocumentType>(
 export function buildNextSeriesKey(keyPrefix: string, previous: { deduplicationKey?: string } | null): string {
   const previousIndex = Number(previous?.deduplicationKey?.slice(keyPrefix.length) ?? 0);
   return keyPrefix + String(previousIndex + 1).padStart(6, '0');
+}
+
+/**
+ * The `deduplicationKey` under which two offline devices that post the same `figures` count once. A device that has seen
+ * such a document, voided or not, gets the next key.
+ */
+export async function buildIdenticalCopyKey(db: Db, type: DocumentType, figures: unknown): Promise<string> {
+  const keyPrefix = `${IDENTICAL_COPY_PREFIX}${deriveId([type, figures])}:`;
+  return buildNextSeriesKey(keyPrefix, await findLastKeyedDocument(db, type, keyPrefix, { includesVoided: true }));
 }

@@ -1,4 +1,4 @@
-import { v7 as createUuidV7 } from 'uuid';
+import { v5 as createUuidV5, v7 as createUuidV7 } from 'uuid';
 import { HLC_MARK_NAME, precompileQuery, type Db, type ParameterBinder } from '../../database';
 import { calculateNextHlc } from '../../domain/clock';
 import type { CorePlatform } from '../../platform';
@@ -7,6 +7,11 @@ import { requirePlausibleDate } from './dateGuard';
 
 export function createId({ crypto, clock }: Pick<CorePlatform, 'crypto' | 'clock'>): string {
   return createUuidV7({ msecs: clock.now(), random: crypto.getRandomValues(new Uint8Array(16)) });
+}
+
+/** The same ID on every device for the same JSON `content`. */
+export function deriveId(content: unknown): string {
+  return createUuidV5(JSON.stringify(content), createUuidV5.URL);
 }
 
 /** By name. A mark that nothing has raised yet is absent. */

@@ -1,10 +1,11 @@
 import type { NotNull } from 'kysely';
 import { getPrefixEnd, type Db } from '../../database';
+import { IDENTICAL_COPY_PREFIX } from '../../domain';
 import { writeAuditEvent, type CommandContext } from '../framework';
 
 // A dismissal is an audit event, so it reaches every device. Its `deduplicationKey` names the entry.
 
-const KEY_PREFIX = 'reviewDismissal:';
+const KEY_PREFIX = `${IDENTICAL_COPY_PREFIX}reviewDismissal:`;
 
 /** `subject` names the entry in the audit log, where only the owner sees it, since it can contain a cost. */
 export function writeDismissal(

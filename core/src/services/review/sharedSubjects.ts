@@ -1,5 +1,4 @@
 import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { getPrefixEnd, SUBJECT_PREFIXES, type Db, type DocumentRow } from '../../database';
 
 // Documents can contradict each other only if several devices posted them about one subject. The kinds start from those
@@ -69,6 +68,5 @@ export function loadEventRows(db: Db): Promise<EventRow[]> {
     .select(['shared.subject', 'documents.id', 'documents.type', 'documents.hlc', 'documents.businessDate'])
     .select(['documents.total', 'documents.externalNumber'])
     .select(({ fn }) => fn.coalesce('first.deviceId', 'documents.deviceId').as('originDeviceId'))
-    .where('documents.status', '=', sql.lit('effective'))
     .execute();
 }

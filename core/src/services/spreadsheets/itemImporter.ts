@@ -8,6 +8,7 @@ import type { ItemRow } from '../../formats/spreadsheets';
 import { auditPriceChanges, hasItemHistory, loadAverageCosts } from '../items';
 import {
   createId,
+  deriveId,
   listMasterRecords,
   saveMasterRecords,
   type CommandContext,
@@ -18,7 +19,7 @@ import { buildItemChange, listBarcodeKeys, type ItemChange, type ItemImportConte
 import { findFirstValue, type ImportEntry, type Importer, type PreparedBatch } from './importer';
 import { findUnit } from './mergeItemUnits';
 import { loadStockImportContext, postOpeningLines } from './openingStock';
-import { findRecords } from './records';
+import { findRecords , prepareUnusedIds } from './records';
 
 type Entries = readonly ImportEntry<ItemRow>[];
 
@@ -78,9 +79,11 @@ async function prepareBatch(
 
   const storedGroups = await listMasterRecords(db, 'itemGroup');
   const groupIdByName = new Map(storedGroups.map(({ id, name }) => [normalizeSearchText(name), id]));
-  const newGroups = uniqBy(compact(rows.map(({ group }) => group)), normalizeSearchText)
+  const derivedGroups = uniqBy(compact(rows.map(({ group }) => group)), normalizeSearchText)
     .filter((name) => !groupIdByName.has(normalizeSearchText(name)))
-    .map((name) => ({ id: createId(platform), name }));
+    .map((name) => ({ id: deriveId(['itemGroup', name]), name }));
+  const getUnusedId = await prepareUnusedIds(context, derivedGroups.map(({ id }) => id));
+  const newGroups = derivedGroups.map(({ id, name }) => ({ id: getUnusedId(id), name }));
   for (const { id, name } of newGroups) groupIdByName.set(normalizeSearchText(name), id);
 
   const t = getTranslator(language, 'spreadsheetText');

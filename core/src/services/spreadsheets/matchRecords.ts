@@ -1,9 +1,9 @@
 import { normalizeSearchText } from '@retail/common/text';
-import { compact, uniq } from 'es-toolkit';
+import { compact, memoize, omit, uniq } from 'es-toolkit';
 import { toSqlList } from '../../database';
 import type { RecordRow, RowError, RowGroup, TableContent } from '../../formats/spreadsheets';
 import { visitInSlices } from '../../platform';
-import { createId, type ServiceContext } from '../framework';
+import { deriveId, type ServiceContext } from '../framework';
 import {
   mapAcceptedRows,
   RowRefusal,
@@ -12,7 +12,7 @@ import {
   type ImportEntry,
   type Importer,
 } from './importer';
-import { visitRecordPages } from './records';
+import { prepareUnusedIds, visitRecordPages } from './records';
 
 type MatchingRules<Row, Kind extends ImportedKind> = Pick<
   Importer<Row, Kind, never>,
@@ -66,6 +66,13 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
   const { byId, byKey, byName } = await indexRecords(context, rules);
   const otherKindIds = await loadOtherKindIds(context, rules.recordKind, compact(groups.map(({ id }) => id)));
 
+  const getDerivedId = memoize(({ id, rows }: RowGroup<Row>) =>
+    deriveId([rules.recordKind, id, rows.map((row) => omit(row, ['row']))]),
+  );
+  const derivedIds: string[] = [];
+  await visitInSlices(groups, (group) => void derivedIds.push(getDerivedId(group)));
+  const getUnusedId = await prepareUnusedIds(context, derivedIds);
+
   function listExactMatches({ id, keys }: RowGroup<Row>): ImportedRecord<Kind>[] {
     const record = byId.get(id ?? '');
     return record ? [record] : uniq(keys.flatMap(({ value }) => byKey.get(value) ?? []));
@@ -102,7 +109,7 @@ export async function matchRecords<Row extends RecordRow, Kind extends ImportedK
     if (otherRow) throw new RowRefusal(group.rows[0], 'name', 'rowSiblingInvalid', { otherRow });
     // A new record keeps the file's ID, which distinguishes records of one name when the file is imported again.
     const fileId = group.id !== null && !otherKindIds.has(group.id) ? group.id : null;
-    return { id: findRecord(group)?.id ?? fileId ?? createId(context.platform), rows: group.rows };
+    return { id: findRecord(group)?.id ?? fileId ?? getUnusedId(getDerivedId(group)), rows: group.rows };
   }
 
   const results: ImportEntry<Row>[] = [];

@@ -5,6 +5,7 @@ import { BASE_UNIT_ID, getBarcodeKey, parseQuantity, type Currency, type Item, t
 import { upsertUnit } from '../../domain/items';
 import { getUnitKey } from '../../domain/units';
 import type { Field, ItemRow, UnitValues } from '../../formats/spreadsheets';
+import { deriveId } from '../framework';
 import { checkPriceLimit } from '../items';
 import { checkCell, RowRefusal } from './importer';
 
@@ -49,7 +50,10 @@ function findOrCreateUnit(
     const code = factorField === 'packFactor' ? 'cellRequired' : 'rowFactorRequired';
     throw new RowRefusal(row, factorField, code, { unitName, baseUnitName: units[0].name });
   }
-  return createUnit(importContext.createUnitId(), unitName, values.factor);
+  // Equal on two devices that import the same row. A renamed unit can already have it.
+  const derivedId = deriveId([unitName, values.factor]);
+  const id = units.some((unit) => unit.id === derivedId) ? importContext.createUnitId() : derivedId;
+  return createUnit(id, unitName, values.factor);
 }
 
 function checkFactor(unit: ItemUnit, factor: string, row: ItemRow, field: Field): void {

@@ -20,6 +20,7 @@ import {
 } from '../../domain';
 import { listTranslators } from '../../formats/i18n';
 import type { ItemRow } from '../../formats/spreadsheets';
+import { buildIdenticalCopyKey } from '../documents';
 import {
   getBaseCurrency,
   getCurrentDevice,
@@ -172,6 +173,7 @@ export async function postOpeningLines(context: CommandContext, openingLines: re
   for (const [warehouseId, warehouseLines] of Object.entries(groupBy(openingLines, (line) => line.warehouseId))) {
     const countedAt = { businessDate: getToday(context.platform.clock), hlc: await getNextHlc(context) };
     const lines = warehouseLines.map((line) => ({ ...line, countedAt }));
-    await postDocument(context, 'openingStock', { warehouseId, lines, note: '' });
+    const deduplicationKey = await buildIdenticalCopyKey(context.db, 'openingStock', warehouseLines);
+    await postDocument(context, 'openingStock', { deduplicationKey, warehouseId, lines, note: '' });
   }
 }

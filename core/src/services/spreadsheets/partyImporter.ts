@@ -15,6 +15,7 @@ import {
 import { toSqlList, type Db } from '../../database';
 import { listPartyKeys, type Field, type PartyRow } from '../../formats/spreadsheets';
 import { buildOpeningBalanceFields, getOpeningDebtDate, reallocatePartyCredit } from '../debts';
+import { buildIdenticalCopyKey } from '../documents';
 import {
   createId,
   getBaseCurrency,
@@ -167,7 +168,9 @@ async function writeOpeningBalance(
     businessDate: await getOpeningDebtDate(context, debtDate),
     note: '',
   });
-  await reallocatePartyCredit(context, await writeDocument(context, 'openingBalance', fields));
+  const figures = [partyId, amount, currency.id, originalDate];
+  const deduplicationKey = await buildIdenticalCopyKey(context.db, 'openingBalance', figures);
+  await reallocatePartyCredit(context, await writeDocument(context, 'openingBalance', { ...fields, deduplicationKey }));
 }
 
 async function writePartyChanges(context: CommandContext, changes: PartyChange[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toSqlList, type Db } from '../../database';
 import { cleanText } from '../../formats/spreadsheets';
-import { buildCursorFilter, type Cursor } from '../framework';
+import { buildCursorFilter, createId, type Cursor, type ServiceContext } from '../framework';
 import type { ImportedKind, ImportedRecord } from './importer';
 
 const RECORD_PAGE_SIZE = 200;
@@ -53,4 +53,17 @@ export async function findRecords<Kind extends ImportedKind>(
 export function mergeText(previousText: string | undefined, cellText: string | undefined): string {
   const storedText = previousText ?? '';
   return cellText === undefined || cleanText(cellText) === cleanText(storedText) ? storedText : cellText;
+}
+
+/**
+ * A new record's ID is derived from its content, so that two offline devices that import one file create each record once.
+ * The returned function keeps one of `derivedIds`, unless a record that was since renamed or deleted has it.
+ */
+export async function prepareUnusedIds(
+  { db, platform }: ServiceContext,
+  derivedIds: readonly string[],
+): Promise<(derivedId: string) => string> {
+  const rows = await db.selectFrom('master_data').select('id').where('id', 'in', toSqlList(derivedIds)).execute();
+  const usedIds = new Set(rows.map(({ id }) => id));
+  return (derivedId) => (usedIds.has(derivedId) ? createId(platform) : derivedId);
 }

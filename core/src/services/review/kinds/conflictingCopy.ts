@@ -18,7 +18,6 @@ interface ConflictingCopy extends KeyedEntry {
  * one device. `droppedPayment` lists VAT settlements.
  */
 const IGNORED_TYPES: DocumentType[] = [
-  'audit',
   'creditAllocation',
   'exchangeAdjustment',
   'shiftClose',

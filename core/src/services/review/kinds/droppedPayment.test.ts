@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getCashRegisterId, readMoneyBalance, runWithNewId } from '../../../../test/accountFixtures';
+import { addExpense, getCashRegisterId, readMoneyBalance, runWithNewId } from '../../../../test/accountFixtures';
 import { correctSale, editFirstLine } from '../../../../test/correctionFixtures';
 import { readAccountTotals } from '../../../../test/fixtures';
 import { repairOnBothDevices, workOffline } from '../../../../test/reviewEntryFixtures';
@@ -53,6 +53,15 @@ describe('VAT that two devices pay', () => {
 
     expect(await readVatDue(host)).toBe(10_000);
     expect(await listReviewEntries(host)).toEqual([]);
+  });
+
+  it('keeps both VAT accounts right', async () => {
+    const shop = await createSyncedShop();
+    await addExpense(shop.host, { amount: '11500', vatRate: '15' });
+    await runWithNewId(postOpeningVat, shop.host, { direction: 'payable', amount: '6000' });
+    await workOffline(shop, payVat(3000), payVat(1000));
+
+    expect(await readAccountTotals(shop.host)).toMatchObject({ outputVat: -2000, inputVat: 1500 });
   });
 
   it('is listed as entered twice if the amounts are equal', async () => {

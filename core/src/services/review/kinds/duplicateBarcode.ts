@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { KeyedEntry, ReviewKind } from '../reviewKind';
 
 interface DuplicateBarcode extends KeyedEntry {
-  /** The newer item, since IDs sort by creation time. */
+  /** The item with the higher ID, which is the newer one unless a file created it. */
   itemId: string;
   itemName: string;
   otherItemId: string;

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { addExpense } from '../../../../test/accountFixtures';
-import { CHEQUE_INPUT, createDebtFixtures } from '../../../../test/debtFixtures';
+import { addDebtParty, CHEQUE_INPUT, createDebtFixtures } from '../../../../test/debtFixtures';
 import {
   addItem,
   addParty,
-  addPurchase,
+  addPurchase, addSale,
   buildSaleInput,
   readAccountTotals,
   readBatches,
@@ -56,6 +56,25 @@ describe('a quote that two devices convert', () => {
     expect((await readAccountTotals(shop.host)).receivable).toBe(4000);
     expect(await readBatches(shop.host, shop.item.id)).toMatchObject([{ quantityThousandths: 6000 }]);
   });
+});
+
+it('moves a payment to the sale that stays, when both devices repair a quote sold twice', async () => {
+  const shop = await createSyncedShop();
+  const { partyId, itemId, addCreditSale, readOpenAmounts } = await addDebtParty(shop.host);
+  const lines = [{ itemId, quantity: '1', unitPrice: '4000' }];
+  const { id: quoteId } = await postQuote(shop.host, buildSaleInput(shop.host, lines, { partyId }));
+  await workOffline(
+    shop,
+    () => addCreditSale('4000', { quoteId }),
+    async (client) => {
+      await addSale(client, lines, { partyId, quoteId, payments: [{ method: 'credit' }] });
+      await createDebtFixtures(client, partyId).addReceipt('3000');
+    },
+  );
+
+  await repairOnBothDevices(shop);
+
+  expect(await readOpenAmounts()).toEqual({ 'M-S-1': 1000 });
 });
 
 describe("a supplier's invoice that two devices enter", () => {
