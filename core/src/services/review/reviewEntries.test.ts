@@ -123,7 +123,7 @@ describe('a sale that arrives for a closed period', () => {
   async function syncLateSale() {
     const { host, client, sellItem } = await createSyncedShop();
     const sale = await sellItem(client);
-    host.platform.clock.setLocalTime('2027-05-02T09:00');
+    for (const { platform } of [host, client]) platform.clock.setLocalTime('2027-05-02T09:00');
     await saveLockDate(host, { lockDate: '2027-04-30' });
     await syncDevices(client);
     return { host, sale };

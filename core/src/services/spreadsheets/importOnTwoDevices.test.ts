@@ -67,7 +67,11 @@ describe('an item file that two offline devices import', () => {
 
   it('keeps, after its repair, the row that only the later file has', async () => {
     const shop = await createActivatedShop();
-    await workOffline(shop, importLines('items', ITEM_LINES), importLines('items', [...ITEM_LINES, 'Salt,Food,80,50,2,']));
+    await workOffline(
+      shop,
+      importLines('items', ITEM_LINES),
+      importLines('items', [...ITEM_LINES, 'Salt,Food,80,50,2,']),
+    );
 
     await repairOnBothDevices(shop);
 

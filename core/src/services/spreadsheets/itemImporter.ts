@@ -19,7 +19,7 @@ import { buildItemChange, listBarcodeKeys, type ItemChange, type ItemImportConte
 import { findFirstValue, type ImportEntry, type Importer, type PreparedBatch } from './importer';
 import { findUnit } from './mergeItemUnits';
 import { loadStockImportContext, postOpeningLines } from './openingStock';
-import { findRecords , prepareUnusedIds } from './records';
+import { findRecords, prepareUnusedIds } from './records';
 
 type Entries = readonly ImportEntry<ItemRow>[];
 
@@ -82,7 +82,10 @@ async function prepareBatch(
   const derivedGroups = uniqBy(compact(rows.map(({ group }) => group)), normalizeSearchText)
     .filter((name) => !groupIdByName.has(normalizeSearchText(name)))
     .map((name) => ({ id: deriveId(['itemGroup', name]), name }));
-  const getUnusedId = await prepareUnusedIds(context, derivedGroups.map(({ id }) => id));
+  const getUnusedId = await prepareUnusedIds(
+    context,
+    derivedGroups.map(({ id }) => id),
+  );
   const newGroups = derivedGroups.map(({ id, name }) => ({ id: getUnusedId(id), name }));
   for (const { id, name } of newGroups) groupIdByName.set(normalizeSearchText(name), id);
 

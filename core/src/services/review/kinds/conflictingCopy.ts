@@ -17,12 +17,7 @@ interface ConflictingCopy extends KeyedEntry {
  * The app posts allocations and adjustments by itself, and does so again if they are still needed. A shift is closed on
  * one device. `droppedPayment` lists VAT settlements.
  */
-const IGNORED_TYPES: DocumentType[] = [
-  'creditAllocation',
-  'exchangeAdjustment',
-  'shiftClose',
-  'vatSettlement',
-];
+const IGNORED_TYPES: DocumentType[] = ['creditAllocation', 'exchangeAdjustment', 'shiftClose', 'vatSettlement'];
 
 /** Two devices recorded different versions of what exists once, such as a cheque's outcome or an account's opening. */
 export const conflictingCopy: ReviewKind<ConflictingCopy> = {

@@ -4,7 +4,8 @@ import { addDebtParty, CHEQUE_INPUT, createDebtFixtures } from '../../../../test
 import {
   addItem,
   addParty,
-  addPurchase, addSale,
+  addPurchase,
+  addSale,
   buildSaleInput,
   readAccountTotals,
   readBatches,
