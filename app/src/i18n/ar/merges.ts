@@ -9,7 +9,7 @@ export const merges = {
   target: 'دُمج في',
   documentCount: 'المستندات: {{documentCount}}',
   noBalance: 'لا رصيد',
-  price: '{{unitName}}: {{price}}',
+  price: 'سعر {{unitName}}: {{price}}',
   stock: 'الرصيد: {{quantity}}',
   value: 'قيمته: {{value}}',
   party: {
@@ -53,6 +53,7 @@ export const merges = {
   errors: {
     alreadyMerged: 'سبق دمج «{{name}}». ارجع واختر من جديد.',
     mergeAlreadyUndone: 'سبق التراجع عن هذا الدمج.',
+    mergeDuringCount: '«{{name}}» في جرد لم يكتمل. أكمل الجرد أو ألغِه أولاً.',
     mergeFactorInvalid: 'أدخل عدداً صحيحاً لا يزيد على {{maxCount}}، أو أبقِ الصنف الآخر.',
     mergeFactorRequired: 'أدخل كم «{{targetUnitName}}» في كل «{{sourceUnitName}}».',
     mergeServiceWithGoods: 'لا يمكن دمج خدمة مع صنف له مخزون.',

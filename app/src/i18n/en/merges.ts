@@ -9,7 +9,7 @@ export const merges = {
   target: 'Merged into',
   documentCount: 'Documents: {{documentCount}}',
   noBalance: 'No balance',
-  price: '{{unitName}}: {{price}}',
+  price: 'Price per {{unitName}}: {{price}}',
   stock: 'Stock: {{quantity}}',
   value: 'Its value: {{value}}',
   party: {
@@ -54,6 +54,7 @@ export const merges = {
   errors: {
     alreadyMerged: '{{name}} has already been merged. Go back and choose again.',
     mergeAlreadyUndone: 'This merge has already been undone.',
+    mergeDuringCount: '{{name}} is in a stock count that is not finished. Post or discard the count first.',
     mergeFactorInvalid: 'Enter a whole number up to {{maxCount}}, or keep the other item.',
     mergeFactorRequired: 'Enter how many “{{targetUnitName}}” are in one “{{sourceUnitName}}”.',
     mergeServiceWithGoods: 'A service cannot be merged with an item that has stock.',

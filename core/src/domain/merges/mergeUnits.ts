@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@retail/common/text';
 import Big from 'big.js';
 import { uniqBy } from 'es-toolkit';
+import { NIL, v5 as createUuidV5 } from 'uuid';
 import { rescaleFactor } from '../items';
 import { getMergedScales, type UnitRatio } from '../ledger';
 import type { Item, ItemUnit } from '../masterData';
@@ -44,7 +45,6 @@ export function mergeUnits(
   source: Item,
   target: Item,
   factor: string,
-  createUnitId: () => string,
 ): MergedUnits & Pick<ItemMerge, 'addedUnitIds' | 'movedBarcodes'> {
   const targetUnits = mapUnits(target.units, (unit) => ({ ...unit, barcodes: [...unit.barcodes] }));
   const targetKeys = listBarcodeKeys(target);
@@ -56,7 +56,9 @@ export function mergeUnits(
     let keptUnit = findUnitByFactor(targetUnits, keptFactor);
     if (!keptUnit) {
       const name = findUnitByName(targetUnits, unit.name) ? `${unit.name} ${keptFactor}` : unit.name;
-      keptUnit = { ...unit, ...prices, id: createUnitId(), name, factor: keptFactor, barcodes: [] };
+      // Two offline devices that merge the same items add the same unit.
+      const id = createUuidV5(`${source.id}/${unit.id}`, NIL);
+      keptUnit = { ...unit, ...prices, id, name, factor: keptFactor, barcodes: [] };
       targetUnits.push(keptUnit);
       addedUnitIds.push(keptUnit.id);
     }

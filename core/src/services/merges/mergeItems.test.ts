@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { correctPurchase, correctSale, editFirstLine } from '../../../test/correctionFixtures';
 import {
   addItem,
+  addParty,
   addPurchase,
   addSale,
   addVoid,
@@ -9,18 +10,21 @@ import {
   readBatches,
   runApproved,
 } from '../../../test/fixtures';
-import { addItemMerge, addUndo, exchangeData } from '../../../test/mergeFixtures';
+import { addItemMerge, addPartyMerge, addUndo, exchangeData } from '../../../test/mergeFixtures';
 import { readCells } from '../../../test/reportFixtures';
 import { addReturn } from '../../../test/returnFixtures';
+import { editDraft, linkLines, openReview } from '../../../test/reviewFixtures';
 import { addDevice } from '../../../test/secondDevice';
-import { addCount, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
+import { addCount, addCountDraft, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
-import { createId, type Session } from '../framework';
+import { saveLockDate } from '../fiscalYears';
+import { createId, runWrite, type Session } from '../framework';
+import { findItemLinks, saveItemLinks } from '../invoiceReading/itemLinks';
 import { addSmallerUnit, getItemDetails, listItemMovements, searchItems, type ItemInput } from '../items';
 import { findLastPurchase, openPurchase, savePurchaseDraft } from '../purchases';
 import { holdSale, listHeldSales } from '../sales';
-import { getStockDocumentChanges, postWriteOff, setLotStopped } from '../stock';
+import { getStockDocumentChanges, postWriteOff, saveCountLine, setLotStopped } from '../stock';
 import { previewItemMerge } from '.';
 
 const BARCODE = '6291041500213';
@@ -142,6 +146,15 @@ describe('mergeItems', () => {
     });
   });
 
+  it('refuses to undo a merge in a locked period', async () => {
+    const { session, merge } = await createShop();
+    const { id: mergeId } = await merge();
+    session.platform.clock.advanceBy(86_400_000);
+    await runApproved(saveLockDate, session, { lockDate: '2027-04-15' });
+
+    await expect(addUndo(session, mergeId)).rejects.toMatchObject({ code: 'periodLocked' });
+  });
+
   it('refuses a service and goods', async () => {
     const { session, keptId } = await createShop();
     const service = await addItem(session, { name: 'Delivery', isService: true });
@@ -160,6 +173,14 @@ describe('counts', () => {
 
     expect(await readStock(session)).toEqual({ Water: 26 });
     expect(await getStockDocumentChanges(session, count.id)).toMatchObject({ value: -900 });
+  });
+
+  it('refuses an item that the open count has counted', async () => {
+    const { session, duplicateId, merge } = await createShop();
+    await addCountDraft(session);
+    await saveCountLine(session, { itemId: duplicateId, batches: [buildEntry('8')] });
+
+    await expect(merge()).rejects.toMatchObject({ code: 'mergeDuringCount' });
   });
 
   it('applies a later count to both', async () => {
@@ -349,6 +370,34 @@ describe('a duplicate that is kept in packs of 6', () => {
 
     expect([await readStock(session), await readStock(offline)]).toEqual([{ Water: 56 }, { Water: 56 }]);
     expect([await verifyLedger(session.database), await verifyLedger(offline.database)]).toEqual([[], []]);
+  });
+
+  it('can be merged again with another factor after an undo', async () => {
+    const { session, keptId, merge } = await createPackShop();
+    await addUndo(session, (await merge('4')).id);
+
+    await merge('6');
+
+    expect(await getItemDetails(session, keptId)).toMatchObject({
+      quantityThousandths: 68_000,
+      item: { units: [{ name: 'piece' }, { name: 'pack', factor: '6', barcodes: [BARCODE] }] },
+    });
+  });
+
+  it('links the line of a merged supplier to its unit in the kept item', async () => {
+    const { session, keptId, duplicateId, merge } = await createPackShop();
+    const [supplier, oldSupplier] = [
+      await addParty(session, { name: 'Dijla' }),
+      await addParty(session, { name: 'Dijla Co' }),
+    ];
+    const review = linkLines(await openReview(session), [{ itemId: duplicateId, unitId: 'base' }]);
+    await runWrite(session, (context) => saveItemLinks(context, editDraft(review, { partyId: oldSupplier.id })));
+
+    await addPartyMerge(session, oldSupplier.id, supplier.id);
+    const { addedUnitIds } = await merge('6');
+
+    const { links } = await findItemLinks(session, { partyId: supplier.id, sourceLines: review.sourceLines });
+    expect(links).toEqual([{ itemId: keptId, unitId: addedUnitIds[0] }]);
   });
 
   it('multiplies the factors of a chain', async () => {

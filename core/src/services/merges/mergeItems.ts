@@ -14,7 +14,14 @@ import {
   type Item,
   type ItemMerge,
 } from '../../domain';
-import { createId, definePostingCommand, defineQuery, postDocument, saveMasterRecords } from '../framework';
+import {
+  COUNT_LINE_ID_PREFIX,
+  definePostingCommand,
+  defineQuery,
+  findLocalValue,
+  postDocument,
+  saveMasterRecords,
+} from '../framework';
 import { MAX_UNIT_SCALE } from '../items';
 import { loadMergedPair, mergeInputSchema, type MergePair } from './mergePair';
 import { buildItemFigures, loadItemBalance, type ItemFigures } from './recordFigures';
@@ -58,6 +65,12 @@ function toMergedItem({ id, name, units, unitScale = 1 }: Item): ItemMerge['sour
   return { id, name, unitName: units[0].name, unitScale };
 }
 
+/** The count's review compares each line with the stock of one item. */
+async function refuseCountedItem(db: Db, { id, name }: Item): Promise<void> {
+  if ((await findLocalValue(db, COUNT_LINE_ID_PREFIX + id, z.unknown())) !== null)
+    throw new BusinessRuleError('mergeDuringCount', { name });
+}
+
 async function listOversoldWarehouseIds(db: Db, itemIds: string[]): Promise<string[]> {
   const rows = await db
     .selectFrom('batch_balances')
@@ -71,7 +84,7 @@ async function listOversoldWarehouseIds(db: Db, itemIds: string[]): Promise<stri
 
 export const previewItemMerge = defineQuery({
   permission: 'items.manage',
-  async run({ db, user, platform }, input: Omit<ItemMergeInput, 'id'>): Promise<ItemMergePreview> {
+  async run({ db, user }, input: Omit<ItemMergeInput, 'id'>): Promise<ItemMergePreview> {
     const { source, target } = await loadMergedItems(db, input);
     const [sourceBalance, targetBalance] = [await loadItemBalance(db, source.id), await loadItemBalance(db, target.id)];
     const knownFactor = findKnownFactor(source, target);
@@ -86,7 +99,7 @@ export const previewItemMerge = defineQuery({
 
     const quantityThousandths = sourceBalance.quantityThousandths * Number(factor);
     const balance = mergeBalances({ ...sourceBalance, quantityThousandths }, targetBalance);
-    const { targetUnits: units } = mergeUnits(source, target, factor, () => createId(platform));
+    const { targetUnits: units } = mergeUnits(source, target, factor);
     const costAdjustment = sourceBalance.value + targetBalance.value - balance.value;
     return {
       ...figures,
@@ -102,8 +115,9 @@ export const mergeItems = definePostingCommand({
   permission: 'items.manage',
   inputSchema: itemMergeInputSchema,
   async run(context, input) {
-    const { db, platform } = context;
+    const { db } = context;
     const { source, target } = await loadMergedItems(db, input);
+    for (const item of [source, target]) await refuseCountedItem(db, item);
     const factor = (source.isService ? null : input.factor) ?? findKnownFactor(source, target);
     const unitNames = { sourceUnitName: source.units[0].name, targetUnitName: target.units[0].name };
     if (factor === null) throw new BusinessRuleError('mergeFactorRequired', unitNames, 'factor');
@@ -111,7 +125,7 @@ export const mergeItems = definePostingCommand({
       throw new BusinessRuleError('mergeFactorInvalid', { maxCount: MAX_UNIT_SCALE }, 'factor');
     parseQuantity(toBaseUnits(Math.abs((await loadItemBalance(db, source.id)).quantityThousandths)), factor, 'factor');
 
-    const { sourceUnits, targetUnits, ...changes } = mergeUnits(source, target, factor, () => createId(platform));
+    const { sourceUnits, targetUnits, ...changes } = mergeUnits(source, target, factor);
     const merge = await postDocument(context, 'itemMerge', {
       ...changes,
       id: input.id,

@@ -1,6 +1,7 @@
 export type MergesErrorCode =
   | 'alreadyMerged'
   | 'mergeAlreadyUndone'
+  | 'mergeDuringCount'
   | 'mergeFactorInvalid'
   | 'mergeFactorRequired'
   | 'mergeServiceWithGoods'
