@@ -11,6 +11,7 @@ import { DuplicatePartyCard } from './cards/DuplicatePartyCard';
 import { DuplicateUserCard } from './cards/DuplicateUserCard';
 import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
+import { MisdatedDocumentsCard } from './cards/MisdatedDocumentsCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
 import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
 import { OverruledCorrectionCard } from './cards/OverruledCorrectionCard';
@@ -29,6 +30,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   duplicateUser: DuplicateUserCard,
   excessPayment: ExcessPaymentCard,
   excessReturn: ExcessReturnCard,
+  misdatedDocuments: MisdatedDocumentsCard,
   negativeBatch: NegativeBatchCard,
   outdatedSource: OutdatedSourceCard,
   overruledCorrection: OverruledCorrectionCard,

@@ -17,7 +17,7 @@ export const deviceDate = {
     owner: 'يؤكّده المالك برمزه السري. وتؤكّده أيضاً المزامنة مع جهاز عليه التاريخ نفسه.',
   },
   openSettings: 'فتح إعدادات التاريخ',
-  checkAgain: 'صحّحت التاريخ',
+  checkAgain: 'إعادة الفحص',
   isCorrect: 'التاريخ صحيح',
   back: 'رجوع',
   question: 'هل اليوم {{today, ltr}}؟',

@@ -26,6 +26,16 @@ export const review = {
     message: '«{{itemName}}» له الباركود نفسه مع «{{otherItemName}}».',
     action: 'تغيير الباركود',
   },
+  misdatedDocuments: {
+    title: 'مستندات بتاريخ خاطئ',
+    message:
+      'كان تاريخ الجهاز {{deviceCode, ltr}} خاطئاً. عدد المستندات: {{documentCount}}، وآخرها بتاريخ {{wrongDate, ltr}}. قد يبقى المخزون والتقارير خاطئة حتى تصحّحها.',
+    action: 'تصحيح التاريخ',
+    trueDate: 'اليوم الذي أُدخلت فيه فعلاً',
+    effect:
+      'يحلّ محل كل مستند نسخة بهذا التاريخ وبرقم جديد. أما المصاريف المتكررة وإعادة التقييم فتُلغى، ويُسجَّل المصروف المتكرر من جديد في موعده.',
+    submit: 'نقلها إلى هذا اليوم',
+  },
   negativeBatch: {
     title: 'خرج أكثر من الموجود',
     message: 'رصيد «{{itemName}}» في {{warehouse}} الآن {{quantity}}.',

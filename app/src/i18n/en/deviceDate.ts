@@ -18,7 +18,7 @@ export const deviceDate = {
     owner: 'The owner confirms it with their PIN. Syncing with a device that has the same date confirms it too.',
   },
   openSettings: 'Open date settings',
-  checkAgain: 'I corrected the date',
+  checkAgain: 'Check again',
   isCorrect: 'The date is right',
   back: 'Back',
   question: 'Is today {{today, ltr}}?',

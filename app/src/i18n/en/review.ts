@@ -29,6 +29,16 @@ export const review = {
     message: '{{itemName}} has the same barcode as {{otherItemName}}.',
     action: 'Change the barcode',
   },
+  misdatedDocuments: {
+    title: 'Documents with a wrong date',
+    message:
+      'Device {{deviceCode, ltr}} had a wrong date. Documents affected: {{documentCount}}, the last dated {{wrongDate, ltr}}. Stock and reports can be wrong until you correct them.',
+    action: 'Correct the date',
+    trueDate: 'The day they were really entered',
+    effect:
+      'Each is replaced by a copy with this date and a new number. Recurring expenses and revaluations are voided instead, and a recurring expense posts again when it falls due.',
+    submit: 'Move them to this day',
+  },
   negativeBatch: {
     title: 'More went out than was in stock',
     message: '{{itemName}}: {{warehouse}} now has {{quantity}}.',

@@ -13,9 +13,10 @@ export const deviceDate: GuideArticle = {
           'إن كان التاريخ خاطئاً فصحّحه من إعدادات الهاتف وارجع إلى التطبيق.',
           'إن كان صحيحاً، كما بعد عطلة، فاضغط «التاريخ صحيح» وأدخل رمزك السري.',
           'إن أكّدت تاريخاً خاطئاً فصحّحه في الهاتف، ثم أكّد التاريخ الصحيح.',
+          'ما سُجّل بالتاريخ الخاطئ يظهر للمالك في «يحتاج مراجعة». اضغط «تصحيح التاريخ» واختر اليوم الذي أُدخل فيه فعلاً.',
         ],
       },
-      { access: 'يؤكّد أي مستخدم غياباً حتى 14 يوماً، ويؤكّد المالك ما زاد عليه. يُكتب كل تأكيد في سجل العمليات.' },
+      { access: 'يؤكّد أي مستخدم غياباً حتى 14 يوماً، ويؤكّد المالك ما زاد عليه. يُكتب كل تأكيد في سجل المراقبة.' },
     ],
   },
   en: {
@@ -28,6 +29,7 @@ export const deviceDate: GuideArticle = {
           'If the date is wrong, correct it in the phone’s settings and return to the app.',
           'If it is right, as after a holiday, tap “The date is right” and enter your PIN.',
           'If you confirmed a wrong date, correct it on the phone, then confirm the right one.',
+          'The owner finds what was entered with the wrong date under “Needs review”. Tap “Correct the date” and choose the day it was really entered.',
         ],
       },
       {

@@ -10,3 +10,4 @@ export {
   type TimeSource,
   type TrustedDate,
 } from './trustedDate';
+export { redateFields } from './redateFields';

@@ -17,4 +17,5 @@ export {
 } from './describeEffects';
 export type { MoneyDifference } from './moneyDifference';
 export { findVoidOf, loadDependents } from './relatedDocuments';
+export { redateDocument } from './redateDocument';
 export { previewVoid, voidDocument, voidInputSchema, type VoidInput } from './voidDocument';

@@ -1,20 +1,14 @@
 import { getLocalDateTime, getToday } from '../../domain';
-import { MAX_CLOCK_SKEW_MS, type DateProblem, type TimeSource, type TrustedDate } from '../../domain/clock';
-import { assessDeviceDate, runWrite, saveLocalValue, TRUSTED_DATE_ID, trustToday, type Shop } from '../framework';
-
-function assessShopDate({ platform, database }: Shop) {
-  return assessDeviceDate({ platform, db: database.reader });
-}
-
-function isConfirmable(problem: DateProblem | null): boolean {
-  return problem !== null && problem.confirmer !== 'nobody';
-}
+import { MAX_CLOCK_SKEW_MS, type TimeSource, type TrustedDate } from '../../domain/clock';
+import { assessDeviceDate, runWrite, saveLocalValue, TRUSTED_DATE_ID, type Shop } from '../framework';
+import { acceptToday } from './acceptToday';
+import { checkDeviceDate } from './checkDeviceDate';
 
 /** Returns whether `time`, just read from another clock, agrees with this one. If so, it confirms the device's date. */
 export async function compareClock(shop: Shop, time: number): Promise<boolean> {
   if (Math.abs(time - shop.platform.clock.now()) > MAX_CLOCK_SKEW_MS) return false;
-  const { trusted, problem } = await assessShopDate(shop);
-  if (isConfirmable(problem)) await runWrite(shop, (context) => trustToday(context, trusted));
+  const problem = await checkDeviceDate(shop);
+  if (problem && problem.confirmer !== 'nobody') await runWrite(shop, acceptToday);
   return true;
 }
 
@@ -23,7 +17,7 @@ export async function disputeDeviceDate(shop: Shop, source: TimeSource, time: nu
   const { clock } = shop.platform;
   const deviceDate = getToday(clock);
   const referenceDate = getLocalDateTime(clock, time).date;
-  const { trusted } = await assessShopDate(shop);
+  const { trusted } = await assessDeviceDate({ platform: shop.platform, db: shop.database.reader });
   const isConfirmed = trusted?.date === deviceDate && trusted.isConfirmed;
   if (isConfirmed || referenceDate === deviceDate || trusted?.dispute?.deviceDate === deviceDate) return;
   const value: TrustedDate = { date: referenceDate, ...trusted, dispute: { source, referenceDate, deviceDate } };

@@ -6,11 +6,11 @@ import {
   findMasterRecord,
   requirePermission,
   runWrite,
-  trustToday,
   writeAuditEvent,
   type Shop,
   type WriteContext,
 } from '../framework';
+import { acceptToday } from './acceptToday';
 
 /** `date` is the one that `user` was shown. A device that has no shop yet has no user. */
 export async function acceptDeviceDate(context: WriteContext, date: IsoDate, user: User | null): Promise<void> {
@@ -19,7 +19,7 @@ export async function acceptDeviceDate(context: WriteContext, date: IsoDate, use
   const { today, reference, confirmer } = problem;
   if (!reference || today !== date) throw new BusinessRuleError('deviceDateImplausible', { today });
   if (user && confirmer === 'owner') requirePermission(user, 'deviceDate.confirm');
-  await trustToday(context, trusted, { isConfirmed: true });
+  await acceptToday(context, { isConfirmed: true });
   if (!user) return;
   const details = { previousDate: trusted?.date ?? reference.date };
   await writeAuditEvent({ ...context, user }, { event: 'dateConfirmation', subject: today, details });

@@ -1,3 +1,4 @@
 export { checkDeviceDate, requirePlausibleDeviceDate } from './checkDeviceDate';
 export { compareClock, disputeDeviceDate } from './compareClock';
 export { acceptDeviceDate, confirmDeviceDate, confirmFirstRunDate } from './confirmDeviceDate';
+export { listMisdatedDocuments, suggestTrueDate } from './misdatedDocuments';

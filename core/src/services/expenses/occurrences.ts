@@ -1,7 +1,8 @@
-import type { Db } from '../../database';
+import { sql } from 'kysely';
+import { getPrefixEnd, loadDocuments, withIndex, type Db } from '../../database';
 import { getToday, MAIN_WAREHOUSE_ID, toMinorUnits, type IsoDate, type RecurringExpense } from '../../domain';
+import { MAX_CLOCK_SKEW_MS } from '../../domain/clock';
 import { findNextOccurrence, getNextCycleDate } from '../../domain/expenses';
-import { findLastKeyedDocument } from '../documents';
 import {
   findOpenShift,
   getCurrentDevice,
@@ -37,12 +38,50 @@ function getOccurrenceKeyPrefix(templateId: string): string {
   return `recurringExpense:${templateId}:`;
 }
 
-/** Includes voided occurrences, so that none is posted again. */
-export async function findLastOccurrenceDate(db: Db, templateId: string): Promise<IsoDate | null> {
-  const expense = await findLastKeyedDocument(db, 'expense', getOccurrenceKeyPrefix(templateId), {
-    includesVoided: true,
-  });
+function selectKeyedDocuments(db: Db, keyPrefix: string) {
+  return db
+    .selectFrom('documents')
+    .where('documents.deduplicationKey', '>=', keyPrefix)
+    .where('documents.deduplicationKey', '<', getPrefixEnd(keyPrefix));
+}
+
+/**
+ * Includes voided occurrences, so that none is posted again. The exception is one that a wrong clock posted early: it was
+ * voided before its date, or on a date that has yet to come.
+ */
+export async function findLastOccurrenceDate(
+  { db, platform }: ServiceContext,
+  templateId: string,
+): Promise<IsoDate | null> {
+  const query = selectKeyedDocuments(db, getOccurrenceKeyPrefix(templateId))
+    .where((builder) => {
+      const earlyVoids = builder
+        .selectFrom('documents as copy')
+        // Fixes the join order: SQLite would otherwise read every void.
+        .crossJoin(withIndex('documents', 'documents_by_reference', 'void'))
+        .select('void.id')
+        .whereRef('copy.deduplicationKey', '=', 'documents.deduplicationKey')
+        .whereRef('void.referenceId', '=', 'copy.id')
+        .where('void.type', '=', sql.lit('void'))
+        .where((voids) =>
+          voids.or([
+            voids('void.businessDate', '<', voids.ref('copy.businessDate')),
+            voids('void.postedAt', '>', platform.clock.now() + MAX_CLOCK_SKEW_MS),
+          ]),
+        );
+      return builder.not(builder.exists(earlyVoids));
+    })
+    .orderBy('documents.deduplicationKey', 'desc')
+    .limit(sql.lit(1));
+  const [expense] = await loadDocuments(query, ['expense']);
   return expense?.occurrenceDate ?? null;
+}
+
+/** A void cancels every document with its target's key, so an occurrence that was posted early needs another one. */
+async function buildOccurrenceKey(db: Db, templateId: string, occurrenceDate: IsoDate): Promise<string> {
+  const key = getOccurrenceKeyPrefix(templateId) + occurrenceDate;
+  const usedKeys = await selectKeyedDocuments(db, key).select('deduplicationKey').distinct().execute();
+  return usedKeys.length === 0 ? key : `${key}:${usedKeys.length + 1}`;
 }
 
 async function getRecurrenceStatus(
@@ -62,7 +101,7 @@ export async function loadRecurrenceState(
   context: ServiceContext,
   template: RecurringExpense,
 ): Promise<RecurringExpenseState> {
-  const lastDate = await findLastOccurrenceDate(context.db, template.id);
+  const lastDate = await findLastOccurrenceDate(context, template.id);
   const nextDate = findNextOccurrence(template, lastDate);
   const status = await getRecurrenceStatus(context, template.accountId, nextDate);
   return { template, nextDate, nextCycleDate: getNextCycleDate(template, lastDate), status };
@@ -80,7 +119,7 @@ async function postOccurrence(
   const businessDate = await getFirstOpenDate(db, occurrenceDate);
   await postDocument(context, 'expense', {
     ...(await buildEntryFields(context, 'expense', { ...template, account, total, businessDate })),
-    deduplicationKey: getOccurrenceKeyPrefix(template.id) + occurrenceDate,
+    deduplicationKey: await buildOccurrenceKey(db, template.id, occurrenceDate),
     occurrenceDate,
     // Any device can post from a bank account.
     branchId: account.type === 'bank' ? (template.branchId ?? MAIN_WAREHOUSE_ID) : undefined,

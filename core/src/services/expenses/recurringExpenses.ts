@@ -53,14 +53,11 @@ export type RecurringExpenseInput = z.input<typeof templateInputSchema>;
  * Refuses an `anchorDate` on which the user could not date an expense, or that repeats a posted occurrence. The
  * background job posts as the owner, so `postDocument` would not apply this user's back-dating limit.
  */
-async function checkAnchorDate(
-  { db, platform, user }: ServiceContext,
-  templateId: string,
-  anchorDate: IsoDate,
-): Promise<void> {
+async function checkAnchorDate(context: ServiceContext, templateId: string, anchorDate: IsoDate): Promise<void> {
+  const { db, platform, user } = context;
   const monthCount = hasPermission(user, 'documents.backdate') ? MAX_CATCH_UP_MONTHS : 0;
   const firstOpenDate = await getFirstOpenDate(db, addCalendarMonths(getToday(platform.clock), -monthCount));
-  const lastDate = await findLastOccurrenceDate(db, templateId);
+  const lastDate = await findLastOccurrenceDate(context, templateId);
   const earliestDate = lastDate !== null && lastDate >= firstOpenDate ? addCalendarDays(lastDate, 1) : firstOpenDate;
   if (anchorDate < earliestDate) throw new BusinessRuleError('recurrenceTooEarly', { date: earliestDate }, 'nextDate');
 }
@@ -74,7 +71,7 @@ async function confirmResumption(
   const today = getToday(context.platform.clock);
   if (nextDate > today) return;
   await checkAnchorDate(context, template.id, nextDate);
-  const paymentCount = countDueOccurrences(template, await findLastOccurrenceDate(context.db, template.id), today);
+  const paymentCount = countDueOccurrences(template, await findLastOccurrenceDate(context, template.id), today);
   requireConfirmation(context, 'recurrenceResumed', { paymentCount, date: nextDate });
 }
 

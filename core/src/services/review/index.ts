@@ -1,5 +1,6 @@
 export type { RepairPreview } from './describeRepair';
 export type { ReviewDocument } from './reviewDocument';
+export { redateDocuments } from './kinds/misdatedDocuments';
 export {
   countReviews,
   dismissReviewEntry,

@@ -9,6 +9,7 @@ import { duplicateParty } from './kinds/duplicateParty';
 import { duplicateUser } from './kinds/duplicateUser';
 import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
+import { misdatedDocuments } from './kinds/misdatedDocuments';
 import { negativeBatch } from './kinds/negativeBatch';
 import { outdatedSource } from './kinds/outdatedSource';
 import { overruledCorrection } from './kinds/overruledCorrection';
@@ -18,6 +19,7 @@ import type { KeyedEntry, ReviewKind } from './reviewKind';
 /** In the order of the list, which puts a cause before what it can cause. */
 const REVIEW_KINDS = {
   deadLetter,
+  misdatedDocuments,
   overruledCorrection,
   conflictingCopy,
   outdatedSource,
