@@ -13,6 +13,7 @@ import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
 import { MisdatedDocumentsCard } from './cards/MisdatedDocumentsCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
+import { OutdatedCashCountCard } from './cards/OutdatedCashCountCard';
 import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
 import { OverruledCorrectionCard } from './cards/OverruledCorrectionCard';
 import { RepeatedEntryCard } from './cards/RepeatedEntryCard';
@@ -32,6 +33,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   excessReturn: ExcessReturnCard,
   misdatedDocuments: MisdatedDocumentsCard,
   negativeBatch: NegativeBatchCard,
+  outdatedCashCount: OutdatedCashCountCard,
   outdatedSource: OutdatedSourceCard,
   overruledCorrection: OverruledCorrectionCard,
   repeatedEntry: RepeatedEntryCard,

@@ -84,6 +84,15 @@ export const review = {
     action: 'ألغِ آخر مرتجع',
     hint: 'إن رجع بعض بضاعته فعلاً فسجّل له مرتجعاً جديداً بعد الإلغاء.',
   },
+  outdatedCashCount: {
+    title: 'صندوق عُدّ قبل وصول تغيير',
+    belowMessage:
+      'عدّ {{userName}} «{{accountName}}» في {{date}}، وغيّر جهاز آخر نقداً سبق العدّ. النقد في الدفاتر ناقص {{amount}}.',
+    aboveMessage:
+      'عدّ {{userName}} «{{accountName}}» في {{date}}، وغيّر جهاز آخر نقداً سبق العدّ. النقد في الدفاتر زائد {{amount}}.',
+    action: 'اعتمد المعدود',
+    hint: 'تعود الدفاتر إلى المبلغ المعدود، ويتغيّر عجز العدّ أو زيادته بدلاً منها. إن لم يصل المبلغ إلى الصندوق إلا بعد العدّ فاختر «التفاصيل» ثم «راجعته».',
+  },
   outdatedSource: {
     voidedMessage: 'ألغى {{voidUserName}} {{source}}، وعلى جهاز آخر سجّل {{userName}} {{dependents}}.',
     correctedMessage:

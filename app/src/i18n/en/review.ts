@@ -88,6 +88,15 @@ export const review = {
     action: 'Void the last return',
     hint: 'If some of its goods did come back, make a new return for those afterwards.',
   },
+  outdatedCashCount: {
+    title: 'A drawer counted before a change arrived',
+    belowMessage:
+      '{{userName}} counted {{accountName}} on {{date}}, and another device changed its earlier cash. The books are now {{amount}} below the drawer.',
+    aboveMessage:
+      '{{userName}} counted {{accountName}} on {{date}}, and another device changed its earlier cash. The books are now {{amount}} above the drawer.',
+    action: 'Follow the count',
+    hint: 'The books return to what was counted, and the count’s shortage or surplus changes instead. If the money reached the drawer only after the count, choose “Details”, then “I have reviewed it”.',
+  },
   outdatedSource: {
     voidedMessage:
       '{{voidUserName}} voided {{source}}, while on another device {{userName}} recorded {{dependents}} for it.',

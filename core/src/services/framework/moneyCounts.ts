@@ -20,7 +20,7 @@ export interface MoneyCount extends CashCount {
   differenceAccount: CashAdjustment['differenceAccount'];
 }
 
-function listRegisterCounts(document: CountDocument): MoneyCount[] {
+export function listRegisterCounts(document: CountDocument): MoneyCount[] {
   const differenceAccount = 'cashOverAndShort';
   if (document.type === 'cashReconciliation') {
     const { expected, counted, movement } = document;

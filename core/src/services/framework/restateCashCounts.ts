@@ -41,12 +41,14 @@ async function listAdjustments(db: Db, changes: readonly PastChange[]): Promise<
 
 /**
  * Call after `cause` has made `changes`. A count that followed a change has already set the register to what the drawer
- * held, so the change belongs in that count's difference and not in the register's present balance.
+ * held, so the change belongs in that count's difference and not in the register's present balance. A
+ * `deduplicationKey` suits only a single change.
  */
 export async function restateCashCounts(
   context: UserWriteContext,
   cause: DocumentLink,
   changes: readonly PastChange[],
+  deduplicationKey?: string,
 ): Promise<void> {
   const adjustments = await listAdjustments(context.db, changes);
   const groups = groupBy(adjustments, ({ count }) => count.document.id + count.differenceAccount);
@@ -56,6 +58,7 @@ export async function restateCashCounts(
     await writeDocument(context, 'cashCountAdjustment', {
       businessDate: document.businessDate,
       position: document.type === 'shiftClose' ? { ...document, shiftId: document.closedShiftId } : document,
+      deduplicationKey,
       cause,
       countId: document.id,
       differenceAccount,

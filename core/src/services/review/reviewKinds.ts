@@ -11,6 +11,7 @@ import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
 import { misdatedDocuments } from './kinds/misdatedDocuments';
 import { negativeBatch } from './kinds/negativeBatch';
+import { outdatedCashCount } from './kinds/outdatedCashCount';
 import { outdatedSource } from './kinds/outdatedSource';
 import { overruledCorrection } from './kinds/overruledCorrection';
 import { repeatedEntry } from './kinds/repeatedEntry';
@@ -26,6 +27,7 @@ const REVIEW_KINDS = {
   excessReturn,
   repeatedEntry,
   droppedPayment,
+  outdatedCashCount,
   excessPayment,
   creditLimit,
   closedPeriod,
