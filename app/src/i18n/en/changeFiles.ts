@@ -78,6 +78,7 @@ export const changeFiles = {
     instructions:
       'For a branch or a van. The owner adds it under Settings, Sync, "Branches and vans", and sends you a file. Save that file on this phone, then choose it.',
     choose: 'Choose the file',
+    chosen: 'File chosen',
     change: 'Tap to choose another file',
     submit: 'Join',
     progress: "Copying the shop's data",

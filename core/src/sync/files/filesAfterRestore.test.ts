@@ -66,6 +66,18 @@ it("continues on a new phone that restored the van's backup", async () => {
   expect(await sendChanges(newVan, home)).toMatchObject({ documentCounts: [{ type: 'sale', count: 1 }] });
 });
 
+it('continues on a computer, which has no device record', async () => {
+  const { home, van, sellItem } = await createShopWithVan();
+  const platform = createTestCorePlatform();
+  await restoreBackup(platform, { ...(await createTestBackup(home, platform)), isHostOnly: true });
+  const computer = await openOwnerSession(platform);
+  await sellItem(van);
+
+  await sendChanges(computer, van);
+
+  expect(await sendChanges(van, computer)).toMatchObject({ documentCounts: [{ type: 'sale', count: 1 }] });
+});
+
 it('takes the code from the owner when the backup predates the link', async () => {
   const home = await createTestSession();
   const restoreOnNewPhone = await backUpForNewPhone(home);

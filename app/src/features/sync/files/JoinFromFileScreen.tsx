@@ -52,7 +52,7 @@ export function JoinFromFileScreen({ onBack, onJoin }: { onBack: () => void; onJ
       {file && (
         <>
           <CardList>
-            <ListRow icon="file-lock-outline" title={file.name} subtitle={t('change')} onPress={() => pickFile()} />
+            <ListRow icon="file-lock-outline" title={t('chosen')} subtitle={t('change')} onPress={() => pickFile()} />
           </CardList>
           <BranchCodeField control={control} />
         </>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
@@ -79,11 +80,13 @@ export function ReceiptScreen({ receipt }: { receipt: ChangeFileReceipt }): Reac
         </TaskFooter>
       }
     >
-      <EmptyState
-        {...APPEARANCE_BY_OUTCOME[outcome]}
-        title={t(`outcomes.${outcome}.title`, values)}
-        message={t(`outcomes.${outcome}.message`, values)}
-      />
+      <Column>
+        <EmptyState
+          {...APPEARANCE_BY_OUTCOME[outcome]}
+          title={t(`outcomes.${outcome}.title`, values)}
+          message={t(`outcomes.${outcome}.message`, values)}
+        />
+      </Column>
       {receipt.outcome === 'stored' && <StoredChanges receipt={receipt} />}
     </Screen>
   );

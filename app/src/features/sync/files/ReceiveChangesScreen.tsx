@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { showFieldErrors } from '../../../components/form/fieldRegistry';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { TaskFooter } from '../../../components/TaskFooter';
@@ -60,11 +61,13 @@ export function ReceiveChangesScreen({ route, navigation }: ScreenProps<'Receive
         </TaskFooter>
       }
     >
-      {error ? (
-        <EmptyState icon="file-alert-outline" tone="error" title={t('failed')} message={getErrorMessage(error)} />
-      ) : (
-        <EmptyState icon="tray-arrow-down" title={t(isPending ? 'progress' : 'stopped')} message={t('resumeHint')} />
-      )}
+      <Column>
+        {error ? (
+          <EmptyState icon="file-alert-outline" tone="error" title={t('failed')} message={getErrorMessage(error)} />
+        ) : (
+          <EmptyState icon="tray-arrow-down" title={t(isPending ? 'progress' : 'stopped')} message={t('resumeHint')} />
+        )}
+      </Column>
       {asksForCode && <BranchCodeField control={codeForm.control} />}
     </Screen>
   );

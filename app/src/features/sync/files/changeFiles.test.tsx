@@ -122,7 +122,7 @@ it('lets the owner keep a restored record that the file would delete again', asy
   await openBranchList(restored);
 
   await pressButton('Receive a file');
-  await toggleSwitch(/Keep all/);
+  await toggleSwitch('Keep everything as restored');
   await pressButton('Continue syncing');
 
   await screen.findByText('Changes from Van received', TEXT_OPTIONS);
