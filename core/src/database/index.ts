@@ -3,7 +3,7 @@ export * from './collections';
 export * from './documentVersions';
 export * from './indexHints';
 export * from './jsonFields';
-export { loadKeptIds, loadMasterData } from './masterDataCache';
+export { loadKeptIds, loadMasterData, loadMasterDataOfKind } from './masterDataCache';
 export * from './mergedRecords';
 export * from './openDatabase';
 export * from './postedDocuments';

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { KeptIdLookup } from '../domain';
+import type { KeptIdLookup, MasterKind } from '../domain';
 import { precompileQuery, type ParameterBinder } from './precompileQuery';
 import type { Db } from './queryBuilder';
 
@@ -49,6 +49,22 @@ async function loadRows(db: Db, ids: readonly string[]): Promise<ReadonlyMap<str
 export async function loadMasterData(db: Db, ids: readonly string[]): Promise<Map<string, string | undefined>> {
   const rowById = await loadRows(db, ids);
   return new Map(ids.map((id) => [id, rowById.get(id)?.data ?? undefined]));
+}
+
+const selectMasterDataOfKind = precompileQuery((db, bind: ParameterBinder<{ kind: MasterKind }>) =>
+  db
+    .selectFrom('master_data')
+    .leftJoin('merged_records', 'merged_records.sourceId', 'master_data.id')
+    .select(['master_data.id', 'data', 'keptId'])
+    .where('master_data.kind', '=', bind.value('kind'))
+    .orderBy('master_data.id'),
+);
+
+/** The stored JSON of every record of `kind`, in order of ID. The transaction then reads none of them again by ID. */
+export async function loadMasterDataOfKind(db: Db, kind: MasterKind): Promise<string[]> {
+  const rows = await selectMasterDataOfKind(db, { kind });
+  for (const { id, ...row } of rows) cacheByDb.get(db)?.set(id, row);
+  return rows.map(({ data }) => data);
 }
 
 /** For the parties and items `ids`. It runs no statement for a record that the transaction has read. */

@@ -10,8 +10,8 @@ import { InjectedFailure } from '../syncFixtures';
 import type { SimulatedDevice } from './SimulatedDevice';
 
 const BACKUP_PASSWORD = 'simulation password';
-/** A client's error codes after an injected fault. The host rejects a replayed request with `hostRefused`. */
-const FAULT_CODES = ['hostUnreachable', 'hostFailed', 'hostRefused', 'deviceUnpaired'];
+/** A client's error codes after an injected fault. A replayed request gets `hostRefused`, or in pairing the last one. */
+const FAULT_CODES = ['hostUnreachable', 'hostFailed', 'hostRefused', 'deviceUnpaired', 'pairingCodeExpired'];
 
 async function hasCompleteShop({ session }: SimulatedDevice) {
   return (await findShopSettings(session)) !== null && !isJoiningRole(await getSyncRole(session.database.reader));

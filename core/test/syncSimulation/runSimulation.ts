@@ -4,7 +4,7 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { MAX_CLOCK_SKEW_MS } from '../../src/domain/clock';
 import { runCleanups } from '../cleanup';
 import { actionArbitrary, createScenario } from '../ledgerProperty/scenario';
-import { editRecord } from '../syncedShop';
+import { editRecord, readRecord } from '../syncedShop';
 import { checkConvergence } from './checkConvergence';
 import { REQUEST_FAULTS, SimulatedDevice } from './SimulatedDevice';
 import { SimulatedShop } from './SimulatedShop';
@@ -38,6 +38,17 @@ function postRandomDocuments({ shop, random, device }: StepContext) {
   return shop.postDocuments(device, actionArbitrary.generate(random, undefined).value);
 }
 
+async function editRandomField({ shop: { scenario }, random, device: { session } }: StepContext) {
+  const record = await readRecord(session, pickElement(random, [...scenario.items, ...scenario.parties]));
+  const text = String(random.nextInt(100, 999));
+  const editBaseUnit = (changes) => ({ units: [{ ...record.units[0], ...changes }, ...record.units.slice(1)] });
+  const edits =
+    record.kind === 'item'
+      ? [editBaseUnit({ wholesalePrice: text }), editBaseUnit({ barcodes: [`${record.id}-${text}`] })]
+      : [{ phone: text }, { note: text }];
+  await editRecord(session, record, pickElement(random, [{ name: `Name ${text}` }, ...edits]));
+}
+
 function syncWithFaults({ shop, client }: StepContext) {
   if (client.isPartitioned || shop.hostDevice.isPartitioned) client.injectRequestFault('dropRequest', 1);
   return shop.tolerateFaults(() => shop.syncDevice(client));
@@ -52,13 +63,7 @@ const STEPS: Record<string, { weight: number; run(context: StepContext): unknown
       return postRandomDocuments(context);
     },
   },
-  editRecord: {
-    weight: 8,
-    run: ({ shop: { scenario }, random, device }) =>
-      editRecord(device.session, pickElement(random, [...scenario.items, ...scenario.parties]), {
-        name: `Name ${random.nextInt(0, 999)}`,
-      }),
-  },
+  editRecord: { weight: 8, run: editRandomField },
   sync: { weight: 12, run: syncWithFaults },
   syncWithRequestFault: {
     weight: 8,

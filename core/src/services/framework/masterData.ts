@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { loadMasterData, precompileQuery, type Db, type ParameterBinder } from '../../database';
+import { loadMasterData, loadMasterDataOfKind, type Db } from '../../database';
 import {
   BusinessRuleError,
   SCHEMA_VERSION,
@@ -62,19 +62,14 @@ export async function loadMasterRecords<Kind extends MasterKind>(
   };
 }
 
-const selectRecordsOfKind = precompileQuery((db, bind: ParameterBinder<{ kind: MasterKind }>) =>
-  db.selectFrom('master_data').select('data').where('kind', '=', bind.value('kind')).orderBy('id'),
-);
-
 /** All records of a kind that has few of them, in order of ID. Items and parties have their own tables. */
 export async function listMasterRecords<Kind extends MasterKind>(
   db: Db,
   kind: Kind,
   { includeDeleted = false } = {},
 ): Promise<MasterRecordOf<Kind>[]> {
-  const rows = await selectRecordsOfKind(db, { kind });
-  return rows
-    .map((row) => JSON.parse(row.data) as MasterRecordOf<Kind>)
+  return (await loadMasterDataOfKind(db, kind))
+    .map((data) => JSON.parse(data) as MasterRecordOf<Kind>)
     .filter((record) => includeDeleted || !record.isDeleted);
 }
 
