@@ -9,6 +9,8 @@ export const fieldClockSchema = z.object({
   hlc: counterSchema,
   deviceId: idSchema,
   versionVector: versionVectorSchema.optional(),
+  /** Only for the creation of a record that two devices can import from one file, each with the same ID. */
+  isCreation: z.literal(true).optional(),
   /** Only for a write of schema version 1 or 2, which replaced the whole record whatever the user had changed. */
   wholeRecord: z.object({ schemaVersion: counterSchema, unitConversionHlc: counterSchema }).optional(),
 });
@@ -28,10 +30,12 @@ export function selectGreater<Value>(a: Value, b: Value, getSortKey: (value: Val
   return a;
 }
 
-export function getClockSortKey({ hlc, deviceId, versionVector, wholeRecord }: FieldClock): SortKey {
+export function getClockSortKey({ hlc, deviceId, versionVector, isCreation, wholeRecord }: FieldClock): SortKey {
   return [
     // An app that writes whole records cannot read a record with field clocks, so it has not seen that edit.
     wholeRecord ? 0 : 1,
+    // A later import must not undo the edits that followed another device's import.
+    isCreation ? 0 : 1,
     // A whole record from before a unit conversion lacks the unit in which the stock is kept.
     wholeRecord?.unitConversionHlc ?? 0,
     hlc,

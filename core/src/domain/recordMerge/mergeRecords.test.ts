@@ -140,6 +140,22 @@ describe('an item', () => {
   });
 });
 
+describe('an item that another device imports later', () => {
+  const imported = { ...ITEM, deviceId: 'b', hlc: 300 };
+  const edited = editRecord(ITEM, 'a', 200, { ...convertToStrips(ITEM, 199), name: 'Tea' });
+
+  it('keeps its edits', () => {
+    expect(mergeRecords(edited, imported)).toMatchObject({
+      name: 'Tea',
+      units: [{ name: 'strip199', retailPrice: '400' }, { factor: '3' }, { factor: '36' }],
+    });
+  });
+
+  it('has no conflict', () => {
+    expect(listLostEdits(imported, mergeRecords(edited, imported))).toEqual([]);
+  });
+});
+
 describe('a user', () => {
   it('stays disabled when another device changes the discount limit', () => {
     expect(mergeEdits(CASHIER, { isActive: false }, { maxDiscountPercent: '15' })).toMatchObject({
@@ -223,7 +239,7 @@ const ITEM_EDITS = [
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
   sourceIndex: fc.nat(2),
-  action: fc.constantFrom('edit', 'edit', 'edit', 'merge', 'writeWholeRecord'),
+  action: fc.constantFrom('edit', 'edit', 'edit', 'merge', 'writeWholeRecord', 'import'),
   editIndex: fc.nat(ITEM_EDITS.length - 1),
   number: fc.nat(5),
   clockSkew: fc.nat(2),
@@ -238,6 +254,7 @@ const versionsArbitrary = fc.array(stepArbitrary, { maxLength: 20, size: 'max' }
     const edited = { ...stored, ...ITEM_EDITS[editIndex](stored, number, write.hlc), ...write };
     const isWholeRecord = action === 'writeWholeRecord' && stored.schemaVersion === 2 && editIndex < 5;
     if (action === 'merge') versions[deviceIndex] = mergeRecords(stored, versions[sourceIndex]);
+    else if (action === 'import') versions[deviceIndex] = { ...ITEM, ...write };
     else versions[deviceIndex] = isWholeRecord ? edited : applyRecordEdit(stored, edited);
   }
   return versions;

@@ -99,11 +99,15 @@ export function getFieldWrite(record: MasterRecord, field: string): Write {
   return { hlc, deviceId };
 }
 
-/** The edits in `previous` that `merged` has replaced with another value from a device that had not seen them. */
+/**
+ * The edits in `previous` that `merged` has replaced with another value from a device that had not seen them. An
+ * imported value that gave way to an edit is not one.
+ */
 export function listLostEdits(previous: MasterRecord, merged: MasterRecord): LostEdit[] {
   const [previousState, mergedState] = [readRecordState(previous), readRecordState(merged)];
   return difference(listFields(previousState, mergedState), UNREVIEWABLE_FIELDS).flatMap((field) => {
     const [loser, winner] = [getFieldState(previousState, field), getFieldState(mergedState, field)];
+    if (loser.clock.isCreation && !winner.clock.isCreation) return [];
     const isLost = !isEqual(loser.value, winner.value) && areConcurrentClocks(winner.clock, loser.clock);
     return isLost ? [{ field, hlc: loser.clock.hlc, deviceId: loser.clock.deviceId }] : [];
   });

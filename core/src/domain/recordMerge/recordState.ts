@@ -1,11 +1,12 @@
 import { isEqual, omit, union } from 'es-toolkit';
 import { z } from 'zod';
-import { SCHEMA_VERSION, type MasterRecord } from '../masterData';
+import { SCHEMA_VERSION, type MasterKind, type MasterRecord } from '../masterData';
 import { fieldClockSchema, selectLaterClock, versionVectorSchema, type FieldClock } from './fieldClock';
 import type { FieldValues } from './fieldValues';
 import { joinRecord, splitRecord, type RecordIdentity } from './recordFields';
 
 const LAST_WHOLE_RECORD_SCHEMA_VERSION = 2;
+const IMPORTED_KINDS: readonly MasterKind[] = ['item', 'itemGroup', 'party'];
 
 /** What a stored record holds besides the properties of `masterRecordSchema`. */
 export const recordVersionsSchema = z.object({
@@ -62,13 +63,11 @@ export function createRecordState(baseClock: FieldClock, fields: [field: string,
 
 function getHeaderClock(record: VersionedRecord): FieldClock {
   const { hlc, deviceId, versionVector, schemaVersion } = record;
+  const clock = { hlc, deviceId, ...(versionVector && { versionVector }) };
+  if (schemaVersion > LAST_WHOLE_RECORD_SCHEMA_VERSION)
+    return IMPORTED_KINDS.includes(record.kind) ? { ...clock, isCreation: true } : clock;
   const unitConversionHlc = (record.kind === 'item' && record.unitConversionHlc) || 0;
-  return {
-    hlc,
-    deviceId,
-    ...(versionVector && { versionVector }),
-    ...(schemaVersion <= LAST_WHOLE_RECORD_SCHEMA_VERSION && { wholeRecord: { schemaVersion, unitConversionHlc } }),
-  };
+  return { ...clock, wholeRecord: { schemaVersion, unitConversionHlc } };
 }
 
 export function readRecordState(record: VersionedRecord): RecordState {
