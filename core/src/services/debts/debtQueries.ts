@@ -5,7 +5,7 @@ import type { MoneyDirection } from '../../domain/debts';
 import {
   buildCursorFilter,
   buildPage,
-  buildSearchFilter,
+  buildRecordSearchFilter,
   defineQuery,
   PAGE_LIMIT,
   requirePermission,
@@ -94,7 +94,7 @@ export const listDebts = defineQuery({
       .leftJoin('parties', 'parties.id', 'partyId')
       .select(({ fn }) => fn.coalesce('name', sql.val('')).as('partyName'))
       // A debt can sync before its party. It then has no name to search, and is always listed.
-      .where((builder) => builder('parties.id', 'is', null).or(buildSearchFilter('searchText', searchText)))
+      .where((builder) => builder('parties.id', 'is', null).or(buildRecordSearchFilter('parties', searchText)))
       .where(buildCursorFilter(['dueDate', 'partyId', 'currency'], '>', cursor))
       .orderBy('dueDate')
       .orderBy('partyId')

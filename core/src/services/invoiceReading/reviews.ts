@@ -26,6 +26,7 @@ import { loadCreditedPurchase } from './creditedPurchase';
 import { matchItems } from './itemLinks';
 import { findStoredReview, listStoredReviews, removeReview, writeReview } from './reviewStorage';
 import { findSupplier } from './supplierMatching';
+import { followPurchaseMerges } from '../purchases';
 
 export async function buildReview(
   context: ServiceContext,
@@ -81,7 +82,8 @@ interface ReviewProgress {
 export const getReviewProgress = defineQuery({
   permission: 'purchases.manage',
   async run({ db }, id: string): Promise<ReviewProgress> {
-    const review = await findStoredReview(db, id);
+    const stored = await findStoredReview(db, id);
+    const review = stored && { ...stored, draft: await followPurchaseMerges(db, stored.draft) };
     const posted = await findDocument(db, id, ['purchase', 'purchaseReturn']);
     return { review, document: posted && pick(posted.document, ['type', 'number']) };
   },

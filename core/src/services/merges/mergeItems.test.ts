@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { correctPurchase, correctSale, editFirstLine } from '../../../test/correctionFixtures';
+import { correctPurchase, correctSale, correctWith, editFirstLine } from '../../../test/correctionFixtures';
 import {
   addItem,
   addParty,
@@ -18,13 +18,15 @@ import { addDevice } from '../../../test/secondDevice';
 import { addCount, addCountDraft, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
+import { MAIN_WAREHOUSE_ID } from '../../domain';
 import { saveLockDate } from '../fiscalYears';
 import { createId, runWrite, type Session } from '../framework';
+import { autosaveInvoiceReview, getReviewProgress } from '../invoiceReading';
 import { findItemLinks, saveItemLinks } from '../invoiceReading/itemLinks';
 import { addSmallerUnit, getItemDetails, listItemMovements, searchItems, type ItemInput } from '../items';
 import { findLastPurchase, openPurchase, savePurchaseDraft } from '../purchases';
 import { holdSale, listHeldSales } from '../sales';
-import { getStockDocumentChanges, postWriteOff, saveCountLine, setLotStopped } from '../stock';
+import { getStockDocumentChanges, postOpeningStock, postWriteOff, saveCountLine, setLotStopped } from '../stock';
 import { previewItemMerge } from '.';
 
 const BARCODE = '6291041500213';
@@ -183,6 +185,21 @@ describe('counts', () => {
     await expect(merge()).rejects.toMatchObject({ code: 'mergeDuringCount' });
   });
 
+  it('adds up two opening stocks, also after one is corrected', async () => {
+    const session = await createTestSession();
+    const kept = await addItem(session, { name: 'Water', cost: '600', openingQuantity: '20' });
+    const { id: itemId } = await addItem(session, { name: 'Aqua' });
+    const fields = { itemId, warehouseId: MAIN_WAREHOUSE_ID, cost: '900' };
+    const input = { ...fields, id: createId(session.platform), batches: [buildEntry('10')] };
+    const opening = await runApproved(postOpeningStock, session, input);
+    await addItemMerge(session, itemId, kept.id);
+
+    await correctWith(session, opening.id, postOpeningStock, { ...fields, batches: [buildEntry('12')] });
+
+    expect(await readStock(session)).toEqual({ Water: 32 });
+    expect(await readAccountTotals(session)).toMatchObject({ inventory: 22_800 });
+  });
+
   it('applies a later count to both', async () => {
     const { session, keptId, merge } = await createShop();
     await merge();
@@ -334,6 +351,16 @@ describe('a duplicate that is kept in packs of 6', () => {
     expect((await listHeldSales(session))[0]?.cart.lines).toMatchObject([
       { item: { name: 'Water' }, unit: { name: 'pack' }, quantity: '2' },
     ]);
+  });
+
+  it('opens the review of a scanned invoice with the kept item', async () => {
+    const { session, keptId, duplicateId, merge } = await createPackShop();
+    const review = linkLines(await openReview(session), [{ itemId: duplicateId, unitId: 'base' }]);
+    await autosaveInvoiceReview(session, review);
+
+    await merge('6');
+
+    expect((await getReviewProgress(session, review.draft.id)).review?.draft.lines).toMatchObject([{ itemId: keptId }]);
   });
 
   it('opens a purchase draft with the kept item', async () => {

@@ -3,12 +3,13 @@ import { correctSale, editFirstLine } from '../../../test/correctionFixtures';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT, createDebtFixtures } from '../../../test/debtFixtures';
 import { addItem, addParty, addPurchase, addSale, addUser, addVoid } from '../../../test/fixtures';
 import { addPartyMerge, addUndo, exchangeData } from '../../../test/mergeFixtures';
-import { readCells } from '../../../test/reportFixtures';
+import { APRIL, readCells } from '../../../test/reportFixtures';
 import { addReturn } from '../../../test/returnFixtures';
 import { addDevice, readCollection } from '../../../test/secondDevice';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
 import { bounceCheque } from '../cheques';
+import { getStatementSummary } from '../debts';
 import { listDocuments } from '../documents';
 import type { Session } from '../framework';
 import { getParty, searchParties } from '../parties';
@@ -51,6 +52,17 @@ describe('mergeParties', () => {
     expect(await kept.readOpenAmounts()).toEqual({ 'M-S-1': 10_000, 'M-S-2': 4_000 });
     expect((await listDocuments(session, { partyId: kept.partyId })).rows).toHaveLength(2);
     expect(await verifyLedger(session.database)).toEqual([]);
+  });
+
+  it('has one statement and one aging', async () => {
+    const { session, kept, duplicate, merge } = await createShop();
+    await duplicate.addReceipt('1000');
+
+    await merge();
+
+    const statement = await getStatementSummary(session, { partyId: kept.partyId, currency: 'IQD', range: APRIL });
+    expect(statement).toMatchObject({ debit: 14_000, credit: 1_000, closingBalance: 13_000 });
+    expect(await kept.readAging()).toMatchObject([{ partyName: 'Ali', buckets: { days0To30: 13_000 } }]);
   });
 
   it('changes no posted document', async () => {

@@ -1,4 +1,5 @@
 export { writeSavedDraft } from './draftStorage';
+export { followPurchaseMerges } from './followMerges';
 export * from './lastPurchases';
 export * from './openPurchase';
 export * from './postPurchase';
