@@ -1,6 +1,8 @@
-import { runWrite, type Session } from '../src/services/framework';
-import { assignDeviceBranch } from '../src/services/warehouses';
-import { addItem, addParty, addPurchase } from './fixtures';
+import { createId, runWrite, saveMasterRecord, type Session } from '../src/services/framework';
+import { registerDevice } from '../src/services/startup';
+import { getReceiptDraft, postStockTransfer, postTransferReceipt, type OutboundInput } from '../src/services/stock';
+import { assignDeviceBranch, saveWarehouse } from '../src/services/warehouses';
+import { addItem, addParty, addPurchase, runApproved } from './fixtures';
 import { addDevice, copyMissingData, readCollection } from './secondDevice';
 import { addWarehouse } from './stockFixtures';
 import { createTestSession } from './testShop';
@@ -29,4 +31,29 @@ export async function createBranchShop(createSession = createTestSession) {
   const van = await addDevice(owner);
   await assignBranch(owner, van, vanId);
   return { owner, van, vanId, itemId: water.id, purchase };
+}
+
+/** Receives a transfer, by default wholly. */
+export async function addTransferReceipt(session: Session, transferId: string, quantities?: string[]) {
+  const { values } = await getReceiptDraft(session, { transferId });
+  const input = { ...values, id: createId(session.platform), quantities: quantities ?? values.quantities };
+  return runApproved(postTransferReceipt, session, input);
+}
+
+/** Sends goods to a branch whose only device is then removed, so that any device can receive them. */
+export async function addTransferToClosedBranch(session: Session, input: OutboundInput) {
+  const { id: targetWarehouseId } = await saveWarehouse(session, { id: 'closedBranch', name: 'Old van' });
+  const device = await runWrite(session, (context) =>
+    registerDevice(context, { id: 'closedBranchDevice', code: 'VAN' }),
+  );
+  const saveDevice = (isRevoked: boolean) =>
+    runWrite(session, (context) =>
+      saveMasterRecord(context, 'device', { ...device, warehouseId: targetWarehouseId, isRevoked }),
+    );
+  await saveDevice(false);
+  try {
+    return await runApproved(postStockTransfer, session, { ...input, targetWarehouseId });
+  } finally {
+    await saveDevice(true);
+  }
 }

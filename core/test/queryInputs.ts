@@ -6,13 +6,14 @@ import type { Session } from '../src/services/framework';
 import { createReportSchedule, listInbox, runReportSchedules } from '../src/services/reports';
 import { getCorrectionCart, postQuote } from '../src/services/sales';
 import { addAccountOpening, addExpense, runWithNewId } from './accountFixtures';
+import { addTransferToClosedBranch } from './branchFixtures';
 import { addDebtParty, CHEQUE_INPUT } from './debtFixtures';
 import { addCurrency, addItem, addParty, addPurchase, addSale, buildSaleInput } from './fixtures';
 import { APRIL, buildReportRequest } from './reportFixtures';
 import { buildReturnInput } from './returnFixtures';
 import { openReview } from './reviewFixtures';
 import { encodeLines } from './spreadsheetFixtures';
-import { addCount, addCountDraft, buildEntry } from './stockFixtures';
+import { addCount, addCountDraft, buildEntry, buildOutboundInput } from './stockFixtures';
 
 const SHIFT_FIGURES = [{ kind: 'expected', currency: 'IQD' }, { kind: 'voids' }] as const;
 
@@ -41,6 +42,7 @@ async function addQueriedRecords(session: Session) {
   const cheque = await addReceipt('500', CHEQUE_INPUT);
   const expense = await addExpense(session);
   const review = await openReview(session);
+  const transfer = await addTransferToClosedBranch(session, buildOutboundInput(session, itemId, 1000));
   const count = await addCount(session, itemId, [buildEntry('3')]);
   await addCountDraft(session);
   await addCurrency(session);
@@ -56,7 +58,16 @@ async function addQueriedRecords(session: Session) {
     party: await addParty(session, { name: 'Huda' }),
     item: await addItem(session, { name: 'Aqua' }),
   };
-  return { partyId, itemId, duplicates, sale, documentIds, review, entryId: await addSavedReport(session) };
+  return {
+    partyId,
+    itemId,
+    duplicates,
+    sale,
+    documentIds,
+    review,
+    transferId: transfer.id,
+    entryId: await addSavedReport(session),
+  };
 }
 
 /**
@@ -64,7 +75,8 @@ async function addQueriedRecords(session: Session) {
  * takes no input. An input with `format` is an export's, to which the caller adds `sink`.
  */
 export async function prepareQueryInputs(session: Session, targets: QueryTargets): Promise<Record<string, unknown[]>> {
-  const { partyId, itemId, duplicates, sale, documentIds, review, entryId } = await addQueriedRecords(session);
+  const { partyId, itemId, duplicates, sale, documentIds, review, transferId, entryId } =
+    await addQueriedRecords(session);
   const today = getToday(session.platform.clock);
   const ids = [...targets.ids, ...documentIds];
   const searches = ['', ...targets.searchTexts].map((searchText) => ({ searchText }));
@@ -112,6 +124,7 @@ export async function prepareQueryInputs(session: Session, targets: QueryTargets
     getOutboundDefaults: [{ type: 'writeOff', itemId }],
     getParty: [partyId],
     getPartyDebts: [partyId],
+    getReceiptDraft: [{ transferId }],
     getReconciliationState: books,
     getReorderLines: [reorder],
     getReport: reports,

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { listBranchKeys, MAIN_WAREHOUSE_ID, type Branch } from '../domain';
+import { listBranchKeys, MAIN_WAREHOUSE_ID, TRANSIT_ID_PREFIX, type Branch } from '../domain';
 import { toSqlList } from './queryBuilder';
 
 // A `branch` of null stands for the whole shop.
@@ -20,7 +20,11 @@ export function buildBranchFilter(branch: Branch | null): RawBuilder<SqlBool> {
   return buildFilter(branch, 'branchKey', (branchId) => listBranchKeys(branch?.devices ?? [], branchId));
 }
 
-/** A condition on a table that has a `warehouseId`. A warehouse without devices is part of the main branch. */
+/** A condition on a table that has a `warehouseId`. */
+export const IS_IN_TRANSIT = sql<SqlBool>`(warehouseId GLOB ${sql.lit(`${TRANSIT_ID_PREFIX}*`)})`;
+
+/** Like `IS_IN_TRANSIT`, for the stock that a branch can sell. A warehouse without devices is part of the main branch. */
 export function buildWarehouseFilter(branch: Branch | null): RawBuilder<SqlBool> {
-  return buildFilter(branch, 'warehouseId', (branchId) => [branchId]);
+  const isInBranch = buildFilter(branch, 'warehouseId', (branchId) => [branchId]);
+  return branch ? sql`${isInBranch} AND NOT ${IS_IN_TRANSIT}` : isInBranch;
 }

@@ -25,3 +25,4 @@ export { STOCKLESS_ITEM_CONDITION } from './schema/searchTables';
 export { CREDIT_OPEN_ITEM_CONDITION } from './schema/debtTables';
 export { HLC_MARK_NAME, SUBJECT_PREFIXES } from './schema/documentTables';
 export { PROJECTION_TABLE_NAMES } from './schema/projectionSchema';
+export * from './transfers';

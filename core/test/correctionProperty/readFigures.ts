@@ -11,6 +11,8 @@ const DOCUMENT_LOG_TABLES = [
   'audit_events',
   'document_companions',
   'correction_documents',
+  'document_subjects',
+  'shared_subjects',
   'high_water_marks',
   'used_currencies',
 ];

@@ -97,6 +97,10 @@ export const FORM_LOADERS: { [Type in DocumentType]: FormLoader<Type> | null } =
     return { command: stock.postCount, values: await stock.startCountCorrection(session, id) };
   },
   stockTransfer: loadOutboundForm,
+  transferReceipt: async (session, { id }) => ({
+    command: stock.postTransferReceipt,
+    values: (await stock.getReceiptDraft(session, { receiptId: id })).values,
+  }),
   writeOff: loadOutboundForm,
 
   receipt: loadVoucherForm,
@@ -155,6 +159,8 @@ export const FORM_LOADERS: { [Type in DocumentType]: FormLoader<Type> | null } =
   batchCorrection: null,
   costCorrection: null,
   unitConversion: null,
+  partyMerge: null,
+  itemMerge: null,
   creditAllocation: null,
   exchangeAdjustment: null,
   correctionPayment: null,

@@ -5,6 +5,7 @@ import { createId } from '../../src/services/framework';
 import { addSmallerUnit, correctItemCost, undoSmallerUnit } from '../../src/services/items';
 import {
   findCountProgress,
+  listOpenTransfers,
   postCount,
   postOpeningStock,
   postStockTransfer,
@@ -12,6 +13,7 @@ import {
   saveCountLine,
 } from '../../src/services/stock';
 import { saveWarehouse } from '../../src/services/warehouses';
+import { addTransferReceipt, addTransferToClosedBranch } from '../branchFixtures';
 import { readBatches, runApproved } from '../fixtures';
 import { addCountDraft, buildEntry, buildOutboundInput } from '../stockFixtures';
 import {
@@ -37,6 +39,15 @@ async function buildHalfBatchInput({ session, items }: Scenario, warehouseId: st
   const batch = pickElement(await readBatches(session, itemId, warehouseId), batchIndex);
   const quantityThousandths = Math.ceil(Math.abs(batch?.quantityThousandths ?? 1) / 2);
   return { ...buildOutboundInput(session, itemId, quantityThousandths, batch), warehouseId };
+}
+
+/** Sends goods into transit. Mostly it then receives the oldest transfer, which another device can receive too. */
+async function transferToBranch(scenario: Scenario, parameters) {
+  const { session } = scenario;
+  await addTransferToClosedBranch(session, await buildHalfBatchInput(scenario, MAIN_WAREHOUSE_ID, parameters));
+  const [transfer] = await listOpenTransfers(session);
+  const outcome = pickElement(['received', 'received', 'lost', 'inTransit'], parameters.itemIndex);
+  if (outcome !== 'inTransit') await addTransferReceipt(session, transfer.id, outcome === 'lost' ? ['0'] : undefined);
 }
 
 export const stockActions = [
@@ -66,6 +77,7 @@ export const stockActions = [
     'stockTransfer',
     { itemIndex: indexArbitrary, batchIndex: indexArbitrary, isReversed: fc.constantFrom(false, false, true) },
     async (scenario, parameters) => {
+      if (!parameters.isReversed && parameters.batchIndex % 2 === 1) return transferToBranch(scenario, parameters);
       await saveWarehouse(scenario.session, SECOND_WAREHOUSE);
       const warehouseIds = [MAIN_WAREHOUSE_ID, SECOND_WAREHOUSE.id];
       const [warehouseId, targetWarehouseId] = parameters.isReversed ? warehouseIds.reverse() : warehouseIds;

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/screenDefinition';
 import { BackupReminder, RestoreTasks, useArchive } from '../backup';
 import { HiddenScannerInput } from '../scanning';
 import { RevokedDeviceTasks } from '../shifts';
+import { IncomingTransfersNotice } from '../stock';
 import { BranchReminders, RestoreReviewNotice, SyncIndicator } from '../sync';
 import { ArchivedYearCard } from './ArchivedYearCard';
 import { AttentionList } from './AttentionList';
@@ -47,6 +48,7 @@ function HomeContent({ summary, branchId, onChangeBranch }: HomeContentProps): R
     <>
       {!isArchiveOpen && <RestoreTasks />}
       {!isArchiveOpen && <RestoreReviewNotice />}
+      {!isArchiveOpen && <IncomingTransfersNotice />}
       {canViewAll && <BranchFilter value={branchId} onChange={onChangeBranch} />}
       {!summary.hasSales && !isArchiveOpen && <FirstSteps hasItems={summary.hasItems} />}
       <Column gap="md" style={isTablet && { flexDirection: 'row' }}>

@@ -2,6 +2,7 @@ import { getBatchKey, isTrackedBatch, sumQuantities, type BatchQuantity } from '
 import type { LineChange, OutboundLine } from '@retail/core/services/stock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -32,6 +33,21 @@ export function StockLineRow({ line, ...actions }: RowActions & { line: Outbound
   return (
     <ItemQuantityListRow {...actions} row={{ ...line, quantityThousandths: sumQuantities(line.batches) }}>
       <BatchCaptions batches={line.batches} formatValue={formatQuantity} />
+    </ItemQuantityListRow>
+  );
+}
+
+/** What arrived of a transferred item, and what did not. */
+export function ReceivedLineRow({ line, ...actions }: RowActions & { line: LineChange }): ReactElement {
+  const { t } = useTranslation('stock');
+  const { formatQuantity } = useFormat();
+  const missingThousandths = -sumQuantities(line.batchChanges);
+  return (
+    <ItemQuantityListRow {...actions} row={{ ...line, quantityThousandths: sumQuantities(line.batches) }}>
+      <BatchCaptions batches={line.batches} formatValue={formatQuantity} />
+      {missingThousandths > 0 && (
+        <Badge tone="error" label={t('transit.missing', { quantity: formatQuantity(missingThousandths) })} />
+      )}
     </ItemQuantityListRow>
   );
 }

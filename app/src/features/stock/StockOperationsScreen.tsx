@@ -12,7 +12,8 @@ import type { ScreenProps } from '../../navigation/screenDefinition';
 
 export function StockOperationsScreen({ navigation }: ScreenProps<'StockOperations'>): ReactElement {
   const { t } = useTranslation('stock');
-  const hasSeveralWarehouses = useSessionState().warehouses.length > 1;
+  const { warehouses, branches } = useSessionState();
+  const hasSeveralWarehouses = warehouses.length > 1;
   const { data: countProgress } = useServiceQuery(findCountProgress, undefined);
 
   function getRowProps(name: 'count' | 'writeOff' | 'transfer' | 'stock' | 'reorder' | 'recall'): ListRowProps {
@@ -44,6 +45,16 @@ export function StockOperationsScreen({ navigation }: ScreenProps<'StockOperatio
             {...getRowProps('transfer')}
             icon="swap-horizontal"
             onPress={() => navigation.navigate('StockTransfer', {})}
+          />
+        )}
+        {branches.length > 0 && (
+          <ListRow
+            title={t('transit.title')}
+            subtitle={t('transit.hint')}
+            boldTitle
+            showsChevron
+            icon="truck-fast-outline"
+            onPress={() => navigation.navigate('OpenTransfers')}
           />
         )}
       </CardList>

@@ -5,5 +5,6 @@ export const stockDocumentViews = {
   openingStock: StockDocumentView,
   stockCount: StockDocumentView,
   stockTransfer: StockDocumentView,
+  transferReceipt: StockDocumentView,
   writeOff: StockDocumentView,
 } satisfies DocumentViews;

@@ -1,3 +1,4 @@
 export { BatchPicker } from './BatchPicker';
 export { stockDocumentViews } from './documentViews';
 export { stockScreens, type StockRoutes } from './routes';
+export { IncomingTransfersNotice } from './transit/IncomingTransfersNotice';

@@ -1,4 +1,5 @@
-import { VIEW_REORDER, type ItemLot } from '@retail/core/services/stock';
+import type { DocumentLink } from '@retail/core/domain';
+import { RECEIVE_TRANSFERS, VIEW_REORDER, type ItemLot } from '@retail/core/services/stock';
 import type { CorrectionParameters } from '../../navigation/correctionRoute';
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { StockAlertsScreen } from './alerts/StockAlertsScreen';
@@ -12,6 +13,8 @@ import { LotSearchScreen } from './recall/LotSearchScreen';
 import { LotTraceScreen } from './recall/LotTraceScreen';
 import { ReorderScreen } from './reorder/ReorderScreen';
 import { StockOperationsScreen } from './StockOperationsScreen';
+import { OpenTransfersScreen } from './transit/OpenTransfersScreen';
+import { TransferReceiptScreen } from './transit/TransferReceiptScreen';
 import { WarehousesScreen } from './warehouses/WarehousesScreen';
 import { WarehouseStockScreen } from './warehouses/WarehouseStockScreen';
 
@@ -24,6 +27,8 @@ export type StockRoutes = {
   StockCount: ({ itemId?: string } & CorrectionParameters) | undefined;
   CountReview: undefined;
   StockTransfer: OutboundParameters;
+  OpenTransfers: undefined;
+  TransferReceipt: { transferId: string } | { corrects: DocumentLink };
   WriteOff: OutboundParameters;
   Reorder: undefined;
   LotSearch: undefined;
@@ -48,6 +53,8 @@ export const stockScreens: ScreenDefinitions<StockRoutes> = {
   StockCount: { getComponent: () => StockCountScreen, permission: 'stock.manage' },
   CountReview: { getComponent: () => CountReviewScreen, permission: 'stock.manage' },
   StockTransfer: { getComponent: () => StockTransferScreen, permission: 'stock.manage' },
+  OpenTransfers: { getComponent: () => OpenTransfersScreen, permission: RECEIVE_TRANSFERS },
+  TransferReceipt: { getComponent: () => TransferReceiptScreen, permission: RECEIVE_TRANSFERS },
   WriteOff: { getComponent: () => WriteOffScreen, permission: 'stock.manage' },
   Reorder: { getComponent: () => ReorderScreen, permission: VIEW_REORDER },
   LotSearch: { getComponent: () => LotSearchScreen, permission: 'stock.manage' },

@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '@retail/common/text';
-import type { BatchIdentity } from '@retail/core/domain';
+import { isTransitId, type BatchIdentity } from '@retail/core/domain';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../useSession';
@@ -34,6 +34,7 @@ export function useStockFormat(): StockFormatter {
       return quantityThousandths > 0 ? isolateLeftToRight(`+${quantity}`) : quantity;
     },
     findWarehouseName(warehouseId) {
+      if (isTransitId(warehouseId)) return t('transit.location');
       const warehouse = warehouses.find(({ id }) => id === warehouseId);
       return warehouse && warehouses.length > 1 ? getWarehouseName(warehouse) : undefined;
     },

@@ -107,6 +107,7 @@ export const items = {
     purchase: 'شراء',
     purchaseReturn: 'مرتجع شراء',
     transfer: 'نقل مخزني',
+    transitLoss: 'نقص عند الاستلام',
     writeOff: 'إتلاف',
     count: 'جرد',
     opening: 'بضاعة أول المدة',

@@ -100,6 +100,7 @@ export const items = {
     purchase: 'Purchase',
     purchaseReturn: 'Purchase return',
     transfer: 'Transfer',
+    transitLoss: 'Missing on arrival',
     writeOff: 'Write-off',
     count: 'Stock count',
     opening: 'Opening stock',

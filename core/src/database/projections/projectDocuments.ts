@@ -15,6 +15,7 @@ import { projectMerges } from './projectMerges';
 import { projectOpenItems } from './projectOpenItems';
 import { projectRevaluations } from './projectRevaluations';
 import { projectStockMoves } from './projectStockMoves';
+import { projectTransfers } from './projectTransfers';
 import type { TotalsBuffer } from './TotalsBuffer';
 
 async function buildEntries(db: Db, documents: readonly PostedDocument[]): Promise<DocumentEntry[]> {
@@ -74,10 +75,11 @@ export async function projectDocuments(db: Db, documents: PostedDocument[]): Pro
   await projectRevaluations(batch, { added, removed });
   const openItemChanges = listOpenItemChanges({ added, removed });
   await projectOpenItems(batch, await redirectOpenItemChanges(db, versionsById, openItemChanges));
-  await projectStockMoves(batch, {
+  const stockChanges = await projectTransfers(batch, {
     added: added.map(({ document }) => document),
     removed: removed.map(({ document }) => document),
   });
+  await projectStockMoves(batch, stockChanges);
   await flushTotals(batch);
   await moveTotalsToReplacements(batch, versionsById);
   if ([...added, ...removed].some(({ document }) => hasDocumentType(document, MERGE_TYPES)))

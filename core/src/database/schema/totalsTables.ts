@@ -86,6 +86,8 @@ export const TOTALS_TABLES = {
       batch_balances_by_expiry: `(expiryDate, quantityThousandths) WHERE expiryDate <> ''`,
     },
   },
+  /** The transfers that need a receipt, less the receipts, by the ID of the transfer's first version. */
+  open_transfers: { key: { transferId: text() }, values: { documentCount: integer() } },
   /** The inbound quantities of batches that have a lot number or an expiry. They stay after the batch is sold out. */
   lot_receipts: {
     key: { lotNumber: text(), itemId: text(), expiryDate: BATCH_COLUMNS.expiryDate, businessDate, hlc: integer() },

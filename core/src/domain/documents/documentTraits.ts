@@ -34,6 +34,15 @@ const DOCUMENT_TRAITS: Record<DocumentType, DocumentTraits> = {
     isControlRecord: false,
     voidRule: STANDARD_VOID_RULE,
   },
+  transferReceipt: {
+    numberLetter: 'TR',
+    viewPermission: 'anyUser',
+    partyRole: null,
+    hasLedgerEffects: true,
+    isOpeningEntry: false,
+    isControlRecord: false,
+    voidRule: STANDARD_VOID_RULE,
+  },
   writeOff: {
     numberLetter: 'W',
     viewPermission: 'anyUser',

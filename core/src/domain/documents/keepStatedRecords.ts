@@ -13,9 +13,10 @@ interface ItemHolder {
   unitScale?: number;
 }
 
-/** The ID of the document that `document` returns, replaces, voids the goods of, or is a cheque event of. */
+/** The ID of the document that `document` returns, receives, replaces, voids the goods of, or is a cheque event of. */
 export function findContinuedId(document: PostedDocument): string | undefined {
   if (hasDocumentType(document, RETURN_TYPES) && document.source) return document.source.id;
+  if (document.type === 'transferReceipt') return document.transfer.id;
   if (document.type === 'void') return document.stockCountAdjustments && document.target.id;
   if ('cheque' in document && 'id' in document.cheque) return document.cheque.id;
   return document.replaces?.id;

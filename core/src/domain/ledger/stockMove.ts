@@ -10,6 +10,7 @@ export const STOCK_OFFSET_ACCOUNTS = {
   purchase: 'costOfGoodsSold',
   purchaseReturn: 'costOfGoodsSold',
   transfer: 'inventory',
+  transitLoss: 'stockLosses',
   writeOff: 'stockLosses',
   count: 'stockLosses',
   opening: 'openingEquity',

@@ -9,7 +9,7 @@ import {
   type BatchIdentity,
   type BatchQuantity,
 } from '../batches';
-import type { OrderedStockMove, StockAmendment } from '../ledger';
+import { compareMoveTimes, type OrderedStockMove, type StockAmendment } from '../ledger';
 import { ALL_DATES, negate } from '../values';
 import { getCorrectedBatch } from './amendMoves';
 import { MOVE_RULES } from './moveRules';
@@ -89,7 +89,11 @@ function deriveReceiptChanges(
   const { settlesOtherLots } = MOVE_RULES[move.kind];
   const isReceivedByDocument = (batch: BatchIdentity): boolean =>
     otherMoves.some(
-      (other) => other.documentId === move.documentId && other.quantityThousandths > 0 && isSameBatch(other, batch),
+      (other) =>
+        other.documentId === move.documentId &&
+        compareMoveTimes(other, move) === 0 &&
+        other.quantityThousandths > 0 &&
+        isSameBatch(other, batch),
     );
   const deficits = batches
     .filter((batch) => batch.quantityThousandths < 0 && !isSameBatch(batch, move) && !isReceivedByDocument(batch))

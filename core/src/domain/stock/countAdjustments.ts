@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { subtractBatches, sumQuantities, type BatchQuantity } from '../batches';
 import { compareMoveTimes, type MoveTime } from '../ledger';
+import type { IsoDate } from '../values';
 
 // A count sets the stock to what was on the shelf. A document that is entered later must therefore say whether the count
 // saw its goods move. If it did, the document explains part of the count's difference. If not, it changes the stock.
@@ -38,6 +39,8 @@ export interface ShelfChange {
   document: Omit<ShelfDocument, 'adjustments'>;
   /** True if the document was entered when its goods moved, as a sale at the till is. */
   isEnteredOnTime: boolean;
+  /** The first date on which its goods can have moved. The default is the document's date. */
+  earliestDate?: IsoDate;
   /** True if it is entered on a later day than its date. */
   isBackdated: boolean;
 }
@@ -67,9 +70,10 @@ export function listCountedBatches(document: ShelfDocument | null, count: MoveTi
   );
 }
 
-/** A count that precedes the document's entry on the same day can still have seen its goods. */
-function canHaveSeenLaterEntry({ document, isEnteredOnTime, isBackdated }: ShelfChange, count: ShelfCount): boolean {
-  if (isEnteredOnTime || count.businessDate !== document.businessDate) return false;
+/** A count that precedes the document's entry can still have seen its goods. */
+function canHaveSeenLaterEntry(change: ShelfChange, count: ShelfCount): boolean {
+  const { document, isEnteredOnTime, isBackdated, earliestDate = document.businessDate } = change;
+  if (isEnteredOnTime || count.businessDate < earliestDate) return false;
   // Two missing documents can cancel, so a count without a difference rules out only a document of today.
   if (count.kind === 'count') return isBackdated || count.differenceThousandths !== 0;
   const quantityThousandths = sumQuantities(document.batches);

@@ -12,3 +12,5 @@ export * from './scannedCount';
 export * from './stockDocuments';
 export * from './valueStockMoves';
 export * from './MergedStock';
+export type { StockLine } from './stockLine';
+export * from './transit';

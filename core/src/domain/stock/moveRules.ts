@@ -77,6 +77,14 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
     substitutesLots: false,
     settlesOtherLots: false,
   },
+  transitLoss: {
+    valuation: 'average',
+    movesGoods: false,
+    isSale: false,
+    hasEnteredCost: true,
+    substitutesLots: false,
+    settlesOtherLots: false,
+  },
   opening: {
     valuation: 'receipt',
     movesGoods: false,

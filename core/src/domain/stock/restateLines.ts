@@ -5,7 +5,7 @@ import type { StockAmendment } from '../ledger';
 import type { Item } from '../masterData';
 import { findUnitByFactor } from '../merges';
 import { getStockScales, renameBatches } from './amendMoves';
-import type { StockLine } from './stockDocuments';
+import type { StockLine } from './stockLine';
 
 // A line of a document or a draft keeps the base unit and the batch names of its time, `hlc`. Before it is copied,
 // returned or compared with the stock, it is restated in those that the item has now. A line of a merged

@@ -1,31 +1,20 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { batchQuantitySchema, UNTRACKED_BATCH, sumQuantities } from '../batches';
+import { UNTRACKED_BATCH, sumQuantities } from '../batches';
 import {
   buildEventKey,
   documentHeaderSchema,
+  getFirstVersionId,
   moveTimeSchema,
   type DocumentSummary,
   type EffectsByType,
   type StockMove,
-  type StockMoveKind,
 } from '../ledger';
-import { unitScaleSchema } from '../masterData';
-import { idSchema, parseStoredCost, unitCostSchema } from '../values';
+import { idSchema, parseStoredCost } from '../values';
+import { buildBatchMoves, buildTransferMoves, stockLineSchema, type StockLine } from './stockLine';
+import { buildReceiptMoves, getTransitId, transferReceiptSchema } from './transit';
 
 export const MAX_STOCK_LINE_COUNT = 2000;
-
-const stockLineSchema = z.object({
-  itemId: idSchema,
-  itemName: z.string(),
-  /** The base unit. Lines of schema version 2 have none. */
-  unitName: z.string().optional(),
-  unitScale: unitScaleSchema,
-  batches: z.array(batchQuantitySchema),
-  /** The cost of opening stock. In other documents, the cost that applies if the item has no average cost. */
-  unitCost: unitCostSchema,
-});
-export type StockLine = z.infer<typeof stockLineSchema>;
 
 /** Unlisted batches are counted as zero. */
 export const countLineSchema = stockLineSchema.extend({
@@ -51,7 +40,13 @@ export const stockDocumentSchemas = [
     /** In the later documents of a count that exceeds `MAX_STOCK_LINE_COUNT`. */
     firstPartId: idSchema.optional(),
   }),
-  stockBodySchema.extend({ type: z.literal('stockTransfer'), targetWarehouseId: idSchema }),
+  stockBodySchema.extend({
+    type: z.literal('stockTransfer'),
+    targetWarehouseId: idSchema,
+    /** True if the goods reach the target only with a `transferReceipt`. */
+    needsReceipt: z.boolean().optional(),
+  }),
+  transferReceiptSchema,
   stockBodySchema.extend({ type: z.literal('writeOff'), reason: writeOffReasonSchema }),
 ] as const;
 
@@ -85,20 +80,6 @@ function buildCountMoves(count: z.infer<typeof countSchema>, kind: 'count' | 'op
   }));
 }
 
-function buildBatchMoves(lines: StockLine[], kind: StockMoveKind, warehouseId: string, sign: 1 | -1): StockMove[] {
-  return lines.flatMap(({ itemId, batches, unitCost, unitScale }) =>
-    batches.map((batch) => ({
-      ...batch,
-      kind,
-      itemId,
-      warehouseId,
-      unitScale,
-      quantityThousandths: sign * batch.quantityThousandths,
-      unitCost: parseStoredCost(unitCost),
-    })),
-  );
-}
-
 export const stockDocumentEffects: EffectsByType<StockDocument> = {
   openingStock: {
     buildSummary: buildItemsSummary,
@@ -111,10 +92,15 @@ export const stockDocumentEffects: EffectsByType<StockDocument> = {
   },
   stockTransfer: {
     buildSummary: buildItemsSummary,
-    buildStockMoves: ({ lines, warehouseId, targetWarehouseId }) => [
-      ...buildBatchMoves(lines, 'transfer', warehouseId, -1),
-      ...buildBatchMoves(lines, 'transfer', targetWarehouseId, 1),
-    ],
+    buildStockMoves: (transfer) => {
+      const { lines, warehouseId, targetWarehouseId, needsReceipt } = transfer;
+      const destinationId = needsReceipt ? getTransitId(getFirstVersionId(transfer)) : targetWarehouseId;
+      return buildTransferMoves(lines, warehouseId, destinationId);
+    },
+  },
+  transferReceipt: {
+    buildSummary: (receipt) => ({ ...buildItemsSummary(receipt), referenceId: receipt.transfer.id }),
+    buildStockMoves: buildReceiptMoves,
   },
   writeOff: {
     buildSummary: buildItemsSummary,

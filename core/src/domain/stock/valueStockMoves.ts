@@ -70,7 +70,8 @@ function listOriginMoves(move: OrderedStockMove, earlierMoves: readonly ValuedSt
     return ownMoves.length > 0 ? ownMoves : saleMoves;
   }
   const isTransferReceipt = move.kind === 'transfer' && move.quantityThousandths > 0;
-  return isTransferReceipt ? earlierMoves.filter(({ documentId }) => documentId === move.documentId) : [];
+  if (!isTransferReceipt) return [];
+  return earlierMoves.filter((other) => other.documentId === move.documentId && compareMoveTimes(other, move) === 0);
 }
 
 /** If the goods left another batch than their document states, they enter that one. */

@@ -22,6 +22,9 @@ import { isReplaced, loadCompanions, loadDependents, loadPostingGroup } from './
 
 export const REQUEST_VOID: AccessRule = ['documents.void', 'sales.create'];
 
+/** The dependents that follow a correction of their source, and so do not block it. */
+const FOLLOWING_TYPES = [...RETURN_TYPES, 'transferReceipt'] as const;
+
 /** A document that the user asks to void or correct. */
 export interface VoidTarget extends StoredDocument {
   /** The other documents that are voided with it. */
@@ -68,7 +71,7 @@ export async function getVoidableDocument(context: ServiceContext, documentId: s
   return { document, status, companions: group.slice(1) };
 }
 
-/** Throws unless the user can replace `documentId`. A voided document can be replaced once, and a return does not block. */
+/** Throws unless the user can replace `documentId`. A voided document can be replaced once. */
 export async function getCorrectableDocument(context: ServiceContext, documentId: string): Promise<VoidTarget> {
   const { db } = context;
   const { document, status } = await getRequestedDocument(context, documentId);
@@ -79,7 +82,7 @@ export async function getCorrectableDocument(context: ServiceContext, documentId
   }
 
   await requireRemovableEffects(context, document);
-  refuseDependents((await loadDependents(db, document)).filter((other) => !hasDocumentType(other, RETURN_TYPES)));
+  refuseDependents((await loadDependents(db, document)).filter((other) => !hasDocumentType(other, FOLLOWING_TYPES)));
   const companions = getDocumentTraits(document.type).voidRule?.repostsCompanions
     ? await loadCompanions(db, document)
     : [];

@@ -1,6 +1,7 @@
 import { groupBy, isEqual, uniq } from 'es-toolkit';
 import { loadStatedDocuments } from '../../database';
 import {
+  compareMoveTimes,
   CountQuestionError,
   getToday,
   hasDocumentType,
@@ -81,8 +82,16 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
     ...(await loadStatedDocuments(context.db, original ? [original.id] : [])),
     ...(document ? [await buildStatedDocument(context.db, document)] : []),
   ];
-  const countsByLocation = await loadShelfCounts(context.db, itemIds, from, statedVersions.flatMap(listItemIds));
-  return Object.entries(countsByLocation).flatMap(([key, counts]) => {
+  // Transferred goods can have been on the shelf at any count since they were sent.
+  const dispatch = latest.type === 'transferReceipt' ? latest.transfer : null;
+  const countsByLocation = await loadShelfCounts(
+    context.db,
+    itemIds,
+    dispatch?.businessDate ?? from,
+    statedVersions.flatMap(listItemIds),
+  );
+  return Object.entries(countsByLocation).flatMap(([key, allCounts]) => {
+    const counts = allCounts.filter((count) => !dispatch || compareMoveTimes(count, dispatch) > 0);
     if (!counts[0]) return [];
     return {
       itemId: counts[0].itemId,
@@ -92,6 +101,7 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
       isOriginalVoided: document !== null,
       document: newGoods?.getAt(key) ?? { businessDate: latest.businessDate, hlc: latest.hlc, batches: [] },
       isEnteredOnTime: isEnteredOnTime(context, versions),
+      earliestDate: dispatch?.businessDate,
       isBackdated: latest.businessDate < getToday(context.platform.clock),
     };
   });

@@ -1,10 +1,11 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { parseBatchRow, type Db } from '../../database';
 import {
   calculateCost,
   getSellableQuantity,
   getToday,
   hasPermission,
+  isTransitId,
   mergeBatches,
   sumQuantities,
   toMajorUnits,
@@ -21,8 +22,9 @@ import { findUndoableConversion } from './smallerUnit';
 
 export interface ItemDetails extends StockedItem {
   groupName: string | null;
-  /** Excludes expired batches and stopped lots. */
+  /** Excludes expired batches, stopped lots and goods in transit. */
   sellableThousandths: number;
+  transitThousandths: number;
   /** The cost of one base unit, in major units. Null when it is unknown or the user lacks `costs.view`. */
   averageCost: string | null;
   /** Summed over all warehouses, nearest expiry first. */
@@ -46,13 +48,19 @@ export const getItemDetails = defineQuery({
     const itemId = item.id;
     const group = item.groupId === null ? null : await findMasterRecord(db, 'itemGroup', item.groupId);
     const batchRows = await db.selectFrom('batch_balances').selectAll().where('itemId', '=', itemId).execute();
-    const rowsByWarehouse = Object.entries(groupBy(batchRows, (row) => row.warehouseId));
+    const [transitRows, warehouseRows] = partition(batchRows, (row) => isTransitId(row.warehouseId));
+    const rowsByWarehouse = Object.entries(groupBy(warehouseRows, (row) => row.warehouseId));
     const batches = sortBatchesByExpiry(mergeBatches(batchRows.map(parseBatchRow)));
     return {
       item: redactItemCost(user, item),
       groupName: group && !group.isDeleted ? group.name : null,
       quantityThousandths: sumQuantities(batchRows),
-      sellableThousandths: getSellableQuantity(batches, getToday(platform.clock), (await loadStoppedLots(db))[itemId]),
+      sellableThousandths: getSellableQuantity(
+        mergeBatches(warehouseRows.map(parseBatchRow)),
+        getToday(platform.clock),
+        (await loadStoppedLots(db))[itemId],
+      ),
+      transitThousandths: sumQuantities(transitRows),
       averageCost: hasPermission(user, 'costs.view') ? await findAverageCost(db, item) : null,
       batches,
       warehouseQuantities: rowsByWarehouse.map(([warehouseId, rows]) => ({

@@ -90,6 +90,7 @@ export const listItemMovements = defineQuery({
       .where('kind', '<>', sql.lit('countAdjustment'))
       // A merge's other moves only settle batches.
       .where((builder) => builder('kind', '<>', sql.lit('merge')).or('moveIndex', '=', 0))
+      .where((builder) => builder('kind', '<>', 'transitLoss').or('quantityThousandths', '<>', 0))
       .$narrowType<{ kind: ListedMoveKind }>()
       .where(await buildMovementFilter(context.db, searchText, visibilityFilter))
       .where(buildCursorFilter(ORDER_COLUMNS, '<', cursor))

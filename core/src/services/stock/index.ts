@@ -17,3 +17,6 @@ export * from './stockAlerts';
 export * from './stockLines';
 export * from './warehouseStock';
 export * from './stockOutcome';
+export * from './transferReceipts';
+export * from './transitQueries';
+export { RECEIVE_TRANSFERS } from './transitRules';

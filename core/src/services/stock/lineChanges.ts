@@ -17,6 +17,7 @@ import {
 } from '../../domain';
 import { defineQuery, getVisibleDocument, listMasterRecords, type ServiceContext } from '../framework';
 import { selectMovesByTime } from './moveQueries';
+import { findTransitState, type TransitState } from './transitQueries';
 
 export interface LineEffect {
   line: StockLine;
@@ -39,6 +40,7 @@ export interface StockDocumentChanges {
   value: number | null;
   /** Includes deleted warehouses, which the document can name. */
   warehouses: Warehouse[];
+  transit: TransitState | null;
 }
 
 /** A line of schema version 2 has no `unitName`, and is in the unit with which its item was created. */
@@ -109,6 +111,7 @@ export const getStockDocumentChanges = defineQuery({
       lines: await buildLineChanges(context, effects),
       value: hasPermission(context.user, 'costs.view') ? sumBy(effects, (effect) => effect.value) : null,
       warehouses: await listMasterRecords(context.db, 'warehouse', { includeDeleted: true }),
+      transit: await findTransitState(context, document),
     };
   },
 });

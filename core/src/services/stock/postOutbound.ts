@@ -6,6 +6,7 @@ import {
   getBatchQuantity,
   idSchema,
   MAX_STOCK_LINE_COUNT,
+  mergeBatches,
   noteField,
   writeOffReasonSchema,
   type StockLine,
@@ -22,6 +23,7 @@ import {
 import { getActiveWarehouse } from '../warehouses';
 import { convertLineBatches, followLineMerges, isCountedSinceOriginal, requireBatchQuantity } from './outboundLines';
 import { buildStockLine } from './stockLines';
+import { loadResendableBatches, needsReceipt, requireCompatibleReceipt } from './transitRules';
 
 const outboundLineSchema = z.object({
   itemId: idSchema,
@@ -47,10 +49,12 @@ async function resolveLines(context: ServiceContext, { warehouseId, lines }: Out
   const linesByItem = groupBy(await followLineMerges(db, lines), (line) => line.itemId);
   const getItem = await loadMasterRecords(db, 'item', Object.keys(linesByItem));
   const batchesByItem = await loadBatchesByItem(db, warehouseId, Object.keys(linesByItem));
+  const getResendableBatches = await loadResendableBatches(context, warehouseId);
   const baseCurrency = await getBaseCurrency(db);
   const stockLines: StockLine[] = [];
   for (const [itemId, itemLines] of Object.entries(linesByItem)) {
-    const stock = { item: getItem(itemId), batches: batchesByItem.get(itemId) ?? [] };
+    const batches = mergeBatches([...(batchesByItem.get(itemId) ?? []), ...getResendableBatches(itemId)]);
+    const stock = { item: getItem(itemId), batches };
     const line = buildStockLine(
       stock.item,
       itemLines.flatMap((itemLine) => convertLineBatches(stock.item, itemLine)),
@@ -74,7 +78,13 @@ export const postStockTransfer = definePostingCommand({
     if (input.targetWarehouseId === input.warehouseId)
       throw new BusinessRuleError('sameWarehouse', {}, 'targetWarehouseId');
     await getActiveWarehouse(context.db, input.targetWarehouseId, 'targetWarehouseId');
-    return postDocument(context, 'stockTransfer', { ...input, lines: await resolveLines(context, input) });
+    const transfer = await postDocument(context, 'stockTransfer', {
+      ...input,
+      lines: await resolveLines(context, input),
+      ...((await needsReceipt(context, input)) && { needsReceipt: true }),
+    });
+    await requireCompatibleReceipt(context, transfer);
+    return transfer;
   },
 });
 

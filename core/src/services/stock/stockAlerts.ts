@@ -7,7 +7,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import { z } from 'zod';
-import { buildWarehouseFilter, type Db, type Tables } from '../../database';
+import { buildWarehouseFilter, IS_IN_TRANSIT, type Db, type Tables } from '../../database';
 import {
   addCalendarDays,
   decimalField,
@@ -63,11 +63,15 @@ export type ExpiryStatus = 'nearExpiry' | 'expired';
 export async function buildExpiryFilter(context: ServiceContext, status: ExpiryStatus): Promise<Expression<SqlBool>> {
   const builder = expressionBuilder<Tables, 'batch_balances'>();
   const today = getToday(context.platform.clock);
-  if (status === 'expired') return buildExpiredFilter(today);
+  // Goods in transit can be neither sold nor written off.
+  const isInWarehouse = builder.not(IS_IN_TRANSIT);
+  if (status === 'expired') return isInWarehouse.and(buildExpiredFilter(today));
   // SQLite uses the partial index `batch_balances_by_expiry` only if its condition appears with a literal.
   const hasDatedStock = builder('expiryDate', '<>', sql.lit('')).and('quantityThousandths', '>', 0);
   const { nearExpiryDays } = await getShopSettings(context.db);
-  return hasDatedStock.and(builder.between('expiryDate', today, addCalendarDays(today, nearExpiryDays)));
+  return hasDatedStock
+    .and(isInWarehouse)
+    .and(builder.between('expiryDate', today, addCalendarDays(today, nearExpiryDays)));
 }
 
 export const getStockAlertCounts = defineQuery({

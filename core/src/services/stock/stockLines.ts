@@ -15,6 +15,7 @@ import {
 import { loadBatchesByItem } from '../batches';
 import { defineQuery, getMasterRecord, getVisibleDocument, type ServiceContext } from '../framework';
 import { redactItemCost, sortBatchesByExpiry, restateDocument } from '../items';
+import { loadResendableBatches } from './transitRules';
 
 /** The entered quantities of one item's batches in one warehouse. */
 export const itemBatchesInputSchema = z.object({
@@ -60,7 +61,9 @@ export async function loadWarehouseBatches(
 
 export async function loadWarehouseStock(context: ServiceContext, location: ItemLocation): Promise<WarehouseStock> {
   const item = await getMasterRecord(context.db, 'item', location.itemId);
-  return { item: redactItemCost(context.user, item), batches: await loadWarehouseBatches(context, location) };
+  const getResendableBatches = await loadResendableBatches(context, location.warehouseId);
+  const batches = mergeBatches([...(await loadWarehouseBatches(context, location)), ...getResendableBatches(item.id)]);
+  return { item: redactItemCost(context.user, item), batches };
 }
 
 export const getWarehouseStock = defineQuery({ permission: 'stock.manage', run: loadWarehouseStock });

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Db } from '../../database';
+import { loadOpenTransfers, type Db } from '../../database';
 import { BusinessRuleError, idSchema, MAIN_WAREHOUSE_ID, nameField, type Device, type Warehouse } from '../../domain';
 import { defineCommand, defineQuery, findMasterRecord, listMasterRecords, saveMasterRecord } from '../framework';
 
@@ -69,6 +69,8 @@ export const deleteWarehouse = defineCommand({
     if (warehouseId === MAIN_WAREHOUSE_ID) throw new BusinessRuleError('mainWarehouseRequired');
     const warehouse = await getActiveWarehouse(db, warehouseId);
     if ((await countItemsByWarehouse(db)).has(warehouseId)) throw new BusinessRuleError('warehouseNotEmpty');
+    const transfer = (await loadOpenTransfers(db)).find(({ targetWarehouseId }) => targetWarehouseId === warehouseId);
+    if (transfer) throw new BusinessRuleError('warehouseAwaitsTransfer', { number: transfer.number ?? '' });
     const device = (await listActiveDevices(db)).find((candidate) => candidate.warehouseId === warehouseId);
     if (device) throw new BusinessRuleError('warehouseIsDefault', { deviceCode: device.code });
     await saveMasterRecord(context, 'warehouse', { ...warehouse, isDeleted: true });

@@ -96,8 +96,8 @@ export function BatchesSection({ item, batches }: ItemDetails): ReactElement | n
 }
 
 /** Renders nothing in a shop with one warehouse. */
-export function WarehousesSection({ warehouseQuantities }: ItemDetails): ReactElement | null {
-  const { t } = useTranslation('items');
+export function WarehousesSection({ warehouseQuantities, transitThousandths }: ItemDetails): ReactElement | null {
+  const { t } = useTranslation(['items', 'stock']);
   const { formatQuantity, getWarehouseName } = useFormat();
   const quantityByWarehouse = new Map(warehouseQuantities.map((row) => [row.warehouseId, row.quantityThousandths]));
   const warehouses = useSessionState().warehouses.filter(
@@ -114,6 +114,9 @@ export function WarehousesSection({ warehouseQuantities }: ItemDetails): ReactEl
             value={formatQuantity(quantityByWarehouse.get(warehouse.id) ?? 0)}
           />
         ))}
+        {transitThousandths !== 0 && (
+          <ListRow title={t('stock:transit.location')} value={formatQuantity(transitThousandths)} />
+        )}
       </CardList>
     </Section>
   );

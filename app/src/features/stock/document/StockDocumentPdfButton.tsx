@@ -1,34 +1,22 @@
-import {
-  getBatchKey,
-  getBatchQuantity,
-  UNTRACKED_BATCH,
-  type BatchIdentity,
-  type StockDocument,
-} from '@retail/core/domain';
+import { getBatchKey, getBatchQuantity, UNTRACKED_BATCH, type BatchIdentity } from '@retail/core/domain';
 import type { PrintableTable } from '@retail/core/formats/html';
-import type { StoredDocument } from '@retail/core/services/framework';
 import { createTablePdf } from '@retail/core/services/printing';
-import type { LineChange, StockDocumentChanges } from '@retail/core/services/stock';
+import type { LineChange } from '@retail/core/services/stock';
 import { compact, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useStockFormat } from '../../../hooks/format/useStockFormat';
 import { SharePdfButton } from '../../printing';
-import { useDocumentFields } from './useDocumentFields';
-
-export interface StockDocumentProps extends Pick<StoredDocument, 'status'> {
-  document: StockDocument;
-  changes: StockDocumentChanges;
-}
+import { useDocumentFields, type StockDocumentProps } from './useDocumentFields';
 
 /** Shares the document as a table with one row for each batch. */
 export function StockDocumentPdfButton({ document, status, changes }: StockDocumentProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatDate, formatQuantity } = useFormat();
   const { formatChange } = useStockFormat();
-  const fields = useDocumentFields(document, changes);
-  const hasDifferences = document.type === 'stockCount' && status === 'effective';
+  const fields = useDocumentFields({ document, status, changes });
+  const hasDifferences = ['stockCount', 'transferReceipt'].includes(document.type) && status === 'effective';
 
   function buildRows({ itemName, unitName, batches, batchChanges }: LineChange): string[][] {
     const listedBatches = unionBy<BatchIdentity, string>(batches, batchChanges, getBatchKey);

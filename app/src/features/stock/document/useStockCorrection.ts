@@ -18,6 +18,8 @@ export function useStockCorrection(document: StockDocument): ((corrects: Documen
       return ({ id }) => countCommand.runCommand(id);
     case 'stockTransfer':
       return (corrects) => navigation.push('StockTransfer', { corrects });
+    case 'transferReceipt':
+      return (corrects) => navigation.push('TransferReceipt', { corrects });
     case 'writeOff':
       return (corrects) => navigation.push('WriteOff', { corrects });
     case 'openingStock': {

@@ -1,6 +1,6 @@
 import { sortBy, sum } from 'es-toolkit';
 import { expressionBuilder, sql, type AliasableExpression, type SqlBool } from 'kysely';
-import { OTHER_WAREHOUSE_CONDITION, withIndex, type Tables } from '../../../database';
+import { IS_IN_TRANSIT, OTHER_WAREHOUSE_CONDITION, withIndex, type Tables } from '../../../database';
 import { MAIN_WAREHOUSE_ID, prorate, type Branch, type IsoDate } from '../../../domain';
 
 /** A quantity of an item, and its value. */
@@ -17,26 +17,40 @@ export interface BranchedStock extends StockShare {
   branchQuantities: string;
 }
 
-function selectWarehouseQuantity(warehouseId: string, date: IsoDate): AliasableExpression<number | null> {
+function selectOtherWarehouseMoves(date: IsoDate) {
   return (
     expressionBuilder<Tables, 'item_balances'>()
-      // The primary key would read every later move of the item in the other warehouses.
+      // The primary key would also read the item's moves in every other warehouse.
       .selectFrom(withIndex('stock_moves', 'moves_by_warehouse', 'move'))
-      .select('warehouseThousandths')
       .where(sql.raw<SqlBool>(OTHER_WAREHOUSE_CONDITION))
       .whereRef('move.itemId', '=', 'item_balances.itemId')
-      .where('warehouseId', '=', warehouseId)
       .where('move.businessDate', '<=', date)
-      .orderBy(sql`move.businessDate DESC, move.hlc DESC, documentId DESC, moveIndex DESC`)
-      .limit(sql.lit(1))
-      .$asScalar()
   );
 }
 
-/** For a query on `item_balances`: a JSON array of the item's quantity in each of `otherIds` at the end of `date`. */
+function selectWarehouseQuantity(warehouseId: string, date: IsoDate): AliasableExpression<number | null> {
+  return selectOtherWarehouseMoves(date)
+    .select('warehouseThousandths')
+    .where('warehouseId', '=', warehouseId)
+    .orderBy(sql`move.businessDate DESC, move.hlc DESC, documentId DESC, moveIndex DESC`)
+    .limit(sql.lit(1))
+    .$asScalar();
+}
+
+function selectTransitQuantity(date: IsoDate): AliasableExpression<number | null> {
+  return selectOtherWarehouseMoves(date)
+    .select(({ fn }) => fn.sum<number | null>('quantityThousandths').as('quantityThousandths'))
+    .where(IS_IN_TRANSIT)
+    .$asScalar();
+}
+
+/**
+ * For a query on `item_balances`: a JSON array of the item's quantity at the end of `date` in each of `otherIds`, and then
+ * in transit.
+ */
 export function selectBranchQuantities({ otherIds }: Branch, date: IsoDate): AliasableExpression<string> {
-  const quantities = otherIds.map((id) => sql`coalesce(${selectWarehouseQuantity(id, date)}, 0)`);
-  return sql<string>`json_array(${sql.join(quantities)})`;
+  const quantities = [...otherIds.map((id) => selectWarehouseQuantity(id, date)), selectTransitQuantity(date)];
+  return sql<string>`json_array(${sql.join(quantities.map((quantity) => sql`coalesce(${quantity}, 0)`))})`;
 }
 
 /** The value of a part of `stock`. Its whole quantity has exactly its book value. */
@@ -48,13 +62,23 @@ function calculateValue(stock: BranchedStock, quantityThousandths: number): numb
     : prorate(stock.averageValue, quantityThousandths, stock.averageThousandths);
 }
 
-/** Values the running total of the branches' quantities, so that the rounded shares add up to the book value. */
-export function getBranchShare(stock: BranchedStock, { id, otherIds }: Branch): StockShare {
+/**
+ * The branch's own share of `stock`, and for the main branch also the share in transit. Values the running total of the
+ * quantities, so that the rounded shares add up to the book value.
+ */
+export function listBranchShares<Stock extends BranchedStock>(
+  stock: Stock,
+  { id, otherIds }: Branch,
+): (Stock & { isInTransit: boolean })[] {
   const otherQuantities = JSON.parse(stock.branchQuantities) as number[];
   const quantities = [...otherQuantities, stock.quantityThousandths - sum(otherQuantities)];
-  const index = [...otherIds, MAIN_WAREHOUSE_ID].indexOf(id);
-  const [start, end] = [sum(quantities.slice(0, index)), sum(quantities.slice(0, index + 1))];
-  return { quantityThousandths: end - start, stockValue: calculateValue(stock, end) - calculateValue(stock, start) };
+  const transitIndex = otherIds.length;
+  const indexes = id === MAIN_WAREHOUSE_ID ? [transitIndex + 1, transitIndex] : [otherIds.indexOf(id)];
+  return indexes.map((index) => {
+    const [start, end] = [sum(quantities.slice(0, index)), sum(quantities.slice(0, index + 1))];
+    const stockValue = calculateValue(stock, end) - calculateValue(stock, start);
+    return { ...stock, quantityThousandths: end - start, stockValue, isInTransit: index === transitIndex };
+  });
 }
 
 /** The shares that have a quantity, the most valuable first. */

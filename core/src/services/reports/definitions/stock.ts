@@ -6,7 +6,7 @@ import { selectShortages, selectSlowMovingItems, type ItemQuantityRow, type Slow
 import { loadInBatches } from '../loadInBatches';
 import type { ReportContext, ReportDefinition, ReportSummary } from '../reportDefinition';
 import { appendTotal, buildDocumentsTarget } from '../reportRows';
-import { getBranchShare, selectBranchQuantities, sortStockedShares, type StockShare } from './branchStock';
+import { listBranchShares, selectBranchQuantities, sortStockedShares, type StockShare } from './branchStock';
 
 type ItemStock = Omit<ItemQuantityRow, 'searchText'>;
 
@@ -76,6 +76,15 @@ function selectItemValues({ db, range, t }: ReportContext) {
   );
 }
 
+function markTransit({ t }: ReportContext, row: ReportRow, share: ItemStock & { isInTransit: boolean }): ReportRow {
+  if (!share.isInTransit) return row;
+  return {
+    ...row,
+    id: `${row.id}:transit`,
+    cells: { ...row.cells, item: t('inTransit', { itemName: share.itemName }) },
+  };
+}
+
 function buildValuationRow(item: ItemStock & StockShare): ReportRow {
   const { stockValue, quantityThousandths } = item;
   return buildItemRow(item, { averageCost: prorate(stockValue, 1000, quantityThousandths), stockValue });
@@ -91,8 +100,8 @@ async function loadBranchValuationRows(context: ReportContext, branch: Branch): 
       selectBalanceOnDate('averageThousandths', range.to).as('averageThousandths'),
       selectBranchQuantities(branch, range.to).as('branchQuantities'),
     ]);
-  const shares = await loadInBatches(db, query, (item) => ({ ...item, ...getBranchShare(item, branch) }));
-  return sortStockedShares(shares).map(buildValuationRow);
+  const shares = await loadInBatches(db, query, (item) => listBranchShares(item, branch));
+  return sortStockedShares(shares.flat()).map((share) => markTransit(context, buildValuationRow(share), share));
 }
 
 export const stockValuation: ReportDefinition = {
@@ -142,8 +151,10 @@ async function loadSlowMovingRows(context: ReportContext): Promise<ReportRow[]> 
   const branchQuery = query
     .select(['balanceValue as stockValue', 'averageValue', 'averageThousandths'])
     .select(selectBranchQuantities(branch, ALL_DATES.to).as('branchQuantities'));
-  const shares = await loadInBatches(db, branchQuery, (item) => ({ ...item, ...getBranchShare(item, branch) }));
-  return sortStockedShares(shares).map((share) => buildSlowMovingRow(share, share.stockValue));
+  const shares = await loadInBatches(db, branchQuery, (item) => listBranchShares(item, branch));
+  return sortStockedShares(shares.flat()).map((share) =>
+    markTransit(context, buildSlowMovingRow(share, share.stockValue), share),
+  );
 }
 
 export const slowMovingStock: ReportDefinition = {

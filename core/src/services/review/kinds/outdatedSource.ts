@@ -62,6 +62,8 @@ async function findReplacement(db: Db, sourceId: string): Promise<PostedDocument
 async function buildEntry(db: Db, sourceId: string, dependentIds: string[]): Promise<OutdatedSource | null> {
   const { document: source } = await getDocument(db, sourceId);
   const replacement = await findReplacement(db, sourceId);
+  // A receipt follows any correction of its transfer.
+  if (replacement?.type === 'stockTransfer') return null;
   // A return follows a correction of its invoice, unless that contradicts it.
   const documents =
     replacement && hasDocumentType(source, DEBT_INVOICE_TYPES) && hasDocumentType(replacement, DEBT_INVOICE_TYPES)
