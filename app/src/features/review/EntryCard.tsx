@@ -12,6 +12,7 @@ import { DuplicateUserCard } from './cards/DuplicateUserCard';
 import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
 import { MisdatedDocumentsCard } from './cards/MisdatedDocumentsCard';
+import { MisorderedCountCard } from './cards/MisorderedCountCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
 import { OutdatedCashCountCard } from './cards/OutdatedCashCountCard';
 import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
@@ -32,6 +33,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   excessPayment: ExcessPaymentCard,
   excessReturn: ExcessReturnCard,
   misdatedDocuments: MisdatedDocumentsCard,
+  misorderedCount: MisorderedCountCard,
   negativeBatch: NegativeBatchCard,
   outdatedCashCount: OutdatedCashCountCard,
   outdatedSource: OutdatedSourceCard,

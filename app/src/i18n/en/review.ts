@@ -39,6 +39,12 @@ export const review = {
       'Each is replaced by a copy with this date and a new number. Recurring expenses and revaluations are voided instead, and a recurring expense posts again when it falls due.',
     submit: 'Move them to this day',
   },
+  misorderedCount: {
+    title: 'A count that may be wrong',
+    message:
+      'A wrong clock mixed up the order of the count of {{businessDate, ltr}} and another device’s documents. Items affected: {{itemCount}}, such as {{itemName}}.',
+    action: 'Count them again',
+  },
   negativeBatch: {
     title: 'More went out than was in stock',
     message: '{{itemName}}: {{warehouse}} now has {{quantity}}.',

@@ -4,10 +4,10 @@ import { millisecondsInHour } from 'date-fns/constants';
 export const MAX_CLOCK_SKEW_MS = 6 * millisecondsInHour;
 
 /** Two clients of one host can differ by this much, so an `hlc` that is further ahead comes from a wrong clock. */
-const MAX_HLC_DRIFT_MS = 2 * MAX_CLOCK_SKEW_MS;
+export const MAX_HLC_DRIFT_MS = 2 * MAX_CLOCK_SKEW_MS;
 
 /** An `hlc` is `epoch * EPOCH_LENGTH + time`. No correct time reaches this before the year 2286. */
-const EPOCH_LENGTH = 1e13;
+export const EPOCH_LENGTH = 1e13;
 
 /**
  * An `hlc` above `highestHlc` whose time is at most `MAX_HLC_DRIFT_MS` ahead of `now`. Past that bound it starts the next

@@ -1,4 +1,4 @@
-export { calculateNextHlc, MAX_CLOCK_SKEW_MS } from './hlc';
+export { calculateNextHlc, EPOCH_LENGTH, MAX_CLOCK_SKEW_MS, MAX_HLC_DRIFT_MS } from './hlc';
 export {
   findBuildDateProblem,
   findDateProblem,

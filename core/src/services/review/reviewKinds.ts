@@ -10,6 +10,7 @@ import { duplicateUser } from './kinds/duplicateUser';
 import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
 import { misdatedDocuments } from './kinds/misdatedDocuments';
+import { misorderedCount } from './kinds/misorderedCount';
 import { negativeBatch } from './kinds/negativeBatch';
 import { outdatedCashCount } from './kinds/outdatedCashCount';
 import { outdatedSource } from './kinds/outdatedSource';
@@ -35,6 +36,7 @@ const REVIEW_KINDS = {
   duplicateBarcode,
   duplicateItem,
   duplicateUser,
+  misorderedCount,
   negativeBatch,
 };
 
