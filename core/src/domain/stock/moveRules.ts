@@ -117,12 +117,13 @@ export const MOVE_RULES: Record<StockMoveKind, MoveRule> = {
     substitutesLots: true,
     settlesOtherLots: false,
   },
+  // It undoes a move of the same batch, so it must leave the other lots that the count found.
   countAdjustment: {
     valuation: 'none',
     movesGoods: false,
     isSale: false,
     hasEnteredCost: false,
-    substitutesLots: true,
+    substitutesLots: false,
     settlesOtherLots: true,
   },
 };

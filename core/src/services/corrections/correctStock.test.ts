@@ -1,12 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { correctWith } from '../../../test/correctionFixtures';
-import { addItem, addSale, readAccountTotals, readBatches } from '../../../test/fixtures';
+import { buildUnchangedCorrection } from '../../../test/correctionProperty/unchangedForms';
+import { addItem, addPurchase, addSale, readAccountTotals, readBatches } from '../../../test/fixtures';
+import { addReturn } from '../../../test/returnFixtures';
 import { addCount, buildEntry, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { MAIN_WAREHOUSE_ID } from '../../domain';
 import { createId } from '../framework';
 import { getReturnDraft } from '../invoices';
+import { correctItemCost } from '../items';
 import { postOpeningStock, postWriteOff } from '../stock';
+import { correctDocument } from './correctDocument';
 
 let session, itemId;
 
@@ -56,4 +60,24 @@ it('takes a sale along when the expiry of its opening stock is corrected', async
     { batch: { expiryDate: '2028-03-09' } },
   ]);
   expect(await readBatches(session, itemId)).toEqual([]);
+});
+
+it('needs no approval for the unchanged correction of a purchase return after a count found no goods', async () => {
+  itemId = (await addItem(session)).id;
+  const purchase = await addPurchase(session, [{ itemId, quantity: '6', unitPrice: '600' }]);
+  const purchaseReturn = await addReturn(session, purchase, ['4']);
+  await addCount(session, itemId, []);
+
+  const replacement = await correctDocument(session, await buildUnchangedCorrection(session, purchaseReturn));
+
+  expect(replacement).toMatchObject({ total: 2400 });
+});
+
+it('corrects a missing cost after a count has found none of the goods', async () => {
+  itemId = (await addItem(session, { cost: '0', openingQuantity: '4' })).id;
+  await addCount(session, itemId, []);
+
+  await correctItemCost(session, { id: createId(session.platform), itemId, cost: '600' });
+
+  expect(await readAccountTotals(session)).toMatchObject({ openingEquity: -2400, stockLosses: 2400 });
 });

@@ -255,6 +255,24 @@ describe('10 bought at 600 on 1 April', () => {
     expect(await readStock()).toEqual({ quantity: 10, loss: 2400 });
   });
 
+  it('keep the other lots of a purchase when the count found less of one lot', async () => {
+    const lots = [{ lotNumber: 'A' }, { lotNumber: 'B' }];
+    await addCount(session, itemId, [buildEntry('9', lots[0]), buildEntry('8', lots[1])]);
+    const lines = [
+      { itemId, quantity: '12', unitPrice: '600', ...lots[0] },
+      { itemId, quantity: '8', unitPrice: '600', ...lots[1] },
+    ];
+
+    await runAnswered(postPurchase, { id: createId(session.platform), lines, payments: [{ method: 'cash' }] }, [
+      COUNTED,
+    ]);
+
+    expect(await readBatches(session, itemId)).toMatchObject([
+      { lotNumber: 'A', quantityThousandths: 9000 },
+      { lotNumber: 'B', quantityThousandths: 8000 },
+    ]);
+  });
+
   it('do not ask about a sale or a return at the till', async () => {
     await count('7');
 

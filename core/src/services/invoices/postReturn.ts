@@ -13,6 +13,7 @@ import {
   type InvoiceReturnType,
   type RefusalFigure,
 } from '../../domain';
+import { listOriginalBatches } from '../../domain/sales';
 import { loadBatchesByItem } from '../batches';
 import {
   buildAmountFigure,
@@ -26,6 +27,7 @@ import {
   requirePermission,
   type Command,
   type CommandContext,
+  findOriginal,
 } from '../framework';
 import { resolveAccountId } from './invoiceContext';
 import { postInvoice } from './postInvoice';
@@ -58,13 +60,17 @@ async function requireShortfallApproval(
   context: CommandContext,
   { lines, warehouseId }: PreparedReturn['fields'],
 ): Promise<void> {
+  const original = findOriginal(context, ['purchaseReturn']);
   const linesByItem = groupBy(lines, (line) => line.itemId);
   const batchesByItem = await loadBatchesByItem(context.db, warehouseId, Object.keys(linesByItem));
   const figures: RefusalFigure[] = [];
   for (const [itemId, itemLines] of Object.entries(linesByItem)) {
     const batches = batchesByItem.get(itemId) ?? [];
     const allocations = itemLines.flatMap((line) => line.allocations);
-    if (!exceedsStock(batches, allocations)) continue;
+    // The goods of a corrected return have left, whatever is in stock now.
+    const returnedBatches = listOriginalBatches(original, { itemId, warehouseId });
+    const isAdded = subtractBatches(allocations, returnedBatches).some((batch) => batch.quantityThousandths > 0);
+    if (!isAdded || !exceedsStock(batches, allocations)) continue;
     const { name, units } = await getMasterRecord(context.db, 'item', itemId);
     const before = sumQuantities(intersectionBy(batches, allocations, getBatchKey));
     const value = before - sumQuantities(allocations);

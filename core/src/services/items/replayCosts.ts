@@ -17,6 +17,8 @@ export interface CostFigures {
   stockValue: number;
   /** Of the sales after the locked period. */
   costOfSales: number;
+  /** What counts and write-offs took after the locked period. */
+  stockLosses: number;
 }
 
 export interface CostReplay {
@@ -27,6 +29,10 @@ export interface CostReplay {
 }
 
 const selectSourceField = createJsonFieldSelector<DocumentReference>('details', '$.source');
+
+function isLoss({ kind }: ValuedStockMove): boolean {
+  return kind === 'count' || kind === 'writeOff';
+}
 
 async function loadReturnedSaleClocks(db: Db, itemId: string): Promise<Set<number>> {
   const query = db.selectFrom('stock_moves').select(selectSourceField('hlc').as('saleHlc'));
@@ -44,12 +50,13 @@ export async function replayCosts(
   const unlockedAmendments = amendments.map((amendment) => ({ ...amendment, lockedThrough: null }));
   const returnedSaleClocks = await loadReturnedSaleClocks(db, itemId);
   const isLocked = (move: ValuedStockMove): boolean => move.businessDate <= (lockedThrough ?? '');
-  const addPage = ({ stockValue, costOfSales }: CostFigures, moves: ValuedStockMove[]): CostFigures => ({
+  const addPage = ({ stockValue, costOfSales, stockLosses }: CostFigures, moves: ValuedStockMove[]): CostFigures => ({
     stockValue: moves.at(-1)?.balance.value ?? stockValue,
     costOfSales: costOfSales + sumBy(moves, (move) => (isLocked(move) ? 0 : getCostOfSales(move))),
+    stockLosses: stockLosses - sumBy(moves, (move) => (isLoss(move) && !isLocked(move) ? move.value : 0)),
   });
 
-  const zero = { stockValue: 0, costOfSales: 0 };
+  const zero = { stockValue: 0, costOfSales: 0, stockLosses: 0 };
   const replay: CostReplay = { before: zero, after: zero, lockedBalance: null };
   const sourceMoves: ValuedStockMove[] = [];
   let state: StockState = {
