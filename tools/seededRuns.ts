@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { on } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { program } from 'commander';
+import { program, type Option } from 'commander';
 import { range } from 'es-toolkit';
 import { parseCountOption } from './parseCountOption';
 
@@ -13,9 +13,14 @@ export interface SeedResult {
   failure?: string;
 }
 
+/** The values of a simulation's own `options`, by name. */
+type OptionValues = Partial<Record<string, number>>;
+
 interface SimulationProgram {
   scriptName: string;
   description: string;
+  /** Further command-line options, whose values each run receives. */
+  options?: Option[];
   /** A module that calls `serveSeeds`. */
   workerUrl: URL;
   /** Receives the sums of all runs, before the number of passed runs is printed. */
@@ -23,17 +28,22 @@ interface SimulationProgram {
 }
 
 /** The worker's side: replies to each seed with that run's result. */
-export function serveSeeds(runSeed: (seed: number) => Promise<SeedResult>): void {
-  process.on('message', (seed: number) => void runSeed(seed).then((result) => process.send?.(result)));
+export function serveSeeds(runSeed: (seed: number, options: OptionValues) => Promise<SeedResult>): void {
+  process.on(
+    'message',
+    ([seed, options]: [number, OptionValues]) => void runSeed(seed, options).then((result) => process.send?.(result)),
+  );
   process.send?.('ready');
 }
 
 /** Runs the seeds that the command line selects in parallel processes, and sets the exit code. */
 export async function runSeedsFromCommandLine(simulation: SimulationProgram): Promise<void> {
+  for (const option of simulation.options ?? []) program.addOption(option);
   const {
     runCount,
     seed: firstSeed,
     processCount,
+    ...options
   } = program
     .name(`npm run ${simulation.scriptName} --`)
     .description(simulation.description)
@@ -41,7 +51,7 @@ export async function runSeedsFromCommandLine(simulation: SimulationProgram): Pr
     .option('--seed <seed>', 'seed of the first run; each further run adds 1', parseCountOption, 1)
     .option('--process-count <count>', 'number of parallel processes', parseCountOption, availableParallelism())
     .parse()
-    .opts<{ runCount: number; seed: number; processCount: number }>();
+    .opts<{ runCount: number; seed: number; processCount: number } & OptionValues>();
 
   const pendingSeeds = range(firstSeed, firstSeed + runCount);
   const failedSeeds: number[] = [];
@@ -53,7 +63,7 @@ export async function runSeedsFromCommandLine(simulation: SimulationProgram): Pr
     // The worker's first message signals that it is ready.
     await messages.next();
     for (let seed = pendingSeeds.shift(); seed !== undefined; seed = pendingSeeds.shift()) {
-      worker.send(seed);
+      worker.send([seed, options]);
       const result = (await messages.next()).value?.[0];
       if (!result) throw new Error(`Worker exited: seed=${seed}, exitCode=${worker.exitCode}`);
       for (const [name, count] of Object.entries(result.counts)) counts[name] = (counts[name] ?? 0) + count;

@@ -51,9 +51,9 @@ export async function syncDevices(...clients: Shop[]) {
 /** A platform on which a statement fails, as on a full disk, if `faults.shouldFail` returns true for it. */
 export function addSqlFaults<Platform extends CorePlatform>(platform: Platform) {
   const faults = { shouldFail: (_statement: string) => false };
-  async function openConnection(file) {
+  async function openConnection(file: Parameters<CorePlatform['sql']['openConnection']>[0]) {
     const connection = await platform.sql.openConnection(file);
-    const execute = (statement, parameters) =>
+    const execute: typeof connection.execute = (statement, parameters) =>
       faults.shouldFail(statement)
         ? Promise.reject(new InjectedFailure(statement))
         : connection.execute(statement, parameters);
@@ -68,7 +68,7 @@ const forwardUnchanged: Interceptor = (bytes, forward) => forward(bytes);
 
 /** A client's loopback network whose traffic passes through the interceptors. Each request is one call. */
 export function interceptTraffic({ onRequest = forwardUnchanged, onResponse = forwardUnchanged }): LocalNetwork {
-  async function connect(address): Promise<Socket> {
+  async function connect(address: Parameters<LocalNetwork['sockets']['connect']>[0]): Promise<Socket> {
     const socket = await loopbackNetwork.sockets.connect(address);
     return {
       ...socket,
@@ -88,10 +88,12 @@ export function getRequestPath(request: Uint8Array) {
 export function recordTraffic() {
   const requests: Uint8Array[] = [];
   const responses: Uint8Array[] = [];
-  const createRecorder = (log) => (bytes, forward) => {
-    log.push(bytes);
-    forward(bytes);
-  };
+  const createRecorder =
+    (log: Uint8Array[]): Interceptor =>
+    (bytes, forward) => {
+      log.push(bytes);
+      forward(bytes);
+    };
   return {
     requests,
     responses,

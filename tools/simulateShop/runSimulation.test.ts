@@ -6,3 +6,9 @@ it.each([1, 2, 3, 4])('ends with books that equal the real shop for seed %i', as
 
   expect(failure).toBeUndefined();
 });
+
+it.each([1, 2])('ends with such books on each of three devices for seed %i', async (seed) => {
+  const { failure } = await runSimulation(seed, 3);
+
+  expect(failure).toBeUndefined();
+});

@@ -14,6 +14,8 @@ import { completePaperwork, runDueSteps } from './staff/paperwork';
 import type { Simulation } from './staff/simulation';
 
 const DAY_COUNT = 9;
+/** Each day takes longer with several devices. */
+const SYNCED_DAY_COUNT = 6;
 const DAILY_EVENT_COUNT = 10;
 
 const WEIGHTED_EVENTS = Object.entries(SHOP_EVENTS).flatMap(([name, event]) =>
@@ -27,6 +29,7 @@ async function runEvent(simulation: Simulation): Promise<void> {
   const { random, log, devices } = simulation;
   for (;;) {
     const { name, event } = random.pickElement(WEIGHTED_EVENTS);
+    if (event.needsSeveralDevices && devices.length === 1) continue;
     if (await event.run(simulation, random.pickElement(devices))) return log.incrementCount(`event: ${name}`);
   }
 }
@@ -58,8 +61,8 @@ async function describeDifferences(simulation: Simulation, dates: readonly strin
 export async function runShop(simulation: Simulation): Promise<string[]> {
   const { random, log, shop, devices, owner, mistakeRate } = simulation;
   log.addLine(`${shop.today} ${formatValue({ ...shop.settings, mistakeRate })}`);
-  await openShopBooks(createClerk(simulation, random.pickElement(devices), owner));
-  for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex++) {
+  await openShopBooks(createClerk(simulation, devices[0], owner));
+  for (let dayIndex = 0; dayIndex < (devices.length > 1 ? SYNCED_DAY_COUNT : DAY_COUNT); dayIndex++) {
     await runDay(simulation);
     await startNextDay(simulation);
   }
@@ -79,9 +82,9 @@ export async function runShop(simulation: Simulation): Promise<string[]> {
 }
 
 /** Runs one shop. A failure is the log of its events, followed by what went wrong. */
-export async function runSimulation(seed: number): Promise<SeedResult> {
+export async function runSimulation(seed: number, deviceCount = 1): Promise<SeedResult> {
   const log = new EventLog();
-  const problems = await createSimulation(seed, log)
+  const problems = await createSimulation(seed, log, deviceCount)
     .then(runShop)
     .catch((error: unknown) => [inspect(error)]);
   await runCleanups();

@@ -1,4 +1,4 @@
 import { serveSeeds } from '../seededRuns';
 import { runSimulation } from './runSimulation';
 
-serveSeeds(runSimulation);
+serveSeeds((seed, { deviceCount }) => runSimulation(seed, deviceCount));

@@ -1,4 +1,5 @@
 import type { Clerk } from '../staff/simulation';
+import { compareCatalog } from './catalog';
 import { compareCheques } from './cheques';
 import type { Figure } from './comparison';
 import { compareDebts } from './debts';
@@ -21,6 +22,7 @@ const COMPARISONS = [
   compareVat,
   compareProfit,
   compareFiscalYears,
+  compareCatalog,
   compareInvariants,
 ];
 

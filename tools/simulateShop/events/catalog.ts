@@ -1,4 +1,6 @@
 import { addSmallerUnit } from '@retail/core/services/items';
+import { pick } from 'es-toolkit';
+import { syncAndReview } from '../devices/review';
 import { editItem } from '../forms/itemFields';
 import { scaleAmount } from '../model/arithmetic';
 import type { Item, UnitId } from '../model/catalog';
@@ -8,16 +10,22 @@ import { completePaperwork } from '../staff/paperwork';
 import type { Clerk, Device, Simulation } from '../staff/simulation';
 import type { ShopEvents } from './shopEvent';
 
-/** Retypes the size and the prices of each of the item's units. */
-function enterUnits(clerk: Clerk, item: Item): Promise<void> {
+type UnitField = 'factor' | 'retailPrice' | 'wholesalePrice';
+
+/** Retypes `fields` for each of the item's units. */
+export function enterUnits(
+  clerk: Clerk,
+  item: Item,
+  fields: UnitField[] = ['factor', 'retailPrice', 'wholesalePrice'],
+): Promise<void> {
   const { simulation } = clerk;
   const { shop } = simulation;
-  function typeUnit(unitId: UnitId): { factor: string; retailPrice: string; wholesalePrice: string } {
+  function typeUnit(unitId: UnitId): Partial<Record<UnitField, string>> {
     const unit = selectUnit(item, unitId);
     const typePrice = (isWholesale: boolean): string =>
       typeAmount(simulation, getListPrice(shop, unit, { isWholesale, currency: shop.settings.currency }));
     const factor = String(unit.unitSize * item.unitScale);
-    return { factor, retailPrice: typePrice(false), wholesalePrice: typePrice(true) };
+    return pick({ factor, retailPrice: typePrice(false), wholesalePrice: typePrice(true) }, fields);
   }
   return editItem(clerk, item.id, ({ otherUnits }) => ({
     ...typeUnit(item.unitScale === 1 ? 'base' : 'quarter'),
@@ -25,12 +33,15 @@ function enterUnits(clerk: Clerk, item: Item): Promise<void> {
   }));
 }
 
+// The model has one catalog, so the devices sync after each change.
+
 async function changePrice(simulation: Simulation, device: Device): Promise<boolean> {
   const { random, shop, log } = simulation;
   const item = random.pickElement(shop.items);
   item.retailPrice = scaleAmount(item.retailPrice, random.nextInteger(101, 120), 100);
   log.addLine(`  ${item.id} now sells for ${item.retailPrice}`);
   await enterUnits(getOfficeClerk(simulation, device), item);
+  await syncAndReview(simulation);
   return true;
 }
 
@@ -46,6 +57,7 @@ async function changePackSize(simulation: Simulation, device: Device): Promise<b
   item.packSize += 2;
   log.addLine(`  a pack of ${item.id} now holds ${item.packSize}`);
   await enterUnits(getOfficeClerk(simulation, device), item);
+  await syncAndReview(simulation);
   return true;
 }
 
@@ -59,6 +71,7 @@ async function startSellingQuarters(simulation: Simulation, device: Device): Pro
   const unit = { name: 'quarter', factor: String(item.unitScale), retailPrice: '1' };
   await runCommand(clerk, addSmallerUnit, { ...unit, id: createDocumentId(clerk), itemId: item.id });
   await enterUnits(clerk, item);
+  await syncAndReview(simulation);
   return true;
 }
 

@@ -1,10 +1,11 @@
 import { addCountScan, postCount, saveCountLine, startCount } from '@retail/core/services/stock';
-import { range, uniq } from 'es-toolkit';
+import { compact, range, sumBy, uniq } from 'es-toolkit';
 import { typeBatch } from '../forms/itemFields';
 import { MAIN_WAREHOUSE, WAREHOUSE_IDS } from '../model/catalog';
-import type { Transaction } from '../model/transaction';
+import type { StockMove, Transaction } from '../model/transaction';
 import { createDocumentId, getOfficeClerk, runCommand, typeQuantity } from '../staff/clerks';
-import { completeOutstandingPaperwork, enterTodaysSales } from '../staff/paperwork';
+import { completeOutstandingPaperwork } from '../staff/paperwork';
+import { enterTodaysSales, prepareStockCount } from '../staff/precautions';
 import type { Clerk, Device, Simulation } from '../staff/simulation';
 import { buildPlainSale, sellGoods } from './sales';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
@@ -24,12 +25,26 @@ async function runCount(
     clerk.simulation.stockCounts.push({ itemId, hlc: countedAt.hlc, sequence: transactions[itemId]?.sequence ?? 0 });
 }
 
-/** Types what is on the shelf. Sometimes goods have really gone missing. */
-async function countItem(clerk: Clerk, itemId: string, warehouseId: string): Promise<Transaction> {
+/** Sometimes goods have really gone missing. */
+async function pickLoss(clerk: Clerk, itemId: string, warehouseId: string): Promise<StockMove[]> {
+  const { simulation, device } = clerk;
+  const losses = compact([simulation.random.nextBoolean(0.25) && pickRemoval(simulation, itemId, warehouseId)]);
+  const quantities = [...simulation.shop.listLots(itemId, warehouseId), ...losses];
+  const countedThousandths = sumBy(quantities, ({ quantityThousandths }) => quantityThousandths);
+  await prepareStockCount(simulation, device, { itemId, warehouseId }, countedThousandths);
+  return losses;
+}
+
+/** Types what is on the shelf after the losses `stockMoves`. */
+async function countItem(
+  clerk: Clerk,
+  itemId: string,
+  warehouseId: string,
+  stockMoves: StockMove[],
+): Promise<Transaction> {
   const { simulation } = clerk;
-  const loss = simulation.random.nextBoolean(0.25) && pickRemoval(simulation, itemId, warehouseId);
-  const count = recordEnteredTransaction(simulation, `count of ${itemId} in ${warehouseId}`, {
-    stockMoves: loss ? [loss] : [],
+  const count = recordEnteredTransaction(simulation, `count of ${itemId} in ${warehouseId} at ${clerk.device.code}`, {
+    stockMoves,
   });
   const batches = simulation.shop.listLots(itemId, warehouseId).map(typeBatch);
   await runCommand(clerk, saveCountLine, { itemId, batches });
@@ -41,9 +56,17 @@ export async function countByTyping(simulation: Simulation, device: Device): Pro
   const clerk = getOfficeClerk(simulation, device);
   const warehouseId = random.pickElement(WAREHOUSE_IDS, 2);
   const items = uniq(range(3).map(() => random.pickElement(shop.listGoods())));
+  const losses: StockMove[] = [];
+  for (const { id } of items) losses.push(...(await pickLoss(clerk, id, warehouseId)));
   await runCount(clerk, warehouseId, async () => {
     const transactions: Record<string, Transaction> = {};
-    for (const { id } of items) transactions[id] = await countItem(clerk, id, warehouseId);
+    for (const { id } of items)
+      transactions[id] = await countItem(
+        clerk,
+        id,
+        warehouseId,
+        losses.filter(({ itemId }) => itemId === id),
+      );
     return transactions;
   });
   return true;

@@ -1,4 +1,5 @@
 import { updateCurrency } from '@retail/core/services/currencies';
+import { syncAndReview } from '../devices/review';
 import { addDays } from '../model/arithmetic';
 import { DOLLAR } from '../model/catalog';
 import { getOfficeClerk, runCommand, typeDollarRate } from '../staff/clerks';
@@ -16,6 +17,8 @@ async function changeDollarRate(simulation: Simulation): Promise<void> {
   log.addLine(`  the dollar costs ${shop.getDollarRate()}`);
   const input = { id: DOLLAR, decimals: 2, exchangeRate: typeDollarRate(simulation, shop.today) };
   await runCommand(getOfficeClerk(simulation, random.pickElement(devices)), updateCurrency, input);
+  // The model has one rate.
+  await syncAndReview(simulation);
 }
 
 export async function startNextDay(simulation: Simulation): Promise<void> {
@@ -24,7 +27,7 @@ export async function startNextDay(simulation: Simulation): Promise<void> {
   for (const { clock } of devices) clock.setLocalTime(`${shop.today}T08:00`);
   log.addLine(shop.today);
   if (random.nextBoolean(0.4)) await changeDollarRate(simulation);
-  await payDueRent(getOfficeClerk(simulation, random.pickElement(devices)));
+  await payDueRent(simulation);
 }
 
 export async function endDay(simulation: Simulation): Promise<void> {

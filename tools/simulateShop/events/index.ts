@@ -1,7 +1,9 @@
 import { CATALOG_EVENTS } from './catalog';
 import { CHEQUE_EVENTS } from './cheques';
+import { CONFLICT_EVENTS } from './conflicts';
 import { COUNT_EVENTS } from './counts';
 import { DEBT_EVENTS } from './debts';
+import { DEVICE_EVENTS } from './devices';
 import { MONEY_EVENTS } from './money';
 import { PERIOD_EVENTS } from './periods';
 import { PURCHASE_EVENTS } from './purchases';
@@ -29,4 +31,6 @@ export const SHOP_EVENTS: ShopEvents = {
   ...RENT_EVENTS,
   ...CATALOG_EVENTS,
   ...PERIOD_EVENTS,
+  ...DEVICE_EVENTS,
+  ...CONFLICT_EVENTS,
 };

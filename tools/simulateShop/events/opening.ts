@@ -6,12 +6,14 @@ import { saveItem, type ItemInput } from '@retail/core/services/items';
 import { saveParty } from '@retail/core/services/parties';
 import { saveShopSettings } from '@retail/core/services/settings';
 import { saveWarehouse } from '@retail/core/services/warehouses';
+import { addVan } from '../devices/changeFiles';
+import { syncAndReview } from '../devices/review';
 import { openingStockForm } from '../forms/openingStockForm';
 import { addDays } from '../model/arithmetic';
 import { DOLLAR, MAIN_WAREHOUSE, PARTIES, STOREROOM, type Item, type Party } from '../model/catalog';
 import { getBankId } from '../model/invoices';
 import type { MoneyMove } from '../model/transaction';
-import { createDocumentId, getAccountId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
+import { createClerk, createDocumentId, getAccountId, runCommand, typeAmount, typeDollarRate } from '../staff/clerks';
 import type { Clerk, Simulation } from '../staff/simulation';
 import { submitPaper } from '../staff/submitPaper';
 import { createLot, pickUnitCost } from './purchases';
@@ -51,7 +53,12 @@ async function enterAccounts(clerk: Clerk, currency: string, amount: number): Pr
   const bankId = getBankId(currency);
   await runCommand(clerk, createBankAccount, { id: bankId, name: bankId, currency });
   await enterOpeningMoney(clerk, { accountId: bankId, currency, amount });
-  await enterOpeningMoney(clerk, { accountId: clerk.device.drawerId, currency, amount });
+  for (const device of clerk.simulation.devices)
+    await enterOpeningMoney(createClerk(clerk.simulation, device, clerk.user), {
+      accountId: device.drawerId,
+      currency,
+      amount,
+    });
   const savings = { id: createDocumentId(clerk), accountId: OWNER_BOX_ID, currency, amount: '10000000' };
   await runCommand(clerk, postOwnerBoxEntry, { ...savings, kind: 'opening' });
 }
@@ -115,9 +122,12 @@ async function enterParty(clerk: Clerk, { id: partyId, role, paysWholesale, paym
 export async function openShopBooks(clerk: Clerk): Promise<void> {
   const { shop } = clerk.simulation;
   await enterSettings(clerk);
+  await syncAndReview(clerk.simulation);
   await enterAccounts(clerk, shop.settings.currency, 120_000);
   await enterAccounts(clerk, DOLLAR, 15_000);
   for (const item of shop.items) await enterItem(clerk, item);
   for (const party of PARTIES) await enterParty(clerk, party);
   await enterLease(clerk);
+  await addVan(clerk.simulation);
+  await syncAndReview(clerk.simulation);
 }

@@ -1,6 +1,7 @@
 import { getVatPosition, postRevaluation, postVatSettlement } from '@retail/core/services/accounts';
 import { lockFiscalYear } from '@retail/core/services/fiscalYears';
 import { getUnbookedExchangeGain } from '../comparisons/exchangeGain';
+import { syncAndReview } from '../devices/review';
 import { reconciliationForm } from '../forms/reconciliationForm';
 import { DOLLAR, LAST_DATE_OF_FIRST_YEAR, LOCAL_BANK } from '../model/catalog';
 import { calculateVatDue } from '../model/statements';
@@ -25,11 +26,15 @@ async function reconcileBank(simulation: Simulation, device: Device): Promise<bo
   return true;
 }
 
-/** Pays what both the real shop and the books owe. */
+/** Pays all or half of what both the real shop and the books owe. */
 async function payVat(simulation: Simulation, device: Device): Promise<boolean> {
   const { shop } = simulation;
   const clerk = getOfficeClerk(simulation, device);
-  const amount = Math.min(calculateVatDue(shop, shop.today), (await getVatPosition(clerk.session, shop.today)).vatDue);
+  const dueAmount = Math.min(
+    calculateVatDue(shop, shop.today),
+    (await getVatPosition(clerk.session, shop.today)).vatDue,
+  );
+  const amount = Math.floor(dueAmount / simulation.random.pickElement([1, 2]));
   const moneyMoves = [{ accountId: LOCAL_BANK, currency: shop.settings.currency, amount: -amount }];
   if (amount <= 0 || !shop.hasFunds(moneyMoves)) return false;
   recordEnteredTransaction(simulation, 'VAT payment', { moneyMoves, amounts: { vatPaid: amount } });
@@ -56,6 +61,7 @@ async function closeYear(simulation: Simulation, device: Device): Promise<boolea
   log.addLine(`  ${owner.name} closes the year`);
   await runCommand(createClerk(simulation, device, owner), lockFiscalYear, LAST_DATE_OF_FIRST_YEAR);
   shop.lockedThrough = LAST_DATE_OF_FIRST_YEAR;
+  await syncAndReview(simulation);
   return true;
 }
 

@@ -1,4 +1,5 @@
 import { listRecurringExpenses, postRecurringExpense, saveRecurringExpense } from '@retail/core/services/expenses';
+import { syncAndReview } from '../devices/review';
 import { getNextMonthEnd } from '../model/arithmetic';
 import { LOCAL_BANK } from '../model/catalog';
 import { getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
@@ -37,8 +38,13 @@ export async function enterLease(clerk: Clerk): Promise<void> {
   });
 }
 
-export async function payDueRent(clerk: Clerk): Promise<void> {
-  recordDueRent(clerk.simulation);
+/** Every device's background job posts it. */
+export async function payDueRent(simulation: Simulation): Promise<void> {
+  recordDueRent(simulation);
+  for (const device of simulation.devices) await postDueRent(getOfficeClerk(simulation, device));
+}
+
+export async function postDueRent(clerk: Clerk): Promise<void> {
   await runCommand(clerk, postRecurringExpense, { id: TEMPLATE_ID });
 }
 
@@ -47,6 +53,7 @@ async function extendLease(simulation: Simulation, device: Device): Promise<bool
   const { shop, log } = simulation;
   const { lease } = shop;
   if (lease.nextRentDate <= lease.endDate || lease.nextRentDate <= shop.lockedThrough) return false;
+  await syncAndReview(simulation);
   lease.endDate = getNextMonthEnd(lease.nextRentDate);
   log.addLine(`  the lease now ends on ${lease.endDate}`);
   recordDueRent(simulation);

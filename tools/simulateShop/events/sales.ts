@@ -1,13 +1,11 @@
 import { compact, range, uniqBy } from 'es-toolkit';
 import { purchaseForm } from '../forms/purchaseForm';
-import { saleReturnForm } from '../forms/returnForms';
 import type { SaleEntry } from '../forms/saleCart';
 import { saleForm } from '../forms/saleForms';
 import { MAIN_WAREHOUSE, NO_LOT, PARTIES, STOREROOM, type Item, type Lot, type UnitId } from '../model/catalog';
 import { buildInvoiceEffects, getListPrice, isInvoiceValid, selectUnit, type InvoiceLine } from '../model/invoices';
 import type { LotQuantity } from '../model/RealShop';
-import type { StockMove } from '../model/transaction';
-import { completePaperwork, listPapers } from '../staff/paperwork';
+import { listPapers } from '../staff/paperwork';
 import type { Device, Simulation } from '../staff/simulation';
 import { submitPaper } from '../staff/submitPaper';
 import { pickDiscount, pickPayment } from './invoiceTerms';
@@ -93,19 +91,6 @@ export function pickSale(simulation: Simulation, device: Device, partyId: string
   return isInvoiceValid(shop, sale) ? sale : null;
 }
 
-/**
- * The app takes what a known lot lacks from the other lots, since an earlier unscanned sale is the usual cause. So the
- * staff enter today's return of a lot before they sell that lot again.
- */
-async function enterReturnedLots(simulation: Simulation, { date, lines }: SaleEntry): Promise<void> {
-  const isSoldLot = ({ lot }: StockMove): boolean => lot !== NO_LOT && lines.some((line) => line.lot === lot);
-  const returns = listPapers(simulation, saleReturnForm).filter(
-    ({ documentId, transaction }) =>
-      documentId === '' && transaction.date === date && transaction.stockMoves.some(isSoldLot),
-  );
-  await completePaperwork(simulation, returns);
-}
-
 /** Lets the customer choose how to pay for `order`, and sells it if the goods and the change are there. */
 export async function sellGoods(simulation: Simulation, device: Device, order: SaleEntry | null): Promise<boolean> {
   const { shop } = simulation;
@@ -117,7 +102,6 @@ export async function sellGoods(simulation: Simulation, device: Device, order: S
   const effects = buildInvoiceEffects(shop, sale);
   if (!isInvoiceValid(shop, sale) || !shop.hasStock(effects.stockMoves) || !shop.hasFunds(effects.moneyMoves))
     return false;
-  await enterReturnedLots(simulation, sale);
   await submitPaper(simulation, device, saleForm, sale, shop.recordTransaction(effects));
   return true;
 }

@@ -4,7 +4,7 @@ import { closeShift, getCashRegisterState, openShift, recordBlindCount } from '@
 import { DOLLAR } from '../model/catalog';
 import type { Effects, Transaction } from '../model/transaction';
 import { createClerk, createDocumentId, getOfficeClerk, runCommand, typeAmount } from '../staff/clerks';
-import { completeOutstandingPaperwork, enterTodaysSales } from '../staff/paperwork';
+import { enterTodaysSales, prepareCashCount, prepareFirstFloat } from '../staff/precautions';
 import type { Device, Simulation } from '../staff/simulation';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
 
@@ -34,9 +34,9 @@ function recordCashCount({ clock, cashCounts }: Device, { sequence }: Transactio
 
 async function startShift(simulation: Simulation, device: Device): Promise<boolean> {
   if (device.shift) return false;
-  // What a register's first float adds is opening equity, which the app takes as explained.
-  if ((await getCashRegisterState(device.session)).isFirstFloat) await completeOutstandingPaperwork(simulation);
+  await prepareFirstFloat(simulation, device);
   await enterTodaysSales(simulation);
+  await prepareCashCount(simulation, device);
   const cashier = simulation.random.pickElement(simulation.cashiers);
   const clerk = createClerk(simulation, device, cashier);
   const { balances } = await getCashRegisterState(clerk.session);
@@ -61,6 +61,7 @@ export async function endShift(simulation: Simulation, device: Device, user = de
     `${user.name} closes the shift`,
     pickShortage(simulation, device),
   );
+  await prepareCashCount(simulation, device);
   const counts = countDrawer(simulation, device);
   await runCommand(clerk, recordBlindCount, { shiftId, counts });
   await runCommand(clerk, closeShift, { id: createDocumentId(clerk), shiftId, counts });
@@ -78,6 +79,7 @@ async function reconcileCash(simulation: Simulation, device: Device): Promise<bo
     `${clerk.user.name} counts the cash`,
     pickShortage(simulation, device),
   );
+  await prepareCashCount(simulation, device);
   for (const { currency, counted } of countDrawer(simulation, device)) {
     const input = { id: createDocumentId(clerk), accountId: device.cashRegisterId, currency, counted };
     await runCommand(clerk, postCashReconciliation, input);

@@ -5,6 +5,7 @@ import type { Device, Simulation } from '../staff/simulation';
 export interface ShopEvent {
   /** The event's share of a day, relative to the others. */
   weight: number;
+  needsSeveralDevices?: true;
   /** Makes the event happen in the model, and starts its paperwork. Returns false if it is impossible now. */
   run: (simulation: Simulation, device: Device) => Promise<boolean>;
 }

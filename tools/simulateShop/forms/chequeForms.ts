@@ -22,6 +22,7 @@ function defineOutcomeForm(name: string, command: typeof clearCheque): Form<Cheq
     name,
     canBeLate: true,
     canBeRepeated: false,
+    isRecognizable: () => true,
     typos: {},
     post,
     correct: (clerk, _documentId, _posted, actual) => post(clerk, actual),

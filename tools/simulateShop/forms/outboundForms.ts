@@ -13,6 +13,7 @@ import type { Form } from '../staff/form';
 import type { Clerk } from '../staff/simulation';
 import { queryForm, submitForm } from './corrections';
 import { typeBatch } from './itemFields';
+import { receiveTransfer } from './transferReceipt';
 
 export interface OutboundEntry extends LotQuantity {
   itemId: string;
@@ -26,12 +27,13 @@ function typeLine(clerk: Clerk, entry: OutboundEntry): Promise<OutboundLine> {
   return queryForm(clerk, parseOutboundLine, { itemId, warehouseId, batches: [typeBatch(entry)] });
 }
 
-function postLines(clerk: Clerk, entry: OutboundEntry, lines: OutboundLine[]): Promise<PostedDocument> {
+async function postLines(clerk: Clerk, entry: OutboundEntry, lines: OutboundLine[]): Promise<PostedDocument> {
   const { warehouseId, targetWarehouseId } = entry;
   const input = { id: createDocumentId(clerk), warehouseId, lines };
-  return targetWarehouseId === null
-    ? submitForm(clerk, postWriteOff, { ...input, reason: 'damaged' })
-    : submitForm(clerk, postStockTransfer, { ...input, targetWarehouseId });
+  if (targetWarehouseId === null) return submitForm(clerk, postWriteOff, { ...input, reason: 'damaged' });
+  const transfer = await submitForm(clerk, postStockTransfer, { ...input, targetWarehouseId });
+  await receiveTransfer(clerk, transfer);
+  return transfer;
 }
 
 function defineOutboundForm(name: string, type: 'stockTransfer' | 'writeOff'): Form<OutboundEntry> {

@@ -61,10 +61,19 @@ async function editMistypedLot(clerk: Clerk, posted: Invoice, actual: Invoice): 
   return editLot(clerk, line.itemId, typedLine.lot, line.lot);
 }
 
+/** `itemId` replaces the item of every line. */
+export async function enterPurchase(clerk: Clerk, entry: Invoice, itemId?: string): Promise<PostedDocument> {
+  const { simulation, session } = clerk;
+  const draft = await openPurchase(session, { partyId: entry.partyId ?? undefined });
+  const lines = typeLines(simulation, entry).map((line) => ({ ...line, itemId: itemId ?? line.itemId }));
+  return postDraft(clerk, { ...draft, ...typeHeader(simulation, entry), lines }, entry);
+}
+
 export const purchaseForm: Form<Invoice> = {
   name: 'purchase',
   canBeLate: true,
   canBeRepeated: true,
+  isRecognizable: () => true,
   formatEntry: formatInvoice,
   getPartyId: ({ partyId }) => partyId,
   typos: {
@@ -72,11 +81,7 @@ export const purchaseForm: Form<Invoice> = {
     lot: defineLineTypo(({ lot }) => ({ lot: mistypeLotNumber(lot) })),
     expiry: defineLineTypo(({ lot }) => ({ lot: mistypeExpiry(lot) })),
   },
-  async post(clerk, entry) {
-    const { simulation, session } = clerk;
-    const draft = await openPurchase(session, { partyId: entry.partyId ?? undefined });
-    return postDraft(clerk, { ...draft, ...typeHeader(simulation, entry), lines: typeLines(simulation, entry) }, entry);
-  },
+  post: enterPurchase,
   async correct(clerk, documentId, posted, actual) {
     const { simulation, session } = clerk;
     const lotEdit = simulation.random.nextBoolean(0.5) && (await editMistypedLot(clerk, posted, actual));

@@ -17,7 +17,7 @@ import type { Clerk, Paper } from '../staff/simulation';
 import { editChangedFields, queryForm, submitForm } from './corrections';
 
 export interface ReturnEntry extends GoodsReturn {
-  invoice: Paper<Invoice>;
+  invoice: Pick<Paper<Invoice>, 'documentId' | 'entry'>;
 }
 
 type ReturnValues = Omit<ReturnInput, 'id'>;

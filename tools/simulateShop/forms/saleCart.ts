@@ -20,7 +20,7 @@ import { listCurrenciesOnDate } from '@retail/core/services/invoices';
 import { getItems, listItemBatches } from '@retail/core/services/items';
 import { getParty } from '@retail/core/services/parties';
 import { isEqual } from 'es-toolkit';
-import { formatLot, MAIN_WAREHOUSE, NO_LOT } from '../model/catalog';
+import { formatLot, NO_LOT } from '../model/catalog';
 import { getBaseThousandths, getListPrice, type Invoice, type InvoiceLine } from '../model/invoices';
 import { typeAmount, typeQuantity } from '../staff/clerks';
 import type { Clerk, Paper } from '../staff/simulation';
@@ -54,7 +54,7 @@ function getUnitId(item: Item, { unitId }: InvoiceLine): string {
 
 /**
  * With several lots on the shelf, the clerk chooses one unless the cart already shows it. With one lot, the clerk
- * ignores a missing lot in the cart, or a mistyped version of that one.
+ * accepts a line that has no lot at all, or a mistyped version of that one.
  */
 async function needsChosenLot(clerk: Clerk, entry: SaleEntry, line: InvoiceLine): Promise<boolean> {
   if (line.lot === NO_LOT) return false;
@@ -63,7 +63,7 @@ async function needsChosenLot(clerk: Clerk, entry: SaleEntry, line: InvoiceLine)
   const request = { quantityThousandths: getBaseThousandths(line) * shop.getItem(line.itemId).unitScale };
   const allocations = allocateItemLines(batches, [request], { saleDate: entry.date })[0]?.allocations ?? [];
   const otherLots = allocations.map(formatLot).filter((lot) => lot !== formatLot(line.lot));
-  if (!entry.singleLotItemIds.includes(line.itemId)) return otherLots.length > 0;
+  if (allocations.length > 1 || !entry.singleLotItemIds.includes(line.itemId)) return otherLots.length > 0;
   const ignoredLots = [NO_LOT, mistypeLotNumber(line.lot), mistypeExpiry(line.lot)].map(formatLot);
   return otherLots.some((lot) => !ignoredLots.includes(lot));
 }
@@ -79,7 +79,7 @@ async function editLine(
   if (!line || !cartLine) throw new Error(`The cart lacks a line: index=${index}`);
   const { simulation } = clerk;
   const keepsPrice = line.unitPrice === previous.unitPrice && line.unitId === previous.unitId;
-  const isLotMistyped = previous.lot !== line.lot && clerk.correctedId !== undefined;
+  const isCorrectedLot = clerk.correctedId !== undefined && (previous.lot !== NO_LOT || line.lot !== NO_LOT);
   const values = lineEditSchema.parse({
     quantity: typeQuantity(line.quantityThousandths),
     unitId: getUnitId(cartLine.item, line),
@@ -89,7 +89,7 @@ async function editLine(
     discount: isEqual(line.discount, previous.discount)
       ? (cartLine.discount ?? typeDiscount(simulation, null, entry.currency))
       : typeDiscount(simulation, line.discount, entry.currency),
-    chosenBatch: isLotMistyped || (await needsChosenLot(clerk, entry, line)) ? line.lot : cartLine.chosenBatch,
+    chosenBatch: isCorrectedLot || (await needsChosenLot(clerk, entry, line)) ? line.lot : cartLine.chosenBatch,
   });
   return editCartLine(cart, cartLine, values, settings);
 }
@@ -133,8 +133,7 @@ export async function fillCart(
     const party = entry.partyId === null ? null : (await getParty(session, entry.partyId)).party;
     cart = setCartCustomer(cart, party, settings);
   }
-  if (entry.warehouseId !== (previous?.warehouseId ?? MAIN_WAREHOUSE))
-    cart = { ...cart, warehouseId: entry.warehouseId };
+  if (entry.warehouseId !== previous?.warehouseId) cart = { ...cart, warehouseId: entry.warehouseId };
   cart = await fillLines(clerk, cart, { entry, previousLines: previous?.lines ?? [] }, settings);
   if (!isEqual(entry.discount, previous?.discount ?? null)) {
     const discount = typeDiscount(simulation, entry.discount, entry.currency);

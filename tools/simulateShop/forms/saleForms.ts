@@ -48,10 +48,14 @@ function createEmptyCart(clerk: Clerk): Cart {
   return createCart(createDocumentId(clerk), clerk.simulation.shop.settings.currency);
 }
 
-/** Converts the quote, if there is one. A second copy of the sale is typed from the start. */
+/** Converts the quote, if there is one. A second copy on the same device is typed from the start. */
 async function buildCart(clerk: Clerk, entry: SaleEntry): Promise<Cart> {
   const { quote } = entry;
-  if (!quote || clerk.paper?.documentId) return fillCart(clerk, createEmptyCart(clerk), null, entry);
+  const { paper, simulation, device } = clerk;
+  if (!quote || (paper?.documentId && paper.deviceCode === device.code)) {
+    const paysWholesale = entry.partyId !== null && simulation.shop.getParty(entry.partyId).paysWholesale;
+    return fillCart(clerk, createEmptyCart(clerk), null, { ...entry, isWholesale: entry.isWholesale || paysWholesale });
+  }
   // A quote has no lots, and its cart has today's date.
   const lines = quote.entry.lines.map((line) => ({ ...line, lot: NO_LOT }));
   const previous = { ...quote.entry, lines, date: clerk.simulation.shop.today };
@@ -82,6 +86,7 @@ export const saleForm: Form<SaleEntry> = {
   },
   canBeLate: true,
   canBeRepeated: true,
+  isRecognizable: ({ quote }) => quote !== undefined,
   formatEntry: (sale) => formatInvoice(sale) + (sale.quote ? `; from the quote ${sale.quote.label}` : ''),
   getPartyId: ({ partyId }) => partyId,
   typos: {

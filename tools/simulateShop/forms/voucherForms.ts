@@ -53,6 +53,7 @@ function defineVoucherForm(name: string, direction: 'in' | 'out'): Form<VoucherE
     name,
     canBeLate: true,
     canBeRepeated: true,
+    isRecognizable: ({ method }) => method === 'cheque',
     // A discount must not exceed the debt.
     isCheckedByApp: ({ discount }) => discount > 0,
     getPartyId: ({ partyId }) => partyId,

@@ -33,8 +33,10 @@ export function listOpenDebts(shop: RealShop, partyId: string, currency: string,
     for (const change of transaction.debtChanges) {
       if (change.partyId !== partyId || change.currency !== currency) continue;
       const { amount, dueDate = transaction.date, invoice, undoes } = change;
-      if (undoes) for (const part of settledPartsByPayment.get(undoes) ?? []) addDebt(debts, part);
-      else settledPartsByPayment.set(transaction, addDebt(debts, { transaction, dueDate, amount }, invoice));
+      const reopenedParts = (undoes && settledPartsByPayment.get(undoes)) ?? [];
+      for (const part of reopenedParts) addDebt(debts, part);
+      const newDebt = { transaction, dueDate, amount: amount - sumBy(reopenedParts, (part) => part.amount) };
+      settledPartsByPayment.set(transaction, addDebt(debts, newDebt, invoice));
     }
   }
   return debts.filter(({ amount }) => amount !== 0);

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { roundToMultiple, scaleAmount } from './arithmetic';
+import { DOLLAR } from './catalog';
 import { calculateInvoice, getBankId, getBaseThousandths, listPaidAmounts, type Invoice } from './invoices';
 import type { RealShop } from './RealShop';
 import type { Effects, StockMove, Transaction } from './transaction';
@@ -14,12 +15,21 @@ export interface GoodsReturn {
   refundMethod: 'cash' | 'bank' | 'credit';
 }
 
+/** What was paid, in the invoice's currency. Rounded cash in the shop's currency differs from a total in dollars. */
+function calculatePaidAmount(shop: RealShop, invoice: Invoice): number {
+  const { currency, date, payment } = invoice;
+  const payments = listPaidAmounts(shop, invoice);
+  if (currency !== DOLLAR) return sumBy(payments, (move) => shop.getValue(move.amount, move.currency, date));
+  const { total } = calculateInvoice(shop, invoice);
+  const rounding =
+    sumBy(payments, ({ amount }) => amount) - shop.convertAmount(total, currency, payment.currency, date);
+  return total + shop.convertAmount(rounding, payment.currency, currency, date);
+}
+
 /** A refund in cash is rounded, but never to more than was paid. */
 function calculateCashRefund(shop: RealShop, invoice: Invoice, exactAmount: number): number {
-  const paidAmount = sumBy(listPaidAmounts(shop, invoice), ({ amount, currency }) =>
-    shop.convertAmount(amount, currency, invoice.currency, invoice.date),
-  );
-  return Math.min(paidAmount, roundToMultiple(exactAmount, shop.getCashIncrement(invoice.currency)));
+  const roundedAmount = roundToMultiple(exactAmount, shop.getCashIncrement(invoice.currency));
+  return Math.min(calculatePaidAmount(shop, invoice), roundedAmount);
 }
 
 /** Undoes a share of one line, at the invoice's own prices and dollar rate. Freight is not refunded. */

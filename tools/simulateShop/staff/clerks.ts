@@ -14,6 +14,21 @@ export function createClerk(simulation: Simulation, device: Device, user: User):
   return { simulation, device, user, session: { ...device.session, userId: user.id } };
 }
 
+export function getDevice({ devices }: Simulation, deviceCode: string): Device {
+  const device = devices.find(({ code }) => code === deviceCode);
+  if (!device) throw new Error(`Unknown device: deviceCode=${deviceCode}`);
+  return device;
+}
+
+export function pickOtherDevice({ random, devices }: Simulation, device: Device): Device {
+  return random.pickElement(devices.filter((other) => other !== device));
+}
+
+/** The clerk's name for the log, and with several devices the device's code. */
+export function formatClerk({ simulation, device, user }: Clerk): string {
+  return simulation.devices.length > 1 ? `${user.name} at ${device.code}` : user.name;
+}
+
 /** The cashier whose shift is open on `device`, or else the owner. */
 export function getSalesClerk(simulation: Simulation, device: Device): Clerk {
   return createClerk(simulation, device, device.shift?.cashier ?? simulation.owner);
@@ -29,12 +44,14 @@ export async function runCommand<Input, Result>(
   command: Command<Input, Result>,
   input: Input,
 ): Promise<Result> {
-  const { simulation, device, session } = clerk;
+  const { simulation, session } = clerk;
   const approvals: Approval[] = [];
-  device.clock.advanceBy(COMMAND_DURATION_MS);
+  for (const { clock } of simulation.devices) clock.advanceBy(COMMAND_DURATION_MS);
   for (;;) {
     try {
-      return await command(session, input, approvals);
+      const result = await command(session, input, approvals);
+      simulation.hasUnsyncedChanges = simulation.devices.length > 1;
+      return result;
     } catch (error) {
       if (!(error instanceof ApprovalRequiredError || error instanceof ConfirmationRequiredError)) throw error;
       const { code, parameters } = error;

@@ -10,7 +10,9 @@ export interface Form<Entry> {
   canBeLate: boolean;
   /** False if the app refuses a second copy. */
   canBeRepeated: boolean;
-  /** True for an entry whose mistakes the app would refuse, so that the clerk notices them at once. */
+  /** True if the app can tell that two devices have entered the same paper. */
+  isRecognizable?: (entry: Entry) => boolean;
+  /** True for an entry whose mistakes the app would refuse, so that the clerk enters it at once and correctly. */
   isCheckedByApp?: (entry: Entry) => boolean;
   /** Each returns `entry` as it is mistyped, or null if the mistake does not apply. */
   typos: Record<string, (entry: Entry, simulation: Simulation) => Entry | null>;

@@ -1,18 +1,19 @@
-import { BusinessRuleError } from '@retail/core/domain';
+import { BusinessRuleError, type ErrorCode } from '@retail/core/domain';
+import { syncAndReview } from '../devices/review';
 import type { Form } from './form';
 import type { Paper, PaperStep, Simulation } from './simulation';
 
 /** A screen does not find scanned goods in the books. */
 export class UnknownGoodsError extends Error {}
 
+const MISSING_PAPERWORK_CODES: ErrorCode[] = ['batchQuantityExceeded', 'settlementDiscountTooLarge', 'recordNotFound'];
+
 function isMissingPaperwork(error: unknown): error is Error {
   if (error instanceof UnknownGoodsError) return true;
-  return (
-    error instanceof BusinessRuleError && ['batchQuantityExceeded', 'settlementDiscountTooLarge'].includes(error.code)
-  );
+  return error instanceof BusinessRuleError && MISSING_PAPERWORK_CODES.includes(error.code);
 }
 
-/** If the app refuses goods or a debt that it does not know, the staff catch up with their other paperwork, once. */
+/** If the app does not know some goods, a debt or a document, the staff catch up with their other paperwork, once. */
 async function runStep(simulation: Simulation, step: PaperStep): Promise<void> {
   try {
     await step.run();
@@ -34,30 +35,28 @@ export async function runDueSteps(
   while (paper.steps[0] && paper.steps[0].dueEventCount <= eventCount) {
     await runStep(simulation, paper.steps[0]);
     paper.steps.shift();
+    paper.syncCount = simulation.syncCount;
   }
   paper.isInProgress = false;
 }
 
-/** Enters, corrects and voids whatever remains of `papers`. */
+/** Enters, corrects and voids whatever remains of `papers`, and syncs the devices. */
 export async function completePaperwork(simulation: Simulation, papers = simulation.papers): Promise<void> {
   for (const paper of papers) await runDueSteps(simulation, paper, Infinity);
+  await syncAndReview(simulation);
 }
 
-/** Makes the books right. Corrections that change nothing can still follow. */
+/** Makes the books right on every device. Corrections that change nothing can still follow. */
 export function completeOutstandingPaperwork(simulation: Simulation): Promise<void> {
   const outstandingPapers = simulation.papers.filter(({ isOutstanding }) => isOutstanding);
   return completePaperwork(simulation, outstandingPapers);
 }
 
-/**
- * The app takes a sale or a sale return with today's date as entered on time, and asks nothing about the counts that
- * precede it. So the staff enter those of today before a count, unless the day ends with that count.
- */
-export async function enterTodaysSales(simulation: Simulation): Promise<void> {
+/** Makes the first entry of those papers of today that are late and satisfy `isUrgent`. It can still be mistyped. */
+export async function enterTodaysPapers(simulation: Simulation, isUrgent: (paper: Paper) => boolean): Promise<void> {
   for (const paper of simulation.papers) {
-    const { formName, documentId, transaction, steps } = paper;
-    if (['sale', 'sale return'].includes(formName) && documentId === '' && transaction.date === simulation.shop.today)
-      await runDueSteps(simulation, paper, steps[0]?.dueEventCount);
+    if (paper.documentId === '' && paper.transaction.date === simulation.shop.today && isUrgent(paper))
+      await runDueSteps(simulation, paper, paper.steps[0]?.dueEventCount);
   }
 }
 

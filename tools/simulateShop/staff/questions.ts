@@ -2,7 +2,12 @@ import type { ErrorCode } from '@retail/core/domain';
 import type { Clerk } from './simulation';
 
 function isPaperworkOutstanding({ simulation }: Clerk): boolean {
-  return simulation.papers.some(({ isOutstanding }) => isOutstanding);
+  const { papers, conflicts, hasUnsyncedChanges } = simulation;
+  return hasUnsyncedChanges || conflicts.length > 0 || papers.some(({ isOutstanding }) => isOutstanding);
+}
+
+function hasSeveralDevices({ simulation }: Clerk): boolean {
+  return simulation.devices.length > 1;
 }
 
 function isCashier({ simulation, user }: Clerk): boolean {
@@ -20,6 +25,8 @@ const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = 
   debtInOtherCurrency: () => true,
   enteredCostWrong: () => true,
   cashCountedSince: () => true,
+  partyNameRepeated: hasSeveralDevices,
+  itemNameRepeated: hasSeveralDevices,
   countMayIncludeGoods: () => true,
   backdating: isCashier,
   priceOverridden: isCashier,
@@ -29,7 +36,7 @@ const QUESTION_REASONS: Partial<Record<ErrorCode, (clerk: Clerk) => boolean>> = 
   cardSaleRefundedInCash: () => true,
   countingOtherShift: isInOthersShift,
   closingOtherShift: isInOthersShift,
-  // The real shop never runs short, so only paperwork that is missing or wrong explains these.
+  // The real shop never runs short, so only paperwork that is missing, wrong or unsynced explains these.
   insufficientStock: isPaperworkOutstanding,
   expiredStock: isPaperworkOutstanding,
   returnExceedsStock: isPaperworkOutstanding,

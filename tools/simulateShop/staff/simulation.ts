@@ -1,6 +1,8 @@
 import type { MoneyAnswer } from '@retail/core/domain';
+import type { ReviewEntry } from '@retail/core/services/review';
 import type { Session } from '@retail/core/services/framework';
 import type { createFakeClock } from '@retail/core/test/fakeClock';
+import type { TestHost } from '@retail/core/test/syncFixtures';
 import type { Random } from '../../seed/random';
 import type { EventLog } from '../EventLog';
 import type { RealShop } from '../model/RealShop';
@@ -11,6 +13,9 @@ export interface Device {
   /** The owner's. */
   session: Session;
   clock: ReturnType<typeof createFakeClock>;
+  /** Set on the device that hosts sync. */
+  host?: TestHost;
+  backupPath?: string;
   /** The model's name for this device's cash register. */
   drawerId: string;
   cashRegisterId: string;
@@ -31,7 +36,7 @@ export interface Clerk {
   user: User;
   session: Session;
   /** The paper that the clerk is working on. Questions about "this document" are answered from it. */
-  paper?: Paper;
+  paper?: PaperOrigin;
   /** The document that the clerk is correcting. */
   correctedId?: string;
   /** By default a correction only repairs the record, and no money moves. */
@@ -56,9 +61,13 @@ export interface Paper<Entry = unknown> {
   /** True while the books differ from `entry`. */
   isOutstanding: boolean;
   isInProgress: boolean;
+  /** The `syncCount` at its last step. */
+  syncCount: number;
   /** The real party, and any that was typed by mistake. */
   partyIds: string[];
 }
+
+export type PaperOrigin = Pick<Paper, 'transaction' | 'deviceCode'> & Partial<Pick<Paper, 'documentId'>>;
 
 export interface PaperStep {
   /** The `eventCount` at which the staff get to it. */
@@ -66,12 +75,30 @@ export interface PaperStep {
   run: () => Promise<void>;
 }
 
+/** Work of two offline devices that leaves the books wrong until the owner repairs it from "Needs review". */
+export interface Conflict {
+  /** Answers the questions of the repair. */
+  paper?: PaperOrigin;
+  /** What the owner does about `entry`. Null if `entry` is about something else. */
+  findRepair: (entry: ReviewEntry) => ((clerk: Clerk) => Promise<unknown>) | null;
+  /** Runs after the review, whether or not the list named the conflict. */
+  onReviewed?: (clerk: Clerk) => Promise<void> | void;
+}
+
 /** The state of one run. */
 export interface Simulation {
   random: Random;
   log: EventLog;
   shop: RealShop;
-  devices: Device[];
+  /** The first one hosts sync. */
+  devices: [Device, ...Device[]];
+  /** True if a device has written anything since all devices were last equal. */
+  hasUnsyncedChanges: boolean;
+  /** Every device knows the entered transactions with a lower `sequence`. */
+  syncedSequence: number;
+  /** How often all devices have been equal. */
+  syncCount: number;
+  conflicts: Conflict[];
   owner: User;
   manager: User;
   cashiers: User[];
