@@ -61,7 +61,7 @@ export const review = {
   conflictingCopy: {
     title: 'سُجّل مختلفاً على جهازين',
     chequeTitle: 'شيك له نتيجتان',
-    message: 'المحسوب هو {{counted}}. لم يُحتسب {{dropped}} الذي سجّله {{userName}} على جهاز آخر.',
+    message: 'المحسوب هو {{counted}}. لم يُحتسب {{dropped}} المسجَّل على جهاز آخر ({{userName}}).',
     action: 'اعتمد {{number, ltr}} بدله',
     hint: 'إن كان المحسوب الآن هو الصحيح فاختر «التفاصيل» ثم «راجعته».',
   },
@@ -73,7 +73,7 @@ export const review = {
   },
   droppedPayment: {
     title: 'دفعة لم تُحتسب',
-    message: '{{payment}} سجّله {{userName}} ولم يدخل الدفاتر، لأن جهازاً آخر سبقه بعمل مماثل.',
+    message: 'سُجّل {{payment}} ({{userName}}) ولم يدخل الدفاتر، لأن جهازاً آخر سبقه بعمل مماثل.',
     action: 'احتسب الدفعة',
     hint: 'احتسبها إن كان المبلغ دُفع فعلاً. وإن كانت الدفعة نفسها سُجّلت مرتين فاختر «التفاصيل» ثم «راجعته».',
   },
@@ -86,24 +86,24 @@ export const review = {
   },
   excessReturn: {
     title: 'فاتورة أُرجعت مرتين',
-    message: 'أُرجع من {{number, ltr}} أكثر مما فيها. آخر مرتجع هو {{lastReturn}} وسجّله {{userName}}.',
+    message: 'أُرجع من {{number, ltr}} أكثر مما فيها. آخر مرتجع هو {{lastReturn}} ({{userName}}).',
     action: 'ألغِ آخر مرتجع',
     hint: 'إن رجع بعض بضاعته فعلاً فسجّل له مرتجعاً جديداً بعد الإلغاء.',
   },
   outdatedCashCount: {
-    title: 'صندوق عُدّ قبل وصول تغيير',
+    title: 'صندوق جُرد قبل وصول تغيير',
     belowMessage:
-      'عدّ {{userName}} «{{accountName}}» في {{date}}، وغيّر جهاز آخر نقداً سبق العدّ. النقد في الدفاتر ناقص {{amount}}.',
+      'جُرد «{{accountName}}» في {{date}} ({{userName}})، وغيّر جهاز آخر نقداً سبق الجرد. النقد في الدفاتر ناقص {{amount}}.',
     aboveMessage:
-      'عدّ {{userName}} «{{accountName}}» في {{date}}، وغيّر جهاز آخر نقداً سبق العدّ. النقد في الدفاتر زائد {{amount}}.',
-    action: 'اعتمد المعدود',
-    hint: 'تعود الدفاتر إلى المبلغ المعدود، ويتغيّر عجز العدّ أو زيادته بدلاً منها. إن لم يصل المبلغ إلى الصندوق إلا بعد العدّ فاختر «التفاصيل» ثم «راجعته».',
+      'جُرد «{{accountName}}» في {{date}} ({{userName}})، وغيّر جهاز آخر نقداً سبق الجرد. النقد في الدفاتر زائد {{amount}}.',
+    action: 'اعتمد الجرد',
+    hint: 'تعود الدفاتر إلى المبلغ المعدود، ويتغيّر عجز الجرد أو زيادته بدلاً منها. إن لم يصل المبلغ إلى الصندوق إلا بعد الجرد فاختر «التفاصيل» ثم «راجعته».',
   },
   outdatedSource: {
-    voidedMessage: 'ألغى {{voidUserName}} {{source}}، وعلى جهاز آخر سجّل {{userName}} {{dependents}}.',
+    voidedMessage: 'أُلغي {{source}} ({{voidUserName}})، وعلى جهاز آخر سُجّل عليه {{dependents}} ({{userName}}).',
     correctedMessage:
-      'صحّح {{voidUserName}} {{source}}، وعلى جهاز آخر سجّل {{userName}} {{dependents}} على ما قبل التصحيح.',
-    droppedMessage: 'لم يُحتسب {{source}}، وقد بنى عليه {{userName}} {{dependents}}.',
+      'صُحّح {{source}} ({{voidUserName}})، وعلى جهاز آخر سُجّل عليه قبل التصحيح {{dependents}} ({{userName}}).',
+    droppedMessage: 'لم يُحتسب {{source}}، وقد سُجّل عليه {{dependents}} ({{userName}}).',
     return: {
       voided: {
         title: 'فاتورة أُلغيت وأُرجعت معاً',
@@ -138,23 +138,24 @@ export const review = {
     hint: 'إن كان المحسوب الآن هو الصحيح فاختر «التفاصيل» ثم «راجعته».',
   },
   repeatedEntry: {
+    titledMessage: '«{{title}}»: {{message}}',
     one: {
       title: 'سُجّل على جهازين',
-      message: 'سجّل {{originalUserName}} {{original}}، وعلى جهاز آخر سجّل {{userName}} {{repeat}}، وكلاهما محسوب.',
+      message: 'سُجّل {{original}} ({{originalUserName}})، وعلى جهاز آخر {{repeat}} ({{userName}})، وكلاهما محسوب.',
       action: 'ألغِ الأحدث',
       hint: 'إن كانا اثنين فعلاً فاختر «التفاصيل» ثم «راجعته».',
     },
     quote: {
       title: 'عرض سعر بِيع مرتين',
       message:
-        'حوّله {{originalUserName}} إلى {{original}}، وعلى جهاز آخر حوّله {{userName}} إلى {{repeat}}، وكلاهما محسوب.',
+        'حُوّل إلى {{original}} ({{originalUserName}})، وعلى جهاز آخر إلى {{repeat}} ({{userName}})، وكلاهما محسوب.',
       action: 'ألغِ البيع الأحدث',
       hint: 'إن دفع الزبون مرتين فافتح البيع الأحدث من «التفاصيل» وألغِه هناك لتسجّل ردّ المبلغ.',
     },
     many: {
       title: 'أرصدة افتتاحية سُجّلت مرتين',
       message:
-        'أعاد {{userName}} تسجيل ما سجّله جهاز آخر، كما يحدث عند استيراد ملف واحد على الجهازين. عدد المستندات المكررة {{total}}، منها {{repeat}}.',
+        'سُجّل على جهاز {{userName}} ما سبق تسجيله على جهاز آخر، كما يحدث عند استيراد ملف واحد على الجهازين. عدد المستندات المكررة {{total}}، منها {{repeat}}.',
       action: 'ألغِ المكرر',
       hint: 'يبقى ما سُجّل أولاً، ويبقى ما انفرد به الجهاز الثاني.',
     },

@@ -143,6 +143,7 @@ export const review = {
     hint: 'If what counts now is right, choose “Details”, then “I have reviewed it”.',
   },
   repeatedEntry: {
+    titledMessage: 'For {{title}}, two documents exist. {{message}}',
     one: {
       title: 'Entered on two devices',
       message:

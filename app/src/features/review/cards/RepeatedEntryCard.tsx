@@ -24,7 +24,7 @@ export function RepeatedEntryCard({ entry }: EntryCardProps<'repeatedEntry'>): R
       entry={entry}
       icon="content-copy"
       title={t(`${section}.title`)}
-      message={repeat.title && section !== 'many' ? `${repeat.title}: ${message}` : message}
+      message={repeat.title && section !== 'many' ? t('titledMessage', { title: repeat.title, message }) : message}
       links={[original, repeat].map(buildLink)}
     >
       <RepairButton entry={entry} label={t(`${section}.action`)} hint={t(`${section}.hint`)} />

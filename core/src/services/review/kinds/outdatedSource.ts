@@ -29,7 +29,7 @@ interface OutdatedSource extends KeyedEntry {
 }
 
 /** These stay right without the document to which they refer: a sale without its quote, a payment without the last. */
-const INDEPENDENT_TYPES: DocumentType[] = ['void', 'sale', 'vatSettlement', 'shiftOpen'];
+const INDEPENDENT_TYPES: DocumentType[] = ['void', 'sale', 'vatSettlement'];
 
 const CHEQUE_COMMANDS = { chequeDeposit: depositCheque, chequeClearance: clearCheque, chequeBounce: bounceCheque };
 

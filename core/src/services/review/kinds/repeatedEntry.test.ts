@@ -144,6 +144,14 @@ describe('opening balances that two devices enter', () => {
     expect(await listReviewEntries(shop.host)).toMatchObject([{ original: { total: 500 }, repeat: { total: 550 } }]);
   });
 
+  it('pair up by amount', async () => {
+    const shop = await createShopWithParty();
+
+    await workOffline(shop, shop.addDebts('500'), shop.addDebts('550', '500'));
+
+    expect(await listReviewEntries(shop.host)).toMatchObject([{ repeat: { total: 500 } }]);
+  });
+
   it('are not listed if one device entered them all', async () => {
     const shop = await createShopWithParty();
 

@@ -43,7 +43,9 @@ function listRepeatsOfEvent(rows: readonly EventRow[]): Repeat[] {
     const candidates = originals.filter(
       (other) => canBeSameEvent(row, other) && !pairedRows.some(({ original }) => original === other),
     );
-    const original = candidates.find(({ total }) => total === row.total) ?? candidates[0];
+    const deviceTotals = rows.filter((other) => other.originDeviceId === row.originDeviceId).map(({ total }) => total);
+    const original =
+      candidates.find(({ total }) => total === row.total) ?? candidates.find(({ total }) => !deviceTotals.includes(total));
     if (original) repeats.push({ row, original });
     else originals.push(row);
   }
