@@ -18,6 +18,7 @@ import { OutdatedCashCountCard } from './cards/OutdatedCashCountCard';
 import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
 import { OverruledCorrectionCard } from './cards/OverruledCorrectionCard';
 import { RepeatedEntryCard } from './cards/RepeatedEntryCard';
+import { RepeatedReconciliationCard } from './cards/RepeatedReconciliationCard';
 import type { EntryCardProps } from './ReviewCard';
 
 const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } = {
@@ -39,6 +40,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   outdatedSource: OutdatedSourceCard,
   overruledCorrection: OverruledCorrectionCard,
   repeatedEntry: RepeatedEntryCard,
+  repeatedReconciliation: RepeatedReconciliationCard,
 };
 
 export function EntryCard({ entry }: { entry: ReviewEntry }): ReactElement {

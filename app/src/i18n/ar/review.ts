@@ -137,6 +137,13 @@ export const review = {
     voidAction: 'اعتمد الإلغاء',
     hint: 'إن كان المحسوب الآن هو الصحيح فاختر «التفاصيل» ثم «راجعته».',
   },
+  repeatedReconciliation: {
+    title: 'حساب بنكي طوبق على جهازين',
+    message: 'المحسوب هو {{counted}}. لم يُحتسب {{dropped}}، ورصيد كشفه مختلف.',
+    adjustmentMessage: 'المحسوب هو {{counted}}. لم يُحتسب {{dropped}}، لكن الفرق المسجَّل معه ما زال في الدفاتر.',
+    action: 'أبقِ الأسبق',
+    hint: 'إن كان الكشف الآخر هو الصحيح أو الأحدث فطابِق الحساب من جديد بعد ذلك.',
+  },
   repeatedEntry: {
     titledMessage: '«{{title}}»: {{message}}',
     one: {

@@ -142,6 +142,14 @@ export const review = {
     voidAction: 'Use the void',
     hint: 'If what counts now is right, choose “Details”, then “I have reviewed it”.',
   },
+  repeatedReconciliation: {
+    title: 'A bank account reconciled on two devices',
+    message: '{{counted}} counts. {{dropped}} has another statement balance, and does not.',
+    adjustmentMessage:
+      '{{counted}} counts and {{dropped}} does not, but the difference that it posted is still in the books.',
+    action: 'Keep the earlier one',
+    hint: 'If the later one had the right or a newer statement, reconcile the account again afterwards.',
+  },
   repeatedEntry: {
     titledMessage: 'For {{title}}, two documents exist. {{message}}',
     one: {

@@ -17,7 +17,7 @@ export {
   restoreBankAccount,
 } from './bankAccounts';
 export { postExchangeAdjustments, writeOffExchangeResidues } from './exchangeResidues';
-export { postBankReconciliation } from './postBankReconciliation';
+export { ADJUSTMENT_KEY_PREFIX, postBankReconciliation } from './postBankReconciliation';
 export { postMoneyTransfer, type MoneyTransferInput } from './postMoneyTransfer';
 export {
   copyReconciliationToDraft,

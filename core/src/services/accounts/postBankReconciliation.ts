@@ -34,6 +34,8 @@ import { resolveMoneyAccount } from '../money';
 import { draftKeySchema, getDraftId, listSelectedEntries, type SelectedEntry } from './reconciliationDraft';
 import { getReconciliationKeyPrefix, loadReconciliationStart } from './reconciliationQueries';
 
+export const ADJUSTMENT_KEY_PREFIX = 'adjustment:';
+
 const reconciliationInputSchema = draftKeySchema.extend({
   id: idSchema,
   statementDate: dateField,
@@ -53,7 +55,7 @@ async function buildAdjustmentKey({ db }: CommandContext, reconciliationKey: str
     .select('id')
     .where('deduplicationKey', '=', reconciliationKey)
     .execute();
-  return `adjustment:${reconciliationKey}:${earlierReconciliations.length}`;
+  return `${ADJUSTMENT_KEY_PREFIX}${reconciliationKey}:${earlierReconciliations.length}`;
 }
 
 /** The adjustment of the reconciliation that is being corrected, which the correction has voided. */

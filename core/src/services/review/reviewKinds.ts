@@ -16,6 +16,7 @@ import { outdatedCashCount } from './kinds/outdatedCashCount';
 import { outdatedSource } from './kinds/outdatedSource';
 import { overruledCorrection } from './kinds/overruledCorrection';
 import { repeatedEntry } from './kinds/repeatedEntry';
+import { repeatedReconciliation } from './kinds/repeatedReconciliation';
 import type { KeyedEntry, ReviewKind } from './reviewKind';
 
 /** In the order of the list, which puts a cause before what it can cause. */
@@ -24,6 +25,7 @@ const REVIEW_KINDS = {
   misdatedDocuments,
   overruledCorrection,
   conflictingCopy,
+  repeatedReconciliation,
   outdatedSource,
   excessReturn,
   repeatedEntry,

@@ -45,7 +45,8 @@ function listRepeatsOfEvent(rows: readonly EventRow[]): Repeat[] {
     );
     const deviceTotals = rows.filter((other) => other.originDeviceId === row.originDeviceId).map(({ total }) => total);
     const original =
-      candidates.find(({ total }) => total === row.total) ?? candidates.find(({ total }) => !deviceTotals.includes(total));
+      candidates.find(({ total }) => total === row.total) ??
+      candidates.find(({ total }) => !deviceTotals.includes(total));
     if (original) repeats.push({ row, original });
     else originals.push(row);
   }
