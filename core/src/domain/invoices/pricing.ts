@@ -26,6 +26,16 @@ export function convertPrice(price: string, source: Currency, target: Currency):
   return toMajorUnits(convertAmount(new Big(price).times(10 ** source.decimals), source, target), target);
 }
 
+/** The units of an item whose `priceCurrency` changes from `source` to `target`, with prices of the same value. */
+export function convertUnitPrices({ units }: Item, source: Currency, target: Currency): Item['units'] {
+  const convertUnit = (unit: ItemUnit): ItemUnit => ({
+    ...unit,
+    retailPrice: unit.retailPrice && convertPrice(unit.retailPrice, source, target),
+    wholesalePrice: unit.wholesalePrice && convertPrice(unit.wholesalePrice, source, target),
+  });
+  return units.map(convertUnit) as Item['units'];
+}
+
 export interface SellingPriceContext {
   priceTier: PriceTier;
   currency: Currency;

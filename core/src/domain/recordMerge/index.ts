@@ -1,3 +1,5 @@
+export { listHiddenEdits } from './hiddenEdits';
+export { getPriceCurrencyField } from './itemFields';
 export {
   applyRecordEdit,
   copyFields,

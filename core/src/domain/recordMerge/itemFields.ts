@@ -15,7 +15,8 @@ const MINIMUM_STOCK_FIELD = 'item:minimumStock';
 const UNIT_PREFIX = 'unit:';
 const BARCODE_PREFIX = 'barcode:';
 
-const UNIT_PROPERTIES = ['name', 'factor', 'retailPrice', 'wholesalePrice'] as const;
+const PRICE_PROPERTIES = ['retailPrice', 'wholesalePrice'] as const;
+const UNIT_PROPERTIES = ['name', 'factor', ...PRICE_PROPERTIES] as const;
 
 export type BaseUnitValue = Pick<Item, 'unitScale' | 'unitConversionHlc'> & { id: string };
 
@@ -24,7 +25,7 @@ interface ScaledValue<Value> {
   unitScale: number;
 }
 
-interface PriceValue {
+export interface PriceValue {
   price: string | null;
   currency: string;
 }
@@ -43,6 +44,28 @@ function getUnitField(unitId: string, property: (typeof UNIT_PROPERTIES)[number]
   return `${property}:${unitId}`;
 }
 
+/** Has a value while the item has the unit. */
+export function getUnitPresenceField(unitId: string): string {
+  return UNIT_PREFIX + unitId;
+}
+
+/** The field that also holds the item's `priceCurrency`. */
+export function getPriceCurrencyField({ units }: Item): string {
+  return getUnitField(units[0].id, 'retailPrice');
+}
+
+export function isPriceField(field: string): boolean {
+  return PRICE_PROPERTIES.some((property) => field.startsWith(getUnitField('', property)));
+}
+
+/** The unit whose property or barcode `field` holds. Undefined for any other field, and for one without a value. */
+export function findFieldUnitId(field: string, value: unknown): string | undefined {
+  if (value === undefined) return undefined;
+  if (field.startsWith(BARCODE_PREFIX)) return (value as BarcodeValue).unitId;
+  const prefix = UNIT_PROPERTIES.map((property) => getUnitField('', property)).find((text) => field.startsWith(text));
+  return prefix && field.slice(prefix.length);
+}
+
 /** Removing a unit leaves these fields as they are, so that it is one edit. */
 export function listRemovedUnitFields(previous: Item, edited: Item): string[] {
   return previous.units
@@ -54,7 +77,7 @@ function splitUnit(unit: ItemUnit, { units, unitScale = 1, priceCurrency: curren
   // The base unit's retail price is also where `priceCurrency` is kept.
   const hasRetailPrice = unit.retailPrice !== null || unit === units[0];
   return {
-    [UNIT_PREFIX + unit.id]: true,
+    [getUnitPresenceField(unit.id)]: true,
     [getUnitField(unit.id, 'name')]: unit.name,
     [getUnitField(unit.id, 'factor')]: { value: unit.factor, unitScale },
     ...(hasRetailPrice && { [getUnitField(unit.id, 'retailPrice')]: { price: unit.retailPrice, currency } }),
@@ -145,21 +168,27 @@ function getPriceCurrency(values: FieldValues, baseUnitId: string): string {
   return price.currency;
 }
 
+/** The units with only the prices that were entered in `priceCurrency`. */
+export function joinItemInCurrency(values: FieldValues, priceCurrency: string): Pick<Item, 'units' | 'priceCurrency'> {
+  return {
+    units: joinUnits(values, values[BASE_UNIT_FIELD] as BaseUnitValue, priceCurrency) as Item['units'],
+    priceCurrency,
+  };
+}
+
 /** Reverses `splitItem`. The result is a valid item for any mixture of two devices' values. */
 export function joinItem(values: FieldValues): FieldValues {
   const baseUnit = values[BASE_UNIT_FIELD] as BaseUnitValue;
   const { unitScale, unitConversionHlc } = baseUnit;
   const cost = values[COST_FIELD] as ScaledValue<string> | undefined;
   const minimum = values[MINIMUM_STOCK_FIELD] as ScaledValue<number> | undefined;
-  const priceCurrency = getPriceCurrency(values, baseUnit.id);
   const convertCost = ({ value, unitScale: sourceScale }: ScaledValue<string>): string =>
     sourceScale === (unitScale ?? 1) ? value : rescaleUnitCost(value, sourceScale, unitScale);
   return {
     ...selectPlainValues(values),
-    units: joinUnits(values, baseUnit, priceCurrency),
+    ...joinItemInCurrency(values, getPriceCurrency(values, baseUnit.id)),
     unitScale,
     unitConversionHlc,
-    priceCurrency,
     cost: cost ? convertCost(cost) : null,
     minimumStockThousandths: minimum ? rescaleQuantity(minimum.value, minimum.unitScale, unitScale) : 0,
   };

@@ -8,15 +8,8 @@ import { defineCommand, getMasterRecord, saveMasterRecord } from '../framework';
 export async function hasItemHistory(db: Db, itemId: string): Promise<boolean> {
   const balance = await db.selectFrom('item_balances').select('itemId').where('itemId', '=', itemId).executeTakeFirst();
   if (balance) return true;
-  const dailySale = await db
-    .selectFrom('daily_item_sales')
-    .select('itemId')
-    // The primary key starts with `businessDate`, so listing the dates turns a table scan into one lookup per day.
-    .where('businessDate', 'in', db.selectFrom('daily_document_totals').select('businessDate'))
-    .where('itemId', '=', itemId)
-    .limit(sql.lit(1))
-    .executeTakeFirst();
-  return dailySale !== undefined;
+  const sales = db.selectFrom('unstocked_sales').select('itemId').where('itemId', '=', itemId);
+  return (await sales.limit(sql.lit(1)).executeTakeFirst()) !== undefined;
 }
 
 export const deleteItem = defineCommand({

@@ -1,12 +1,11 @@
 import { normalizeSearchText } from '@retail/common/text';
 import { isEqual, pick, pickBy, sumBy } from 'es-toolkit';
 import {
-  convertPrice,
+  convertUnitPrices,
   getBarcodeKey,
   hasPermission,
   parseQuantity,
   sumQuantities,
-  type Currency,
   type Item,
   type ItemUnit,
   type User,
@@ -75,18 +74,6 @@ const FIELD_BY_UNIT_KEY: Record<Exclude<keyof ItemUnit, 'id' | 'name'>, Field> =
 
 export function listBarcodeKeys({ units }: Pick<Item, 'units'>): string[] {
   return units.flatMap(({ barcodes }) => barcodes.map(getBarcodeKey));
-}
-
-/**
- * Converts the stored prices when the file changes `priceCurrency`, so that a price it leaves blank keeps its value.
- */
-function convertUnitPrices({ units }: Item, source: Currency, target: Currency): Item['units'] {
-  const convertUnit = (unit: ItemUnit): ItemUnit => ({
-    ...unit,
-    retailPrice: unit.retailPrice && convertPrice(unit.retailPrice, source, target),
-    wholesalePrice: unit.wholesalePrice && convertPrice(unit.wholesalePrice, source, target),
-  });
-  return units.map(convertUnit) as Item['units'];
 }
 
 /** An existing item's `cost` changes only if the user has `costs.view` and the item has no average cost yet. */

@@ -99,6 +99,64 @@ it("names the unit of a conflicting price, and not the item's other changes", as
   ]);
 });
 
+describe.each([
+  ['host', () => [host, client]],
+  ['client', () => [client, host]],
+])('an edit that a change on the %s hides', (_side, getSessions) => {
+  const carton = { id: 'carton', name: 'carton', factor: '12', retailPrice: null, wholesalePrice: null, barcodes: [] };
+  const pricedCarton = { ...carton, retailPrice: '15000', barcodes: ['222'] };
+  let changer, editor, piece;
+
+  beforeEach(() => {
+    [changer, editor] = getSessions();
+    [piece] = item.units;
+  });
+
+  async function restoreFirstConflict() {
+    await resolveSyncConflict(host, { conflictId: (await readConflicts())[0].id, keep: 'loser' });
+    await syncDevices(client);
+    return readRecord(client, item);
+  }
+
+  describe('of a removed unit', () => {
+    beforeEach(async () => {
+      await editRecord(host, item, { units: [piece, carton] });
+      await syncDevices(client);
+      await editRecord(editor, item, { units: [piece, pricedCarton] });
+    });
+
+    it('is one conflict, which restores the unit as it was edited', async () => {
+      await editRecord(changer, item, { units: [piece] });
+      await syncDevices(client);
+
+      expect(await readConflicts()).toHaveLength(1);
+      expect((await restoreFirstConflict()).units).toEqual([piece, pricedCarton]);
+      expect(await readConflicts()).toEqual([]);
+    });
+
+    it('is no conflict if it had arrived before the removal', async () => {
+      await syncDevices(client);
+      await editRecord(changer, item, { units: [piece] });
+      await syncDevices(client);
+
+      expect(await readConflicts()).toEqual([]);
+    });
+  });
+
+  it('of a price in the former currency is restored at the current rate', async () => {
+    await addCurrency(host);
+    await syncDevices(client);
+    await editRecord(changer, item, { priceCurrency: 'USD', units: [{ ...piece, retailPrice: '0.75' }] });
+    await editRecord(editor, item, { units: [piece, pricedCarton] });
+    await syncDevices(client);
+
+    expect((await readConflicts()).map(({ differences }) => differences)).toEqual([
+      [{ field: 'retailPrice', unitName: 'carton', current: '', loser: '10.00' }],
+    ]);
+    expect((await restoreFirstConflict()).units).toMatchObject([{ retailPrice: '0.75' }, { retailPrice: '10' }]);
+  });
+});
+
 it("keeps the host's edit when a client of schema version 2 replaces the whole record", async () => {
   await editRecord(host, item, { name: 'Tea' });
   const replica = new Replica(host, 'master_data', 'host');

@@ -4,10 +4,12 @@ import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db } from '../../database';
 import {
   BusinessRuleError,
+  convertUnitPrices,
   getPinCredentialId,
   idSchema,
   masterRecordSchema,
   SCHEMA_VERSION,
+  type Item,
   type MasterKind,
   type MasterRecord,
   type MasterRecordOf,
@@ -17,7 +19,9 @@ import {
   copyFields,
   DECIMALS_FIELD,
   getFieldWrite,
+  getPriceCurrencyField,
   listChangedFields,
+  listHiddenEdits,
   listLostEdits,
   type LostEdit,
 } from '../../domain/recordMerge';
@@ -29,6 +33,7 @@ import {
   findMasterRecord,
   getMasterRecord,
   listMasterRecords,
+  loadMasterRecords,
   PAGE_LIMIT,
   saveMasterRecord,
   type Page,
@@ -111,12 +116,14 @@ function haveEqualDecimals({ winner, loser }: ConflictVersions): boolean {
   return winner.kind === 'currency' && loser.kind === 'currency' && winner.decimals === loser.decimals;
 }
 
-/** Logs each field of `loser` that the merged `winner` took from a concurrent edit. */
+/** Logs each field of `loser` that the merged `winner` took from a concurrent edit, and each edit that it hides. */
 export async function logConflicts(context: WriteContext, { winner, loser }: ConflictVersions): Promise<void> {
   if (isAutomaticRecord(loser) || winner.kind !== loser.kind) return;
   for (const edit of listLostEdits(loser, winner)) {
     if (edit.field !== DECIMALS_FIELD || !haveEqualDecimals({ winner, loser })) await logLostEdit(context, loser, edit);
   }
+  if (loser.kind !== 'item' || winner.kind !== 'item') return;
+  for (const { version, ...edit } of listHiddenEdits(loser, winner)) await logLostEdit(context, version, edit);
 }
 
 /**
@@ -150,11 +157,21 @@ interface LoadedConflict {
   fields: string[];
 }
 
+/** An item shows only the prices in its currency, so one that was entered in another is restored at today's rate. */
+async function convertItemPrices(db: Db, item: Item, priceCurrency: string): Promise<Item> {
+  const getCurrency = await loadMasterRecords(db, 'currency', [item.priceCurrency, priceCurrency]);
+  const units = convertUnitPrices(item, getCurrency(item.priceCurrency), getCurrency(priceCurrency));
+  return { ...item, units, priceCurrency };
+}
+
 async function loadConflict(db: Db, { value }: MasterRecordOf<'featureSetting'>): Promise<LoadedConflict> {
   const entry = entrySchema.parse(value);
   const { loser } = entry;
   const fields = 'field' in entry ? [entry.field] : listChangedFields(entry.winner, loser);
-  return { loser, current: await getMasterRecord(db, loser.kind, loser.id), fields };
+  const current = await getMasterRecord(db, loser.kind, loser.id);
+  if (loser.kind !== 'item' || current.kind !== 'item' || fields.includes(getPriceCurrencyField(current)))
+    return { loser, current, fields };
+  return { loser: await convertItemPrices(db, loser, current.priceCurrency), current, fields };
 }
 
 function getFixedDecimals({ loser, current, fields }: LoadedConflict): SyncConflict['fixedDecimals'] {

@@ -46,10 +46,11 @@ describe('an item that an offline device buys 50 of', () => {
   });
 });
 
-it('restores a deleted service that an offline device sells', async () => {
+it('restores a deleted service that an offline device sold two months ago', async () => {
   const service = await shareRecord(addItem(host, { name: 'Repair', isService: true }));
   await deleteItem(host, service.id);
   await addSale(client, [{ itemId: service.id, quantity: '1' }]);
+  for (const { platform } of [host, client]) platform.clock.advanceBy(60 * 86_400_000);
 
   expect(await readAfterSync(service)).toMatchObject({ isDeleted: false, isActive: true, isService: true });
 });

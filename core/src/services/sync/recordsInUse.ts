@@ -1,8 +1,8 @@
-import { range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { STOCKLESS_ITEM_CONDITION, toSqlList, type Db } from '../../database';
-import { addCalendarDays, getToday, PARTY_ACCOUNTS, type MasterKind } from '../../domain';
+import { STOCKLESS_ITEM_CONDITION, type Db } from '../../database';
+import { addCalendarDays, PARTY_ACCOUNTS, type MasterKind } from '../../domain';
 import { findBankAccountUse } from '../accounts';
 import { isCurrencyInUse, isUsedInDocuments } from '../currencies';
 import {
@@ -22,42 +22,20 @@ import { SYNC_ID_PREFIX } from './syncState';
 
 const CHECKED_SEQUENCE_ID = `${SYNC_ID_PREFIX}checkedRecordSequence`;
 
-/** A service has no stock to show its use, and sales are indexed by date only. */
-const SERVICE_SALE_DAY_COUNT = 31;
-
-/** The deleted items and the services that have stock moves. */
-async function listStockedItemIds(db: Db): Promise<string[]> {
-  const rows = await db
+/** The deleted items and the services that have a row in `table`. */
+function listStocklessItems(db: Db, table: 'item_balances' | 'unstocked_sales') {
+  return db
     .selectFrom('items')
-    .select('id')
+    .select(['id', 'isDeleted'])
     .where(sql.raw<boolean>(STOCKLESS_ITEM_CONDITION))
-    .where((builder) =>
-      builder.exists(builder.selectFrom('item_balances').select('itemId').whereRef('itemId', '=', 'id')),
-    )
+    .where((builder) => builder.exists(builder.selectFrom(table).select('itemId').whereRef('itemId', '=', 'id')))
     .execute();
-  return rows.map(({ id }) => id);
-}
-
-async function listSoldDeletedItemIds({ db, platform }: WriteContext): Promise<string[]> {
-  const dates = range(SERVICE_SALE_DAY_COUNT).map((dayCount) => addCalendarDays(getToday(platform.clock), -dayCount));
-  const deletedServices = db
-    .selectFrom('items')
-    .select('id')
-    .where(sql.raw<boolean>(STOCKLESS_ITEM_CONDITION))
-    .where('isDeleted', '=', 1)
-    .where('isService', '=', 1);
-  const rows = await db
-    .selectFrom('daily_item_sales')
-    .select('itemId')
-    .where('businessDate', 'in', toSqlList(dates))
-    .where('itemId', 'in', deletedServices)
-    .execute();
-  return rows.map(({ itemId }) => itemId);
 }
 
 async function restoreItems(context: WriteContext): Promise<string[]> {
-  const stockedIds = await listStockedItemIds(context.db);
-  const ids = uniq([...stockedIds, ...(await listSoldDeletedItemIds(context))]);
+  const stockedIds = (await listStocklessItems(context.db, 'item_balances')).map(({ id }) => id);
+  const soldItems = await listStocklessItems(context.db, 'unstocked_sales');
+  const ids = uniq([...stockedIds, ...soldItems.filter(({ isDeleted }) => isDeleted).map(({ id }) => id)]);
   for (const id of ids) {
     const item = await getMasterRecord(context.db, 'item', id);
     await saveMasterRecord(context, 'item', {
