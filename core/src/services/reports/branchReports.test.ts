@@ -14,6 +14,7 @@ import {
 import { APRIL, readCells, readReport } from '../../../test/reportFixtures';
 import { addReturn } from '../../../test/returnFixtures';
 import { addDevice } from '../../../test/secondDevice';
+import { openTestShift } from '../../../test/shiftFixtures';
 import { addWarehouse, buildOutboundInput } from '../../../test/stockFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
@@ -208,6 +209,15 @@ describe('stock of a branch', () => {
 });
 
 describe('cash of a branch', () => {
+  it('lists only its own shifts', async () => {
+    const { owner, van, inVan } = await createTradingBranches();
+    await openTestShift(owner, '10000');
+    await openTestShift(van, '3500');
+    await exchangeDocuments(owner, van);
+
+    expect(await readCells(owner, 'shifts', ['documentNumber'], inVan)).toEqual([['B-H-1'], [undefined]]);
+  });
+
   it('gives each branch its registers, and the main branch the banks', async () => {
     const { owner, inVan } = await createTradingBranches();
     await addAccountOpening(owner, { accountId: (await addBankAccount(owner)).id, amount: '7000' });
