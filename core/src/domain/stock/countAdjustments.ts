@@ -75,7 +75,7 @@ function canHaveSeenLaterEntry(change: ShelfChange, count: ShelfCount): boolean 
   const { document, isEnteredOnTime, isBackdated, earliestDate = document.businessDate } = change;
   if (isEnteredOnTime || count.businessDate < earliestDate) return false;
   // Two missing documents can cancel, so a count without a difference rules out only a document of today.
-  if (count.kind === 'count') return isBackdated || count.differenceThousandths !== 0;
+  if (count.kind !== 'opening') return isBackdated || count.differenceThousandths !== 0;
   const quantityThousandths = sumQuantities(document.batches);
   return quantityThousandths > 0 && quantityThousandths <= count.differenceThousandths;
 }

@@ -2,7 +2,6 @@ import { isEqual, pick, without } from 'es-toolkit';
 import type { Db } from '../../database';
 import {
   getCashDifference,
-  getFirstVersionId,
   getLocalDateTime,
   hasDocumentType,
   hasPermission,
@@ -16,7 +15,7 @@ import { shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
 import { requireAnswer } from './authorization';
 import { listMoneyChanges } from './confirmMoneyMovements';
 import type { CommandContext } from './context';
-import { getDocument } from './documents';
+import { isEnteredLate } from './lateEntry';
 import { getMasterRecord } from './masterData';
 import { buildAmountFigure } from './refusalFigures';
 import {
@@ -45,11 +44,6 @@ export async function listPastChanges(db: Db, document: PostedDocument): Promise
     changes.push({ movement: { account, currency, amount, baseAmount }, time: getMoneyTime(document) });
   }
   return changes;
-}
-
-async function isBackdated(context: CommandContext, document: PostedDocument): Promise<boolean> {
-  const firstVersion = document.replaces && (await getDocument(context.db, getFirstVersionId(document))).document;
-  return document.businessDate < getLocalDateTime(context.platform.clock, (firstVersion ?? document).postedAt).date;
 }
 
 /**
@@ -141,7 +135,7 @@ export async function askAboutCashCounts(
     if (isEqual(listMoneyChanges(original), listMoneyChanges(document))) return null;
   }
   const keptAnswer = await findKeptAnswer(context.db, original, document.businessDate);
-  const isLate = await isBackdated(context, document);
+  const isLate = await isEnteredLate(context, document);
   // A sale of today is entered as its cash moves, so the till reads nothing.
   if (!isLate && hasDocumentType(document, SALE_TYPES))
     return keptAnswer === undefined ? null : { cashCountedAt: keptAnswer };

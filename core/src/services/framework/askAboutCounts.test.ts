@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildSaleCorrection, editFirstLine } from '../../../test/correctionFixtures';
+import { buildSaleCorrection, correctWith, editFirstLine } from '../../../test/correctionFixtures';
 import {
   addItem,
   addPurchase,
@@ -271,6 +271,31 @@ describe('10 bought at 600 on 1 April', () => {
       { lotNumber: 'A', quantityThousandths: 9000 },
       { lotNumber: 'B', quantityThousandths: 8000 },
     ]);
+  });
+
+  it("ask about today's purchase of 15 after an item's first count found 12", async () => {
+    itemId = (await addItem(session, { name: 'Milk' })).id;
+    await count('12');
+
+    await buy('15', null, [COUNTED]);
+
+    expect(await readStock()).toMatchObject({ quantity: 12 });
+  });
+
+  it("ask when the item of a late sale of the count's day is corrected to the counted one", async () => {
+    const tea = await addItem(session, { name: 'Tea', cost: '600', openingQuantity: '5' });
+    await count('9');
+    const businessDate = getToday(session.platform.clock);
+    session.platform.clock.advanceBy(86_400_000);
+    const sale = await addSale(session, [{ itemId: tea.id, quantity: '1' }], { businessDate });
+
+    await correctWith(session, sale.id, postSale, {
+      lines: [{ itemId, quantity: '1' }],
+      payments: [{ method: 'cash' }],
+      businessDate,
+    });
+
+    expect(await readStock()).toEqual({ quantity: 9, loss: 0 });
   });
 
   it('do not ask about a sale or a return at the till', async () => {

@@ -22,6 +22,7 @@ import {
   type StockCountAdjustment,
 } from '../../domain';
 import type { Approval, CommandContext } from './context';
+import { isEnteredLate } from './lateEntry';
 import { getMasterRecord } from './masterData';
 import { getLocationKey, getStockedQuantity, loadShelfCounts, type StockLocation } from './shelfCounts';
 import { buildStatedDocument } from './mergedRecords';
@@ -63,17 +64,19 @@ export function indexShelfDocument(document: PostedDocument): ShelfDocumentIndex
 }
 
 /** A sale or a sale return is entered as the goods move, unless the user gave it another date. */
-function isEnteredOnTime({ platform }: CommandContext, { original, document }: Versions): boolean {
+async function checkEnteredOnTime(context: CommandContext, { original, document }: Versions): Promise<boolean> {
   if (!document || !hasDocumentType(document, SALE_TYPES)) return false;
-  return document.businessDate === (original?.businessDate ?? getToday(platform.clock));
+  if (original && original.businessDate !== document.businessDate) return false;
+  return !(await isEnteredLate(context, document));
 }
 
 /** One for each item and warehouse that was counted on or after a date of `versions`. */
 async function loadChanges(context: CommandContext, versions: Versions): Promise<LocatedChange[]> {
   const { original, document } = versions;
   const latest = document ?? original;
+  const isEnteredOnTime = await checkEnteredOnTime(context, versions);
   // No count can follow a new document of today, so a sale at the till reads nothing.
-  if (!latest || (!original && isEnteredOnTime(context, versions))) return [];
+  if (!latest || (!original && isEnteredOnTime)) return [];
   const [oldGoods, newGoods] = [original && indexShelfDocument(original), document && indexShelfDocument(document)];
   const itemIds = uniq([...(oldGoods?.itemIds ?? []), ...(newGoods?.itemIds ?? [])]);
   if (itemIds.length === 0) return [];
@@ -100,7 +103,7 @@ async function loadChanges(context: CommandContext, versions: Versions): Promise
       original: oldGoods?.getAt(key) ?? null,
       isOriginalVoided: document !== null,
       document: newGoods?.getAt(key) ?? { businessDate: latest.businessDate, hlc: latest.hlc, batches: [] },
-      isEnteredOnTime: isEnteredOnTime(context, versions),
+      isEnteredOnTime,
       earliestDate: dispatch?.businessDate,
       isBackdated: latest.businessDate < getToday(context.platform.clock),
     };
