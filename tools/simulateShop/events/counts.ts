@@ -1,5 +1,5 @@
 import { addCountScan, postCount, saveCountLine, startCount } from '@retail/core/services/stock';
-import { compact, range, sumBy, uniq } from 'es-toolkit';
+import { compact, range, uniq } from 'es-toolkit';
 import { typeBatch } from '../forms/itemFields';
 import { MAIN_WAREHOUSE, WAREHOUSE_IDS } from '../model/catalog';
 import type { StockMove, Transaction } from '../model/transaction';
@@ -25,16 +25,6 @@ async function runCount(
     clerk.simulation.stockCounts.push({ itemId, hlc: countedAt.hlc, sequence: transactions[itemId]?.sequence ?? 0 });
 }
 
-/** Sometimes goods have really gone missing. */
-async function pickLoss(clerk: Clerk, itemId: string, warehouseId: string): Promise<StockMove[]> {
-  const { simulation, device } = clerk;
-  const losses = compact([simulation.random.nextBoolean(0.25) && pickRemoval(simulation, itemId, warehouseId)]);
-  const quantities = [...simulation.shop.listLots(itemId, warehouseId), ...losses];
-  const countedThousandths = sumBy(quantities, ({ quantityThousandths }) => quantityThousandths);
-  await prepareStockCount(simulation, device, { itemId, warehouseId }, countedThousandths);
-  return losses;
-}
-
 /** Types what is on the shelf after the losses `stockMoves`. */
 async function countItem(
   clerk: Clerk,
@@ -51,13 +41,24 @@ async function countItem(
   return count;
 }
 
-export async function countByTyping(simulation: Simulation, device: Device): Promise<boolean> {
-  const { random, shop } = simulation;
+/** After the last count of a day, every late paper is back-dated, and the app asks about that count in any case. */
+export async function countByTyping(simulation: Simulation, device: Device, endsDay = false): Promise<boolean> {
+  const { random, shop, papers } = simulation;
   const clerk = getOfficeClerk(simulation, device);
-  const warehouseId = random.pickElement(WAREHOUSE_IDS, 2);
-  const items = uniq(range(3).map(() => random.pickElement(shop.listGoods())));
-  const losses: StockMove[] = [];
-  for (const { id } of items) losses.push(...(await pickLoss(clerk, id, warehouseId)));
+  // The staff mostly count where the books look wrong.
+  const suspectMove = papers
+    .filter(({ isOutstanding }) => isOutstanding)
+    .flatMap(({ transaction }) => transaction.stockMoves)
+    .at(-1);
+  const warehouseId = suspectMove?.warehouseId ?? random.pickElement(WAREHOUSE_IDS, 2);
+  const randomItems = range(2).map(() => random.pickElement(shop.listGoods()));
+  const items = uniq(compact([suspectMove && shop.getItem(suspectMove.itemId), ...randomItems]));
+  // Sometimes goods have really gone missing.
+  const losses = compact(items.map(({ id }) => random.nextBoolean(0.25) && pickRemoval(simulation, id, warehouseId)));
+  if (!endsDay) {
+    await enterTodaysSales(simulation);
+    for (const { id: itemId } of items) await prepareStockCount(simulation, device, { itemId, warehouseId }, losses);
+  }
   await runCount(clerk, warehouseId, async () => {
     const transactions: Record<string, Transaction> = {};
     for (const { id } of items)
@@ -97,12 +98,6 @@ async function countByScanning(simulation: Simulation, device: Device): Promise<
 }
 
 export const COUNT_EVENTS: ShopEvents = {
-  'stock count': {
-    weight: 4,
-    async run(simulation, device) {
-      await enterTodaysSales(simulation);
-      return countByTyping(simulation, device);
-    },
-  },
+  'stock count': { weight: 4, run: countByTyping },
   'stock count by scan during a sale': { weight: 1, run: countByScanning },
 };

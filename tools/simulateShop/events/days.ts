@@ -32,6 +32,6 @@ export async function startNextDay(simulation: Simulation): Promise<void> {
 
 export async function endDay(simulation: Simulation): Promise<void> {
   const { random, devices } = simulation;
-  if (random.nextBoolean(0.2)) await countByTyping(simulation, random.pickElement(devices));
   for (const device of devices) await endShift(simulation, device);
+  if (random.nextBoolean(0.3)) await countByTyping(simulation, random.pickElement(devices), true);
 }

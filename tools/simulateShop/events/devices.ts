@@ -14,7 +14,7 @@ import { postDueRent } from './rent';
 import { recordEnteredTransaction, type ShopEvents } from './shopEvent';
 
 const FUTURE_DATE = '2037-04-15';
-const WRONG_DATE_CODES = ['deviceDateImplausible', 'syncClockMismatch'];
+const WRONG_DATE_CODES = ['deviceDateImplausible', 'syncClockMismatch', 'periodLocked'];
 
 /** Runs what a device does on a wrong date. Whatever it writes instead of refusing shows in the comparison. */
 async function ignoreDateRefusal(operation: () => Promise<unknown>): Promise<void> {

@@ -36,13 +36,16 @@ export async function prepareCashCount(simulation: Simulation, { session, drawer
   }
 }
 
-/** Like `prepareCashCount`, for a count that will find `countedThousandths` of an item. */
+/** Like `prepareCashCount`, for the count of an item that will find what `losses` have left. */
 export async function prepareStockCount(
   simulation: Simulation,
   { session }: Device,
   location: Pick<StockMove, 'itemId' | 'warehouseId'>,
-  countedThousandths: number,
+  losses: readonly StockMove[],
 ): Promise<void> {
+  const ownLosses = losses.filter(({ itemId }) => itemId === location.itemId);
+  const quantities = [...simulation.shop.listLots(location.itemId, location.warehouseId), ...ownLosses];
+  const countedThousandths = sumBy(quantities, ({ quantityThousandths }) => quantityThousandths);
   const recordedThousandths = sumBy(await listItemBatches(session, location), (batch) => batch.quantityThousandths);
   const isMatch = recordedThousandths === countedThousandths * simulation.shop.getItem(location.itemId).unitScale;
   // Another device can have moves that make the count match later.
