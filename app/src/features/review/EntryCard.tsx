@@ -12,6 +12,7 @@ import { DuplicateUserCard } from './cards/DuplicateUserCard';
 import { ExcessPaymentCard } from './cards/ExcessPaymentCard';
 import { ExcessReturnCard } from './cards/ExcessReturnCard';
 import { MisdatedDocumentsCard } from './cards/MisdatedDocumentsCard';
+import { MismatchedDecimalsCard } from './cards/MismatchedDecimalsCard';
 import { MisorderedCountCard } from './cards/MisorderedCountCard';
 import { NegativeBatchCard } from './cards/NegativeBatchCard';
 import { OutdatedCashCountCard } from './cards/OutdatedCashCountCard';
@@ -34,6 +35,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   excessPayment: ExcessPaymentCard,
   excessReturn: ExcessReturnCard,
   misdatedDocuments: MisdatedDocumentsCard,
+  mismatchedDecimals: MismatchedDecimalsCard,
   misorderedCount: MisorderedCountCard,
   negativeBatch: NegativeBatchCard,
   outdatedCashCount: OutdatedCashCountCard,

@@ -39,6 +39,12 @@ export const review = {
       'Each is replaced by a copy with this date and a new number. Recurring expenses and revaluations are voided instead, and a recurring expense posts again when it falls due.',
     submit: 'Move them to this day',
   },
+  mismatchedDecimals: {
+    title: 'Amounts with the wrong decimals',
+    message:
+      'Before it synced, device {{deviceCode, ltr}} entered {{currency, ltr}} amounts with other decimals, so {{entered}} now reads as {{current}}. Void those invoices and vouchers, enter them again, and check the credit limits.',
+    action: 'Open the invoices',
+  },
   misorderedCount: {
     title: 'A count that may be wrong',
     message:

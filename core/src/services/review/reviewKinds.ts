@@ -10,6 +10,7 @@ import { duplicateUser } from './kinds/duplicateUser';
 import { excessPayment } from './kinds/excessPayment';
 import { excessReturn } from './kinds/excessReturn';
 import { misdatedDocuments } from './kinds/misdatedDocuments';
+import { mismatchedDecimals } from './kinds/mismatchedDecimals';
 import { misorderedCount } from './kinds/misorderedCount';
 import { negativeBatch } from './kinds/negativeBatch';
 import { outdatedCashCount } from './kinds/outdatedCashCount';
@@ -22,6 +23,7 @@ import type { KeyedEntry, ReviewKind } from './reviewKind';
 /** In the order of the list, which puts a cause before what it can cause. */
 const REVIEW_KINDS = {
   deadLetter,
+  mismatchedDecimals,
   misdatedDocuments,
   overruledCorrection,
   conflictingCopy,

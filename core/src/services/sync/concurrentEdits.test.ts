@@ -11,6 +11,7 @@ import { saveItem, toItemInput } from '../items';
 import { getSubledgerBalances } from '../ledger';
 import { saveParty, toPartyInput } from '../parties';
 import { assignInternalBarcodes } from '../printing';
+import { listReviewEntries } from '../review';
 import { saveUserPermissions, setUserActive } from '../users';
 import { listSyncConflicts, resolveSyncConflict } from './conflictLog';
 
@@ -208,6 +209,23 @@ describe('a change of USD to 0 decimals beside its first sale', () => {
     await syncDevices(client);
 
     expect(await readConflicts()).toMatchObject([{ recordName: 'USD', fixedDecimals: 'both' }]);
+  });
+
+  it('needs no review', async () => {
+    await syncDevices(client);
+
+    expect(await listReviewEntries(host)).toEqual([]);
+  });
+
+  it('needs a review if that device made a sale too, even after its conflict is closed', async () => {
+    await sellOnCredit(client);
+    await syncDevices(client);
+
+    await resolveSyncConflict(host, { conflictId: (await readConflicts())[0].id, keep: 'current' });
+
+    expect(await listReviewEntries(host)).toMatchObject([
+      { kind: 'mismatchedDecimals', currency: 'USD', deviceCode: 'M', example: { entered: '1.00', current: '100' } },
+    ]);
   });
 });
 

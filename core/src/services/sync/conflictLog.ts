@@ -1,4 +1,5 @@
 import { isEqual, pick } from 'es-toolkit';
+import { sql } from 'kysely';
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 import { createJsonFieldSelector, getPrefixEnd, type Db } from '../../database';
@@ -9,6 +10,7 @@ import {
   idSchema,
   masterRecordSchema,
   SCHEMA_VERSION,
+  type Currency,
   type Item,
   type MasterKind,
   type MasterRecord,
@@ -204,12 +206,30 @@ async function describeConflict(db: Db, entry: MasterRecordOf<'featureSetting'>)
 
 const selectRecordField = createJsonFieldSelector<MasterRecord>('master_data.data');
 
-function selectUnreviewedConflicts(db: Db) {
+function selectConflicts(db: Db) {
   return db
     .selectFrom('master_data')
     .where('id', '>', CONFLICT_ID_PREFIX)
-    .where('id', '<', getPrefixEnd(CONFLICT_ID_PREFIX))
-    .where(selectRecordField('isDeleted'), '=', 0);
+    .where('id', '<', getPrefixEnd(CONFLICT_ID_PREFIX));
+}
+
+function selectUnreviewedConflicts(db: Db) {
+  return selectConflicts(db).where(selectRecordField('isDeleted'), '=', 0);
+}
+
+/** The conflicts over a currency's decimals, reviewed or not. */
+export async function listDecimalsConflicts(db: Db): Promise<{ id: string; loser: Currency; current: Currency }[]> {
+  const rows = await selectConflicts(db)
+    .select('data')
+    .where(sql`data ->> '$.value.field'`, '=', DECIMALS_FIELD)
+    .execute();
+  const conflicts = [];
+  for (const { data } of rows) {
+    const entry = JSON.parse(data) as MasterRecordOf<'featureSetting'>;
+    const { loser, current } = await loadConflict(db, entry);
+    if (loser.kind === 'currency' && current.kind === 'currency') conflicts.push({ id: entry.id, loser, current });
+  }
+  return conflicts;
 }
 
 export async function countUnreviewedConflicts(db: Db): Promise<number> {

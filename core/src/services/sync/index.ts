@@ -32,6 +32,7 @@ export {
   hasActiveOwner,
   hasReviewableDifference,
   restoreLastActiveOwner,
+  listDecimalsConflicts,
   listSyncConflicts,
   logConflicts,
   resolveSyncConflict,
