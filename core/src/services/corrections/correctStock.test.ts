@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { correctWith } from '../../../test/correctionFixtures';
+import { correctSale, correctWith, editFirstLine } from '../../../test/correctionFixtures';
 import { buildUnchangedCorrection } from '../../../test/correctionProperty/unchangedForms';
 import { addItem, addPurchase, addSale, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
@@ -9,7 +9,7 @@ import { MAIN_WAREHOUSE_ID } from '../../domain';
 import { createId } from '../framework';
 import { getReturnDraft } from '../invoices';
 import { correctItemCost } from '../items';
-import { postOpeningStock, postWriteOff } from '../stock';
+import { postOpeningStock, postWriteOff, startCountCorrection } from '../stock';
 import { correctDocument } from './correctDocument';
 
 let session, itemId;
@@ -80,4 +80,15 @@ it('corrects a missing cost after a count has found none of the goods', async ()
   await correctItemCost(session, { id: createId(session.platform), itemId, cost: '600' });
 
   expect(await readAccountTotals(session)).toMatchObject({ openingEquity: -2400, stockLosses: 2400 });
+});
+
+it('adds returned goods to a count once while a correction of that count is in progress', async () => {
+  itemId = (await addItem(session, { cost: '600', openingQuantity: '20' })).id;
+  const sale = await addSale(session, [{ itemId, quantity: '10' }]);
+  const count = await addCount(session, itemId, [buildEntry('10')]);
+  await startCountCorrection(session, count.id);
+
+  await correctSale(session, sale.id, { editCart: editFirstLine({ quantity: '1' }) });
+
+  expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 19_000 }]);
 });

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { COUNT_MOVE_CONDITION, createJsonFieldSelector, toSqlList, withIndex, type Db } from '../../database';
@@ -116,5 +116,7 @@ export async function loadShelfCounts(
     ...(await loadPostedCounts(db, itemIds, statedItemIds, from)),
     ...(await loadDraftCounts(db, itemIds, from)),
   ];
-  return groupBy(sortBy(counts, ['businessDate', 'hlc']), getLocationKey);
+  // The draft of a count's correction repeats that count's lines, each with the same `hlc`.
+  const distinctCounts = uniqBy(counts, (count) => `${getLocationKey(count)}/${count.hlc}`);
+  return groupBy(sortBy(distinctCounts, ['businessDate', 'hlc']), getLocationKey);
 }
