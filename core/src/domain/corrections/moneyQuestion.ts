@@ -33,11 +33,15 @@ function getKind(original: PostedDocument, changes: readonly MoneyMovement[]): M
   return received < 0 ? 'recover' : 'collect';
 }
 
-/** Null if no money changes, or if it passes to or from nobody. `replacement` is null for a plain void. */
+/**
+ * Null if no money changes, or if it passes to or from nobody. `replacement` is null for a plain void. `inferredAnswer`
+ * overrides the usual answer for the document's type.
+ */
 export function buildMoneyQuestion(
   original: PostedDocument,
   replacement: PostedDocument | null,
   changes: readonly MoneyMovement[],
+  inferredAnswer: MoneyAnswer | null,
 ): MoneyQuestion | null {
   if (changes.length === 0 || !getDocumentTraits(original.type).voidRule?.hasCounterparty) return null;
   const kind = getKind(original, changes);
@@ -45,5 +49,5 @@ export function buildMoneyQuestion(
     !replacement || buildDocumentSummary(replacement).total !== buildDocumentSummary(original).total;
   // A customer paid the total that the till showed. Other documents are copied from paper, where the money is right.
   const isSettledNow = kind !== 'swap' && isTotalChanged && hasDocumentType(original, SALE_TYPES);
-  return { kind, usualAnswer: isSettledNow ? 'settledNow' : 'recordedWrongly' };
+  return { kind, usualAnswer: inferredAnswer ?? (isSettledNow ? 'settledNow' : 'recordedWrongly') };
 }

@@ -22,6 +22,7 @@ import { getMasterRecord, loadMasterRecords, type ServiceContext } from '../fram
 import { getAccountTotals } from '../ledger';
 import { listBalanceChanges, loadBalances } from './balanceChanges';
 import type { MoneyDifference } from './moneyDifference';
+import { inferMoneyAnswer } from './moneyEvidence';
 import type { VoidTarget } from './voidRules';
 
 /** `quantityThousandths` is the change of a batch in a warehouse. */
@@ -147,10 +148,11 @@ export async function describeEffects(
   correction: VoidTarget & { replacement: PostedDocument | null; moneyDifference: MoneyDifference },
 ): Promise<CorrectionEffects> {
   const { document, companions, replacement, moneyDifference } = correction;
+  const inferredAnswer = await inferMoneyAnswer(committedDb, document, moneyDifference.changes);
   return {
     ...(await describeBookChanges(context, committedDb, compact([document, ...companions, replacement]))),
     companions: companions.map(({ id, type, number }) => ({ id, type, number })),
     moneyDifference,
-    moneyQuestion: buildMoneyQuestion(document, replacement, moneyDifference.changes),
+    moneyQuestion: buildMoneyQuestion(document, replacement, moneyDifference.changes, inferredAnswer),
   };
 }

@@ -1,11 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildSaleCorrection, correctSale, editFirstLine } from '../../../test/correctionFixtures';
+import { addExpense } from '../../../test/accountFixtures';
+import { addCorrection, buildSaleCorrection, correctSale, editFirstLine } from '../../../test/correctionFixtures';
 import { addBankAccount, addCurrency, addItem, addSale, addVoid, readAccountTotals } from '../../../test/fixtures';
 import { addDevice, copyMissingData, readCollection } from '../../../test/secondDevice';
 import { closeTestShift, openTestShift } from '../../../test/shiftFixtures';
 import { createTestSession } from '../../../test/testShop';
 import { verifyLedger } from '../../database';
 import { postCashReconciliation } from '../accounts';
+import { postExpense } from '../expenses';
 import { createId, findDocument, getCurrentDevice } from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import { previewCorrection } from './correctDocument';
@@ -154,6 +156,23 @@ describe("yesterday's cash sale of 10,000", () => {
     expect(await readAccountTotals(session, SECOND_DAY)).toMatchObject({ cashRegister: -10_000 });
   });
 
+  it('suggests collecting the money again if it is reissued after a void that handed it back', async () => {
+    const input = { id: createId(session.platform), documentId: sale.id, reason: 'Wrong invoice' };
+    await voidDocument(session, { ...input, moneyAnswer: 'settledNow' });
+
+    const preview = await previewCorrection(session, await buildSaleCorrection(session, sale.id));
+
+    expect(preview.moneyQuestion).toEqual({ kind: 'collect', usualAnswer: 'settledNow' });
+  });
+
+  it('suggests that the money was received if it is reissued after a void that said otherwise', async () => {
+    await addVoid(session, sale.id);
+
+    const preview = await previewCorrection(session, await buildSaleCorrection(session, sale.id));
+
+    expect(preview.moneyQuestion).toEqual({ kind: 'collect', usualAnswer: 'recordedWrongly' });
+  });
+
   it('is corrected once by two offline devices that each correct their own replacement again', async () => {
     const devices = [session, await addDevice(session)];
     devices[1].platform.clock.advanceBy(2 * DAY_MS);
@@ -169,6 +188,39 @@ describe("yesterday's cash sale of 10,000", () => {
     expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 8000, sales: -8000 });
     expect(await verifyLedger(session.database)).toEqual([]);
   });
+});
+
+it.each([
+  { counted: '10000', usualAnswer: 'recordedWrongly' },
+  { counted: '20000', usualAnswer: 'settledNow' },
+])('suggests $usualAnswer for one of two sales of 10,000 in a shift that closed with $counted', async (example) => {
+  const shift = await openTestShift(session);
+  await addSale(session, [{ itemId, quantity: '10' }]);
+  const sale = await addSale(session, [{ itemId, quantity: '10' }]);
+  await closeTestShift(session, shift.id, example.counted);
+
+  const preview = await previewVoid(session, { documentId: sale.id });
+
+  expect(preview.moneyQuestion).toEqual({ kind: 'refund', usualAnswer: example.usualAnswer });
+});
+
+it("restates the count that saw a late expense once the payment of its correction's difference is voided", async () => {
+  const shift = await openTestShift(session, '10000');
+  await closeTestShift(session, shift.id, '5200');
+  session.platform.clock.advanceBy(DAY_MS);
+  const input = { accountId: await getRegisterId(session), currency: 'IQD', businessDate: '2027-04-15' };
+  const expense = await addExpense(session, { ...input, amount: '6000' });
+  await addCorrection(session, {
+    documentId: expense.id,
+    command: postExpense,
+    input: { ...input, id: createId(session.platform), amount: '4800' },
+    moneyAnswer: 'settledNow',
+  });
+  const payment = (await readCollection(session, 'posted_documents')).find(({ restorationId }) => restorationId);
+
+  await addVoid(session, payment.id);
+
+  expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 5200, cashOverAndShort: 0, expenses: 4800 });
 });
 
 it('asks nothing about a sale of the open shift', async () => {

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import type { Db } from '../../database';
 import { getDocumentTraits, getToday, type MoneyAnswer, type PostedDocument } from '../../domain';
 import { reverseMovement, shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
@@ -75,6 +75,7 @@ async function postponeChanges(
   const restoration = await writeDocument(context, 'correctionPayment', {
     businessDate: cause.businessDate,
     position: cause,
+    ...pick(cause, ['cashCountedAt', 'isInOpeningBalance']),
     cause,
     movements: [reverseMovement(first), ...others.map(reverseMovement)],
   });

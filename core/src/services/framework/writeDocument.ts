@@ -33,6 +33,9 @@ export type DocumentFields<Type extends DocumentType> = OmitHeader<DocumentOf<Ty
   deduplicationKey?: string;
   /** For a void. Those of any other document follow from its own moves. */
   stockCountAdjustments?: DocumentHeader['stockCountAdjustments'];
+  /** For an automatic entry whose money moved together with that of a late document. */
+  cashCountedAt?: DocumentHeader['cashCountedAt'];
+  isInOpeningBalance?: DocumentHeader['isInOpeningBalance'];
   /** Defaults to the present one, or for a replacement to its original's. */
   position?: DocumentPosition;
   /** Defaults to the branch of the document's warehouse, or of this device. */
