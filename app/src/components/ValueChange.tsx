@@ -14,7 +14,7 @@ interface ValueChangeProps {
 export function ValueChange({ before, after, color }: ValueChangeProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row wrap justify="flex-end" aria-label={t('valueChange', { before, after })} style={{ rowGap: 0 }}>
+    <Row wrap justify="flex-end" aria-label={t('valueChange', { before, after })} style={{ rowGap: 0, flexShrink: 1 }}>
       <Text color="secondaryText" style={{ textDecorationLine: 'line-through' }}>
         {before}
       </Text>

@@ -119,6 +119,18 @@ it('keeps the cash and credit parts of a sale', async () => {
   expect(await readAccountTotals(session)).toMatchObject({ cashRegister: 5000, receivable: 85_000 });
 });
 
+it("leaves the corrected sale out of the customer's previous balance", async () => {
+  const credit = { partyId: (await addParty(session)).id, payments: [{ method: 'credit' as const }] };
+  const lines = [{ itemId, quantity: '3' }];
+  await addSale(session, lines, credit);
+  await openYesterdaysSale(credit);
+  await openCorrection('Sale M-S-2');
+
+  await pressButton('Pay');
+
+  await expectValue('Balance before this sale', '30,000 IQD');
+});
+
 it('leaves the sale in progress alone', async () => {
   await openYesterdaysSale();
   await openDrawerEntry('Sale');

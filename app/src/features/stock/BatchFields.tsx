@@ -24,6 +24,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useStockFormat } from '../../hooks/format/useStockFormat';
+import { useCorrectedDocument } from '../../navigation/correctionRoute';
 
 const EMPTY_BATCH: BatchQuantity = { ...UNTRACKED_BATCH, quantityThousandths: 0 };
 
@@ -86,6 +87,8 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
   const { fields, append, remove } = useFieldArray({ control, name: 'batches' });
   // Keeps the first `stock`: fields are bound to batches and units by index, which a refetch could change.
   const [{ item, batches }] = useState(stock);
+  // A corrected count has the quantities of an earlier time, which cannot be compared with the present `stock`.
+  const isPastCount = !!useCorrectedDocument() && isCount;
 
   function renderHeader(batchIndex: number): ReactElement {
     const batch = batches[batchIndex];
@@ -93,9 +96,11 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
       return (
         <Column accessible>
           <Text bold>{formatBatch(batch)}</Text>
-          <Text variant="caption" color="secondaryText">
-            {t('batches.recorded', { quantity: formatStock(batch.quantityThousandths, item.units[0].name) })}
-          </Text>
+          {!isPastCount && (
+            <Text variant="caption" color="secondaryText">
+              {t('batches.recorded', { quantity: formatStock(batch.quantityThousandths, item.units[0].name) })}
+            </Text>
+          )}
           <ExpiryBadge expiryDate={batch.expiryDate} />
         </Column>
       );
@@ -139,7 +144,7 @@ export function BatchFields({ stock, isCount, focusedBatchIndex }: BatchFieldsPr
           <BatchTotal
             item={item}
             batchIndex={batchIndex}
-            recordedThousandths={isCount ? batches[batchIndex]?.quantityThousandths : undefined}
+            recordedThousandths={isCount && !isPastCount ? batches[batchIndex]?.quantityThousandths : undefined}
           />
           {batchIndex >= batches.length && (
             <>

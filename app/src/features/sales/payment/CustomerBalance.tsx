@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/format/useFormat';
+import { useCorrectionQuery } from '../../../hooks/useCorrectionQuery';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 
 /** The customer's balances before this sale, and their credit limit. Renders nothing if there are none. */
 export function CustomerBalance({ partyId }: { partyId: string }): ReactElement | null {
   const { t } = useTranslation(['sales', 'parties']);
   const { formatMoney } = useFormat();
-  const { data } = useServiceQuery(getParty, partyId);
+  const { data } = useServiceQuery(useCorrectionQuery(getParty), partyId);
   if (!data || (data.balances.length === 0 && data.party.creditLimit === null)) return null;
   const { party, balances } = data;
   return (
