@@ -6,8 +6,10 @@ const MAX_TERM_COUNT = 10;
 /** Iraqi and Gulf spellings use the first letters, and most keyboards have only the second. */
 const KEYBOARD_LETTERS: Record<string, string> = { گ: 'ك', چ: 'ج', پ: 'ب', ڤ: 'ف', ژ: 'ز' };
 const PHONE_NUMBER = /^\+?[\d ()-]+$/;
-/** The digits that a mobile number's national and international forms share, in every Arab country with 9 or more. */
+/** The last digits of a number are the same in its national (07701234567) and international (+9647701234567) form. */
 const SUBSCRIBER_DIGIT_COUNT = 9;
+/** The leading zero that a national phone number has and its international form lacks. */
+const TRUNK_PREFIX = /^0(?=\d{3})/;
 const COMPOUND_NAME = /^(عبد|ابو)(.{2,})$|^(.{2,})(الله|الدين)$/;
 const DEFINITE_ARTICLE = /^ال(?!له$)(?=.{2})/;
 const MIN_NEAR_TERM_LENGTH = 4;
@@ -32,7 +34,7 @@ export function listSearchTerms(searchText: string): string[] {
   const isWholePhoneNumber = PHONE_NUMBER.test(text) && /^(\+|0)/.test(text) && digits.length > SUBSCRIBER_DIGIT_COUNT;
   if (isWholePhoneNumber) return [digits.slice(-SUBSCRIBER_DIGIT_COUNT)];
   const words = text.split(' ', MAX_TERM_COUNT).filter(Boolean).flatMap(splitWord);
-  return uniq(words.map((word) => word.replace(DEFINITE_ARTICLE, '').replace(/^0(?=\d{3})/, '')));
+  return uniq(words.map((word) => word.replace(DEFINITE_ARTICLE, '').replace(TRUNK_PREFIX, '')));
 }
 
 /** `foldedText` is a result of `foldSearchText`. */

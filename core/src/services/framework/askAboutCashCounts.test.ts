@@ -185,6 +185,14 @@ describe("an expense of 5,000 that precedes a bank's opening balance of 50,000",
     expect(await readAccountTotals(session)).toMatchObject({ bank: 45000, expenses: 5000 });
   });
 
+  it('asks about a mistyped year before the balance', async () => {
+    const input = { ...fields, id: createId(session.platform), currency: 'IQD', amount: '5000' };
+
+    const result = postExpense(session, { ...input, businessDate: '2007-04-12' });
+
+    await expect(result).rejects.toMatchObject({ code: 'dateImplausible' });
+  });
+
   it('leaves the balance when it is voided', async () => {
     const expense = await addAnsweredExpense(fields, true);
 

@@ -31,6 +31,7 @@ import type { PastChange } from './restateCashCounts';
 
 type MoneyAnswers = Pick<DocumentHeader, 'cashCountedAt' | 'isInOpeningBalance'>;
 
+/** A late document's cash moved directly before the count that `cashCountedAt` names, and any other's at its own `hlc`. */
 export function getMoneyTime({ businessDate, hlc, cashCountedAt, isInOpeningBalance }: DocumentHeader): MoneyTime {
   return { businessDate, hlc: cashCountedAt === undefined ? hlc : cashCountedAt - 1, isInOpeningBalance };
 }
@@ -47,18 +48,18 @@ export async function listPastChanges(db: Db, document: PostedDocument): Promise
 }
 
 /**
- * The answer to suggest, or null if `count` gives no reason to ask. `isLikely` marks a count that can well have followed
- * the cash.
+ * The answer to suggest, or null if `count` gives no reason to ask. For a back-dated `document`, `isNearCount` marks the
+ * counts of its own day and the first later one that is asked about.
  */
 function findUsualAnswer(
   document: PostedDocument,
   { count, movement, difference }: { count: MoneyCount; movement: MoneyMovement; difference: number },
-  isLikely: boolean,
+  isNearCount: boolean,
 ): boolean | null {
-  if (isLikely && count.document.businessDate > document.businessDate) return true;
+  if (isNearCount && count.document.businessDate > document.businessDate) return true;
   if (difference === movement.amount) return true;
   if (count.differenceAccount !== 'cashOverAndShort') return null;
-  if (isLikely) return Math.sign(difference) === Math.sign(movement.amount);
+  if (isNearCount) return Math.sign(difference) === Math.sign(movement.amount);
   // Other missing documents can have made the difference smaller than this cash, or reversed its sign.
   return difference === 0 ? null : false;
 }
@@ -71,7 +72,7 @@ async function findKeptAnswer(
 ): Promise<number | undefined> {
   const hlc = original?.cashCountedAt;
   if (hlc === undefined) return undefined;
-  const count = await findRegisterCount(db, { businessDate, hlc: hlc - 1 }, async () => true);
+  const count = await findRegisterCount(db, { businessDate, hlc: hlc - 1 }, () => true);
   return count?.document.hlc === hlc ? hlc : undefined;
 }
 
@@ -83,15 +84,15 @@ async function askWhichCount(
 ): Promise<number | undefined> {
   const { db, platform } = context;
   if (!movements.some(({ account }) => account.type === 'cashRegister')) return undefined;
-  let isLikely = isLate;
+  let isNearCount = isLate;
   const match = await findRegisterCount(db, { businessDate: document.businessDate, hlc: 0 }, async (count) => {
     const movement = movements.find((other) => isCountOf(count, other));
     if (!movement || count.document.hlc >= (keptAnswer ?? document.hlc)) return false;
     const difference = getCashDifference(await getRestatedCount(db, count));
     if (difference === 0 && getCashDifference(count) === 0) return false;
-    const usualAnswer = findUsualAnswer(document, { count, movement, difference }, isLikely);
+    const usualAnswer = findUsualAnswer(document, { count, movement, difference }, isNearCount);
     if (usualAnswer === null) return false;
-    if (count.document.businessDate > document.businessDate) isLikely = false;
+    if (count.document.businessDate > document.businessDate) isNearCount = false;
     const currency = await getMasterRecord(db, 'currency', count.currency);
     const figure = buildAmountFigure('difference', currency, {
       before: difference,

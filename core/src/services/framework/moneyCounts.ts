@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { loadDocuments, toSqlList, type Db } from '../../database';
 import type { CashCount, DocumentHeader, DocumentOf, IsoDate, MoveTime } from '../../domain';
 import type { MoneyMovement } from '../../domain/accounts';
-import { buildCursorFilter, PAGE_LIMIT, PAGE_SIZE, type Cursor } from './pagination';
+import { buildCursorFilter, buildPage, PAGE_LIMIT, type Cursor } from './pagination';
 
 export const CASH_COUNT_TYPES = ['shiftOpen', 'shiftClose', 'cashReconciliation'] as const;
 
@@ -49,11 +49,10 @@ export async function findRegisterCount(
       .orderBy(sql`businessDate, hlc, id`)
       .limit(PAGE_LIMIT);
     const documents: CountDocument[] = await loadDocuments(query, CASH_COUNT_TYPES);
-    for (const count of documents.slice(0, PAGE_SIZE).flatMap(listRegisterCounts)) {
+    for (const count of documents.flatMap(listRegisterCounts)) {
       if (await isMatch(count)) return count;
     }
-    const lastDocument = documents[PAGE_SIZE - 1];
-    cursor = lastDocument ? [lastDocument.businessDate, lastDocument.hlc, lastDocument.id] : null;
+    cursor = buildPage(documents, ({ businessDate, hlc, id }) => [businessDate, hlc, id]).nextCursor;
   } while (cursor);
   return null;
 }

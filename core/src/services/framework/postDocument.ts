@@ -52,13 +52,14 @@ export async function postDocument<Type extends DocumentType>(
       dateFigure,
     ]);
   }
+  // A mistyped date must be noticed before the questions that follow from it.
+  if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   const stockCountAdjustments = await askAboutCounts(context, { original: original ?? null, document });
   if (stockCountAdjustments) document.stockCountAdjustments = stockCountAdjustments;
   const moneyAnswers = await askAboutCashCounts(context, original, document);
   Object.assign(document, moneyAnswers);
   await storeDocument(context, document);
   await checkStockValues(context.db, stockMoves);
-  if (businessDate !== original?.businessDate) confirmPlausibleDates(context, document, today);
   if (isBackdated) await confirmDateAfterOpenings(context, document);
   // A correction has yet to book its money, and its preview shows an overdrawn account.
   if (!context.correction) {
