@@ -2,20 +2,24 @@ import { cpSync } from 'node:fs';
 import { countBy, difference } from 'es-toolkit';
 import fc from 'fast-check';
 import { DOCUMENT_TYPES, masterRecordSchema } from '../../src/domain';
+import { postBankReconciliation, selectBankEntries } from '../../src/services/accounts';
 import { createLocalBackup, storeBackupPassword } from '../../src/services/backup';
 import { bounceCheque, depositCheque } from '../../src/services/cheques';
 import { updateCurrency } from '../../src/services/currencies';
+import { getPartyDebts, postCurrencyOffset } from '../../src/services/debts';
 import { saveItemGroup } from '../../src/services/items';
 import { getDatabaseKeyName } from '../../src/services/startup';
-import { addExpenseCategory, runWithNewId } from '../accountFixtures';
+import { addAccountOpening, addExpenseCategory, runWithNewId } from '../accountFixtures';
 import { BACKUP_PASSWORD } from '../backupFixtures';
 import { runCleanups } from '../cleanup';
+import { correctSale, editFirstLine } from '../correctionFixtures';
 import { addChequeEvent, addDebtParty, CHEQUE_INPUT } from '../debtFixtures';
-import { addBankAccount } from '../fixtures';
+import { addBankAccount, addItem, addParty, addSale } from '../fixtures';
 import { exchangeResidueAction } from '../ledgerProperty/accountActions';
 import type { Scenario } from '../ledgerProperty/ledgerAction';
 import { actionArbitrary, createScenario, runAction } from '../ledgerProperty/scenario';
 import { activateTestShop } from '../licenseFixtures';
+import { addItemMerge, addPartyMerge } from '../mergeFixtures';
 import { readCollection } from '../secondDevice';
 import { createTestCorePlatform } from '../testShop';
 import { readDataSummary } from './readDataSummary';
@@ -59,6 +63,33 @@ async function postRareDocuments(scenario: Scenario) {
   await addChequeEvent(session, depositCheque, depositedCheque.id, { accountId: bank.id });
 }
 
+async function postMerges({ session }: Scenario) {
+  await addPartyMerge(
+    session,
+    (await addParty(session, { name: 'Sami 2' })).id,
+    (await addParty(session, { name: 'Sami' })).id,
+  );
+  const duplicate = await addItem(session, { name: 'Tea 2', cost: '500', openingQuantity: '4' });
+  await addItemMerge(session, duplicate.id, (await addItem(session, { name: 'Tea' })).id);
+}
+
+/** Random actions rarely produce a currency offset, a bank reconciliation, or a correction's payment. */
+async function postRareMoneyDocuments({ session }: Scenario) {
+  const customer = await addDebtParty(session, { name: 'Nour' });
+  await customer.addCreditSale('10000');
+  await customer.addReceipt('100', { currency: 'USD' });
+  await runWithNewId(postCurrencyOffset, session, (await getPartyDebts(session, customer.partyId)).currencyOffset);
+
+  const book = { accountId: (await addBankAccount(session, { name: 'Tijara' })).id, currency: 'IQD' };
+  const { businessDate: statementDate } = await addAccountOpening(session, { ...book, amount: '50000' });
+  await selectBankEntries(session, { ...book, statementDate });
+  await runWithNewId(postBankReconciliation, session, { ...book, statementDate, statementBalance: '50000' });
+
+  const { id: itemId } = await addItem(session, { name: 'Delivery', isService: true });
+  const sale = await addSale(session, [{ itemId, quantity: '2' }], { businessDate: '2027-04-14' });
+  await correctSale(session, sale.id, { editCart: editFirstLine({ quantity: '1' }), moneyAnswer: 'settledNow' });
+}
+
 async function requireEveryTypeAndKind(session) {
   const types = (await readCollection(session, 'posted_documents')).map(({ type }) => type);
   const kinds = (await readCollection(session, 'master_data')).map(({ kind }) => kind);
@@ -77,6 +108,8 @@ async function createFixture(outputDirectory: string) {
   await runWithNewId(saveItemGroup, session, { name: 'مشروبات' });
   await updateCurrency(session, { id: 'USD', decimals: 2, exchangeRate: { foreign: '1', base: '1480' } });
   await postRareDocuments(scenario);
+  await postRareMoneyDocuments(scenario);
+  await postMerges(scenario);
   await postEveryType(scenario);
   await requireEveryTypeAndKind(session);
 
