@@ -21,11 +21,14 @@ export async function copyToDevice(platform: CorePlatform, sourcePath: string) {
   return path;
 }
 
+/** Requires a single link: the IDs of two that were added in one millisecond are in random order. */
 export async function getBranchStatus(session: Session) {
-  return (await listBranchStatuses(session))[0];
+  const statuses = await listBranchStatuses(session);
+  if (statuses.length > 1) throw new Error(`Expected one branch link: linkCount=${statuses.length}`);
+  return statuses[0];
 }
 
-/** The path of a new file for the first link of `sender`. */
+/** The path of a new file for the only link of `sender`. */
 export async function writeTestFile(sender: Session, isComplete = false) {
   return (await writeChangeFile(sender, { linkId: (await getBranchStatus(sender)).linkId, isComplete })).path;
 }

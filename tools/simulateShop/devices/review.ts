@@ -12,8 +12,8 @@ import { syncAllDevices } from './network';
 
 type Action = (clerk: Clerk) => Promise<unknown>;
 
-/** Missing paperwork explains a negative batch. An invoice that two devices settled leaves the party a credit. */
-const INFORMATIVE_KINDS: ReviewKindName[] = ['negativeBatch', 'excessPayment'];
+/** Missing paperwork explains a negative batch, an invoice that two devices settled leaves a credit, and goods get lost. */
+const INFORMATIVE_KINDS: ReviewKindName[] = ['negativeBatch', 'excessPayment', 'transitLoss'];
 
 export function acceptRepair({ kind, key }: ReviewEntry): Action {
   return (clerk) => runCommand(clerk, repairReviewEntry, { kind, key });

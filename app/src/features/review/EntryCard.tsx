@@ -20,6 +20,7 @@ import { OutdatedSourceCard } from './cards/OutdatedSourceCard';
 import { OverruledCorrectionCard } from './cards/OverruledCorrectionCard';
 import { RepeatedEntryCard } from './cards/RepeatedEntryCard';
 import { RepeatedReconciliationCard } from './cards/RepeatedReconciliationCard';
+import { TransitLossCard } from './cards/TransitLossCard';
 import type { EntryCardProps } from './ReviewCard';
 
 const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } = {
@@ -42,6 +43,7 @@ const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } =
   outdatedSource: OutdatedSourceCard,
   overruledCorrection: OverruledCorrectionCard,
   repeatedEntry: RepeatedEntryCard,
+  transitLoss: TransitLossCard,
   repeatedReconciliation: RepeatedReconciliationCard,
 };
 

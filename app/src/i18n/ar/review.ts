@@ -48,6 +48,10 @@ export const review = {
       'أخلّت ساعة خاطئة بالترتيب بين جرد {{businessDate, ltr}} ومستندات جهاز آخر. عدد الأصناف: {{itemCount}}، منها {{itemName}}.',
     action: 'إعادة جردها',
   },
+  transitLoss: {
+    title: 'شحنة وصلت ناقصة',
+    message: 'ما استلمه الفرع أقل من المُرسَل، وسُجّل الفرق خسارة قدرها {{loss}}. إن كان خطأً في العدّ فصحّح سند الاستلام أو سند النقل.',
+  },
   negativeBatch: {
     title: 'خرج أكثر من الموجود',
     message: 'رصيد «{{itemName}}» في {{warehouse}} الآن {{quantity}}.',

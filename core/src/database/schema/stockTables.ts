@@ -22,6 +22,9 @@ export const COUNT_MOVE_CONDITION = `kind IN ('count', 'opening')`;
 export const UNCOSTED_RECEIPT_CONDITION = `averageValue = 0 AND quantityThousandths > 0
   AND (${COUNT_MOVE_CONDITION} OR (kind = 'saleReturn' AND balanceThousandths > 0))`;
 
+/** The goods that a transfer sent and its receipt lacks. A query must repeat this text to use `transit_losses`. */
+export const TRANSIT_LOSS_CONDITION = `kind = 'transitLoss' AND quantityThousandths < 0`;
+
 /** The moves outside the main warehouse. A query must repeat this text to use `moves_by_warehouse`. */
 export const OTHER_WAREHOUSE_CONDITION = `warehouseId <> '${MAIN_WAREHOUSE_ID}'`;
 
@@ -50,6 +53,7 @@ export const STOCK_TABLES = {
       count_moves_by_item: `(itemId, businessDate, hlc) WHERE ${COUNT_MOVE_CONDITION}`,
       moves_by_warehouse: `(itemId, warehouseId, businessDate, hlc) WHERE ${OTHER_WAREHOUSE_CONDITION}`,
       uncosted_receipts: `(itemId, businessDate) WHERE ${UNCOSTED_RECEIPT_CONDITION}`,
+      transit_losses: `(documentId) WHERE ${TRANSIT_LOSS_CONDITION}`,
     },
   },
   /** The amendments of the effective documents. `data` is the JSON of a `StockAmendment`. */

@@ -6,10 +6,11 @@ import {
   findLocalValue,
   runWrite,
   saveLocalValue,
+  type ServiceContext,
   type Shop,
   type WriteContext,
 } from '../framework';
-import { getSyncRole, listPeers, listSyncDevices } from '../sync';
+import { findFileExchange, getSyncRole, isOnSameNetwork, listPeers, listSyncDevices, loadBranchStatuses, type BranchStatus } from '../sync';
 
 const RESTORE_NOTICE_ID = 'restoreNotice';
 
@@ -19,12 +20,15 @@ const noticeSchema = z.object({
   pinTime: z.int().nullable(),
   violatedInvariants: z.array(z.custom<LedgerInvariant>()),
   needsPairing: z.boolean(),
+  needsChangeFiles: z.boolean(),
 });
 export type RestoreNotice = z.infer<typeof noticeSchema>;
 
-export interface RestoreTasks extends Omit<RestoreNotice, 'pinTime'> {
-  /** The devices of the shop that are not paired with this one. */
+export interface RestoreTasks extends Omit<RestoreNotice, 'pinTime' | 'needsChangeFiles'> {
+  /** The devices of this one's network that are not paired with it. */
   unpairedDeviceCodes: string[];
+  /** The branches whose newer rows return only after this device has sent them a file. */
+  uncontactedBranches: BranchStatus[];
 }
 
 function findNotice(db: Db): Promise<RestoreNotice | null> {
@@ -49,33 +53,51 @@ export function clearRestoredPinTime(shop: Shop): Promise<void> {
   return runWrite(shop, (context) => updateRestoreNotice(context, { pinTime: null }));
 }
 
-async function listUnpairedDeviceCodes(db: Db, deviceId: string): Promise<string[]> {
-  const peerIds = (await listPeers(db)).map((peer) => peer.deviceId);
-  return (await listSyncDevices(db, deviceId))
-    .filter(({ id, isCurrent, isRevoked }) => !isCurrent && !isRevoked && !peerIds.includes(id))
-    .flatMap(({ code }) => code ?? []);
+async function listUnpairedDeviceCodes(context: ServiceContext): Promise<string[]> {
+  const peerIds = (await listPeers(context.db)).map((peer) => peer.deviceId);
+  const codes: string[] = [];
+  for (const { id, code, isCurrent, isRevoked } of await listSyncDevices(context.db, context.deviceId)) {
+    if (code && !isCurrent && !isRevoked && !peerIds.includes(id) && (await isOnSameNetwork(context, id))) codes.push(code);
+  }
+  return codes;
+}
+
+async function listUncontactedBranches(context: ServiceContext): Promise<BranchStatus[]> {
+  const branches: BranchStatus[] = [];
+  for (const status of await loadBranchStatuses(context)) {
+    const exchange = await findFileExchange(context.db, status.linkId);
+    if (status.lastSentAt === null && !exchange?.isMerged) branches.push(status);
+  }
+  return branches;
 }
 
 /** Null if there has been no restore. Pairing is done once this device has a host, or hosts every other device. */
 export const findRestoreTasks = defineQuery({
   permission: 'backup.manage',
-  async run({ db, deviceId }): Promise<RestoreTasks | null> {
+  async run(context): Promise<RestoreTasks | null> {
+    const { db } = context;
     const notice = await findNotice(db);
     if (!notice) return null;
     const role = await getSyncRole(db);
-    const unpairedDeviceCodes = await listUnpairedDeviceCodes(db, deviceId);
+    const unpairedDeviceCodes = await listUnpairedDeviceCodes(context);
     const isPaired = role.type === 'client' || (role.type === 'host' && unpairedDeviceCodes.length === 0);
     return {
       violatedInvariants: notice.violatedInvariants,
       needsPairing: notice.needsPairing && !isPaired,
       unpairedDeviceCodes,
+      uncontactedBranches: notice.needsChangeFiles ? await listUncontactedBranches(context) : [],
     };
   },
 });
 
+const CHANGES_BY_DISMISSED_TASK = {
+  pairing: { needsPairing: false },
+  changeFiles: { needsChangeFiles: false },
+  violations: { violatedInvariants: [] },
+};
+
 export const dismissRestoreTask = defineCommand({
   permission: 'backup.manage',
-  inputSchema: z.enum(['pairing', 'violations']),
-  run: (context, task) =>
-    updateRestoreNotice(context, task === 'pairing' ? { needsPairing: false } : { violatedInvariants: [] }),
+  inputSchema: z.enum(['pairing', 'changeFiles', 'violations']),
+  run: (context, task) => updateRestoreNotice(context, CHANGES_BY_DISMISSED_TASK[task]),
 });

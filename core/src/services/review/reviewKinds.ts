@@ -18,6 +18,7 @@ import { outdatedSource } from './kinds/outdatedSource';
 import { overruledCorrection } from './kinds/overruledCorrection';
 import { repeatedEntry } from './kinds/repeatedEntry';
 import { repeatedReconciliation } from './kinds/repeatedReconciliation';
+import { transitLoss } from './kinds/transitLoss';
 import type { KeyedEntry, ReviewKind } from './reviewKind';
 
 /** In the order of the list, which puts a cause before what it can cause. */
@@ -41,6 +42,7 @@ const REVIEW_KINDS = {
   duplicateItem,
   duplicateUser,
   misorderedCount,
+  transitLoss,
   negativeBatch,
 };
 

@@ -67,11 +67,21 @@ export async function getOwnWarehouseId({ db, deviceId }: DeviceContext): Promis
   return device?.warehouseId ?? getDeviceWarehouseId(db, (await listPeers(db))[0]?.deviceId ?? deviceId);
 }
 
+/** Names the network of a warehouse's devices: a branch has its own, and any other has that of the main warehouse. */
+async function getNetworkWarehouseId(db: Db, warehouseId: string): Promise<string> {
+  const isBranch = (await loadBranchLinks(db)).some(({ branchWarehouseId }) => branchWarehouseId === warehouseId);
+  return isBranch ? warehouseId : MAIN_WAREHOUSE_ID;
+}
+
 /** The warehouse of a phone that pairs with this device: the same one at a branch, and the main one elsewhere. */
 export async function getPairingWarehouseId(context: DeviceContext): Promise<string> {
-  const ownId = await getOwnWarehouseId(context);
-  const isAtBranch = (await loadBranchLinks(context.db)).some(({ branchWarehouseId }) => branchWarehouseId === ownId);
-  return isAtBranch ? ownId : MAIN_WAREHOUSE_ID;
+  return getNetworkWarehouseId(context.db, await getOwnWarehouseId(context));
+}
+
+/** False for a device that this one reaches only by change files. */
+export async function isOnSameNetwork(context: DeviceContext, otherDeviceId: string): Promise<boolean> {
+  const otherWarehouseId = await getDeviceWarehouseId(context.db, otherDeviceId);
+  return (await getNetworkWarehouseId(context.db, otherWarehouseId)) === (await getPairingWarehouseId(context));
 }
 
 /** The warehouse at the other end of `link`, or null if this device is at neither end. */

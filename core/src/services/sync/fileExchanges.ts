@@ -133,9 +133,7 @@ function findOverdueStep(
 }
 
 /** The links that have this device at one end. */
-export const listBranchStatuses = defineQuery({
-  permission: 'anyUser',
-  async run(context): Promise<BranchStatus[]> {
+export async function loadBranchStatuses(context: ServiceContext): Promise<BranchStatus[]> {
     const { db, platform } = context;
     const devices = await listMasterRecords(db, 'device');
     const statuses: BranchStatus[] = [];
@@ -160,8 +158,9 @@ export const listBranchStatuses = defineQuery({
       });
     }
     return statuses;
-  },
-});
+}
+
+export const listBranchStatuses = defineQuery({ permission: 'anyUser', run: loadBranchStatuses });
 
 /** For each device whose files this one has stored, the time at which it wrote the newest. */
 export async function loadLastFileTimes(db: Db): Promise<Map<string, number>> {

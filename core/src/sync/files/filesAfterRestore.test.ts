@@ -12,7 +12,7 @@ import {
 import { editRecord, readRecord } from '../../../test/syncedShop';
 import { listDocumentNumbers } from '../../../test/syncFixtures';
 import { createTestCorePlatform, createTestSession } from '../../../test/testShop';
-import { restoreBackup } from '../../services/backup';
+import { findRestoreTasks, restoreBackup } from '../../services/backup';
 import type { Session } from '../../services/framework';
 import { listReappliedChanges } from '../../services/sync';
 import { removeBranchLink } from './branchCommands';
@@ -40,6 +40,26 @@ it('asks for a reply when a file leaves out what a restore lost', async () => {
 
   expect(await sendChanges(van, restored)).toMatchObject({ outcome: 'replyRequired' });
   expect(await listDocumentNumbers(restored)).toEqual([]);
+});
+
+it('asks on Home for a file to the van after a restore, and not for its pairing', async () => {
+  const { home } = await createShopWithVan();
+
+  const restored = await restoreOver(home, await createTestBackup(home));
+
+  expect(await findRestoreTasks(restored)).toMatchObject({
+    unpairedDeviceCodes: [],
+    uncontactedBranches: [{ warehouseName: 'Van' }],
+  });
+});
+
+it('stops asking for a file to the van once one is written', async () => {
+  const { home } = await createShopWithVan();
+  const restored = await restoreOver(home, await createTestBackup(home));
+
+  await writeTestFile(restored);
+
+  expect(await findRestoreTasks(restored)).toMatchObject({ uncontactedBranches: [] });
 });
 
 it("returns both sides' sales from after the backup", async () => {

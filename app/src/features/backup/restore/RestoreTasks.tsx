@@ -5,20 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
+import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 
-/** What remains to be done after a restore: pairing the other devices, and any check that the restored data failed. */
+/** What remains to be done after a restore: pairing, a file for each branch, and any check that the data failed. */
 export function RestoreTasks(): ReactElement | null {
   const { t } = useTranslation('backup');
   const navigation = useAppNavigation();
+  const { getWarehouseName } = useFormat();
   const { data: tasks } = useServiceQuery(findRestoreTasks, undefined, { enabled: usePermission('backup.manage') });
   const { runCommand: dismissTask } = useCommand(dismissRestoreTask);
   if (!tasks) return null;
 
-  const { violatedInvariants, needsPairing, unpairedDeviceCodes } = tasks;
+  const { violatedInvariants, needsPairing, unpairedDeviceCodes, uncontactedBranches } = tasks;
   const violationLines = violatedInvariants.map((invariant) => `• ${t(`check.invariants.${invariant}`)}`);
   const codes = unpairedDeviceCodes.join(' · ');
   return (
@@ -42,6 +44,14 @@ export function RestoreTasks(): ReactElement | null {
           </Row>
         </Banner>
       )}
+      {uncontactedBranches.map(({ linkId, warehouseName }) => (
+        <Banner key={linkId} tone="warning" message={t('tasks.changeFile', { name: getWarehouseName({ name: warehouseName ?? '' }) })}>
+          <Row wrap justify="center">
+            <Button variant="text" label={t('tasks.send')} onPress={() => navigation.navigate('BranchLink', { linkId })} />
+            <Button variant="text" label={t('tasks.dismiss')} onPress={() => dismissTask('changeFiles')} />
+          </Row>
+        </Banner>
+      ))}
     </>
   );
 }
