@@ -20,7 +20,12 @@ export * from './verifyLedger';
 export { parseBatchRow, parseItemBalanceRow, parseStockMoveRow } from './projections/stockRows';
 export { loadStockAmendments, parseAmendmentJson, selectAmendments } from './projections/stockAmendments';
 export { loadMovePages } from './projections/stockHistory';
-export { COUNT_MOVE_CONDITION, OTHER_WAREHOUSE_CONDITION, TRANSIT_LOSS_CONDITION, UNCOSTED_RECEIPT_CONDITION } from './schema/stockTables';
+export {
+  COUNT_MOVE_CONDITION,
+  OTHER_WAREHOUSE_CONDITION,
+  TRANSIT_LOSS_CONDITION,
+  UNCOSTED_RECEIPT_CONDITION,
+} from './schema/stockTables';
 export { STOCKLESS_ITEM_CONDITION } from './schema/searchTables';
 export { CREDIT_OPEN_ITEM_CONDITION } from './schema/debtTables';
 export { HLC_MARK_NAME, SUBJECT_PREFIXES } from './schema/documentTables';

@@ -12,8 +12,11 @@ import { syncAllDevices } from './network';
 
 type Action = (clerk: Clerk) => Promise<unknown>;
 
-/** Missing paperwork explains a negative batch, an invoice that two devices settled leaves a credit, and goods get lost. */
-const INFORMATIVE_KINDS: ReviewKindName[] = ['negativeBatch', 'excessPayment', 'transitLoss'];
+/**
+ * Missing paperwork explains a negative batch, and a surplus before a receipt. An invoice that two devices settled
+ * leaves the party a credit. Goods do get lost in transit.
+ */
+const INFORMATIVE_KINDS: ReviewKindName[] = ['negativeBatch', 'countedTransfer', 'excessPayment', 'transitLoss'];
 
 export function acceptRepair({ kind, key }: ReviewEntry): Action {
   return (clerk) => runCommand(clerk, repairReviewEntry, { kind, key });

@@ -2,6 +2,7 @@ import type { ReviewEntry, ReviewKindName } from '@retail/core/services/review';
 import type { ComponentType, ReactElement } from 'react';
 import { ClosedPeriodCard } from './cards/ClosedPeriodCard';
 import { ConflictingCopyCard } from './cards/ConflictingCopyCard';
+import { CountedTransferCard } from './cards/CountedTransferCard';
 import { CreditLimitCard } from './cards/CreditLimitCard';
 import { DeadLetterCard } from './cards/DeadLetterCard';
 import { DroppedPaymentCard } from './cards/DroppedPaymentCard';
@@ -26,6 +27,7 @@ import type { EntryCardProps } from './ReviewCard';
 const CARDS: { [Kind in ReviewKindName]: ComponentType<EntryCardProps<Kind>> } = {
   closedPeriod: ClosedPeriodCard,
   conflictingCopy: ConflictingCopyCard,
+  countedTransfer: CountedTransferCard,
   creditLimit: CreditLimitCard,
   deadLetter: DeadLetterCard,
   droppedPayment: DroppedPaymentCard,

@@ -124,7 +124,8 @@ export const backup = {
     pairing: 'Since the restore this phone syncs with no other device until you pair them again.',
     unpaired: 'Not paired yet: {{codes, ltr}}',
     pair: 'Pair the other phones',
-    changeFile: 'Sales of {{name}} from after the backup may be missing here. Send them your changes, and their next file brings those back.',
+    changeFile:
+      'Sales of {{name}} from after the backup may be missing here. Send them your changes, and their next file brings those back.',
     send: 'Send changes',
     violations:
       'Every document was restored, but some totals do not match. Look for a mistyped quantity or amount, and void it.',

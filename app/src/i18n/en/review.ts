@@ -51,9 +51,16 @@ export const review = {
       'A wrong clock mixed up the order of the count of {{businessDate, ltr}} and another device’s documents. Items affected: {{itemCount}}, such as {{itemName}}.',
     action: 'Count them again',
   },
+  countedTransfer: {
+    title: 'Goods that may be in stock twice',
+    message:
+      'A count found a surplus, and another device then received the same items with {{number, ltr}}. Items affected: {{itemCount}}, such as {{itemName}}.',
+    action: 'Count them again',
+  },
   transitLoss: {
     title: 'A transfer arrived short',
-    message: 'The branch received less than was sent, which is a loss of {{loss}}. If it was miscounted, correct the receipt or the transfer.',
+    message:
+      'The branch received less than was sent, which is a loss of {{loss}}. If it was miscounted, correct the receipt or the transfer.',
   },
   negativeBatch: {
     title: 'More went out than was in stock',

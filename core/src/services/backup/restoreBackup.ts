@@ -84,7 +84,12 @@ async function initializeRestoredDatabase(
     await renewDraftIds(context);
     await saveIsRestored(context, true);
     const needsPairing = manifest.isSynced || (sameBusinessState?.isPaired ?? false);
-    await saveRestoreNotice(context, { pinTime: manifest.createdAt, violatedInvariants, needsPairing, needsChangeFiles: true });
+    await saveRestoreNotice(context, {
+      pinTime: manifest.createdAt,
+      violatedInvariants,
+      needsPairing,
+      needsChangeFiles: true,
+    });
     await auditRestore(context, manifest.createdAt);
   });
   await inheritBackupPassword(shop, request, sameBusinessState);

@@ -10,7 +10,15 @@ import {
   type Shop,
   type WriteContext,
 } from '../framework';
-import { findFileExchange, getSyncRole, isOnSameNetwork, listPeers, listSyncDevices, loadBranchStatuses, type BranchStatus } from '../sync';
+import {
+  findFileExchange,
+  getSyncRole,
+  isOnSameNetwork,
+  listPeers,
+  listSyncDevices,
+  loadBranchStatuses,
+  type BranchStatus,
+} from '../sync';
 
 const RESTORE_NOTICE_ID = 'restoreNotice';
 
@@ -57,7 +65,8 @@ async function listUnpairedDeviceCodes(context: ServiceContext): Promise<string[
   const peerIds = (await listPeers(context.db)).map((peer) => peer.deviceId);
   const codes: string[] = [];
   for (const { id, code, isCurrent, isRevoked } of await listSyncDevices(context.db, context.deviceId)) {
-    if (code && !isCurrent && !isRevoked && !peerIds.includes(id) && (await isOnSameNetwork(context, id))) codes.push(code);
+    if (code && !isCurrent && !isRevoked && !peerIds.includes(id) && (await isOnSameNetwork(context, id)))
+      codes.push(code);
   }
   return codes;
 }

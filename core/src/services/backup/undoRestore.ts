@@ -52,7 +52,12 @@ export async function undoRestore(
         await switchSyncRole(context, { type: 'off' });
         await saveIsRestored(context, true);
       }
-      await saveRestoreNotice(context, { pinTime: replacedAt, violatedInvariants: [], needsPairing, needsChangeFiles: false });
+      await saveRestoreNotice(context, {
+        pinTime: replacedAt,
+        violatedInvariants: [],
+        needsPairing,
+        needsChangeFiles: false,
+      });
       await auditRestore(context, replacedAt);
     });
     if (state.businessId === businessId && state.backupPassword) await storeBackupPassword(shop, state.backupPassword);

@@ -1,5 +1,6 @@
 import { closedPeriod } from './kinds/closedPeriod';
 import { conflictingCopy } from './kinds/conflictingCopy';
+import { countedTransfer } from './kinds/countedTransfer';
 import { creditLimit } from './kinds/creditLimit';
 import { deadLetter } from './kinds/deadLetter';
 import { droppedPayment } from './kinds/droppedPayment';
@@ -42,6 +43,7 @@ const REVIEW_KINDS = {
   duplicateItem,
   duplicateUser,
   misorderedCount,
+  countedTransfer,
   transitLoss,
   negativeBatch,
 };

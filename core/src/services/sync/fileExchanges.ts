@@ -134,30 +134,30 @@ function findOverdueStep(
 
 /** The links that have this device at one end. */
 export async function loadBranchStatuses(context: ServiceContext): Promise<BranchStatus[]> {
-    const { db, platform } = context;
-    const devices = await listMasterRecords(db, 'device');
-    const statuses: BranchStatus[] = [];
-    for (const link of await loadBranchLinks(db)) {
-      const warehouseId = link.isDeleted ? null : await findOtherWarehouseId(context, link);
-      if (warehouseId === null) continue;
-      const exchange = await findFileExchange(db, link.id);
-      const peer = exchange ? findAddressee(exchange) : undefined;
-      statuses.push({
-        linkId: link.id,
-        warehouseId,
-        warehouseName: (await findMasterRecord(db, 'warehouse', warehouseId))?.name ?? null,
-        lastSentAt: exchange?.lastSentAt ?? null,
-        lastReceivedAt: exchange?.lastReceivedAt ?? null,
-        acknowledgedAt: peer?.acknowledgedFile?.createdAt ?? null,
-        unacknowledgedCount: await countUnknownRows(db, peer),
-        isAwaitingFirstFile:
-          warehouseId === link.branchWarehouseId &&
-          !exchange?.peers.length &&
-          !devices.some((device) => device.warehouseId === warehouseId),
-        overdueStep: exchange && findOverdueStep(exchange, platform.clock.now()),
-      });
-    }
-    return statuses;
+  const { db, platform } = context;
+  const devices = await listMasterRecords(db, 'device');
+  const statuses: BranchStatus[] = [];
+  for (const link of await loadBranchLinks(db)) {
+    const warehouseId = link.isDeleted ? null : await findOtherWarehouseId(context, link);
+    if (warehouseId === null) continue;
+    const exchange = await findFileExchange(db, link.id);
+    const peer = exchange ? findAddressee(exchange) : undefined;
+    statuses.push({
+      linkId: link.id,
+      warehouseId,
+      warehouseName: (await findMasterRecord(db, 'warehouse', warehouseId))?.name ?? null,
+      lastSentAt: exchange?.lastSentAt ?? null,
+      lastReceivedAt: exchange?.lastReceivedAt ?? null,
+      acknowledgedAt: peer?.acknowledgedFile?.createdAt ?? null,
+      unacknowledgedCount: await countUnknownRows(db, peer),
+      isAwaitingFirstFile:
+        warehouseId === link.branchWarehouseId &&
+        !exchange?.peers.length &&
+        !devices.some((device) => device.warehouseId === warehouseId),
+      overdueStep: exchange && findOverdueStep(exchange, platform.clock.now()),
+    });
+  }
+  return statuses;
 }
 
 export const listBranchStatuses = defineQuery({ permission: 'anyUser', run: loadBranchStatuses });

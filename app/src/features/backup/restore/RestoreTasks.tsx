@@ -45,9 +45,17 @@ export function RestoreTasks(): ReactElement | null {
         </Banner>
       )}
       {uncontactedBranches.map(({ linkId, warehouseName }) => (
-        <Banner key={linkId} tone="warning" message={t('tasks.changeFile', { name: getWarehouseName({ name: warehouseName ?? '' }) })}>
+        <Banner
+          key={linkId}
+          tone="warning"
+          message={t('tasks.changeFile', { name: getWarehouseName({ name: warehouseName ?? '' }) })}
+        >
           <Row wrap justify="center">
-            <Button variant="text" label={t('tasks.send')} onPress={() => navigation.navigate('BranchLink', { linkId })} />
+            <Button
+              variant="text"
+              label={t('tasks.send')}
+              onPress={() => navigation.navigate('BranchLink', { linkId })}
+            />
             <Button variant="text" label={t('tasks.dismiss')} onPress={() => dismissTask('changeFiles')} />
           </Row>
         </Banner>
