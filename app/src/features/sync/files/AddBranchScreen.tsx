@@ -11,11 +11,15 @@ import { Text } from '../../../components/Text';
 import { useWarehouseOptions } from '../../../components/useOptions';
 import { useSessionState } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
+import { useBranchStatuses } from './useBranches';
 
 export function AddBranchScreen({ navigation }: ScreenProps<'AddBranch'>): ReactElement {
   const { t } = useTranslation('changeFiles', { keyPrefix: 'add' });
   const { device } = useSessionState();
-  const warehouseOptions = useWarehouseOptions().filter(({ value }) => value !== device.warehouseId);
+  const linkedIds = useBranchStatuses().data?.map(({ warehouseId }) => warehouseId) ?? [];
+  const warehouseOptions = useWarehouseOptions().filter(
+    ({ value }) => ![device.warehouseId, ...linkedIds].includes(value),
+  );
   const { control, submitForm, isPending } = useCommandForm(addBranch, {
     defaultValues: { isNewWarehouse: true, name: '' },
     onSuccess: (linkId) => navigation.replace('BranchLink', { linkId }),
