@@ -77,6 +77,9 @@ export async function prepareVoucher(
 
   const isConverted = debtCurrency.id !== currency.id;
   const wholeDebts = isConverted ? await listWholeDebts(context.db, filter, chosenItems, discount) : [];
+  const original = findOriginal(context, [VOUCHER_TYPES[direction]]);
+  // A correction rounds as its original did, although the balance may have changed since.
+  if (original?.settlement.currency === debtCurrency.id) wholeDebts.unshift(original.settlement.amount);
   const convertToDebt = (source: Currency): number =>
     isConverted ? checkAmountLimit(convertPayment(amount, source, debtCurrency, wholeDebts), 'amount') : amount;
   const settledAmount =
@@ -85,7 +88,6 @@ export async function prepareVoucher(
       : convertToDebt({ ...currency, exchangeRate });
   if (settledAmount + discount === 0) throw new BusinessRuleError('mustBePositive', {}, 'amount');
 
-  const original = findOriginal(context, [VOUCHER_TYPES[direction]]);
   const terms = { currency: debtCurrency.id, amount: settledAmount, discount };
   if (original && (await repeatsVoucher(context.db, original, { fields, terms, chosenItemIds: input.chosenItemIds })))
     return { fields, settlement: original.settlement, valuations: [] };

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { setUsdRate } from '../../../test/accountFixtures';
+import { correctWith } from '../../../test/correctionFixtures';
 import { addDebtParty } from '../../../test/debtFixtures';
 import { addUser, readAccountTotals } from '../../../test/fixtures';
 import { createTestSession } from '../../../test/testShop';
-import { changeDebtCurrency, postReceipt, previewVoucher } from '.';
+import type { Session } from '../framework';
+import { changeDebtCurrency, getVoucherDraft, postReceipt, previewVoucher, type VoucherInput } from '.';
 
 const DOLLARS_FOR_DINARS = { currency: 'USD', debtCurrency: 'IQD' };
 
@@ -64,6 +66,50 @@ it('converts a payment that is a cent short at the rate', async () => {
   await addReceipt('6.57', DOLLARS_FOR_DINARS);
 
   expect(await readOpenAmounts()).toEqual({ 'M-S-1': 14 });
+});
+
+describe('a corrected receipt of dollars for dinars', () => {
+  async function correctReceipt(session: Session, id: string, changes: Partial<VoucherInput>) {
+    const draft = await getVoucherDraft(session, { direction: 'in', sourceDocumentId: id });
+    await correctWith(session, id, postReceipt, { ...draft, ...changes });
+  }
+
+  it('settles what the corrected amount is worth', async () => {
+    const { session, addReceipt } = await createShop();
+    const { id } = await addReceipt('6.58', DOLLARS_FOR_DINARS);
+
+    await correctReceipt(session, id, { amount: '6' });
+
+    expect(await readAccountTotals(session)).toMatchObject({ receivable: 880, exchangeDifferences: 0 });
+  });
+
+  it('settles what the amount is worth at a corrected rate', async () => {
+    const { session, addReceipt } = await createShop();
+    const { id } = await addReceipt('5', DOLLARS_FOR_DINARS);
+
+    await correctReceipt(session, id, { exchangeRate: { foreign: '1', base: '1500' } });
+
+    expect(await readAccountTotals(session)).toMatchObject({ receivable: 2500, exchangeDifferences: 0 });
+  });
+
+  it('keeps a settled amount that the user entered', async () => {
+    const { session, addReceipt } = await createShop();
+    const { id } = await addReceipt('7', { ...DOLLARS_FOR_DINARS, settledAmount: '10000' });
+
+    await correctReceipt(session, id, { amount: '6.5' });
+
+    expect(await readAccountTotals(session)).toMatchObject({ receivable: 0, exchangeDifferences: 120 });
+  });
+
+  it('keeps the rounding of a whole balance that has grown since', async () => {
+    const { session, addReceipt, addCreditSale } = await createShop();
+    const { id } = await addReceipt('6.58', DOLLARS_FOR_DINARS);
+    await addCreditSale('7000');
+
+    await correctReceipt(session, id, { chosenItemIds: [] });
+
+    expect(await readAccountTotals(session)).toMatchObject({ receivable: 7000, exchangeDifferences: -2 });
+  });
 });
 
 it('requires a confirmation of a dollar advance while dinars are owed', async () => {

@@ -1,7 +1,8 @@
 import type { Db } from '../../database';
 import { PARTY_ACCOUNTS, toMajorUnits } from '../../domain';
-import { applyDirection, VOUCHER_TYPES, type MoneyDirection, type Voucher } from '../../domain/debts';
-import { defineQuery, getMasterRecord, getVisibleDocument, requirePermission } from '../framework';
+import { applyDirection, convertPayment, VOUCHER_TYPES, type MoneyDirection, type Voucher } from '../../domain/debts';
+import { getCurrencyOnDate } from '../currencies';
+import { defineQuery, getMasterRecord, getVisibleDocument, requirePermission, type ServiceContext } from '../framework';
 import { getSubledgerBalances } from '../ledger';
 import { toChequeInput } from './chequeInput';
 import { VOUCHER_PERMISSIONS } from './debtAccess';
@@ -29,14 +30,20 @@ function toTenderInput(tender: Voucher['tender']): Partial<VoucherDraft> {
   return { method, ...toChequeInput(tender.cheque) };
 }
 
-async function copyVoucher(db: Db, voucher: Voucher): Promise<VoucherDraft> {
-  const { tender, settlement } = voucher;
-  const debtCurrency = await getMasterRecord(db, 'currency', settlement.currency);
+/** `settledAmount` is blank if the rates give it, so that it follows a corrected amount or rate. */
+async function copyVoucher(context: ServiceContext, voucher: Voucher): Promise<VoucherDraft> {
+  const { db } = context;
+  const { tender, settlement, amount, exchangeRate } = voucher;
+  const currency = await getMasterRecord(db, 'currency', voucher.currency);
+  const debtCurrency = await getCurrencyOnDate(context, settlement.currency, voucher.businessDate);
+  const hasEnteredSettledAmount =
+    debtCurrency.id !== currency.id &&
+    convertPayment(amount, { ...currency, exchangeRate }, debtCurrency, [settlement.amount]) !== settlement.amount;
   return {
-    ...toPartyAmountInput(voucher, await getMasterRecord(db, 'currency', voucher.currency)),
+    ...toPartyAmountInput(voucher, currency),
     ...toTenderInput(tender),
     debtCurrency: debtCurrency.id,
-    settledAmount: debtCurrency.id === voucher.currency ? '' : toMajorUnits(settlement.amount, debtCurrency),
+    settledAmount: hasEnteredSettledAmount ? toMajorUnits(settlement.amount, debtCurrency) : '',
     discount: settlement.discount === 0 ? '' : toMajorUnits(settlement.discount, debtCurrency),
     chosenItemIds: await listSettledItemIds(db, voucher),
     note: voucher.note,
@@ -82,6 +89,6 @@ export const getVoucherDraft = defineQuery({
     requirePermission(context.user, VOUCHER_PERMISSIONS[direction]);
     if (!sourceDocumentId) return buildNewVoucher(context.db, request);
     const { document } = await getVisibleDocument(context, sourceDocumentId, [VOUCHER_TYPES[direction]]);
-    return copyVoucher(context.db, document);
+    return copyVoucher(context, document);
   },
 });
