@@ -1,5 +1,5 @@
 import { setItemActive } from '@retail/core/services/items';
-import { postWriteOff, saveCountLine } from '@retail/core/services/stock';
+import { addCountScan, postWriteOff, saveCountLine } from '@retail/core/services/stock';
 import { addItem, addParty, addPurchase, addSale, readAccountTotals, readBatches } from '@retail/core/test/fixtures';
 import { addCount, addCountDraft, addWarehouse, buildEntry, buildOutboundInput } from '@retail/core/test/stockFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -117,6 +117,18 @@ it('adds a scan to the line of a resumed count', async () => {
   await scanBarcode(BARCODE);
 
   await expectValue('Water', '8');
+});
+
+it('resumes counting by scan after the count was left', async () => {
+  const { session, itemId } = await createStockedShop();
+  await addCountDraft(session);
+  await addCountScan(session, { itemId, quantity: '4' });
+  await openOperation(session, 'In progress');
+
+  await pressButton('Scan barcode');
+  await scanBarcode(BARCODE);
+
+  await expectValue('Water', '5');
 });
 
 it('lists a scanned lot that is not in stock in the count sheet', async () => {

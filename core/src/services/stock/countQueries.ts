@@ -28,6 +28,8 @@ import { loadWarehouseStock, type ItemLocation, type WarehouseStock } from './st
 export interface CountProgress extends CountDraft {
   countedItemCount: number;
   remainingItemCount: number;
+  /** True if the most recently saved line was counted by scanning. */
+  isLastLineScanned: boolean;
 }
 
 export interface CountedItem extends ItemQuantityRow {
@@ -61,7 +63,12 @@ export const findCountProgress = defineQuery({
         selectRemainingItems(db, draft).select(rowCount).$asScalar().as('remainingItemCount'),
       ])
       .executeTakeFirstOrThrow();
-    return { ...draft, ...itemCounts };
+    const lastLine = await selectDraftLines(db)
+      .select(selectScansField('startedAt').as('scansStartedAt'))
+      .orderBy('sequence', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    return { ...draft, ...itemCounts, isLastLineScanned: Boolean(lastLine?.scansStartedAt) };
   },
 });
 

@@ -58,7 +58,7 @@ export function CountEditor({
   const { showError, showToast } = useDialogs();
   const { formatStock, findWarehouseName } = useStockFormat();
   const [list, setList] = useState<'remaining' | 'counted'>(progress.corrects ? 'counted' : 'remaining');
-  const [isCountingByScan, setIsCountingByScan] = useState(false);
+  const [isCountingByScan, setIsCountingByScan] = useState(progress.isLastLineScanned);
   const [editedLine, setEditedLine] = useState<{ itemId: string; scannedBatch?: ItemSelection['batch'] } | null>(
     initialItemId ? { itemId: initialItemId } : null,
   );
