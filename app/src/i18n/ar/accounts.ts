@@ -1,3 +1,5 @@
+import { nestCurrencyName } from '../currencySymbol';
+
 export const accounts = {
   title: 'الصناديق والمصارف',
   sections: {
@@ -146,10 +148,9 @@ export const accounts = {
     openingAfterFloat: 'نقد أول وردية مسجَّل رصيداً افتتاحياً لهذا الصندوق. سيُضاف هذا المبلغ إليه.',
     insufficientCash:
       'النقد المسجَّل في الصندوق أقل من هذا المبلغ، وسيصبح رصيده سالباً. إن دفعت من مالك أو من المصرف فسجّل تحويلاً إلى الصندوق.',
-    bankOverdrawn: 'سيصبح حساب {{accountName}} مكشوفاً. إن كان فيه أكثر من ذلك فسجّل رصيده الافتتاحي أو الإيداع الناقص.',
+    bankOverdrawn: 'سيصبح «{{accountName}}» مكشوفاً. إن كان فيه أكثر من ذلك فسجّل رصيده الافتتاحي أو الإيداع الناقص.',
     ownerBoxOverdrawn: 'في صندوقك أقل من هذا المبلغ، وسيصبح رصيده سالباً.',
-    accountCurrencyDiffers:
-      'عملة حساب {{accountName}} هي {{accountCurrency}}، وهذا المبلغ بعملة {{currency}}. إن تابعت صار في الحساب رصيد منفصل بعملة {{currency}}.',
+    accountCurrencyDiffers: `عملة «{{accountName}}» ${nestCurrencyName('accountCurrency')}، وعملة هذا المبلغ ${nestCurrencyName('currency')}. إن تابعت صار في الحساب رصيد منفصل بعملة المبلغ.`,
     accountNameRepeated: 'يوجد حساب مصرفي آخر باسم {{accountName}}.',
     transferToSameAccount: 'اختر حساباً آخر، أو عملة تصرّف إليها.',
     ownerTransferCurrency: 'التحويل مع صندوق المالك يكون بالعملة نفسها. صرّف المبلغ قبله أو بعده.',

@@ -1,3 +1,5 @@
+import { nestCurrencyName } from '../currencySymbol';
+
 export const backup = {
   title: 'النسخ الاحتياطي والاسترجاع',
   lastBackup: 'آخر نسخة في الهاتف',
@@ -185,7 +187,7 @@ export const backup = {
   },
   errors: {
     undeletedBarcodeInUse: 'أحد باركودات هذا الصنف مسجّل الآن للصنف {{itemName}}. سيعود الصنف بدونه.',
-    undeletedCurrencyMissing: 'عملته {{currency, ltr}} محذوفة. أضف هذه العملة من جديد أولاً.',
+    undeletedCurrencyMissing: `عملته (${nestCurrencyName('currency')}) محذوفة. أضف هذه العملة من جديد أولاً.`,
     backupPasswordTooShort: 'استعمل 10 أحرف على الأقل.',
     backupPasswordReserved: 'لا تصلح هذه البداية لكلمة المرور. غيّر أحرفها الأولى.',
     backupPasswordMismatch: 'كلمتا المرور غير متطابقتين. أعد كتابتهما.',

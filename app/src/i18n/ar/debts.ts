@@ -1,3 +1,5 @@
+import { nestCurrencyName } from '../currencySymbol';
+
 export const debts = {
   title: 'الديون',
   sides: { in: 'ديون لنا', out: 'ديون علينا' },
@@ -98,8 +100,7 @@ export const debts = {
     settlementDiscountTooLarge: 'المبلغ مع الخصم أكبر من الدين. قلّل أحدهما.',
     settlementDiscountAboveLimit: 'خصم التسديد يتجاوز الحد المسموح ({{maxDiscountPercent}}%).',
     voucherRateChanged: 'حُسب المبلغ بما يعادل {{amount}}، وهو بسعر صرف المتجر {{expectedAmount}}.',
-    debtInOtherCurrency:
-      'سيُسجَّل المبلغ دفعة مقدّمة بعملة {{currency}}، ويبقى في حساب {{partyName}} دين بعملة {{debtCurrency}}. لتسديد ذلك الدين اختره في السند.',
+    debtInOtherCurrency: `سيُسجَّل المبلغ دفعة مقدّمة (${nestCurrencyName('currency')})، ويبقى في حساب {{partyName}} دين بعملة أخرى (${nestCurrencyName('debtCurrency')}). لتسديد ذلك الدين اختره في السند.`,
     offsetAboveBalance: 'الرصيد {{amount}}. أدخل مبلغاً لا يزيد عليه.',
     nothingToOffset: 'لم يبقَ في هذا الحساب ما تُجرى عليه المقاصّة.',
   },

@@ -1,3 +1,5 @@
+import { nestCurrencyName } from '../currencySymbol';
+
 export const invoiceReading = {
   title: 'قراءة فاتورة',
   capture: {
@@ -100,7 +102,7 @@ export const invoiceReading = {
     creditedItemsNotOnPurchase: 'هذه الأصناف ليست في فاتورة الشراء {{number, ltr}}، فتخرج بمتوسط كلفتها: {{itemNames}}',
     creditBelowPurchasePrice:
       'مبلغ الإشعار أقل من سعر الشراء في {{number, ltr}} لهذه الأصناف: {{itemNames}}. إن بقيت البضاعة عندك فاضغط صنف السطر واختر «خصم فقط، بلا إرجاع بضاعة».',
-    supplierCurrencyDiffers: 'الفاتورة بعملة {{invoiceCurrency}}، لكن مبالغها ستُسجَّل بعملة {{currency}}.',
+    supplierCurrencyDiffers: `عملة الفاتورة ${nestCurrencyName('invoiceCurrency')}، لكن مبالغها ستُسجَّل بعملة أخرى (${nestCurrencyName('currency')}).`,
     supplierTotalDiffers: 'إجمالي الفاتورة {{invoiceTotal}}، لكن مجموع السطور {{total}}.',
   },
 };

@@ -1,4 +1,4 @@
-import { CURRENCY_SYMBOL } from '../currencySymbol';
+import { CURRENCY_SYMBOL, nestCurrencyName } from '../currencySymbol';
 
 const MONEY = `{{amount}} ${CURRENCY_SYMBOL}`;
 
@@ -96,7 +96,7 @@ export const shifts = {
     shiftNotCounted: 'يظهر تقرير الوردية بعد أن تعدّ النقد.',
     countingOtherShift: 'عدّ نقد وردية {{holderName}} رقم {{number, ltr}} بواسطة {{userName}}.',
     closingOtherShift: 'إغلاق وردية {{holderName}} رقم {{number, ltr}} بواسطة {{userName}}.',
-    cashCountMissing: 'في الصندوق نقد بعملة {{currency, ltr}} أيضاً. افتح هذه الشاشة من جديد وعُدّه.',
+    cashCountMissing: `في الصندوق نقد بعملة أخرى (${nestCurrencyName('currency')}). افتح هذه الشاشة من جديد وعُدّه.`,
     floatReasonRequired: 'اختر سبب اختلاف النقد عن الرصيد المسجّل.',
     floatDeposit: `تُفتح الوردية بإيداع ${MONEY} من المالك.`,
     floatWithdrawal: `تُفتح الوردية بعد سحب المالك ${MONEY}.`,
