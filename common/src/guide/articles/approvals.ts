@@ -19,10 +19,10 @@ export const approvals: GuideArticle = {
       'تدقيق',
     ],
     body: [
-      'تظهر «موافقة المدير» عند تغيير السعر بلا صلاحية، أو تجاوز حد الخصم أو سقف الدين، أو بيع المنتهي أو أكثر من الموجود، أو مرتجع بلا فاتورة، أو إلغاء الكاشير فاتورة باعها، أو إضافة زبون أثناء البيع بلا صلاحية، أو تاريخ سابق، أو فرق في نقد بداية الوردية.',
+      'تظهر «موافقة المدير» عند تغيير السعر بلا صلاحية، أو تجاوز حد الخصم أو سقف الدين، أو بيع المنتهي أو أكثر من الموجود، أو مرتجع بلا فاتورة، أو ردّ مبلغ البطاقة نقداً، أو إلغاء الكاشير فاتورة باعها أو تصحيحها، أو إضافة زبون أثناء البيع بلا صلاحية، أو تاريخ سابق، أو فرق في نقد بداية الوردية، أو عدّ وردية موظف آخر أو إغلاقها.',
       {
         steps: [
-          'يقرأ المدير السبب على شاشة الموظف.',
+          'يقرأ المدير السبب والأصناف والأرقام على شاشة الموظف.',
           'يختار اسمه ويدخل رمزه السري، ثم يضغط «تأكيد». تتم العملية باسم الموظف وتُسجَّل الموافقة باسم المدير.',
         ],
       },
@@ -34,10 +34,10 @@ export const approvals: GuideArticle = {
     title: 'Manager approval and the audit log',
     keywords: ['override', 'authorize', 'supervisor', 'monitor', 'fraud', 'theft', 'who changed', 'who voided'],
     body: [
-      '“Manager approval” appears for a price changed without permission, a discount or debt over its limit, selling expired goods or more than the stock, a return without an invoice, a cashier voiding their own sale, a customer added during a sale without permission, an earlier date, or a difference in the opening float.',
+      '“Manager approval” appears for a price changed without permission, a discount or debt over its limit, selling expired goods or more than the stock, a return without an invoice, a card sale refunded in cash, a cashier voiding or correcting their own sale, a customer added during a sale without permission, an earlier date, a difference in the opening float, or counting or closing someone else’s shift.',
       {
         steps: [
-          'The manager reads the reason on the employee’s screen.',
+          'The manager reads the reason, the items and the figures on the employee’s screen.',
           'They choose their name, enter their PIN and tap “Confirm”. The work is saved under the employee’s name, and the approval under the manager’s.',
         ],
       },

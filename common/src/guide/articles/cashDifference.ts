@@ -36,7 +36,10 @@ export const cashDifference: GuideArticle = {
       },
       'يُخصم العجز من الربح وتُضاف الزيادة إليه، ويصير رصيد الصندوق ما عددته. وإن كنت تعمل بلا ورديات فافتح صندوق جهازك في «الصناديق والمصارف» واضغط «جرد النقد».',
       'إن عرفت سبب الفرق بعد الإغلاق فسجّل المستند الناقص بتاريخه، أو صحّح الفاتورة. يسألك التطبيق «هل تحرّك النقد قبل عدّ الصندوق؟»، وبـ«نعم، قبل العدّ» يزول الفرق من تلك الوردية ويبقى رصيد الصندوق كما هو.',
-      { access: 'يغلق الكاشير ورديته ولو فيها فرق. تصحيح الفواتير للمالك والمدير، و«جرد النقد» لهما وللمحاسب.' },
+      {
+        access:
+          'يغلق الكاشير ورديته ولو فيها فرق، ويصحّح فاتورة منها بعد «موافقة المدير». «جرد النقد» للمالك والمدير والمحاسب.',
+      },
     ],
   },
   en: {
@@ -57,7 +60,7 @@ export const cashDifference: GuideArticle = {
       'If you find the cause after closing, enter the missing document with its own date, or correct the invoice. The app asks “Did the cash move before the count?”. With “Yes, before the count”, that shift’s difference goes and the register’s balance stays.',
       {
         access:
-          'A cashier can close their shift with a difference. The owner and managers correct invoices; they and accountants can use “Count the cash”.',
+          'A cashier can close their shift with a difference, and correct one of its sales with “Manager approval”. The owner, managers and accountants can use “Count the cash”.',
       },
     ],
   },

@@ -38,7 +38,7 @@ export const invoices: GuideArticle = {
       },
       {
         access:
-          'يرى الكاشير فواتير ورديته المفتوحة. يراها كلها المالك والمدير والمحاسب، أو من له صلاحية «رؤية مستندات الجميع».',
+          'يرى الكاشير فواتير ورديته المفتوحة، وكل عروض أسعاره. يراها كلها المالك والمدير والمحاسب، أو من له صلاحية «رؤية مستندات الجميع».',
       },
     ],
   },
@@ -68,7 +68,7 @@ export const invoices: GuideArticle = {
       },
       {
         access:
-          "A cashier sees the invoices of their open shift. The owner, managers and accountants see all, as does anyone with the permission “See everyone's documents”.",
+          "A cashier sees the invoices of their open shift, and all their own quotes. The owner, managers and accountants see all, as does anyone with the permission “See everyone's documents”.",
       },
     ],
   },

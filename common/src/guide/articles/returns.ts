@@ -34,7 +34,7 @@ export const returns: GuideArticle = {
       'للإرجاع إلى مورد افتح فاتورة الشراء واضغط «إرجاع أصناف». ولإرجاع دفعة قاربت الانتهاء اضغطها في «تنبيهات المخزون» واختر «إرجاع إلى المورد»، فتتوزع على كل فواتيرها. وإن ضاع الوصل فاختر «مرتجع بدون فاتورة» أو «إرجاع إلى مورد بدون فاتورة» واكتب الأصناف وأسعارها.',
       {
         access:
-          'مرتجع البيع للكاشير والمدير والمالك، ومرتجع الشراء للمدير والمالك. المرتجع بلا فاتورة يحتاج إلى «موافقة المدير».',
+          'مرتجع البيع للكاشير والمدير والمالك، ومرتجع الشراء للمدير والمالك. المرتجع بلا فاتورة يحتاج إلى «موافقة المدير»، ومثله ردّ مبلغ البطاقة نقداً.',
       },
     ],
   },
@@ -54,7 +54,7 @@ export const returns: GuideArticle = {
       'To send goods back to a supplier, open the purchase and tap “Return items”. For an expiring lot, tap it in “Stock alerts” and choose “Return to supplier”, which covers all its purchases. If the receipt is lost, choose “Return without an invoice” or “Return to a supplier without an invoice”, and enter the items and prices.',
       {
         access:
-          'Sale returns are for cashiers, managers and the owner; purchase returns for managers and the owner. A return without an invoice needs “Manager approval”.',
+          'Sale returns are for cashiers, managers and the owner; purchase returns for managers and the owner. A return without an invoice needs “Manager approval”, and so does refunding a card sale in cash.',
       },
     ],
   },

@@ -39,7 +39,7 @@ export const sale: GuideArticle = {
       'الباركود غير المسجّل يفتح «صنف جديد» لمن يحق له إضافة الأصناف. وإن لم تعمل الكاميرا فاكتب أرقام الباركود.',
       {
         access:
-          'للكاشير والمدير والمالك. يحتاج الكاشير إلى وردية مفتوحة ليقبض النقد، وإلى «موافقة المدير» ليغيّر السعر أو يتجاوز حد خصمه.',
+          'للكاشير والمدير والمالك. يحتاج الكاشير إلى فتح ورديته ليبيع، وإلى «موافقة المدير» ليغيّر السعر أو يتجاوز حد خصمه.',
       },
     ],
   },
@@ -74,7 +74,7 @@ export const sale: GuideArticle = {
       'An unknown barcode opens “New item” for a user who may add items. If the camera does not work, type the barcode’s digits.',
       {
         access:
-          'For cashiers, managers and the owner. A cashier needs an open shift to take cash, and “Manager approval” to change a price or exceed their discount limit.',
+          'For cashiers, managers and the owner. A cashier needs their own open shift to sell, and “Manager approval” to change a price or exceed their discount limit.',
       },
     ],
   },

@@ -31,8 +31,9 @@ export const shift: GuideArticle = {
           'راجع «الفرق» واضغط «إغلاق الوردية».',
         ],
       },
-      'يظهر «تقرير الوردية» ويمكنك طباعته. لا يتغيّر بعد الإغلاق، وتجده في «الورديات السابقة». إن غيّر الكاشير المبلغ بعد تأكيده ظهر فيه «العدّ الأول» أيضاً.',
-      'لكل جهاز صندوقه ووردية مفتوحة واحدة. إن ترك زميلك ورديته مفتوحة فعدّ النقد وأغلقها، ثم افتح ورديتك.',
+      'يظهر «تقرير الوردية» ويمكنك طباعته. اضغط أي رقم فيه لترى مستنداته. تبقى أرقامه كما كانت عند الإغلاق، إلا «الفرق» إذا فسّره تصحيح لاحق، وتجده في «الورديات السابقة». إن غيّر الكاشير المبلغ بعد تأكيده ظهر فيه «العدّ الأول» أيضاً.',
+      'لكل جهاز صندوقه ووردية مفتوحة واحدة. لا يبيع الكاشير ولا يُرجع إلا في ورديته، ولو بالبطاقة أو بالآجل. وما يبيعه المالك أو المدير أثناءها يدخل تقريرها باسمه.',
+      'إن ترك زميلك ورديته مفتوحة فعدّ النقد وأغلقها، ثم افتح ورديتك. يحتاج الكاشير إلى «موافقة المدير» للعدّ وللإغلاق، ويذكر التقرير من عدّ ومن أغلق ومن وافق.',
       {
         access:
           'للكاشير والمدير والمالك. إن خالف نقد البداية الرصيد المسجّل لزم «سبب الفرق» و«موافقة المدير»، إلا الزيادة في أول وردية على الجهاز.',
@@ -53,8 +54,9 @@ export const shift: GuideArticle = {
           'Check the “Difference” and tap “Close shift”.',
         ],
       },
-      'The “Shift report” appears and can be printed. It never changes after closing, and stays in “Past shifts”. If a cashier changed the amount after confirming it, it also shows the “First count”.',
-      'Each device has its own register and one open shift at most. If a colleague left theirs open, count the cash and close it, then open yours.',
+      'The “Shift report” appears and can be printed. Tap a figure to see its documents. It stays in “Past shifts” as it was at closing, except for a “Difference” that a later correction explains. If a cashier changed the amount after confirming it, it also shows the “First count”.',
+      'Each device has its own register and one open shift at most. A cashier sells and takes returns only in their own shift, also by card or on credit. What the owner or a manager sells during it is in its report under their name.',
+      'If a colleague left their shift open, count the cash and close it, then open yours. A cashier needs “Manager approval” to count it and to close it, and the report names who counted, closed and approved.',
       {
         access:
           'For cashiers, managers and the owner. A float that differs from the recorded balance needs a “Reason for the difference” and “Manager approval”, except for extra cash in a device’s first shift.',
