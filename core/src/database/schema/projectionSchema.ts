@@ -7,7 +7,7 @@ import { buildTableStatements, type RowOf, type TableDefinition } from './tableD
 import { TOTALS_TABLES } from './totalsTables';
 
 /** Increment after any change to these tables or to a document's effects. Databases then rebuild when they open. */
-export const PROJECTION_VERSION = 17;
+export const PROJECTION_VERSION = 18;
 
 export const PROJECTION_TABLES = {
   ...DOCUMENT_TABLES,

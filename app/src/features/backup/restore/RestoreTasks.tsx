@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
-import { useFormat } from '../../../hooks/format/useFormat';
+import { useBranchName } from '../../../hooks/format/useBranchName';
 import { useCommand } from '../../../hooks/useCommand';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { usePermission } from '../../../hooks/useSession';
@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../../navigation/screenDefinition';
 export function RestoreTasks(): ReactElement | null {
   const { t } = useTranslation('backup');
   const navigation = useAppNavigation();
-  const { getWarehouseName } = useFormat();
+  const getBranchName = useBranchName();
   const { data: tasks } = useServiceQuery(findRestoreTasks, undefined, { enabled: usePermission('backup.manage') });
   const { runCommand: dismissTask } = useCommand(dismissRestoreTask);
   if (!tasks) return null;
@@ -44,17 +44,13 @@ export function RestoreTasks(): ReactElement | null {
           </Row>
         </Banner>
       )}
-      {uncontactedBranches.map(({ linkId, warehouseName }) => (
-        <Banner
-          key={linkId}
-          tone="warning"
-          message={t('tasks.changeFile', { name: getWarehouseName({ name: warehouseName ?? '' }) })}
-        >
+      {uncontactedBranches.map((branch) => (
+        <Banner key={branch.linkId} tone="warning" message={t('tasks.changeFile', { name: getBranchName(branch) })}>
           <Row wrap justify="center">
             <Button
               variant="text"
               label={t('tasks.send')}
-              onPress={() => navigation.navigate('BranchLink', { linkId })}
+              onPress={() => navigation.navigate('BranchLink', { linkId: branch.linkId })}
             />
             <Button variant="text" label={t('tasks.dismiss')} onPress={() => dismissTask('changeFiles')} />
           </Row>

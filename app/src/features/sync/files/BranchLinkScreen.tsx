@@ -13,13 +13,14 @@ import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { TaskFooter } from '../../../components/TaskFooter';
 import { Text } from '../../../components/Text';
+import { useBranchName } from '../../../hooks/format/useBranchName';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/screenDefinition';
 import { BranchCode } from './BranchCode';
-import { useBranchName, useBranchStatuses, useFilePicker } from './useBranches';
+import { useBranchStatuses, useFilePicker } from './useBranches';
 import { useSendChanges } from './useSendChanges';
 
 function ExchangeStatus({ status }: { status: BranchStatus }): ReactElement {

@@ -7,10 +7,11 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { useBranchName } from '../../../hooks/format/useBranchName';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { usePermission } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/screenDefinition';
-import { useBranchName, useBranchStatuses, useFilePicker } from './useBranches';
+import { useBranchStatuses, useFilePicker } from './useBranches';
 
 export function BranchLinksScreen({ navigation }: ScreenProps<'BranchLinks'>): ReactElement {
   const { t } = useTranslation('changeFiles');

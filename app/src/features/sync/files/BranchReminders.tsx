@@ -5,8 +5,9 @@ import { Banner } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { useBranchName } from '../../../hooks/format/useBranchName';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
-import { useBranchName, useBranchStatuses } from './useBranches';
+import { useBranchStatuses } from './useBranches';
 
 function BranchReminder({ status }: { status: BranchStatus }): ReactElement | null {
   const { t } = useTranslation('changeFiles');

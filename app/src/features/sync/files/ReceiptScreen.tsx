@@ -10,11 +10,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { TaskFooter } from '../../../components/TaskFooter';
+import { useBranchName } from '../../../hooks/format/useBranchName';
 import { useFormat } from '../../../hooks/format/useFormat';
 import { usePermission } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/screenDefinition';
 import { useChangeCounts } from '../useChangeCounts';
-import { useBranchName, useBranchStatuses } from './useBranches';
+import { useBranchStatuses } from './useBranches';
 import { useSendChanges } from './useSendChanges';
 
 const APPEARANCE_BY_OUTCOME = {

@@ -1,19 +1,11 @@
 import { listBranchStatuses, type BranchStatus } from '@retail/core/services/sync';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/format/useFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 
 export function useBranchStatuses(): UseQueryResult<BranchStatus[]> {
   return useServiceQuery(listBranchStatuses, undefined);
-}
-
-export function useBranchName(): (status: BranchStatus) => string {
-  const { t } = useTranslation('changeFiles');
-  const { getWarehouseName } = useFormat();
-  return ({ warehouseName }) => (warehouseName === null ? t('unknownName') : getWarehouseName({ name: warehouseName }));
 }
 
 /** Returns the function that opens the system's file picker. */
