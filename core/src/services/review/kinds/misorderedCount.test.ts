@@ -79,3 +79,17 @@ it('lists a count that schema version 2 numbered from 2037', async () => {
 
   expect(await listReviewEntries(reader)).toMatchObject([{ kind: 'misorderedCount' }]);
 });
+
+it("lists nothing for a late sale that has explained the count's difference", async () => {
+  const { host, till, itemId } = await createShop();
+  host.platform.clock.setLocalTime('2027-04-16T20:00');
+  await addCount(host, itemId, [buildEntry('70')]);
+  await copyMissingData(host, till);
+  await editIn2037(till);
+  till.platform.clock.setLocalTime('2027-04-17T09:00');
+  await addSale(till, [{ itemId, quantity: '30' }], { businessDate: '2027-04-16' });
+
+  await copyMissingData(till, host);
+
+  expect(await listReviewEntries(host)).toEqual([]);
+});

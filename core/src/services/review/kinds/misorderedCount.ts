@@ -52,6 +52,8 @@ async function listMisorderedItemIds(db: Db, count: DocumentOf<'stockCount'>): P
     .where('move.itemId', 'in', toSqlList(count.lines.map(({ itemId }) => itemId)))
     .where('move.businessDate', '=', businessDate)
     .where('move.warehouseId', '=', warehouseId)
+    // It has the count's time, whenever its document was entered.
+    .where('move.kind', '<>', sql.lit('countAdjustment'))
     .whereRef('documents.id', '=', 'move.documentId')
     .where('documents.deviceId', '<>', count.deviceId)
     .where(sql<SqlBool>`(move.hlc > ${hlc}) <> (documents.postedAt > ${postedAt})`)
