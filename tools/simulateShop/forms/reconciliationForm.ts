@@ -26,6 +26,7 @@ export const reconciliationForm: Form<StatementEntry> = {
   name: 'bank reconciliation',
   canBeLate: false,
   canBeRepeated: false,
+  isRecognizable: () => true,
   typos: { balance: (entry) => (entry.balance > 1000 ? { ...entry, balance: entry.balance - 1000 } : null) },
   async post(clerk, entry) {
     const book = { accountId: LOCAL_BANK, currency: clerk.simulation.shop.settings.currency };
