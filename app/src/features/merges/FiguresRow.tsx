@@ -20,6 +20,11 @@ function PartyRow({ figures, ...props }: RowProps & { figures: PartyFigures }): 
       <Text variant="label" color="secondaryText">
         {t('documentCount', { documentCount })}
       </Text>
+      {party.creditLimit !== null && (
+        <Text variant="label" color="secondaryText">
+          {t('creditLimit', { creditLimit: formatMoney(party.creditLimit, party.currency) })}
+        </Text>
+      )}
       {balances.length === 0 && <Text bold>{t('noBalance')}</Text>}
       {balances.map(({ currency, amount }) => (
         <Text key={currency} bold>

@@ -8,6 +8,7 @@ export const merges = {
   source: 'The duplicate',
   target: 'Merged into',
   documentCount: 'Documents: {{documentCount}}',
+  creditLimit: 'Credit limit: {{creditLimit}}',
   noBalance: 'No balance',
   price: 'Price per {{unitName}}: {{price}}',
   stock: 'Stock: {{quantity}}',
