@@ -150,7 +150,8 @@ export const common = {
       'This document is older than opening balance {{number, ltr}}, of {{date, ltr}}. If that is what you had on that day, it includes this money.',
     cashCountedSince:
       'The drawer was counted on {{date, ltr}} at {{time, ltr}}. If this cash moved before then, it corrects the shortage or surplus of that count, and the drawer stays as it is now.',
-    deviceDateImplausible: "Nothing was saved, because this device's date was {{today, ltr}}. Try again once the date is corrected or confirmed.",
+    deviceDateImplausible:
+      "Nothing was saved, because this device's date was {{today, ltr}}. Try again once the date is corrected or confirmed.",
     shiftRequired: 'Open a shift before you sell, refund, or take or pay cash.',
     shiftOfAnotherUser: "Another user's shift is still open. Close it with a manager, then open yours.",
   },

@@ -130,7 +130,7 @@ export const review = {
       voided: {
         title: 'An invoice both voided and returned',
         action: 'Void the return',
-        hint: 'The goods and the money are now taken back twice. If the void was the mistake, open the invoice from “Details” and issue it again instead.',
+        hint: 'The goods and the money are now taken back twice. If the return’s money was really paid, the void was the mistake: open the invoice from “Details” and issue it again instead.',
       },
       corrected: {
         title: 'An invoice both corrected and returned',

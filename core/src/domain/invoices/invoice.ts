@@ -112,7 +112,11 @@ const invoiceBodySchema = documentHeaderSchema.extend({
 });
 
 export const invoiceSchemas = [
-  invoiceBodySchema.extend({ type: z.literal('sale') }),
+  invoiceBodySchema.extend({
+    type: z.literal('sale'),
+    /** The first version of the quote `source`, if that is a correction. */
+    firstQuoteId: idSchema.optional(),
+  }),
   invoiceBodySchema.extend({ type: z.literal('purchase') }),
   invoiceBodySchema.extend({ type: z.literal('saleReturn') }),
   invoiceBodySchema.extend({ type: z.literal('purchaseReturn') }),

@@ -128,8 +128,8 @@ function buildItemSales(invoice: TradeInvoice): ItemSale[] {
   }));
 }
 
-function buildQuoteKeys({ source }: Invoice): string[] {
-  return source ? [buildEventKey('quote', source.id)] : [];
+function buildQuoteKeys({ source, firstQuoteId }: Extract<Invoice, { type: 'sale' }>): string[] {
+  return source ? [buildEventKey('quote', firstQuoteId ?? source.id)] : [];
 }
 
 /** A supplier's invoice is known by its number or, since entering that is optional, by its day and total. */

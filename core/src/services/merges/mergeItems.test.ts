@@ -26,7 +26,14 @@ import { findItemLinks, saveItemLinks } from '../invoiceReading/itemLinks';
 import { addSmallerUnit, getItemDetails, listItemMovements, searchItems, type ItemInput } from '../items';
 import { findLastPurchase, openPurchase, savePurchaseDraft } from '../purchases';
 import { holdSale, listHeldSales } from '../sales';
-import { getStockDocumentChanges, postOpeningStock, postWriteOff, saveCountLine, setLotStopped } from '../stock';
+import {
+  getOutboundDefaults,
+  getStockDocumentChanges,
+  postOpeningStock,
+  postWriteOff,
+  saveCountLine,
+  setLotStopped,
+} from '../stock';
 import { previewItemMerge } from '.';
 
 const BARCODE = '6291041500213';
@@ -383,6 +390,18 @@ describe('a duplicate that is kept in packs of 6', () => {
     await postWriteOff(session, { ...buildOutboundInput(session, duplicateId, 2_000), reason: 'damaged' });
 
     expect(await readStock(session)).toEqual({ Water: 50 });
+  });
+
+  it('is one line with the kept item in the correction of a write-off that names both', async () => {
+    const { session, keptId, duplicateId, merge } = await createPackShop();
+    const input = buildOutboundInput(session, keptId, 3_000);
+    const lines = [...input.lines, ...buildOutboundInput(session, duplicateId, 2_000).lines];
+    const { id } = await postWriteOff(session, { ...input, lines, reason: 'damaged' });
+    await merge('6');
+
+    const defaults = await getOutboundDefaults(session, { type: 'writeOff', sourceDocumentId: id });
+
+    expect(defaults.lines).toMatchObject([{ itemId: keptId, batches: [{ quantityThousandths: 15_000 }] }]);
   });
 
   it('counts what an offline device sells and buys of it', async () => {

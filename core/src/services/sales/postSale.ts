@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { BusinessRuleError, toDocumentReference } from '../../domain';
+import { BusinessRuleError, getFirstVersionId, toDocumentReference } from '../../domain';
 import { postInvoice, refuseDeletedRecords, resolveDueDate, settlePayments } from '../invoices';
 import { definePostingCommand, findOriginal, requireCashierShift } from '../framework';
 import { allocateSaleLines } from './allocateSaleLines';
@@ -14,7 +14,7 @@ export const postSale = definePostingCommand({
   inputSchema: saleInputSchema,
   async run(context, input) {
     const original = findOriginal(context, ['sale']);
-    const quote = input.quoteId === null ? null : await getConvertibleQuote(context.db, input.quoteId);
+    const quote = input.quoteId === null ? null : await getConvertibleQuote(context.db, input.quoteId, original);
     const sale = await priceSale(context, input, original ?? quote);
     const { invoiceContext, amounts } = sale;
 
@@ -38,6 +38,7 @@ export const postSale = definePostingCommand({
       lines: amounts.lines.map((line, index) => ({ ...line, allocations: allocations[index] ?? [] })),
       priceTier: sale.priceTier,
       source: quote ? toDocumentReference(quote) : undefined,
+      firstQuoteId: quote?.replaces && getFirstVersionId(quote),
     });
   },
 });

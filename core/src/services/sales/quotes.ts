@@ -1,4 +1,4 @@
-import type { Db } from '../../database';
+import { listVersionIds, toSqlList, type Db } from '../../database';
 import { BusinessRuleError, type DocumentOf, type Invoice } from '../../domain';
 import { convertVatBasis } from '../../domain/sales';
 import {
@@ -34,13 +34,14 @@ export const postQuote = definePostingCommand({
   },
 });
 
-/** A quote cannot be converted once it is voided, or while an unvoided sale has converted it. */
+/** A quote cannot be converted once it is voided, or while an unvoided sale has converted any version of it. */
 export async function findConversionRefusal(db: Db, quoteId: string): Promise<BusinessRuleError | null> {
   const blockingDocument = await db
     .selectFrom('documents')
     .select(['type', 'number'])
-    .where('referenceId', '=', quoteId)
+    .where('referenceId', 'in', toSqlList(await listVersionIds(db, quoteId)))
     .where('type', 'in', ['sale', 'void'])
+    .where((builder) => builder('type', '=', 'sale').or('referenceId', '=', quoteId))
     .where('status', '=', 'effective')
     .executeTakeFirst();
   if (!blockingDocument) return null;
@@ -55,9 +56,14 @@ async function convertToShopVatBasis<Source extends Invoice>(db: Db, invoice: So
   return convertVatBasis(invoice, pricesIncludeVat, await getMasterRecord(db, 'currency', invoice.currency));
 }
 
-export async function getConvertibleQuote(db: Db, quoteId: string): Promise<DocumentOf<'quote'>> {
+/** The correction of a sale, `original`, keeps its quote, even if another device has voided or converted that too. */
+export async function getConvertibleQuote(
+  db: Db,
+  quoteId: string,
+  original: Invoice | null = null,
+): Promise<DocumentOf<'quote'>> {
   const { document: quote } = await getDocument(db, quoteId, ['quote']);
-  const refusal = await findConversionRefusal(db, quoteId);
+  const refusal = original?.source?.id === quoteId ? null : await findConversionRefusal(db, quoteId);
   if (refusal) throw refusal;
   return convertToShopVatBasis(db, await restateDocument(db, quote));
 }

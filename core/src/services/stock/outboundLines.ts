@@ -14,6 +14,7 @@ import {
   toBaseUnits,
   type BatchQuantity,
   type Item,
+  type StockLine,
 } from '../../domain';
 import {
   defineQuery,
@@ -107,6 +108,10 @@ async function loadExpiredLines(
   }));
 }
 
+export function sumItemBatches(lines: readonly StockLine[], itemId: string): BatchQuantity[] {
+  return mergeBatches(lines.flatMap((line) => (line.itemId === itemId ? line.batches : [])));
+}
+
 async function copyDocument(context: ServiceContext, documentId: string): Promise<OutboundDefaults> {
   const { document } = await getVisibleDocument(context, documentId, ['stockTransfer', 'writeOff']);
   const { warehouseId, lines, note } = await restateDocument(context.db, document);
@@ -118,7 +123,13 @@ async function copyDocument(context: ServiceContext, documentId: string): Promis
     ...(document.type === 'writeOff' ? { reason: document.reason } : { targetWarehouseId: document.targetWarehouseId }),
     warehouseId,
     note,
-    lines: lines.map(({ itemId, itemName, batches }) => ({ itemId, itemName, batches, unitName: getUnitName(itemId) })),
+    // The form has one line for each item, and the document can name two that have been merged since.
+    lines: uniqBy(lines, ({ itemId }) => itemId).map(({ itemId, itemName }) => ({
+      itemId,
+      itemName,
+      batches: sumItemBatches(lines, itemId),
+      unitName: getUnitName(itemId),
+    })),
   };
 }
 

@@ -21,7 +21,13 @@ import {
   type ServiceContext,
 } from '../framework';
 import { getActiveWarehouse } from '../warehouses';
-import { convertLineBatches, followLineMerges, isCountedSinceOriginal, requireBatchQuantity } from './outboundLines';
+import {
+  convertLineBatches,
+  followLineMerges,
+  isCountedSinceOriginal,
+  requireBatchQuantity,
+  sumItemBatches,
+} from './outboundLines';
 import { buildStockLine } from './stockLines';
 import { loadResendableBatches, needsReceipt, requireCompatibleReceipt } from './transitRules';
 
@@ -62,7 +68,7 @@ async function resolveLines(context: ServiceContext, { warehouseId, lines }: Out
     );
     stockLines.push(line);
     if (await isCountedSinceOriginal(context, { itemId, warehouseId })) continue;
-    const originalBatches = originalLines.find((other) => other.itemId === itemId)?.batches ?? [];
+    const originalBatches = sumItemBatches(originalLines, itemId);
     for (const batch of line.batches) {
       if (batch.quantityThousandths > getBatchQuantity(originalBatches, batch)) requireBatchQuantity(stock, batch);
     }

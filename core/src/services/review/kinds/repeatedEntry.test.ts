@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { correctSale, correctWith, editFirstLine } from '../../../../test/correctionFixtures';
 import { addExpense } from '../../../../test/accountFixtures';
 import { addDebtParty, CHEQUE_INPUT, createDebtFixtures } from '../../../../test/debtFixtures';
 import {
@@ -56,6 +57,48 @@ describe('a quote that two devices convert', () => {
 
     expect((await readAccountTotals(shop.host)).receivable).toBe(4000);
     expect(await readBatches(shop.host, shop.item.id)).toMatchObject([{ quantityThousandths: 6000 }]);
+  });
+});
+
+describe('a quote that one device corrects while another converts it', () => {
+  async function correctAndConvert({ convertsCorrection = false } = {}) {
+    const shop = await createShopWithParty();
+    const { host, item, partyId, creditFields, sellItem } = shop;
+    const buildInput = (quantity: string) => buildSaleInput(host, [{ itemId: item.id, quantity }], { partyId });
+    const convertQuote = (session, { id }) => sellItem(session, '4', { ...creditFields, quoteId: id });
+    const quote = await postQuote(host, buildInput('4'));
+    let correction, sale;
+    await workOffline(
+      shop,
+      async () => {
+        correction = await correctWith(host, quote.id, postQuote, buildInput('5'));
+        if (convertsCorrection) await convertQuote(host, correction);
+      },
+      async (client) => (sale = await convertQuote(client, quote)),
+    );
+    return { host, sale, convertCorrection: () => convertQuote(host, correction) };
+  }
+
+  it('is listed if the correction was converted too', async () => {
+    const { host } = await correctAndConvert({ convertsCorrection: true });
+
+    expect(await listReviewEntries(host)).toMatchObject([
+      { kind: 'repeatedEntry', original: { number: 'M-S-1' }, repeat: { number: 'A-S-1' } },
+    ]);
+  });
+
+  it('cannot be converted again after the sync', async () => {
+    const { convertCorrection } = await correctAndConvert();
+
+    await expect(convertCorrection()).rejects.toMatchObject({ code: 'quoteAlreadyConverted' });
+  });
+
+  it('leaves its sale correctable', async () => {
+    const { host, sale } = await correctAndConvert();
+
+    expect(await correctSale(host, sale.id, { editCart: editFirstLine({ quantity: '3' }) })).toMatchObject({
+      total: 3000,
+    });
   });
 });
 
