@@ -18,6 +18,7 @@ it.each([
   ['چاي', 'جاي'],
   ['9647801112233', '07801112233'],
   ['07801112233', '+964 780 111 2233'],
+  ['99112233', '+965 9911 2233'],
   ['9647801112233', '0780'],
 ])('finds %s by %s', (text, searchText) => {
   expect(createSearchMatcher(searchText)(text)).toBe(true);

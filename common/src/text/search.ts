@@ -7,7 +7,7 @@ const MAX_TERM_COUNT = 10;
 const KEYBOARD_LETTERS: Record<string, string> = { گ: 'ك', چ: 'ج', پ: 'ب', ڤ: 'ف', ژ: 'ز' };
 const PHONE_NUMBER = /^\+?[\d ()-]+$/;
 /** The last digits of a number are the same in its national (07701234567) and international (+9647701234567) form. */
-const SUBSCRIBER_DIGIT_COUNT = 9;
+const SUBSCRIBER_DIGIT_COUNT = 8;
 /** The leading zero that a national phone number has and its international form lacks. */
 const TRUNK_PREFIX = /^0(?=\d{3})/;
 const COMPOUND_NAME = /^(عبد|ابو)(.{2,})$|^(.{2,})(الله|الدين)$/;
