@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { correctSale, correctWith, editFirstLine } from '../../../test/correctionFixtures';
+import { buildSaleCorrection, correctSale, correctWith, editFirstLine } from '../../../test/correctionFixtures';
 import { buildUnchangedCorrection } from '../../../test/correctionProperty/unchangedForms';
 import { addItem, addPurchase, addSale, readAccountTotals, readBatches } from '../../../test/fixtures';
 import { addReturn } from '../../../test/returnFixtures';
@@ -91,4 +91,14 @@ it('adds returned goods to a count once while a correction of that count is in p
   await correctSale(session, sale.id, { editCart: editFirstLine({ quantity: '1' }) });
 
   expect(await readBatches(session, itemId)).toMatchObject([{ quantityThousandths: 19_000 }]);
+});
+
+it('needs no stock to name the lot of goods that were sold without one', async () => {
+  itemId = (await addItem(session)).id;
+  const sale = await addSale(session, [{ itemId, quantity: '2' }]);
+  const editCart = editFirstLine({ chosenBatch: { lotNumber: 'L147', expiryDate: '2029-06-29' } });
+
+  const replacement = await correctDocument(session, await buildSaleCorrection(session, sale.id, { editCart }));
+
+  expect(replacement).toMatchObject({ lines: [{ allocations: [{ lotNumber: 'L147', quantityThousandths: 2000 }] }] });
 });

@@ -1,5 +1,13 @@
 import { compact, groupBy, sumBy, uniqBy } from 'es-toolkit';
-import { BusinessRuleError, mergeBatches, subtractBatches, type BatchQuantity, type RefusalFigure } from '../../domain';
+import {
+  BusinessRuleError,
+  isTrackedBatch,
+  mergeBatches,
+  subtractBatches,
+  sumQuantities,
+  type BatchQuantity,
+  type RefusalFigure,
+} from '../../domain';
 import { allocateItemLines, keepOriginalBatches, listOriginalBatches } from '../../domain/sales';
 import { loadBatchesByItem, loadStoppedLots } from '../batches';
 import { buildQuantityFigure, listExpiryFigures, type CommandContext } from '../framework';
@@ -38,14 +46,19 @@ export async function allocateSaleLines(
   const stoppedLotsByItem = await loadStoppedLots(context.db);
   const allocations = lines.map((): BatchQuantity[] => []);
   const results = Object.entries(linesByItem).flatMap(([itemId, itemLines]) => {
-    const entries = keepOriginalBatches(listOriginalBatches(original, { itemId, warehouseId }), itemLines);
+    const originalBatches = listOriginalBatches(original, { itemId, warehouseId });
+    const entries = keepOriginalBatches(originalBatches, itemLines);
     for (const { line, keptBatches } of entries) allocations[line.index] = keptBatches;
     const keptBatches = entries.flatMap((entry) => entry.keptBatches);
-    return allocateItemLines(
+    const itemResults = allocateItemLines(
       subtractBatches(batchesByItem.get(itemId) ?? [], keptBatches),
       entries.map(({ line }) => line).filter((line) => line.quantityThousandths > 0),
       { saleDate: businessDate, stoppedLots: stoppedLotsByItem[itemId] },
     );
+    // Naming the lot of goods that the original sold without one takes no more stock.
+    const unnamedBatches = subtractBatches(originalBatches, keptBatches).filter((batch) => !isTrackedBatch(batch));
+    const isCovered = sumBy(itemResults, (result) => result.shortfallThousandths) <= sumQuantities(unnamedBatches);
+    return isCovered ? itemResults.map((result) => ({ ...result, shortfallThousandths: 0 })) : itemResults;
   });
   for (const { line, stoppedLotNumber } of results) {
     if (stoppedLotNumber)
