@@ -52,7 +52,8 @@ it('splits sales into cash, card and credit', async () => {
 it('includes a back-dated document', async () => {
   const { session, itemId, readReport } = await createOpenShift();
 
-  await addPurchase(session, [{ itemId, quantity: '1', unitPrice: '500' }], { businessDate: '2027-04-01' });
+  session.platform.clock.setLocalTime('2027-04-16T09:00');
+  await addPurchase(session, [{ itemId, quantity: '1', unitPrice: '500' }], { businessDate: '2027-04-15' });
 
   expect((await readReport()).cashFlows).toMatchObject([{ movements: [{ amount: -500 }], expected: 49_500 }]);
 });
