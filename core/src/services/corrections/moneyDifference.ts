@@ -1,13 +1,13 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { Db } from '../../database';
 import { getDocumentTraits, getToday, type MoneyAnswer, type PostedDocument } from '../../domain';
-import { reverseMovement, shopAccountSchema, type MoneyMovement } from '../../domain/accounts';
+import { reverseMovement, type MoneyMovement } from '../../domain/accounts';
 import {
   findNextCashCount,
   findOpenShift,
   getMoneyTime,
   getCurrentDevice,
-  getMasterRecord,
+  getShopAccount,
   listPastChanges,
   restateCashCounts,
   writeDocument,
@@ -24,10 +24,6 @@ export interface MoneyDifference {
   changes: MoneyMovement[];
   /** False if both values of `MoneyAnswer` would book the same. */
   needsAnswer: boolean;
-}
-
-async function getShopAccount(db: Db, accountId: string): Promise<MoneyMovement['account']> {
-  return shopAccountSchema.parse(await getMasterRecord(db, 'moneyAccount', accountId));
 }
 
 /** Returns a function that lists what has been posted to cash registers and bank accounts since this call. */

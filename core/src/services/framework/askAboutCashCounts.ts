@@ -36,12 +36,16 @@ export function getMoneyTime({ businessDate, hlc, cashCountedAt, isInOpeningBala
   return { businessDate, hlc: cashCountedAt === undefined ? hlc : cashCountedAt - 1, isInOpeningBalance };
 }
 
+export async function getShopAccount(db: Db, accountId: string): Promise<MoneyMovement['account']> {
+  return shopAccountSchema.parse(await getMasterRecord(db, 'moneyAccount', accountId));
+}
+
 /** What `document` adds to cash registers and bank accounts, and when. */
 export async function listPastChanges(db: Db, document: PostedDocument): Promise<PastChange[]> {
   const changes: PastChange[] = [];
   for (const { account: type, subledgerId, currency, amount, baseAmount } of listMoneyChanges(document)) {
     if (type === 'ownerBox') continue;
-    const account = shopAccountSchema.parse(await getMasterRecord(db, 'moneyAccount', subledgerId));
+    const account = await getShopAccount(db, subledgerId);
     changes.push({ movement: { account, currency, amount, baseAmount }, time: getMoneyTime(document) });
   }
   return changes;
